@@ -1,0 +1,10 @@
+const release = require('../app.config');
+
+// The release's paths start at the repository root, one folder up from here.
+const fromRoot = (_, value) => (typeof value === 'string' && value.startsWith('./') ? `.${value}` : value);
+const config = JSON.parse(JSON.stringify(release), fromRoot);
+
+module.exports = {
+  ...config,
+  plugins: [['expo-router', { root: '../src/app' }]],
+};

@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const release = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = release.resolver.assetExts;
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;

@@ -1,0 +1,70 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// Imports run one way, down this list.
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['commands', 'hooks', 'context'],
+  ['sync', 'transfer'],
+  ['actions'],
+  ['db'],
+  ['lib'],
+];
+const FIRST_LAYER_WITHOUT_REACT = 3;
+
+const everywhere = [
+  { regex: '(^|/)(dev|test|bench)/', message: 'The release holds nothing from dev/, test/ or bench/.' },
+  { regex: '^\\.\\./\\.\\./', message: 'Use the @/ alias, so that the layer rules can see the import.' },
+  { regex: '^@expo/vector-icons$', message: 'The package root ships every icon font: import Ionicons alone.' },
+];
+
+const withoutPlatform = [
+  { regex: '^(react|expo|@expo|@react-native|zustand)', message: 'This layer runs without React or Expo.' },
+  { regex: '^(@|\\.\\.)/platform/(?!.*types$)', message: 'This layer knows a platform only by its types.ts.' },
+];
+
+const layerRules = LAYERS.map((folders, depth) => {
+  const above = LAYERS.slice(0, depth).flat();
+  const upward = above.map((folder) => ({
+    regex: `^(@|\\.\\.)/${folder}(/|$)`,
+    message: `${folder} is a layer above this one.`,
+  }));
+  const patterns = [...everywhere, ...upward, ...(depth >= FIRST_LAYER_WITHOUT_REACT ? withoutPlatform : [])];
+  return {
+    files: folders.map((folder) => `src/${folder}/**`),
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+});
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', 'build/', 'ios/', 'android/', '**/.expo/', '**/expo-env.d.ts', 'test-results/'] },
+  expo,
+  {
+    // tsc checks these, and each parses every imported package again.
+    rules: {
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'test/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'index.tsx'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-imports': ['error', { patterns: everywhere }] },
+  },
+  ...layerRules,
+]);
