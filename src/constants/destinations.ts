@@ -1,0 +1,36 @@
+import type { MessageKey } from '@/lib/problem';
+
+import type { IconName } from './icons';
+
+interface Place {
+  href: string;
+  title: MessageKey;
+  icon: IconName;
+  routeName?: string;
+}
+
+/** The four tabs, which head the sidebar in a wide window. */
+export const SECTIONS = [
+  { href: '/', routeName: 'index', title: 'common.places.dashboard', icon: 'grid' },
+  { href: '/trackers', routeName: 'trackers', title: 'common.places.trackers', icon: 'list' },
+  { href: '/checkins', routeName: 'checkins', title: 'common.places.checkins', icon: 'checkbox' },
+  { href: '/charts', routeName: 'charts', title: 'common.places.charts', icon: 'stats-chart' },
+] as const satisfies Place[];
+
+/** Where the menu button leads, and the foot of the sidebar. */
+export const MENU_DESTINATIONS = [
+  { href: '/deleted', title: 'common.places.deleted', icon: 'trash-outline' },
+  { href: '/settings/general', title: 'common.places.settings', icon: 'settings-outline' },
+] as const satisfies Place[];
+
+export type Destination = (typeof SECTIONS | typeof MENU_DESTINATIONS)[number];
+
+export const SETTINGS_TABS = [
+  { name: 'general', icon: 'options-outline' },
+  { name: 'units', icon: 'scale-outline' },
+  { name: 'sync', icon: 'cloud-outline' },
+  { name: 'purchases', icon: 'bag-handle-outline' },
+  { name: 'language', icon: 'language-outline' },
+] as const satisfies { name: string; icon: IconName }[];
+
+export type SettingsTab = (typeof SETTINGS_TABS)[number]['name'];

@@ -1,0 +1,20 @@
+export const DEFAULT_TINT = '#2563eb';
+export const ON_FILL = '#ffffff';
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
+export type Space = keyof typeof SPACE;
+
+export const RADIUS = { xs: 6, sm: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
+
+export const WIDTHS = { roomy: 480, column: 640, sidebar: 900, split: 1100 } as const;
+
+/** The smallest side of anything that a finger presses. */
+export const THUMB = 44;
+
+export const SHADOW = {
+  low: '0 2px 6px rgba(15, 23, 42, 0.06)',
+  middle: '0 6px 14px rgba(15, 23, 42, 0.08)',
+  high: '0 10px 24px rgba(15, 23, 42, 0.16)',
+} as const;
+
+export const DURATION = { press: 120, quick: 180, slide: 260, arrive: 380 } as const;

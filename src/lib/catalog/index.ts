@@ -1,0 +1,62 @@
+import { dequal } from 'dequal';
+
+import { RESIDENT_TYPES, type ResidentType, type Stamp } from '@/lib/records';
+import { toRecord, type Version } from '@/lib/records/version';
+import { DAY_START, settingValue } from '@/lib/settings';
+import { createUnitTable } from '@/lib/units/table';
+
+import { living } from './order';
+import { resolveTrackers } from './trackers';
+import type { Catalog, ResidentRecords } from './types';
+
+export { inOrder, living } from './order';
+export type { Catalog, Option, ResidentRecords, Tracker } from './types';
+
+export const EMPTY_CATALOG: Catalog = {
+  records: Object.fromEntries(RESIDENT_TYPES.map((type) => [type, new Map()])) as unknown as ResidentRecords,
+  units: createUnitTable([]),
+  trackers: [],
+  deletedTrackers: [],
+  trackerById: new Map(),
+  relabels: [],
+  dayStart: 0,
+};
+
+const SHAPES_TRACKERS: ResidentType[] = ['tracker', 'connectedTracker', 'option', 'merge', 'position'];
+
+function trackerLists(
+  records: ResidentRecords,
+  previous: Catalog,
+): Pick<Catalog, 'trackers' | 'deletedTrackers' | 'trackerById'> {
+  // An unchanged tracker keeps its identity, so that what shows it need not run again.
+  const all = resolveTrackers(records).map((tracker) => {
+    const before = previous.trackerById.get(tracker.id);
+    return before && dequal(before, tracker) ? before : tracker;
+  });
+  return {
+    trackers: all.filter((tracker) => tracker.deletedAt === null),
+    deletedTrackers: all.filter((tracker) => tracker.deletedAt !== null),
+    trackerById: new Map(all.flatMap((tracker) => tracker.memberIds.map((id) => [id, tracker] as const))),
+  };
+}
+
+/** The catalog after these versions were written. */
+export function catalogWith(catalog: Catalog, written: ReadonlyMap<ResidentType, readonly Version[]>): Catalog {
+  let records = catalog.records;
+  for (const [type, versions] of written) {
+    const byId = new Map<string, Stamp>(records[type]);
+    for (const version of versions) {
+      if (version.erasure) byId.delete(version.id);
+      else byId.set(version.id, toRecord(type, version));
+    }
+    records = { ...records, [type]: byId };
+  }
+  return {
+    ...catalog,
+    ...(SHAPES_TRACKERS.some((type) => written.has(type)) && trackerLists(records, catalog)),
+    ...(written.has('unit') && { units: createUnitTable([...records.unit.values()]) }),
+    ...(written.has('relabel') && { relabels: living(records, 'relabel').sort((a, b) => a.before - b.before) }),
+    records,
+    dayStart: settingValue(records, DAY_START),
+  };
+}

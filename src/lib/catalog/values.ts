@@ -1,0 +1,51 @@
+import { withoutCancellation } from '@/lib/precision';
+import type { Entry } from '@/lib/records';
+import type { Amount } from '@/lib/records/fields';
+import type { Conversion } from '@/lib/units/types';
+
+import type { Catalog, Option, Tracker } from './types';
+
+type Written = Pick<Entry, 'trackerId' | 'unitId' | 'writtenAt'>;
+
+/** The unit that a stored value means, after any "Keep the numbers" changes since it was written. */
+export function meantUnitId(catalog: Catalog, written: Written): string | null {
+  let { unitId } = written;
+  for (const relabel of catalog.relabels) {
+    const applies = relabel.fromUnitId === unitId && written.writtenAt < relabel.before;
+    if (applies && relabel.trackerIds.includes(written.trackerId)) unitId = relabel.toUnitId;
+  }
+  return unitId;
+}
+
+/** From a stored value to the tracker's unit, or null where its unit doesn't convert. */
+export function conversionFor(catalog: Catalog, tracker: Tracker, written: Written): Conversion | null {
+  return catalog.units.conversion(meantUnitId(catalog, written), tracker.unitId);
+}
+
+export function converted(value: number, { scale, offset }: Conversion): number {
+  return offset === 0 ? value * scale : withoutCancellation(value * scale + offset, Math.abs(offset));
+}
+
+/** An amount in another unit, or null where there is none or it doesn't convert. */
+export function amountIn(catalog: Pick<Catalog, 'units'>, amount: Amount | null, unitId: string | null): number | null {
+  const conversion = amount && catalog.units.conversion(amount.unitId, unitId);
+  return conversion && converted(amount.value, conversion);
+}
+
+/** An entry's value in its tracker's unit, or null where it has none or it doesn't convert. */
+export function entryValue(catalog: Catalog, tracker: Tracker, entry: Written & Pick<Entry, 'value'>): number | null {
+  if (entry.value === null) return null;
+  return amountIn(catalog, { value: entry.value, unitId: meantUnitId(catalog, entry) }, tracker.unitId);
+}
+
+export function optionOf(tracker: Pick<Tracker, 'options'>, optionId: string | null): Option | undefined {
+  return optionId === null ? undefined : tracker.options.find((option) => option.memberIds.includes(optionId));
+}
+
+const DEFAULT_STARS = 5;
+
+export const starsOf = (tracker: Pick<Tracker, 'max'>): number => tracker.max?.value ?? DEFAULT_STARS;
+
+/** Calculated and connected trackers take no entries from the user. */
+export const isLoggable = (tracker: Pick<Tracker, 'kind'>): boolean =>
+  tracker.kind !== 'calculated' && tracker.kind !== 'connected';

@@ -1,0 +1,92 @@
+import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
+
+import type { Catalog, Tracker } from './catalog';
+import { entryValue, meantUnitId, optionOf, starsOf } from './catalog/values';
+import type { EntryValue } from './entry-rules';
+import type { Locale } from './locale';
+import { formatNumber, type Precision } from './numbers/format';
+import type { Translate } from './problem';
+import type { Entry } from './records';
+import { measureOf } from './stats/totals';
+import { dayOf, type Day, type Moment } from './time/days';
+import { capitalised, formatDay, formatDayNear, formatTime } from './time/format';
+import type { Calendar } from './time/periods';
+import { amountParts, joinParts, type ValueParts } from './units/format';
+
+/** All that it takes to put data into words. Components get it from `useWording`. */
+export interface Wording {
+  t: Translate;
+  locale: Locale;
+  catalog: Catalog;
+}
+
+const wordsAlone = (figure: string): ValueParts => ({ figure, unit: '' });
+
+export const NO_NUMBER = wordsAlone('—');
+
+/** A number in the tracker's own unit, with the decimals that it asks for. */
+export function numberParts(
+  { catalog, locale }: Wording,
+  tracker: Tracker,
+  value: number,
+  precision: Precision = 'typed',
+): ValueParts {
+  return amountParts(value, catalog.units.get(tracker.unitId), locale, tracker.decimals ?? precision);
+}
+
+export function colorName(t: Translate, color: string): string {
+  const name = COLOR_NAMES.find((known) => NAMED_COLORS[known] === color);
+  return name ? t(`common.colors.${name}`) : color.toUpperCase();
+}
+
+export type LoggedValue = EntryValue & Pick<Entry, 'trackerId' | 'writtenAt'>;
+
+/** What one entry says. A unit that doesn't convert to the tracker's is shown as it is. */
+export function entryParts(wording: Wording, tracker: Tracker, entry: LoggedValue): ValueParts {
+  const { t, locale, catalog } = wording;
+  if (entry.optionId !== null) return wordsAlone(optionOf(tracker, entry.optionId)?.label ?? NO_NUMBER.figure);
+  if (entry.color !== null) return wordsAlone(colorName(t, entry.color));
+  if (entry.value === null) return wordsAlone(entry.text ?? NO_NUMBER.figure);
+  if (tracker.kind === 'yesno') return wordsAlone(t(entry.value ? 'common.yes' : 'common.no'));
+  if (tracker.kind === 'rating') return aggregateParts(wording, tracker, entry.value);
+  const value = entryValue(catalog, tracker, entry);
+  if (value !== null) return numberParts(wording, tracker, value);
+  return amountParts(entry.value, catalog.units.get(meantUnitId(catalog, entry)), locale);
+}
+
+export const describeEntry = (wording: Wording, tracker: Tracker, entry: LoggedValue): string =>
+  joinParts(entryParts(wording, tracker, entry));
+
+/** A bucket's value: "42 rows", "3.8 of 5", "12 yes" or "9 entries". */
+export function aggregateParts(wording: Wording, tracker: Tracker, value: number | null): ValueParts {
+  if (value === null) return NO_NUMBER;
+  const { t, locale } = wording;
+  const figure = formatNumber(value, locale, 'rounded');
+  if (tracker.kind === 'rating') return { figure, unit: t('common.ofMax', { max: starsOf(tracker) }) };
+  if (tracker.kind === 'yesno') return { figure, unit: t('common.yesUnit', { count: value }) };
+  const measure = measureOf(tracker);
+  if (measure === 'count') return { figure, unit: t('common.entryUnit', { count: value }) };
+  return numberParts(wording, tracker, value, measure === 'sum' ? 'typed' : 'rounded');
+}
+
+export const describeAggregate = (wording: Wording, tracker: Tracker, value: number | null): string =>
+  joinParts(aggregateParts(wording, tracker, value));
+
+/** "Today", "Yesterday", "Monday" or "Oct 12". */
+export function describeDay({ t, locale }: Pick<Wording, 't' | 'locale'>, day: Day, today: Day): string {
+  if (day === today) return t('common.today');
+  if (day === today - 1) return t('common.yesterday');
+  return day < today && day > today - 7
+    ? capitalised(formatDay(day, 'weekday', locale))
+    : formatDayNear(day, today, 'short', locale);
+}
+
+/** The time for something today, and otherwise its day. */
+export function describeWhen(
+  wording: Pick<Wording, 't' | 'locale'>,
+  moment: Moment,
+  { today, dayStart }: Calendar,
+): string {
+  const day = dayOf(moment, dayStart);
+  return day === today ? formatTime(moment, wording.locale) : describeDay(wording, day, today);
+}

@@ -1,0 +1,84 @@
+import type { Catalog, Tracker } from './catalog';
+import { amountIn, optionOf, starsOf } from './catalog/values';
+import type { Locale } from './locale';
+import { compareValues } from './precision';
+import type { Message } from './problem';
+import type { Entry } from './records';
+import { formatAmount } from './units/format';
+
+export const MAX_TEXT_LENGTH = 10_000;
+/** Far above any real amount, and the most that 12 significant digits show to the unit. */
+export const MAX_MAGNITUDE = 1e12;
+
+/** What was logged. Each kind of tracker uses its own field and leaves the others null. */
+export type EntryValue = Pick<Entry, 'value' | 'unitId' | 'optionId' | 'color' | 'text'>;
+
+export const NO_VALUE: EntryValue = { value: null, unitId: null, optionId: null, color: null, text: null };
+
+export const cleanText = (text: string | null | undefined): string | null => text?.trim() || null;
+
+/** Keeps the field that this kind of tracker uses. A number with no unit given is in the tracker's. */
+export function valueForKind(tracker: Tracker, given: Partial<EntryValue>): EntryValue {
+  const { value = null, unitId = tracker.unitId, optionId = null, color = null } = given;
+  switch (tracker.kind) {
+    case 'choice':
+      return { ...NO_VALUE, optionId };
+    case 'color':
+      return { ...NO_VALUE, color: color && color.toLowerCase() };
+    case 'note':
+      return { ...NO_VALUE, text: cleanText(given.text) };
+    case 'yesno':
+    case 'rating':
+      return { ...NO_VALUE, value };
+    default:
+      return { ...NO_VALUE, value, unitId };
+  }
+}
+
+export function textProblem(text: string | null): Message | undefined {
+  const tooLong = text !== null && text.length > MAX_TEXT_LENGTH;
+  return tooLong ? { key: 'entries.problem.textTooLong', params: { max: MAX_TEXT_LENGTH } } : undefined;
+}
+
+function numberProblem(catalog: Catalog, tracker: Tracker, logged: EntryValue, locale: Locale): Message | undefined {
+  if (logged.value === null || Number.isNaN(logged.value)) return { key: 'entries.problem.numberMissing' };
+  if (Math.abs(logged.value) > MAX_MAGNITUDE) return { key: 'entries.problem.tooLarge' };
+  const value = amountIn(catalog, { value: logged.value, unitId: logged.unitId }, tracker.unitId);
+  if (value === null) return { key: 'entries.problem.wrongUnit', params: { tracker: tracker.name } };
+
+  const min = amountIn(catalog, tracker.min, tracker.unitId);
+  const max = amountIn(catalog, tracker.max, tracker.unitId);
+  if (compareValues(value, min ?? value) >= 0 && compareValues(value, max ?? value) <= 0) return undefined;
+  const shown = (limit: number | null): string =>
+    limit === null ? '' : formatAmount(limit, catalog.units.get(tracker.unitId), locale);
+  const range = min === null ? 'atMost' : max === null ? 'atLeast' : 'between';
+  return { key: `entries.problem.${range}`, params: { min: shown(min), max: shown(max) } };
+}
+
+/** Why a tracker refuses a new value, if it does. */
+export function valueProblem(
+  catalog: Catalog,
+  tracker: Tracker,
+  logged: EntryValue,
+  locale: Locale,
+): Message | undefined {
+  switch (tracker.kind) {
+    case 'number':
+      return numberProblem(catalog, tracker, logged, locale);
+    case 'yesno':
+      return logged.value === 0 || logged.value === 1 ? undefined : { key: 'entries.problem.answerMissing' };
+    case 'rating': {
+      const stars = logged.value ?? 0;
+      const fits = Number.isInteger(stars) && stars >= 1 && stars <= starsOf(tracker);
+      return fits ? undefined : { key: 'entries.problem.ratingMissing', params: { max: starsOf(tracker) } };
+    }
+    case 'choice':
+      return optionOf(tracker, logged.optionId) ? undefined : { key: 'entries.problem.optionMissing' };
+    case 'color':
+      return /^#[0-9a-f]{6}$/.test(logged.color ?? '') ? undefined : { key: 'entries.problem.colorMissing' };
+    case 'note':
+      return logged.text === null ? { key: 'entries.problem.textMissing' } : textProblem(logged.text);
+    default:
+      return { key: 'entries.problem.readOnly', params: { tracker: tracker.name } };
+  }
+}

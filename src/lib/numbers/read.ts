@@ -1,0 +1,36 @@
+import type { Region } from '@/lib/locale';
+
+export type DecimalMark = Region['decimalMark'];
+
+/** An unsigned number with any marks in it, for building larger patterns. */
+export const NUMBER_PATTERN = String.raw`(?:\d{1,3}(?:[\s'’]\d{3}(?![\d/]))+|\d+|[.,]\d+)(?:[.,]\d+)*(?:e[+-]?\d+)?`;
+
+const shapeWith = (decimal: string, group: string): RegExp =>
+  new RegExp(
+    String.raw`^(\d*|[1-9]\d{0,2}(?:[${group}\s'’]\d{2,3})*[${group}\s'’]\d{3})(?:[${decimal}](\d*))?(e[+-]?\d+)?$`,
+    'i',
+  );
+const SHAPES: Record<DecimalMark, RegExp> = { '.': shapeWith('.', ','), ',': shapeWith(',', '.') };
+
+/** Reads an unsigned number whose decimal mark is known. Null where it cannot be written that way. */
+export function readNumberWith(text: string, decimalMark: DecimalMark): number | null {
+  const [, whole, fraction = '', exponent = ''] = SHAPES[decimalMark].exec(text) ?? [];
+  return whole || fraction ? Number(`${whole.replace(/\D/g, '')}.${fraction}0${exponent}`) : null;
+}
+
+export interface NumberReading {
+  value: number;
+  /** It could be read two ways, like "1.459", and the region decided. */
+  ambiguous: boolean;
+}
+
+/** Reads an unsigned number. A mark that can only be a decimal mark is one, in every region. */
+export function readNumber(text: string, region: Region): NumberReading | null {
+  const otherMark = region.decimalMark === '.' ? ',' : '.';
+  const local = readNumberWith(text, region.decimalMark);
+  const foreign = readNumberWith(text, otherMark);
+  if (local === null) return foreign === null ? null : { value: foreign, ambiguous: false };
+  if (foreign === null || foreign === local) return { value: local, ambiguous: false };
+  // A region that groups with spaces never groups with the other mark.
+  return { value: text.includes(otherMark) && region.groupMark !== otherMark ? foreign : local, ambiguous: true };
+}

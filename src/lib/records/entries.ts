@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+
+import { finite, hexColor, id, instant, maybe, utcOffset } from './fields';
+
+export const ORIGINS = ['app', 'widget', 'watch', 'car', 'voice', 'automation', 'import', 'share', 'source'] as const;
+export type Origin = (typeof ORIGINS)[number];
+
+export const entryFields = {
+  trackerId: id,
+  at: instant,
+  utcOffset,
+  /** A number, a rating's stars, or 1 for yes and 0 for no. */
+  value: maybe(finite),
+  unitId: maybe(id),
+  /** When the value and its unit were last given. Relabels go by this, so editing a note cannot escape one. */
+  writtenAt: instant,
+  optionId: maybe(id),
+  color: maybe(hexColor),
+  text: maybe(v.string()),
+  note: maybe(v.string()),
+  sessionId: maybe(id),
+  origin: v.picklist(ORIGINS),
+  /** Identifies the file row that an imported entry came from. */
+  importKey: maybe(v.string()),
+};

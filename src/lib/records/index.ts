@@ -1,0 +1,95 @@
+import * as v from 'valibot';
+
+import { attachmentFields, calendarNoteFields, placeFields, weatherFields } from './attachments';
+import { automationFields, firingFields } from './automations';
+import { cardFields } from './cards';
+import { checkinFields, sessionFields } from './checkins';
+import { entryFields } from './entries';
+import { freeTryFields, ownershipFields } from './purchases';
+import { connectedTrackerFields } from './sources';
+import { themeFields } from './themes';
+import { mergeFields, optionFields, relabelFields, trackerFields, unitFields } from './trackers';
+
+interface Declaration {
+  table: string;
+  fields: v.ObjectEntries;
+  /** Few enough to be held in memory, in the catalog. */
+  resident?: true;
+  /** Never synced, backed up or shared. */
+  localOnly?: true;
+  /** Erasing the record that `column` names, in one of `tables`, strips this one too. */
+  parent?: { column: string; tables: readonly string[] };
+}
+
+const ofTracker = { column: 'tracker_id', tables: ['trackers'] };
+const ofMoment = { column: 'owner_id', tables: ['entries', 'sessions'] };
+
+/** Every record type, parents first. Types, sync, backup and export all derive from this. */
+const DECLARATIONS = {
+  /** The id is the setting's name. */
+  setting: { table: 'settings', fields: { value: v.unknown() }, resident: true },
+  ownership: { table: 'ownerships', fields: ownershipFields, resident: true },
+  freeTry: { table: 'free_tries', fields: freeTryFields, resident: true },
+  unit: { table: 'units', fields: unitFields, resident: true },
+  tracker: { table: 'trackers', fields: trackerFields, resident: true },
+  option: { table: 'options', fields: optionFields, resident: true, parent: ofTracker },
+  merge: { table: 'merges', fields: mergeFields, resident: true },
+  relabel: { table: 'relabels', fields: relabelFields, resident: true },
+  /** A fractional key that orders the record of the same id in its list. */
+  position: { table: 'positions', fields: { key: v.string() }, resident: true },
+  checkin: { table: 'checkins', fields: checkinFields, resident: true },
+  card: { table: 'cards', fields: cardFields, resident: true },
+  automation: { table: 'automations', fields: automationFields, resident: true },
+  firing: { table: 'firings', fields: firingFields, resident: true, parent: { column: 'id', tables: ['automations'] } },
+  theme: { table: 'themes', fields: themeFields, resident: true },
+  session: { table: 'sessions', fields: sessionFields },
+  entry: { table: 'entries', fields: entryFields, parent: ofTracker },
+  attachment: { table: 'attachments', fields: attachmentFields, parent: ofMoment },
+  place: { table: 'places', fields: placeFields, parent: ofMoment },
+  weather: { table: 'weather', fields: weatherFields, parent: ofMoment },
+  calendarNote: { table: 'calendar_notes', fields: calendarNoteFields, parent: ofMoment },
+  connectedTracker: { table: 'connected_trackers', fields: connectedTrackerFields, resident: true, localOnly: true },
+  connectedEntry: { table: 'connected_entries', fields: entryFields, localOnly: true },
+} as const satisfies Record<string, Declaration>;
+
+type Declarations = typeof DECLARATIONS;
+export type RecordType = keyof Declarations;
+export type ResidentType = { [T in RecordType]: Declarations[T] extends { resident: true } ? T : never }[RecordType];
+
+export const RECORDS: Record<RecordType, Declaration> = DECLARATIONS;
+export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];
+export const SYNCED_TYPES = RECORD_TYPES.filter((type) => !RECORDS[type].localOnly);
+
+export const isRecordType = (type: string): type is RecordType => Object.hasOwn(RECORDS, type);
+export const isResident = (type: RecordType): type is ResidentType => RECORDS[type].resident === true;
+export const RESIDENT_TYPES = RECORD_TYPES.filter(isResident);
+
+/** What every version of every record carries. */
+export interface Stamp {
+  id: string;
+  updatedAt: number;
+  deviceId: string;
+  deletedAt: number | null;
+  /** Set on a bare tombstone: the record itself was erased, or its parent was. */
+  erasure: 'self' | 'parent' | null;
+}
+
+/** Schemas let fields of later releases through; the types leave them out, so that a misspelt name is caught. */
+type Known<T> = T extends readonly unknown[]
+  ? T
+  : T extends object
+    ? { [Key in keyof T as string extends Key ? never : Key]: Known<T[Key]> }
+    : T;
+
+type Output<Entries extends v.ObjectEntries> = Known<v.InferOutput<v.ObjectSchema<Entries, undefined>>>;
+type Input<Entries extends v.ObjectEntries> = Known<v.InferInput<v.ObjectSchema<Entries, undefined>>>;
+type FieldsByType = { [T in RecordType]: Output<Declarations[T]['fields']> };
+type DraftsByType = { [T in RecordType]: Input<Declarations[T]['fields']> };
+
+export type Fields<T extends RecordType> = FieldsByType[T];
+/** The fields of a new record, where those with a default may be left out. */
+export type NewFields<T extends RecordType> = DraftsByType[T];
+export type Stored<T extends RecordType> = Stamp & Fields<T>;
+
+export type Entry = Stored<'entry'>;
+export type Goal = NonNullable<Fields<'tracker'>['goal']>;

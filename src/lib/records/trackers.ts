@@ -1,0 +1,62 @@
+import * as v from 'valibot';
+
+import { amount, finite, flag, hexColor, id, instant, maybe } from './fields';
+
+export const KINDS = ['number', 'yesno', 'rating', 'choice', 'color', 'note', 'calculated', 'connected'] as const;
+export type TrackerKind = (typeof KINDS)[number];
+
+export const CAPTURE_STYLES = ['stepper', 'tally', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
+export type CaptureStyle = (typeof CAPTURE_STYLES)[number];
+
+const goal = v.looseObject({
+  value: finite,
+  unitId: v.nullable(id),
+  direction: v.picklist(['atLeast', 'atMost']),
+  per: v.picklist(['day', 'week', 'month']),
+});
+
+export const trackerFields = {
+  name: v.string(),
+  kind: v.picklist(KINDS),
+  captureStyle: v.picklist(CAPTURE_STYLES),
+  aggregation: v.picklist(['sum', 'avg']),
+  /** An Ionicons name. */
+  icon: v.string(),
+  color: hexColor,
+  createdAt: instant,
+  unitId: maybe(id),
+  min: maybe(amount),
+  /** For a rating, the number of stars. */
+  max: maybe(amount),
+  step: maybe(amount),
+  defaultValue: maybe(amount),
+  decimals: maybe(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(8))),
+  goal: maybe(goal),
+  group: maybe(v.string()),
+  formula: maybe(v.string()),
+  meter: flag,
+  hidden: flag,
+  pinned: flag,
+  captureLocation: flag,
+  captureWeather: flag,
+  captureCalendar: flag,
+};
+
+export const optionFields = { trackerId: id, label: v.string() };
+
+export const unitFields = {
+  singular: v.string(),
+  plural: v.string(),
+  symbol: maybe(v.string()),
+  symbolBefore: flag,
+  /** One of this unit, in another unit. */
+  size: maybe(amount),
+  /** Set when the unit was resized without changing history: old entries keep this one, pickers offer the other. */
+  replacedBy: maybe(id),
+};
+
+/** Joins two trackers, pointing from the greater id to the lesser. */
+export const mergeFields = { fromId: id, intoId: id };
+
+/** On these trackers, `fromUnitId` written before `before` means `toUnitId`. */
+export const relabelFields = { trackerIds: v.array(id), fromUnitId: maybe(id), toUnitId: maybe(id), before: instant };

@@ -1,0 +1,66 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import * as v from 'valibot';
+
+import { RECORD_TYPES, RECORDS, type Fields, type RecordType, type Stamp, type Stored } from './index';
+
+/** One version of a record as it is stored and passed on. `body` is its fields as JSON, unknown ones included. */
+export interface Version extends Stamp {
+  body: string;
+}
+
+export const EMPTY_BODY = '{}';
+
+const byType = <Value>(make: (type: RecordType) => Value): Record<RecordType, Value> =>
+  Object.fromEntries(RECORD_TYPES.map((type) => [type, make(type)])) as Record<RecordType, Value>;
+
+export const FIELD_SCHEMAS = byType((type) => v.looseObject(RECORDS[type].fields));
+const DEFAULTS = byType((type): Record<string, unknown> => {
+  const defaults = Object.entries(RECORDS[type].fields).map(([name, schema]) => [name, v.getDefault(schema)]);
+  return Object.fromEntries(defaults);
+});
+
+/** Checks fields against their schema and fills in defaults. */
+export function checkFields<T extends RecordType>(type: T, fields: unknown): Fields<T> {
+  return v.parse(FIELD_SCHEMAS[type], fields) as Fields<T>;
+}
+
+/** Fields that hold their default are left out, which keeps an entry small. */
+export function toBody(type: RecordType, fields: object): string {
+  const defaults = DEFAULTS[type];
+  const kept: Record<string, unknown> = {};
+  for (const [name, value] of Object.entries(fields)) if (value !== defaults[name]) kept[name] = value;
+  return JSON.stringify(kept);
+}
+
+export function fieldsOf<T extends RecordType>(type: T, version: Version): Fields<T> {
+  return { ...DEFAULTS[type], ...JSON.parse(version.body) };
+}
+
+export function toRecord<T extends RecordType>(type: T, version: Version): Stored<T> {
+  const { id, updatedAt, deviceId, deletedAt, erasure } = version;
+  return Object.assign(fieldsOf(type, version), { id, updatedAt, deviceId, deletedAt, erasure });
+}
+
+/** A wrong clock cannot make an edit older than the version it replaces. */
+export function nextStamp(now: number, replaced: Stamp | undefined): number {
+  return replaced ? Math.max(now, replaced.updatedAt + 1) : now;
+}
+
+const order = <Value>(a: Value, b: Value): number => (a === b ? 0 : a > b ? 1 : -1);
+const contentHash = (version: Version): string =>
+  bytesToHex(sha256(utf8ToBytes(`${version.deletedAt ?? ''}\n${version.body}`)));
+
+/**
+ * Positive where `a` beats `b`, zero where they are the same version. A record stripped with its parent keeps its
+ * stamp, so it beats the version it was made from but not a later one that moved it elsewhere.
+ */
+export function compareVersions(a: Version, b: Version): number {
+  return (
+    order(a.erasure === 'self', b.erasure === 'self') ||
+    order(a.updatedAt, b.updatedAt) ||
+    order(a.deviceId, b.deviceId) ||
+    order(a.erasure !== null, b.erasure !== null) ||
+    (a.body === b.body && a.deletedAt === b.deletedAt ? 0 : order(contentHash(a), contentHash(b)))
+  );
+}

@@ -1,0 +1,90 @@
+import type { Tracker } from '@/lib/catalog';
+import { withoutCancellation } from '@/lib/precision';
+import type { Day, DayRange } from '@/lib/time/days';
+
+/** What some entries add up to, in the tracker's unit. */
+export interface Totals {
+  entries: number;
+  /** Entries with a number that counts: not a meter's baseline, and not in a unit that doesn't convert. */
+  count: number;
+  sum: number;
+  min: number | null;
+  max: number | null;
+  /** Entries left out because their unit doesn't convert. */
+  unconverted: number;
+  /** Entries by option id or by colour. */
+  picks: Record<string, number>;
+}
+
+export interface DayTotals extends Totals {
+  day: Day;
+}
+
+export const noTotals = (): Totals => ({
+  entries: 0,
+  count: 0,
+  sum: 0,
+  min: null,
+  max: null,
+  unconverted: 0,
+  picks: {},
+});
+
+export function addTotals(into: Totals, more: Totals): void {
+  into.entries += more.entries;
+  into.count += more.count;
+  into.sum += more.sum;
+  into.unconverted += more.unconverted;
+  if (more.min !== null) into.min = Math.min(into.min ?? more.min, more.min);
+  if (more.max !== null) into.max = Math.max(into.max ?? more.max, more.max);
+  for (const pick in more.picks) into.picks[pick] = (into.picks[pick] ?? 0) + more.picks[pick];
+}
+
+/** Null where nothing counts: a blank is never zero. */
+export function sumOf({ count, sum, min, max }: Totals): number | null {
+  if (count === 0) return null;
+  const mixedSigns = min !== null && max !== null && min < 0 && max > 0;
+  return mixedSigns ? withoutCancellation(sum, Math.max(-min, max)) : sum;
+}
+
+export function averageOf(totals: Totals): number | null {
+  const sum = sumOf(totals);
+  return sum === null ? null : sum / totals.count;
+}
+
+export type Measure = 'sum' | 'average' | 'count';
+
+/** How a tracker's entries become one number. Summing a yes/no tracker counts its yeses. */
+export function measureOf(tracker: Pick<Tracker, 'kind' | 'aggregation'>): Measure {
+  if (tracker.kind === 'choice' || tracker.kind === 'color' || tracker.kind === 'note') return 'count';
+  if (tracker.kind === 'yesno') return 'sum';
+  return tracker.kind === 'rating' || tracker.aggregation === 'avg' ? 'average' : 'sum';
+}
+
+/** The number that a chart or formula takes from these totals, or null for a gap. */
+export function aggregateOf(tracker: Pick<Tracker, 'kind' | 'aggregation'>, totals: Totals): number | null {
+  const measure = measureOf(tracker);
+  if (measure === 'count') return totals.entries || null;
+  return measure === 'sum' ? sumOf(totals) : averageOf(totals);
+}
+
+export interface Bucket extends DayRange {
+  totals: Totals;
+  /** The tracker's aggregate, or null for a gap. */
+  value: number | null;
+}
+
+/** Both lists are in order of time, and the ranges don't overlap. */
+export function intoBuckets(
+  tracker: Pick<Tracker, 'kind' | 'aggregation'>,
+  days: readonly DayTotals[],
+  ranges: readonly DayRange[],
+): Bucket[] {
+  let next = 0;
+  return ranges.map(({ from, to }) => {
+    const totals = noTotals();
+    for (; next < days.length && days[next].day <= to; next++)
+      if (days[next].day >= from) addTotals(totals, days[next]);
+    return { from, to, totals, value: aggregateOf(tracker, totals) };
+  });
+}

@@ -1,0 +1,56 @@
+import type { Clock } from '@/platform/clock/types';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A calendar date, as days since 1 January 1970. */
+export type Day = number;
+
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const ALL_DAYS: DayRange = { from: -93_000_000, to: 93_000_000 };
+
+/** An instant with the UTC offset in force where it happened, so that it keeps its local time for ever. */
+export interface Moment {
+  at: number;
+  utcOffset: number;
+}
+
+/** What the wall clock showed, as milliseconds to be read in UTC. */
+export const wallTime = (moment: Moment): number => moment.at + moment.utcOffset * MINUTE;
+
+/** `dayStart` is in minutes after midnight: earlier times belong to the day before. */
+export const dayOf = (moment: Moment, dayStart: number): Day =>
+  Math.floor((wallTime(moment) - dayStart * MINUTE) / DAY);
+
+export const momentAt = (at: number, clock: Clock): Moment => ({ at, utcOffset: clock.offsetAt(at) });
+export const momentNow = (clock: Clock): Moment => momentAt(clock.now(), clock);
+
+/**
+ * The moment at which this device's wall clock shows `wall`. A time that a clock change repeats is its first
+ * occurrence, and one that a change skips still reads as it was typed.
+ */
+export function momentOfWallTime(wall: number, clock: Clock): Moment {
+  const offsets = [clock.offsetAt(wall - DAY), clock.offsetAt(wall + DAY)];
+  const utcOffset = offsets.find((offset) => clock.offsetAt(wall - offset * MINUTE) === offset) ?? offsets[0];
+  return { at: wall - utcOffset * MINUTE, utcOffset };
+}
+
+/** An entry given only a date is stored at noon, which keeps its date under any day start. */
+export const noonOf = (day: Day, clock: Clock): Moment => momentOfWallTime(day * DAY + 12 * HOUR, clock);
+
+/** `month` counts from 1. */
+export const dayFromDate = (year: number, month: number, date: number): Day => Date.UTC(year, month - 1, date) / DAY;
+
+/** "2026-10-28". */
+export const isoDate = (day: Day): string => new Date(day * DAY).toISOString().slice(0, 10);
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => (((day + 4) % 7) + 7) % 7;
+
+export const inRange = (day: Day, range: DayRange): boolean => day >= range.from && day <= range.to;

@@ -1,0 +1,71 @@
+import type { Locale } from '@/lib/locale';
+
+import { DAY, isoDate, wallTime, type Day, type DayRange, type Moment } from './days';
+import type { Span } from './periods';
+
+const DATE_STYLES = {
+  /** Oct 28 */
+  short: { month: 'short', day: 'numeric' },
+  /** Oct 28, 2026 */
+  shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  /** Wed, Oct 28 */
+  medium: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Wed, Oct 28, 2026 */
+  mediumWithYear: { weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' },
+  /** Wednesday, October 28 */
+  long: { weekday: 'long', month: 'long', day: 'numeric' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayLetter: { weekday: 'narrow' },
+  monthShort: { month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  year: { year: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatter(locale: Locale, name: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  // The words come from the language and their order from the region.
+  const tag = locale.language === 'es' ? `es-${locale.region}` : locale.dateOrder === 'dmy' ? 'en-GB' : 'en-US';
+  const key = `${tag} ${name}`;
+  let found = formatters.get(key);
+  if (!found) formatters.set(key, (found = new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })));
+  return found;
+}
+
+/** Spanish months and weekdays take a capital only where they start a line. */
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function formatDay(day: Day, style: DateStyle, locale: Locale): string {
+  return formatter(locale, style, DATE_STYLES[style]).format(day * DAY);
+}
+
+/** A date that names its year only when that is not this one. */
+export function formatDayNear(day: Day, today: Day, style: 'short' | 'medium', locale: Locale): string {
+  const thisYear = isoDate(day).slice(0, 4) === isoDate(today).slice(0, 4);
+  return formatDay(day, thisYear ? style : `${style}WithYear`, locale);
+}
+
+export function formatTime(moment: Moment, locale: Locale): string {
+  const hourCycle = locale.hour12 ? 'h12' : 'h23';
+  const hour = locale.hour12 ? 'numeric' : '2-digit';
+  return formatter(locale, hourCycle, { hour, minute: '2-digit', hourCycle }).format(wallTime(moment));
+}
+
+/** "October 2026", "2026" or "Oct 25 – Oct 31". */
+export function formatRange(span: Exclude<Span, 'all'>, range: DayRange, today: Day, locale: Locale): string {
+  if (span === 'year') return formatDay(range.from, 'year', locale);
+  if (span === 'month') return capitalised(formatDay(range.from, 'monthAndYear', locale));
+  const last = formatDayNear(range.to, today, 'short', locale);
+  return range.from === range.to ? last : `${formatDay(range.from, 'short', locale)} – ${last}`;
+}
+
+const A_SUNDAY: Day = 3;
+
+/** 0 is Sunday. */
+export function formatWeekday(weekday: number, style: DateStyle & `weekday${string}`, locale: Locale): string {
+  return formatDay(A_SUNDAY + weekday, style, locale);
+}

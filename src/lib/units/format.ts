@@ -1,0 +1,89 @@
+import type { Locale } from '@/lib/locale';
+import { decimalsFor, formatNumber, type Precision } from '@/lib/numbers/format';
+import { withoutNoise } from '@/lib/precision';
+
+import { CURRENCIES_WITHOUT_CENTS } from './presets/currencies';
+import type { Unit } from './types';
+
+/** A value split so that a screen can show the figure large and its unit small. */
+export interface ValueParts {
+  figure: string;
+  /** Empty where the unit is part of the figure, as in "$4.50". */
+  unit: string;
+}
+
+export const joinParts = ({ figure, unit }: ValueParts): string => (unit ? `${figure} ${unit}` : figure);
+
+/** Read and written as hours, minutes and seconds. */
+export const isClockUnit = (unit: Unit | null | undefined): boolean => ['h', 'min', 's'].includes(unit?.id ?? '');
+
+// Regions with a decimal comma put the currency last, apart from these.
+const COMMA_REGIONS_WITH_CURRENCY_FIRST = [
+  'AR',
+  'AT',
+  'BO',
+  'BR',
+  'CL',
+  'CO',
+  'CR',
+  'EC',
+  'NL',
+  'PY',
+  'UY',
+  'VE',
+  'ZA',
+];
+
+function withSymbolBefore(symbol: string, number: string): ValueParts {
+  const sign = number.startsWith('−') ? '−' : '';
+  return { figure: `${sign}${symbol}${/[a-z]$/i.test(symbol) ? ' ' : ''}${number.slice(sign.length)}`, unit: '' };
+}
+
+function moneyParts(value: number, unit: Unit, locale: Locale, precision: Precision): ValueParts {
+  const cents = CURRENCIES_WITHOUT_CENTS.includes(unit.id) ? 0 : 2;
+  const wanted = precision === 'rounded' ? cents : decimalsFor(value, precision);
+  const number = formatNumber(value, locale, typeof precision === 'number' ? precision : Math.max(cents, wanted));
+  const first = locale.decimalMark === '.' || COMMA_REGIONS_WITH_CURRENCY_FIRST.includes(locale.region);
+  return first ? withSymbolBefore(unit.symbol ?? unit.id, number) : { figure: number, unit: unit.symbol ?? unit.id };
+}
+
+function durationParts(seconds: number, locale: Locale, precision: Precision): ValueParts {
+  const size = withoutNoise(Math.abs(seconds));
+  const wholeMinutes = size >= 3600 && (precision === 'rounded' || !Number.isInteger(size));
+  const hundredths = precision === 'typed' && decimalsFor(size, 'exact') <= 2;
+  const total = wholeMinutes ? Math.round(size / 60) * 60 : hundredths ? size : Math.round(size);
+  const amounts = { h: Math.floor(total / 3600), min: Math.floor((total % 3600) / 60), s: total % 60 };
+  const words = Object.entries(amounts).flatMap(([symbol, amount]) =>
+    amount ? [formatNumber(amount, locale, 'rounded'), symbol] : [],
+  );
+  const unit = words.pop() ?? 's';
+  return { figure: words.length === 0 ? '0' : (seconds < 0 ? '−' : '') + words.join(' '), unit };
+}
+
+export function amountParts(
+  value: number,
+  unit: Unit | null,
+  locale: Locale,
+  precision: Precision = 'typed',
+): ValueParts {
+  if (unit?.category === 'money') return moneyParts(value, unit, locale, precision);
+  const natural = precision === 'typed' || precision === 'rounded';
+  if (unit && natural && isClockUnit(unit) && value !== 0 && (unit.id !== 's' || Math.abs(value) >= 60)) {
+    return durationParts(value * unit.scale, locale, precision);
+  }
+  const number = formatNumber(value, locale, precision);
+  if (!unit) return { figure: number, unit: '' };
+  if (unit.symbol === '%' && locale.decimalMark === '.') return { figure: `${number}%`, unit: '' };
+  if (unit.symbol)
+    return unit.symbolBefore ? withSymbolBefore(unit.symbol, number) : { figure: number, unit: unit.symbol };
+  const { singular, plural } = unit.names[locale.language];
+  return { figure: number, unit: number === '1' || number === '−1' ? singular : plural };
+}
+
+/** "1 cup", "2 cups", "$4.50", "4,50 €", "7 h 15 min". */
+export function formatAmount(value: number, unit: Unit | null, locale: Locale, precision?: Precision): string {
+  return joinParts(amountParts(value, unit, locale, precision));
+}
+
+/** The shortest way to name a unit by itself: "kg" or "cups". */
+export const unitLabel = (unit: Unit, locale: Locale): string => unit.symbol ?? unit.names[locale.language].plural;

@@ -1,0 +1,59 @@
+import { nameKey } from '@/lib/names';
+import type { Fields, Stamp } from '@/lib/records';
+
+import { PRESET_UNITS } from './presets';
+import type { Conversion, Unit, UnitTable } from './types';
+
+export type CustomUnit = Fields<'unit'> & Pick<Stamp, 'id' | 'deletedAt'>;
+
+const SAME: Conversion = { scale: 1, offset: 0 };
+
+function customUnit({ id, singular, plural, symbol, symbolBefore, size }: CustomUnit, sizedIn: Unit | null): Unit {
+  const sized = size && size.value > 0 && sizedIn?.offset === 0;
+  return {
+    id,
+    custom: true,
+    category: 'custom',
+    names: { en: { singular, plural }, es: { singular, plural } },
+    symbol,
+    symbolBefore,
+    aliases: [],
+    variant: null,
+    regions: [],
+    // Two devices can each invent "rows" before they sync. Going by the name makes those one unit.
+    dimension: sized ? sizedIn.dimension : `custom ${nameKey(plural)}`,
+    scale: sized ? size.value * sizedIn.scale : 1,
+    offset: 0,
+  };
+}
+
+export function createUnitTable(customUnits: readonly CustomUnit[]): UnitTable {
+  const units = new Map<string | null, Unit>(PRESET_UNITS.map((unit) => [unit.id, unit]));
+  const unresolved = new Map<string | null, CustomUnit>(customUnits.map((custom) => [custom.id, custom]));
+
+  // A unit may be sized in another custom one. Taking each off the list first ends a cycle that sync has made.
+  const resolve = (id: string | null): Unit | null => {
+    const custom = unresolved.get(id);
+    if (custom) {
+      unresolved.delete(id);
+      units.set(id, customUnit(custom, resolve(custom.size?.unitId ?? null)));
+    }
+    return units.get(id) ?? null;
+  };
+  customUnits
+    .map(({ id }) => id)
+    .sort()
+    .forEach(resolve);
+
+  const current = customUnits.filter((custom) => custom.deletedAt === null && custom.replacedBy === null);
+  return {
+    offered: [...current.flatMap(({ id }) => resolve(id) ?? []), ...PRESET_UNITS],
+    get: resolve,
+    conversion(fromId, toId) {
+      if (fromId === toId) return SAME;
+      const [from, to] = [resolve(fromId), resolve(toId)];
+      if (!from || !to || from.dimension !== to.dimension) return null;
+      return { scale: from.scale / to.scale, offset: (from.offset - to.offset) / to.scale };
+    },
+  };
+}

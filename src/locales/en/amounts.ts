@@ -1,0 +1,11 @@
+export default {
+  readAs: 'Read as {{amount}}',
+  notANumber: '“{{text}}” isn’t a number.',
+  unknownUnit: '“{{text}}” isn’t a unit that Notchbook knows.',
+  wontConvert: 'Can’t convert {{from}} to {{to}}.',
+  takesNoUnit: 'This takes a plain number, not {{from}}.',
+  unitsMultiplied: 'Multiply or divide by a plain number, without a unit.',
+  dividedByZero: 'Can’t divide by zero.',
+  unfinished: 'That sum is missing a number or a sign.',
+  tooLong: 'That’s too long to be a number.',
+};

@@ -1,0 +1,22 @@
+import type { KeyboardEvent, MouseEvent } from 'react';
+import 'react-native';
+
+// Props that react-native-web passes to the page. Phones ignore them.
+declare module 'react-native' {
+  interface AccessibilityProps {
+    'aria-current'?: 'page' | boolean;
+    'aria-describedby'?: string;
+    'aria-controls'?: string;
+    'aria-activedescendant'?: string;
+    'aria-haspopup'?: 'dialog' | 'menu' | 'listbox';
+    'aria-invalid'?: boolean;
+    'aria-level'?: number;
+    'aria-pressed'?: boolean;
+  }
+
+  interface ViewProps {
+    onKeyDown?(event: KeyboardEvent<HTMLElement>): void;
+    onContextMenu?(event: MouseEvent<HTMLElement>): void;
+    dataSet?: Record<string, string | number | boolean | undefined>;
+  }
+}
