@@ -1,0 +1,86 @@
+import { dequal } from 'dequal';
+
+import { readRecords } from '@/db/repos/versions';
+import type { Transaction } from '@/db/transaction';
+import type { Tracker } from '@/lib/catalog';
+import { meantUnitId } from '@/lib/catalog/values';
+import { cleanText, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { Problem, refuseInvalid } from '@/lib/problem';
+import type { Entry, NewFields } from '@/lib/records';
+import type { Origin } from '@/lib/records/entries';
+import { momentAt, type Moment } from '@/lib/time/days';
+
+export interface EntryDraft extends Partial<EntryValue> {
+  trackerId: string;
+  /** Now, unless given. */
+  moment?: Moment;
+  note?: string | null;
+  sessionId?: string;
+  origin?: Origin;
+}
+
+export function livingTracker(tx: Transaction, trackerId: string): Tracker {
+  const tracker = tx.catalog.trackerById.get(trackerId);
+  if (!tracker || tracker.deletedAt !== null) throw new Problem('entries.problem.trackerGone');
+  return tracker;
+}
+
+/** A value written after a relabel must read as written after it, even where that came from a clock that runs ahead. */
+const writtenNow = (tx: Transaction, tracker: Tracker): number =>
+  Math.max(
+    tx.now,
+    ...tx.catalog.relabels
+      .filter(({ trackerIds }) => trackerIds.some((id) => tracker.memberIds.includes(id)))
+      .map(({ before }) => before),
+  );
+
+/** Checks a draft against its tracker and gives the entry's fields. */
+export function checkedEntry(tx: Transaction, draft: EntryDraft): NewFields<'entry'> {
+  const tracker = livingTracker(tx, draft.trackerId);
+  const value = valueForKind(tracker, draft);
+  const note = cleanText(draft.note);
+  refuseInvalid({ value: valueProblem(tx.catalog, tracker, value, tx.locale), note: textProblem(note) });
+  const { at, utcOffset } = draft.moment ?? momentAt(tx.now, tx.clock);
+  const { sessionId, origin = 'app' } = draft;
+  return {
+    trackerId: tracker.id,
+    at,
+    utcOffset,
+    ...value,
+    writtenAt: writtenNow(tx, tracker),
+    note,
+    sessionId,
+    origin,
+  };
+}
+
+export async function logEntry(tx: Transaction, draft: EntryDraft): Promise<Entry> {
+  const entry = await tx.create('entry', checkedEntry(tx, draft));
+  tx.logged.push(entry);
+  return entry;
+}
+
+export interface EntryEdit extends Partial<EntryValue> {
+  moment?: Moment;
+  note?: string | null;
+}
+
+/** Changes only what `edit` names. Min and max bind a new value, never one that stays as it was. */
+export async function editEntry(tx: Transaction, id: string, { moment, note, ...given }: EntryEdit): Promise<Entry> {
+  const [entry] = await readRecords(tx.sql, 'entry', [id]);
+  if (!entry) throw new Problem('storage.recordGone');
+  const tracker = livingTracker(tx, entry.trackerId);
+  const was = valueForKind(tracker, { ...entry, unitId: meantUnitId(tx.catalog, entry) });
+  const value = Object.keys(given).length === 0 ? was : valueForKind(tracker, { ...was, unitId: undefined, ...given });
+  const isNew = !dequal(value, was);
+  refuseInvalid({
+    value: isNew ? valueProblem(tx.catalog, tracker, value, tx.locale) : undefined,
+    note: textProblem(cleanText(note)),
+  });
+  return tx.update('entry', id, {
+    ...(isNew && { ...value, writtenAt: writtenNow(tx, tracker) }),
+    at: moment?.at,
+    utcOffset: moment?.utcOffset,
+    note: note === undefined ? undefined : cleanText(note),
+  });
+}

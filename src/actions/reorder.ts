@@ -1,0 +1,20 @@
+import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
+
+import type { Transaction } from '@/db/transaction';
+
+/** Gives a list the order of `ids`, in which `movedId` has its new place. Usually that writes one position. */
+export async function reorder(tx: Transaction, ids: readonly string[], movedId: string): Promise<void> {
+  const keys = ids
+    .filter((id) => id !== movedId)
+    .map((id) => tx.catalog.records.position.get(id))
+    .map((position) => (position?.deletedAt === null ? position.key : ''));
+  const index = ids.indexOf(movedId);
+
+  if (keys.every((key, place) => key > (keys[place - 1] ?? ''))) {
+    await tx.put('position', movedId, { key: generateKeyBetween(keys[index - 1], keys[index]) });
+    return;
+  }
+  // Some were never placed, or two devices made the same key.
+  const fresh = generateNKeysBetween(null, null, ids.length);
+  for (const [place, id] of ids.entries()) await tx.put('position', id, { key: fresh[place] });
+}

@@ -1,0 +1,6 @@
+import type { Transaction } from '@/db/transaction';
+import type { Setting } from '@/lib/settings';
+
+export async function changeSetting<Value>(tx: Transaction, setting: Setting<Value>, value: Value): Promise<void> {
+  await tx.put('setting', setting.name, { value });
+}

@@ -1,0 +1,34 @@
+export type SqlValue = string | number | null;
+
+/** What a repository needs. Parameters are plain `?` only. */
+export interface Sql {
+  all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  run(sql: string, params?: readonly SqlValue[]): Promise<void>;
+}
+
+/** One open SQLite connection. The store is its only user and never overlaps two calls. */
+export interface Driver extends Sql {
+  /** Runs statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  /** Whether a failure of this connection means that storage is full. */
+  isFull(error: unknown): boolean | Promise<boolean>;
+  close(): Promise<void>;
+}
+
+export async function inTransaction<Result>(driver: Driver, work: () => Promise<Result>): Promise<Result> {
+  await driver.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    await driver.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After a disk error SQLite has rolled back by itself, and refuses a second time.
+    await driver.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Lists travel as one JSON parameter, which costs one call however long they are. */
+export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+export const placeholders = (values: readonly unknown[]): string => values.map(() => '?').join(', ');

@@ -1,0 +1,15 @@
+import { inTransaction, type Driver } from '@/db/driver';
+import { Problem } from '@/lib/problem';
+
+import { records } from './001-records';
+
+/** Only ever added to: a released script must not change. */
+export const MIGRATIONS: readonly string[] = [records];
+
+export async function migrate(driver: Driver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  const [{ user_version: applied }] = await driver.all<{ user_version: number }>('PRAGMA user_version');
+  if (applied > migrations.length) throw new Problem('storage.newerVersion');
+  for (let index = applied; index < migrations.length; index++) {
+    await inTransaction(driver, () => driver.exec(`${migrations[index]}; PRAGMA user_version = ${index + 1}`));
+  }
+}

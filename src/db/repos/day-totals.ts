@@ -1,0 +1,69 @@
+import { IN_LIST } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { conversionFor, converted, optionOf } from '@/lib/catalog/values';
+import { addTotals, noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
+import type { Day, DayRange } from '@/lib/time/days';
+
+import { loadMeterDays } from './meters';
+
+interface Row extends Pick<Totals, 'entries' | 'count' | 'sum' | 'min' | 'max'> {
+  trackerId: string;
+  day: Day;
+  unitId: string | null;
+  pick: string;
+  writtenAt: number;
+}
+
+function totalsOf(catalog: Catalog, tracker: Tracker, row: Row): DayTotals {
+  const totals = { ...noTotals(), day: row.day, entries: row.entries };
+  if (row.pick) totals.picks[optionOf(tracker, row.pick)?.id ?? row.pick] = row.entries;
+  if (row.min === null || row.max === null) return totals;
+  const conversion = conversionFor(catalog, tracker, row);
+  if (!conversion) return { ...totals, unconverted: row.count };
+  totals.count = row.count;
+  totals.sum = converted(row.sum, { scale: conversion.scale, offset: conversion.offset * row.count });
+  totals.min = converted(row.min, conversion);
+  totals.max = converted(row.max, conversion);
+  return totals;
+}
+
+/** For each tracker id, the days in the range that have entries, oldest first, in the tracker's unit. */
+export async function loadDays(
+  reader: Reader,
+  trackers: readonly Tracker[],
+  range: DayRange,
+): Promise<Map<string, DayTotals[]>> {
+  const daysById = new Map<string, DayTotals[]>();
+  const byMemberId = new Map<string, { tracker: Tracker; days: DayTotals[] }>();
+  for (const tracker of trackers) {
+    const days = tracker.meter ? await loadMeterDays(reader, tracker, range) : [];
+    daysById.set(tracker.id, days);
+    if (!tracker.meter) for (const id of tracker.memberIds) byMemberId.set(id, { tracker, days });
+  }
+  const rows = await reader.sql.all<Row>(
+    `SELECT tracker_id AS trackerId, day, nullif(unit_id, '') AS unitId, pick, written_since AS writtenAt,
+       entries, count, sum, min, max
+     FROM day_totals WHERE tracker_id ${IN_LIST} AND day BETWEEN ? AND ? ORDER BY day`,
+    [JSON.stringify([...byMemberId.keys()]), range.from, range.to],
+  );
+  for (const row of rows) {
+    const { tracker, days } = byMemberId.get(row.trackerId)!;
+    const totals = totalsOf(reader.catalog, tracker, row);
+    const last = days.at(-1);
+    if (last?.day === row.day) addTotals(last, totals);
+    else days.push(totals);
+  }
+  return daysById;
+}
+
+/** From the first to the last day on which any of these trackers has an entry. */
+export async function loadExtent({ sql }: Reader, trackers: readonly Tracker[]): Promise<DayRange | null> {
+  const [{ first, last }] = await sql.all<{ first: Day | null; last: Day | null }>(
+    `SELECT min((SELECT min(day) FROM day_totals WHERE tracker_id = value)) AS first,
+       max((SELECT max(day) FROM day_totals WHERE tracker_id = value)) AS last
+     FROM json_each(?)`,
+    [JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds))],
+  );
+  return first === null || last === null ? null : { from: first, to: last };
+}

@@ -1,0 +1,57 @@
+import { placeholders, type SqlValue } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { conversionFor } from '@/lib/catalog/values';
+import { RECORDS } from '@/lib/records';
+import { ALL_DAYS, DAY, HOUR, MINUTE, type DayRange } from '@/lib/time/days';
+
+/** A piece of SQL with its parameters, in order. */
+export interface Clause {
+  sql: string;
+  params: SqlValue[];
+}
+
+const WIDEST_UTC_OFFSET = 16 * HOUR;
+
+/** What the wall clock showed at an entry, in milliseconds. */
+export const WALL_TIME = `(at + utc_offset * ${MINUTE})`;
+
+/** An entry's day. SQLite divides toward zero, so dates before 1970 are moved above it first. */
+export const dayColumn = (dayStart: number): string =>
+  `((${WALL_TIME} - ${dayStart * MINUTE} + ${-ALL_DAYS.from * DAY}) / ${DAY} + ${ALL_DAYS.from})`;
+
+/** Entries from day `from` to day `to`, which are SQL expressions. The first test is there for the index. */
+export const withinDays = (from: string | number, to: string | number, dayStart: number): string =>
+  `at BETWEEN ${from} * ${DAY} + ${dayStart * MINUTE - WIDEST_UTC_OFFSET}
+     AND (${to} + 1) * ${DAY} + ${dayStart * MINUTE + WIDEST_UTC_OFFSET}
+   AND ${dayColumn(dayStart)} BETWEEN ${from} AND ${to}`;
+
+export const entryTableOf = (tracker: Tracker): string =>
+  RECORDS[tracker.kind === 'connected' ? 'connectedEntry' : 'entry'].table;
+
+/** `FROM … WHERE …` for a tracker's living entries, those of merged trackers included. */
+export function fromEntries({ catalog }: Reader, tracker: Tracker, range: DayRange = ALL_DAYS): Clause {
+  const days = range.from > ALL_DAYS.from || range.to < ALL_DAYS.to;
+  return {
+    sql: `FROM ${entryTableOf(tracker)} WHERE tracker_id IN (${placeholders(tracker.memberIds)}) AND deleted_at IS NULL
+          ${days ? `AND ${withinDays(range.from, range.to, catalog.dayStart)}` : ''}`,
+    params: tracker.memberIds,
+  };
+}
+
+/** An entry's value in the tracker's unit, as an expression that is NULL where its unit doesn't convert. */
+export async function convertedValue({ sql, catalog }: Reader, tracker: Tracker): Promise<Clause> {
+  const ways = await sql.all<{ trackerId: string; unitId: string | null; writtenAt: number }>(
+    `SELECT DISTINCT tracker_id AS trackerId, nullif(unit_id, '') AS unitId, written_since AS writtenAt
+     FROM day_totals WHERE tracker_id IN (${placeholders(tracker.memberIds)}) ORDER BY written_since DESC`,
+    tracker.memberIds,
+  );
+  if (ways.length === 0) return { sql: 'NULL', params: [] };
+  return {
+    sql: `CASE ${'WHEN tracker_id = ? AND unit_id IS ? AND written_at >= ? THEN value * ? + ? '.repeat(ways.length)}END`,
+    params: ways.flatMap((way) => {
+      const conversion = conversionFor(catalog, tracker, way);
+      return [way.trackerId, way.unitId, way.writtenAt, conversion?.scale ?? null, conversion?.offset ?? null];
+    }),
+  };
+}

@@ -1,0 +1,52 @@
+import { IN_LIST } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Catalog } from '@/lib/catalog';
+import { RECORDS } from '@/lib/records';
+import type { Day } from '@/lib/time/days';
+
+import { dayColumn, withinDays, type Clause } from './entry-sql';
+
+// `day_totals` holds each tracker's entries added up by day, in the units they were logged in. Reads convert those
+// few rows, so a change of unit or a merge recounts nothing.
+
+export const ENTRY_TYPES = ['entry', 'connectedEntry'] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+
+const BEFORE_ANY_RELABEL = Number.MIN_SAFE_INTEGER;
+
+/** The last relabel before an entry was written. Entries that share it are read in the same unit. */
+function writtenSince(catalog: Catalog): string {
+  const latestFirst = catalog.relabels.map(({ before }) => `WHEN written_at >= ${before} THEN ${before}`).reverse();
+  return `CASE ${latestFirst.join(' ')} WHEN 1 THEN ${BEFORE_ANY_RELABEL} END`;
+}
+
+function insertTotals({ sql, catalog }: Reader, entries: Clause): Promise<void> {
+  return sql.run(
+    `INSERT INTO day_totals
+     SELECT tracker_id, ${dayColumn(catalog.dayStart)}, coalesce(unit_id, ''), coalesce(option_id, color, ''),
+       ${writtenSince(catalog)}, count(*), count(e.value), total(e.value), min(e.value), max(e.value)
+     ${entries.sql} AND deleted_at IS NULL GROUP BY 1, 2, 3, 4, 5`,
+    entries.params,
+  );
+}
+
+export async function recountDays(reader: Reader, type: EntryType, trackerDays: [string, Day][]): Promise<void> {
+  const params = [JSON.stringify(trackerDays)];
+  const changed = 'SELECT value ->> 0 AS tracker, value ->> 1 AS day FROM json_each(?)';
+  await reader.sql.run(`DELETE FROM day_totals WHERE (tracker_id, day) IN (${changed})`, params);
+  // LIMIT -1 keeps the list from being flattened into the join, which would parse it again for each entry.
+  await insertTotals(reader, {
+    sql: `FROM (${changed} LIMIT -1) changed CROSS JOIN ${RECORDS[type].table} e
+          WHERE tracker_id = changed.tracker AND ${withinDays('changed.day', 'changed.day', reader.catalog.dayStart)}`,
+    params,
+  });
+}
+
+export async function recountTrackers(reader: Reader, trackerIds: readonly string[] | 'all'): Promise<void> {
+  const params = trackerIds === 'all' ? [] : [JSON.stringify(trackerIds)];
+  const chosen = trackerIds === 'all' ? '1' : `tracker_id ${IN_LIST}`;
+  await reader.sql.run(`DELETE FROM day_totals WHERE ${chosen}`, params);
+  for (const type of ENTRY_TYPES) {
+    await insertTotals(reader, { sql: `FROM ${RECORDS[type].table} e WHERE ${chosen}`, params });
+  }
+}

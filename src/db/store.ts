@@ -1,0 +1,112 @@
+import { catalogWith, EMPTY_CATALOG, type Catalog } from '@/lib/catalog';
+import { createEmitter } from '@/lib/emitter';
+import { Problem } from '@/lib/problem';
+import { refusePastTrackerLimit } from '@/lib/purchases';
+import type { Entry, RecordType } from '@/lib/records';
+import type { Clock } from '@/platform/clock/types';
+
+import { inTransaction, type Driver } from './driver';
+import { migrate } from './migrations';
+import type { Reader } from './reader';
+import { readLocal, writeLocal } from './repos/local-state';
+import { readResident } from './repos/versions';
+import { Transaction, type Change, type WriteContext } from './transaction';
+
+/** What listeners learn after each commit, whether it was local or merged from sync. */
+export interface Commit {
+  types: ReadonlySet<RecordType>;
+  /** The trackers whose entries changed, by the id that the entries name. */
+  trackerIds: ReadonlySet<string>;
+  logged: readonly Entry[];
+}
+
+export interface Written<Result> {
+  result: Result;
+  /** Hand these to `revert` to undo the write. */
+  changes: readonly Change[];
+}
+
+export interface WriteOptions {
+  /** Sync and restore may bring more trackers than the free version makes. */
+  beyondLimit?: boolean;
+  /** Keeps the written records from being published until the job of this name releases them. */
+  heldBy?: string;
+}
+
+const DEVICE_ID_LENGTH = 10;
+
+/** Turns SQLite's failures into words for the user. */
+function explained(driver: Driver): Driver {
+  const explain = async (cause: unknown): Promise<never> => {
+    throw new Problem((await driver.isFull(cause)) ? 'storage.full' : 'storage.failed', undefined, { cause });
+  };
+  return {
+    ...driver,
+    all: <Row>(...query: Parameters<Driver['all']>) => driver.all<Row>(...query).catch(explain),
+    run: (...query) => driver.run(...query).catch(explain),
+    exec: (script) => driver.exec(script).catch(explain),
+  };
+}
+
+/** The only way to the database. Reads and writes take turns, so never call the store from inside one. */
+export class Store {
+  private queue: Promise<unknown> = Promise.resolve();
+  private readonly commits = createEmitter<Commit>();
+  readonly subscribe = this.commits.subscribe;
+  readonly deviceId: string;
+  readonly clock: Clock;
+
+  private constructor(
+    private readonly driver: Driver,
+    private readonly context: WriteContext,
+    /** As of the last commit. */
+    public catalog: Catalog,
+  ) {
+    this.deviceId = context.deviceId;
+    this.clock = context.clock;
+  }
+
+  static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
+    const driver = explained(connection);
+    await migrate(driver);
+    let deviceId = await readLocal<string>(driver, 'deviceId');
+    if (!deviceId) {
+      // Every version carries it, so it is short: the random end of an id.
+      deviceId = context.newId().slice(-DEVICE_ID_LENGTH);
+      await writeLocal(driver, 'deviceId', deviceId);
+    }
+    return new Store(driver, { ...context, deviceId }, catalogWith(EMPTY_CATALOG, await readResident(driver)));
+  }
+
+  read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
+    return this.inTurn(() => work({ sql: this.driver, catalog: this.catalog, clock: this.clock }));
+  }
+
+  /** Commits all of `work` or none of it. Memory changes only after the commit. */
+  write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
+    return this.inTurn(async () => {
+      const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
+      const result = await inTransaction(this.driver, async () => {
+        const value = await work(tx);
+        if (!options.beyondLimit) refusePastTrackerLimit(this.catalog, tx.catalog);
+        await tx.recount();
+        return value;
+      });
+      this.catalog = tx.catalog;
+      if (tx.changedTypes.size > 0)
+        this.commits.emit({ types: tx.changedTypes, trackerIds: tx.changedTrackerIds, logged: tx.logged });
+      return { result, changes: tx.changes };
+    });
+  }
+
+  /** Closes the connection once the work already asked for is done. */
+  close(): Promise<void> {
+    return this.inTurn(() => this.driver.close());
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.queue.then(work);
+    this.queue = turn.catch(() => undefined);
+    return turn;
+  }
+}

@@ -1,0 +1,170 @@
+import { dequal } from 'dequal';
+
+import type { Catalog } from '@/lib/catalog';
+import type { Locale } from '@/lib/locale';
+import { Problem } from '@/lib/problem';
+import type { Entry, Fields, NewFields, RecordType, Stored } from '@/lib/records';
+import { checkFields, EMPTY_BODY, fieldsOf, nextStamp, toBody, toRecord, type Version } from '@/lib/records/version';
+import type { Clock } from '@/platform/clock/types';
+
+import type { Sql } from './driver';
+import { VersionWriter, type Replacement } from './version-writer';
+
+export type Patch<T extends RecordType> = Partial<Fields<T> & { deletedAt: number | null }>;
+
+/** The fields that one write changed on one record, with their values on both sides. */
+export interface Change {
+  type: RecordType;
+  id: string;
+  before: Record<string, unknown>;
+  after: Record<string, unknown>;
+}
+
+export interface WriteContext {
+  clock: Clock;
+  deviceId: string;
+  newId(): string;
+  locale(): Locale;
+}
+
+/** What an action writes through. It stamps each version and notes what would undo it. */
+export class Transaction extends VersionWriter {
+  readonly changes: Change[] = [];
+  /** Entries that were just logged, as opposed to synced, imported or restored. Capture and automations follow these. */
+  readonly logged: Entry[] = [];
+  readonly now: number;
+  readonly locale: Locale;
+  readonly deviceId: string;
+  readonly newId: () => string;
+
+  constructor(sql: Sql, catalog: Catalog, context: WriteContext, heldBy: string | null) {
+    super(sql, catalog, context.clock, heldBy);
+    this.now = context.clock.now();
+    this.locale = context.locale();
+    this.deviceId = context.deviceId;
+    this.newId = context.newId;
+  }
+
+  async create<T extends RecordType>(type: T, fields: NewFields<T>): Promise<Stored<T>> {
+    const [record] = await this.createMany(type, [fields]);
+    return record;
+  }
+
+  createMany<T extends RecordType>(type: T, all: readonly NewFields<T>[]): Promise<Stored<T>[]> {
+    return this.insert(
+      type,
+      all.map((fields) => ({ id: this.newId(), fields })),
+      this.now,
+    );
+  }
+
+  /** Creates records under ids decided elsewhere, skipping each id that exists or ever did. */
+  async createOnce<T extends RecordType>(
+    type: T,
+    all: readonly { id: string; fields: NewFields<T> }[],
+    updatedAt: number = this.now,
+  ): Promise<Stored<T>[]> {
+    const known = await this.versionsById(
+      type,
+      all.map(({ id }) => id),
+    );
+    return this.insert(
+      type,
+      all.filter(({ id }) => !known.has(id)),
+      updatedAt,
+    );
+  }
+
+  /** Creates, overwrites or revives the record with a fixed id. */
+  async put<T extends RecordType>(type: T, id: string, fields: NewFields<T>): Promise<Stored<T>> {
+    const [created] = await this.createOnce(type, [{ id, fields }]);
+    return created ?? this.update(type, id, { ...checkFields(type, fields), deletedAt: null } as Patch<T>);
+  }
+
+  async update<T extends RecordType>(type: T, id: string, patch: Patch<T>): Promise<Stored<T>> {
+    const [record] = await this.updateMany(type, [id], () => patch);
+    if (!record) throw new Problem('storage.recordGone');
+    return record;
+  }
+
+  /** Writes only the records whose fields really change. Erased and missing ones are passed over. */
+  async updateMany<T extends RecordType>(
+    type: T,
+    ids: readonly string[],
+    patchFor: (record: Stored<T>) => Patch<T>,
+  ): Promise<Stored<T>[]> {
+    const replacements: Replacement[] = [];
+    for (const before of (await this.versionsById(type, ids)).values()) {
+      if (before.erasure) continue;
+      replacements.push({ before, after: this.patched(type, before, patchFor(toRecord(type, before))) });
+    }
+    await this.replace(
+      type,
+      replacements.filter(({ before, after }) => before !== after),
+    );
+    return replacements.map(({ after }) => toRecord(type, after));
+  }
+
+  async remove(type: RecordType, ids: readonly string[]): Promise<void> {
+    await this.updateMany(type, ids, (record) => ({ deletedAt: record.deletedAt ?? this.now }));
+  }
+
+  async restore(type: RecordType, ids: readonly string[]): Promise<void> {
+    await this.updateMany(type, ids, () => ({ deletedAt: null }));
+  }
+
+  /** Leaves bare tombstones of these records and all their children. It cannot be undone. */
+  async erase(type: RecordType, ids: readonly string[]): Promise<void> {
+    const erased = [...(await this.versionsById(type, ids)).values()].map((before): Replacement => ({
+      before,
+      after: { ...this.restamped(before), deletedAt: this.now, erasure: 'self', body: EMPTY_BODY },
+    }));
+    await this.replace(type, erased);
+    await this.stripOrphans();
+  }
+
+  /** Runs writes that undoing this transaction must leave alone. */
+  async beyondUndo<Result>(work: () => Promise<Result>): Promise<Result> {
+    const undoable = this.changes.length;
+    const result = await work();
+    this.changes.length = undoable;
+    return result;
+  }
+
+  private async insert<T extends RecordType>(
+    type: T,
+    all: readonly { id: string; fields: NewFields<T> }[],
+    updatedAt: number,
+  ): Promise<Stored<T>[]> {
+    const [before, after] = [{ deletedAt: this.now }, { deletedAt: null }];
+    const replacements: Replacement[] = [];
+    const records = all.map(({ id, fields }) => {
+      const checked = checkFields(type, fields);
+      const stamp = { id, updatedAt, deviceId: this.deviceId, deletedAt: null, erasure: null };
+      replacements.push({ before: undefined, after: { ...stamp, body: toBody(type, checked) } });
+      this.changes.push({ type, id, before, after });
+      return Object.assign(checked, stamp);
+    });
+    await this.replace(type, replacements);
+    return records;
+  }
+
+  private restamped(version: Version): Version {
+    return { ...version, updatedAt: nextStamp(this.now, version), deviceId: this.deviceId };
+  }
+
+  private patched(type: RecordType, version: Version, patch: object): Version {
+    const current: Record<string, unknown> = { ...fieldsOf(type, version), deletedAt: version.deletedAt };
+    const changed = Object.entries(patch).filter(
+      ([name, value]) => value !== undefined && !dequal(value, current[name]),
+    );
+    if (changed.length === 0) return version;
+
+    const before = Object.fromEntries(changed.map(([name]) => [name, current[name]]));
+    const after = Object.fromEntries(changed);
+    this.changes.push({ type, id: version.id, before, after });
+    const { deletedAt, ...fields } = { ...current, ...after };
+    const body = toBody(type, checkFields(type, fields));
+    return { ...this.restamped(version), deletedAt: deletedAt as number | null, body };
+  }
+}

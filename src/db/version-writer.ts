@@ -1,0 +1,141 @@
+import { catalogWith, type Catalog } from '@/lib/catalog';
+import { inBatches } from '@/lib/collections';
+import { isResident, RECORD_TYPES, RECORDS, type Entry, type RecordType } from '@/lib/records';
+import { compareVersions, EMPTY_BODY, type Version } from '@/lib/records/version';
+import { dayOf, type Day } from '@/lib/time/days';
+import type { Clock } from '@/platform/clock/types';
+
+import type { Sql } from './driver';
+import type { Reader } from './reader';
+import { dequeue, enqueue } from './repos/outbox';
+import { ENTRY_TYPES, recountDays, recountTrackers } from './repos/rollup';
+import { dropVersions, readOrphans, readVersions, writeVersions } from './repos/versions';
+
+const ROWS_A_STATEMENT = 5000;
+
+export interface Replacement {
+  before: Version | undefined;
+  after: Version;
+}
+
+/** Puts versions into their tables within one transaction, keeping the outbox, day totals and catalog in step. */
+export class VersionWriter implements Reader {
+  readonly changedTypes = new Set<RecordType>();
+  /** The trackers whose entries changed, by the id that the entries name. */
+  readonly changedTrackerIds = new Set<string>();
+  private staleDays = { entry: new Map<string, Set<Day>>(), connectedEntry: new Map<string, Set<Day>>() };
+  private countedWith: Catalog;
+
+  constructor(
+    readonly sql: Sql,
+    /** Includes this transaction's own writes. */
+    public catalog: Catalog,
+    readonly clock: Clock,
+    private readonly heldBy: string | null,
+  ) {
+    this.countedWith = catalog;
+  }
+
+  /** Takes in versions stamped elsewhere, where they beat ours. Returns those that did. */
+  async merge(type: RecordType, versions: readonly Version[], { publish = false } = {}): Promise<Version[]> {
+    const ours = await this.versionsById(
+      type,
+      versions.map((version) => version.id),
+    );
+    const winners = new Map<string, Version>();
+    for (const version of versions) {
+      const rival = winners.get(version.id) ?? ours.get(version.id);
+      if (!rival || compareVersions(version, rival) > 0) winners.set(version.id, version);
+    }
+    const won = [...winners.values()];
+    await this.replace(
+      type,
+      won.map((after) => ({ before: ours.get(after.id), after })),
+      publish,
+    );
+    return won;
+  }
+
+  /** Strips the content of every record whose parent is erased. */
+  async stripOrphans(): Promise<void> {
+    for (const type of RECORD_TYPES) {
+      let orphans: Version[];
+      do {
+        orphans = await readOrphans(this.sql, type, ROWS_A_STATEMENT);
+        const stripped = orphans.map((before): Replacement => ({
+          before,
+          after: { ...before, deletedAt: before.updatedAt, erasure: 'parent', body: EMPTY_BODY },
+        }));
+        await this.replace(type, stripped);
+      } while (orphans.length === ROWS_A_STATEMENT);
+    }
+  }
+
+  /** Removes records without a tombstone. Only for those that never left this device. */
+  async discard(type: RecordType, ids: readonly string[]): Promise<void> {
+    const versions = await readVersions(this.sql, type, ids);
+    await dropVersions(this.sql, type, ids);
+    await dequeue(this.sql, type, ids);
+    this.noteChanges(
+      type,
+      versions.map((before) => ({ before, after: { ...before, erasure: 'self' } })),
+    );
+  }
+
+  /** Brings day totals up to date. The store calls it before each commit; call it sooner to read totals mid-write. */
+  async recount(): Promise<void> {
+    const [before, after] = [this.countedWith, this.catalog];
+    const relabelled = [...before.relabels, ...after.relabels].filter(
+      (relabel) => !before.relabels.includes(relabel) || !after.relabels.includes(relabel),
+    );
+    for (const type of ENTRY_TYPES) {
+      const stale = [...this.staleDays[type]].flatMap(([id, days]) => [...days].map((day): [string, Day] => [id, day]));
+      if (stale.length > 0) await recountDays(this, type, stale);
+      this.staleDays[type].clear();
+    }
+    if (before.dayStart !== after.dayStart) await recountTrackers(this, 'all');
+    else if (relabelled.length > 0)
+      await recountTrackers(
+        this,
+        relabelled.flatMap((relabel) => relabel.trackerIds),
+      );
+    this.countedWith = after;
+  }
+
+  protected async versionsById(type: RecordType, ids: readonly string[]): Promise<Map<string, Version>> {
+    const versions = await readVersions(this.sql, type, ids);
+    return new Map(versions.map((version) => [version.id, version]));
+  }
+
+  protected async replace(type: RecordType, replacements: readonly Replacement[], publish = true): Promise<void> {
+    for (const batch of inBatches(replacements, ROWS_A_STATEMENT)) {
+      const versions = batch.map(({ after }) => after);
+      await writeVersions(this.sql, type, versions);
+      if (publish && !RECORDS[type].localOnly)
+        await enqueue(
+          this.sql,
+          type,
+          versions.map(({ id }) => id),
+          this.heldBy,
+        );
+    }
+    this.noteChanges(type, replacements);
+  }
+
+  private noteChanges(type: RecordType, replacements: readonly Replacement[]): void {
+    if (replacements.length === 0) return;
+    this.changedTypes.add(type);
+    if (isResident(type)) {
+      this.catalog = catalogWith(this.catalog, new Map([[type, replacements.map(({ after }) => after)]]));
+    }
+    if (type !== 'entry' && type !== 'connectedEntry') return;
+    const staleDays = this.staleDays[type];
+    for (const version of replacements.flatMap(({ before, after }) => [before, after])) {
+      if (!version || version.erasure) continue;
+      const entry: Entry = JSON.parse(version.body);
+      const days = staleDays.get(entry.trackerId) ?? new Set<Day>();
+      staleDays.set(entry.trackerId, days.add(dayOf(entry, this.catalog.dayStart)));
+      this.changedTrackerIds.add(entry.trackerId);
+    }
+  }
+}

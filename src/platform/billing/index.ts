@@ -1,0 +1,3 @@
+import type { Billing } from './types';
+
+export const billing: Billing | null = null;

@@ -1,0 +1,10 @@
+import { onResume } from './resume';
+import type { Lifecycle } from './types';
+
+export const lifecycle: Lifecycle = {
+  onResume,
+  onReconnect(listener) {
+    window.addEventListener('online', listener);
+    return () => window.removeEventListener('online', listener);
+  },
+};

@@ -1,0 +1,50 @@
+import { createEmitter } from '@/lib/emitter';
+
+import type { MediaStore } from './types';
+
+const writes = createEmitter<string>();
+const addresses = new Map<string, string>();
+
+const folder = async (): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle('media', { create: true });
+
+async function held(hash: string): Promise<File | null> {
+  try {
+    const file = await (await (await folder()).getFileHandle(hash)).getFile();
+    // A write that never finished leaves an empty file.
+    return file.size > 0 ? file : null;
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+    throw error;
+  }
+}
+
+export const media: MediaStore = {
+  async write(hash, bytes) {
+    if (await held(hash)) return;
+    const stream = await (await (await folder()).getFileHandle(hash, { create: true })).createWritable();
+    await stream.write(bytes as Uint8Array<ArrayBuffer>);
+    await stream.close();
+    writes.emit(hash);
+  },
+  async read(hash) {
+    const file = await held(hash);
+    return file && new Uint8Array(await file.arrayBuffer());
+  },
+  async uri(hash, mimeType) {
+    const file = addresses.has(hash) ? null : await held(hash);
+    if (file) addresses.set(hash, URL.createObjectURL(file.slice(0, file.size, mimeType)));
+    return addresses.get(hash) ?? null;
+  },
+  async list() {
+    const hashes: string[] = [];
+    for await (const hash of (await folder()).keys()) if (!hash.includes('.') && (await held(hash))) hashes.push(hash);
+    return hashes;
+  },
+  async remove(hash) {
+    URL.revokeObjectURL(addresses.get(hash) ?? '');
+    addresses.delete(hash);
+    if (await held(hash)) await (await folder()).removeEntry(hash);
+  },
+  onWrite: writes.subscribe,
+};

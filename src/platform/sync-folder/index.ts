@@ -1,0 +1,3 @@
+import type { SyncFolders } from './types';
+
+export const syncFolders: SyncFolders = {};

@@ -1,0 +1,3 @@
+import type { ViewImage } from './types';
+
+export const viewImage: ViewImage = {};

@@ -1,0 +1,35 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import type { Driver } from '@/db/driver';
+import { Store } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
+import { idMaker } from '@/lib/ids';
+import { localeFor } from '@/lib/locale';
+import type { Clock } from '@/platform/clock/types';
+import type { Crypto } from '@/platform/crypto/types';
+
+import { FakeClock } from '../fakes/clock';
+import { sqliteDriver } from './sqlite-driver';
+
+export const nodeCrypto: Crypto = {
+  randomBytes,
+  sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+};
+
+export function openStore({
+  clock = new FakeClock() as Clock,
+  driver = sqliteDriver() as Driver,
+  locale = 'en-US',
+} = {}) {
+  const resolved = localeFor(locale);
+  return Store.open(driver, { clock, newId: idMaker(clock.now, randomBytes), locale: () => resolved });
+}
+
+/** Commits one action and gives its result. */
+export async function act<Args extends unknown[], Result>(
+  store: Store,
+  action: (tx: Transaction, ...args: Args) => Promise<Result>,
+  ...args: Args
+) {
+  return (await store.write((tx) => action(tx, ...args))).result;
+}

@@ -1,0 +1,15 @@
+import { createInstance } from 'i18next';
+
+import type { Locale } from '@/lib/locale';
+import type { Translate } from '@/lib/problem';
+import en from '@/locales/en';
+import es from '@/locales/es';
+import { setUpTranslation } from '@/locales/set-up';
+
+/** The app's own strings, outside React. */
+export function translatorFor(locale: Locale): Translate {
+  const i18n = createInstance();
+  setUpTranslation(i18n, () => locale);
+  i18n.addResourceBundle(locale.language, 'translation', { en, es }[locale.language]);
+  return i18n.getFixedT(locale.language) as Translate;
+}
