@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Segmented } from '@/components/ui/segmented';
+import { Sheet } from '@/components/ui/sheet';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { notifyFailure } from '@/context/notices';
+import { setPreference, usePreference } from '@/context/preferences';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { SWITCHES, type BehaviourSwitch } from './behaviours';
+import { loadSampleData } from './sample';
+
+function BehaviourField({ label, behaviours, preference }: BehaviourSwitch): ReactNode {
+  const chosen = usePreference(preference);
+  const choices = behaviours.map((value) => ({ value, label: value }));
+  return (
+    <Field label={label}>
+      <Segmented
+        label={label}
+        choices={choices}
+        value={chosen}
+        onChange={(value) => setPreference(preference, value)}
+      />
+    </Field>
+  );
+}
+
+export function DevPanel(): ReactNode {
+  const app = useApp();
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const [loading, setLoading] = useState(false);
+
+  const load = async (): Promise<void> => {
+    setLoading(true);
+    await loadSampleData(app).catch(notifyFailure);
+    setLoading(false);
+    setOpen(false);
+  };
+
+  return (
+    <View role="complementary" aria-label="Development" style={styles.place}>
+      <Touchable label="Dev tools" onPress={() => setOpen(true)} hitSlop={12} style={styles.tab}>
+        <Icon name="construct" size={10} />
+      </Touchable>
+      {open && (
+        <Sheet title="Dev tools" onClose={() => setOpen(false)}>
+          <Button kind="main" icon="flask" label="Load sample data" busy={loading} onPress={load} />
+          {SWITCHES.map((behaviourSwitch) => (
+            <BehaviourField key={behaviourSwitch.label} {...behaviourSwitch} />
+          ))}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  place: { position: 'absolute', right: 0, top: '45%' },
+  tab: {
+    width: 14,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: RADIUS.xs,
+    borderBottomLeftRadius: RADIUS.xs,
+    backgroundColor: theme.strongLine,
+  },
+}));

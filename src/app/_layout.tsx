@@ -1,0 +1,4 @@
+export { Shell as default } from '@/components/nav/shell';
+
+// A link straight to a dialog or a pushed screen still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };

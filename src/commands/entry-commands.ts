@@ -1,0 +1,3 @@
+import type { Command } from './types';
+
+export const ENTRY_COMMANDS: Command[] = [];

@@ -1,0 +1,49 @@
+import type { IconName } from '@/constants/icons';
+import type { App } from '@/context/app';
+import type { Catalog, Tracker } from '@/lib/catalog';
+import type { MessageKey } from '@/lib/problem';
+
+/** What a command acts on: whatever was right-clicked, else what has focus, else what the screen shows. */
+export interface Subject {
+  trackerId?: string;
+  entryIds?: readonly string[];
+  cardId?: string;
+  checkinId?: string;
+  /** What only the view itself can do, by command id: start editing a cell, say. */
+  handlers?: Record<string, (() => void) | undefined>;
+}
+
+export interface CommandContext extends Subject {
+  app: App;
+  catalog: Catalog;
+  /** The subject's tracker, while it isn't deleted. */
+  tracker: Tracker | undefined;
+}
+
+export const BAR_MENUS = ['file', 'edit', 'view', 'tracker', 'go', 'help'] as const;
+export type BarMenu = (typeof BAR_MENUS)[number];
+export type ContextMenuKind = 'onTracker' | 'onEntry' | 'onCard' | 'onCheckin';
+
+export interface CommandChoice {
+  label: string;
+  checked?: boolean;
+  run(): void;
+}
+
+export interface Command {
+  id: string;
+  title: MessageKey;
+  /** A title that follows the subject: "Delete 3 Entries". */
+  titleFor?(context: CommandContext): string;
+  icon: IconName;
+  /** In tinykeys' spelling, such as "$mod+k". Menus show the first. */
+  keys?: string[];
+  /** Its place in each menu that lists it. A line is drawn wherever the hundreds change. */
+  menus?: Partial<Record<BarMenu | ContextMenuKind, number>>;
+  /** Where false, the menu bar disables it and everything else leaves it out. */
+  when?(context: CommandContext): boolean;
+  checked?(context: CommandContext): boolean;
+  /** Makes it a submenu, in place of `run`. */
+  choices?(context: CommandContext): CommandChoice[];
+  run?(context: CommandContext): unknown;
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Column } from '@/components/ui/stack';
+import { SwitchRow } from '@/components/ui/switch';
+import { MENU_DESTINATIONS } from '@/constants/destinations';
+import { goBack } from '@/context/navigation';
+import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useT } from '@/hooks/use-t';
+
+export function MenuSheet(): ReactNode {
+  const t = useT();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  return (
+    <Sheet isRoute title={t('common.menu')} onClose={() => goBack()}>
+      <Column>
+        {MENU_DESTINATIONS.map(({ href, title, icon }) => (
+          <ListRow key={href} icon={icon} title={t(title)} onPress={() => router.replace(href)} />
+        ))}
+        <SwitchRow
+          icon="eye-outline"
+          label={t('common.places.showHidden')}
+          value={showHidden}
+          onChange={(show) => setPreference(SHOW_HIDDEN, show)}
+        />
+      </Column>
+    </Sheet>
+  );
+}

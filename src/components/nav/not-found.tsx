@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useT } from '@/hooks/use-t';
+
+/** For an unknown address, or one whose record is gone. */
+export function NotFound(): ReactNode {
+  const t = useT();
+  return (
+    <Screen title={t('common.notFound.title')} back="/">
+      <EmptyState icon="compass-outline" title={t('common.notFound.heading')} text={t('common.notFound.text')}>
+        <Button kind="main" label={t('common.notFound.home')} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AfterFirstScreen } from '@/components/startup/after-first-screen';
+import { NoticeBar } from '@/components/ui/notice-bar';
+import { Column } from '@/components/ui/stack';
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Sidebar } from './sidebar';
+
+const PAGE = { headerShown: false, animation: 'slide_from_right' } as const;
+const OVERLAY = { headerShown: false, animation: 'none', presentation: 'transparentModal' } as const;
+
+export function Shell(): ReactNode {
+  const { wide } = useLayout();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const base = theme.dark ? DarkTheme : DefaultTheme;
+  const isOverlay = (name: string): boolean => name.startsWith('(sheets)') || (wide && name.startsWith('(forms)'));
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.page } }}>
+      <View style={[styles.shell, wide && { paddingTop: insets.top, backgroundColor: theme.card }]}>
+        {wide && <Sidebar />}
+        <Column fill role="main">
+          <Stack screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : PAGE)} />
+          <NoticeBar />
+        </Column>
+      </View>
+      <AfterFirstScreen />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ shell: { flex: 1, flexDirection: 'row' } });

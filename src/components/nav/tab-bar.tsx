@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { transition } from '@/components/anim/motion';
+import { Moving } from '@/components/anim/moving';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SECTIONS } from '@/constants/destinations';
+import { DURATION, RADIUS } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+const SLIDE = transition('left', DURATION.slide);
+const TAB_PERCENT = 100 / SECTIONS.length;
+
+export function TabBar({ routeName }: { routeName: string }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const active = SECTIONS.findIndex((section) => section.routeName === routeName);
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Moving motion={SLIDE} style={[styles.markerPlace, { left: `${active * TAB_PERCENT}%` }]}>
+        <View style={styles.marker} />
+      </Moving>
+      {SECTIONS.map(({ href, title, icon }, index) => {
+        const color = index === active ? theme.tint.text : theme.faint;
+        return (
+          <Touchable
+            key={href}
+            role="link"
+            label={t(title)}
+            aria-current={index === active && 'page'}
+            accessibilityState={{ selected: index === active }}
+            haptic="tick"
+            onPress={() => router.navigate(href)}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={24} color={color} />
+            <Text variant="fine" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+              {t(title)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.bar },
+  tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS.control },
+  name: { fontSize: 11, fontWeight: '600' },
+  markerPlace: { position: 'absolute', top: -1, width: `${TAB_PERCENT}%`, alignItems: 'center' },
+  marker: { width: 30, height: 3, borderRadius: RADIUS.round, backgroundColor: theme.tint.graphic },
+}));

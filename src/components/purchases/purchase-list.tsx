@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { Banner, FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/context/app';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useT } from '@/hooks/use-t';
+import { FREE_TRACKER_LIMIT, owns, type Locked } from '@/lib/purchases';
+import { PRODUCTS, type ProductId } from '@/lib/records/purchases';
+
+import { ProductRow } from './product-row';
+import { useShop } from './use-shop';
+
+const TONES = {
+  purchased: 'good',
+  restored: 'good',
+  cancelled: 'tint',
+  nothingToRestore: 'tint',
+  pending: 'warning',
+  failed: 'danger',
+  restoreFailed: 'danger',
+} as const;
+
+/** `wanted` is the unlock that the user has just run into. */
+export function PurchaseList({ wanted }: { wanted?: Locked['productId'] }): ReactNode {
+  const t = useT();
+  const shop = useShop();
+  const catalog = useCatalog();
+  const { billing } = useServices();
+  const leading: ProductId[] = wanted ? [wanted, 'pro'] : ['pro'];
+  const rowFor = (productId: ProductId): ReactNode => (
+    <ProductRow key={productId} productId={productId} shop={shop} prominent={productId === leading[0]} />
+  );
+  return (
+    <Column gap="md" aria-live="polite">
+      {wanted && !owns(catalog, wanted) && (
+        <Text tone="supporting">{t(`purchases.locked.${wanted}`, { limit: FREE_TRACKER_LIMIT })}</Text>
+      )}
+      {!billing && <Banner icon="phone-portrait-outline" text={t('purchases.onPhone')} />}
+      {shop.prices === 'unreachable' && (
+        <FailureBanner failure={{ key: 'purchases.unreachable' }} onRetry={shop.retry} />
+      )}
+      {shop.outcome && <Banner tone={TONES[shop.outcome]} text={t(`purchases.outcome.${shop.outcome}`)} />}
+      <ListCard>{leading.map(rowFor)}</ListCard>
+      <ListCard>{PRODUCTS.filter((productId) => !leading.includes(productId)).map(rowFor)}</ListCard>
+      <Button
+        kind="outlined"
+        icon="refresh"
+        label={t('purchases.restore')}
+        busy={shop.busy === 'restore'}
+        onPress={shop.restore}
+      />
+      <Text variant="fine" center>
+        {t('purchases.promise')}
+      </Text>
+    </Column>
+  );
+}

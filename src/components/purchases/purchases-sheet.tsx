@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Sheet } from '@/components/ui/sheet';
+import { goBack } from '@/context/navigation';
+import { useT } from '@/hooks/use-t';
+import { PRODUCTS } from '@/lib/records/purchases';
+
+import { PurchaseList } from './purchase-list';
+
+export function PurchasesSheet(): ReactNode {
+  const t = useT();
+  const params = useLocalSearchParams<{ for?: string }>();
+  const wanted = PRODUCTS.filter((productId) => productId !== 'pro').find((productId) => productId === params.for);
+  return (
+    <Sheet isRoute title={t('purchases.title')} width={520} onClose={() => goBack()}>
+      <PurchaseList wanted={wanted} />
+    </Sheet>
+  );
+}

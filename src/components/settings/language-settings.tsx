@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { RadioList } from '@/components/ui/radio-list';
+import { Section } from '@/components/ui/section';
+import { useServices } from '@/context/app';
+import { speak } from '@/context/language';
+import { notifyFailure } from '@/context/notices';
+import { LANGUAGE, setPreference, usePreference } from '@/context/preferences';
+import { useT } from '@/hooks/use-t';
+import { LANGUAGES, type Language } from '@/lib/locale';
+
+/** Each in its own words, so that it can be found from the other. */
+const OWN_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
+
+export function LanguageSettings(): ReactNode {
+  const t = useT();
+  const { device } = useServices();
+  const chosen = usePreference(LANGUAGE);
+
+  const choose = (language: Language | null): void => {
+    setPreference(LANGUAGE, language);
+    speak(language, device.locale()).catch(notifyFailure);
+  };
+
+  return (
+    <Section title={t('settings.tabs.language')} note={t('settings.language.regionNote')}>
+      <RadioList
+        label={t('settings.tabs.language')}
+        choices={[
+          { value: null, label: t('settings.language.system'), detail: OWN_NAMES[device.locale().language] },
+          ...LANGUAGES.map((language) => ({ value: language, label: OWN_NAMES[language] })),
+        ]}
+        value={chosen}
+        onChange={choose}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Screen } from '@/components/ui/screen';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
+import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
+import { useServices } from '@/context/app';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+const TABS_WIDTH = 190;
+
+/** Settings around one of its tabs: they run down the side of a wide window and across the top of a phone. */
+export function SettingsPage({ tab, children }: { tab: SettingsTab; children: ReactNode }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const theme = useTheme();
+  const { device } = useServices();
+  const { wide, dense, gutter } = useLayout();
+  const strip = useRef<ScrollView>(null);
+
+  const tabs = (
+    <View role="tablist" aria-label={t('common.places.settings')} style={wide ? styles.down : styles.across}>
+      {SETTINGS_TABS.map(({ name, icon }) => {
+        const color = name === tab ? theme.tint.text : theme.supporting;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={t(`settings.tabs.${name}`)}
+            aria-selected={name === tab}
+            haptic="tick"
+            onPress={() => router.setParams({ tab: name })}
+            onLayout={({ nativeEvent }) =>
+              name === tab && strip.current?.scrollTo({ x: nativeEvent.layout.x - 2 * THUMB, animated: false })
+            }
+            style={[styles.tab, dense && styles.dense, name === tab && styles.chosen]}
+          >
+            <Icon name={icon} size={18} color={color} />
+            <Text variant="medium" color={color}>
+              {t(`settings.tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+
+  const panel = (
+    <Column gap="xl" fill={wide} role="tabpanel" aria-label={t(`settings.tabs.${tab}`)}>
+      {children}
+      <Text variant="fine" center>
+        {t('settings.version', { version: device.appVersion })}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={t('common.places.settings')}
+      back={wide ? undefined : '/'}
+      maxWidth={WIDTHS.column + (wide ? TABS_WIDTH + SPACE.xl : 0)}
+    >
+      {wide ? (
+        <Row top gap="xl">
+          {tabs}
+          {panel}
+        </Row>
+      ) : (
+        <>
+          <ScrollView
+            ref={strip}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={[styles.strip, { marginHorizontal: -gutter }]}
+            contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: SPACE.xs }}
+          >
+            {tabs}
+          </ScrollView>
+          {panel}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  down: { width: TABS_WIDTH, gap: 2 },
+  across: { flexDirection: 'row', gap: SPACE.xs },
+  strip: { flexGrow: 0, marginVertical: -SPACE.xs },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: THUMB,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+  dense: { minHeight: 38 },
+  chosen: { backgroundColor: theme.tint.wash },
+}));

@@ -1,0 +1,18 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useApp } from '@/context/app';
+
+import { deferred } from './deferred';
+
+const Hosts = deferred('Hosts');
+
+/** Brings in the rest of the app once the first screen has had its data and a frame to show it in. */
+export function AfterFirstScreen(): ReactNode {
+  const { store } = useApp();
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const afterFrame = (then: () => void): void => void requestAnimationFrame(() => setTimeout(then));
+    afterFrame(() => void store.read(async () => afterFrame(() => afterFrame(() => setDue(true)))));
+  }, [store]);
+  return due && <Hosts />;
+}

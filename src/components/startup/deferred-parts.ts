@@ -1,0 +1,16 @@
+// All that the first screen doesn't need. It is one bundle, because code that two bundles share is loaded at start.
+
+export * from '@/components/capture/deferred';
+export * from '@/components/charts/deferred';
+export * from '@/components/dashboard/deferred';
+export * from '@/components/desktop/deferred';
+export * from '@/components/editor/deferred';
+export * from '@/components/entries/deferred';
+export * from '@/components/map/deferred';
+export { MenuSheet } from '@/components/nav/menu-sheet';
+export { PurchasesSheet } from '@/components/purchases/purchases-sheet';
+export { SettingsScreen } from '@/components/settings/settings-screen';
+export * from '@/components/sync/deferred';
+export * from '@/components/trackers/deferred';
+
+export { Hosts } from './hosts';

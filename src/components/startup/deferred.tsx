@@ -1,0 +1,31 @@
+import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { create } from 'zustand';
+
+import type * as Parts from './deferred-parts';
+
+type Name = keyof typeof Parts;
+
+const useParts = create<{ parts?: typeof Parts; failure?: unknown }>(() => ({}));
+
+function loadParts(): void {
+  import('./deferred-parts').then(
+    (parts) => useParts.setState({ parts, failure: undefined }),
+    (failure: unknown) => useParts.setState({ failure }),
+  );
+}
+
+/**
+ * A component from the bundle that loads just after the first screen. Unlike `lazy`, it draws in the same frame
+ * once that bundle is in. Call it outside components.
+ */
+export function deferred<Part extends Name>(name: Part): (props: ComponentProps<(typeof Parts)[Part]>) => ReactNode {
+  return function Deferred(props) {
+    const { parts, failure } = useParts();
+    useEffect(() => {
+      if (!parts) loadParts();
+    }, [parts]);
+    if (failure) throw failure;
+    const Loaded = parts?.[name] as ComponentType | undefined;
+    return Loaded && <Loaded {...(props as object)} />;
+  };
+}

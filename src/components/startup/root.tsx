@@ -1,0 +1,62 @@
+import { ExpoRoot } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Backdrop } from '@/components/theme/backdrop';
+import { ThemeProvider } from '@/components/theme/theme-provider';
+import { loadIcons } from '@/components/ui/icon';
+import { InputRoot } from '@/components/ui/keyboard';
+import { AppContext, openApp, ServicesContext, type App } from '@/context/app';
+import { asProblem } from '@/context/notices';
+import { Problem } from '@/lib/problem';
+import type { Services } from '@/platform/types';
+
+import { routes } from './routes';
+import { StartFailure } from './start-failure';
+
+const START_TIMEOUT_MS = 15_000;
+
+void preventAutoHideAsync();
+
+/** The whole app, on the services that its entry hands in. `children` are drawn above it. */
+export function Root({ services, children }: { services: Services; children?: ReactNode }): ReactNode {
+  const [started, setStarted] = useState<App | Problem>();
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setStarted(new Problem('storage.slow')), START_TIMEOUT_MS);
+    void Promise.all([openApp(services), loadIcons().catch(() => undefined)])
+      .then(([app]) => app, asProblem)
+      .then(setStarted)
+      .finally(() => clearTimeout(timer));
+    return () => clearTimeout(timer);
+  }, [services, attempt]);
+
+  useEffect(() => {
+    if (started) hide();
+  }, [started]);
+
+  return (
+    <ServicesContext value={services}>
+      <AppContext value={started instanceof Problem ? null : (started ?? null)}>
+        <ThemeProvider>
+          <InputRoot>
+            <SafeAreaProvider>
+              {started instanceof Problem ? (
+                <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
+              ) : started ? (
+                <>
+                  <ExpoRoot context={routes} />
+                  {children}
+                </>
+              ) : (
+                <Backdrop />
+              )}
+            </SafeAreaProvider>
+          </InputRoot>
+        </ThemeProvider>
+      </AppContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,13 @@
+* {
+  scrollbar-width: thin;
+  scrollbar-color: var(--scrollbar) transparent;
+}
+
+body {
+  -webkit-font-smoothing: antialiased;
+}
+
+:focus-visible:not(input, textarea) {
+  outline: 2px solid var(--focus);
+  outline-offset: 1px;
+}

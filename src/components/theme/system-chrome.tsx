@@ -1,0 +1,12 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+
+import { useTheme } from '@/hooks/use-theme';
+
+/** Gives the theme to what the system draws around the app. */
+export function SystemChrome(): ReactNode {
+  const theme = useTheme();
+  useEffect(() => void setBackgroundColorAsync(theme.page), [theme]);
+  return <StatusBar style={theme.dark ? 'light' : 'dark'} />;
+}

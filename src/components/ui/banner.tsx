@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import type { Message } from '@/lib/problem';
+
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+const ICONS = {
+  tint: 'information-circle',
+  good: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof ICONS;
+  icon?: IconName;
+  title?: string;
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ tone = 'tint', icon, title, text, action }: BannerProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <Row
+      gap="sm"
+      wrap
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: theme[tone].wash }]}
+    >
+      <Row gap="sm" top style={styles.words}>
+        <Icon name={icon ?? ICONS[tone]} size={18} color={theme[tone].text} />
+        <Column fill>
+          {title !== undefined && <Text variant="label">{title}</Text>}
+          <Text variant="small">{text}</Text>
+        </Column>
+      </Row>
+      {action && <Button size="small" {...action} style={{ backgroundColor: theme.card }} />}
+    </Row>
+  );
+}
+
+export function FailureBanner({ failure, onRetry }: { failure: Message | undefined; onRetry?(): void }): ReactNode {
+  const t = useT();
+  if (!failure) return null;
+  return (
+    <Banner
+      tone="danger"
+      text={t(failure.key, failure.params)}
+      action={onRetry && { label: t('common.tryAgain'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { justifyContent: 'flex-end', padding: SPACE.md, borderRadius: RADIUS.control },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+});

@@ -1,0 +1,45 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+
+export function Card({ style, ...props }: ViewProps): ReactNode {
+  const styles = useStyles();
+  return <View {...props} style={[styles.card, style]} />;
+}
+
+export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.divider, { marginLeft: inset }]} />;
+}
+
+/** One card that holds rows, with a line between each two. */
+export function ListCard({ children, inset }: { children: ReactNode; inset?: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.list}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={isValidElement(row) ? row.key : index}>
+          {index > 0 && <Divider inset={inset} />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: {
+    gap: SPACE.md,
+    paddingVertical: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+    boxShadow: SHADOW.low,
+  },
+  list: { gap: 0, paddingVertical: SPACE.xs },
+  divider: { height: 1, backgroundColor: theme.line },
+}));

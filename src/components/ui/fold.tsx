@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { transition } from '@/components/anim/motion';
+import { Moving } from '@/components/anim/moving';
+import { DURATION, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+
+import { Icon } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface FoldProps {
+  title: string;
+  hint?: string;
+  open: boolean;
+  onToggle(open: boolean): void;
+  children: ReactNode;
+}
+
+const TURN = transition('transform', DURATION.quick);
+
+export function Fold({ title, hint, open, onToggle, children }: FoldProps): ReactNode {
+  return (
+    <Column gap="md">
+      <Touchable
+        label={title}
+        aria-expanded={open}
+        haptic="tick"
+        pressedScale={0.985}
+        onPress={() => onToggle(!open)}
+        style={styles.header}
+      >
+        <Moving motion={TURN} style={{ transform: [{ rotate: open ? '90deg' : '0deg' }] }}>
+          <Icon name="chevron-forward" size={18} />
+        </Moving>
+        <Text variant="strong" tone="supporting">
+          {title}
+        </Text>
+        <Text variant="fine" fill numberOfLines={1}>
+          {hint}
+        </Text>
+      </Touchable>
+      {open && children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: THUMB, borderRadius: RADIUS.sm },
+});

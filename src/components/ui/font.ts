@@ -1,0 +1,2 @@
+/** Phones use the system's font. */
+export const FONT_FAMILY: string | undefined = undefined;

@@ -1,0 +1,62 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { goBack } from '@/context/navigation';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { Message } from '@/lib/problem';
+
+import { FailureBanner } from './banner';
+import { Button } from './button';
+import { Card } from './card';
+import { Screen } from './screen';
+import { Sheet, type SheetProps } from './sheet';
+import { Column } from './stack';
+
+interface FormScreenProps extends Pick<SheetProps, 'title' | 'subtitle' | 'aside' | 'width' | 'onKey' | 'children'> {
+  /** Where closing leads when the form was opened by a link. */
+  back: Href;
+  onSave(): void;
+  saveLabel?: string;
+  failure: Message | undefined;
+  /** Hints and other buttons, ahead of Save. */
+  footer?: ReactNode;
+}
+
+/** A route under `(forms)`: a pushed page on a phone and a dialog in a wide window. */
+export function FormScreen({
+  back,
+  onSave,
+  saveLabel,
+  failure,
+  footer,
+  children,
+  ...sheet
+}: FormScreenProps): ReactNode {
+  const t = useT();
+  const { wide } = useLayout();
+  const banner = <FailureBanner failure={failure} />;
+  const buttons = (
+    <>
+      {!wide && banner}
+      {footer}
+      <Button kind="main" size="large" icon="checkmark" label={saveLabel ?? t('common.save')} onPress={onSave} />
+    </>
+  );
+  return wide ? (
+    <Sheet {...sheet} isRoute onClose={() => goBack(back)} onSubmit={onSave} pinned={banner} footer={buttons}>
+      {children}
+    </Sheet>
+  ) : (
+    <Screen title={sheet.title} summary={sheet.subtitle} back={back} footer={buttons}>
+      {children}
+    </Screen>
+  );
+}
+
+/** Related fields: a card on a phone's page, and bare in a dialog. */
+export function FormGroup({ children }: { children: ReactNode }): ReactNode {
+  const { wide } = useLayout();
+  const fields = <Column gap="lg">{children}</Column>;
+  return wide ? fields : <Card>{fields}</Card>;
+}

@@ -1,0 +1,42 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+import { FONT_FAMILY } from './font';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A text input in the app's type and colours, with no box. Whatever holds it shows its focus. */
+export function Input({ label, style, ...props }: InputProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={theme.faint}
+      cursorColor={theme.tint.graphic}
+      keyboardAppearance={theme.dark ? 'dark' : 'light'}
+      autoComplete="off"
+      // Enter may be refused, and the correction is typed in the same field. The browser build lacks `submitBehavior`.
+      blurOnSubmit={false}
+      {...props}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    fontFamily: FONT_FAMILY,
+    fontSize: 15,
+    color: theme.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

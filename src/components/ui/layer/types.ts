@@ -1,0 +1,11 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+
+export interface LayerProps {
+  label: string;
+  onClose(): void;
+  /** It is the whole of a route that the navigator already shows above the screen behind. */
+  isRoute?: boolean;
+  /** Sees each key pressed inside it, before a text field does. */
+  onKey?(event: KeyboardEvent<HTMLElement>): void;
+  children: ReactNode;
+}

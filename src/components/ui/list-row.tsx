@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Column } from './stack';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
+  title: string;
+  detail?: string;
+  label?: string;
+  icon?: string;
+  color?: string;
+  /** In place of the chevron that a row has when it can be pressed. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, detail, label, icon, color, trailing, style, ...press }: ListRowProps): ReactNode {
+  const theme = useTheme();
+  const content = (
+    <>
+      {icon !== undefined && <IconTile icon={icon} color={color} />}
+      <Column fill>
+        <Text variant="strong">{title}</Text>
+        {detail !== undefined && <Text variant="fine">{detail}</Text>}
+      </Column>
+      {trailing === undefined && press.onPress ? (
+        <Icon name="chevron-forward" size={18} color={theme.faint} />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!press.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Touchable pressedScale={0.985} {...press} label={label ?? null} style={[styles.row, style]}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the card's padding, so that its hover shade has room around the content.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 52,
+    paddingVertical: SPACE.md - 2,
+    paddingHorizontal: SPACE.md,
+    marginHorizontal: -SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Image } from 'react-native';
+
+import mark from '@/assets/icons/mark.png';
+import { useTheme } from '@/hooks/use-theme';
+
+/** Four rising notches struck through, white on the tint. */
+export function Mark({ size }: { size: number }): ReactNode {
+  const theme = useTheme();
+  return (
+    <Image
+      source={mark}
+      alt=""
+      aria-hidden
+      style={{ width: size, height: size, borderRadius: size * 0.26, backgroundColor: theme.tint.fill }}
+    />
+  );
+}

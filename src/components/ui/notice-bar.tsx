@@ -1,0 +1,93 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { entrance } from '@/components/anim/motion';
+import { Moving } from '@/components/anim/moving';
+import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { notify, useNotice, type Notice } from '@/context/notices';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+import { Button } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const SHOWN_MS = 5000;
+const FAILURE_SHOWN_MS = 10_000;
+const CLEAR_OF_TABS_AND_BUTTON = 150;
+const RISE = entrance({ opacity: 0, transform: 'translateY(16px)' }, DURATION.quick);
+
+function Bar({ notice }: { notice: Notice }): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const [held, setHeld] = useState(false);
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
+  }, [notice]);
+
+  useEffect(() => {
+    if (held) return;
+    const timer = setTimeout(() => notify(null), notice.failure ? FAILURE_SHOWN_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice, held]);
+
+  return (
+    <Moving motion={RISE} style={styles.bar}>
+      {notice.failure && <Icon name="alert-circle" color={theme.danger.text} />}
+      <Text variant="medium" style={styles.text}>
+        {notice.text}
+      </Text>
+      {notice.action && (
+        <View onPointerEnter={() => setHeld(true)} onPointerLeave={() => setHeld(false)}>
+          <Button
+            kind="plain"
+            label={notice.action.label}
+            onPress={() => {
+              notify(null);
+              notice.action?.run();
+            }}
+            style={styles.action}
+          />
+        </View>
+      )}
+    </Moving>
+  );
+}
+
+export function NoticeBar(): ReactNode {
+  const styles = useStyles();
+  const { notice } = useNotice();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.place, { bottom: insets.bottom + (wide ? SPACE.xl : CLEAR_OF_TABS_AND_BUTTON) }]}
+    >
+      {notice && <Bar notice={notice} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  place: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+    minHeight: 52,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: theme.strongLine,
+    backgroundColor: theme.dark ? theme.inset : theme.card,
+    boxShadow: SHADOW.high,
+  },
+  text: { flexShrink: 1, maxWidth: 440, paddingVertical: SPACE.md },
+  action: { marginRight: -SPACE.sm },
+}));

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { transition } from '@/components/anim/motion';
+import { Moving } from '@/components/anim/moving';
+import { DURATION, RADIUS } from '@/constants/tokens';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+const GROW = transition('width', DURATION.slide);
+
+/** `share` runs from 0 to 1. */
+export function ProgressBar({ label, share, color }: { label: string; share: number; color?: string }): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const percent = Math.floor(Math.min(1, Math.max(0, share)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <Moving
+        motion={GROW}
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: color ?? theme.tint.graphic }]}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: theme.inset, overflow: 'hidden' },
+  bar: { height: '100%', borderRadius: RADIUS.round },
+}));

@@ -1,0 +1,118 @@
+import type { Href } from 'expo-router';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HeaderButtons } from '@/components/nav/header-buttons';
+import { useWindowTitle } from '@/components/nav/window-title';
+import { Backdrop } from '@/components/theme/backdrop';
+import { SPACE, THUMB, WIDTHS } from '@/constants/tokens';
+import { goBack } from '@/context/navigation';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+
+import { Boundary } from './boundary';
+import { IconButton } from './icon-button';
+import { AboveKeyboard, PageScroll } from './keyboard';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+export interface ScreenProps {
+  title: string;
+  summary?: string;
+  /** One of the four tabs, whose header has the search and menu buttons on a phone. */
+  isTab?: boolean;
+  /** Shows a back button, which leads here when there is nowhere to go back to. */
+  back?: Href;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  maxWidth?: number;
+  /** False where the content is a list that scrolls by itself. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  children: ReactNode;
+}
+
+const CLEAR_OF_FLOATING_BUTTON = 96;
+
+/** The frame of every page: safe areas, the title that scrolls away, and a centred column. */
+export function Screen({
+  title,
+  summary,
+  isTab,
+  back,
+  leading,
+  actions,
+  maxWidth = WIDTHS.column,
+  scrolls = true,
+  scrollRef,
+  footer,
+  floating,
+  children,
+}: ScreenProps): ReactNode {
+  const t = useT();
+  const { wide, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  useWindowTitle(title);
+
+  const column = [styles.column, { maxWidth: maxWidth + 2 * gutter, paddingHorizontal: gutter }];
+  const page = [column, styles.page, { paddingTop: wide ? SPACE.xl - SPACE.xs : SPACE.md }];
+  const content = (
+    <>
+      <Row gap="sm" style={styles.header}>
+        {back && (
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} style={styles.back} />
+        )}
+        {leading}
+        <Column fill>
+          <Text variant="heading" level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {summary !== undefined && <Text variant="fine">{summary}</Text>}
+        </Column>
+        {actions}
+        {isTab && !wide && <HeaderButtons />}
+      </Row>
+      <Boundary>{children}</Boundary>
+    </>
+  );
+
+  return (
+    <Backdrop
+      style={{ paddingTop: wide ? 0 : insets.top, paddingLeft: wide ? 0 : insets.left, paddingRight: insets.right }}
+    >
+      {scrolls ? (
+        <PageScroll
+          ref={scrollRef}
+          contentContainerStyle={[
+            page,
+            { paddingBottom: floating ? CLEAR_OF_FLOATING_BUTTON : SPACE.xl + insets.bottom },
+          ]}
+        >
+          {content}
+        </PageScroll>
+      ) : (
+        <Column fill style={page}>
+          {content}
+        </Column>
+      )}
+      {footer !== undefined && (
+        <AboveKeyboard>
+          <View style={[column, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.lg) }]}>{footer}</View>
+        </AboveKeyboard>
+      )}
+      {floating}
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center' },
+  page: { flexGrow: 1, gap: SPACE.lg },
+  header: { minHeight: THUMB },
+  back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { RadioGroup, radioProps, type ChoiceProps } from './radio-group';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const TRACK_PADDING = 3;
+
+/** A few choices side by side. Where they don't fit they wrap, so that none is hidden. */
+export function Segmented<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  style,
+}: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactNode {
+  const styles = useStyles();
+  const { dense } = useLayout();
+  const chosen = choices.findIndex((choice) => choice.value === value);
+  return (
+    <RadioGroup label={label} style={[styles.track, style]}>
+      {choices.map((choice, index) => (
+        <Touchable
+          key={choice.label}
+          label={choice.label}
+          {...radioProps(index, chosen)}
+          onPress={() => onChange(choice.value)}
+          hitSlop={TRACK_PADDING}
+          style={[styles.segment, dense && styles.dense, index === chosen && styles.chosen]}
+        >
+          <Text variant="label" tone={index === chosen ? 'tint' : 'supporting'}>
+            {choice.label}
+          </Text>
+        </Touchable>
+      ))}
+    </RadioGroup>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.inset,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: 52,
+    minHeight: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md - 2,
+    borderRadius: RADIUS.sm,
+  },
+  dense: { minHeight: 30 },
+  chosen: { backgroundColor: theme.card, boxShadow: SHADOW.low },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { entrance, MotionView } from '@/components/anim/motion';
+import { DURATION, RADIUS, SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { Column, Row } from './stack';
+
+// Most loads end before it shows, so nothing flickers.
+const SHOW_LATE = entrance({ opacity: 0 }, DURATION.quick, DURATION.quick);
+
+/** Stands for rows that are loading, or with `height` for one block. */
+export function Skeleton({ rows = 4, height }: { rows?: number; height?: number }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <MotionView accessible role="progressbar" aria-label={t('common.loading')} style={SHOW_LATE}>
+      {height !== undefined ? (
+        <View style={[styles.shape, { height }]} />
+      ) : (
+        Array.from({ length: rows }, (_, index) => (
+          <Row key={index} gap="md" style={styles.row}>
+            <View style={[styles.shape, styles.tile]} />
+            <Column fill gap="sm">
+              <View style={[styles.shape, styles.title]} />
+              <View style={[styles.shape, styles.detail]} />
+            </Column>
+          </Row>
+        ))
+      )}
+    </MotionView>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: { paddingVertical: SPACE.md },
+  shape: { borderRadius: RADIUS.control, backgroundColor: theme.inset },
+  tile: { width: 40, height: 40 },
+  title: { width: '58%', height: 13 },
+  detail: { width: '38%', height: 11 },
+}));

@@ -1,0 +1,62 @@
+import { colord } from 'colord';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { RadioGroup, radioProps, type Choice } from './radio-group';
+import { Touchable } from './touchable';
+
+interface SwatchesProps {
+  label: string;
+  /** By default the app's named colours. */
+  choices?: readonly Choice<string>[];
+  value: string | null;
+  onChange(color: string): void;
+  size?: number;
+}
+
+export function Swatches({ label, choices, value, onChange, size }: SwatchesProps): ReactNode {
+  const t = useT();
+  const theme = useTheme();
+  const { dense } = useLayout();
+  const colors =
+    choices ?? COLOR_NAMES.map((name) => ({ value: NAMED_COLORS[name], label: t(`common.colors.${name}`) }));
+  const chosen = colors.findIndex((color) => color.value === value);
+  const side = size ?? (dense ? 38 : THUMB);
+  return (
+    <RadioGroup label={label} style={styles.group}>
+      {colors.map((color, index) => (
+        <Touchable
+          key={color.value}
+          label={color.label}
+          {...radioProps(index, chosen)}
+          onPress={() => onChange(color.value)}
+          pressedScale={0.9}
+          style={[
+            styles.ring,
+            { width: side, height: side },
+            index === chosen && { borderColor: theme.accent(color.value).graphic },
+          ]}
+        >
+          <View style={[styles.disc, { backgroundColor: color.value, borderColor: theme.hover }]}>
+            {index === chosen && (
+              <Icon name="checkmark" size={18} color={colord(color.value).brightness() > 0.6 ? 'black' : 'white'} />
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </RadioGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.round },
+  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: RADIUS.round },
+});

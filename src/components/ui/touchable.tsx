@@ -1,0 +1,91 @@
+import { useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import { Platform, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+
+import { MotionPressable, transition } from '@/components/anim/motion';
+import { DURATION } from '@/constants/tokens';
+import { useServices } from '@/context/app';
+import { themedStyles } from '@/hooks/use-theme';
+import type { Haptic } from '@/platform/haptics/types';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** What a screen reader says. Null where the text inside already says it all. */
+  label: string | null;
+  onPress?(): void;
+  pressedScale?: number;
+  haptic?: Haptic | null;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+const SHRINK = transition('transform', DURATION.press);
+
+/** Anything that can be pressed, with its hover, pressed, focus and disabled states. */
+export function Touchable({
+  label,
+  onPress,
+  pressedScale = 0.97,
+  haptic = 'tap',
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps): ReactNode {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const [hovered, setHovered] = useState(false);
+  const [pressed, setPressed] = useState(false);
+
+  const press = (): void => {
+    if (haptic) haptics(haptic);
+    onPress?.();
+  };
+
+  // The browser build presses only buttons with Space.
+  const pressWithSpace = (event: KeyboardEvent<HTMLElement>): void => {
+    props.onKeyDown?.(event);
+    if (event.key !== ' ' || role === 'button' || props.disabled || event.target !== event.currentTarget) return;
+    event.preventDefault();
+    press();
+  };
+
+  return (
+    <MotionPressable
+      {...props}
+      role={role}
+      aria-label={label ?? undefined}
+      onPress={press}
+      onKeyDown={pressWithSpace}
+      onHoverIn={(event) => {
+        setHovered(true);
+        props.onHoverIn?.(event);
+      }}
+      onHoverOut={(event) => {
+        setHovered(false);
+        props.onHoverOut?.(event);
+      }}
+      onPressIn={(event) => {
+        setPressed(true);
+        props.onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setPressed(false);
+        props.onPressOut?.(event);
+      }}
+      style={[
+        style,
+        SHRINK,
+        hovered && !props.disabled && styles.hovered,
+        pressed && { opacity: 0.85, transform: [{ scale: pressedScale }] },
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  hovered: Platform.select({
+    web: { backgroundImage: `linear-gradient(${theme.hover}, ${theme.hover})` },
+    default: { opacity: 0.9 },
+  }),
+  disabled: { opacity: 0.5 },
+}));

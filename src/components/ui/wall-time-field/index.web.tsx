@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Field, useFieldBox } from '@/components/ui/field';
+import { FONT_FAMILY } from '@/components/ui/font';
+import { useTheme } from '@/hooks/use-theme';
+
+import type { WallTimeFieldProps } from './types';
+
+// A year is typed a digit at a time, so "0202" is on its way to a date and not one yet.
+const DATES = { min: '1900-01-01', max: '2999-12-31' };
+
+export function WallTimeField({ part, value, onChange, ...field }: WallTimeFieldProps): ReactNode {
+  const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  const [unfinished, setUnfinished] = useState<string | null>(null);
+  const box = useFieldBox({ focused, invalid: field.error !== undefined });
+  const iso = new Date(value).toISOString();
+  const parts = { date: iso.slice(0, 10), time: iso.slice(11, 16) };
+
+  return (
+    <Field {...field}>
+      <View style={box}>
+        <input
+          type={part}
+          required
+          {...(part === 'date' && DATES)}
+          aria-label={field.label}
+          value={unfinished ?? parts[part]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            setUnfinished(null);
+          }}
+          onChange={({ target }) => {
+            setUnfinished(target.validity.valid ? null : target.value);
+            const typed = { ...parts, [part]: target.value };
+            if (target.validity.valid) onChange(Date.parse(`${typed.date}T${typed.time}Z`));
+          }}
+          style={{
+            flex: 1,
+            minWidth: 0,
+            alignSelf: 'stretch',
+            border: 0,
+            outline: 0,
+            background: 'none',
+            color: theme.text,
+            font: `15px ${FONT_FAMILY}`,
+          }}
+        />
+      </View>
+    </Field>
+  );
+}

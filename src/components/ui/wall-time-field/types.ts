@@ -1,0 +1,9 @@
+import type { FieldProps } from '@/components/ui/field';
+
+export interface WallTimeFieldProps extends FieldProps {
+  /** Which part of the value it edits. The other part is kept. */
+  part: 'date' | 'time';
+  /** What a wall clock shows, as milliseconds to be read in UTC. */
+  value: number;
+  onChange(wall: number): void;
+}

@@ -1,0 +1,26 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { create } from 'zustand';
+
+import type { Language, Locale } from '@/lib/locale';
+import type { Message, Translate } from '@/lib/problem';
+import { loadStrings } from '@/locales';
+import { setUpTranslation } from '@/locales/set-up';
+
+/** The app's language with the device's region. `speak` fills it before the first screen. */
+export const useLocale = create<Locale>(() => ({}) as Locale);
+
+setUpTranslation(i18next.use(initReactI18next), useLocale.getState);
+
+export async function speak(language: Language | null, system: Locale): Promise<void> {
+  const chosen = language ?? system.language;
+  if (!i18next.hasResourceBundle(chosen, 'translation')) {
+    i18next.addResourceBundle(chosen, 'translation', await loadStrings(chosen));
+  }
+  await i18next.changeLanguage(chosen);
+  useLocale.setState({ ...system, language: chosen }, true);
+}
+
+/** For code outside components, which use `useT` so that they follow a change of language. */
+export const translate = i18next.t.bind(i18next) as Translate;
+export const say = (message: Message): string => translate(message.key, message.params);

@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import { Problem } from '@/lib/problem';
+
+import { say } from './language';
+
+export interface Notice {
+  text: string;
+  failure?: boolean;
+  action?: { label: string; run(): void };
+}
+
+/** What the bar at the foot of the window shows. There is one notice at a time. */
+export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+export const notify = (notice: Notice | null): void => useNotice.setState({ notice });
+
+/** Anything thrown, as words for the user. What isn't a `Problem` is a fault of ours, and is logged. */
+export function asProblem(error: unknown): Problem {
+  if (error instanceof Problem && error.key !== 'storage.failed') return error;
+  console.error(error instanceof Problem ? error.cause : error);
+  return error instanceof Problem ? error : new Problem('common.unexpected', undefined, { cause: error });
+}
+
+export const notifyFailure = (error: unknown): void => notify({ text: say(asProblem(error)), failure: true });

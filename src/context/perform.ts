@@ -1,0 +1,35 @@
+import type { Transaction } from '@/db/transaction';
+import type { Message } from '@/lib/problem';
+
+import type { App } from './app';
+import { remember, travel } from './history';
+import { translate } from './language';
+import { notify } from './notices';
+import { showRefusal } from './refusals';
+
+/** Something that the user does to their data. */
+export interface Deed<Result> {
+  /** Follows "Undo" in the Edit menu. */
+  name: Message;
+  write(tx: Transaction): Promise<Result>;
+  /** Shown in the notice bar, beside Undo. */
+  notice?(result: Result): string;
+}
+
+/** Commits a deed as one undoable step. Throws what the write path refuses. */
+export async function commit<Result>(app: App, deed: Deed<Result>): Promise<Result> {
+  const { result, changes } = await app.store.write(deed.write);
+  if (changes.length === 0) return result;
+  const step = { name: deed.name, changes };
+  remember(step);
+  if (deed.notice) {
+    const undo = { label: translate('common.undo'), run: () => void travel(app, 'undo', step) };
+    notify({ text: deed.notice(result), action: undo });
+  }
+  return result;
+}
+
+/** `commit` for a button or command with no form to show a refusal in. */
+export function perform<Result>(app: App, deed: Deed<Result>): Promise<Result | undefined> {
+  return commit(app, deed).catch((error: unknown) => void showRefusal(error));
+}

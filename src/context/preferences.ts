@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+import type { Language } from '@/lib/locale';
+import type { Period } from '@/lib/time/periods';
+import type { Preferences } from '@/platform/preferences/types';
+
+/** A setting of this device alone, kept across restarts. */
+export interface Preference<Value> {
+  name: string;
+  initial: Value;
+}
+
+/** Null follows the system. */
+export const LANGUAGE: Preference<Language | null> = { name: 'language', initial: null };
+export const PERIOD: Preference<Period> = { name: 'period', initial: 'week' };
+export const SHOW_HIDDEN: Preference<boolean> = { name: 'showHidden', initial: false };
+
+const useValues = create<Record<string, unknown>>(() => ({}));
+
+const valueIn = <Value>(values: Record<string, unknown>, { name, initial }: Preference<Value>): Value =>
+  (values[name] as Value | undefined) ?? initial;
+
+export const usePreference = <Value>(preference: Preference<Value>): Value =>
+  useValues((values) => valueIn(values, preference));
+
+export const readPreference = <Value>(preference: Preference<Value>): Value =>
+  valueIn(useValues.getState(), preference);
+
+export function setPreference<Value>(preference: Preference<Value>, value: Value): void {
+  if (readPreference(preference) !== value) useValues.setState({ [preference.name]: value });
+}
+
+export async function keepPreferencesIn(storage: Preferences): Promise<void> {
+  // Preferences are conveniences: storage that fails must not stop the app.
+  useValues.setState(await storage.load().catch(() => ({})));
+  useValues.subscribe((values) => void storage.save(values).catch(() => undefined));
+}

@@ -1,0 +1,31 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/context/app';
+import { useLocale } from '@/context/language';
+import { settingValue, WEEK_START } from '@/lib/settings';
+import { dayOf, MINUTE, momentNow } from '@/lib/time/days';
+import type { Calendar } from '@/lib/time/periods';
+
+import { useCatalog } from './use-catalog';
+
+/** Today, which moves on while the app stays open, and the user's day and week starts. */
+export function useCalendar(): Calendar {
+  const { clock, lifecycle } = useServices();
+  const { dayStart, records } = useCatalog();
+  const { firstWeekday } = useLocale();
+
+  const watchTime = useCallback(
+    (check: () => void) => {
+      const timer = setInterval(check, MINUTE);
+      const stopResume = lifecycle.onResume(check);
+      return () => {
+        clearInterval(timer);
+        stopResume();
+      };
+    },
+    [lifecycle],
+  );
+  const today = useSyncExternalStore(watchTime, () => dayOf(momentNow(clock), dayStart));
+  const weekStart = settingValue(records, WEEK_START) ?? firstWeekday;
+  return { today, dayStart, weekStart };
+}

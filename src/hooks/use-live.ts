@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+
+import { useApp } from '@/context/app';
+import { asProblem } from '@/context/notices';
+import type { Reader } from '@/db/reader';
+import type { Commit } from '@/db/store';
+import type { Tracker } from '@/lib/catalog';
+import type { Problem } from '@/lib/problem';
+import type { RecordType } from '@/lib/records';
+
+import { useStable } from './use-stable';
+
+export interface Watch {
+  /** Run again when these trackers' entries, or the way they are read, change. */
+  trackers?: readonly Tracker[] | 'all';
+  types?: readonly RecordType[];
+}
+
+export interface Live<Data, Args = unknown> {
+  /** The answer for the present arguments, or undefined until there is one. */
+  data: Data | undefined;
+  /** The last answer with the arguments it was for, to keep on screen while the next one loads. */
+  last: { data: Data; args: Args } | undefined;
+  error: Problem | undefined;
+  retry(): void;
+}
+
+const SHAPES_READINGS: readonly RecordType[] = ['unit', 'relabel', 'merge', 'setting', 'tracker', 'option'];
+
+function touches({ types, trackerIds }: Commit, watch: Watch): boolean {
+  if (watch.types?.some((type) => types.has(type))) return true;
+  if (!watch.trackers) return false;
+  if (SHAPES_READINGS.some((type) => types.has(type))) return true;
+  if (watch.trackers === 'all') return trackerIds.size > 0;
+  return watch.trackers.some((tracker) =>
+    tracker.kind === 'calculated' ? trackerIds.size > 0 : tracker.memberIds.some((id) => trackerIds.has(id)),
+  );
+}
+
+/**
+ * Runs a query now and again after each commit that it watches, local or synced.
+ * `load` must be a module's own function; `args` and `watch` are compared by content.
+ */
+export function useLive<Args extends unknown[], Data>(
+  load: (reader: Reader, ...args: Args) => Promise<Data>,
+  args: NoInfer<Args>,
+  watch: Watch,
+): Live<Data, Args> {
+  const { store } = useApp();
+  const [attempt, setAttempt] = useState(0);
+  const query = useStable({ load, args, watch, attempt });
+  const [answer, setAnswer] = useState<{ query: typeof query; data: Data; args: Args }>();
+  const [failure, setFailure] = useState<{ query: typeof query; error: Problem }>();
+
+  useEffect(() => {
+    let wanted = true;
+    let waiting = false;
+    const run = (): void => {
+      // A run that is still waiting its turn will see this commit too.
+      if (waiting) return;
+      waiting = true;
+      store
+        .read(async (reader) => {
+          waiting = false;
+          if (!wanted) return;
+          const data = await query.load(reader, ...query.args);
+          if (wanted) setAnswer({ query, data, args: query.args });
+          setFailure(undefined);
+        })
+        .catch((error: unknown) => wanted && setFailure({ query, error: asProblem(error) }));
+    };
+    run();
+    const unsubscribe = store.subscribe((commit) => touches(commit, query.watch) && run());
+    return () => {
+      wanted = false;
+      unsubscribe();
+    };
+  }, [store, query]);
+
+  return {
+    data: answer?.query === query ? answer.data : undefined,
+    last: answer,
+    error: failure?.query === query ? failure.error : undefined,
+    retry: () => setAttempt(attempt + 1),
+  };
+}

@@ -1,0 +1,52 @@
+import { button, dialog, expect, expectAccessible, goToSection, test } from './support/test';
+
+const title = (page) => page.getByRole('heading', { level: 1 }).first();
+
+test('each section has its own address, and Back retraces them', async ({ page }) => {
+  await page.goto('/trackers');
+  await goToSection(page, 'Charts');
+  await goToSection(page, 'Check-ins');
+  await expect(page).toHaveURL(/\/checkins$/);
+  await expectAccessible(page);
+  await page.goBack();
+  await expect(title(page)).toHaveText('Charts');
+  await expect(page).toHaveTitle('Charts · Notchbook');
+  await page.goBack();
+  await expect(title(page)).toHaveText('Trackers');
+});
+
+test('the menu button leads to Settings, and Back returns to the tab @phone', async ({ page }) => {
+  await page.goto('/charts');
+  await button(page, 'Menu').click();
+  await button(dialog(page, 'Menu'), 'Settings').click();
+  await expect(title(page)).toHaveText('Settings');
+  await button(page, 'Back').click();
+  await expect(title(page)).toHaveText('Charts');
+});
+
+test('the language changes at once and survives a restart', async ({ page }) => {
+  await page.goto('/settings/general');
+  await page.getByRole('tab', { name: 'Language' }).click();
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await expect(title(page)).toHaveText('Ajustes');
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'Español' })).toBeChecked();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+  await expectAccessible(page);
+});
+
+test('the start of the day is kept in the database', async ({ page }) => {
+  await page.goto('/settings/general');
+  await button(page, 'Day starts at: Midnight').click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^4:00\sAM$/ }).click();
+  await expect(page.getByRole('button', { name: /Day starts at: 4:00\sAM/ })).toBeFocused();
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Day starts at: 4:00\sAM/ })).toBeVisible();
+});
+
+test('an unknown address offers a way home', async ({ page }) => {
+  await page.goto('/no/such/place');
+  await button(page, 'Go to Dashboard').click();
+  await expect(page).toHaveURL(/\/$/);
+});

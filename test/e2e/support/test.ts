@@ -1,0 +1,35 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+/** Collects a page's console errors and uncaught exceptions. */
+export function watchErrors(page, errors = []) {
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  return errors;
+}
+
+export const test = base.extend({
+  baseURL: process.env.APP_URL,
+  /** Errors that a test provokes on purpose, such as a refused request. */
+  expectedErrors: [null, { option: true }],
+  page: async ({ page, expectedErrors }, run) => {
+    const errors = watchErrors(page);
+    await run(page);
+    expect(errors.filter((error) => !expectedErrors?.test(error))).toEqual([]);
+  },
+});
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+export const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect(violations.map(({ id, nodes }) => ({ id, at: nodes.map((node) => node.html.slice(0, 200)) }))).toEqual([]);
+}
+
+export async function goToSection(page, name) {
+  await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+}
