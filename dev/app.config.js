@@ -6,5 +6,7 @@ const config = JSON.parse(JSON.stringify(release), fromRoot);
 
 module.exports = {
   ...config,
-  plugins: [['expo-router', { root: '../src/app' }]],
+  plugins: [],
+  web: { ...config.web, favicon: '../public/icons/favicon.png' },
+  experiments: { ...config.experiments, typedRoutes: false },
 };
