@@ -8,8 +8,14 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
+    <!-- Connections stay open because web sources and weather read addresses that the user types. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; font-src 'self' data:; media-src blob:; connect-src 'self' http: https: blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'"
+    />
     <title>Notchbook</title>
     <link rel="icon" href="/icons/favicon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html {
         background: light-dark(#f5f7fb, #0b1120);

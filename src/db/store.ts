@@ -99,9 +99,11 @@ export class Store {
     });
   }
 
-  /** Closes the connection once the work already asked for is done. */
+  /** Closes the connection once the work already asked for is done. Later work never starts. */
   close(): Promise<void> {
-    return this.inTurn(() => this.driver.close());
+    const closed = this.inTurn(() => this.driver.close());
+    this.queue = new Promise(() => undefined);
+    return closed;
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -6,6 +6,7 @@ import { database } from './database';
 import { device } from './device';
 import { files } from './files';
 import { haptics } from './haptics';
+import { installation } from './installation';
 import { lifecycle } from './lifecycle';
 import { media } from './media';
 import { preferences } from './preferences';
@@ -22,6 +23,7 @@ export const deviceServices: Services = {
   device,
   files,
   haptics,
+  installation,
   lifecycle,
   media,
   preferences,

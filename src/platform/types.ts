@@ -6,6 +6,7 @@ import type { Database } from './database/types';
 import type { Device } from './device/types';
 import type { Files } from './files/types';
 import type { Haptics } from './haptics/types';
+import type { Installation } from './installation/types';
 import type { Lifecycle } from './lifecycle/types';
 import type { MediaStore } from './media/types';
 import type { Preferences } from './preferences/types';
@@ -22,6 +23,7 @@ export interface Services {
   device: Device;
   files: Files;
   haptics: Haptics;
+  installation: Installation | null;
   lifecycle: Lifecycle;
   media: MediaStore;
   preferences: Preferences;

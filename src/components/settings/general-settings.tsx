@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { changeSetting } from '@/actions/settings';
 import { DesktopSettings } from '@/components/desktop/desktop-settings';
+import { InstallSettings } from '@/components/install/install-settings';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
@@ -57,6 +58,7 @@ export function GeneralSettings(): ReactNode {
         </Card>
       </Section>
       <DesktopSettings />
+      {app.services.installation && <InstallSettings installation={app.services.installation} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ export * from '@/components/editor/deferred';
 export * from '@/components/entries/deferred';
 export * from '@/components/map/deferred';
 export { MenuSheet } from '@/components/nav/menu-sheet';
+export * from '@/components/palette/deferred';
 export { PurchasesSheet } from '@/components/purchases/purchases-sheet';
 export { SettingsScreen } from '@/components/settings/settings-screen';
 export * from '@/components/sync/deferred';

@@ -13,11 +13,12 @@ interface EmptyStateProps {
   text?: string;
   /** For inside a card. */
   compact?: boolean;
+  level?: 1 | 2;
   /** Buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, compact, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, text, compact, level = 2, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   return (
@@ -25,7 +26,7 @@ export function EmptyState({ icon, title, text, compact, children }: EmptyStateP
       <View style={[styles.disc, compact && styles.smallDisc]}>
         <Icon name={icon} size={compact ? 26 : 34} color={theme.tint.graphic} />
       </View>
-      <Text variant={compact ? 'subheading' : 'title'} level={compact ? undefined : 2} center>
+      <Text variant={compact ? 'subheading' : 'title'} level={compact ? undefined : level} center>
         {title}
       </Text>
       {text !== undefined && (

@@ -8,6 +8,7 @@ import editor from './editor';
 import entries from './entries';
 import install from './install';
 import map from './map';
+import palette from './palette';
 import purchases from './purchases';
 import settings from './settings';
 import storage from './storage';
@@ -27,6 +28,7 @@ export default {
   entries,
   install,
   map,
+  palette,
   purchases,
   settings,
   storage,

@@ -2,28 +2,15 @@ import { Problem } from '@/lib/problem';
 
 import { openDriver } from './expo-driver';
 import type { Database } from './types';
+import { handOver, holdLock } from './window-lock';
 
-const LOCK = 'notchbook-database';
 // Long enough for a page that is reloading to let go.
-const LOCK_WAIT_MS = 1000;
+const LOCK_WAIT_MS = 1500;
 const FILES_WAIT_MS = 14_000;
 const FILES_POLL_MS = 25;
 const NEARLY_FULL_BYTES = 16 * 1024 * 1024;
 
-let locked = false;
-
-/** Holds the lock until the page goes, as SQLite's worker does its files. */
-function holdLock(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    navigator.locks
-      .request(LOCK, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
-        locked = true;
-        resolve();
-        return new Promise<never>(() => undefined);
-      })
-      .catch(() => reject(new Problem('storage.openElsewhere')));
-  });
-}
+let workerHoldsFiles = false;
 
 async function waitUntilWritable(file: FileSystemFileHandle, deadline: number): Promise<void> {
   for (;;) {
@@ -53,10 +40,13 @@ async function isFull(): Promise<boolean> {
 
 export const database: Database = {
   async open() {
-    if (!locked) {
-      await holdLock();
-      await waitForFiles();
-    }
+    // A free lock is taken without a timer, which a busy start could outrun.
+    const locked =
+      (await holdLock({ ifAvailable: true })) || (await holdLock({ signal: AbortSignal.timeout(LOCK_WAIT_MS) }));
+    if (!locked) throw new Problem('storage.openElsewhere');
+    if (!workerHoldsFiles) await waitForFiles();
+    workerHoldsFiles = true;
     return openDriver('PRAGMA journal_mode = TRUNCATE;', isFull);
   },
+  handOver,
 };

@@ -1,0 +1,12 @@
+import type { Command } from './types';
+
+export const INSTALL_COMMANDS: Command[] = [
+  {
+    id: 'install',
+    title: 'install.command',
+    icon: 'download-outline',
+    menus: { help: 200 },
+    when: ({ app }) => app.services.installation?.state().canInstall ?? false,
+    run: ({ app }) => app.services.installation?.install(),
+  },
+];

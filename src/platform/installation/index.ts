@@ -1,0 +1,3 @@
+import type { Installation } from './types';
+
+export const installation: Installation | null = null;

@@ -1,0 +1,80 @@
+import { Workbox } from 'workbox-window';
+import { createStore } from 'zustand';
+
+import { createEmitter } from '@/lib/emitter';
+
+import type { Installation, InstallationState, Launch } from './types';
+
+interface InstallPrompt extends Event {
+  prompt(): Promise<unknown>;
+}
+
+declare global {
+  interface Window {
+    launchQueue?: {
+      setConsumer(consume: (launch: { targetURL?: string; files: FileSystemFileHandle[] }) => void): void;
+    };
+  }
+}
+
+const ownWindow = window.matchMedia('(display-mode: standalone)');
+const state = createStore<InstallationState>(() => ({
+  installed: ownWindow.matches,
+  canInstall: false,
+  updateReady: false,
+  storageKept: false,
+}));
+const launches = createEmitter<Launch>();
+let installPrompt: InstallPrompt | undefined;
+let worker: Workbox | undefined;
+
+const keepStorage = async (): Promise<void> => state.setState({ storageKept: await navigator.storage.persist() });
+
+// The browser sends this once, often before the app has started.
+window.addEventListener('beforeinstallprompt', (event) => {
+  event.preventDefault();
+  installPrompt = event as InstallPrompt;
+  state.setState({ canInstall: true });
+});
+
+window.addEventListener('appinstalled', () => {
+  state.setState({ installed: true, canInstall: false });
+  void keepStorage();
+});
+
+function startWorker(): Workbox {
+  const started = new Workbox('/service-worker.js');
+  started.addEventListener('waiting', () => state.setState({ updateReady: true }));
+  // With the server stopped both fail, and the installed version goes on as it is.
+  started.register().catch(() => undefined);
+  window.addEventListener('focus', () => void started.update().catch(() => undefined));
+  return started;
+}
+
+export const installation: Installation | null = {
+  start() {
+    worker ??= startWorker();
+    void keepStorage();
+    window.launchQueue?.setConsumer(async ({ targetURL = '/', files }) => {
+      const { pathname, search } = new URL(targetURL, location.origin);
+      launches.emit({ path: pathname + search, files: await Promise.all(files.map((file) => file.getFile())) });
+    });
+  },
+  state: state.getState,
+  subscribe: state.subscribe,
+  async install() {
+    state.setState({ canInstall: false });
+    await installPrompt?.prompt();
+  },
+  update() {
+    worker?.addEventListener('controlling', () => location.reload());
+    worker?.messageSkipWaiting();
+  },
+  restart: () => location.reload(),
+  onLaunch: launches.subscribe,
+  askBeforeClosing() {
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
+};

@@ -1,0 +1,28 @@
+export interface InstallationState {
+  installed: boolean;
+  canInstall: boolean;
+  updateReady: boolean;
+  /** The browser has promised not to clear the app's storage to make room. */
+  storageKept: boolean;
+}
+
+/** What the system hands an app that is already open: a launcher shortcut's address, or files. */
+export interface Launch {
+  path: string;
+  files: File[];
+}
+
+/** The desktop app's life as an installed web app. Phones have their stores for this. */
+export interface Installation {
+  /** Makes the app work offline, and starts looking for updates. */
+  start(): void;
+  state(): InstallationState;
+  subscribe(listener: () => void): () => void;
+  install(): Promise<void>;
+  /** Restarts into the update that is ready. */
+  update(): void;
+  restart(): void;
+  onLaunch(listener: (launch: Launch) => void): () => void;
+  /** Has the browser ask before the window closes, until what it returns is called. */
+  askBeforeClosing(): () => void;
+}
