@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Segmented } from '@/components/ui/segmented';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE, THUMB } from '@/constants/tokens';
+import { PERIOD, setPreference, usePreference } from '@/context/preferences';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { describePeriod } from '@/lib/charts/period-words';
+import type { DayRange } from '@/lib/time/days';
+import { PERIODS, rangeOf, type Period } from '@/lib/time/periods';
+
+interface PeriodBarProps {
+  period: Period;
+  /** How many periods from the present one: −1 is the one before. */
+  shift: number;
+  onChange(period: Period, shift?: number): void;
+}
+
+/** The remembered period, and how far this screen has stepped from the present one. */
+export function usePeriod(): PeriodBarProps & { range: DayRange } {
+  const period = usePreference(PERIOD);
+  const { today, weekStart } = useCalendar();
+  const [stepped, setStepped] = useState({ period, shift: 0 });
+  const shift = stepped.period === period ? stepped.shift : 0;
+  const onChange = (next: Period, nextShift = 0): void => {
+    setPreference(PERIOD, next);
+    setStepped({ period: next, shift: nextShift });
+  };
+  return { period, shift, range: rangeOf(period, today, weekStart, shift), onChange };
+}
+
+interface PeriodPickerProps {
+  period: Period;
+  onChange(period: Period): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PeriodPicker({ period, onChange, style }: PeriodPickerProps): ReactNode {
+  const t = useT();
+  const choices = PERIODS.map((value) => ({ value, label: t(`common.periods.${value}`) }));
+  return <Segmented label={t('common.period')} choices={choices} value={period} onChange={onChange} style={style} />;
+}
+
+export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNode {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { wide } = useLayout();
+
+  const step = (direction: 'previous' | 'next'): ReactNode =>
+    period !== 'all' && (
+      <IconButton
+        icon={direction === 'next' ? 'chevron-forward' : 'chevron-back'}
+        label={wording.t(`charts.${direction}.${period}`)}
+        disabled={direction === 'next' && shift >= 0}
+        onPress={() => onChange(period, shift + (direction === 'next' ? 1 : -1))}
+      />
+    );
+  const stepper = (
+    <Row style={[period !== 'all' && styles.flush, !wide && styles.tall]}>
+      {step('previous')}
+      <Text variant="strong" center fill={!wide} aria-live="polite" style={period !== 'all' && styles.name}>
+        {describePeriod(wording, calendar, period, shift)}
+      </Text>
+      {step('next')}
+    </Row>
+  );
+  const picker = <PeriodPicker period={period} onChange={(next) => onChange(next, 0)} />;
+
+  return wide ? (
+    <Row wrap gap="sm" style={styles.spread}>
+      {stepper}
+      {picker}
+    </Row>
+  ) : (
+    <Column gap="xs">
+      {picker}
+      {stepper}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between' },
+  flush: { marginHorizontal: -SPACE.sm },
+  tall: { minHeight: THUMB },
+  // Keeps the arrows under the pointer while the name changes.
+  name: { minWidth: 132 },
+});

@@ -1,0 +1,39 @@
+import { IN_LIST } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { streakBasesFor, streakOf, streakRule, type Streak, type StreakBasis } from '@/lib/stats/streaks';
+import type { Day, DayRange } from '@/lib/time/days';
+import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
+
+import { loadHistoryRange } from './history-range';
+import { loadSeries } from './series';
+
+/** Asks once for each day and stops at its first tracker, so that more trackers cost no more. */
+async function loadLoggedDays({ sql }: Reader, trackers: readonly Tracker[], range: DayRange): Promise<Day[]> {
+  const [{ days }] = await sql.all<{ days: string }>(
+    `WITH RECURSIVE calendar (date) AS (SELECT ? UNION ALL SELECT date + 1 FROM calendar WHERE date < ?)
+     SELECT json_group_array(date) AS days FROM calendar
+     WHERE EXISTS (SELECT 1 FROM day_totals WHERE tracker_id ${IN_LIST} AND day = date)`,
+    [range.from, range.to, JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds))],
+  );
+  return JSON.parse(days) as Day[];
+}
+
+/** A tracker's streak, or with null the streak of logging anything at all. */
+export async function loadStreak(
+  reader: Reader,
+  tracker: Tracker | null,
+  { today, weekStart }: Calendar,
+  basis: StreakBasis = streakBasesFor(reader.catalog, tracker)[0],
+): Promise<Streak> {
+  const rule = streakRule(reader.catalog, tracker, basis);
+  const trackers = tracker ? [tracker] : reader.catalog.trackers.filter(isLoggable);
+  const history = await loadHistoryRange(reader, trackers, today);
+  const present = rangeOf(rule.span, today, weekStart);
+  const range = { from: rangeOf(rule.span, history.from, weekStart).from, to: present.to };
+  const buckets = tracker
+    ? await loadSeries(reader, tracker, splitRange(range, rule.span, weekStart))
+    : (await loadLoggedDays(reader, trackers, range)).map((day) => ({ from: day, to: day, value: 1 }));
+  return streakOf(rule, buckets, present);
+}

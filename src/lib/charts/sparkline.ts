@@ -1,0 +1,67 @@
+import { extent } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+
+import type { Tracker } from '@/lib/catalog';
+import { starsOf } from '@/lib/catalog/values';
+import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Theme } from '@/lib/theme/palette';
+
+import type { Mark, Paint, Size } from './model';
+import { hasPicks, pickColor, topPick } from './picks';
+import { across, bar, brokenLine, dot, joinMarks } from './shapes';
+
+const SMALLEST_DOT_PITCH = 8;
+const LINE_MARGIN = 3;
+/** A sparkline has no axis to say how tight it is, so its height spans at least this share of its values. */
+const LEAST_SPAN = 0.05;
+
+function dots(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], { width, height }: Size): Mark[] {
+  const shown = buckets.slice(-Math.max(1, Math.floor(width / SMALLEST_DOT_PITCH)));
+  const pitch = width / shown.length;
+  const radius = Math.min(pitch * 0.38, height / 2 - 1, 7);
+  return joinMarks(
+    shown.map(({ value, totals }, index): [Paint, string] => {
+      const middle = { x: (index + 0.5) * pitch, y: height / 2 };
+      if (value === null) return [{ fill: theme.strongLine }, dot(middle, 1.25)];
+      if (value === 0) return [{ stroke: theme.fieldLine, strokeWidth: 1.25 }, dot(middle, radius - 0.6)];
+      const pick = topPick(totals);
+      const fill = pick ? pickColor(theme, tracker, pick) : theme.accent(tracker.color).graphic;
+      return [{ fill }, dot(middle, radius)];
+    }),
+  );
+}
+
+/** Dots for yes/no, options and colours, bars from zero for sums and counts, and a line with gaps for averages. */
+export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], size: Size): Mark[] {
+  if (tracker.kind === 'yesno' || hasPicks(tracker)) return dots(theme, tracker, buckets, size);
+  const { width, height } = size;
+  const [low, high] = extent(buckets, ({ value }) => value);
+  if (low === undefined) return [{ d: across(1, width, height / 2), stroke: theme.strongLine, strokeDasharray: '1 4' }];
+  const color = theme.accent(tracker.color).graphic;
+
+  if (measureOf(tracker) !== 'average') {
+    const pitch = width / buckets.length;
+    const y = scaleLinear([Math.min(low, 0), high > 0 || low < 0 ? Math.max(high, 0) : 1], [height - 1, 1]);
+    const bars = buckets.map(({ value }, index) =>
+      value === null ? '' : bar((index + 0.5) * pitch, Math.min(pitch * 0.68, 16), y(0), y(value), 2),
+    );
+    return [
+      { d: across(0, width, y(0)), stroke: theme.line },
+      { d: bars.join(''), fill: color },
+    ];
+  }
+
+  const slack = Math.max(0, Math.max(-low, high) * LEAST_SPAN - (high - low)) / 2;
+  const domain = tracker.kind === 'rating' ? [1, Math.max(high, starsOf(tracker))] : [low - slack, high + slack];
+  const x = scaleLinear([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
+  const y = scaleLinear(domain, [height - LINE_MARGIN, LINE_MARGIN]);
+  const points = buckets.map(({ value }, index) => (value === null ? null : { x: x(index), y: y(value) }));
+  const latest = points.filter((point) => point !== null).at(-1)!;
+  const alone = points.map((point, index) =>
+    point && !points[index - 1] && !points[index + 1] ? dot(point, 1.6) : '',
+  );
+  return [
+    { d: brokenLine(points), stroke: color, strokeWidth: 2 },
+    { d: alone.join('') + dot(latest, 2.6), fill: color },
+  ];
+}

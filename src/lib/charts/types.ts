@@ -1,0 +1,27 @@
+import type { IconName } from '@/constants/icons';
+import type { Tracker } from '@/lib/catalog';
+
+export const CHART_TYPES = ['trend', 'streak', 'comparison', 'distribution', 'heatmap', 'map'] as const;
+export type ChartType = (typeof CHART_TYPES)[number];
+
+export const CHART_ICONS: Record<ChartType, IconName> = {
+  trend: 'trending-up',
+  streak: 'flame',
+  comparison: 'git-compare',
+  distribution: 'podium',
+  heatmap: 'calendar',
+  map: 'map',
+};
+
+const BEST_TYPE: Partial<Record<Tracker['kind'], ChartType>> = {
+  yesno: 'streak',
+  choice: 'distribution',
+  color: 'heatmap',
+  note: 'heatmap',
+};
+
+/** The charts that a tracker can have, the one that suits it best first. A formula is logged in no place. */
+export function chartTypesFor({ kind }: Pick<Tracker, 'kind'>): ChartType[] {
+  const best = BEST_TYPE[kind] ?? 'trend';
+  return [best, ...CHART_TYPES.filter((type) => type !== best && (type !== 'map' || kind !== 'calculated'))];
+}
