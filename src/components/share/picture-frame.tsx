@@ -1,0 +1,52 @@
+import type { ReactNode, Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Mark } from '@/components/ui/mark';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/context/language';
+import type { Picture } from '@/context/pictures';
+import { useCalendar } from '@/hooks/use-calendar';
+import { themedStyles } from '@/hooks/use-theme';
+import { formatDay } from '@/lib/time/format';
+
+const USUAL_WIDTH = 552;
+
+interface PictureFrameProps extends Pick<ViewProps, 'onLayout'> {
+  picture: Picture;
+  ref: Ref<View>;
+}
+
+/** What a shared image shows: the title and period, the view, and the day it was made. */
+export function PictureFrame({ picture, ...view }: PictureFrameProps): ReactNode {
+  const styles = useStyles();
+  const locale = useLocale();
+  const { today } = useCalendar();
+  const { title, subtitle, content, onPage, width = USUAL_WIDTH } = picture;
+  return (
+    <View {...view} collapsable={false} style={[styles.frame, { width: width + 2 * SPACE.xl }]}>
+      <Column>
+        <Text variant="heading">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="medium" tone="faint">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {onPage ? content : <Card>{content}</Card>}
+      <Row gap="sm">
+        <Mark size={20} />
+        <Text variant="label" tone="supporting" fill>
+          Notchbook
+        </Text>
+        <Text variant="fine">{formatDay(today, 'shortWithYear', locale)}</Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: { gap: SPACE.lg, padding: SPACE.xl, backgroundColor: theme.page },
+}));
