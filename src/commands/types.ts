@@ -36,13 +36,20 @@ export interface Command {
   /** A title that follows the subject: "Delete 3 Entries". */
   titleFor?(context: CommandContext): string;
   icon: IconName;
-  /** In tinykeys' spelling, such as "$mod+k". Menus show the first. */
+  /**
+   * In tinykeys' spelling, such as "$mod+k". Menus show the first. Commands may share a key if no context menu lists
+   * two of them: the subject's menu decides.
+   */
   keys?: string[];
   /** Its place in each menu that lists it. A line is drawn wherever the hundreds change. */
   menus?: Partial<Record<BarMenu | ContextMenuKind, number>>;
   /** Where false, the menu bar disables it and everything else leaves it out. */
   when?(context: CommandContext): boolean;
   checked?(context: CommandContext): boolean;
+  /** Drawn in red. */
+  destructive?: boolean;
+  /** False for what makes no sense there, such as moving focus. */
+  inPalette?: boolean;
   /** Makes it a submenu, in place of `run`. */
   choices?(context: CommandContext): CommandChoice[];
   run?(context: CommandContext): unknown;

@@ -46,6 +46,7 @@ export function Button({
 
   return (
     <Touchable
+      tooltip={iconOnly}
       {...props}
       label={spokenLabel ?? label}
       aria-busy={busy}

@@ -19,7 +19,12 @@ export function IconButton({ icon, kind = 'bare', style, ...props }: IconButtonP
   const { dense } = useLayout();
   const color = kind === 'bare' ? theme.text : kind === 'danger' ? theme.danger.text : theme.tint.text;
   return (
-    <Touchable {...props} pressedScale={0.9} style={[styles.button, dense && styles.dense, styles[kind], style]}>
+    <Touchable
+      tooltip
+      {...props}
+      pressedScale={0.9}
+      style={[styles.button, dense && styles.dense, styles[kind], style]}
+    >
       <Icon name={icon} size={dense ? 20 : 22} color={color} />
     </Touchable>
   );

@@ -1,7 +1,8 @@
-import { useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
+import { use, useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import { Platform, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
 import { MotionPressable, transition } from '@/components/anim/motion';
+import { LongPressContext } from '@/components/menus/long-press';
 import { DURATION } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { themedStyles } from '@/hooks/use-theme';
@@ -11,6 +12,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   /** What a screen reader says. Null where the text inside already says it all. */
   label: string | null;
   onPress?(): void;
+  /** The id of the command that does the same, whose key the tooltip shows. */
+  command?: string;
+  /** Shows the label in a tooltip, as a control with no text needs. */
+  tooltip?: boolean;
   pressedScale?: number;
   haptic?: Haptic | null;
   style?: StyleProp<ViewStyle>;
@@ -24,6 +29,8 @@ const SHRINK = transition('transform', DURATION.press);
 export function Touchable({
   label,
   onPress,
+  command,
+  tooltip,
   pressedScale = 0.97,
   haptic = 'tap',
   role = 'button',
@@ -32,6 +39,7 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
+  const openItemMenu = use(LongPressContext);
   const [hovered, setHovered] = useState(false);
   const [pressed, setPressed] = useState(false);
 
@@ -53,7 +61,9 @@ export function Touchable({
       {...props}
       role={role}
       aria-label={label ?? undefined}
+      dataSet={tooltip || command ? { ...props.dataSet, tooltip: command ?? '' } : props.dataSet}
       onPress={press}
+      onLongPress={props.onLongPress ?? openItemMenu}
       onKeyDown={pressWithSpace}
       onHoverIn={(event) => {
         setHovered(true);

@@ -1,3 +1,60 @@
 import type en from '@/locales/en/desktop';
 
-export default {} satisfies typeof en;
+export default {
+  menuBar: 'Barra de menús',
+  menus: { file: 'Archivo', edit: 'Edición', view: 'Ver', tracker: 'Seguimiento', go: 'Ir', help: 'Ayuda' },
+  contextMenus: { onTracker: 'Seguimiento', onEntry: 'Entrada', onCard: 'Tarjeta', onCheckin: 'Rutina' },
+  popups: 'Menús y ayudas',
+  findOrLog: 'Buscar o anotar',
+  pinned: 'Fijados',
+  foldSidebar: 'Plegar la barra lateral',
+  unfoldSidebar: 'Desplegar la barra lateral',
+  sidebarWidth: 'Ancho de la barra lateral',
+  listWidth: 'Ancho de la lista',
+  commands: {
+    newTracker: 'Nuevo seguimiento…',
+    palette: 'Buscar o anotar…',
+    settings: 'Ajustes…',
+    undo: 'Deshacer',
+    redo: 'Rehacer',
+    undoStep: 'Deshacer {{step}}',
+    redoStep: 'Rehacer {{step}}',
+    sidebar: 'Barra lateral completa',
+    week: 'Por semana',
+    month: 'Por mes',
+    year: 'Por año',
+    all: 'Todo el historial',
+    earlier: 'Periodo anterior',
+    later: 'Periodo siguiente',
+    back: 'Atrás',
+    goToTracker: 'Ir a un seguimiento',
+    next: 'Elemento siguiente',
+    previous: 'Elemento anterior',
+    shortcuts: 'Atajos de teclado',
+    about: 'Acerca de Notchbook',
+  },
+  keys: { shift: 'Mayús', enter: 'Intro', delete: 'Supr', backspace: 'Retroceso', space: 'Espacio' },
+  shortcuts: {
+    title: 'Atajos de teclado',
+    general: 'General',
+    moving: 'Moverse',
+    dialogs: 'Diálogos',
+    or: 'o',
+    sideways: 'Elemento o columna de al lado',
+    itemMenu: 'Menú del elemento',
+    menuBar: 'Barra de menús',
+  },
+  settings: {
+    title: 'Teclado',
+    singleKeys: 'Atajos de una sola tecla',
+    singleKeysHint: 'Teclas como N, L y /. Se pausan mientras escribes y en los diálogos.',
+  },
+  about: {
+    version: 'Versión {{version}}',
+    promise: 'Un registro privado para cualquier cosa.',
+    privacy:
+      'No hay cuenta ni servidor. Tus datos se quedan en tus dispositivos y en la carpeta con la que sincronizas.',
+    credits:
+      'Tipografía Inter e iconos de Ionicons. Los mapas vienen de Natural Earth, con nombres de lugares de GeoNames (CC BY 4.0).',
+  },
+} satisfies typeof en;

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column } from '@/components/ui/stack';
+import type { Preference } from '@/context/preferences';
+import { useT } from '@/hooks/use-t';
+
+import { PaneDivider } from './pane-divider';
+import { usePaneWidth } from './use-pane-width';
+
+const LIST_WIDTH: Preference<number> = { name: 'listWidth', initial: 372 };
+const LIST_MIN = 300;
+const LIST_MAX = 640;
+const DETAIL_MIN = 540;
+const PANE = { pane: '' };
+
+/** A list beside its detail, with a line between them that can be dragged. */
+export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
+  const t = useT();
+  const [room, setRoom] = useState(LIST_MAX);
+  const pane = usePaneWidth(LIST_WIDTH, LIST_MIN, Math.max(LIST_MIN, room));
+  return (
+    <View
+      // A screen that is out of sight measures zero.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setRoom(Math.min(LIST_MAX, layout.width - DETAIL_MIN))
+      }
+      style={styles.split}
+    >
+      <View dataSet={PANE} style={{ width: pane.width }}>
+        {list}
+      </View>
+      <PaneDivider label={t('desktop.listWidth')} pane={pane} />
+      <Column fill dataSet={PANE}>
+        {detail}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ split: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { setPreference, usePreference, type Preference } from '@/context/preferences';
+
+export interface PaneWidth {
+  width: number;
+  min: number;
+  max: number;
+  usual: number;
+  dragging: boolean;
+  drag(width: number): void;
+  keep(width: number): void;
+}
+
+/** A pane's width, kept across restarts. A window too narrow for it squeezes the pane without forgetting the width. */
+export function usePaneWidth(preference: Preference<number>, min: number, max: number): PaneWidth {
+  const kept = usePreference(preference);
+  const [dragged, setDragged] = useState<number>();
+  const fit = (width: number): number => Math.round(Math.max(min, Math.min(max, width)));
+  return {
+    width: fit(dragged ?? kept),
+    min,
+    max,
+    usual: preference.initial,
+    dragging: dragged !== undefined,
+    drag: setDragged,
+    keep(width) {
+      setPreference(preference, fit(width));
+      setDragged(undefined);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { LongPressContext, useMenuOnHold } from './long-press';
+import type { ContextMenuProps } from './types';
+
+/** A row or card that commands can act on. Holding it opens its menu. */
+export function ContextMenu({ kind, subject, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {
+  const open = useMenuOnHold(kind, subject, longPress);
+  return (
+    <LongPressContext value={open}>
+      <Pressable accessible={false} focusable={false} {...view} onLongPress={open} />
+    </LongPressContext>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describeItem } from '@/commands/page-items';
+
+import { LongPressContext, useMenuOnHold } from './long-press';
+import type { ContextMenuProps } from './types';
+
+/** A row or card that commands can act on: it has a menu, the arrows stop on it, and focus makes it the subject. */
+export function ContextMenu({ kind, subject, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {
+  const open = useMenuOnHold(kind, subject, longPress);
+  const describe = (element: unknown): void => {
+    if (element instanceof HTMLElement) describeItem({ element, kind, subject, onArrive });
+  };
+  return (
+    <LongPressContext value={open}>
+      <View {...view} ref={describe} dataSet={{ ...view.dataSet, item: kind }} />
+    </LongPressContext>
+  );
+}
