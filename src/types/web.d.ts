@@ -10,12 +10,21 @@ declare module 'react-native' {
     'aria-activedescendant'?: string;
     'aria-haspopup'?: 'dialog' | 'menu' | 'listbox';
     'aria-invalid'?: boolean;
+    'aria-rowcount'?: number;
+    'aria-rowindex'?: number;
+    'aria-multiselectable'?: boolean;
+    'aria-readonly'?: boolean;
+    'aria-sort'?: 'ascending' | 'descending';
+    'aria-autocomplete'?: 'list';
     'aria-level'?: number;
     'aria-pressed'?: boolean;
   }
 
   interface ViewProps {
     onKeyDown?(event: KeyboardEvent<HTMLElement>): void;
+    onKeyDownCapture?(event: KeyboardEvent<HTMLElement>): void;
+    onMouseDown?(event: MouseEvent<HTMLElement>): void;
+    onMouseMove?(event: MouseEvent<HTMLElement>): void;
     onContextMenu?(event: MouseEvent<HTMLElement>): void;
     dataSet?: Record<string, string | number | boolean | undefined>;
   }

@@ -24,6 +24,8 @@ export interface ScreenProps {
   isTab?: boolean;
   /** Shows a back button, which leads here when there is nowhere to go back to. */
   back?: Href;
+  /** A list beside its detail, which names the window in its place. */
+  embedded?: boolean;
   leading?: ReactNode;
   actions?: ReactNode;
   maxWidth?: number;
@@ -38,12 +40,18 @@ export interface ScreenProps {
 
 const CLEAR_OF_FLOATING_BUTTON = 96;
 
+function WindowTitle({ title }: { title: string }): ReactNode {
+  useWindowTitle(title);
+  return null;
+}
+
 /** The frame of every page: safe areas, the title that scrolls away, and a centred column. */
 export function Screen({
   title,
   summary,
   isTab,
   back,
+  embedded,
   leading,
   actions,
   maxWidth = WIDTHS.column,
@@ -56,7 +64,6 @@ export function Screen({
   const t = useT();
   const { wide, gutter } = useLayout();
   const insets = useSafeAreaInsets();
-  useWindowTitle(title);
 
   const column = [styles.column, { maxWidth: maxWidth + 2 * gutter, paddingHorizontal: gutter }];
   const page = [column, styles.page, { paddingTop: wide ? SPACE.xl - SPACE.xs : SPACE.md }];
@@ -105,6 +112,7 @@ export function Screen({
         </AboveKeyboard>
       )}
       {floating}
+      {!embedded && <WindowTitle title={title} />}
     </Backdrop>
   );
 }

@@ -10,7 +10,7 @@ import type { WallTimeFieldProps } from './types';
 // A year is typed a digit at a time, so "0202" is on its way to a date and not one yet.
 const DATES = { min: '1900-01-01', max: '2999-12-31' };
 
-export function WallTimeField({ part, value, onChange, ...field }: WallTimeFieldProps): ReactNode {
+export function WallTimeField({ part, value, onChange, autoFocus, ...field }: WallTimeFieldProps): ReactNode {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
   const [unfinished, setUnfinished] = useState<string | null>(null);
@@ -24,6 +24,7 @@ export function WallTimeField({ part, value, onChange, ...field }: WallTimeField
         <input
           type={part}
           required
+          autoFocus={autoFocus}
           {...(part === 'date' && DATES)}
           aria-label={field.label}
           value={unfinished ?? parts[part]}

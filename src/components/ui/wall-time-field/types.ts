@@ -5,5 +5,7 @@ export interface WallTimeFieldProps extends FieldProps {
   part: 'date' | 'time';
   /** What a wall clock shows, as milliseconds to be read in UTC. */
   value: number;
+  /** In the browser only: phones show their own pickers. */
+  autoFocus?: boolean;
   onChange(wall: number): void;
 }
