@@ -1,46 +1,78 @@
-import { NAMED_COLORS } from '@/constants/colors';
+import { hasEntries, loadLastWritten } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { cleanName, nameProblem } from '@/lib/names';
+import { nameKey } from '@/lib/names';
 import { refuseInvalid } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
-import type { CaptureStyle, TrackerKind } from '@/lib/records/trackers';
+import { trackerFields } from '@/lib/records/trackers';
+import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/tracker-rules';
+import { amountsAfter, withUnitSwapped, type UnitChange } from '@/lib/units/change';
+import { NEW_UNIT_ID, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
+import { saveOptions } from './tracker-options';
+import { ensureUnit } from './units';
 
-export interface TrackerDraft extends Partial<Omit<Fields<'tracker'>, 'createdAt'>> {
-  name: string;
-  kind: TrackerKind;
-  options?: { id?: string; label: string }[];
+export type { TrackerDraft };
+
+/** Checks a draft, makes the unit that it invents, and gives the record's fields. */
+async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Tracker): Promise<Fields<'tracker'>> {
+  refuseInvalid(trackerProblems(tx.catalog, draft, saved?.id));
+  const fields = trackerFieldsOf(draft, saved?.createdAt ?? tx.now);
+  const groupMate = tx.catalog.trackers.find(
+    ({ id, group }) => id !== saved?.id && nameKey(group ?? '') === nameKey(fields.group ?? ''),
+  );
+  return {
+    ...fields,
+    ...(draft.newUnit && withUnitSwapped(fields, [NEW_UNIT_ID], await ensureUnit(tx, draft.newUnit))),
+    group: groupMate?.group ?? fields.group,
+  };
 }
 
-const USUAL_STYLE: Partial<Record<TrackerKind, CaptureStyle>> = {
-  yesno: 'toggle',
-  rating: 'stars',
-  choice: 'options',
-  color: 'swatch',
-  note: 'text',
-};
-
-export async function createTracker(tx: Transaction, { options = [], ...draft }: TrackerDraft): Promise<Tracker> {
-  refuseInvalid({
-    name: nameProblem(
-      draft.name,
-      tx.catalog.trackers.map(({ name }) => name),
-    ),
-  });
-  const { id } = await tx.create('tracker', {
-    captureStyle: USUAL_STYLE[draft.kind] ?? 'stepper',
-    aggregation: 'sum',
-    icon: 'analytics',
-    color: NAMED_COLORS.blue,
-    ...draft,
-    name: cleanName(draft.name),
-    createdAt: tx.now,
-  });
-  await tx.createMany(
-    'option',
-    options.map(({ label }) => ({ trackerId: id, label })),
-  );
+export async function createTracker(tx: Transaction, draft: TrackerDraft): Promise<Tracker> {
+  const { id } = await tx.create('tracker', await checkedTracker(tx, draft));
+  if (draft.options) await saveOptions(tx, id, draft.options);
   return livingTracker(tx, id);
+}
+
+async function relabelHistory(tx: Transaction, tracker: Tracker, toUnitId: string | null): Promise<void> {
+  const lastWritten = await loadLastWritten(tx, tracker.memberIds);
+  if (lastWritten === null) return;
+  // It must follow every entry and relabel so far, even those stamped by a clock that runs ahead.
+  const before = Math.max(tx.now, lastWritten, ...tx.catalog.relabels.map((relabel) => relabel.before)) + 1;
+  await tx.create('relabel', { trackerIds: tracker.memberIds, fromUnitId: tracker.unitId, toUnitId, before });
+}
+
+const FIELD_NAMES = Object.keys(trackerFields) as (keyof Fields<'tracker'>)[];
+
+/** Changes only what `edit` names. A new unit on a tracker that has entries needs the user's answer in `change`. */
+export async function editTracker(
+  tx: Transaction,
+  id: string,
+  edit: Partial<TrackerDraft>,
+  change?: UnitChange,
+): Promise<Tracker> {
+  const tracker = livingTracker(tx, id);
+  const { kind = tracker.kind, unitId = tracker.unitId } = edit;
+  const units = unitsWith(tx.catalog, edit.newUnit);
+  const newUnit = unitId !== tracker.unitId;
+  if ((kind !== tracker.kind || newUnit) && (await hasEntries(tx, tracker.memberIds))) {
+    const answered = change === 'keep' || (change === 'convert' && units.conversion(tracker.unitId, unitId));
+    refuseInvalid({
+      kind: kind === tracker.kind ? undefined : { key: 'editor.kindFixed' },
+      unit: newUnit && !answered ? { key: 'editor.problem.unitChangeUnanswered' } : undefined,
+    });
+  }
+
+  const draft: TrackerDraft = {
+    ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, tracker[name]])) as Fields<'tracker'>),
+    ...(newUnit && amountsAfter(units, tracker, unitId, change ?? 'convert')),
+    ...edit,
+  };
+  const { name, ...fields } = await checkedTracker(tx, draft, tracker);
+  if (change === 'keep' && fields.unitId !== tracker.unitId) await relabelHistory(tx, tracker, fields.unitId);
+  // The "(2)" of a twin is shown, not stored.
+  await tx.update('tracker', tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
+  if (edit.options) await saveOptions(tx, tracker.id, edit.options);
+  return livingTracker(tx, tracker.id);
 }

@@ -8,11 +8,14 @@ export type TrackerKind = (typeof KINDS)[number];
 export const CAPTURE_STYLES = ['stepper', 'tally', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
 export type CaptureStyle = (typeof CAPTURE_STYLES)[number];
 
+export const GOAL_DIRECTIONS = ['atLeast', 'atMost'] as const;
+export const GOAL_PERIODS = ['day', 'week', 'month'] as const;
+
 const goal = v.looseObject({
   value: finite,
   unitId: v.nullable(id),
-  direction: v.picklist(['atLeast', 'atMost']),
-  per: v.picklist(['day', 'week', 'month']),
+  direction: v.picklist(GOAL_DIRECTIONS),
+  per: v.picklist(GOAL_PERIODS),
 });
 
 export const trackerFields = {
@@ -41,6 +44,10 @@ export const trackerFields = {
   captureWeather: flag,
   captureCalendar: flag,
 };
+
+/** The settings that carry their own unit. */
+export const AMOUNT_FIELDS = ['min', 'max', 'step', 'defaultValue', 'goal'] as const;
+export type AmountField = (typeof AMOUNT_FIELDS)[number];
 
 export const optionFields = { trackerId: id, label: v.string() };
 

@@ -18,9 +18,14 @@ const ownSpellings = ({ symbol, names }: Unit): string[] => [
   ...Object.values(names).flatMap(({ singular, plural }) => [singular, plural]),
 ];
 
-export const spellingsOf = (unit: Unit): string[] => [
-  ...new Set([...ownSpellings(unit), ...unit.aliases].map(spellingKey)),
-];
+// A unit that is being typed makes a new table at each keystroke, and every table shares the presets.
+const spellingsByUnit = new WeakMap<Unit, string[]>();
+
+export function spellingsOf(unit: Unit): string[] {
+  const known = spellingsByUnit.get(unit) ?? [...new Set([...ownSpellings(unit), ...unit.aliases].map(spellingKey))];
+  spellingsByUnit.set(unit, known);
+  return known;
+}
 
 const indexes = new WeakMap<UnitTable, Map<string, { key: string; unit: Unit }[]>>();
 

@@ -1,4 +1,6 @@
+import { groupBy } from '@/lib/collections';
 import { nameKey } from '@/lib/names';
+import { withoutNoise } from '@/lib/precision';
 import type { Fields, Stamp } from '@/lib/records';
 
 import { PRESET_UNITS } from './presets';
@@ -27,6 +29,10 @@ function customUnit({ id, singular, plural, symbol, symbolBefore, size }: Custom
   };
 }
 
+/** Equal for custom units of one name and size. A scoop of 30 g and a scoop of 5 g are two units. */
+export const twinKey = ({ names, dimension, scale }: Unit): string =>
+  [nameKey(names.en.plural), dimension, withoutNoise(scale)].join('\n');
+
 export function createUnitTable(customUnits: readonly CustomUnit[]): UnitTable {
   const units = new Map<string | null, Unit>(PRESET_UNITS.map((unit) => [unit.id, unit]));
   const unresolved = new Map<string | null, CustomUnit>(customUnits.map((custom) => [custom.id, custom]));
@@ -45,9 +51,13 @@ export function createUnitTable(customUnits: readonly CustomUnit[]): UnitTable {
     .sort()
     .forEach(resolve);
 
-  const current = customUnits.filter((custom) => custom.deletedAt === null && custom.replacedBy === null);
+  const current = customUnits
+    .filter((custom) => custom.deletedAt === null && custom.replacedBy === null)
+    .map(({ id }) => id)
+    .sort()
+    .flatMap((id) => resolve(id) ?? []);
   return {
-    offered: [...current.flatMap(({ id }) => resolve(id) ?? []), ...PRESET_UNITS],
+    offered: [...[...groupBy(current, twinKey).values()].map(([oldest]) => oldest), ...PRESET_UNITS],
     get: resolve,
     conversion(fromId, toId) {
       if (fromId === toId) return SAME;

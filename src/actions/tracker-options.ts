@@ -1,0 +1,33 @@
+import { dequal } from 'dequal';
+import { generateNKeysBetween } from 'fractional-indexing';
+
+import type { Transaction } from '@/db/transaction';
+import { optionOf } from '@/lib/catalog/values';
+import { cleanName } from '@/lib/names';
+import type { OptionDraft } from '@/lib/tracker-rules';
+
+import { livingTracker } from './entries';
+
+/** Entries name an option by id, so a rename keeps its history. Options that the drafts don't mention are left alone. */
+export async function saveOptions(tx: Transaction, trackerId: string, drafts: readonly OptionDraft[]): Promise<void> {
+  const tracker = livingTracker(tx, trackerId);
+  const wanted: string[] = [];
+  for (const { saved, removed, label: typed } of drafts) {
+    const label = cleanName(typed);
+    const ids = optionOf(tracker, saved?.id ?? null)?.memberIds;
+    if (removed) await tx.remove('option', ids ?? []);
+    else if (ids) {
+      if (label !== saved?.label) await tx.updateMany('option', ids, () => ({ label }));
+      wanted.push(...ids);
+    } else if (label) wanted.push((await tx.create('option', { trackerId: tracker.id, label })).id);
+  }
+
+  const present = livingTracker(tx, trackerId).options.flatMap(({ memberIds }) => memberIds);
+  const inPlace = dequal(
+    present.filter((id) => wanted.includes(id)),
+    wanted,
+  );
+  if (inPlace) return;
+  const keys = generateNKeysBetween(null, null, wanted.length);
+  for (const [place, id] of wanted.entries()) await tx.put('position', id, { key: keys[place] });
+}

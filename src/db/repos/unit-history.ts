@@ -1,0 +1,30 @@
+import { IN_LIST } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { LoggedUnit } from '@/lib/units/usage';
+
+// Entries in Recently Deleted count throughout, since they can come back.
+
+export async function hasEntries({ sql }: Reader, trackerIds: readonly string[]): Promise<boolean> {
+  const found = await sql.all(`SELECT 1 FROM entries WHERE tracker_id ${IN_LIST} LIMIT 1`, [
+    JSON.stringify(trackerIds),
+  ]);
+  return found.length > 0;
+}
+
+/** When a value was last written on these trackers, or null where they have no entries. */
+export async function loadLastWritten({ sql }: Reader, trackerIds: readonly string[]): Promise<number | null> {
+  const [{ last }] = await sql.all<{ last: number | null }>(
+    `SELECT max(written_at) AS last FROM entries WHERE tracker_id ${IN_LIST}`,
+    [JSON.stringify(trackerIds)],
+  );
+  return last;
+}
+
+export function loadLoggedUnits({ sql }: Reader): Promise<LoggedUnit[]> {
+  return sql.all<LoggedUnit>(
+    `SELECT tracker_id AS trackerId, nullif(unit_id, '') AS unitId, written_since AS writtenAt FROM day_totals
+     UNION
+     SELECT tracker_id, unit_id, max(written_at) FROM entries WHERE deleted_at IS NOT NULL AND erasure IS NULL
+     GROUP BY +tracker_id, unit_id`,
+  );
+}

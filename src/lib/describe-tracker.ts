@@ -1,0 +1,45 @@
+import type { Tracker } from './catalog';
+import { starsOf } from './catalog/values';
+import { describeAggregate, type Wording } from './describe';
+import { goalOf } from './stats/goals';
+import { capitalised } from './time/format';
+
+/** "8 cups a day" or "at most $50.00 a week", to stand inside a line. Null where there is no goal. */
+export function describeGoal(wording: Wording, tracker: Tracker): string | null {
+  const { t, catalog } = wording;
+  const goal = goalOf(catalog, tracker);
+  if (!goal) return null;
+  const amount =
+    tracker.kind === 'yesno'
+      ? t('editor.facts.times', { count: goal.value })
+      : describeAggregate(wording, tracker, goal.value);
+  return t(`editor.facts.${goal.direction}`, { amount, per: t(`editor.facts.per.${goal.per}`) });
+}
+
+function factsOf({ t, locale, catalog }: Wording, tracker: Tracker): string[] {
+  const kind = t(`common.kinds.${tracker.kind}`);
+  switch (tracker.kind) {
+    case 'number':
+      return [
+        capitalised(catalog.units.get(tracker.unitId)?.names[locale.language].plural ?? kind),
+        t(`editor.facts.${tracker.meter ? 'meter' : tracker.aggregation}`),
+      ];
+    case 'rating':
+      return [kind, t('editor.facts.stars', { count: starsOf(tracker) })];
+    case 'choice':
+      return [kind, t('editor.facts.options', { count: tracker.options.filter(({ removed }) => !removed).length })];
+    default:
+      return [kind];
+  }
+}
+
+/** "Kilograms · average · dial", or "Cups · total · goal 8 cups a day" where there is a goal. */
+export function describeTracker(wording: Wording, tracker: Tracker): string {
+  const facts = factsOf(wording, tracker);
+  const goal = describeGoal(wording, tracker);
+  const style = tracker.captureStyle;
+  if (goal) facts.push(wording.t('editor.facts.goal', { goal }));
+  else if (tracker.kind === 'number' && (style === 'stepper' || style === 'tally' || style === 'dial'))
+    facts.push(wording.t(`editor.styles.${style}`).toLowerCase());
+  return facts.join(' · ');
+}

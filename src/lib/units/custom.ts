@@ -1,0 +1,90 @@
+import type { Catalog } from '@/lib/catalog';
+import type { Language } from '@/lib/locale';
+import { cleanName } from '@/lib/names';
+import type { FieldMessages, Message } from '@/lib/problem';
+import type { Fields } from '@/lib/records';
+
+import { inflect } from './inflect';
+import { createUnitTable, twinKey } from './table';
+import type { Unit, UnitTable } from './types';
+
+export type UnitDraft = Omit<Fields<'unit'>, 'replacedBy'>;
+
+/** Stands for a unit that is made when its tracker is saved. */
+export const NEW_UNIT_ID = 'new-unit';
+
+/** A tracker's unit: none, one that exists, or `NEW_UNIT_ID` with the unit to make. */
+export interface UnitChoice {
+  unitId: string | null;
+  newUnit?: UnitDraft;
+}
+
+export const MAX_UNIT_NAME_LENGTH = 30;
+const MAX_SYMBOL_LENGTH = 8;
+
+export function inventedUnit(name: string, language: Language, size: UnitDraft['size'] = null): UnitChoice {
+  const spanish = /[áíóúñ]|[cs]iones$/i.test(name);
+  const names = inflect(cleanName(name), spanish ? 'es' : language);
+  return { unitId: NEW_UNIT_ID, newUnit: { ...names, symbol: null, symbolBefore: false, size } };
+}
+
+/** The units as they would be with `draft` saved under `id`. */
+export function unitsWith(catalog: Catalog, draft: UnitDraft | undefined, id: string = NEW_UNIT_ID): UnitTable {
+  if (!draft) return catalog.units;
+  const others = [...catalog.records.unit.values()].filter((unit) => unit.id !== id);
+  return createUnitTable([...others, { ...draft, id, replacedBy: null, deletedAt: null }]);
+}
+
+/** The saved unit that has the draft's name and size. */
+export function savedTwinOf(catalog: Catalog, draft: UnitDraft): Unit | undefined {
+  const key = twinKey(unitsWith(catalog, draft).get(NEW_UNIT_ID)!);
+  return catalog.units.offered.find((unit) => unit.custom && twinKey(unit) === key);
+}
+
+/** The unit's own id and those of the twins that sync has brought. They are managed as one. */
+export function twinIdsOf({ records, units }: Catalog, id: string): string[] {
+  const key = twinKey(units.get(id)!);
+  return [...records.unit.keys()].filter((other) => twinKey(units.get(other)!) === key);
+}
+
+export const cleanUnit = ({ singular, plural, symbol, symbolBefore, size }: UnitDraft): UnitDraft => ({
+  singular: cleanName(singular),
+  plural: cleanName(plural),
+  symbol: cleanName(symbol ?? '') || null,
+  symbolBefore,
+  size,
+});
+
+function spellingProblem(text: string, max: number): Message | undefined {
+  if (!text) return { key: 'common.name.missing' };
+  if ([...text].length > max) return { key: 'common.name.tooLong', params: { max } };
+  // After a number it would read as more of the number.
+  return /^[\d.,+\-*/(]/.test(text) ? { key: 'units.problem.startsLikeNumber' } : undefined;
+}
+
+function sizeProblem(catalog: Catalog, size: UnitDraft['size'], ownIds: readonly string[]): Message | undefined {
+  if (!size) return undefined;
+  if (!(size.value > 0)) return { key: 'units.problem.sizeNotPositive' };
+  const measure = catalog.units.get(size.unitId);
+  if (!measure) return { key: 'units.problem.sizeUnitMissing' };
+  if (measure.category === 'temperature') return { key: 'units.problem.sizeInTemperature' };
+  const chain = new Set<string>();
+  for (let id = size.unitId; id && !chain.has(id); id = catalog.records.unit.get(id)?.size?.unitId ?? null)
+    chain.add(id);
+  return ownIds.some((id) => chain.has(id)) ? { key: 'units.problem.sizedInItself' } : undefined;
+}
+
+/** The rules of a custom unit. `ownIds` are its ids where it is already saved. */
+export function unitProblems(
+  catalog: Catalog,
+  draft: UnitDraft,
+  ownIds: readonly string[] = [],
+): FieldMessages<keyof UnitDraft> {
+  const { singular, plural, symbol, size } = cleanUnit(draft);
+  return {
+    plural: spellingProblem(plural, MAX_UNIT_NAME_LENGTH),
+    singular: spellingProblem(singular, MAX_UNIT_NAME_LENGTH),
+    symbol: symbol === null ? undefined : spellingProblem(symbol, MAX_SYMBOL_LENGTH),
+    size: sizeProblem(catalog, size, ownIds),
+  };
+}

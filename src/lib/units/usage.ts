@@ -1,0 +1,69 @@
+import { living, type Catalog, type Tracker } from '@/lib/catalog';
+import { meantUnitId } from '@/lib/catalog/values';
+import { groupBy } from '@/lib/collections';
+import type { Entry } from '@/lib/records';
+import { AMOUNT_FIELDS } from '@/lib/records/trackers';
+
+import { twinIdsOf } from './custom';
+import { twinKey } from './table';
+import type { Unit, UnitTable } from './types';
+
+/** A unit that some of a tracker's entries were logged in. */
+export type LoggedUnit = Pick<Entry, 'trackerId' | 'unitId' | 'writtenAt'>;
+
+export interface UnitUsage {
+  /** The trackers, those in Recently Deleted too, and the other units that depend on it. */
+  names: string[];
+  hasHistory: boolean;
+}
+
+const everyTracker = (catalog: Catalog): Tracker[] => [...catalog.trackers, ...catalog.deletedTrackers];
+
+const historyOf = (tracker: Tracker, logged: readonly LoggedUnit[]): LoggedUnit[] =>
+  logged.filter(({ trackerId }) => tracker.memberIds.includes(trackerId));
+
+function unitIdsOf(catalog: Catalog, tracker: Tracker, logged: readonly LoggedUnit[]): string[] {
+  return [
+    tracker.unitId,
+    ...AMOUNT_FIELDS.map((field) => tracker[field]?.unitId),
+    ...historyOf(tracker, logged).map((written) => meantUnitId(catalog, written)),
+  ].filter((id) => typeof id === 'string');
+}
+
+export function usageOf(catalog: Catalog, logged: readonly LoggedUnit[], unitId: string): UnitUsage {
+  const ids = new Set(twinIdsOf(catalog, unitId));
+  const sizedInIt: string[] = [];
+  // A set visits what is added while it is walked, so this follows a crate of tubs of scoops.
+  for (const id of ids) {
+    for (const unit of living(catalog.records, 'unit').filter(({ size }) => size?.unitId === id)) {
+      ids.add(unit.id);
+      if (unit.replacedBy === null) sizedInIt.push(unit.plural);
+    }
+  }
+  const trackers = everyTracker(catalog).filter((tracker) =>
+    unitIdsOf(catalog, tracker, logged).some((id) => ids.has(id)),
+  );
+  return {
+    names: [...new Set([...trackers.map(({ name }) => name), ...sizedInIt])],
+    hasHistory: trackers.some((tracker) => historyOf(tracker, logged).length > 0),
+  };
+}
+
+/** A tracker with entries or settings that convert to its unit today, and would not under `units`. */
+export function strandedBy(catalog: Catalog, logged: readonly LoggedUnit[], units: UnitTable): Tracker | undefined {
+  return everyTracker(catalog).find((tracker) =>
+    unitIdsOf(catalog, tracker, logged).some(
+      (id) => catalog.units.conversion(id, tracker.unitId) && !units.conversion(id, tracker.unitId),
+    ),
+  );
+}
+
+/** The user's own units by name, with any that another device deleted while a tracker here took it up. */
+export function managedUnits({ units, trackers }: Catalog): Unit[] {
+  const own = [...units.offered, ...trackers.flatMap(({ unitId }) => units.get(unitId) ?? [])].filter(
+    (unit) => unit.custom,
+  );
+  return [...groupBy(own, twinKey).values()]
+    .map(([first]) => first)
+    .sort((a, b) => a.names.en.plural.localeCompare(b.names.en.plural));
+}

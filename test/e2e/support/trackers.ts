@@ -1,0 +1,12 @@
+import { expect, field } from './test';
+
+/** Makes a tracker from one line, starting from any screen that offers a new one. */
+export async function createTracker(page, line) {
+  await page
+    .getByRole('button', { name: /^(New tracker|Create a tracker)$/ })
+    .first()
+    .click();
+  await field(page, 'Name').fill(line);
+  await field(page, 'Name').press('Enter');
+  await expect(field(page, 'Name')).toBeHidden();
+}
