@@ -5,7 +5,7 @@ export const INSTALL_COMMANDS: Command[] = [
     id: 'install',
     title: 'install.command',
     icon: 'download-outline',
-    menus: { help: 200 },
+    menus: { file: 700 },
     when: ({ app }) => app.services.installation?.state().canInstall ?? false,
     run: ({ app }) => app.services.installation?.install(),
   },
