@@ -1,0 +1,110 @@
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type DragEndParams, type DragMoveParams } from 'react-native-sortables';
+
+import { DURATION } from '@/constants/tokens';
+import { useServices } from '@/context/app';
+import { useLayout } from '@/hooks/use-layout';
+
+import type { ReorderableProps } from './types';
+
+const IN_PLACE = 8;
+// A finger that moves early is scrolling, but a mouse that does is already dragging.
+const BY_FINGER = { dragActivationDelay: 320, dragActivationFailOffset: IN_PLACE };
+const BY_MOUSE = { dragActivationDelay: 160, dragActivationFailOffset: 10_000 };
+
+const LIFTED = {
+  activeItemScale: 1.02,
+  activeItemShadowOpacity: 0.16,
+  inactiveItemOpacity: 1,
+  enableActiveItemSnap: false,
+  activationAnimationDuration: DURATION.quick,
+  dropAnimationDuration: DURATION.quick,
+  itemsLayoutTransitionMode: 'reorder',
+  itemEntering: null,
+  itemExiting: null,
+} as const;
+
+/** Comes ahead of the sortable, so that its effect has run when the sortable first looks at the ref. */
+function ScrollLink({ from, to }: { from: RefObject<ScrollView | null>; to: AnimatedRef<ScrollView> }): null {
+  useEffect(() => void to(from.current), [from, to]);
+  return null;
+}
+
+export interface DraggableProps<Item extends { id: string }> extends ReorderableProps<Item> {
+  /** The touch under way has become a drag or a hold, and must no longer count as a press. */
+  onTakeOver?(): void;
+}
+
+export function Draggable<Item extends { id: string }>({
+  items,
+  renderItem,
+  onMove,
+  onHold,
+  onTakeOver,
+  widthOf,
+  gap = 0,
+  scrollRef,
+  disabled,
+}: DraggableProps<Item>): ReactNode {
+  const { dense } = useLayout();
+  const { haptics } = useServices();
+  const scrollable = useAnimatedRef<ScrollView>();
+  const drag = useRef<{ start?: DragMoveParams['touchData']; moved?: boolean }>({});
+
+  const onDragStart = (): void => {
+    drag.current = {};
+    haptics('tick');
+    if (!dense) onTakeOver?.();
+  };
+
+  const onDragMove = ({ touchData }: DragMoveParams): void => {
+    const { start = touchData, moved } = drag.current;
+    const far = Math.hypot(touchData.absoluteX - start.absoluteX, touchData.absoluteY - start.absoluteY) > IN_PLACE;
+    drag.current = { start, moved: moved || far };
+    if (far && !moved) onTakeOver?.();
+  };
+
+  const onDragEnd = ({ key, fromIndex, toIndex, indexToKey }: DragEndParams): void => {
+    // A flex container's keys are React's own, which end in ours.
+    const itemOf = (itemKey: string): Item | undefined => items.find(({ id }) => itemKey.endsWith(id));
+    const item = itemOf(key);
+    const ids = indexToKey.flatMap((itemKey) => itemOf(itemKey)?.id ?? []);
+    if (item && fromIndex !== toIndex) onMove(ids, item.id);
+    else if (item && !dense && !drag.current.moved) onHold?.(item);
+  };
+
+  const settings = {
+    ...LIFTED,
+    ...(dense ? BY_MOUSE : BY_FINGER),
+    scrollableRef: scrollRef && scrollable,
+    sortEnabled: !disabled,
+    onDragStart,
+    onDragMove,
+    onDragEnd,
+  };
+
+  return (
+    <>
+      {scrollRef && <ScrollLink from={scrollRef} to={scrollable} />}
+      {widthOf ? (
+        <Sortable.Flex {...settings} gap={gap} width="fill">
+          {items.map((item, index) => (
+            <View key={item.id} style={{ width: widthOf(item) }}>
+              {renderItem(item, index)}
+            </View>
+          ))}
+        </Sortable.Flex>
+      ) : (
+        <Sortable.Grid
+          {...settings}
+          data={items}
+          rowGap={gap}
+          overDrag="vertical"
+          renderItem={({ item, index }) => renderItem(item, index)}
+        />
+      )}
+    </>
+  );
+}

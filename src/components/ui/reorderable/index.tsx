@@ -1,0 +1,1 @@
+export { Draggable as Reorderable } from './draggable';

@@ -1,0 +1,65 @@
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { groupBy } from '@/lib/collections';
+import { progressToward, type Overview } from '@/lib/overview';
+import { goalOf } from '@/lib/stats/goals';
+import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
+import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
+
+import { loadLatest } from './latest';
+import { loadManySeries } from './series';
+
+const RECENT_DAYS = 14;
+
+const addsUpByDay = (tracker: Tracker): boolean =>
+  measureOf(tracker) === 'sum' && tracker.kind !== 'yesno' && !tracker.meter;
+
+/** One bucket for each tracker that is given a range, with one query for all that share it. */
+async function loadOwnBuckets(
+  reader: Reader,
+  trackers: readonly Tracker[],
+  rangeFor: (tracker: Tracker) => DayRange | null,
+): Promise<Map<Tracker, Bucket>> {
+  const buckets = new Map<Tracker, Bucket>();
+  for (const sharing of groupBy(trackers, (tracker) => JSON.stringify(rangeFor(tracker))).values()) {
+    const range = rangeFor(sharing[0]);
+    const series = range ? await loadManySeries(reader, sharing, [range]) : [];
+    series.forEach(([bucket], index) => buckets.set(sharing[index], bucket));
+  }
+  return buckets;
+}
+
+/** An overview for each tracker, in the same order. */
+export async function loadOverviews(
+  reader: Reader,
+  trackers: readonly Tracker[],
+  { today, weekStart }: Pick<Calendar, 'today' | 'weekStart'>,
+): Promise<Overview[]> {
+  const recent = { from: today - RECENT_DAYS + 1, to: today };
+  const latest = await loadLatest(reader, trackers);
+  const totalledDay = (tracker: Tracker): Day | null => {
+    const entry = latest.get(tracker.id);
+    return entry && addsUpByDay(tracker) ? dayOf(entry, reader.catalog.dayStart) : null;
+  };
+
+  const series = await loadManySeries(reader, trackers, splitRange(recent, 'day', weekStart));
+  const goalPeriods = await loadOwnBuckets(reader, trackers, ({ goal }) => goal && rangeOf(goal.per, today, weekStart));
+  const earlierDays = await loadOwnBuckets(reader, trackers, (tracker) => {
+    const day = totalledDay(tracker);
+    return day === null || inRange(day, recent) ? null : { from: day, to: day };
+  });
+
+  return trackers.map((tracker, index) => {
+    const buckets = series[index];
+    const day = totalledDay(tracker);
+    const lastDay = earlierDays.get(tracker) ?? buckets.find(({ from }) => from === day);
+    const goal = goalOf(reader.catalog, tracker);
+    return {
+      latest: latest.get(tracker.id) ?? null,
+      dayTotal: lastDay && lastDay.totals.count > 1 ? lastDay.value : null,
+      buckets,
+      progress: goal && progressToward(goal, goalPeriods.get(tracker)?.value ?? null),
+    };
+  });
+}

@@ -1,0 +1,67 @@
+import type { Tracker } from './catalog';
+import { aggregateParts, describeDay, describeWhen, entryParts, NO_NUMBER, type Wording } from './describe';
+import type { Entry, Goal } from './records';
+import { meetsGoal } from './stats/goals';
+import { measureOf, type Bucket } from './stats/totals';
+import { dayOf } from './time/days';
+import type { Calendar } from './time/periods';
+import { isClockUnit, joinParts, type ValueParts } from './units/format';
+
+/** How a goal stands in the present day, week or month. */
+export interface Progress {
+  goal: Goal;
+  value: number | null;
+  /** From 0 to 1. */
+  share: number;
+  met: boolean;
+}
+
+/** A tracker at a glance. */
+export interface Overview {
+  latest: Entry | null;
+  /** Where entries add up and the latest shares its day with others, that day's total. */
+  dayTotal: number | null;
+  /** One for each recent day, ending today. */
+  buckets: Bucket[];
+  progress: Progress | null;
+}
+
+export function progressToward(goal: Goal, value: number | null): Progress {
+  const met = meetsGoal(goal, value);
+  const reached = value !== null && value >= goal.value;
+  const share = goal.value > 0 ? Math.min(1, Math.max(0, (value ?? 0) / goal.value)) : Number(reached);
+  return { goal, value, share, met };
+}
+
+/** An "at most" that has been passed. */
+export const isOverLimit = ({ goal, value, met }: Progress): boolean =>
+  goal.direction === 'atMost' && value !== null && !met;
+
+/** A tracker's current value and when it is from: "6 cups" and "Today", or "72.4 kg" and "7:10 AM". */
+export function describeOverview(
+  wording: Wording,
+  tracker: Tracker,
+  { latest, dayTotal }: Overview,
+  calendar: Calendar,
+): { value: ValueParts; when: string } {
+  if (!latest) return { value: NO_NUMBER, when: wording.t('trackers.noEntries') };
+  if (dayTotal === null) {
+    return { value: entryParts(wording, tracker, latest), when: describeWhen(wording, latest, calendar) };
+  }
+  return {
+    value: aggregateParts(wording, tracker, dayTotal),
+    when: describeDay(wording, dayOf(latest, calendar.dayStart), calendar.today),
+  };
+}
+
+/** "6" and "of 8 cups". */
+export function progressParts(wording: Wording, tracker: Tracker, { goal, value }: Progress): ValueParts {
+  const done = aggregateParts(wording, tracker, value ?? (measureOf(tracker) === 'average' ? null : 0));
+  const target = aggregateParts(wording, tracker, goal.value);
+  // "45 min of 2 h" needs both units, where "1 cup of 8 cups" needs one.
+  const keepsUnit = isClockUnit(wording.catalog.units.get(tracker.unitId));
+  return {
+    figure: keepsUnit ? joinParts(done) : done.figure,
+    unit: wording.t('common.ofMax', { max: tracker.kind === 'rating' ? target.figure : joinParts(target) }),
+  };
+}
