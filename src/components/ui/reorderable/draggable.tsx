@@ -6,6 +6,7 @@ import Sortable, { type DragEndParams, type DragMoveParams } from 'react-native-
 import { DURATION } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { useLayout } from '@/hooks/use-layout';
+import { movedTo } from '@/lib/ordering';
 
 import type { ReorderableProps } from './types';
 
@@ -66,13 +67,12 @@ export function Draggable<Item extends { id: string }>({
     if (far && !moved) onTakeOver?.();
   };
 
-  const onDragEnd = ({ key, fromIndex, toIndex, indexToKey }: DragEndParams): void => {
-    // A flex container's keys are React's own, which end in ours.
-    const itemOf = (itemKey: string): Item | undefined => items.find(({ id }) => itemKey.endsWith(id));
-    const item = itemOf(key);
-    const ids = indexToKey.flatMap((itemKey) => itemOf(itemKey)?.id ?? []);
-    if (item && fromIndex !== toIndex) onMove(ids, item.id);
-    else if (item && !dense && !drag.current.moved) onHold?.(item);
+  const onDragEnd = ({ fromIndex, toIndex }: DragEndParams): void => {
+    const item = items[fromIndex];
+    if (!item) return;
+    const ids = items.map(({ id }) => id);
+    if (fromIndex !== toIndex) onMove(movedTo(ids, item.id, toIndex), item.id);
+    else if (!dense && !drag.current.moved) onHold?.(item);
   };
 
   const settings = {

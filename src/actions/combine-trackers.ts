@@ -1,0 +1,55 @@
+import type { Transaction } from '@/db/transaction';
+import type { Tracker } from '@/lib/catalog';
+import { mergeProblem } from '@/lib/merging';
+import { freeName, nameKey } from '@/lib/names';
+import { Problem } from '@/lib/problem';
+import type { Fields } from '@/lib/records';
+
+import { livingTracker } from './entries';
+import { placeAfter } from './organize-trackers';
+import { claimFeature } from './purchases';
+
+/** A tracker's fields as they are stored, so a twin's name comes without its suffix. */
+function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
+  const { id, updatedAt, deviceId, deletedAt, erasure, ...fields } = tx.catalog.records.tracker.get(tracker.id)!;
+  return fields;
+}
+
+export const freeTrackerName = (tx: Transaction, name: string): string =>
+  freeName(name, (key) => tx.catalog.trackers.some((tracker) => nameKey(tracker.name) === key));
+
+/** A tracker with the same settings and no entries, next to the first. */
+export async function duplicateTracker(tx: Transaction, sourceId: string): Promise<Tracker> {
+  const source = livingTracker(tx, sourceId);
+  if (source.kind === 'calculated') await claimFeature(tx, 'calculated');
+  const unnumbered = source.name.replace(/ \(\d\d?\)$/, '');
+  const nextInSeries = freeTrackerName(tx, unnumbered);
+  const { id } = await tx.create('tracker', {
+    ...storedFields(tx, source),
+    name: nextInSeries === unnumbered ? freeTrackerName(tx, source.name) : nextInSeries,
+    pinned: false,
+    createdAt: tx.now,
+  });
+  await tx.createMany(
+    'option',
+    source.options.flatMap(({ label, removed }) => (removed ? [] : [{ trackerId: id, label }])),
+  );
+  await placeAfter(tx, id, source.id);
+  return livingTracker(tx, id);
+}
+
+/**
+ * Joins two trackers under the name and settings of `keptId`. No entry is rewritten: the lesser id always survives
+ * and reads follow the merge record, so entries that arrive late and merges made the other way round come out right.
+ */
+export async function mergeTrackers(tx: Transaction, keptId: string, otherId: string): Promise<Tracker> {
+  const [kept, other] = [livingTracker(tx, keptId), livingTracker(tx, otherId)];
+  const problem = mergeProblem(kept, other);
+  if (problem) throw new Problem(problem.key, problem.params);
+
+  const [intoId, fromId] = [kept.id, other.id].sort();
+  await tx.update('tracker', intoId, storedFields(tx, kept));
+  await placeAfter(tx, intoId, kept.id);
+  await tx.create('merge', { fromId, intoId });
+  return livingTracker(tx, intoId);
+}

@@ -1,0 +1,50 @@
+import { loadDeletedPage } from '@/db/repos/deleted';
+import { readRecords } from '@/db/repos/versions';
+import type { Transaction } from '@/db/transaction';
+import type { Tracker } from '@/lib/catalog';
+import { Problem } from '@/lib/problem';
+
+import { freeTrackerName } from './combine-trackers';
+import { livingTracker } from './entries';
+
+const ERASED_AT_ONCE = 5000;
+
+/** Only the tracker gets a tombstone. Its entries wait with it. */
+export async function deleteTracker(tx: Transaction, id: string): Promise<void> {
+  await tx.remove('tracker', [livingTracker(tx, id).id]);
+}
+
+/** It comes back numbered where its name has been taken since. */
+export async function restoreTracker(tx: Transaction, id: string): Promise<Tracker> {
+  const tracker = tx.catalog.trackerById.get(id);
+  if (!tracker) throw new Problem('storage.recordGone');
+  if (tracker.deletedAt !== null) {
+    await tx.update('tracker', tracker.id, { deletedAt: null, name: freeTrackerName(tx, tracker.name) });
+  }
+  return livingTracker(tx, id);
+}
+
+// Another device can restore something while the question is open, so each of these erases only what is still deleted.
+
+export async function eraseTrackers(tx: Transaction, ids: readonly string[]): Promise<void> {
+  const trackers = tx.catalog.deletedTrackers.filter(({ id }) => ids.includes(id));
+  await tx.erase(
+    'tracker',
+    trackers.flatMap((tracker) => tracker.memberIds),
+  );
+}
+
+export async function eraseEntry(tx: Transaction, id: string): Promise<void> {
+  const [entry] = await readRecords(tx.sql, 'entry', [id]);
+  if (entry && entry.deletedAt !== null) await tx.erase('entry', [id]);
+}
+
+export async function eraseAllDeleted(tx: Transaction): Promise<void> {
+  const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
+  await eraseTrackers(tx, idsOf(tx.catalog.deletedTrackers));
+  for (let more = true; more; ) {
+    const { entries, next } = await loadDeletedPage(tx, ERASED_AT_ONCE);
+    await tx.erase('entry', idsOf(entries));
+    more = next !== null;
+  }
+}

@@ -1,0 +1,83 @@
+import type { Tracker } from './catalog';
+import { optionOf } from './catalog/values';
+import { aggregateParts, colorName, entryParts, NO_NUMBER, numberParts, type Wording } from './describe';
+import { formatNumber } from './numbers/format';
+import type { Entry } from './records';
+import { averageOf, measureOf, type Bucket, type Totals } from './stats/totals';
+import { dayOf, inRange } from './time/days';
+import { amountParts, isClockUnit, joinParts, type ValueParts } from './units/format';
+
+type FigureName =
+  'total' | 'average' | 'latest' | 'reading' | 'range' | 'entries' | 'yes' | 'no' | 'yesShare' | 'ratings' | 'mostOften';
+
+export interface PeriodFigure {
+  label: string;
+  parts: ValueParts;
+}
+
+function rangeParts(wording: Wording, tracker: Tracker, { min, max }: Totals): ValueParts {
+  if (min === null || max === null) return NO_NUMBER;
+  const [low, high] = [numberParts(wording, tracker, min), numberParts(wording, tracker, max)];
+  if (joinParts(low) === joinParts(high)) return high;
+  const isDuration = isClockUnit(wording.catalog.units.get(tracker.unitId));
+  const dash = isDuration || min < 0 ? ' – ' : '–';
+  return { figure: (isDuration ? joinParts(low) : low.figure) + dash + high.figure, unit: high.unit };
+}
+
+/** Every pick that ties for first place is named. */
+function commonestParts({ t }: Wording, tracker: Tracker, { picks }: Totals): ValueParts {
+  const most = Math.max(...Object.values(picks));
+  const names = Object.keys(picks)
+    .filter((pick) => picks[pick] === most)
+    .flatMap((pick) => (tracker.kind === 'color' ? colorName(t, pick) : (optionOf(tracker, pick)?.label ?? [])));
+  return names.length > 0 ? { figure: names.join(', '), unit: '' } : NO_NUMBER;
+}
+
+function figuresByName(
+  wording: Wording,
+  tracker: Tracker,
+  { totals, value }: Bucket,
+  latest: ValueParts | undefined,
+): Partial<Record<FigureName, ValueParts>> {
+  const { locale, catalog } = wording;
+  const counted = (count: number): ValueParts => ({ figure: formatNumber(count, locale), unit: '' });
+  const entries = counted(totals.entries);
+  const aggregate = aggregateParts(wording, tracker, value);
+  const mean = averageOf(totals);
+
+  switch (tracker.kind) {
+    case 'yesno':
+      return {
+        yes: counted(totals.sum),
+        no: counted(totals.count - totals.sum),
+        yesShare: mean === null ? NO_NUMBER : amountParts(mean * 100, catalog.units.get('percent'), locale, 0),
+        latest,
+      };
+    case 'rating':
+      return { ratings: entries, average: aggregate, latest };
+    case 'choice':
+    case 'color':
+      return { entries, mostOften: commonestParts(wording, tracker, totals), latest };
+    case 'note':
+      return { entries };
+    default:
+      if (measureOf(tracker) === 'average' && !tracker.meter) {
+        return { average: aggregate, latest, range: rangeParts(wording, tracker, totals), entries };
+      }
+      return {
+        total: measureOf(tracker) === 'sum' ? aggregate : undefined,
+        average: mean === null ? NO_NUMBER : numberParts(wording, tracker, mean, 'rounded'),
+        [tracker.meter ? 'reading' : 'latest']: latest,
+        entries,
+      };
+  }
+}
+
+/** What sums up a period for this kind of tracker, the leading figure first. */
+export function periodFigures(wording: Wording, tracker: Tracker, period: Bucket, latest: Entry | null): PeriodFigure[] {
+  const isWithin = latest !== null && inRange(dayOf(latest, wording.catalog.dayStart), period);
+  const figures = figuresByName(wording, tracker, period, isWithin ? entryParts(wording, tracker, latest) : undefined);
+  return Object.entries(figures).flatMap(([name, parts]) =>
+    parts ? [{ label: wording.t(`trackers.figures.${name as FigureName}`), parts }] : [],
+  );
+}
