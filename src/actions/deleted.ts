@@ -42,7 +42,7 @@ export async function eraseEntry(tx: Transaction, id: string): Promise<void> {
 export async function eraseAllDeleted(tx: Transaction): Promise<void> {
   const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
   await eraseTrackers(tx, idsOf(tx.catalog.deletedTrackers));
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     const { entries, next } = await loadDeletedPage(tx, ERASED_AT_ONCE);
     await tx.erase('entry', idsOf(entries));
     more = next !== null;

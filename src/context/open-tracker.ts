@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
+import { goToPlace } from '@/commands/places';
 import { useLayout } from '@/hooks/use-layout';
 import type { DayRange } from '@/lib/time/days';
 
 /** Shows a tracker's detail: beside the list where there is room, and otherwise as a pushed page. */
-export function openTracker(id: string, range?: DayRange): void {
-  const params = { id, ...(range && { from: range.from, to: range.to }) };
-  if (!useLayout.getState().split) router.navigate({ pathname: '/trackers/[id]', params });
-  else if (router.canDismiss()) router.dismissTo({ pathname: '/trackers', params });
-  else router.navigate({ pathname: '/trackers', params });
+export function openTracker(id: string, days?: DayRange): void {
+  const params = { id, ...(days && { from: days.from, to: days.to }) };
+  if (useLayout.getState().split) goToPlace({ pathname: '/trackers', params });
+  else router.navigate({ pathname: '/trackers/[id]', params });
 }

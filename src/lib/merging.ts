@@ -20,6 +20,7 @@ export const twinOf = (catalog: Catalog, tracker: Tracker): Tracker | undefined 
 export function mergeCaution(catalog: Catalog, kept: Tracker, other: Tracker): Message | undefined {
   const params = { kept: kept.name, other: other.name };
   if (!catalog.units.conversion(other.unitId, kept.unitId)) return { key: 'trackers.merge.caution.units', params };
-  if (kept.kind === 'rating' && starsOf(kept) !== starsOf(other)) return { key: 'trackers.merge.caution.stars', params };
+  if (kept.kind === 'rating' && starsOf(kept) !== starsOf(other))
+    return { key: 'trackers.merge.caution.stars', params };
   return undefined;
 }

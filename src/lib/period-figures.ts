@@ -8,7 +8,17 @@ import { dayOf, inRange } from './time/days';
 import { amountParts, isClockUnit, joinParts, type ValueParts } from './units/format';
 
 type FigureName =
-  'total' | 'average' | 'latest' | 'reading' | 'range' | 'entries' | 'yes' | 'no' | 'yesShare' | 'ratings' | 'mostOften';
+  | 'total'
+  | 'average'
+  | 'latest'
+  | 'reading'
+  | 'range'
+  | 'entries'
+  | 'yes'
+  | 'no'
+  | 'yesShare'
+  | 'ratings'
+  | 'mostOften';
 
 export interface PeriodFigure {
   label: string;
@@ -74,7 +84,12 @@ function figuresByName(
 }
 
 /** What sums up a period for this kind of tracker, the leading figure first. */
-export function periodFigures(wording: Wording, tracker: Tracker, period: Bucket, latest: Entry | null): PeriodFigure[] {
+export function periodFigures(
+  wording: Wording,
+  tracker: Tracker,
+  period: Bucket,
+  latest: Entry | null,
+): PeriodFigure[] {
   const isWithin = latest !== null && inRange(dayOf(latest, wording.catalog.dayStart), period);
   const figures = figuresByName(wording, tracker, period, isWithin ? entryParts(wording, tracker, latest) : undefined);
   return Object.entries(figures).flatMap(([name, parts]) =>

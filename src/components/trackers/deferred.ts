@@ -1,1 +1,1 @@
-export {};
+export { Draggable } from '@/components/ui/reorderable/draggable';

@@ -38,6 +38,9 @@ export async function loadDeletedPage(reader: Reader, size: number, after?: Dele
 
 export async function countDeletedEntries(reader: Reader): Promise<number> {
   const deleted = fromDeleted(reader);
-  const [{ count }] = await reader.sql.all<{ count: number }>(`SELECT count(*) AS count ${deleted.sql}`, deleted.params);
+  const [{ count }] = await reader.sql.all<{ count: number }>(
+    `SELECT count(*) AS count ${deleted.sql}`,
+    deleted.params,
+  );
   return count;
 }

@@ -1,60 +1,54 @@
-import {
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type CSSProperties,
-  type MouseEvent,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred, useDeferredLoaded } from '@/components/startup/deferred';
 
 import type { DraggableProps } from './draggable';
+import { KeptElements } from './kept-elements.web';
 import type { ReorderableProps } from './types';
 
 const Draggable = deferred('Draggable') as <Item extends { id: string }>(props: DraggableProps<Item>) => ReactNode;
 
 const NO_BOX: CSSProperties = { display: 'contents' };
 
-const focusStops = (list: HTMLElement | null): HTMLElement[] => [
-  ...(list?.querySelectorAll<HTMLElement>('button, [tabindex]') ?? []),
-];
+function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }: DraggableProps<Item>): ReactNode {
+  return (
+    <View style={[widthOf && styles.grid, { gap }]}>
+      {items.map((item, index) => (
+        <View key={item.id} style={widthOf && { width: widthOf(item) }}>
+          {renderItem(item, index)}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /**
- * Dragging needs libraries that load after the first screen. Until then the same items stand still, and the change
- * waits for a press to end and carries the focus over.
+ * Dragging needs libraries that load after the first screen, so until then the items stand still. Both layouts hold
+ * only slots, and the items stay mounted as they pass from one to the other.
  */
-export function Reorderable<Item extends { id: string }>(props: ReorderableProps<Item>): ReactNode {
-  const { items, renderItem, widthOf, gap } = props;
+export function Reorderable<Item extends { id: string }>({ renderItem, ...props }: ReorderableProps<Item>): ReactNode {
   const loaded = useDeferredLoaded();
+  const [elements] = useState(() => new KeptElements());
   const [draggable, setDraggable] = useState(loaded);
   const [pressed, setPressed] = useState(false);
-  const list = useRef<HTMLDivElement>(null);
-  const focusedStop = useRef(-1);
   const takenOver = useRef(false);
 
+  // Moving an element while it is pressed would lose the click.
   if (loaded && !pressed && !draggable) setDraggable(true);
 
   useEffect(() => {
     if (!pressed) return;
     const listening = new AbortController();
-    // The click comes just after the pointer is released.
     const release = (): void => void setTimeout(() => setPressed(false));
-    for (const type of ['pointerup', 'pointercancel']) window.addEventListener(type, release, listening);
+    for (const type of ['pointerup', 'pointercancel'])
+      window.addEventListener(type, release, { signal: listening.signal });
     return () => listening.abort();
   }, [pressed]);
 
-  useLayoutEffect(() => focusStops(list.current)[focusedStop.current]?.focus({ preventScroll: true }), [draggable]);
-
-  // A ref is released while its element is still in the page, which is the last moment to see where the focus is.
-  const noteFocus = (view: View | null): void => {
-    if (!view) focusedStop.current = focusStops(list.current).indexOf(document.activeElement as HTMLElement);
-  };
-
-  const startAfresh = (): void => {
-    takenOver.current = false;
+  const setTakenOver = (value: boolean): void => {
+    takenOver.current = value;
   };
 
   const swallowAfterDrag = (event: MouseEvent): void => {
@@ -63,34 +57,24 @@ export function Reorderable<Item extends { id: string }>(props: ReorderableProps
     event.stopPropagation();
   };
 
+  const Layout = draggable ? Draggable : Still;
   return (
     <div
-      ref={list}
       style={NO_BOX}
       onPointerDownCapture={() => {
-        startAfresh();
+        setTakenOver(false);
         setPressed(!draggable);
       }}
-      onKeyDownCapture={startAfresh}
+      onKeyDownCapture={() => setTakenOver(false)}
       onClickCapture={swallowAfterDrag}
       onContextMenuCapture={swallowAfterDrag}
     >
-      {draggable ? (
-        <Draggable
-          {...props}
-          onTakeOver={() => {
-            takenOver.current = true;
-          }}
-        />
-      ) : (
-        <View ref={noteFocus} style={[widthOf && styles.grid, { gap }]}>
-          {items.map((item, index) => (
-            <View key={item.id} style={widthOf && { width: widthOf(item) }}>
-              {renderItem(item, index)}
-            </View>
-          ))}
-        </View>
-      )}
+      <Layout
+        {...props}
+        renderItem={({ id }) => <div style={NO_BOX} ref={elements.slotFor(id)} />}
+        onTakeOver={() => setTakenOver(true)}
+      />
+      {props.items.map((item, index) => createPortal(renderItem(item, index), elements.elementFor(item.id), item.id))}
     </div>
   );
 }
