@@ -15,7 +15,7 @@ export type EntryValue = Pick<Entry, 'value' | 'unitId' | 'optionId' | 'color' |
 
 export const NO_VALUE: EntryValue = { value: null, unitId: null, optionId: null, color: null, text: null };
 
-export const cleanText = (text: string | null | undefined): string | null => text?.trim() || null;
+export const cleanText = (text: string | null | undefined): string | null => text?.normalize('NFC').trim() || null;
 
 /** Keeps the field that this kind of tracker uses. A number with no unit given is in the tracker's. */
 export function valueForKind(tracker: Tracker, given: Partial<EntryValue>): EntryValue {
@@ -35,15 +35,27 @@ export function valueForKind(tracker: Tracker, given: Partial<EntryValue>): Entr
   }
 }
 
+/** What one tap logs: the default value, or Yes. Null where the user has to say. */
+export function oneTapValue(tracker: Tracker): EntryValue | null {
+  const { kind, defaultValue, meter } = tracker;
+  if (kind === 'yesno') return valueForKind(tracker, { value: defaultValue?.value ?? 1 });
+  const takesDefault = kind === 'rating' || (kind === 'number' && !meter);
+  return takesDefault && defaultValue ? valueForKind(tracker, defaultValue) : null;
+}
+
 export function textProblem(text: string | null): Message | undefined {
   const tooLong = text !== null && text.length > MAX_TEXT_LENGTH;
   return tooLong ? { key: 'entries.problem.textTooLong', params: { max: MAX_TEXT_LENGTH } } : undefined;
 }
 
+/** A value's number in another unit, or null where it has none or it doesn't convert. */
+export const numberIn = (catalog: Catalog, { value, unitId }: EntryValue, toUnitId: string | null): number | null =>
+  value === null ? null : amountIn(catalog, { value, unitId }, toUnitId);
+
 function numberProblem(catalog: Catalog, tracker: Tracker, logged: EntryValue, locale: Locale): Message | undefined {
   if (logged.value === null || Number.isNaN(logged.value)) return { key: 'entries.problem.numberMissing' };
   if (Math.abs(logged.value) > MAX_MAGNITUDE) return { key: 'entries.problem.tooLarge' };
-  const value = amountIn(catalog, { value: logged.value, unitId: logged.unitId }, tracker.unitId);
+  const value = numberIn(catalog, logged, tracker.unitId);
   if (value === null) return { key: 'entries.problem.wrongUnit', params: { tracker: tracker.name } };
 
   const min = amountIn(catalog, tracker.min, tracker.unitId);

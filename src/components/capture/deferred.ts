@@ -1,1 +1,2 @@
-export {};
+export { EntryEditor } from './entry-editor';
+export { QuickLog } from './quick-log';

@@ -1,6 +1,40 @@
 import type en from '@/locales/en/entries';
 
 export default {
+  logged: 'Anotado: {{value}} · {{tracker}}',
+  noted: 'Nota guardada · {{tracker}}',
+  edited: 'Entrada actualizada',
+  deleted_one: 'Entrada eliminada',
+  deleted_other: '{{count, figure}} entradas eliminadas',
+  deed: {
+    log: 'anotar entrada',
+    edit: 'editar entrada',
+    restore: 'recuperar entrada',
+    delete_one: 'eliminar entrada',
+    delete_other: 'eliminar {{count, figure}} entradas',
+  },
+  editor: {
+    title: 'Editar entrada',
+    delete: 'Eliminar entrada',
+    isDeleted: 'Esta entrada está en Eliminado hace poco.',
+    restore: 'Recuperar entrada',
+    showsAs: 'Cuenta como {{value}}',
+    unconverted:
+      'La unidad de esta entrada no se convierte a la que usa {{tracker}}, así que no cuenta en los totales.',
+    keepNumber: 'Contarla como {{value}}',
+    readOnly: 'Es una copia de lo que dice su fuente, así que no se puede editar aquí.',
+  },
+  origins: {
+    app: 'Anotada en la app',
+    widget: 'Anotada desde un widget',
+    watch: 'Anotada desde el reloj',
+    car: 'Anotada desde el coche',
+    voice: 'Anotada por voz o con un atajo',
+    automation: 'Anotada por una automatización',
+    import: 'Importada de un archivo',
+    share: 'Compartida desde otra app',
+    source: 'Leída de una fuente conectada',
+  },
   problem: {
     numberMissing: 'Escribe un valor.',
     tooLarge: 'Ese número es demasiado grande.',
@@ -12,6 +46,8 @@ export default {
     ratingMissing: 'Elige una valoración del 1 al {{max}}.',
     optionMissing: 'Elige una opción.',
     colorMissing: 'Elige un color.',
+    colorUnknown: 'Eso no es un color. Prueba con un código como #ff7f50.',
+    future: 'Ese momento aún no ha llegado.',
     textMissing: 'Escribe algo para anotarlo.',
     textTooLong: 'Usa {{max, figure}} caracteres como máximo.',
     readOnly: '{{tracker}} se rellena solo y no admite entradas.',

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import type { Choice } from '@/components/ui/radio-group';
+import { Column, Row } from '@/components/ui/stack';
+import { Swatches } from '@/components/ui/swatches';
+import { TextField } from '@/components/ui/text-field';
+import { NAMED_COLORS, type ColorName } from '@/constants/colors';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { readColor } from '@/lib/capture/colors';
+import { colorName } from '@/lib/describe';
+import type { Translate } from '@/lib/problem';
+import { mix } from '@/lib/theme/palette';
+
+import type { ControlProps } from './types';
+
+const ROWS: ColorName[][] = [
+  ['red', 'orange', 'yellow', 'green', 'teal', 'sky'],
+  ['blue', 'indigo', 'violet', 'pink', 'brown', 'gray'],
+];
+/** Toward white, or below zero toward black. */
+const SHADES = [0.7, 0.4, 0, -0.4];
+const SWATCH = 52;
+
+function swatchesIn(shades: number[], t: Translate): Choice<string>[] {
+  return ROWS.flatMap((row) =>
+    shades.flatMap((shade, index) =>
+      row.map((name) => {
+        const color = t(`common.colors.${name}`);
+        return {
+          value: mix(NAMED_COLORS[name], shade > 0 ? '#ffffff' : '#000000', Math.abs(shade)),
+          label: shade === 0 ? color : t('capture.shade', { color, shade: index + 1 }),
+        };
+      }),
+    ),
+  );
+}
+
+export function ColorControl({ input, onInput, context, label, error, compact, onSubmit }: ControlProps): ReactNode {
+  const { t } = context;
+  const styles = useStyles();
+  const [shaded, setShaded] = useState(false);
+  const color = readColor(input, t);
+  return (
+    <Column gap="lg">
+      <View style={!compact && styles.grid}>
+        <Swatches
+          label={label}
+          choices={swatchesIn(shaded ? SHADES : [0], t)}
+          value={color}
+          onChange={(chosen) => onInput(colorName(t, chosen))}
+          size={compact ? THUMB : SWATCH}
+        />
+      </View>
+      <Row gap="sm" top>
+        <TextField
+          fill
+          hideLabel
+          label={t('capture.otherColor')}
+          placeholder={t('capture.colorExample')}
+          value={input}
+          error={error}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={onInput}
+          onSubmitEditing={onSubmit}
+          leading={<View style={[styles.sample, color !== null && { backgroundColor: color }]} />}
+        />
+        <Button
+          iconOnly
+          icon={shaded ? 'color-palette' : 'color-palette-outline'}
+          label={t('capture.moreColors')}
+          aria-expanded={shaded}
+          onPress={() => setShaded(!shaded)}
+          style={styles.more}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  grid: { alignSelf: 'center', width: '100%', maxWidth: ROWS[0].length * (SWATCH + SPACE.sm) - SPACE.sm },
+  sample: { width: 24, height: 24, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
+  more: { marginTop: 1 },
+}));

@@ -1,0 +1,87 @@
+import type { KeyboardEvent, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { FieldError } from '@/components/ui/field';
+import { RadioGroup, radioProps, type Choice } from '@/components/ui/radio-group';
+import { Column } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { fold } from '@/lib/names';
+
+import type { ControlProps } from './types';
+
+interface PicksProps {
+  control: ControlProps;
+  choices: Choice<string>[];
+  /** Leaves out the tile behind each choice. */
+  bare?: boolean;
+  pickStyle: StyleProp<ViewStyle>;
+  children(choice: Choice<string>, chosen: boolean): ReactNode;
+}
+
+/** One choice out of a few. Arrow keys move through them, and a letter or digit goes to the next that starts with it. */
+export function Picks({ control, choices, bare, pickStyle, children }: PicksProps): ReactNode {
+  const { input, touched, onInput, accent, compact, focusFirst } = control;
+  const styles = useStyles();
+  const chosen = choices.findIndex(({ value }) => value === input);
+
+  const chooseByLetter = (event: KeyboardEvent<HTMLElement>): void => {
+    if (event.key.length !== 1 || event.ctrlKey || event.metaKey) return;
+    const matches = choices.flatMap(({ label }, index) => (fold(label).startsWith(fold(event.key)) ? [index] : []));
+    const next = matches.find((index) => index > chosen) ?? matches.at(0);
+    if (next === undefined) return;
+    onInput(choices[next].value);
+    event.currentTarget.querySelectorAll<HTMLElement>('[role=radio]')[next].focus();
+  };
+
+  return (
+    <Column gap="sm" onKeyDown={chooseByLetter}>
+      <RadioGroup label={control.label} style={[styles.group, bare ? !compact && styles.centred : styles.tiles]}>
+        {choices.map((choice, index) => (
+          <Touchable
+            key={choice.value}
+            label={choice.label}
+            {...radioProps(index, chosen)}
+            dataSet={{ autofocus: (focusFirst && index === Math.max(chosen, 0)) || undefined }}
+            pressedScale={bare ? 0.85 : 0.96}
+            // In a form an answer can be left out, so a second press takes it back.
+            onPress={() => onInput(compact && touched && index === chosen ? '' : choice.value)}
+            style={[
+              styles.pick,
+              !bare && styles.tile,
+              !bare && index === chosen && { borderColor: accent.graphic, backgroundColor: accent.wash },
+              pickStyle,
+            ]}
+          >
+            {children(choice, index === chosen)}
+          </Touchable>
+        ))}
+      </RadioGroup>
+      <FieldError error={control.error} />
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  centred: { justifyContent: 'center' },
+  tiles: { gap: SPACE.sm },
+  pick: {
+    minWidth: THUMB,
+    minHeight: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  tile: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1.5,
+    borderColor: theme.inset,
+    backgroundColor: theme.inset,
+  },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+import { starsOf } from '@/lib/catalog/values';
+
+import { Picks } from './picks';
+import type { ControlProps } from './types';
+
+export function StarsControl(control: ControlProps): ReactNode {
+  const { tracker, input, context, accent, compact } = control;
+  const theme = useTheme();
+  const [stars, max] = [Number(input), starsOf(tracker)];
+  const choices = Array.from({ length: max }, (_, index) => ({
+    value: String(index + 1),
+    label: context.t('capture.stars', { count: index + 1 }),
+  }));
+  return (
+    <Column gap="xs" style={!compact && styles.full}>
+      <Picks bare control={control} choices={choices} pickStyle={!compact && styles.star}>
+        {({ value }) => (
+          <Icon
+            name={Number(value) <= stars ? 'star' : 'star-outline'}
+            size={compact ? 28 : 42}
+            color={Number(value) <= stars ? accent.graphic : theme.fieldLine}
+          />
+        )}
+      </Picks>
+      {!compact && (
+        <Text variant="medium" tone="faint" center>
+          {stars > 0 ? context.t('capture.rated', { stars, max }) : context.t('capture.unrated')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  full: { alignSelf: 'center', width: '100%', maxWidth: 320, paddingVertical: SPACE.md },
+  star: { width: '20%', height: 60 },
+});

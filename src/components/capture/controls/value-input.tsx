@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { FieldError, useFieldBox } from '@/components/ui/field';
+import { Input } from '@/components/ui/input';
+import { Text } from '@/components/ui/text';
+import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { amountContextOf } from '@/lib/capture/draft';
+import { describeReading, readAmount } from '@/lib/units/read-amount';
+
+import type { ControlProps } from './types';
+import { STEP_KEYS, useSteps } from './use-steps';
+
+const FONT_SIZES = { full: 48, compact: 22, least: 15 };
+/** A bold tabular digit's width, as a share of the font size. */
+const DIGIT_WIDTH = 0.64;
+const USUAL_WIDTH = 150;
+
+function unitCaption({ tracker, input, context }: ControlProps): string | undefined {
+  const unit = context.units.get(tracker.unitId);
+  const names = unit?.names[context.locale.language];
+  return unit?.symbol ?? (input.trim() === '1' ? names?.singular : names?.plural);
+}
+
+interface ValueProps {
+  control: ControlProps;
+  /** Ties the field to its `ValueReading`. */
+  noteId: string;
+}
+
+interface ValueInputProps extends ValueProps {
+  /** Takes over the arrow keys. */
+  onSteps?(steps: number): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The big number of a stepper, tally pad or dial, which is also a text field. */
+export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps): ReactNode {
+  const { input, label, error, compact } = control;
+  const styles = useStyles();
+  const step = useSteps(control);
+  const [focused, setFocused] = useState(false);
+  const [width, setWidth] = useState(USUAL_WIDTH);
+  const box = useFieldBox({ focused, invalid: error !== undefined });
+  const caption = unitCaption(control);
+  const fitting = Math.floor(width / (DIGIT_WIDTH * Math.max(1, input.length)));
+  const fontSize = Math.max(FONT_SIZES.least, Math.min(FONT_SIZES[compact ? 'compact' : 'full'], fitting));
+
+  return (
+    <View style={[box, !compact && styles.full, !compact && !focused && !error && styles.resting, style]}>
+      <Input
+        {...AMOUNT_KEYBOARD}
+        label={label}
+        value={input}
+        placeholder={compact ? '—' : '0'}
+        selectTextOnFocus
+        enterKeyHint="done"
+        maxFontSizeMultiplier={compact ? 1.5 : 1}
+        aria-invalid={error !== undefined}
+        aria-describedby={noteId}
+        dataSet={{ autofocus: control.focusFirst || undefined }}
+        onChangeText={control.onInput}
+        onSubmitEditing={control.onSubmit}
+        onKeyPress={(event) => {
+          const steps = STEP_KEYS[event.nativeEvent.key];
+          if (!steps) return;
+          event.preventDefault();
+          (onSteps ?? step)(steps);
+        }}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[styles.input, compact ? styles.compactInput : styles.fullInput, { fontSize }]}
+      />
+      {caption !== undefined && (
+        <Text variant="medium" tone="faint" numberOfLines={1} style={compact ? styles.compactUnit : styles.fullUnit}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** How the field was read, or why it was refused. Outside a form it keeps its line, so that nothing jumps. */
+export function ValueReading({ control, noteId }: ValueProps): ReactNode {
+  const { tracker, input, context, error, compact } = control;
+  const styles = useStyles();
+  const amounts = amountContextOf(tracker, context);
+  const reading = describeReading(readAmount(input, amounts), amounts, context.t);
+  return (
+    <View id={noteId} aria-live="polite" style={!compact && styles.reading}>
+      <FieldError error={error} />
+      {!error && reading !== undefined && (
+        <Text variant="label" tone="supporting">
+          {reading}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  full: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    minHeight: 104,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: theme.inset,
+  },
+  resting: { borderColor: theme.inset },
+  input: { fontWeight: '700', fontVariant: ['tabular-nums'], alignSelf: 'stretch' },
+  fullInput: { height: 58, width: '100%', textAlign: 'center', letterSpacing: -0.7 },
+  compactInput: { flex: 1 },
+  fullUnit: { marginTop: -SPACE.xs, maxWidth: '80%' },
+  compactUnit: { maxWidth: '45%' },
+  reading: { minHeight: 18, alignItems: 'center' },
+}));

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { RADIUS } from '@/constants/tokens';
+
+import { Picks } from './picks';
+import type { ControlProps } from './types';
+
+export function YesNoControl(control: ControlProps): ReactNode {
+  const { context, accent, compact } = control;
+  const choices = [
+    { value: '1', label: context.t('common.yes') },
+    { value: '0', label: context.t('common.no') },
+  ];
+  return (
+    <Picks control={control} choices={choices} pickStyle={[styles.answer, !compact && styles.full]}>
+      {({ value, label }, chosen) => (
+        <>
+          <Icon
+            name={`${value === '1' ? 'checkmark' : 'close'}-circle${chosen ? '' : '-outline'}`}
+            size={compact ? 20 : 44}
+            color={chosen ? accent.graphic : undefined}
+          />
+          <Text variant={compact ? 'strong' : 'title'} color={chosen ? accent.text : undefined}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Picks>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { flex: 1 },
+  full: { flexDirection: 'column', minHeight: 132, borderRadius: RADIUS.card },
+});

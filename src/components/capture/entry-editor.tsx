@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { loadEntry } from '@/db/repos/logging';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import { isLoggable } from '@/lib/catalog/values';
+import { describeEntry } from '@/lib/describe';
+
+import { EntryForm } from './entry-form';
+import { Unavailable } from './unavailable';
+
+export function EntryEditor(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const { data: entry, error } = useLive(loadEntry, [id], { types: ['entry'] });
+  if (entry === undefined)
+    return error && <Unavailable title={t('entries.editor.title')} text={t('common.loadFailed')} />;
+
+  const tracker = entry && catalog.trackerById.get(entry.trackerId);
+  if (!tracker) return <Unavailable />;
+  if (isLoggable(tracker)) return <EntryForm key={id} entry={entry} tracker={tracker} />;
+  return (
+    <Unavailable
+      title={`${tracker.name} · ${describeEntry(wording, tracker, entry)}`}
+      text={t('entries.editor.readOnly')}
+    />
+  );
+}

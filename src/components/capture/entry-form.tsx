@@ -1,0 +1,118 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { deleteEntriesDeed, editEntryDeed } from '@/context/logging';
+import { useLayout } from '@/hooks/use-layout';
+import { useWording } from '@/hooks/use-wording';
+import { inputFor, readInput } from '@/lib/capture/draft';
+import { entryFieldsOf, withEdit, type EntryFields } from '@/lib/capture/entry-fields';
+import type { Tracker } from '@/lib/catalog';
+import { numberIn } from '@/lib/entry-rules';
+import type { Entry } from '@/lib/records';
+
+import { CaptureControl } from './capture-control';
+import { DeletedNotice, OtherUnitNotice } from './entry-notices';
+import { MeterRise } from './meter-rise';
+import { MomentFields } from './moment-fields';
+import { saveOnEnter, useEntrySave } from './use-entry-save';
+import { useReadingContext } from './use-reading-context';
+
+export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }): ReactNode {
+  const { t, locale, catalog } = useWording();
+  const context = useReadingContext();
+  const { wide, dense } = useLayout();
+
+  // Only edits are held here. The other fields follow the stored entry, so sync shows in them and replaces no edit.
+  const [edits, setEdits] = useState<Partial<EntryFields>>({});
+  const { finish, refuse, errors, failure, clear } = useEntrySave(Object.keys(edits).length > 0, entry.id);
+  const stored = entryFieldsOf(catalog, tracker, entry, locale);
+  const { typed, moment, note } = { ...stored, ...edits };
+  const asLogged: Tracker = { ...tracker, unitId: typed.unitId, captureStyle: 'stepper' };
+  const { value, problem } = readInput(asLogged, typed.input, context);
+
+  const edit = (change: Partial<EntryFields>): void => {
+    setEdits(withEdit(edits, change, stored));
+    clear();
+  };
+
+  const keepNumber = (): void => {
+    const { unitId } = tracker;
+    if (value) edit({ typed: { unitId, input: inputFor(tracker, { ...value, unitId }, context) } });
+  };
+
+  const save = (): void => {
+    if (edits.typed && problem) return refuse(problem);
+    const deed = editEntryDeed(entry.id, { ...(edits.typed && value), moment: edits.moment, note: edits.note });
+    finish(deed, (edits.typed ?? edits.moment) && { trackerId: tracker.id, ...value, moment });
+  };
+
+  const deleteButton = entry.deletedAt === null && (
+    <Button
+      kind="warn"
+      icon="trash-outline"
+      label={t('entries.editor.delete')}
+      onPress={() => finish(deleteEntriesDeed([entry.id]))}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t('entries.editor.title')}
+      back="/trackers"
+      failure={failure}
+      onSave={save}
+      onKey={(event) => saveOnEnter(event, save)}
+      footer={wide && <Row fill>{deleteButton}</Row>}
+    >
+      {entry.deletedAt !== null && <DeletedNotice entryId={entry.id} />}
+      <FormGroup>
+        <Row gap="md">
+          <IconTile icon={tracker.icon} color={tracker.color} />
+          <Column fill>
+            <Text variant="strong">{tracker.name}</Text>
+            <Text variant="fine">{t(`entries.origins.${entry.origin}`)}</Text>
+          </Column>
+        </Row>
+        <Field label={t('capture.value')}>
+          <CaptureControl
+            compact
+            tracker={asLogged}
+            draft={{ input: typed.input, touched: edits.typed !== undefined }}
+            error={errors.value}
+            focusFirst={dense}
+            onSubmit={save}
+            onChange={({ input }) => edit({ typed: { input, unitId: typed.unitId } })}
+          />
+          {tracker.kind === 'number' && typed.unitId !== tracker.unitId && value && (
+            <OtherUnitNotice tracker={tracker} logged={value} onKeepNumber={keepNumber} />
+          )}
+        </Field>
+        {tracker.meter && (
+          <MeterRise
+            tracker={tracker}
+            reading={value ? numberIn(catalog, value, tracker.unitId) : null}
+            at={moment.at}
+            entryId={entry.id}
+          />
+        )}
+        <MomentFields moment={moment} original={stored.moment} onChange={(changed) => edit({ moment: changed })} />
+        {(tracker.kind !== 'note' || entry.note !== null) && (
+          <TextField
+            multiline
+            label={t('capture.note')}
+            value={note}
+            error={errors.note}
+            onChangeText={(changed) => edit({ note: changed })}
+          />
+        )}
+      </FormGroup>
+      {!wide && deleteButton}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/context/app';
+import { perform } from '@/context/perform';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { numberParts } from '@/lib/describe';
+import { numberIn, type EntryValue } from '@/lib/entry-rules';
+import { joinParts } from '@/lib/units/format';
+
+export function DeletedNotice({ entryId }: { entryId: string }): ReactNode {
+  const app = useApp();
+  const t = useT();
+  const restore = (): void =>
+    void perform(app, { name: { key: 'entries.deed.restore' }, write: (tx) => tx.restore('entry', [entryId]) });
+  return (
+    <Banner
+      tone="warning"
+      icon="trash"
+      text={t('entries.editor.isDeleted')}
+      action={{ label: t('entries.editor.restore'), onPress: restore }}
+    />
+  );
+}
+
+interface OtherUnitNoticeProps {
+  tracker: Tracker;
+  logged: EntryValue;
+  /** The same number is to be taken in the tracker's unit. */
+  onKeepNumber(): void;
+}
+
+/** How a value in a unit other than its tracker's counts, if it does. */
+export function OtherUnitNotice({ tracker, logged, onKeepNumber }: OtherUnitNoticeProps): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  if (logged.value === null) return null;
+  const converted = numberIn(catalog, logged, tracker.unitId);
+  const value = joinParts(numberParts(wording, tracker, converted ?? logged.value));
+  if (converted !== null) return <Text variant="fine">{t('entries.editor.showsAs', { value })}</Text>;
+  return (
+    <Banner
+      tone="warning"
+      text={t('entries.editor.unconverted', { tracker: tracker.name })}
+      action={{ label: t('entries.editor.keepNumber', { value }), onPress: onKeepNumber }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { loadSeries } from '@/db/repos/series';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { numberParts } from '@/lib/describe';
+import type { Goal } from '@/lib/records';
+import { meetsGoal } from '@/lib/stats/goals';
+import { dayOf, inRange, type Moment } from '@/lib/time/days';
+import { rangeOf } from '@/lib/time/periods';
+import { joinParts } from '@/lib/units/format';
+
+interface GoalPreviewProps {
+  tracker: Tracker;
+  goal: Goal;
+  /** What is typed so far, in the tracker's unit. */
+  adding: number | null;
+  moment: Moment | undefined;
+}
+
+/** Where a total will stand against its goal once the entry is saved. */
+export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps): ReactNode {
+  const theme = useTheme();
+  const wording = useWording();
+  const { t } = wording;
+  const { today, weekStart, dayStart } = useCalendar();
+  const range = rangeOf(goal.per, today, weekStart);
+  const bucket = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] }).data?.[0];
+
+  const counts = adding !== null && (!moment || inRange(dayOf(moment, dayStart), range));
+  const total = (bucket?.value ?? 0) + (counts ? adding : 0);
+  const met = meetsGoal(goal, total);
+  const outcome = goal.direction === 'atLeast' ? met && theme.good : !met && theme.warning;
+  const shown = (value: number): string => joinParts(numberParts(wording, tracker, value));
+  const period = t(`capture.goal.${goal.per}`);
+
+  return (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Text variant="small" tone="faint" fill>
+          {counts ? t('capture.goal.withEntry', { period }) : period}
+        </Text>
+        <Text variant="label" tabular color={outcome ? outcome.text : undefined}>
+          {bucket && t(`capture.goal.${goal.direction}`, { total: shown(total), goal: shown(goal.value) })}
+        </Text>
+      </Row>
+      <ProgressBar
+        label={t('capture.goal.label')}
+        share={bucket ? total / goal.value || 0 : 0}
+        color={(outcome || theme.accent(tracker.color)).graphic}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/stack';
+import { useServices } from '@/context/app';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { describeWhen } from '@/lib/describe';
+import { DAY, HOUR, momentAt, momentNow, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
+
+import { MomentFields } from './moment-fields';
+
+/** Undefined is the moment of saving. */
+type LogMoment = Moment | undefined;
+
+export function LogTimeChip({
+  moment,
+  open,
+  onPress,
+}: {
+  moment: LogMoment;
+  open: boolean;
+  onPress(): void;
+}): ReactNode {
+  const theme = useTheme();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const when = moment ? describeWhen(wording, moment, calendar) : wording.t('capture.now');
+  return (
+    <Chip
+      icon="time-outline"
+      text={when}
+      label={wording.t('capture.changeTime', { when })}
+      accent={moment && theme.tint}
+      aria-expanded={open}
+      onPress={onPress}
+    />
+  );
+}
+
+export function LogTimeFields({
+  moment,
+  onChange,
+}: {
+  moment: LogMoment;
+  onChange(moment: LogMoment): void;
+}): ReactNode {
+  const t = useT();
+  const { clock } = useServices();
+  const [opened] = useState(() => momentNow(clock));
+  return (
+    <Column gap="sm">
+      <MomentFields moment={moment ?? opened} original={opened} onChange={onChange} />
+      <Row gap="sm" wrap>
+        <Chip text={t('capture.now')} onPress={() => onChange(undefined)} />
+        <Chip text={t('capture.hourAgo')} onPress={() => onChange(momentAt(clock.now() - HOUR, clock))} />
+        <Chip
+          text={t('common.yesterday')}
+          onPress={() => onChange(momentOfWallTime(wallTime(momentNow(clock)) - DAY, clock))}
+        />
+      </Row>
+    </Column>
+  );
+}

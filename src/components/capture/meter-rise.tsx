@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { loadReadingBefore } from '@/db/repos/logging';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { numberParts } from '@/lib/describe';
+import { withoutCancellation } from '@/lib/precision';
+import { joinParts } from '@/lib/units/format';
+
+interface MeterRiseProps {
+  tracker: Tracker;
+  /** What is typed so far, in the tracker's unit. */
+  reading: number | null;
+  /** Now, unless given. */
+  at?: number;
+  entryId?: string;
+}
+
+/** What a meter reading will add to the totals. */
+export function MeterRise({ tracker, reading, at, entryId }: MeterRiseProps): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const before = useLive(loadReadingBefore, [tracker, at, entryId], { trackers: [tracker] }).last?.data;
+  if (before === undefined) return null;
+  if (before === null) return <Banner icon="speedometer" text={t('capture.meter.baseline')} />;
+
+  const shown = (value: number): string => joinParts(numberParts(wording, tracker, value));
+  const rise = withoutCancellation((reading ?? before) - before, Math.abs(before));
+  const params = { before: shown(before), rise: shown(rise) };
+  if (rise < 0) return <Banner tone="warning" text={t('capture.meter.lower', params)} />;
+  return (
+    <Banner icon="speedometer" text={t(reading === null ? 'capture.meter.before' : 'capture.meter.rise', params)} />
+  );
+}

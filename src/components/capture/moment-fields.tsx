@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { WallTimeField } from '@/components/ui/wall-time-field';
+import { useServices } from '@/context/app';
+import { useT } from '@/hooks/use-t';
+import { describeZone, isFromAnotherZone, withWallTime } from '@/lib/capture/moments';
+import { wallTime, type Moment } from '@/lib/time/days';
+
+interface MomentFieldsProps {
+  moment: Moment;
+  /** The moment before any edit, which decides the time zone. */
+  original: Moment;
+  onChange(moment: Moment): void;
+}
+
+export function MomentFields({ moment, original, onChange }: MomentFieldsProps): ReactNode {
+  const t = useT();
+  const { clock } = useServices();
+  const shared = { value: wallTime(moment), onChange: (wall: number) => onChange(withWallTime(original, wall, clock)) };
+  return (
+    <Column gap="xs">
+      <Row gap="md" top>
+        <WallTimeField {...shared} fill part="date" label={t('capture.date')} />
+        <WallTimeField {...shared} fill part="time" label={t('capture.time')} />
+      </Row>
+      {isFromAnotherZone(original, clock) && (
+        <Text variant="fine">{t('capture.otherZone', { zone: describeZone(moment) })}</Text>
+      )}
+      {moment.at > clock.now() && (
+        <Text variant="label" tone="warning" role="status">
+          {t('entries.problem.future')}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { goBack } from '@/context/navigation';
+import { useT } from '@/hooks/use-t';
+
+/** Stands in for a form whose tracker or entry is gone or can't be written to. */
+export function Unavailable({ title, text }: { title?: string; text?: string }): ReactNode {
+  const t = useT();
+  const close = (): void => goBack('/trackers');
+  return (
+    <Sheet
+      isRoute
+      title={title ?? t('common.notFound.heading')}
+      onClose={close}
+      footer={<Button kind="main" label={t('common.back')} onPress={close} />}
+    >
+      <Text tone="supporting">{text ?? t('common.notFound.text')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useRef, useState, type KeyboardEvent } from 'react';
+
+import type { EntryDraft } from '@/actions/entries';
+import { useApp } from '@/context/app';
+import { confirmMeterReading } from '@/context/logging';
+import { goBack } from '@/context/navigation';
+import type { Deed } from '@/context/perform';
+import { useLayout } from '@/hooks/use-layout';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave, type Saving } from '@/hooks/use-save';
+import type { Message } from '@/lib/problem';
+
+interface EntrySaving extends Omit<Saving, 'save'> {
+  /** Commits the deed and leaves the form. `reading` is first checked against its meter's previous one. */
+  finish(deed: Deed<unknown>, reading?: EntryDraft): void;
+  /** Says why the value couldn't be read. */
+  refuse(problem: Message): void;
+}
+
+/** Saving and leaving, as Quick Log and the Entry Editor share them. */
+export function useEntrySave(edited: boolean, entryId?: string): EntrySaving {
+  const app = useApp();
+  const { save, errors, failure, clear } = useSave();
+  const allowLeaving = useLeaveGuard(edited);
+  const [unreadable, setUnreadable] = useState<Message>();
+  const busy = useRef(false);
+
+  const leave = (): void => {
+    // The form takes a moment to go, and a second press must not save it again.
+    busy.current = true;
+    app.services.haptics('success');
+    allowLeaving();
+    goBack('/trackers');
+  };
+
+  const finish = async (deed: Deed<unknown>, reading?: EntryDraft): Promise<void> => {
+    if (busy.current) return;
+    busy.current = true;
+    const confirmed = !reading || (await confirmMeterReading(app, reading, entryId));
+    busy.current = false;
+    if (confirmed) save(deed, leave);
+  };
+
+  return {
+    errors: unreadable ? { value: unreadable } : errors,
+    failure,
+    finish: (deed, reading) => void finish(deed, reading),
+    refuse(problem) {
+      app.services.haptics('warning');
+      setUnreadable(problem);
+    },
+    clear() {
+      setUnreadable(undefined);
+      clear();
+    },
+  };
+}
+
+/** Enter saves from a field, the dial or a chosen answer. With a mouse and keyboard, Shift+Enter starts a line. */
+export function saveOnEnter(event: KeyboardEvent<HTMLElement>, save: () => void): void {
+  if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+  const target = event.target as HTMLElement;
+  const inLongText = target.matches('textarea') && useLayout.getState().dense;
+  if (!inLongText && !target.matches('input, [role=slider], [role=radio][aria-checked=true]')) return;
+  event.preventDefault();
+  event.stopPropagation();
+  // The press that opened the form may still be held.
+  if (!event.repeat) save();
+}

@@ -1,0 +1,27 @@
+import { describeDay, type Wording } from '@/lib/describe';
+import { dayOf, MINUTE, momentOfWallTime, type Moment } from '@/lib/time/days';
+import { formatTime } from '@/lib/time/format';
+import type { Calendar } from '@/lib/time/periods';
+import type { Clock } from '@/platform/clock/types';
+
+export const isFromAnotherZone = (moment: Moment, clock: Clock): boolean =>
+  clock.offsetAt(moment.at) !== moment.utcOffset;
+
+/** A moment with its date or time edited. One from another time zone stays in that zone. */
+export function withWallTime(moment: Moment, wall: number, clock: Clock): Moment {
+  const { utcOffset } = moment;
+  return isFromAnotherZone(moment, clock)
+    ? { at: wall - utcOffset * MINUTE, utcOffset }
+    : momentOfWallTime(wall, clock);
+}
+
+/** "UTC+5:30". */
+export function describeZone({ utcOffset }: Moment): string {
+  const [hours, minutes] = [Math.floor(Math.abs(utcOffset) / 60), Math.abs(utcOffset) % 60];
+  return `UTC${utcOffset < 0 ? '−' : '+'}${hours}${minutes ? `:${String(minutes).padStart(2, '0')}` : ''}`;
+}
+
+/** "Yesterday, 7:00 AM". */
+export function describeMoment(wording: Wording, moment: Moment, { today, dayStart }: Calendar): string {
+  return `${describeDay(wording, dayOf(moment, dayStart), today)}, ${formatTime(moment, wording.locale)}`;
+}

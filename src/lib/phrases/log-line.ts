@@ -1,0 +1,144 @@
+import { describeMoment } from '@/lib/capture/moments';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { describeEntry, type Wording } from '@/lib/describe';
+import { cleanText, NO_VALUE, oneTapValue, textProblem, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { fold } from '@/lib/names';
+import type { Message } from '@/lib/problem';
+import type { Moment } from '@/lib/time/days';
+import type { Calendar } from '@/lib/time/periods';
+
+import { findNamings, FIT, type Naming } from './log-names';
+import { readValues, strayAmountProblem } from './log-values';
+import { readWhen, type DateReader, type LogContext } from './log-when';
+
+export type { DateReader };
+
+export interface LogReading {
+  tracker: Tracker;
+  /** Without a moment, it is logged at the time of saving. */
+  entry: EntryValue & { trackerId: string; moment?: Moment; note: string | null };
+  /** Why it can't be logged. */
+  problem?: Message;
+}
+
+export const loadDateReader = (): Promise<DateReader> => import('./log-dates').then(({ readDate }) => readDate);
+
+const MOST_READINGS = 6;
+/** The most words that a value, or a date and time, is looked for in. */
+const LONGEST_PART = 10;
+const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
+
+/** One way to divide the words around a name. */
+interface Division {
+  values: EntryValue[];
+  moment?: Moment;
+  rest: string[];
+  problem?: Message;
+}
+
+const longestFirst = (words: readonly string[]): number[] =>
+  words.slice(0, LONGEST_PART).map((_, index, part) => part.length - index);
+
+function takeWhen(words: string[], context: LogContext): Pick<Division, 'moment' | 'rest'> {
+  for (const length of longestFirst(words)) {
+    const text = fold(words.slice(0, length).join(' '));
+    // "Sun was out" and "sat down" are notes.
+    if (length < words.length && /^(?:sun|sat|wed|mar|now|ahora)$/.test(text)) continue;
+    const moment = readWhen(text.replace(/[,;:]$/, ''), context);
+    if (moment) return { moment, rest: words.slice(length) };
+  }
+  return { rest: words };
+}
+
+/** A value and then perhaps a time, divided so as to leave the least over: "7h 2 hours ago" is not "7h 2". */
+function takeValue(tracker: Tracker, words: string[], context: LogContext, earlier: string[] = []): Division {
+  const inInches = tracker.unitId === 'in' || words.some((word) => /\d'|ft|feet|foot/i.test(word));
+  let best: Division = { values: [], rest: words, problem: strayAmountProblem(tracker, words, 0, context) };
+  for (const length of longestFirst(words)) {
+    const values = readValues(tracker, words.slice(0, length), context);
+    if (values.length === 0) continue;
+    // A day before the value and a time after it are one moment.
+    const { moment, rest } = takeWhen([...earlier, ...words.slice(length)], context);
+    const noteFollows = rest.length > 0 && rest.length === words.length - length;
+    if (noteFollows && fold(words[length - 1]) === 'in' && !inInches) continue;
+    const problem = noteFollows ? strayAmountProblem(tracker, words, length, context) : undefined;
+    if (rest.length < best.rest.length) best = { values, moment, rest, problem };
+  }
+  return best;
+}
+
+/** All of a note tracker's words are its text, but for a time that a colon or comma sets apart. */
+function takeText(words: string[], context: LogContext): Division {
+  const when = takeWhen(words, context);
+  const setApart = /[,:]$/.test(words[words.length - when.rest.length - 1] ?? '');
+  const text = cleanText((setApart ? when.rest : words).join(' '));
+  return { values: [{ ...NO_VALUE, text }], moment: setApart ? when.moment : undefined, rest: [] };
+}
+
+function divide(tracker: Tracker, words: string[], context: LogContext): Division {
+  if (tracker.kind === 'note') return takeText(words, context);
+  const valueFirst = takeValue(tracker, words, context);
+  if (valueFirst.values.length > 0 && valueFirst.rest.length === 0) return valueFirst;
+  const { moment, rest } = takeWhen(words, context);
+  if (!moment) return valueFirst;
+  const usual = oneTapValue(tracker);
+  if (rest.length === 0) return { values: usual ? [usual] : [], moment, rest };
+  const timeFirst = takeValue(tracker, rest, context, words.slice(0, -rest.length));
+  return timeFirst.values.length > 0 && timeFirst.rest.length < valueFirst.rest.length ? timeFirst : valueFirst;
+}
+
+function readingsOf({ tracker, start, end, fit }: Naming, words: string[], context: LogContext): LogReading[] {
+  if (start > 0 && tracker.kind === 'note') return [];
+  const before = words.slice(0, JOINING_WORD.test(words[start - 1] ?? '') ? start - 1 : start);
+  const after = words.slice(end);
+  const { values, moment, rest, problem } = divide(tracker, [...before, ...after], context);
+  // Words that give no value are more likely a search, unless they follow the full name or start like a number.
+  const meantAsLog = values.length > 0 || (start === 0 && (fit === FIT.whole || /^\d/.test(after[0] ?? '')));
+  if (!meantAsLog || rest.length > after.length) return [];
+
+  const note = cleanText(rest.join(' ').replace(/^[-–—:,;] /, ''));
+  const ahead: Message | undefined =
+    moment && moment.at > context.clock.now() ? { key: 'entries.problem.future' } : undefined;
+  return (values.length > 0 ? values : [NO_VALUE]).map((value) => ({
+    tracker,
+    entry: { trackerId: tracker.id, ...value, moment, note },
+    problem: problem ?? valueProblem(context.catalog, tracker, value, context.locale) ?? textProblem(note) ?? ahead,
+  }));
+}
+
+const isWhole = ({ fit }: Naming): number => Number(fit === FIT.whole);
+
+/** Negative where `a` is plainly what was meant rather than `b`, and zero where the user has to choose. */
+const compareNamings = (a: Naming, b: Naming): number => a.start - b.start || b.end - a.end || isWhole(b) - isWhole(a);
+
+/** The entries that a line such as "run 5 km yesterday 7am" may mean, best first. A name alone means none. */
+export function readLogLine(line: string, context: LogContext): LogReading[] {
+  const words = line.split(/\s+/).filter(Boolean);
+  const namings = findNamings(words, context.catalog.trackers.filter(isLoggable))
+    .filter((naming) => isWhole(naming) || !naming.tracker.hidden)
+    .sort((a, b) => compareNamings(a, b) || b.fit - a.fit);
+
+  const readings: LogReading[] = [];
+  let first: Naming | undefined;
+  for (const naming of namings) {
+    if (readings.length >= MOST_READINGS || (first && compareNamings(first, naming) < 0)) break;
+    const nameAlone = naming.end - naming.start === words.length;
+    if (nameAlone && isWhole(naming)) break;
+    if (!nameAlone) readings.push(...readingsOf(naming, words, context));
+    if (readings.length > 0) first ??= naming;
+  }
+  return readings.sort((a, b) => Number(Boolean(a.problem)) - Number(Boolean(b.problem))).slice(0, MOST_READINGS);
+}
+
+/** The entry as the tracker will show it. */
+export function describeLogReading(
+  wording: Wording,
+  { tracker, entry }: LogReading,
+  calendar: Calendar,
+): { value: string; when: string } {
+  return {
+    value: describeEntry(wording, tracker, { ...entry, writtenAt: Infinity }),
+    when: entry.moment ? describeMoment(wording, entry.moment, calendar) : wording.t('capture.now'),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Tracker } from '@/lib/catalog';
+import { fold } from '@/lib/names';
+
+/** Words as names are compared: folded, and without the signs around them. */
+export const bareWord = (word: string): string => fold(word).replace(/^[¿¡("'“«]+|[?!)"'”».,:;]+$/g, '');
+
+export const wordsOfName = (name: string): string[] => name.split(/\s+/).map(bareWord).filter(Boolean);
+
+export const FIT = { none: 0, loose: 1, start: 2, whole: 3 } as const;
+
+/** How well typed words name something: in full, by its start, or by its later words or initials. */
+export function fitOf(typed: readonly string[], name: readonly string[]): number {
+  if (typed.length === 0 || typed.includes('')) return FIT.none;
+  const joined = (words: readonly string[]): string => words.join('').replace(/-/g, '');
+  // A number is never short for a longer one: "room 1" doesn't name "Room 12".
+  const startsAt = (offset: number): boolean =>
+    typed.every((word, index) =>
+      /^\d+$/.test(word) ? name[offset + index] === word : name[offset + index]?.startsWith(word),
+    );
+  if (joined(typed) === joined(name)) return FIT.whole;
+  if (startsAt(0) || joined(typed) === `${joined(name)}s`) return FIT.start;
+  if (joined(typed).length < 2 || /^\d/.test(typed[0])) return FIT.none;
+  const initials = typed.length === 1 && typed[0] === name.map((word) => word[0]).join('');
+  return initials || name.some((_, offset) => startsAt(offset)) ? FIT.loose : FIT.none;
+}
+
+export interface Naming {
+  tracker: Tracker;
+  /** The words from `start` up to `end` name it. */
+  start: number;
+  end: number;
+  fit: number;
+}
+
+const LATEST_START = 6;
+const SHORTEST_LATE_NAME = 3;
+
+/** Every run of words that could name a tracker. Past the first word, a letter or two is not enough. */
+export function findNamings(words: readonly string[], trackers: readonly Tracker[]): Naming[] {
+  const bare = words.map(bareWord);
+  return trackers.flatMap((tracker) => {
+    const name = wordsOfName(tracker.name);
+    return bare.slice(0, LATEST_START + 1).flatMap((first, start) => {
+      if (start > 0 && first.length < SHORTEST_LATE_NAME && first !== name[0]) return [];
+      return bare
+        .slice(start, start + name.length + 1)
+        .map((_, last) => ({
+          tracker,
+          start,
+          end: start + last + 1,
+          fit: fitOf(bare.slice(start, start + last + 1), name),
+        }))
+        .filter(({ fit }) => fit !== FIT.none);
+    });
+  });
+}

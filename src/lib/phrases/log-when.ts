@@ -1,0 +1,158 @@
+import type { ParsedComponents } from 'chrono-node';
+
+import type { Wording } from '@/lib/describe';
+import {
+  DAY,
+  dayFromDate,
+  dayOf,
+  HOUR,
+  MINUTE,
+  momentAt,
+  momentNow,
+  momentOfWallTime,
+  noonOf,
+  wallTime,
+  weekdayOf,
+  type Day,
+  type Moment,
+} from '@/lib/time/days';
+import type { Clock } from '@/platform/clock/types';
+
+import type { readDate } from './log-dates';
+
+export type DateReader = typeof readDate;
+
+export interface LogContext extends Wording {
+  clock: Clock;
+  dates: DateReader;
+}
+
+interface DayPart {
+  pattern: RegExp;
+  /** The hour at which it starts, and the one that it stands for. */
+  from: number;
+  usual: number;
+}
+
+// A part of the day needs a word before it, so that "morning jog" stays a note.
+const dayPart = (words: string, from: number, usual: number): DayPart => ({
+  pattern: new RegExp(String.raw`(?:\b(?:this|in the|at|esta|(?:por|de|en|a) la|de))? (?:${words})\b`),
+  from,
+  usual,
+});
+
+const DAY_PARTS = [
+  dayPart('madrugada', 0, 3),
+  dayPart('morning|manana', 1, 8),
+  dayPart('afternoon|tarde', 12, 15),
+  dayPart('evening', 16, 19),
+  dayPart('night|noche', 18, 22),
+];
+
+/** Sayings that chrono misreads or lacks, in words that it knows. */
+const REWORDINGS: [RegExp, string][] = [
+  [/@ ?/, 'at '],
+  [/\b(?:around|about) (?=\d)/, 'at '],
+  [/\b(?:sobre|hacia) (?=las? )/, 'a '],
+  [/\b([ap])\. ?m\b\.?/, '$1m'],
+  [/\btonight\b/, 'at night'],
+  [/\b(?:anteanoche|antenoche)\b/, 'anteayer de noche'],
+  [/\b(?:noon|midday)\b/, '12pm'],
+  [/\bmidnight\b/, '12am'],
+  [/ del mediodia\b/, 'pm'],
+  [/\b(?:al? )?mediodia\b/, 'a las 12pm'],
+  [/\b(?:a (?:la )?)?medianoche\b/, 'a las 00:00'],
+  [/(\d) y media\b/, '$1:30'],
+  [/(\d) y cuarto\b/, '$1:15'],
+  [/(?<=[a-z]) pasado\b/, ''],
+];
+
+const LAST_NIGHT = /\b(?:last night|anoche)\b/;
+const HALF_DAY = 12 * HOUR;
+const FURTHEST = 100 * 365 * DAY;
+
+/** The day that the words name, looking back. Undefined where they name none. */
+function namedDay(said: ParsedComponents, text: string, today: Day): Day | undefined {
+  const [year, month, date, weekday] = (['year', 'month', 'day', 'weekday'] as const).map(
+    (part) => said.get(part) ?? 0,
+  );
+  if (said.isCertain('day')) {
+    const day = dayFromDate(year, month, date);
+    return day > today + 1 && !said.isCertain('year') ? dayFromDate(year - 1, month, date) : day;
+  }
+  if (!said.isCertain('weekday')) return undefined;
+  const latest = today - ((weekdayOf(today) - weekday + 7) % 7);
+  if (/\b(?:next|proximo)\b/.test(text)) return latest + 7;
+  return latest === today && /\b(?:last|past|pasado)\b/.test(text) ? latest - 7 : latest;
+}
+
+/** The times after midnight that the words may mean: two for a bare "at 7", and none where they give no hour. */
+function namedTimes(said: ParsedComponents, text: string, part: DayPart | undefined, hour12: boolean): number[] {
+  if (!said.isCertain('hour')) return [];
+  const hour = said.get('hour') ?? 0;
+  const time = hour * HOUR + (said.get('minute') ?? 0) * MINUTE;
+  const exact = said.isCertain('meridiem') || hour > 12 || /\b0\d?:/.test(text);
+  if (!part) return exact || (!hour12 && text.includes(':')) ? [time] : [time, (time + HALF_DAY) % DAY];
+  // The first such time from the part's start, so that "2 at night" falls after midnight.
+  const cycle = exact ? DAY : HALF_DAY;
+  const start = exact ? Math.max(0, part.from * HOUR - HALF_DAY) : part.from * HOUR;
+  return [start + ((time - start + DAY) % cycle)];
+}
+
+interface Named {
+  day: Day | undefined;
+  times: number[];
+  part: DayPart | undefined;
+}
+
+function resolve({ day, times, part }: Named, today: Day, clock: Clock): Moment {
+  const now = momentNow(clock);
+  const wallNow = wallTime(now);
+  const latest = (time: number): number => wallNow - ((((wallNow - time) % DAY) + DAY) % DAY);
+  if (times.length > 0) {
+    if (day === undefined) return momentOfWallTime(Math.max(...times.map(latest)), clock);
+    const walls = times.map((time) => day * DAY + time);
+    const passed = day === today ? walls.filter((wall) => wall <= wallNow) : [];
+    return momentOfWallTime(passed.length > 0 ? Math.max(...passed) : walls[0], clock);
+  }
+  if (!part) return day === undefined || day === today ? now : noonOf(day, clock);
+  const start = day === undefined ? latest(part.from * HOUR) : day * DAY + part.from * HOUR;
+  const usual = start + (part.usual - part.from) * HOUR;
+  return start <= wallNow && wallNow < usual ? now : momentOfWallTime(usual, clock);
+}
+
+/** The moment that folded text names, where all of it is a date or time. What it leaves open is taken as past. */
+export function readWhen(typed: string, { clock, dates, locale, catalog }: LogContext): Moment | null {
+  const now = momentNow(clock);
+  if (/^(?:(?:just |right )?now|ahora(?: mismo)?)$/.test(typed)) return now;
+
+  const reworded = REWORDINGS.reduce((text, [saying, known]) => text.replace(saying, known), typed);
+  const withPart = reworded.replace(LAST_NIGHT, 'at night');
+  const part = DAY_PARTS.find(({ pattern }) => pattern.test(withPart));
+  const text = (
+    part
+      ? withPart
+          .replace(part.pattern, ' ')
+          .trim()
+          .replace(/(?<=^|ayer )\d\d?$/, '$&:00')
+      : withPart
+  ).replace(/ +/g, ' ');
+
+  const today = dayOf(now, catalog.dayStart);
+  // In the small hours last night is the evening just gone, whenever the user's day starts.
+  const lastNight = LAST_NIGHT.test(reworded) ? dayOf(now, 0) - 1 : undefined;
+  if (!text) return part ? resolve({ day: lastNight, times: [], part }, today, clock) : null;
+
+  const reference = today * DAY + HALF_DAY;
+  const said = dates(text, reference, locale.dateOrder === 'dmy')?.start;
+  if (!said) return null;
+  const sinceReference = said.date().getTime() - reference;
+  if (!(Math.abs(sinceReference) < FURTHEST)) return null;
+  if (said.tags().has('result/relativeDateAndTime')) return momentAt(now.at + sinceReference, clock);
+
+  const day = lastNight ?? namedDay(said, typed, today);
+  // "Yesterday 2am" belongs to the user's yesterday, which may run past midnight.
+  const dayStart = day === undefined ? 0 : catalog.dayStart * MINUTE;
+  const times = namedTimes(said, typed, part, locale.hour12).map((time) => (time < dayStart ? time + DAY : time));
+  return day === undefined && times.length === 0 ? null : resolve({ day, times, part }, today, clock);
+}
