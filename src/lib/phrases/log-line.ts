@@ -53,7 +53,7 @@ function takeWhen(words: string[], context: LogContext): Pick<Division, 'moment'
 
 /** A value and then perhaps a time, divided so as to leave the least over: "7h 2 hours ago" is not "7h 2". */
 function takeValue(tracker: Tracker, words: string[], context: LogContext, earlier: string[] = []): Division {
-  const inInches = tracker.unitId === 'in' || words.some((word) => /\d'|ft|feet|foot/i.test(word));
+  const inInches = tracker.unitId === 'in' || /^\d+ ?(?:['’]|ft|feet|foot)/i.test(words.join(' '));
   let best: Division = { values: [], rest: words, problem: strayAmountProblem(tracker, words, 0, context) };
   for (const length of longestFirst(words)) {
     const values = readValues(tracker, words.slice(0, length), context);
@@ -61,6 +61,7 @@ function takeValue(tracker: Tracker, words: string[], context: LogContext, earli
     // A day before the value and a time after it are one moment.
     const { moment, rest } = takeWhen([...earlier, ...words.slice(length)], context);
     const noteFollows = rest.length > 0 && rest.length === words.length - length;
+    // "5 in the park" is not five inches.
     if (noteFollows && fold(words[length - 1]) === 'in' && !inInches) continue;
     const problem = noteFollows ? strayAmountProblem(tracker, words, length, context) : undefined;
     if (rest.length < best.rest.length) best = { values, moment, rest, problem };
