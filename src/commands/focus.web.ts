@@ -1,4 +1,58 @@
-import { focusedItem } from './page-items';
+import { inReadingOrder, neighbour, type Box, type Direction } from '@/lib/neighbours';
+
+import { focusedItem, focusInPage, focusItem, ITEM, itemAround, itemsIn, PANE, paneOf } from './page-items';
 import type { Subject } from './types';
 
+type Placed = Box & { element: HTMLElement };
+
+const CHOSEN = '[aria-current=page], [aria-current=true], [aria-selected=true]';
+
 export const focusedSubject = (): Subject | undefined => focusedItem()?.subject;
+
+function placed(element: HTMLElement): Placed {
+  const { left, top, right, bottom } = element.getBoundingClientRect();
+  return { element, left, top, right, bottom };
+}
+
+const panesWithItems = (): HTMLElement[] =>
+  [...document.querySelectorAll<HTMLElement>(PANE)].filter((pane) => itemsIn(pane).length > 0);
+
+const chosenIn = (pane: HTMLElement): HTMLElement | undefined =>
+  itemsIn(pane).find((item) => item.matches(CHOSEN) || item.querySelector(CHOSEN));
+
+const entryTo = (pane: HTMLElement): HTMLElement =>
+  chosenIn(pane) ?? inReadingOrder(itemsIn(pane).map(placed))[0].element;
+
+function nextAmong(elements: HTMLElement[], from: HTMLElement, direction: Direction): HTMLElement | undefined {
+  const boxes = elements.map(placed);
+  return neighbour(boxes, boxes[elements.indexOf(from)], direction)?.element;
+}
+
+function destination(direction: Direction): HTMLElement | undefined {
+  const sideways = direction === 'left' || direction === 'right';
+  const focus = focusInPage();
+  const from = focus?.closest<HTMLElement>(ITEM);
+  const panes = panesWithItems();
+  const pane = panes.find((other) => other === paneOf(focus)) ?? panes.find((other) => other.closest('main'));
+  if (!pane) return undefined;
+
+  if (!from) {
+    if (sideways) return undefined;
+    const chosen = chosenIn(pane);
+    return (chosen && nextAmong(itemsIn(pane), chosen, direction)) ?? entryTo(pane);
+  }
+
+  const next = nextAmong(itemsIn(pane), from, direction);
+  const paneBeside = !next && sideways ? nextAmong(panes, pane, direction) : undefined;
+  return paneBeside ? entryTo(paneBeside) : next;
+}
+
+/** False where there is nowhere to go. */
+export function moveFocus(direction: Direction): boolean {
+  const element = destination(direction);
+  if (!element) return false;
+  focusItem(element);
+  element.scrollIntoView({ block: 'nearest' });
+  itemAround(element)?.onArrive?.();
+  return true;
+}

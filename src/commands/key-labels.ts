@@ -38,3 +38,6 @@ export function keyLabel(binding: string, t: Translate, apple = ON_APPLE): strin
     (WORDS[name] ? t(WORDS[name]) : name[0].toUpperCase() + name.slice(1));
   return [...modifiers, key].map(print).join(apple ? '' : ' ');
 }
+
+/** The sidebar prints it before the registry has loaded. */
+export const PALETTE_KEY = '$mod+k';

@@ -7,7 +7,7 @@ import { keyLabel } from './key-labels';
 import { activeKeys } from './key-preferences';
 import { COMMANDS } from './registry';
 import { currentSubject } from './subjects';
-import type { BarMenu, Command, CommandChoice, CommandContext, ContextMenuKind, Subject } from './types';
+import { isBarMenu, type Command, type CommandChoice, type CommandContext, type MenuName, type Subject } from './types';
 
 /** A command as it stands for one subject, ready to draw. */
 export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
@@ -27,11 +27,13 @@ export function commandContext(app: App, chosen?: Subject): CommandContext {
   return { ...subject, app, catalog, tracker: tracker?.deletedAt === null ? tracker : undefined };
 }
 
+export const findCommand = (id: string): Command | undefined => COMMANDS.find((command) => command.id === id);
+
 export const applies = (command: Command, context: CommandContext): boolean => command.when?.(context) ?? true;
 
 export async function execute(command: Command, context: CommandContext): Promise<void> {
   try {
-    await command.run?.(context);
+    if (applies(command, context)) await command.run?.(context);
   } catch (error) {
     showRefusal(error);
   }
@@ -59,19 +61,15 @@ function itemFor(command: Command, context: CommandContext): MenuItem {
   };
 }
 
-/** A menu's items, in the groups that lines part. */
-export function menuGroups(menu: BarMenu | ContextMenuKind, context: CommandContext): MenuItem[][] {
-  const place = (command: Command): number => command.menus?.[menu] ?? -1;
-  const listed = COMMANDS.filter((command) => place(command) >= 0).sort((a, b) => place(a) - place(b));
-  const groups = groupBy(listed, (command) => Math.floor(place(command) / 100));
-  return [...groups.values()].map((group) => group.map((command) => itemFor(command, context)));
-}
-
-/** A context menu leaves out what the menu bar would disable. */
-export function contextGroups(kind: ContextMenuKind, context: CommandContext): MenuItem[][] {
-  return menuGroups(kind, context)
-    .map((group) => group.filter((item) => !item.disabled))
-    .filter((group) => group.length > 0);
+/** A menu's items, in the groups that lines part. A context menu leaves out what the menu bar disables. */
+export function menuGroups(menu: MenuName, context: CommandContext): MenuItem[][] {
+  const listed = COMMANDS.flatMap((command) => {
+    const place = command.menus?.[menu];
+    return place === undefined ? [] : [{ place, item: itemFor(command, context) }];
+  });
+  const shown = listed.filter(({ item }) => isBarMenu(menu) || !item.disabled).sort((a, b) => a.place - b.place);
+  const groups = groupBy(shown, ({ place }) => Math.floor(place / 100));
+  return [...groups.values()].map((group) => group.map(({ item }) => item));
 }
 
 export function paletteItems(context: CommandContext): MenuItem[] {

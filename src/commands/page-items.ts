@@ -10,7 +10,10 @@ export interface PageItem {
 }
 
 export const ITEM = '[data-item]';
+export const PANE = '[data-pane]';
 export const OVERLAY = '[role=dialog], [role=menu]';
+
+const FOCUSABLE = '[tabindex="0"], button:enabled';
 
 const items = new WeakMap<Element, PageItem>();
 let pageFocus: HTMLElement | undefined;
@@ -22,15 +25,33 @@ export function itemAround(element: Element | undefined): PageItem | undefined {
   return holder?.checkVisibility() ? items.get(holder) : undefined;
 }
 
+export const paneOf = (element: Element | undefined): HTMLElement | undefined =>
+  element?.closest<HTMLElement>(PANE) ?? undefined;
+
+export const itemsIn = (pane: HTMLElement): HTMLElement[] =>
+  [...pane.querySelectorAll<HTMLElement>(ITEM)].filter((item) => paneOf(item) === pane && item.checkVisibility());
+
+export function focusItem(item: HTMLElement): void {
+  const control = item.matches(FOCUSABLE) ? item : item.querySelector<HTMLElement>(FOCUSABLE);
+  if (!control) item.tabIndex = -1;
+  (control ?? item).focus({ preventScroll: true });
+}
+
 /** What has focus, or had it before a menu or dialog borrowed it. */
 export const focusInPage = (): HTMLElement | undefined => (pageFocus?.checkVisibility() ? pageFocus : undefined);
 
 export const focusedItem = (): PageItem | undefined => itemAround(focusInPage());
 
+export function returnFocus(): void {
+  const element = focusInPage();
+  if (element) element.focus({ preventScroll: true });
+  else (document.activeElement as HTMLElement | null)?.blur();
+}
+
 function followFocus({ type, target }: Event): void {
-  if (!(target instanceof Element) || document.querySelector(OVERLAY) || target.closest('[role=menubar]')) return;
+  if (!(target instanceof Element) || target.closest(`${OVERLAY}, [role=menubar]`)) return;
   if (type === 'focusin') pageFocus = target as HTMLElement;
-  else if (!pageFocus?.contains(target)) pageFocus = undefined;
+  else if (!document.querySelector(OVERLAY) && !pageFocus?.contains(target)) pageFocus = undefined;
 }
 
 document.addEventListener('focusin', followFocus, true);

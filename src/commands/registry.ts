@@ -1,6 +1,7 @@
 import { APP_COMMANDS } from './app-commands';
 import { CARD_COMMANDS } from './card-commands';
 import { ENTRY_COMMANDS } from './entry-commands';
+import { INSTALL_COMMANDS } from './install-commands';
 import { SYNC_COMMANDS } from './sync-commands';
 import { TRACKER_COMMANDS } from './tracker-commands';
 import type { Command } from './types';
@@ -12,4 +13,5 @@ export const COMMANDS: readonly Command[] = [
   ...ENTRY_COMMANDS,
   ...CARD_COMMANDS,
   ...SYNC_COMMANDS,
+  ...INSTALL_COMMANDS,
 ];

@@ -23,6 +23,9 @@ export interface CommandContext extends Subject {
 export const BAR_MENUS = ['file', 'edit', 'view', 'tracker', 'go', 'help'] as const;
 export type BarMenu = (typeof BAR_MENUS)[number];
 export type ContextMenuKind = 'onTracker' | 'onEntry' | 'onCard' | 'onCheckin';
+export type MenuName = BarMenu | ContextMenuKind;
+
+export const isBarMenu = (name: string): name is BarMenu => BAR_MENUS.some((menu) => menu === name);
 
 export interface CommandChoice {
   label: string;
@@ -42,7 +45,7 @@ export interface Command {
    */
   keys?: string[];
   /** Its place in each menu that lists it. A line is drawn wherever the hundreds change. */
-  menus?: Partial<Record<BarMenu | ContextMenuKind, number>>;
+  menus?: Partial<Record<MenuName, number>>;
   /** Where false, the menu bar disables it and everything else leaves it out. */
   when?(context: CommandContext): boolean;
   checked?(context: CommandContext): boolean;
@@ -50,6 +53,8 @@ export interface Command {
   destructive?: boolean;
   /** False for what makes no sense there, such as moving focus. */
   inPalette?: boolean;
+  /** Runs again while its key is held. */
+  repeats?: boolean;
   /** Makes it a submenu, in place of `run`. */
   choices?(context: CommandContext): CommandChoice[];
   run?(context: CommandContext): unknown;

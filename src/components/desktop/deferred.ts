@@ -1,1 +1,3 @@
-export {};
+export { AboutSheet } from './about-sheet';
+export { LiveMenus } from './live-menus';
+export { ShortcutSheet } from './shortcut-sheet';

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PANE } from '@/components/menus/marks';
 import { Column } from '@/components/ui/stack';
 import type { Preference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
@@ -12,7 +13,6 @@ const LIST_WIDTH: Preference<number> = { name: 'listWidth', initial: 372 };
 const LIST_MIN = 300;
 const LIST_MAX = 640;
 const DETAIL_MIN = 540;
-const PANE = { pane: '' };
 
 /** A list beside its detail, with a line between them that can be dragged. */
 export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {

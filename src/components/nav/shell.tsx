@@ -3,16 +3,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { keepEarlyKeys } from '@/components/desktop/keys/early-keys';
+import { MenuBar } from '@/components/desktop/menu-bar';
+import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
+import { PlaceKeeper } from './place';
 import { Sidebar } from './sidebar';
 
 const PAGE = { headerShown: false, animation: 'slide_from_right' } as const;
+const WIDE_PAGE = { headerShown: false, animation: 'none' } as const;
 const OVERLAY = { headerShown: false, animation: 'none', presentation: 'transparentModal' } as const;
+
+keepEarlyKeys();
 
 export function Shell(): ReactNode {
   const { wide } = useLayout();
@@ -22,16 +29,25 @@ export function Shell(): ReactNode {
   const isOverlay = (name: string): boolean => name.startsWith('(sheets)') || (wide && name.startsWith('(forms)'));
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.page } }}>
-      <View style={[styles.shell, wide && { paddingTop: insets.top, backgroundColor: theme.card }]}>
-        {wide && <Sidebar />}
-        <Column fill role="main">
-          <Stack screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : PAGE)} />
-          <NoticeBar />
-        </Column>
+      <View
+        style={[
+          styles.shell,
+          wide && { paddingTop: insets.top, paddingLeft: insets.left, backgroundColor: theme.card },
+        ]}
+      >
+        {wide && <MenuBar />}
+        <View style={styles.panes}>
+          {wide && <Sidebar />}
+          <Column fill role="main" dataSet={PANE}>
+            <Stack screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)} />
+            <NoticeBar />
+          </Column>
+        </View>
       </View>
+      <PlaceKeeper />
       <AfterFirstScreen />
     </ThemeProvider>
   );
 }
 
-const styles = StyleSheet.create({ shell: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({ shell: { flex: 1 }, panes: { flex: 1, flexDirection: 'row' } });

@@ -1,70 +1,131 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/icon';
+import { keyLabel, PALETTE_KEY } from '@/commands/key-labels';
+import { goToPlace } from '@/commands/places';
+import { PaneDivider } from '@/components/desktop/pane-divider';
+import { usePaneWidth } from '@/components/desktop/use-pane-width';
+import { PANE, STOP } from '@/components/menus/marks';
+import { SyncStatus } from '@/components/sync/sync-status';
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, THUMB } from '@/constants/tokens';
+import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
+import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/use-theme';
 
-function SidebarLink({ href, title, icon }: Destination): ReactNode {
+import { usePlace } from './place';
+import { SidebarRow } from './sidebar-row';
+import { SidebarTrackers } from './sidebar-trackers';
+
+const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: 236 };
+const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
+/** What a list and its detail need beside the sidebar. */
+const ROOM_FOR_PANES = 860;
+/** In a window shorter than this, the destinations scroll with the rest. */
+const TALL = 720;
+const EDGE = SPACE.sm + 2;
+
+function PlaceLink({ href, title, icon }: Destination): ReactNode {
   const t = useT();
-  const styles = useStyles();
-  const theme = useTheme();
-  const active = usePathname().split('/')[1] === href.split('/')[1];
-  const color = active ? theme.tint.text : theme.supporting;
+  const active = usePlace(({ path }) => path.split('/')[1] === href.split('/')[1]);
   return (
-    <Touchable
+    <SidebarRow
       role="link"
-      label={t(title)}
+      title={t(title)}
+      icon={icon}
+      command={`go.${href}`}
+      active={active}
       aria-current={active && 'page'}
-      onPress={() => router.navigate(href)}
-      style={[styles.link, active && styles.active]}
-    >
-      <Icon name={icon} color={color} />
-      <Text variant={active ? 'strong' : 'medium'} color={color}>
-        {t(title)}
-      </Text>
-    </Touchable>
+      accessibilityState={{ selected: active }}
+      dataSet={STOP}
+      onPress={() => goToPlace(href)}
+    />
+  );
+}
+
+function Destinations({ folded }: { folded: boolean }): ReactNode {
+  const t = useT();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  return (
+    <View>
+      {MENU_DESTINATIONS.map((destination) => (
+        <PlaceLink key={destination.href} {...destination} />
+      ))}
+      <SidebarRow
+        role="switch"
+        aria-checked={showHidden}
+        title={t('common.places.showHidden')}
+        icon={showHidden ? 'eye' : 'eye-off-outline'}
+        note={t(showHidden ? 'desktop.on' : 'desktop.off')}
+        dataSet={STOP}
+        onPress={() => setPreference(SHOW_HIDDEN, !showHidden)}
+      />
+      <SidebarRow
+        title={t(folded ? 'desktop.unfoldSidebar' : 'desktop.foldSidebar')}
+        icon={folded ? 'chevron-forward' : 'chevron-back'}
+        command="view.sidebar"
+        dataSet={STOP}
+        onPress={toggleSidebar}
+      />
+    </View>
   );
 }
 
 export function Sidebar(): ReactNode {
+  const t = useT();
   const styles = useStyles();
+  const { dense } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const folded = usePreference(SIDEBAR_FOLDED);
+  const pane = usePaneWidth(WIDTH, MIN_WIDTH, Math.min(MAX_WIDTH, Math.max(WIDTH.initial, width - ROOM_FOR_PANES)));
+  const destinations = <Destinations folded={folded} />;
   return (
-    <View role="navigation" style={styles.sidebar}>
-      <Column fill gap="xs">
-        {SECTIONS.map((section) => (
-          <SidebarLink key={section.href} {...section} />
-        ))}
-      </Column>
-      {MENU_DESTINATIONS.map((destination) => (
-        <SidebarLink key={destination.href} {...destination} />
-      ))}
+    <View role="navigation" style={[styles.sidebar, folded && styles.rail]}>
+      <View dataSet={PANE} style={{ width: folded ? THUMB + 2 * EDGE : pane.width, paddingBottom: insets.bottom }}>
+        <ScrollView showsVerticalScrollIndicator={!folded} contentContainerStyle={styles.scrolled}>
+          <SidebarRow
+            title={t('desktop.findOrLog')}
+            icon="search"
+            note={dense ? keyLabel(PALETTE_KEY, t) : undefined}
+            command={folded ? 'app.palette' : undefined}
+            aria-haspopup="dialog"
+            dataSet={STOP}
+            onPress={() => router.navigate('/search')}
+            style={styles.find}
+          />
+          <Column gap="xs">
+            {SECTIONS.map((section) => (
+              <PlaceLink key={section.href} {...section} />
+            ))}
+          </Column>
+          <SidebarTrackers folded={folded} />
+          {height < TALL && <View style={styles.last}>{destinations}</View>}
+        </ScrollView>
+        <Column gap="sm" style={styles.foot}>
+          {height >= TALL && destinations}
+          <View style={styles.status}>
+            <SyncStatus folded={folded} />
+          </View>
+        </Column>
+      </View>
+      {!folded && <PaneDivider label={t('desktop.sidebarWidth')} pane={pane} />}
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  sidebar: {
-    width: 236,
-    paddingVertical: SPACE.lg,
-    paddingHorizontal: SPACE.sm,
-    borderRightWidth: 1,
-    borderColor: theme.line,
-    backgroundColor: theme.card,
-  },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    minHeight: THUMB,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.control,
-  },
-  active: { backgroundColor: theme.tint.wash },
+  // The divider's grip reaches over the page beside it.
+  sidebar: { zIndex: 1, flexDirection: 'row' },
+  rail: { borderRightWidth: 1, borderColor: theme.line },
+  scrolled: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.md + 2, paddingBottom: SPACE.sm, paddingHorizontal: EDGE },
+  find: { backgroundColor: theme.inset },
+  last: { marginTop: 'auto' },
+  foot: { paddingHorizontal: EDGE },
+  status: { paddingVertical: SPACE.xs, borderTopWidth: 1, borderColor: theme.line },
 }));

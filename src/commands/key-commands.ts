@@ -1,0 +1,40 @@
+import { matchKeyBindingPress, parseKeybinding } from 'tinykeys';
+
+import { activeKeys } from './key-preferences';
+import { applies } from './menu-items';
+import { COMMANDS } from './registry';
+import type { Command, CommandContext, ContextMenuKind, Subject } from './types';
+
+/** Where focus is: in a text field, on a row or card, or anywhere else. */
+export type KeyPlace = 'field' | 'item' | 'page';
+
+const FIELD_KEYS = /^([acvxyz]|Backspace|Delete|Enter|Home|End|Arrow\w+)$/i;
+const ITEM_KEYS = /^(Backspace|Delete|Enter)$/;
+
+/** The ways a binding arrives: "/" is Shift+7 in Spain, "1" is shifted in France, and a Mac's Delete is Backspace. */
+export function spellings(binding: string): string[] {
+  if (binding === 'Delete') return [binding, 'Backspace'];
+  if (/\+\d$/.test(binding)) return [binding, binding.replace(/\d$/, 'Digit$&')];
+  return /\W$/.test(binding) ? [binding, `Shift+${binding}`] : [binding];
+}
+
+const presses = (event: KeyboardEvent, command: Command): boolean =>
+  activeKeys(command)
+    .flatMap(spellings)
+    .some((binding) => matchKeyBindingPress(event, parseKeybinding(binding)[0]));
+
+function menuOf({ entryIds, cardId, checkinId }: Subject): ContextMenuKind {
+  if (entryIds) return 'onEntry';
+  if (cardId) return 'onCard';
+  return checkinId ? 'onCheckin' : 'onTracker';
+}
+
+/** The one command that a key press means, if any. */
+export function commandForKey(event: KeyboardEvent, place: KeyPlace, context: CommandContext): Command | undefined {
+  if (place === 'field' && (!(event.ctrlKey || event.metaKey) || FIELD_KEYS.test(event.key))) return undefined;
+  if (place === 'page' && ITEM_KEYS.test(event.key)) return undefined;
+  const bound = COMMANDS.filter((command) => presses(event, command));
+  // A shared key never falls through: Delete on an entry that can't be deleted must not delete its tracker.
+  const meant = bound.length > 1 ? bound.filter(({ menus }) => menus?.[menuOf(context)] !== undefined) : bound;
+  return meant.find((command) => applies(command, context));
+}

@@ -1,0 +1,56 @@
+import type { MessageKey } from '@/lib/problem';
+
+import { activeKeys } from './key-preferences';
+import { COMMANDS } from './registry';
+import type { Command, MenuName } from './types';
+
+export interface ShortcutTopic {
+  title: MessageKey;
+  shortcuts: { title: MessageKey; keys: string[] }[];
+}
+
+/** A command goes under the first of these whose menus list it. */
+const BY_MENU: [title: MessageKey, ...menus: MenuName[]][] = [
+  ['common.places.trackers', 'onTracker', 'tracker'],
+  ['desktop.shortcuts.entries', 'onEntry'],
+  ['desktop.shortcuts.cards', 'onCard'],
+  ['common.places.checkins', 'onCheckin'],
+  ['desktop.shortcuts.general', 'file', 'edit', 'help'],
+  ['desktop.menus.view', 'view'],
+];
+const MOVING = 'desktop.shortcuts.moving';
+const DIALOGS = 'desktop.shortcuts.dialogs';
+const TOPICS = new Set<MessageKey>([
+  'desktop.shortcuts.general',
+  DIALOGS,
+  'desktop.menus.view',
+  MOVING,
+  ...BY_MENU.map(([title]) => title),
+]);
+
+/** Keys that belong to focus and dialogs, not to a command. */
+const BUILT_IN: Partial<Record<MessageKey, ShortcutTopic['shortcuts']>> = {
+  [MOVING]: [
+    { title: 'desktop.shortcuts.arrows', keys: ['↑ ↓ ← →'] },
+    { title: 'desktop.shortcuts.itemMenu', keys: ['Shift+F10'] },
+    { title: 'desktop.shortcuts.menuBar', keys: ['F10'] },
+  ],
+  [DIALOGS]: [
+    { title: 'common.save', keys: ['$mod+Enter'] },
+    { title: 'common.close', keys: ['Escape'] },
+  ],
+};
+
+const topicOf = ({ menus = {} }: Command): MessageKey =>
+  BY_MENU.find(([, ...names]) => names.some((name) => name in menus))?.[0] ?? MOVING;
+
+/** Every key that works at present, by topic. */
+export function shortcutTopics(singleKeys: boolean): ShortcutTopic[] {
+  return [...TOPICS].flatMap((title) => {
+    const shortcuts = COMMANDS.filter((command) => topicOf(command) === title)
+      .map((command) => ({ title: command.title, keys: activeKeys(command, singleKeys) }))
+      .filter(({ keys }) => keys.length > 0)
+      .concat(BUILT_IN[title] ?? []);
+    return shortcuts.length > 0 ? [{ title, shortcuts }] : [];
+  });
+}

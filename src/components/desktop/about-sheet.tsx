@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Mark } from '@/components/ui/mark';
+import { Sheet } from '@/components/ui/sheet';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/context/app';
+import { goBack } from '@/context/navigation';
+import { useT } from '@/hooks/use-t';
+
+export function AboutSheet(): ReactNode {
+  const t = useT();
+  const { device } = useServices();
+  return (
+    <Sheet
+      isRoute
+      title={t('desktop.commands.about')}
+      subtitle={t('desktop.about.version', { version: device.appVersion })}
+      leading={<Mark size={48} />}
+      width={420}
+      onClose={() => goBack()}
+    >
+      <Column gap="xs">
+        <Text variant="strong">{t('desktop.about.promise')}</Text>
+        <Text tone="supporting">{t('desktop.about.privacy')}</Text>
+      </Column>
+      <Text variant="fine">{t('desktop.about.credits')}</Text>
+    </Sheet>
+  );
+}

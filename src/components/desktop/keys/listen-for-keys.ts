@@ -1,0 +1,72 @@
+import { moveFocus } from '@/commands/focus';
+import { commandForKey } from '@/commands/key-commands';
+import { commandContext, execute } from '@/commands/menu-items';
+import { focusedItem, OVERLAY, returnFocus } from '@/commands/page-items';
+import { closeMenu } from '@/commands/run';
+import { openFocusedMenu } from '@/components/menus/item-menus';
+import type { App } from '@/context/app';
+import { translate } from '@/context/language';
+import { notify } from '@/context/notices';
+import type { Direction } from '@/lib/neighbours';
+
+import { isTextField, takeEarlyKeys } from './early-keys';
+import { awaitDialog, typeAhead } from './type-ahead';
+
+const ARROWS: Record<string, Direction | undefined> = {
+  ArrowUp: 'up',
+  ArrowDown: 'down',
+  ArrowLeft: 'left',
+  ArrowRight: 'right',
+};
+const HAS_OWN_ARROWS = '[role=menubar], [role=radiogroup], [role=tablist]';
+
+/** The keys that move focus, which aren't commands. True where the key was used. */
+function steer({ key, shiftKey, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
+  const focus = document.activeElement;
+  if (key === 'ContextMenu' || (key === 'F10' && shiftKey)) return openFocusedMenu();
+  if (shiftKey || ctrlKey || metaKey || altKey) return false;
+  if (key === 'F10') {
+    document.querySelector<HTMLElement>('[role=menubar] [role=menuitem]')?.focus();
+    return true;
+  }
+  if (key === 'Escape') {
+    if (focus?.closest('[role=menubar]')) returnFocus();
+    else notify(null);
+  }
+  const direction = ARROWS[key];
+  return direction !== undefined && !focus?.closest(HAS_OWN_ARROWS) && moveFocus(direction);
+}
+
+function answer(app: App, event: KeyboardEvent): boolean {
+  const inField = isTextField(event.target);
+  const covered = document.querySelector(OVERLAY) !== null;
+  const held = event.ctrlKey || event.metaKey;
+  if (!inField && typeAhead(event)) return true;
+  if (!held && (covered || inField)) return false;
+  if (steer(event)) return true;
+
+  const inDialog = document.querySelector('[role=dialog]') !== null;
+  const context = commandContext(app);
+  const command = commandForKey(event, inField || inDialog ? 'field' : focusedItem() ? 'item' : 'page', context);
+  if (!command) return false;
+  // Taken although nothing runs, or the browser would open a window or change tabs.
+  if (inDialog || (event.repeat && !command.repeats)) return true;
+  if (covered) {
+    closeMenu();
+    returnFocus();
+  }
+  if (translate(command.title).endsWith('…')) awaitDialog();
+  void execute(command, context);
+  return true;
+}
+
+export function listenForKeys(app: App, signal: AbortSignal): void {
+  const hear = (event: KeyboardEvent): void => {
+    // Autofill sends key events that have no key.
+    if (event.key && !event.isComposing && !event.defaultPrevented && answer(app, event)) event.preventDefault();
+  };
+  // A view gets each key first. Text fields stop theirs from bubbling, so those are heard on the way down.
+  window.addEventListener('keydown', (event) => isTextField(event.target) && hear(event), { capture: true, signal });
+  window.addEventListener('keydown', (event) => isTextField(event.target) || hear(event), { signal });
+  for (const event of takeEarlyKeys()) answer(app, event);
+}

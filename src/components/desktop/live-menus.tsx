@@ -1,0 +1,1 @@
+export { MenuTitles as LiveMenus } from './menu-titles';

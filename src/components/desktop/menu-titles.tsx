@@ -1,0 +1,60 @@
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openMenu, useOpenMenu } from '@/commands/run';
+import { BAR_MENUS, type BarMenu } from '@/commands/types';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+
+export function MenuTitle({ name, hovered }: { name: BarMenu; hovered?: boolean }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { dense } = useLayout();
+  const open = useOpenMenu(({ menu }) => menu?.kind === name);
+  return (
+    <View style={[styles.title, dense && styles.dense, hovered && styles.hovered, open && styles.open]}>
+      <Text variant={dense ? 'small' : 'body'} tone={open ? 'tint' : 'supporting'} selectable={false}>
+        {t(`desktop.menus.${name}`)}
+      </Text>
+    </View>
+  );
+}
+
+function TitleButton({ name }: { name: BarMenu }): ReactNode {
+  const button = useRef<View>(null);
+  return (
+    <Touchable
+      ref={button}
+      role="menuitem"
+      label={null}
+      aria-haspopup="menu"
+      onPress={() => openMenu(name, undefined, button.current)}
+    >
+      <MenuTitle name={name} />
+    </Touchable>
+  );
+}
+
+/** A tablet's menus. In the browser they stand in, looking the same, until the live ones have loaded. */
+export function MenuTitles(): ReactNode {
+  const t = useT();
+  return (
+    <Row role="menubar" aria-label={t('desktop.menuBar')}>
+      {BAR_MENUS.map((name) => (
+        <TitleButton key={name} name={name} />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  title: { minHeight: THUMB, justifyContent: 'center', paddingHorizontal: SPACE.md + 2, borderRadius: RADIUS.sm },
+  dense: { minHeight: 28, paddingHorizontal: SPACE.sm + 2 },
+  hovered: { backgroundColor: theme.inset },
+  open: { backgroundColor: theme.tint.wash },
+}));

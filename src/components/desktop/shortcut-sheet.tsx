@@ -1,0 +1,91 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { keyLabel } from '@/commands/key-labels';
+import { SINGLE_KEYS } from '@/commands/key-preferences';
+import { shortcutTopics, type ShortcutTopic } from '@/commands/shortcut-list';
+import { Divider } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { goBack } from '@/context/navigation';
+import { usePreference } from '@/context/preferences';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+import { groupBy } from '@/lib/collections';
+
+import { SingleKeysSwitch } from './desktop-settings';
+
+/** In order, and as near to equal in length as whole topics allow. */
+function inColumns(topics: ShortcutTopic[], count: number): ShortcutTopic[][] {
+  const lines = (some: ShortcutTopic[]): number => some.reduce((sum, { shortcuts }) => sum + shortcuts.length + 1, 0);
+  const middleOf = (topic: ShortcutTopic): number => lines(topics.slice(0, topics.indexOf(topic))) + lines([topic]) / 2;
+  return [...groupBy(topics, (topic) => Math.floor((middleOf(topic) / lines(topics)) * count)).values()];
+}
+
+function Topic({ title, shortcuts }: ShortcutTopic): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <Text variant="caps" level={3}>
+        {t(title)}
+      </Text>
+      <View role="list">
+        {shortcuts.map((shortcut) => (
+          <Row key={shortcut.title} role="listitem" gap="xs" style={styles.row}>
+            <Text variant="small" fill>
+              {t(shortcut.title).replace('…', '')}
+            </Text>
+            {[...new Set(shortcut.keys.map((key) => keyLabel(key, t)))].map((key, index) => (
+              <Fragment key={key}>
+                {index > 0 && <Text variant="fine">{t('desktop.shortcuts.or')}</Text>}
+                <Text variant="fine" tone="supporting" center style={styles.key}>
+                  {key}
+                </Text>
+              </Fragment>
+            ))}
+          </Row>
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+export function ShortcutSheet(): ReactNode {
+  const t = useT();
+  const { wide, split } = useLayout();
+  const topics = shortcutTopics(usePreference(SINGLE_KEYS));
+  return (
+    <Sheet isRoute title={t('desktop.shortcuts.title')} width={split ? 1020 : 720} onClose={() => goBack()}>
+      <Row top gap="xxl">
+        {inColumns(topics, split ? 3 : wide ? 2 : 1).map((column, index) => (
+          <Column key={index} fill gap="lg">
+            {column.map((topic) => (
+              <Topic key={topic.title} {...topic} />
+            ))}
+          </Column>
+        ))}
+      </Row>
+      <Column gap="xs">
+        <Divider />
+        <SingleKeysSwitch />
+      </Column>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: { minHeight: 30 },
+  key: {
+    minWidth: 24,
+    paddingVertical: 2,
+    paddingHorizontal: SPACE.sm - 2,
+    borderRadius: RADIUS.xs,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.inset,
+  },
+}));

@@ -1,0 +1,47 @@
+import { getLinkingURL } from 'expo-linking';
+import { useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+
+import { forgetLeftScreens } from '@/commands/subjects';
+import { readPreference, setPreference, type Preference } from '@/context/preferences';
+import { useLayout } from '@/hooks/use-layout';
+
+const LAST_PLACE: Preference<string> = { name: 'lastPlace', initial: '/' };
+const NOT_PLACES = ['(sheets)', '(forms)'];
+const WINDOW_USED = 'notchbook.windowUsed';
+
+/** The page on show, behind any dialog, and the record that it shows. */
+export const usePlace = create<{ path: string; id?: string }>(() => ({ path: '' }));
+
+export function PlaceKeeper(): ReactNode {
+  const path = usePathname();
+  const [group]: string[] = useSegments();
+  const { id } = useGlobalSearchParams<{ id?: string }>();
+
+  useEffect(() => {
+    if (NOT_PLACES.includes(group)) return;
+    forgetLeftScreens();
+    usePlace.setState({ path, id });
+    if (group !== '+not-found')
+      setPreference(LAST_PLACE, id && !path.includes(id) ? `${path}?id=${encodeURIComponent(id)}` : path);
+  }, [path, group, id]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') sessionStorage.setItem(WINDOW_USED, 'yes');
+  }, []);
+
+  return null;
+}
+
+function openedByLink(): boolean {
+  if (Platform.OS !== 'web') return getLinkingURL() !== null;
+  // In a window that has shown the app before, the bare address is a link to the Dashboard.
+  return location.pathname + location.search !== '/' || sessionStorage.getItem(WINDOW_USED) !== null;
+}
+
+/** Where a wide window was left, unless a link says where to start. Phones start on the Dashboard. */
+export function placeToResume(): string | undefined {
+  return useLayout.getState().wide && !openedByLink() ? readPreference(LAST_PLACE) : undefined;
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { usePreference } from '@/context/preferences';
+import { SIDEBAR_FOLDED } from '@/context/sidebar';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+interface SidebarRowProps extends Omit<TouchableProps, 'label'> {
+  title: string;
+  label?: string;
+  /** Without one, `children` stand in its place. */
+  icon?: IconName;
+  /** Fine print at the right. */
+  note?: string;
+  active?: boolean;
+}
+
+export const ROW_ICON = 22;
+
+/** On the rail it is its icon alone, with a tooltip. */
+export function SidebarRow({
+  title,
+  label = title,
+  icon,
+  note,
+  active,
+  style,
+  children,
+  ...press
+}: SidebarRowProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { dense } = useLayout();
+  const folded = usePreference(SIDEBAR_FOLDED);
+  const color = active ? theme.tint.text : theme.supporting;
+  return (
+    <Touchable
+      {...press}
+      label={label}
+      tooltip={folded}
+      haptic="tick"
+      pressedScale={0.985}
+      style={[styles.row, dense && styles.dense, active && styles.active, style]}
+    >
+      <View style={styles.icon}>{icon ? <Icon name={icon} size={19} color={color} /> : children}</View>
+      {!folded && (
+        <Text
+          variant={active ? 'strong' : 'medium'}
+          color={color}
+          numberOfLines={1}
+          fill
+          style={dense && styles.denseTitle}
+        >
+          {title}
+        </Text>
+      )}
+      {!folded && note !== undefined && (
+        <Text variant="fine" numberOfLines={1} style={styles.note}>
+          {note}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: THUMB,
+    paddingHorizontal: (THUMB - ROW_ICON) / 2,
+    borderRadius: RADIUS.control - 2,
+    userSelect: 'none',
+  },
+  dense: { minHeight: 36 },
+  denseTitle: { fontSize: 14 },
+  active: { backgroundColor: theme.tint.wash },
+  icon: { width: ROW_ICON, alignItems: 'center' },
+  note: { maxWidth: '40%' },
+}));
