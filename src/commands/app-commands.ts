@@ -72,8 +72,8 @@ const VIEW: Command[] = [
     checked: () => readPreference(PERIOD) === period,
     run: () => setPreference(PERIOD, period),
   })),
-  periodStep('earlier', { icon: 'chevron-back', keys: [','], menus: { view: 200 } }),
-  periodStep('later', { icon: 'chevron-forward', keys: ['.'], menus: { view: 210 } }),
+  periodStep('earlier', { icon: 'chevron-back', keys: ['<', ','], menus: { view: 200 } }),
+  periodStep('later', { icon: 'chevron-forward', keys: ['>', '.'], menus: { view: 210 } }),
   {
     id: 'view.showHidden',
     title: 'common.places.showHidden',

@@ -34,7 +34,8 @@ export function commandForKey(event: KeyboardEvent, place: KeyPlace, context: Co
   if (place === 'field' && (!(event.ctrlKey || event.metaKey) || FIELD_KEYS.test(event.key))) return undefined;
   if (place === 'page' && ITEM_KEYS.test(event.key)) return undefined;
   const bound = COMMANDS.filter((command) => presses(event, command));
-  // A shared key never falls through: Delete on an entry that can't be deleted must not delete its tracker.
-  const meant = bound.length > 1 ? bound.filter(({ menus }) => menus?.[menuOf(context)] !== undefined) : bound;
-  return meant.find((command) => applies(command, context));
+  const listedIn = (menu: ContextMenuKind): Command | undefined => bound.find(({ menus = {} }) => menu in menus);
+  // Chosen before asking if it applies: Delete on an entry that can't be deleted must not delete its tracker.
+  const meant = bound.length > 1 ? (listedIn(menuOf(context)) ?? listedIn('onTracker')) : bound.at(0);
+  return meant && applies(meant, context) ? meant : undefined;
 }

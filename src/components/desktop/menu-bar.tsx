@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useRegistryLoaded } from '@/commands/run';
 import { deferred } from '@/components/startup/deferred';
+import { IconButton } from '@/components/ui/icon-button';
 import { Mark } from '@/components/ui/mark';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { usePreference } from '@/context/preferences';
+import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
 import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { MenuTitles } from './menu-titles';
@@ -16,6 +21,8 @@ const LiveMenus = deferred('LiveMenus');
 export function MenuBar(): ReactNode {
   const styles = useStyles();
   const { dense } = useLayout();
+  const t = useT();
+  const folded = usePreference(SIDEBAR_FOLDED);
   const live = useRegistryLoaded();
   return (
     <Row role="banner" style={styles.bar}>
@@ -24,6 +31,14 @@ export function MenuBar(): ReactNode {
         Notchbook
       </Text>
       {live ? <LiveMenus /> : <MenuTitles />}
+      <View style={styles.fold}>
+        <IconButton
+          icon="browsers-outline"
+          label={t(folded ? 'desktop.unfoldSidebar' : 'desktop.foldSidebar')}
+          command="view.sidebar"
+          onPress={toggleSidebar}
+        />
+      </View>
     </Row>
   );
 }
@@ -33,10 +48,11 @@ const useStyles = themedStyles((theme) => ({
   bar: {
     zIndex: 1,
     minHeight: 40,
-    paddingVertical: 2,
     paddingHorizontal: SPACE.lg,
     borderBottomWidth: 1,
     borderColor: theme.line,
   },
+  // On its side, the icon of a window shows a sidebar.
+  fold: { marginLeft: 'auto', marginRight: -SPACE.sm, transform: [{ rotate: '-90deg' }] },
   name: { marginLeft: SPACE.sm, marginRight: SPACE.sm + 2 },
 }));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,7 @@ import { Column } from '@/components/ui/stack';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
 import { SPACE, THUMB } from '@/constants/tokens';
 import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
-import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
+import { SIDEBAR_FOLDED } from '@/context/sidebar';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
@@ -48,7 +48,7 @@ function PlaceLink({ href, title, icon }: Destination): ReactNode {
   );
 }
 
-function Destinations({ folded }: { folded: boolean }): ReactNode {
+function Destinations(): ReactNode {
   const t = useT();
   const showHidden = usePreference(SHOW_HIDDEN);
   return (
@@ -65,13 +65,6 @@ function Destinations({ folded }: { folded: boolean }): ReactNode {
         dataSet={STOP}
         onPress={() => setPreference(SHOW_HIDDEN, !showHidden)}
       />
-      <SidebarRow
-        title={t(folded ? 'desktop.unfoldSidebar' : 'desktop.foldSidebar')}
-        icon={folded ? 'chevron-forward' : 'chevron-back'}
-        command="view.sidebar"
-        dataSet={STOP}
-        onPress={toggleSidebar}
-      />
     </View>
   );
 }
@@ -84,11 +77,18 @@ export function Sidebar(): ReactNode {
   const { width, height } = useWindowDimensions();
   const folded = usePreference(SIDEBAR_FOLDED);
   const pane = usePaneWidth(WIDTH, MIN_WIDTH, Math.min(MAX_WIDTH, Math.max(WIDTH.initial, width - ROOM_FOR_PANES)));
-  const destinations = <Destinations folded={folded} />;
+  const [shownHeight, setShownHeight] = useState(0);
+  const [fullHeight, setFullHeight] = useState(0);
+  const tall = height >= TALL;
   return (
     <View role="navigation" style={[styles.sidebar, folded && styles.rail]}>
       <View dataSet={PANE} style={{ width: folded ? THUMB + 2 * EDGE : pane.width, paddingBottom: insets.bottom }}>
-        <ScrollView showsVerticalScrollIndicator={!folded} contentContainerStyle={styles.scrolled}>
+        <ScrollView
+          onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, full) => setFullHeight(full)}
+          showsVerticalScrollIndicator={!folded}
+          contentContainerStyle={styles.scrolled}
+        >
           <SidebarRow
             title={t('desktop.findOrLog')}
             icon="search"
@@ -105,10 +105,18 @@ export function Sidebar(): ReactNode {
             ))}
           </Column>
           <SidebarTrackers folded={folded} />
-          {height < TALL && <View style={styles.last}>{destinations}</View>}
+          {!tall && (
+            <View style={styles.last}>
+              <Destinations />
+            </View>
+          )}
         </ScrollView>
         <Column gap="sm" style={styles.foot}>
-          {height >= TALL && destinations}
+          {tall && (
+            <View style={[styles.fixed, fullHeight > shownHeight + 1 && styles.overScrolled]}>
+              <Destinations />
+            </View>
+          )}
           <View style={styles.status}>
             <SyncStatus folded={folded} />
           </View>
@@ -126,6 +134,8 @@ const useStyles = themedStyles((theme) => ({
   scrolled: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.md + 2, paddingBottom: SPACE.sm, paddingHorizontal: EDGE },
   find: { backgroundColor: theme.inset },
   last: { marginTop: 'auto' },
+  fixed: { paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: 'transparent' },
+  overScrolled: { borderColor: theme.line },
   foot: { paddingHorizontal: EDGE },
   status: { paddingVertical: SPACE.xs, borderTopWidth: 1, borderColor: theme.line },
 }));
