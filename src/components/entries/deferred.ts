@@ -1,1 +1,2 @@
-export {};
+export { CellEditor } from './cell-editor';
+export { MovePicker } from './move-picker';

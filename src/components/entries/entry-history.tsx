@@ -1,0 +1,65 @@
+import { useRef, useState, type ReactNode } from 'react';
+
+import { useApp } from '@/context/app';
+import { notifyFailure } from '@/context/notices';
+import type { Reader } from '@/db/reader';
+import type { EntryView, Listing } from '@/db/repos/entries';
+import { NEWEST_FIRST } from '@/db/repos/entries-order';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import type { Tracker } from '@/lib/catalog';
+import { evenRows, headedRows, type RowGeometry } from '@/lib/row-geometry';
+import type { DayRange } from '@/lib/time/days';
+
+import { STICKY } from './browser-grid';
+import { EntryList } from './entry-list';
+import { EntryTable } from './entry-table';
+import { EntryWindow } from './entry-window';
+import { SelectionBar } from './selection-bar';
+import { useRowHeights } from './use-row-heights';
+import { WindowedRows, type Scroller } from './windowed-rows';
+
+interface EntryHistoryProps {
+  tracker: Tracker;
+  range: DayRange;
+  /** Scrolls away above the rows. */
+  header: ReactNode;
+}
+
+const loadWindow = (reader: Reader, entries: EntryWindow, view: EntryView): Promise<void> => entries.load(reader, view);
+
+/** A tracker's entries: a list by day on a phone, and a table in a wide window. It fills a page that doesn't scroll. */
+export function EntryHistory({ tracker, range, header }: EntryHistoryProps): ReactNode {
+  const { store } = useApp();
+  const { wide } = useLayout();
+  const heights = useRowHeights();
+  const scroller = useRef<Scroller>(null);
+  const [sort, setSort] = useState(NEWEST_FIRST);
+  const [entries] = useState(() => new EntryWindow((work) => void store.read(work).catch(notifyFailure)));
+  const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
+  const live = useLive(loadWindow, [entries, view], { trackers: [tracker] });
+
+  const reveal = (index: number): void => scroller.current?.reveal(index);
+  const geometryOf = ({ total, days }: Listing): RowGeometry =>
+    wide ? evenRows(total, heights.row) : headedRows(days, heights.row, heights.heading);
+
+  return (
+    <WindowedRows
+      ref={scroller}
+      entries={entries}
+      live={live}
+      header={header}
+      geometryOf={geometryOf}
+      bars={wide ? { top: heights.heading, bottom: heights.footer } : undefined}
+      below={wide && !STICKY ? (listing) => <SelectionBar entries={entries} listing={listing} /> : undefined}
+    >
+      {(listing) =>
+        wide ? (
+          <EntryTable entries={entries} listing={listing} onSort={setSort} onReveal={reveal} />
+        ) : (
+          <EntryList entries={entries} listing={listing} geometry={geometryOf(listing)} />
+        )
+      }
+    </WindowedRows>
+  );
+}

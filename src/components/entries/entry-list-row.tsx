@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ContextMenu } from '@/components/menus/context-menu';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { openEntry } from '@/context/logging';
+import type { ListedEntry } from '@/db/repos/entries';
+import { themedStyles } from '@/hooks/use-theme';
+import { isLoggable } from '@/lib/catalog/values';
+import { describeEntry } from '@/lib/describe';
+import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
+import { formatTime } from '@/lib/time/format';
+
+import { EntryValue, RepairChip, type EntryProps } from './entry-value';
+
+interface EntryListRowProps extends Omit<EntryProps, 'entry'> {
+  /** Undefined while it loads. */
+  row: ListedEntry | undefined;
+  top: number;
+  height: number;
+  opensDay: boolean;
+  closesDay: boolean;
+}
+
+export function EntryListRow({
+  wording,
+  tracker,
+  row,
+  top,
+  height,
+  opensDay,
+  closesDay,
+}: EntryListRowProps): ReactNode {
+  const styles = useStyles();
+  const frame = [styles.frame, opensDay && styles.opens, closesDay && styles.closes, { top, height }];
+  if (!row) return <View style={frame} />;
+
+  const { entry, rise } = row;
+  const unconverted = isUnconverted(wording.catalog, tracker, entry);
+  const time = formatTime(entry, wording.locale);
+  const details = [
+    unconverted && wording.t('table.notCounted'),
+    describeRise(wording, tracker, entry, rise),
+    describeLoggedAs(wording, tracker, entry),
+    entry.note,
+  ].filter(Boolean);
+  const content = (
+    <>
+      <Column fill>
+        <EntryValue wording={wording} tracker={tracker} entry={entry} lines={details.length > 0 ? 1 : 2} />
+        {details.length > 0 && (
+          <Text variant="small" tone="faint" numberOfLines={1}>
+            {details.join(' · ')}
+          </Text>
+        )}
+      </Column>
+      <Text variant="small" tone="faint" tabular>
+        {time}
+      </Text>
+    </>
+  );
+
+  return (
+    <ContextMenu kind="onEntry" subject={{ trackerId: tracker.id, entryIds: [entry.id] }} style={frame}>
+      {isLoggable(tracker) ? (
+        <Touchable
+          label={[describeEntry(wording, tracker, entry), time, ...details].join(', ')}
+          pressedScale={0.985}
+          onPress={() => openEntry(entry.id)}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {unconverted && isLoggable(tracker) && (
+        <View style={styles.repair}>
+          <RepairChip wording={wording} tracker={tracker} entry={entry} />
+        </View>
+      )}
+    </ContextMenu>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+  opens: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  closes: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    margin: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+  repair: { justifyContent: 'center', maxWidth: '45%', paddingRight: SPACE.md },
+}));

@@ -1,0 +1,75 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import type { Listing } from '@/db/repos/entries';
+import { loadSeries } from '@/db/repos/series';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import { describeDayHeading, describeDayTotal } from '@/lib/entry-facts';
+import { runAt, type RowGeometry } from '@/lib/row-geometry';
+
+import { EntryListRow } from './entry-list-row';
+import { rowAt, type EntryWindow } from './entry-window';
+import { useRowHeights } from './use-row-heights';
+import { drawnIndexes } from './windowed-rows';
+
+interface EntryListProps {
+  entries: EntryWindow;
+  listing: Listing;
+  geometry: RowGeometry;
+}
+
+/** Entries newest first, a card for each day. */
+export function EntryList({ entries, listing: { tracker, days, total }, geometry }: EntryListProps): ReactNode {
+  const wording = useWording();
+  const { today } = useCalendar();
+  const heights = useRowHeights();
+  const { rows, visible } = useStore(entries.state);
+
+  const heldDays = days.slice(runAt(days, rows[0]?.index ?? 0), runAt(days, rows.at(-1)?.index ?? 0) + 1);
+  const busyDays = heldDays.filter(({ start, end }) => end - start > 1).map(({ day }) => ({ from: day, to: day }));
+  const totals = useLive(loadSeries, [tracker, [...busyDays].reverse()], { trackers: [tracker] }).last;
+  const buckets = totals?.args[0].id === tracker.id ? totals.data : [];
+
+  return (
+    <View style={[styles.list, { height: geometry.height }]}>
+      {drawnIndexes(visible, total).map((index) => {
+        const { day, start, end } = days[runAt(days, index)];
+        const [row, top] = [rowAt(rows, index), geometry.topOf(index)];
+        const bucket = buckets.find(({ from }) => from === day);
+        return (
+          <Fragment key={row?.entry.id ?? index}>
+            {index === start && (
+              <Row gap="sm" style={[styles.heading, { top: top - heights.heading, height: heights.heading }]}>
+                <Text variant="caps" level={2} numberOfLines={1} fill>
+                  {describeDayHeading(wording, day, today)}
+                </Text>
+                {bucket && <Text variant="fine">{describeDayTotal(wording, tracker, bucket)}</Text>}
+              </Row>
+            )}
+            <EntryListRow
+              wording={wording}
+              tracker={tracker}
+              row={row}
+              top={top}
+              height={heights.row}
+              opensDay={index === start}
+              closesDay={index === end - 1}
+            />
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The first heading brings its own room above.
+  list: { marginTop: -SPACE.md },
+  heading: { position: 'absolute', left: SPACE.xs, right: SPACE.xs, paddingTop: SPACE.md },
+});

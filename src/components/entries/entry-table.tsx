@@ -1,0 +1,125 @@
+import { useId, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ContextMenu } from '@/components/menus/context-menu';
+import { deferred } from '@/components/startup/deferred';
+import { RADIUS, SHADOW } from '@/constants/tokens';
+import type { Listing } from '@/db/repos/entries';
+import type { EntrySort } from '@/db/repos/entries-order';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { isLoggable } from '@/lib/catalog/values';
+
+import { NO_FOCUS_RING, STICKY } from './browser-grid';
+import { columnsOf, ROOM_FOR_ORIGIN } from './columns';
+import { rowAt, type EntryWindow } from './entry-window';
+import { selectAll, selectNone } from './selecting';
+import { SelectionBar } from './selection-bar';
+import { TableHeader } from './table-header';
+import { cellId, TableRow, WaitingRow } from './table-row';
+import { Tick } from './tick';
+import { useRowHeights } from './use-row-heights';
+import { useTableControl } from './use-table-control';
+import { drawnIndexes } from './windowed-rows';
+
+const CellEditor = deferred('CellEditor');
+
+interface EntryTableProps {
+  entries: EntryWindow;
+  listing: Listing;
+  onSort(sort: EntrySort): void;
+  onReveal(index: number): void;
+}
+
+export function EntryTable({ entries, listing, onSort, onReveal }: EntryTableProps): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const { today } = useCalendar();
+  const { dense } = useLayout();
+  const { row: height } = useRowHeights();
+  const gridId = useId();
+  const grid = useRef<View>(null);
+  const [roomy, setRoomy] = useState(true);
+  const [focused, setFocused] = useState(false);
+  const { rows, visible, selection } = useStore(entries.state);
+  const { column, editingId, subject, pointer, ...control } = useTableControl(entries, listing, grid, onReveal);
+
+  const { tracker, total } = listing;
+  const { ids, cursor } = selection;
+  const selected = new Set(ids);
+  const allSelected = ids.length === total;
+  const columns = columnsOf(tracker, roomy);
+  const context = { gridId, wording, tracker, columns, today, height, dense, ...pointer };
+
+  // The cursor's row is drawn wherever the page is scrolled to, which keeps an edit and a screen reader's place.
+  const indexes = [...new Set([...drawnIndexes(visible, total), ...(cursor ? [cursor.index] : [])])];
+
+  const drawRow = (index: number): ReactNode => {
+    const row = index === cursor?.index ? cursor : rowAt(rows, index);
+    if (!row) return <WaitingRow key={index} index={index} height={height} />;
+    const editing = row.entry.id === editingId;
+    return (
+      <TableRow
+        key={row.entry.id}
+        context={context}
+        row={row}
+        selected={selected.has(row.entry.id)}
+        cursor={editing || (focused && row === cursor) ? column : undefined}
+        editor={
+          editing && <CellEditor tracker={tracker} entry={row.entry} column={column} onEnd={control.endEditing} />
+        }
+      />
+    );
+  };
+
+  return (
+    <ContextMenu kind="onEntry" subject={subject} longPress={false} style={styles.card}>
+      <View
+        ref={grid}
+        role="grid"
+        tabIndex={0}
+        aria-label={wording.t('table.name', { tracker: tracker.name })}
+        aria-rowcount={total + 1}
+        aria-multiselectable
+        aria-readonly={!isLoggable(tracker)}
+        aria-activedescendant={cursor && cellId(gridId, cursor, column)}
+        onKeyDown={control.onKeyDown}
+        onFocus={({ target, currentTarget }) => {
+          setFocused(target === currentTarget);
+          if (target === currentTarget) control.arrive();
+        }}
+        onBlur={() => setFocused(false)}
+        onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= ROOM_FOR_ORIGIN)}
+        style={NO_FOCUS_RING}
+      >
+        <TableHeader
+          listing={listing}
+          columns={columns}
+          onSort={onSort}
+          tick={
+            !dense && (
+              <Tick
+                label={wording.t('table.commands.selectAll')}
+                checked={allSelected}
+                onPress={() => (allSelected ? selectNone : selectAll)(entries)}
+              />
+            )
+          }
+        />
+        <View role="rowgroup" style={[styles.body, { height: total * height }]}>
+          {indexes.sort((a, b) => a - b).map(drawRow)}
+        </View>
+      </View>
+      {STICKY && <SelectionBar entries={entries} listing={listing} />}
+    </ContextMenu>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { borderRadius: RADIUS.card, backgroundColor: theme.card, boxShadow: SHADOW.low },
+  // The last row's line lies under the bar's.
+  body: { marginBottom: -1, borderLeftWidth: 1, borderRightWidth: 1, borderColor: theme.line },
+}));

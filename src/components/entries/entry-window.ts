@@ -1,0 +1,115 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Reader } from '@/db/reader';
+import { countBefore, loadRows, openListing, type EntryView, type ListedEntry, type Listing } from '@/db/repos/entries';
+import { clamp, type RowSpan } from '@/lib/row-geometry';
+
+import { followSelection, NO_SELECTION, type Selection } from './selection';
+
+/** The row that was at `from` in an earlier listing is now at `to`. Scrolling by as much keeps it in its place. */
+export interface Slip {
+  earlier: Listing;
+  from: number;
+  to: number;
+}
+
+export interface WindowState {
+  listing?: Listing;
+  /** A run of rows around the visible ones. */
+  rows: readonly ListedEntry[];
+  visible: RowSpan;
+  selection: Selection;
+  slip?: Slip;
+}
+
+const FIRST_SCREEN: RowSpan = { start: 0, end: 8 };
+
+/** Rows held on each side of the visible ones. No index serves the other orders, so their pages are fewer and longer. */
+const marginOf = ({ sort }: Listing): number => (sort.column === 'date' ? 60 : 250);
+
+const widened = ({ start, end }: RowSpan, margin: number, total: number): RowSpan => ({
+  start: clamp(start - margin, 0, total),
+  end: clamp(end + margin, 0, total),
+});
+
+export const rowAt = (rows: readonly ListedEntry[], index: number): ListedEntry | undefined =>
+  rows[index - (rows[0]?.index ?? 0)];
+
+const sameEntries = (a: EntryView, b: EntryView): boolean =>
+  a.tracker.id === b.tracker.id && a.range.from === b.range.from && a.range.to === b.range.to;
+
+const sameOrder = (a: EntryView, b: EntryView): boolean =>
+  sameEntries(a, b) && a.sort.column === b.sort.column && a.sort.descending === b.sort.descending;
+
+/** The part of a list of entries that is in memory. It follows the scrolling, and keeps its place through changes. */
+export class EntryWindow {
+  readonly state = createStore<WindowState>(() => ({
+    rows: [],
+    visible: FIRST_SCREEN,
+    selection: NO_SELECTION,
+  }));
+  private slideIsWaiting = false;
+
+  /** `read` takes a turn at the database. */
+  constructor(readonly read: (work: (reader: Reader) => Promise<void>) => void) {}
+
+  scrolledTo(visible: RowSpan): void {
+    const before = this.state.getState().visible;
+    if (before.start === visible.start && before.end === visible.end) return;
+    this.state.setState({ visible });
+    // One read serves every scroll made while it waited, so a fast drag loads only where it ends.
+    if (this.slideIsWaiting) return;
+    this.slideIsWaiting = true;
+    this.read((reader) => {
+      this.slideIsWaiting = false;
+      return this.slide(reader);
+    });
+  }
+
+  /** Shows a view, or reads it again after a commit. */
+  async load(reader: Reader, view: EntryView): Promise<void> {
+    const tracker = reader.catalog.trackerById.get(view.tracker.id) ?? view.tracker;
+    const listing = await openListing(reader, { ...view, tracker });
+    const { listing: earlier, rows: held, visible } = this.state.getState();
+
+    let to = 0;
+    if (earlier && sameOrder(earlier, view) && visible.start > 0) {
+      const top = rowAt(held, visible.start);
+      to = top ? await countBefore(reader, listing, top) : visible.start;
+    }
+    const moved = ({ start, end }: RowSpan): RowSpan => ({
+      start: Math.max(0, start + to - visible.start),
+      end: end + to - visible.start,
+    });
+    const rows = await loadRows(reader, listing, widened(moved(visible), marginOf(listing), listing.total));
+
+    // The user may select something else while this is being read.
+    let [followed, selection] = [NO_SELECTION, NO_SELECTION];
+    while (earlier && sameEntries(earlier, view) && followed !== this.state.getState().selection) {
+      followed = this.state.getState().selection;
+      selection = await followSelection(reader, listing, rows, followed);
+    }
+    this.state.setState((now) => ({
+      listing,
+      rows,
+      selection,
+      visible: moved(now.visible),
+      slip: earlier && visible.start > 0 ? { earlier, from: visible.start, to } : undefined,
+    }));
+  }
+
+  private async slide(reader: Reader): Promise<void> {
+    const { listing, rows, visible } = this.state.getState();
+    if (!listing?.total) return;
+    const needed = widened(visible, marginOf(listing) / 2, listing.total);
+    if (rowAt(rows, needed.start) && rowAt(rows, needed.end - 1)) return;
+
+    const { start, end } = widened(visible, marginOf(listing), listing.total);
+    const kept = rows.filter(({ index }) => index >= start && index < end);
+    if (kept.length === 0) return this.state.setState({ rows: await loadRows(reader, listing, { start, end }) });
+    const [first, last] = [kept[0], kept[kept.length - 1]];
+    const before = await loadRows(reader, listing, { start, end: first.index }, first);
+    const after = await loadRows(reader, listing, { start: last.index + 1, end }, last);
+    this.state.setState({ rows: [...before, ...kept, ...after] });
+  }
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { runCommand } from '@/commands/run';
+import { deferred } from '@/components/startup/deferred';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import type { Listing } from '@/db/repos/entries';
+import { loadEntryTotals } from '@/db/repos/entries-totals';
+import { useLive } from '@/hooks/use-live';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { describeTotals, moveTargets } from '@/lib/entry-facts';
+
+import { STICKY } from './browser-grid';
+import type { EntryWindow } from './entry-window';
+import { useRowHeights } from './use-row-heights';
+
+const MovePicker = deferred('MovePicker');
+
+function SelectionTotals({ tracker, ids }: { tracker: Tracker; ids: readonly string[] }): ReactNode {
+  const wording = useWording();
+  const totals = useLive(loadEntryTotals, [tracker, ids], { trackers: [tracker] }).last?.data;
+  // The count comes with the totals, so that the two never disagree while the next answer loads.
+  const facts = totals ? describeTotals(wording, tracker, totals) : [];
+  return [wording.t('table.selected', { count: totals?.entries ?? ids.length }), ...facts].join(' · ');
+}
+
+/** The table's foot: how many entries there are, or what the selected ones add up to and what can be done with them. */
+export function SelectionBar({ entries, listing }: { entries: EntryWindow; listing: Listing }): ReactNode {
+  const styles = useStyles();
+  const { t, catalog } = useWording();
+  const { footer: height } = useRowHeights();
+  const ids = useStore(entries.state, (state) => state.selection.ids);
+  const [moving, setMoving] = useState(false);
+  const { tracker, total } = listing;
+  const count = ids.length;
+  const run = (command: string): void => runCommand(command, { trackerId: tracker.id, entryIds: ids });
+
+  return (
+    <Row style={[styles.bar, STICKY, { height }]}>
+      <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
+        {count > 1 ? (
+          <SelectionTotals tracker={tracker} ids={ids} />
+        ) : (
+          t(count > 0 ? 'table.selected' : 'common.entries', { count: count || total })
+        )}
+      </Text>
+      {count > 0 && (
+        <IconButton
+          icon="copy-outline"
+          label={t('table.commands.copyCount', { count })}
+          command="entry.copy"
+          onPress={() => run('entry.copy')}
+        />
+      )}
+      {count > 0 && moveTargets(catalog, tracker).length > 0 && (
+        <IconButton icon="arrow-redo-outline" label={t('table.commands.move')} onPress={() => setMoving(true)} />
+      )}
+      {count > 0 && isLoggable(tracker) && (
+        <IconButton
+          icon="trash-outline"
+          label={t('table.commands.deleteCount', { count })}
+          command="entry.delete"
+          onPress={() => run('entry.delete')}
+        />
+      )}
+      {moving && <MovePicker source={tracker} ids={ids} onClose={() => setMoving(false)} />}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    bottom: 0,
+    paddingLeft: SPACE.lg + 2,
+    paddingRight: SPACE.sm,
+    borderWidth: 1,
+    borderColor: theme.line,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+}));

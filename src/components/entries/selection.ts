@@ -1,0 +1,27 @@
+import type { Reader } from '@/db/reader';
+import { followRow, listedIds, type ListedEntry, type Listing } from '@/db/repos/entries';
+
+export interface Selection {
+  /** In the order of the list. */
+  ids: readonly string[];
+  /** The row that the keyboard is on. */
+  cursor?: ListedEntry;
+  /** The fixed end of a range. */
+  pivot?: ListedEntry;
+}
+
+export const NO_SELECTION: Selection = { ids: [] };
+
+/** The same entries in a later listing. Where the cursor's entry has gone, it moves to the row that took its place. */
+export async function followSelection(
+  reader: Reader,
+  listing: Listing,
+  loaded: readonly ListedEntry[],
+  selection: Selection,
+): Promise<Selection> {
+  const follow = async (row: ListedEntry | undefined): Promise<ListedEntry | undefined> =>
+    row && (loaded.find(({ entry }) => entry.id === row.entry.id) ?? followRow(reader, listing, row));
+  const cursor = await follow(selection.cursor);
+  const pivot = selection.pivot === selection.cursor ? cursor : await follow(selection.pivot);
+  return { ids: await listedIds(reader, listing, selection.ids), cursor, pivot };
+}

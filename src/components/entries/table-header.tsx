@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import type { Listing } from '@/db/repos/entries';
+import type { EntrySort, SortColumn } from '@/db/repos/entries-order';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+import { GRID_CELL, STICKY } from './browser-grid';
+import { columnStyles, type TableColumn } from './columns';
+import { useRowHeights } from './use-row-heights';
+
+interface TableHeaderProps {
+  listing: Listing;
+  columns: TableColumn[];
+  /** The box that selects every row, where there is no mouse. */
+  tick: ReactNode;
+  onSort(sort: EntrySort): void;
+}
+
+export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort }: TableHeaderProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const theme = useTheme();
+  const { heading: height } = useRowHeights();
+
+  const sortBy = (column: SortColumn, numeric = false): void =>
+    onSort({ column, descending: column === sort.column ? !sort.descending : numeric || column === 'date' });
+
+  return (
+    <View role="row" aria-rowindex={1} style={[styles.header, STICKY, { height }]}>
+      {tick && (
+        <View role={GRID_CELL} style={columnStyles.tick}>
+          {tick}
+        </View>
+      )}
+      {columns.map(({ name, style, numeric }) => {
+        const sorted = name === sort.column;
+        const label = t(`table.columns.${name === 'value' && tracker.meter ? 'reading' : name}`);
+        const title = (
+          <Text variant="caps" tone={sorted ? 'text' : 'faint'} numberOfLines={1}>
+            {label}
+          </Text>
+        );
+        return (
+          <View
+            key={name}
+            role="columnheader"
+            aria-sort={sorted ? (sort.descending ? 'descending' : 'ascending') : undefined}
+            style={style}
+          >
+            {name === 'rise' ? (
+              title
+            ) : (
+              <Touchable
+                label={label}
+                haptic="tick"
+                onPress={() => sortBy(name, numeric)}
+                style={[styles.sorter, numeric && styles.numeric]}
+              >
+                {title}
+                {sorted && <Icon name={sort.descending ? 'arrow-down' : 'arrow-up'} size={13} color={theme.text} />}
+              </Touchable>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  header: {
+    top: 0,
+    zIndex: 2,
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderColor: theme.line,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+  sorter: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginVertical: 2,
+    marginHorizontal: -SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sm,
+  },
+  numeric: { flexDirection: 'row-reverse' },
+}));

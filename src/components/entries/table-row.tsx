@@ -1,0 +1,121 @@
+import type { MouseEvent, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import type { ListedEntry } from '@/db/repos/entries';
+import { themedStyles } from '@/hooks/use-theme';
+import { describeEntry } from '@/lib/describe';
+import type { Day } from '@/lib/time/days';
+
+import { GRID_CELL } from './browser-grid';
+import { columnStyles, type ColumnName, type EditableColumn, type TableColumn } from './columns';
+import type { EntryProps } from './entry-value';
+import { CellContent } from './table-cell';
+import { Tick } from './tick';
+
+/** What all rows of a table share. */
+export interface RowContext extends Omit<EntryProps, 'entry'> {
+  gridId: string;
+  columns: TableColumn[];
+  today: Day;
+  height: number;
+  /** False where rows are pressed with a finger. */
+  dense: boolean;
+  onCellDown(event: MouseEvent<HTMLElement>, row: ListedEntry, column: ColumnName): void;
+  onTap(row: ListedEntry): void;
+  onTick(row: ListedEntry): void;
+  onHold(row: ListedEntry, point: { x: number; y: number }): void;
+}
+
+interface TableRowProps {
+  context: RowContext;
+  row: ListedEntry;
+  selected: boolean;
+  /** The column that the keyboard is on, if it is on this row. */
+  cursor: EditableColumn | undefined;
+  /** Drawn over the cursor's cell. */
+  editor: ReactNode;
+}
+
+export const cellId = (gridId: string, { entry }: ListedEntry, column: ColumnName): string =>
+  `${gridId}-${entry.id}-${column}`;
+
+export function TableRow({ context, row, selected, cursor, editor }: TableRowProps): ReactNode {
+  const styles = useStyles();
+  const { gridId, wording, tracker, today, columns, height, dense } = context;
+  const frame = {
+    role: 'row' as const,
+    'aria-rowindex': row.index + 2,
+    'aria-selected': selected,
+    style: [
+      styles.row,
+      selected && styles.selected,
+      editor ? styles.editing : null,
+      { top: row.index * height, height },
+    ],
+  };
+  const cells = columns.map(({ name, style }) => (
+    <View
+      key={name}
+      id={cellId(gridId, row, name)}
+      role={GRID_CELL}
+      onMouseDown={dense ? (event) => context.onCellDown(event, row, name) : undefined}
+      style={[style, name === cursor && styles.cursor]}
+    >
+      <CellContent wording={wording} tracker={tracker} column={name} row={row} today={today} />
+      {name === cursor && editor}
+    </View>
+  ));
+  if (dense) return <View {...frame}>{cells}</View>;
+  return (
+    <Pressable
+      {...frame}
+      tabIndex={-1}
+      onPress={() => context.onTap(row)}
+      onLongPress={({ nativeEvent }) => context.onHold(row, { x: nativeEvent.pageX, y: nativeEvent.pageY })}
+      style={({ pressed }) => [frame.style, pressed && styles.selected]}
+    >
+      <View role={GRID_CELL} style={columnStyles.tick}>
+        <Tick
+          label={wording.t('table.selectOne', { value: describeEntry(wording, tracker, row.entry) })}
+          checked={selected}
+          onPress={() => context.onTick(row)}
+        />
+      </View>
+      {cells}
+    </Pressable>
+  );
+}
+
+/** Stands for a row that is still loading. */
+export function WaitingRow({ index, height }: { index: number; height: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.row, { top: index * height, height }]}>
+      <View style={styles.waiting} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    position: 'absolute',
+    left: SPACE.sm,
+    right: SPACE.sm,
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: theme.line,
+    userSelect: 'none',
+  },
+  selected: { backgroundColor: theme.tint.wash },
+  editing: { zIndex: 3 },
+  cursor: { borderRadius: RADIUS.xs, boxShadow: `inset 0 0 0 2px ${theme.tint.graphic}` },
+  waiting: {
+    alignSelf: 'center',
+    width: '45%',
+    height: SPACE.md,
+    marginLeft: SPACE.md,
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.inset,
+  },
+}));

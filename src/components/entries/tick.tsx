@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, THUMB } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+
+/** Selects rows where there is no Shift or Ctrl to hold. */
+export function Tick({ label, checked, onPress }: { label: string; checked: boolean; onPress(): void }): ReactNode {
+  const theme = useTheme();
+  return (
+    <Touchable role="checkbox" aria-checked={checked} label={label} haptic="tick" onPress={onPress} style={styles.tick}>
+      <Icon
+        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={22}
+        color={checked ? theme.tint.graphic : theme.fieldLine}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { height: THUMB, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+});

@@ -1,0 +1,125 @@
+import { useState, type KeyboardEvent, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { openMenu } from '@/commands/run';
+import type { Subject } from '@/commands/types';
+import { openEntry } from '@/context/logging';
+import type { ListedEntry, Listing } from '@/db/repos/entries';
+import { useLayout } from '@/hooks/use-layout';
+import { isLoggable } from '@/lib/catalog/values';
+import { clamp } from '@/lib/row-geometry';
+
+import { focusInPlace } from './browser-grid';
+import { EDITABLE_COLUMNS, isEditable, type EditableColumn } from './columns';
+import type { EntryWindow } from './entry-window';
+import { selectAll, selectIndex, selectNone, selectRow, type SelectMode } from './selecting';
+import { handleTableKey } from './table-keys';
+import type { RowContext } from './table-row';
+
+interface TableControl {
+  column: EditableColumn;
+  /** The entry whose cell in `column` is being edited. */
+  editingId: string | undefined;
+  subject: Subject;
+  pointer: Pick<RowContext, 'onCellDown' | 'onTap' | 'onTick' | 'onHold'>;
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void;
+  /** Puts the cursor on a row, if it is on none. */
+  arrive(): void;
+  /** Gives the keyboard back to the grid, `columnSteps` along. Without them, focus stays where it went. */
+  endEditing(columnSteps?: number): void;
+}
+
+/** What the mouse, a finger, the keys and the entry commands do to a table. */
+export function useTableControl(
+  entries: EntryWindow,
+  { tracker, total }: Listing,
+  grid: RefObject<View | null>,
+  reveal: (index: number) => void,
+): TableControl {
+  const { dense } = useLayout();
+  const { ids, cursor } = useStore(entries.state, (state) => state.selection);
+  const [column, setColumn] = useState<EditableColumn>('value');
+  const [editingId, setEditingId] = useState<string>();
+  if (editingId !== undefined && editingId !== cursor?.entry.id) setEditingId(undefined);
+  const editable = isLoggable(tracker);
+  const isSelected = (row: ListedEntry): boolean => entries.state.getState().selection.ids.includes(row.entry.id);
+
+  const stepRows = (steps: number, mode: SelectMode): void => {
+    const { selection, visible } = entries.state.getState();
+    const from = selection.cursor?.index ?? visible.start - Math.sign(steps);
+    const index = clamp(from + steps, 0, total - 1);
+    reveal(index);
+    selectIndex(entries, index, mode);
+  };
+
+  const stepPages = (steps: number, mode: SelectMode): void => {
+    const { start, end } = entries.state.getState().visible;
+    stepRows(steps * Math.max(1, end - start - 1), mode);
+  };
+
+  const stepColumns = (steps: number): void =>
+    setColumn(EDITABLE_COLUMNS[EDITABLE_COLUMNS.indexOf(column) + steps] ?? column);
+
+  const editCursor = (): void => {
+    if (!cursor) return;
+    reveal(cursor.index);
+    selectRow(entries, cursor, 'only');
+    setEditingId(cursor.entry.id);
+  };
+
+  const pointer: TableControl['pointer'] = {
+    onCellDown(event, row, name) {
+      const mode = event.shiftKey ? 'extend' : event.ctrlKey || event.metaKey ? 'toggle' : 'only';
+      const edits = editable && event.detail === 2 && event.button === 0 && mode === 'only';
+      event.preventDefault();
+      // A right-click within the selection is about all of it.
+      selectRow(entries, row, event.button !== 0 && isSelected(row) ? 'visit' : mode);
+      focusInPlace(grid.current);
+      setEditingId(edits && isEditable(name) ? row.entry.id : undefined);
+      if (isEditable(name)) setColumn(name);
+      else if (edits) openEntry(row.entry.id);
+    },
+    onTap(row) {
+      if (editable && entries.state.getState().selection.ids.length === 0) openEntry(row.entry.id);
+      else selectRow(entries, row, 'toggle');
+    },
+    onTick: (row) => selectRow(entries, row, 'toggle'),
+    onHold(row, point) {
+      const entryIds = isSelected(row) ? entries.state.getState().selection.ids : [row.entry.id];
+      openMenu('onEntry', { trackerId: tracker.id, entryIds }, point);
+    },
+  };
+
+  const handlers: Subject['handlers'] = {
+    'go.next': () => stepRows(1, 'only'),
+    'go.previous': () => stepRows(-1, 'only'),
+    'entry.selectNext': () => stepRows(1, 'extend'),
+    'entry.selectPrevious': () => stepRows(-1, 'extend'),
+    'entry.selectAll': () => selectAll(entries),
+    'entry.edit': dense ? editCursor : undefined,
+  };
+
+  return {
+    column,
+    editingId,
+    subject: { trackerId: tracker.id, entryIds: ids, handlers },
+    pointer,
+    onKeyDown: (event) =>
+      handleTableKey(event, {
+        stepRows,
+        stepPages,
+        stepColumns,
+        selectNone: ids.length > 0 ? () => selectNone(entries) : undefined,
+      }),
+    arrive() {
+      if (!entries.state.getState().selection.cursor) stepRows(0, 'only');
+    },
+    endEditing(columnSteps) {
+      setEditingId(undefined);
+      if (columnSteps === undefined) return;
+      stepColumns(columnSteps);
+      focusInPlace(grid.current);
+    },
+  };
+}

@@ -1,0 +1,168 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { FailureBanner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { SPACE } from '@/constants/tokens';
+import type { Listing } from '@/db/repos/entries';
+import { useLayout } from '@/hooks/use-layout';
+import type { Live } from '@/hooks/use-live';
+import { useT } from '@/hooks/use-t';
+import { isLoggable } from '@/lib/catalog/values';
+import { clamp, type RowGeometry, type RowSpan } from '@/lib/row-geometry';
+import { ALL_DAYS } from '@/lib/time/days';
+
+import type { EntryWindow } from './entry-window';
+
+const ROWS_BEYOND_EDGE = 8;
+const CLEAR_OF_FLOATING_BUTTON = 96;
+
+/** The rows to draw: the visible ones, and a few more so that scrolling shows no gap. */
+export function drawnIndexes(visible: RowSpan, total: number): number[] {
+  const start = clamp(visible.start - ROWS_BEYOND_EDGE, 0, total);
+  const end = clamp(visible.end + ROWS_BEYOND_EDGE, start, total);
+  return Array.from({ length: end - start }, (_, offset) => start + offset);
+}
+
+export interface Scroller {
+  /** Scrolls as little as it takes to show a row. */
+  reveal(index: number): void;
+}
+
+interface WindowedRowsProps {
+  entries: EntryWindow;
+  header: ReactNode;
+  geometryOf(listing: Listing): RowGeometry;
+  /** The heights of what stays in view above and below the rows. */
+  bars?: { top: number; bottom: number };
+  live: Pick<Live<unknown>, 'error' | 'retry'>;
+  ref?: Ref<Scroller>;
+  /** The rows, drawn once there are any. */
+  children(listing: Listing): ReactNode;
+  /** Stays under the scrolling page. */
+  below?(listing: Listing): ReactNode;
+}
+
+const NO_BARS = { top: 0, bottom: 0 };
+
+function NoEntries({ listing: { tracker, range } }: { listing: Listing }): ReactNode {
+  const t = useT();
+  if (tracker.kind === 'calculated') return null;
+  const span = range.from === ALL_DAYS.from ? 'ever' : 'period';
+  return (
+    <Card>
+      <EmptyState
+        compact
+        icon="list-outline"
+        title={t(`table.empty.${span}`)}
+        text={isLoggable(tracker) ? t(`table.empty.${span}Hint`) : undefined}
+      />
+    </Card>
+  );
+}
+
+/** Scrolls a header and a list of any length as one page, and tells the window which rows are in view. */
+export function WindowedRows({
+  entries,
+  header,
+  geometryOf,
+  bars = NO_BARS,
+  live,
+  ref,
+  children,
+  below,
+}: WindowedRowsProps): ReactNode {
+  const { wide, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const listing = useStore(entries.state, (state) => state.listing);
+  const slip = useStore(entries.state, (state) => state.slip);
+  const scrollView = useRef<ScrollView>(null);
+  const frame = useRef({ offset: 0, height: 0, headerHeight: 0 });
+
+  const measured = (change: Partial<typeof frame.current>): void => {
+    const { offset, height, headerHeight } = Object.assign(frame.current, change);
+    if (!listing || height === 0) return;
+    const { indexAt } = geometryOf(listing);
+    const top = offset - headerHeight;
+    entries.scrolledTo({ start: indexAt(top), end: indexAt(top + height - bars.top - bars.bottom) + 1 });
+  };
+
+  const scrollTo = (offset: number): void => {
+    if (offset === frame.current.offset) return;
+    scrollView.current?.scrollTo({ y: offset, animated: false });
+    measured({ offset });
+  };
+
+  useImperativeHandle(ref, () => ({
+    reveal(index) {
+      if (!listing) return;
+      const { topOf, rowHeight } = geometryOf(listing);
+      const { offset, height, headerHeight } = frame.current;
+      const atTop = headerHeight + topOf(index);
+      scrollTo(clamp(offset, atTop + bars.top + rowHeight + bars.bottom - height, atTop));
+    },
+  }));
+
+  const keepPlace = useEffectEvent(() => {
+    if (!slip || !listing) return;
+    scrollTo(frame.current.offset + geometryOf(listing).topOf(slip.to) - geometryOf(slip.earlier).topOf(slip.from));
+  });
+  useLayoutEffect(() => keepPlace(), [slip]);
+
+  const fillView = useEffectEvent(() => measured({}));
+  useEffect(() => fillView(), [listing]);
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
+        onLayout={({ nativeEvent }) => measured({ height: nativeEvent.layout.height })}
+        style={[styles.scroller, { marginHorizontal: -gutter }]}
+        contentContainerStyle={{
+          paddingHorizontal: gutter,
+          paddingBottom: insets.bottom + (wide ? SPACE.xl : CLEAR_OF_FLOATING_BUTTON),
+        }}
+      >
+        <Column
+          gap="lg"
+          onLayout={({ nativeEvent }) => measured({ headerHeight: nativeEvent.layout.height })}
+          style={styles.header}
+        >
+          {header}
+          {live.error && <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={live.retry} />}
+        </Column>
+        {!listing ? (
+          !live.error && <Skeleton />
+        ) : listing.total === 0 ? (
+          <NoEntries listing={listing} />
+        ) : (
+          children(listing)
+        )}
+      </ScrollView>
+      {below && listing && listing.total > 0 && (
+        <Column style={{ paddingBottom: insets.bottom }}>{below(listing)}</Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1 },
+  header: { paddingBottom: SPACE.lg },
+});

@@ -1,0 +1,49 @@
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { fold } from '@/lib/names';
+import { DAY } from '@/lib/time/days';
+
+import { convertedValue, dayColumn, WALL_TIME, type Clause } from './entry-sql';
+
+export type SortColumn = 'date' | 'time' | 'value' | 'note' | 'origin';
+
+export interface EntrySort {
+  column: SortColumn;
+  descending: boolean;
+}
+
+export const NEWEST_FIRST: EntrySort = { column: 'date', descending: true };
+
+const SORTED_LETTERS = 40;
+const ACCENTED = [...'áéíóúñÁÉÍÓÚÑ'];
+
+const plain = (sql: string): Clause => ({ sql, params: [] });
+
+/** SQLite lowers ASCII alone, and would put "Árbol" after "zumo". */
+const alphabetical = (column: string): string =>
+  ACCENTED.reduce(
+    (sql, letter) => `replace(${sql}, '${letter}', '${fold(letter)}')`,
+    `lower(substr(${column}, 1, ${SORTED_LETTERS}))`,
+  );
+
+function optionLabel({ options }: Tracker): Clause {
+  const labels = options.flatMap(({ memberIds, label }) => memberIds.map((id) => [id, fold(label)]));
+  return { sql: `CASE ${'WHEN option_id = ? THEN ? '.repeat(labels.length)}WHEN 0 THEN '' END`, params: labels.flat() };
+}
+
+/** What entries are sorted by. It is never NULL, so that rows can be compared by it, and blanks come last both ways. */
+export async function sortKey(reader: Reader, tracker: Tracker, { column, descending }: EntrySort): Promise<Clause> {
+  const words = ({ sql, params }: Clause): Clause => ({
+    sql: `coalesce(${sql}, ${descending ? "''" : 'char(1114111)'})`,
+    params,
+  });
+  if (column === 'date') return plain(dayColumn(reader.catalog.dayStart));
+  if (column === 'time') return plain(`((${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY})`);
+  if (column === 'origin') return plain("(body ->> '$.origin')");
+  if (column === 'note') return words(plain(alphabetical('note')));
+  if (tracker.kind === 'note') return words(plain(alphabetical('text')));
+  if (tracker.kind === 'color') return words(plain('color'));
+  if (tracker.kind === 'choice') return words(optionLabel(tracker));
+  const value = await convertedValue(reader, tracker);
+  return { sql: `coalesce(${value.sql}, ${descending ? '-' : ''}${Number.MAX_SAFE_INTEGER})`, params: value.params };
+}

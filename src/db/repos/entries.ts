@@ -1,0 +1,181 @@
+import { IN_LIST, type SqlValue } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import type { Entry } from '@/lib/records';
+import { toRecord, type Version } from '@/lib/records/version';
+import { runAt, type DayRun, type RowSpan } from '@/lib/row-geometry';
+import { dayOf, type Day, type DayRange } from '@/lib/time/days';
+
+import { sortKey, type EntrySort } from './entries-order';
+import { entryTableOf, fromEntries, type Clause } from './entry-sql';
+import { meterAmounts } from './meters';
+import { VERSION_COLUMNS } from './versions';
+
+export interface EntryView {
+  tracker: Tracker;
+  range: DayRange;
+  sort: EntrySort;
+}
+
+/** The shape of a sorted list of entries, without the entries. It holds until the next commit. */
+export interface Listing extends EntryView {
+  total: number;
+  /** In the list's order where it is sorted by date, which lets any row be reached through its day. */
+  days: DayRun[];
+  key: Clause;
+}
+
+export interface ListedEntry {
+  entry: Entry;
+  index: number;
+  /** What it is sorted by. Its time and id break ties. */
+  key: SqlValue;
+  /** A meter reading's rise over the one before. */
+  rise: number | null;
+}
+
+export const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
+
+export async function openListing(reader: Reader, view: EntryView): Promise<Listing> {
+  const { tracker, range, sort } = view;
+  // Years of days cross from SQLite far faster as one text than as rows.
+  const [{ json }] = await reader.sql.all<{ json: string }>(
+    `SELECT json_group_array(json_array(day, entries)) AS json FROM (
+       SELECT day, sum(entries) AS entries FROM day_totals WHERE tracker_id ${IN_LIST} AND day BETWEEN ? AND ?
+       GROUP BY day ORDER BY day ${sort.descending ? 'DESC' : ''})`,
+    [JSON.stringify(tracker.memberIds), range.from, range.to],
+  );
+  let total = 0;
+  const days = (JSON.parse(json) as [Day, number][]).map(([day, entries]) => ({
+    day,
+    start: total,
+    end: (total += entries),
+  }));
+  return { ...view, total, days, key: await sortKey(reader, tracker, sort) };
+}
+
+/** Selects `columns` and `sort_key` from the listing's entries in `range`. More conditions may follow. */
+function select(reader: Reader, { tracker, key }: Listing, columns: string, range: DayRange): Clause {
+  const from = fromEntries(reader, tracker, range);
+  return { sql: `SELECT ${columns}, ${key.sql} AS sort_key ${from.sql}`, params: [...key.params, ...from.params] };
+}
+
+const orderBy = (descending: boolean): string =>
+  descending ? 'ORDER BY sort_key DESC, at DESC, id DESC' : 'ORDER BY sort_key, at, id';
+
+const past = ({ key, entry }: ListedEntry, descending: boolean): Clause => ({
+  sql: `AND (sort_key, at, id) ${descending ? '<' : '>'} (?, ?, ?)`,
+  params: [key, entry.at, entry.id],
+});
+
+/** The fewest days that hold a span, and how many of their rows come before it. */
+function reach({ sort, range, days }: Listing, { start, end }: RowSpan): { range: DayRange; skip: number } {
+  if (sort.column !== 'date') return { range, skip: start };
+  const [first, last] = [days[runAt(days, start)], days[runAt(days, end - 1)]];
+  return { range: daysBetween([first.day, last.day]), skip: start - first.start };
+}
+
+async function loadRises(reader: Reader, tracker: Tracker, entries: Entry[]): Promise<Map<string, number | null>> {
+  if (!tracker.meter || entries.length === 0) return new Map();
+  const days = daysBetween(entries.map((entry) => dayOf(entry, reader.catalog.dayStart)));
+  const amounts = await meterAmounts(reader, tracker, days);
+  const rises = await reader.sql.all<{ id: string; amount: number | null }>(
+    `SELECT id, amount FROM (${amounts.sql}) WHERE id ${IN_LIST}`,
+    [...amounts.params, JSON.stringify(entries.map(({ id }) => id))],
+  );
+  return new Map(rises.map(({ id, amount }) => [id, amount]));
+}
+
+type Found = Version & { sort_key: SqlValue };
+
+async function listed(reader: Reader, { tracker }: Listing, found: Found[], start: number): Promise<ListedEntry[]> {
+  const entries = found.map(({ sort_key, ...version }) => toRecord('entry', version));
+  const rises = await loadRises(reader, tracker, entries);
+  return entries.map((entry, offset) => ({
+    entry,
+    index: start + offset,
+    key: found[offset].sort_key,
+    rise: rises.get(entry.id) ?? null,
+  }));
+}
+
+/** The rows of a span. Given the row just before or just after it, they are read on from that row's key. */
+export async function loadRows(
+  reader: Reader,
+  listing: Listing,
+  span: RowSpan,
+  neighbour?: ListedEntry,
+): Promise<ListedEntry[]> {
+  if (span.end <= span.start) return [];
+  const backward = neighbour?.index === span.end;
+  const descending = listing.sort.descending !== backward;
+  const { range, skip } = reach(listing, span);
+  const rows = select(reader, listing, VERSION_COLUMNS, range);
+  const onward = neighbour ? past(neighbour, descending) : { sql: '', params: [] };
+  const found = await reader.sql.all<Found>(`${rows.sql} ${onward.sql} ${orderBy(descending)} LIMIT ? OFFSET ?`, [
+    ...rows.params,
+    ...onward.params,
+    span.end - span.start,
+    neighbour ? 0 : skip,
+  ]);
+  return listed(reader, listing, backward ? found.reverse() : found, span.start);
+}
+
+/** How many rows now come before the place where `row` was. */
+export async function countBefore(reader: Reader, listing: Listing, row: ListedEntry): Promise<number> {
+  const { sort, days, total } = listing;
+  let { range } = listing;
+  let earlierDays = 0;
+  if (sort.column === 'date') {
+    const day = Number(row.key);
+    range = { from: day, to: day };
+    earlierDays = days.find((run) => (sort.descending ? run.day <= day : run.day >= day))?.start ?? total;
+  }
+  const [rows, before] = [select(reader, listing, 'id', range), past(row, !sort.descending)];
+  const [{ count }] = await reader.sql.all<{ count: number }>(
+    `SELECT count(*) AS count FROM (${rows.sql} ${before.sql})`,
+    [...rows.params, ...before.params],
+  );
+  return earlierDays + count;
+}
+
+/** A row of an earlier listing as it stands in this one, or the row that took its place. */
+export async function followRow(reader: Reader, listing: Listing, row: ListedEntry): Promise<ListedEntry | undefined> {
+  if (listing.total === 0) return undefined;
+  const rows = select(reader, listing, VERSION_COLUMNS, listing.range);
+  const found = await reader.sql.all<Found>(`${rows.sql} AND id = ?`, [...rows.params, row.entry.id]);
+  const [same] = await listed(reader, listing, found, 0);
+  if (same) return { ...same, index: await countBefore(reader, listing, same) };
+  const start = Math.min(await countBefore(reader, listing, row), listing.total - 1);
+  return (await loadRows(reader, listing, { start, end: start + 1 }))[0];
+}
+
+async function idsOf({ sql }: Reader, rows: Clause): Promise<string[]> {
+  const [{ json }] = await sql.all<{ json: string }>(
+    `SELECT json_group_array(id) AS json FROM (${rows.sql})`,
+    rows.params,
+  );
+  return JSON.parse(json);
+}
+
+export function loadIds(reader: Reader, listing: Listing, span: RowSpan): Promise<string[]> {
+  const { range, skip } = reach(listing, span);
+  const rows = select(reader, listing, 'id', range);
+  return idsOf(reader, {
+    sql: `${rows.sql} ${orderBy(listing.sort.descending)} LIMIT ? OFFSET ?`,
+    params: [...rows.params, span.end - span.start, skip],
+  });
+}
+
+/** Those of `ids` that are in the listing, in its order. */
+export async function listedIds(reader: Reader, listing: Listing, ids: readonly string[]): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const table = entryTableOf(listing.tracker);
+  const rows = select(reader, listing, 'id', listing.range);
+  // Standing in for the table makes SQLite look the ids up, where it would walk the tracker's whole history.
+  return idsOf(reader, {
+    sql: `WITH ${table} AS MATERIALIZED (SELECT * FROM main.${table} WHERE id ${IN_LIST})
+          ${rows.sql} ${orderBy(listing.sort.descending)} LIMIT -1`,
+    params: [JSON.stringify(ids), ...rows.params],
+  });
+}

@@ -1,0 +1,15 @@
+// Spreadsheets skip leading spaces, and some take the full-width signs too.
+const STARTS_A_FORMULA = /^(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+/** A user's text as a cell that no spreadsheet runs as a formula. Not for numbers, whose minus sign must stay. */
+export const inertText = (text: string): string => (STARTS_A_FORMULA.test(text) ? `'${text}` : text);
+
+function pastedCell(cell: string): string {
+  // Not every spreadsheet keeps a quoted tab or line break inside its cell, and what followed one could be a formula.
+  const line = cell.replace(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ');
+  return line.includes('"') ? `"${line.replaceAll('"', '""')}"` : line;
+}
+
+/** Rows of cells, as spreadsheets take them from the clipboard. */
+export const tabSeparated = (rows: readonly (readonly string[])[]): string =>
+  rows.map((cells) => cells.map(pastedCell).join('\t')).join('\n');
