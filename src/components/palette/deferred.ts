@@ -1,1 +1,1 @@
-export {};
+export { Palette } from './palette';

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { keyLabel } from '@/commands/key-labels';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+
+/** Teaches the box by example, with a tracker of the user's own where there is one. */
+export function PaletteFoot(): ReactNode {
+  const styles = useStyles();
+  const { t, catalog } = useWording();
+  const { dense } = useLayout();
+  const example = catalog.trackers.find(
+    ({ kind, hidden, meter, min }) => kind === 'number' && !hidden && !meter && !min,
+  );
+  return (
+    <Row gap="lg" style={styles.foot}>
+      <Text variant="fine" fill>
+        {example ? t('palette.tryLogging', { tracker: example.name.toLowerCase() }) : t('palette.tryCreating')}
+      </Text>
+      {dense && <Text variant="fine">{t('palette.keys', { enter: keyLabel('Enter', t) })}</Text>}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  foot: {
+    paddingVertical: SPACE.md - 2,
+    paddingHorizontal: SPACE.lg + 2,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.page,
+  },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Layer } from '@/components/ui/layer';
+import type { LayerProps } from '@/components/ui/layer/types';
+import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/tokens';
+import { goBack } from '@/context/navigation';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+
+const SHARE_ABOVE = 0.12;
+
+/** A panel that hangs from the top of the window, so that its field stays put while the answers come and go. */
+export function PaletteFrame({ children, ...layer }: Pick<LayerProps, 'label' | 'onKey' | 'children'>): ReactNode {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const close = (): void => goBack();
+  return (
+    <Layer {...layer} isRoute onClose={close}>
+      <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.scrim} />
+      <View
+        style={[styles.stage, { marginTop: wide ? height * SHARE_ABOVE : insets.top, marginBottom: insets.bottom }]}
+      >
+        <View style={styles.panel}>{children}</View>
+      </View>
+    </Layer>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: theme.scrim, cursor: 'auto' },
+  stage: { flex: 1, alignItems: 'center', padding: SPACE.sm, pointerEvents: 'box-none' },
+  panel: {
+    width: '100%',
+    maxWidth: WIDTHS.column,
+    maxHeight: 620,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+    boxShadow: SHADOW.high,
+  },
+}));

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Figure } from '@/components/ui/figure';
+import { Icon, knownIcon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+import type { PaletteItem } from './types';
+
+interface PaletteRowProps {
+  id: string;
+  item: PaletteItem;
+  /** What Enter would choose. */
+  active: boolean;
+  onPoint(itemId: string): void;
+  onChoose(item: PaletteItem): void;
+}
+
+const TILE = 28;
+
+export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { dense } = useLayout();
+  const { icon, color, title, excerpt, detail, value, shortcut, checked, problem } = item;
+  // What is about to be saved, or why it can't be, is shown whole.
+  const lines = item.save || problem ? undefined : 1;
+  return (
+    <Pressable
+      id={id}
+      role="option"
+      aria-selected={active}
+      tabIndex={-1}
+      onPress={() => onChoose(item)}
+      // Rows that scroll under a resting mouse must not take the keyboard's place, and the field keeps the focus.
+      onMouseMove={() => onPoint(item.id)}
+      onMouseDown={(event) => event.preventDefault()}
+      style={({ pressed }) => [
+        styles.row,
+        dense && styles.dense,
+        (active || pressed) && (problem ? styles.refused : styles.active),
+      ]}
+    >
+      {color ? (
+        <IconTile icon={icon} color={color} size={TILE} />
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={knownIcon(icon)} size={18} />
+        </View>
+      )}
+      <Column fill style={dense && lines && !excerpt && styles.oneLine}>
+        <Text variant={excerpt ? 'body' : 'medium'} numberOfLines={lines}>
+          {excerpt?.before ?? title}
+          {excerpt && (
+            <Text variant="strong" tone="tint">
+              {excerpt.match}
+            </Text>
+          )}
+          {excerpt?.after}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="faint" numberOfLines={lines}>
+            {detail}
+          </Text>
+        )}
+        {problem !== undefined && (
+          <Text variant="label" tone="danger">
+            {problem}
+          </Text>
+        )}
+      </Column>
+      {checked && <Icon name="checkmark" size={18} color={theme.tint.text} />}
+      {value && <Figure parts={value} tabular style={styles.value} />}
+      {dense && shortcut !== undefined && (
+        <Text variant="fine" style={styles.keys}>
+          {shortcut}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md - 2,
+    minHeight: THUMB,
+    paddingVertical: SPACE.sm - 2,
+    paddingLeft: SPACE.sm,
+    paddingRight: SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+  dense: { minHeight: 40 },
+  active: { backgroundColor: theme.tint.wash },
+  refused: { backgroundColor: theme.danger.wash },
+  icon: { width: TILE, alignItems: 'center' },
+  oneLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  value: { maxWidth: '40%' },
+  keys: {
+    paddingVertical: 2,
+    paddingHorizontal: SPACE.sm - 2,
+    borderRadius: RADIUS.xs,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+}));

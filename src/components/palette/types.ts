@@ -1,0 +1,53 @@
+import type { App } from '@/context/app';
+import type { Tracker } from '@/lib/catalog';
+import type { Wording } from '@/lib/describe';
+import type { Overview } from '@/lib/overview';
+import type { LogReading } from '@/lib/phrases/log-line';
+import type { Entry } from '@/lib/records';
+import type { Excerpt } from '@/lib/search';
+import type { Calendar } from '@/lib/time/periods';
+import type { ValueParts } from '@/lib/units/format';
+
+export interface PaletteItem {
+  id: string;
+  icon: string;
+  /** A tracker's colour, which puts the icon on a tile. */
+  color?: string;
+  title: string;
+  /** Drawn in place of the title, with what was searched for in bold. */
+  excerpt?: Excerpt;
+  detail?: string;
+  value?: ValueParts;
+  shortcut?: string;
+  checked?: boolean;
+  /** Why it can't be chosen. */
+  problem?: string;
+  /** Runs while the palette is open. Unless it gives something, the palette stays, with what was typed. */
+  save?(): Promise<unknown>;
+  /** Runs once the palette has closed. */
+  run?(): void;
+}
+
+export interface PaletteGroup {
+  title: string;
+  items: PaletteItem[];
+  /** The line could mean any of the items, so none is chosen for the user. */
+  asks?: boolean;
+}
+
+/** A line and all that is known to answer it. */
+export interface Search {
+  query: string;
+  app: App;
+  wording: Wording;
+  calendar: Calendar;
+  /** Hidden ones are here only while Show Hidden is on. */
+  trackers: readonly Tracker[];
+  overviews: ReadonlyMap<string, Overview> | undefined;
+  /** As they stood when the palette opened. */
+  commands: readonly PaletteItem[];
+  readings: readonly LogReading[];
+  entries: readonly Entry[];
+}
+
+export type PaletteSource = (search: Search) => PaletteGroup;

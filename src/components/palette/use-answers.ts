@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+
+import { useApp } from '@/context/app';
+import { asProblem } from '@/context/notices';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { searchEntries } from '@/db/repos/search';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useOverviews } from '@/hooks/use-overview';
+import { useWording } from '@/hooks/use-wording';
+import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
+import type { Problem } from '@/lib/problem';
+
+import { answer } from './sources';
+import { gatherCommands } from './sources/commands';
+import { MOST_ENTRIES } from './sources/entries';
+import type { PaletteGroup } from './types';
+
+interface Answers {
+  groups: PaletteGroup[];
+  /** False while more may yet arrive for this line. */
+  settled: boolean;
+  failure: Problem | undefined;
+}
+
+const useDateReader = create<{ dates?: DateReader; failure?: Problem }>(() => ({}));
+
+export function useAnswers(line: string): Answers {
+  const app = useApp();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const overviews = useOverviews().data;
+  const [commands] = useState(() => gatherCommands(app));
+  const { dates, failure } = useDateReader();
+
+  const query = line.trim();
+  // Reading dates takes a large library, which waits for the first letter so that the box opens at once.
+  const needsDates = query !== '' && !dates;
+  useEffect(() => {
+    if (!needsDates) return;
+    loadDateReader().then(
+      (loaded) => useDateReader.setState({ dates: loaded, failure: undefined }),
+      (error: unknown) => useDateReader.setState({ failure: asProblem(error) }),
+    );
+  }, [needsDates]);
+
+  const trackers = wording.catalog.trackers.filter(({ hidden }) => showHidden || !hidden);
+  const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
+  const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], { trackers: 'all' });
+  const entries = found.last?.data ?? [];
+  const readings = dates ? readLogLine(query, { ...wording, clock: app.services.clock, dates }) : [];
+
+  return {
+    groups: answer({ query, app, wording, calendar, trackers, overviews, commands, readings, entries }),
+    settled: (!needsDates || failure !== undefined) && (found.data ?? found.error) !== undefined,
+    failure: failure ?? found.error,
+  };
+}

@@ -1,0 +1,28 @@
+import { useEffect, useRef } from 'react';
+
+import { useServices } from '@/context/app';
+import { goBack } from '@/context/navigation';
+
+import type { PaletteItem } from './types';
+
+/** Gives what chooses an item: it saves, closes the palette, and runs. */
+export function useChoosing(): (item: PaletteItem) => Promise<void> {
+  const { haptics } = useServices();
+  const busy = useRef(false);
+  const afterClosing = useRef<(() => void) | undefined>(undefined);
+
+  // A task later, the screen behind has its focus and its place in the history back.
+  useEffect(() => () => void setTimeout(() => afterClosing.current?.()), []);
+
+  return async (item) => {
+    if (item.problem !== undefined) return haptics('warning');
+    if (busy.current) return;
+    busy.current = true;
+    if (item.save && !(await item.save())) {
+      busy.current = false;
+      return;
+    }
+    afterClosing.current = item.run;
+    goBack();
+  };
+}

@@ -1,0 +1,41 @@
+import { fold } from './names';
+
+const LONGEST_QUERY = 200;
+const CHARACTERS_BEFORE_MATCH = 24;
+
+/** The words that a search looks for, without case or accents. */
+export const searchWords = (query: string): string[] => [
+  ...new Set(fold(query.slice(0, LONGEST_QUERY)).match(/[^\s\0]+/g)),
+];
+
+export interface Excerpt {
+  before: string;
+  match: string;
+  after: string;
+}
+
+/** A text on one line, starting shortly before the first word of the query that it holds. */
+export function excerptOf(text: string, query: string): Excerpt {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const folded = characters.map(fold);
+  // Folding can change a character's length, so each folded position remembers its character.
+  const sources = folded.flatMap((letters, position) => Array<number>(letters.length).fill(position));
+  const haystack = folded.join('');
+  const words = searchWords(query);
+  const word = [words.join(' '), ...words].find((candidate) => candidate && haystack.includes(candidate));
+  if (!word) return { before: characters.join(''), match: '', after: '' };
+
+  const at = haystack.indexOf(word);
+  const [start, end] = [sources[at], sources[at + word.length] ?? characters.length];
+  const lead = characters.slice(Math.max(0, start - CHARACTERS_BEFORE_MATCH), start).join('');
+  return {
+    before: start > CHARACTERS_BEFORE_MATCH ? `…${lead.replace(/^\S* /, '')}` : lead,
+    match: characters.slice(start, end).join(''),
+    after: characters.slice(end).join(''),
+  };
+}
+
+export function holdsWords(text: string, query: string): boolean {
+  const [words, folded] = [searchWords(query), fold(text)];
+  return words.length > 0 && words.every((word) => folded.includes(word));
+}
