@@ -3,6 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { placeToResume } from '@/components/nav/place';
 import { Backdrop } from '@/components/theme/backdrop';
 import { ThemeProvider } from '@/components/theme/theme-provider';
 import { loadIcons } from '@/components/ui/icon';
@@ -47,7 +48,7 @@ export function Root({ services, children }: { services: Services; children?: Re
                 <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
               ) : started ? (
                 <>
-                  <ExpoRoot context={routes} />
+                  <ExpoRoot context={routes} location={placeToResume()} />
                   {children}
                 </>
               ) : (
