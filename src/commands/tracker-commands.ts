@@ -1,3 +1,169 @@
-import type { Command } from './types';
+import { router } from 'expo-router';
 
-export const TRACKER_COMMANDS: Command[] = [];
+import { translate, useLocale } from '@/context/language';
+import { logInOneTap, openQuickLog } from '@/context/logging';
+import { openTracker } from '@/context/open-tracker';
+import { perform } from '@/context/perform';
+import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
+import { arranging, deleting, duplicating, grouping, hiding, pinning } from '@/context/tracker-deeds';
+import { useLayout } from '@/hooks/use-layout';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { oneTapValue } from '@/lib/entry-rules';
+import { mergeCandidates } from '@/lib/merging';
+import { movedTo } from '@/lib/ordering';
+import { describeOneTap } from '@/lib/overview';
+import { groupsOf, listSections } from '@/lib/tracker-groups';
+
+import type { Command, CommandChoice, CommandContext } from './types';
+
+type OnTracker = CommandContext & { tracker: Tracker };
+
+interface TrackerCommand extends Omit<Command, 'titleFor' | 'when' | 'checked' | 'choices' | 'run'> {
+  titleFor?(context: OnTracker): string | undefined;
+  when?(context: OnTracker): boolean;
+  choices?(context: OnTracker): CommandChoice[];
+  run?(context: OnTracker): unknown;
+}
+
+const hasTracker = (context: CommandContext): context is OnTracker => context.tracker !== undefined;
+
+/** A command that applies only with a tracker, at the same place in the Tracker menu and a tracker's own. */
+function onTracker(place: number, { titleFor, when, choices, run, ...command }: TrackerCommand): Command {
+  return {
+    ...command,
+    menus: { tracker: place, onTracker: place, ...command.menus },
+    titleFor: (context) => (hasTracker(context) && titleFor?.(context)) || translate(command.title),
+    when: (context) => hasTracker(context) && (when?.(context) ?? true),
+    choices: choices && ((context) => (hasTracker(context) ? choices(context) : [])),
+    run: run && ((context) => hasTracker(context) && run(context)),
+  };
+}
+
+/** The order of the tracker's section after one step, or null at its end. */
+function orderAfterStep({ catalog, tracker }: OnTracker, step: -1 | 1): string[] | null {
+  const view = { showHidden: readPreference(SHOW_HIDDEN), pinsFirst: !useLayout.getState().wide };
+  const section = listSections(catalog.trackers, view).find(({ trackers }) => trackers.includes(tracker));
+  const ids = section?.trackers.map(({ id }) => id) ?? [];
+  const index = ids.indexOf(tracker.id) + step;
+  return ids[index] ? movedTo(ids, tracker.id, index) : null;
+}
+
+const stepping = (step: -1 | 1): Pick<TrackerCommand, 'when' | 'run'> => ({
+  when: (context) => !context.cardId && orderAfterStep(context, step) !== null,
+  run: (context) => perform(context.app, arranging(orderAfterStep(context, step) ?? [], context.tracker.id)),
+});
+
+function groupChoices({ app, catalog, tracker }: OnTracker): CommandChoice[] {
+  const moveTo = (group: string | null) => () => void perform(app, grouping(tracker, group));
+  return [
+    ...groupsOf(catalog.trackers).map(({ name, trackers }) => ({
+      label: name,
+      checked: trackers.includes(tracker),
+      run: moveTo(name),
+    })),
+    { label: translate('trackers.commands.noGroup'), checked: !tracker.group, run: moveTo(null) },
+    {
+      label: translate('trackers.commands.newGroup'),
+      run: () => router.push({ pathname: '/group', params: { tracker: tracker.id } }),
+    },
+  ];
+}
+
+export const TRACKER_COMMANDS: Command[] = [
+  onTracker(100, {
+    id: 'tracker.log',
+    title: 'trackers.commands.log',
+    icon: 'add-circle-outline',
+    keys: ['l'],
+    menus: { onCard: 100 },
+    when: ({ tracker }) => isLoggable(tracker),
+    run: ({ tracker }) => openQuickLog(tracker.id),
+  }),
+  onTracker(110, {
+    id: 'tracker.logDefault',
+    title: 'trackers.commands.logDefault',
+    titleFor({ catalog, tracker }) {
+      const amount = describeOneTap({ t: translate, locale: useLocale.getState(), catalog }, tracker);
+      return amount && translate('trackers.commands.logAmount', { amount });
+    },
+    icon: 'flash-outline',
+    keys: ['Shift+l'],
+    menus: { onCard: 110 },
+    when: ({ tracker }) => oneTapValue(tracker) !== null,
+    run: ({ app, tracker }) => logInOneTap(app, tracker),
+  }),
+  onTracker(120, {
+    id: 'tracker.open',
+    title: 'trackers.commands.open',
+    icon: 'open-outline',
+    keys: ['Enter'],
+    menus: { onCard: 120 },
+    // The detail's own menu sets this handler to nothing.
+    when: ({ handlers = {} }) => !('tracker.open' in handlers),
+    run: ({ tracker }) => openTracker(tracker.id),
+  }),
+  onTracker(130, {
+    id: 'tracker.edit',
+    title: 'trackers.commands.edit',
+    icon: 'create-outline',
+    keys: ['e'],
+    run: ({ tracker }) => router.push({ pathname: '/edit-tracker/[id]', params: { id: tracker.id } }),
+  }),
+  onTracker(200, {
+    id: 'tracker.pin',
+    title: 'trackers.commands.pin',
+    titleFor: ({ tracker }) => (tracker.pinned ? translate('trackers.commands.unpin') : undefined),
+    icon: 'pin-outline',
+    keys: ['p'],
+    run: ({ app, tracker }) => perform(app, pinning(tracker, !tracker.pinned)),
+  }),
+  onTracker(210, {
+    id: 'tracker.hide',
+    title: 'trackers.commands.hide',
+    titleFor: ({ tracker }) => (tracker.hidden ? translate('trackers.commands.unhide') : undefined),
+    icon: 'eye-off-outline',
+    run: ({ app, tracker }) => perform(app, hiding(tracker, !tracker.hidden)),
+  }),
+  onTracker(220, {
+    id: 'tracker.group',
+    title: 'trackers.commands.group',
+    icon: 'folder-outline',
+    choices: groupChoices,
+  }),
+  onTracker(230, {
+    id: 'tracker.moveUp',
+    title: 'trackers.commands.moveUp',
+    icon: 'arrow-up',
+    keys: ['Alt+ArrowUp'],
+    ...stepping(-1),
+  }),
+  onTracker(240, {
+    id: 'tracker.moveDown',
+    title: 'trackers.commands.moveDown',
+    icon: 'arrow-down',
+    keys: ['Alt+ArrowDown'],
+    ...stepping(1),
+  }),
+  onTracker(300, {
+    id: 'tracker.duplicate',
+    title: 'trackers.commands.duplicate',
+    icon: 'duplicate-outline',
+    run: ({ app, tracker }) => perform(app, duplicating(tracker)),
+  }),
+  onTracker(310, {
+    id: 'tracker.merge',
+    title: 'trackers.commands.merge',
+    icon: 'git-merge-outline',
+    when: ({ catalog, tracker }) => mergeCandidates(catalog, tracker).length > 0,
+    run: ({ tracker }) => router.push({ pathname: '/merge', params: { a: tracker.id } }),
+  }),
+  onTracker(900, {
+    id: 'tracker.delete',
+    title: 'trackers.commands.delete',
+    icon: 'trash-outline',
+    keys: ['Delete'],
+    destructive: true,
+    run: ({ app, tracker }) => perform(app, deleting(tracker)),
+  }),
+];

@@ -12,9 +12,9 @@ export function mergeProblem(a: Tracker, b: Tracker): Message | undefined {
 export const mergeCandidates = (catalog: Catalog, tracker: Tracker): Tracker[] =>
   catalog.trackers.filter((other) => !mergeProblem(tracker, other));
 
-/** The other tracker of the same name, from either side. */
+/** The other tracker of the same name, from either side, where the two can be merged. */
 export const twinOf = (catalog: Catalog, tracker: Tracker): Tracker | undefined =>
-  catalog.trackers.find((other) => other.id === tracker.twinOfId || other.twinOfId === tracker.id);
+  mergeCandidates(catalog, tracker).find((other) => other.id === tracker.twinOfId || other.twinOfId === tracker.id);
 
 /** What the user should know before `other`'s entries are read with `kept`'s settings. */
 export function mergeCaution(catalog: Catalog, kept: Tracker, other: Tracker): Message | undefined {

@@ -1,5 +1,6 @@
 import type { Tracker } from './catalog';
-import { aggregateParts, describeDay, describeWhen, entryParts, NO_NUMBER, type Wording } from './describe';
+import { aggregateParts, describeDay, describeEntry, describeWhen, entryParts, NO_NUMBER, type Wording } from './describe';
+import { oneTapValue } from './entry-rules';
 import type { Entry, Goal } from './records';
 import { meetsGoal } from './stats/goals';
 import { measureOf, type Bucket } from './stats/totals';
@@ -64,4 +65,10 @@ export function progressParts(wording: Wording, tracker: Tracker, { goal, value 
     figure: keepsUnit ? joinParts(done) : done.figure,
     unit: wording.t('common.ofMax', { max: tracker.kind === 'rating' ? target.figure : joinParts(target) }),
   };
+}
+
+/** What one tap would log, such as "1 cup", where the tracker has such a value. */
+export function describeOneTap(wording: Wording, tracker: Tracker): string | undefined {
+  const value = oneTapValue(tracker);
+  return value ? describeEntry(wording, tracker, { ...value, trackerId: tracker.id, writtenAt: Infinity }) : undefined;
 }

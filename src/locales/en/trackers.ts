@@ -37,7 +37,6 @@ export default {
     shareOfLimit: '{{percent}}% of limit',
     met: 'Goal met',
     over: 'Over limit',
-    within: 'Within limit',
     atLeast: { day: 'Today’s goal', week: 'This week’s goal', month: 'This month’s goal' },
     atMost: { day: 'Today’s limit', week: 'This week’s limit', month: 'This month’s limit' },
   },
@@ -56,7 +55,6 @@ export default {
   },
   detail: {
     hiddenText: 'This tracker is hidden from your lists.',
-    twinText: 'You have two trackers with this name, probably made on different devices.',
     only: 'Only {{days}}',
     showAll: 'Only {{days}}. Show the whole period',
     deleted: 'This tracker was deleted',
@@ -136,8 +134,8 @@ export default {
     partner: 'Merge {{name}} with',
     choose: 'Choose a tracker',
     keep: 'Keep the name and settings of',
-    outcome_one: '{{name}} will have {{count, figure}} entry. You can undo this.',
-    outcome_other: '{{name}} will have {{count, figure}} entries. You can undo this.',
+    outcome_one: 'Together they have {{count, figure}} entry. You can undo this.',
+    outcome_other: 'Together they have {{count, figure}} entries. You can undo this.',
     nothing: 'Nothing to merge with',
     problem: {
       same: 'These are already one tracker.',

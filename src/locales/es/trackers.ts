@@ -39,7 +39,6 @@ export default {
     shareOfLimit: 'Límite: {{percent}} %',
     met: 'Meta lograda',
     over: 'Sobre el límite',
-    within: 'Dentro del límite',
     atLeast: { day: 'Meta de hoy', week: 'Meta de esta semana', month: 'Meta de este mes' },
     atMost: { day: 'Límite de hoy', week: 'Límite de esta semana', month: 'Límite de este mes' },
   },
@@ -58,7 +57,6 @@ export default {
   },
   detail: {
     hiddenText: 'Este seguimiento no aparece en tus listas.',
-    twinText: 'Tienes dos seguimientos con este nombre, seguramente creados en dispositivos distintos.',
     only: 'Solo {{days}}',
     showAll: 'Solo {{days}}. Mostrar todo el periodo',
     deleted: 'Este seguimiento se eliminó',
@@ -138,8 +136,8 @@ export default {
     partner: 'Combinar {{name}} con',
     choose: 'Elige un seguimiento',
     keep: 'Conservar el nombre y los ajustes de',
-    outcome_one: '{{name}} tendrá {{count, figure}} entrada. Podrás deshacerlo.',
-    outcome_other: '{{name}} tendrá {{count, figure}} entradas. Podrás deshacerlo.',
+    outcome_one: 'Juntos suman {{count, figure}} entrada. Podrás deshacerlo.',
+    outcome_other: 'Juntos suman {{count, figure}} entradas. Podrás deshacerlo.',
     nothing: 'No hay con qué combinarlo',
     problem: {
       same: 'Ya son un solo seguimiento.',

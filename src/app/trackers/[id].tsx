@@ -1,0 +1,1 @@
+export { TrackerPage as default } from '@/components/trackers/tracker-page';

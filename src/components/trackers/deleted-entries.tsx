@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+
+import { eraseEntry } from '@/actions/deleted';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Loaded } from '@/components/ui/loaded';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { loadDeletedPage, type DeletedCursor } from '@/db/repos/deleted';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { describeEntry } from '@/lib/describe';
+import type { Entry } from '@/lib/records';
+import { dayOf } from '@/lib/time/days';
+import { formatDayNear, formatTime } from '@/lib/time/format';
+
+import { DELETED_ROW_INSET, DeletedRow } from './deleted-row';
+
+const PAGE_SIZE = 20;
+const EXCERPT_LENGTH = 60;
+
+function excerpt(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+}
+
+function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
+  const wording = useWording();
+  const { t, locale, catalog } = wording;
+  const { today } = useCalendar();
+  const tracker = catalog.trackerById.get(entry.trackerId);
+  if (!tracker) return null;
+  const when = `${formatDayNear(dayOf(entry, 0), today, 'short', locale)}, ${formatTime(entry, locale)}`;
+  return (
+    <DeletedRow
+      tracker={tracker}
+      title={`${tracker.name} · ${excerpt(describeEntry(wording, tracker, entry))}`}
+      detail={entry.note ? `${when} · ${excerpt(entry.note)}` : when}
+      restoring={{
+        name: { key: 'trackers.deeds.restoreEntry' },
+        write: (tx) => tx.restore('entry', [entry.id]),
+        notice: () => t('trackers.notices.entryRestored', { name: tracker.name }),
+      }}
+      erasure={{
+        title: t('trackers.deleted.askEntry'),
+        message: t('trackers.deleted.askEntryText'),
+        write: (tx) => eraseEntry(tx, entry.id),
+      }}
+    />
+  );
+}
+
+export function DeletedEntries({ total }: { total: number }): ReactNode {
+  const t = useT();
+  const [passed, setPassed] = useState<DeletedCursor[]>([]);
+  const live = useLive(loadDeletedPage, [PAGE_SIZE, passed.at(-1)], { trackers: 'all' });
+  if (live.data?.entries.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
+
+  const first = passed.length * PAGE_SIZE + 1;
+  const next = live.data?.next;
+  return (
+    <Section title={t('trackers.deleted.entries')}>
+      <Loaded live={{ ...live, data: live.last?.data }}>
+        {({ entries }) => (
+          <ListCard inset={DELETED_ROW_INSET}>
+            {entries.map((entry) => (
+              <DeletedEntry key={entry.id} entry={entry} />
+            ))}
+          </ListCard>
+        )}
+      </Loaded>
+      {(total > PAGE_SIZE || passed.length > 0) && (
+        <Row gap="sm">
+          <Button
+            size="small"
+            label={t('trackers.deleted.newer')}
+            disabled={passed.length === 0}
+            onPress={() => setPassed(passed.slice(0, -1))}
+          />
+          <Text variant="fine" center fill aria-live="polite">
+            {t('trackers.deleted.page', { first, last: Math.min(total, first + PAGE_SIZE - 1), total })}
+          </Text>
+          <Button
+            size="small"
+            label={t('trackers.deleted.older')}
+            disabled={!live.last?.data.next}
+            onPress={() => next && setPassed([...passed, next])}
+          />
+        </Row>
+      )}
+    </Section>
+  );
+}

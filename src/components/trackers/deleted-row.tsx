@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/stack';
+import { useApp } from '@/context/app';
+import { perform, type Deed } from '@/context/perform';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+
+import { eraseIfSure, type Erasure } from './erase';
+
+/** Lines up the rules between rows with their text. */
+export const DELETED_ROW_INSET = 52;
+
+interface DeletedRowProps {
+  tracker: Tracker;
+  title: string;
+  detail: string;
+  restoring: Deed<unknown>;
+  erasure: Erasure;
+}
+
+export function DeletedRow({ tracker, title, detail, restoring, erasure }: DeletedRowProps): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const { wide } = useLayout();
+  const buttons = (
+    <Row gap="sm">
+      <Button
+        size="small"
+        icon="arrow-undo"
+        iconOnly={!wide}
+        label={t('trackers.deleted.restore')}
+        spokenLabel={t('trackers.deleted.restoreNamed', { name: title })}
+        onPress={() => void perform(app, restoring)}
+      />
+      <IconButton
+        kind="danger"
+        icon="trash-outline"
+        label={t('trackers.deleted.eraseNamed', { name: title })}
+        onPress={() => void eraseIfSure(app, erasure)}
+      />
+    </Row>
+  );
+  return <ListRow icon={tracker.icon} color={tracker.color} title={title} detail={detail} trailing={buttons} />;
+}

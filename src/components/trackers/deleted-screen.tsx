@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+
+import { eraseAllDeleted, eraseTrackers } from '@/actions/deleted';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { useApp, useServices } from '@/context/app';
+import { restoring } from '@/context/tracker-deeds';
+import { countDeletedEntries } from '@/db/repos/deleted';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import { dayOf, momentAt } from '@/lib/time/days';
+import { formatDayNear } from '@/lib/time/format';
+
+import { DeletedEntries } from './deleted-entries';
+import { DELETED_ROW_INSET, DeletedRow } from './deleted-row';
+import { eraseIfSure } from './erase';
+
+function DeletedTrackers(): ReactNode {
+  const { t, locale, catalog } = useWording();
+  const { clock } = useServices();
+  const { today } = useCalendar();
+  const latestFirst = [...catalog.deletedTrackers].sort((a, b) => b.deletedAt! - a.deletedAt!);
+  const counts = useLive(loadEntryCounts, [latestFirst], { trackers: latestFirst }).last?.data;
+  return (
+    <Section title={t('common.places.trackers')}>
+      <ListCard inset={DELETED_ROW_INSET}>
+        {latestFirst.map((tracker) => {
+          const { id, name, deletedAt } = tracker;
+          const count = counts?.get(id);
+          const day = formatDayNear(dayOf(momentAt(deletedAt!, clock), 0), today, 'short', locale);
+          const deleted = t('trackers.deleted.on', { day });
+          return (
+            <DeletedRow
+              key={id}
+              tracker={tracker}
+              title={name}
+              detail={count === undefined ? deleted : `${deleted} · ${t('common.entries', { count })}`}
+              restoring={restoring(tracker)}
+              erasure={{
+                title: t('trackers.deleted.askTracker', { name }),
+                message: t('trackers.deleted.askTrackerText'),
+                write: (tx) => eraseTrackers(tx, [id]),
+              }}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function DeletedScreen(): ReactNode {
+  const app = useApp();
+  const { t, catalog } = useWording();
+  const entryCount = useLive(countDeletedEntries, [], { trackers: 'all' });
+  const hasTrackers = catalog.deletedTrackers.length > 0;
+  const hasAny = hasTrackers || Boolean(entryCount.data);
+
+  const eraseAll = (): void =>
+    void eraseIfSure(app, {
+      title: t('trackers.deleted.askAll'),
+      message: t('trackers.deleted.askAllText'),
+      write: eraseAllDeleted,
+    });
+
+  return (
+    <Screen title={t('common.places.deleted')} summary={t('trackers.deleted.summary')} back="/trackers">
+      {hasTrackers && <DeletedTrackers />}
+      <Loaded live={entryCount}>
+        {(total) =>
+          hasAny ? (
+            total > 0 && <DeletedEntries total={total} />
+          ) : (
+            <EmptyState icon="trash-outline" title={t('trackers.deleted.empty')} text={t('trackers.deleted.emptyText')} />
+          )
+        }
+      </Loaded>
+      {hasAny && <Button kind="warn" icon="trash-outline" label={t('trackers.deleted.eraseAll')} onPress={eraseAll} />}
+    </Screen>
+  );
+}

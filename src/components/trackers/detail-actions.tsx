@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { openMenu, runCommand } from '@/commands/run';
+import { ShareButton } from '@/components/share/share-button';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/stack';
+import { SHADOW, SPACE } from '@/constants/tokens';
+import { openQuickLog } from '@/context/logging';
+import { pictureHandlers, type Picture } from '@/context/pictures';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+
+export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: boolean }): ReactNode {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  if (!isLoggable(tracker)) return null;
+  return (
+    <Button
+      kind="main"
+      size={floating ? 'large' : 'medium'}
+      icon="add"
+      label={t('common.log')}
+      command="tracker.log"
+      onPress={() => openQuickLog(tracker.id)}
+      style={floating && [styles.floating, { bottom: SPACE.lg + insets.bottom }]}
+    />
+  );
+}
+
+export function DetailActions({ tracker, picture }: { tracker: Tracker; picture: Picture }): ReactNode {
+  const t = useT();
+  const { wide } = useLayout();
+  const subject = { trackerId: tracker.id, handlers: { ...pictureHandlers(picture), 'tracker.open': undefined } };
+  const edit = {
+    icon: 'create-outline',
+    label: t('common.edit'),
+    command: 'tracker.edit',
+    onPress: () => runCommand('tracker.edit', subject),
+  } as const;
+  const more = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('common.more')}
+      aria-haspopup="menu"
+      onPress={() => openMenu('onTracker', subject)}
+    />
+  );
+  return wide ? (
+    <>
+      <ShareButton picture={picture} />
+      {more}
+      <Button {...edit} />
+      <LogButton tracker={tracker} />
+    </>
+  ) : (
+    <Row>
+      <IconButton {...edit} />
+      {more}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  floating: { position: 'absolute', right: SPACE.lg, paddingHorizontal: SPACE.xl, boxShadow: SHADOW.high },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { isOverLimit, progressParts } from '@/lib/overview';
+
+import { useGlance } from './use-glance';
+
+/** How the goal stands now, whatever period is on show. */
+export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
+  const wording = useWording();
+  const theme = useTheme();
+  const glance = useGlance(tracker);
+  if (!glance?.progress) return null;
+  const { progress, standing } = glance;
+  const label = wording.t(`trackers.goal.${progress.goal.direction}.${progress.goal.per}`);
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm" wrap>
+        <Text variant="label" tone="supporting">
+          {label}
+        </Text>
+        <Column fill>
+          {standing && standing.tone !== 'faint' && (
+            <Text variant="label" tone={standing.tone} numberOfLines={1}>
+              {standing.text}
+            </Text>
+          )}
+        </Column>
+        <Figure parts={progressParts(wording, tracker, progress)} />
+      </Row>
+      <ProgressBar
+        label={label}
+        share={progress.share}
+        color={(isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingTop: SPACE.md } });

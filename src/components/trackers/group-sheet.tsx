@@ -1,0 +1,103 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { moveGroup, renameGroup } from '@/actions/organize-trackers';
+import { Banner, FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useApp } from '@/context/app';
+import { goBack } from '@/context/navigation';
+import { perform, type Deed } from '@/context/perform';
+import { grouping } from '@/context/tracker-deeds';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave } from '@/hooks/use-save';
+import { useT } from '@/hooks/use-t';
+import { findGroup, groupsOf } from '@/lib/tracker-groups';
+
+const close = (): void => goBack('/trackers');
+
+function GroupPlace({ name }: { name: string }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const groups = groupsOf(useCatalog().trackers);
+  const place = groups.findIndex((group) => group.name === name) + 1;
+  const move = (step: -1 | 1): void =>
+    void perform(app, { name: { key: 'trackers.deeds.moveGroup' }, write: (tx) => moveGroup(tx, name, step) });
+  if (groups.length < 2) return null;
+  return (
+    <Row gap="sm">
+      <Text fill tone="supporting" aria-live="polite">
+        {t('trackers.group.place', { place, total: groups.length })}
+      </Text>
+      <IconButton kind="tint" icon="arrow-up" label={t('trackers.group.moveUp')} disabled={place === 1} onPress={() => move(-1)} />
+      <IconButton kind="tint" icon="arrow-down" label={t('trackers.group.moveDown')} disabled={place === groups.length} onPress={() => move(1)} />
+    </Row>
+  );
+}
+
+/** Edits the group `name`, or makes a new one for `tracker`. */
+export function GroupSheet(): ReactNode {
+  const t = useT();
+  const { trackers } = useCatalog();
+  const { name: oldName = '', tracker: trackerId } = useLocalSearchParams<{ name?: string; tracker?: string }>();
+  const { save, errors, failure, clear } = useSave();
+  const [name, setName] = useState(oldName);
+  const markSaved = useLeaveGuard(name !== oldName);
+  const tracker = trackers.find(({ id }) => id === trackerId);
+  const group = findGroup(trackers, oldName);
+
+  const finish = (deed: Deed<void>): void =>
+    save(deed, () => {
+      markSaved();
+      close();
+    });
+  const renaming: Deed<void> = {
+    name: { key: 'trackers.deeds.renameGroup' },
+    write: (tx) => renameGroup(tx, oldName, name),
+  };
+  const ungrouping: Deed<void> = {
+    name: { key: 'trackers.deeds.ungroup' },
+    write: (tx) => renameGroup(tx, oldName, null),
+    notice: () => t('trackers.notices.groupRemoved', { group: oldName }),
+  };
+  const submit = (): void => finish(tracker ? grouping(tracker, name) : renaming);
+
+  return (
+    <Sheet
+      isRoute
+      title={t(trackerId ? 'trackers.group.new' : 'trackers.group.edit')}
+      subtitle={tracker ? t('trackers.group.newFor', { name: tracker.name }) : group && t('common.trackers', { count: group.trackers.length })}
+      width={420}
+      onClose={close}
+      onSubmit={submit}
+      footer={
+        <>
+          {group && <Button label={t('trackers.group.ungroup')} onPress={() => finish(ungrouping)} />}
+          <Button kind="main" icon="checkmark" label={t('common.save')} disabled={!tracker && !group} onPress={submit} />
+        </>
+      }
+    >
+      {!tracker && !group && <Banner tone="warning" text={t('trackers.group.gone')} />}
+      <FailureBanner failure={failure} />
+      <TextField
+        label={t('trackers.group.name')}
+        placeholder={t('trackers.group.example')}
+        autoFocus={trackerId !== undefined}
+        enterKeyHint="done"
+        value={name}
+        error={errors.name}
+        onChangeText={(text) => {
+          clear();
+          setName(text);
+        }}
+        onSubmitEditing={submit}
+      />
+      {group && <GroupPlace name={group.name} />}
+    </Sheet>
+  );
+}

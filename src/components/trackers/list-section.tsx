@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import type { ReactNode, RefObject } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { openMenu } from '@/commands/run';
+import { ScreenOnly } from '@/components/share/screen-only';
+import { Card, ListCard } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Reorderable } from '@/components/ui/reorderable';
+import { Section } from '@/components/ui/section';
+import { SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { perform } from '@/context/perform';
+import { arranging } from '@/context/tracker-deeds';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { ListSection } from '@/lib/tracker-groups';
+
+import { RowFace } from './row-face';
+import { TrackerRow } from './tracker-row';
+
+interface SectionProps {
+  section: ListSection;
+  /** Trackers with no group need no title when they are the whole list. */
+  alone: boolean;
+}
+
+function Titled({ section: { kind, name }, alone, children }: SectionProps & { children: ReactNode }): ReactNode {
+  const t = useT();
+  if (alone && kind === 'rest') return children;
+  if (kind !== 'group') return <Section title={t(`trackers.sections.${kind}`)}>{children}</Section>;
+  const edit = (
+    <ScreenOnly>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('trackers.group.editNamed', { name })}
+        onPress={() => router.push({ pathname: '/group', params: { name } })}
+        style={styles.edit}
+      />
+    </ScreenOnly>
+  );
+  return (
+    <Section title={name} action={edit}>
+      {children}
+    </Section>
+  );
+}
+
+export function TrackerSection({
+  scrollRef,
+  ...props
+}: SectionProps & { scrollRef: RefObject<ScrollView | null> }): ReactNode {
+  const app = useApp();
+  const { split } = useLayout();
+  const rows = (
+    <Reorderable
+      items={props.section.trackers}
+      renderItem={(tracker, index) => <TrackerRow tracker={tracker} ruled={index > 0 && !split} scrollRef={scrollRef} />}
+      onMove={(ids, movedId) => void perform(app, arranging(ids, movedId))}
+      onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
+      scrollRef={scrollRef}
+    />
+  );
+  return <Titled {...props}>{split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}</Titled>;
+}
+
+/** A section as it looks in a shared image. */
+export function PicturedSection(props: SectionProps): ReactNode {
+  return (
+    <Titled {...props}>
+      <ListCard>
+        {props.section.trackers.map((tracker) => (
+          <RowFace key={tracker.id} tracker={tracker} />
+        ))}
+      </ListCard>
+    </Titled>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACE.xs, paddingHorizontal: 0 },
+  bare: { marginHorizontal: -SPACE.md },
+  edit: { marginVertical: -SPACE.md, opacity: 0.6 },
+});

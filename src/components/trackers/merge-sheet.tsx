@@ -1,0 +1,123 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { mergeTrackers } from '@/actions/combine-trackers';
+import { Banner, FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Field } from '@/components/ui/field';
+import { RadioList } from '@/components/ui/radio-list';
+import { SelectField } from '@/components/ui/select-field';
+import { Sheet } from '@/components/ui/sheet';
+import { goBack } from '@/context/navigation';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { useLive } from '@/hooks/use-live';
+import { useSave } from '@/hooks/use-save';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { describeTracker } from '@/lib/describe-tracker';
+import { mergeCandidates, mergeCaution, mergeProblem, twinOf } from '@/lib/merging';
+
+const close = (): void => goBack('/trackers');
+
+interface SurvivorChoiceProps {
+  pair: [Tracker, Tracker];
+  kept: Tracker;
+  onChange(id: string): void;
+}
+
+function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const counts = useLive(loadEntryCounts, [pair], { trackers: pair }).data;
+  const count = counts && [...counts.values()].reduce((sum, entries) => sum + entries, 0);
+  const caution = mergeCaution(catalog, kept, kept === pair[0] ? pair[1] : pair[0]);
+  const choices = pair.map((tracker) => {
+    const entries = counts ? [t('common.entries', { count: counts.get(tracker.id) ?? 0 })] : [];
+    return { value: tracker.id, label: tracker.name, detail: [describeTracker(wording, tracker), ...entries].join(' · ') };
+  });
+  return (
+    <>
+      <Field
+        label={t('trackers.merge.keep')}
+        hint={count === undefined ? undefined : t('trackers.merge.outcome', { count })}
+      >
+        <RadioList label={t('trackers.merge.keep')} choices={choices} value={kept.id} onChange={onChange} />
+      </Field>
+      {caution && <Banner tone="warning" text={t(caution.key, caution.params)} />}
+    </>
+  );
+}
+
+/** Merges tracker `a` with `b`, which can be chosen here. */
+export function MergeSheet(): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const { a, b } = useLocalSearchParams<{ a?: string; b?: string }>();
+  const { save, failure } = useSave();
+  const [secondId, setSecondId] = useState(b);
+  const [keptId, setKeptId] = useState(a);
+
+  const find = (id = ''): Tracker | undefined => catalog.trackers.find(({ memberIds }) => memberIds.includes(id));
+  const first = find(a);
+  const candidates = first ? mergeCandidates(catalog, first) : [];
+  const named = find(secondId) ?? (candidates.length === 1 ? candidates[0] : first && twinOf(catalog, first));
+  const problem = first && named && mergeProblem(first, named);
+  const second = problem ? undefined : named;
+  const [kept, other] = second && second.id === keptId ? [second, first] : [first, second];
+
+  const merge = (): void => {
+    if (!kept || !other) return;
+    save(
+      {
+        name: { key: 'trackers.deeds.merge' },
+        write: (tx) => mergeTrackers(tx, kept.id, other.id),
+        notice: ({ name }) => t('trackers.notices.merged', { name }),
+      },
+      close,
+    );
+  };
+
+  const canChoose = first && candidates.length > 0;
+  return (
+    <Sheet
+      isRoute
+      title={t('trackers.merge.title')}
+      subtitle={t('trackers.merge.subtitle')}
+      onClose={close}
+      onSubmit={merge}
+      footer={
+        canChoose ? (
+          <Button kind="main" size="large" icon="git-merge" label={t('trackers.merge.action')} disabled={!second} onPress={merge} />
+        ) : undefined
+      }
+    >
+      {canChoose ? (
+        <>
+          <FailureBanner failure={failure ?? problem} />
+          <SelectField
+            label={t('trackers.merge.partner', { name: first.name })}
+            placeholder={t('trackers.merge.choose')}
+            choices={candidates.map((tracker) => ({
+              value: tracker.id,
+              label: tracker.name,
+              detail: describeTracker(wording, tracker),
+              icon: tracker.icon,
+              color: tracker.color,
+            }))}
+            value={second?.id}
+            onChange={setSecondId}
+          />
+          {second && kept && <SurvivorChoice pair={[first, second]} kept={kept} onChange={setKeptId} />}
+        </>
+      ) : (
+        <EmptyState
+          compact
+          icon="git-merge-outline"
+          title={t('trackers.merge.nothing')}
+          text={t(first ? (problem?.key ?? 'trackers.merge.problem.kinds') : 'entries.problem.trackerGone')}
+        />
+      )}
+    </Sheet>
+  );
+}

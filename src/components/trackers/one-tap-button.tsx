@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, THUMB } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { logInOneTap } from '@/context/logging';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { describeOneTap, isOverLimit, type Progress } from '@/lib/overview';
+
+const DISC = 36;
+const RING_WIDTH = 3;
+const RING_RADIUS = (DISC - RING_WIDTH) / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+interface OneTapButtonProps {
+  tracker: Tracker;
+  /** Drawn as a ring that closes as the goal is reached. */
+  progress: Progress | null | undefined;
+  style: StyleProp<ViewStyle>;
+}
+
+export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): ReactNode {
+  const app = useApp();
+  const styles = useStyles();
+  const theme = useTheme();
+  const wording = useWording();
+  const { name } = tracker;
+  const amount = describeOneTap(wording, tracker);
+  return (
+    <Touchable
+      label={amount ? wording.t('trackers.logAmountTo', { amount, name }) : wording.t('trackers.logTo', { name })}
+      command={amount ? 'tracker.logDefault' : 'tracker.log'}
+      pressedScale={0.9}
+      onPress={() => void logInOneTap(app, tracker)}
+      style={[styles.round, style]}
+    >
+      <View style={[styles.round, styles.disc]}>
+        <Icon name="add" size={20} color={theme.tint.text} />
+        {progress && progress.share > 0 && (
+          <Svg width={DISC} height={DISC} aria-hidden style={StyleSheet.absoluteFill}>
+            <Circle
+              cx={DISC / 2}
+              cy={DISC / 2}
+              r={RING_RADIUS}
+              fill="none"
+              stroke={(isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic}
+              strokeWidth={RING_WIDTH}
+              strokeLinecap="round"
+              strokeDasharray={[progress.share * RING_LENGTH, RING_LENGTH]}
+              transform={`rotate(-90 ${DISC / 2} ${DISC / 2})`}
+            />
+          </Svg>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  round: { width: THUMB, height: THUMB, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  disc: { width: DISC, height: DISC, backgroundColor: theme.inset },
+}));

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FailureBanner } from '@/components/ui/banner';
+import { Figure } from '@/components/ui/figure';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { loadSeries } from '@/db/repos/series';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useOverview } from '@/hooks/use-overview';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { periodFigures } from '@/lib/period-figures';
+import type { DayRange } from '@/lib/time/days';
+
+export function PeriodFigures({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
+  const wording = useWording();
+  const { wide } = useLayout();
+  // The last figures stay until the next arrive, a frame later, so that nothing under them jumps.
+  const { last, error, retry } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
+  const shown = last?.args[0] ?? tracker;
+  const latest = useOverview(shown.id)?.latest ?? null;
+  if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
+
+  const figures = last ? periodFigures(wording, shown, last.data[0], latest) : [];
+  return (
+    <Row wrap style={[styles.figures, wide && styles.spread]}>
+      {figures.map(({ label, parts }, index) => (
+        <View key={label} role="group" aria-label={label} style={[styles.figure, index === 0 && !wide && styles.ownLine]}>
+          <Text variant="fine">{label}</Text>
+          <Figure parts={parts} variant={index === 0 ? 'figure' : wide ? 'title' : 'subheading'} style={index > 0 && wide && styles.level} />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start', minHeight: 56, columnGap: SPACE.xl, rowGap: SPACE.sm },
+  spread: { columnGap: SPACE.xxl + SPACE.sm },
+  figure: { maxWidth: '100%' },
+  ownLine: { width: '100%' },
+  // Puts the smaller figures on the leading one's baseline.
+  level: { marginTop: 10 },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Sparkline } from '@/components/charts/sparkline';
+import { Figure } from '@/components/ui/figure';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import type { Tracker } from '@/lib/catalog';
+
+import { useGlance } from './use-glance';
+
+/** What a row shows: icon, name, when, sparkline and value. */
+export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
+  const styles = useStyles();
+  const glance = useGlance(tracker);
+  const color = glance?.latest?.color;
+  return (
+    <Row gap="sm" style={styles.face}>
+      <IconTile icon={tracker.icon} color={tracker.color} />
+      <Column fill style={styles.words}>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
+          {tracker.name}
+        </Text>
+        <Row wrap style={styles.facts}>
+          {glance?.badge !== undefined && (
+            <Text variant="fine" style={[styles.badge, tracker.twinOfId !== null && styles.warning]}>
+              {glance.badge}
+            </Text>
+          )}
+          <Text variant="fine" numberOfLines={1}>
+            {glance?.when ?? ' '}
+          </Text>
+        </Row>
+      </Column>
+      {glance?.buckets.some(({ value }) => value !== null) && (
+        <Sparkline tracker={tracker} buckets={glance.buckets} width={56} height={24} />
+      )}
+      {glance?.latest && (
+        <Column style={styles.value}>
+          <Row gap="xs" style={styles.figure}>
+            {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
+            <Figure parts={glance.value} variant={tracker.kind === 'note' ? 'small' : 'strong'} style={styles.shrinks} />
+          </Row>
+          {glance.standing && (
+            <Text variant="fine" tone={glance.standing.tone} numberOfLines={1}>
+              {glance.standing.text}
+            </Text>
+          )}
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  face: { minHeight: 62, paddingVertical: SPACE.sm },
+  words: { marginLeft: SPACE.xs, gap: 2 },
+  name: { lineHeight: 19 },
+  facts: { columnGap: SPACE.xs },
+  badge: {
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.xs,
+    color: theme.supporting,
+    backgroundColor: theme.inset,
+    overflow: 'hidden',
+  },
+  warning: { color: theme.warning.text, backgroundColor: theme.warning.wash },
+  value: { minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
+  figure: { maxWidth: '100%' },
+  shrinks: { flexShrink: 1 },
+  swatch: { width: 14, height: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
+}));

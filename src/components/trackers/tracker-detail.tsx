@@ -1,0 +1,118 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Chart } from '@/components/charts/chart';
+import { PeriodBar } from '@/components/charts/period-bar';
+import { EntryHistory } from '@/components/entries/entry-history';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Screen } from '@/components/ui/screen';
+import { Column, Row } from '@/components/ui/stack';
+import { useApp } from '@/context/app';
+import { perform } from '@/context/perform';
+import { pictureHandlers, type Picture } from '@/context/pictures';
+import { hiding } from '@/context/tracker-deeds';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
+import { useScreenSubject } from '@/hooks/use-screen-subject';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { describePeriod } from '@/lib/charts/period-words';
+import { chartTypesFor } from '@/lib/charts/types';
+import { describeTracker } from '@/lib/describe-tracker';
+import type { DayRange } from '@/lib/time/days';
+import { formatRange } from '@/lib/time/format';
+
+import { DetailActions, LogButton } from './detail-actions';
+import { GoalProgress } from './goal-progress';
+import { PeriodFigures } from './period-figures';
+import { TrackerGone } from './tracker-gone';
+import { TwinBanner } from './twin-banner';
+import { useDetailPeriod } from './use-detail-period';
+
+export const WIDEST_PAGE = 1400;
+
+interface DetailProps {
+  /** Narrows the entries to these days, as when a chart's bar is opened. */
+  days: DayRange | undefined;
+  back?: Href;
+}
+
+function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker }): ReactNode {
+  const app = useApp();
+  const theme = useTheme();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { wide, split } = useLayout();
+  const { range, showAllDays, ...choice } = useDetailPeriod(days);
+  const { t, locale } = wording;
+
+  const summary = (
+    <>
+      <PeriodFigures tracker={tracker} range={range} />
+      <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
+    </>
+  );
+  const picture: Picture = {
+    title: tracker.name,
+    subtitle: describePeriod(wording, calendar, choice.period, choice.shift),
+    content: summary,
+  };
+  useScreenSubject({ trackerId: tracker.id, handlers: pictureHandlers(picture) });
+
+  const dates = days && formatRange('day', days, calendar.today, locale);
+  const header = (
+    <Column gap="lg">
+      {tracker.hidden && (
+        <Banner
+          icon="eye-off"
+          text={t('trackers.detail.hiddenText')}
+          action={{ label: t('trackers.commands.unhide'), onPress: () => void perform(app, hiding(tracker, false)) }}
+        />
+      )}
+      {!split && <TwinBanner tracker={tracker} />}
+      <GoalProgress tracker={tracker} />
+      <Card>
+        <PeriodBar {...choice} />
+        {summary}
+      </Card>
+      {dates !== undefined && (
+        <Row>
+          <Chip
+            text={t('trackers.detail.only', { days: dates })}
+            label={t('trackers.detail.showAll', { days: dates })}
+            icon="calendar"
+            trailingIcon="close"
+            accent={theme.tint}
+            onPress={showAllDays}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={tracker.name}
+      summary={describeTracker(wording, tracker)}
+      back={back}
+      leading={<IconTile icon={tracker.icon} color={tracker.color} size={wide ? 46 : 40} />}
+      actions={<DetailActions tracker={tracker} picture={picture} />}
+      floating={!wide && <LogButton tracker={tracker} floating />}
+      maxWidth={wide ? WIDEST_PAGE : undefined}
+      scrolls={false}
+    >
+      <EntryHistory tracker={tracker} range={days ?? range} header={header} />
+    </Screen>
+  );
+}
+
+export function TrackerDetail({ id, ...props }: DetailProps & { id: string }): ReactNode {
+  const tracker = useCatalog().trackerById.get(id);
+  if (tracker?.deletedAt === null) return <LivingDetail tracker={tracker} {...props} />;
+  return <TrackerGone tracker={tracker} back={props.back} />;
+}

@@ -1,0 +1,38 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { goToPlace } from '@/commands/places';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useApp } from '@/context/app';
+import { perform } from '@/context/perform';
+import { restoring } from '@/context/tracker-deeds';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+
+/** The detail of a tracker that is deleted, or with none, of one that this device doesn't have. */
+export function TrackerGone({ tracker, back }: { tracker: Tracker | undefined; back?: Href }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const state = tracker ? 'deleted' : 'missing';
+  return (
+    <Screen title={tracker?.name ?? t('common.notFound.title')} back={back}>
+      <EmptyState
+        icon={tracker ? 'trash-outline' : 'help-outline'}
+        title={t(`trackers.detail.${state}`)}
+        text={t(`trackers.detail.${state}Text`)}
+      >
+        {tracker && (
+          <Button
+            kind="main"
+            icon="arrow-undo"
+            label={t('trackers.deleted.restore')}
+            onPress={() => void perform(app, restoring(tracker))}
+          />
+        )}
+        {back && <Button label={t('trackers.detail.toList')} onPress={() => goToPlace('/trackers')} />}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { ShareButton } from '@/components/share/share-button';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
+import { Screen } from '@/components/ui/screen';
+import { openTracker } from '@/context/open-tracker';
+import { pictureHandlers, type Picture } from '@/context/pictures';
+import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useOverviewsLoaded } from '@/hooks/use-overview';
+import { useScreenSubject } from '@/hooks/use-screen-subject';
+import { useWording } from '@/hooks/use-wording';
+import type { Wording } from '@/lib/describe';
+import { twinOf } from '@/lib/merging';
+import { countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
+import { formatDay } from '@/lib/time/format';
+import { listSections } from '@/lib/tracker-groups';
+
+import { ListFilter } from './list-filter';
+import { PicturedSection, TrackerSection } from './list-section';
+import { NewTrackerButton } from './new-tracker-button';
+import { TwinBanner } from './twin-banner';
+
+const MOST_WITHOUT_FILTER = 8;
+
+function describeCount({ t, catalog }: Wording, hiddenCount: number): string {
+  const used = countedTrackers(catalog);
+  const count =
+    owns(catalog, 'unlimited') || used > FREE_TRACKER_LIMIT
+      ? t('common.trackers', { count: catalog.trackers.length })
+      : t('trackers.ofLimit', { used, limit: FREE_TRACKER_LIMIT });
+  return hiddenCount > 0 ? `${count} · ${t('trackers.hiddenCount', { count: hiddenCount })}` : count;
+}
+
+export function TrackerList(): ReactNode {
+  const wording = useWording();
+  const { t, locale, catalog } = wording;
+  const { today } = useCalendar();
+  const { wide, split } = useLayout();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const overviews = useOverviewsLoaded();
+  const scrollRef = useRef<ScrollView>(null);
+  const [typed, setTyped] = useState('');
+  const search = useDeferredValue(typed);
+
+  const title = t('common.places.trackers');
+  const sections = listSections(catalog.trackers, { showHidden, pinsFirst: !wide, search });
+  const listed = sections.flatMap((section) => section.trackers);
+  const hiddenCount = catalog.trackers.filter((tracker) => tracker.hidden).length;
+  const twin = listed.find((tracker) => tracker.twinOfId && twinOf(catalog, tracker));
+
+  const picture: Picture = {
+    title,
+    subtitle: formatDay(today, 'shortWithYear', locale),
+    onPage: true,
+    content: sections.map((section) => <PicturedSection key={section.kind + section.name} section={section} alone={sections.length === 1} />),
+  };
+  // Beside a detail, the image commands belong to the detail.
+  useScreenSubject(split ? {} : { handlers: pictureHandlers(picture) });
+
+  return (
+    <Screen
+      isTab
+      embedded={split}
+      title={title}
+      summary={describeCount(wording, hiddenCount)}
+      scrollRef={scrollRef}
+      actions={
+        <>
+          {listed.length > 0 && <ShareButton picture={picture} />}
+          {wide && <NewTrackerButton />}
+        </>
+      }
+      floating={!wide && <NewTrackerButton floating />}
+    >
+      {(catalog.trackers.length > MOST_WITHOUT_FILTER || typed !== '') && (
+        <ListFilter
+          search={typed}
+          matches={listed.length}
+          onChange={setTyped}
+          onSubmit={() => listed[0] && openTracker(listed[0].id)}
+        />
+      )}
+      {twin && <TwinBanner tracker={twin} />}
+      <Loaded live={overviews}>
+        {() =>
+          sections.map((section) => (
+            <TrackerSection
+              key={section.kind + section.name}
+              section={section}
+              alone={sections.length === 1}
+              scrollRef={scrollRef}
+            />
+          ))
+        }
+      </Loaded>
+      {listed.length === 0 && search.trim() === '' && (
+        <EmptyState compact icon="eye-off-outline" title={t('trackers.allHidden')} text={t('trackers.allHiddenText')} />
+      )}
+      {hiddenCount > 0 && (
+        <Button
+          kind="plain"
+          size="small"
+          icon={showHidden ? 'eye-off-outline' : 'eye-outline'}
+          label={showHidden ? t('trackers.hideHidden') : t('trackers.showHidden', { count: hiddenCount })}
+          onPress={() => setPreference(SHOW_HIDDEN, !showHidden)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { View, type ScrollView } from 'react-native';
+
+import { openMenu } from '@/commands/run';
+import { ContextMenu } from '@/components/menus/context-menu';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { openTracker } from '@/context/open-tracker';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { joinParts } from '@/lib/units/format';
+
+import { OneTapButton } from './one-tap-button';
+import { RowFace } from './row-face';
+import { useGlance } from './use-glance';
+import { useReveal } from './use-reveal';
+import { useIsSelected } from './use-selection';
+
+interface TrackerRowProps {
+  tracker: Tracker;
+  /** Draws a line above it. */
+  ruled: boolean;
+  scrollRef: RefObject<ScrollView | null>;
+}
+
+export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { split } = useLayout();
+  const glance = useGlance(tracker);
+  const selected = useIsSelected(tracker.id);
+  const link = useRef<View>(null);
+  useReveal(link, scrollRef, selected);
+
+  const subject = { trackerId: tracker.id };
+  const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
+  const facts = [tracker.name, glance?.latest && joinParts(glance.value), glance?.when, glance?.standing?.text, glance?.badge];
+
+  return (
+    <ContextMenu
+      kind="onTracker"
+      subject={subject}
+      longPress={false}
+      onArrive={split ? select : undefined}
+      style={[styles.row, split ? styles.onPage : styles.onCard, selected && styles.selected]}
+    >
+      {ruled && <View style={styles.rule} />}
+      <Touchable
+        ref={link}
+        role="link"
+        label={facts.filter(Boolean).join(', ')}
+        aria-current={selected}
+        // A screen reader cannot hold and release.
+        accessibilityActions={[{ name: 'more', label: t('common.more') }]}
+        onAccessibilityAction={() => openMenu('onTracker', subject)}
+        pressedScale={0.985}
+        onPress={split ? select : () => openTracker(tracker.id)}
+        style={styles.link}
+      >
+        <RowFace tracker={tracker} />
+      </Touchable>
+      {isLoggable(tracker) && <OneTapButton tracker={tracker} progress={glance?.progress} style={styles.oneTap} />}
+    </ContextMenu>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: { justifyContent: 'center', borderRadius: RADIUS.control },
+  onPage: { backgroundColor: theme.page },
+  onCard: { backgroundColor: theme.card },
+  selected: { backgroundColor: theme.tint.wash },
+  rule: { position: 'absolute', top: 0, left: 64, right: SPACE.md, height: 1, backgroundColor: theme.line },
+  link: { paddingLeft: SPACE.md, paddingRight: THUMB + SPACE.md, borderRadius: RADIUS.control, outlineOffset: -2 },
+  oneTap: { position: 'absolute', right: SPACE.sm - 2 },
+}));

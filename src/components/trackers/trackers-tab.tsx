@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { SplitView } from '@/components/desktop/split-view';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+
+import { NewTrackerButton } from './new-tracker-button';
+import { Onboarding } from './onboarding';
+import { TrackerDetail, WIDEST_PAGE } from './tracker-detail';
+import { TrackerList } from './tracker-list';
+import { useDetailParams } from './use-detail-params';
+import { useSelection } from './use-selection';
+
+function SelectedTracker(): ReactNode {
+  const t = useT();
+  const asked = useDetailParams();
+  const id = useSelection(asked.id);
+  if (!id) return <EmptyState icon="list-outline" title={t('trackers.detail.none')} />;
+  return <TrackerDetail id={id} days={asked.days} />;
+}
+
+export function TrackersTab(): ReactNode {
+  const t = useT();
+  const { trackers } = useCatalog();
+  const { wide, split } = useLayout();
+  if (trackers.length > 0) return split ? <SplitView list={<TrackerList />} detail={<SelectedTracker />} /> : <TrackerList />;
+  return (
+    <Screen isTab title={t('common.places.trackers')} maxWidth={wide ? WIDEST_PAGE : undefined} actions={<NewTrackerButton />}>
+      <Onboarding />
+    </Screen>
+  );
+}

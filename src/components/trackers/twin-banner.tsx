@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+import { twinOf } from '@/lib/merging';
+
+/** Offers Merge where sync has brought a second tracker of this name. */
+export function TwinBanner({ tracker }: { tracker: Tracker }): ReactNode {
+  const t = useT();
+  const twin = twinOf(useCatalog(), tracker);
+  if (!twin) return null;
+  const [first, later] = tracker.twinOfId === twin.id ? [twin, tracker] : [tracker, twin];
+  return (
+    <Banner
+      tone="warning"
+      icon="git-merge"
+      text={t('trackers.merge.offer', { name: first.name })}
+      action={{
+        label: t('trackers.commands.merge'),
+        onPress: () => router.push({ pathname: '/merge', params: { a: first.id, b: later.id } }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Tone } from '@/components/ui/text';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useOverview } from '@/hooks/use-overview';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { describeOverview, isOverLimit, type Overview, type Progress } from '@/lib/overview';
+import type { Translate } from '@/lib/problem';
+import type { ValueParts } from '@/lib/units/format';
+
+interface Standing {
+  text: string;
+  tone: Tone;
+}
+
+/** "75% of goal", "Goal met" or "Over limit". */
+function standingOf(t: Translate, progress: Progress): Standing {
+  const isLimit = progress.goal.direction === 'atMost';
+  if (isOverLimit(progress)) return { text: t('trackers.goal.over'), tone: 'danger' };
+  if (progress.met && !isLimit) return { text: t('trackers.goal.met'), tone: 'good' };
+  // Never rounds up to a hundred.
+  const percent = progress.share < 1 ? Math.min(99, Math.round(progress.share * 100)) : 100;
+  return { text: t(isLimit ? 'trackers.goal.shareOfLimit' : 'trackers.goal.share', { percent }), tone: 'faint' };
+}
+
+interface Glance extends Overview {
+  value: ValueParts;
+  when: string;
+  /** Absent until something is logged toward the goal. */
+  standing: Standing | undefined;
+  badge: string | undefined;
+}
+
+/** All that a row says about its tracker. */
+export function useGlance(tracker: Tracker): Glance | undefined {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const overview = useOverview(tracker.id);
+  if (!overview) return undefined;
+  const { t } = wording;
+  const { progress } = overview;
+  return {
+    ...overview,
+    ...describeOverview(wording, tracker, overview, calendar),
+    standing: progress && progress.value !== null ? standingOf(t, progress) : undefined,
+    badge: tracker.twinOfId ? t('trackers.twin') : tracker.hidden ? t('trackers.hidden') : undefined,
+  };
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useLayoutEffect } from 'react';
+import { create } from 'zustand';
+
+import { useApp } from '@/context/app';
+import { readPreference, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
+import { useCatalog } from '@/hooks/use-catalog';
+import { listOrder, selectionAfter } from '@/lib/tracker-groups';
+
+const LAST_SELECTED: Preference<string | null> = { name: 'selectedTracker', initial: null };
+
+// Rows read the selection from here, so that a change draws two of them and not the list.
+const useHighlight = create<{ id?: string }>(() => ({}));
+
+export const useIsSelected = (id: string): boolean => useHighlight((highlight) => highlight.id === id);
+
+/** The tracker beside the list: the one asked for, else the one last shown, else the first. */
+export function useSelection(askedId: string | undefined): string | undefined {
+  const { store } = useApp();
+  const catalog = useCatalog();
+  const navigation = useNavigation<{ setParams(params: Record<string, string | undefined>): void }>();
+  const lastId = usePreference(LAST_SELECTED);
+  const listed = listOrder(catalog, usePreference(SHOW_HIDDEN));
+  const wantedId = askedId ?? (listed.find((tracker) => tracker.id === lastId) ?? listed.at(0))?.id;
+  const id = wantedId && (catalog.trackerById.get(wantedId)?.id ?? wantedId);
+
+  useLayoutEffect(() => {
+    useHighlight.setState({ id });
+    return () => useHighlight.setState({ id: undefined });
+  }, [id]);
+
+  useEffect(() => {
+    if (id) setPreference(LAST_SELECTED, id);
+    let before = store.catalog;
+    return store.subscribe(() => {
+      const change = { before, after: store.catalog, deviceId: store.deviceId };
+      const next = selectionAfter(id, change, readPreference(SHOW_HIDDEN));
+      before = store.catalog;
+      if (next !== id) navigation.setParams({ id: next, from: undefined, to: undefined });
+    });
+  }, [id, store, navigation]);
+
+  return id;
+}
