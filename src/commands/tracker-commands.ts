@@ -89,7 +89,6 @@ export const TRACKER_COMMANDS: Command[] = [
     },
     icon: 'flash-outline',
     keys: ['Shift+l'],
-    menus: { onCard: 110 },
     when: ({ tracker }) => oneTapValue(tracker) !== null,
     run: ({ app, tracker }) => logInOneTap(app, tracker),
   }),
@@ -98,7 +97,7 @@ export const TRACKER_COMMANDS: Command[] = [
     title: 'trackers.commands.open',
     icon: 'open-outline',
     keys: ['Enter'],
-    menus: { onCard: 120 },
+    menus: { onCard: 110 },
     // The detail's own menu sets this handler to nothing.
     when: ({ handlers = {} }) => !('tracker.open' in handlers),
     run: ({ tracker }) => openTracker(tracker.id),
@@ -108,6 +107,7 @@ export const TRACKER_COMMANDS: Command[] = [
     title: 'trackers.commands.edit',
     icon: 'create-outline',
     keys: ['e'],
+    menus: { onCard: 120 },
     run: ({ tracker }) => router.push({ pathname: '/edit-tracker/[id]', params: { id: tracker.id } }),
   }),
   onTracker(200, {
