@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { listSections, selectionAfter } from '@/lib/tracker-groups';
+import { listSections } from '@/lib/tracker-groups';
+import { selectionAfter } from '@/lib/tracker-selection';
 
 import { act, openStore } from '../../test/support/store';
 import { deleteTracker } from './deleted';

@@ -1,4 +1,4 @@
-import type { Catalog, Tracker } from './catalog';
+import type { Tracker } from './catalog';
 import { groupBy } from './collections';
 import { fold, nameKey } from './names';
 
@@ -42,28 +42,4 @@ export function listSections(all: readonly Tracker[], { showHidden, pinsFirst, s
     const trackers = section.trackers.filter((one) => isShown(one) && isOnTop(one) === (section.kind === 'pinned'));
     return trackers.length > 0 ? [{ ...section, trackers }] : [];
   });
-}
-
-/** The rows of the list that stands beside a detail, from the top. */
-export const listOrder = (catalog: Catalog, showHidden: boolean): Tracker[] =>
-  listSections(catalog.trackers, { showHidden, pinsFirst: false }).flatMap((section) => section.trackers);
-
-/**
- * Where the selection goes after a commit: to a tracker that the user has just added, or off one that they have just
- * deleted. What arrives from another device moves nothing.
- */
-export function selectionAfter(
-  selectedId: string | undefined,
-  { before, after, deviceId }: { before: Catalog; after: Catalog; deviceId: string },
-  showHidden: boolean,
-): string | undefined {
-  if (before.trackers === after.trackers) return selectedId;
-  const added = after.trackers.filter(({ id }) => before.trackerById.get(id)?.deletedAt !== null);
-  if (added.length === 1 && added[0].deviceId === deviceId) return added[0].id;
-
-  const rows = listOrder(before, showHidden);
-  const index = rows.findIndex(({ id }) => id === selectedId);
-  const wasLiving = before.trackers.some(({ id }) => id === selectedId);
-  const deletedHere = after.deletedTrackers.some((gone) => gone.id === selectedId && gone.deviceId === deviceId);
-  return wasLiving && deletedHere ? (rows[index + 1] ?? rows[index - 1])?.id : selectedId;
 }

@@ -5,7 +5,9 @@ import { create } from 'zustand';
 import { useApp } from '@/context/app';
 import { readPreference, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
 import { useCatalog } from '@/hooks/use-catalog';
-import { listOrder, selectionAfter } from '@/lib/tracker-groups';
+import { listOrder, selectionAfter } from '@/lib/tracker-selection';
+
+import { watchTrackers } from './watch-trackers';
 
 const LAST_SELECTED: Preference<string | null> = { name: 'selectedTracker', initial: null };
 
@@ -31,11 +33,8 @@ export function useSelection(askedId: string | undefined): string | undefined {
 
   useEffect(() => {
     if (id) setPreference(LAST_SELECTED, id);
-    let before = store.catalog;
-    return store.subscribe(() => {
-      const change = { before, after: store.catalog, deviceId: store.deviceId };
+    return watchTrackers(store, (change) => {
       const next = selectionAfter(id, change, readPreference(SHOW_HIDDEN));
-      before = store.catalog;
       if (next !== id) navigation.setParams({ id: next, from: undefined, to: undefined });
     });
   }, [id, store, navigation]);

@@ -1,0 +1,153 @@
+import { openWithSampleData } from './support/dev-panel';
+import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { openTracker, trackerRow } from './support/tracker-list';
+
+const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
+const figure = (page, name) => page.getByRole('group', { name, exact: true });
+
+async function centreOf(locator) {
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function expectAbove(page, upper, lower) {
+  const topOf = async (name) => (await trackerRow(page, name).boundingBox()).y;
+  await expect.poll(async () => (await topOf(lower)) - (await topOf(upper))).toBeGreaterThan(50);
+}
+
+/** A row grows a little once it has been held long enough to drag. */
+async function untilLifted(row, press) {
+  const frame = row.locator('..');
+  const { width } = await frame.boundingBox();
+  await press();
+  await expect.poll(async () => (await frame.boundingBox()).width).toBeGreaterThan(width + 1);
+}
+
+async function runFromMore(page, command) {
+  await button(page, 'More').click();
+  await page
+    .getByRole('menuitem', { name: command })
+    .or(button(page.getByRole('dialog'), command))
+    .click();
+}
+
+test('a new user is welcomed, and an example line becomes a tracker', async ({ page }) => {
+  await page.goto('/trackers');
+  await expect(button(page, 'Create a tracker')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Took meds?').click();
+  await button(page, 'Save').click();
+
+  const row = page.getByRole('link', { name: /^Took meds/ });
+  await expect(row).toHaveAccessibleName(/No entries yet/);
+  await page.getByRole('button', { name: /^Log Yes to Took meds/ }).click();
+  await expect(row).toHaveAccessibleName(/, Yes, /);
+  await button(page, 'Undo').click();
+  await expect(row).toHaveAccessibleName(/No entries yet/);
+});
+
+test('a tracker is duplicated, merged, hidden, deleted, restored and erased', async ({ page, isMobile }) => {
+  const backToList = () => isMobile && button(page, 'Back').click();
+  await openWithSampleData(page, '/trackers');
+  await expect(page.getByText('8 of 10 trackers')).toBeVisible();
+  await expectAccessible(page);
+
+  await openTracker(page, 'Coffee');
+  await page.getByRole('radio', { name: 'All', exact: true }).click();
+  await expect(figure(page, 'Entries')).toHaveText(/\d{3}/);
+  const entries = Number((await figure(page, 'Entries').innerText()).replace(/\D/g, ''));
+  await expectAccessible(page);
+  await runFromMore(page, 'Duplicate');
+  await backToList();
+  await button(page, 'Log $4.50 to Coffee (2)').click();
+
+  await field(page, 'Filter by name').fill('cof 2');
+  await expect(trackerRow(page, 'Water')).toBeHidden();
+  await openTracker(page, 'Coffee (2)');
+  await runFromMore(page, 'Merge…');
+  await page.getByRole('button', { name: /^Merge Coffee \(2\) with/ }).click();
+  await page.getByRole('button', { name: /^Coffee/ }).click();
+  await page.getByRole('radio', { name: /^Coffee(?! \(2\))/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Merge').click();
+  await expect(heading(page, 'Coffee')).toBeVisible();
+  await expect(figure(page, 'Entries')).toContainText(String(entries + 1));
+
+  await runFromMore(page, 'Hide');
+  await backToList();
+  await button(page, 'Clear filter').click();
+  await expect(page.getByText('8 of 10 trackers · 1 hidden')).toBeVisible();
+  await expect(trackerRow(page, 'Coffee')).toBeHidden();
+  await button(page, 'Show 1 hidden tracker').click();
+
+  for (const name of ['Coffee', 'Mood']) {
+    await openTracker(page, name);
+    await runFromMore(page, 'Delete Tracker');
+  }
+  await expect(page.getByText('6 of 10 trackers')).toBeVisible();
+  await page.goto('/deleted');
+  await expect(page.getByText(`${entries + 1} entries`)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Restore Mood').click();
+  await button(page, 'Erase Coffee').click();
+  await button(dialog(page, 'Erase Coffee?'), 'Erase').click();
+  await expect(page.getByText('Nothing deleted')).toBeVisible();
+  await page.goto('/trackers');
+  await expect(page.getByText('7 of 10 trackers')).toBeVisible();
+  await expect(trackerRow(page, 'Mood')).toHaveAccessibleName(/of 5/);
+});
+
+test('the list beside the detail keeps its focus, order and selection @desktop', async ({ page }) => {
+  await openWithSampleData(page, '/trackers');
+  await openTracker(page, 'Weight');
+  await page.keyboard.press('ArrowDown');
+  await expect(heading(page, 'Sleep')).toBeVisible();
+  await page.keyboard.press('Alt+ArrowUp');
+  await expectAbove(page, 'Sleep', 'Weight');
+  await expect(trackerRow(page, 'Sleep')).toBeFocused();
+  const sleepId = new URL(page.url()).searchParams.get('id');
+
+  const { x, y } = await centreOf(trackerRow(page, 'Mood'));
+  await untilLifted(trackerRow(page, 'Mood'), () => page.mouse.down());
+  await page.mouse.move(x, y - 70, { steps: 8 });
+  await expectAbove(page, 'Mood', 'Vitamins');
+  await page.mouse.up();
+  await trackerRow(page, 'Water').click({ button: 'right' });
+  await page.getByRole('menuitem', { name: 'Move to Group' }).click();
+  await page.getByText('New Group…').click();
+  await field(page, 'Group name').fill('Drinks');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Moved Water to Drinks')).toBeVisible();
+
+  await page.goto('/trackers');
+  await expect(heading(page, 'Sleep')).toBeVisible();
+  await expectAbove(page, 'Mood', 'Vitamins');
+  await expectAbove(page, 'Coffee', 'Water');
+  await openTracker(page, 'Coffee');
+  await page.goto(`/trackers/${sleepId}`);
+  await expect(trackerRow(page, 'Sleep')).toHaveAttribute('aria-current', 'true');
+});
+
+test('holding a row drags it, or opens its menu when let go in place @phone', async ({ page }) => {
+  await openWithSampleData(page, '/trackers');
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const hold = async (name) => {
+    const point = await centreOf(trackerRow(page, name));
+    await untilLifted(trackerRow(page, name), () => touch('touchStart', point));
+    return point;
+  };
+
+  const { x, y } = await hold('Water');
+  for (let moved = 10; moved <= 80; moved += 10) await touch('touchMove', { x, y: y + moved });
+  await expectAbove(page, 'Weight', 'Water');
+  await touch('touchEnd');
+
+  await hold('Running');
+  await touch('touchEnd');
+  await button(page.getByRole('dialog'), 'Unpin').click();
+  await expectAbove(page, 'Sleep', 'Running');
+  await page.reload();
+  await expectAbove(page, 'Weight', 'Water');
+});
