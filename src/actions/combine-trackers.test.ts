@@ -50,23 +50,26 @@ test('a duplicate counts toward the free limit', async () => {
 test.each([
   ['Run', 5.5, ['Run', 'Water']],
   ['Jog', 5500, ['Water', 'Jog']],
-])('merging under %s keeps its name, unit and place, rewrites no entry, and can be undone', async (name, sum, order) => {
-  const store = await openStore();
-  const run = await logged(store, { name: 'Run', unitId: 'km' }, 5);
-  await logged(store, { name: 'Water' }, 1);
-  const jog = await logged(store, { name: 'Jog', unitId: 'm' }, 500);
-  const [kept, other] = name === 'Run' ? [run, jog] : [jog, run];
+])(
+  'merging under %s keeps its name, unit and place, rewrites no entry, and can be undone',
+  async (name, sum, order) => {
+    const store = await openStore();
+    const run = await logged(store, { name: 'Run', unitId: 'km' }, 5);
+    await logged(store, { name: 'Water' }, 1);
+    const jog = await logged(store, { name: 'Jog', unitId: 'm' }, 500);
+    const [kept, other] = name === 'Run' ? [run, jog] : [jog, run];
 
-  const { result, changes } = await store.write((tx) => mergeTrackers(tx, kept.id, other.id));
-  expect(result).toMatchObject({ id: run.id, name, unitId: kept.unitId });
-  expect(names(store)).toEqual(order);
-  expect((await totalsOf(store, jog.id)).sum).toBeCloseTo(sum, 9);
-  expect(changes.filter(({ type }) => type === 'entry')).toEqual([]);
+    const { result, changes } = await store.write((tx) => mergeTrackers(tx, kept.id, other.id));
+    expect(result).toMatchObject({ id: run.id, name, unitId: kept.unitId });
+    expect(names(store)).toEqual(order);
+    expect((await totalsOf(store, jog.id)).sum).toBeCloseTo(sum, 9);
+    expect(changes.filter(({ type }) => type === 'entry')).toEqual([]);
 
-  await act(store, revert, changes);
-  expect(names(store)).toEqual(['Run', 'Water', 'Jog']);
-  expect([(await totalsOf(store, run.id)).sum, (await totalsOf(store, jog.id)).sum]).toEqual([5, 500]);
-});
+    await act(store, revert, changes);
+    expect(names(store)).toEqual(['Run', 'Water', 'Jog']);
+    expect([(await totalsOf(store, run.id)).sum, (await totalsOf(store, jog.id)).sum]).toEqual([5, 500]);
+  },
+);
 
 test('only trackers of one kind merge, and units that don’t convert are warned of', async () => {
   const store = await openStore();
@@ -87,7 +90,10 @@ test('twins merged opposite ways on two devices end as one tracker with every en
   const clock = new FakeClock();
   const [phone, laptop] = [await openStore({ clock }), await openStore({ clock })];
   const exchange = async () => {
-    for (const [from, to] of [[phone, laptop], [laptop, phone]]) {
+    for (const [from, to] of [
+      [phone, laptop],
+      [laptop, phone],
+    ]) {
       const waiting = await from.read(({ sql }) => sql.all<{ type; id }>('SELECT type, id FROM outbox'));
       for (const { type, id } of waiting) {
         const versions = await from.read(({ sql }) => readVersions(sql, type, [id]));

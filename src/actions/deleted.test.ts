@@ -14,19 +14,28 @@ import { createTracker } from './trackers';
 async function withEntries(store, name, count) {
   const { id } = await act(store, createTracker, { name, kind: 'number' });
   const drafts = Array.from({ length: count }, (_, value) => ({ trackerId: id, value, note: `${name} ${value}` }));
-  const entries = await act(store, (tx) => tx.createMany('entry', drafts.map((draft) => checkedEntry(tx, draft))));
+  const entries = await act(store, (tx) =>
+    tx.createMany(
+      'entry',
+      drafts.map((draft) => checkedEntry(tx, draft)),
+    ),
+  );
   return { id, entryIds: entries.map((entry) => entry.id) };
 }
 
 const notesLeft = async (store) =>
-  (await store.read(({ sql }) => sql.all('SELECT note FROM entries WHERE note IS NOT NULL ORDER BY note'))).map(({ note }) => note);
+  (await store.read(({ sql }) => sql.all('SELECT note FROM entries WHERE note IS NOT NULL ORDER BY note'))).map(
+    ({ note }) => note,
+  );
 
 test('a deleted tracker waits with its entries, and comes back numbered if its name was taken', async () => {
   const store = await openStore();
   const { id } = await withEntries(store, 'Water', 3);
   const { changes } = await store.write((tx) => deleteTracker(tx, id));
   expect(changes).toMatchObject([{ type: 'tracker', id }]);
-  expect(await store.read((reader) => loadEntryCounts(reader, store.catalog.deletedTrackers))).toEqual(new Map([[id, 3]]));
+  expect(await store.read((reader) => loadEntryCounts(reader, store.catalog.deletedTrackers))).toEqual(
+    new Map([[id, 3]]),
+  );
 
   await withEntries(store, 'water', 0);
   expect(await act(store, restoreTracker, id)).toMatchObject({ name: 'Water (2)', twinOfId: null });
@@ -50,7 +59,10 @@ test('deleted entries page latest first, with none repeated or missed where time
 
   const first = await store.read((reader) => loadDeletedPage(reader, 3));
   const second = await store.read((reader) => loadDeletedPage(reader, 3, first.next));
-  expect([first, second].map(({ entries }) => entries.map(({ value }) => value))).toEqual([[0, 6, 5], [4, 3, 2]]);
+  expect([first, second].map(({ entries }) => entries.map(({ value }) => value))).toEqual([
+    [0, 6, 5],
+    [4, 3, 2],
+  ]);
   expect(second.next).toBeNull();
   expect(await store.read(countDeletedEntries)).toBe(6);
 

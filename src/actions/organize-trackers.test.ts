@@ -75,7 +75,10 @@ test('the selection follows what is added or deleted here, and nothing from else
       return store.catalog.trackerById.get(next).name;
     });
   };
-  expect(await selectionsAfter(id.Run, (tx) => createTracker(tx, { name: 'Tea', kind: 'number' }))).toEqual(['Tea', 'Run']);
+  expect(await selectionsAfter(id.Run, (tx) => createTracker(tx, { name: 'Tea', kind: 'number' }))).toEqual([
+    'Tea',
+    'Run',
+  ]);
   expect(await selectionsAfter(id.Sleep, (tx) => deleteTracker(tx, id.Sleep))).toEqual(['Café', 'Sleep']);
   expect(await selectionsAfter(id.Run, (tx) => deleteTracker(tx, id.Fuel))).toEqual(['Run', 'Run']);
 });

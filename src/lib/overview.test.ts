@@ -19,7 +19,10 @@ const locale = localeFor('en-US');
 const t = translatorFor(locale);
 // A Wednesday.
 const calendar = { today: dayFromDate(2026, 10, 28), dayStart: 0, weekStart: 0 };
-const goal = (value, per, direction = 'atLeast', unitId = 'km') => ({ unitId, goal: { value, per, direction, unitId } });
+const goal = (value, per, direction = 'atLeast', unitId = 'km') => ({
+  unitId,
+  goal: { value, per, direction, unitId },
+});
 
 /** `entries` holds values by how many days ago they were logged. A choice's value is its option's place. */
 async function tracked(draft, entries: Record<number, number[]>) {
@@ -66,7 +69,11 @@ test.each([
   ['Total 42 km · Average 21 km · Latest 30 km · Entries 2', { unitId: 'km' }, { 0: [12, 30], 9: [5] }],
   ['Total — · Average — · Entries 0', { unitId: 'km' }, { 9: [5] }],
   ['Average 72 kg · Latest 71 kg · Range 71–73 kg · Entries 2', { unitId: 'kg', aggregation: 'avg' }, { 2: [73, 71] }],
-  ['Total 250 km · Average 125 km · Latest reading 1,250 km · Entries 2', { unitId: 'km', meter: true }, { 1: [1200, 1250], 9: [1000] }],
+  [
+    'Total 250 km · Average 125 km · Latest reading 1,250 km · Entries 2',
+    { unitId: 'km', meter: true },
+    { 1: [1200, 1250], 9: [1000] },
+  ],
   ['Yes 2 · No 1 · Share of yes 67% · Latest Yes', { kind: 'yesno' }, { 0: [1], 1: [0], 2: [1] }],
   ['Ratings 2 · Average 4.5 of 5 · Latest 4 of 5', { kind: 'rating' }, { 0: [4], 1: [5] }],
   ['Entries 3 · Most often Stress · Latest Wine', choice, { 0: [0], 1: [1, 1] }],

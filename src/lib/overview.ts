@@ -1,5 +1,13 @@
 import type { Tracker } from './catalog';
-import { aggregateParts, describeDay, describeEntry, describeWhen, entryParts, NO_NUMBER, type Wording } from './describe';
+import {
+  aggregateParts,
+  describeDay,
+  describeEntry,
+  describeWhen,
+  entryParts,
+  NO_NUMBER,
+  type Wording,
+} from './describe';
 import { oneTapValue } from './entry-rules';
 import type { Entry, Goal } from './records';
 import { meetsGoal } from './stats/goals';

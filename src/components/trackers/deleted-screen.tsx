@@ -77,7 +77,11 @@ export function DeletedScreen(): ReactNode {
           hasAny ? (
             total > 0 && <DeletedEntries total={total} />
           ) : (
-            <EmptyState icon="trash-outline" title={t('trackers.deleted.empty')} text={t('trackers.deleted.emptyText')} />
+            <EmptyState
+              icon="trash-outline"
+              title={t('trackers.deleted.empty')}
+              text={t('trackers.deleted.emptyText')}
+            />
           )
         }
       </Loaded>

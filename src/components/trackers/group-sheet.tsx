@@ -34,8 +34,20 @@ function GroupPlace({ name }: { name: string }): ReactNode {
       <Text fill tone="supporting" aria-live="polite">
         {t('trackers.group.place', { place, total: groups.length })}
       </Text>
-      <IconButton kind="tint" icon="arrow-up" label={t('trackers.group.moveUp')} disabled={place === 1} onPress={() => move(-1)} />
-      <IconButton kind="tint" icon="arrow-down" label={t('trackers.group.moveDown')} disabled={place === groups.length} onPress={() => move(1)} />
+      <IconButton
+        kind="tint"
+        icon="arrow-up"
+        label={t('trackers.group.moveUp')}
+        disabled={place === 1}
+        onPress={() => move(-1)}
+      />
+      <IconButton
+        kind="tint"
+        icon="arrow-down"
+        label={t('trackers.group.moveDown')}
+        disabled={place === groups.length}
+        onPress={() => move(1)}
+      />
     </Row>
   );
 }
@@ -71,14 +83,24 @@ export function GroupSheet(): ReactNode {
     <Sheet
       isRoute
       title={t(trackerId ? 'trackers.group.new' : 'trackers.group.edit')}
-      subtitle={tracker ? t('trackers.group.newFor', { name: tracker.name }) : group && t('common.trackers', { count: group.trackers.length })}
+      subtitle={
+        tracker
+          ? t('trackers.group.newFor', { name: tracker.name })
+          : group && t('common.trackers', { count: group.trackers.length })
+      }
       width={420}
       onClose={close}
       onSubmit={submit}
       footer={
         <>
           {group && <Button label={t('trackers.group.ungroup')} onPress={() => finish(ungrouping)} />}
-          <Button kind="main" icon="checkmark" label={t('common.save')} disabled={!tracker && !group} onPress={submit} />
+          <Button
+            kind="main"
+            icon="checkmark"
+            label={t('common.save')}
+            disabled={!tracker && !group}
+            onPress={submit}
+          />
         </>
       }
     >

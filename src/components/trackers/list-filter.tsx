@@ -33,7 +33,9 @@ export function ListFilter({ search, matches, onChange, onSubmit }: ListFilterPr
         enterKeyHint="search"
         leading={<Icon name="search" size={18} />}
         trailing={
-          search !== '' && <IconButton icon="close" label={t('trackers.clearFilter')} onPress={clear} style={styles.clear} />
+          search !== '' && (
+            <IconButton icon="close" label={t('trackers.clearFilter')} onPress={clear} style={styles.clear} />
+          )
         }
         value={search}
         onChangeText={onChange}

@@ -55,13 +55,19 @@ export function TrackerSection({
   const rows = (
     <Reorderable
       items={props.section.trackers}
-      renderItem={(tracker, index) => <TrackerRow tracker={tracker} ruled={index > 0 && !split} scrollRef={scrollRef} />}
+      renderItem={(tracker, index) => (
+        <TrackerRow tracker={tracker} ruled={index > 0 && !split} scrollRef={scrollRef} />
+      )}
       onMove={(ids, movedId) => void perform(app, arranging(ids, movedId))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
       scrollRef={scrollRef}
     />
   );
-  return <Titled {...props}>{split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}</Titled>;
+  return (
+    <Titled {...props}>
+      {split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
+    </Titled>
+  );
 }
 
 /** A section as it looks in a shared image. */

@@ -34,7 +34,11 @@ function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNod
   const caution = mergeCaution(catalog, kept, kept === pair[0] ? pair[1] : pair[0]);
   const choices = pair.map((tracker) => {
     const entries = counts ? [t('common.entries', { count: counts.get(tracker.id) ?? 0 })] : [];
-    return { value: tracker.id, label: tracker.name, detail: [describeTracker(wording, tracker), ...entries].join(' · ') };
+    return {
+      value: tracker.id,
+      label: tracker.name,
+      detail: [describeTracker(wording, tracker), ...entries].join(' · '),
+    };
   });
   return (
     <>
@@ -88,7 +92,14 @@ export function MergeSheet(): ReactNode {
       onSubmit={merge}
       footer={
         canChoose ? (
-          <Button kind="main" size="large" icon="git-merge" label={t('trackers.merge.action')} disabled={!second} onPress={merge} />
+          <Button
+            kind="main"
+            size="large"
+            icon="git-merge"
+            label={t('trackers.merge.action')}
+            disabled={!second}
+            onPress={merge}
+          />
         ) : undefined
       }
     >

@@ -28,9 +28,18 @@ export function PeriodFigures({ tracker, range }: { tracker: Tracker; range: Day
   return (
     <Row wrap style={[styles.figures, wide && styles.spread]}>
       {figures.map(({ label, parts }, index) => (
-        <View key={label} role="group" aria-label={label} style={[styles.figure, index === 0 && !wide && styles.ownLine]}>
+        <View
+          key={label}
+          role="group"
+          aria-label={label}
+          style={[styles.figure, index === 0 && !wide && styles.ownLine]}
+        >
           <Text variant="fine">{label}</Text>
-          <Figure parts={parts} variant={index === 0 ? 'figure' : wide ? 'title' : 'subheading'} style={index > 0 && wide && styles.level} />
+          <Figure
+            parts={parts}
+            variant={index === 0 ? 'figure' : wide ? 'title' : 'subheading'}
+            style={index > 0 && wide && styles.level}
+          />
         </View>
       ))}
     </Row>

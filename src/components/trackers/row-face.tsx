@@ -42,7 +42,11 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
         <Column style={styles.value}>
           <Row gap="xs" style={styles.figure}>
             {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
-            <Figure parts={glance.value} variant={tracker.kind === 'note' ? 'small' : 'strong'} style={styles.shrinks} />
+            <Figure
+              parts={glance.value}
+              variant={tracker.kind === 'note' ? 'small' : 'strong'}
+              style={styles.shrinks}
+            />
           </Row>
           {glance.standing && (
             <Text variant="fine" tone={glance.standing.tone} numberOfLines={1}>

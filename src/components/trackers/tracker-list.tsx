@@ -57,7 +57,9 @@ export function TrackerList(): ReactNode {
     title,
     subtitle: formatDay(today, 'shortWithYear', locale),
     onPage: true,
-    content: sections.map((section) => <PicturedSection key={section.kind + section.name} section={section} alone={sections.length === 1} />),
+    content: sections.map((section) => (
+      <PicturedSection key={section.kind + section.name} section={section} alone={sections.length === 1} />
+    )),
   };
   // Beside a detail, the image commands belong to the detail.
   useScreenSubject(split ? {} : { handlers: pictureHandlers(picture) });

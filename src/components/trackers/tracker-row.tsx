@@ -38,7 +38,13 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
 
   const subject = { trackerId: tracker.id };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
-  const facts = [tracker.name, glance?.latest && joinParts(glance.value), glance?.when, glance?.standing?.text, glance?.badge];
+  const facts = [
+    tracker.name,
+    glance?.latest && joinParts(glance.value),
+    glance?.when,
+    glance?.standing?.text,
+    glance?.badge,
+  ];
 
   return (
     <ContextMenu

@@ -26,9 +26,15 @@ export function TrackersTab(): ReactNode {
   const t = useT();
   const { trackers } = useCatalog();
   const { wide, split } = useLayout();
-  if (trackers.length > 0) return split ? <SplitView list={<TrackerList />} detail={<SelectedTracker />} /> : <TrackerList />;
+  if (trackers.length > 0)
+    return split ? <SplitView list={<TrackerList />} detail={<SelectedTracker />} /> : <TrackerList />;
   return (
-    <Screen isTab title={t('common.places.trackers')} maxWidth={wide ? WIDEST_PAGE : undefined} actions={<NewTrackerButton />}>
+    <Screen
+      isTab
+      title={t('common.places.trackers')}
+      maxWidth={wide ? WIDEST_PAGE : undefined}
+      actions={<NewTrackerButton />}
+    >
       <Onboarding />
     </Screen>
   );
