@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
-import Sortable, { type DragEndParams, type DragMoveParams } from 'react-native-sortables';
+import Sortable, { type DragMoveParams } from 'react-native-sortables';
 
 import { DURATION } from '@/constants/tokens';
 import { useServices } from '@/context/app';
@@ -67,7 +67,7 @@ export function Draggable<Item extends { id: string }>({
     if (far && !moved) onTakeOver?.();
   };
 
-  const onDragEnd = ({ fromIndex, toIndex }: DragEndParams): void => {
+  const onDragEnd = ({ fromIndex, toIndex }: { fromIndex: number; toIndex: number }): void => {
     const item = items[fromIndex];
     if (!item) return;
     const ids = items.map(({ id }) => id);
