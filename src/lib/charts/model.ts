@@ -1,8 +1,11 @@
+import type { Tracker } from '@/lib/catalog';
 import type { Wording } from '@/lib/describe';
 import type { Theme } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
 import type { Calendar, Period } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
+
+import type { ChartType, ChartView } from './types';
 
 /** A calendar period, counted from the present one. */
 export interface Timeframe {
@@ -11,8 +14,17 @@ export interface Timeframe {
   shift: number;
 }
 
+/** Which chart to show. */
+export interface ChartRequest extends Timeframe {
+  type: Exclude<ChartType, 'map'>;
+  view: ChartView | undefined;
+  trackers: readonly Tracker[];
+  /** For a card, whose chart must keep to the height that it is given. */
+  compact: boolean;
+}
+
 /** What a chart needs besides its data. */
-export interface ChartContext extends Wording, Timeframe {
+export interface ChartContext extends ChartRequest, Wording {
   theme: Theme;
 }
 
@@ -50,10 +62,10 @@ export interface Label extends Position {
   strong?: boolean;
 }
 
-/** Where a reading is drawn. */
+/** Where a reading is drawn. Its position is the top of its marks. */
 export interface Spot extends Position {
   /** Outlined under the cursor. */
-  box?: Box;
+  boxes?: Box[];
   /** Enlarged under the cursor. */
   dots?: (Position & { color: string })[];
 }
@@ -62,11 +74,9 @@ export interface Drawing {
   height: number;
   marks: Mark[];
   labels: Label[];
-  /** One for each reading, or null where it is not drawn. */
-  spots: (Spot | null)[];
-  /** The direction in which a pointer looks for the nearest spot. */
-  seek: 'x' | 'y' | 'both';
-  /** The ends of the upright line that follows the cursor. */
+  /** One for each reading, as far as they are drawn. */
+  spots: Spot[];
+  /** The ends of an upright line that follows the cursor. With one, only a pointer's sideways position counts. */
   rule?: { top: number; bottom: number };
   /** How many readings an arrow key moves. Up and down scroll the page unless they have a step. */
   keySteps?: { across: number; down: number };
@@ -76,9 +86,11 @@ export interface Drawing {
 export interface Reading {
   label: string;
   values: string[];
+  /** Such as "so far" or "goal met". */
+  remark?: string;
   /** The days whose entries it opens. */
   range?: DayRange;
-  /** Whose entries, where that is not the chart's first tracker. */
+  /** Whose entries, where they are not those of the chart's first tracker. */
   trackerId?: string;
 }
 
@@ -89,8 +101,8 @@ export interface LegendItem {
 
 /** All that a chart shows and says. One renderer draws, scrubs, speaks and tabulates any of them. */
 export interface ChartModel {
-  /** What a screen reader says. */
-  summary: string;
+  /** What a screen reader says in place of the picture. */
+  gist: string;
   /** What the marks measure, and anything that could mislead. */
   notes: string[];
   figures?: { label: string; parts: ValueParts }[];

@@ -1,5 +1,7 @@
 import type { IconName } from '@/constants/icons';
-import type { Tracker } from '@/lib/catalog';
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { streakBasesFor, type StreakBasis } from '@/lib/stats/streaks';
 
 export const CHART_TYPES = ['trend', 'streak', 'comparison', 'distribution', 'heatmap', 'map'] as const;
 export type ChartType = (typeof CHART_TYPES)[number];
@@ -24,4 +26,15 @@ const BEST_TYPE: Partial<Record<Tracker['kind'], ChartType>> = {
 export function chartTypesFor({ kind }: Pick<Tracker, 'kind'>): ChartType[] {
   const best = BEST_TYPE[kind] ?? 'trend';
   return [best, ...CHART_TYPES.filter((type) => type !== best && (type !== 'map' || kind !== 'calculated'))];
+}
+
+export type ChartView = 'time' | 'sameDay' | 'nextDay' | 'values' | 'weekday' | 'hour' | StreakBasis;
+
+/** The ways to look at one type of chart, the usual one first. */
+export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | undefined): ChartView[] {
+  if (type === 'streak') return streakBasesFor(catalog, tracker ?? null);
+  if (type === 'comparison') return ['time', 'sameDay', 'nextDay'];
+  if (type !== 'distribution' || !tracker) return [];
+  if (tracker.kind === 'note') return ['weekday', 'hour'];
+  return isLoggable(tracker) ? ['values', 'weekday', 'hour'] : ['values', 'weekday'];
 }

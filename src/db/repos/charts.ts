@@ -1,0 +1,87 @@
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import type { ChartData } from '@/lib/charts';
+import type { ChartRequest } from '@/lib/charts/model';
+import { comparableSpans, daysIn, timelineOf } from '@/lib/charts/timeline';
+import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/stats/histogram';
+import { streakBasesFor } from '@/lib/stats/streaks';
+import type { Bucket } from '@/lib/stats/totals';
+import type { DayRange } from '@/lib/time/days';
+import { rangeOf, splitRange } from '@/lib/time/periods';
+
+import { loadBins, loadHours } from './distributions';
+import { loadHistoryRange } from './history-range';
+import { loadManySeries, loadSeries } from './series';
+import { loadStreak } from './streaks';
+
+type Loader = (reader: Reader, request: ChartRequest, range: DayRange) => Promise<ChartData>;
+
+const YEAR_OF_WEEKS = 52 * 7;
+const BIN_A_STAR: Binning = { start: 0, step: 1, count: 100 };
+
+const loadEachDay = (reader: Reader, tracker: Tracker, range: DayRange): Promise<Bucket[]> =>
+  loadSeries(reader, tracker, splitRange(range, 'day', 0));
+
+async function loadHistogram(reader: Reader, tracker: Tracker, range: DayRange, days: Bucket[]): Promise<Histogram | null> {
+  if (!isLoggable(tracker)) return histogramOf(days.flatMap(({ value }) => value ?? []));
+  if (tracker.kind !== 'number' && tracker.kind !== 'rating') return null;
+  // Each day's least and greatest entries stand in for all of them, which stay in the database.
+  const sample = days.flatMap(({ totals: { min, max } }) => (min === null || max === null ? [] : [min, max]));
+  const binning = tracker.kind === 'rating' ? BIN_A_STAR : binningFor(sample);
+  return { binning, bins: await loadBins(reader, tracker, range, binning) };
+}
+
+const LOADERS: Record<ChartRequest['type'], Loader> = {
+  async trend(reader, request, range) {
+    const [tracker] = request.trackers;
+    const timeline = timelineOf(request, [tracker], range);
+    const buckets = await loadSeries(reader, tracker, timeline.ranges);
+    const compared = await loadSeries(reader, tracker, request.compact ? [] : comparableSpans(request));
+    return { form: 'trend', timeline, buckets, compared };
+  },
+
+  async streak(reader, { trackers: [tracker = null], calendar, view }, range) {
+    const basis = streakBasesFor(reader.catalog, tracker).find((offered) => offered === view);
+    return { form: 'streak', range, streak: await loadStreak(reader, tracker, calendar, basis) };
+  },
+
+  async comparison(reader, request, range) {
+    const { trackers, view } = request;
+    if (view === 'sameDay' || view === 'nextDay') {
+      const lag = view === 'nextDay' ? 1 : 0;
+      const days = splitRange({ from: range.from, to: range.to + lag }, 'day', 0);
+      const [first, second] = await loadManySeries(reader, trackers, days);
+      return { form: 'scatter', pair: [first.slice(0, days.length - lag), second.slice(lag)] };
+    }
+    const timeline = timelineOf(request, trackers, range);
+    return { form: 'comparison', timeline, pair: await loadManySeries(reader, trackers, timeline.ranges) };
+  },
+
+  async distribution(reader, { trackers: [tracker], view }, range) {
+    if (view === 'hour') return { form: 'hour', hours: await loadHours(reader, tracker, range) };
+    const days = await loadEachDay(reader, tracker, range);
+    if (view === 'weekday') return { form: 'weekday', days };
+    return { form: 'values', days, histogram: await loadHistogram(reader, tracker, range, days) };
+  },
+
+  async heatmap(reader, { trackers: [tracker], period, calendar, compact }, range) {
+    const isLong = period === 'all' && daysIn(range) > YEAR_OF_WEEKS;
+    if (!isLong || compact) {
+      const lastWeeks = { from: rangeOf('week', calendar.today, calendar.weekStart, -51).from, to: calendar.today };
+      return { form: 'heatmap', isCut: isLong, days: await loadEachDay(reader, tracker, isLong ? lastWeeks : range) };
+    }
+    const from = rangeOf('year', range.from, 0).from;
+    const days = await loadEachDay(reader, tracker, { from, to: range.to });
+    const years = splitRange({ from, to: range.to }, 'year', 0).map((year) => days.slice(year.from - from, year.to - from + 1));
+    return { form: 'heatmap', isCut: false, days: years.filter((year) => year.some(({ value }) => value !== null)).flat() };
+  },
+};
+
+/** All the numbers of one chart. All time runs from the first entry, and is at least a week. */
+export async function loadChart(reader: Reader, request: ChartRequest): Promise<ChartData> {
+  const { type, trackers, period, shift, calendar } = request;
+  if (period !== 'all') return LOADERS[type](reader, request, rangeOf(period, calendar.today, calendar.weekStart, shift));
+  const { from, to } = await loadHistoryRange(reader, trackers.length > 0 ? trackers : reader.catalog.trackers.filter(isLoggable), calendar.today);
+  return LOADERS[type](reader, request, { from: Math.min(from, to - 6), to });
+}

@@ -1,0 +1,45 @@
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { BIN_DECIMALS, type Bin, type Binning } from '@/lib/stats/histogram';
+import { measureOf, noTotals, type Totals } from '@/lib/stats/totals';
+import { DAY, HOUR, type DayRange } from '@/lib/time/days';
+
+import { convertedValue, fromEntries, WALL_TIME, type Clause } from './entry-sql';
+import { meterAmounts } from './meters';
+
+/** Selects each entry's time, its `reading` in the tracker's unit, and the `amount` that it counts for. */
+async function amountsIn(reader: Reader, tracker: Tracker, range: DayRange): Promise<Clause> {
+  if (tracker.meter) return meterAmounts(reader, tracker, range);
+  const entries = fromEntries(reader, tracker, range);
+  const value = measureOf(tracker) === 'count' ? { sql: '1', params: [] } : await convertedValue(reader, tracker);
+  // LIMIT -1 keeps the conversion from being repeated for each use of its result.
+  return {
+    sql: `SELECT *, reading AS amount FROM (SELECT at, utc_offset, ${value.sql} AS reading ${entries.sql} LIMIT -1)`,
+    params: [...value.params, ...entries.params],
+  };
+}
+
+export async function loadBins(reader: Reader, tracker: Tracker, range: DayRange, binning: Binning): Promise<Bin[]> {
+  const amounts = await amountsIn(reader, tracker, range);
+  // A cast cuts toward zero, so places are moved above it first.
+  return reader.sql.all<Bin>(
+    `SELECT CAST(max(-1, min(?, round((amount - ?) / ?, ${BIN_DECIMALS}))) + 1 AS INTEGER) - 1 AS "index",
+       count(*) AS count, min(amount) AS min, max(amount) AS max
+     FROM (${amounts.sql}) WHERE amount IS NOT NULL GROUP BY 1 ORDER BY 1`,
+    [binning.count, binning.start, binning.step, ...amounts.params],
+  );
+}
+
+/** The totals of each of the 24 hours, by the clock where each entry was logged. */
+export async function loadHours(reader: Reader, tracker: Tracker, range: DayRange): Promise<Totals[]> {
+  const amounts = await amountsIn(reader, tracker, range);
+  const rows = await reader.sql.all<Omit<Totals, 'picks'> & { hour: number }>(
+    `SELECT (${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY} / ${HOUR} AS hour, count(*) AS entries, count(amount) AS count,
+       total(amount) AS sum, min(amount) AS min, max(amount) AS max, count(*) - count(reading) AS unconverted
+     FROM (${amounts.sql}) GROUP BY 1`,
+    amounts.params,
+  );
+  const hours = Array.from({ length: 24 }, noTotals);
+  for (const { hour, ...totals } of rows) Object.assign(hours[hour], totals);
+  return hours;
+}

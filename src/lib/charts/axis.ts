@@ -1,0 +1,87 @@
+import { extent, max, nice, ticks } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
+
+import type { Region } from '@/lib/locale';
+import { formatNumber } from '@/lib/numbers/format';
+import { withoutNoise } from '@/lib/precision';
+import type { Theme } from '@/lib/theme/palette';
+
+import { textWidth } from './labels';
+import type { Box, Drawing } from './model';
+import { across, joinMarks } from './shapes';
+
+export interface Axis {
+  low: number;
+  high: number;
+  ticks: { value: number; text: string }[];
+}
+
+export interface AxisRules {
+  /** Only averages may leave zero out. */
+  mayBeTight: boolean;
+  /** Counts have no ticks between whole numbers. */
+  whole?: boolean;
+  /** The end of a fixed scale, such as a rating's. */
+  top?: number;
+}
+
+const TICK_COUNT = 4;
+const LEAST_TICK_PITCH = 18;
+const TICK_MARGIN = 8;
+
+/** Writes round numbers in one shared style: 500, 20k or 1.5M. */
+export function tickWriter(values: readonly number[], region: Region): (value: number) => string {
+  const largest = max(values, Math.abs) ?? 0;
+  const step = Math.abs(values[1] - values[0]) || largest;
+  const power = Math.floor(Math.log10(step));
+  const [divisor, suffix] =
+    power >= 11
+      ? [10 ** power, `e${power}`]
+      : largest >= 1e6 && power >= 5
+        ? [1e6, 'M']
+        : largest >= 1e4 && power >= 3
+          ? [1e3, 'k']
+          : [1, ''];
+  return (value) => (value === 0 ? '0' : formatNumber(value / divisor, region, 'exact') + suffix);
+}
+
+function reach(values: readonly number[], { mayBeTight, top }: AxisRules): [number, number] {
+  const [low = 0, high = 0] = extent(values, withoutNoise);
+  if (top !== undefined) return [0, Math.max(top, high)];
+  // Equal values have no spread to look into, and values that come near zero gain little from hiding it.
+  const isFarFromZero = high > low && (low > high / 2 || high < low / 2);
+  if (mayBeTight && isFarFromZero) return nice(low, high, TICK_COUNT);
+  return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
+}
+
+/** An axis that holds every value: nothing is clipped, however far out it lies. */
+export function valueAxis(values: readonly number[], rules: AxisRules, region: Region): Axis {
+  const [low, high] = reach(values, rules);
+  const round = ticks(low, high, TICK_COUNT).filter((value) => !rules.whole || Number.isInteger(value));
+  const write = tickWriter(round, region);
+  return { low: low + 0, high: high + 0, ticks: round.map((value) => ({ value, text: write(value) })) };
+}
+
+/** The room that these axes' labels need at the left of a plot. */
+export const axisWidth = (axes: readonly Axis[]): number =>
+  Math.ceil(max(axes.flatMap((axis) => axis.ticks), ({ text }) => textWidth(text)) ?? 0) + TICK_MARGIN + 2;
+
+export const uprightScale = ({ low, high }: Axis, plot: Box): ((value: number) => number) =>
+  scaleLinear([low, high], [plot.y + plot.height, plot.y]);
+
+/** Grid lines across a plot, with their labels at its left. The zero line is the strongest. */
+export function drawAxis(theme: Theme, axis: Axis, plot: Box): Pick<Drawing, 'marks' | 'labels'> {
+  const y = uprightScale(axis, plot);
+  const stride = Math.ceil((LEAST_TICK_PITCH * Math.max(1, axis.ticks.length - 1)) / plot.height);
+  const anchor = Math.max(0, axis.ticks.findIndex(({ value }) => value === 0));
+  const shown = axis.ticks.filter((_, index) => (index - anchor) % stride === 0);
+  return {
+    marks: joinMarks(
+      shown.map(({ value }) => [
+        { stroke: value === 0 ? theme.strongLine : theme.line },
+        across(plot.x, plot.x + plot.width, Math.floor(y(value)) + 0.5),
+      ]),
+    ),
+    labels: shown.map(({ value, text }) => ({ text, x: plot.x - TICK_MARGIN, y: y(value), anchor: 'end' })),
+  };
+}

@@ -1,0 +1,82 @@
+import { range } from 'd3-array';
+
+import type { Theme } from '@/lib/theme/palette';
+
+import { axisWidth, drawAxis, uprightScale, type Axis } from './axis';
+import { LABEL_ROW, shortened, tickLabels, type Tick } from './labels';
+import type { Box, Drawing, Paint, Size, Spot } from './model';
+import { seriesMarks, type Series } from './series-marks';
+import { across } from './shapes';
+
+/** Series that share one axis. */
+export interface Panel {
+  axis: Axis;
+  series: Series[];
+  title?: string;
+  /** The goal in each slot. */
+  goals?: number[];
+}
+
+interface ColumnPlot {
+  /** Stacked, on one shared row of slots. */
+  panels: Panel[];
+  slots: number;
+  /** How many slots the cursor visits, where the rest are still to come. */
+  stops?: number;
+  ticks: Tick[];
+  /** A histogram's bars touch, since its slots do. */
+  touching?: boolean;
+}
+
+const HEADROOM = 8;
+const TITLE_ROW = 28;
+const WIDEST_BAR = 44;
+
+export const goalPaint = (theme: Theme): Paint => ({ stroke: theme.supporting, strokeDasharray: '3 4' });
+
+/** One dashed stretch for each run of slots with the same goal. */
+function goalLine(goals: readonly number[], plot: Box, y: (value: number) => number): string {
+  const edge = (slot: number): number => plot.x + (slot * plot.width) / goals.length;
+  const starts = range(goals.length).filter((slot) => goals[slot] !== goals[slot - 1]);
+  return starts.map((slot, place) => across(edge(slot), edge(starts[place + 1] ?? goals.length), y(goals[slot]))).join('');
+}
+
+/** Bars, lines or dots over evenly spaced slots. */
+export function drawColumns(theme: Theme, layout: ColumnPlot, { width, height }: Size): Drawing {
+  const { panels, slots, stops = slots, ticks, touching } = layout;
+  const left = axisWidth(panels.map(({ axis }) => axis));
+  const bottom = height - LABEL_ROW;
+  const pitch = (width - left) / slots;
+  const middle = (slot: number): number => left + (slot + 0.5) * pitch;
+  const spots = range(stops).map((slot): Spot => ({ x: middle(slot), y: bottom, dots: [] }));
+  const labels = tickLabels(ticks, left, width, bottom + LABEL_ROW / 2 + 3);
+
+  const marks = panels.flatMap(({ axis, series, title, goals }, place) => {
+    const top = (place * bottom) / panels.length + (place > 0 ? HEADROOM : 0);
+    const plotTop = top + (title ? TITLE_ROW : HEADROOM);
+    const plotBottom = ((place + 1) * bottom) / panels.length - (place < panels.length - 1 ? HEADROOM : 0);
+    const plot = { x: left, y: plotTop, width: width - left, height: plotBottom - plotTop };
+    const y = uprightScale(axis, plot);
+    const grid = drawAxis(theme, axis, plot);
+    labels.push(...grid.labels);
+    if (title) labels.push({ text: shortened(title, width), x: 0, y: top + HEADROOM, anchor: 'start', strong: true });
+
+    const bars = series.filter(({ shape }) => shape === 'bars');
+    const lane = touching ? pitch - 2 : Math.min((pitch * 0.7) / Math.max(bars.length, 1), WIDEST_BAR);
+    const barsFirst = [...bars, ...series.filter((one) => !bars.includes(one))];
+    const drawn = barsFirst.flatMap((one, order) => {
+      const offset = one.shape === 'bars' ? (order - (bars.length - 1) / 2) * lane : 0;
+      const x = (slot: number): number => middle(slot) + offset;
+      spots.forEach((spot, slot) => {
+        const column = one.columns[slot];
+        if (!column) return;
+        spot.y = Math.min(spot.y, y(column.value));
+        spot.dots?.push({ x: x(slot), y: y(column.value), color: one.color });
+      });
+      return seriesMarks(theme, one, { x, y, pitch, barWidth: bars.length > 1 ? lane * 0.9 : lane });
+    });
+    return [...grid.marks, ...drawn, ...(goals ? [{ ...goalPaint(theme), d: goalLine(goals, plot, y) }] : [])];
+  });
+
+  return { height, marks, labels, spots, rule: { top: HEADROOM, bottom } };
+}

@@ -1,0 +1,81 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { converted, isLoggable, starsOf } from '@/lib/catalog/values';
+import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Conversion } from '@/lib/units/types';
+
+import { valueAxis } from './axis';
+import { axisRulesFor, bucketSeries, partialLegend, stopsOf, valuesIn } from './bucket-series';
+import { drawColumns, type Panel } from './column-plot';
+import type { ChartContext, ChartModel } from './model';
+import { colorApartFrom } from './shades';
+import { timeTicks, type Timeline } from './timeline';
+import { axisNotes, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+
+export interface ComparisonData {
+  timeline: Timeline;
+  /** The buckets of each of the two trackers. */
+  pair: Bucket[][];
+}
+
+/** What a tracker's numbers count, apart from any unit. */
+function scaleOf(tracker: Tracker): string {
+  if (tracker.kind === 'number' || !isLoggable(tracker)) return 'amount';
+  return tracker.kind === 'rating' ? `${starsOf(tracker)} stars` : measureOf(tracker);
+}
+
+/** From the second tracker's numbers to the first's, or null where they can't share an axis. */
+const sharedScale = (catalog: Catalog, first: Tracker, second: Tracker): Conversion | null =>
+  scaleOf(first) === scaleOf(second) ? catalog.units.conversion(second.unitId, first.unitId) : null;
+
+function convertedBuckets(tracker: Tracker, buckets: readonly Bucket[], { scale, offset }: Conversion): Bucket[] {
+  return buckets.map((bucket) => {
+    const terms = measureOf(tracker) === 'sum' ? bucket.totals.count || 1 : 1;
+    return { ...bucket, value: bucket.value === null ? null : converted(bucket.value, { scale, offset: offset * terms }) };
+  });
+}
+
+/** One axis where the units convert, and otherwise a panel each. Twin axes could be made to show anything. */
+export function comparisonModel(context: ChartContext, { timeline, pair }: ComparisonData): ChartModel | null {
+  if (pair.flat().every(({ value }) => value === null)) return null;
+  const { t, theme, catalog, locale, calendar, trackers } = context;
+  const [first, second] = trackers;
+  const { span, ranges } = timeline;
+
+  const conversion = sharedScale(catalog, first, second);
+  const drawnAs = [first, { ...second, color: colorApartFrom(first.color, second.color), unitId: (conversion ? first : second).unitId }];
+  const drawn = [pair[0], conversion ? convertedBuckets(second, pair[1], conversion) : pair[1]];
+  const series = drawnAs.map((tracker, side) => bucketSeries(context, tracker, timeline, drawn[side]));
+  const measures = drawnAs.map((tracker) => measureNote(context, tracker, span));
+  const rules = trackers.map(axisRulesFor);
+
+  const panels: Panel[] = conversion
+    ? [{ series, axis: valueAxis(valuesIn(...series), rules.find((rule) => !rule.mayBeTight) ?? rules[0], locale) }]
+    : series.map((one, side) => ({ series: [one], axis: valueAxis(valuesIn(one), rules[side], locale), title: trackers[side].name }));
+  const stops = stopsOf(calendar.today, pair);
+
+  return {
+    gist: trackers.map((tracker, side) => `${tracker.name}: ${extremesOf(context, tracker, pair[side])}`).join('. '),
+    notes: [
+      ...(measures[0] === measures[1] ? [measures[0]] : measures.map((note, side) => `${trackers[side].name}: ${note}`)),
+      ...panels.flatMap(({ axis }, side) => axisNotes(context, trackers[side], axis, !conversion)),
+      ...leftOutNotes(context, pair.flat()),
+    ],
+    legend: [
+      ...series.map(({ color }, side) => ({ label: trackers[side].name, paint: { fill: color } })),
+      ...partialLegend(context, timeline, series, theme.faint),
+    ],
+    columns: [t(`charts.spans.${span}`), first.name, second.name],
+    readingCount: stops,
+    reading(index) {
+      const opened = entriesOf(pair[0][index]) ? 0 : 1;
+      return {
+        label: bucketName(context, span, ranges[index]),
+        values: trackers.map((tracker, side) => bucketValue(context, tracker, pair[side][index])),
+        remark: partialRemark(context, span, ranges[index]),
+        range: entriesOf(pair[opened][index]),
+        trackerId: trackers[opened].id,
+      };
+    },
+    draw: (size) => drawColumns(theme, { panels, slots: ranges.length, stops, ticks: timeTicks(ranges, locale) }, size),
+  };
+}

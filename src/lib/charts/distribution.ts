@@ -1,0 +1,149 @@
+import { greatest, range, sum } from 'd3-array';
+
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable, starsOf } from '@/lib/catalog/values';
+import { numberParts } from '@/lib/describe';
+import { formatNumber } from '@/lib/numbers/format';
+import { compareValues, withoutCancellation } from '@/lib/precision';
+import type { Histogram } from '@/lib/stats/histogram';
+import type { Bucket } from '@/lib/stats/totals';
+import { joinParts } from '@/lib/units/format';
+
+import { tickWriter, valueAxis } from './axis';
+import { categoriesOf, totalsOver } from './bucket-series';
+import { drawColumns } from './column-plot';
+import { LABEL_ROW } from './labels';
+import type { ChartContext, ChartModel, Drawing, Size } from './model';
+import { drawRows, ROW_HEIGHT } from './row-plot';
+import type { Series } from './series-marks';
+import { leftOutNotes, percentOf, withUnit } from './words';
+
+export interface DistributionData {
+  days: Bucket[];
+  /** For trackers of numbers and ratings. */
+  histogram: Histogram | null;
+}
+
+/** How often one value, or one range of values, came up. */
+interface Share {
+  label: string;
+  count: number;
+  color: string;
+}
+
+interface Spread {
+  shares: Share[];
+  notes: string[];
+  draw(size: Size): Drawing;
+}
+
+const MOST_ROWS = 24;
+const MOST_EXACT_VALUES = 6;
+
+const amountText = (context: ChartContext, tracker: Tracker, value: number): string => joinParts(numberParts(context, tracker, value));
+
+function asRows(context: ChartContext, shares: Share[]): Spread {
+  const { t, locale, compact, theme } = context;
+  const total = sum(shares, ({ count }) => count);
+  const rows = shares.map(({ label, count, color }) => ({
+    label,
+    color,
+    value: count,
+    text: `${formatNumber(count, locale)} · ${percentOf(context, count / total)}`,
+  }));
+  const draw = ({ width, height }: Size): Drawing => {
+    const room = compact ? height : MOST_ROWS * ROW_HEIGHT.least;
+    if (rows.length * ROW_HEIGHT.least <= room) return drawRows(context, rows, { x: 0, y: 0, width, height });
+    const shown = rows.slice(0, Math.floor((room - LABEL_ROW) / ROW_HEIGHT.least));
+    const drawing = drawRows(context, shown, { x: 0, y: 0, width, height: height - LABEL_ROW });
+    const text = t('charts.distribution.moreInTable', { count: rows.length - shown.length });
+    drawing.labels.push({ text, x: 0, y: drawing.height + LABEL_ROW / 2, anchor: 'start', strong: true, color: theme.faint });
+    return { ...drawing, height: drawing.height + LABEL_ROW };
+  };
+  return { shares, notes: [], draw };
+}
+
+function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }: Histogram, color: string): Spread {
+  const { t, locale, theme } = context;
+  const indexes = range(bins[0].index, bins[bins.length - 1].index + 1);
+  const edge = (index: number): number => withoutCancellation(binning.start + index * binning.step, binning.step);
+  const edgeText = (index: number): string => amountText(context, tracker, edge(index));
+  const isOutlying = (index: number): boolean => index < 0 || index === binning.count;
+  const nameOf = (index: number): string => {
+    const ends = { from: edgeText(index), to: edgeText(index + 1) };
+    const bin = bins.find((held) => held.index === index);
+    if (bin && compareValues(bin.min, bin.max) === 0) return amountText(context, tracker, bin.min);
+    return t(`charts.distribution.${index < 0 ? 'under' : isOutlying(index) ? 'over' : 'between'}`, ends);
+  };
+  const shares = indexes.map((index) => ({ label: nameOf(index), count: bins.find((bin) => bin.index === index)?.count ?? 0, color }));
+
+  const edges = range(Math.max(indexes[0], 0), Math.min(indexes[indexes.length - 1] + 1, binning.count) + 1);
+  const write = tickWriter(edges.map(edge), locale);
+  // Where each bar is one round value, its label stands under it and not at its edge.
+  const isExact = bins.every(({ index, max }) => isOutlying(index) || compareValues(max, edge(index)) === 0);
+  const ticks = (isExact ? edges.slice(0, -1) : edges).map((index) => ({
+    at: (index - indexes[0] + (isExact ? 0.5 : 0)) / indexes.length,
+    text: write(edge(index)),
+  }));
+  const series: Series = {
+    shape: 'bars',
+    color,
+    columns: shares.map(({ count }, slot) => (count ? { value: count, faded: isOutlying(indexes[slot]) } : null)),
+  };
+  const axis = valueAxis(shares.map(({ count }) => count), { mayBeTight: false, whole: true }, locale);
+
+  return {
+    shares,
+    notes: bins
+      .filter(({ index }) => isOutlying(index))
+      .map(({ index, min, max }) =>
+        t(`charts.distribution.${index < 0 ? 'firstBar' : 'lastBar'}`, { value: amountText(context, tracker, index < 0 ? min : max) }),
+      ),
+    draw: (size) => drawColumns(theme, { panels: [{ axis, series: [series] }], slots: indexes.length, ticks, touching: true }, size),
+  };
+}
+
+function spreadOf(context: ChartContext, tracker: Tracker, { days, histogram }: DistributionData): Spread {
+  const color = context.theme.accent(tracker.color).graphic;
+  if (!histogram) {
+    const totals = totalsOver(days);
+    const categories = categoriesOf(context, tracker, days);
+    return asRows(context, categories.map(({ countIn, ...category }) => ({ ...category, count: countIn(totals) })));
+  }
+  const { bins } = histogram;
+  if (tracker.kind === 'rating') {
+    const stars = range(Math.max(starsOf(tracker), ...bins.map(({ index }) => index)), Math.min(1, bins[0].index) - 1, -1);
+    const countOf = (star: number): number => bins.find(({ index }) => index === star)?.count ?? 0;
+    return asRows(context, stars.map((star) => ({ label: context.t('charts.distribution.stars', { count: star }), count: countOf(star), color })));
+  }
+  if (bins.length > MOST_EXACT_VALUES || bins.some(({ min, max }) => compareValues(min, max) !== 0)) {
+    return asHistogram(context, tracker, histogram, color);
+  }
+  return asRows(context, bins.map(({ min, count }) => ({ label: amountText(context, tracker, min), count, color })));
+}
+
+/** How often each value, option or colour came up: a row for each of a few, and a histogram of many. */
+export function distributionModel(context: ChartContext, data: DistributionData): ChartModel | null {
+  if (data.days.every(({ value }) => value === null)) return null;
+  const { t } = context;
+  const [tracker] = context.trackers;
+  const { shares, notes, draw } = spreadOf(context, tracker, data);
+  const commonest = greatest(shares, ({ count }) => count);
+  if (!commonest) return null;
+  const total = sum(shares, ({ count }) => count);
+  const what = t(isLoggable(tracker) ? 'charts.entries' : 'charts.days');
+  const counted = (count: number): string => t(isLoggable(tracker) ? 'common.entries' : 'charts.streak.length.day', { count });
+
+  return {
+    gist: `${t('charts.mostOften', { label: commonest.label })}, ${percentOf(context, commonest.count / total)}`,
+    notes: [withUnit(context, tracker, t('charts.distribution.byValue', { what })), counted(total), ...notes, ...leftOutNotes(context, data.days)],
+    legend: [],
+    columns: [tracker.name, what, t('charts.distribution.share')],
+    readingCount: shares.length,
+    reading(index) {
+      const { label, count } = shares[index];
+      return { label, values: [counted(count), percentOf(context, count / total)] };
+    },
+    draw,
+  };
+}

@@ -1,0 +1,42 @@
+import type { Bucket, Totals } from '@/lib/stats/totals';
+
+import { comparisonModel, type ComparisonData } from './comparison';
+import { distributionModel, type DistributionData } from './distribution';
+import { heatmapModel, type HeatmapData } from './heatmap';
+import type { ChartContext, ChartModel } from './model';
+import { hourModel, weekdayModel } from './rhythm';
+import { scatterModel, type ScatterData } from './scatter';
+import { streakModel, type StreakData } from './streak';
+import { trendModel, type TrendData } from './trend';
+
+export type ChartData =
+  | ({ form: 'trend' } & TrendData)
+  | ({ form: 'streak' } & StreakData)
+  | ({ form: 'comparison' } & ComparisonData)
+  | ({ form: 'scatter' } & ScatterData)
+  | ({ form: 'values' } & DistributionData)
+  | { form: 'weekday'; days: Bucket[] }
+  | { form: 'hour'; hours: Totals[] }
+  | ({ form: 'heatmap' } & HeatmapData);
+
+/** Null where there is nothing to draw. */
+export function chartModel(context: ChartContext, data: ChartData): ChartModel | null {
+  switch (data.form) {
+    case 'trend':
+      return trendModel(context, data);
+    case 'streak':
+      return streakModel(context, data);
+    case 'comparison':
+      return comparisonModel(context, data);
+    case 'scatter':
+      return scatterModel(context, data);
+    case 'values':
+      return distributionModel(context, data);
+    case 'weekday':
+      return weekdayModel(context, data);
+    case 'hour':
+      return hourModel(context, data);
+    case 'heatmap':
+      return heatmapModel(context, data);
+  }
+}

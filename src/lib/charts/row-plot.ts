@@ -1,0 +1,46 @@
+import { max } from 'd3-array';
+
+import { LABEL_SIZE, shortened, textWidth } from './labels';
+import type { Box, ChartContext, Drawing, Label, Paint } from './model';
+import { joinMarks, roundedBox } from './shapes';
+
+export interface BarRow {
+  label: string;
+  value: number;
+  /** The value in words, shown at the right. */
+  text: string;
+  color: string;
+}
+
+export const ROW_HEIGHT = { least: 34, most: 48 } as const;
+const TEXT_ROW = 21;
+
+/** Bars from zero that lie under their names, so that a long name has the whole width. */
+export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], area: Box): Drawing {
+  const pitch = Math.max(ROW_HEIGHT.least, Math.min(area.height / rows.length, ROW_HEIGHT.most));
+  const thickness = Math.round(pitch * 0.4) - 6;
+  const largest = max(rows, ({ value }) => value) || 1;
+  const tracks = rows.map((_, index) => ({ ...area, y: area.y + index * pitch + TEXT_ROW, height: thickness }));
+  const lengthOf = ({ value }: BarRow): number => value && Math.max(2, (value / largest) * area.width);
+
+  return {
+    height: area.y + rows.length * pitch,
+    marks: joinMarks([
+      ...tracks.map((track): [Paint, string] => [{ fill: theme.inset }, roundedBox(track, 4)]),
+      ...rows.map((row, index): [Paint, string] => [
+        { fill: row.color },
+        row.value ? roundedBox({ ...tracks[index], width: lengthOf(row) }, 4) : '',
+      ]),
+    ]),
+    labels: rows.flatMap(({ label, text }, index): Label[] => {
+      const y = tracks[index].y - TEXT_ROW / 2 - 1;
+      const room = area.width - textWidth(text, LABEL_SIZE.strong);
+      return [
+        { text: shortened(label, room), x: area.x, y, anchor: 'start', strong: true },
+        { text, x: area.x + area.width, y, anchor: 'end', strong: true, color: theme.faint },
+      ];
+    }),
+    spots: tracks.map((track) => ({ x: track.x + track.width / 2, y: track.y, boxes: [track] })),
+    keySteps: { across: 1, down: 1 },
+  };
+}

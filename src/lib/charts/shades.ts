@@ -1,0 +1,47 @@
+import { colord } from 'colord';
+import { scaleQuantile } from 'd3-scale';
+
+import { NAMED_COLORS } from '@/constants/colors';
+import { ON_FILL } from '@/constants/tokens';
+import { groupBy } from '@/lib/collections';
+import { withoutNoise } from '@/lib/precision';
+import { mix, type Theme } from '@/lib/theme/palette';
+
+/** The values from `low` to `high` share one colour. */
+export interface Shade {
+  low: number;
+  high: number;
+  fill: string;
+}
+
+const LEAST_HUE_GAP = 45;
+const PALEST = 0.3;
+const INK = '#000000';
+
+/** `wanted`, unless its hue is too near that of `color` to tell them apart. */
+export function colorApartFrom(color: string, wanted = color): string {
+  const isApart = (other: string): boolean => 180 - Math.abs(Math.abs(colord(color).hue() - colord(other).hue()) - 180) >= LEAST_HUE_GAP;
+  return [wanted, NAMED_COLORS.orange].find(isApart) ?? NAMED_COLORS.blue;
+}
+
+export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >= 4.5 ? ON_FILL : INK);
+
+/** Palest first. Each shade takes a like share of the values, so that one outlier doesn't wash out the rest. */
+function ramp(theme: Theme, color: string, values: readonly number[], steps: number): Shade[] {
+  const byShare = scaleQuantile(values, [...Array(steps).keys()]);
+  const isFew = new Set(values).size <= steps;
+  const groups = [...groupBy(values, (value) => (isFew ? value : byShare(value))).values()];
+  return groups.map((group, index) => ({
+    low: Math.min(group[0], group[group.length - 1]),
+    high: Math.max(group[0], group[group.length - 1]),
+    fill: mix(theme.card, theme.accent(color).graphic, groups.length > 1 ? PALEST + ((1 - PALEST) * index) / (groups.length - 1) : 1),
+  }));
+}
+
+/** Lowest first. They deepen away from zero, which has none, and values below it take another hue. */
+export function shadesOf(theme: Theme, color: string, values: readonly number[]): Shade[] {
+  const sorted = values.map(withoutNoise).sort((a, b) => a - b);
+  const [below, above] = [sorted.filter((value) => value < 0).reverse(), sorted.filter((value) => value > 0)];
+  const steps = below.length > 0 && above.length > 0 ? 2 : 4;
+  return [...ramp(theme, colorApartFrom(color), below, steps).reverse(), ...ramp(theme, color, above, steps)];
+}

@@ -1,0 +1,97 @@
+import type { Tracker } from '@/lib/catalog';
+import { describeAggregate } from '@/lib/describe';
+import type { Goal } from '@/lib/records';
+import { goalOf, meetsGoal } from '@/lib/stats/goals';
+import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { capitalised } from '@/lib/time/format';
+
+import { valueAxis } from './axis';
+import { axisRulesFor, bucketSeries, categoriesOf, categoryLegend, partialLegend, stacked, stopsOf, valuesIn } from './bucket-series';
+import { drawColumns, goalPaint } from './column-plot';
+import type { ChartContext, ChartModel, LegendItem } from './model';
+import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
+import { axisNotes, bucketName, bucketValue, daysName, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+
+export interface TrendData {
+  timeline: Timeline;
+  buckets: Bucket[];
+  /** The period before and this one, over comparable spans. Empty for all time and for cards. */
+  compared: Bucket[];
+}
+
+/** The goal in each bucket. A total's goal adds up over whole days or months, but is never spread over fewer. */
+function goalsOver(tracker: Tracker, goal: Goal, { span, ranges }: Timeline): number[] | undefined {
+  if (goal.per === span || measureOf(tracker) === 'average') return ranges.map(() => goal.value);
+  if (goal.per === 'day') return ranges.map((range) => goal.value * daysIn(range));
+  return goal.per === 'month' && span === 'year' ? ranges.map(() => goal.value * 12) : undefined;
+}
+
+function changeFinding(context: ChartContext, tracker: Tracker, [before, present]: Bucket[]): string | undefined {
+  const { t, period, shift } = context;
+  if (period === 'all' || !before || before.value === null || present.value === null) return undefined;
+  const [was, now] = [before, present].map(({ value }) => describeAggregate(context, tracker, value));
+  const isAverage = measureOf(tracker) === 'average' && tracker.kind !== 'calculated';
+  const change = t(`charts.change.${was === now ? 'same' : present.value > before.value ? 'up' : 'down'}`, {
+    now: isAverage ? t('charts.change.onAverage', { value: now }) : now,
+    was,
+    before: t(`charts.change.before.${period}`),
+  });
+  return shift === 0 ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;
+}
+
+/** Says why a line is broken. */
+function gapNotes(context: ChartContext, span: BucketSpan, buckets: readonly Bucket[]): string[] {
+  const filled = buckets.map(({ value }) => value !== null);
+  const gaps = buckets.slice(filled.indexOf(true), filled.lastIndexOf(true)).filter(({ value }) => value === null);
+  if (gaps.length === 0) return [];
+  const { t } = context;
+  const isOneGap = gaps.every((gap, index) => index === 0 || gaps[index - 1].to + 1 === gap.from);
+  if (!isOneGap) return [t('charts.gaps', { length: t(`charts.streak.length.${span}`, { count: gaps.length }) })];
+  return [t('charts.gap', { days: daysName(context, { from: gaps[0].from, to: gaps[gaps.length - 1].to }) })];
+}
+
+export function trendModel(context: ChartContext, { timeline, buckets, compared }: TrendData): ChartModel | null {
+  if (buckets.every(({ value }) => value === null)) return null;
+  const { t, theme, catalog, locale, calendar } = context;
+  const [tracker] = context.trackers;
+  const { span, ranges } = timeline;
+
+  const goal = goalOf(catalog, tracker);
+  const goals = goal ? goalsOver(tracker, goal, timeline) : undefined;
+  const goalText = goal && t(`charts.goal.${goal.per}`, { value: describeAggregate(context, tracker, goal.value), bound: t(`charts.goal.${goal.direction}`) });
+  const met = goal?.per === span ? buckets.map(({ value }) => meetsGoal(goal, value)) : undefined;
+
+  const categories = categoriesOf(context, tracker, buckets);
+  const series = stacked(bucketSeries(context, tracker, timeline, buckets), buckets, categories);
+  const showsMet = met !== undefined && series.shape === 'bars' && categories.length === 0;
+  if (showsMet) series.columns = series.columns.map((column, index) => column && { ...column, faded: !met[index] });
+  const axis = valueAxis([...valuesIn(series), ...(goals ?? [])], axisRulesFor(tracker), locale);
+  const stops = stopsOf(calendar.today, [buckets]);
+
+  const legend: LegendItem[] = categoryLegend(categories);
+  if (goalText && goals) legend.push({ label: capitalised(goalText), paint: goalPaint(theme) });
+  if (showsMet) legend.push({ label: t('charts.goal.met'), paint: { fill: series.color } });
+
+  return {
+    gist: extremesOf(context, tracker, buckets),
+    finding: changeFinding(context, tracker, compared),
+    notes: [
+      measureNote(context, tracker, span),
+      ...axisNotes(context, tracker, axis),
+      ...(goalText && !goals ? [goalText] : []),
+      ...(series.shape === 'line' ? gapNotes(context, span, buckets) : []),
+      ...leftOutNotes(context, buckets),
+    ],
+    legend: [...legend, ...partialLegend(context, timeline, [series], series.color)],
+    columns: [t(`charts.spans.${span}`), tracker.name],
+    readingCount: stops,
+    reading: (index) => ({
+      label: bucketName(context, span, ranges[index]),
+      values: [bucketValue(context, tracker, buckets[index])],
+      remark: partialRemark(context, span, ranges[index]) ?? (met?.[index] ? t('charts.goal.wasMet') : undefined),
+      range: entriesOf(buckets[index]),
+    }),
+    draw: (size) =>
+      drawColumns(theme, { panels: [{ axis, series: [series], goals }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) }, size),
+  };
+}

@@ -1,0 +1,116 @@
+import { sum } from 'd3-array';
+
+import type { Tracker } from '@/lib/catalog';
+import { describeAggregate } from '@/lib/describe';
+import { measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { inRange, type DayRange } from '@/lib/time/days';
+import { capitalised, formatDayNear, formatRange } from '@/lib/time/format';
+import { rangeOf } from '@/lib/time/periods';
+import { formatAmount, unitLabel } from '@/lib/units/format';
+
+import type { Axis } from './axis';
+import type { ChartContext, ChartModel, Reading } from './model';
+import { describePeriod } from './period-words';
+import { hasPicks, pickName, rankedPicks } from './picks';
+import { daysIn, type BucketSpan } from './timeline';
+
+const MOST_PICKS_NAMED = 3;
+
+/** "Oct 12" or "Oct 12 – Oct 14", with both years where they differ. */
+export function daysName({ calendar, locale }: ChartContext, range: DayRange): string {
+  if (inRange(range.to, rangeOf('year', range.from, 0))) return formatRange('day', range, calendar.today, locale);
+  return `${formatDayNear(range.from, range.to, 'short', locale)} – ${formatDayNear(range.to, calendar.today, 'short', locale)}`;
+}
+
+export function bucketName(context: ChartContext, span: BucketSpan, range: DayRange): string {
+  const { calendar, locale } = context;
+  if (span === 'day') return capitalised(formatDayNear(range.from, calendar.today, 'medium', locale));
+  return span === 'week' ? daysName(context, range) : formatRange(span, range, calendar.today, locale);
+}
+
+/** Why a bucket covers less time than its neighbours, if it does. */
+export function partialRemark({ t, calendar }: ChartContext, span: BucketSpan, range: DayRange): string | undefined {
+  if (inRange(calendar.today, range)) return t('charts.soFar');
+  return span === 'week' && daysIn(range) < 7 ? t('charts.partOfWeek') : undefined;
+}
+
+/** "6 cups", "Yes", "20 yes, 3 no", "Walk, Bus × 2" or "No entry". */
+export function bucketValue(context: ChartContext, tracker: Tracker, { value, totals }: Pick<Bucket, 'value' | 'totals'>): string {
+  const { t } = context;
+  if (value === null) return t(totals.entries > 0 ? 'charts.noAmount' : 'charts.noEntry');
+  if (tracker.kind === 'yesno') {
+    if (totals.count === 1) return t(value ? 'common.yes' : 'common.no');
+    return t('charts.yesAndNo', { yes: value, no: totals.count - value });
+  }
+  if (!hasPicks(tracker)) return describeAggregate(context, tracker, value);
+  const picks = rankedPicks(totals);
+  const named = picks.slice(0, MOST_PICKS_NAMED).map(([pick, count]) => {
+    const name = pickName(t, tracker, pick);
+    return count === 1 ? name : t('charts.times', { name, times: count });
+  });
+  return named.join(', ') + (picks.length > named.length ? '…' : '');
+}
+
+/** The days to open from a bucket, unless it is blank. */
+export const entriesOf = ({ from, to, value, totals }: Bucket): DayRange | undefined =>
+  value !== null || totals.entries > 0 ? { from, to } : undefined;
+
+export const percentOf = ({ catalog, locale }: ChartContext, share: number): string =>
+  formatAmount(share * 100, catalog.units.get('percent'), locale, share < 0.01 || share > 0.99 ? 'rounded' : 0);
+
+/** "Daily average in kg". */
+export function withUnit({ t, catalog, locale }: ChartContext, tracker: Tracker, measure: string): string {
+  const unit = catalog.units.get(tracker.unitId);
+  return unit ? t('charts.inUnit', { measure, unit: unitLabel(unit, locale) }) : measure;
+}
+
+/** "Weight (kg)". */
+export function nameWithUnit({ catalog, locale }: ChartContext, tracker: Tracker): string {
+  const unit = catalog.units.get(tracker.unitId);
+  return unit ? `${tracker.name} (${unitLabel(unit, locale)})` : tracker.name;
+}
+
+/** "Cups a day" or "Weekly average in kg". */
+export function measureNote(context: ChartContext, tracker: Tracker, span: BucketSpan): string {
+  const { t, catalog, locale } = context;
+  const measure = measureOf(tracker);
+  if (tracker.kind === 'calculated') return withUnit(context, tracker, t(`charts.result.${span}`));
+  if (measure === 'average') return withUnit(context, tracker, t(`charts.average.${span}`));
+  const counted = t(tracker.kind === 'yesno' ? 'charts.answers' : measure === 'count' ? 'charts.entries' : 'charts.total');
+  const what = catalog.units.get(tracker.unitId)?.names[locale.language].plural ?? counted;
+  return t(`charts.per.${span}`, { what: capitalised(what) });
+}
+
+/** An axis that leaves zero out says so. */
+export function axisNotes(context: ChartContext, tracker: Tracker, { low, high }: Axis, named = false): string[] {
+  if (low <= 0 && high >= 0) return [];
+  const end = low > 0 ? 'starts' : 'ends';
+  const value = formatAmount(low > 0 ? low : high, context.catalog.units.get(tracker.unitId), context.locale);
+  return [context.t(`charts.${named ? 'namedAxis' : 'axis'}.${end}`, { value, name: tracker.name })];
+}
+
+export function leftOutNotes({ t }: ChartContext, parts: readonly { totals: Totals }[]): string[] {
+  const count = sum(parts, ({ totals }) => totals.unconverted);
+  return count > 0 ? [t('charts.leftOut', { count })] : [];
+}
+
+/** "Minimum 72.3 kg, maximum 73.9 kg, latest 72.4 kg". */
+export function extremesOf(context: ChartContext, tracker: Tracker, buckets: readonly Bucket[]): string {
+  const values = buckets.flatMap(({ value }) => value ?? []);
+  if (values.length === 0) return context.t('charts.noEntry');
+  const [min, max, latest] = [Math.min(...values), Math.max(...values), values[values.length - 1]].map((value) =>
+    describeAggregate(context, tracker, value),
+  );
+  return context.t('charts.extremes', { min, max, latest });
+}
+
+/** What a screen reader says of a chart: whose it is, its period, what it shows and its small print. */
+export function spokenSummary(context: ChartContext, { gist, notes }: ChartModel): string {
+  const { t, trackers, type, calendar, period, shift } = context;
+  const name = trackers.map((tracker) => tracker.name).join(', ') || t('charts.allTrackers');
+  const heading = t(`charts.spoken.${type}`, { name, period: describePeriod(context, calendar, period, shift) });
+  return `${[heading, gist, ...notes.map(capitalised)].join('. ')}.`;
+}
+
+export const readingText = ({ label, values, remark }: Reading): string =>
+  [label, ...values, ...(remark ? [remark] : [])].join(' · ');
