@@ -1,1 +1,1 @@
-export {};
+export { ChartsScreen } from './charts-screen';

@@ -14,13 +14,16 @@ export function readingAt({ spots, rule }: Drawing, at: Position): number | null
   return nearest < 0 ? null : nearest;
 }
 
-/** Where a key takes the cursor, or null for a key that isn't the chart's. The first arrow shows the last reading. */
+/**
+ * Where a key takes the cursor, or null for a key that isn't the chart's. The first step shows the last reading.
+ * "Previous" and "Next" are a screen reader's swipes.
+ */
 export function readingAfterKey({ spots, keySteps }: Drawing, from: number | null, key: string): number | null {
   const last = spots.length - 1;
   if (last < 0) return null;
   if (key === 'Home' || key === 'End') return key === 'Home' ? 0 : last;
   const { across = 1, down = 0 } = keySteps ?? {};
-  const step = { ArrowLeft: -across, ArrowRight: across, ArrowUp: -down, ArrowDown: down }[key];
+  const step = { ArrowLeft: -across, ArrowRight: across, ArrowUp: -down, ArrowDown: down, Previous: -1, Next: 1 }[key];
   if (!step) return null;
   return from === null ? last : Math.max(0, Math.min(from + step, last));
 }

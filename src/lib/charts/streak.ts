@@ -122,7 +122,7 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
     reading(index) {
       const { length: count, ...days } = runs[index];
       const remark = days.from === goingFrom ? t('charts.soFar') : undefined;
-      return { label: daysName(context, days), values: [length(count)], remark, range: days };
+      return { label: daysName(context, days), values: [length(count)], remark, range: context.trackers[0] && days };
     },
     draw: (size) => drawRuns(context, data, runs, size),
   };

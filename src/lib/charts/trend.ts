@@ -1,5 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
+import { describeGoal } from '@/lib/describe-tracker';
 import type { Goal } from '@/lib/records';
 import { goalOf, meetsGoal } from '@/lib/stats/goals';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
@@ -58,7 +59,7 @@ export function trendModel(context: ChartContext, { timeline, buckets, compared 
 
   const goal = goalOf(catalog, tracker);
   const goals = goal ? goalsOver(tracker, goal, timeline) : undefined;
-  const goalText = goal && t(`charts.goal.${goal.per}`, { value: describeAggregate(context, tracker, goal.value), bound: t(`charts.goal.${goal.direction}`) });
+  const goalText = goal && t('charts.goal.line', { goal: describeGoal(context, tracker) ?? '' });
   const met = goal?.per === span ? buckets.map(({ value }) => meetsGoal(goal, value)) : undefined;
 
   const categories = categoriesOf(context, tracker, buckets);

@@ -6,14 +6,14 @@ import { streakBasesFor, type StreakBasis } from '@/lib/stats/streaks';
 export const CHART_TYPES = ['trend', 'streak', 'comparison', 'distribution', 'heatmap', 'map'] as const;
 export type ChartType = (typeof CHART_TYPES)[number];
 
-export const CHART_ICONS: Record<ChartType, IconName> = {
+export const CHART_ICONS = {
   trend: 'trending-up',
   streak: 'flame',
   comparison: 'git-compare',
   distribution: 'podium',
   heatmap: 'calendar',
   map: 'map',
-};
+} as const satisfies Record<ChartType, IconName>;
 
 const BEST_TYPE: Partial<Record<Tracker['kind'], ChartType>> = {
   yesno: 'streak',

@@ -104,13 +104,16 @@ export function extremesOf(context: ChartContext, tracker: Tracker, buckets: rea
   return context.t('charts.extremes', { min, max, latest });
 }
 
-/** What a screen reader says of a chart: whose it is, its period, what it shows and its small print. */
-export function spokenSummary(context: ChartContext, { gist, notes }: ChartModel): string {
+/** "Trend of Weight, October 2026". */
+export function chartName(context: ChartContext): string {
   const { t, trackers, type, calendar, period, shift } = context;
-  const name = trackers.map((tracker) => tracker.name).join(', ') || t('charts.allTrackers');
-  const heading = t(`charts.spoken.${type}`, { name, period: describePeriod(context, calendar, period, shift) });
-  return `${[heading, gist, ...notes.map(capitalised)].join('. ')}.`;
+  const [name = t('charts.allTrackers'), other = ''] = trackers.map((tracker) => tracker.name);
+  return t(`charts.spoken.${type}`, { name, other, period: describePeriod(context, calendar, period, shift) });
 }
+
+/** What a screen reader says of a chart: whose it is, its period, what it shows and its small print. */
+export const spokenSummary = (context: ChartContext, { gist, notes }: ChartModel): string =>
+  `${[chartName(context), gist, ...notes.map(capitalised)].join('. ')}.`;
 
 export const readingText = ({ label, values, remark }: Reading): string =>
   [label, ...values, ...(remark ? [remark] : [])].join(' · ');

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/ui/figure';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { openTracker } from '@/context/open-tracker';
+import type { ChartContext, ChartModel, Reading, Size } from '@/lib/charts/model';
+import { chartName, spokenSummary } from '@/lib/charts/words';
+
+import { ChartTable } from './chart-table';
+import { Cursor } from './cursor';
+import { Legend } from './legend';
+import { Plot } from './plot';
+
+interface ChartBodyProps extends Size {
+  context: ChartContext;
+  model: ChartModel;
+  still: boolean;
+  asTable: boolean;
+  onToggleTable(): void;
+}
+
+const TABLE_ROWS = { card: 4, page: 31 };
+
+function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & { compact: boolean }): ReactNode {
+  return (
+    <Row wrap style={styles.figures}>
+      {figures.map(({ label, parts }, index) => (
+        <Column key={label} accessible>
+          <Text variant="fine">{label}</Text>
+          <Figure parts={parts} variant={compact ? 'subheading' : index === 0 ? 'heading' : 'title'} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+/** Any chart model, as a plot or as a table, with its legend and small print. */
+export function ChartBody({ context, model, width, height, still, asTable, onToggleTable }: ChartBodyProps): ReactNode {
+  const { t, trackers, compact, view } = context;
+  const drawing = model.draw({ width, height });
+  const name = chartName(context);
+
+  const open = (reading?: Reading): void => {
+    const id = reading?.trackerId ?? trackers[0]?.id;
+    if (id && (reading?.range || compact)) openTracker(id, reading?.range);
+  };
+
+  return (
+    <Column gap={compact ? 'sm' : 'md'}>
+      {model.figures && <Figures figures={model.figures} compact={compact} />}
+      {model.finding !== undefined && (
+        <Text variant="small" tone="supporting">
+          {model.finding}
+        </Text>
+      )}
+      {asTable ? (
+        <ChartTable key={name + view} model={model} label={name} pageSize={compact ? TABLE_ROWS.card : TABLE_ROWS.page} onOpen={open} />
+      ) : (
+        <View style={{ height: drawing.height }}>
+          {/* Out of the flow, so that a drawing never holds a shrinking window open. */}
+          <View style={StyleSheet.absoluteFill}>
+            <Plot drawing={drawing} width={width} />
+          </View>
+          {!still && (
+            <Cursor key={name + view} model={model} drawing={drawing} summary={spokenSummary(context, model)} width={width} opensOnTap={compact} onOpen={open} />
+          )}
+        </View>
+      )}
+      <Row gap="sm">
+        <Column fill gap="xs">
+          {model.legend.length > 0 && !asTable && <Legend items={model.legend} />}
+          <Text variant="fine">{model.notes.join(' · ')}</Text>
+        </Column>
+        {!still && (
+          <IconButton
+            icon={asTable ? 'stats-chart-outline' : 'list-outline'}
+            label={t(asTable ? 'charts.table.hide' : 'charts.table.show')}
+            onPress={onToggleTable}
+            style={styles.toggle}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', columnGap: SPACE.xxl, rowGap: SPACE.sm },
+  toggle: { margin: -SPACE.sm, marginLeft: 0 },
+});

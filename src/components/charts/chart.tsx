@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { deferred } from '@/components/startup/deferred';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
+import { Skeleton } from '@/components/ui/skeleton';
+import { useInPicture } from '@/context/pictures';
+import { loadChart } from '@/db/repos/charts';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { chartModel } from '@/lib/charts';
+import type { ChartRequest } from '@/lib/charts/model';
+import { CHART_ICONS, viewsFor, type ChartType, type ChartView } from '@/lib/charts/types';
+import { rangeOf, type Period } from '@/lib/time/periods';
+
+import { ChartBody } from './chart-body';
+import { useWidth } from './use-width';
+
+const PlaceMap = deferred('PlaceMap');
+
+interface ChartProps {
+  type: ChartType;
+  /** Two for a comparison. A streak or a map of none is that of all trackers. */
+  trackers: readonly Tracker[];
+  period: Period;
+  shift?: number;
+  view?: ChartView;
+  /** For a card. */
+  compact?: boolean;
+  /** Of the plot, without its legend. */
+  height?: number;
+  /** A picture, with no controls. */
+  still?: boolean;
+}
+
+const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
+
+type Lack = 'ever' | 'period' | 'streak' | 'pairs' | 'second';
+
+function NothingToChart({ type, lack, height }: { type: ChartType; lack: Lack; height: number }): ReactNode {
+  const t = useT();
+  return (
+    <View style={[styles.nothing, { minHeight: height }]}>
+      <EmptyState compact icon={`${CHART_ICONS[type]}-outline`} title={t(`charts.empty.${lack}.title`)} text={t(`charts.empty.${lack}.text`)} />
+    </View>
+  );
+}
+
+function lackOf({ type, view, period }: ChartRequest): Lack {
+  if (type === 'streak') return 'streak';
+  if (view === 'sameDay' || view === 'nextDay') return 'pairs';
+  return period === 'all' ? 'ever' : 'period';
+}
+
+function LiveChart({ request, height, still }: { request: ChartRequest; height: number; still: boolean }): ReactNode {
+  const wording = useWording();
+  const theme = useTheme();
+  const [width, measured] = useWidth();
+  const [asTable, setAsTable] = useState(false);
+  const live = useLive(loadChart, [request], { trackers: request.trackers.length > 0 ? request.trackers : 'all' });
+  // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
+  const context = { ...(live.last?.args[0] ?? request), ...wording, theme };
+  const model = live.last && chartModel(context, live.last.data);
+
+  return (
+    <View {...measured}>
+      <Loaded live={{ ...live, data: width > 0 ? model : undefined }} loading={<Skeleton height={height} />}>
+        {(drawable) =>
+          drawable ? (
+            <ChartBody context={context} model={drawable} width={width} height={height} still={still} asTable={asTable} onToggleTable={() => setAsTable(!asTable)} />
+          ) : (
+            <NothingToChart type={context.type} lack={lackOf(context)} height={height} />
+          )
+        }
+      </Loaded>
+    </View>
+  );
+}
+
+/** Any of the six charts, live, without a card or a title. */
+export function Chart({ type, trackers, period, shift = 0, view, compact = false, height, still = false }: ChartProps): ReactNode {
+  const calendar = useCalendar();
+  const { catalog } = useWording();
+  const { wide } = useLayout();
+  const inPicture = useInPicture();
+  const plotHeight = height ?? (compact ? HEIGHTS.card : wide ? HEIGHTS.wide : HEIGHTS.narrow);
+
+  if (type === 'map') {
+    return <PlaceMap trackers={trackers} range={rangeOf(period, calendar.today, calendar.weekStart, shift)} height={plotHeight} />;
+  }
+  const needed = type === 'comparison' ? 2 : 1;
+  if (type !== 'streak' && trackers.length < needed) {
+    return <NothingToChart type={type} lack={needed === 2 ? 'second' : 'ever'} height={plotHeight} />;
+  }
+  const request = {
+    type,
+    view: view ?? viewsFor(catalog, type, trackers[0]).at(0),
+    trackers: trackers.slice(0, needed),
+    period,
+    shift,
+    calendar,
+    compact,
+  };
+  return <LiveChart request={request} height={plotHeight} still={still || inPicture} />;
+}
+
+const styles = StyleSheet.create({ nothing: { justifyContent: 'center' } });

@@ -1,0 +1,149 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ShareButton } from '@/components/share/share-button';
+import { PeriodFigures } from '@/components/trackers/period-figures';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { Segmented } from '@/components/ui/segmented';
+import { Row } from '@/components/ui/stack';
+import { SPACE } from '@/constants/tokens';
+import { openNewTracker } from '@/context/navigation';
+import { pictureHandlers, type Picture } from '@/context/pictures';
+import { setPreference, SHOW_HIDDEN } from '@/context/preferences';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useScreenSubject } from '@/hooks/use-screen-subject';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
+import { describePeriod } from '@/lib/charts/period-words';
+import { rangeOf } from '@/lib/time/periods';
+
+import { Chart } from './chart';
+import { PeriodBar } from './period-bar';
+import { TrackerSelect } from './tracker-select';
+import { TypePicker } from './type-picker';
+import { useChartChoice } from './use-chart-choice';
+
+const PAGE_WIDTH = 1160;
+/** The plot takes the window's height less what stands around it, within limits. */
+const PLOT = { least: 250, most: 520, inPicture: 320, around: { wide: 480, narrow: 600 } };
+
+function NoTrackers(): ReactNode {
+  const { t, catalog } = useWording();
+  const lack = catalog.trackers.length > 0 ? 'hidden' : 'trackers';
+  return (
+    <EmptyState icon="stats-chart-outline" title={t(`charts.empty.${lack}.title`)} text={t(`charts.empty.${lack}.text`)}>
+      {lack === 'hidden' ? (
+        <Button kind="main" label={t('common.places.showHidden')} onPress={() => setPreference(SHOW_HIDDEN, true)} />
+      ) : (
+        <Button kind="main" icon="add" label={t('common.newTracker')} onPress={() => openNewTracker(catalog)} />
+      )}
+    </EmptyState>
+  );
+}
+
+function ChartHeader({ choice, onChange }: { choice: ChartChoice; onChange(change: ChartParams): void }): ReactNode {
+  const t = useT();
+  const { wide } = useLayout();
+  const { type, view, views, offered, tracker, versus } = choice;
+  return (
+    <Row wrap gap="sm" style={styles.header}>
+      <Row wrap style={styles.trackers}>
+        <TrackerSelect
+          label={t('charts.choose.tracker')}
+          trackers={offered}
+          offersAll={suitsAllTrackers(type)}
+          value={tracker}
+          // Each tracker has a streak of its own that suits it best.
+          onChange={(id) => onChange({ tracker: id, ...(type === 'streak' && { view: undefined }) })}
+        />
+        {type === 'comparison' && versus && (
+          <>
+            <IconButton icon="swap-horizontal" label={t('charts.choose.swap')} onPress={() => onChange({ tracker: versus.id, versus: tracker?.id })} />
+            <TrackerSelect
+              label={t('charts.choose.versus')}
+              trackers={offered.filter((other) => other !== tracker)}
+              value={versus}
+              onChange={(id) => onChange({ versus: id })}
+            />
+          </>
+        )}
+      </Row>
+      {views.length > 1 && (
+        <Segmented
+          label={t('charts.choose.view')}
+          choices={views.map((value) => ({ value, label: t(`charts.views.${value}`) }))}
+          value={view}
+          onChange={(next) => onChange({ view: next })}
+          style={!wide && styles.wholeRow}
+        />
+      )}
+    </Row>
+  );
+}
+
+function chartedTrackers({ type, tracker, versus, offered }: ChartChoice): Tracker[] {
+  if (!tracker) return type === 'map' ? offered : [];
+  return type === 'comparison' && versus ? [tracker, versus] : [tracker];
+}
+
+function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }): ReactNode {
+  const { today, weekStart } = useCalendar();
+  const { type, view, tracker, period, shift } = choice;
+  const hasFigures = type === 'trend' || type === 'distribution' || type === 'heatmap';
+  return (
+    <>
+      {hasFigures && tracker && <PeriodFigures tracker={tracker} range={rangeOf(period, today, weekStart, shift)} />}
+      <Chart type={type} view={view} trackers={chartedTrackers(choice)} period={period} shift={shift} height={height} />
+    </>
+  );
+}
+
+export function ChartsScreen(): ReactNode {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { wide } = useLayout();
+  const window = useWindowDimensions();
+  const [choice, change] = useChartChoice();
+  const { t } = wording;
+  const { type, tracker, period, shift } = choice;
+
+  const isEmpty = choice.offered.length === 0 && type !== 'map';
+  const height = Math.max(PLOT.least, Math.min(window.height - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.most));
+  const picture: Picture = {
+    title: tracker ? chartedTrackers(choice).map(({ name }) => name).join(' · ') : t('charts.allTrackers'),
+    subtitle: `${t(`charts.types.${type}`)} · ${describePeriod(wording, calendar, period, shift)}`,
+    content: <ChosenChart choice={choice} height={PLOT.inPicture} />,
+  };
+  useScreenSubject(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
+
+  return (
+    <Screen isTab title={t('common.places.charts')} maxWidth={PAGE_WIDTH} actions={!isEmpty && <ShareButton picture={picture} />}>
+      {isEmpty ? (
+        <NoTrackers />
+      ) : (
+        <>
+          <TypePicker value={type} onChange={(next) => change({ type: next })} />
+          <Card style={!wide && styles.snug}>
+            <ChartHeader choice={choice} onChange={change} />
+            <PeriodBar period={period} shift={shift} onChange={(next, by) => change({ period: next, shift: String(by) })} />
+            <ChosenChart choice={choice} height={height} />
+          </Card>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+  trackers: { flexShrink: 1, maxWidth: '100%', marginHorizontal: -SPACE.xs },
+  wholeRow: { width: '100%' },
+  snug: { gap: SPACE.sm, paddingTop: SPACE.md },
+});

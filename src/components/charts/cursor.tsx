@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useServices } from '@/context/app';
+import { themedStyles } from '@/hooks/use-theme';
+import type { ChartModel, Drawing, Position, Reading, Spot } from '@/lib/charts/model';
+import { readingAfterKey, readingAt } from '@/lib/charts/seek';
+import { readingText } from '@/lib/charts/words';
+
+import { Readout } from './readout';
+import { ScrubArea } from './scrub-area';
+
+interface CursorProps {
+  model: ChartModel;
+  drawing: Drawing;
+  summary: string;
+  width: number;
+  /** On a card a tap opens the tracker. Elsewhere it places the cursor. */
+  opensOnTap: boolean;
+  onOpen(reading?: Reading): void;
+}
+
+const DOT = 13;
+const RING_GAP = 2.5;
+
+function Highlight({ spot, rule }: { spot: Spot; rule: Drawing['rule'] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {rule && <View style={[styles.rule, { left: spot.x - 0.5, top: rule.top, height: rule.bottom - rule.top }]} />}
+      {spot.boxes?.map(({ x, y, width, height }, index) => (
+        <View key={index} style={[styles.ring, { left: x, top: y, width: width + 2 * RING_GAP, height: height + 2 * RING_GAP, borderRadius: Math.min(height / 4, RADIUS.sm) + RING_GAP }]} />
+      ))}
+      {spot.dots?.map(({ x, y, color }, index) => (
+        <View key={index} style={[styles.dot, { left: x, top: y, backgroundColor: color }]} />
+      ))}
+    </>
+  );
+}
+
+/** Lies over a plot and holds the only state that scrubbing changes, so the plot is never drawn again for it. */
+export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: CursorProps): ReactNode {
+  const { haptics } = useServices();
+  const [place, setPlace] = useState<number | null>(null);
+  const index = place !== null && place < drawing.spots.length ? place : null;
+  const spot = index === null ? undefined : drawing.spots[index];
+  const reading = index === null ? undefined : model.reading(index);
+  const text = reading ? readingText(reading) : '';
+
+  const scrub = (at: Position): void => {
+    const next = readingAt(drawing, at);
+    if (next !== index) haptics('tick');
+    setPlace(next);
+  };
+
+  const tap = (at: Position): void => {
+    if (opensOnTap) onOpen();
+    else if (readingAt(drawing, at) === index) setPlace(null);
+    else scrub(at);
+  };
+
+  const takeKey = (key: string): boolean => {
+    const next = readingAfterKey(drawing, index, key);
+    const dismisses = key === 'Escape' && index !== null;
+    if (next !== null || dismisses) setPlace(next);
+    if (key === 'Enter') onOpen(reading);
+    return next !== null || dismisses || key === 'Enter';
+  };
+
+  return (
+    <>
+      <ScrubArea
+        summary={summary}
+        readingCount={drawing.spots.length}
+        current={index === null ? null : { index, text }}
+        onScrub={scrub}
+        onTap={tap}
+        onKey={takeKey}
+        onOpen={() => onOpen(opensOnTap ? undefined : reading)}
+        onLeave={() => setPlace(null)}
+      />
+      {spot && (
+        <>
+          <Highlight spot={spot} rule={drawing.rule} />
+          <Readout
+            text={text}
+            above={{ x: spot.x, y: drawing.rule ? Math.min(spot.y - 2, SPACE.xxl) : spot.y }}
+            plotWidth={width}
+            onOpen={reading?.range && (() => onOpen(reading))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  rule: { position: 'absolute', pointerEvents: 'none', width: 1, backgroundColor: theme.fieldLine },
+  ring: { position: 'absolute', pointerEvents: 'none', margin: -RING_GAP, borderWidth: 1.5, borderColor: theme.text },
+  dot: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    width: DOT,
+    height: DOT,
+    margin: -DOT / 2,
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: theme.card,
+  },
+}));

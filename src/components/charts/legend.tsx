@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import type { LegendItem } from '@/lib/charts/model';
+import { across, roundedBox } from '@/lib/charts/shapes';
+
+import { Marks } from './marks';
+
+const SIDE = 12;
+const SQUARE = roundedBox({ x: 1, y: 1, width: SIDE - 2, height: SIDE - 2 }, 3);
+const DASHES = across(1, SIDE, SIDE / 2);
+
+export function Legend({ items }: { items: readonly LegendItem[] }): ReactNode {
+  return (
+    <Row wrap style={styles.legend}>
+      {items.map(({ label, paint }, index) => (
+        <Row key={index} gap="xs" style={styles.item}>
+          <Svg width={SIDE} height={SIDE} aria-hidden style={styles.swatch}>
+            <Marks marks={[{ ...paint, d: paint.strokeDasharray ? DASHES : SQUARE }]} />
+          </Svg>
+          <Text variant="fine" tone="supporting" numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: SPACE.md, rowGap: SPACE.xs },
+  item: { maxWidth: '100%' },
+  swatch: { flexShrink: 0 },
+  label: { flexShrink: 1 },
+});

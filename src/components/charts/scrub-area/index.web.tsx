@@ -1,0 +1,85 @@
+import { useRef, useState, type CSSProperties, type KeyboardEvent, type MouseEvent, type PointerEvent, type ReactNode } from 'react';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import type { Position } from '@/lib/charts/model';
+
+import { SCRUB_SLOP, type ScrubAreaProps } from './types';
+
+// The browser keeps upright drags for scrolling, and cancels the pointer when it takes one.
+const AREA: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  touchAction: 'pan-y pinch-zoom',
+  userSelect: 'none',
+  borderRadius: RADIUS.xs,
+  outlineOffset: SPACE.xs,
+};
+
+// A mouse opens entries with a click anywhere, so it passes over the readout that a finger would press.
+const HOVERED_AREA: CSSProperties = { ...AREA, zIndex: 1 };
+
+function positionOf({ currentTarget, clientX, clientY }: MouseEvent): Position {
+  const { left, top } = currentTarget.getBoundingClientRect();
+  return { x: clientX - left, y: clientY - top };
+}
+
+export function ScrubArea({ summary, readingCount, current, onScrub, onTap, onKey, onOpen, onLeave }: ScrubAreaProps): ReactNode {
+  const t = useT();
+  const [isHovered, setHovered] = useState(false);
+  const finger = useRef<{ startX: number; isScrubbing: boolean } | null>(null);
+
+  const press = ({ pointerType, clientX }: PointerEvent): void => {
+    finger.current = pointerType === 'mouse' ? null : { startX: clientX, isScrubbing: false };
+  };
+
+  const move = (event: PointerEvent<HTMLElement>): void => {
+    const touch = event.pointerType === 'mouse' ? null : finger.current;
+    if (touch && !touch.isScrubbing) {
+      if (Math.abs(event.clientX - touch.startX) < SCRUB_SLOP) return;
+      touch.isScrubbing = true;
+      // The reading stays when the finger lifts, until focus moves on.
+      event.currentTarget.focus({ preventScroll: true, focusVisible: false });
+    }
+    onScrub(positionOf(event));
+  };
+
+  const leave = (): void => {
+    if (isHovered) onLeave();
+    setHovered(false);
+  };
+
+  const click = (event: MouseEvent): void => {
+    event.stopPropagation();
+    if (!finger.current) onOpen();
+    else if (!finger.current.isScrubbing) onTap(positionOf(event));
+  };
+
+  const key = (event: KeyboardEvent): void => {
+    if (event.altKey || event.ctrlKey || event.metaKey || !onKey(event.key)) return;
+    event.preventDefault();
+    event.stopPropagation();
+  };
+
+  return (
+    <div
+      role="slider"
+      tabIndex={0}
+      aria-roledescription={t('charts.chart')}
+      aria-label={summary}
+      aria-valuemin={0}
+      aria-valuemax={readingCount}
+      aria-valuenow={current ? current.index + 1 : 0}
+      aria-valuetext={current?.text ?? t('charts.keysHint')}
+      onPointerDown={press}
+      onPointerMove={move}
+      onPointerCancel={onLeave}
+      onPointerEnter={({ pointerType }) => setHovered(pointerType === 'mouse')}
+      onPointerLeave={leave}
+      onClick={click}
+      onKeyDown={key}
+      onBlur={({ currentTarget, relatedTarget }) => !currentTarget.parentElement?.contains(relatedTarget) && onLeave()}
+      style={isHovered ? HOVERED_AREA : AREA}
+    />
+  );
+}

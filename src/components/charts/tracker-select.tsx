@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Picker, type PickerChoice } from '@/components/ui/picker';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+import { ALL_TRACKERS } from '@/lib/charts/choice';
+
+interface TrackerSelectProps {
+  label: string;
+  trackers: readonly Tracker[];
+  offersAll?: boolean;
+  /** Undefined for all trackers. */
+  value: Tracker | undefined;
+  onChange(id: string): void;
+}
+
+/** A chart's title, which opens the list of trackers. */
+export function TrackerSelect({ label, trackers, offersAll, value, onChange }: TrackerSelectProps): ReactNode {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  const all: PickerChoice<string> = { value: ALL_TRACKERS, label: t('charts.allTrackers'), icon: 'apps' };
+  const each = trackers.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, color }));
+  const chosen = each.find((choice) => choice.value === value?.id) ?? all;
+  return (
+    <>
+      <Touchable label={`${label}: ${chosen.label}`} aria-haspopup="dialog" onPress={() => setOpen(true)} style={styles.button}>
+        <IconTile icon={chosen.icon!} color={chosen.color} size={34} />
+        <Text variant="subheading" numberOfLines={2} style={styles.name}>
+          {chosen.label}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      {open && (
+        <Picker title={label} choices={offersAll ? [all, ...each] : each} value={chosen.value} onPick={onChange} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+    minHeight: THUMB,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/ui/icon';
+import { RadioGroup, radioProps } from '@/components/ui/radio-group';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { CHART_ICONS, CHART_TYPES, type ChartType } from '@/lib/charts/types';
+
+export function TypePicker({ value, onChange }: { value: ChartType; onChange(type: ChartType): void }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const theme = useTheme();
+  const { wide } = useLayout();
+  return (
+    <RadioGroup label={t('charts.choose.type')} style={styles.tiles}>
+      {CHART_TYPES.map((type, index) => (
+        <Touchable
+          key={type}
+          label={t(`charts.types.${type}`)}
+          {...radioProps(index, CHART_TYPES.indexOf(value))}
+          onPress={() => onChange(type)}
+          style={[styles.tile, wide ? styles.inOneRow : styles.inTwoRows, type === value && styles.chosen]}
+        >
+          <Icon name={CHART_ICONS[type]} size={18} color={type === value ? theme.tint.text : theme.faint} />
+          <Text variant="label" tone={type === value ? 'tint' : 'supporting'} center>
+            {t(`charts.types.${type}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </RadioGroup>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tile: {
+    flexGrow: 1,
+    minHeight: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+  inOneRow: { flexDirection: 'row', gap: SPACE.sm },
+  inTwoRows: { flexBasis: '30%' },
+  chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
+}));

@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+
+import { PERIOD, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useStable } from '@/hooks/use-stable';
+import { chooseChart, paramsOf, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
+
+const LAST_CHART: Preference<ChartParams> = { name: 'lastChart', initial: {} };
+
+/** The Charts tab's choice. It lives in the address, and an address without one shows the last. */
+export function useChartChoice(): [ChartChoice, (change: ChartParams) => void] {
+  const catalog = useCatalog();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const usualPeriod = usePreference(PERIOD);
+  const remembered = usePreference(LAST_CHART);
+  const { type, view, tracker, versus, period, shift } = useLocalSearchParams<ChartParams>();
+  const linked = useStable({ type, view, tracker, versus, period });
+  const isLinked = Object.values(linked).some(Boolean);
+
+  useEffect(() => {
+    if (isLinked) setPreference(LAST_CHART, linked);
+  }, [isLinked, linked]);
+
+  const choose = (params: ChartParams): ChartChoice => chooseChart(catalog, params, { showHidden, usualPeriod });
+  const choice = choose({ ...(isLinked ? linked : remembered), shift });
+  return [choice, (change) => router.setParams(paramsOf(choose({ ...paramsOf(choice), ...change })))];
+}
