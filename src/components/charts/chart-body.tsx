@@ -58,7 +58,13 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
         </Text>
       )}
       {asTable ? (
-        <ChartTable key={name + view} model={model} label={name} pageSize={compact ? TABLE_ROWS.card : TABLE_ROWS.page} onOpen={open} />
+        <ChartTable
+          key={name + view}
+          model={model}
+          label={name}
+          pageSize={compact ? TABLE_ROWS.card : TABLE_ROWS.page}
+          onOpen={open}
+        />
       ) : (
         <View style={{ height: drawing.height }}>
           {/* Out of the flow, so that a drawing never holds a shrinking window open. */}
@@ -66,7 +72,15 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
             <Plot drawing={drawing} width={width} />
           </View>
           {!still && (
-            <Cursor key={name + view} model={model} drawing={drawing} summary={spokenSummary(context, model)} width={width} opensOnTap={compact} onOpen={open} />
+            <Cursor
+              key={name + view}
+              model={model}
+              drawing={drawing}
+              summary={spokenSummary(context, model)}
+              width={width}
+              opensOnTap={compact}
+              onOpen={open}
+            />
           )}
         </View>
       )}

@@ -19,7 +19,11 @@ interface ChartTableProps {
   onOpen(reading: Reading): void;
 }
 
-function TableRow({ reading, columns, onOpen }: { reading: Reading; columns: number } & Pick<ChartTableProps, 'onOpen'>): ReactNode {
+function TableRow({
+  reading,
+  columns,
+  onOpen,
+}: { reading: Reading; columns: number } & Pick<ChartTableProps, 'onOpen'>): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { dense } = useLayout();
@@ -34,7 +38,13 @@ function TableRow({ reading, columns, onOpen }: { reading: Reading; columns: num
     <Row role="row" gap="sm" style={[styles.row, height]}>
       <View role="rowheader" style={styles.first}>
         {reading.range ? (
-          <Touchable label={null} role="link" accessibilityHint={t('charts.opensEntries')} onPress={() => onOpen(reading)} style={[styles.link, height]}>
+          <Touchable
+            label={null}
+            role="link"
+            accessibilityHint={t('charts.opensEntries')}
+            onPress={() => onOpen(reading)}
+            style={[styles.link, height]}
+          >
             {name}
           </Touchable>
         ) : (
@@ -63,7 +73,14 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
       <View role="table" aria-label={label}>
         <Row role="row" gap="sm" style={[styles.row, styles.short]}>
           {model.columns.map((column, index) => (
-            <Text key={index} role="columnheader" variant="caps" fill numberOfLines={2} style={index ? styles.number : styles.first}>
+            <Text
+              key={index}
+              role="columnheader"
+              variant="caps"
+              fill
+              numberOfLines={2}
+              style={index ? styles.number : styles.first}
+            >
               {column}
             </Text>
           ))}
@@ -74,11 +91,21 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
       </View>
       {pages > 1 && (
         <Row gap="sm" style={styles.pager}>
-          <IconButton icon="chevron-back" label={t('charts.table.previous')} disabled={page === 0} onPress={() => setPage(page - 1)} />
+          <IconButton
+            icon="chevron-back"
+            label={t('charts.table.previous')}
+            disabled={page === 0}
+            onPress={() => setPage(page - 1)}
+          />
           <Text variant="fine" tabular aria-live="polite">
             {t('charts.table.rows', { from: start + 1, to: end, total: model.readingCount })}
           </Text>
-          <IconButton icon="chevron-forward" label={t('charts.table.next')} disabled={page === pages - 1} onPress={() => setPage(page + 1)} />
+          <IconButton
+            icon="chevron-forward"
+            label={t('charts.table.next')}
+            disabled={page === pages - 1}
+            onPress={() => setPage(page + 1)}
+          />
         </Row>
       )}
     </Column>

@@ -47,7 +47,12 @@ function NothingToChart({ type, lack, height }: { type: ChartType; lack: Lack; h
   const t = useT();
   return (
     <View style={[styles.nothing, { minHeight: height }]}>
-      <EmptyState compact icon={`${CHART_ICONS[type]}-outline`} title={t(`charts.empty.${lack}.title`)} text={t(`charts.empty.${lack}.text`)} />
+      <EmptyState
+        compact
+        icon={`${CHART_ICONS[type]}-outline`}
+        title={t(`charts.empty.${lack}.title`)}
+        text={t(`charts.empty.${lack}.text`)}
+      />
     </View>
   );
 }
@@ -73,7 +78,15 @@ function LiveChart({ request, height, still }: { request: ChartRequest; height: 
       <Loaded live={{ ...live, data: width > 0 ? model : undefined }} loading={<Skeleton height={height} />}>
         {(drawable) =>
           drawable ? (
-            <ChartBody context={context} model={drawable} width={width} height={height} still={still} asTable={asTable} onToggleTable={() => setAsTable(!asTable)} />
+            <ChartBody
+              context={context}
+              model={drawable}
+              width={width}
+              height={height}
+              still={still}
+              asTable={asTable}
+              onToggleTable={() => setAsTable(!asTable)}
+            />
           ) : (
             <NothingToChart type={context.type} lack={lackOf(context)} height={height} />
           )
@@ -84,7 +97,16 @@ function LiveChart({ request, height, still }: { request: ChartRequest; height: 
 }
 
 /** Any of the six charts, live, without a card or a title. */
-export function Chart({ type, trackers, period, shift = 0, view, compact = false, height, still = false }: ChartProps): ReactNode {
+export function Chart({
+  type,
+  trackers,
+  period,
+  shift = 0,
+  view,
+  compact = false,
+  height,
+  still = false,
+}: ChartProps): ReactNode {
   const calendar = useCalendar();
   const { catalog } = useWording();
   const { wide } = useLayout();
@@ -92,7 +114,13 @@ export function Chart({ type, trackers, period, shift = 0, view, compact = false
   const plotHeight = height ?? (compact ? HEIGHTS.card : wide ? HEIGHTS.wide : HEIGHTS.narrow);
 
   if (type === 'map') {
-    return <PlaceMap trackers={trackers} range={rangeOf(period, calendar.today, calendar.weekStart, shift)} height={plotHeight} />;
+    return (
+      <PlaceMap
+        trackers={trackers}
+        range={rangeOf(period, calendar.today, calendar.weekStart, shift)}
+        height={plotHeight}
+      />
+    );
   }
   const needed = type === 'comparison' ? 2 : 1;
   if (type !== 'streak' && trackers.length < needed) {

@@ -38,7 +38,11 @@ function NoTrackers(): ReactNode {
   const { t, catalog } = useWording();
   const lack = catalog.trackers.length > 0 ? 'hidden' : 'trackers';
   return (
-    <EmptyState icon="stats-chart-outline" title={t(`charts.empty.${lack}.title`)} text={t(`charts.empty.${lack}.text`)}>
+    <EmptyState
+      icon="stats-chart-outline"
+      title={t(`charts.empty.${lack}.title`)}
+      text={t(`charts.empty.${lack}.text`)}
+    >
       {lack === 'hidden' ? (
         <Button kind="main" label={t('common.places.showHidden')} onPress={() => setPreference(SHOW_HIDDEN, true)} />
       ) : (
@@ -65,7 +69,11 @@ function ChartHeader({ choice, onChange }: { choice: ChartChoice; onChange(chang
         />
         {type === 'comparison' && versus && (
           <>
-            <IconButton icon="swap-horizontal" label={t('charts.choose.swap')} onPress={() => onChange({ tracker: versus.id, versus: tracker?.id })} />
+            <IconButton
+              icon="swap-horizontal"
+              label={t('charts.choose.swap')}
+              onPress={() => onChange({ tracker: versus.id, versus: tracker?.id })}
+            />
             <TrackerSelect
               label={t('charts.choose.versus')}
               trackers={offered.filter((other) => other !== tracker)}
@@ -117,14 +125,23 @@ export function ChartsScreen(): ReactNode {
   const isEmpty = choice.offered.length === 0 && type !== 'map';
   const height = Math.max(PLOT.least, Math.min(window.height - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.most));
   const picture: Picture = {
-    title: tracker ? chartedTrackers(choice).map(({ name }) => name).join(' · ') : t('charts.allTrackers'),
+    title: tracker
+      ? chartedTrackers(choice)
+          .map(({ name }) => name)
+          .join(' · ')
+      : t('charts.allTrackers'),
     subtitle: `${t(`charts.types.${type}`)} · ${describePeriod(wording, calendar, period, shift)}`,
     content: <ChosenChart choice={choice} height={PLOT.inPicture} />,
   };
   useScreenSubject(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
 
   return (
-    <Screen isTab title={t('common.places.charts')} maxWidth={PAGE_WIDTH} actions={!isEmpty && <ShareButton picture={picture} />}>
+    <Screen
+      isTab
+      title={t('common.places.charts')}
+      maxWidth={PAGE_WIDTH}
+      actions={!isEmpty && <ShareButton picture={picture} />}
+    >
       {isEmpty ? (
         <NoTrackers />
       ) : (
@@ -132,7 +149,11 @@ export function ChartsScreen(): ReactNode {
           <TypePicker value={type} onChange={(next) => change({ type: next })} />
           <Card style={!wide && styles.snug}>
             <ChartHeader choice={choice} onChange={change} />
-            <PeriodBar period={period} shift={shift} onChange={(next, by) => change({ period: next, shift: String(by) })} />
+            <PeriodBar
+              period={period}
+              shift={shift}
+              onChange={(next, by) => change({ period: next, shift: String(by) })}
+            />
             <ChosenChart choice={choice} height={height} />
           </Card>
         </>

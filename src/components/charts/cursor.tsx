@@ -30,7 +30,19 @@ function Highlight({ spot, rule }: { spot: Spot; rule: Drawing['rule'] }): React
     <>
       {rule && <View style={[styles.rule, { left: spot.x - 0.5, top: rule.top, height: rule.bottom - rule.top }]} />}
       {spot.boxes?.map(({ x, y, width, height }, index) => (
-        <View key={index} style={[styles.ring, { left: x, top: y, width: width + 2 * RING_GAP, height: height + 2 * RING_GAP, borderRadius: Math.min(height / 4, RADIUS.sm) + RING_GAP }]} />
+        <View
+          key={index}
+          style={[
+            styles.ring,
+            {
+              left: x,
+              top: y,
+              width: width + 2 * RING_GAP,
+              height: height + 2 * RING_GAP,
+              borderRadius: Math.min(height / 4, RADIUS.sm) + RING_GAP,
+            },
+          ]}
+        />
       ))}
       {spot.dots?.map(({ x, y, color }, index) => (
         <View key={index} style={[styles.dot, { left: x, top: y, backgroundColor: color }]} />

@@ -34,7 +34,12 @@ export function Readout({ text, above: { x, y }, plotWidth, onOpen }: ReadoutPro
   return (
     <View style={[styles.place, side, { top: y - THUMB, maxWidth: plotWidth }]}>
       {onOpen ? (
-        <Touchable label={t('charts.openEntries', { reading: text })} tabIndex={-1} onPress={onOpen} style={styles.target}>
+        <Touchable
+          label={t('charts.openEntries', { reading: text })}
+          tabIndex={-1}
+          onPress={onOpen}
+          style={styles.target}
+        >
           {pill}
         </Touchable>
       ) : (
@@ -45,7 +50,13 @@ export function Readout({ text, above: { x, y }, plotWidth, onOpen }: ReadoutPro
 }
 
 const useStyles = themedStyles((theme) => ({
-  place: { position: 'absolute', height: THUMB, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  place: {
+    position: 'absolute',
+    height: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   target: { height: THUMB, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',

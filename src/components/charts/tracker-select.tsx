@@ -29,7 +29,12 @@ export function TrackerSelect({ label, trackers, offersAll, value, onChange }: T
   const chosen = each.find((choice) => choice.value === value?.id) ?? all;
   return (
     <>
-      <Touchable label={`${label}: ${chosen.label}`} aria-haspopup="dialog" onPress={() => setOpen(true)} style={styles.button}>
+      <Touchable
+        label={`${label}: ${chosen.label}`}
+        aria-haspopup="dialog"
+        onPress={() => setOpen(true)}
+        style={styles.button}
+      >
         <IconTile icon={chosen.icon!} color={chosen.color} size={34} />
         <Text variant="subheading" numberOfLines={2} style={styles.name}>
           {chosen.label}
@@ -37,7 +42,13 @@ export function TrackerSelect({ label, trackers, offersAll, value, onChange }: T
         <Icon name="chevron-down" size={16} />
       </Touchable>
       {open && (
-        <Picker title={label} choices={offersAll ? [all, ...each] : each} value={chosen.value} onPick={onChange} onClose={() => setOpen(false)} />
+        <Picker
+          title={label}
+          choices={offersAll ? [all, ...each] : each}
+          value={chosen.value}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

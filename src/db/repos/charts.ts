@@ -23,7 +23,12 @@ const BIN_A_STAR: Binning = { start: 0, step: 1, count: 100 };
 const loadEachDay = (reader: Reader, tracker: Tracker, range: DayRange): Promise<Bucket[]> =>
   loadSeries(reader, tracker, splitRange(range, 'day', 0));
 
-async function loadHistogram(reader: Reader, tracker: Tracker, range: DayRange, days: Bucket[]): Promise<Histogram | null> {
+async function loadHistogram(
+  reader: Reader,
+  tracker: Tracker,
+  range: DayRange,
+  days: Bucket[],
+): Promise<Histogram | null> {
   if (!isLoggable(tracker)) return histogramOf(days.flatMap(({ value }) => value ?? []));
   if (tracker.kind !== 'number' && tracker.kind !== 'rating') return null;
   // Each day's least and greatest entries stand in for all of them, which stay in the database.
@@ -73,15 +78,26 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
     }
     const from = rangeOf('year', range.from, 0).from;
     const days = await loadEachDay(reader, tracker, { from, to: range.to });
-    const years = splitRange({ from, to: range.to }, 'year', 0).map((year) => days.slice(year.from - from, year.to - from + 1));
-    return { form: 'heatmap', isCut: false, days: years.filter((year) => year.some(({ value }) => value !== null)).flat() };
+    const years = splitRange({ from, to: range.to }, 'year', 0).map((year) =>
+      days.slice(year.from - from, year.to - from + 1),
+    );
+    return {
+      form: 'heatmap',
+      isCut: false,
+      days: years.filter((year) => year.some(({ value }) => value !== null)).flat(),
+    };
   },
 };
 
 /** All the numbers of one chart. All time runs from the first entry, and is at least a week. */
 export async function loadChart(reader: Reader, request: ChartRequest): Promise<ChartData> {
   const { type, trackers, period, shift, calendar } = request;
-  if (period !== 'all') return LOADERS[type](reader, request, rangeOf(period, calendar.today, calendar.weekStart, shift));
-  const { from, to } = await loadHistoryRange(reader, trackers.length > 0 ? trackers : reader.catalog.trackers.filter(isLoggable), calendar.today);
+  if (period !== 'all')
+    return LOADERS[type](reader, request, rangeOf(period, calendar.today, calendar.weekStart, shift));
+  const { from, to } = await loadHistoryRange(
+    reader,
+    trackers.length > 0 ? trackers : reader.catalog.trackers.filter(isLoggable),
+    calendar.today,
+  );
   return LOADERS[type](reader, request, { from: Math.min(from, to - 6), to });
 }

@@ -64,7 +64,14 @@ export function valueAxis(values: readonly number[], rules: AxisRules, region: R
 
 /** The room that these axes' labels need at the left of a plot. */
 export const axisWidth = (axes: readonly Axis[]): number =>
-  Math.ceil(max(axes.flatMap((axis) => axis.ticks), ({ text }) => textWidth(text)) ?? 0) + TICK_MARGIN + 2;
+  Math.ceil(
+    max(
+      axes.flatMap((axis) => axis.ticks),
+      ({ text }) => textWidth(text),
+    ) ?? 0,
+  ) +
+  TICK_MARGIN +
+  2;
 
 export const uprightScale = ({ low, high }: Axis, plot: Box): ((value: number) => number) =>
   scaleLinear([low, high], [plot.y + plot.height, plot.y]);
@@ -73,7 +80,10 @@ export const uprightScale = ({ low, high }: Axis, plot: Box): ((value: number) =
 export function drawAxis(theme: Theme, axis: Axis, plot: Box): Pick<Drawing, 'marks' | 'labels'> {
   const y = uprightScale(axis, plot);
   const stride = Math.ceil((LEAST_TICK_PITCH * Math.max(1, axis.ticks.length - 1)) / plot.height);
-  const anchor = Math.max(0, axis.ticks.findIndex(({ value }) => value === 0));
+  const anchor = Math.max(
+    0,
+    axis.ticks.findIndex(({ value }) => value === 0),
+  );
   const shown = axis.ticks.filter((_, index) => (index - anchor) % stride === 0);
   return {
     marks: joinMarks(

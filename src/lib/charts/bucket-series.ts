@@ -54,13 +54,20 @@ export function axisRulesFor(tracker: Tracker): AxisRules {
 }
 
 /** Bars for totals and counts, and a line for averages. */
-export function bucketSeries(context: ChartContext, tracker: Tracker, { span }: Timeline, buckets: readonly Bucket[]): Series {
+export function bucketSeries(
+  context: ChartContext,
+  tracker: Tracker,
+  { span }: Timeline,
+  buckets: readonly Bucket[],
+): Series {
   const isAverage = measureOf(tracker) === 'average';
   return {
     shape: isAverage ? 'line' : 'bars',
     color: context.theme.accent(tracker.color).graphic,
     columns: buckets.map((bucket) =>
-      bucket.value === null ? null : { value: bucket.value, partial: partialRemark(context, span, bucket) !== undefined },
+      bucket.value === null
+        ? null
+        : { value: bucket.value, partial: partialRemark(context, span, bucket) !== undefined },
     ),
   };
 }
@@ -81,7 +88,12 @@ export const valuesIn = (...series: Series[]): number[] =>
   series.flatMap(({ columns }) => columns.flatMap((column) => column?.value ?? []));
 
 /** Explains the outlined marks, where there are any. */
-export function partialLegend(context: ChartContext, { span, ranges }: Timeline, series: readonly Series[], color: string): LegendItem[] {
+export function partialLegend(
+  context: ChartContext,
+  { span, ranges }: Timeline,
+  series: readonly Series[],
+  color: string,
+): LegendItem[] {
   const drawn = ranges.filter((_, index) => series.some(({ columns }) => columns[index]?.partial));
   const remarks = new Set(drawn.map((range) => partialRemark(context, span, range)).reverse());
   if (remarks.size === 0) return [];
@@ -90,6 +102,8 @@ export function partialLegend(context: ChartContext, { span, ranges }: Timeline,
 
 /** How many buckets the cursor visits: those up to today's, or to the last with a value. */
 export function stopsOf(today: Day, series: readonly (readonly Bucket[])[]): number {
-  const reached = series[0].map(({ from }, index) => from <= today || series.some((buckets) => buckets[index].value !== null));
+  const reached = series[0].map(
+    ({ from }, index) => from <= today || series.some((buckets) => buckets[index].value !== null),
+  );
   return reached.lastIndexOf(true) + 1;
 }

@@ -27,15 +27,24 @@ const PAGE = { gap: 4, tallestRow: 72, roomForValue: 40 };
 const STRIP = { gutter: 16, widestPitch: 26, gap: 8 };
 
 /** Weeks as rows, like a wall calendar. */
-function pageLayout({ calendar, locale, theme }: ChartContext, cells: readonly Cell[], { width, height }: Size): Layout {
+function pageLayout(
+  { calendar, locale, theme }: ChartContext,
+  cells: readonly Cell[],
+  { width, height }: Size,
+): Layout {
   const start = rangeOf('week', cells[0].day, calendar.weekStart).from;
   const rows = Math.floor((cells[cells.length - 1].day - start) / 7) + 1;
   const across = (width + PAGE.gap) / 7;
   const down = Math.min((height - LABEL_ROW + PAGE.gap) / rows, PAGE.tallestRow);
   const size = { width: across - PAGE.gap, height: down - PAGE.gap };
-  const boxes = cells.map(({ day }) => ({ ...size, x: ((day - start) % 7) * across, y: LABEL_ROW + Math.floor((day - start) / 7) * down }));
+  const boxes = cells.map(({ day }) => ({
+    ...size,
+    x: ((day - start) % 7) * across,
+    y: LABEL_ROW + Math.floor((day - start) / 7) * down,
+  }));
   const texts = cells.map((cell) => cell.text?.() ?? '');
-  const showsValues = size.height >= PAGE.roomForValue && texts.every((text) => textWidth(text, LABEL_SIZE.strong) < size.width - 12);
+  const showsValues =
+    size.height >= PAGE.roomForValue && texts.every((text) => textWidth(text, LABEL_SIZE.strong) < size.width - 12);
 
   const weekdays = range(7).map((column): Label => ({
     text: formatWeekday(calendar.weekStart + column, 'weekdayShort', locale),
@@ -53,20 +62,36 @@ function pageLayout({ calendar, locale, theme }: ChartContext, cells: readonly C
       { text: texts[index], color, x: x + size.width - 8, y: y + size.height - 13, anchor: 'end', strong: true },
     ];
   });
-  return { boxes, labels: [...weekdays, ...dates], height: LABEL_ROW + rows * down - PAGE.gap, keySteps: { across: 1, down: 7 } };
+  return {
+    boxes,
+    labels: [...weekdays, ...dates],
+    height: LABEL_ROW + rows * down - PAGE.gap,
+    keySteps: { across: 1, down: 7 },
+  };
 }
 
 /** Weeks as columns. One year folds into as many bands as give the largest cells, and several get a band each. */
-function stripLayout({ calendar, locale, compact }: ChartContext, cells: readonly Cell[], { width, height }: Size): Layout {
-  const weekOf = (day: Day, first: Day): number => Math.floor((day - rangeOf('week', first, calendar.weekStart).from) / 7);
+function stripLayout(
+  { calendar, locale, compact }: ChartContext,
+  cells: readonly Cell[],
+  { width, height }: Size,
+): Layout {
+  const weekOf = (day: Day, first: Day): number =>
+    Math.floor((day - rangeOf('week', first, calendar.weekStart).from) / 7);
   const weeks = weekOf(cells[cells.length - 1].day, cells[0].day) + 1;
   const byYear = weeks > 54 && !compact;
   const pitchWith = (bands: number): number =>
-    Math.min((width - STRIP.gutter) / Math.ceil(weeks / bands), ((height + STRIP.gap) / bands - LABEL_ROW - STRIP.gap) / 7, STRIP.widestPitch);
+    Math.min(
+      (width - STRIP.gutter) / Math.ceil(weeks / bands),
+      ((height + STRIP.gap) / bands - LABEL_ROW - STRIP.gap) / 7,
+      STRIP.widestPitch,
+    );
   const folds = greatest([1, 2, 3], pitchWith) ?? 1;
   const pitch = byYear ? (width - STRIP.gutter) / 54 : pitchWith(folds);
   const side = pitch - Math.max(1, Math.round(pitch / 7));
-  const bands = groupBy(cells, ({ day }) => (byYear ? isoDate(day).slice(0, 4) : Math.floor(weekOf(day, cells[0].day) / Math.ceil(weeks / folds))));
+  const bands = groupBy(cells, ({ day }) =>
+    byYear ? isoDate(day).slice(0, 4) : Math.floor(weekOf(day, cells[0].day) / Math.ceil(weeks / folds)),
+  );
   const bandHeight = LABEL_ROW + 7 * pitch + STRIP.gap;
 
   const labels: Label[] = [];
@@ -84,7 +109,8 @@ function stripLayout({ calendar, locale, compact }: ChartContext, cells: readonl
         const namesYear = byYear && index === 0;
         const text = formatDay(day, namesYear ? 'year' : 'monthShort', locale);
         freeFrom = x + textWidth(text, LABEL_SIZE.strong) + 2;
-        if (x + textWidth(text) <= width) labels.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
+        if (x + textWidth(text) <= width)
+          labels.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
       }
       return { x, y: top + ((day - start) % 7) * pitch, width: side, height: side };
     });
@@ -99,7 +125,10 @@ export function drawCalendar(context: ChartContext, cells: readonly Cell[], stop
   const shapes = cells.map(({ paint }, index): [Paint, string] => {
     const { x, y, width, height } = boxes[index];
     const edge = paint.strokeWidth ?? 0;
-    return [paint, roundedBox({ x: x + edge / 2, y: y + edge / 2, width: width - edge, height: height - edge }, radius)];
+    return [
+      paint,
+      roundedBox({ x: x + edge / 2, y: y + edge / 2, width: width - edge, height: height - edge }, radius),
+    ];
   });
   return {
     ...layout,

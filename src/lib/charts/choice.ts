@@ -26,11 +26,16 @@ const FURTHEST_SHIFT = 1000;
 export const suitsAllTrackers = (type: ChartType): boolean => type === 'streak' || type === 'map';
 
 /** The nearest chart that can be shown to the one that was asked for. */
-export function chooseChart(catalog: Catalog, params: ChartParams, { showHidden, usualPeriod }: { showHidden: boolean; usualPeriod: Period }): ChartChoice {
+export function chooseChart(
+  catalog: Catalog,
+  params: ChartParams,
+  { showHidden, usualPeriod }: { showHidden: boolean; usualPeriod: Period },
+): ChartChoice {
   const type = CHART_TYPES.find((known) => known === params.type) ?? 'trend';
   const offered = catalog.trackers.filter((one) => (showHidden || !one.hidden) && chartTypesFor(one).includes(type));
   const named = (id = ''): Tracker | undefined => offered.find(({ memberIds }) => memberIds.includes(id));
-  const tracker = params.tracker === ALL_TRACKERS && suitsAllTrackers(type) ? undefined : (named(params.tracker) ?? offered.at(0));
+  const tracker =
+    params.tracker === ALL_TRACKERS && suitsAllTrackers(type) ? undefined : (named(params.tracker) ?? offered.at(0));
   const views = viewsFor(catalog, type, tracker);
   const period = PERIODS.find((known) => known === params.period) ?? usualPeriod;
   const shift = Math.max(-FURTHEST_SHIFT, Math.min(0, Math.trunc(Number(params.shift)) || 0));

@@ -38,7 +38,9 @@ export const goalPaint = (theme: Theme): Paint => ({ stroke: theme.supporting, s
 function goalLine(goals: readonly number[], plot: Box, y: (value: number) => number): string {
   const edge = (slot: number): number => plot.x + (slot * plot.width) / goals.length;
   const starts = range(goals.length).filter((slot) => goals[slot] !== goals[slot - 1]);
-  return starts.map((slot, place) => across(edge(slot), edge(starts[place + 1] ?? goals.length), y(goals[slot]))).join('');
+  return starts
+    .map((slot, place) => across(edge(slot), edge(starts[place + 1] ?? goals.length), y(goals[slot])))
+    .join('');
 }
 
 /** Bars, lines or dots over evenly spaced slots. */

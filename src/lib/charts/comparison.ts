@@ -9,7 +9,16 @@ import { drawColumns, type Panel } from './column-plot';
 import type { ChartContext, ChartModel } from './model';
 import { colorApartFrom } from './shades';
 import { timeTicks, type Timeline } from './timeline';
-import { axisNotes, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+import {
+  axisNotes,
+  bucketName,
+  bucketValue,
+  entriesOf,
+  extremesOf,
+  leftOutNotes,
+  measureNote,
+  partialRemark,
+} from './words';
 
 export interface ComparisonData {
   timeline: Timeline;
@@ -30,7 +39,10 @@ const sharedScale = (catalog: Catalog, first: Tracker, second: Tracker): Convers
 function convertedBuckets(tracker: Tracker, buckets: readonly Bucket[], { scale, offset }: Conversion): Bucket[] {
   return buckets.map((bucket) => {
     const terms = measureOf(tracker) === 'sum' ? bucket.totals.count || 1 : 1;
-    return { ...bucket, value: bucket.value === null ? null : converted(bucket.value, { scale, offset: offset * terms }) };
+    return {
+      ...bucket,
+      value: bucket.value === null ? null : converted(bucket.value, { scale, offset: offset * terms }),
+    };
   });
 }
 
@@ -42,7 +54,10 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
   const { span, ranges } = timeline;
 
   const conversion = sharedScale(catalog, first, second);
-  const drawnAs = [first, { ...second, color: colorApartFrom(first.color, second.color), unitId: (conversion ? first : second).unitId }];
+  const drawnAs = [
+    first,
+    { ...second, color: colorApartFrom(first.color, second.color), unitId: (conversion ? first : second).unitId },
+  ];
   const drawn = [pair[0], conversion ? convertedBuckets(second, pair[1], conversion) : pair[1]];
   const series = drawnAs.map((tracker, side) => bucketSeries(context, tracker, timeline, drawn[side]));
   const measures = drawnAs.map((tracker) => measureNote(context, tracker, span));
@@ -50,13 +65,19 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
 
   const panels: Panel[] = conversion
     ? [{ series, axis: valueAxis(valuesIn(...series), rules.find((rule) => !rule.mayBeTight) ?? rules[0], locale) }]
-    : series.map((one, side) => ({ series: [one], axis: valueAxis(valuesIn(one), rules[side], locale), title: trackers[side].name }));
+    : series.map((one, side) => ({
+        series: [one],
+        axis: valueAxis(valuesIn(one), rules[side], locale),
+        title: trackers[side].name,
+      }));
   const stops = stopsOf(calendar.today, pair);
 
   return {
     gist: trackers.map((tracker, side) => `${tracker.name}: ${extremesOf(context, tracker, pair[side])}`).join('. '),
     notes: [
-      ...(measures[0] === measures[1] ? [measures[0]] : measures.map((note, side) => `${trackers[side].name}: ${note}`)),
+      ...(measures[0] === measures[1]
+        ? [measures[0]]
+        : measures.map((note, side) => `${trackers[side].name}: ${note}`)),
       ...panels.flatMap(({ axis }, side) => axisNotes(context, trackers[side], axis, !conversion)),
       ...leftOutNotes(context, pair.flat()),
     ],

@@ -40,7 +40,8 @@ interface Spread {
 const MOST_ROWS = 24;
 const MOST_EXACT_VALUES = 6;
 
-const amountText = (context: ChartContext, tracker: Tracker, value: number): string => joinParts(numberParts(context, tracker, value));
+const amountText = (context: ChartContext, tracker: Tracker, value: number): string =>
+  joinParts(numberParts(context, tracker, value));
 
 function asRows(context: ChartContext, shares: Share[]): Spread {
   const { t, locale, compact, theme } = context;
@@ -57,7 +58,14 @@ function asRows(context: ChartContext, shares: Share[]): Spread {
     const shown = rows.slice(0, Math.floor((room - LABEL_ROW) / ROW_HEIGHT.least));
     const drawing = drawRows(context, shown, { x: 0, y: 0, width, height: height - LABEL_ROW });
     const text = t('charts.distribution.moreInTable', { count: rows.length - shown.length });
-    drawing.labels.push({ text, x: 0, y: drawing.height + LABEL_ROW / 2, anchor: 'start', strong: true, color: theme.faint });
+    drawing.labels.push({
+      text,
+      x: 0,
+      y: drawing.height + LABEL_ROW / 2,
+      anchor: 'start',
+      strong: true,
+      color: theme.faint,
+    });
     return { ...drawing, height: drawing.height + LABEL_ROW };
   };
   return { shares, notes: [], draw };
@@ -75,7 +83,11 @@ function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }:
     if (bin && compareValues(bin.min, bin.max) === 0) return amountText(context, tracker, bin.min);
     return t(`charts.distribution.${index < 0 ? 'under' : isOutlying(index) ? 'over' : 'between'}`, ends);
   };
-  const shares = indexes.map((index) => ({ label: nameOf(index), count: bins.find((bin) => bin.index === index)?.count ?? 0, color }));
+  const shares = indexes.map((index) => ({
+    label: nameOf(index),
+    count: bins.find((bin) => bin.index === index)?.count ?? 0,
+    color,
+  }));
 
   const edges = range(Math.max(indexes[0], 0), Math.min(indexes[indexes.length - 1] + 1, binning.count) + 1);
   const write = tickWriter(edges.map(edge), locale);
@@ -90,16 +102,23 @@ function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }:
     color,
     columns: shares.map(({ count }, slot) => (count ? { value: count, faded: isOutlying(indexes[slot]) } : null)),
   };
-  const axis = valueAxis(shares.map(({ count }) => count), { mayBeTight: false, whole: true }, locale);
+  const axis = valueAxis(
+    shares.map(({ count }) => count),
+    { mayBeTight: false, whole: true },
+    locale,
+  );
 
   return {
     shares,
     notes: bins
       .filter(({ index }) => isOutlying(index))
       .map(({ index, min, max }) =>
-        t(`charts.distribution.${index < 0 ? 'firstBar' : 'lastBar'}`, { value: amountText(context, tracker, index < 0 ? min : max) }),
+        t(`charts.distribution.${index < 0 ? 'firstBar' : 'lastBar'}`, {
+          value: amountText(context, tracker, index < 0 ? min : max),
+        }),
       ),
-    draw: (size) => drawColumns(theme, { panels: [{ axis, series: [series] }], slots: indexes.length, ticks, touching: true }, size),
+    draw: (size) =>
+      drawColumns(theme, { panels: [{ axis, series: [series] }], slots: indexes.length, ticks, touching: true }, size),
   };
 }
 
@@ -108,18 +127,35 @@ function spreadOf(context: ChartContext, tracker: Tracker, { days, histogram }: 
   if (!histogram) {
     const totals = totalsOver(days);
     const categories = categoriesOf(context, tracker, days);
-    return asRows(context, categories.map(({ countIn, ...category }) => ({ ...category, count: countIn(totals) })));
+    return asRows(
+      context,
+      categories.map(({ countIn, ...category }) => ({ ...category, count: countIn(totals) })),
+    );
   }
   const { bins } = histogram;
   if (tracker.kind === 'rating') {
-    const stars = range(Math.max(starsOf(tracker), ...bins.map(({ index }) => index)), Math.min(1, bins[0].index) - 1, -1);
+    const stars = range(
+      Math.max(starsOf(tracker), ...bins.map(({ index }) => index)),
+      Math.min(1, bins[0].index) - 1,
+      -1,
+    );
     const countOf = (star: number): number => bins.find(({ index }) => index === star)?.count ?? 0;
-    return asRows(context, stars.map((star) => ({ label: context.t('charts.distribution.stars', { count: star }), count: countOf(star), color })));
+    return asRows(
+      context,
+      stars.map((star) => ({
+        label: context.t('charts.distribution.stars', { count: star }),
+        count: countOf(star),
+        color,
+      })),
+    );
   }
   if (bins.length > MOST_EXACT_VALUES || bins.some(({ min, max }) => compareValues(min, max) !== 0)) {
     return asHistogram(context, tracker, histogram, color);
   }
-  return asRows(context, bins.map(({ min, count }) => ({ label: amountText(context, tracker, min), count, color })));
+  return asRows(
+    context,
+    bins.map(({ min, count }) => ({ label: amountText(context, tracker, min), count, color })),
+  );
 }
 
 /** How often each value, option or colour came up: a row for each of a few, and a histogram of many. */
@@ -132,11 +168,17 @@ export function distributionModel(context: ChartContext, data: DistributionData)
   if (!commonest) return null;
   const total = sum(shares, ({ count }) => count);
   const what = t(isLoggable(tracker) ? 'charts.entries' : 'charts.days');
-  const counted = (count: number): string => t(isLoggable(tracker) ? 'common.entries' : 'charts.streak.length.day', { count });
+  const counted = (count: number): string =>
+    t(isLoggable(tracker) ? 'common.entries' : 'charts.streak.length.day', { count });
 
   return {
     gist: `${t('charts.mostOften', { label: commonest.label })}, ${percentOf(context, commonest.count / total)}`,
-    notes: [withUnit(context, tracker, t('charts.distribution.byValue', { what })), counted(total), ...notes, ...leftOutNotes(context, data.days)],
+    notes: [
+      withUnit(context, tracker, t('charts.distribution.byValue', { what })),
+      counted(total),
+      ...notes,
+      ...leftOutNotes(context, data.days),
+    ],
     legend: [],
     columns: [tracker.name, what, t('charts.distribution.share')],
     readingCount: shares.length,

@@ -38,7 +38,10 @@ function colouringOf(context: ChartContext, tracker: Tracker, days: readonly Buc
     return { label: isYesNo ? t('common.yes') : [...ends].join(low < 0 ? ' … ' : '–'), paint: { fill } };
   });
   if (values.includes(0)) {
-    legend.splice(shades.filter(({ high }) => high < 0).length, 0, { label: isYesNo ? t('common.no') : '0', paint: zero });
+    legend.splice(shades.filter(({ high }) => high < 0).length, 0, {
+      label: isYesNo ? t('common.no') : '0',
+      paint: zero,
+    });
   }
   const shadeOf = (value: number): string => (shades.find(({ high }) => value <= high) ?? shades[0]).fill;
   return { legend, paintOf: (_, value) => (value === 0 ? zero : { fill: shadeOf(withoutNoise(value)) }) };
@@ -61,7 +64,9 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
   const todayCell = cells.find(({ day }) => day === calendar.today);
   if (todayCell) todayCell.paint = { ...todayCell.paint, ...todayRing };
   const stops = stopsOf(calendar.today, [days]);
-  const contents = hasPicks(tracker) ? t('charts.mostOften', { label: legend[0]?.label ?? '' }) : extremesOf(context, tracker, days);
+  const contents = hasPicks(tracker)
+    ? t('charts.mostOften', { label: legend[0]?.label ?? '' })
+    : extremesOf(context, tracker, days);
 
   return {
     gist: `${t('charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,
@@ -70,7 +75,11 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
       ...(isCut ? [t('charts.heatmap.lastYear')] : []),
       ...leftOutNotes(context, days),
     ],
-    legend: [{ label: t('charts.noEntry'), paint: blank }, ...legend, ...(todayCell ? [{ label: t('common.today'), paint: todayRing }] : [])],
+    legend: [
+      { label: t('charts.noEntry'), paint: blank },
+      ...legend,
+      ...(todayCell ? [{ label: t('common.today'), paint: todayRing }] : []),
+    ],
     columns: [t('charts.spans.day'), tracker.name],
     readingCount: stops,
     reading: (index) => ({

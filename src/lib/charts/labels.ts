@@ -14,7 +14,12 @@ export const textWidth = (text: string, size: number = LABEL_SIZE.axis): number 
 export function shortened(text: string, width: number): string {
   const letters = [...text];
   const room = Math.max(2, Math.floor(width / (LABEL_SIZE.strong * LETTER_WIDTH)));
-  return letters.length <= room ? text : `${letters.slice(0, room - 1).join('').trimEnd()}…`;
+  return letters.length <= room
+    ? text
+    : `${letters
+        .slice(0, room - 1)
+        .join('')
+        .trimEnd()}…`;
 }
 
 /** A label under a plot. `at` runs from 0 at the plot's left edge to 1 at its right. */

@@ -80,7 +80,10 @@ export function weekdayModel(context: ChartContext, { days }: { days: Bucket[] }
   });
   return rhythmModel(context, {
     slots,
-    ticks: weekdays.map((weekday, place) => ({ at: (place + 0.5) / 7, text: formatWeekday(weekday, 'weekdayShort', locale) })),
+    ticks: weekdays.map((weekday, place) => ({
+      at: (place + 0.5) / 7,
+      text: formatWeekday(weekday, 'weekdayShort', locale),
+    })),
     rules: measure === 'yes' ? { mayBeTight: false, top: 100 } : axisRulesFor(tracker),
     columns: [t('charts.views.weekday'), tracker.name, t('charts.days')],
     notes: [withUnit(context, tracker, t(`charts.rhythm.weekday.${measure}`)), ...leftOutNotes(context, days)],
@@ -94,15 +97,27 @@ export function hourModel(context: ChartContext, { hours }: { hours: Totals[] })
   const clockAt = (hour: number): string => formatTime({ at: hour * HOUR, utcOffset: 0 }, locale);
   const slots = hours.map((totals, hour): Slot => {
     const value = aggregateOf(tracker, totals);
-    const text = value !== null && measureOf(tracker) === 'count' ? describeAggregate(context, tracker, value) : bucketValue(context, tracker, { value, totals });
+    const text =
+      value !== null && measureOf(tracker) === 'count'
+        ? describeAggregate(context, tracker, value)
+        : bucketValue(context, tracker, { value, totals });
     return { label: `${clockAt(hour)} – ${clockAt(hour + 1)}`, value, values: [text] };
   });
   const measure = tracker.kind === 'yesno' ? 'yes' : measureOf(tracker);
   return rhythmModel(context, {
     slots,
-    ticks: range(0, 24, 3).map((hour) => ({ at: (hour + 0.5) / 24, text: locale.hour12 ? clockAt(hour).replace(':00', '') : clockAt(hour) })),
+    ticks: range(0, 24, 3).map((hour) => ({
+      at: (hour + 0.5) / 24,
+      text: locale.hour12 ? clockAt(hour).replace(':00', '') : clockAt(hour),
+    })),
     rules: axisRulesFor(tracker),
     columns: [t('charts.views.hour'), tracker.name],
-    notes: [withUnit(context, tracker, t(`charts.rhythm.hour.${measure}`)), ...leftOutNotes(context, hours.map((totals) => ({ totals })))],
+    notes: [
+      withUnit(context, tracker, t(`charts.rhythm.hour.${measure}`)),
+      ...leftOutNotes(
+        context,
+        hours.map((totals) => ({ totals })),
+      ),
+    ],
   });
 }

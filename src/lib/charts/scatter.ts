@@ -27,11 +27,18 @@ function linkInWords({ t, locale, view, trackers }: ChartContext, link: Link, co
   if (link.strength === 'unvaried') return t('charts.link.unvaried', { days });
   const evidence = t(`charts.link.${link.strength}`, { days, correlation: formatNumber(link.correlation, locale, 2) });
   if (link.strength === 'none') return evidence;
-  const tendency = `${view === 'nextDay' ? 'nextDay' : 'sameDay'}.${link.correlation > 0 ? 'higher' : 'lower'}` as const;
+  const tendency =
+    `${view === 'nextDay' ? 'nextDay' : 'sameDay'}.${link.correlation > 0 ? 'higher' : 'lower'}` as const;
   return `${t(`charts.link.${tendency}`, names)}. ${evidence}`;
 }
 
-function drawScatter(context: ChartContext, values: number[][], axes: Axis[], titles: string[], { width, height }: Size): Drawing {
+function drawScatter(
+  context: ChartContext,
+  values: number[][],
+  axes: Axis[],
+  titles: string[],
+  { width, height }: Size,
+): Drawing {
   const { theme, trackers } = context;
   const color = theme.accent(trackers[0].color).graphic;
   const left = axisWidth([axes[1]]);

@@ -49,7 +49,13 @@ function barMarks(theme: Theme, { color, columns }: Series, { x, y, barWidth }: 
         const solid = faded ? fadedPaint(theme, segment.color) : { fill: segment.color };
         return [
           partial ? partialPaint(theme, segment.color) : solid,
-          bar(x(index), partial ? Math.max(1, barWidth - 1) : barWidth, from, to, place === segments.length - 1 ? radius : 0),
+          bar(
+            x(index),
+            partial ? Math.max(1, barWidth - 1) : barWidth,
+            from,
+            to,
+            place === segments.length - 1 ? radius : 0,
+          ),
         ];
       });
     }),
@@ -61,7 +67,8 @@ function pointMarks(theme: Theme, { shape, color, columns }: Series, { x, y, pit
   const radius = shape === 'dots' ? Math.min(6.5, pitch / 2) : pitch < 2 * LEAST_DOT_PITCH ? 3.25 : 4;
   const dots = points.flatMap((point, index): [Paint, string][] => {
     if (!point) return [];
-    if (columns[index]?.partial) return [[{ ...partialPaint(theme, color), strokeWidth: 1.75 }, dot(point, radius - 0.5)]];
+    if (columns[index]?.partial)
+      return [[{ ...partialPaint(theme, color), strokeWidth: 1.75 }, dot(point, radius - 0.5)]];
     const isOnLine = shape === 'line' && (points[index - 1] || points[index + 1]);
     if (isOnLine && pitch < LEAST_DOT_PITCH) return [];
     return [[{ fill: color, stroke: theme.card, strokeWidth: 1.5 }, dot(point, radius)]];

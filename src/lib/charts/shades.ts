@@ -20,7 +20,8 @@ const INK = '#000000';
 
 /** `wanted`, unless its hue is too near that of `color` to tell them apart. */
 export function colorApartFrom(color: string, wanted = color): string {
-  const isApart = (other: string): boolean => 180 - Math.abs(Math.abs(colord(color).hue() - colord(other).hue()) - 180) >= LEAST_HUE_GAP;
+  const isApart = (other: string): boolean =>
+    180 - Math.abs(Math.abs(colord(color).hue() - colord(other).hue()) - 180) >= LEAST_HUE_GAP;
   return [wanted, NAMED_COLORS.orange].find(isApart) ?? NAMED_COLORS.blue;
 }
 
@@ -34,7 +35,11 @@ function ramp(theme: Theme, color: string, values: readonly number[], steps: num
   return groups.map((group, index) => ({
     low: Math.min(group[0], group[group.length - 1]),
     high: Math.max(group[0], group[group.length - 1]),
-    fill: mix(theme.card, theme.accent(color).graphic, groups.length > 1 ? PALEST + ((1 - PALEST) * index) / (groups.length - 1) : 1),
+    fill: mix(
+      theme.card,
+      theme.accent(color).graphic,
+      groups.length > 1 ? PALEST + ((1 - PALEST) * index) / (groups.length - 1) : 1,
+    ),
   }));
 }
 

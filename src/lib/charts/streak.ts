@@ -31,7 +31,13 @@ const tick = ({ x, y }: Position, size: number): string =>
   ]);
 
 /** The period from left to right: a chain of dots where there is room for them, and otherwise a bar for each run. */
-function drawStrip(context: ChartContext, { streak, range }: StreakData, runs: readonly Run[], color: string, width: number): Pick<Drawing, 'marks'> & { boxes: Box[] } {
+function drawStrip(
+  context: ChartContext,
+  { streak, range }: StreakData,
+  runs: readonly Run[],
+  color: string,
+  width: number,
+): Pick<Drawing, 'marks'> & { boxes: Box[] } {
   const { theme, calendar } = context;
   const pitch = width / daysIn(range);
   const boxes = runs.map((run) => {
@@ -81,7 +87,10 @@ function drawRuns(context: ChartContext, data: StreakData, runs: readonly Run[],
   return {
     height: rows.height,
     marks: [...strip.marks, ...rows.marks],
-    labels: [...tickLabels(timeTicks([data.range], locale), 0, width, STRIP_HEIGHT + LABEL_ROW / 2 + 2), ...rows.labels],
+    labels: [
+      ...tickLabels(timeTicks([data.range], locale), 0, width, STRIP_HEIGHT + LABEL_ROW / 2 + 2),
+      ...rows.labels,
+    ],
     spots: strip.boxes.map((box, index) => ({
       x: box.x + box.width / 2,
       y: box.y,
@@ -109,11 +118,15 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
   const goingFrom = current > 0 ? streak.runs[streak.runs.length - 1].from : null;
 
   return {
-    gist: t('charts.streak.gist', { current: length(current), best: length(best), count: runs.length }),
+    gist: t('charts.streak.gist', { current: length(current), best: length(best) }),
     figures: [
       figure(t('charts.streak.current'), current),
       figure(t('charts.streak.best'), best),
-      figure(t(`charts.streak.kept.${basis}`), sum(runs, spansIn), t('charts.streak.outOf', { length: length(spansIn(elapsed)) })),
+      figure(
+        t(`charts.streak.kept.${basis}`),
+        sum(runs, spansIn),
+        t('charts.streak.outOf', { length: length(spansIn(elapsed)) }),
+      ),
     ],
     notes: [t(`charts.streak.basis.${basis}`), t('charts.streak.runs', { count: runs.length })],
     legend: [],

@@ -28,7 +28,10 @@ export const dateOfMonth = (day: Day): number => new Date(day * DAY).getUTCDate(
 
 /** `range` is the period's days, which for all time are those of the trackers' history. */
 export function timelineOf({ period, calendar }: Timeframe, trackers: readonly Tracker[], range: DayRange): Timeline {
-  const cut = (span: BucketSpan, days: DayRange): Timeline => ({ span, ranges: splitRange(days, span, calendar.weekStart) });
+  const cut = (span: BucketSpan, days: DayRange): Timeline => ({
+    span,
+    ranges: splitRange(days, span, calendar.weekStart),
+  });
   if (period === 'week' || period === 'month') return cut('day', range);
   if (period === 'year') {
     const byWeek = trackers.every((tracker) => measureOf(tracker) === 'average' || tracker.goal?.per === 'week');
@@ -78,6 +81,9 @@ export function timeTicks(ranges: readonly DayRange[], locale: Locale): Tick[] {
   const newYears = splitRange(whole, 'year', 0).filter((year, index) => index > 0 || daysIn(year) >= 365);
   return newYears.map(({ from }) => {
     const slot = ranges.findIndex((range) => inRange(from, range));
-    return { at: ranges.length > 1 ? (slot + 0.5) / ranges.length : place(from), text: formatDay(from, 'year', locale) };
+    return {
+      at: ranges.length > 1 ? (slot + 0.5) / ranges.length : place(from),
+      text: formatDay(from, 'year', locale),
+    };
   });
 }

@@ -7,11 +7,30 @@ import { measureOf, type Bucket } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/time/format';
 
 import { valueAxis } from './axis';
-import { axisRulesFor, bucketSeries, categoriesOf, categoryLegend, partialLegend, stacked, stopsOf, valuesIn } from './bucket-series';
+import {
+  axisRulesFor,
+  bucketSeries,
+  categoriesOf,
+  categoryLegend,
+  partialLegend,
+  stacked,
+  stopsOf,
+  valuesIn,
+} from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
 import type { ChartContext, ChartModel, LegendItem } from './model';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
-import { axisNotes, bucketName, bucketValue, daysName, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+import {
+  axisNotes,
+  bucketName,
+  bucketValue,
+  daysName,
+  entriesOf,
+  extremesOf,
+  leftOutNotes,
+  measureNote,
+  partialRemark,
+} from './words';
 
 export interface TrendData {
   timeline: Timeline;
@@ -93,6 +112,10 @@ export function trendModel(context: ChartContext, { timeline, buckets, compared 
       range: entriesOf(buckets[index]),
     }),
     draw: (size) =>
-      drawColumns(theme, { panels: [{ axis, series: [series], goals }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) }, size),
+      drawColumns(
+        theme,
+        { panels: [{ axis, series: [series], goals }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
+        size,
+      ),
   };
 }

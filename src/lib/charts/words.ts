@@ -35,7 +35,11 @@ export function partialRemark({ t, calendar }: ChartContext, span: BucketSpan, r
 }
 
 /** "6 cups", "Yes", "20 yes, 3 no", "Walk, Bus × 2" or "No entry". */
-export function bucketValue(context: ChartContext, tracker: Tracker, { value, totals }: Pick<Bucket, 'value' | 'totals'>): string {
+export function bucketValue(
+  context: ChartContext,
+  tracker: Tracker,
+  { value, totals }: Pick<Bucket, 'value' | 'totals'>,
+): string {
   const { t } = context;
   if (value === null) return t(totals.entries > 0 ? 'charts.noAmount' : 'charts.noEntry');
   if (tracker.kind === 'yesno') {
@@ -76,7 +80,9 @@ export function measureNote(context: ChartContext, tracker: Tracker, span: Bucke
   const measure = measureOf(tracker);
   if (tracker.kind === 'calculated') return withUnit(context, tracker, t(`charts.result.${span}`));
   if (measure === 'average') return withUnit(context, tracker, t(`charts.average.${span}`));
-  const counted = t(tracker.kind === 'yesno' ? 'charts.answers' : measure === 'count' ? 'charts.entries' : 'charts.total');
+  const counted = t(
+    tracker.kind === 'yesno' ? 'charts.answers' : measure === 'count' ? 'charts.entries' : 'charts.total',
+  );
   const what = catalog.units.get(tracker.unitId)?.names[locale.language].plural ?? counted;
   return t(`charts.per.${span}`, { what: capitalised(what) });
 }

@@ -48,7 +48,15 @@ function binOf({ start, step, count }: Binning, value: number): number {
 /** For values that are worked out and not stored. SQL bins the rest. */
 export function histogramOf(values: readonly number[]): Histogram {
   const binning = binningFor(values);
-  const groups = groupBy([...values].sort((a, b) => a - b), (value) => binOf(binning, value));
-  const bins = [...groups].map(([index, held]) => ({ index, count: held.length, min: held[0], max: held[held.length - 1] }));
+  const groups = groupBy(
+    [...values].sort((a, b) => a - b),
+    (value) => binOf(binning, value),
+  );
+  const bins = [...groups].map(([index, held]) => ({
+    index,
+    count: held.length,
+    min: held[0],
+    max: held[held.length - 1],
+  }));
   return { binning, bins };
 }

@@ -17,7 +17,15 @@ export default {
   allTrackers: 'All trackers',
   choose: { type: 'Chart type', view: 'View', tracker: 'Tracker', versus: 'Compare with', swap: 'Swap the trackers' },
   views: {
-    time: 'Over time', sameDay: 'Same day', nextDay: 'Next day', values: 'Values', weekday: 'Weekday', hour: 'Hour', yes: 'Yes', goal: 'Goal met', logged: 'Logged',
+    time: 'Over time',
+    sameDay: 'Same day',
+    nextDay: 'Next day',
+    values: 'Values',
+    weekday: 'Weekday',
+    hour: 'Hour',
+    yes: 'Yes',
+    goal: 'Goal met',
+    logged: 'Logged',
   },
   spoken: {
     trend: 'Trend of {{name}}, {{period}}',
@@ -29,11 +37,17 @@ export default {
   extremes: 'Minimum {{min}}, maximum {{max}}, latest {{latest}}',
   mostOften: 'Most often: {{label}}',
   table: {
-    show: 'Show as table', hide: 'Show as chart', previous: 'Previous rows', next: 'Next rows',
+    show: 'Show as table',
+    hide: 'Show as chart',
+    previous: 'Previous rows',
+    next: 'Next rows',
     rows: '{{from, figure}}–{{to, figure}} of {{total, figure}}',
   },
   empty: {
-    trackers: { title: 'No charts yet', text: 'Create a tracker and log a few entries to see its trends, streaks and patterns.' },
+    trackers: {
+      title: 'No charts yet',
+      text: 'Create a tracker and log a few entries to see its trends, streaks and patterns.',
+    },
     hidden: { title: 'Your trackers are hidden', text: 'Show them to see their charts.' },
     ever: { title: 'Nothing to chart yet', text: 'Log an entry and it shows up here.' },
     period: { title: 'Nothing in this period', text: 'Log an entry, or look at another period.' },
@@ -107,7 +121,12 @@ export default {
   },
   rhythm: {
     gist: 'Highest: {{highest}}. Lowest: {{lowest}}',
-    weekday: { sum: 'Average of a logged day', average: 'Average by weekday', count: 'Entries by weekday', yes: 'Percent of logged days with a yes' },
+    weekday: {
+      sum: 'Average of a logged day',
+      average: 'Average by weekday',
+      count: 'Entries by weekday',
+      yes: 'Percent of logged days with a yes',
+    },
     hour: { sum: 'Total by hour', average: 'Average by hour', count: 'Entries by hour', yes: 'Yeses by hour' },
   },
   heatmap: {
@@ -127,7 +146,14 @@ export default {
     runLength: 'Length',
     runs_one: '{{count, figure}} run in this period',
     runs_other: '{{count, figure}} runs in this period',
-    unit: { day_one: 'day', day_other: 'days', week_one: 'week', week_other: 'weeks', month_one: 'month', month_other: 'months' },
+    unit: {
+      day_one: 'day',
+      day_other: 'days',
+      week_one: 'week',
+      week_other: 'weeks',
+      month_one: 'month',
+      month_other: 'months',
+    },
     length: {
       day_one: '{{count, figure}} day',
       day_other: '{{count, figure}} days',
@@ -135,6 +161,8 @@ export default {
       week_other: '{{count, figure}} weeks',
       month_one: '{{count, figure}} month',
       month_other: '{{count, figure}} months',
+      year_one: '{{count, figure}} year',
+      year_other: '{{count, figure}} years',
     },
     inARow: {
       day_one: 'day in a row',

@@ -15,7 +15,10 @@ export function ScrubArea({ summary, current, onScrub, onTap, onKey }: ScrubArea
     .failOffsetY([-2 * SCRUB_SLOP, 2 * SCRUB_SLOP])
     .onStart(onScrub)
     .onUpdate(onScrub);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(2 * SCRUB_SLOP).onStart(onTap);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(2 * SCRUB_SLOP)
+    .onStart(onTap);
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
@@ -26,7 +29,9 @@ export function ScrubArea({ summary, current, onScrub, onTap, onKey }: ScrubArea
         aria-label={summary}
         aria-valuetext={current?.text}
         accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => onKey(KEY_OF_ACTION[nativeEvent.actionName])}
+        onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
+          onKey(KEY_OF_ACTION[nativeEvent.actionName])
+        }
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

@@ -1,4 +1,12 @@
-import { useRef, useState, type CSSProperties, type KeyboardEvent, type MouseEvent, type PointerEvent, type ReactNode } from 'react';
+import {
+  useRef,
+  useState,
+  type CSSProperties,
+  type KeyboardEvent,
+  type MouseEvent,
+  type PointerEvent,
+  type ReactNode,
+} from 'react';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
@@ -24,7 +32,16 @@ function positionOf({ currentTarget, clientX, clientY }: MouseEvent): Position {
   return { x: clientX - left, y: clientY - top };
 }
 
-export function ScrubArea({ summary, readingCount, current, onScrub, onTap, onKey, onOpen, onLeave }: ScrubAreaProps): ReactNode {
+export function ScrubArea({
+  summary,
+  readingCount,
+  current,
+  onScrub,
+  onTap,
+  onKey,
+  onOpen,
+  onLeave,
+}: ScrubAreaProps): ReactNode {
   const t = useT();
   const [isHovered, setHovered] = useState(false);
   const finger = useRef<{ startX: number; isScrubbing: boolean } | null>(null);
