@@ -1,7 +1,15 @@
 import { catalogWith, type Catalog } from '@/lib/catalog';
 import { inBatches } from '@/lib/collections';
 import { isResident, RECORD_TYPES, RECORDS, type Entry, type RecordType } from '@/lib/records';
-import { compareVersions, EMPTY_BODY, type Version } from '@/lib/records/version';
+import {
+  EMPTY_BODY,
+  idsOf,
+  judgeVersions,
+  nextStamp,
+  type Replacement,
+  type Verdict,
+  type Version,
+} from '@/lib/records/version';
 import { dayOf, type Day } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 
@@ -9,14 +17,19 @@ import type { Sql } from './driver';
 import type { Reader } from './reader';
 import { dequeue, enqueue } from './repos/outbox';
 import { ENTRY_TYPES, recountDays, recountTrackers } from './repos/rollup';
-import { dropVersions, readOrphans, readVersions, writeVersions } from './repos/versions';
+import { noteLeftovers } from './repos/sync-leftovers';
+import {
+  dropVersions,
+  readIdsOnWholeEntries,
+  readOrphans,
+  readVersions,
+  readVersionsById,
+  writeVersions,
+} from './repos/versions';
 
 const ROWS_A_STATEMENT = 5000;
 
-export interface Replacement {
-  before: Version | undefined;
-  after: Version;
-}
+export type { Replacement };
 
 /** Puts versions into their tables within one transaction, keeping the outbox, day totals and catalog in step. */
 export class VersionWriter implements Reader {
@@ -36,39 +49,42 @@ export class VersionWriter implements Reader {
     this.countedWith = catalog;
   }
 
-  /** Takes in versions stamped elsewhere, where they beat ours. Returns those that did. */
-  async merge(type: RecordType, versions: readonly Version[], { publish = false } = {}): Promise<Version[]> {
-    const ours = await this.versionsById(
-      type,
-      versions.map((version) => version.id),
-    );
-    const winners = new Map<string, Version>();
-    for (const version of versions) {
-      const rival = winners.get(version.id) ?? ours.get(version.id);
-      if (!rival || compareVersions(version, rival) > 0) winners.set(version.id, version);
-    }
-    const won = [...winners.values()];
-    await this.replace(
-      type,
-      won.map((after) => ({ before: ours.get(after.id), after })),
-      publish,
-    );
-    return won;
+  /** Takes in versions stamped elsewhere, where they beat ours. */
+  async merge(type: RecordType, versions: readonly Version[], { publish = false } = {}): Promise<Verdict> {
+    const ours = await this.versionsById(type, idsOf(versions));
+    const verdict = judgeVersions(ours, versions);
+    const replacing = (after: Version): Replacement => ({ before: ours.get(after.id), after });
+
+    // A device that erased a tracker strips the children of its entries, not knowing that one had been moved away.
+    // Where the entry is still whole, its children answer with a stamp that beats their tombstones.
+    const stripped = verdict.won.filter(({ erasure }) => erasure === 'parent');
+    const kept = await readIdsOnWholeEntries(this.sql, type, idsOf(stripped));
+    const answers = stripped
+      .filter(({ id }) => kept.has(id))
+      .map((tombstone) => ({ ...ours.get(tombstone.id)!, updatedAt: nextStamp(0, tombstone) }));
+    await this.replace(type, answers.map(replacing));
+
+    const won = verdict.won.filter(({ id }) => !kept.has(id));
+    await this.replace(type, won.map(replacing), publish);
+    return { ...verdict, won, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
   }
 
-  /** Strips the content of every record whose parent is erased. */
-  async stripOrphans(): Promise<void> {
+  /** Strips the content of records whose parent is erased, up to `limit` of them. Returns how many. */
+  async stripOrphans(limit = Infinity): Promise<number> {
+    let count = 0;
     for (const type of RECORD_TYPES) {
-      let orphans: Version[];
-      do {
-        orphans = await readOrphans(this.sql, type, ROWS_A_STATEMENT);
+      while (count < limit) {
+        const orphans = await readOrphans(this.sql, type, Math.min(ROWS_A_STATEMENT, limit - count));
+        if (orphans.length === 0) break;
         const stripped = orphans.map((before): Replacement => ({
           before,
           after: { ...before, deletedAt: before.updatedAt, erasure: 'parent', body: EMPTY_BODY },
         }));
         await this.replace(type, stripped);
-      } while (orphans.length === ROWS_A_STATEMENT);
+        count += orphans.length;
+      }
     }
+    return count;
   }
 
   /** Removes records without a tombstone. Only for those that never left this device. */
@@ -102,23 +118,18 @@ export class VersionWriter implements Reader {
     this.countedWith = after;
   }
 
-  protected async versionsById(type: RecordType, ids: readonly string[]): Promise<Map<string, Version>> {
-    const versions = await readVersions(this.sql, type, ids);
-    return new Map(versions.map((version) => [version.id, version]));
+  protected versionsById(type: RecordType, ids: readonly string[]): Promise<Map<string, Version>> {
+    return readVersionsById(this.sql, type, ids);
   }
 
   protected async replace(type: RecordType, replacements: readonly Replacement[], publish = true): Promise<void> {
+    const synced = !RECORDS[type].localOnly;
     for (const batch of inBatches(replacements, ROWS_A_STATEMENT)) {
       const versions = batch.map(({ after }) => after);
       await writeVersions(this.sql, type, versions);
-      if (publish && !RECORDS[type].localOnly)
-        await enqueue(
-          this.sql,
-          type,
-          versions.map(({ id }) => id),
-          this.heldBy,
-        );
+      if (publish && synced) await enqueue(this.sql, type, idsOf(versions), this.heldBy);
     }
+    if (synced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
     this.noteChanges(type, replacements);
   }
 

@@ -28,6 +28,7 @@ const PLAIN_TABLES = [
   'firings',
   'themes',
   'connected_trackers',
+  'foreign_records',
 ];
 
 const entryTable = (name: string): string => `
@@ -58,6 +59,7 @@ export const records = `
   ${['entries', 'connected_entries'].map(entryTable).join('')}
   ${['attachments', 'places', 'weather', 'calendar_notes'].map(ownedTable).join('')}
 
+  CREATE INDEX attachments_by_media ON attachments (body ->> '$.mediaHash');
   CREATE INDEX sessions_by_time ON sessions (checkin_id, deleted_at, at);
   CREATE INDEX sessions_erased ON sessions (id) WHERE erasure IS NOT NULL;
   CREATE INDEX entries_by_session ON entries (session_id) WHERE session_id IS NOT NULL;
@@ -88,6 +90,14 @@ export const records = `
     held_by TEXT,
     UNIQUE (type, id)
   );
+
+  CREATE TABLE sync_files (name TEXT PRIMARY KEY NOT NULL, facts TEXT NOT NULL);
+
+  CREATE TABLE released_media (
+    hash TEXT PRIMARY KEY NOT NULL,
+    due_at INTEGER NOT NULL,
+    removed_here INTEGER NOT NULL DEFAULT 0
+  ) WITHOUT ROWID;
 
   CREATE TABLE local_state (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) WITHOUT ROWID;
 `;

@@ -1,14 +1,53 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 
-/** Each write gives a record a new place, so a publish that is under way cannot take the newer version out with it. */
-export function enqueue(sql: Sql, type: string, ids: readonly string[], heldBy: string | null): Promise<void> {
-  return sql.run('REPLACE INTO outbox (type, id, held_by) SELECT ?, value, ? FROM json_each(?)', [
-    type,
-    heldBy,
-    JSON.stringify(ids),
+import { tableOf, type Shelf } from './versions';
+
+export interface Queued {
+  seq: number;
+  shelf: Shelf;
+  id: string;
+}
+
+/**
+ * Each write gives a record a new place, so a publish that is under way cannot take the newer version out with it.
+ * A record that a job holds back stays held, whoever writes it next.
+ */
+export function enqueue(sql: Sql, shelf: Shelf, ids: readonly string[], heldBy: string | null): Promise<void> {
+  return sql.run(
+    `REPLACE INTO outbox (type, id, held_by)
+     SELECT ?, ids.value, coalesce(?, (SELECT held_by FROM outbox WHERE type = ? AND id = ids.value))
+     FROM json_each(?) ids`,
+    [shelf, heldBy, shelf, JSON.stringify(ids)],
+  );
+}
+
+export function dequeue(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<void> {
+  return sql.run(`DELETE FROM outbox WHERE type = ? AND id ${IN_LIST}`, [shelf, JSON.stringify(ids)]);
+}
+
+/** Queues a page of a shelf, leaving what is queued or held as it is. Returns its last id, or null past the end. */
+export async function enqueuePage(sql: Sql, shelf: Shelf, afterId: string, limit: number): Promise<string | null> {
+  const page = `(SELECT id FROM ${tableOf(shelf)} WHERE id > ? ORDER BY id LIMIT ?)`;
+  await sql.run(`INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM ${page}`, [shelf, afterId, limit]);
+  const [{ lastId, size }] = await sql.all<{ lastId: string; size: number }>(
+    `SELECT max(id) AS lastId, count(*) AS size FROM ${page}`,
+    [afterId, limit],
+  );
+  return size === limit ? lastId : null;
+}
+
+export function pageOutbox(sql: Sql, afterSeq: number, limit: number): Promise<Queued[]> {
+  return sql.all('SELECT seq, type AS shelf, id FROM outbox WHERE seq > ? AND held_by IS NULL ORDER BY seq LIMIT ?', [
+    afterSeq,
+    limit,
   ]);
 }
 
-export function dequeue(sql: Sql, type: string, ids: readonly string[]): Promise<void> {
-  return sql.run(`DELETE FROM outbox WHERE type = ? AND id ${IN_LIST}`, [type, JSON.stringify(ids)]);
+export function dequeuePlaces(sql: Sql, seqs: readonly number[]): Promise<void> {
+  return sql.run(`DELETE FROM outbox WHERE seq ${IN_LIST}`, [JSON.stringify(seqs)]);
+}
+
+export async function countOutbox(sql: Sql): Promise<number> {
+  const [{ size }] = await sql.all<{ size: number }>('SELECT count(*) AS size FROM outbox WHERE held_by IS NULL');
+  return size;
 }

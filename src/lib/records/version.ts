@@ -9,7 +9,14 @@ export interface Version extends Stamp {
   body: string;
 }
 
+export interface Replacement {
+  before: Version | undefined;
+  after: Version;
+}
+
 export const EMPTY_BODY = '{}';
+
+export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 
 const byType = <Value>(make: (type: RecordType) => Value): Record<RecordType, Value> =>
   Object.fromEntries(RECORD_TYPES.map((type) => [type, make(type)])) as Record<RecordType, Value>;
@@ -44,7 +51,7 @@ export function toRecord<T extends RecordType>(type: T, version: Version): Store
 
 /** A wrong clock cannot make an edit older than the version it replaces. */
 export function nextStamp(now: number, replaced: Stamp | undefined): number {
-  return replaced ? Math.max(now, replaced.updatedAt + 1) : now;
+  return replaced ? Math.min(Math.max(now, replaced.updatedAt + 1), Number.MAX_SAFE_INTEGER) : now;
 }
 
 const order = <Value>(a: Value, b: Value): number => (a === b ? 0 : a > b ? 1 : -1);
@@ -63,4 +70,28 @@ export function compareVersions(a: Version, b: Version): number {
     order(a.erasure !== null, b.erasure !== null) ||
     (a.body === b.body && a.deletedAt === b.deletedAt ? 0 : order(contentHash(a), contentHash(b)))
   );
+}
+
+export interface Verdict {
+  /** The best incoming version of each record, where it beats ours. */
+  won: Version[];
+  /** Records of ours that an incoming version equals or beats. */
+  matchedIds: string[];
+  /** Whether an incoming version holds content that was erased here. */
+  holdsErased: boolean;
+}
+
+export function judgeVersions(ours: ReadonlyMap<string, Version>, incoming: readonly Version[]): Verdict {
+  const winners = new Map<string, Version>();
+  const matchedIds: string[] = [];
+  let holdsErased = false;
+  for (const version of incoming) {
+    const held = ours.get(version.id);
+    const lead = held ? compareVersions(version, held) : 1;
+    if (held && lead >= 0) matchedIds.push(version.id);
+    if (held?.erasure && lead < 0 && !version.erasure) holdsErased = true;
+    const rival = winners.get(version.id);
+    if (lead > 0 && (!rival || compareVersions(version, rival) > 0)) winners.set(version.id, version);
+  }
+  return { won: [...winners.values()], matchedIds, holdsErased };
 }

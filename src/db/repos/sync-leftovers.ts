@@ -1,0 +1,101 @@
+import { is } from 'valibot';
+
+import { IN_LIST, type Sql } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import { RECORDS } from '@/lib/records';
+import { mediaHash } from '@/lib/records/fields';
+import type { Replacement, Version } from '@/lib/records/version';
+import { DAY } from '@/lib/time/days';
+
+import { readLocal, writeLocal } from './local-state';
+import { selectReleased, SYNCED_SHELVES, tableOf, type Shelf } from './versions';
+
+// A write can leave things behind outside the database: erased content in the folder, and media that nothing names.
+// They are noted in the same transaction, so that no crash lets them be forgotten.
+
+/** Counts the writes that erased content. A file last checked at a lower count may still hold some. */
+export interface Erasures {
+  count: number;
+  /** The count at the last one that this device made itself. */
+  ownCount: number;
+  lastAt: number;
+}
+
+const ERASURES = 'sync.erasures';
+/** An edit can be undone, or lose to one that still names the old media. */
+const KEEP_REPLACED_MEDIA = 30 * DAY;
+
+export const MEDIA_SHELVES = SYNCED_SHELVES.filter(
+  (shelf) => shelf === 'foreign' || 'mediaHash' in RECORDS[shelf].fields,
+);
+
+const NAMED_MEDIA = MEDIA_SHELVES.map(
+  (shelf) => `SELECT body ->> '$.mediaHash' AS named FROM ${tableOf(shelf)} WHERE named IS NOT NULL`,
+).join(' UNION ');
+
+// A foreign record's fields are unchecked, and a hash becomes a file name.
+const isHash = (hash: unknown): hash is string => is(mediaHash, hash);
+const mediaOf = (version: Version | undefined): unknown => version && JSON.parse(version.body).mediaHash;
+
+export async function readErasures(sql: Sql): Promise<Erasures> {
+  return (await readLocal<Erasures>(sql, ERASURES)) ?? { count: 0, ownCount: 0, lastAt: 0 };
+}
+
+export async function noteLeftovers(
+  { sql, clock }: Reader,
+  shelf: Shelf,
+  replacements: readonly Replacement[],
+  written: 'here' | 'elsewhere',
+): Promise<void> {
+  if (replacements.some(({ before, after }) => after.erasure && before && !before.erasure)) {
+    const last = await readErasures(sql);
+    const count = last.count + 1;
+    await writeLocal(sql, ERASURES, {
+      count,
+      ownCount: written === 'here' ? count : last.ownCount,
+      lastAt: clock.now(),
+    });
+  }
+  if (!MEDIA_SHELVES.includes(shelf)) return;
+  const released = replacements.flatMap(({ before, after }) => {
+    const hash = mediaOf(before);
+    return isHash(hash) && hash !== mediaOf(after)
+      ? [[hash, after.erasure ? 0 : clock.now() + KEEP_REPLACED_MEDIA]]
+      : [];
+  });
+  if (released.length === 0) return;
+  await sql.run('REPLACE INTO released_media (hash, due_at) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
+    JSON.stringify(released),
+  ]);
+}
+
+/** The media that records name, deleted ones included and held ones left out. */
+export async function readMediaToSync(sql: Sql): Promise<string[]> {
+  const selects = MEDIA_SHELVES.map((shelf) => `SELECT body ->> '$.mediaHash' AS hash FROM (${selectReleased(shelf)})`);
+  const rows = await sql.all<{ hash: unknown }>(selects.join(' UNION '));
+  return rows.map(({ hash }) => hash).filter(isHash);
+}
+
+/** Media that a record once named and none names now. What no record ever named may be a draft's, and is not here. */
+export async function readUnwantedMedia({ sql, clock }: Reader, from: 'device' | 'folder'): Promise<string[]> {
+  const rows = await sql.all<{ hash: string }>(
+    `SELECT hash FROM released_media WHERE due_at <= ? AND removed_here = ? AND hash NOT IN (${NAMED_MEDIA})`,
+    [clock.now(), from === 'folder' ? 1 : 0],
+  );
+  return rows.map(({ hash }) => hash);
+}
+
+/** Media goes from the device first. It is remembered until there is a folder to remove it from as well. */
+export function noteMediaRemoved(sql: Sql, hashes: readonly string[], from: 'device' | 'folder'): Promise<void> {
+  const change = from === 'device' ? 'UPDATE released_media SET removed_here = 1' : 'DELETE FROM released_media';
+  return sql.run(`${change} WHERE hash ${IN_LIST}`, [JSON.stringify(hashes)]);
+}
+
+export async function isMediaNamed(sql: Sql, hash: string): Promise<boolean> {
+  const selects = MEDIA_SHELVES.map((shelf) => `SELECT 1 FROM ${tableOf(shelf)} WHERE body ->> '$.mediaHash' = ?`);
+  const naming = await sql.all(
+    `${selects.join(' UNION ALL ')} LIMIT 1`,
+    MEDIA_SHELVES.map(() => hash),
+  );
+  return naming.length > 0;
+}

@@ -1,0 +1,34 @@
+// What the names in a sync folder suggest. Only a file's content says for certain that it holds records.
+
+export const HOME_FOLDER = 'Notchbook';
+
+const RECORDS_EXTENSION = '.nbsync';
+const MEDIA_NAME = /^([0-9a-f]{64}).*\.nbmedia/;
+const BACKUP_NAME = /^notchbook-backup-.*\.zip$/i;
+const SYSTEM_NAME = /^[.~]|\.(crswap|tmp|part|partial)$|^(desktop\.ini|thumbs\.db|icon\r)$/i;
+
+export const recordsFileName = (deviceId: string, now: number, fileId: string): string =>
+  `${new Date(now).toISOString().replace(/[-:.]/g, '')}-${deviceId}-${fileId}${RECORDS_EXTENSION}`;
+
+export const mediaFileName = (deviceId: string, hash: string, fileId: string): string =>
+  `${hash}-${deviceId}-${fileId}.nbmedia`;
+
+export const isNamedAsRecords = (name: string): boolean => name.includes(RECORDS_EXTENSION);
+
+export const mediaHashIn = (name: string): string | undefined => MEDIA_NAME.exec(name)?.[1];
+
+/** The device that gave a file this very name. A renamed copy has none. */
+export const writerIn = (name: string): string | undefined =>
+  /^\w+-(\w+)-[0-9a-f]{16}\.nb(sync|media)$/.exec(name)?.[1];
+
+/** Backups, and what systems and drive clients keep for themselves: never read, reported or removed. */
+export const isLeftAlone = (name: string): boolean => BACKUP_NAME.test(name) || SYSTEM_NAME.test(name);
+
+/** The subfolder of a picked folder to sync through, which may have to be made, or null for the folder itself. */
+export function homeWithin(picked: string, children: readonly { name: string; isFolder: boolean }[]): string | null {
+  const isHome = (name: string): boolean => name.toLowerCase() === HOME_FOLDER.toLowerCase();
+  const home = children.find(({ name, isFolder }) => isFolder && isHome(name));
+  if (home) return home.name;
+  const inUse = children.some(({ name }) => isNamedAsRecords(name) || mediaHashIn(name));
+  return inUse || isHome(picked) || children.every(({ name }) => isLeftAlone(name)) ? null : HOME_FOLDER;
+}
