@@ -1,1 +1,43 @@
-export type SyncFolders = object;
+export interface FolderFile {
+  name: string;
+  /** Null for a cloud placeholder, whose content is not on this device. */
+  size: number | null;
+}
+
+/** A failure of the whole folder, as opposed to one file that cannot be read yet. */
+export class FolderFailure extends Error {
+  constructor(
+    readonly reason: 'permission' | 'gone' | 'full' | 'signedOut' | 'unreachable',
+    cause?: unknown,
+  ) {
+    super(`Sync folder: ${reason}`, { cause });
+  }
+}
+
+/** A flat folder that something else carries between devices. Its methods fail with a `FolderFailure`. */
+export interface SyncFolder {
+  name: string;
+  /** Files only. Measuring can be slow, so a size in `trusted` may be given back unchecked. */
+  list(trusted?: ReadonlyMap<string, number>): Promise<FolderFile[]>;
+  /** Null where the file is missing or cannot be read now. Asking for a placeholder starts its download. */
+  read(name: string): Promise<Uint8Array | null>;
+  /** Makes a file under a name that was never used. */
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** A file that is already gone is no failure. */
+  remove(name: string): Promise<void>;
+  /** Tells of changes where the platform can, and may miss some. Returns what stops it. */
+  watch(listener: () => void): () => void;
+  /** Asks the user for a lapsed permission, where that needs no picking. Call it from a press. */
+  requestAccess?(): Promise<void>;
+}
+
+export interface SyncFolders {
+  /** False in a browser that gives pages no folders. */
+  supported: boolean;
+  /** Lets the user choose, and remembers the choice. Null where they cancel. */
+  pick(): Promise<SyncFolder | null>;
+  remembered(): Promise<SyncFolder | null>;
+  forget(): Promise<void>;
+  /** Lets input and drawing through, between two slices of long work. */
+  pause(): Promise<void>;
+}

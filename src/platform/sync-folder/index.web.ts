@@ -1,0 +1,53 @@
+import { homeWithin } from '@/lib/folder-names';
+
+import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
+import type { SyncFolder, SyncFolders } from './types';
+
+const HANDLES = 'handles';
+const KEY = 'folder';
+
+/** IndexedDB is the only storage that can keep a directory handle. */
+function withHandles<Result>(request: (handles: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const opening = indexedDB.open('notchbook-sync');
+    opening.onupgradeneeded = () => opening.result.createObjectStore(HANDLES);
+    opening.onerror = () => reject(opening.error);
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction(HANDLES, 'readwrite', { durability: 'strict' });
+      const made = request(transaction.objectStore(HANDLES));
+      transaction.oncomplete = () => resolve(made.result);
+      transaction.onabort = () => reject(transaction.error);
+      opening.result.close();
+    };
+  });
+}
+
+async function pick(): Promise<SyncFolder> {
+  const picked = await showDirectoryPicker({ id: 'sync', mode: 'readwrite' });
+  const children = [];
+  for await (const { name, kind } of picked.values()) children.push({ name, isFolder: kind === 'directory' });
+  const inner = homeWithin(picked.name, children);
+  const home = inner === null ? picked : await picked.getDirectoryHandle(inner, { create: true });
+  await withHandles((handles) => handles.put(home, KEY));
+  return directoryFolder(home);
+}
+
+export const syncFolders: SyncFolders = {
+  supported: 'showDirectoryPicker' in globalThis,
+  pick: () => pick().catch((error: unknown) => (errorName(error) === 'AbortError' ? null : throwAsFailure(error))),
+  async remembered() {
+    const home = await withHandles<FileSystemDirectoryHandle | undefined>((handles) => handles.get(KEY));
+    return home ? directoryFolder(home) : null;
+  },
+  forget: () => withHandles((handles) => handles.delete(KEY)),
+  // A message and not a timer, which a hidden window runs only once a second.
+  pause: () =>
+    new Promise((resolve) => {
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = () => {
+        port1.close();
+        resolve();
+      };
+      port2.postMessage(null);
+    }),
+};

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { SyncFolder, SyncFolders } from './types';
+
+const KEY = 'notchbook.syncFolder';
+
+/** A phone's folders, given how to choose an address (null where the user cancels) and how to open one. */
+export function phoneFolders(choose: () => Promise<string | null>, open: (address: string) => SyncFolder): SyncFolders {
+  return {
+    supported: true,
+    async pick() {
+      const address = await choose();
+      if (address === null) return null;
+      await AsyncStorage.setItem(KEY, address);
+      return open(address);
+    },
+    async remembered() {
+      const address = await AsyncStorage.getItem(KEY);
+      return address === null ? null : open(address);
+    },
+    forget: () => AsyncStorage.removeItem(KEY),
+    pause: () => new Promise((resolve) => setTimeout(resolve)),
+  };
+}

@@ -1,0 +1,107 @@
+import type { Reader } from '@/db/reader';
+import { readErasures } from '@/db/repos/sync-leftovers';
+import { isAnyErased } from '@/db/repos/versions';
+import { writerIn } from '@/lib/folder-names';
+import { idsOf } from '@/lib/records/version';
+import { DAY } from '@/lib/time/days';
+
+import { inTurns, type Turn } from './batches';
+import { foldFiles, reread } from './fold';
+import { reviewForeign, tombstonesOver } from './foreign';
+import type { IntactFile, KnownFile } from './ledger';
+import { hasPassed, OTHERS_FIRST_TIME, REPLACED_TIME } from './limits';
+import type { Link } from './link';
+
+/** Files are folded with others of their size, so that a record is rewritten only a few times in its life. */
+const TIERS = [
+  { from: 0, below: 0.05, foldAt: 16 },
+  { from: 0.05, below: 0.5, foldAt: 10 },
+];
+const RETIRED_TIME = 90 * DAY;
+
+export async function removeFiles({ folder, ledger }: Link, files: readonly Pick<KnownFile, 'name'>[]): Promise<void> {
+  for (const { name } of files) await folder.remove(name);
+  await ledger.save({ drop: files });
+}
+
+/** Folds the small files of this device, and of those that have long been silent. */
+export async function foldSmallFiles(link: Link): Promise<void> {
+  const { ledger, store } = link;
+  const now = store.clock.now();
+  for (const { from, below, foldAt } of TIERS) {
+    const merged = ledger.intact('merged');
+    const active = new Set(
+      merged.filter(({ header }) => now - header.writtenAt < RETIRED_TIME).map(({ header }) => header.device),
+    );
+    active.delete(store.deviceId);
+    const small = merged.filter(
+      ({ header, fullness }) => !active.has(header.device) && fullness >= from && fullness < below,
+    );
+    if (small.length < foldAt) continue;
+    const replaced = ledger.replacedIds();
+    const standing = small.filter(({ header }) => !replaced.has(header.id));
+    if (standing.length >= foldAt) await foldFiles(link, standing);
+  }
+}
+
+/** Removes what was replaced a day ago, and what this device left half written. */
+export function removeOldFiles(link: Link): Promise<void> {
+  const { ledger, store } = link;
+  const isOld = ({ since }: KnownFile): boolean => hasPassed(REPLACED_TIME, since, store.clock.now());
+  const merged = ledger.intact('merged');
+  const replaced = ledger.replacedIds();
+  const longReplaced = ({ header: { id } }: IntactFile): boolean =>
+    replaced.has(id) && merged.some((file) => isOld(file) && file.header.replaces.includes(id));
+  const abandoned = (file: KnownFile): boolean =>
+    file.state === 'incomplete' && file.size !== null && writerIn(file.name) === store.deviceId && isOld(file);
+  return removeFiles(link, [...merged.filter(longReplaced), ...ledger.all().filter(abandoned)]);
+}
+
+async function isAnyErasedIn({ sql }: Reader, turn: Turn): Promise<boolean> {
+  for (const [shelf, versions] of turn) {
+    if (await isAnyErased(sql, shelf, idsOf(versions))) return true;
+    if (shelf === 'foreign' && (await tombstonesOver(sql, versions)).size > 0) return true;
+  }
+  return false;
+}
+
+/** Null where the file could not be read. */
+async function holdsErased(link: Link, file: IntactFile): Promise<boolean | null> {
+  const records = await reread(link, file);
+  if (!records) return null;
+  for (const turn of inTurns(records.filter(({ version }) => !version.erasure)))
+    if (await link.store.read((reader) => isAnyErasedIn(reader, turn))) return true;
+  return false;
+}
+
+/**
+ * Replaces and removes every file that holds erased content, whoever wrote it. The device that erased does so at once.
+ * The others look a little later, for files that it never saw.
+ */
+export async function sweepErased(link: Link): Promise<void> {
+  const { ledger, store } = link;
+  const { count, ownCount, lastAt } = await store.read(({ sql }) => readErasures(sql));
+  const due = hasPassed(OTHERS_FIRST_TIME, lastAt, store.clock.now()) ? count : ownCount;
+  const suspects = ledger.intact('merged').filter(({ cleanAt }) => cleanAt < due);
+  if (suspects.length === 0) return;
+
+  await reviewForeign(store);
+  const clean: IntactFile[] = [];
+  const tainted: IntactFile[] = [];
+  for (const file of suspects) {
+    const found = await holdsErased(link, file);
+    if (found !== null) (found ? tainted : clean).push(file);
+  }
+  await ledger.save({ put: clean.map((file) => ({ ...file, cleanAt: count })) });
+
+  const replacedBefore = ledger.replacedIds();
+  await foldFiles(
+    link,
+    tainted.filter(({ header }) => !replacedBefore.has(header.id)),
+  );
+  const replaced = ledger.replacedIds();
+  await removeFiles(
+    link,
+    tainted.filter(({ header }) => replaced.has(header.id)),
+  );
+}

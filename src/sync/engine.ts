@@ -1,0 +1,183 @@
+import { dequal } from 'dequal';
+
+import { countOutbox } from '@/db/repos/outbox';
+import { MEDIA_SHELVES } from '@/db/repos/sync-leftovers';
+import { createEmitter } from '@/lib/emitter';
+import { Problem } from '@/lib/problem';
+import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
+
+import { foldSmallFiles, removeOldFiles, sweepErased } from './compact';
+import { reviewForeign } from './foreign';
+import { Ledger } from './ledger';
+import { RECORDS_A_TURN } from './limits';
+import type { Link, SyncDevice } from './link';
+import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
+import { mergeFiles, stripLateChildren } from './merge';
+import { publish } from './publish';
+import { hasJoined, hasLostFiles, leaveFolder, queueEverything } from './repair';
+import { NO_FOLDER, type SyncFailure, type SyncState } from './status';
+import { describeFolder, surveyFolder, type Depth } from './survey';
+
+function failureOf(error: unknown): SyncFailure {
+  if (error instanceof FolderFailure) return error.reason;
+  return error instanceof Problem && error.key === 'storage.full' ? 'deviceFull' : 'unexpected';
+}
+
+/** Keeps one device and one folder in step, a round at a time. It sets no timers: see `keepInSync`. */
+export class SyncEngine {
+  state: SyncState;
+  private readonly states = createEmitter<SyncState>();
+  readonly subscribe = this.states.subscribe;
+
+  private queue: Promise<unknown> = Promise.resolve();
+  private ledger: Ledger | undefined;
+  /** True at the start, since the last run may have ended between merging and stripping. */
+  private mayHaveOrphans = true;
+  /** The media files as of the last time that there was nothing to copy. Null once that may have changed. */
+  private settledMedia: FolderFile[] | null = null;
+  private readonly draftMedia = new Set<{ hash: string }>();
+
+  /** `folder` is the one that this device was using when it last ran. */
+  constructor(
+    private readonly device: SyncDevice,
+    public folder: SyncFolder | null,
+  ) {
+    this.state = { ...NO_FOLDER, folderName: folder?.name ?? null };
+    device.store.subscribe(({ types }) => {
+      if ([...types].some((type) => MEDIA_SHELVES.includes(type))) this.settledMedia = null;
+    });
+  }
+
+  /** Changes to another folder, which the next round joins, or to none. No record is touched on either side. */
+  switchTo(folder: SyncFolder | null): Promise<void> {
+    this.folder = folder;
+    this.update({ ...NO_FOLDER, folderName: folder?.name ?? null });
+    return this.inTurn(async () => {
+      this.settledMedia = null;
+      await leaveFolder(await this.openLedger());
+    });
+  }
+
+  /** Keeps media on the device for an unsaved draft, even if a record that shares it is erased. Returns what lets go. */
+  keepMedia(hash: string): () => void {
+    const hold = { hash };
+    this.draftMedia.add(hold);
+    return () => void this.draftMedia.delete(hold);
+  }
+
+  /** Keeps the count of waiting changes true between rounds. */
+  async recountWaiting(): Promise<void> {
+    const waiting = await this.countWaiting();
+    if (this.folder) this.update({ waiting });
+  }
+
+  /** Merges, publishes and tidies. A failure is both thrown and shown in the state, and loses nothing. */
+  round(depth: Depth): Promise<void> {
+    return this.inTurn(async () => {
+      const { folder } = this;
+      let link: Link | undefined;
+      try {
+        const ledger = await this.openLedger();
+        if (!folder) return await this.dropLocalMedia();
+        link = this.linkTo(folder, ledger);
+        await this.exchange(link, depth);
+        await this.show(link, { failure: null, checkedAt: link.store.clock.now() });
+      } catch (error) {
+        if (this.folder !== folder) return;
+        if (folder) this.update({ failure: failureOf(error), progress: null });
+        if (link && error instanceof FolderFailure) {
+          await this.dropLocalMedia();
+          await this.show(link);
+        }
+        throw error;
+      }
+    });
+  }
+
+  private async exchange(link: Link, depth: Depth): Promise<void> {
+    if (depth === 'full') {
+      link.ledger.retryRefused();
+      this.settledMedia = null;
+    }
+    const listing = await surveyFolder(link, depth);
+    await this.takeIn(link, listing.records);
+
+    const waiting = await this.countWaiting();
+    // What the cloud has yet to download probably holds most of a long queue.
+    const downloading = link.ledger.arriving().some(({ size }) => size === null);
+    if (!downloading || waiting <= RECORDS_A_TURN) await publish(link, waiting);
+
+    await sweepErased(link);
+    await this.dropLocalMedia();
+    await dropFolderMedia(link, listing.media);
+    if (depth !== 'quick') {
+      await removeOldFiles(link);
+      await foldSmallFiles(link);
+    }
+    await this.exchangeMedia(link, listing.media);
+  }
+
+  private async takeIn(link: Link, files: readonly FolderFile[]): Promise<void> {
+    if (!(await hasJoined(link))) await queueEverything(link);
+    const hadOrphans = this.mayHaveOrphans;
+    this.mayHaveOrphans = true;
+    const merged = await mergeFiles(link, files);
+    const lost = await hasLostFiles(link);
+    if (lost) {
+      await queueEverything(link);
+      await mergeFiles(link, files);
+    }
+    if (hadOrphans || merged || lost) await stripLateChildren(link);
+    this.mayHaveOrphans = false;
+  }
+
+  private async exchangeMedia(link: Link, files: FolderFile[]): Promise<void> {
+    const isRetryDue = (file: FolderFile): boolean => !!link.ledger.get(file.name) && link.ledger.isDue(file);
+    if (dequal(files, this.settledMedia) && !files.some(isRetryDue)) return link.report(null);
+    this.settledMedia = files;
+    const { arriving, unfinished } = await copyMedia(link, files).catch((error: unknown) => {
+      this.settledMedia = null;
+      throw error;
+    });
+    link.report(unfinished ? (this.state.progress ?? { task: 'media', share: 1 }) : null);
+    if (unfinished) this.settledMedia = null;
+    this.update({ arrivingMedia: arriving });
+  }
+
+  private countWaiting(): Promise<number> {
+    return this.device.store.read(({ sql }) => countOutbox(sql));
+  }
+
+  private dropLocalMedia(): Promise<void> {
+    return dropLocalMedia(this.device, (hash) => [...this.draftMedia].some((hold) => hold.hash === hash));
+  }
+
+  private async openLedger(): Promise<Ledger> {
+    if (!this.ledger) await reviewForeign(this.device.store);
+    return (this.ledger ??= await Ledger.load(this.device.store));
+  }
+
+  private linkTo(folder: SyncFolder, ledger: Ledger): Link {
+    const report: Link['report'] = (progress) => {
+      if (this.folder !== folder) throw new FolderFailure('gone');
+      this.update(progress ? { progress, failure: null } : { progress });
+    };
+    return { ...this.device, folder, ledger, report };
+  }
+
+  private async show(link: Link, outcome?: Partial<SyncState>): Promise<void> {
+    const waiting = await this.countWaiting();
+    if (this.folder === link.folder) this.update({ ...describeFolder(link), waiting, ...outcome });
+  }
+
+  private update(change: Partial<SyncState>): void {
+    const next = { ...this.state, ...change };
+    if (!dequal(next, this.state)) this.states.emit((this.state = next));
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = this.queue.then(work);
+    this.queue = turn.catch(() => undefined);
+    return turn;
+  }
+}

@@ -1,0 +1,69 @@
+import type { Sql } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import { noteLeftovers } from '@/db/repos/sync-leftovers';
+import { dropVersions, pageVersions, readVersionsById, writeVersions } from '@/db/repos/versions';
+import type { Store } from '@/db/store';
+import { groupBy } from '@/lib/collections';
+import { isRecordType } from '@/lib/records';
+import { compareVersions, idsOf, judgeVersions, type Verdict, type Version } from '@/lib/records/version';
+
+import { inTurns } from './batches';
+import { RECORDS_A_TURN } from './limits';
+import { decodeLine, encodeLine, identify, type Shelved } from './record-line';
+
+// Versions that this release cannot read are kept apart, merged among themselves by the usual rule, and passed on.
+
+/** For each foreign version of a record that was erased in its own table, that tombstone, by the foreign id. */
+export async function tombstonesOver(sql: Sql, foreign: readonly Version[]): Promise<Map<string, Shelved>> {
+  const identified = foreign.map((version) => {
+    const [type, id] = identify({ shelf: 'foreign', version });
+    return { type, id, version };
+  });
+  const tombstones = new Map<string, Shelved>();
+  for (const [type, records] of groupBy(identified, (record) => record.type)) {
+    if (!isRecordType(type)) continue;
+    const ours = await readVersionsById(sql, type, idsOf(records));
+    for (const { id, version } of records) {
+      const held = ours.get(id);
+      if (held?.erasure && compareVersions(held, version) > 0)
+        tombstones.set(version.id, { shelf: type, version: held });
+    }
+  }
+  return tombstones;
+}
+
+export async function mergeForeign(tx: Reader, versions: readonly Version[]): Promise<Verdict> {
+  const erased = await tombstonesOver(tx.sql, versions);
+  const ours = await readVersionsById(tx.sql, 'foreign', idsOf(versions));
+  const verdict = judgeVersions(
+    ours,
+    versions.filter(({ id }) => !erased.has(id)),
+  );
+  await writeVersions(tx.sql, 'foreign', verdict.won);
+  const replacements = verdict.won.map((after) => ({ before: ours.get(after.id), after }));
+  await noteLeftovers(tx, 'foreign', replacements, 'elsewhere');
+  return { ...verdict, holdsErased: verdict.holdsErased || erased.size > 0 };
+}
+
+/** Takes in the foreign versions that an update has made readable, and drops those whose record was erased. */
+export async function reviewForeign(store: Store): Promise<void> {
+  for (let afterId = ''; ;) {
+    const page = await store.read(({ sql }) => pageVersions(sql, 'foreign', afterId, RECORDS_A_TURN));
+    if (page.length === 0) return;
+    afterId = page[page.length - 1].id;
+    const readable = new Map<string, Shelved>();
+    for (const version of page) {
+      const record = decodeLine(encodeLine({ shelf: 'foreign', version }));
+      if (typeof record !== 'string' && record.shelf !== 'foreign') readable.set(version.id, record);
+    }
+    await store.write(
+      async (tx) => {
+        const erased = await tombstonesOver(tx.sql, page);
+        for (const [shelf, versions] of inTurns([...readable.values()]).flat())
+          if (shelf !== 'foreign') await tx.merge(shelf, versions, { publish: true });
+        await dropVersions(tx.sql, 'foreign', [...readable.keys(), ...erased.keys()]);
+      },
+      { beyondLimit: true },
+    );
+  }
+}

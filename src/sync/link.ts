@@ -1,0 +1,71 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import type { Store } from '@/db/store';
+import { isNamedAsRecords, recordsFileName } from '@/lib/folder-names';
+import type { MediaStore } from '@/platform/media/types';
+import type { FolderFile, SyncFolder } from '@/platform/sync-folder/types';
+
+import type { IntactFile, Ledger } from './ledger';
+import { MAX_FILE_BYTES } from './limits';
+import {
+  fullnessOf,
+  packFile,
+  unpackFile,
+  type CodecTools,
+  type Header,
+  type RecordsFile,
+  type Refusal,
+} from './records-file';
+import type { Progress } from './status';
+
+/** What sync needs of a device. */
+export interface SyncDevice extends CodecTools {
+  store: Store;
+  media: MediaStore;
+  platform: string;
+  name(): string;
+}
+
+/** A device joined to a folder: what every step of a round works with. */
+export interface Link extends SyncDevice {
+  folder: SyncFolder;
+  ledger: Ledger;
+  /** Called between batches. It throws once the folder has been disconnected, which ends the round. */
+  report(progress: Progress | null): void;
+}
+
+export const newFileId = ({ crypto }: Link): string => bytesToHex(crypto.randomBytes(8));
+
+export async function readBytes({ folder }: Link, { name, size }: FolderFile): Promise<Uint8Array | Refusal> {
+  if (size !== null && size > MAX_FILE_BYTES) return 'oversized';
+  return (size === 0 ? null : await folder.read(name)) ?? 'incomplete';
+}
+
+export async function readRecordsFile(link: Link, file: FolderFile): Promise<RecordsFile | Refusal> {
+  const bytes = await readBytes(link, file);
+  if (bytes === 'incomplete' && file.size !== 0) return bytes;
+  const content = typeof bytes === 'string' ? bytes : await unpackFile(link, bytes);
+  // Where the content doesn't say whose file it is, the name is the best hint.
+  if (isNamedAsRecords(file.name)) return content === 'stray' ? 'malformed' : content;
+  return content === 'incomplete' || content === 'oversized' ? 'stray' : content;
+}
+
+/** Writes a new file, and notes it as merged once it is closed. */
+export async function writeRecordsFile(
+  link: Link,
+  lines: readonly string[],
+  { cleanAt, ...history }: Pick<Header, 'changedAt' | 'replaces'> & Pick<IntactFile, 'cleanAt'>,
+): Promise<void> {
+  const { store, platform } = link;
+  const now = store.clock.now();
+  const id = newFileId(link);
+  const header = { id, device: store.deviceId, deviceName: link.name(), platform, writtenAt: now, ...history };
+  const name = recordsFileName(store.deviceId, now, id);
+  const bytes = await packFile(link, header, lines);
+  await link.folder.write(name, bytes);
+  const characters = lines.reduce((sum, line) => sum + line.length, 0);
+  const fullness = fullnessOf(lines.length, characters);
+  await link.ledger.save({
+    put: [{ name, size: bytes.length, state: 'merged', since: now, header, fullness, cleanAt }],
+  });
+}

@@ -1,0 +1,79 @@
+import type { Reader } from '@/db/reader';
+import { readLocal, writeLocal } from '@/db/repos/local-state';
+import { dequeuePlaces, pageOutbox } from '@/db/repos/outbox';
+import { readErasures } from '@/db/repos/sync-leftovers';
+import { readVersionsById } from '@/db/repos/versions';
+import { groupBy, inBatches } from '@/lib/collections';
+import { idsOf } from '@/lib/records/version';
+
+import { RECORDS_A_TURN } from './limits';
+import { writeRecordsFile, type Link } from './link';
+import { encodeLine } from './record-line';
+import { fullnessOf } from './records-file';
+
+const ANNOUNCED_NAME = 'sync.announcedName';
+
+/** A place in the outbox, and the version that stood there when it was read. */
+interface Outgoing {
+  seq: number;
+  line: string | undefined;
+}
+
+async function readOutgoing({ sql }: Reader, afterSeq: number): Promise<Outgoing[]> {
+  const outgoing: Outgoing[] = [];
+  for (const [shelf, queued] of groupBy(await pageOutbox(sql, afterSeq, RECORDS_A_TURN), (row) => row.shelf)) {
+    const versions = await readVersionsById(sql, shelf, idsOf(queued));
+    for (const { seq, id } of queued) {
+      const version = versions.get(id);
+      outgoing.push({ seq, line: version && encodeLine({ shelf, version }) });
+    }
+  }
+  return outgoing.sort((a, b) => a.seq - b.seq);
+}
+
+/** The head of the outbox, up to one file's worth. */
+async function readFileful({ store }: Link): Promise<Outgoing[]> {
+  const fileful: Outgoing[] = [];
+  let characters = 0;
+  for (;;) {
+    const page = await store.read((reader) => readOutgoing(reader, fileful.at(-1)?.seq ?? 0));
+    for (const outgoing of page) {
+      characters += outgoing.line?.length ?? 0;
+      if (fileful.length > 0 && fullnessOf(fileful.length + 1, characters) > 1) return fileful;
+      fileful.push(outgoing);
+    }
+    if (page.length < RECORDS_A_TURN) return fileful;
+  }
+}
+
+/** Returns how many places it took out of the outbox. */
+async function publishFile(link: Link): Promise<number> {
+  const { store } = link;
+  const erasures = await store.read(({ sql }) => readErasures(sql));
+  const fileful = await readFileful(link);
+  const lines = fileful.flatMap(({ line }) => line ?? []);
+  await writeRecordsFile(link, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
+  const places = fileful.map(({ seq }) => seq);
+  for (const batch of inBatches(places, RECORDS_A_TURN)) await store.write(({ sql }) => dequeuePlaces(sql, batch));
+  return places.length;
+}
+
+/** Writes the `waiting` changes to the folder. With none, a device that is new or renamed writes a file to say so. */
+export async function publish(link: Link, waiting: number): Promise<void> {
+  const { store, ledger } = link;
+  const name = link.name();
+  const renamed = name !== (await store.read(({ sql }) => readLocal(sql, ANNOUNCED_NAME)));
+  const present = [...ledger.intact('merged'), ...ledger.intact('missing')].some(
+    ({ header }) => header.device === store.deviceId,
+  );
+  if (waiting === 0 && present && !renamed) return;
+
+  let done = 0;
+  let published: number;
+  do {
+    link.report(waiting > RECORDS_A_TURN ? { task: 'writing', share: done / waiting } : null);
+    published = await publishFile(link);
+    done += published;
+  } while (published > 0 && done < waiting);
+  if (renamed) await store.write(({ sql }) => writeLocal(sql, ANNOUNCED_NAME, name));
+}

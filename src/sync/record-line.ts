@@ -1,0 +1,76 @@
+import { is } from 'valibot';
+
+import type { Shelf } from '@/db/repos/versions';
+import { isRecordType, RECORDS } from '@/lib/records';
+import { instant } from '@/lib/records/fields';
+import { EMPTY_BODY, FIELD_SCHEMAS, type Version } from '@/lib/records/version';
+
+/** A version with the place where it is kept. On the foreign shelf its id is "type/id". */
+export interface Shelved {
+  shelf: Shelf;
+  version: Version;
+}
+
+const TYPE = /^[\w.-]{1,64}$/;
+// SQLite in the browser cuts text at NUL, and would not give half a surrogate pair back as it was.
+const ID = /^[^\0\ud800-\udfff]{1,200}$/u;
+/** Well within what SQLite's JSON functions take. */
+const MAX_DEPTH = 64;
+
+const matches = (pattern: RegExp, text: unknown): text is string => typeof text === 'string' && pattern.test(text);
+const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+
+function isWithinDepth(value: unknown, depth: number): boolean {
+  if (!isObject(value)) return true;
+  for (const key in value) if (depth === 0 || !isWithinDepth(value[key], depth - 1)) return false;
+  return true;
+}
+
+/** The type and id that a version has outside this device. */
+export function identify({ shelf, version: { id } }: Shelved): [type: string, id: string] {
+  if (shelf !== 'foreign') return [shelf, id];
+  const slash = id.indexOf('/');
+  return [id.slice(0, slash), id.slice(slash + 1)];
+}
+
+export function encodeLine(shelved: Shelved): string {
+  const { updatedAt, deviceId, deletedAt, erasure, body } = shelved.version;
+  const stamp = JSON.stringify([...identify(shelved), updatedAt, deviceId, deletedAt, erasure]);
+  return `${stamp.slice(0, -1)},${body}]`;
+}
+
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** A record of an unknown type, or one that fails its schema, may be a later release's: it is kept as foreign. */
+export function decodeLine(line: string): Shelved | 'localOnly' | 'malformed' {
+  const parts = parseJson(line);
+  if (!Array.isArray(parts) || parts.length !== 7) return 'malformed';
+  const [type, id, updatedAt, deviceId, deletedAt, erasure, fields] = parts;
+  const wellFormed =
+    matches(TYPE, type) &&
+    matches(ID, id) &&
+    matches(ID, deviceId) &&
+    Number.isSafeInteger(updatedAt) &&
+    (deletedAt === null || Number.isSafeInteger(deletedAt)) &&
+    isObject(fields) &&
+    !Array.isArray(fields) &&
+    isWithinDepth(fields, MAX_DEPTH);
+  if (!wellFormed) return 'malformed';
+
+  const version: Version = { id, updatedAt, deviceId, deletedAt, erasure, body: JSON.stringify(fields) };
+  const bare = (erasure === 'self' || erasure === 'parent') && deletedAt !== null && version.body === EMPTY_BODY;
+  if (erasure !== null && !bare) return 'malformed';
+
+  if (isRecordType(type)) {
+    if (RECORDS[type].localOnly) return 'localOnly';
+    const readable = bare || (is(FIELD_SCHEMAS[type], fields) && (deletedAt === null || is(instant, deletedAt)));
+    if (readable) return { shelf: type, version };
+  }
+  return { shelf: 'foreign', version: { ...version, id: `${type}/${id}` } };
+}

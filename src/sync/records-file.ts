@@ -1,0 +1,128 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { Gunzip, Gzip, strFromU8, strToU8 } from 'fflate';
+import * as v from 'valibot';
+
+import { inBatches } from '@/lib/collections';
+import { id, instant } from '@/lib/records/fields';
+import type { Crypto } from '@/platform/crypto/types';
+
+import { CHARACTERS_A_FILE, MAX_FILE_BYTES, RECORDS_A_FILE } from './limits';
+import { decodeLine, parseJson, type Shelved } from './record-line';
+
+const FORMAT = 'notchbook-sync';
+const VERSION = 1;
+const NEWLINE = 0x0a;
+const GZIP_MAGIC = [0x1f, 0x8b];
+
+// Work is cut into slices of a few milliseconds. A packed slice can grow a thousandfold, so it is the smallest.
+const LINES_A_SLICE = 500;
+const PACKED_SLICE = 16 * 1024;
+const TEXT_SLICE = 256 * 1024;
+
+const MARKER = v.object({ format: v.literal(FORMAT), version: v.number() });
+
+const HEADER = v.object({
+  id,
+  device: id,
+  deviceName: v.pipe(v.string(), v.maxLength(200)),
+  platform: v.string(),
+  writtenAt: instant,
+  /** When the device last published a change of its own. Folding old files is not one. */
+  changedAt: instant,
+  replaces: v.array(id),
+});
+export type Header = v.InferOutput<typeof HEADER>;
+
+const CHECKSUM = v.object({ version: v.literal(VERSION), sha256: v.string() });
+
+export interface RecordsFile {
+  header: Header;
+  records: Shelved[];
+  fullness: number;
+  /** In bytes, as it lies in the folder. */
+  size: number;
+}
+
+/** Why a file cannot be merged. Only an incomplete one may come right without changing its size. */
+export type Refusal = 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'newer';
+
+export interface CodecTools {
+  crypto: Crypto;
+  pause(): Promise<void>;
+}
+
+/** The share of one file that this much takes up. */
+export const fullnessOf = (records: number, characters: number): number =>
+  Math.max(records / RECORDS_A_FILE, characters / CHARACTERS_A_FILE);
+
+export async function packFile(tools: CodecTools, header: Header, lines: readonly string[]): Promise<Uint8Array> {
+  const slices = Array.from(inBatches(lines, LINES_A_SLICE), (slice) => strToU8(`${slice.join('\n')}\n`));
+  const sha256 = await tools.crypto.sha256(concatBytes(...slices));
+  const packed: Uint8Array[] = [];
+  const gzip = new Gzip({ level: 4, mem: 4, mtime: 0 }, (chunk) => packed.push(chunk));
+  gzip.push(strToU8(`${JSON.stringify({ format: FORMAT, version: VERSION, ...header, sha256 })}\n`));
+  for (const slice of slices) {
+    gzip.push(slice);
+    await tools.pause();
+  }
+  gzip.push(new Uint8Array(), true);
+  return concatBytes(...packed);
+}
+
+async function inflate({ pause }: CodecTools, packed: Uint8Array): Promise<Uint8Array | Refusal> {
+  // A download may be given its full length, in zeros, before its content.
+  if (packed.length < GZIP_MAGIC.length || packed[0] === 0) return 'incomplete';
+  if (GZIP_MAGIC.some((byte, index) => packed[index] !== byte)) return 'stray';
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  const gunzip = new Gunzip((chunk) => {
+    size += chunk.length;
+    chunks.push(chunk);
+  });
+  try {
+    for (let start = 0; start < packed.length; start += PACKED_SLICE) {
+      if (start > 0) await pause();
+      gunzip.push(packed.subarray(start, start + PACKED_SLICE), start + PACKED_SLICE >= packed.length);
+      if (size > MAX_FILE_BYTES) return 'oversized';
+    }
+    return size === 0 ? 'incomplete' : concatBytes(...chunks);
+  } catch {
+    return 'incomplete';
+  }
+}
+
+async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<Shelved[] | 'malformed'> {
+  const records: Shelved[] = [];
+  for (let start = 0; start < text.length;) {
+    if (start > 0) await pause();
+    const end = text.indexOf(NEWLINE, start + TEXT_SLICE) + 1 || text.length;
+    for (const line of strFromU8(text.subarray(start, end)).split('\n')) {
+      if (line === '') continue;
+      const record = decodeLine(line);
+      if (record === 'malformed') return record;
+      if (record !== 'localOnly') records.push(record);
+    }
+    start = end;
+  }
+  return records;
+}
+
+/** Checks the whole file before it gives out any record. */
+export async function unpackFile(tools: CodecTools, packed: Uint8Array): Promise<RecordsFile | Refusal> {
+  const content = await inflate(tools, packed);
+  if (typeof content === 'string') return content;
+  const headerEnd = content.indexOf(NEWLINE) + 1;
+  const firstLine = parseJson(strFromU8(content.subarray(0, headerEnd)));
+  const marker = v.safeParse(MARKER, firstLine);
+  if (!marker.success) return 'stray';
+  if (marker.output.version > VERSION) return 'newer';
+
+  const header = v.safeParse(HEADER, firstLine);
+  if (!header.success || !v.is(CHECKSUM, firstLine)) return 'malformed';
+  const text = content.subarray(headerEnd);
+  if ((await tools.crypto.sha256(text)) !== firstLine.sha256) return 'incomplete';
+
+  const records = await decodeLines(tools, text);
+  if (records === 'malformed') return records;
+  return { header: header.output, records, fullness: fullnessOf(records.length, text.length), size: packed.length };
+}

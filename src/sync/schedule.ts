@@ -1,0 +1,110 @@
+import type { Store } from '@/db/store';
+import { RECORDS } from '@/lib/records';
+import { MINUTE } from '@/lib/time/days';
+import type { Lifecycle } from '@/platform/lifecycle/types';
+
+import type { SyncEngine } from './engine';
+import { DEPTHS, type Depth } from './survey';
+
+/** A run of taps goes out as one file. */
+const AFTER_COMMIT_MS = 200;
+const AFTER_CHANGE_MS = 40;
+const WHILE_UNSETTLED_MS = 2500;
+const POLL_MS = 30_000;
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = 5 * MINUTE;
+
+export interface Schedule {
+  /** Runs a full round without waiting. It never rejects: the engine's state tells how it went. */
+  now(): Promise<void>;
+  stop(): void;
+}
+
+interface Triggers {
+  store: Pick<Store, 'subscribe'>;
+  lifecycle: Lifecycle;
+  /** Hears of failures that are a fault of ours, and not of the folder or the disk. */
+  onFault(error: unknown): void;
+}
+
+/** Runs rounds at the start, after commits, on changes in the folder, on coming back, and on a slow poll. */
+export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Triggers): Schedule {
+  let soon: ReturnType<typeof setTimeout> | undefined;
+  let later: ReturnType<typeof setTimeout> | undefined;
+  let stopWatching: (() => void) | undefined;
+  let wanted: Depth | null = null;
+  let running: Promise<void> | null = null;
+  let failures = 0;
+  let stopped = false;
+
+  function pollIn(delay: number): void {
+    clearTimeout(later);
+    later = setTimeout(() => void run('poll'), delay);
+  }
+
+  // While the folder is failing, only the backoff and the user try it again.
+  function quicklyIn(delay: number): void {
+    if (failures > 0) return;
+    soon ??= setTimeout(() => {
+      soon = undefined;
+      if (failures === 0) void run('quick');
+    }, delay);
+  }
+
+  async function attempt(depth: Depth): Promise<void> {
+    if (depth !== 'quick') {
+      // A watcher dies silently with a folder that is moved, so it is renewed.
+      stopWatching?.();
+      stopWatching = engine.folder?.watch(() => quicklyIn(AFTER_CHANGE_MS));
+    }
+    try {
+      await engine.round(depth);
+      failures = 0;
+    } catch (error) {
+      if (engine.state.failure === 'unexpected') onFault(error);
+      if (wanted === 'quick') wanted = null;
+      return pollIn(Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++));
+    }
+    const { progress, arrivingFiles, missingFiles, waiting } = engine.state;
+    if (progress) quicklyIn(0);
+    if (arrivingFiles + missingFiles + waiting > 0) pollIn(WHILE_UNSETTLED_MS);
+    else if (depth !== 'quick' && engine.folder) pollIn(POLL_MS);
+  }
+
+  async function drain(): Promise<void> {
+    while (wanted && !stopped) {
+      const depth = wanted;
+      wanted = null;
+      await attempt(depth);
+    }
+    running = null;
+  }
+
+  /** Requests made during a round become one more round, at the deepest of them. */
+  function run(depth: Depth): Promise<void> {
+    if (stopped) return Promise.resolve();
+    if (!wanted || DEPTHS.indexOf(depth) > DEPTHS.indexOf(wanted)) wanted = depth;
+    return (running ??= drain());
+  }
+
+  const now = (): Promise<void> => run('full');
+  const subscriptions = [
+    store.subscribe(({ types }) => {
+      if ([...types].every((type) => RECORDS[type].localOnly)) return;
+      if (engine.folder && !engine.state.progress) engine.recountWaiting().catch(onFault);
+      quicklyIn(AFTER_COMMIT_MS);
+    }),
+    lifecycle.onResume(now),
+    lifecycle.onReconnect(now),
+  ];
+  void now();
+
+  return {
+    now,
+    stop() {
+      stopped = true;
+      [soon, later].forEach(clearTimeout);
+      [...subscriptions, stopWatching].forEach((stop) => stop?.());
+    },
+  };
+}

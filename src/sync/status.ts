@@ -1,0 +1,57 @@
+import type { FolderFailure } from '@/platform/sync-folder/types';
+
+export type SyncFailure = FolderFailure['reason'] | 'deviceFull' | 'unexpected';
+
+export interface Progress {
+  task: 'reading' | 'writing' | 'media';
+  /** From 0 to 1. */
+  share: number;
+}
+
+export interface OtherDevice {
+  id: string;
+  name: string;
+  platform: string;
+  /** By its own clock. */
+  changedAt: number;
+}
+
+export interface SetAsideFile {
+  name: string;
+  reason: 'incomplete' | 'stray' | 'malformed' | 'oversized';
+}
+
+export interface SyncState {
+  /** Null without a folder. */
+  folderName: string | null;
+  /** When a round last ran to its end, since the app started. */
+  checkedAt: number | null;
+  failure: SyncFailure | null;
+  /** Set during work that is long enough to show. */
+  progress: Progress | null;
+  /** Changes of this device that are not in the folder yet. */
+  waiting: number;
+  arrivingFiles: number;
+  arrivingMedia: number;
+  /** Files that have gone from the folder, whose content is about to be written again. */
+  missingFiles: number;
+  /** Files that need a later release. */
+  newerFiles: number;
+  setAside: SetAsideFile[];
+  /** The one with the latest change comes first. */
+  devices: OtherDevice[];
+}
+
+export const NO_FOLDER: SyncState = {
+  folderName: null,
+  checkedAt: null,
+  failure: null,
+  progress: null,
+  waiting: 0,
+  arrivingFiles: 0,
+  arrivingMedia: 0,
+  missingFiles: 0,
+  newerFiles: 0,
+  setAside: [],
+  devices: [],
+};

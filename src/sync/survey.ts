@@ -1,0 +1,91 @@
+import { compareText } from '@/lib/catalog/order';
+import { groupBy } from '@/lib/collections';
+import { isLeftAlone, mediaHashIn } from '@/lib/folder-names';
+import type { FolderFile } from '@/platform/sync-folder/types';
+
+import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './ledger';
+import { ARRIVAL_TIME } from './limits';
+import type { Link } from './link';
+import type { OtherDevice, SyncState } from './status';
+
+/**
+ * How closely a round looks. `quick` measures only new files and puts housekeeping off, `poll` measures every file of
+ * records, and `full` measures media too and gives unreadable files another try.
+ */
+export const DEPTHS = ['quick', 'poll', 'full'] as const;
+export type Depth = (typeof DEPTHS)[number];
+
+export interface Listing {
+  records: FolderFile[];
+  media: FolderFile[];
+}
+
+const TRUSTED: Record<Depth, KnownFile['state'][]> = { quick: ['merged', 'media'], poll: ['media'], full: [] };
+
+/** Lists the folder, and notes the known files that are gone or of another size. It reads no content. */
+export async function surveyFolder({ folder, ledger, store }: Link, depth: Depth): Promise<Listing> {
+  const trusted = new Map<string, number>();
+  for (const { name, size, state } of ledger.all()) if (size && TRUSTED[depth].includes(state)) trusted.set(name, size);
+  const files = (await folder.list(trusted)).filter(({ name }) => !isLeftAlone(name));
+  const sizes = new Map(files.map(({ name, size }) => [name, size]));
+
+  const now = store.clock.now();
+  const gone = ledger.all().filter(({ name, state }) => state !== 'missing' && !sizes.has(name));
+  // A placeholder has no size to differ.
+  const resized = ledger.all().filter((file) => !isRefused(file) && (sizes.get(file.name) ?? file.size) !== file.size);
+  // A file that was whole is not on its way, so it holds nothing up. It is due to be read again at once.
+  const damaged = resized.map(({ name }): RefusedFile => ({
+    name,
+    size: sizes.get(name)!,
+    state: 'incomplete',
+    since: now - ARRIVAL_TIME,
+    triedAt: 0,
+  }));
+  const missing = [...gone, ...resized].filter(isIntact).map((file) => asMissing(file, now));
+  await ledger.save({ drop: gone, put: [...missing, ...damaged] });
+
+  files.sort((a, b) => compareText(a.name, b.name));
+  return {
+    records: files.filter(({ name }) => !mediaHashIn(name)),
+    media: files.filter(({ name }) => mediaHashIn(name)),
+  };
+}
+
+function otherDevices({ ledger, store }: Link): OtherDevice[] {
+  const headers = ledger
+    .intact('merged')
+    .map(({ header }) => header)
+    .filter(({ device }) => device !== store.deviceId)
+    .sort((a, b) => b.writtenAt - a.writtenAt);
+  return Array.from(
+    groupBy(headers, ({ device }) => device),
+    ([id, written]) => ({
+      id,
+      name: written[0].deviceName,
+      platform: written[0].platform,
+      changedAt: Math.max(...written.map(({ changedAt }) => changedAt)),
+    }),
+  ).sort((a, b) => b.changedAt - a.changedAt);
+}
+
+/** What the ledger has to tell the user. */
+export function describeFolder(link: Link): Partial<SyncState> {
+  const { ledger } = link;
+  const refused = ledger.all().filter(isRefused);
+  // A placeholder is never at fault, however long the cloud takes over it.
+  const arriving = new Set([
+    ...ledger.arriving(),
+    ...refused.filter(({ state, size }) => state === 'incomplete' && size === null),
+  ]);
+  return {
+    devices: otherDevices(link),
+    arrivingFiles: [...arriving].filter(({ name }) => !mediaHashIn(name)).length,
+    missingFiles: ledger.intact('missing').length,
+    newerFiles: refused.filter(({ state }) => state === 'newer').length,
+    setAside: refused
+      .flatMap((file) =>
+        file.state === 'newer' || arriving.has(file) ? [] : [{ name: file.name, reason: file.state }],
+      )
+      .sort((a, b) => compareText(a.name, b.name)),
+  };
+}
