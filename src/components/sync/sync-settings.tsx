@@ -1,5 +1,26 @@
 import type { ReactNode } from 'react';
 
+import { Skeleton } from '@/components/ui/skeleton';
+import { useSync } from '@/context/sync';
+
+import { OtherDevices, ThisDevice } from './devices';
+import { FolderCard } from './folder-card';
+import { SetAsideFiles } from './set-aside-files';
+import { SyncIntro } from './sync-intro';
+import { TwinTrackers } from './twin-trackers';
+
 export function SyncSettings(): ReactNode {
-  return null;
+  const started = useSync((state) => state.started);
+  const connected = useSync((state) => state.folderName !== null);
+  if (!started) return <Skeleton />;
+  if (!connected) return <SyncIntro />;
+  return (
+    <>
+      <FolderCard />
+      <TwinTrackers />
+      <ThisDevice />
+      <OtherDevices />
+      <SetAsideFiles />
+    </>
+  );
 }

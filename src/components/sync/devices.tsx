@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+
+import { Card, ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { TextField } from '@/components/ui/text-field';
+import { useApp } from '@/context/app';
+import { setPreference } from '@/context/preferences';
+import { syncNow, useSync } from '@/context/sync';
+import { DEVICE_NAME, deviceName } from '@/context/sync-control';
+import { useT } from '@/hooks/use-t';
+import { cleanName, nameProblem } from '@/lib/names';
+
+import { useAgo } from './use-ago';
+
+export function ThisDevice(): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const [name, setName] = useState(() => deviceName(app));
+  const problem = nameProblem(name, []);
+
+  const rename = (typed: string): void => {
+    setName(typed);
+    if (!nameProblem(typed, [])) setPreference(DEVICE_NAME, cleanName(typed));
+  };
+
+  return (
+    <Section title={t('sync.device.title')}>
+      <Card>
+        <TextField
+          label={t('sync.device.name')}
+          hint={t('sync.device.hint')}
+          error={problem}
+          value={name}
+          onChangeText={rename}
+          onBlur={() => void syncNow()}
+          enterKeyHint="done"
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function OtherDevices(): ReactNode {
+  const t = useT();
+  const ago = useAgo();
+  const { devices, checkedAt } = useSync();
+  if (devices.length === 0 && checkedAt === null) return null;
+  return (
+    <Section title={t('sync.device.others')}>
+      <ListCard>
+        {devices.map(({ id, name, platform, changedAt }) => (
+          <ListRow
+            key={id}
+            icon={platform === 'web' ? 'desktop' : 'phone-portrait'}
+            title={name}
+            detail={t('sync.device.lastChange', { when: ago(changedAt) })}
+          />
+        ))}
+        {devices.length === 0 && (
+          <EmptyState
+            compact
+            icon="phone-portrait-outline"
+            title={t('sync.device.noneTitle')}
+            text={t('sync.device.noneText')}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,24 @@
+import type { IconName } from '@/constants/icons';
+import type { MessageKey } from '@/lib/problem';
+import type { SyncState } from '@/sync/status';
+
+export interface Headline {
+  title: MessageKey;
+  icon: IconName;
+  tone: 'tint' | 'good' | 'warning' | 'danger';
+}
+
+const TASK_ICONS = { reading: 'cloud-download', writing: 'cloud-upload', media: 'images' } as const;
+
+/** The one thing to say about a connected folder. "Saved" comes last, once nothing else is true. */
+export function headlineOf(state: SyncState): Headline {
+  const { failure, progress } = state;
+  if (failure) return { title: `sync.failure.${failure}.title`, icon: 'cloud-offline', tone: 'danger' };
+  if (progress) return { title: `sync.status.${progress.task}`, icon: TASK_ICONS[progress.task], tone: 'tint' };
+  if (state.checkedAt === null) return { title: 'sync.status.checking', icon: 'cloud', tone: 'tint' };
+  if (state.newerFiles > 0) return { title: 'sync.newer.title', icon: 'arrow-up-circle', tone: 'warning' };
+  if (state.missingFiles > 0) return { title: 'sync.status.repairing', icon: 'cloud-upload', tone: 'warning' };
+  if (state.arrivingFiles > 0) return { title: 'sync.status.arriving', icon: 'cloud-download', tone: 'tint' };
+  if (state.waiting > 0) return { title: 'sync.status.writing', icon: 'cloud-upload', tone: 'tint' };
+  return { title: 'sync.status.saved', icon: 'cloud-done', tone: 'good' };
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card, Divider, ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import type { IconName } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { NAMED_COLORS } from '@/constants/colors';
+import { useApp } from '@/context/app';
+import { chooseFolder } from '@/context/sync-control';
+import { useT } from '@/hooks/use-t';
+import type { MessageKey } from '@/lib/problem';
+import type { Device } from '@/platform/device/types';
+
+import { Fact } from './fact';
+
+interface Provider {
+  name: MessageKey;
+  icon: IconName;
+  color: string;
+  guidance: Partial<Record<Device['platform'], MessageKey>>;
+}
+
+const PROVIDERS: Provider[] = [
+  {
+    name: 'sync.providers.icloud.name',
+    icon: 'logo-apple',
+    color: NAMED_COLORS.sky,
+    guidance: { web: 'sync.providers.icloud.web', ios: 'sync.providers.icloud.ios' },
+  },
+  {
+    name: 'sync.providers.own.name',
+    icon: 'git-network',
+    color: NAMED_COLORS.teal,
+    guidance: { web: 'sync.providers.own.web', android: 'sync.providers.own.android' },
+  },
+  {
+    name: 'sync.providers.google.name',
+    icon: 'logo-google',
+    color: NAMED_COLORS.orange,
+    guidance: { web: 'sync.providers.google.web', android: 'sync.providers.google.android' },
+  },
+  {
+    name: 'sync.providers.others.name',
+    icon: 'logo-dropbox',
+    color: NAMED_COLORS.indigo,
+    guidance: { web: 'sync.providers.others.web', android: 'sync.providers.others.android' },
+  },
+];
+
+/** Settings → Sync before there is a folder. */
+export function SyncIntro(): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const { device, syncFolders } = app.services;
+  const iCloud = device.platform === 'ios';
+
+  if (!syncFolders.supported) {
+    return (
+      <Card>
+        <EmptyState
+          compact
+          icon="cloud-offline-outline"
+          title={t('sync.unsupported.title')}
+          text={t('sync.unsupported.text')}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <Card>
+        <EmptyState
+          compact
+          icon="cloud-outline"
+          title={t('sync.intro.title')}
+          text={t(iCloud ? 'sync.intro.textICloud' : 'sync.intro.text')}
+        >
+          <Button
+            kind="main"
+            icon={iCloud ? 'cloud' : 'folder-open'}
+            label={t(iCloud ? 'sync.useICloud' : 'sync.choose')}
+            onPress={() => void chooseFolder(app)}
+          />
+        </EmptyState>
+        <Divider />
+        <Fact icon="git-merge-outline" text={t('sync.intro.merges')} />
+        <Fact icon="lock-open-outline" text={t('sync.intro.privacy')} />
+      </Card>
+      <Section title={t('sync.providers.title')} note={t('sync.providers.pairs')}>
+        <ListCard>
+          {PROVIDERS.map(({ name, icon, color, guidance }) => {
+            const advice = guidance[device.platform];
+            return advice && <ListRow key={name} icon={icon} color={color} title={t(name)} detail={t(advice)} />;
+          })}
+        </ListCard>
+      </Section>
+    </>
+  );
+}

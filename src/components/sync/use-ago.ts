@@ -1,0 +1,26 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/context/app';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useWording } from '@/hooks/use-wording';
+import { describeWhen } from '@/lib/describe';
+import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
+
+/** Words a past instant as "just now" or "2 min ago", and after an hour by its time or date. */
+export function useAgo(): (at: number) => string {
+  const { clock } = useServices();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const everyMinute = useCallback((check: () => void) => {
+    const timer = setInterval(check, MINUTE);
+    return () => clearInterval(timer);
+  }, []);
+  const now = useSyncExternalStore(everyMinute, () => Math.floor(clock.now() / MINUTE) * MINUTE);
+
+  return (at) => {
+    // Another device's clock may run ahead.
+    if (Math.abs(now - at) >= HOUR) return describeWhen(wording, momentAt(at, clock), calendar);
+    const minutes = Math.floor((now - at) / MINUTE);
+    return minutes < 1 ? wording.t('sync.ago.now') : wording.t('sync.ago.minutes', { minutes });
+  };
+}
