@@ -19,16 +19,16 @@ import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
-import { groupBy } from '@/lib/collections';
 import { nameKey } from '@/lib/names';
 import { describeOverview } from '@/lib/overview';
+import { groupsOf } from '@/lib/tracker-groups';
 import { joinParts } from '@/lib/units/format';
 
 import { usePlace } from './place';
 import { ROW_ICON, SidebarRow } from './sidebar-row';
 
 const PINNED_OPEN: Preference<boolean> = { name: 'sidebarPinned', initial: true };
-const groupOpen = (key: string): Preference<boolean> => ({ name: `sidebarGroup:${key}`, initial: false });
+const groupOpen = (name: string): Preference<boolean> => ({ name: `sidebarGroup:${nameKey(name)}`, initial: false });
 
 function TrackerLink({ tracker }: { tracker: Tracker }): ReactNode {
   const styles = useStyles();
@@ -98,10 +98,6 @@ export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   const showHidden = usePreference(SHOW_HIDDEN);
   const trackers = useCatalog().trackers.filter(({ hidden }) => showHidden || !hidden);
   const pinned = trackers.filter((tracker) => tracker.pinned);
-  const groups = groupBy(
-    trackers.filter(({ group }) => group),
-    ({ group }) => nameKey(group!),
-  );
 
   if (folded) {
     return (
@@ -116,8 +112,8 @@ export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   return (
     <View>
       {pinned.length > 0 && <Group title={t('desktop.pinned')} trackers={pinned} preference={PINNED_OPEN} />}
-      {[...groups].map(([key, members]) => (
-        <Group key={key} title={members[0].group!} trackers={members} preference={groupOpen(key)} />
+      {groupsOf(trackers).map((group) => (
+        <Group key={group.name} title={group.name} trackers={group.trackers} preference={groupOpen(group.name)} />
       ))}
     </View>
   );
