@@ -1,7 +1,9 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
+import { EntryHistory } from '@/components/entries/entry-history';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -20,6 +22,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
+import { chartTypesFor } from '@/lib/charts/types';
 import { describeTracker } from '@/lib/describe-tracker';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
@@ -51,6 +54,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const summary = (
     <>
       <PeriodFigures tracker={tracker} range={range} />
+      <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
     </>
   );
   const picture: Picture = {
@@ -102,7 +106,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       maxWidth={wide ? WIDEST_PAGE : undefined}
       scrolls={false}
     >
-      {header}
+      <EntryHistory tracker={tracker} range={days ?? range} header={header} />
     </Screen>
   );
 }
