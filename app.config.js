@@ -6,7 +6,8 @@ const ID = 'app.notchbook';
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Notchbook',
-  slug: 'notchbook',
+  // It also names the app's folder in iCloud Drive.
+  slug: 'Notchbook',
   scheme: 'notchbook',
   version,
   icon: './assets/icons/icon.png',
@@ -26,6 +27,7 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    'react-native-cloud-storage',
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-splash-screen', { backgroundColor: TINT, image: './assets/icons/splash.png', imageWidth: 160 }],

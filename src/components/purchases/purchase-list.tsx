@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner, FailureBanner } from '@/components/ui/banner';
@@ -6,6 +7,7 @@ import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/context/app';
+import { useSync } from '@/context/sync';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
 import { FREE_TRACKER_LIMIT, owns, type Locked } from '@/lib/purchases';
@@ -22,6 +24,7 @@ const TONES = {
   pending: 'warning',
   failed: 'danger',
   restoreFailed: 'danger',
+  folderFailed: 'danger',
 } as const;
 
 /** `wanted` is the unlock that the user has just run into. */
@@ -30,6 +33,7 @@ export function PurchaseList({ wanted }: { wanted?: Locked['productId'] }): Reac
   const shop = useShop();
   const catalog = useCatalog();
   const { billing } = useServices();
+  const synced = useSync(({ folderName }) => folderName !== null);
   const leading: ProductId[] = wanted ? [wanted, 'pro'] : ['pro'];
   const rowFor = (productId: ProductId): ReactNode => (
     <ProductRow key={productId} productId={productId} shop={shop} prominent={productId === leading[0]} />
@@ -46,13 +50,22 @@ export function PurchaseList({ wanted }: { wanted?: Locked['productId'] }): Reac
       {shop.outcome && <Banner tone={TONES[shop.outcome]} text={t(`purchases.outcome.${shop.outcome}`)} />}
       <ListCard>{leading.map(rowFor)}</ListCard>
       <ListCard>{PRODUCTS.filter((productId) => !leading.includes(productId)).map(rowFor)}</ListCard>
-      <Button
-        kind="outlined"
-        icon="refresh"
-        label={t('purchases.restore')}
-        busy={shop.busy === 'restore'}
-        onPress={shop.restore}
-      />
+      {billing || synced ? (
+        <Button
+          kind="outlined"
+          icon="refresh"
+          label={t('purchases.restore')}
+          busy={shop.busy === 'restore'}
+          onPress={shop.restore}
+        />
+      ) : (
+        <Button
+          kind="outlined"
+          icon="cloud-outline"
+          label={t('purchases.setUpSync')}
+          onPress={() => router.replace('/settings/sync')}
+        />
+      )}
       <Text variant="fine" center>
         {t('purchases.promise')}
       </Text>

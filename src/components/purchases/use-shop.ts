@@ -2,10 +2,13 @@ import { useEffect, useState } from 'react';
 
 import { recordOwnership } from '@/actions/purchases';
 import { useApp, type App } from '@/context/app';
+import { syncNow } from '@/context/sync';
+import { living } from '@/lib/catalog';
 import type { ProductId } from '@/lib/records/purchases';
 import type { Billing, Products, PurchaseResult } from '@/platform/billing/types';
 
-export type Outcome = PurchaseResult['outcome'] | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed';
+export type Outcome =
+  PurchaseResult['outcome'] | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed' | 'folderFailed';
 
 export interface Shop {
   prices: Products['prices'] | 'loading' | 'unreachable';
@@ -37,6 +40,12 @@ async function restore(app: App, billing: Billing): Promise<Outcome> {
   return owned.length > 0 ? 'restored' : 'nothingToRestore';
 }
 
+/** With no store, purchases come from the phone through the sync folder. */
+async function restoreFromFolder(app: App): Promise<Outcome> {
+  if ((await syncNow()).failure) return 'folderFailed';
+  return living(app.store.catalog.records, 'ownership').length > 0 ? 'restored' : 'nothingToRestore';
+}
+
 export function useShop(): Shop {
   const app = useApp();
   const { billing } = app.services;
@@ -61,6 +70,6 @@ export function useShop(): Shop {
     outcome,
     retry: () => setPrices('loading'),
     buy: (productId) => billing && void run(productId, purchase(app, billing, productId), 'failed'),
-    restore: () => billing && void run('restore', restore(app, billing), 'restoreFailed'),
+    restore: () => void run('restore', billing ? restore(app, billing) : restoreFromFolder(app), 'restoreFailed'),
   };
 }

@@ -52,6 +52,7 @@ export default {
     failed: 'The purchase didn’t go through. Try again, or restore it if you were charged.',
     restored: 'Your purchases are up to date.',
     nothingToRestore: 'No purchases were found.',
+    folderFailed: 'The sync folder couldn’t be read. Settings → Sync says why.',
     restoreFailed: 'Purchases couldn’t be restored. Check your connection and try again.',
   },
 };

@@ -54,6 +54,7 @@ export default {
     failed: 'La compra no se completó. Inténtalo de nuevo o restáurala si se te cobró.',
     restored: 'Tus compras están al día.',
     nothingToRestore: 'No se encontraron compras.',
+    folderFailed: 'No se pudo leer la carpeta de sincronización. El motivo está en Ajustes → Sincronización.',
     restoreFailed: 'No se pudieron restaurar las compras. Revisa la conexión e inténtalo de nuevo.',
   },
 } satisfies typeof en;
