@@ -1,8 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+
 export default defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
+  resolve: { alias: { '@/assets': folder('assets'), '@': folder('src') } },
   test: {
     include: ['{src,dev,scripts,plugins,test}/**/*.test.{ts,tsx}'],
     testTimeout: 120_000,
