@@ -66,11 +66,11 @@ test.each([
 const choice = { kind: 'choice', options: [{ label: 'Wine' }, { label: 'Stress' }] };
 
 test.each([
-  ['Total 42 km · Average 21 km · Latest 30 km · Entries 2', { unitId: 'km' }, { 0: [12, 30], 9: [5] }],
-  ['Total — · Average — · Entries 0', { unitId: 'km' }, { 9: [5] }],
+  ['Total 42 km · Average entry 21 km · Latest 30 km · Entries 2', { unitId: 'km' }, { 0: [12, 30], 9: [5] }],
+  ['Total — · Average entry — · Entries 0', { unitId: 'km' }, { 9: [5] }],
   ['Average 72 kg · Latest 71 kg · Range 71–73 kg · Entries 2', { unitId: 'kg', aggregation: 'avg' }, { 2: [73, 71] }],
   [
-    'Total 250 km · Average 125 km · Latest reading 1,250 km · Entries 2',
+    'Total 250 km · Average entry 125 km · Latest reading 1,250 km · Entries 2',
     { unitId: 'km', meter: true },
     { 1: [1200, 1250], 9: [1000] },
   ],

@@ -10,7 +10,7 @@ import { amountParts, isClockUnit, joinParts, type ValueParts } from './units/fo
 type FigureName =
   | 'total'
   | 'average'
-  | 'latest'
+  | 'perEntry' | 'latest'
   | 'reading'
   | 'range'
   | 'entries'
@@ -76,7 +76,7 @@ function figuresByName(
       }
       return {
         total: measureOf(tracker) === 'sum' ? aggregate : undefined,
-        average: mean === null ? NO_NUMBER : numberParts(wording, tracker, mean, 'rounded'),
+        perEntry: mean === null ? NO_NUMBER : numberParts(wording, tracker, mean, 'rounded'),
         [tracker.meter ? 'reading' : 'latest']: latest,
         entries,
       };

@@ -12,6 +12,15 @@ import type { Tracker } from '@/lib/catalog';
 
 import { useGlance } from './use-glance';
 
+const SPARKLINE = { width: 56, height: 24 };
+const LETTER_WIDTH = 9;
+
+/** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
+function roomForName(name: string): number {
+  const letters = Math.max(8, name.length / 2, ...name.split(' ').map((word) => word.length));
+  return Math.min(letters, 12) * LETTER_WIDTH;
+}
+
 /** What a row shows: icon, name, when, sparkline and value. */
 export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
   const styles = useStyles();
@@ -20,7 +29,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
   return (
     <Row gap="sm" style={styles.face}>
       <IconTile icon={tracker.icon} color={tracker.color} />
-      <Column fill style={styles.words}>
+      <Column fill style={[styles.words, { minWidth: roomForName(tracker.name) }]}>
         <Text variant="strong" numberOfLines={2} style={styles.name}>
           {tracker.name}
         </Text>
@@ -36,7 +45,9 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
         </Row>
       </Column>
       {glance?.buckets.some(({ value }) => value !== null) && (
-        <Sparkline tracker={tracker} buckets={glance.buckets} width={56} height={24} />
+        <View style={styles.sparklinePlace}>
+<View style={styles.firstLine} />
+<View style={styles.latestDays}><Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} /></View></View>
       )}
       {glance?.latest && (
         <Column style={styles.value}>
@@ -72,7 +83,11 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   warning: { color: theme.warning.text, backgroundColor: theme.warning.wash },
-  value: { minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
+  // Short of room, a sparkline loses its oldest days, and then wraps out of sight.
+  sparklinePlace: { ...SPARKLINE, flexShrink: 1000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  firstLine: { height: SPARKLINE.height },
+  latestDays: { flexGrow: 1, width: SPARKLINE.width / 2, alignItems: 'flex-end', overflow: 'hidden' },
+  value: { flexShrink: 1, minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
   figure: { maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
   swatch: { width: 14, height: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },

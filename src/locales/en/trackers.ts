@@ -43,6 +43,7 @@ export default {
   figures: {
     total: 'Total',
     average: 'Average',
+    perEntry: 'Average entry',
     latest: 'Latest',
     reading: 'Latest reading',
     range: 'Range',

@@ -45,6 +45,7 @@ export default {
   figures: {
     total: 'Total',
     average: 'Promedio',
+    perEntry: 'Media por entrada',
     latest: 'Última',
     reading: 'Última lectura',
     range: 'Rango',
