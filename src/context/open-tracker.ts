@@ -7,6 +7,7 @@ import type { DayRange } from '@/lib/time/days';
 /** Shows a tracker's detail: beside the list where there is room, and otherwise as a pushed page. */
 export function openTracker(id: string, days?: DayRange): void {
   const params = { id, ...(days && { from: days.from, to: days.to }) };
-  if (useLayout.getState().split) goToPlace({ pathname: '/trackers', params });
-  else router.navigate({ pathname: '/trackers/[id]', params });
+  const { wide, split } = useLayout.getState();
+  if (split) goToPlace({ pathname: '/trackers', params });
+  else (wide ? goToPlace : router.navigate)({ pathname: '/trackers/[id]', params });
 }

@@ -1,4 +1,5 @@
 import { openWithSampleData } from './support/dev-panel';
+import { chooseFromMenu } from './support/menus';
 import { button, dialog, expect, expectAccessible, field, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
 
@@ -26,10 +27,7 @@ async function untilLifted(row, press) {
 
 async function runFromMore(page, command) {
   await button(page, 'More').click();
-  await page
-    .getByRole('menuitem', { name: command })
-    .or(button(page.getByRole('dialog'), command))
-    .click();
+  await chooseFromMenu(page, command);
 }
 
 test('a new user is welcomed, and an example line becomes a tracker', async ({ page }) => {
@@ -114,8 +112,7 @@ test('the list beside the detail keeps its focus, order and selection @desktop',
   await expectAbove(page, 'Mood', 'Vitamins');
   await page.mouse.up();
   await trackerRow(page, 'Water').click({ button: 'right' });
-  await page.getByRole('menuitem', { name: 'Move to Group' }).click();
-  await page.getByText('New Group…').click();
+  await chooseFromMenu(page, 'Move to Group', 'New Group…');
   await field(page, 'Group name').fill('Drinks');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Moved Water to Drinks')).toBeVisible();

@@ -30,6 +30,7 @@ import { formatRange } from '@/lib/time/format';
 import { DetailActions, LogButton } from './detail-actions';
 import { GoalProgress } from './goal-progress';
 import { PeriodFigures } from './period-figures';
+import { RatingCounts } from './rating-counts';
 import { TrackerGone } from './tracker-gone';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
@@ -54,6 +55,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const summary = (
     <>
       <PeriodFigures tracker={tracker} range={range} />
+      {tracker.kind === 'rating' && <RatingCounts tracker={tracker} range={range} />}
       <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
     </>
   );

@@ -27,6 +27,9 @@ interface TrackerRowProps {
   scrollRef: RefObject<ScrollView | null>;
 }
 
+// The screen's picture is of the list or of another tracker, and has no place in this row's menu.
+const NO_PICTURE = { 'image.offer': undefined, 'image.copy': undefined, 'image.save': undefined };
+
 export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): ReactNode {
   const t = useT();
   const styles = useStyles();
@@ -36,7 +39,7 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
   const link = useRef<View>(null);
   useReveal(link, scrollRef, selected);
 
-  const subject = { trackerId: tracker.id };
+  const subject = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
   const facts = [
     tracker.name,

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { loadBins } from '@/db/repos/distributions';
+import { useLive } from '@/hooks/use-live';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { starsOf } from '@/lib/catalog/values';
+import { NO_NUMBER } from '@/lib/describe';
+import { formatNumber } from '@/lib/numbers/format';
+import type { DayRange } from '@/lib/time/days';
+
+/** How often each number of stars was given. */
+export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
+  const { t, locale } = useWording();
+  const styles = useStyles();
+  const theme = useTheme();
+  const binning = { start: 1, step: 1, count: starsOf(tracker) };
+  const { last, error } = useLive(loadBins, [tracker, range, binning], { trackers: [tracker] });
+  const bins = error ? undefined : last?.data;
+  return (
+    <Row wrap gap="sm">
+      {Array.from({ length: binning.count }, (_, index) => {
+        const given = bins?.find((bin) => bin.index === index)?.count ?? 0;
+        const times = bins ? formatNumber(given, locale) : NO_NUMBER.figure;
+        const label = `${t('editor.facts.stars', { count: index + 1 })}: ${times}`;
+        return (
+          <View key={index} accessible role="img" aria-label={label} style={styles.count}>
+            <Text variant="strong" tone={given ? 'text' : 'faint'}>
+              {times}
+            </Text>
+            <Row style={styles.stars}>
+              <Text variant="fine">{index + 1}</Text>
+              <Icon name="star" size={11} color={theme.accent(tracker.color).graphic} />
+            </Row>
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  count: {
+    flexGrow: 1,
+    minWidth: 52,
+    maxWidth: 96,
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: theme.inset,
+  },
+  stars: { gap: 2 },
+}));
