@@ -1,5 +1,72 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { Loaded } from '@/components/ui/loaded';
+import { Section } from '@/components/ui/section';
+import { loadLoggedUnits } from '@/db/repos/unit-history';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import { describeUnit, describeUsage } from '@/lib/units/describe';
+import { PRESET_UNITS } from '@/lib/units/presets';
+import type { Unit } from '@/lib/units/types';
+import { managedUnits, usageOf } from '@/lib/units/usage';
+
+function UnitList({ units }: { units: Unit[] }): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const live = useLive(loadLoggedUnits, [], { trackers: 'all' });
+  return (
+    <Loaded live={live}>
+      {(logged) => (
+        <ListCard inset={52}>
+          {units.map(({ id }) => {
+            const { name, detail } = describeUnit(wording, { unitId: id })!;
+            const user = catalog.trackers.find(({ unitId }) => unitId === id);
+            return (
+              <ListRow
+                key={id}
+                icon={user?.icon ?? 'cube'}
+                color={user?.color}
+                title={name}
+                detail={`${detail} · ${describeUsage(t, usageOf(catalog, logged, id))}`}
+                onPress={() => router.push({ pathname: '/edit-unit/[id]', params: { id } })}
+              />
+            );
+          })}
+        </ListCard>
+      )}
+    </Loaded>
+  );
+}
+
 export function UnitSettings(): ReactNode {
-  return null;
+  const { t, catalog } = useWording();
+  const units = managedUnits(catalog);
+  const add = { icon: 'add', label: t('units.form.add'), onPress: () => router.push('/new-unit') } as const;
+  return (
+    <Section
+      title={t('units.categories.custom')}
+      note={t('units.settings.note', { count: PRESET_UNITS.length })}
+      action={units.length > 0 && <Button {...add} kind="plain" size="small" />}
+    >
+      {units.length > 0 ? (
+        <UnitList units={units} />
+      ) : (
+        <Card>
+          <EmptyState
+            compact
+            icon="cube-outline"
+            title={t('units.settings.emptyTitle')}
+            text={t('units.settings.emptyText')}
+          >
+            <Button {...add} kind="main" />
+          </EmptyState>
+        </Card>
+      )}
+    </Section>
+  );
 }

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { withoutNoise } from '@/lib/precision';
+import { converted } from '@/lib/catalog/values';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 
@@ -10,14 +10,14 @@ export type UnitChange = 'convert' | 'keep';
 
 type Amounts = Pick<Tracker, AmountField>;
 
-export function mapAmounts(amounts: Amounts, change: (amount: Amount) => Amount): Amounts {
+function mapAmounts(amounts: Amounts, change: (amount: Amount, field: AmountField) => Amount): Amounts {
   const { min, max, step, defaultValue, goal } = amounts;
   return {
-    min: min && change(min),
-    max: max && change(max),
-    step: step && change(step),
-    defaultValue: defaultValue && change(defaultValue),
-    goal: goal && { ...goal, ...change(goal) },
+    min: min && change(min, 'min'),
+    max: max && change(max, 'max'),
+    step: step && change(step, 'step'),
+    defaultValue: defaultValue && change(defaultValue, 'defaultValue'),
+    goal: goal && { ...goal, ...change(goal, 'goal') },
   };
 }
 
@@ -34,16 +34,15 @@ export function withUnitSwapped(
   };
 }
 
-function roundStep(step: number): number {
-  const power = 10 ** Math.floor(Math.log10(step));
-  const distance = (round: number): number => Math.abs(Math.log(round / step));
-  return withoutNoise([1, 2, 2.5, 5, 10].map((round) => round * power).sort((a, b) => distance(a) - distance(b))[0]);
+/** One of a tracker's amounts in a unit, or its bare number where it doesn't convert. */
+export function settingIn(units: UnitTable, amount: Amount, field: AmountField, unitId: string | null): number {
+  const conversion = units.conversion(amount.unitId, unitId);
+  if (!conversion) return amount.value;
+  // A step is a difference, so the offset between two temperature scales plays no part.
+  return converted(amount.value, field === 'step' ? { ...conversion, offset: 0 } : conversion);
 }
 
-/**
- * Min, max, step, default and goal once the tracker is in `unitId`. Converting leaves them in the units they carry,
- * apart from the step: nobody wants to dial by 0.2205 lb, so it becomes the nearest round one.
- */
+/** Min, max, step, default and goal once the tracker is in `unitId`. Converting leaves them in the units they carry. */
 export function amountsAfter(
   units: UnitTable,
   tracker: Amounts & Pick<Tracker, 'unitId'>,
@@ -51,14 +50,7 @@ export function amountsAfter(
   change: UnitChange,
 ): Amounts {
   const keep = change === 'keep' || !units.conversion(tracker.unitId, unitId);
-  const amounts = mapAmounts(tracker, (amount) => {
-    const { scale = 1, offset = 0 } = units.conversion(amount.unitId, tracker.unitId) ?? {};
-    return keep ? { value: withoutNoise(amount.value * scale + offset), unitId } : amount;
-  });
-  if (!tracker.step) return amounts;
-  // A step is a difference, so the offset between two temperature scales plays no part.
-  const scale = units.conversion(tracker.step.unitId, keep ? tracker.unitId : unitId)?.scale ?? 1;
-  const value = withoutNoise(tracker.step.value * scale);
-  const exact = keep || scale === 1 || unitId === tracker.unitId;
-  return { ...amounts, step: { value: exact ? value : roundStep(value), unitId } };
+  return mapAmounts(tracker, (amount, field) =>
+    keep ? { value: settingIn(units, amount, field, tracker.unitId), unitId } : amount,
+  );
 }

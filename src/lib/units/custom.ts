@@ -22,7 +22,7 @@ export interface UnitChoice {
 export const MAX_UNIT_NAME_LENGTH = 30;
 const MAX_SYMBOL_LENGTH = 8;
 
-export function inventedUnit(name: string, language: Language, size: UnitDraft['size'] = null): UnitChoice {
+export function inventedUnit(name: string, language: Language, size: UnitDraft['size'] = null): Required<UnitChoice> {
   const spanish = /[áíóúñ]|[cs]iones$/i.test(name);
   const names = inflect(cleanName(name), spanish ? 'es' : language);
   return { unitId: NEW_UNIT_ID, newUnit: { ...names, symbol: null, symbolBefore: false, size } };
@@ -39,6 +39,13 @@ export function unitsWith(catalog: Catalog, draft: UnitDraft | undefined, id: st
 export function savedTwinOf(catalog: Catalog, draft: UnitDraft): Unit | undefined {
   const key = twinKey(unitsWith(catalog, draft).get(NEW_UNIT_ID)!);
   return catalog.units.offered.find((unit) => unit.custom && twinKey(unit) === key);
+}
+
+/** A unit of the user's own, which is the saved one where they already have it. */
+export function ownUnitNamed(catalog: Catalog, ...invention: Parameters<typeof inventedUnit>): UnitChoice {
+  const invented = inventedUnit(...invention);
+  const saved = savedTwinOf(catalog, invented.newUnit);
+  return saved ? { unitId: saved.id } : invented;
 }
 
 /** The unit's own id and those of the twins that sync has brought. They are managed as one. */

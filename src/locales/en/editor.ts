@@ -1,3 +1,5 @@
+import icons from './icon-names';
+
 export default {
   editTitle: 'Edit tracker',
   name: 'Name',
@@ -52,6 +54,7 @@ export default {
   look: 'Icon and color',
   icon: 'Icon',
   color: 'Color',
+  icons,
   moreIcons: 'More icons',
   keys: 'Enter saves · Esc cancels',
   saveAndAdd: 'Save and add another',
@@ -59,7 +62,6 @@ export default {
   saved: 'Saved {{name}}',
   deeds: { create: 'Create Tracker', edit: 'Edit Tracker' },
   understood: {
-    label: 'Understood from the name',
     dismiss: 'Dismiss {{chip}}',
     unit: 'Unit: {{unit}}',
     newUnit: 'New unit: {{unit}}',

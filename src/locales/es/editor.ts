@@ -1,5 +1,7 @@
 import type en from '@/locales/en/editor';
 
+import icons from './icon-names';
+
 export default {
   editTitle: 'Editar seguimiento',
   name: 'Nombre',
@@ -54,6 +56,7 @@ export default {
   look: 'Icono y color',
   icon: 'Icono',
   color: 'Color',
+  icons,
   moreIcons: 'Más iconos',
   keys: 'Intro guarda · Esc cancela',
   saveAndAdd: 'Guardar y añadir otro',
@@ -61,7 +64,6 @@ export default {
   saved: 'Se guardó {{name}}',
   deeds: { create: 'crear seguimiento', edit: 'editar seguimiento' },
   understood: {
-    label: 'Lo que se entendió del nombre',
     dismiss: 'Descartar {{chip}}',
     unit: 'Unidad: {{unit}}',
     newUnit: 'Unidad nueva: {{unit}}',

@@ -1,0 +1,7 @@
+import type { Locale } from '@/lib/locale';
+
+export interface Subcommand {
+  usage: string;
+  /** What it returns, or resolves to, is printed as JSON. */
+  run(input: string, options: { locale: Locale; unit?: string }): unknown;
+}

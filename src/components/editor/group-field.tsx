@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { Column, Row } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { nameKey } from '@/lib/names';
+
+import { useFieldRef, type FieldsProps } from './fields';
+
+export function GroupField({ values, errors, set, onSubmit }: FieldsProps): ReactNode {
+  const { t, catalog } = useWording();
+  const theme = useTheme();
+  const input = useFieldRef('group');
+  const groups = [...new Set(catalog.trackers.flatMap(({ group }) => group ?? []))];
+  return (
+    <Column gap="sm">
+      <TextField
+        ref={input}
+        label={t('editor.group')}
+        placeholder={t('editor.none')}
+        value={values.group}
+        error={errors.group}
+        onChangeText={(group) => set({ group })}
+        onSubmitEditing={onSubmit}
+      />
+      {groups.length > 0 && (
+        <Row gap="sm" wrap>
+          {groups.map((group) => {
+            const chosen = nameKey(group) === nameKey(values.group);
+            return (
+              <Chip
+                key={group}
+                text={group}
+                aria-pressed={chosen}
+                accent={chosen ? theme.tint : undefined}
+                onPress={() => set({ group: chosen ? '' : group })}
+              />
+            );
+          })}
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,8 @@
+import type { TextFieldProps } from '@/components/ui/text-field';
+import type { Span } from '@/lib/phrases/tracker-line';
+
+export interface HighlightedFieldProps extends TextFieldProps {
+  value: string;
+  /** In order, and never overlapping. */
+  highlights: Span[];
+}

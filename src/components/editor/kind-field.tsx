@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { Segmented } from '@/components/ui/segmented';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { Message } from '@/lib/problem';
+import type { TrackerKind } from '@/lib/records/trackers';
+
+import { Tiles } from './tiles';
+
+const KINDS = [
+  { value: 'number', icon: 'calculator-outline' },
+  { value: 'yesno', icon: 'checkmark-circle-outline' },
+  { value: 'rating', icon: 'star-outline' },
+  { value: 'choice', icon: 'list-outline' },
+  { value: 'color', icon: 'color-palette-outline' },
+  { value: 'note', icon: 'document-text-outline' },
+] as const;
+
+interface KindFieldProps {
+  kind: TrackerKind;
+  fixed: boolean;
+  error: Message | undefined;
+  onChange(kind: TrackerKind): void;
+}
+
+export function KindField({ kind, fixed, error, onChange }: KindFieldProps): ReactNode {
+  const t = useT();
+  const { wide } = useLayout();
+  if (fixed) {
+    return (
+      <Row gap="sm">
+        <Chip icon="lock-closed" text={t(`common.kinds.${kind}`)} />
+        <Text variant="fine" fill>
+          {t('editor.kindFixed')}
+        </Text>
+      </Row>
+    );
+  }
+  const choices = KINDS.map((choice) => ({ ...choice, label: t(`common.kinds.${choice.value}`) }));
+  const choosing = { label: t('editor.kind'), choices, value: kind, onChange };
+  return (
+    <Field label={choosing.label} hideLabel error={error}>
+      {wide ? <Segmented {...choosing} /> : <Tiles {...choosing} tight />}
+    </Field>
+  );
+}

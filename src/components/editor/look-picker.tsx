@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { RadioGroup, radioProps } from '@/components/ui/radio-group';
+import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
+import { Swatches } from '@/components/ui/swatches';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { TRACKER_ICONS, type TrackerIcon } from '@/constants/tracker-icons';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+interface Look {
+  icon: string;
+  color: string;
+}
+
+interface LookPickerProps extends Look {
+  onChange(look: Partial<Look>): void;
+}
+
+const AT_HAND = 5;
+
+/** The run of icons that holds this one. Choosing another of them leaves the run as it is. */
+function neighboursOf(icon: string): TrackerIcon[] {
+  const place = Math.max(0, TRACKER_ICONS.indexOf(icon as TrackerIcon));
+  const first = place - (place % AT_HAND);
+  return TRACKER_ICONS.slice(first, first + AT_HAND);
+}
+
+function Icons({ icons, icon, color, onChange }: LookPickerProps & { icons: readonly TrackerIcon[] }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { dense } = useLayout();
+  const accent = useTheme().accent(color);
+  const chosen = icons.indexOf(icon as TrackerIcon);
+  return (
+    <RadioGroup label={t('editor.icon')} style={styles.grid}>
+      {icons.map((name, index) => (
+        <Touchable
+          key={name}
+          label={t(`editor.icons.${name}`)}
+          {...radioProps(index, chosen)}
+          pressedScale={0.9}
+          onPress={() => onChange({ icon: name })}
+          style={[
+            styles.tile,
+            dense && styles.dense,
+            index === chosen && { backgroundColor: accent.wash, borderColor: accent.graphic },
+          ]}
+        >
+          <Icon name={name} color={index === chosen ? accent.graphic : undefined} />
+        </Touchable>
+      ))}
+    </RadioGroup>
+  );
+}
+
+export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { dense } = useLayout();
+  const [browsing, setBrowsing] = useState(false);
+  const close = (): void => setBrowsing(false);
+  const look = { icon, color, onChange };
+  return (
+    <Section title={t('editor.look')}>
+      <Row gap="sm" top>
+        <Icons {...look} icons={neighboursOf(icon)} />
+        <Touchable
+          label={t('editor.moreIcons')}
+          aria-haspopup="dialog"
+          onPress={() => setBrowsing(true)}
+          style={[styles.tile, dense && styles.dense]}
+        >
+          <Icon name="ellipsis-horizontal" />
+        </Touchable>
+      </Row>
+      <Swatches label={t('editor.color')} value={color} onChange={(chosen) => onChange({ color: chosen })} />
+      {browsing && (
+        <Sheet
+          title={t('editor.icon')}
+          width={596}
+          onClose={close}
+          footer={<Button kind="main" label={t('common.done')} onPress={close} />}
+        >
+          <Icons {...look} icons={TRACKER_ICONS} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACE.sm },
+  tile: {
+    width: THUMB,
+    height: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.inset,
+  },
+  dense: { width: 38, height: 38 },
+}));

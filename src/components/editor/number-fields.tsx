@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Field } from '@/components/ui/field';
+import { Segmented } from '@/components/ui/segmented';
+import { UnitField } from '@/components/units/unit-field';
+import { useStable } from '@/hooks/use-stable';
+import { useWording } from '@/hooks/use-wording';
+import type { CaptureStyle } from '@/lib/records/trackers';
+import { suggestUnits } from '@/lib/tracker-form/suggest';
+import { NUMBER_STYLES } from '@/lib/tracker-rules';
+
+import { useFieldRef, type FieldsProps } from './fields';
+import { Tiles } from './tiles';
+
+const STYLE_ICONS = { stepper: 'add-circle-outline', tally: 'keypad', dial: 'speedometer-outline' } as const;
+
+export function NumberFields({ values, errors, set, onSubmit }: FieldsProps): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { meter, captureStyle, aggregation } = values;
+  const unitInput = useFieldRef('unit');
+  const unit = useStable(values.unit);
+  const suggestions = useStable(suggestUnits(values.name, wording));
+  // A reading is set as a whole, never tapped up from zero.
+  const styles = NUMBER_STYLES.filter((style) => !meter || style !== 'tally');
+  return (
+    <>
+      <UnitField
+        ref={unitInput}
+        value={unit}
+        suggestions={suggestions}
+        error={errors.unit}
+        onChange={(choice) => set({ unit: choice })}
+        onSubmit={onSubmit}
+      />
+      <Field label={t('editor.style')}>
+        <Tiles<CaptureStyle>
+          label={t('editor.style')}
+          choices={styles.map((value) => ({ value, label: t(`editor.styles.${value}`), icon: STYLE_ICONS[value] }))}
+          value={meter && captureStyle === 'tally' ? 'stepper' : captureStyle}
+          onChange={(style) => set({ captureStyle: style })}
+        />
+      </Field>
+      {!meter && (
+        <Field label={t('editor.aggregation')}>
+          <Segmented
+            label={t('editor.aggregation')}
+            choices={(['sum', 'avg'] as const).map((value) => ({ value, label: t(`editor.aggregations.${value}`) }))}
+            value={aggregation}
+            onChange={(chosen) => set({ aggregation: chosen })}
+          />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { useT } from '@/hooks/use-t';
+import type { OptionRow } from '@/lib/tracker-form/values';
+import { optionField, OPTIONS } from '@/lib/tracker-rules';
+
+import { useFieldRef, type FieldsProps } from './fields';
+
+function OptionInput({ index, ...field }: TextFieldProps & { index: number }): ReactNode {
+  const input = useFieldRef(optionField(index));
+  return <TextField {...field} ref={input} hideLabel fill enterKeyHint="next" />;
+}
+
+export function OptionsField({
+  values,
+  errors,
+  set,
+  onSubmit,
+  goTo,
+}: FieldsProps & { goTo(field: string): void }): ReactNode {
+  const t = useT();
+  const { options } = values;
+  const shown = options.filter(({ removed }) => !removed);
+
+  const change = (row: OptionRow, changes: Partial<OptionRow>): void =>
+    set({ options: options.map((other) => (other === row ? { ...row, ...changes } : other)) });
+  const swap = (a: OptionRow, b: OptionRow): void =>
+    set({ options: options.map((row) => (row === a ? b : row === b ? a : row)) });
+  const add = (): void => {
+    set({ options: [...options, { key: String(options.length), label: '' }] });
+    goTo(optionField(options.length));
+  };
+  // Enter goes down the list and lengthens it. On a last row that is empty, it saves.
+  const enter = (row: OptionRow, next: OptionRow | undefined): void => {
+    if (next) goTo(optionField(options.indexOf(next)));
+    else if (row.label.trim() && shown.length < OPTIONS.most) add();
+    else onSubmit();
+  };
+
+  return (
+    <Field
+      label={t('editor.options.label')}
+      error={errors.options}
+      hint={options.some(({ saved }) => saved) ? t('editor.options.historyHint') : undefined}
+    >
+      <Column gap="sm">
+        {shown.map((row, place) => {
+          const label = t('editor.options.numbered', { number: place + 1 });
+          const named = { option: row.label.trim() || label };
+          const [above, below] = [shown[place - 1], shown[place + 1]];
+          return (
+            <Row key={row.key} top gap="xs">
+              <OptionInput
+                index={options.indexOf(row)}
+                label={label}
+                placeholder={label}
+                value={row.label}
+                error={errors[optionField(options.indexOf(row))]}
+                onChangeText={(text) => change(row, { label: text })}
+                onSubmitEditing={() => enter(row, below)}
+              />
+              <Row>
+                <IconButton
+                  icon="chevron-up"
+                  label={t('editor.options.up', named)}
+                  disabled={!above}
+                  onPress={() => swap(row, above)}
+                />
+                <IconButton
+                  icon="chevron-down"
+                  label={t('editor.options.down', named)}
+                  disabled={!below}
+                  onPress={() => swap(row, below)}
+                />
+                <IconButton
+                  icon="trash-outline"
+                  label={t('editor.options.remove', named)}
+                  onPress={() => change(row, { removed: true })}
+                />
+              </Row>
+            </Row>
+          );
+        })}
+        <Button
+          kind="outlined"
+          size="small"
+          icon="add"
+          label={t('editor.options.add')}
+          disabled={shown.length >= OPTIONS.most}
+          onPress={add}
+        />
+      </Column>
+    </Field>
+  );
+}

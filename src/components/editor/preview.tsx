@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CaptureControl } from '@/components/capture/capture-control';
+import { Card, Divider } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Column } from '@/components/ui/stack';
+import { SPACE } from '@/constants/tokens';
+import { useStable } from '@/hooks/use-stable';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import type { CaptureDraft } from '@/lib/capture/draft';
+import { describeTracker } from '@/lib/describe-tracker';
+import { previewWording } from '@/lib/tracker-form/describe';
+import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { unitsWith } from '@/lib/units/custom';
+
+import { LookPicker } from './look-picker';
+import type { TrackerForm } from './use-tracker-form';
+
+function Summary({ checked, ...row }: Partial<ListRowProps> & { checked: CheckedForm }): ReactNode {
+  const wording = useWording();
+  const tracker = previewOf(checked);
+  return (
+    <ListRow
+      {...row}
+      icon={tracker.icon}
+      color={tracker.color}
+      title={tracker.name || wording.t('editor.unnamed')}
+      detail={describeTracker(previewWording(wording, checked), tracker)}
+    />
+  );
+}
+
+/** The control that Quick Log will show, to be tried out. Nothing set on it is saved. */
+function TrialControl({ checked }: { checked: CheckedForm }): ReactNode {
+  const { t, catalog } = useWording();
+  const [draft, setDraft] = useState<CaptureDraft>();
+  // Without the name, most keystrokes leave the control as it is.
+  const { tracker, newUnit } = useStable({
+    tracker: { ...previewOf(checked), name: '' },
+    newUnit: checked.draft.newUnit,
+  });
+  return (
+    <CaptureControl
+      label={t('editor.preview')}
+      tracker={tracker}
+      units={unitsWith(catalog, newUnit)}
+      draft={draft}
+      onChange={setDraft}
+    />
+  );
+}
+
+/** Beside the form in a wide window. */
+export function PreviewPane({ form: { checked, values, set } }: { form: TrackerForm }): ReactNode {
+  const t = useT();
+  return (
+    <>
+      <Section title={t('editor.preview')}>
+        <Card style={styles.card}>
+          <Summary checked={checked} />
+          <Column style={styles.body}>
+            <TrialControl key={values.kind} checked={checked} />
+          </Column>
+        </Card>
+      </Section>
+      <LookPicker icon={values.icon} color={values.color} onChange={set} />
+    </>
+  );
+}
+
+/** Above the form on a phone, where it opens to show the control, icon and colour. */
+export function PreviewCard({ form: { checked, values, set } }: { form: TrackerForm }): ReactNode {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Summary
+        checked={checked}
+        label={t('editor.previewAndLook')}
+        aria-expanded={open}
+        haptic="tick"
+        onPress={() => setOpen(!open)}
+        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />}
+      />
+      {open && (
+        <Column gap="lg" style={styles.body}>
+          <TrialControl key={values.kind} checked={checked} />
+          <Divider />
+          <LookPicker icon={values.icon} color={values.color} onChange={set} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs, paddingVertical: SPACE.xs },
+  body: { paddingBottom: SPACE.md },
+});

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { AmountField } from '@/components/units/amount-field';
+import { useWording } from '@/hooks/use-wording';
+import type { AmountField as Setting } from '@/lib/records/trackers';
+import { fieldContextOf } from '@/lib/tracker-form/draft';
+
+import { useFieldRef, type FieldsProps } from './fields';
+
+interface SettingFieldProps extends FieldsProps {
+  field: Setting;
+  label: string;
+  placeholder?: string;
+}
+
+/** One of the tracker's amounts, such as its minimum or goal. It shares its row. */
+export function SettingField({
+  field,
+  label,
+  placeholder,
+  values,
+  errors,
+  set,
+  onSubmit,
+}: SettingFieldProps): ReactNode {
+  const wording = useWording();
+  const input = useFieldRef(field);
+  return (
+    <AmountField
+      ref={input}
+      fill
+      label={label}
+      placeholder={placeholder ?? wording.t('editor.none')}
+      value={values[field]}
+      context={fieldContextOf(values, wording)}
+      error={errors[field]}
+      onChangeText={(text) => set({ [field]: text })}
+      onSubmitEditing={onSubmit}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Field } from '@/components/ui/field';
+import { Segmented } from '@/components/ui/segmented';
+import { useT } from '@/hooks/use-t';
+
+import type { FieldsProps } from './fields';
+
+const USUAL_SCALES = [3, 4, 5, 7, 10];
+
+export function StarsField({ values, errors, set }: FieldsProps): ReactNode {
+  const t = useT();
+  const scales = [...new Set([...USUAL_SCALES, values.stars])].sort((a, b) => a - b);
+  return (
+    <Field label={t('editor.stars')} error={errors.max}>
+      <Segmented
+        label={t('editor.stars')}
+        choices={scales.map((value) => ({ value, label: String(value) }))}
+        value={values.stars}
+        onChange={(stars) => set({ stars })}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/components/ui/radio-group';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & { tight?: boolean };
+
+/** Choices side by side, each an icon over its name. */
+export function Tiles<Value>({ label, choices, value, onChange, tight }: TilesProps<Value>): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const chosen = choices.findIndex((choice) => choice.value === value);
+  return (
+    <RadioGroup label={label} style={[styles.group, tight && styles.tight]}>
+      {choices.map((choice, index) => {
+        const color = index === chosen ? theme.tint.text : theme.supporting;
+        return (
+          <Touchable
+            {...radioProps(index, chosen)}
+            key={choice.icon}
+            label={choice.label}
+            style={[styles.tile, index === chosen && styles.chosen]}
+            onPress={() => onChange(choice.value)}
+          >
+            <Icon name={choice.icon} color={color} />
+            <Text variant={tight ? 'fine' : 'label'} color={color} center>
+              {choice.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </RadioGroup>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tight: { gap: SPACE.xs },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
+  chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
+}));

@@ -1,0 +1,96 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { NotFound } from '@/components/nav/not-found';
+import { Button } from '@/components/ui/button';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+import { freeTrackerSlots } from '@/lib/purchases';
+
+import { WantedField, type FieldsProps } from './fields';
+import { KindField } from './kind-field';
+import { FOLDED_FIELDS, MoreOptions } from './more-options';
+import { NameField } from './name-field';
+import { NumberFields } from './number-fields';
+import { OptionsField } from './options-field';
+import { PreviewCard, PreviewPane } from './preview';
+import { StarsField } from './stars-field';
+import { useTrackerForm } from './use-tracker-form';
+import { useTrackerSave } from './use-tracker-save';
+
+function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string }): ReactNode {
+  const t = useT();
+  const catalog = useCatalog();
+  const { wide, dense } = useLayout();
+  const form = useTrackerForm(saved, line);
+  const [moreOpen, setMoreOpen] = useState(saved !== undefined);
+  const [wanted, setWanted] = useState<string>();
+  const { errors, failure, kindIsFixed, submit } = useTrackerSave(form, (field) => {
+    if (FOLDED_FIELDS.includes(field)) setMoreOpen(true);
+    setWanted(field);
+  });
+
+  const { values, set } = form;
+  const onSubmit = (): void => submit('leave');
+  const fields: FieldsProps = { values, errors, set, onSubmit };
+  const addAnother = !saved && freeTrackerSlots(catalog) > 1 && (
+    <Button kind={wide ? 'quiet' : 'plain'} label={t('editor.saveAndAdd')} onPress={() => submit('addAnother')} />
+  );
+
+  return (
+    <WantedField value={wanted === undefined ? null : { field: wanted, done: () => setWanted(undefined) }}>
+      <FormScreen
+        title={t(saved ? 'editor.editTitle' : 'common.newTracker')}
+        back="/trackers"
+        width={860}
+        onSave={onSubmit}
+        failure={failure}
+        aside={<PreviewPane form={form} />}
+        footer={
+          wide && (
+            <>
+              <Text variant="fine" fill>
+                {dense && t('editor.keys')}
+              </Text>
+              {addAnother}
+            </>
+          )
+        }
+      >
+        <Column gap={wide ? 'lg' : 'md'} style={wide && styles.steady}>
+          {!wide && <PreviewCard form={form} />}
+          <KindField kind={values.kind} fixed={kindIsFixed} error={errors.kind} onChange={(kind) => set({ kind })} />
+          <FormGroup>
+            <NameField form={form} error={errors.name} onSubmit={onSubmit} />
+            {values.kind === 'number' && <NumberFields {...fields} />}
+            {values.kind === 'rating' && <StarsField {...fields} />}
+            {values.kind === 'choice' && <OptionsField {...fields} goTo={setWanted} />}
+            <MoreOptions {...fields} open={moreOpen} onToggle={setMoreOpen} />
+          </FormGroup>
+          {!wide && addAnother}
+        </Column>
+      </FormScreen>
+    </WantedField>
+  );
+}
+
+export function NewTracker(): ReactNode {
+  const { line } = useLocalSearchParams();
+  return <TrackerEditor line={line?.toString()} />;
+}
+
+export function EditTracker(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // One that is deleted meanwhile stays on screen with what was typed, and Save says why it can't.
+  const tracker = useCatalog().trackerById.get(id);
+  return tracker ? <TrackerEditor key={id} saved={tracker} /> : <NotFound />;
+}
+
+// A centred dialog that changed height with the kind would move the field being typed in.
+const styles = StyleSheet.create({ steady: { minHeight: 540 } });

@@ -1,0 +1,71 @@
+import { dequal } from 'dequal';
+import { useState } from 'react';
+
+import { useLocale } from '@/context/language';
+import { useCatalog } from '@/hooks/use-catalog';
+import type { Tracker } from '@/lib/catalog';
+import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/phrases/tracker-line';
+import { checkForm, type CheckedForm } from '@/lib/tracker-form/draft';
+import {
+  newValues,
+  partsInForce,
+  partsRuledOut,
+  savedValues,
+  type ByHand,
+  type FormValues,
+} from '@/lib/tracker-form/values';
+
+export interface TrackerForm {
+  /** The tracker being edited. */
+  saved: Tracker | undefined;
+  /** What the Name field holds. */
+  text: string;
+  line: TrackerLine;
+  chips: Part[];
+  values: FormValues;
+  checked: CheckedForm;
+  edited: boolean;
+  type(text: string): void;
+  dismiss(part: Part): void;
+  set(values: ByHand): void;
+  reset(): void;
+}
+
+/** Holds only what the user did. The rest follows from the line, or from the saved tracker as sync changes it. */
+export function useTrackerForm(saved: Tracker | undefined, firstLine: string): TrackerForm {
+  const context = { catalog: useCatalog(), locale: useLocale() };
+  const [typed, setTyped] = useState<string>();
+  const [dismissed, setDismissed] = useState<Part[]>([]);
+  const [byHand, setByHand] = useState<ByHand>({});
+
+  const text = typed ?? saved?.name ?? firstLine;
+  const whole = saved ? plainLine(text) : readTrackerLine(text, context, dismissed);
+  const ruledOut = saved ? [] : partsRuledOut(whole, byHand);
+  const line = ruledOut.length > 0 ? readTrackerLine(text, context, [...dismissed, ...ruledOut]) : whole;
+  const savedUnit = { unitId: saved?.unitId ?? null };
+  const values = saved
+    ? { ...savedValues(saved, byHand.unit ?? savedUnit, context), name: line.name, ...byHand }
+    : newValues(line, byHand, context);
+  const untouched = saved ? savedValues(saved, savedUnit, context) : newValues(plainLine(''), {}, context);
+
+  return {
+    saved,
+    text,
+    line,
+    chips: partsInForce(line, byHand),
+    values,
+    checked: checkForm(values, context, saved?.id),
+    edited: (typed !== undefined || Object.keys(byHand).length > 0) && !dequal(values, untouched),
+    type: (next) => {
+      setTyped(next);
+      if (!next) setDismissed([]);
+    },
+    dismiss: (part) => setDismissed((parts) => [...parts, part]),
+    set: (changes) => setByHand((earlier) => ({ ...earlier, ...changes })),
+    reset: () => {
+      setTyped('');
+      setDismissed([]);
+      setByHand({});
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { createTracker, editTracker } from '@/actions/trackers';
+import { goBack } from '@/context/navigation';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useLive } from '@/hooks/use-live';
+import { useSave } from '@/hooks/use-save';
+import { useWording } from '@/hooks/use-wording';
+import type { FieldMessages, Message } from '@/lib/problem';
+import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
+import type { UnitChange } from '@/lib/units/change';
+
+import { askUnitChange, loadExample } from './ask-unit-change';
+import type { TrackerForm } from './use-tracker-form';
+
+interface TrackerSave {
+  /** Empty until a save is tried. After that each one goes as soon as it is mended. */
+  errors: FieldMessages;
+  failure: Message | undefined;
+  kindIsFixed: boolean;
+  submit(then: 'leave' | 'addAnother'): void;
+}
+
+/** `goTo` brings the user to a field: the first at fault, or the name of the next tracker. */
+export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void): TrackerSave {
+  const { saved, values, checked } = form;
+  const wording = useWording();
+  const saving = useSave();
+  const release = useLeaveGuard(form.edited);
+  const example = useLive(loadExample, [saved], { trackers: saved && [saved] }).last?.data;
+  const [tried, setTried] = useState(false);
+
+  const finish = {
+    leave: (): void => {
+      release();
+      goBack('/trackers');
+    },
+    addAnother: (): void => {
+      form.reset();
+      goTo('name');
+    },
+  };
+
+  const write = (onSaved: () => void, change?: UnitChange): void =>
+    saving.save(
+      {
+        name: { key: saved ? 'editor.deeds.edit' : 'editor.deeds.create' },
+        write: (tx) =>
+          saved
+            ? editTracker(tx, saved.id, editOf(saved, values, wording, change), change)
+            : createTracker(tx, checked.draft),
+        notice: ({ name }) => wording.t(saved ? 'editor.saved' : 'editor.created', { name }),
+      },
+      onSaved,
+    );
+
+  const submit: TrackerSave['submit'] = (then) => {
+    const [faulty] = Object.keys(checked.problems);
+    setTried(faulty !== undefined);
+    if (faulty) return goTo(faulty);
+    if (!saved || typeof example !== 'number' || checked.draft.unitId === saved.unitId) return write(finish[then]);
+    void askUnitChange(wording.t, saved, example, fieldContextOf(values, wording)).then(
+      (change) => change && write(finish[then], change),
+    );
+  };
+
+  return {
+    errors: tried ? checked.problems : saving.errors,
+    failure: saving.failure,
+    kindIsFixed: saved !== undefined && example !== null && values.kind === saved.kind,
+    submit,
+  };
+}

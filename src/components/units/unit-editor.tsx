@@ -1,0 +1,110 @@
+import { dequal } from 'dequal';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { createUnit, deleteUnit, editUnit } from '@/actions/units';
+import { NotFound } from '@/components/nav/not-found';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/ui/form-screen';
+import { goBack } from '@/context/navigation';
+import { loadLoggedUnits } from '@/db/repos/unit-history';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useLive } from '@/hooks/use-live';
+import { useSave } from '@/hooks/use-save';
+import { useWording } from '@/hooks/use-wording';
+import { changedFields } from '@/lib/changed-fields';
+import { refuseInvalid } from '@/lib/problem';
+import type { Stored } from '@/lib/records';
+import { readUnitValues, unitValues, type UnitValues } from '@/lib/units/unit-form';
+import { usageOf } from '@/lib/units/usage';
+
+import { askResize } from './ask-resize';
+import { UnitFields } from './unit-fields';
+
+const SETTINGS = '/settings/units';
+
+function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const { save, errors, failure, clear } = useSave();
+  const [byHand, setByHand] = useState<Partial<UnitValues>>({});
+  const logged = useLive(loadLoggedUnits, [], { trackers: 'all' }).data;
+
+  const [untouched, values] = [unitValues(saved, {}, wording), unitValues(saved, byHand, wording)];
+  const { draft, unread } = readUnitValues(values, wording);
+  const usage = saved && logged && usageOf(catalog, logged, saved.id);
+  const release = useLeaveGuard(!dequal(values, untouched));
+
+  const leave = (): void => {
+    release();
+    goBack(SETTINGS);
+  };
+
+  const submit = async (): Promise<void> => {
+    const resize = saved && usage?.hasHistory !== false ? await askResize(wording, saved, draft) : 'always';
+    if (!resize) return;
+    const edit = changedFields(readUnitValues(untouched, wording).draft, draft);
+    save(
+      {
+        name: { key: saved ? 'units.deeds.edit' : 'units.deeds.create' },
+        write: async (tx) => {
+          refuseInvalid(unread);
+          await (saved ? editUnit(tx, saved.id, edit, resize) : createUnit(tx, draft));
+        },
+        notice: () => t('units.saved', { name: draft.plural }),
+      },
+      leave,
+    );
+  };
+
+  const remove = ({ id, plural }: Stored<'unit'>): void =>
+    save(
+      {
+        name: { key: 'units.deeds.delete' },
+        write: (tx) => deleteUnit(tx, id),
+        notice: () => t('units.deleted', { name: plural }),
+      },
+      leave,
+    );
+
+  return (
+    <FormScreen
+      title={t(saved ? 'units.form.edit' : 'units.form.add')}
+      back={SETTINGS}
+      failure={failure}
+      onSave={submit}
+      footer={
+        saved &&
+        usage?.names.length === 0 && (
+          <Button kind="warn" icon="trash-outline" label={t('units.form.delete')} onPress={() => remove(saved)} />
+        )
+      }
+    >
+      <UnitFields
+        values={values}
+        draft={draft}
+        errors={errors}
+        onSubmit={submit}
+        set={(changes) => {
+          clear();
+          setByHand({ ...byHand, ...changes });
+        }}
+      />
+      {usage && usage.names.length > 0 && (
+        <Banner icon="link" text={t('units.problem.inUse', { names: usage.names.join(', ') })} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function NewUnit(): ReactNode {
+  return <UnitEditor />;
+}
+
+export function EditUnit(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const unit = useCatalog().records.unit.get(id);
+  return unit ? <UnitEditor key={id} saved={unit} /> : <NotFound />;
+}

@@ -1,0 +1,139 @@
+import { dequal } from 'dequal';
+import { useState, type ReactNode, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Message } from '@/lib/problem';
+import type { UnitChoice } from '@/lib/units/custom';
+import { describeUnit } from '@/lib/units/describe';
+import { unitNamed } from '@/lib/units/search';
+
+import { useEscape } from './listbox';
+import { UnitPicker } from './unit-picker';
+import { MatchList } from './unit-row';
+import { useUnitMatches } from './use-unit-matches';
+
+interface UnitFieldProps {
+  value: UnitChoice;
+  suggestions: UnitChoice[];
+  error: Message | undefined;
+  onChange(choice: UnitChoice): void;
+  onSubmit(): void;
+  ref: Ref<TextInput>;
+}
+
+function Suggestions({
+  value,
+  suggestions,
+  onChange,
+}: Pick<UnitFieldProps, 'value' | 'suggestions' | 'onChange'>): ReactNode {
+  const wording = useWording();
+  const theme = useTheme();
+  return (
+    <Row gap="sm" wrap>
+      {suggestions.map((choice, index) => (
+        <Chip
+          key={index}
+          text={describeUnit(wording, choice)?.short ?? ''}
+          aria-pressed={dequal(choice, value)}
+          accent={dequal(choice, value) ? theme.tint : undefined}
+          onPress={() => onChange(choice)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** A combobox in which whatever is typed is the unit, known or new, with no need to pick a row. */
+export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }: UnitFieldProps): ReactNode {
+  const wording = useWording();
+  const { t, catalog, locale } = wording;
+  const styles = useStyles();
+  const { dense } = useLayout();
+  const [typed, setTyped] = useState<string | null>(null);
+  const [browsing, setBrowsing] = useState(false);
+  const matches = useUnitMatches({ text: typed ?? '', most: dense ? 5 : 3, invents: true, literal: true });
+  const words = describeUnit(wording, value);
+
+  const settle = (): void => setTyped(null);
+  const pick = (choice: UnitChoice): void => {
+    setTyped(null);
+    onChange(choice);
+  };
+  useEscape(matches.active ? settle : null);
+
+  return (
+    <Column gap="sm" style={styles.raised}>
+      <Column style={styles.raised}>
+        <TextField
+          {...matches.inputProps}
+          ref={ref}
+          label={t('units.unit')}
+          placeholder={t('units.placeholder')}
+          value={typed ?? words?.name ?? ''}
+          error={error}
+          selectTextOnFocus
+          onChangeText={(text) => {
+            setTyped(text);
+            onChange(unitNamed(text, catalog.units, locale));
+          }}
+          onBlur={settle}
+          onSubmitEditing={() => (matches.active ? pick(matches.active) : onSubmit())}
+          trailing={
+            <>
+              <Text variant="fine" numberOfLines={1} style={styles.detail}>
+                {words?.detail}
+              </Text>
+              <IconButton
+                icon="chevron-down"
+                label={t('units.showAll')}
+                aria-haspopup="dialog"
+                onPress={() => setBrowsing(true)}
+                style={styles.browse}
+              />
+            </>
+          }
+        />
+        <MatchList matches={matches} onPick={pick} style={[styles.list, dense ? styles.below : styles.above]} />
+      </Column>
+      <Suggestions value={value} suggestions={suggestions} onChange={pick} />
+      {browsing && (
+        <UnitPicker
+          title={t('units.choose')}
+          unitId={value.unitId}
+          invents
+          onPick={pick}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  raised: { zIndex: 1 },
+  detail: { maxWidth: '45%' },
+  browse: { marginLeft: -SPACE.sm, marginRight: 2 - SPACE.md },
+  list: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: theme.strongLine,
+    backgroundColor: theme.card,
+    boxShadow: SHADOW.high,
+  },
+  below: { top: '100%', marginTop: SPACE.sm },
+  // Below the field, a keyboard would cover it.
+  above: { bottom: '100%', marginBottom: SPACE.xs },
+}));

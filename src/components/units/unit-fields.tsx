@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { FieldButton } from '@/components/ui/field-button';
+import { FormGroup } from '@/components/ui/form-screen';
+import { Segmented } from '@/components/ui/segmented';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { FieldMessages } from '@/lib/problem';
+import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
+import { describeUnit } from '@/lib/units/describe';
+import { formatAmount } from '@/lib/units/format';
+import { sizeContextOf, type UnitValues } from '@/lib/units/unit-form';
+
+import { AmountField } from './amount-field';
+import { UnitPicker } from './unit-picker';
+
+function Examples({ draft }: { draft: UnitDraft }): ReactNode {
+  const { t, catalog, locale } = useWording();
+  const theme = useTheme();
+  const unit = unitsWith(catalog, draft).get(NEW_UNIT_ID);
+  const { size } = draft;
+  const measure = catalog.units.get(size?.unitId ?? null);
+  return (
+    <Field label={t('units.form.reads')}>
+      <Row gap="sm" wrap>
+        {[1, 2].map((count) => {
+          const equal = size && measure ? ` = ${formatAmount(count * size.value, measure, locale)}` : '';
+          return <Chip key={count} accent={theme.tint} text={formatAmount(count, unit, locale) + equal} />;
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+interface UnitFieldsProps {
+  values: UnitValues;
+  draft: UnitDraft;
+  errors: FieldMessages;
+  set(values: Partial<UnitValues>): void;
+  onSubmit(): void;
+}
+
+export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsProps): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const [picking, setPicking] = useState(false);
+  const bound = (field: 'singular' | 'plural' | 'symbol' | 'size'): TextFieldProps & { value: string } => ({
+    label: t(`units.form.${field}`),
+    value: values[field],
+    error: errors[field],
+    fill: true,
+    autoCapitalize: 'none',
+    onChangeText: (text) => set({ [field]: text }),
+    onSubmitEditing: onSubmit,
+  });
+  return (
+    <FormGroup>
+      <Row gap="md" top>
+        <TextField {...bound('singular')} placeholder={t('units.form.singularExample')} />
+        <TextField {...bound('plural')} placeholder={t('units.form.pluralExample')} />
+      </Row>
+      <Row gap="md" top>
+        <TextField {...bound('symbol')} autoCorrect={false} />
+        <Field fill label={t('units.form.symbolPlace')}>
+          <Segmented
+            label={t('units.form.symbolPlace')}
+            choices={[
+              { value: true, label: t('units.form.before') },
+              { value: false, label: t('units.form.after') },
+            ]}
+            value={values.symbolBefore}
+            onChange={(symbolBefore) => set({ symbolBefore })}
+          />
+        </Field>
+      </Row>
+      <Column gap="xs">
+        <Row gap="md" top>
+          <AmountField {...bound('size')} context={sizeContextOf(values, wording)} />
+          <FieldButton
+            fill
+            label={t('units.form.sizeUnit')}
+            value={describeUnit(wording, { unitId: values.sizeUnitId })?.name}
+            placeholder={t('units.none')}
+            onPress={() => setPicking(true)}
+          />
+        </Row>
+        <Text variant="fine">{t('units.form.sizeHint')}</Text>
+      </Column>
+      {draft.singular !== '' && draft.plural !== '' && <Examples draft={draft} />}
+      {picking && (
+        <UnitPicker
+          title={t('units.form.sizeUnit')}
+          unitId={values.sizeUnitId}
+          invents={false}
+          onPick={({ unitId }) => set({ sizeUnitId: unitId })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </FormGroup>
+  );
+}

@@ -1,0 +1,79 @@
+import { capitalised } from '@/lib/time/format';
+
+import { readGoal, readUsualAmount } from './tracker/goal';
+import { readKind, readKindNoun } from './tracker/kinds';
+import { closing, Line, type LineContext, type Part, type Span, type Understood } from './tracker/line';
+import { readRange } from './tracker/range';
+import { findAnnouncedUnit, readClosingUnit, readLeadingUnit } from './tracker/units';
+import { METER } from './tracker/words';
+
+export type { LineContext, Part, Span, Understood };
+
+export interface TrackerLine {
+  /** What is left once the understood words are taken out. */
+  name: string;
+  understood: Understood;
+  /** Where the understood words are, in order. */
+  highlights: Span[];
+}
+
+const LONGEST_LINE = 600;
+const AGGREGATION = closing('(total|sum|suma)|average|avg|promedio|media');
+
+function readNumberPhrases(line: Line): void {
+  const { understood } = line;
+  readRange(line);
+  if (!understood.unit && !understood.goal && !findAnnouncedUnit(line)) readUsualAmount(line);
+  if (!understood.unit) readClosingUnit(line);
+  if (!understood.range) readRange(line);
+}
+
+/** "Sleep hours total". Without a unit or range before it, the word is part of a name like "Batting average". */
+function readAggregation(line: Line): void {
+  const found = line.find(AGGREGATION);
+  if (!found) return;
+  const shorter = new Line(line.text.slice(0, found.start), line.context);
+  readNumberPhrases(shorter);
+  if (shorter.spans.length > 0) line.take('aggregation', found.groups[0] ? 'sum' : 'avg', found);
+}
+
+function readPhrases(line: Line): void {
+  const { understood } = line;
+  readGoal(line);
+  readKind(line);
+  if (understood.kind) {
+    // In "Gym? 3 times a week", the times belong to the goal.
+    delete understood.unit;
+    for (const span of line.spans) if (span.part === 'unit') span.part = 'goal';
+    return;
+  }
+  readAggregation(line);
+  readNumberPhrases(line);
+  if (!understood.unit) readLeadingUnit(line);
+  if (line.find(METER)) line.take('meter', true);
+  if (Object.keys(understood).length === 0) readKindNoun(line);
+}
+
+function nameWithout(text: string, spans: Span[]): string {
+  if (spans.length === 0) return text.trim();
+  const name = [...spans, { start: text.length }]
+    .map(({ start }, index) => text.slice(spans[index - 1]?.end ?? 0, start))
+    .join(' ')
+    .replace(/[([][\s,;]*[)\]]/g, '')
+    .replace(/^[\s,;:]+|[\s,;:([–—-]+\.?$/g, '')
+    .replace(/\s+/g, ' ');
+  return text.trimStart().startsWith(name[0]) ? name : capitalised(name);
+}
+
+export const plainLine = (text: string): TrackerLine => ({ name: text.trim(), understood: {}, highlights: [] });
+
+/** Reads a new tracker out of a few English or Spanish words. A dismissed part leaves its words in the name. */
+export function readTrackerLine(text: string, context: LineContext, dismissed: readonly Part[] = []): TrackerLine {
+  if (text.length > LONGEST_LINE) return plainLine(text);
+  const line = new Line(text, context);
+  readPhrases(line);
+  for (const part of dismissed) delete line.understood[part];
+  const highlights = line.spans.filter(({ part }) => !dismissed.includes(part)).sort((a, b) => a.start - b.start);
+  const name = nameWithout(text, highlights);
+  return name ? { name, understood: line.understood, highlights } : plainLine(text);
+}

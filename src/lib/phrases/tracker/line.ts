@@ -1,0 +1,76 @@
+import type { Catalog } from '@/lib/catalog';
+import type { Locale } from '@/lib/locale';
+import { fold } from '@/lib/names';
+import type { Fields, Goal } from '@/lib/records';
+import type { TrackerKind } from '@/lib/records/trackers';
+import type { UnitChoice } from '@/lib/units/custom';
+
+export interface LineContext {
+  catalog: Catalog;
+  locale: Locale;
+}
+
+/** All that a line can say. Each key is shown as one chip. */
+export interface Understood {
+  kind?: { kind: TrackerKind; stars?: number; options?: string[] };
+  unit?: UnitChoice;
+  range?: { min: number; max: number };
+  goal?: Omit<Goal, 'unitId'>;
+  /** The default value. */
+  usual?: number;
+  aggregation?: Fields<'tracker'>['aggregation'];
+  meter?: true;
+}
+
+export type Part = keyof Understood;
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export interface Match extends Span {
+  groups: (string | undefined)[];
+}
+
+/** Where a phrase can begin. */
+export const OPENING = String.raw`(?<=^|[\s(\[:,;])`;
+
+/** A pattern for a phrase that ends what is left of the line. */
+export const closing = (phrase: string, opening: string = OPENING): RegExp =>
+  new RegExp(String.raw`${opening}(?:${phrase})(?=[\s,;:.)\]]*$)`, 'u');
+
+/** A line as the rules work through it, each taking the words that it understands. */
+export class Line {
+  readonly understood: Understood = {};
+  readonly spans: (Span & { part: Part })[] = [];
+  /** The folded text with the taken words blanked. Its offsets are those of `text`. */
+  rest: string;
+
+  constructor(
+    readonly text: string,
+    readonly context: LineContext,
+  ) {
+    this.rest = text.replace(/[^]/g, (character) => fold(character)[0] ?? character).replace(/\s/g, ' ');
+  }
+
+  find(pattern: RegExp, end: number = this.rest.length): Match | null {
+    const found = pattern.exec(this.rest.slice(0, end));
+    return found && { start: found.index, end: found.index + found[0].length, groups: found.slice(1) };
+  }
+
+  /** The folded words that are left before a place. */
+  wordsBefore(place: number): string[] {
+    return this.rest.slice(0, place).match(/[\p{L}\p{N}\p{So}]+/gu) ?? [];
+  }
+
+  take<Taken extends Part>(part: Taken, value: Understood[Taken], ...spans: Span[]): void {
+    this.understood[part] = value;
+    for (const { start, end } of spans) {
+      // A phrase can reach across words that another part has taken.
+      for (const words of this.rest.slice(start, end).matchAll(/\S+(?: \S+)*/g))
+        this.spans.push({ part, start: start + words.index, end: start + words.index + words[0].length });
+      this.rest = this.rest.slice(0, start) + ' '.repeat(end - start) + this.rest.slice(end);
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import type { Language } from '@/lib/locale';
+import type { UnitChoice } from '@/lib/units/custom';
+import { readAmount } from '@/lib/units/read-amount';
+import type { Unit } from '@/lib/units/types';
+
+import type { Line, Span } from './line';
+import { subjectOf } from './subjects';
+import { couldBeUnit, knownUnit, looksPlural, ownUnit, sizedUnit } from './unit-words';
+import { FUNCTION_WORDS, LABELLED, NUMBER_WORDS, TIMES_WORDS } from './words';
+
+/** A number in a line with the unit beside it: "8 cups", "$50", "twice", "1h30". */
+export interface Quantity {
+  value: number;
+  number: Span;
+  unit?: { choice: UnitChoice; span: Span };
+  /** Where its words end. Any that follow belong to the name, like "water" in "8 glasses of water". */
+  end: number;
+}
+
+const SPELT = [...NUMBER_WORDS.keys(), ...TIMES_WORDS.keys()].join('|');
+const FIGURES = String.raw`(?:\d+ )?\d/\d|\d*[½¼¾]|\d+(?::\d\d)|\d+(?: 000|[.,]\d+)*`;
+const NUMBERS = new RegExp(String.raw`(?<=^|[\s(:,<>=≤≥])(?:(\p{Sc} ?)?(${FIGURES})(k\b)?\+?|(${SPELT})\b)`, 'gu');
+const TIMES: UnitChoice = { unitId: 'time' };
+
+function valueOf({ context }: Line, written: string, unit: Unit | null): number | undefined {
+  const reading = readAmount(written, { units: context.catalog.units, locale: context.locale, unit });
+  return reading.status === 'read' ? reading.value : undefined;
+}
+
+/** The unit that the words after a number start with, and how many characters it takes. */
+function unitAfter(line: Line, tail: string, value: number, language: Language): [UnitChoice, number] | null {
+  const sized = sizedUnit(line, tail, language);
+  if (sized) return [sized, tail.length];
+  if (/^[x×]$/i.test(tail)) return [TIMES, 1];
+  const words = tail.split(' ');
+  const runs = [4, 3, 2, 1].map((count) => words.slice(0, count).join(' '));
+  for (const run of runs) {
+    const known = knownUnit(line, run);
+    if (known && (run === tail || !FUNCTION_WORDS.has(run))) return [{ unitId: known.id }, run.length];
+  }
+  const firstIsNoun = language === 'en' && looksPlural(words[0]);
+  const name = runs.slice(firstIsNoun ? 3 : 2).find(couldBeUnit) ?? (value === 1 && /^\p{L}+$/u.test(tail) && tail);
+  return name ? [ownUnit(line, name, language), name.length] : null;
+}
+
+function quantityAt(line: Line, match: RegExpExecArray, limit: number, language: Language): Quantity | null {
+  const [written, symbol, figures, thousands, spelt] = match;
+  const number = { start: match.index + (symbol?.length ?? 0), end: match.index + written.length };
+  const tail = line.text.slice(number.end, limit).trimStart();
+  const tailStart = limit - tail.length;
+  const withUnit = (value: number, choice: UnitChoice, span: Span, end: number): Quantity => ({
+    value,
+    number,
+    unit: { choice, span },
+    end,
+  });
+  const nowhere = { start: number.end, end: number.end };
+
+  if (TIMES_WORDS.has(spelt)) return tail ? null : withUnit(TIMES_WORDS.get(spelt)!, TIMES, nowhere, limit);
+  const isClock = figures?.includes(':');
+  const plain = NUMBER_WORDS.get(spelt) ?? valueOf(line, figures, isClock ? line.context.catalog.units.get('h') : null);
+  if (plain === undefined) return null;
+  if (thousands && !tail && subjectOf(line.text).units.startsWith('distance'))
+    return withUnit(plain, { unitId: 'km' }, nowhere, limit);
+  const value = thousands ? plain * 1000 : plain;
+
+  const currency = symbol && knownUnit(line, symbol);
+  if (currency) return withUnit(value, { unitId: currency.id }, { start: match.index, end: number.start }, number.end);
+
+  // Several parts make one amount in "1h30", "7:30" and "5 ft 11 in".
+  const largest = knownUnit(line, /^\p{L}+/u.exec(tail)?.[0] ?? (isClock ? 'h' : ''));
+  const sum = largest && (isClock || /\d/.test(tail)) && valueOf(line, line.text.slice(number.start, limit), largest);
+  if (sum) return { ...withUnit(sum, { unitId: largest.id }, nowhere, limit), number: { ...number, end: limit } };
+
+  if (!tail) return { value, number, end: limit };
+  const [choice, length = 0] = unitAfter(line, tail, value, language) ?? [];
+  if (!choice || /\d/.test(tail.slice(length))) return null;
+  const end = tailStart + length + (/^ (?:of|de) /i.exec(tail.slice(length))?.[0].length ?? 0);
+  return withUnit(value, choice, { start: tailStart, end }, end);
+}
+
+/** The first quantity that accounts for the line as far as `end`. */
+export function findQuantity(line: Line, end: number, language: Language): Quantity | null {
+  const head = line.rest.slice(0, end).replace(/[\s,;.)]+$/, '');
+  for (const match of head.matchAll(NUMBERS)) {
+    if (LABELLED.has(line.wordsBefore(match.index).at(-1) ?? '')) continue;
+    const quantity = quantityAt(line, match, head.length, language);
+    if (quantity) return quantity;
+  }
+  return null;
+}

@@ -1,0 +1,108 @@
+import type { Language } from '@/lib/locale';
+import { fold } from '@/lib/names';
+import type { UnitChoice } from '@/lib/units/custom';
+
+import { closing, type Line, type Span } from './line';
+import { subjectOf, usualUnits } from './subjects';
+import { couldBeUnit, knownUnit, likelyUnit, looksPlural, measureWordLanguage, ownUnit, sizedUnit } from './unit-words';
+import { COMPOUNDS, FUNCTION_WORDS, LABELLED, PERIODS, SETTINGS, WEAK_NAMES } from './words';
+
+const MOST_UNIT_WORDS = 6;
+const ANY_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');
+const WORD_STARTS = /(?<=^|[\s([:,])[^\s([:,]|(?<=\p{L}{3}|\d)[%°º$€£]/gu;
+const ANNOUNCEMENT = /(?:[([] ?)?(?:\b(?:measured |medid[oa] )?(in|en) +)$|[([] ?$/;
+
+/** Where the words that are left end, ahead of any "per day". */
+function unitEnd(line: Line): number {
+  return line.rest.slice(0, line.find(ANY_PERIOD)?.start).replace(/[\s,;:.)\]]+$/, '').length;
+}
+
+/** Each run of words that ends at `end`, longest first. */
+function endings(line: Line, end: number): (Span & { phrase: string })[] {
+  return [...line.rest.slice(0, end).matchAll(WORD_STARTS)]
+    .slice(-MOST_UNIT_WORDS)
+    .filter(({ index }) => !line.spans.some((span) => span.start >= index && span.start < end))
+    .map(({ index }) => ({ start: index, end: line.rest.trimEnd().length, phrase: line.text.slice(index, end) }));
+}
+
+/** The unit that a name starts with: "Cups of coffee", "Pages read". */
+function leadingUnit(line: Line): UnitChoice | null {
+  const first = line.find(/\S+/);
+  const word = first ? line.text.slice(first.start, first.end) : '';
+  const unit = likelyUnit(line, word, false);
+  // At the start, a single letter or a singular is just a word: "L theanine", "Step class".
+  const isSymbol = fold(word) === fold(unit?.symbol ?? '') && !/^\p{L}$|^(?:in|min|bar)$/iu.test(word);
+  return unit && (isSymbol || looksPlural(word)) ? { unitId: unit.id } : null;
+}
+
+function announcedUnit(line: Line, phrase: string, start: number, language: Language): UnitChoice | null {
+  const sized = sizedUnit(line, phrase, language);
+  if (sized) return sized;
+  const isSetting = fold(phrase)
+    .split(' ')
+    .some((word) => SETTINGS.has(word));
+  const known = likelyUnit(line, phrase, !isSetting);
+  if (known) return { unitId: known.id };
+  const isRate = /^[\p{L}$€£]+\/\p{L}+$/u.test(phrase) && phrase.split('/').some((word) => knownUnit(line, word));
+  if (isRate || measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
+
+  // "Time in meetings" and "Gasto en libros" say where it went, and "Lunch in Athens" names a place.
+  const spent = subjectOf(line.text.slice(0, start)).spent || leadingUnit(line) !== null;
+  const isProperName = /^\p{Lu}/u.test(phrase) && / (?:in|en) +$/.test(line.text.slice(0, start));
+  return couldBeUnit(phrase) && !isSetting && !spent && !isProperName ? ownUnit(line, phrase, language) : null;
+}
+
+/** "Weight in kg", "Weight (lb)", "Fruta en raciones", "Protein in scoops of 30 g". */
+export function findAnnouncedUnit(line: Line): { unit: UnitChoice; span: Span } | null {
+  for (const { phrase, start, end } of endings(line, unitEnd(line))) {
+    const lead = line.find(ANNOUNCEMENT, start);
+    if (!lead || line.wordsBefore(lead.start).length === 0) continue;
+    const [link] = lead.groups;
+    const unit = announcedUnit(
+      line,
+      phrase,
+      start,
+      link ? (link === 'en' ? 'es' : 'en') : line.context.locale.language,
+    );
+    if (unit) return { unit, span: { start: lead.start, end } };
+  }
+  return null;
+}
+
+function bareUnit(line: Line, phrase: string, start: number): UnitChoice | null {
+  const { language } = line.context.locale;
+  const known = likelyUnit(line, phrase, false);
+  if (known) return { unitId: known.id };
+  if (measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
+  const usual = usualUnits(subjectOf(line.text.slice(0, start)), line.context);
+  const sized = /^\p{L}+ (?:of|de) /u.test(phrase) ? sizedUnit(line, phrase, language) : null;
+  return sized ?? usual.find(({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase)) ?? null;
+}
+
+export const isWeakName = (words: string[]): boolean => words.every((word) => WEAK_NAMES.has(word));
+
+/** "Water cups", "Coffee $". In "Daily steps" and "Number of pages" the unit stays in the name. */
+function readBareUnit(line: Line): void {
+  for (const { phrase, ...span } of endings(line, unitEnd(line))) {
+    const before = line.wordsBefore(span.start);
+    const last = before.at(-1) ?? '';
+    const counted = last === 'of' || last === 'de';
+    const dangles = FUNCTION_WORDS.has(last) && !counted && !LABELLED.has(before.at(-2) ?? '');
+    const isLabel = LABELLED.has(last) && phrase.length === 1;
+    const unit = !last || dangles || isLabel ? null : bareUnit(line, phrase, span.start);
+    if (!unit) continue;
+    const stays = counted || isWeakName(before) || COMPOUNDS.has(`${last} ${fold(phrase)}`);
+    return line.take('unit', unit, ...(stays ? [] : [span]));
+  }
+}
+
+export function readClosingUnit(line: Line): void {
+  const announced = findAnnouncedUnit(line);
+  if (announced) line.take('unit', announced.unit, announced.span);
+  else readBareUnit(line);
+}
+
+export function readLeadingUnit(line: Line): void {
+  const unit = leadingUnit(line);
+  if (unit) line.take('unit', unit);
+}

@@ -1,0 +1,100 @@
+// The grammar's vocabulary in English and Spanish, folded: lower case and without accents.
+
+import type { Goal } from '@/lib/records';
+import type { TrackerKind } from '@/lib/records/trackers';
+
+const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s*,\s*/));
+
+export const PERIODS: Record<Goal['per'], string> = {
+  day: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:day|night|dia|noche)|/d|daily|nightly|everyday|(?:a )?diari[oa]s?|todos los dias',
+  week: '(?:(?:a|per|each|every|a la|por|cada) |/ ?)(?:week|wk|semana|sem)|weekly|semanal(?:es)?',
+  month: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:month|mo|mes)|monthly|mensual(?:es)?',
+};
+
+export const AT_MOST =
+  'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
+  '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';
+export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|>=?|≥';
+export const GOAL_WORDS = 'goal|target|meta|objetivo';
+export const AT_MOST_AFTER = 'at most|or less|or fewer|max(?:imum)?|(?:como )?maximo|como mucho|o menos';
+export const AT_LEAST_AFTER = 'at least|or more|minimum|(?:como )?minimo|o mas';
+
+const counted = (words: string): [string, number][] =>
+  words.split(' ').flatMap((forms, index) => forms.split('|').map((form): [string, number] => [form, index + 1]));
+
+export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map([
+  ['half an', 0.5],
+  ['half a', 0.5],
+  ['media', 0.5],
+  ['medio', 0.5],
+  ...counted('one|an two three four five six seven eight nine ten eleven twelve'),
+  ...counted('una|un dos tres cuatro cinco seis siete ocho nueve diez'),
+]);
+export const TIMES_WORDS: ReadonlyMap<string, number> = new Map(counted('once twice thrice'));
+
+/** Said outright, as in "Outfit (color)" or "Dreams as text". */
+export const KIND_MARKERS: [TrackerKind, string][] = [
+  ['yesno', 'yes ?(?:/|-|,| or | ) ?no|y/n|si ?(?:/|-|,| o | ) ?no|s/n|true/false'],
+  ['rating', 'rating|valoracion|calificacion'],
+  ['color', 'colou?rs?|colores'],
+  ['note', 'notes?|text|notas?|texto'],
+];
+
+/** Nouns that give the kind away and stay in the name. English puts them last, and Spanish first. */
+export const KIND_NOUNS: [TrackerKind, RegExp][] = [
+  ['rating', /\brating$|^(?:valoracion|calificacion)\b/],
+  ['color', /\bcolou?r$|^colou?r (?:of|de|del)\b/],
+  ['note', /\b(?:notes|journal|diary)$|^diario\b|^notas$/],
+];
+
+export const METER =
+  /\b(?:odomet(?:er|ro)|cuentakilometros|(?:gas|water|electric(?:ity)?|power|energy|solar|heat|smart|hour) meter|meter readings?|(?:contador|medidor) (?:de la |del? )?(?:luz|agua|gas|electric\w+)|lectura del? (?:contador|medidor))\b/;
+
+/** No name ends with one of these, and no unit starts with one. */
+export const FUNCTION_WORDS = wordSet(`
+  the, a, an, my, our, your, his, her, its, their, this, that, these, those, all, some, both, other, of, to, in, on, at,
+  by, for, from, with, without, and, or, per, as, is, was, vs, since, before, after, el, la, los, las, un, una, unos, unas,
+  mi, mis, tu, tus, su, sus, este, esta, estos, estas, esos, esas, todos, todas, otros, otras, de, del, al, en, con, sin,
+  por, para, y, o, mas, menos, antes, despues, tras`);
+
+/** Not enough for a name by themselves: "Daily steps" and "Do pushups" keep their last word. */
+export const WEAK_NAMES = wordSet(`
+  daily, weekly, monthly, total, average, my, new, active, net, extra, sick, rest, free, billable, morning, evening, do,
+  take, eat, have, get, make, burn, mis, hacer, tomar, comer, dar, quemar`);
+
+/** Things whose last word happens to be their unit. */
+export const COMPOUNDS = wordSet(`
+  energy drinks, soft drinks, fizzy drinks, sugary drinks, alcoholic drinks, hot drinks, eye drops, ear drops,
+  cough drops, story points, sleeping pills, office hours, air miles, dance steps, swear words, vacation days`);
+
+/** What follows these is part of the name: "Omega 3", "Vitamin K". */
+export const LABELLED = wordSet(`
+  omega, vitamin, vitamina, vit, zone, zona, type, tipo, phase, fase, stage, etapa, plan, covid, formula, route, ruta,
+  room, sala, hepatitis, size, talla, vo2, grade, chapter, chapters, capitulo, capitulos, ages, season, temporada`);
+
+/** Spellings of units that are usually something else. They count only where the subject is measured that way. */
+export const EVERYDAY_WORDS = wordSet(`
+  in, feet, pies, series, bares, julios, coronas, soles, gigs, knots, nudos, gal, gals, ha, st, pt, lt, cc, pp, atm,
+  yards, pen, cop, bob, cad, ', ", ''`);
+/** Units in lower case, and initials in capitals: "Resting HR". */
+export const INITIALS = wordSet('hr, ms, db, dl');
+/** "Screen time" and "Leg day" are names, whatever their subject. */
+export const NEVER_UNITS = wordSet('time, day, week, dia, semana, hora, count, meter, metro');
+
+/** Words that only ever measure, so they make a unit even without "in". */
+export const MEASURE_WORDS = {
+  en: wordSet(`servings, portions, slices, scoops, pieces, bottles, cans, mugs, bowls, spoonfuls, handfuls, tablets,
+    capsules, units, chapters, episodes, stitches, skeins, lengths, rounds, loads, pomodoros, packs, sachets, xp`),
+  es: wordSet(`raciones, porciones, rebanadas, cacitos, piezas, botellas, latas, copas, punados, comprimidos, capsulas,
+    unidades, capitulos, episodios, ovillos, largos, rondas, cajetillas, sobres, hileras`),
+};
+
+/** Plurals that follow "in" as a place or state, not a unit: "Walk in woods", "Glucosa en ayunas". */
+export const SETTINGS = wordSet(`
+  meetings, woods, mountains, hills, parks, fields, clouds, crowds, queues, shops, stores, restaurants, cafes, pubs,
+  pajamas, pyjamas, heels, jeans, contacts, braces, tears, arrears, stocks, savings, maths, physics, economics, politics,
+  sports, pilates, legs, arms, knees, hands, joints, eyes, ears, hips, shoulders, fingers, toes, muscles, ankles, wrists,
+  mornings, evenings, afternoons, dreams, others, groups, ayunas, vacaciones, reuniones, redes, pantallas, atascos,
+  restaurantes, bares, tiendas, compras, ingles, frances, matematicas, piernas, brazos, rodillas, manos, pies, ojos,
+  articulaciones, hombros, cervicales, oidos, patines, ruedas, exteriores, interiores, lunes, martes, miercoles, jueves,
+  viernes`);

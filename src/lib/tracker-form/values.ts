@@ -1,0 +1,115 @@
+import type { Tracker } from '@/lib/catalog';
+import { starsOf } from '@/lib/catalog/values';
+import { editableNumber } from '@/lib/numbers/format';
+import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
+import { subjectOf } from '@/lib/phrases/tracker/subjects';
+import type { Goal } from '@/lib/records';
+import type { AmountField } from '@/lib/records/trackers';
+import type { OptionDraft } from '@/lib/tracker-rules';
+import { settingIn } from '@/lib/units/change';
+import { unitsWith, type UnitChoice } from '@/lib/units/custom';
+
+import { suggestAggregation, suggestLook, suggestStep, suggestStyle } from './suggest';
+
+export interface OptionRow extends OptionDraft {
+  /** Stays with the row as it moves. */
+  key: string;
+}
+
+type AsSaved = 'name' | 'kind' | 'captureStyle' | 'aggregation' | 'icon' | 'color' | 'decimals' | 'meter' | 'hidden';
+
+/** What the Tracker Editor's fields hold. Numbers stay text until they are saved. */
+export interface FormValues extends Pick<Tracker, AsSaved>, Record<AmountField, string> {
+  unit: UnitChoice;
+  stars: number;
+  options: OptionRow[];
+  goalDirection: Goal['direction'];
+  goalPer: Goal['per'];
+  group: string;
+}
+
+/** The values that the user set by hand. Nothing that is read or suggested overwrites them. */
+export type ByHand = Partial<FormValues>;
+
+const FILLED_BY: Record<Part, (keyof FormValues)[]> = {
+  kind: ['kind', 'stars', 'options'],
+  unit: ['unit'],
+  range: ['min', 'max'],
+  goal: ['goal'],
+  usual: ['defaultValue'],
+  aggregation: ['aggregation'],
+  meter: ['meter'],
+};
+const PARTS = Object.keys(FILLED_BY) as Part[];
+
+/** The understood parts that still decide their fields, in the order of their chips. */
+export const partsInForce = ({ understood }: TrackerLine, byHand: ByHand): Part[] =>
+  PARTS.filter((part) => part in understood && !FILLED_BY[part].some((field) => field !== 'kind' && field in byHand));
+
+/** The parts that make no sense for a kind chosen by hand. Their words stay in the name. */
+export function partsRuledOut({ understood }: TrackerLine, { kind }: ByHand): Part[] {
+  if (kind === undefined || kind === (understood.kind?.kind ?? 'number')) return [];
+  return kind === 'number' ? ['kind'] : PARTS;
+}
+
+/** A new tracker's fields: what was set by hand, then what the line says, then what its name and unit suggest. */
+export function newValues({ name, understood }: TrackerLine, byHand: ByHand, context: LineContext): FormValues {
+  const { catalog, locale } = context;
+  const { range, goal } = understood;
+  const text = (value: number | undefined): string => (value === undefined ? '' : editableNumber(value, locale));
+  const subject = subjectOf(name);
+  const kind = byHand.kind ?? understood.kind?.kind ?? 'number';
+  const choice = byHand.unit ?? understood.unit ?? { unitId: null };
+  const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
+  const meter = byHand.meter ?? understood.meter ?? false;
+  const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(subject, unit, understood);
+  return {
+    name,
+    kind,
+    unit: choice,
+    meter,
+    aggregation,
+    captureStyle: meter ? 'stepper' : suggestStyle(subject, unit, aggregation),
+    ...suggestLook(catalog, subject, kind),
+    min: text(range?.min),
+    max: text(range?.max),
+    step: text(meter ? 1 : suggestStep(subject, unit, range)),
+    defaultValue: text(understood.usual),
+    goal: text(goal?.value),
+    goalDirection: goal?.direction ?? 'atLeast',
+    goalPer: goal?.per ?? 'day',
+    stars: understood.kind?.stars ?? starsOf({ max: null }),
+    options: (understood.kind?.options ?? ['', '']).map((label, index) => ({ key: String(index), label })),
+    decimals: null,
+    group: '',
+    hidden: false,
+    ...byHand,
+  };
+}
+
+/** A saved tracker's fields, with its amounts as they would read in `unit`. */
+export function savedValues(tracker: Tracker, unit: UnitChoice, { catalog, locale }: LineContext): FormValues {
+  const units = unitsWith(catalog, unit.newUnit);
+  const text = (field: AmountField): string => {
+    const amount = tracker[field];
+    if (!amount) return '';
+    const value = settingIn(units, amount, field, unit.unitId);
+    return editableNumber(value, locale, value === amount.value ? 'exact' : 'typed');
+  };
+  const { name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, goal } = tracker;
+  return {
+    ...{ name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, unit },
+    min: text('min'),
+    max: kind === 'rating' ? '' : text('max'),
+    step: text('step'),
+    defaultValue: text('defaultValue'),
+    goal: text('goal'),
+    goalDirection: goal?.direction ?? 'atLeast',
+    goalPer: goal?.per ?? 'day',
+    stars: starsOf(kind === 'rating' ? tracker : { max: null }),
+    options: tracker.options
+      .filter(({ removed }) => !removed)
+      .map(({ id, label }) => ({ key: id, label, saved: { id, label } })),
+    group: tracker.group ?? '',
+  };
+}

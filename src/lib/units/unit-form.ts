@@ -1,0 +1,56 @@
+import type { Wording } from '@/lib/describe';
+import { editableNumber } from '@/lib/numbers/format';
+import type { FieldMessages } from '@/lib/problem';
+
+import { cleanUnit, type UnitDraft } from './custom';
+import { inflect } from './inflect';
+import { readAmount, type AmountContext } from './read-amount';
+import { findUnit } from './spellings';
+
+/** What the fields of a custom unit hold. */
+export interface UnitValues {
+  singular: string;
+  plural: string;
+  symbol: string;
+  symbolBefore: boolean;
+  size: string;
+  sizeUnitId: string | null;
+}
+
+type Context = Pick<Wording, 'catalog' | 'locale'>;
+
+/** For a new unit, either name fills in the other until that one is typed too. */
+export function unitValues(
+  saved: UnitDraft | undefined,
+  byHand: Partial<UnitValues>,
+  { catalog, locale }: Context,
+): UnitValues {
+  const { singular, plural } = saved ?? inflect(byHand.singular ?? byHand.plural ?? '', locale.language);
+  const typedMeasure = findUnit(byHand.size?.replace(/^[\d\s.,/½¼¾]+|[\d\s.,]+$/g, '') ?? '', {
+    units: catalog.units,
+    region: locale.region,
+  });
+  return {
+    singular,
+    plural,
+    symbol: saved?.symbol ?? '',
+    symbolBefore: saved?.symbolBefore ?? false,
+    size: saved?.size ? editableNumber(saved.size.value, locale) : '',
+    sizeUnitId: saved?.size?.unitId ?? typedMeasure?.id ?? null,
+    ...byHand,
+  };
+}
+
+export const sizeContextOf = ({ sizeUnitId }: UnitValues, { catalog: { units }, locale }: Context): AmountContext => ({
+  units,
+  locale,
+  unit: units.get(sizeUnitId),
+});
+
+export function readUnitValues(values: UnitValues, context: Context): { draft: UnitDraft; unread: FieldMessages } {
+  const reading = readAmount(values.size, sizeContextOf(values, context));
+  return {
+    draft: cleanUnit({ ...values, size: reading.status === 'read' ? reading.amount : null }),
+    unread: reading.status === 'refused' ? { size: reading.problem } : {},
+  };
+}
