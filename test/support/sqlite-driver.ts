@@ -9,9 +9,14 @@ const bound = (params: readonly SqlValue[] = []) =>
 /** Real SQLite for Node: tests, the benchmark's seed and the inspect tool. */
 export function sqliteDriver(path = ':memory:'): Driver {
   const database = new Sqlite(path);
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepared = (sql: string) => {
+    if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+    return statements.get(sql)!;
+  };
   return {
-    all: async <Row>(sql: string, params?: readonly SqlValue[]) => database.prepare(sql).all(bound(params)) as Row[],
-    run: async (sql, params) => void database.prepare(sql).run(bound(params)),
+    all: async <Row>(sql: string, params?: readonly SqlValue[]) => prepared(sql).all(bound(params)) as Row[],
+    run: async (sql, params) => void prepared(sql).run(bound(params)),
     exec: async (script) => void database.exec(script),
     isFull: (error) => error instanceof Sqlite.SqliteError && error.code === 'SQLITE_FULL',
     close: async () => void database.close(),

@@ -11,3 +11,7 @@ body {
   outline: 2px solid var(--focus);
   outline-offset: 1px;
 }
+
+::selection {
+  background: color-mix(in srgb, var(--focus) 30%, transparent);
+}
