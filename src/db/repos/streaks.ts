@@ -32,7 +32,9 @@ export async function loadStreak(
   const history = await loadHistoryRange(reader, trackers, today);
   const present = rangeOf(rule.span, today, weekStart);
   const range = { from: rangeOf(rule.span, history.from, weekStart).from, to: present.to };
-  const buckets = tracker
+  // Any entry counts as logging, even one that gives no amount, such as a meter's first reading.
+  const goesByValue = tracker && (rule.basis !== 'logged' || !isLoggable(tracker));
+  const buckets = goesByValue
     ? await loadSeries(reader, tracker, splitRange(range, rule.span, weekStart))
     : (await loadLoggedDays(reader, trackers, range)).map((day) => ({ from: day, to: day, value: 1 }));
   return streakOf(rule, buckets, present);
