@@ -32,7 +32,11 @@ export async function charting(tag = 'en-US') {
       for (const [index, logged] of history.entries()) {
         const moment = noonOf(calendar.today - history.length + 1 + index, clock);
         for (const entry of [logged ?? []].flat()) {
-          await logEntry(tx, { trackerId: tracker.id, moment, ...(typeof entry === 'number' ? { value: entry } : entry) });
+          await logEntry(tx, {
+            trackerId: tracker.id,
+            moment,
+            ...(typeof entry === 'number' ? { value: entry } : entry),
+          });
         }
       }
     });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
-import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
@@ -10,20 +9,17 @@ import { openTracker } from '@/context/open-tracker';
 import type { ChartContext, ChartModel, Reading, Size } from '@/lib/charts/model';
 import { chartName, spokenSummary } from '@/lib/charts/words';
 
+import { ChartFooter, type TableSwitch } from './chart-footer';
 import { ChartTable } from './chart-table';
 import { Cursor } from './cursor';
-import { Legend } from './legend';
 import { Plot } from './plot';
 
-interface ChartBodyProps extends Size {
+interface ChartBodyProps extends Size, TableSwitch {
   context: ChartContext;
   model: ChartModel;
-  still: boolean;
-  asTable: boolean;
-  onToggleTable(): void;
 }
 
-const TABLE_ROWS = { card: 4, page: 31 };
+const TABLE_ROWS = { card: 4, page: 12 };
 
 function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & { compact: boolean }): ReactNode {
   return (
@@ -84,25 +80,17 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
           )}
         </View>
       )}
-      <Row gap="sm">
-        <Column fill gap="xs">
-          {model.legend.length > 0 && !asTable && <Legend items={model.legend} />}
-          <Text variant="fine">{model.notes.join(' · ')}</Text>
-        </Column>
-        {!still && (
-          <IconButton
-            icon={asTable ? 'stats-chart-outline' : 'list-outline'}
-            label={t(asTable ? 'charts.table.hide' : 'charts.table.show')}
-            onPress={onToggleTable}
-            style={styles.toggle}
-          />
-        )}
-      </Row>
+      <ChartFooter
+        notes={model.notes}
+        legend={model.legend}
+        still={still}
+        asTable={asTable}
+        onToggleTable={onToggleTable}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end', columnGap: SPACE.xxl, rowGap: SPACE.sm },
-  toggle: { margin: -SPACE.sm, marginLeft: 0 },
 });

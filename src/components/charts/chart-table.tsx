@@ -13,10 +13,10 @@ import { themedStyles } from '@/hooks/use-theme';
 import type { ChartModel, Reading } from '@/lib/charts/model';
 
 interface ChartTableProps {
-  model: ChartModel;
+  model: Pick<ChartModel, 'columns' | 'readingCount' | 'reading'>;
   label: string;
   pageSize: number;
-  onOpen(reading: Reading): void;
+  onOpen?(reading: Reading): void;
 }
 
 function TableRow({
@@ -42,7 +42,7 @@ function TableRow({
             label={null}
             role="link"
             accessibilityHint={t('charts.opensEntries')}
-            onPress={() => onOpen(reading)}
+            onPress={() => onOpen?.(reading)}
             style={[styles.link, height]}
           >
             {name}

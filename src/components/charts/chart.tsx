@@ -16,6 +16,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
+import { describePeriod } from '@/lib/charts/period-words';
 import { CHART_ICONS, viewsFor, type ChartType, type ChartView } from '@/lib/charts/types';
 import { rangeOf, type Period } from '@/lib/time/periods';
 
@@ -108,7 +109,7 @@ export function Chart({
   still = false,
 }: ChartProps): ReactNode {
   const calendar = useCalendar();
-  const { catalog } = useWording();
+  const wording = useWording();
   const { wide } = useLayout();
   const inPicture = useInPicture();
   const plotHeight = height ?? (compact ? HEIGHTS.card : wide ? HEIGHTS.wide : HEIGHTS.narrow);
@@ -118,7 +119,10 @@ export function Chart({
       <PlaceMap
         trackers={trackers}
         range={rangeOf(period, calendar.today, calendar.weekStart, shift)}
+        periodName={describePeriod(wording, calendar, period, shift)}
         height={plotHeight}
+        compact={compact}
+        still={still || inPicture}
       />
     );
   }
@@ -128,7 +132,7 @@ export function Chart({
   }
   const request = {
     type,
-    view: view ?? viewsFor(catalog, type, trackers[0]).at(0),
+    view: view ?? viewsFor(wording.catalog, type, trackers[0]).at(0),
     trackers: trackers.slice(0, needed),
     period,
     shift,

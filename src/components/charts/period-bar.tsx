@@ -9,6 +9,7 @@ import { SPACE, THUMB } from '@/constants/tokens';
 import { PERIOD, setPreference, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLayout } from '@/hooks/use-layout';
+import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import { describePeriod } from '@/lib/charts/period-words';
@@ -47,20 +48,36 @@ export function PeriodPicker({ period, onChange, style }: PeriodPickerProps): Re
   return <Segmented label={t('common.period')} choices={choices} value={period} onChange={onChange} style={style} />;
 }
 
+const STEPS = {
+  previous: { command: 'view.earlier', icon: 'chevron-back' },
+  next: { command: 'view.later', icon: 'chevron-forward' },
+} as const;
+
 export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNode {
   const wording = useWording();
   const calendar = useCalendar();
   const { wide } = useLayout();
 
-  const step = (direction: 'previous' | 'next'): ReactNode =>
-    period !== 'all' && (
+  const handlers = {
+    'view.earlier': period === 'all' ? undefined : () => onChange(period, shift - 1),
+    'view.later': period === 'all' || shift >= 0 ? undefined : () => onChange(period, shift + 1),
+  };
+  useScreenSubject({ handlers });
+
+  const step = (direction: keyof typeof STEPS): ReactNode => {
+    const { command, icon } = STEPS[direction];
+    if (period === 'all') return null;
+    const label = wording.t(`charts.${direction}.${period}`);
+    return (
       <IconButton
-        icon={direction === 'next' ? 'chevron-forward' : 'chevron-back'}
-        label={wording.t(`charts.${direction}.${period}`)}
-        disabled={direction === 'next' && shift >= 0}
-        onPress={() => onChange(period, shift + (direction === 'next' ? 1 : -1))}
+        icon={icon}
+        label={label}
+        command={command}
+        disabled={!handlers[command]}
+        onPress={handlers[command]}
       />
     );
+  };
   const stepper = (
     <Row style={[period !== 'all' && styles.flush, !wide && styles.tall]}>
       {step('previous')}

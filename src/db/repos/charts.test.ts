@@ -14,8 +14,15 @@ import { loadChart } from './charts';
 // What these tests expect is worked out from the entries with Intl and plain arithmetic, and none of the app's code.
 
 const UNITS = {
-  km: [['km', (value) => value], ['mi', (value) => value * 1.609344], ['m', (value) => value / 1000]],
-  celsius: [['celsius', (value) => value], ['fahrenheit', (value) => ((value - 32) * 5) / 9]],
+  km: [
+    ['km', (value) => value],
+    ['mi', (value) => value * 1.609344],
+    ['m', (value) => value / 1000],
+  ],
+  celsius: [
+    ['celsius', (value) => value],
+    ['fahrenheit', (value) => ((value - 32) * 5) / 9],
+  ],
 };
 
 const CLOCK_CHANGES = [
@@ -48,11 +55,21 @@ async function live({ unitId, aggregation, period, dayStart, weekStart, entries 
   await act(store, changeSetting, DAY_START, dayStart);
   const tracker = await track({ unitId, aggregation });
   const logged = [];
-  for (const { change: [zone, instant], quarterHours, tenths, unit } of entries) {
+  for (const {
+    change: [zone, instant],
+    quarterHours,
+    tenths,
+    unit,
+  } of entries) {
     const at = Date.parse(instant) + quarterHours * 900_000;
     const [loggedIn, convert] = UNITS[unitId][unit % UNITS[unitId].length];
     clock.zone = zone;
-    await act(store, logEntry, { trackerId: tracker.id, value: tenths / 10, unitId: loggedIn, moment: momentAt(at, clock) });
+    await act(store, logEntry, {
+      trackerId: tracker.id,
+      value: tenths / 10,
+      unitId: loggedIn,
+      moment: momentAt(at, clock),
+    });
     const wall = new Date(`${new Date(at).toLocaleString('sv-SE', { timeZone: zone })}Z`);
     const date = new Date(wall.getTime() - dayStart * 60_000).toISOString().slice(0, 10);
     logged.push({ date, hour: wall.getUTCHours(), value: convert(tenths / 10) });
@@ -75,7 +92,8 @@ test('each bucket equals the total or average of its entries, across clock chang
       expect(value).toEqual(inside.length === 0 ? null : expect.closeTo(expected, 8));
     }
     expect(buckets.slice(1).map(({ from }) => from - 1)).toEqual(buckets.slice(0, -1).map(({ to }) => to));
-    if (story.period === 'all') expect(buckets.reduce((sum, { totals }) => sum + totals.entries, 0)).toBe(logged.length);
+    if (story.period === 'all')
+      expect(buckets.reduce((sum, { totals }) => sum + totals.entries, 0)).toBe(logged.length);
   }, 40));
 
 test('each hour and each bin of a histogram holds exactly its entries', () =>
@@ -88,7 +106,8 @@ test('each hour and each bin of a histogram holds exactly its entries', () =>
     });
 
     const { binning, bins } = (await load({ type: 'distribution', view: 'values' })).histogram;
-    const edge = (index) => (index < 0 ? -Infinity : index > binning.count ? Infinity : binning.start + (index - 1e-7) * binning.step);
+    const edge = (index) =>
+      index < 0 ? -Infinity : index > binning.count ? Infinity : binning.start + (index - 1e-7) * binning.step;
     for (const { index, count } of bins) {
       expect(count).toBe(logged.filter(({ value }) => value >= edge(index) && value < edge(index + 1)).length);
     }

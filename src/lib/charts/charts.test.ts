@@ -27,17 +27,34 @@ describe('trend', () => {
   });
 
   test.each([
-    [[101, 102], ['0', '20', '40', '60', '80', '100', '120']],
-    [[-18, -20], ['−20', '−15', '−10', '−5', '0']],
-    [[-4, 4], ['−4', '−2', '0', '2', '4']],
-    [[3, 2_000_000], ['0', '0.5M', '1M', '1.5M', '2M']],
+    [
+      [101, 102],
+      ['0', '20', '40', '60', '80', '100', '120'],
+    ],
+    [
+      [-18, -20],
+      ['−20', '−15', '−10', '−5', '0'],
+    ],
+    [
+      [-4, 4],
+      ['−4', '−2', '0', '2', '4'],
+    ],
+    [
+      [3, 2_000_000],
+      ['0', '0.5M', '1M', '1.5M', '2M'],
+    ],
   ])('the axis of the totals %j holds zero', async (days, ticks) => {
     expect((await chartOf('trend', {}, days)).axis).toEqual(ticks);
   });
 
   test('a zero, a blank, a met goal and today each read as what they are', async () => {
     const { rows, keys, reading } = await chartOf('trend', goal(8, 'day'), [0, null, 9, 3]);
-    expect(rows.slice(-4)).toEqual(['Sun, Oct 25 · 0', 'Mon, Oct 26 · No entry', 'Tue, Oct 27 · 9 · goal met', 'Wed, Oct 28 · 3 · so far']);
+    expect(rows.slice(-4)).toEqual([
+      'Sun, Oct 25 · 0',
+      'Mon, Oct 26 · No entry',
+      'Tue, Oct 27 · 9 · goal met',
+      'Wed, Oct 28 · 3 · so far',
+    ]);
     expect(keys).toEqual(['Goal 8 a day', 'Goal met', 'So far']);
     expect([24, 25].map((index) => reading(index).range !== undefined)).toEqual([true, false]);
   });
@@ -67,7 +84,11 @@ describe('trend', () => {
 describe('comparison', () => {
   async function compare([first, firstDays], [second, secondDays], options) {
     const { track, chart } = await charting();
-    return chart('comparison', [await track({ name: 'A', ...first }, firstDays), await track({ name: 'B', ...second }, secondDays)], options);
+    return chart(
+      'comparison',
+      [await track({ name: 'A', ...first }, firstDays), await track({ name: 'B', ...second }, secondDays)],
+      options,
+    );
   }
 
   test('units that convert share one axis, and each value is read in its own', async () => {
@@ -90,10 +111,30 @@ describe('comparison', () => {
 
   const wavy = [3, 9, 4, 1, 7, 8, 2, 5, 12, 6, 10, 11];
   test.each([
-    ['sameDay', [...wavy, 1], [...wavy, 99], 'On days when A is higher, B tends to be higher. A strong link over 12 paired days (correlation 1.00).'],
-    ['nextDay', [...wavy, null, null], [...wavy.map((value) => -value), null], 'The day after A is higher, B tends to be lower. A strong link over 12 paired days (correlation −1.00).'],
-    ['sameDay', [1, 2, null, 4, null], [1, 2, 3, 4, null], 'Only 3 paired days, too few to tell. It takes at least 10.'],
-    ['sameDay', [...wavy, null], times(13, () => 5), 'One of the two never changed over 12 paired days, so there is no link to measure.'],
+    [
+      'sameDay',
+      [...wavy, 1],
+      [...wavy, 99],
+      'On days when A is higher, B tends to be higher. A strong link over 12 paired days (correlation 1.00).',
+    ],
+    [
+      'nextDay',
+      [...wavy, null, null],
+      [...wavy.map((value) => -value), null],
+      'The day after A is higher, B tends to be lower. A strong link over 12 paired days (correlation −1.00).',
+    ],
+    [
+      'sameDay',
+      [1, 2, null, 4, null],
+      [1, 2, 3, 4, null],
+      'Only 3 paired days, too few to tell. It takes at least 10.',
+    ],
+    [
+      'sameDay',
+      [...wavy, null],
+      times(13, () => 5),
+      'One of the two never changed over 12 paired days, so there is no link to measure.',
+    ],
   ])('the %s view puts the link in words (%#)', async (view, first, second, finding) => {
     expect((await compare([{}, first], [{}, second], { view })).finding).toBe(finding);
   });
@@ -101,7 +142,9 @@ describe('comparison', () => {
   test('one wild day makes no link', async () => {
     const first = [...times(12, (index) => index), 1e6, null];
     const second = [...times(12, (index) => Math.abs(index - 5.5)), 1e6, null];
-    expect((await compare([{}, first], [{}, second], { view: 'sameDay' })).finding).toMatch(/^No clear link over 13 paired days/);
+    expect((await compare([{}, first], [{}, second], { view: 'sameDay' })).finding).toMatch(
+      /^No clear link over 13 paired days/,
+    );
   });
 });
 
@@ -112,15 +155,27 @@ describe('distribution', () => {
     [{ meter: true }, [100, 110, 120], ['10 · 2 entries · 100%']],
     [{ kind: 'yesno' }, [1, null, 0, 1, 1], ['Yes · 3 entries · 75%', 'No · 1 entry · 25%']],
     [{ kind: 'color' }, [{ color: '#dc2626' }], ['Red · 1 entry · 100%']],
-    [{ kind: 'choice', options }, (made) => [0, 1, 1].map((index) => ({ optionId: made.options[index].id })), ['Walk · 2 entries · 67%', 'Bus · 1 entry · 33%']],
-    [{ kind: 'rating', max: { value: 3, unitId: null } }, [3, 1], ['3 stars · 1 entry · 50%', '2 stars · 0 entries · 0%', '1 star · 1 entry · 50%']],
+    [
+      { kind: 'choice', options },
+      (made) => [0, 1, 1].map((index) => ({ optionId: made.options[index].id })),
+      ['Walk · 2 entries · 67%', 'Bus · 1 entry · 33%'],
+    ],
+    [
+      { kind: 'rating', max: { value: 3, unitId: null } },
+      [3, 1],
+      ['3 stars · 1 entry · 50%', '2 stars · 0 entries · 0%', '1 star · 1 entry · 50%'],
+    ],
   ])('of %j', async (draft, days, rows) => {
     expect((await chartOf('distribution', draft, days)).rows).toEqual(rows);
   });
 
   test('a value on an edge starts its bin, and an outlier gets a last bar that says so', async () => {
     const { rows, notes } = await chartOf('distribution', {}, [...times(12, (index) => (index + 1) / 10), 0.35, 9000]);
-    expect(rows.slice(1, 4)).toEqual(['0.2 · 1 entry · 7%', '0.3 to under 0.4 · 2 entries · 14%', '0.4 · 1 entry · 7%']);
+    expect(rows.slice(1, 4)).toEqual([
+      '0.2 · 1 entry · 7%',
+      '0.3 to under 0.4 · 2 entries · 14%',
+      '0.4 · 1 entry · 7%',
+    ]);
     expect(rows).toHaveLength(13);
     expect(notes).toContain('the last bar reaches up to 9,000');
   });
@@ -187,11 +242,18 @@ test.each([
   ['notes', { kind: 'note' }, [{ text: 'Hola' }, { text: 'Adiós' }]],
 ])('every chart of %s stays inside its frame', async (_, draft, days) => {
   const { store, track, chart } = await charting('es-ES');
-  const trackers = [await track({ ...draft, name: 'Medio de transporte para ir a la oficina por las mañanas' }, days), await track({ ...draft, name: 'Otro' }, days)];
+  const trackers = [
+    await track({ ...draft, name: 'Medio de transporte para ir a la oficina por las mañanas' }, days),
+    await track({ ...draft, name: 'Otro' }, days),
+  ];
   const charts = [];
   for (const type of CHART_TYPES.filter((drawn) => drawn !== 'map')) {
-    for (const view of new Set([...viewsFor(store.catalog, type, trackers[0]), viewsFor(store.catalog, type, trackers[0])[0]])) {
-      for (const period of PERIODS) charts.push(await chart(type, trackers.slice(0, type === 'comparison' ? 2 : 1), { view, period }));
+    for (const view of new Set([
+      ...viewsFor(store.catalog, type, trackers[0]),
+      viewsFor(store.catalog, type, trackers[0])[0],
+    ])) {
+      for (const period of PERIODS)
+        charts.push(await chart(type, trackers.slice(0, type === 'comparison' ? 2 : 1), { view, period }));
     }
   }
   expect(charts.some(Boolean)).toBe(days.length > 0);

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import type { LegendItem } from '@/lib/charts/model';
+
+import { Legend } from './legend';
+
+export interface TableSwitch {
+  /** A picture, with no controls. */
+  still: boolean;
+  asTable: boolean;
+  onToggleTable(): void;
+}
+
+interface ChartFooterProps extends TableSwitch {
+  notes: readonly string[];
+  legend?: readonly LegendItem[];
+}
+
+export function ChartFooter({ notes, legend = [], still, asTable, onToggleTable }: ChartFooterProps): ReactNode {
+  const t = useT();
+  return (
+    <Row gap="sm">
+      <Column fill gap="xs">
+        {legend.length > 0 && !asTable && <Legend items={legend} />}
+        <Text variant="fine">{notes.join(' · ')}</Text>
+      </Column>
+      {!still && (
+        <IconButton
+          icon={asTable ? 'stats-chart-outline' : 'list-outline'}
+          label={t(asTable ? 'charts.table.hide' : 'charts.table.show')}
+          onPress={onToggleTable}
+          style={styles.toggle}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ toggle: { margin: -SPACE.sm, marginLeft: 0 } });
