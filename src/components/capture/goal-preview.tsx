@@ -9,7 +9,7 @@ import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
-import { numberParts } from '@/lib/describe';
+import { progressParts } from '@/lib/overview';
 import type { Goal } from '@/lib/records';
 import { meetsGoal } from '@/lib/stats/goals';
 import { dayOf, inRange, type Moment } from '@/lib/time/days';
@@ -37,7 +37,7 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
   const total = (bucket?.value ?? 0) + (counts ? adding : 0);
   const met = meetsGoal(goal, total);
   const outcome = goal.direction === 'atLeast' ? met && theme.good : !met && theme.warning;
-  const shown = (value: number): string => joinParts(numberParts(wording, tracker, value));
+  const share = bucket ? total / goal.value || 0 : 0;
   const period = t(`capture.goal.${goal.per}`);
 
   return (
@@ -47,12 +47,12 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
           {counts ? t('capture.goal.withEntry', { period }) : period}
         </Text>
         <Text variant="label" tabular color={outcome ? outcome.text : undefined}>
-          {bucket && t(`capture.goal.${goal.direction}`, { total: shown(total), goal: shown(goal.value) })}
+          {bucket && joinParts(progressParts(wording, tracker, { goal, value: total, share, met }))}
         </Text>
       </Row>
       <ProgressBar
         label={t('capture.goal.label')}
-        share={bucket ? total / goal.value || 0 : 0}
+        share={share}
         color={(outcome || theme.accent(tracker.color)).graphic}
       />
     </Column>

@@ -52,7 +52,8 @@ export function QuickLogForm({ tracker, latest }: { tracker: Tracker; latest: En
   const [note, setNote] = useState('');
   const [moment, setMoment] = useState<Moment>();
   const [timeOpen, setTimeOpen] = useState(false);
-  const { finish, refuse, errors, failure, clear } = useEntrySave(isFilled(draft) || note.trim() !== '');
+  const edited = isFilled(draft) || note.trim() !== '' || moment !== undefined;
+  const { finish, refuse, errors, failure, clear } = useEntrySave(edited);
 
   const asOpened = { ...tracker, unitId };
   const { value, problem } = readInput(asOpened, draft.input, context);

@@ -32,8 +32,6 @@ export default {
     week: 'This week',
     month: 'This month',
     withEntry: '{{period}}, with this entry',
-    atLeast: '{{total}} of {{goal}}',
-    atMost: '{{total}} of at most {{goal}}',
   },
   meter: {
     baseline: 'The first reading is the starting point.',

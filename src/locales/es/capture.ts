@@ -34,8 +34,6 @@ export default {
     week: 'Esta semana',
     month: 'Este mes',
     withEntry: '{{period}}, con esta entrada',
-    atLeast: '{{total}} de {{goal}}',
-    atMost: '{{total}} de un máximo de {{goal}}',
   },
   meter: {
     baseline: 'La primera lectura es el punto de partida.',

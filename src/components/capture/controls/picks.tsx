@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useRef, type KeyboardEvent, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { FieldError } from '@/components/ui/field';
@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
-import { fold } from '@/lib/names';
+import { typeAhead } from '@/lib/capture/type-ahead';
 
 import type { ControlProps } from './types';
 
@@ -20,23 +20,28 @@ interface PicksProps {
   children(choice: Choice<string>, chosen: boolean): ReactNode;
 }
 
-/** One choice out of a few. Arrow keys move through them, and a letter or digit goes to the next that starts with it. */
+/** One choice out of a few. Arrow keys move through them, and typing goes to the next that starts that way. */
 export function Picks({ control, choices, bare, pickStyle, children }: PicksProps): ReactNode {
   const { input, touched, onInput, accent, compact, focusFirst } = control;
   const styles = useStyles();
+  const typed = useRef('');
   const chosen = choices.findIndex(({ value }) => value === input);
 
-  const chooseByLetter = (event: KeyboardEvent<HTMLElement>): void => {
+  const chooseByTyping = (event: KeyboardEvent<HTMLElement>): void => {
     if (event.key.length !== 1 || event.ctrlKey || event.metaKey) return;
-    const matches = choices.flatMap(({ label }, index) => (fold(label).startsWith(fold(event.key)) ? [index] : []));
-    const next = matches.find((index) => index > chosen) ?? matches.at(0);
-    if (next === undefined) return;
-    onInput(choices[next].value);
-    event.currentTarget.querySelectorAll<HTMLElement>('[role=radio]')[next].focus();
+    const found = typeAhead(
+      choices.map(({ label }) => label),
+      { typed: typed.current, index: chosen },
+      event.key,
+    );
+    if (!found) return;
+    typed.current = found.typed;
+    onInput(choices[found.index].value);
+    event.currentTarget.querySelectorAll<HTMLElement>('[role=radio]')[found.index].focus();
   };
 
   return (
-    <Column gap="sm" onKeyDown={chooseByLetter}>
+    <Column gap="sm" onKeyDown={chooseByTyping}>
       <RadioGroup label={control.label} style={[styles.group, bare ? !compact && styles.centred : styles.tiles]}>
         {choices.map((choice, index) => (
           <Touchable

@@ -1,5 +1,5 @@
 import { useEffect, useId, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -9,6 +9,7 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import { formatAmount } from '@/lib/units/format';
 
+import { announce, LEAVE_FOCUS } from './assist';
 import type { ControlProps } from './types';
 import { inputAfter, useSteps } from './use-steps';
 import { ValueInput, ValueReading } from './value-input';
@@ -36,12 +37,13 @@ function StepButton({ control, direction }: { control: ControlProps; direction: 
 
   return (
     <Touchable
+      {...LEAVE_FOCUS}
       label={context.t(direction > 0 ? 'capture.add' : 'capture.subtract', { amount })}
       disabled={next === null}
       haptic={null}
       pressedScale={0.92}
       delayLongPress={HOLD.delay}
-      onPress={() => step(direction) && next !== null && AccessibilityInfo.announceForAccessibility(next)}
+      onPress={() => step(direction) && next !== null && announce(next)}
       onLongPress={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
       style={[styles.button, compact && styles.compactButton, { backgroundColor: accent.wash }]}

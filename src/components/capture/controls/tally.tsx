@@ -1,5 +1,5 @@
 import { useId, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
@@ -11,6 +11,7 @@ import { tallied, tallyKeys } from '@/lib/capture/steps';
 import type { Amount } from '@/lib/records/fields';
 import { amountParts, joinParts } from '@/lib/units/format';
 
+import { announce, LEAVE_FOCUS } from './assist';
 import type { ControlProps } from './types';
 import { ValueInput, ValueReading } from './value-input';
 
@@ -28,6 +29,7 @@ function TallyKey({ control, amount, onTap }: TallyKeyProps): ReactNode {
   const namesUnit = Boolean(unit?.symbol) || amount.unitId !== tracker.unitId;
   return (
     <Touchable
+      {...LEAVE_FOCUS}
       label={context.t('capture.add', { amount: joinParts(parts) })}
       disabled={next === null}
       pressedScale={0.94}
@@ -52,7 +54,7 @@ export function TallyControl(control: ControlProps): ReactNode {
     const shown = next[next.length - 1];
     setTrail(next);
     onInput(shown);
-    AccessibilityInfo.announceForAccessibility(shown || context.t('capture.blank'));
+    announce(shown || context.t('capture.blank'));
   };
 
   return (
@@ -60,6 +62,7 @@ export function TallyControl(control: ControlProps): ReactNode {
       <Row gap={compact ? 'sm' : 'md'}>
         {!compact && (
           <IconButton
+            {...LEAVE_FOCUS}
             kind="disc"
             icon="backspace-outline"
             label={context.t('capture.clear')}
@@ -69,6 +72,7 @@ export function TallyControl(control: ControlProps): ReactNode {
         )}
         <ValueInput control={control} noteId={noteId} style={styles.value} />
         <IconButton
+          {...LEAVE_FOCUS}
           kind="disc"
           icon="arrow-undo-outline"
           label={context.t('capture.takeBack')}

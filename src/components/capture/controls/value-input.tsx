@@ -10,6 +10,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { amountContextOf } from '@/lib/capture/draft';
 import { describeReading, readAmount } from '@/lib/units/read-amount';
 
+import { SELECT_ON_FOCUS } from './assist';
 import type { ControlProps } from './types';
 import { STEP_KEYS, useSteps } from './use-steps';
 
@@ -45,6 +46,8 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
   const [width, setWidth] = useState(USUAL_WIDTH);
   const box = useFieldBox({ focused, invalid: error !== undefined });
   const caption = unitCaption(control);
+  // "160 lb" above "kg" would say two things.
+  const namesItsUnit = /\p{L}|['"]/u.test(input);
   const fitting = Math.floor(width / (DIGIT_WIDTH * Math.max(1, input.length)));
   const fontSize = Math.max(FONT_SIZES.least, Math.min(FONT_SIZES[compact ? 'compact' : 'full'], fitting));
 
@@ -52,10 +55,10 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
     <View style={[box, !compact && styles.full, !compact && !focused && !error && styles.resting, style]}>
       <Input
         {...AMOUNT_KEYBOARD}
+        {...SELECT_ON_FOCUS}
         label={label}
         value={input}
         placeholder={compact ? '—' : '0'}
-        selectTextOnFocus
         enterKeyHint="done"
         maxFontSizeMultiplier={compact ? 1.5 : 1}
         aria-invalid={error !== undefined}
@@ -69,13 +72,22 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
           event.preventDefault();
           (onSteps ?? step)(steps);
         }}
-        onFocus={() => setFocused(true)}
+        onFocus={(event) => {
+          setFocused(true);
+          SELECT_ON_FOCUS.onFocus?.(event);
+        }}
         onBlur={() => setFocused(false)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={[styles.input, compact ? styles.compactInput : styles.fullInput, { fontSize }]}
       />
       {caption !== undefined && (
-        <Text variant="medium" tone="faint" numberOfLines={1} style={compact ? styles.compactUnit : styles.fullUnit}>
+        <Text
+          variant="medium"
+          tone="faint"
+          numberOfLines={1}
+          aria-hidden={namesItsUnit}
+          style={[compact ? styles.compactUnit : styles.fullUnit, namesItsUnit && styles.unseen]}
+        >
           {caption}
         </Text>
       )}
@@ -116,5 +128,6 @@ const useStyles = themedStyles((theme) => ({
   compactInput: { flex: 1 },
   fullUnit: { marginTop: -SPACE.xs, maxWidth: '80%' },
   compactUnit: { maxWidth: '45%' },
+  unseen: { opacity: 0 },
   reading: { minHeight: 18, alignItems: 'center' },
 }));
