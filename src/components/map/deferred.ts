@@ -1,1 +1,1 @@
-export {};
+export { PlaceMap } from './place-map';

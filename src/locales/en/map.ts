@@ -1,1 +1,23 @@
-export default {};
+export default {
+  allTrackers: 'all trackers',
+  summary_one: 'Map of {{subject}}: {{entries}} in one area.',
+  summary_other: 'Map of {{subject}}: {{entries}} in {{count, figure}} areas.',
+  summaryArea: '{{entries}} near {{place}}.',
+  caption_one: '{{count, figure}} entry with a place',
+  caption_other: '{{count, figure}} entries with a place',
+  keys: 'Arrow keys move the map, plus and minus zoom, and 0 shows all places.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fit: 'Show all places',
+  near: 'Near {{place}}',
+  north: '{{degrees}}° N',
+  south: '{{degrees}}° S',
+  east: '{{degrees}}° E',
+  west: '{{degrees}}° W',
+  credit: 'Natural Earth · GeoNames (CC BY)',
+  columns: { near: 'Near', entries: 'Entries', latest: 'Latest' },
+  empty: {
+    title: 'No places to show',
+    text: 'Entries of this period that were logged with a location appear here.',
+  },
+};

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { ChartTable } from '@/components/charts/chart-table';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useWording } from '@/hooks/use-wording';
+import type { Reading } from '@/lib/charts/model';
+import { describeDay } from '@/lib/describe';
+import { cityNear, type City } from '@/lib/map/cities';
+import type { Spot } from '@/lib/map/markers';
+import { describeCoordinates } from '@/lib/map/words';
+import { formatNumber } from '@/lib/numbers/format';
+
+interface AreaTableProps {
+  areas: readonly Spot[];
+  cities: readonly City[];
+  label: string;
+  compact: boolean;
+}
+
+export function AreaTable({ areas, cities, label, compact }: AreaTableProps): ReactNode {
+  const wording = useWording();
+  const { t, locale } = wording;
+  const { today } = useCalendar();
+
+  const reading = (index: number): Reading => {
+    const area = areas[index];
+    const [city, coordinates] = [cityNear(cities, area), describeCoordinates(wording, area)];
+    return {
+      label: city?.name ?? coordinates,
+      remark: city && coordinates,
+      values: [formatNumber(area.entries, locale), describeDay(wording, area.lastDay, today)],
+    };
+  };
+  const columns = [t('map.columns.near'), t('map.columns.entries'), t('map.columns.latest')];
+  return (
+    <ChartTable model={{ columns, readingCount: areas.length, reading }} label={label} pageSize={compact ? 4 : 20} />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWidth } from '@/components/charts/use-width';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
+import { Skeleton } from '@/components/ui/skeleton';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { loadSpots } from '@/db/repos/spots';
+import { useLive } from '@/hooks/use-live';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { trackersOnShow } from '@/lib/dashboard/cards';
+import type { DayRange } from '@/lib/time/days';
+
+import { SpotMap } from './spot-map';
+import { useAtlas } from './use-atlas';
+
+interface PlaceMapProps {
+  /** None stands for all that are on show. */
+  trackers: readonly Tracker[];
+  range: DayRange;
+  periodName: string;
+  height: number;
+  /** For a card, where a drag moves the card and the wheel scrolls the page. */
+  compact: boolean;
+  /** A picture, with no controls. */
+  still: boolean;
+}
+
+/** Where these trackers' entries were logged. */
+export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps): ReactNode {
+  const theme = useTheme();
+  const { t, catalog } = useWording();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const [width, measured] = useWidth();
+  const mapped = trackers.length > 0 ? trackers : trackersOnShow(catalog, showHidden);
+  const live = useLive(loadSpots, [mapped, range], { trackers: mapped, types: ['place'] });
+  const atlas = useAtlas(Boolean(live.data?.length));
+
+  const only = trackers.length === 1 ? trackers[0] : undefined;
+  const loading = <Skeleton height={look.height} />;
+  return (
+    <View {...measured} style={styles.clear}>
+      <Loaded live={live} loading={loading}>
+        {(spots) =>
+          spots.length === 0 ? (
+            <View style={[styles.empty, { minHeight: look.height }]}>
+              <EmptyState compact icon="map-outline" title={t('map.empty.title')} text={t('map.empty.text')} />
+            </View>
+          ) : (
+            <Loaded live={{ ...atlas, data: width > 0 ? atlas.data : undefined }} loading={loading}>
+              {(opened) => (
+                <SpotMap
+                  {...look}
+                  width={width}
+                  atlas={opened}
+                  spots={spots}
+                  subject={`${only?.name ?? t('map.allTrackers')}, ${periodName}`}
+                  color={(only ? theme.accent(only.color) : theme.tint).fill}
+                />
+              )}
+            </Loaded>
+          )
+        }
+      </Loaded>
+    </View>
+  );
+}
+
+// Presses pass through to the card that holds the map.
+const styles = StyleSheet.create({
+  clear: { pointerEvents: 'box-none' },
+  empty: { justifyContent: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChartFooter } from '@/components/charts/chart-footer';
+import { Column } from '@/components/ui/stack';
+import { RADIUS } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { fitted, type Size } from '@/lib/map/camera';
+import { markersInView, type Spot } from '@/lib/map/markers';
+import { countEntries, describeMap } from '@/lib/map/words';
+
+import { AreaTable } from './area-table';
+import { ExploredMap } from './explored-map';
+import { PlaceScene, type Scene } from './place-scene';
+import { ScaleBar } from './scale-bar';
+import type { OpenAtlas } from './use-atlas';
+
+interface FittedMapProps extends Size {
+  scene: Scene;
+  spots: readonly Spot[];
+  /** "Running, October 2026". */
+  subject: string;
+  compact: boolean;
+  still: boolean;
+}
+
+function FittedMap({ scene, spots, subject, width, height, compact, still }: FittedMapProps): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const { t } = wording;
+  const [asTable, setAsTable] = useState(false);
+  const whole = fitted(spots, { width, height });
+  const areas = markersInView(scene.index, whole);
+  const summary = describeMap(wording, scene.atlas.cities, subject, areas);
+
+  return (
+    <Column gap={compact ? 'sm' : 'md'} style={styles.clear}>
+      {asTable ? (
+        <AreaTable areas={areas} cities={scene.atlas.cities} label={subject} compact={compact} />
+      ) : (
+        <View style={[styles.frame, styles.clear, { height }]}>
+          {compact || still ? (
+            <View accessible role="img" aria-label={summary} style={styles.picture}>
+              <PlaceScene scene={scene} view={whole} />
+              <ScaleBar camera={whole} />
+            </View>
+          ) : (
+            <ExploredMap scene={scene} whole={whole} label={summary} />
+          )}
+        </View>
+      )}
+      <ChartFooter
+        notes={[t('map.caption', { count: countEntries(areas) }), t('map.credit')]}
+        still={still}
+        asTable={asTable}
+        onToggleTable={() => setAsTable(!asTable)}
+      />
+    </Column>
+  );
+}
+
+interface SpotMapProps extends Omit<FittedMapProps, 'scene'> {
+  atlas: OpenAtlas;
+  color: string;
+}
+
+/** Spots as a map or as a table, with the small print. */
+export function SpotMap({ atlas, color, spots, ...map }: SpotMapProps): ReactNode {
+  return <FittedMap {...map} spots={spots} scene={{ atlas, color, index: atlas.index(spots) }} />;
+}
+
+const useStyles = themedStyles((theme) => ({
+  clear: { pointerEvents: 'box-none' },
+  frame: { borderRadius: RADIUS.control, backgroundColor: theme.inset },
+  // Out of the flow, so that it never holds a shrinking window open.
+  picture: { position: 'absolute', overflow: 'hidden', borderRadius: RADIUS.control, pointerEvents: 'none' },
+}));
