@@ -13,7 +13,12 @@ function imageCommand(command: Command, suitsDevice: (context: CommandContext) =
 /** They act on any subject that has `pictureHandlers`. */
 export const IMAGE_COMMANDS: Command[] = [
   imageCommand(
-    { id: 'image.offer', title: 'dashboard.image.share', icon: 'share-outline', menus: { file: 500, onCard: 240 } },
+    {
+      id: 'image.offer',
+      title: 'dashboard.image.share',
+      icon: 'share-outline',
+      menus: { file: 300, onTracker: 800, onCard: 240 },
+    },
     hasShareSheet,
   ),
   imageCommand(
@@ -22,7 +27,7 @@ export const IMAGE_COMMANDS: Command[] = [
       title: 'dashboard.image.copyCommand',
       icon: 'copy-outline',
       keys: ['Shift+C'],
-      menus: { file: 510, onCard: 240 },
+      menus: { file: 310, onTracker: 810, onCard: 240 },
     },
     (context) => !hasShareSheet(context),
   ),
@@ -31,7 +36,7 @@ export const IMAGE_COMMANDS: Command[] = [
       id: 'image.save',
       title: 'dashboard.image.saveCommand',
       icon: 'download-outline',
-      menus: { file: 520, onCard: 250 },
+      menus: { file: 320, onTracker: 820, onCard: 250 },
     },
     (context) => !hasShareSheet(context),
   ),

@@ -7,6 +7,8 @@ export interface Picture {
   /** The period and the unit: "October 2026 · cups". */
   subtitle?: string;
   content: ReactNode;
+  /** True where the content shows the title and period itself. */
+  selfTitled?: boolean;
   /** True where the content is cards already. Otherwise it is put on one. */
   onPage?: boolean;
   /** Of the content, in points. */

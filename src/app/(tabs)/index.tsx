@@ -1,13 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/ui/screen';
-import { useT } from '@/hooks/use-t';
-
-export default function Route(): ReactNode {
-  const t = useT();
-  return (
-    <Screen isTab title={t('common.places.dashboard')}>
-      {null}
-    </Screen>
-  );
-}
+export { DashboardTab as default } from '@/components/dashboard/dashboard-tab';

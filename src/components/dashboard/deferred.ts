@@ -1,1 +1,2 @@
-export {};
+export { AddCardSheet } from './add-card-sheet';
+export { FirstCard } from './first-card';

@@ -24,17 +24,19 @@ export function PictureFrame({ picture, ...view }: PictureFrameProps): ReactNode
   const styles = useStyles();
   const locale = useLocale();
   const { today } = useCalendar();
-  const { title, subtitle, content, onPage, width = USUAL_WIDTH } = picture;
+  const { title, subtitle, content, selfTitled, onPage, width = USUAL_WIDTH } = picture;
   return (
     <View {...view} collapsable={false} style={[styles.frame, { width: width + 2 * SPACE.xl }]}>
-      <Column>
-        <Text variant="heading">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="medium" tone="faint">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      {!selfTitled && (
+        <Column>
+          <Text variant="heading">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="medium" tone="faint">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+      )}
       {onPage ? content : <Card>{content}</Card>}
       <Row gap="sm">
         <Mark size={20} />

@@ -1,10 +1,21 @@
 import * as v from 'valibot';
 
+import { CHART_TYPES } from '@/lib/charts/types';
+import { PERIODS } from '@/lib/time/periods';
+
 import { id, maybe } from './fields';
+
+export const CARD_SIZES = ['small', 'medium', 'large'] as const;
+export type CardSize = (typeof CARD_SIZES)[number];
 
 export const cardFields = {
   kind: v.picklist(['summary', 'chart', 'streak', 'checkin']),
+  /** A streak or a map with none is of all trackers together. */
   trackerIds: v.array(id),
   checkinId: maybe(id),
-  chartType: maybe(v.picklist(['trend', 'streak', 'comparison', 'distribution', 'heatmap', 'map'])),
+  chartType: maybe(v.picklist(CHART_TYPES)),
+  /** Null is the usual size of its kind. */
+  size: maybe(v.picklist(CARD_SIZES)),
+  /** Null follows the page. */
+  period: maybe(v.picklist(['day', ...PERIODS])),
 };

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FailureBanner } from '@/components/ui/banner';
+import { Chip } from '@/components/ui/chip';
+import { knownIcon } from '@/components/ui/icon';
+import { RadioGroup, radioProps } from '@/components/ui/radio-group';
+import { SelectField } from '@/components/ui/select-field';
+import { Sheet } from '@/components/ui/sheet';
+import { SPACE } from '@/constants/tokens';
+import { addCardsDeed } from '@/context/card-deeds';
+import { goBack } from '@/context/navigation';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useLayout } from '@/hooks/use-layout';
+import { useSave } from '@/hooks/use-save';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { trackersOnShow, type CardDraft } from '@/lib/dashboard/cards';
+import { cardsFor, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
+
+import { CardOffers } from './card-offers';
+import { addedCards } from './use-scroll-to-added';
+
+const MOST_WRAPPED_CHIPS = 24;
+
+export function AddCardSheet(): ReactNode {
+  const theme = useTheme();
+  const { t, catalog } = useWording();
+  const { wide } = useLayout();
+  const { save, failure } = useSave();
+  const [trackerId, setTrackerId] = useState<string>();
+  const [versusId, setVersusId] = useState<string>();
+
+  const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
+  const tracker = trackers.find(({ id }) => id === trackerId);
+  const others = trackers.filter((other) => other !== tracker);
+  const versus = tracker && (others.find(({ id }) => id === versusId) ?? others.at(0));
+
+  const add = (draft: CardDraft): void =>
+    save(addCardsDeed([draft]), () => {
+      router.dismissTo('/');
+      addedCards.emit();
+    });
+
+  const subjects = [undefined, ...trackers];
+  const wraps = wide && subjects.length <= MOST_WRAPPED_CHIPS;
+  const chips = (
+    <RadioGroup label={t('dashboard.cardOf')} style={[styles.chips, wraps && styles.wrapped]}>
+      {subjects.map((subject, index) => (
+        <Chip
+          key={subject?.id ?? ''}
+          {...radioProps(index, subjects.indexOf(tracker))}
+          text={subject?.name ?? t('dashboard.suggested')}
+          icon={subject ? knownIcon(subject.icon) : 'sparkles'}
+          accent={subject !== tracker ? undefined : subject ? theme.accent(subject.color) : theme.tint}
+          onPress={() => setTrackerId(subject?.id)}
+          style={styles.chip}
+        />
+      ))}
+    </RadioGroup>
+  );
+
+  return (
+    <Sheet
+      isRoute
+      title={t('dashboard.addCard')}
+      width={920}
+      onClose={() => goBack('/')}
+      pinned={
+        <>
+          {wraps ? (
+            chips
+          ) : (
+            <ScrollView horizontal showsHorizontalScrollIndicator={wide}>
+              {chips}
+            </ScrollView>
+          )}
+          <FailureBanner failure={failure} />
+        </>
+      }
+    >
+      <CardOffers
+        key={tracker?.id}
+        drafts={tracker ? cardsFor(tracker, versus) : [...suggestedCards(trackers), PLACES_CARD]}
+        onAdd={add}
+      />
+      {versus && (
+        <SelectField
+          label={t('dashboard.versus')}
+          choices={others.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, color }))}
+          value={versus.id}
+          onChange={setVersusId}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.xs },
+  wrapped: { flexWrap: 'wrap' },
+  chip: { maxWidth: 220 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode, RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { openMenu } from '@/commands/run';
+import { Reorderable } from '@/components/ui/reorderable';
+import { useApp } from '@/context/app';
+import { moveCardDeed } from '@/context/card-deeds';
+import { perform } from '@/context/perform';
+import { useT } from '@/hooks/use-t';
+
+import { cardSubject } from './card-subject';
+import { DashboardCard } from './dashboard-card';
+import type { GridProps } from './still-grid';
+import { useGrid } from './use-grid';
+
+export function CardGrid({
+  cards,
+  period,
+  width,
+  scrollRef,
+}: GridProps & { scrollRef: RefObject<ScrollView | null> }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const { slots, gap } = useGrid(cards, width);
+  return (
+    <Reorderable
+      items={slots.map((slot) => ({ id: slot.card.id, slot }))}
+      widthOf={({ slot }) => slot.width}
+      gap={gap}
+      scrollRef={scrollRef}
+      renderItem={({ slot }) => <DashboardCard slot={slot} period={period} />}
+      onMove={(ids, movedId) => void perform(app, moveCardDeed(ids, movedId))}
+      onHold={({ slot }) => openMenu('onCard', cardSubject(t, slot, period))}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWidth } from '@/components/charts/use-width';
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { PERIOD, SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { showCard, shownCards, topicOf, type CardDraft } from '@/lib/dashboard/cards';
+import { cardName, describeFace } from '@/lib/dashboard/words';
+
+import { CardView } from './card-view';
+import { Passive } from './faces/face-header';
+import { useGrid } from './use-grid';
+
+/** Cards as they would look, with the user's own numbers. A press adds one. */
+export function CardOffers({
+  drafts,
+  onAdd,
+}: {
+  drafts: readonly CardDraft[];
+  onAdd(draft: CardDraft): void;
+}): ReactNode {
+  const theme = useTheme();
+  const { t, catalog } = useWording();
+  const period = usePreference(PERIOD);
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const [width, measured] = useWidth();
+  const offered = drafts.flatMap((draft, index) => showCard(catalog, String(index), draft, showHidden) ?? []);
+  const { slots, gap } = useGrid(offered, width);
+  const present = new Set(shownCards(catalog, showHidden).map(topicOf));
+
+  return (
+    <Row {...measured} wrap top style={{ gap }}>
+      {slots.map((slot) => (
+        <Touchable
+          key={topicOf(slot.card)}
+          label={t('dashboard.addNamed', { name: cardName(t, slot.card) })}
+          pressedScale={0.985}
+          onPress={() => onAdd(drafts[Number(slot.card.id)])}
+          style={[styles.offer, { width: slot.width }]}
+        >
+          <Row gap="xs" style={styles.caption}>
+            <Text variant="label" tone="supporting" fill numberOfLines={1}>
+              {describeFace(t, slot.card)}
+            </Text>
+            {present.has(topicOf(slot.card)) ? (
+              <Chip icon="checkmark" text={t('dashboard.present')} />
+            ) : (
+              <Chip icon="add" text={t('dashboard.add')} accent={theme.tint} />
+            )}
+          </Row>
+          <Passive aria-hidden>
+            <CardView {...slot} period={period} still />
+          </Passive>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { borderRadius: RADIUS.card },
+  caption: { paddingVertical: SPACE.xs + 2, paddingLeft: SPACE.sm, paddingRight: SPACE.xs },
+});

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Boundary } from '@/components/ui/boundary';
+import { Card } from '@/components/ui/card';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+
+import { FACES } from './faces';
+import type { FaceProps } from './faces/types';
+import { HeroGround } from './hero-ground';
+
+// Padding and border.
+const PLAIN_EDGE = SPACE.lg + 1;
+const LOUD_EDGE = SPACE.xl - 2;
+
+/** Here `width` and `height` are the whole card's. */
+interface CardViewProps extends FaceProps {
+  /** Told the height that the card takes, which is more than it was given where its content needs that. */
+  onHeight?(height: number): void;
+  /** Lies under the content. */
+  children?: ReactNode;
+}
+
+/** A card as it looks on the dashboard, in a preview and in an image. */
+export function CardView({ width, height, onHeight, children, ...face }: CardViewProps): ReactNode {
+  const theme = useTheme();
+  const { Content, loud } = FACES[face.card.face];
+  const edges = 2 * (loud ? LOUD_EDGE : PLAIN_EDGE);
+  return (
+    <Card style={[{ width, minHeight: height }, loud && [styles.loud, { backgroundColor: theme.tint.fill }]]}>
+      {loud && <HeroGround />}
+      {children}
+      <View style={styles.content} onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height + edges)}>
+        <Boundary>
+          <Content {...face} width={width - edges} height={height - edges} />
+        </Boundary>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  loud: {
+    paddingVertical: LOUD_EDGE,
+    paddingHorizontal: LOUD_EDGE,
+    borderWidth: 0,
+    borderRadius: RADIUS.sheet,
+    boxShadow: SHADOW.high,
+  },
+  content: { pointerEvents: 'box-none' },
+});

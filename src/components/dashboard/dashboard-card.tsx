@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { openMenu } from '@/commands/run';
+import { transition } from '@/components/anim/motion';
+import { Moving } from '@/components/anim/moving';
+import { ContextMenu } from '@/components/menus/context-menu';
+import { Touchable } from '@/components/ui/touchable';
+import { DURATION, RADIUS } from '@/constants/tokens';
+import { openTracker } from '@/context/open-tracker';
+import { useT } from '@/hooks/use-t';
+import type { ShownCard } from '@/lib/dashboard/cards';
+import { cardName } from '@/lib/dashboard/words';
+import type { Period } from '@/lib/time/periods';
+
+import { cardSubject } from './card-subject';
+import { CardView } from './card-view';
+import { FACES } from './faces';
+import type { Slot } from './use-grid';
+
+const SHRINK = transition('transform', DURATION.press);
+
+/** A card of all trackers together has no detail to open, and leads to its chart. */
+function openCard({ trackers: [tracker], face, period }: ShownCard): void {
+  if (tracker) return openTracker(tracker.id);
+  const params = { type: face === 'places' ? 'map' : 'streak', tracker: 'all', ...(period && { period }) };
+  router.navigate({ pathname: '/charts', params });
+}
+
+export function DashboardCard({ slot, period }: { slot: Slot; period: Period }): ReactNode {
+  const t = useT();
+  const [pressed, setPressed] = useState(false);
+  const { card } = slot;
+  const name = cardName(t, card);
+  const subject = cardSubject(t, slot, period);
+  return (
+    <ContextMenu kind="onCard" subject={subject} longPress={false} role="group" aria-label={name}>
+      <Moving motion={SHRINK} style={pressed && styles.pressed}>
+        <CardView {...slot} period={period} still={false}>
+          <Touchable
+            role="link"
+            label={t('dashboard.open', { name })}
+            pressedScale={1}
+            onPress={() => openCard(card)}
+            onPressIn={() => setPressed(true)}
+            onPressOut={() => setPressed(false)}
+            accessibilityActions={[{ name: 'longpress', label: t('common.menu') }]}
+            onAccessibilityAction={() => openMenu('onCard', subject)}
+            style={[styles.cover, FACES[card.face].loud && styles.loudCover]}
+          />
+        </CardView>
+      </Moving>
+    </ContextMenu>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { transform: [{ scale: 0.985 }] },
+  cover: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.card - 1 },
+  loudCover: { borderRadius: RADIUS.sheet },
+});

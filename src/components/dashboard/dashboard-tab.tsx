@@ -1,0 +1,123 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PeriodPicker } from '@/components/charts/period-bar';
+import { useWidth } from '@/components/charts/use-width';
+import { ShareButton } from '@/components/share/share-button';
+import { deferred } from '@/components/startup/deferred';
+import { Onboarding } from '@/components/trackers/onboarding';
+import { Button } from '@/components/ui/button';
+import { Fab } from '@/components/ui/fab';
+import { Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { openNewTracker } from '@/context/navigation';
+import { pictureHandlers, type Picture } from '@/context/pictures';
+import { PERIOD, setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
+import { useScreenSubject } from '@/hooks/use-screen-subject';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { describePeriod } from '@/lib/charts/period-words';
+import { shownCards, trackersOnShow } from '@/lib/dashboard/cards';
+
+import { CardGrid } from './card-grid';
+import { StillGrid } from './still-grid';
+import { useScrollToAdded } from './use-scroll-to-added';
+
+const FirstCard = deferred('FirstCard');
+
+const WIDEST_GRID = 2400;
+const WIDTH_FOR_PERIODS_IN_HEADER = 960;
+// A phone's single column would make an image too tall to read in a message.
+const LEAST_PICTURE_WIDTH = 760;
+
+function Cards(): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const calendar = useCalendar();
+  const { wide, dense } = useLayout();
+  const period = usePreference(PERIOD);
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const [width, measured] = useWidth();
+  const scrollRef = useScrollToAdded();
+
+  const cards = shownCards(catalog, showHidden);
+  const hasCards = cards.length > 0;
+  const title = t('common.places.dashboard');
+  const periodName = describePeriod(wording, calendar, period);
+  const trackerCount = t('common.trackers', { count: trackersOnShow(catalog, showHidden).length });
+
+  const pictureWidth = Math.max(width, LEAST_PICTURE_WIDTH);
+  const content = <StillGrid cards={cards} period={period} width={pictureWidth} />;
+  const picture: Picture = { title, subtitle: periodName, onPage: true, width: pictureWidth, content };
+  useScreenSubject({ handlers: hasCards ? pictureHandlers(picture) : undefined });
+
+  const addCard = { label: t('dashboard.addCard'), onPress: () => router.push('/add-card') };
+  const periodsInHeader = width >= WIDTH_FOR_PERIODS_IN_HEADER;
+  const periods = hasCards && (
+    <PeriodPicker
+      period={period}
+      onChange={(next) => setPreference(PERIOD, next)}
+      style={periodsInHeader && styles.periods}
+    />
+  );
+  const actions = (
+    <>
+      {hasCards && <ShareButton picture={picture} />}
+      {periodsInHeader && periods}
+      {wide && <Button icon="add" command="card.add" {...addCard} />}
+      {wide && (
+        <Button
+          kind="main"
+          icon="add"
+          label={t('common.newTracker')}
+          command="app.newTracker"
+          onPress={() => openNewTracker(catalog)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      isTab
+      title={title}
+      summary={wide ? `${periodName} · ${trackerCount}` : periodName}
+      maxWidth={WIDEST_GRID}
+      actions={actions}
+      scrollRef={scrollRef}
+      floating={!wide && <Fab {...addCard} />}
+    >
+      {!periodsInHeader && periods}
+      <Column {...measured} gap="lg">
+        {hasCards ? (
+          <>
+            <CardGrid cards={cards} period={period} width={width} scrollRef={scrollRef} />
+            <Text variant="fine" center>
+              {t(dense ? 'dashboard.hintForMouse' : 'dashboard.hintForFinger')}
+            </Text>
+          </>
+        ) : (
+          <FirstCard addCard={addCard.onPress} />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+export function DashboardTab(): ReactNode {
+  const t = useT();
+  const { trackers } = useCatalog();
+  if (trackers.length > 0) return <Cards />;
+  return (
+    <Screen isTab title={t('common.places.dashboard')} maxWidth={WIDEST_GRID}>
+      <Onboarding />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ periods: { minWidth: 248 } });

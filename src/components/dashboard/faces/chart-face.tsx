@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chart } from '@/components/charts/chart';
+import { Figure } from '@/components/ui/figure';
+import { Column } from '@/components/ui/stack';
+import { loadSeries } from '@/db/repos/series';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { describePeriod } from '@/lib/charts/period-words';
+import { measuredParts } from '@/lib/dashboard/words';
+import { rangeOf, type Period } from '@/lib/time/periods';
+
+import { FaceHeader, Passive } from './face-header';
+import type { FaceProps } from './types';
+
+const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
+const WIDTH_FOR_LARGE_TOTAL = 400;
+
+function PeriodTotal({ tracker, period, large }: { tracker: Tracker; period: Period; large: boolean }): ReactNode {
+  const wording = useWording();
+  const { today, weekStart } = useCalendar();
+  const { data } = useLive(loadSeries, [tracker, [rangeOf(period, today, weekStart)]], { trackers: [tracker] });
+  const value = data?.[0].value ?? null;
+  if (value === null) return null;
+  return (
+    <Passive style={styles.total}>
+      <Figure parts={measuredParts(wording, tracker, value)} variant={large ? 'title' : 'subheading'} />
+    </Passive>
+  );
+}
+
+export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps): ReactNode {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { wide } = useLayout();
+  const type = card.chartType ?? 'map';
+  const period = card.period === null || card.period === 'day' ? pagePeriod : card.period;
+  const hasTotal = type === 'trend' || type === 'distribution' || type === 'heatmap';
+  return (
+    <Column gap="md" style={styles.clear}>
+      <FaceHeader card={card} icon="map" detail={describePeriod(wording, calendar, period)}>
+        {hasTotal && <PeriodTotal tracker={card.trackers[0]} period={period} large={width >= WIDTH_FOR_LARGE_TOTAL} />}
+      </FaceHeader>
+      <Chart
+        compact
+        type={type}
+        trackers={card.trackers}
+        period={period}
+        height={PLOT_HEIGHTS[wide ? 'wide' : 'narrow']}
+        still={still}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ clear: { pointerEvents: 'box-none' }, total: { maxWidth: '55%' } });

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { useStreak } from '@/components/charts/use-streak';
+import { Loaded } from '@/components/ui/loaded';
+import { Skeleton } from '@/components/ui/skeleton';
+import { ON_FILL } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { formatNumber } from '@/lib/numbers/format';
+
+import { DayDots } from './day-dots';
+import { FaceColumn, FaceHeader } from './face-header';
+import { Headline } from './headline';
+import type { FaceProps } from './types';
+
+const HEIGHT_OF_WORDS = 100;
+
+export function StreakFace({ card, width, height }: FaceProps): ReactNode {
+  const theme = useTheme();
+  const { t, locale } = useWording();
+  const [tracker] = card.trackers;
+  const live = useStreak(tracker);
+  const best = live.data?.best ? t(`charts.streak.length.${live.data.span}`, { count: live.data.best }) : undefined;
+  const colors = { kept: theme.accent(tracker.color).fill, tick: ON_FILL, missed: theme.line, label: theme.faint };
+  return (
+    <FaceColumn height={height}>
+      <FaceHeader card={card} detail={best ? t('dashboard.best', { best }) : t('charts.types.streak')} />
+      <Loaded live={live} loading={<Skeleton height={height / 2} />}>
+        {(streak) => (
+          <>
+            <Headline
+              parts={{
+                figure: formatNumber(streak.current, locale),
+                unit: t(`charts.streak.inARow.${streak.span}`, { count: streak.current }),
+              }}
+              width={width}
+            />
+            <DayDots streak={streak} width={width} height={height - HEIGHT_OF_WORDS} colors={colors} />
+          </>
+        )}
+      </Loaded>
+    </FaceColumn>
+  );
+}

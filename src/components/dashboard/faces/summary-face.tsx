@@ -1,0 +1,141 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Sparkline } from '@/components/charts/sparkline';
+import { OneTapButton } from '@/components/trackers/one-tap-button';
+import { Figure } from '@/components/ui/figure';
+import { Loaded } from '@/components/ui/loaded';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE, THUMB } from '@/constants/tokens';
+import { loadSummary, type Summary } from '@/db/repos/summary';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { describeSpan, leadingParts } from '@/lib/dashboard/words';
+import { isOverLimit, progressParts, progressToward } from '@/lib/overview';
+import { periodFigures } from '@/lib/period-figures';
+import { goalOf } from '@/lib/stats/goals';
+import { measureOf } from '@/lib/stats/totals';
+import type { Span } from '@/lib/time/periods';
+import { joinParts } from '@/lib/units/format';
+
+import { FaceColumn, FaceHeader, Passive } from './face-header';
+import { Headline } from './headline';
+import type { FaceProps } from './types';
+
+const WIDTH_FOR_BUTTON_IN_HEADER = 190;
+const HEADLINE_WIDTH = 170;
+const FIGURE_WIDTH = 130;
+const HEIGHT_OF_WORDS = 108;
+const SPARKLINE_HEIGHTS = { least: 24, most: 150 };
+
+interface ReadingProps extends Pick<FaceProps, 'width' | 'height'> {
+  tracker: Tracker;
+  span: Span;
+  summary: Summary;
+  /** Of the sparkline or the progress bar. */
+  graphWidth: number;
+}
+
+function Reading({ tracker, span, summary: { whole, parts }, width, height, graphWidth }: ReadingProps): ReactNode {
+  const theme = useTheme();
+  const wording = useWording();
+  const { t } = wording;
+  const goal = goalOf(wording.catalog, tracker);
+  const progress = goal?.per === span ? progressToward(goal, whole.value) : null;
+
+  const [leading, ...others] = whole.value === null ? [] : periodFigures(wording, tracker, whole, null);
+  const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH) / FIGURE_WIDTH)));
+  const noteFor = (): string | undefined => {
+    if (!leading) return progress ? undefined : t('dashboard.nothingYet');
+    if (tracker.kind === 'number') return measureOf(tracker) === 'average' ? leading.label : undefined;
+    return beside.length === 0 && others[0] ? `${others[0].label}: ${joinParts(others[0].parts)}` : undefined;
+  };
+  const note = noteFor();
+
+  const { least, most } = SPARKLINE_HEIGHTS;
+  const room = height - HEIGHT_OF_WORDS - (progress ? SPACE.xl : 0);
+  return (
+    <>
+      <Passive>
+        <Row gap="xl">
+          <Column fill>
+            <Headline
+              parts={progress ? progressParts(wording, tracker, progress) : leadingParts(wording, tracker, whole)}
+              width={width - beside.length * FIGURE_WIDTH}
+            />
+            {note !== undefined && (
+              <Text variant="fine" numberOfLines={1}>
+                {note}
+              </Text>
+            )}
+          </Column>
+          {beside.map((figure) => (
+            <Column key={figure.label} accessible style={styles.figure}>
+              <Text variant="fine">{figure.label}</Text>
+              <Figure parts={figure.parts} numberOfLines={2} />
+            </Column>
+          ))}
+        </Row>
+      </Passive>
+      <Passive style={[styles.graph, { width: graphWidth }]}>
+        {(!progress || room >= least) && (
+          <Sparkline
+            tracker={tracker}
+            buckets={parts}
+            width={graphWidth}
+            height={Math.min(most, Math.max(least, room))}
+          />
+        )}
+        {progress && (
+          <ProgressBar
+            label={t('dashboard.goalOf', { name: tracker.name })}
+            share={progress.share}
+            color={(isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic}
+          />
+        )}
+      </Passive>
+    </>
+  );
+}
+
+export function SummaryFace({ card, period, width, height, still }: FaceProps): ReactNode {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const [tracker] = card.trackers;
+  const live = useLive(loadSummary, [tracker, card.period ?? period, calendar], { trackers: [tracker] });
+  // The last numbers stay, under their own period's name, until the next arrive.
+  const span = live.last?.args[1] ?? card.period ?? period;
+
+  const inHeader = width >= WIDTH_FOR_BUTTON_IN_HEADER;
+  const button = !still && isLoggable(tracker) && (
+    <OneTapButton tracker={tracker} progress={null} style={inHeader ? styles.inHeader : styles.inCorner} />
+  );
+  const graphWidth = button && !inHeader ? width - THUMB : width;
+  return (
+    <FaceColumn height={height}>
+      <FaceHeader card={card} detail={describeSpan(wording, calendar, span)}>
+        {inHeader && button}
+      </FaceHeader>
+      <Loaded live={{ ...live, data: live.last }} loading={<Skeleton height={height / 2} />}>
+        {({ data, args }) => (
+          <Reading tracker={args[0]} span={span} summary={data} width={width} height={height} graphWidth={graphWidth} />
+        )}
+      </Loaded>
+      {!inHeader && button}
+    </FaceColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { maxWidth: FIGURE_WIDTH },
+  graph: { minHeight: SPARKLINE_HEIGHTS.least, justifyContent: 'center', gap: SPACE.md },
+  inHeader: { margin: -SPACE.xs },
+  inCorner: { position: 'absolute', right: -SPACE.sm, bottom: -SPACE.sm },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FailureBanner } from '@/components/ui/banner';
+import { Section } from '@/components/ui/section';
+import { addCardsDeed } from '@/context/card-deeds';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useSave } from '@/hooks/use-save';
+import { useWording } from '@/hooks/use-wording';
+import { trackersOnShow, type CardDraft } from '@/lib/dashboard/cards';
+import { suggestedCards } from '@/lib/dashboard/offers';
+
+import { CardOffers } from './card-offers';
+
+export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
+  const { t, catalog } = useWording();
+  const { save, failure } = useSave();
+  const suggested = suggestedCards(trackersOnShow(catalog, usePreference(SHOW_HIDDEN)));
+  const add = (drafts: readonly CardDraft[]): void => save(addCardsDeed(drafts), () => undefined);
+  return (
+    <>
+      <EmptyState icon="grid-outline" title={t('dashboard.empty.title')} text={t('dashboard.empty.text')}>
+        <Button kind="main" icon="sparkles" label={t('dashboard.empty.addSuggested')} onPress={() => add(suggested)} />
+        <Button kind="plain" label={t('dashboard.empty.choose')} onPress={addCard} />
+      </EmptyState>
+      <FailureBanner failure={failure} />
+      <Section title={t('dashboard.suggested')}>
+        <CardOffers drafts={suggested} onAdd={(draft) => add([draft])} />
+      </Section>
+    </>
+  );
+}

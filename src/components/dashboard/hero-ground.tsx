@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Gradient } from '@/components/ui/gradient';
+import { RADIUS } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
+import { mix } from '@/lib/theme/palette';
+
+/** The tint's gradient. Its discs keep to the darker side, where they cost the text no contrast that it needs. */
+export function HeroGround(): ReactNode {
+  const { fill } = useTheme().tint;
+  return (
+    <View style={styles.ground}>
+      <Gradient from={fill} to={mix(fill, '#000000', 0.42)} />
+      <View style={[styles.disc, styles.high]} />
+      <View style={[styles.disc, styles.aside]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { ...StyleSheet.absoluteFill, overflow: 'hidden', borderRadius: RADIUS.sheet, pointerEvents: 'none' },
+  disc: { position: 'absolute', width: 240, height: 240, borderRadius: 120 },
+  high: { top: -180, right: 90, backgroundColor: 'rgba(255, 255, 255, 0.07)' },
+  aside: { top: -100, right: -70, backgroundColor: 'rgba(255, 255, 255, 0.1)' },
+});

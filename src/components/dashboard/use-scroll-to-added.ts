@@ -1,0 +1,21 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useReducedMotion } from '@/components/anim/motion';
+import { DURATION } from '@/constants/tokens';
+import { createEmitter } from '@/lib/emitter';
+
+/** Tells of a card added on this device. One that arrives by sync must not move the page. */
+export const addedCards = createEmitter<void>();
+
+/** For the dashboard's scroll view, which then brings each new card into sight. */
+export function useScrollToAdded(): RefObject<ScrollView | null> {
+  const scroll = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  useEffect(
+    // The grid takes a few frames to measure the card and make room.
+    () => addedCards.subscribe(() => setTimeout(() => scroll.current?.scrollToEnd({ animated }), DURATION.arrive)),
+    [animated],
+  );
+  return scroll;
+}

@@ -1,0 +1,29 @@
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { timelineOf } from '@/lib/charts/timeline';
+import type { Bucket } from '@/lib/stats/totals';
+import { rangeOf, splitRange, type Calendar, type Span } from '@/lib/time/periods';
+
+import { loadHistoryRange } from './history-range';
+import { loadSeries } from './series';
+
+export interface Summary {
+  whole: Bucket;
+  /** For a sparkline: the buckets of the period's trend, or for a single day the days that led up to it. */
+  parts: Bucket[];
+}
+
+const DAYS_LEADING_UP = 13;
+
+export async function loadSummary(reader: Reader, tracker: Tracker, span: Span, calendar: Calendar): Promise<Summary> {
+  const { today, weekStart } = calendar;
+  if (span === 'day') {
+    const days = splitRange({ from: today - DAYS_LEADING_UP, to: today }, 'day', weekStart);
+    const parts = await loadSeries(reader, tracker, days);
+    return { whole: parts[DAYS_LEADING_UP], parts };
+  }
+  const range = span === 'all' ? await loadHistoryRange(reader, [tracker], today) : rangeOf(span, today, weekStart);
+  const [whole] = await loadSeries(reader, tracker, [range]);
+  const { ranges } = timelineOf({ period: span, shift: 0, calendar }, [tracker], range);
+  return { whole, parts: await loadSeries(reader, tracker, ranges) };
+}

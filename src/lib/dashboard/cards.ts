@@ -1,0 +1,75 @@
+import { living, type Catalog, type Tracker } from '@/lib/catalog';
+import { chartTypesFor, type ChartType } from '@/lib/charts/types';
+import type { NewFields } from '@/lib/records';
+import { CARD_SIZES, type CardSize } from '@/lib/records/cards';
+import { PERIODS, type Span } from '@/lib/time/periods';
+
+export type CardDraft = NewFields<'card'>;
+
+/** The sizes that each face can have, its usual one first, and the periods that it can be held to. */
+export const FACE_OPTIONS = {
+  hero: { sizes: ['medium', 'large'], periods: [] },
+  summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },
+  streak: { sizes: ['small', 'medium'], periods: [] },
+  chart: { sizes: ['medium', 'large'], periods: PERIODS },
+  places: { sizes: ['medium', 'large'], periods: PERIODS },
+} as const satisfies Record<string, { sizes: readonly CardSize[]; periods: readonly Span[] }>;
+
+/** What a card draws. */
+export type Face = keyof typeof FACE_OPTIONS;
+
+/** A card as it shows now, with its trackers looked up. */
+export interface ShownCard {
+  id: string;
+  face: Face;
+  /** Empty where it is of all trackers together. */
+  trackers: Tracker[];
+  chartType: ChartType | null;
+  size: CardSize;
+  /** Null follows the page. */
+  period: Span | null;
+}
+
+export const trackersOnShow = (catalog: Catalog, showHidden: boolean): Tracker[] =>
+  catalog.trackers.filter((tracker) => showHidden || !tracker.hidden);
+
+function faceOf({ kind, trackerIds, chartType }: CardDraft, trackers: readonly Tracker[]): Face | null {
+  if (kind === 'checkin') return null;
+  if (trackerIds.length > 0) return trackers.length > 0 ? kind : null;
+  if (kind === 'streak') return 'hero';
+  return chartType === 'map' ? 'places' : null;
+}
+
+function chartTypeOf({ chartType }: CardDraft, trackers: readonly Tracker[]): ChartType {
+  const types = chartTypesFor(trackers[0]).filter((type) => type !== 'comparison' || trackers.length > 1);
+  return types.find((type) => type === chartType) ?? types[0];
+}
+
+/**
+ * A card follows merges. Without a tracker to show (deleted, hidden or not synced yet) it gives null and waits, and a
+ * comparison that is left with one becomes that tracker's own chart.
+ */
+export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidden: boolean): ShownCard | null {
+  const named = new Set(card.trackerIds.flatMap((trackerId) => catalog.trackerById.get(trackerId) ?? []));
+  const trackers = [...named].filter((tracker) => tracker.deletedAt === null && (showHidden || !tracker.hidden));
+  const face = faceOf(card, trackers);
+  if (!face) return null;
+  const { sizes, periods } = FACE_OPTIONS[face];
+  const chartType = face === 'chart' ? chartTypeOf(card, trackers) : null;
+  return {
+    id,
+    face,
+    trackers: trackers.slice(0, chartType === 'comparison' ? 2 : 1),
+    chartType,
+    size: sizes.find((size) => size === card.size) ?? sizes[0],
+    period: periods.find((period) => period === card.period) ?? null,
+  };
+}
+
+export function shownCards(catalog: Catalog, showHidden: boolean): ShownCard[] {
+  return living(catalog.records, 'card').flatMap((card) => showCard(catalog, card.id, card, showHidden) ?? []);
+}
+
+/** Equal for cards that show the same thing, whatever their size and period. */
+export const topicOf = ({ face, chartType, trackers }: ShownCard): string =>
+  [face, chartType, ...trackers.map(({ id }) => id)].join(' ');

@@ -1,0 +1,41 @@
+import type { Tracker } from '@/lib/catalog';
+import { chartTypesFor, type ChartType } from '@/lib/charts/types';
+
+import type { CardDraft } from './cards';
+
+export const HERO_CARD: CardDraft = { kind: 'streak', trackerIds: [] };
+export const PLACES_CARD: CardDraft = { kind: 'chart', chartType: 'map', trackerIds: [] };
+
+/** A tracker with a goal starts on the goal's own period, where it shows progress. */
+export const summaryCard = (tracker: Tracker): CardDraft => ({
+  kind: 'summary',
+  trackerIds: [tracker.id],
+  period: tracker.goal?.per,
+});
+
+export const streakCard = (tracker: Tracker): CardDraft => ({ kind: 'streak', trackerIds: [tracker.id] });
+
+export const chartCard = (chartType: ChartType, ...trackers: Tracker[]): CardDraft => ({
+  kind: 'chart',
+  chartType,
+  trackerIds: trackers.map(({ id }) => id),
+});
+
+/** Every card that a tracker can have. */
+export function cardsFor(tracker: Tracker, versus: Tracker | undefined): CardDraft[] {
+  const charts = chartTypesFor(tracker).flatMap((type) => (type === 'comparison' ? [] : chartCard(type, tracker)));
+  const comparison = versus ? [chartCard('comparison', tracker, versus)] : [];
+  return [summaryCard(tracker), streakCard(tracker), ...charts, ...comparison];
+}
+
+const importance = ({ pinned, goal }: Tracker): number => Number(pinned) + Number(goal !== null);
+
+/** A good first dashboard: the logging streak, then a glance at and a chart of the leading trackers. */
+export function suggestedCards(trackers: readonly Tracker[]): CardDraft[] {
+  const leading = [...trackers].sort((a, b) => importance(b) - importance(a)).slice(0, 2);
+  return [
+    HERO_CARD,
+    ...leading.map((tracker) => (tracker.kind === 'yesno' ? streakCard(tracker) : summaryCard(tracker))),
+    ...leading.map((tracker) => chartCard(tracker.kind === 'yesno' ? 'heatmap' : chartTypesFor(tracker)[0], tracker)),
+  ];
+}

@@ -1,0 +1,20 @@
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import type { Overview } from '@/lib/overview';
+
+interface Today {
+  entries: number;
+  goals: number;
+  goalsMet: number;
+}
+
+/** Entries count as they do for the logging streak. A hidden tracker's goal is out of sight, so it isn't counted. */
+export function tallyToday(trackers: readonly Tracker[], overviews: ReadonlyMap<string, Overview>): Today {
+  const entriesOf = ({ id }: Tracker): number => overviews.get(id)?.buckets.at(-1)?.totals.entries ?? 0;
+  const goals = trackers.flatMap(({ id, hidden }) => (hidden ? [] : (overviews.get(id)?.progress ?? [])));
+  return {
+    entries: trackers.filter(isLoggable).reduce((sum, tracker) => sum + entriesOf(tracker), 0),
+    goals: goals.length,
+    goalsMet: goals.filter(({ met }) => met).length,
+  };
+}

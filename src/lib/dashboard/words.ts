@@ -1,0 +1,43 @@
+import type { Tracker } from '@/lib/catalog';
+import { describePeriod } from '@/lib/charts/period-words';
+import { aggregateParts, type Wording } from '@/lib/describe';
+import { formatNumber } from '@/lib/numbers/format';
+import type { Translate } from '@/lib/problem';
+import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Calendar, Span } from '@/lib/time/periods';
+import type { ValueParts } from '@/lib/units/format';
+
+import type { ShownCard } from './cards';
+
+/** "Summary", "Heatmap" or "Logging streak". */
+export function describeFace(t: Translate, { face, chartType }: ShownCard): string {
+  return face === 'chart' ? t(`charts.types.${chartType!}`) : t(`dashboard.faces.${face}`);
+}
+
+/** "Water", "Sleep and Mood" or "Places". */
+export function cardTitle(t: Translate, card: ShownCard): string {
+  const [first, second] = card.trackers.map(({ name }) => name);
+  return second ? t('dashboard.pair', { first, second }) : (first ?? describeFace(t, card));
+}
+
+/** "Water, Trend": tells a card from the tracker's others. */
+export const cardName = (t: Translate, card: ShownCard): string =>
+  card.trackers.length > 0 ? `${cardTitle(t, card)}, ${describeFace(t, card)}` : describeFace(t, card);
+
+export const describeSpan = (wording: Wording, calendar: Calendar, span: Span): string =>
+  span === 'day' ? wording.t('common.today') : describePeriod(wording, calendar, span);
+
+/** A period's leading figure. A rating leads with its count, as yes/no and choice do. */
+export function leadingParts(wording: Wording, tracker: Tracker, { value, totals }: Bucket): ValueParts {
+  if (tracker.kind !== 'rating' || value === null) return aggregateParts(wording, tracker, value);
+  const count = totals.entries;
+  return { figure: formatNumber(count, wording.locale), unit: wording.t('common.entryUnit', { count }) };
+}
+
+/** What a chart comes to: "196" and "cups total", or "73.1" and "kg average". */
+export function measuredParts(wording: Wording, tracker: Tracker, value: number): ValueParts {
+  const { figure, unit } = aggregateParts(wording, tracker, value);
+  const measure = measureOf(tracker);
+  if (measure === 'count' || tracker.kind === 'yesno' || tracker.kind === 'calculated') return { figure, unit };
+  return { figure, unit: wording.t(`dashboard.measures.${measure}`, { unit }).trim() };
+}
