@@ -12,6 +12,7 @@ export default {
   log: 'Log {{value}} to {{tracker}}',
   withNote: 'Note: {{note}}',
   create: 'Create “{{name}}”',
+  atLimit: 'Needs unlimited trackers',
   setUp: 'Set it up in the editor…',
   tryLogging: 'To log, type a line like “{{tracker}} 2 yesterday 7pm”.',
   tryCreating: 'To make a tracker, type a few words like “Knitting in rows”.',

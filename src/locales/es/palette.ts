@@ -14,6 +14,7 @@ export default {
   log: 'Anotar {{value}} en {{tracker}}',
   withNote: 'Nota: {{note}}',
   create: 'Crear «{{name}}»',
+  atLimit: 'Requiere seguimientos ilimitados',
   setUp: 'Configurarlo en el editor…',
   tryLogging: 'Para anotar, escribe algo como «{{tracker}} 2 ayer a las 7».',
   tryCreating: 'Para crear un seguimiento, escribe algo como «Fruta en raciones».',

@@ -2,10 +2,11 @@ import type { PaletteGroup, PaletteSource, Search } from '../types';
 import { findCommands } from './commands';
 import { findEntries } from './entries';
 import { offerLogs } from './logs';
+import { offerNewTracker } from './new-tracker';
 import { findTrackers } from './trackers';
 
 /** In the order that the palette shows them. */
-const SOURCES: PaletteSource[] = [offerLogs, findTrackers, findCommands, findEntries];
+const SOURCES: PaletteSource[] = [offerLogs, findTrackers, findCommands, findEntries, offerNewTracker];
 
 export const answer = (search: Search): PaletteGroup[] =>
   SOURCES.map((source) => source(search)).filter(({ items }) => items.length > 0);

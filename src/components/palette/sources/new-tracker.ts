@@ -1,0 +1,52 @@
+import { createTracker } from '@/actions/trackers';
+import { openNewTracker } from '@/context/navigation';
+import { openTracker } from '@/context/open-tracker';
+import { perform } from '@/context/perform';
+import type { Tracker } from '@/lib/catalog';
+import { describeTracker } from '@/lib/describe-tracker';
+import { readTrackerLine } from '@/lib/phrases/tracker-line';
+import { freeTrackerSlots } from '@/lib/purchases';
+import { amountContextOf, checkForm, previewOf } from '@/lib/tracker-form/draft';
+import { newValues } from '@/lib/tracker-form/values';
+
+import type { PaletteItem, PaletteSource, Search } from '../types';
+
+function offers({ query, app, wording, readings }: Search): PaletteItem[] {
+  const { t, catalog } = wording;
+  const line = readTrackerLine(query, wording);
+  const values = newValues(line, {}, wording);
+  const form = checkForm(values, wording);
+  // "water 2" is a log, and no name for a tracker.
+  const onlyLogs = line.highlights.length === 0 && readings.some(({ entry, problem }) => !problem || entry.value !== null);
+  if (onlyLogs || form.problems.name) return [];
+
+  const preview = previewOf(form);
+  const offer = { id: 'create', icon: preview.icon, color: preview.color, title: t('palette.create', { name: preview.name }) };
+  const openEditor = (): void => openNewTracker(catalog, query);
+  if (freeTrackerSlots(catalog) === 0) return [{ ...offer, detail: t('palette.atLimit'), run: openEditor }];
+
+  const setUp = { id: 'set-up', icon: 'options-outline', title: t('palette.setUp'), run: openEditor };
+  const [problem] = Object.values(form.problems);
+  if (problem) return [{ ...offer, problem: t(problem.key, problem.params) }, setUp];
+
+  let created: Tracker | undefined;
+  const create: PaletteItem = {
+    ...offer,
+    detail: describeTracker({ ...wording, catalog: { ...catalog, units: amountContextOf(values, wording).units } }, preview),
+    async save() {
+      created = await perform(app, {
+        name: { key: 'editor.deeds.create' },
+        write: (tx) => createTracker(tx, form.draft),
+        notice: ({ name }) => t('editor.created', { name }),
+      });
+      return created;
+    },
+    run: () => created && openTracker(created.id),
+  };
+  return [create, setUp];
+}
+
+export const offerNewTracker: PaletteSource = (search) => ({
+  title: search.wording.t('common.newTracker'),
+  items: search.query ? offers(search) : [],
+});
