@@ -7,6 +7,8 @@ export interface TableMoves {
   stepRows(steps: number, mode: SelectMode): void;
   stepPages(steps: number, mode: SelectMode): void;
   stepColumns(steps: number): void;
+  /** From there, the left arrow is left to the window, which moves to the pane beside. */
+  inFirstColumn: boolean;
   /** Absent while nothing is selected, which leaves Escape to the window. */
   selectNone?(): void;
 }
@@ -23,7 +25,7 @@ export function handleTableKey(event: KeyboardEvent<HTMLElement>, moves: TableMo
     PageDown: () => moves.stepPages(1, mode),
     Home: () => moves.stepRows(-Infinity, toEnd),
     End: () => moves.stepRows(Infinity, toEnd),
-    ArrowLeft: () => moves.stepColumns(-1),
+    ArrowLeft: moves.inFirstColumn ? undefined : () => moves.stepColumns(-1),
     ArrowRight: () => moves.stepColumns(1),
     ' ': () => moves.stepRows(0, 'toggle'),
     Escape: moves.selectNone,

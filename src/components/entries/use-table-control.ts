@@ -110,6 +110,7 @@ export function useTableControl(
         stepRows,
         stepPages,
         stepColumns,
+        inFirstColumn: column === EDITABLE_COLUMNS[0],
         selectNone: ids.length > 0 ? () => selectNone(entries) : undefined,
       }),
     arrive() {
