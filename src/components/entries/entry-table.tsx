@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { ContextMenu } from '@/components/menus/context-menu';
 import { deferred } from '@/components/startup/deferred';
-import { RADIUS, SHADOW } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort } from '@/db/repos/entries-order';
 import { useCalendar } from '@/hooks/use-calendar';
@@ -76,7 +75,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   };
 
   return (
-    <ContextMenu kind="onEntry" subject={subject} longPress={false} style={styles.card}>
+    <ContextMenu kind="onEntry" subject={subject} longPress={false}>
       <View
         ref={grid}
         role="grid"
@@ -119,7 +118,6 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
 }
 
 const useStyles = themedStyles((theme) => ({
-  card: { borderRadius: RADIUS.card, backgroundColor: theme.card, boxShadow: SHADOW.low },
   // The last row's line lies under the bar's.
-  body: { marginBottom: -1, borderLeftWidth: 1, borderRightWidth: 1, borderColor: theme.line },
+  body: { marginBottom: -1, borderLeftWidth: 1, borderRightWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
 }));

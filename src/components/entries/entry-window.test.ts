@@ -77,6 +77,16 @@ test('a period lists only its own days', async () => {
   expect(values((await load(NEWEST_FIRST, { from: day, to: day })).rows)).toEqual([9, 8, 7, 6, 5]);
 });
 
+test('a narrower period keeps the selected entries that are still in it', async () => {
+  const { load, select, valuesOf } = await browsing(counting(20));
+  const day = dayOf(hoursIn(24), 0);
+  await load();
+  await select(11, 'only');
+  await select(7, 'extend');
+  const { selection } = await load(NEWEST_FIRST, { from: day, to: day });
+  expect([valuesOf(selection.ids), selection.cursor.index]).toEqual([[9, 8], 0]);
+});
+
 describe('sorting', () => {
   test('values sort by their size in the tracker’s unit', async () => {
     const { load } = await browsing([{ value: 70 }, { value: 150, unitId: 'lb' }, { value: 60 }], { unitId: 'kg' });

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
 import type { Reader } from '@/db/reader';
@@ -35,11 +36,8 @@ const widened = ({ start, end }: RowSpan, margin: number, total: number): RowSpa
 export const rowAt = (rows: readonly ListedEntry[], index: number): ListedEntry | undefined =>
   rows[index - (rows[0]?.index ?? 0)];
 
-const sameEntries = (a: EntryView, b: EntryView): boolean =>
-  a.tracker.id === b.tracker.id && a.range.from === b.range.from && a.range.to === b.range.to;
-
 const sameOrder = (a: EntryView, b: EntryView): boolean =>
-  sameEntries(a, b) && a.sort.column === b.sort.column && a.sort.descending === b.sort.descending;
+  dequal([a.tracker.id, a.range, a.sort], [b.tracker.id, b.range, b.sort]);
 
 /** The part of a list of entries that is in memory. It follows the scrolling, and keeps its place through changes. */
 export class EntryWindow {
@@ -85,7 +83,7 @@ export class EntryWindow {
 
     // The user may select something else while this is being read.
     let [followed, selection] = [NO_SELECTION, NO_SELECTION];
-    while (earlier && sameEntries(earlier, view) && followed !== this.state.getState().selection) {
+    while (earlier?.tracker.id === tracker.id && followed !== this.state.getState().selection) {
       followed = this.state.getState().selection;
       selection = await followSelection(reader, listing, rows, followed);
     }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { runCommand } from '@/commands/run';
@@ -42,7 +43,7 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
   const run = (command: string): void => runCommand(command, { trackerId: tracker.id, entryIds: ids });
 
   return (
-    <Row style={[styles.bar, STICKY, { height }]}>
+    <View style={[styles.corners, STICKY]}><Row style={[styles.bar, !STICKY && styles.apart, { height }]}>
       <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
         {count > 1 ? (
           <SelectionTotals tracker={tracker} ids={ids} />
@@ -70,13 +71,14 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
         />
       )}
       {moving && <MovePicker source={tracker} ids={ids} onClose={() => setMoving(false)} />}
-    </Row>
+    </Row></View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
+  corners: { bottom: 0, backgroundColor: theme.page },
+  apart: { borderRadius: RADIUS.card },
   bar: {
-    bottom: 0,
     paddingLeft: SPACE.lg + 2,
     paddingRight: SPACE.sm,
     borderWidth: 1,

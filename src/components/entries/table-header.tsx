@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -33,6 +33,7 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
 
   return (
     <View role="row" aria-rowindex={1} style={[styles.header, STICKY, { height }]}>
+<View style={styles.face} />
       {tick && (
         <View role={GRID_CELL} style={columnStyles.tick}>
           {tick}
@@ -78,7 +79,12 @@ const useStyles = themedStyles((theme) => ({
     top: 0,
     zIndex: 2,
     flexDirection: 'row',
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.sm + 1,
+    // Hides the rows that pass behind the round corners.
+    backgroundColor: theme.page,
+  },
+  face: {
+    ...StyleSheet.absoluteFill,
     borderWidth: 1,
     borderColor: theme.line,
     borderTopLeftRadius: RADIUS.card,

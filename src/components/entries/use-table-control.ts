@@ -103,7 +103,7 @@ export function useTableControl(
   return {
     column,
     editingId,
-    subject: { trackerId: tracker.id, entryIds: ids, handlers },
+    subject: { trackerId: tracker.id, entryIds: ids.length === 0 && cursor ? [cursor.entry.id] : ids, handlers },
     pointer,
     onKeyDown: (event) =>
       handleTableKey(event, {

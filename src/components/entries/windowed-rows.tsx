@@ -117,10 +117,13 @@ export function WindowedRows({
   }));
 
   const keepPlace = useEffectEvent(() => {
-    if (!slip || !listing) return;
+    if (!slip || listing?.tracker.id !== slip.earlier.tracker.id) return;
     scrollTo(frame.current.offset + geometryOf(listing).topOf(slip.to) - geometryOf(slip.earlier).topOf(slip.from));
   });
   useLayoutEffect(() => keepPlace(), [slip]);
+
+  const startOver = useEffectEvent(() => scrollTo(0));
+  useLayoutEffect(() => startOver(), [listing?.tracker.id]);
 
   const fillView = useEffectEvent(() => measured({}));
   useEffect(() => fillView(), [listing]);
@@ -133,10 +136,10 @@ export function WindowedRows({
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
         onLayout={({ nativeEvent }) => measured({ height: nativeEvent.layout.height })}
-        style={[styles.scroller, { marginHorizontal: -gutter }]}
+        style={[styles.scroller, wide && styles.clearOfEdge, { marginHorizontal: -gutter }]}
         contentContainerStyle={{
           paddingHorizontal: gutter,
-          paddingBottom: insets.bottom + (wide ? SPACE.xl : CLEAR_OF_FLOATING_BUTTON),
+          paddingBottom: wide ? 0 : insets.bottom + CLEAR_OF_FLOATING_BUTTON,
         }}
       >
         <Column
@@ -164,5 +167,6 @@ export function WindowedRows({
 
 const styles = StyleSheet.create({
   scroller: { flex: 1 },
+  clearOfEdge: { marginBottom: SPACE.lg },
   header: { paddingBottom: SPACE.lg },
 });

@@ -4,7 +4,7 @@ import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { runAt, type DayRun, type RowSpan } from '@/lib/row-geometry';
-import { dayOf, type Day, type DayRange } from '@/lib/time/days';
+import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';
 import { entryTableOf, fromEntries, type Clause } from './entry-sql';
@@ -34,7 +34,7 @@ export interface ListedEntry {
   rise: number | null;
 }
 
-export const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
+const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
 
 export async function openListing(reader: Reader, view: EntryView): Promise<Listing> {
   const { tracker, range, sort } = view;
@@ -128,8 +128,9 @@ export async function countBefore(reader: Reader, listing: Listing, row: ListedE
   let earlierDays = 0;
   if (sort.column === 'date') {
     const day = Number(row.key);
-    range = { from: day, to: day };
     earlierDays = days.find((run) => (sort.descending ? run.day <= day : run.day >= day))?.start ?? total;
+    if (!inRange(day, range)) return earlierDays;
+    range = { from: day, to: day };
   }
   const [rows, before] = [select(reader, listing, 'id', range), past(row, !sort.descending)];
   const [{ count }] = await reader.sql.all<{ count: number }>(

@@ -1,8 +1,9 @@
 import { commandContext, paletteItems, type MenuItem } from '@/commands/menu-items';
 import { goToPlace } from '@/commands/places';
-import { SETTINGS_TABS } from '@/constants/destinations';
+import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
+import type { MessageKey } from '@/lib/problem';
 
 import type { PaletteItem, PaletteSource } from '../types';
 import { matching } from './matching';
@@ -22,7 +23,21 @@ function itemsOf({ id, icon, label, shortcut, checked, choices, run }: MenuItem,
   }));
 }
 
-/** Every command that applies now, and the tabs of Settings. Those about the subject lead, and name its tracker. */
+/** Settings that are looked for by their own name, and not their tab's. */
+const NAMED_SETTINGS: Partial<Record<SettingsTab, MessageKey[]>> = {
+  general: ['settings.general.dayStart', 'settings.general.weekStart'],
+};
+
+function settingsOf({ name, icon }: (typeof SETTINGS_TABS)[number]): PaletteItem[] {
+  return [`settings.tabs.${name}` as const, ...(NAMED_SETTINGS[name] ?? [])].map((key) => ({
+    id: key,
+    icon,
+    title: `${translate('common.places.settings')} › ${translate(key)}`,
+    run: () => goToPlace(`/settings/${name}`),
+  }));
+}
+
+/** Every command that applies now, and the settings. Those about the subject lead, and name its tracker. */
 export function gatherCommands(app: App): PaletteItem[] {
   const context = commandContext(app);
   const all = paletteItems(context);
@@ -30,16 +45,11 @@ export function gatherCommands(app: App): PaletteItem[] {
   return [
     ...all.filter(({ id }) => !general.has(id)).flatMap((item) => itemsOf(item, context.tracker?.name)),
     ...all.filter(({ id }) => general.has(id)).flatMap((item) => itemsOf(item)),
-    ...SETTINGS_TABS.map(({ name, icon }) => ({
-      id: `settings-${name}`,
-      icon,
-      title: `${translate('common.places.settings')} › ${translate(`settings.tabs.${name}`)}`,
-      run: () => goToPlace(`/settings/${name}`),
-    })),
+    ...SETTINGS_TABS.flatMap(settingsOf),
   ];
 }
 
 export const findCommands: PaletteSource = ({ query, commands, wording }) => ({
   title: wording.t('palette.groups.commands'),
-  items: query ? matching(commands, query, ({ title }) => title).slice(0, MOST_FOUND) : commands.slice(0, MOST_UNASKED),
+  items: query ? matching(commands, query, ({ title }) => title).slice(0, MOST_FOUND) : commands.filter(({ checked }) => checked === undefined).slice(0, MOST_UNASKED),
 });
