@@ -13,7 +13,13 @@ async function press(page, ...keys) {
 
 async function openThreeWeights(page) {
   await page.goto('/trackers');
-  for (const line of ['Luggage lb', 'Weight kg', 'weight 70 yesterday 7am', 'weight 74 yesterday 8am =1+1', 'weight 72'])
+  for (const line of [
+    'Luggage lb',
+    'Weight kg',
+    'weight 70 yesterday 7am',
+    'weight 74 yesterday 8am =1+1',
+    'weight 72',
+  ])
     await runInPalette(page, line);
   await page.getByRole('radio', { name: 'All' }).click();
   await expect(rows(page)).toHaveText([/72 kg/, /74 kg/, /70 kg/]);
@@ -75,7 +81,9 @@ test('a selection is added up, copied, deleted and moved, each as one step @desk
   await expect(rows(page)).toHaveCount(3);
 });
 
-test('a long table jumps anywhere, draws a few rows, and holds still when an entry arrives @desktop', async ({ page }) => {
+test('a long table jumps anywhere, draws a few rows, and holds still when an entry arrives @desktop', async ({
+  page,
+}) => {
   await openWithSampleData(page, '/trackers');
   await openTracker(page, 'Water');
   await page.getByRole('radio', { name: 'All' }).click();

@@ -27,7 +27,9 @@ test('the palette logs the entry that it shows, asks which tracker, refuses, and
   await expect(field(page, /^Note/)).toHaveValue('Cañón loop 100%');
 });
 
-test('the palette makes trackers up to the limit, and runs commands on what was behind it @desktop', async ({ page }) => {
+test('the palette makes trackers up to the limit, and runs commands on what was behind it @desktop', async ({
+  page,
+}) => {
   await openWithSampleData(page, '/trackers');
   await runInPalette(page, 'Reading in chapters');
   await expect(heading(page, 'Reading')).toBeVisible();

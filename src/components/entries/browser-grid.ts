@@ -5,6 +5,9 @@ import { Platform, type Role, type View, type ViewStyle } from 'react-native';
 /** Keeps a bar in view while its table is. Tablets have no such thing. */
 export const STICKY = Platform.select({ web: { position: 'sticky' } as unknown as ViewStyle });
 
+/** Lets a cell's editor rise above the bars, which the other rows pass under. */
+export const UNLAYERED = Platform.select({ web: { zIndex: 'auto' } as unknown as ViewStyle });
+
 export const GRID_CELL = Platform.select({ web: 'gridcell', default: 'cell' }) as Role;
 
 /** The cursor's cell shows the focus. It is not in a style sheet, so that it outranks the page's own ring. */

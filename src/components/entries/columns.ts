@@ -18,20 +18,27 @@ export interface TableColumn {
   numeric?: boolean;
 }
 
-/** A narrower table leaves out where entries came from. */
-export const ROOM_FOR_ORIGIN = 680;
+/** A tight table shortens its dates and puts rises beside notes. Only a roomy one says where entries came from. */
+export type Room = 'tight' | 'enough' | 'roomy';
 
-export function columnsOf(tracker: Tracker, roomy: boolean): TableColumn[] {
-  const { cell, date, time, amount, number, words, origin } = columnStyles;
-  const numeric = tracker.kind === 'number' || tracker.kind === 'connected';
-  const value = numeric ? [amount, number] : [tracker.kind === 'note' ? words : amount];
+const RISE_WIDTH = 124;
+
+export function roomIn(width: number, tracker: Tracker, hasTicks: boolean): Room {
+  const room = width - (tracker.meter ? RISE_WIDTH : 0) - (hasTicks ? THUMB : 0);
+  return room < 580 ? 'tight' : room < 720 ? 'enough' : 'roomy';
+}
+
+export function columnsOf({ kind, meter }: Tracker, room: Room): TableColumn[] {
+  const { cell, date, shortDate, time, amount, rise, number, words, text, origin } = columnStyles;
+  const numeric = kind === 'number' || kind === 'connected';
+  const value = numeric ? [amount, number] : [kind === 'note' ? text : kind === 'choice' ? words : amount];
   const columns: (TableColumn | false)[] = [
-    { name: 'date', style: [cell, date] },
+    { name: 'date', style: [cell, room === 'tight' ? shortDate : date] },
     { name: 'time', style: [cell, time] },
     { name: 'value', style: [cell, ...value], numeric },
-    tracker.meter && { name: 'rise', style: [cell, amount, number], numeric },
+    meter && room !== 'tight' && { name: 'rise', style: [cell, rise, number], numeric },
     { name: 'note', style: [cell, words] },
-    roomy && { name: 'origin', style: [cell, origin] },
+    room === 'roomy' && { name: 'origin', style: [cell, origin] },
   ];
   return columns.filter((column) => column !== false);
 }
@@ -40,9 +47,12 @@ export const columnStyles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, flexShrink: 1, paddingHorizontal: SPACE.md - 2 },
   tick: { width: THUMB, justifyContent: 'center' },
   date: { width: 164 },
-  time: { width: 104 },
-  amount: { width: 132 },
+  shortDate: { width: 120 },
+  time: { width: 100 },
+  amount: { width: 136, flexShrink: 0 },
+  rise: { width: RISE_WIDTH },
   number: { justifyContent: 'flex-end' },
-  words: { flex: 1, minWidth: 96 },
+  words: { flex: 1, minWidth: 64 },
+  text: { flex: 3, minWidth: 120 },
   origin: { width: 112 },
 });

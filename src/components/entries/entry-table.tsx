@@ -12,8 +12,8 @@ import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
-import { NO_FOCUS_RING, STICKY } from './browser-grid';
-import { columnsOf, ROOM_FOR_ORIGIN } from './columns';
+import { NO_FOCUS_RING, STICKY, UNLAYERED } from './browser-grid';
+import { columnsOf, roomIn } from './columns';
 import { rowAt, type EntryWindow } from './entry-window';
 import { selectAll, selectNone } from './selecting';
 import { SelectionBar } from './selection-bar';
@@ -41,7 +41,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const { row: height } = useRowHeights();
   const gridId = useId();
   const grid = useRef<View>(null);
-  const [roomy, setRoomy] = useState(true);
+  const [width, setWidth] = useState(Infinity);
   const [focused, setFocused] = useState(false);
   const { rows, visible, selection } = useStore(entries.state);
   const { column, editingId, subject, pointer, ...control } = useTableControl(entries, listing, grid, onReveal);
@@ -50,8 +50,9 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const { ids, cursor } = selection;
   const selected = new Set(ids);
   const allSelected = ids.length === total;
-  const columns = columnsOf(tracker, roomy);
-  const context = { gridId, wording, tracker, columns, today, height, dense, ...pointer };
+  const room = roomIn(width, tracker, !dense);
+  const columns = columnsOf(tracker, room);
+  const context = { gridId, wording, tracker, room, columns, today, height, dense, ...pointer };
 
   // The cursor's row is drawn wherever the page is scrolled to, which keeps an edit and a screen reader's place.
   const indexes = [...new Set([...drawnIndexes(visible, total), ...(cursor ? [cursor.index] : [])])];
@@ -91,8 +92,8 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
           if (target === currentTarget) control.arrive();
         }}
         onBlur={() => setFocused(false)}
-        onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= ROOM_FOR_ORIGIN)}
-        style={NO_FOCUS_RING}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[NO_FOCUS_RING, UNLAYERED]}
       >
         <TableHeader
           listing={listing}
@@ -108,7 +109,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
             )
           }
         />
-        <View role="rowgroup" style={[styles.body, { height: total * height }]}>
+        <View role="rowgroup" style={[styles.body, UNLAYERED, { height: total * height }]}>
           {indexes.sort((a, b) => a - b).map(drawRow)}
         </View>
       </View>
@@ -119,5 +120,11 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
 
 const useStyles = themedStyles((theme) => ({
   // The last row's line lies under the bar's.
-  body: { marginBottom: -1, borderLeftWidth: 1, borderRightWidth: 1, borderColor: theme.line, backgroundColor: theme.card },
+  body: {
+    marginBottom: -1,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.card,
+  },
 }));

@@ -60,7 +60,6 @@ export function RepairChip({ wording, tracker, entry }: EntryProps): ReactNode {
       text={repair}
       label={wording.t('table.repair.spoken', { repair })}
       accent={theme.warning}
-      icon="construct"
       onPress={() => runCommand('entry.repair', { trackerId: tracker.id, entryIds: [entry.id] })}
     />
   );

@@ -160,6 +160,15 @@ describe('selecting', () => {
     expect((await settled()).selection.ids).toHaveLength(600);
   });
 
+  test('Select All is not lost to a change that is being read at the time', async () => {
+    const { entries, load, select, settled } = await browsing(counting(10));
+    await load();
+    await select(1, 'only');
+    void load();
+    selectAll(entries);
+    expect((await settled()).selection.ids).toHaveLength(10);
+  });
+
   test('rows picked one by one are kept in the table’s order', async () => {
     const { load, select, valuesOf } = await browsing(counting(10));
     await load();

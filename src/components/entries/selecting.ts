@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/reader';
 import { listedIds, loadIds, loadRows, type ListedEntry, type Listing } from '@/db/repos/entries';
+import type { RowSpan } from '@/lib/row-geometry';
 
 import { rowAt, type EntryWindow } from './entry-window';
 import type { Selection } from './selection';
@@ -8,7 +9,7 @@ import type { Selection } from './selection';
 export type SelectMode = 'only' | 'toggle' | 'extend' | 'visit';
 
 function change({ state }: EntryWindow, patch: Partial<Selection>): void {
-  state.setState(({ selection }) => ({ selection: { ...selection, ...patch } }));
+  state.setState(({ selection }) => ({ selection: { ...selection, ...patch, turn: selection.turn + 1 } }));
 }
 
 /** For what the rows in memory can't answer. The answer is dropped if the user has selected something else by then. */
@@ -17,8 +18,8 @@ function afterReading<Answer>(
   load: (reader: Reader, listing: Listing) => Promise<Answer>,
   apply: (answer: Answer) => void,
 ): void {
-  const { selection } = entries.state.getState();
-  const isCurrent = (): boolean => entries.state.getState().selection === selection;
+  const { turn } = entries.state.getState().selection;
+  const isCurrent = (): boolean => entries.state.getState().selection.turn === turn;
   entries.read(async (reader) => {
     const { listing } = entries.state.getState();
     if (!listing?.total || !isCurrent()) return;
@@ -27,16 +28,21 @@ function afterReading<Answer>(
   });
 }
 
+function rangeOf({ state }: EntryWindow): RowSpan {
+  const { cursor, pivot } = state.getState().selection;
+  const ends = [cursor?.index ?? 0, pivot?.index ?? 0];
+  return { start: Math.min(...ends), end: Math.max(...ends) + 1 };
+}
+
 function extendTo(entries: EntryWindow, cursor: ListedEntry): void {
   const { rows, selection } = entries.state.getState();
-  const pivot = selection.pivot ?? cursor;
-  const span = { start: Math.min(pivot.index, cursor.index), end: Math.max(pivot.index, cursor.index) + 1 };
-  const held = rows.filter(({ index }) => index >= span.start && index < span.end).map(({ entry }) => entry.id);
-  change(entries, { ids: held, cursor, pivot });
-  if (held.length === span.end - span.start) return;
+  change(entries, { cursor, pivot: selection.pivot ?? cursor });
+  const { start, end } = rangeOf(entries);
+  const held = rows.filter(({ index }) => index >= start && index < end).map(({ entry }) => entry.id);
+  if (held.length === end - start) return change(entries, { ids: held });
   afterReading(
     entries,
-    (reader, listing) => loadIds(reader, listing, span),
+    (reader, listing) => loadIds(reader, listing, rangeOf(entries)),
     (ids) => change(entries, { ids }),
   );
 }

@@ -43,40 +43,42 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
   const run = (command: string): void => runCommand(command, { trackerId: tracker.id, entryIds: ids });
 
   return (
-    <View style={[styles.corners, STICKY]}><Row style={[styles.bar, !STICKY && styles.apart, { height }]}>
-      <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
-        {count > 1 ? (
-          <SelectionTotals tracker={tracker} ids={ids} />
-        ) : (
-          t(count > 0 ? 'table.selected' : 'common.entries', { count: count || total })
+    <View style={[styles.corners, STICKY]}>
+      <Row style={[styles.bar, !STICKY && styles.apart, { height }]}>
+        <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
+          {count > 1 ? (
+            <SelectionTotals tracker={tracker} ids={ids} />
+          ) : (
+            t(count > 0 ? 'table.selected' : 'common.entries', { count: count || total })
+          )}
+        </Text>
+        {count > 0 && (
+          <IconButton
+            icon="copy-outline"
+            label={t('table.commands.copyCount', { count })}
+            command="entry.copy"
+            onPress={() => run('entry.copy')}
+          />
         )}
-      </Text>
-      {count > 0 && (
-        <IconButton
-          icon="copy-outline"
-          label={t('table.commands.copyCount', { count })}
-          command="entry.copy"
-          onPress={() => run('entry.copy')}
-        />
-      )}
-      {count > 0 && moveTargets(catalog, tracker).length > 0 && (
-        <IconButton icon="arrow-redo-outline" label={t('table.commands.move')} onPress={() => setMoving(true)} />
-      )}
-      {count > 0 && isLoggable(tracker) && (
-        <IconButton
-          icon="trash-outline"
-          label={t('table.commands.deleteCount', { count })}
-          command="entry.delete"
-          onPress={() => run('entry.delete')}
-        />
-      )}
-      {moving && <MovePicker source={tracker} ids={ids} onClose={() => setMoving(false)} />}
-    </Row></View>
+        {count > 0 && moveTargets(catalog, tracker).length > 0 && (
+          <IconButton icon="arrow-redo-outline" label={t('table.commands.move')} onPress={() => setMoving(true)} />
+        )}
+        {count > 0 && isLoggable(tracker) && (
+          <IconButton
+            icon="trash-outline"
+            label={t('table.commands.deleteCount', { count })}
+            command="entry.delete"
+            onPress={() => run('entry.delete')}
+          />
+        )}
+        {moving && <MovePicker source={tracker} ids={ids} onClose={() => setMoving(false)} />}
+      </Row>
+    </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  corners: { bottom: 0, backgroundColor: theme.page },
+  corners: { bottom: 0, zIndex: 2, backgroundColor: theme.page },
   apart: { borderRadius: RADIUS.card },
   bar: {
     paddingLeft: SPACE.lg + 2,

@@ -8,9 +8,11 @@ export interface Selection {
   cursor?: ListedEntry;
   /** The fixed end of a range. */
   pivot?: ListedEntry;
+  /** Goes up with each change that the user makes, and with no other. */
+  turn: number;
 }
 
-export const NO_SELECTION: Selection = { ids: [] };
+export const NO_SELECTION: Selection = { ids: [], turn: 0 };
 
 /** The same entries in a later listing. Where the cursor's entry has gone, it moves to the row that took its place. */
 export async function followSelection(
@@ -23,5 +25,5 @@ export async function followSelection(
     row && (loaded.find(({ entry }) => entry.id === row.entry.id) ?? followRow(reader, listing, row));
   const cursor = await follow(selection.cursor);
   const pivot = selection.pivot === selection.cursor ? cursor : await follow(selection.pivot);
-  return { ids: await listedIds(reader, listing, selection.ids), cursor, pivot };
+  return { ...selection, ids: await listedIds(reader, listing, selection.ids), cursor, pivot };
 }

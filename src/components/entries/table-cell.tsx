@@ -7,20 +7,28 @@ import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts
 import { dayOf, type Day } from '@/lib/time/days';
 import { capitalised, formatDayNear, formatTime } from '@/lib/time/format';
 
-import type { ColumnName } from './columns';
+import type { ColumnName, Room } from './columns';
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';
 
 interface CellContentProps extends Omit<EntryProps, 'entry'> {
   column: ColumnName;
   row: ListedEntry;
   today: Day;
+  room: Room;
 }
 
-function wordsOf({ wording, tracker, column, row: { entry, rise }, today }: CellContentProps): string | undefined {
+function wordsOf({
+  wording,
+  tracker,
+  column,
+  row: { entry, rise },
+  today,
+  room,
+}: CellContentProps): string | undefined {
   switch (column) {
     case 'date':
       // The date on the calendar, which is the one that is edited, wherever the user's day starts.
-      return capitalised(formatDayNear(dayOf(entry, 0), today, 'medium', wording.locale));
+      return capitalised(formatDayNear(dayOf(entry, 0), today, room === 'tight' ? 'short' : 'medium', wording.locale));
     case 'time':
       return formatTime(entry, wording.locale);
     case 'rise':
@@ -28,7 +36,13 @@ function wordsOf({ wording, tracker, column, row: { entry, rise }, today }: Cell
     case 'origin':
       return wording.t(`table.origins.${entry.origin}`);
     default:
-      return [describeLoggedAs(wording, tracker, entry), entry.note].filter(Boolean).join(' · ');
+      return [
+        room === 'tight' && describeRise(wording, tracker, entry, rise),
+        describeLoggedAs(wording, tracker, entry),
+        entry.note,
+      ]
+        .filter(Boolean)
+        .join(' · ');
   }
 }
 

@@ -33,7 +33,7 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
 
   return (
     <View role="row" aria-rowindex={1} style={[styles.header, STICKY, { height }]}>
-<View style={styles.face} />
+      <View style={styles.face} />
       {tick && (
         <View role={GRID_CELL} style={columnStyles.tick}>
           {tick}

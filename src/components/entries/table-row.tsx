@@ -8,7 +8,7 @@ import { describeEntry } from '@/lib/describe';
 import type { Day } from '@/lib/time/days';
 
 import { GRID_CELL } from './browser-grid';
-import { columnStyles, type ColumnName, type EditableColumn, type TableColumn } from './columns';
+import { columnStyles, type ColumnName, type EditableColumn, type Room, type TableColumn } from './columns';
 import type { EntryProps } from './entry-value';
 import { CellContent } from './table-cell';
 import { Tick } from './tick';
@@ -16,6 +16,7 @@ import { Tick } from './tick';
 /** What all rows of a table share. */
 export interface RowContext extends Omit<EntryProps, 'entry'> {
   gridId: string;
+  room: Room;
   columns: TableColumn[];
   today: Day;
   height: number;
@@ -42,7 +43,7 @@ export const cellId = (gridId: string, { entry }: ListedEntry, column: ColumnNam
 
 export function TableRow({ context, row, selected, cursor, editor }: TableRowProps): ReactNode {
   const styles = useStyles();
-  const { gridId, wording, tracker, today, columns, height, dense } = context;
+  const { gridId, wording, tracker, today, room, columns, height, dense } = context;
   const frame = {
     role: 'row' as const,
     'aria-rowindex': row.index + 2,
@@ -62,7 +63,7 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
       onMouseDown={dense ? (event) => context.onCellDown(event, row, name) : undefined}
       style={[style, name === cursor && styles.cursor]}
     >
-      <CellContent wording={wording} tracker={tracker} column={name} row={row} today={today} />
+      <CellContent wording={wording} tracker={tracker} column={name} row={row} today={today} room={room} />
       {name === cursor && editor}
     </View>
   ));

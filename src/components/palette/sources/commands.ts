@@ -51,5 +51,7 @@ export function gatherCommands(app: App): PaletteItem[] {
 
 export const findCommands: PaletteSource = ({ query, commands, wording }) => ({
   title: wording.t('palette.groups.commands'),
-  items: query ? matching(commands, query, ({ title }) => title).slice(0, MOST_FOUND) : commands.filter(({ checked }) => checked === undefined).slice(0, MOST_UNASKED),
+  items: query
+    ? matching(commands, query, ({ title }) => title).slice(0, MOST_FOUND)
+    : commands.filter(({ checked }) => checked === undefined).slice(0, MOST_UNASKED),
 });

@@ -17,11 +17,17 @@ function offers({ query, app, wording, readings }: Search): PaletteItem[] {
   const values = newValues(line, {}, wording);
   const form = checkForm(values, wording);
   // "water 2" is a log, and no name for a tracker.
-  const onlyLogs = line.highlights.length === 0 && readings.some(({ entry, problem }) => !problem || entry.value !== null);
+  const onlyLogs =
+    line.highlights.length === 0 && readings.some(({ entry, problem }) => !problem || entry.value !== null);
   if (onlyLogs || form.problems.name) return [];
 
   const preview = previewOf(form);
-  const offer = { id: 'create', icon: preview.icon, color: preview.color, title: t('palette.create', { name: preview.name }) };
+  const offer = {
+    id: 'create',
+    icon: preview.icon,
+    color: preview.color,
+    title: t('palette.create', { name: preview.name }),
+  };
   const openEditor = (): void => openNewTracker(catalog, query);
   if (freeTrackerSlots(catalog) === 0) return [{ ...offer, detail: t('palette.atLimit'), run: openEditor }];
 
@@ -32,7 +38,10 @@ function offers({ query, app, wording, readings }: Search): PaletteItem[] {
   let created: Tracker | undefined;
   const create: PaletteItem = {
     ...offer,
-    detail: describeTracker({ ...wording, catalog: { ...catalog, units: amountContextOf(values, wording).units } }, preview),
+    detail: describeTracker(
+      { ...wording, catalog: { ...catalog, units: amountContextOf(values, wording).units } },
+      preview,
+    ),
     async save() {
       created = await perform(app, {
         name: { key: 'editor.deeds.create' },
