@@ -6,8 +6,9 @@ import type { Tracker } from '@/lib/catalog';
 import { describeTracker } from '@/lib/describe-tracker';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
-import { amountContextOf, checkForm, previewOf } from '@/lib/tracker-form/draft';
+import { checkForm, previewOf } from '@/lib/tracker-form/draft';
 import { newValues } from '@/lib/tracker-form/values';
+import { unitsWith } from '@/lib/units/custom';
 
 import type { PaletteItem, PaletteSource, Search } from '../types';
 
@@ -39,7 +40,7 @@ function offers({ query, app, wording, readings }: Search): PaletteItem[] {
   const create: PaletteItem = {
     ...offer,
     detail: describeTracker(
-      { ...wording, catalog: { ...catalog, units: amountContextOf(values, wording).units } },
+      { ...wording, catalog: { ...catalog, units: unitsWith(catalog, form.draft.newUnit) } },
       preview,
     ),
     async save() {
