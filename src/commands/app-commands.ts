@@ -9,6 +9,7 @@ import { PERIOD, readPreference, setPreference, SHOW_HIDDEN } from '@/context/pr
 import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
 import { useLayout } from '@/hooks/use-layout';
 import { PERIODS } from '@/lib/time/periods';
+import { listOrder } from '@/lib/tracker-selection';
 
 import { moveFocus } from './focus';
 import { PALETTE_KEY } from './key-labels';
@@ -133,9 +134,10 @@ const GO: Command[] = [
     menus: { go: 300 },
     inPalette: false,
     choices: ({ catalog }) =>
-      catalog.trackers
-        .filter(({ hidden }) => !hidden || readPreference(SHOW_HIDDEN))
-        .map(({ id, name }) => ({ label: name, run: () => openTracker(id) })),
+      listOrder(catalog, readPreference(SHOW_HIDDEN)).map(({ id, name }) => ({
+        label: name,
+        run: () => openTracker(id),
+      })),
   },
   ...MENU_DESTINATIONS.map(({ href, title, icon }, index): Command => ({
     id: `go.${href}`,

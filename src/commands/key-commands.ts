@@ -35,7 +35,8 @@ export function commandForKey(event: KeyboardEvent, place: KeyPlace, context: Co
   if (place === 'page' && ITEM_KEYS.test(event.key)) return undefined;
   const bound = COMMANDS.filter((command) => presses(event, command));
   const listedIn = (menu: ContextMenuKind): Command | undefined => bound.find(({ menus = {} }) => menu in menus);
-  // Chosen before asking if it applies: Delete on an entry that can't be deleted must not delete its tracker.
-  const meant = bound.length > 1 ? (listedIn(menuOf(context)) ?? listedIn('onTracker')) : bound.at(0);
+  // A key may reach past the subject to its tracker, but never to destroy it.
+  const beyond = bound.length > 1 ? listedIn('onTracker') : bound.at(0);
+  const meant = listedIn(menuOf(context)) ?? (beyond?.destructive ? undefined : beyond);
   return meant && applies(meant, context) ? meant : undefined;
 }

@@ -4,7 +4,7 @@ import { listenForRightClicks } from '@/components/menus/item-menus';
 import { usePlace } from '@/components/nav/place';
 import { useApp } from '@/context/app';
 
-import { focusScreenTitle, keepFocusInLists } from './keys/keep-focus';
+import { followPlace, keepFocusInLists } from './keys/keep-focus';
 import { listenForKeys } from './keys/listen-for-keys';
 import { Tooltips } from './tooltips';
 
@@ -19,7 +19,7 @@ export function KeysAndMouse(): ReactNode {
     return () => listening.abort();
   }, [app]);
 
-  useEffect(() => usePlace.subscribe((place, before) => place.path !== before.path && focusScreenTitle()), []);
+  useEffect(() => usePlace.subscribe(followPlace), []);
 
   return <Tooltips />;
 }

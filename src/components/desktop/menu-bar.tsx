@@ -53,6 +53,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
   },
   // On its side, the icon of a window shows a sidebar.
-  fold: { marginLeft: 'auto', marginRight: -SPACE.sm, transform: [{ rotate: '-90deg' }] },
+  fold: { marginLeft: 'auto', marginRight: -SPACE.sm, opacity: 0.7, transform: [{ rotate: '-90deg' }] },
   name: { marginLeft: SPACE.sm, marginRight: SPACE.sm + 2 },
 }));

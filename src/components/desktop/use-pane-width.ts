@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
+import { clamp } from '@/lib/row-geometry';
 
 export interface PaneWidth {
   width: number;
@@ -16,7 +17,7 @@ export interface PaneWidth {
 export function usePaneWidth(preference: Preference<number>, min: number, max: number): PaneWidth {
   const kept = usePreference(preference);
   const [dragged, setDragged] = useState<number>();
-  const fit = (width: number): number => Math.round(Math.max(min, Math.min(max, width)));
+  const fit = (width: number): number => Math.round(clamp(width, min, max));
   return {
     width: fit(dragged ?? kept),
     min,

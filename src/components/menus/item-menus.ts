@@ -1,4 +1,4 @@
-import { focusedItem, focusItem, itemAround, type PageItem } from '@/commands/page-items';
+import { focusedItem, itemAround, type PageItem } from '@/commands/page-items';
 import { openMenu, useOpenMenu } from '@/commands/run';
 import { isTextField } from '@/components/desktop/keys/early-keys';
 import { SPACE } from '@/constants/tokens';
@@ -10,7 +10,7 @@ const TALLEST_ROW = 64;
 function ring({ element }: PageItem): void {
   let shape: Element | null = element;
   while (shape && getComputedStyle(shape).borderRadius === '0px') shape = shape.firstElementChild;
-  if (!shape || shape.clientWidth < element.clientWidth / 2 || document.activeElement?.matches('[role=grid]')) return;
+  if (!shape || shape.clientWidth < element.clientWidth / 2 || element.querySelector('[role=grid]')) return;
   const ringing = shape.animate([RING, RING], { fill: 'forwards' });
   const stop = useOpenMenu.subscribe(() => {
     ringing.cancel();
@@ -19,7 +19,6 @@ function ring({ element }: PageItem): void {
 }
 
 function openAt(item: PageItem, x: number, y: number): void {
-  if (!item.element.contains(document.activeElement)) focusItem(item.element);
   openMenu(item.kind, item.subject, { x, y });
   ring(item);
 }
@@ -44,5 +43,10 @@ export function listenForRightClicks(signal: AbortSignal): void {
     event.preventDefault();
     openAt(item, event.clientX, event.clientY);
   };
+  // A right-click leaves focus alone, or later keys would act on a row that nothing marks.
+  const holdFocus = (event: MouseEvent): void => {
+    if (event.button === 2 && !isTextField(event.target) && itemAround(event.target as Element)) event.preventDefault();
+  };
+  window.addEventListener('mousedown', holdFocus, { signal });
   window.addEventListener('contextmenu', open, { signal });
 }

@@ -30,26 +30,24 @@ function PointerMenu({ menu }: { menu: OpenMenu }): ReactNode {
   const [cover, setCover] = useState<HTMLElement | null>(null);
   return createPortal(
     <section ref={setCover} aria-label={t('common.menu')} style={COVER}>
-      <Dropdown.Root open modal={false} onOpenChange={closeMenu}>
-        <Dropdown.Trigger
-          aria-label={title}
-          style={{ all: 'unset', position: 'fixed', visibility: 'hidden', left, top, width, height }}
-        />
-        <Dropdown.Content
-          loop
-          side={width > 0 ? 'bottom' : 'right'}
-          align={width > 0 ? 'end' : 'start'}
-          sideOffset={SPACE.xs}
-          collisionPadding={SPACE.sm}
-          onCloseAutoFocus={(event) => {
-            event.preventDefault();
-            if (document.activeElement === document.body) returnFocus();
-          }}
-          style={BARE}
-        >
-          <PointerRows kit={Dropdown} container={cover} groups={groups} />
-        </Dropdown.Content>
-      </Dropdown.Root>
+      <Dropdown.Trigger
+        aria-label={title}
+        style={{ all: 'unset', position: 'fixed', visibility: 'hidden', left, top, width, height }}
+      />
+      <Dropdown.Content
+        loop
+        side={width > 0 ? 'bottom' : 'right'}
+        align={width > 0 ? 'end' : 'start'}
+        sideOffset={SPACE.xs}
+        collisionPadding={SPACE.sm}
+        onCloseAutoFocus={(event) => {
+          event.preventDefault();
+          if (document.activeElement === document.body) returnFocus();
+        }}
+        style={BARE}
+      >
+        <PointerRows kit={Dropdown} container={cover} groups={groups} />
+      </Dropdown.Content>
     </section>,
     document.body,
   );
@@ -59,6 +57,12 @@ function PointerMenu({ menu }: { menu: OpenMenu }): ReactNode {
 export function MenuHost(): ReactNode {
   const { menu } = useOpenMenu();
   const { wide } = useLayout();
-  if (!menu || isBarMenu(menu.kind)) return null;
-  return wide || hasMouse() ? <PointerMenu menu={menu} /> : <SheetMenu menu={menu} />;
+  const open = menu !== null && !isBarMenu(menu.kind);
+  if (open && !wide && !hasMouse()) return <SheetMenu menu={menu} />;
+  // The root stays, because it must see the key that opens a menu in order to start on the first row.
+  return (
+    <Dropdown.Root open={open} modal={false} onOpenChange={closeMenu}>
+      {open && <PointerMenu menu={menu} />}
+    </Dropdown.Root>
+  );
 }

@@ -13,7 +13,12 @@ const NOT_PLACES = ['(sheets)', '(forms)'];
 const WINDOW_USED = 'notchbook.windowUsed';
 
 /** The page on show, behind any dialog, and the record that it shows. */
-export const usePlace = create<{ path: string; id?: string }>(() => ({ path: '' }));
+export interface Place {
+  path: string;
+  id?: string;
+}
+
+export const usePlace = create<Place>(() => ({ path: '' }));
 
 export function PlaceKeeper(): ReactNode {
   const path = usePathname();

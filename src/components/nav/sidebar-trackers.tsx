@@ -22,6 +22,7 @@ import type { Tracker } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { describeOverview } from '@/lib/overview';
 import { groupsOf } from '@/lib/tracker-groups';
+import { listOrder } from '@/lib/tracker-selection';
 import { joinParts } from '@/lib/units/format';
 
 import { usePlace } from './place';
@@ -95,8 +96,7 @@ function Group({
 /** Pinned trackers, then each group. The rail has room for the pinned ones alone. */
 export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   const t = useT();
-  const showHidden = usePreference(SHOW_HIDDEN);
-  const trackers = useCatalog().trackers.filter(({ hidden }) => showHidden || !hidden);
+  const trackers = listOrder(useCatalog(), usePreference(SHOW_HIDDEN));
   const pinned = trackers.filter((tracker) => tracker.pinned);
 
   if (folded) {

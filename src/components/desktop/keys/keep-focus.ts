@@ -1,4 +1,14 @@
-import { focusInPage, focusItem, itemAround, itemsIn, OVERLAY, paneOf, type PageItem } from '@/commands/page-items';
+import {
+  focusedItem,
+  focusInPage,
+  focusItem,
+  itemAround,
+  itemsIn,
+  OVERLAY,
+  paneOf,
+  type PageItem,
+} from '@/commands/page-items';
+import type { Place } from '@/components/nav/place';
 
 function heirTo({ element, kind, subject }: PageItem): () => HTMLElement | undefined {
   const pane = paneOf(element);
@@ -33,12 +43,24 @@ export function keepFocusInLists(signal: AbortSignal): void {
   signal.addEventListener('abort', () => watcher.disconnect());
 }
 
-/** On a new screen, the keyboard and the screen reader start from its title. */
-export function focusScreenTitle(): void {
-  if (document.querySelector(OVERLAY) || focusInPage()?.closest('main')) return;
+function focusScreenTitle(): void {
   const title = [...document.querySelectorAll<HTMLElement>('main h1')].find((heading) => heading.checkVisibility());
   if (!title) return;
   title.tabIndex = -1;
   title.style.outline = 'none';
   title.focus({ preventScroll: true });
+}
+
+/** A new screen starts from its title. A new selection takes focus with it, so that keys act on what is shown. */
+export function followPlace({ path, id }: Place, before: Place): void {
+  if (document.querySelector(OVERLAY)) return;
+  if (path !== before.path && !focusInPage()?.closest('main')) return focusScreenTitle();
+
+  const isSelected = (element: HTMLElement): boolean => Object.values(itemAround(element)?.subject ?? {}).includes(id);
+  const focused = focusedItem()?.element;
+  const pane = paneOf(focused);
+  if (!id || id === before.id || !focused || !pane || isSelected(focused)) return;
+  const selected = itemsIn(pane).find(isSelected);
+  if (selected) focusItem(selected);
+  else focusScreenTitle();
 }
