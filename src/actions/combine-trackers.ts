@@ -48,8 +48,8 @@ export async function mergeTrackers(tx: Transaction, keptId: string, otherId: st
   if (problem) throw new Problem(problem.key, problem.params);
 
   const [intoId, fromId] = [kept.id, other.id].sort();
-  await tx.update('tracker', intoId, storedFields(tx, kept));
   await placeAfter(tx, intoId, kept.id);
+  await tx.update('tracker', intoId, storedFields(tx, kept));
   await tx.create('merge', { fromId, intoId });
   return livingTracker(tx, intoId);
 }

@@ -16,7 +16,7 @@ async function withTrackers() {
   for (const [name, group] of Object.entries(groups))
     id[name] = (await act(store, createTracker, { name, kind: 'number', group })).id;
   const list = (view = {}) =>
-    listSections(store.catalog.trackers, { showHidden: false, pinsFirst: false, ...view })
+    listSections(store.catalog, { showHidden: false, pinsFirst: false, ...view })
       .map(({ kind, name, trackers }) => `${name || kind}: ${trackers.map((tracker) => tracker.name).join(' ')}`)
       .join(' | ');
   return { store, id, list };
@@ -38,18 +38,29 @@ test('the list groups, hides, pins and searches', async () => {
 
 test('reordering within a group leaves the groups in order, and can be undone', async () => {
   const { store, id, list } = await withTrackers();
-  const { changes } = await store.write((tx) => arrangeTrackers(tx, [id.Sleep, id.Water], id.Water));
+  const { changes } = await store.write((tx) =>
+    arrangeTrackers(tx, { kind: 'group', ids: [id.Sleep, id.Water], movedId: id.Water }),
+  );
   expect(list()).toBe('Health: Sleep Water | Money: Café Fuel | Sport: Run | rest: Notes');
   await act(store, revert, changes);
   expect(list()).toBe(AT_FIRST);
 });
 
+test('arranging pins leaves the groups as they were', async () => {
+  const { store, id, list } = await withTrackers();
+  for (const name of ['Water', 'Run']) await act(store, flagTracker, id[name], { pinned: true });
+  await act(store, arrangeTrackers, { kind: 'pinned', ids: [id.Run, id.Water], movedId: id.Run });
+  expect(list({ pinsFirst: true })).toBe('pinned: Run Water | Health: Sleep | Money: Café Fuel | rest: Notes');
+  expect(list()).toBe(AT_FIRST);
+});
+
 test('a tracker joins a group at its end, under the spelling that the group has', async () => {
   const { store, id, list } = await withTrackers();
-  await act(store, moveToGroup, id.Sleep, ' sport');
+  await act(store, moveToGroup, id.Water, ' sport');
+  expect(list()).toBe('Health: Sleep | Money: Café Fuel | Sport: Run Water | rest: Notes');
   await act(store, moveToGroup, id.Café, 'Treats');
   await act(store, moveToGroup, id.Fuel, null);
-  expect(list()).toBe('Health: Water | Sport: Run Sleep | Treats: Café | rest: Notes Fuel');
+  expect(list()).toBe('Health: Sleep | Sport: Run Water | Treats: Café | rest: Notes Fuel');
   await expect(act(store, moveToGroup, id.Run, '  ')).rejects.toThrow('common.name.missing');
 });
 
@@ -62,7 +73,7 @@ test('groups are moved, renamed and dissolved', async () => {
   await act(store, renameGroup, 'Money', 'MONEY');
   await expect(act(store, renameGroup, 'Sport', 'health')).rejects.toThrow('common.name.taken');
   await act(store, renameGroup, 'Health', null);
-  expect(list()).toBe('MONEY: Café Fuel | Sport: Run | rest: Notes Water Sleep');
+  expect(list()).toBe('MONEY: Café Fuel | Sport: Run | rest: Water Sleep Notes');
 });
 
 test('the selection follows what is added or deleted here, and nothing from elsewhere', async () => {

@@ -1,13 +1,13 @@
 import type { Transaction } from '@/db/transaction';
-import { cleanName, nameProblem } from '@/lib/names';
+import { cleanName, nameKey, nameProblem } from '@/lib/names';
 import { movedTo, withOrder } from '@/lib/ordering';
 import { refuseInvalid } from '@/lib/problem';
-import { findGroup, groupsOf } from '@/lib/tracker-groups';
+import { findGroup, groupsOf, listOrder, pinIdOf, pinnedTrackers, type ListSection } from '@/lib/tracker-groups';
 
 import { livingTracker } from './entries';
 import { reorder } from './reorder';
 
-const trackerIds = (tx: Transaction): string[] => tx.catalog.trackers.map(({ id }) => id);
+const trackerIds = (tx: Transaction): string[] => listOrder(tx.catalog, true).map(({ id }) => id);
 
 export async function flagTracker(
   tx: Transaction,
@@ -17,9 +17,16 @@ export async function flagTracker(
   await tx.update('tracker', livingTracker(tx, id).id, flags);
 }
 
-/** Gives the trackers of one section of the list the order of `ids`. */
-export async function arrangeTrackers(tx: Transaction, ids: readonly string[], movedId: string): Promise<void> {
-  await reorder(tx, withOrder(trackerIds(tx), ids), livingTracker(tx, movedId).id);
+/** The new order of one section of the list. */
+export interface Arrangement extends Pick<ListSection, 'kind'> {
+  ids: readonly string[];
+  movedId: string;
+}
+
+export async function arrangeTrackers(tx: Transaction, { kind, ids, movedId }: Arrangement): Promise<void> {
+  const all = kind === 'pinned' ? pinnedTrackers(tx.catalog).map(({ id }) => id) : trackerIds(tx);
+  const positionId = (id: string): string => (kind === 'pinned' ? pinIdOf(id) : id);
+  if (all.includes(movedId)) await reorder(tx, withOrder(all, ids).map(positionId), positionId(movedId));
 }
 
 export async function placeAfter(tx: Transaction, id: string, neighbourId: string): Promise<void> {
@@ -29,13 +36,12 @@ export async function placeAfter(tx: Transaction, id: string, neighbourId: strin
 
 /** Puts a tracker last in a group, which is made if it is new. Null takes it out of its group. */
 export async function moveToGroup(tx: Transaction, trackerId: string, name: string | null): Promise<void> {
-  const { id } = livingTracker(tx, trackerId);
-  if (name === null) return void (await tx.update('tracker', id, { group: null }));
-  refuseInvalid({ name: nameProblem(name, []) });
-  const group = findGroup(tx.catalog.trackers, name);
-  if (group?.trackers.some((member) => member.id === id)) return;
-  await tx.update('tracker', id, { group: group?.name ?? cleanName(name) });
-  await placeAfter(tx, id, (group ?? tx.catalog).trackers.at(-1)!.id);
+  const tracker = livingTracker(tx, trackerId);
+  if (name !== null) refuseInvalid({ name: nameProblem(name, []) });
+  const group = findGroup(tx.catalog.trackers, name ?? '');
+  if (nameKey(tracker.group ?? '') === nameKey(name ?? '')) return;
+  await placeAfter(tx, tracker.id, group?.trackers.at(-1)?.id ?? trackerIds(tx).at(-1)!);
+  await tx.update('tracker', tracker.id, { group: group?.name ?? (name && cleanName(name)) });
 }
 
 /** Null dissolves the group and keeps its trackers. */
@@ -51,7 +57,6 @@ export async function moveGroup(tx: Transaction, name: string, step: -1 | 1): Pr
   const groups = groupsOf(tx.catalog.trackers);
   const index = groups.findIndex((group) => group.name === name);
   if (index < 0 || !groups[index + step]) return;
-  const [upper, lower] = step < 0 ? [groups[index - 1], groups[index]] : [groups[index], groups[index + 1]];
-  // A group stands where its first tracker does, so the upper one need only start after the lower one starts.
-  for (const { id } of [...upper.trackers].reverse()) await placeAfter(tx, id, lower.trackers[0].id);
+  const ids = movedTo(groups, groups[index], index + step).flatMap(({ trackers }) => trackers.map(({ id }) => id));
+  await arrangeTrackers(tx, { kind: 'group', ids, movedId: groups[index].trackers[0].id });
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import type { Arrangement } from '@/actions/organize-trackers';
 import { translate, useLocale } from '@/context/language';
 import { logInOneTap, openQuickLog } from '@/context/logging';
 import { openTracker } from '@/context/open-tracker';
@@ -41,17 +42,22 @@ function onTracker(place: number, { titleFor, when, choices, run, ...command }: 
 }
 
 /** The order of the tracker's section after one step, or null at its end. */
-function orderAfterStep({ catalog, tracker }: OnTracker, step: -1 | 1): string[] | null {
+function orderAfterStep({ catalog, tracker }: OnTracker, step: -1 | 1): Arrangement | null {
   const view = { showHidden: readPreference(SHOW_HIDDEN), pinsFirst: !useLayout.getState().wide };
-  const section = listSections(catalog.trackers, view).find(({ trackers }) => trackers.includes(tracker));
+  const section = listSections(catalog, view).find(({ trackers }) => trackers.includes(tracker));
   const ids = section?.trackers.map(({ id }) => id) ?? [];
   const index = ids.indexOf(tracker.id) + step;
-  return ids[index] ? movedTo(ids, tracker.id, index) : null;
+  return section && ids[index]
+    ? { kind: section.kind, ids: movedTo(ids, tracker.id, index), movedId: tracker.id }
+    : null;
 }
 
 const stepping = (step: -1 | 1): Pick<TrackerCommand, 'when' | 'run'> => ({
   when: (context) => !context.cardId && orderAfterStep(context, step) !== null,
-  run: (context) => perform(context.app, arranging(orderAfterStep(context, step) ?? [], context.tracker.id)),
+  run(context) {
+    const arrangement = orderAfterStep(context, step);
+    return arrangement && perform(context.app, arranging(arrangement));
+  },
 });
 
 function groupChoices({ app, catalog, tracker }: OnTracker): CommandChoice[] {
@@ -98,7 +104,7 @@ export const TRACKER_COMMANDS: Command[] = [
     icon: 'open-outline',
     keys: ['Enter'],
     menus: { onCard: 110 },
-    // The detail's own menu sets this handler to nothing.
+    // The detail, which is open already, turns it off with an empty handler.
     when: ({ handlers = {} }) => !('tracker.open' in handlers),
     run: ({ tracker }) => openTracker(tracker.id),
   }),

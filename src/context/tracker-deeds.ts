@@ -1,14 +1,14 @@
 import { duplicateTracker } from '@/actions/combine-trackers';
 import { deleteTracker, restoreTracker } from '@/actions/deleted';
-import { arrangeTrackers, flagTracker, moveToGroup } from '@/actions/organize-trackers';
+import { arrangeTrackers, flagTracker, moveToGroup, type Arrangement } from '@/actions/organize-trackers';
 import type { Tracker } from '@/lib/catalog';
 
 import { translate } from './language';
 import type { Deed } from './perform';
 
-export const arranging = (ids: readonly string[], movedId: string): Deed<void> => ({
+export const arranging = (arrangement: Arrangement): Deed<void> => ({
   name: { key: 'trackers.deeds.move' },
-  write: (tx) => arrangeTrackers(tx, ids, movedId),
+  write: (tx) => arrangeTrackers(tx, arrangement),
 });
 
 export const pinning = ({ id, name }: Tracker, pinned: boolean): Deed<void> => ({

@@ -10,7 +10,8 @@ import { amountParts, isClockUnit, joinParts, type ValueParts } from './units/fo
 type FigureName =
   | 'total'
   | 'average'
-  | 'perEntry' | 'latest'
+  | 'perEntry'
+  | 'latest'
   | 'reading'
   | 'range'
   | 'entries'
@@ -61,7 +62,6 @@ function figuresByName(
         yes: counted(totals.sum),
         no: counted(totals.count - totals.sum),
         yesShare: mean === null ? NO_NUMBER : amountParts(mean * 100, catalog.units.get('percent'), locale, 0),
-        latest,
       };
     case 'rating':
       return { ratings: entries, average: aggregate, latest };

@@ -1,4 +1,4 @@
-import type { Tracker } from './catalog';
+import { inOrder, type Catalog, type Tracker } from './catalog';
 import { groupBy } from './collections';
 import { fold, nameKey } from './names';
 
@@ -17,6 +17,14 @@ export function groupsOf(trackers: readonly Tracker[]): Group[] {
 export const findGroup = (trackers: readonly Tracker[], name: string): Group | undefined =>
   groupsOf(trackers).find((group) => nameKey(group.name) === nameKey(name));
 
+/** Pins have positions of their own, so that arranging them leaves the groups alone. */
+export const pinIdOf = (trackerId: string): string => `pin:${trackerId}`;
+
+export function pinnedTrackers({ records, trackers }: Catalog): Tracker[] {
+  const pins = trackers.flatMap((tracker) => (tracker.pinned ? [{ id: pinIdOf(tracker.id), tracker }] : []));
+  return inOrder(records, pins).map(({ tracker }) => tracker);
+}
+
 export interface ListSection extends Group {
   kind: 'pinned' | 'group' | 'rest';
 }
@@ -28,18 +36,22 @@ export interface ListView {
   search?: string;
 }
 
-export function listSections(all: readonly Tracker[], { showHidden, pinsFirst, search = '' }: ListView): ListSection[] {
+export function listSections(catalog: Catalog, { showHidden, pinsFirst, search = '' }: ListView): ListSection[] {
   const words = fold(search).split(/\s+/);
   const isShown = ({ name, group, hidden }: Tracker): boolean =>
     (showHidden || !hidden) && words.every((word) => fold(`${name} ${group ?? ''}`).includes(word));
   const isOnTop = (tracker: Tracker): boolean => pinsFirst && tracker.pinned;
   const sections: ListSection[] = [
-    { kind: 'pinned', name: '', trackers: all.filter(isOnTop) },
-    ...groupsOf(all).map((group) => ({ kind: 'group' as const, ...group })),
-    { kind: 'rest', name: '', trackers: all.filter(({ group }) => !group?.trim()) },
+    { kind: 'pinned', name: '', trackers: pinnedTrackers(catalog) },
+    ...groupsOf(catalog.trackers).map((group) => ({ kind: 'group' as const, ...group })),
+    { kind: 'rest', name: '', trackers: catalog.trackers.filter(({ group }) => !group?.trim()) },
   ];
   return sections.flatMap((section) => {
     const trackers = section.trackers.filter((one) => isShown(one) && isOnTop(one) === (section.kind === 'pinned'));
     return trackers.length > 0 ? [{ ...section, trackers }] : [];
   });
 }
+
+/** Trackers group by group, with pinned ones in their groups. */
+export const listOrder = (catalog: Catalog, showHidden: boolean): Tracker[] =>
+  listSections(catalog, { showHidden, pinsFirst: false }).flatMap((section) => section.trackers);

@@ -1,5 +1,5 @@
-import type { Catalog, Tracker } from './catalog';
-import { listSections } from './tracker-groups';
+import type { Catalog } from './catalog';
+import { listOrder } from './tracker-groups';
 
 export interface CatalogChange {
   before: Catalog;
@@ -7,10 +7,6 @@ export interface CatalogChange {
   /** This device's. */
   deviceId: string;
 }
-
-/** The rows of the list that stands beside a detail, from the top. */
-export const listOrder = (catalog: Catalog, showHidden: boolean): Tracker[] =>
-  listSections(catalog.trackers, { showHidden, pinsFirst: false }).flatMap((section) => section.trackers);
 
 const isLiving = (catalog: Catalog, id: string): boolean => catalog.trackerById.get(id)?.deletedAt === null;
 

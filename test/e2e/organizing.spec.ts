@@ -1,4 +1,5 @@
 import { openWithSampleData } from './support/dev-panel';
+import { fingerOn, untilLifted } from './support/dragging';
 import { chooseFromMenu } from './support/menus';
 import { button, dialog, expect, expectAccessible, field, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
@@ -17,14 +18,6 @@ async function expectAbove(page, upper, lower) {
   await expect.poll(async () => (await topOf(lower)) - (await topOf(upper))).toBeGreaterThan(50);
 }
 
-/** A row grows a little once it has been held long enough to drag. */
-async function untilLifted(row, press) {
-  const frame = row.locator('..');
-  const { width } = await frame.boundingBox();
-  await press();
-  await expect.poll(async () => (await frame.boundingBox()).width).toBeGreaterThan(width + 1);
-}
-
 async function runFromMore(page, command) {
   await button(page, 'More').click();
   await chooseFromMenu(page, command);
@@ -37,9 +30,9 @@ test('a new user is welcomed, and an example line becomes a tracker', async ({ p
   await button(page, 'Took meds?').click();
   await button(page, 'Save').click();
 
-  const row = page.getByRole('link', { name: /^Took meds/ });
+  const row = trackerRow(page, 'Took meds');
   await expect(row).toHaveAccessibleName(/No entries yet/);
-  await page.getByRole('button', { name: /^Log Yes to Took meds/ }).click();
+  await button(page, 'Log Yes to Took meds').click();
   await expect(row).toHaveAccessibleName(/, Yes, /);
   await button(page, 'Undo').click();
   await expect(row).toHaveAccessibleName(/No entries yet/);
@@ -128,8 +121,7 @@ test('the list beside the detail keeps its focus, order and selection @desktop',
 
 test('holding a row drags it, or opens its menu when let go in place @phone', async ({ page }) => {
   await openWithSampleData(page, '/trackers');
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await fingerOn(page);
   const hold = async (name) => {
     const point = await centreOf(trackerRow(page, name));
     await untilLifted(trackerRow(page, name), () => touch('touchStart', point));

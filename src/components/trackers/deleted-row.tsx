@@ -31,7 +31,7 @@ export function DeletedRow({ tracker, title, detail, restoring, erasure }: Delet
     <Row gap="sm">
       <Button
         size="small"
-        icon="arrow-undo"
+        icon="arrow-undo-outline"
         iconOnly={!wide}
         label={t('trackers.deleted.restore')}
         spokenLabel={t('trackers.deleted.restoreNamed', { name: title })}

@@ -58,7 +58,7 @@ export function TrackerSection({
       renderItem={(tracker, index) => (
         <TrackerRow tracker={tracker} ruled={index > 0 && !split} scrollRef={scrollRef} />
       )}
-      onMove={(ids, movedId) => void perform(app, arranging(ids, movedId))}
+      onMove={(ids, movedId) => void perform(app, arranging({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
       scrollRef={scrollRef}
     />

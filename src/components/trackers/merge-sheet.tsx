@@ -31,7 +31,8 @@ function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNod
   const { t, catalog } = wording;
   const counts = useLive(loadEntryCounts, [pair], { trackers: pair }).data;
   const count = counts && [...counts.values()].reduce((sum, entries) => sum + entries, 0);
-  const caution = mergeCaution(catalog, kept, kept === pair[0] ? pair[1] : pair[0]);
+  const other = kept === pair[0] ? pair[1] : pair[0];
+  const caution = counts?.get(other.id) ? mergeCaution(catalog, kept, other) : undefined;
   const choices = pair.map((tracker) => {
     const entries = counts ? [t('common.entries', { count: counts.get(tracker.id) ?? 0 })] : [];
     return {

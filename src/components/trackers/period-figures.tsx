@@ -15,7 +15,16 @@ import type { Tracker } from '@/lib/catalog';
 import { periodFigures } from '@/lib/period-figures';
 import type { DayRange } from '@/lib/time/days';
 
-export function PeriodFigures({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
+const MOST_ON_A_PHONE_LINE = 3;
+
+interface PeriodFiguresProps {
+  tracker: Tracker;
+  range: DayRange;
+  /** Follows the figures, and is left out with them where the period is empty. */
+  children?: ReactNode;
+}
+
+export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps): ReactNode {
   const wording = useWording();
   const { wide } = useLayout();
   // The last figures stay until the next arrive, a frame later, so that nothing under them jumps.
@@ -23,26 +32,32 @@ export function PeriodFigures({ tracker, range }: { tracker: Tracker; range: Day
   const shown = last?.args[0] ?? tracker;
   const latest = useOverview(shown.id)?.latest ?? null;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
+  const period = last?.data[0];
+  if (period?.totals.entries === 0 && period.value === null) return null;
 
-  const figures = last ? periodFigures(wording, shown, last.data[0], latest) : [];
+  const figures = period ? periodFigures(wording, shown, period, latest) : [];
+  const leadsAlone = !wide && figures.length > MOST_ON_A_PHONE_LINE;
   return (
-    <Row wrap style={[styles.figures, wide && styles.spread]}>
-      {figures.map(({ label, parts }, index) => (
-        <View
-          key={label}
-          role="group"
-          aria-label={label}
-          style={[styles.figure, index === 0 && !wide && styles.ownLine]}
-        >
-          <Text variant="fine">{label}</Text>
-          <Figure
-            parts={parts}
-            variant={index === 0 ? 'figure' : wide ? 'title' : 'subheading'}
-            style={index > 0 && wide && styles.level}
-          />
-        </View>
-      ))}
-    </Row>
+    <>
+      <Row wrap style={[styles.figures, wide && styles.spread]}>
+        {figures.map(({ label, parts }, index) => (
+          <View
+            key={label}
+            role="group"
+            aria-label={label}
+            style={[styles.figure, index === 0 && leadsAlone && styles.ownLine]}
+          >
+            <Text variant="fine">{label}</Text>
+            <Figure
+              parts={parts}
+              variant={index === 0 ? 'figure' : leadsAlone ? 'subheading' : 'title'}
+              style={index > 0 && !leadsAlone && styles.level}
+            />
+          </View>
+        ))}
+      </Row>
+      {children}
+    </>
   );
 }
 

@@ -13,7 +13,7 @@ import type { Tracker } from '@/lib/catalog';
 import { useGlance } from './use-glance';
 
 const SPARKLINE = { width: 56, height: 24 };
-const LETTER_WIDTH = 9;
+const LETTER_WIDTH = 8.75;
 
 /** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
 function roomForName(name: string): number {
@@ -46,8 +46,11 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
       </Column>
       {glance?.buckets.some(({ value }) => value !== null) && (
         <View style={styles.sparklinePlace}>
-<View style={styles.firstLine} />
-<View style={styles.latestDays}><Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} /></View></View>
+          <View style={styles.firstLine} />
+          <View style={styles.latestDays}>
+            <Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} />
+          </View>
+        </View>
       )}
       {glance?.latest && (
         <Column style={styles.value}>
@@ -56,6 +59,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
             <Figure
               parts={glance.value}
               variant={tracker.kind === 'note' ? 'small' : 'strong'}
+              numberOfLines={2}
               style={styles.shrinks}
             />
           </Row>
@@ -86,9 +90,9 @@ const useStyles = themedStyles((theme) => ({
   // Short of room, a sparkline loses its oldest days, and then wraps out of sight.
   sparklinePlace: { ...SPARKLINE, flexShrink: 1000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   firstLine: { height: SPARKLINE.height },
-  latestDays: { flexGrow: 1, width: SPARKLINE.width / 2, alignItems: 'flex-end', overflow: 'hidden' },
+  latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { flexShrink: 1, minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
   figure: { maxWidth: '100%' },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, lineHeight: 19, textAlign: 'right' },
   swatch: { width: 14, height: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
 }));

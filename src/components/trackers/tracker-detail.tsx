@@ -53,11 +53,10 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const { t, locale } = wording;
 
   const summary = (
-    <>
-      <PeriodFigures tracker={tracker} range={range} />
+    <PeriodFigures tracker={tracker} range={range}>
       {tracker.kind === 'rating' && <RatingCounts tracker={tracker} range={range} />}
       <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
-    </>
+    </PeriodFigures>
   );
   const picture: Picture = {
     title: tracker.name,

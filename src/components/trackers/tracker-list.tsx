@@ -1,13 +1,12 @@
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ShareButton } from '@/components/share/share-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { openTracker } from '@/context/open-tracker';
-import { pictureHandlers, type Picture } from '@/context/pictures';
+import { orderPicture, pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLayout } from '@/hooks/use-layout';
@@ -48,7 +47,7 @@ export function TrackerList(): ReactNode {
   const search = useDeferredValue(typed);
 
   const title = t('common.places.trackers');
-  const sections = listSections(catalog.trackers, { showHidden, pinsFirst: !wide, search });
+  const sections = listSections(catalog, { showHidden, pinsFirst: !wide, search });
   const listed = sections.flatMap((section) => section.trackers);
   const hiddenCount = catalog.trackers.filter((tracker) => tracker.hidden).length;
   const twin = listed.find((tracker) => tracker.twinOfId && twinOf(catalog, tracker));
@@ -71,13 +70,8 @@ export function TrackerList(): ReactNode {
       title={title}
       summary={describeCount(wording, hiddenCount)}
       scrollRef={scrollRef}
-      actions={
-        <>
-          {listed.length > 0 && <ShareButton picture={picture} />}
-          {wide && <NewTrackerButton />}
-        </>
-      }
-      floating={!wide && <NewTrackerButton floating />}
+      actions={wide && <NewTrackerButton />}
+      floating={!wide && <NewTrackerButton />}
     >
       {(catalog.trackers.length > MOST_WITHOUT_FILTER || typed !== '') && (
         <ListFilter
@@ -110,6 +104,15 @@ export function TrackerList(): ReactNode {
           icon={showHidden ? 'eye-off-outline' : 'eye-outline'}
           label={showHidden ? t('trackers.hideHidden') : t('trackers.showHidden', { count: hiddenCount })}
           onPress={() => setPreference(SHOW_HIDDEN, !showHidden)}
+        />
+      )}
+      {listed.length > 0 && overviews.data && (
+        <Button
+          kind="plain"
+          size="small"
+          icon="share-outline"
+          label={t('trackers.shareList')}
+          onPress={() => orderPicture(picture, 'offer')}
         />
       )}
     </Screen>

@@ -33,7 +33,8 @@ export function TrackersTab(): ReactNode {
       isTab
       title={t('common.places.trackers')}
       maxWidth={wide ? WIDEST_PAGE : undefined}
-      actions={<NewTrackerButton />}
+      actions={wide && <NewTrackerButton />}
+      floating={!wide && <NewTrackerButton />}
     >
       <Onboarding />
     </Screen>

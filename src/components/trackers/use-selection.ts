@@ -5,7 +5,8 @@ import { create } from 'zustand';
 import { useApp } from '@/context/app';
 import { readPreference, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
 import { useCatalog } from '@/hooks/use-catalog';
-import { listOrder, selectionAfter } from '@/lib/tracker-selection';
+import { listOrder } from '@/lib/tracker-groups';
+import { selectionAfter } from '@/lib/tracker-selection';
 
 import { watchTrackers } from './watch-trackers';
 

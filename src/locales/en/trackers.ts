@@ -26,6 +26,7 @@ export default {
   showHidden_one: 'Show {{count, figure}} hidden tracker',
   showHidden_other: 'Show {{count, figure}} hidden trackers',
   hideHidden: 'Stop showing hidden trackers',
+  shareList: 'Share list as image',
   sections: { pinned: 'Pinned', rest: 'Other' },
   noEntries: 'No entries yet',
   hidden: 'Hidden',

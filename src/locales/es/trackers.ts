@@ -3,7 +3,7 @@ import type en from '@/locales/en/trackers';
 export default {
   welcome: {
     promise: 'Anota lo que sea, en la unidad que sea',
-    text: 'Vasos de agua, vueltas de punto, cómo dormiste. Nómbralo en pocas palabras y anótalo con un toque.',
+    text: 'Vasos de agua, hileras de punto, cómo dormiste. Nómbralo en pocas palabras y anótalo con un toque.',
     create: 'Crear un seguimiento',
     examplesTitle: 'O empieza por uno de estos',
     examples: {
@@ -28,6 +28,7 @@ export default {
   showHidden_one: 'Mostrar {{count, figure}} seguimiento oculto',
   showHidden_other: 'Mostrar {{count, figure}} seguimientos ocultos',
   hideHidden: 'Dejar de mostrar los ocultos',
+  shareList: 'Compartir la lista como imagen',
   sections: { pinned: 'Fijados', rest: 'Otros' },
   noEntries: 'Sin entradas',
   hidden: 'Oculto',
