@@ -72,6 +72,13 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  permission: {
+    continue: 'Continue',
+    decline: 'Not now',
+    blocked: 'You turned this off earlier. You can allow it in your phone’s settings.',
+    blockedInBrowser: 'It’s blocked for now. You can allow it in the browser’s site settings for Notchbook.',
+    openSettings: 'Open settings',
+  },
   notFound: {
     title: 'Not found',
     heading: 'There’s nothing here',

@@ -74,6 +74,13 @@ export default {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  permission: {
+    continue: 'Continuar',
+    decline: 'Ahora no',
+    blocked: 'Lo desactivaste antes. Puedes permitirlo en los ajustes del teléfono.',
+    blockedInBrowser: 'Ahora está bloqueado. Puedes permitirlo en los ajustes del navegador para Notchbook.',
+    openSettings: 'Abrir ajustes',
+  },
   notFound: {
     title: 'No encontrado',
     heading: 'Aquí no hay nada',
