@@ -3,6 +3,19 @@ const { version } = require('./package.json');
 const TINT = '#2563eb';
 const ID = 'app.notchbook';
 
+const features = [
+  require('./config/attachments'),
+  require('./config/automations'),
+  require('./config/sources'),
+  require('./config/themes'),
+  require('./config/widgets'),
+  require('./config/incoming'),
+];
+const listed = (name) => features.flatMap((feature) => feature[name] ?? []);
+const merged = (name) => Object.assign({}, ...features.map((feature) => feature[name]));
+const usageIn = (language) =>
+  Object.fromEntries(Object.entries(merged('usage')).map(([key, text]) => [key, text[language]]));
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Notchbook',
@@ -12,10 +25,19 @@ module.exports = {
   version,
   icon: './assets/icons/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: ID, supportsTablet: true },
+  locales: { en: { ios: usageIn('en') }, es: { ios: usageIn('es') } },
+  ios: {
+    bundleIdentifier: ID,
+    supportsTablet: true,
+    infoPlist: { ...usageIn('en'), ...merged('infoPlist') },
+    entitlements: merged('entitlements'),
+  },
   android: {
     package: ID,
     allowBackup: false,
+    permissions: listed('permissions'),
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', ...listed('blockedPermissions')],
+    intentFilters: listed('intentFilters'),
     adaptiveIcon: {
       backgroundColor: TINT,
       foregroundImage: './assets/icons/adaptive.png',
@@ -31,6 +53,7 @@ module.exports = {
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-splash-screen', { backgroundColor: TINT, image: './assets/icons/splash.png', imageWidth: 160 }],
+    ...listed('plugins'),
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

@@ -5,19 +5,27 @@ import { registerRootComponent } from 'expo';
 import { Root } from '@/components/startup/root';
 import { deviceServices } from '@/platform/services';
 import type { Services } from '@/platform/types';
+import { registerBackgroundWork } from '@/surfaces/background';
 
 import { billing } from './billing';
 import { withDiskFaults } from './disk';
 import { DevPanel } from './panel';
+import { automationsStandIns } from './stand-ins/automations';
+import { sourcesStandIns } from './stand-ins/sources';
+import { surroundingsStandIns } from './stand-ins/surroundings';
 
 const services: Services = {
   ...deviceServices,
+  ...surroundingsStandIns,
+  ...automationsStandIns,
+  ...sourcesStandIns,
   billing,
   database: withDiskFaults(deviceServices.database),
   // A service worker would go on serving old code after each edit.
   installation: deviceServices.installation && { ...deviceServices.installation, start: () => undefined },
 };
 
+registerBackgroundWork(services);
 registerRootComponent(() => (
   <Root services={services}>
     <DevPanel />

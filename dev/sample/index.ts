@@ -1,6 +1,9 @@
 import type { App } from '@/context/app';
 
+import { addSampleAttachments } from './attachments';
+import { addSampleAutomations } from './automations';
 import { addSampleCards } from './cards';
+import { addSampleCheckins } from './checkins';
 import { addSamplePlaces } from './places';
 import { addSampleTrackers } from './trackers';
 
@@ -10,5 +13,8 @@ export async function loadSampleData({ store }: App): Promise<void> {
     const sample = await addSampleTrackers(tx);
     await addSamplePlaces(tx, sample);
     await addSampleCards(tx, sample);
+    await addSampleCheckins(tx, sample);
+    await addSampleAttachments(tx, sample);
+    await addSampleAutomations(tx, sample);
   });
 }

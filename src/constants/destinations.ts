@@ -19,6 +19,9 @@ export const SECTIONS = [
 
 /** Where the menu button leads, and the foot of the sidebar. */
 export const MENU_DESTINATIONS = [
+  { href: '/library', title: 'common.places.library', icon: 'library-outline' },
+  { href: '/sources', title: 'common.places.sources', icon: 'link-outline' },
+  { href: '/automations', title: 'common.places.automations', icon: 'flash-outline' },
   { href: '/deleted', title: 'common.places.deleted', icon: 'trash-outline' },
   { href: '/settings/general', title: 'common.places.settings', icon: 'settings-outline' },
 ] as const satisfies Place[];
@@ -27,8 +30,13 @@ export type Destination = (typeof SECTIONS | typeof MENU_DESTINATIONS)[number];
 
 export const SETTINGS_TABS = [
   { name: 'general', icon: 'options-outline' },
+  { name: 'theme', icon: 'color-palette-outline' },
   { name: 'units', icon: 'scale-outline' },
   { name: 'sync', icon: 'cloud-outline' },
+  { name: 'data', icon: 'swap-vertical-outline' },
+  { name: 'weather', icon: 'partly-sunny-outline' },
+  { name: 'widgets', icon: 'apps-outline' },
+  { name: 'links', icon: 'mic-outline' },
   { name: 'purchases', icon: 'bag-handle-outline' },
   { name: 'language', icon: 'language-outline' },
 ] as const satisfies { name: string; icon: IconName }[];

@@ -1,32 +1,58 @@
+import type { AppIcon } from './app-icon/types';
 import type { Billing } from './billing/types';
+import type { DeviceCalendar } from './calendar/types';
 import type { Clipboard } from './clipboard/types';
 import type { Clock } from './clock/types';
 import type { Crypto } from './crypto/types';
 import type { Database } from './database/types';
 import type { Device } from './device/types';
+import type { DeviceSources } from './device-sources/types';
+import type { FilePicker } from './file-picker/types';
 import type { Files } from './files/types';
+import type { Geofences } from './geofences/types';
 import type { Haptics } from './haptics/types';
+import type { Incoming } from './incoming/types';
 import type { Installation } from './installation/types';
 import type { Lifecycle } from './lifecycle/types';
+import type { Location } from './location/types';
 import type { MediaStore } from './media/types';
+import type { Photos } from './photos/types';
 import type { Preferences } from './preferences/types';
+import type { Reminders } from './reminders/types';
+import type { Surfaces } from './surfaces/types';
 import type { SyncFolders } from './sync-folder/types';
 import type { ViewImage } from './view-image/types';
+import type { Voice } from './voice/types';
+import type { WeatherProvider } from './weather/types';
+import type { Web } from './web/types';
 
 /** Everything that the app asks of a device. Each entry builds one and hands it to the root. */
 export interface Services {
+  appIcon: AppIcon;
   billing: Billing | null;
+  calendar: DeviceCalendar;
   clipboard: Clipboard;
   clock: Clock;
   crypto: Crypto;
   database: Database;
   device: Device;
+  deviceSources: DeviceSources;
+  filePicker: FilePicker;
   files: Files;
+  geofences: Geofences | null;
   haptics: Haptics;
+  incoming: Incoming;
   installation: Installation | null;
   lifecycle: Lifecycle;
+  location: Location;
   media: MediaStore;
+  photos: Photos;
   preferences: Preferences;
+  reminders: Reminders;
+  surfaces: Surfaces | null;
   syncFolders: SyncFolders;
   viewImage: ViewImage;
+  voice: Voice;
+  weather: WeatherProvider;
+  web: Web;
 }

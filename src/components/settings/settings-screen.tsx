@@ -1,20 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
+import { LinkSettings } from '@/components/incoming/link-settings';
 import { NotFound } from '@/components/nav/not-found';
 import { PurchaseList } from '@/components/purchases/purchase-list';
+import { WeatherSettings } from '@/components/surroundings/weather-settings';
 import { SyncSettings } from '@/components/sync/sync-settings';
+import { ThemeSettings } from '@/components/theme/theme-settings';
 import { UnitSettings } from '@/components/units/unit-settings';
+import { WidgetGallery } from '@/components/widgets/widget-gallery';
 import type { SettingsTab } from '@/constants/destinations';
 
+import { DataSettings } from './data-settings';
 import { GeneralSettings } from './general-settings';
 import { LanguageSettings } from './language-settings';
 import { SettingsPage } from './settings-page';
 
 const PANELS: Record<SettingsTab, ComponentType> = {
   general: GeneralSettings,
+  theme: ThemeSettings,
   units: UnitSettings,
   sync: SyncSettings,
+  data: DataSettings,
+  weather: WeatherSettings,
+  widgets: WidgetGallery,
+  links: LinkSettings,
   purchases: PurchaseList,
   language: LanguageSettings,
 };

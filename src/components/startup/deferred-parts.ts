@@ -1,16 +1,26 @@
 // All that the first screen doesn't need. It is one bundle, because code that two bundles share is loaded at start.
 
+export * from '@/components/attachments/deferred';
+export * from '@/components/automations/deferred';
+export * from '@/components/backup/deferred';
 export * from '@/components/capture/deferred';
 export * from '@/components/charts/deferred';
+export * from '@/components/checkins/deferred';
 export * from '@/components/dashboard/deferred';
 export * from '@/components/desktop/deferred';
 export * from '@/components/editor/deferred';
 export * from '@/components/entries/deferred';
+export * from '@/components/exporting/deferred';
+export * from '@/components/formulas/deferred';
+export * from '@/components/importing/deferred';
+export * from '@/components/incoming/deferred';
+export * from '@/components/library/deferred';
 export * from '@/components/map/deferred';
 export { MenuSheet } from '@/components/nav/menu-sheet';
 export * from '@/components/palette/deferred';
 export { PurchasesSheet } from '@/components/purchases/purchases-sheet';
 export { SettingsScreen } from '@/components/settings/settings-screen';
+export * from '@/components/sources/deferred';
 export * from '@/components/sync/deferred';
 export * from '@/components/trackers/deferred';
 

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { AutomationsHost } from '@/components/automations/automations-host';
+import { BackupHost } from '@/components/backup/backup-host';
 import { DesktopHost } from '@/components/desktop/desktop-host';
+import { ImportHost } from '@/components/importing/import-host';
+import { IncomingHost } from '@/components/incoming/incoming-host';
 import { InstallHost } from '@/components/install/install-host';
 import { PurchasesHost } from '@/components/purchases/purchases-host';
 import { PictureHost } from '@/components/share/picture-host';
+import { SourcesHost } from '@/components/sources/sources-host';
+import { SurroundingsHost } from '@/components/surroundings/surroundings-host';
 import { SyncHost } from '@/components/sync/sync-host';
 import { QuestionDialog } from '@/components/ui/question-dialog';
+import { SurfacesHost } from '@/components/widgets/surfaces-host';
 import { useServices } from '@/context/app';
 
 /** What runs or waits behind every screen. */
@@ -18,6 +25,13 @@ export function Hosts(): ReactNode {
       <PictureHost />
       <PurchasesHost />
       <SyncHost />
+      <SurroundingsHost />
+      <AutomationsHost />
+      <SourcesHost />
+      <ImportHost />
+      <BackupHost />
+      <SurfacesHost />
+      <IncomingHost />
       <QuestionDialog />
     </>
   );

@@ -1,39 +1,65 @@
 import amounts from './amounts';
+import attachments from './attachments';
+import automations from './automations';
+import backup from './backup';
 import capture from './capture';
 import charts from './charts';
+import checkins from './checkins';
 import common from './common';
 import dashboard from './dashboard';
 import desktop from './desktop';
 import editor from './editor';
 import entries from './entries';
+import exporting from './exporting';
+import formulas from './formulas';
+import importing from './importing';
+import incoming from './incoming';
 import install from './install';
+import library from './library';
 import map from './map';
 import palette from './palette';
 import purchases from './purchases';
 import settings from './settings';
+import sources from './sources';
 import storage from './storage';
+import surroundings from './surroundings';
 import sync from './sync';
 import table from './table';
+import themes from './themes';
 import trackers from './trackers';
 import units from './units';
+import widgets from './widgets';
 
 export default {
   amounts,
+  attachments,
+  automations,
+  backup,
   capture,
   charts,
+  checkins,
   common,
   dashboard,
   desktop,
   editor,
   entries,
+  exporting,
+  formulas,
+  importing,
+  incoming,
   install,
+  library,
   map,
   palette,
   purchases,
   settings,
+  sources,
   storage,
+  surroundings,
   sync,
   table,
+  themes,
   trackers,
   units,
+  widgets,
 };

@@ -1,0 +1,2 @@
+/** @type {import('./types').FeatureConfig} */
+module.exports = {};

@@ -1,0 +1,3 @@
+import type { Services } from '@/platform/types';
+
+export const sourcesStandIns: Partial<Services> = {};

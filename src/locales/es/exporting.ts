@@ -1,0 +1,3 @@
+import type en from '@/locales/en/exporting';
+
+export default {} satisfies typeof en;

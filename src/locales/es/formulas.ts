@@ -1,0 +1,3 @@
+import type en from '@/locales/en/formulas';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '@/locales/en/library';
+
+export default {} satisfies typeof en;

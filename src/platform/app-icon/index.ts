@@ -1,0 +1,3 @@
+import type { AppIcon } from './types';
+
+export const appIcon: AppIcon = {};

@@ -1,0 +1,3 @@
+import type { Geofences } from './types';
+
+export const geofences: Geofences | null = {};

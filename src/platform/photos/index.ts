@@ -1,0 +1,3 @@
+import type { Photos } from './types';
+
+export const photos: Photos = {};

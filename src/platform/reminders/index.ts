@@ -1,0 +1,3 @@
+import type { Reminders } from './types';
+
+export const reminders: Reminders = {};

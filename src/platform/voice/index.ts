@@ -1,0 +1,3 @@
+import type { Voice } from './types';
+
+export const voice: Voice = {};

@@ -1,0 +1,3 @@
+import type { WeatherProvider } from './types';
+
+export const weather: WeatherProvider = {};

@@ -1,0 +1,3 @@
+import type { Web } from './types';
+
+export const web: Web = {};

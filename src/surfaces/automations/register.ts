@@ -1,0 +1,3 @@
+import type { Services } from '@/platform/types';
+
+export function registerAutomations(_services: Services): void {}

@@ -1,0 +1,3 @@
+import type { Services } from '@/platform/types';
+
+export function registerWidgets(_services: Services): void {}
