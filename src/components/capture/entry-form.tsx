@@ -11,8 +11,9 @@ import { deleteEntriesDeed, editEntryDeed } from '@/context/logging';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 import { inputFor, readInput } from '@/lib/capture/draft';
-import { entryFieldsOf, withEdit, type EntryFields } from '@/lib/capture/entry-fields';
+import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Tracker } from '@/lib/catalog';
+import { changedFields } from '@/lib/changed-fields';
 import { numberIn } from '@/lib/entry-rules';
 import type { Entry } from '@/lib/records';
 
@@ -37,7 +38,7 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
   const { value, problem } = readInput(asLogged, typed.input, context);
 
   const edit = (change: Partial<EntryFields>): void => {
-    setEdits(withEdit(edits, change, stored));
+    setEdits(changedFields(stored, { ...stored, ...edits, ...change }));
     clear();
   };
 

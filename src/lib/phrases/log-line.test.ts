@@ -99,6 +99,10 @@ describe('a line in English', () => {
     ['run 5 km yesterday 7am', 'Running | 5 km | 10-27 07:00'],
     ['run yesterday 5k at 7am', 'Running | 5 km | 10-27 07:00'],
     ['run 5 in the park after work', 'Running | 5 km | in the park after work'],
+    ['run 5 km in 25 min', 'Running | 5 km | in 25 min'],
+    ['run 5 km 25 min', 'Running | 5 km | 25 min'],
+    ['pain 4 for 3 days', 'Pain | 4 | for 3 days'],
+    ['log water 2 and a half', 'Water | 2.5 cups'],
     ['run 5 morning jog', 'Running | 5 km | morning jog'],
     ['height 5 ft 11 in barefoot', 'Height | 180.34 cm | barefoot'],
     ['sleep 7:15', 'Sleep | 7 h 15 min'],
@@ -135,6 +139,7 @@ describe('a line in English', () => {
     ['weight abc', 'Weight ! “abc” isn’t a number.'],
     ['weight 1e999', 'Weight ! That number is too large.'],
     ['weight 72 +', 'Weight ! That sum is missing a number or a sign.'],
+    ['weight 72 5', 'Weight ! That sum is missing a number or a sign.'],
     ['weight yesterday', 'Weight ! Enter a value.'],
     ['mood 6', 'Mood ! Choose a rating from 1 to 5.'],
     ['trigger cheese', 'Trigger ! Choose an option.'],
@@ -142,16 +147,25 @@ describe('a line in English', () => {
     ['water 2 today 11pm', 'Water ! That time hasn’t come yet.'],
   ])('%s is refused', (line, expected) => expect(english.read(line)).toBe(expected));
 
-  test.each(['', 'water', 'coffee beans', 'room 12', '2', 'tea 2', 'new tracker', 'show hidden', 'delete water'])(
-    '“%s” logs nothing',
-    (line) => expect(english.read(line)).toBe(''),
-  );
+  test.each([
+    '',
+    'water',
+    'coffee beans',
+    'room 12',
+    '2',
+    'tea 2',
+    'new tracker',
+    'show hidden',
+    'log water',
+    'log journal',
+  ])('“%s” logs nothing', (line) => expect(english.read(line)).toBe(''));
 });
 
 describe('a line in Spanish', () => {
   test.each([
     ['gasolina 42,5 l ayer', 'Gasolina | 42,5 L | 10-27 12:00'],
     ['sueno 7h30', 'Sueño | 7 h 30 min'],
+    ['sueño 7 horas y media', 'Sueño | 7 h 30 min'],
     ['agua 1.500', 'Agua | 1.500 ml'],
     ['2 litros de agua', 'Agua | 2.000 ml'],
     ['pastilla sí anoche con la cena', '¿Pastilla? | Sí | 10-27 22:00 | con la cena'],
@@ -194,6 +208,9 @@ describe('the time in a line', () => {
     ['ayer a las 7 y media de la tarde', '10-27 19:30'],
     ['ayer por la mañana', '10-27 08:00'],
     ['a las 7:30', '10-28 07:30'],
+    ['a las 7h30', '10-28 07:30'],
+    ['a las 19h', '10-28 19:00'],
+    ['a las 8 menos cuarto de la mañana', '10-28 07:45'],
     ['a mediodía', '10-28 12:00'],
     ['esta tarde', '10-28 15:00'],
     ['anoche a las 11', '10-27 23:00'],

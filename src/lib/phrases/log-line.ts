@@ -27,6 +27,7 @@ export const loadDateReader = (): Promise<DateReader> => import('./log-dates').t
 const MOST_READINGS = 6;
 /** The most words that a value, or a date and time, is looked for in. */
 const LONGEST_PART = 10;
+const LEADING_VERB = /^(?:log|add|anotar?|apuntar?)$/i;
 const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
 
 /** One way to divide the words around a name. */
@@ -90,9 +91,10 @@ function divide(tracker: Tracker, words: string[], context: LogContext): Divisio
 }
 
 function readingsOf({ tracker, start, end, fit }: Naming, words: string[], context: LogContext): LogReading[] {
-  if (start > 0 && tracker.kind === 'note') return [];
-  const before = words.slice(0, JOINING_WORD.test(words[start - 1] ?? '') ? start - 1 : start);
+  const first = LEADING_VERB.test(words[0]) ? 1 : 0;
+  const before = words.slice(first, JOINING_WORD.test(words[start - 1] ?? '') ? start - 1 : start);
   const after = words.slice(end);
+  if (tracker.kind === 'note' && (before.length > 0 || after.length === 0)) return [];
   const { values, moment, rest, problem } = divide(tracker, [...before, ...after], context);
   // Words that give no value are more likely a search, unless they follow the full name or start like a number.
   const meantAsLog = values.length > 0 || (start === 0 && (fit === FIT.whole || /^\d/.test(after[0] ?? '')));

@@ -10,6 +10,7 @@ import { bareWord, FIT, fitOf, wordsOfName } from './log-names';
 const YES = /^(?:y|yes|yep|yeah|done|true|s|si|hecho|hecha|1|✓)$/;
 const NO = /^(?:n|no|nope|false|skipped|missed|0|✗)$/;
 const OUT_OF = /^(\d+(?:[.,]\d+)?) ?(?:\/|out of|of|de|sobre) ?(\d+)$/i;
+const AND_A_HALF = /^(\d+)( \p{L}+)? (?:and a half|y medi[ao])/iu;
 const STARS = / ?(?:stars?|estrellas?)$/i;
 
 /** "7/10" is 7 on a scale that ends at 10, and not a fraction. */
@@ -19,7 +20,10 @@ function withoutScale(text: string, top: number | undefined): string {
 }
 
 function readTyped(tracker: Tracker, words: readonly string[], { t, locale, catalog }: Wording): InputReading {
-  const text = words.join(' ').replace(/[,;:]$/, '');
+  const text = words
+    .join(' ')
+    .replace(/[,;:]$/, '')
+    .replace(AND_A_HALF, '$1 1/2$2');
   return readInput(tracker, withoutScale(text, tracker.max?.value), { t, locale, units: catalog.units });
 }
 
@@ -67,6 +71,6 @@ export function strayAmountProblem(
   const next = words.at(read);
   if (tracker.kind !== 'number' || next === undefined || (read > 0 && /[,;:]$/.test(words[read - 1]))) return undefined;
   const { problem } = readTyped(tracker, words.slice(0, read + 1), wording);
-  if (read === 0 || /^[\d+*/×÷]/.test(next)) return problem;
+  if (read === 0 || /^(?:[+*/×÷]|\d\P{L}*$)/u.test(words.slice(read).join(' '))) return problem;
   return problem?.key === 'amounts.wontConvert' && !/^(?:in|a)$/i.test(next) ? problem : undefined;
 }

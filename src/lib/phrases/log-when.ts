@@ -62,11 +62,22 @@ const REWORDINGS: [RegExp, string][] = [
   [/ del mediodia\b/, 'pm'],
   [/\b(?:al? )?mediodia\b/, 'a las 12pm'],
   [/\b(?:a (?:la )?)?medianoche\b/, 'a las 00:00'],
+  [/(\blas? \d\d?) ?h(\d\d)\b/, '$1:$2'],
+  [/(\blas? \d\d?) ?h\b/, '$1:00'],
   [/(\d) y media\b/, '$1:30'],
   [/(\d) y cuarto\b/, '$1:15'],
   [/(?<=[a-z]) pasado\b/, ''],
 ];
 
+// chrono is slow to start, so plain amounts and notes are kept from it.
+const DATE_SIGN = /\d ?[ap]m?\b|\d[:/-]\d|\d\.\d+\.\d|\b(?:at|las?) \d|day\b|clock/;
+const DATE_WORD = new RegExp(
+  `\\b(?:${[
+    'last|tomorrow|mon|tue|wed|thu|fri|sat|sun|jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|ago',
+    'hace|hoy|ayer|ant[ei]|manana|lun|mie|jue|vie|sab|dom|ene|abr|dic',
+  ].join('|')})`,
+);
+const QUARTER_TO = / menos cuarto\b/;
 const LAST_NIGHT = /\b(?:last night|anoche)\b/;
 const HALF_DAY = 12 * HOUR;
 const FURTHEST = 100 * 365 * DAY;
@@ -90,9 +101,9 @@ function namedDay(said: ParsedComponents, text: string, today: Day): Day | undef
 function namedTimes(said: ParsedComponents, text: string, part: DayPart | undefined, hour12: boolean): number[] {
   if (!said.isCertain('hour')) return [];
   const hour = said.get('hour') ?? 0;
-  const time = hour * HOUR + (said.get('minute') ?? 0) * MINUTE;
+  const time = hour * HOUR + (said.get('minute') ?? 0) * MINUTE - (QUARTER_TO.test(text) ? HOUR / 4 : 0);
   const exact = said.isCertain('meridiem') || hour > 12 || /\b0\d?:/.test(text);
-  if (!part) return exact || (!hour12 && text.includes(':')) ? [time] : [time, (time + HALF_DAY) % DAY];
+  if (!part) return exact || (!hour12 && /\d ?[:h]/.test(text)) ? [time] : [time, (time + HALF_DAY) % DAY];
   // The first such time from the part's start, so that "2 at night" falls after midnight.
   const cycle = exact ? DAY : HALF_DAY;
   const start = exact ? Math.max(0, part.from * HOUR - HALF_DAY) : part.from * HOUR;
@@ -127,7 +138,7 @@ export function readWhen(typed: string, { clock, dates, locale, catalog }: LogCo
   if (/^(?:(?:just |right )?now|ahora(?: mismo)?)$/.test(typed)) return now;
 
   const reworded = REWORDINGS.reduce((text, [saying, known]) => text.replace(saying, known), typed);
-  const withPart = reworded.replace(LAST_NIGHT, 'at night');
+  const withPart = reworded.replace(LAST_NIGHT, 'at night').replace(QUARTER_TO, '');
   const part = DAY_PARTS.find(({ pattern }) => pattern.test(withPart));
   const text = (
     part
@@ -143,11 +154,14 @@ export function readWhen(typed: string, { clock, dates, locale, catalog }: LogCo
   const lastNight = LAST_NIGHT.test(reworded) ? dayOf(now, 0) - 1 : undefined;
   if (!text) return part ? resolve({ day: lastNight, times: [], part }, today, clock) : null;
 
+  if (!DATE_SIGN.test(text) && !DATE_WORD.test(text)) return null;
   const reference = today * DAY + HALF_DAY;
   const said = dates(text, reference, locale.dateOrder === 'dmy')?.start;
   if (!said) return null;
   const sinceReference = said.date().getTime() - reference;
   if (!(Math.abs(sinceReference) < FURTHEST)) return null;
+  // In "run 5 km in 25 min" that is how long it took.
+  if (said.tags().has('result/relativeDate') && sinceReference > 0) return null;
   if (said.tags().has('result/relativeDateAndTime')) return momentAt(now.at + sinceReference, clock);
 
   const day = lastNight ?? namedDay(said, typed, today);

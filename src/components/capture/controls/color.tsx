@@ -22,7 +22,8 @@ const ROWS: ColorName[][] = [
 ];
 /** Toward white, or below zero toward black. */
 const SHADES = [0.7, 0.4, 0, -0.4];
-const SWATCH = 52;
+const COLUMNS = ROWS[0].length;
+const WIDEST_SWATCH = 52;
 
 function swatchesIn(shades: number[], t: Translate): Choice<string>[] {
   return ROWS.flatMap((row) =>
@@ -42,16 +43,19 @@ export function ColorControl({ input, onInput, context, label, error, compact, o
   const { t } = context;
   const styles = useStyles();
   const [shaded, setShaded] = useState(false);
+  const [room, setRoom] = useState(Infinity);
   const color = readColor(input, t);
+  // Shades of one colour stay in one column on any screen.
+  const size = Math.min(compact ? THUMB : WIDEST_SWATCH, Math.floor((room + SPACE.sm) / COLUMNS) - SPACE.sm);
   return (
-    <Column gap="lg">
-      <View style={!compact && styles.grid}>
+    <Column gap="lg" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <View style={[!compact && styles.centred, { maxWidth: COLUMNS * (size + SPACE.sm) - SPACE.sm }]}>
         <Swatches
           label={label}
           choices={swatchesIn(shaded ? SHADES : [0], t)}
           value={color}
           onChange={(chosen) => onInput(colorName(t, chosen))}
-          size={compact ? THUMB : SWATCH}
+          size={size}
         />
       </View>
       <Row gap="sm" top>
@@ -82,7 +86,7 @@ export function ColorControl({ input, onInput, context, label, error, compact, o
 }
 
 const useStyles = themedStyles((theme) => ({
-  grid: { alignSelf: 'center', width: '100%', maxWidth: ROWS[0].length * (SWATCH + SPACE.sm) - SPACE.sm },
+  centred: { alignSelf: 'center', width: '100%' },
   sample: { width: 24, height: 24, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
   more: { marginTop: 1 },
 }));

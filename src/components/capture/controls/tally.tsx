@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   value: { flex: 1, minWidth: 0 },
   key: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACE.xs },
   fullKey: { flexBasis: '40%', minHeight: 64, borderRadius: RADIUS.card },
-  compactKey: { flexBasis: '20%', minHeight: THUMB, borderRadius: RADIUS.control },
+  compactKey: { minWidth: THUMB, minHeight: THUMB, borderRadius: RADIUS.control },
 });
