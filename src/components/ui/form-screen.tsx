@@ -40,7 +40,14 @@ export function FormScreen({
     <>
       {!wide && banner}
       {footer}
-      <Button kind="main" size="large" icon="checkmark" label={saveLabel ?? t('common.save')} onPress={onSave} />
+      <Button
+        kind="main"
+        size="large"
+        icon="checkmark"
+        label={saveLabel ?? t('common.save')}
+        dataSet={{ submit: '' }}
+        onPress={onSave}
+      />
     </>
   );
   return wide ? (

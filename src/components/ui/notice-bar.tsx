@@ -16,6 +16,7 @@ import { Text } from './text';
 const SHOWN_MS = 5000;
 const FAILURE_SHOWN_MS = 10_000;
 const CLEAR_OF_TABS_AND_BUTTON = 150;
+const CLEAR_OF_TABLE_FOOT = 72;
 const RISE = entrance({ opacity: 0, transform: 'translateY(16px)' }, DURATION.quick);
 
 function Bar({ notice }: { notice: Notice }): ReactNode {
@@ -66,7 +67,7 @@ export function NoticeBar(): ReactNode {
     <View
       role="status"
       aria-live="polite"
-      style={[styles.place, { bottom: insets.bottom + (wide ? SPACE.xl : CLEAR_OF_TABS_AND_BUTTON) }]}
+      style={[styles.place, { bottom: insets.bottom + (wide ? CLEAR_OF_TABLE_FOOT : CLEAR_OF_TABS_AND_BUTTON) }]}
     >
       {notice && <Bar notice={notice} />}
     </View>
