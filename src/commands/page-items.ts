@@ -25,6 +25,10 @@ export function itemAround(element: Element | undefined): PageItem | undefined {
   return holder?.checkVisibility() ? items.get(holder) : undefined;
 }
 
+/** Screens that were left stay in the page, out of sight. */
+export const firstShown = (selector: string): HTMLElement | undefined =>
+  [...document.querySelectorAll<HTMLElement>(selector)].find((element) => element.checkVisibility());
+
 export const paneOf = (element: Element | undefined): HTMLElement | undefined =>
   element?.closest<HTMLElement>(PANE) ?? undefined;
 

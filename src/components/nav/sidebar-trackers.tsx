@@ -21,7 +21,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { describeOverview } from '@/lib/overview';
-import { groupsOf } from '@/lib/tracker-groups';
+import { groupsOf, pinnedTrackers } from '@/lib/tracker-groups';
 import { listOrder } from '@/lib/tracker-selection';
 import { joinParts } from '@/lib/units/format';
 
@@ -96,8 +96,9 @@ function Group({
 /** Pinned trackers, then each group. The rail has room for the pinned ones alone. */
 export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   const t = useT();
-  const trackers = listOrder(useCatalog(), usePreference(SHOW_HIDDEN));
-  const pinned = trackers.filter((tracker) => tracker.pinned);
+  const catalog = useCatalog();
+  const trackers = listOrder(catalog, usePreference(SHOW_HIDDEN));
+  const pinned = pinnedTrackers(catalog).filter((tracker) => trackers.includes(tracker));
 
   if (folded) {
     return (

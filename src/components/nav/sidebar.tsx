@@ -27,7 +27,7 @@ const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;
 /** In a window shorter than this, the destinations scroll with the rest. */
-const TALL = 720;
+const TALL = 640 + MENU_DESTINATIONS.length * THUMB;
 const EDGE = SPACE.sm + 2;
 
 function PlaceLink({ href, title, icon }: Destination): ReactNode {

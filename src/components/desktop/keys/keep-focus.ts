@@ -1,4 +1,5 @@
 import {
+  firstShown,
   focusedItem,
   focusInPage,
   focusItem,
@@ -44,7 +45,7 @@ export function keepFocusInLists(signal: AbortSignal): void {
 }
 
 function focusScreenTitle(): void {
-  const title = [...document.querySelectorAll<HTMLElement>('main h1')].find((heading) => heading.checkVisibility());
+  const title = firstShown('main h1');
   if (!title) return;
   title.tabIndex = -1;
   title.style.outline = 'none';

@@ -1,11 +1,12 @@
 import { moveFocus } from '@/commands/focus';
 import { commandForKey } from '@/commands/key-commands';
 import { commandContext, execute } from '@/commands/menu-items';
-import { focusedItem, OVERLAY, returnFocus } from '@/commands/page-items';
+import { firstShown, focusedItem, OVERLAY, returnFocus } from '@/commands/page-items';
 import { closeMenu } from '@/commands/run';
 import { openFocusedMenu } from '@/components/menus/item-menus';
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
+import { goBack } from '@/context/navigation';
 import { notify } from '@/context/notices';
 import type { Direction } from '@/lib/neighbours';
 
@@ -37,15 +38,29 @@ function steer({ key, shiftKey, ctrlKey, metaKey, altKey }: KeyboardEvent): bool
   return direction !== undefined && !focus?.closest(HAS_OWN_ARROWS) && moveFocus(direction);
 }
 
+/** In a narrow or zoomed window a form is a page, which still answers a dialog's keys. */
+function answerForm(save: HTMLElement, { key, ctrlKey, metaKey }: KeyboardEvent): boolean {
+  if (key === 'Escape') goBack();
+  else if (key === 'Enter' && (ctrlKey || metaKey)) save.click();
+  else return false;
+  return true;
+}
+
 function answer(app: App, event: KeyboardEvent): boolean {
   const inField = isTextField(event.target);
   const covered = document.querySelector(OVERLAY) !== null;
   const held = event.ctrlKey || event.metaKey;
   if (!inField && typeAhead(event)) return true;
-  if (!held && (covered || inField)) return false;
+  const save = firstShown('main [data-submit]');
+  if (save && !covered && answerForm(save, event)) {
+    // Or the field would take Enter as a second save.
+    event.stopPropagation();
+    return true;
+  }
+  if (!held && (covered || inField || save)) return false;
   if (steer(event)) return true;
 
-  const inDialog = document.querySelector('[role=dialog]') !== null;
+  const inDialog = save !== undefined || document.querySelector('[role=dialog]') !== null;
   const context = commandContext(app);
   const command = commandForKey(event, inField || inDialog ? 'field' : focusedItem() ? 'item' : 'page', context);
   if (!command) return false;
