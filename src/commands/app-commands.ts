@@ -9,7 +9,7 @@ import { PERIOD, readPreference, setPreference, SHOW_HIDDEN } from '@/context/pr
 import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
 import { useLayout } from '@/hooks/use-layout';
 import { PERIODS } from '@/lib/time/periods';
-import { listOrder } from '@/lib/tracker-selection';
+import { trackersOnShow } from '@/lib/dashboard/cards';
 
 import { moveFocus } from './focus';
 import { PALETTE_KEY } from './key-labels';
@@ -134,7 +134,7 @@ const GO: Command[] = [
     menus: { go: 300 },
     inPalette: false,
     choices: ({ catalog }) =>
-      listOrder(catalog, readPreference(SHOW_HIDDEN)).map(({ id, name }) => ({
+      trackersOnShow(catalog, readPreference(SHOW_HIDDEN)).map(({ id, name }) => ({
         label: name,
         run: () => openTracker(id),
       })),

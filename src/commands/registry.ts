@@ -1,8 +1,14 @@
 import { APP_COMMANDS } from './app-commands';
+import { AUTOMATION_COMMANDS } from './automation-commands';
 import { CARD_COMMANDS } from './card-commands';
+import { CHECKIN_COMMANDS } from './checkin-commands';
 import { ENTRY_COMMANDS } from './entry-commands';
+import { EXPORT_COMMANDS } from './export-commands';
+import { IMPORT_COMMANDS } from './import-commands';
 import { INSTALL_COMMANDS } from './install-commands';
+import { SOURCE_COMMANDS } from './source-commands';
 import { SYNC_COMMANDS } from './sync-commands';
+import { THEME_COMMANDS } from './theme-commands';
 import { TRACKER_COMMANDS } from './tracker-commands';
 import type { Command } from './types';
 
@@ -14,4 +20,10 @@ export const COMMANDS: readonly Command[] = [
   ...CARD_COMMANDS,
   ...SYNC_COMMANDS,
   ...INSTALL_COMMANDS,
+  ...CHECKIN_COMMANDS,
+  ...AUTOMATION_COMMANDS,
+  ...SOURCE_COMMANDS,
+  ...IMPORT_COMMANDS,
+  ...EXPORT_COMMANDS,
+  ...THEME_COMMANDS,
 ];

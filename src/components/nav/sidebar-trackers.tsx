@@ -22,7 +22,7 @@ import type { Tracker } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { describeOverview } from '@/lib/overview';
 import { groupsOf, pinnedTrackers } from '@/lib/tracker-groups';
-import { listOrder } from '@/lib/tracker-selection';
+import { trackersOnShow } from '@/lib/dashboard/cards';
 import { joinParts } from '@/lib/units/format';
 
 import { usePlace } from './place';
@@ -97,7 +97,7 @@ function Group({
 export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   const t = useT();
   const catalog = useCatalog();
-  const trackers = listOrder(catalog, usePreference(SHOW_HIDDEN));
+  const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
   const pinned = pinnedTrackers(catalog).filter((tracker) => trackers.includes(tracker));
 
   if (folded) {
