@@ -24,10 +24,10 @@ const TABLE_ROWS = { card: 4, page: 12 };
 function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & { compact: boolean }): ReactNode {
   return (
     <Row wrap style={styles.figures}>
-      {figures.map(({ label, parts }, index) => (
+      {figures.map(({ label, parts }) => (
         <Column key={label} accessible>
           <Text variant="fine">{label}</Text>
-          <Figure parts={parts} variant={compact ? 'subheading' : index === 0 ? 'heading' : 'title'} />
+          <Figure parts={parts} variant={compact ? 'subheading' : 'title'} />
         </Column>
       ))}
     </Row>
@@ -36,7 +36,7 @@ function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & {
 
 /** Any chart model, as a plot or as a table, with its legend and small print. */
 export function ChartBody({ context, model, width, height, still, asTable, onToggleTable }: ChartBodyProps): ReactNode {
-  const { t, trackers, compact, view } = context;
+  const { trackers, compact, view } = context;
   const drawing = model.draw({ width, height });
   const name = chartName(context);
 
@@ -48,11 +48,7 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
   return (
     <Column gap={compact ? 'sm' : 'md'}>
       {model.figures && <Figures figures={model.figures} compact={compact} />}
-      {model.finding !== undefined && (
-        <Text variant="small" tone="supporting">
-          {model.finding}
-        </Text>
-      )}
+
       {asTable ? (
         <ChartTable
           key={name + view}
@@ -80,6 +76,7 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
           )}
         </View>
       )}
+      {model.finding !== undefined && <Text variant="label">{model.finding}</Text>}
       <ChartFooter
         notes={model.notes}
         legend={model.legend}
@@ -92,5 +89,5 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', columnGap: SPACE.xxl, rowGap: SPACE.sm },
+  figures: { columnGap: SPACE.xl, rowGap: SPACE.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
@@ -26,10 +26,12 @@ export function ChartFooter({ notes, legend = [], still, asTable, onToggleTable 
   const t = useT();
   return (
     <Row gap="sm">
-      <Column fill gap="xs">
+      <Row fill wrap style={styles.print}>
         {legend.length > 0 && !asTable && <Legend items={legend} />}
-        <Text variant="fine">{notes.join(' · ')}</Text>
-      </Column>
+        <Text variant="fine" style={styles.notes}>
+          {notes.join(' · ')}
+        </Text>
+      </Row>
       {!still && (
         <IconButton
           icon={asTable ? 'stats-chart-outline' : 'list-outline'}
@@ -42,4 +44,8 @@ export function ChartFooter({ notes, legend = [], still, asTable, onToggleTable 
   );
 }
 
-const styles = StyleSheet.create({ toggle: { margin: -SPACE.sm, marginLeft: 0 } });
+const styles = StyleSheet.create({
+  print: { columnGap: SPACE.lg, rowGap: SPACE.xs },
+  notes: { maxWidth: '100%' },
+  toggle: { margin: -SPACE.sm, marginLeft: 0 },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ShareButton } from '@/components/share/share-button';
 import { PeriodFigures } from '@/components/trackers/period-figures';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -103,12 +103,19 @@ function chartedTrackers({ type, tracker, versus, offered }: ChartChoice): Track
 
 function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }): ReactNode {
   const { today, weekStart } = useCalendar();
+  const { wide } = useLayout();
   const { type, view, tracker, period, shift } = choice;
   const hasFigures = type === 'trend' || type === 'distribution' || type === 'heatmap';
+  const figures = hasFigures && tracker && (
+    <PeriodFigures tracker={tracker} range={rangeOf(period, today, weekStart, shift)} />
+  );
+  // On a phone the figures would push the chart off the first screen.
   return (
     <>
-      {hasFigures && tracker && <PeriodFigures tracker={tracker} range={rangeOf(period, today, weekStart, shift)} />}
+      {wide && figures}
       <Chart type={type} view={view} trackers={chartedTrackers(choice)} period={period} shift={shift} height={height} />
+      {!wide && figures && <Divider />}
+      {!wide && figures}
     </>
   );
 }

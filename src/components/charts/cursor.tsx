@@ -97,7 +97,7 @@ export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: C
           <Highlight spot={spot} rule={drawing.rule} />
           <Readout
             text={text}
-            above={{ x: spot.x, y: drawing.rule ? Math.min(spot.y - 2, SPACE.xxl) : spot.y }}
+            above={{ x: spot.x, y: drawing.rule ? drawing.rule.top + SPACE.xs : spot.y }}
             plotWidth={width}
             onOpen={reading?.range && (() => onOpen(reading))}
           />

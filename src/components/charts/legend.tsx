@@ -6,21 +6,22 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import type { LegendItem } from '@/lib/charts/model';
-import { across, roundedBox } from '@/lib/charts/shapes';
+import { across, dot, roundedBox } from '@/lib/charts/shapes';
 
 import { Marks } from './marks';
 
 const SIDE = 12;
 const SQUARE = roundedBox({ x: 1, y: 1, width: SIDE - 2, height: SIDE - 2 }, 3);
+const DOT = dot({ x: SIDE / 2, y: SIDE / 2 }, SIDE / 3);
 const DASHES = across(1, SIDE, SIDE / 2);
 
 export function Legend({ items }: { items: readonly LegendItem[] }): ReactNode {
   return (
     <Row wrap style={styles.legend}>
-      {items.map(({ label, paint }, index) => (
+      {items.map(({ label, paint, round }, index) => (
         <Row key={index} gap="xs" style={styles.item}>
           <Svg width={SIDE} height={SIDE} aria-hidden style={styles.swatch}>
-            <Marks marks={[{ ...paint, d: paint.strokeDasharray ? DASHES : SQUARE }]} />
+            <Marks marks={[{ ...paint, d: paint.strokeDasharray ? DASHES : round ? DOT : SQUARE }]} />
           </Svg>
           <Text variant="fine" tone="supporting" numberOfLines={1} style={styles.label}>
             {label}
@@ -32,7 +33,7 @@ export function Legend({ items }: { items: readonly LegendItem[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.md, rowGap: SPACE.xs },
+  legend: { maxWidth: '100%', columnGap: SPACE.md, rowGap: SPACE.xs },
   item: { maxWidth: '100%' },
   swatch: { flexShrink: 0 },
   label: { flexShrink: 1 },

@@ -76,11 +76,9 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
       const lastWeeks = { from: rangeOf('week', calendar.today, calendar.weekStart, -51).from, to: calendar.today };
       return { form: 'heatmap', isCut: isLong, days: await loadEachDay(reader, tracker, isLong ? lastWeeks : range) };
     }
-    const from = rangeOf('year', range.from, 0).from;
-    const days = await loadEachDay(reader, tracker, { from, to: range.to });
-    const years = splitRange({ from, to: range.to }, 'year', 0).map((year) =>
-      days.slice(year.from - from, year.to - from + 1),
-    );
+    const [{ from }, { to }] = [range.from, range.to].map((day) => rangeOf('year', day, 0));
+    const days = await loadEachDay(reader, tracker, { from, to });
+    const years = splitRange({ from, to }, 'year', 0).map((year) => days.slice(year.from - from, year.to - from + 1));
     return {
       form: 'heatmap',
       isCut: false,

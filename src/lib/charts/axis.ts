@@ -25,7 +25,9 @@ export interface AxisRules {
   top?: number;
 }
 
-const TICK_COUNT = 4;
+const TICK_COUNT = 3;
+/** A tight axis still spans this share of its values, so that a wobble doesn't fill it. */
+const LEAST_SPAN = 0.02;
 const LEAST_TICK_PITCH = 18;
 const TICK_MARGIN = 8;
 
@@ -45,19 +47,29 @@ export function tickWriter(values: readonly number[], region: Region): (value: n
   return (value) => (value === 0 ? '0' : formatNumber(value / divisor, region, 'exact') + suffix);
 }
 
+/** Moves two ends apart until the span between them is at least this share of their size. */
+export function widened(low: number, high: number, share: number): [number, number] {
+  const slack = Math.max(0, Math.max(-low, high) * share - (high - low)) / 2;
+  return [low - slack, high + slack];
+}
+
 function reach(values: readonly number[], { mayBeTight, top }: AxisRules): [number, number] {
   const [low = 0, high = 0] = extent(values, withoutNoise);
   if (top !== undefined) return [0, Math.max(top, high)];
   // Equal values have no spread to look into, and values that come near zero gain little from hiding it.
   const isFarFromZero = high > low && (low > high / 2 || high < low / 2);
-  if (mayBeTight && isFarFromZero) return nice(low, high, TICK_COUNT);
+
+  if (mayBeTight && isFarFromZero) return nice(...widened(low, high, LEAST_SPAN), TICK_COUNT);
   return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
 }
 
 /** An axis that holds every value: nothing is clipped, however far out it lies. */
 export function valueAxis(values: readonly number[], rules: AxisRules, region: Region): Axis {
   const [low, high] = reach(values, rules);
-  const round = ticks(low, high, TICK_COUNT).filter((value) => !rules.whole || Number.isInteger(value));
+  const whole = rules.whole || values.every((value) => value === 0);
+  const round = ticks(low, high, rules.top ? TICK_COUNT + 1 : TICK_COUNT).filter(
+    (value) => !whole || Number.isInteger(value),
+  );
   const write = tickWriter(round, region);
   return { low: low + 0, high: high + 0, ticks: round.map((value) => ({ value, text: write(value) })) };
 }

@@ -3,13 +3,14 @@ import { sum } from 'd3-array';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { addTotals, measureOf, noTotals, type Bucket, type Totals } from '@/lib/stats/totals';
-import type { Day } from '@/lib/time/days';
+import { inRange, type Day } from '@/lib/time/days';
 import { capitalised } from '@/lib/time/format';
 
 import type { AxisRules } from './axis';
 import type { ChartContext, LegendItem } from './model';
 import { hasPicks, pickColor, pickName, rankedPicks } from './picks';
-import { partialPaint, type Series } from './series-marks';
+import type { Series } from './series-marks';
+import { partialPaint, solidPaint } from './shades';
 import type { Timeline } from './timeline';
 import { partialRemark } from './words';
 
@@ -44,8 +45,8 @@ export function categoriesOf({ t, theme }: ChartContext, tracker: Tracker, bucke
   }));
 }
 
-export const categoryLegend = (categories: readonly Category[]): LegendItem[] =>
-  categories.slice(0, MOST_IN_LEGEND).map(({ label, color }) => ({ label, paint: { fill: color } }));
+export const categoryLegend = ({ theme }: ChartContext, categories: readonly Category[]): LegendItem[] =>
+  categories.slice(0, MOST_IN_LEGEND).map(({ label, color }) => ({ label, paint: solidPaint(theme, color) }));
 
 export function axisRulesFor(tracker: Tracker): AxisRules {
   if (tracker.kind === 'rating') return { mayBeTight: false, whole: true, top: starsOf(tracker) };
@@ -61,13 +62,14 @@ export function bucketSeries(
   buckets: readonly Bucket[],
 ): Series {
   const isAverage = measureOf(tracker) === 'average';
+  // A short week makes a smaller total, but no smaller an average.
+  const isPartial = (bucket: Bucket): boolean =>
+    isAverage ? inRange(context.calendar.today, bucket) : partialRemark(context, span, bucket) !== undefined;
   return {
     shape: isAverage ? 'line' : 'bars',
     color: context.theme.accent(tracker.color).graphic,
     columns: buckets.map((bucket) =>
-      bucket.value === null
-        ? null
-        : { value: bucket.value, partial: partialRemark(context, span, bucket) !== undefined },
+      bucket.value === null ? null : { value: bucket.value, partial: isPartial(bucket) },
     ),
   };
 }
@@ -97,7 +99,13 @@ export function partialLegend(
   const drawn = ranges.filter((_, index) => series.some(({ columns }) => columns[index]?.partial));
   const remarks = new Set(drawn.map((range) => partialRemark(context, span, range)).reverse());
   if (remarks.size === 0) return [];
-  return [{ label: capitalised([...remarks].join(' / ')), paint: partialPaint(context.theme, color) }];
+  return [
+    {
+      label: capitalised([...remarks].join(' / ')),
+      paint: partialPaint(context.theme, color),
+      round: series.every(({ shape }) => shape !== 'bars'),
+    },
+  ];
 }
 
 /** How many buckets the cursor visits: those up to today's, or to the last with a value. */

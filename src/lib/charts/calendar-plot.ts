@@ -1,7 +1,7 @@
 import { greatest, range } from 'd3-array';
 
 import { groupBy } from '@/lib/collections';
-import { isoDate, type Day } from '@/lib/time/days';
+import { DAY, isoDate, type Day } from '@/lib/time/days';
 import { formatDay, formatWeekday } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 
@@ -23,8 +23,10 @@ interface Layout extends Pick<Drawing, 'height' | 'labels' | 'keySteps'> {
 }
 
 const MOST_DAYS_AS_PAGE = 42;
-const PAGE = { gap: 4, tallestRow: 72, roomForValue: 40 };
-const STRIP = { gutter: 16, widestPitch: 26, gap: 8 };
+const PAGE = { gap: 4, tallestRow: 72 };
+const VALUE_ROOM: Size = { width: 64, height: 38 };
+const STRIP = { gutter: 16, roomyPitch: 7.5, goodPitch: 10, widestPitch: 26, gap: 8 };
+const FOLDS = [1, 2, 3];
 
 /** Weeks as rows, like a wall calendar. */
 function pageLayout(
@@ -35,7 +37,7 @@ function pageLayout(
   const start = rangeOf('week', cells[0].day, calendar.weekStart).from;
   const rows = Math.floor((cells[cells.length - 1].day - start) / 7) + 1;
   const across = (width + PAGE.gap) / 7;
-  const down = Math.min((height - LABEL_ROW + PAGE.gap) / rows, PAGE.tallestRow);
+  const down = Math.min((height - LABEL_ROW + PAGE.gap) / rows, PAGE.tallestRow, across);
   const size = { width: across - PAGE.gap, height: down - PAGE.gap };
   const boxes = cells.map(({ day }) => ({
     ...size,
@@ -44,7 +46,9 @@ function pageLayout(
   }));
   const texts = cells.map((cell) => cell.text?.() ?? '');
   const showsValues =
-    size.height >= PAGE.roomForValue && texts.every((text) => textWidth(text, LABEL_SIZE.strong) < size.width - 12);
+    size.height >= VALUE_ROOM.height &&
+    size.width >= VALUE_ROOM.width &&
+    texts.every((text) => textWidth(text, LABEL_SIZE.strong) < size.width - 12);
 
   const weekdays = range(7).map((column): Label => ({
     text: formatWeekday(calendar.weekStart + column, 'weekdayShort', locale),
@@ -70,7 +74,7 @@ function pageLayout(
   };
 }
 
-/** Weeks as columns. One year folds into as many bands as give the largest cells, and several get a band each. */
+/** Weeks as columns. One year folds into bands where its cells would be tiny, and several get a band each. */
 function stripLayout(
   { calendar, locale, compact }: ChartContext,
   cells: readonly Cell[],
@@ -86,7 +90,7 @@ function stripLayout(
       ((height + STRIP.gap) / bands - LABEL_ROW - STRIP.gap) / 7,
       STRIP.widestPitch,
     );
-  const folds = greatest([1, 2, 3], pitchWith) ?? 1;
+  const folds = FOLDS.find((bands) => pitchWith(bands) >= STRIP.goodPitch) ?? greatest(FOLDS, pitchWith) ?? 1;
   const pitch = byYear ? (width - STRIP.gutter) / 54 : pitchWith(folds);
   const side = pitch - Math.max(1, Math.round(pitch / 7));
   const bands = groupBy(cells, ({ day }) =>
@@ -94,21 +98,22 @@ function stripLayout(
   );
   const bandHeight = LABEL_ROW + 7 * pitch + STRIP.gap;
 
+  const monthStride = pitch >= STRIP.roomyPitch ? 1 : 3;
   const labels: Label[] = [];
   const boxes = [...bands.values()].flatMap((band, place) => {
     const top = place * bandHeight + LABEL_ROW;
     const start = rangeOf('week', band[0].day, calendar.weekStart).from;
-    for (const row of pitch >= 7 ? [1, 3, 5] : []) {
+    for (const row of pitch >= STRIP.roomyPitch ? [1, 3, 5] : []) {
       const text = formatWeekday(calendar.weekStart + row, 'weekdayLetter', locale);
       labels.push({ text, x: 5.5, y: top + row * pitch + side / 2, anchor: 'middle' });
     }
-    let freeFrom = 0;
+
     return band.map(({ day }, index) => {
       const x = STRIP.gutter + Math.floor((day - start) / 7) * pitch;
-      if (dateOfMonth(day) === 1 && x >= freeFrom) {
+      if (dateOfMonth(day) === 1 && new Date(day * DAY).getUTCMonth() % monthStride === 0) {
         const namesYear = byYear && index === 0;
         const text = formatDay(day, namesYear ? 'year' : 'monthShort', locale);
-        freeFrom = x + textWidth(text, LABEL_SIZE.strong) + 2;
+
         if (x + textWidth(text) <= width)
           labels.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
       }

@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import type { Theme } from '@/lib/theme/palette';
 
 import { axisWidth, drawAxis, uprightScale, type Axis } from './axis';
-import { LABEL_ROW, shortened, tickLabels, type Tick } from './labels';
+import { LABEL_ROW, shortened, textWidth, tickLabels, type Tick } from './labels';
 import type { Box, Drawing, Paint, Size, Spot } from './model';
 import { seriesMarks, type Series } from './series-marks';
 import { across } from './shapes';
@@ -31,6 +31,7 @@ interface ColumnPlot {
 const HEADROOM = 8;
 const TITLE_ROW = 28;
 const WIDEST_BAR = 44;
+const MOST_WRITTEN = 12;
 
 export const goalPaint = (theme: Theme): Paint => ({ stroke: theme.supporting, strokeDasharray: '3 4' });
 
@@ -41,6 +42,14 @@ function goalLine(goals: readonly number[], plot: Box, y: (value: number) => num
   return starts
     .map((slot, place) => across(edge(slot), edge(starts[place + 1] ?? goals.length), y(goals[slot])))
     .join('');
+}
+
+function valueTexts({ columns, write }: Series, pitch: number): { slot: number; value: number; text: string }[] {
+  if (!write || columns.length > MOST_WRITTEN) return [];
+  const texts = columns.flatMap((column, slot) =>
+    column ? { slot, value: column.value, text: write(column.value) } : [],
+  );
+  return texts.every(({ text }) => textWidth(text) + 4 < pitch) ? texts : [];
 }
 
 /** Bars, lines or dots over evenly spaced slots. */
@@ -55,13 +64,19 @@ export function drawColumns(theme: Theme, layout: ColumnPlot, { width, height }:
 
   const marks = panels.flatMap(({ axis, series, title, goals }, place) => {
     const top = (place * bottom) / panels.length + (place > 0 ? HEADROOM : 0);
-    const plotTop = top + (title ? TITLE_ROW : HEADROOM);
+    const texts = valueTexts(series[0], pitch);
+    const plotTop = top + (title ? TITLE_ROW : texts.length > 0 ? LABEL_ROW : HEADROOM);
     const plotBottom = ((place + 1) * bottom) / panels.length - (place < panels.length - 1 ? HEADROOM : 0);
     const plot = { x: left, y: plotTop, width: width - left, height: plotBottom - plotTop };
     const y = uprightScale(axis, plot);
     const grid = drawAxis(theme, axis, plot);
     labels.push(...grid.labels);
     if (title) labels.push({ text: shortened(title, width), x: 0, y: top + HEADROOM, anchor: 'start', strong: true });
+
+    for (const { slot, value, text } of texts) {
+      const above = series[0].shape === 'bars' ? y(Math.max(value, 0)) - 12 : y(value) - 15;
+      labels.push({ text, x: middle(slot), y: above, anchor: 'middle', color: theme.supporting });
+    }
 
     const bars = series.filter(({ shape }) => shape === 'bars');
     const lane = touching ? pitch - 2 : Math.min((pitch * 0.7) / Math.max(bars.length, 1), WIDEST_BAR);

@@ -17,6 +17,7 @@ import {
   extremesOf,
   leftOutNotes,
   measureNote,
+  nameWithUnit,
   partialRemark,
 } from './words';
 
@@ -68,21 +69,22 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
     : series.map((one, side) => ({
         series: [one],
         axis: valueAxis(valuesIn(one), rules[side], locale),
-        title: trackers[side].name,
+        title: nameWithUnit(context, trackers[side]),
       }));
   const stops = stopsOf(calendar.today, pair);
 
   return {
     gist: trackers.map((tracker, side) => `${tracker.name}: ${extremesOf(context, tracker, pair[side])}`).join('. '),
     notes: [
-      ...(measures[0] === measures[1]
-        ? [measures[0]]
-        : measures.map((note, side) => `${trackers[side].name}: ${note}`)),
+      ...new Set(measures),
+      ...trackers.flatMap(({ name }, side) =>
+        valuesIn(series[side]).length === 0 ? t('charts.noneFor', { name }) : [],
+      ),
       ...panels.flatMap(({ axis }, side) => axisNotes(context, trackers[side], axis, !conversion)),
       ...leftOutNotes(context, pair.flat()),
     ],
     legend: [
-      ...series.map(({ color }, side) => ({ label: trackers[side].name, paint: { fill: color } })),
+      ...(conversion ? series.map(({ color }, side) => ({ label: trackers[side].name, paint: { fill: color } })) : []),
       ...partialLegend(context, timeline, series, theme.faint),
     ],
     columns: [t(`charts.spans.${span}`), first.name, second.name],

@@ -54,9 +54,9 @@ function asRows(context: ChartContext, shares: Share[]): Spread {
   }));
   const draw = ({ width, height }: Size): Drawing => {
     const room = compact ? height : MOST_ROWS * ROW_HEIGHT.least;
-    if (rows.length * ROW_HEIGHT.least <= room) return drawRows(context, rows, { x: 0, y: 0, width, height });
+    if (rows.length * ROW_HEIGHT.least <= room) return drawRows(context, rows, total, { x: 0, y: 0, width, height });
     const shown = rows.slice(0, Math.floor((room - LABEL_ROW) / ROW_HEIGHT.least));
-    const drawing = drawRows(context, shown, { x: 0, y: 0, width, height: height - LABEL_ROW });
+    const drawing = drawRows(context, shown, total, { x: 0, y: 0, width, height: height - LABEL_ROW });
     const text = t('charts.distribution.moreInTable', { count: rows.length - shown.length });
     drawing.labels.push({
       text,

@@ -7,7 +7,7 @@ import { categoriesOf, categoryLegend, stopsOf } from './bucket-series';
 import { drawCalendar, type Cell } from './calendar-plot';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
 import { hasPicks, pickColor, topPick } from './picks';
-import { shadesOf } from './shades';
+import { shadesOf, solidPaint } from './shades';
 import { bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface HeatmapData {
@@ -24,10 +24,10 @@ interface Colouring {
 function colouringOf(context: ChartContext, tracker: Tracker, days: readonly Bucket[]): Colouring {
   const { t, theme, locale } = context;
   if (hasPicks(tracker)) {
-    return {
-      legend: categoryLegend(categoriesOf(context, tracker, days)),
-      paintOf: ({ totals }) => ({ fill: pickColor(theme, tracker, topPick(totals) ?? tracker.color) }),
-    };
+    const colorOf = ({ totals }: Bucket): string => pickColor(theme, tracker, topPick(totals) ?? tracker.color);
+    const painted = new Set(days.filter(({ value }) => value !== null).map(colorOf));
+    const categories = categoriesOf(context, tracker, days).filter(({ color }) => painted.has(color));
+    return { legend: categoryLegend(context, categories), paintOf: (day) => solidPaint(theme, colorOf(day)) };
   }
   const isYesNo = tracker.kind === 'yesno';
   const values = days.flatMap(({ value }) => value ?? []);
@@ -71,7 +71,11 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
   return {
     gist: `${t('charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,
     notes: [
-      hasPicks(tracker) ? t('charts.heatmap.mostLogged') : measureNote(context, tracker, 'day'),
+      hasPicks(tracker)
+        ? t('charts.heatmap.mostLogged')
+        : tracker.kind === 'yesno'
+          ? t('charts.heatmap.answer')
+          : measureNote(context, tracker, 'day'),
       ...(isCut ? [t('charts.heatmap.lastYear')] : []),
       ...leftOutNotes(context, days),
     ],

@@ -97,6 +97,8 @@ export interface Reading {
 export interface LegendItem {
   label: string;
   paint: Paint;
+  /** Stands for a dot. */
+  round?: boolean;
 }
 
 /** All that a chart shows and says. One renderer draws, scrubs, speaks and tabulates any of them. */

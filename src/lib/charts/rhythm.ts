@@ -2,6 +2,7 @@ import { greatest, least, mean, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
+import { formatNumber } from '@/lib/numbers/format';
 import { aggregateOf, averageOf, measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import { HOUR, weekdayOf } from '@/lib/time/days';
 import { capitalised, formatTime, formatWeekday } from '@/lib/time/format';
@@ -35,6 +36,7 @@ function rhythmModel(context: ChartContext, { slots, ticks, rules, columns, note
     shape: measureOf(tracker) === 'average' ? 'dots' : 'bars',
     color: theme.accent(tracker.color).graphic,
     columns: slots.map(({ value, partial }) => (value === null ? null : { value, partial })),
+    write: (value) => formatNumber(value, locale, tracker.kind === 'yesno' ? 0 : 'rounded'),
   };
   const axis = valueAxis(valuesIn(series), rules, locale);
   const named = ({ label, values }: Slot): string => `${label}, ${values[0]}`;

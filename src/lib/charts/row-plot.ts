@@ -1,7 +1,6 @@
-import { max } from 'd3-array';
-
 import { LABEL_SIZE, shortened, textWidth } from './labels';
 import type { Box, ChartContext, Drawing, Label, Paint } from './model';
+import { solidPaint } from './shades';
 import { joinMarks, roundedBox } from './shapes';
 
 export interface BarRow {
@@ -15,20 +14,20 @@ export interface BarRow {
 export const ROW_HEIGHT = { least: 34, most: 48 } as const;
 const TEXT_ROW = 21;
 
-/** Bars from zero that lie under their names, so that a long name has the whole width. */
-export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], area: Box): Drawing {
+/** Bars from zero that lie under their names, so that a long name has room. A full track is `whole`. */
+export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], whole: number, area: Box): Drawing {
   const pitch = Math.max(ROW_HEIGHT.least, Math.min(area.height / rows.length, ROW_HEIGHT.most));
   const thickness = Math.round(pitch * 0.4) - 6;
-  const largest = max(rows, ({ value }) => value) || 1;
+
   const tracks = rows.map((_, index) => ({ ...area, y: area.y + index * pitch + TEXT_ROW, height: thickness }));
-  const lengthOf = ({ value }: BarRow): number => value && Math.max(2, (value / largest) * area.width);
+  const lengthOf = ({ value }: BarRow): number => value && Math.max(2, (value / whole) * area.width);
 
   return {
     height: area.y + rows.length * pitch,
     marks: joinMarks([
       ...tracks.map((track): [Paint, string] => [{ fill: theme.inset }, roundedBox(track, 4)]),
       ...rows.map((row, index): [Paint, string] => [
-        { fill: row.color },
+        solidPaint(theme, row.color),
         row.value ? roundedBox({ ...tracks[index], width: lengthOf(row) }, 4) : '',
       ]),
     ]),

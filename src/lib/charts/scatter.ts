@@ -43,7 +43,7 @@ function drawScatter(
   const color = theme.accent(trackers[0].color).graphic;
   const left = axisWidth([axes[1]]);
   const bottom = height - 2 * LABEL_ROW;
-  const plot = { x: left, y: TITLE_ROW, width: width - left, height: bottom - TITLE_ROW };
+  const plot = { x: left, y: TITLE_ROW, width: width - left, height: bottom - TITLE_ROW - DOT_RADIUS.single };
   const x = scaleLinear([axes[0].low, axes[0].high], [left + DOT_RADIUS.most, width - DOT_RADIUS.most]);
   const y = uprightScale(axes[1], plot);
   const points = values[0].map((value, index) => ({ x: x(value), y: y(values[1][index]) }));

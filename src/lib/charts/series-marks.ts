@@ -1,6 +1,7 @@
-import { mix, type Theme } from '@/lib/theme/palette';
+import type { Theme } from '@/lib/theme/palette';
 
 import type { Mark, Paint } from './model';
+import { fadedPaint, partialPaint, solidPaint } from './shades';
 import { bar, brokenLine, dot, joinMarks } from './shapes';
 
 export interface Column {
@@ -18,6 +19,8 @@ export interface Series {
   color: string;
   /** Null is a gap. */
   columns: (Column | null)[];
+  /** Writes each value beside its mark, where they all have room. */
+  write?(value: number): string;
 }
 
 export interface Placement {
@@ -29,26 +32,19 @@ export interface Placement {
 
 const LEAST_DOT_PITCH = 7;
 
-export const fadedPaint = (theme: Theme, color: string): Paint => ({ fill: mix(theme.card, color, 0.5) });
-
-export const partialPaint = (theme: Theme, color: string): Paint => ({
-  fill: mix(theme.card, color, 0.16),
-  stroke: color,
-  strokeWidth: 1.25,
-});
-
 function barMarks(theme: Theme, { color, columns }: Series, { x, y, barWidth }: Placement): Mark[] {
   const radius = Math.min(barWidth / 3, 5);
   return joinMarks(
     columns.flatMap((column, index) => {
       if (!column) return [];
       const { value, faded, partial, segments = [{ value, color }] } = column;
+      const paint = partial ? partialPaint : faded ? fadedPaint : solidPaint;
       let base = 0;
       return segments.map((segment, place): [Paint, string] => {
         const [from, to] = [y(base), y((base += segment.value))];
-        const solid = faded ? fadedPaint(theme, segment.color) : { fill: segment.color };
+
         return [
-          partial ? partialPaint(theme, segment.color) : solid,
+          paint(theme, segment.color),
           bar(
             x(index),
             partial ? Math.max(1, barWidth - 1) : barWidth,
@@ -64,13 +60,16 @@ function barMarks(theme: Theme, { color, columns }: Series, { x, y, barWidth }: 
 
 function pointMarks(theme: Theme, { shape, color, columns }: Series, { x, y, pitch }: Placement): Mark[] {
   const points = columns.map((column, index) => column && { x: x(index), y: y(column.value) });
-  const radius = shape === 'dots' ? Math.min(6.5, pitch / 2) : pitch < 2 * LEAST_DOT_PITCH ? 3.25 : 4;
+  const isCrowded = pitch < 2 * LEAST_DOT_PITCH;
+  const radius = shape === 'dots' ? Math.min(7, pitch / 2) : isCrowded ? 3.5 : 4.25;
   const dots = points.flatMap((point, index): [Paint, string][] => {
     if (!point) return [];
     if (columns[index]?.partial)
       return [[{ ...partialPaint(theme, color), strokeWidth: 1.75 }, dot(point, radius - 0.5)]];
     const isOnLine = shape === 'line' && (points[index - 1] || points[index + 1]);
     if (isOnLine && pitch < LEAST_DOT_PITCH) return [];
+    // Rings round crowded dots would make the line look dashed.
+    if (isCrowded) return [[{ fill: color }, dot(point, radius - 1)]];
     return [[{ fill: color, stroke: theme.card, strokeWidth: 1.5 }, dot(point, radius)]];
   });
   return joinMarks([[{ stroke: color, strokeWidth: 2.25 }, shape === 'line' ? brokenLine(points) : ''], ...dots]);

@@ -7,6 +7,8 @@ import { groupBy } from '@/lib/collections';
 import { withoutNoise } from '@/lib/precision';
 import { mix, type Theme } from '@/lib/theme/palette';
 
+import type { Paint } from './model';
+
 /** The values from `low` to `high` share one colour. */
 export interface Shade {
   low: number;
@@ -15,15 +17,28 @@ export interface Shade {
 }
 
 const LEAST_HUE_GAP = 45;
-const PALEST = 0.3;
+const LEAST_CONTRAST = 1.3;
+const PALEST = 0.28;
 const INK = '#000000';
 
 /** `wanted`, unless its hue is too near that of `color` to tell them apart. */
 export function colorApartFrom(color: string, wanted = color): string {
-  const isApart = (other: string): boolean =>
-    180 - Math.abs(Math.abs(colord(color).hue() - colord(other).hue()) - 180) >= LEAST_HUE_GAP;
-  return [wanted, NAMED_COLORS.orange].find(isApart) ?? NAMED_COLORS.blue;
+  const gapTo = (other: string): number => 180 - Math.abs(Math.abs(colord(color).hue() - colord(other).hue()) - 180);
+  if (gapTo(wanted) >= LEAST_HUE_GAP) return wanted;
+  return gapTo(NAMED_COLORS.orange) > gapTo(NAMED_COLORS.blue) ? NAMED_COLORS.orange : NAMED_COLORS.blue;
 }
+
+/** A logged colour can be the card's own, and then needs an edge to be seen. */
+export const solidPaint = (theme: Theme, fill: string): Paint =>
+  colord(fill).contrast(theme.card) < LEAST_CONTRAST ? { fill, stroke: theme.fieldLine, strokeWidth: 1 } : { fill };
+
+export const fadedPaint = (theme: Theme, color: string): Paint => ({ fill: mix(theme.card, color, 0.5) });
+
+export const partialPaint = (theme: Theme, color: string): Paint => ({
+  fill: mix(theme.card, color, 0.16),
+  stroke: color,
+  strokeWidth: 1.25,
+});
 
 export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >= 4.5 ? ON_FILL : INK);
 
@@ -37,7 +52,7 @@ function ramp(theme: Theme, color: string, values: readonly number[], steps: num
     high: Math.max(group[0], group[group.length - 1]),
     fill: mix(
       theme.card,
-      theme.accent(color).graphic,
+      theme.accent(color)[theme.dark ? 'graphic' : 'fill'],
       groups.length > 1 ? PALEST + ((1 - PALEST) * index) / (groups.length - 1) : 1,
     ),
   }));

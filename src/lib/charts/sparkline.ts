@@ -6,8 +6,10 @@ import { starsOf } from '@/lib/catalog/values';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
 import type { Theme } from '@/lib/theme/palette';
 
+import { widened } from './axis';
 import type { Mark, Paint, Size } from './model';
 import { hasPicks, pickColor, topPick } from './picks';
+import { solidPaint } from './shades';
 import { across, bar, brokenLine, dot, joinMarks } from './shapes';
 
 const SMALLEST_DOT_PITCH = 8;
@@ -26,7 +28,7 @@ function dots(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], { widt
       if (value === 0) return [{ stroke: theme.fieldLine, strokeWidth: 1.25 }, dot(middle, radius - 0.6)];
       const pick = topPick(totals);
       const fill = pick ? pickColor(theme, tracker, pick) : theme.accent(tracker.color).graphic;
-      return [{ fill }, dot(middle, radius)];
+      return [solidPaint(theme, fill), dot(middle, radius)];
     }),
   );
 }
@@ -51,8 +53,7 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
     ];
   }
 
-  const slack = Math.max(0, Math.max(-low, high) * LEAST_SPAN - (high - low)) / 2;
-  const domain = tracker.kind === 'rating' ? [1, Math.max(high, starsOf(tracker))] : [low - slack, high + slack];
+  const domain = tracker.kind === 'rating' ? [1, Math.max(high, starsOf(tracker))] : widened(low, high, LEAST_SPAN);
   const x = scaleLinear([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
   const y = scaleLinear(domain, [height - LINE_MARGIN, LINE_MARGIN]);
   const points = buckets.map(({ value }, index) => (value === null ? null : { x: x(index), y: y(value) }));

@@ -8,7 +8,7 @@ import { splitRange } from '@/lib/time/periods';
 import { LABEL_ROW, tickLabels } from './labels';
 import type { Box, ChartContext, ChartModel, Drawing, Paint, Position, Size } from './model';
 import { drawRows, ROW_HEIGHT } from './row-plot';
-import { fadedPaint } from './series-marks';
+import { fadedPaint } from './shades';
 import { brokenLine, dot, joinMarks, roundedBox } from './shapes';
 import { daysIn, timeTicks } from './timeline';
 import { daysName } from './words';
@@ -82,6 +82,7 @@ function drawRuns(context: ChartContext, data: StreakData, runs: readonly Run[],
       text: t(`charts.streak.length.${data.streak.span}`, { count: run.length }),
       color,
     })),
+    data.streak.best,
     { x: 0, y: top, width, height: height - top },
   );
   return {

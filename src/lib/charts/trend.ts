@@ -1,6 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
 import { describeGoal } from '@/lib/describe-tracker';
+import { formatNumber } from '@/lib/numbers/format';
 import type { Goal } from '@/lib/records';
 import { goalOf, meetsGoal } from '@/lib/stats/goals';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
@@ -19,6 +20,7 @@ import {
 } from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
 import type { ChartContext, ChartModel, LegendItem } from './model';
+import { hasPicks } from './picks';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
 import {
   axisNotes,
@@ -81,14 +83,15 @@ export function trendModel(context: ChartContext, { timeline, buckets, compared 
   const goalText = goal && t('charts.goal.line', { goal: describeGoal(context, tracker) ?? '' });
   const met = goal?.per === span ? buckets.map(({ value }) => meetsGoal(goal, value)) : undefined;
 
-  const categories = categoriesOf(context, tracker, buckets);
+  const categories = hasPicks(tracker) ? categoriesOf(context, tracker, buckets) : [];
   const series = stacked(bucketSeries(context, tracker, timeline, buckets), buckets, categories);
   const showsMet = met !== undefined && series.shape === 'bars' && categories.length === 0;
   if (showsMet) series.columns = series.columns.map((column, index) => column && { ...column, faded: !met[index] });
+  if (series.shape === 'bars' && !goals) series.write = (value) => formatNumber(value, locale, 'rounded');
   const axis = valueAxis([...valuesIn(series), ...(goals ?? [])], axisRulesFor(tracker), locale);
   const stops = stopsOf(calendar.today, [buckets]);
 
-  const legend: LegendItem[] = categoryLegend(categories);
+  const legend: LegendItem[] = categoryLegend(context, categories);
   if (goalText && goals) legend.push({ label: capitalised(goalText), paint: goalPaint(theme) });
   if (showsMet) legend.push({ label: t('charts.goal.met'), paint: { fill: series.color } });
 

@@ -62,10 +62,10 @@ export const entriesOf = ({ from, to, value, totals }: Bucket): DayRange | undef
 export const percentOf = ({ catalog, locale }: ChartContext, share: number): string =>
   formatAmount(share * 100, catalog.units.get('percent'), locale, share < 0.01 || share > 0.99 ? 'rounded' : 0);
 
-/** "Daily average in kg". */
+/** "Daily average in hours". */
 export function withUnit({ t, catalog, locale }: ChartContext, tracker: Tracker, measure: string): string {
   const unit = catalog.units.get(tracker.unitId);
-  return unit ? t('charts.inUnit', { measure, unit: unitLabel(unit, locale) }) : measure;
+  return unit ? t('charts.inUnit', { measure, unit: unit.names[locale.language].plural }) : measure;
 }
 
 /** "Weight (kg)". */
@@ -74,14 +74,14 @@ export function nameWithUnit({ catalog, locale }: ChartContext, tracker: Tracker
   return unit ? `${tracker.name} (${unitLabel(unit, locale)})` : tracker.name;
 }
 
-/** "Cups a day" or "Weekly average in kg". */
+/** "Cups a day" or "Weekly average in hours". */
 export function measureNote(context: ChartContext, tracker: Tracker, span: BucketSpan): string {
   const { t, catalog, locale } = context;
   const measure = measureOf(tracker);
   if (tracker.kind === 'calculated') return withUnit(context, tracker, t(`charts.result.${span}`));
   if (measure === 'average') return withUnit(context, tracker, t(`charts.average.${span}`));
   const counted = t(
-    tracker.kind === 'yesno' ? 'charts.answers' : measure === 'count' ? 'charts.entries' : 'charts.total',
+    tracker.kind === 'yesno' ? 'charts.yeses' : measure === 'count' ? 'charts.entries' : 'charts.total',
   );
   const what = catalog.units.get(tracker.unitId)?.names[locale.language].plural ?? counted;
   return t(`charts.per.${span}`, { what: capitalised(what) });

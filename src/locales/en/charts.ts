@@ -61,7 +61,8 @@ export default {
   result: { day: 'Daily result', week: 'Weekly result', month: 'Monthly result', year: 'Yearly result' },
   inUnit: '{{measure}} in {{unit}}',
   total: 'Total',
-  answers: 'Answers',
+  yeses: 'Yeses',
+  noneFor: 'no entries for {{name}}',
   entries: 'Entries',
   days: 'Days',
   noEntry: 'No entry',
@@ -132,6 +133,7 @@ export default {
   heatmap: {
     loggedOn_one: 'Logged on {{logged, figure}} of {{count, figure}} day',
     loggedOn_other: 'Logged on {{logged, figure}} of {{count, figure}} days',
+    answer: 'Each day’s answer',
     mostLogged: 'What was logged most each day',
     lastYear: 'last 52 weeks',
   },

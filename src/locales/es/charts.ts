@@ -72,7 +72,8 @@ export default {
   result: { day: 'Resultado diario', week: 'Resultado semanal', month: 'Resultado mensual', year: 'Resultado anual' },
   inUnit: '{{measure}} en {{unit}}',
   total: 'Total',
-  answers: 'Respuestas',
+  yeses: 'Síes',
+  noneFor: 'sin entradas de {{name}}',
   entries: 'Entradas',
   days: 'Días',
   noEntry: 'Sin entradas',
@@ -143,6 +144,7 @@ export default {
   heatmap: {
     loggedOn_one: 'Anotado {{logged, figure}} de {{count, figure}} día',
     loggedOn_other: 'Anotado {{logged, figure}} de {{count, figure}} días',
+    answer: 'La respuesta de cada día',
     mostLogged: 'Lo más anotado de cada día',
     lastYear: 'últimas 52 semanas',
   },
