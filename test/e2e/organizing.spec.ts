@@ -18,6 +18,20 @@ async function expectAbove(page, upper, lower) {
   await expect.poll(async () => (await topOf(lower)) - (await topOf(upper))).toBeGreaterThan(50);
 }
 
+/** How many animation frames the app asks for while a few go by. */
+const framesAsked = (page) =>
+  page.evaluate(async () => {
+    const ask = window.requestAnimationFrame;
+    let asked = 0;
+    window.requestAnimationFrame = (callback) => {
+      asked++;
+      return ask(callback);
+    };
+    for (let frame = 0; frame < 4; frame++) await new Promise((resolve) => ask(resolve));
+    window.requestAnimationFrame = ask;
+    return asked;
+  });
+
 async function runFromMore(page, command) {
   await button(page, 'More').click();
   await chooseFromMenu(page, command);
@@ -97,6 +111,7 @@ test('the list beside the detail keeps its focus, order and selection @desktop',
   await page.keyboard.press('Alt+ArrowUp');
   await expectAbove(page, 'Sleep', 'Weight');
   await expect(trackerRow(page, 'Sleep')).toBeFocused();
+  await expect.poll(() => framesAsked(page)).toBe(0);
   const sleepId = new URL(page.url()).searchParams.get('id');
 
   const { x, y } = await centreOf(trackerRow(page, 'Mood'));

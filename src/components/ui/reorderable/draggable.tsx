@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type DragMoveParams } from 'react-native-sortables';
@@ -52,10 +52,12 @@ export function Draggable<Item extends { id: string }>({
   const { dense } = useLayout();
   const { haptics } = useServices();
   const scrollable = useAnimatedRef<ScrollView>();
+  const [dragging, setDragging] = useState(false);
   const drag = useRef<{ start?: DragMoveParams['touchData']; moved?: boolean }>({});
 
   const onDragStart = (): void => {
     drag.current = {};
+    setDragging(true);
     haptics('tick');
     if (!dense) onTakeOver?.();
   };
@@ -68,6 +70,7 @@ export function Draggable<Item extends { id: string }>({
   };
 
   const onDragEnd = ({ fromIndex, toIndex }: { fromIndex: number; toIndex: number }): void => {
+    setDragging(false);
     const item = items[fromIndex];
     if (!item) return;
     const ids = items.map(({ id }) => id);
@@ -79,6 +82,8 @@ export function Draggable<Item extends { id: string }>({
     ...LIFTED,
     ...(dense ? BY_MOUSE : BY_FINGER),
     scrollableRef: scrollRef && scrollable,
+    // While this is on, the library asks for every frame.
+    autoScrollEnabled: dragging,
     sortEnabled: !disabled,
     onDragStart,
     onDragMove,
