@@ -66,6 +66,8 @@ export function Reorderable<Item extends { id: string }>({ renderItem, ...props 
         setPressed(!draggable);
       }}
       onKeyDownCapture={() => setTakenOver(false)}
+      // The click that ends a hold would land on the menu that has just opened under the finger.
+      onTouchEndCapture={(event) => takenOver.current && event.cancelable && event.preventDefault()}
       onClickCapture={swallowAfterDrag}
       onContextMenuCapture={swallowAfterDrag}
     >
