@@ -1,5 +1,5 @@
 import { openWithSampleData } from './support/dev-panel';
-import { runInPalette } from './support/palette';
+import { paletteBox, runInPalette } from './support/palette';
 import { button, expect, expectAccessible, field, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 
@@ -13,14 +13,11 @@ async function press(page, ...keys) {
 
 async function openThreeWeights(page) {
   await page.goto('/trackers');
-  for (const line of [
-    'Luggage lb',
-    'Weight kg',
-    'weight 70 yesterday 7am',
-    'weight 74 yesterday 8am =1+1',
-    'weight 72',
-  ])
-    await runInPalette(page, line);
+  for (const [name, unit] of Object.entries({ Luggage: 'lb', Weight: 'kg' })) {
+    await runInPalette(page, `${name} ${unit}`);
+    await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+  }
+  for (const entry of ['70 yesterday 7am', '74 yesterday 8am =1+1', '72']) await runInPalette(page, `weight ${entry}`);
   await page.getByRole('radio', { name: 'All' }).click();
   await expect(rows(page)).toHaveText([/72 kg/, /74 kg/, /70 kg/]);
 }
@@ -100,7 +97,9 @@ test('a long table jumps anywhere, draws a few rows, and holds still when an ent
   expect(await rows(page).count()).toBeLessThan(50);
 
   const place = await selected.boundingBox();
-  await runInPalette(page, 'water 2');
+  await press(page, 'ControlOrMeta+k');
+  await paletteBox(page).fill('water 2');
+  await press(page, 'Enter');
   await expect(selected).toHaveAttribute('aria-rowindex', `${count - 1}`);
   expect(await selected.boundingBox()).toEqual(place);
   await expect(grid(page)).toBeFocused();
