@@ -1,6 +1,6 @@
+const { classic: TINT } = require('./assets/icon-variants.json');
 const { version } = require('./package.json');
 
-const TINT = '#2563eb';
 const ID = 'app.notchbook';
 
 const features = [
@@ -23,7 +23,7 @@ module.exports = {
   slug: 'Notchbook',
   scheme: 'notchbook',
   version,
-  icon: './assets/icons/icon.png',
+  icon: './assets/icons/classic.png',
   userInterfaceStyle: 'automatic',
   locales: { en: { ios: usageIn('en') }, es: { ios: usageIn('es') } },
   ios: {

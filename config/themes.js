@@ -1,2 +1,11 @@
+const { classic: _, ...alternates } = require('../assets/icon-variants.json');
+
+const mark = './assets/icons/adaptive.png';
+const icons = Object.entries(alternates).map(([name, backgroundColor]) => ({
+  name,
+  ios: `./assets/icons/${name}.png`,
+  android: { backgroundColor, foregroundImage: mark, monochromeImage: mark },
+}));
+
 /** @type {import('./types').FeatureConfig} */
-module.exports = {};
+module.exports = { plugins: ['./plugins/with-launcher-aliases', ['expo-alternate-app-icons', icons]] };

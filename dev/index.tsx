@@ -20,6 +20,8 @@ const services: Services = {
   ...automationsStandIns,
   ...sourcesStandIns,
   billing,
+  // The other icons are files of the release's public folder.
+  ...(deviceServices.installation && { appIcon: { show: async () => undefined } }),
   database: withDiskFaults(deviceServices.database),
   // A service worker would go on serving old code after each edit.
   installation: deviceServices.installation && { ...deviceServices.installation, start: () => undefined },

@@ -14,7 +14,7 @@
       content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; font-src 'self' data:; media-src blob:; connect-src 'self' http: https: blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'"
     />
     <title>Notchbook</title>
-    <link rel="icon" href="/icons/favicon.png" />
+    <link rel="icon" href="/icons/classic/favicon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html {
@@ -33,6 +33,7 @@
         display: flex;
       }
     </style>
+    <script src="/last-backdrop.js"></script>
   </head>
   <body>
     <div id="root"></div>

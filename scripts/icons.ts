@@ -2,8 +2,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 
-import { DEFAULT_TINT } from '@/constants/tokens';
-import { mix } from '@/lib/theme/palette';
+import ICON_COLORS from '@/assets/icon-variants.json';
+import { mix } from '@/lib/theme/contrast';
 
 // Draws every icon, the splash and the favicon from assets/mark.svg.
 
@@ -33,12 +33,14 @@ function draw(path: string, { size, tint, rounded, scale = 1 }: Drawing): void {
   );
 }
 
-const tint = DEFAULT_TINT;
-draw('assets/icons/icon.png', { size: 1024, tint });
 draw('assets/icons/adaptive.png', { size: 1024, scale: 0.68 });
 draw('assets/icons/splash.png', { size: 640 });
 draw('assets/icons/mark.png', { size: 256 });
-draw('public/icons/favicon.png', { size: 64, tint, rounded: true, scale: 1.1 });
-draw('public/icons/192.png', { size: 192, tint, rounded: true });
-draw('public/icons/512.png', { size: 512, tint, rounded: true });
-draw('public/icons/maskable.png', { size: 512, tint, scale: 0.85 });
+
+for (const [variant, tint] of Object.entries(ICON_COLORS)) {
+  draw(`assets/icons/${variant}.png`, { size: 1024, tint });
+  draw(`public/icons/${variant}/favicon.png`, { size: 64, tint, rounded: true, scale: 1.1 });
+  draw(`public/icons/${variant}/192.png`, { size: 192, tint, rounded: true });
+  draw(`public/icons/${variant}/512.png`, { size: 512, tint, rounded: true });
+  draw(`public/icons/${variant}/maskable.png`, { size: 512, tint, scale: 0.85 });
+}

@@ -1,4 +1,3 @@
-export const DEFAULT_TINT = '#2563eb';
 export const ON_FILL = '#ffffff';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;

@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { placeToResume } from '@/components/nav/place';
-import { Backdrop } from '@/components/theme/backdrop';
 import { ThemeProvider } from '@/components/theme/theme-provider';
 import { loadIcons } from '@/components/ui/icon';
 import { InputRoot } from '@/components/ui/keyboard';
@@ -38,21 +37,21 @@ export function Root({ services, children }: { services: Services; children?: Re
     if (started) hide();
   }, [started]);
 
+  // Until then the splash shows, or in the browser the last backdrop, so no other theme ever flashes.
+  if (!started) return null;
   return (
     <ServicesContext value={services}>
-      <AppContext value={started instanceof Problem ? null : (started ?? null)}>
+      <AppContext value={started instanceof Problem ? null : started}>
         <ThemeProvider>
           <InputRoot>
             <SafeAreaProvider>
               {started instanceof Problem ? (
                 <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
-              ) : started ? (
+              ) : (
                 <>
                   <ExpoRoot context={routes} location={placeToResume()} />
                   {children}
                 </>
-              ) : (
-                <Backdrop />
               )}
             </SafeAreaProvider>
           </InputRoot>

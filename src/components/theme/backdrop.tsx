@@ -3,10 +3,17 @@ import { View, type ViewProps } from 'react-native';
 
 import { themedStyles } from '@/hooks/use-theme';
 
+import { PageTexture } from './texture';
+
 /** The ground of a page. */
-export function Backdrop({ style, ...props }: ViewProps): ReactNode {
+export function Backdrop({ style, children, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
-  return <View {...props} style={[styles.backdrop, style]} />;
+  return (
+    <View {...props} style={[styles.backdrop, style]}>
+      <PageTexture />
+      {children}
+    </View>
+  );
 }
 
 const useStyles = themedStyles((theme) => ({ backdrop: { flex: 1, backgroundColor: theme.page } }));

@@ -1,19 +1,39 @@
-import { useMemo, type ReactNode } from 'react';
+import { use, useEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { DEFAULT_TINT } from '@/constants/tokens';
+import { AppContext, useServices } from '@/context/app';
 import { ThemeContext } from '@/context/theme';
+import { currentLook, DEFAULT_LOOK, iconOf, type Look } from '@/lib/theme/looks';
 import { buildTheme } from '@/lib/theme/palette';
 
 import { SystemChrome } from './system-chrome';
 
+/** Draws its children in a look, which need not be the one in use. */
+export function InLook({ look, children }: { look: Look; children: ReactNode }): ReactNode {
+  const system = useColorScheme();
+  const dark = (look.mode === 'system' ? system : look.mode) === 'dark';
+  const theme = useMemo(() => buildTheme(look, dark), [look, dark]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+const neverChanges = (): (() => void) => () => undefined;
+
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const dark = useColorScheme() === 'dark';
-  const theme = useMemo(() => buildTheme(DEFAULT_TINT, dark), [dark]);
+  const { appIcon } = useServices();
+  // There is none on the screen that says the database won't open.
+  const store = use(AppContext)?.store;
+  const look = useSyncExternalStore(store?.subscribe ?? neverChanges, () =>
+    store ? currentLook(store.catalog) : DEFAULT_LOOK,
+  );
+  const icon = store && iconOf(look);
+
+  // A phone refuses while the app is in the background, and the next start tries again.
+  useEffect(() => void (icon && appIcon.show(icon).catch(() => undefined)), [appIcon, icon]);
+
   return (
-    <ThemeContext value={theme}>
+    <InLook look={look}>
       <SystemChrome />
       {children}
-    </ThemeContext>
+    </InLook>
   );
 }

@@ -5,14 +5,14 @@ import mark from '@/assets/icons/mark.png';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Four rising notches struck through, white on the tint. */
-export function Mark({ size }: { size: number }): ReactNode {
+export function Mark({ size, color }: { size: number; color?: string }): ReactNode {
   const theme = useTheme();
   return (
     <Image
       source={mark}
       alt=""
       aria-hidden
-      style={{ width: size, height: size, borderRadius: size * 0.26, backgroundColor: theme.tint.fill }}
+      style={{ width: size, height: size, borderRadius: size * 0.26, backgroundColor: color ?? theme.tint.fill }}
     />
   );
 }

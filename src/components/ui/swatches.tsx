@@ -7,6 +7,7 @@ import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
+import { mix } from '@/lib/theme/contrast';
 
 import { Icon } from './icon';
 import { RadioGroup, radioProps, type Choice } from './radio-group';
@@ -44,7 +45,9 @@ export function Swatches({ label, choices, value, onChange, size }: SwatchesProp
             index === chosen && { borderColor: theme.accent(color.value).graphic },
           ]}
         >
-          <View style={[styles.disc, { backgroundColor: color.value, borderColor: theme.hover }]}>
+          <View
+            style={[styles.disc, { backgroundColor: color.value, borderColor: mix(color.value, theme.text, 0.16) }]}
+          >
             {index === chosen && (
               <Icon name="checkmark" size={18} color={colord(color.value).brightness() > 0.6 ? 'black' : 'white'} />
             )}

@@ -1,1 +1,5 @@
-export type AppIcon = object;
+import type { IconVariant } from '@/lib/theme/looks';
+
+export interface AppIcon {
+  show(variant: IconVariant): Promise<void>;
+}

@@ -1,0 +1,1 @@
+document.documentElement.style.background = localStorage.getItem('notchbook.backdrop') ?? '';

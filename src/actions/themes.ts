@@ -1,0 +1,26 @@
+import type { Transaction } from '@/db/transaction';
+import { living, type Catalog } from '@/lib/catalog';
+import { cleanName, nameProblem } from '@/lib/names';
+import { refuseInvalid } from '@/lib/problem';
+import type { Stored } from '@/lib/records';
+import { CURRENT_THEME_ID, currentLook, lookOf, type Look } from '@/lib/theme/looks';
+
+export const savedPresets = ({ records }: Catalog): Stored<'theme'>[] =>
+  living(records, 'theme').filter(({ id }) => id !== CURRENT_THEME_ID);
+
+export async function changeLook(tx: Transaction, change: Partial<Look>): Promise<void> {
+  await tx.put('theme', CURRENT_THEME_ID, { name: '', ...lookOf({ ...currentLook(tx.catalog), ...change }) });
+}
+
+/** Renames the preset with this id, or with no id saves the look in use as a new one. */
+export async function namePreset(tx: Transaction, typed: string, id?: string): Promise<void> {
+  const others = savedPresets(tx.catalog).filter((preset) => preset.id !== id);
+  refuseInvalid({
+    name: nameProblem(
+      typed,
+      others.map(({ name }) => name),
+    ),
+  });
+  const name = cleanName(typed);
+  await (id ? tx.update('theme', id, { name }) : tx.create('theme', { name, ...lookOf(currentLook(tx.catalog)) }));
+}

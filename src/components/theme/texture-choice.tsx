@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { useApp } from '@/context/app';
+import { applyLook } from '@/context/change-look';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import { TEXTURES } from '@/lib/theme/looks';
+
+import { Gallery } from './gallery';
+import { TexturePattern, TexturePicture } from './texture';
+
+// Stronger than on a page, so that a small sample can be made out.
+const SAMPLE_OPACITY = 0.28;
+
+export function TextureChoice(): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const { texture, mediaHash } = useTheme().look;
+  const choices = [
+    { value: null, label: t('themes.textures.none'), picture: null },
+    ...TEXTURES.map((value) => ({
+      value,
+      label: t(`themes.textures.${value}`),
+      picture: <TexturePattern texture={value} opacity={SAMPLE_OPACITY} />,
+    })),
+    ...(mediaHash
+      ? [
+          {
+            value: mediaHash,
+            label: t('themes.textures.picture'),
+            picture: <TexturePicture hash={mediaHash} opacity={1} />,
+          },
+        ]
+      : []),
+  ];
+  return (
+    <Section title={t('themes.texture')}>
+      <Card>
+        <Gallery<string | null>
+          label={t('themes.texture')}
+          columns={4}
+          height={56}
+          choices={choices}
+          value={mediaHash ?? texture}
+          onChange={(chosen) =>
+            chosen !== (mediaHash ?? texture) && applyLook(app, { texture: chosen, mediaHash: null })
+          }
+        />
+      </Card>
+    </Section>
+  );
+}
