@@ -86,12 +86,11 @@ test('a finger scrubs sideways, and still scrolls the page @phone', async ({ pag
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
-  await trend.scrollIntoViewIfNeeded();
   const { y: top } = await trend.boundingBox();
   await drag(260, 4);
   await expect(page.getByRole('button', { name: 'Open entries: Sat, Oct 24' })).toBeVisible();
-  await drag(0, 80);
-  await expect.poll(async () => (await trend.boundingBox()).y).toBeGreaterThan(top);
+  await drag(0, -80);
+  await expect.poll(async () => (await trend.boundingBox()).y).toBeLessThan(top);
 
   await trend.tap({ position: { x: 50, y: 100 } });
   await page.getByRole('button', { name: 'Open entries: Sun, Oct 18' }).tap();

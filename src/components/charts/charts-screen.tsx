@@ -20,8 +20,9 @@ import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
-import { suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
+import { ALL_TRACKERS, suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
 import { describePeriod } from '@/lib/charts/period-words';
+import type { ChartType } from '@/lib/charts/types';
 import { rangeOf } from '@/lib/time/periods';
 
 import { Chart } from './chart';
@@ -140,6 +141,9 @@ export function ChartsScreen(): ReactNode {
     subtitle: `${t(`charts.types.${type}`)} · ${describePeriod(wording, calendar, period, shift)}`,
     content: <ChosenChart choice={choice} height={PLOT.inPicture} />,
   };
+  // The map of a tracker that captures no location would open empty.
+  const changeType = (next: ChartType): void =>
+    change({ type: next, ...(next === 'map' && !tracker?.captureLocation && { tracker: ALL_TRACKERS }) });
   useScreenSubject(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
 
   return (
@@ -153,7 +157,7 @@ export function ChartsScreen(): ReactNode {
         <NoTrackers />
       ) : (
         <>
-          <TypePicker value={type} onChange={(next) => change({ type: next })} />
+          <TypePicker value={type} onChange={changeType} />
           <Card style={!wide && styles.snug}>
             <ChartHeader choice={choice} onChange={change} />
             <PeriodBar
