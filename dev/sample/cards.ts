@@ -11,7 +11,7 @@ export async function addSampleCards(tx: Transaction, { trackers }: Sample): Pro
     summaryCard(knitting),
     chartCard('trend', water),
     chartCard('trend', weight),
-    chartCard('heatmap', running),
+    { ...chartCard('heatmap', running), period: 'all' },
     streakCard(vitamins),
     summaryCard(coffee),
     chartCard('comparison', sleep, mood),

@@ -94,6 +94,7 @@ export const CARD_COMMANDS: Command[] = [
     icon: 'duplicate-outline',
     keys: ['Shift+N'],
     menus: { file: 150 },
+    when: ({ catalog }) => catalog.trackers.length > 0,
     run: () => router.push('/add-card'),
   },
   {

@@ -14,7 +14,7 @@ import { showCard, shownCards, topicOf, type CardDraft } from '@/lib/dashboard/c
 import { cardName, describeFace } from '@/lib/dashboard/words';
 
 import { CardView } from './card-view';
-import { Passive } from './faces/face-header';
+import { Passive } from './faces/face-parts';
 import { useGrid } from './use-grid';
 
 /** Cards as they would look, with the user's own numbers. A press adds one. */

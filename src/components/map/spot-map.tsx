@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChartFooter } from '@/components/charts/chart-footer';
 import { Column } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
+import { useStable } from '@/hooks/use-stable';
 import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { fitted, type Size } from '@/lib/map/camera';
@@ -67,7 +68,9 @@ interface SpotMapProps extends Omit<FittedMapProps, 'scene'> {
 
 /** Spots as a map or as a table, with the small print. */
 export function SpotMap({ atlas, color, spots, ...map }: SpotMapProps): ReactNode {
-  return <FittedMap {...map} spots={spots} scene={{ atlas, color, index: atlas.index(spots) }} />;
+  // Most saves add no place, and then the spots need no clustering again.
+  const same = useStable(spots);
+  return <FittedMap {...map} spots={same} scene={{ atlas, color, index: atlas.index(same) }} />;
 }
 
 const useStyles = themedStyles((theme) => ({

@@ -42,7 +42,7 @@ test('every card that is offered can be shown, in the order it was added', async
   await add(...cardsFor(water, mood), PLACES_CARD);
   expect(names()).toEqual([
     'Water, Summary',
-    'Water, In a row',
+    'Water, Current streak',
     'Water, Trend',
     'Water, Streak',
     'Water, Distribution',
@@ -74,7 +74,7 @@ test('a card waits while its tracker is deleted or has not arrived, and never tu
   await act(store, (tx) => tx.remove('tracker', [water.id]));
   expect(names()).toEqual([]);
   await act(store, (tx) => tx.restore('tracker', [water.id]));
-  expect(names()).toEqual(['Water, In a row']);
+  expect(names()).toEqual(['Water, Current streak']);
 });
 
 test('cards follow a merge, and a tracker is not compared with itself', async () => {

@@ -87,7 +87,7 @@ export function zoomed(
   return panned(closer, { x: focus.x - drifted.x, y: focus.y - drifted.y });
 }
 
-const FIT_MARGIN = 48;
+const FIT_MARGIN = 60;
 // Close enough to tell a neighborhood's places apart. A lone place keeps the coast and the nearest towns in view.
 const CLOSEST_FIT = 14;
 const LONE_PLACE_ZOOM = 9.5;
@@ -102,7 +102,7 @@ export function fitted(places: readonly Coordinates[], { width, height }: Size):
     north = Math.max(north, lat);
   }
   const [from, to] = [toWorld({ lon: west, lat: north }), toWorld({ lon: east, lat: south })];
-  const room = (length: number): number => Math.max(length - 2 * FIT_MARGIN, length / 2);
+  const room = (length: number): number => Math.max(length - 2 * FIT_MARGIN, length * 0.64);
   const size = Math.min(room(width) / (to.x - from.x), room(height) / (to.y - from.y));
   const zoom = zoomFor(size) > MOST_ZOOM ? LONE_PLACE_ZOOM : Math.min(zoomFor(size), CLOSEST_FIT);
   return keptOnWorld({ width, height, zoom, x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });

@@ -25,24 +25,31 @@ const MOST_CONSIDERED = 300;
 
 const halfWidth = ({ name }: City): number => (name.length * LETTER_WIDTH) / 2;
 
+const isWithin = (label: City, other: Point, x: number, y: number): boolean =>
+  Math.abs(other.x - label.x) < halfWidth(label) + x && Math.abs(other.y - label.y) < y;
+
+const covers = (disc: Disc, label: City): boolean => isWithin(label, disc, disc.radius, disc.radius + LINE_HEIGHT / 2);
+
 /** The largest cities in view whose names, centred on them, clear each other and the discs. */
 export function cityLabels(cities: readonly City[], view: Viewport, discs: readonly Disc[]): City[] {
   const [from, to] = corners(view);
   const labels: City[] = [];
+  const hasRoom = (label: City): boolean =>
+    Math.min(label.x, view.width - label.x) > halfWidth(label) &&
+    Math.min(label.y, view.height - label.y) > LINE_HEIGHT / 2 &&
+    !discs.some((disc) => covers(disc, label)) &&
+    !labels.some((other) => isWithin(label, other, halfWidth(other) + LABEL_GAP.x, LABEL_GAP.y));
+
   let considered = 0;
   for (const city of cities) {
     if (city.x < from.x || city.x > to.x || city.y < from.y || city.y > to.y) continue;
     if (++considered > MOST_CONSIDERED) break;
-    const label = { name: city.name, ...toScreen(view, city) };
-    const isWithin = (other: Point, x: number, y: number): boolean =>
-      Math.abs(other.x - label.x) < halfWidth(label) + x && Math.abs(other.y - label.y) < y;
-    const covers = (disc: Disc): boolean => isWithin(disc, disc.radius, disc.radius + LINE_HEIGHT / 2);
-
-    // The city under a marker is the one most worth naming, so its name steps aside.
-    const cover = discs.find(covers);
-    if (cover) label.y = cover.y + (label.y < cover.y ? -1 : 1) * (cover.radius + LINE_HEIGHT - 2);
-    const crowded = labels.some((other) => isWithin(other, halfWidth(other) + LABEL_GAP.x, LABEL_GAP.y));
-    if (!crowded && !discs.some(covers)) labels.push(label);
+    const centred = { name: city.name, ...toScreen(view, city) };
+    // The city under a marker is the one most worth naming, so its name steps below or above it.
+    const cover = discs.find((disc) => covers(disc, centred));
+    const tries = cover ? [1, -1].map((side) => ({ ...centred, y: cover.y + side * (cover.radius + LINE_HEIGHT - 2) })) : [centred];
+    const label = tries.find(hasRoom);
+    if (label) labels.push(label);
   }
   return labels;
 }

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chart } from '@/components/charts/chart';
+import { useDeferredLoaded } from '@/components/startup/deferred';
 import { Figure } from '@/components/ui/figure';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
@@ -14,10 +16,11 @@ import { describePeriod } from '@/lib/charts/period-words';
 import { measuredParts } from '@/lib/dashboard/words';
 import { rangeOf, type Period } from '@/lib/time/periods';
 
-import { FaceHeader, Passive } from './face-header';
+import { FaceHeader, Passive } from './face-parts';
 import type { FaceProps } from './types';
 
 const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
+const MAP_HEIGHTS = { narrow: 200, wide: 204 };
 const WIDTH_FOR_LARGE_TOTAL = 400;
 
 function PeriodTotal({ tracker, period, large }: { tracker: Tracker; period: Period; large: boolean }): ReactNode {
@@ -39,20 +42,16 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
   const { wide } = useLayout();
   const type = card.chartType ?? 'map';
   const period = card.period === null || card.period === 'day' ? pagePeriod : card.period;
+  const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
+  // Placed sooner, a map would bring in the rest of the app ahead of the other cards' numbers.
+  const waits = !useDeferredLoaded() && type === 'map';
   const hasTotal = type === 'trend' || type === 'distribution' || type === 'heatmap';
   return (
     <Column gap="md" style={styles.clear}>
       <FaceHeader card={card} icon="map" detail={describePeriod(wording, calendar, period)}>
         {hasTotal && <PeriodTotal tracker={card.trackers[0]} period={period} large={width >= WIDTH_FOR_LARGE_TOTAL} />}
       </FaceHeader>
-      <Chart
-        compact
-        type={type}
-        trackers={card.trackers}
-        period={period}
-        height={PLOT_HEIGHTS[wide ? 'wide' : 'narrow']}
-        still={still}
-      />
+      {waits ? <Skeleton height={height} /> : <Chart compact type={type} trackers={card.trackers} period={period} height={height} still={still} />}
     </Column>
   );
 }

@@ -13,7 +13,7 @@ import { isoDate, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 
-import { Passive } from './face-header';
+import { Passive } from './face-parts';
 
 const IN_A_ROW = 7;
 const MOST_ROWS = 4;

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import type { ValueParts } from '@/lib/units/format';
 
-import { Passive } from './face-header';
+import { Passive } from './face-parts';
 
 const LETTER_WIDTHS = [
   { variant: 'figure', width: 20 },

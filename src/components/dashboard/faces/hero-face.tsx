@@ -14,7 +14,7 @@ import { tallyToday } from '@/lib/dashboard/today';
 import { capitalised, formatDay } from '@/lib/time/format';
 
 import { DayDots } from './day-dots';
-import { FaceColumn, Passive } from './face-header';
+import { FaceColumn, Passive } from './face-parts';
 import type { FaceProps } from './types';
 
 const SHADE = 'rgba(8, 15, 40, 0.24)';

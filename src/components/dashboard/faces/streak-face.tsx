@@ -9,11 +9,11 @@ import { useWording } from '@/hooks/use-wording';
 import { formatNumber } from '@/lib/numbers/format';
 
 import { DayDots } from './day-dots';
-import { FaceColumn, FaceHeader } from './face-header';
+import { FaceColumn, FaceHeader, UnderHeader } from './face-parts';
 import { Headline } from './headline';
 import type { FaceProps } from './types';
 
-const HEIGHT_OF_WORDS = 100;
+const HEIGHT_OF_WORDS = 124;
 
 export function StreakFace({ card, width, height }: FaceProps): ReactNode {
   const theme = useTheme();
@@ -28,13 +28,13 @@ export function StreakFace({ card, width, height }: FaceProps): ReactNode {
       <Loaded live={live} loading={<Skeleton height={height / 2} />}>
         {(streak) => (
           <>
-            <Headline
+            <UnderHeader><Headline
               parts={{
                 figure: formatNumber(streak.current, locale),
                 unit: t(`charts.streak.inARow.${streak.span}`, { count: streak.current }),
               }}
               width={width}
-            />
+            /></UnderHeader>
             <DayDots streak={streak} width={width} height={height - HEIGHT_OF_WORDS} colors={colors} />
           </>
         )}

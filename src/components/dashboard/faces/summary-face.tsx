@@ -25,7 +25,7 @@ import { measureOf } from '@/lib/stats/totals';
 import type { Span } from '@/lib/time/periods';
 import { joinParts } from '@/lib/units/format';
 
-import { FaceColumn, FaceHeader, Passive } from './face-header';
+import { FaceColumn, FaceHeader, Passive, UnderHeader } from './face-parts';
 import { Headline } from './headline';
 import type { FaceProps } from './types';
 
@@ -60,10 +60,10 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   const note = noteFor();
 
   const { least, most } = SPARKLINE_HEIGHTS;
-  const room = height - HEIGHT_OF_WORDS - (progress ? SPACE.xl : 0);
+  const room = height - HEIGHT_OF_WORDS - (progress ? SPACE.xl : 0) - (note ? SPACE.lg : 0);
   return (
     <>
-      <Passive>
+      <UnderHeader>
         <Row gap="xl">
           <Column fill>
             <Headline
@@ -83,7 +83,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
             </Column>
           ))}
         </Row>
-      </Passive>
+      </UnderHeader>
       <Passive style={[styles.graph, { width: graphWidth }]}>
         {(!progress || room >= least) && (
           <Sparkline

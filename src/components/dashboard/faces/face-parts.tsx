@@ -5,11 +5,10 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardTitle } from '@/lib/dashboard/words';
-
-export const HEADER_HEIGHT = 38;
 
 /** Spreads a face's parts over its height. Presses between them reach the card. */
 export function FaceColumn({ height, children }: { height: number; children: ReactNode }): ReactNode {
@@ -19,6 +18,12 @@ export function FaceColumn({ height, children }: { height: number; children: Rea
 /** A part of a face that lets presses through to the card. */
 export function Passive({ style, ...props }: ViewProps): ReactNode {
   return <View {...props} style={[styles.passive, style]} />;
+}
+
+/** Keeps to the header, so that the figures of neighboring cards stand on one line. */
+export function UnderHeader({ children }: { children: ReactNode }): ReactNode {
+  const { wide } = useLayout();
+  return <Passive style={[styles.underHeader, wide && styles.airy]}>{children}</Passive>;
 }
 
 interface FaceHeaderProps {
@@ -53,6 +58,8 @@ export function FaceHeader({ card, detail, icon = 'grid', children }: FaceHeader
 
 const styles = StyleSheet.create({
   column: { justifyContent: 'space-between', gap: SPACE.xs, pointerEvents: 'box-none' },
-  header: { minHeight: HEADER_HEIGHT, pointerEvents: 'box-none' },
+  header: { pointerEvents: 'box-none' },
+  underHeader: { marginTop: SPACE.xs, marginBottom: 'auto' },
+  airy: { marginTop: SPACE.lg },
   passive: { pointerEvents: 'none' },
 });
