@@ -44,12 +44,11 @@ export function cityLabels(cities: readonly City[], view: Viewport, discs: reado
   for (const city of cities) {
     if (city.x < from.x || city.x > to.x || city.y < from.y || city.y > to.y) continue;
     if (++considered > MOST_CONSIDERED) break;
-    const centred = { name: city.name, ...toScreen(view, city) };
-    // The city under a marker is the one most worth naming, so its name steps below or above it.
-    const cover = discs.find((disc) => covers(disc, centred));
-    const tries = cover ? [1, -1].map((side) => ({ ...centred, y: cover.y + side * (cover.radius + LINE_HEIGHT - 2) })) : [centred];
-    const label = tries.find(hasRoom);
-    if (label) labels.push(label);
+    const label = { name: city.name, ...toScreen(view, city) };
+    // The city under a marker is the one most worth naming, so its name steps out on its own side.
+    const cover = discs.find((disc) => covers(disc, label));
+    if (cover) label.y = cover.y + (label.y < cover.y ? -1 : 1) * (cover.radius + LINE_HEIGHT - 2);
+    if (hasRoom(label)) labels.push(label);
   }
   return labels;
 }
