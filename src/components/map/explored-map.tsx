@@ -38,9 +38,11 @@ export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNod
 
   const { width, height } = whole;
   const view = { ...(moved ?? whole), width, height };
-  const move = (step: (from: Viewport) => Viewport): void =>
-    setMoved((from = whole) => step({ ...from, width, height }));
-  const fit = (): void => setMoved(undefined);
+  const move = (step: (from: Viewport) => Viewport | undefined): void => {
+    setChosen(undefined);
+    setMoved((from) => step({ ...(from ?? whole), width, height }));
+  };
+  const fit = (): void => move(() => undefined);
   const zoom = (steps: number, focus?: Point): void => move((from) => zoomed(from, steps, focus));
 
   const tap = (point: Point): void => {

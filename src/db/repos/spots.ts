@@ -6,7 +6,10 @@ import type { DayRange } from '@/lib/time/days';
 import { dayColumn, entryTableOf, fromEntries } from './entry-sql';
 
 // About ten meters, which is as well as a phone knows where it is.
-const DECIMALS = 4;
+const STEPS_A_DEGREE = 10_000;
+
+// Whole steps, because SQLite is slow to round and print fractions.
+const inSteps = (field: 'lat' | 'lon'): string => `CAST(round((body ->> '$.${field}') * ${STEPS_A_DEGREE}) AS INTEGER)`;
 
 const placeOf = (owner: string): string =>
   `(SELECT rowid FROM places WHERE owner_id = ${owner} AND places.deleted_at IS NULL)`;
@@ -23,12 +26,17 @@ export async function loadSpots(reader: Reader, trackers: readonly Tracker[], ra
   const [{ spots }] = await reader.sql.all<{ spots: string }>(
     `WITH placed AS MATERIALIZED (${placed.map(({ sql }) => sql).join(' UNION ALL ')})
      SELECT json_group_array(json_array(lat, lon, entries, last_day)) AS spots FROM (
-       SELECT round(body ->> '$.lat', ${DECIMALS}) AS lat, round(body ->> '$.lon', ${DECIMALS}) AS lon,
+       SELECT ${inSteps('lat')} AS lat, ${inSteps('lon')} AS lon,
          count(*) AS entries, max(day) AS last_day
        FROM placed CROSS JOIN places ON places.rowid = place
-       GROUP BY 1, 2 HAVING abs(lat) <= 90 AND abs(lon) <= 180
+       GROUP BY 1, 2 HAVING abs(lat / ${STEPS_A_DEGREE}.0) <= 90 AND abs(lon / ${STEPS_A_DEGREE}.0) <= 180
      )`,
     placed.flatMap(({ params }) => params),
   );
-  return (JSON.parse(spots) as number[][]).map(([lat, lon, entries, lastDay]) => ({ lat, lon, entries, lastDay }));
+  return (JSON.parse(spots) as number[][]).map(([lat, lon, entries, lastDay]) => ({
+    lat: lat / STEPS_A_DEGREE,
+    lon: lon / STEPS_A_DEGREE,
+    entries,
+    lastDay,
+  }));
 }

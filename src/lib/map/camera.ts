@@ -27,6 +27,8 @@ const RADIANS = Math.PI / 180;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
+export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+
 /** The side of the whole world, in points. */
 export const worldSize = (zoom: number): number => WORLD_AT_ZOOM_0 * 2 ** zoom;
 const zoomFor = (size: number): number => Math.log2(size / WORLD_AT_ZOOM_0);

@@ -4,6 +4,7 @@ import type { Day } from '@/lib/time/days';
 
 import {
   corners,
+  distance,
   MOST_ZOOM,
   toCoordinates,
   toScreen,
@@ -29,7 +30,14 @@ export interface Marker extends Spot, Disc {
 
 export type SpotIndex = Supercluster<Tally, Tally>;
 
-const CLUSTER_REACH = 46;
+const CLUSTER_REACH = 40;
+
+function addTally(sum: Tally, more: Tally): void {
+  sum.entries += more.entries;
+  sum.lastDay = Math.max(sum.lastDay, more.lastDay);
+}
+
+const byEntries = (a: Tally, b: Tally): number => b.entries - a.entries;
 
 export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): SpotIndex {
   return new Index<Tally, Tally>({
@@ -37,10 +45,7 @@ export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): 
     extent: worldSize(0),
     maxZoom: MOST_ZOOM,
     map: ({ entries, lastDay }) => ({ entries, lastDay }),
-    reduce(sum, more) {
-      sum.entries += more.entries;
-      sum.lastDay = Math.max(sum.lastDay, more.lastDay);
-    },
+    reduce: addTally,
   }).load(
     spots.map((spot) => ({
       type: 'Feature',
@@ -53,13 +58,29 @@ export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): 
 /** Just room for its count. The number says how many, so that no area can overstate it. */
 const radiusFor = (entries: number): number => (entries === 1 ? 7 : 9 + 3 * String(entries).length);
 
+/** A cluster sits at the middle of its spots, which can be under a neighbor. It then joins that one. */
+function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number): Marker[] {
+  const apart: Marker[] = [];
+  for (const marker of busiestFirst) {
+    const host = apart.find((other) => distance(other, marker) < other.radius + marker.radius);
+    if (!host) {
+      apart.push(marker);
+      continue;
+    }
+    addTally(host, marker);
+    host.radius = radiusFor(host.entries);
+    host.partsAt ??= Math.min(zoom + 1, MOST_ZOOM);
+  }
+  return apart.sort(byEntries);
+}
+
 /** The busiest first. */
 export function markersInView(index: SpotIndex, view: Viewport): Marker[] {
   const [from, to] = corners(view);
   const [northWest, southEast] = [toCoordinates(from), toCoordinates(to)];
   // The top and bottom edges stand for the poles too.
   const [north, south] = [from.y === 0 ? 90 : northWest.lat, to.y === 1 ? -90 : southEast.lat];
-  return index
+  const markers = index
     .getClusters([northWest.lon, south, southEast.lon, north], Math.floor(view.zoom))
     .map(({ geometry, properties }): Marker => {
       const [lon, lat] = geometry.coordinates;
@@ -75,13 +96,14 @@ export function markersInView(index: SpotIndex, view: Viewport): Marker[] {
         radius: radiusFor(entries),
         partsAt: partsAt > MOST_ZOOM ? null : partsAt,
       };
-    })
-    .sort((a, b) => b.entries - a.entries);
+    });
+  return withoutOverlaps(markers.sort(byEntries), view.zoom);
 }
 
 const TAP_REACH = 26;
 
 export function markerAt(markers: readonly Marker[], tap: Point): Marker | undefined {
-  const distance = ({ x, y }: Point): number => Math.hypot(x - tap.x, y - tap.y);
-  return markers.filter((marker) => distance(marker) <= TAP_REACH).sort((a, b) => distance(a) - distance(b))[0];
+  return markers
+    .filter((marker) => distance(marker, tap) <= TAP_REACH)
+    .sort((a, b) => distance(a, tap) - distance(b, tap))[0];
 }

@@ -51,7 +51,11 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
       <FaceHeader card={card} icon="map" detail={describePeriod(wording, calendar, period)}>
         {hasTotal && <PeriodTotal tracker={card.trackers[0]} period={period} large={width >= WIDTH_FOR_LARGE_TOTAL} />}
       </FaceHeader>
-      {waits ? <Skeleton height={height} /> : <Chart compact type={type} trackers={card.trackers} period={period} height={height} still={still} />}
+      {waits ? (
+        <Skeleton height={height} />
+      ) : (
+        <Chart compact type={type} trackers={card.trackers} period={period} height={height} still={still} />
+      )}
     </Column>
   );
 }

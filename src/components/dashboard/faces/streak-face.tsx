@@ -28,13 +28,15 @@ export function StreakFace({ card, width, height }: FaceProps): ReactNode {
       <Loaded live={live} loading={<Skeleton height={height / 2} />}>
         {(streak) => (
           <>
-            <UnderHeader><Headline
-              parts={{
-                figure: formatNumber(streak.current, locale),
-                unit: t(`charts.streak.inARow.${streak.span}`, { count: streak.current }),
-              }}
-              width={width}
-            /></UnderHeader>
+            <UnderHeader>
+              <Headline
+                parts={{
+                  figure: formatNumber(streak.current, locale),
+                  unit: t(`charts.streak.inARow.${streak.span}`, { count: streak.current }),
+                }}
+                width={width}
+              />
+            </UnderHeader>
             <DayDots streak={streak} width={width} height={height - HEIGHT_OF_WORDS} colors={colors} />
           </>
         )}

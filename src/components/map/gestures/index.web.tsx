@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import { useT } from '@/hooks/use-t';
-import type { Point } from '@/lib/map/camera';
+import { distance, type Point } from '@/lib/map/camera';
 
 import type { MapGesturesProps } from './types';
 
@@ -33,8 +33,6 @@ const ZOOM_KEYS: Record<string, number | undefined> = { '+': 1, '=': 1, '-': -1 
 const MOST_TRAVEL_OF_A_TAP = 6;
 // A trackpad's pinch arrives as a wheel with Ctrl, in much smaller amounts.
 const SCROLL_A_ZOOM_STEP = { wheel: 240, pinch: 70 };
-
-const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 function pointIn(surface: Element, { clientX, clientY }: { clientX: number; clientY: number }): Point {
   const { left, top } = surface.getBoundingClientRect();
