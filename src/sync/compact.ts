@@ -50,8 +50,8 @@ export function removeOldFiles(link: Link): Promise<void> {
   const isOld = ({ since }: KnownFile): boolean => hasPassed(REPLACED_TIME, since, store.clock.now());
   const merged = ledger.intact('merged');
   const replaced = ledger.replacedIds();
-  const longReplaced = ({ header: { id } }: IntactFile): boolean =>
-    replaced.has(id) && merged.some((file) => isOld(file) && file.header.replaces.includes(id));
+  const longClaimed = new Set(merged.filter(isOld).flatMap(({ header }) => header.replaces));
+  const longReplaced = ({ header: { id } }: IntactFile): boolean => replaced.has(id) && longClaimed.has(id);
   const abandoned = (file: KnownFile): boolean =>
     file.state === 'incomplete' && file.size !== null && writerIn(file.name) === store.deviceId && isOld(file);
   return removeFiles(link, [...merged.filter(longReplaced), ...ledger.all().filter(abandoned)]);

@@ -133,14 +133,16 @@ export class SyncEngine {
 
   private async exchangeMedia(link: Link, files: FolderFile[]): Promise<void> {
     const isRetryDue = (file: FolderFile): boolean => !!link.ledger.get(file.name) && link.ledger.isDue(file);
-    if (dequal(files, this.settledMedia) && !files.some(isRetryDue)) return link.report(null);
+    const mustRetry = this.state.arrivingMedia > 0 && files.some(isRetryDue);
+    if (dequal(files, this.settledMedia) && !mustRetry) return link.report(null);
     this.settledMedia = files;
-    const { arriving, unfinished } = await copyMedia(link, files).catch((error: unknown) => {
+    const { arriving, work } = await copyMedia(link, files).catch((error: unknown) => {
       this.settledMedia = null;
       throw error;
     });
-    link.report(unfinished ? (this.state.progress ?? { task: 'media', share: 1 }) : null);
-    if (unfinished) this.settledMedia = null;
+    link.report(work === 'unfinished' ? (this.state.progress ?? { task: 'media', share: 1 }) : null);
+    // A file that was just written and then lost would leave the listing as it was.
+    if (work !== 'none') this.settledMedia = null;
     this.update({ arrivingMedia: arriving });
   }
 

@@ -14,7 +14,7 @@ const COPIES_WORTH_SHOWING = 5;
 export interface MediaOutcome {
   /** Named by a record, and not on this device yet. */
   arriving: number;
-  unfinished: boolean;
+  work: 'none' | 'finished' | 'unfinished';
 }
 
 /** Removes from the device the media that records have let go of, except what is kept for a draft. */
@@ -57,9 +57,7 @@ async function sendMedia(link: Link, hash: string, copies: readonly FolderFile[]
 
 /** Returns whether a copy checked out. */
 async function fetchMedia(link: Link, hash: string, copies: readonly FolderFile[]): Promise<boolean> {
-  for (const copy of copies.filter(
-    (file) => link.ledger.get(file.name)?.state === 'media' || link.ledger.isDue(file),
-  )) {
+  for (const copy of copies) {
     const bytes = await readBytes(link, copy);
     if (typeof bytes !== 'string' && (await link.crypto.sha256(bytes)) === hash) {
       await link.media.write(hash, bytes);
@@ -79,7 +77,9 @@ export async function copyMedia(link: Link, listed: readonly FolderFile[]): Prom
   const copies = groupBy(listed, ({ name }) => mediaHashIn(name));
   const isInFolder = (hash: string): boolean =>
     !!copies.get(hash)?.some(({ name }) => ledger.get(name)?.state === 'media');
-  const toCopy = named.filter((hash) => (held.has(hash) ? !isInFolder(hash) : copies.has(hash)));
+  const worthReading = (hash: string): FolderFile[] =>
+    copies.get(hash)?.filter((file) => ledger.get(file.name)?.state === 'media' || ledger.isDue(file)) ?? [];
+  const toCopy = named.filter((hash) => (held.has(hash) ? !isInFolder(hash) : worthReading(hash).length > 0));
 
   const start = store.clock.now();
   let left = toCopy.length;
@@ -87,8 +87,11 @@ export async function copyMedia(link: Link, listed: readonly FolderFile[]): Prom
     if (hasPassed(COPYING_TIME, start, store.clock.now())) break;
     link.report(toCopy.length < COPIES_WORTH_SHOWING ? null : { task: 'media', share: 1 - left / named.length });
     if (held.has(hash)) await sendMedia(link, hash, copies.get(hash) ?? []);
-    else if (await fetchMedia(link, hash, copies.get(hash) ?? [])) held.add(hash);
+    else if (await fetchMedia(link, hash, worthReading(hash))) held.add(hash);
     left--;
   }
-  return { arriving: named.filter((hash) => !held.has(hash)).length, unfinished: left > 0 };
+  return {
+    arriving: named.filter((hash) => !held.has(hash)).length,
+    work: toCopy.length === 0 ? 'none' : left > 0 ? 'unfinished' : 'finished',
+  };
 }

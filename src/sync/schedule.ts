@@ -35,6 +35,7 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
   let wanted: Depth | null = null;
   let running: Promise<void> | null = null;
   let failures = 0;
+  let unsettledPolls = 0;
   let stopped = false;
 
   function pollIn(delay: number): void {
@@ -67,7 +68,10 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
     }
     const { progress, arrivingFiles, missingFiles, waiting } = engine.state;
     if (progress) quicklyIn(0);
-    if (arrivingFiles + missingFiles + waiting > 0) pollIn(WHILE_UNSETTLED_MS);
+    if (depth === 'poll') unsettledPolls++;
+    const settled = arrivingFiles + missingFiles + waiting === 0;
+    if (settled) unsettledPolls = 0;
+    if (!settled) pollIn(Math.min(POLL_MS, WHILE_UNSETTLED_MS * Math.max(1, unsettledPolls)));
     else if (depth !== 'quick' && engine.folder) pollIn(POLL_MS);
   }
 

@@ -54,6 +54,7 @@ export function SyncStatus({ folded }: { folded?: boolean }): ReactNode {
   return (
     <Touchable
       role="link"
+      tooltip={folded}
       label={t('sync.status.label', { status: [t(title), detail].filter(Boolean).join(', ') })}
       onPress={() => router.navigate('/settings/sync')}
       style={[styles.status, folded && styles.folded, needsUser && { backgroundColor: theme[tone].wash }]}

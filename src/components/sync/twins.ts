@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { twinOf } from '@/lib/merging';
 
 export type Twins = [first: Tracker, second: Tracker];
 
-/** A connected tracker can share a name too, but cannot be merged. */
-export function twinsIn({ trackers, trackerById }: Catalog): Twins[] {
-  return trackers
-    .flatMap((second): Twins[] => (second.twinOfId ? [[trackerById.get(second.twinOfId)!, second]] : []))
-    .filter((pair) => pair.every(({ kind }) => kind !== 'connected'));
+export function twinsIn(catalog: Catalog): Twins[] {
+  return catalog.trackers.flatMap((second): Twins[] => {
+    const first = second.twinOfId === null ? undefined : twinOf(catalog, second);
+    return first ? [[first, second]] : [];
+  });
 }
 
 export function openMerge([first, second]: Twins): void {

@@ -63,9 +63,11 @@ export async function readResident(sql: Sql): Promise<Map<ResidentType, Version[
 
 export function writeVersions(sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> {
   const rows = versions.map((row) => [row.id, row.updatedAt, row.deviceId, row.deletedAt, row.erasure, row.body]);
+  // OFFSET keeps the subquery from being flattened, which would parse each row again for every column.
   return sql.run(
     `REPLACE INTO ${tableOf(shelf)} (id, updated_at, device_id, deleted_at, erasure, body)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 FROM json_each(?)`,
+     SELECT v ->> '$[0]', v ->> '$[1]', v ->> '$[2]', v ->> '$[3]', v ->> '$[4]', v ->> '$[5]'
+     FROM (SELECT jsonb(value) AS v FROM json_each(?) LIMIT -1 OFFSET 0)`,
     [JSON.stringify(rows)],
   );
 }
