@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+
+import { DAY, HOUR, MINUTE } from '@/lib/time/days';
+import { DEPTHS } from '@/sync/survey';
+
+import { readSyncFile } from '../support/sync-files';
+import { actAtRandom } from './actions';
+import { Cloud } from './cloud';
+import { Device, type World } from './device';
+import { diceFor } from './dice';
+import { field, Model, type Row } from './model';
+
+const STEPS = 40;
+const MOST_DEVICES = 5;
+const SETTLING_PASSES = 12;
+const USERS_FILE = 'shopping list.txt';
+
+class Simulation implements World {
+  readonly dice;
+  readonly cloud;
+  time = Date.UTC(2026, 9, 28);
+  readonly devices: Device[] = [];
+  private readonly model = new Model();
+
+  constructor(seed: number) {
+    this.dice = diceFor(seed);
+    this.cloud = new Cloud(this.dice);
+  }
+
+  async run() {
+    const { dice, devices } = this;
+    this.cloud.files.set(USERS_FILE, Buffer.from('milk'));
+    for (let count = 3 + dice.below(2); count > 0; count--) devices.push(await new Device(this).start());
+    devices.forEach((device) => this.setClockWrong(device));
+    const events = this.events().flatMap(([weight, event]) => Array(weight).fill(event));
+    for (let step = 0; step < STEPS; step++) {
+      this.time += dice.pick([0, 0, 1, 1000, 1000, MINUTE, 10 * MINUTE, 9 * HOUR]);
+      await dice.pick(events)(dice.pick(devices));
+    }
+    await this.settle();
+    await this.check();
+  }
+
+  private events(): [weight: number, event: (device: Device) => unknown][] {
+    const { dice, cloud, devices } = this;
+    return [
+      [40, (device) => this.act(device)],
+      [30, (device) => this.sync(device)],
+      [6, (device) => this.syncWhileEditing(device)],
+      [8, (device) => device.crashDuring(() => this.sync(device), dice.below(dice.pick([40, 150])))],
+      [2, (device) => device.crashDuring(() => this.act(device), dice.below(10))],
+      [2, (device) => this.syncOnFullDisk(device)],
+      [7, () => cloud.damage(dice.pick(['lose', 'cut', 'duplicate', 'rename'] as const), USERS_FILE)],
+      [1, () => [...cloud.files.keys()].forEach((name) => name === USERS_FILE || cloud.files.delete(name))],
+      [2, (device) => this.setClockWrong(device)],
+      [1, (device) => this.pileUpFilesToFold(device)],
+      [1, (device) => device.engine.switchTo(device.engine.folder)],
+      [1, async (device) => devices.length < MOST_DEVICES && devices.push(await device.clone())],
+    ];
+  }
+
+  private setClockWrong(device: Device) {
+    device.clockError = this.dice.pick([0, 0, -HOUR, 2 * DAY, -5 * DAY]);
+  }
+
+  private async act(device: Device) {
+    const { result } = await device.store.write(
+      async (tx) => {
+        const before = await device.rows();
+        await actAtRandom(tx, device, before, this.dice);
+        return { before, after: await device.rows() };
+      },
+      { beyondLimit: true },
+    );
+    this.model.acknowledge(result.before, result.after, [...device.media.keys()]);
+  }
+
+  private sync(device: Device) {
+    this.cloud.deliverSome(device.replica);
+    return device.sync(this.dice.pick(DEPTHS));
+  }
+
+  private async syncWhileEditing(device: Device) {
+    device.meanwhile = async () => (this.dice.chance(0.3) ? this.act(device) : undefined);
+    await this.sync(device);
+    device.meanwhile = undefined;
+  }
+
+  private async syncOnFullDisk(device: Device) {
+    device.diskFull = true;
+    await this.sync(device);
+    device.diskFull = false;
+  }
+
+  private async pileUpFilesToFold(device: Device) {
+    for (let count = 0; count < 16; count++) await this.act(device).then(() => device.sync('quick'));
+    await device.crashDuring(() => device.sync('poll'), this.dice.below(150));
+  }
+
+  /** The faults stop and every file gets through. The devices must then fall silent by themselves. */
+  private async settle() {
+    const names = () => [...this.cloud.files.keys()].join();
+    for (let pass = 0, quietPasses = 0; quietPasses < 2; pass++) {
+      assert.ok(pass < SETTLING_PASSES, 'the devices never fell silent');
+      const before = names();
+      this.time += 8 * DAY;
+      for (const device of this.devices) {
+        this.cloud.deliverAll(device.replica);
+        await device.sync('poll');
+      }
+      quietPasses = names() === before ? quietPasses + 1 : 0;
+    }
+  }
+
+  private async check() {
+    const rows = await this.devices[0].rows();
+    this.model.check(rows);
+    const named = this.model.photosIn(rows);
+    this.checkFolder(rows);
+
+    // The folder alone must be enough for a device that has never seen the others.
+    const newcomer = await new Device(this).start();
+    this.devices.push(newcomer);
+    this.cloud.deliverAll(newcomer.replica);
+    await newcomer.sync('full');
+
+    const living = rows.filter((row) => row.table === 'entries' && row.deleted_at === null);
+    const total = living.reduce((sum, row) => sum + field(row, 'value'), 0);
+    for (const device of this.devices) {
+      assert.deepEqual(await device.rows(), rows, 'two devices differ');
+      assert.deepEqual(await device.database.all('SELECT total(sum) AS total FROM day_totals'), [{ total }]);
+      assert.ok(
+        named.every((hash) => device.media.has(hash)),
+        'a photo was lost',
+      );
+      assert.equal(device.engine.state.waiting, 0, 'changes are still waiting');
+    }
+  }
+
+  private checkFolder(rows: Row[]) {
+    assert.ok(this.cloud.files.has(USERS_FILE), 'a file that is not ours was removed');
+    const erased = new Set(rows.filter((row) => row.erasure).map(({ id }) => id));
+    const inFolder = [...this.cloud.files.values()].flatMap((bytes) => readSyncFile(bytes)?.records ?? []);
+    assert.ok(!inFolder.some(({ id, erasure }) => erased.has(id) && !erasure), 'erased content is still in the folder');
+  }
+}
+
+/** Plays the schedule of one seed, and throws if it ends wrong. */
+export async function simulate(seed: number) {
+  const simulation = new Simulation(seed);
+  try {
+    await simulation.run();
+  } catch (cause) {
+    throw new Error(`Seed ${seed}: ${(cause as Error).message}`, { cause });
+  } finally {
+    for (const device of simulation.devices) await device.retire();
+  }
+}
