@@ -1,0 +1,121 @@
+import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+
+import { editEntry } from '@/actions/entries';
+import { DAY, MINUTE } from '@/lib/time/days';
+
+import { act } from '../../test/support/store';
+import { syncInTurn, twoDevices } from '../../test/support/sync-devices';
+
+const erase = (device, type, id) => device.store.write((tx) => tx.erase(type, [id]));
+
+test('erasing takes the content and its photo out of the folder at once, whoever wrote them', async () => {
+  const { phone, laptop, names, records } = await twoDevices();
+  const [diary, water] = [await phone.track('Secret diary'), await phone.track('Water')];
+  const photo = await phone.attach(await phone.log(diary, 1, 'secret note'), 'photo');
+  await phone.log(water, 2);
+  await syncInTurn(phone, laptop);
+  expect(await laptop.media.list()).toEqual([photo]);
+
+  await erase(laptop, 'tracker', diary);
+  await laptop.sync('quick');
+  expect(JSON.stringify(records())).not.toMatch(/secret/i);
+  await phone.sync();
+  expect([names('.nbmedia'), await laptop.media.list(), await phone.media.list()]).toEqual([[], [], []]);
+  expect([await phone.values(), phone.engine.state.missingFiles]).toEqual([[2], 0]);
+});
+
+test('a later edit and a late entry of an erased tracker are stripped too', async () => {
+  const { phone, laptop, records, clock } = await twoDevices();
+  const diary = await phone.track('Diary');
+  const entry = await phone.log(diary, 1);
+  await syncInTurn(phone, laptop);
+  await erase(laptop, 'tracker', diary);
+  clock.advance(DAY);
+  await phone.store.write((tx) => tx.update('tracker', diary, { name: 'Secret' }));
+  await act(phone.store, editEntry, entry, { note: 'secret' });
+  await phone.log(diary, 2, 'secret');
+  await syncInTurn(phone, laptop, phone);
+  expect(JSON.stringify(records())).not.toMatch(/secret/i);
+  expect([await phone.values(), await laptop.values(), phone.store.catalog.trackers]).toEqual([[], [], []]);
+});
+
+test('an entry moved out of a tracker keeps its photo when another device erases that tracker', async () => {
+  const { phone, laptop, clock } = await twoDevices();
+  const [old, kept] = [await phone.track('Old'), await phone.track('Kept')];
+  const entry = await phone.log(old, 1);
+  const photo = await phone.attach(entry, 'photo');
+  await syncInTurn(phone, laptop);
+  clock.advance(MINUTE);
+  await phone.store.write((tx) => tx.update('entry', entry, { trackerId: kept }));
+  await erase(laptop, 'tracker', old);
+  await syncInTurn(laptop, phone, laptop);
+
+  for (const { rows, values, media } of [phone, laptop]) {
+    expect(await rows('SELECT owner_id FROM attachments')).toEqual([{ owner_id: entry }]);
+    expect([await values(), await media.list()]).toEqual([[1], [photo]]);
+  }
+});
+
+test('media stays while a draft, a deleted entry or another entry needs it', async () => {
+  const { phone, names } = await twoDevices();
+  const water = await phone.track('Water');
+  const [erased, deleted] = [await phone.log(water, 1), await phone.log(water, 2)];
+  const draft = await phone.attach(null, 'in a draft');
+  const shared = await phone.attach(erased, 'on two entries');
+  await phone.attach(deleted, 'on two entries');
+  const reused = await phone.attach(erased, 'also in a draft');
+  await phone.sync();
+
+  const letGo = phone.engine.keepMedia(reused);
+  await phone.store.write((tx) => tx.remove('entry', [deleted]));
+  await erase(phone, 'entry', erased);
+  await phone.sync();
+  expect(await phone.media.list()).toEqual([draft, shared, reused]);
+  letGo();
+  await phone.sync();
+  expect(await phone.media.list()).toEqual([draft, shared]);
+  expect(names('.nbmedia')).toEqual([expect.stringContaining(shared)]);
+});
+
+test('erasing with no folder drops the photo here, and from the folder on rejoining', async () => {
+  const { phone, names, records } = await twoDevices();
+  const entry = await phone.log(await phone.track('Water'), 1, 'secret');
+  await phone.attach(entry, 'photo');
+  await phone.sync();
+  await phone.engine.switchTo(null);
+  await erase(phone, 'entry', entry);
+  await phone.sync();
+  expect(await phone.media.list()).toEqual([]);
+  await phone.engine.switchTo(phone.folder);
+  await phone.sync();
+  expect([names('.nbmedia'), JSON.stringify(records()).includes('secret')]).toEqual([[], false]);
+});
+
+test('a photo may come before its record, and is still arriving until its hash checks out', async () => {
+  const { phone, laptop, names, path } = await twoDevices();
+  const photo = await phone.attach(await phone.log(await phone.track('Water'), 1), 'a whole photo');
+  await phone.sync();
+  const [recordsFile, mediaFile] = ['.nbsync', '.nbmedia'].map((ending) => join(path, names(ending)[0]));
+  const whole = readFileSync(mediaFile);
+
+  renameSync(recordsFile, `${recordsFile}.part`);
+  writeFileSync(mediaFile, whole.subarray(0, 5));
+  await laptop.sync();
+  renameSync(`${recordsFile}.part`, recordsFile);
+  await laptop.sync();
+  expect([laptop.engine.state.arrivingMedia, await laptop.media.list()]).toEqual([1, []]);
+  writeFileSync(mediaFile, whole);
+  await laptop.sync();
+  expect([laptop.engine.state.arrivingMedia, await laptop.media.list()]).toEqual([0, [photo]]);
+});
+
+test('a photo that is lost before any listing saw it is written again', async () => {
+  const { phone, names, path } = await twoDevices();
+  await phone.attach(await phone.log(await phone.track('Water'), 1), 'photo');
+  await phone.sync();
+  rmSync(join(path, names('.nbmedia')[0]));
+  await phone.sync();
+  expect(names('.nbmedia')).toHaveLength(1);
+});

@@ -1,0 +1,159 @@
+import { mkdir, readdir, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { makeSyncFile } from '../support/sync-files';
+import { connectFolder, launchDevice, savedToFolder } from './support/devices';
+import { test as base, button, dialog, expect, expectAccessible, field, watchErrors } from './support/test';
+import { openTracker } from './support/tracker-list';
+import { createTracker } from './support/trackers';
+
+const SIZES = { laptop: {}, phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true } };
+
+const test = base.extend({
+  /** Starts the laptop's or the phone's own browser, or starts it again. */
+  start: async ({ baseURL }, run, info) => {
+    const [contexts, errors] = [[], []];
+    await run(async (device, path) => {
+      const { context, page } = await launchDevice(info.outputPath(device), baseURL, SIZES[device]);
+      contexts.push(context);
+      watchErrors(page, errors);
+      await page.goto(path);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+    expect(errors).toEqual([]);
+  },
+});
+
+/** A real directory that holds something else already, and the folder that the app should use inside it. */
+async function makeDrive() {
+  const drive = test.info().outputPath('Drive');
+  await mkdir(join(drive, 'Photos'), { recursive: true });
+  return { drive, folder: join(drive, 'Notchbook') };
+}
+
+const status = (page, words) => page.getByRole('link', { name: `Sync: ${words}` });
+const cell = (page, name) => page.getByRole('gridcell', { name, exact: true });
+const entryRow = (page, value) => page.getByRole('button', { name: new RegExp(`^(?!Log).*\\b${value}`) });
+
+async function log(page, value) {
+  await button(page, 'Log').first().click();
+  await field(page, 'Value').fill(value);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('a laptop and a phone stay in step through edits, a spell offline and a restart @desktop', async ({ start }) => {
+  const { drive, folder } = await makeDrive();
+  const laptop = await start('laptop', '/trackers');
+  let phone = await start('phone', '/trackers');
+
+  await test.step('one picks the drive and the other the folder inside it', async () => {
+    await expect(status(laptop, 'Sync is off')).toBeVisible();
+    await createTracker(laptop, 'Weight in kg');
+    await status(laptop, 'Only on this device').click();
+    await connectFolder(laptop, drive);
+    await expect(savedToFolder(laptop)).toBeVisible();
+    await laptop.goBack();
+
+    await button(phone, 'I already use Notchbook').click();
+    await connectFolder(phone, folder);
+    await field(phone, 'Device name').fill('Pocket');
+    await field(phone, 'Device name').blur();
+    await expect(status(laptop, 'Saved to folder, Pocket')).toBeVisible();
+    await button(phone, 'Back').click();
+    await openTracker(phone, 'Weight');
+  });
+
+  await test.step('entries cross without a refresh', async () => {
+    await log(laptop, '70');
+    await log(phone, '80');
+    await expect(cell(laptop, '80 kg')).toBeVisible();
+    await expect(entryRow(phone, '70 kg')).toBeVisible();
+  });
+
+  await test.step('an edit that arrives under a draft leaves it alone, and saving keeps both', async () => {
+    await entryRow(phone, '70 kg').click();
+    await field(phone, 'Note (optional)').fill('after a run');
+    await cell(laptop, '70 kg').dblclick();
+    await field(laptop, 'Value').fill('71');
+    await laptop.keyboard.press('Enter');
+    await expect(phone.getByText('71 kg').first()).toBeAttached();
+    await expect(field(phone, 'Note (optional)')).toBeFocused();
+    await button(phone, 'Save').click();
+    await expect(laptop.getByRole('row', { name: /71 kg.*after a run/ })).toBeVisible();
+  });
+
+  await test.step('what is done offline waits, across a restart, and goes out on returning', async () => {
+    await rename(folder, `${folder} away`);
+    await laptop.context().setOffline(true);
+    await cell(laptop, '80 kg').click();
+    await laptop.keyboard.press('Delete');
+    await expect(status(laptop, 'The folder is missing')).toBeVisible();
+    await log(phone, '90');
+    await expect(entryRow(phone, '90 kg')).toBeVisible();
+
+    await phone.context().close();
+    phone = await start('phone', '/settings/sync');
+    await expect(phone.getByText('1 change is waiting to be saved to the folder')).toBeVisible();
+    await expectAccessible(phone);
+    await phone.goto('/trackers');
+    await openTracker(phone, 'Weight');
+    await expect(entryRow(phone, '80 kg')).toBeVisible();
+
+    await rename(`${folder} away`, folder);
+    await laptop.context().setOffline(false);
+    await expect(cell(laptop, '90 kg')).toBeVisible({ timeout: 45_000 });
+    await expect(entryRow(phone, '80 kg')).toBeHidden();
+  });
+});
+
+test('joining offers to merge twins and reports odd files, and disconnecting keeps everything @desktop', async ({
+  start,
+}) => {
+  const { drive, folder } = await makeDrive();
+  const water = {
+    name: 'Water',
+    kind: 'number',
+    captureStyle: 'stepper',
+    aggregation: 'sum',
+    icon: 'water',
+    color: '#0284c7',
+    createdAt: 1,
+  };
+  await mkdir(folder);
+  await writeFile(join(folder, 'tablet.nbsync'), makeSyncFile([['tracker', 'w', 1, 'other', null, null, water]]));
+  await writeFile(join(folder, 'later.nbsync'), makeSyncFile([], { version: 2 }));
+  await writeFile(join(folder, 'notes.txt'), 'milk');
+
+  const laptop = await start('laptop', '/trackers');
+  await createTracker(laptop, 'Water');
+  await status(laptop, 'Only on this device').click();
+  await expect(laptop.getByText('as private as the folder')).toBeVisible();
+  await expectAccessible(laptop);
+  await connectFolder(laptop, drive);
+  await expect(laptop.getByRole('heading', { name: 'Update Notchbook' })).toBeVisible();
+  for (const text of ['Tablet', 'notes.txt', 'Not a Notchbook file'])
+    await expect(laptop.getByRole('tabpanel').getByText(text, { exact: true })).toBeVisible();
+  await expectAccessible(laptop);
+
+  await button(laptop, 'Merge Water and Water (2)').click();
+  await expect(laptop).toHaveURL(/\/merge\?a=w&b=/);
+  await laptop.keyboard.press('Escape');
+
+  const files = await readdir(folder);
+  await button(laptop, 'Disconnect').click();
+  await button(dialog(laptop, 'Stop syncing this device?'), 'Disconnect').click();
+  await expect(button(laptop, 'Choose folder')).toBeVisible();
+  await laptop.goto('/trackers');
+  await expect(status(laptop, 'Only on this device')).toBeVisible();
+  await expect(laptop.getByText('2 of 10 trackers')).toBeVisible();
+  expect(await readdir(folder)).toEqual(files);
+});
+
+test('a browser without folder access says where sync works @phone', async ({ page }) => {
+  await page.addInitScript(() => delete window.showDirectoryPicker);
+  await page.goto('/settings/sync');
+  await expect(page.getByText('This browser can’t open folders')).toBeVisible();
+  await expect(button(page, 'Choose folder')).toBeHidden();
+});
