@@ -46,7 +46,7 @@ export function FaceHeader({ card, detail, icon = 'grid', children }: FaceHeader
           <Text variant="strong" level={2} numberOfLines={1}>
             {cardTitle(t, card)}
           </Text>
-          <Text variant="fine" numberOfLines={1}>
+          <Text variant="fine" numberOfLines={2}>
             {hidden ? `${t('dashboard.hidden')} · ${detail}` : detail}
           </Text>
         </Column>
