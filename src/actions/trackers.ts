@@ -7,11 +7,11 @@ import type { Fields } from '@/lib/records';
 import { trackerFields } from '@/lib/records/trackers';
 import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/tracker-rules';
 import { amountsAfter, withUnitSwapped, type UnitChange } from '@/lib/units/change';
-import { NEW_UNIT_ID, unitsWith } from '@/lib/units/custom';
+import { NEW_UNIT_ID, twinIdsOf, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
 import { saveOptions } from './tracker-options';
-import { ensureUnit } from './units';
+import { ensureUnit, relabelAutomations } from './units';
 
 export type { TrackerDraft };
 
@@ -35,12 +35,18 @@ export async function createTracker(tx: Transaction, draft: TrackerDraft): Promi
   return livingTracker(tx, id);
 }
 
-async function relabelHistory(tx: Transaction, tracker: Tracker, toUnitId: string | null): Promise<void> {
+async function keepNumbers(tx: Transaction, tracker: Tracker, toUnitId: string | null): Promise<void> {
+  const from = tx.catalog.units.get(tracker.unitId);
+  const fromIds = from?.custom ? twinIdsOf(tx.catalog, from.id) : [tracker.unitId];
+  await relabelAutomations(tx, tracker.memberIds, fromIds, toUnitId);
   const lastWritten = await loadLastWritten(tx, tracker.memberIds);
   if (lastWritten === null) return;
   // It must follow every entry and relabel so far, even those stamped by a clock that runs ahead.
   const before = Math.max(tx.now, lastWritten, ...tx.catalog.relabels.map((relabel) => relabel.before)) + 1;
-  await tx.create('relabel', { trackerIds: tracker.memberIds, fromUnitId: tracker.unitId, toUnitId, before });
+  await tx.createMany(
+    'relabel',
+    fromIds.map((fromUnitId) => ({ trackerIds: tracker.memberIds, fromUnitId, toUnitId, before })),
+  );
 }
 
 const FIELD_NAMES = Object.keys(trackerFields) as (keyof Fields<'tracker'>)[];
@@ -55,22 +61,24 @@ export async function editTracker(
   const tracker = livingTracker(tx, id);
   const { kind = tracker.kind, unitId = tracker.unitId } = edit;
   const units = unitsWith(tx.catalog, edit.newUnit);
-  const newUnit = unitId !== tracker.unitId;
-  if ((kind !== tracker.kind || newUnit) && (await hasEntries(tx, tracker.memberIds))) {
-    const answered = change === 'keep' || (change === 'convert' && units.conversion(tracker.unitId, unitId));
+  const unitChanges = unitId !== tracker.unitId;
+  const converts = units.conversion(tracker.unitId, unitId) !== null;
+  if ((kind !== tracker.kind || unitChanges) && (await hasEntries(tx, tracker.memberIds))) {
+    const answered = change === 'keep' || (change === 'convert' && converts);
     refuseInvalid({
       kind: kind === tracker.kind ? undefined : { key: 'editor.kindFixed' },
-      unit: newUnit && !answered ? { key: 'editor.problem.unitChangeUnanswered' } : undefined,
+      unit: unitChanges && !answered ? { key: 'editor.problem.unitChangeUnanswered' } : undefined,
     });
   }
 
   const draft: TrackerDraft = {
     ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, tracker[name]])) as Fields<'tracker'>),
-    ...(newUnit && amountsAfter(units, tracker, unitId, change ?? 'convert')),
+    ...(unitChanges && amountsAfter(units, tracker, unitId, change ?? 'convert')),
     ...edit,
   };
   const { name, ...fields } = await checkedTracker(tx, draft, tracker);
-  if (change === 'keep' && fields.unitId !== tracker.unitId) await relabelHistory(tx, tracker, fields.unitId);
+  if ((change === 'keep' || !converts) && fields.unitId !== tracker.unitId)
+    await keepNumbers(tx, tracker, fields.unitId);
   // The "(2)" of a twin is shown, not stored.
   await tx.update('tracker', tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
   if (edit.options) await saveOptions(tx, tracker.id, edit.options);

@@ -27,6 +27,20 @@ export async function ensureUnit(tx: Transaction, draft: UnitDraft): Promise<str
   return savedTwinOf(tx.catalog, draft)?.id ?? createUnit(tx, draft);
 }
 
+/** Makes the automations that log to these trackers in one of `oldIds` log the same number in `unitId`. */
+export async function relabelAutomations(
+  tx: Transaction,
+  trackerIds: readonly string[],
+  oldIds: readonly (string | null)[],
+  unitId: string | null,
+): Promise<void> {
+  await tx.updateMany('automation', [...tx.catalog.records.automation.keys()], ({ targetTrackerId, amount }) =>
+    amount && oldIds.includes(amount.unitId) && trackerIds.includes(targetTrackerId)
+      ? { amount: { ...amount, unitId } }
+      : {},
+  );
+}
+
 /** Old entries keep the old unit. Trackers move to the new one, where "2 scoops a day" is still 2 scoops. */
 async function replaceUnit(tx: Transaction, oldIds: string[], draft: UnitDraft): Promise<void> {
   const { id } = await tx.create('unit', draft);
@@ -34,6 +48,7 @@ async function replaceUnit(tx: Transaction, oldIds: string[], draft: UnitDraft):
   await tx.updateMany('unit', oldIds, () => ({ replacedBy: id }));
   const trackerIds = [...tx.catalog.records.tracker.keys()];
   await tx.updateMany('tracker', trackerIds, (tracker) => withUnitSwapped(tracker, oldIds, id));
+  await relabelAutomations(tx, trackerIds, oldIds, id);
 }
 
 /** Changes only what `edit` names, on the unit and its twins. */

@@ -1,6 +1,7 @@
 import type { Tracker } from './catalog';
 import { starsOf } from './catalog/values';
 import { describeAggregate, type Wording } from './describe';
+import { NUMBER_STYLES } from './records/trackers';
 import { goalOf } from './stats/goals';
 import { capitalised } from './time/format';
 
@@ -19,11 +20,14 @@ export function describeGoal(wording: Wording, tracker: Tracker): string | null 
 function factsOf({ t, locale, catalog }: Wording, tracker: Tracker): string[] {
   const kind = t(`common.kinds.${tracker.kind}`);
   switch (tracker.kind) {
-    case 'number':
-      return [
-        capitalised(catalog.units.get(tracker.unitId)?.names[locale.language].plural ?? kind),
-        t(`editor.facts.${tracker.meter ? 'meter' : tracker.aggregation}`),
-      ];
+    case 'number': {
+      const measure = t(`editor.facts.${tracker.meter ? 'meter' : tracker.aggregation}`);
+      // A goal names the unit itself.
+      if (goalOf(catalog, tracker)) return [measure];
+      const style = NUMBER_STYLES.find((known) => known === tracker.captureStyle) ?? 'stepper';
+      const unit = catalog.units.get(tracker.unitId)?.names[locale.language].plural;
+      return [unit ?? kind, measure, t(`editor.styles.${style}`).toLowerCase()];
+    }
     case 'rating':
       return [kind, t('editor.facts.stars', { count: starsOf(tracker) })];
     case 'choice':
@@ -33,13 +37,10 @@ function factsOf({ t, locale, catalog }: Wording, tracker: Tracker): string[] {
   }
 }
 
-/** "Kilograms · average · dial", or "Cups · total · goal 8 cups a day" where there is a goal. */
+/** "Kilograms · average · dial", or "Total · goal 8 cups a day" where there is a goal. */
 export function describeTracker(wording: Wording, tracker: Tracker): string {
   const facts = factsOf(wording, tracker);
   const goal = describeGoal(wording, tracker);
-  const style = tracker.captureStyle;
   if (goal) facts.push(wording.t('editor.facts.goal', { goal }));
-  else if (tracker.kind === 'number' && (style === 'stepper' || style === 'tally' || style === 'dial'))
-    facts.push(wording.t(`editor.styles.${style}`).toLowerCase());
-  return facts.join(' · ');
+  return capitalised(facts.join(' · '));
 }

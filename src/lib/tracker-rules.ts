@@ -7,7 +7,7 @@ import { compareValues } from './precision';
 import type { FieldMessages, Message } from './problem';
 import type { Fields } from './records';
 import type { Amount } from './records/fields';
-import type { CaptureStyle, TrackerKind } from './records/trackers';
+import { NUMBER_STYLES, type CaptureStyle, type TrackerKind } from './records/trackers';
 import { checkFields } from './records/version';
 import { unitProblems, unitsWith, type UnitDraft } from './units/custom';
 import type { UnitTable } from './units/types';
@@ -38,11 +38,17 @@ const ONLY_STYLE: Partial<Record<TrackerKind, CaptureStyle>> = {
   note: 'text',
 };
 
-export const NUMBER_STYLES = ['stepper', 'tally', 'dial'] as const satisfies CaptureStyle[];
-export type NumberStyle = (typeof NUMBER_STYLES)[number];
+/** A meter's reading is set as a whole, never tapped up from zero. */
+export const numberStylesFor = (meter: boolean | undefined): (typeof NUMBER_STYLES)[number][] =>
+  NUMBER_STYLES.filter((style) => !meter || style !== 'tally');
 
-export const styleFor = (kind: TrackerKind, wanted: CaptureStyle | undefined): CaptureStyle =>
-  ONLY_STYLE[kind] ?? NUMBER_STYLES.find((style) => style === wanted) ?? 'stepper';
+export function styleFor({
+  kind,
+  meter,
+  captureStyle,
+}: Pick<TrackerDraft, 'kind' | 'meter' | 'captureStyle'>): CaptureStyle {
+  return ONLY_STYLE[kind] ?? numberStylesFor(meter).find((style) => style === captureStyle) ?? 'stepper';
+}
 
 /** The record that a draft makes, with whatever it leaves out filled in. */
 export function trackerFieldsOf({ options, newUnit, ...draft }: TrackerDraft, createdAt: number): Fields<'tracker'> {
@@ -53,7 +59,7 @@ export function trackerFieldsOf({ options, newUnit, ...draft }: TrackerDraft, cr
     ...draft,
     name: cleanName(draft.name),
     group: cleanName(draft.group ?? '') || null,
-    captureStyle: styleFor(draft.kind, draft.captureStyle),
+    captureStyle: styleFor(draft),
     createdAt,
   });
 }

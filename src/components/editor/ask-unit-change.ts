@@ -1,42 +1,51 @@
-import { ask } from '@/context/questions';
+import { ask, type Question } from '@/context/questions';
 import type { Reader } from '@/db/reader';
 import { loadLatest } from '@/db/repos/latest';
-import { hasEntries } from '@/db/repos/unit-history';
+import { loadLoggedUnits } from '@/db/repos/unit-history';
 import type { Tracker } from '@/lib/catalog';
-import { amountIn, entryValue } from '@/lib/catalog/values';
+import { amountIn, meantUnitId } from '@/lib/catalog/values';
 import type { Translate } from '@/lib/problem';
 import type { UnitChange } from '@/lib/units/change';
-import { formatAmount } from '@/lib/units/format';
+import { formatAmount, unitLabel } from '@/lib/units/format';
 import type { AmountContext } from '@/lib/units/read-amount';
 
-/** A value of the tracker's own to explain a change of unit with, or null where it has no entries. */
-export async function loadExample(reader: Reader, tracker: Tracker | undefined): Promise<number | null> {
-  if (!tracker || !(await hasEntries(reader, tracker.memberIds))) return null;
+interface History {
+  /** A value logged in the tracker's unit, to explain the choice with. */
+  example: number;
+  /** The other units that entries were logged in. */
+  otherUnitIds: (string | null)[];
+}
+
+/** Null where the tracker has no entries. */
+export async function loadHistory(reader: Reader, tracker: Tracker | undefined): Promise<History | null> {
+  const logged = tracker ? await loadLoggedUnits(reader, tracker.memberIds) : [];
+  if (!tracker || logged.length === 0) return null;
   const latest = (await loadLatest(reader, [tracker])).get(tracker.id);
-  return (latest && entryValue(reader.catalog, tracker, latest)) || 1;
+  const unitIds = new Set(logged.map((written) => meantUnitId(reader.catalog, written)));
+  return {
+    example: (latest && meantUnitId(reader.catalog, latest) === tracker.unitId && latest.value) || 1,
+    otherUnitIds: [...unitIds].filter((id) => id !== tracker.unitId),
+  };
 }
 
 export function askUnitChange(
   t: Translate,
   tracker: Tracker,
-  example: number,
+  { example, otherUnitIds }: History,
   { units, unit, locale }: AmountContext,
 ): Promise<UnitChange | null> {
   const before = formatAmount(example, units.get(tracker.unitId), locale);
+  const answer = (value: UnitChange, reading: number): Question<UnitChange>['answers'][number] => ({
+    value,
+    label: t(`editor.unitChange.${value}`),
+    hint: t(`editor.unitChange.${value}Hint`, { before, after: formatAmount(reading, unit, locale) }),
+  });
   const converted = amountIn({ units }, { value: example, unitId: tracker.unitId }, unit?.id ?? null);
-  const readings = { convert: converted, keep: example };
+  const others = otherUnitIds.flatMap((id) => units.get(id) ?? []).map((other) => unitLabel(other, locale));
+  const message = t(converted === null ? 'editor.unitChange.onlyKeep' : 'editor.unitChange.message');
   return ask({
     title: t('editor.unitChange.title', { name: tracker.name }),
-    message: t(converted === null ? 'editor.unitChange.onlyKeep' : 'editor.unitChange.message'),
-    answers: (['convert', 'keep'] as const).flatMap((value) => {
-      const reading = readings[value];
-      if (reading === null) return [];
-      const after = formatAmount(reading, unit, locale);
-      return {
-        value,
-        label: t(`editor.unitChange.${value}`),
-        hint: t(`editor.unitChange.${value}Hint`, { before, after }),
-      };
-    }),
+    message: others.length > 0 ? `${message} ${t('editor.unitChange.others', { units: others.join(', ') })}` : message,
+    answers: [...(converted === null ? [] : [answer('convert', converted)]), answer('keep', example)],
   });
 }

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { TRACKER_ICONS, type TrackerIcon } from '@/constants/tracker-icons';
+import { ICON_FAMILIES, type TrackerIcon } from '@/constants/tracker-icons';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -23,14 +23,8 @@ interface LookPickerProps extends Look {
   onChange(look: Partial<Look>): void;
 }
 
-const AT_HAND = 5;
-
-/** The run of icons that holds this one. Choosing another of them leaves the run as it is. */
-function neighboursOf(icon: string): TrackerIcon[] {
-  const place = Math.max(0, TRACKER_ICONS.indexOf(icon as TrackerIcon));
-  const first = place - (place % AT_HAND);
-  return TRACKER_ICONS.slice(first, first + AT_HAND);
-}
+const familyOf = (icon: string): readonly TrackerIcon[] =>
+  ICON_FAMILIES.find((family) => family.some((member) => member === icon)) ?? ICON_FAMILIES[0];
 
 function Icons({ icons, icon, color, onChange }: LookPickerProps & { icons: readonly TrackerIcon[] }): ReactNode {
   const t = useT();
@@ -70,7 +64,7 @@ export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNod
   return (
     <Section title={t('editor.look')}>
       <Row gap="sm" top>
-        <Icons {...look} icons={neighboursOf(icon)} />
+        <Icons {...look} icons={familyOf(icon)} />
         <Touchable
           label={t('editor.moreIcons')}
           aria-haspopup="dialog"
@@ -88,7 +82,7 @@ export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNod
           onClose={close}
           footer={<Button kind="main" label={t('common.done')} onPress={close} />}
         >
-          <Icons {...look} icons={TRACKER_ICONS} />
+          <Icons {...look} icons={ICON_FAMILIES.flat()} />
         </Sheet>
       )}
     </Section>

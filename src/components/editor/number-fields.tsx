@@ -7,7 +7,7 @@ import { useStable } from '@/hooks/use-stable';
 import { useWording } from '@/hooks/use-wording';
 import type { CaptureStyle } from '@/lib/records/trackers';
 import { suggestUnits } from '@/lib/tracker-form/suggest';
-import { NUMBER_STYLES } from '@/lib/tracker-rules';
+import { numberStylesFor, styleFor } from '@/lib/tracker-rules';
 
 import { useFieldRef, type FieldsProps } from './fields';
 import { Tiles } from './tiles';
@@ -21,8 +21,6 @@ export function NumberFields({ values, errors, set, onSubmit }: FieldsProps): Re
   const unitInput = useFieldRef('unit');
   const unit = useStable(values.unit);
   const suggestions = useStable(suggestUnits(values.name, wording));
-  // A reading is set as a whole, never tapped up from zero.
-  const styles = NUMBER_STYLES.filter((style) => !meter || style !== 'tally');
   return (
     <>
       <UnitField
@@ -36,8 +34,12 @@ export function NumberFields({ values, errors, set, onSubmit }: FieldsProps): Re
       <Field label={t('editor.style')}>
         <Tiles<CaptureStyle>
           label={t('editor.style')}
-          choices={styles.map((value) => ({ value, label: t(`editor.styles.${value}`), icon: STYLE_ICONS[value] }))}
-          value={meter && captureStyle === 'tally' ? 'stepper' : captureStyle}
+          choices={numberStylesFor(meter).map((value) => ({
+            value,
+            label: t(`editor.styles.${value}`),
+            icon: STYLE_ICONS[value],
+          }))}
+          value={styleFor({ kind: 'number', meter, captureStyle })}
           onChange={(style) => set({ captureStyle: style })}
         />
       </Field>

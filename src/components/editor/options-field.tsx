@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
@@ -64,7 +65,7 @@ export function OptionsField({
                 onChangeText={(text) => change(row, { label: text })}
                 onSubmitEditing={() => enter(row, below)}
               />
-              <Row>
+              <Row style={styles.buttons}>
                 <IconButton
                   icon="chevron-up"
                   label={t('editor.options.up', named)}
@@ -98,3 +99,6 @@ export function OptionsField({
     </Field>
   );
 }
+
+// Level with the box, which an error below it must not change.
+const styles = StyleSheet.create({ buttons: { paddingTop: 3 } });

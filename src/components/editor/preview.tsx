@@ -63,7 +63,7 @@ export function PreviewPane({ form: { checked, values, set } }: { form: TrackerF
         <Card style={styles.card}>
           <Summary checked={checked} />
           <Column style={styles.body}>
-            <TrialControl key={values.kind} checked={checked} />
+            <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
           </Column>
         </Card>
       </Section>
@@ -88,7 +88,7 @@ export function PreviewCard({ form: { checked, values, set } }: { form: TrackerF
       />
       {open && (
         <Column gap="lg" style={styles.body}>
-          <TrialControl key={values.kind} checked={checked} />
+          <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
           <Divider />
           <LookPicker icon={values.icon} color={values.color} onChange={set} />
         </Column>

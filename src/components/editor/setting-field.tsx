@@ -4,6 +4,7 @@ import { AmountField } from '@/components/units/amount-field';
 import { useWording } from '@/hooks/use-wording';
 import type { AmountField as Setting } from '@/lib/records/trackers';
 import { fieldContextOf } from '@/lib/tracker-form/draft';
+import { unitsFor } from '@/lib/units/change';
 
 import { useFieldRef, type FieldsProps } from './fields';
 
@@ -25,6 +26,7 @@ export function SettingField({
 }: SettingFieldProps): ReactNode {
   const wording = useWording();
   const input = useFieldRef(field);
+  const context = fieldContextOf(values, wording);
   return (
     <AmountField
       ref={input}
@@ -32,7 +34,7 @@ export function SettingField({
       label={label}
       placeholder={placeholder ?? wording.t('editor.none')}
       value={values[field]}
-      context={fieldContextOf(values, wording)}
+      context={{ ...context, units: unitsFor(field, context.units) }}
       error={errors[field]}
       onChangeText={(text) => set({ [field]: text })}
       onSubmitEditing={onSubmit}

@@ -31,7 +31,7 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
   const form = useTrackerForm(saved, line);
   const [moreOpen, setMoreOpen] = useState(saved !== undefined);
   const [wanted, setWanted] = useState<string>();
-  const { errors, failure, kindIsFixed, submit } = useTrackerSave(form, (field) => {
+  const { errors, failure, kindIsFixed, justAdded, submit } = useTrackerSave(form, (field) => {
     if (FOLDED_FIELDS.includes(field)) setMoreOpen(true);
     setWanted(field);
   });
@@ -55,8 +55,8 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
         footer={
           wide && (
             <>
-              <Text variant="fine" fill>
-                {dense && t('editor.keys')}
+              <Text variant="fine" tone={justAdded ? 'good' : 'faint'} fill role="status">
+                {justAdded ? t('editor.created', { name: justAdded }) : dense && t('editor.keys')}
               </Text>
               {addAnother}
             </>

@@ -10,7 +10,7 @@ import type { FieldMessages, Message } from '@/lib/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
 import type { UnitChange } from '@/lib/units/change';
 
-import { askUnitChange, loadExample } from './ask-unit-change';
+import { askUnitChange, loadHistory } from './ask-unit-change';
 import type { TrackerForm } from './use-tracker-form';
 
 interface TrackerSave {
@@ -18,6 +18,8 @@ interface TrackerSave {
   errors: FieldMessages;
   failure: Message | undefined;
   kindIsFixed: boolean;
+  /** The name of the tracker that was added, until the next is begun. */
+  justAdded: string | undefined;
   submit(then: 'leave' | 'addAnother'): void;
 }
 
@@ -27,8 +29,9 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   const wording = useWording();
   const saving = useSave();
   const release = useLeaveGuard(form.edited);
-  const example = useLive(loadExample, [saved], { trackers: saved && [saved] }).last?.data;
+  const history = useLive(loadHistory, [saved], { trackers: saved && [saved] }).last?.data;
   const [tried, setTried] = useState(false);
+  const [added, setAdded] = useState<string>();
 
   const finish = {
     leave: (): void => {
@@ -36,6 +39,7 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
       goBack('/trackers');
     },
     addAnother: (): void => {
+      setAdded(values.name);
       form.reset();
       goTo('name');
     },
@@ -58,8 +62,8 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
     const [faulty] = Object.keys(checked.problems);
     setTried(faulty !== undefined);
     if (faulty) return goTo(faulty);
-    if (!saved || typeof example !== 'number' || checked.draft.unitId === saved.unitId) return write(finish[then]);
-    void askUnitChange(wording.t, saved, example, fieldContextOf(values, wording)).then(
+    if (!saved || !history || checked.draft.unitId === saved.unitId) return write(finish[then]);
+    void askUnitChange(wording.t, saved, history, fieldContextOf(values, wording)).then(
       (change) => change && write(finish[then], change),
     );
   };
@@ -67,7 +71,8 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   return {
     errors: tried ? checked.problems : saving.errors,
     failure: saving.failure,
-    kindIsFixed: saved !== undefined && example !== null && values.kind === saved.kind,
+    kindIsFixed: saved !== undefined && history !== null && values.kind === saved.kind,
+    justAdded: form.edited ? undefined : added,
     submit,
   };
 }

@@ -20,11 +20,17 @@ export async function loadLastWritten({ sql }: Reader, trackerIds: readonly stri
   return last;
 }
 
-export function loadLoggedUnits({ sql }: Reader): Promise<LoggedUnit[]> {
+export function loadLoggedUnits(
+  { sql, catalog }: Reader,
+  trackerIds: readonly string[] = [...catalog.trackerById.keys()],
+): Promise<LoggedUnit[]> {
+  const ids = JSON.stringify(trackerIds);
   return sql.all<LoggedUnit>(
     `SELECT tracker_id AS trackerId, nullif(unit_id, '') AS unitId, written_since AS writtenAt FROM day_totals
+     WHERE tracker_id ${IN_LIST}
      UNION
-     SELECT tracker_id, unit_id, max(written_at) FROM entries WHERE deleted_at IS NOT NULL AND erasure IS NULL
-     GROUP BY +tracker_id, unit_id`,
+     SELECT tracker_id, unit_id, max(written_at) FROM entries
+     WHERE tracker_id ${IN_LIST} AND deleted_at IS NOT NULL GROUP BY tracker_id, unit_id`,
+    [ids, ids],
   );
 }

@@ -126,6 +126,12 @@ test.each(
     Water in cups, goal 8 → Water | cup_us | ≥8 a day
     Omega 3 2 pills a day → Omega 3 | pill | ≥2 a day
     Protein 2 scoops of 30 g a day → Protein | scoop/scoops of 30 g | ≥2 a day
+    Sleep 7-9 hours a night → Sleep | h | ≥7 a day
+    Swim 2 to 3 times a week → Swim | time | ≥2 a week
+    Weight in kg (morning) → Weight (morning) | kg
+    Height in feet and inches → Height | in
+    Visitors in people → Visitors | person/people
+    Pain (0 = none, 10 = worst) → Pain | 0..10
     Aspirin 100 mg → Aspirin | mg | usually 100
     Vitamin D 1000 IU → Vitamin D | iu | usually 1000
     Bus fare $2.75 → Bus fare | USD | usually 2.75

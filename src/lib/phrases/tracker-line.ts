@@ -28,13 +28,25 @@ function readNumberPhrases(line: Line): void {
   if (!understood.range) readRange(line);
 }
 
+function numberPhrasesBefore(line: Line, end: number): Line {
+  const shorter = new Line(line.text.slice(0, end), line.context);
+  readNumberPhrases(shorter);
+  return shorter;
+}
+
+/** "Weight in kg (morning)" is named "Weight (morning)". */
+function readBeforeAside(line: Line): void {
+  const aside = line.find(/\([^()]*\)? *$/);
+  if (!aside) return;
+  const { understood, spans } = numberPhrasesBefore(line, aside.start);
+  for (const span of spans) line.take(span.part, understood[span.part], span);
+}
+
 /** "Sleep hours total". Without a unit or range before it, the word is part of a name like "Batting average". */
 function readAggregation(line: Line): void {
   const found = line.find(AGGREGATION);
-  if (!found) return;
-  const shorter = new Line(line.text.slice(0, found.start), line.context);
-  readNumberPhrases(shorter);
-  if (shorter.spans.length > 0) line.take('aggregation', found.groups[0] ? 'sum' : 'avg', found);
+  if (found && numberPhrasesBefore(line, found.start).spans.length > 0)
+    line.take('aggregation', found.groups[0] ? 'sum' : 'avg', found);
 }
 
 function readPhrases(line: Line): void {
@@ -49,6 +61,7 @@ function readPhrases(line: Line): void {
   }
   readAggregation(line);
   readNumberPhrases(line);
+  if (line.spans.length === 0) readBeforeAside(line);
   if (!understood.unit) readLeadingUnit(line);
   if (line.find(METER)) line.take('meter', true);
   if (Object.keys(understood).length === 0) readKindNoun(line);

@@ -36,7 +36,7 @@ function readValues(values: FormValues, context: LineContext): { draft: TrackerD
   const draft: TrackerDraft = {
     ...{ name, kind, icon, color, group, hidden, meter },
     ...(isNumber ? values.unit : { unitId: null }),
-    captureStyle: styleFor(kind, values.captureStyle),
+    captureStyle: styleFor(values),
     aggregation: isNumber && !meter ? values.aggregation : kind === 'rating' ? 'avg' : 'sum',
     decimals: isNumber ? values.decimals : null,
     min: read('min'),

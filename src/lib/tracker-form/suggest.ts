@@ -3,8 +3,7 @@ import type { TrackerIcon } from '@/constants/tracker-icons';
 import type { Catalog } from '@/lib/catalog';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
 import { subjectOf, usualUnits, type Subject } from '@/lib/phrases/tracker/subjects';
-import type { TrackerKind } from '@/lib/records/trackers';
-import type { NumberStyle } from '@/lib/tracker-rules';
+import type { CaptureStyle, TrackerKind } from '@/lib/records/trackers';
 import type { UnitChoice } from '@/lib/units/custom';
 import { recentUnits } from '@/lib/units/search';
 import type { Unit, UnitCategory } from '@/lib/units/types';
@@ -44,7 +43,7 @@ export function suggestAggregation(subject: Subject, unit: Unit | null, { range,
 
 const TALLIED: UnitCategory[] = ['custom', 'count', 'volume', 'health'];
 
-export function suggestStyle(subject: Subject, unit: Unit | null, aggregation: 'sum' | 'avg'): NumberStyle {
+export function suggestStyle(subject: Subject, unit: Unit | null, aggregation: 'sum' | 'avg'): CaptureStyle {
   if (subject.typed || unit?.id === 'h') return 'stepper';
   if (aggregation === 'avg') return 'dial';
   return !unit || TALLIED.includes(unit.category) || ['min', 'g', 'kcal'].includes(unit.id) ? 'tally' : 'stepper';

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { converted } from '@/lib/catalog/values';
+import { amountIn } from '@/lib/catalog/values';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 
@@ -34,12 +34,21 @@ export function withUnitSwapped(
   };
 }
 
+/** How a setting converts. A step is a difference, so the offset between two temperature scales plays no part. */
+export function unitsFor(field: AmountField, units: UnitTable): UnitTable {
+  if (field !== 'step') return units;
+  return {
+    ...units,
+    conversion(fromId, toId) {
+      const conversion = units.conversion(fromId, toId);
+      return conversion && { ...conversion, offset: 0 };
+    },
+  };
+}
+
 /** One of a tracker's amounts in a unit, or its bare number where it doesn't convert. */
 export function settingIn(units: UnitTable, amount: Amount, field: AmountField, unitId: string | null): number {
-  const conversion = units.conversion(amount.unitId, unitId);
-  if (!conversion) return amount.value;
-  // A step is a difference, so the offset between two temperature scales plays no part.
-  return converted(amount.value, field === 'step' ? { ...conversion, offset: 0 } : conversion);
+  return amountIn({ units: unitsFor(field, units) }, amount, unitId) ?? amount.value;
 }
 
 /** Min, max, step, default and goal once the tracker is in `unitId`. Converting leaves them in the units they carry. */

@@ -1,6 +1,7 @@
 import { converted } from '@/lib/catalog/values';
 import type { Locale } from '@/lib/locale';
 import { NUMBER_PATTERN, readNumber } from '@/lib/numbers/read';
+import { withoutNoise } from '@/lib/precision';
 import { Problem } from '@/lib/problem';
 
 import { findUnit } from './spellings';
@@ -28,7 +29,7 @@ const FRACTION = /^(?:(\d+) )?(\d+)\/([1-9]\d*)(?![\d.,])/;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d))?([.,]\d+)?(?![\d:])/;
 const LETTER = /\p{L}/u;
 /** What the bare number means in "7h15" or "5'11". */
-const NEXT_SMALLER: Record<string, string | undefined> = { h: 'min', min: 's', ft: 'in', st: 'lb', lb: 'oz' };
+const NEXT_SMALLER: Record<string, string | undefined> = { h: 'min', min: 's', m: 'cm', ft: 'in', st: 'lb', lb: 'oz' };
 
 export function valueIn({ value, unit }: Quantity, to: Unit | null, { units, locale }: AmountContext): number {
   if (!unit) return value;
@@ -85,7 +86,7 @@ function scanClock(text: string, context: AmountContext): Scanned | null {
 
 /** Adds the smaller parts of "5 ft 11 in" or "7h15". */
 function withSmallerParts(larger: Required<Scanned>, context: AmountContext): Scanned {
-  const number = scanNumber(larger.rest, context.locale, true);
+  const number = scanNumber(larger.rest.replace(/^(?:and|y|,) /, ''), context.locale, true);
   if (!number) return larger;
   const named = scanUnit(number.rest, { ...context, unit: larger.unit });
   const unit = named?.unit ?? context.units.get(NEXT_SMALLER[larger.unit.id] ?? null);
@@ -109,6 +110,11 @@ export function scanQuantity(text: string, context: AmountContext, allowFraction
   const number = scanNumber(text, context.locale, allowFraction);
   if (number) {
     const named = scanUnit(number.rest, context);
+    // "10k" is ten thousand, except where it can be kilometres or kelvins.
+    if (/^k(?!\p{L})/u.test(number.rest) && named?.unit.dimension !== context.unit?.dimension) {
+      const rest = number.rest.slice(1).trimStart();
+      return { rest, ...scanUnit(rest, context), value: withoutNoise(number.value * 1000) };
+    }
     return named ? withSmallerParts({ ...named, value: number.value }, context) : number;
   }
   const symbol = scanUnit(text, context);

@@ -27,13 +27,13 @@ export function spellingsOf(unit: Unit): string[] {
   return known;
 }
 
-const indexes = new WeakMap<UnitTable, Map<string, { key: string; unit: Unit }[]>>();
+const indexes = new WeakMap<UnitTable['offered'], Map<string, { key: string; unit: Unit }[]>>();
 
 function spelt(table: UnitTable, key: string): Unit[] {
-  let index = indexes.get(table);
+  let index = indexes.get(table.offered);
   if (!index) {
     const all = table.offered.flatMap((unit) => spellingsOf(unit).map((spelling) => ({ key: spelling, unit })));
-    indexes.set(table, (index = groupBy(all, (spelling) => spelling.key)));
+    indexes.set(table.offered, (index = groupBy(all, (spelling) => spelling.key)));
   }
   return index.get(key)?.map(({ unit }) => unit) ?? [];
 }

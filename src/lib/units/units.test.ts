@@ -91,6 +91,11 @@ test.each([
   ['0,125', null, 0.125],
   ['.5', null, 0.5],
   ['5k', 'km', 5],
+  ['10k', 'step', 10_000],
+  ['1.2k steps', 'step', 1200],
+  ['1m80', 'cm', 180],
+  ['1 hour and 30 minutes', 'min', 90],
+  ['2 horas y 15', 'h', 2.25],
   ['1 tub', 'kg', 0.6],
   ['12 rows', 'row', 12],
 ])('"%s" into %s is %d', (text, unitId, value) => {

@@ -84,7 +84,7 @@ export function readUsualAmount(line: Line): void {
   const { choice, span } = quantity.unit;
   const before = line.wordsBefore(Math.min(quantity.number.start, span.start));
   const dangles = FUNCTION_WORDS.has(before.at(-1) ?? 'the') && !LABELLED.has(before.at(-2) ?? '');
-  const isFigure = /^[\d½¼¾][^:]*$/.test(line.rest.slice(quantity.number.start, quantity.number.end));
+  const isFigure = /^[\d½¼¾.,/ k]+$/.test(line.rest.slice(quantity.number.start, quantity.number.end));
   const { newUnit } = choice;
   if (dangles || !isFigure || (newUnit && !newUnit.size && !measureWordLanguage(newUnit.plural))) return;
   line.take('usual', quantity.value, quantity.number);

@@ -45,8 +45,9 @@ function readOptions(line: Line): void {
     const start = line.rest.indexOf(folded, found.start);
     const list = line.text.slice(start, start + folded.length);
     const options = splitOptions(list);
+    const isScale = options.length === 2 && options.every((label) => /^\d+ ?=/.test(label));
     const isRate = /^\s*\S+\/\S+$/.test(list) && options.some((word) => knownUnit(line, word));
-    if (options.length < OPTIONS.fewest || isRate || knownUnit(line, list)) continue;
+    if (options.length < OPTIONS.fewest || isRate || isScale || knownUnit(line, list)) continue;
     return line.take('kind', { kind: 'choice', options }, { ...found, end: line.rest.trimEnd().length });
   }
 }

@@ -19,7 +19,13 @@ export interface Quantity {
 
 const SPELT = [...NUMBER_WORDS.keys(), ...TIMES_WORDS.keys()].join('|');
 const FIGURES = String.raw`(?:\d+ )?\d/\d|\d*[½¼¾]|\d+(?::\d\d)|\d+(?: 000|[.,]\d+)*`;
-const NUMBERS = new RegExp(String.raw`(?<=^|[\s(:,<>=≤≥])(?:(\p{Sc} ?)?(${FIGURES})(k\b)?\+?|(${SPELT})\b)`, 'gu');
+// "7-9 hours a night" is a goal of 7, and no reason to refuse a night of 6.
+const UPPER_END = String.raw`(?:(?: ?[-–] ?| to | a )\d+)?`;
+const NUMBERS = new RegExp(
+  String.raw`(?<=^|[\s(:,<>=≤≥])(?:(\p{Sc} ?)?(${FIGURES})${UPPER_END}(k\b)?\+?|(${SPELT})\b)`,
+  'gu',
+);
+const MOST_NUMBERS = 4;
 const TIMES: UnitChoice = { unitId: 'time' };
 
 function valueOf({ context }: Line, written: string, unit: Unit | null): number | undefined {
@@ -82,7 +88,7 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
 /** The first quantity that accounts for the line as far as `end`. */
 export function findQuantity(line: Line, end: number, language: Language): Quantity | null {
   const head = line.rest.slice(0, end).replace(/[\s,;.)]+$/, '');
-  for (const match of head.matchAll(NUMBERS)) {
+  for (const match of [...head.matchAll(NUMBERS)].slice(-MOST_NUMBERS)) {
     if (LABELLED.has(line.wordsBefore(match.index).at(-1) ?? '')) continue;
     const quantity = quantityAt(line, match, head.length, language);
     if (quantity) return quantity;

@@ -7,12 +7,13 @@ const NUMBER = String.raw`[-−+]?\d+(?:[.,]\d+)?`;
 const SCALE = String.raw`(?:(?:on a |en (?:una )?)?(?:scale|escala)(?: of)? )?`;
 const BOUNDS = closing(
   `${SCALE}(?:(?:(?:from|del?|desde) )?(${NUMBER})(?: ?(?:[-–—…]|\\.{2,3}) ?| (?:to|al?|hasta) )(${NUMBER})` +
+    `|(\\d+) ?=[^,]+, (\\d+) ?=[^,)]+` +
     `|(?:between|entre) (${NUMBER}) (?:and|y) (${NUMBER})|(?:out of |sobre |/ ?)(\\d+))(?: scale)?`,
 );
 
 const isYear = (value: number): boolean => value >= 1900 && value <= 2100;
 
-/** "0-10", "del 1 al 5", "between -5 and 5", "out of 10". */
+/** "0-10", "del 1 al 5", "between -5 and 5", "out of 10", "0 = none, 10 = worst". */
 export function readRange(line: Line): void {
   const found = line.find(BOUNDS);
   if (!found || LABELLED.has(line.wordsBefore(found.start).at(-1) ?? '')) return;

@@ -8,7 +8,7 @@ import type { Unit } from '@/lib/units/types';
 
 import type { Line } from './line';
 import { subjectOf, usualUnits } from './subjects';
-import { EVERYDAY_WORDS, FUNCTION_WORDS, INITIALS, MEASURE_WORDS, NEVER_UNITS } from './words';
+import { EVERYDAY_WORDS, FUNCTION_WORDS, INITIALS, IRREGULAR_PLURALS, MEASURE_WORDS, NEVER_UNITS } from './words';
 
 /** The unit that a spelling means for this subject, such as fluid ounces for "Water oz". */
 function subjectUnit({ text, context }: Line, spelling: string): Unit | undefined {
@@ -51,7 +51,8 @@ export const measureWordLanguage = (word: string): Language | undefined =>
   LANGUAGES.find((language) => MEASURE_WORDS[language].has(fold(word)));
 
 export const looksPlural = (word: string): boolean =>
-  /^\p{L}[\p{L}-]+s$/u.test(word) && !/(?:ss|us|is)$/i.test(word) && !FUNCTION_WORDS.has(fold(word));
+  IRREGULAR_PLURALS.has(word) ||
+  (/^\p{L}[\p{L}-]+s$/u.test(word) && !/(?:ss|us|is)$/i.test(word) && !FUNCTION_WORDS.has(fold(word)));
 
 /** Whether words could name a unit: "rows", "sun salutations", "balls of yarn". */
 export function couldBeUnit(phrase: string): boolean {

@@ -75,7 +75,7 @@ export const LABELLED = wordSet(`
 /** Spellings of units that are usually something else. They count only where the subject is measured that way. */
 export const EVERYDAY_WORDS = wordSet(`
   in, feet, pies, series, bares, julios, coronas, soles, gigs, knots, nudos, gal, gals, ha, st, pt, lt, cc, pp, atm,
-  yards, pen, cop, bob, cad, ', ", ''`);
+  yards, pen, cop, bob, cad, ves, php, ', ", ''`);
 /** Units in lower case, and initials in capitals: "Resting HR". */
 export const INITIALS = wordSet('hr, ms, db, dl');
 /** "Screen time" and "Leg day" are names, whatever their subject. */
@@ -89,10 +89,12 @@ export const MEASURE_WORDS = {
     unidades, capitulos, episodios, ovillos, largos, rondas, cajetillas, sobres, hileras`),
 };
 
+export const IRREGULAR_PLURALS = wordSet('people, children, men, women, mice, geese, sheep, fish');
+
 /** Plurals that follow "in" as a place or state, not a unit: "Walk in woods", "Glucosa en ayunas". */
 export const SETTINGS = wordSet(`
   meetings, woods, mountains, hills, parks, fields, clouds, crowds, queues, shops, stores, restaurants, cafes, pubs,
-  pajamas, pyjamas, heels, jeans, contacts, braces, tears, arrears, stocks, savings, maths, physics, economics, politics,
+  kids, shoes, boots, pajamas, pyjamas, heels, jeans, contacts, braces, tears, arrears, stocks, savings, maths, physics, economics, politics,
   sports, pilates, legs, arms, knees, hands, joints, eyes, ears, hips, shoulders, fingers, toes, muscles, ankles, wrists,
   mornings, evenings, afternoons, dreams, others, groups, ayunas, vacaciones, reuniones, redes, pantallas, atascos,
   restaurantes, bares, tiendas, compras, ingles, frances, matematicas, piernas, brazos, rodillas, manos, pies, ojos,

@@ -31,6 +31,13 @@ const ROWS: [code: string, symbol: string, english: string, spanish: string, reg
   ['BOB', 'Bs', 'boliviano', 'boliviano', 'BO'],
   ['CRC', '₡', 'Costa Rican colón|Costa Rican colones', 'colón costarricense|colones costarricenses', 'CR', 'colones'],
   ['GTQ', 'Q', 'quetzal', 'quetzal|quetzales', 'GT'],
+  ['HNL', 'HNL', 'lempira', 'lempira', 'HN'],
+  ['NIO', 'C$', 'córdoba', 'córdoba', 'NI'],
+  ['PYG', '₲', 'guaraní|guaraníes', 'guaraní|guaraníes', 'PY'],
+  ['VES', 'Bs', 'bolívar|bolívares', 'bolívar|bolívares', 'VE'],
+  ['PHP', '₱', 'Philippine peso', 'peso filipino|pesos filipinos', 'PH', PESOS],
+  ['HKD', 'HK$', 'Hong Kong dollar', 'dólar de Hong Kong|dólares de Hong Kong', 'HK', `$,${DOLLARS}`],
+  ['NGN', '₦', 'naira|naira', 'naira', 'NG'],
   ['BRL', 'R$', 'Brazilian real|Brazilian reais', 'real brasileño|reales brasileños', 'BR', 'reais'],
   ['CHF', 'CHF', 'Swiss franc', 'franco suizo|francos suizos', 'CH LI', 'francs,francos'],
   ['JPY', '¥', 'yen|yen', 'yen|yenes', 'JP'],
@@ -59,7 +66,7 @@ export const CURRENCIES: Unit[] = presets(
   }),
 );
 
-export const CURRENCIES_WITHOUT_CENTS = ['JPY', 'KRW', 'CLP', 'COP'];
+export const CURRENCIES_WITHOUT_CENTS = ['JPY', 'KRW', 'CLP', 'COP', 'PYG'];
 
 export const currencyOf = (region: string): Unit =>
   CURRENCIES.find((unit) => unit.regions.includes(region)) ?? CURRENCIES[0];

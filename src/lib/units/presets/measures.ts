@@ -49,7 +49,7 @@ export const MEASURES: Unit[] = [
     ['cm', 'cm', 'centimeter', 'centímetro', meters('cm'), 'centimetre,centimetres,cms'],
     ['mm', 'mm', 'millimeter', 'milímetro', meters('mm'), 'millimetre,millimetres'],
     ['ft', 'ft', 'foot|feet', 'pie', meters('ft'), "'"],
-    ['in', 'in', 'inch|inches', 'pulgada', meters('in'), `",''`],
+    ['in', 'in', 'inch|inches', 'pulgada', meters('in'), `",'',feet and inches`],
     ['yd', 'yd', 'yard', 'yarda', meters('yd'), 'yds'],
     ['nmi', 'nmi', 'nautical mile', 'milla náutica|millas náuticas', meters('nmi')],
   ]),
