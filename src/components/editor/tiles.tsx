@@ -23,7 +23,7 @@ export function Tiles<Value>({ label, choices, value, onChange, tight }: TilesPr
             {...radioProps(index, chosen)}
             key={choice.icon}
             label={choice.label}
-            style={[styles.tile, index === chosen && styles.chosen]}
+            style={[styles.tile, tight && styles.fitted, index === chosen && styles.chosen]}
             onPress={() => onChange(choice.value)}
           >
             <Icon name={choice.icon} color={color} />
@@ -52,5 +52,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.card,
   },
+  // Equal shares of a phone's width are too narrow for the longest name.
+  fitted: { flexBasis: 'auto', minWidth: 48, paddingHorizontal: SPACE.xs },
   chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
 }));

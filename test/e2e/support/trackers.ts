@@ -9,4 +9,6 @@ export async function createTracker(page, line) {
   await field(page, 'Name').fill(line);
   await field(page, 'Name').press('Enter');
   await expect(field(page, 'Name')).toBeHidden();
+  // The address follows a moment later, and a reload before that would open the editor again.
+  await expect(page).not.toHaveURL(/new-tracker/);
 }
