@@ -6,6 +6,7 @@ import { Figure } from '@/components/ui/figure';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useInPicture } from '@/context/pictures';
 import { loadSeries } from '@/db/repos/series';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
@@ -27,13 +28,15 @@ interface PeriodFiguresProps {
 export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps): ReactNode {
   const wording = useWording();
   const { wide } = useLayout();
+  const inPicture = useInPicture();
   // The last figures stay until the next arrive, a frame later, so that nothing under them jumps.
   const { last, error, retry } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
   const shown = last?.args[0] ?? tracker;
   const latest = useOverview(shown.id)?.latest ?? null;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
-  if (period?.totals.entries === 0 && period.value === null) return null;
+  // On screen the entries below say that the period is empty. In a picture only the chart can.
+  if (period?.totals.entries === 0 && period.value === null) return inPicture && children;
 
   const figures = period ? periodFigures(wording, shown, period, latest) : [];
   const leadsAlone = !wide && figures.length > MOST_ON_A_PHONE_LINE;
