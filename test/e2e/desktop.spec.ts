@@ -1,6 +1,6 @@
 import { openWithSampleData } from './support/dev-panel';
 import { barMenu, chooseFromMenu, menuRow } from './support/menus';
-import { button, dialog, expect, expectAccessible, field, goToSection, test } from './support/test';
+import { button, dialog, expect, expectAccessible, field, test } from './support/test';
 import { trackerRow } from './support/tracker-list';
 import { createTracker } from './support/trackers';
 
@@ -101,7 +101,8 @@ test('a day’s work needs no mouse @desktop', async ({ page }) => {
 
 test('menus act on what was right-clicked, else on what has focus, and give focus back @desktop', async ({ page }) => {
   await openWithSampleData(page, '/charts');
-  await goToSection(page, 'Settings');
+  await sidebarLink(page, 'Settings').press('Enter');
+  await expect(heading(page, 'Settings')).toBeFocused();
   await barMenu(page, 'Tracker').click();
   await expect(menuRow(page, 'Log…')).toBeDisabled();
   await barMenu(page, 'View').hover();
@@ -138,6 +139,18 @@ test('menus act on what was right-clicked, else on what has focus, and give focu
   await chooseFromMenu(page, 'Delete Tracker');
   await expect(trackerRow(page, 'Sleep')).toBeHidden();
   await expect(trackerRow(page, 'Running')).toBeFocused();
+
+  await press(page, `${MOD}+1`);
+  await page.getByRole('link', { name: 'Open Water, Trend' }).press('Enter');
+  await expect(heading(page, 'Water')).toBeVisible();
+
+  // In a short window a menu scrolls.
+  await page.setViewportSize({ width: 1440, height: 420 });
+  await barMenu(page, 'View').press('ArrowDown');
+  await expect(menuRow(page, 'By Week')).toBeFocused();
+  await press(page, 'End');
+  await expect(menuRow(page, 'Full Sidebar')).toBeInViewport();
+  await expectAccessible(page);
 });
 
 test('keys pressed while the app loads are kept, pause in dialogs, and can be turned off @desktop', async ({
@@ -215,6 +228,20 @@ test('panes and place survive a restart, a link wins, and screens never pile up 
   const linked = await context.newPage();
   await linked.goto('/charts');
   await expect(heading(linked, 'Charts')).toBeVisible();
+});
+
+test('at 200% zoom, where a form is a page, it still answers a dialog’s keys @desktop', async ({ page }) => {
+  await page.setViewportSize({ width: 720, height: 450 });
+  await page.goto('/trackers');
+  await expect(heading(page, 'Trackers')).toBeVisible();
+  await press(page, 'n');
+  await field(page, 'Name').press('Escape');
+  await expect(field(page, 'Name')).toBeHidden();
+  await press(page, 'n');
+  await field(page, 'Name').fill('Water in cups');
+  await button(page, 'Save').focus();
+  await press(page, '/', `${MOD}+Enter`);
+  await expect(trackerRow(page, 'Water')).toBeVisible();
 });
 
 test('the search button logs, and holding an entry opens its menu @phone', async ({ page, context }) => {

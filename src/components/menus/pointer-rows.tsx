@@ -64,7 +64,7 @@ function PointerRow({ kit: Kit, container, line, indented }: Parts & { line: Men
 export function PointerRows({ groups, ...parts }: Parts & { groups: MenuLine[][] }): ReactNode {
   const indented = groups.flat().some(({ checked }) => checked !== undefined);
   return (
-    <MenuPanel style={WITHIN_WINDOW}>
+    <MenuPanel role="group" tabIndex={0} style={WITHIN_WINDOW}>
       {groups.map((group, index) => (
         <Fragment key={index}>
           {index > 0 && <MenuRule />}

@@ -48,10 +48,11 @@ export function Touchable({
     onPress?.();
   };
 
-  // The browser build presses only buttons with Space.
-  const pressWithSpace = (event: KeyboardEvent<HTMLElement>): void => {
+  // The browser build presses only buttons with Space, and leaves Enter on a link to an <a> that isn't there.
+  const pressWithKey = (event: KeyboardEvent<HTMLElement>): void => {
     props.onKeyDown?.(event);
-    if (event.key !== ' ' || role === 'button' || props.disabled || event.target !== event.currentTarget) return;
+    const missed = event.key === ' ' ? role !== 'button' : event.key === 'Enter' && role === 'link';
+    if (!missed || event.repeat || props.disabled || event.target !== event.currentTarget) return;
     event.preventDefault();
     press();
   };
@@ -64,7 +65,7 @@ export function Touchable({
       dataSet={tooltip || command ? { ...props.dataSet, tooltip: command ?? '' } : props.dataSet}
       onPress={press}
       onLongPress={props.onLongPress ?? openItemMenu}
-      onKeyDown={pressWithSpace}
+      onKeyDown={pressWithKey}
       onHoverIn={(event) => {
         setHovered(true);
         props.onHoverIn?.(event);

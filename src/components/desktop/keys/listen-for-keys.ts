@@ -80,8 +80,10 @@ export function listenForKeys(app: App, signal: AbortSignal): void {
     // Autofill sends key events that have no key.
     if (event.key && !event.isComposing && !event.defaultPrevented && answer(app, event)) event.preventDefault();
   };
-  // A view gets each key first. Text fields stop theirs from bubbling, so those are heard on the way down.
-  window.addEventListener('keydown', (event) => isTextField(event.target) && hear(event), { capture: true, signal });
-  window.addEventListener('keydown', (event) => isTextField(event.target) || hear(event), { signal });
+  // A view gets each key first. Fields stop all keys from bubbling and buttons stop Enter, so those are heard earlier.
+  const neverBubbles = ({ target, key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
+    isTextField(target) || (key === 'Enter' && (ctrlKey || metaKey));
+  window.addEventListener('keydown', (event) => neverBubbles(event) && hear(event), { capture: true, signal });
+  window.addEventListener('keydown', (event) => neverBubbles(event) || hear(event), { signal });
   for (const event of takeEarlyKeys()) answer(app, event);
 }
