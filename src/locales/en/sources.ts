@@ -1,1 +1,26 @@
-export default {};
+export default {
+  problem: {
+    address: 'Enter a full address that starts with https:// or http://.',
+    unreachable: 'The address couldn’t be reached. Check it, and your connection.',
+    cors: 'This server doesn’t let browsers read it (CORS). The phone app can, or its owner can allow it.',
+    timeout: 'The server didn’t finish answering within {{seconds}} seconds.',
+    tooLarge: 'The answer is larger than {{megabytes}} MB. Use an address that returns less.',
+    status: 'The server answered with error {{status}}. Check the address and any key in it.',
+    unreadable: 'The answer isn’t valid JSON or XML.',
+    webPage: 'That address is a web page. Use one that returns JSON or XML.',
+    fieldGone: 'The field you chose is no longer in the answer.',
+    notNumber: 'The field you chose doesn’t hold a number now.',
+  },
+  tree: {
+    search: 'Find a field or value',
+    value: 'Value',
+    item: 'Item {{number}}',
+    lastItem: 'Last item',
+    items_one: '{{count, figure}} item',
+    items_other: '{{count, figure}} items',
+    fields_one: '{{count, figure}} field',
+    fields_other: '{{count, figure}} fields',
+    more: 'There’s more. Search to narrow it down.',
+    empty: 'The answer is empty.',
+  },
+};

@@ -1,0 +1,63 @@
+import { Problem } from '@/lib/problem';
+import { addressProblem } from '@/lib/sources/address';
+import { readDocument } from '@/lib/sources/document';
+
+import type { Web } from './types';
+
+const MOST_MEGABYTES = 1;
+const MOST_BYTES = MOST_MEGABYTES * 1_000_000;
+
+interface Transport {
+  adapter: 'fetch' | 'xhr';
+  seconds?: number;
+  /** After a request that failed with no answer: whether the server is there, and only refuses browsers. */
+  refusesBrowsers?(address: string, signal: AbortSignal): Promise<boolean>;
+}
+
+async function download(address: string, { adapter, seconds = 10, refusesBrowsers }: Transport): Promise<string> {
+  const { default: axios } = await import('axios');
+  const request = new AbortController();
+  const tooLarge = new Problem('sources.problem.tooLarge', { megabytes: MOST_MEGABYTES });
+  let stoppedFor: Problem | undefined;
+  const stop = (reason: Problem): void => {
+    stoppedFor ??= reason;
+    request.abort();
+  };
+  // On iOS a request's own timeout starts again with each byte, so a trickle would never end.
+  const deadline = setTimeout(() => stop(new Problem('sources.problem.timeout', { seconds })), seconds * 1000);
+
+  try {
+    const { data } = await axios.get<string>(address, {
+      adapter,
+      signal: request.signal,
+      responseType: 'text',
+      headers: { Accept: 'application/json, application/xml, text/xml, */*' },
+      withCredentials: false,
+      fetchOptions: { cache: 'no-store' },
+      maxContentLength: MOST_BYTES,
+      // Only the fetch adapter counts bytes by itself.
+      onDownloadProgress: ({ loaded, total = 0 }) => Math.max(loaded, total) > MOST_BYTES && stop(tooLarge),
+    });
+    if (data.length <= MOST_BYTES) return data;
+  } catch (error) {
+    if (stoppedFor) throw stoppedFor;
+    if (!axios.isAxiosError(error)) throw error;
+    if (error.message.includes('maxContentLength')) throw tooLarge;
+    if (error.response) throw new Problem('sources.problem.status', { status: error.response.status });
+    const refused = await refusesBrowsers?.(address, request.signal);
+    throw new Problem(refused ? 'sources.problem.cors' : 'sources.problem.unreachable');
+  } finally {
+    clearTimeout(deadline);
+    // An answer that was refused for its declared length would otherwise go on arriving.
+    request.abort();
+  }
+  throw tooLarge;
+}
+
+export const axiosWeb = (transport: Transport): Web => ({
+  async read(address) {
+    const problem = addressProblem(address);
+    if (problem) throw new Problem(problem.key);
+    return readDocument(await download(address.trim(), transport));
+  },
+});
