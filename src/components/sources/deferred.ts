@@ -1,1 +1,1 @@
-export {};
+export { SourceCard } from './source-card';

@@ -1,5 +1,170 @@
 export default {
+  summary: 'Trackers that fill themselves in',
+  privacy:
+    'Connected trackers are read-only and stay on this device: they aren’t synced or backed up. They don’t count toward your tracker limit.',
+  freeTry: 'Your first connected tracker is free.',
+  usesFreeTry: 'Connecting this uses your one free try.',
+  unlock: 'Unlock more',
+  stale: 'Stale',
+  added: 'Connected',
+  sections: {
+    connected: 'On this device',
+    health: 'Health',
+    phone: 'Photos, calendar and reminders',
+    web: 'From the web',
+    elsewhere: 'On your phone',
+  },
+  elsewhere: {
+    note: 'Connect these in Notchbook on your phone. Their numbers stay there.',
+    health: 'Steps, distance, weight, sleep, heart rate and active energy',
+    photos: 'How many you take each day',
+    calendar: 'Events or hours each day',
+    reminders: 'Completed each day, on iPhone and iPad',
+    onlyApple: 'Reminders can be connected on an iPhone or iPad.',
+  },
+  origins: {
+    health: 'Health',
+    healthConnect: 'Health Connect',
+    photos: 'Photos',
+    calendar: 'Calendar',
+    reminders: 'Reminders',
+    web: 'Web source',
+  },
+  measures: {
+    steps: {
+      name: 'Steps',
+      gives: 'Daily total',
+      reads:
+        'Notchbook reads each day’s step total as your phone works it out, so a watch and a phone aren’t counted twice.',
+    },
+    distance: {
+      name: 'Distance',
+      gives: 'Daily total',
+      reads:
+        'Notchbook reads each day’s distance as your phone works it out, so a watch and a phone aren’t counted twice.',
+    },
+    weight: {
+      name: 'Body weight',
+      gives: 'Daily average',
+      reads: 'Notchbook reads the average of each day’s weigh-ins.',
+    },
+    sleep: {
+      name: 'Time asleep',
+      gives: 'Each night',
+      reads:
+        'Notchbook reads your time asleep and puts each night on the day you woke. Time that two devices recorded counts once.',
+    },
+    heartRate: {
+      name: 'Heart rate',
+      gives: 'Daily average',
+      reads: 'Notchbook reads each day’s average heart rate.',
+    },
+    energy: {
+      name: 'Active energy',
+      gives: 'Daily total',
+      reads: 'Notchbook reads the energy you burned by moving each day, as your phone works it out.',
+    },
+    photos: {
+      name: 'Photos taken',
+      gives: 'How many you take each day',
+      reads:
+        'Notchbook counts the pictures in your library by their dates, so it needs access to all of them. It never opens one.',
+    },
+    events: {
+      name: 'Calendar events',
+      gives: 'How many start each day',
+      reads:
+        'Notchbook counts the events that start each day, leaving out all-day ones. It keeps no titles, people or places.',
+    },
+    eventHours: {
+      name: 'Calendar hours',
+      gives: 'How much of each day is booked',
+      reads:
+        'Notchbook adds up the time your events cover each day. Overlaps count once, and all-day events don’t count.',
+    },
+    reminders: {
+      name: 'Reminders completed',
+      gives: 'How many you tick off each day',
+      reads: 'Notchbook counts the reminders you complete each day. It keeps none of their text.',
+    },
+    web: {
+      name: 'Web source',
+      gives: 'Any number from a JSON or XML address',
+      reads:
+        'Paste an address that returns JSON or XML, such as a weather station or an exchange rate. Then pick the number to track.',
+    },
+  },
+  access: {
+    title: 'Allow access to {{origin}}?',
+    promise: 'It changes nothing there, and the numbers stay on this device.',
+  },
+  every: {
+    quarterHour: 'every 15 minutes',
+    hour: 'every hour',
+    sixHours: 'every 6 hours',
+    day: 'once a day',
+  },
+  intervals: {
+    quarterHour: '15 min',
+    hour: 'Hour',
+    sixHours: '6 hours',
+    day: 'Day',
+  },
+  form: {
+    settings: 'Source settings',
+    connect: 'Connect',
+    from: 'From {{origin}}',
+    history: 'It starts with up to ten years of history, and follows later changes and deletions.',
+    local: 'It’s read-only, and is never synced or backed up.',
+    address: 'Address',
+    addressHint: 'It stays on this device, with any key in it.',
+    read: 'Read address',
+    number: 'Number to track',
+    numberHint: 'Pick one of the highlighted values.',
+    picked: 'Tracking: {{path}}',
+    name: 'Name',
+    shownIn: 'Show it in',
+    every: 'Read it every',
+    everyHint: 'While Notchbook is open. It keeps one reading for each interval.',
+    calendar: 'Calendars to count',
+    reminders: 'Lists to count',
+    chooseLists: 'All of them. Choose…',
+    someLists: 'Some are left out. Choose…',
+    noLists: 'There are none on this device yet.',
+  },
+  unitChange: {
+    title: 'What about earlier readings?',
+    message: 'From now on the number is read as {{to}}.',
+    convert: 'Convert',
+    convertHint: 'They really were {{from}}.',
+    keep: 'Keep the numbers',
+    keepHint: 'They were {{to}} all along.',
+  },
+  status: {
+    title: 'Source',
+    read: 'Last read: {{when}}',
+    never: 'Not read yet',
+    reading: 'Reading',
+    history: 'Reading its history',
+    refresh: 'Refresh',
+    allow: 'Allow access',
+  },
+  commands: {
+    refresh: 'Refresh Source',
+    settings: 'Source Settings…',
+  },
+  deeds: {
+    connect: 'Connect Source',
+    edit: 'Edit Source',
+    connected: 'Connected {{name}}',
+  },
   problem: {
+    refused: 'Notchbook isn’t allowed to read this. Allow access to go on.',
+    failed: 'The source couldn’t be read. Notchbook will try again soon.',
+    nothingShared:
+      'Health gave no data for this. If it has some, allow Notchbook under Apps in the Health app’s privacy settings.',
+    noHealthConnect: 'Health Connect is missing or out of date. Get it from Google Play, then try again.',
+    pickNumber: 'Pick the number to track.',
     address: 'Enter a full address that starts with https:// or http://.',
     unreachable: 'The address couldn’t be reached. Check it, and your connection.',
     cors: 'This server doesn’t let browsers read it (CORS). The phone app can, or its owner can allow it.',

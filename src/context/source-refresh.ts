@@ -1,0 +1,42 @@
+import { loadSourceStates } from '@/db/repos/sources';
+import { living } from '@/lib/catalog';
+import type { Source } from '@/lib/records/sources';
+import { configOf } from '@/lib/sources/connected';
+import { isDue, type Occasion } from '@/lib/sources/schedule';
+import { readSource } from '@/transfer/read-source';
+
+import type { App } from './app';
+import { useSources } from './sources';
+
+async function showStates({ store }: App): Promise<void> {
+  useSources.setState({ states: await store.read(loadSourceStates) });
+}
+
+/** Reads one source now, unless it is being read already. It throws only where the database fails. */
+export async function refreshSource(app: App, id: string, { whole = false } = {}): Promise<void> {
+  if (useSources.getState().reading[id]) return;
+  const show = (progress: { share?: number } | undefined): void =>
+    useSources.setState(({ reading }) => ({ reading: { ...reading, [id]: progress } }));
+  const config = configOf(app.store.catalog, id);
+  show({});
+  try {
+    await readSource(app, id, { whole, onProgress: (share) => show({ share }) });
+    await showStates(app);
+  } finally {
+    show(undefined);
+  }
+  if (config !== configOf(app.store.catalog, id)) await refreshDueSources(app, 'timer');
+}
+
+/** Reads each source whose time has come, or only those of one kind. */
+export async function refreshDueSources(app: App, occasion: Occasion, only?: Source): Promise<void> {
+  const { clock, catalog } = app.store;
+  const trackers = living(catalog.records, 'connectedTracker').filter(({ source }) => source === (only ?? source));
+  if (trackers.length === 0) return;
+  if (trackers.some(({ id }) => !useSources.getState().states[id])) await showStates(app);
+  const { states } = useSources.getState();
+  const due = trackers.filter(({ id, sourceConfig }) =>
+    isDue(sourceConfig, states[id], { clock, dayStart: catalog.dayStart, occasion }),
+  );
+  await Promise.all(due.map(({ id }) => refreshSource(app, id)));
+}

@@ -1,0 +1,26 @@
+import type { Catalog } from '@/lib/catalog';
+import type { FieldMessages } from '@/lib/problem';
+import type { SourceConfig } from '@/lib/records/sources';
+import { trackerProblems } from '@/lib/tracker-rules';
+import { unitsWith, type UnitChoice } from '@/lib/units/custom';
+
+import { addressProblem } from './address';
+import { arrivingUnitId } from './measures';
+
+/** `unitId` is the unit that the tracker shows. */
+export interface SourceDraft extends UnitChoice {
+  name: string;
+  aggregation: 'sum' | 'avg';
+  config: SourceConfig;
+}
+
+/** Every rule of a connected tracker, for the form and the write path alike. */
+export function sourceProblems(catalog: Catalog, { config, ...tracker }: SourceDraft, ownId?: string): FieldMessages {
+  const { name, unit } = trackerProblems(catalog, { ...tracker, kind: 'connected' }, ownId);
+  const converts = unitsWith(catalog, tracker.newUnit).conversion(arrivingUnitId(config), tracker.unitId);
+  return {
+    address: config.measure === 'web' ? addressProblem(config.address) : undefined,
+    name,
+    unit: unit ?? (converts ? undefined : { key: 'editor.problem.wrongUnit' }),
+  };
+}
