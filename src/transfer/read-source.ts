@@ -1,0 +1,94 @@
+import { dequal } from 'dequal';
+
+import { keepReading, mirrorDays } from '@/actions/source-entries';
+import { loadSourceStates, saveSourceState } from '@/db/repos/sources';
+import type { Store } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
+import { Problem } from '@/lib/problem';
+import type { DeviceConfig } from '@/lib/records/sources';
+import { configOf } from '@/lib/sources/connected';
+import type { DailyValues } from '@/lib/sources/daily';
+import { numberAt } from '@/lib/sources/fields';
+import { fingerprintOf, historyBatches, needsWholeRead, type SourceState } from '@/lib/sources/schedule';
+import { dayOf, momentNow, type DayRange } from '@/lib/time/days';
+import type { Services } from '@/platform/types';
+
+interface SourceHost {
+  store: Store;
+  services: Pick<Services, 'web' | 'deviceSources'>;
+}
+
+interface ReadOptions {
+  /** Reads a device's whole history even if the recent days would do. */
+  whole?: boolean;
+  /** Called only while a whole history is read, with a share from 0 to 1. */
+  onProgress?(share: number): void;
+}
+
+/** Commits unless the tracker was deleted or given other settings meanwhile. Answers whether it did. */
+type Write = (work: (tx: Transaction) => Promise<void>) => Promise<boolean>;
+
+/** Answers whether the whole history was read. */
+async function readDevice(
+  { store, services }: SourceHost,
+  id: string,
+  config: DeviceConfig,
+  write: Write,
+  { whole, onProgress }: ReadOptions,
+): Promise<boolean> {
+  const source = services.deviceSources[config.measure];
+  if (!source || (await source.permission.status()) !== 'granted') throw new Problem('sources.problem.refused');
+
+  const batches = historyBatches(dayOf(momentNow(store.clock), store.catalog.dayStart));
+  const unwritten: [DayRange, DailyValues][] = [];
+  // Where a refusal looks like no data, nothing is removed until some data shows that access stands.
+  let believed = !source.hidesRefusal;
+  for (const [index, days] of batches.entries()) {
+    if (whole) onProgress?.(index / batches.length);
+    const values = await source.read(days, store.clock, config.skippedListIds);
+    unwritten.push([days, values]);
+    believed ||= values.size > 0;
+    if (!believed) continue;
+    for (const batch of unwritten.splice(0)) {
+      if (!(await write((tx) => mirrorDays(tx, id, config, ...batch)))) return false;
+    }
+    if (!whole) return false;
+  }
+  if (!believed) throw new Problem('sources.problem.nothingShared');
+  return true;
+}
+
+/** Brings a connected tracker up to date and notes how that went. A failure leaves its entries as they were. */
+export async function readSource(host: SourceHost, id: string, options: ReadOptions = {}): Promise<void> {
+  const { store, services } = host;
+  const config = configOf(store.catalog, id);
+  if (!config) return;
+  const write: Write = async (work) => {
+    const { result } = await store.write(async (tx) => {
+      const stands = dequal(configOf(tx.catalog, id), config);
+      if (stands) await work(tx);
+      return stands;
+    });
+    return result;
+  };
+
+  const before = (await store.read(loadSourceStates))[id];
+  const now = momentNow(store.clock);
+  const state: SourceState = { fingerprint: fingerprintOf(config), triedAt: now.at, read: before?.read };
+  try {
+    if (config.measure === 'web') {
+      const value = numberAt(await services.web.read(config.address), config.path);
+      await write((tx) => keepReading(tx, id, config, value));
+    } else {
+      // A whole read that fails part way is owed until one finishes.
+      if (!options.whole && before?.fingerprint === state.fingerprint) state.readWhole = before.readWhole;
+      const whole = needsWholeRead(state.readWhole, store.clock);
+      if (await readDevice(host, id, config, write, { ...options, whole })) state.readWhole = now;
+    }
+    state.read = now;
+  } catch (error) {
+    const { key, params } = error instanceof Problem ? error : new Problem('sources.problem.failed');
+    state.failure = { key, params, inARow: (before?.failure?.inARow ?? 0) + 1 };
+  }
+  await write((tx) => saveSourceState(tx, id, state));
+}
