@@ -1,1 +1,3 @@
 export { SourceCard } from './source-card';
+export { EditSource, NewSource } from './source-routes';
+export { SourcesScreen } from './sources-screen';

@@ -3,11 +3,10 @@ import * as v from 'valibot';
 import { id } from './fields';
 import { trackerFields } from './trackers';
 
-export const SOURCES = ['health', 'photos', 'calendar', 'reminders', 'web'] as const;
+const SOURCES = ['health', 'photos', 'calendar', 'reminders', 'web'] as const;
 export type Source = (typeof SOURCES)[number];
 
-export const HEALTH_MEASURES = ['steps', 'distance', 'weight', 'sleep', 'heartRate', 'energy'] as const;
-export type HealthMeasure = (typeof HEALTH_MEASURES)[number];
+const HEALTH_MEASURES = ['steps', 'distance', 'weight', 'sleep', 'heartRate', 'energy'] as const;
 
 export const DEVICE_MEASURES = [...HEALTH_MEASURES, 'photos', 'events', 'eventHours', 'reminders'] as const;
 export type DeviceMeasure = (typeof DEVICE_MEASURES)[number];

@@ -1,10 +1,13 @@
 import type { Catalog } from '@/lib/catalog';
+import { freeName, nameKey } from '@/lib/names';
 import type { FieldMessages } from '@/lib/problem';
 import type { SourceConfig } from '@/lib/records/sources';
+import { capitalised } from '@/lib/time/format';
 import { trackerProblems } from '@/lib/tracker-rules';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
 import { addressProblem } from './address';
+import type { FieldPath } from './fields';
 import { arrivingUnitId } from './measures';
 
 /** `unitId` is the unit that the tracker shows. */
@@ -23,4 +26,16 @@ export function sourceProblems(catalog: Catalog, { config, ...tracker }: SourceD
     name,
     unit: unit ?? (converts ? undefined : { key: 'editor.problem.wrongUnit' }),
   };
+}
+
+export const unusedName = ({ trackers }: Catalog, name: string): string =>
+  freeName(name, (key) => trackers.some((tracker) => nameKey(tracker.name) === key));
+
+/** "Wind speed" for a field called `windSpeed`, `wind_speed` or `@wind-speed`. */
+export function nameOfField(path: FieldPath): string {
+  const key = path.filter((step) => typeof step === 'string' && step !== '#text').at(-1) ?? '';
+  const words = String(key)
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[@_:\s-]+/g, ' ');
+  return capitalised(words.trim().toLowerCase());
 }

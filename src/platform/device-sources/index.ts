@@ -1,3 +1,6 @@
+import { calendarSources } from './calendar';
+import { healthConnectSources } from './health-connect';
+import { photos } from './photos';
 import type { DeviceSources } from './types';
 
-export const deviceSources: DeviceSources = {};
+export const deviceSources: DeviceSources = { ...healthConnectSources, photos, ...calendarSources };

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+
+import { connectSource, editSource } from '@/actions/sources';
+import { goBack } from '@/context/navigation';
+import { openTracker } from '@/context/open-tracker';
+import { useLayout } from '@/hooks/use-layout';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave, type Saving } from '@/hooks/use-save';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+import type { SourceDraft } from '@/lib/sources/draft';
+import type { UnitChange } from '@/lib/units/change';
+
+interface SourceSave extends Omit<Saving, 'save'> {
+  save(draft: SourceDraft, earlier?: UnitChange): void;
+}
+
+/** A new source leads on to its tracker, which fills as the user watches. */
+export function useSourceSave(saved: Tracker | undefined, edited: boolean): SourceSave {
+  const t = useT();
+  const saving = useSave();
+  const release = useLeaveGuard(edited);
+  const { wide } = useLayout();
+
+  const leave = ({ id }: Tracker): void => {
+    release();
+    if (saved) goBack('/sources');
+    else if (wide) openTracker(id);
+    else router.replace({ pathname: '/trackers/[id]', params: { id } });
+  };
+
+  return {
+    ...saving,
+    save: (draft, earlier) =>
+      saving.save(
+        {
+          name: { key: saved ? 'sources.deeds.edit' : 'sources.deeds.connect' },
+          write: (tx) => (saved ? editSource(tx, saved.id, draft, earlier) : connectSource(tx, draft)),
+          notice: ({ name }) => t(saved ? 'editor.saved' : 'sources.deeds.connected', { name }),
+        },
+        leave,
+      ),
+  };
+}

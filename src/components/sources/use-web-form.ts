@@ -1,0 +1,107 @@
+import { dequal } from 'dequal';
+import { useState } from 'react';
+
+import { ask } from '@/context/questions';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import type { Wording } from '@/lib/describe';
+import type { FieldMessages, Message } from '@/lib/problem';
+import type { Interval, WebConfig } from '@/lib/records/sources';
+import { hostOf } from '@/lib/sources/address';
+import { nameOfField, unusedName } from '@/lib/sources/draft';
+import { numberIn, valueAt, type FieldPath } from '@/lib/sources/fields';
+import { SOURCE_MEASURES } from '@/lib/sources/measures';
+import type { UnitChange } from '@/lib/units/change';
+import type { UnitChoice } from '@/lib/units/custom';
+import { describeUnit } from '@/lib/units/describe';
+
+import { useSourceSave } from './use-source-save';
+import { useWebTree } from './use-web-tree';
+
+interface WebValues {
+  address: string;
+  path: FieldPath | null;
+  name: string;
+  unit: UnitChoice;
+  shownUnitId: string | null;
+  every: Interval;
+  aggregation: 'sum' | 'avg';
+}
+
+export interface WebFormState {
+  values: WebValues;
+  tree: unknown;
+  loading: boolean;
+  errors: FieldMessages;
+  failure: Message | undefined;
+  set(change: Partial<WebValues>): void;
+  pick(path: FieldPath): void;
+  read(): void;
+  submit(): void;
+}
+
+function askAboutEarlierReadings(wording: Wording, ...units: UnitChoice[]): Promise<UnitChange | null> {
+  const { t } = wording;
+  const [from, to] = units.map((unit) => describeUnit(wording, unit)?.name ?? '');
+  return ask({
+    title: t('sources.unitChange.title'),
+    message: t('sources.unitChange.message', { to }),
+    answers: [
+      { value: 'keep', label: t('sources.unitChange.keep'), hint: t('sources.unitChange.keepHint', { to }) },
+      { value: 'convert', label: t('sources.unitChange.convert'), hint: t('sources.unitChange.convertHint', { from }) },
+    ],
+  });
+}
+
+export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFormState {
+  const wording = useWording();
+  const answer = useWebTree();
+  const [untouched] = useState<WebValues>({
+    address: config.address,
+    path: saved ? config.path : null,
+    name: saved?.name ?? '',
+    unit: { unitId: config.unitId },
+    shownUnitId: saved?.unitId ?? null,
+    every: config.every,
+    aggregation: (saved ?? SOURCE_MEASURES.web).aggregation,
+  });
+  const [values, setValues] = useState(untouched);
+  const [unpicked, setUnpicked] = useState<Message>();
+  const saving = useSourceSave(saved, !dequal(values, untouched));
+  const { address, path, name, unit, shownUnitId, every, aggregation } = values;
+  const { tree, loading = false } = answer;
+
+  const set: WebFormState['set'] = (change) => {
+    if (change.address !== undefined) answer.clear();
+    saving.clear();
+    setUnpicked(undefined);
+    setValues({ ...values, ...change });
+  };
+  const read = (): void => answer.load(address);
+  const nameFor = (field: FieldPath): string => unusedName(wording.catalog, nameOfField(field) || hostOf(address));
+
+  const submit = (): void => {
+    // Other settings can be changed while the server is down, but a new address is tried first.
+    if (tree === undefined && (!saved || address !== config.address)) return read();
+    if (!path || (tree !== undefined && numberIn(valueAt(tree, path)) === null)) {
+      return setUnpicked({ key: 'sources.problem.pickNumber' });
+    }
+    const draft = {
+      ...{ name, aggregation, unitId: shownUnitId, newUnit: unit.newUnit },
+      config: { ...config, address, path, every, unitId: unit.unitId },
+    };
+    const couldConvert = unit.unitId !== config.unitId && wording.catalog.units.conversion(config.unitId, unit.unitId);
+    if (!couldConvert) return saving.save(draft);
+    void askAboutEarlierReadings(wording, untouched.unit, unit).then((change) => change && saving.save(draft, change));
+  };
+
+  return {
+    ...{ values, tree, loading, set, read, submit },
+    errors: { ...saving.errors, address: answer.failure, path: unpicked },
+    failure: saving.failure,
+    pick(field) {
+      const isOwnName = name !== '' && (!path || name !== nameFor(path));
+      set({ path: field, name: isOwnName ? name : nameFor(field) });
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { FieldButton } from '@/components/ui/field-button';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Icon } from '@/components/ui/icon';
+import { SelectField } from '@/components/ui/select-field';
+import { TextField } from '@/components/ui/text-field';
+import { UnitField } from '@/components/units/unit-field';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { INTERVALS, type WebConfig } from '@/lib/records/sources';
+import { describePath } from '@/lib/sources/fields';
+import { suggestUnits } from '@/lib/tracker-form/suggest';
+import { describeUnit } from '@/lib/units/describe';
+
+import { FieldPicker } from './field-picker';
+import { AggregationField, FreeTryNote, SegmentedField, SourceIntro } from './form-parts';
+import { useWebForm, type WebFormState } from './use-web-form';
+
+function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const convertible = catalog.units.offered.filter(({ id }) => catalog.units.conversion(values.unit.unitId, id));
+  return (
+    <FormGroup>
+      <TextField
+        label={t('sources.form.name')}
+        value={values.name}
+        error={errors.name}
+        onChangeText={(name) => set({ name })}
+        onSubmitEditing={submit}
+      />
+      <UnitField
+        ref={null}
+        value={values.unit}
+        suggestions={suggestUnits(values.name, wording)}
+        error={errors.unit}
+        onChange={(unit) => set({ unit, shownUnitId: unit.unitId })}
+        onSubmit={submit}
+      />
+      {convertible.length > 1 && (
+        <SelectField<string | null>
+          label={t('sources.form.shownIn')}
+          choices={convertible.map(({ id }) => ({
+            value: id,
+            label: describeUnit(wording, { unitId: id })?.name ?? id,
+          }))}
+          value={values.shownUnitId}
+          onChange={(shownUnitId) => set({ shownUnitId })}
+        />
+      )}
+      <SegmentedField
+        label={t('sources.form.every')}
+        hint={t('sources.form.everyHint')}
+        choices={INTERVALS.map((value) => ({ value, label: t(`sources.intervals.${value}`) }))}
+        value={values.every}
+        onChange={(every) => set({ every })}
+      />
+      <AggregationField value={values.aggregation} onChange={(aggregation) => set({ aggregation })} />
+    </FormGroup>
+  );
+}
+
+export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker }): ReactNode {
+  const t = useT();
+  const form = useWebForm(config, saved);
+  const { values, tree, errors } = form;
+  const chosen = values.path && (describePath(values.path) || t('sources.tree.value'));
+  const isKnown = saved && values.address === config.address && !form.loading;
+
+  return (
+    <FormScreen
+      title={t(saved ? 'sources.form.settings' : 'sources.measures.web.name')}
+      subtitle={saved?.name}
+      back="/sources"
+      width={580}
+      saveLabel={saved ? undefined : t('sources.form.connect')}
+      onSave={form.submit}
+      // These two fields can be out of sight below a long tree.
+      failure={form.failure ?? (tree === undefined ? undefined : (errors.name ?? errors.unit))}
+    >
+      <FormGroup>
+        {!saved && tree === undefined && <SourceIntro measure="web" />}
+        <TextField
+          label={t('sources.form.address')}
+          hint={t('sources.form.addressHint')}
+          placeholder="https://"
+          leading={<Icon name="link" size={18} />}
+          inputMode="url"
+          enterKeyHint="go"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={!saved}
+          value={values.address}
+          error={errors.address}
+          onChangeText={(address) => form.set({ address })}
+          onSubmitEditing={form.read}
+        />
+        {tree !== undefined ? (
+          <FieldPicker
+            label={t('sources.form.number')}
+            hint={chosen ? t('sources.form.picked', { path: chosen }) : t('sources.form.numberHint')}
+            error={errors.path}
+            tree={tree}
+            value={values.path}
+            onChange={form.pick}
+          />
+        ) : isKnown ? (
+          <FieldButton label={t('sources.form.number')} value={chosen ?? undefined} onPress={form.read} />
+        ) : (
+          <Button
+            kind="outlined"
+            icon="cloud-download-outline"
+            label={t('sources.form.read')}
+            busy={form.loading}
+            onPress={form.read}
+          />
+        )}
+      </FormGroup>
+      {values.path && <TrackerSettings {...form} />}
+      <FreeTryNote />
+    </FormScreen>
+  );
+}

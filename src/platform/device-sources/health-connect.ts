@@ -1,0 +1,101 @@
+import {
+  aggregateGroupByPeriod,
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  readRecords,
+  requestPermission,
+  SdkAvailabilityStatus,
+  SleepStageType,
+  type AggregateResult,
+  type AggregateResultRecordType,
+  type ReadRecordsOptions,
+  type RecordResult,
+  type RecordType,
+} from 'react-native-health-connect';
+
+import { Problem } from '@/lib/problem';
+import { sleepHoursByDay, stretchBetween, stretchOfDays, stretchOfNights, type Stretch } from '@/lib/sources/daily';
+import { DAY } from '@/lib/time/days';
+import type { Permission } from '@/platform/permissions/types';
+
+import type { DeviceSource, DeviceSources } from './types';
+
+function permissionToRead(recordType: RecordType): Permission {
+  const status: Permission['status'] = async () => {
+    const ready = (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && (await initialize());
+    if (!ready) throw new Problem('sources.problem.noHealthConnect');
+    const granted = await getGrantedPermissions();
+    return granted.some((one) => one.accessType === 'read' && one.recordType === recordType) ? 'granted' : 'askable';
+  };
+  return {
+    status,
+    async request() {
+      await requestPermission([
+        { accessType: 'read', recordType },
+        // Without this, history ends 30 days before access was first given.
+        { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+      ]);
+      return status();
+    },
+  };
+}
+
+const during = ({ start, end }: Stretch): ReadRecordsOptions['timeRangeFilter'] => ({
+  operator: 'between',
+  startTime: new Date(start).toISOString(),
+  endTime: new Date(end).toISOString(),
+});
+
+/** Aggregating counts overlapping activity once, by the user's own order of apps. */
+function daily<Type extends AggregateResultRecordType & RecordType>(
+  recordType: Type,
+  valueOf: (result: AggregateResult<Type>) => number,
+): DeviceSource {
+  return {
+    permission: permissionToRead(recordType),
+    async read(days, clock) {
+      const groups = await aggregateGroupByPeriod({
+        recordType,
+        timeRangeFilter: during(stretchOfDays(days, clock)),
+        timeRangeSlicer: { period: 'DAYS', length: 1 },
+      });
+      // A group starts at a local time with no zone: "2026-10-28T00:00".
+      return new Map(
+        groups.map(({ startTime, result }) => [Date.parse(startTime.slice(0, 10)) / DAY, valueOf(result)]),
+      );
+    },
+  };
+}
+
+const ASLEEP: number[] = [SleepStageType.SLEEPING, SleepStageType.LIGHT, SleepStageType.DEEP, SleepStageType.REM];
+
+function timeAsleep(session: RecordResult<'SleepSession'>): Stretch[] {
+  const known = (session.stages ?? []).filter(({ stage }) => stage !== SleepStageType.UNKNOWN);
+  const parts = known.length > 0 ? known.filter(({ stage }) => ASLEEP.includes(stage)) : [session];
+  return parts.map(({ startTime, endTime }) => stretchBetween(startTime, endTime));
+}
+
+const sleep: DeviceSource = {
+  permission: permissionToRead('SleepSession'),
+  async read(days, clock) {
+    const timeRangeFilter = during(stretchOfNights(days, clock));
+    const asleep: Stretch[][] = [];
+    let pageToken: string | undefined;
+    do {
+      const page = await readRecords('SleepSession', { timeRangeFilter, ...(pageToken && { pageToken }) });
+      asleep.push(page.records.flatMap(timeAsleep));
+      pageToken = page.pageToken;
+    } while (pageToken);
+    return sleepHoursByDay(asleep.flat(), clock);
+  },
+};
+
+export const healthConnectSources: DeviceSources = {
+  steps: daily('Steps', (result) => result.COUNT_TOTAL),
+  distance: daily('Distance', (result) => result.DISTANCE.inKilometers),
+  weight: daily('Weight', (result) => result.WEIGHT_AVG.inKilograms),
+  heartRate: daily('HeartRate', (result) => result.BPM_AVG),
+  energy: daily('ActiveCaloriesBurned', (result) => result.ACTIVE_CALORIES_TOTAL.inKilocalories),
+  sleep,
+};

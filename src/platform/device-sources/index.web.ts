@@ -1,0 +1,3 @@
+import type { DeviceSources } from './types';
+
+export const deviceSources: DeviceSources = {};
