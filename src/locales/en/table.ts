@@ -27,6 +27,7 @@ export default {
     periodHint: 'Log one, or pick another period above.',
   },
   loggedAs: 'Logged as {{amount}}',
+  allDay: 'All day',
   baseline: 'Baseline',
   notCounted: 'Not in totals',
   selectOne: 'Select {{value}}',

@@ -29,6 +29,7 @@ export default {
     periodHint: 'Anota una o elige otro periodo arriba.',
   },
   loggedAs: 'Anotada como {{amount}}',
+  allDay: 'Todo el día',
   baseline: 'Lectura inicial',
   notCounted: 'Fuera de los totales',
   selectOne: 'Seleccionar {{value}}',

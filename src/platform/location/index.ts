@@ -1,3 +1,30 @@
-import type { Location } from './types';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
-export const location: Location = {};
+import { expoPermission } from '@/platform/permissions/expo-permission';
+
+import { FIX_MAX_AGE, FIX_TIMEOUT, type Location, type Position } from './types';
+
+async function locate(): Promise<Position> {
+  // High accuracy uses satellites, so it also works with no network.
+  const { coords } =
+    (await getLastKnownPositionAsync({ maxAge: FIX_MAX_AGE })) ??
+    (await getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false }));
+  return { lat: coords.latitude, lon: coords.longitude };
+}
+
+export const location: Location = {
+  permission: expoPermission(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
+  current: () =>
+    new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(null), FIX_TIMEOUT);
+      void locate()
+        .then(resolve, () => resolve(null))
+        .finally(() => clearTimeout(timer));
+    }),
+};

@@ -17,6 +17,14 @@ function held(hash: string): File | null {
   return file.exists ? file : null;
 }
 
+const SOUND_EXTENSIONS = new Map([
+  ['audio/mp4', 'm4a'],
+  ['audio/wav', 'wav'],
+]);
+
+/** iOS tells a sound's format by its extension alone, so it plays from a copy that has one. */
+const playableCopy = (hash: string, extension: string): File => new File(Paths.cache, `${hash}.${extension}`);
+
 export const media: MediaStore = {
   async write(hash, bytes) {
     if (held(hash)) return;
@@ -28,11 +36,20 @@ export const media: MediaStore = {
     writes.emit(hash);
   },
   read: async (hash) => held(hash)?.bytes() ?? null,
-  uri: async (hash) => held(hash)?.uri ?? null,
+  async uri(hash, mimeType) {
+    const [file, extension] = [held(hash), SOUND_EXTENSIONS.get(mimeType)];
+    if (!file || !extension) return file?.uri ?? null;
+    const copy = playableCopy(hash, extension);
+    if (!copy.exists || copy.size !== file.size) await file.copy(copy, { overwrite: true });
+    return copy.uri;
+  },
   list: async () =>
     folder()
       .list()
       .map((file) => file.name),
-  remove: async (hash) => held(hash)?.delete(),
+  async remove(hash) {
+    const copies = [...SOUND_EXTENSIONS.values()].map((extension) => playableCopy(hash, extension));
+    for (const file of [held(hash), ...copies]) if (file?.exists) file.delete();
+  },
   onWrite: writes.subscribe,
 };

@@ -1,3 +1,50 @@
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getCameraPermissionsAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+
+import { PHOTO_QUALITY } from '@/lib/attachments/content';
+import { incomingFromUri } from '@/platform/file-picker/from-uri';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import { takeFile } from '@/platform/media/take-file';
+import { expoPermission } from '@/platform/permissions/expo-permission';
+
 import type { Photos } from './types';
 
-export const photos: Photos = {};
+const filesOf = ({ assets }: ImagePickerResult): IncomingFile[] =>
+  assets?.map(({ uri, fileName, mimeType }) => incomingFromUri(uri, fileName ?? undefined, mimeType)) ?? [];
+
+export const photos: Photos = {
+  camera: {
+    permission: expoPermission(getCameraPermissionsAsync, requestCameraPermissionsAsync),
+    take: async () => filesOf(await launchCameraAsync({ mediaTypes: 'images', quality: PHOTO_QUALITY })),
+  },
+  pick: async (most) =>
+    filesOf(
+      await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: most > 1, selectionLimit: most }),
+    ),
+  async redraw(picture, longestSide) {
+    const original = new File(Paths.cache, randomUUID());
+    original.create();
+    try {
+      original.write(picture);
+      const drawing = ImageManipulator.manipulate(original.uri);
+      const { width, height } = await drawing.renderAsync();
+      if (Math.max(width, height) > longestSide)
+        drawing.resize(width > height ? { width: longestSide } : { height: longestSide });
+      const image = await drawing.renderAsync();
+      const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+      image.release();
+      drawing.release();
+      return await takeFile(uri);
+    } finally {
+      original.delete();
+    }
+  },
+};

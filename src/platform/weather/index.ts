@@ -1,3 +1,7 @@
-import type { WeatherProvider } from './types';
+import { readPreference } from '@/context/preferences';
+import { WEATHER_SOURCE } from '@/context/weather-preferences';
+import { web } from '@/platform/web';
 
-export const weather: WeatherProvider = {};
+import { weatherFromAddress } from './from-address';
+
+export const weather = weatherFromAddress(web, () => readPreference(WEATHER_SOURCE));

@@ -1,0 +1,40 @@
+import { hasHeldPaidExtra, loadExtras } from '@/db/repos/extras';
+import type { Transaction } from '@/db/transaction';
+import { MAX_ATTACHMENTS, writtenContent } from '@/lib/attachments/content';
+import type { ExtraChanges } from '@/lib/attachments/extras';
+import { textProblem } from '@/lib/entry-rules';
+import { Problem } from '@/lib/problem';
+
+import { claimFeature } from './purchases';
+
+/** The free try covers all the weather and calendar of one entry or check-in, whenever each arrives. */
+export async function claimPaidExtra(tx: Transaction, ownerId: string): Promise<void> {
+  if (!(await hasHeldPaidExtra(tx.sql, ownerId))) await claimFeature(tx, 'attachments');
+}
+
+/** Writes what a form changed on an entry or a check-in session. */
+export async function saveExtras(tx: Transaction, ownerId: string, changes: ExtraChanges): Promise<void> {
+  const { added, removed, reworded, weather } = changes;
+  const tooLong = [...added.map(({ text }) => text), ...Object.values(reworded)].map(textProblem).find(Boolean);
+  if (tooLong) throw new Problem(tooLong.key, tooLong.params);
+
+  for (const [id, text] of Object.entries(reworded)) await tx.update('attachment', id, writtenContent(text));
+  for (const { type, id } of removed) {
+    await tx.remove(type, [id]);
+    // Media stays for as long as any record names it, even a deleted one.
+    if (type === 'attachment') await tx.updateMany(type, [id], () => ({ mediaHash: null }));
+  }
+  if (added.length > 0) {
+    const held = await loadExtras(tx, ownerId);
+    if (held.attachment.length + added.length > MAX_ATTACHMENTS)
+      throw new Problem('attachments.problem.tooMany', { max: MAX_ATTACHMENTS });
+    await tx.createMany(
+      'attachment',
+      added.map(({ id, ...content }) => ({ ...content, ownerId })),
+    );
+  }
+  if (weather) {
+    await claimPaidExtra(tx, ownerId);
+    await tx.put('weather', ownerId, { ownerId, tempC: weather.tempC, symbol: weather.symbol, fetchedAt: tx.now });
+  }
+}

@@ -1,0 +1,43 @@
+import { isMediaNamed } from '@/db/repos/sync-leftovers';
+import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_SIDE } from '@/lib/attachments/content';
+import { withoutTags } from '@/lib/attachments/jpeg';
+import { Problem } from '@/lib/problem';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import type { Services } from '@/platform/types';
+
+import type { App } from './app';
+import { runningSync } from './sync';
+
+/** Returns the hash that names it. */
+export async function storeMedia({ crypto, media }: Services, bytes: Uint8Array): Promise<string> {
+  const hash = await crypto.sha256(bytes);
+  await media.write(hash, bytes).catch((cause: unknown) => {
+    throw new Problem('attachments.problem.notStored', undefined, { cause });
+  });
+  return hash;
+}
+
+/** Stores a picture as a JPEG of a modest size with no tags, and returns its hash. */
+export async function storePhoto(services: Services, file: IncomingFile): Promise<string> {
+  const { name, size } = file;
+  if (size > MAX_PHOTO_MEGABYTES * 1e6)
+    throw new Problem('attachments.problem.tooLarge', { name, max: MAX_PHOTO_MEGABYTES });
+  const jpeg = await file
+    .read()
+    .then((picture) => services.photos.redraw(picture, MAX_PHOTO_SIDE))
+    // No system's encoder promises to leave tags out.
+    .then(withoutTags, () => null);
+  if (!jpeg) throw new Problem('attachments.problem.notPicture', { name });
+  return storeMedia(services, jpeg);
+}
+
+/** Keeps media for an open form. Returns what lets go of it, and removes it unless a record has come to name it. */
+export function holdDraftMedia({ store, services }: App, hash: string): () => Promise<void> {
+  const keeping = runningSync.then(({ engine }) => engine.keepMedia(hash));
+  return async () => {
+    await store.read(async ({ sql }) => {
+      if (!(await isMediaNamed(sql, hash))) await services.media.remove(hash);
+    });
+    (await keeping)();
+  };
+}
