@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 
 import { editEntry, logEntry, type EntryDraft, type EntryEdit } from '@/actions/entries';
+import { saveExtras } from '@/actions/extras';
 import { loadReadingBefore } from '@/db/repos/logging';
+import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { describeEntry, numberParts, type Wording } from '@/lib/describe';
 import { numberIn, oneTapValue, valueForKind, valueProblem } from '@/lib/entry-rules';
 import { compareValues } from '@/lib/precision';
 import type { Entry } from '@/lib/records';
 import { joinParts } from '@/lib/units/format';
+import type { IncomingFile } from '@/platform/file-picker/types';
 
 import type { App } from './app';
 import { translate, useLocale } from './language';
@@ -19,6 +22,40 @@ const wordingOf = ({ store }: App): Wording => ({ t: translate, locale: useLocal
 
 export const openQuickLog = (id: string): void => router.push({ pathname: '/log/[id]', params: { id } });
 export const openEntry = (id: string): void => router.push({ pathname: '/entries/[id]', params: { id } });
+
+/** What Quick Log starts with, where a link, a widget or another app opens it. */
+export interface LogPrefill extends Partial<Pick<EntryDraft, 'trackerId' | 'note' | 'moment' | 'origin'>> {
+  /** As a capture control holds it. */
+  input?: string;
+  photos?: readonly IncomingFile[];
+  texts?: readonly string[];
+}
+
+/** Stands in Quick Log's address for the tracker that the user has yet to pick. */
+export const ANY_TRACKER = 'any';
+
+// Files don't fit in an address, and private words don't belong in the browser's history.
+const prefills = new Map<string, LogPrefill>();
+export const prefillOf = (key: string | undefined): LogPrefill | undefined => prefills.get(key ?? '');
+
+export function openPrefilledLog(prefill: LogPrefill): void {
+  const key = String(prefills.size + 1);
+  prefills.set(key, prefill);
+  router.push({ pathname: '/log/[id]', params: { id: prefill.trackerId ?? ANY_TRACKER, prefill: key } });
+}
+
+/** The same deed, also saving a form's changes to the extras of its entry or of that entry's check-in. */
+export function withExtras(deed: Deed<Entry>, changes: ExtraChanges, owner: 'id' | 'sessionId' = 'id'): Deed<Entry> {
+  return {
+    ...deed,
+    async write(tx) {
+      const entry = await deed.write(tx);
+      const ownerId = entry[owner];
+      if (ownerId) await saveExtras(tx, ownerId, changes);
+      return entry;
+    },
+  };
+}
 
 export function logDeed(app: App, draft: EntryDraft): Deed<Entry> {
   return {

@@ -1,1 +1,1 @@
-export {};
+export { CaptureBadge } from '@/components/surroundings/capture-badge';

@@ -1,5 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
+import { AttachBar } from '@/components/attachments/attach-bar';
+import { AttachmentList } from '@/components/attachments/attachment-list';
+import { useExtras } from '@/components/attachments/use-extras';
+import { SurroundingsRows } from '@/components/surroundings/surroundings-rows';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
@@ -7,7 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { deleteEntriesDeed, editEntryDeed } from '@/context/logging';
+import { deleteEntriesDeed, editEntryDeed, withExtras } from '@/context/logging';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 import { inputFor, readInput } from '@/lib/capture/draft';
@@ -31,7 +35,10 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
 
   // Only edits are held here. The other fields follow the stored entry, so sync shows in them and replaces no edit.
   const [edits, setEdits] = useState<Partial<EntryFields>>({});
-  const { finish, refuse, errors, failure, clear } = useEntrySave(Object.keys(edits).length > 0, entry.id);
+  const extras = useExtras(entry.id);
+  const shared = useExtras(entry.sessionId ?? undefined);
+  const edited = Object.keys(edits).length > 0 || extras.edited || shared.edited;
+  const { finish, refuse, errors, failure, clear } = useEntrySave(edited, entry.id);
   const stored = entryFieldsOf(catalog, tracker, entry, locale);
   const { typed, moment, note } = { ...stored, ...edits };
   const asLogged: Tracker = { ...tracker, unitId: typed.unitId, captureStyle: 'stepper' };
@@ -50,7 +57,10 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
   const save = (): void => {
     if (edits.typed && problem) return refuse(problem);
     const deed = editEntryDeed(entry.id, { ...(edits.typed && value), moment: edits.moment, note: edits.note });
-    finish(deed, (edits.typed ?? edits.moment) && { trackerId: tracker.id, ...value, moment });
+    const reading = (edits.typed ?? edits.moment) && { trackerId: tracker.id, ...value, moment };
+    void extras.settle().then((changes) => {
+      if (changes) finish(withExtras(withExtras(deed, changes), shared.changes, 'sessionId'), reading);
+    });
   };
 
   const deleteButton = entry.deletedAt === null && (
@@ -112,6 +122,17 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
             onChangeText={(changed) => edit({ note: changed })}
           />
         )}
+      </FormGroup>
+      <FormGroup>
+        <Field label={t('attachments.title')}>
+          <AttachBar extras={extras} />
+        </Field>
+        <Field label={t(entry.sessionId ? 'attachments.ofCheckin' : 'surroundings.around')}>
+          <Column gap="sm">
+            <AttachmentList extras={shared} />
+            <SurroundingsRows extras={entry.sessionId ? shared : extras} />
+          </Column>
+        </Field>
       </FormGroup>
       {!wide && deleteButton}
     </FormScreen>

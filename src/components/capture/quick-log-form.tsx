@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { AttachBar } from '@/components/attachments/attach-bar';
+import { useExtras } from '@/components/attachments/use-extras';
 import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -7,20 +9,19 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { logDeed } from '@/context/logging';
+import { logDeed, withExtras, type LogPrefill } from '@/context/logging';
 import { goBack } from '@/context/navigation';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
-import { isFilled, readInput, startingDraft } from '@/lib/capture/draft';
+import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
+import { isFilled, readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
+import { describeLatest } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
-import { describeEntry, describeWhen, type Wording } from '@/lib/describe';
 import { numberIn } from '@/lib/entry-rules';
 import type { Entry } from '@/lib/records';
 import { goalOf } from '@/lib/stats/goals';
-import type { Moment } from '@/lib/time/days';
-import type { Calendar } from '@/lib/time/periods';
 
 import { CaptureControl } from './capture-control';
 import { GoalPreview } from './goal-preview';
@@ -29,15 +30,13 @@ import { MeterRise } from './meter-rise';
 import { saveOnEnter, useEntrySave } from './use-entry-save';
 import { useReadingContext } from './use-reading-context';
 
-const LONGEST_LAST_VALUE = 32;
-
-function describeLatest(wording: Wording, tracker: Tracker, latest: Entry, calendar: Calendar): string {
-  const letters = [...describeEntry(wording, tracker, latest).replace(/\s+/g, ' ')];
-  const value = letters.slice(0, LONGEST_LAST_VALUE).join('') + (letters.length > LONGEST_LAST_VALUE ? '…' : '');
-  return wording.t('capture.last', { value, when: describeWhen(wording, latest, calendar) });
+interface QuickLogFormProps {
+  tracker: Tracker;
+  latest: Entry | undefined;
+  prefill: LogPrefill;
 }
 
-export function QuickLogForm({ tracker, latest }: { tracker: Tracker; latest: Entry | undefined }): ReactNode {
+export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): ReactNode {
   const app = useApp();
   const wording = useWording();
   const { t, catalog } = wording;
@@ -48,11 +47,20 @@ export function QuickLogForm({ tracker, latest }: { tracker: Tracker; latest: En
 
   // A change of unit that sync brings must not change what the typed number means.
   const [unitId] = useState(tracker.unitId);
-  const [draft, setDraft] = useState(() => startingDraft(tracker, context, last));
-  const [note, setNote] = useState('');
-  const [moment, setMoment] = useState<Moment>();
+  const [draft, setDraft] = useState(() =>
+    prefill.input ? touchedDraft(prefill.input) : startingDraft(tracker, context, last),
+  );
+  const [note, setNote] = useState(prefill.note ?? '');
+  const [moment, setMoment] = useState(prefill.moment);
   const [timeOpen, setTimeOpen] = useState(false);
-  const edited = isFilled(draft) || note.trim() !== '' || moment !== undefined;
+  const extras = useExtras();
+  const attached = extras.draft;
+  useEffect(() => {
+    const { texts = [], photos = [] } = prefill;
+    for (const text of texts) attached.addWords(text);
+    if (photos.length > 0) attached.addPhotos(photos, MAX_ATTACHMENTS - texts.length);
+  }, [attached, prefill]);
+  const edited = isFilled(draft) || note.trim() !== '' || moment !== undefined || extras.edited;
   const { finish, refuse, errors, failure, clear } = useEntrySave(edited);
 
   const asOpened = { ...tracker, unitId };
@@ -63,8 +71,8 @@ export function QuickLogForm({ tracker, latest }: { tracker: Tracker; latest: En
 
   const save = (): void => {
     if (problem) return refuse(problem);
-    const entry = { trackerId: tracker.id, ...value, moment, note };
-    finish(logDeed(app, entry), entry);
+    const entry = { trackerId: tracker.id, ...value, moment, note, origin: prefill.origin };
+    void extras.settle().then((changes) => changes && finish(withExtras(logDeed(app, entry), changes), entry));
   };
 
   return (
@@ -105,7 +113,7 @@ export function QuickLogForm({ tracker, latest }: { tracker: Tracker; latest: En
       />
       {tracker.meter && <MeterRise tracker={tracker} reading={number} at={moment?.at} />}
       {goal && <GoalPreview tracker={tracker} goal={goal} adding={number} moment={moment} />}
-      {tracker.kind !== 'note' && (
+      {(tracker.kind !== 'note' || !!prefill.note) && (
         <TextField
           hideLabel
           label={t('capture.note')}
@@ -117,6 +125,7 @@ export function QuickLogForm({ tracker, latest }: { tracker: Tracker; latest: En
           onSubmitEditing={save}
         />
       )}
+      <AttachBar extras={extras} />
     </Sheet>
   );
 }

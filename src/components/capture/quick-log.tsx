@@ -1,16 +1,27 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { ANY_TRACKER, prefillOf, type LogPrefill } from '@/context/logging';
 import { loadLatest } from '@/db/repos/latest';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
 import { QuickLogForm } from './quick-log-form';
+import { TrackerChoice } from './tracker-choice';
 import { Unavailable } from './unavailable';
 
+const BLANK: LogPrefill = {};
+
 export function QuickLog(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const params = useLocalSearchParams<{ id: string; prefill?: string }>();
+  const [picked, setPicked] = useState<string>();
+  const id = params.id === ANY_TRACKER ? picked : params.id;
+  const prefill = prefillOf(params.prefill) ?? BLANK;
+  return id ? <TrackerLog id={id} prefill={prefill} /> : <TrackerChoice prefill={prefill} onPick={setPicked} />;
+}
+
+function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): ReactNode {
   const { t, catalog } = useWording();
   const tracker = catalog.trackerById.get(id);
   const trackers = tracker ? [tracker] : [];
@@ -22,5 +33,5 @@ export function QuickLog(): ReactNode {
   }
   // The form may start from the latest value, which must not arrive under the cursor.
   if (!last && !error) return null;
-  return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} />;
+  return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} prefill={prefill} />;
 }

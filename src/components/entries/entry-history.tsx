@@ -7,6 +7,7 @@ import type { EntryView, Listing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
+import { EXTRA_TYPES } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { evenRows, headedRows, type RowGeometry } from '@/lib/row-geometry';
 import type { DayRange } from '@/lib/time/days';
@@ -37,7 +38,7 @@ export function EntryHistory({ tracker, range, header }: EntryHistoryProps): Rea
   const [sort, setSort] = useState(NEWEST_FIRST);
   const [entries] = useState(() => new EntryWindow((work) => void store.read(work).catch(notifyFailure)));
   const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
-  const live = useLive(loadWindow, [entries, view], { trackers: [tracker] });
+  const live = useLive(loadWindow, [entries, view], { trackers: [tracker], types: EXTRA_TYPES });
 
   const reveal = (index: number): void => scroller.current?.reveal(index);
   const geometryOf = ({ total, days }: Listing): RowGeometry =>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ExtraIcons, nameExtras } from '@/components/attachments/extra-icons';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -12,6 +13,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeEntry } from '@/lib/describe';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
+import { holdsWholeDays } from '@/lib/sources/connected';
 import { formatTime } from '@/lib/time/format';
 
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';
@@ -38,9 +40,9 @@ export function EntryListRow({
   const frame = [styles.frame, opensDay && styles.opens, closesDay && styles.closes, { top, height }];
   if (!row) return <View style={frame} />;
 
-  const { entry, rise } = row;
+  const { entry, rise, extras } = row;
   const unconverted = isUnconverted(wording.catalog, tracker, entry);
-  const time = formatTime(entry, wording.locale);
+  const time = holdsWholeDays(wording.catalog, tracker.id) ? '' : formatTime(entry, wording.locale);
   const details = [
     unconverted && wording.t('table.notCounted'),
     describeRise(wording, tracker, entry, rise),
@@ -57,6 +59,7 @@ export function EntryListRow({
           </Text>
         )}
       </Column>
+      {extras.length > 0 && <ExtraIcons kinds={extras} />}
       <Text variant="small" tone="faint" tabular>
         {time}
       </Text>
@@ -67,7 +70,9 @@ export function EntryListRow({
     <ContextMenu kind="onEntry" subject={{ trackerId: tracker.id, entryIds: [entry.id] }} style={frame}>
       {isLoggable(tracker) ? (
         <Touchable
-          label={[describeEntry(wording, tracker, entry), time, ...details].join(', ')}
+          label={[describeEntry(wording, tracker, entry), time, ...details, ...nameExtras(wording.t, extras)].join(
+            ', ',
+          )}
           pressedScale={0.985}
           onPress={() => openEntry(entry.id)}
           style={styles.content}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ExtraIcons } from '@/components/attachments/extra-icons';
 import { Text } from '@/components/ui/text';
 import type { ListedEntry } from '@/db/repos/entries';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
+import { holdsWholeDays } from '@/lib/sources/connected';
 import { dayOf, type Day } from '@/lib/time/days';
 import { capitalised, formatDayNear, formatTime } from '@/lib/time/format';
 
@@ -30,7 +32,9 @@ function wordsOf({
       // The date on the calendar, which is the one that is edited, wherever the user's day starts.
       return capitalised(formatDayNear(dayOf(entry, 0), today, room === 'tight' ? 'short' : 'medium', wording.locale));
     case 'time':
-      return formatTime(entry, wording.locale);
+      return holdsWholeDays(wording.catalog, tracker.id)
+        ? wording.t('table.allDay')
+        : formatTime(entry, wording.locale);
     case 'rise':
       return describeRise(wording, tracker, entry, rise);
     case 'origin':
@@ -55,6 +59,7 @@ export function CellContent(props: CellContentProps): ReactNode {
       {column === 'note' && isLoggable(tracker) && isUnconverted(wording.catalog, tracker, row.entry) && (
         <RepairChip wording={wording} tracker={tracker} entry={row.entry} />
       )}
+      {column === 'note' && row.extras.length > 0 && <ExtraIcons kinds={row.extras} />}
       {words ? (
         <Text tone={column === 'date' ? 'text' : 'faint'} tabular={column !== 'note'} numberOfLines={1}>
           {words}

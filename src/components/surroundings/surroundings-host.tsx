@@ -1,5 +1,16 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+
+import { useApp } from '@/context/app';
+import { usePreference } from '@/context/preferences';
+import { startCapture } from '@/context/surroundings';
+import { WEATHER_SOURCE } from '@/context/weather-preferences';
+
+import { AddressSheet } from './address-sheet';
 
 export function SurroundingsHost(): ReactNode {
-  return null;
+  const app = useApp();
+  const source = usePreference(WEATHER_SOURCE);
+  // A corrected address may answer where the old one didn't.
+  useEffect(() => startCapture(app).retry(), [app, source]);
+  return <AddressSheet />;
 }

@@ -1,5 +1,6 @@
 import { IN_LIST, type SqlValue } from '@/db/driver';
 import type { Reader } from '@/db/reader';
+import type { ExtraKind } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
@@ -8,6 +9,7 @@ import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';
 import { entryTableOf, fromEntries, type Clause } from './entry-sql';
+import { loadExtraKinds } from './extras';
 import { meterAmounts } from './meters';
 import { VERSION_COLUMNS } from './versions';
 
@@ -32,6 +34,7 @@ export interface ListedEntry {
   key: SqlValue;
   /** A meter reading's rise over the one before. */
   rise: number | null;
+  extras: ExtraKind[];
 }
 
 const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
@@ -91,11 +94,13 @@ type Found = Version & { sort_key: SqlValue };
 async function listed(reader: Reader, { tracker }: Listing, found: Found[], start: number): Promise<ListedEntry[]> {
   const entries = found.map(({ sort_key, ...version }) => toRecord('entry', version));
   const rises = await loadRises(reader, tracker, entries);
+  const extras = await loadExtraKinds(reader, entries);
   return entries.map((entry, offset) => ({
     entry,
     index: start + offset,
     key: found[offset].sort_key,
     rise: rises.get(entry.id) ?? null,
+    extras: extras[offset],
   }));
 }
 

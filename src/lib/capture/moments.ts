@@ -1,4 +1,6 @@
-import { describeDay, type Wording } from '@/lib/describe';
+import type { Tracker } from '@/lib/catalog';
+import { describeDay, describeEntry, describeWhen, type Wording } from '@/lib/describe';
+import type { Entry } from '@/lib/records';
 import { dayOf, MINUTE, momentOfWallTime, type Moment } from '@/lib/time/days';
 import { formatTime } from '@/lib/time/format';
 import type { Calendar } from '@/lib/time/periods';
@@ -24,4 +26,13 @@ export function describeZone({ utcOffset }: Moment): string {
 /** "Yesterday, 7:00 AM". */
 export function describeMoment(wording: Wording, moment: Moment, { today, dayStart }: Calendar): string {
   return `${describeDay(wording, dayOf(moment, dayStart), today)}, ${formatTime(moment, wording.locale)}`;
+}
+
+const LONGEST_LAST_VALUE = 32;
+
+/** "Last: 72.6 kg, yesterday" */
+export function describeLatest(wording: Wording, tracker: Tracker, latest: Entry, calendar: Calendar): string {
+  const letters = [...describeEntry(wording, tracker, latest).replace(/\s+/g, ' ')];
+  const value = letters.slice(0, LONGEST_LAST_VALUE).join('') + (letters.length > LONGEST_LAST_VALUE ? '…' : '');
+  return wording.t('capture.last', { value, when: describeWhen(wording, latest, calendar) });
 }

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import type { ExtraKind } from '@/lib/attachments/extras';
+
+interface ExtraRowProps {
+  kind: Exclude<ExtraKind, 'photo'>;
+  onRemove?(): void;
+  children: ReactNode;
+}
+
+/** The frame of one thing that an entry holds, with the button that takes it off. */
+export function ExtraRow({ kind, onRemove, children }: ExtraRowProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <Row style={styles.frame}>
+      {children}
+      {onRemove && <IconButton icon="close-outline" label={t(`attachments.remove.${kind}`)} onPress={onRemove} />}
+    </Row>
+  );
+}
+
+interface ExtraFaceProps extends Pick<TouchableProps, 'onPress' | 'role'> {
+  icon: IconName;
+  title: string;
+  detail?: string;
+}
+
+export function ExtraFace({ icon, title, detail, ...press }: ExtraFaceProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const content = (
+    <>
+      <Icon name={icon} color={theme.tint.graphic} />
+      <Column fill>
+        <Text variant={detail === undefined ? 'body' : 'medium'} numberOfLines={3}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="fine" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+  if (!press.onPress) return <Row style={styles.face}>{content}</Row>;
+  return (
+    <Touchable {...press} label={null} pressedScale={0.985} style={styles.face}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: { minHeight: 52, padding: SPACE.xs, borderRadius: RADIUS.control, backgroundColor: theme.inset },
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: THUMB,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.sm,
+  },
+}));

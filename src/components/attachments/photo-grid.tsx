@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import type { Attachment } from '@/lib/attachments/extras';
+
+import { Photo } from './photo';
+import { PhotoViewer } from './photo-viewer';
+
+const SIDE = 78;
+const CROSS = 26;
+
+interface PhotoGridProps {
+  photos: readonly Attachment[];
+  preparing: number;
+  onRemove(id: string): void;
+}
+
+export function PhotoGrid({ photos, preparing, onRemove }: PhotoGridProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const theme = useTheme();
+  const [viewed, setViewed] = useState<number>();
+  return (
+    <Row gap="md" wrap style={styles.grid}>
+      {photos.map(({ id, mediaHash }, index) => (
+        <View key={id}>
+          <Touchable
+            label={t('attachments.viewPhoto', { number: index + 1 })}
+            onPress={() => setViewed(index)}
+            style={styles.thumbnail}
+          >
+            <Photo hash={mediaHash} />
+          </Touchable>
+          <Touchable
+            tooltip
+            label={t('attachments.remove.photo', { number: index + 1 })}
+            hitSlop={SPACE.md}
+            pressedScale={0.9}
+            onPress={() => onRemove(id)}
+            style={styles.cross}
+          >
+            <Icon name="close" size={14} color={theme.card} />
+          </Touchable>
+        </View>
+      ))}
+      {Array.from({ length: preparing }, (_, index) => (
+        <ActivityIndicator
+          key={index}
+          aria-label={t('attachments.preparing')}
+          color={theme.tint.graphic}
+          style={styles.thumbnail}
+        />
+      ))}
+      {viewed !== undefined && photos.length > 0 && (
+        <PhotoViewer
+          photos={photos}
+          index={Math.min(viewed, photos.length - 1)}
+          onShow={setViewed}
+          onClose={() => setViewed(undefined)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  grid: { paddingVertical: SPACE.xs },
+  thumbnail: {
+    width: SIDE,
+    height: SIDE,
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.inset,
+  },
+  cross: {
+    position: 'absolute',
+    top: -SPACE.sm,
+    right: -SPACE.sm,
+    width: CROSS,
+    height: CROSS,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: theme.card,
+    backgroundColor: theme.supporting,
+  },
+}));

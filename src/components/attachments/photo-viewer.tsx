@@ -1,0 +1,93 @@
+import { useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Layer } from '@/components/ui/layer';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import type { Attachment } from '@/lib/attachments/extras';
+
+import { Photo } from './photo';
+
+// Photos are seen against the dark in both modes.
+const GROUND = '#05080f';
+const BUTTON = '#ffffff24';
+const SWIPE = 48;
+
+interface PhotoViewerProps {
+  photos: readonly Attachment[];
+  index: number;
+  onShow(index: number): void;
+  onClose(): void;
+}
+
+function RoundButton({ icon, ...press }: { icon: IconName; label: string; onPress(): void }): ReactNode {
+  return (
+    <Touchable {...press} pressedScale={0.9} style={styles.button}>
+      <Icon name={icon} size={22} color={ON_FILL} />
+    </Touchable>
+  );
+}
+
+/** One photo across the whole window. Swipes, arrow keys and buttons lead to the others. */
+export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps): ReactNode {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const touchedAt = useRef(0);
+  const title = t('attachments.photoOf', { number: index + 1, total: photos.length });
+  const step = (by: number): void => onShow((index + by + photos.length) % photos.length);
+
+  const stepWithArrows = ({ key }: KeyboardEvent<HTMLElement>): void => {
+    if (key === 'ArrowLeft' || key === 'ArrowRight') step(key === 'ArrowLeft' ? -1 : 1);
+  };
+
+  return (
+    <Layer label={title} onClose={onClose} onKey={stepWithArrows}>
+      <View style={[styles.ground, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <Row gap="md" style={styles.bar}>
+          <Text variant="strong" tone="onFill" aria-live="polite" fill>
+            {title}
+          </Text>
+          <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({ nativeEvent }) => void (touchedAt.current = nativeEvent.pageX)}
+          onResponderRelease={({ nativeEvent }) => {
+            const moved = nativeEvent.pageX - touchedAt.current;
+            if (Math.abs(moved) > SWIPE) step(-Math.sign(moved));
+          }}
+          style={styles.stage}
+        >
+          <Photo key={photos[index].id} hash={photos[index].mediaHash} whole />
+        </View>
+        <Row gap="xl" style={styles.bar}>
+          {photos.length > 1 && (
+            <>
+              <RoundButton icon="chevron-back" label={t('attachments.previous')} onPress={() => step(-1)} />
+              <RoundButton icon="chevron-forward" label={t('attachments.next')} onPress={() => step(1)} />
+            </>
+          )}
+        </Row>
+      </View>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: GROUND },
+  bar: { justifyContent: 'center', minHeight: THUMB + 2 * SPACE.md, paddingHorizontal: SPACE.lg },
+  stage: { flex: 1 },
+  button: {
+    width: THUMB,
+    height: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: BUTTON,
+  },
+});

@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { ON_FILL } from '@/constants/tokens';
+import { useMediaUri } from '@/hooks/use-media-uri';
+import { useT } from '@/hooks/use-t';
+import { PHOTO_TYPE } from '@/lib/attachments/content';
+
+/** Fills its parent with a stored photo, or with why it can't be shown. `whole` is for the viewer's dark ground. */
+export function Photo({ hash, whole }: { hash: string | null; whole?: boolean }): ReactNode {
+  const t = useT();
+  const uri = useMediaUri(hash ?? '', PHOTO_TYPE);
+  const [damaged, setDamaged] = useState(false);
+  if (uri === undefined) return null;
+  if (uri && !damaged) {
+    return (
+      <Image
+        source={uri}
+        accessibilityLabel={t('attachments.photo')}
+        contentFit={whole ? 'contain' : 'cover'}
+        // A copy in the disk cache would outlive Erase.
+        cachePolicy="memory"
+        onError={() => setDamaged(true)}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  const color = whole ? ON_FILL : undefined;
+  return (
+    <Column fill gap="xs" style={styles.absent}>
+      <Icon name={damaged ? 'alert-circle-outline' : 'cloud-download-outline'} size={whole ? 40 : 20} color={color} />
+      <Text variant={whole ? 'body' : 'fine'} color={color} center>
+        {t(damaged ? 'attachments.damaged' : whole ? 'attachments.arrivingLong' : 'attachments.arriving')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  absent: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', maxWidth: 280 },
+});

@@ -1,0 +1,92 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { notifyFailure } from '@/context/notices';
+import { useMediaUri } from '@/hooks/use-media-uri';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+import { playTime } from '@/lib/attachments/content';
+import type { AttachmentContent } from '@/lib/attachments/extras';
+import { createEmitter } from '@/lib/emitter';
+
+import { ExtraFace, ExtraRow } from './extra-row';
+
+/** Tells of the player that starts, so that the others pause. */
+const starts = createEmitter<object>();
+
+function Player({ uri, length }: { uri: string; length: number }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const player = useAudioPlayer(uri, { updateInterval: 100 });
+  const { playing, currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
+  useEffect(() => starts.subscribe((started) => started !== player && player.pause()), [player]);
+
+  const ended = didJustFinish || (duration > 0 && currentTime >= duration);
+  const played = ended ? 0 : currentTime;
+  const isPlaying = playing && !ended;
+  const play = async (): Promise<void> => {
+    starts.emit(player);
+    await setAudioModeAsync({ playsInSilentMode: true });
+    if (ended) await player.seekTo(0);
+    player.play();
+  };
+
+  if (error) return <ExtraFace icon="mic" title={t('attachments.kinds.voice')} detail={t('attachments.unplayable')} />;
+  return (
+    <Row fill gap="sm">
+      <IconButton
+        kind="disc"
+        icon={isPlaying ? 'pause' : 'play'}
+        label={t(isPlaying ? 'attachments.pause' : 'attachments.play')}
+        onPress={() => (isPlaying ? player.pause() : void play().catch(notifyFailure))}
+        style={styles.button}
+      />
+      <Column fill gap="xs" style={styles.words}>
+        <Row gap="sm">
+          <Text variant="medium" numberOfLines={1} fill>
+            {t('attachments.kinds.voice')}
+          </Text>
+          <Text variant="fine" tabular>
+            {played > 0 ? `${playTime(played)} / ${playTime(length)}` : playTime(length)}
+          </Text>
+        </Row>
+        <View style={styles.track}>
+          <View style={[styles.played, { width: `${Math.min(1, played / (duration || 1)) * 100}%` }]} />
+        </View>
+      </Column>
+    </Row>
+  );
+}
+
+type VoiceRowProps = Pick<AttachmentContent, 'mediaHash' | 'mimeType' | 'durationSec'> & { onRemove(): void };
+
+export function VoiceRow({ mediaHash, mimeType, durationSec, onRemove }: VoiceRowProps): ReactNode {
+  const t = useT();
+  const uri = useMediaUri(mediaHash ?? '', mimeType ?? '');
+  const length = durationSec ?? 0;
+  return (
+    <ExtraRow kind="voice" onRemove={onRemove}>
+      {uri ? (
+        <Player uri={uri} length={length} />
+      ) : (
+        <ExtraFace
+          icon={uri === null ? 'cloud-download-outline' : 'mic'}
+          title={t('attachments.kinds.voice')}
+          detail={uri === null ? `${playTime(length)} · ${t('attachments.arriving')}` : playTime(length)}
+        />
+      )}
+    </ExtraRow>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  button: { backgroundColor: theme.card },
+  words: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  track: { height: SPACE.xs, overflow: 'hidden', borderRadius: RADIUS.round, backgroundColor: theme.strongLine },
+  played: { height: '100%', backgroundColor: theme.tint.graphic },
+}));

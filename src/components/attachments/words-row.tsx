@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { notifyFailure } from '@/context/notices';
+import { useT } from '@/hooks/use-t';
+import { linkHost } from '@/lib/attachments/content';
+
+import { ExtraFace, ExtraRow } from './extra-row';
+import { WordsSheet } from './words-sheet';
+
+interface WordsRowProps {
+  text: string;
+  onChange(text: string): void;
+  onRemove(): void;
+}
+
+/** A text or a link. The words decide which, since a synced record can call anything a link. */
+export function WordsRow({ text, onChange, onRemove }: WordsRowProps): ReactNode {
+  const t = useT();
+  const [editing, setEditing] = useState(false);
+  const host = linkHost(text);
+  return (
+    <ExtraRow kind={host ? 'link' : 'text'} onRemove={onRemove}>
+      {host ? (
+        <>
+          <ExtraFace
+            role="link"
+            icon="link"
+            title={host}
+            detail={text}
+            onPress={() => void Linking.openURL(text).catch(notifyFailure)}
+          />
+          <IconButton icon="create-outline" label={t('attachments.editLink')} onPress={() => setEditing(true)} />
+        </>
+      ) : (
+        <ExtraFace icon="document-text" title={text} onPress={() => setEditing(true)} />
+      )}
+      {editing && <WordsSheet initial={text} onDone={onChange} onClose={() => setEditing(false)} />}
+    </ExtraRow>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { confirmDiscard, holdDraft } from '@/context/drafts';
+import { useT } from '@/hooks/use-t';
+import { linkHost } from '@/lib/attachments/content';
+import { cleanText, textProblem } from '@/lib/entry-rules';
+import type { Message } from '@/lib/problem';
+
+interface WordsSheetProps {
+  initial?: string;
+  onDone(text: string): void;
+  onClose(): void;
+}
+
+/** Writes or corrects a text or a link. */
+export function WordsSheet({ initial = '', onDone, onClose }: WordsSheetProps): ReactNode {
+  const t = useT();
+  const [typed, setTyped] = useState(initial);
+  const [error, setError] = useState<Message>();
+  const text = cleanText(typed);
+  const edited = text !== cleanText(initial);
+  const host = linkHost(text);
+  useEffect(() => (edited ? holdDraft() : undefined), [edited]);
+
+  const close = async (): Promise<void> => {
+    if (!edited || (await confirmDiscard())) onClose();
+  };
+
+  const finish = (): void => {
+    if (text === null || textProblem(text)) return setError(textProblem(text) ?? { key: 'attachments.problem.noText' });
+    if (edited) onDone(text);
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={t('attachments.words.title')}
+      onClose={() => void close()}
+      onSubmit={finish}
+      footer={
+        <Button kind="main" size="large" label={t(initial ? 'common.done' : 'attachments.attach')} onPress={finish} />
+      }
+    >
+      <TextField
+        multiline
+        hideLabel
+        autoFocus={!initial}
+        label={t('attachments.words.title')}
+        placeholder={t('attachments.words.placeholder')}
+        hint={host ? t('attachments.words.isLink', { host }) : t('attachments.words.hint')}
+        value={typed}
+        error={error}
+        onChangeText={(changed) => {
+          setTyped(changed);
+          setError(undefined);
+        }}
+        style={styles.words}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ words: { minHeight: 180 } });

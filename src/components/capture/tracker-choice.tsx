@@ -1,0 +1,71 @@
+import { matchSorter } from 'match-sorter';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import type { LogPrefill } from '@/context/logging';
+import { goBack, openNewTracker } from '@/context/navigation';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useWording } from '@/hooks/use-wording';
+import { linkHost } from '@/lib/attachments/content';
+import { isLoggable } from '@/lib/catalog/values';
+
+const MOST_WITHOUT_SEARCH = 8;
+
+/** Quick Log's first step where something arrived with no tracker named. */
+export function TrackerChoice({ prefill, onPick }: { prefill: LogPrefill; onPick(id: string): void }): ReactNode {
+  const { t, catalog } = useWording();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const [search, setSearch] = useState('');
+  const trackers = catalog.trackers.filter((tracker) => isLoggable(tracker) && (showHidden || !tracker.hidden));
+  const shown = search.trim() ? matchSorter(trackers, search.trim(), { keys: ['name'] }) : trackers;
+  const { photos = [], texts = [] } = prefill;
+
+  const pinned = (
+    <>
+      <Row gap="sm" wrap>
+        {photos.length > 0 && <Chip icon="image" text={t('attachments.photos', { count: photos.length })} />}
+        {texts.map((text, index) => (
+          <Chip key={index} icon={linkHost(text) ? 'link' : 'document-text'} text={linkHost(text) ?? text} />
+        ))}
+      </Row>
+      {trackers.length > MOST_WITHOUT_SEARCH && (
+        <TextField
+          hideLabel
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          leading={<Icon name="search" size={18} />}
+          value={search}
+          onChangeText={setSearch}
+          onSubmitEditing={() => shown.length > 0 && onPick(shown[0].id)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      isRoute
+      width={440}
+      title={t('attachments.pickTracker')}
+      pinned={pinned}
+      onClose={() => goBack('/trackers')}
+      footer={<Button icon="add" label={t('common.newTracker')} onPress={() => openNewTracker(catalog)} />}
+    >
+      <Column>
+        {shown.map(({ id, name, icon, color }) => (
+          <ListRow key={id} title={name} icon={icon} color={color} onPress={() => onPick(id)} />
+        ))}
+        {shown.length === 0 && (
+          <Text tone="supporting">{t(trackers.length > 0 ? 'common.noMatches' : 'attachments.noTrackers')}</Text>
+        )}
+      </Column>
+    </Sheet>
+  );
+}
