@@ -17,7 +17,7 @@ export const IMAGE_COMMANDS: Command[] = [
       id: 'image.offer',
       title: 'dashboard.image.share',
       icon: 'share-outline',
-      menus: { file: 300, onTracker: 800, onCard: 240 },
+      menus: { onTracker: 800, onCard: 240 },
     },
     hasShareSheet,
   ),

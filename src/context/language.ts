@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { createContext } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
@@ -24,3 +25,5 @@ export async function speak(language: Language | null, system: Locale): Promise<
 /** For code outside components, which use `useT` so that they follow a change of language. */
 export const translate = i18next.t.bind(i18next) as Translate;
 export const say = (message: Message): string => translate(message.key, message.params);
+
+export const TranslateContext = createContext(translate);

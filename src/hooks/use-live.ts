@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
@@ -8,6 +8,7 @@ import type { Tracker } from '@/lib/catalog';
 import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 
+import { readTogether, TabShownContext } from './live-reads';
 import { useStable } from './use-stable';
 
 export interface Watch {
@@ -25,7 +26,18 @@ export interface Live<Data, Args = unknown> {
   retry(): void;
 }
 
-const SHAPES_READINGS: readonly RecordType[] = ['unit', 'relabel', 'merge', 'setting', 'tracker', 'option'];
+/** A tab that isn't on show catches up after the one that is. */
+const HIDDEN_TAB_DELAY_MS = 250;
+
+const SHAPES_READINGS: readonly RecordType[] = [
+  'unit',
+  'relabel',
+  'merge',
+  'setting',
+  'tracker',
+  'connectedTracker',
+  'option',
+];
 
 function touches({ types, trackerIds }: Commit, watch: Watch): boolean {
   if (watch.types?.some((type) => types.has(type))) return true;
@@ -47,6 +59,7 @@ export function useLive<Args extends unknown[], Data>(
   watch: Watch,
 ): Live<Data, Args> {
   const { store } = useApp();
+  const isShown = use(TabShownContext);
   const [attempt, setAttempt] = useState(0);
   const query = useStable({ load, args, watch, attempt });
   const [answer, setAnswer] = useState<{ query: typeof query; data: Data; args: Args }>();
@@ -55,27 +68,36 @@ export function useLive<Args extends unknown[], Data>(
   useEffect(() => {
     let wanted = true;
     let waiting = false;
+    let later: ReturnType<typeof setTimeout> | undefined;
+    const failed = (error: unknown) => () => setFailure({ query, error: asProblem(error) });
+    const answered = (data: Data) => () => {
+      setAnswer({ query, data, args: query.args });
+      setFailure(undefined);
+    };
+    const load = async (reader: Reader): Promise<Data> => query.load(reader, ...query.args);
     const run = (): void => {
+      later = undefined;
       // A run that is still waiting its turn will see this commit too.
       if (waiting) return;
       waiting = true;
-      store
-        .read(async (reader) => {
-          waiting = false;
-          if (!wanted) return;
-          const data = await query.load(reader, ...query.args);
-          if (wanted) setAnswer({ query, data, args: query.args });
-          setFailure(undefined);
-        })
-        .catch((error: unknown) => wanted && setFailure({ query, error: asProblem(error) }));
+      void readTogether(store, async (reader) => {
+        waiting = false;
+        const show = wanted && (await load(reader).then(answered, failed));
+        return () => wanted && show && show();
+      });
     };
     run();
-    const unsubscribe = store.subscribe((commit) => touches(commit, query.watch) && run());
+    const unsubscribe = store.subscribe((commit) => {
+      if (!touches(commit, query.watch)) return;
+      if (isShown()) run();
+      else if (!later) later = setTimeout(run, HIDDEN_TAB_DELAY_MS);
+    });
     return () => {
       wanted = false;
+      clearTimeout(later);
       unsubscribe();
     };
-  }, [store, query]);
+  }, [store, query, isShown]);
 
   return {
     data: answer?.query === query ? answer.data : undefined,

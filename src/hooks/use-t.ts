@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
 
+import { TranslateContext } from '@/context/language';
 import type { Translate } from '@/lib/problem';
 
-export function useT(): Translate {
-  return useTranslation().t as Translate;
-}
+export const useT = (): Translate => use(TranslateContext);

@@ -14,6 +14,7 @@ import type { Services } from '@/platform/types';
 
 import { routes } from './routes';
 import { StartFailure } from './start-failure';
+import { Translated } from './translated';
 
 const START_TIMEOUT_MS = 15_000;
 
@@ -45,14 +46,16 @@ export function Root({ services, children }: { services: Services; children?: Re
         <ThemeProvider>
           <InputRoot>
             <SafeAreaProvider>
-              {started instanceof Problem ? (
-                <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
-              ) : (
-                <>
-                  <ExpoRoot context={routes} location={placeToResume()} />
-                  {children}
-                </>
-              )}
+              <Translated>
+                {started instanceof Problem ? (
+                  <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
+                ) : (
+                  <>
+                    <ExpoRoot context={routes} location={placeToResume()} />
+                    {children}
+                  </>
+                )}
+              </Translated>
             </SafeAreaProvider>
           </InputRoot>
         </ThemeProvider>

@@ -1,9 +1,9 @@
 * {
   scrollbar-width: thin;
-  scrollbar-color: var(--scrollbar) transparent;
 }
 
 body {
+  scrollbar-color: var(--scrollbar) transparent;
   -webkit-font-smoothing: antialiased;
 }
 
@@ -14,4 +14,10 @@ body {
 
 ::selection {
   background: color-mix(in srgb, var(--focus) 30%, transparent);
+}
+
+/* A row that is scrolled out of sight costs no layout or paint. */
+[data-skippable] {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 62px;
 }

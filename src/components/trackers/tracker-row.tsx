@@ -68,6 +68,7 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
         onAccessibilityAction={() => openMenu('onTracker', subject)}
         pressedScale={0.985}
         onPress={split ? select : () => openTracker(tracker.id)}
+        dataSet={{ skippable: '' }}
         style={styles.link}
       >
         <RowFace tracker={tracker} />

@@ -46,7 +46,7 @@ export const database: Database = {
     if (!locked) throw new Problem('storage.openElsewhere');
     if (!workerHoldsFiles) await waitForFiles();
     workerHoldsFiles = true;
-    return openDriver('PRAGMA journal_mode = TRUNCATE;', isFull);
+    return openDriver('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;', isFull);
   },
   handOver,
 };

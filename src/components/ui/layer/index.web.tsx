@@ -1,5 +1,8 @@
-import * as Dialog from '@radix-ui/react-dialog';
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { DismissableLayer } from '@radix-ui/react-dismissable-layer';
+import { FocusScope } from '@radix-ui/react-focus-scope';
+import { hideOthers } from 'aria-hidden';
+import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
 
 import { useLayout } from '@/hooks/use-layout';
 
@@ -7,10 +10,16 @@ import type { LayerProps } from './types';
 
 const COVER: CSSProperties = { position: 'fixed', inset: 0, display: 'flex', flexDirection: 'column', outline: 'none' };
 
-/** Covers the window, traps focus, and gives it back on closing. */
+/**
+ * Covers the window, traps focus, and gives it back on closing. Radix's whole Dialog would also turn off the page's
+ * pointer events, which restyles every element on it at each opening and closing.
+ */
 export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNode {
   const { dense } = useLayout();
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  const cover = useRef<HTMLDivElement>(null);
+
+  useEffect(() => hideOthers(cover.current!), []);
 
   // Where a field would raise a keyboard, only `autoFocus` puts the cursor in it.
   const focusFirst = (event: Event): void => {
@@ -20,25 +29,26 @@ export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNod
     (marked ?? (dense ? dialog.querySelector<HTMLElement>('input, textarea') : null) ?? dialog).focus();
   };
 
-  return (
-    <Dialog.Root open onOpenChange={onClose}>
-      <Dialog.Portal>
-        <Dialog.Content
-          aria-modal
-          aria-describedby={undefined}
-          onOpenAutoFocus={focusFirst}
-          onCloseAutoFocus={(event) => {
-            event.preventDefault();
-            if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
-          }}
-          onInteractOutside={(event) => event.preventDefault()}
-          onKeyDownCapture={(event) => event.currentTarget.contains(event.target as Node) && onKey?.(event)}
-          style={COVER}
-        >
-          <Dialog.Title hidden>{label}</Dialog.Title>
-          {children}
-        </Dialog.Content>
-      </Dialog.Portal>
-    </Dialog.Root>
+  const focusOpener = (event: Event): void => {
+    event.preventDefault();
+    if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+  };
+
+  return createPortal(
+    <FocusScope asChild trapped loop onMountAutoFocus={focusFirst} onUnmountAutoFocus={focusOpener}>
+      <DismissableLayer
+        ref={cover}
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onDismiss={onClose}
+        onInteractOutside={(event) => event.preventDefault()}
+        onKeyDownCapture={(event) => event.currentTarget.contains(event.target as Node) && onKey?.(event)}
+        style={COVER}
+      >
+        {children}
+      </DismissableLayer>
+    </FocusScope>,
+    document.body,
   );
 }
