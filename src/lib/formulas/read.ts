@@ -1,0 +1,101 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { nameKey } from '@/lib/names';
+import { readNumber } from '@/lib/numbers/read';
+import type { Message } from '@/lib/problem';
+
+import { cycleThrough, referenceTo, type Calculated } from './references';
+import { inputProblem } from './rules';
+import { functionNamed, nameIn, piecesOf, signNamed, type Piece, type Stretch } from './scan';
+import { MOST_TOKENS, referencesOf, storeTokens, type Reference, type Token } from './stored';
+import { bracketed, type FormulaContext } from './text';
+import { inputsIn, parseTokens, Slip } from './tree';
+
+export type FormulaReading =
+  | { formula: string; problem?: undefined; at?: undefined }
+  | { formula: null; problem: Message; at?: Stretch };
+
+interface Lexicon {
+  number(text: string): number | undefined;
+  reference(name: string): Reference | Message;
+}
+
+const LONGEST_QUOTE = 60;
+
+const quoted = (text: string): string => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+
+function tokenOf(piece: Piece, lexicon: Lexicon): Token | Message {
+  const { kind, text } = piece;
+  const params = { text: quoted(text) };
+  if (kind === 'openName') return { key: 'formulas.problem.unclosedName' };
+  if (kind === 'name') {
+    const reference = lexicon.reference(nameIn(piece));
+    return 'key' in reference ? reference : { type: 'reference', reference };
+  }
+  if (kind === 'number') {
+    const value = lexicon.number(text) ?? NaN;
+    return Number.isFinite(value) ? { type: 'number', value } : { key: 'formulas.problem.number', params };
+  }
+  const [sign, name] = [signNamed(text), functionNamed(text)];
+  if (sign) return { type: 'sign', sign };
+  if (name) return { type: 'function', name };
+  if (kind === 'mark') return { key: 'formulas.problem.mark', params };
+  return { key: 'formulas.problem.word', params: { example: bracketed(params.text) } };
+}
+
+/** A stored formula from a template such as "[cost] / [fuel] * 0.5", whose names `referenceFor` knows. */
+export function buildFormula(template: string, referenceFor: (name: string) => Reference): string {
+  const tokens = piecesOf(template).map((piece) => tokenOf(piece, { number: Number, reference: referenceFor }));
+  return tokens.every((token) => 'type' in token) ? storeTokens(tokens) : '';
+}
+
+/** A tracker that the formula already named keeps its reference, and with it its unit. */
+function referenceFinder(catalog: Catalog, earlier: string | null): Lexicon['reference'] {
+  const kept = referencesOf(earlier);
+  const used = new Set<Reference>();
+  return (name) => {
+    const isNamed = (tracker: Tracker): boolean => nameKey(tracker.name) === nameKey(name);
+    const tracker = catalog.trackers.find(isNamed) ?? catalog.deletedTrackers.find(isNamed);
+    if (!tracker) {
+      const slip = name.includes('[') ? 'unclosedName' : name.trim() ? 'unknown' : 'emptyName';
+      return { key: `formulas.problem.${slip}`, params: { name: quoted(name) } };
+    }
+    const own = kept.filter(({ trackerId }) => tracker.memberIds.includes(trackerId));
+    const reference = own.find((one) => !used.has(one)) ?? own.at(0) ?? referenceTo(catalog, tracker);
+    used.add(reference);
+    return reference;
+  };
+}
+
+/** Reads what was typed for `owner`, whose formula is the one it had before. A refusal says where the fault is. */
+export function readFormula(typed: string, { catalog, locale }: FormulaContext, owner: Calculated): FormulaReading {
+  const pieces = piecesOf(typed);
+  const refused = (problem: Message, place: number): FormulaReading => {
+    const piece = pieces.at(place);
+    return { formula: null, problem, at: piece && { start: piece.start, end: piece.end } };
+  };
+  if (pieces.length === 0) return refused({ key: 'formulas.problem.missing' }, 0);
+  if (pieces.length > MOST_TOKENS)
+    return refused({ key: 'formulas.problem.tooLong', params: { most: MOST_TOKENS } }, MOST_TOKENS);
+
+  const lexicon: Lexicon = {
+    number: (text) => readNumber(text, locale)?.value,
+    reference: referenceFinder(catalog, owner.formula),
+  };
+  const tokens: Token[] = [];
+  for (const piece of pieces) {
+    const token = tokenOf(piece, lexicon);
+    if ('key' in token) return refused(token, tokens.length);
+    tokens.push(token);
+  }
+
+  const tree = parseTokens(tokens);
+  if (tree instanceof Slip)
+    return refused({ key: `formulas.problem.${tree.kind}`, params: { text: pieces[tree.place].text } }, tree.place);
+  for (const input of inputsIn(tree)) {
+    const path = cycleThrough(catalog, { ...owner, formula: storeTokens([tokens[input.place]]) });
+    if (path !== undefined) return refused({ key: 'formulas.problem.cycle', params: { path } }, input.place);
+    const problem = inputProblem(catalog, input);
+    if (problem) return refused(problem, input.place);
+  }
+  return { formula: storeTokens(tokens) };
+}

@@ -1,0 +1,38 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { meantUnitId } from '@/lib/catalog/values';
+
+import { referencesOf, type Reference } from './stored';
+
+/** A calculated tracker, which need not be saved yet. */
+export type Calculated = Pick<Tracker, 'id' | 'name' | 'formula'>;
+
+/** A reference that reads the tracker in `unitId`, whatever it is converted to later. */
+export function referenceTo(catalog: Catalog, tracker: Tracker, unitId: string | null = tracker.unitId): Reference {
+  const relabels = catalog.relabels.filter(({ trackerIds }) => trackerIds.includes(tracker.id));
+  const writtenAt = Math.max(0, ...relabels.map(({ before }) => before));
+  return { trackerId: tracker.id, unitId, writtenAt, connected: tracker.kind === 'connected' };
+}
+
+/** The unit in which a reference reads its tracker today. A formula's own unit is a label, and converts nothing. */
+export function unitReadBy(catalog: Catalog, reference: Reference, tracker: Tracker): string | null {
+  const meant = meantUnitId(catalog, reference);
+  return tracker.kind !== 'calculated' && catalog.units.conversion(tracker.unitId, meant) ? meant : tracker.unitId;
+}
+
+/** The trackers that a formula names, each once, with merges followed. Deleted ones are among them. */
+export const inputsOf = (catalog: Catalog, formula: string | null): Tracker[] => [
+  ...new Set(referencesOf(formula).flatMap(({ trackerId }) => catalog.trackerById.get(trackerId) ?? [])),
+];
+
+/** The shortest way from a formula back to itself, as "A → B → A". */
+export function cycleThrough(catalog: Catalog, start: Calculated): string | undefined {
+  const paths = new Map<Calculated, string>([[start, start.name]]);
+  // A map visits what is added while it is walked.
+  for (const [{ formula }, path] of paths) {
+    for (const input of inputsOf(catalog, formula)) {
+      if (input.id === start.id) return `${path} → ${start.name}`;
+      if (input.kind === 'calculated' && !paths.has(input)) paths.set(input, `${path} → ${input.name}`);
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,43 @@
+import type { Wording } from '@/lib/describe';
+import type { Language } from '@/lib/locale';
+
+import { storedTokens, type FunctionName, type Sign, type Token } from './stored';
+
+/** The first of each is the one that is shown. */
+export const SIGN_SPELLINGS: Record<Sign, string> = {
+  '+': '+',
+  '-': '−-–',
+  '*': '×*·x',
+  '/': '÷/',
+  '(': '(',
+  ')': ')',
+};
+
+/** Either language's names are understood in both. */
+export const FUNCTION_SPELLINGS: Record<FunctionName, Record<Language, string>> = {
+  daysSince: { en: 'daysSince', es: 'díasDesde' },
+  daysSinceYes: { en: 'daysSinceYes', es: 'díasDesdeSí' },
+  latest: { en: 'latest', es: 'último' },
+};
+
+export type FormulaContext = Pick<Wording, 'catalog' | 'locale'>;
+
+/** A closing bracket inside a name is written twice. */
+export const bracketed = (name: string): string => `[${name.replace(/]/g, ']]')}]`;
+
+function shown({ catalog, locale }: FormulaContext, token: Token): string {
+  if (token.type === 'number') return String(token.value).replace('.', locale.decimalMark);
+  if (token.type === 'sign') return SIGN_SPELLINGS[token.sign][0];
+  if (token.type === 'function') return FUNCTION_SPELLINGS[token.name][locale.language];
+  return bracketed(catalog.trackerById.get(token.reference.trackerId)?.name ?? '?');
+}
+
+const isSign = (token: Token, signs: string): boolean => token.type === 'sign' && signs.includes(token.sign);
+
+/** A stored formula as the user reads and edits it: "[Cost] ÷ [Fuel]". */
+export function formulaText(context: FormulaContext, formula: string | null): string {
+  const tokens = storedTokens(formula);
+  const joinsTwo = (index: number): boolean =>
+    index > 0 && isSign(tokens[index], '+-*/') && !isSign(tokens[index - 1], '+-*/(');
+  return tokens.map((token, index) => (joinsTwo(index) ? ` ${shown(context, token)} ` : shown(context, token))).join('');
+}
