@@ -1,5 +1,6 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { cycleThrough } from '@/lib/formulas/references';
 import { mergeProblem } from '@/lib/merging';
 import { freeName, nameKey } from '@/lib/names';
 import { Problem } from '@/lib/problem';
@@ -51,5 +52,8 @@ export async function mergeTrackers(tx: Transaction, keptId: string, otherId: st
   await placeAfter(tx, intoId, kept.id);
   await tx.update('tracker', intoId, storedFields(tx, kept));
   await tx.create('merge', { fromId, intoId });
-  return livingTracker(tx, intoId);
+  const merged = livingTracker(tx, intoId);
+  const path = cycleThrough(tx.catalog, merged);
+  if (path !== undefined) throw new Problem('formulas.problem.cycle', { path });
+  return merged;
 }

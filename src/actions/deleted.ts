@@ -3,15 +3,18 @@ import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { Problem } from '@/lib/problem';
+import { trackerTypeOf } from '@/lib/sources/connected';
 
 import { freeTrackerName } from './combine-trackers';
 import { livingTracker } from './entries';
+import { eraseConnected } from './erase-connected';
 
 const ERASED_AT_ONCE = 5000;
 
 /** Only the tracker gets a tombstone. Its entries wait with it. */
 export async function deleteTracker(tx: Transaction, id: string): Promise<void> {
-  await tx.remove('tracker', [livingTracker(tx, id).id]);
+  const tracker = livingTracker(tx, id);
+  await tx.remove(trackerTypeOf(tracker), [tracker.id]);
 }
 
 /** It comes back numbered where its name has been taken since. */
@@ -19,7 +22,7 @@ export async function restoreTracker(tx: Transaction, id: string): Promise<Track
   const tracker = tx.catalog.trackerById.get(id);
   if (!tracker) throw new Problem('storage.recordGone');
   if (tracker.deletedAt !== null) {
-    await tx.update('tracker', tracker.id, { deletedAt: null, name: freeTrackerName(tx, tracker.name) });
+    await tx.update(trackerTypeOf(tracker), tracker.id, { deletedAt: null, name: freeTrackerName(tx, tracker.name) });
   }
   return livingTracker(tx, id);
 }
@@ -28,6 +31,10 @@ export async function restoreTracker(tx: Transaction, id: string): Promise<Track
 
 export async function eraseTrackers(tx: Transaction, ids: readonly string[]): Promise<void> {
   const trackers = tx.catalog.deletedTrackers.filter(({ id }) => ids.includes(id));
+  await eraseConnected(
+    tx,
+    trackers.map(({ id }) => id),
+  );
   await tx.erase(
     'tracker',
     trackers.flatMap((tracker) => tracker.memberIds),

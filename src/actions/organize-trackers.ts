@@ -2,6 +2,7 @@ import type { Transaction } from '@/db/transaction';
 import { cleanName, nameKey, nameProblem } from '@/lib/names';
 import { movedTo, withOrder } from '@/lib/ordering';
 import { refuseInvalid } from '@/lib/problem';
+import { trackerTypeOf } from '@/lib/sources/connected';
 import { findGroup, groupsOf, listOrder, pinIdOf, pinnedTrackers, type ListSection } from '@/lib/tracker-groups';
 
 import { livingTracker } from './entries';
@@ -14,7 +15,8 @@ export async function flagTracker(
   id: string,
   flags: { pinned?: boolean; hidden?: boolean },
 ): Promise<void> {
-  await tx.update('tracker', livingTracker(tx, id).id, flags);
+  const tracker = livingTracker(tx, id);
+  await tx.update(trackerTypeOf(tracker), tracker.id, flags);
 }
 
 /** The new order of one section of the list. */
@@ -41,7 +43,7 @@ export async function moveToGroup(tx: Transaction, trackerId: string, name: stri
   const group = findGroup(tx.catalog.trackers, name ?? '');
   if (nameKey(tracker.group ?? '') === nameKey(name ?? '')) return;
   await placeAfter(tx, tracker.id, group?.trackers.at(-1)?.id ?? trackerIds(tx).at(-1)!);
-  await tx.update('tracker', tracker.id, { group: group?.name ?? (name && cleanName(name)) });
+  await tx.update(trackerTypeOf(tracker), tracker.id, { group: group?.name ?? (name && cleanName(name)) });
 }
 
 /** Null dissolves the group and keeps its trackers. */
@@ -50,7 +52,8 @@ export async function renameGroup(tx: Transaction, name: string, newName: string
   const otherNames = groupsOf(tx.catalog.trackers).flatMap((other) => (other.name === group?.name ? [] : other.name));
   if (newName !== null) refuseInvalid({ name: nameProblem(newName, otherNames) });
   const ids = group?.trackers.map(({ id }) => id) ?? [];
-  await tx.updateMany('tracker', ids, () => ({ group: newName && cleanName(newName) }));
+  for (const type of new Set(group?.trackers.map(trackerTypeOf)))
+    await tx.updateMany(type, ids, () => ({ group: newName && cleanName(newName) }));
 }
 
 export async function moveGroup(tx: Transaction, name: string, step: -1 | 1): Promise<void> {

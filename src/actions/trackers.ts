@@ -1,15 +1,18 @@
 import { hasEntries, loadLastWritten } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { aggregationFor } from '@/lib/formulas/rules';
 import { nameKey } from '@/lib/names';
 import { refuseInvalid } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
 import { trackerFields } from '@/lib/records/trackers';
+import { trackerTypeOf } from '@/lib/sources/connected';
 import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/tracker-rules';
 import { amountsAfter, withUnitSwapped, type UnitChange } from '@/lib/units/change';
 import { NEW_UNIT_ID, twinIdsOf, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
+import { claimFeature } from './purchases';
 import { saveOptions } from './tracker-options';
 import { ensureUnit, relabelAutomations } from './units';
 
@@ -25,12 +28,15 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
   return {
     ...fields,
     ...(draft.newUnit && withUnitSwapped(fields, [NEW_UNIT_ID], await ensureUnit(tx, draft.newUnit))),
+    ...(fields.kind === 'calculated' ? { aggregation: aggregationFor(tx.catalog, fields.formula) } : { formula: null }),
     group: groupMate?.group ?? fields.group,
   };
 }
 
-export async function createTracker(tx: Transaction, draft: TrackerDraft): Promise<Tracker> {
+/** A calculated tracker needs its purchase or free try, unless it comes `free` with a Library template. */
+export async function createTracker(tx: Transaction, draft: TrackerDraft, { free = false } = {}): Promise<Tracker> {
   const { id } = await tx.create('tracker', await checkedTracker(tx, draft));
+  if (draft.kind === 'calculated' && !free) await claimFeature(tx, 'calculated');
   if (draft.options) await saveOptions(tx, id, draft.options);
   return livingTracker(tx, id);
 }
@@ -77,10 +83,11 @@ export async function editTracker(
     ...edit,
   };
   const { name, ...fields } = await checkedTracker(tx, draft, tracker);
+  if (kind === 'calculated' && tracker.kind !== kind) await claimFeature(tx, 'calculated');
   if ((change === 'keep' || !converts) && fields.unitId !== tracker.unitId)
     await keepNumbers(tx, tracker, fields.unitId);
   // The "(2)" of a twin is shown, not stored.
-  await tx.update('tracker', tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
+  await tx.update(trackerTypeOf(tracker), tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
   if (edit.options) await saveOptions(tx, tracker.id, edit.options);
   return livingTracker(tx, tracker.id);
 }

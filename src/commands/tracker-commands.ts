@@ -155,6 +155,7 @@ export const TRACKER_COMMANDS: Command[] = [
     id: 'tracker.duplicate',
     title: 'trackers.commands.duplicate',
     icon: 'duplicate-outline',
+    when: ({ tracker }) => tracker.kind !== 'connected',
     run: ({ app, tracker }) => perform(app, duplicating(tracker)),
   }),
   onTracker(310, {

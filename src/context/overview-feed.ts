@@ -5,6 +5,7 @@ import type { Reader } from '@/db/reader';
 import { loadOverviews } from '@/db/repos/overview';
 import type { Commit, Store } from '@/db/store';
 import type { Tracker } from '@/lib/catalog';
+import { readsEntriesOf } from '@/lib/formulas/calculation';
 import type { Overview } from '@/lib/overview';
 import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
@@ -19,6 +20,7 @@ export interface Overviews {
 }
 
 const SHAPES_EVERY_READING: readonly RecordType[] = ['unit', 'relabel', 'setting'];
+const SHAPES_FORMULAS: readonly RecordType[] = ['tracker', 'connectedTracker', 'merge'];
 
 /** Keeps every tracker's overview current, reading again only those that a commit touched. */
 export class OverviewFeed {
@@ -48,11 +50,24 @@ export class OverviewFeed {
       .catch((error: unknown) => this.state.setState({ error: asProblem(error) }));
   };
 
+  /** Reads again the formulas whose count of days has gone up. */
+  readonly keepTime = (): void => {
+    const { data } = this.state.getState();
+    const now = this.store.clock.now();
+    const expired = this.store.catalog.trackers.filter(
+      ({ id }) => (data?.get(id)?.headline?.expiresAt ?? Infinity) <= now,
+    );
+    for (const tracker of expired) this.current.delete(tracker);
+    if (expired.length > 0) this.refresh();
+  };
+
   private follow({ types, trackerIds }: Commit): void {
     if (SHAPES_EVERY_READING.some((type) => types.has(type))) this.current = new WeakSet();
-    for (const id of trackerIds) {
-      const tracker = this.store.catalog.trackerById.get(id);
-      if (tracker) this.current.delete(tracker);
+    const { catalog } = this.store;
+    const reshaped = SHAPES_FORMULAS.some((type) => types.has(type));
+    for (const tracker of catalog.trackers) {
+      if ((reshaped && tracker.kind === 'calculated') || readsEntriesOf(catalog, tracker, trackerIds))
+        this.current.delete(tracker);
     }
     this.refresh();
   }
@@ -64,7 +79,7 @@ export class OverviewFeed {
     const known = this.state.getState().data;
     if (known?.size === trackers.length && trackers.every((tracker) => current.has(tracker))) return;
 
-    const stale = trackers.filter((tracker) => !current.has(tracker) || tracker.kind === 'calculated');
+    const stale = trackers.filter((tracker) => !current.has(tracker));
     const overviews = await loadOverviews(reader, stale, this.calendar!);
     const data = new Map<string, Overview>();
     for (const tracker of trackers) {

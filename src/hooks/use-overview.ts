@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useApp } from '@/context/app';
+import { useApp, type App } from '@/context/app';
 import { OverviewFeed } from '@/context/overview-feed';
+import { watchTime } from '@/context/passing-time';
 import type { Store } from '@/db/store';
 import type { Overview } from '@/lib/overview';
 
@@ -13,14 +14,17 @@ type Answer<Data> = Pick<Live<Data>, 'data' | 'error' | 'retry'>;
 
 const feeds = new WeakMap<Store, OverviewFeed>();
 
-function feedOf(store: Store): OverviewFeed {
-  const feed = feeds.get(store) ?? new OverviewFeed(store);
+function feedOf({ store, services }: App): OverviewFeed {
+  const running = feeds.get(store);
+  if (running) return running;
+  const feed = new OverviewFeed(store);
   feeds.set(store, feed);
+  watchTime(services.lifecycle, feed.keepTime);
   return feed;
 }
 
 function useFeed<Data>(select: (overviews: ReadonlyMap<string, Overview>) => Data | undefined): Answer<Data> {
-  const feed = feedOf(useApp().store);
+  const feed = feedOf(useApp());
   const calendar = useCalendar();
   useEffect(() => feed.setCalendar(calendar), [feed, calendar]);
   const data = useStore(feed.state, (state) => state.data && select(state.data));

@@ -19,19 +19,23 @@ export function describeGoal(wording: Wording, tracker: Tracker): string | null 
 
 function factsOf({ t, locale, catalog }: Wording, tracker: Tracker): string[] {
   const kind = t(`common.kinds.${tracker.kind}`);
+  const unit = catalog.units.get(tracker.unitId)?.names[locale.language].plural;
   switch (tracker.kind) {
     case 'number': {
       const measure = t(`editor.facts.${tracker.meter ? 'meter' : tracker.aggregation}`);
       // A goal names the unit itself.
       if (goalOf(catalog, tracker)) return [measure];
       const style = NUMBER_STYLES.find((known) => known === tracker.captureStyle) ?? 'stepper';
-      const unit = catalog.units.get(tracker.unitId)?.names[locale.language].plural;
       return [unit ?? kind, measure, t(`editor.styles.${style}`).toLowerCase()];
     }
     case 'rating':
       return [kind, t('editor.facts.stars', { count: starsOf(tracker) })];
     case 'choice':
       return [kind, t('editor.facts.options', { count: tracker.options.filter(({ removed }) => !removed).length })];
+    case 'calculated':
+      return unit ? [kind, unit] : [kind];
+    case 'connected':
+      return [...(unit ? [unit] : []), t(`editor.facts.${tracker.aggregation}`), kind.toLowerCase()];
     default:
       return [kind];
   }

@@ -24,6 +24,8 @@ const wordsAlone = (figure: string): ValueParts => ({ figure, unit: '' });
 
 export const NO_NUMBER = wordsAlone('—');
 
+export const FORMULA_DECIMALS = 2;
+
 /** A number in the tracker's own unit, with the decimals that it asks for. */
 export function numberParts(
   { catalog, locale }: Wording,
@@ -31,7 +33,8 @@ export function numberParts(
   value: number,
   precision: Precision = 'typed',
 ): ValueParts {
-  return amountParts(value, catalog.units.get(tracker.unitId), locale, tracker.decimals ?? precision);
+  const usual = tracker.kind === 'calculated' ? FORMULA_DECIMALS : precision;
+  return amountParts(value, catalog.units.get(tracker.unitId), locale, tracker.decimals ?? usual);
 }
 
 export function colorName(t: Translate, color: string): string {

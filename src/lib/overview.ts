@@ -9,7 +9,11 @@ import {
   type Wording,
 } from './describe';
 import { oneTapValue } from './entry-rules';
+import { numberIn } from './formulas/calculation';
+import { describeState } from './formulas/describe';
+import type { Headline } from './formulas/headline';
 import type { Entry, Goal } from './records';
+import { holdsWholeDays } from './sources/connected';
 import { meetsGoal } from './stats/goals';
 import { measureOf, type Bucket } from './stats/totals';
 import { dayOf } from './time/days';
@@ -28,6 +32,8 @@ export interface Progress {
 /** A tracker at a glance. */
 export interface Overview {
   latest: Entry | null;
+  /** A calculated tracker has this in place of a latest entry. */
+  headline?: Headline;
   /** Where entries add up and the latest shares its day with others, that day's total. */
   dayTotal: number | null;
   /** One for each recent day, ending today. */
@@ -50,16 +56,20 @@ export const isOverLimit = ({ goal, value, met }: Progress): boolean =>
 export function describeOverview(
   wording: Wording,
   tracker: Tracker,
-  { latest, dayTotal }: Overview,
+  { latest, headline, dayTotal }: Overview,
   calendar: Calendar,
 ): { value: ValueParts; when: string } {
-  if (!latest) return { value: NO_NUMBER, when: wording.t('trackers.noEntries') };
-  if (dayTotal === null) {
-    return { value: entryParts(wording, tracker, latest), when: describeWhen(wording, latest, calendar) };
+  if (headline) {
+    const value = aggregateParts(wording, tracker, numberIn(headline.result));
+    return { value, when: describeState(wording, headline, calendar) };
   }
+  if (!latest) return { value: NO_NUMBER, when: wording.t('trackers.noEntries') };
+  const isWholeDay = dayTotal !== null || holdsWholeDays(wording.catalog, tracker.id);
   return {
-    value: aggregateParts(wording, tracker, dayTotal),
-    when: describeDay(wording, dayOf(latest, calendar.dayStart), calendar.today),
+    value: dayTotal === null ? entryParts(wording, tracker, latest) : aggregateParts(wording, tracker, dayTotal),
+    when: isWholeDay
+      ? describeDay(wording, dayOf(latest, calendar.dayStart), calendar.today)
+      : describeWhen(wording, latest, calendar),
   };
 }
 

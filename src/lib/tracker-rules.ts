@@ -2,6 +2,7 @@ import { NAMED_COLORS } from '@/constants/colors';
 
 import type { Catalog } from './catalog';
 import { amountIn, starsOf } from './catalog/values';
+import { formulaProblem } from './formulas/rules';
 import { cleanName, MAX_NAME_LENGTH, nameProblem } from './names';
 import { compareValues } from './precision';
 import type { FieldMessages, Message } from './problem';
@@ -115,8 +116,12 @@ export function trackerProblems(catalog: Catalog, draft: TrackerDraft, ownId?: s
   const tracker = trackerFieldsOf(draft, 0);
   const otherNames = catalog.trackers.filter(({ id }) => id !== ownId).map(({ name }) => name);
   const counted = tracker.kind in ONLY_STYLE;
+  // A formula that sync or a deletion has broken doesn't stand in the way of other changes.
+  const keepsFormula = tracker.formula !== null && tracker.formula === catalog.trackerById.get(ownId ?? '')?.formula;
   return {
     name: nameProblem(tracker.name, otherNames),
+    ...(tracker.kind === 'calculated' &&
+      !keepsFormula && { formula: formulaProblem(catalog, { ...tracker, id: ownId ?? '' }) }),
     unit: draft.newUnit && Object.values(unitProblems(catalog, draft.newUnit)).find(Boolean),
     goal: when(counted && (tracker.goal?.value ?? 0) < 0, 'editor.problem.goalNegative'),
     ...(tracker.kind === 'number' && numberProblems(unitsWith(catalog, draft.newUnit), tracker)),

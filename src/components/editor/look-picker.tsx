@@ -54,7 +54,8 @@ function Icons({ icons, icon, color, onChange }: LookPickerProps & { icons: read
   );
 }
 
-export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNode {
+/** The icon's own family, and a way to all the others. */
+export function IconPicker({ icon, color, onChange }: LookPickerProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { dense } = useLayout();
@@ -62,7 +63,7 @@ export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNod
   const close = (): void => setBrowsing(false);
   const look = { icon, color, onChange };
   return (
-    <Section title={t('editor.look')}>
+    <>
       <Row gap="sm" top>
         <Icons {...look} icons={familyOf(icon)} />
         <Touchable
@@ -74,7 +75,6 @@ export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNod
           <Icon name="ellipsis-horizontal" />
         </Touchable>
       </Row>
-      <Swatches label={t('editor.color')} value={color} onChange={(chosen) => onChange({ color: chosen })} />
       {browsing && (
         <Sheet
           title={t('editor.icon')}
@@ -85,6 +85,16 @@ export function LookPicker({ icon, color, onChange }: LookPickerProps): ReactNod
           <Icons {...look} icons={ICON_FAMILIES.flat()} />
         </Sheet>
       )}
+    </>
+  );
+}
+
+export function LookPicker(look: LookPickerProps): ReactNode {
+  const t = useT();
+  return (
+    <Section title={t('editor.look')}>
+      <IconPicker {...look} />
+      <Swatches label={t('editor.color')} value={look.color} onChange={(color) => look.onChange({ color })} />
     </Section>
   );
 }

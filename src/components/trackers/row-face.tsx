@@ -35,7 +35,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
         </Text>
         <Row wrap style={styles.facts}>
           {glance?.badge !== undefined && (
-            <Text variant="fine" style={[styles.badge, tracker.twinOfId !== null && styles.warning]}>
+            <Text variant="fine" style={[styles.badge, glance.warns && styles.warning]}>
               {glance.badge}
             </Text>
           )}
@@ -52,7 +52,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
           </View>
         </View>
       )}
-      {glance?.latest && (
+      {glance?.hasValue && (
         <Column style={styles.value}>
           <Row gap="xs" style={styles.figure}>
             {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}

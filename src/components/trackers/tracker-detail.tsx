@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
 import { EntryHistory } from '@/components/entries/entry-history';
+import { deferred } from '@/components/startup/deferred';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -34,6 +35,8 @@ import { RatingCounts } from './rating-counts';
 import { TrackerGone } from './tracker-gone';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
+
+const SourceCard = deferred('SourceCard');
 
 export const WIDEST_PAGE = 1400;
 
@@ -76,6 +79,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
         />
       )}
       {!split && <TwinBanner tracker={tracker} />}
+      {tracker.kind === 'connected' && <SourceCard tracker={tracker} />}
       <GoalProgress tracker={tracker} />
       <Card>
         <PeriodBar {...choice} />

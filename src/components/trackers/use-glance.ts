@@ -1,4 +1,5 @@
 import type { Tone } from '@/components/ui/text';
+import { useIsStale } from '@/context/sources';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useOverview } from '@/hooks/use-overview';
 import { useWording } from '@/hooks/use-wording';
@@ -28,6 +29,10 @@ interface Glance extends Overview {
   /** Absent until something is logged toward the goal. */
   standing: Standing | undefined;
   badge: string | undefined;
+  /** Whether the badge asks for attention. */
+  warns: boolean;
+  /** False until there is an entry or a formula to take one from. */
+  hasValue: boolean;
 }
 
 /** All that a row says about its tracker. */
@@ -35,13 +40,17 @@ export function useGlance(tracker: Tracker): Glance | undefined {
   const wording = useWording();
   const calendar = useCalendar();
   const overview = useOverview(tracker.id);
+  const stale = useIsStale(tracker.id);
   if (!overview) return undefined;
   const { t } = wording;
   const { progress } = overview;
+  const warning = tracker.twinOfId ? t('trackers.twin') : stale ? t('sources.stale') : undefined;
   return {
     ...overview,
     ...describeOverview(wording, tracker, overview, calendar),
     standing: progress && progress.value !== null ? standingOf(t, progress) : undefined,
-    badge: tracker.twinOfId ? t('trackers.twin') : tracker.hidden ? t('trackers.hidden') : undefined,
+    badge: warning ?? (tracker.hidden ? t('trackers.hidden') : undefined),
+    warns: warning !== undefined,
+    hasValue: overview.latest !== null || overview.headline !== undefined,
   };
 }

@@ -29,8 +29,8 @@ async function loadHistogram(
   range: DayRange,
   days: Bucket[],
 ): Promise<Histogram | null> {
-  if (!isLoggable(tracker)) return histogramOf(days.flatMap(({ value }) => value ?? []));
-  if (tracker.kind !== 'number' && tracker.kind !== 'rating') return null;
+  if (tracker.kind === 'calculated') return histogramOf(days.flatMap(({ value }) => value ?? []));
+  if (!['number', 'connected', 'rating'].includes(tracker.kind)) return null;
   // Each day's least and greatest entries stand in for all of them, which stay in the database.
   const sample = days.flatMap(({ totals: { min, max } }) => (min === null || max === null ? [] : [min, max]));
   const binning = tracker.kind === 'rating' ? BIN_A_STAR : binningFor(sample);

@@ -7,6 +7,7 @@ import { measureOf, type Bucket } from '@/lib/stats/totals';
 import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 
+import { loadHeadlines } from './formulas';
 import { loadLatest } from './latest';
 import { loadManySeries } from './series';
 
@@ -38,6 +39,8 @@ export async function loadOverviews(
 ): Promise<Overview[]> {
   const recent = { from: today - RECENT_DAYS + 1, to: today };
   const latest = await loadLatest(reader, trackers);
+  const formulas = trackers.filter(({ kind }) => kind === 'calculated');
+  const headlines = await loadHeadlines(reader, formulas);
   const totalledDay = (tracker: Tracker): Day | null => {
     const entry = latest.get(tracker.id);
     return entry && addsUpByDay(tracker) ? dayOf(entry, reader.catalog.dayStart) : null;
@@ -57,6 +60,7 @@ export async function loadOverviews(
     const goal = goalOf(reader.catalog, tracker);
     return {
       latest: latest.get(tracker.id) ?? null,
+      headline: headlines[formulas.indexOf(tracker)],
       dayTotal: lastDay && lastDay.totals.count > 1 ? lastDay.value : null,
       buckets,
       progress: goal && progressToward(goal, goalPeriods.get(tracker)?.value ?? null),

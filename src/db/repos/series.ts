@@ -1,9 +1,11 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { intoBuckets, type Bucket } from '@/lib/stats/totals';
+import { calculationOf, numberIn, sourceKey, sourcesOf, type Source } from '@/lib/formulas/calculation';
+import { intoBuckets, noTotals, type Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
 import { loadDays } from './day-totals';
+import { loadCarried } from './formulas';
 
 /** A tracker's aggregate in each range. The ranges are in order of time and don't overlap. */
 export async function loadSeries(reader: Reader, tracker: Tracker, ranges: readonly DayRange[]): Promise<Bucket[]> {
@@ -11,13 +13,35 @@ export async function loadSeries(reader: Reader, tracker: Tracker, ranges: reado
   return series;
 }
 
-/** One series for each tracker, in the same order, from one query. */
+/** One series for each tracker, in the same order. A formula is worked out from its inputs' aggregates in each range. */
 export async function loadManySeries(
   reader: Reader,
   trackers: readonly Tracker[],
   ranges: readonly DayRange[],
 ): Promise<Bucket[][]> {
   if (ranges.length === 0) return trackers.map(() => []);
-  const days = await loadDays(reader, trackers, { from: ranges[0].from, to: ranges[ranges.length - 1].to });
-  return trackers.map((tracker) => intoBuckets(tracker, days.get(tracker.id) ?? [], ranges));
+  const { catalog } = reader;
+  const sources = trackers.flatMap((tracker) => sourcesOf(catalog, tracker));
+  const distinct = [...new Map(sources.map((source) => [sourceKey(source), source])).values()];
+  const totalled = distinct.flatMap(({ tracker, use }) => (use === 'value' ? tracker : []));
+  const days = await loadDays(reader, totalled, { from: ranges[0].from, to: ranges[ranges.length - 1].to });
+  const bucketsOf = (tracker: Tracker): Bucket[] => intoBuckets(tracker, days.get(tracker.id) ?? [], ranges);
+
+  const resultsOf = async (tracker: Tracker): Promise<Bucket[]> => {
+    const calculation = calculationOf(catalog, tracker);
+    const values = new Map<Source, (number | null)[]>();
+    for (const source of calculation.sources) {
+      const aggregates = source.use === 'value' && bucketsOf(source.tracker).map(({ value }) => value);
+      values.set(source, aggregates || (await loadCarried(reader, source, ranges)));
+    }
+    return ranges.map(({ from, to }, index) => {
+      const result = calculation.run((source) => values.get(source)![index]);
+      return { from, to, totals: noTotals(), value: numberIn(result) };
+    });
+  };
+
+  const series: Bucket[][] = [];
+  for (const tracker of trackers)
+    series.push(tracker.kind === 'calculated' ? await resultsOf(tracker) : bucketsOf(tracker));
+  return series;
 }

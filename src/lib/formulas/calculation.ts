@@ -1,6 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
-import { compareValues, withoutCancellation } from '@/lib/precision';
+import { withoutCancellation } from '@/lib/precision';
 import type { Message } from '@/lib/problem';
 
 import { unitReadBy, type Calculated } from './references';
@@ -34,11 +34,9 @@ export interface Calculation {
 /** From here on, numbers are written with an exponent. */
 const TOO_LARGE = 1e21;
 
-function add(a: number, b: number): number {
-  // Noise left by terms that cancel would be shown, or divided by.
-  if (Math.sign(a) === Math.sign(b)) return a + b;
-  return compareValues(a, -b) === 0 ? 0 : withoutCancellation(a + b, Math.max(Math.abs(a), Math.abs(b)) / 100);
-}
+// Noise left by terms that cancel would be shown, or divided by.
+const add = (a: number, b: number): number =>
+  a * b < 0 ? withoutCancellation(a + b, Math.max(Math.abs(a), Math.abs(b))) : a + b;
 
 const OPERATIONS: Record<Operator, (a: number, b: number) => Result> = {
   '+': add,
@@ -132,3 +130,12 @@ export function calculationOf(catalog: Catalog, tracker: Calculated): Calculatio
 /** Where a tracker's numbers come from: its own entries, or a formula's sources. */
 export const sourcesOf = (catalog: Catalog, tracker: Tracker): Source[] =>
   tracker.kind === 'calculated' ? calculationOf(catalog, tracker).sources : [{ tracker, use: 'value' }];
+
+/** Whether entries under any of these ids count in a tracker's numbers. */
+export const readsEntriesOf = (catalog: Catalog, reader: Tracker, trackerIds: ReadonlySet<string>): boolean =>
+  trackerIds.size > 0 &&
+  sourcesOf(catalog, reader).some(({ tracker }) => tracker.memberIds.some((id) => trackerIds.has(id)));
+
+/** Whether a tracker's numbers change with no entry being logged. */
+export const movesWithTime = (catalog: Catalog, tracker: Tracker): boolean =>
+  sourcesOf(catalog, tracker).some(({ use }) => countsDays(use));

@@ -11,8 +11,7 @@ import { bracketed, type FormulaContext } from './text';
 import { inputsIn, parseTokens, Slip } from './tree';
 
 export type FormulaReading =
-  | { formula: string; problem?: undefined; at?: undefined }
-  | { formula: null; problem: Message; at?: Stretch };
+  { formula: string; problem?: undefined; at?: undefined } | { formula: null; problem: Message; at?: Stretch };
 
 interface Lexicon {
   number(text: string): number | undefined;

@@ -6,7 +6,10 @@ import { cycleThrough, type Calculated } from './references';
 import { countsDays, inputsIn, treeOf, type Input, type Tree } from './tree';
 
 /** Why an input can give nothing, whatever is logged. */
-export function inputProblem(catalog: Catalog, { reference, use }: Pick<Input, 'reference' | 'use'>): Message | undefined {
+export function inputProblem(
+  catalog: Catalog,
+  { reference, use }: Pick<Input, 'reference' | 'use'>,
+): Message | undefined {
   const tracker = catalog.trackerById.get(reference.trackerId);
   if (!tracker) return { key: reference.connected ? 'formulas.problem.elsewhere' : 'formulas.problem.gone' };
   const params = { name: tracker.name };

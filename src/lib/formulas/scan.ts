@@ -15,10 +15,7 @@ export interface Piece extends Stretch {
   text: string;
 }
 
-const PIECE = new RegExp(
-  String.raw`(\[(?:[^\]]|\]\])*)(\])?|(${NUMBER_PATTERN})|([\p{L}_][\p{L}\p{M}_]*)|\S`,
-  'giu',
-);
+const PIECE = new RegExp(String.raw`(\[(?:[^\]]|\]\])*)(\])?|(${NUMBER_PATTERN})|([\p{L}_][\p{L}\p{M}_]*)|\S`, 'giu');
 
 /** Stops one piece past the most that a formula may have. */
 export function piecesOf(typed: string): Piece[] {

@@ -37,7 +37,12 @@ function storedWord(token: Token): string {
 function storedToken(word: string): Token | null {
   const [, trackerId, unitId, writtenAt, connected] = REFERENCE.exec(word) ?? [];
   if (trackerId) {
-    const reference = { trackerId, unitId: unitId || null, writtenAt: Number(writtenAt), connected: Boolean(connected) };
+    const reference = {
+      trackerId,
+      unitId: unitId || null,
+      writtenAt: Number(writtenAt),
+      connected: Boolean(connected),
+    };
     return { type: 'reference', reference };
   }
   const sign = SIGNS.find((known) => known === word);

@@ -39,5 +39,7 @@ export function formulaText(context: FormulaContext, formula: string | null): st
   const tokens = storedTokens(formula);
   const joinsTwo = (index: number): boolean =>
     index > 0 && isSign(tokens[index], '+-*/') && !isSign(tokens[index - 1], '+-*/(');
-  return tokens.map((token, index) => (joinsTwo(index) ? ` ${shown(context, token)} ` : shown(context, token))).join('');
+  return tokens
+    .map((token, index) => (joinsTwo(index) ? ` ${shown(context, token)} ` : shown(context, token)))
+    .join('');
 }

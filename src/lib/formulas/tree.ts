@@ -7,7 +7,8 @@ export type Operator = Exclude<Sign, '(' | ')'>;
 /** What a formula takes from a tracker. */
 export type Use = 'value' | FunctionName;
 
-export const countsDays = (use: Use): boolean => use === 'daysSince' || use === 'daysSinceYes';
+export const countsDays = (use: Use): use is 'daysSince' | 'daysSinceYes' =>
+  use === 'daysSince' || use === 'daysSinceYes';
 
 export interface Input {
   type: 'input';
@@ -18,9 +19,7 @@ export interface Input {
 }
 
 export type Tree =
-  | Input
-  | { type: 'number'; value: number }
-  | { type: 'operation'; operator: Operator; left: Tree; right: Tree };
+  Input | { type: 'number'; value: number } | { type: 'operation'; operator: Operator; left: Tree; right: Tree };
 
 /** A mistake of grammar, at the token of index `place`. */
 export class Slip extends Error {
@@ -34,7 +33,8 @@ export class Slip extends Error {
 
 // jsep is given every token at one width, with values as numbered names, so that its positions lead back to tokens.
 const WIDTH = 5;
-const masked = (token: Token, place: number): string => (token.type === 'sign' ? token.sign : `_${place}`).padEnd(WIDTH);
+const masked = (token: Token, place: number): string =>
+  (token.type === 'sign' ? token.sign : `_${place}`).padEnd(WIDTH);
 
 function firstPlace(expression: jsep.Expression): number {
   const node = expression as jsep.CoreExpression;
@@ -77,7 +77,8 @@ function grown(expression: jsep.Expression, tokens: readonly Token[]): Tree {
     case 'CallExpression':
       return callTree(node, tokens);
     default: {
-      const [, second] = node.type === 'Compound' ? node.body : node.type === 'SequenceExpression' ? node.expressions : [];
+      const [, second] =
+        node.type === 'Compound' ? node.body : node.type === 'SequenceExpression' ? node.expressions : [];
       throw second ? new Slip('operatorMissing', firstPlace(second)) : new Slip('valueMissing', 0);
     }
   }

@@ -1,6 +1,8 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
+import { unitReadBy } from '@/lib/formulas/references';
+import { referencesOf, type Reference } from '@/lib/formulas/stored';
 import type { Entry } from '@/lib/records';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 
@@ -22,10 +24,16 @@ const everyTracker = (catalog: Catalog): Tracker[] => [...catalog.trackers, ...c
 const historyOf = (tracker: Tracker, logged: readonly LoggedUnit[]): LoggedUnit[] =>
   logged.filter(({ trackerId }) => tracker.memberIds.includes(trackerId));
 
+const referencesTo = (catalog: Catalog, { memberIds }: Tracker): Reference[] =>
+  everyTracker(catalog)
+    .flatMap(({ formula }) => (formula ? referencesOf(formula) : []))
+    .filter(({ trackerId }) => memberIds.includes(trackerId));
+
 function unitIdsOf(catalog: Catalog, tracker: Tracker, logged: readonly LoggedUnit[]): string[] {
   return [
     tracker.unitId,
     ...AMOUNT_FIELDS.map((field) => tracker[field]?.unitId),
+    ...referencesTo(catalog, tracker).map((reference) => unitReadBy(catalog, reference, tracker)),
     ...historyOf(tracker, logged).map((written) => meantUnitId(catalog, written)),
   ].filter((id) => typeof id === 'string');
 }

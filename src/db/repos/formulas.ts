@@ -1,0 +1,51 @@
+import type { Reader } from '@/db/reader';
+import { sourceKey, type Source } from '@/lib/formulas/calculation';
+import { headlineOf, inputCalculations, valueAt, type Headline, type Sighting } from '@/lib/formulas/headline';
+import type { Calculated } from '@/lib/formulas/references';
+import { countsDays } from '@/lib/formulas/tree';
+import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, momentOfWallTime, type DayRange } from '@/lib/time/days';
+
+import { loadLastSeen } from './last-seen';
+
+/** The latest entry of each source, by `sourceKey`. */
+export async function loadSightings(reader: Reader, sources: readonly Source[]): Promise<Map<string, Sighting | null>> {
+  const today = dayOf(momentNow(reader.clock), reader.catalog.dayStart);
+  const sightings = new Map<string, Sighting | null>();
+  for (const source of sources) {
+    if (sightings.has(sourceKey(source))) continue;
+    // No days have passed since something that is still to come.
+    const [last] = await loadLastSeen(reader, source, [countsDays(source.use) ? today : ALL_DAYS.to]);
+    sightings.set(sourceKey(source), last);
+  }
+  return sightings;
+}
+
+/** A headline for each formula, in the same order. */
+export async function loadHeadlines(reader: Reader, trackers: readonly Calculated[]): Promise<Headline[]> {
+  const { catalog, clock } = reader;
+  const inputs = trackers.flatMap((tracker) => inputCalculations(catalog, tracker));
+  const sightings = await loadSightings(
+    reader,
+    inputs.flatMap(([, { sources }]) => sources),
+  );
+  const lastOf = (source: Source): Sighting | null => sightings.get(sourceKey(source)) ?? null;
+  return trackers.map((tracker) => headlineOf(catalog, tracker, lastOf, clock.now()));
+}
+
+/** What `latest` or a count of days gives at the end of each range: now for the present one, and nothing for the future. */
+export async function loadCarried(
+  reader: Reader,
+  source: Source,
+  ranges: readonly DayRange[],
+): Promise<(number | null)[]> {
+  const { catalog, clock } = reader;
+  const today = dayOf(momentNow(clock), catalog.dayStart);
+  const lastDays = ranges.filter(({ from }) => from <= today).map(({ to }) => Math.min(to, today));
+  const sightings = await loadLastSeen(reader, source, lastDays);
+  return ranges.map(({ to }, index) => {
+    const last = sightings[index] ?? null;
+    const hasEnded = last !== null && countsDays(source.use) && to < today;
+    const end = hasEnded ? momentOfWallTime((to + 1) * DAY + catalog.dayStart * MINUTE, clock).at - 1 : clock.now();
+    return valueAt(end, source.use, last);
+  });
+}

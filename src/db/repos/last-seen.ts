@@ -1,0 +1,60 @@
+import { IN_LIST } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { entryValue } from '@/lib/catalog/values';
+import type { Source } from '@/lib/formulas/calculation';
+import type { Sighting } from '@/lib/formulas/headline';
+import { countsDays } from '@/lib/formulas/tree';
+import type { Entry } from '@/lib/records';
+import { measureOf } from '@/lib/stats/totals';
+import { ALL_DAYS, dayOf, type Day } from '@/lib/time/days';
+
+import { entryTableOf, withinDays } from './entry-sql';
+import { meterAmounts } from './meters';
+
+interface Row extends Pick<Entry, 'id' | 'trackerId' | 'at' | 'utcOffset' | 'value' | 'unitId' | 'writtenAt'> {
+  place: number;
+}
+
+/** What each entry counts for: its value, a meter's rise, or 1 where entries are counted. */
+async function loadAmounts(reader: Reader, tracker: Tracker, rows: readonly Row[]): Promise<(number | null)[]> {
+  const { sql, catalog } = reader;
+  if (measureOf(tracker) === 'count') return rows.map(() => 1);
+  if (!tracker.meter || rows.length === 0) return rows.map((row) => entryValue(catalog, tracker, row));
+  const [from, to] = [rows[0], rows[rows.length - 1]].map((row) => dayOf(row, catalog.dayStart));
+  const amounts = await meterAmounts(reader, tracker, { from, to });
+  const rises = await sql.all<{ id: string; amount: number | null }>(
+    `SELECT id, amount FROM (${amounts.sql}) WHERE id ${IN_LIST}`,
+    [...amounts.params, JSON.stringify(rows.map(({ id }) => id))],
+  );
+  const byId = new Map(rises.map(({ id, amount }) => [id, amount]));
+  return rows.map(({ id }) => byId.get(id) ?? null);
+}
+
+/** A source's last entry by the end of each of these days, which are in order. */
+export async function loadLastSeen(
+  reader: Reader,
+  { tracker, use }: Source,
+  days: readonly Day[],
+): Promise<(Sighting | null)[]> {
+  // Each search stops at the day before it in the list, so no entry is passed over twice.
+  const stretches = days.map((day, index) => [(days[index - 1] ?? ALL_DAYS.from) + 1, day]);
+  const table = entryTableOf(tracker);
+  const rows = await reader.sql.all<Row>(
+    `SELECT stretch.key AS place, entry.id, tracker_id AS trackerId, at, utc_offset AS utcOffset, entry.value,
+       unit_id AS unitId, written_at AS writtenAt
+     FROM json_each(?) stretch CROSS JOIN json_each(?) member CROSS JOIN ${table} entry ON entry.rowid = (
+       SELECT rowid FROM ${table} found
+       WHERE tracker_id = member.value AND deleted_at IS NULL ${use === 'daysSinceYes' ? 'AND found.value = 1' : ''}
+         AND ${withinDays('(stretch.value ->> 0)', '(stretch.value ->> 1)', reader.catalog.dayStart)}
+       ORDER BY at DESC, id DESC LIMIT 1
+     ) ORDER BY place, at, entry.id`,
+    [JSON.stringify(stretches), JSON.stringify(tracker.memberIds)],
+  );
+  const amounts = countsDays(use) ? [] : await loadAmounts(reader, tracker, rows);
+  const byPlace = new Map(
+    rows.map(({ place, at, utcOffset }, index) => [place, { at, utcOffset, amount: amounts[index] ?? null }]),
+  );
+  let last: Sighting | null = null;
+  return days.map((_, place) => (last = byPlace.get(place) ?? last));
+}

@@ -1,0 +1,71 @@
+import type { Catalog } from '@/lib/catalog';
+import { DAY, type Moment } from '@/lib/time/days';
+
+import { calculationOf, numberIn, type Calculation, type Result, type Source } from './calculation';
+import { unitReadBy, type Calculated } from './references';
+import { storeTokens } from './stored';
+import { countsDays, inputsIn, treeOf, type Input, type Use } from './tree';
+
+/** The entry that a source goes by, with what it counts for in its tracker's unit. */
+export interface Sighting extends Moment {
+  amount: number | null;
+}
+
+/** A source's number at an instant. Days are completed spans of 24 hours. */
+export function valueAt(instant: number, use: Use, last: Sighting | null): number | null {
+  if (!last) return null;
+  return countsDays(use) ? Math.max(0, Math.floor((instant - last.at) / DAY)) : last.amount;
+}
+
+export interface InputReading extends Pick<Input, 'reference' | 'use'> {
+  value: number | null;
+  unitId: string | null;
+  moment: Moment | null;
+}
+
+/** A formula worked out from each input's latest value. */
+export interface Headline {
+  result: Result;
+  /** The newest of the entries behind it. */
+  moment: Moment | null;
+  inputs: InputReading[];
+  /** The instant at which a count of days next goes up. */
+  expiresAt: number;
+}
+
+const formulaOf = ({ reference, use }: Input): string => {
+  const named = storeTokens([{ type: 'reference', reference }]);
+  return use === 'value' ? named : `${use} ( ${named} )`;
+};
+
+/** Each input as a formula of its own, which has a value even where another input spoils the whole. */
+export function inputCalculations(catalog: Catalog, { formula }: Calculated): [Input, Calculation][] {
+  const distinct = new Map(inputsIn(treeOf(formula)).map((input) => [formulaOf(input), input]));
+  return [...distinct].map(([own, input]) => [input, calculationOf(catalog, { id: '', name: '', formula: own })]);
+}
+
+export function headlineOf(
+  catalog: Catalog,
+  tracker: Calculated,
+  lastOf: (source: Source) => Sighting | null,
+  now: number,
+): Headline {
+  const valueOf = (source: Source): number | null => valueAt(now, source.use, lastOf(source));
+  const newest = ({ sources }: Calculation): Moment | null =>
+    sources.flatMap((source) => lastOf(source) ?? []).sort((a, b) => b.at - a.at)[0] ?? null;
+  const whole = calculationOf(catalog, tracker);
+  const ticks = whole.sources.map((source) => {
+    const last = countsDays(source.use) && lastOf(source);
+    return last ? last.at + ((valueOf(source) ?? 0) + 1) * DAY : Infinity;
+  });
+  return {
+    result: whole.run(valueOf),
+    moment: newest(whole),
+    inputs: inputCalculations(catalog, tracker).map(([{ reference, use }, own]) => {
+      const input = catalog.trackerById.get(reference.trackerId);
+      const unitId = countsDays(use) ? 'day' : input ? unitReadBy(catalog, reference, input) : null;
+      return { reference, use, value: numberIn(own.run(valueOf)), unitId, moment: newest(own) };
+    }),
+    expiresAt: Math.min(...ticks),
+  };
+}
