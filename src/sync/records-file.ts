@@ -91,6 +91,10 @@ async function inflate({ pause }: CodecTools, packed: Uint8Array): Promise<Uint8
   }
 }
 
+/** A cut stream can inflate without an error. A whole one ends with the length of its content. */
+const endsWithLength = ({ buffer, byteOffset, length }: Uint8Array, contentLength: number): boolean =>
+  new DataView(buffer).getUint32(byteOffset + length - 4, true) === contentLength;
+
 async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<Shelved[] | 'malformed'> {
   const records: Shelved[] = [];
   for (let start = 0; start < text.length;) {
@@ -114,7 +118,7 @@ export async function unpackFile(tools: CodecTools, packed: Uint8Array): Promise
   const headerEnd = content.indexOf(NEWLINE) + 1;
   const firstLine = parseJson(strFromU8(content.subarray(0, headerEnd)));
   const marker = v.safeParse(MARKER, firstLine);
-  if (!marker.success) return 'stray';
+  if (!marker.success) return endsWithLength(packed, content.length) ? 'stray' : 'incomplete';
   if (marker.output.version > VERSION) return 'newer';
 
   const header = v.safeParse(HEADER, firstLine);

@@ -7,11 +7,12 @@ import { editEntry } from '@/actions/entries';
 import { writeVersions } from '@/db/repos/versions';
 import { DAY, MINUTE } from '@/lib/time/days';
 
-import { act } from '../../test/support/store';
+import { act, nodeCrypto } from '../../test/support/store';
 import { syncInTurn, twoDevices } from '../../test/support/sync-devices';
 import { makeSyncFile } from '../../test/support/sync-files';
 import { MAX_FILE_BYTES } from './limits';
 import { decodeLine, encodeLine } from './record-line';
+import { unpackFile } from './records-file';
 
 const FIELDS = { trackerId: 'water', at: 1, utcOffset: 0, writtenAt: 1, origin: 'app', value: 1 };
 const line = (type, id, fields, updatedAt = 1) => [type, id, updatedAt, 'other', null, null, fields];
@@ -68,6 +69,17 @@ test.each([
   clock.advance(5 * MINUTE);
   await phone.sync();
   expect([await phone.values(), phone.engine.state.setAside]).toEqual([[1], []]);
+});
+
+test('a file cut at any byte of its content is incomplete, and never taken for damaged', async () => {
+  const tools = { crypto: nodeCrypto, pause: async () => undefined };
+  const verdicts = new Set();
+  for (let writtenAt = 0; writtenAt < 10; writtenAt++) {
+    const whole = makeSyncFile([entry(`e${writtenAt}`)], { writtenAt, changedAt: 0 });
+    // The last bytes are gzip's own, and hold no content.
+    for (let size = 0; size < whole.length - 12; size++) verdicts.add(await unpackFile(tools, whole.subarray(0, size)));
+  }
+  expect([...verdicts]).toEqual(['incomplete']);
 });
 
 test('files that claim to replace each other both stay', async () => {
