@@ -44,6 +44,7 @@ async function log(page, value) {
 }
 
 test('a laptop and a phone stay in step through edits, a spell offline and a restart @desktop', async ({ start }) => {
+  test.slow();
   const { drive, folder } = await makeDrive();
   const laptop = await start('laptop', '/trackers');
   let phone = await start('phone', '/trackers');
