@@ -14,6 +14,13 @@ interface Transport {
   refusesBrowsers?(address: string, signal: AbortSignal): Promise<boolean>;
 }
 
+/** axios refuses an answer that declares too great a length, but leaves its connection open. */
+async function fetchWithinLimit(input: URL | Request | string, init?: RequestInit): Promise<Response> {
+  const response = await fetch(input, init);
+  if (Number(response.headers.get('Content-Length')) > MOST_BYTES) await response.body?.cancel();
+  return response;
+}
+
 async function download(address: string, { adapter, seconds = 10, refusesBrowsers }: Transport): Promise<string> {
   const { default: axios } = await import('axios');
   const request = new AbortController();
@@ -35,6 +42,7 @@ async function download(address: string, { adapter, seconds = 10, refusesBrowser
       withCredentials: false,
       fetchOptions: { cache: 'no-store' },
       maxContentLength: MOST_BYTES,
+      env: { fetch: fetchWithinLimit },
       // Only the fetch adapter counts bytes by itself.
       onDownloadProgress: ({ loaded, total = 0 }) => Math.max(loaded, total) > MOST_BYTES && stop(tooLarge),
     });
@@ -48,7 +56,7 @@ async function download(address: string, { adapter, seconds = 10, refusesBrowser
     throw new Problem(refused ? 'sources.problem.cors' : 'sources.problem.unreachable');
   } finally {
     clearTimeout(deadline);
-    // An answer that was refused for its declared length would otherwise go on arriving.
+    // The answer to `refusesBrowsers` would otherwise go on arriving.
     request.abort();
   }
   throw tooLarge;

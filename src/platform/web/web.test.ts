@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -58,9 +57,10 @@ test.each([
 ])('an endless download %s is cut off', async (_, headers) => {
   const chunk = Buffer.alloc(65_536, ' ');
   let sent = 0;
-  let closed;
-  const url = await serving((_, response) => {
-    closed = once(response.writeHead(200, headers), 'close');
+  let closed = false;
+  const url = await serving((request, response) => {
+    if (request.url === '/closed') return response.end(String(closed));
+    response.writeHead(200, headers).on('close', () => (closed = true));
     const pour = () => {
       do sent += chunk.length;
       while (response.write(chunk));
@@ -69,7 +69,8 @@ test.each([
     pour();
   });
   expect(await refusal(web.read(url))).toBe('tooLarge');
-  await closed;
+  // Left open, the connection would last until garbage collection.
+  for (let asked = 0; !(await web.read(`${url}/closed`)); asked++) expect(asked).toBeLessThan(10);
   expect(sent).toBeLessThan(30_000_000);
 });
 
