@@ -15,7 +15,12 @@ import { act, openStore } from '../../test/support/store';
 import { startWebServer } from '../../test/support/web-server';
 import { readSource } from './read-source';
 
-const PHOTOS: any = { name: 'Snaps', aggregation: 'sum', unitId: null, config: { measure: 'photos', skippedListIds: [] } };
+const PHOTOS: any = {
+  name: 'Snaps',
+  aggregation: 'sum',
+  unitId: null,
+  config: { measure: 'photos', skippedListIds: [] },
+};
 
 async function connect(draft, deviceSources = {}) {
   const clock = new FakeClock('2026-10-28T12:00-04:00');
@@ -42,7 +47,8 @@ async function connectPhotos(...times: string[]) {
     },
   };
   const app = await connect(PHOTOS, { photos: library });
-  const days = async () => Object.fromEntries(await app.rows(`SELECT date(day * 86400, 'unixepoch'), sum FROM day_totals`));
+  const days = async () =>
+    Object.fromEntries(await app.rows(`SELECT date(day * 86400, 'unixepoch'), sum FROM day_totals`));
   return { ...app, library, days };
 }
 
@@ -59,13 +65,16 @@ async function connectStation() {
     config: { measure: 'web', address, path: ['now', 'temp'], every: 'hour', unitId },
   });
   const app = await connect(draftIn('celsius'));
-  const readings = async () => (await app.rows(`SELECT value || ' ' || unit_id FROM connected_entries ORDER BY at`)).flat();
+  const readings = async () =>
+    (await app.rows(`SELECT value || ' ' || unit_id FROM connected_entries ORDER BY at`)).flat();
   return { ...app, station, draftIn, readings };
 }
 
 describe('a device source', () => {
   test('fills ten years in batches, newest first, and reading again writes nothing', async () => {
-    const times = Array.from({ length: 3653 }, (_, back) => new Date(Date.UTC(2026, 9, 28, 15) - back * DAY).toISOString());
+    const times = Array.from({ length: 3653 }, (_, back) =>
+      new Date(Date.UTC(2026, 9, 28, 15) - back * DAY).toISOString(),
+    );
     const { store, read, rows } = await connectPhotos(...times);
     const [commits, shares]: unknown[][] = [[], []];
     store.subscribe(({ logged }) => commits.push(logged));
@@ -77,7 +86,11 @@ describe('a device source', () => {
   });
 
   test('follows recent changes at once, and old ones within a week', async () => {
-    const { clock, library, read, days } = await connectPhotos('2020-05-01T15:00Z', '2026-10-20T15:00Z', '2026-10-27T15:00Z');
+    const { clock, library, read, days } = await connectPhotos(
+      '2020-05-01T15:00Z',
+      '2026-10-20T15:00Z',
+      '2026-10-27T15:00Z',
+    );
     await read();
     library.times = ['2026-10-27T15:00Z', '2026-10-27T16:00Z'];
     await read();

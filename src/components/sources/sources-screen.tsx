@@ -10,6 +10,7 @@ import { SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
 import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
@@ -76,6 +77,7 @@ function Elsewhere(): ReactNode {
 export function SourcesScreen(): ReactNode {
   const { t, catalog } = useWording();
   const { deviceSources } = useServices();
+  const { wide } = useLayout();
   const access = accessTo(catalog, 'connected');
   const connected = catalog.trackers.filter(({ kind }) => kind === 'connected');
   const offered = DEVICE_MEASURES.filter((measure) => deviceSources[measure]);
@@ -83,7 +85,7 @@ export function SourcesScreen(): ReactNode {
   const others = offered.filter((measure) => !health.includes(measure));
 
   return (
-    <Screen title={t('common.places.sources')} summary={t('sources.summary')} back="/trackers">
+    <Screen title={t('common.places.sources')} summary={t('sources.summary')} back={wide ? undefined : '/trackers'}>
       {access === 'freeTry' && <Banner icon="gift" text={t('sources.freeTry')} />}
       {connected.length > 0 && (
         <Section title={t('sources.sections.connected')}>

@@ -32,6 +32,8 @@ export interface WebFormState {
   values: WebValues;
   tree: unknown;
   loading: boolean;
+  /** A new address is read before it is saved. Other settings can change while the server is down. */
+  isUntried: boolean;
   errors: FieldMessages;
   failure: Message | undefined;
   set(change: Partial<WebValues>): void;
@@ -80,9 +82,10 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   const read = (): void => answer.load(address);
   const nameFor = (field: FieldPath): string => unusedName(wording.catalog, nameOfField(field) || hostOf(address));
 
+  const isUntried = tree === undefined && (!saved || address !== config.address);
+
   const submit = (): void => {
-    // Other settings can be changed while the server is down, but a new address is tried first.
-    if (tree === undefined && (!saved || address !== config.address)) return read();
+    if (isUntried) return read();
     if (!path || (tree !== undefined && numberIn(valueAt(tree, path)) === null)) {
       return setUnpicked({ key: 'sources.problem.pickNumber' });
     }
@@ -96,7 +99,7 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   };
 
   return {
-    ...{ values, tree, loading, set, read, submit },
+    ...{ values, tree, loading, isUntried, set, read, submit },
     errors: { ...saving.errors, address: answer.failure, path: unpicked },
     failure: saving.failure,
     pick(field) {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { FieldButton } from '@/components/ui/field-button';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Icon } from '@/components/ui/icon';
 import { SelectField } from '@/components/ui/select-field';
+import { Skeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
 import { UnitField } from '@/components/units/unit-field';
 import { useT } from '@/hooks/use-t';
@@ -68,7 +68,6 @@ export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker 
   const form = useWebForm(config, saved);
   const { values, tree, errors } = form;
   const chosen = values.path && (describePath(values.path) || t('sources.tree.value'));
-  const isKnown = saved && values.address === config.address && !form.loading;
 
   return (
     <FormScreen
@@ -76,7 +75,7 @@ export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker 
       subtitle={saved?.name}
       back="/sources"
       width={580}
-      saveLabel={saved ? undefined : t('sources.form.connect')}
+      saveLabel={t(form.isUntried ? 'sources.form.read' : saved ? 'common.save' : 'sources.form.connect')}
       onSave={form.submit}
       // These two fields can be out of sight below a long tree.
       failure={form.failure ?? (tree === undefined ? undefined : (errors.name ?? errors.unit))}
@@ -107,16 +106,12 @@ export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker 
             value={values.path}
             onChange={form.pick}
           />
-        ) : isKnown ? (
-          <FieldButton label={t('sources.form.number')} value={chosen ?? undefined} onPress={form.read} />
+        ) : form.loading ? (
+          <Skeleton height={96} />
         ) : (
-          <Button
-            kind="outlined"
-            icon="cloud-download-outline"
-            label={t('sources.form.read')}
-            busy={form.loading}
-            onPress={form.read}
-          />
+          !form.isUntried && (
+            <FieldButton label={t('sources.form.number')} value={chosen ?? undefined} onPress={form.read} />
+          )
         )}
       </FormGroup>
       {values.path && <TrackerSettings {...form} />}

@@ -20,7 +20,10 @@ describe('fields', () => {
     ['$1,200.50', 1200.5],
     ['64%', 64],
     ['1e3', 1000],
-    ...['', '2026-10-28', '12:30', '1.2.3', '0x10', '3fa', '1e999', 1e300, true, null, [1]].map((value) => [value, null]),
+    ...['', '2026-10-28', '12:30', '1.2.3', '0x10', '3fa', '1e999', 1e300, true, null, [1]].map((value) => [
+      value,
+      null,
+    ]),
   ])('%j is the number %j', (value, number) => expect(numberIn(value)).toBe(number));
 
   test('a path follows the end of a list, reads a lone XML element as a list, and stays in the document', () => {
@@ -60,7 +63,10 @@ describe('days', () => {
     const watch = [october('26T22:30', '26T23:45'), october('27T00:15', '27T06:30')];
     const phone = [october('27T01:00', '27T07:00')];
     const naps = [october('26T15:00', '26T15:30'), october('27T14:00', '27T15:00')];
-    expect(byDate(sleepHoursByDay([...phone, ...naps, ...watch], clock))).toEqual({ '2026-10-26': 0.5, '2026-10-27': 9 });
+    expect(byDate(sleepHoursByDay([...phone, ...naps, ...watch], clock))).toEqual({
+      '2026-10-26': 0.5,
+      '2026-10-27': 9,
+    });
   });
 
   test('booked hours count overlaps once and split at midnight, on a 25-hour day too', () => {

@@ -12,7 +12,9 @@ import { photos } from './photos';
 
 const at = (time: string) => `2026-10-27T${time}:00-04:00`;
 const DAY = dayFromDate(2026, 10, 27);
-const read = async (source, skipped: string[] = []) => [...(await source.read({ from: DAY, to: DAY }, new FakeClock(), skipped))];
+const read = async (source, skipped: string[] = []) => [
+  ...(await source.read({ from: DAY, to: DAY }, new FakeClock(), skipped)),
+];
 
 vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 

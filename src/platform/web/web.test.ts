@@ -16,7 +16,10 @@ const refusal = (reading) => reading.then(JSON.stringify, ({ key }) => key.repla
 test.each([
   ['{"a":{"b":[1,2.5]}}', { a: { b: [1, 2.5] } }],
   ['\uFEFF 42\n', 42],
-  ['<?xml version="1.0"?><now><temp unit="C">021.5</temp></now>', { now: { temp: { '@unit': 'C', '#text': '021.5' } } }],
+  [
+    '<?xml version="1.0"?><now><temp unit="C">021.5</temp></now>',
+    { now: { temp: { '@unit': 'C', '#text': '021.5' } } },
+  ],
   ['<!DOCTYPE a [<!ENTITY n "7">]><a>&n;</a>', { a: '&n;' }],
 ])('reads %j', async (body, tree) => {
   expect(await web.read(await serving((_, response) => response.end(body)))).toEqual(tree);
