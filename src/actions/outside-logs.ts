@@ -1,0 +1,39 @@
+import { loadRefusedLogs, saveRefusedLogs, type RefusedLog } from '@/db/repos/refused-logs';
+import type { Transaction } from '@/db/transaction';
+import { Problem } from '@/lib/problem';
+import type { Entry, NewFields } from '@/lib/records';
+import type { OutsideLog } from '@/lib/surfaces/outside-log';
+import { momentAt } from '@/lib/time/days';
+
+import { checkedEntry } from './entries';
+
+export type Receipt = { status: 'logged'; entry: Entry } | { status: 'known' } | ({ status: 'refused' } & RefusedLog);
+
+const otherRefusals = async (tx: Transaction, id: string): Promise<RefusedLog[]> =>
+  (await loadRefusedLogs(tx)).filter((refused) => refused.id !== id);
+
+export async function keepRefusal(tx: Transaction, refused: RefusedLog): Promise<Receipt> {
+  await saveRefusedLogs(tx, [...(await otherRefusals(tx, refused.id)), refused]);
+  return { status: 'refused', ...refused };
+}
+
+export async function forgetRefusal(tx: Transaction, id: string): Promise<void> {
+  await saveRefusedLogs(tx, await otherRefusals(tx, id));
+}
+
+/** Logs once however often it is called with one id. What the tracker refuses is kept, to be shown to the user. */
+export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<Receipt> {
+  const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, ...draft } = log;
+  if ((await tx.versionsById('entry', [id])).has(id)) return { status: 'known' };
+
+  let fields: NewFields<'entry'>;
+  try {
+    fields = checkedEntry(tx, { ...draft, moment: { at, utcOffset } });
+  } catch (error) {
+    if (!(error instanceof Problem)) throw error;
+    return keepRefusal(tx, { id, log, reason: { key: error.key, params: error.params } });
+  }
+  const [entry] = await tx.createOnce('entry', [{ id, fields }]);
+  tx.logged.push(entry);
+  return { status: 'logged', entry };
+}
