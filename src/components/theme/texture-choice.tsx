@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { useApp } from '@/context/app';
+import { useApp, type App } from '@/context/app';
 import { applyLook } from '@/context/change-look';
+import { storePhoto } from '@/context/media';
+import { notifyFailure } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { TEXTURES } from '@/lib/theme/looks';
@@ -13,6 +16,11 @@ import { TexturePattern, TexturePicture } from './texture';
 
 // Stronger than on a page, so that a small sample can be made out.
 const SAMPLE_OPACITY = 0.28;
+
+async function choosePicture(app: App): Promise<void> {
+  const [file] = await app.services.photos.pick(1);
+  if (file) applyLook(app, { texture: null, mediaHash: await storePhoto(app.services, file) });
+}
 
 export function TextureChoice(): ReactNode {
   const t = useT();
@@ -47,6 +55,11 @@ export function TextureChoice(): ReactNode {
           onChange={(chosen) =>
             chosen !== (mediaHash ?? texture) && applyLook(app, { texture: chosen, mediaHash: null })
           }
+        />
+        <Button
+          icon="image-outline"
+          label={t('themes.choosePicture')}
+          onPress={() => void choosePicture(app).catch(notifyFailure)}
         />
       </Card>
     </Section>

@@ -80,7 +80,7 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
 
 const useStyles = themedStyles((theme) => ({
   row: { justifyContent: 'center', borderRadius: RADIUS.control },
-  onPage: { backgroundColor: theme.page },
+  onPage: { backgroundColor: theme.look.texture || theme.look.mediaHash ? undefined : theme.page },
   onCard: { backgroundColor: theme.card },
   selected: { backgroundColor: theme.tint.wash },
   rule: { position: 'absolute', top: 0, left: 64, right: SPACE.md, height: 1, backgroundColor: theme.line },

@@ -7,7 +7,7 @@ import { useT } from '@/hooks/use-t';
 import type { Message } from '@/lib/problem';
 
 import { FailureBanner } from './banner';
-import { Button } from './button';
+import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { Screen } from './screen';
 import { Sheet, type SheetProps } from './sheet';
@@ -18,6 +18,8 @@ interface FormScreenProps extends Pick<SheetProps, 'title' | 'subtitle' | 'aside
   back: Href;
   onSave(): void;
   saveLabel?: string;
+  /** Changes the main button's icon, or makes it disabled or busy. */
+  saveButton?: Partial<ButtonProps>;
   failure: Message | undefined;
   /** Hints and other buttons, ahead of Save. */
   footer?: ReactNode;
@@ -28,6 +30,7 @@ export function FormScreen({
   back,
   onSave,
   saveLabel,
+  saveButton,
   failure,
   footer,
   children,
@@ -47,6 +50,7 @@ export function FormScreen({
         label={saveLabel ?? t('common.save')}
         dataSet={{ submit: '' }}
         onPress={onSave}
+        {...saveButton}
       />
     </>
   );

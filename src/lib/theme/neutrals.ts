@@ -57,7 +57,7 @@ export const PICTURE_OPACITY = 0.16;
 /** A colour with the backdrop's hue. Its lightness stays, which is what keeps any backdrop readable. */
 function toned(color: string, backdrop: string, dark: boolean): string {
   const [own, { h, s }] = [colord(color).toHsl(), colord(backdrop).toHsl()];
-  return colord({ h, s: Math.min(own.s, dark ? s * 0.4 : s), l: own.l }).toHex();
+  return colord({ ...own, h, s: Math.min(own.s, dark ? s * 0.4 : s) }).toHex();
 }
 
 function surfacesOf({ backdrop }: Look, dark: boolean): Neutrals {
@@ -67,7 +67,7 @@ function surfacesOf({ backdrop }: Look, dark: boolean): Neutrals {
   const { h, s, l } = colord(backdrop).toHsl();
   // The page is the backdrop itself where that suits the mode.
   const page = dark ? (l <= 10 ? backdrop : all.page) : colord({ h, s, l: Math.max(l, 93) }).toHex();
-  return { ...base, ...all, page };
+  return { ...base, ...all, page, inset: dark ? all.inset : mix(page, all.strongLine, 0.2) };
 }
 
 /** The page at the most that its texture or picture can take it toward the text. */

@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -60,4 +61,12 @@ test('text meets WCAG AA for any tint, backdrop, texture, picture and tracker co
 
 test('there are 8 presets, 6 textures and 6 icons', () => {
   expect([Object.keys(PRESETS).length, TEXTURES.length, ICON_VARIANTS.length]).toEqual([8, 6, 6]);
+});
+
+test('the hover shade and the scrim stay see-through on any backdrop', () => {
+  for (const dark of [false, true]) {
+    const { hover, scrim } = buildTheme(PRESETS.ember, dark);
+    expect(colord(hover).alpha()).toBeLessThan(0.1);
+    expect(colord(scrim).alpha()).toBeLessThan(0.7);
+  }
 });

@@ -5,7 +5,7 @@ export default {
   promise: 'Paga una vez y consérvalo en todos tus dispositivos. Sin suscripción.',
   locked: {
     unlimited: 'La versión gratuita admite {{limit}} seguimientos. Desbloquea más o elimina uno para hacer sitio.',
-    attachments: 'Ya usaste tu prueba gratuita de tiempo y calendario. Lo que capturó se conserva.',
+    attachments: 'Ya usaste tu prueba gratuita de clima y calendario. Lo que capturó se conserva.',
     calculated: 'Ya usaste tu campo calculado gratuito. Sigue funcionando.',
     connected: 'Ya usaste tu seguimiento conectado gratuito. Sigue funcionando.',
     automations: 'Ya usaste tu automatización gratuita. Sigue funcionando.',
@@ -17,7 +17,7 @@ export default {
     },
     attachments: {
       name: 'Adjuntos',
-      gives: 'El tiempo y el calendario en tus entradas',
+      gives: 'El clima y el calendario en tus entradas',
     },
     calculated: {
       name: 'Campos calculados',

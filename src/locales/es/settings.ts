@@ -7,7 +7,7 @@ export default {
     units: 'Unidades',
     sync: 'Sincronización',
     data: 'Datos',
-    weather: 'El tiempo',
+    weather: 'Clima',
     widgets: 'Widgets',
     links: 'Voz y enlaces',
     purchases: 'Compras',
