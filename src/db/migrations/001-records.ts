@@ -90,6 +90,7 @@ export const records = `
     held_by TEXT,
     UNIQUE (type, id)
   );
+  CREATE INDEX outbox_released ON outbox (seq) WHERE held_by IS NULL;
 
   CREATE TABLE sync_files (name TEXT PRIMARY KEY NOT NULL, facts TEXT NOT NULL);
 
