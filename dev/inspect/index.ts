@@ -3,10 +3,11 @@ import { parseArgs } from 'node:util';
 import { localeFor } from '@/lib/locale';
 
 import { amount } from './amount';
+import { importFile } from './import';
 import { tracker } from './tracker';
 import type { Subcommand } from './types';
 
-const SUBCOMMANDS = new Map<string, Subcommand>(Object.entries({ tracker, amount }));
+const SUBCOMMANDS = new Map<string, Subcommand>(Object.entries({ tracker, amount, import: importFile }));
 
 async function inspect(): Promise<unknown> {
   const { values, positionals } = parseArgs({
@@ -17,7 +18,7 @@ async function inspect(): Promise<unknown> {
   });
   const [name, input] = positionals;
   const subcommand = SUBCOMMANDS.get(name);
-  if (!subcommand || positionals.length !== 2) throw new Error('Give a subcommand and one quoted text.');
+  if (!subcommand || positionals.length !== 2) throw new Error('Give a subcommand and one quoted text or file.');
   return subcommand.run(input, { ...values, locale: localeFor(values.locale) });
 }
 

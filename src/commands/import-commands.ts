@@ -1,3 +1,20 @@
+import { chooseImportFile, pasteCells } from '@/context/importing';
+
 import type { Command } from './types';
 
-export const IMPORT_COMMANDS: Command[] = [];
+export const IMPORT_COMMANDS: Command[] = [
+  {
+    id: 'import.file',
+    title: 'importing.commands.file',
+    icon: 'download-outline',
+    menus: { file: 200 },
+    run: ({ app }) => chooseImportFile(app),
+  },
+  {
+    id: 'import.cells',
+    title: 'importing.commands.cells',
+    icon: 'clipboard-outline',
+    menus: { file: 205 },
+    run: ({ app }) => pasteCells(app),
+  },
+];

@@ -11,17 +11,30 @@ import { showRefusal } from './refusals';
 
 const STEPS_KEPT = 100;
 
-export interface Step {
+/** Takes back work that is too large to list its changes, and gives what takes that back in turn. */
+export type Reversal = () => Promise<Reversal>;
+
+export type Step = {
   /** Follows "Undo" in the Edit menu: "Delete 3 Entries". */
   name: Message;
-  changes: readonly Change[];
-}
+} & ({ changes: readonly Change[] } | { reverse: Reversal });
 
 /** This run's undo and redo stacks, latest last. */
 export const useHistory = create<{ undo: Step[]; redo: Step[] }>(() => ({ undo: [], redo: [] }));
 
 export function remember(step: Step): void {
   useHistory.setState(({ undo }) => ({ undo: [...undo, step].slice(-STEPS_KEPT), redo: [] }));
+}
+
+/** Says what a step did, beside a button that undoes it. */
+export function offerUndo(app: App, step: Step, text: string): void {
+  notify({ text, action: { label: translate('common.undo'), run: () => void travel(app, 'undo', step) } });
+}
+
+async function reversed({ store }: App, step: Step): Promise<Step> {
+  if ('reverse' in step) return { name: step.name, reverse: await step.reverse() };
+  const { changes } = await store.write((tx) => revert(tx, step.changes));
+  return { name: step.name, changes };
 }
 
 /** Undoes or redoes a step, by default the latest. */
@@ -35,8 +48,7 @@ export async function travel(app: App, way: 'undo' | 'redo', chosen?: Step): Pro
   // Taken off first, so that a second press goes one step further.
   useHistory.setState({ [way]: stack.filter((other) => other !== step) });
   try {
-    const { changes } = await app.store.write((tx) => revert(tx, step.changes));
-    push(way === 'undo' ? 'redo' : 'undo', { name: step.name, changes });
+    push(way === 'undo' ? 'redo' : 'undo', await reversed(app, step));
     notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step: say(step.name) }) });
   } catch (error) {
     push(way, step);

@@ -2,9 +2,7 @@ import type { Transaction } from '@/db/transaction';
 import type { Message } from '@/lib/problem';
 
 import type { App } from './app';
-import { remember, travel } from './history';
-import { translate } from './language';
-import { notify } from './notices';
+import { offerUndo, remember } from './history';
 import { showRefusal } from './refusals';
 
 /** Something that the user does to their data. */
@@ -22,10 +20,7 @@ export async function commit<Result>(app: App, deed: Deed<Result>): Promise<Resu
   if (changes.length === 0) return result;
   const step = { name: deed.name, changes };
   remember(step);
-  if (deed.notice) {
-    const undo = { label: translate('common.undo'), run: () => void travel(app, 'undo', step) };
-    notify({ text: deed.notice(result), action: undo });
-  }
+  if (deed.notice) offerUndo(app, step, deed.notice(result));
   return result;
 }
 

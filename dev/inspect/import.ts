@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { recordOwnership } from '@/actions/purchases';
+import type { Reader } from '@/db/reader';
+import { loadExtent } from '@/db/repos/day-totals';
+import { loadSeries } from '@/db/repos/series';
+import type { Tracker } from '@/lib/catalog';
+import { withoutNoise } from '@/lib/precision';
+import { Problem } from '@/lib/problem';
+import { sumOf } from '@/lib/stats/totals';
+import { ALL_DAYS, isoDate } from '@/lib/time/days';
+import { clock } from '@/platform/clock';
+import { describeBadRow, questionsOf } from '@/transfer/import/words';
+
+import { importInto } from '../../test/support/importing';
+import { act, openStore } from '../../test/support/store';
+import { translatorFor } from '../../test/support/translator';
+import type { Subcommand } from './types';
+
+async function summarise(reader: Reader, tracker: Tracker): Promise<object> {
+  const [totals] = await loadSeries(reader, tracker, [ALL_DAYS]);
+  const days = (await loadExtent(reader, [tracker]))!;
+  const [sum, min, max] = [sumOf(totals), totals.min, totals.max].map((value) => value && withoutNoise(value));
+  const [firstDay, lastDay] = [days.from, days.to].map(isoDate);
+  return { name: tracker.name, count: totals.entries, sum, min, max, firstDay, lastDay };
+}
+
+/** Imports a file into an empty database with no tracker limit, as the preview would with nothing changed. */
+export const importFile: Subcommand = {
+  usage: '<file>',
+  async run(path, { locale }) {
+    const t = translatorFor(locale);
+    // npm runs scripts from the project's root, wherever it was called.
+    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
+    const store = await openStore({ clock });
+    await act(store, recordOwnership, 'inspect', ['unlimited']);
+    try {
+      const { plan } = await importInto(store, bytes, { locale });
+      return {
+        trackers: await Promise.all(store.catalog.trackers.map((one) => store.read((reader) => summarise(reader, one)))),
+        errors: plan.badRows.listed.map((row) => ({ line: row.line, reason: describeBadRow(row, t) })),
+        questions: questionsOf(plan, { t, locale }).map(({ text, answers }) => ({
+          question: text,
+          answers: answers.map(({ label }) => label),
+          assumed: answers.find(({ assumed }) => assumed)?.label,
+        })),
+      };
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      return { trackers: [], errors: [{ line: 1, reason: t(error.key, error.params) }], questions: [] };
+    }
+  },
+};

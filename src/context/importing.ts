@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import type { IncomingFile } from '@/platform/file-picker/types';
+
+import type { App } from './app';
+import { translate } from './language';
+import { notify, notifyFailure } from './notices';
+
+export const IMPORT_EXTENSIONS = ['.csv', '.tsv', '.txt', '.zip'] as const;
+
+interface Offered {
+  /** A file, or cells pasted from a spreadsheet. */
+  input: IncomingFile | string | null;
+  /** Rises with each one, so that the preview starts afresh. */
+  turn: number;
+  previewOpen: boolean;
+}
+
+export const useOffered = create<Offered>(() => ({ input: null, turn: 0, previewOpen: false }));
+
+export function previewImport(input: IncomingFile | string): void {
+  const { turn, previewOpen } = useOffered.getState();
+  useOffered.setState({ input, turn: turn + 1 });
+  if (!previewOpen) router.push('/import');
+}
+
+export async function chooseImportFile({ services }: App): Promise<void> {
+  const file = await services.filePicker.pick(IMPORT_EXTENSIONS).catch(notifyFailure);
+  if (file) previewImport(file);
+}
+
+export async function pasteCells({ services }: App): Promise<void> {
+  const text = await services.clipboard.readText().catch(() => '');
+  if (text.trim()) previewImport(text);
+  else notify({ text: translate('importing.problem.nothingCopied'), failure: true });
+}

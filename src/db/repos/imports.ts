@@ -1,0 +1,53 @@
+import { IN_LIST, type Sql } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+
+/** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
+export const UNDONE_MARK = '~';
+
+/** Those of these keys that an entry has. A deleted entry counts, unless its whole tracker was deleted. */
+export async function readKnownKeys({ sql, catalog }: Reader, keys: readonly string[]): Promise<Set<string>> {
+  if (catalog.trackers.length === 0) return new Set();
+  const [{ found }] = await sql.all<{ found: string }>(
+    `SELECT json_group_array(import_key) AS found FROM entries INDEXED BY entries_by_import_key
+     WHERE import_key IS NOT NULL AND import_key ${IN_LIST} AND tracker_id ${IN_LIST}`,
+    [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
+  );
+  return new Set(JSON.parse(found));
+}
+
+interface Logged {
+  trackerId: string;
+  at: number;
+  /** Its number, colour or text. */
+  value: number | string | null;
+  optionId: string | null;
+  importKey: string | null;
+}
+
+/** The living entries that each tracker, by id, has within these seconds since 1970. */
+export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, number[]>): Promise<Logged[]> {
+  return sql.all(
+    `SELECT tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value, option_id AS optionId,
+       import_key AS importKey
+     FROM json_each(?) tracker CROSS JOIN json_each(tracker.value) second CROSS JOIN entries e
+     WHERE tracker_id = tracker.key AND deleted_at IS NULL
+       AND at BETWEEN second.value * 1000 AND second.value * 1000 + 999`,
+    [JSON.stringify(seconds)],
+  );
+}
+
+/** The ids of the trackers, options and units that living entries name. */
+export async function readIdsInUse({ sql }: Reader): Promise<Set<string>> {
+  const rows = await sql.all<Record<string, string>>('SELECT DISTINCT tracker_id, unit_id, pick FROM day_totals');
+  return new Set(rows.flatMap((row) => Object.values(row)));
+}
+
+/** Lets sync have the next records that a job holds. Returns where to go on from, or null when there were none. */
+export async function releaseHeld(sql: Sql, job: string, afterSeq: number, limit: number): Promise<number | null> {
+  const [{ last }] = await sql.all<{ last: number | null }>(
+    'SELECT max(seq) AS last FROM (SELECT seq FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?)',
+    [afterSeq, job, limit],
+  );
+  await sql.run('UPDATE outbox SET held_by = NULL WHERE seq > ? AND seq <= ? AND held_by = ?', [afterSeq, last, job]);
+  return last;
+}

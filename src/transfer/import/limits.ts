@@ -1,0 +1,11 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_MEGABYTES = 200;
+/** A zip is unpacked in one go. Ten years of a hundred habits come to a few megabytes. */
+export const MAX_ZIP_MEGABYTES = 20;
+export const MAX_UNPACKED_MEGABYTES = 100;
+
+export const MAX_ENTRIES = 2_000_000;
+export const MAX_TRACKERS = 500;
+export const MAX_OPTIONS = 1000;
+export const MAX_LISTED_ROWS = 1000;

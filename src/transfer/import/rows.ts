@@ -1,0 +1,63 @@
+import type { Papa } from './libraries';
+
+export type Parser = typeof Papa;
+
+export interface Row {
+  /** The file's own line, where the row starts. */
+  line: number;
+  /** Trimmed. */
+  cells: string[];
+  /** It opens a quote that nothing closes. */
+  broken?: boolean;
+}
+
+/** In characters. It holds the longest note several times over. */
+const WIDEST_WINDOW = 1 << 16;
+const CONTROLS = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f]/g;
+
+/** One kind of line end, and no control characters: SQLite cuts text at a NUL. */
+export const tidyText = (text: string): string => text.replace(/\r\n?/g, '\n').replace(CONTROLS, '');
+
+export function countOf(character: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) count++;
+  return count;
+}
+
+/** The rows that aren't blank, a window of tidy text at a time. A stray quote spoils only its own line. */
+export function* readRows(parser: Parser, text: string, delimiter: string): Generator<{ rows: Row[]; share: number }> {
+  const spaceBeforeQuote = new RegExp(`[${delimiter}] +(?="[^"])`, 'g');
+  const lineEnd = (from: number): number => (text.indexOf('\n', from) + 1 || text.length + 1) - 1;
+  let [start, line, window] = [0, 1, WIDEST_WINDOW];
+
+  while (start < text.length) {
+    const end = lineEnd(start + window);
+    const piece = text.slice(start, end);
+    const quoted = piece.includes('"');
+    const { data, errors } = parser.parse<string[]>(quoted ? piece.replace(spaceBeforeQuote, delimiter) : piece, {
+      delimiter,
+      newline: '\n',
+    });
+    const [error] = errors;
+    const firstLine = line;
+    const rows: Row[] = [];
+    const take = (written: string[], broken?: boolean): void => {
+      const cells = written.map((cell) => cell.trim());
+      if (cells.some(Boolean)) rows.push({ line, cells, broken });
+      line += 1 + (quoted ? countOf('\n', written.join('')) : 0);
+    };
+    for (const cells of error ? data.slice(0, error.row) : data) take(cells);
+
+    if (error) for (let passed = firstLine; passed < line; passed++) start = lineEnd(start) + 1;
+    else start = end + 1;
+    const cutByWindow = error?.code === 'MissingQuotes' && end < text.length && end - start < WIDEST_WINDOW;
+    if (error && !cutByWindow) {
+      const literal = text.slice(start, lineEnd(start));
+      take(literal.split(delimiter), countOf('"', literal) % 2 === 1);
+      start += literal.length + 1;
+      // Starting small again keeps a file full of stray quotes from being parsed once for each of them.
+      window = 1;
+    } else window = Math.min(WIDEST_WINDOW, 4 * Math.max(window, piece.length));
+    yield { rows, share: Math.min(1, start / text.length) };
+  }
+}

@@ -1,0 +1,135 @@
+import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
+import { Problem } from '@/lib/problem';
+import { OPTIONS } from '@/lib/tracker-rules';
+
+import { DURATION, FRACTION, HEX_COLOR, IN_PARTS, isBlank, looseKey, readAnswer, readScore, splitNumber } from './cells';
+import { readDate, type DayOrder } from './dates';
+import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
+import type { Pace } from './pace';
+import type { Column, Item, Series, Source } from './types';
+
+/** How many cells can be read only one way, and the first that reads differently each way. */
+export interface Evidence<Way extends string> {
+  votes: Record<Way, number>;
+  doubtful?: string;
+}
+
+/** What one tracker's cells look like. */
+export interface Profile {
+  series: Series;
+  cells: number;
+  shapes: Record<'number' | 'yesno' | 'rating' | 'color' | 'text', number>;
+  zeros: number;
+  ones: number;
+  stars: number;
+  /** The different texts, until there are too many for a choice. */
+  texts: Set<string>;
+  longestText: number;
+  /** By spelling. `beside` marks a unit that is written in the value's own cell. */
+  units: Map<string, { unit: string; unitId: string; beside: boolean; uses: number }>;
+  /** The unit that suits its durations, if it has any. */
+  clockUnitId?: 'h' | 'min';
+  marks: Evidence<DecimalMark>;
+}
+
+export interface Survey {
+  profiles: Profile[];
+  dayOrder: Evidence<DayOrder>;
+}
+
+const MOST_UNITS = 50;
+
+const newProfile = (series: Series): Profile => ({
+  series,
+  cells: 0,
+  shapes: { number: 0, yesno: 0, rating: 0, color: 0, text: 0 },
+  zeros: 0,
+  ones: 0,
+  stars: 0,
+  texts: new Set(),
+  longestText: 0,
+  units: new Map(),
+  marks: { votes: { '.': 0, ',': 0 } },
+});
+
+function noteUnit({ units }: Profile, unit: string, unitId: string, beside: boolean): void {
+  const known = units.get(unitId || unit);
+  if (known) known.uses++;
+  else if (units.size < MOST_UNITS) units.set(unitId || unit, { unit, unitId, beside, uses: 1 });
+}
+
+function noteDigits(profile: Profile, digits: string): void {
+  const plain = Number(digits.replace(',', '.'));
+  if (plain === 0) profile.zeros++;
+  if (plain === 1) profile.ones++;
+  const { marks } = profile;
+  if (/^\d+$/.test(digits)) return;
+  if (/\.\d\d?$/.test(digits)) return void marks.votes['.']++;
+  const [point, comma] = [readNumberWith(digits, '.'), readNumberWith(digits, ',')];
+  if (point === comma) return;
+  if (point !== null && comma !== null) marks.doubtful ??= digits;
+  else marks.votes[point === null ? ',' : '.']++;
+}
+
+function shapeOf(profile: Profile, cell: string): keyof Profile['shapes'] {
+  const number = splitNumber(cell);
+  if (number) noteDigits(profile, number.digits);
+  const unit = number?.unit ?? IN_PARTS.exec(cell)?.[1];
+  if (unit) noteUnit(profile, unit, '', true);
+  if (unit !== undefined || FRACTION.test(cell)) return 'number';
+
+  const duration = DURATION.exec(cell);
+  if (duration) {
+    profile.clockUnitId = duration[1] ? 'min' : (profile.clockUnitId ?? 'h');
+    return 'number';
+  }
+  if (HEX_COLOR.test(cell)) return 'color';
+  const rating = readScore(cell);
+  if (rating) {
+    profile.stars = Math.max(profile.stars, rating.outOf ?? rating.score);
+    return 'rating';
+  }
+  if (profile.texts.size <= OPTIONS.most && !profile.texts.has(cell)) profile.texts.add(looseKey(cell));
+  profile.longestText = Math.max(profile.longestText, cell.length);
+  return readAnswer(cell) === null ? 'text' : 'yesno';
+}
+
+/** What a spreadsheet or a program leaves where it failed to work a number out. */
+const FAILED_NUMBER = /^(?:#.+[!?]|#n\/[ad]|nan|-?inf(?:inity)?)$/i;
+
+function noteItem(profile: Profile, { series, value, unit, unitId }: Item): void {
+  // Of several spellings of a name, the last is kept.
+  profile.series = series;
+  profile.cells++;
+  if (unit || unitId) noteUnit(profile, unit, unitId, false);
+  const mayBeNumber = (series.kind ?? 'number') === 'number';
+  if (mayBeNumber && !isBlank(value) && !FAILED_NUMBER.test(value)) profile.shapes[shapeOf(profile, value)]++;
+}
+
+function noteDate(evidence: Evidence<DayOrder>, cell: string): void {
+  const date = /^\d{4}/.test(cell) ? null : readDate(cell);
+  if (!date || date.dmy === date.mdy) return;
+  if (date.dmy !== null && date.mdy !== null) evidence.doubtful ??= cell;
+  else evidence.votes[date.dmy === null ? 'mdy' : 'dmy']++;
+}
+
+/** Reads the whole file for what no single row can tell: each tracker's kind and unit, and how it writes numbers and dates. */
+export async function surveySource(source: Source, columns: readonly Column[], pace: Pace): Promise<Survey> {
+  const profiles = new Map<string, Profile>();
+  const dayOrder: Evidence<DayOrder> = { votes: { dmy: 0, mdy: 0 } };
+  let [count, lastDate] = [0, ''];
+  for (const { items, share } of source.read(columns)) {
+    for (const item of items) {
+      if ('reason' in item) continue;
+      let profile = profiles.get(item.series.id);
+      if (!profile) profiles.set(item.series.id, (profile = newProfile(item.series)));
+      noteItem(profile, item);
+      if (item.date !== lastDate) noteDate(dayOrder, (lastDate = item.date));
+    }
+    count += items.length;
+    if (count > MAX_ENTRIES) throw new Problem('importing.problem.tooManyRows', { max: MAX_ENTRIES });
+    if (profiles.size > MAX_TRACKERS) throw new Problem('importing.problem.tooManyTrackers', { max: MAX_TRACKERS });
+    await pace(share);
+  }
+  return { profiles: [...profiles.values()], dayOrder };
+}

@@ -1,0 +1,109 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { readColor } from '@/lib/capture/colors';
+import { starsOf } from '@/lib/catalog/values';
+import { textProblem } from '@/lib/entry-rules';
+import { cleanName, nameKey, nameProblem } from '@/lib/names';
+import type { DecimalMark } from '@/lib/numbers/read';
+import { withoutNoise } from '@/lib/precision';
+import type { Message, Translate } from '@/lib/problem';
+import type { UnitChoice } from '@/lib/units/custom';
+
+import { amountReader } from './amounts';
+import { faultIn, looseKey, readAnswer, readScore } from './cells';
+import { NO_UNIT, type ImportContext } from './guess';
+import { MAX_OPTIONS } from './limits';
+import type { Target } from './targets';
+import type { Item } from './types';
+
+/** A number with its unit, or the text of an option, a colour or a note. */
+interface Value {
+  value: number | string;
+  unit: UnitChoice;
+}
+
+/** A cell as its tracker takes it. Rows that say the same share one. */
+export interface Reading extends Value {
+  target: Target;
+  /** Stands for the file's tracker and this value in an import key. */
+  fingerprint: string;
+}
+
+const READINGS_KEPT = 20_000;
+
+const digest = (text: string): string => bytesToHex(sha256(utf8ToBytes(text)).subarray(0, 5));
+const plain = (value: number | string): Value => ({ value, unit: NO_UNIT });
+const looseNumber = (cell: string): number => Number(cell.replace(',', '.'));
+
+/** Gives each option one label, which is the tracker's own where it has the option already. */
+function labelReader({ tracker }: Target, { format }: ImportContext): (item: Item) => Value | Message {
+  const keyOf = format === 'notchbook' ? nameKey : looseKey;
+  const labels = new Map(tracker.options.map(({ label }) => [keyOf(label), label]));
+  return ({ value }) => {
+    const key = keyOf(value);
+    if (!labels.has(key)) {
+      if (nameProblem(value, [])) return faultIn('importing.row.longOption', value);
+      if (labels.size >= MAX_OPTIONS) return { key: 'importing.row.tooManyOptions', params: { max: MAX_OPTIONS } };
+      labels.set(key, cleanName(value));
+    }
+    return plain(labels.get(key)!);
+  };
+}
+
+function readerForKind(
+  target: Target,
+  mark: DecimalMark,
+  context: ImportContext,
+  t: Translate,
+): (item: Item) => Value | Message {
+  switch (target.tracker.kind) {
+    case 'yesno':
+      return ({ value }) => {
+        const answer = readAnswer(value) ?? looseNumber(value);
+        return answer === 0 || answer === 1 ? plain(answer) : faultIn('importing.row.notAnAnswer', value);
+      };
+    case 'rating':
+      return ({ value }) => {
+        const max = starsOf(target.tracker);
+        const { score = looseNumber(value), outOf = max } = readScore(value) ?? {};
+        const fits = Number.isInteger(score) && outOf === max;
+        return fits ? plain(score) : { key: 'entries.problem.ratingMissing', params: { max } };
+      };
+    case 'choice':
+      return labelReader(target, context);
+    case 'color':
+      return ({ value }) => {
+        const color = readColor(value, t);
+        return color ? plain(color) : faultIn('importing.row.notAColor', value);
+      };
+    case 'note':
+      return ({ value }) => textProblem(value) ?? plain(cleanName(value));
+    default:
+      return amountReader(target, mark, context);
+  }
+}
+
+export function valueReader(...setting: Parameters<typeof readerForKind>): (item: Item) => Reading | Message {
+  const [target] = setting;
+  const read = readerForKind(...setting);
+  const name = digest(target.profile.series.id);
+  const known = new Map<string, Reading | Message>();
+
+  const readAnew = (item: Item): Reading | Message => {
+    const result: Value | Message = item.value ? read(item) : { key: 'importing.row.noValue' };
+    if ('key' in result) return result;
+    const { value, unit } = result;
+    const fingerprint = `${name}:${typeof value === 'number' ? withoutNoise(value) : digest(looseKey(value))}`;
+    return { target, value, unit, fingerprint };
+  };
+  return (item) => {
+    const cell = item.unit || item.unitId ? `${item.unitId || item.unit}\n${item.value}` : item.value;
+    let reading = known.get(cell);
+    if (!reading) {
+      reading = readAnew(item);
+      if (known.size < READINGS_KEPT) known.set(cell, reading);
+    }
+    return reading;
+  };
+}
