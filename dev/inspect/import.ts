@@ -19,7 +19,7 @@ import { translatorFor } from '../../test/support/translator';
 import type { Subcommand } from './types';
 
 async function summarise(reader: Reader, tracker: Tracker): Promise<object> {
-  const [totals] = await loadSeries(reader, tracker, [ALL_DAYS]);
+  const [{ totals }] = await loadSeries(reader, tracker, [ALL_DAYS]);
   const days = (await loadExtent(reader, [tracker]))!;
   const [sum, min, max] = [sumOf(totals), totals.min, totals.max].map((value) => value && withoutNoise(value));
   const [firstDay, lastDay] = [days.from, days.to].map(isoDate);

@@ -7,14 +7,14 @@ export const IMPORT_COMMANDS: Command[] = [
     id: 'import.file',
     title: 'importing.commands.file',
     icon: 'download-outline',
-    menus: { file: 200 },
+    menus: { file: 210 },
     run: ({ app }) => chooseImportFile(app),
   },
   {
     id: 'import.cells',
     title: 'importing.commands.cells',
     icon: 'clipboard-outline',
-    menus: { file: 205 },
+    menus: { file: 220 },
     run: ({ app }) => pasteCells(app),
   },
 ];

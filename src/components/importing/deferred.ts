@@ -1,1 +1,1 @@
-export {};
+export { ImportScreen } from './import-screen';

@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SHADOW, SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+
+import { settleAfterCrash, useImportJob } from './jobs';
+
+const CLEAR_OF_TABS = 76;
+const CLEAR_OF_BUTTON = 88;
+
+/** A running import's progress floats over the app, which stays in use. */
 export function ImportHost(): ReactNode {
-  return null;
+  const t = useT();
+  const app = useApp();
+  const { job } = useImportJob();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => void settleAfterCrash(app), [app]);
+
+  if (!job || job.share === null) return null;
+  const title = t(job.title.key, job.title.params);
+  const bottom = insets.bottom + (wide ? SPACE.xl : CLEAR_OF_TABS);
+  return (
+    <View role="region" aria-label={t('importing.title')} style={[wide ? styles.corner : styles.foot, { bottom }]}>
+      <Card style={styles.card}>
+        <Column fill gap="sm">
+          <Text variant="label" aria-live="polite">
+            {title}
+          </Text>
+          <ProgressBar label={title} share={job.share} />
+        </Column>
+        {job.cancel && <Button size="small" label={t('common.cancel')} onPress={job.cancel} />}
+      </Card>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  foot: { position: 'absolute', left: SPACE.lg, right: CLEAR_OF_BUTTON },
+  corner: { position: 'absolute', right: SPACE.xl, width: 360 },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md, boxShadow: SHADOW.high },
+});

@@ -1,5 +1,31 @@
 import type { ReactNode } from 'react';
 
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { useApp } from '@/context/app';
+import { chooseImportFile, pasteCells } from '@/context/importing';
+import { useT } from '@/hooks/use-t';
+
 export function ImportSection(): ReactNode {
-  return null;
+  const t = useT();
+  const app = useApp();
+  return (
+    <Section title={t('importing.title')}>
+      <ListCard>
+        <ListRow
+          icon="download"
+          title={t('importing.section.file')}
+          detail={t('importing.section.fileDetail')}
+          onPress={() => void chooseImportFile(app)}
+        />
+        <ListRow
+          icon="clipboard"
+          title={t('importing.section.cells')}
+          detail={t('importing.section.cellsDetail')}
+          onPress={() => void pasteCells(app)}
+        />
+      </ListCard>
+    </Section>
+  );
 }

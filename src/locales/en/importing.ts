@@ -19,6 +19,7 @@ export default {
   confirm_one: 'Import {{count, figure}} entry',
   confirm_other: 'Import {{count, figure}} entries',
   nothingNew: 'Nothing to import',
+  noRows: 'There are no entries under the headers.',
   formats: {
     long: 'A row for each entry',
     wide: 'A column for each tracker',
@@ -37,7 +38,6 @@ export default {
     skipped_one: '{{count, figure}} skipped',
     skipped_other: '{{count, figure}} skipped',
     allKnown: 'You already have these entries, so importing them again adds nothing.',
-    noRows: 'There are no entries under the headers.',
   },
   ask: {
     date: 'Which day is “{{text}}”?',
@@ -57,7 +57,7 @@ export default {
   target: {
     include: 'Import {{name}}',
     new: 'New',
-    matched: 'Yours',
+    matched: 'Already yours',
     pastLimit: 'No room',
     leftOut: 'Left out',
     from: 'from “{{name}}”',
@@ -71,7 +71,6 @@ export default {
   },
   columns: {
     title: 'Columns',
-    hint: 'Change how each is read',
     unnamed: 'Column {{number}}',
     pick: 'Read “{{name}}” as',
     roles: {

@@ -21,6 +21,7 @@ export default {
   confirm_one: 'Importar {{count, figure}} entrada',
   confirm_other: 'Importar {{count, figure}} entradas',
   nothingNew: 'Nada que importar',
+  noRows: 'No hay entradas debajo de los encabezados.',
   formats: {
     long: 'Una fila por entrada',
     wide: 'Una columna por seguimiento',
@@ -39,7 +40,6 @@ export default {
     skipped_one: '{{count, figure}} omitida',
     skipped_other: '{{count, figure}} omitidas',
     allKnown: 'Ya tienes estas entradas, así que importarlas de nuevo no añade nada.',
-    noRows: 'No hay entradas debajo de los encabezados.',
   },
   ask: {
     date: '¿Qué día es «{{text}}»?',
@@ -59,7 +59,7 @@ export default {
   target: {
     include: 'Importar {{name}}',
     new: 'Nuevo',
-    matched: 'Tuyo',
+    matched: 'Ya es tuyo',
     pastLimit: 'No cabe',
     leftOut: 'Se deja fuera',
     from: 'de «{{name}}»',
@@ -73,7 +73,6 @@ export default {
   },
   columns: {
     title: 'Columnas',
-    hint: 'Cambia cómo se lee cada una',
     unnamed: 'Columna {{number}}',
     pick: 'Leer «{{name}}» como',
     roles: {

@@ -5,10 +5,10 @@ import type { Message, MessageKey } from '@/lib/problem';
 const LONGEST_QUOTE = 40;
 export const LONGEST_NUMBER = 60;
 
-export const faultIn = (key: MessageKey, cell: string): Message => ({
-  key,
-  params: { text: cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell },
-});
+export const shortened = (cell: string): string =>
+  (cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell).replace(/\s/g, ' ');
+
+export const faultIn = (key: MessageKey, cell: string): Message => ({ key, params: { text: shortened(cell) } });
 
 /** Equal for the ways in which one name gets typed down a column: "Water", "water.", "Ｗａｔｅｒ". */
 export const looseKey = (name: string): string =>

@@ -45,7 +45,10 @@ export const readTrackAndGraph: TableReader = (columns) => {
 };
 
 /** Takes off the apostrophe that kept a text from running as a formula. */
-const asTyped = (cell: string): string => (cell[0] === "'" && inertText(cell.slice(1)) === cell ? cell.slice(1) : cell);
+function asTyped(cell: string): string {
+  const bare = cell[0] === "'" ? cell.replace(/^'+/, '') : '';
+  return inertText(bare) === bare ? cell : cell.slice(1);
+}
 
 export const readOwnExport: TableReader = (columns) => {
   const [kind, aggregation, unitId, stars] = ['kind', 'aggregation', 'unitid', 'stars'].map((key) =>

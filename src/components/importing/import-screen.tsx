@@ -1,0 +1,107 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { goToPlace } from '@/commands/places';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FormScreen } from '@/components/ui/form-screen';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { useApp } from '@/context/app';
+import { chooseImportFile, useOffered } from '@/context/importing';
+import { goBack } from '@/context/navigation';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import type { Choices, Plan } from '@/transfer/import/plan';
+
+import { ColumnRoles } from './column-roles';
+import { startImport, useImportJob } from './jobs';
+import { Questions } from './questions';
+import { SkippedRows } from './skipped-rows';
+import { Summary } from './summary';
+import { TargetList } from './target-list';
+import { usePlan } from './use-plan';
+
+const BACK = '/settings/data';
+
+function Preview({ input }: { input: IncomingFile | string | null }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const { wide } = useLayout();
+  const waiting = useImportJob(({ job }) => job !== null && job.share !== null);
+  const [choices, setChoices] = useState<Choices>({});
+  const { source, plan, failure, settled, share } = usePlan(input, choices);
+  const choose = (more: Choices): void => setChoices({ ...choices, ...more });
+  const chooseFile = (): void => void chooseImportFile(app);
+  const heading = {
+    title: t('importing.title'),
+    subtitle: typeof input === 'string' ? t('importing.pasted') : input?.name,
+    back: BACK,
+  } as const;
+
+  if (!plan || !source) {
+    return (
+      <FormScreen
+        {...heading}
+        failure={undefined}
+        onSave={chooseFile}
+        saveLabel={t(input === null ? 'importing.choose' : 'importing.chooseAnother')}
+        saveButton={{ icon: 'folder-open-outline', kind: input === null || failure ? 'main' : 'quiet' }}
+      >
+        {input === null ? (
+          <EmptyState icon="download-outline" title={t('importing.start.title')} text={t('importing.start.text')} />
+        ) : failure ? (
+          <EmptyState icon="alert-circle-outline" title={t('importing.refused')} text={t(failure.key, failure.params)} />
+        ) : (
+          <EmptyState icon="document-text-outline" title={t('importing.reading')}>
+            <ProgressBar label={t('importing.reading')} share={share} />
+          </EmptyState>
+        )}
+      </FormScreen>
+    );
+  }
+
+  const count = plan.places.length;
+  const ready = settled && !failure;
+  const confirm = (confirmed: Plan): void => {
+    if (count === 0) return goBack(BACK);
+    goToPlace('/trackers');
+    void startImport(app, confirmed);
+  };
+  const button: Partial<ButtonProps> = { disabled: !ready, ...(count > 0 && { icon: 'download-outline' }) };
+  const summary = <Summary plan={plan} format={source.format} share={settled ? 0 : share} />;
+  const columns = source.columns.length > 0 && (
+    <ColumnRoles columns={choices.columns ?? source.columns} onChange={(changed) => choose({ columns: changed })} />
+  );
+  return (
+    <FormScreen
+      {...heading}
+      width={920}
+      failure={waiting ? { key: 'importing.problem.busy' } : failure}
+      onSave={() => ready && confirm(plan)}
+      saveLabel={count > 0 ? t('importing.confirm', { count }) : t('common.done')}
+      saveButton={button}
+      footer={wide && <Button size="large" label={t('importing.chooseAnother')} onPress={chooseFile} />}
+      aside={
+        <>
+          {summary}
+          {columns}
+        </>
+      }
+    >
+      {!wide && summary}
+      <Questions plan={plan} onAnswer={choose} />
+      <TargetList plan={plan} choices={choices.targets} onChange={(targets) => choose({ targets })} />
+      <SkippedRows {...plan.badRows} />
+      {!wide && columns}
+    </FormScreen>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const { input, turn } = useOffered();
+  useEffect(() => {
+    useOffered.setState({ previewOpen: true });
+    return () => useOffered.setState({ previewOpen: false });
+  }, []);
+  return <Preview key={turn} input={input} />;
+}

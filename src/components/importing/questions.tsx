@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '@/components/ui/icon';
+import { RadioList } from '@/components/ui/radio-list';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { Choices, Plan } from '@/transfer/import/plan';
+import { questionsOf } from '@/transfer/import/words';
+
+export function Questions({ plan, onAnswer }: { plan: Plan; onAnswer(choice: Choices): void }): ReactNode {
+  const wording = useWording();
+  const styles = useStyles();
+  const theme = useTheme();
+  return questionsOf(plan, wording).map(({ text, answers }) => (
+    <Column key={text} gap="md" style={styles.question}>
+      <Row gap="sm" top>
+        <Icon name="help-circle" size={22} color={theme.tint.text} />
+        <Column fill>
+          <Text variant="strong">{text}</Text>
+          <Text variant="small" tone="supporting">
+            {wording.t('importing.ask.why')}
+          </Text>
+        </Column>
+      </Row>
+      <RadioList
+        label={text}
+        choices={answers.map(({ label, detail }, value) => ({ value, label, detail }))}
+        value={answers.findIndex(({ assumed }) => assumed)}
+        onChange={(place) => onAnswer(answers[place].choice)}
+      />
+    </Column>
+  ));
+}
+
+const useStyles = themedStyles((theme) => ({
+  question: { padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: theme.tint.wash },
+}));

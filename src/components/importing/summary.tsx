@@ -1,0 +1,71 @@
+import { extent, sum } from 'd3-array';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Figure } from '@/components/ui/figure';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { formatNumber } from '@/lib/numbers/format';
+import type { Plan } from '@/transfer/import/plan';
+import type { Format } from '@/transfer/import/types';
+
+import { describeDays } from './days';
+
+interface SummaryProps {
+  plan: Plan;
+  format: Format;
+  /** How far a large file has been read again after a change, or 0. */
+  share: number;
+}
+
+export function Summary({ plan, format, share }: SummaryProps): ReactNode {
+  const { t, locale } = useWording();
+  const theme = useTheme();
+  const outcomes = [...plan.outcomes];
+  const count = plan.places.length;
+  const [from, to] = extent(outcomes.flatMap(([, { days, added }]) => (days && added ? [days.from, days.to] : [])));
+  const known = sum(outcomes, ([, outcome]) => outcome.known);
+  const made = outcomes.filter(([{ isNew }, { added }]) => isNew && added > 0).length;
+  const facts = (
+    [
+      { key: 'made', count: made, accent: theme.tint },
+      { key: 'known', count: known, accent: undefined },
+      { key: 'skipped', count: plan.badRows.count, accent: theme.warning },
+    ] as const
+  ).filter((fact) => fact.count > 0);
+
+  return (
+    <Card>
+      <Column aria-live="polite">
+        <Text variant="fine">{t(`importing.formats.${format}`)}</Text>
+        <Figure
+          variant="figure"
+          numberOfLines={2}
+          parts={{ figure: formatNumber(count, locale), unit: t('importing.summary.unit', { count }) }}
+        />
+        {from !== undefined && (
+          <Text variant="small" tone="supporting">
+            {describeDays({ from, to }, locale)}
+          </Text>
+        )}
+        {count === 0 && known > 0 && (
+          <Text variant="small" tone="supporting">
+            {t('importing.summary.allKnown')}
+          </Text>
+        )}
+      </Column>
+      {facts.length > 0 && (
+        <Row gap="sm" wrap>
+          {facts.map((fact) => (
+            <Chip key={fact.key} accent={fact.accent} text={t(`importing.summary.${fact.key}`, { count: fact.count })} />
+          ))}
+        </Row>
+      )}
+      {share > 0 && <ProgressBar label={t('importing.reading')} share={share} />}
+    </Card>
+  );
+}

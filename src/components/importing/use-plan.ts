@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+
+import { useApp } from '@/context/app';
+import { translate, useLocale } from '@/context/language';
+import { asProblem } from '@/context/notices';
+import { useCatalog } from '@/hooks/use-catalog';
+import type { Catalog } from '@/lib/catalog';
+import type { Problem } from '@/lib/problem';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import { openSource } from '@/transfer/import/open';
+import { planImport, type Choices, type Plan } from '@/transfer/import/plan';
+import type { Source } from '@/transfer/import/types';
+
+import { useImportJob } from './jobs';
+
+interface Planning {
+  source?: Source;
+  /** The last one made. It stays on show while the next is worked out. */
+  plan?: Plan;
+  failure?: Problem;
+  /** Whether the plan or the failure answers the present choices. */
+  settled: boolean;
+  share: number;
+}
+
+interface Result extends Pick<Planning, 'plan' | 'failure'> {
+  madeFor?: { choices: Choices; catalog: Catalog; busy: boolean };
+}
+
+/** Opens the input, and plans its import again whenever the choices or the user's data change. */
+export function usePlan(input: IncomingFile | string | null, choices: Choices): Planning {
+  const { store } = useApp();
+  const catalog = useCatalog();
+  const locale = useLocale();
+  const busy = useImportJob(({ job }) => job !== null);
+  const [source, setSource] = useState<Source>();
+  const [{ madeFor, ...result }, setResult] = useState<Result>({});
+  const [share, setShare] = useState(0);
+
+  useEffect(() => {
+    if (input !== null) openSource(input, translate).then(setSource, (error) => setResult({ failure: asProblem(error) }));
+  }, [input]);
+
+  useEffect(() => {
+    if (!source) return;
+    const stop = new AbortController();
+    const settle = (outcome: () => Result): void => {
+      if (stop.signal.aborted) return;
+      const next = { failure: undefined, ...outcome(), madeFor: { choices, catalog, busy } };
+      setResult((last) => ({ ...last, ...next }));
+      setShare(0);
+    };
+    planImport(store, source, choices, { t: translate, locale }, { signal: stop.signal, onProgress: setShare }).then(
+      (plan) => settle(() => ({ plan })),
+      (error) => settle(() => ({ failure: asProblem(error) })),
+    );
+    return () => stop.abort();
+  }, [store, source, choices, locale, catalog, busy]);
+
+  const settled = madeFor?.choices === choices && madeFor.catalog === catalog && !madeFor.busy && !busy;
+  return { ...result, source, settled, share };
+}
