@@ -38,7 +38,9 @@ export const importFile: Subcommand = {
     try {
       const { plan } = await importInto(store, bytes, { locale });
       return {
-        trackers: await Promise.all(store.catalog.trackers.map((one) => store.read((reader) => summarise(reader, one)))),
+        trackers: await Promise.all(
+          store.catalog.trackers.map((one) => store.read((reader) => summarise(reader, one))),
+        ),
         errors: plan.badRows.listed.map((row) => ({ line: row.line, reason: describeBadRow(row, t) })),
         questions: questionsOf(plan, { t, locale }).map(({ text, answers }) => ({
           question: text,

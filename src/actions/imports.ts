@@ -33,7 +33,9 @@ export async function addImportedOptions(
 export async function setUndone(tx: Transaction, ids: readonly string[], undone: boolean): Promise<void> {
   await tx.updateMany('entry', ids, ({ importKey, deletedAt }) => {
     const key = importKey?.replace(UNDONE_MARK, '');
-    return undone ? { importKey: UNDONE_MARK + key, deletedAt: deletedAt ?? tx.now } : { importKey: key, deletedAt: null };
+    return undone
+      ? { importKey: UNDONE_MARK + key, deletedAt: deletedAt ?? tx.now }
+      : { importKey: key, deletedAt: null };
   });
 }
 

@@ -1,10 +1,15 @@
 import type { Store } from '@/db/store';
+import { optionOf } from '@/lib/catalog/values';
 import { localeFor, type Locale } from '@/lib/locale';
+import { withoutNoise } from '@/lib/precision';
+import type { Entry } from '@/lib/records';
+import { wallTime } from '@/lib/time/days';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { runImport } from '@/transfer/import/job';
 import { openSource } from '@/transfer/import/open';
 import { planImport, type Choices } from '@/transfer/import/plan';
 
+import { openStore } from './store';
 import { translatorFor } from './translator';
 
 interface Options extends Choices {
@@ -19,7 +24,11 @@ const asFile = (bytes: Uint8Array): IncomingFile => ({
 });
 
 /** The preview of pasted text or of a file's bytes. */
-export async function planFor(store: Store, content: string | Uint8Array, { locale: given = 'en-US', ...choices }: Options = {}) {
+export async function planFor(
+  store: Store,
+  content: string | Uint8Array,
+  { locale: given = 'en-US', ...choices }: Options = {},
+) {
   const locale = typeof given === 'string' ? localeFor(given) : given;
   const t = translatorFor(locale);
   const source = await openSource(typeof content === 'string' ? content : asFile(content), t);
@@ -30,4 +39,31 @@ export async function importInto(store: Store, content: string | Uint8Array, opt
   const plan = await planFor(store, content, options);
   const receipt = await runImport(store, plan);
   return { plan, receipt, added: receipt.count };
+}
+
+/** Each living entry as "Tracker | local time | value unit | note", by tracker and then by time. */
+export function entryLines(store: Store) {
+  return store.read(async ({ sql, catalog }) => {
+    const rows = await sql.all<{ body: string }>('SELECT body FROM entries WHERE deleted_at IS NULL ORDER BY at, id');
+    const entries: Entry[] = rows.map(({ body }) => JSON.parse(body));
+    return catalog.trackers.flatMap((tracker) =>
+      entries
+        .filter(({ trackerId }) => trackerId === tracker.id)
+        .map((entry) => {
+          const time = new Date(wallTime(entry)).toISOString().slice(0, 16).replace('T', ' ');
+          const label = optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
+          const unit = catalog.units.get(entry.unitId);
+          const amount = [withoutNoise(entry.value ?? 0), unit?.custom ? unit.names.en.plural : unit?.id].join(' ').trim();
+          return [tracker.name, time, label ?? amount, entry.note].filter(Boolean).join(' | ');
+        }),
+    );
+  });
+}
+
+/** What importing into an empty database gives. */
+export async function importAfresh(content: string | Uint8Array, options?: Options) {
+  const store = await openStore();
+  const { plan } = await importInto(store, content, options);
+  const errors = plan.badRows.listed.map(({ line, reason }) => `${line} ${reason.key.split('.').pop()}`);
+  return { store, plan, errors, entries: await entryLines(store), trackers: store.catalog.trackers };
 }

@@ -11,7 +11,13 @@ import { shortened } from '@/transfer/import/cells';
 import { withRole } from '@/transfer/import/columns';
 import { ROLES, type Column } from '@/transfer/import/types';
 
-export function ColumnRoles({ columns, onChange }: { columns: Column[]; onChange(columns: Column[]): void }): ReactNode {
+export function ColumnRoles({
+  columns,
+  onChange,
+}: {
+  columns: Column[];
+  onChange(columns: Column[]): void;
+}): ReactNode {
   const t = useT();
   const theme = useTheme();
   const [edited, setEdited] = useState<Column | null>(null);

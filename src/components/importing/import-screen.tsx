@@ -50,7 +50,11 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
         {input === null ? (
           <EmptyState icon="download-outline" title={t('importing.start.title')} text={t('importing.start.text')} />
         ) : failure ? (
-          <EmptyState icon="alert-circle-outline" title={t('importing.refused')} text={t(failure.key, failure.params)} />
+          <EmptyState
+            icon="alert-circle-outline"
+            title={t('importing.refused')}
+            text={t(failure.key, failure.params)}
+          />
         ) : (
           <EmptyState icon="document-text-outline" title={t('importing.reading')}>
             <ProgressBar label={t('importing.reading')} share={share} />

@@ -25,7 +25,8 @@ export const useImportJob = create<{ job: Job | null }>(() => ({ job: null }));
 const TAKING_BACK: Message = { key: 'importing.job.takingBack' };
 const importing = (count: number): Message => ({ key: 'importing.job.importing', params: { count } });
 
-const update = (change: Partial<Job>): void => useImportJob.setState(({ job }) => ({ job: job && { ...job, ...change } }));
+const update = (change: Partial<Job>): void =>
+  useImportJob.setState(({ job }) => ({ job: job && { ...job, ...change } }));
 
 async function asJob<Result>(job: Omit<Job, 'share'>, work: (watcher: Watcher) => Promise<Result>): Promise<Result> {
   if (useImportJob.getState().job) throw new Problem('importing.problem.busy');

@@ -61,7 +61,11 @@ export function Summary({ plan, format, share }: SummaryProps): ReactNode {
       {facts.length > 0 && (
         <Row gap="sm" wrap>
           {facts.map((fact) => (
-            <Chip key={fact.key} accent={fact.accent} text={t(`importing.summary.${fact.key}`, { count: fact.count })} />
+            <Chip
+              key={fact.key}
+              accent={fact.accent}
+              text={t(`importing.summary.${fact.key}`, { count: fact.count })}
+            />
           ))}
         </Row>
       )}

@@ -28,7 +28,9 @@ export function TargetList({ plan, choices, onChange }: TargetListProps): ReactN
     onChange(new Map(choices).set(series.id, { ...choices?.get(series.id), ...more }));
 
   if (outcomes.length === 0) {
-    return <EmptyState compact icon="file-tray-outline" title={t('importing.nothingNew')} text={t('importing.noRows')} />;
+    return (
+      <EmptyState compact icon="file-tray-outline" title={t('importing.nothingNew')} text={t('importing.noRows')} />
+    );
   }
   return (
     <Section title={t('common.places.trackers')}>

@@ -38,7 +38,8 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
   const [share, setShare] = useState(0);
 
   useEffect(() => {
-    if (input !== null) openSource(input, translate).then(setSource, (error) => setResult({ failure: asProblem(error) }));
+    if (input !== null)
+      openSource(input, translate).then(setSource, (error) => setResult({ failure: asProblem(error) }));
   }, [input]);
 
   useEffect(() => {

@@ -4,15 +4,16 @@ import type { Reader } from '@/db/reader';
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
 export const UNDONE_MARK = '~';
 
-/** Those of these keys that an entry has. A deleted entry counts, unless its whole tracker was deleted. */
-export async function readKnownKeys({ sql, catalog }: Reader, keys: readonly string[]): Promise<Set<string>> {
-  if (catalog.trackers.length === 0) return new Set();
+/** The tracker id of the entry that has each key. A deleted entry counts, unless its whole tracker was deleted. */
+export async function readKnownKeys({ sql, catalog }: Reader, keys: readonly string[]): Promise<Map<string, string>> {
+  if (catalog.trackers.length === 0) return new Map();
   const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(import_key) AS found FROM entries INDEXED BY entries_by_import_key
+    `SELECT json_group_array(json_array(import_key, tracker_id)) AS found
+     FROM entries INDEXED BY entries_by_import_key
      WHERE import_key IS NOT NULL AND import_key ${IN_LIST} AND tracker_id ${IN_LIST}`,
     [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
   );
-  return new Set(JSON.parse(found));
+  return new Map(JSON.parse(found));
 }
 
 interface Logged {

@@ -114,7 +114,8 @@ export default {
   },
   problem: {
     empty: 'It’s empty. Export it again, then try that file.',
-    noTable: 'No table with dates was found. Use the columns tracker, timestamp and value, or a date column and one for each tracker.',
+    noTable:
+      'No table with dates was found. Use the columns tracker, timestamp and value, or a date column and one for each tracker.',
     noValues: 'It has no value column. It needs tracker, timestamp and value.',
     unreadable: 'The file couldn’t be opened. It may have been moved or changed, so choose it again.',
     workbook: 'It’s a workbook. Save the sheet as CSV, or copy its cells and paste them.',

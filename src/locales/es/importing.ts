@@ -116,11 +116,13 @@ export default {
   },
   problem: {
     empty: 'Está vacío. Expórtalo de nuevo y prueba con ese archivo.',
-    noTable: 'No hay ninguna tabla con fechas. Usa las columnas seguimiento, fecha y valor, o una columna de fechas y otra por seguimiento.',
+    noTable:
+      'No hay ninguna tabla con fechas. Usa las columnas seguimiento, fecha y valor, o una columna de fechas y otra por seguimiento.',
     noValues: 'No tiene columna de valores. Necesita seguimiento, fecha y valor.',
     unreadable: 'No se pudo abrir el archivo. Puede que se haya movido o cambiado: elígelo de nuevo.',
     workbook: 'Es un libro de hojas de cálculo. Guarda la hoja como CSV, o copia sus celdas y pégalas.',
-    otherZip: 'Este zip no es una exportación de Loop. Descomprímelo y elige un CSV, o usa Restaurar si es una copia de seguridad.',
+    otherZip:
+      'Este zip no es una exportación de Loop. Descomprímelo y elige un CSV, o usa Restaurar si es una copia de seguridad.',
     damagedZip: 'Este zip está dañado o incompleto. Expórtalo de nuevo.',
     tooLarge: 'Ocupa más de {{max}} MB. Divídelo e importa cada parte.',
     unpacksTooLarge: 'Descomprimido ocupa más de {{max}} MB.',

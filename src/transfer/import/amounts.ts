@@ -30,7 +30,11 @@ function scanCell(cell: string, context: AmountContext): { value: number; unitId
 }
 
 /** Reads the cells of a number tracker. An amount keeps the unit that the file gives it. */
-export function amountReader(target: Target, mark: DecimalMark, context: ImportContext): (item: Item) => Amount | Message {
+export function amountReader(
+  target: Target,
+  mark: DecimalMark,
+  context: ImportContext,
+): (item: Item) => Amount | Message {
   const { catalog, format } = context;
   const own = unitOfTarget(target);
   const units = unitsWith(catalog, own.newUnit);

@@ -39,7 +39,10 @@ async function inTurns(
 ): Promise<void> {
   for (let start = 0; start < count; start += ENTRIES_A_TURN) {
     const length = Math.min(ENTRIES_A_TURN, count - start);
-    const ids = Array.from({ length }, (_, index) => idStem + (start + index).toString(16).padStart(COUNTER_DIGITS, '0'));
+    const ids = Array.from(
+      { length },
+      (_, index) => idStem + (start + index).toString(16).padStart(COUNTER_DIGITS, '0'),
+    );
     await work(ids, start);
     onProgress?.((start + length) / count);
     if (signal?.aborted) throw new Cancelled();
@@ -57,7 +60,7 @@ async function discard(store: Store, receipt: Receipt, onProgress: Watcher['onPr
 }
 
 async function release(store: Store): Promise<void> {
-  for (let after: number | null = 0; after !== null; ) {
+  for (let after: number | null = 0; after !== null;) {
     const from: number = after;
     after = (await store.write(({ sql }) => releaseHeld(sql, JOB, from, RELEASED_A_TURN))).result;
   }
@@ -65,7 +68,11 @@ async function release(store: Store): Promise<void> {
 }
 
 /** Deletes an import's entries, and whatever it made that nothing else uses. Gives what `redoImport` needs. */
-export async function undoImport(store: Store, receipt: Receipt, { onProgress }: Watcher = {}): Promise<readonly Change[]> {
+export async function undoImport(
+  store: Store,
+  receipt: Receipt,
+  { onProgress }: Watcher = {},
+): Promise<readonly Change[]> {
   await store.write((tx) => note(tx, receipt, 'undoing'));
   await inTurns(receipt, { onProgress }, (ids) => store.write((tx) => setUndone(tx, ids, true)));
   const { changes } = await store.write(async (tx) => {

@@ -13,18 +13,19 @@ const likeness = (trackerId: string, second: number, value: number | string | nu
   `${trackerId} ${second} ${typeof value === 'number' ? withoutNoise(value) : value}`;
 
 /**
- * Those of these rows that the user already has: the ones imported before, however they were corrected since, and
- * the ones whose tracker has an entry of that second and value. One entry answers for one row.
+ * The rows that the user already has, each with its tracker's id: those imported before, however they were corrected
+ * since, and those whose tracker has an entry of that second and value. One entry answers for one row.
  */
 export async function findKnown(
   reader: Reader,
   list: EntryList,
   rows: readonly ListedEntry[],
   format: Format,
-): Promise<Set<ListedEntry>> {
+): Promise<Map<ListedEntry, string>> {
   const keys = rows.map(({ place }) => list.keyOf(place));
   const knownKeys = await readKnownKeys(reader, keys);
-  const known = new Set(rows.filter((_, index) => knownKeys.has(keys[index])));
+  const known = new Map<ListedEntry, string>();
+  keys.forEach((key, index) => knownKeys.has(key) && known.set(rows[index], knownKeys.get(key)!));
 
   const unsure = rows.filter((row) => !row.reading.target.isNew && !known.has(row));
   const seconds = [...groupBy(unsure, ({ reading }) => reading.target.tracker)].flatMap(([tracker, ofTracker]) =>
@@ -37,12 +38,13 @@ export async function findKnown(
   for (const entry of entries) {
     const { importKey } = entry;
     // What another row brought is another entry, except in our own export, which holds imported entries too.
-    if (importKey && !importKey.startsWith(UNDONE_MARK) && (format !== 'notchbook' || knownKeys.has(importKey))) continue;
+    if (importKey && !importKey.startsWith(UNDONE_MARK) && (format !== 'notchbook' || knownKeys.has(importKey)))
+      continue;
     const tracker = reader.catalog.trackerById.get(entry.trackerId);
     if (!tracker) continue;
     const value = optionOf(tracker, entry.optionId)?.label ?? entry.value;
     const row = alike.get(likeness(tracker.id, secondOf(entry), value))?.shift();
-    if (row) known.add(row);
+    if (row) known.set(row, tracker.id);
   }
   return known;
 }

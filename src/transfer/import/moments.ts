@@ -29,7 +29,10 @@ export function momentReader(order: DayOrder, clock: Clock): (item: Item) => Row
     if (!date) return faultIn('importing.row.notADate', item.date);
     const day = date[order];
     if (day === null)
-      return faultIn((date.dmy ?? date.mdy) === null ? 'importing.row.noSuchDay' : 'importing.row.otherOrder', item.date);
+      return faultIn(
+        (date.dmy ?? date.mdy) === null ? 'importing.row.noSuchDay' : 'importing.row.otherOrder',
+        item.date,
+      );
     const clockTime = item.time ? readTime(item.time) : date;
     if (!clockTime) return faultIn('importing.row.notATime', item.time);
     const stated = item.offset ? readOffset(item.offset) : (clockTime.utcOffset ?? date.utcOffset);

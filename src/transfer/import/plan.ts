@@ -33,6 +33,8 @@ export interface Choices {
 export interface Outcome {
   added: number;
   known: number;
+  /** The tracker that holds the latest of the known rows. */
+  knownOn?: string;
   /** Rows of a new tracker that the free version has no room for. */
   refused: number;
   days: DayRange | null;
@@ -97,7 +99,7 @@ function rangeProblem({ target, value, unit }: Reading, { catalog, locale }: Imp
 async function keepNew(plan: Plan, store: Store, context: ImportContext, pace: Pace): Promise<void> {
   const { list } = plan;
   const places = list.finish();
-  for (let next = 0; next < places.length; ) {
+  for (let next = 0; next < places.length;) {
     const rows: ListedEntry[] = [];
     for (; next < places.length; next++) {
       const row = list.at(places[next]);
@@ -117,7 +119,8 @@ async function keepNew(plan: Plan, store: Store, context: ImportContext, pace: P
       const day = dayOf(row, context.catalog.dayStart);
       outcome.days = { from: Math.min(outcome.days?.from ?? day, day), to: Math.max(outcome.days?.to ?? day, day) };
       outcome[known.has(row) ? 'known' : 'added']++;
-      if (!known.has(row)) plan.places.push(row.place);
+      if (known.has(row)) outcome.knownOn = known.get(row);
+      else plan.places.push(row.place);
     }
     await pace(next / places.length);
   }
@@ -134,6 +137,15 @@ function applyTrackerLimit(plan: Plan, catalog: Catalog): void {
     const { line, reading } = plan.list.at(place);
     if (refused.has(reading.target)) reject(plan, { line, reason, tracker: reading.target.tracker.name });
     return !refused.has(reading.target);
+  });
+}
+
+/** Rows follow the earlier ones of their file to the tracker that has them, whatever it is called by now. */
+function followEarlierRows({ outcomes }: Plan, { targets }: Choices, catalog: Catalog): [string, TargetChoice][] {
+  return [...outcomes].flatMap(([{ isNew, profile }, { knownOn }]) => {
+    const choice = targets?.get(profile.series.id);
+    const home = isNew && knownOn && choice?.trackerId === undefined && catalog.trackerById.get(knownOn);
+    return home ? [[profile.series.id, { ...choice, trackerId: home.id }]] : [];
   });
 }
 
@@ -167,6 +179,11 @@ export async function planImport(
   };
   await readEntries(plan, source.read(columns), readers, stage(pace, 0.3, 0.75));
   await keepNew(plan, store, context, stage(pace, 0.75, 1));
+  const followed = followEarlierRows(plan, choices, context.catalog);
+  if (followed.length > 0) {
+    const redirected = { ...choices, targets: new Map([...(choices.targets ?? []), ...followed]) };
+    return planImport(store, source, redirected, { t, locale }, watcher);
+  }
   applyTrackerLimit(plan, context.catalog);
   plan.badRows.listed.sort((a, b) => a.line - b.line);
   return plan;

@@ -20,7 +20,11 @@ interface Home {
 
 export type Homes = Map<Target, Home>;
 
-function needsOf({ list, places, outcomes }: Plan): Map<Target, { labels: Map<string, number>; units: Set<UnitChoice> }> {
+function needsOf({
+  list,
+  places,
+  outcomes,
+}: Plan): Map<Target, { labels: Map<string, number>; units: Set<UnitChoice> }> {
   const needs: ReturnType<typeof needsOf> = new Map();
   for (const [target, { added }] of outcomes) if (added > 0) needs.set(target, { labels: new Map(), units: new Set() });
   for (const place of places) {
@@ -41,7 +45,11 @@ export async function makeHomes(tx: Transaction, plan: Plan): Promise<Homes> {
     const unitIds: Home['unitIds'] = new Map();
     for (const unit of units) unitIds.set(unit, await ensureUnit(tx, unit.newUnit!));
     const mostUsedFirst = [...labels].sort(([, a], [, b]) => b - a).map(([label]) => label);
-    homes.set(target, { trackerId: tracker.id, unitIds, optionIds: await addImportedOptions(tx, tracker, mostUsedFirst) });
+    homes.set(target, {
+      trackerId: tracker.id,
+      unitIds,
+      optionIds: await addImportedOptions(tx, tracker, mostUsedFirst),
+    });
   }
   return homes;
 }

@@ -2,7 +2,17 @@ import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
 import { Problem } from '@/lib/problem';
 import { OPTIONS } from '@/lib/tracker-rules';
 
-import { DURATION, FRACTION, HEX_COLOR, IN_PARTS, isBlank, looseKey, readAnswer, readScore, splitNumber } from './cells';
+import {
+  DURATION,
+  FRACTION,
+  HEX_COLOR,
+  IN_PARTS,
+  isBlank,
+  looseKey,
+  readAnswer,
+  readScore,
+  splitNumber,
+} from './cells';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
 import type { Pace } from './pace';

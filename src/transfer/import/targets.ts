@@ -99,7 +99,8 @@ function bareUnitOn(tracker: Tracker, { series }: Profile, line: TrackerLine, co
 }
 
 /** A column that says the same all the way down, like the car's name in a fuel log, is no tracker. */
-const isCaption = ({ shapes, cells, texts }: Profile): boolean => cells > 2 && shapes.text === cells && texts.size === 1;
+const isCaption = ({ shapes, cells, texts }: Profile): boolean =>
+  cells > 2 && shapes.text === cells && texts.size === 1;
 
 export function chooseTargets(
   profiles: readonly Profile[],

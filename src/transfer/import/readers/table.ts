@@ -26,7 +26,9 @@ export const joinNotes = (notes: readonly string[]): string => notes.filter(Bool
 
 /** Makes items that take their time, unit and note from the columns with those roles. */
 export function itemMaker(columns: readonly Column[]): (row: Row, series: Series, value: string) => Item {
-  const [date, time, offset, unit] = (['date', 'time', 'offset', 'unit'] as const).map((role) => cellFor(columns, role));
+  const [date, time, offset, unit] = (['date', 'time', 'offset', 'unit'] as const).map((role) =>
+    cellFor(columns, role),
+  );
   const notes = placesFor(columns, 'note').map(cellAt);
   const note: CellReader = notes.length === 1 ? notes[0] : (row) => joinNotes(notes.map((cell) => cell(row)));
   return (row, series, value) => ({
@@ -42,7 +44,8 @@ export function itemMaker(columns: readonly Column[]): (row: Row, series: Series
   });
 }
 
-const NOT_DATA = /^(?:#|```|(?:(?:grand |sub)?total(?:e?s)?|suma?|average|promedio|media)\b)/i;
+/** A comment, a code fence or the label of a row of totals. */
+const NOT_DATA = /^(?:# |```|(?:(?:grand |sub)?total(?:e?s| general)?|suma?|average|promedio|media)[\s\d:]*$)/i;
 
 /** Passes over what surrounds the data, and refuses rows whose cells can't be matched to the columns. */
 export function onlyData({ headEnd }: Layout, columns: readonly Column[], read: RowReader): RowReader {
@@ -54,8 +57,7 @@ export function onlyData({ headEnd }: Layout, columns: readonly Column[], read: 
     const when = date(row);
     if (line <= headEnd || when === dateHeader) return [];
     const first = cells.find(Boolean)!;
-    // A spreadsheet writes "#####" or "#REF!" for a date that it can't show, and that is no comment.
-    if ((!when || when === first) && NOT_DATA.test(first) && !/^#\S/.test(when)) return [];
+    if ((!when || when === first) && NOT_DATA.test(first)) return [];
     if (row.broken) return [{ line, reason: { key: 'importing.row.openQuote' } }];
     // An unquoted "1,5" pushes its 5 into the next cell.
     const spills =

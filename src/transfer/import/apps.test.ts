@@ -1,0 +1,92 @@
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+
+import { importAfresh, importInto } from '../../../test/support/importing';
+
+const zipOf = (files) => zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
+
+test('Track & Graph: durations, labels old and new, and twin rows', async () => {
+  const { entries, errors, trackers } = await importAfresh(`FeatureName,Timestamp,Value,Label,Note
+Juice,2024-06-02T09:10:11.500+02:00,1.250,,
+Juice,2024-06-03T22:15+02:00,2.0,apple,"cold, sweet"
+Juice,2024-06-04T07:00+02:00,1.0:pear,,
+Piano,2024-06-05T18:00:00Z,25:30:00,,
+Piano,2024-06-05T18:00:00Z,25:30:00,,
+Piano,2024-06-06T18:00:00Z,-1:-6:00,,`);
+  expect(errors).toEqual([]);
+  expect(entries).toEqual([
+    'Juice | 2024-06-02 09:10 | 1.25',
+    'Juice | 2024-06-03 22:15 | 2 | apple · cold, sweet',
+    'Juice | 2024-06-04 07:00 | 1 | pear',
+    'Piano | 2024-06-05 18:00 | 25.5 h',
+    'Piano | 2024-06-05 18:00 | 25.5 h',
+    'Piano | 2024-06-06 18:00 | -1.1 h',
+  ]);
+  expect(trackers[1].unitId).toBe('min');
+});
+
+test('Daylio: one choice for moods and one for all activities, known again in another language', async () => {
+  const file = Buffer.from(`\ufefffull_date,date,weekday,time,mood,activities,scales,note_title,note
+2024-02-10,10 February,Saturday,12:05 am,genial,leer | café,,Noche,Una<br>dos
+2024-02-09,9 February,Friday,14:30,meh,leer,,,`);
+  const { entries, trackers, store } = await importAfresh(file);
+  expect(trackers.map(({ kind }) => kind)).toEqual(['choice', 'choice']);
+  expect(entries).toEqual([
+    'Mood | 2024-02-09 14:30 | meh',
+    'Mood | 2024-02-10 00:05 | genial | Noche · Una\ndos',
+    'Activities | 2024-02-09 14:30 | leer',
+    'Activities | 2024-02-10 00:05 | leer',
+    'Activities | 2024-02-10 00:05 | café',
+  ]);
+  expect((await importInto(store, file, { locale: 'es-ES' })).added).toBe(0);
+});
+
+test('Daylio: activities past the most that a choice offers keep their history', async () => {
+  const activities = Array.from({ length: 60 }, (_, place) => `hobby ${place}`).join(' | ');
+  const { entries, trackers } = await importAfresh(`full_date,time,mood,activities\n2024-02-10,9:00,good,${activities}`);
+  expect(entries.at(-1)).toBe('Activities | 2024-02-10 09:00 | hobby 59');
+  expect(trackers[1].options.filter(({ removed }) => !removed)).toHaveLength(50);
+});
+
+test('Loop: names, units and goals by position, and only what was logged', async () => {
+  const { entries, errors, trackers } = await importAfresh(
+    zipOf({
+      'Habits.csv': `Position,Name,Type,FrequencyNumerator,FrequencyDenominator,Unit,Target Type,Target Value,Archived?
+001,Йога,YES_NO,3,7,,,,true
+002,Reading,NUMERICAL,1,1,pages,AT_LEAST,20.0,false`,
+      '001/Checkmarks.csv':
+        'Date,Value,Notes\n2025-04-05,SKIP,\n2025-04-04,YES_AUTO,\n2025-04-03,UNKNOWN,\n2025-04-02,NO,\n2025-04-01,YES_MANUAL,early',
+      '002 Reading/Checkmarks.csv': 'Date,Value,Notes\n2025-04-02,1125,\n2025-04-01,SKIP,',
+    }),
+    { locale: 'es-ES' },
+  );
+  expect(errors).toEqual([]);
+  expect(entries).toEqual([
+    'Йога | 2025-04-01 12:00 | 1 | early',
+    'Йога | 2025-04-02 12:00 | 0',
+    'Reading | 2025-04-02 12:00 | 1.125 page',
+  ]);
+  expect(trackers).toMatchObject([
+    { kind: 'yesno', hidden: true, goal: { value: 3, per: 'week' } },
+    { kind: 'number', hidden: false, goal: { value: 20, unitId: 'page', direction: 'atLeast', per: 'day' } },
+  ]);
+});
+
+test('Loop before 2.3.1: numbers for words, and no header', async () => {
+  const { entries } = await importAfresh(
+    zipOf({
+      'Habits.csv': 'Position,Name,NumRepetitions,Interval\n001,Floss,1,1\n002,Swim,1,1',
+      '001 Floss/Checkmarks.csv': '2021-04-05,3\n2021-04-04,1\n2021-04-03,-1\n2021-04-02,0\n2021-04-01,2',
+      '002 Swim/Checkmarks.csv': '2021-04-02,-1\n2021-04-01,2000',
+    }),
+  );
+  expect(entries).toEqual(['Floss | 2021-04-01 12:00 | 1', 'Floss | 2021-04-02 12:00 | 0', 'Swim | 2021-04-01 12:00 | 2']);
+});
+
+test.each([
+  ['workbook', zipOf({ 'xl/workbook.xml': '' })],
+  ['otherZip', zipOf({ 'photo.jpg': '' })],
+  ['damagedZip', zipOf({ 'Habits.csv': 'Position,Name' }).subarray(0, 60)],
+])('a zip is refused as %s', async (problem, zip) => {
+  await expect(importAfresh(zip)).rejects.toThrow(`importing.problem.${problem}`);
+});

@@ -1,0 +1,181 @@
+import { describe, expect, test } from 'vitest';
+
+import { importAfresh } from '../../../test/support/importing';
+
+const CLEAN = `tracker,timestamp,value,note
+Café,2025-05-13 08:00,1250.5,€2 a cup
+Weight,2025-05-14 19:10,72.4,
+`;
+const ENTRIES = ['Café | 2025-05-13 08:00 | 1250.5 | €2 a cup', 'Weight | 2025-05-14 19:10 | 72.4'];
+const SEMICOLONS = CLEAN.replaceAll(',', ';');
+
+const oneValue = async (cell) => {
+  const { entries, errors } = await importAfresh(`Date\tThing\n2025-01-20\t2.5\n2025-01-21\t${cell}`);
+  return errors[0] ?? entries[1].split(' | ')[2];
+};
+
+describe.each(['en-US', 'es-ES'])('in %s, a file reads like the clean one', (locale) => {
+  test.each(
+    Object.entries({
+      'as it is': Buffer.from(CLEAN),
+      'with a BOM and Windows line ends': Buffer.from(`\ufeff${CLEAN.replaceAll('\n', '\r\n')}`),
+      'in UTF-16 with tabs': Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
+      'in Windows-1252': Buffer.from(CLEAN.replace('€', '\x80'), 'latin1'),
+      'with accents stored apart': CLEAN.normalize('NFD'),
+      'with decimal commas and thousands points': SEMICOLONS.replace('1250.5', '1.250,5').replace('72.4', '72,4'),
+      'with thousands spaces': SEMICOLONS.replace('1250.5', '1\u00a0250,5').replace('72.4', '72,4'),
+      'with thousands commas': CLEAN.replace('1250.5', '"1,250.5"'),
+      'with spaces before quotes': CLEAN.replaceAll(',', ', ').replace('€2 a cup', '"€2 a cup"'),
+      'under a title': `sep=;\nMy log, 2025;;;\nExported;2025-06-01\n;;;\n${SEMICOLONS}`,
+      'with blank rows and totals': `${CLEAN.replace('Weight', '\n , ,,\nWeight')}Total,,1322.9,\n,,,\n`,
+      'with its header repeated': CLEAN.replace('Weight', 'tracker,timestamp,value,note\nWeight'),
+      'in Spanish, reordered, with the time apart':
+        'NOTAS;Valor;Hora;Fecha;Seguimiento\n€2 a cup;1250,5;8:00;13/05/25;Café\n;72,4;7:10 p. m.;14/05/25;Weight',
+    }),
+  )('%s', async (_, content) => {
+    const { entries, errors, plan } = await importAfresh(content, { locale });
+    expect({ entries, errors }).toEqual({ entries: ENTRIES, errors: [] });
+    expect([plan.dayOrder.doubtful, plan.decimalMark.doubtful]).toEqual([undefined, undefined]);
+  });
+});
+
+test.each([
+  ['2025-03-14', '2025-03-14 12:00'],
+  ['2025/3/14 7:05', '2025-03-14 07:05'],
+  ['2025-03-14T23:40:10.120+05:30', '2025-03-14 23:40'],
+  ['20250314', '2025-03-14 12:00'],
+  ['14.03.2025 18.30', '2025-03-14 18:30'],
+  ['3/14/25, 12:05\u202fAM', '2025-03-14 00:05'],
+  ['14-Mar-25', '2025-03-14 12:00'],
+  ['Mar 14, 2025 at 7pm', '2025-03-14 19:00'],
+  ['Friday, March 14th, 2025', '2025-03-14 12:00'],
+  ['Fri Mar 14 2025 08:00:00 GMT+0100 (Central European Standard Time)', '2025-03-14 08:00'],
+  ['mar., 11 mar. 2025', '2025-03-11 12:00'],
+  ['miércoles, 3 de septiembre de 2025', '2025-09-03 12:00'],
+  ['45730.75', '2025-03-14 18:00'],
+  ['1741953600', '2025-03-14 08:00'],
+  ['2024-02-29', '2024-02-29 12:00'],
+  ['2025-03-09 02:30', '2025-03-09 02:30'],
+  ['2025-02-29', '2 noSuchDay'],
+  ['30 February 2025', '2 noSuchDay'],
+  ['2025-03-14 25:00', '2 notADate'],
+  ['14 March', '2 notADate'],
+  ['', '2 noDate'],
+])('the timestamp "%s" gives %s', async (cell, expected) => {
+  const { entries, errors } = await importAfresh(`tracker,timestamp,value\nWater,"${cell}",1`);
+  expect(errors[0] ?? entries[0].split(' | ')[1]).toBe(expected);
+});
+
+test('a time keeps its own offset, and otherwise takes the one in force here that day', async () => {
+  const { plan } = await importAfresh('date,Water\n2025-01-10 08:00,1\n2025-07-10 08:00,1\n2025-08-10 08:00+0530,1');
+  expect(plan.places.map((place) => plan.list.at(place).utcOffset)).toEqual([-300, -240, 330]);
+});
+
+test.each([
+  ['$1,234.50', '1234.5 USD'],
+  ['-4,50 €', '-4.5 EUR'],
+  ['($3.00)', '-3 USD'],
+  ['1.5E+03', '1500'],
+  ['12%', '12 percent'],
+  ['７２．５', '72.5'],
+  ['7:15', '7.25 h'],
+  ['7h 30m', '7.5 h'],
+  ['1 1/2', '1.5'],
+  ['10k', '10000'],
+  ['120/80', '3 notANumber'],
+  ['5-7', '3 notANumber'],
+  ['about 2', '3 notANumber'],
+  ['#DIV/0!', '3 notANumber'],
+  ['1.2.3', '3 notANumber'],
+  ['12 or so', '3 unknownUnit'],
+  ['1e99', '3 tooLarge'],
+])('the value "%s" gives %s', async (cell, expected) => {
+  expect(await oneValue(cell)).toBe(expected);
+});
+
+test('bad rows are listed by the file’s own line, and the rest import', async () => {
+  const { entries, errors } = await importAfresh(`My log
+
+tracker,timestamp,value,note
+Water,2025-01-20,1,"two
+lines"
+Water,2025-02-30,2,
+Water,2025-01-22,3,"never closed
+Water,2025-01-23,4,"Big" day
+,2025-01-24,5,
+Water,2025-01-25,,
+Water,2025-01-26,1,5,
+Total cholesterol,,180,
+Water,2025-01-27,7,"fine, again"`);
+  expect(errors).toEqual(['6 noSuchDay', '7 openQuote', '9 noTracker', '10 noValue', '11 extraCells', '12 noDate']);
+  expect(entries).toEqual([
+    'Water | 2025-01-20 12:00 | 1 | two\nlines',
+    'Water | 2025-01-23 12:00 | 4 | "Big" day',
+    'Water | 2025-01-27 12:00 | 7 | fine, again',
+  ]);
+});
+
+test('what the file can’t settle is asked, and the answer goes for every row', async () => {
+  const sheet = 'Date;Walk\n03/04/2025;1.250\n05/04/2025;980';
+  const assumed = await importAfresh(sheet);
+  expect([assumed.plan.dayOrder, assumed.plan.decimalMark]).toEqual([
+    { way: 'mdy', doubtful: '03/04/2025' },
+    { way: ',', doubtful: '1.250' },
+  ]);
+  expect(assumed.entries).toEqual(['Walk | 2025-03-04 12:00 | 1250', 'Walk | 2025-05-04 12:00 | 980']);
+  const answered = await importAfresh(sheet, { dayOrder: 'dmy', decimalMark: '.' });
+  expect(answered.entries).toEqual(['Walk | 2025-04-03 12:00 | 1.25', 'Walk | 2025-04-05 12:00 | 980']);
+});
+
+test('a date in the other order is an error, not another day', async () => {
+  const { errors } = await importAfresh('Date,Walk\n13/04/2025,1\n14/04/2025,1\n04/15/2025,1');
+  expect(errors).toEqual(['4 otherOrder']);
+});
+
+test('a wide sheet makes a tracker of each column, with its kind and unit', async () => {
+  const { trackers, entries, errors } = await importAfresh(`Coche;Fecha;Añadido;Cuentakilómetros (km);Litros;Importe (€);Lleno;Marca;Trato;Notas
+Seat;03/01/2025;2025-03-01;120.450;41,20;63,45;sí;Norte;4/5;Año nuevo
+Seat;17/01/2025;2025-03-01;121.102;-;61,37;NO;Sur;;
+Seat;02/02/2025;2025-03-01;121.760;;58,10;;norte;;
+;03/02/2025;;;;;;;;solo una nota`);
+  expect(trackers.map(({ name, kind, unitId, meter }) => [name, kind, unitId, meter])).toEqual([
+    ['Cuentakilómetros', 'number', 'km', true],
+    ['Litros', 'number', 'l', false],
+    ['Importe', 'number', 'EUR', false],
+    ['Lleno', 'yesno', null, false],
+    ['Marca', 'choice', null, false],
+    ['Trato', 'rating', null, false],
+  ]);
+  expect(entries.filter((entry) => entry.includes('02-02'))).toEqual([
+    'Cuentakilómetros | 2025-02-02 12:00 | 121760 km',
+    'Importe | 2025-02-02 12:00 | 58.1 EUR',
+    'Marca | 2025-02-02 12:00 | Norte',
+  ]);
+  expect(entries).toContain('Litros | 2025-01-03 12:00 | 41.2 l | Año nuevo');
+  expect([entries.length, errors]).toEqual([13, ['5 onlyNote']]);
+});
+
+test('units come from a row under the header, and two columns of one name stay apart', async () => {
+  const { entries } = await importAfresh('Day,Knitting,Run (km),Run (min)\n,rows,-,-\n2025-01-20,12,5,30');
+  expect(entries).toEqual([
+    'Knitting | 2025-01-20 12:00 | 12 rows',
+    'Run (km) | 2025-01-20 12:00 | 5 km',
+    'Run (min) | 2025-01-20 12:00 | 30 min',
+  ]);
+});
+
+test.each([
+  ['2025-01-20\t08:15\t72.4', 'Column 3 | 2025-01-20 08:15 | 72.4'],
+  ['Weight\t2025-01-20\t72.4', 'Weight | 2025-01-20 12:00 | 72.4'],
+])('cells pasted without a header lose no row: %j', async (cells, entry) => {
+  expect((await importAfresh(cells)).entries).toEqual([entry]);
+});
+
+test.each([
+  [' \n', 'empty'],
+  ['Dear diary, today was fine.', 'noTable'],
+  ['tracker,value\nWater,2', 'noTable'],
+  ['tracker,timestamp\nWater,2025-01-20', 'noValues'],
+])('%j is refused as %s', async (content, problem) => {
+  await expect(importAfresh(content)).rejects.toThrow(`importing.problem.${problem}`);
+});
