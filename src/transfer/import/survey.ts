@@ -123,7 +123,7 @@ function noteDate(evidence: Evidence<DayOrder>, cell: string): void {
   else evidence.votes[date.dmy === null ? 'mdy' : 'dmy']++;
 }
 
-/** Reads the whole file for what no single row can tell: each tracker's kind and unit, and how it writes numbers and dates. */
+/** Reads the whole file for what no one row can tell: kinds, units, and how numbers and dates are written. */
 export async function surveySource(source: Source, columns: readonly Column[], pace: Pace): Promise<Survey> {
   const profiles = new Map<string, Profile>();
   const dayOrder: Evidence<DayOrder> = { votes: { dmy: 0, mdy: 0 } };
@@ -141,5 +141,6 @@ export async function surveySource(source: Source, columns: readonly Column[], p
     if (profiles.size > MAX_TRACKERS) throw new Problem('importing.problem.tooManyTrackers', { max: MAX_TRACKERS });
     await pace(share);
   }
-  return { profiles: [...profiles.values()], dayOrder };
+  const inColumnOrder = [...profiles.values()].sort((a, b) => (a.series.place ?? 0) - (b.series.place ?? 0));
+  return { profiles: inColumnOrder, dayOrder };
 }

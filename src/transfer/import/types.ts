@@ -26,6 +26,8 @@ export interface Series {
   name: string;
   /** The name may hold a unit or a kind, as in "Weight (kg)". */
   describes?: boolean;
+  /** The column that holds its values, in a sheet with one for each tracker. */
+  place?: number;
   kind?: ImportKind;
   aggregation?: 'sum' | 'avg';
   meter?: boolean;

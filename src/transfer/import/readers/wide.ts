@@ -5,6 +5,12 @@ import { isBlank, looseKey } from '../cells';
 import type { Item, Series } from '../types';
 import { itemMaker, placesFor, type TableReader } from './table';
 
+/** "weight" and "WEIGHT" become "Weight", while "BMI" and "pH" stay. */
+function asName(header: string): string {
+  if (header === header.toUpperCase() && /^\p{Lu}{4}/u.test(header)) return capitalised(header.toLowerCase());
+  return /^.\p{Lu}/u.test(header) ? header : capitalised(header);
+}
+
 /** A row for each date, and a column for each tracker. An empty cell is no entry. */
 export const readWide: TableReader = (columns, t) => {
   const makeItem = itemMaker(columns);
@@ -15,11 +21,9 @@ export const readWide: TableReader = (columns, t) => {
     const words = cleanName(header.replace(/[_\s]+/g, ' '));
     const id = words && !ids.has(looseKey(words)) ? looseKey(words) : `${looseKey(words)}\n${place}`;
     ids.add(id);
-    // "pH" keeps its small letter.
-    const name = /^.\p{Lu}/u.test(words) ? words : capitalised(words);
-    const series: Series = name
-      ? { id, name, describes: true }
-      : { id, name: t('importing.columns.unnamed', { number: place + 1 }) };
+    const series: Series = words
+      ? { id, place, name: asName(words), describes: true }
+      : { id, place, name: t('importing.columns.unnamed', { number: place + 1 }) };
     return { place, series, unit };
   });
 
