@@ -9,7 +9,7 @@ import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { describePath, isBranch } from '@/lib/sources/fields';
+import { describePath, isBranch, OWN_TEXT } from '@/lib/sources/fields';
 import type { TreeRow } from '@/lib/sources/tree-rows';
 
 const DEEPEST_INDENT = 6;
@@ -30,7 +30,8 @@ export function FieldRow({ path, value, flat, active, onPress }: FieldRowProps):
   const styles = useStyles();
   const { dense } = useLayout();
 
-  const step = path.at(-1) ?? t('sources.tree.value');
+  const last = path.at(-1) ?? OWN_TEXT;
+  const step = last === OWN_TEXT ? t('sources.tree.value') : last;
   const itemName = (index: number): string =>
     index < 0 ? t('sources.tree.lastItem') : t('sources.tree.item', { number: index + 1 });
   const name = flat && path.length > 0 ? describePath(path) : typeof step === 'string' ? step : itemName(step);

@@ -7,7 +7,7 @@ import { trackerProblems } from '@/lib/tracker-rules';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
 import { addressProblem } from './address';
-import type { FieldPath } from './fields';
+import { OWN_TEXT, type FieldPath } from './fields';
 import { arrivingUnitId } from './measures';
 
 /** `unitId` is the unit that the tracker shows. */
@@ -33,7 +33,7 @@ export const unusedName = ({ trackers }: Catalog, name: string): string =>
 
 /** "Wind speed" for a field called `windSpeed`, `wind_speed` or `@wind-speed`. */
 export function nameOfField(path: FieldPath): string {
-  const key = path.filter((step) => typeof step === 'string' && step !== '#text').at(-1) ?? '';
+  const key = path.filter((step) => typeof step === 'string' && step !== OWN_TEXT).at(-1) ?? '';
   const words = String(key)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[@_:\s-]+/g, ' ');

@@ -4,6 +4,9 @@ import { Problem } from '@/lib/problem';
 /** The way to a value in a JSON or XML tree. A negative index counts from the end of its list. */
 export type FieldPath = (string | number)[];
 
+/** The key of an XML element's own text, where it has attributes too. */
+export const OWN_TEXT = '#text';
+
 export const isBranch = (value: unknown): value is object => typeof value === 'object' && value !== null;
 
 function childOf(parent: unknown, step: string | number): unknown {
@@ -19,7 +22,10 @@ export const valueAt = (tree: unknown, path: FieldPath): unknown => path.reduce(
 
 /** "current › temperature", with lists counted from 1. */
 export const describePath = (path: FieldPath): string =>
-  path.map((step) => (typeof step === 'string' ? step : step < 0 ? '…' : step + 1)).join(' › ');
+  path
+    .filter((step) => step !== OWN_TEXT)
+    .map((step) => (typeof step === 'string' ? step : step < 0 ? '…' : step + 1))
+    .join(' › ');
 
 const LONGEST_NUMBER_TEXT = 40;
 const LARGEST_NUMBER = 1e15;

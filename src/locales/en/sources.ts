@@ -133,7 +133,8 @@ export default {
   },
   unitChange: {
     title: 'What about earlier readings?',
-    message: 'From now on the number is read as {{to}}.',
+    message:
+      'The address’s number will now be taken as {{to}}. To change only how it’s shown, cancel and use “Show it in”.',
     convert: 'Convert',
     convertHint: 'They really were {{from}}.',
     keep: 'Keep the numbers',

@@ -135,7 +135,8 @@ export default {
   },
   unitChange: {
     title: '¿Y las lecturas anteriores?',
-    message: 'Desde ahora el número se lee en {{to}}.',
+    message:
+      'El número de la dirección se tomará ahora como {{to}}. Para cambiar solo cómo se ve, cancela y usa «Mostrar en».',
     convert: 'Convertir',
     convertHint: 'De verdad eran {{from}}.',
     keep: 'Conservar los números',
