@@ -4,10 +4,11 @@ import { deleteTracker, eraseTrackers, restoreTracker } from '@/actions/deleted'
 import { flagTracker } from '@/actions/organize-trackers';
 import { connectSource, editSource } from '@/actions/sources';
 import { createTracker, editTracker } from '@/actions/trackers';
+import { loadSeries } from '@/db/repos/series';
 import { loadSourceStates } from '@/db/repos/sources';
 import { accessTo, Locked } from '@/lib/purchases';
 import { countByDay } from '@/lib/sources/daily';
-import { DAY, HOUR, MINUTE } from '@/lib/time/days';
+import { ALL_DAYS, DAY, HOUR, MINUTE } from '@/lib/time/days';
 import { web } from '@/platform/web/index.web';
 
 import { FakeClock } from '../../test/fakes/clock';
@@ -106,6 +107,17 @@ describe('a device source', () => {
     clock.zone = 'Asia/Tokyo';
     await read();
     expect(await days()).toEqual({ '2026-09-30': 1 });
+  });
+
+  test('feeds a formula', async () => {
+    const { store, id, read } = await connectPhotos('2020-05-01T15:00Z', '2026-10-27T15:00Z');
+    await read();
+    const cost = await act(store, createTracker, {
+      name: 'Prints',
+      kind: 'calculated',
+      formula: `[${id}||0|connected] * 3`,
+    });
+    expect(await store.read((reader) => loadSeries(reader, cost, [ALL_DAYS]))).toMatchObject([{ value: 6 }]);
   });
 
   test('finishes a history that failed part way', async () => {
