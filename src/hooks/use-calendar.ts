@@ -2,8 +2,9 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/app';
 import { useLocale } from '@/context/language';
+import { watchTime } from '@/context/passing-time';
 import { settingValue, WEEK_START } from '@/lib/settings';
-import { dayOf, MINUTE, momentNow } from '@/lib/time/days';
+import { dayOf, momentNow } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
 import { useCatalog } from './use-catalog';
@@ -14,18 +15,8 @@ export function useCalendar(): Calendar {
   const { dayStart, records } = useCatalog();
   const { firstWeekday } = useLocale();
 
-  const watchTime = useCallback(
-    (check: () => void) => {
-      const timer = setInterval(check, MINUTE);
-      const stopResume = lifecycle.onResume(check);
-      return () => {
-        clearInterval(timer);
-        stopResume();
-      };
-    },
-    [lifecycle],
-  );
-  const today = useSyncExternalStore(watchTime, () => dayOf(momentNow(clock), dayStart));
+  const subscribe = useCallback((check: () => void) => watchTime(lifecycle, check), [lifecycle]);
+  const today = useSyncExternalStore(subscribe, () => dayOf(momentNow(clock), dayStart));
   const weekStart = settingValue(records, WEEK_START) ?? firstWeekday;
   return { today, dayStart, weekStart };
 }

@@ -2,9 +2,11 @@ import { use, useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
+import { watchTime } from '@/context/passing-time';
 import type { Reader } from '@/db/reader';
 import type { Commit } from '@/db/store';
-import type { Tracker } from '@/lib/catalog';
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { movesWithTime, readsEntriesOf } from '@/lib/formulas/calculation';
 import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 
@@ -39,14 +41,12 @@ const SHAPES_READINGS: readonly RecordType[] = [
   'option',
 ];
 
-function touches({ types, trackerIds }: Commit, watch: Watch): boolean {
+function touches(catalog: Catalog, { types, trackerIds }: Commit, watch: Watch): boolean {
   if (watch.types?.some((type) => types.has(type))) return true;
   if (!watch.trackers) return false;
   if (SHAPES_READINGS.some((type) => types.has(type))) return true;
   if (watch.trackers === 'all') return trackerIds.size > 0;
-  return watch.trackers.some((tracker) =>
-    tracker.kind === 'calculated' ? trackerIds.size > 0 : tracker.memberIds.some((id) => trackerIds.has(id)),
-  );
+  return watch.trackers.some((tracker) => readsEntriesOf(catalog, tracker, trackerIds));
 }
 
 /**
@@ -58,7 +58,7 @@ export function useLive<Args extends unknown[], Data>(
   args: NoInfer<Args>,
   watch: Watch,
 ): Live<Data, Args> {
-  const { store } = useApp();
+  const { store, services } = useApp();
   const isShown = use(TabShownContext);
   const [attempt, setAttempt] = useState(0);
   const query = useStable({ load, args, watch, attempt });
@@ -88,16 +88,21 @@ export function useLive<Args extends unknown[], Data>(
     };
     run();
     const unsubscribe = store.subscribe((commit) => {
-      if (!touches(commit, query.watch)) return;
+      if (!touches(store.catalog, commit, query.watch)) return;
       if (isShown()) run();
       else if (!later) later = setTimeout(run, HIDDEN_TAB_DELAY_MS);
     });
+    const watched = query.watch.trackers === 'all' ? [] : (query.watch.trackers ?? []);
+    const formulas = watched.filter(({ kind }) => kind === 'calculated');
+    const keepTime = (): unknown => formulas.some((tracker) => movesWithTime(store.catalog, tracker)) && run();
+    const stopClock = formulas.length > 0 ? watchTime(services.lifecycle, keepTime) : undefined;
     return () => {
+      stopClock?.();
       wanted = false;
       clearTimeout(later);
       unsubscribe();
     };
-  }, [store, query, isShown]);
+  }, [store, services, query, isShown]);
 
   return {
     data: answer?.query === query ? answer.data : undefined,

@@ -90,3 +90,6 @@ export function describeOneTap(wording: Wording, tracker: Tracker): string | und
   const value = oneTapValue(tracker);
   return value ? describeEntry(wording, tracker, { ...value, trackerId: tracker.id, writtenAt: Infinity }) : undefined;
 }
+
+export const capturesAnything = ({ captureLocation, captureWeather, captureCalendar }: Tracker): boolean =>
+  captureLocation || captureWeather || captureCalendar;

@@ -8,6 +8,7 @@ import { dayOf, inRange } from './time/days';
 import { amountParts, isClockUnit, joinParts, type ValueParts } from './units/format';
 
 type FigureName =
+  | 'result'
   | 'total'
   | 'average'
   | 'perEntry'
@@ -26,7 +27,7 @@ export interface PeriodFigure {
   parts: ValueParts;
 }
 
-function rangeParts(wording: Wording, tracker: Tracker, { min, max }: Totals): ValueParts {
+export function rangeParts(wording: Wording, tracker: Tracker, { min, max }: Totals): ValueParts {
   if (min === null || max === null) return NO_NUMBER;
   const [low, high] = [numberParts(wording, tracker, min), numberParts(wording, tracker, max)];
   if (joinParts(low) === joinParts(high)) return high;
@@ -68,6 +69,8 @@ function figuresByName(
     case 'choice':
     case 'color':
       return { entries, mostOften: commonestParts(wording, tracker, totals), latest };
+    case 'calculated':
+      return { result: aggregate };
     case 'note':
       return { entries };
     default:

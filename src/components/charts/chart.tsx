@@ -10,7 +10,6 @@ import { loadChart } from '@/db/repos/charts';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
-import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
@@ -18,6 +17,7 @@ import { chartModel } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { describePeriod } from '@/lib/charts/period-words';
 import { CHART_ICONS, viewsFor, type ChartType, type ChartView } from '@/lib/charts/types';
+import { calculationOf } from '@/lib/formulas/calculation';
 import { rangeOf, type Period } from '@/lib/time/periods';
 
 import { ChartBody } from './chart-body';
@@ -44,15 +44,22 @@ const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
 
 type Lack = 'ever' | 'period' | 'streak' | 'pairs' | 'second';
 
-function NothingToChart({ type, lack, height }: { type: ChartType; lack: Lack; height: number }): ReactNode {
-  const t = useT();
+interface NothingProps extends Pick<ChartProps, 'type' | 'trackers' | 'height'> {
+  lack: Lack;
+}
+
+function NothingToChart({ type, trackers, lack, height }: NothingProps): ReactNode {
+  const { t, catalog } = useWording();
+  const formula = type === 'comparison' ? undefined : trackers.find(({ kind }) => kind === 'calculated');
+  const fault = formula && calculationOf(catalog, formula).fault;
+  const words = formula ? 'formulas.emptyPeriod' : (`charts.empty.${lack}` as const);
   return (
     <View style={[styles.nothing, { minHeight: height }]}>
       <EmptyState
         compact
         icon={`${CHART_ICONS[type]}-outline`}
-        title={t(`charts.empty.${lack}.title`)}
-        text={t(`charts.empty.${lack}.text`)}
+        title={t(fault ? 'formulas.state.none' : `${words}.title`)}
+        text={fault ? t(fault.key, fault.params) : t(`${words}.text`)}
       />
     </View>
   );
@@ -89,7 +96,7 @@ function LiveChart({ request, height, still }: { request: ChartRequest; height: 
               onToggleTable={() => setAsTable(!asTable)}
             />
           ) : (
-            <NothingToChart type={context.type} lack={lackOf(context)} height={height} />
+            <NothingToChart type={context.type} trackers={context.trackers} lack={lackOf(context)} height={height} />
           )
         }
       </Loaded>
@@ -128,7 +135,9 @@ export function Chart({
   }
   const needed = type === 'comparison' ? 2 : 1;
   if (type !== 'streak' && trackers.length < needed) {
-    return <NothingToChart type={type} lack={needed === 2 ? 'second' : 'ever'} height={plotHeight} />;
+    return (
+      <NothingToChart type={type} trackers={trackers} lack={needed === 2 ? 'second' : 'ever'} height={plotHeight} />
+    );
   }
   const request = {
     type,

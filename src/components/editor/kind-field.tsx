@@ -19,6 +19,7 @@ const KINDS = [
   { value: 'choice', icon: 'list-outline' },
   { value: 'color', icon: 'color-palette-outline' },
   { value: 'note', icon: 'document-text-outline' },
+  { value: 'calculated', icon: 'flask-outline' },
 ] as const;
 
 interface KindFieldProps {

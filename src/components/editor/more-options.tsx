@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Field } from '@/components/ui/field';
+import { CaptureToggles } from '@/components/surroundings/capture-toggles';
 import { Fold } from '@/components/ui/fold';
-import { Segmented } from '@/components/ui/segmented';
 import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useT } from '@/hooks/use-t';
+import { isLoggable } from '@/lib/catalog/values';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 
+import { DecimalsField } from './decimals-field';
 import type { FieldsProps } from './fields';
 import { GoalField } from './goal-field';
 import { GroupField } from './group-field';
@@ -15,11 +16,8 @@ import { SettingField } from './setting-field';
 
 export const FOLDED_FIELDS: string[] = [...AMOUNT_FIELDS, 'group'];
 
-const DECIMALS = [null, 0, 1, 2, 3];
-
 function NumberOptions(fields: FieldsProps): ReactNode {
   const t = useT();
-  const { values, set } = fields;
   return (
     <>
       <Row gap="md" top>
@@ -30,14 +28,7 @@ function NumberOptions(fields: FieldsProps): ReactNode {
         <SettingField {...fields} field="step" label={t('editor.step')} placeholder="1" />
         <SettingField {...fields} field="defaultValue" label={t('editor.defaultValue')} />
       </Row>
-      <Field label={t('editor.decimals')}>
-        <Segmented
-          label={t('editor.decimals')}
-          choices={DECIMALS.map((value) => ({ value, label: String(value ?? t('editor.automatic')) }))}
-          value={values.decimals}
-          onChange={(decimals) => set({ decimals })}
-        />
-      </Field>
+      <DecimalsField {...fields} />
     </>
   );
 }
@@ -53,12 +44,15 @@ export function MoreOptions({
   return (
     <Fold
       title={t('editor.more')}
-      hint={t(isNumber ? 'editor.moreForNumbers' : 'editor.moreForOthers')}
+      hint={t(
+        isNumber ? 'editor.moreForNumbers' : isLoggable(values) ? 'editor.moreForLogged' : 'editor.moreForOthers',
+      )}
       open={open}
       onToggle={onToggle}
     >
       <GoalField {...fields} />
       {isNumber && <NumberOptions {...fields} />}
+      {values.kind === 'connected' && <DecimalsField {...fields} />}
       <GroupField {...fields} />
       {isNumber && (
         <SwitchRow
@@ -74,6 +68,7 @@ export function MoreOptions({
         value={values.hidden}
         onChange={(hidden) => set({ hidden })}
       />
+      {isLoggable(values) && <CaptureToggles value={values} onChange={set} />}
     </Fold>
   );
 }

@@ -28,12 +28,13 @@ export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode 
   const { dense } = useLayout();
   const input = useFieldRef('name');
   const isNew = !form.saved;
+  const isFormula = form.values.kind === 'calculated';
   return (
     <Column gap="sm">
       <HighlightedField
         ref={input}
         label={t('editor.name')}
-        placeholder={isNew ? t('editor.namePlaceholder') : undefined}
+        placeholder={isNew ? t(isFormula ? 'formulas.namePlaceholder' : 'editor.namePlaceholder') : undefined}
         value={form.text}
         highlights={form.line.highlights}
         error={error}
@@ -43,7 +44,7 @@ export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode 
         onChangeText={form.type}
         onSubmitEditing={onSubmit}
       />
-      {isNew && (
+      {isNew && !isFormula && (
         <Row gap="sm" wrap aria-live="polite" style={dense ? styles.denseChips : styles.chips}>
           {form.chips.length === 0 && <Text variant="fine">{t('editor.nameHint')}</Text>}
           {form.chips.map((part) => {

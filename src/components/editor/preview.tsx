@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CaptureControl } from '@/components/capture/capture-control';
+import { FormulaPreview } from '@/components/formulas/formula-preview';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
@@ -12,6 +13,7 @@ import { useStable } from '@/hooks/use-stable';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import type { CaptureDraft } from '@/lib/capture/draft';
+import { isLoggable } from '@/lib/catalog/values';
 import { describeTracker } from '@/lib/describe-tracker';
 import { previewWording } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
@@ -62,9 +64,15 @@ export function PreviewPane({ form: { checked, values, set } }: { form: TrackerF
       <Section title={t('editor.preview')}>
         <Card style={styles.card}>
           <Summary checked={checked} />
-          <Column style={styles.body}>
-            <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
-          </Column>
+          {values.kind !== 'connected' && (
+            <Column style={styles.body}>
+              {isLoggable(values) ? (
+                <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
+              ) : (
+                <FormulaPreview checked={checked} />
+              )}
+            </Column>
+          )}
         </Card>
       </Section>
       <LookPicker icon={values.icon} color={values.color} onChange={set} />
@@ -88,7 +96,7 @@ export function PreviewCard({ form: { checked, values, set } }: { form: TrackerF
       />
       {open && (
         <Column gap="lg" style={styles.body}>
-          <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
+          {isLoggable(values) && <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />}
           <Divider />
           <LookPicker icon={values.icon} color={values.color} onChange={set} />
         </Column>

@@ -4,12 +4,12 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/components/ui/radio-group';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & { tight?: boolean };
 
-/** Choices side by side, each an icon over its name. */
+/** Choices side by side, each an icon with its name. */
 export function Tiles<Value>({ label, choices, value, onChange, tight }: TilesProps<Value>): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
@@ -26,7 +26,7 @@ export function Tiles<Value>({ label, choices, value, onChange, tight }: TilesPr
             style={[styles.tile, tight && styles.fitted, index === chosen && styles.chosen]}
             onPress={() => onChange(choice.value)}
           >
-            <Icon name={choice.icon} color={color} />
+            <Icon name={choice.icon} size={tight ? 16 : undefined} color={color} />
             <Text variant={tight ? 'fine' : 'label'} color={color} center>
               {choice.label}
             </Text>
@@ -52,7 +52,14 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.card,
   },
-  // Equal shares of a phone's width are too narrow for the longest name.
-  fitted: { flexBasis: 'auto', minWidth: 48, paddingHorizontal: SPACE.xs },
+  // Seven don't fit across a phone, so they make two low rows.
+  fitted: {
+    flexBasis: 'auto',
+    minWidth: '22%',
+    minHeight: THUMB,
+    flexDirection: 'row',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+  },
   chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
 }));

@@ -2,16 +2,18 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FormulaFields } from '@/components/formulas/formula-fields';
 import { NotFound } from '@/components/nav/not-found';
 import { Button } from '@/components/ui/button';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { openPurchases } from '@/context/refusals';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
-import { freeTrackerSlots } from '@/lib/purchases';
+import { accessTo, freeTrackerSlots } from '@/lib/purchases';
 
 import { WantedField, type FieldsProps } from './fields';
 import { KindField } from './kind-field';
@@ -39,6 +41,9 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
   const { values, set } = form;
   const onSubmit = (): void => submit('leave');
   const fields: FieldsProps = { values, errors, set, onSubmit };
+  const formulasLocked = saved?.kind !== 'calculated' && accessTo(catalog, 'calculated') === 'locked';
+  const chooseKind = (kind: Tracker['kind']): void =>
+    kind === 'calculated' && formulasLocked ? openPurchases('calculated') : set({ kind });
   const addAnother = !saved && freeTrackerSlots(catalog) > 1 && (
     <Button kind={wide ? 'quiet' : 'plain'} label={t('editor.saveAndAdd')} onPress={() => submit('addAnother')} />
   );
@@ -65,12 +70,15 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
       >
         <Column gap={wide ? 'lg' : 'md'} style={wide && styles.steady}>
           {!wide && <PreviewCard form={form} />}
-          <KindField kind={values.kind} fixed={kindIsFixed} error={errors.kind} onChange={(kind) => set({ kind })} />
+          {values.kind !== 'connected' && (
+            <KindField kind={values.kind} fixed={kindIsFixed} error={errors.kind} onChange={chooseKind} />
+          )}
           <FormGroup>
             <NameField form={form} error={errors.name} onSubmit={onSubmit} />
             {values.kind === 'number' && <NumberFields {...fields} />}
             {values.kind === 'rating' && <StarsField {...fields} />}
             {values.kind === 'choice' && <OptionsField {...fields} goTo={setWanted} />}
+            {values.kind === 'calculated' && <FormulaFields {...fields} form={form} />}
             <MoreOptions {...fields} open={moreOpen} onToggle={setMoreOpen} />
           </FormGroup>
           {!wide && addAnother}

@@ -1,1 +1,2 @@
-export {};
+export { FormulaCard } from './formula-card';
+export { PeriodInputs } from './period-inputs';

@@ -43,7 +43,7 @@ function TrackerLink({ tracker }: { tracker: Tracker }): ReactNode {
       <SidebarRow
         role="link"
         title={tracker.name}
-        label={overview?.latest ? `${tracker.name}: ${value}` : tracker.name}
+        label={overview?.latest || overview?.headline ? `${tracker.name}: ${value}` : tracker.name}
         note={value}
         aria-current={shown}
         onPress={() => openTracker(tracker.id)}

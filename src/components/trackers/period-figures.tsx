@@ -35,8 +35,9 @@ export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps):
   const latest = useOverview(shown.id)?.latest ?? null;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
-  // On screen the entries below say that the period is empty. In a picture only the chart can.
-  if (period?.totals.entries === 0 && period.value === null) return inPicture && children;
+  // On screen the entries below say that the period is empty. In a picture, or for a formula, only the chart can.
+  if (period?.totals.entries === 0 && period.value === null)
+    return (inPicture || shown.kind === 'calculated') && children;
 
   const figures = period ? periodFigures(wording, shown, period, latest) : [];
   const leadsAlone = !wide && figures.length > MOST_ON_A_PHONE_LINE;

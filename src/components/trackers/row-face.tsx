@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Sparkline } from '@/components/charts/sparkline';
+import { deferred } from '@/components/startup/deferred';
 import { Figure } from '@/components/ui/figure';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
@@ -9,8 +10,11 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
+import { capturesAnything } from '@/lib/overview';
 
 import { useGlance } from './use-glance';
+
+const CaptureBadge = deferred('CaptureBadge');
 
 const SPARKLINE = { width: 56, height: 24 };
 const LETTER_WIDTH = 8.75;
@@ -34,6 +38,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
           {tracker.name}
         </Text>
         <Row wrap style={styles.facts}>
+          {capturesAnything(tracker) && <CaptureBadge tracker={tracker} compact />}
           {glance?.badge !== undefined && (
             <Text variant="fine" style={[styles.badge, glance.warns && styles.warning]}>
               {glance.badge}

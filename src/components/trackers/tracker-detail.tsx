@@ -25,6 +25,7 @@ import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { chartTypesFor } from '@/lib/charts/types';
 import { describeTracker } from '@/lib/describe-tracker';
+import { capturesAnything } from '@/lib/overview';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
 
@@ -36,6 +37,9 @@ import { TrackerGone } from './tracker-gone';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
 
+const CaptureBadge = deferred('CaptureBadge');
+const FormulaCard = deferred('FormulaCard');
+const PeriodInputs = deferred('PeriodInputs');
 const SourceCard = deferred('SourceCard');
 
 export const WIDEST_PAGE = 1400;
@@ -61,9 +65,10 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
     </PeriodFigures>
   );
+  const periodName = describePeriod(wording, calendar, choice.period, choice.shift);
   const picture: Picture = {
     title: tracker.name,
-    subtitle: describePeriod(wording, calendar, choice.period, choice.shift),
+    subtitle: periodName,
     content: summary,
   };
   useScreenSubject({ trackerId: tracker.id, handlers: pictureHandlers(picture) });
@@ -80,6 +85,8 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       )}
       {!split && <TwinBanner tracker={tracker} />}
       {tracker.kind === 'connected' && <SourceCard tracker={tracker} />}
+      {tracker.kind === 'calculated' && <FormulaCard tracker={tracker} />}
+      {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
       <GoalProgress tracker={tracker} />
       <Card>
         <PeriodBar {...choice} />
@@ -96,6 +103,9 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
             onPress={showAllDays}
           />
         </Row>
+      )}
+      {tracker.kind === 'calculated' && (
+        <PeriodInputs tracker={tracker} range={range} days={days} name={dates ?? periodName} />
       )}
     </Column>
   );

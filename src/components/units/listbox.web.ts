@@ -1,7 +1,9 @@
 import { useEffect, type MouseEvent } from 'react';
 
-/** A press on the list leaves the cursor in its field. */
-export const LISTBOX = { role: 'listbox', onMouseDown: (event: MouseEvent): void => event.preventDefault() };
+/** A press on this view leaves the cursor in its field. */
+export const KEEPS_CURSOR = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
+
+export const LISTBOX = { role: 'listbox', ...KEEPS_CURSOR };
 
 /** While there is something to close, Escape closes that and not the dialog around it. */
 export function useEscape(close: (() => void) | null): void {

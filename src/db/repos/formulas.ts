@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import { sourceKey, type Source } from '@/lib/formulas/calculation';
-import { headlineOf, inputCalculations, valueAt, type Headline, type Sighting } from '@/lib/formulas/headline';
+import { headlineOf, termsOf, valueAt, type Headline, type Sighting } from '@/lib/formulas/headline';
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
 import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, momentOfWallTime, type DayRange } from '@/lib/time/days';
@@ -23,10 +23,10 @@ export async function loadSightings(reader: Reader, sources: readonly Source[]):
 /** A headline for each formula, in the same order. */
 export async function loadHeadlines(reader: Reader, trackers: readonly Calculated[]): Promise<Headline[]> {
   const { catalog, clock } = reader;
-  const inputs = trackers.flatMap((tracker) => inputCalculations(catalog, tracker));
+  const terms = trackers.flatMap((tracker) => termsOf(catalog, tracker));
   const sightings = await loadSightings(
     reader,
-    inputs.flatMap(([, { sources }]) => sources),
+    terms.flatMap(({ own }) => own.sources),
   );
   const lastOf = (source: Source): Sighting | null => sightings.get(sourceKey(source)) ?? null;
   return trackers.map((tracker) => headlineOf(catalog, tracker, lastOf, clock.now()));

@@ -8,7 +8,16 @@ import { drawCalendar, type Cell } from './calendar-plot';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
 import { hasPicks, pickColor, topPick } from './picks';
 import { shadesOf, solidPaint } from './shades';
-import { bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+import {
+  blankOf,
+  bucketName,
+  bucketValue,
+  entriesOf,
+  extremesOf,
+  leftOutNotes,
+  measureNote,
+  partialRemark,
+} from './words';
 
 export interface HeatmapData {
   days: Bucket[];
@@ -69,7 +78,7 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
     : extremesOf(context, tracker, days);
 
   return {
-    gist: `${t('charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,
+    gist: `${t(tracker.kind === 'calculated' ? 'formulas.chart.days' : 'charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,
     notes: [
       hasPicks(tracker)
         ? t('charts.heatmap.mostLogged')
@@ -80,7 +89,7 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
       ...leftOutNotes(context, days),
     ],
     legend: [
-      { label: t('charts.noEntry'), paint: blank },
+      { label: blankOf(context, tracker), paint: blank },
       ...legend,
       ...(todayCell ? [{ label: t('common.today'), paint: todayRing }] : []),
     ],

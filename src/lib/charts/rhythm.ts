@@ -13,7 +13,7 @@ import { drawColumns } from './column-plot';
 import type { Tick } from './labels';
 import type { ChartContext, ChartModel, Reading } from './model';
 import type { Series } from './series-marks';
-import { axisNotes, bucketValue, leftOutNotes, percentOf, withUnit } from './words';
+import { axisNotes, blankOf, bucketValue, leftOutNotes, percentOf, withUnit } from './words';
 
 interface Slot extends Reading {
   value: number | null;
@@ -71,7 +71,7 @@ export function weekdayModel(context: ChartContext, { days }: { days: Bucket[] }
   const slots = weekdays.map((weekday): Slot => {
     const label = capitalised(formatWeekday(weekday, 'weekday', locale));
     const logged = days.filter(({ from, value }) => value !== null && weekdayOf(from) === weekday);
-    if (logged.length === 0) return { label, value: null, values: [t('charts.noEntry')] };
+    if (logged.length === 0) return { label, value: null, values: [blankOf(context, tracker)] };
     // Today's total is still growing, and would drag its weekday down.
     const finished = logged.filter(({ from }) => measure !== 'sum' || from !== calendar.today);
     const partial = finished.length === 0;

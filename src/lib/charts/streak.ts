@@ -118,18 +118,22 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
   });
   const goingFrom = current > 0 ? streak.runs[streak.runs.length - 1].from : null;
 
+  const byResult = basis === 'logged' && context.trackers.at(0)?.kind === 'calculated';
   return {
     gist: t('charts.streak.gist', { current: length(current), best: length(best) }),
     figures: [
       figure(t('charts.streak.current'), current),
       figure(t('charts.streak.best'), best),
       figure(
-        t(`charts.streak.kept.${basis}`),
+        t(byResult ? 'formulas.chart.kept' : `charts.streak.kept.${basis}`),
         sum(runs, spansIn),
         t('charts.streak.outOf', { length: length(spansIn(elapsed)) }),
       ),
     ],
-    notes: [t(`charts.streak.basis.${basis}`), t('charts.streak.runs', { count: runs.length })],
+    notes: [
+      t(byResult ? 'formulas.chart.streak' : `charts.streak.basis.${basis}`),
+      t('charts.streak.runs', { count: runs.length }),
+    ],
     legend: [],
     columns: [t('charts.streak.run'), t('charts.streak.runLength')],
     readingCount: runs.length,

@@ -67,9 +67,10 @@ function gapNotes(context: ChartContext, span: BucketSpan, buckets: readonly Buc
   const gaps = buckets.slice(filled.indexOf(true), filled.lastIndexOf(true)).filter(({ value }) => value === null);
   if (gaps.length === 0) return [];
   const { t } = context;
+  const words = context.trackers[0].kind === 'calculated' ? 'formulas.chart' : 'charts';
   const isOneGap = gaps.every((gap, index) => index === 0 || gaps[index - 1].to + 1 === gap.from);
-  if (!isOneGap) return [t('charts.gaps', { length: t(`charts.streak.length.${span}`, { count: gaps.length }) })];
-  return [t('charts.gap', { days: daysName(context, { from: gaps[0].from, to: gaps[gaps.length - 1].to }) })];
+  if (!isOneGap) return [t(`${words}.gaps`, { length: t(`charts.streak.length.${span}`, { count: gaps.length }) })];
+  return [t(`${words}.gap`, { days: daysName(context, { from: gaps[0].from, to: gaps[gaps.length - 1].to }) })];
 }
 
 export function trendModel(context: ChartContext, { timeline, buckets, compared }: TrendData): ChartModel | null {

@@ -34,6 +34,10 @@ export function partialRemark({ t, calendar }: ChartContext, span: BucketSpan, r
   return span === 'week' && daysIn(range) < 7 ? t('charts.partOfWeek') : undefined;
 }
 
+/** What a gap is called. */
+export const blankOf = ({ t }: ChartContext, { kind }: Tracker): string =>
+  t(kind === 'calculated' ? 'formulas.state.none' : 'charts.noEntry');
+
 /** "6 cups", "Yes", "20 yes, 3 no", "Walk, Bus × 2" or "No entry". */
 export function bucketValue(
   context: ChartContext,
@@ -41,7 +45,7 @@ export function bucketValue(
   { value, totals }: Pick<Bucket, 'value' | 'totals'>,
 ): string {
   const { t } = context;
-  if (value === null) return t(totals.entries > 0 ? 'charts.noAmount' : 'charts.noEntry');
+  if (value === null) return totals.entries > 0 ? t('charts.noAmount') : blankOf(context, tracker);
   if (tracker.kind === 'yesno') {
     if (totals.count === 1) return t(value ? 'common.yes' : 'common.no');
     return t('charts.yesAndNo', { yes: value, no: totals.count - value });
@@ -103,7 +107,7 @@ export function leftOutNotes({ t }: ChartContext, parts: readonly { totals: Tota
 /** "Minimum 72.3 kg, maximum 73.9 kg, latest 72.4 kg". */
 export function extremesOf(context: ChartContext, tracker: Tracker, buckets: readonly Bucket[]): string {
   const values = buckets.flatMap(({ value }) => value ?? []);
-  if (values.length === 0) return context.t('charts.noEntry');
+  if (values.length === 0) return blankOf(context, tracker);
   const [min, max, latest] = [Math.min(...values), Math.max(...values), values[values.length - 1]].map((value) =>
     describeAggregate(context, tracker, value),
   );

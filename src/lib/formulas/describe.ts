@@ -1,10 +1,11 @@
 import { aggregateParts, describeWhen, NO_NUMBER, numberParts, type Wording } from '@/lib/describe';
 import type { Message } from '@/lib/problem';
 import type { Calendar } from '@/lib/time/periods';
-import { amountParts, type ValueParts } from '@/lib/units/format';
+import { amountParts, unitLabel, type ValueParts } from '@/lib/units/format';
 
 import type { Headline, InputReading } from './headline';
-import { countsDays } from './tree';
+import { unitReadBy } from './references';
+import { countsDays, inputsIn, treeOf } from './tree';
 
 /** Whether logging more cannot help. */
 export const isFault = ({ key }: Message): boolean => key.startsWith('formulas.problem.');
@@ -29,17 +30,29 @@ export function describeInput(
   const name = tracker?.name ?? t(`formulas.unknownInput.${reference.connected ? 'connected' : 'other'}`);
   if (tracker?.deletedAt !== null)
     return { name, value: NO_NUMBER, when: t(tracker ? 'formulas.deletedInput' : 'formulas.notHere') };
-  if (!moment)
-    return {
-      name,
-      value: NO_NUMBER,
-      when: t(tracker.kind === 'calculated' ? 'formulas.state.none' : 'trackers.noEntries'),
-    };
 
-  const logged = describeWhen(wording, moment, calendar);
-  const when = countsDays(use) ? t(`formulas.since.${use}`, { when: logged }) : logged;
+  const logged = moment && describeWhen(wording, moment, calendar);
+  const never = t(
+    tracker.kind === 'calculated'
+      ? 'formulas.state.none'
+      : use === 'daysSinceYes'
+        ? 'formulas.noYes'
+        : 'trackers.noEntries',
+  );
+  const when = logged && countsDays(use) ? t(`formulas.since.${use}`, { when: logged }) : (logged ?? never);
   if (value === null) return { name, value: NO_NUMBER, when };
   if (countsDays(use)) return { name, value: amountParts(value, catalog.units.get(unitId), locale), when };
   const parts = tracker.kind === 'number' ? numberParts : aggregateParts;
   return { name, value: parts(wording, { ...tracker, unitId }, value), when };
+}
+
+/** A sentence for each input that has been converted to another unit since the formula was written. */
+export function rememberedUnitNotes({ t, catalog, locale }: Wording, formula: string | null): string[] {
+  const notes = inputsIn(treeOf(formula)).flatMap(({ reference, use }) => {
+    const tracker = catalog.trackerById.get(reference.trackerId);
+    const unit = tracker && catalog.units.get(unitReadBy(catalog, reference, tracker));
+    if (!unit || unit.id === tracker.unitId || countsDays(use)) return [];
+    return t('formulas.remembered', { name: tracker.name, unit: unitLabel(unit, locale) });
+  });
+  return [...new Set(notes)];
 }

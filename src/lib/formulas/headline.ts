@@ -38,10 +38,20 @@ const formulaOf = ({ reference, use }: Input): string => {
   return use === 'value' ? named : `${use} ( ${named} )`;
 };
 
-/** Each input as a formula of its own, which has a value even where another input spoils the whole. */
-export function inputCalculations(catalog: Catalog, { formula }: Calculated): [Input, Calculation][] {
-  const distinct = new Map(inputsIn(treeOf(formula)).map((input) => [formulaOf(input), input]));
-  return [...distinct].map(([own, input]) => [input, calculationOf(catalog, { id: '', name: '', formula: own })]);
+/** One input as a formula of its own, which has a value even where another input spoils the whole. */
+interface Term {
+  input: Omit<InputReading, 'value' | 'moment'>;
+  formula: string;
+  own: Calculation;
+}
+
+export function termsOf(catalog: Catalog, tracker: Calculated): Term[] {
+  const distinct = new Map(inputsIn(treeOf(tracker.formula)).map((input) => [formulaOf(input), input]));
+  return [...distinct].map(([formula, { reference, use }]) => {
+    const named = catalog.trackerById.get(reference.trackerId);
+    const unitId = countsDays(use) ? 'day' : named ? unitReadBy(catalog, reference, named) : null;
+    return { input: { reference, use, unitId }, formula, own: calculationOf(catalog, { id: '', name: '', formula }) };
+  });
 }
 
 export function headlineOf(
@@ -61,11 +71,11 @@ export function headlineOf(
   return {
     result: whole.run(valueOf),
     moment: newest(whole),
-    inputs: inputCalculations(catalog, tracker).map(([{ reference, use }, own]) => {
-      const input = catalog.trackerById.get(reference.trackerId);
-      const unitId = countsDays(use) ? 'day' : input ? unitReadBy(catalog, reference, input) : null;
-      return { reference, use, value: numberIn(own.run(valueOf)), unitId, moment: newest(own) };
-    }),
+    inputs: termsOf(catalog, tracker).map(({ input, own }) => ({
+      ...input,
+      value: numberIn(own.run(valueOf)),
+      moment: newest(own),
+    })),
     expiresAt: Math.min(...ticks),
   };
 }

@@ -1,4 +1,4 @@
-import type { Catalog, Tracker } from '@/lib/catalog';
+import type { Catalog } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { readNumber } from '@/lib/numbers/read';
 import type { Message } from '@/lib/problem';
@@ -48,12 +48,14 @@ export function buildFormula(template: string, referenceFor: (name: string) => R
 }
 
 /** A tracker that the formula already named keeps its reference, and with it its unit. */
-function referenceFinder(catalog: Catalog, earlier: string | null): Lexicon['reference'] {
-  const kept = referencesOf(earlier);
+function referenceFinder(catalog: Catalog, owner: Calculated): Lexicon['reference'] {
+  const kept = referencesOf(owner.formula);
   const used = new Set<Reference>();
-  return (name) => {
-    const isNamed = (tracker: Tracker): boolean => nameKey(tracker.name) === nameKey(name);
+  return (name): Reference | Message => {
+    const isNamed = (tracker: Calculated): boolean => nameKey(tracker.name) === nameKey(name);
     const tracker = catalog.trackers.find(isNamed) ?? catalog.deletedTrackers.find(isNamed);
+    if (!tracker && owner.name && isNamed(owner))
+      return { key: 'formulas.problem.cycle', params: { path: `${owner.name} → ${owner.name}` } };
     if (!tracker) {
       const slip = name.includes('[') ? 'unclosedName' : name.trim() ? 'unknown' : 'emptyName';
       return { key: `formulas.problem.${slip}`, params: { name: quoted(name) } };
@@ -78,7 +80,7 @@ export function readFormula(typed: string, { catalog, locale }: FormulaContext, 
 
   const lexicon: Lexicon = {
     number: (text) => readNumber(text, locale)?.value,
-    reference: referenceFinder(catalog, owner.formula),
+    reference: referenceFinder(catalog, owner),
   };
   const tokens: Token[] = [];
   for (const piece of pieces) {

@@ -1,27 +1,36 @@
 import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
 import { changedFields } from '@/lib/changed-fields';
 import { cleanName } from '@/lib/names';
 import type { LineContext } from '@/lib/phrases/tracker-line';
 import type { FieldMessages } from '@/lib/problem';
 import type { Amount } from '@/lib/records/fields';
-import { AMOUNT_FIELDS, type AmountField } from '@/lib/records/trackers';
+import { AMOUNT_FIELDS, type AmountField, type TrackerKind } from '@/lib/records/trackers';
 import { styleFor, trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/tracker-rules';
 import { amountsAfter, type UnitChange } from '@/lib/units/change';
 import { unitsWith } from '@/lib/units/custom';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';
 
+import { readFormulaField } from './formula';
 import { savedValues, type FormValues } from './values';
 
-/** How the form's number fields are read. Only a number tracker has a unit. */
+/** The kinds that have a unit and decimals. */
+export const isMeasured = (kind: TrackerKind): boolean => kind === 'number' || !isLoggable({ kind });
+
+/** How the form's number fields are read. */
 export function fieldContextOf(
   { kind, unit }: Pick<FormValues, 'kind' | 'unit'>,
   { catalog, locale }: LineContext,
 ): AmountContext {
   const units = unitsWith(catalog, unit.newUnit);
-  return { units, locale, unit: kind === 'number' ? units.get(unit.unitId) : null };
+  return { units, locale, unit: isMeasured(kind) ? units.get(unit.unitId) : null };
 }
 
-function readValues(values: FormValues, context: LineContext): { draft: TrackerDraft; unread: FieldMessages } {
+function readValues(
+  values: FormValues,
+  context: LineContext,
+  ownId?: string,
+): { draft: TrackerDraft; unread: FieldMessages } {
   const { name, kind, icon, color, group, hidden } = values;
   const isNumber = kind === 'number';
   const amounts = fieldContextOf(values, context);
@@ -33,12 +42,19 @@ function readValues(values: FormValues, context: LineContext): { draft: TrackerD
   };
   const goal = read('goal');
   const meter = isNumber && values.meter;
+  const reading = kind === 'calculated' ? readFormulaField(values, context, ownId) : null;
+  if (reading?.problem) unread.formula = reading.problem;
+  const captures = isLoggable(values);
   const draft: TrackerDraft = {
     ...{ name, kind, icon, color, group, hidden, meter },
-    ...(isNumber ? values.unit : { unitId: null }),
+    ...(isMeasured(kind) ? values.unit : { unitId: null }),
+    formula: reading?.formula ?? null,
+    captureLocation: captures && values.captureLocation,
+    captureWeather: captures && values.captureWeather,
+    captureCalendar: captures && values.captureCalendar,
     captureStyle: styleFor(values),
     aggregation: isNumber && !meter ? values.aggregation : kind === 'rating' ? 'avg' : 'sum',
-    decimals: isNumber ? values.decimals : null,
+    decimals: isMeasured(kind) ? values.decimals : null,
     min: read('min'),
     max: kind === 'rating' ? { value: values.stars, unitId: null } : read('max'),
     step: read('step'),
@@ -57,7 +73,7 @@ export interface CheckedForm {
 
 /** What the form would save, and what stands in the way. Fields that its kind doesn't have are left out. */
 export function checkForm(values: FormValues, context: LineContext, ownId?: string): CheckedForm {
-  const { draft, unread } = readValues(values, context);
+  const { draft, unread } = readValues(values, context, ownId);
   const all = Object.entries({ ...trackerProblems(context.catalog, draft, ownId), ...unread });
   return { draft, problems: Object.fromEntries(all.filter(([, problem]) => problem)) };
 }
@@ -70,8 +86,13 @@ export function editOf(
   change: UnitChange = 'convert',
 ): Partial<TrackerDraft> {
   const untouched = savedValues(tracker, values.unit, context);
-  const before = { ...readValues(untouched, context).draft, unitId: tracker.unitId, newUnit: undefined };
-  const edit = changedFields<TrackerDraft>(before, readValues(values, context).draft);
+  const before = {
+    ...readValues(untouched, context).draft,
+    unitId: tracker.unitId,
+    newUnit: undefined,
+    formula: tracker.formula,
+  };
+  const edit = changedFields<TrackerDraft>(before, readValues(values, context, tracker.id).draft);
   if (!edit.goal || values.goal !== untouched.goal) return edit;
   // Only its direction or period changed, and the amount on show may be a rounded conversion.
   const { units, unit } = fieldContextOf(values, context);

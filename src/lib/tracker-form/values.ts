@@ -1,5 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
+import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
+import { formulaText } from '@/lib/formulas/text';
 import { editableNumber } from '@/lib/numbers/format';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
 import { subjectOf } from '@/lib/phrases/tracker/subjects';
@@ -9,6 +11,7 @@ import type { OptionDraft } from '@/lib/tracker-rules';
 import { settingIn } from '@/lib/units/change';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
+import { readFormulaField, type FormulaValues } from './formula';
 import { suggestAggregation, suggestLook, suggestStep, suggestStyle } from './suggest';
 
 export interface OptionRow extends OptionDraft {
@@ -16,10 +19,11 @@ export interface OptionRow extends OptionDraft {
   key: string;
 }
 
+type Captured = 'captureLocation' | 'captureWeather' | 'captureCalendar';
 type AsSaved = 'name' | 'kind' | 'captureStyle' | 'aggregation' | 'icon' | 'color' | 'decimals' | 'meter' | 'hidden';
 
 /** What the Tracker Editor's fields hold. Numbers stay text until they are saved. */
-export interface FormValues extends Pick<Tracker, AsSaved>, Record<AmountField, string> {
+export interface FormValues extends Pick<Tracker, AsSaved | Captured>, FormulaValues, Record<AmountField, string> {
   unit: UnitChoice;
   stars: number;
   options: OptionRow[];
@@ -59,12 +63,14 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
   const text = (value: number | undefined): string => (value === undefined ? '' : editableNumber(value, locale));
   const subject = subjectOf(name);
   const kind = byHand.kind ?? understood.kind?.kind ?? 'number';
-  const choice = byHand.unit ?? understood.unit ?? { unitId: null };
+  const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
+  const stored = kind === 'calculated' ? readFormulaField(formula, context).formula : null;
+  const choice = byHand.unit ?? understood.unit ?? (stored ? suggestFormulaUnit(context, stored) : { unitId: null });
   const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
   const meter = byHand.meter ?? understood.meter ?? false;
   const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(subject, unit, understood);
   return {
-    name,
+    ...formula,
     kind,
     unit: choice,
     meter,
@@ -83,6 +89,9 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
     decimals: null,
     group: '',
     hidden: false,
+    captureLocation: false,
+    captureWeather: false,
+    captureCalendar: false,
     ...byHand,
   };
 }
@@ -99,6 +108,11 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, { catalog, local
   const { name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, goal } = tracker;
   return {
     ...{ name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, unit },
+    formula: formulaText({ catalog, locale }, tracker.formula),
+    earlierFormula: tracker.formula,
+    captureLocation: tracker.captureLocation,
+    captureWeather: tracker.captureWeather,
+    captureCalendar: tracker.captureCalendar,
     min: text('min'),
     max: kind === 'rating' ? '' : text('max'),
     step: text('step'),

@@ -42,6 +42,7 @@ export default {
     atMost: { day: 'Today’s limit', week: 'This week’s limit', month: 'This month’s limit' },
   },
   figures: {
+    result: 'Result',
     total: 'Total',
     average: 'Average',
     perEntry: 'Average entry',

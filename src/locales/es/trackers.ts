@@ -44,6 +44,7 @@ export default {
     atMost: { day: 'Límite de hoy', week: 'Límite de esta semana', month: 'Límite de este mes' },
   },
   figures: {
+    result: 'Resultado',
     total: 'Total',
     average: 'Promedio',
     perEntry: 'Media por entrada',

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { Text, type TextProps } from '@/components/ui/text';
+import { themedStyles } from '@/hooks/use-theme';
 
 import type { HighlightedFieldProps } from './types';
 
@@ -10,12 +11,13 @@ type HighlightedTextProps = Pick<HighlightedFieldProps, 'value' | 'highlights'> 
   };
 
 export function HighlightedText({ value, highlights, style, emphasis }: HighlightedTextProps): ReactNode {
+  const styles = useStyles();
   return (
     <Text style={style}>
-      {highlights.map(({ start, end }, index) => (
+      {highlights.map(({ start, end, faulty }, index) => (
         <Fragment key={index}>
           {value.slice(highlights[index - 1]?.end ?? 0, start)}
-          <Text tone="tint" style={emphasis}>
+          <Text tone={faulty ? 'danger' : 'tint'} style={[emphasis, faulty && styles.faulty]}>
             {value.slice(start, end)}
           </Text>
         </Fragment>
@@ -24,3 +26,7 @@ export function HighlightedText({ value, highlights, style, emphasis }: Highligh
     </Text>
   );
 }
+
+const useStyles = themedStyles((theme) => ({
+  faulty: { backgroundColor: theme.danger.wash, textDecorationLine: 'underline' },
+}));

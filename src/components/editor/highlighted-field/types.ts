@@ -4,5 +4,5 @@ import type { Span } from '@/lib/phrases/tracker-line';
 export interface HighlightedFieldProps extends TextFieldProps {
   value: string;
   /** In order, and never overlapping. */
-  highlights: Span[];
+  highlights: (Span & { faulty?: boolean })[];
 }

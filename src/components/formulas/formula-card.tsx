@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { runCommand } from '@/commands/run';
+import { Banner } from '@/components/ui/banner';
+import { Card, Divider } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/context/app';
+import { openTracker } from '@/context/open-tracker';
+import { perform } from '@/context/perform';
+import { restoring } from '@/context/tracker-deeds';
+import { useLayout } from '@/hooks/use-layout';
+import { useOverview } from '@/hooks/use-overview';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import { aggregateParts } from '@/lib/describe';
+import { numberIn } from '@/lib/formulas/calculation';
+import { isFault } from '@/lib/formulas/describe';
+import { inputsOf } from '@/lib/formulas/references';
+import { formulaText } from '@/lib/formulas/text';
+import type { Message } from '@/lib/problem';
+
+import { InputRow } from './input-row';
+
+function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): ReactNode {
+  const app = useApp();
+  const { t, catalog } = useWording();
+  const text = t(reason.key, reason.params);
+  if (!isFault(reason) || reason.key === 'formulas.problem.elsewhere') return <Banner text={text} />;
+  const deleted = inputsOf(catalog, tracker.formula).find(({ deletedAt }) => deletedAt !== null);
+  const action = deleted
+    ? { label: t('formulas.restore', { name: deleted.name }), onPress: () => void perform(app, restoring(deleted)) }
+    : { label: t('formulas.edit'), onPress: () => runCommand('tracker.edit', { trackerId: tracker.id }) };
+  return <Banner tone="warning" text={text} action={action} />;
+}
+
+/** The result from each input's latest value, beside those values and their dates. */
+export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
+  const wording = useWording();
+  const { wide } = useLayout();
+  const headline = useOverview(tracker.id)?.headline;
+  if (!headline) return null;
+  const { t } = wording;
+  const { result, inputs } = headline;
+  const Halves = wide ? Row : Column;
+  return (
+    <Card>
+      <Halves gap={wide ? 'xxl' : 'md'} style={wide && styles.halves}>
+        <Column gap="xs" fill={wide}>
+          <Column role="group" aria-label={t('formulas.latestResult')}>
+            <Text variant="fine">{t('formulas.latestResult')}</Text>
+            <Figure parts={aggregateParts(wording, tracker, numberIn(result))} variant="figure" numberOfLines={2} />
+          </Column>
+          <Text variant="small" tone="supporting" selectable>
+            {formulaText(wording, tracker.formula)}
+          </Text>
+        </Column>
+        {!wide && <Divider />}
+        <Column role="group" aria-label={t('formulas.inputs')} fill={wide} style={styles.inputs}>
+          {inputs.map((input, index) => (
+            <InputRow key={index} input={input} onOpen={openTracker} style={styles.input} />
+          ))}
+        </Column>
+      </Halves>
+      {typeof result !== 'number' && <Reason tracker={tracker} reason={result} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  halves: { alignItems: 'flex-start' },
+  inputs: { marginVertical: -6 },
+  input: { paddingVertical: 6 },
+});

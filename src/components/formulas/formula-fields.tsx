@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { DecimalsField } from '@/components/editor/decimals-field';
+import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
+import type { TrackerForm } from '@/components/editor/use-tracker-form';
+import { Banner } from '@/components/ui/banner';
+import { UnitField } from '@/components/units/unit-field';
+import { useLayout } from '@/hooks/use-layout';
+import { useWording } from '@/hooks/use-wording';
+import { rememberedUnitNotes } from '@/lib/formulas/describe';
+import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
+import { accessTo } from '@/lib/purchases';
+
+import { FormulaField } from './formula-field';
+import { FormulaPreview } from './formula-preview';
+
+/** The Tracker Editor's fields for a calculated tracker. */
+export function FormulaFields({ form: { saved, checked }, ...fields }: FieldsProps & { form: TrackerForm }): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const { wide } = useLayout();
+  const unitInput = useFieldRef('unit');
+  const { values, errors, set, onSubmit } = fields;
+  const formula = checked.draft.formula ?? null;
+  const suggested = suggestFormulaUnit(wording, formula);
+  const remembered = rememberedUnitNotes(wording, formula);
+  return (
+    <>
+      <FormulaField {...fields} ownId={saved?.id} />
+      {remembered.length > 0 && (
+        <Banner
+          text={remembered.join(' ')}
+          action={{ label: t('formulas.usePresentUnits'), onPress: () => set({ earlierFormula: null }) }}
+        />
+      )}
+      {!wide && <FormulaPreview checked={checked} compact />}
+      <UnitField
+        ref={unitInput}
+        value={values.unit}
+        suggestions={suggested.unitId ? [suggested] : []}
+        error={errors.unit}
+        onChange={(unit) => set({ unit })}
+        onSubmit={onSubmit}
+      />
+      <DecimalsField {...fields} />
+      {saved?.kind !== 'calculated' && accessTo(catalog, 'calculated') === 'freeTry' && (
+        <Banner icon="gift" text={t('formulas.freeTry')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+
+import { Divider } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { loadHeadlines } from '@/db/repos/formulas';
+import { useLive } from '@/hooks/use-live';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { aggregateParts } from '@/lib/describe';
+import { numberIn, type Result } from '@/lib/formulas/calculation';
+import { previewWording } from '@/lib/tracker-form/describe';
+import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+
+import { InputRow } from './input-row';
+
+/** What the formula being typed gives now. `compact` is one line, without the inputs. */
+export function FormulaPreview({ checked, compact }: { checked: CheckedForm; compact?: boolean }): ReactNode {
+  const wording = useWording();
+  const styles = useStyles();
+  const { t } = wording;
+  const tracker = previewOf(checked);
+  const formulas = checked.problems.formula ? [] : [{ id: tracker.id, name: '', formula: tracker.formula }];
+  const headline = useLive(loadHeadlines, [formulas], { trackers: 'all' }).last?.data.at(0);
+  const result: Result = headline?.result ?? { key: 'formulas.previewHint' };
+  const parts = aggregateParts(previewWording(wording, checked), tracker, numberIn(result));
+  const caption = typeof result === 'number' ? t('formulas.latestResult') : t(result.key, result.params);
+
+  if (compact) {
+    return (
+      <Row gap="md" role="status" aria-label={t('formulas.result')} style={styles.line}>
+        <Text variant="fine" tone="supporting" fill>
+          {caption}
+        </Text>
+        <Figure parts={parts} variant="subheading" />
+      </Row>
+    );
+  }
+  return (
+    <Column>
+      <Column gap="xs" role="status" aria-label={t('formulas.result')} style={styles.result}>
+        <Figure parts={parts} variant="figure" numberOfLines={2} center />
+        <Text variant="fine" center>
+          {caption}
+        </Text>
+      </Column>
+      {headline && <Divider />}
+      {headline?.inputs.map((input, index) => (
+        <InputRow key={index} input={input} style={styles.input} />
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  line: {
+    minHeight: 48,
+    padding: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: theme.inset,
+  },
+  result: { paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
+  input: { paddingBottom: 0 },
+}));

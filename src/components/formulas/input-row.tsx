@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Figure } from '@/components/ui/figure';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { describeInput } from '@/lib/formulas/describe';
+import type { InputReading } from '@/lib/formulas/headline';
+
+interface InputRowProps extends Pick<ListRowProps, 'detail' | 'style'> {
+  input: InputReading;
+  onOpen?(trackerId: string): void;
+}
+
+/** One of a formula's inputs, with the number that was taken from it. */
+export function InputRow({ input, detail, style, onOpen }: InputRowProps): ReactNode {
+  const wording = useWording();
+  const theme = useTheme();
+  const { name, value, when } = describeInput(wording, input, useCalendar());
+  const tracker = wording.catalog.trackerById.get(input.reference.trackerId);
+  const opens = onOpen && tracker?.deletedAt === null;
+  return (
+    <ListRow
+      icon={tracker?.icon ?? 'help-circle'}
+      color={tracker?.color ?? theme.faint}
+      title={name}
+      detail={detail ?? when}
+      trailing={<Figure parts={value} numberOfLines={2} style={styles.value} />}
+      onPress={opens ? () => onOpen(tracker.id) : undefined}
+      style={style}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '45%', textAlign: 'right' } });

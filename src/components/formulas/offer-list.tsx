@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import { knownIcon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { LISTBOX } from '@/components/units/listbox';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import type { Offer } from '@/lib/formulas/editing';
+
+interface OfferListProps {
+  id: string;
+  offers: Offer[];
+  /** The one that Enter takes. */
+  active: Offer | undefined;
+  onTake(offer: Offer): void;
+}
+
+/** Trackers and functions as chips, which wrap under a mouse and scroll under a thumb. */
+export function OfferList({ id, offers, active, onTake }: OfferListProps): ReactNode {
+  const t = useT();
+  const theme = useTheme();
+  const { dense } = useLayout();
+  const list = offers.length > 0 && { ...LISTBOX, id, 'aria-label': t('formulas.offers') };
+  const chips = (
+    <Row {...list} gap="sm" wrap={dense} top style={dense ? styles.denseRoom : styles.room}>
+      {offers.map((offer, index) => (
+        <Chip
+          key={offer.tracker?.id ?? offer.name}
+          id={`${id}-${index}`}
+          role="option"
+          aria-selected={offer === active}
+          tabIndex={dense ? -1 : 0}
+          text={offer.tracker ? offer.name : `${offer.name}( )`}
+          icon={offer.tracker && knownIcon(offer.tracker.icon)}
+          accent={offer === active ? theme.tint : undefined}
+          onPress={() => onTake(offer)}
+        />
+      ))}
+    </Row>
+  );
+  if (dense) return chips;
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+      {chips}
+    </ScrollView>
+  );
+}
+
+// The form stays still as typing narrows the chips down.
+const styles = StyleSheet.create({ room: { minHeight: 36 }, denseRoom: { minHeight: 64, alignContent: 'flex-start' } });

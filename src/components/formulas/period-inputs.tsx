@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { openTracker } from '@/context/open-tracker';
+import { loadPeriodInputs } from '@/db/repos/period-inputs';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import type { InputReading } from '@/lib/formulas/headline';
+import { measureOf } from '@/lib/stats/totals';
+import type { DayRange } from '@/lib/time/days';
+
+import { InputRow } from './input-row';
+
+interface PeriodInputsProps {
+  tracker: Tracker;
+  range: DayRange;
+  /** The days that a press on the chart narrowed the period to. */
+  days: DayRange | undefined;
+  /** Of the period, or of those days. */
+  name: string;
+}
+
+/** Stands where other trackers list their entries, and leads to those of each input. */
+export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps): ReactNode {
+  const { t, catalog } = useWording();
+  const inputs = useLive(loadPeriodInputs, [tracker, days ?? range], { trackers: [tracker] }).last?.data ?? [];
+  if (inputs.length === 0) return null;
+  const takenAs = ({ reference, use }: InputReading): string => {
+    const input = catalog.trackerById.get(reference.trackerId);
+    if (use !== 'value') return t(`formulas.takenAs.${use}`);
+    return t(!input || input.kind === 'calculated' ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
+  };
+  return (
+    <Section title={`${t('formulas.inputs')} · ${name}`} note={t('formulas.periodNote')}>
+      <ListCard inset={52}>
+        {inputs.map((input, index) => (
+          <InputRow key={index} input={input} detail={takenAs(input)} onOpen={(id) => openTracker(id, days)} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

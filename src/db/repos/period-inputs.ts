@@ -1,0 +1,19 @@
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { calculationOf } from '@/lib/formulas/calculation';
+import { termsOf, type InputReading } from '@/lib/formulas/headline';
+import type { DayRange } from '@/lib/time/days';
+
+import { loadManySeries } from './series';
+
+/** What each of a formula's inputs comes to over a range. A broken formula has none. */
+export async function loadPeriodInputs(reader: Reader, tracker: Tracker, range: DayRange): Promise<InputReading[]> {
+  if (calculationOf(reader.catalog, tracker).fault) return [];
+  const terms = termsOf(reader.catalog, tracker);
+  const series = await loadManySeries(
+    reader,
+    terms.map(({ formula }) => ({ ...tracker, formula })),
+    [range],
+  );
+  return terms.map(({ input }, index) => ({ ...input, value: series[index][0].value, moment: null }));
+}
