@@ -1,10 +1,11 @@
 import type { Transaction } from '@/db/transaction';
-import { chartCard, HERO_CARD, streakCard, summaryCard } from '@/lib/dashboard/offers';
+import { checkinsOf } from '@/lib/checkins/checkins';
+import { chartCard, checkinCard, HERO_CARD, streakCard, summaryCard } from '@/lib/dashboard/offers';
 
 import type { Sample } from './trackers';
 
 export async function addSampleCards(tx: Transaction, { trackers }: Sample): Promise<void> {
-  const { water, weight, sleep, running, vitamins, mood, knitting, coffee } = trackers;
+  const { water, weight, sleep, running, vitamins, mood, knitting } = trackers;
   await tx.createMany('card', [
     HERO_CARD,
     summaryCard(water),
@@ -13,7 +14,7 @@ export async function addSampleCards(tx: Transaction, { trackers }: Sample): Pro
     chartCard('trend', weight),
     { ...chartCard('heatmap', running), period: 'all' },
     streakCard(vitamins),
-    summaryCard(coffee),
+    ...checkinsOf(tx.catalog).map(checkinCard),
     chartCard('comparison', sleep, mood),
     { ...chartCard('map', running), period: 'all' },
   ]);

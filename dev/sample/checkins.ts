@@ -1,5 +1,40 @@
+import { createCheckin } from '@/actions/checkins';
 import type { Transaction } from '@/db/transaction';
+import { groupBy } from '@/lib/collections';
+import { idsOf } from '@/lib/records/version';
+import { dayOf, momentNow } from '@/lib/time/days';
 
 import type { Sample } from './trackers';
 
-export async function addSampleCheckins(_tx: Transaction, _sample: Sample): Promise<void> {}
+const EVENINGS = 45;
+const NOTES = [
+  'Quiet evening, finished the heel of the second sock.',
+  null,
+  null,
+  'Friends over for soup. Late but worth it.',
+  null,
+];
+
+/** Gathers the last weeks' evening entries into check-ins, so that no total changes. */
+export async function addSampleCheckins(tx: Transaction, { trackers, entries }: Sample): Promise<void> {
+  const steps = idsOf([trackers.mood, trackers.knitting, trackers.vitamins]);
+  const checkin = await createCheckin(tx, { name: 'Evening review', icon: 'moon', steps });
+
+  const today = dayOf(momentNow(tx.clock), 0);
+  const byDay = groupBy(
+    entries.filter(({ trackerId }) => steps.includes(trackerId)),
+    (entry) => dayOf(entry, 0),
+  );
+  const evenings = [...byDay].filter(([day]) => day < today && day >= today - EVENINGS).reverse();
+  const sessions = await tx.createMany(
+    'session',
+    evenings.map(([, logged], index) => {
+      const { at, utcOffset } = logged[logged.length - 1];
+      return { checkinId: checkin.id, at, utcOffset, note: NOTES[index % NOTES.length] };
+    }),
+  );
+  await tx.updateMany('entry', idsOf(evenings.flatMap(([, logged]) => logged)), (entry) => {
+    const { id, at, utcOffset } = sessions.find((session) => dayOf(session, 0) === dayOf(entry, 0))!;
+    return { sessionId: id, at, utcOffset };
+  });
+}

@@ -11,9 +11,9 @@ import { addSampleTrackers } from './trackers';
 export async function loadSampleData({ store }: App): Promise<void> {
   await store.write(async (tx) => {
     const sample = await addSampleTrackers(tx);
+    await addSampleCheckins(tx, sample);
     await addSamplePlaces(tx, sample);
     await addSampleCards(tx, sample);
-    await addSampleCheckins(tx, sample);
     await addSampleAttachments(tx, sample);
     await addSampleAutomations(tx, sample);
   });

@@ -5,6 +5,7 @@ import type { Tracker } from '@/lib/catalog';
 import { Problem } from '@/lib/problem';
 import { trackerTypeOf } from '@/lib/sources/connected';
 
+import { eraseDeletedCheckins } from './checkins';
 import { freeTrackerName } from './combine-trackers';
 import { livingTracker } from './entries';
 import { eraseConnected } from './erase-connected';
@@ -49,6 +50,7 @@ export async function eraseEntry(tx: Transaction, id: string): Promise<void> {
 export async function eraseAllDeleted(tx: Transaction): Promise<void> {
   const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
   await eraseTrackers(tx, idsOf(tx.catalog.deletedTrackers));
+  await eraseDeletedCheckins(tx);
   for (let more = true; more;) {
     const { entries, next } = await loadDeletedPage(tx, ERASED_AT_ONCE);
     await tx.erase('entry', idsOf(entries));

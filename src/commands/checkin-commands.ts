@@ -1,3 +1,153 @@
-import type { Command } from './types';
+import { router } from 'expo-router';
 
-export const CHECKIN_COMMANDS: Command[] = [];
+import { addCardsDeed } from '@/context/card-deeds';
+import { deleteCheckinDeed, duplicateCheckinDeed, moveCheckinDeed } from '@/context/checkin-deeds';
+import { pickCheckinFile, shareCheckin } from '@/context/checkin-files';
+import { openCheckin, openCheckinEditor, startCheckin } from '@/context/open-checkin';
+import { perform } from '@/context/perform';
+import { living } from '@/lib/catalog';
+import { checkinsOf, findCheckin, type Checkin } from '@/lib/checkins/checkins';
+import { checkinCard } from '@/lib/dashboard/offers';
+import { movedTo } from '@/lib/ordering';
+import { idsOf } from '@/lib/records/version';
+
+import type { Command, CommandContext } from './types';
+
+type Behaviour = Pick<Command, 'when' | 'run'>;
+
+/** Applies only where the subject is a check-in. */
+function withCheckin(
+  run: (checkin: Checkin, context: CommandContext) => unknown,
+  when: (context: CommandContext) => boolean = () => true,
+): Behaviour {
+  return {
+    when: (context) => findCheckin(context.catalog, context.checkinId) !== undefined && when(context),
+    run: (context) => run(findCheckin(context.catalog, context.checkinId)!, context),
+  };
+}
+
+function moving(step: -1 | 1): Behaviour {
+  const placeOf = ({ catalog, checkinId }: CommandContext): number =>
+    checkinsOf(catalog).findIndex(({ id }) => id === checkinId) + step;
+  return withCheckin(
+    ({ id }, context) =>
+      perform(context.app, moveCheckinDeed(movedTo(idsOf(checkinsOf(context.catalog)), id, placeOf(context)), id)),
+    (context) => placeOf(context) in checkinsOf(context.catalog),
+  );
+}
+
+/** A past check-in's row answers these itself. */
+const onPast = (id: string): Behaviour & Pick<Command, 'id'> => ({
+  id,
+  when: ({ handlers }) => handlers?.[id] !== undefined,
+  run: ({ handlers }) => handlers?.[id]?.(),
+});
+
+export const CHECKIN_COMMANDS: Command[] = [
+  {
+    id: 'checkin.new',
+    title: 'checkins.commands.new',
+    icon: 'checkbox-outline',
+    keys: ['c'],
+    menus: { file: 110 },
+    run: () => router.push('/new-checkin'),
+  },
+  {
+    id: 'checkin.startAny',
+    title: 'checkins.commands.startAny',
+    icon: 'play-outline',
+    menus: { file: 160 },
+    inPalette: false,
+    choices: ({ catalog }) => checkinsOf(catalog).map(({ id, name }) => ({ label: name, run: () => startCheckin(id) })),
+  },
+  {
+    id: 'checkin.openFile',
+    title: 'checkins.commands.openFile',
+    icon: 'folder-open-outline',
+    menus: { file: 200 },
+    run: ({ app }) => pickCheckinFile(app),
+  },
+  {
+    id: 'checkin.start',
+    title: 'checkins.commands.start',
+    icon: 'play-outline',
+    keys: ['s'],
+    menus: { onCheckin: 100, onCard: 101 },
+    ...withCheckin(({ id }) => startCheckin(id)),
+  },
+  {
+    id: 'checkin.open',
+    title: 'checkins.commands.open',
+    icon: 'open-outline',
+    menus: { onCard: 111 },
+    ...withCheckin(
+      ({ id }) => openCheckin(id),
+      ({ cardId }) => cardId !== undefined,
+    ),
+  },
+  {
+    id: 'checkin.edit',
+    title: 'checkins.commands.edit',
+    icon: 'create-outline',
+    keys: ['e'],
+    menus: { onCheckin: 110 },
+    ...withCheckin(({ id }) => openCheckinEditor(id)),
+  },
+  {
+    id: 'checkin.share',
+    title: 'checkins.commands.share',
+    icon: 'share-outline',
+    menus: { onCheckin: 200, file: 201 },
+    ...withCheckin((checkin, { app }) => shareCheckin(app, checkin)),
+  },
+  {
+    id: 'checkin.addCard',
+    title: 'checkins.commands.addCard',
+    icon: 'grid-outline',
+    menus: { onCheckin: 210 },
+    ...withCheckin(
+      (checkin, { app }) => perform(app, addCardsDeed([checkinCard(checkin)])),
+      ({ catalog, checkinId }) => !living(catalog.records, 'card').some((card) => card.checkinId === checkinId),
+    ),
+  },
+  {
+    id: 'checkin.duplicate',
+    title: 'checkins.commands.duplicate',
+    icon: 'duplicate-outline',
+    menus: { onCheckin: 220 },
+    ...withCheckin((checkin, { app }) => perform(app, duplicateCheckinDeed(checkin))),
+  },
+  {
+    id: 'checkin.moveUp',
+    title: 'trackers.commands.moveUp',
+    icon: 'arrow-up',
+    keys: ['Alt+ArrowUp'],
+    menus: { onCheckin: 300 },
+    ...moving(-1),
+  },
+  {
+    id: 'checkin.moveDown',
+    title: 'trackers.commands.moveDown',
+    icon: 'arrow-down',
+    keys: ['Alt+ArrowDown'],
+    menus: { onCheckin: 310 },
+    ...moving(1),
+  },
+  {
+    id: 'checkin.delete',
+    title: 'checkins.commands.delete',
+    icon: 'trash-outline',
+    keys: ['Delete'],
+    menus: { onCheckin: 900 },
+    destructive: true,
+    ...withCheckin((checkin, { app }) => perform(app, deleteCheckinDeed(checkin))),
+  },
+  { ...onPast('session.open'), title: 'checkins.commands.openPast', icon: 'create-outline', menus: { onCheckin: 120 } },
+  {
+    ...onPast('session.delete'),
+    title: 'checkins.commands.deletePast',
+    icon: 'trash-outline',
+    menus: { onCheckin: 910 },
+    destructive: true,
+  },
+];

@@ -16,8 +16,9 @@ import { useLayout } from '@/hooks/use-layout';
 import { useSave } from '@/hooks/use-save';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
+import { checkinsOf } from '@/lib/checkins/checkins';
 import { trackersOnShow, type CardDraft } from '@/lib/dashboard/cards';
-import { cardsFor, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
+import { cardsFor, checkinCard, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
 
 import { CardOffers } from './card-offers';
 import { addedCards } from './use-scroll-to-added';
@@ -82,7 +83,11 @@ export function AddCardSheet(): ReactNode {
     >
       <CardOffers
         key={tracker?.id}
-        drafts={tracker ? cardsFor(tracker, versus) : [...suggestedCards(trackers), PLACES_CARD]}
+        drafts={
+          tracker
+            ? cardsFor(tracker, versus)
+            : [...suggestedCards(trackers), ...checkinsOf(catalog).map(checkinCard), PLACES_CARD]
+        }
         onAdd={add}
       />
       {versus && (

@@ -19,6 +19,7 @@ export function cardSubject(t: Translate, slot: Slot, period: Period): Subject {
   return {
     cardId: card.id,
     trackerId: card.trackers.at(0)?.id,
+    checkinId: card.checkin?.id,
     handlers: pictureHandlers({ title: cardTitle(t, card), selfTitled: true, onPage: true, width, content }),
   };
 }

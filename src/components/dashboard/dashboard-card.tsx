@@ -8,6 +8,7 @@ import { Moving } from '@/components/anim/moving';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { Touchable } from '@/components/ui/touchable';
 import { DURATION, RADIUS } from '@/constants/tokens';
+import { openCheckin } from '@/context/open-checkin';
 import { openTracker } from '@/context/open-tracker';
 import { useT } from '@/hooks/use-t';
 import type { ShownCard } from '@/lib/dashboard/cards';
@@ -22,7 +23,8 @@ import type { Slot } from './use-grid';
 const SHRINK = transition('transform', DURATION.press);
 
 /** A card of all trackers together has no detail to open, and leads to its chart. */
-function openCard({ trackers: [tracker], face, period }: ShownCard): void {
+function openCard({ trackers: [tracker], checkin, face, period }: ShownCard): void {
+  if (checkin) return openCheckin(checkin.id);
   if (tracker) return openTracker(tracker.id);
   const params = { type: face === 'places' ? 'map' : 'streak', tracker: 'all', ...(period && { period }) };
   router.navigate({ pathname: '/charts', params });

@@ -8,15 +8,17 @@ import { addCardsDeed } from '@/context/card-deeds';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useSave } from '@/hooks/use-save';
 import { useWording } from '@/hooks/use-wording';
+import { checkinsOf } from '@/lib/checkins/checkins';
 import { trackersOnShow, type CardDraft } from '@/lib/dashboard/cards';
-import { suggestedCards } from '@/lib/dashboard/offers';
+import { checkinCard, suggestedCards } from '@/lib/dashboard/offers';
 
 import { CardOffers } from './card-offers';
 
 export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
   const { t, catalog } = useWording();
   const { save, failure } = useSave();
-  const suggested = suggestedCards(trackersOnShow(catalog, usePreference(SHOW_HIDDEN)));
+  const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
+  const suggested = [...suggestedCards(trackers), ...checkinsOf(catalog).slice(0, 2).map(checkinCard)];
   const add = (drafts: readonly CardDraft[]): void => save(addCardsDeed(drafts), () => undefined);
   return (
     <>

@@ -1,1 +1,2 @@
-export {};
+export { LibraryScreen } from './library-screen';
+export { TemplatePreview } from './template-preview';

@@ -1,5 +1,6 @@
 import type { App } from '@/context/app';
 import type { Tracker } from '@/lib/catalog';
+import type { Session } from '@/lib/checkins/checkins';
 import type { Wording } from '@/lib/describe';
 import type { Overview } from '@/lib/overview';
 import type { LogReading } from '@/lib/phrases/log-line';
@@ -48,6 +49,7 @@ export interface Search {
   commands: readonly PaletteItem[];
   readings: readonly LogReading[];
   entries: readonly Entry[];
+  sessions: readonly Session[];
 }
 
 export type PaletteSource = (search: Search) => PaletteGroup;

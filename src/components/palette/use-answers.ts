@@ -5,6 +5,7 @@ import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { searchEntries } from '@/db/repos/search';
+import { searchSessions } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLive } from '@/hooks/use-live';
 import { useOverviews } from '@/hooks/use-overview';
@@ -13,6 +14,7 @@ import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-
 import type { Problem } from '@/lib/problem';
 
 import { answer } from './sources';
+import { MOST_NOTES } from './sources/checkins';
 import { gatherCommands } from './sources/commands';
 import { MOST_ENTRIES } from './sources/entries';
 import type { PaletteGroup } from './types';
@@ -50,11 +52,13 @@ export function useAnswers(line: string): Answers {
   const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
   const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], { trackers: 'all' });
   const entries = found.last?.data ?? [];
+  const noted = useLive(searchSessions, [query, MOST_NOTES], { types: ['session'] });
+  const sessions = noted.last?.data ?? [];
   const readings = dates ? readLogLine(query, { ...wording, clock: app.services.clock, dates }) : [];
 
   return {
-    groups: answer({ query, app, wording, calendar, trackers, overviews, commands, readings, entries }),
-    settled: (!needsDates || failure !== undefined) && (found.data ?? found.error) !== undefined,
-    failure: failure ?? found.error,
+    groups: answer({ query, app, wording, calendar, trackers, overviews, commands, readings, entries, sessions }),
+    settled: (!needsDates || failure !== undefined) && [found, noted].every(({ data, error }) => data ?? error),
+    failure: failure ?? found.error ?? noted.error,
   };
 }

@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { eraseEntry } from '@/actions/deleted';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
+import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { loadDeletedPage, type DeletedCursor } from '@/db/repos/deleted';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLive } from '@/hooks/use-live';
@@ -36,7 +34,7 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
   const when = `${formatDayNear(dayOf(entry, 0), today, 'short', locale)}, ${formatTime(entry, locale)}`;
   return (
     <DeletedRow
-      tracker={tracker}
+      look={tracker}
       title={`${tracker.name} · ${excerpt(describeEntry(wording, tracker, entry))}`}
       detail={entry.note ? `${when} · ${excerpt(entry.note)}` : when}
       restoring={{
@@ -59,8 +57,6 @@ export function DeletedEntries({ total }: { total: number }): ReactNode {
   const live = useLive(loadDeletedPage, [PAGE_SIZE, passed.at(-1)], { trackers: 'all' });
   if (live.data?.entries.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
 
-  const first = passed.length * PAGE_SIZE + 1;
-  const next = live.data?.next;
   return (
     <Section title={t('trackers.deleted.entries')}>
       <Loaded live={{ ...live, data: live.last?.data }}>
@@ -72,25 +68,7 @@ export function DeletedEntries({ total }: { total: number }): ReactNode {
           </ListCard>
         )}
       </Loaded>
-      {(total > PAGE_SIZE || passed.length > 0) && (
-        <Row gap="sm">
-          <Button
-            size="small"
-            label={t('trackers.deleted.newer')}
-            disabled={passed.length === 0}
-            onPress={() => setPassed(passed.slice(0, -1))}
-          />
-          <Text variant="fine" center fill aria-live="polite">
-            {t('trackers.deleted.page', { first, last: Math.min(total, first + PAGE_SIZE - 1), total })}
-          </Text>
-          <Button
-            size="small"
-            label={t('trackers.deleted.older')}
-            disabled={!live.last?.data.next}
-            onPress={() => next && setPassed([...passed, next])}
-          />
-        </Row>
-      )}
+      <Pager passed={passed} next={live.data?.next} size={PAGE_SIZE} total={total} onChange={setPassed} />
     </Section>
   );
 }

@@ -8,7 +8,6 @@ import { useApp } from '@/context/app';
 import { perform, type Deed } from '@/context/perform';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
-import type { Tracker } from '@/lib/catalog';
 
 import { eraseIfSure, type Erasure } from './erase';
 
@@ -16,14 +15,14 @@ import { eraseIfSure, type Erasure } from './erase';
 export const DELETED_ROW_INSET = 52;
 
 interface DeletedRowProps {
-  tracker: Tracker;
+  look: { icon: string; color?: string };
   title: string;
   detail: string;
   restoring: Deed<unknown>;
   erasure: Erasure;
 }
 
-export function DeletedRow({ tracker, title, detail, restoring, erasure }: DeletedRowProps): ReactNode {
+export function DeletedRow({ look, title, detail, restoring, erasure }: DeletedRowProps): ReactNode {
   const t = useT();
   const app = useApp();
   const { wide } = useLayout();
@@ -45,5 +44,5 @@ export function DeletedRow({ tracker, title, detail, restoring, erasure }: Delet
       />
     </Row>
   );
-  return <ListRow icon={tracker.icon} color={tracker.color} title={title} detail={detail} trailing={buttons} />;
+  return <ListRow icon={look.icon} color={look.color} title={title} detail={detail} trailing={buttons} />;
 }

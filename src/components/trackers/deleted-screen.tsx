@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { eraseAllDeleted, eraseTrackers } from '@/actions/deleted';
+import { DeletedCheckins } from '@/components/checkins/deleted-checkins';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,6 +12,7 @@ import { useApp, useServices } from '@/context/app';
 import { restoring } from '@/context/tracker-deeds';
 import { countDeletedEntries } from '@/db/repos/deleted';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { countDeletedCheckins } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
@@ -38,7 +40,7 @@ function DeletedTrackers(): ReactNode {
           return (
             <DeletedRow
               key={id}
-              tracker={tracker}
+              look={tracker}
               title={name}
               detail={count === undefined ? deleted : `${deleted} · ${t('common.entries', { count })}`}
               restoring={restoring(tracker)}
@@ -58,9 +60,10 @@ function DeletedTrackers(): ReactNode {
 export function DeletedScreen(): ReactNode {
   const app = useApp();
   const { t, catalog } = useWording();
+  const checkinCount = useLive(countDeletedCheckins, [], { types: ['checkin', 'session'] });
   const entryCount = useLive(countDeletedEntries, [], { trackers: 'all' });
   const hasTrackers = catalog.deletedTrackers.length > 0;
-  const hasAny = hasTrackers || Boolean(entryCount.data);
+  const hasAny = hasTrackers || Boolean(checkinCount.data) || Boolean(entryCount.data);
 
   const eraseAll = (): void =>
     void eraseIfSure(app, {
@@ -72,6 +75,7 @@ export function DeletedScreen(): ReactNode {
   return (
     <Screen title={t('common.places.deleted')} summary={t('trackers.deleted.summary')} back="/trackers">
       {hasTrackers && <DeletedTrackers />}
+      {Boolean(checkinCount.data) && <DeletedCheckins />}
       <Loaded live={entryCount}>
         {(total) =>
           hasAny ? (

@@ -54,6 +54,12 @@ export function Onboarding(): ReactNode {
           onPress={() => openNewTracker(catalog)}
           style={styles.create}
         />
+        <Button
+          icon="library-outline"
+          label={t('library.browse')}
+          onPress={() => router.push('/library')}
+          style={styles.create}
+        />
         <Button kind="plain" label={t('trackers.welcome.returning')} onPress={() => router.push('/settings/sync')} />
       </Column>
 

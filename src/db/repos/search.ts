@@ -6,6 +6,7 @@ import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { searchWords } from '@/lib/search';
 
+import type { Clause } from './entry-sql';
 import { VERSION_COLUMNS } from './versions';
 
 /** Latin, Greek and Cyrillic, then Latin and Greek with rarer accents. */
@@ -36,9 +37,14 @@ function anySpelling(word: string): string {
   return `*${classes.join('')}*`;
 }
 
-const WORDS = "coalesce(note || ' ' || text, note, text)";
-// SQLite lowers ASCII alone. The far slower GLOB is kept for text that has more than ASCII in it.
-const HOLDS_WORD = `AND (instr(lower(${WORDS}), ?) OR (length(${WORDS}) < octet_length(${WORDS}) AND ${WORDS} GLOB ?))`;
+/** The test that `text`, an SQL expression, holds every word of the query. Null where the query has none. */
+export function holdingWords(text: string, query: string): Clause | null {
+  const words = searchWords(query);
+  if (words.length === 0) return null;
+  // SQLite lowers ASCII alone. The far slower GLOB is kept for text that has more than ASCII in it.
+  const holdsWord = `(instr(lower(${text}), ?) OR (length(${text}) < octet_length(${text}) AND ${text} GLOB ?))`;
+  return { sql: words.map(() => holdsWord).join(' AND '), params: words.flatMap((word) => [word, anySpelling(word)]) };
+}
 
 /** The newest entries of these trackers whose note or text holds every word of the query. */
 export async function searchEntries(
@@ -47,14 +53,14 @@ export async function searchEntries(
   trackerIds: readonly string[],
   limit: number,
 ): Promise<Entry[]> {
-  const words = searchWords(query);
-  if (words.length === 0) return [];
+  const holding = holdingWords("coalesce(note || ' ' || text, note, text)", query);
+  if (!holding) return [];
   const found = await sql.all<Version>(
     `SELECT ${VERSION_COLUMNS} FROM entries INDEXED BY entries_with_words
      WHERE deleted_at IS NULL AND (note IS NOT NULL OR text IS NOT NULL)
-       ${HOLDS_WORD.repeat(words.length)} AND tracker_id ${IN_LIST}
+       AND ${holding.sql} AND tracker_id ${IN_LIST}
      ORDER BY at DESC LIMIT ?`,
-    [...words.flatMap((word) => [word, anySpelling(word)]), JSON.stringify(trackerIds), limit],
+    [...holding.params, JSON.stringify(trackerIds), limit],
   );
   return found.map((version) => toRecord('entry', version));
 }

@@ -1,5 +1,6 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
 import { chartTypesFor, type ChartType } from '@/lib/charts/types';
+import { findCheckin, type Checkin } from '@/lib/checkins/checkins';
 import type { NewFields } from '@/lib/records';
 import { CARD_SIZES, type CardSize } from '@/lib/records/cards';
 import { PERIODS, type Span } from '@/lib/time/periods';
@@ -11,6 +12,7 @@ export const FACE_OPTIONS = {
   hero: { sizes: ['medium', 'large'], periods: [] },
   summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },
   streak: { sizes: ['small', 'medium'], periods: [] },
+  checkin: { sizes: ['small', 'medium'], periods: [] },
   chart: { sizes: ['medium', 'large'], periods: PERIODS },
   places: { sizes: ['medium', 'large'], periods: PERIODS },
 } as const satisfies Record<string, { sizes: readonly CardSize[]; periods: readonly Span[] }>;
@@ -24,6 +26,7 @@ export interface ShownCard {
   face: Face;
   /** Empty where it is of all trackers together. */
   trackers: Tracker[];
+  checkin: Checkin | undefined;
   chartType: ChartType | null;
   size: CardSize;
   /** Null follows the page. */
@@ -52,7 +55,8 @@ function chartTypeOf({ chartType }: CardDraft, trackers: readonly Tracker[]): Ch
 export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidden: boolean): ShownCard | null {
   const named = new Set(card.trackerIds.flatMap((trackerId) => catalog.trackerById.get(trackerId) ?? []));
   const trackers = [...named].filter((tracker) => tracker.deletedAt === null && (showHidden || !tracker.hidden));
-  const face = faceOf(card, trackers);
+  const checkin = card.kind === 'checkin' ? findCheckin(catalog, card.checkinId) : undefined;
+  const face = checkin ? 'checkin' : faceOf(card, trackers);
   if (!face) return null;
   const { sizes, periods } = FACE_OPTIONS[face];
   const chartType = face === 'chart' ? chartTypeOf(card, trackers) : null;
@@ -60,6 +64,7 @@ export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidd
     id,
     face,
     trackers: trackers.slice(0, chartType === 'comparison' ? 2 : 1),
+    checkin,
     chartType,
     size: sizes.find((size) => size === card.size) ?? sizes[0],
     period: periods.find((period) => period === card.period) ?? null,
@@ -71,5 +76,5 @@ export function shownCards(catalog: Catalog, showHidden: boolean): ShownCard[] {
 }
 
 /** Equal for cards that show the same thing, whatever their size and period. */
-export const topicOf = ({ face, chartType, trackers }: ShownCard): string =>
-  [face, chartType, ...trackers.map(({ id }) => id)].join(' ');
+export const topicOf = ({ face, chartType, checkin, trackers }: ShownCard): string =>
+  [face, chartType, checkin?.id, ...trackers.map(({ id }) => id)].join(' ');

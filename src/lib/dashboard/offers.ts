@@ -1,5 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { chartTypesFor, type ChartType } from '@/lib/charts/types';
+import type { Checkin } from '@/lib/checkins/checkins';
 
 import type { CardDraft } from './cards';
 
@@ -20,6 +21,8 @@ export const chartCard = (chartType: ChartType, ...trackers: Tracker[]): CardDra
   chartType,
   trackerIds: trackers.map(({ id }) => id),
 });
+
+export const checkinCard = ({ id }: Checkin): CardDraft => ({ kind: 'checkin', checkinId: id, trackerIds: [] });
 
 /** Every card that a tracker can have. */
 export function cardsFor(tracker: Tracker, versus: Tracker | undefined): CardDraft[] {

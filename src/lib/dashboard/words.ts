@@ -17,12 +17,12 @@ export function describeFace(t: Translate, { face, chartType }: ShownCard): stri
 /** "Water", "Sleep and Mood" or "Places". */
 export function cardTitle(t: Translate, card: ShownCard): string {
   const [first, second] = card.trackers.map(({ name }) => name);
-  return second ? t('dashboard.pair', { first, second }) : (first ?? describeFace(t, card));
+  return second ? t('dashboard.pair', { first, second }) : (first ?? card.checkin?.name ?? describeFace(t, card));
 }
 
 /** "Water, Trend": tells a card from the tracker's others. */
 export const cardName = (t: Translate, card: ShownCard): string =>
-  card.trackers.length > 0 ? `${cardTitle(t, card)}, ${describeFace(t, card)}` : describeFace(t, card);
+  card.checkin || card.trackers.length > 0 ? `${cardTitle(t, card)}, ${describeFace(t, card)}` : describeFace(t, card);
 
 export const describeSpan = (wording: Wording, calendar: Calendar, span: Span): string =>
   span === 'day' ? wording.t('common.today') : describePeriod(wording, calendar, span);

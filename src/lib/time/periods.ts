@@ -32,6 +32,12 @@ export function rangeOf(span: Span, day: Day, weekStart: number, shift = 0): Day
   return { from: start.valueOf() / DAY, to: start.add(1, span).valueOf() / DAY - 1 };
 }
 
+/** The 52 weeks up to today. */
+export const lastYearOfWeeks = ({ today, weekStart }: Calendar): DayRange => ({
+  from: rangeOf('week', today, weekStart, -51).from,
+  to: today,
+});
+
 /** Cuts a range at calendar boundaries. The first and last parts may be short. */
 export function splitRange(range: DayRange, span: Span, weekStart: number): DayRange[] {
   const parts: DayRange[] = [];

@@ -25,7 +25,13 @@ export default {
     addSuggested: 'Add suggested cards',
     choose: 'Choose a card',
   },
-  faces: { hero: 'Logging streak', summary: 'Summary', streak: 'Current streak', places: 'Places' },
+  faces: {
+    hero: 'Logging streak',
+    summary: 'Summary',
+    streak: 'Current streak',
+    places: 'Places',
+    checkin: 'Check-in',
+  },
   measures: { sum: '{{unit}} total', average: '{{unit}} average' },
   periods: {
     page: 'Same as the Page',

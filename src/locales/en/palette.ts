@@ -7,6 +7,7 @@ export default {
     recent: 'Recent trackers',
     commands: 'Screens and commands',
     entries: 'Entries',
+    checkinNotes: 'Check-in notes',
     newestEntries: 'Newest {{most}} entries · add a word to narrow',
   },
   log: 'Log {{value}} to {{tracker}}',

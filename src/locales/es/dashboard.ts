@@ -27,7 +27,13 @@ export default {
     addSuggested: 'Añadir las sugeridas',
     choose: 'Elegir una tarjeta',
   },
-  faces: { hero: 'Racha de anotaciones', summary: 'Resumen', streak: 'Racha actual', places: 'Lugares' },
+  faces: {
+    hero: 'Racha de anotaciones',
+    summary: 'Resumen',
+    streak: 'Racha actual',
+    places: 'Lugares',
+    checkin: 'Rutina',
+  },
   measures: { sum: '{{unit}} en total', average: '{{unit}} de media' },
   periods: {
     page: 'El de la página',

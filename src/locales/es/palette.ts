@@ -9,6 +9,7 @@ export default {
     recent: 'Seguimientos recientes',
     commands: 'Pantallas y comandos',
     entries: 'Entradas',
+    checkinNotes: 'Notas de rutinas',
     newestEntries: 'Últimas {{most}} entradas · afina con otra palabra',
   },
   log: 'Anotar {{value}} en {{tracker}}',

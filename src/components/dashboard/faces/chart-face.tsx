@@ -14,7 +14,9 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { measuredParts } from '@/lib/dashboard/words';
-import { rangeOf, type Period } from '@/lib/time/periods';
+import type { DayRange } from '@/lib/time/days';
+import { capitalised } from '@/lib/time/format';
+import { lastYearOfWeeks, rangeOf } from '@/lib/time/periods';
 
 import { FaceHeader, Passive } from './face-parts';
 import type { FaceProps } from './types';
@@ -23,10 +25,9 @@ const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
 const MAP_HEIGHTS = { narrow: 200, wide: 204 };
 const WIDTH_FOR_LARGE_TOTAL = 400;
 
-function PeriodTotal({ tracker, period, large }: { tracker: Tracker; period: Period; large: boolean }): ReactNode {
+function PeriodTotal({ tracker, range, large }: { tracker: Tracker; range: DayRange; large: boolean }): ReactNode {
   const wording = useWording();
-  const { today, weekStart } = useCalendar();
-  const { data } = useLive(loadSeries, [tracker, [rangeOf(period, today, weekStart)]], { trackers: [tracker] });
+  const { data } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
   const value = data?.[0].value ?? null;
   if (value === null) return null;
   return (
@@ -45,11 +46,15 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
   const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
   // Placed sooner, a map would bring in the rest of the app ahead of the other cards' numbers.
   const waits = !useDeferredLoaded() && type === 'map';
+  // A card's heatmap has room for a year, so that is what its heading and total speak of.
+  const isCut = type === 'heatmap' && period === 'all';
+  const range = isCut ? lastYearOfWeeks(calendar) : rangeOf(period, calendar.today, calendar.weekStart);
+  const detail = isCut ? capitalised(wording.t('charts.heatmap.lastYear')) : describePeriod(wording, calendar, period);
   const hasTotal = type === 'trend' || type === 'distribution' || type === 'heatmap';
   return (
     <Column gap="md" style={styles.clear}>
-      <FaceHeader card={card} icon="map" detail={describePeriod(wording, calendar, period)}>
-        {hasTotal && <PeriodTotal tracker={card.trackers[0]} period={period} large={width >= WIDTH_FOR_LARGE_TOTAL} />}
+      <FaceHeader card={card} icon="map" detail={detail}>
+        {hasTotal && <PeriodTotal tracker={card.trackers[0]} range={range} large={width >= WIDTH_FOR_LARGE_TOTAL} />}
       </FaceHeader>
       {waits ? (
         <Skeleton height={height} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { StaleBadge } from '@/components/sources/stale-badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -49,6 +50,11 @@ export function FaceHeader({ card, detail, icon = 'grid', children }: FaceHeader
           <Text variant="fine" numberOfLines={2}>
             {hidden ? `${t('dashboard.hidden')} · ${detail}` : detail}
           </Text>
+          {tracker?.kind === 'connected' && (
+            <Row>
+              <StaleBadge trackerId={tracker.id} />
+            </Row>
+          )}
         </Column>
       </Row>
       {children}

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Face } from '@/lib/dashboard/cards';
 
 import { ChartFace } from './chart-face';
+import { CheckinFace } from './checkin-face';
 import { HeroFace } from './hero-face';
 import { StreakFace } from './streak-face';
 import { SummaryFace } from './summary-face';
@@ -23,6 +24,7 @@ export const FACES: Record<Face, FaceKind> = {
   hero: { Content: HeroFace, height: { ...TILE, narrow: TILE.wide }, loud: true },
   summary: { Content: SummaryFace, height: TILE },
   streak: { Content: StreakFace, height: TILE },
+  checkin: { Content: CheckinFace, height: TILE },
   chart: { Content: ChartFace, height: PANEL },
   places: { Content: ChartFace, height: PANEL },
 };

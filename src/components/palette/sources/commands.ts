@@ -3,6 +3,7 @@ import { goToPlace } from '@/commands/places';
 import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
+import { findCheckin } from '@/lib/checkins/checkins';
 import type { MessageKey } from '@/lib/problem';
 
 import type { PaletteItem, PaletteSource } from '../types';
@@ -37,13 +38,14 @@ function settingsOf({ name, icon }: (typeof SETTINGS_TABS)[number]): PaletteItem
   }));
 }
 
-/** Every command that applies now, and the settings. Those about the subject lead, and name its tracker. */
+/** Every command that applies now, and the settings. Those about the subject lead, and name it. */
 export function gatherCommands(app: App): PaletteItem[] {
   const context = commandContext(app);
   const all = paletteItems(context);
+  const subject = context.tracker ?? findCheckin(context.catalog, context.checkinId);
   const general = new Set(paletteItems(commandContext(app, {})).map(({ id }) => id));
   return [
-    ...all.filter(({ id }) => !general.has(id)).flatMap((item) => itemsOf(item, context.tracker?.name)),
+    ...all.filter(({ id }) => !general.has(id)).flatMap((item) => itemsOf(item, subject?.name)),
     ...all.filter(({ id }) => general.has(id)).flatMap((item) => itemsOf(item)),
     ...SETTINGS_TABS.flatMap(settingsOf),
   ];

@@ -1,4 +1,5 @@
 import type { PaletteGroup, PaletteSource, Search } from '../types';
+import { findCheckinNotes, findCheckins } from './checkins';
 import { findCommands } from './commands';
 import { findEntries } from './entries';
 import { offerLogs } from './logs';
@@ -6,7 +7,15 @@ import { offerNewTracker } from './new-tracker';
 import { findTrackers } from './trackers';
 
 /** In the order that the palette shows them. */
-const SOURCES: PaletteSource[] = [offerLogs, findTrackers, findCommands, findEntries, offerNewTracker];
+const SOURCES: PaletteSource[] = [
+  offerLogs,
+  findTrackers,
+  findCheckins,
+  findCommands,
+  findEntries,
+  findCheckinNotes,
+  offerNewTracker,
+];
 
 export const answer = (search: Search): PaletteGroup[] =>
   SOURCES.map((source) => source(search)).filter(({ items }) => items.length > 0);

@@ -47,6 +47,8 @@ const REGIONAL: Record<string, { elsewhere: string; [regions: string]: string } 
   speed: { 'US PR GB': 'mph kmh', elsewhere: 'kmh mph' },
   temperature: { 'US PR': '°f °c', elsewhere: '°c °f' },
   fuel: { 'US CO EC PE GT DO': 'gal l', elsewhere: 'l' },
+  bottle: { 'US PR': 'floz ml', elsewhere: 'ml' },
+  piped: { 'US PR': 'ft3 m3', elsewhere: 'm3' },
   rain: { 'US PR': 'in mm', elsewhere: 'mm' },
   glucose: { 'GB IE CA AU NZ ZA NL SE NO DK FI CH CN': 'mmol mgdl', elsewhere: 'mgdl mmol' },
 };

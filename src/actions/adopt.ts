@@ -1,0 +1,65 @@
+import type { Transaction } from '@/db/transaction';
+import type { Tracker } from '@/lib/catalog';
+import { planAdoption, type Adoption } from '@/lib/checkins/adoption';
+import {
+  amountUnder,
+  draftOf,
+  trackerUnder,
+  unitIdsOf,
+  type Blueprint,
+  type BlueprintTracker,
+} from '@/lib/checkins/blueprint';
+import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
+import { referenceTo } from '@/lib/formulas/references';
+import { mapReferences } from '@/lib/formulas/stored';
+import { refuseInvalid } from '@/lib/problem';
+
+import { createCheckin } from './checkins';
+import { createTracker } from './trackers';
+import { ensureUnit } from './units';
+
+/** Makes the custom units that these trackers need, unless the user has them. Gives the user's id for each. */
+async function adoptUnits(
+  tx: Transaction,
+  units: Blueprint['units'],
+  trackers: readonly BlueprintTracker[],
+): Promise<(key: string | null) => string | null> {
+  const needed = new Set(trackers.flatMap(unitIdsOf));
+  for (const { id, size } of [...units].reverse()) if (size && needed.has(id)) needed.add(size.unitId);
+
+  const ids = new Map<string | null, string>();
+  const unitFor = (key: string | null): string | null => ids.get(key) ?? key;
+  for (const { id, ...unit } of units) {
+    if (needed.has(id)) ids.set(id, await ensureUnit(tx, { ...unit, size: amountUnder(unitFor, unit.size) }));
+  }
+  return unitFor;
+}
+
+/** Copies a blueprint into the user's data, under new ids. */
+export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checkin> {
+  const {
+    blueprint: { checkin, units },
+    templateId,
+    name = freeCheckinName(tx.catalog, checkin.name),
+  } = adoption;
+  const { rows } = planAdoption(tx.catalog, adoption);
+  refuseInvalid({ steps: rows.find(({ problem }) => problem)?.problem });
+  const unitFor = await adoptUnits(
+    tx,
+    units,
+    rows.flatMap(({ fate, tracker }) => (fate === 'create' ? tracker : [])),
+  );
+
+  const own = new Map<string, Tracker>();
+  for (const row of rows) {
+    if (row.fate === 'reuse') own.set(row.tracker.id, row.twin!);
+    if (row.fate !== 'create') continue;
+    const formula = mapReferences(row.tracker.formula, ({ trackerId, unitId }) =>
+      referenceTo(tx.catalog, own.get(trackerId)!, unitFor(unitId)),
+    );
+    const draft = { ...draftOf(trackerUnder(unitFor, row.tracker)), name: row.name, formula: formula || null };
+    own.set(row.tracker.id, await createTracker(tx, draft, { free: templateId !== undefined }));
+  }
+  const steps = checkin.trackerIds.flatMap((key) => own.get(key)?.id ?? []);
+  return createCheckin(tx, { name, icon: checkin.icon, steps, fromTemplate: templateId });
+}

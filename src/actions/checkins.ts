@@ -1,0 +1,68 @@
+import { loadSessionIds } from '@/db/repos/sessions';
+import type { Transaction } from '@/db/transaction';
+import {
+  checkinNameProblem,
+  deletedCheckins,
+  findCheckin,
+  freeCheckinName,
+  stepsProblem,
+  trackersOf,
+  type Checkin,
+} from '@/lib/checkins/checkins';
+import { cleanName } from '@/lib/names';
+import { Problem, refuseInvalid } from '@/lib/problem';
+
+import { eraseSessions } from './sessions';
+import { createTracker, type TrackerDraft } from './trackers';
+
+/** A tracker's id, or a tracker to make along with the check-in. */
+export type Step = string | TrackerDraft;
+
+export interface CheckinDraft {
+  name: string;
+  icon: string;
+  steps: readonly Step[];
+  fromTemplate?: string;
+}
+
+async function trackerIdsFor(tx: Transaction, steps: readonly Step[]): Promise<string[]> {
+  const trackerIds: string[] = [];
+  for (const step of steps) trackerIds.push(typeof step === 'string' ? step : (await createTracker(tx, step)).id);
+  refuseInvalid({ steps: stepsProblem(trackersOf(tx.catalog, { trackerIds })) });
+  return trackerIds;
+}
+
+export async function createCheckin(tx: Transaction, { steps, name, ...fields }: CheckinDraft): Promise<Checkin> {
+  refuseInvalid({ name: checkinNameProblem(tx.catalog, name) });
+  return tx.create('checkin', { ...fields, name: cleanName(name), trackerIds: await trackerIdsFor(tx, steps) });
+}
+
+/** Changes only what `edit` names. Trackers that are deleted or not here yet stay in the check-in. */
+export async function editCheckin(tx: Transaction, id: string, edit: Partial<CheckinDraft>): Promise<Checkin> {
+  const { name, icon, steps } = edit;
+  const saved = findCheckin(tx.catalog, id);
+  if (!saved) throw new Problem('checkins.problem.gone');
+  if (name !== undefined) refuseInvalid({ name: checkinNameProblem(tx.catalog, name, id) });
+  const waiting = saved.trackerIds.filter((trackerId) => tx.catalog.trackerById.get(trackerId)?.deletedAt !== null);
+  const trackerIds = steps && (await trackerIdsFor(tx, [...new Set([...steps, ...waiting])]));
+  return tx.update('checkin', id, { name: name && cleanName(name), icon, trackerIds });
+}
+
+/** It comes back numbered where its name has been taken since. */
+export async function restoreCheckin(tx: Transaction, id: string): Promise<void> {
+  await tx.updateMany('checkin', [id], ({ name, deletedAt }) =>
+    deletedAt === null ? {} : { deletedAt: null, name: freeCheckinName(tx.catalog, name) },
+  );
+}
+
+/** Its notes and attachments go with it. What it logged belongs to the trackers, and stays. */
+export async function eraseCheckin(tx: Transaction, id: string): Promise<void> {
+  if (findCheckin(tx.catalog, id)) return;
+  await tx.erase('session', await loadSessionIds(tx, id));
+  await tx.erase('checkin', [id]);
+}
+
+export async function eraseDeletedCheckins(tx: Transaction): Promise<void> {
+  await eraseSessions(tx, await loadSessionIds(tx, null));
+  for (const { id } of deletedCheckins(tx.catalog)) await eraseCheckin(tx, id);
+}

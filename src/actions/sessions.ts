@@ -1,0 +1,98 @@
+import { loadSessionEntries, loadVisit } from '@/db/repos/sessions';
+import { readRecords } from '@/db/repos/versions';
+import type { Transaction } from '@/db/transaction';
+import { entryFor, findCheckin, type Session, type Visit } from '@/lib/checkins/checkins';
+import { cleanText, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { Problem, refuseInvalid } from '@/lib/problem';
+import type { Entry } from '@/lib/records';
+import { idsOf } from '@/lib/records/version';
+import { momentAt, type Moment } from '@/lib/time/days';
+
+import { checkedEntry, editEntry, livingTracker } from './entries';
+
+type Answer = [trackerId: string, value: Partial<EntryValue>];
+
+export interface SessionDraft {
+  /** By tracker id. Null leaves the tracker blank. */
+  values: Record<string, Partial<EntryValue> | null>;
+  moment?: Moment;
+  note?: string | null;
+}
+
+const answersOf = ({ values }: SessionDraft): Answer[] =>
+  Object.entries(values).filter((answer): answer is Answer => answer[1] !== null);
+
+/** Names every fault at once, each under its tracker's id. */
+function refuseFaults(tx: Transaction, draft: SessionDraft): void {
+  const problems = answersOf(draft).map(([trackerId, value]) => {
+    const tracker = livingTracker(tx, trackerId);
+    return [trackerId, valueProblem(tx.catalog, tracker, valueForKind(tracker, value), tx.locale)] as const;
+  });
+  refuseInvalid({ ...Object.fromEntries(problems), note: textProblem(cleanText(draft.note)) });
+}
+
+const addEntries = (tx: Transaction, session: Session, answers: readonly Answer[]): Promise<Entry[]> =>
+  tx.createMany(
+    'entry',
+    answers.map(([trackerId, value]) =>
+      checkedEntry(tx, { ...value, trackerId, moment: session, sessionId: session.id }),
+    ),
+  );
+
+async function visitOf(tx: Transaction, id: string): Promise<Visit> {
+  const visit = await loadVisit(tx, id);
+  if (!visit) throw new Problem('storage.recordGone');
+  return visit;
+}
+
+/** One entry for each filled tracker. The note is kept once, on the session. */
+export async function logSession(tx: Transaction, checkinId: string, draft: SessionDraft): Promise<Visit> {
+  if (!findCheckin(tx.catalog, checkinId)) throw new Problem('checkins.problem.gone');
+  if (answersOf(draft).length === 0) throw new Problem('checkins.problem.nothingFilled');
+  refuseFaults(tx, draft);
+  const { at, utcOffset } = draft.moment ?? momentAt(tx.now, tx.clock);
+  const session = await tx.create('session', { checkinId, at, utcOffset, note: cleanText(draft.note) });
+  const entries = await addEntries(tx, session, answersOf(draft));
+  tx.logged.push(...entries);
+  return { session, entries };
+}
+
+/** Changes only what the draft names. A new time moves every entry. Like any edit, it sets off no automation. */
+export async function correctSession(tx: Transaction, id: string, draft: SessionDraft): Promise<Visit> {
+  const { entries, session: before } = await visitOf(tx, id);
+  if (before.deletedAt !== null) throw new Problem('checkins.past.isDeleted');
+  refuseFaults(tx, draft);
+  const time = { at: draft.moment?.at, utcOffset: draft.moment?.utcOffset };
+  const note = draft.note === undefined ? undefined : cleanText(draft.note);
+  const session = await tx.update('session', id, { ...time, note });
+  await tx.updateMany('entry', idsOf(entries), () => time);
+
+  for (const [trackerId, value] of Object.entries(draft.values)) {
+    const entry = entryFor(entries, livingTracker(tx, trackerId));
+    if (entry && value) await editEntry(tx, entry.id, value);
+    else if (entry) await tx.remove('entry', [entry.id]);
+    else if (value) await addEntries(tx, session, [[trackerId, value]]);
+  }
+  const corrected = await visitOf(tx, id);
+  if (entries.length > 0 && corrected.entries.length === 0) throw new Problem('checkins.problem.nothingFilled');
+  return corrected;
+}
+
+export async function deleteSession(tx: Transaction, id: string): Promise<void> {
+  await tx.remove('entry', idsOf((await visitOf(tx, id)).entries));
+  await tx.remove('session', [id]);
+}
+
+/** An entry that was deleted by itself beforehand stays deleted. */
+export async function restoreSession(tx: Transaction, id: string): Promise<void> {
+  await tx.restore('entry', idsOf((await visitOf(tx, id)).entries));
+  await tx.restore('session', [id]);
+}
+
+/** Erases only what is still deleted, since another device can restore something while the question is open. */
+export async function eraseSessions(tx: Transaction, ids: readonly string[]): Promise<void> {
+  const isDeleted = ({ deletedAt }: Entry | Session): boolean => deletedAt !== null;
+  const sessionIds = idsOf((await readRecords(tx.sql, 'session', ids)).filter(isDeleted));
+  await tx.erase('entry', idsOf((await loadSessionEntries(tx, sessionIds)).filter(isDeleted)));
+  await tx.erase('session', sessionIds);
+}

@@ -1,0 +1,142 @@
+import type { Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { adopt } from '@/actions/adopt';
+import { Banner } from '@/components/ui/banner';
+import { ListCard } from '@/components/ui/card';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { addCheckinDeed } from '@/context/checkin-deeds';
+import { showNewCheckin } from '@/context/open-checkin';
+import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/hooks/use-layout';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave } from '@/hooks/use-save';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { planAdoption, type Adoption, type Plan, type Wish } from '@/lib/checkins/adoption';
+import { catalogOf } from '@/lib/checkins/blueprint';
+import { freeCheckinName, trackersOf } from '@/lib/checkins/checkins';
+import { FREE_TRACKER_LIMIT, freeTrackerSlots, type Locked } from '@/lib/purchases';
+
+import { FormPreview } from './form-preview';
+import { PlannedRow } from './planned-row';
+
+interface AdoptFormProps extends Pick<Adoption, 'blueprint' | 'templateId'> {
+  about: string;
+  saveLabel: string;
+  back: Href;
+  /** A field that changes the unit of the blueprint's tracker of this id. */
+  unitField?(trackerId: string): ReactNode;
+}
+
+/** What the plan needs that the free version lacks, or spends. */
+function Gates({ plan: { excess, gated } }: { plan: Plan }): ReactNode {
+  const t = useT();
+  const warning = (text: string, productId: Locked['productId']): ReactNode => (
+    <Banner
+      tone="warning"
+      text={text}
+      action={{ label: t('checkins.adopt.purchases'), onPress: () => openPurchases(productId) }}
+    />
+  );
+  const spendsTry = gated.access === 'freeTry' && gated.count === 1;
+  return (
+    <>
+      {excess > 0 && warning(t('checkins.adopt.over', { count: excess, limit: FREE_TRACKER_LIMIT }), 'unlimited')}
+      {spendsTry && <Banner text={t('checkins.adopt.spendsTry')} />}
+      {!spendsTry &&
+        gated.count > 0 &&
+        gated.access !== 'owned' &&
+        warning(t(`checkins.adopt.calculated.${gated.access}`), 'calculated')}
+    </>
+  );
+}
+
+/** Shows what a template or a shared file would add, and lets the user change that before anything is written. */
+export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitField }: AdoptFormProps): ReactNode {
+  const { t, catalog } = useWording();
+  const { wide } = useLayout();
+  const { save, errors, failure, clear } = useSave();
+  const [name, setName] = useState<string>();
+  const [wishes, setWishes] = useState<ReadonlyMap<string, Wish>>(new Map());
+  const allowLeaving = useLeaveGuard([{ name }, ...wishes.values()].some((wish) => wish.name !== undefined));
+
+  const adoption = { blueprint, templateId, name, wishes };
+  const plan = planAdoption(catalog, adoption);
+  const planned = catalogOf({
+    units: blueprint.units,
+    trackers: plan.rows.map((row) => ({ ...row.tracker, name: row.name || row.tracker.name })),
+  });
+  const kept = trackersOf(planned, blueprint.checkin).filter(({ id }) =>
+    plan.rows.some((row) => row.tracker.id === id && row.fate !== 'leave'),
+  );
+  const room = freeTrackerSlots(catalog);
+  const adds = plan.added === 0 ? t('checkins.adopt.addsNone') : t('checkins.adopt.adds', { count: plan.added });
+  const tally = plan.added === 0 || room === Infinity ? adds : `${adds} · ${t('checkins.adopt.room', { count: room })}`;
+  const preview = <FormPreview trackers={kept} units={planned.units} />;
+
+  const submit = (): void =>
+    save(
+      addCheckinDeed((tx) => adopt(tx, adoption)),
+      ({ id }) => {
+        allowLeaving();
+        showNewCheckin(id);
+      },
+    );
+
+  return (
+    <FormScreen
+      title={blueprint.checkin.name}
+      back={back}
+      width={900}
+      saveLabel={saveLabel}
+      failure={failure ?? errors.steps ?? errors.name}
+      onSave={submit}
+      aside={preview}
+      footer={
+        <Text variant="fine" fill={wide} center={!wide} role="status">
+          {tally}
+        </Text>
+      }
+    >
+      <Text tone="supporting">{about}</Text>
+      <Gates plan={plan} />
+      <FormGroup>
+        <TextField
+          label={t('checkins.adopt.name')}
+          value={name ?? freeCheckinName(catalog, blueprint.checkin.name)}
+          error={errors.name}
+          onChangeText={(typed) => {
+            setName(typed);
+            clear();
+          }}
+        />
+      </FormGroup>
+      <Section title={t('common.places.trackers')}>
+        <ListCard inset={52}>
+          {plan.rows.map((row) => {
+            const { id } = row.tracker;
+            const wish = (change: Wish): void => {
+              setWishes(new Map(wishes).set(id, { ...wishes.get(id), ...change }));
+              clear();
+            };
+            return (
+              <PlannedRow
+                key={id}
+                row={row}
+                planned={planned}
+                onForm={blueprint.checkin.trackerIds.includes(id)}
+                unitField={unitField?.(id)}
+                onWish={wish}
+              />
+            );
+          })}
+        </ListCard>
+      </Section>
+      {!wide && preview}
+    </FormScreen>
+  );
+}

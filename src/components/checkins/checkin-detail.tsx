@@ -1,0 +1,101 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { openMenu } from '@/commands/run';
+import { RowFace } from '@/components/trackers/row-face';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { openCheckinEditor, startCheckin } from '@/context/open-checkin';
+import { openTracker } from '@/context/open-tracker';
+import { useLayout } from '@/hooks/use-layout';
+import { useScreenSubject } from '@/hooks/use-screen-subject';
+import { useWording } from '@/hooks/use-wording';
+import { isLoggable } from '@/lib/catalog/values';
+import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+
+import { History } from './history';
+import { useLastDone } from './use-last-done';
+
+const WIDEST = 900;
+
+export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href }): ReactNode {
+  const { t, catalog } = useWording();
+  const { wide } = useLayout();
+  const lastDone = useLastDone();
+  const { id, name, icon } = checkin;
+  useScreenSubject({ checkinId: id });
+
+  const trackers = trackersOf(catalog, checkin);
+  const runs = trackers.some(isLoggable);
+  const edit = { label: t('common.edit'), onPress: () => openCheckinEditor(id) };
+  const EditButton = wide ? Button : IconButton;
+  const start = runs ? (
+    <Button
+      kind="main"
+      size="large"
+      icon="play"
+      label={t('checkins.start')}
+      command="checkin.start"
+      onPress={() => startCheckin(id)}
+    />
+  ) : undefined;
+  const actions = (
+    <Row gap={wide ? 'sm' : undefined}>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        aria-haspopup="menu"
+        onPress={() => openMenu('onCheckin', { checkinId: id })}
+      />
+      <EditButton icon="create-outline" command="checkin.edit" {...edit} />
+      {wide && start}
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={name}
+      summary={lastDone(id).text}
+      back={back}
+      leading={<IconTile icon={icon} size={wide ? 46 : 40} />}
+      actions={actions}
+      footer={wide ? undefined : start}
+      maxWidth={wide ? WIDEST : undefined}
+    >
+      {runs ? (
+        <Section title={t('common.places.trackers')}>
+          <ListCard inset={52}>
+            {trackers.map((tracker) => (
+              <Touchable
+                key={tracker.id}
+                role="link"
+                label={null}
+                pressedScale={0.985}
+                onPress={() => openTracker(tracker.id)}
+                style={styles.tracker}
+              >
+                <RowFace tracker={tracker} />
+              </Touchable>
+            ))}
+          </ListCard>
+        </Section>
+      ) : (
+        <Banner tone="warning" text={t('checkins.nothingToLog')} action={edit} />
+      )}
+      <History checkin={checkin} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tracker: { paddingHorizontal: SPACE.md, marginHorizontal: -SPACE.md, borderRadius: RADIUS.control },
+});

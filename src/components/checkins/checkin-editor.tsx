@@ -1,0 +1,114 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { createCheckin, editCheckin, type CheckinDraft } from '@/actions/checkins';
+import { runCommand } from '@/commands/run';
+import { IconPicker } from '@/components/editor/look-picker';
+import { NotFound } from '@/components/nav/not-found';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Row } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+import { addCheckinDeed } from '@/context/checkin-deeds';
+import { goBack } from '@/context/navigation';
+import { showNewCheckin } from '@/context/open-checkin';
+import type { Deed } from '@/context/perform';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave } from '@/hooks/use-save';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { changedFields } from '@/lib/changed-fields';
+import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { idsOf } from '@/lib/records/version';
+
+import { StepAdder } from './step-adder';
+import { StepList } from './step-list';
+
+const BLANK: CheckinDraft = { name: '', icon: 'checkmark-circle', steps: [] };
+
+function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
+  const theme = useTheme();
+  const { t, catalog } = useWording();
+  const { wide } = useLayout();
+  const { save, errors, failure, clear } = useSave();
+  // Only edits are held here, so what sync changes meanwhile shows in the other fields and is not written over.
+  const [edits, setEdits] = useState<Partial<CheckinDraft>>({});
+  const edited = Object.keys(edits).length > 0;
+  const allowLeaving = useLeaveGuard(edited);
+
+  const stored: CheckinDraft = saved
+    ? { name: saved.name, icon: saved.icon, steps: idsOf(trackersOf(catalog, saved)) }
+    : BLANK;
+  const draft = { ...stored, ...edits };
+  const edit = (change: Partial<CheckinDraft>): void => {
+    setEdits(changedFields(stored, { ...draft, ...change }));
+    clear();
+  };
+
+  const deed: Deed<Checkin> = saved
+    ? {
+        name: { key: 'checkins.deeds.edit' },
+        write: (tx) => editCheckin(tx, saved.id, edits),
+        notice: () => t('checkins.notices.updated'),
+      }
+    : addCheckinDeed((tx) => createCheckin(tx, draft));
+  const submit = (): void =>
+    save(deed, ({ id }) => {
+      allowLeaving();
+      if (saved) goBack('/checkins');
+      else showNewCheckin(id);
+    });
+  const share = (): void =>
+    save(deed, ({ id }) => {
+      setEdits({});
+      runCommand('checkin.share', { checkinId: id });
+    });
+  const shareButton = saved && (
+    <Button
+      icon="share-outline"
+      label={t(edited ? 'checkins.file.saveAndShare' : 'checkins.file.share')}
+      onPress={share}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t(saved ? 'checkins.editor.title' : 'checkins.new')}
+      back="/checkins"
+      width={560}
+      failure={failure ?? errors.steps}
+      onSave={submit}
+      footer={wide && <Row fill>{shareButton}</Row>}
+    >
+      <FormGroup>
+        <TextField
+          label={t('checkins.editor.name')}
+          placeholder={t('checkins.editor.nameExample')}
+          value={draft.name}
+          error={errors.name}
+          autoFocus={!saved}
+          onChangeText={(name) => edit({ name })}
+        />
+        <Field label={t('editor.icon')}>
+          <IconPicker icon={draft.icon} color={theme.tint.fill} onChange={({ icon }) => edit({ icon })} />
+        </Field>
+      </FormGroup>
+      <FormGroup>
+        {draft.steps.length > 0 && <StepList steps={draft.steps} onChange={(steps) => edit({ steps })} />}
+        <StepAdder steps={draft.steps} onAdd={(step) => edit({ steps: [...draft.steps, step] })} />
+      </FormGroup>
+      {!wide && shareButton}
+    </FormScreen>
+  );
+}
+
+export const NewCheckin = (): ReactNode => <CheckinEditor />;
+
+export function EditCheckin(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const checkin = useCatalog().records.checkin.get(id);
+  return checkin ? <CheckinEditor key={id} saved={checkin} /> : <NotFound />;
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { openMenu, runCommand } from '@/commands/run';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Fab } from '@/components/ui/fab';
+import { Reorderable } from '@/components/ui/reorderable';
+import { Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { moveCheckinDeed } from '@/context/checkin-deeds';
+import { perform } from '@/context/perform';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { checkinsOf } from '@/lib/checkins/checkins';
+
+import { CheckinRow } from './checkin-row';
+import { useLastDone } from './use-last-done';
+
+export function OtherWaysToAdd({ prominent }: { prominent?: boolean }): ReactNode {
+  const t = useT();
+  const size = prominent ? 'medium' : 'small';
+  return (
+    <Column gap="xs">
+      <Button
+        kind={prominent ? 'quiet' : 'plain'}
+        size={size}
+        icon="library-outline"
+        label={t('library.browse')}
+        onPress={() => router.push('/library')}
+      />
+      <Button
+        kind="plain"
+        size={size}
+        icon="folder-open-outline"
+        label={t('checkins.file.open')}
+        onPress={() => runCommand('checkin.openFile')}
+      />
+    </Column>
+  );
+}
+
+export function CheckinList({ selectedId }: { selectedId?: string }): ReactNode {
+  const app = useApp();
+  const { t, catalog } = useWording();
+  const { wide, split } = useLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const lastDone = useLastDone();
+  const checkins = checkinsOf(catalog);
+  const add = { label: t('checkins.new'), onPress: () => router.push('/new-checkin') };
+  const Frame = split ? View : Card;
+  return (
+    <Screen
+      isTab
+      embedded={split}
+      title={t('common.places.checkins')}
+      summary={t('checkins.count', { count: checkins.length })}
+      scrollRef={scrollRef}
+      actions={wide && <Button kind="main" icon="add" iconOnly command="checkin.new" {...add} />}
+      floating={!wide && <Fab {...add} />}
+    >
+      <Frame style={split ? styles.bare : styles.card}>
+        <Reorderable
+          items={checkins}
+          renderItem={(checkin, index) => (
+            <CheckinRow
+              checkin={checkin}
+              lastDone={lastDone(checkin.id)}
+              selected={checkin.id === selectedId}
+              ruled={index > 0 && !split}
+            />
+          )}
+          onMove={(ids, movedId) => void perform(app, moveCheckinDeed(ids, movedId))}
+          onHold={({ id }) => openMenu('onCheckin', { checkinId: id })}
+          scrollRef={scrollRef}
+        />
+      </Frame>
+      <OtherWaysToAdd />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.xs, paddingHorizontal: 0 },
+  bare: { marginHorizontal: -SPACE.md },
+});

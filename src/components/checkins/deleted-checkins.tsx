@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { eraseCheckin } from '@/actions/checkins';
+import { eraseSessions } from '@/actions/sessions';
+import { DELETED_ROW_INSET, DeletedRow } from '@/components/trackers/deleted-row';
+import { ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { restoreCheckinDeed, restoreSessionDeed } from '@/context/checkin-deeds';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useWording } from '@/hooks/use-wording';
+import { describeMoment } from '@/lib/capture/moments';
+import { deletedCheckins, trackersOf, type Visit } from '@/lib/checkins/checkins';
+
+import { SessionPages } from './session-pages';
+
+function DeletedVisit({ session, entries }: Visit): ReactNode {
+  const wording = useWording();
+  const when = describeMoment(wording, session, useCalendar());
+  const { t, catalog } = wording;
+  const checkin = catalog.records.checkin.get(session.checkinId);
+  if (!checkin) return null;
+  return (
+    <DeletedRow
+      look={checkin}
+      title={`${checkin.name} · ${when}`}
+      detail={t('common.entries', { count: entries.length })}
+      restoring={restoreSessionDeed(session.id)}
+      erasure={{
+        title: t('checkins.erase.past'),
+        message: t('checkins.erase.pastText'),
+        write: (tx) => eraseSessions(tx, [session.id]),
+      }}
+    />
+  );
+}
+
+/** The check-ins and past check-ins that wait in Recently Deleted. */
+export function DeletedCheckins(): ReactNode {
+  const { t, catalog } = useWording();
+  const checkins = deletedCheckins(catalog);
+  return (
+    <>
+      {checkins.length > 0 && (
+        <Section title={t('common.places.checkins')}>
+          <ListCard inset={DELETED_ROW_INSET}>
+            {checkins.map((checkin) => (
+              <DeletedRow
+                key={checkin.id}
+                look={checkin}
+                title={checkin.name}
+                detail={t('common.trackers', { count: trackersOf(catalog, checkin).length })}
+                restoring={restoreCheckinDeed(checkin)}
+                erasure={{
+                  title: t('trackers.deleted.askTracker', { name: checkin.name }),
+                  message: t('checkins.erase.text'),
+                  write: (tx) => eraseCheckin(tx, checkin.id),
+                }}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <SessionPages checkinId={null} inset={DELETED_ROW_INSET}>
+        {(visit) => <DeletedVisit key={visit.session.id} {...visit} />}
+      </SessionPages>
+    </>
+  );
+}

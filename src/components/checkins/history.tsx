@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ContextMenu } from '@/components/menus/context-menu';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Icon, knownIcon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { deleteSessionDeed } from '@/context/checkin-deeds';
+import { openSession } from '@/context/open-checkin';
+import { perform } from '@/context/perform';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { describeMoment } from '@/lib/capture/moments';
+import { entryFor, trackersOfVisit, type Checkin } from '@/lib/checkins/checkins';
+import { describeEntry } from '@/lib/describe';
+
+import { SessionPages, type ListedVisit } from './session-pages';
+
+function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }): ReactNode {
+  const app = useApp();
+  const theme = useTheme();
+  const wording = useWording();
+  const { wide } = useLayout();
+  const { session, entries, attachments } = visit;
+  const when = describeMoment(wording, session, useCalendar());
+  const logged = trackersOfVisit(wording.catalog, checkin, entries).flatMap((tracker) => {
+    const entry = entryFor(entries, tracker);
+    return entry ? { tracker, value: describeEntry(wording, tracker, entry) } : [];
+  });
+  const attached = attachments > 0 && wording.t('checkins.past.attachments', { count: attachments });
+  const facts = [when, ...logged.map(({ tracker, value }) => `${tracker.name}: ${value}`), attached, session.note];
+  const handlers = {
+    'session.open': () => openSession(session.id),
+    'session.delete': () => void perform(app, deleteSessionDeed(session.id)),
+  };
+  return (
+    <ContextMenu kind="onCheckin" subject={{ handlers }}>
+      <Touchable
+        role="link"
+        label={facts.filter(Boolean).join(', ')}
+        pressedScale={0.985}
+        onPress={handlers['session.open']}
+        style={styles.row}
+      >
+        <Column fill gap="sm" style={wide && styles.sideBySide}>
+          <Text variant="strong" style={wide && styles.when}>
+            {when}
+          </Text>
+          <Column fill={wide} gap="sm">
+            <Row wrap gap="xs">
+              {logged.map(({ tracker, value }) => (
+                <Chip
+                  key={tracker.id}
+                  text={value}
+                  icon={knownIcon(tracker.icon)}
+                  accent={theme.accent(tracker.color)}
+                />
+              ))}
+              {attached && <Chip icon="attach" text={attached} />}
+              {logged.length === 0 && <Chip text={wording.t('checkins.past.noEntries')} />}
+            </Row>
+            {session.note !== null && (
+              <Text variant="small" tone="supporting" numberOfLines={2}>
+                {session.note}
+              </Text>
+            )}
+          </Column>
+        </Column>
+        <Icon name="chevron-forward" size={18} color={theme.faint} />
+      </Touchable>
+    </ContextMenu>
+  );
+}
+
+export function History({ checkin }: { checkin: Checkin }): ReactNode {
+  const t = useT();
+  const empty = (
+    <Card>
+      <EmptyState compact icon="time-outline" title={t('checkins.past.none')} text={t('checkins.past.noneText')} />
+    </Card>
+  );
+  return (
+    <SessionPages checkinId={checkin.id} empty={empty}>
+      {(visit) => <VisitRow key={visit.session.id} checkin={checkin} visit={visit} />}
+    </SessionPages>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    marginHorizontal: -SPACE.md,
+    borderRadius: RADIUS.control,
+  },
+  sideBySide: { flexDirection: 'row' },
+  when: { width: 200 },
+});

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Segmented } from '@/components/ui/segmented';
+import { Column, Row } from '@/components/ui/stack';
+import { Switch } from '@/components/ui/switch';
+import { TextField } from '@/components/ui/text-field';
+import { SPACE } from '@/constants/tokens';
+import { useWording } from '@/hooks/use-wording';
+import type { Catalog } from '@/lib/catalog';
+import type { PlannedTracker, Wish } from '@/lib/checkins/adoption';
+import type { Wording } from '@/lib/describe';
+import { describeTracker } from '@/lib/describe-tracker';
+import { formulaText } from '@/lib/formulas/text';
+
+interface PlannedRowProps {
+  row: PlannedTracker;
+  /** The blueprint's trackers and units, under the names that they would get. */
+  planned: Catalog;
+  /** False for a tracker that only feeds a formula. */
+  onForm: boolean;
+  unitField: ReactNode;
+  onWish(wish: Wish): void;
+}
+
+function describeRow(
+  wording: Wording,
+  { row, planned, onForm }: Pick<PlannedRowProps, 'row' | 'planned' | 'onForm'>,
+): string {
+  const { t } = wording;
+  if (row.lacks !== undefined) return t('checkins.adopt.needs', { name: row.lacks });
+  if (row.fate === 'leave') return t('checkins.adopt.leftOut');
+  if (row.fate === 'reuse') return `${t('checkins.adopt.yours')} · ${describeTracker(wording, row.twin!)}`;
+  const [inPlan, tracker] = [{ ...wording, catalog: planned }, planned.trackerById.get(row.tracker.id)!];
+  const facts = tracker.formula ? formulaText(inPlan, tracker.formula) : describeTracker(inPlan, tracker);
+  return onForm ? facts : `${t('checkins.adopt.inputOnly')} · ${facts}`;
+}
+
+export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedRowProps): ReactNode {
+  const wording = useWording();
+  const [opened, setOpened] = useState(false);
+  const { t } = wording;
+  const { tracker, fate, twin, problem } = row;
+  const open = fate === 'create' && (opened || problem !== undefined);
+  const name = row.name.trim() || tracker.name;
+  return (
+    <Column>
+      <Row gap="md">
+        <ListRow
+          icon={tracker.icon}
+          color={tracker.color}
+          title={name}
+          detail={describeRow(wording, { row, planned, onForm })}
+          style={styles.summary}
+          {...(fate === 'create' && {
+            'aria-expanded': open,
+            trailing: <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />,
+            onPress: () => setOpened(!open),
+          })}
+        />
+        <Switch
+          label={t('checkins.adopt.include', { name })}
+          value={fate !== 'leave'}
+          disabled={row.lacks !== undefined}
+          onChange={(included) => onWish({ leftOut: !included })}
+        />
+      </Row>
+      {fate !== 'leave' && (twin || open) && (
+        <Column gap="md" style={styles.fields}>
+          {twin && (
+            <Field label={t('checkins.adopt.twin', { name: twin.name })}>
+              <Segmented
+                label={t('checkins.adopt.twin', { name: twin.name })}
+                choices={[
+                  { value: true, label: t('checkins.adopt.reuse') },
+                  { value: false, label: t('checkins.adopt.create') },
+                ]}
+                value={fate === 'reuse'}
+                onChange={(reuse) => onWish({ reuse })}
+              />
+            </Field>
+          )}
+          {open && (
+            <TextField
+              label={t('checkins.adopt.trackerName')}
+              value={row.name}
+              error={problem}
+              onFocus={() => setOpened(true)}
+              onChangeText={(typed) => onWish({ name: typed })}
+            />
+          )}
+          {open && unitField}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flex: 1, minWidth: 0 }, fields: { paddingBottom: SPACE.md } });

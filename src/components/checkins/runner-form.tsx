@@ -1,0 +1,155 @@
+import { Fragment, useState, type ReactNode } from 'react';
+
+import { keyLabel } from '@/commands/key-labels';
+import { AttachBar } from '@/components/attachments/attach-bar';
+import { LogTimeChip, LogTimeFields } from '@/components/capture/log-time';
+import { MomentFields } from '@/components/capture/moment-fields';
+import { SurroundingsRows } from '@/components/surroundings/surroundings-rows';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/card';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useApp } from '@/context/app';
+import { deleteSessionDeed, restoreCheckinDeed, restoreSessionDeed } from '@/context/checkin-deeds';
+import { openCheckinEditor } from '@/context/open-checkin';
+import { perform } from '@/context/perform';
+import { loadLatest } from '@/db/repos/latest';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { describeMoment } from '@/lib/capture/moments';
+import type { Checkin, Visit } from '@/lib/checkins/checkins';
+
+import { AnswerStep } from './answer-step';
+import { CalculatedStep } from './calculated-step';
+import { useRunner, type Runner } from './use-runner';
+
+interface RunnerFormProps {
+  checkin: Checkin;
+  /** A past check-in, to correct. */
+  visit?: Visit;
+}
+
+function DeletedNotice({ checkin, visit }: RunnerFormProps): ReactNode {
+  const t = useT();
+  const app = useApp();
+  if ((visit?.session ?? checkin).deletedAt === null) return null;
+  const restore = (): void =>
+    void perform(app, visit ? restoreSessionDeed(visit.session.id) : restoreCheckinDeed(checkin));
+  return (
+    <Banner
+      tone="warning"
+      text={t('checkins.past.isDeleted')}
+      action={{ label: t('trackers.deleted.restore'), onPress: restore }}
+    />
+  );
+}
+
+function StartTime({ moment, edit }: Pick<Runner, 'moment' | 'edit'>): ReactNode {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Row gap="sm">
+        <Text variant="fine" fill>
+          {t('checkins.runner.blanks')}
+        </Text>
+        <LogTimeChip moment={moment} open={open} onPress={() => setOpen(!open)} />
+      </Row>
+      {open && <LogTimeFields moment={moment} onChange={(changed) => edit({ moment: changed })} />}
+    </>
+  );
+}
+
+export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { wide, dense } = useLayout();
+  const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = useRunner(checkin, visit);
+  const hinted = visit ? [] : answers.map(({ tracker }) => tracker);
+  const latest = useLive(loadLatest, [hinted], { trackers: hinted }).last?.data;
+  const { t } = wording;
+
+  const progress = t('checkins.runner.filled', {
+    filled: answers.filter(({ value }) => value).length,
+    total: answers.length,
+  });
+  const deleteButton = visit?.session.deletedAt === null && (
+    <Button
+      kind="warn"
+      icon="trash-outline"
+      label={t('checkins.past.delete')}
+      onPress={() => finish(deleteSessionDeed(visit.session.id))}
+    />
+  );
+  const keys = dense && <Text variant="fine">{t('checkins.runner.keys', { keys: keyLabel('$mod+Enter', t) })}</Text>;
+
+  return (
+    <FormScreen
+      title={checkin.name}
+      subtitle={visit ? `${describeMoment(wording, visit.session, calendar)} · ${progress}` : progress}
+      back="/checkins"
+      width={680}
+      failure={failure}
+      onSave={submit}
+      footer={wide && <Row fill>{deleteButton || keys}</Row>}
+    >
+      <DeletedNotice checkin={checkin} visit={visit} />
+      {!visit && <StartTime moment={moment} edit={edit} />}
+      <FormGroup>
+        {answers.length === 0 && (
+          <Banner
+            tone="warning"
+            text={t('checkins.nothingToLog')}
+            action={{ label: t('common.edit'), onPress: () => openCheckinEditor(checkin.id) }}
+          />
+        )}
+        {trackers.map((tracker, place) => {
+          const answer = answers.find((other) => other.tracker === tracker);
+          return (
+            <Fragment key={tracker.id}>
+              {place > 0 && <Divider />}
+              {answer ? (
+                <AnswerStep
+                  answer={answer}
+                  latest={latest?.get(tracker.id)}
+                  at={moment?.at}
+                  error={errors[tracker.id]}
+                  focusFirst={dense && answer === answers[0]}
+                  onChange={(typed) => edit({ typed: { [tracker.id]: typed } })}
+                />
+              ) : (
+                <CalculatedStep tracker={tracker} answers={answers} at={moment?.at} />
+              )}
+            </Fragment>
+          );
+        })}
+      </FormGroup>
+      {wide && <Divider />}
+      <FormGroup>
+        {visit && (
+          <MomentFields
+            moment={moment ?? visit.session}
+            original={visit.session}
+            onChange={(changed) => edit({ moment: changed })}
+          />
+        )}
+        <TextField
+          multiline
+          label={t('capture.note')}
+          value={note}
+          error={errors.note}
+          onChangeText={(changed) => edit({ note: changed })}
+        />
+        <AttachBar extras={extras} />
+        <SurroundingsRows extras={extras} />
+      </FormGroup>
+      {!wide && deleteButton}
+    </FormScreen>
+  );
+}

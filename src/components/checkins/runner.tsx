@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Unavailable } from '@/components/capture/unavailable';
+import { loadVisit } from '@/db/repos/sessions';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+
+import { RunnerForm } from './runner-form';
+
+export function RunCheckin(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // One that is deleted meanwhile stays on screen with what was typed, and says so.
+  const checkin = useCatalog().records.checkin.get(id);
+  return checkin ? <RunnerForm key={id} checkin={checkin} /> : <Unavailable />;
+}
+
+export function PastCheckin(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { t, catalog } = useWording();
+  const { data: visit, error } = useLive(loadVisit, [id], { types: ['session', 'entry'] });
+  if (visit === undefined)
+    return error && <Unavailable title={t('checkins.past.title')} text={t('common.loadFailed')} />;
+  const checkin = visit && catalog.records.checkin.get(visit.session.checkinId);
+  return checkin ? <RunnerForm key={id} checkin={checkin} visit={visit} /> : <Unavailable />;
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+
+import { ListCard } from '@/components/ui/card';
+import { Loaded } from '@/components/ui/loaded';
+import { Pager } from '@/components/ui/pager';
+import { Section } from '@/components/ui/section';
+import { loadSessionPage, type SessionCursor, type SessionPage } from '@/db/repos/sessions';
+import { useLive } from '@/hooks/use-live';
+import { useT } from '@/hooks/use-t';
+
+export type ListedVisit = SessionPage['visits'][number];
+
+interface SessionPagesProps {
+  /** Null lists the deleted sessions of every check-in. */
+  checkinId: string | null;
+  empty?: ReactNode;
+  inset?: number;
+  children(visit: ListedVisit): ReactNode;
+}
+
+const PAGE_SIZE = 20;
+
+export function SessionPages({ checkinId, empty, inset, children }: SessionPagesProps): ReactNode {
+  const t = useT();
+  const [passed, setPassed] = useState<SessionCursor[]>([]);
+  const live = useLive(loadSessionPage, [checkinId, PAGE_SIZE, passed.at(-1)], {
+    types: ['checkin', 'session', 'entry', 'attachment'],
+  });
+  if (live.data?.visits.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
+  return (
+    <Loaded live={{ ...live, data: live.last?.data }}>
+      {({ visits, total }) =>
+        total === 0 ? (
+          empty
+        ) : (
+          <Section title={t('checkins.past.title')}>
+            <ListCard inset={inset}>{visits.map(children)}</ListCard>
+            <Pager passed={passed} next={live.data?.next} size={PAGE_SIZE} total={total} onChange={setPassed} />
+          </Section>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { useApp } from '@/context/app';
+import { pickCheckinFile, useOpenedFile } from '@/context/checkin-files';
+import { goBack } from '@/context/navigation';
+import { notifyFailure } from '@/context/notices';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+
+import { AdoptForm } from './adopt-form';
+
+export function SharedCheckin(): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const { wide } = useLayout();
+  const { turn, name = '', blueprint, problem } = useOpenedFile();
+  if (blueprint) {
+    return (
+      <AdoptForm
+        key={turn}
+        blueprint={blueprint}
+        about={t('checkins.file.about')}
+        saveLabel={t('checkins.file.add')}
+        back="/checkins"
+      />
+    );
+  }
+
+  const title = t('checkins.file.title');
+  const content = (
+    <EmptyState
+      compact={wide}
+      icon={problem ? 'alert-circle-outline' : 'folder-open-outline'}
+      title={problem ? t('checkins.file.failed', { name }) : t('checkins.file.none')}
+      text={problem ? `${t(problem.key, problem.params)} ${t('checkins.file.untouched')}` : t('checkins.file.noneText')}
+    >
+      <Button
+        kind="main"
+        label={t('checkins.file.choose')}
+        onPress={() => void pickCheckinFile(app).catch(notifyFailure)}
+      />
+    </EmptyState>
+  );
+  return wide ? (
+    <Sheet isRoute title={title} onClose={() => goBack('/checkins')}>
+      {content}
+    </Sheet>
+  ) : (
+    <Screen title={title} back="/checkins">
+      {content}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useT } from '@/hooks/use-t';
+import type { Tracker } from '@/lib/catalog';
+
+interface TrackerTilesProps {
+  trackers: readonly Pick<Tracker, 'icon' | 'color'>[];
+  most: number;
+  size: number;
+}
+
+/** The first few trackers' icons, and how many there are in all. */
+export function TrackerTiles({ trackers, most, size }: TrackerTilesProps): ReactNode {
+  const t = useT();
+  return (
+    <Row gap="sm" wrap>
+      <Row gap="xs">
+        {trackers.slice(0, most).map(({ icon, color }, index) => (
+          <IconTile key={index} icon={icon} color={color} size={size} />
+        ))}
+      </Row>
+      <Text variant="fine">{t('common.trackers', { count: trackers.length })}</Text>
+    </Row>
+  );
+}

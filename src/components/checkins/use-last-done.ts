@@ -1,0 +1,24 @@
+import { loadLastSessions } from '@/db/repos/sessions';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import { describeLastDone, isDoneToday } from '@/lib/checkins/words';
+
+export interface LastDone {
+  text: string;
+  today: boolean;
+}
+
+// Keeps the line's height until the answer is in.
+const UNKNOWN: LastDone = { text: '\u00a0', today: false };
+
+/** When each check-in was last done, from one query. */
+export function useLastDone(): (checkinId: string) => LastDone {
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { data } = useLive(loadLastSessions, [], { types: ['session', 'checkin'] });
+  return (checkinId) => {
+    const last = data?.get(checkinId);
+    return data ? { text: describeLastDone(wording, last, calendar), today: isDoneToday(last, calendar) } : UNKNOWN;
+  };
+}

@@ -1,0 +1,127 @@
+import { useRef, useState } from 'react';
+
+import { saveExtras } from '@/actions/extras';
+import { correctSession, logSession, type SessionDraft } from '@/actions/sessions';
+import { useExtras } from '@/components/attachments/use-extras';
+import { useReadingContext } from '@/components/capture/use-reading-context';
+import { useApp } from '@/context/app';
+import { confirmMeterReading } from '@/context/logging';
+import { goBack } from '@/context/navigation';
+import type { Deed } from '@/context/perform';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave } from '@/hooks/use-save';
+import { useWording } from '@/hooks/use-wording';
+import type { ExtraChanges } from '@/lib/attachments/extras';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { answerOf, restsOn, type Answer, type Typed } from '@/lib/checkins/answers';
+import { entryFor, trackersOfVisit, type Checkin, type Visit } from '@/lib/checkins/checkins';
+import type { FieldMessages, Message } from '@/lib/problem';
+import type { Moment } from '@/lib/time/days';
+
+interface Edits {
+  /** By tracker id. */
+  typed: Record<string, Typed | undefined>;
+  note?: string;
+  moment?: Moment;
+}
+
+export interface Runner {
+  trackers: Tracker[];
+  answers: Answer[];
+  note: string;
+  /** Undefined is the moment of saving. */
+  moment: Moment | undefined;
+  extras: ReturnType<typeof useExtras>;
+  /** By tracker id, and under `note`. */
+  errors: FieldMessages;
+  failure: Message | undefined;
+  edit(change: Partial<Edits>): void;
+  submit(): void;
+  /** Commits a deed and leaves the form. */
+  finish(deed: Deed<unknown>): void;
+}
+
+/** A check-in's form, new or past. Only edits are held, so the rest follows what is stored. */
+export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
+  const app = useApp();
+  const { t, catalog } = useWording();
+  const context = useReadingContext();
+  const saving = useSave();
+  const extras = useExtras(visit?.session.id);
+  const [edits, setEdits] = useState<Edits>({ typed: {} });
+  const [tried, setTried] = useState(false);
+  const busy = useRef(false);
+
+  const entries = visit?.entries ?? [];
+  const all = trackersOfVisit(catalog, checkin, entries);
+  // A past check-in leaves out formulas that would speak of today.
+  const trackers = visit ? all.filter((tracker) => restsOn(catalog, tracker, all)) : all;
+  const answers = trackers
+    .filter(isLoggable)
+    .map((tracker) => answerOf(catalog, context, tracker, entryFor(entries, tracker), edits.typed[tracker.id]));
+  const changed = answers.filter((answer) => answer.changed);
+  const unreadable = changed.filter((answer) => answer.unreadable);
+  const storedNote = visit?.session.note ?? '';
+  const { note = storedNote, moment = visit?.session } = edits;
+  const allowLeaving = useLeaveGuard(
+    changed.length > 0 || note.trim() !== storedNote || edits.moment !== undefined || extras.edited,
+  );
+
+  const deedWith = (attached: ExtraChanges): Deed<Visit> => ({
+    name: { key: visit ? 'checkins.deeds.correct' : 'checkins.deeds.log' },
+    async write(tx) {
+      const values = Object.fromEntries(changed.map(({ tracker, value }) => [tracker.id, value]));
+      const draft: SessionDraft = { values, note: edits.note, moment: edits.moment };
+      const written = await (visit ? correctSession(tx, visit.session.id, draft) : logSession(tx, checkin.id, draft));
+      await saveExtras(tx, written.session.id, attached);
+      return written;
+    },
+    notice: () =>
+      visit
+        ? t('checkins.notices.updated')
+        : t('checkins.notices.logged', { count: changed.length, name: checkin.name }),
+  });
+
+  const finish = (deed: Deed<unknown>): void =>
+    saving.save(deed, () => {
+      // The form takes a moment to go, and a second press must not save it again.
+      busy.current = true;
+      app.services.haptics('success');
+      allowLeaving();
+      goBack('/checkins');
+    });
+
+  const metersConfirmed = async (): Promise<boolean> => {
+    for (const { tracker, value, entry } of edits.moment ? answers : changed) {
+      if (value && !(await confirmMeterReading(app, { trackerId: tracker.id, ...value, moment }, entry?.id)))
+        return false;
+    }
+    return true;
+  };
+
+  const submit = async (): Promise<void> => {
+    setTried(true);
+    if (unreadable.length > 0) return app.services.haptics('warning');
+    if (busy.current) return;
+    busy.current = true;
+    const attached = (await metersConfirmed()) && (await extras.settle());
+    busy.current = false;
+    if (attached) finish(deedWith(attached));
+  };
+
+  const unread = Object.fromEntries(unreadable.map((answer) => [answer.tracker.id, answer.unreadable]));
+  const errors: FieldMessages = { ...saving.errors, ...(tried && unread) };
+  const names = trackers.flatMap(({ id, name }) => (errors[id] ? name : [])).join(', ');
+  return {
+    ...{ trackers, answers, note, moment, extras, errors, finish },
+    // The tracker at fault may be scrolled out of sight.
+    failure: names ? { key: 'checkins.problem.mend', params: { names } } : (saving.failure ?? errors.note),
+    submit: () => void submit(),
+    edit(change) {
+      setEdits((held) => ({ ...held, ...change, typed: { ...held.typed, ...change.typed } }));
+      setTried(false);
+      saving.clear();
+    },
+  };
+}

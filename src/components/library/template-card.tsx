@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TrackerTiles } from '@/components/checkins/tracker-tiles';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { NAMED_COLORS } from '@/constants/colors';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { checkinsOf } from '@/lib/checkins/checkins';
+import { inLanguage } from '@/lib/library';
+import type { Template } from '@/lib/library/define';
+
+export function TemplateCard({
+  template,
+  color,
+  width,
+}: {
+  template: Template;
+  color: string;
+  width: number;
+}): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { t, locale, catalog } = useWording();
+  const { id, icon, name, about, trackers } = template;
+  const inUse = checkinsOf(catalog).some(({ fromTemplate }) => fromTemplate === id);
+  const tiles = Object.values(trackers).map((tracker) => ({ icon: tracker.icon, color: NAMED_COLORS[tracker.color] }));
+  return (
+    <Touchable
+      role="link"
+      label={null}
+      pressedScale={0.985}
+      onPress={() => router.push({ pathname: '/template/[id]', params: { id } })}
+      style={[styles.link, { width }]}
+    >
+      <Card style={styles.card}>
+        <Row gap="md">
+          <IconTile icon={icon} color={color} />
+          <Text variant="subheading" fill>
+            {inLanguage(name, locale.language)}
+          </Text>
+          {inUse && <Chip icon="checkmark" text={t('library.inUse')} accent={theme.good} />}
+        </Row>
+        <Text variant="small" tone="supporting" style={styles.about}>
+          {inLanguage(about, locale.language)}
+        </Text>
+        <TrackerTiles trackers={tiles} most={6} size={26} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  link: { borderRadius: RADIUS.card, backgroundColor: theme.card },
+  // Clear, so that the link's hover shade shows.
+  card: { flexGrow: 1, gap: SPACE.sm, backgroundColor: 'transparent' },
+  about: { flexGrow: 1, marginBottom: SPACE.xs },
+}));

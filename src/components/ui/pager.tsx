@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { useT } from '@/hooks/use-t';
+
+import { Button } from './button';
+import { Row } from './stack';
+import { Text } from './text';
+
+interface PagerProps<Cursor> {
+  /** Where each page before this one ended. */
+  passed: readonly Cursor[];
+  /** Where this one ends: null on the last page, and undefined while it loads. */
+  next: Cursor | null | undefined;
+  size: number;
+  total: number;
+  onChange(passed: Cursor[]): void;
+}
+
+/** Newer and Older, for a list that pages by key. A single page needs neither. */
+export function Pager<Cursor>({ passed, next, size, total, onChange }: PagerProps<Cursor>): ReactNode {
+  const t = useT();
+  if (total <= size && passed.length === 0) return null;
+  const first = passed.length * size + 1;
+  return (
+    <Row gap="sm">
+      <Button
+        size="small"
+        label={t('trackers.deleted.newer')}
+        disabled={passed.length === 0}
+        onPress={() => onChange(passed.slice(0, -1))}
+      />
+      <Text variant="fine" center fill aria-live="polite">
+        {t('trackers.deleted.page', { first, last: Math.min(total, first + size - 1), total })}
+      </Text>
+      <Button
+        size="small"
+        label={t('trackers.deleted.older')}
+        disabled={next === null}
+        onPress={() => next && onChange([...passed, next])}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Reader } from '@/db/reader';
+import type { Background } from '@/lib/checkins/answers';
+import { entryFor } from '@/lib/checkins/checkins';
+import { sourceKey, type Source } from '@/lib/formulas/calculation';
+import { valueAt } from '@/lib/formulas/headline';
+import type { Entry } from '@/lib/records';
+import { DAY } from '@/lib/time/days';
+
+import { loadSightings } from './formulas';
+import { loadReadingBefore } from './logging';
+
+/** What a formula on a check-in's form needs from the database. `own` are the entries that the form is correcting. */
+export async function loadBackground(
+  reader: Reader,
+  sources: readonly Source[],
+  at: number | undefined,
+  own: readonly Entry[],
+): Promise<Background> {
+  const now = reader.clock.now();
+  const sightings = await loadSightings(reader, sources);
+  const readingsBefore = new Map<string, number | null>();
+  for (const { tracker } of sources) {
+    if (tracker.meter)
+      readingsBefore.set(tracker.id, await loadReadingBefore(reader, tracker, at, entryFor(own, tracker)?.id));
+  }
+  return {
+    saved: (source) => valueAt(now, source.use, sightings.get(sourceKey(source)) ?? null),
+    readingsBefore,
+    daysAgo: Math.max(0, Math.floor((now - (at ?? now)) / DAY)),
+  };
+}

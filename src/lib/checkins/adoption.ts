@@ -1,0 +1,84 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { referencesOf } from '@/lib/formulas/stored';
+import { freeName, nameKey, nameProblem } from '@/lib/names';
+import type { Message } from '@/lib/problem';
+import { accessTo, freeTrackerSlots, type Access } from '@/lib/purchases';
+
+import type { Blueprint, BlueprintTracker } from './blueprint';
+
+/** What the user changed about one of a blueprint's trackers. */
+export interface Wish {
+  leftOut?: boolean;
+  reuse?: boolean;
+  name?: string;
+}
+
+export interface Adoption {
+  blueprint: Blueprint;
+  /** Set for the Library, whose formulas are free and which reuses trackers unless told not to. */
+  templateId?: string;
+  /** The check-in's. */
+  name?: string;
+  wishes?: ReadonlyMap<string, Wish>;
+}
+
+export interface PlannedTracker {
+  tracker: BlueprintTracker;
+  fate: 'create' | 'reuse' | 'leave';
+  name: string;
+  /** The user's tracker of the same name, where it can stand in. */
+  twin: Tracker | undefined;
+  /** The name of an input that was left out, which takes this formula with it. */
+  lacks: string | undefined;
+  problem: Message | undefined;
+}
+
+export interface Plan {
+  rows: PlannedTracker[];
+  added: number;
+  /** How many more than the free version has room for. */
+  excess: number;
+  /** The calculated trackers that need the purchase or its free try, and which of those the user has. */
+  gated: { count: number; access: Access };
+}
+
+function twinOf(catalog: Catalog, { trackers }: Blueprint, wanted: BlueprintTracker): Tracker | undefined {
+  const twin = catalog.trackers.find(
+    ({ name, kind }) => kind === wanted.kind && nameKey(name) === nameKey(wanted.name),
+  );
+  const feedsFormula = trackers.some(({ formula }) =>
+    referencesOf(formula).some(({ trackerId }) => trackerId === wanted.id),
+  );
+  if (!twin || !feedsFormula) return twin;
+  return twin.meter === wanted.meter && catalog.units.conversion(twin.unitId, wanted.unitId) ? twin : undefined;
+}
+
+/** What adding a blueprint would do. The preview shows this, and the write follows it. */
+export function planAdoption(catalog: Catalog, { blueprint, templateId, wishes }: Adoption): Plan {
+  const rows: PlannedTracker[] = [];
+  const takenNames = catalog.trackers.map(({ name }) => name);
+  for (const tracker of blueprint.trackers) {
+    const { leftOut, reuse = templateId !== undefined, name: wished } = wishes?.get(tracker.id) ?? {};
+    const inputIds = referencesOf(tracker.formula).map(({ trackerId }) => trackerId);
+    const inputs = rows.filter((row) => inputIds.includes(row.tracker.id));
+    const lacks = inputs.find(({ fate }) => fate === 'leave')?.name;
+    // The user's formula of that name would not read inputs that are made anew.
+    const twin = inputs.every(({ fate }) => fate === 'reuse') ? twinOf(catalog, blueprint, tracker) : undefined;
+    const fate = leftOut || lacks !== undefined ? 'leave' : reuse && twin ? 'reuse' : 'create';
+    const row: PlannedTracker = { tracker, fate, twin, lacks, name: tracker.name, problem: undefined };
+    if (fate === 'create') {
+      row.name = wished ?? freeName(tracker.name, (key) => takenNames.some((name) => nameKey(name) === key));
+      row.problem = nameProblem(row.name, takenNames);
+      takenNames.push(row.name);
+    }
+    rows.push(row);
+  }
+  const added = rows.filter(({ fate }) => fate === 'create');
+  const formulas = added.filter(({ tracker }) => tracker.kind === 'calculated' && templateId === undefined);
+  return {
+    rows,
+    added: added.length,
+    excess: Math.max(0, added.length - freeTrackerSlots(catalog)),
+    gated: { count: formulas.length, access: accessTo(catalog, 'calculated') },
+  };
+}

@@ -1,0 +1,78 @@
+import { readInput, type ReadingContext } from '@/lib/capture/draft';
+import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { numberIn, type EntryValue } from '@/lib/entry-rules';
+import { sourcesOf, type Source } from '@/lib/formulas/calculation';
+import { withoutCancellation } from '@/lib/precision';
+import type { Message } from '@/lib/problem';
+import type { Entry } from '@/lib/records';
+
+export type Typed = EntryFields['typed'];
+
+/** One tracker on a check-in's form. */
+export interface Answer {
+  tracker: Tracker;
+  /** What a past check-in logged for it. */
+  entry: Entry | undefined;
+  typed: Typed;
+  /** It differs from what the form opened with. */
+  changed: boolean;
+  /** Null while it is blank or can't be read. */
+  value: EntryValue | null;
+  /** In the tracker's unit. */
+  number: number | null;
+  unreadable: Message | undefined;
+}
+
+/** A new form starts blank, so that a default is never saved unless the user takes it. */
+export function answerOf(
+  catalog: Catalog,
+  context: ReadingContext,
+  tracker: Tracker,
+  entry: Entry | undefined,
+  edit: Typed | undefined,
+): Answer {
+  const stored = entry
+    ? entryFieldsOf(catalog, tracker, entry, context.locale).typed
+    : { input: '', unitId: tracker.unitId };
+  const typed = edit ?? stored;
+  const reading = readInput({ ...tracker, unitId: typed.unitId }, typed.input, context);
+  const value = (typed.input.trim() !== '' && reading.value) || null;
+  return {
+    ...{ tracker, entry, typed, value },
+    changed: typed.input.trim() !== stored.input,
+    number: value && numberIn(catalog, value, tracker.unitId),
+    unreadable: reading.problem,
+  };
+}
+
+/** Whether the tracker's number comes from the form's own values alone. */
+export const restsOn = (catalog: Catalog, tracker: Tracker, onForm: readonly Tracker[]): boolean =>
+  sourcesOf(catalog, tracker).every((source) => source.use === 'value' && onForm.includes(source.tracker));
+
+/** What the form knows beyond its answers. */
+export interface Background {
+  /** A source's number as it stands without this form. */
+  saved(source: Source): number | null;
+  /** Each meter's reading before the form's time, by tracker id. */
+  readingsBefore: ReadonlyMap<string, number | null>;
+  /** Whole days from the form's time until now. */
+  daysAgo: number;
+}
+
+/** A formula's source as it would be with these answers. A blank on the form gives nothing, never an older value. */
+export function valueWith(answers: readonly Answer[], background: Background, source: Source): number | null {
+  const { tracker, use } = source;
+  const answer = answers.find((other) => other.tracker.id === tracker.id);
+  const saved = background.saved(source);
+  if (!answer?.value || (use === 'daysSinceYes' && answer.number !== 1))
+    return answer && use === 'value' ? null : saved;
+  if (use === 'daysSince' || use === 'daysSinceYes') return Math.min(saved ?? Infinity, background.daysAgo);
+  // A choice, colour or note counts as one entry.
+  if (answer.number === null) return tracker.kind === 'number' ? null : 1;
+  if (!tracker.meter) return answer.number;
+  const before = background.readingsBefore.get(tracker.id) ?? null;
+  return before === null || answer.number < before
+    ? null
+    : withoutCancellation(answer.number - before, Math.abs(before));
+}

@@ -1,0 +1,49 @@
+import { formulaProblem } from '@/lib/formulas/rules';
+import { referencesOf } from '@/lib/formulas/stored';
+import { nameProblem } from '@/lib/names';
+import { trackerProblems } from '@/lib/tracker-rules';
+import { unitProblems } from '@/lib/units/custom';
+import { PRESET_UNITS } from '@/lib/units/presets';
+
+import { catalogOf, draftOf, unitIdsOf, type Blueprint } from './blueprint';
+import { stepsProblem, trackersOf } from './checkins';
+
+const fieldAtFault = (faults: Record<string, unknown>): string | undefined =>
+  Object.entries(faults).find(([, fault]) => fault)?.[0];
+
+/** The path of the first part that breaks a rule of the editors or names something that isn't there. */
+export function faultIn(blueprint: Blueprint): string | undefined {
+  const catalog = catalogOf(blueprint);
+  const unitIds = new Set([null, ...PRESET_UNITS.map(({ id }) => id)]);
+  for (const [place, unit] of blueprint.units.entries()) {
+    const field =
+      fieldAtFault({ id: unitIds.has(unit.id), size: !unitIds.has(unit.size?.unitId ?? null) }) ??
+      fieldAtFault(unitProblems(catalog, unit));
+    if (field) return `units.${place}.${field}`;
+    unitIds.add(unit.id);
+  }
+
+  const trackerIds = new Set<string>();
+  for (const [place, tracker] of blueprint.trackers.entries()) {
+    const { id, kind, meter, formula } = tracker;
+    const inputs = referencesOf(formula);
+    const field =
+      fieldAtFault({
+        id: trackerIds.has(id),
+        kind: kind === 'connected',
+        meter: meter && kind !== 'number',
+        unitId: unitIdsOf(tracker).some((unitId) => !unitIds.has(unitId)),
+        formula:
+          kind === 'calculated'
+            ? inputs.some(({ trackerId }) => !trackerIds.has(trackerId)) || formulaProblem(catalog, tracker)
+            : formula !== null,
+      }) ?? fieldAtFault(trackerProblems(catalog, draftOf(tracker), id));
+    if (field) return `trackers.${place}.${field}`;
+    trackerIds.add(id);
+  }
+
+  const { checkin } = blueprint;
+  const steps = trackersOf(catalog, checkin);
+  if (steps.length !== checkin.trackerIds.length || stepsProblem(steps)) return 'checkin.trackerIds';
+  return nameProblem(checkin.name, []) && 'checkin.name';
+}

@@ -1,0 +1,145 @@
+import * as v from 'valibot';
+
+import { EMPTY_CATALOG, type Catalog, type Tracker } from '@/lib/catalog';
+import { calculationOf } from '@/lib/formulas/calculation';
+import { unitReadBy } from '@/lib/formulas/references';
+import { mapReferences, referencesOf } from '@/lib/formulas/stored';
+import type { Amount } from '@/lib/records/fields';
+import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
+import { previewOf } from '@/lib/tracker-form/draft';
+import { OPTIONS, type TrackerDraft } from '@/lib/tracker-rules';
+import { createUnitTable } from '@/lib/units/table';
+
+import { MOST_STEPS, trackersOf, type Checkin } from './checkins';
+
+/** A check-in's own trackers, and the inputs of its formulas. */
+const MOST_TRACKERS = 4 * MOST_STEPS;
+
+const key = v.pipe(v.string(), v.regex(/^[\w-]{1,40}$/));
+const SHARED_FIELDS = [
+  'name',
+  'kind',
+  'captureStyle',
+  'aggregation',
+  'icon',
+  'color',
+  'unitId',
+  ...AMOUNT_FIELDS,
+  'decimals',
+  'meter',
+  'formula',
+] as const;
+
+const blueprintUnit = v.object({ id: key, ...v.omit(v.object(unitFields), ['replacedBy']).entries });
+
+// It drops every field that it doesn't name, so capture toggles, groups and flags never travel.
+const blueprintTracker = v.object({
+  id: key,
+  ...v.pick(v.object(trackerFields), SHARED_FIELDS).entries,
+  icon: key,
+  options: v.optional(v.pipe(v.array(v.string()), v.maxLength(OPTIONS.most)), []),
+});
+
+export const blueprintSchema = v.object({
+  checkin: v.object({ name: v.string(), icon: key, trackerIds: v.pipe(v.array(key), v.maxLength(MOST_STEPS)) }),
+  trackers: v.pipe(v.array(blueprintTracker), v.maxLength(MOST_TRACKERS)),
+  units: v.optional(v.pipe(v.array(blueprintUnit), v.maxLength(MOST_TRACKERS)), []),
+});
+
+/**
+ * A check-in with all that it needs and no entries: what a shared file or a template holds. Its ids mean nothing
+ * outside it. A formula's inputs, and the unit that another is sized in, come before what names them.
+ */
+export type Blueprint = v.InferOutput<typeof blueprintSchema>;
+export type BlueprintTracker = Blueprint['trackers'][number];
+export type BlueprintInput = v.InferInput<typeof blueprintSchema>;
+
+type UnitMap = (unitId: string | null) => string | null;
+
+export const amountUnder = (unitFor: UnitMap, amount: Amount | null): { value: number; unitId: string | null } | null =>
+  amount && { value: amount.value, unitId: unitFor(amount.unitId) };
+
+/** The tracker with other ids for its units. */
+export function trackerUnder(unitFor: UnitMap, tracker: BlueprintTracker): BlueprintTracker {
+  const { unitId, goal } = tracker;
+  return {
+    ...tracker,
+    unitId: unitFor(unitId),
+    ...Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, amountUnder(unitFor, tracker[field])])),
+    goal: goal && { ...amountUnder(unitFor, goal)!, direction: goal.direction, per: goal.per },
+  };
+}
+
+/** Every unit that a tracker's settings and formula name. Null is a plain number. */
+export const unitIdsOf = (tracker: BlueprintTracker): (string | null)[] =>
+  [tracker, ...AMOUNT_FIELDS.map((field) => tracker[field]), ...referencesOf(tracker.formula)].map(
+    (part) => part?.unitId ?? null,
+  );
+
+export const draftOf = ({ id, options, ...fields }: BlueprintTracker): TrackerDraft => ({
+  ...fields,
+  options: fields.kind === 'choice' ? options.map((label) => ({ label })) : undefined,
+});
+
+const NO_STAMP = { updatedAt: 0, deviceId: '', deletedAt: null, erasure: null };
+
+/** A catalog of the blueprint alone, in which its trackers can be checked and described. */
+export function catalogOf(blueprint: Pick<Blueprint, 'trackers' | 'units'>): Catalog {
+  const units = blueprint.units.map((unit) => ({ ...unit, ...NO_STAMP, replacedBy: null }));
+  const trackers = blueprint.trackers.map((tracker): Tracker => ({
+    ...previewOf({ draft: draftOf(tracker), problems: {} }),
+    id: tracker.id,
+    memberIds: [tracker.id],
+  }));
+  return {
+    ...EMPTY_CATALOG,
+    records: { ...EMPTY_CATALOG.records, unit: new Map(units.map((unit) => [unit.id, unit])) },
+    units: createUnitTable(units),
+    trackers,
+    trackerById: new Map(trackers.map((tracker) => [tracker.id, tracker])),
+  };
+}
+
+/** A formula that is broken, or that reads a connected tracker, stays behind. */
+export function isShareable(catalog: Catalog, tracker: Tracker): boolean {
+  if (tracker.kind !== 'calculated') return true;
+  const { fault, sources } = calculationOf(catalog, tracker);
+  return !fault && sources.every((source) => source.tracker.kind !== 'connected');
+}
+
+export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
+  const { trackers, units }: Omit<Blueprint, 'checkin'> = { trackers: [], units: [] };
+  const keys = new Map<string, string>();
+  const newKey = (id: string, prefix: string): string => keys.set(id, `${prefix}-${keys.size + 1}`).get(id)!;
+
+  const addUnit: UnitMap = (unitId) => {
+    const unit = catalog.records.unit.get(unitId ?? '');
+    if (!unit || keys.has(unit.id)) return keys.get(unitId ?? '') ?? unitId;
+    const id = newKey(unit.id, 'unit');
+    units.push(v.parse(blueprintUnit, { ...unit, id, size: amountUnder(addUnit, unit.size) }));
+    return id;
+  };
+
+  const addTracker = (tracker: Tracker): string => {
+    const known = keys.get(tracker.id);
+    if (known) return known;
+    const formula = mapReferences(tracker.kind === 'calculated' ? tracker.formula : null, (reference) => {
+      const input = catalog.trackerById.get(reference.trackerId)!;
+      return {
+        trackerId: addTracker(input),
+        unitId: addUnit(unitReadBy(catalog, reference, input)),
+        writtenAt: 0,
+        connected: false,
+      };
+    });
+    const options = tracker.options.flatMap(({ label, removed }) => (removed ? [] : label));
+    const id = newKey(tracker.id, 'tracker');
+    trackers.push(
+      trackerUnder(addUnit, v.parse(blueprintTracker, { ...tracker, id, options, formula: formula || null })),
+    );
+    return id;
+  };
+
+  const shared = trackersOf(catalog, checkin).filter((tracker) => isShareable(catalog, tracker));
+  return { checkin: { name: checkin.name, icon: checkin.icon, trackerIds: shared.map(addTracker) }, trackers, units };
+}

@@ -1,0 +1,54 @@
+import { living, type Catalog, type Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { freeName, nameKey, nameProblem } from '@/lib/names';
+import type { Message } from '@/lib/problem';
+import type { Entry, Stored } from '@/lib/records';
+
+export type Checkin = Stored<'checkin'>;
+export type Session = Stored<'session'>;
+
+/** One past check-in with what it logged. */
+export interface Visit {
+  session: Session;
+  entries: Entry[];
+}
+
+export const MOST_STEPS = 50;
+
+export const checkinsOf = (catalog: Catalog): Checkin[] => living(catalog.records, 'checkin');
+
+export function findCheckin(catalog: Catalog, id: string | null | undefined): Checkin | undefined {
+  const checkin = catalog.records.checkin.get(id ?? '');
+  return checkin?.deletedAt === null ? checkin : undefined;
+}
+
+export const deletedCheckins = (catalog: Catalog): Checkin[] =>
+  [...catalog.records.checkin.values()]
+    .filter(({ deletedAt }) => deletedAt !== null)
+    .sort((a, b) => b.deletedAt! - a.deletedAt!);
+
+/** In order, merges followed. A tracker that is deleted or not here yet keeps its place, out of sight. */
+export function trackersOf(catalog: Catalog, { trackerIds }: Pick<Checkin, 'trackerIds'>): Tracker[] {
+  const named = new Set(trackerIds.flatMap((id) => catalog.trackerById.get(id) ?? []));
+  return [...named].filter(({ deletedAt, kind }) => deletedAt === null && kind !== 'connected');
+}
+
+/** The check-in's trackers as they stand, then any that were logged before they left it. */
+export const trackersOfVisit = (catalog: Catalog, checkin: Checkin, entries: readonly Entry[]): Tracker[] =>
+  trackersOf(catalog, { trackerIds: [...checkin.trackerIds, ...entries.map(({ trackerId }) => trackerId)] });
+
+export const entryFor = (entries: readonly Entry[], tracker: Tracker): Entry | undefined =>
+  entries.find(({ trackerId }) => tracker.memberIds.includes(trackerId));
+
+export const freeCheckinName = (catalog: Catalog, name: string): string =>
+  freeName(name, (key) => checkinsOf(catalog).some((checkin) => nameKey(checkin.name) === key));
+
+export function checkinNameProblem(catalog: Catalog, name: string, ownId?: string): Message | undefined {
+  const otherNames = checkinsOf(catalog).flatMap((other) => (other.id === ownId ? [] : other.name));
+  return nameProblem(name, otherNames);
+}
+
+export function stepsProblem(steps: readonly Pick<Tracker, 'kind'>[]): Message | undefined {
+  if (steps.length > MOST_STEPS) return { key: 'checkins.problem.tooMany', params: { most: MOST_STEPS } };
+  return steps.some(isLoggable) ? undefined : { key: 'checkins.problem.noTrackers' };
+}

@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+
+import { NAMED_COLORS } from '@/constants/colors';
+import { EMPTY_CATALOG } from '@/lib/catalog';
+import { blueprintSchema, type Blueprint, type BlueprintInput } from '@/lib/checkins/blueprint';
+import { buildFormula } from '@/lib/formulas/read';
+import { referencesOf } from '@/lib/formulas/stored';
+import type { Locale } from '@/lib/locale';
+import { usualUnits } from '@/lib/phrases/tracker/subjects';
+import { suggestStep } from '@/lib/tracker-form/suggest';
+import { styleFor } from '@/lib/tracker-rules';
+import type { UnitChoice } from '@/lib/units/custom';
+import { unitLabel } from '@/lib/units/format';
+import { CURRENCIES } from '@/lib/units/presets/currencies';
+
+import type { Template, TemplateTracker } from './define';
+import { inLanguage } from './index';
+
+/** The presets that the user picked, by `unitGroupOf`. */
+export type PickedUnits = Record<string, string | undefined>;
+
+const PRESETS = EMPTY_CATALOG.units;
+
+/** Currencies never convert, so all of a template's money changes together. */
+export const unitGroupOf = ({ trackers }: Template, key: string): string =>
+  trackers[key].units === 'money' ? 'money' : key;
+
+const regionalUnits = ({ units = '' }: TemplateTracker, locale: Locale): UnitChoice[] =>
+  PRESETS.get(units) ? [{ unitId: units }] : usualUnits({ units }, { catalog: EMPTY_CATALOG, locale });
+
+/** The presets that suit a tracker, the region's own first. */
+export function unitsOffered(tracker: TemplateTracker, locale: Locale): string[] {
+  const regions = [locale.region, 'US', 'AU'];
+  const suited = regions.flatMap((region) => regionalUnits(tracker, { ...locale, region }));
+  const units = [
+    ...suited.flatMap(({ unitId }) => PRESETS.get(unitId) ?? []),
+    ...(tracker.units === 'money' ? CURRENCIES : []),
+  ];
+  return [...new Set(units.map(({ id }) => id))];
+}
+
+/** A quotient is in one unit per the other, such as "$/gal". A difference keeps its inputs' unit. */
+function unitOfFormula(formula: string, locale: Locale): UnitChoice {
+  const [above, below] = referencesOf(formula).map(({ unitId }) => PRESETS.get(unitId));
+  if (!above || !below || !formula.includes(' / ')) return { unitId: above?.id ?? null };
+  const name = `${unitLabel(above, locale)}/${unitLabel(below, locale)}`;
+  return { unitId: null, newUnit: { singular: name, plural: name, symbol: null, symbolBefore: false, size: null } };
+}
+
+/** A template in one language, with the region's units. */
+export function blueprintFor(template: Template, locale: Locale, picked: PickedUnits = {}): Blueprint {
+  const trackers: BlueprintInput['trackers'] = [];
+  const units: NonNullable<BlueprintInput['units']> = [];
+
+  for (const [id, tracker] of Object.entries(template.trackers)) {
+    const { kind, name, color, options, range, aggregation = 'sum' } = tracker;
+    const formula = buildFormula(tracker.formula ?? '', (trackerId) => ({
+      trackerId,
+      unitId: trackers.find((input) => input.id === trackerId)?.unitId ?? null,
+      writtenAt: 0,
+      connected: false,
+    }));
+    const usual = regionalUnits(tracker, locale).at(0) ?? unitOfFormula(formula, locale);
+    const unitId = usual.newUnit ? `unit-${id}` : (picked[unitGroupOf(template, id)] ?? usual.unitId);
+    if (usual.newUnit) units.push({ ...usual.newUnit, id: `unit-${id}`, size: null });
+
+    const step = tracker.step ?? suggestStep({ units: tracker.units ?? '' }, PRESETS.get(unitId), undefined);
+    const [min, max] = range?.map((value) => ({ value, unitId })) ?? [];
+    trackers.push({
+      ...tracker,
+      ...{ id, aggregation, unitId, min, max },
+      name: inLanguage(name, locale.language),
+      color: NAMED_COLORS[color],
+      captureStyle: styleFor(tracker),
+      step: kind === 'number' ? { value: step, unitId } : null,
+      options: options && inLanguage(options, locale.language).split(', '),
+      formula: formula || null,
+    });
+  }
+  const checkin = {
+    name: inLanguage(template.name, locale.language),
+    icon: template.icon,
+    trackerIds: Object.keys(template.trackers),
+  };
+  return v.parse(blueprintSchema, { checkin, trackers, units });
+}

@@ -1,0 +1,162 @@
+import { describe, expect, test } from 'vitest';
+
+import { adopt } from '@/actions/adopt';
+import { recordOwnership } from '@/actions/purchases';
+import { logSession } from '@/actions/sessions';
+import { createTracker } from '@/actions/trackers';
+import { loadBackground } from '@/db/repos/form-background';
+import { isLoggable } from '@/lib/catalog/values';
+import { planAdoption } from '@/lib/checkins/adoption';
+import { answerOf, valueWith } from '@/lib/checkins/answers';
+import { catalogOf } from '@/lib/checkins/blueprint';
+import { faultIn } from '@/lib/checkins/blueprint-rules';
+import { calculationOf, numberIn } from '@/lib/formulas/calculation';
+import { LANGUAGES, localeFor } from '@/lib/locale';
+import { accessTo } from '@/lib/purchases';
+import { DAY } from '@/lib/time/days';
+import { unitLabel } from '@/lib/units/format';
+import { CURRENCIES } from '@/lib/units/presets/currencies';
+
+import { FakeClock } from '../../../test/fakes/clock';
+import { act, openStore } from '../../../test/support/store';
+import { translatorFor } from '../../../test/support/translator';
+import { blueprintFor, unitGroupOf, unitsOffered } from './blueprints';
+import { CATEGORIES, searchLibrary, TEMPLATES } from './index';
+
+const US = localeFor('en-US');
+const template = (id) => TEMPLATES.find((other) => other.id === id)!;
+const using = (templateId, more = {}, locale = US) => ({
+  templateId,
+  blueprint: blueprintFor(template(templateId), locale),
+  ...more,
+});
+
+test('there are at least 24 templates, each with an id of its own', () => {
+  expect(new Set(TEMPLATES.map(({ id }) => id)).size).toBe(TEMPLATES.length);
+  expect(TEMPLATES.length).toBeGreaterThanOrEqual(24);
+});
+
+test.each(LANGUAGES)(
+  'in %s, every template is valid in every region, and with each unit that it offers',
+  (language) => {
+    const faults = [...CURRENCIES.map(({ regions }) => regions[0]), 'TR'].flatMap((region) => {
+      const locale = { ...US, language, region };
+      return TEMPLATES.flatMap((each) => {
+        const others = Object.entries(region === 'GB' ? each.trackers : {}).flatMap(([key, tracker]) =>
+          unitsOffered(tracker, locale)
+            .slice(0, 4)
+            .map((unitId) => ({ [unitGroupOf(each, key)]: unitId })),
+        );
+        return [{}, ...others].map((picked) => ({
+          region,
+          id: each.id,
+          fault: faultIn(blueprintFor(each, locale, picked)),
+        }));
+      });
+    });
+    expect(faults.filter(({ fault }) => fault)).toEqual([]);
+  },
+);
+
+test.each(['en-US', 'es-MX'])(
+  'in %s, all templates can be used together, with no clash of names and no try spent',
+  async (tag) => {
+    const store = await openStore();
+    await act(store, recordOwnership, 'play', ['unlimited']);
+    for (const { id } of TEMPLATES) await act(store, adopt, using(id, {}, localeFor(tag)));
+    expect(store.catalog.trackers.filter(({ name }) => name.endsWith('(2)'))).toEqual([]);
+    expect(accessTo(store.catalog, 'calculated')).toBe('freeTry');
+  },
+);
+
+test.each([
+  ['fuel', 'en-US', {}, '$, gal, mi, $/gal, $/mi, mi/gal'],
+  ['fuel', 'en-GB', {}, '£, L, mi, £/L, £/mi, mi/L'],
+  ['fuel', 'es-ES', {}, '€, L, km, €/L, €/km, km/L'],
+  ['fuel', 'en-US', { fuel: 'l', money: 'EUR' }, '€, L, mi, €/L, €/mi, mi/L'],
+  ['month-end', 'en-US', { money: 'EUR' }, '€, €, €, %'],
+  ['weigh-in', 'en-US', {}, 'lb, in, %'],
+  ['blood-sugar', 'en-CA', {}, 'mmol/L, g, IU'],
+  ['baby', 'en-US', {}, 'min, fl oz, min'],
+  ['meters', 'es-MX', {}, 'kWh, m³, m³'],
+  ['eating', 'es-ES', {}, 'vasos, raciones, g, bebidas'],
+  ['asthma', 'es-ES', {}, 'L/min, inhalaciones'],
+])('%s in %s with %j is in %s', (id, tag, picked, labels) => {
+  const locale = localeFor(tag);
+  const { trackers, units } = catalogOf(blueprintFor(template(id), locale, picked));
+  expect(trackers.flatMap(({ unitId }) => (unitId ? unitLabel(units.get(unitId)!, locale) : [])).join(', ')).toBe(
+    labels,
+  );
+});
+
+test('a tracker of the same name is reused only where a formula can read it', async () => {
+  const store = await openStore();
+  await act(store, createTracker, { name: 'fuel', kind: 'number', unitId: 'l' });
+  await act(store, createTracker, { name: 'Odometer', kind: 'number', unitId: 'mi' });
+  const plan = (wishes) => planAdoption(store.catalog, using('fuel', { wishes: new Map(Object.entries(wishes)) }));
+  expect(plan({}).rows.slice(1, 3)).toMatchObject([
+    { fate: 'reuse' },
+    { fate: 'create', name: 'Odometer (2)', twin: undefined },
+  ]);
+  expect(plan({ fuel: { reuse: false } }).rows[1].name).toBe('Fuel (2)');
+  expect(plan({ cost: { name: 'FUEL' } }).rows[0].problem?.key).toBe('common.name.taken');
+
+  await act(store, adopt, using('fuel', { wishes: new Map([['odometer', { leftOut: true }]]) }));
+  expect(store.catalog.trackers.map(({ name }) => name)).toEqual(['fuel', 'Odometer', 'Fuel cost', 'Price per unit']);
+  expect([...store.catalog.records.unit.values()]).toMatchObject([{ plural: '$/gal' }]);
+});
+
+test.each([
+  ['odometer', 'en', ['fuel', 'charging']],
+  ['MIGRANA diario', 'es', ['migraine']],
+  ['zeppelin', 'en', []],
+] as const)('a search for "%s" in %s finds %j', (query, language, ids) => {
+  expect(searchLibrary(CATEGORIES, query, language).flatMap(({ templates }) => templates.map(({ id }) => id))).toEqual(
+    ids,
+  );
+});
+
+describe('calculated fields follow what is typed', () => {
+  function results(store, ...inputs) {
+    const { catalog } = store;
+    const context = { t: translatorFor(US), locale: US, units: catalog.units };
+    const answers = catalog.trackers
+      .filter(isLoggable)
+      .map((tracker, place) =>
+        answerOf(catalog, context, tracker, undefined, { input: inputs[place] ?? '', unitId: tracker.unitId }),
+      );
+    return Promise.all(
+      catalog.trackers
+        .filter(({ formula }) => formula)
+        .map(async (tracker) => {
+          const { sources, run } = calculationOf(catalog, tracker);
+          const background = await store.read((reader) => loadBackground(reader, sources, undefined, []));
+          return numberIn(run((source) => valueWith(answers, background, source)));
+        }),
+    );
+  }
+
+  test('a fuel stop uses the rise of the odometer, and never the last stop’s numbers', async () => {
+    const store = await openStore();
+    const {
+      id,
+      trackerIds: [cost, fuel, odometer],
+    } = await act(store, adopt, using('fuel'));
+    expect(await results(store, '40', '10', '1000')).toEqual([4, null, null]);
+    await act(store, logSession, id, {
+      values: { [cost]: { value: 40 }, [fuel]: { value: 10 }, [odometer]: { value: 1000 } },
+    });
+    expect(await results(store, '36', '12', '1300')).toEqual([3, 0.12, 25]);
+    expect(await results(store, '36', '', '900')).toEqual([null, null, null]);
+    expect(await results(store, '36', '0', '1300')).toEqual([null, 0.12, null]);
+  });
+
+  test('days since a slip run on through a No and restart at a Yes', async () => {
+    const clock = new FakeClock();
+    const store = await openStore({ clock });
+    const { id, trackerIds } = await act(store, adopt, using('quitting'));
+    await act(store, logSession, id, { values: { [trackerIds[0]]: { value: 1 } } });
+    clock.advance(3.5 * DAY);
+    expect(await Promise.all(['', '0', '1'].map((input) => results(store, input)))).toEqual([[3], [3], [0]]);
+  });
+});

@@ -1,0 +1,71 @@
+import { calculated, choice, color, minutes, money, note, outOfTen, rating, yesNo, type Template } from '../define';
+import { energy, mood, stress } from './shared';
+
+export const MIND: Template[] = [
+  {
+    id: 'mood',
+    icon: 'happy',
+    name: ['Mood check', '¿Cómo estoy?'],
+    about: ['A few taps on how you feel, and what is behind it.', 'Unos toques sobre cómo te sientes y a qué se debe.'],
+    trackers: {
+      mood,
+      energy,
+      stress,
+      cause: choice(['On my mind', 'En qué pienso'], 'bulb', 'violet', {
+        options: [
+          'Work, Family, Friends, Health, Money, Nothing much',
+          'Trabajo, Familia, Amistades, Salud, Dinero, Nada en especial',
+        ],
+      }),
+    },
+  },
+  {
+    id: 'journal',
+    icon: 'journal',
+    name: ['One-minute journal', 'Diario de un minuto'],
+    about: [
+      'End the day with a line, a thank-you and a color. A year of them makes a picture.',
+      'Cierra el día con una frase, un gracias y un color. En un año forman un cuadro.',
+    ],
+    trackers: {
+      best: note(['Best moment', 'Lo mejor del día'], 'sparkles', 'orange'),
+      grateful: note(['Grateful for', 'Doy gracias por'], 'heart', 'pink'),
+      color: color(['Color of the day', 'Color del día'], 'color-palette', 'violet'),
+    },
+  },
+  {
+    id: 'meditation',
+    icon: 'flower',
+    name: ['Meditation', 'Meditación'],
+    about: [
+      'Keep the streak going, and see which practice leaves you calmest.',
+      'Mantén la racha y descubre qué práctica te deja más en calma.',
+    ],
+    trackers: {
+      time: minutes(['Time meditating', 'Tiempo de meditación'], 'timer', 'violet'),
+      practice: choice(['Practice', 'Práctica'], 'flower', 'pink', {
+        options: ['Breath, Body scan, Guided, Walking', 'Respiración, Escaneo corporal, Guiada, Caminando'],
+      }),
+      calm: rating(['Calm afterward', 'Calma al terminar'], 'leaf', 'teal'),
+    },
+  },
+  {
+    id: 'quitting',
+    icon: 'ban',
+    name: ['Quitting a habit', 'Dejar un hábito'],
+    about: [
+      'Smoking, drinking or anything else: count the clean days and the money kept.',
+      'Tabaco, alcohol o lo que sea: cuenta los días sin recaer y el dinero ahorrado.',
+    ],
+    trackers: {
+      slipped: yesNo(['Slipped', 'Recaída'], 'ban', 'red'),
+      craving: outOfTen(['Craving', 'Ganas'], 'flame', 'orange'),
+      kept: money(['Money not spent', 'Dinero no gastado'], 'wallet', 'green'),
+      clean: calculated(['Days since a slip', 'Días sin recaer'], 'trophy', 'teal', {
+        formula: 'daysSinceYes([slipped])',
+        units: 'days',
+        decimals: 0,
+      }),
+    },
+  },
+];
