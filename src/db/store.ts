@@ -18,6 +18,8 @@ export interface Commit {
   /** The trackers whose entries changed, by the id that the entries name. */
   trackerIds: ReadonlySet<string>;
   logged: readonly Entry[];
+  /** How many records changed. */
+  count: number;
 }
 
 export interface Written<Result> {
@@ -94,7 +96,12 @@ export class Store {
       });
       this.catalog = tx.catalog;
       if (tx.changedTypes.size > 0)
-        this.commits.emit({ types: tx.changedTypes, trackerIds: tx.changedTrackerIds, logged: tx.logged });
+        this.commits.emit({
+          types: tx.changedTypes,
+          trackerIds: tx.changedTrackerIds,
+          logged: tx.logged,
+          count: tx.changedCount,
+        });
       return { result, changes: tx.changes };
     });
   }

@@ -16,7 +16,7 @@ import type { Clock } from '@/platform/clock/types';
 import type { Sql } from './driver';
 import type { Reader } from './reader';
 import { dequeue, enqueue } from './repos/outbox';
-import { ENTRY_TYPES, recountDays, recountTrackers } from './repos/rollup';
+import { countIn, ENTRY_TYPES, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
 import {
   dropVersions,
@@ -36,7 +36,9 @@ export class VersionWriter implements Reader {
   readonly changedTypes = new Set<RecordType>();
   /** The trackers whose entries changed, by the id that the entries name. */
   readonly changedTrackerIds = new Set<string>();
+  changedCount = 0;
   private staleDays = { entry: new Map<string, Set<Day>>(), connectedEntry: new Map<string, Set<Day>>() };
+  private uncounted = { entry: [] as string[], connectedEntry: [] as string[] };
   private countedWith: Catalog;
 
   constructor(
@@ -105,6 +107,7 @@ export class VersionWriter implements Reader {
       (relabel) => !before.relabels.includes(relabel) || !after.relabels.includes(relabel),
     );
     for (const type of ENTRY_TYPES) {
+      if (this.uncounted[type].length > 0) await countIn(this, type, this.uncounted[type].splice(0));
       const stale = [...this.staleDays[type]].flatMap(([id, days]) => [...days].map((day): [string, Day] => [id, day]));
       if (stale.length > 0) await recountDays(this, type, stale);
       this.staleDays[type].clear();
@@ -136,17 +139,22 @@ export class VersionWriter implements Reader {
   private noteChanges(type: RecordType, replacements: readonly Replacement[]): void {
     if (replacements.length === 0) return;
     this.changedTypes.add(type);
+    this.changedCount += replacements.length;
     if (isResident(type)) {
       this.catalog = catalogWith(this.catalog, new Map([[type, replacements.map(({ after }) => after)]]));
     }
     if (type !== 'entry' && type !== 'connectedEntry') return;
     const staleDays = this.staleDays[type];
-    for (const version of replacements.flatMap(({ before, after }) => [before, after])) {
-      if (!version || version.erasure) continue;
-      const entry: Entry = JSON.parse(version.body);
-      const days = staleDays.get(entry.trackerId) ?? new Set<Day>();
-      staleDays.set(entry.trackerId, days.add(dayOf(entry, this.catalog.dayStart)));
-      this.changedTrackerIds.add(entry.trackerId);
+    for (const { before, after } of replacements) {
+      if (!before) this.uncounted[type].push(after.id);
+      for (const version of [before, after]) {
+        if (!version || version.erasure) continue;
+        const entry: Entry = JSON.parse(version.body);
+        this.changedTrackerIds.add(entry.trackerId);
+        if (!before) continue;
+        const days = staleDays.get(entry.trackerId) ?? new Set<Day>();
+        staleDays.set(entry.trackerId, days.add(dayOf(entry, this.catalog.dayStart)));
+      }
     }
   }
 }

@@ -43,7 +43,7 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
   const facts = [
     tracker.name,
-    glance?.latest && joinParts(glance.value),
+    glance?.hasValue && joinParts(glance.value),
     glance?.when,
     glance?.standing?.text,
     glance?.badge,

@@ -25,9 +25,20 @@ function insertTotals({ sql, catalog }: Reader, entries: Clause): Promise<void> 
     `INSERT INTO day_totals
      SELECT tracker_id, ${dayColumn(catalog.dayStart)}, coalesce(unit_id, ''), coalesce(option_id, color, ''),
        ${writtenSince(catalog)}, count(*), count(e.value), total(e.value), min(e.value), max(e.value)
-     ${entries.sql} AND deleted_at IS NULL GROUP BY 1, 2, 3, 4, 5`,
+     ${entries.sql} AND deleted_at IS NULL GROUP BY 1, 2, 3, 4, 5
+     ON CONFLICT DO UPDATE SET entries = entries + excluded.entries, count = count + excluded.count,
+       sum = sum + excluded.sum, min = coalesce(min(min, excluded.min), min, excluded.min),
+       max = coalesce(max(max, excluded.max), max, excluded.max)`,
     entries.params,
   );
+}
+
+/** Adds entries that are new to their days' totals, which is quicker than counting those days again. */
+export function countIn(reader: Reader, type: EntryType, ids: readonly string[]): Promise<void> {
+  return insertTotals(reader, {
+    sql: `FROM ${RECORDS[type].table} e WHERE id ${IN_LIST}`,
+    params: [JSON.stringify(ids)],
+  });
 }
 
 export async function recountDays(reader: Reader, type: EntryType, trackerDays: [string, Day][]): Promise<void> {
