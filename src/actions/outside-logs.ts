@@ -1,3 +1,4 @@
+import { loadEntry } from '@/db/repos/logging';
 import { loadRefusedLogs, saveRefusedLogs, type RefusedLog } from '@/db/repos/refused-logs';
 import type { Transaction } from '@/db/transaction';
 import { Problem } from '@/lib/problem';
@@ -24,16 +25,17 @@ export async function forgetRefusal(tx: Transaction, id: string): Promise<void> 
 /** Logs once however often it is called with one id. What the tracker refuses is kept, to be shown to the user. */
 export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<Receipt> {
   const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, ...draft } = log;
-  if ((await tx.versionsById('entry', [id])).has(id)) return { status: 'known' };
-
   let fields: NewFields<'entry'>;
   try {
     fields = checkedEntry(tx, { ...draft, moment: { at, utcOffset } });
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
+    // The tracker may have changed since this very log was accepted.
+    if (await loadEntry(tx, id)) return { status: 'known' };
     return keepRefusal(tx, { id, log, reason: { key: error.key, params: error.params } });
   }
   const [entry] = await tx.createOnce('entry', [{ id, fields }]);
+  if (!entry) return { status: 'known' };
   tx.logged.push(entry);
   return { status: 'logged', entry };
 }
