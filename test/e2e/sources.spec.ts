@@ -46,8 +46,7 @@ test.describe(() => {
     );
     page.on('close', server.stop);
 
-    await page.goto('/sources');
-    await offer(page, 'Web source').click();
+    await page.goto('/connect/web');
     await field(page, 'Address').fill(`${server.url}/now?key=secret`);
     await page.keyboard.press('Enter');
     await expect(page.getByRole('alert')).toContainText('(CORS)');

@@ -24,9 +24,9 @@ export function useSourceSave(saved: Tracker | undefined, edited: boolean): Sour
 
   const leave = ({ id }: Tracker): void => {
     release();
-    if (saved) goBack('/sources');
-    else if (wide) openTracker(id);
-    else router.replace({ pathname: '/trackers/[id]', params: { id } });
+    if (!saved && !wide) return router.replace({ pathname: '/trackers/[id]', params: { id } });
+    goBack('/sources');
+    if (!saved) openTracker(id);
   };
 
   return {
