@@ -1,6 +1,5 @@
 import { loadSourceStates } from '@/db/repos/sources';
 import { living } from '@/lib/catalog';
-import type { Source } from '@/lib/records/sources';
 import { configOf } from '@/lib/sources/connected';
 import { isDue, type Occasion } from '@/lib/sources/schedule';
 import { readSource } from '@/transfer/read-source';
@@ -28,10 +27,10 @@ export async function refreshSource(app: App, id: string, { whole = false } = {}
   if (config !== configOf(app.store.catalog, id)) await refreshDueSources(app, 'timer');
 }
 
-/** Reads each source whose time has come, or only those of one kind. */
-export async function refreshDueSources(app: App, occasion: Occasion, only?: Source): Promise<void> {
+/** Reads each source whose time has come. */
+export async function refreshDueSources(app: App, occasion: Occasion): Promise<void> {
   const { clock, catalog } = app.store;
-  const trackers = living(catalog.records, 'connectedTracker').filter(({ source }) => source === (only ?? source));
+  const trackers = living(catalog.records, 'connectedTracker');
   if (trackers.length === 0) return;
   if (trackers.some(({ id }) => !useSources.getState().states[id])) await showStates(app);
   const { states } = useSources.getState();
