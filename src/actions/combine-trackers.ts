@@ -2,9 +2,9 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { cycleThrough } from '@/lib/formulas/references';
 import { mergeProblem } from '@/lib/merging';
-import { freeName, nameKey } from '@/lib/names';
 import { Problem } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
+import { unusedName } from '@/lib/unused-name';
 
 import { livingTracker } from './entries';
 import { placeAfter } from './organize-trackers';
@@ -17,7 +17,7 @@ function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
 }
 
 export const freeTrackerName = (tx: Transaction, name: string): string =>
-  freeName(name, (key) => tx.catalog.trackers.some((tracker) => nameKey(tracker.name) === key));
+  unusedName(tx.catalog, name);
 
 /** A tracker with the same settings and no entries, next to the first. */
 export async function duplicateTracker(tx: Transaction, sourceId: string): Promise<Tracker> {

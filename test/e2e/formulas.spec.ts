@@ -25,6 +25,10 @@ test('Acceptance check 3: Calculated field @phone', async ({ page }) => {
   await button(page, 'Divided by').click();
   await offer(page, 'gallons').click();
   await expect(formulaBox(page)).toHaveValue('[dollars] ÷ [gallons]');
+  await formulaBox(page).press('Home');
+  await button(page, 'Open parenthesis').click();
+  await page.keyboard.type('2*');
+  await expect(formulaBox(page)).toHaveValue('(2*[dollars] ÷ [gallons]');
   await formulaBox(page).fill('[dollars]/[gallons]');
   await expect(page.getByRole('status', { name: 'Result' })).toContainText('4.00 $/gal');
   await expectAccessible(page);

@@ -17,7 +17,7 @@ import { OfferList } from './offer-list';
 import { OperatorKeys } from './operator-keys';
 import { useTyping } from './use-typing';
 
-const MOST_TRACKERS_WRAPPED = 6;
+const MOST_TRACKERS_WRAPPED = 10;
 const ARROWS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** Explains the function being filled in, or says how a number that could be read two ways was read. */

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 
 import { DecimalsField } from '@/components/editor/decimals-field';
@@ -37,7 +38,7 @@ export function FormulaFields({ form: { saved, checked }, ...fields }: FieldsPro
       <UnitField
         ref={unitInput}
         value={values.unit}
-        suggestions={suggested.unitId ? [suggested] : []}
+        suggestions={suggested.unitId && !dequal(suggested, values.unit) ? [suggested] : []}
         error={errors.unit}
         onChange={(unit) => set({ unit })}
         onSubmit={onSubmit}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { knownIcon } from '@/components/ui/icon';
@@ -23,9 +23,11 @@ export function OfferList({ id, offers, active, onTake }: OfferListProps): React
   const t = useT();
   const theme = useTheme();
   const { dense } = useLayout();
+  // It never shrinks, so the form stays still as typing narrows the chips down.
+  const [minHeight, setMinHeight] = useState(0);
   const list = offers.length > 0 && { ...LISTBOX, id, 'aria-label': t('formulas.offers') };
   const chips = (
-    <Row {...list} gap="sm" wrap={dense} top style={dense ? styles.denseRoom : styles.room}>
+    <Row {...list} gap="sm" wrap={dense} top onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))} style={{ minHeight }}>
       {offers.map((offer, index) => (
         <Chip
           key={offer.tracker?.id ?? offer.name}
@@ -48,6 +50,3 @@ export function OfferList({ id, offers, active, onTake }: OfferListProps): React
     </ScrollView>
   );
 }
-
-// The form stays still as typing narrows the chips down.
-const styles = StyleSheet.create({ room: { minHeight: 36 }, denseRoom: { minHeight: 64, alignContent: 'flex-start' } });
