@@ -16,8 +16,7 @@ function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
   return fields;
 }
 
-export const freeTrackerName = (tx: Transaction, name: string): string =>
-  unusedName(tx.catalog, name);
+export const freeTrackerName = (tx: Transaction, name: string): string => unusedName(tx.catalog, name);
 
 /** A tracker with the same settings and no entries, next to the first. */
 export async function duplicateTracker(tx: Transaction, sourceId: string): Promise<Tracker> {

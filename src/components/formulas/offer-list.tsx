@@ -27,7 +27,14 @@ export function OfferList({ id, offers, active, onTake }: OfferListProps): React
   const [minHeight, setMinHeight] = useState(0);
   const list = offers.length > 0 && { ...LISTBOX, id, 'aria-label': t('formulas.offers') };
   const chips = (
-    <Row {...list} gap="sm" wrap={dense} top onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))} style={{ minHeight }}>
+    <Row
+      {...list}
+      gap="sm"
+      wrap={dense}
+      top
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+      style={{ minHeight }}
+    >
       {offers.map((offer, index) => (
         <Chip
           key={offer.tracker?.id ?? offer.name}

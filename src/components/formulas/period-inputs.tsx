@@ -32,8 +32,9 @@ export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps):
     if (use !== 'value') return t(`formulas.takenAs.${use}`);
     return t(!input || input.kind === 'calculated' ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
   };
+  const note = inputs.some(({ use }) => use === 'value') ? t('formulas.periodNote') : undefined;
   return (
-    <Section title={`${t('formulas.inputs')} · ${name}`} note={t('formulas.periodNote')}>
+    <Section title={`${t('formulas.inputs')} · ${name}`} note={note}>
       <ListCard inset={52}>
         {inputs.map((input, index) => (
           <InputRow key={index} input={input} detail={takenAs(input)} onOpen={(id) => openTracker(id, days)} />

@@ -8,7 +8,7 @@ import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/sta
 import { streakBasesFor } from '@/lib/stats/streaks';
 import type { Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
-import { rangeOf, splitRange } from '@/lib/time/periods';
+import { lastYearOfWeeks, rangeOf, splitRange } from '@/lib/time/periods';
 
 import { loadBins, loadHours } from './distributions';
 import { loadHistoryRange } from './history-range';
@@ -73,8 +73,8 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   async heatmap(reader, { trackers: [tracker], period, calendar, compact }, range) {
     const isLong = period === 'all' && daysIn(range) > YEAR_OF_WEEKS;
     if (!isLong || compact) {
-      const lastWeeks = { from: rangeOf('week', calendar.today, calendar.weekStart, -51).from, to: calendar.today };
-      return { form: 'heatmap', isCut: isLong, days: await loadEachDay(reader, tracker, isLong ? lastWeeks : range) };
+      const shown = isLong ? lastYearOfWeeks(calendar) : range;
+      return { form: 'heatmap', isCut: isLong, days: await loadEachDay(reader, tracker, shown) };
     }
     const [{ from }, { to }] = [range.from, range.to].map((day) => rangeOf('year', day, 0));
     const days = await loadEachDay(reader, tracker, { from, to });
