@@ -2,7 +2,7 @@ import type { Store } from '@/db/store';
 import { optionOf } from '@/lib/catalog/values';
 import { localeFor, type Locale } from '@/lib/locale';
 import { withoutNoise } from '@/lib/precision';
-import type { Entry } from '@/lib/records';
+import { checkFields } from '@/lib/records/version';
 import { wallTime } from '@/lib/time/days';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { runImport } from '@/transfer/import/job';
@@ -45,7 +45,7 @@ export async function importInto(store: Store, content: string | Uint8Array, opt
 export function entryLines(store: Store) {
   return store.read(async ({ sql, catalog }) => {
     const rows = await sql.all<{ body: string }>('SELECT body FROM entries WHERE deleted_at IS NULL ORDER BY at, id');
-    const entries: Entry[] = rows.map(({ body }) => JSON.parse(body));
+    const entries = rows.map(({ body }) => checkFields('entry', JSON.parse(body)));
     return catalog.trackers.flatMap((tracker) =>
       entries
         .filter(({ trackerId }) => trackerId === tracker.id)
@@ -53,7 +53,9 @@ export function entryLines(store: Store) {
           const time = new Date(wallTime(entry)).toISOString().slice(0, 16).replace('T', ' ');
           const label = optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
           const unit = catalog.units.get(entry.unitId);
-          const amount = [withoutNoise(entry.value ?? 0), unit?.custom ? unit.names.en.plural : unit?.id].join(' ').trim();
+          const amount = [withoutNoise(entry.value ?? 0), unit?.custom ? unit.names.en.plural : unit?.id]
+            .join(' ')
+            .trim();
           return [tracker.name, time, label ?? amount, entry.note].filter(Boolean).join(' | ');
         }),
     );

@@ -22,7 +22,8 @@ export function ColumnRoles({
   const theme = useTheme();
   const [edited, setEdited] = useState<Column | null>(null);
   const nameOf = (column: Column): string =>
-    shortened(column.header) || t('importing.columns.unnamed', { number: columns.indexOf(column) + 1 });
+    shortened(column.header.replaceAll('_', ' ')) ||
+    t('importing.columns.unnamed', { number: columns.indexOf(column) + 1 });
 
   return (
     <Section title={t('importing.columns.title')}>

@@ -11,7 +11,7 @@ import { goBack } from '@/context/navigation';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { IncomingFile } from '@/platform/file-picker/types';
-import type { Choices, Plan } from '@/transfer/import/plan';
+import type { Choices } from '@/transfer/import/plan';
 
 import { ColumnRoles } from './column-roles';
 import { startImport, useImportJob } from './jobs';
@@ -66,10 +66,11 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
 
   const count = plan.places.length;
   const ready = settled && !failure;
-  const confirm = (confirmed: Plan): void => {
+  const confirm = (): void => {
+    if (!ready) return;
     if (count === 0) return goBack(BACK);
     goToPlace('/trackers');
-    void startImport(app, confirmed);
+    void startImport(app, plan);
   };
   const button: Partial<ButtonProps> = { disabled: !ready, ...(count > 0 && { icon: 'download-outline' }) };
   const summary = <Summary plan={plan} format={source.format} share={settled ? 0 : share} />;
@@ -81,7 +82,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
       {...heading}
       width={920}
       failure={waiting ? { key: 'importing.problem.busy' } : failure}
-      onSave={() => ready && confirm(plan)}
+      onSave={confirm}
       saveLabel={count > 0 ? t('importing.confirm', { count }) : t('common.done')}
       saveButton={button}
       footer={wide && <Button size="large" label={t('importing.chooseAnother')} onPress={chooseFile} />}

@@ -8,9 +8,9 @@ import { notify, notifyFailure } from '@/context/notices';
 import { showRefusal } from '@/context/refusals';
 import { syncNow } from '@/context/sync';
 import { Problem, type Message } from '@/lib/problem';
-import { redoImport, runImport, settleInterrupted, undoImport, type Receipt } from '@/transfer/import/job';
-import { Cancelled, type Watcher } from '@/transfer/import/pace';
+import { redoImport, runImport, settleImport, undoImport, type Receipt } from '@/transfer/import/job';
 import type { Plan } from '@/transfer/import/plan';
+import { Cancelled, type Progress } from '@/transfer/progress';
 
 export interface Job {
   title: Message;
@@ -28,12 +28,14 @@ const importing = (count: number): Message => ({ key: 'importing.job.importing',
 const update = (change: Partial<Job>): void =>
   useImportJob.setState(({ job }) => ({ job: job && { ...job, ...change } }));
 
-async function asJob<Result>(job: Omit<Job, 'share'>, work: (watcher: Watcher) => Promise<Result>): Promise<Result> {
+const show: Progress = (share) => share < 1 && update({ share });
+
+async function asJob<Result>(job: Omit<Job, 'share'>, work: () => Promise<Result>): Promise<Result> {
   if (useImportJob.getState().job) throw new Problem('importing.problem.busy');
   useImportJob.setState({ job: { ...job, share: null } });
   const allowReload = holdDraft();
   try {
-    return await work({ onProgress: (share) => share < 1 && update({ share }) });
+    return await work();
   } finally {
     allowReload();
     useImportJob.setState({ job: null });
@@ -42,9 +44,9 @@ async function asJob<Result>(job: Omit<Job, 'share'>, work: (watcher: Watcher) =
 
 function undoOf({ store }: App, receipt: Receipt): Reversal {
   const undo: Reversal = async () => {
-    const undone = await asJob({ title: TAKING_BACK }, (watcher) => undoImport(store, receipt, watcher));
+    const undone = await asJob({ title: TAKING_BACK }, () => undoImport(store, receipt, show));
     return async () => {
-      await asJob({ title: importing(receipt.count) }, (watcher) => redoImport(store, receipt, undone, watcher));
+      await asJob({ title: importing(receipt.count) }, () => redoImport(store, receipt, undone, show));
       return undo;
     };
   };
@@ -54,15 +56,17 @@ function undoOf({ store }: App, receipt: Receipt): Reversal {
 /** Imports behind whatever the user does next, as one step of Undo. */
 export async function startImport(app: App, plan: Plan): Promise<void> {
   const [count, skipped] = [plan.places.length, plan.badRows.count];
-  const stop = new AbortController();
+  let cancelled = false;
+  const writing: Progress = (share) => {
+    if (cancelled) throw new Cancelled();
+    show(share);
+  };
   const cancel = (): void => {
-    stop.abort();
+    cancelled = true;
     update({ title: TAKING_BACK, share: 0, cancel: undefined });
   };
   try {
-    const receipt = await asJob({ title: importing(count), cancel }, (watcher) =>
-      runImport(app.store, plan, { ...watcher, signal: stop.signal }),
-    );
+    const receipt = await asJob({ title: importing(count), cancel }, () => runImport(app.store, plan, writing, show));
     const step: Step = { name: { key: 'importing.job.step', params: { count } }, reverse: undoOf(app, receipt) };
     const facts = [translate('importing.job.done', { count })];
     if (skipped > 0) facts.push(translate('importing.summary.skipped', { count: skipped }));
@@ -79,6 +83,6 @@ export async function startImport(app: App, plan: Plan): Promise<void> {
 
 export async function settleAfterCrash({ store }: App): Promise<void> {
   if (useImportJob.getState().job) return;
-  const settling = asJob({ title: TAKING_BACK }, (watcher) => settleInterrupted(store, watcher));
+  const settling = asJob({ title: TAKING_BACK }, () => settleImport(store, show));
   if (await settling.catch(notifyFailure)) notify({ text: translate('importing.job.interrupted'), failure: true });
 }

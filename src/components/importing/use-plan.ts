@@ -10,6 +10,7 @@ import type { IncomingFile } from '@/platform/file-picker/types';
 import { openSource } from '@/transfer/import/open';
 import { planImport, type Choices, type Plan } from '@/transfer/import/plan';
 import type { Source } from '@/transfer/import/types';
+import { Cancelled, type Progress } from '@/transfer/progress';
 
 import { useImportJob } from './jobs';
 
@@ -44,18 +45,24 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
 
   useEffect(() => {
     if (!source) return;
-    const stop = new AbortController();
+    let wanted = true;
+    const progress: Progress = (done) => {
+      if (!wanted) throw new Cancelled();
+      setShare(done);
+    };
     const settle = (outcome: () => Result): void => {
-      if (stop.signal.aborted) return;
+      if (!wanted) return;
       const next = { failure: undefined, ...outcome(), madeFor: { choices, catalog, busy } };
       setResult((last) => ({ ...last, ...next }));
       setShare(0);
     };
-    planImport(store, source, choices, { t: translate, locale }, { signal: stop.signal, onProgress: setShare }).then(
+    planImport(store, source, choices, { t: translate, locale }, progress).then(
       (plan) => settle(() => ({ plan })),
       (error) => settle(() => ({ failure: asProblem(error) })),
     );
-    return () => stop.abort();
+    return () => {
+      wanted = false;
+    };
   }, [store, source, choices, locale, catalog, busy]);
 
   const settled = madeFor?.choices === choices && madeFor.catalog === catalog && !madeFor.busy && !busy;

@@ -74,7 +74,7 @@ export default {
     unnamed: 'Column {{number}}',
     pick: 'Read “{{name}}” as',
     roles: {
-      series: 'Its own tracker',
+      series: 'A tracker',
       date: 'Date',
       time: 'Time of day',
       tracker: 'Tracker name',

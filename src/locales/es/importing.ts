@@ -76,10 +76,10 @@ export default {
     unnamed: 'Columna {{number}}',
     pick: 'Leer «{{name}}» como',
     roles: {
-      series: 'Un seguimiento',
+      series: 'Seguimiento',
       date: 'Fecha',
       time: 'Hora',
-      tracker: 'Nombre del seguimiento',
+      tracker: 'Nombres',
       value: 'Valor',
       unit: 'Unidad',
       note: 'Nota',

@@ -39,6 +39,8 @@ export function amountReader(
   const own = unitOfTarget(target);
   const units = unitsWith(catalog, own.newUnit);
   const toward = units.get(own.unitId);
+  // In "min/km", 5:06 is 5.1 of that unit and no duration.
+  const isPace = /^min ?\//i.test(toward?.names.en.plural ?? '');
   const otherMark = mark === '.' ? ',' : '.';
   const locale = { ...context.locale, decimalMark: mark, groupMark: otherMark };
 
@@ -81,6 +83,9 @@ export function amountReader(
 
     const scanned = scanCell(item.value, { units, locale, unit: 'key' in ofRow ? toward : units.get(ofRow.unitId) });
     if (!scanned) return faultIn('importing.row.notANumber', item.value);
-    return checked(scanned.value, scanned.unitId ? fitted({ unitId: scanned.unitId }) : ofRow);
+    return checked(
+      scanned.value,
+      scanned.unitId && !(isPace && /^\d+:\d\d$/.test(item.value)) ? fitted({ unitId: scanned.unitId }) : ofRow,
+    );
   };
 }

@@ -16,6 +16,9 @@ export const looseKey = (name: string): string =>
     .replace(/\s+/g, ' ')
     .replace(/(.)\.$/, '$1');
 
+/** The "kg" of "Weight (kg)". */
+export const bracketedIn = (header: string): string | undefined => /[([]([^([]+)[)\]]$/.exec(header)?.[1];
+
 /** What people put in a spreadsheet's cell to say that it is empty. */
 export const isBlank = (cell: string): boolean => cell.length <= 4 && /^(?:[-–—]*|n\/[ad]|null)$/i.test(cell);
 

@@ -36,6 +36,8 @@ export function countKnownHeaders(cells: readonly string[]): number {
 /** A bare number is a date only under a header that says so: 45790 may as well be steps. */
 export const isSpeltDate = (cell: string): boolean => !/^\d+(?:[.,]\d+)?$/.test(cell) && isDate(cell);
 
+const isStopwatch = (cell: string): boolean => /^0?[0-4]:\d\d:\d\d/.test(cell);
+
 const mostly = (cells: readonly string[], test: (cell: string) => unknown): boolean =>
   cells.length > 0 && cells.filter(test).length * 2 >= cells.length;
 
@@ -56,7 +58,9 @@ export function guessRoles(headers: readonly string[], samples: readonly (readon
   const holds = (test: (cell: string) => unknown) => (place: number) => mostly(samples[place], test);
   if (date !== undefined && !mostly(samples[date], (cell) => readDate(cell)?.time)) {
     const unnamed = named(['']).filter(holds((cell) => cell.includes(':')));
-    give('time', [...named(HEADERS.time), ...unnamed.filter((place) => !headers[place])].find(holds(readTime)));
+    // Away from the date, a "Time" of 0:25:30 is how long a run took.
+    const titled = named(HEADERS.time).filter((place) => Math.abs(place - date) === 1 || !holds(isStopwatch)(place));
+    give('time', [...titled, ...unnamed.filter((place) => !headers[place])].find(holds(readTime)));
   }
   give('offset', named(HEADERS.offset).find(holds((cell) => readOffset(cell) !== null)));
   give('ignored', ...named(HEADERS.ignored));
@@ -65,7 +69,10 @@ export function guessRoles(headers: readonly string[], samples: readonly (readon
 
   const inUsualOrder = !headers.some(Boolean) && date === 1 && free().length > 1 && !mostly(samples[0], splitNumber);
   const tracker = inUsualOrder ? 0 : named(HEADERS.tracker).at(0);
-  const isLong = inUsualOrder || named(SURELY_TRACKERS).length > 0 || named(HEADERS.value).length > 0;
+  // "Type" and "Amount" are a tracker and its value only where no other numbers would be lost that way.
+  const numbered = free().filter(holds(splitNumber));
+  const hasOneValue = named(HEADERS.value).some((value) => numbered.every((place) => place === value));
+  const isLong = inUsualOrder || named(SURELY_TRACKERS).length > 0 || hasOneValue;
   if (tracker !== undefined && isLong) {
     give('tracker', tracker);
     give('unit', named(HEADERS.unit).at(0));

@@ -43,6 +43,7 @@ const PACKED = new RegExp(String.raw`^(\d{4})(\d\d)(\d\d)${THEN}`);
 const YEAR_LAST = new RegExp(String.raw`^(\d\d?)([-/.]) ?(\d\d?)\2 ?${YEAR}${THEN}`);
 const DAY_THEN_NAME = new RegExp(`^${DATE}${GAP}?([a-z]{3,})${GAP}?${YEAR}${THEN}`);
 const NAME_THEN_DAY = new RegExp(`^([a-z]{3,})${GAP}${DATE}${GAP}${YEAR}${THEN}`);
+const WHOLE_MONTH = new RegExp(String.raw`^([a-z]{3,})${GAP}(\d{4})$`);
 // "Mar" is March unless another date follows it.
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mart|mie|jue|vie|sab|dom)[a-z]*|mar(?=[., ]+\d+(?:[-/]| [a-z])))[., ]+/;
@@ -121,6 +122,7 @@ export function readDate(cell: string): WrittenDate | null {
   }
   if ((parts = DAY_THEN_NAME.exec(text))) return written(parts[4], dayFrom(parts[3], monthNamed(parts[2]), parts[1]));
   if ((parts = NAME_THEN_DAY.exec(text))) return written(parts[4], dayFrom(parts[3], monthNamed(parts[1]), parts[2]));
+  if ((parts = WHOLE_MONTH.exec(text))) return written(undefined, dayFrom(parts[2], monthNamed(parts[1]), '1'));
   return readCount(text);
 }
 

@@ -1,6 +1,6 @@
 import { greatest, sum } from 'd3-array';
 
-import { MAX_NAME_LENGTH } from '@/lib/names';
+import { fold, MAX_NAME_LENGTH } from '@/lib/names';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
 import { OPTIONS } from '@/lib/tracker-rules';
 import { inventedUnit, unitProblems, type UnitChoice } from '@/lib/units/custom';
@@ -18,6 +18,8 @@ export const NO_UNIT: UnitChoice = { unitId: null };
 
 /** Texts this short are options even where few of them repeat. */
 const SHORT_LABEL = 16;
+/** Fewer zeros and ones than these may as well be a count. */
+const FEWEST_FLAGS = 7;
 
 export function guessKind(profile: Profile, understood: Understood): ImportKind {
   const { series, shapes, zeros, ones, texts, longestText, units } = profile;
@@ -26,11 +28,12 @@ export function guessKind(profile: Profile, understood: Understood): ImportKind 
   const most = (count: number): boolean => count * 2 >= filled;
   const said = understood.kind?.kind;
   const isFlag = zeros + ones === filled && units.size === 0 && !understood.unit;
-  if (isFlag && (said === 'yesno' || (zeros > 0 && ones > 0))) return 'yesno';
+  if (isFlag && (said === 'yesno' || (zeros > 0 && ones > 0 && filled >= FEWEST_FLAGS))) return 'yesno';
   // A third answer that keeps coming up, like "maybe", makes it a choice.
   if (shapes.yesno > 0 && shapes.yesno + zeros + ones >= 0.75 * filled) return 'yesno';
   if (shapes.rating > 0 && most(shapes.rating)) return 'rating';
-  if (most(shapes.number)) return said === 'rating' ? said : 'number';
+  // Words among numbers are more often mistakes than numbers are options.
+  if (shapes.number * 3 >= filled) return said === 'rating' ? said : 'number';
   if (most(shapes.color)) return 'color';
   const repeats = texts.size * 2 <= filled && longestText <= MAX_NAME_LENGTH;
   const areWords = longestText <= SHORT_LABEL && ![...texts].some((text) => /^\d/.test(text));
@@ -60,9 +63,9 @@ export function commonestUnit({ units, cells }: Profile, context: ImportContext)
   return choice?.newUnit && commonest.beside && commonest.uses * 2 <= cells ? null : choice;
 }
 
-/** A column called "Miles" is in miles. */
+/** A column called "Miles" is in miles. A singular names a subject: "Peso" is a weight, not money. */
 export function unitInName(name: string, { catalog, locale, format }: ImportContext): UnitChoice | null {
   if (name.length < 2 || format === 'notchbook') return null;
   const unit = findUnit(name, { units: catalog.units, region: locale.region });
-  return unit && unit.dimension !== 'occasion' ? { unitId: unit.id } : null;
+  return unit && (/s$/i.test(name) || fold(name) === fold(unit.symbol ?? '')) ? { unitId: unit.id } : null;
 }

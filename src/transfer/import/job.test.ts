@@ -4,18 +4,21 @@ import { deleteTracker } from '@/actions/deleted';
 import { editEntry, logEntry } from '@/actions/entries';
 import { createTracker, editTracker } from '@/actions/trackers';
 import { countOutbox } from '@/db/repos/outbox';
+import { Cancelled } from '@/transfer/progress';
 
 import { FakeClock } from '../../../test/fakes/clock';
 import { entryLines, importInto, planFor } from '../../../test/support/importing';
 import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
-import { redoImport, runImport, settleInterrupted, undoImport } from './job';
-import { Cancelled } from './pace';
+import { redoImport, runImport, settleImport, undoImport } from './job';
 
 const SMALL = 'tracker,timestamp,value\nWater,2025-01-20 08:00,2\nWater,2025-01-20 08:00,2\nWater,2025-01-21 08:00,3';
 const LARGE = [
   'date,Knitting (rows),Yarn',
-  ...Array.from({ length: 2500 }, (_, hour) => `${new Date(hour * 3_600_000).toISOString()},${hour},${hour % 2 ? 'wool' : 'silk'}`),
+  ...Array.from(
+    { length: 2500 },
+    (_, hour) => `${new Date(hour * 3_600_000).toISOString()},${hour},${hour % 2 ? 'wool' : 'silk'}`,
+  ),
 ].join('\n');
 
 const rowsIn = (store, ...tables) =>
@@ -63,13 +66,19 @@ test('rows join the tracker of their name in their own unit, within its range, a
   await act(store, createTracker, { name: 'Water', kind: 'number', unitId: 'cup' });
   const logged = [];
   store.subscribe((commit) => logged.push(...commit.logged));
-  const { plan } = await importInto(store, 'date,weight (lb),Water (cups)\n2025-01-20,160,2\n2025-01-21,400,3 km\n2025-01-22,72 kg,');
+  const { plan } = await importInto(
+    store,
+    'date,weight (lb),Water (cups)\n2025-01-20,160,2\n2025-01-21,400,3 km\n2025-01-22,72 kg,',
+  );
   expect(await entryLines(store)).toEqual([
     'Weight | 2025-01-20 12:00 | 160 lb',
     'Weight | 2025-01-22 12:00 | 72 kg',
     'Water | 2025-01-20 12:00 | 2 cup',
   ]);
-  expect(plan.badRows.listed.map(({ reason }) => reason.key)).toEqual(['amounts.wontConvert', 'entries.problem.atMost']);
+  expect(plan.badRows.listed.map(({ reason }) => reason.key)).toEqual([
+    'amounts.wontConvert',
+    'entries.problem.atMost',
+  ]);
   expect(logged).toEqual([]);
 });
 
@@ -94,15 +103,16 @@ test('rows past the tracker limit are listed, and leaving a column out or remapp
 test('sync sees nothing of an import until it is complete', async () => {
   const store = await openStore();
   const seen = [];
-  await runImport(store, await planFor(store, LARGE), { onProgress: () => seen.push(waitingToSync(store)) });
+  await runImport(store, await planFor(store, LARGE), () => seen.push(waitingToSync(store)));
   expect(await Promise.all(seen)).toEqual([0, 0, 0]);
   expect(await waitingToSync(store)).toBe(5005);
 });
 
 test('a cancel leaves no trace', async () => {
   const store = await openStore();
-  const stop = new AbortController();
-  const running = runImport(store, await planFor(store, LARGE), { signal: stop.signal, onProgress: () => stop.abort() });
+  const running = runImport(store, await planFor(store, LARGE), () => {
+    throw new Cancelled();
+  });
   await expect(running).rejects.toThrow(Cancelled);
   expect(await everyRow(store)).toEqual([0, 0, 0, 0, 0, 0]);
 });
@@ -116,16 +126,16 @@ test('the start after a crash takes the import back, but keeps what was logged m
       void act(crashing, logEntry, { trackerId: crashing.catalog.trackers[0].id, value: 7 });
       crashed(crashing.close());
     };
-    void runImport(crashing, plan, { onProgress: logAndCrash });
+    void runImport(crashing, plan, logAndCrash);
   });
 
   const store = await openStore({ driver });
   expect(await rowsIn(store, 'entries')).toEqual([2001]);
-  expect(await settleInterrupted(store)).toBe(true);
+  expect(await settleImport(store)).toBe(true);
   expect(await entryLines(store)).toEqual(['Knitting | 2026-10-28 12:00 | 7 rows']);
   expect(await everyRow(store)).toEqual([1, 1, 0, 1, 1, 3]);
   expect(await waitingToSync(store)).toBe(3);
-  expect(await settleInterrupted(store)).toBe(false);
+  expect(await settleImport(store)).toBe(false);
 });
 
 test('undo spares what was logged since, redo brings the rest back, and an undone file imports again', async () => {

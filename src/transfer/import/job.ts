@@ -4,10 +4,10 @@ import { releaseHeld } from '@/db/repos/imports';
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import type { Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
+import { unwatched, type Progress } from '@/transfer/progress';
 
-import { Cancelled, type Watcher } from './pace';
 import type { Plan } from './plan';
-import { entryFields, makeHomes } from './records';
+import { makeHomes, writeEntries, type Homes } from './records';
 
 /** All that is needed to take an import back. Its entries' ids count up from one stem, so none is remembered. */
 export interface Receipt {
@@ -31,27 +31,25 @@ const COUNTER_DIGITS = 6;
 const note = (tx: Transaction, receipt: Receipt, stage: Journal['stage']): Promise<void> =>
   writeLocal(tx.sql, JOURNAL, { ...receipt, stage });
 
-/** Runs `work` on the ids of each batch of an import's entries, with the place of the batch's first. */
+/** Commits `work` for each batch of an import's entries, given their ids and the place of the first. */
 async function inTurns(
+  store: Store,
   { idStem, count }: Receipt,
-  { signal, onProgress }: Watcher,
-  work: (ids: string[], start: number) => Promise<unknown>,
+  progress: Progress,
+  work: (tx: Transaction, ids: string[], start: number) => Promise<void>,
+  heldBy?: string,
 ): Promise<void> {
+  const idAt = (place: number): string => idStem + place.toString(16).padStart(COUNTER_DIGITS, '0');
   for (let start = 0; start < count; start += ENTRIES_A_TURN) {
-    const length = Math.min(ENTRIES_A_TURN, count - start);
-    const ids = Array.from(
-      { length },
-      (_, index) => idStem + (start + index).toString(16).padStart(COUNTER_DIGITS, '0'),
-    );
-    await work(ids, start);
-    onProgress?.((start + length) / count);
-    if (signal?.aborted) throw new Cancelled();
+    const ids = Array.from({ length: Math.min(ENTRIES_A_TURN, count - start) }, (_, index) => idAt(start + index));
+    await store.write((tx) => work(tx, ids, start), { heldBy });
+    progress((start + ids.length) / count);
   }
 }
 
 /** None of it has left the device, so it goes without a trace. */
-async function discard(store: Store, receipt: Receipt, onProgress: Watcher['onProgress']): Promise<void> {
-  await inTurns(receipt, { onProgress }, (ids) => store.write((tx) => tx.discard('entry', ids)));
+async function discard(store: Store, receipt: Receipt, progress: Progress): Promise<void> {
+  await inTurns(store, receipt, progress, (tx, ids) => tx.discard('entry', ids));
   await store.write(async (tx) => {
     await discardUnused(tx, receipt.made);
     await note(tx, receipt, 'releasing');
@@ -71,10 +69,10 @@ async function release(store: Store): Promise<void> {
 export async function undoImport(
   store: Store,
   receipt: Receipt,
-  { onProgress }: Watcher = {},
+  progress: Progress = unwatched,
 ): Promise<readonly Change[]> {
   await store.write((tx) => note(tx, receipt, 'undoing'));
-  await inTurns(receipt, { onProgress }, (ids) => store.write((tx) => setUndone(tx, ids, true)));
+  await inTurns(store, receipt, progress, (tx, ids) => setUndone(tx, ids, true));
   const { changes } = await store.write(async (tx) => {
     await removeUnused(tx, receipt.made);
     await removeLocal(tx.sql, JOURNAL);
@@ -86,53 +84,52 @@ export async function redoImport(
   store: Store,
   receipt: Receipt,
   undone: readonly Change[],
-  { onProgress }: Watcher = {},
+  progress: Progress = unwatched,
 ): Promise<void> {
   await store.write(async (tx) => {
     await revert(tx, undone);
     // A redo that is cut short is taken back, like an import.
     await note(tx, receipt, 'undoing');
   });
-  await inTurns(receipt, { onProgress }, (ids) => store.write((tx) => setUndone(tx, ids, false)));
+  await inTurns(store, receipt, progress, (tx, ids) => setUndone(tx, ids, false));
   await store.write(({ sql }) => removeLocal(sql, JOURNAL));
 }
 
-/** Ends a job that was cut short. Says whether that meant taking back an unfinished import. */
-export async function settleInterrupted(store: Store, { onProgress }: Watcher = {}): Promise<boolean> {
+/** Ends whatever job the journal holds. Says whether that meant taking back an unfinished import. */
+export async function settleImport(store: Store, progress: Progress = unwatched): Promise<boolean> {
   const journal = await store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
-  if (journal?.stage === 'writing') await discard(store, journal, onProgress);
+  if (journal?.stage === 'writing') await discard(store, journal, progress);
   if (journal?.stage === 'releasing') await release(store);
-  if (journal?.stage === 'undoing') await undoImport(store, journal, { onProgress });
+  if (journal?.stage === 'undoing') await undoImport(store, journal, progress);
   return journal?.stage === 'writing';
 }
 
 /** Writes a plan in short turns, held from sync until the last. A cancel or failure takes it all back, then throws. */
-export async function runImport(store: Store, plan: Plan, watcher: Watcher = {}): Promise<Receipt> {
-  await settleInterrupted(store);
-  const held = { heldBy: JOB };
-  const { result } = await store.write(async (tx) => {
+export async function runImport(
+  store: Store,
+  plan: Plan,
+  writing: Progress = unwatched,
+  takingBack: Progress = unwatched,
+): Promise<Receipt> {
+  await settleImport(store);
+  const begin = async (tx: Transaction): Promise<{ homes: Homes; receipt: Receipt }> => {
     const homes = await makeHomes(tx, plan);
     const made = tx.changes.map(({ type, id }) => ({ type, id }));
     const receipt = { idStem: tx.newId().slice(0, -COUNTER_DIGITS), count: plan.places.length, made };
     await note(tx, { ...receipt, count: 0 }, 'writing');
     return { homes, receipt };
-  }, held);
-  const { homes, receipt } = result;
+  };
+  const { homes, receipt } = (await store.write(begin, { heldBy: JOB })).result;
 
   const writeBatch = async (tx: Transaction, ids: string[], start: number): Promise<void> => {
-    // Later than every relabel, even one from a clock that runs ahead: the file's units are meant as they are.
-    const writtenAt = Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before));
-    await tx.createOnce(
-      'entry',
-      ids.map((id, index) => ({ id, fields: entryFields(plan, homes, plan.places[start + index], writtenAt) })),
-    );
+    await writeEntries(tx, plan, homes, ids, start);
     await note(tx, { ...receipt, count: start + ids.length }, 'writing');
   };
   try {
-    await inTurns(receipt, watcher, (ids, start) => store.write((tx) => writeBatch(tx, ids, start), held));
+    await inTurns(store, receipt, writing, writeBatch, JOB);
     await store.write((tx) => note(tx, receipt, 'releasing'));
   } finally {
-    await settleInterrupted(store, watcher);
+    await settleImport(store, takingBack);
   }
   return receipt;
 }

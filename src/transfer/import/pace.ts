@@ -1,31 +1,14 @@
-/** How a screen follows long work, and stops it. */
-export interface Watcher {
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?(share: number): void;
-}
-
-export class Cancelled extends Error {}
-
-/** Call it between pieces of work, with how much is done. It throws `Cancelled` once the work is called off. */
-export type Pace = (share: number) => Promise<void>;
+import type { Progress } from '@/transfer/progress';
 
 const LONGEST_STRETCH_MS = 40;
 
-export function pacer({ signal, onProgress }: Watcher): Pace {
+/** For work that never waits for anything. Called between its pieces, it reports and lets the screen draw. */
+export function pacer(progress: Progress): (share: number) => Promise<void> {
   let rested = performance.now();
   return async (share) => {
-    if (performance.now() - rested > LONGEST_STRETCH_MS) {
-      onProgress?.(share);
-      await new Promise((resume) => setTimeout(resume));
-      rested = performance.now();
-    }
-    if (signal?.aborted) throw new Cancelled();
+    if (performance.now() - rested < LONGEST_STRETCH_MS) return;
+    progress(share);
+    await new Promise((resume) => setTimeout(resume));
+    rested = performance.now();
   };
 }
-
-/** The pace of one stage, which fills the whole's progress between `from` and `to`. */
-export const stage =
-  (pace: Pace, from: number, to: number): Pace =>
-  (share) =>
-    pace(from + share * (to - from));

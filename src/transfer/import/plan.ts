@@ -6,6 +6,7 @@ import type { DecimalMark } from '@/lib/numbers/read';
 import type { Message } from '@/lib/problem';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
 import { dayOf, type DayRange } from '@/lib/time/days';
+import { between, unwatched, type Progress } from '@/transfer/progress';
 
 import { settleDayOrder, settleMark, type Settled } from './conventions';
 import type { DayOrder } from './dates';
@@ -14,7 +15,7 @@ import type { ImportContext } from './guess';
 import { findKnown, secondOf } from './known';
 import { MAX_LISTED_ROWS } from './limits';
 import { momentReader, type RowMoment } from './moments';
-import { pacer, stage, type Pace, type Watcher } from './pace';
+import { pacer } from './pace';
 import { surveySource } from './survey';
 import { chooseTargets, type Target, type TargetChoice } from './targets';
 import type { BadRow, Chunk, Column, Item, Source } from './types';
@@ -64,7 +65,8 @@ interface CellReaders {
   values: Map<string, (item: Item) => Reading | Message>;
 }
 
-async function readEntries(plan: Plan, chunks: Iterable<Chunk>, read: CellReaders, pace: Pace): Promise<void> {
+async function readEntries(plan: Plan, chunks: Iterable<Chunk>, read: CellReaders, progress: Progress): Promise<void> {
+  const pace = pacer(progress);
   for (const { items, share } of chunks) {
     let row: { line: number; moment: RowMoment | Message } | undefined;
     for (const item of items) {
@@ -96,7 +98,8 @@ function rangeProblem({ target, value, unit }: Reading, { catalog, locale }: Imp
 }
 
 /** Keeps the entries that are new and within their tracker's range, which binds only new ones. */
-async function keepNew(plan: Plan, store: Store, context: ImportContext, pace: Pace): Promise<void> {
+async function keepNew(plan: Plan, store: Store, context: ImportContext, progress: Progress): Promise<void> {
+  const pace = pacer(progress);
   const { list } = plan;
   const places = list.finish();
   for (let next = 0; next < places.length;) {
@@ -154,11 +157,10 @@ export async function planImport(
   source: Source,
   choices: Choices,
   { t, locale }: Omit<Wording, 'catalog'>,
-  watcher: Watcher = {},
+  progress: Progress = unwatched,
 ): Promise<Plan> {
-  const pace = pacer(watcher);
   const columns = choices.columns ?? source.columns;
-  const survey = await surveySource(source, columns, stage(pace, 0, 0.3));
+  const survey = await surveySource(source, columns, between(progress, 0, 0.3));
   const context: ImportContext = { catalog: store.catalog, locale, format: source.format };
   const targets = chooseTargets(survey.profiles, choices.targets, context);
   const numbers = targets.filter(({ tracker }) => tracker.kind === 'number').map(({ profile }) => profile);
@@ -177,14 +179,15 @@ export async function planImport(
       included.map((target) => [target.profile.series.id, valueReader(target, plan.decimalMark.way, context, t)]),
     ),
   };
-  await readEntries(plan, source.read(columns), readers, stage(pace, 0.3, 0.75));
-  await keepNew(plan, store, context, stage(pace, 0.75, 1));
+  await readEntries(plan, source.read(columns), readers, between(progress, 0.3, 0.75));
+  await keepNew(plan, store, context, between(progress, 0.75, 1));
   const followed = followEarlierRows(plan, choices, context.catalog);
   if (followed.length > 0) {
     const redirected = { ...choices, targets: new Map([...(choices.targets ?? []), ...followed]) };
-    return planImport(store, source, redirected, { t, locale }, watcher);
+    return planImport(store, source, redirected, { t, locale }, progress);
   }
-  applyTrackerLimit(plan, context.catalog);
+  // Faults in the file come first, or the limit's many rows would bury them.
   plan.badRows.listed.sort((a, b) => a.line - b.line);
+  applyTrackerLimit(plan, context.catalog);
   return plan;
 }

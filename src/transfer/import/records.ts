@@ -6,6 +6,7 @@ import type { Transaction } from '@/db/transaction';
 import { cleanText } from '@/lib/entry-rules';
 import { Problem } from '@/lib/problem';
 import type { NewFields } from '@/lib/records';
+import type { Version } from '@/lib/records/version';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import type { Plan } from './plan';
@@ -54,7 +55,8 @@ export async function makeHomes(tx: Transaction, plan: Plan): Promise<Homes> {
   return homes;
 }
 
-export function entryFields({ list }: Plan, homes: Homes, place: number, writtenAt: number): NewFields<'entry'> {
+/** Fields that hold their default are undefined, which leaves them out of the body. */
+function entryFields({ list }: Plan, homes: Homes, place: number, writtenAt: number): NewFields<'entry'> {
   const { at, utcOffset, reading, note } = list.at(place);
   const { target, value, unit } = reading;
   const { trackerId, optionIds, unitIds } = homes.get(target)!;
@@ -63,14 +65,31 @@ export function entryFields({ list }: Plan, homes: Homes, place: number, written
     trackerId,
     at,
     utcOffset,
-    value: typeof value === 'number' ? value : null,
-    unitId: unitIds.get(unit) ?? unit.unitId,
+    value: typeof value === 'number' ? value : undefined,
+    unitId: unitIds.get(unit) ?? unit.unitId ?? undefined,
     writtenAt,
-    optionId: kind === 'choice' ? optionIds.get(String(value)) : null,
-    color: kind === 'color' ? String(value) : null,
-    text: kind === 'note' ? String(value) : null,
-    note: note ? cleanText(note) : null,
+    optionId: kind === 'choice' ? optionIds.get(String(value)) : undefined,
+    color: kind === 'color' ? String(value) : undefined,
+    text: kind === 'note' ? String(value) : undefined,
+    note: (note && cleanText(note)) || undefined,
     origin: 'import',
     importKey: list.keyOf(place),
   };
+}
+
+/** Writes the plan's entries from `start` on, one for each id. The plan has checked them, so no schema runs again. */
+export async function writeEntries(
+  tx: Transaction,
+  plan: Plan,
+  homes: Homes,
+  ids: string[],
+  start: number,
+): Promise<void> {
+  // Later than every relabel, even one from a clock that runs ahead: the file's units are meant as they are.
+  const writtenAt = Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before));
+  const versions = ids.map((id, index): Version => {
+    const body = JSON.stringify(entryFields(plan, homes, plan.places[start + index], writtenAt));
+    return { id, updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null, body };
+  });
+  await tx.merge('entry', versions, { publish: true });
 }

@@ -52,6 +52,7 @@ test.each([
   ['Fri Mar 14 2025 08:00:00 GMT+0100 (Central European Standard Time)', '2025-03-14 08:00'],
   ['mar., 11 mar. 2025', '2025-03-11 12:00'],
   ['miércoles, 3 de septiembre de 2025', '2025-09-03 12:00'],
+  ['marzo de 2025', '2025-03-01 12:00'],
   ['45730.75', '2025-03-14 18:00'],
   ['1741953600', '2025-03-14 08:00'],
   ['2024-02-29', '2024-02-29 12:00'],
@@ -133,7 +134,8 @@ test('a date in the other order is an error, not another day', async () => {
 });
 
 test('a wide sheet makes a tracker of each column, with its kind and unit', async () => {
-  const { trackers, entries, errors } = await importAfresh(`Coche;Fecha;Añadido;Cuentakilómetros (km);Litros;Importe (€);Lleno;Marca;Trato;Notas
+  const { trackers, entries, errors } =
+    await importAfresh(`Coche;Fecha;Añadido;Cuentakilómetros (km);Litros;Importe (€);Lleno;Marca;Trato;Notas
 Seat;03/01/2025;2025-03-01;120.450;41,20;63,45;sí;Norte;4/5;Año nuevo
 Seat;17/01/2025;2025-03-01;121.102;-;61,37;NO;Sur;;
 Seat;02/02/2025;2025-03-01;121.760;;58,10;;norte;;
@@ -162,6 +164,17 @@ test('units come from a row under the header, and two columns of one name stay a
     'Run (km) | 2025-01-20 12:00 | 5 km',
     'Run (min) | 2025-01-20 12:00 | 30 min',
   ]);
+});
+
+test.each([
+  ['FECHA,PESO,Pasos', '2025-01-20,72,900', ['Peso 72', 'Pasos 900 step']],
+  ['Date,Km,Time,Pace (min/km)', '2025-01-20,5,0:25:30,5:06', ['Km 5 km', 'Time 0.425 h', 'Pace 5.1 min/km']],
+  ['Date,Type,Amount', '2025-01-20,Diesel,50', ['Diesel 50']],
+  ['Date,Type,Amount,Litres', '2025-01-20,Diesel,50,40', ['Type Diesel', 'Amount 50', 'Litres 40 l']],
+  ['Tracker,Date,Value (kg)', 'Rex,2025-01-20,12', ['Rex 12 kg']],
+])('under "%s", the row "%s" gives %j', async (header, row, expected) => {
+  const { entries } = await importAfresh(`${header}\n${row}`);
+  expect(entries.map((entry) => entry.replace(' | 2025-01-20 12:00 |', ''))).toEqual(expected);
 });
 
 test.each([

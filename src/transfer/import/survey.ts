@@ -1,6 +1,7 @@
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
 import { Problem } from '@/lib/problem';
 import { OPTIONS } from '@/lib/tracker-rules';
+import type { Progress } from '@/transfer/progress';
 
 import {
   DURATION,
@@ -15,7 +16,7 @@ import {
 } from './cells';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
-import type { Pace } from './pace';
+import { pacer } from './pace';
 import type { Column, Item, Series, Source } from './types';
 
 /** How many cells can be read only one way, and the first that reads differently each way. */
@@ -124,7 +125,8 @@ function noteDate(evidence: Evidence<DayOrder>, cell: string): void {
 }
 
 /** Reads the whole file for what no one row can tell: kinds, units, and how numbers and dates are written. */
-export async function surveySource(source: Source, columns: readonly Column[], pace: Pace): Promise<Survey> {
+export async function surveySource(source: Source, columns: readonly Column[], progress: Progress): Promise<Survey> {
+  const pace = pacer(progress);
   const profiles = new Map<string, Profile>();
   const dayOrder: Evidence<DayOrder> = { votes: { dmy: 0, mdy: 0 } };
   let [count, lastDate] = [0, ''];

@@ -8,7 +8,7 @@ import { newValues } from '@/lib/tracker-form/values';
 import { STARS, type TrackerDraft } from '@/lib/tracker-rules';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import { looseKey } from './cells';
+import { bracketedIn, looseKey } from './cells';
 import { commonestUnit, guessKind, NO_UNIT, unitInName, unitSpelt, type ImportContext } from './guess';
 import type { Profile } from './survey';
 import type { ImportKind } from './types';
@@ -90,7 +90,7 @@ function bareUnitOn(tracker: Tracker, { series }: Profile, line: TrackerLine, co
     unit !== null && units.conversion(unit.unitId, tracker.unitId) !== null;
   if (stated) {
     // The tracker settles which "cups", "oz" or "$" the header means.
-    const spelling = /[([]([^([]+)[)\]]$/.exec(series.name)?.[1] ?? series.name.slice(line.highlights[0]?.start);
+    const spelling = bracketedIn(series.name) ?? series.name.slice(line.highlights[0]?.start);
     const meant = unitSpelt({ unit: spelling, unitId: '' }, context, units.get(tracker.unitId));
     return converts(meant) ? meant : stated;
   }

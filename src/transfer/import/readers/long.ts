@@ -1,12 +1,12 @@
 import { cleanName, nameKey } from '@/lib/names';
 import { inertText } from '@/lib/spreadsheet';
 
-import { looseKey } from '../cells';
+import { bracketedIn, looseKey } from '../cells';
 import type { Row } from '../rows';
 import { IMPORT_KINDS, type Column, type Item, type Series } from '../types';
 import { cellFor, cellNamed, itemMaker, joinNotes, type RowReader, type TableReader } from './table';
 
-/** A row for each entry, which names its tracker. `amend` adds what only one app writes. */
+/** A row for each entry, which names its tracker. `amend` adds what is particular to a format. */
 function entryRows(
   columns: readonly Column[],
   seriesOf: (name: string, row: Row) => Series,
@@ -26,8 +26,15 @@ function entryRows(
 
 const typedSeries = (name: string): Series => ({ id: looseKey(name), name: name.replace(/\s+/g, ' ') });
 
-export const readLong: TableReader = (columns) =>
-  entryRows(columns, (name) => ({ ...typedSeries(name), describes: /[)\]]$/.test(name) }));
+export const readLong: TableReader = (columns) => {
+  const values = columns.find(({ role }) => role === 'value');
+  const columnUnit = values?.unit || bracketedIn(values?.header ?? '');
+  return entryRows(
+    columns,
+    (name) => ({ ...typedSeries(name), describes: bracketedIn(name) !== undefined }),
+    columnUnit ? ({ unit }) => ({ unit: unit || columnUnit }) : undefined,
+  );
+};
 
 /** A duration, which signs each of its parts, or a number. Old files put the label after it. */
 const VALUE_AND_LABEL = /^(?:(-?\d+:-?\d+:-?\d+)|([^:]+))(?::(.*))?$/s;
