@@ -7,6 +7,6 @@ const config = JSON.parse(JSON.stringify(release), fromRoot);
 module.exports = {
   ...config,
   plugins: [],
-  web: { ...config.web, favicon: '../public/icons/classic/favicon.png' },
+  web: { ...config.web, favicon: require.resolve('../public/icons/classic/favicon.png') },
   experiments: { ...config.experiments, typedRoutes: false },
 };

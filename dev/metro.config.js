@@ -5,6 +5,7 @@ const release = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = release.resolver.assetExts;
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

@@ -1,6 +1,9 @@
 import { execSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
+import type { Server } from 'node:http';
 import { join } from 'node:path';
+
+import { addressOf, serve } from './serve';
 
 export const RELEASE_FOLDER = 'dist';
 
@@ -19,4 +22,11 @@ export function buildIfNeeded(): void {
   if ([...SOURCE_FILES, ...inFolders].some((path) => changedAt(path) > builtAt)) {
     execSync('npm run -s build', { stdio: 'inherit' });
   }
+}
+
+/** Serves an up-to-date release on any free port. */
+export async function serveRelease(): Promise<{ server: Server; address: string }> {
+  buildIfNeeded();
+  const server = await serve(RELEASE_FOLDER, 0);
+  return { server, address: addressOf(server) };
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
 /** Chromium grants persistent storage here, and refuses it on "localhost". */
@@ -11,3 +12,5 @@ export async function serve(folder: string, port: number): Promise<Server> {
   await once(server, 'listening');
   return server;
 }
+
+export const addressOf = (server: Server): string => `http://${HOST}:${(server.address() as AddressInfo).port}`;

@@ -1,7 +1,7 @@
 import { cp, rm } from 'node:fs/promises';
 
 import { RELEASE_FOLDER } from '../../../scripts/release-build';
-import { HOST, serve } from '../../../scripts/serve';
+import { addressOf, serve } from '../../../scripts/serve';
 import { test as base } from './test';
 
 /** Runs on a copy of the release build, with a server of its own that the test may stop. */
@@ -11,7 +11,7 @@ export const test = base.extend({
     await cp(RELEASE_FOLDER, folder, { recursive: true });
     const server = await serve(folder, 0);
     const stop = () => server.close().closeAllConnections();
-    await run({ folder, stop, url: `http://${HOST}:${server.address().port}` });
+    await run({ folder, stop, url: addressOf(server) });
     stop();
     await rm(folder, { recursive: true });
   },
