@@ -67,8 +67,15 @@ async function picture(page: Page, path: string, name: string): Promise<void> {
 async function tour(address: string, size: keyof typeof SIZES, language: Language): Promise<void> {
   const scratch = await mkdtemp(join(tmpdir(), 'notchbook-screenshots-'));
   const ids = await publishSample(join(scratch, 'Notchbook'));
-  const { context, page } = await launchDevice(join(scratch, 'profile'), address, { ...SIZES[size], reducedMotion: 'reduce' });
-  context.on('request', (request) => /^https?:/.test(request.url()) && !request.url().startsWith(address) && fault(page.url(), request.url()));
+  const { context, page } = await launchDevice(join(scratch, 'profile'), address, {
+    ...SIZES[size],
+    reducedMotion: 'reduce',
+  });
+  context.on(
+    'request',
+    (request) =>
+      /^https?:/.test(request.url()) && !request.url().startsWith(address) && fault(page.url(), request.url()),
+  );
   page.on('console', (message) => message.type() === 'error' && fault(page.url(), message.text()));
   page.on('pageerror', (error) => fault(page.url(), error.message));
   const speak = async (spoken: Language): Promise<void> => {
@@ -90,7 +97,8 @@ async function tour(address: string, size: keyof typeof SIZES, language: Languag
 
 async function takeScreenshots(): Promise<void> {
   const { server, address } = await serveRelease();
-  for (const language of LANGUAGES) await Promise.all([tour(address, 'phone', language), tour(address, 'desktop', language)]);
+  for (const language of LANGUAGES)
+    await Promise.all([tour(address, 'phone', language), tour(address, 'desktop', language)]);
   server.close();
   console.log(`The pictures are in ${OUTPUT}.`);
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Reader } from '@/db/reader';
 import { loadOverviews } from '@/db/repos/overview';
-import type { Commit, Store } from '@/db/store';
+import type { Store } from '@/db/store';
 import type { Tracker } from '@/lib/catalog';
 import { readsEntriesOf } from '@/lib/formulas/calculation';
 import type { Overview } from '@/lib/overview';
@@ -11,6 +11,7 @@ import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 import type { Calendar } from '@/lib/time/periods';
 
+import { readTogether, watchChanges, type Changed } from './live-reads';
 import { asProblem } from './notices';
 
 export interface Overviews {
@@ -28,10 +29,11 @@ export class OverviewFeed {
   private calendar: Calendar | undefined;
   /** An edited tracker is a new object, so it drops out of this set by itself. */
   private current = new WeakSet<Tracker>();
+  private known: Overviews['data'];
   private waiting = false;
 
   constructor(private readonly store: Store) {
-    store.subscribe((commit) => this.follow(commit));
+    watchChanges(store, (changed) => this.follow(changed));
   }
 
   /** Starts the feed, and reads everything again when the day or the way of grouping days changes. */
@@ -45,9 +47,13 @@ export class OverviewFeed {
   readonly refresh = (): void => {
     if (this.waiting || !this.calendar) return;
     this.waiting = true;
-    this.store
-      .read((reader) => this.readStale(reader))
-      .catch((error: unknown) => this.state.setState({ error: asProblem(error) }));
+    void readTogether(this.store, async (reader) => {
+      const error = await this.readStale(reader).then(() => undefined, asProblem);
+      return () => {
+        const shown = this.state.getState();
+        if (this.known !== shown.data || error !== shown.error) this.state.setState({ data: this.known, error });
+      };
+    });
   };
 
   /** Reads again the formulas whose count of days has gone up. */
@@ -61,7 +67,7 @@ export class OverviewFeed {
     if (expired.length > 0) this.refresh();
   };
 
-  private follow({ types, trackerIds }: Commit): void {
+  private follow({ types, trackerIds }: Changed): void {
     if (SHAPES_EVERY_READING.some((type) => types.has(type))) this.current = new WeakSet();
     const { catalog } = this.store;
     const reshaped = SHAPES_FORMULAS.some((type) => types.has(type));
@@ -76,7 +82,7 @@ export class OverviewFeed {
     this.waiting = false;
     const { current } = this;
     const { trackers } = reader.catalog;
-    const known = this.state.getState().data;
+    const { known } = this;
     if (known?.size === trackers.length && trackers.every((tracker) => current.has(tracker))) return;
 
     const stale = trackers.filter((tracker) => !current.has(tracker));
@@ -88,6 +94,6 @@ export class OverviewFeed {
       data.set(tracker.id, before && dequal(before, after) ? before : after);
       current.add(tracker);
     }
-    this.state.setState({ data, error: undefined });
+    this.known = data;
   }
 }

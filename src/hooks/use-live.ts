@@ -1,16 +1,15 @@
 import { use, useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
+import { readTogether, TabShownContext, watchChanges, type Changed } from '@/context/live-reads';
 import { asProblem } from '@/context/notices';
 import { watchTime } from '@/context/passing-time';
 import type { Reader } from '@/db/reader';
-import type { Commit } from '@/db/store';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { movesWithTime, readsEntriesOf } from '@/lib/formulas/calculation';
 import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 
-import { readTogether, TabShownContext } from './live-reads';
 import { useStable } from './use-stable';
 
 export interface Watch {
@@ -41,7 +40,7 @@ const SHAPES_READINGS: readonly RecordType[] = [
   'option',
 ];
 
-function touches(catalog: Catalog, { types, trackerIds }: Commit, watch: Watch): boolean {
+function touches(catalog: Catalog, { types, trackerIds }: Changed, watch: Watch): boolean {
   if (watch.types?.some((type) => types.has(type))) return true;
   if (!watch.trackers) return false;
   if (SHAPES_READINGS.some((type) => types.has(type))) return true;
@@ -87,7 +86,7 @@ export function useLive<Args extends unknown[], Data>(
       });
     };
     run();
-    const unsubscribe = store.subscribe((commit) => {
+    const unsubscribe = watchChanges(store, (commit) => {
       if (!touches(store.catalog, commit, query.watch)) return;
       if (isShown()) run();
       else if (!later) later = setTimeout(run, HIDDEN_TAB_DELAY_MS);

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FormulaFields } from '@/components/formulas/formula-fields';
@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { openPurchases } from '@/context/refusals';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useLatest } from '@/hooks/use-latest';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
@@ -39,7 +40,9 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
   });
 
   const { values, set } = form;
-  const onSubmit = (): void => submit('leave');
+  const onSubmit = useLatest(() => submit('leave'));
+  // The form and each letter typed are painted first.
+  const preview = useDeferredValue<ReactNode>(<PreviewPane form={form} />, null);
   const fields: FieldsProps = { values, errors, set, onSubmit };
   const formulasLocked = saved?.kind !== 'calculated' && accessTo(catalog, 'calculated') === 'locked';
   const chooseKind = (kind: Tracker['kind']): void =>
@@ -56,7 +59,7 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
         width={860}
         onSave={onSubmit}
         failure={failure}
-        aside={<PreviewPane form={form} />}
+        aside={preview}
         footer={
           wide && (
             <>

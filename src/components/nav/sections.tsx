@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { TabShownContext } from '@/hooks/live-reads';
+import { TabShownContext } from '@/context/live-reads';
 import { useLayout } from '@/hooks/use-layout';
 
 import { TabBar } from './tab-bar';
