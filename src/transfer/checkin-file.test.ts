@@ -106,6 +106,10 @@ test('a formula over a connected tracker stays out of the file', async () => {
   expect((await read(checkinFileOf(store.catalog, checkin).bytes)).trackers).toMatchObject([{ name: 'Coffee' }]);
 });
 
+test('names arrive on one line, without control characters', async () => {
+  expect((await read(withPart('trackers.0.name', 'Iced\r\ncoffee\0'))).trackers[0].name).toBe('Iced coffee');
+});
+
 test('capture toggles arrive off, whatever the file says', async () => {
   const store = await openStore();
   await open(store, withPart('trackers.0.captureLocation', true));

@@ -30,8 +30,10 @@ test('Acceptance check 2: Check-in save @desktop', async ({ page }) => {
   await page.keyboard.press('Tab');
   await expect(field(runner, 'Water')).toBeFocused();
   await expect(button(runner, 'Use 2 cups for Water')).toBeVisible();
-  await field(runner, 'Knitting').fill('many');
-  await field(runner, 'Note (optional)').fill('Finished the sleeve');
+  for (const text of ['many', 'Finished the sleeve']) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.insertText(text);
+  }
   await page.keyboard.press('ControlOrMeta+Enter');
   await expect(runner).toContainText('Nothing was saved. Check Knitting.');
   await expectAccessible(page);

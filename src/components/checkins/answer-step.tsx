@@ -21,6 +21,8 @@ import { describeEntry } from '@/lib/describe';
 import type { Message } from '@/lib/problem';
 import type { Entry } from '@/lib/records';
 
+import { STEP } from './step-keys';
+
 interface AnswerStepProps {
   answer: Answer;
   latest: Entry | undefined;
@@ -57,7 +59,7 @@ export function AnswerStep({ answer, latest, at, error, focusFirst, onChange }: 
     );
 
   return (
-    <Column gap="sm" style={wide && styles.sideBySide}>
+    <Column gap="sm" dataSet={STEP} style={wide && styles.sideBySide}>
       <ListRow
         icon={tracker.icon}
         color={tracker.color}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
+import { ContextMenu } from '@/components/menus/context-menu';
 import { RowFace } from '@/components/trackers/row-face';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -66,7 +67,7 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
       title={name}
       summary={lastDone(id).text}
       back={back}
-      leading={<IconTile icon={icon} size={wide ? 46 : 40} />}
+      leading={wide && <IconTile icon={icon} size={46} />}
       actions={actions}
       footer={wide ? undefined : start}
       maxWidth={wide ? WIDEST : undefined}
@@ -75,16 +76,17 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
         <Section title={t('common.places.trackers')}>
           <ListCard inset={52}>
             {trackers.map((tracker) => (
-              <Touchable
-                key={tracker.id}
-                role="link"
-                label={null}
-                pressedScale={0.985}
-                onPress={() => openTracker(tracker.id)}
-                style={styles.tracker}
-              >
-                <RowFace tracker={tracker} />
-              </Touchable>
+              <ContextMenu key={tracker.id} kind="onTracker" subject={{ trackerId: tracker.id }}>
+                <Touchable
+                  role="link"
+                  label={null}
+                  pressedScale={0.985}
+                  onPress={() => openTracker(tracker.id)}
+                  style={styles.tracker}
+                >
+                  <RowFace tracker={tracker} />
+                </Touchable>
+              </ContextMenu>
             ))}
           </ListCard>
         </Section>

@@ -14,6 +14,7 @@ import { addCheckinDeed } from '@/context/checkin-deeds';
 import { goBack } from '@/context/navigation';
 import { showNewCheckin } from '@/context/open-checkin';
 import type { Deed } from '@/context/perform';
+import type { Transaction } from '@/db/transaction';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -22,6 +23,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { changedFields } from '@/lib/changed-fields';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { Problem } from '@/lib/problem';
 import { idsOf } from '@/lib/records/version';
 
 import { StepAdder } from './step-adder';
@@ -36,7 +38,9 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
   const { save, errors, failure, clear } = useSave();
   // Only edits are held here, so what sync changes meanwhile shows in the other fields and is not written over.
   const [edits, setEdits] = useState<Partial<CheckinDraft>>({});
-  const edited = Object.keys(edits).length > 0;
+  const [line, setLine] = useState('');
+  const waiting = line.trim();
+  const edited = Object.keys(edits).length > 0 || waiting !== '';
   const allowLeaving = useLeaveGuard(edited);
 
   const stored: CheckinDraft = saved
@@ -48,13 +52,17 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
     clear();
   };
 
+  const write = (tx: Transaction): Promise<Checkin> => {
+    if (waiting) throw new Problem('checkins.editor.notAdded', { line: waiting });
+    return saved ? editCheckin(tx, saved.id, edits) : createCheckin(tx, draft);
+  };
   const deed: Deed<Checkin> = saved
     ? {
         name: { key: 'checkins.deeds.edit' },
-        write: (tx) => editCheckin(tx, saved.id, edits),
+        write,
         notice: () => t('checkins.notices.updated'),
       }
-    : addCheckinDeed((tx) => createCheckin(tx, draft));
+    : addCheckinDeed(write);
   const submit = (): void =>
     save(deed, ({ id }) => {
       allowLeaving();
@@ -98,7 +106,12 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
       </FormGroup>
       <FormGroup>
         {draft.steps.length > 0 && <StepList steps={draft.steps} onChange={(steps) => edit({ steps })} />}
-        <StepAdder steps={draft.steps} onAdd={(step) => edit({ steps: [...draft.steps, step] })} />
+        <StepAdder
+          steps={draft.steps}
+          typed={line}
+          onType={setLine}
+          onAdd={(step) => edit({ steps: [...draft.steps, step] })}
+        />
       </FormGroup>
       {!wide && shareButton}
     </FormScreen>

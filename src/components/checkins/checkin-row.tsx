@@ -67,7 +67,7 @@ export function CheckinRow({ checkin, lastDone, selected, ruled }: CheckinRowPro
               {lastDone.text}
             </Text>
           </Column>
-          <TrackerTiles trackers={trackersOf(catalog, checkin)} most={5} size={24} />
+          <TrackerTiles trackers={trackersOf(catalog, checkin)} most={4} size={24} />
         </Column>
       </Touchable>
       <IconButton

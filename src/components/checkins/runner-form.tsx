@@ -27,6 +27,7 @@ import type { Checkin, Visit } from '@/lib/checkins/checkins';
 
 import { AnswerStep } from './answer-step';
 import { CalculatedStep } from './calculated-step';
+import { moveThroughAnswers } from './step-keys';
 import { useRunner, type Runner } from './use-runner';
 
 interface RunnerFormProps {
@@ -97,6 +98,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
       width={680}
       failure={failure}
       onSave={submit}
+      onKey={moveThroughAnswers}
       footer={wide && <Row fill>{deleteButton || keys}</Row>}
     >
       <DeletedNotice checkin={checkin} visit={visit} />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Step } from '@/actions/checkins';
 import { matching } from '@/components/palette/sources/matching';
@@ -21,14 +21,20 @@ import { newValues } from '@/lib/tracker-form/values';
 
 import { describeStep } from './step-list';
 
+interface StepAdderProps {
+  steps: readonly Step[];
+  typed: string;
+  onType(typed: string): void;
+  onAdd(step: Step): void;
+}
+
 const MOST_OFFERED = 12;
 
 /** One field that finds a tracker by name, or makes one from a line such as "Pages read 20 a day". */
-export function StepAdder({ steps, onAdd }: { steps: readonly Step[]; onAdd(step: Step): void }): ReactNode {
+export function StepAdder({ steps, typed, onType, onAdd }: StepAdderProps): ReactNode {
   const theme = useTheme();
   const wording = useWording();
   const showHidden = usePreference(SHOW_HIDDEN);
-  const [typed, setTyped] = useState('');
   const { t, catalog } = wording;
   const line = typed.trim();
 
@@ -42,7 +48,7 @@ export function StepAdder({ steps, onAdd }: { steps: readonly Step[]; onAdd(step
   const offer = line && !problem ? describeStep(wording, draft) : undefined;
 
   const add = (step: Step): void => {
-    setTyped('');
+    onType('');
     onAdd(step);
   };
   const create = (): void => (freeTrackerSlots(catalog) > newNames.length ? add(draft) : openPurchases('unlimited'));
@@ -59,7 +65,7 @@ export function StepAdder({ steps, onAdd }: { steps: readonly Step[]; onAdd(step
         hint={t('checkins.editor.addHint')}
         value={typed}
         enterKeyHint="done"
-        onChangeText={setTyped}
+        onChangeText={onType}
         onSubmitEditing={takeFirst}
       />
       {found.length === 0 ? (

@@ -10,10 +10,12 @@ interface TrackerTilesProps {
   trackers: readonly Pick<Tracker, 'icon' | 'color'>[];
   most: number;
   size: number;
+  /** Counts only those that have no tile, as "+2". */
+  brief?: boolean;
 }
 
 /** The first few trackers' icons, and how many there are in all. */
-export function TrackerTiles({ trackers, most, size }: TrackerTilesProps): ReactNode {
+export function TrackerTiles({ trackers, most, size, brief }: TrackerTilesProps): ReactNode {
   const t = useT();
   return (
     <Row gap="sm" wrap>
@@ -22,7 +24,11 @@ export function TrackerTiles({ trackers, most, size }: TrackerTilesProps): React
           <IconTile key={index} icon={icon} color={color} size={size} />
         ))}
       </Row>
-      <Text variant="fine">{t('common.trackers', { count: trackers.length })}</Text>
+      <Text variant="fine">
+        {brief
+          ? trackers.length > most && `+${trackers.length - most}`
+          : t('common.trackers', { count: trackers.length })}
+      </Text>
     </Row>
   );
 }

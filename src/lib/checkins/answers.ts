@@ -40,7 +40,7 @@ export function answerOf(
   const value = (typed.input.trim() !== '' && reading.value) || null;
   return {
     ...{ tracker, entry, typed, value },
-    changed: typed.input.trim() !== stored.input,
+    changed: typed.input.trim() !== stored.input.trim(),
     number: value && numberIn(catalog, value, tracker.unitId),
     unreadable: reading.problem,
   };

@@ -4,7 +4,7 @@ import { EMPTY_CATALOG, type Catalog, type Tracker } from '@/lib/catalog';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { unitReadBy } from '@/lib/formulas/references';
 import { mapReferences, referencesOf } from '@/lib/formulas/stored';
-import type { Amount } from '@/lib/records/fields';
+import { maybe, type Amount } from '@/lib/records/fields';
 import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
 import { previewOf } from '@/lib/tracker-form/draft';
 import { OPTIONS, type TrackerDraft } from '@/lib/tracker-rules';
@@ -16,6 +16,11 @@ import { MOST_STEPS, trackersOf, type Checkin } from './checkins';
 const MOST_TRACKERS = 4 * MOST_STEPS;
 
 const key = v.pipe(v.string(), v.regex(/^[\w-]{1,40}$/));
+/** No field of the app can type a line break or a control character into a name. */
+const oneLine = v.pipe(
+  v.string(),
+  v.transform((text) => text.replace(/\p{Cc}+/gu, ' ').trim()),
+);
 const SHARED_FIELDS = [
   'name',
   'kind',
@@ -30,18 +35,25 @@ const SHARED_FIELDS = [
   'formula',
 ] as const;
 
-const blueprintUnit = v.object({ id: key, ...v.omit(v.object(unitFields), ['replacedBy']).entries });
+const blueprintUnit = v.object({
+  id: key,
+  ...v.omit(v.object(unitFields), ['replacedBy']).entries,
+  singular: oneLine,
+  plural: oneLine,
+  symbol: maybe(oneLine),
+});
 
 // It drops every field that it doesn't name, so capture toggles, groups and flags never travel.
 const blueprintTracker = v.object({
   id: key,
   ...v.pick(v.object(trackerFields), SHARED_FIELDS).entries,
+  name: oneLine,
   icon: key,
-  options: v.optional(v.pipe(v.array(v.string()), v.maxLength(OPTIONS.most)), []),
+  options: v.optional(v.pipe(v.array(oneLine), v.maxLength(OPTIONS.most)), []),
 });
 
 export const blueprintSchema = v.object({
-  checkin: v.object({ name: v.string(), icon: key, trackerIds: v.pipe(v.array(key), v.maxLength(MOST_STEPS)) }),
+  checkin: v.object({ name: oneLine, icon: key, trackerIds: v.pipe(v.array(key), v.maxLength(MOST_STEPS)) }),
   trackers: v.pipe(v.array(blueprintTracker), v.maxLength(MOST_TRACKERS)),
   units: v.optional(v.pipe(v.array(blueprintUnit), v.maxLength(MOST_TRACKERS)), []),
 });

@@ -2,15 +2,14 @@ import * as v from 'valibot';
 
 import { NAMED_COLORS } from '@/constants/colors';
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { blueprintSchema, type Blueprint, type BlueprintInput } from '@/lib/checkins/blueprint';
+import { blueprintSchema, catalogOf, type Blueprint, type BlueprintInput } from '@/lib/checkins/blueprint';
 import { buildFormula } from '@/lib/formulas/read';
-import { referencesOf } from '@/lib/formulas/stored';
+import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import type { Locale } from '@/lib/locale';
 import { usualUnits } from '@/lib/phrases/tracker/subjects';
 import { suggestStep } from '@/lib/tracker-form/suggest';
 import { styleFor } from '@/lib/tracker-rules';
 import type { UnitChoice } from '@/lib/units/custom';
-import { unitLabel } from '@/lib/units/format';
 import { CURRENCIES } from '@/lib/units/presets/currencies';
 
 import type { Template, TemplateTracker } from './define';
@@ -39,18 +38,16 @@ export function unitsOffered(tracker: TemplateTracker, locale: Locale): string[]
   return [...new Set(units.map(({ id }) => id))];
 }
 
-/** A quotient is in one unit per the other, such as "$/gal". A difference keeps its inputs' unit. */
-function unitOfFormula(formula: string, locale: Locale): UnitChoice {
-  const [above, below] = referencesOf(formula).map(({ unitId }) => PRESETS.get(unitId));
-  if (!above || !below || !formula.includes(' / ')) return { unitId: above?.id ?? null };
-  const name = `${unitLabel(above, locale)}/${unitLabel(below, locale)}`;
-  return { unitId: null, newUnit: { singular: name, plural: name, symbol: null, symbolBefore: false, size: null } };
-}
-
 /** A template in one language, with the region's units. */
 export function blueprintFor(template: Template, locale: Locale, picked: PickedUnits = {}): Blueprint {
   const trackers: BlueprintInput['trackers'] = [];
   const units: NonNullable<BlueprintInput['units']> = [];
+  const checkin = {
+    name: inLanguage(template.name, locale.language),
+    icon: template.icon,
+    trackerIds: Object.keys(template.trackers),
+  };
+  const soFar = (): Blueprint => v.parse(blueprintSchema, { checkin, trackers, units });
 
   for (const [id, tracker] of Object.entries(template.trackers)) {
     const { kind, name, color, options, range, aggregation = 'sum' } = tracker;
@@ -60,7 +57,8 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
       writtenAt: 0,
       connected: false,
     }));
-    const usual = regionalUnits(tracker, locale).at(0) ?? unitOfFormula(formula, locale);
+    const usual =
+      regionalUnits(tracker, locale).at(0) ?? suggestFormulaUnit({ catalog: catalogOf(soFar()), locale }, formula);
     const unitId = usual.newUnit ? `unit-${id}` : (picked[unitGroupOf(template, id)] ?? usual.unitId);
     if (usual.newUnit) units.push({ ...usual.newUnit, id: `unit-${id}`, size: null });
 
@@ -77,10 +75,5 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
       formula: formula || null,
     });
   }
-  const checkin = {
-    name: inLanguage(template.name, locale.language),
-    icon: template.icon,
-    trackerIds: Object.keys(template.trackers),
-  };
-  return v.parse(blueprintSchema, { checkin, trackers, units });
+  return soFar();
 }

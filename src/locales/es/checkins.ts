@@ -23,6 +23,7 @@ export default {
     add: 'Añadir un seguimiento',
     addExample: 'Lectura en páginas',
     addHint: 'Elige uno de los tuyos, o escribe unas palabras para crear otro.',
+    notAdded: 'Aún no has añadido «{{line}}». Añádelo o vacía ese campo.',
     isNew: 'Nuevo',
     up: 'Subir {{name}}',
     down: 'Bajar {{name}}',

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { TrackerTiles } from '@/components/checkins/tracker-tiles';
 import { useLastDone } from '@/components/checkins/use-last-done';
 import { Button } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { startCheckin } from '@/context/open-checkin';
 import { useWording } from '@/hooks/use-wording';
 import { trackersOf } from '@/lib/checkins/checkins';
@@ -12,23 +15,41 @@ import type { FaceProps } from './types';
 
 const ROOMY_WIDTH = 200;
 const WIDTH_OF_COUNT = 90;
+const HEIGHT_AROUND_LIST = 130;
 const TILE = { size: 30, pitch: 34, fewest: 3 };
 
 export function CheckinFace({ card, width, height, still }: FaceProps): ReactNode {
   const { t, catalog } = useWording();
   const lastDone = useLastDone();
   const checkin = card.checkin!;
+  const trackers = trackersOf(catalog, checkin);
+  const narrow = width < ROOMY_WIDTH;
+  const namesAll =
+    HEIGHT_AROUND_LIST + trackers.length * TILE.pitch <= height && !trackers.some(({ hidden }) => hidden);
   const most = Math.max(TILE.fewest, Math.floor((width - WIDTH_OF_COUNT) / TILE.pitch));
   return (
     <FaceColumn height={height}>
       <FaceHeader card={card} icon={checkin.icon} detail={lastDone(checkin.id).text} />
       <Passive>
-        <TrackerTiles trackers={trackersOf(catalog, checkin)} most={most} size={TILE.size} />
+        {namesAll ? (
+          <Column gap="xs">
+            {trackers.map(({ id, name, icon, color }) => (
+              <Row key={id} gap="sm">
+                <IconTile icon={icon} color={color} size={TILE.size} />
+                <Text variant="label" tone="supporting" fill numberOfLines={1}>
+                  {name}
+                </Text>
+              </Row>
+            ))}
+          </Column>
+        ) : (
+          <TrackerTiles trackers={trackers} most={most} size={TILE.size} brief={narrow} />
+        )}
       </Passive>
       {!still && (
         <Button
-          size={width < ROOMY_WIDTH ? 'small' : 'medium'}
-          label={t(width < ROOMY_WIDTH ? 'checkins.startShort' : 'checkins.start')}
+          size={narrow ? 'small' : 'medium'}
+          label={t(narrow ? 'checkins.startShort' : 'checkins.start')}
           spokenLabel={t('checkins.startNamed', { name: checkin.name })}
           onPress={() => startCheckin(checkin.id)}
         />

@@ -44,7 +44,7 @@ export function FaceHeader({ card, detail, icon = 'grid', children }: FaceHeader
       <Row fill gap="sm" style={styles.passive}>
         <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />
         <Column fill>
-          <Text variant="strong" level={2} numberOfLines={1}>
+          <Text variant="strong" level={2} numberOfLines={card.checkin ? 2 : 1}>
             {cardTitle(t, card)}
           </Text>
           <Text variant="fine" numberOfLines={2}>

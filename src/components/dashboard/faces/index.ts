@@ -24,7 +24,7 @@ export const FACES: Record<Face, FaceKind> = {
   hero: { Content: HeroFace, height: { ...TILE, narrow: TILE.wide }, loud: true },
   summary: { Content: SummaryFace, height: TILE },
   streak: { Content: StreakFace, height: TILE },
-  checkin: { Content: CheckinFace, height: TILE },
+  checkin: { Content: CheckinFace, height: { ...TILE, narrow: TILE.wide } },
   chart: { Content: ChartFace, height: PANEL },
   places: { Content: ChartFace, height: PANEL },
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Sparkline } from '@/components/charts/sparkline';
+import { useFormulaNote } from '@/components/formulas/use-formula-note';
 import { OneTapButton } from '@/components/trackers/one-tap-button';
 import { Figure } from '@/components/ui/figure';
 import { Loaded } from '@/components/ui/loaded';
@@ -57,7 +58,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
     if (tracker.kind === 'number') return measureOf(tracker) === 'average' ? leading.label : undefined;
     return beside.length === 0 && others[0] ? `${others[0].label}: ${joinParts(others[0].parts)}` : undefined;
   };
-  const note = noteFor();
+  const note = useFormulaNote(tracker) ?? noteFor();
 
   const { least, most } = SPARKLINE_HEIGHTS;
   const room = height - HEIGHT_OF_WORDS - (progress ? SPACE.xl : 0) - (note ? SPACE.lg : 0);
