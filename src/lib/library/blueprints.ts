@@ -24,8 +24,8 @@ const PRESETS = EMPTY_CATALOG.units;
 export const unitGroupOf = ({ trackers }: Template, key: string): string =>
   trackers[key].units === 'money' ? 'money' : key;
 
-const regionalUnits = ({ units = '' }: TemplateTracker, locale: Locale): UnitChoice[] =>
-  PRESETS.get(units) ? [{ unitId: units }] : usualUnits({ units }, { catalog: EMPTY_CATALOG, locale });
+const regionalUnits = ({ unitId, units = '' }: TemplateTracker, locale: Locale): UnitChoice[] =>
+  unitId ? [{ unitId }] : usualUnits({ units }, { catalog: EMPTY_CATALOG, locale });
 
 /** The presets that suit a tracker, the region's own first. */
 export function unitsOffered(tracker: TemplateTracker, locale: Locale): string[] {

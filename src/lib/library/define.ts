@@ -5,8 +5,10 @@ import type { Fields } from '@/lib/records';
 export type Words = readonly [english: string, spanish: string];
 
 interface Settings extends Partial<Pick<Fields<'tracker'>, 'aggregation' | 'captureStyle' | 'meter' | 'decimals'>> {
-  /** A preset's id, or a list of unit names and measures such as "distance" that the region decides. The first leads. */
+  /** Unit names, and measures such as "distance" that the region decides. The first leads. */
   units?: string;
+  /** A preset whose name has a slash, which in `units` would part English from Spanish. */
+  unitId?: string;
   /** For a tracker that has one unit or none. */
   range?: [min: number, max: number];
   step?: number;

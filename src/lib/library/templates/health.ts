@@ -136,7 +136,7 @@ export const HEALTH: Template[] = [
       'Flujo espiratorio y uso del inhalador, para ver venir una mala semana.',
     ],
     trackers: {
-      peak: level(['Peak flow', 'Flujo máximo'], 'speedometer', 'sky', { units: 'lmin', range: [0, 900], step: 10 }),
+      peak: level(['Peak flow', 'Flujo máximo'], 'speedometer', 'sky', { unitId: 'lmin', range: [0, 900], step: 10 }),
       puffs: tally(['Rescue inhaler', 'Inhalador de rescate'], 'medkit', 'blue', { units: 'puffs' }),
       allergy: outOfTen(['Allergy symptoms', 'Síntomas de alergia'], 'leaf', 'green'),
       woken: yesNo(['Woken by coughing', 'Tos nocturna'], 'cloudy-night', 'indigo'),
