@@ -1,3 +1,56 @@
-import type { Command } from './types';
+import { deleteRuleDeed, openNewRule, openRule, switchRuleDeed } from '@/context/automations';
+import { translate } from '@/context/language';
+import { perform } from '@/context/perform';
+import { isLoggable } from '@/lib/catalog/values';
 
-export const AUTOMATION_COMMANDS: Command[] = [];
+import type { Command, CommandContext } from './types';
+
+const hasRule = ({ automationId }: CommandContext): boolean => automationId !== undefined;
+
+const isOn = ({ catalog, automationId = '' }: CommandContext): boolean =>
+  catalog.records.automation.get(automationId)?.enabled ?? false;
+
+export const AUTOMATION_COMMANDS: Command[] = [
+  {
+    id: 'automation.new',
+    title: 'automations.commands.add',
+    icon: 'flash-outline',
+    menus: { file: 170 },
+    when: ({ catalog }) => catalog.trackers.some(isLoggable),
+    run: ({ catalog }) => openNewRule(catalog),
+  },
+  {
+    id: 'automation.remind',
+    title: 'automations.commands.remind',
+    icon: 'notifications-outline',
+    menus: { tracker: 140, onTracker: 140 },
+    when: ({ tracker }) => tracker !== undefined && isLoggable(tracker),
+    run: ({ catalog, tracker }) => openNewRule(catalog, tracker?.id),
+  },
+  {
+    id: 'automation.edit',
+    title: 'automations.commands.edit',
+    icon: 'create-outline',
+    menus: { onAutomation: 100 },
+    when: hasRule,
+    run: ({ automationId }) => openRule(automationId!),
+  },
+  {
+    id: 'automation.switch',
+    title: 'automations.commands.turnOn',
+    titleFor: (context) => translate(isOn(context) ? 'automations.commands.turnOff' : 'automations.commands.turnOn'),
+    icon: 'power-outline',
+    menus: { onAutomation: 110 },
+    when: hasRule,
+    run: (context) => perform(context.app, switchRuleDeed(context.automationId!, !isOn(context))),
+  },
+  {
+    id: 'automation.delete',
+    title: 'automations.commands.delete',
+    icon: 'trash-outline',
+    menus: { onAutomation: 900 },
+    destructive: true,
+    when: hasRule,
+    run: ({ app, automationId }) => perform(app, deleteRuleDeed(automationId!)),
+  },
+];

@@ -1,5 +1,28 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+
+import { useApp } from '@/context/app';
+import { useAutomations } from '@/context/automations';
+import { answerReminder } from '@/surfaces/automations/answering';
+import { startAutomations } from '@/surfaces/automations/running';
+
+import { askAboutBacklog } from './backlog';
+import { ReminderTray } from './reminder-tray';
 
 export function AutomationsHost(): ReactNode {
-  return null;
+  const app = useApp();
+  const { answered, hasBacklog, reminders } = useAutomations();
+
+  useEffect(() => void startAutomations(app), [app]);
+
+  useEffect(() => {
+    if (hasBacklog) void askAboutBacklog(app);
+  }, [app, hasBacklog]);
+
+  useEffect(() => {
+    if (!answered) return;
+    useAutomations.setState({ answered: null });
+    void answerReminder(app, answered);
+  }, [app, answered]);
+
+  return reminders.length > 0 && <ReminderTray reminders={reminders} />;
 }

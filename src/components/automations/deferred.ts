@@ -1,1 +1,2 @@
-export {};
+export { AutomationsScreen } from './automations-screen';
+export { EditAutomation, NewAutomation } from './rule-editor';

@@ -1,13 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
-import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { describeDay } from '@/lib/describe';
 import { panned, toWorld, zoomed, type Point, type Viewport } from '@/lib/map/camera';
@@ -15,6 +9,7 @@ import { markerAt, markersInView, type Marker } from '@/lib/map/markers';
 import { nameOfPlace } from '@/lib/map/words';
 
 import { MapGestures } from './gestures';
+import { MapButtons, MapCallout } from './map-overlays';
 import { MovingCanvas } from './moving-canvas';
 import { PlaceScene, type Scene } from './place-scene';
 import { ScaleBar } from './scale-bar';
@@ -28,7 +23,6 @@ interface ExploredMapProps {
 
 /** The map with its gestures and buttons. A tap opens up a cluster, or tells of a single place. */
 export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNode {
-  const styles = useStyles();
   const wording = useWording();
   const { t } = wording;
   const { today } = useCalendar();
@@ -65,34 +59,14 @@ export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNod
       </MapGestures>
       <ScaleBar camera={view} />
       {marker && (
-        <View role="status" style={[styles.plate, styles.callout]}>
+        <MapCallout>
           <Text variant="label">{t('map.near', { place: nameOfPlace(wording, scene.atlas.cities, marker) })}</Text>
           <Text variant="fine">
             {`${t('common.entries', { count: marker.entries })} · ${describeDay(wording, marker.lastDay, today)}`}
           </Text>
-        </View>
+        </MapCallout>
       )}
-      <Column gap="sm" style={styles.buttons}>
-        <View style={styles.plate}>
-          <IconButton icon="add" label={t('map.zoomIn')} onPress={() => zoom(1)} />
-          <Divider />
-          <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => zoom(-1)} />
-        </View>
-        <IconButton icon="scan-outline" label={t('map.fit')} onPress={fit} style={styles.plate} />
-      </Column>
+      <MapButtons fitLabel={t('map.fit')} onZoom={zoom} onFit={fit} />
     </>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  plate: { borderRadius: RADIUS.control, backgroundColor: theme.card, boxShadow: SHADOW.middle },
-  buttons: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
-  callout: {
-    position: 'absolute',
-    top: SPACE.sm,
-    left: SPACE.sm,
-    maxWidth: '75%',
-    paddingVertical: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-  },
-}));

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWidth } from '@/components/charts/use-width';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -11,6 +13,7 @@ import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
 import { trackersOnShow } from '@/lib/dashboard/cards';
 import type { DayRange } from '@/lib/time/days';
 
@@ -40,14 +43,22 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
   const atlas = useAtlas(Boolean(live.data?.length));
 
   const only = trackers.length === 1 ? trackers[0] : undefined;
+  const turnOn =
+    only && isLoggable(only) && !only.captureLocation && !look.compact && !look.still ? (
+      <Button
+        icon="location-outline"
+        label={t('map.empty.turnOn')}
+        onPress={() => router.push({ pathname: '/edit-tracker/[id]', params: { id: only.id } })}
+      />
+    ) : undefined;
   const loading = <Skeleton height={look.height} />;
   return (
     <View {...measured} style={styles.clear}>
       <Loaded live={live} loading={loading}>
         {(spots) =>
           spots.length === 0 ? (
-            <View style={[styles.empty, { minHeight: look.height }]}>
-              <EmptyState compact icon="map-outline" title={t('map.empty.title')} text={t('map.empty.text')} />
+            <View style={[styles.empty, !turnOn && styles.inert, { minHeight: look.height }]}>
+              <EmptyState compact icon="map-outline" title={t('map.empty.title')} text={t('map.empty.text')}>{turnOn}</EmptyState>
             </View>
           ) : (
             <Loaded live={{ ...atlas, data: width > 0 ? atlas.data : undefined }} loading={loading}>
@@ -72,5 +83,6 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
 // Presses pass through to the card that holds the map.
 const styles = StyleSheet.create({
   clear: { pointerEvents: 'box-none' },
-  empty: { justifyContent: 'center', pointerEvents: 'none' },
+  empty: { justifyContent: 'center' },
+  inert: { pointerEvents: 'none' },
 });

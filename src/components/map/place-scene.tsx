@@ -19,8 +19,15 @@ export interface Scene {
   color: string;
 }
 
+interface PlaceSceneProps {
+  scene: Scene;
+  view: Viewport;
+  /** Shapes drawn on top. */
+  children?: ReactNode;
+}
+
 /** One still drawing of the map with its markers. */
-export function PlaceScene({ scene, view }: { scene: Scene; view: Viewport }): ReactNode {
+export function PlaceScene({ scene, view, children }: PlaceSceneProps): ReactNode {
   const locale = useLocale();
   const colors = mapColors(useTheme(), tileFade(view.zoom));
   const markers = markersInView(scene.index, view);
@@ -29,6 +36,7 @@ export function PlaceScene({ scene, view }: { scene: Scene; view: Viewport }): R
       <BaseMap tiles={scene.atlas.tiles} view={view} colors={colors} />
       <CityNames labels={cityLabels(scene.atlas.cities, view, markers)} colors={colors} />
       <MarkerLayer markers={markers} color={scene.color} region={locale} />
+      {children}
     </Svg>
   );
 }

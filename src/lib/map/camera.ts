@@ -115,3 +115,10 @@ const EQUATOR_METERS = 40_075_017;
 /** The ground that the world's whole width stands for, at the latitude of `point`. */
 export const metersAcrossWorld = (point: Point): number =>
   EQUATOR_METERS * Math.cos(toCoordinates(point).lat * RADIANS);
+
+/** The view in which a circle takes half of the shorter side. */
+export function aroundCircle(centre: Coordinates, radiusM: number, size: Size): Viewport {
+  const middle = toWorld(centre);
+  const side = (Math.min(size.width, size.height) / (4 * radiusM)) * metersAcrossWorld(middle);
+  return keptOnWorld({ ...size, ...middle, zoom: zoomFor(side) });
+}

@@ -1,17 +1,34 @@
 import * as v from 'valibot';
 
-import { amount, finite, flag, id, instant, maybe } from './fields';
+import { amount, finite, flag, hexColor, id, instant, maybe } from './fields';
+
+export const TRIGGERS = ['schedule', 'arrive', 'leave', 'onEntry'] as const;
+export type Trigger = (typeof TRIGGERS)[number];
+
+export const RULE_ACTIONS = ['remind', 'log'] as const;
 
 export const automationFields = {
-  trigger: v.picklist(['schedule', 'arrive', 'leave', 'onEntry']),
+  trigger: v.picklist(TRIGGERS),
+  /** One pattern a line, for each time of day. They are read in local time. */
   cron: maybe(v.string()),
-  place: maybe(v.looseObject({ lat: finite, lon: finite, radiusM: finite })),
+  place: maybe(v.looseObject({ name: v.string(), lat: finite, lon: finite, radiusM: finite })),
   sourceTrackerId: maybe(id),
-  action: v.picklist(['remind', 'log']),
+  action: v.picklist(RULE_ACTIONS),
   targetTrackerId: id,
+  /** With the next three, what it logs: each kind of tracker uses one, as in an entry. */
   amount: maybe(amount),
+  optionId: maybe(id),
+  color: maybe(hexColor),
+  text: maybe(v.string()),
+  onlyIfUnlogged: flag,
   enabled: flag,
 };
 
 /** When and where a rule last fired. It shares the rule's id. */
-export const firingFields = { at: instant, lat: maybe(finite), lon: maybe(finite) };
+export const firingFields = {
+  at: maybe(instant),
+  lat: maybe(finite),
+  lon: maybe(finite),
+  /** The wall time up to which its schedule has been logged or skipped. */
+  through: maybe(instant),
+};

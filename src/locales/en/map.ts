@@ -9,6 +9,8 @@ export default {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   fit: 'Show all places',
+  fitCircle: 'Show the place',
+  pick: 'Pick a point on the map',
   near: 'Near {{place}}',
   north: '{{degrees}}° N',
   south: '{{degrees}}° S',
@@ -19,5 +21,6 @@ export default {
   empty: {
     title: 'No places to show',
     text: 'Entries of this period that were logged with a location appear here.',
+    turnOn: 'Add places to entries',
   },
 };

@@ -11,6 +11,8 @@ export default {
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   fit: 'Mostrar todos los lugares',
+  fitCircle: 'Mostrar el lugar',
+  pick: 'Elige un punto del mapa',
   near: 'Cerca de {{place}}',
   north: '{{degrees}}° N',
   south: '{{degrees}}° S',
@@ -21,5 +23,6 @@ export default {
   empty: {
     title: 'No hay lugares que mostrar',
     text: 'Aquí aparecen las entradas de este periodo que se anotaron con ubicación.',
+    turnOn: 'Añadir el lugar a las entradas',
   },
 } satisfies typeof en;

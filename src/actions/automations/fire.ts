@@ -1,0 +1,67 @@
+import { v5 } from 'uuid';
+
+import { checkedEntry } from '@/actions/entries';
+import { changeRuleState } from '@/db/repos/rule-state';
+import type { Transaction } from '@/db/transaction';
+import { activeRules, ruleTrouble, ruleValue, type ActiveRule } from '@/lib/automations/rules';
+import type { Entry, Fields } from '@/lib/records';
+import { momentAt, type Moment } from '@/lib/time/days';
+
+// Part of the sync format: another namespace would log every occurrence again.
+const NAMESPACE = '7c1f6a52-3d0b-4e89-9a41-5b8e2f60c7d3';
+
+/** The same on every device. */
+export const occurrenceId = (ruleId: string, key: string): string => v5(`${ruleId} ${key}`, NAMESPACE);
+
+export async function noteFiring(tx: Transaction, ruleId: string, change: Partial<Fields<'firing'>>): Promise<void> {
+  const known = tx.catalog.records.firing.has(ruleId);
+  await tx.beyondUndo(() => (known ? tx.update('firing', ruleId, change) : tx.put('firing', ruleId, change)));
+}
+
+interface Cause {
+  /** Tells this occurrence from the rule's others. */
+  key: string;
+  moment: Moment;
+}
+
+/** Does what a rule says, once for each cause, and gives the entries that are new. */
+export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes: readonly Cause[]): Promise<Entry[]> {
+  if (causes.length === 0 || ruleTrouble(tx.catalog, rule, tx.locale)) return [];
+  if (rule.action === 'remind') {
+    const now = momentAt(tx.now, tx.clock);
+    await changeRuleState(tx.sql, ({ prompted }) => ({ prompted: { ...prompted, [rule.id]: now } }));
+    return [];
+  }
+  const draft = { trackerId: target.id, ...ruleValue(target, rule), origin: 'automation' } as const;
+  const wanted = causes.map(({ key, moment }) => ({
+    id: occurrenceId(rule.id, key),
+    // The value was given when the rule was saved, so a relabel that this device has yet to hear of still covers it.
+    fields: { ...checkedEntry(tx, { ...draft, moment }), writtenAt: rule.updatedAt },
+  }));
+  // Stamped 0, so that a person's edit or deletion beats any device's copy.
+  const entries = await tx.createOnce('entry', wanted, 0);
+  for (const entry of entries) tx.logged.push(entry);
+  const last = entries.at(-1);
+  if (last) await noteFiring(tx, rule.id, { at: rule.trigger === 'schedule' ? last.at : tx.now });
+  return entries;
+}
+
+/** Fires the rules that follow this transaction's entries. The store runs it before each commit, so no chain is lost. */
+export async function runChains(tx: Transaction): Promise<void> {
+  if (tx.logged.length === 0) return;
+  const followers = activeRules(tx.catalog).filter(({ rule }) => rule.trigger === 'onEntry');
+  // Each entry starts a chain in which a rule fires once: sync can close a loop that no device allowed.
+  let links = tx.logged.map((entry) => ({ entry, fired: new Set<string>() }));
+  while (links.length > 0) {
+    const next: typeof links = [];
+    for (const follower of followers) {
+      const { id, sourceTrackerId } = follower.rule;
+      const source = tx.catalog.trackerById.get(sourceTrackerId ?? '');
+      const due = links.filter(({ entry, fired }) => entry.trackerId === source?.id && !fired.has(id) && fired.add(id));
+      const chainOf = new Map(due.map(({ entry, fired }) => [occurrenceId(id, entry.id), fired]));
+      const causes = due.map(({ entry }) => ({ key: entry.id, moment: entry }));
+      for (const entry of await fire(tx, follower, causes)) next.push({ entry, fired: chainOf.get(entry.id)! });
+    }
+    links = next;
+  }
+}

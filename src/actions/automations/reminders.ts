@@ -1,0 +1,27 @@
+import { checkedEntry } from '@/actions/entries';
+import type { DueReminders } from '@/db/repos/reminders';
+import { changeRuleState } from '@/db/repos/rule-state';
+import type { Transaction } from '@/db/transaction';
+import type { Occurrence } from '@/lib/automations/reminders';
+import { oneTapValue } from '@/lib/entry-rules';
+import type { Entry } from '@/lib/records';
+import { wallTime, type Moment } from '@/lib/time/days';
+
+import { noteFiring, occurrenceId } from './fire';
+
+/** Keeps these reminders from coming up again on this device. */
+export async function noteReminded(tx: Transaction, { due, wanted }: DueReminders): Promise<void> {
+  const marks = Object.fromEntries(due.map(({ rule, moment }) => [rule.id, wallTime(moment)]));
+  await changeRuleState(tx.sql, ({ reminded }) => ({ reminded: { ...reminded, ...marks } }));
+  for (const { rule, moment } of wanted) await noteFiring(tx, rule.id, { at: moment.at });
+}
+
+/** Logs the tracker's default for a reminder: once, however often and on however many devices it is answered. */
+export async function logDefault(tx: Transaction, reminder: Occurrence, moment?: Moment): Promise<Entry[]> {
+  const { rule, target } = reminder;
+  const id = occurrenceId(rule.id, `answer ${wallTime(reminder.moment)}`);
+  const fields = checkedEntry(tx, { trackerId: target.id, ...oneTapValue(target), moment, origin: 'automation' });
+  const entries = await tx.createOnce('entry', [{ id, fields }], 0);
+  tx.logged.push(...entries);
+  return entries;
+}

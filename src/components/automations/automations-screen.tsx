@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Fab } from '@/components/ui/fab';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { openNewRule } from '@/context/automations';
+import { openNewTracker } from '@/context/navigation';
+import { loadUpcoming } from '@/db/repos/reminders';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import { activeRules, allRules, type Rule } from '@/lib/automations/rules';
+import { MOST_TIMES } from '@/lib/automations/schedule';
+import { isLoggable } from '@/lib/catalog/values';
+import { accessTo } from '@/lib/purchases';
+
+import { FAMILIES, familyOf, useWhereItRuns } from './families';
+import { RuleBanners } from './rule-banners';
+import { RuleRow } from './rule-row';
+
+const PAST_ICON = 52;
+
+function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
+  const { t, catalog } = useWording();
+  const whereItRuns = useWhereItRuns();
+  const active = activeRules(catalog);
+  // Far enough to pass over a whole day that is logged already.
+  const upcoming = useLive(loadUpcoming, [active, MOST_TIMES + 1], { trackers: 'all', types: ['firing'] }).last?.data;
+  return (
+    <>
+      <RuleBanners active={active} />
+      {FAMILIES.map((family) => {
+        const own = rules.filter(({ trigger }) => familyOf(trigger) === family);
+        return (
+          own.length > 0 && (
+            <Section key={family} title={t(`automations.families.${family}`)} note={whereItRuns(family)}>
+              <ListCard inset={PAST_ICON}>
+                {own.map((rule) => (
+                  <RuleRow key={rule.id} rule={rule} next={upcoming?.find((one) => one.rule.id === rule.id)?.moment} />
+                ))}
+              </ListCard>
+            </Section>
+          )
+        );
+      })}
+    </>
+  );
+}
+
+export function AutomationsScreen(): ReactNode {
+  const { t, catalog } = useWording();
+  const { wide } = useLayout();
+  const rules = allRules(catalog);
+  const hasRules = rules.length > 0;
+  const access = accessTo(catalog, 'automations');
+  const add = { label: t('automations.form.add'), onPress: () => openNewRule(catalog) };
+  const summary = [
+    hasRules && t('automations.list.summary', { on: rules.filter((rule) => rule.enabled).length, total: rules.length }),
+    access !== 'owned' && t(`automations.list.${access}`),
+  ];
+
+  return (
+    <Screen
+      title={t('common.places.automations')}
+      summary={summary.filter(Boolean).join(' · ') || undefined}
+      back={wide ? undefined : '/'}
+      actions={hasRules && wide && <Button kind="main" icon="add" {...add} />}
+      floating={hasRules && !wide && <Fab {...add} />}
+    >
+      {hasRules ? (
+        <RuleList rules={rules} />
+      ) : (
+        <EmptyState icon="flash-outline" title={t('automations.list.empty')} text={t('automations.list.emptyText')}>
+          {catalog.trackers.some(isLoggable) ? (
+            <Button kind="main" icon="add" {...add} />
+          ) : (
+            <Button kind="main" label={t('automations.list.trackerFirst')} onPress={() => openNewTracker(catalog)} />
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

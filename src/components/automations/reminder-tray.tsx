@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SHADOW, SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { dropReminders } from '@/context/automations';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
+import { reminderFor, type Occurrence } from '@/lib/automations/reminders';
+import { answerReminder } from '@/surfaces/automations/answering';
+
+import { useOccasion } from './use-occasion';
+
+const MOST_SHOWN = { wide: 3, narrow: 1 };
+const BELOW_HEADER = 112;
+
+function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
+  const app = useApp();
+  const styles = useStyles();
+  const wording = useWording();
+  const occasion = useOccasion();
+  const { t } = wording;
+  const { target, moment } = reminder;
+  const { title, logLabel } = reminderFor(wording, reminder);
+  const answer = (choice: 'open' | 'log'): void => void answerReminder(app, { reminder, choice });
+  return (
+    <Card role="alert" style={styles.card}>
+      <Row gap="md">
+        {target.hidden ? <IconTile icon="notifications" /> : <IconTile icon={target.icon} color={target.color} />}
+        <Column fill>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="fine">{t('automations.reminder.due', { when: occasion(moment) })}</Text>
+        </Column>
+        <IconButton
+          icon="close"
+          label={t('automations.reminder.dismiss')}
+          onPress={() => dropReminders((one) => one === reminder)}
+        />
+      </Row>
+      <Row gap="sm" wrap>
+        {logLabel !== null && (
+          <Button kind="main" size="small" label={logLabel} onPress={() => answer('log')} style={styles.answer} />
+        )}
+        <Button
+          kind={logLabel === null ? 'main' : 'quiet'}
+          size="small"
+          label={t(logLabel === null ? 'automations.reminder.open' : 'automations.reminder.other')}
+          onPress={() => answer('open')}
+          style={styles.answer}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** Reminders that wait in a corner of the window, without taking the keyboard. */
+export function ReminderTray({ reminders }: { reminders: readonly Occurrence[] }): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const shown = reminders.slice(0, MOST_SHOWN[wide ? 'wide' : 'narrow']);
+  return (
+    <View
+      role="region"
+      aria-label={t('automations.reminder.group')}
+      style={[styles.tray, { top: insets.top + (wide ? BELOW_HEADER : SPACE.sm) }]}
+    >
+      {shown.map((reminder) => (
+        <ReminderCard key={reminder.rule.id} reminder={reminder} />
+      ))}
+      {reminders.length > shown.length && (
+        <Button
+          size="small"
+          label={t('automations.reminder.dismissAll', { total: reminders.length })}
+          onPress={() => dropReminders(() => true)}
+          style={styles.rest}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  tray: {
+    position: 'absolute',
+    right: 0,
+    width: '100%',
+    maxWidth: 400,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'box-none',
+  },
+  card: { gap: SPACE.md, padding: SPACE.md, borderColor: theme.strongLine, boxShadow: SHADOW.high },
+  answer: { flexGrow: 1 },
+  rest: { alignSelf: 'flex-end', backgroundColor: theme.card, boxShadow: SHADOW.high },
+}));

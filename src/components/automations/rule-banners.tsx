@@ -1,0 +1,48 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { useApp } from '@/context/app';
+import { useAutomations } from '@/context/automations';
+import { asProblem } from '@/context/notices';
+import { useT } from '@/hooks/use-t';
+import type { ActiveRule } from '@/lib/automations/rules';
+
+import { checkAccess, hasNeed, NEEDS, obtainAccess, useAccess } from './access';
+import { askAboutBacklog } from './backlog';
+
+/** What keeps these rules from doing all that they say, each with its remedy. */
+export function RuleBanners({ active }: { active: readonly ActiveRule[] }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const access = useAccess();
+  const hasBacklog = useAutomations((state) => state.hasBacklog);
+
+  useEffect(() => {
+    const check = (): void => void checkAccess(app).catch(asProblem);
+    check();
+    return app.services.lifecycle.onResume(check);
+  }, [app]);
+
+  const lacking = NEEDS.filter(
+    (need) => (access[need] ?? 'granted') !== 'granted' && active.some(({ rule }) => hasNeed(rule, need)),
+  );
+  return (
+    <>
+      {hasBacklog && (
+        <Banner
+          tone="warning"
+          text={t('automations.backlog.waiting')}
+          action={{ label: t('automations.backlog.review'), onPress: () => void askAboutBacklog(app) }}
+        />
+      )}
+      {lacking.map((need) => (
+        <Banner
+          key={need}
+          tone="warning"
+          text={t(`automations.access.${need}.lacking`)}
+          action={{ label: t(`automations.access.${need}.title`), onPress: () => void obtainAccess(app, need) }}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { dequal } from 'dequal';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { createRule, editRule } from '@/actions/automations/save';
+import { NotFound } from '@/components/nav/not-found';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/context/app';
+import { deleteRuleDeed } from '@/context/automations';
+import { goBack } from '@/context/navigation';
+import { asProblem } from '@/context/notices';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSave } from '@/hooks/use-save';
+import { useWording } from '@/hooks/use-wording';
+import { formOf, readForm, type RuleForm } from '@/lib/automations/form';
+import { ruleProblems } from '@/lib/automations/problems';
+import { openTrackerOf, type Rule } from '@/lib/automations/rules';
+import { isLoggable } from '@/lib/catalog/values';
+import { changedFields } from '@/lib/changed-fields';
+import { refuseInvalid } from '@/lib/problem';
+
+import { obtainAccessFor } from './access';
+import { familyOf, useWhereItRuns } from './families';
+import { ActionFields, TriggerFields } from './rule-fields';
+import { RulePreview } from './rule-preview';
+import { RuleSentence } from './rule-sentence';
+
+const LIST = '/automations';
+
+function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?: string }): ReactNode {
+  const app = useApp();
+  const wording = useWording();
+  const { t } = wording;
+  const { wide } = useLayout();
+  const whereItRuns = useWhereItRuns();
+  const { save, errors, failure, clear } = useSave();
+  const [opened] = useState(() => formOf(wording, saved ?? { targetTrackerId }));
+  const [form, setForm] = useState(opened);
+  const release = useLeaveGuard(!dequal(form, opened));
+  const { fields, unread } = readForm(wording, form);
+
+  const set = (change: Partial<RuleForm>): void => {
+    clear();
+    setForm((current) => ({ ...current, ...change }));
+  };
+
+  const leave = (): void => {
+    release();
+    goBack(LIST);
+  };
+
+  const submit = (): void =>
+    save(
+      {
+        name: { key: saved ? 'automations.deeds.edit' : 'automations.deeds.create' },
+        async write(tx) {
+          refuseInvalid({ ...ruleProblems(tx.catalog, fields, tx.locale, saved?.id), ...unread });
+          if (!saved) return createRule(tx, fields);
+          return editRule(tx, saved.id, changedFields(readForm(wording, opened).fields, fields));
+        },
+        notice: () => t('automations.notices.saved'),
+      },
+      (rule) => {
+        leave();
+        obtainAccessFor(app, rule).catch(asProblem);
+      },
+    );
+
+  const remove = saved && (
+    <Button
+      kind="warn"
+      icon="trash-outline"
+      label={t('automations.form.delete')}
+      onPress={() => save(deleteRuleDeed(saved.id), leave)}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={t(saved ? 'automations.form.edit' : 'automations.form.add')}
+      back={LIST}
+      width={860}
+      // On a phone the field at fault may be scrolled out of sight.
+      failure={failure ?? (wide ? undefined : Object.values(errors).find(Boolean))}
+      onSave={submit}
+      aside={<RulePreview rule={fields} />}
+      footer={wide && remove}
+    >
+      {!wide && (
+        <Card>
+          <RuleSentence rule={fields} />
+        </Card>
+      )}
+      <FormGroup>
+        <TriggerFields form={form} errors={errors} set={set} />
+      </FormGroup>
+      <FormGroup>
+        <ActionFields form={form} errors={errors} set={set} />
+      </FormGroup>
+      {!wide && <Text variant="fine">{whereItRuns(familyOf(form.trigger))}</Text>}
+      {!wide && remove}
+    </FormScreen>
+  );
+}
+
+export function NewAutomation(): ReactNode {
+  const { tracker } = useLocalSearchParams<{ tracker?: string }>();
+  const catalog = useCatalog();
+  const [only, another] = catalog.trackers.filter(isLoggable);
+  return <RuleEditor targetTrackerId={openTrackerOf(catalog, tracker)?.id ?? (another ? undefined : only?.id)} />;
+}
+
+export function EditAutomation(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const rule = useCatalog().records.automation.get(id);
+  return rule ? <RuleEditor key={id} saved={rule} /> : <NotFound />;
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Section } from '@/components/ui/section';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/context/app';
+import { useT } from '@/hooks/use-t';
+import type { RuleFields } from '@/lib/automations/rules';
+import { nextOccurrences } from '@/lib/automations/schedule';
+import { wallTime } from '@/lib/time/days';
+import { capitalised } from '@/lib/time/format';
+
+import { familyOf, useWhereItRuns } from './families';
+import { RuleSentence } from './rule-sentence';
+import { useOccasion } from './use-occasion';
+
+const TIMES_SHOWN = 4;
+
+/** The editor's side pane: the rule in words, its next times and where it runs. */
+export function RulePreview({ rule }: { rule: RuleFields }): ReactNode {
+  const t = useT();
+  const occasion = useOccasion();
+  const whereItRuns = useWhereItRuns();
+  const next = nextOccurrences(rule.cron, TIMES_SHOWN, useServices().clock);
+  return (
+    <Column gap="xl">
+      <Section title={t('automations.form.preview')}>
+        <Card>
+          <RuleSentence rule={rule} />
+        </Card>
+      </Section>
+      {next.length > 0 && (
+        <Section title={t('automations.form.comingUp')}>
+          {next.map((moment) => (
+            <Row key={wallTime(moment)} gap="sm">
+              <Icon name="time-outline" size={16} />
+              <Text variant="small" fill>
+                {capitalised(occasion(moment))}
+              </Text>
+            </Row>
+          ))}
+        </Section>
+      )}
+      <Section title={t('automations.form.whereItRuns')}>
+        <Text variant="small" tone="supporting">
+          {whereItRuns(familyOf(rule.trigger))}
+        </Text>
+      </Section>
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ContextMenu } from '@/components/menus/context-menu';
+import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { openRule, switchRuleDeed } from '@/context/automations';
+import { perform } from '@/context/perform';
+import { useWording } from '@/hooks/use-wording';
+import { fenceIdOf, fencesToWatch } from '@/lib/automations/places';
+import { ruleTrouble, type Rule } from '@/lib/automations/rules';
+import { describeRule } from '@/lib/automations/words';
+import type { Catalog } from '@/lib/catalog';
+import type { Message } from '@/lib/problem';
+import { momentAt, type Moment } from '@/lib/time/days';
+
+import { RuleSentence } from './rule-sentence';
+import { useOccasion } from './use-occasion';
+
+function fenceTrouble(catalog: Catalog, { enabled, place }: Rule, limit: number | undefined): Message | undefined {
+  if (!enabled || !place || limit === undefined) return undefined;
+  const isWatched = fencesToWatch(catalog, limit).some(({ id }) => id === fenceIdOf(place));
+  return isWatched ? undefined : { key: 'automations.trouble.tooManyPlaces', params: { limit } };
+}
+
+export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }): ReactNode {
+  const app = useApp();
+  const wording = useWording();
+  const occasion = useOccasion();
+  const { t, catalog, locale } = wording;
+  const { geofences, clock } = app.services;
+  const trouble = ruleTrouble(catalog, rule, locale) ?? fenceTrouble(catalog, rule, geofences?.limit);
+  const lastAt = catalog.records.firing.get(rule.id)?.at;
+  const facts = [
+    lastAt ? t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) }) : t('automations.list.never'),
+    next && !trouble && t('automations.list.next', { when: occasion(next) }),
+  ];
+
+  return (
+    <ContextMenu kind="onAutomation" subject={{ automationId: rule.id }} style={styles.row}>
+      <Touchable label={null} pressedScale={0.985} onPress={() => openRule(rule.id)} style={styles.words}>
+        <RuleSentence rule={rule}>
+          <Text variant="fine">{facts.filter(Boolean).join(' · ')}</Text>
+          {trouble && (
+            <Text variant="fine" tone="warning">
+              {t('automations.trouble.paused', { reason: t(trouble.key, trouble.params) })}
+            </Text>
+          )}
+        </RuleSentence>
+      </Touchable>
+      <Switch
+        label={describeRule(wording, rule)}
+        value={rule.enabled}
+        onChange={(enabled) => void perform(app, switchRuleDeed(rule.id, enabled))}
+      />
+    </ContextMenu>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  // Reaches into the card's padding, so that its hover shade has room.
+  words: { flex: 1, padding: SPACE.md, paddingRight: SPACE.xs, marginLeft: -SPACE.md, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import type { RuleFields } from '@/lib/automations/rules';
+import { describeRule } from '@/lib/automations/words';
+
+/** A rule in words, beside its tracker's icon. `children` are the small print. */
+export function RuleSentence({ rule, children }: { rule: RuleFields; children?: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const target = wording.catalog.trackerById.get(rule.targetTrackerId);
+  return (
+    <Row gap="md">
+      <View>
+        <IconTile icon={target?.icon ?? 'flash'} color={target?.color} />
+        <View style={styles.badge}>
+          <Icon name={rule.action === 'remind' ? 'notifications' : 'create'} size={12} />
+        </View>
+      </View>
+      <Column fill style={styles.words}>
+        <Text variant="strong" tone={rule.enabled ? 'text' : 'faint'}>
+          {describeRule(wording, rule)}
+        </Text>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  words: { gap: 2 },
+  badge: {
+    position: 'absolute',
+    right: -SPACE.xs,
+    bottom: -SPACE.xs,
+    padding: 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.card,
+  },
+}));

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column } from '@/components/ui/stack';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+
+interface MapButtonsProps {
+  fitLabel: string;
+  onZoom(steps: number): void;
+  onFit(): void;
+}
+
+export function MapButtons({ fitLabel, onZoom, onFit }: MapButtonsProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <Column gap="sm" style={styles.buttons}>
+      <View style={styles.plate}>
+        <IconButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+        <Divider />
+        <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+      </View>
+      <IconButton icon="scan-outline" label={fitLabel} onPress={onFit} style={styles.plate} />
+    </Column>
+  );
+}
+
+/** Words on a plate in the map's corner. */
+export function MapCallout({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="status" style={[styles.plate, styles.callout]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  plate: { borderRadius: RADIUS.control, backgroundColor: theme.card, boxShadow: SHADOW.middle },
+  buttons: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  callout: {
+    position: 'absolute',
+    top: SPACE.sm,
+    left: SPACE.sm,
+    maxWidth: '75%',
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,59 @@
+import type { Reader } from '@/db/reader';
+import { isMissed, type Occurrence } from '@/lib/automations/reminders';
+import { activeRules, type ActiveRule } from '@/lib/automations/rules';
+import { dueOccurrences, nextOccurrences } from '@/lib/automations/schedule';
+import { ALL_DAYS, dayOf, wallTime, type Moment } from '@/lib/time/days';
+
+import { loadDays } from './day-totals';
+import { loadLatest } from './latest';
+import { readRuleState } from './rule-state';
+
+/** Leaves out the reminders that are for days without an entry, where their day has one. */
+async function stillWanted(reader: Reader, occurrences: Occurrence[]): Promise<Occurrence[]> {
+  const conditional = occurrences.filter(({ rule }) => rule.onlyIfUnlogged);
+  if (conditional.length === 0) return occurrences;
+  const dayFor = ({ moment }: Occurrence): number => dayOf(moment, reader.catalog.dayStart);
+  const targets = [...new Set(conditional.map(({ target }) => target))];
+  const logged = await loadDays(reader, targets, { from: Math.min(...conditional.map(dayFor)), to: ALL_DAYS.to });
+  const isLogged = (one: Occurrence): boolean => logged.get(one.target.id)!.some(({ day }) => day === dayFor(one));
+  return occurrences.filter((one) => !one.rule.onlyIfUnlogged || !isLogged(one));
+}
+
+/** What these rules will do next, soonest first, looking `count` occurrences ahead for each. */
+export async function loadUpcoming(reader: Reader, rules: readonly ActiveRule[], count: number): Promise<Occurrence[]> {
+  const { catalog, clock, sql } = reader;
+  const { reminded } = await readRuleState(sql);
+  const upcoming = rules.flatMap(({ rule, target }) => {
+    const through = rule.action === 'log' ? catalog.records.firing.get(rule.id)?.through : reminded[rule.id];
+    return nextOccurrences(rule.cron, count, clock, through).map((moment) => ({ rule, target, moment }));
+  });
+  upcoming.sort((a, b) => a.moment.at - b.moment.at);
+  return stillWanted(reader, upcoming);
+}
+
+export interface DueReminders {
+  /** The latest occurrence of each rule that this device has not dealt with. */
+  due: Occurrence[];
+  /** Those of them that no entry has answered. */
+  wanted: Occurrence[];
+}
+
+export async function loadDueReminders(reader: Reader): Promise<DueReminders> {
+  const { catalog, clock, sql } = reader;
+  const { reminded, prompted } = await readRuleState(sql);
+  const latestOf = ({ rule }: ActiveRule): Moment | undefined => {
+    if (rule.trigger === 'schedule') return [...dueOccurrences(rule, reminded[rule.id], clock)].pop();
+    const event = prompted[rule.id];
+    return event && event.at >= rule.updatedAt && wallTime(event) !== reminded[rule.id] ? event : undefined;
+  };
+  const due = activeRules(catalog).flatMap((active) => {
+    const moment = active.rule.action === 'remind' && latestOf(active);
+    return moment ? { ...active, moment } : [];
+  });
+
+  const missed = due.filter(({ moment }) => isMissed(moment, clock.now()));
+  const latest = await loadLatest(reader, [...new Set(missed.map(({ target }) => target))]);
+  const answered = missed.filter(({ target, moment }) => (latest.get(target.id)?.at ?? -Infinity) >= moment.at);
+  const open = due.filter((one) => !answered.includes(one));
+  return { due, wanted: await stillWanted(reader, open) };
+}

@@ -1,0 +1,25 @@
+import type { Sql } from '@/db/driver';
+import type { Moment } from '@/lib/time/days';
+
+import { readLocal, writeLocal } from './local-state';
+
+const KEY = 'automations';
+
+/** What this device alone knows of its automations. */
+interface RuleState {
+  /** By rule: the wall time of the last reminder that was shown or passed over here. */
+  reminded: Partial<Record<string, number>>;
+  /** By rule: the last entry or place event that called for a reminder. */
+  prompted: Partial<Record<string, Moment>>;
+  /** By fence: which side of it the device was last on. */
+  inside: Partial<Record<string, boolean>>;
+}
+
+export async function readRuleState(sql: Sql): Promise<RuleState> {
+  return (await readLocal<RuleState>(sql, KEY)) ?? { reminded: {}, prompted: {}, inside: {} };
+}
+
+export async function changeRuleState(sql: Sql, change: (state: RuleState) => Partial<RuleState>): Promise<void> {
+  const state = await readRuleState(sql);
+  await writeLocal(sql, KEY, { ...state, ...change(state) });
+}

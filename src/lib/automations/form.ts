@@ -1,0 +1,75 @@
+import { inputFor, readInput, startingDraft, touchedDraft, type CaptureDraft } from '@/lib/capture/draft';
+import type { Wording } from '@/lib/describe';
+import { NO_VALUE } from '@/lib/entry-rules';
+import { cleanName } from '@/lib/names';
+import type { FieldMessages } from '@/lib/problem';
+
+import { coordinatesText, readCoordinates } from './places';
+import { openTrackerOf, ruleValue, type RuleFields } from './rules';
+import { EVERY_DAY, fromCron, toCron, type Schedule } from './schedule';
+
+/** What the editor holds. It keeps every trigger's fields, so that trying another loses nothing. */
+export interface RuleForm extends Pick<
+  RuleFields,
+  'trigger' | 'sourceTrackerId' | 'action' | 'targetTrackerId' | 'onlyIfUnlogged'
+> {
+  schedule: Schedule;
+  placeName: string;
+  coordinates: string;
+  radiusM: number;
+  /** Undefined stands for the tracker's default. */
+  value: CaptureDraft | undefined;
+}
+
+const USUAL_SCHEDULE: Schedule = { weekdays: EVERY_DAY, monthDay: null, times: [9 * 60] };
+const USUAL_RADIUS = 150;
+
+export function formOf({ catalog, locale }: Wording, rule: Partial<RuleFields>): RuleForm {
+  const target = catalog.trackerById.get(rule.targetTrackerId ?? '');
+  const logged = target && rule.action === 'log' && ruleValue(target, rule as RuleFields);
+  const input = logged && inputFor(target, logged, { units: catalog.units, locale });
+  return {
+    trigger: rule.trigger ?? 'schedule',
+    schedule: fromCron(rule.cron ?? null) ?? USUAL_SCHEDULE,
+    placeName: rule.place?.name ?? '',
+    coordinates: rule.place ? coordinatesText(rule.place, locale) : '',
+    radiusM: rule.place?.radiusM ?? USUAL_RADIUS,
+    sourceTrackerId: rule.sourceTrackerId ?? null,
+    action: rule.action ?? 'remind',
+    targetTrackerId: rule.targetTrackerId ?? '',
+    value: input ? touchedDraft(input) : undefined,
+    onlyIfUnlogged: rule.onlyIfUnlogged ?? false,
+  };
+}
+
+/** The rule that a form describes, turned on, and what of it could not be read. */
+export function readForm(
+  { t, locale, catalog }: Wording,
+  form: RuleForm,
+): { fields: RuleFields; unread: FieldMessages } {
+  const { trigger, action, targetTrackerId, radiusM } = form;
+  const context = { t, locale, units: catalog.units };
+  const target = action === 'log' ? openTrackerOf(catalog, targetTrackerId) : undefined;
+  const reading = target && readInput(target, (form.value ?? startingDraft(target, context)).input, context);
+  const { value, unitId, ...picked } = reading?.value ?? NO_VALUE;
+  const typed = trigger === 'arrive' || trigger === 'leave' ? form.coordinates.trim() : '';
+  const point = readCoordinates(typed);
+  return {
+    fields: {
+      trigger,
+      cron: trigger === 'schedule' ? toCron(form.schedule) : null,
+      place: point && { name: cleanName(form.placeName), ...point, radiusM },
+      sourceTrackerId: trigger === 'onEntry' ? form.sourceTrackerId : null,
+      action,
+      targetTrackerId,
+      amount: value === null ? null : { value, unitId },
+      ...picked,
+      onlyIfUnlogged: action === 'remind' && form.onlyIfUnlogged,
+      enabled: true,
+    },
+    unread: {
+      ...(reading?.problem && { value: reading.problem }),
+      ...(typed !== '' && !point && { place: { key: 'automations.problem.coordinates' } }),
+    },
+  };
+}

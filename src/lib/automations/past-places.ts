@@ -1,0 +1,51 @@
+import type { Wording } from '@/lib/describe';
+import type { Coordinates } from '@/lib/map/camera';
+import type { City } from '@/lib/map/cities';
+import type { SpotIndex } from '@/lib/map/markers';
+import { describeCoordinates, nameOfPlace } from '@/lib/map/words';
+import { formatDay } from '@/lib/time/format';
+
+import { fenceIdOf } from './places';
+import { allRules, type Place } from './rules';
+
+// At this zoom a cluster is a few hundred meters across, like a fence.
+const FENCE_ZOOM = 14;
+const MOST_OFFERED = 8;
+
+interface PastPlace {
+  value: Coordinates & Partial<Place>;
+  label: string;
+  detail: string;
+  icon: string;
+}
+
+/** The places of other rules, then those with the most entries. */
+export function pastPlaces(wording: Wording, cities: readonly City[], spots: SpotIndex): PastPlace[] {
+  const { t, locale, catalog } = wording;
+  const named = new Map(allRules(catalog).flatMap(({ place }) => (place ? [[fenceIdOf(place), place] as const] : [])));
+  const busiest = spots
+    .getClusters([-180, -90, 180, 90], FENCE_ZOOM)
+    .sort((a, b) => b.properties.entries - a.properties.entries)
+    .slice(0, MOST_OFFERED);
+  return [
+    ...[...named.values()].map((place) => ({
+      value: place,
+      label: place.name,
+      detail: describeCoordinates(wording, place),
+      icon: 'flash',
+    })),
+    ...busiest.map(({ geometry, properties: { entries, lastDay } }) => {
+      const value = { lon: geometry.coordinates[0], lat: geometry.coordinates[1] };
+      return {
+        value,
+        label: t('map.near', { place: nameOfPlace(wording, cities, value) }),
+        detail: [
+          t('common.entries', { count: entries }),
+          formatDay(lastDay, 'short', locale),
+          describeCoordinates(wording, value),
+        ].join(' · '),
+        icon: 'location',
+      };
+    }),
+  ];
+}

@@ -1,0 +1,45 @@
+import type { Wording } from '@/lib/describe';
+import { oneTapValue } from '@/lib/entry-rules';
+import { MINUTE, type Moment } from '@/lib/time/days';
+import type { Reminder } from '@/platform/reminders/types';
+
+import type { ActiveRule, Rule } from './rules';
+import { describeValue } from './words';
+
+/** One firing of a rule. */
+export interface Occurrence extends ActiveRule {
+  moment: Moment;
+}
+
+const GRACE = 2 * MINUTE;
+
+/** Its time passed while the app could not run. */
+export const isMissed = (moment: Moment, now: number): boolean => now - moment.at > GRACE;
+
+export const reminderIdOf = ({ rule, moment }: Occurrence): string => `${rule.id} ${moment.at} ${moment.utcOffset}`;
+
+export function readReminderId(id: string): { ruleId: string; moment: Moment } {
+  const [ruleId, at, utcOffset] = id.split(' ');
+  return { ruleId, moment: { at: Number(at), utcOffset: Number(utcOffset) } };
+}
+
+function causeOf({ t, catalog }: Wording, { trigger, place, sourceTrackerId }: Rule): string {
+  const source = catalog.trackerById.get(sourceTrackerId ?? '');
+  const cause = source?.hidden ? 'schedule' : trigger;
+  return t(`automations.reminder.${cause}`, { place: place?.name ?? '', tracker: source?.name ?? '' });
+}
+
+/** Notifications reach lock screens and watches, so they name no hidden tracker. */
+export function reminderFor(wording: Wording, occurrence: Occurrence): Reminder {
+  const { t } = wording;
+  const { rule, target, moment } = occurrence;
+  const usual = target.hidden ? null : oneTapValue(target);
+  return {
+    id: reminderIdOf(occurrence),
+    at: moment.at,
+    title: target.hidden ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
+    body: causeOf(wording, rule),
+    logLabel: usual && t('automations.reminder.log', { value: describeValue(wording, target, usual) }),
+    group: t('automations.reminder.group'),
+  };
+}

@@ -1,0 +1,83 @@
+import { Cron, CronPattern } from 'croner';
+
+import { DAY, HOUR, momentAt, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
+import type { Clock } from '@/platform/clock/types';
+
+import type { Rule } from './rules';
+
+export const MOST_TIMES = 12;
+/** 0 is Sunday. */
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
+export type MonthDay = number | 'last';
+
+export interface Schedule {
+  weekdays: number[];
+  /** Makes it monthly, in place of the weekdays. */
+  monthDay: MonthDay | null;
+  /** Minutes after midnight. */
+  times: number[];
+}
+
+export const weekFrom = (weekStart: number): number[] => EVERY_DAY.map((step) => (weekStart + step) % 7);
+
+const rising = (numbers: readonly number[]): number[] => [...new Set(numbers)].sort((a, b) => a - b);
+
+/** Null where it names no day or no time. */
+export function toCron({ weekdays, monthDay, times }: Schedule): string | null {
+  if (times.length === 0 || (monthDay === null && weekdays.length === 0)) return null;
+  const days = monthDay === null ? `* * ${rising(weekdays).join()}` : `${monthDay === 'last' ? 'L' : monthDay} * *`;
+  return rising(times)
+    .map((time) => `${time % 60} ${Math.floor(time / 60)} ${days}`)
+    .join('\n');
+}
+
+/** A synced or restored rule can hold any text. */
+const patternsIn = (cron: string | null): string[] =>
+  (cron ?? '').split('\n').filter((line) => line.split(' ').length === 5 && Cron.validate(line).valid);
+
+const setIn = (flags: readonly number[]): number[] => flags.flatMap((flag, index) => (flag ? index : []));
+
+export function fromCron(cron: string | null): Schedule | null {
+  const patterns = patternsIn(cron).map((line) => new CronPattern(line));
+  if (patterns.length === 0) return null;
+  const [{ starDOM, lastDayOfMonth, day, dayOfWeek }] = patterns;
+  return {
+    weekdays: setIn(dayOfWeek),
+    monthDay: starDOM ? null : lastDayOfMonth ? 'last' : setIn(day)[0] + 1,
+    times: patterns.map(({ hour, minute }) => setIn(hour)[0] * 60 + setIn(minute)[0]),
+  };
+}
+
+/** Croner walks wall times as if they were UTC, where no clock changes, so each comes exactly once. */
+function* occurrencesAfter(cron: string | null, wall: number, clock: Clock): Generator<Moment> {
+  const lines = patternsIn(cron).map((line) => new Cron(line, { utcOffset: 0 }));
+  const following = (from: number): number =>
+    Math.min(...lines.map((line) => line.nextRun(new Date(from))?.getTime() ?? Infinity));
+  for (let next = following(wall); next < Infinity; next = following(next)) yield momentOfWallTime(next, clock);
+}
+
+// A time that a clock change skips happens an hour later than it reads.
+const wallBefore = (at: number, clock: Clock): number => wallTime(momentAt(at, clock)) - HOUR;
+
+/** A mark further ahead than any zone can be was left by a wrong clock, and must not stall the rule. */
+const trusted = (through: number | null | undefined, clock: Clock): number =>
+  through && through < clock.now() + DAY ? through : -Infinity;
+
+/** What has come due since the rule's last edit and the wall time `through`, oldest first. */
+export function* dueOccurrences(rule: Rule, through: number | null | undefined, clock: Clock): Generator<Moment> {
+  const from = Math.max(wallBefore(rule.updatedAt, clock), trusted(through, clock));
+  for (const moment of occurrencesAfter(rule.cron, from, clock)) {
+    if (moment.at > clock.now()) return;
+    if (moment.at > rule.updatedAt) yield moment;
+  }
+}
+
+export function nextOccurrences(cron: string | null, count: number, clock: Clock, through?: number | null): Moment[] {
+  const now = clock.now();
+  const next: Moment[] = [];
+  for (const moment of occurrencesAfter(cron, Math.max(wallBefore(now, clock), trusted(through, clock)), clock)) {
+    if (moment.at > now && next.push(moment) === count) break;
+  }
+  return next;
+}

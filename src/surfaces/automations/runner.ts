@@ -1,0 +1,110 @@
+import { dequal } from 'dequal';
+
+import { crossFence, forgetOtherFences } from '@/actions/automations/crossings';
+import { noteReminded } from '@/actions/automations/reminders';
+import { arrears, logDue } from '@/actions/automations/schedules';
+import { loadDueReminders, loadUpcoming } from '@/db/repos/reminders';
+import type { Store } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
+import { fencesToWatch } from '@/lib/automations/places';
+import { isMissed, reminderFor, type Occurrence } from '@/lib/automations/reminders';
+import { activeRules } from '@/lib/automations/rules';
+import type { Wording } from '@/lib/describe';
+import type { Crossing, Fence } from '@/platform/geofences/types';
+import type { Services } from '@/platform/types';
+
+export interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
+  store: Store;
+  wording(): Wording;
+  /** Takes in what other devices did. It never rejects. */
+  mergeFolder(): Promise<unknown>;
+  /** Commits a write that counts the entries it logs, and tells the user of them. */
+  log(write: (tx: Transaction) => Promise<number>, missed: boolean): Promise<unknown>;
+  /** Shows reminders inside the app. */
+  present(reminders: Occurrence[]): void;
+  /** Whether some schedule is so far behind that the user must decide. */
+  onBacklog(waiting: boolean): void;
+  onFault(error: unknown): void;
+}
+
+/** Does what is due on one device and tells its system what comes next. It sets no timers. */
+export class AutomationRunner {
+  private queue: Promise<void> = Promise.resolve();
+  private isQueued = false;
+  private watched: Fence[] | undefined;
+  private hasBacklog = false;
+
+  constructor(private readonly device: RunnerDevice) {}
+
+  /** Calls made during a round become one more round. It never rejects. */
+  readonly run = (): Promise<void> => {
+    if (this.isQueued) return this.queue;
+    this.isQueued = true;
+    return (this.queue = this.queue.then(async () => {
+      this.isQueued = false;
+      for (const step of [this.watchFences, this.catchUp, this.remind, this.plan]) {
+        await step.call(this).catch(this.device.onFault);
+      }
+    }));
+  };
+
+  async cross(crossing: Crossing): Promise<void> {
+    await this.device.log((tx) => crossFence(tx, crossing), false).catch(this.device.onFault);
+    await this.run();
+  }
+
+  private async watchFences(): Promise<void> {
+    const { store, geofences } = this.device;
+    if (!geofences) return;
+    const wanted = fencesToWatch(store.catalog, geofences.limit);
+    const fences = wanted.length > 0 && (await geofences.permission.status()) === 'granted' ? wanted : [];
+    if (dequal(fences, this.watched)) return;
+    await store.write((tx) => forgetOtherFences(tx, fences));
+    await geofences.watch(fences);
+    this.watched = fences;
+  }
+
+  private async catchUp(): Promise<void> {
+    const { store, wording, mergeFolder, log, onBacklog } = this.device;
+    const { locale } = wording();
+    // A backlog that waits for its answer needs no merge each round.
+    const fresh = arrears(store, locale).filter(({ mustAsk }) => !mustAsk || !this.hasBacklog);
+    const missed = fresh.some(({ since }) => isMissed(since, store.clock.now()));
+    if (missed) await mergeFolder();
+    const behind = arrears(store, locale);
+    if (behind.some(({ mustAsk }) => !mustAsk)) await log(logDue, missed);
+    onBacklog((this.hasBacklog = behind.some(({ mustAsk }) => mustAsk)));
+  }
+
+  private async remind(): Promise<void> {
+    const { store, reminders, wording, mergeFolder, present } = this.device;
+    let found = await store.read(loadDueReminders);
+    if (found.due.length === 0) return;
+    const isAllowed = (await reminders.permission.status()) === 'granted';
+    const bySystem = isAllowed && reminders.whileClosed !== null;
+    const missed = ({ moment }: Occurrence): boolean => isMissed(moment, store.clock.now());
+    if (!bySystem && found.wanted.some(missed)) {
+      await mergeFolder();
+      found = await store.read(loadDueReminders);
+    }
+    if (!bySystem) present(found.wanted);
+    for (const reminder of isAllowed ? found.wanted : []) {
+      // A phone has shown the scheduled ones from its plan.
+      const isNews = bySystem ? reminder.rule.trigger !== 'schedule' : !missed(reminder);
+      if (isNews) await reminders.show(reminderFor(wording(), reminder)).catch(() => present([reminder]));
+    }
+    await store.write((tx) => noteReminded(tx, found));
+  }
+
+  private async plan(): Promise<void> {
+    const { store, reminders, wording } = this.device;
+    const { whileClosed, permission } = reminders;
+    if (!whileClosed) return;
+    const scheduled = activeRules(store.catalog).filter(({ rule }) => rule.trigger === 'schedule');
+    const isAllowed = (await permission.status()) === 'granted';
+    const reminding = scheduled.filter(({ rule }) => isAllowed && rule.action === 'remind');
+    const upcoming = await store.read((reader) => loadUpcoming(reader, reminding, whileClosed.limit));
+    await whileClosed.plan(upcoming.slice(0, whileClosed.limit).map((next) => reminderFor(wording(), next)));
+    await whileClosed.keepWaking(scheduled.length > 0);
+  }
+}

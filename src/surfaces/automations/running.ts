@@ -1,0 +1,65 @@
+import type { App } from '@/context/app';
+import { dropReminders, firingDeed, useAutomations } from '@/context/automations';
+import { translate, useLocale } from '@/context/language';
+import { asProblem } from '@/context/notices';
+import { commit } from '@/context/perform';
+import { startCapture } from '@/context/surroundings';
+import { syncNow } from '@/context/sync';
+import { startSync } from '@/context/sync-control';
+import { activeRules } from '@/lib/automations/rules';
+import { MINUTE } from '@/lib/time/days';
+
+import { answerNotification } from './answering';
+import { AutomationRunner } from './runner';
+
+/** A slow folder only delays catching up: an entry that both devices log is still one entry. */
+const LONGEST_SYNC_MS = 20_000;
+
+export function syncBriefly(app: App): Promise<unknown> {
+  const patience = new Promise((resolve) => setTimeout(resolve, LONGEST_SYNC_MS));
+  return Promise.race([startSync(app).then(syncNow), patience]);
+}
+
+function start(app: App): AutomationRunner {
+  const { store, services } = app;
+  const { reminders, geofences, lifecycle, clock } = services;
+  startCapture(app);
+  const runner = new AutomationRunner({
+    store,
+    reminders,
+    geofences,
+    wording: () => ({ t: translate, locale: useLocale.getState(), catalog: store.catalog }),
+    mergeFolder: () => syncBriefly(app),
+    log: (write, missed) => commit(app, firingDeed(write, missed)),
+    present(due) {
+      dropReminders(({ rule }) => due.some((newer) => newer.rule.id === rule.id));
+      useAutomations.setState((state) => ({ reminders: [...due, ...state.reminders] }));
+    },
+    onBacklog: (hasBacklog) => useAutomations.setState({ hasBacklog }),
+    onFault: asProblem,
+  });
+
+  store.subscribe(({ types, trackerIds }) => {
+    const active = activeRules(store.catalog);
+    dropReminders(({ rule, target }) => trackerIds.has(target.id) || !active.some((one) => one.rule.id === rule.id));
+    if (active.length > 0 || types.has('automation') || types.has('tracker')) void runner.run();
+  });
+  lifecycle.onResume(runner.run);
+  useLocale.subscribe(runner.run);
+  // A phone listens from its entry file instead, since an answer can be what starts the app.
+  if (!reminders.whileClosed) reminders.onAnswer((answer) => answerNotification(app, answer));
+
+  // A timer set for the next occurrence would go wrong when the device sleeps or changes zone.
+  const onTheMinute = (): void => {
+    if (activeRules(store.catalog).some(({ rule }) => rule.trigger === 'schedule')) void runner.run();
+    setTimeout(onTheMinute, MINUTE - (clock.now() % MINUTE));
+  };
+  onTheMinute();
+  void runner.run();
+  return runner;
+}
+
+let running: AutomationRunner | undefined;
+
+/** Starts automations, once, for as long as the app runs. It needs no screen. */
+export const startAutomations = (app: App): AutomationRunner => (running ??= start(app));
