@@ -15,6 +15,7 @@ import { themedStyles } from '@/hooks/use-theme';
 
 import { SWITCHES, type BehaviourSwitch } from './behaviours';
 import { loadSampleData } from './sample';
+import { PlaceControls } from './stand-ins/place-controls';
 
 function BehaviourField({ label, behaviours, preference }: BehaviourSwitch): ReactNode {
   const chosen = usePreference(preference);
@@ -55,6 +56,7 @@ export function DevPanel(): ReactNode {
           {SWITCHES.map((behaviourSwitch) => (
             <BehaviourField key={behaviourSwitch.label} {...behaviourSwitch} />
           ))}
+          <PlaceControls />
         </Sheet>
       )}
     </View>

@@ -4,7 +4,7 @@ import type { Fence } from '@/platform/geofences/types';
 import { deviceServices } from '@/platform/services';
 import type { Services } from '@/platform/types';
 
-import { fakeGeofences } from '../../test/fakes/automations';
+import { fakeGeofences } from '../../test/fakes/geofences';
 
 export const useWatchedFences = create<{ fences: readonly Fence[] }>(() => ({ fences: [] }));
 

@@ -48,6 +48,7 @@ export const AUTOMATION_COMMANDS: Command[] = [
     id: 'automation.delete',
     title: 'automations.commands.delete',
     icon: 'trash-outline',
+    keys: ['Delete'],
     menus: { onAutomation: 900 },
     destructive: true,
     when: hasRule,

@@ -23,9 +23,10 @@ const presses = (event: KeyboardEvent, command: Command): boolean =>
     .flatMap(spellings)
     .some((binding) => matchKeyBindingPress(event, parseKeybinding(binding)[0]));
 
-function menuOf({ entryIds, cardId, checkinId }: Subject): ContextMenuKind {
+function menuOf({ entryIds, cardId, checkinId, automationId }: Subject): ContextMenuKind {
   if (entryIds) return 'onEntry';
   if (cardId) return 'onCard';
+  if (automationId) return 'onAutomation';
   return checkinId ? 'onCheckin' : 'onTracker';
 }
 

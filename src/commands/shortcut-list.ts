@@ -15,6 +15,7 @@ const BY_MENU: [title: MessageKey, ...menus: MenuName[]][] = [
   ['desktop.shortcuts.entries', 'onEntry'],
   ['desktop.shortcuts.cards', 'onCard'],
   ['common.places.checkins', 'onCheckin'],
+  ['common.places.automations', 'onAutomation'],
   ['desktop.shortcuts.general', 'file', 'edit', 'help'],
   ['desktop.menus.view', 'view'],
 ];

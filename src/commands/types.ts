@@ -9,6 +9,7 @@ export interface Subject {
   entryIds?: readonly string[];
   cardId?: string;
   checkinId?: string;
+  automationId?: string;
   /** What only the view itself can do, by command id: start editing a cell, say. */
   handlers?: Record<string, (() => void) | undefined>;
 }
@@ -22,7 +23,7 @@ export interface CommandContext extends Subject {
 
 export const BAR_MENUS = ['file', 'edit', 'view', 'tracker', 'go', 'help'] as const;
 export type BarMenu = (typeof BAR_MENUS)[number];
-export type ContextMenuKind = 'onTracker' | 'onEntry' | 'onCard' | 'onCheckin';
+export type ContextMenuKind = 'onTracker' | 'onEntry' | 'onCard' | 'onCheckin' | 'onAutomation';
 export type MenuName = BarMenu | ContextMenuKind;
 
 export const isBarMenu = (name: string): name is BarMenu => BAR_MENUS.some((menu) => menu === name);

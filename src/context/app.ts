@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import { runChains } from '@/actions/automations/fire';
 import { Store } from '@/db/store';
 import { idMaker } from '@/lib/ids';
 import type { Services } from '@/platform/types';
@@ -29,7 +30,7 @@ async function loadWords({ preferences, device }: Services): Promise<void> {
 
 async function openStore({ database, clock, crypto }: Services): Promise<Store> {
   const newId = idMaker(clock.now, crypto.randomBytes);
-  return Store.open(await database.open(), { clock, newId, locale: useLocale.getState });
+  return Store.open(await database.open(), { clock, newId, locale: useLocale.getState, followLogged: runChains });
 }
 
 /** Screens and background tasks share one open database. After a failure, the next call tries again. */

@@ -90,6 +90,7 @@ export class Store {
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
+        await this.context.followLogged?.(tx);
         if (!options.beyondLimit) refusePastTrackerLimit(this.catalog, tx.catalog);
         await tx.recount();
         return value;

@@ -25,6 +25,8 @@ export interface WriteContext {
   deviceId: string;
   newId(): string;
   locale(): Locale;
+  /** Writes what a transaction's logged entries set off, just before it commits. */
+  followLogged?(tx: Transaction): Promise<void>;
 }
 
 /** What an action writes through. It stamps each version and notes what would undo it. */

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
+import { runChains } from '@/actions/automations/fire';
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
@@ -22,7 +23,12 @@ export function openStore({
   locale = 'en-US',
 } = {}) {
   const resolved = localeFor(locale);
-  return Store.open(driver, { clock, newId: idMaker(clock.now, randomBytes), locale: () => resolved });
+  return Store.open(driver, {
+    clock,
+    newId: idMaker(clock.now, randomBytes),
+    locale: () => resolved,
+    followLogged: runChains,
+  });
 }
 
 /** Commits one action and gives its result. */

@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import type { Transaction } from '@/db/transaction';
-import { activeRules, ruleTrouble, type ActiveRule, type Rule } from '@/lib/automations/rules';
+import { allRules, ruleTrouble, type ActiveRule, type Rule } from '@/lib/automations/rules';
 import { dueOccurrences } from '@/lib/automations/schedule';
 import type { Locale } from '@/lib/locale';
 import { DAY, wallTime, type Moment } from '@/lib/time/days';
@@ -21,11 +21,12 @@ export interface Arrears extends ActiveRule {
   mustAsk: boolean;
 }
 
-/** The logging schedules that have something due. */
+/** The logging schedules that have something due. A paused one is passed over as it goes, so that it never fills in. */
 export function arrears(known: Known, locale: Locale): Arrears[] {
-  return activeRules(known.catalog).flatMap(({ rule, target }) => {
-    const [since] = rule.action === 'log' ? owedBy(known, rule) : [];
-    if (!since) return [];
+  return allRules(known.catalog).flatMap((rule) => {
+    const target = known.catalog.trackerById.get(rule.targetTrackerId);
+    const [since] = rule.enabled && rule.action === 'log' ? owedBy(known, rule) : [];
+    if (!since || !target) return [];
     const mustAsk = known.clock.now() - since.at > ASK_AFTER && !ruleTrouble(known.catalog, rule, locale);
     return { rule, target, since, mustAsk };
   });

@@ -58,7 +58,9 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
         {(spots) =>
           spots.length === 0 ? (
             <View style={[styles.empty, !turnOn && styles.inert, { minHeight: look.height }]}>
-              <EmptyState compact icon="map-outline" title={t('map.empty.title')} text={t('map.empty.text')}>{turnOn}</EmptyState>
+              <EmptyState compact icon="map-outline" title={t('map.empty.title')} text={t('map.empty.text')}>
+                {turnOn}
+              </EmptyState>
             </View>
           ) : (
             <Loaded live={{ ...atlas, data: width > 0 ? atlas.data : undefined }} loading={loading}>

@@ -43,7 +43,8 @@ export function describeOccasion(wording: Wording, moment: Moment, now: Moment):
   const { t, locale } = wording;
   const [day, today] = [dayOf(moment, 0), dayOf(now, 0)];
   const near = (['yesterday', 'today', 'tomorrow'] as const)[day - today + 1];
-  const far = Math.abs(day - today) < 7 ? formatDay(day, 'weekday', locale) : formatDayNear(day, today, 'short', locale);
+  const far =
+    Math.abs(day - today) < 7 ? formatDay(day, 'weekday', locale) : formatDayNear(day, today, 'short', locale);
   return atTimes(wording, near ? t(`automations.words.${near}`) : t('automations.words.onDay', { day: far }), [moment]);
 }
 

@@ -1,7 +1,13 @@
 export default {
   menuBar: 'Menu bar',
   menus: { file: 'File', edit: 'Edit', view: 'View', tracker: 'Tracker', go: 'Go', help: 'Help' },
-  contextMenus: { onTracker: 'Tracker', onEntry: 'Entry', onCard: 'Card', onCheckin: 'Check-in' },
+  contextMenus: {
+    onTracker: 'Tracker',
+    onEntry: 'Entry',
+    onCard: 'Card',
+    onCheckin: 'Check-in',
+    onAutomation: 'Automation',
+  },
   findOrLog: 'Find or log',
   pinned: 'Pinned',
   on: 'On',

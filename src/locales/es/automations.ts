@@ -25,7 +25,8 @@ export default {
       schedule: 'En este equipo, los horarios funcionan con Notchbook abierto y se ponen al día al volver a abrirlo.',
       place: 'Las automatizaciones de lugar funcionan en tu teléfono. Le llegan al sincronizar.',
     },
-    onEntry: 'Funciona en el dispositivo donde anotas. No la activan las entradas sincronizadas, importadas ni editadas.',
+    onEntry:
+      'Funciona en el dispositivo donde anotas. No la activan las entradas sincronizadas, importadas ni editadas.',
   },
   words: {
     remind: '{{when}}, recuérdame anotar {{tracker}}',
@@ -133,7 +134,8 @@ export default {
   access: {
     reminders: {
       title: 'Permitir notificaciones',
-      reason: 'Con las notificaciones, los recordatorios te llegan mientras haces otra cosa. Se crean en este dispositivo.',
+      reason:
+        'Con las notificaciones, los recordatorios te llegan mientras haces otra cosa. Se crean en este dispositivo.',
       lacking: 'Las notificaciones están desactivadas, así que los recordatorios solo aparecen dentro de Notchbook.',
     },
     geofences: {

@@ -3,7 +3,13 @@ import type en from '@/locales/en/desktop';
 export default {
   menuBar: 'Barra de menús',
   menus: { file: 'Archivo', edit: 'Edición', view: 'Ver', tracker: 'Seguimiento', go: 'Ir', help: 'Ayuda' },
-  contextMenus: { onTracker: 'Seguimiento', onEntry: 'Entrada', onCard: 'Tarjeta', onCheckin: 'Rutina' },
+  contextMenus: {
+    onTracker: 'Seguimiento',
+    onEntry: 'Entrada',
+    onCard: 'Tarjeta',
+    onCheckin: 'Rutina',
+    onAutomation: 'Automatización',
+  },
   findOrLog: 'Buscar o anotar',
   pinned: 'Fijados',
   on: 'Sí',

@@ -6,7 +6,7 @@ import { commit } from '@/context/perform';
 import { startCapture } from '@/context/surroundings';
 import { syncNow } from '@/context/sync';
 import { startSync } from '@/context/sync-control';
-import { activeRules } from '@/lib/automations/rules';
+import { activeRules, allRules } from '@/lib/automations/rules';
 import { MINUTE } from '@/lib/time/days';
 
 import { answerNotification } from './answering';
@@ -51,7 +51,7 @@ function start(app: App): AutomationRunner {
 
   // A timer set for the next occurrence would go wrong when the device sleeps or changes zone.
   const onTheMinute = (): void => {
-    if (activeRules(store.catalog).some(({ rule }) => rule.trigger === 'schedule')) void runner.run();
+    if (allRules(store.catalog).some((rule) => rule.enabled && rule.trigger === 'schedule')) void runner.run();
     setTimeout(onTheMinute, MINUTE - (clock.now() % MINUTE));
   };
   onTheMinute();
