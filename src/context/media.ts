@@ -1,3 +1,4 @@
+import { readDraftMedia, writeDraftMedia } from '@/db/repos/draft-media';
 import { isMediaNamed } from '@/db/repos/sync-leftovers';
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_SIDE } from '@/lib/attachments/content';
 import { withoutTags } from '@/lib/attachments/jpeg';
@@ -6,6 +7,7 @@ import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Services } from '@/platform/types';
 
 import type { App } from './app';
+import { asProblem } from './notices';
 import { runningSync } from './sync';
 
 /** Returns the hash that names it. */
@@ -31,13 +33,28 @@ export async function storePhoto(services: Services, file: IncomingFile): Promis
   return storeMedia(services, jpeg);
 }
 
-/** Keeps media for an open form. Returns what lets go of it, and removes it unless a record has come to name it. */
-export function holdDraftMedia({ store, services }: App, hash: string): () => Promise<void> {
+const holds = new Set<{ hash: string }>();
+
+/** Removes the media of forms that were never saved, in this run or an earlier one. Sync leaves such media alone. */
+export async function sweepDraftMedia({ store, services }: App): Promise<void> {
+  await store.write(async ({ sql }) => {
+    const held = (): string[] => [...holds].map(({ hash }) => hash);
+    const noted = await readDraftMedia(sql);
+    for (const hash of noted) if (!(await isMediaNamed(sql, hash)) && !held().includes(hash)) await services.media.remove(hash);
+    if (noted.length + holds.size > 0) await writeDraftMedia(sql, held());
+  });
+}
+
+/** Keeps media for an open form. Returns what lets go of it. */
+export function holdDraftMedia(app: App, hash: string): () => Promise<void> {
+  const hold = { hash };
   const keeping = runningSync.then(({ engine }) => engine.keepMedia(hash));
+  holds.add(hold);
+  const noting = sweepDraftMedia(app).catch(asProblem);
   return async () => {
-    await store.read(async ({ sql }) => {
-      if (!(await isMediaNamed(sql, hash))) await services.media.remove(hash);
-    });
+    await noting;
+    holds.delete(hold);
+    await sweepDraftMedia(app);
     (await keeping)();
   };
 }

@@ -54,10 +54,6 @@ export function AttachBar({ extras }: { extras: Extras }): ReactNode {
     return from && (await mayUse('camera', camera.permission)) ? camera.take() : [];
   };
 
-  const record = async (): Promise<void> => {
-    if (await mayUse('microphone', voice.permission)) await draft.startRecording();
-  };
-
   const button = { size: dense ? 'medium' : 'small', disabled: room <= 0, style: styles.button } as const;
   const hasPhotos = extras.attachments.some(({ kind }) => kind === 'photo');
   const hint = dense ? t('attachments.dropHint', { max: MAX_PHOTO_MEGABYTES }) : hasPhotos && limit;
@@ -80,7 +76,7 @@ export function AttachBar({ extras }: { extras: Extras }): ReactNode {
             {...button}
             icon="mic-outline"
             label={t('attachments.voice')}
-            onPress={() => void record().catch(draft.fail)}
+            onPress={() => void draft.startRecording(mayUse('microphone', voice.permission)).catch(draft.fail)}
           />
           <Button
             {...button}

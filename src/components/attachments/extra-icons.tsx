@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { ExtraKind } from '@/lib/attachments/extras';
 import type { Translate } from '@/lib/problem';
@@ -22,14 +25,19 @@ const inOrder = (kinds: readonly ExtraKind[]): ExtraKind[] =>
 export const nameExtras = (t: Translate, kinds: readonly ExtraKind[]): string[] =>
   inOrder(kinds).map((kind) => t(`attachments.kinds.${kind}`));
 
-/** What an entry holds, as small icons in its row. */
-export function ExtraIcons({ kinds }: { kinds: readonly ExtraKind[] }): ReactNode {
+/** What an entry holds, as small icons in its row. `onOpen` is for rows that a click only selects. */
+export function ExtraIcons({ kinds, onOpen }: { kinds: readonly ExtraKind[]; onOpen?(): void }): ReactNode {
   const t = useT();
+  const names = nameExtras(t, kinds).join(', ');
+  const icons = inOrder(kinds).map((kind) => <Icon key={kind} name={ICONS[kind]} size={15} />);
+  if (!onOpen) return <Row gap="xs">{icons}</Row>;
   return (
-    <Row gap="xs" role="img" aria-label={nameExtras(t, kinds).join(', ')} dataSet={{ tooltip: '' }}>
-      {inOrder(kinds).map((kind) => (
-        <Icon key={kind} name={ICONS[kind]} size={15} />
-      ))}
-    </Row>
+    <Touchable tooltip label={t('attachments.open', { kinds: names })} tabIndex={-1} onPress={onOpen} style={styles.button}>
+      {icons}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', gap: SPACE.xs, maxWidth: '100%', overflow: 'hidden', padding: SPACE.xs, marginHorizontal: -SPACE.xs, borderRadius: RADIUS.xs },
+});

@@ -60,7 +60,8 @@ export class ExtrasDraft {
       this.prepare(async () => photoContent(await storePhoto(this.app.services, file)));
   }
 
-  async startRecording(): Promise<void> {
+  async startRecording(permitted: Promise<boolean>): Promise<void> {
+    if (!(await permitted.catch(notRecorded))) return;
     const recording = await this.app.services.voice.record().catch(notRecorded);
     // A second press, or closing the form, may have come while the microphone opened.
     this.discardRecording();

@@ -1,4 +1,4 @@
-import { useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,12 +11,11 @@ import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { Attachment } from '@/lib/attachments/extras';
 
-import { Photo } from './photo';
+import { PhotoStage } from './photo-stage';
 
 // Photos are seen against the dark in both modes.
 const GROUND = '#05080f';
 const BUTTON = '#ffffff24';
-const SWIPE = 48;
 
 interface PhotoViewerProps {
   photos: readonly Attachment[];
@@ -37,9 +36,13 @@ function RoundButton({ icon, ...press }: { icon: IconName; label: string; onPres
 export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps): ReactNode {
   const t = useT();
   const insets = useSafeAreaInsets();
-  const touchedAt = useRef(0);
+  const [zoomed, setZoomed] = useState(false);
+  const { id, mediaHash } = photos[index];
   const title = t('attachments.photoOf', { number: index + 1, total: photos.length });
-  const step = (by: number): void => onShow((index + by + photos.length) % photos.length);
+  const step = (by: number): void => {
+    setZoomed(false);
+    onShow((index + by + photos.length) % photos.length);
+  };
 
   const stepWithArrows = ({ key }: KeyboardEvent<HTMLElement>): void => {
     if (key === 'ArrowLeft' || key === 'ArrowRight') step(key === 'ArrowLeft' ? -1 : 1);
@@ -52,19 +55,10 @@ export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps
           <Text variant="strong" tone="onFill" aria-live="polite" fill>
             {title}
           </Text>
+          <RoundButton icon={zoomed ? 'contract' : 'expand'} label={t(zoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')} onPress={() => setZoomed(!zoomed)} />
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={({ nativeEvent }) => void (touchedAt.current = nativeEvent.pageX)}
-          onResponderRelease={({ nativeEvent }) => {
-            const moved = nativeEvent.pageX - touchedAt.current;
-            if (Math.abs(moved) > SWIPE) step(-Math.sign(moved));
-          }}
-          style={styles.stage}
-        >
-          <Photo key={photos[index].id} hash={photos[index].mediaHash} whole />
-        </View>
+        <PhotoStage key={id} hash={mediaHash} zoomed={zoomed} onTap={() => setZoomed(!zoomed)} onSwipe={step} />
         <Row gap="xl" style={styles.bar}>
           {photos.length > 1 && (
             <>
@@ -81,7 +75,6 @@ export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: GROUND },
   bar: { justifyContent: 'center', minHeight: THUMB + 2 * SPACE.md, paddingHorizontal: SPACE.lg },
-  stage: { flex: 1 },
   button: {
     width: THUMB,
     height: THUMB,

@@ -22,6 +22,7 @@ export function Photo({ hash, whole }: { hash: string | null; whole?: boolean })
         source={uri}
         accessibilityLabel={t('attachments.photo')}
         contentFit={whole ? 'contain' : 'cover'}
+        allowDownscaling={!whole}
         // A copy in the disk cache would outlive Erase.
         cachePolicy="memory"
         onError={() => setDamaged(true)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ExtraIcons } from '@/components/attachments/extra-icons';
 import { Text } from '@/components/ui/text';
+import { openEntry } from '@/context/logging';
 import type { ListedEntry } from '@/db/repos/entries';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
@@ -59,7 +60,7 @@ export function CellContent(props: CellContentProps): ReactNode {
       {column === 'note' && isLoggable(tracker) && isUnconverted(wording.catalog, tracker, row.entry) && (
         <RepairChip wording={wording} tracker={tracker} entry={row.entry} />
       )}
-      {column === 'note' && row.extras.length > 0 && <ExtraIcons kinds={row.extras} />}
+      {column === 'note' && row.extras.length > 0 && <ExtraIcons kinds={row.extras} onOpen={() => openEntry(row.entry.id)} />}
       {words ? (
         <Text tone={column === 'date' ? 'text' : 'faint'} tabular={column !== 'note'} numberOfLines={1}>
           {words}

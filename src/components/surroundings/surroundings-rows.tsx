@@ -10,7 +10,8 @@ import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 import { withoutAny } from '@/lib/attachments/changes';
 import { describeCoordinates } from '@/lib/map/words';
-import { isLocked, type Surrounding } from '@/lib/surroundings/rules';
+import { accessTo } from '@/lib/purchases';
+import type { Surrounding } from '@/lib/surroundings/rules';
 
 import { skyIcon, useWeatherWords } from './use-weather-words';
 import { WeatherSheet } from './weather-sheet';
@@ -28,11 +29,9 @@ export function SurroundingsRows({ extras }: { extras: Extras }): ReactNode {
   );
 
   const remove = (what: Surrounding): void => draft.change((changes) => withoutAny(changes, stored, what));
-  const typeWeather = (): void => {
-    const isPaidFor = stored.weather.length + stored.calendarNote.length > 0;
-    if (!isPaidFor && isLocked(catalog, 'weather')) openPurchases('attachments');
-    else setTyping(true);
-  };
+  const isPaidFor = stored.weather.length + stored.calendarNote.length > 0;
+  const access = isPaidFor ? 'owned' : accessTo(catalog, 'attachments');
+  const typeWeather = (): void => (access === 'locked' ? openPurchases('attachments') : setTyping(true));
 
   return (
     <Column gap="sm">
@@ -74,6 +73,7 @@ export function SurroundingsRows({ extras }: { extras: Extras }): ReactNode {
       {typing && (
         <WeatherSheet
           initial={weather}
+          spendsTry={access === 'freeTry'}
           onDone={(typed) => draft.change((changes) => ({ ...changes, weather: typed }))}
           onClose={() => setTyping(false)}
         />

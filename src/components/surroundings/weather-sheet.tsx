@@ -13,7 +13,6 @@ import type { Weather } from '@/lib/attachments/extras';
 import { amountIn } from '@/lib/catalog/values';
 import { editableNumber } from '@/lib/numbers/format';
 import type { Message } from '@/lib/problem';
-import { accessTo } from '@/lib/purchases';
 import { SKIES } from '@/lib/surroundings/skies';
 import { AIR_RANGE, isAirTemperature } from '@/lib/surroundings/weather';
 import { readAmount } from '@/lib/units/read-amount';
@@ -22,12 +21,13 @@ import { skyIcon, useWeatherWords } from './use-weather-words';
 
 interface WeatherSheetProps {
   initial: Weather | undefined;
+  spendsTry: boolean;
   onDone(weather: Weather): void;
   onClose(): void;
 }
 
 /** Weather as the user saw it. */
-export function WeatherSheet({ initial, onDone, onClose }: WeatherSheetProps): ReactNode {
+export function WeatherSheet({ initial, spendsTry, onDone, onClose }: WeatherSheetProps): ReactNode {
   const { t, locale, catalog } = useWording();
   const theme = useTheme();
   const { unit, symbolOf, degrees, describe } = useWeatherWords();
@@ -52,7 +52,7 @@ export function WeatherSheet({ initial, onDone, onClose }: WeatherSheetProps): R
   return (
     <Sheet
       title={t('attachments.kinds.weather')}
-      subtitle={accessTo(catalog, 'attachments') === 'freeTry' ? t('surroundings.spendsTry') : undefined}
+      subtitle={spendsTry ? t('surroundings.spendsTry') : undefined}
       width={440}
       onClose={onClose}
       onSubmit={finish}

@@ -9,5 +9,8 @@ const STATUSES: Record<PermissionState, PermissionStatus> = {
 /** A browser shows its prompt when the thing is first used, which `attempt` does. */
 export function browserPermission(name: PermissionName, attempt: () => Promise<unknown>): Permission {
   const status = async (): Promise<PermissionStatus> => STATUSES[(await navigator.permissions.query({ name })).state];
-  return { status, request: () => attempt().then(status, status) };
+  const passOverRefusal = (error: unknown): void => {
+    if (!(error instanceof DOMException && error.name === 'NotAllowedError')) throw error;
+  };
+  return { status, request: () => attempt().catch(passOverRefusal).then(status) };
 }
