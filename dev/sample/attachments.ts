@@ -41,12 +41,21 @@ export async function storeSampleMedia(services: Services): Promise<SampleMedia>
   return {
     river: await photo(require('./river.jpg')),
     coffee: await photo(require('./coffee.jpg')),
-    tune: voiceContent(await storeMedia(services, encodeWav(sound, SAMPLE_RATE)), 'audio/wav', sound.length / SAMPLE_RATE),
+    tune: voiceContent(
+      await storeMedia(services, encodeWav(sound, SAMPLE_RATE)),
+      'audio/wav',
+      sound.length / SAMPLE_RATE,
+    ),
   };
 }
 
-export async function addSampleAttachments(tx: Transaction, { trackers, entries }: Sample, media: SampleMedia): Promise<void> {
-  const newestFirst = (tracker: Tracker): Entry[] => entries.filter(({ trackerId }) => trackerId === tracker.id).reverse();
+export async function addSampleAttachments(
+  tx: Transaction,
+  { trackers, entries }: Sample,
+  media: SampleMedia,
+): Promise<void> {
+  const newestFirst = (tracker: Tracker): Entry[] =>
+    entries.filter(({ trackerId }) => trackerId === tracker.id).reverse();
   const [runs, coffees, rows] = [trackers.running, trackers.coffee, trackers.knitting].map(newestFirst);
   const attached: [Entry, AttachmentContent][] = [
     [runs[0], media.river],

@@ -85,7 +85,12 @@ test('after a refusal the entry is saved bare, and the tracker says what to allo
   expect(await phone.extrasOf(await phone.log())).toEqual(NO_EXTRAS);
   expect(await phone.waiting()).toEqual([]);
   const obstacles = (ready) =>
-    obstaclesOf(phone.tracker, phone.store.catalog, { location: 'granted', calendar: null, weatherNeeds: 'place', ...ready });
+    obstaclesOf(phone.tracker, phone.store.catalog, {
+      location: 'granted',
+      calendar: null,
+      weatherNeeds: 'place',
+      ...ready,
+    });
   expect(obstacles({ location: 'blocked', calendar: 'askable' })).toEqual(['location', 'calendar']);
   expect(obstacles({ weatherNeeds: 'address' })).toEqual(['address']);
   expect(obstacles({})).toEqual([]);

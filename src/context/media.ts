@@ -40,7 +40,8 @@ export async function sweepDraftMedia({ store, services }: App): Promise<void> {
   await store.write(async ({ sql }) => {
     const held = (): string[] => [...holds].map(({ hash }) => hash);
     const noted = await readDraftMedia(sql);
-    for (const hash of noted) if (!(await isMediaNamed(sql, hash)) && !held().includes(hash)) await services.media.remove(hash);
+    for (const hash of noted)
+      if (!(await isMediaNamed(sql, hash)) && !held().includes(hash)) await services.media.remove(hash);
     if (noted.length + holds.size > 0) await writeDraftMedia(sql, held());
   });
 }

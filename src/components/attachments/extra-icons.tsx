@@ -32,12 +32,26 @@ export function ExtraIcons({ kinds, onOpen }: { kinds: readonly ExtraKind[]; onO
   const icons = inOrder(kinds).map((kind) => <Icon key={kind} name={ICONS[kind]} size={15} />);
   if (!onOpen) return <Row gap="xs">{icons}</Row>;
   return (
-    <Touchable tooltip label={t('attachments.open', { kinds: names })} tabIndex={-1} onPress={onOpen} style={styles.button}>
+    <Touchable
+      tooltip
+      label={t('attachments.open', { kinds: names })}
+      tabIndex={-1}
+      onPress={onOpen}
+      style={styles.button}
+    >
       {icons}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', gap: SPACE.xs, maxWidth: '100%', overflow: 'hidden', padding: SPACE.xs, marginHorizontal: -SPACE.xs, borderRadius: RADIUS.xs },
+  button: {
+    flexDirection: 'row',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    overflow: 'hidden',
+    padding: SPACE.xs,
+    marginHorizontal: -SPACE.xs,
+    borderRadius: RADIUS.xs,
+  },
 });

@@ -55,7 +55,11 @@ export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps
           <Text variant="strong" tone="onFill" aria-live="polite" fill>
             {title}
           </Text>
-          <RoundButton icon={zoomed ? 'contract' : 'expand'} label={t(zoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')} onPress={() => setZoomed(!zoomed)} />
+          <RoundButton
+            icon={zoomed ? 'contract' : 'expand'}
+            label={t(zoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')}
+            onPress={() => setZoomed(!zoomed)}
+          />
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
         <PhotoStage key={id} hash={mediaHash} zoomed={zoomed} onTap={() => setZoomed(!zoomed)} onSwipe={step} />

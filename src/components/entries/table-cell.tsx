@@ -60,7 +60,9 @@ export function CellContent(props: CellContentProps): ReactNode {
       {column === 'note' && isLoggable(tracker) && isUnconverted(wording.catalog, tracker, row.entry) && (
         <RepairChip wording={wording} tracker={tracker} entry={row.entry} />
       )}
-      {column === 'note' && row.extras.length > 0 && <ExtraIcons kinds={row.extras} onOpen={() => openEntry(row.entry.id)} />}
+      {column === 'note' && row.extras.length > 0 && (
+        <ExtraIcons kinds={row.extras} onOpen={() => openEntry(row.entry.id)} />
+      )}
       {words ? (
         <Text tone={column === 'date' ? 'text' : 'faint'} tabular={column !== 'note'} numberOfLines={1}>
           {words}

@@ -10,7 +10,8 @@ const picture = (jpeg) => jpeg.subarray(jpeg.indexOf(Buffer.from([0xff, 0xdb])))
 
 test('a JPEG loses its Exif and XMP, and none of its picture', () => {
   const clean = Buffer.from(withoutTags(geotagged));
-  for (const tag of ['Exif', 'GPSLatitude']) expect([geotagged.includes(tag), clean.includes(tag)]).toEqual([true, false]);
+  for (const tag of ['Exif', 'GPSLatitude'])
+    expect([geotagged.includes(tag), clean.includes(tag)]).toEqual([true, false]);
   expect(picture(clean)).toEqual(picture(geotagged));
 });
 
