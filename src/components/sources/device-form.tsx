@@ -10,10 +10,11 @@ import type { Tracker } from '@/lib/catalog';
 import { Problem, type Message } from '@/lib/problem';
 import { accessTo } from '@/lib/purchases';
 import type { DeviceConfig } from '@/lib/records/sources';
-import { sourceProblems, unusedName, type SourceDraft } from '@/lib/sources/draft';
+import { sourceProblems, type SourceDraft } from '@/lib/sources/draft';
 import { SOURCE_MEASURES, usualUnitId } from '@/lib/sources/measures';
 import { capitalised } from '@/lib/time/format';
 import { describeUnit } from '@/lib/units/describe';
+import { unusedName } from '@/lib/unused-name';
 
 import { askForAccess, originKey } from './access';
 import { AggregationField, Assurance, FreeTryNote, SegmentedField, SourceIntro } from './form-parts';

@@ -8,12 +8,13 @@ import type { Wording } from '@/lib/describe';
 import type { FieldMessages, Message } from '@/lib/problem';
 import type { Interval, WebConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';
-import { nameOfField, unusedName } from '@/lib/sources/draft';
+import { nameOfField } from '@/lib/sources/draft';
 import { numberIn, valueAt, type FieldPath } from '@/lib/sources/fields';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
 import type { UnitChange } from '@/lib/units/change';
 import type { UnitChoice } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
+import { unusedName } from '@/lib/unused-name';
 
 import { useSourceSave } from './use-source-save';
 import { useWebTree } from './use-web-tree';

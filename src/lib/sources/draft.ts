@@ -1,5 +1,4 @@
 import type { Catalog } from '@/lib/catalog';
-import { freeName, nameKey } from '@/lib/names';
 import type { FieldMessages } from '@/lib/problem';
 import type { SourceConfig } from '@/lib/records/sources';
 import { capitalised } from '@/lib/time/format';
@@ -27,9 +26,6 @@ export function sourceProblems(catalog: Catalog, { config, ...tracker }: SourceD
     unit: unit ?? (converts ? undefined : { key: 'editor.problem.wrongUnit' }),
   };
 }
-
-export const unusedName = ({ trackers }: Catalog, name: string): string =>
-  freeName(name, (key) => trackers.some((tracker) => nameKey(tracker.name) === key));
 
 /** "Wind speed" for a field called `windSpeed`, `wind_speed` or `@wind-speed`. */
 export function nameOfField(path: FieldPath): string {
