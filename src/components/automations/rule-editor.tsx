@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { createRule, editRule } from '@/actions/automations/save';
 import { NotFound } from '@/components/nav/not-found';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
@@ -43,6 +43,8 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
   const [form, setForm] = useState(opened);
   const release = useLeaveGuard(!dequal(form, opened));
   const { fields, unread } = readForm(wording, form);
+  // The field at fault may then be out of sight.
+  const scrolls = !wide || familyOf(form.trigger) === 'place';
 
   const set = (change: Partial<RuleForm>): void => {
     clear();
@@ -85,8 +87,7 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
       title={t(saved ? 'automations.form.edit' : 'automations.form.add')}
       back={LIST}
       width={860}
-      // On a phone the field at fault may be scrolled out of sight.
-      failure={failure ?? (wide ? undefined : Object.values(errors).find(Boolean))}
+      failure={failure ?? (scrolls ? Object.values(errors).find(Boolean) : undefined)}
       onSave={submit}
       aside={<RulePreview rule={fields} />}
       footer={wide && remove}
@@ -99,6 +100,7 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
       <FormGroup>
         <TriggerFields form={form} errors={errors} set={set} />
       </FormGroup>
+      {wide && <Divider />}
       <FormGroup>
         <ActionFields form={form} errors={errors} set={set} />
       </FormGroup>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ContextMenu } from '@/components/menus/context-menu';
+import { Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -34,16 +35,20 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
   const { geofences, clock } = app.services;
   const trouble = ruleTrouble(catalog, rule, locale) ?? fenceTrouble(catalog, rule, geofences?.limit);
   const lastAt = catalog.records.firing.get(rule.id)?.at;
-  const facts = [
-    lastAt ? t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) }) : t('automations.list.never'),
-    next && !trouble && t('automations.list.next', { when: occasion(next) }),
-  ];
+  const last = lastAt && t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) });
 
   return (
     <ContextMenu kind="onAutomation" subject={{ automationId: rule.id }} style={styles.row}>
       <Touchable label={null} pressedScale={0.985} onPress={() => openRule(rule.id)} style={styles.words}>
         <RuleSentence rule={rule}>
-          <Text variant="fine">{facts.filter(Boolean).join(' · ')}</Text>
+          <Row wrap style={styles.facts}>
+            {next && !trouble && (
+              <Text variant="fine" tone="tint">
+                {t('automations.list.next', { when: occasion(next) })}
+              </Text>
+            )}
+            <Text variant="fine">{last || t('automations.list.never')}</Text>
+          </Row>
           {trouble && (
             <Text variant="fine" tone="warning">
               {t('automations.trouble.paused', { reason: t(trouble.key, trouble.params) })}
@@ -62,6 +67,7 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  facts: { columnGap: SPACE.md },
   // Reaches into the card's padding, so that its hover shade has room.
   words: { flex: 1, padding: SPACE.md, paddingRight: SPACE.xs, marginLeft: -SPACE.md, borderRadius: RADIUS.control },
 });

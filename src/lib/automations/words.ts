@@ -34,7 +34,8 @@ function describeDays(wording: Wording, { weekdays, monthDay }: Schedule): strin
 function atTimes(wording: Wording, days: string, moments: readonly Moment[]): string {
   const { t, locale } = wording;
   const count = new Date(wallTime(moments[0])).getUTCHours() % (locale.hour12 ? 12 : 24);
-  const times = moments.map((moment) => formatTime(moment, locale));
+  // A line never breaks before "AM".
+  const times = moments.map((moment) => formatTime(moment, locale).replace(/\s/g, '\u00a0'));
   return t('automations.words.at', { days, count, times: listed(wording, times) });
 }
 

@@ -1,10 +1,11 @@
 export default {
   list: {
     summary: '{{on}} of {{total}} on',
-    freeTry: 'Your first one is free',
+    freeTry: 'One free try',
     locked: 'Free try used',
     empty: 'No automations yet',
-    emptyText: 'Get a reminder, or have an entry logged for you: at set times, at a place or after another entry.',
+    emptyText:
+      'Get reminders, or have entries logged for you. They can run at set times, at a place or after another entry.',
     trackerFirst: 'Create a tracker first',
     never: 'Hasn’t run yet',
     last: 'Last: {{when}}',

@@ -3,7 +3,7 @@ import type en from '@/locales/en/automations';
 export default {
   list: {
     summary: '{{on}} de {{total}} en marcha',
-    freeTry: 'La primera es gratis',
+    freeTry: 'Una prueba gratis',
     locked: 'Prueba gratis usada',
     empty: 'Aún no hay automatizaciones',
     emptyText: 'Recibe un recordatorio o deja que se anote solo: a ciertas horas, en un lugar o tras otra entrada.',

@@ -10,6 +10,7 @@ import { ask } from '@/context/questions';
 import { readReminderId, type Occurrence } from '@/lib/automations/reminders';
 import { openTrackerOf } from '@/lib/automations/rules';
 import { describeDay } from '@/lib/describe';
+import { oneTapValue } from '@/lib/entry-rules';
 import { dayOf, momentNow, type Moment } from '@/lib/time/days';
 import type { ReminderAnswer } from '@/platform/reminders/types';
 
@@ -43,12 +44,14 @@ export async function answerReminder(app: App, { reminder, choice }: AnsweredRem
   else openPrefilledLog({ trackerId: reminder.target.id, moment });
 }
 
-export async function answerNotification(app: App, { reminderId, choice }: ReminderAnswer): Promise<void> {
-  const { ruleId, moment } = readReminderId(reminderId);
+export async function answerNotification(app: App, answer: ReminderAnswer): Promise<void> {
+  const { ruleId, moment } = readReminderId(answer.reminderId);
   const rule = app.store.catalog.records.automation.get(ruleId);
   const target = openTrackerOf(app.store.catalog, rule?.targetTrackerId);
   if (!rule || !target) return;
   const reminder = { rule, target, moment };
+  // The default may have been removed since the notification was made.
+  const choice = oneTapValue(target) ? answer.choice : 'open';
   if (choice === 'open' || AppState.currentState === 'active') {
     return useAutomations.setState({ answered: { reminder, choice } });
   }
