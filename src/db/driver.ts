@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** What a repository needs. Parameters are plain `?` only. */
+/** What a repository needs. Parameters are plain `?` only, and iOS binds even whole numbers as REAL. */
 export interface Sql {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
   run(sql: string, params?: readonly SqlValue[]): Promise<void>;

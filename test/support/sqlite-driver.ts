@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 
 import type { Driver, SqlValue } from '@/db/driver';
 
-// better-sqlite3 binds every number as REAL, where expo-sqlite binds whole ones as INTEGER.
+// better-sqlite3 binds every number as REAL, where expo-sqlite, except on iOS, binds whole ones as INTEGER.
 const bound = (params: readonly SqlValue[] = []) =>
   params.map((value) => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
 

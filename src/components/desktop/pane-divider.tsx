@@ -37,7 +37,8 @@ export function PaneDivider({ label, pane }: { label: string; pane: PaneWidth })
         aria-label={label}
         aria-valuenow={width}
         aria-valuemin={min}
-        aria-valuemax={max}
+        // A tablet's window can be a fraction wide, and it takes only whole numbers here.
+        aria-valuemax={Math.round(max)}
         tabIndex={0}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -23,6 +23,8 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
       autoComplete="off"
       // Enter may be refused, and the correction is typed in the same field. The browser build lacks `submitBehavior`.
       blurOnSubmit={false}
+      // Where Return has nothing else to do, it puts a phone's keyboard away.
+      submitBehavior={props.multiline || props.onSubmitEditing ? undefined : 'blurAndSubmit'}
       {...props}
       style={[styles.input, style]}
     />

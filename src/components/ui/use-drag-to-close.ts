@@ -18,6 +18,8 @@ export function useDragToClose(onClose: () => void): { offset: Animated.Value; h
         useNativeDriver: Platform.OS !== 'web',
       }).start();
     return PanResponder.create({
+      // Android's Modal takes any touch that nothing claims as it starts, and its children then hear of no move.
+      onStartShouldSetPanResponder: () => Platform.OS !== 'web',
       onMoveShouldSetPanResponder: (_, { dy }) => dy > SLOP,
       onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
       onPanResponderTerminationRequest: () => false,

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { IncomingFile } from './types';
 
@@ -10,7 +10,7 @@ export function incomingFromUri(uri: string, name?: string, mimeType?: string): 
     mimeType: mimeType ?? file.type,
     size,
     async read(start = 0, end = size) {
-      const handle = file.open();
+      const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = start;
         return handle.readBytes(Math.max(0, Math.min(end, size) - start));

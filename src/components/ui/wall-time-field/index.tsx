@@ -17,9 +17,10 @@ export function WallTimeField({ part, value, onChange, ...field }: WallTimeField
   const theme = useTheme();
   const picker = {
     mode: part,
-    value: new Date(value),
+    // iOS takes an instant of 0, such as a schedule's midnight, for no value and shows the present.
+    value: new Date(value || 1),
     timeZoneName: 'UTC',
-    onValueChange: (_: unknown, date: Date) => onChange(date.getTime()),
+    onValueChange: (_: unknown, date: Date) => onChange(date.getTime() - date.getUTCMilliseconds()),
   };
 
   if (Platform.OS === 'ios') {
