@@ -12,6 +12,7 @@ async function writeServiceWorker(folder: string): Promise<void> {
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     swDest: `${folder}/service-worker.js`,
     navigateFallback: '/index.html',
+    importScripts: ['/share-target.js'],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

@@ -1,5 +1,115 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { addCarButton, moveCarButton, removeCarButton } from '@/actions/car';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { Picker } from '@/components/ui/picker';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { HAS_CAR } from '@/constants/build';
+import { useApp } from '@/context/app';
+import { openNewTracker } from '@/context/navigation';
+import { perform, type Deed } from '@/context/perform';
+import { useWording } from '@/hooks/use-wording';
+import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/car';
+import type { Tracker } from '@/lib/catalog';
+import { describeOneTap } from '@/lib/overview';
+import { shownTrackers } from '@/lib/surfaces/subjects';
+
+const edit = ({ id }: Tracker): void => router.push({ pathname: '/edit-tracker/[id]', params: { id } });
 
 export function CarSection(): ReactNode {
-  return null;
+  const app = useApp();
+  const wording = useWording();
+  const [picking, setPicking] = useState(false);
+  if (!HAS_CAR) return null;
+
+  const { t, catalog } = wording;
+  const chosen = chosenForCar(catalog);
+  const offered = shownTrackers(catalog).filter((one) => one.kind === 'number' && !one.meter && !chosen.includes(one));
+  const unready = offered.filter(carProblem);
+  const full = chosen.length === MAX_CAR_BUTTONS;
+
+  const change = (write: Deed<void>['write']): void => void perform(app, { name: { key: 'incoming.car.deed' }, write });
+  const detailOf = (tracker: Tracker): string =>
+    t(carProblem(tracker)?.key ?? 'incoming.car.logs', { value: describeOneTap(wording, tracker) ?? '' });
+  const advice = offered.length > 0 ? 'incoming.car.advice' : 'incoming.car.noneLeft';
+
+  return (
+    <Section
+      title={t('incoming.car.title')}
+      note={t('incoming.car.note')}
+      action={<Text variant="fine">{t('incoming.car.used', { used: chosen.length, max: MAX_CAR_BUTTONS })}</Text>}
+    >
+      <ListCard>
+        {chosen.map((tracker, slot) => (
+          <ListRow
+            key={tracker.id}
+            icon={tracker.icon}
+            color={tracker.color}
+            title={tracker.name}
+            detail={detailOf(tracker)}
+            trailing={
+              <Row>
+                {carProblem(tracker) && !tracker.hidden && (
+                  <IconButton
+                    icon="pencil"
+                    label={t('incoming.car.edit', { name: tracker.name })}
+                    onPress={() => edit(tracker)}
+                  />
+                )}
+                {slot > 0 && (
+                  <IconButton
+                    icon="arrow-up"
+                    label={t('incoming.car.moveUp', { name: tracker.name })}
+                    onPress={() => change((tx) => moveCarButton(tx, tracker.id, slot - 1))}
+                  />
+                )}
+                <IconButton
+                  icon="close"
+                  label={t('incoming.car.remove', { name: tracker.name })}
+                  onPress={() => change((tx) => removeCarButton(tx, tracker.id))}
+                />
+              </Row>
+            }
+          />
+        ))}
+        <ListRow
+          key="add"
+          icon="car"
+          title={t('incoming.car.screens')}
+          detail={t(full ? 'incoming.car.full' : advice, { max: MAX_CAR_BUTTONS })}
+          trailing={
+            <Button
+              size="small"
+              label={t('incoming.car.add')}
+              spokenLabel={t('incoming.car.addButton')}
+              disabled={full}
+              onPress={() => (offered.length > 0 ? setPicking(true) : openNewTracker(catalog))}
+            />
+          }
+        />
+      </ListCard>
+      {picking && (
+        <Picker
+          title={t('incoming.car.addButton')}
+          choices={[...offered.filter((tracker) => !unready.includes(tracker)), ...unready].map((tracker) => ({
+            value: tracker,
+            label: tracker.name,
+            detail: detailOf(tracker),
+            icon: tracker.icon,
+            color: tracker.color,
+          }))}
+          onPick={(tracker) =>
+            unready.includes(tracker) ? edit(tracker) : change((tx) => addCarButton(tx, tracker.id))
+          }
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Section>
+  );
 }

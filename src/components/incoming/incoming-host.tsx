@@ -1,5 +1,36 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useApp } from '@/context/app';
+import { followLogLink } from '@/context/log-links';
+import { asProblem, notifyFailure } from '@/context/notices';
+import { useStable } from '@/hooks/use-stable';
+import { useWording } from '@/hooks/use-wording';
+import { launcherShortcuts } from '@/lib/incoming/shortcuts';
+import { Problem } from '@/lib/problem';
+
+import { DropOverlay } from './drop-overlay';
+import { openParcel } from './open-parcel';
+
+const onFailure = (cause: unknown): void =>
+  notifyFailure(new Problem('incoming.problem.unreadable', undefined, { cause }));
 
 export function IncomingHost(): ReactNode {
-  return null;
+  const app = useApp();
+  const [hovering, setHovering] = useState(false);
+  const shortcuts = useStable(launcherShortcuts(useWording()));
+
+  useEffect(
+    () =>
+      app.services.incoming.listen({
+        onLink: (query) => void followLogLink(app, query).catch(notifyFailure),
+        onParcel: (parcel) => void openParcel(app, parcel).catch(onFailure),
+        onHover: setHovering,
+        onFailure,
+      }),
+    [app],
+  );
+
+  useEffect(() => void app.services.incoming.setShortcuts?.(shortcuts).catch(asProblem), [app, shortcuts]);
+
+  return hovering && <DropOverlay />;
 }

@@ -48,5 +48,7 @@ function openedByLink(): boolean {
 
 /** Where a wide window was left, unless a link says where to start. Phones start on the Dashboard. */
 export function placeToResume(): string | undefined {
-  return useLayout.getState().wide && !openedByLink() ? readPreference(LAST_PLACE) : undefined;
+  if (useLayout.getState().wide && !openedByLink()) return readPreference(LAST_PLACE);
+  // Left to itself the router would restore the fragment that it saw as it loaded, and with it a link's secret.
+  return Platform.OS === 'web' ? location.pathname + location.search : undefined;
 }

@@ -1,1 +1,32 @@
-export type Incoming = object;
+import type { IncomingFile } from '@/platform/file-picker/types';
+
+/** What was shared, dropped, pasted or opened, in one go. */
+export interface Parcel {
+  files: IncomingFile[];
+  texts: string[];
+}
+
+export interface Receiver {
+  /** The query of a log link, without its question mark. */
+  onLink(query: string): void;
+  onParcel(parcel: Parcel): void;
+  /** Something from another app is being dragged over the window. */
+  onHover(hovering: boolean): void;
+  onFailure(cause: unknown): void;
+}
+
+export interface LauncherShortcut {
+  id: string;
+  title: string;
+  /** The query of the log link that it opens. */
+  query: string;
+}
+
+export interface Incoming {
+  /** A log link on this device, up to its query. */
+  linkStart: string;
+  /** Also hands over, once, whatever arrived before anyone listened. Returns what stops it. */
+  listen(receiver: Receiver): () => void;
+  /** Null where the app's icon has no shortcuts that can change. */
+  setShortcuts: ((shortcuts: readonly LauncherShortcut[]) => Promise<void>) | null;
+}

@@ -55,10 +55,16 @@ export const installation: Installation | null = {
   start() {
     worker ??= startWorker();
     void keepStorage();
-    window.launchQueue?.setConsumer(async ({ targetURL = '/', files }) => {
-      const { pathname, search } = new URL(targetURL, location.origin);
-      launches.emit({ path: pathname + search, files: await Promise.all(files.map((file) => file.getFile())) });
+    let opening = true;
+    // The browser hands over waiting launches during this call, the window's own first, and again after a reload.
+    window.launchQueue?.setConsumer(async ({ targetURL = '/', files: handles }) => {
+      const { pathname, search, hash } = new URL(targetURL, location.origin);
+      const fragment = opening ? '' : hash;
+      opening = false;
+      const files = await Promise.all(handles.map((handle) => handle.getFile()));
+      launches.emit({ path: pathname + search, fragment, files });
     });
+    opening = false;
   },
   state: state.getState,
   subscribe: state.subscribe,

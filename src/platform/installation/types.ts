@@ -9,6 +9,8 @@ export interface InstallationState {
 /** What the system hands an app that is already open: a launcher shortcut's address, or files. */
 export interface Launch {
   path: string;
+  /** With its "#". Empty for the launch that opened the window, whose address the page has already read. */
+  fragment: string;
   files: File[];
 }
 

@@ -1,3 +1,37 @@
+import { HAS_CAR } from '@/constants/build';
+import { openApp } from '@/context/app';
+import { translate, useLocale } from '@/context/language';
+import { asProblem } from '@/context/notices';
+import { idMaker } from '@/lib/ids';
 import type { Services } from '@/platform/types';
+import { receiveLog } from '@/surfaces/receive';
 
-export function registerCar(_services: Services): void {}
+import { startDrive } from './drive';
+import type { DrawCar } from './types';
+
+const onFault = (error: unknown): undefined => void asProblem(error);
+
+async function connect(services: Services, draw: DrawCar): Promise<() => void> {
+  const { clock, crypto } = services;
+  const app = await openApp(services);
+  const newId = idMaker(clock.now, crypto.randomBytes);
+  const drive = startDrive({
+    wording: () => ({ t: translate, locale: useLocale.getState(), catalog: app.store.catalog }),
+    async log(offer) {
+      const { status } = await receiveLog(app, { ...offer, id: newId(), at: clock.now(), origin: 'car' });
+      return status === 'logged';
+    },
+    draw,
+    onFault,
+  });
+  const stops = [drive.end, app.store.subscribe(drive.redraw), useLocale.subscribe(drive.redraw)];
+  return () => stops.forEach((stop) => stop());
+}
+
+export function registerCar(services: Services): void {
+  // The library looks for its native half as it loads, and a build without the car has none.
+  if (!HAS_CAR) return;
+  import('./head-unit')
+    .then(({ onCarConnection }) => onCarConnection((draw) => connect(services, draw).catch(onFault)))
+    .catch(onFault);
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
+
+const USES = [
+  ['entry', 'image'],
+  ['sheet', 'grid'],
+  ['file', 'archive'],
+] as const;
+
+export function DropOverlay(): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.scrim}>
+      <Card style={styles.card}>
+        <Column gap="xl" style={styles.target}>
+          <Column gap="sm" style={styles.head}>
+            <IconTile icon="download" size={64} />
+            <Text variant="title" center>
+              {t('incoming.drop.title')}
+            </Text>
+            <Text tone="supporting" center>
+              {t('incoming.drop.text')}
+            </Text>
+          </Column>
+          <Column gap="md">
+            {USES.map(([use, icon]) => (
+              <Row key={use} gap="md">
+                <IconTile icon={icon} />
+                <Column fill>
+                  <Text variant="strong">{t(`incoming.drop.${use}`)}</Text>
+                  <Text variant="fine">{t(`incoming.drop.${use}Detail`)}</Text>
+                </Column>
+              </Row>
+            ))}
+          </Column>
+        </Column>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.lg,
+    backgroundColor: theme.scrim,
+    pointerEvents: 'none',
+  },
+  card: { width: '100%', maxWidth: 420, padding: SPACE.sm, borderRadius: RADIUS.sheet, boxShadow: SHADOW.high },
+  target: {
+    padding: SPACE.xl,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: theme.tint.graphic,
+    borderRadius: RADIUS.card,
+  },
+  head: { alignItems: 'center' },
+}));

@@ -1,0 +1,35 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import { planLogLink } from '@/lib/incoming/log-link';
+import type { Message } from '@/lib/problem';
+import type { Crypto } from '@/platform/crypto/types';
+
+import type { App } from './app';
+import { say, translate, useLocale } from './language';
+import { logNow, openPrefilledLog } from './logging';
+import { readPreference, setPreference, type Preference } from './preferences';
+import { ask } from './questions';
+
+const SECRET_BYTES = 16;
+
+/** Null until the user makes one, and no link logs by itself until then. */
+export const LINK_SECRET: Preference<string | null> = { name: 'linkSecret', initial: null };
+
+export const makeLinkSecret = (crypto: Crypto): void =>
+  setPreference(LINK_SECRET, bytesToHex(crypto.randomBytes(SECRET_BYTES)));
+
+async function goesOnDespite(problem: Message): Promise<boolean> {
+  const answer = await ask({
+    title: translate('incoming.problem.notLogged'),
+    message: say(problem),
+    answers: [{ value: 'open', label: translate('incoming.problem.review') }],
+  });
+  return answer === 'open';
+}
+
+export async function followLogLink(app: App, query: string): Promise<void> {
+  const wording = { t: translate, locale: useLocale.getState(), catalog: app.store.catalog };
+  const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), wording);
+  if (entry && (await logNow(app, entry))) return;
+  if (!problem || (await goesOnDespite(problem))) openPrefilledLog(prefill);
+}

@@ -1,0 +1,82 @@
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { inputFor } from '@/lib/capture/draft';
+import type { Wording } from '@/lib/describe';
+import { cleanText, oneTapValue, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { fold, MAX_NAME_LENGTH, nameKey } from '@/lib/names';
+import { readValues } from '@/lib/phrases/log-values';
+import type { Message } from '@/lib/problem';
+import type { Entry } from '@/lib/records';
+
+const LONGEST_VALUE = 200;
+
+interface Shared {
+  note?: string;
+  origin: Entry['origin'];
+}
+
+export interface LinkPlan {
+  /** What to log without asking. Only a link with the secret, a tracker and a value that it takes has one. */
+  entry?: EntryValue & Shared & { trackerId: string };
+  /** What Quick Log opens with otherwise. */
+  prefill: Shared & { trackerId?: string; input?: string };
+  problem?: Message;
+}
+
+/** By id or by whole name. Accents may be left out where only one tracker fits. */
+function findTracker({ catalog }: Wording, named: string): Tracker | undefined {
+  const key = nameKey(named);
+  const exact = catalog.trackers.find(({ name, memberIds }) => memberIds.includes(named) || nameKey(name) === key);
+  const close = catalog.trackers.filter(({ name }) => fold(name) === fold(key));
+  return exact ?? (close.length === 1 ? close[0] : undefined);
+}
+
+/** An assistant hands over all that was said: the longest run of first words that names a tracker, then the value. */
+function splitSpeech(said: string, wording: Wording): [tracker: string, value: string | null] {
+  const words = said.slice(0, MAX_NAME_LENGTH + 1).split(' ');
+  const names = words.map((_, index) => words.slice(0, words.length - index).join(' '));
+  const name = names.find((candidate) => findTracker(wording, candidate)) ?? said;
+  return [name, cleanText(said.slice(name.length))];
+}
+
+function readValue(tracker: Tracker, given: string | null, wording: Wording): EntryValue | null {
+  if (given === null) return oneTapValue(tracker);
+  if (tracker.kind === 'note') return valueForKind(tracker, { text: given });
+  const values = given.length > LONGEST_VALUE ? [] : readValues(tracker, given.split(/\s+/), wording);
+  return values.length === 1 ? values[0] : null;
+}
+
+/** Decides what a link from outside may do. `secret` is this device's, or null where it has none. */
+export function planLogLink(query: string, secret: string | null, wording: Wording): LinkPlan {
+  const { catalog, locale } = wording;
+  const fields = new URLSearchParams(query);
+  const field = (name: string): string | null => cleanText(fields.get(name));
+  const said = field('said');
+  const [named, given] = said ? splitSpeech(said, wording) : [field('tracker'), field('value')];
+  const shared: Shared = { note: field('note') ?? undefined, origin: 'voice' };
+
+  const tracker = named === null ? undefined : findTracker(wording, named);
+  if (!tracker) {
+    const name = named?.slice(0, MAX_NAME_LENGTH);
+    const prefill = { ...shared, input: given ?? undefined };
+    return name ? { prefill, problem: { key: 'incoming.problem.noTracker', params: { name } } } : { prefill };
+  }
+  const aimed = { ...shared, trackerId: tracker.id };
+  if (!isLoggable(tracker)) return { prefill: aimed };
+
+  // A script writes 1.459 with a decimal point, whatever the region.
+  const value = readValue(tracker, given, said ? wording : { ...wording, locale: { ...locale, decimalMark: '.' } });
+  const refusal = value && valueProblem(catalog, tracker, value, locale);
+  const typed = tracker.kind === 'number' || tracker.kind === 'color' || tracker.kind === 'note';
+  const shown = value && (typed || !refusal) ? inputFor(tracker, value, { units: catalog.units, locale }) : undefined;
+  const prefill = { ...aimed, input: given === null ? undefined : (shown ?? (typed ? given : undefined)) };
+
+  if (!value && given !== null) return { prefill, problem: { key: 'incoming.problem.value' } };
+  if (refusal) return { prefill, problem: refusal };
+  if (!fields.has('secret')) return { prefill };
+  if (secret === null || field('secret') !== secret) return { prefill, problem: { key: 'incoming.problem.secret' } };
+  // An empty value is a script's variable that wasn't filled, and not a wish for the default.
+  if (!value || (given === null && fields.has('value'))) return { prefill };
+  const problem = textProblem(field('note'));
+  return problem ? { prefill, problem } : { prefill, entry: { ...value, ...aimed } };
+}

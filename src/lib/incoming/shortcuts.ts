@@ -1,0 +1,15 @@
+import { isLoggable } from '@/lib/catalog/values';
+import type { Wording } from '@/lib/describe';
+import { shownTrackers } from '@/lib/surfaces/subjects';
+import type { LauncherShortcut } from '@/platform/incoming/types';
+
+import { linkQuery } from './addresses';
+
+/** Android 8 allows five shortcuts, and three are fixed. */
+const TRACKER_SHORTCUTS = 2;
+
+export const launcherShortcuts = ({ t, catalog }: Wording): LauncherShortcut[] =>
+  shownTrackers(catalog)
+    .filter(isLoggable)
+    .slice(0, TRACKER_SHORTCUTS)
+    .map(({ id, name }) => ({ id, title: t('incoming.logTracker', { name }), query: linkQuery({ tracker: id }) }));

@@ -1,0 +1,50 @@
+import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-file';
+
+import type { Parcel, Receiver } from './types';
+
+const isInField = ({ target }: Event): boolean => target instanceof Element && target.matches(':read-write');
+
+function parcelOf(carried: DataTransfer, pasted: boolean): Parcel {
+  const text = carried.getData('text/plain');
+  const files = [...carried.items].flatMap((item) =>
+    item.webkitGetAsEntry()?.isDirectory ? [] : (item.getAsFile() ?? []),
+  );
+  // Office apps copy a picture of the cells along with them. A dragged picture brings its address.
+  const textIsMeant = files.length === 0 || (pasted && text !== '' && carried.types.includes('text/html'));
+  if (textIsMeant) return { files: [], texts: text.trim() ? [text] : [] };
+  return { files: files.map(incomingFromBrowserFile), texts: [] };
+}
+
+/** Takes what is dropped or pasted where no field or form wants it. */
+export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: AbortSignal): void {
+  let dragIsOurs = false;
+
+  const on = <Name extends keyof WindowEventMap>(name: Name, handle: (event: WindowEventMap[Name]) => void): void =>
+    window.addEventListener(name, handle, { signal });
+
+  function claim(event: DragEvent): boolean {
+    const types = event.dataTransfer?.types ?? [];
+    const wanted = !dragIsOurs && (types.includes('Files') || (types.includes('text/plain') && !isInField(event)));
+    if (wanted) event.preventDefault();
+    return wanted;
+  }
+
+  function deliver(parcel: Parcel): void {
+    if (parcel.files.length + parcel.texts.length > 0) onParcel(parcel);
+  }
+
+  on('dragstart', (event) => (dragIsOurs = !event.defaultPrevented));
+  on('dragend', () => (dragIsOurs = false));
+  on('dragenter', (event) => onHover(claim(event)));
+  on('dragover', (event) => onHover(claim(event)));
+  on('dragleave', (event) => event.relatedTarget ?? onHover(false));
+  on('drop', (event) => {
+    onHover(false);
+    if (event.dataTransfer && claim(event)) deliver(parcelOf(event.dataTransfer, false));
+  });
+  on('paste', (event) => {
+    if (!event.clipboardData || isInField(event) || document.querySelector('[role$="dialog"]')) return;
+    event.preventDefault();
+    deliver(parcelOf(event.clipboardData, true));
+  });
+}

@@ -1,0 +1,32 @@
+import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-file';
+
+import type { Parcel, Receiver } from './types';
+
+/** Names both the cache and the channel that public/share-target.js writes to. */
+const SHARES = 'notchbook.shares';
+
+function parcelOf(form: FormData): Parcel {
+  const [title, text, url] = ['title', 'text', 'url'].map((name) => String(form.get(name) ?? ''));
+  const files = form.getAll('files').filter((file): file is File => file instanceof File && file.size > 0);
+  // Beside a file, the title is only its name.
+  return { files: files.map(incomingFromBrowserFile), texts: [text || (files.length > 0 ? '' : title), url] };
+}
+
+async function takeShares(onParcel: Receiver['onParcel']): Promise<void> {
+  if (!(await caches.has(SHARES))) return;
+  const cache = await caches.open(SHARES);
+  for (const key of await cache.keys()) {
+    const kept = await cache.match(key);
+    // React Native's types give responses a FormData that can't be read.
+    if (kept && (await cache.delete(key))) onParcel(parcelOf((await kept.formData()) as unknown as FormData));
+  }
+}
+
+/** Takes what the system's share menu has posted to the service worker. */
+export function watchShareTarget({ onParcel, onFailure }: Receiver, signal: AbortSignal): void {
+  const take = (): void => void takeShares(onParcel).catch(onFailure);
+  const channel = new BroadcastChannel(SHARES);
+  channel.addEventListener('message', take);
+  signal.addEventListener('abort', () => channel.close());
+  take();
+}

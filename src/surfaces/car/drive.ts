@@ -1,0 +1,68 @@
+import { dequal } from 'dequal';
+
+import { NAMED_COLORS } from '@/constants/colors';
+import { shownInCar } from '@/lib/car';
+import type { Wording } from '@/lib/describe';
+import { oneTapValue } from '@/lib/entry-rules';
+import { describeOneTap } from '@/lib/overview';
+import type { LogOffer } from '@/lib/surfaces/outside-log';
+
+import type { CarScreen, DrawCar } from './types';
+
+const ANSWER_MS = 2500;
+const LOGGED = { icon: 'checkmark-circle', color: NAMED_COLORS.green };
+const REFUSED = { icon: 'alert-circle', color: NAMED_COLORS.red };
+
+interface DriveParts {
+  wording(): Wording;
+  /** Gives whether it was logged. */
+  log(offer: LogOffer): Promise<boolean>;
+  draw: DrawCar;
+  onFault(error: unknown): void;
+}
+
+export interface Drive {
+  redraw(): void;
+  end(): void;
+}
+
+/** Runs the buttons for as long as the car is connected. */
+export function startDrive({ wording, log, draw, onFault }: DriveParts): Drive {
+  // A tap is answered by the icon alone: Android Auto allows only five changes of a grid's words.
+  const answers = new Map<string, { icon: string; color: string }>();
+  let drawn: CarScreen | undefined;
+  let ended = false;
+
+  function redraw(): void {
+    const words = wording();
+    const { t, catalog } = words;
+    const screen = {
+      title: 'Notchbook',
+      empty: { title: t('incoming.car.empty'), text: t('incoming.car.emptyText') },
+      buttons: shownInCar(catalog).map((tracker) => ({
+        trackerId: tracker.id,
+        title: `${tracker.name} · ${describeOneTap(words, tracker)}`,
+        ...(answers.get(tracker.id) ?? { icon: tracker.icon, color: tracker.color }),
+      })),
+    };
+    if (ended || dequal(screen, drawn)) return;
+    drawn = screen;
+    draw(screen, press).catch(onFault);
+  }
+
+  async function press(trackerId: string): Promise<void> {
+    const tracker = shownInCar(wording().catalog).find(({ id }) => id === trackerId);
+    if (!tracker) return;
+    const logged = await log({ trackerId, ...oneTapValue(tracker) }).catch((error: unknown) => void onFault(error));
+    const answer = { ...(logged ? LOGGED : REFUSED) };
+    answers.set(trackerId, answer);
+    redraw();
+    setTimeout(() => {
+      if (answers.get(trackerId) === answer) answers.delete(trackerId);
+      redraw();
+    }, ANSWER_MS);
+  }
+
+  redraw();
+  return { redraw, end: () => void (ended = true) };
+}
