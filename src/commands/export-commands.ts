@@ -1,3 +1,37 @@
+import { backUp } from '@/context/backups';
+import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/context/exporting';
+import { chooseBackup } from '@/context/restoring';
+
 import type { Command } from './types';
 
-export const EXPORT_COMMANDS: Command[] = [];
+export const EXPORT_COMMANDS: Command[] = [
+  ...EXPORT_FORMATS.map((format, index): Command => ({
+    id: `export.${format}`,
+    title: `exporting.commands.${format}`,
+    icon: `${FORMAT_ICONS[format]}-outline`,
+    menus: { file: 250 + 10 * index },
+    run: () => openExport(format),
+  })),
+  {
+    id: 'export.tracker',
+    title: 'exporting.commands.tracker',
+    icon: 'document-text-outline',
+    menus: { tracker: 830, onTracker: 830 },
+    when: ({ tracker }) => tracker !== undefined,
+    run: ({ tracker }) => openExport('pdf', tracker?.id),
+  },
+  {
+    id: 'backup.make',
+    title: 'backup.commands.make',
+    icon: 'archive-outline',
+    menus: { file: 500 },
+    run: ({ app }) => backUp(app),
+  },
+  {
+    id: 'backup.restore',
+    title: 'backup.commands.restore',
+    icon: 'time-outline',
+    menus: { file: 510 },
+    run: chooseBackup,
+  },
+];

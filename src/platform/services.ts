@@ -18,6 +18,7 @@ import { location } from './location';
 import { media } from './media';
 import { photos } from './photos';
 import { preferences } from './preferences';
+import { printer } from './printer';
 import { reminders } from './reminders';
 import { surfaces } from './surfaces';
 import { syncFolders } from './sync-folder';
@@ -48,6 +49,7 @@ export const deviceServices: Services = {
   media,
   photos,
   preferences,
+  printer,
   reminders,
   surfaces,
   syncFolders,

@@ -18,6 +18,7 @@ import type { Location } from './location/types';
 import type { MediaStore } from './media/types';
 import type { Photos } from './photos/types';
 import type { Preferences } from './preferences/types';
+import type { Printer } from './printer/types';
 import type { Reminders } from './reminders/types';
 import type { Surfaces } from './surfaces/types';
 import type { SyncFolders } from './sync-folder/types';
@@ -48,6 +49,7 @@ export interface Services {
   media: MediaStore;
   photos: Photos;
   preferences: Preferences;
+  printer: Printer;
   reminders: Reminders;
   surfaces: Surfaces | null;
   syncFolders: SyncFolders;

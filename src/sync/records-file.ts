@@ -6,6 +6,7 @@ import { inBatches } from '@/lib/collections';
 import { id, instant } from '@/lib/records/fields';
 import type { Crypto } from '@/platform/crypto/types';
 
+import { inflateUpTo } from './inflate';
 import { CHARACTERS_A_FILE, MAX_FILE_BYTES, RECORDS_A_FILE } from './limits';
 import { decodeLine, parseJson, type Shelved } from './record-line';
 
@@ -14,9 +15,8 @@ const VERSION = 1;
 const NEWLINE = 0x0a;
 const GZIP_MAGIC = [0x1f, 0x8b];
 
-// Work is cut into slices of a few milliseconds. A packed slice can grow a thousandfold, so it is the smallest.
+// Work is cut into slices of a few milliseconds.
 const LINES_A_SLICE = 500;
-const PACKED_SLICE = 16 * 1024;
 const TEXT_SLICE = 256 * 1024;
 
 const MARKER = v.object({ format: v.literal(FORMAT), version: v.number() });
@@ -73,29 +73,14 @@ async function inflate({ pause }: CodecTools, packed: Uint8Array): Promise<Uint8
   // A download may be given its full length, in zeros, before its content.
   if (packed.length < GZIP_MAGIC.length || packed[0] === 0) return 'incomplete';
   if (GZIP_MAGIC.some((byte, index) => packed[index] !== byte)) return 'stray';
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  const gunzip = new Gunzip((chunk) => {
-    size += chunk.length;
-    chunks.push(chunk);
-  });
-  try {
-    for (let start = 0; start < packed.length; start += PACKED_SLICE) {
-      if (start > 0) await pause();
-      gunzip.push(packed.subarray(start, start + PACKED_SLICE), start + PACKED_SLICE >= packed.length);
-      if (size > MAX_FILE_BYTES) return 'oversized';
-    }
-    return size === 0 ? 'incomplete' : concatBytes(...chunks);
-  } catch {
-    return 'incomplete';
-  }
+  return inflateUpTo(MAX_FILE_BYTES, Gunzip, packed, pause);
 }
 
 /** A cut stream can inflate without an error. A whole one ends with the length of its content. */
 const endsWithLength = ({ buffer, byteOffset, length }: Uint8Array, contentLength: number): boolean =>
   new DataView(buffer).getUint32(byteOffset + length - 4, true) === contentLength;
 
-async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<Shelved[] | 'malformed'> {
+export async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<Shelved[] | 'malformed'> {
   const records: Shelved[] = [];
   for (let start = 0; start < text.length;) {
     if (start > 0) await pause();

@@ -1,5 +1,30 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+
+import { ProgressSheet } from '@/components/ui/progress-sheet';
+import { useApp } from '@/context/app';
+import { startBackups } from '@/context/backups';
+import { useLongWork } from '@/context/long-work';
+import { useRestoring } from '@/context/restoring';
+import { useT } from '@/hooks/use-t';
+
+import { BackupChooser } from './backup-chooser';
+import { RestoreFailure } from './restore-failure';
+import { RestoreOffer } from './restore-offer';
 
 export function BackupHost(): ReactNode {
-  return null;
+  const t = useT();
+  const app = useApp();
+  const { work } = useLongWork();
+  const { stage } = useRestoring();
+  useEffect(() => void startBackups(app), [app]);
+
+  if (work)
+    return (
+      work.shown && (
+        <ProgressSheet title={t(work.title)} step={t(work.step)} share={work.share} onCancel={work.cancel} />
+      )
+    );
+  if (stage?.name === 'offered') return <RestoreOffer offer={stage.offer} />;
+  if (stage?.name === 'failed') return <RestoreFailure cause={stage.cause} />;
+  return stage && <BackupChooser />;
 }

@@ -1,5 +1,60 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { useApp } from '@/context/app';
+import { backUp, useKeeping } from '@/context/backups';
+import { chooseBackup } from '@/context/restoring';
+import { useSync } from '@/context/sync';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+
+import { useBackupTime } from './use-backup-time';
+import { useKeptBackups } from './use-kept-backups';
+
+function DailyStatus({ folder }: { folder: string }): ReactNode {
+  const t = useT();
+  const theme = useTheme();
+  const timeOf = useBackupTime();
+  const backups = useKeptBackups('daily');
+  const { dailyFailed } = useKeeping();
+  const title = t('backup.daily.title');
+  if (dailyFailed || backups === 'unreadable')
+    return <ListRow icon="warning" color={theme.warning.graphic} title={title} detail={t('backup.daily.failed')} />;
+  const latest = backups?.at(0);
+  const when = latest
+    ? t('backup.daily.latest', { when: timeOf(latest.createdAt) })
+    : backups && t('backup.daily.none');
+  const detail = [t('backup.daily.on', { folder }), when].filter(Boolean).join(' · ');
+  return <ListRow icon="shield-checkmark" color={theme.good.graphic} title={title} detail={detail} />;
+}
+
 export function BackupSection(): ReactNode {
-  return null;
+  const t = useT();
+  const app = useApp();
+  const folderName = useSync((state) => state.folderName);
+  return (
+    <Section title={t('backup.title')} note={t('backup.privacy')}>
+      <ListCard>
+        <ListRow
+          icon="archive"
+          title={t('backup.make')}
+          detail={t('backup.makeDetail')}
+          onPress={() => void backUp(app)}
+        />
+        <ListRow icon="time" title={t('backup.restore')} detail={t('backup.restoreDetail')} onPress={chooseBackup} />
+        {folderName !== null && <DailyStatus folder={folderName} />}
+        {folderName === null && app.services.syncFolders.supported && (
+          <ListRow
+            icon="shield"
+            title={t('backup.daily.title')}
+            detail={t('backup.daily.off')}
+            onPress={() => router.setParams({ tab: 'sync' })}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
 }

@@ -1,1 +1,1 @@
-export {};
+export { ExportSheet } from './export-sheet';

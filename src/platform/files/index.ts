@@ -1,7 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { Files } from './types';
+import { incomingFromUri } from '@/platform/file-picker/from-uri';
+
+import type { Files, Produce } from './types';
 
 let outgoing: Directory | undefined;
 
@@ -15,11 +17,41 @@ function outgoingFolder(): Directory {
   return outgoing;
 }
 
+function safetyFolder(): Directory {
+  const folder = new Directory(Paths.document, 'safety-backups');
+  folder.create({ idempotent: true });
+  return folder;
+}
+
+async function writeOutgoing(name: string, produce: Produce): Promise<File> {
+  const file = new File(outgoingFolder(), name);
+  file.create({ overwrite: true });
+  const handle = file.open();
+  try {
+    await produce(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+  return file;
+}
+
 export const files: Files = {
-  async handOver({ name, mimeType, bytes }) {
-    const file = new File(outgoingFolder(), name);
-    file.create({ overwrite: true });
-    file.write(bytes);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  handOver: async (file) => (await files.prepare(file, (write) => write(file.bytes)))(),
+  async prepare({ name, mimeType }, produce) {
+    const { uri } = await writeOutgoing(name, produce);
+    return () => shareAsync(uri, { mimeType, dialogTitle: name });
+  },
+  safetyBackups: {
+    // Written aside and then moved, so that a crash never leaves half a backup in the list.
+    write: async (name, produce) => (await writeOutgoing(name, produce)).move(safetyFolder(), { overwrite: true }),
+    list: async () =>
+      safetyFolder()
+        .list()
+        .map(({ uri }) => incomingFromUri(uri)),
+    async remove(name) {
+      const file = new File(safetyFolder(), name);
+      if (file.exists) file.delete();
+    },
   },
 };

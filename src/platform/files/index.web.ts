@@ -1,13 +1,52 @@
 import { MINUTE } from '@/lib/time/days';
+import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-file';
+import { errorName } from '@/platform/sync-folder/directory-folder';
 
-import type { Files } from './types';
+import type { Files, KeptFiles } from './types';
+
+const safetyFolder = async (): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle('safety-backups', { create: true });
+
+function ignoreMissing(error: unknown): undefined {
+  if (errorName(error) !== 'NotFoundError') throw error;
+}
+
+const safetyBackups: KeptFiles = {
+  async write(name, produce) {
+    const stream = await (await (await safetyFolder()).getFileHandle(name, { create: true })).createWritable();
+    try {
+      await produce((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
+      await stream.close();
+    } catch (error) {
+      await stream.abort().catch(() => undefined);
+      await safetyBackups.remove(name);
+      throw error;
+    }
+  },
+  async list() {
+    const found: File[] = [];
+    for await (const handle of (await safetyFolder()).values()) {
+      const file = handle.kind === 'file' ? await handle.getFile().catch(ignoreMissing) : undefined;
+      if (file) found.push(file);
+    }
+    return found.map(incomingFromBrowserFile);
+  },
+  remove: async (name) => (await safetyFolder()).removeEntry(name).catch(ignoreMissing),
+};
 
 export const files: Files = {
-  async handOver({ name, mimeType, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType }));
-    link.download = name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
+  handOver: async (file) => (await files.prepare(file, (write) => write(file.bytes)))(),
+  async prepare({ name, mimeType }, produce) {
+    // Blobs live outside the page's memory, and the browser moves large ones to disk.
+    const pieces: Blob[] = [];
+    await produce(async (bytes) => void pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>])));
+    return async () => {
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+      link.download = name;
+      link.click();
+      setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
+    };
   },
+  safetyBackups,
 };

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/context/app';
+import { closeRestoring, offerRestore, pickBackupFile } from '@/context/restoring';
+import { useSync } from '@/context/sync';
+import { useT } from '@/hooks/use-t';
+import { DAILY_BACKUPS_KEPT } from '@/transfer/backup/daily';
+import { SAFETY_BACKUPS_KEPT } from '@/transfer/backup/safety';
+
+import { useBackupTime } from './use-backup-time';
+import { useKeptBackups, type KeptKind } from './use-kept-backups';
+
+// Going back to before a restore means taking away what it brought.
+const KINDS = {
+  safety: { icon: 'arrow-undo', kept: SAFETY_BACKUPS_KEPT, mode: 'replace' },
+  daily: { icon: 'calendar', kept: DAILY_BACKUPS_KEPT, mode: 'keep' },
+} as const;
+
+function KeptList({ kind }: { kind: KeptKind }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const timeOf = useBackupTime();
+  const backups = useKeptBackups(kind);
+  const { icon, kept, mode } = KINDS[kind];
+  if (backups === 'unreadable') return <Banner tone="warning" text={t(`backup.${kind}.unreadable`)} />;
+  if (!backups) return kind === 'daily' && <Skeleton />;
+  if (backups.length === 0) return null;
+  return (
+    <Section title={t(`backup.${kind}.title`)} note={t(`backup.${kind}.note`, { kept })}>
+      <ListCard>
+        {backups.map(({ name, createdAt, open }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={timeOf(createdAt)}
+            onPress={() => void offerRestore(app, open, mode)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function BackupChooser(): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const hasFolder = useSync(({ folderName }) => folderName !== null);
+  return (
+    <Sheet title={t('backup.restore')} onClose={closeRestoring}>
+      <Text tone="supporting">{t('backup.chooseText')}</Text>
+      <Button
+        kind="main"
+        icon="folder-open-outline"
+        label={t('backup.chooseFile')}
+        dataSet={{ autofocus: true }}
+        onPress={() => void pickBackupFile(app)}
+      />
+      <KeptList kind="safety" />
+      {hasFolder && <KeptList kind="daily" />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Fact } from '@/components/sync/fact';
+import { FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { chooseBackup, closeRestoring } from '@/context/restoring';
+import { useT } from '@/hooks/use-t';
+import type { Message } from '@/lib/problem';
+
+export function RestoreFailure({ cause }: { cause: Message }): ReactNode {
+  const t = useT();
+  return (
+    <Sheet
+      title={t('backup.failed')}
+      width={440}
+      onClose={closeRestoring}
+      footer={
+        <Button kind="main" label={t('backup.chooseAnother')} dataSet={{ autofocus: true }} onPress={chooseBackup} />
+      }
+    >
+      <FailureBanner failure={cause} />
+      <Fact icon="shield-checkmark-outline" text={t('backup.untouched')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+
+import { Fact } from '@/components/sync/fact';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
+import { Segmented } from '@/components/ui/segmented';
+import { Sheet } from '@/components/ui/sheet';
+import { Column } from '@/components/ui/stack';
+import { useApp } from '@/context/app';
+import { acceptOffer, closeRestoring, type Offer } from '@/context/restoring';
+import { useSync } from '@/context/sync';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { OUTCOMES } from '@/transfer/backup/steps';
+
+import { TallyRow } from './tally-row';
+import { useBackupTime } from './use-backup-time';
+
+const MODES = ['keep', 'replace'] as const;
+
+/** What restoring a backup will change, before anything is written. */
+export function RestoreOffer({ offer }: { offer: Offer }): ReactNode {
+  const t = useT();
+  const app = useApp();
+  const timeOf = useBackupTime();
+  const { wide } = useLayout();
+  const hasFolder = useSync(({ folderName }) => folderName !== null);
+  const [chosenMode, setMode] = useState(offer.mode);
+  const { preview, lostMedia, folderUnread, renewed } = offer;
+  const { tallies, backup } = preview;
+
+  const mode = tallies.newer ? chosenMode : 'keep';
+  const replaces = mode === 'replace';
+  const changesAnything = replaces || Boolean(tallies.added ?? tallies.changed ?? tallies.deleted);
+  const rows = OUTCOMES.flatMap((outcome) => {
+    const tally = tallies[outcome];
+    return tally ? (
+      <TallyRow key={outcome} kind={outcome === 'newer' && replaces ? 'replaced' : outcome} tally={tally} />
+    ) : (
+      []
+    );
+  });
+
+  return (
+    <Sheet
+      title={t(changesAnything ? 'backup.offer.title' : 'backup.offer.nothingTitle')}
+      subtitle={t('backup.offer.made', { when: timeOf(backup.manifest.createdAt) })}
+      width={520}
+      onClose={closeRestoring}
+      footer={
+        changesAnything ? (
+          <>
+            {wide && <Button label={t('common.cancel')} dataSet={{ autofocus: true }} onPress={closeRestoring} />}
+            <Button
+              kind={replaces ? 'destructive' : 'main'}
+              size="large"
+              label={t(`backup.offer.${mode}.action`)}
+              onPress={() => void acceptOffer(app, preview, mode)}
+            />
+          </>
+        ) : (
+          <Button size="large" label={t('common.done')} dataSet={{ autofocus: true }} onPress={closeRestoring} />
+        )
+      }
+    >
+      {renewed && <Banner tone="warning" text={t('backup.offer.renewed')} />}
+      {folderUnread && <Banner tone="warning" text={t('backup.offer.folderUnread')} />}
+      {lostMedia > 0 && <Banner tone="warning" text={t('backup.offer.lostMedia', { count: lostMedia })} />}
+      {tallies.newer && (
+        <Field label={t('backup.offer.mode')} hint={t(`backup.offer.${mode}.hint`)}>
+          <Segmented
+            label={t('backup.offer.mode')}
+            choices={MODES.map((value) => ({ value, label: t(`backup.offer.${value}.name`) }))}
+            value={mode}
+            onChange={setMode}
+          />
+        </Field>
+      )}
+      {!changesAnything && !tallies.erased && <Banner tone="good" text={t('backup.offer.nothing')} />}
+      {rows.length > 0 && <ListCard>{rows}</ListCard>}
+      {changesAnything && (
+        <Column gap="sm">
+          <Fact icon="shield-checkmark-outline" text={t('backup.offer.safety')} />
+          {hasFolder && <Fact icon="sync-outline" text={t('backup.offer.syncs')} />}
+          <Fact icon="lock-closed-outline" text={t('backup.offer.spared')} />
+        </Column>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { sum } from 'd3-array';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/list-row';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import type { Translate } from '@/lib/problem';
+import type { Tally } from '@/transfer/backup/preview';
+
+const LOOKS = {
+  added: { icon: 'add-circle', tone: 'good' },
+  changed: { icon: 'arrow-undo', tone: 'warning' },
+  deleted: { icon: 'trash', tone: 'danger' },
+  newer: { icon: 'checkmark-circle', tone: 'tint' },
+  replaced: { icon: 'trash', tone: 'danger' },
+  erased: { icon: 'remove-circle', tone: 'warning' },
+} as const;
+
+const NAMED_TYPES = [
+  'tracker',
+  'entry',
+  'attachment',
+  'checkin',
+  'automation',
+  'card',
+  'theme',
+  'unit',
+  'setting',
+] as const;
+const NAMES_SHOWN = 6;
+
+/** "2 trackers (Water, Sleep) · 340 entries · 12 other details". */
+function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
+  const names = trackerNames.slice(0, NAMES_SHOWN).join(', ') + (trackerNames.length > NAMES_SHOWN ? '…' : '');
+  const named = NAMED_TYPES.flatMap((type) => {
+    const count = counts[type];
+    return count ? [t(`backup.counts.${type}`, { count, names })] : [];
+  });
+  const others = sum(Object.values(counts)) - sum(NAMED_TYPES, (type) => counts[type]);
+  return [...named, ...(others > 0 ? [t('backup.counts.detail', { count: others })] : [])].join(' · ');
+}
+
+export function TallyRow({ kind, tally }: { kind: keyof typeof LOOKS; tally: Tally }): ReactNode {
+  const t = useT();
+  const theme = useTheme();
+  const { icon, tone } = LOOKS[kind];
+  return (
+    <ListRow
+      icon={icon}
+      color={theme[tone].graphic}
+      title={t(`backup.outcomes.${kind}`)}
+      detail={describeTally(t, tally)}
+    />
+  );
+}

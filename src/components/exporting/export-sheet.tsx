@@ -1,0 +1,135 @@
+import { sum } from 'd3-array';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { Tiles } from '@/components/editor/tiles';
+import { FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Field } from '@/components/ui/field';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useApp } from '@/context/app';
+import { EXPORT_FORMATS, FORMAT_ICONS } from '@/context/exporting';
+import { goBack } from '@/context/navigation';
+import { asProblem } from '@/context/notices';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
+import type { Message } from '@/lib/problem';
+import type { Report } from '@/transfer/report';
+import { MAX_REPORT_ROWS } from '@/transfer/report/content';
+
+import { DateChoice, rangeOfDates, type Dates } from './date-choice';
+import { ReportPreview } from './report-preview';
+import { runExport } from './run-export';
+import { TrackerTicks, type Ticks } from './tracker-ticks';
+
+const DAYS_A_YEAR = 365;
+
+const close = (): void => goBack('/settings/data');
+
+export function ExportSheet(): ReactNode {
+  const app = useApp();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const { wide } = useLayout();
+  const { t, catalog } = wording;
+  const { today } = calendar;
+  const asked = useLocalSearchParams<{ format?: string; tracker?: string }>();
+
+  const [format, setFormat] = useState(EXPORT_FORMATS.find((known) => known === asked.format) ?? 'csv');
+  const [dates, setDates] = useState<Dates>({ span: 'all', custom: { from: today - DAYS_A_YEAR + 1, to: today } });
+  const [ticks, setTicks] = useState<Ticks>({});
+  const [report, setReport] = useState<Report>();
+  const [failure, setFailure] = useState<Message>();
+
+  const range = rangeOfDates(dates, today);
+  // A formula's results are never stored, so it has no rows.
+  const offered = catalog.trackers.filter(({ kind }) => format !== 'csv' || kind !== 'calculated');
+  const startsTicked = ({ id, kind }: Tracker): boolean =>
+    asked.tracker ? id === asked.tracker : kind !== 'connected';
+  const trackers = offered.filter((tracker) => ticks[tracker.id] ?? startsTicked(tracker));
+  const counted = useLive(loadEntryCounts, [catalog.trackers, range], { trackers: 'all' });
+  const counts = counted.last?.data;
+  const entries = sum(trackers, ({ id }) => counts?.get(id));
+  const isReady = trackers.length > 0 && range.from <= range.to;
+
+  function submit(): void {
+    if (!isReady) return;
+    setFailure(undefined);
+    runExport(app, format, { trackers, range, wording, calendar }).then(
+      (outcome) => (outcome === 'handedOver' ? close() : setReport(outcome)),
+      (error: unknown) => setFailure(asProblem(error)),
+    );
+  }
+
+  if (catalog.trackers.length === 0) {
+    return (
+      <Sheet isRoute title={t('exporting.title')} onClose={close}>
+        <EmptyState
+          compact
+          icon="document-outline"
+          title={t('exporting.empty.title')}
+          text={t('exporting.empty.text')}
+        />
+      </Sheet>
+    );
+  }
+
+  const facts = [t('common.trackers', { count: trackers.length }), counts && t('common.entries', { count: entries })];
+  const isPreviewed = format === 'pdf' && !app.services.printer.toPdf;
+  return (
+    <Sheet
+      isRoute
+      title={t('exporting.title')}
+      width={560}
+      onClose={close}
+      onSubmit={submit}
+      pinned={<FailureBanner failure={failure ?? counted.error} />}
+      footer={
+        <>
+          <Text variant="fine" fill={wide} center={!wide} aria-live="polite">
+            {trackers.length === 0 ? t('exporting.trackers.needed') : facts.filter(Boolean).join(' · ')}
+          </Text>
+          <Button
+            kind="main"
+            size="large"
+            label={t(isPreviewed ? 'exporting.preview.open' : `exporting.formats.${format}.action`)}
+            disabled={!isReady}
+            dataSet={{ autofocus: true }}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Field
+        hideLabel
+        label={t('exporting.format')}
+        hint={t(`exporting.formats.${format}.holds`, { most: MAX_REPORT_ROWS })}
+      >
+        <Tiles
+          label={t('exporting.format')}
+          choices={EXPORT_FORMATS.map((value) => ({
+            value,
+            label: t(`exporting.formats.${value}.name`),
+            icon: `${FORMAT_ICONS[value]}-outline` as const,
+          }))}
+          value={format}
+          onChange={setFormat}
+        />
+      </Field>
+      <DateChoice value={dates} onChange={setDates} />
+      <TrackerTicks
+        trackers={offered}
+        chosen={trackers}
+        counts={counts}
+        onTick={(more) => setTicks({ ...ticks, ...more })}
+      />
+      {report && <ReportPreview report={report} onClose={() => setReport(undefined)} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import { useTheme } from '@/hooks/use-theme';
+import type { Tracker } from '@/lib/catalog';
+
+/** What the user ticked or unticked, by tracker id. */
+export type Ticks = Record<string, boolean | undefined>;
+
+interface TrackerTicksProps {
+  trackers: readonly Tracker[];
+  chosen: readonly Tracker[];
+  /** Entries in the chosen dates. */
+  counts: ReadonlyMap<string, number> | undefined;
+  onTick(ticks: Ticks): void;
+}
+
+export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksProps): ReactNode {
+  const t = useT();
+  const theme = useTheme();
+  const { wide } = useLayout();
+  // A connected tracker leaves the device only by a tick of its own.
+  const own = trackers.filter(({ kind }) => kind !== 'connected');
+  const hasAll = own.every((tracker) => chosen.includes(tracker));
+
+  function factsOf({ id, kind, hidden }: Tracker): string {
+    const count = counts?.get(id);
+    return [
+      (kind === 'calculated' || kind === 'connected') && t(`common.kinds.${kind}`),
+      kind !== 'calculated' && (count === undefined ? '…' : t('common.entries', { count })),
+      hidden && t('exporting.trackers.hidden'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return (
+    <Column>
+      <Row gap="sm">
+        <Text variant="label" tone="supporting" fill aria-hidden>
+          {t('common.places.trackers')}
+        </Text>
+        <Button
+          kind="plain"
+          size="small"
+          label={t(hasAll ? 'exporting.trackers.none' : 'exporting.trackers.all')}
+          onPress={() => onTick(Object.fromEntries((hasAll ? trackers : own).map(({ id }) => [id, !hasAll])))}
+          style={styles.all}
+        />
+      </Row>
+      <View role="group" aria-label={t('common.places.trackers')} style={styles.list}>
+        {trackers.map((tracker) => {
+          const ticked = chosen.includes(tracker);
+          return (
+            <Touchable
+              key={tracker.id}
+              role="checkbox"
+              aria-checked={ticked}
+              label={null}
+              haptic="tick"
+              pressedScale={0.985}
+              onPress={() => onTick({ [tracker.id]: !ticked })}
+              style={[styles.row, wide && styles.half]}
+            >
+              <Icon
+                name={ticked ? 'checkmark-circle' : 'ellipse-outline'}
+                size={22}
+                color={ticked ? theme.tint.graphic : theme.fieldLine}
+              />
+              <IconTile icon={tracker.icon} color={tracker.color} size={SPACE.xxl} />
+              <Column fill>
+                <Text variant="strong" numberOfLines={1}>
+                  {tracker.name}
+                </Text>
+                <Text variant="fine">{factsOf(tracker)}</Text>
+              </Column>
+            </Touchable>
+          );
+        })}
+      </View>
+      {own.length < trackers.length && (
+        <Text variant="fine" style={styles.note}>
+          {t('exporting.trackers.connected')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  all: { marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
+  list: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
+  row: {
+    width: '100%',
+    minHeight: THUMB,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md - 2,
+    paddingVertical: SPACE.xs + 1,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  half: { width: '50%' },
+  note: { marginTop: SPACE.sm },
+});

@@ -1,0 +1,54 @@
+import { create } from 'zustand';
+
+import type { MessageKey } from '@/lib/problem';
+import { between, Cancelled, type Progress } from '@/transfer/progress';
+
+interface RunningWork {
+  title: MessageKey;
+  step: MessageKey;
+  share: number;
+  /** False at first, so that work that is over at once flashes no sheet. */
+  shown: boolean;
+  cancel(): void;
+}
+
+/** Names a step, and the stretch of the bar that it fills. */
+export type StepOf = (step: MessageKey, from?: number, to?: number) => Progress;
+
+const UNSHOWN_MS = 150;
+
+export const useLongWork = create<{ work: RunningWork | null }>(() => ({ work: null }));
+
+const update = (change: Partial<RunningWork>): void =>
+  useLongWork.setState(({ work }) => ({ work: work && { ...work, ...change } }));
+
+/** Runs work behind a progress sheet. It gives undefined if it was cancelled, or if other work is running. */
+export async function runLongWork<Result>(
+  title: MessageKey,
+  work: (stepOf: StepOf) => Promise<Result>,
+): Promise<Result | undefined> {
+  if (useLongWork.getState().work) return undefined;
+  let cancelled = false;
+  useLongWork.setState({ work: { title, step: title, share: 0, shown: false, cancel: () => void (cancelled = true) } });
+  const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
+
+  const stepOf: StepOf = (step, from = 0, to = 1) => {
+    const report: Progress = (exact) => {
+      if (cancelled) throw new Cancelled();
+      const share = Math.floor(exact * 100) / 100;
+      const last = useLongWork.getState().work;
+      if (last?.share !== share || last.step !== step) update({ step, share });
+    };
+    return between(report, from, to);
+  };
+
+  try {
+    return await work(stepOf);
+  } catch (error) {
+    if (error instanceof Cancelled) return undefined;
+    throw error;
+  } finally {
+    clearTimeout(timer);
+    useLongWork.setState({ work: null });
+  }
+}

@@ -1,0 +1,104 @@
+import { create } from 'zustand';
+
+import { mediaHashIn } from '@/lib/folder-names';
+import type { Message } from '@/lib/problem';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import { previewRestore, type Preview } from '@/transfer/backup/preview';
+import { openBackup, type Backup } from '@/transfer/backup/read';
+import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/restore';
+import { listSafetyBackups } from '@/transfer/backup/safety';
+import type { Progress } from '@/transfer/progress';
+
+import type { App } from './app';
+import { backupDevice, startBackups, useKeeping } from './backups';
+import { translate } from './language';
+import { runLongWork } from './long-work';
+import { asProblem, notify, notifyFailure } from './notices';
+import { runningSync, syncNow, useSync } from './sync';
+
+export interface Offer {
+  preview: Preview;
+  mode: RestoreMode;
+  /** Named by the backup's records, but neither in it, on this device nor in the folder. */
+  lostMedia: number;
+  /** Other devices may have changes that the preview doesn't know of. */
+  folderUnread: boolean;
+  /** It replaces a preview that the data outran. */
+  renewed: boolean;
+}
+
+type Stage = { name: 'choosing' } | { name: 'offered'; offer: Offer } | { name: 'failed'; cause: Message } | null;
+
+const CANCEL_CHECK_MS = 100;
+
+export const useRestoring = create<{ stage: Stage }>(() => ({ stage: null }));
+
+const show = (stage: Stage): void => useRestoring.setState({ stage });
+const showFailure = (error: unknown): void => show({ name: 'failed', cause: asProblem(error) });
+
+export const chooseBackup = (): void => show({ name: 'choosing' });
+export const closeRestoring = (): void => show(null);
+
+/** Returns whether all of the folder was read. Cancelling ends the wait, and sync goes on by itself. */
+async function mergeFolder(progress: Progress): Promise<boolean> {
+  const syncing = syncNow();
+  for (;;) {
+    if (useSync.getState().folderName === null) return true;
+    progress(useSync.getState().progress?.share ?? 0);
+    const state = await Promise.race([syncing, new Promise<void>((resolve) => setTimeout(resolve, CANCEL_CHECK_MS))]);
+    if (state) return !state.failure && state.arrivingFiles + state.newerFiles === 0;
+  }
+}
+
+async function countLost(hashes: readonly string[]): Promise<number> {
+  const { folder } = (await runningSync).engine;
+  const listed = folder && hashes.length > 0 ? await folder.list().catch(() => []) : [];
+  const inFolder = new Set(listed.map(({ name }) => mediaHashIn(name)));
+  return hashes.filter((hash) => !inFolder.has(hash)).length;
+}
+
+async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offer, 'mode' | 'renewed'>): Promise<void> {
+  show(null);
+  const offer = await runLongWork('backup.reading', async (stepOf): Promise<Offer> => {
+    const checking = stepOf('backup.steps.checking', 0.1);
+    stepOf('backup.steps.checking')(0);
+    await startBackups(app);
+    const backup = await open();
+    const folderUnread = !(await mergeFolder(stepOf('backup.steps.merging', 0, 0.1)));
+    const preview = await previewRestore(backupDevice(app), backup, checking);
+    return { ...terms, preview, folderUnread, lostMedia: await countLost(preview.unavailableMedia) };
+  }).catch(showFailure);
+  if (offer) show({ name: 'offered', offer });
+}
+
+/** Checks a backup and shows what restoring it would change, or why it can't be restored. */
+export const offerRestore = (app: App, open: () => Promise<IncomingFile>, mode: RestoreMode = 'keep'): Promise<void> =>
+  makeOffer(app, async () => openBackup(backupDevice(app), await open()), { mode, renewed: false });
+
+export async function pickBackupFile(app: App): Promise<void> {
+  // On iOS the sheet would cover the system's picker.
+  if (app.services.device.platform === 'ios') show(null);
+  const file = await app.services.filePicker.pick(['.zip']).catch(notifyFailure);
+  if (file) await offerRestore(app, async () => file);
+}
+
+async function offerUndo(app: App): Promise<void> {
+  const [latest] = await listSafetyBackups(backupDevice(app));
+  if (latest) await offerRestore(app, latest.open, 'replace');
+}
+
+export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode): Promise<void> {
+  show(null);
+  try {
+    await runLongWork('backup.restoring', async (stepOf) => {
+      const progress = { safety: stepOf('backup.steps.safety', 0, 0.3), writing: stepOf('backup.steps.writing', 0.3) };
+      await restore(backupDevice(app), preview, mode, progress);
+      const undo = { label: translate('common.undo'), run: () => void offerUndo(app).catch(notifyFailure) };
+      notify({ text: translate('backup.restored'), action: undo });
+      useKeeping.setState(({ revision }) => ({ revision: revision + 1 }));
+    });
+  } catch (error) {
+    if (error instanceof StalePreview) await makeOffer(app, async () => preview.backup, { mode, renewed: true });
+    else showFailure(error);
+  }
+}

@@ -1,0 +1,66 @@
+import { IN_LIST, type Sql } from '@/db/driver';
+import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { RECORDS, type Entry, type RecordType, type Stored } from '@/lib/records';
+import { toRecord, type Version } from '@/lib/records/version';
+import type { DayRange } from '@/lib/time/days';
+
+import { fromEntries, withinDays } from './entry-sql';
+import { readRecords, VERSION_COLUMNS } from './versions';
+
+/** What an export or a report is of. */
+export interface Scope {
+  trackers: readonly Tracker[];
+  range: DayRange;
+}
+
+/** A tracker's entries in a range, oldest first. */
+export async function pageEntries(
+  reader: Reader,
+  tracker: Tracker,
+  range: DayRange,
+  after: Entry | undefined,
+  limit: number,
+): Promise<Entry[]> {
+  const from = fromEntries(reader, tracker, range);
+  const versions = await reader.sql.all<Version>(
+    `SELECT ${VERSION_COLUMNS} ${from.sql} ${after ? 'AND (at, id) > (?, ?)' : ''} ORDER BY at, id LIMIT ?`,
+    [...from.params, ...(after ? [after.at, after.id] : []), limit],
+  );
+  return versions.map((version) => toRecord('entry', version));
+}
+
+/** The runs of check-ins that logged an entry in the scope, in order of id. */
+export async function pageSessions(
+  { sql, catalog }: Reader,
+  { trackers, range }: Scope,
+  afterId: string,
+  limit: number,
+): Promise<Stored<'session'>[]> {
+  const versions = await sql.all<Version>(
+    `SELECT ${VERSION_COLUMNS} FROM sessions WHERE deleted_at IS NULL AND id > ? AND EXISTS (
+       SELECT 1 FROM entries WHERE session_id = sessions.id AND deleted_at IS NULL AND +tracker_id ${IN_LIST}
+         AND ${withinDays(range.from, range.to, catalog.dayStart)})
+     ORDER BY id LIMIT ?`,
+    [afterId, JSON.stringify(trackers.flatMap(({ memberIds }) => memberIds)), limit],
+  );
+  return versions.map((version) => toRecord('session', version));
+}
+
+/** The living records of one type that belong to these entries or sessions. */
+export function readOwnedVersions(sql: Sql, type: RecordType, ownerIds: readonly string[]): Promise<Version[]> {
+  return sql.all(
+    `SELECT ${VERSION_COLUMNS} FROM ${RECORDS[type].table} WHERE deleted_at IS NULL AND owner_id ${IN_LIST}`,
+    [JSON.stringify(ownerIds)],
+  );
+}
+
+/** For each entry, its own note followed by that of its check-in. */
+export async function loadNotes({ sql }: Reader, entries: readonly Entry[]): Promise<string[]> {
+  const ids = [...new Set(entries.flatMap(({ sessionId }) => sessionId ?? []))];
+  const sessions = ids.length > 0 ? await readRecords(sql, 'session', ids) : [];
+  const shared = new Map<string | null, string | null>(
+    sessions.map(({ id, note, deletedAt }) => [id, deletedAt === null ? note : null]),
+  );
+  return entries.map(({ note, sessionId }) => [note, shared.get(sessionId)].filter(Boolean).join('\n'));
+}

@@ -1,0 +1,73 @@
+import { readErasures } from '@/db/repos/sync-leftovers';
+import { dayOf, MINUTE, momentNow } from '@/lib/time/days';
+import { FolderFailure, type SyncFolder } from '@/platform/sync-folder/types';
+import type { SyncEngine } from '@/sync/engine';
+import { hasPassed } from '@/sync/limits';
+import type { SyncState } from '@/sync/status';
+
+import { keepDailyBackups } from './daily';
+import type { BackupDevice } from './format';
+import { dropUnclaimedMedia } from './restore';
+import { dropUnfinishedBackups, scrubSafetyBackups } from './safety';
+
+/** Lets the first screens, and whatever was just saved, go first. */
+const DELAY_MS = 5000;
+const RETRY_MS = 10 * MINUTE;
+
+interface Listeners {
+  /** The lists of backups may have changed. */
+  onKept(dailyFailed: boolean): void;
+  /** Hears of failures that are not the folder's. */
+  onFault(error: unknown): void;
+}
+
+/** A device that is still reading the folder would write a backup that lacks most of the data. */
+const isSettled = ({ checkedAt, failure, progress, arrivingFiles }: SyncState): boolean =>
+  checkedAt !== null && !failure && !progress && arrivingFiles === 0;
+
+/** From now on, makes the daily backups and keeps erased content out of them and of the safety backups. */
+export async function keepBackups(
+  device: BackupDevice,
+  engine: Pick<SyncEngine, 'folder' | 'state' | 'subscribe'>,
+  { onKept, onFault }: Listeners,
+): Promise<void> {
+  const { store } = device;
+  let scrubbedAt = 0;
+  let last: { folder: SyncFolder; occasion: string; failedAt: number | null } | undefined;
+  const report = (): void => onKept(last !== undefined && last.failedAt !== null);
+
+  async function look(): Promise<void> {
+    const { count: erasures } = await store.read(({ sql }) => readErasures(sql));
+    if (erasures > 0) await scrubSafetyBackups(device);
+    if (erasures !== scrubbedAt) report();
+    scrubbedAt = erasures;
+
+    const { folder, state } = engine;
+    const now = momentNow(store.clock);
+    const occasion = [dayOf(now, 0), erasures, store.catalog.records.tracker.size > 0].join();
+    const isRetryDue = last?.failedAt && hasPassed(RETRY_MS, last.failedAt, now.at);
+    if (!folder || !isSettled(state) || (last?.folder === folder && last.occasion === occasion && !isRetryDue)) return;
+    last = { folder, occasion, failedAt: now.at };
+    try {
+      await keepDailyBackups(device, folder);
+      last.failedAt = null;
+    } catch (error) {
+      if (!(error instanceof FolderFailure)) onFault(error);
+    }
+    report();
+  }
+
+  let looking = Promise.resolve();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function lookSoon(): void {
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      looking = looking.then(look).catch(onFault);
+    }, DELAY_MS);
+  }
+
+  await Promise.all([dropUnfinishedBackups(device), dropUnclaimedMedia(device)]).catch(onFault);
+  store.subscribe(lookSoon);
+  engine.subscribe(lookSoon);
+  lookSoon();
+}

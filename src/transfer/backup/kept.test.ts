@@ -1,0 +1,122 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { unzipSync } from 'fflate';
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { DAY, HOUR, MINUTE } from '@/lib/time/days';
+import { FolderFailure } from '@/platform/sync-folder/types';
+
+import { emptyDevice, withBackups } from '../../../test/support/backups';
+import { syncInTurn, twoDevices } from '../../../test/support/sync-devices';
+import { keepDailyBackups, listDailyBackups } from './daily';
+import { keepBackups } from './keeper';
+import { listSafetyBackups, scrubSafetyBackups } from './safety';
+
+const textIn = (zip) => String(Buffer.concat(Object.values(unzipSync(zip))));
+const bytesOf = async (kept) => (await kept.open()).read();
+const keep = (device) => keepDailyBackups(device, device.folder);
+
+async function sharing() {
+  const world = await twoDevices();
+  const [phone, laptop] = [withBackups(world.phone), withBackups(world.laptop)];
+  const water = await phone.track('Water');
+  const secret = await phone.log(water, 1, 'a secret');
+  await phone.attach(await phone.log(water, 2), 'pixels');
+  await syncInTurn(phone, laptop);
+  const texts = () => world.names('.zip').map((name) => textIn(readFileSync(join(world.path, name))));
+  return { ...world, phone, laptop, water, texts, erase: () => phone.store.write((tx) => tx.erase('entry', [secret])) };
+}
+
+test('the devices make one backup a day between them, keep 14, and leave the user’s own alone', async () => {
+  const { phone, laptop, clock, names, path } = await sharing();
+  writeFileSync(join(path, 'notchbook-backup-2020-01-01.zip'), await phone.backUp());
+  for (let day = 0; day < 17; day++) {
+    clock.advance(DAY);
+    for (const device of day % 2 ? [phone, laptop] : [laptop, phone]) await keep(device);
+  }
+  const daily = await listDailyBackups(phone.folder);
+  expect(daily.map(({ createdAt }) => (clock.now() - createdAt) / DAY)).toEqual([...Array(14).keys()]);
+  expect(names('.zip')).toHaveLength(15);
+  await phone.sync();
+  expect(phone.engine.state.setAside).toEqual([]);
+
+  const latest = await bytesOf(daily[0]);
+  expect(textIn(latest)).not.toContain('pixels');
+  const { tallies, unavailableMedia } = await (await emptyDevice()).preview(latest);
+  expect([tallies.added.counts.entry, unavailableMedia.length]).toEqual([2, 1]);
+});
+
+test('erasing replaces them with a fresh one, and a device that had not heard removes its own', async () => {
+  const { phone, laptop, clock, texts, erase } = await sharing();
+  for (let day = 0; day < 3; day++) await keep(phone).then(() => clock.advance(DAY));
+  await erase();
+  await keep(phone);
+  expect(texts().map((text) => text.includes('a secret'))).toEqual([false]);
+
+  clock.advance(DAY);
+  await keep(laptop);
+  expect(texts().join()).toContain('a secret');
+  await syncInTurn(phone, laptop);
+  await keep(laptop);
+  expect(texts().map((text) => text.includes('a secret'))).toEqual([false, false]);
+});
+
+test('a device that erased something before it joined removes none', async () => {
+  const { phone, another, names } = await sharing();
+  await keep(phone);
+  const before = names('.zip');
+  const tablet = withBackups(await another());
+  const trial = await tablet.track('Trial');
+  await tablet.store.write((tx) => tx.erase('tracker', [trial]));
+  await tablet.sync();
+  await keep(tablet);
+  expect(names('.zip')).toEqual(before);
+});
+
+test('five safety backups are kept, and erasing takes only its own content out of them', async () => {
+  const { phone, clock, erase } = await sharing();
+  const backup = await phone.backUp();
+  for (let count = 0; count < 7; count++) await phone.restore(backup).then(() => clock.advance(HOUR));
+  const times = (await listSafetyBackups(phone)).map(({ createdAt }) => createdAt);
+  expect(times.map((time) => (clock.now() - time) / HOUR)).toEqual([1, 2, 3, 4, 5]);
+
+  await erase();
+  await scrubSafetyBackups(phone);
+  const scrubbed = await listSafetyBackups(phone);
+  expect(scrubbed.map(({ createdAt }) => createdAt)).toEqual(times);
+  for (const bytes of await Promise.all(scrubbed.map(bytesOf))) {
+    expect(textIn(bytes)).not.toContain('a secret');
+    expect((await (await emptyDevice()).preview(bytes)).tallies.added.counts).toMatchObject({ tracker: 1, entry: 1 });
+  }
+});
+
+test('the keeper waits for sync, tries again after a failure, and follows an erasure', async () => {
+  const { another, clock, texts } = await sharing();
+  const tablet = withBackups(await another());
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(vi.useRealTimers);
+  let kept;
+  const onFault = vi.fn();
+  await keepBackups(tablet, tablet.engine, { onKept: (failed) => kept(failed), onFault });
+  const failsAfter = async (work) => {
+    await work;
+    return new Promise((resolve) => {
+      kept = resolve;
+      vi.runOnlyPendingTimers();
+    });
+  };
+  await vi.runOnlyPendingTimersAsync();
+  await tablet.sync();
+  expect(texts()).toEqual([]);
+
+  vi.spyOn(tablet.folder, 'write').mockRejectedValueOnce(new FolderFailure('full'));
+  expect(await failsAfter()).toBe(true);
+  clock.advance(10 * MINUTE);
+  expect(await failsAfter(tablet.sync())).toBe(false);
+  expect(texts().join()).toContain('a secret');
+
+  const [{ id }] = await tablet.rows('SELECT id FROM entries WHERE note IS NOT NULL');
+  await failsAfter(tablet.store.write((tx) => tx.erase('entry', [id])));
+  await vi.waitFor(() => expect(texts().map((text) => text.includes('a secret'))).toEqual([false]), 30_000);
+  expect(onFault).not.toHaveBeenCalled();
+});

@@ -1,0 +1,33 @@
+import { readVersions } from '@/db/repos/versions';
+import type { Store } from '@/db/store';
+import { idsOf } from '@/lib/records/version';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import { inTurns } from '@/sync/batches';
+import { tombstonesOver } from '@/sync/foreign';
+import type { Shelved } from '@/sync/record-line';
+
+/** A backup that the app made by itself. It holds records alone, since the media is beside it already. */
+export interface KeptBackup {
+  name: string;
+  createdAt: number;
+  open(): Promise<IncomingFile>;
+}
+
+export const newestFirst = (a: KeptBackup, b: KeptBackup): number => b.createdAt - a.createdAt;
+
+/** All but the `count` nearest to now. Going by age alone, backups dated ahead by a wrong clock would crowd out the rest. */
+export const surplusOf = (backups: readonly KeptBackup[], count: number, now: number): KeptBackup[] =>
+  [...backups].sort((a, b) => Math.abs(now - a.createdAt) - Math.abs(now - b.createdAt)).slice(count);
+
+/** These records of a backup, less those whose content has been erased since. */
+export async function withoutErased(store: Store, records: readonly Shelved[]): Promise<Shelved[]> {
+  const erased = new Set<string>();
+  for (const [shelf, versions] of inTurns(records).flat()) {
+    await store.read(async ({ sql }) => {
+      const here = (await readVersions(sql, shelf, idsOf(versions))).filter(({ erasure }) => erasure);
+      const inOwnTable = shelf === 'foreign' ? (await tombstonesOver(sql, versions)).keys() : [];
+      for (const id of [...idsOf(here), ...inOwnTable]) erased.add(`${shelf}/${id}`);
+    });
+  }
+  return records.filter(({ shelf, version }) => version.erasure || !erased.has(`${shelf}/${version.id}`));
+}

@@ -1,0 +1,109 @@
+import { sum } from 'd3-array';
+
+import type { IdRange } from '@/db/repos/backup';
+import { readMediaToSync } from '@/db/repos/sync-leftovers';
+import type { Problem } from '@/lib/problem';
+import type { RecordType } from '@/lib/records';
+import { fieldsOf } from '@/lib/records/version';
+import type { Shelved } from '@/sync/record-line';
+import type { Progress } from '@/transfer/progress';
+
+import { BACKED_UP_SHELVES, mediaFields, refusal, type BackupDevice, type Part } from './format';
+import type { Backup } from './read';
+import { compareStretch, type Outcome, type Step } from './steps';
+import { RECORDS_A_PHOTO } from './write';
+
+export interface Tally {
+  counts: Partial<Record<RecordType, number>>;
+  trackerNames: string[];
+}
+
+/** A stretch in which the backup and this device differ, with how many steps that takes. */
+export interface Difference extends IdRange {
+  type: RecordType;
+  part: Part | undefined;
+  changes: number;
+  newer: number;
+}
+
+/** What restoring a backup would do. All of the backup has been checked. */
+export interface Preview {
+  backup: Backup;
+  tallies: Partial<Record<Outcome, Tally>>;
+  differences: Difference[];
+  /** Media that the records name, which the backup never held and this device lacks. */
+  unavailableMedia: string[];
+}
+
+function count({ tallies }: Preview, outcome: Outcome, type: RecordType): Tally {
+  const tally = (tallies[outcome] ??= { counts: {}, trackerNames: [] });
+  tally.counts[type] = (tally.counts[type] ?? 0) + 1;
+  return tally;
+}
+
+function noteSteps(preview: Preview, difference: Difference, steps: readonly Step[]): void {
+  const { type } = difference;
+  for (const { outcome, subject } of steps) {
+    difference[outcome === 'newer' ? 'newer' : 'changes']++;
+    const tally = outcome && count(preview, outcome, type);
+    if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, subject).name);
+  }
+}
+
+function missing({ shelf }: Shelved, name: unknown): Problem {
+  if (shelf !== 'theme') return refusal('missingMedia');
+  return name ? refusal('missingPresetTexture', { name: String(name) }) : refusal('missingTexture');
+}
+
+/** Checks all of a backup and works out what restoring it would change. It writes nothing. */
+export async function previewRestore(device: BackupDevice, backup: Backup, progress: Progress): Promise<Preview> {
+  const { manifest, mediaHashes } = backup;
+  const preview: Preview = { backup, tallies: {}, differences: [], unavailableMedia: [] };
+  const total = sum(manifest.parts, ({ records }) => records) + mediaHashes.size * RECORDS_A_PHOTO;
+  let done = 0;
+  const advance = (records: number): void => progress((done += records) / Math.max(1, total));
+
+  const excused = new Set(manifest.absentMedia);
+  const notInBackup = new Set<string>();
+  async function readChecked(part: Part): Promise<Shelved[]> {
+    const records = await backup.readPart(part);
+    for (const record of records) {
+      const fields = mediaFields(record);
+      if (!fields || mediaHashes.has(fields.mediaHash)) continue;
+      if (manifest.holdsMedia && !excused.has(fields.mediaHash)) throw missing(record, fields.name);
+      notInBackup.add(fields.mediaHash);
+    }
+    advance(part.records);
+    return records;
+  }
+
+  for (const type of BACKED_UP_SHELVES) {
+    const parts = manifest.parts.filter((part) => part.type === type);
+    let afterId = '';
+    for (const part of parts.length > 0 ? parts : [undefined]) {
+      const theirs = part ? (await readChecked(part)).map(({ version }) => version) : [];
+      if (type === 'foreign') continue;
+      const difference: Difference = { type, part, afterId, lastId: null, changes: 0, newer: 0 };
+      for (const { id } of theirs) {
+        if (id <= afterId) throw refusal('corrupt');
+        afterId = id;
+      }
+      if (part !== parts.at(-1)) difference.lastId = afterId;
+      await compareStretch(device.store, { ...difference, theirs }, (steps) => {
+        noteSteps(preview, difference, steps);
+        advance(0);
+      });
+      if (difference.changes + difference.newer > 0) preview.differences.push(difference);
+    }
+  }
+
+  for (const hash of mediaHashes) {
+    await backup.readMedia(hash);
+    await device.pause();
+    advance(RECORDS_A_PHOTO);
+  }
+  const held = new Set(await device.media.list());
+  for (const hash of await device.store.read(({ sql }) => readMediaToSync(sql)))
+    if (mediaHashes.has(hash) && !held.has(hash)) count(preview, 'added', 'attachment');
+  return { ...preview, unavailableMedia: [...notInBackup].filter((hash) => !held.has(hash)) };
+}

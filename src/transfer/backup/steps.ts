@@ -1,0 +1,116 @@
+import { dequal } from 'dequal';
+
+import type { Reader } from '@/db/reader';
+import { pageVersionsWithin, readParentFates, type Fate, type IdRange } from '@/db/repos/backup';
+import type { Store } from '@/db/store';
+import type { Catalog } from '@/lib/catalog';
+import { RECORDS, type RecordType } from '@/lib/records';
+import { compareVersions, fieldsOf, nextStamp, type Version } from '@/lib/records/version';
+import { RECORDS_A_TURN } from '@/sync/limits';
+
+/** `newer` is on this device alone, and goes only when everything is replaced. `erased` stays so. */
+export const OUTCOMES = ['added', 'changed', 'deleted', 'newer', 'erased'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+/** What restoring does about one record. */
+export interface Step {
+  /** Null where the user would see no difference. */
+  outcome: Outcome | null;
+  /** The version by which the user knows the record. */
+  subject: Version;
+  write?: Version;
+}
+
+/** A stretch of one type's ids, of which the backup holds exactly `theirs`. */
+export interface Stretch extends IdRange {
+  type: RecordType;
+  theirs: readonly Version[];
+}
+
+type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
+
+interface Judge {
+  type: RecordType;
+  catalog: Catalog;
+  now: number;
+  deviceId: string;
+}
+
+const isLiving = (version: Version): boolean => version.deletedAt === null;
+
+function differs(type: RecordType, { ours, theirs }: Pair): boolean {
+  if (!ours) return true;
+  // Setting back when a rule last fired would make it fire again.
+  if (type === 'firing') return false;
+  if (!theirs) return isLiving(ours) && type !== 'position';
+  if (ours.erasure) return !theirs.erasure;
+  if (!isLiving(ours) || !isLiving(theirs)) return isLiving(ours) !== isLiving(theirs);
+  return ours.body !== theirs.body && !dequal(fieldsOf(type, ours), fieldsOf(type, theirs));
+}
+
+const editOf = ({ now, deviceId }: Judge, ours: Version, content: Version): Version => ({
+  ...content,
+  updatedAt: nextStamp(now, ours),
+  deviceId,
+});
+
+const deletionOf = (judge: Judge, ours: Version): Version => editOf(judge, ours, { ...ours, deletedAt: judge.now });
+
+/** Whether a connected or deleted tracker needs this record for its numbers to keep their meaning. */
+function isStillNeeded({ type, catalog }: Judge, ours: Version): boolean {
+  if (type === 'unit') return [...catalog.records.connectedTracker.values()].some(({ unitId }) => unitId === ours.id);
+  return type === 'relabel' && fieldsOf(type, ours).trackerIds.every((id) => catalog.trackerById.get(id)?.deletedAt);
+}
+
+function stepFor(judge: Judge, { ours, theirs }: Pair, parent: Fate | undefined): Step {
+  if (!ours) {
+    const waitsInView = !theirs.erasure && (judge.type === 'tracker' || judge.type === 'entry');
+    const outcome = isLiving(theirs) ? 'added' : waitsInView ? 'deleted' : null;
+    // The child of an erased parent is written only to be stripped, which strips its own children too.
+    return { outcome: parent === 'erased' ? 'erased' : outcome, subject: theirs, write: theirs };
+  }
+  if (!theirs) {
+    const stays = parent !== undefined || isStillNeeded(judge, ours);
+    return { outcome: 'newer', subject: ours, write: stays ? undefined : deletionOf(judge, ours) };
+  }
+  if (ours.erasure) return { outcome: 'erased', subject: theirs };
+  // A restore can be taken back, so it never erases what this device holds, nor moves it under what was erased.
+  if (!isLiving(theirs)) return { outcome: 'deleted', subject: ours, write: deletionOf(judge, ours) };
+  if (parent === 'erased') return { outcome: null, subject: ours };
+  const write = compareVersions(theirs, ours) > 0 ? theirs : editOf(judge, ours, theirs);
+  return { outcome: isLiving(ours) ? 'changed' : 'added', subject: theirs, write };
+}
+
+function parentIdOf(type: RecordType, { ours, theirs }: Pair): string {
+  const fields = RECORDS[type].parent ? JSON.parse((theirs ?? ours)!.body) : {};
+  return fields.ownerId ?? fields.trackerId ?? '';
+}
+
+async function stepsFor(reader: Reader, deviceId: string, type: RecordType, pairs: readonly Pair[]): Promise<Step[]> {
+  const parentIds = pairs.map((pair) => parentIdOf(type, pair));
+  const fates = await readParentFates(reader.sql, type, [...new Set(parentIds)]);
+  const judge = { type, catalog: reader.catalog, now: reader.clock.now(), deviceId };
+  return pairs.map((pair, index) => stepFor(judge, pair, fates.get(parentIds[index])));
+}
+
+/** Holds a stretch of the backup against this device's records, a page at a time. */
+export async function compareStretch(
+  store: Pick<Store, 'read' | 'deviceId'>,
+  { type, theirs, afterId, lastId }: Stretch,
+  take: (steps: Step[]) => Promise<void> | void,
+): Promise<void> {
+  const unmatched = new Map(theirs.map((version) => [version.id, version]));
+  for (const range = { afterId, lastId }; ;) {
+    const page = await store.read(({ sql }) => pageVersionsWithin(sql, type, range, RECORDS_A_TURN));
+    const pairs: Pair[] = page.map((ours) => ({ ours, theirs: unmatched.get(ours.id) }));
+    for (const { id } of page) unmatched.delete(id);
+    const isLast = page.length < RECORDS_A_TURN;
+    if (isLast) for (const version of unmatched.values()) pairs.push({ theirs: version });
+
+    const differing = pairs.filter((pair) => differs(type, pair));
+    if (differing.length > 0)
+      await take(await store.read((reader) => stepsFor(reader, store.deviceId, type, differing)));
+    if (isLast) return;
+    range.afterId = page[page.length - 1].id;
+  }
+}

@@ -1,0 +1,147 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
+
+import { countVersions } from '@/db/repos/backup';
+import { readMediaToSync } from '@/db/repos/sync-leftovers';
+import { pageVersions } from '@/db/repos/versions';
+import { inBatches } from '@/lib/collections';
+import type { Write } from '@/platform/files/types';
+import { CHARACTERS_A_FILE, RECORDS_A_TURN } from '@/sync/limits';
+import { encodeLine, type Shelved } from '@/sync/record-line';
+import type { Progress } from '@/transfer/progress';
+
+import {
+  BACKED_UP_SHELVES,
+  FORMAT,
+  isPurchase,
+  MANIFEST_NAME,
+  mediaFields,
+  refusePastLimits,
+  VERSION,
+  type BackupDevice,
+  type Manifest,
+  type Part,
+} from './format';
+
+/** For progress: a photo takes about as long as this many records. */
+export const RECORDS_A_PHOTO = 500;
+
+const EXTENSIONS = new Map<unknown, string>([
+  ['image/jpeg', '.jpg'],
+  ['audio/mp4', '.m4a'],
+  ['audio/wav', '.wav'],
+]);
+
+/** Packed in one go. A `ZipDeflate` would keep its buffers until the whole zip is finished. */
+class Deflated extends ZipPassThrough {
+  compression = 8;
+
+  protected process(bytes: Uint8Array): void {
+    this.ondata(null, deflateSync(bytes, { level: 2, mem: 4 }), true);
+  }
+}
+
+/** Writes a backup a member at a time, holding no more than that one. */
+export class BackupWriter {
+  private readonly chunks: Uint8Array[] = [];
+  private readonly members: { name: string; size: number }[] = [];
+  private readonly parts: Part[] = [];
+  private failure: Error | null = null;
+  private readonly zip = new Zip((error, chunk) => {
+    if (error) this.failure = error;
+    else this.chunks.push(chunk);
+  });
+
+  constructor(
+    private readonly device: BackupDevice,
+    private readonly write: Write,
+  ) {}
+
+  /** The records of a type must come in order of id. */
+  async addRecords(type: string, records: readonly Shelved[]): Promise<void> {
+    if (records.length === 0) return;
+    const text = `${records.map(encodeLine).join('\n')}\n`;
+    if (text.length > CHARACTERS_A_FILE && records.length > 1) {
+      for (const half of inBatches(records, Math.ceil(records.length / 2))) await this.addRecords(type, half);
+      return;
+    }
+    const bytes = strToU8(text);
+    const name = `records/${String(this.parts.length + 1).padStart(6, '0')}.jsonl`;
+    this.parts.push({ name, type, records: records.length, sha256: await this.device.crypto.sha256(bytes) });
+    await this.add(new Deflated(name), bytes);
+  }
+
+  addMedia(name: string, bytes: Uint8Array): Promise<void> {
+    return this.add(new ZipPassThrough(`media/${name}`), bytes);
+  }
+
+  async finish(facts: Pick<Manifest, 'createdAt' | 'holdsMedia' | 'absentMedia'>): Promise<void> {
+    const { parts, device } = this;
+    const manifest: Manifest = { format: FORMAT, version: VERSION, appVersion: device.appVersion, ...facts, parts };
+    await this.add(new Deflated(MANIFEST_NAME), strToU8(JSON.stringify(manifest, null, 2)));
+    refusePastLimits(this.members, parts);
+    this.zip.end();
+    await this.flush();
+  }
+
+  private async add(member: ZipPassThrough, bytes: Uint8Array): Promise<void> {
+    this.members.push({ name: member.filename, size: bytes.length });
+    this.zip.add(member);
+    member.push(bytes, true);
+    await this.flush();
+  }
+
+  private async flush(): Promise<void> {
+    await this.device.pause();
+    if (this.failure) throw this.failure;
+    await this.write(concatBytes(...this.chunks.splice(0)));
+  }
+}
+
+/** Every record of this device but purchases and connected trackers, and with `holdsMedia` all the media they name. */
+export async function writeBackup(
+  device: BackupDevice,
+  write: Write,
+  { holdsMedia, progress }: { holdsMedia: boolean; progress: Progress },
+): Promise<Pick<Manifest, 'absentMedia'>> {
+  const { store, media } = device;
+  const createdAt = store.clock.now();
+  const writer = new BackupWriter(device, write);
+  const total = await store.read(
+    async ({ sql }) =>
+      (await countVersions(sql, BACKED_UP_SHELVES)) +
+      (holdsMedia ? (await readMediaToSync(sql)).length * RECORDS_A_PHOTO : 0),
+  );
+  let done = 0;
+  const advance = (records: number): void => progress((done += records) / Math.max(1, done, total));
+
+  const mediaNames = new Map<string, string>();
+  // Children go first, so that whatever is saved meanwhile, none is in the backup without its parent.
+  for (const shelf of [...BACKED_UP_SHELVES].reverse()) {
+    const pageAfter = (id: string): Promise<Shelved[]> =>
+      store.read(async ({ sql }) =>
+        (await pageVersions(sql, shelf, id, RECORDS_A_TURN)).map((version) => ({ shelf, version })),
+      );
+    for (let page = await pageAfter(''); page.length > 0;) {
+      advance(page.length);
+      for (const fields of holdsMedia ? page.map(mediaFields) : []) {
+        const extension = shelf === 'theme' ? '.jpg' : (EXTENSIONS.get(fields?.mimeType) ?? '');
+        if (fields) mediaNames.set(fields.mediaHash, fields.mediaHash + extension);
+      }
+      const kept = page.filter((record) => !isPurchase(record));
+      [page] = await Promise.all([pageAfter(page[page.length - 1].version.id), writer.addRecords(shelf, kept)]);
+    }
+  }
+
+  const absentMedia: string[] = [];
+  for (const [hash, name] of mediaNames) {
+    advance(RECORDS_A_PHOTO);
+    const bytes = await media.read(hash);
+    // One photo that has rotted on the disk must not make the whole backup fail its checks.
+    if (bytes && (await device.crypto.sha256(bytes)) === hash) await writer.addMedia(name, bytes);
+    else absentMedia.push(hash);
+  }
+  await writer.finish({ createdAt, holdsMedia, absentMedia });
+  progress(1);
+  return { absentMedia };
+}

@@ -1,0 +1,81 @@
+import { strToU8 } from 'fflate';
+
+import { loadNotes } from '@/db/repos/exports';
+import type { Tracker } from '@/lib/catalog';
+import { meantUnitId, optionOf, starsOf } from '@/lib/catalog/values';
+import type { Wording } from '@/lib/describe';
+import type { Region } from '@/lib/locale';
+import { editableNumber } from '@/lib/numbers/format';
+import type { Entry } from '@/lib/records';
+import { inertText } from '@/lib/spreadsheet';
+import { unitLabel } from '@/lib/units/format';
+import type { Write } from '@/platform/files/types';
+
+import { isoOffset, isoWallTime, visitEntries, type ExportJob } from './entries';
+
+const COLUMNS = [
+  'tracker',
+  'timestamp',
+  'value',
+  'unit',
+  'note',
+  'utc_offset',
+  'kind',
+  'aggregation',
+  'unit_id',
+  'stars',
+] as const;
+
+type Row = Record<(typeof COLUMNS)[number], string>;
+
+/** Without it, Excel reads UTF-8 as the region's legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+const POINT_REGIONS_WITH_SEMICOLONS = ['CH', 'LI'];
+
+/** What Excel splits a line at, in a region. */
+const separatorIn = ({ decimalMark, region }: Region): string =>
+  decimalMark === ',' || POINT_REGIONS_WITH_SEMICOLONS.includes(region) ? ';' : ',';
+
+function textCell(text: string): string {
+  // Text that looks guarded already is guarded again, so that importing can always take one apostrophe off.
+  const inert = text.replace(/^('*)([^]*)$/, (_, guards: string, rest: string) => guards + inertText(rest));
+  return /[",;\t\r\n]|^\s|\s$/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
+}
+
+function valueCell({ t, locale }: Wording, tracker: Tracker, entry: Entry): string {
+  if (entry.value === null)
+    return textCell(optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text ?? '');
+  if (tracker.kind === 'yesno') return t(entry.value ? 'common.yes' : 'common.no').toLowerCase();
+  return editableNumber(entry.value, locale);
+}
+
+function rowOf(wording: Wording, tracker: Tracker, entry: Entry, note: string): Row {
+  const { catalog, locale } = wording;
+  const unit = catalog.units.get(meantUnitId(catalog, entry));
+  const kind = tracker.kind === 'connected' ? 'number' : tracker.kind;
+  return {
+    tracker: textCell(tracker.name),
+    // With a "T", an offset or milliseconds, Excel would not show it as a date.
+    timestamp: isoWallTime(entry).replace('T', ' ').slice(0, -'.000'.length),
+    value: valueCell(wording, tracker, entry),
+    unit: unit ? textCell(unitLabel(unit, locale)) : '',
+    note: textCell(note),
+    utc_offset: `UTC${isoOffset(entry)}`,
+    kind,
+    aggregation: kind !== 'number' ? '' : tracker.meter ? 'meter' : tracker.aggregation,
+    unit_id: unit && !unit.custom ? unit.id : '',
+    stars: kind === 'rating' ? String(starsOf(tracker)) : '',
+  };
+}
+
+/** One row for each entry, in the value and unit that it was logged in. */
+export async function writeCsv(job: ExportJob, write: Write): Promise<void> {
+  const separator = separatorIn(job.wording.locale);
+  const line = (cells: readonly string[]): string => `${cells.join(separator)}\r\n`;
+  await write(strToU8(BYTE_ORDER_MARK + line(COLUMNS)));
+  await visitEntries(job, async (tracker, entries) => {
+    const notes = await job.store.read((reader) => loadNotes(reader, entries));
+    const rows = entries.map((entry, index) => rowOf(job.wording, tracker, entry, notes[index]));
+    await write(strToU8(rows.map((row) => line(COLUMNS.map((column) => row[column]))).join('')));
+  });
+}

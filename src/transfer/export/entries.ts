@@ -1,0 +1,63 @@
+import { sum } from 'd3-array';
+
+import { openListing } from '@/db/repos/entries';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { pageEntries, type Scope } from '@/db/repos/exports';
+import type { Store } from '@/db/store';
+import type { Tracker } from '@/lib/catalog';
+import type { Wording } from '@/lib/describe';
+import type { Entry } from '@/lib/records';
+import type { DayRun } from '@/lib/row-geometry';
+import { wallTime, type DayRange, type Moment } from '@/lib/time/days';
+import type { Progress } from '@/transfer/progress';
+
+export interface ExportJob extends Scope {
+  store: Store;
+  wording: Wording;
+  progress: Progress;
+}
+
+export const ENTRIES_A_PAGE = 2500;
+
+/** Cuts a range into parts of about a page, so that no query sorts more than that. No day is left between them. */
+function inPageRanges(range: DayRange, days: readonly DayRun[]): DayRange[] {
+  const ranges = [{ ...range }];
+  let pageStart = 0;
+  for (const { day, start, end } of days) {
+    if (start === pageStart || end - pageStart < ENTRIES_A_PAGE) continue;
+    ranges[ranges.length - 1].to = day - 1;
+    ranges.push({ from: day, to: range.to });
+    pageStart = start;
+  }
+  return ranges;
+}
+
+/** Goes through the entries of an export a page at a time: tracker by tracker, oldest first. */
+export async function visitEntries(
+  { store, trackers, range, progress }: ExportJob,
+  visit: (tracker: Tracker, entries: Entry[]) => Promise<void>,
+): Promise<void> {
+  const total = sum((await store.read((reader) => loadEntryCounts(reader, trackers, range))).values());
+  let done = 0;
+  for (const tracker of trackers) {
+    const sort = { column: 'date', descending: false } as const;
+    const { days } = await store.read((reader) => openListing(reader, { tracker, range, sort }));
+    for (const pageRange of inPageRanges(range, days)) {
+      let page: Entry[] = [];
+      do {
+        page = await store.read((reader) => pageEntries(reader, tracker, pageRange, page.at(-1), ENTRIES_A_PAGE));
+        if (page.length > 0) await visit(tracker, page);
+        progress((done += page.length) / Math.max(1, total));
+      } while (page.length === ENTRIES_A_PAGE);
+    }
+  }
+}
+
+/** "2026-10-28T07:15:00.000", as the wall clock showed it. */
+export const isoWallTime = (moment: Moment): string => new Date(wallTime(moment)).toISOString().slice(0, -1);
+
+/** "-04:00". */
+export function isoOffset({ utcOffset }: Moment): string {
+  const parts = [Math.floor(Math.abs(utcOffset) / 60), Math.abs(utcOffset) % 60];
+  return (utcOffset < 0 ? '-' : '+') + parts.map((part) => String(part).padStart(2, '0')).join(':');
+}

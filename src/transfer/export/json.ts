@@ -1,0 +1,134 @@
+import { strToU8 } from 'fflate';
+
+import { pageSessions, readOwnedVersions } from '@/db/repos/exports';
+import type { Store } from '@/db/store';
+import { living, type Tracker } from '@/lib/catalog';
+import { meantUnitId, optionOf } from '@/lib/catalog/values';
+import type { Wording } from '@/lib/describe';
+import { formulaText } from '@/lib/formulas/text';
+import { withoutNoise } from '@/lib/precision';
+import { RECORD_TYPES, RECORDS, RESIDENT_TYPES, type Entry, type RecordType, type Stored } from '@/lib/records';
+import { idsOf, toRecord } from '@/lib/records/version';
+import { ALL_DAYS, isoDate, momentNow, type Moment } from '@/lib/time/days';
+import { unitLabel } from '@/lib/units/format';
+import type { Write } from '@/platform/files/types';
+
+import { ENTRIES_A_PAGE, isoOffset, isoWallTime, visitEntries, type ExportJob } from './entries';
+
+/** A field that is undefined is left out of the file. */
+type Item = Record<string, unknown>;
+
+const OWNED_TYPES = RECORD_TYPES.filter((type) => 'ownerId' in RECORDS[type].fields);
+
+/** Trackers and entries already show what these do, or they are not the user's own data. */
+const UNLISTED: RecordType[] = ['tracker', 'option', 'merge', 'relabel', 'position', 'firing', 'ownership', 'freeTry'];
+const SETUP_TYPES = RESIDENT_TYPES.filter((type) => !UNLISTED.includes(type) && !RECORDS[type].localOnly);
+
+const WITHHELD: Partial<Record<RecordType, string[]>> = { weather: ['lat', 'lon'] };
+
+const listName = (type: RecordType): string => RECORDS[type].table.replace(/_(.)/g, (_, next) => next.toUpperCase());
+const timestampOf = (moment: Moment): string => isoWallTime(moment) + isoOffset(moment);
+
+const denoised = (_key: string, value: unknown): unknown =>
+  typeof value === 'number' && !Number.isInteger(value) ? withoutNoise(value) : value;
+
+/** Only the fields that `type` declares, which is what keeps a connected tracker's address out. */
+function itemOf(type: RecordType, record: { id: string }): Item {
+  const names = Object.keys(RECORDS[type].fields).filter((name) => !WITHHELD[type]?.includes(name));
+  return Object.fromEntries(['id', ...names].map((name) => [name, (record as Item)[name] ?? undefined]));
+}
+
+function unitName({ catalog, locale }: Wording, unitId: string | null): string | undefined {
+  const unit = catalog.units.get(unitId);
+  return unit ? unitLabel(unit, locale) : undefined;
+}
+
+function trackerItem(wording: Wording, tracker: Tracker): Item {
+  const options = tracker.options.flatMap(({ label, removed }) => (removed ? [] : [label]));
+  const unit = unitName(wording, tracker.unitId);
+  const formula = tracker.formula === null ? undefined : formulaText(wording, tracker.formula);
+  return { ...itemOf('tracker', tracker), unit, formula, options: tracker.kind === 'choice' ? options : undefined };
+}
+
+function entryItem(wording: Wording, tracker: Tracker, entry: Entry): Item {
+  const unitId = meantUnitId(wording.catalog, entry);
+  const value = entry.value ?? optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
+  return {
+    id: entry.id,
+    trackerId: tracker.id,
+    tracker: tracker.name,
+    timestamp: timestampOf(entry),
+    value: tracker.kind === 'yesno' && entry.value !== null ? entry.value !== 0 : value,
+    unit: unitName(wording, unitId),
+    unitId: unitId ?? undefined,
+    note: entry.note ?? undefined,
+    sessionId: entry.sessionId ?? undefined,
+    origin: entry.origin,
+  };
+}
+
+const sessionItem = ({ catalog }: Wording, session: Stored<'session'>): Item => ({
+  id: session.id,
+  checkinId: session.checkinId,
+  checkin: catalog.records.checkin.get(session.checkinId)?.name,
+  timestamp: timestampOf(session),
+  note: session.note ?? undefined,
+});
+
+/** The items of entries or sessions, each with its attachments, place, weather and calendar inside it. */
+async function withOwned<Owner extends { id: string }>(
+  store: Store,
+  owners: readonly Owner[],
+  itemFor: (owner: Owner) => Item,
+): Promise<Item[]> {
+  const items = new Map<unknown, Item>(owners.map((owner) => [owner.id, itemFor(owner)]));
+  for (const type of OWNED_TYPES) {
+    for (const version of await store.read(({ sql }) => readOwnedVersions(sql, type, idsOf(owners)))) {
+      const { ownerId, ...owned } = itemOf(type, toRecord(type, version));
+      ((items.get(ownerId)![listName(type)] ??= []) as Item[]).push(owned);
+    }
+  }
+  return [...items.values()];
+}
+
+/** One JSON object, with a line for each item. An export of everything also has check-ins, cards, rules and themes. */
+export async function writeJson(job: ExportJob, write: Write): Promise<void> {
+  const { store, wording, trackers, range } = job;
+  const { catalog } = wording;
+
+  async function writeList(
+    name: string,
+    fill: (add: (items: Item[]) => Promise<void>) => Promise<void>,
+  ): Promise<void> {
+    let count = 0;
+    const lineOf = (item: Item): string => `${count++ > 0 ? ',' : ''}\n    ${JSON.stringify(item, denoised)}`;
+    await write(strToU8(`,\n  "${name}": [`));
+    await fill((items) => write(strToU8(items.map(lineOf).join(''))));
+    await write(strToU8(count > 0 ? '\n  ]' : ']'));
+  }
+
+  const isAllTime = range.from === ALL_DAYS.from;
+  const dates = isAllTime ? {} : { from: isoDate(range.from), to: isoDate(range.to) };
+  const head = { format: 'notchbook-export', version: 1, exportedAt: timestampOf(momentNow(store.clock)), ...dates };
+  await write(strToU8(JSON.stringify(head, null, 2).slice(0, -'\n}'.length)));
+
+  await writeList('trackers', (add) => add(trackers.map((tracker) => trackerItem(wording, tracker))));
+  const hasAll = catalog.trackers.every(({ id, kind }) => kind === 'connected' || idsOf(trackers).includes(id));
+  for (const type of isAllTime && hasAll ? SETUP_TYPES : [])
+    await writeList(listName(type), (add) => add(living(catalog.records, type).map((record) => itemOf(type, record))));
+
+  await writeList('sessions', async (add) => {
+    for (let afterId = ''; ;) {
+      const page = await store.read((reader) => pageSessions(reader, job, afterId, ENTRIES_A_PAGE));
+      if (page.length === 0) return;
+      await add(await withOwned(store, page, (session) => sessionItem(wording, session)));
+      afterId = page[page.length - 1].id;
+    }
+  });
+  await writeList('entries', (add) =>
+    visitEntries(job, async (tracker, page) =>
+      add(await withOwned(store, page, (entry) => entryItem(wording, tracker, entry))),
+    ),
+  );
+  await write(strToU8('\n}\n'));
+}

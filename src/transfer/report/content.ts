@@ -1,0 +1,128 @@
+import { extent, mean } from 'd3-array';
+
+import type { Reader } from '@/db/reader';
+import { loadRows, openListing } from '@/db/repos/entries';
+import { NEWEST_FIRST } from '@/db/repos/entries-order';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { loadNotes } from '@/db/repos/exports';
+import { loadHistoryRange } from '@/db/repos/history-range';
+import { loadSeries } from '@/db/repos/series';
+import type { Tracker } from '@/lib/catalog';
+import { chartModel } from '@/lib/charts';
+import type { ChartModel } from '@/lib/charts/model';
+import { timelineOf } from '@/lib/charts/timeline';
+import { describeAggregate, describeEntry, numberParts } from '@/lib/describe';
+import { noTotals, type Bucket } from '@/lib/stats/totals';
+import type { Theme } from '@/lib/theme/palette';
+import { dayOf, type DayRange } from '@/lib/time/days';
+import { formatDay, formatTime } from '@/lib/time/format';
+import { splitRange, type Calendar } from '@/lib/time/periods';
+import { joinParts } from '@/lib/units/format';
+import type { ExportJob } from '@/transfer/export/entries';
+
+import { summaryOf, type Summary } from './summary';
+
+/** The most entries that a report lists. Its figures and charts cover all of them. */
+export const MAX_REPORT_ROWS = 2000;
+
+export interface ReportJob extends ExportJob {
+  calendar: Calendar;
+  /** A light one, since it is for paper. */
+  theme: Theme;
+}
+
+export interface ReportRow {
+  date: string;
+  time: string;
+  value: string;
+  note: string;
+}
+
+export interface ReportSection extends Summary {
+  tracker: Tracker;
+  chart: ChartModel | null;
+  /** The latest entries, or a formula's latest daily results. */
+  rows: ReportRow[];
+}
+
+type Listed = Pick<ReportSection, 'rows'> & { whole: Bucket };
+
+const overlap = (a: DayRange, b: DayRange): DayRange => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) });
+
+async function listEntries(reader: Reader, job: ReportJob, tracker: Tracker, room: number): Promise<Listed> {
+  const { wording, range } = job;
+  const listing = await openListing(reader, { tracker, range, sort: NEWEST_FIRST });
+  const listed = await loadRows(reader, listing, { start: 0, end: Math.min(room, listing.total) });
+  const notes = await loadNotes(
+    reader,
+    listed.map(({ entry }) => entry),
+  );
+  const rows = listed.map(({ entry, rise }, index) => ({
+    date: formatDay(dayOf(entry, 0), 'mediumWithYear', wording.locale),
+    time: formatTime(entry, wording.locale),
+    value:
+      describeEntry(wording, tracker, entry) +
+      (rise === null ? '' : ` (+${joinParts(numberParts(wording, tracker, rise))})`),
+    note: notes[index],
+  }));
+  return { rows, whole: (await loadSeries(reader, tracker, [range]))[0] };
+}
+
+/** A formula has no entries, so its result for each day stands in for them. */
+async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, room: number): Promise<Listed> {
+  const { wording, calendar } = job;
+  const range = overlap(job.range, await loadHistoryRange(reader, [tracker], calendar.today));
+  const days = (await loadSeries(reader, tracker, splitRange(range, 'day', 0))).filter(({ value }) => value !== null);
+  const [min = null, max = null] = extent(days, ({ value }) => value);
+  const average = mean(days, ({ value }) => value) ?? null;
+  const count = days.length;
+  const rows = days
+    .reverse()
+    .slice(0, room)
+    .map(({ from, value }) => ({
+      date: formatDay(from, 'mediumWithYear', wording.locale),
+      time: '',
+      value: describeAggregate(wording, tracker, value),
+      note: '',
+    }));
+  const totals = { ...noTotals(), entries: count, count, sum: (average ?? 0) * count, min, max };
+  return { rows, whole: { ...range, totals, value: average } };
+}
+
+async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Promise<ChartModel | null> {
+  const { wording, calendar, theme, range } = job;
+  const history = await loadHistoryRange(reader, [tracker], calendar.today);
+  const shown = overlap(range, { from: Math.min(history.from, history.to - 6), to: history.to });
+  const timeframe = { calendar, period: 'all', shift: 0 } as const;
+  const { span, ranges: whole } = timelineOf(timeframe, [tracker], shown);
+  // Nothing from outside the chosen dates may get into a bar.
+  const ranges = whole.map((bucket) => overlap(bucket, range));
+  const model = chartModel(
+    { ...wording, ...timeframe, theme, type: 'trend', view: undefined, trackers: [tracker], compact: false },
+    { form: 'trend', timeline: { span, ranges }, buckets: await loadSeries(reader, tracker, ranges), compared: [] },
+  );
+  const isCut = whole[0].from < range.from || (whole[whole.length - 1].to > range.to && range.to < calendar.today);
+  if (isCut && span !== 'week') model?.notes.push(wording.t('exporting.report.cutEnds'));
+  return model;
+}
+
+/** One section for each tracker. They share the rows equally, and what a small one leaves goes to the larger. */
+export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
+  const { store, trackers, range, wording, progress } = job;
+  const counts = await store.read((reader) => loadEntryCounts(reader, trackers, range));
+  const smallestFirst = [...trackers].sort((a, b) => counts.get(a.id)! - counts.get(b.id)!);
+  const sections = new Map<Tracker, ReportSection>();
+  let rowsLeft = MAX_REPORT_ROWS;
+  for (const tracker of smallestFirst) {
+    const room = Math.floor(rowsLeft / (trackers.length - sections.size));
+    const list = tracker.kind === 'calculated' ? listResults : listEntries;
+    await store.read(async (reader) => {
+      const { rows, whole } = await list(reader, job, tracker, room);
+      const chart = whole.totals.entries > 0 ? await loadTrend(reader, job, tracker) : null;
+      sections.set(tracker, { tracker, rows, chart, ...summaryOf(wording, tracker, whole) });
+      rowsLeft -= rows.length;
+    });
+    progress(sections.size / trackers.length);
+  }
+  return trackers.map((tracker) => sections.get(tracker)!);
+}

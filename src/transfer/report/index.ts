@@ -1,0 +1,61 @@
+import { loadExtent } from '@/db/repos/day-totals';
+import { ALL_DAYS, dayOf, momentNow } from '@/lib/time/days';
+import { formatDay } from '@/lib/time/format';
+import type { Paper } from '@/platform/printer/types';
+
+import { loadSections, type ReportJob } from './content';
+import { addHeading, addOverview, addSection, addTitle } from './layout';
+import { markup } from './markup';
+import { Pages } from './pages';
+import { MARGIN, pageOn, paperIn, styleSheet } from './style';
+
+export interface Report {
+  /** A whole document, which loads nothing and runs nothing. */
+  html: string;
+  paper: Paper;
+  pageCount: number;
+}
+
+async function describeDates({ store, trackers, range, wording }: ReportJob): Promise<string> {
+  const days = range.from === ALL_DAYS.from ? await store.read((reader) => loadExtent(reader, trackers)) : range;
+  if (!days) return wording.t('charts.allTime');
+  return [...new Set([days.from, days.to])].map((day) => formatDay(day, 'shortWithYear', wording.locale)).join(' – ');
+}
+
+/** `name` is what a print dialog calls the file, and `font` is Inter as a `data:` address. */
+export async function makeReport(job: ReportJob, name: string, font: string): Promise<Report> {
+  const { t, locale } = job.wording;
+  const sections = await loadSections(job);
+  const paper = paperIn(locale);
+  const { width, height } = pageOn(paper);
+  const pages = new Pages(width - 2 * MARGIN.side, height - MARGIN.top - MARGIN.bottom);
+
+  const isOfOne = sections.length === 1;
+  addTitle(pages, isOfOne ? sections[0].tracker.name : t('exporting.report.title'), await describeDates(job));
+  if (!isOfOne) addOverview(pages, job, sections);
+  for (const section of sections) {
+    if (!isOfOne) addHeading(pages, section);
+    addSection(pages, job, section);
+  }
+
+  const pageCount = pages.all.length;
+  const date = formatDay(dayOf(momentNow(job.store.clock), 0), 'shortWithYear', locale);
+  const body = pages.all.map(
+    (blocks, index) => markup`<section class="page">${blocks}<footer>
+      <span>${t('exporting.report.made', { date })}</span>
+      <span>${t('exporting.report.page', { page: index + 1, pages: pageCount })}</span>
+    </footer></section>`,
+  );
+  const { html } = markup`<!doctype html>
+    <html lang="${locale.language}">
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=${width}">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
+        <title>${name}</title>
+        <style>${styleSheet(paper, job.theme, font)}</style>
+      </head>
+      <body><main>${body}</main></body>
+    </html>`;
+  return { html, paper, pageCount };
+}

@@ -1,0 +1,119 @@
+import { sum } from 'd3-array';
+
+import { inBatches } from '@/lib/collections';
+import { formulaText } from '@/lib/formulas/text';
+import type { PeriodFigure } from '@/lib/period-figures';
+import { joinParts } from '@/lib/units/format';
+
+import { chartPicture, legendKey } from './chart';
+import { MAX_REPORT_ROWS, type ReportJob, type ReportRow, type ReportSection } from './content';
+import { markup, type Markup } from './markup';
+import { TABLE_START, type Column, type Pages } from './pages';
+import { FIGURE, HEADING, TEXT, TILE, TITLE } from './style';
+import { wrap } from './wrap';
+
+const CHART_HEIGHT = 200;
+const KEYS_A_LINE = 4;
+/** A heading, its figures and its chart. */
+const SECTION_START = CHART_HEIGHT + 190;
+const GAP = { small: 6, medium: 16, large: 32 };
+
+const broken = (lines: readonly string[]): Markup[] =>
+  lines.map((line, index) => markup`${index > 0 && markup` <br>`}${line}`);
+
+function addParagraph(pages: Pages, text: string): void {
+  const lines = wrap(text, pages.width, TEXT.size);
+  pages.add(lines.length * TEXT.line, markup`<p>${broken(lines)}</p>`);
+}
+
+export function addTitle(pages: Pages, title: string, subtitle: string): void {
+  const lines = wrap(title, pages.width, TITLE.size);
+  pages.add(lines.length * TITLE.line + GAP.small, markup`<h1>${broken(lines)}</h1>`);
+  addParagraph(pages, subtitle);
+}
+
+export function addHeading(pages: Pages, { tracker, chart }: ReportSection): void {
+  const lines = wrap(tracker.name, pages.width, HEADING.size);
+  pages.skip(GAP.large);
+  pages.need(chart ? SECTION_START : TABLE_START);
+  pages.add(lines.length * HEADING.line, markup`<h2>${broken(lines)}</h2>`);
+}
+
+function addFigures(pages: Pages, figures: readonly PeriodFigure[]): void {
+  const room = (pages.width + TILE.gap) / figures.length - TILE.gap - 2 * TILE.padding;
+  const tiles = figures.map(({ label, parts: { figure, unit } }) => {
+    // The unit is smaller than the figure, so it is measured as a part of itself.
+    const measured = `${figure} ${unit.slice(0, Math.ceil((unit.length * TEXT.size) / FIGURE.size))}`;
+    const lines = wrap(figure, room, FIGURE.size);
+    const below = wrap(measured, room, FIGURE.size).length > lines.length ? wrap(unit, room, TEXT.size) : [];
+    const small = below.length > 0 ? markup`<br>${broken(below)}` : unit;
+    return {
+      lines: lines.length + below.length,
+      content: markup`<div><dt>${label}</dt><dd>${broken(lines)} <small>${small}</small></dd></div>`,
+    };
+  });
+  const height = 2 * TILE.padding + TEXT.line + Math.max(...tiles.map(({ lines }) => lines)) * FIGURE.line;
+  pages.skip(GAP.medium);
+  pages.add(height, markup`<dl>${tiles.map(({ content }) => content)}</dl>`);
+}
+
+/** Every tracker's figures on a line, ahead of their sections. */
+export function addOverview(pages: Pages, { wording: { t } }: ReportJob, sections: readonly ReportSection[]): void {
+  const titles = [t('exporting.report.count'), t('trackers.figures.average'), t('trackers.figures.range')];
+  const columns = titles.map((title, index): Column => ({ title, width: index === 0 ? 80 : 190, look: 'words' }));
+  const cellOf = (figure: PeriodFigure | undefined, title: string): string =>
+    figure ? (figure.label === title ? '' : `${figure.label}: `) + joinParts(figure.parts) : '—';
+  const nameWidth = pages.width - sum(columns, ({ width }) => width);
+  pages.skip(GAP.medium);
+  pages.addTable(
+    [{ title: t('exporting.report.tracker'), width: nameWidth, look: 'value' }, ...columns],
+    sections.map(({ tracker, figures }) => [
+      tracker.name,
+      ...titles.map((title, index) => cellOf(figures[index], title)),
+    ]),
+  );
+}
+
+function addRows(pages: Pages, { wording: { t } }: ReportJob, { tracker, rows, count }: ReportSection): void {
+  const has = (field: keyof ReportRow): boolean => rows.some((row) => row[field] !== '');
+  const columns: (Column & { field: keyof ReportRow })[] = [
+    { field: 'date', title: t('exporting.report.date'), width: 136, look: 'when' },
+  ];
+  const room = (): number => pages.width - sum(columns, ({ width }) => width);
+  if (has('time')) columns.push({ field: 'time', title: t('exporting.report.time'), width: 84, look: 'when' });
+  const isProse = tracker.kind === 'note';
+  const width = has('note') ? room() * (isProse ? 0.6 : 0.33) : room();
+  // Its name heads the values, so that a page that continues a table says whose it is.
+  columns.push({ field: 'value', title: tracker.name, width, look: isProse ? 'words' : 'value' });
+  if (has('note')) columns.push({ field: 'note', title: t('exporting.report.note'), width: room(), look: 'words' });
+
+  pages.skip(GAP.medium);
+  if (rows.length < count) {
+    pages.need(2 * TEXT.line + GAP.small + TABLE_START);
+    addParagraph(pages, t('exporting.report.latestOnly', { listed: rows.length, all: count, most: MAX_REPORT_ROWS }));
+    pages.skip(GAP.small);
+  }
+  pages.addTable(
+    columns,
+    rows.map((row) => columns.map(({ field }) => row[field])),
+  );
+}
+
+/** A tracker's figures, chart and entries. */
+export function addSection(pages: Pages, job: ReportJob, section: ReportSection): void {
+  const { t } = job.wording;
+  const { tracker, count, figures, chart } = section;
+  if (count === 0) return addParagraph(pages, t('exporting.noEntries'));
+  if (tracker.meter) addParagraph(pages, t('exporting.report.ofRises'));
+  if (tracker.kind === 'calculated')
+    addParagraph(pages, t('exporting.report.ofResults', { formula: formulaText(job.wording, tracker.formula) }));
+  addFigures(pages, figures);
+  if (chart) {
+    pages.skip(GAP.medium);
+    pages.add(CHART_HEIGHT + GAP.small, chartPicture(chart, job.theme, { width: pages.width, height: CHART_HEIGHT }));
+    for (const keys of inBatches(chart.legend, KEYS_A_LINE))
+      pages.add(TEXT.line, markup`<div class="legend">${keys.map(legendKey)}</div>`);
+    addParagraph(pages, chart.notes.join(' · '));
+  }
+  addRows(pages, job, section);
+}

@@ -1,0 +1,73 @@
+import { markup, type Markup } from './markup';
+import { CELL, TEXT } from './style';
+import { wrap } from './wrap';
+
+export interface Column {
+  title: string;
+  width: number;
+  look: 'when' | 'value' | 'words';
+}
+
+const rowHeight = (lines: number): number => lines * TEXT.line + 2 * CELL.down;
+
+/** A row of more lines than this may be split between pages. */
+const LINES_KEPT_TOGETHER = 6;
+
+/** What a table needs in order to start on a page. */
+export const TABLE_START = rowHeight(1) + rowHeight(LINES_KEPT_TOGETHER);
+
+/** Fills pages from blocks of known height. The report makes its own, since WebKit cannot number those that it makes. */
+export class Pages {
+  readonly all: Markup[][] = [[]];
+  private used = 0;
+
+  constructor(
+    readonly width: number,
+    private readonly height: number,
+  ) {}
+
+  /** Turns the page unless this much fits on it. */
+  need(height: number): void {
+    if (this.used > 0 && this.used + height > this.height) this.turn();
+  }
+
+  add(height: number, content?: Markup): void {
+    this.need(height);
+    this.all[this.all.length - 1].push(markup`<div style="height: ${height}px">${content}</div>`);
+    this.used += height;
+  }
+
+  skip(height: number): void {
+    if (this.used > 0) this.add(Math.min(height, this.height - this.used));
+  }
+
+  /** Its titles are repeated on each page that it reaches. */
+  addTable(columns: readonly Column[], rows: readonly string[][]): void {
+    const head = columns.map(({ title, width }) => markup`<th scope="col" style="width: ${width}px">${title}</th>`);
+    const cellOf = (lines: string[], index: number): Markup =>
+      markup`<td class="${columns[index].look}">${lines.map((line) => markup`<div>${line}</div>`)}</td>`;
+    const waiting = rows.map((row) =>
+      row.map((text, index) => wrap(text, columns[index].width - CELL.across, TEXT.size)),
+    );
+
+    while (waiting.length > 0) {
+      this.need(TABLE_START);
+      const body: Markup[] = [];
+      let height = rowHeight(1);
+      while (waiting.length > 0) {
+        const lines = Math.max(...waiting[0].map((cell) => cell.length));
+        const fitting = Math.min(lines, Math.floor((this.height - this.used - height - rowHeight(0)) / TEXT.line));
+        if (fitting < Math.min(lines, LINES_KEPT_TOGETHER)) break;
+        body.push(markup`<tr>${waiting[0].map((cell, index) => cellOf(cell.splice(0, fitting), index))}</tr>`);
+        height += rowHeight(fitting);
+        if (fitting === lines) waiting.shift();
+      }
+      this.add(height, markup`<table><thead><tr>${head}</tr></thead><tbody>${body}</tbody></table>`);
+    }
+  }
+
+  private turn(): void {
+    this.all.push([]);
+    this.used = 0;
+  }
+}

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { charting } from '../../../test/support/charts';
+import { reportOf } from '../../../test/support/exports';
+import { wrap } from './wrap';
+
+const textOf = ({ html }) =>
+  html
+    .replace(/<(style|svg)[^]*?<\/\1>|<[^>]+>/g, ' ')
+    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/\s+/g, ' ');
+
+const picks = ({ options }) => [0, 1, 1].map((index) => ({ optionId: options[index].id }));
+
+test.each([
+  [{}, [2, 4, 6], 'Count 3 Average 4 Range 2–6 Total 12'],
+  [
+    { unitId: 'kg', aggregation: 'avg' },
+    [0.1, { value: 200, unitId: 'g' }],
+    'Count 2 Average 0.15 kg Range 0.1–0.2 kg',
+  ],
+  [{ meter: true }, [100, 110, 140], 'Count 3 Average 20 Range 10–30 Total 40'],
+  [{ kind: 'rating' }, [2, 5], 'Count 2 Average 3.5 of 5 Range 2–5'],
+  [{ kind: 'yesno' }, [1, 1, 1, 0], 'Count 4 Yes 3 No 1'],
+  [{ kind: 'choice', options: [{ label: 'Bus' }, { label: 'Bike' }] }, picks, 'Count 3 Most often Bike'],
+  [{}, [], 'No entries in these dates.'],
+])('the top of a report on %j', async (draft, days, figures) => {
+  const { store, track } = await charting();
+  await track(draft, days);
+  expect(textOf(await reportOf(store))).toContain(figures);
+});
+
+test('nothing outside the chosen dates reaches the figures, the chart or the list', async () => {
+  const { store, track, calendar } = await charting();
+  await track({}, [9999, ...Array(90).fill(1)]);
+  const report = await reportOf(store, { range: { from: calendar.today - 89, to: calendar.today } });
+  expect(textOf(report)).toContain('Jul 31, 2026 – Oct 28, 2026 Count 90 Average 1');
+  expect(report.html).not.toMatch(/9,999|10,00\d/);
+});
+
+test('the user’s words stay text', async () => {
+  const { store, track } = await charting();
+  const words = '"></title><img src=x>';
+  await track({ name: words, kind: 'choice', options: [{ label: words }, { label: 'b' }] }, ({ options }) => [
+    { optionId: options[0].id, note: words },
+  ]);
+  const report = await reportOf(store);
+  expect(report.html).not.toContain('<img');
+  expect(textOf(report)).toContain(`${words} ${words}`);
+});
+
+test('trackers share the stated rows, while the figures count every entry', async () => {
+  const { store, track } = await charting('es-ES');
+  await track({ name: 'Agua' }, Array(50).fill(Array(50).fill(1)));
+  await track({ name: 'Peso' }, [70.5]);
+  const report = await reportOf(store, { tag: 'es-ES' });
+  expect(textOf(report)).toContain('Agua 2.500 1 1 Peso 1 70,5');
+  expect(textOf(report)).toContain('las últimas 1.999 de 2.500');
+  expect(textOf(report)).toContain(`Página ${report.pageCount} de ${report.pageCount}`);
+  expect(report.paper).toEqual({ width: 595, height: 842 });
+});
+
+test('a note longer than a page runs on, whole', async () => {
+  const { store, track } = await charting();
+  const lines = Array.from({ length: 150 }, (_, index) => `line${index}`);
+  await track({}, [{ value: 1, note: lines.join('\n') }]);
+  const report = await reportOf(store);
+  expect([textOf(report).match(/line\d+/g), report.pageCount]).toEqual([lines, 4]);
+});
+
+test('wrapping loses nothing but spaces', () => {
+  const bare = (text) => text.replace(/\s/g, '');
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', size: 'medium' }), fc.nat(300), (text, width) => {
+      expect(bare(wrap(text, width, 12).join(''))).toBe(bare(text));
+    }),
+    { seed: 12 },
+  );
+});

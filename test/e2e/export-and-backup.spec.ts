@@ -1,0 +1,116 @@
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+
+import { openWithSampleData } from './support/dev-panel';
+import { barMenu, chooseFromMenu } from './support/menus';
+import { runInPalette } from './support/palette';
+import { button, dialog, expect, expectAccessible, test } from './support/test';
+import { createTracker } from './support/trackers';
+
+async function fromFileMenu(page, name) {
+  await barMenu(page, 'File').click();
+  await chooseFromMenu(page, name);
+}
+
+async function downloaded(page, press) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press()]);
+  return { name: download.suggestedFilename(), mimeType: '', buffer: await readFile(await download.path()) };
+}
+
+async function chooseFile(page, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
+  await chooser.setFiles(file);
+}
+
+/** Prints the previewed report, and gives the text of each page. */
+async function printReport(page, path) {
+  const printer = await page.context().newPage();
+  await printer.setContent(await page.getByTitle('PDF report').getAttribute('srcdoc'));
+  await printer.pdf({ path, preferCSSPageSize: true });
+  await printer.close();
+  return String(execFileSync('pdftotext', ['-layout', path, '-']))
+    .split('\f')
+    .slice(0, -1);
+}
+
+test('Acceptance check 12: Export @desktop', async ({ page }, info) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Widgets');
+  for (const value of [2, 4, 6]) await runInPalette(page, `widgets ${value}`);
+  await fromFileMenu(page, 'Export PDF Report…');
+  await expect(dialog(page, 'Export')).toContainText('1 tracker · 3 entries');
+  await expectAccessible(page);
+  await button(page, 'Preview report').click();
+
+  const report = page.getByTitle('PDF report').contentFrame();
+  await expect(report.getByRole('definition')).toHaveText(['3', '4', '2–6', '12']);
+  expect(await printReport(page, info.outputPath('report.pdf'))).toEqual([
+    expect.stringMatching(/^Widgets\s[^]*?Count +Average +Range +Total\s+3 +4 +2–6 +12[^]*Page 1 of 1/),
+  ]);
+  const fonts = () => [...document.fonts].map(({ family, status }) => `${family} ${status}`);
+  expect(await report.getByRole('main').evaluate(fonts)).toEqual(['Inter loaded']);
+
+  const printing = await page.getByTitle('PDF report').evaluateHandle(({ contentWindow }) => ({
+    begun: new Promise((resolve) => contentWindow.addEventListener('beforeprint', () => resolve(document.title))),
+  }));
+  await button(page, 'Save as PDF').click();
+  expect(await printing.evaluate(({ begun }) => begun)).toMatch(/^Widgets \d{4}-\d\d-\d\d$/);
+});
+
+test('Acceptance check 9: Restore @phone', async ({ page }) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Widgets');
+  await page.goto('/settings/data');
+  const backup = await downloaded(page, () => page.getByRole('button', { name: /^Back up now/ }).click());
+  await page.getByRole('button', { name: /^Restore a backup/ }).click();
+  await chooseFile(page, { ...backup, buffer: backup.buffer.subarray(0, backup.buffer.length / 2) });
+  await expect(dialog(page, 'This backup wasn’t restored').getByRole('alert')).toContainText('it was cut short');
+  await expectAccessible(page);
+
+  // The whole backup finds no difference, so the data is as it was.
+  await button(page, 'Choose another backup').click();
+  await chooseFile(page, backup);
+  await expect(dialog(page, 'Nothing to bring back')).toContainText('Everything in this backup is already here.');
+  await page.goto('/trackers');
+  await expect(page.getByRole('main').getByText('Widgets', { exact: true })).toBeVisible();
+});
+
+test('everything is exported, backed up, replaced and brought back @desktop', async ({ page }, info) => {
+  await openWithSampleData(page, '/trackers');
+  const exportCsv = async () => {
+    await fromFileMenu(page, 'Export CSV…');
+    const { buffer } = await downloaded(page, () => button(page, 'Export CSV').click());
+    await expect(dialog(page, 'Export')).toBeHidden();
+    return String(buffer);
+  };
+  const before = await exportCsv();
+  expect(before).toMatch(/^Water,[\d :-]+,\d+,cups,/m);
+  const backup = await downloaded(page, () => fromFileMenu(page, 'Back Up Now'));
+  await createTracker(page, 'Widgets');
+  await runInPalette(page, 'widgets 7');
+
+  await fromFileMenu(page, 'Restore a Backup…');
+  await chooseFile(page, backup);
+  await page.getByRole('radio', { name: 'Replace everything' }).click();
+  await expect(dialog(page, 'Restore this backup?')).toContainText('1 tracker (Widgets) · 1 entry');
+  await expectAccessible(page);
+  await button(page, 'Replace and restore').click();
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  expect(await exportCsv()).toBe(before);
+
+  await fromFileMenu(page, 'Restore a Backup…');
+  await dialog(page, 'Restore a backup')
+    .getByRole('button', { name: /^(Today|Yesterday), / })
+    .click();
+  await button(dialog(page, 'Restore this backup?'), 'Restore').click();
+  await expect(page.getByText('Backup restored')).toBeVisible();
+
+  await fromFileMenu(page, 'Export PDF Report…');
+  await page.getByRole('radio', { name: '30 days' }).click();
+  await button(page, 'Preview report').click();
+  const pages = await printReport(page, info.outputPath('report.pdf'));
+  expect(pages[0]).toMatch(/Widgets +1 +7 +7/);
+  expect(pages.map((text) => text.match(/Page \d+ of \d+/g))).toEqual(
+    pages.map((_, index) => [`Page ${index + 1} of ${pages.length}`]),
+  );
+});

@@ -1,0 +1,59 @@
+import { writeBackup } from '@/transfer/backup/write';
+import { previewRestore } from '@/transfer/backup/preview';
+import { openBackup } from '@/transfer/backup/read';
+import { restore } from '@/transfer/backup/restore';
+import { pageVersions } from '@/db/repos/versions';
+import { RECORD_TYPES } from '@/lib/records';
+import { unwatched } from '@/transfer/progress';
+
+import { memoryMedia } from '../fakes/media';
+import { nodeCrypto, openStore } from './store';
+
+export const incoming = (bytes, name = 'backup.zip') => ({
+  name,
+  mimeType: '',
+  size: bytes.length,
+  read: async (start, end) => bytes.subarray(start, end),
+});
+
+export async function collect(produce) {
+  const pieces = [];
+  await produce(async (bytes) => void pieces.push(bytes));
+  return Buffer.concat(pieces);
+}
+
+function memoryFiles() {
+  const files = new Map();
+  return {
+    write: async (name, produce) => void files.set(name, await collect(produce)),
+    list: async () => Array.from(files, ([name, bytes]) => incoming(bytes, name)),
+    remove: async (name) => void files.delete(name),
+  };
+}
+
+/** Gives a store and its media what backups need, and the steps of a restore as the app takes them. */
+export function withBackups({ store, media = memoryMedia(), ...rest }) {
+  const device = {
+    ...rest,
+    store,
+    media,
+    crypto: nodeCrypto,
+    pause: async () => undefined,
+    safetyBackups: memoryFiles(),
+    appVersion: '1.2.0',
+    backUp: () => collect((write) => writeBackup(device, write, { holdsMedia: true, progress: unwatched })),
+    preview: async (bytes) => previewRestore(device, await openBackup(device, incoming(bytes)), unwatched),
+    apply: (preview, mode = 'keep', writing = unwatched) =>
+      restore(device, preview, mode, { safety: unwatched, writing }),
+    restore: async (bytes, mode) => device.apply(await device.preview(bytes), mode),
+    /** Every version on the device, by type. */
+    async versions(types = [...RECORD_TYPES, 'foreign']) {
+      const all = {};
+      for (const type of types) all[type] = await store.read(({ sql }) => pageVersions(sql, type, '', -1));
+      return all;
+    },
+  };
+  return device;
+}
+
+export const emptyDevice = async (options) => withBackups({ store: await openStore(options) });

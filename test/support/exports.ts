@@ -1,0 +1,30 @@
+import { localeFor } from '@/lib/locale';
+import { ALL_DAYS, dayOf, momentNow } from '@/lib/time/days';
+import { writeCsv } from '@/transfer/export/csv';
+import { writeJson } from '@/transfer/export/json';
+import { unwatched } from '@/transfer/progress';
+import { makeReport } from '@/transfer/report';
+
+import { collect } from './backups';
+import { theme } from './charts';
+import { translatorFor } from './translator';
+
+/** By default, what the export sheet starts with: all time, and every tracker but the connected ones. */
+function jobFor(store, { tag = 'en-US', ...scope } = {}) {
+  const { catalog } = store;
+  const locale = localeFor(tag);
+  return {
+    store,
+    theme,
+    progress: unwatched,
+    wording: { t: translatorFor(locale), locale, catalog },
+    calendar: { today: dayOf(momentNow(store.clock), 0), dayStart: 0, weekStart: 1 },
+    trackers: catalog.trackers.filter(({ kind }) => kind !== 'connected'),
+    range: ALL_DAYS,
+    ...scope,
+  };
+}
+
+export const csvOf = async (store, scope) => String(await collect((write) => writeCsv(jobFor(store, scope), write)));
+export const jsonOf = async (store, scope) => String(await collect((write) => writeJson(jobFor(store, scope), write)));
+export const reportOf = (store, scope, font = 'data:,') => makeReport(jobFor(store, scope), 'Report', font);
