@@ -12,6 +12,8 @@ test.each([
   ['IMG_1.HEIC', 'photo', 'x'],
   ['1042', 'checkin', readFileSync('test/fixtures/checkin-v1.notchbook')],
   ['broken.notchbook', 'checkin', '{'],
+  ['1043', 'backup', zipOf('manifest.json')],
+  ['cut short.zip', 'backup', zipOf('manifest.json').slice(0, 40)],
   ['Loop Habits CSV.zip', 'import', zipOf('Habits.csv')],
   ['sheet.xlsx', 'import', zipOf('xl/workbook.xml')],
   ['weights.csv', 'import', 'date,kg\n2026-01-01,70'],

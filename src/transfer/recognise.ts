@@ -1,16 +1,23 @@
 import type { IncomingFile } from '@/platform/file-picker/types';
 
+import { listMembers } from './backup/zip-reader';
 import { CHECKIN_EXTENSION } from './checkin-file';
 
-export type FileKind = 'photo' | 'checkin' | 'import';
+export type FileKind = 'photo' | 'checkin' | 'backup' | 'import';
 
 const HEAD_BYTES = 256;
 const PHOTO_NAME = /\.(?:jpe?g|png|gif|webp|avif|hei[cf])$/i;
+/** Loop's export, or a workbook, for which the importer has the better advice. */
+const IMPORT_MEMBER = /(?:^|\/)Habits\.csv$|^xl\/|^content\.xml$/;
 
 /** Goes by content where it can, since Android often gives no name. The importer explains what nothing can read. */
 export async function recogniseFile(file: IncomingFile): Promise<FileKind> {
   if (file.mimeType.startsWith('image/') || PHOTO_NAME.test(file.name)) return 'photo';
   const head = String.fromCharCode(...(await file.read(0, HEAD_BYTES)));
+  if (head.startsWith('PK\x03\x04')) {
+    const members = await listMembers(file).catch(() => []);
+    return members.some(({ name }) => IMPORT_MEMBER.test(name)) ? 'import' : 'backup';
+  }
   const named = file.name.toLowerCase().endsWith(`.${CHECKIN_EXTENSION}`);
   return named || /"format"\s*:\s*"notchbook-checkin"/.test(head) ? 'checkin' : 'import';
 }

@@ -1,3 +1,5 @@
+import { zipSync } from 'fflate';
+import { writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { offlineReady, test as released } from './support/release';
@@ -88,7 +90,7 @@ test('a link only fills in Quick Log, until it carries the secret @desktop', asy
   await expect(field(page, 'Value')).toHaveValue('3');
 });
 
-test('what is dropped or pasted opens where it belongs @desktop', async ({ page }) => {
+test('what is dropped or pasted opens where it belongs @desktop', async ({ page }, info) => {
   await page.goto('/trackers');
   await createTracker(page, 'Walk km');
 
@@ -111,6 +113,11 @@ test('what is dropped or pasted opens where it belongs @desktop', async ({ page 
   await opens('Import 2 entries');
   await drop(page, 'test/fixtures/checkin-v1.notchbook');
   await opens('Café run');
+
+  const zip = info.outputPath('other.zip');
+  await writeFile(zip, zipSync({ 'notes.txt': new Uint8Array(1) }));
+  await drop(page, zip);
+  await opens('This isn’t a Notchbook backup');
 });
 
 released('the share target brings a photo and a link to Quick Log, once @desktop', async ({ page }) => {

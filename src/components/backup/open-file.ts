@@ -2,8 +2,5 @@ import type { App } from '@/context/app';
 import { offerRestore } from '@/context/restoring';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-export const isBackupFile = ({ name, mimeType }: IncomingFile): boolean =>
-  /\.zip$/i.test(name) || mimeType === 'application/zip';
-
 /** Shows what restoring the file would change, or why it can't be restored. It never rejects. */
 export const openBackupFile = (app: App, file: IncomingFile): Promise<void> => offerRestore(app, async () => file);

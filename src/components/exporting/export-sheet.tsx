@@ -8,14 +8,12 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
 import { EXPORT_FORMATS, FORMAT_ICONS } from '@/context/exporting';
 import { goBack } from '@/context/navigation';
 import { asProblem } from '@/context/notices';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
@@ -24,6 +22,7 @@ import type { Report } from '@/transfer/report';
 import { MAX_REPORT_ROWS } from '@/transfer/report/content';
 
 import { DateChoice, rangeOfDates, type Dates } from './date-choice';
+import { FooterNote } from './footer-note';
 import { ReportPreview } from './report-preview';
 import { runExport } from './run-export';
 import { TrackerTicks, type Ticks } from './tracker-ticks';
@@ -36,7 +35,6 @@ export function ExportSheet(): ReactNode {
   const app = useApp();
   const wording = useWording();
   const calendar = useCalendar();
-  const { wide } = useLayout();
   const { t, catalog } = wording;
   const { today } = calendar;
   const asked = useLocalSearchParams<{ format?: string; tracker?: string }>();
@@ -92,9 +90,9 @@ export function ExportSheet(): ReactNode {
       pinned={<FailureBanner failure={failure ?? counted.error} />}
       footer={
         <>
-          <Text variant="fine" fill={wide} center={!wide} aria-live="polite">
+          <FooterNote>
             {trackers.length === 0 ? t('exporting.trackers.needed') : facts.filter(Boolean).join(' · ')}
-          </Text>
+          </FooterNote>
           <Button
             kind="main"
             size="large"

@@ -1,3 +1,4 @@
+import { openBackupFile } from '@/components/backup/open-file';
 import type { App } from '@/context/app';
 import { openCheckinFile } from '@/context/checkin-files';
 import { previewImport } from '@/context/importing';
@@ -9,14 +10,14 @@ import type { Parcel } from '@/platform/incoming/types';
 import { isCells, recogniseFile } from '@/transfer/recognise';
 
 /** Opens the form or preview that fits what arrived. Nothing is saved until the user says so there. */
-export async function openParcel(_app: App, { files, texts }: Parcel): Promise<void> {
+export async function openParcel(app: App, { files, texts }: Parcel): Promise<void> {
   const kinds = await Promise.all(files.map(recogniseFile));
   const place = kinds.findIndex((kind) => kind !== 'photo');
   if (place >= 0) {
     const file = files[place];
     if (files.length > 1) notify({ text: translate('incoming.oneFile', { name: file.name }) });
     if (kinds[place] === 'checkin') return openCheckinFile(file);
-    return previewImport(file);
+    return kinds[place] === 'backup' ? openBackupFile(app, file) : previewImport(file);
   }
 
   const cells = files.length === 0 && texts.find(isCells);

@@ -70,6 +70,8 @@ export default {
     date: 'Date',
     time: 'Time',
     note: 'Note',
+    list: '{{name}} in detail',
+    ofEntries: 'The average and range are of single entries, not of daily totals.',
     ofRises: 'These are meter readings. The figures and chart are of each reading’s rise over the one before.',
     ofResults: 'Calculated as {{formula}}. The figures are of its result for each day.',
     cutEnds: 'The first and last periods count only the report’s dates',

@@ -72,6 +72,8 @@ export default {
     date: 'Fecha',
     time: 'Hora',
     note: 'Nota',
+    list: '{{name}} en detalle',
+    ofEntries: 'El promedio y el rango son por entrada, no por total diario.',
     ofRises: 'Son lecturas de un contador. Las cifras y el gráfico reflejan el aumento de cada una sobre la anterior.',
     ofResults: 'Se calcula como {{formula}}. Las cifras reflejan su resultado de cada día.',
     cutEnds: 'El primer y el último periodo solo cuentan las fechas del informe',

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { incomingFromUri } from '@/platform/file-picker/from-uri';
 
+import { afterDismissal } from './after-dismissal';
 import type { Files, Produce } from './types';
 
 let outgoing: Directory | undefined;
@@ -40,7 +41,7 @@ export const files: Files = {
   handOver: async (file) => (await files.prepare(file, (write) => write(file.bytes)))(),
   async prepare({ name, mimeType }, produce) {
     const { uri } = await writeOutgoing(name, produce);
-    return () => shareAsync(uri, { mimeType, dialogTitle: name });
+    return () => afterDismissal().then(() => shareAsync(uri, { mimeType, dialogTitle: name }));
   },
   safetyBackups: {
     // Written aside and then moved, so that a crash never leaves half a backup in the list.

@@ -4,7 +4,7 @@ import { formatDay } from '@/lib/time/format';
 import type { Paper } from '@/platform/printer/types';
 
 import { loadSections, type ReportJob } from './content';
-import { addHeading, addOverview, addSection, addTitle } from './layout';
+import { addSections, addTitle } from './layout';
 import { markup } from './markup';
 import { Pages } from './pages';
 import { MARGIN, pageOn, paperIn, styleSheet } from './style';
@@ -30,13 +30,9 @@ export async function makeReport(job: ReportJob, name: string, font: string): Pr
   const { width, height } = pageOn(paper);
   const pages = new Pages(width - 2 * MARGIN.side, height - MARGIN.top - MARGIN.bottom);
 
-  const isOfOne = sections.length === 1;
-  addTitle(pages, isOfOne ? sections[0].tracker.name : t('exporting.report.title'), await describeDates(job));
-  if (!isOfOne) addOverview(pages, job, sections);
-  for (const section of sections) {
-    if (!isOfOne) addHeading(pages, section);
-    addSection(pages, job, section);
-  }
+  const title = sections.length === 1 ? sections[0].tracker.name : t('exporting.report.title');
+  addTitle(pages, title, await describeDates(job));
+  addSections(pages, job, sections);
 
   const pageCount = pages.all.length;
   const date = formatDay(dayOf(momentNow(job.store.clock), 0), 'shortWithYear', locale);

@@ -1,7 +1,6 @@
 import { sum } from 'd3-array';
 
 import { inBatches } from '@/lib/collections';
-import { formulaText } from '@/lib/formulas/text';
 import type { PeriodFigure } from '@/lib/period-figures';
 import { joinParts } from '@/lib/units/format';
 
@@ -10,13 +9,16 @@ import { MAX_REPORT_ROWS, type ReportJob, type ReportRow, type ReportSection } f
 import { markup, type Markup } from './markup';
 import { TABLE_START, type Column, type Pages } from './pages';
 import { FIGURE, HEADING, TEXT, TILE, TITLE } from './style';
+import { captionOf } from './summary';
 import { wrap } from './wrap';
 
 const CHART_HEIGHT = 200;
 const KEYS_A_LINE = 4;
-/** A heading, its figures and its chart. */
-const SECTION_START = CHART_HEIGHT + 190;
+const LETTERS_A_TILE = { fewest: 8, most: 26 };
 const GAP = { small: 6, medium: 16, large: 32 };
+/** Figures and a chart, with the lines around them. */
+const SUMMARY_HEIGHT = CHART_HEIGHT + 175;
+const LIST_START = GAP.medium + 2 * TEXT.line + GAP.small + TABLE_START;
 
 const broken = (lines: readonly string[]): Markup[] =>
   lines.map((line, index) => markup`${index > 0 && markup` <br>`}${line}`);
@@ -32,16 +34,21 @@ export function addTitle(pages: Pages, title: string, subtitle: string): void {
   addParagraph(pages, subtitle);
 }
 
-export function addHeading(pages: Pages, { tracker, chart }: ReportSection): void {
-  const lines = wrap(tracker.name, pages.width, HEADING.size);
+/** It stays on one page with the next `keptWith` of height. */
+function addHeading(pages: Pages, text: string, keptWith: number): void {
+  const lines = wrap(text, pages.width, HEADING.size);
   pages.skip(GAP.large);
-  pages.need(chart ? SECTION_START : TABLE_START);
+  pages.need(lines.length * HEADING.line + keptWith);
   pages.add(lines.length * HEADING.line, markup`<h2>${broken(lines)}</h2>`);
 }
 
 function addFigures(pages: Pages, figures: readonly PeriodFigure[]): void {
-  const room = (pages.width + TILE.gap) / figures.length - TILE.gap - 2 * TILE.padding;
-  const tiles = figures.map(({ label, parts: { figure, unit } }) => {
+  const shares = figures.map(({ parts }) =>
+    Math.max(LETTERS_A_TILE.fewest, Math.min(LETTERS_A_TILE.most, joinParts(parts).length)),
+  );
+  const allRoom = pages.width + TILE.gap - figures.length * (TILE.gap + 2 * TILE.padding);
+  const tiles = figures.map(({ label, parts: { figure, unit } }, index) => {
+    const room = (allRoom * shares[index]) / sum(shares);
     // The unit is smaller than the figure, so it is measured as a part of itself.
     const measured = `${figure} ${unit.slice(0, Math.ceil((unit.length * TEXT.size) / FIGURE.size))}`;
     const lines = wrap(figure, room, FIGURE.size);
@@ -49,7 +56,7 @@ function addFigures(pages: Pages, figures: readonly PeriodFigure[]): void {
     const small = below.length > 0 ? markup`<br>${broken(below)}` : unit;
     return {
       lines: lines.length + below.length,
-      content: markup`<div><dt>${label}</dt><dd>${broken(lines)} <small>${small}</small></dd></div>`,
+      content: markup`<div style="flex: ${shares[index]}"><dt>${label}</dt><dd>${broken(lines)} <small>${small}</small></dd></div>`,
     };
   });
   const height = 2 * TILE.padding + TEXT.line + Math.max(...tiles.map(({ lines }) => lines)) * FIGURE.line;
@@ -58,7 +65,7 @@ function addFigures(pages: Pages, figures: readonly PeriodFigure[]): void {
 }
 
 /** Every tracker's figures on a line, ahead of their sections. */
-export function addOverview(pages: Pages, { wording: { t } }: ReportJob, sections: readonly ReportSection[]): void {
+function addOverview(pages: Pages, { wording: { t } }: ReportJob, sections: readonly ReportSection[]): void {
   const titles = [t('exporting.report.count'), t('trackers.figures.average'), t('trackers.figures.range')];
   const columns = titles.map((title, index): Column => ({ title, width: index === 0 ? 80 : 190, look: 'words' }));
   const cellOf = (figure: PeriodFigure | undefined, title: string): string =>
@@ -87,9 +94,9 @@ function addRows(pages: Pages, { wording: { t } }: ReportJob, { tracker, rows, c
   columns.push({ field: 'value', title: tracker.name, width, look: isProse ? 'words' : 'value' });
   if (has('note')) columns.push({ field: 'note', title: t('exporting.report.note'), width: room(), look: 'words' });
 
+  pages.need(LIST_START);
   pages.skip(GAP.medium);
   if (rows.length < count) {
-    pages.need(2 * TEXT.line + GAP.small + TABLE_START);
     addParagraph(pages, t('exporting.report.latestOnly', { listed: rows.length, all: count, most: MAX_REPORT_ROWS }));
     pages.skip(GAP.small);
   }
@@ -99,14 +106,12 @@ function addRows(pages: Pages, { wording: { t } }: ReportJob, { tracker, rows, c
   );
 }
 
-/** A tracker's figures, chart and entries. */
-export function addSection(pages: Pages, job: ReportJob, section: ReportSection): void {
+function addSummary(pages: Pages, job: ReportJob, section: ReportSection): void {
   const { t } = job.wording;
   const { tracker, count, figures, chart } = section;
   if (count === 0) return addParagraph(pages, t('exporting.noEntries'));
-  if (tracker.meter) addParagraph(pages, t('exporting.report.ofRises'));
-  if (tracker.kind === 'calculated')
-    addParagraph(pages, t('exporting.report.ofResults', { formula: formulaText(job.wording, tracker.formula) }));
+  const caption = captionOf(job.wording, tracker);
+  if (caption) addParagraph(pages, caption);
   addFigures(pages, figures);
   if (chart) {
     pages.skip(GAP.medium);
@@ -115,5 +120,19 @@ export function addSection(pages: Pages, job: ReportJob, section: ReportSection)
       pages.add(TEXT.line, markup`<div class="legend">${keys.map(legendKey)}</div>`);
     addParagraph(pages, chart.notes.join(' · '));
   }
-  addRows(pages, job, section);
+}
+
+/** With several trackers, all the figures and charts come before the first list of entries. */
+export function addSections(pages: Pages, job: ReportJob, sections: readonly ReportSection[]): void {
+  const areSeveral = sections.length > 1;
+  if (areSeveral) addOverview(pages, job, sections);
+  for (const section of sections) {
+    if (areSeveral) addHeading(pages, section.tracker.name, section.count > 0 ? SUMMARY_HEIGHT : TEXT.line);
+    addSummary(pages, job, section);
+  }
+  for (const section of sections.filter(({ count }) => count > 0)) {
+    if (areSeveral)
+      addHeading(pages, job.wording.t('exporting.report.list', { name: section.tracker.name }), LIST_START);
+    addRows(pages, job, section);
+  }
 }

@@ -49,7 +49,7 @@ export const styleSheet = (paper: Paper, theme: Theme, font: string): Markup => 
   }
 
   dl { display: flex; gap: ${TILE.gap}px; }
-  dl div { flex: 1; min-width: 0; padding: ${TILE.padding}px; border-radius: 12px; background: ${theme.inset}; }
+  dl div { min-width: 0; padding: ${TILE.padding}px; border-radius: 12px; background: ${theme.inset}; }
   dd { font-size: ${FIGURE.size}px; line-height: ${FIGURE.line}px; font-weight: 700; letter-spacing: -0.3px; }
 
   .chart { display: block; overflow: visible; font-weight: 500; }

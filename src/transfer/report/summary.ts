@@ -1,5 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts, NO_NUMBER, numberParts, type Wording } from '@/lib/describe';
+import { formulaText } from '@/lib/formulas/text';
 import { formatNumber } from '@/lib/numbers/format';
 import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/period-figures';
 import { averageOf, measureOf, type Bucket } from '@/lib/stats/totals';
@@ -32,4 +33,13 @@ export function summaryOf(wording: Wording, tracker: Tracker, whole: Bucket): Su
   const parts = { figure: formatNumber(count, wording.locale), unit: '' };
   const rest = count > 0 ? figuresAfterCount(wording, tracker, whole) : [];
   return { count, figures: [{ label: wording.t('exporting.report.count'), parts }, ...rest] };
+}
+
+/** What the figures are of, where a reader could take them for something else. */
+export function captionOf(wording: Wording, tracker: Tracker): string | null {
+  const { t } = wording;
+  if (tracker.meter) return t('exporting.report.ofRises');
+  if (tracker.kind === 'calculated')
+    return t('exporting.report.ofResults', { formula: formulaText(wording, tracker.formula) });
+  return tracker.kind === 'number' && measureOf(tracker) === 'sum' ? t('exporting.report.ofEntries') : null;
 }

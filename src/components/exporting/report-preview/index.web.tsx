@@ -1,11 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FooterNote } from '@/components/exporting/footer-note';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { PAGE_GAP, pageOn } from '@/transfer/report/style';
@@ -24,7 +23,6 @@ function printFrame(frame: HTMLIFrameElement | null): void {
 export function ReportPreview({ report, onClose }: ReportPreviewProps): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { wide } = useLayout();
   const frame = useRef<HTMLIFrameElement>(null);
   const page = pageOn(report.paper);
   const [scale, setScale] = useState(1);
@@ -41,9 +39,7 @@ export function ReportPreview({ report, onClose }: ReportPreviewProps): ReactNod
       onSubmit={print}
       footer={
         <>
-          <Text variant="fine" fill={wide} center={!wide}>
-            {t('exporting.preview.hint')}
-          </Text>
+          <FooterNote>{t('exporting.preview.hint')}</FooterNote>
           <Button
             kind="main"
             size="large"

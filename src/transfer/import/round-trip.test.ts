@@ -1,0 +1,78 @@
+import { expect, test } from 'vitest';
+
+import { logEntry } from '@/actions/entries';
+import { createTracker } from '@/actions/trackers';
+import { localeFor } from '@/lib/locale';
+import { ALL_DAYS, DAY } from '@/lib/time/days';
+import { inventedUnit } from '@/lib/units/custom';
+import { writeCsv } from '@/transfer/export/csv';
+
+import { entryLines, importAfresh, importInto } from '../../../test/support/importing';
+import { act, openStore } from '../../../test/support/store';
+import { translatorFor } from '../../../test/support/translator';
+
+const HISTORY = [
+  [
+    { name: 'Water', kind: 'number', unitId: 'cup_us' },
+    { value: 1.459, note: 'a; b, "c"\nd' },
+    { value: 2, unitId: 'cup' },
+  ],
+  [
+    { name: 'Weight (am)', kind: 'number', unitId: 'kg', aggregation: 'avg' },
+    { value: 72, note: '=1+1' },
+  ],
+  [
+    { name: '@home', kind: 'number', ...inventedUnit('rows', 'en') },
+    { value: -3, note: "'=kept" },
+  ],
+  [{ name: 'Total', kind: 'number', meter: true }, { value: 120450 }],
+  [{ name: 'Meds', kind: 'yesno' }, { value: 1 }, { value: 0 }],
+  [{ name: 'Sleep', kind: 'rating', aggregation: 'avg', max: { value: 10, unitId: null } }, { value: 7 }],
+  [{ name: 'Cause', kind: 'choice', options: [{ label: '12' }, { label: '-' }] }, { option: 0 }, { option: 1 }],
+  [{ name: 'Sky', kind: 'color' }, { color: '#0ea5e9' }],
+  [{ name: 'Diario', kind: 'note' }, { text: '- año 😀' }, { text: 'n/a' }],
+];
+
+async function storeWithHistory() {
+  const store = await openStore();
+  for (const [draft, ...entries] of HISTORY) {
+    const { id, options } = await act(store, createTracker, draft);
+    for (const [place, { option, ...entry }] of entries.entries()) {
+      const moment = { at: Date.parse('2025-03-04T23:30:15.250Z') + place * DAY, utcOffset: place ? 330 : -480 };
+      await act(store, logEntry, { trackerId: id, optionId: options[option]?.id, moment, ...entry });
+    }
+  }
+  return store;
+}
+
+const contentOf = async (store) => ({
+  entries: await entryLines(store),
+  moments: await store.read(({ sql }) => sql.all('SELECT at / 1000, utc_offset FROM entries ORDER BY at')),
+  trackers: store.catalog.trackers.map(({ name, kind, aggregation, meter, max }) => [
+    name,
+    kind,
+    aggregation,
+    meter,
+    max,
+  ]),
+});
+
+test.each([
+  ['en-US', 'es-ES'],
+  ['es-ES', 'en-US'],
+  ['de-CH', 'es-ES'],
+])('a CSV exported in %s comes back whole in %s, and adds nothing where it came from', async (from, to) => {
+  const store = await storeWithHistory();
+  const { catalog } = store;
+  const locale = localeFor(from);
+  const wording = { t: translatorFor(locale), locale, catalog };
+  const parts = [];
+  const job = { store, wording, trackers: catalog.trackers, range: ALL_DAYS, progress: () => undefined };
+  await writeCsv(job, async (bytes) => void parts.push(bytes));
+  const file = Buffer.concat(parts);
+
+  const imported = await importAfresh(file, { locale: to });
+  expect(imported.errors).toEqual([]);
+  expect(await contentOf(imported.store)).toEqual(await contentOf(store));
+  expect((await importInto(store, file)).added).toEqual(0);
+});
