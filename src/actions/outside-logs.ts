@@ -10,16 +10,16 @@ import { checkedEntry } from './entries';
 
 export type Receipt = { status: 'logged'; entry: Entry } | { status: 'known' } | ({ status: 'refused' } & RefusedLog);
 
-const otherRefusals = async (tx: Transaction, id: string): Promise<RefusedLog[]> =>
-  (await loadRefusedLogs(tx)).filter((refused) => refused.id !== id);
+const otherRefusals = async (tx: Transaction, ids: readonly string[]): Promise<RefusedLog[]> =>
+  (await loadRefusedLogs(tx)).filter(({ id }) => !ids.includes(id));
 
 export async function keepRefusal(tx: Transaction, refused: RefusedLog): Promise<Receipt> {
-  await saveRefusedLogs(tx, [...(await otherRefusals(tx, refused.id)), refused]);
+  await saveRefusedLogs(tx, [...(await otherRefusals(tx, [refused.id])), refused]);
   return { status: 'refused', ...refused };
 }
 
-export async function forgetRefusal(tx: Transaction, id: string): Promise<void> {
-  await saveRefusedLogs(tx, await otherRefusals(tx, id));
+export async function forgetRefusals(tx: Transaction, ids: readonly string[]): Promise<void> {
+  await saveRefusedLogs(tx, await otherRefusals(tx, ids));
 }
 
 /** Logs once however often it is called with one id. What the tracker refuses is kept, to be shown to the user. */

@@ -1,5 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Segmented } from '@/components/ui/segmented';
+import { Row } from '@/components/ui/stack';
+import { useServices } from '@/context/app';
+import { useT } from '@/hooks/use-t';
+import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
+import type { FaceSize } from '@/lib/surfaces/tree';
+
+import { WidgetCard } from './widget-card';
+
+const SIZES: FaceSize[] = ['small', 'medium'];
+
+const GUIDES = [
+  { name: 'iphone', icon: 'logo-apple', system: 'ios' },
+  { name: 'android', icon: 'logo-android', system: 'android' },
+  { name: 'watch', icon: 'watch', system: 'ios' },
+  { name: 'siri', icon: 'mic', system: 'ios' },
+] as const;
 
 export function WidgetGallery(): ReactNode {
-  return null;
+  const t = useT();
+  const { surfaces } = useServices();
+  const [size, setSize] = useState<FaceSize>('small');
+  return (
+    <>
+      {!surfaces && (
+        <Banner icon="phone-portrait" title={t('widgets.gallery.onPhone')} text={t('widgets.gallery.onPhoneText')} />
+      )}
+      <Section title={t('widgets.gallery.title')} note={t('widgets.gallery.privacy')}>
+        <Segmented
+          label={t('widgets.gallery.size')}
+          choices={SIZES.map((value) => ({ value, label: t(`widgets.gallery.${value}`) }))}
+          value={size}
+          onChange={setSize}
+        />
+        <Row wrap gap="md">
+          {WIDGET_KINDS.map((kind) => (
+            <WidgetCard key={kind} kind={kind} size={size} />
+          ))}
+        </Row>
+      </Section>
+      <Section title={t('widgets.gallery.howTo')}>
+        <ListCard>
+          {GUIDES.filter(({ system }) => !surfaces || system === Platform.OS).map(({ name, icon }) => (
+            <ListRow key={name} icon={icon} title={t(`widgets.guides.${name}.title`)} detail={t(`widgets.guides.${name}.text`)} />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
 }

@@ -1,4 +1,67 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { checkinsOf } from '@/lib/checkins/checkins';
+import { groupBy } from '@/lib/collections';
+import type { Wording } from '@/lib/describe';
+
+export const WIDGET_KINDS = ['log', 'trend', 'recent', 'checkin', 'streak', 'map'] as const;
+export type WidgetKind = (typeof WIDGET_KINDS)[number];
+
+/** What a widget can be pointed at: a tracker, a check-in or several trackers. */
+export interface Subject {
+  id: string;
+  name: string;
+  /** Every id that means it, since a widget outlives a merge of its tracker. */
+  aliases: string[];
+}
+
+export interface SubjectWithTrackers extends Subject {
+  trackers: Tracker[];
+}
+
+export const EVERYTHING = 'all';
 
 /** The trackers that may be named outside the app. */
 export const shownTrackers = (catalog: Catalog): Tracker[] => catalog.trackers.filter(({ hidden }) => !hidden);
+
+const alone = (tracker: Tracker): SubjectWithTrackers => ({
+  id: tracker.id,
+  name: tracker.name,
+  aliases: tracker.memberIds,
+  trackers: [tracker],
+});
+
+const together = (id: string, name: string, trackers: Tracker[]): SubjectWithTrackers[] =>
+  trackers.length > 0 ? [{ id, name, aliases: [id], trackers }] : [];
+
+/** A new widget starts with the first. */
+export function subjectsOf({ t, catalog }: Wording, kind: WidgetKind): SubjectWithTrackers[] {
+  const shown = shownTrackers(catalog);
+  const loggable = shown.filter(isLoggable);
+  const everything = (trackers: Tracker[]): SubjectWithTrackers[] => together(EVERYTHING, t('widgets.all'), trackers);
+  switch (kind) {
+    case 'log':
+      return loggable.map(alone);
+    case 'trend':
+      return shown.map(alone);
+    case 'recent': {
+      const pinned = shown.filter((tracker) => tracker.pinned);
+      const groups = [...groupBy(shown, ({ group }) => group)];
+      return [
+        ...everything(shown),
+        ...together('pinned', t('widgets.pinned'), pinned),
+        ...groups.flatMap(([group, trackers]) => (group ? together(`group ${group}`, group, trackers) : [])),
+      ];
+    }
+    case 'checkin':
+      return checkinsOf(catalog).map(({ id, name }) => ({ id, name, aliases: [id], trackers: [] }));
+    case 'streak':
+      return [...everything(loggable), ...loggable.map(alone)];
+    case 'map':
+      return [...everything(loggable), ...loggable.filter(({ captureLocation }) => captureLocation).map(alone)];
+  }
+}
+
+/** A widget whose subject has gone never moves on to another, whose buttons the user would press by habit. */
+export const findSubject = <Found extends Subject>(subjects: readonly Found[], id: string | null): Found | undefined =>
+  id === null ? subjects[0] : subjects.find(({ aliases }) => aliases.includes(id));

@@ -1,3 +1,30 @@
+import { Directory, Paths } from 'expo-file-system';
+import { getWidgetInfo, requestPinWidget, requestWidgetUpdateById } from 'react-native-android-widget';
+
+import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
+
+import { androidViews } from './android-tree';
+import { subjectIdOf, widgetName } from './android-widgets';
+import { inboxIn } from './inbox-folder';
 import type { Surfaces } from './types';
 
-export const surfaces: Surfaces | null = {};
+export const surfaces: Surfaces | null = {
+  inbox: inboxIn(() => new Directory(Paths.document, 'inbox')),
+
+  async publish(_, framesOf) {
+    for (const kind of WIDGET_KINDS) {
+      for (const { widgetId } of await getWidgetInfo(widgetName(kind))) {
+        const [present] = await framesOf(kind, await subjectIdOf(widgetId));
+        await requestWidgetUpdateById({
+          widgetName: widgetName(kind),
+          widgetId,
+          renderWidget: ({ width, height }) => androidViews(present, { width, height }),
+        });
+      }
+    }
+  },
+
+  // The widget's own task keeps the app running.
+  stayAwake: (work) => work(),
+  offerWidget: (kind) => requestPinWidget({ widgetName: widgetName(kind) }),
+};

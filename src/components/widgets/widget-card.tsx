@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWidth } from '@/components/charts/use-width';
+import { useAtlas } from '@/components/map/use-atlas';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Loaded } from '@/components/ui/loaded';
+import { SelectField } from '@/components/ui/select-field';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { useServices } from '@/context/app';
+import { notify, notifyFailure } from '@/context/notices';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useLive } from '@/hooks/use-live';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { findSubject, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
+import { FACE_RADIUS, FACE_SIZES, type FaceSize } from '@/lib/surfaces/tree';
+import { mix } from '@/lib/theme/palette';
+import { glyph } from '@/surfaces/glyph';
+import { loadWidget } from '@/surfaces/load-widget';
+
+import { FaceView } from './face-view';
+
+interface WidgetProps {
+  kind: WidgetKind;
+  size: FaceSize;
+}
+
+function Preview({ kind, size, subject }: WidgetProps & { subject: SubjectWithTrackers | undefined }): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const wording = useWording();
+  const calendar = useCalendar();
+  const [width, measured] = useWidth();
+  const live = useLive(loadWidget, [kind, subject, calendar], { trackers: 'all', types: ['checkin', 'session', 'place'] });
+  const widget = live.last?.data;
+  const atlas = useAtlas(widget?.needsAtlas === true);
+  const isReady = widget && (atlas.data || !widget.needsAtlas) && width > 0;
+  const face = isReady ? widget.face({ ...wording, theme, calendar, size, glyph }, atlas.data) : undefined;
+
+  return (
+    <View {...measured} style={styles.wallpaper}>
+      <Loaded
+        live={{ ...(widget?.needsAtlas && atlas.error ? atlas : live), data: face }}
+        loading={<View style={[styles.loading, FACE_SIZES.small]} />}
+      >
+        {(loaded) => <FaceView face={loaded} size={size} room={width - 2 * SPACE.md} />}
+      </Loaded>
+    </View>
+  );
+}
+
+/** One kind of widget, drawn from the user's own data. */
+export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
+  const styles = useStyles();
+  const wording = useWording();
+  const { t } = wording;
+  const offerWidget = useServices().surfaces?.offerWidget;
+  const [subjectId, setSubjectId] = useState<string | null>(null);
+  const subjects = subjectsOf(wording, kind);
+  const subject = findSubject(subjects, subjectId) ?? subjects.at(0);
+  const name = t(`widgets.kinds.${kind}.name`);
+  const add = (): void =>
+    void offerWidget?.(kind).then((offered) => offered || notify({ text: t('widgets.gallery.addByHand') }), notifyFailure);
+
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <Preview kind={kind} size={size} subject={subject} />
+      <Column gap="md" style={styles.foot}>
+        <Column>
+          <Text variant="subheading" level={3}>
+            {name}
+          </Text>
+          <Text variant="small" tone="supporting">
+            {t(`widgets.kinds.${kind}.text`)}
+          </Text>
+        </Column>
+        {subjects.length > 1 && (
+          <SelectField
+            hideLabel
+            label={t('widgets.gallery.previewWith')}
+            choices={subjects.map((one) => ({ value: one.id, label: one.name }))}
+            value={subject?.id}
+            onChange={setSubjectId}
+          />
+        )}
+        {offerWidget && (
+          <Button icon="add" label={t('widgets.gallery.add')} spokenLabel={`${t('widgets.gallery.add')}: ${name}`} onPress={add} />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 280, alignSelf: 'stretch', paddingVertical: SPACE.xs, paddingHorizontal: SPACE.xs },
+  wallpaper: {
+    height: FACE_SIZES.small.height + 2 * SPACE.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    backgroundColor: mix(theme.inset, theme.tint.fill, theme.dark ? 0.22 : 0.14),
+  },
+  loading: { borderRadius: FACE_RADIUS, backgroundColor: theme.card, opacity: 0.5 },
+  foot: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+}));

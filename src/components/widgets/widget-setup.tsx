@@ -1,0 +1,87 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { Translated } from '@/components/startup/translated';
+import { InLook } from '@/components/theme/theme-provider';
+import { FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { AppContext, openApp, ServicesContext, type App } from '@/context/app';
+import { asProblem } from '@/context/notices';
+import { themedStyles } from '@/hooks/use-theme';
+import { useWording } from '@/hooks/use-wording';
+import { findCheckin } from '@/lib/checkins/checkins';
+import { Problem } from '@/lib/problem';
+import { subjectsOf, type WidgetKind } from '@/lib/surfaces/subjects';
+import { currentLook, DEFAULT_LOOK } from '@/lib/theme/looks';
+import type { Services } from '@/platform/types';
+
+interface SubjectsProps {
+  kind: WidgetKind;
+  /** Null where there is nothing to pick yet. */
+  onPick(subjectId: string | null): void;
+}
+
+function Subjects({ kind, onPick }: SubjectsProps): ReactNode {
+  const wording = useWording();
+  const { t, catalog } = wording;
+  const subjects = subjectsOf(wording, kind);
+  if (subjects.length === 0) {
+    const lack = kind === 'checkin' ? 'checkins' : 'trackers';
+    return (
+      <EmptyState icon="apps-outline" title={t(`widgets.blank.${lack}.title`)} text={t(`widgets.blank.${lack}.text`)}>
+        <Button kind="main" label={t('widgets.gallery.add')} onPress={() => onPick(null)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Text variant="heading" level={1}>
+        {t(`widgets.kinds.${kind}.name`)}
+      </Text>
+      <Text tone="supporting">{t('widgets.choose')}</Text>
+      <ListCard>
+        {subjects.map(({ id, name }) => {
+          const tracker = catalog.trackerById.get(id);
+          const icon = (tracker ?? findCheckin(catalog, id))?.icon ?? 'apps';
+          return <ListRow key={id} title={name} icon={icon} color={tracker?.color} onPress={() => onPick(id)} />;
+        })}
+      </ListCard>
+    </>
+  );
+}
+
+function Page({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <SafeAreaProvider>
+      <SafeAreaView style={styles.page}>
+        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      </SafeAreaView>
+    </SafeAreaProvider>
+  );
+}
+
+/** What Android shows when a widget is placed or edited. It is a window of its own, outside the app's routes. */
+export function WidgetSetup({ services, ...picking }: SubjectsProps & { services: Services }): ReactNode {
+  const [opened, setOpened] = useState<App | Problem>();
+  useEffect(() => void openApp(services).catch(asProblem).then(setOpened), [services]);
+  if (!opened) return null;
+  const app = opened instanceof Problem ? null : opened;
+  return (
+    <ServicesContext value={services}>
+      <AppContext value={app}>
+        <InLook look={app ? currentLook(app.store.catalog) : DEFAULT_LOOK}>
+          <Translated>
+            <Page>{opened instanceof Problem ? <FailureBanner failure={opened} /> : <Subjects {...picking} />}</Page>
+          </Translated>
+        </InLook>
+      </AppContext>
+    </ServicesContext>
+  );
+}

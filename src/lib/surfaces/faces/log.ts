@@ -1,0 +1,77 @@
+import { SPACE, THUMB } from '@/constants/tokens';
+import type { Tracker } from '@/lib/catalog';
+import { roundedBox } from '@/lib/charts/shapes';
+import { sparklineMarks } from '@/lib/charts/sparkline';
+import { inBatches } from '@/lib/collections';
+import { describeSpan } from '@/lib/dashboard/words';
+import { describeOverview, isOverLimit, progressParts, type Overview } from '@/lib/overview';
+import { offersOf, type Offer } from '@/lib/surfaces/offers';
+import type { Box, Drawing, Face } from '@/lib/surfaces/tree';
+import { joinParts } from '@/lib/units/format';
+
+import { button, column, drawing, figure, innerWidth, linkTo, row, SPACER, trackerHeading, type Painter } from './parts';
+
+const LEAST_BUTTON_WIDTH = 42;
+const STACKED_BUTTON_HEIGHT = 40;
+const BAR_HEIGHT = 8;
+
+const widthFor = ({ title }: Offer): number => Math.max(LEAST_BUTTON_WIDTH, title.length * 7 + SPACE.md);
+
+/** As many offers as fit. Answers may take two rows, and lead on to Quick Log where some are left out. */
+function buttonRows(painter: Painter, tracker: Tracker, link: string): Box[] {
+  const { t, theme } = painter;
+  const accent = theme.accent(tracker.color);
+  const offers = offersOf(painter, tracker);
+  const opening = { link, label: t('widgets.open', { tracker: tracker.name }), grow: true };
+  if (offers.length === 0) return [row({}, button(t('widgets.logValue'), accent, true, opening))];
+
+  const isAmount = tracker.kind === 'number';
+  const across = Math.max(isAmount ? 1 : 2, Math.floor(innerWidth(painter) / Math.max(...offers.map(widthFor))));
+  const room = isAmount ? across : 2 * across;
+  const leadsOn = !isAmount && offers.length > room;
+  const buttons = offers.slice(0, leadsOn ? room - 1 : room).map(({ title, spoken, log }, index) => {
+    const label = t('widgets.logOffer', { value: spoken, tracker: tracker.name });
+    return button(title, accent, index === 0 && (isAmount || tracker.kind === 'yesno'), { log, label, grow: true });
+  });
+  if (leadsOn) buttons.push(button(t('common.more'), accent, false, opening));
+
+  const rows = Math.ceil(buttons.length / across);
+  const sized = buttons.map((one) => ({ ...one, height: rows > 1 ? STACKED_BUTTON_HEIGHT : THUMB }));
+  return [...inBatches(sized, Math.ceil(sized.length / rows))].map((some) => row({ gap: SPACE.xs }, ...some));
+}
+
+function standing(painter: Painter, tracker: Tracker, { progress, buckets }: Overview): Drawing {
+  const { theme } = painter;
+  const size = { width: innerWidth(painter), height: progress ? BAR_HEIGHT : 26 };
+  if (!progress) return drawing(size, sparklineMarks(theme, tracker, buckets, size));
+  const bar = (width: number): string => roundedBox({ x: 0, y: 0, width, height: BAR_HEIGHT }, BAR_HEIGHT / 2);
+  const accent = isOverLimit(progress) ? theme.danger : theme.accent(tracker.color);
+  return drawing(size, [
+    { d: bar(size.width), fill: theme.inset },
+    { d: bar(size.width * progress.share), fill: accent.graphic },
+  ]);
+}
+
+export function logFace(painter: Painter, tracker: Tracker, overview: Overview): Face {
+  const { theme, calendar, size } = painter;
+  const { progress } = overview;
+  const { value, when } = progress
+    ? { value: progressParts(painter, tracker, progress), when: describeSpan(painter, calendar, progress.goal.per) }
+    : describeOverview(painter, tracker, overview, calendar);
+  const link = linkTo('/log/', tracker.id);
+  const buttons = buttonRows(painter, tracker, link);
+  const isWide = size === 'medium';
+  const middle = isWide ? standing(painter, tracker, overview) : figure(painter, value, 28, innerWidth(painter));
+  return {
+    ground: theme.card,
+    link,
+    label: `${tracker.name}, ${joinParts(value)}, ${when}`,
+    content: column(
+      { grow: true },
+      trackerHeading(painter, tracker, when, isWide && figure(painter, value, 26, innerWidth(painter) / 2)),
+      ...(buttons.length === 1 ? [SPACER, middle] : []),
+      SPACER,
+      column({ gap: SPACE.xs }, ...buttons),
+    ),
+  };
+}

@@ -1,0 +1,107 @@
+import { amountContextOf } from '@/lib/capture/draft';
+import { stepSize } from '@/lib/capture/steps';
+import type { Tracker } from '@/lib/catalog';
+import { amountIn, entryValue } from '@/lib/catalog/values';
+import { numberParts, type Wording } from '@/lib/describe';
+import { MAX_MAGNITUDE } from '@/lib/entry-rules';
+import { decimalsFor } from '@/lib/numbers/format';
+import type { Entry } from '@/lib/records';
+import { isClockUnit, joinParts, unitLabel } from '@/lib/units/format';
+
+import type { Painter } from './faces/parts';
+import { offersOf, type Offer } from './offers';
+import type { LogOffer } from './outside-log';
+
+/** The crown shows `start` plus a whole number of steps, from `stepsDown` below it to `stepsUp` above. */
+export interface Dial {
+  start: number;
+  step: number;
+  stepsDown: number;
+  stepsUp: number;
+  min: number;
+  max: number;
+  decimals: number;
+  decimalMark: string;
+  unit: string;
+  /** The seconds in one unit, where it is read as a time. */
+  seconds: number | null;
+  /** Said of a spoken number outside the range. */
+  refusal: string;
+}
+
+/** A tracker as the watch and the voice assistant know it. With no dial and no offers, it takes text. */
+export interface Loggable {
+  id: string;
+  aliases: string[];
+  name: string;
+  icon: string;
+  /** Readable on black. */
+  color: string;
+  /** A ground for white text. */
+  fill: string;
+  dial: Dial | null;
+  offers: Offer[];
+  /** What a number or a text is added to. */
+  log: LogOffer;
+}
+
+/** Further than anyone turns a crown. */
+const MOST_STEPS = 100_000;
+
+function describeRange(wording: Wording, tracker: Tracker, min: number | null, max: number | null): string {
+  if (min === null && max === null) return wording.t('entries.problem.tooLarge');
+  const shown = (limit: number | null): string => joinParts(numberParts(wording, tracker, limit ?? 0));
+  const range = min === null ? 'atMost' : max === null ? 'atLeast' : 'between';
+  return wording.t(`entries.problem.${range}`, { min: shown(min), max: shown(max) });
+}
+
+function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): Dial {
+  const { catalog, locale } = wording;
+  const context = amountContextOf(tracker, { units: catalog.units, locale });
+  const { unit } = context;
+  const [least, max, usual] = [tracker.min, tracker.max, tracker.defaultValue].map((amount) =>
+    amountIn(catalog, amount, tracker.unitId),
+  );
+  const last = latest ? entryValue(catalog, tracker, latest) : null;
+  // Only the app can ask whether a meter was reset.
+  const min = tracker.meter && last !== null ? Math.min(Math.max(last, least ?? last), max ?? Infinity) : least;
+  const step = stepSize(tracker, context);
+  const tidy = (value: number): number => (isClockUnit(unit) ? value : +value.toFixed(decimalsFor(value, 'typed')));
+
+  const wanted = tidy((tracker.meter ? last : (usual ?? last)) ?? step);
+  const ceiling = max ?? MAX_MAGNITUDE;
+  const goesBelowZero = Math.min(wanted, ceiling) < 0 || unit?.category === 'temperature';
+  const floor = min ?? (goesBelowZero ? -MAX_MAGNITUDE : 0);
+  const start = Math.min(ceiling, Math.max(floor, wanted));
+  // The last step may be a short one, which lands on the limit.
+  const stepsOver = (distance: number): number => Math.min(MOST_STEPS, Math.ceil(+(distance / step).toFixed(6)));
+  return {
+    start,
+    step,
+    stepsDown: min === null && floor === 0 ? Math.min(MOST_STEPS, Math.floor(+(start / step).toFixed(6))) : stepsOver(start - floor),
+    stepsUp: stepsOver(ceiling - start),
+    min: min ?? -MAX_MAGNITUDE,
+    max: ceiling,
+    decimals: Math.max(...[start, step, min ?? 0, max ?? 0].map((value) => decimalsFor(value, 'typed'))),
+    decimalMark: locale.decimalMark,
+    unit: unit ? unitLabel(unit, locale) : '',
+    seconds: unit && isClockUnit(unit) ? unit.scale : null,
+    refusal: describeRange(wording, tracker, min, max),
+  };
+}
+
+export function loggableOf(painter: Omit<Painter, 'size'>, tracker: Tracker, latest: Entry | undefined): Loggable {
+  const { id, memberIds, name, kind, unitId } = tracker;
+  const accent = painter.theme.accent(tracker.color);
+  return {
+    id,
+    aliases: memberIds,
+    name,
+    icon: painter.glyph(tracker.icon),
+    color: accent.text,
+    fill: accent.fill,
+    dial: kind === 'number' ? dialOf(painter, tracker, latest) : null,
+    offers: kind === 'number' ? [] : offersOf(painter, tracker),
+    log: { trackerId: id, unitId },
+  };
+}

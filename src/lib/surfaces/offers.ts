@@ -1,0 +1,58 @@
+import { amountContextOf } from '@/lib/capture/draft';
+import { tallyKeys } from '@/lib/capture/steps';
+import type { Tracker } from '@/lib/catalog';
+import { starsOf } from '@/lib/catalog/values';
+import { entryParts, type Wording } from '@/lib/describe';
+import { oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { joinParts } from '@/lib/units/format';
+
+import type { LogOffer } from './outside-log';
+
+/** A value that one tap logs. */
+export interface Offer {
+  /** On its button: "+1 cup", "4" or "Yes". */
+  title: string;
+  /** "1 cup", "4 of 5" or "Yes". */
+  spoken: string;
+  log: LogOffer;
+}
+
+const addsUp = ({ kind, aggregation, meter }: Tracker): boolean => kind === 'number' && aggregation === 'sum' && !meter;
+
+function valuesOf({ catalog, locale }: Wording, tracker: Tracker): Partial<EntryValue>[] {
+  switch (tracker.kind) {
+    case 'yesno':
+      return [{ value: 1 }, { value: 0 }];
+    case 'rating':
+      return Array.from({ length: starsOf(tracker) }, (_, index) => ({ value: index + 1 }));
+    case 'choice':
+      return tracker.options.filter(({ removed }) => !removed).map(({ id }) => ({ optionId: id }));
+    default: {
+      const usual = oneTapValue(tracker);
+      const isTallied = addsUp(tracker) && tracker.captureStyle === 'tally';
+      const keys = isTallied ? tallyKeys(tracker, amountContextOf(tracker, { units: catalog.units, locale })) : [];
+      return usual ? [usual, ...keys] : keys;
+    }
+  }
+}
+
+export function offerOf(wording: Wording, tracker: Tracker, given: EntryValue): Offer {
+  const parts = entryParts(wording, tracker, { ...given, trackerId: tracker.id, writtenAt: Infinity });
+  const spoken = joinParts(parts);
+  const sign = addsUp(tracker) && given.value! > 0 ? '+' : '';
+  const { value, unitId, optionId } = given;
+  return {
+    title: tracker.kind === 'rating' ? parts.figure : sign + spoken,
+    spoken,
+    log: { trackerId: tracker.id, value, unitId, optionId },
+  };
+}
+
+/** None where a value has to be typed. */
+export function offersOf(wording: Wording, tracker: Tracker): Offer[] {
+  return valuesOf(wording, tracker)
+    .map((given) => valueForKind(tracker, given))
+    .filter((value) => !valueProblem(wording.catalog, tracker, value, wording.locale))
+    .map((value) => offerOf(wording, tracker, value))
+    .filter((offer, index, all) => all.findIndex(({ title }) => title === offer.title) === index);
+}

@@ -1,0 +1,93 @@
+import type { LogOffer } from './outside-log';
+
+// A widget is laid out once, as plain data. SwiftUI, Android's widget views and the gallery each only draw it.
+
+export interface Box {
+  type: 'row' | 'column';
+  children: WidgetNode[];
+  gap?: number;
+  width?: number;
+  height?: number;
+  /** Shares the room left in its parent. A column's children are as wide as it anyway. */
+  grow?: boolean;
+  center?: boolean;
+  /** Lines a row's texts up by their feet, not their middles. */
+  baseline?: boolean;
+  fill?: string;
+  radius?: number;
+  link?: string;
+  log?: LogOffer;
+  /** What a screen reader calls the link or button. */
+  label?: string;
+}
+
+/** Stands in a text's place while presses wait in the inbox. `several` has "#" for their number. */
+export interface Waiting {
+  trackerId: string;
+  one: string;
+  several: string;
+  color: string;
+}
+
+export interface Words {
+  type: 'text';
+  text: string;
+  size: number;
+  weight: 500 | 600 | 700;
+  color: string;
+  lines?: number;
+  center?: boolean;
+  waiting?: Waiting;
+}
+
+export interface Glyph {
+  type: 'icon';
+  /** A character of the Ionicons font. */
+  text: string;
+  size: number;
+  color: string;
+}
+
+export interface Shape {
+  /** Straight lines only, as `outline` writes them. */
+  d: string;
+  fill?: string;
+  stroke?: string;
+  strokeWidth?: number;
+}
+
+/** Centred on its point. */
+export interface Caption {
+  text: string;
+  x: number;
+  y: number;
+  color: string;
+}
+
+export const CAPTION_SIZE = 12;
+
+/** Scales with its widget and keeps its proportions. */
+export interface Drawing {
+  type: 'drawing';
+  width: number;
+  height: number;
+  shapes: Shape[];
+  captions: Caption[];
+}
+
+export type WidgetNode = Box | Words | Glyph | Drawing;
+
+export interface Face {
+  ground: string;
+  /** Covers the whole widget, under the content. */
+  backdrop?: Drawing;
+  content: Box;
+  /** Opened by a tap on anything that is no link or button itself. */
+  link: string;
+  label: string;
+}
+
+export const FACE_PADDING = 14;
+export const FACE_RADIUS = 22;
+export const FACE_SIZES = { small: { width: 158, height: 158 }, medium: { width: 338, height: 158 } } as const;
+export type FaceSize = keyof typeof FACE_SIZES;

@@ -1,0 +1,92 @@
+'use no memo';
+
+import type { JSX } from 'react';
+import {
+  FlexWidget,
+  OverlapWidget,
+  SvgWidget,
+  TextWidget,
+  type ClickActionProps,
+  type FlexWidgetStyle,
+  type HexColor,
+} from 'react-native-android-widget';
+
+import type { Size } from '@/lib/charts/model';
+import type { Frame } from '@/lib/surfaces/snapshot';
+import { svgOf } from '@/lib/surfaces/svg';
+import { FACE_PADDING, FACE_RADIUS, FACE_SIZES, type Box, type Face, type WidgetNode } from '@/lib/surfaces/tree';
+
+const LEAST_MEDIUM_WIDTH = 270;
+const WHOLE = { width: 'match_parent', height: 'match_parent' } as const;
+
+function pressOf({ link, log, label }: Pick<Box, 'link' | 'log' | 'label'>): ClickActionProps {
+  if (log) return { clickAction: 'LOG', clickActionData: { log: JSON.stringify(log) }, accessibilityLabel: label };
+  return link ? { clickAction: 'OPEN_URI', clickActionData: { uri: link }, accessibilityLabel: label } : {};
+}
+
+function styleOf(box: Box, inRow: boolean): FlexWidgetStyle {
+  const { type, grow, center, baseline } = box;
+  return {
+    flexDirection: type,
+    flexGap: box.gap,
+    flex: grow ? 1 : undefined,
+    width: box.width ?? (inRow ? (grow ? 0 : 'wrap_content') : 'match_parent'),
+    height: box.height ?? (grow && !inRow ? 0 : 'wrap_content'),
+    justifyContent: center ? 'center' : 'flex-start',
+    // A LinearLayout lines up the baselines of children that hang from its top.
+    alignItems: center || (type === 'row' && !baseline) ? 'center' : 'flex-start',
+    backgroundColor: box.fill as HexColor | undefined,
+    borderRadius: box.radius,
+  };
+}
+
+function viewOf(node: WidgetNode, scale: number, inRow = false, key = 0): JSX.Element {
+  switch (node.type) {
+    case 'text':
+    case 'icon': {
+      const letters =
+        node.type === 'icon'
+          ? { fontFamily: 'Ionicons' }
+          : ({ fontWeight: `${node.weight}`, textAlign: node.center ? 'center' : 'left' } as const);
+      return (
+        <TextWidget
+          key={key}
+          text={node.text}
+          maxLines={(node.type === 'text' && node.lines) || 1}
+          truncate={node.type === 'text' ? 'END' : undefined}
+          allowFontScaling={false}
+          style={{ fontSize: node.size, color: node.color as HexColor, ...letters }}
+        />
+      );
+    }
+    case 'drawing': {
+      const size = { width: Math.floor(node.width * scale), height: Math.ceil(node.height * scale) };
+      return <SvgWidget key={key} svg={svgOf(node, node)} style={size} />;
+    }
+    default:
+      return (
+        <FlexWidget key={key} style={styleOf(node, inRow)} {...pressOf(node)}>
+          {node.children.map((child, index) => viewOf(child, scale, node.type === 'row', index))}
+        </FlexWidget>
+      );
+  }
+}
+
+function faceView(face: Face, size: Size, scale: number): JSX.Element {
+  const ground = { backgroundColor: face.ground as HexColor, borderRadius: FACE_RADIUS, overflow: 'hidden' } as const;
+  return (
+    <OverlapWidget style={{ ...WHOLE, ...ground }} {...pressOf(face)}>
+      {face.backdrop && <SvgWidget svg={svgOf(face.backdrop, size)} style={WHOLE} />}
+      <FlexWidget style={{ ...WHOLE, padding: FACE_PADDING }}>{viewOf(face.content, scale)}</FlexWidget>
+    </OverlapWidget>
+  );
+}
+
+/** A frame as Android's widget views, for a widget that the user has sized freely. */
+export function androidViews(frame: Frame, size: Size): Record<'light' | 'dark', JSX.Element> {
+  const fitting = size.width >= LEAST_MEDIUM_WIDTH ? 'medium' : 'small';
+  const share = (side: keyof Size): number => (size[side] - 2 * FACE_PADDING) / (FACE_SIZES[fitting][side] - 2 * FACE_PADDING);
+  const scale = Math.max(0, Math.min(share('width'), share('height')));
+  const { light, dark } = frame[fitting];
+  return { light: faceView(light, size, scale), dark: faceView(dark, size, scale) };
+}

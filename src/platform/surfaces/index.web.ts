@@ -1,0 +1,3 @@
+import type { Surfaces } from './types';
+
+export const surfaces: Surfaces | null = null;
