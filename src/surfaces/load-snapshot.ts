@@ -42,13 +42,20 @@ export function calendarOf({ catalog, clock }: Omit<Reader, 'sql'>, { locale }: 
 export async function loadSnapshot(reader: Reader, voice: Voice): Promise<Snapshot> {
   const { catalog } = reader;
   // A watch is always dark.
-  const painter = { ...voice, catalog, theme: themesOf(currentLook(catalog)).dark, calendar: calendarOf(reader, voice) };
+  const painter = {
+    ...voice,
+    catalog,
+    theme: themesOf(currentLook(catalog)).dark,
+    calendar: calendarOf(reader, voice),
+  };
   const trackers = shownTrackers(catalog)
     .filter((tracker) => isLoggable(tracker) && tracker.kind !== 'color')
     .sort((a, b) => Number(b.pinned) - Number(a.pinned));
   const latest = await loadLatest(reader, trackers);
   return {
-    subjects: recordOf(WIDGET_KINDS, (kind) => subjectsOf(painter, kind).map(({ id, name, aliases }) => ({ id, name, aliases }))),
+    subjects: recordOf(WIDGET_KINDS, (kind) =>
+      subjectsOf(painter, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
+    ),
     loggables: trackers.map((tracker) => loggableOf(painter, tracker, latest.get(tracker.id))),
     words: recordOf(SURFACE_WORDS, (word) => voice.t(`widgets.outside.${word}`)),
   };

@@ -6,7 +6,15 @@ import { SvgXml } from 'react-native-svg';
 import { FONT_FAMILY } from '@/components/ui/font';
 import { SHADOW } from '@/constants/tokens';
 import { svgOf } from '@/lib/surfaces/svg';
-import { FACE_PADDING, FACE_RADIUS, FACE_SIZES, type Box, type Face, type FaceSize, type WidgetNode } from '@/lib/surfaces/tree';
+import {
+  FACE_PADDING,
+  FACE_RADIUS,
+  FACE_SIZES,
+  type Box,
+  type Face,
+  type FaceSize,
+  type WidgetNode,
+} from '@/lib/surfaces/tree';
 
 const styleOf = ({ type, grow, center, baseline, gap, width, height, fill, radius }: Box): ViewStyle => ({
   flexDirection: type,

@@ -35,7 +35,10 @@ function Preview({ kind, size, subject }: WidgetProps & { subject: SubjectWithTr
   const wording = useWording();
   const calendar = useCalendar();
   const [width, measured] = useWidth();
-  const live = useLive(loadWidget, [kind, subject, calendar], { trackers: 'all', types: ['checkin', 'session', 'place'] });
+  const live = useLive(loadWidget, [kind, subject, calendar], {
+    trackers: 'all',
+    types: ['checkin', 'session', 'place'],
+  });
   const widget = live.last?.data;
   const atlas = useAtlas(widget?.needsAtlas === true);
   const isReady = widget && (atlas.data || !widget.needsAtlas) && width > 0;
@@ -64,7 +67,10 @@ export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
   const subject = findSubject(subjects, subjectId) ?? subjects.at(0);
   const name = t(`widgets.kinds.${kind}.name`);
   const add = (): void =>
-    void offerWidget?.(kind).then((offered) => offered || notify({ text: t('widgets.gallery.addByHand') }), notifyFailure);
+    void offerWidget?.(kind).then(
+      (offered) => offered || notify({ text: t('widgets.gallery.addByHand') }),
+      notifyFailure,
+    );
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -88,7 +94,12 @@ export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
           />
         )}
         {offerWidget && (
-          <Button icon="add" label={t('widgets.gallery.add')} spokenLabel={`${t('widgets.gallery.add')}: ${name}`} onPress={add} />
+          <Button
+            icon="add"
+            label={t('widgets.gallery.add')}
+            spokenLabel={`${t('widgets.gallery.add')}: ${name}`}
+            onPress={add}
+          />
         )}
       </Column>
     </Card>
@@ -96,7 +107,14 @@ export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 280, alignSelf: 'stretch', paddingVertical: SPACE.xs, paddingHorizontal: SPACE.xs },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    alignSelf: 'stretch',
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+  },
   wallpaper: {
     height: FACE_SIZES.small.height + 2 * SPACE.xl,
     alignItems: 'center',

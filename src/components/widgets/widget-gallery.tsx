@@ -48,7 +48,12 @@ export function WidgetGallery(): ReactNode {
       <Section title={t('widgets.gallery.howTo')}>
         <ListCard>
           {GUIDES.filter(({ system }) => !surfaces || system === Platform.OS).map(({ name, icon }) => (
-            <ListRow key={name} icon={icon} title={t(`widgets.guides.${name}.title`)} detail={t(`widgets.guides.${name}.text`)} />
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`widgets.guides.${name}.title`)}
+              detail={t(`widgets.guides.${name}.text`)}
+            />
           ))}
         </ListCard>
       </Section>

@@ -85,3 +85,8 @@ export function WidgetSetup({ services, ...picking }: SubjectsProps & { services
     </ServicesContext>
   );
 }
+
+const useStyles = themedStyles((theme) => ({
+  page: { flex: 1, backgroundColor: theme.page },
+  content: { gap: SPACE.md, padding: SPACE.lg },
+}));

@@ -13,6 +13,10 @@ let opened: OpenAtlas | undefined;
 /** The bundled tiles and cities, loaded the first time that they are wanted. */
 export async function openAtlas(): Promise<OpenAtlas> {
   const { atlas, Supercluster } = await import('./heavy-parts');
-  opened ??= { tiles: atlas.tiles, cities: readCities(atlas.cities), index: (spots) => indexSpots(Supercluster, spots) };
+  opened ??= {
+    tiles: atlas.tiles,
+    cities: readCities(atlas.cities),
+    index: (spots) => indexSpots(Supercluster, spots),
+  };
   return opened;
 }

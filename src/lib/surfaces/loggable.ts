@@ -78,7 +78,10 @@ function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): 
   return {
     start,
     step,
-    stepsDown: min === null && floor === 0 ? Math.min(MOST_STEPS, Math.floor(+(start / step).toFixed(6))) : stepsOver(start - floor),
+    stepsDown:
+      min === null && floor === 0
+        ? Math.min(MOST_STEPS, Math.floor(+(start / step).toFixed(6)))
+        : stepsOver(start - floor),
     stepsUp: stepsOver(ceiling - start),
     min: min ?? -MAX_MAGNITUDE,
     max: ceiling,

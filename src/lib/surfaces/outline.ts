@@ -54,7 +54,8 @@ export const outline = (lines: readonly Position[][]): string =>
 
 /** Drops the points that change nothing inside the frame, so that a coast weighs only what shows of it. */
 export function croppedTo(width: number, height: number, line: readonly Position[]): Position[] {
-  const sidesPassed = ({ x, y }: Position): number => +(x < 0) | (+(x > width) << 1) | (+(y < 0) << 2) | (+(y > height) << 3);
+  const sidesPassed = ({ x, y }: Position): number =>
+    +(x < 0) | (+(x > width) << 1) | (+(y < 0) << 2) | (+(y > height) << 3);
   if (line.reduce((sides, point) => sides & sidesPassed(point), 0b1111)) return [];
   const kept = [line[0]];
   for (let index = 1; index < line.length; index++) {

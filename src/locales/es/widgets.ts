@@ -38,7 +38,8 @@ export default {
     title: 'Widgets de la pantalla de inicio',
     onPhone: 'Los widgets funcionan en tu teléfono y tu tableta',
     onPhoneText: 'Así se ven con tus seguimientos. Lo que anotes allí llega aquí al sincronizar.',
-    privacy: 'Los widgets son gratis. Los seguimientos ocultos nunca aparecen en un widget, en el reloj ni en el coche.',
+    privacy:
+      'Los widgets son gratis. Los seguimientos ocultos nunca aparecen en un widget, en el reloj ni en el coche.',
     size: 'Tamaño del widget',
     small: 'Pequeño',
     medium: 'Ancho',

@@ -85,7 +85,8 @@ function faceView(face: Face, size: Size, scale: number): JSX.Element {
 /** A frame as Android's widget views, for a widget that the user has sized freely. */
 export function androidViews(frame: Frame, size: Size): Record<'light' | 'dark', JSX.Element> {
   const fitting = size.width >= LEAST_MEDIUM_WIDTH ? 'medium' : 'small';
-  const share = (side: keyof Size): number => (size[side] - 2 * FACE_PADDING) / (FACE_SIZES[fitting][side] - 2 * FACE_PADDING);
+  const share = (side: keyof Size): number =>
+    (size[side] - 2 * FACE_PADDING) / (FACE_SIZES[fitting][side] - 2 * FACE_PADDING);
   const scale = Math.max(0, Math.min(share('width'), share('height')));
   const { light, dark } = frame[fitting];
   return { light: faceView(light, size, scale), dark: faceView(dark, size, scale) };

@@ -7,7 +7,8 @@ import { capitalised } from '@/lib/time/format';
 /** The class of its receiver. */
 export const widgetName = (kind: WidgetKind): string => `${capitalised(kind)}Widget`;
 
-export const kindOf = (info: WidgetInfo): WidgetKind => WIDGET_KINDS.find((kind) => widgetName(kind) === info.widgetName)!;
+export const kindOf = (info: WidgetInfo): WidgetKind =>
+  WIDGET_KINDS.find((kind) => widgetName(kind) === info.widgetName)!;
 
 const keyOf = (widgetId: number): string => `widget ${widgetId}`;
 

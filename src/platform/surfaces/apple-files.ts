@@ -18,10 +18,17 @@ export async function appleFiles(
   const frames = new Map<string, Frame[]>();
   const subjects: Record<string, object[]> = {};
   for (const kind of WIDGET_KINDS) {
-    const filed = snapshot.subjects[kind].map((subject) => ({ ...subject, file: `${kind}-${v5(subject.id, v5.URL)}.json` }));
+    const filed = snapshot.subjects[kind].map((subject) => ({
+      ...subject,
+      file: `${kind}-${v5(subject.id, v5.URL)}.json`,
+    }));
     for (const { id, file } of filed) frames.set(file, await framesOf(kind, id));
     frames.set(`${kind}.json`, await framesOf(kind, MISSING));
     subjects[kind] = filed;
   }
-  return { frames, index: encodeForSwift({ ...snapshot, subjects }), watch: encodeForSwift({ ...snapshot, subjects: {} }) };
+  return {
+    frames,
+    index: encodeForSwift({ ...snapshot, subjects }),
+    watch: encodeForSwift({ ...snapshot, subjects: {} }),
+  };
 }

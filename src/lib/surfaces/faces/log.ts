@@ -9,7 +9,18 @@ import { offersOf, type Offer } from '@/lib/surfaces/offers';
 import type { Box, Drawing, Face } from '@/lib/surfaces/tree';
 import { joinParts } from '@/lib/units/format';
 
-import { button, column, drawing, figure, innerWidth, linkTo, row, SPACER, trackerHeading, type Painter } from './parts';
+import {
+  button,
+  column,
+  drawing,
+  figure,
+  innerWidth,
+  linkTo,
+  row,
+  SPACER,
+  trackerHeading,
+  type Painter,
+} from './parts';
 
 const LEAST_BUTTON_WIDTH = 42;
 const STACKED_BUTTON_HEIGHT = 40;

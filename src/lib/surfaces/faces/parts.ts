@@ -42,8 +42,20 @@ export const linkTo = (path: string, id = ''): string => `notchbook://${path}${e
 
 export const innerWidth = ({ size }: Painter): number => FACE_SIZES[size].width - 2 * FACE_PADDING;
 
-export const strong = (text: string, color: string, size = 14): Words => ({ type: 'text', text, color, size, weight: 600 });
-export const fine = (text: string, color: string, size = 12): Words => ({ type: 'text', text, color, size, weight: 500 });
+export const strong = (text: string, color: string, size = 14): Words => ({
+  type: 'text',
+  text,
+  color,
+  size,
+  weight: 600,
+});
+export const fine = (text: string, color: string, size = 12): Words => ({
+  type: 'text',
+  text,
+  color,
+  size,
+  weight: 500,
+});
 
 export const icon = ({ glyph }: Painter, name: string, color: string, size: number): Glyph => ({
   type: 'icon',
@@ -56,7 +68,11 @@ export const square = (side: number, layout: Layout, content: WidgetNode | false
   row({ width: side, height: side, center: true, ...layout }, content);
 
 export const tile = (painter: Painter, name: string, accent: Accent, side = 32): Box =>
-  square(side, { fill: accent.wash, radius: Math.round(side * 0.29) }, icon(painter, name, accent.graphic, side / 2 + 1));
+  square(
+    side,
+    { fill: accent.wash, radius: Math.round(side * 0.29) },
+    icon(painter, name, accent.graphic, side / 2 + 1),
+  );
 
 export function heading(painter: Painter, leading: Box, title: string, detail: Words, ...trailing: Children): Box {
   const words = column({ grow: true }, strong(title, painter.theme.text), detail);

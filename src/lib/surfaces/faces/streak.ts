@@ -33,7 +33,13 @@ export function streakFace(painter: Painter, tracker: Tracker | null, streak: St
   const { t, theme, locale, size } = painter;
   const accent = tracker ? theme.accent(tracker.color) : theme.tint;
   const title = tracker?.name ?? t('widgets.kinds.streak.name');
-  const count: Words = { type: 'text', text: formatNumber(streak.current, locale), size: 34, weight: 700, color: ON_FILL };
+  const count: Words = {
+    type: 'text',
+    text: formatNumber(streak.current, locale),
+    size: 34,
+    weight: 700,
+    color: ON_FILL,
+  };
   const unit = t(`charts.streak.inARow.${streak.span}`, { count: streak.current });
   const best = t('dashboard.best', { best: t(`charts.streak.length.${streak.span}`, { count: streak.best }) });
   const isWide = size === 'medium';
@@ -52,7 +58,9 @@ export function streakFace(painter: Painter, tracker: Tracker | null, streak: St
         isWide && streak.best > 0 && fine(best, ON_FILL),
       ),
       SPACER,
-      isWide ? row({ baseline: true, gap: SPACE.sm }, count, strong(unit, ON_FILL)) : column({}, count, fine(unit, ON_FILL)),
+      isWide
+        ? row({ baseline: true, gap: SPACE.sm }, count, strong(unit, ON_FILL))
+        : column({}, count, fine(unit, ON_FILL)),
       SPACER,
       latestDots(painter, streak, accent),
     ),
