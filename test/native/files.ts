@@ -1,9 +1,11 @@
+import plist from '@expo/plist';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { inject } from 'vitest';
 
 export const prebuilt = (...parts) => join(inject('prebuilt'), ...parts);
 export const textOf = (path) => readFileSync(path, 'utf8');
+export const plistOf = (path) => (plist.default ?? plist).parse(textOf(path));
 
 /** Our own native sources of one kind. */
 export const sourcesEndingIn = (ending) =>

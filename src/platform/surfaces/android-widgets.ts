@@ -17,4 +17,9 @@ export const pointWidget = (widgetId: number, subjectId: string): Promise<void> 
 
 export const forgetWidget = (widgetId: number): Promise<void> => AsyncStorage.removeItem(keyOf(widgetId));
 
-export const subjectIdOf = (widgetId: number): Promise<string | null> => AsyncStorage.getItem(keyOf(widgetId));
+/** A widget that was placed without a choice takes `firstId`, and keeps it however the trackers are reordered. */
+export async function subjectIdOf(widgetId: number, firstId: string | undefined): Promise<string | null> {
+  const chosen = await AsyncStorage.getItem(keyOf(widgetId));
+  if (chosen === null && firstId) await pointWidget(widgetId, firstId);
+  return chosen ?? firstId ?? null;
+}

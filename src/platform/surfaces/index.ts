@@ -11,10 +11,10 @@ import type { Surfaces } from './types';
 export const surfaces: Surfaces | null = {
   inbox: inboxIn(() => new Directory(Paths.document, 'inbox')),
 
-  async publish(_, framesOf) {
+  async publish({ subjects }, framesOf) {
     for (const kind of WIDGET_KINDS) {
       for (const { widgetId } of await getWidgetInfo(widgetName(kind))) {
-        const [present] = await framesOf(kind, await subjectIdOf(widgetId));
+        const [present] = await framesOf(kind, await subjectIdOf(widgetId, subjects[kind].at(0)?.id));
         await requestWidgetUpdateById({
           widgetName: widgetName(kind),
           widgetId,

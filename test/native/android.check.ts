@@ -1,0 +1,106 @@
+import { AndroidConfig, XML } from 'expo/config-plugins.js';
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+
+import icons from '@/assets/icon-variants.json';
+import { capitalised } from '@/lib/time/format';
+import en from '@/locales/en/widgets';
+import es from '@/locales/es/widgets';
+
+import { prebuilt, textOf } from './files';
+
+const MODULE = 'modules/surfaces/android/src/main';
+
+const linked = (command) => JSON.parse(execFileSync('npx', ['expo-modules-autolinking', command, '-p', 'android', '--json']));
+
+const libraries = [
+  ...linked('resolve').modules.flatMap(({ projects = [] }) => projects),
+  ...Object.values(linked('react-native-config').dependencies).map(({ platforms }) => platforms.android),
+].map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'));
+
+/** The app's and its linked packages'. What those fetch from Maven shows only in a real build. */
+const manifests = await Promise.all(
+  [prebuilt('android/app/src/main/AndroidManifest.xml'), ...libraries.filter(existsSync)].map(
+    async (path) => (await XML.readXMLAsync({ path })).manifest,
+  ),
+);
+const [app] = manifests;
+
+const nameOf = ({ $ }) => $['android:name'];
+
+/** The elements that merging the manifests leaves. */
+function merged(elementsOf) {
+  const removed = (elementsOf(app) ?? []).filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+  return manifests.flatMap((manifest) => elementsOf(manifest) ?? []).filter((element) => !removed.includes(nameOf(element)));
+}
+
+const components = (tag) => merged((manifest) => manifest.application?.[0][tag]);
+const isLauncher = (component) => JSON.stringify(component).includes('android.intent.category.LAUNCHER');
+
+test('the app holds only the permissions that it uses', () => {
+  const held = merged((manifest) => manifest['uses-permission']).map((permission) => nameOf(permission).replace('android.permission.', ''));
+  expect([...new Set(held)].sort()).toEqual([
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'READ_CALENDAR',
+    'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_IMAGES',
+    'READ_MEDIA_VISUAL_USER_SELECTED',
+    'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+    'health.READ_ACTIVE_CALORIES_BURNED',
+    'health.READ_DISTANCE',
+    'health.READ_HEALTH_DATA_HISTORY',
+    'health.READ_HEART_RATE',
+    'health.READ_SLEEP',
+    'health.READ_STEPS',
+    'health.READ_WEIGHT',
+  ]);
+  expect(app.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('each icon is a launcher alias, one of them is on, and links stay on the main activity', () => {
+  const aliases = components('activity-alias').filter(isLauncher);
+  expect(aliases.map(nameOf)).toEqual(Object.keys(icons).map((icon) => `.MainActivity${capitalised(icon)}`));
+  expect(aliases.filter(({ $ }) => $['android:enabled'] !== 'false').map(nameOf)).toEqual(['.MainActivityClassic']);
+
+  const main = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest: app });
+  expect(isLauncher(main)).toBe(false);
+  expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest: app })).toContain('notchbook');
+  for (const alias of aliases) {
+    expect(alias['intent-filter']).toHaveLength(1);
+    expect(alias['meta-data']).toEqual(main['meta-data']);
+  }
+});
+
+test('the only provider open to other apps is the one that checks for the launcher', () => {
+  const exported = components('provider').filter(({ $ }) => $['android:exported'] === 'true');
+  expect(exported.map(nameOf)).toEqual(['.LauncherImageProvider']);
+  expect(exported[0].$['android:authorities']).toBe('${applicationId}.rnwidget.imageprovider');
+});
+
+test.each(Object.keys(en.kinds))('the %s widget is private, configurable and named in both languages', (kind) => {
+  const name = `${capitalised(kind)}Widget`;
+  expect(components('receiver').find((receiver) => nameOf(receiver) === `.${name}`).$['android:exported']).toBe('false');
+  expect(textOf(`${MODULE}/java/app/notchbook/surfaces/Widgets.kt`)).toContain(`class ${name} : LoggingWidget()`);
+  expect(textOf(`${MODULE}/res/xml/widget_${kind}.xml`)).toContain('"app.notchbook.surfaces.WidgetSetupActivity"');
+  for (const [folder, { kinds }] of Object.entries({ values: en, 'values-es': es })) {
+    const strings = textOf(`${MODULE}/res/${folder}/strings.xml`);
+    expect(strings).toContain(`"widget_${kind}_name">${kinds[kind].name}<`);
+    expect(strings).toContain(`"widget_${kind}_text">${kinds[kind].text}<`);
+  }
+});
+
+test('widgets have the icon font', () => {
+  expect(existsSync(prebuilt('android/app/src/main/assets/fonts/Ionicons.ttf'))).toBe(true);
+});
