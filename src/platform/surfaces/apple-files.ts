@@ -8,7 +8,7 @@ const MISSING = '';
 
 /** Swift passes a log on as text, so that it needs to know none of its fields. */
 export const encodeForSwift = (value: unknown): string =>
-  JSON.stringify(value, (key, part) => (key === 'log' && typeof part === 'object' ? JSON.stringify(part) : part));
+  JSON.stringify(value, (key, part) => (key === 'log' && part?.trackerId ? JSON.stringify(part) : part));
 
 /** The snapshot with a file for each widget that could be placed, since an extension has little memory. */
 export async function appleFiles(
