@@ -60,13 +60,18 @@ test('a replay doesn’t bring back a deleted entry', async () => {
   expect([await drain(), await countEntries()]).toEqual([['known'], 0]);
 });
 
-test.each(['', '{"id":', 'null', '{"id":"a","at":"noon"}'])('a malformed file (%s) is reported and holds nothing up', async (text) => {
-  const { store, files, press, drain, cup } = await setUp();
-  files.set('odd.json', text);
-  press(cup);
-  expect(await drain()).toEqual(['refused', 'logged']);
-  expect(await store.read(loadRefusedLogs)).toEqual([{ id: 'odd.json', log: null, reason: { key: 'widgets.refused.unreadable' } }]);
-});
+test.each(['', '{"id":', 'null', '{"id":"a","at":"noon"}'])(
+  'a malformed file (%s) is reported and holds nothing up',
+  async (text) => {
+    const { store, files, press, drain, cup } = await setUp();
+    files.set('odd.json', text);
+    press(cup);
+    expect(await drain()).toEqual(['refused', 'logged']);
+    expect(await store.read(loadRefusedLogs)).toEqual([
+      { id: 'odd.json', log: null, reason: { key: 'widgets.refused.unreadable' } },
+    ]);
+  },
+);
 
 test('a log that can no longer be accepted is kept once, until the user has seen it', async () => {
   const { store, clock, voice, press, drain, cup, water } = await setUp();
@@ -80,7 +85,10 @@ test('a log that can no longer be accepted is kept once, until the user has seen
   await drain();
 
   const refused = await store.read(loadRefusedLogs);
-  expect(refused.map(({ reason }) => voice.t(reason.key, reason.params))).toEqual(['Enter 2 cups or less.', 'That tracker was deleted.']);
+  expect(refused.map(({ reason }) => voice.t(reason.key, reason.params))).toEqual([
+    'Enter 2 cups or less.',
+    'That tracker was deleted.',
+  ]);
   expect(describeRefused({ ...voice, catalog: store.catalog }, clock, refused[0].log)).toMatchObject({
     facts: expect.stringMatching(/^Water · 5 cups\nWidget · Oct 28, 12:00\sPM$/),
     prefill: { trackerId: undefined, input: '5', moment: { at: tooMuch.at }, origin: 'widget' },

@@ -34,7 +34,8 @@ test('a hidden tracker’s name, value, group and places reach no surface', asyn
   const { index, watch, frames } = await appleFiles(await snapshot(), framesOf);
   const published = JSON.stringify([index, watch, [...frames]]);
   expect(published).toMatch(/Water.*San Francisco/);
-  for (const word of ['Secret', secret.id, '987.6', 'Private', 'Madrid']) expect(published.includes(word), word).toBe(false);
+  for (const word of ['Secret', secret.id, '987.6', 'Private', 'Madrid'])
+    expect(published.includes(word), word).toBe(false);
 
   const [{ small }] = await framesOf('log', secret.id);
   expect([textsOf(small.light)[0], buttonsOf(small.light)]).toEqual(['Hidden or deleted', []]);
@@ -68,7 +69,9 @@ test('each widget opens its own screen, and has a dark look', async () => {
 test('with nothing to show, each widget says what would fill it', async () => {
   const { framesOf, create } = await setUpSurfaces('es-ES');
   const titleOf = async (kind) => textsOf((await framesOf(kind))[0].small.dark)[0];
-  expect(new Set(await Promise.all(WIDGET_KINDS.map(titleOf)))).toEqual(new Set(['Sin seguimientos', 'Aún sin rutinas']));
+  expect(new Set(await Promise.all(WIDGET_KINDS.map(titleOf)))).toEqual(
+    new Set(['Sin seguimientos', 'Aún sin rutinas']),
+  );
   await create(WATER);
   expect(await titleOf('map')).toBe('Aún sin lugares');
 });
@@ -84,7 +87,9 @@ test('a press counts toward today’s goal, which starts again at midnight witho
 
   const timeline = async (kind) => (await framesOf(kind)).map(({ small }) => small.light.label);
   expect((await timeline('log')).slice(0, 2)).toEqual(['Water, 2 of 8 cups, Today', 'Water, 0 of 8 cups, Today']);
-  expect(await timeline('trend')).toEqual(['Today', 'Yesterday', 'Wednesday', 'Oct 28'].map((when) => `Water, 2 cups, ${when}`));
+  expect(await timeline('trend')).toEqual(
+    ['Today', 'Yesterday', 'Wednesday', 'Oct 28'].map((when) => `Water, 2 cups, ${when}`),
+  );
   expect((await timeline('streak')).map((label) => label.match(/\d+/)[0])).toEqual(['1', '1', '0', '0']);
   // The clocks go back in between.
   expect((await framesOf('log')).at(-1).from).toBe(Date.parse('2026-11-04T00:00:00-05:00'));
@@ -121,7 +126,8 @@ test('saves end before anything is published, and only what they touched is laid
   const [water, weight] = [await create(WATER), await create(WEIGHT)];
   let voice = voiceFor('en-US');
   const published = [];
-  const publish = async (_, framesOf) => void published.push([await framesOf('trend', water.id), await framesOf('trend', weight.id)]);
+  const publish = async (_, framesOf) =>
+    void published.push([await framesOf('trend', water.id), await framesOf('trend', weight.id)]);
   const waterLabel = () => published.at(-1)[0][0].small.light.label;
   vi.useFakeTimers();
   const publisher = startPublisher(store, { publish }, () => voice, expect.unreachable);

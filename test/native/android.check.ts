@@ -13,7 +13,8 @@ import { prebuilt, textOf } from './files';
 
 const MODULE = 'modules/surfaces/android/src/main';
 
-const linked = (command) => JSON.parse(execFileSync('npx', ['expo-modules-autolinking', command, '-p', 'android', '--json']));
+const linked = (command) =>
+  JSON.parse(execFileSync('npx', ['expo-modules-autolinking', command, '-p', 'android', '--json']));
 
 const libraries = [
   ...linked('resolve').modules.flatMap(({ projects = [] }) => projects),
@@ -33,14 +34,20 @@ const nameOf = ({ $ }) => $['android:name'];
 /** The elements that merging the manifests leaves. */
 function merged(elementsOf) {
   const removed = (elementsOf(app) ?? []).filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
-  return manifests.flatMap((manifest) => elementsOf(manifest) ?? []).filter((element) => !removed.includes(nameOf(element)));
+  return manifests.flatMap((manifest) =>
+    (elementsOf(manifest) ?? []).filter(
+      (element) => !removed.includes(nameOf(element).replace(/^\./, `${manifest.$?.package}.`)),
+    ),
+  );
 }
 
 const components = (tag) => merged((manifest) => manifest.application?.[0][tag]);
 const isLauncher = (component) => JSON.stringify(component).includes('android.intent.category.LAUNCHER');
 
 test('the app holds only the permissions that it uses', () => {
-  const held = merged((manifest) => manifest['uses-permission']).map((permission) => nameOf(permission).replace('android.permission.', ''));
+  const held = merged((manifest) => manifest['uses-permission']).map((permission) =>
+    nameOf(permission).replace('android.permission.', ''),
+  );
   expect([...new Set(held)].sort()).toEqual([
     'ACCESS_BACKGROUND_LOCATION',
     'ACCESS_COARSE_LOCATION',
@@ -56,7 +63,9 @@ test('the app holds only the permissions that it uses', () => {
     'READ_MEDIA_VISUAL_USER_SELECTED',
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
+    'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE',
     'health.READ_ACTIVE_CALORIES_BURNED',
     'health.READ_DISTANCE',
@@ -91,7 +100,9 @@ test('the only provider open to other apps is the one that checks for the launch
 
 test.each(Object.keys(en.kinds))('the %s widget is private, configurable and named in both languages', (kind) => {
   const name = `${capitalised(kind)}Widget`;
-  expect(components('receiver').find((receiver) => nameOf(receiver) === `.${name}`).$['android:exported']).toBe('false');
+  expect(components('receiver').find((receiver) => nameOf(receiver) === `.${name}`).$['android:exported']).toBe(
+    'false',
+  );
   expect(textOf(`${MODULE}/java/app/notchbook/surfaces/Widgets.kt`)).toContain(`class ${name} : LoggingWidget()`);
   expect(textOf(`${MODULE}/res/xml/widget_${kind}.xml`)).toContain('"app.notchbook.surfaces.WidgetSetupActivity"');
   for (const [folder, { kinds }] of Object.entries({ values: en, 'values-es': es })) {

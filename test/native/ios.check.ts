@@ -10,12 +10,16 @@ import { firstGroups, plistOf, prebuilt, sourcesEndingIn, textOf } from './files
 const GROUPS = 'com.apple.security.application-groups';
 
 const project = IOSConfig.XcodeUtils.getPbxproj(prebuilt());
-const targets = Object.fromEntries(IOSConfig.Target.getNativeTargets(project).map(([, target]) => [target.name.replaceAll('"', ''), target]));
+const targets = Object.fromEntries(
+  IOSConfig.Target.getNativeTargets(project).map(([, target]) => [target.name.replaceAll('"', ''), target]),
+);
 const info = plistOf(prebuilt('ios/Notchbook/Info.plist'));
 const entitlements = plistOf(prebuilt('ios/Notchbook/Notchbook.entitlements'));
 
 const objectWith = (id) => Object.values(project.hash.project.objects).find((section) => section[id])[id];
-const builtIntoApp = targets.Notchbook.buildPhases.flatMap(({ value }) => objectWith(value).files.map(({ comment }) => comment));
+const builtIntoApp = targets.Notchbook.buildPhases.flatMap(({ value }) =>
+  objectWith(value).files.map(({ comment }) => comment),
+);
 
 function stringsOf(language, table) {
   const text = textOf(prebuilt(`ios/Notchbook/Supporting/${language}.lproj/${table}.strings`));
@@ -23,6 +27,12 @@ function stringsOf(language, table) {
 }
 
 test('the app embeds its widgets and its watch app, and the three share the inbox code', () => {
+  expect(Object.keys(targets).sort()).toEqual([
+    'Notchbook',
+    'NotchbookWatch',
+    'NotchbookWidgets',
+    'expo-sharing-extension',
+  ]);
   expect(builtIntoApp).toContain('NotchbookWidgets.appex in Embed Foundation Extensions');
   expect(builtIntoApp).toContain('NotchbookWatch.app in Embed Watch Content');
   const foldersOf = (name) => targets[name].fileSystemSynchronizedGroups.map(({ value }) => objectWith(value).path);
@@ -47,6 +57,7 @@ test.each(['widgets', 'watch'])('the %s target has the icon font', (target) => {
 
 test('the app has only the entitlements and background modes that it uses', () => {
   expect(Object.keys(entitlements).sort()).toEqual([
+    'com.apple.developer.carplay-driving-task',
     'com.apple.developer.healthkit',
     'com.apple.developer.icloud-container-environment',
     'com.apple.developer.icloud-container-identifiers',

@@ -12,6 +12,7 @@ export default function prebuild({ provide }) {
   symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
   execFileSync('npm', ['run', '-s', 'expo', '--', 'prebuild', '--no-install', '--clean'], {
     cwd: root,
+    stdio: 'pipe',
     env: { ...process.env, CI: '1', NODE_ENV: 'production' },
   });
   provide('prebuilt', root);

@@ -37,7 +37,14 @@ export async function setUpSurfaces(tag = 'en-US') {
       remove: async (name) => void files.delete(name),
     },
     press(offer, more = {}) {
-      const log = { ...offer, id: randomUUID(), at: clock.now(), utcOffset: clock.offsetAt(clock.now()), origin: 'widget', ...more };
+      const log = {
+        ...offer,
+        id: randomUUID(),
+        at: clock.now(),
+        utcOffset: clock.offsetAt(clock.now()),
+        origin: 'widget',
+        ...more,
+      };
       files.set(`${log.id}.json`, JSON.stringify(log));
       return log;
     },
@@ -45,6 +52,7 @@ export async function setUpSurfaces(tag = 'en-US') {
     log: (tracker, draft) => act(store, logEntry, { trackerId: tracker.id, ...draft }),
     snapshot: () => store.read((reader) => loadSnapshot(reader, voice)),
     framesOf: (kind, id = null) => loadFrames(store, voice, kind, id),
-    countEntries: () => store.read(async ({ sql }) => (await sql.all('SELECT id FROM entries WHERE deleted_at IS NULL')).length),
+    countEntries: () =>
+      store.read(async ({ sql }) => (await sql.all('SELECT id FROM entries WHERE deleted_at IS NULL')).length),
   };
 }

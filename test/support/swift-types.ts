@@ -1,9 +1,14 @@
 import { readFileSync } from 'node:fs';
 
-const source = ['targets/_shared/Snapshot.swift', 'targets/widgets/Frames.swift'].map((path) => readFileSync(path, 'utf8')).join('');
+const source = ['targets/_shared/Snapshot.swift', 'targets/widgets/Frames.swift']
+  .map((path) => readFileSync(path, 'utf8'))
+  .join('');
 
 const STRUCTS = new Map(
-  [...source.matchAll(/^struct (\w+): Decodable.*?^}/gms)].map(([body, name]) => [name, [...body.matchAll(/^ {2}let (\w+): (.+)$/gm)]]),
+  [...source.matchAll(/^struct (\w+): Decodable.*?^}/gms)].map(([body, name]) => [
+    name,
+    [...body.matchAll(/^ {2}let (\w+): (.+)$/gm)],
+  ]),
 );
 
 const PLAIN = {

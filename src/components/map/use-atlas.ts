@@ -4,27 +4,18 @@ import { create } from 'zustand';
 import { asProblem } from '@/context/notices';
 import { useHoldPicture } from '@/context/pictures';
 import type { Live } from '@/hooks/use-live';
-import type { Atlas } from '@/lib/map/atlas';
-import { readCities, type City } from '@/lib/map/cities';
-import { indexSpots, type Spot, type SpotIndex } from '@/lib/map/markers';
+import { openAtlas, type OpenAtlas } from '@/lib/map/open-atlas';
 import type { Problem } from '@/lib/problem';
 
-export interface OpenAtlas {
-  tiles: Atlas['tiles'];
-  cities: City[];
-  index(spots: readonly Spot[]): SpotIndex;
-}
+export type { OpenAtlas };
 
 const useLoading = create<{ data?: OpenAtlas; error?: Problem; started: boolean }>(() => ({ started: false }));
 
 function load(): void {
   if (useLoading.getState().started) return;
   useLoading.setState({ started: true, error: undefined });
-  import('@/lib/map/heavy-parts').then(
-    ({ atlas, Supercluster }) => {
-      const index: OpenAtlas['index'] = (spots) => indexSpots(Supercluster, spots);
-      useLoading.setState({ data: { tiles: atlas.tiles, cities: readCities(atlas.cities), index } });
-    },
+  openAtlas().then(
+    (data) => useLoading.setState({ data }),
     (error: unknown) => useLoading.setState({ started: false, error: asProblem(error) }),
   );
 }

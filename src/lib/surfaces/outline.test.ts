@@ -7,7 +7,10 @@ import { croppedTo, outline, polylinesOf } from './outline';
 import { svgOf } from './svg';
 
 const SIZE = { width: 100, height: 100 };
-const pixelsOf = (d) => new Resvg(svgOf({ ...SIZE, shapes: [{ d, fill: '#000' }], captions: [] }, SIZE), { font: { loadSystemFonts: false } }).render().pixels;
+const pixelsOf = (d) =>
+  new Resvg(svgOf({ ...SIZE, shapes: [{ d, fill: '#000' }], captions: [] }, SIZE), {
+    font: { loadSystemFonts: false },
+  }).render().pixels;
 
 test.each([
   dot({ x: 50, y: 50 }, 40) + dot({ x: 100, y: 0 }, 9),

@@ -19,7 +19,7 @@ export default {
   startAgain: 'Do it again',
   blank: {
     trackers: { title: 'No trackers yet', text: 'Make one to see it here.' },
-    checkins: { title: 'No check-ins yet', text: 'Make one to log several trackers at once.' },
+    checkins: { title: 'No check-ins yet', text: 'Make one to start it from here.' },
     places: { title: 'No places yet', text: 'Turn on location for a tracker to map it.' },
     gone: { title: 'Hidden or deleted', text: 'Touch and hold to choose another.' },
   },

@@ -21,7 +21,7 @@ export default {
   startAgain: 'Repetir',
   blank: {
     trackers: { title: 'Sin seguimientos', text: 'Crea uno para verlo aquí.' },
-    checkins: { title: 'Aún sin rutinas', text: 'Crea una para anotar varias cosas a la vez.' },
+    checkins: { title: 'Aún sin rutinas', text: 'Crea una para empezarla aquí.' },
     places: { title: 'Aún sin lugares', text: 'Activa la ubicación en un seguimiento.' },
     gone: { title: 'Oculto o eliminado', text: 'Mantén pulsado para elegir otro.' },
   },

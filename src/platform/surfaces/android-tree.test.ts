@@ -27,8 +27,14 @@ test.each(WIDGET_KINDS)('the library builds the %s widget in both sizes and look
     for (const [mode, view] of Object.entries(androidViews(frame, sides))) {
       const face = frame[size][mode];
       const [root, ...inside] = propsIn(view);
-      expect(root).toMatchObject({ clickAction: 'OPEN_URI', clickActionData: { uri: face.link }, accessibilityLabel: face.label });
-      expect(inside.filter(({ text, fontFamily }) => text && !fontFamily).map(({ text }) => text)).toEqual(textsOf(face));
+      expect(root).toMatchObject({
+        clickAction: 'OPEN_URI',
+        clickActionData: { uri: face.link },
+        accessibilityLabel: face.label,
+      });
+      expect(inside.filter(({ text, fontFamily }) => text && !fontFamily).map(({ text }) => text)).toEqual(
+        textsOf(face),
+      );
     }
   }
 });

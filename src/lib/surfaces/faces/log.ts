@@ -37,7 +37,9 @@ function buttonRows(painter: Painter, tracker: Tracker, link: string): Box[] {
   if (offers.length === 0) return [row({}, button(t('widgets.logValue'), accent, true, opening))];
 
   const isAmount = tracker.kind === 'number';
-  const across = Math.max(isAmount ? 1 : 2, Math.floor(innerWidth(painter) / Math.max(...offers.map(widthFor))));
+  const fitting = (some: Offer[]): number => Math.floor(innerWidth(painter) / Math.max(...some.map(widthFor)));
+  const leading = offers.filter((_, index) => index < fitting(offers.slice(0, index + 1)));
+  const across = isAmount ? Math.max(1, leading.length) : Math.max(2, fitting(offers));
   const room = isAmount ? across : 2 * across;
   const leadsOn = !isAmount && offers.length > room;
   const buttons = offers.slice(0, leadsOn ? room - 1 : room).map(({ title, spoken, log }, index) => {
