@@ -14,7 +14,7 @@ async function centreOf(locator) {
 }
 
 async function expectAbove(page, upper, lower) {
-  const topOf = async (name) => (await trackerRow(page, name).boundingBox()).y;
+  const topOf = async (name) => (await trackerRow(page, name).boundingBox())?.y;
   await expect.poll(async () => (await topOf(lower)) - (await topOf(upper))).toBeGreaterThan(50);
 }
 

@@ -1,11 +1,11 @@
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
-import { DEFAULT_TINT } from '@/constants/tokens';
 import { loadChart } from '@/db/repos/charts';
 import { chartModel } from '@/lib/charts';
 import { viewsFor } from '@/lib/charts/types';
 import { readingText, spokenSummary } from '@/lib/charts/words';
 import { localeFor } from '@/lib/locale';
+import { DEFAULT_LOOK } from '@/lib/theme/looks';
 import { buildTheme } from '@/lib/theme/palette';
 import { dayOf, momentNow, noonOf } from '@/lib/time/days';
 
@@ -13,7 +13,7 @@ import { FakeClock } from '../fakes/clock';
 import { act, openStore } from './store';
 import { translatorFor } from './translator';
 
-export const theme = buildTheme(DEFAULT_TINT, false);
+export const theme = buildTheme(DEFAULT_LOOK, false);
 export const SIZE = { width: 320, height: 220 };
 
 /** A store on Wednesday, 28 October 2026, with weeks from Monday, and its charts as the app would make them. */

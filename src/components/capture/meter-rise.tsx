@@ -23,7 +23,8 @@ export function MeterRise({ tracker, reading, at, entryId }: MeterRiseProps): Re
   const wording = useWording();
   const { t } = wording;
   const before = useLive(loadReadingBefore, [tracker, at, entryId], { trackers: [tracker] }).last?.data;
-  if (before === undefined) return null;
+  // Holds its room, or a centred dialog would move under the pointer when the answer comes.
+  if (before === undefined) return <Banner icon="speedometer" text="…" />;
   if (before === null) return <Banner icon="speedometer" text={t('capture.meter.baseline')} />;
 
   const shown = (value: number): string => joinParts(numberParts(wording, tracker, value));

@@ -2,7 +2,6 @@
 
 export * from '@/components/attachments/deferred';
 export * from '@/components/automations/deferred';
-export * from '@/components/backup/deferred';
 export * from '@/components/capture/deferred';
 export * from '@/components/charts/deferred';
 export * from '@/components/checkins/deferred';
@@ -13,7 +12,6 @@ export * from '@/components/entries/deferred';
 export * from '@/components/exporting/deferred';
 export * from '@/components/formulas/deferred';
 export * from '@/components/importing/deferred';
-export * from '@/components/incoming/deferred';
 export * from '@/components/library/deferred';
 export * from '@/components/map/deferred';
 export { MenuSheet } from '@/components/nav/menu-sheet';
@@ -21,7 +19,6 @@ export * from '@/components/palette/deferred';
 export { PurchasesSheet } from '@/components/purchases/purchases-sheet';
 export { SettingsScreen } from '@/components/settings/settings-screen';
 export * from '@/components/sources/deferred';
-export * from '@/components/sync/deferred';
 export * from '@/components/trackers/deferred';
 
 export { Hosts } from './hosts';

@@ -14,7 +14,7 @@ export function QuestionDialog(): ReactNode {
   const question = useQuestions(({ open }) => open.at(0));
   if (!question) return null;
   // Enter never destroys anything by default.
-  const startsOnCancel = question.answers[0]?.destructive ?? true;
+  const startsOnCancel = question.answers.length === 0 || question.answers[0].destructive;
   return (
     <Sheet key={question.title} title={question.title} width={420} onClose={() => question.answer(null)}>
       {question.message !== undefined && <Text tone="supporting">{question.message}</Text>}

@@ -72,7 +72,8 @@ export function directoryFolder(directory: FileSystemDirectoryHandle): SyncFolde
       if (typeof FileSystemObserver === 'undefined') return () => undefined;
       const observer = new FileSystemObserver(listener);
       // A folder that cannot be watched is still polled, and the round says what is wrong with it.
-      const observing = observer.observe(directory).catch(() => undefined);
+      // Watching takes a moment to begin, so the folder is looked at once more for what changed meanwhile.
+      const observing = observer.observe(directory).then(listener, () => undefined);
       return () => void observing.then(() => observer.disconnect());
     },
     requestAccess: async () => void (await directory.requestPermission({ mode: 'readwrite' }).catch(throwAsFailure)),
