@@ -76,6 +76,7 @@ module.exports = {
   // The car library asks for these on behalf of navigation apps.
   blockedPermissions: [
     'android.permission.FOREGROUND_SERVICE_LOCATION',
+    ...['ACCESS_SURFACE', 'MAP_TEMPLATES', 'NAVIGATION_TEMPLATES'].map((name) => `androidx.car.app.${name}`),
     ...['FUEL', 'MILEAGE', 'SPEED'].map((name) => `com.google.android.gms.permission.CAR_${name}`),
   ],
 };

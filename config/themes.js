@@ -2,7 +2,7 @@ const { classic: _, ...alternates } = require('../assets/icon-variants.json');
 
 const mark = './assets/icons/adaptive.png';
 const icons = Object.entries(alternates).map(([name, backgroundColor]) => ({
-  name,
+  name: name[0].toUpperCase() + name.slice(1),
   ios: `./assets/icons/${name}.png`,
   android: { backgroundColor, foregroundImage: mark, monochromeImage: mark },
 }));
