@@ -23,6 +23,8 @@ import { stopsFor, type SampleIds } from './stops';
 // request beyond the app's own address.
 
 const OUTPUT = 'build/screenshots';
+/** A page of the app's origin from which its preferences can be set. */
+const OUTSIDE_THE_APP = '/metadata.json';
 const SETTLE_MS = 500;
 const SIZES = {
   phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
@@ -76,10 +78,14 @@ async function tour(address: string, size: keyof typeof SIZES, language: Languag
     (request) =>
       /^https?:/.test(request.url()) && !request.url().startsWith(address) && fault(page.url(), request.url()),
   );
-  page.on('console', (message) => message.type() === 'error' && fault(page.url(), message.text()));
+  page.on(
+    'console',
+    (message) =>
+      message.type() === 'error' && !page.url().endsWith(OUTSIDE_THE_APP) && fault(page.url(), message.text()),
+  );
   page.on('pageerror', (error) => fault(page.url(), error.message));
   const speak = async (spoken: Language): Promise<void> => {
-    await page.goto('/metadata.json');
+    await page.goto(OUTSIDE_THE_APP);
     const preferences = JSON.stringify({ language: spoken, period: 'month', installDeclined: true });
     await page.evaluate((all) => localStorage.setItem('notchbook.preferences', all), preferences);
   };

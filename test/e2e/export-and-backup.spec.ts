@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
+import { extractText } from 'unpdf';
 
 import { openWithSampleData } from './support/dev-panel';
 import { barMenu, chooseFromMenu } from './support/menus';
@@ -26,11 +26,9 @@ async function chooseFile(page, file) {
 async function printReport(page, path) {
   const printer = await page.context().newPage();
   await printer.setContent(await page.getByTitle('PDF report').getAttribute('srcdoc'));
-  await printer.pdf({ path, preferCSSPageSize: true });
+  const pdf = await printer.pdf({ path, preferCSSPageSize: true });
   await printer.close();
-  return String(execFileSync('pdftotext', ['-layout', path, '-']))
-    .split('\f')
-    .slice(0, -1);
+  return (await extractText(new Uint8Array(pdf))).text;
 }
 
 test('Acceptance check 12: Export @desktop', async ({ page }, info) => {
@@ -45,7 +43,7 @@ test('Acceptance check 12: Export @desktop', async ({ page }, info) => {
   const report = page.getByTitle('PDF report').contentFrame();
   await expect(report.getByRole('definition')).toHaveText(['3', '4', '2–6', '12']);
   expect(await printReport(page, info.outputPath('report.pdf'))).toEqual([
-    expect.stringMatching(/^Widgets\s[^]*?Count +Average +Range +Total\s+3 +4 +2–6 +12[^]*Page 1 of 1/),
+    expect.stringMatching(/^Widgets\s[^]*?Count\s3\sAverage\s4\sRange\s2–6\sTotal\s12[^]*Page 1 of 1/),
   ]);
   const fonts = () => [...document.fonts].map(({ family, status }) => `${family} ${status}`);
   expect(await report.getByRole('main').evaluate(fonts)).toEqual(['Inter loaded']);

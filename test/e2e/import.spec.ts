@@ -59,7 +59,10 @@ test('a sheet is adjusted in the preview, and one Undo takes it back @desktop', 
 });
 
 test('a long import leaves the app in use, and Cancel takes it all back @desktop', async ({ page }) => {
-  const rows = Array.from({ length: 300_000 }, (_, hour) => `Steps,${new Date(hour * 3_600_000).toISOString()},${hour % 900}`);
+  const rows = Array.from(
+    { length: 300_000 },
+    (_, hour) => `Steps,${new Date(hour * 3_600_000).toISOString()},${hour % 900}`,
+  );
   await page.goto('/');
   await importFromMenu(page, ['tracker,timestamp,value', ...rows].join('\n'));
   await button(page, 'Import 300,000 entries').click({ timeout: 60_000 });
