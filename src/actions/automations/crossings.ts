@@ -1,14 +1,19 @@
+import { loadCloseFollowers } from '@/db/repos/echoes';
 import { changeRuleState, readRuleState } from '@/db/repos/rule-state';
+import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { fenceIdOf } from '@/lib/automations/places';
-import { activeRules } from '@/lib/automations/rules';
+import { activeRules, allRules, type ActiveRule } from '@/lib/automations/rules';
+import { idsOf } from '@/lib/records/version';
 import { MINUTE, momentAt } from '@/lib/time/days';
 import type { Crossing, Fence } from '@/platform/geofences/types';
 
-import { fire, noteFiring } from './fire';
+import { fire, noteFiring, occurrenceId } from './fire';
 
 /** Crossings this close together are one: a fix that wavers at the edge, or two devices in one bag. */
 const SAME_VISIT = 5 * MINUTE;
+
+const visitKey = (at: number): string => `place ${Math.floor(at / SAME_VISIT)}`;
 
 /** Fires a fence's rules where the device has changed sides, and counts the entries. */
 export async function crossFence(tx: Transaction, { fenceId, isInside, lat, lon }: Crossing): Promise<number> {
@@ -20,7 +25,7 @@ export async function crossFence(tx: Transaction, { fenceId, isInside, lat, lon 
   if (wasInside === undefined) return 0;
 
   let count = 0;
-  const cause = { key: `place ${Math.floor(tx.now / SAME_VISIT)}`, moment: momentAt(tx.now, tx.clock) };
+  const cause = { key: visitKey(tx.now), moment: momentAt(tx.now, tx.clock) };
   for (const { rule, target } of rules) {
     const sinceLast = Math.abs(tx.now - (tx.catalog.records.firing.get(rule.id)?.at ?? -Infinity));
     if (rule.trigger !== (isInside ? 'arrive' : 'leave') || sinceLast < SAME_VISIT) continue;
@@ -31,6 +36,25 @@ export async function crossFence(tx: Transaction, { fenceId, isInside, lat, lon 
     await noteFiring(tx, rule.id, target.captureLocation ? { lat, lon } : { lat: null, lon: null });
   }
   return count;
+}
+
+/** Deletes untouched automatic entries and the chains that they set off. */
+async function withdraw(tx: Transaction, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const untouched = (await readVersions(tx.sql, 'entry', ids)).filter(({ updatedAt }) => updatedAt === 0);
+  // Stamped 1, which beats every device's copy and loses to a person's edit that is still on its way.
+  const deleted = untouched.map((version) => ({ ...version, updatedAt: 1, deviceId: tx.deviceId, deletedAt: tx.now }));
+  await tx.merge('entry', deleted, { publish: true });
+  const chained = allRules(tx.catalog).flatMap((rule) => untouched.map(({ id }) => occurrenceId(rule.id, id)));
+  await withdraw(tx, chained);
+}
+
+/** Two phones that cross on either side of a five-minute mark give one visit two ids. Once both are here, the later goes. */
+export async function dropEchoes(tx: Transaction, { rule, target }: ActiveRule): Promise<void> {
+  const idAt = (at: number): string => occurrenceId(rule.id, visitKey(at));
+  const followers = await loadCloseFollowers(tx, target, SAME_VISIT);
+  const echoes = followers.filter(({ id, at, earlierId }) => id === idAt(at) && earlierId === idAt(at - SAME_VISIT));
+  await withdraw(tx, idsOf(echoes));
 }
 
 /** The device may change sides while a fence isn't watched, so only watched ones keep theirs. */

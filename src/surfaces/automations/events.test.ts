@@ -9,6 +9,7 @@ import { HOUR, MINUTE } from '@/lib/time/days';
 
 import { automated, oneDevice, ruleOf } from '../../../test/support/automations';
 import { act } from '../../../test/support/store';
+import { syncInTurn, twoDevices } from '../../../test/support/sync-devices';
 
 describe('a chain', () => {
   async function chain() {
@@ -101,6 +102,32 @@ describe('a place rule', () => {
 
   test('takes a fix that wavers at the edge for one visit', async () => {
     expect(await (await gym()).report('out in out in out', MINUTE)).toEqual([1, 1]);
+  });
+
+  test.each([
+    ['a minute apart is one visit', MINUTE, null, [1, 1]],
+    ['five minutes apart is two', 5 * MINUTE, null, [1, 1, 1, 1]],
+    ['keeps an edit made before they sync', MINUTE, 7, [1, 1, 7]],
+  ])('crossed by two phones around a five-minute mark: %s', async (_, apart, edit, values) => {
+    const { clock, phone, laptop: other } = await twoDevices();
+    const both = [phone, other].map(({ store }) => automated(store, { phone: true }));
+    const [visits, towels] = [await phone.track('Visits'), await phone.track('Towels')];
+    await both[0].addRule({ trigger: 'arrive', place, targetTrackerId: visits });
+    await both[0].addRule({ sourceTrackerId: visits, targetTrackerId: towels });
+    await syncInTurn(phone, other);
+    clock.set('2026-10-29T09:04:30-04:00');
+    for (const { runner, system } of both) {
+      await runner.run();
+      for (const isInside of [false, true]) await runner.cross({ ...place, fenceId: system.watched[0].id, isInside });
+      clock.advance(apart);
+    }
+    await syncInTurn(other, phone);
+    if (edit) await act(other.store, editEntry, (await both[1].entries(visits))[0].id, { value: edit });
+    clock.advance(MINUTE);
+    await both[0].runner.run();
+    await syncInTurn(phone, other, phone);
+    for (const { runner } of both) await runner.run();
+    expect([await phone.values(), await other.values()]).toEqual([values, values]);
   });
 
   test('records where it fired only on a tracker that captures location', async () => {

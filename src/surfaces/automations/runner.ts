@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 
-import { crossFence, forgetOtherFences } from '@/actions/automations/crossings';
+import { crossFence, dropEchoes, forgetOtherFences } from '@/actions/automations/crossings';
 import { noteReminded } from '@/actions/automations/reminders';
 import { arrears, logDue } from '@/actions/automations/schedules';
 import { loadDueReminders, loadUpcoming } from '@/db/repos/reminders';
@@ -33,8 +33,16 @@ export class AutomationRunner {
   private isQueued = false;
   private watched: Fence[] | undefined;
   private hasBacklog = false;
+  /** The place rules whose trackers have had nothing from sync since they were searched for echoes. */
+  private readonly echoless = new Set<string>();
 
-  constructor(private readonly device: RunnerDevice) {}
+  constructor(private readonly device: RunnerDevice) {
+    device.store.subscribe(({ trackerIds, logged }) => {
+      if (logged.length > 0 || this.echoless.size === 0) return;
+      for (const { rule, target } of activeRules(device.store.catalog))
+        if (target.memberIds.some((id) => trackerIds.has(id))) this.echoless.delete(rule.id);
+    });
+  }
 
   /** Calls made during a round become one more round. It never rejects. */
   readonly run = (): Promise<void> => {
@@ -42,7 +50,7 @@ export class AutomationRunner {
     this.isQueued = true;
     return (this.queue = this.queue.then(async () => {
       this.isQueued = false;
-      for (const step of [this.watchFences, this.catchUp, this.remind, this.plan]) {
+      for (const step of [this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
         await step.call(this).catch(this.device.onFault);
       }
     }));
@@ -62,6 +70,15 @@ export class AutomationRunner {
     await store.write((tx) => forgetOtherFences(tx, fences));
     await geofences.watch(fences);
     this.watched = fences;
+  }
+
+  private async settleVisits(): Promise<void> {
+    const { store } = this.device;
+    for (const { rule, target } of activeRules(store.catalog)) {
+      if (!rule.place || rule.action !== 'log' || this.echoless.has(rule.id)) continue;
+      this.echoless.add(rule.id);
+      await store.write((tx) => dropEchoes(tx, { rule, target }));
+    }
   }
 
   private async catchUp(): Promise<void> {
