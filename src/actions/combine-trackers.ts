@@ -7,7 +7,7 @@ import type { Fields } from '@/lib/records';
 import { unusedName } from '@/lib/unused-name';
 
 import { livingTracker } from './entries';
-import { placeAfter } from './organize-trackers';
+import { holdGroupPlace, placeAfter } from './organize-trackers';
 import { claimFeature } from './purchases';
 
 /** A tracker's fields as they are stored, so a twin's name comes without its suffix. */
@@ -48,6 +48,7 @@ export async function mergeTrackers(tx: Transaction, keptId: string, otherId: st
   if (problem) throw new Problem(problem.key, problem.params);
 
   const [intoId, fromId] = [kept.id, other.id].sort();
+  await holdGroupPlace(tx, other);
   await placeAfter(tx, intoId, kept.id);
   await tx.update('tracker', intoId, storedFields(tx, kept));
   await tx.create('merge', { fromId, intoId });

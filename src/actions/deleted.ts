@@ -3,19 +3,31 @@ import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { Problem } from '@/lib/problem';
+import { idsOf } from '@/lib/records/version';
 import { trackerTypeOf } from '@/lib/sources/connected';
 
 import { eraseDeletedCheckins } from './checkins';
 import { freeTrackerName } from './combine-trackers';
 import { livingTracker } from './entries';
 import { eraseConnected } from './erase-connected';
+import { restoreExtras } from './extras';
+import { holdGroupPlace } from './organize-trackers';
 
 const ERASED_AT_ONCE = 5000;
 
 /** Only the tracker gets a tombstone. Its entries wait with it. */
 export async function deleteTracker(tx: Transaction, id: string): Promise<void> {
   const tracker = livingTracker(tx, id);
+  await holdGroupPlace(tx, tracker);
   await tx.remove(trackerTypeOf(tracker), [tracker.id]);
+}
+
+/** Undoing a new tracker deletes the options and the unit that were made with it. */
+async function restoreParts(tx: Transaction, { id, unitId, deletedAt }: Tracker): Promise<void> {
+  const { option, unit } = tx.catalog.records;
+  const options = [...option.values()].filter((one) => one.trackerId === id && one.deletedAt === deletedAt);
+  await tx.restore('option', idsOf(options));
+  if (unitId && unit.has(unitId)) await tx.restore('unit', [unitId]);
 }
 
 /** It comes back numbered where its name has been taken since. */
@@ -24,8 +36,14 @@ export async function restoreTracker(tx: Transaction, id: string): Promise<Track
   if (!tracker) throw new Problem('storage.recordGone');
   if (tracker.deletedAt !== null) {
     await tx.update(trackerTypeOf(tracker), tracker.id, { deletedAt: null, name: freeTrackerName(tx, tracker.name) });
+    await restoreParts(tx, tracker);
   }
   return livingTracker(tx, id);
+}
+
+export async function restoreEntry(tx: Transaction, id: string): Promise<void> {
+  for (const entry of await readRecords(tx.sql, 'entry', [id])) await restoreExtras(tx, entry);
+  await tx.restore('entry', [id]);
 }
 
 // Another device can restore something while the question is open, so each of these erases only what is still deleted.
@@ -48,7 +66,6 @@ export async function eraseEntry(tx: Transaction, id: string): Promise<void> {
 }
 
 export async function eraseAllDeleted(tx: Transaction): Promise<void> {
-  const idsOf = (records: { id: string }[]): string[] => records.map(({ id }) => id);
   await eraseTrackers(tx, idsOf(tx.catalog.deletedTrackers));
   await eraseDeletedCheckins(tx);
   for (let more = true; more;) {

@@ -1,15 +1,21 @@
-import { hasHeldPaidExtra, loadExtras } from '@/db/repos/extras';
+import { hasHeldPaidExtra, loadExtras, readIdsDeletedWith } from '@/db/repos/extras';
 import type { Transaction } from '@/db/transaction';
 import { MAX_ATTACHMENTS, writtenContent } from '@/lib/attachments/content';
-import type { ExtraChanges } from '@/lib/attachments/extras';
+import { EXTRA_TYPES, type ExtraChanges } from '@/lib/attachments/extras';
 import { textProblem } from '@/lib/entry-rules';
 import { Problem } from '@/lib/problem';
+import type { Stamp } from '@/lib/records';
 
 import { claimFeature } from './purchases';
 
 /** The free try covers all the weather and calendar of one entry or check-in, whenever each arrives. */
 export async function claimPaidExtra(tx: Transaction, ownerId: string): Promise<void> {
   if (!(await hasHeldPaidExtra(tx.sql, ownerId))) await claimFeature(tx, 'attachments');
+}
+
+/** Undoing an entry or a check-in session deletes its extras too, so restoring it brings those back. */
+export async function restoreExtras(tx: Transaction, owner: Stamp): Promise<void> {
+  for (const type of EXTRA_TYPES) await tx.restore(type, await readIdsDeletedWith(tx.sql, type, owner));
 }
 
 /** Writes what a form changed on an entry or a check-in session. */

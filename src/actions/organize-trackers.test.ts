@@ -4,9 +4,10 @@ import { listSections } from '@/lib/tracker-groups';
 import { selectionAfter } from '@/lib/tracker-selection';
 
 import { act, openStore } from '../../test/support/store';
+import { mergeTrackers } from './combine-trackers';
 import { deleteTracker } from './deleted';
 import { arrangeTrackers, flagTracker, moveGroup, moveToGroup, renameGroup } from './organize-trackers';
-import { createTracker } from './trackers';
+import { createTracker, editTracker } from './trackers';
 import { revert } from './undo';
 
 async function withTrackers() {
@@ -62,6 +63,18 @@ test('a tracker joins a group at its end, under the spelling that the group has'
   await act(store, moveToGroup, id.Fuel, null);
   expect(list()).toBe('Health: Sleep | Sport: Run Water | Treats: Café | rest: Notes Fuel');
   await expect(act(store, moveToGroup, id.Run, '  ')).rejects.toThrow('common.name.missing');
+});
+
+test.each([
+  ['is deleted', (tx, id) => deleteTracker(tx, id.Water), 'Run'],
+  ['is merged away', (tx, id) => mergeTrackers(tx, id.Run, id.Water), 'Run'],
+  ['changes group in the editor', (tx, id) => editTracker(tx, id.Water, { group: 'Sport' }), 'Run Water'],
+])('groups keep their order when a first tracker %s', async (_, leave, sport) => {
+  const { store, id, list } = await withTrackers();
+  const { changes } = await store.write<unknown>((tx) => leave(tx, id));
+  expect(list()).toBe(`Health: Sleep | Money: Café Fuel | Sport: ${sport} | rest: Notes`);
+  await act(store, revert, changes);
+  expect(list()).toBe(AT_FIRST);
 });
 
 test('groups are moved, renamed and dissolved', async () => {

@@ -1,4 +1,5 @@
 import type { Transaction } from '@/db/transaction';
+import type { Tracker } from '@/lib/catalog';
 import { cleanName, nameKey, nameProblem } from '@/lib/names';
 import { movedTo, withOrder } from '@/lib/ordering';
 import { refuseInvalid } from '@/lib/problem';
@@ -34,6 +35,14 @@ export async function arrangeTrackers(tx: Transaction, { kind, ids, movedId }: A
 export async function placeAfter(tx: Transaction, id: string, neighbourId: string): Promise<void> {
   const others = trackerIds(tx).filter((other) => other !== id);
   if (id !== neighbourId) await reorder(tx, movedTo(others, id, others.indexOf(neighbourId) + 1), id);
+}
+
+/** A group stands where its first tracker does, so before that one leaves, the next moves up behind it. */
+export async function holdGroupPlace(tx: Transaction, leaving: Tracker): Promise<void> {
+  const { trackers } = tx.catalog;
+  const [first, next] = findGroup(trackers, leaving.group ?? '')?.trackers ?? [];
+  if (first?.id === leaving.id && next && trackers[trackers.indexOf(first) + 1] !== next)
+    await placeAfter(tx, next.id, first.id);
 }
 
 /** Puts a tracker last in a group, which is made if it is new. Null takes it out of its group. */

@@ -9,6 +9,7 @@ import { idsOf } from '@/lib/records/version';
 import { momentAt, type Moment } from '@/lib/time/days';
 
 import { checkedEntry, editEntry, livingTracker } from './entries';
+import { restoreExtras } from './extras';
 
 type Answer = [trackerId: string, value: Partial<EntryValue>];
 
@@ -85,7 +86,9 @@ export async function deleteSession(tx: Transaction, id: string): Promise<void> 
 
 /** An entry that was deleted by itself beforehand stays deleted. */
 export async function restoreSession(tx: Transaction, id: string): Promise<void> {
-  await tx.restore('entry', idsOf((await visitOf(tx, id)).entries));
+  const { session, entries } = await visitOf(tx, id);
+  await tx.restore('entry', idsOf(entries));
+  await restoreExtras(tx, session);
   await tx.restore('session', [id]);
 }
 

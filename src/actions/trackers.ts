@@ -12,6 +12,7 @@ import { amountsAfter, withUnitSwapped, type UnitChange } from '@/lib/units/chan
 import { NEW_UNIT_ID, twinIdsOf, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
+import { moveToGroup } from './organize-trackers';
 import { claimFeature } from './purchases';
 import { saveOptions } from './tracker-options';
 import { ensureUnit, relabelAutomations } from './units';
@@ -86,6 +87,7 @@ export async function editTracker(
   if (kind === 'calculated' && tracker.kind !== kind) await claimFeature(tx, 'calculated');
   if ((change === 'keep' || !converts) && fields.unitId !== tracker.unitId)
     await keepNumbers(tx, tracker, fields.unitId);
+  if (fields.group !== tracker.group) await moveToGroup(tx, tracker.id, fields.group);
   // The "(2)" of a twin is shown, not stored.
   await tx.update(trackerTypeOf(tracker), tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
   if (edit.options) await saveOptions(tx, tracker.id, edit.options);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { restoreEntry } from '@/actions/deleted';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
@@ -15,7 +16,7 @@ export function DeletedNotice({ entryId }: { entryId: string }): ReactNode {
   const app = useApp();
   const t = useT();
   const restore = (): void =>
-    void perform(app, { name: { key: 'entries.deed.restore' }, write: (tx) => tx.restore('entry', [entryId]) });
+    void perform(app, { name: { key: 'entries.deed.restore' }, write: (tx) => restoreEntry(tx, entryId) });
   return (
     <Banner
       tone="warning"

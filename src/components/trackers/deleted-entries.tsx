@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { eraseEntry } from '@/actions/deleted';
+import { eraseEntry, restoreEntry } from '@/actions/deleted';
 import { ListCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { Pager } from '@/components/ui/pager';
@@ -39,7 +39,7 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
       detail={entry.note ? `${when} · ${excerpt(entry.note)}` : when}
       restoring={{
         name: { key: 'trackers.deeds.restoreEntry' },
-        write: (tx) => tx.restore('entry', [entry.id]),
+        write: (tx) => restoreEntry(tx, entry.id),
         notice: () => t('trackers.notices.entryRestored', { name: tracker.name }),
       }}
       erasure={{
@@ -54,7 +54,7 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
 export function DeletedEntries({ total }: { total: number }): ReactNode {
   const t = useT();
   const [passed, setPassed] = useState<DeletedCursor[]>([]);
-  const live = useLive(loadDeletedPage, [PAGE_SIZE, passed.at(-1)], { trackers: 'all' });
+  const live = useLive(loadDeletedPage, [PAGE_SIZE, passed.at(-1)], { trackers: 'all', types: ['session'] });
   if (live.data?.entries.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
 
   return (

@@ -61,7 +61,7 @@ export function DeletedScreen(): ReactNode {
   const app = useApp();
   const { t, catalog } = useWording();
   const checkinCount = useLive(countDeletedCheckins, [], { types: ['checkin', 'session'] });
-  const entryCount = useLive(countDeletedEntries, [], { trackers: 'all' });
+  const entryCount = useLive(countDeletedEntries, [], { trackers: 'all', types: ['session'] });
   const hasTrackers = catalog.deletedTrackers.length > 0;
   const hasAny = hasTrackers || Boolean(checkinCount.data) || Boolean(entryCount.data);
 

@@ -14,10 +14,14 @@ export interface DeletedPage {
   next: DeletedCursor | null;
 }
 
-/** The deleted entries of a deleted tracker wait with it, and are listed again once it is restored. */
+/**
+ * The deleted entries of a deleted tracker wait with it, and are listed again once it is restored. Those that were
+ * deleted with a past check-in are listed as that check-in.
+ */
 const fromDeleted = ({ catalog }: Reader): Clause => ({
   sql: `FROM entries INDEXED BY entries_deleted
-        WHERE deleted_at IS NOT NULL AND erasure IS NULL AND tracker_id ${IN_LIST}`,
+        WHERE deleted_at IS NOT NULL AND erasure IS NULL AND tracker_id ${IN_LIST} AND NOT EXISTS
+          (SELECT 1 FROM sessions WHERE sessions.id = session_id AND sessions.deleted_at = entries.deleted_at)`,
   params: [JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
 });
 

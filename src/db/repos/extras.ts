@@ -2,8 +2,8 @@ import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { EXTRA_TYPES, NO_EXTRAS, type ExtraKind, type ExtraType, type StoredExtras } from '@/lib/attachments/extras';
 import { groupBy } from '@/lib/collections';
-import type { Entry } from '@/lib/records';
-import { toRecord, type Version } from '@/lib/records/version';
+import type { Entry, Stamp } from '@/lib/records';
+import { idsOf, toRecord, type Version } from '@/lib/records/version';
 
 import { tableOf, VERSION_COLUMNS } from './versions';
 
@@ -44,6 +44,12 @@ export async function loadExtraKinds({ sql }: Reader, entries: readonly Entry[])
   return entries.map((entry) => [
     ...new Set(ownersOf(entry).flatMap((id) => byOwner.get(id)?.map(({ kind }) => kind) ?? [])),
   ]);
+}
+
+/** The extras of one type that were deleted in the same write as their owner. */
+export async function readIdsDeletedWith(sql: Sql, type: ExtraType, owner: Stamp): Promise<string[]> {
+  const select = `SELECT id FROM ${tableOf(type)} WHERE owner_id = ? AND deleted_at = ?`;
+  return idsOf(await sql.all<{ id: string }>(select, [owner.id, owner.deletedAt]));
 }
 
 /** Whether weather or a calendar note was ever attached here, even one that has been removed since. */
