@@ -4,7 +4,7 @@ export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 /** How the device's region writes numbers and dates, whatever language the app speaks. */
 export interface Region {
-  /** ISO 3166 code, such as "MX". */
+  /** A country, such as "MX", or a part of the world, such as "419" for Latin America. */
   region: string;
   decimalMark: '.' | ',';
   groupMark: string;
@@ -18,7 +18,7 @@ export interface Locale extends Region {
   language: Language;
 }
 
-const SUNDAY_FIRST = 'US CA MX BR CO PE VE GT HN NI PA PR PY SV DO JM JP KR TW HK IN ID IL PH PT SA SG TH ZA';
+const SUNDAY_FIRST = 'US CA MX BR CO PE VE GT HN NI PA PR PY SV DO JM JP KR TW HK IN ID IL PH PT SA SG TH ZA 419';
 const SATURDAY_FIRST = 'AF BH DZ EG IQ IR JO KW LY OM QA SD SY';
 
 function dateOrderOf(tag: string): DateOrder {
@@ -27,9 +27,17 @@ function dateOrderOf(tag: string): DateOrder {
   return sample.indexOf('11') < sample.indexOf('22') ? 'mdy' : 'dmy';
 }
 
+const WHOLE_WORLD = '001';
+
+/** Browsers often give a language alone, such as "de". Only they have `Intl.Locale` to say where it is spoken. */
+function regionCodeOf(languageTag: string): string {
+  const named = /-([A-Z]{2}|\d{3})\b/.exec(languageTag)?.[1];
+  return named ?? (Intl.Locale && new Intl.Locale(languageTag).maximize().region) ?? WHOLE_WORLD;
+}
+
 /** The conventions of a tag such as "es-MX". Samples are read as text because Hermes on iOS has no `formatToParts`. */
 export function regionFor(languageTag: string): Region {
-  const region = /-([A-Z]{2})\b/.exec(languageTag)?.[1] ?? (languageTag === 'es' ? 'ES' : 'US');
+  const region = regionCodeOf(languageTag);
   const tag = `${languageTag.split('-u-')[0]}-u-ca-gregory-nu-latn`;
   const number = new Intl.NumberFormat(tag).format(11222.3);
   return {

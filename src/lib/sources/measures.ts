@@ -1,6 +1,7 @@
 import { NAMED_COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import type { DeviceMeasure, Source, SourceConfig } from '@/lib/records/sources';
+import { regionalSpellings } from '@/lib/units/regional';
 
 interface MeasureFacts {
   source: Source;
@@ -36,11 +37,10 @@ export const SHOWN_DECIMALS: Partial<Record<SourceConfig['measure'], number>> = 
   energy: 0,
 };
 
-const REGIONAL_UNITS: Record<string, string[] | undefined> = { US: ['mi', 'lb'], PR: ['mi', 'lb'], GB: ['mi'] };
-
 export function usualUnitId(measure: DeviceMeasure, region: string): string | null {
   const { unitIds } = SOURCE_MEASURES[measure];
-  return unitIds.find((id) => REGIONAL_UNITS[region]?.includes(id)) ?? unitIds.at(0) ?? null;
+  const [regional] = regionalSpellings(measure, region);
+  return unitIds.find((id) => id === regional) ?? unitIds.at(0) ?? null;
 }
 
 /** The unit that a source's numbers arrive in. */

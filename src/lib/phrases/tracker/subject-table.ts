@@ -12,7 +12,7 @@ export interface Traits {
 
 /**
  * Words are folded and joined by commas; a plural in -s or -es needs no entry. Units are preset spellings, a measure that
- * the region decides (see `subjects.ts`), or "english/spanish" for a custom one.
+ * the region decides (see `regionalSpellings`), or "english/spanish" for a custom one.
  */
 export type SubjectRow = [words: string, icon: TrackerIcon, color: ColorName, units: string, traits?: Traits];
 

@@ -2,7 +2,7 @@ import type { ColorName } from '@/constants/colors';
 import type { TrackerIcon } from '@/constants/tracker-icons';
 import { fold } from '@/lib/names';
 import { inventedUnit, type UnitChoice } from '@/lib/units/custom';
-import { currencyOf } from '@/lib/units/presets/currencies';
+import { regionalSpellings } from '@/lib/units/regional';
 import { findUnit } from '@/lib/units/spellings';
 
 import type { LineContext } from './line';
@@ -37,33 +37,10 @@ export function subjectOf(name: string): Subject {
   return { icon, color, units: quantity?.[3] || topic?.[3] || '', ...topic?.[4], ...quantity?.[4] };
 }
 
-/** Units by region, the most usual first. */
-const REGIONAL: Record<string, { elsewhere: string; [regions: string]: string } | undefined> = {
-  drink: { 'US PR': 'cups floz glasses ml', elsewhere: 'glasses ml cups l' },
-  weight: { 'US PR CA': 'lb kg', 'GB IE': 'kg st lb', elsewhere: 'kg lb' },
-  length: { 'US PR': 'in cm', elsewhere: 'cm in' },
-  distance: { 'US PR GB': 'mi km', elsewhere: 'km mi' },
-  elevation: { 'US PR': 'ft m', elsewhere: 'm ft' },
-  speed: { 'US PR GB': 'mph kmh', elsewhere: 'kmh mph' },
-  temperature: { 'US PR': '°f °c', elsewhere: '°c °f' },
-  fuel: { 'US CO EC PE GT DO': 'gal l', elsewhere: 'l' },
-  bottle: { 'US PR': 'floz ml', elsewhere: 'ml' },
-  piped: { 'US PR': 'ft3 m3', elsewhere: 'm3' },
-  rain: { 'US PR': 'in mm', elsewhere: 'mm' },
-  glucose: { 'GB IE CA AU NZ ZA NL SE NO DK FI CH CN': 'mmol mgdl', elsewhere: 'mgdl mmol' },
-};
-
-function spellingsIn(region: string, measure: string): string[] {
-  if (measure === 'money') return [currencyOf(region).id];
-  const byRegion = REGIONAL[measure];
-  if (!byRegion) return [measure];
-  return byRegion[Object.keys(byRegion).find((regions) => regions.includes(region)) ?? 'elsewhere'].split(' ');
-}
-
 /** The units that a subject is usually measured in here. */
 export function usualUnits({ units }: Pick<Subject, 'units'>, { catalog, locale }: LineContext): UnitChoice[] {
   return (units.match(/\S+/g) ?? [])
-    .flatMap((measure) => spellingsIn(locale.region, measure))
+    .flatMap((measure) => regionalSpellings(measure, locale.region))
     .map((written) => {
       const [english, spanish = english] = written.split('/');
       const spelling = locale.language === 'es' ? spanish : english;

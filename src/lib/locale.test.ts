@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+
+import { regionFor } from './locale';
+import { usualUnitId } from './sources/measures';
+import { regionalSpellings } from './units/regional';
+
+test.each([
+  ['en', 'US', 'lb °f USD'],
+  ['en-CA', 'CA', 'lb °c CAD'],
+  ['es', 'ES', 'kg °c EUR'],
+  ['es-419', '419', 'kg °c USD'],
+  ['de', 'DE', 'kg °c EUR'],
+  ['ja', 'JP', 'kg °c JPY'],
+  ['zh-Hant-HK', 'HK', 'kg °c HKD'],
+])('a device set to %s is in %s and uses %s', (tag, code, units) => {
+  const { region } = regionFor(tag);
+  expect(region).toBe(code);
+  expect(['weight', 'temperature', 'money'].map((measure) => regionalSpellings(measure, region)[0]).join(' ')).toBe(
+    units,
+  );
+  expect(usualUnitId('weight', region)).toBe(units.split(' ')[0]);
+});
