@@ -5,6 +5,7 @@ import { createTracker, type TrackerDraft } from '@/actions/trackers';
 import { NAMED_COLORS } from '@/constants/colors';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { clamp } from '@/lib/numbers/clamp';
 import type { Entry, Goal } from '@/lib/records';
 import { DAY, dayOf, HOUR, MINUTE, momentNow, momentOfWallTime, weekdayOf } from '@/lib/time/days';
 
@@ -110,10 +111,7 @@ function history(tx: Transaction, trackers: Sample['trackers']): EntryDraft[] {
       ]);
     }
     if (random() < 0.55) log('knitting', 20, 8 + Math.floor(random() * 30), ['Second sleeve', 'Scarf, moss stitch']);
-    log('mood', 21, Math.max(1, Math.min(5, Math.round(sleep * 0.8 - 3.3 + random() * 2.4))), [
-      'Long day',
-      'Dinner with friends',
-    ]);
+    log('mood', 21, clamp(Math.round(sleep * 0.8 - 3.3 + random() * 2.4), 1, 5), ['Long day', 'Dinner with friends']);
   }
   return entries;
 }

@@ -42,7 +42,14 @@ export function colorName(t: Translate, color: string): string {
   return name ? t(`common.colors.${name}`) : color.toUpperCase();
 }
 
-export type LoggedValue = EntryValue & Pick<Entry, 'trackerId' | 'writtenAt'>;
+type LoggedValue = EntryValue & Pick<Entry, 'trackerId' | 'writtenAt'>;
+
+/** A value that is not an entry yet. It comes after every relabel, so its unit means what it says. */
+export const unsaved = (tracker: Tracker, value: EntryValue): LoggedValue => ({
+  ...value,
+  trackerId: tracker.id,
+  writtenAt: Infinity,
+});
 
 /** What one entry says. A unit that doesn't convert to the tracker's is shown as it is. */
 export function entryParts(wording: Wording, tracker: Tracker, entry: LoggedValue): ValueParts {

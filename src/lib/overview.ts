@@ -6,12 +6,14 @@ import {
   describeWhen,
   entryParts,
   NO_NUMBER,
+  unsaved,
   type Wording,
 } from './describe';
 import { oneTapValue } from './entry-rules';
 import { numberIn } from './formulas/calculation';
 import { describeState } from './formulas/describe';
 import type { Headline } from './formulas/headline';
+import { clamp } from './numbers/clamp';
 import type { Entry, Goal } from './records';
 import { holdsWholeDays } from './sources/connected';
 import { meetsGoal } from './stats/goals';
@@ -44,7 +46,7 @@ export interface Overview {
 export function progressToward(goal: Goal, value: number | null): Progress {
   const met = meetsGoal(goal, value);
   const reached = value !== null && value >= goal.value;
-  const share = goal.value > 0 ? Math.min(1, Math.max(0, (value ?? 0) / goal.value)) : Number(reached);
+  const share = goal.value > 0 ? clamp((value ?? 0) / goal.value, 0, 1) : Number(reached);
   return { goal, value, share, met };
 }
 
@@ -88,7 +90,7 @@ export function progressParts(wording: Wording, tracker: Tracker, { goal, value 
 /** What one tap would log, such as "1 cup", where the tracker has such a value. */
 export function describeOneTap(wording: Wording, tracker: Tracker): string | undefined {
   const value = oneTapValue(tracker);
-  return value ? describeEntry(wording, tracker, { ...value, trackerId: tracker.id, writtenAt: Infinity }) : undefined;
+  return value ? describeEntry(wording, tracker, unsaved(tracker, value)) : undefined;
 }
 
 export const capturesAnything = ({ captureLocation, captureWeather, captureCalendar }: Tracker): boolean =>

@@ -1,3 +1,4 @@
+import { clamp } from './numbers/clamp';
 import type { Day } from './time/days';
 
 /** Rows from `start` up to, and not including, `end`. */
@@ -20,7 +21,7 @@ export interface RowGeometry {
   indexAt(y: number): number;
 }
 
-export const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(value, most));
+export { clamp };
 
 /** The last position below `length` that passes a test which holds up to some point and no further. */
 function lastPassing(length: number, passes: (position: number) => boolean): number {

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import { clamp } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
 
 import { Photo } from './photo';
 

@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { MAX_VOICE_MINUTES, playTime } from '@/lib/attachments/content';
-import { clamp } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
 import type { Recording } from '@/platform/voice/types';
 
 const LONGEST = MAX_VOICE_MINUTES * 60;

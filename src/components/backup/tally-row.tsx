@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { Translate } from '@/lib/problem';
+import { firstFew } from '@/lib/text';
 import type { Tally } from '@/transfer/backup/preview';
 
 const LOOKS = {
@@ -31,7 +32,7 @@ const NAMES_SHOWN = 6;
 
 /** "2 trackers (Water, Sleep) · 340 entries · 12 other details". */
 function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
-  const names = trackerNames.slice(0, NAMES_SHOWN).join(', ') + (trackerNames.length > NAMES_SHOWN ? '…' : '');
+  const names = firstFew(trackerNames, NAMES_SHOWN);
   const named = NAMED_TYPES.flatMap((type) => {
     const count = counts[type];
     return count ? [t(`backup.counts.${type}`, { count, names })] : [];

@@ -17,7 +17,7 @@ import { readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
 import { describeLatest } from '@/lib/capture/moments';
 import { entryValue } from '@/lib/catalog/values';
 import type { Answer, Typed } from '@/lib/checkins/answers';
-import { describeEntry } from '@/lib/describe';
+import { describeEntry, unsaved } from '@/lib/describe';
 import type { Message } from '@/lib/problem';
 import type { Entry } from '@/lib/records';
 
@@ -45,7 +45,7 @@ export function AnswerStep({ answer, latest, at, error, focusFirst, onChange }: 
   // What Quick Log would start with is offered, and counts only once it is taken.
   const { input } = startingDraft(tracker, context, last);
   const usual = input === '' || typed.input !== '' ? undefined : readInput(tracker, input, context).value;
-  const value = usual && describeEntry(wording, tracker, { ...usual, trackerId: tracker.id, writtenAt: Infinity });
+  const value = usual && describeEntry(wording, tracker, unsaved(tracker, usual));
   const status =
     value === undefined ? (
       answer.value && !error && <Icon name="checkmark-circle" color={theme.good.graphic} />

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Gradient } from '@/components/ui/gradient';
 import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
-import { mix } from '@/lib/theme/palette';
+import { BLACK, mix } from '@/lib/theme/contrast';
 
 /** The tint's gradient. Its discs keep to the darker side, where they cost the text no contrast that it needs. */
 export function HeroGround(): ReactNode {
   const { fill } = useTheme().tint;
   return (
     <View style={styles.ground}>
-      <Gradient from={fill} to={mix(fill, '#000000', 0.42)} />
+      <Gradient from={fill} to={mix(fill, BLACK, 0.42)} />
       <View style={[styles.disc, styles.high]} />
       <View style={[styles.disc, styles.aside]} />
     </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
-import { clamp } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
 
 export interface PaneWidth {
   width: number;

@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Reader } from '@/db/reader';
 import { countBefore, loadRows, openListing, type EntryView, type ListedEntry, type Listing } from '@/db/repos/entries';
-import { clamp, type RowSpan } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
+import type { RowSpan } from '@/lib/row-geometry';
 
 import { followSelection, NO_SELECTION, type Selection } from './selection';
 

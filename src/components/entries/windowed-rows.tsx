@@ -22,7 +22,8 @@ import { useLayout } from '@/hooks/use-layout';
 import type { Live } from '@/hooks/use-live';
 import { useT } from '@/hooks/use-t';
 import { isLoggable } from '@/lib/catalog/values';
-import { clamp, type RowGeometry, type RowSpan } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
+import type { RowGeometry, RowSpan } from '@/lib/row-geometry';
 import { ALL_DAYS } from '@/lib/time/days';
 
 import type { EntryWindow } from './entry-window';

@@ -1,4 +1,5 @@
-import { mix, type Theme } from '@/lib/theme/palette';
+import { mix } from '@/lib/theme/contrast';
+import type { Theme } from '@/lib/theme/palette';
 
 export interface MapColors {
   land: string;

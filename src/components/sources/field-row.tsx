@@ -9,6 +9,7 @@ import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { clamp } from '@/lib/numbers/clamp';
 import { describePath, isBranch, OWN_TEXT } from '@/lib/sources/fields';
 import type { TreeRow } from '@/lib/sources/tree-rows';
 
@@ -35,7 +36,7 @@ export function FieldRow({ path, value, flat, active, onPress }: FieldRowProps):
   const itemName = (index: number): string =>
     index < 0 ? t('sources.tree.lastItem') : t('sources.tree.item', { number: index + 1 });
   const name = flat && path.length > 0 ? describePath(path) : typeof step === 'string' ? step : itemName(step);
-  const depth = flat ? 0 : Math.min(Math.max(path.length - 1, 0), DEEPEST_INDENT);
+  const depth = flat ? 0 : clamp(path.length - 1, 0, DEEPEST_INDENT);
   const row = [styles.row, dense && styles.dense, { paddingLeft: SPACE.sm + depth * SPACE.lg }];
 
   if (isBranch(value)) {

@@ -18,7 +18,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { findSubject, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
 import { FACE_RADIUS, FACE_SIZES, type FaceSize } from '@/lib/surfaces/tree';
-import { mix } from '@/lib/theme/palette';
+import { mix } from '@/lib/theme/contrast';
 import { glyph } from '@/surfaces/glyph';
 import { loadWidget } from '@/surfaces/load-widget';
 

@@ -1,5 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { clamp } from '@/lib/numbers/clamp';
+
 const HEADER_SIZE = 44;
 const SAMPLE_SIZE = 2;
 const PCM = 1;
@@ -22,7 +24,7 @@ export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array
   bytes.set(utf8ToBytes('data'), 36);
   view.setUint32(40, bytes.length - HEADER_SIZE, true);
   samples.forEach((sample, index) =>
-    view.setInt16(HEADER_SIZE + index * SAMPLE_SIZE, Math.round(Math.max(-1, Math.min(1, sample)) * 0x7fff), true),
+    view.setInt16(HEADER_SIZE + index * SAMPLE_SIZE, Math.round(clamp(sample, -1, 1) * 0x7fff), true),
   );
   return bytes;
 }

@@ -1,7 +1,8 @@
 import type { Tracker } from '@/lib/catalog';
-import { describeEntry, NO_NUMBER, type Wording } from '@/lib/describe';
+import { describeEntry, NO_NUMBER, unsaved, type Wording } from '@/lib/describe';
 import type { EntryValue } from '@/lib/entry-rules';
 import { settingValue, WEEK_START } from '@/lib/settings';
+import { clipped } from '@/lib/text';
 import { dayOf, MINUTE, wallTime, type Moment } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/format';
 
@@ -51,11 +52,9 @@ export function describeOccasion(wording: Wording, moment: Moment, now: Moment):
 
 /** A value that is not an entry yet, in the tracker's present unit. */
 export function describeValue(wording: Wording, tracker: Tracker, value: EntryValue): string {
-  const said = describeEntry(wording, tracker, { ...value, trackerId: tracker.id, writtenAt: Infinity });
+  const said = describeEntry(wording, tracker, unsaved(tracker, value));
   if (value.text === null) return said === NO_NUMBER.figure ? BLANK : said;
-  const letters = [...said.replace(/\s+/g, ' ')];
-  const text = letters.slice(0, LONGEST_QUOTE).join('') + (letters.length > LONGEST_QUOTE ? BLANK : '');
-  return wording.t('automations.words.quoted', { text });
+  return wording.t('automations.words.quoted', { text: clipped(said, LONGEST_QUOTE) });
 }
 
 function nameOf({ t, catalog }: Wording, id: string | null): string {

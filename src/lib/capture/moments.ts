@@ -1,6 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeDay, describeEntry, describeWhen, type Wording } from '@/lib/describe';
 import type { Entry } from '@/lib/records';
+import { clipped } from '@/lib/text';
 import { dayOf, MINUTE, momentOfWallTime, type Moment } from '@/lib/time/days';
 import { formatTime } from '@/lib/time/format';
 import type { Calendar } from '@/lib/time/periods';
@@ -32,7 +33,6 @@ const LONGEST_LAST_VALUE = 32;
 
 /** "Last: 72.6 kg, yesterday" */
 export function describeLatest(wording: Wording, tracker: Tracker, latest: Entry, calendar: Calendar): string {
-  const letters = [...describeEntry(wording, tracker, latest).replace(/\s+/g, ' ')];
-  const value = letters.slice(0, LONGEST_LAST_VALUE).join('') + (letters.length > LONGEST_LAST_VALUE ? '…' : '');
+  const value = clipped(describeEntry(wording, tracker, latest), LONGEST_LAST_VALUE);
   return wording.t('capture.last', { value, when: describeWhen(wording, latest, calendar) });
 }

@@ -1,4 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { clamp } from '@/lib/numbers/clamp';
 import { PERIODS, type Period } from '@/lib/time/periods';
 
 import { CHART_TYPES, chartTypesFor, viewsFor, type ChartType, type ChartView } from './types';
@@ -38,7 +39,7 @@ export function chooseChart(
     params.tracker === ALL_TRACKERS && suitsAllTrackers(type) ? undefined : (named(params.tracker) ?? offered.at(0));
   const views = viewsFor(catalog, type, tracker);
   const period = PERIODS.find((known) => known === params.period) ?? usualPeriod;
-  const shift = Math.max(-FURTHEST_SHIFT, Math.min(0, Math.trunc(Number(params.shift)) || 0));
+  const shift = clamp(Math.trunc(Number(params.shift)) || 0, -FURTHEST_SHIFT, 0);
   return {
     type,
     view: views.find((known) => known === params.view) ?? views.at(0),

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/numbers/clamp';
+
 import type { Label } from './model';
 
 export const LABEL_SIZE = { axis: 11, strong: 13 } as const;
@@ -32,7 +34,7 @@ export interface Tick {
 export function tickLabels(ticks: readonly Tick[], left: number, right: number, y: number): Label[] {
   const labels = ticks.map(({ at, text }): Label => {
     const half = textWidth(text) / 2;
-    return { text, y, anchor: 'middle', x: Math.max(half, Math.min(left + at * (right - left), right - half)) };
+    return { text, y, anchor: 'middle', x: clamp(left + at * (right - left), half, right - half) };
   });
   const touch = (a: Label, b: Label): boolean => b.x - a.x < (textWidth(a.text) + textWidth(b.text)) / 2 + LABEL_GAP;
   for (let stride = 1; ; stride++) {

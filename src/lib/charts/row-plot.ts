@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/numbers/clamp';
+
 import { LABEL_SIZE, shortened, textWidth } from './labels';
 import type { Box, ChartContext, Drawing, Label, Paint } from './model';
 import { solidPaint } from './shades';
@@ -16,7 +18,7 @@ const TEXT_ROW = 21;
 
 /** Bars from zero that lie under their names, so that a long name has room. A full track is `whole`. */
 export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], whole: number, area: Box): Drawing {
-  const pitch = Math.max(ROW_HEIGHT.least, Math.min(area.height / rows.length, ROW_HEIGHT.most));
+  const pitch = clamp(area.height / rows.length, ROW_HEIGHT.least, ROW_HEIGHT.most);
   const thickness = Math.round(pitch * 0.4) - 6;
 
   const tracks = rows.map((_, index) => ({ ...area, y: area.y + index * pitch + TEXT_ROW, height: thickness }));

@@ -1,5 +1,7 @@
 import { minIndex } from 'd3-array';
 
+import { clamp } from '@/lib/numbers/clamp';
+
 import type { Box, Drawing, Position } from './model';
 
 const distanceToBox = ({ x, y }: Position, box: Box): number =>
@@ -25,5 +27,5 @@ export function readingAfterKey({ spots, keySteps }: Drawing, from: number | nul
   const { across = 1, down = 0 } = keySteps ?? {};
   const step = { ArrowLeft: -across, ArrowRight: across, ArrowUp: -down, ArrowDown: down, Previous: -1, Next: 1 }[key];
   if (!step) return null;
-  return from === null ? last : Math.max(0, Math.min(from + step, last));
+  return from === null ? last : clamp(from + step, 0, last);
 }

@@ -5,7 +5,8 @@ import { NAMED_COLORS } from '@/constants/colors';
 import { ON_FILL } from '@/constants/tokens';
 import { groupBy } from '@/lib/collections';
 import { withoutNoise } from '@/lib/precision';
-import { mix, type Theme } from '@/lib/theme/palette';
+import { BLACK, mix } from '@/lib/theme/contrast';
+import type { Theme } from '@/lib/theme/palette';
 
 import type { Paint } from './model';
 
@@ -19,7 +20,6 @@ export interface Shade {
 const LEAST_HUE_GAP = 45;
 const LEAST_CONTRAST = 1.3;
 const PALEST = 0.28;
-const INK = '#000000';
 
 /** `wanted`, unless its hue is too near that of `color` to tell them apart. */
 export function colorApartFrom(color: string, wanted = color): string {
@@ -40,7 +40,7 @@ export const partialPaint = (theme: Theme, color: string): Paint => ({
   strokeWidth: 1.25,
 });
 
-export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >= 4.5 ? ON_FILL : INK);
+export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >= 4.5 ? ON_FILL : BLACK);
 
 /** Palest first. Each shade takes a like share of the values, so that one outlier doesn't wash out the rest. */
 function ramp(theme: Theme, color: string, values: readonly number[], steps: number): Shade[] {

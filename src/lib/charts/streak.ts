@@ -1,5 +1,6 @@
 import { range as countTo, sum } from 'd3-array';
 
+import { clamp } from '@/lib/numbers/clamp';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Run, Streak } from '@/lib/stats/streaks';
 import { inRange, type DayRange } from '@/lib/time/days';
@@ -72,7 +73,7 @@ function drawRuns(context: ChartContext, data: StreakData, runs: readonly Run[],
   const color = (trackers[0] ? theme.accent(trackers[0].color) : theme.tint).graphic;
   const strip = drawStrip(context, data, runs, color, width);
   const top = STRIP_HEIGHT + LABEL_ROW + 10;
-  const room = Math.max(0, Math.min(MOST_ROWS, Math.floor((height - top) / ROW_HEIGHT.least)));
+  const room = clamp(Math.floor((height - top) / ROW_HEIGHT.least), 0, MOST_ROWS);
   const longest = [...runs].sort((a, b) => b.length - a.length || b.from - a.from).slice(0, room);
   const rows = drawRows(
     context,

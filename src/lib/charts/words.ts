@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
 import { measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { firstFew } from '@/lib/text';
 import { inRange, type DayRange } from '@/lib/time/days';
 import { capitalised, formatDayNear, formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
@@ -51,12 +52,11 @@ export function bucketValue(
     return t('charts.yesAndNo', { yes: value, no: totals.count - value });
   }
   if (!hasPicks(tracker)) return describeAggregate(context, tracker, value);
-  const picks = rankedPicks(totals);
-  const named = picks.slice(0, MOST_PICKS_NAMED).map(([pick, count]) => {
+  const named = rankedPicks(totals).map(([pick, count]) => {
     const name = pickName(t, tracker, pick);
     return count === 1 ? name : t('charts.times', { name, times: count });
   });
-  return named.join(', ') + (picks.length > named.length ? '…' : '');
+  return firstFew(named, MOST_PICKS_NAMED);
 }
 
 /** The days to open from a bucket, unless it is blank. */

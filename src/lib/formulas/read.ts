@@ -2,6 +2,7 @@ import type { Catalog } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { readNumber } from '@/lib/numbers/read';
 import type { Message } from '@/lib/problem';
+import { clipped } from '@/lib/text';
 
 import { cycleThrough, referenceTo, type Calculated } from './references';
 import { inputProblem } from './rules';
@@ -20,7 +21,7 @@ interface Lexicon {
 
 const LONGEST_QUOTE = 60;
 
-const quoted = (text: string): string => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
+const quoted = (text: string): string => clipped(text, LONGEST_QUOTE);
 
 function tokenOf(piece: Piece, lexicon: Lexicon): Token | Message {
   const { kind, text } = piece;

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/numbers/clamp';
+
 export interface Coordinates {
   lat: number;
   lon: number;
@@ -24,8 +26,6 @@ export const MOST_ZOOM = 17;
 const WORLD_AT_ZOOM_0 = 256;
 const FURTHEST_LATITUDE = 85.0511;
 const RADIANS = Math.PI / 180;
-
-const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 

@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/numbers/clamp';
+
 import { TILE_LEVELS, tileKey, type Atlas, type Layer } from './atlas';
 import { corners, toScreen, worldSize, type Point, type Viewport } from './camera';
 
@@ -28,7 +30,7 @@ const FADE_FROM_ZOOM = 11.5;
 const FADE_STEPS = 1.5;
 
 /** From 0 to 1. Coasts are good to about a kilometer, so close up they fade rather than put a street in the sea. */
-export const tileFade = (zoom: number): number => Math.min(1, Math.max(0, (zoom - FADE_FROM_ZOOM) / FADE_STEPS));
+export const tileFade = (zoom: number): number => clamp((zoom - FADE_FROM_ZOOM) / FADE_STEPS, 0, 1);
 
 const SMALLEST_CELL = 48;
 

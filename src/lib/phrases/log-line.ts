@@ -1,7 +1,7 @@
 import { describeMoment } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeEntry, type Wording } from '@/lib/describe';
+import { describeEntry, unsaved, type Wording } from '@/lib/describe';
 import { cleanText, NO_VALUE, oneTapValue, textProblem, valueProblem, type EntryValue } from '@/lib/entry-rules';
 import { fold } from '@/lib/names';
 import type { Message } from '@/lib/problem';
@@ -141,7 +141,7 @@ export function describeLogReading(
   calendar: Calendar,
 ): { value: string; when: string } {
   return {
-    value: describeEntry(wording, tracker, { ...entry, writtenAt: Infinity }),
+    value: describeEntry(wording, tracker, unsaved(tracker, entry)),
     when: entry.moment ? describeMoment(wording, entry.moment, calendar) : wording.t('capture.now'),
   };
 }

@@ -1,6 +1,7 @@
 import { extent, quantile, tickStep } from 'd3-array';
 
 import { groupBy } from '@/lib/collections';
+import { clamp } from '@/lib/numbers/clamp';
 import { withoutNoise } from '@/lib/precision';
 
 /** `count` bins of one width. Values below them go in bin −1, and values above them in bin `count`. */
@@ -42,7 +43,7 @@ export function binningFor(sample: readonly number[]): Binning {
 }
 
 function binOf({ start, step, count }: Binning, value: number): number {
-  return Math.max(-1, Math.min(count, Math.floor(Number(((value - start) / step).toFixed(BIN_DECIMALS))))) + 0;
+  return clamp(Math.floor(Number(((value - start) / step).toFixed(BIN_DECIMALS))), -1, count) + 0;
 }
 
 /** For values that are worked out and not stored. SQL bins the rest. */

@@ -2,7 +2,7 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { tallyKeys } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
-import { entryParts, type Wording } from '@/lib/describe';
+import { entryParts, unsaved, type Wording } from '@/lib/describe';
 import { oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
 import { joinParts } from '@/lib/units/format';
 
@@ -37,7 +37,7 @@ function valuesOf({ catalog, locale }: Wording, tracker: Tracker): Partial<Entry
 }
 
 export function offerOf(wording: Wording, tracker: Tracker, given: EntryValue): Offer {
-  const parts = entryParts(wording, tracker, { ...given, trackerId: tracker.id, writtenAt: Infinity });
+  const parts = entryParts(wording, tracker, unsaved(tracker, given));
   const spoken = joinParts(parts);
   const sign = addsUp(tracker) && given.value! > 0 ? '+' : '';
   const { value, unitId, optionId } = given;

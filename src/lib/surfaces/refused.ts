@@ -1,5 +1,5 @@
 import { inputFor } from '@/lib/capture/draft';
-import { describeEntry, type Wording } from '@/lib/describe';
+import { describeEntry, unsaved, type Wording } from '@/lib/describe';
 import { valueForKind } from '@/lib/entry-rules';
 import type { Origin } from '@/lib/records/entries';
 import { dayOf, momentAt, type Moment } from '@/lib/time/days';
@@ -23,9 +23,7 @@ export function describeRefused(wording: Wording, clock: Clock, log: OutsideLog)
   const tracker = catalog.trackerById.get(log.trackerId);
   const given = tracker && valueForKind(tracker, log);
   const bare = value === null ? log.text : formatAmount(value, catalog.units.get(unitId), locale);
-  const what = given
-    ? [tracker.name, describeEntry(wording, tracker, { ...given, trackerId: tracker.id, writtenAt: Infinity })]
-    : [bare];
+  const what = given ? [tracker.name, describeEntry(wording, tracker, unsaved(tracker, given))] : [bare];
   const when = `${formatDay(dayOf(moment, 0), 'short', locale)}, ${formatTime(moment, locale)}`;
   return {
     facts: `${what.join(' · ')}\n${t(`table.origins.${origin}`)} · ${when}`.trim(),

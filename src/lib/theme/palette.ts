@@ -2,8 +2,6 @@ import { BLACK, GRAPHIC_CONTRAST, mix, readable, TEXT_CONTRAST, WHITE } from './
 import type { Look } from './looks';
 import { neutralsOf, texturedPage, washOf, type Neutrals } from './neutrals';
 
-export { mix };
-
 /** The colours that one hue gives, each readable where it is used. */
 export interface Accent {
   /** For marks and icons on any surface or on `wash`. */

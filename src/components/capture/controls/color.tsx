@@ -12,7 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { readColor } from '@/lib/capture/colors';
 import { colorName } from '@/lib/describe';
 import type { Translate } from '@/lib/problem';
-import { mix } from '@/lib/theme/palette';
+import { BLACK, mix, WHITE } from '@/lib/theme/contrast';
 
 import type { ControlProps } from './types';
 
@@ -31,7 +31,7 @@ function swatchesIn(shades: number[], t: Translate): Choice<string>[] {
       row.map((name) => {
         const color = t(`common.colors.${name}`);
         return {
-          value: mix(NAMED_COLORS[name], shade > 0 ? '#ffffff' : '#000000', Math.abs(shade)),
+          value: mix(NAMED_COLORS[name], shade > 0 ? WHITE : BLACK, Math.abs(shade)),
           label: shade === 0 ? color : t('capture.shade', { color, shade: index + 1 }),
         };
       }),

@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useWording } from '@/hooks/use-wording';
 import { inBatches } from '@/lib/collections';
+import { clamp } from '@/lib/numbers/clamp';
 import { isInRun, type Streak } from '@/lib/stats/streaks';
 import { isoDate, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
@@ -32,7 +33,7 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
   const { t, locale } = useWording();
   const { today, weekStart } = useCalendar();
   const size = Math.min(LARGEST_DOT, Math.floor(width / IN_A_ROW) - 2);
-  const rows = Math.max(1, Math.min(MOST_ROWS, Math.floor((height - LABEL_HEIGHT) / (size + SPACE.xs))));
+  const rows = clamp(Math.floor((height - LABEL_HEIGHT) / (size + SPACE.xs)), 1, MOST_ROWS);
   const total = rows * IN_A_ROW;
   const starts = Array.from(
     { length: total },

@@ -19,6 +19,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeSpan, leadingParts } from '@/lib/dashboard/words';
+import { clamp } from '@/lib/numbers/clamp';
 import { isOverLimit, progressParts, progressToward } from '@/lib/overview';
 import { periodFigures } from '@/lib/period-figures';
 import { goalOf } from '@/lib/stats/goals';
@@ -87,12 +88,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
       </UnderHeader>
       <Passive style={[styles.graph, { width: graphWidth }]}>
         {(!progress || room >= least) && (
-          <Sparkline
-            tracker={tracker}
-            buckets={parts}
-            width={graphWidth}
-            height={Math.min(most, Math.max(least, room))}
-          />
+          <Sparkline tracker={tracker} buckets={parts} width={graphWidth} height={clamp(room, least, most)} />
         )}
         {progress && (
           <ProgressBar

@@ -2,6 +2,7 @@ import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import type { Mark, Size } from '@/lib/charts/model';
 import type { Wording } from '@/lib/describe';
+import { clamp } from '@/lib/numbers/clamp';
 import { outline, polylinesOf } from '@/lib/surfaces/outline';
 import {
   FACE_PADDING,
@@ -101,7 +102,7 @@ const LEAST_FIGURE = 14;
 export function figure({ theme }: Painter, parts: ValueParts, largest: number, room: number): Box {
   const left = Math.max(room / 2, room - parts.unit.length * UNIT_SIZE * 0.55);
   const letters = [...parts.figure.replace(/\s+/g, ' ')];
-  const size = Math.max(LEAST_FIGURE, Math.min(largest, Math.floor(left / letters.length / LETTER_WIDTH)));
+  const size = clamp(Math.floor(left / letters.length / LETTER_WIDTH), LEAST_FIGURE, largest);
   const most = Math.floor(room / LEAST_FIGURE / 0.5);
   const text = letters.length > most ? `${letters.slice(0, most - 1).join('')}…` : letters.join('');
   return row(

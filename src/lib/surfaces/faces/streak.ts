@@ -4,7 +4,8 @@ import { dot } from '@/lib/charts/shapes';
 import { formatNumber } from '@/lib/numbers/format';
 import { isInRun, type Streak } from '@/lib/stats/streaks';
 import { FACE_SIZES, type Box, type Face, type Words } from '@/lib/surfaces/tree';
-import { mix, type Accent } from '@/lib/theme/palette';
+import { mix } from '@/lib/theme/contrast';
+import type { Accent } from '@/lib/theme/palette';
 import { formatDay } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 
