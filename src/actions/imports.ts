@@ -2,6 +2,7 @@ import { readIdsInUse, UNDONE_MARK } from '@/db/repos/imports';
 import { hasEntries } from '@/db/repos/unit-history';
 import type { Change, Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { offeredOptions } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
 import { nameKey } from '@/lib/names';
 import type { RecordType } from '@/lib/records';
@@ -23,7 +24,7 @@ export async function addImportedOptions(
     'option',
     missing.map((label) => ({ trackerId: tracker.id, label })),
   );
-  const room = OPTIONS.most - tracker.options.filter(({ removed }) => !removed).length;
+  const room = OPTIONS.most - offeredOptions(tracker).length;
   await tx.remove('option', idsOf(added.slice(Math.max(0, room))));
   const ids = new Map([...tracker.options, ...added].map(({ id, label }) => [nameKey(label), id]));
   return new Map(labels.map((label) => [label, ids.get(nameKey(label))!]));

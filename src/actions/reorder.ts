@@ -2,6 +2,12 @@ import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
 
 import type { Transaction } from '@/db/transaction';
 
+/** Gives each of `ids` a fresh position, in that order. */
+export async function placeAll(tx: Transaction, ids: readonly string[]): Promise<void> {
+  const keys = generateNKeysBetween(null, null, ids.length);
+  for (const [place, id] of ids.entries()) await tx.put('position', id, { key: keys[place] });
+}
+
 /** Gives a list the order of `ids`, in which `movedId` has its new place. Usually that writes one position. */
 export async function reorder(tx: Transaction, ids: readonly string[], movedId: string): Promise<void> {
   const keys = ids
@@ -15,6 +21,5 @@ export async function reorder(tx: Transaction, ids: readonly string[], movedId: 
     return;
   }
   // Some were never placed, or two devices made the same key.
-  const fresh = generateNKeysBetween(null, null, ids.length);
-  for (const [place, id] of ids.entries()) await tx.put('position', id, { key: fresh[place] });
+  await placeAll(tx, ids);
 }

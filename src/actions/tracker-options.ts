@@ -1,5 +1,4 @@
 import { dequal } from 'dequal';
-import { generateNKeysBetween } from 'fractional-indexing';
 
 import type { Transaction } from '@/db/transaction';
 import { optionOf } from '@/lib/catalog/values';
@@ -7,6 +6,7 @@ import { cleanName } from '@/lib/names';
 import type { OptionDraft } from '@/lib/tracker-rules';
 
 import { livingTracker } from './entries';
+import { placeAll } from './reorder';
 
 /** Entries name an option by id, so a rename keeps its history. Options that the drafts don't mention are left alone. */
 export async function saveOptions(tx: Transaction, trackerId: string, drafts: readonly OptionDraft[]): Promise<void> {
@@ -27,7 +27,5 @@ export async function saveOptions(tx: Transaction, trackerId: string, drafts: re
     present.filter((id) => wanted.includes(id)),
     wanted,
   );
-  if (inPlace) return;
-  const keys = generateNKeysBetween(null, null, wanted.length);
-  for (const [place, id] of wanted.entries()) await tx.put('position', id, { key: keys[place] });
+  if (!inPlace) await placeAll(tx, wanted);
 }

@@ -7,7 +7,7 @@ import type { App } from './app';
 import { translate } from './language';
 import { notify, notifyFailure } from './notices';
 
-export const IMPORT_EXTENSIONS = ['.csv', '.tsv', '.txt', '.zip'] as const;
+const IMPORT_EXTENSIONS = ['.csv', '.tsv', '.txt', '.zip'] as const;
 
 interface Offered {
   /** A file, or cells pasted from a spreadsheet. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Catalog, Tracker } from './catalog';
+import { livingTrackers } from './catalog/values';
 import { oneTapValue } from './entry-rules';
 import type { Message } from './problem';
 import { settingValue, type Setting } from './settings';
@@ -10,10 +11,8 @@ export const MAX_CAR_BUTTONS = 4;
 /** Tracker ids, in the order of the buttons. */
 export const CAR_BUTTONS: Setting<string[]> = { name: 'carButtons', schema: v.fallback(v.array(v.string()), []) };
 
-/** The chosen trackers that still exist, with merges followed. */
 export function chosenForCar(catalog: Catalog): Tracker[] {
-  const chosen = settingValue(catalog.records, CAR_BUTTONS).flatMap((id) => catalog.trackerById.get(id) ?? []);
-  return [...new Set(chosen)].filter(({ deletedAt }) => deletedAt === null).slice(0, MAX_CAR_BUTTONS);
+  return livingTrackers(catalog, settingValue(catalog.records, CAR_BUTTONS)).slice(0, MAX_CAR_BUTTONS);
 }
 
 /** Why a tracker can't be a button, if it can't. A chosen one may come to this by a later edit. */

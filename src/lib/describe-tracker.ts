@@ -1,5 +1,5 @@
 import type { Tracker } from './catalog';
-import { starsOf } from './catalog/values';
+import { offeredOptions, starsOf } from './catalog/values';
 import { describeAggregate, type Wording } from './describe';
 import { NUMBER_STYLES } from './records/trackers';
 import { goalOf } from './stats/goals';
@@ -31,7 +31,7 @@ function factsOf({ t, locale, catalog }: Wording, tracker: Tracker): string[] {
     case 'rating':
       return [kind, t('editor.facts.stars', { count: starsOf(tracker) })];
     case 'choice':
-      return [kind, t('editor.facts.options', { count: tracker.options.filter(({ removed }) => !removed).length })];
+      return [kind, t('editor.facts.options', { count: offeredOptions(tracker).length })];
     case 'calculated':
       return unit ? [kind, unit] : [kind];
     case 'connected':

@@ -1,12 +1,12 @@
 import type { Catalog, Tracker } from './catalog';
-import { amountIn, optionOf, starsOf } from './catalog/values';
+import { amountIn, offeredOptions, optionOf, starsOf } from './catalog/values';
 import type { Locale } from './locale';
 import { compareValues } from './precision';
 import type { Message } from './problem';
 import type { Entry } from './records';
 import { formatAmount } from './units/format';
 
-export const MAX_TEXT_LENGTH = 10_000;
+const MAX_TEXT_LENGTH = 10_000;
 /** Far above any real amount, and the most that 12 significant digits show to the unit. */
 export const MAX_MAGNITUDE = 1e12;
 
@@ -41,6 +41,13 @@ export function oneTapValue(tracker: Tracker): EntryValue | null {
   if (kind === 'yesno') return valueForKind(tracker, { value: defaultValue?.value ?? 1 });
   const takesDefault = kind === 'rating' || (kind === 'number' && !meter);
   return takesDefault && defaultValue ? valueForKind(tracker, defaultValue) : null;
+}
+
+/** Every value of a kind that has only a few. None for the others. */
+export function fixedValuesOf(tracker: Tracker): Partial<EntryValue>[] {
+  if (tracker.kind === 'yesno') return [{ value: 1 }, { value: 0 }];
+  if (tracker.kind === 'rating') return Array.from({ length: starsOf(tracker) }, (_, index) => ({ value: index + 1 }));
+  return tracker.kind === 'choice' ? offeredOptions(tracker).map(({ id }) => ({ optionId: id })) : [];
 }
 
 export function textProblem(text: string | null): Message | undefined {

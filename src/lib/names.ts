@@ -36,3 +36,7 @@ export function freeName(name: string, isTaken: (key: string) => boolean): strin
     if (!isTaken(nameKey(candidate))) return candidate;
   }
 }
+
+/** `name`, numbered where one of the others already has it. */
+export const freeNameAmong = (name: string, others: readonly { name: string }[]): string =>
+  freeName(name, (key) => others.some((other) => nameKey(other.name) === key));

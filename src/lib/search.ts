@@ -35,7 +35,10 @@ export function excerptOf(text: string, query: string): Excerpt {
   };
 }
 
-export function holdsWords(text: string, query: string): boolean {
-  const [words, folded] = [searchWords(query), fold(text)];
-  return words.length > 0 && words.every((word) => folded.includes(word));
+/** Whether a text holds every word of a filter, as any text does of a blank one. */
+export function passesFilter(text: string, filter: string): boolean {
+  return searchWords(filter).every((word) => fold(text).includes(word));
 }
+
+export const holdsWords = (text: string, query: string): boolean =>
+  searchWords(query).length > 0 && passesFilter(text, query);

@@ -1,6 +1,7 @@
 import { inOrder, type Catalog, type Tracker } from './catalog';
 import { groupBy } from './collections';
-import { fold, nameKey } from './names';
+import { nameKey } from './names';
+import { passesFilter } from './search';
 
 export interface Group {
   name: string;
@@ -37,9 +38,8 @@ export interface ListView {
 }
 
 export function listSections(catalog: Catalog, { showHidden, pinsFirst, search = '' }: ListView): ListSection[] {
-  const words = fold(search).split(/\s+/);
   const isShown = ({ name, group, hidden }: Tracker): boolean =>
-    (showHidden || !hidden) && words.every((word) => fold(`${name} ${group ?? ''}`).includes(word));
+    (showHidden || !hidden) && passesFilter(`${name} ${group ?? ''}`, search);
   const isOnTop = (tracker: Tracker): boolean => pinsFirst && tracker.pinned;
   const sections: ListSection[] = [
     { kind: 'pinned', name: '', trackers: pinnedTrackers(catalog) },

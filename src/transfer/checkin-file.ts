@@ -12,7 +12,7 @@ import type { IncomingFile } from '@/platform/file-picker/types';
 import type { OutgoingFile } from '@/platform/files/types';
 
 export const CHECKIN_EXTENSION = 'notchbook';
-export const CHECKIN_MIME_TYPE = 'application/vnd.notchbook.checkin+json';
+const CHECKIN_MIME_TYPE = 'application/vnd.notchbook.checkin+json';
 
 const FORMAT = 'notchbook-checkin';
 const VERSION = 1;

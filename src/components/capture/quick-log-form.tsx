@@ -18,7 +18,7 @@ import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
 import { isFilled, readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
 import { describeLatest } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
-import { entryValue } from '@/lib/catalog/values';
+import { entryValue, isRunningTotal } from '@/lib/catalog/values';
 import { numberIn } from '@/lib/entry-rules';
 import type { Entry } from '@/lib/records';
 import { goalOf } from '@/lib/stats/goals';
@@ -66,8 +66,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   const asOpened = { ...tracker, unitId };
   const { value, problem } = readInput(asOpened, draft.input, context);
   const number = value ? numberIn(catalog, value, tracker.unitId) : null;
-  const addsUp = tracker.kind === 'number' && tracker.aggregation === 'sum' && !tracker.meter;
-  const goal = addsUp ? goalOf(catalog, tracker) : null;
+  const goal = isRunningTotal(tracker) ? goalOf(catalog, tracker) : null;
 
   const save = (): void => {
     if (problem) return refuse(problem);

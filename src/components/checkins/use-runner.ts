@@ -114,7 +114,13 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
   const errors: FieldMessages = { ...saving.errors, ...(tried && unread) };
   const names = trackers.flatMap(({ id, name }) => (errors[id] ? name : [])).join(', ');
   return {
-    ...{ trackers, answers, note, moment, extras, errors, finish },
+    trackers,
+    answers,
+    note,
+    moment,
+    extras,
+    errors,
+    finish,
     // The tracker at fault may be scrolled out of sight.
     failure: names ? { key: 'checkins.problem.mend', params: { names } } : (saving.failure ?? errors.note),
     submit: () => void submit(),

@@ -6,6 +6,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { nameKey } from '@/lib/names';
+import { groupsOf } from '@/lib/tracker-groups';
 
 import { useFieldRef, type FieldsProps } from './fields';
 
@@ -13,7 +14,7 @@ export function GroupField({ values, errors, set, onSubmit }: FieldsProps): Reac
   const { t, catalog } = useWording();
   const theme = useTheme();
   const input = useFieldRef('group');
-  const groups = [...new Set(catalog.trackers.flatMap(({ group }) => group ?? []))];
+  const groups = groupsOf(catalog.trackers).map(({ name }) => name);
   return (
     <Column gap="sm">
       <TextField

@@ -14,9 +14,9 @@ import { useWording } from '@/hooks/use-wording';
 import { inputFor, readInput } from '@/lib/capture/draft';
 import { withWallTime } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
-import { meantUnitId, starsOf } from '@/lib/catalog/values';
+import { meantUnitId } from '@/lib/catalog/values';
 import { describeEntry } from '@/lib/describe';
-import type { EntryValue } from '@/lib/entry-rules';
+import { fixedValuesOf, type EntryValue } from '@/lib/entry-rules';
 import { wallTime } from '@/lib/time/days';
 import { describeReading, readAmount } from '@/lib/units/read-amount';
 
@@ -91,10 +91,7 @@ function WordsCell({ field, ...cell }: EditedCell & { field: 'note' | 'text' }):
 }
 
 function possibleValues(tracker: Tracker): Partial<EntryValue>[] {
-  if (tracker.kind === 'yesno') return [{ value: 1 }, { value: 0 }];
-  if (tracker.kind === 'color') return Object.values(NAMED_COLORS).map((color) => ({ color }));
-  if (tracker.kind === 'rating') return Array.from({ length: starsOf(tracker) }, (_, star) => ({ value: star + 1 }));
-  return tracker.options.filter(({ removed }) => !removed).map(({ id }) => ({ optionId: id }));
+  return tracker.kind === 'color' ? Object.values(NAMED_COLORS).map((color) => ({ color })) : fixedValuesOf(tracker);
 }
 
 function PickedCell({ tracker, entry, onEnd }: EditedCell): ReactNode {

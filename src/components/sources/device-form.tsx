@@ -7,6 +7,7 @@ import { useServices } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
+import { freeNameAmong } from '@/lib/names';
 import { Problem, type Message } from '@/lib/problem';
 import { accessTo } from '@/lib/purchases';
 import type { DeviceConfig } from '@/lib/records/sources';
@@ -14,7 +15,6 @@ import { sourceProblems, type SourceDraft } from '@/lib/sources/draft';
 import { SOURCE_MEASURES, usualUnitId } from '@/lib/sources/measures';
 import { capitalised } from '@/lib/time/format';
 import { describeUnit } from '@/lib/units/describe';
-import { unusedName } from '@/lib/unused-name';
 
 import { askForAccess, originKey } from './access';
 import { AggregationField, Assurance, FreeTryNote, SegmentedField, SourceIntro } from './form-parts';
@@ -31,7 +31,7 @@ export function DeviceForm({ config, saved }: { config: DeviceConfig; saved?: Tr
 
   const [untouched] = useState<SourceDraft & { config: DeviceConfig }>({
     config,
-    name: saved?.name ?? unusedName(catalog, title),
+    name: saved?.name ?? freeNameAmong(title, catalog.trackers),
     aggregation: saved?.aggregation ?? aggregation,
     unitId: saved ? saved.unitId : usualUnitId(measure, locale.region),
   });

@@ -5,6 +5,7 @@ import { ask } from '@/context/questions';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import type { Wording } from '@/lib/describe';
+import { freeNameAmong } from '@/lib/names';
 import type { FieldMessages, Message } from '@/lib/problem';
 import type { Interval, WebConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';
@@ -14,7 +15,6 @@ import { SOURCE_MEASURES } from '@/lib/sources/measures';
 import type { UnitChange } from '@/lib/units/change';
 import type { UnitChoice } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
-import { unusedName } from '@/lib/unused-name';
 
 import { useSourceSave } from './use-source-save';
 import { useWebTree } from './use-web-tree';
@@ -81,7 +81,8 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
     setValues({ ...values, ...change });
   };
   const read = (): void => answer.load(address);
-  const nameFor = (field: FieldPath): string => unusedName(wording.catalog, nameOfField(field) || hostOf(address));
+  const nameFor = (field: FieldPath): string =>
+    freeNameAmong(nameOfField(field) || hostOf(address), wording.catalog.trackers);
 
   const isUntried = tree === undefined && (!saved || address !== config.address);
 
@@ -91,7 +92,10 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
       return setUnpicked({ key: 'sources.problem.pickNumber' });
     }
     const draft = {
-      ...{ name, aggregation, unitId: shownUnitId, newUnit: unit.newUnit },
+      name,
+      aggregation,
+      unitId: shownUnitId,
+      newUnit: unit.newUnit,
       config: { ...config, address, path, every, unitId: unit.unitId },
     };
     const couldConvert = unit.unitId !== config.unitId && wording.catalog.units.conversion(config.unitId, unit.unitId);
@@ -100,7 +104,13 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   };
 
   return {
-    ...{ values, tree, loading, isUntried, set, read, submit },
+    values,
+    tree,
+    loading,
+    isUntried,
+    set,
+    read,
+    submit,
     errors: { ...saving.errors, address: answer.failure, path: unpicked },
     failure: saving.failure,
     pick(field) {

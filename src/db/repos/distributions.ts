@@ -4,7 +4,7 @@ import { BIN_DECIMALS, type Bin, type Binning } from '@/lib/stats/histogram';
 import { measureOf, noTotals, type Totals } from '@/lib/stats/totals';
 import { DAY, HOUR, type DayRange } from '@/lib/time/days';
 
-import { convertedValue, fromEntries, WALL_TIME, type Clause } from './entry-sql';
+import { AMOUNT_TOTALS, convertedValue, fromEntries, WALL_TIME, type Clause } from './entry-sql';
 import { meterAmounts } from './meters';
 
 /** Selects each entry's time, its `reading` in the tracker's unit, and the `amount` that it counts for. */
@@ -34,8 +34,7 @@ export async function loadBins(reader: Reader, tracker: Tracker, range: DayRange
 export async function loadHours(reader: Reader, tracker: Tracker, range: DayRange): Promise<Totals[]> {
   const amounts = await amountsIn(reader, tracker, range);
   const rows = await reader.sql.all<Omit<Totals, 'picks'> & { hour: number }>(
-    `SELECT (${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY} / ${HOUR} AS hour, count(*) AS entries, count(amount) AS count,
-       total(amount) AS sum, min(amount) AS min, max(amount) AS max, count(*) - count(reading) AS unconverted
+    `SELECT (${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY} / ${HOUR} AS hour, ${AMOUNT_TOTALS}, count(*) - count(reading) AS unconverted
      FROM (${amounts.sql}) GROUP BY 1`,
     amounts.params,
   );

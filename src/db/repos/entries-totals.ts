@@ -4,7 +4,7 @@ import type { Tracker } from '@/lib/catalog';
 import type { Totals } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
-import { convertedValue, dayColumn, entryTableOf, type Clause } from './entry-sql';
+import { AMOUNT_TOTALS, convertedValue, dayColumn, entryTableOf, type Clause } from './entry-sql';
 import { meterAmounts } from './meters';
 
 /** Selects each chosen entry's `amount`, and whether it is `unconverted`. */
@@ -34,7 +34,7 @@ async function chosenAmounts(reader: Reader, tracker: Tracker, ids: string): Pro
 export async function loadEntryTotals(reader: Reader, tracker: Tracker, ids: readonly string[]): Promise<Totals> {
   const amounts = await chosenAmounts(reader, tracker, JSON.stringify(ids));
   const [totals] = await reader.sql.all<Omit<Totals, 'picks'>>(
-    `SELECT count(*) AS entries, count(amount) AS count, total(amount) AS sum, min(amount) AS min, max(amount) AS max,
+    `SELECT ${AMOUNT_TOTALS},
        total(unconverted) AS unconverted
      FROM (${amounts.sql})`,
     amounts.params,

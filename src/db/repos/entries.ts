@@ -5,12 +5,12 @@ import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { runAt, type DayRun, type RowSpan } from '@/lib/row-geometry';
-import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
+import { inRange, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';
 import { entryTableOf, fromEntries, type Clause } from './entry-sql';
 import { loadExtraKinds } from './extras';
-import { meterAmounts } from './meters';
+import { loadRises } from './meters';
 import { VERSION_COLUMNS } from './versions';
 
 export interface EntryView {
@@ -76,17 +76,6 @@ function reach({ sort, range, days }: Listing, { start, end }: RowSpan): { range
   if (sort.column !== 'date') return { range, skip: start };
   const [first, last] = [days[runAt(days, start)], days[runAt(days, end - 1)]];
   return { range: daysBetween([first.day, last.day]), skip: start - first.start };
-}
-
-async function loadRises(reader: Reader, tracker: Tracker, entries: Entry[]): Promise<Map<string, number | null>> {
-  if (!tracker.meter || entries.length === 0) return new Map();
-  const days = daysBetween(entries.map((entry) => dayOf(entry, reader.catalog.dayStart)));
-  const amounts = await meterAmounts(reader, tracker, days);
-  const rises = await reader.sql.all<{ id: string; amount: number | null }>(
-    `SELECT id, amount FROM (${amounts.sql}) WHERE id ${IN_LIST}`,
-    [...amounts.params, JSON.stringify(entries.map(({ id }) => id))],
-  );
-  return new Map(rises.map(({ id, amount }) => [id, amount]));
 }
 
 type Found = Version & { sort_key: SqlValue };

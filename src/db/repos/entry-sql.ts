@@ -3,6 +3,7 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { conversionFor } from '@/lib/catalog/values';
 import { RECORDS } from '@/lib/records';
+import { entryTypeOf } from '@/lib/sources/connected';
 import { ALL_DAYS, DAY, HOUR, MINUTE, type DayRange } from '@/lib/time/days';
 
 /** A piece of SQL with its parameters, in order. */
@@ -26,8 +27,11 @@ export const withinDays = (from: string | number, to: string | number, dayStart:
      AND (${to} + 1) * ${DAY} + ${dayStart * MINUTE + WIDEST_UTC_OFFSET}
    AND ${dayColumn(dayStart)} BETWEEN ${from} AND ${to}`;
 
-export const entryTableOf = (tracker: Tracker): string =>
-  RECORDS[tracker.kind === 'connected' ? 'connectedEntry' : 'entry'].table;
+export const entryTableOf = (tracker: Tracker): string => RECORDS[entryTypeOf(tracker)].table;
+
+/** The columns of `Totals`, from rows that each have an `amount`. */
+export const AMOUNT_TOTALS =
+  'count(*) AS entries, count(amount) AS count, total(amount) AS sum, min(amount) AS min, max(amount) AS max';
 
 /** `FROM … WHERE …` for a tracker's living entries, those of merged trackers included. */
 export function fromEntries({ catalog }: Reader, tracker: Tracker, range: DayRange = ALL_DAYS): Clause {

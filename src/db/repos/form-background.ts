@@ -2,9 +2,8 @@ import type { Reader } from '@/db/reader';
 import type { Background } from '@/lib/checkins/answers';
 import { entryFor } from '@/lib/checkins/checkins';
 import { sourceKey, type Source } from '@/lib/formulas/calculation';
-import { valueAt } from '@/lib/formulas/headline';
+import { daysSince, valueAt } from '@/lib/formulas/headline';
 import type { Entry } from '@/lib/records';
-import { DAY } from '@/lib/time/days';
 
 import { loadSightings } from './formulas';
 import { loadReadingBefore } from './logging';
@@ -26,6 +25,6 @@ export async function loadBackground(
   return {
     saved: (source) => valueAt(now, source.use, sightings.get(sourceKey(source)) ?? null),
     readingsBefore,
-    daysAgo: Math.max(0, Math.floor((now - (at ?? now)) / DAY)),
+    daysAgo: daysSince(at ?? now, now),
   };
 }

@@ -1,4 +1,3 @@
-import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
@@ -7,10 +6,10 @@ import type { Sighting } from '@/lib/formulas/headline';
 import { countsDays } from '@/lib/formulas/tree';
 import type { Entry } from '@/lib/records';
 import { measureOf } from '@/lib/stats/totals';
-import { ALL_DAYS, dayOf, type Day } from '@/lib/time/days';
+import { ALL_DAYS, type Day } from '@/lib/time/days';
 
 import { entryTableOf, withinDays } from './entry-sql';
-import { meterAmounts } from './meters';
+import { loadRises } from './meters';
 
 interface Row extends Pick<Entry, 'id' | 'trackerId' | 'at' | 'utcOffset' | 'value' | 'unitId' | 'writtenAt'> {
   place: number;
@@ -18,17 +17,10 @@ interface Row extends Pick<Entry, 'id' | 'trackerId' | 'at' | 'utcOffset' | 'val
 
 /** What each entry counts for: its value, a meter's rise, or 1 where entries are counted. */
 async function loadAmounts(reader: Reader, tracker: Tracker, rows: readonly Row[]): Promise<(number | null)[]> {
-  const { sql, catalog } = reader;
   if (measureOf(tracker) === 'count') return rows.map(() => 1);
-  if (!tracker.meter || rows.length === 0) return rows.map((row) => entryValue(catalog, tracker, row));
-  const [from, to] = [rows[0], rows[rows.length - 1]].map((row) => dayOf(row, catalog.dayStart));
-  const amounts = await meterAmounts(reader, tracker, { from, to });
-  const rises = await sql.all<{ id: string; amount: number | null }>(
-    `SELECT id, amount FROM (${amounts.sql}) WHERE id ${IN_LIST}`,
-    [...amounts.params, JSON.stringify(rows.map(({ id }) => id))],
-  );
-  const byId = new Map(rises.map(({ id, amount }) => [id, amount]));
-  return rows.map(({ id }) => byId.get(id) ?? null);
+  if (!tracker.meter) return rows.map((row) => entryValue(reader.catalog, tracker, row));
+  const rises = await loadRises(reader, tracker, rows);
+  return rows.map(({ id }) => rises.get(id) ?? null);
 }
 
 /** A source's last entry by the end of each of these days, which are in order. */

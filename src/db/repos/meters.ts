@@ -1,9 +1,11 @@
+import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { idsOf } from '@/lib/records/version';
 import type { DayTotals } from '@/lib/stats/totals';
-import { DAY, type DayRange } from '@/lib/time/days';
+import { DAY, dayOf, type DayRange, type Moment } from '@/lib/time/days';
 
-import { convertedValue, dayColumn, fromEntries, type Clause } from './entry-sql';
+import { AMOUNT_TOTALS, convertedValue, dayColumn, fromEntries, type Clause } from './entry-sql';
 
 /**
  * Selects each reading in the range (id, at, utc_offset, day, reading) with its `amount`: the rise over the one before.
@@ -28,11 +30,26 @@ export async function meterAmounts(reader: Reader, tracker: Tracker, range: DayR
   };
 }
 
+/** Each of these readings' rise over the one before it, by id. Null for a baseline. */
+export async function loadRises(
+  reader: Reader,
+  tracker: Tracker,
+  readings: readonly (Moment & { id: string })[],
+): Promise<Map<string, number | null>> {
+  if (!tracker.meter || readings.length === 0) return new Map();
+  const days = readings.map((reading) => dayOf(reading, reader.catalog.dayStart));
+  const amounts = await meterAmounts(reader, tracker, { from: Math.min(...days), to: Math.max(...days) });
+  const rises = await reader.sql.all<{ id: string; amount: number | null }>(
+    `SELECT id, amount FROM (${amounts.sql}) WHERE id ${IN_LIST}`,
+    [...amounts.params, JSON.stringify(idsOf(readings))],
+  );
+  return new Map(rises.map(({ id, amount }) => [id, amount]));
+}
+
 export async function loadMeterDays(reader: Reader, tracker: Tracker, range: DayRange): Promise<DayTotals[]> {
   const amounts = await meterAmounts(reader, tracker, range);
   const days = await reader.sql.all<Omit<DayTotals, 'picks'>>(
-    `SELECT day, count(*) AS entries, count(amount) AS count, total(amount) AS sum, min(amount) AS min,
-       max(amount) AS max, count(*) - count(reading) AS unconverted
+    `SELECT day, ${AMOUNT_TOTALS}, count(*) - count(reading) AS unconverted
      FROM (${amounts.sql}) GROUP BY day ORDER BY day`,
     amounts.params,
   );

@@ -16,7 +16,7 @@ const GRACE = 2 * MINUTE;
 /** Its time passed while the app could not run. */
 export const isMissed = (moment: Moment, now: number): boolean => now - moment.at > GRACE;
 
-export const reminderIdOf = ({ rule, moment }: Occurrence): string => `${rule.id} ${moment.at} ${moment.utcOffset}`;
+const reminderIdOf = ({ rule, moment }: Occurrence): string => `${rule.id} ${moment.at} ${moment.utcOffset}`;
 
 export function readReminderId(id: string): { ruleId: string; moment: Moment } {
   const [ruleId, at, utcOffset] = id.split(' ');

@@ -39,7 +39,10 @@ export function answerOf(
   const reading = readInput({ ...tracker, unitId: typed.unitId }, typed.input, context);
   const value = (typed.input.trim() !== '' && reading.value) || null;
   return {
-    ...{ tracker, entry, typed, value },
+    tracker,
+    entry,
+    typed,
+    value,
     changed: typed.input.trim() !== stored.input.trim(),
     number: value && numberIn(catalog, value, tracker.unitId),
     unreadable: reading.problem,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { EMPTY_CATALOG, type Catalog, type Tracker } from '@/lib/catalog';
+import { offeredOptions } from '@/lib/catalog/values';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { unitReadBy } from '@/lib/formulas/references';
 import { mapReferences, referencesOf } from '@/lib/formulas/stored';
@@ -144,7 +145,7 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
         connected: false,
       };
     });
-    const options = tracker.options.flatMap(({ label, removed }) => (removed ? [] : label));
+    const options = offeredOptions(tracker).map(({ label }) => label);
     const id = newKey(tracker.id, 'tracker');
     trackers.push(
       trackerUnder(addUnit, v.parse(blueprintTracker, { ...tracker, id, options, formula: formula || null })),

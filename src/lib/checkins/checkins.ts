@@ -1,6 +1,6 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
-import { freeName, nameKey, nameProblem } from '@/lib/names';
+import { isLoggable, livingTrackers } from '@/lib/catalog/values';
+import { freeNameAmong, nameProblem } from '@/lib/names';
 import type { Message } from '@/lib/problem';
 import type { Entry, Stored } from '@/lib/records';
 
@@ -29,8 +29,7 @@ export const deletedCheckins = (catalog: Catalog): Checkin[] =>
 
 /** In order, merges followed. A tracker that is deleted or not here yet keeps its place, out of sight. */
 export function trackersOf(catalog: Catalog, { trackerIds }: Pick<Checkin, 'trackerIds'>): Tracker[] {
-  const named = new Set(trackerIds.flatMap((id) => catalog.trackerById.get(id) ?? []));
-  return [...named].filter(({ deletedAt, kind }) => deletedAt === null && kind !== 'connected');
+  return livingTrackers(catalog, trackerIds).filter(({ kind }) => kind !== 'connected');
 }
 
 /** The check-in's trackers as they stand, then any that were logged before they left it. */
@@ -40,8 +39,7 @@ export const trackersOfVisit = (catalog: Catalog, checkin: Checkin, entries: rea
 export const entryFor = (entries: readonly Entry[], tracker: Tracker): Entry | undefined =>
   entries.find(({ trackerId }) => tracker.memberIds.includes(trackerId));
 
-export const freeCheckinName = (catalog: Catalog, name: string): string =>
-  freeName(name, (key) => checkinsOf(catalog).some((checkin) => nameKey(checkin.name) === key));
+export const freeCheckinName = (catalog: Catalog, name: string): string => freeNameAmong(name, checkinsOf(catalog));
 
 export function checkinNameProblem(catalog: Catalog, name: string, ownId?: string): Message | undefined {
   const otherNames = checkinsOf(catalog).flatMap((other) => (other.id === ownId ? [] : other.name));

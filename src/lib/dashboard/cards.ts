@@ -1,4 +1,5 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
+import { livingTrackers } from '@/lib/catalog/values';
 import { chartTypesFor, type ChartType } from '@/lib/charts/types';
 import { findCheckin, type Checkin } from '@/lib/checkins/checkins';
 import type { NewFields } from '@/lib/records';
@@ -53,8 +54,7 @@ function chartTypeOf({ chartType }: CardDraft, trackers: readonly Tracker[]): Ch
  * comparison that is left with one becomes that tracker's own chart.
  */
 export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidden: boolean): ShownCard | null {
-  const named = new Set(card.trackerIds.flatMap((trackerId) => catalog.trackerById.get(trackerId) ?? []));
-  const trackers = [...named].filter((tracker) => tracker.deletedAt === null && (showHidden || !tracker.hidden));
+  const trackers = livingTrackers(catalog, card.trackerIds).filter(({ hidden }) => showHidden || !hidden);
   const checkin = card.kind === 'checkin' ? findCheckin(catalog, card.checkinId) : undefined;
   const face = checkin ? 'checkin' : faceOf(card, trackers);
   if (!face) return null;

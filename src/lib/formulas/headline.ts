@@ -11,10 +11,13 @@ export interface Sighting extends Moment {
   amount: number | null;
 }
 
-/** A source's number at an instant. Days are completed spans of 24 hours. */
+/** Completed spans of 24 hours. */
+export const daysSince = (at: number, now: number): number => Math.max(0, Math.floor((now - at) / DAY));
+
+/** A source's number at an instant. */
 export function valueAt(instant: number, use: Use, last: Sighting | null): number | null {
   if (!last) return null;
-  return countsDays(use) ? Math.max(0, Math.floor((instant - last.at) / DAY)) : last.amount;
+  return countsDays(use) ? daysSince(last.at, instant) : last.amount;
 }
 
 export interface InputReading extends Pick<Input, 'reference' | 'use'> {

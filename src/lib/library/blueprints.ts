@@ -66,7 +66,11 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
     const [min, max] = range?.map((value) => ({ value, unitId })) ?? [];
     trackers.push({
       ...tracker,
-      ...{ id, aggregation, unitId, min, max },
+      id,
+      aggregation,
+      unitId,
+      min,
+      max,
       name: inLanguage(name, locale.language),
       color: NAMED_COLORS[color],
       captureStyle: styleFor(tracker),

@@ -36,7 +36,10 @@ export interface Template {
 const ofKind =
   (kind: TemplateTracker['kind'], usual?: Settings) =>
   (name: Words, icon: TrackerIcon, color: ColorName, settings?: Settings): TemplateTracker => ({
-    ...{ kind, name, icon, color },
+    kind,
+    name,
+    icon,
+    color,
     ...usual,
     ...settings,
   });

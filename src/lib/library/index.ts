@@ -1,7 +1,7 @@
 import { NAMED_COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import type { Language } from '@/lib/locale';
-import { holdsWords } from '@/lib/search';
+import { passesFilter } from '@/lib/search';
 
 import type { Template, Words } from './define';
 import { FITNESS } from './templates/fitness';
@@ -37,7 +37,7 @@ export function searchLibrary(categories: readonly Category[], query: string, la
   return categories.flatMap((category) => {
     const templates = category.templates.filter(({ name, about, trackers }) => {
       const said = [category.name, name, about, ...Object.values(trackers).map((tracker) => tracker.name)];
-      return query.trim() === '' || holdsWords(said.map((words) => inLanguage(words, language)).join(' '), query);
+      return passesFilter(said.map((words) => inLanguage(words, language)).join(' '), query);
     });
     return templates.length > 0 ? { ...category, templates } : [];
   });

@@ -33,7 +33,7 @@ export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.
 export const worldSize = (zoom: number): number => WORLD_AT_ZOOM_0 * 2 ** zoom;
 const zoomFor = (size: number): number => Math.log2(size / WORLD_AT_ZOOM_0);
 
-export const leastZoom = ({ width, height }: Size): number => zoomFor(Math.min(width, height));
+const leastZoom = ({ width, height }: Size): number => zoomFor(Math.min(width, height));
 
 export function toWorld({ lat, lon }: Coordinates): Point {
   const sine = Math.sin(clamp(lat, -FURTHEST_LATITUDE, FURTHEST_LATITUDE) * RADIANS);

@@ -5,6 +5,9 @@ import type { SourceConfig } from '@/lib/records/sources';
 export const trackerTypeOf = ({ kind }: Pick<Tracker, 'kind'>): 'tracker' | 'connectedTracker' =>
   kind === 'connected' ? 'connectedTracker' : 'tracker';
 
+export const entryTypeOf = ({ kind }: Pick<Tracker, 'kind'>): 'entry' | 'connectedEntry' =>
+  kind === 'connected' ? 'connectedEntry' : 'entry';
+
 /** What a connected tracker reads. Undefined for any other tracker, and once it is deleted. */
 export function configOf({ records }: Catalog, trackerId: string): SourceConfig | undefined {
   const record = records.connectedTracker.get(trackerId);

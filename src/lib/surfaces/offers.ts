@@ -1,9 +1,9 @@
 import { amountContextOf } from '@/lib/capture/draft';
 import { tallyKeys } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
-import { starsOf } from '@/lib/catalog/values';
+import { isRunningTotal } from '@/lib/catalog/values';
 import { entryParts, unsaved, type Wording } from '@/lib/describe';
-import { oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { fixedValuesOf, oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
 import { joinParts } from '@/lib/units/format';
 
 import type { LogOffer } from './outside-log';
@@ -17,29 +17,18 @@ export interface Offer {
   log: LogOffer;
 }
 
-const addsUp = ({ kind, aggregation, meter }: Tracker): boolean => kind === 'number' && aggregation === 'sum' && !meter;
-
 function valuesOf({ catalog, locale }: Wording, tracker: Tracker): Partial<EntryValue>[] {
-  switch (tracker.kind) {
-    case 'yesno':
-      return [{ value: 1 }, { value: 0 }];
-    case 'rating':
-      return Array.from({ length: starsOf(tracker) }, (_, index) => ({ value: index + 1 }));
-    case 'choice':
-      return tracker.options.filter(({ removed }) => !removed).map(({ id }) => ({ optionId: id }));
-    default: {
-      const usual = oneTapValue(tracker);
-      const isTallied = addsUp(tracker) && tracker.captureStyle === 'tally';
-      const keys = isTallied ? tallyKeys(tracker, amountContextOf(tracker, { units: catalog.units, locale })) : [];
-      return usual ? [usual, ...keys] : keys;
-    }
-  }
+  if (tracker.kind !== 'number') return fixedValuesOf(tracker);
+  const usual = oneTapValue(tracker);
+  const isTallied = isRunningTotal(tracker) && tracker.captureStyle === 'tally';
+  const keys = isTallied ? tallyKeys(tracker, amountContextOf(tracker, { units: catalog.units, locale })) : [];
+  return usual ? [usual, ...keys] : keys;
 }
 
 export function offerOf(wording: Wording, tracker: Tracker, given: EntryValue): Offer {
   const parts = entryParts(wording, tracker, unsaved(tracker, given));
   const spoken = joinParts(parts);
-  const sign = addsUp(tracker) && given.value! > 0 ? '+' : '';
+  const sign = isRunningTotal(tracker) && given.value! > 0 ? '+' : '';
   const { value, unitId, optionId } = given;
   return {
     title: tracker.kind === 'rating' ? parts.figure : sign + spoken,

@@ -46,7 +46,13 @@ function readValues(
   if (reading?.problem) unread.formula = reading.problem;
   const captures = isLoggable(values);
   const draft: TrackerDraft = {
-    ...{ name, kind, icon, color, group, hidden, meter },
+    name,
+    kind,
+    icon,
+    color,
+    group,
+    hidden,
+    meter,
     ...(isMeasured(kind) ? values.unit : { unitId: null }),
     formula: reading?.formula ?? null,
     captureLocation: captures && values.captureLocation,
@@ -108,7 +114,11 @@ export function previewOf({ draft, problems }: CheckedForm): Tracker {
   const labels = (draft.options ?? []).filter(({ removed }) => !removed).map(({ label }) => cleanName(label));
   return {
     ...trackerFieldsOf({ ...draft, ...faulty }, 0),
-    ...{ id: PREVIEW_ID, updatedAt: 0, deviceId: '', deletedAt: null, erasure: null },
+    id: PREVIEW_ID,
+    updatedAt: 0,
+    deviceId: '',
+    deletedAt: null,
+    erasure: null,
     memberIds: [PREVIEW_ID],
     twinOfId: null,
     options: [...new Set(labels)]

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { starsOf } from '@/lib/catalog/values';
+import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { formulaText } from '@/lib/formulas/text';
 import { editableNumber } from '@/lib/numbers/format';
@@ -107,7 +107,16 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, { catalog, local
   };
   const { name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, goal } = tracker;
   return {
-    ...{ name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, unit },
+    name,
+    kind,
+    captureStyle,
+    aggregation,
+    icon,
+    color,
+    decimals,
+    meter,
+    hidden,
+    unit,
     formula: formulaText({ catalog, locale }, tracker.formula),
     earlierFormula: tracker.formula,
     captureLocation: tracker.captureLocation,
@@ -121,9 +130,7 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, { catalog, local
     goalDirection: goal?.direction ?? 'atLeast',
     goalPer: goal?.per ?? 'day',
     stars: starsOf(kind === 'rating' ? tracker : { max: null }),
-    options: tracker.options
-      .filter(({ removed }) => !removed)
-      .map(({ id, label }) => ({ key: id, label, saved: { id, label } })),
+    options: offeredOptions(tracker).map(({ id, label }) => ({ key: id, label, saved: { id, label } })),
     group: tracker.group ?? '',
   };
 }

@@ -6,9 +6,9 @@ import type { Tracker } from '@/lib/catalog';
 import { describeTracker } from '@/lib/describe-tracker';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
+import { previewWording } from '@/lib/tracker-form/describe';
 import { checkForm, previewOf } from '@/lib/tracker-form/draft';
 import { newValues } from '@/lib/tracker-form/values';
-import { unitsWith } from '@/lib/units/custom';
 
 import type { PaletteItem, PaletteSource, Search } from '../types';
 
@@ -39,10 +39,7 @@ function offers({ query, app, wording, readings }: Search): PaletteItem[] {
   let created: Tracker | undefined;
   const create: PaletteItem = {
     ...offer,
-    detail: describeTracker(
-      { ...wording, catalog: { ...catalog, units: unitsWith(catalog, form.draft.newUnit) } },
-      preview,
-    ),
+    detail: describeTracker(previewWording(wording, form), preview),
     async save() {
       created = await perform(app, {
         name: { key: 'editor.deeds.create' },
