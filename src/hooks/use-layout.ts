@@ -3,6 +3,9 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { WIDTHS } from '@/constants/tokens';
+import { clamp } from '@/lib/row-geometry';
+
+import { BROWSER_GROWTH, MOST_GROWTH } from './text-size';
 
 export interface Layout {
   /** Sidebar, menu bar and centred dialogs, in place of tabs and sheets. */
@@ -11,14 +14,28 @@ export interface Layout {
   split: boolean;
   /** A wide window with a mouse, where controls may be smaller than a thumb. */
   dense: boolean;
+  /** Large text on a phone, where what usually shares a row is stacked. */
+  cramped: boolean;
+  /** How much the system's setting grows text. */
+  textScale: number;
   gutter: number;
 }
 
 function measure(): Layout {
-  const { width } = Dimensions.get('window');
+  const frame = Dimensions.get('window');
+  const textScale = clamp(frame.fontScale * BROWSER_GROWTH, 1, MOST_GROWTH);
+  // Text twice the size leaves as much room as a window half as wide.
+  const width = frame.width / textScale;
   const wide = width >= WIDTHS.sidebar;
   const touch = Platform.OS !== 'web' || window.matchMedia('(pointer: coarse)').matches;
-  return { wide, split: width >= WIDTHS.split, dense: wide && !touch, gutter: width >= WIDTHS.roomy ? 24 : 16 };
+  return {
+    wide,
+    split: width >= WIDTHS.split,
+    dense: wide && !touch,
+    cramped: width < WIDTHS.phone,
+    textScale,
+    gutter: width >= WIDTHS.roomy ? 24 : 16,
+  };
 }
 
 /** Changes only when the window crosses a breakpoint. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { PixelRatio } from 'react-native';
 
 import { SPACE, WIDTHS } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { columnsFor, intoRows, widthOfSpan } from '@/lib/dashboard/grid';
 
@@ -17,9 +17,10 @@ export interface Slot {
 /** Sizes cards to fill rows of this width. Each row is as tall as its tallest card. */
 export function useGrid(cards: readonly ShownCard[], width: number): { slots: Slot[]; gap: number } {
   const [measured, setMeasured] = useState<Record<string, number | undefined>>({});
+  const { textScale } = useLayout();
   const room = width >= WIDTHS.roomy ? 'wide' : 'narrow';
   const gap = room === 'wide' ? SPACE.lg : SPACE.md;
-  const columns = columnsFor(width / PixelRatio.getFontScale());
+  const columns = columnsFor(width / textScale);
 
   const slots = intoRows(width > 0 ? cards : [], columns).flatMap((row) => {
     const cells = row.map(({ card, span }) => {

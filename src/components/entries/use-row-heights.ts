@@ -1,5 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useLayout } from '@/hooks/use-layout';
 
 interface RowHeights {
@@ -15,8 +13,7 @@ const DENSE_TABLE: RowHeights = { row: 38, heading: 42, footer: 46 };
 
 /** Rows have fixed heights, so that any of them can be placed without measuring. They grow with the system's text. */
 export function useRowHeights(): RowHeights {
-  const { wide, dense } = useLayout();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const { wide, dense, textScale: scale } = useLayout();
   const { row, heading, footer } = dense ? DENSE_TABLE : wide ? TOUCH_TABLE : LIST;
   return { row: Math.round(row * scale), heading: Math.round(heading * scale), footer: Math.round(footer * scale) };
 }

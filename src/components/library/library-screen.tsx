@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWidth } from '@/components/charts/use-width';
 import { WIDEST_PAGE } from '@/components/trackers/tracker-detail';
@@ -61,12 +61,12 @@ function CategoryChips({ chosen, onChange }: { chosen?: Category; onChange(categ
 
 export function LibraryScreen(): ReactNode {
   const { t, locale } = useWording();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const [width, measured] = useWidth();
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<Category>();
   const found = searchLibrary(chosen ? [chosen] : CATEGORIES, search, locale.language);
-  const columns = Math.max(1, Math.floor(width / PixelRatio.getFontScale() / NARROWEST_CARD));
+  const columns = Math.max(1, Math.floor(width / textScale / NARROWEST_CARD));
 
   // A search looks everywhere, so that a chosen category hides no match.
   const searchFor = (text: string): void => {

@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { usePreference } from '@/context/preferences';
 import { SIDEBAR_FOLDED } from '@/context/sidebar';
+import { textSize } from '@/hooks/text-size';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -79,7 +80,7 @@ const useStyles = themedStyles((theme) => ({
     userSelect: 'none',
   },
   dense: { minHeight: 36 },
-  denseTitle: { fontSize: 14 },
+  denseTitle: textSize(14),
   active: { backgroundColor: theme.tint.wash },
   icon: { width: ROW_ICON, alignItems: 'center' },
   note: { maxWidth: '40%' },

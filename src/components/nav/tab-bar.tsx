@@ -10,10 +10,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SECTIONS } from '@/constants/destinations';
 import { DURATION, RADIUS } from '@/constants/tokens';
+import { textSize } from '@/hooks/text-size';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 const SLIDE = transition('left', DURATION.slide);
+const NAME_GROWTH = 1.2;
 const TAB_PERCENT = 100 / SECTIONS.length;
 
 export function TabBar({ routeName }: { routeName: string }): ReactNode {
@@ -41,7 +43,13 @@ export function TabBar({ routeName }: { routeName: string }): ReactNode {
             style={styles.tab}
           >
             <Icon name={icon} size={24} color={color} />
-            <Text variant="fine" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+            <Text
+              variant="fine"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={NAME_GROWTH}
+              style={styles.name}
+            >
               {t(title)}
             </Text>
           </Touchable>
@@ -54,7 +62,7 @@ export function TabBar({ routeName }: { routeName: string }): ReactNode {
 const useStyles = themedStyles((theme) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.bar },
   tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS.control },
-  name: { fontSize: 11, fontWeight: '600' },
+  name: { ...textSize(11, 16, NAME_GROWTH), fontWeight: '600' },
   markerPlace: { position: 'absolute', top: -1, width: `${TAB_PERCENT}%`, alignItems: 'center' },
   marker: { width: 30, height: 3, borderRadius: RADIUS.round, backgroundColor: theme.tint.graphic },
 }));

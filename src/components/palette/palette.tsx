@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { goBack } from '@/context/navigation';
+import { textSize } from '@/hooks/text-size';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -132,7 +133,7 @@ export function Palette(): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   box: { paddingLeft: SPACE.lg + SPACE.xs, paddingRight: SPACE.sm, borderBottomWidth: 1, borderColor: theme.line },
-  input: { flex: 1, minHeight: 56, fontSize: 17 },
+  input: { flex: 1, minHeight: 56, ...textSize(17) },
   list: { padding: SPACE.sm, paddingTop: SPACE.xs },
   group: { paddingHorizontal: SPACE.md - 2, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   nothing: { padding: SPACE.xl },

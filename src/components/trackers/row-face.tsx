@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { textSize } from '@/hooks/text-size';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { capturesAnything } from '@/lib/overview';
@@ -82,7 +83,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
 const useStyles = themedStyles((theme) => ({
   face: { minHeight: 62, paddingVertical: SPACE.sm },
   words: { marginLeft: SPACE.xs, gap: 2 },
-  name: { lineHeight: 19 },
+  name: textSize(15, 19),
   facts: { columnGap: SPACE.xs },
   badge: {
     paddingHorizontal: SPACE.xs,
@@ -98,6 +99,6 @@ const useStyles = themedStyles((theme) => ({
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { flexShrink: 1, minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
   figure: { maxWidth: '100%' },
-  shrinks: { flexShrink: 1, lineHeight: 19, textAlign: 'right' },
+  shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight, textAlign: 'right' },
   swatch: { width: 14, height: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
 }));

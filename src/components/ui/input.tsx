@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { MOST_GROWTH, textSize } from '@/hooks/text-size';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { FONT_FAMILY } from './font';
@@ -21,6 +22,7 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
       cursorColor={theme.tint.graphic}
       keyboardAppearance={theme.dark ? 'dark' : 'light'}
       autoComplete="off"
+      maxFontSizeMultiplier={MOST_GROWTH}
       // Enter may be refused, and the correction is typed in the same field. The browser build lacks `submitBehavior`.
       blurOnSubmit={false}
       // Where Return has nothing else to do, it puts a phone's keyboard away.
@@ -36,7 +38,7 @@ const useStyles = themedStyles((theme) => ({
     minWidth: 0,
     padding: 0,
     fontFamily: FONT_FAMILY,
-    fontSize: 15,
+    ...textSize(15),
     color: theme.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

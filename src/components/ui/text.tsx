@@ -2,22 +2,26 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { ON_FILL } from '@/constants/tokens';
+import { MOST_GROWTH, textSize } from '@/hooks/text-size';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { FONT_FAMILY } from './font';
 
+/** Large styles grow less with the system's text size, as the system's own do. */
+const GROWTH: Partial<Record<string, number>> = { figure: 1.3, heading: 1.4, title: 1.6, subheading: 1.8 };
+
 const variants = StyleSheet.create({
-  figure: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.7 },
-  heading: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.4 },
-  title: { fontSize: 21, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },
-  subheading: { fontSize: 17, lineHeight: 24, fontWeight: '600', letterSpacing: -0.2 },
-  strong: { fontSize: 15, lineHeight: 22, fontWeight: '600' },
-  medium: { fontSize: 15, lineHeight: 22, fontWeight: '500', letterSpacing: 0 },
-  body: { fontSize: 15, lineHeight: 22, fontWeight: '400', letterSpacing: 0 },
-  label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-  small: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
-  caps: { fontSize: 12, lineHeight: 18, fontWeight: '600', letterSpacing: 0.7, textTransform: 'uppercase' },
-  fine: { fontSize: 12, lineHeight: 16, fontWeight: '500', letterSpacing: 0 },
+  figure: { ...textSize(34, 40, GROWTH.figure), fontWeight: '700', letterSpacing: -0.7 },
+  heading: { ...textSize(26, 32, GROWTH.heading), fontWeight: '700', letterSpacing: -0.4 },
+  title: { ...textSize(21, 28, GROWTH.title), fontWeight: '700', letterSpacing: -0.3 },
+  subheading: { ...textSize(17, 24, GROWTH.subheading), fontWeight: '600', letterSpacing: -0.2 },
+  strong: { ...textSize(15, 22), fontWeight: '600' },
+  medium: { ...textSize(15, 22), fontWeight: '500', letterSpacing: 0 },
+  body: { ...textSize(15, 22), fontWeight: '400', letterSpacing: 0 },
+  label: { ...textSize(13, 18), fontWeight: '600' },
+  small: { ...textSize(13, 18), fontWeight: '400' },
+  caps: { ...textSize(12, 18), fontWeight: '600', letterSpacing: 0.7, textTransform: 'uppercase' },
+  fine: { ...textSize(12, 16), fontWeight: '500', letterSpacing: 0 },
 });
 
 const extras = StyleSheet.create({
@@ -68,6 +72,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={GROWTH[variant] ?? MOST_GROWTH}
       {...props}
       style={[
         extras.font,

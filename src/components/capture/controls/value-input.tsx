@@ -6,6 +6,8 @@ import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
 import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { textSize } from '@/hooks/text-size';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { amountContextOf } from '@/lib/capture/draft';
 import { describeReading, readAmount } from '@/lib/units/read-amount';
@@ -17,6 +19,7 @@ import { STEP_KEYS, useSteps } from './use-steps';
 const FONT_SIZES = { full: 48, compact: 22, least: 15 };
 /** A bold tabular digit's width, as a share of the font size. */
 const DIGIT_WIDTH = 0.64;
+const COMPACT_GROWTH = 1.5;
 const USUAL_WIDTH = 150;
 
 function unitCaption({ tracker, input, context }: ControlProps): string | undefined {
@@ -48,7 +51,8 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
   const caption = unitCaption(control);
   // "160 lb" above "kg" would say two things.
   const namesItsUnit = /\p{L}|['"]/u.test(input);
-  const fitting = Math.floor(width / (DIGIT_WIDTH * Math.max(1, input.length)));
+  const growth = useLayout(({ textScale }) => (compact ? Math.min(textScale, COMPACT_GROWTH) : 1));
+  const fitting = Math.floor(width / (growth * DIGIT_WIDTH * Math.max(1, input.length)));
   const fontSize = Math.max(FONT_SIZES.least, Math.min(FONT_SIZES[compact ? 'compact' : 'full'], fitting));
 
   return (
@@ -60,7 +64,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
         value={input}
         placeholder={compact ? '—' : '0'}
         enterKeyHint="done"
-        maxFontSizeMultiplier={compact ? 1.5 : 1}
+        maxFontSizeMultiplier={growth}
         aria-invalid={error !== undefined}
         aria-describedby={noteId}
         dataSet={{ autofocus: control.focusFirst || undefined }}
@@ -78,7 +82,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
         }}
         onBlur={() => setFocused(false)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.input, compact ? styles.compactInput : styles.fullInput, { fontSize }]}
+        style={[styles.input, compact ? styles.compactInput : styles.fullInput, textSize(fontSize, undefined, growth)]}
       />
       {caption !== undefined && (
         <Text

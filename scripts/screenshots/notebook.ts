@@ -1,0 +1,153 @@
+import { mkdir, readFile } from 'node:fs/promises';
+
+import { createCheckin } from '@/actions/checkins';
+import { deleteTracker } from '@/actions/deleted';
+import { logEntry, type EntryDraft } from '@/actions/entries';
+import { recordOwnership } from '@/actions/purchases';
+import { changeLook, namePreset } from '@/actions/themes';
+import { createTracker, type TrackerDraft } from '@/actions/trackers';
+import { NAMED_COLORS } from '@/constants/colors';
+import type { Transaction } from '@/db/transaction';
+import { photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
+import { living, type Tracker } from '@/lib/catalog';
+import { chartCard, checkinCard, streakCard, summaryCard } from '@/lib/dashboard/offers';
+import { readFormula } from '@/lib/formulas/read';
+import { idsOf } from '@/lib/records/version';
+import { DAY, HOUR, momentAt } from '@/lib/time/days';
+
+import { addSampleAutomations } from '../../dev/sample/automations';
+import { addSampleCards } from '../../dev/sample/cards';
+import { addSampleCheckins } from '../../dev/sample/checkins';
+import { addSamplePlaces } from '../../dev/sample/places';
+import { addSampleTrackers } from '../../dev/sample/trackers';
+import { FakeClock } from '../../test/fakes/clock';
+import { memoryMedia } from '../../test/fakes/media';
+import { nodeEngine, nodeFolder } from '../../test/support/node-folder';
+import { act, nodeCrypto, openStore } from '../../test/support/store';
+import { translatorFor } from '../../test/support/translator';
+
+/** The tour's evening, late in a month so that its charts are full. */
+export const EVENING = new FakeClock('2026-10-28T19:30:00-04:00');
+
+export const LONG_NAME = 'Minutes spent practising the cello before breakfast each day';
+const LONG_NOTE =
+  'Scales, then the prelude twice through. The shift in the third bar is still late, so slow it down tomorrow.';
+const MISSING_MEDIA = 'f'.repeat(64);
+
+/** Record ids, by the names that stops write as `:name` in their paths. */
+export type Ids = Record<string, string>;
+
+async function addUsual(tx: Transaction): Promise<Ids> {
+  const sample = await addSampleTrackers(tx);
+  for (const add of [addSampleCheckins, addSamplePlaces, addSampleCards, addSampleAutomations]) await add(tx, sample);
+  const [session] = await tx.sql.all<{ id: string }>('SELECT id FROM sessions ORDER BY at DESC LIMIT 1');
+  const { records } = tx.catalog;
+  return {
+    ...Object.fromEntries(Object.entries(sample.trackers).map(([name, { id }]) => [name, id])),
+    entry: sample.entries.at(-1)!.id,
+    session: session.id,
+    checkin: living(records, 'checkin')[0].id,
+    unit: living(records, 'unit')[0].id,
+    placeRule: living(records, 'automation').find(({ place }) => place)!.id,
+  };
+}
+
+/** The kinds that the sample lacks, the longest names and numbers, twins, deleted things and a texture. */
+async function addAwkward(tx: Transaction, photo: string): Promise<Ids> {
+  await recordOwnership(tx, 'test', ['pro']);
+  await changeLook(tx, { tint: NAMED_COLORS.teal, texture: 'grid' });
+  await namePreset(tx, 'Sunday morning at the kitchen table');
+  const colors = Object.values(NAMED_COLORS);
+  const entries: string[] = [];
+  const add = async (
+    draft: TrackerDraft,
+    entryOf?: (age: number, tracker: Tracker) => Partial<EntryDraft>,
+  ): Promise<Tracker> => {
+    const tracker = await createTracker(tx, { color: colors[tx.catalog.trackers.length % colors.length], ...draft });
+    for (let age = 0; entryOf && age < 20; age++) {
+      const moment = momentAt(tx.now - HOUR - age * DAY, tx.clock);
+      entries.push((await logEntry(tx, { trackerId: tracker.id, moment, ...entryOf(age, tracker) })).id);
+    }
+    return tracker;
+  };
+
+  const { id: unitId } = await tx.create('unit', { singular: 'practice minute', plural: 'practice minutes' });
+  const long = await add(
+    {
+      name: LONG_NAME,
+      kind: 'number',
+      unitId,
+      pinned: true,
+      goal: { value: 1500, unitId, direction: 'atLeast', per: 'day' },
+    },
+    (age) => ({ value: 1234.5 + (age % 5) * 100, note: LONG_NOTE }),
+  );
+  const group = 'The house, the garden and everything else that costs money';
+  const money = await add({ name: 'Mortgage', kind: 'number', unitId: 'EUR', group }, (age) => ({
+    value: 1_234_567.89 + age * 50_000,
+  }));
+  const meter = await add({ name: 'Odometer', kind: 'number', unitId: 'km', meter: true, group }, (age) => ({
+    value: 184_250 - age * 40 - (age % 3) * 9,
+  }));
+  const options = ['On foot', 'Bicycle', 'The slow train that stops at every station'].map((label) => ({ label }));
+  const choice = await add({ name: 'Commute', kind: 'choice', options, captureWeather: true }, (age, tracker) => ({
+    optionId: tracker.options[(age + 2) % 3].id,
+  }));
+  const color = await add({ name: 'Sky', kind: 'color' }, (age) => ({ color: colors[age % 4] }));
+  const note = await add({ name: 'Diary', kind: 'note' }, () => ({ text: LONG_NOTE }));
+  const wording = { catalog: tx.catalog, locale: tx.locale, t: translatorFor(tx.locale) };
+  const read = readFormula('[Mortgage] / [Odometer]', wording, { id: '', name: '', formula: null });
+  const formula = await add({ name: 'Cost per kilometre', kind: 'calculated', formula: read.formula });
+  const unused = await add({ name: 'Push-ups', kind: 'number' });
+  const twin = await add({ name: 'Press-ups', kind: 'number' });
+  await tx.update('tracker', twin.id, { name: unused.name });
+  const hidden = await add({ name: 'Secret', kind: 'yesno', hidden: true });
+  const deleted = await add({ name: 'Letters written to people I have not seen in years', kind: 'number' });
+  await deleteTracker(tx, deleted.id);
+  await tx.remove('entry', entries.slice(3, 5));
+
+  const steps = idsOf([long, choice, color, note, money, meter, formula]);
+  const checkin = await createCheckin(tx, {
+    name: 'Everything I note down before leaving the house',
+    icon: 'home',
+    steps,
+  });
+  await tx.remove('card', idsOf(living(tx.catalog.records, 'card')));
+  await tx.createMany('card', [
+    ...[long, money, choice, color, note, formula, unused].map(summaryCard),
+    streakCard(long),
+    checkinCard(checkin),
+    chartCard('trend', money),
+    chartCard('distribution', choice),
+    chartCard('comparison', long, money),
+    chartCard('trend', unused),
+  ]);
+  const attached = [
+    photoContent(photo),
+    photoContent(MISSING_MEDIA),
+    voiceContent(MISSING_MEDIA, 'audio/wav', 67),
+    writtenContent(LONG_NOTE),
+    writtenContent('https://example.com/scores/bach/cello-suites/first/prelude'),
+  ];
+  await tx.createMany(
+    'attachment',
+    attached.map((content) => ({ ...content, ownerId: entries[0] })),
+  );
+  await tx.put('weather', entries[0], { ownerId: entries[0], tempC: 14.5, symbol: 'partlyCloudy', fetchedAt: tx.now });
+
+  const named = { long, money, meter, choice, color, note, formula, unused, twin, hidden, deleted, checkin };
+  return { ...Object.fromEntries(Object.entries(named).map(([name, { id }]) => [name, id])), entry: entries[0] };
+}
+
+/** A phone that adds more data at each call, and saves it to a sync folder. */
+export async function openNotebook(folder: string): Promise<(data: 'usual' | 'awkward') => Promise<Ids>> {
+  await mkdir(folder);
+  const store = await openStore({ clock: EVENING });
+  const jpeg = await readFile('dev/sample/river.jpg');
+  const photo = await nodeCrypto.sha256(jpeg);
+  return async (data) => {
+    const ids = await act(store, data === 'usual' ? addUsual : addAwkward, photo);
+    await nodeEngine(store, nodeFolder(folder), { media: memoryMedia(new Map([[photo, jpeg]])) }).round('quick');
+    return ids;
+  };
+}

@@ -1,0 +1,66 @@
+import type { FileChooser, Locator, Page } from '@playwright/test';
+
+import type { MessageKey, Translate } from '@/lib/problem';
+
+/** Something that the visitor does on a screen before it is pictured. */
+export type Step = (page: Page, t: Translate) => Promise<unknown>;
+
+type Params = Parameters<Translate>[1];
+
+const LONG_PRESS_MS = 900;
+
+function control(page: Page, name: string): Locator {
+  const start = new RegExp(`^${name.replace(/[^\p{L}\d ]/gu, '.')}`);
+  const [button, ...others] = (['button', 'radio', 'switch', 'menuitem'] as const).map((role) =>
+    page.getByRole(role, { name: start }),
+  );
+  return others.reduce((all, other) => all.or(other), button).last();
+}
+
+export const press =
+  (key: MessageKey, params?: Params): Step =>
+  (page, t) =>
+    control(page, t(key, params)).click();
+
+export const pressNamed =
+  (name: RegExp): Step =>
+  (page) =>
+    page.getByRole('button', { name }).click();
+
+export const key =
+  (name: string): Step =>
+  (page) =>
+    page.keyboard.press(name);
+
+export const fill =
+  (key: MessageKey, text: string): Step =>
+  (page, t) =>
+    page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
+
+export const type =
+  (text: string): Step =>
+  (page) =>
+    page.keyboard.insertText(text);
+
+export const submit: Step = (page) => page.locator('[data-submit]').last().click();
+
+export const choose =
+  (key: MessageKey, file: Parameters<FileChooser['setFiles']>[0]): Step =>
+  async (page, t) => {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(key)(page, t)]);
+    await chooser.setFiles(file);
+  };
+
+/** By right-click, or by a long press where there is no mouse. */
+export const openMenuOf =
+  (text: string): Step =>
+  async (page) => {
+    const touch = await page.evaluate("matchMedia('(pointer: coarse)').matches");
+    const item = page.getByRole('main').getByText(text, { exact: true }).first();
+    await item.click({ force: true, ...(touch ? { delay: LONG_PRESS_MS } : { button: 'right' }) });
+  };
+
+export const selectEntries: Step = async (page) => {
+  await page.getByRole('grid').focus();
+  for (const name of ['ArrowDown', 'Shift+ArrowDown']) await page.keyboard.press(name);
+};
