@@ -70,3 +70,23 @@ test('a failing folder is tried ever more slowly, up to five minutes, and loggin
   await vi.advanceTimersByTimeAsync(200);
   expect(rounds.at(-1)).toEqual([1_500_200, 'quick']);
 });
+
+test('a folder that comes back while a round is looking for it is watched', async () => {
+  const { engine, rounds, changes, resumes } = scheduled();
+  await vi.advanceTimersByTimeAsync(1000);
+  let isAway = true;
+  engine.folder.watch = (listener) => (isAway ? () => undefined : changes.subscribe(listener));
+  vi.spyOn(engine, 'round').mockImplementationOnce(async () => void (isAway = false));
+  resumes.emit();
+  await vi.advanceTimersByTimeAsync(1000);
+  changes.emit();
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(rounds.at(-1)).toEqual([2040, 'quick']);
+});
+
+test('a folder that was long missing is found within a poll', async () => {
+  const { engine, rounds } = scheduled();
+  Object.assign(engine, { failing: true, state: { ...NO_FOLDER, failure: 'gone' } });
+  await vi.advanceTimersByTimeAsync(3_600_000);
+  expect(rounds.at(-1)[0] - rounds.at(-2)[0]).toBe(30_000);
+});

@@ -52,20 +52,29 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
     }, delay);
   }
 
+  function watchAfresh(): void {
+    stopWatching?.();
+    stopWatching = stopped ? undefined : engine.folder?.watch(() => quicklyIn(AFTER_CHANGE_MS));
+  }
+
   async function attempt(depth: Depth): Promise<void> {
-    if (depth !== 'quick') {
-      // A watcher dies silently with a folder that is moved, so it is renewed.
-      stopWatching?.();
-      stopWatching = engine.folder?.watch(() => quicklyIn(AFTER_CHANGE_MS));
-    }
+    const isRetry = failures > 0;
+    if (!stopWatching) watchAfresh();
     try {
       await engine.round(depth);
       failures = 0;
     } catch (error) {
       if (engine.state.failure === 'unexpected') onFault(error);
       if (wanted === 'quick') wanted = null;
-      return pollIn(Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures++));
+      // Looking for a missing folder costs less than an idle poll.
+      const longest = engine.state.failure === 'gone' ? POLL_MS : LAST_RETRY_MS;
+      return pollIn(Math.min(longest, FIRST_RETRY_MS * 2 ** failures++));
     }
+    // A watcher dies silently with a folder that is moved, and never starts on one that is away. So it is renewed
+    // once a round has found the folder.
+    if (depth !== 'quick') watchAfresh();
+    // Changes went unheeded until now.
+    if (isRetry) quicklyIn(0);
     const { progress, arrivingFiles, missingFiles, waiting } = engine.state;
     if (progress) quicklyIn(0);
     if (depth === 'poll') unsettledPolls++;

@@ -90,6 +90,7 @@ test('a laptop and a phone stay in step through edits, a spell offline and a res
     await laptop.context().setOffline(true);
     await cell(laptop, '80 kg').click();
     await laptop.keyboard.press('Delete');
+    await expect(cell(laptop, '80 kg')).toBeHidden();
     await expect(status(laptop, 'The folder is missing')).toBeVisible();
     await log(phone, '90');
     await expect(entryRow(phone, '90 kg')).toBeVisible();
