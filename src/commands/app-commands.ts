@@ -15,6 +15,7 @@ import { moveFocus } from './focus';
 import { PALETTE_KEY } from './key-labels';
 import { goToPlace } from './places';
 import type { Command } from './types';
+import { viewCommand } from './view-command';
 
 const FILE: Command[] = [
   {
@@ -52,15 +53,7 @@ function historyCommand(way: 'undo' | 'redo', keys: string[], place: number): Co
 
 /** Applies where the screen has a period bar, which does the stepping. */
 function periodStep(way: 'earlier' | 'later', rest: Pick<Command, 'icon' | 'keys' | 'menus'>): Command {
-  const id = `view.${way}`;
-  return {
-    ...rest,
-    id,
-    title: `desktop.commands.${way}`,
-    repeats: true,
-    when: ({ handlers }) => handlers?.[id] !== undefined,
-    run: ({ handlers }) => handlers?.[id]?.(),
-  };
+  return viewCommand({ ...rest, id: `view.${way}`, title: `desktop.commands.${way}`, repeats: true });
 }
 
 const VIEW: Command[] = [

@@ -12,6 +12,7 @@ import { movedTo } from '@/lib/ordering';
 import { idsOf } from '@/lib/records/version';
 
 import type { Command, CommandContext } from './types';
+import { viewCommand } from './view-command';
 
 type Behaviour = Pick<Command, 'when' | 'run'>;
 
@@ -35,13 +36,6 @@ function moving(step: -1 | 1): Behaviour {
     (context) => placeOf(context) in checkinsOf(context.catalog),
   );
 }
-
-/** A past check-in's row answers these itself. */
-const onPast = (id: string): Behaviour & Pick<Command, 'id'> => ({
-  id,
-  when: ({ handlers }) => handlers?.[id] !== undefined,
-  run: ({ handlers }) => handlers?.[id]?.(),
-});
 
 export const CHECKIN_COMMANDS: Command[] = [
   {
@@ -142,12 +136,17 @@ export const CHECKIN_COMMANDS: Command[] = [
     destructive: true,
     ...withCheckin((checkin, { app }) => perform(app, deleteCheckinDeed(checkin))),
   },
-  { ...onPast('session.open'), title: 'checkins.commands.openPast', icon: 'create-outline', menus: { onCheckin: 120 } },
-  {
-    ...onPast('session.delete'),
+  viewCommand({
+    id: 'session.open',
+    title: 'checkins.commands.openPast',
+    icon: 'create-outline',
+    menus: { onCheckin: 120 },
+  }),
+  viewCommand({
+    id: 'session.delete',
     title: 'checkins.commands.deletePast',
     icon: 'trash-outline',
     menus: { onCheckin: 910 },
     destructive: true,
-  },
+  }),
 ];

@@ -1,5 +1,5 @@
 import { repairEntry } from '@/actions/move-entries';
-import { translate, useLocale } from '@/context/language';
+import { translate, wordingOf } from '@/context/language';
 import { deleteEntriesDeed, openEntry } from '@/context/logging';
 import { moveEntriesTo } from '@/context/moving-entries';
 import { notify } from '@/context/notices';
@@ -9,9 +9,11 @@ import { isLoggable } from '@/lib/catalog/values';
 import { inBatches } from '@/lib/collections';
 import { entryCells, moveTargets } from '@/lib/entry-facts';
 import type { MessageKey } from '@/lib/problem';
+import { entryTypeOf } from '@/lib/sources/connected';
 import { tabSeparated } from '@/lib/spreadsheet';
 
 import type { Command, CommandContext } from './types';
+import { viewCommand } from './view-command';
 
 const ENTRIES_A_READ = 2000;
 
@@ -23,20 +25,13 @@ const counted =
   (context: CommandContext): string =>
     translate(key, { count: countOf(context) });
 
-/** A command that only the table can carry out. */
-const inTable = (command: Command): Command => ({
-  ...command,
-  when: (context) => Boolean(context.handlers?.[command.id]) && (command.when?.(context) ?? true),
-  run: ({ handlers }) => handlers?.[command.id]?.(),
-});
-
 async function copyEntries({ app, catalog, tracker, entryIds = [] }: CommandContext): Promise<void> {
   if (!tracker) return;
-  const wording = { t: translate, locale: useLocale.getState(), catalog };
-  const type = tracker.kind === 'connected' ? 'connectedEntry' : 'entry';
+  const wording = wordingOf(catalog);
+
   const blocks: string[] = [];
   for (const ids of inBatches(entryIds, ENTRIES_A_READ)) {
-    const entries = await app.store.read(({ sql }) => readRecords(sql, type, ids));
+    const entries = await app.store.read(({ sql }) => readRecords(sql, entryTypeOf(tracker), ids));
     const cellsById = new Map(entries.map((entry) => [entry.id, entryCells(wording, tracker, entry)]));
     blocks.push(tabSeparated(ids.map((id) => cellsById.get(id)).filter((cells) => cells !== undefined)));
   }
@@ -54,7 +49,7 @@ export const ENTRY_COMMANDS: Command[] = [
     when: (context) => canChange(context) && countOf(context) === 1,
     run: ({ entryIds = [] }) => openEntry(entryIds[0]),
   },
-  inTable({
+  viewCommand({
     id: 'entry.edit',
     title: 'table.commands.edit',
     icon: 'create-outline',
@@ -72,14 +67,14 @@ export const ENTRY_COMMANDS: Command[] = [
     when: (context) => countOf(context) > 0,
     run: copyEntries,
   },
-  inTable({
+  viewCommand({
     id: 'entry.selectAll',
     title: 'table.commands.selectAll',
     icon: 'checkmark-done-outline',
     keys: ['$mod+a'],
     menus: { edit: 210, onEntry: 220 },
   }),
-  inTable({
+  viewCommand({
     id: 'entry.selectNext',
     title: 'table.commands.selectNext',
     icon: 'arrow-down',
@@ -87,7 +82,7 @@ export const ENTRY_COMMANDS: Command[] = [
     repeats: true,
     inPalette: false,
   }),
-  inTable({
+  viewCommand({
     id: 'entry.selectPrevious',
     title: 'table.commands.selectPrevious',
     icon: 'arrow-up',

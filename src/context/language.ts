@@ -3,6 +3,8 @@ import { createContext } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
+import type { Catalog } from '@/lib/catalog';
+import type { Wording } from '@/lib/describe';
 import type { Language, Locale } from '@/lib/locale';
 import type { Message, Translate } from '@/lib/problem';
 import { loadStrings } from '@/locales';
@@ -24,6 +26,9 @@ export async function speak(language: Language | null, system: Locale): Promise<
 
 /** For code outside components, which use `useT` so that they follow a change of language. */
 export const translate = i18next.t.bind(i18next) as Translate;
+/** `useWording` for code outside components. */
+export const wordingOf = (catalog: Catalog): Wording => ({ t: translate, locale: useLocale.getState(), catalog });
+
 export const say = (message: Message): string => translate(message.key, message.params);
 
 export const TranslateContext = createContext(translate);

@@ -5,7 +5,7 @@ import type { Message } from '@/lib/problem';
 import type { Crypto } from '@/platform/crypto/types';
 
 import type { App } from './app';
-import { say, translate, useLocale } from './language';
+import { say, translate, wordingOf } from './language';
 import { logNow, openPrefilledLog } from './logging';
 import { readPreference, setPreference, type Preference } from './preferences';
 import { ask } from './questions';
@@ -28,7 +28,7 @@ async function goesOnDespite(problem: Message): Promise<boolean> {
 }
 
 export async function followLogLink(app: App, query: string): Promise<void> {
-  const wording = { t: translate, locale: useLocale.getState(), catalog: app.store.catalog };
+  const wording = wordingOf(app.store.catalog);
   const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), wording);
   if (entry && (await logNow(app, entry))) return;
   if (!problem || (await goesOnDespite(problem))) openPrefilledLog(prefill);

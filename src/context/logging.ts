@@ -5,7 +5,7 @@ import { saveExtras } from '@/actions/extras';
 import { loadReadingBefore } from '@/db/repos/logging';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
-import { describeEntry, numberParts, type Wording } from '@/lib/describe';
+import { describeEntry, numberParts } from '@/lib/describe';
 import { numberIn, oneTapValue, valueForKind, valueProblem } from '@/lib/entry-rules';
 import { compareValues } from '@/lib/precision';
 import type { Entry } from '@/lib/records';
@@ -13,12 +13,10 @@ import { joinParts } from '@/lib/units/format';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
 import type { App } from './app';
-import { translate, useLocale } from './language';
+import { translate, wordingOf } from './language';
 import { notifyFailure } from './notices';
 import { perform, type Deed } from './perform';
 import { ask } from './questions';
-
-const wordingOf = ({ store }: App): Wording => ({ t: translate, locale: useLocale.getState(), catalog: store.catalog });
 
 export const openQuickLog = (id: string): void => router.push({ pathname: '/log/[id]', params: { id } });
 export const openEntry = (id: string): void => router.push({ pathname: '/entries/[id]', params: { id } });
@@ -66,7 +64,7 @@ export function logDeed(app: App, draft: EntryDraft): Deed<Entry> {
       if (tracker.kind === 'note') return translate('entries.noted', { tracker: tracker.name });
       return translate('entries.logged', {
         tracker: tracker.name,
-        value: describeEntry(wordingOf(app), tracker, entry),
+        value: describeEntry(wordingOf(app.store.catalog), tracker, entry),
       });
     },
   };
@@ -91,7 +89,7 @@ export function deleteEntriesDeed(ids: readonly string[]): Deed<void> {
 
 /** Whether to go on saving. A meter reading below the one before it asks if the meter was reset. */
 export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?: string): Promise<boolean> {
-  const wording = wordingOf(app);
+  const wording = wordingOf(app.store.catalog);
   const tracker = wording.catalog.trackerById.get(draft.trackerId);
   if (!tracker?.meter) return true;
   const given = valueForKind(tracker, draft);

@@ -18,6 +18,7 @@ import type { Entry, Goal } from './records';
 import { holdsWholeDays } from './sources/connected';
 import { meetsGoal } from './stats/goals';
 import { measureOf, type Bucket } from './stats/totals';
+import type { Theme } from './theme/palette';
 import { dayOf } from './time/days';
 import type { Calendar } from './time/periods';
 import { isClockUnit, joinParts, type ValueParts } from './units/format';
@@ -53,6 +54,9 @@ export function progressToward(goal: Goal, value: number | null): Progress {
 /** An "at most" that has been passed. */
 export const isOverLimit = ({ goal, value, met }: Progress): boolean =>
   goal.direction === 'atMost' && value !== null && !met;
+
+export const progressColor = (theme: Theme, tracker: Tracker, progress: Progress): string =>
+  (isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic;
 
 /** A tracker's current value and when it is from: "6 cups" and "Today", or "72.4 kg" and "7:10 AM". */
 export function describeOverview(

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { CircleMap } from '@/components/map/circle-map';
 import { useAtlas } from '@/components/map/use-atlas';
 import { Button } from '@/components/ui/button';
-import { Field, FieldError } from '@/components/ui/field';
+import { FieldError } from '@/components/ui/field';
 import { Picker } from '@/components/ui/picker';
-import { Segmented } from '@/components/ui/segmented';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
@@ -93,14 +93,13 @@ export function PlaceFields({ form, errors, set }: FormPartProps): ReactNode {
         error={errors.place}
         onChangeText={(coordinates) => set({ coordinates })}
       />
-      <Field label={t('automations.place.radius')} error={errors.radius}>
-        <Segmented
-          label={t('automations.place.radius')}
-          choices={RADII.map((value) => ({ value, label: formatAmount(value, catalog.units.get('m'), locale) }))}
-          value={form.radiusM}
-          onChange={(radiusM) => set({ radiusM })}
-        />
-      </Field>
+      <SegmentedField
+        label={t('automations.place.radius')}
+        error={errors.radius}
+        choices={RADII.map((value) => ({ value, label: formatAmount(value, catalog.units.get('m'), locale) }))}
+        value={form.radiusM}
+        onChange={(radiusM) => set({ radiusM })}
+      />
       {isPicking && (
         <Picker
           title={t('automations.place.past')}

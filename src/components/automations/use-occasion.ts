@@ -1,22 +1,8 @@
-import { useSyncExternalStore } from 'react';
-
 import { useServices } from '@/context/app';
+import { useMinute } from '@/hooks/use-minute';
 import { useWording } from '@/hooks/use-wording';
 import { describeOccasion } from '@/lib/automations/words';
-import { MINUTE, momentAt, type Moment } from '@/lib/time/days';
-
-const CHECK_MS = 10_000;
-
-function watchTime(check: () => void): () => void {
-  const timer = setInterval(check, CHECK_MS);
-  return () => clearInterval(timer);
-}
-
-/** The start of the present minute. */
-function useMinute(): number {
-  const { clock } = useServices();
-  return useSyncExternalStore(watchTime, () => Math.floor(clock.now() / MINUTE) * MINUTE);
-}
+import { momentAt, type Moment } from '@/lib/time/days';
 
 /** Puts a moment as "tomorrow at 9:00 AM", and keeps that true past midnight. */
 export function useOccasion(): (moment: Moment) => string {

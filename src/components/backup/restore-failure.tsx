@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Fact } from '@/components/sync/fact';
 import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Fact } from '@/components/ui/fact';
 import { Sheet } from '@/components/ui/sheet';
 import { chooseBackup, closeRestoring } from '@/context/restoring';
 import { useT } from '@/hooks/use-t';

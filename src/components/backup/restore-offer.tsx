@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { Fact } from '@/components/sync/fact';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { Field } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
+import { Fact } from '@/components/ui/fact';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
@@ -69,14 +68,13 @@ export function RestoreOffer({ offer }: { offer: Offer }): ReactNode {
       {folderUnread && <Banner tone="warning" text={t('backup.offer.folderUnread')} />}
       {lostMedia > 0 && <Banner tone="warning" text={t('backup.offer.lostMedia', { count: lostMedia })} />}
       {tallies.newer && (
-        <Field label={t('backup.offer.mode')} hint={t(`backup.offer.${mode}.hint`)}>
-          <Segmented
-            label={t('backup.offer.mode')}
-            choices={MODES.map((value) => ({ value, label: t(`backup.offer.${value}.name`) }))}
-            value={mode}
-            onChange={setMode}
-          />
-        </Field>
+        <SegmentedField
+          label={t('backup.offer.mode')}
+          hint={t(`backup.offer.${mode}.hint`)}
+          choices={MODES.map((value) => ({ value, label: t(`backup.offer.${value}.name`) }))}
+          value={mode}
+          onChange={setMode}
+        />
       )}
       {!changesAnything && !tallies.erased && <Banner tone="good" text={t('backup.offer.nothing')} />}
       {rows.length > 0 && <ListCard>{rows}</ListCard>}

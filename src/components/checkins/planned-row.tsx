@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
-import { Segmented } from '@/components/ui/segmented';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
@@ -71,17 +70,15 @@ export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedR
       {fate !== 'leave' && (twin || open) && (
         <Column gap="md" style={styles.fields}>
           {twin && (
-            <Field label={t('checkins.adopt.twin', { name: twin.name })}>
-              <Segmented
-                label={t('checkins.adopt.twin', { name: twin.name })}
-                choices={[
-                  { value: true, label: t('checkins.adopt.reuse') },
-                  { value: false, label: t('checkins.adopt.create') },
-                ]}
-                value={fate === 'reuse'}
-                onChange={(reuse) => onWish({ reuse })}
-              />
-            </Field>
+            <SegmentedField
+              label={t('checkins.adopt.twin', { name: twin.name })}
+              choices={[
+                { value: true, label: t('checkins.adopt.reuse') },
+                { value: false, label: t('checkins.adopt.create') },
+              ]}
+              value={fate === 'reuse'}
+              onChange={(reuse) => onWish({ reuse })}
+            />
           )}
           {open && (
             <TextField

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Field } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { useT } from '@/hooks/use-t';
 import { FORMULA_DECIMALS } from '@/lib/describe';
 
@@ -12,13 +11,11 @@ export function DecimalsField({ values, set }: FieldsProps): ReactNode {
   const isFormula = values.kind === 'calculated';
   const choices = isFormula ? [0, 1, 2, 3, 4] : [null, 0, 1, 2, 3];
   return (
-    <Field label={t('editor.decimals')}>
-      <Segmented
-        label={t('editor.decimals')}
-        choices={choices.map((value) => ({ value, label: String(value ?? t('editor.automatic')) }))}
-        value={values.decimals ?? (isFormula ? FORMULA_DECIMALS : null)}
-        onChange={(decimals) => set({ decimals })}
-      />
-    </Field>
+    <SegmentedField
+      label={t('editor.decimals')}
+      choices={choices.map((value) => ({ value, label: String(value ?? t('editor.automatic')) }))}
+      value={values.decimals ?? (isFormula ? FORMULA_DECIMALS : null)}
+      onChange={(decimals) => set({ decimals })}
+    />
   );
 }

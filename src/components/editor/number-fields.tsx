@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Field } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
 import { UnitField } from '@/components/units/unit-field';
 import { useStable } from '@/hooks/use-stable';
 import { useWording } from '@/hooks/use-wording';
@@ -9,6 +8,7 @@ import type { CaptureStyle } from '@/lib/records/trackers';
 import { suggestUnits } from '@/lib/tracker-form/suggest';
 import { numberStylesFor, styleFor } from '@/lib/tracker-rules';
 
+import { AggregationField } from './aggregation-field';
 import { useFieldRef, type FieldsProps } from './fields';
 import { Tiles } from './tiles';
 
@@ -43,16 +43,7 @@ export function NumberFields({ values, errors, set, onSubmit }: FieldsProps): Re
           onChange={(style) => set({ captureStyle: style })}
         />
       </Field>
-      {!meter && (
-        <Field label={t('editor.aggregation')}>
-          <Segmented
-            label={t('editor.aggregation')}
-            choices={(['sum', 'avg'] as const).map((value) => ({ value, label: t(`editor.aggregations.${value}`) }))}
-            value={aggregation}
-            onChange={(chosen) => set({ aggregation: chosen })}
-          />
-        </Field>
-      )}
+      {!meter && <AggregationField value={aggregation} onChange={(chosen) => set({ aggregation: chosen })} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Field } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { useT } from '@/hooks/use-t';
 
 import type { FieldsProps } from './fields';
@@ -12,13 +11,12 @@ export function StarsField({ values, errors, set }: FieldsProps): ReactNode {
   const t = useT();
   const scales = [...new Set([...USUAL_SCALES, values.stars])].sort((a, b) => a - b);
   return (
-    <Field label={t('editor.stars')} error={errors.max}>
-      <Segmented
-        label={t('editor.stars')}
-        choices={scales.map((value) => ({ value, label: String(value) }))}
-        value={values.stars}
-        onChange={(stars) => set({ stars })}
-      />
-    </Field>
+    <SegmentedField
+      label={t('editor.stars')}
+      error={errors.max}
+      choices={scales.map((value) => ({ value, label: String(value) }))}
+      value={values.stars}
+      onChange={(stars) => set({ stars })}
+    />
   );
 }

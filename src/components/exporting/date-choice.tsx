@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Field, FieldError } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
+import { FieldError } from '@/components/ui/field';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useT } from '@/hooks/use-t';
@@ -29,14 +29,12 @@ export function DateChoice({ value, onChange }: { value: Dates; onChange(dates: 
   }));
   return (
     <Column gap="md">
-      <Field label={t('exporting.dates.label')}>
-        <Segmented
-          label={t('exporting.dates.label')}
-          choices={choices}
-          value={span}
-          onChange={(chosen) => onChange({ span: chosen, custom })}
-        />
-      </Field>
+      <SegmentedField
+        label={t('exporting.dates.label')}
+        choices={choices}
+        value={span}
+        onChange={(chosen) => onChange({ span: chosen, custom })}
+      />
       {span === 'custom' && (
         <Column gap="xs">
           <Row gap="md" top>

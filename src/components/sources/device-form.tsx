@@ -1,7 +1,10 @@
 import { dequal } from 'dequal';
 import { useState, type ReactNode } from 'react';
 
+import { AggregationField } from '@/components/editor/aggregation-field';
+import { Fact } from '@/components/ui/fact';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { asProblem } from '@/context/notices';
@@ -17,7 +20,7 @@ import { capitalised } from '@/lib/time/format';
 import { describeUnit } from '@/lib/units/describe';
 
 import { askForAccess, originKey } from './access';
-import { AggregationField, Assurance, FreeTryNote, SegmentedField, SourceIntro } from './form-parts';
+import { FreeTryNote, SourceIntro } from './form-parts';
 import { ListChoice } from './list-choice';
 import { useSourceSave } from './use-source-save';
 
@@ -70,8 +73,8 @@ export function DeviceForm({ config, saved }: { config: DeviceConfig; saved?: Tr
     >
       <FormGroup>
         <SourceIntro measure={measure}>
-          <Assurance icon="time-outline" text={t('sources.form.history')} />
-          <Assurance icon="lock-closed-outline" text={t('sources.form.local')} />
+          <Fact icon="time-outline" text={t('sources.form.history')} />
+          <Fact icon="lock-closed-outline" text={t('sources.form.local')} />
         </SourceIntro>
       </FormGroup>
       <FormGroup>

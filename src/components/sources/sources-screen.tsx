@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ListCard } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -18,7 +19,6 @@ import { accessTo } from '@/lib/purchases';
 import { DEVICE_MEASURES } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
 
-import { Assurance } from './form-parts';
 import { OfferRow, OfferTile } from './offers';
 import { StaleBadge } from './stale-badge';
 import { useSourceStatus } from './use-source-status';
@@ -127,7 +127,7 @@ export function SourcesScreen(): ReactNode {
         </Section>
       )}
       <Elsewhere />
-      <Assurance icon="lock-closed-outline" text={t('sources.privacy')} />
+      <Fact icon="lock-closed-outline" text={t('sources.privacy')} />
     </Screen>
   );
 }

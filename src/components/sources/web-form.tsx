@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { AggregationField } from '@/components/editor/aggregation-field';
 import { FieldButton } from '@/components/ui/field-button';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Icon } from '@/components/ui/icon';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { SelectField } from '@/components/ui/select-field';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
@@ -16,7 +18,7 @@ import { suggestUnits } from '@/lib/tracker-form/suggest';
 import { describeUnit } from '@/lib/units/describe';
 
 import { FieldPicker } from './field-picker';
-import { AggregationField, FreeTryNote, SegmentedField, SourceIntro } from './form-parts';
+import { FreeTryNote, SourceIntro } from './form-parts';
 import { useWebForm, type WebFormState } from './use-web-form';
 
 function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNode {

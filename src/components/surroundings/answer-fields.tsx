@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { FieldPicker } from '@/components/sources/field-picker';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Field, FieldError } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
+import { FieldError } from '@/components/ui/field';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { SwitchRow } from '@/components/ui/switch';
 import { asProblem } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
@@ -50,14 +50,12 @@ export function AnswerFields({ answer, saved, note, onSave }: AnswerFieldsProps)
         value={temperature}
         onChange={setTemperature}
       />
-      <Field label={t('surroundings.source.unit')}>
-        <Segmented
-          label={t('surroundings.source.unit')}
-          choices={TEMPERATURE_UNITS.map((value) => ({ value, label: symbolOf(value) }))}
-          value={unit}
-          onChange={setUnit}
-        />
-      </Field>
+      <SegmentedField
+        label={t('surroundings.source.unit')}
+        choices={TEMPERATURE_UNITS.map((value) => ({ value, label: symbolOf(value) }))}
+        value={unit}
+        onChange={setUnit}
+      />
       <SwitchRow
         label={t('surroundings.source.readsSky')}
         detail={t('surroundings.source.skyHint')}

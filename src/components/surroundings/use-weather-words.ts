@@ -35,7 +35,7 @@ interface WeatherWords {
 
 export function useWeatherWords(): WeatherWords {
   const { t, locale, catalog } = useWording();
-  const usual = catalog.units.get('fahrenheit')?.regions?.includes(locale.region) ? 'fahrenheit' : 'celsius';
+  const usual = catalog.units.get('fahrenheit')?.regions.includes(locale.region) ? 'fahrenheit' : 'celsius';
   const unit = usePreference(WEATHER_UNIT) ?? usual;
   const degrees = (tempC: number): number => Number(plainNumber(convertTemperature(tempC, 'celsius', unit), 1));
   return {

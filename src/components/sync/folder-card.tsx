@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
@@ -17,7 +18,6 @@ import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { SyncFailure } from '@/sync/status';
 
-import { Fact } from './fact';
 import { headlineOf } from './headline';
 import { useAgo } from './use-ago';
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card, Divider, ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Fact } from '@/components/ui/fact';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -12,8 +13,6 @@ import { chooseFolder } from '@/context/sync-control';
 import { useT } from '@/hooks/use-t';
 import type { MessageKey } from '@/lib/problem';
 import type { Device } from '@/platform/device/types';
-
-import { Fact } from './fact';
 
 interface Provider {
   name: MessageKey;

@@ -1,7 +1,6 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
 import { useServices } from '@/context/app';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useMinute } from '@/hooks/use-minute';
 import { useWording } from '@/hooks/use-wording';
 import { describeWhen } from '@/lib/describe';
 import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
@@ -11,11 +10,7 @@ export function useAgo(): (at: number) => string {
   const { clock } = useServices();
   const wording = useWording();
   const calendar = useCalendar();
-  const everyMinute = useCallback((check: () => void) => {
-    const timer = setInterval(check, MINUTE);
-    return () => clearInterval(timer);
-  }, []);
-  const now = useSyncExternalStore(everyMinute, () => Math.floor(clock.now() / MINUTE) * MINUTE);
+  const now = useMinute();
 
   return (at) => {
     // Another device's clock may run ahead.

@@ -10,7 +10,7 @@ import { SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
-import { isOverLimit, progressParts } from '@/lib/overview';
+import { progressColor, progressParts } from '@/lib/overview';
 
 import { useGlance } from './use-glance';
 
@@ -37,11 +37,7 @@ export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
         </Column>
         <Figure parts={progressParts(wording, tracker, progress)} />
       </Row>
-      <ProgressBar
-        label={label}
-        share={progress.share}
-        color={(isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic}
-      />
+      <ProgressBar label={label} share={progress.share} color={progressColor(theme, tracker, progress)} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { logInOneTap } from '@/context/logging';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
-import { describeOneTap, isOverLimit, type Progress } from '@/lib/overview';
+import { describeOneTap, progressColor, type Progress } from '@/lib/overview';
 
 const DISC = 36;
 const RING_WIDTH = 3;
@@ -48,7 +48,7 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
               cy={DISC / 2}
               r={RING_RADIUS}
               fill="none"
-              stroke={(isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic}
+              stroke={progressColor(theme, tracker, progress)}
               strokeWidth={RING_WIDTH}
               strokeLinecap="round"
               strokeDasharray={[progress.share * RING_LENGTH, RING_LENGTH]}

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openMerge } from '@/components/sync/twins';
 import { Banner } from '@/components/ui/banner';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
@@ -20,7 +20,7 @@ export function TwinBanner({ tracker }: { tracker: Tracker }): ReactNode {
       text={t('trackers.merge.offer', { name: first.name })}
       action={{
         label: t('trackers.commands.merge'),
-        onPress: () => router.push({ pathname: '/merge', params: { a: first.id, b: later.id } }),
+        onPress: () => openMerge([first, later]),
       }}
     />
   );

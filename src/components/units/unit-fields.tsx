@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
 import { FormGroup } from '@/components/ui/form-screen';
-import { Segmented } from '@/components/ui/segmented';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
@@ -66,17 +66,16 @@ export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsP
       </Row>
       <Row gap="md" top>
         <TextField {...bound('symbol')} autoCorrect={false} />
-        <Field fill label={t('units.form.symbolPlace')}>
-          <Segmented
-            label={t('units.form.symbolPlace')}
-            choices={[
-              { value: true, label: t('units.form.before') },
-              { value: false, label: t('units.form.after') },
-            ]}
-            value={values.symbolBefore}
-            onChange={(symbolBefore) => set({ symbolBefore })}
-          />
-        </Field>
+        <SegmentedField
+          fill
+          label={t('units.form.symbolPlace')}
+          choices={[
+            { value: true, label: t('units.form.before') },
+            { value: false, label: t('units.form.after') },
+          ]}
+          value={values.symbolBefore}
+          onChange={(symbolBefore) => set({ symbolBefore })}
+        />
       </Row>
       <Column gap="xs">
         <Row gap="md" top>

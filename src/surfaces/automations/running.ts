@@ -1,6 +1,6 @@
 import type { App } from '@/context/app';
 import { dropReminders, firingDeed, useAutomations } from '@/context/automations';
-import { translate, useLocale } from '@/context/language';
+import { useLocale, wordingOf } from '@/context/language';
 import { asProblem } from '@/context/notices';
 import { commit } from '@/context/perform';
 import { startCapture } from '@/context/surroundings';
@@ -28,7 +28,7 @@ function start(app: App): AutomationRunner {
     store,
     reminders,
     geofences,
-    wording: () => ({ t: translate, locale: useLocale.getState(), catalog: store.catalog }),
+    wording: () => wordingOf(store.catalog),
     mergeFolder: () => syncBriefly(app),
     log: (write, missed) => commit(app, firingDeed(write, missed)),
     present(due) {

@@ -20,7 +20,7 @@ import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeSpan, leadingParts } from '@/lib/dashboard/words';
 import { clamp } from '@/lib/numbers/clamp';
-import { isOverLimit, progressParts, progressToward } from '@/lib/overview';
+import { progressColor, progressParts, progressToward } from '@/lib/overview';
 import { periodFigures } from '@/lib/period-figures';
 import { goalOf } from '@/lib/stats/goals';
 import { measureOf } from '@/lib/stats/totals';
@@ -94,7 +94,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
           <ProgressBar
             label={t('dashboard.goalOf', { name: tracker.name })}
             share={progress.share}
-            color={(isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic}
+            color={progressColor(theme, tracker, progress)}
           />
         )}
       </Passive>

@@ -4,7 +4,7 @@ import { roundedBox } from '@/lib/charts/shapes';
 import { sparklineMarks } from '@/lib/charts/sparkline';
 import { inBatches } from '@/lib/collections';
 import { describeSpan } from '@/lib/dashboard/words';
-import { describeOverview, isOverLimit, progressParts, type Overview } from '@/lib/overview';
+import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/overview';
 import { offersOf, type Offer } from '@/lib/surfaces/offers';
 import type { Box, Drawing, Face } from '@/lib/surfaces/tree';
 import { joinParts } from '@/lib/units/format';
@@ -58,10 +58,10 @@ function standing(painter: Painter, tracker: Tracker, { progress, buckets }: Ove
   const size = { width: innerWidth(painter), height: progress ? BAR_HEIGHT : 26 };
   if (!progress) return drawing(size, sparklineMarks(theme, tracker, buckets, size));
   const bar = (width: number): string => roundedBox({ x: 0, y: 0, width, height: BAR_HEIGHT }, BAR_HEIGHT / 2);
-  const accent = isOverLimit(progress) ? theme.danger : theme.accent(tracker.color);
+
   return drawing(size, [
     { d: bar(size.width), fill: theme.inset },
-    { d: bar(size.width * progress.share), fill: accent.graphic },
+    { d: bar(size.width * progress.share), fill: progressColor(theme, tracker, progress) },
   ]);
 }
 

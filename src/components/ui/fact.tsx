@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Icon, type IconName } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
 
 export function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (

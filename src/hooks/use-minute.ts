@@ -1,0 +1,12 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useServices } from '@/context/app';
+import { watchTime } from '@/context/passing-time';
+import { MINUTE } from '@/lib/time/days';
+
+/** The start of the present minute, which moves on while the app stays open. */
+export function useMinute(): number {
+  const { clock, lifecycle } = useServices();
+  const subscribe = useCallback((check: () => void) => watchTime(lifecycle, check), [lifecycle]);
+  return useSyncExternalStore(subscribe, () => Math.floor(clock.now() / MINUTE) * MINUTE);
+}
