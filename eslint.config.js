@@ -24,6 +24,20 @@ const withoutPlatform = [
   { regex: '^(@|\\.\\.)/platform/(?!.*types$)', message: 'This layer knows a platform only by its types.ts.' },
 ];
 
+// Node and Chromium have these, so only a phone would show the crash.
+const missingInHermes = [
+  ...['toSorted', 'formatToParts', 'toBase64', 'fromBase64', 'throwIfAborted'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'] },
+].map((member) => ({ ...member, message: 'Hermes lacks it.' }));
+
+const iteratorHelper = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+  message: 'Hermes has no iterator helpers: spread it into an array first.',
+};
+
 const layerRules = LAYERS.map((folders, depth) => {
   const above = LAYERS.slice(0, depth).flat();
   const upward = above.map((folder) => ({
@@ -65,6 +79,14 @@ module.exports = defineConfig([
     files: ['src/**', 'index.tsx'],
     ignores: ['**/*.test.*'],
     rules: { 'no-restricted-imports': ['error', { patterns: everywhere }] },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*', '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': ['error', iteratorHelper],
+    },
   },
   ...layerRules,
 ]);
