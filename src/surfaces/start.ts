@@ -5,6 +5,7 @@ import { watchTime } from '@/context/passing-time';
 import type { Surfaces } from '@/platform/surfaces/types';
 import type { Services } from '@/platform/types';
 
+import { syncBriefly } from './automations/running';
 import { glyph } from './glyph';
 import { drainInbox } from './inbox';
 import type { Voice } from './load-snapshot';
@@ -18,9 +19,11 @@ function start(app: App, surfaces: Surfaces): () => Promise<void> {
   const { store, services } = app;
   const publisher = startPublisher(store, surfaces, voiceNow, asProblem);
   const followed = followLogs(app);
+  let sent: Promise<unknown> | undefined;
   const drain = oneAtATime(async () => {
     const receipts = await drainInbox(store, surfaces.inbox);
     if (receipts.some(({ status }) => status === 'refused')) refusals.emit();
+    if (receipts.some(({ status }) => status === 'logged')) sent = syncBriefly(app);
   });
 
   const exchange = (): Promise<void> =>
@@ -28,7 +31,7 @@ function start(app: App, surfaces: Surfaces): () => Promise<void> {
       await drain().catch(notifyFailure);
       await publisher.publish();
       // What follows a log can add its place, or another entry.
-      await followed();
+      await Promise.all([followed(), sent]);
       await publisher.publish();
     });
 

@@ -2,6 +2,7 @@ import { openApp, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { startCapture } from '@/context/surroundings';
 import type { Services } from '@/platform/types';
+import { exchangeWithSurfaces } from '@/surfaces/start';
 
 import { answerNotification } from './answering';
 import { startAutomations, syncBriefly } from './running';
@@ -15,6 +16,7 @@ export function registerAutomations(services: Services): void {
       await work?.(app);
       await runner.run();
       await Promise.all([startCapture(app).settled(), syncBriefly(app).then(runner.run)]);
+      await exchangeWithSurfaces(services);
     } catch (error) {
       asProblem(error);
     }

@@ -2,9 +2,11 @@ import { HAS_CAR } from '@/constants/build';
 import { openApp } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
 import { asProblem } from '@/context/notices';
+import { startSync } from '@/context/sync-control';
 import { idMaker } from '@/lib/ids';
 import type { Services } from '@/platform/types';
 import { receiveLog } from '@/surfaces/receive';
+import { exchangeWithSurfaces } from '@/surfaces/start';
 
 import { startDrive } from './drive';
 import type { DrawCar } from './types';
@@ -14,6 +16,9 @@ const onFault = (error: unknown): undefined => void asProblem(error);
 async function connect(services: Services, draw: DrawCar): Promise<() => void> {
   const { clock, crypto } = services;
   const app = await openApp(services);
+  // The car may have started the app, and then no screen starts these.
+  startSync(app).catch(onFault);
+  exchangeWithSurfaces(services).catch(onFault);
   const newId = idMaker(clock.now, crypto.randomBytes);
   const drive = startDrive({
     wording: () => ({ t: translate, locale: useLocale.getState(), catalog: app.store.catalog }),
