@@ -5,16 +5,21 @@ const FORGET_OLD_INTENT = `    val fromRecents = (intent.flags and android.conte
       intent = android.content.Intent(android.content.Intent.ACTION_MAIN).setComponent(intent.component)
     }`;
 
-/** Android restores an activity with the intent that first started it, so a link would log a second time. */
+const KEEP_NEW_INTENT = `  override fun onNewIntent(intent: android.content.Intent) {
+    setIntent(intent)
+    super.onNewIntent(intent)
+  }`;
+
+const putBefore = (anchor, tag, newSrc, src) =>
+  CodeGenerator.mergeContents({ tag, src, newSrc, anchor, offset: 0, comment: '//' }).contents;
+
+/**
+ * Android restores an activity with the intent that first started it, so a link would log a second time. The link that
+ * caused the restoring comes before JavaScript listens, so it has to become the activity's intent or be lost.
+ */
 module.exports = (config) =>
   withMainActivity(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'notchbook-fresh-intents',
-      src: mod.modResults.contents,
-      newSrc: FORGET_OLD_INTENT,
-      anchor: /super\.onCreate\(/,
-      offset: 0,
-      comment: '    //',
-    }).contents;
+    const forgetting = putBefore(/super\.onCreate\(/, 'forget-old-intent', FORGET_OLD_INTENT, mod.modResults.contents);
+    mod.modResults.contents = putBefore(/override fun onCreate\(/, 'keep-new-intent', KEEP_NEW_INTENT, forgetting);
     return mod;
   });

@@ -1,3 +1,5 @@
+export const PHONE_LOG_LINK = 'notchbook://log';
+
 const LOG_LINK = /^(?:(?:web\+)?notchbook:\/{2,3}|#)log\/?(?:\?(.*))?$/is;
 
 /** The query of a log link, or null for any other address. A "#" in it is text, as in a colour. */

@@ -3,7 +3,7 @@ import type { Wording } from '@/lib/describe';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 import type { LauncherShortcut } from '@/platform/incoming/types';
 
-import { linkQuery } from './addresses';
+import { linkQuery, PHONE_LOG_LINK } from './addresses';
 
 /** Android 8 allows five shortcuts, and three are fixed. */
 const TRACKER_SHORTCUTS = 2;
@@ -12,4 +12,8 @@ export const launcherShortcuts = ({ t, catalog }: Wording): LauncherShortcut[] =
   shownTrackers(catalog)
     .filter(isLoggable)
     .slice(0, TRACKER_SHORTCUTS)
-    .map(({ id, name }) => ({ id, title: t('incoming.logTracker', { name }), query: linkQuery({ tracker: id }) }));
+    .map(({ id, name }) => ({
+      id,
+      title: t('incoming.logTracker', { name }),
+      link: `${PHONE_LOG_LINK}?${linkQuery({ tracker: id })}`,
+    }));

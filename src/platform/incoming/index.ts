@@ -1,35 +1,26 @@
-import * as QuickActions from 'expo-quick-actions';
-import { Platform } from 'react-native';
+import { requireOptionalNativeModule } from 'expo';
 
-import { takeOpenedFile, takeShared } from './phone-files';
+import { PHONE_LOG_LINK } from '@/lib/incoming/addresses';
+
+import { isShareWaiting, takeOpenedFile, takeShared } from './phone-files';
 import { systemLinks } from './system-links';
-import type { Incoming, LauncherShortcut } from './types';
+import type { Incoming } from './types';
 
-function followShortcut(action: QuickActions.Action | undefined): void {
-  const query = action?.params?.query;
-  if (typeof query === 'string') systemLinks.post({ kind: 'log', query });
-}
-
-const setShortcuts = (shortcuts: readonly LauncherShortcut[]): Promise<void> =>
-  QuickActions.setItems(
-    shortcuts.map(({ id, title, query }) => ({ id, title, icon: 'shortcut_log', params: { query } })),
-  );
-
-let listenedBefore = false;
+// Only Android has it. On iOS the App Shortcuts name each tracker.
+const launcher = requireOptionalNativeModule<{ replace: NonNullable<Incoming['setShortcuts']> }>('LauncherShortcuts');
 
 export const incoming: Incoming = {
-  linkStart: 'notchbook://log',
+  linkStart: PHONE_LOG_LINK,
   listen({ onLink, onParcel, onFailure }) {
-    if (!listenedBefore) {
-      followShortcut(QuickActions.initial);
-      QuickActions.addListener(followShortcut);
-    }
-    listenedBefore = true;
-    return systemLinks.open((link) => {
+    let isShareTaken = false;
+    const stop = systemLinks.open((link) => {
+      isShareTaken ||= link.kind === 'share';
       if (link.kind === 'log') onLink(link.query);
       else (link.kind === 'file' ? takeOpenedFile(link.uri) : takeShared()).then(onParcel, onFailure);
     });
+    // No link tells of a share that made Android restore the app.
+    if (!isShareTaken && isShareWaiting()) systemLinks.post({ kind: 'share' });
+    return stop;
   },
-  // On iOS the App Shortcuts name each tracker.
-  setShortcuts: Platform.OS === 'android' ? setShortcuts : null,
+  setShortcuts: launcher && ((shortcuts) => launcher.replace(shortcuts)),
 };

@@ -29,7 +29,11 @@ export async function takeOpenedFile(uri: string): Promise<Parcel> {
   return { files: [file], texts: [] };
 }
 
-const isWords = ({ shareType }: SharePayload): boolean => shareType === 'text' || shareType === 'url';
+// Android calls a CSV file text too, and gives its address as the words.
+const isWords = ({ shareType, value }: SharePayload): boolean =>
+  shareType === 'url' || (shareType === 'text' && !value.startsWith('content://'));
+
+export const isShareWaiting = (): boolean => getSharedPayloads().length > 0;
 
 /** It leaves the payloads unresolved, since resolving one fetches a shared link. */
 export async function takeShared(): Promise<Parcel> {

@@ -18,8 +18,7 @@ export interface Receiver {
 export interface LauncherShortcut {
   id: string;
   title: string;
-  /** The query of the log link that it opens. */
-  query: string;
+  link: string;
 }
 
 export interface Incoming {
