@@ -16,6 +16,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { SWITCHES, type BehaviourSwitch } from './behaviours';
 import { loadSampleData } from './sample';
 import { PlaceControls } from './stand-ins/place-controls';
+import { SurfaceControls } from './stand-ins/surface-controls';
 
 function BehaviourField({ label, behaviours, preference }: BehaviourSwitch): ReactNode {
   const chosen = usePreference(preference);
@@ -57,6 +58,7 @@ export function DevPanel(): ReactNode {
             <BehaviourField key={behaviourSwitch.label} {...behaviourSwitch} />
           ))}
           <PlaceControls />
+          <SurfaceControls />
         </Sheet>
       )}
     </View>

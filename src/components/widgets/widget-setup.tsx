@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Translated } from '@/components/startup/translated';
-import { InLook } from '@/components/theme/theme-provider';
+import { ThemeProvider } from '@/components/theme/theme-provider';
 import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -18,7 +18,6 @@ import { useWording } from '@/hooks/use-wording';
 import { findCheckin } from '@/lib/checkins/checkins';
 import { Problem } from '@/lib/problem';
 import { subjectsOf, type WidgetKind } from '@/lib/surfaces/subjects';
-import { currentLook, DEFAULT_LOOK } from '@/lib/theme/looks';
 import type { Services } from '@/platform/types';
 
 interface SubjectsProps {
@@ -76,11 +75,11 @@ export function WidgetSetup({ services, ...picking }: SubjectsProps & { services
   return (
     <ServicesContext value={services}>
       <AppContext value={app}>
-        <InLook look={app ? currentLook(app.store.catalog) : DEFAULT_LOOK}>
+        <ThemeProvider>
           <Translated>
             <Page>{opened instanceof Problem ? <FailureBanner failure={opened} /> : <Subjects {...picking} />}</Page>
           </Translated>
-        </InLook>
+        </ThemeProvider>
       </AppContext>
     </ServicesContext>
   );
