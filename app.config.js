@@ -3,6 +3,15 @@ const { version } = require('./package.json');
 
 const ID = 'app.notchbook';
 
+// An app built with Xcode 27 stops at launch unless it has scenes.
+const UIApplicationSceneManifest = {
+  UISceneConfigurations: {
+    UIWindowSceneSessionRoleApplication: [
+      { UISceneConfigurationName: 'Phone', UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).PhoneSceneDelegate' },
+    ],
+  },
+};
+
 const features = [
   require('./config/attachments'),
   require('./config/automations'),
@@ -10,6 +19,7 @@ const features = [
   require('./config/themes'),
   require('./config/widgets'),
   require('./config/incoming'),
+  require('./config/car'),
 ];
 const listed = (name) => features.flatMap((feature) => feature[name] ?? []);
 const merged = (name) => Object.assign({}, ...features.map((feature) => feature[name]));
@@ -29,7 +39,7 @@ module.exports = {
   ios: {
     bundleIdentifier: ID,
     supportsTablet: true,
-    infoPlist: { ...usageIn('en'), ...merged('infoPlist') },
+    infoPlist: { UIApplicationSceneManifest, ...usageIn('en'), ...merged('infoPlist') },
     entitlements: merged('entitlements'),
   },
   android: {
@@ -53,6 +63,7 @@ module.exports = {
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-splash-screen', { backgroundColor: TINT, image: './assets/icons/splash.png', imageWidth: 160 }],
+    './plugins/with-app-sources',
     ...listed('plugins'),
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

@@ -33,7 +33,6 @@ module.exports = {
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
   ],
@@ -47,6 +46,10 @@ module.exports = {
     NSLocationAlwaysAndWhenInUseUsageDescription: {
       en: 'Notchbook notices when you arrive at or leave the places of your automations, even while it’s closed.',
       es: 'Notchbook detecta cuándo llegas a los lugares de tus automatizaciones o sales de ellos, aunque esté cerrado.',
+    },
+    NSMotionUsageDescription: {
+      en: 'Notchbook never reads your motion activity.',
+      es: 'Notchbook nunca lee tu actividad de movimiento.',
     },
   },
 };

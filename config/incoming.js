@@ -1,5 +1,3 @@
-const hasCar = require('./has-car');
-
 const CHECKIN = { id: 'app.notchbook.checkin', mimeType: 'application/vnd.notchbook.checkin+json' };
 const MOST_PHOTOS = 10;
 
@@ -42,12 +40,7 @@ const documentType = (CFBundleTypeName, LSHandlerRank, LSItemContentTypes) => ({
 
 /** @type {import('./types').FeatureConfig} */
 module.exports = {
-  plugins: [
-    ['expo-sharing', sharing],
-    './plugins/with-android-shortcuts',
-    './plugins/with-fresh-intents',
-    ...(hasCar ? ['./plugins/with-car'] : []),
-  ],
+  plugins: [['expo-sharing', sharing], './plugins/with-android-shortcuts', './plugins/with-fresh-intents'],
   infoPlist: {
     // iOS then hands over a copy, which can be read with no security scope.
     LSSupportsOpeningDocumentsInPlace: false,
@@ -71,12 +64,5 @@ module.exports = {
   },
   intentFilters: [
     { action: 'VIEW', category: ['DEFAULT'], data: FILE_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })) },
-  ],
-  entitlements: hasCar ? { 'com.apple.developer.carplay-driving-task': true } : {},
-  // The car library asks for these on behalf of navigation apps.
-  blockedPermissions: [
-    'android.permission.FOREGROUND_SERVICE_LOCATION',
-    ...['ACCESS_SURFACE', 'MAP_TEMPLATES', 'NAVIGATION_TEMPLATES'].map((name) => `androidx.car.app.${name}`),
-    ...['FUEL', 'MILEAGE', 'SPEED'].map((name) => `com.google.android.gms.permission.CAR_${name}`),
   ],
 };

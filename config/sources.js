@@ -14,6 +14,10 @@ const health = {
   en: 'Notchbook reads the health measures you connect, to chart them. They stay on this device.',
   es: 'Notchbook lee los datos de salud que conectes para mostrarlos en gráficos. Se quedan en este dispositivo.',
 };
+const healthUpdate = {
+  en: 'Notchbook never changes your health data.',
+  es: 'Notchbook nunca modifica tus datos de salud.',
+};
 const localNetwork = {
   en: 'Notchbook reads numbers from addresses you enter, which can be on your own network.',
   es: 'Notchbook lee números de las direcciones que escribas, que pueden estar en tu propia red.',
@@ -34,7 +38,7 @@ module.exports = {
   plugins: [
     [
       '@kingstinct/react-native-healthkit',
-      { NSHealthShareUsageDescription: health.en, NSHealthUpdateUsageDescription: false, background: false },
+      { NSHealthShareUsageDescription: health.en, NSHealthUpdateUsageDescription: healthUpdate.en, background: false },
     ],
     'react-native-health-connect',
     'expo-calendar',
@@ -45,6 +49,7 @@ module.exports = {
   ],
   usage: {
     NSHealthShareUsageDescription: health,
+    NSHealthUpdateUsageDescription: healthUpdate,
     NSPhotoLibraryUsageDescription: photos,
     NSCalendarsUsageDescription: calendar,
     NSCalendarsFullAccessUsageDescription: calendar,

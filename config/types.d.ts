@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 /** What one feature adds to the phone builds. */
 export interface FeatureConfig {
   plugins?: ExpoConfig['plugins'];
-  /** The text of each iOS permission prompt, by its Info.plist key. */
+  /** The text of each iOS permission prompt, by its key. Apple also wants one for what a library could ask for. */
   usage?: Record<string, { en: string; es: string }>;
   infoPlist?: Record<string, unknown>;
   entitlements?: Record<string, unknown>;

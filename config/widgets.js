@@ -3,7 +3,6 @@ const APP_GROUP = 'group.app.notchbook';
 /** @type {import('./types').FeatureConfig} */
 module.exports = {
   plugins: [
-    './plugins/with-siri',
     './plugins/with-private-widget-images',
     './plugins/with-icon-font',
     ['@bacons/apple-targets', { appleTeamId: process.env.APPLE_TEAM_ID }],

@@ -11,43 +11,31 @@ const {
 } = require('expo/config-plugins');
 
 const FONT = require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf');
-const SCENE_DELEGATE = 'PhoneSceneDelegate';
 
-const scene = (UISceneConfigurationName, UISceneClassName, UISceneDelegateClassName) => [
-  { UISceneConfigurationName, UISceneClassName, UISceneDelegateClassName },
-];
-
-const withScenes = (config) =>
+const withCarScene = (config) =>
   withInfoPlist(config, (mod) => {
     mod.modResults.UIApplicationSceneManifest = {
       UIApplicationSupportsMultipleScenes: true,
       UISceneConfigurations: {
-        UIWindowSceneSessionRoleApplication: scene(
-          'Phone',
-          'UIWindowScene',
-          `$(PRODUCT_MODULE_NAME).${SCENE_DELEGATE}`,
-        ),
-        CPTemplateApplicationSceneSessionRoleApplication: scene(
-          'Car',
-          'CPTemplateApplicationScene',
-          'HeadUnitSceneDelegate',
-        ),
+        ...mod.modResults.UIApplicationSceneManifest.UISceneConfigurations,
+        CPTemplateApplicationSceneSessionRoleApplication: [
+          {
+            UISceneConfigurationName: 'Car',
+            UISceneClassName: 'CPTemplateApplicationScene',
+            UISceneDelegateClassName: 'HeadUnitSceneDelegate',
+          },
+        ],
       },
     };
     return mod;
   });
 
-const withAppleFiles = (config) =>
+const withAppleFont = (config) =>
   withXcodeProject(config, (mod) => {
-    const { projectRoot, platformProjectRoot, projectName: groupName } = mod.modRequest;
-    const copied = (source, name) => {
-      const filepath = `${groupName}/${name}`;
-      cpSync(source, join(platformProjectRoot, filepath));
-      return { project: mod.modResults, groupName, filepath, isBuildFile: true };
-    };
-    const swift = `${SCENE_DELEGATE}.swift`;
-    IOSConfig.XcodeUtils.addBuildSourceFileToGroup(copied(join(projectRoot, 'targets/car', swift), swift));
-    IOSConfig.XcodeUtils.addResourceFileToGroup(copied(FONT, 'Ionicons.ttf'));
+    const { platformProjectRoot, projectName: groupName } = mod.modRequest;
+    const filepath = `${groupName}/Ionicons.ttf`;
+    cpSync(FONT, join(platformProjectRoot, filepath));
+    IOSConfig.XcodeUtils.addResourceFileToGroup({ project: mod.modResults, groupName, filepath, isBuildFile: true });
     return mod;
   });
 
@@ -61,12 +49,13 @@ const withAndroidFont = (config) =>
   ]);
 
 // The library's default declares a navigation app, with map permissions and a handler for geo: links.
+// Its own gradle.properties would beat the app's under the prefixed name, so the bare one is set.
 const withAndroidCategory = (config) =>
   withGradleProperties(config, (mod) => {
     const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
-    mod.modResults = updateAndroidBuildProperty(mod.modResults, 'ReactNativeAutoPlay_androidAutoAppCategory', 'iot');
+    mod.modResults = updateAndroidBuildProperty(mod.modResults, 'androidAutoAppCategory', 'iot');
     return mod;
   });
 
 /** Sets up @iternio/react-native-auto-play, which has no plugin of its own. */
-module.exports = (config) => withPlugins(config, [withScenes, withAppleFiles, withAndroidFont, withAndroidCategory]);
+module.exports = (config) => withPlugins(config, [withCarScene, withAppleFont, withAndroidFont, withAndroidCategory]);

@@ -115,3 +115,16 @@ test.each(Object.keys(en.kinds))('the %s widget is private, configurable and nam
 test('widgets have the icon font', () => {
   expect(existsSync(prebuilt('android/app/src/main/assets/fonts/Ionicons.ttf'))).toBe(true);
 });
+
+test('a restored activity drops its old link and keeps the new one', () => {
+  const activity = textOf(prebuilt('android/app/src/main/java/app/notchbook/MainActivity.kt'));
+  expect(activity).toMatch(/savedInstanceState != null[^]+ACTION_MAIN[^]+super\.onCreate/);
+  expect(activity).toMatch(/setIntent\(intent\)\s+super\.onNewIntent/);
+});
+
+test('the car library reads the app’s category ahead of its own default', () => {
+  const script = textOf('node_modules/@iternio/react-native-auto-play/android/build.gradle');
+  expect(script).toContain('rootProject.ext.has(name) ? rootProject.ext.get(name)');
+  expect(script).toContain('getExtOrDefault("androidAutoAppCategory")');
+  expect(textOf(prebuilt('android/gradle.properties'))).toMatch(/^androidAutoAppCategory=iot$/m);
+});

@@ -1,4 +1,5 @@
 import { IOSConfig } from 'expo/config-plugins.js';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
@@ -68,20 +69,24 @@ test('the app has only the entitlements and background modes that it uses', () =
   expect(info.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
 });
 
-test('the app asks only for what it uses, in its own words and in both languages', () => {
+// The app never asks for HealthUpdate, Motion or SpeechRecognition. Apple refuses an upload without their texts.
+test('each prompt is in the app’s own words and in both languages', () => {
   const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
   expect(asked.map((key) => key.replace(/^NS|UsageDescription$/g, '')).sort()).toEqual([
     'Calendars',
     'CalendarsFullAccess',
     'Camera',
     'HealthShare',
+    'HealthUpdate',
     'LocalNetwork',
     'LocationAlwaysAndWhenInUse',
     'LocationWhenInUse',
     'Microphone',
+    'Motion',
     'PhotoLibrary',
     'Reminders',
     'RemindersFullAccess',
+    'SpeechRecognition',
   ]);
   for (const key of asked) {
     expect(stringsOf('en', 'InfoPlist')[key], key).toBe(info[key]);
@@ -90,13 +95,24 @@ test('the app asks only for what it uses, in its own words and in both languages
   }
 });
 
+test.each([
+  ['on', ['Phone', 'Car']],
+  ['off', ['Phone']],
+])('with the car %s, the scenes are %s', (EXPO_PUBLIC_CAR, scenes) => {
+  const output = execFileSync('npm', ['run', '-s', 'expo', '--', 'config', '--type', 'introspect', '--json'], {
+    env: { ...process.env, EXPO_PUBLIC_CAR, APPLE_TEAM_ID: 'ABCDE12345' },
+  });
+  const { UISceneConfigurations } = JSON.parse(output).ios.infoPlist.UIApplicationSceneManifest;
+  expect(Object.values(UISceneConfigurations).map(([scene]) => scene.UISceneConfigurationName)).toEqual(scenes);
+});
+
 test('Siri’s files are in the app’s own target, and each phrase has its Spanish', () => {
-  for (const name of readdirSync('targets/siri').filter((file) => file.endsWith('.swift'))) {
+  for (const name of readdirSync('targets/app').filter((file) => file.endsWith('.swift'))) {
     expect(builtIntoApp).toContain(`${name} in Sources`);
   }
   expect(builtIntoApp.filter((name) => name === 'AppShortcuts.strings in Resources')).toHaveLength(2);
 
-  const phrases = firstGroups(textOf('targets/siri/Phrases.swift'), /"(.*applicationName.*)"/g).map((phrase) =>
+  const phrases = firstGroups(textOf('targets/app/Phrases.swift'), /"(.*applicationName.*)"/g).map((phrase) =>
     phrase.replace(/\\\(\W+(\w+)\)/g, '$${$1}'),
   );
   const spanish = stringsOf('es', 'AppShortcuts');
