@@ -26,7 +26,6 @@ interface PickerProps<Value> {
   value?: Value;
   onPick(value: Value): void;
   onClose(): void;
-  footer?: ReactNode;
 }
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -39,7 +38,7 @@ function moveWithArrows(event: KeyboardEvent<HTMLElement>): void {
 }
 
 /** A sheet of choices. A press chooses and closes it. */
-export function Picker<Value>({ title, choices, value, onPick, onClose, footer }: PickerProps<Value>): ReactNode {
+export function Picker<Value>({ title, choices, value, onPick, onClose }: PickerProps<Value>): ReactNode {
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
@@ -65,7 +64,7 @@ export function Picker<Value>({ title, choices, value, onPick, onClose, footer }
   );
 
   return (
-    <Sheet title={title} onClose={onClose} onKey={moveWithArrows} width={440} pinned={searchBox} footer={footer}>
+    <Sheet title={title} onClose={onClose} onKey={moveWithArrows} width={440} pinned={searchBox}>
       <Column gap="sm">
         {shown.map((choice) => (
           <ListRow

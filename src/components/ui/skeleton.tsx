@@ -11,8 +11,10 @@ import { Column, Row } from './stack';
 // Most loads end before it shows, so nothing flickers.
 const SHOW_LATE = entrance({ opacity: 0 }, DURATION.quick, DURATION.quick);
 
+const ROWS = 4;
+
 /** Stands for rows that are loading, or with `height` for one block. */
-export function Skeleton({ rows = 4, height }: { rows?: number; height?: number }): ReactNode {
+export function Skeleton({ height }: { height?: number }): ReactNode {
   const t = useT();
   const styles = useStyles();
   return (
@@ -20,7 +22,7 @@ export function Skeleton({ rows = 4, height }: { rows?: number; height?: number 
       {height !== undefined ? (
         <View style={[styles.shape, { height }]} />
       ) : (
-        Array.from({ length: rows }, (_, index) => (
+        Array.from({ length: ROWS }, (_, index) => (
           <Row key={index} gap="md" style={styles.row}>
             <View style={[styles.shape, styles.tile]} />
             <Column fill gap="sm">

@@ -5,7 +5,6 @@ export default {
   back: 'Back',
   done: 'Done',
   edit: 'Edit',
-  delete: 'Delete',
   log: 'Log',
   more: 'More',
   menu: 'Menu',

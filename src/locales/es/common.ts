@@ -7,7 +7,6 @@ export default {
   back: 'Atrás',
   done: 'Listo',
   edit: 'Editar',
-  delete: 'Eliminar',
   log: 'Anotar',
   more: 'Más',
   menu: 'Menú',
