@@ -1,6 +1,7 @@
 import { Problem } from '@/lib/problem';
 
 import { openDriver } from './expo-driver';
+import { isOverQuota, mindingQuota } from './quota';
 import type { Database } from './types';
 import { handOver, holdLock } from './window-lock';
 
@@ -8,7 +9,6 @@ import { handOver, holdLock } from './window-lock';
 const LOCK_WAIT_MS = 1500;
 const FILES_WAIT_MS = 14_000;
 const FILES_POLL_MS = 25;
-const NEARLY_FULL_BYTES = 16 * 1024 * 1024;
 
 let workerHoldsFiles = false;
 
@@ -32,12 +32,6 @@ async function waitForFiles(): Promise<void> {
   await Promise.all(waits);
 }
 
-// The browser's refusal reaches SQLite as a plain I/O error.
-async function isFull(): Promise<boolean> {
-  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-  return quota - usage < NEARLY_FULL_BYTES;
-}
-
 export const database: Database = {
   async open() {
     // A free lock is taken without a timer, which a busy start could outrun.
@@ -46,7 +40,9 @@ export const database: Database = {
     if (!locked) throw new Problem('storage.openElsewhere');
     if (!workerHoldsFiles) await waitForFiles();
     workerHoldsFiles = true;
-    return openDriver('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;', isFull);
+    return openDriver('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;', isOverQuota).then(
+      mindingQuota,
+    );
   },
   handOver,
 };
