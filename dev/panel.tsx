@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
-import { Segmented } from '@/components/ui/segmented';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/tokens';
@@ -22,14 +21,12 @@ function BehaviourField({ label, behaviours, preference }: BehaviourSwitch): Rea
   const chosen = usePreference(preference);
   const choices = behaviours.map((value) => ({ value, label: value }));
   return (
-    <Field label={label}>
-      <Segmented
-        label={label}
-        choices={choices}
-        value={chosen}
-        onChange={(value) => setPreference(preference, value)}
-      />
-    </Field>
+    <SegmentedField
+      label={label}
+      choices={choices}
+      value={chosen}
+      onChange={(value) => setPreference(preference, value)}
+    />
   );
 }
 

@@ -7,8 +7,15 @@ import { addressOf, serve } from './serve';
 
 export const RELEASE_FOLDER = 'dist';
 
-const SOURCE_FOLDERS = ['src', 'assets', 'public'];
-const SOURCE_FILES = ['index.tsx', 'app.config.js', 'metro.config.js', 'package-lock.json'];
+const SOURCE_FOLDERS = ['src', 'assets', 'public', 'config'];
+const SOURCE_FILES = [
+  'index.tsx',
+  'app.config.js',
+  'metro.config.js',
+  'package-lock.json',
+  'scripts/manifests.ts',
+  'scripts/service-worker.ts',
+];
 
 const changedAt = (path: string): number => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 

@@ -3,19 +3,13 @@ import { expect, onTestFinished } from 'vitest';
 import { createRule } from '@/actions/automations/save';
 import { recordOwnership } from '@/actions/purchases';
 import { createTracker } from '@/actions/trackers';
-import { localeFor } from '@/lib/locale';
 import { checkFields } from '@/lib/records/version';
 import { AutomationRunner } from '@/surfaces/automations/runner';
 
 import { FakeClock } from '../fakes/clock';
 import { fakeGeofences } from '../fakes/geofences';
 import { act, openStore } from './store';
-import { translatorFor } from './translator';
-
-export const wordingFor = (store, tag = 'en-US') => {
-  const locale = localeFor(tag);
-  return { t: translatorFor(locale), locale, catalog: store.catalog };
-};
+import { wordingFor } from './translator';
 
 /** "10-28 09:00", as the wall clock showed it. */
 export const wall = ({ at, utcOffset }) =>

@@ -1,4 +1,3 @@
-import { localeFor } from '@/lib/locale';
 import { ALL_DAYS, dayOf, momentNow } from '@/lib/time/days';
 import { writeCsv } from '@/transfer/export/csv';
 import { writeJson } from '@/transfer/export/json';
@@ -7,17 +6,16 @@ import { makeReport } from '@/transfer/report';
 
 import { collect } from './backups';
 import { theme } from './charts';
-import { translatorFor } from './translator';
+import { wordingFor } from './translator';
 
 /** By default, what the export sheet starts with: all time, and every tracker but the connected ones. */
 function jobFor(store, { tag = 'en-US', ...scope } = {}) {
   const { catalog } = store;
-  const locale = localeFor(tag);
   return {
     store,
     theme,
     progress: unwatched,
-    wording: { t: translatorFor(locale), locale, catalog },
+    wording: wordingFor(store, tag),
     calendar: { today: dayOf(momentNow(store.clock), 0), dayStart: 0, weekStart: 1 },
     trackers: catalog.trackers.filter(({ kind }) => kind !== 'connected'),
     range: ALL_DAYS,

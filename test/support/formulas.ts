@@ -3,28 +3,30 @@ import { recordOwnership } from '@/actions/purchases';
 import { createTracker } from '@/actions/trackers';
 import { loadHeadlines } from '@/db/repos/formulas';
 import { readFormula } from '@/lib/formulas/read';
-import { localeFor } from '@/lib/locale';
 import { momentAt } from '@/lib/time/days';
 
 import { FakeClock } from '../fakes/clock';
 import { act, openStore } from './store';
-import { translatorFor } from './translator';
+import { wordingFor } from './translator';
 
 /** A store in which trackers are made, logged and read by name. Its clock stands at noon on 28 October 2026. */
 export async function openNotebook({ owned = true } = {}) {
   const clock = new FakeClock();
   const store = await openStore({ clock });
   if (owned) await act(store, recordOwnership, 'test', ['pro']);
-  const wording = (tag = 'en-US') => {
-    const locale = localeFor(tag);
-    return { catalog: store.catalog, locale, t: translatorFor(locale) };
-  };
+  const wording = (tag?) => wordingFor(store, tag);
   const named = (name) => [...store.catalog.trackerById.values()].find((tracker) => tracker.name === name);
   const stored = (text) => readFormula(text, wording(), { id: '', name: '', formula: null }).formula;
   const add = (name, more = {}) => act(store, createTracker, { name, kind: 'number', ...more });
   const headline = async (name) => (await store.read((reader) => loadHeadlines(reader, [named(name)])))[0];
   return {
-    ...{ clock, store, wording, named, stored, add, headline },
+    clock,
+    store,
+    wording,
+    named,
+    stored,
+    add,
+    headline,
     calculate: (name, text, more = {}) => add(name, { kind: 'calculated', formula: stored(text), ...more }),
     /** `time` is a date and hour in October, such as "27T08:00". */
     log: (name, value, time = '28T08:00') =>

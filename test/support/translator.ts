@@ -1,10 +1,16 @@
 import { createInstance } from 'i18next';
 
-import type { Locale } from '@/lib/locale';
+import type { Store } from '@/db/store';
+import { localeFor, type Locale } from '@/lib/locale';
 import type { Translate } from '@/lib/problem';
 import en from '@/locales/en';
 import es from '@/locales/es';
 import { setUpTranslation } from '@/locales/set-up';
+
+export function wordingFor({ catalog }: Store, tag = 'en-US') {
+  const locale = localeFor(tag);
+  return { t: translatorFor(locale), locale, catalog };
+}
 
 /** The app's own strings, outside React. */
 export function translatorFor(locale: Locale): Translate {

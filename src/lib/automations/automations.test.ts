@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { localeFor } from '@/lib/locale';
 
-import { oneDevice, ruleOf, wordingFor } from '../../../test/support/automations';
+import { oneDevice, ruleOf } from '../../../test/support/automations';
+import { wordingFor } from '../../../test/support/translator';
 import { formOf, readForm } from './form';
 import { coordinatesText, readCoordinates } from './places';
 import { fromCron } from './schedule';
