@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
+import { Box } from '@/components/ui/primitives';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
@@ -58,11 +59,11 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
           onOpen={open}
         />
       ) : (
-        <View style={{ height: drawing.height }}>
+        <Box style={{ height: drawing.height }}>
           {/* Out of the flow, so that a drawing never holds a shrinking window open. */}
-          <View style={StyleSheet.absoluteFill}>
+          <Box style={StyleSheet.absoluteFill}>
             <Plot drawing={drawing} width={width} />
-          </View>
+          </Box>
           {!still && (
             <Cursor
               key={name + view}
@@ -74,7 +75,7 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
               onOpen={open}
             />
           )}
-        </View>
+        </Box>
       )}
       {model.finding !== undefined && <Text variant="label">{model.finding}</Text>}
       <ChartFooter

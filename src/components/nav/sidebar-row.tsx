@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
@@ -48,7 +48,7 @@ export function SidebarRow({
       pressedScale={0.985}
       style={[styles.row, dense && styles.dense, active && styles.active, style]}
     >
-      <View style={styles.icon}>{icon ? <Icon name={icon} size={19} color={color} /> : children}</View>
+      <Box style={styles.icon}>{icon ? <Icon name={icon} size={19} color={color} /> : children}</Box>
       {!folded && (
         <Text
           variant={active ? 'strong' : 'medium'}

@@ -1,17 +1,19 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { Box } from './primitives';
+
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
-  return <View {...props} style={[styles.card, style]} />;
+  return <Box {...props} style={[styles.card, style]} />;
 }
 
 export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.divider, { marginLeft: inset }]} />;
+  return <Box style={[styles.divider, { marginLeft: inset }]} />;
 }
 
 /** One card that holds rows, with a line between each two. */

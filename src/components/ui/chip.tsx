@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Accent } from '@/lib/theme/palette';
 
 import { Icon, type IconName } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -35,7 +36,7 @@ export function Chip({ text, label, accent, icon, trailingIcon, style, ...press 
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </>
   );
-  if (!press.onPress) return <View style={look}>{content}</View>;
+  if (!press.onPress) return <Box style={look}>{content}</Box>;
   return (
     <Touchable
       {...press}

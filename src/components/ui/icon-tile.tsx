@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, knownIcon } from './icon';
+import { Box } from './primitives';
 
 /** An icon on a pastel square of its own colour, by default the tint. */
 export function IconTile({ icon, color, size = 40 }: { icon: string; color?: string; size?: number }): ReactNode {
   const theme = useTheme();
   const accent = color ? theme.accent(color) : theme.tint;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: size * 0.29, backgroundColor: accent.wash }]}>
+    <Box style={[styles.tile, { width: size, height: size, borderRadius: size * 0.29, backgroundColor: accent.wash }]}>
       <Icon name={knownIcon(icon)} size={Math.max(14, Math.round(size / 2))} color={accent.graphic} />
-    </View>
+    </Box>
   );
 }
 

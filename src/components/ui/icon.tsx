@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/hooks/use-theme';
+
+import { TextBox } from './primitives';
 
 export type { IconName };
 
@@ -14,5 +17,16 @@ export const knownIcon = (name: string): IconName =>
 
 export function Icon({ name, size = 20, color }: { name: IconName; size?: number; color?: string }): ReactNode {
   const theme = useTheme();
-  return <Ionicons name={name} size={size} color={color ?? theme.supporting} aria-hidden />;
+  return (
+    <TextBox
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? theme.supporting }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </TextBox>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { SPACE, type Space } from '@/constants/tokens';
+
+import { Box } from './primitives';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -10,7 +12,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} />;
+  return <Box {...props} style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} />;
 }
 
 interface RowProps extends StackProps {

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { ON_FILL } from '@/constants/tokens';
 import { MOST_GROWTH, textSize } from '@/hooks/text-size';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { FONT_FAMILY } from './font';
+import { TextBox } from './primitives';
 
 /** Large styles grow less with the system's text size, as the system's own do. */
 const GROWTH: Partial<Record<string, number>> = { figure: 1.3, heading: 1.4, title: 1.6, subheading: 1.8 };
@@ -70,7 +71,7 @@ export function Text({
 }: TextProps): ReactNode {
   const tones = useTones();
   return (
-    <NativeText
+    <TextBox
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={GROWTH[variant] ?? MOST_GROWTH}
       {...props}

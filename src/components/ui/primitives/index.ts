@@ -1,0 +1,1 @@
+export { View as Box, Text as TextBox } from 'react-native';
