@@ -37,6 +37,15 @@ const widened = ({ start, end }: RowSpan, margin: number, total: number): RowSpa
 export const rowAt = (rows: readonly ListedEntry[], index: number): ListedEntry | undefined =>
   rows[index - (rows[0]?.index ?? 0)];
 
+/** What has not changed keeps its identity, and so is not drawn again. */
+function reusing(held: readonly ListedEntry[], rows: ListedEntry[]): ListedEntry[] {
+  const known = new Map(held.map(({ entry, extras }) => [entry.id, { entry, extras }]));
+  return rows.map((row) => {
+    const { entry, extras } = row;
+    return dequal(known.get(entry.id), { entry, extras }) ? { ...row, ...known.get(entry.id) } : row;
+  });
+}
+
 const sameOrder = (a: EntryView, b: EntryView): boolean =>
   dequal([a.tracker.id, a.range, a.sort], [b.tracker.id, b.range, b.sort]);
 
@@ -80,7 +89,8 @@ export class EntryWindow {
       start: Math.max(0, start + to - visible.start),
       end: end + to - visible.start,
     });
-    const rows = await loadRows(reader, listing, widened(moved(visible), marginOf(listing), listing.total));
+    const span = widened(moved(visible), marginOf(listing), listing.total);
+    const rows = reusing(held, await loadRows(reader, listing, span));
 
     // The user may select something else while this is being read.
     let [followed, selection] = [NO_SELECTION, NO_SELECTION];

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ExtraIcons } from '@/components/attachments/extra-icons';
 import { Text } from '@/components/ui/text';
@@ -13,21 +13,13 @@ import { capitalised, formatDayNear, formatTime } from '@/lib/time/format';
 import type { ColumnName, Room } from './columns';
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';
 
-interface CellContentProps extends Omit<EntryProps, 'entry'> {
+interface CellContentProps extends EntryProps, Pick<ListedEntry, 'rise' | 'extras'> {
   column: ColumnName;
-  row: ListedEntry;
   today: Day;
   room: Room;
 }
 
-function wordsOf({
-  wording,
-  tracker,
-  column,
-  row: { entry, rise },
-  today,
-  room,
-}: CellContentProps): string | undefined {
+function wordsOf({ wording, tracker, column, entry, rise, today, room }: CellContentProps): string | undefined {
   switch (column) {
     case 'date':
       // The date on the calendar, which is the one that is edited, wherever the user's day starts.
@@ -51,18 +43,17 @@ function wordsOf({
   }
 }
 
-export function CellContent(props: CellContentProps): ReactNode {
-  const { wording, tracker, column, row } = props;
-  if (column === 'value') return <EntryValue wording={wording} tracker={tracker} entry={row.entry} />;
+/** A new entry moves every row below it, and changes none of their cells. */
+export const CellContent = memo(function CellContent(props: CellContentProps): ReactNode {
+  const { wording, tracker, column, entry, extras } = props;
+  if (column === 'value') return <EntryValue wording={wording} tracker={tracker} entry={entry} />;
   const words = wordsOf(props);
   return (
     <>
-      {column === 'note' && isLoggable(tracker) && isUnconverted(wording.catalog, tracker, row.entry) && (
-        <RepairChip wording={wording} tracker={tracker} entry={row.entry} />
+      {column === 'note' && isLoggable(tracker) && isUnconverted(wording.catalog, tracker, entry) && (
+        <RepairChip wording={wording} tracker={tracker} entry={entry} />
       )}
-      {column === 'note' && row.extras.length > 0 && (
-        <ExtraIcons kinds={row.extras} onOpen={() => openEntry(row.entry.id)} />
-      )}
+      {column === 'note' && extras.length > 0 && <ExtraIcons kinds={extras} onOpen={() => openEntry(entry.id)} />}
       {words ? (
         <Text tone={column === 'date' ? 'text' : 'faint'} tabular={column !== 'note'} numberOfLines={1}>
           {words}
@@ -70,4 +61,4 @@ export function CellContent(props: CellContentProps): ReactNode {
       ) : null}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { MouseEvent, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { ListedEntry } from '@/db/repos/entries';
@@ -7,6 +7,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { describeEntry } from '@/lib/describe';
 import type { Day } from '@/lib/time/days';
 
+import { Box } from '../ui/primitives';
 import { GRID_CELL } from './browser-grid';
 import { columnStyles, type ColumnName, type EditableColumn, type Room, type TableColumn } from './columns';
 import type { EntryProps } from './entry-value';
@@ -56,18 +57,27 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
     ],
   };
   const cells = columns.map(({ name, style }) => (
-    <View
+    <Box
       key={name}
       id={cellId(gridId, row, name)}
       role={GRID_CELL}
       onMouseDown={dense ? (event) => context.onCellDown(event, row, name) : undefined}
       style={[style, name === cursor && styles.cursor]}
     >
-      <CellContent wording={wording} tracker={tracker} column={name} row={row} today={today} room={room} />
+      <CellContent
+        wording={wording}
+        tracker={tracker}
+        column={name}
+        entry={row.entry}
+        rise={row.rise}
+        extras={row.extras}
+        today={today}
+        room={room}
+      />
       {name === cursor && editor}
-    </View>
+    </Box>
   ));
-  if (dense) return <View {...frame}>{cells}</View>;
+  if (dense) return <Box {...frame}>{cells}</Box>;
   return (
     <Pressable
       {...frame}
@@ -76,13 +86,13 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
       onLongPress={({ nativeEvent }) => context.onHold(row, { x: nativeEvent.pageX, y: nativeEvent.pageY })}
       style={({ pressed }) => [frame.style, pressed && styles.selected]}
     >
-      <View role={GRID_CELL} style={columnStyles.tick}>
+      <Box role={GRID_CELL} style={columnStyles.tick}>
         <Tick
           label={wording.t('table.selectOne', { value: describeEntry(wording, tracker, row.entry) })}
           checked={selected}
           onPress={() => context.onTick(row)}
         />
-      </View>
+      </Box>
       {cells}
     </Pressable>
   );
@@ -92,9 +102,9 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
 export function WaitingRow({ index, height }: { index: number; height: number }): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.row, { top: index * height, height }]}>
-      <View style={styles.waiting} />
-    </View>
+    <Box aria-hidden style={[styles.row, { top: index * height, height }]}>
+      <Box style={styles.waiting} />
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode, RefObject } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { Dimensions, StyleSheet, View, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ScreenOnly } from '@/components/share/screen-only';
@@ -16,7 +16,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { ListSection } from '@/lib/tracker-groups';
 
-import { RowFace } from './row-face';
+import { ROW_HEIGHT, RowFace } from './row-face';
 import { TrackerRow } from './tracker-row';
 
 interface SectionProps {
@@ -48,15 +48,21 @@ function Titled({ section: { kind, name }, alone, children }: SectionProps & { c
 
 export function TrackerSection({
   scrollRef,
+  rowsAbove,
   ...props
-}: SectionProps & { scrollRef: RefObject<ScrollView | null> }): ReactNode {
+}: SectionProps & { scrollRef: RefObject<ScrollView | null>; rowsAbove: number }): ReactNode {
   const app = useApp();
   const { split } = useLayout();
   const rows = (
     <Reorderable
       items={props.section.trackers}
       renderItem={(tracker, index) => (
-        <TrackerRow tracker={tracker} ruled={index > 0 && !split} scrollRef={scrollRef} />
+        <TrackerRow
+          tracker={tracker}
+          ruled={index > 0 && !split}
+          farDown={(rowsAbove + index) * ROW_HEIGHT > Dimensions.get('window').height}
+          scrollRef={scrollRef}
+        />
       )}
       onMove={(ids, movedId) => void perform(app, arranging({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}

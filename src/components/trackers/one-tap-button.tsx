@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, THUMB } from '@/constants/tokens';
 import { useApp } from '@/context/app';
@@ -39,7 +40,7 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
       onPress={() => void logInOneTap(app, tracker)}
       style={[styles.round, style]}
     >
-      <View style={[styles.round, styles.disc]}>
+      <Box style={[styles.round, styles.disc]}>
         <Icon name="add" size={20} color={theme.tint.text} />
         {progress && progress.share > 0 && (
           <Svg width={DISC} height={DISC} aria-hidden style={StyleSheet.absoluteFill}>
@@ -56,7 +57,7 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
             />
           </Svg>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

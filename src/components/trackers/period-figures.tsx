@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FailureBanner } from '@/components/ui/banner';
 import { Figure } from '@/components/ui/figure';
+import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
@@ -45,7 +46,7 @@ export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps):
     <>
       <Row wrap style={[styles.figures, wide && styles.spread]}>
         {figures.map(({ label, parts }, index) => (
-          <View
+          <Box
             key={label}
             role="group"
             aria-label={label}
@@ -57,7 +58,7 @@ export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps):
               variant={index === 0 ? 'figure' : leadsAlone ? 'subheading' : 'title'}
               style={index > 0 && !leadsAlone && styles.level}
             />
-          </View>
+          </Box>
         ))}
       </Row>
       {children}

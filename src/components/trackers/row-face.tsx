@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Sparkline } from '@/components/charts/sparkline';
 import { deferred } from '@/components/startup/deferred';
 import { Figure } from '@/components/ui/figure';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Box } from '@/components/ui/primitives';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -17,6 +17,7 @@ import { useGlance } from './use-glance';
 
 const CaptureBadge = deferred('CaptureBadge');
 
+export const ROW_HEIGHT = 62;
 const SPARKLINE = { width: 56, height: 24 };
 const LETTER_WIDTH = 8.75;
 
@@ -51,17 +52,17 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
         </Row>
       </Column>
       {glance?.buckets.some(({ value }) => value !== null) && (
-        <View style={styles.sparklinePlace}>
-          <View style={styles.firstLine} />
-          <View style={styles.latestDays}>
+        <Box style={styles.sparklinePlace}>
+          <Box style={styles.firstLine} />
+          <Box style={styles.latestDays}>
             <Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       {glance?.hasValue && (
         <Column style={styles.value}>
           <Row gap="xs" style={styles.figure}>
-            {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
+            {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
             <Figure
               parts={glance.value}
               variant={tracker.kind === 'note' ? 'small' : 'strong'}
@@ -81,7 +82,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  face: { minHeight: 62, paddingVertical: SPACE.sm },
+  face: { minHeight: ROW_HEIGHT, paddingVertical: SPACE.sm },
   words: { marginLeft: SPACE.xs, gap: 2 },
   name: textSize(15, 19),
   facts: { columnGap: SPACE.xs },

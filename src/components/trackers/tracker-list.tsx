@@ -90,6 +90,7 @@ export function TrackerList(): ReactNode {
               section={section}
               alone={sections.length === 1}
               scrollRef={scrollRef}
+              rowsAbove={listed.indexOf(section.trackers[0])}
             />
           ))
         }

@@ -4,10 +4,12 @@ import { View, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { openTracker } from '@/context/open-tracker';
 import { useLayout } from '@/hooks/use-layout';
+import { useNear } from '@/hooks/use-near';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
@@ -15,7 +17,7 @@ import { isLoggable } from '@/lib/catalog/values';
 import { joinParts } from '@/lib/units/format';
 
 import { OneTapButton } from './one-tap-button';
-import { RowFace } from './row-face';
+import { ROW_HEIGHT, RowFace } from './row-face';
 import { useGlance } from './use-glance';
 import { useReveal } from './use-reveal';
 import { useIsSelected } from './use-selection';
@@ -24,13 +26,15 @@ interface TrackerRowProps {
   tracker: Tracker;
   /** Draws a line above it. */
   ruled: boolean;
+  /** Further down the list than a screen reaches. */
+  farDown: boolean;
   scrollRef: RefObject<ScrollView | null>;
 }
 
 // The screen's picture is of the list or of another tracker, and has no place in this row's menu.
 const NO_PICTURE = { 'image.offer': undefined, 'image.copy': undefined, 'image.save': undefined };
 
-export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): ReactNode {
+export function TrackerRow({ tracker, ruled, farDown, scrollRef }: TrackerRowProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { split } = useLayout();
@@ -38,6 +42,7 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
   const selected = useIsSelected(tracker.id);
   const link = useRef<View>(null);
   useReveal(link, scrollRef, selected);
+  const near = useNear(link, selected || !farDown);
 
   const subject = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
@@ -71,9 +76,11 @@ export function TrackerRow({ tracker, ruled, scrollRef }: TrackerRowProps): Reac
         dataSet={{ skippable: '' }}
         style={styles.link}
       >
-        <RowFace tracker={tracker} />
+        {near ? <RowFace tracker={tracker} /> : <Text style={styles.farOff}>{tracker.name}</Text>}
       </Touchable>
-      {isLoggable(tracker) && <OneTapButton tracker={tracker} progress={glance?.progress} style={styles.oneTap} />}
+      {near && isLoggable(tracker) && (
+        <OneTapButton tracker={tracker} progress={glance?.progress} style={styles.oneTap} />
+      )}
     </ContextMenu>
   );
 }
@@ -85,5 +92,6 @@ const useStyles = themedStyles((theme) => ({
   selected: { backgroundColor: theme.tint.wash },
   rule: { position: 'absolute', top: 0, left: 64, right: SPACE.md, height: 1, backgroundColor: theme.line },
   link: { paddingLeft: SPACE.md, paddingRight: THUMB + SPACE.md, borderRadius: RADIUS.control, outlineOffset: -2 },
+  farOff: { minHeight: ROW_HEIGHT, opacity: 0 },
   oneTap: { position: 'absolute', right: SPACE.sm - 2 },
 }));

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode, type Ref } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred, useDeferredLoaded } from '@/components/startup/deferred';
+import { useNear } from '@/hooks/use-near';
 
 import type { DraggableProps } from './draggable';
 import { KeptElements } from './kept-elements.web';
@@ -12,9 +13,15 @@ const Draggable = deferred('Draggable') as <Item extends { id: string }>(props: 
 
 const NO_BOX: CSSProperties = { display: 'contents' };
 
-function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }: DraggableProps<Item>): ReactNode {
+function Still<Item extends { id: string }>({
+  items,
+  renderItem,
+  widthOf,
+  gap,
+  ref,
+}: DraggableProps<Item> & { ref: Ref<View> }): ReactNode {
   return (
-    <View style={[widthOf && styles.grid, { gap }]}>
+    <View ref={ref} style={[widthOf && styles.grid, { gap }]}>
       {items.map((item, index) => (
         <View key={item.id} style={widthOf && { width: widthOf(item) }}>
           {renderItem(item, index)}
@@ -25,18 +32,20 @@ function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }:
 }
 
 /**
- * Dragging needs libraries that load after the first screen, so until then the items stand still. Both layouts hold
+ * Items stand still until the libraries for dragging have loaded and the list is near the screen. Both layouts hold
  * only slots, and the items stay mounted as they pass from one to the other.
  */
 export function Reorderable<Item extends { id: string }>({ renderItem, ...props }: ReorderableProps<Item>): ReactNode {
   const loaded = useDeferredLoaded();
   const [elements] = useState(() => new KeptElements());
-  const [draggable, setDraggable] = useState(loaded);
+  const still = useRef<View>(null);
+  const near = useNear(still);
+  const [draggable, setDraggable] = useState(false);
   const [pressed, setPressed] = useState(false);
   const takenOver = useRef(false);
 
   // Moving an element while it is pressed would lose the click.
-  if (loaded && !pressed && !draggable) setDraggable(true);
+  if (loaded && near && !pressed && !draggable) setDraggable(true);
 
   useEffect(() => {
     if (!pressed) return;
@@ -57,7 +66,7 @@ export function Reorderable<Item extends { id: string }>({ renderItem, ...props 
     event.stopPropagation();
   };
 
-  const Layout = draggable ? Draggable : Still;
+  const layout = { ...props, renderItem: ({ id }: Item) => <div style={NO_BOX} ref={elements.slotFor(id)} /> };
   return (
     <div
       style={NO_BOX}
@@ -71,11 +80,7 @@ export function Reorderable<Item extends { id: string }>({ renderItem, ...props 
       onClickCapture={swallowAfterDrag}
       onContextMenuCapture={swallowAfterDrag}
     >
-      <Layout
-        {...props}
-        renderItem={({ id }) => <div style={NO_BOX} ref={elements.slotFor(id)} />}
-        onTakeOver={() => setTakenOver(true)}
-      />
+      {draggable ? <Draggable {...layout} onTakeOver={() => setTakenOver(true)} /> : <Still {...layout} ref={still} />}
       {props.items.map((item, index) => createPortal(renderItem(item, index), elements.elementFor(item.id), item.id))}
     </div>
   );
