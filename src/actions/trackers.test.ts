@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { loadDays } from '@/db/repos/day-totals';
+import { loadSeries } from '@/db/repos/series';
 import { readRecords } from '@/db/repos/versions';
 import { entryValue, optionOf } from '@/lib/catalog/values';
 import { ALL_DAYS } from '@/lib/time/days';
@@ -138,7 +138,7 @@ describe('changing the unit of a tracker that has 72 kg', () => {
     expect(reads(reallyKilos)).toBeCloseTo(110.23);
     await act(store, logEntry, { trackerId: id, value: 100 });
     const tracker = await act(store, editTracker, id, inventedUnit('bricks', 'en'), 'keep');
-    const days = await store.read((reader) => loadDays(reader, [tracker], ALL_DAYS));
-    expect(days.get(id)).toMatchObject([{ sum: 172, unconverted: 1 }]);
+    const series = await store.read((reader) => loadSeries(reader, tracker, [ALL_DAYS]));
+    expect(series).toMatchObject([{ totals: { sum: 172, unconverted: 1 } }]);
   });
 });

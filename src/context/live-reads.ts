@@ -5,32 +5,37 @@ import type { Commit, Store } from '@/db/store';
 import { createEmitter, type Emitter } from '@/lib/emitter';
 
 const LONGEST_HOLD_MS = 200;
+const COMMIT_SHOWN_MS = 40;
 /** A commit of this many records is taken for one batch of a long job. */
 const BATCH = { records: 500, gapMs: 400, shownEveryMs: 3000 };
 
 /** Tells whether the tab around a query is the one on show. */
 export const TabShownContext = createContext<() => boolean>(() => true);
 
-let unanswered = 0;
-const held: (() => void)[] = [];
-let timer: ReturnType<typeof setTimeout> | undefined;
+/** A read that returns how to show its answer. */
+type LiveRead = (reader: Reader) => Promise<() => void>;
 
-function showHeld(): void {
-  clearTimeout(timer);
-  timer = undefined;
-  for (const show of held.splice(0)) show();
+const waiting = new WeakMap<Store, { reads: LiveRead[]; shown: Promise<unknown> }>();
+
+const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> =>
+  Promise.race([work, new Promise((resolve) => setTimeout(resolve, ms))]);
+
+/** Live reads share one turn and run side by side. Their answers wait for each other, so that a screen draws once. */
+export function readTogether(store: Store, read: LiveRead): void {
+  if (waiting.get(store)?.reads.push(read)) return;
+  const reads = [read];
+  const shown = store.read(async (reader) => {
+    waiting.delete(store);
+    const answers = reads.map((one) => one(reader));
+    await atMost(LONGEST_HOLD_MS, Promise.all(answers));
+    await Promise.all(answers.map((answer) => answer.then((show) => show())));
+  });
+  waiting.set(store, { reads, shown });
 }
 
-/**
- * Runs a read that returns how to show its answer. Answers wait for the other reads in the queue, so that a screen
- * draws once, and no drawing holds up the reads behind it.
- */
-export async function readTogether(store: Store, read: (reader: Reader) => Promise<() => void>): Promise<void> {
-  unanswered++;
-  held.push(await store.read(read));
-  if (--unanswered === 0) showHeld();
-  else timer ??= setTimeout(showHeld, LONGEST_HOLD_MS);
-}
+/** Waits a moment for the screen to hold what was just committed, so that a closing form uncovers no old figures. */
+export const commitShown = (store: Store): Promise<unknown> =>
+  atMost(COMMIT_SHOWN_MS, Promise.resolve(waiting.get(store)?.shown));
 
 export type Changed = Pick<Commit, 'types' | 'trackerIds'>;
 

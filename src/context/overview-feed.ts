@@ -47,7 +47,7 @@ export class OverviewFeed {
   readonly refresh = (): void => {
     if (this.waiting || !this.calendar) return;
     this.waiting = true;
-    void readTogether(this.store, async (reader) => {
+    readTogether(this.store, async (reader) => {
       const error = await this.readStale(reader).then(() => undefined, asProblem);
       return () => {
         const shown = this.state.getState();

@@ -3,6 +3,7 @@ import type { Message } from '@/lib/problem';
 
 import type { App } from './app';
 import { offerUndo, remember } from './history';
+import { commitShown } from './live-reads';
 import { showRefusal } from './refusals';
 
 /** Something that the user does to their data. */
@@ -20,6 +21,7 @@ export async function commit<Result>(app: App, deed: Deed<Result>): Promise<Resu
   if (changes.length === 0) return result;
   const step = { name: deed.name, changes };
   remember(step);
+  await commitShown(app.store);
   if (deed.notice) offerUndo(app, step, deed.notice(result));
   return result;
 }

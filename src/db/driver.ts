@@ -6,7 +6,7 @@ export interface Sql {
   run(sql: string, params?: readonly SqlValue[]): Promise<void>;
 }
 
-/** One open SQLite connection. The store is its only user and never overlaps two calls. */
+/** One open SQLite connection. The store is its only user, and lets nothing but reads overlap. */
 export interface Driver extends Sql {
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;

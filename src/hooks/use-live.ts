@@ -79,7 +79,7 @@ export function useLive<Args extends unknown[], Data>(
       // A run that is still waiting its turn will see this commit too.
       if (waiting) return;
       waiting = true;
-      void readTogether(store, async (reader) => {
+      readTogether(store, async (reader) => {
         waiting = false;
         const show = wanted && (await load(reader).then(answered, failed));
         return () => wanted && show && show();

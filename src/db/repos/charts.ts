@@ -41,8 +41,10 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   async trend(reader, request, range) {
     const [tracker] = request.trackers;
     const timeline = timelineOf(request, [tracker], range);
-    const buckets = await loadSeries(reader, tracker, timeline.ranges);
-    const compared = await loadSeries(reader, tracker, request.compact ? [] : comparableSpans(request));
+    const [buckets, compared] = await Promise.all([
+      loadSeries(reader, tracker, timeline.ranges),
+      loadSeries(reader, tracker, request.compact ? [] : comparableSpans(request)),
+    ]);
     return { form: 'trend', timeline, buckets, compared };
   },
 

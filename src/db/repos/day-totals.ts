@@ -2,7 +2,7 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { conversionFor, converted, optionOf } from '@/lib/catalog/values';
-import { addTotals, noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
+import { noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
 import type { Day, DayRange } from '@/lib/time/days';
 
 import { loadMeterDays } from './meters';
@@ -28,12 +28,16 @@ function totalsOf(catalog: Catalog, tracker: Tracker, row: Row): DayTotals {
   return totals;
 }
 
-/** For each tracker id, the days in the range that have entries, oldest first, in the tracker's unit. */
-export async function loadDays(
+/**
+ * For each tracker id, totals in the tracker's unit that each lie within one of the ranges, oldest first.
+ * SQLite adds up each range, since a row costs more to bring over than to add.
+ */
+export async function loadTotals(
   reader: Reader,
   trackers: readonly Tracker[],
-  range: DayRange,
+  ranges: readonly DayRange[],
 ): Promise<Map<string, DayTotals[]>> {
+  const range = { from: ranges[0].from, to: ranges[ranges.length - 1].to };
   const daysById = new Map<string, DayTotals[]>();
   const byMemberId = new Map<string, { tracker: Tracker; days: DayTotals[] }>();
   for (const tracker of trackers) {
@@ -42,17 +46,16 @@ export async function loadDays(
     if (!tracker.meter) for (const id of tracker.memberIds) byMemberId.set(id, { tracker, days });
   }
   const rows = await reader.sql.all<Row>(
-    `SELECT tracker_id AS trackerId, day, nullif(unit_id, '') AS unitId, pick, written_since AS writtenAt,
-       entries, count, sum, min, max
-     FROM day_totals WHERE tracker_id ${IN_LIST} AND day BETWEEN ? AND ? ORDER BY day`,
-    [JSON.stringify([...byMemberId.keys()]), range.from, range.to],
+    `SELECT tracker_id AS trackerId, min(day) AS day, nullif(unit_id, '') AS unitId, pick, written_since AS writtenAt,
+       sum(entries) AS entries, sum(count) AS count, total(sum) AS sum, min(min) AS min, max(max) AS max
+     FROM json_each(?) span CROSS JOIN day_totals
+     WHERE tracker_id ${IN_LIST} AND day BETWEEN span.value ->> 0 AND span.value ->> 1
+     GROUP BY span.key, tracker_id, unit_id, pick, written_since ORDER BY span.key`,
+    [JSON.stringify(ranges.map(({ from, to }) => [from, to])), JSON.stringify([...byMemberId.keys()])],
   );
   for (const row of rows) {
     const { tracker, days } = byMemberId.get(row.trackerId)!;
-    const totals = totalsOf(reader.catalog, tracker, row);
-    const last = days.at(-1);
-    if (last?.day === row.day) addTotals(last, totals);
-    else days.push(totals);
+    days.push(totalsOf(reader.catalog, tracker, row));
   }
   return daysById;
 }

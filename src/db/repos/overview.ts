@@ -38,16 +38,18 @@ export async function loadOverviews(
   { today, weekStart }: Pick<Calendar, 'today' | 'weekStart'>,
 ): Promise<Overview[]> {
   const recent = { from: today - RECENT_DAYS + 1, to: today };
-  const latest = await loadLatest(reader, trackers);
   const formulas = trackers.filter(({ kind }) => kind === 'calculated');
-  const headlines = await loadHeadlines(reader, formulas);
+  const [latest, headlines, series, goalPeriods] = await Promise.all([
+    loadLatest(reader, trackers),
+    loadHeadlines(reader, formulas),
+    loadManySeries(reader, trackers, splitRange(recent, 'day', weekStart)),
+    loadOwnBuckets(reader, trackers, ({ goal }) => goal && rangeOf(goal.per, today, weekStart)),
+  ]);
   const totalledDay = (tracker: Tracker): Day | null => {
     const entry = latest.get(tracker.id);
     return entry && addsUpByDay(tracker) ? dayOf(entry, reader.catalog.dayStart) : null;
   };
 
-  const series = await loadManySeries(reader, trackers, splitRange(recent, 'day', weekStart));
-  const goalPeriods = await loadOwnBuckets(reader, trackers, ({ goal }) => goal && rangeOf(goal.per, today, weekStart));
   const earlierDays = await loadOwnBuckets(reader, trackers, (tracker) => {
     const day = totalledDay(tracker);
     return day === null || inRange(day, recent) ? null : { from: day, to: day };

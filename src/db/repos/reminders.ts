@@ -2,9 +2,9 @@ import type { Reader } from '@/db/reader';
 import { isMissed, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules, type ActiveRule } from '@/lib/automations/rules';
 import { dueOccurrences, nextOccurrences } from '@/lib/automations/schedule';
-import { ALL_DAYS, dayOf, wallTime, type Moment } from '@/lib/time/days';
+import { dayOf, wallTime, type Moment } from '@/lib/time/days';
 
-import { loadDays } from './day-totals';
+import { loadTotals } from './day-totals';
 import { loadLatest } from './latest';
 import { readRuleState } from './rule-state';
 
@@ -14,7 +14,8 @@ async function stillWanted(reader: Reader, occurrences: Occurrence[]): Promise<O
   if (conditional.length === 0) return occurrences;
   const dayFor = ({ moment }: Occurrence): number => dayOf(moment, reader.catalog.dayStart);
   const targets = [...new Set(conditional.map(({ target }) => target))];
-  const logged = await loadDays(reader, targets, { from: Math.min(...conditional.map(dayFor)), to: ALL_DAYS.to });
+  const days = [...new Set(conditional.map(dayFor))].map((day) => ({ from: day, to: day }));
+  const logged = await loadTotals(reader, targets, days);
   const isLogged = (one: Occurrence): boolean => logged.get(one.target.id)!.some(({ day }) => day === dayFor(one));
   return occurrences.filter((one) => !one.rule.onlyIfUnlogged || !isLogged(one));
 }

@@ -4,7 +4,7 @@ import { calculationOf, numberIn, sourceKey, sourcesOf, type Source } from '@/li
 import { intoBuckets, noTotals, type Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
-import { loadDays } from './day-totals';
+import { loadTotals } from './day-totals';
 import { loadCarried } from './formulas';
 
 /** A tracker's aggregate in each range. The ranges are in order of time and don't overlap. */
@@ -24,7 +24,7 @@ export async function loadManySeries(
   const sources = trackers.flatMap((tracker) => sourcesOf(catalog, tracker));
   const distinct = [...new Map(sources.map((source) => [sourceKey(source), source])).values()];
   const totalled = distinct.flatMap(({ tracker, use }) => (use === 'value' ? tracker : []));
-  const days = await loadDays(reader, totalled, { from: ranges[0].from, to: ranges[ranges.length - 1].to });
+  const days = await loadTotals(reader, totalled, ranges);
   const bucketsOf = (tracker: Tracker): Bucket[] => intoBuckets(tracker, days.get(tracker.id) ?? [], ranges);
 
   const resultsOf = async (tracker: Tracker): Promise<Bucket[]> => {

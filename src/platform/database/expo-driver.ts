@@ -6,36 +6,45 @@ const FILE_NAME = 'notchbook.db';
 const CACHE_KIB = 64_000;
 // In the browser each page is a call to the file system, which costs more than its bytes.
 const PAGE_BYTES = 16_384;
+// The whole log is read at each start.
+const LOG_PAGES = 64;
+const LOG_BYTES = 4_000_000;
 const STATEMENTS_KEPT = 64;
 
-export async function openDriver(pragmas: string, isFull: Driver['isFull']): Promise<Driver> {
+export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver['isFull']): Promise<Driver> {
   const database = await openDatabaseAsync(FILE_NAME);
   await database.execAsync(
-    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA cache_size = -${CACHE_KIB};
-     PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON; ${pragmas}`,
+    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA locking_mode = ${locking}; PRAGMA journal_mode = WAL;
+     PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = ${LOG_PAGES}; PRAGMA journal_size_limit = ${LOG_BYTES};
+     PRAGMA cache_size = -${CACHE_KIB}; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;`,
   );
 
   // Each call is a round trip that waits behind drawing, and a kept statement saves two. Latest used last.
-  const statements = new Map<string, SQLiteStatement>();
+  const idle = new Map<string, SQLiteStatement[]>();
 
-  async function forget(sql: string): Promise<void> {
-    const statement = statements.get(sql);
-    statements.delete(sql);
-    // Finalizing a failed statement fails too, with a message that would hide the real one.
-    await statement?.finalizeAsync().catch(() => undefined);
+  async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
+    const twins = idle.get(sql) ?? [];
+    idle.delete(sql);
+    idle.set(sql, [...twins, statement]);
+    if (idle.size <= STATEMENTS_KEPT) return;
+    const [[oldest, unused]] = idle;
+    idle.delete(oldest);
+    await Promise.all(unused.map((one) => one.finalizeAsync()));
   }
 
   async function execute<Row>(sql: string, params: readonly SqlValue[] = []): Promise<Row[]> {
-    const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
-    statements.delete(sql);
-    statements.set(sql, statement);
-    if (statements.size > STATEMENTS_KEPT) await forget(statements.keys().next().value!);
+    // A statement has one cursor, so reads that overlap each take their own.
+    const statement = idle.get(sql)?.pop() ?? (await database.prepareAsync(sql));
+    let rows: Row[];
     try {
-      return await (await statement.executeAsync<Row>([...params])).getAllAsync();
+      rows = await (await statement.executeAsync<Row>([...params])).getAllAsync();
     } catch (error) {
-      await forget(sql);
+      // Finalizing a failed statement fails too, with a message that would hide the real one.
+      await statement.finalizeAsync().catch(() => undefined);
       throw error;
     }
+    await keep(sql, statement);
+    return rows;
   }
 
   return {

@@ -5,5 +5,5 @@ import type { Database } from './types';
 const isFull = (error: unknown): boolean => String(error).includes('database or disk is full');
 
 export const database: Database = {
-  open: () => openDriver('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;', isFull),
+  open: () => openDriver('NORMAL', isFull),
 };

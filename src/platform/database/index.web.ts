@@ -40,9 +40,8 @@ export const database: Database = {
     if (!locked) throw new Problem('storage.openElsewhere');
     if (!workerHoldsFiles) await waitForFiles();
     workerHoldsFiles = true;
-    return openDriver('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE;', isOverQuota).then(
-      mindingQuota,
-    );
+    // The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
+    return openDriver('EXCLUSIVE', isOverQuota).then(mindingQuota);
   },
   handOver,
 };
