@@ -32,6 +32,7 @@ const WHOLE_WORLD = '001';
 /** Browsers often give a language alone, such as "de". Only they have `Intl.Locale` to say where it is spoken. */
 function regionCodeOf(languageTag: string): string {
   const named = /-([A-Z]{2}|\d{3})\b/.exec(languageTag)?.[1];
+  // eslint-disable-next-line no-restricted-properties
   return named ?? (Intl.Locale && new Intl.Locale(languageTag).maximize().region) ?? WHOLE_WORLD;
 }
 
