@@ -6,6 +6,7 @@ import { valueForKind, type EntryValue } from '@/lib/entry-rules';
 import type { Message } from '@/lib/problem';
 
 import { bareWord, FIT, fitOf, wordsOfName } from './log-names';
+import { inFigures } from './number-words';
 
 const YES = /^(?:y|yes|yep|yeah|done|true|s|si|hecho|hecha|1|✓)$/;
 const NO = /^(?:n|no|nope|false|skipped|missed|0|✗)$/;
@@ -20,10 +21,7 @@ function withoutScale(text: string, top: number | undefined): string {
 }
 
 function readTyped(tracker: Tracker, words: readonly string[], { t, locale, catalog }: Wording): InputReading {
-  const text = words
-    .join(' ')
-    .replace(/[,;:]$/, '')
-    .replace(AND_A_HALF, '$1 1/2$2');
+  const text = inFigures(words.join(' ').replace(/[,;:]$/, ''), locale).replace(AND_A_HALF, '$1 1/2$2');
   return readInput(tracker, withoutScale(text, tracker.max?.value), { t, locale, units: catalog.units });
 }
 
@@ -46,7 +44,7 @@ function readKind(tracker: Tracker, words: readonly string[], wording: Wording):
   if (tracker.kind === 'choice') return readOptions(tracker, bare);
   if (tracker.kind === 'yesno') return YES.test(text) || NO.test(text) ? [{ value: Number(YES.test(text)) }] : [];
   if (tracker.kind === 'rating') {
-    const value = readStars(tracker, text);
+    const value = readStars(tracker, inFigures(text, wording.locale));
     return value === null ? [] : [{ value }];
   }
   const { value } = readTyped(tracker, words, wording);

@@ -3,6 +3,8 @@
 import type { Goal } from '@/lib/records';
 import type { TrackerKind } from '@/lib/records/trackers';
 
+import { CARDINALS, counted } from '../number-words';
+
 const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s*,\s*/));
 
 export const PERIODS: Record<Goal['per'], string> = {
@@ -19,18 +21,15 @@ export const GOAL_WORDS = 'goal|target|meta|objetivo';
 export const AT_MOST_AFTER = 'at most|or less|or fewer|max(?:imum)?|(?:como )?maximo|como mucho|o menos';
 export const AT_LEAST_AFTER = 'at least|or more|minimum|(?:como )?minimo|o mas';
 
-const counted = (words: string): [string, number][] =>
-  words.split(' ').flatMap((forms, index) => forms.split('|').map((form): [string, number] => [form, index + 1]));
-
+export const TIMES_WORDS: ReadonlyMap<string, number> = new Map(counted('once twice thrice'));
 export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map([
   ['half an', 0.5],
   ['half a', 0.5],
   ['media', 0.5],
   ['medio', 0.5],
-  ...counted('one|an two three four five six seven eight nine ten eleven twelve'),
-  ...counted('una|un dos tres cuatro cinco seis siete ocho nueve diez'),
+  ['an', 1],
+  ...[...CARDINALS.en, ...CARDINALS.es].filter(([word, value]) => value > 0 && value <= 12 && !TIMES_WORDS.has(word)),
 ]);
-export const TIMES_WORDS: ReadonlyMap<string, number> = new Map(counted('once twice thrice'));
 
 /** Said outright, as in "Outfit (color)" or "Dreams as text". */
 export const KIND_MARKERS: [TrackerKind, string][] = [

@@ -1,0 +1,89 @@
+import type { Language, Locale } from '@/lib/locale';
+import { fold } from '@/lib/names';
+
+/** Words that count up from `first`. A bar parts the forms of one number. */
+export const counted = (words: string, first = 1, step = 1): [string, number][] =>
+  words
+    .split(/\s+/)
+    .flatMap((forms, index) => forms.split('|').map((form): [string, number] => [form, first + index * step]));
+
+export const CARDINALS: Record<Language, ReadonlyMap<string, number>> = {
+  en: new Map([
+    ...counted('zero one two three four five six seven eight nine ten', 0),
+    ...counted('eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 11),
+    ...counted('twenty thirty forty fifty sixty seventy eighty ninety hundred', 20, 10),
+    ['thousand', 1000],
+  ]),
+  es: new Map([
+    ...counted('cero uno|una|un dos tres cuatro cinco seis siete ocho nueve diez', 0),
+    ...counted('once doce trece catorce quince dieciseis diecisiete dieciocho diecinueve', 11),
+    ...counted('veintiuno|veintiuna|veintiun veintidos veintitres veinticuatro veinticinco', 21),
+    ...counted('veintiseis veintisiete veintiocho veintinueve', 26),
+    ...counted('veinte treinta cuarenta cincuenta sesenta setenta ochenta noventa cien|ciento', 20, 10),
+    ...counted('dosc tresc cuatroc quin seisc setec ochoc novec'.replace(/\w+/g, '$&ientos|$&ientas'), 200, 100),
+    ['mil', 1000],
+  ]),
+};
+
+const GRAMMAR: Record<Language, { and: string; point: RegExp; article: RegExp; half: RegExp }> = {
+  en: { and: 'and', point: /^point$/, article: /^an?$/, half: /^half(?: an?)?(?= |$)/i },
+  es: { and: 'y', point: /^(?:coma|punto|con)$/, article: /^una?$/, half: /^medi[ao](?= )/i },
+};
+
+interface Spelt {
+  figures: string;
+  /** How many words it took. */
+  length: number;
+}
+
+/** The whole number that the words start with. Each part is smaller than the last, so "seven two" is just seven. */
+function wholeNumber(words: readonly string[], language: Language): Spelt | null {
+  let [thousands, rest, room, length] = [0, 0, 1000, 0];
+  for (const [index, word] of words.entries()) {
+    if (word === GRAMMAR[language].and && length > 0 && length === index) continue;
+    const parts = word.split('-').map((part) => CARDINALS[language].get(part) ?? NaN);
+    const value = parts.length === 2 && parts[0] >= 20 ? parts[0] + parts[1] : parts.length === 1 ? parts[0] : NaN;
+    if (value === 1000 && thousands === 0) [thousands, rest, room] = [rest || 1, 0, 1000];
+    else if (value === 100 && rest < 100) [rest, room] = [(rest || 1) * 100, 100];
+    else if (value < room) [rest, room] = [rest + value, value >= 100 ? 100 : value >= 20 && value % 10 === 0 ? 10 : 0];
+    else break;
+    length = index + 1;
+  }
+  return length > 0 ? { figures: String(thousands * 1000 + rest), length } : null;
+}
+
+/** Decimals are said one by one or as a number: "point two five", "coma veinticinco". */
+function decimals(words: readonly string[], language: Language): Spelt {
+  const first = wholeNumber(words, language);
+  if (!first) return { figures: '', length: 0 };
+  const more = decimals(words.slice(first.length), language);
+  return { figures: first.figures + more.figures, length: first.length + more.length };
+}
+
+function replaceNumbers(words: readonly string[], language: Language, decimalMark: string): string[] {
+  if (words.length === 0) return [];
+  const folded = words.map(fold);
+  const whole = wholeNumber(folded, language);
+  let { figures, length } = whole ?? { figures: words[0], length: 1 };
+  const fraction = decimals(folded.slice(length + 1), language);
+  if (whole && fraction.length > 0 && GRAMMAR[language].point.test(folded[length])) {
+    figures += decimalMark + fraction.figures;
+    length += 1 + fraction.length;
+  }
+  return [figures, ...replaceNumbers(words.slice(length), language, decimalMark)];
+}
+
+/** An amount that starts with a number in words, as dictation writes it, in figures: "two cups" gives "2 cups". */
+export function inFigures(text: string, { language, decimalMark }: Locale): string {
+  const { article, half } = GRAMMAR[language];
+  if (half.test(text)) return text.replace(half, '1/2');
+  const [first, ...others] = text.split(' ');
+  // "A cup" is one cup, but "a bit worse" has no amount.
+  if (article.test(fold(first))) {
+    if (others.length === 0) return text;
+    const counts = (CARDINALS[language].get(fold(others[0])) ?? 0) >= 100;
+    return replaceNumbers(counts ? others : ['1', ...others], language, decimalMark).join(' ');
+  }
+  const replaced = replaceNumbers([first, ...others], language, decimalMark);
+  return replaced[0] === first ? text : replaced.join(' ');
+}
