@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { useApp } from '@/context/app';
 import { chooseImportFile, useOffered } from '@/context/importing';
 import { goBack } from '@/context/navigation';
+import { PERIOD, setPreference } from '@/context/preferences';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { IncomingFile } from '@/platform/file-picker/types';
@@ -16,7 +17,7 @@ import type { Choices } from '@/transfer/import/plan';
 import { ColumnRoles } from './column-roles';
 import { startImport, useImportJob } from './jobs';
 import { Questions } from './questions';
-import { SkippedRows } from './skipped-rows';
+import { RowLists } from './row-lists';
 import { Summary } from './summary';
 import { TargetList } from './target-list';
 import { usePlan } from './use-plan';
@@ -64,11 +65,13 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     );
   }
 
-  const count = plan.places.length;
+  const count = plan.places.length + plan.corrections.length;
   const ready = settled && !failure;
   const confirm = (): void => {
     if (!ready) return;
     if (count === 0) return goBack(BACK);
+    // History that has just come in may hold nothing of this week.
+    setPreference(PERIOD, 'all');
     goToPlace('/trackers');
     void startImport(app, plan);
   };
@@ -96,7 +99,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
       {!wide && summary}
       <Questions plan={plan} onAnswer={choose} />
       <TargetList plan={plan} choices={choices.targets} onChange={(targets) => choose({ targets })} />
-      <SkippedRows {...plan.badRows} />
+      <RowLists plan={plan} />
       {!wide && columns}
     </FormScreen>
   );

@@ -55,7 +55,7 @@ function undoOf({ store }: App, receipt: Receipt): Reversal {
 
 /** Imports behind whatever the user does next, as one step of Undo. */
 export async function startImport(app: App, plan: Plan): Promise<void> {
-  const [count, skipped] = [plan.places.length, plan.badRows.count];
+  const [count, skipped] = [plan.places.length + plan.corrections.length, plan.badRows.count];
   let cancelled = false;
   const writing: Progress = (share) => {
     if (cancelled) throw new Cancelled();

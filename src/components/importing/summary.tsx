@@ -33,6 +33,7 @@ export function Summary({ plan, format, share }: SummaryProps): ReactNode {
   const facts = (
     [
       { key: 'made', count: made, accent: theme.tint },
+      { key: 'corrected', count: plan.corrections.length, accent: theme.tint },
       { key: 'known', count: known, accent: undefined },
       { key: 'skipped', count: plan.badRows.count, accent: theme.warning },
     ] as const
@@ -52,7 +53,7 @@ export function Summary({ plan, format, share }: SummaryProps): ReactNode {
             {describeDays({ from, to }, locale)}
           </Text>
         )}
-        {count === 0 && known > 0 && (
+        {count + plan.corrections.length === 0 && known > 0 && (
           <Text variant="small" tone="supporting">
             {t('importing.summary.allKnown')}
           </Text>

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { FieldButton } from '@/components/ui/field-button';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SwitchRow } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { UnitPicker } from '@/components/units/unit-picker';
 import { useWording } from '@/hooks/use-wording';
@@ -32,7 +33,7 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
   const set = (more: TargetChoice): void => setEdit({ ...edit, ...more, included: true });
 
   const present = { trackerId: target.isNew ? null : target.tracker.id, unit: unitOfDraft(draft) };
-  const { trackerId, name, kind, unit } = { ...draft, ...present, ...edit };
+  const { trackerId, name, kind, unit, meter } = { ...draft, ...present, ...edit };
   const takenNames = [...catalog.trackers.map((tracker) => tracker.name), ...newNames];
   const error = trackerId === null ? nameProblem(name, takenNames) : undefined;
   const finish = (): void => {
@@ -87,6 +88,14 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
               value={describeUnit(wording, unit)?.name}
               placeholder={t('importing.target.noUnit')}
               onPress={() => setPickingUnit(true)}
+            />
+          )}
+          {kind === 'number' && (
+            <SwitchRow
+              label={t('editor.meter')}
+              detail={t('editor.meterHint')}
+              value={meter ?? false}
+              onChange={(on) => set({ meter: on })}
             />
           )}
         </>

@@ -1,5 +1,8 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { meantUnitId } from '@/lib/catalog/values';
+import type { Entry } from '@/lib/records';
 
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
 export const UNDONE_MARK = '~';
@@ -14,6 +17,43 @@ export async function readKnownKeys({ sql, catalog }: Reader, keys: readonly str
     [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
   );
   return new Map(JSON.parse(found));
+}
+
+export interface Imported {
+  id: string;
+  key: string;
+}
+
+const IMPORTED = `FROM entries WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL AND +import_key IS NOT NULL`;
+
+export async function countImported({ sql }: Reader, { memberIds }: Tracker): Promise<number> {
+  const [{ count }] = await sql.all<{ count: number }>(`SELECT count(*) AS count ${IMPORTED}`, [
+    JSON.stringify(memberIds),
+  ]);
+  return count;
+}
+
+/** A tracker's living entries that came from a file. */
+export async function readImported({ sql }: Reader, { memberIds }: Tracker): Promise<Imported[]> {
+  const [{ found }] = await sql.all<{ found: string }>(
+    `SELECT json_group_array(json_object('id', id, 'key', import_key)) AS found ${IMPORTED}`,
+    [JSON.stringify(memberIds)],
+  );
+  return JSON.parse(found);
+}
+
+/** The unit that the entry with this key is meant in, if the tracker has such an entry. */
+export async function readImportedUnit(
+  { sql, catalog }: Reader,
+  { memberIds }: Tracker,
+  key: string,
+): Promise<string | null | undefined> {
+  const [entry] = await sql.all<Pick<Entry, 'trackerId' | 'unitId' | 'writtenAt'>>(
+    `SELECT tracker_id AS trackerId, unit_id AS unitId, written_at AS writtenAt FROM entries
+     WHERE import_key = ? AND +tracker_id ${IN_LIST}`,
+    [key, JSON.stringify(memberIds)],
+  );
+  return entry && meantUnitId(catalog, entry);
 }
 
 interface Logged {

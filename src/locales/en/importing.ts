@@ -33,6 +33,8 @@ export default {
     unit_other: 'new entries',
     made_one: '{{count, figure}} new tracker',
     made_other: '{{count, figure}} new trackers',
+    corrected_one: '{{count, figure}} correction',
+    corrected_other: '{{count, figure}} corrections',
     known_one: '{{count, figure}} already here',
     known_other: '{{count, figure}} already here',
     skipped_one: '{{count, figure}} skipped',
@@ -84,6 +86,10 @@ export default {
       offset: 'UTC offset',
       ignored: 'Left out',
     },
+  },
+  corrected: {
+    title: 'Changed since you imported them',
+    hint: 'These rows correct the entries they made, so nothing counts twice.',
   },
   skipped: {
     title: 'Skipped',

@@ -35,6 +35,8 @@ export default {
     unit_other: 'entradas nuevas',
     made_one: '{{count, figure}} seguimiento nuevo',
     made_other: '{{count, figure}} seguimientos nuevos',
+    corrected_one: '{{count, figure}} corrección',
+    corrected_other: '{{count, figure}} correcciones',
     known_one: '{{count, figure}} ya estaba',
     known_other: '{{count, figure}} ya estaban',
     skipped_one: '{{count, figure}} omitida',
@@ -86,6 +88,10 @@ export default {
       offset: 'Desfase UTC',
       ignored: 'Se deja fuera',
     },
+  },
+  corrected: {
+    title: 'Cambiaron desde que las importaste',
+    hint: 'Estas filas corrigen las entradas que crearon, así que nada cuenta dos veces.',
   },
   skipped: {
     title: 'Se omite',

@@ -7,13 +7,15 @@ import type { Change, Transaction } from '@/db/transaction';
 import { unwatched, type Progress } from '@/transfer/progress';
 
 import type { Plan } from './plan';
-import { makeHomes, writeEntries, type Homes } from './records';
+import { makeHomes, writeCorrections, writeEntries, type Homes } from './records';
 
 /** All that is needed to take an import back. Its entries' ids count up from one stem, so none is remembered. */
 export interface Receipt {
   idStem: string;
   count: number;
   made: Made[];
+  /** What it changed in entries that were here before. */
+  corrected?: readonly Change[];
 }
 
 /** Saved while a job runs, so that the next start can end one that a crash cut short. */
@@ -74,6 +76,7 @@ export async function undoImport(
   await store.write((tx) => note(tx, receipt, 'undoing'));
   await inTurns(store, receipt, progress, (tx, ids) => setUndone(tx, ids, true));
   const { changes } = await store.write(async (tx) => {
+    await revert(tx, receipt.corrected ?? []);
     await removeUnused(tx, receipt.made);
     await removeLocal(tx.sql, JOURNAL);
   });
@@ -127,9 +130,12 @@ export async function runImport(
   };
   try {
     await inTurns(store, receipt, writing, writeBatch, JOB);
-    await store.write((tx) => note(tx, receipt, 'releasing'));
+    const { changes } = await store.write(async (tx) => {
+      await writeCorrections(tx, plan, homes);
+      await note(tx, receipt, 'releasing');
+    });
+    return { ...receipt, corrected: changes };
   } finally {
     await settleImport(store, takingBack);
   }
-  return receipt;
 }

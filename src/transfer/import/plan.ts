@@ -1,3 +1,5 @@
+import type { Reader } from '@/db/reader';
+import { readImportedUnit } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
 import type { Wording } from '@/lib/describe';
@@ -9,6 +11,7 @@ import { dayOf, type DayRange } from '@/lib/time/days';
 import { between, unwatched, type Progress } from '@/transfer/progress';
 
 import { settleDayOrder, settleMark, type Settled } from './conventions';
+import { findCorrections, type Correction } from './corrections';
 import type { DayOrder } from './dates';
 import { EntryList, type ListedEntry } from './entry-list';
 import type { ImportContext } from './guess';
@@ -17,7 +20,7 @@ import { MAX_LISTED_ROWS } from './limits';
 import { momentReader, type RowMoment } from './moments';
 import { pacer } from './pace';
 import { surveySource } from './survey';
-import { chooseTargets, type Target, type TargetChoice } from './targets';
+import { chooseTargets, isBare, type Target, type TargetChoice } from './targets';
 import type { BadRow, Chunk, Column, Item, Source } from './types';
 import { valueReader, type Reading } from './values';
 
@@ -36,6 +39,8 @@ export interface Outcome {
   known: number;
   /** The tracker that holds the latest of the known rows. */
   knownOn?: string;
+  /** The place of the oldest known row whose number names no unit. */
+  knownBare?: number;
   /** Rows of a new tracker that the free version has no room for. */
   refused: number;
   days: DayRange | null;
@@ -47,6 +52,7 @@ export interface Plan {
   list: EntryList;
   /** The places in `list` of the entries to add, oldest first. */
   places: number[];
+  corrections: Correction[];
   /** Only the first are listed. */
   badRows: { count: number; listed: BadRow[] };
   dayOrder: Settled<DayOrder>;
@@ -124,9 +130,11 @@ async function keepNew(plan: Plan, store: Store, context: ImportContext, progres
       outcome[known.has(row) ? 'known' : 'added']++;
       if (known.has(row)) outcome.knownOn = known.get(row);
       else plan.places.push(row.place);
+      if (known.has(row) && isBare(row.reading)) outcome.knownBare ??= row.place;
     }
     await pace(next / places.length);
   }
+  await store.read((reader) => findCorrections(reader, plan, places));
 }
 
 /** New trackers take the free slots in the file's order. One with nothing to add takes none. */
@@ -152,6 +160,18 @@ function followEarlierRows({ outcomes }: Plan, { targets }: Choices, catalog: Ca
   });
 }
 
+/** A column stays in the unit that its earlier rows were read in, though its tracker has been converted since. */
+async function followEarlierUnits(reader: Reader, plan: Plan, { targets }: Choices): Promise<[string, TargetChoice][]> {
+  const followed: [string, TargetChoice][] = [];
+  for (const [{ tracker, profile, bareUnit }, { knownBare, known, added }] of plan.outcomes) {
+    const choice = targets?.get(profile.series.id);
+    if (knownBare === undefined || added === 0 || added > known || choice?.bareUnit) continue;
+    const unitId = await readImportedUnit(reader, tracker, plan.list.keyOf(knownBare));
+    if (unitId && unitId !== bareUnit.unitId) followed.push([profile.series.id, { ...choice, bareUnit: { unitId } }]);
+  }
+  return followed;
+}
+
 export async function planImport(
   store: Store,
   source: Source,
@@ -168,6 +188,7 @@ export async function planImport(
     outcomes: new Map(targets.map((target) => [target, { added: 0, known: 0, refused: 0, days: null }])),
     list: new EntryList(),
     places: [],
+    corrections: [],
     badRows: { count: 0, listed: [] },
     dayOrder: settleDayOrder(survey.dayOrder, locale, choices.dayOrder),
     decimalMark: settleMark(numbers, source, locale, choices.decimalMark),
@@ -182,6 +203,7 @@ export async function planImport(
   await readEntries(plan, source.read(columns), readers, between(progress, 0.3, 0.75));
   await keepNew(plan, store, context, between(progress, 0.75, 1));
   const followed = followEarlierRows(plan, choices, context.catalog);
+  followed.push(...(await store.read((reader) => followEarlierUnits(reader, plan, choices))));
   if (followed.length > 0) {
     const redirected = { ...choices, targets: new Map([...(choices.targets ?? []), ...followed]) };
     return planImport(store, source, redirected, { t, locale }, progress);

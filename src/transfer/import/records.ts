@@ -10,7 +10,7 @@ import type { Version } from '@/lib/records/version';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import type { Plan } from './plan';
-import type { Target } from './targets';
+import { isBare, type Target } from './targets';
 
 /** The ids that a target's entries are written with. */
 interface Home {
@@ -24,11 +24,15 @@ export type Homes = Map<Target, Home>;
 function needsOf({
   list,
   places,
+  corrections,
   outcomes,
 }: Plan): Map<Target, { labels: Map<string, number>; units: Set<UnitChoice> }> {
   const needs: ReturnType<typeof needsOf> = new Map();
-  for (const [target, { added }] of outcomes) if (added > 0) needs.set(target, { labels: new Map(), units: new Set() });
-  for (const place of places) {
+  const corrected = corrections.map(({ row }) => row);
+  for (const [target, { added }] of outcomes)
+    if (added > 0 || corrected.some(({ reading }) => reading.target === target))
+      needs.set(target, { labels: new Map(), units: new Set() });
+  for (const place of places.concat(corrected.map((row) => row.place))) {
     const { target, value, unit } = list.at(place).reading;
     const { labels, units } = needs.get(target)!;
     if (target.tracker.kind === 'choice') labels.set(String(value), (labels.get(String(value)) ?? 0) + 1);
@@ -77,6 +81,31 @@ function entryFields({ list }: Plan, homes: Homes, place: number, writtenAt: num
   };
 }
 
+/** Later than every relabel, even one from a clock that runs ahead: the file's units are meant as they are. */
+const afterRelabels = (tx: Transaction): number => Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before));
+
+/** Only what changed in the file is written, so that the user's other edits stay. */
+export async function writeCorrections(tx: Transaction, plan: Plan, homes: Homes): Promise<void> {
+  const byId = new Map(plan.corrections.map((correction) => [correction.entry.id, correction]));
+  await tx.updateMany('entry', [...byId.keys()], ({ id }) => {
+    const { row, of } = byId.get(id)!;
+    const fields = entryFields(plan, homes, row.place, afterRelabels(tx));
+    const {
+      at,
+      utcOffset,
+      importKey,
+      writtenAt,
+      value = null,
+      unitId = null,
+      optionId = null,
+      color = null,
+      text = null,
+    } = fields;
+    if (of === 'time') return { importKey, at, utcOffset };
+    return { importKey, value, optionId, color, text, ...(!isBare(row.reading) && { unitId, writtenAt }) };
+  });
+}
+
 /** Writes the plan's entries from `start` on, one for each id. The plan has checked them, so no schema runs again. */
 export async function writeEntries(
   tx: Transaction,
@@ -85,8 +114,7 @@ export async function writeEntries(
   ids: string[],
   start: number,
 ): Promise<void> {
-  // Later than every relabel, even one from a clock that runs ahead: the file's units are meant as they are.
-  const writtenAt = Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before));
+  const writtenAt = afterRelabels(tx);
   const versions = ids.map((id, index): Version => {
     const body = JSON.stringify(entryFields(plan, homes, plan.places[start + index], writtenAt));
     return { id, updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null, body };

@@ -192,3 +192,18 @@ test.each([
 ])('%j is refused as %s', async (content, problem) => {
   await expect(importAfresh(content)).rejects.toThrow(`importing.problem.${problem}`);
 });
+
+test.each([
+  ['Kilómetros', (day) => `${12 + day}.480`, 1, true],
+  ['Kilómetros', (day) => `${12 + day}.480`, -1, true],
+  ['Luz (kWh)', (day) => (day === 9 ? 50 : 5000 + 11 * day), 1, true],
+  ['Kilómetros', (day) => 5000 - day, 1, false],
+  ['Kilómetros', (day) => 1000 + ((day * 7) % 5), 1, false],
+  ['Flexiones', (day) => 10 + day, 1, false],
+  ['Sueldo (€)', (day) => 1500 + day, 1, false],
+  ['Peso (g)', (day) => 3000 + 30 * day, 1, false],
+])('a column of %s going %s, in order %i, is a meter: %s', async (name, valueOn, order, meter) => {
+  const rows = Array.from({ length: 20 }, (_, day) => `${day + 1}/01/2025;${valueOn(day)}`);
+  const file = [`Fecha;${name}`, ...(order > 0 ? rows : rows.reverse())].join('\n');
+  expect((await importAfresh(file, { locale: 'es-ES' })).trackers[0].meter).toBe(meter);
+});

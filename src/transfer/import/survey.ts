@@ -14,6 +14,7 @@ import {
   readScore,
   splitNumber,
 } from './cells';
+import { noteStep, type Climb } from './climb';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
 import { pacer } from './pace';
@@ -41,6 +42,7 @@ export interface Profile {
   /** The unit that suits its durations, if it has any. */
   clockUnitId?: 'h' | 'min';
   marks: Evidence<DecimalMark>;
+  climb: Climb;
 }
 
 export interface Survey {
@@ -61,6 +63,7 @@ const newProfile = (series: Series): Profile => ({
   longestText: 0,
   units: new Map(),
   marks: { votes: { '.': 0, ',': 0 } },
+  climb: { steps: 0, ups: 0, downs: 0 },
 });
 
 function noteUnit({ units }: Profile, unit: string, unitId: string, beside: boolean): void {
@@ -82,9 +85,10 @@ function noteDigits(profile: Profile, digits: string): void {
   else marks.votes[point === null ? ',' : '.']++;
 }
 
-function shapeOf(profile: Profile, cell: string): keyof Profile['shapes'] {
+function shapeOf(profile: Profile, cell: string, date: string): keyof Profile['shapes'] {
   const number = splitNumber(cell);
   if (number) noteDigits(profile, number.digits);
+  if (number) noteStep(profile.climb, number.digits, date);
   const unit = number?.unit ?? IN_PARTS.exec(cell)?.[1];
   if (unit) noteUnit(profile, unit, '', true);
   if (unit !== undefined || FRACTION.test(cell)) return 'number';
@@ -108,13 +112,13 @@ function shapeOf(profile: Profile, cell: string): keyof Profile['shapes'] {
 /** What a spreadsheet or a program leaves where it failed to work a number out. */
 const FAILED_NUMBER = /^(?:#.+[!?]|#n\/[ad]|nan|-?inf(?:inity)?)$/i;
 
-function noteItem(profile: Profile, { series, value, unit, unitId }: Item): void {
+function noteItem(profile: Profile, { series, value, date, unit, unitId }: Item): void {
   // Of several spellings of a name, the last is kept.
   profile.series = series;
   profile.cells++;
   if (unit || unitId) noteUnit(profile, unit, unitId, false);
   const mayBeNumber = (series.kind ?? 'number') === 'number';
-  if (mayBeNumber && !isBlank(value) && !FAILED_NUMBER.test(value)) profile.shapes[shapeOf(profile, value)]++;
+  if (mayBeNumber && !isBlank(value) && !FAILED_NUMBER.test(value)) profile.shapes[shapeOf(profile, value, date)]++;
 }
 
 function noteDate(evidence: Evidence<DayOrder>, cell: string): void {

@@ -4,11 +4,12 @@ import { groupBy } from '@/lib/collections';
 import { freeName, nameKey } from '@/lib/names';
 import { plainLine, readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { checkForm, previewOf } from '@/lib/tracker-form/draft';
-import { newValues } from '@/lib/tracker-form/values';
+import { newValues, type FormValues } from '@/lib/tracker-form/values';
 import { STARS, type TrackerDraft } from '@/lib/tracker-rules';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { bracketedIn, looseKey } from './cells';
+import { climbsLikeMeter } from './climb';
 import { commonestUnit, guessKind, NO_UNIT, unitInName, unitSpelt, type ImportContext } from './guess';
 import type { Profile } from './survey';
 import type { ImportKind } from './types';
@@ -21,6 +22,9 @@ export interface TargetChoice {
   name?: string;
   kind?: ImportKind;
   unit?: UnitChoice;
+  meter?: boolean;
+  /** In place of the unit of the user's tracker, for numbers that name none. */
+  bareUnit?: UnitChoice;
 }
 
 /** Where one of the file's trackers goes. */
@@ -53,18 +57,23 @@ function draftFor(profile: Profile, line: TrackerLine, choice: TargetChoice, con
   const unit = stated ?? (clockUnitId ? { unitId: clockUnitId } : unitInName(line.name, context)) ?? NO_UNIT;
   const stars = series.stars ?? understood.kind?.stars ?? Math.max(profile.stars, starsOf({ max: null }));
   const aggregation = series.aggregation ?? understood.aggregation ?? (understood.range && 'avg');
-  const values = newValues(
-    { ...plainLine(name), understood: { aggregation } },
-    {
-      kind,
-      unit,
-      meter: series.meter ?? understood.meter ?? false,
-      stars: Math.min(STARS.most, Math.max(STARS.fewest, Math.round(stars))),
-      hidden: series.hidden ?? false,
-    },
-    context,
-  );
-  const { draft } = checkForm(values, context);
+  const valuesFor = (meter: boolean): FormValues =>
+    newValues(
+      { ...plainLine(name), understood: { aggregation } },
+      {
+        kind,
+        unit,
+        meter,
+        stars: Math.min(STARS.most, Math.max(STARS.fewest, Math.round(stars))),
+        hidden: series.hidden ?? false,
+      },
+      context,
+    );
+  // Adding up an odometer's readings would be nonsense. A growing child or wage is no meter.
+  const mayBeMeter =
+    valuesFor(false).aggregation === 'sum' && context.catalog.units.get(unit.unitId)?.category !== 'money';
+  const climbs = !series.kind && mayBeMeter && climbsLikeMeter(profile.climb, context.locale);
+  const { draft } = checkForm(valuesFor(choice.meter ?? series.meter ?? understood.meter ?? climbs), context);
   const goal = series.goal && kind === series.kind ? { ...series.goal, unitId: draft.unitId ?? null } : null;
   return { ...draft, goal, options: undefined };
 }
@@ -131,10 +140,14 @@ export function chooseTargets(
       tracker,
       isNew: !matched,
       draft,
-      bareUnit: matched ? bareUnitOn(matched, profile, line, context) : unitOfDraft(draft),
+      bareUnit: matched ? (choice.bareUnit ?? bareUnitOn(matched, profile, line, context)) : unitOfDraft(draft),
     };
   });
 }
+
+/** Whether a cell was read in the unit of its column. */
+export const isBare = ({ target, unit }: { target: Target; unit: UnitChoice }): boolean =>
+  unit.unitId === target.bareUnit.unitId;
 
 export const unitOfDraft = ({ unitId = null, newUnit }: TrackerDraft): UnitChoice => ({ unitId, newUnit });
 

@@ -1,11 +1,15 @@
-import type { Wording } from '@/lib/describe';
+import { meantUnitId } from '@/lib/catalog/values';
+import { describeEntry, type Wording } from '@/lib/describe';
 import { editableNumber } from '@/lib/numbers/format';
 import { readNumberWith } from '@/lib/numbers/read';
 import type { Translate } from '@/lib/problem';
-import { formatDay } from '@/lib/time/format';
+import { dayOf, type Moment } from '@/lib/time/days';
+import { formatDay, formatTime } from '@/lib/time/format';
 
+import type { Correction } from './corrections';
 import { readDate } from './dates';
 import type { Choices, Plan } from './plan';
+import { isBare } from './targets';
 import type { BadRow } from './types';
 
 export interface Question {
@@ -44,3 +48,22 @@ export function questionsOf({ dayOrder, decimalMark }: Plan, { t, locale }: Omit
 
 export const describeBadRow = ({ tracker, reason }: BadRow, t: Translate): string =>
   (tracker === undefined ? '' : `${tracker}: `) + t(reason.key, reason.params);
+
+/** "Fuel, Jan 8, 2025: 42 L → 24 L", or "Fuel, 42 L: Jan 8, 2025 → Jan 9, 2025". */
+export function describeCorrection({ row, entry, of }: Correction, wording: Wording): string {
+  const { locale, catalog } = wording;
+  const { value, target } = row.reading;
+  // Both numbers read as the file has them.
+  const tracker = { ...target.tracker, unitId: meantUnitId(catalog, entry) };
+  const sameTime = formatTime(entry, locale) === formatTime(row, locale);
+  const when = (moment: Moment): string =>
+    formatDay(dayOf(moment, 0), 'shortWithYear', locale) + (sameTime ? '' : ` ${formatTime(moment, locale)}`);
+  const was = describeEntry(wording, tracker, entry);
+  if (of === 'time') return `${tracker.name}, ${was}: ${when(entry)} → ${when(row)}`;
+  const unitId = isBare(row.reading) ? tracker.unitId : row.reading.unit.unitId;
+  const now =
+    typeof value === 'number'
+      ? describeEntry(wording, tracker, { ...entry, value, unitId, writtenAt: Infinity })
+      : value;
+  return `${tracker.name}, ${when(entry)}: ${was} → ${now}`;
+}

@@ -8,27 +8,34 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
+import { useWording } from '@/hooks/use-wording';
 import type { Plan } from '@/transfer/import/plan';
-import { describeBadRow } from '@/transfer/import/words';
+import { describeBadRow, describeCorrection } from '@/transfer/import/words';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_A_PRESS = 50;
 
-export function SkippedRows({ count, listed }: Plan['badRows']): ReactNode {
+interface RowListProps {
+  kind: 'skipped' | 'corrected';
+  count: number;
+  listed: { line: number; text: string }[];
+}
+
+function RowList({ kind, count, listed }: RowListProps): ReactNode {
   const t = useT();
   const [most, setMost] = useState(SHOWN_AT_FIRST);
   if (count === 0) return null;
   const shown = listed.slice(0, most);
   return (
-    <Section title={t('importing.skipped.title')} note={t('importing.skipped.hint')}>
+    <Section title={t(`importing.${kind}.title`)} note={t(`importing.${kind}.hint`)}>
       <ListCard>
-        {shown.map((row, place) => (
+        {shown.map(({ line, text }, place) => (
           <Row key={place} gap="md" top style={styles.row}>
-            <Text variant="label" tone="warning" tabular style={styles.line}>
-              {t('importing.skipped.line', { line: row.line })}
+            <Text variant="label" tone={kind === 'skipped' ? 'warning' : 'tint'} tabular style={styles.line}>
+              {t('importing.skipped.line', { line })}
             </Text>
             <Text variant="small" fill selectable>
-              {describeBadRow(row, t)}
+              {text}
             </Text>
           </Row>
         ))}
@@ -44,6 +51,19 @@ export function SkippedRows({ count, listed }: Plan['badRows']): ReactNode {
         )}
       </ListCard>
     </Section>
+  );
+}
+
+/** The rows that correct an entry, then those that can't be imported. */
+export function RowLists({ plan: { corrections, badRows } }: { plan: Plan }): ReactNode {
+  const wording = useWording();
+  const corrected = corrections.map((one) => ({ line: one.row.line, text: describeCorrection(one, wording) }));
+  const skipped = badRows.listed.map((row) => ({ line: row.line, text: describeBadRow(row, wording.t) }));
+  return (
+    <>
+      <RowList kind="corrected" count={corrected.length} listed={corrected} />
+      <RowList kind="skipped" count={badRows.count} listed={skipped} />
+    </>
   );
 }
 

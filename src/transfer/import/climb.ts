@@ -1,0 +1,52 @@
+import type { Region } from '@/lib/locale';
+import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
+
+import { readDate } from './dates';
+
+interface Cell {
+  digits: string;
+  date: string;
+}
+
+/** Which way a column's numbers go from row to row. */
+export interface Climb {
+  steps: number;
+  ups: number;
+  downs: number;
+  first?: Cell;
+  last?: Cell;
+}
+
+const FEWEST_STEPS = 7;
+/** These are enough to tell, and keep a long file quick. */
+const MOST_STEPS = 300;
+/** A slip of the pen or a new meter breaks the run. */
+const STEADY_SHARE = 0.93;
+/** A training plan climbs too, but not this far. */
+const LOWEST_TOP = 1000;
+
+const numberOf = ({ digits }: Cell, mark: DecimalMark): number =>
+  readNumberWith(digits, mark) ?? readNumberWith(digits, mark === '.' ? ',' : '.') ?? NaN;
+
+export function noteStep(climb: Climb, digits: string, date: string): void {
+  if (climb.steps >= MOST_STEPS) return;
+  const [before, cell] = [climb.last, { digits, date }];
+  climb.first ??= cell;
+  climb.last = cell;
+  if (!before) return;
+  const step = numberOf(cell, '.') - numberOf(before, '.');
+  climb.steps++;
+  if (step > 0) climb.ups++;
+  if (step < 0) climb.downs++;
+}
+
+/** Whether the numbers rise as time goes on, as an odometer's do. The file may run in either order. */
+export function climbsLikeMeter({ steps, ups, downs, first, last }: Climb, region: Region): boolean {
+  if (!first || !last || steps < FEWEST_STEPS) return false;
+  const dayIn = ({ date }: Cell): number => {
+    const read = readDate(date);
+    return (region.dateOrder === 'mdy' ? read?.mdy : null) ?? read?.dmy ?? read?.mdy ?? NaN;
+  };
+  const [rises, newest] = dayIn(last) < dayIn(first) ? [downs, first] : [ups, last];
+  return rises >= steps * STEADY_SHARE && numberOf(newest, region.decimalMark) >= LOWEST_TOP;
+}
