@@ -42,8 +42,8 @@ function onTracker(place: number, { titleFor, when, choices, run, ...command }: 
 }
 
 /** The order of the tracker's section after one step, or null at its end. */
-function orderAfterStep({ catalog, tracker }: OnTracker, step: -1 | 1): Arrangement | null {
-  const view = { showHidden: readPreference(SHOW_HIDDEN), pinsFirst: !useLayout.getState().wide };
+function orderAfterStep({ catalog, tracker, amongPins }: OnTracker, step: -1 | 1): Arrangement | null {
+  const view = { showHidden: readPreference(SHOW_HIDDEN), pinsFirst: amongPins || !useLayout.getState().wide };
   const section = listSections(catalog, view).find(({ trackers }) => trackers.includes(tracker));
   const ids = section?.trackers.map(({ id }) => id) ?? [];
   const index = ids.indexOf(tracker.id) + step;

@@ -6,6 +6,8 @@ import type { MessageKey } from '@/lib/problem';
 /** What a command acts on: whatever was right-clicked, else what has focus, else what the screen shows. */
 export interface Subject {
   trackerId?: string;
+  /** The tracker is among the sidebar's pins, which have an order of their own. */
+  amongPins?: boolean;
   entryIds?: readonly string[];
   cardId?: string;
   checkinId?: string;

@@ -43,6 +43,7 @@ export function TriggerFields(props: FormPartProps): ReactNode {
     <>
       <Field label={t('automations.form.when')}>
         <Tiles
+          focusFirst
           label={t('automations.form.when')}
           choices={TRIGGERS.map((value) => ({ value, label: t(`automations.triggers.${value}`), icon: ICONS[value] }))}
           value={form.trigger}

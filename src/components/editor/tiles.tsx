@@ -7,10 +7,14 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
-type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & { tight?: boolean };
+type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & {
+  tight?: boolean;
+  /** Its dialog opens with the focus here. */
+  focusFirst?: boolean;
+};
 
 /** Choices side by side, each an icon with its name. */
-export function Tiles<Value>({ label, choices, value, onChange, tight }: TilesProps<Value>): ReactNode {
+export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirst }: TilesProps<Value>): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const chosen = choices.findIndex((choice) => choice.value === value);
@@ -23,6 +27,7 @@ export function Tiles<Value>({ label, choices, value, onChange, tight }: TilesPr
             {...radioProps(index, chosen)}
             key={choice.icon}
             label={choice.label}
+            dataSet={{ autofocus: (focusFirst && index === chosen) || undefined }}
             style={[styles.tile, tight && styles.fitted, index === chosen && styles.chosen]}
             onPress={() => onChange(choice.value)}
           >

@@ -45,11 +45,11 @@ export function TouchRows({ groups }: { groups: MenuLine[][] }): ReactNode {
 }
 
 export function SheetMenu({ menu }: { menu: OpenMenu }): ReactNode {
-  const { title, tracker, groups } = useMenu(menu);
+  const { title, owner, groups } = useMenu(menu);
   return (
     <Sheet
       title={title}
-      leading={tracker && <IconTile icon={tracker.icon} color={tracker.color} />}
+      leading={owner && <IconTile icon={owner.icon} color={owner.color} />}
       width={380}
       onClose={closeMenu}
     >

@@ -2,20 +2,21 @@ import { useState } from 'react';
 
 import { commandContext, menuGroups, type MenuItem } from '@/commands/menu-items';
 import type { OpenMenu } from '@/commands/run';
-import { isBarMenu, type CommandContext, type MenuName } from '@/commands/types';
+import { isBarMenu, type MenuName } from '@/commands/types';
 import { useApp } from '@/context/app';
 import { translate } from '@/context/language';
-import type { Tracker } from '@/lib/catalog';
+import { findCheckin } from '@/lib/checkins/checkins';
 
 interface Menu {
   title: string;
-  tracker: Tracker | undefined;
+  /** The tracker or check-in that it is about. */
+  owner: { name: string; icon: string; color?: string } | undefined;
   groups: MenuItem[][];
 }
 
-function titleOf(kind: MenuName, { tracker }: CommandContext): string {
+function titleOf(kind: MenuName, owner: Menu['owner']): string {
   if (isBarMenu(kind)) return translate(`desktop.menus.${kind}`);
-  return tracker && kind !== 'onEntry' ? tracker.name : translate(`desktop.contextMenus.${kind}`);
+  return owner && kind !== 'onEntry' ? owner.name : translate(`desktop.contextMenus.${kind}`);
 }
 
 /** A menu as it stood when it opened: rows must not move under the pointer. */
@@ -23,7 +24,8 @@ export function useMenu({ kind, subject }: OpenMenu): Menu {
   const app = useApp();
   const [menu] = useState(() => {
     const context = commandContext(app, subject);
-    return { title: titleOf(kind, context), tracker: context.tracker, groups: menuGroups(kind, context) };
+    const owner = context.tracker ?? findCheckin(context.catalog, context.checkinId);
+    return { title: titleOf(kind, owner), owner, groups: menuGroups(kind, context) };
   });
   return menu;
 }

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { forgetLeftScreens } from '@/commands/subjects';
+import { noteShown } from '@/context/navigation';
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -26,6 +27,7 @@ export function PlaceKeeper(): ReactNode {
   const { id } = useGlobalSearchParams<{ id?: string }>();
 
   useEffect(() => {
+    noteShown(path, group === '(tabs)');
     if (NOT_PLACES.includes(group)) return;
     forgetLeftScreens();
     usePlace.setState({ path, id });

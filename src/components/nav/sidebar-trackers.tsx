@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { STOP } from '@/components/menus/marks';
 import { Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
+import { Reorderable } from '@/components/ui/reorderable';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useApp } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
+import { perform } from '@/context/perform';
 import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
+import { arranging } from '@/context/tracker-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLayout } from '@/hooks/use-layout';
@@ -21,8 +26,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { describeOverview } from '@/lib/overview';
-import { groupsOf, pinnedTrackers } from '@/lib/tracker-groups';
-import { trackersOnShow } from '@/lib/dashboard/cards';
+import { listSections, pinnedTrackers } from '@/lib/tracker-groups';
 import { joinParts } from '@/lib/units/format';
 
 import { usePlace } from './place';
@@ -31,7 +35,13 @@ import { ROW_ICON, SidebarRow } from './sidebar-row';
 const PINNED_OPEN: Preference<boolean> = { name: 'sidebarPinned', initial: true };
 const groupOpen = (name: string): Preference<boolean> => ({ name: `sidebarGroup:${nameKey(name)}`, initial: false });
 
-function TrackerLink({ tracker }: { tracker: Tracker }): ReactNode {
+interface TrackerLinkProps {
+  tracker: Tracker;
+  amongPins: boolean;
+  draggable?: boolean;
+}
+
+function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): ReactNode {
   const styles = useStyles();
   const wording = useWording();
   const calendar = useCalendar();
@@ -39,7 +49,12 @@ function TrackerLink({ tracker }: { tracker: Tracker }): ReactNode {
   const shown = usePlace(({ id }) => id === tracker.id);
   const value = overview && joinParts(describeOverview(wording, tracker, overview, calendar).value);
   return (
-    <ContextMenu kind="onTracker" subject={{ trackerId: tracker.id }}>
+    <ContextMenu
+      kind="onTracker"
+      subject={{ trackerId: tracker.id, amongPins }}
+      longPress={!draggable}
+      style={styles.item}
+    >
       <SidebarRow
         role="link"
         title={tracker.name}
@@ -55,22 +70,20 @@ function TrackerLink({ tracker }: { tracker: Tracker }): ReactNode {
   );
 }
 
-const linksTo = (trackers: Tracker[]): ReactNode =>
-  trackers.map((tracker) => <TrackerLink key={tracker.id} tracker={tracker} />);
-
-function Group({
-  title,
-  trackers,
-  preference,
-}: {
+interface GroupProps {
+  kind: 'pinned' | 'group';
   title: string;
   trackers: Tracker[];
   preference: Preference<boolean>;
-}): ReactNode {
+}
+
+function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
+  const app = useApp();
   const styles = useStyles();
   const theme = useTheme();
   const { dense } = useLayout();
   const open = usePreference(preference);
+  const amongPins = kind === 'pinned';
   return (
     <View style={open && styles.open}>
       <Touchable
@@ -88,7 +101,14 @@ function Group({
         {!open && <Text variant="fine">{trackers.length}</Text>}
         <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={13} color={theme.faint} />
       </Touchable>
-      {open && linksTo(trackers)}
+      {open && (
+        <Reorderable
+          items={trackers}
+          renderItem={(tracker) => <TrackerLink tracker={tracker} amongPins={amongPins} draggable />}
+          onMove={(ids, movedId) => void perform(app, arranging({ kind, ids, movedId }))}
+          onHold={({ id }) => openMenu('onTracker', { trackerId: id, amongPins })}
+        />
+      )}
     </View>
   );
 }
@@ -97,24 +117,37 @@ function Group({
 export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   const t = useT();
   const catalog = useCatalog();
-  const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
-  const pinned = pinnedTrackers(catalog).filter((tracker) => trackers.includes(tracker));
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const pinned = pinnedTrackers(catalog).filter(({ hidden }) => showHidden || !hidden);
+  const groups = listSections(catalog, { showHidden, pinsFirst: false }).filter(({ kind }) => kind === 'group');
 
   if (folded) {
     return (
       pinned.length > 0 && (
         <>
           <Divider />
-          <View>{linksTo(pinned)}</View>
+          <View>
+            {pinned.map((tracker) => (
+              <TrackerLink key={tracker.id} tracker={tracker} amongPins />
+            ))}
+          </View>
         </>
       )
     );
   }
   return (
     <View>
-      {pinned.length > 0 && <Group title={t('desktop.pinned')} trackers={pinned} preference={PINNED_OPEN} />}
-      {groupsOf(trackers).map((group) => (
-        <Group key={group.name} title={group.name} trackers={group.trackers} preference={groupOpen(group.name)} />
+      {pinned.length > 0 && (
+        <Group kind="pinned" title={t('desktop.pinned')} trackers={pinned} preference={PINNED_OPEN} />
+      )}
+      {groups.map((group) => (
+        <Group
+          key={group.name}
+          kind="group"
+          title={group.name}
+          trackers={group.trackers}
+          preference={groupOpen(group.name)}
+        />
       ))}
     </View>
   );
@@ -131,5 +164,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.sm,
   },
   dense: { minHeight: 30 },
+  item: { borderRadius: RADIUS.control - 2, backgroundColor: theme.card },
   shown: { backgroundColor: theme.inset },
 }));
