@@ -1,6 +1,7 @@
 import { backUp } from '@/context/backups';
 import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/context/exporting';
 import { chooseBackup } from '@/context/restoring';
+import { findCheckin } from '@/lib/checkins/checkins';
 
 import type { Command } from './types';
 
@@ -18,7 +19,15 @@ export const EXPORT_COMMANDS: Command[] = [
     icon: 'document-text-outline',
     menus: { tracker: 830, onTracker: 830 },
     when: ({ tracker }) => tracker !== undefined,
-    run: ({ tracker }) => openExport('pdf', tracker?.id),
+    run: ({ tracker }) => openExport('pdf', { tracker: tracker?.id }),
+  },
+  {
+    id: 'export.checkin',
+    title: 'exporting.commands.checkin',
+    icon: 'document-text-outline',
+    menus: { onCheckin: 205 },
+    when: ({ catalog, checkinId }) => findCheckin(catalog, checkinId) !== undefined,
+    run: ({ checkinId }) => openExport('pdf', { checkin: checkinId }),
   },
   {
     id: 'backup.make',

@@ -25,6 +25,7 @@ import { CaptureControl } from './capture-control';
 import { DeletedNotice, OtherUnitNotice } from './entry-notices';
 import { MeterRise } from './meter-rise';
 import { MomentFields } from './moment-fields';
+import { SessionRow } from './session-row';
 import { saveOnEnter, useEntrySave } from './use-entry-save';
 import { useReadingContext } from './use-reading-context';
 
@@ -129,6 +130,7 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
         </Field>
         <Field label={t(entry.sessionId ? 'attachments.ofCheckin' : 'surroundings.around')}>
           <Column gap="sm">
+            {entry.sessionId && <SessionRow id={entry.sessionId} />}
             <AttachmentList extras={shared} />
             <SurroundingsRows extras={entry.sessionId ? shared : extras} />
           </Column>

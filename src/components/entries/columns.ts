@@ -34,11 +34,11 @@ export function columnsOf({ kind, meter }: Tracker, room: Room): TableColumn[] {
   const value = numeric ? [amount, number] : [kind === 'note' ? text : kind === 'choice' ? words : amount];
   const columns: (TableColumn | false)[] = [
     { name: 'date', style: [cell, room === 'tight' ? shortDate : date] },
-    { name: 'time', style: [cell, time] },
+    { name: 'time', style: [cell, kind === 'connected' ? words : time] },
     { name: 'value', style: [cell, ...value], numeric },
     meter && room !== 'tight' && { name: 'rise', style: [cell, rise, number], numeric },
-    { name: 'note', style: [cell, words] },
-    room === 'roomy' && { name: 'origin', style: [cell, origin] },
+    kind !== 'connected' && { name: 'note', style: [cell, words] },
+    kind !== 'connected' && room === 'roomy' && { name: 'origin', style: [cell, origin] },
   ];
   return columns.filter((column) => column !== false);
 }

@@ -38,7 +38,7 @@ export function EntryHistory({ tracker, range, header }: EntryHistoryProps): Rea
   const [sort, setSort] = useState(NEWEST_FIRST);
   const [entries] = useState(() => new EntryWindow((work) => void store.read(work).catch(notifyFailure)));
   const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
-  const live = useLive(loadWindow, [entries, view], { trackers: [tracker], types: EXTRA_TYPES });
+  const live = useLive(loadWindow, [entries, view], { trackers: [tracker], types: ['session', ...EXTRA_TYPES] });
 
   const reveal = (index: number): void => scroller.current?.reveal(index);
   const geometryOf = ({ total, days }: Listing): RowGeometry =>

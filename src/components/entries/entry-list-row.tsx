@@ -40,14 +40,14 @@ export function EntryListRow({
   const frame = [styles.frame, opensDay && styles.opens, closesDay && styles.closes, { top, height }];
   if (!row) return <View style={frame} />;
 
-  const { entry, rise, extras } = row;
+  const { entry, rise, extras, notes } = row;
   const unconverted = isUnconverted(wording.catalog, tracker, entry);
   const time = holdsWholeDays(wording.catalog, tracker.id) ? '' : formatTime(entry, wording.locale);
   const details = [
     unconverted && wording.t('table.notCounted'),
     describeRise(wording, tracker, entry, rise),
     describeLoggedAs(wording, tracker, entry),
-    entry.note,
+    ...notes,
   ].filter(Boolean);
   const content = (
     <>

@@ -15,11 +15,12 @@ import { EntryValue, RepairChip, type EntryProps } from './entry-value';
 
 interface CellContentProps extends EntryProps, Pick<ListedEntry, 'rise' | 'extras'> {
   column: ColumnName;
+  note: string;
   today: Day;
   room: Room;
 }
 
-function wordsOf({ wording, tracker, column, entry, rise, today, room }: CellContentProps): string | undefined {
+function wordsOf({ wording, tracker, column, entry, rise, note, today, room }: CellContentProps): string | undefined {
   switch (column) {
     case 'date':
       // The date on the calendar, which is the one that is edited, wherever the user's day starts.
@@ -36,7 +37,7 @@ function wordsOf({ wording, tracker, column, entry, rise, today, room }: CellCon
       return [
         room === 'tight' && describeRise(wording, tracker, entry, rise),
         describeLoggedAs(wording, tracker, entry),
-        entry.note,
+        note,
       ]
         .filter(Boolean)
         .join(' · ');

@@ -70,6 +70,7 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
         column={name}
         entry={row.entry}
         rise={row.rise}
+        note={row.notes.join(' · ')}
         extras={row.extras}
         today={today}
         room={room}

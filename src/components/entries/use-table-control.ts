@@ -8,10 +8,10 @@ import { openEntry } from '@/context/logging';
 import type { ListedEntry, Listing } from '@/db/repos/entries';
 import { useLayout } from '@/hooks/use-layout';
 import { isLoggable } from '@/lib/catalog/values';
-import { clamp } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
 
 import { focusInPlace } from './browser-grid';
-import { EDITABLE_COLUMNS, isEditable, type EditableColumn } from './columns';
+import { columnsOf, EDITABLE_COLUMNS, isEditable, type EditableColumn } from './columns';
 import type { EntryWindow } from './entry-window';
 import { selectAll, selectIndex, selectNone, selectRow, type SelectMode } from './selecting';
 import { handleTableKey } from './table-keys';
@@ -58,8 +58,12 @@ export function useTableControl(
     stepRows(steps * Math.max(1, end - start - 1), mode);
   };
 
-  const stepColumns = (steps: number): void =>
-    setColumn(EDITABLE_COLUMNS[EDITABLE_COLUMNS.indexOf(column) + steps] ?? column);
+  const stepColumns = (steps: number): void => {
+    const stops = columnsOf(tracker, 'tight')
+      .map(({ name }) => name)
+      .filter(isEditable);
+    setColumn(stops[stops.indexOf(column) + steps] ?? column);
+  };
 
   const editCursor = (): void => {
     if (!cursor) return;

@@ -12,14 +12,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { FailureBanner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
+import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
 import { useLayout } from '@/hooks/use-layout';
 import type { Live } from '@/hooks/use-live';
+import { useOverview } from '@/hooks/use-overview';
 import { useT } from '@/hooks/use-t';
 import { isLoggable } from '@/lib/catalog/values';
 import { clamp } from '@/lib/numbers/clamp';
@@ -61,6 +64,7 @@ const NO_BARS = { top: 0, bottom: 0 };
 
 function NoEntries({ listing: { tracker, range } }: { listing: Listing }): ReactNode {
   const t = useT();
+  const latest = useOverview(tracker.id)?.latest;
   if (tracker.kind === 'calculated') return null;
   const span = range.from === ALL_DAYS.from ? 'ever' : 'period';
   return (
@@ -70,7 +74,11 @@ function NoEntries({ listing: { tracker, range } }: { listing: Listing }): React
         icon="list-outline"
         title={t(`table.empty.${span}`)}
         text={isLoggable(tracker) ? t(`table.empty.${span}Hint`) : undefined}
-      />
+      >
+        {latest && span === 'period' ? (
+          <Button label={t('table.empty.showAll')} onPress={() => setPreference(PERIOD, 'all')} />
+        ) : undefined}
+      </EmptyState>
     </Card>
   );
 }

@@ -17,7 +17,9 @@ import { useCalendar } from '@/hooks/use-calendar';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
+import { findCheckin, trackersOf } from '@/lib/checkins/checkins';
 import type { Message } from '@/lib/problem';
+import { idsOf } from '@/lib/records/version';
 import type { Report } from '@/transfer/report';
 import { MAX_REPORT_ROWS } from '@/transfer/report/content';
 
@@ -37,7 +39,8 @@ export function ExportSheet(): ReactNode {
   const calendar = useCalendar();
   const { t, catalog } = wording;
   const { today } = calendar;
-  const asked = useLocalSearchParams<{ format?: string; tracker?: string }>();
+  const asked = useLocalSearchParams<{ format?: string; tracker?: string; checkin?: string }>();
+  const checkin = findCheckin(catalog, asked.checkin);
 
   const [format, setFormat] = useState(EXPORT_FORMATS.find((known) => known === asked.format) ?? 'csv');
   const [dates, setDates] = useState<Dates>({ span: 'all', custom: { from: today - DAYS_A_YEAR + 1, to: today } });
@@ -48,8 +51,8 @@ export function ExportSheet(): ReactNode {
   const range = rangeOfDates(dates, today);
   // A formula's results are never stored, so it has no rows.
   const offered = catalog.trackers.filter(({ kind }) => format !== 'csv' || kind !== 'calculated');
-  const startsTicked = ({ id, kind }: Tracker): boolean =>
-    asked.tracker ? id === asked.tracker : kind !== 'connected';
+  const askedIds = checkin ? idsOf(trackersOf(catalog, checkin)) : asked.tracker && [asked.tracker];
+  const startsTicked = ({ id, kind }: Tracker): boolean => (askedIds ? askedIds.includes(id) : kind !== 'connected');
   const trackers = offered.filter((tracker) => ticks[tracker.id] ?? startsTicked(tracker));
   const counted = useLive(loadEntryCounts, [catalog.trackers, range], { trackers: 'all' });
   const counts = counted.last?.data;
@@ -59,7 +62,7 @@ export function ExportSheet(): ReactNode {
   function submit(): void {
     if (!isReady) return;
     setFailure(undefined);
-    runExport(app, format, { trackers, range, wording, calendar }).then(
+    runExport(app, format, { trackers, checkin, range, wording, calendar }).then(
       (outcome) => (outcome === 'handedOver' ? close() : setReport(outcome)),
       (error: unknown) => setFailure(asProblem(error)),
     );

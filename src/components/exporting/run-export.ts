@@ -18,10 +18,10 @@ const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'applicatio
 export async function runExport(
   { store, services: { files, printer } }: App,
   format: ExportFormat,
-  order: Pick<ReportJob, 'trackers' | 'range' | 'wording' | 'calendar'>,
+  order: Pick<ReportJob, 'trackers' | 'checkin' | 'range' | 'wording' | 'calendar'>,
 ): Promise<Report | 'handedOver' | undefined> {
-  const { trackers, calendar, wording } = order;
-  const title = `${trackers.length === 1 ? trackers[0].name : 'Notchbook'} ${isoDate(calendar.today)}`;
+  const { trackers, checkin, calendar, wording } = order;
+  const title = `${trackers.length === 1 ? trackers[0].name : (checkin?.name ?? 'Notchbook')} ${isoDate(calendar.today)}`;
   const name = fileName(title, format);
 
   const made = await runLongWork('exporting.working', async (stepOf) => {

@@ -7,6 +7,7 @@ import { loadPeriodInputs } from '@/db/repos/period-inputs';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
+import { wordedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';
 import { measureOf } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
@@ -29,7 +30,8 @@ export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps):
   if (inputs.length === 0) return null;
   const takenAs = ({ reference, use }: InputReading): string => {
     const input = catalog.trackerById.get(reference.trackerId);
-    if (use !== 'value') return t(`formulas.takenAs.${use}`);
+    const worded = input ? wordedUse({ tracker: input, use }) : use;
+    if (worded !== 'value') return t(`formulas.takenAs.${worded}`);
     return t(!input || input.kind === 'calculated' ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
   };
   const note = inputs.some(({ use }) => use === 'value') ? t('formulas.periodNote') : undefined;

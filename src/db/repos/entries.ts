@@ -9,6 +9,7 @@ import { inRange, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';
 import { entryTableOf, fromEntries, type Clause } from './entry-sql';
+import { loadNoteParts } from './exports';
 import { loadExtraKinds } from './extras';
 import { loadRises } from './meters';
 import { VERSION_COLUMNS } from './versions';
@@ -34,6 +35,8 @@ export interface ListedEntry {
   key: SqlValue;
   /** A meter reading's rise over the one before. */
   rise: number | null;
+  /** Its own note, then its check-in's. */
+  notes: string[];
   extras: ExtraKind[];
 }
 
@@ -83,12 +86,14 @@ type Found = Version & { sort_key: SqlValue };
 async function listed(reader: Reader, { tracker }: Listing, found: Found[], start: number): Promise<ListedEntry[]> {
   const entries = found.map(({ sort_key, ...version }) => toRecord('entry', version));
   const rises = await loadRises(reader, tracker, entries);
+  const notes = await loadNoteParts(reader, entries);
   const extras = await loadExtraKinds(reader, entries);
   return entries.map((entry, offset) => ({
     entry,
     index: start + offset,
     key: found[offset].sort_key,
     rise: rises.get(entry.id) ?? null,
+    notes: notes[offset],
     extras: extras[offset],
   }));
 }

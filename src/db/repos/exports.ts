@@ -56,11 +56,14 @@ export function readOwnedVersions(sql: Sql, type: RecordType, ownerIds: readonly
 }
 
 /** For each entry, its own note followed by that of its check-in. */
-export async function loadNotes({ sql }: Reader, entries: readonly Entry[]): Promise<string[]> {
+export async function loadNoteParts({ sql }: Reader, entries: readonly Entry[]): Promise<string[][]> {
   const ids = [...new Set(entries.flatMap(({ sessionId }) => sessionId ?? []))];
   const sessions = ids.length > 0 ? await readRecords(sql, 'session', ids) : [];
   const shared = new Map<string | null, string | null>(
     sessions.map(({ id, note, deletedAt }) => [id, deletedAt === null ? note : null]),
   );
-  return entries.map(({ note, sessionId }) => [note, shared.get(sessionId)].filter(Boolean).join('\n'));
+  return entries.map(({ note, sessionId }) => [note, shared.get(sessionId)].flatMap((text) => text || []));
 }
+
+export const loadNotes = async (reader: Reader, entries: readonly Entry[]): Promise<string[]> =>
+  (await loadNoteParts(reader, entries)).map((parts) => parts.join('\n'));

@@ -79,6 +79,19 @@ test('a meter gives its rise', async () => {
   expect(await series(book, 'Per mile', days(20, 28))).toEqual([null, 0.2]);
 });
 
+test('a number’s last yes is its last value above zero, and travel changes no past day', async () => {
+  const book = await openNotebook();
+  await book.add('Pain');
+  await book.calculate('Clear', 'daysSinceYes([Pain])');
+  await book.log('Pain', 0, '27T09:00');
+  expect(await book.result('Clear')).toBe('Pain has no value above zero yet.');
+  await book.log('Pain', 7, '24T01:30');
+  for (const zone of ['America/Los_Angeles', 'Asia/Tokyo']) {
+    book.clock.zone = zone;
+    expect(await series(book, 'Clear', days(24, 25, 27, 28))).toEqual([0, 1, 3, 4]);
+  }
+});
+
 test('days are completed spans of 24 hours, and go up with nothing logged', async () => {
   const book = await openNotebook();
   await book.add('Smoked', { kind: 'yesno' });

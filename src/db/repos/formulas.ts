@@ -3,7 +3,7 @@ import { sourceKey, type Source } from '@/lib/formulas/calculation';
 import { headlineOf, termsOf, valueAt, type Headline, type Sighting } from '@/lib/formulas/headline';
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
-import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, momentOfWallTime, type DayRange } from '@/lib/time/days';
+import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange } from '@/lib/time/days';
 
 import { loadLastSeen } from './last-seen';
 
@@ -45,7 +45,8 @@ export async function loadCarried(
   return ranges.map(({ to }, index) => {
     const last = sightings[index] ?? null;
     const hasEnded = last !== null && countsDays(source.use) && to < today;
-    const end = hasEnded ? momentOfWallTime((to + 1) * DAY + catalog.dayStart * MINUTE, clock).at - 1 : clock.now();
+    // A past day ends by the clock that the entry was logged under, so that travel changes no history.
+    const end = hasEnded ? (to + 1) * DAY + (catalog.dayStart - last.utcOffset) * MINUTE - 1 : clock.now();
     return valueAt(end, source.use, last);
   });
 }

@@ -37,7 +37,7 @@ export async function loadLastSeen(
        unit_id AS unitId, written_at AS writtenAt
      FROM json_each(?) stretch CROSS JOIN json_each(?) member CROSS JOIN ${table} entry ON entry.rowid = (
        SELECT rowid FROM ${table} found
-       WHERE tracker_id = member.value AND deleted_at IS NULL ${use === 'daysSinceYes' ? 'AND found.value = 1' : ''}
+       WHERE tracker_id = member.value AND deleted_at IS NULL ${use === 'daysSinceYes' ? 'AND found.value > 0' : ''}
          AND ${withinDays('(stretch.value ->> 0)', '(stretch.value ->> 1)', reader.catalog.dayStart)}
        ORDER BY at DESC, id DESC LIMIT 1
      ) ORDER BY place, at, entry.id`,

@@ -76,7 +76,9 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
   return {
     gist: trackers.map((tracker, side) => `${tracker.name}: ${extremesOf(context, tracker, pair[side])}`).join('. '),
     notes: [
-      ...new Set(measures),
+      ...(measures[0] === measures[1]
+        ? [measures[0]]
+        : measures.map((note, side) => `${trackers[side].name}: ${note}`)),
       ...trackers.flatMap(({ name }, side) =>
         valuesIn(series[side]).length === 0 ? t('charts.noneFor', { name }) : [],
       ),

@@ -68,7 +68,7 @@ export function valueWith(answers: readonly Answer[], background: Background, so
   const { tracker, use } = source;
   const answer = answers.find((other) => other.tracker.id === tracker.id);
   const saved = background.saved(source);
-  if (!answer?.value || (use === 'daysSinceYes' && answer.number !== 1))
+  if (!answer?.value || (use === 'daysSinceYes' && (answer.number ?? 0) <= 0))
     return answer && use === 'value' ? null : saved;
   if (use === 'daysSince' || use === 'daysSinceYes') return Math.min(saved ?? Infinity, background.daysAgo);
   // A choice, colour or note counts as one entry.

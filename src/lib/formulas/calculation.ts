@@ -50,8 +50,20 @@ function bounded(result: Result): Result {
   return Math.abs(result) < TOO_LARGE ? result + 0 : { key: 'formulas.reason.tooLarge' };
 }
 
+/** What a use is called. For a number, a yes is a value above zero. */
+export const wordedUse = ({ tracker, use }: Source): Use | 'daysSinceAboveZero' =>
+  use === 'daysSinceYes' && tracker.kind !== 'yesno' ? 'daysSinceAboveZero' : use;
+
 function lackOf({ tracker, use }: Source): Message {
-  const lack = use === 'daysSinceYes' ? 'noYes' : tracker.meter && use !== 'daysSince' ? 'noRise' : 'noValue';
+  const ofValue = tracker.meter ? 'noRise' : 'noValue';
+  const lacks = {
+    value: ofValue,
+    latest: ofValue,
+    daysSince: 'noValue',
+    daysSinceYes: 'noYes',
+    daysSinceAboveZero: 'noneAboveZero',
+  } as const;
+  const lack = lacks[wordedUse({ tracker, use })];
   return { key: `formulas.reason.${lack}`, params: { name: tracker.name } };
 }
 

@@ -3,6 +3,7 @@ import type { Message } from '@/lib/problem';
 import type { Calendar } from '@/lib/time/periods';
 import { amountParts, unitLabel, type ValueParts } from '@/lib/units/format';
 
+import { wordedUse } from './calculation';
 import type { Headline, InputReading } from './headline';
 import { unitReadBy } from './references';
 import { countsDays, inputsIn, treeOf } from './tree';
@@ -32,14 +33,11 @@ export function describeInput(
     return { name, value: NO_NUMBER, when: t(tracker ? 'formulas.deletedInput' : 'formulas.notHere') };
 
   const logged = moment && describeWhen(wording, moment, calendar);
-  const never = t(
-    tracker.kind === 'calculated'
-      ? 'formulas.state.none'
-      : use === 'daysSinceYes'
-        ? 'formulas.noYes'
-        : 'trackers.noEntries',
-  );
-  const when = logged && countsDays(use) ? t(`formulas.since.${use}`, { when: logged }) : (logged ?? never);
+  const worded = wordedUse({ tracker, use });
+  const when =
+    worded === 'value' || worded === 'latest'
+      ? (logged ?? t(tracker.kind === 'calculated' ? 'formulas.state.none' : 'trackers.noEntries'))
+      : t(`formulas.${logged ? 'since' : 'never'}.${worded}`, { when: logged ?? '' });
   if (value === null) return { name, value: NO_NUMBER, when };
   if (countsDays(use)) return { name, value: amountParts(value, catalog.units.get(unitId), locale), when };
   const parts = tracker.kind === 'number' ? numberParts : aggregateParts;

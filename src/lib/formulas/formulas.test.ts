@@ -74,7 +74,7 @@ test.each([
   ['«daysSince»(3)', 'needsTracker'],
   ['«latest»([Cost] + 1)', 'needsTracker'],
   ['1 + «latest»', 'needsTracker'],
-  ['daysSinceYes(«[Cost]»)', 'notYesNo'],
+  ['daysSinceYes(«[Price]»)', 'notYesNo'],
   ['daysSince(«[Price]»)', 'noDays'],
   ['1 + «[New]»', 'cycle'],
 ])('%s is refused as %s', (marked, problem) => {
@@ -132,7 +132,7 @@ describe('completion', () => {
 
   test('leaves out what would be refused, and hidden trackers until they are asked for', () => {
     expect(names('[', book.named('Cost').id)).toEqual(['Tips', 'Fuel', 'Run', 'Time', 'Café [2] ÷ x', 'Body weight']);
-    expect(names('daysSinceYes(s')).toEqual(['Smoked']);
+    expect([names('daysSinceYes(sm'), names('daysSinceYes(pri')]).toEqual([['Smoked'], []]);
   });
 
   test('a key spaces an operator, but not the sign of a number', () => {

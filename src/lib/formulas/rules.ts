@@ -14,7 +14,8 @@ export function inputProblem(
   if (!tracker) return { key: reference.connected ? 'formulas.problem.elsewhere' : 'formulas.problem.gone' };
   const params = { name: tracker.name };
   if (tracker.deletedAt !== null) return { key: 'formulas.problem.deleted', params };
-  if (use === 'daysSinceYes' && tracker.kind !== 'yesno') return { key: 'formulas.problem.notYesNo', params };
+  const hasYes = ['yesno', 'number', 'connected'].includes(tracker.kind);
+  if (use === 'daysSinceYes' && !hasYes) return { key: 'formulas.problem.notYesNo', params };
   return countsDays(use) && tracker.kind === 'calculated' ? { key: 'formulas.problem.noDays', params } : undefined;
 }
 

@@ -30,6 +30,8 @@ export interface Template {
   icon: TrackerIcon;
   name: Words;
   about: Words;
+  /** Other words that people search for it by. */
+  keywords: Words;
   trackers: Record<string, TemplateTracker>;
 }
 

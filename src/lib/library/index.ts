@@ -32,11 +32,11 @@ export const TEMPLATES = CATEGORIES.flatMap(({ templates }) => templates);
 export const inLanguage = ([english, spanish]: Words, language: Language): string =>
   language === 'es' ? spanish : english;
 
-/** The categories with the templates that hold every word in their name, description, category or trackers. */
+/** The categories with the templates that hold every word in their name, description, keywords, category or trackers. */
 export function searchLibrary(categories: readonly Category[], query: string, language: Language): Category[] {
   return categories.flatMap((category) => {
-    const templates = category.templates.filter(({ name, about, trackers }) => {
-      const said = [category.name, name, about, ...Object.values(trackers).map((tracker) => tracker.name)];
+    const templates = category.templates.filter(({ name, about, keywords, trackers }) => {
+      const said = [category.name, name, about, keywords, ...Object.values(trackers).map((tracker) => tracker.name)];
       return passesFilter(said.map((words) => inLanguage(words, language)).join(' '), query);
     });
     return templates.length > 0 ? { ...category, templates } : [];

@@ -109,6 +109,8 @@ test('a tracker of the same name is reused only where a formula can read it', as
 test.each([
   ['odometer', 'en', ['fuel', 'charging']],
   ['MIGRANA diario', 'es', ['migraine']],
+  ['headache', 'en', ['migraine']],
+  ['fumar', 'es', ['quitting']],
   ['zeppelin', 'en', []],
 ] as const)('a search for "%s" in %s finds %j', (query, language, ids) => {
   expect(searchLibrary(CATEGORIES, query, language).flatMap(({ templates }) => templates.map(({ id }) => id))).toEqual(

@@ -13,6 +13,7 @@ export default {
     json: 'Export JSON…',
     pdf: 'Export PDF Report…',
     tracker: 'Export Tracker…',
+    checkin: 'Export Check-in Report…',
   },
   formats: {
     csv: {

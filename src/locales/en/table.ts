@@ -25,6 +25,7 @@ export default {
     everHint: 'What you log is listed here, ready to look back on or correct.',
     period: 'No entries in this period',
     periodHint: 'Log one, or pick another period above.',
+    showAll: 'Show the whole history',
   },
   loggedAs: 'Logged as {{amount}}',
   allDay: 'All day',

@@ -15,6 +15,7 @@ export default {
     json: 'Exportar JSON…',
     pdf: 'Exportar informe PDF…',
     tracker: 'Exportar seguimiento…',
+    checkin: 'Exportar informe de la rutina…',
   },
   formats: {
     csv: {

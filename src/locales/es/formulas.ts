@@ -21,7 +21,7 @@ export default {
   completes: 'Intro inserta {{name}}',
   functions: {
     daysSince: 'Días completos desde la última entrada. Elige el seguimiento.',
-    daysSinceYes: 'Días completos desde el último sí. Elige el seguimiento.',
+    daysSinceYes: 'Días completos desde el último sí, o el último valor mayor que cero. Elige el seguimiento.',
     latest: 'El último valor, que se mantiene en los días sin entradas. Elige el seguimiento.',
   },
   remembered: '{{name}} se lee en {{unit}}, la unidad para la que se escribió esta fórmula.',
@@ -29,7 +29,11 @@ export default {
   result: 'Resultado',
   latestResult: 'Último resultado',
   latest: 'Último: {{value}}',
-  noYes: 'Aún sin ningún sí',
+  never: {
+    daysSince: 'Aún sin entradas',
+    daysSinceYes: 'Aún sin ningún sí',
+    daysSinceAboveZero: 'Aún nada mayor que cero',
+  },
   takenAs: {
     sum: 'Total',
     average: 'Promedio',
@@ -37,6 +41,7 @@ export default {
     latest: 'Último valor hasta entonces',
     daysSince: 'Desde la última entrada',
     daysSinceYes: 'Desde el último sí',
+    daysSinceAboveZero: 'Desde el último valor mayor que cero',
   },
   previewHint: 'El resultado aparece aquí mientras escribes.',
   inputs: 'Datos',
@@ -48,7 +53,11 @@ export default {
   unknownInput: { connected: 'Seguimiento conectado', other: 'Seguimiento no disponible' },
   notHere: 'No está en este dispositivo',
   deletedInput: 'Eliminado',
-  since: { daysSince: 'Última entrada: {{when}}', daysSinceYes: 'Último sí: {{when}}' },
+  since: {
+    daysSince: 'Última entrada: {{when}}',
+    daysSinceYes: 'Último sí: {{when}}',
+    daysSinceAboveZero: 'Último mayor que cero: {{when}}',
+  },
   restore: 'Restaurar {{name}}',
   edit: 'Editar fórmula',
   state: {
@@ -70,6 +79,7 @@ export default {
     tooLarge: 'El resultado es demasiado grande para mostrarlo.',
     noValue: '{{name}} aún no tiene un valor que usar.',
     noYes: '{{name}} aún no tiene ningún sí.',
+    noneAboveZero: '{{name}} aún no tiene ningún valor mayor que cero.',
     noRise: '{{name}} es un contador y necesita otra lectura para dar una cantidad.',
   },
   problem: {
@@ -87,7 +97,7 @@ export default {
     unclosed: 'Hay un paréntesis sin cerrar. Añade ).',
     unopened: 'Hay un paréntesis de cierre sin su (.',
     needsTracker: '{{text}} lleva un solo seguimiento, como {{text}}([Nombre]).',
-    notYesNo: '{{name}} no es de sí/no, así que no tiene un último sí.',
+    notYesNo: '{{name}} no es de sí/no ni de números, así que no tiene un último sí.',
     noDays: '{{name}} es una fórmula y no tiene entradas desde las que contar días.',
     cycle: 'Una fórmula no puede depender de sí misma: {{path}}.',
     deleted: '{{name}} se eliminó. Restáuralo o cambia la fórmula.',

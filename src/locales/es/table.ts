@@ -27,6 +27,7 @@ export default {
     everHint: 'Lo que anotes aparecerá aquí, para repasarlo o corregirlo.',
     period: 'No hay entradas en este periodo',
     periodHint: 'Anota una o elige otro periodo arriba.',
+    showAll: 'Ver todo el historial',
   },
   loggedAs: 'Anotada como {{amount}}',
   allDay: 'Todo el día',

@@ -4,17 +4,17 @@ import type { Reader } from '@/db/reader';
 import { loadRows, openListing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
-import { loadNotes } from '@/db/repos/exports';
 import { loadHistoryRange } from '@/db/repos/history-range';
 import { loadSeries } from '@/db/repos/series';
 import type { Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartModel } from '@/lib/charts/model';
 import { timelineOf } from '@/lib/charts/timeline';
+import type { Checkin } from '@/lib/checkins/checkins';
 import { describeAggregate, describeEntry, numberParts } from '@/lib/describe';
 import { noTotals, type Bucket } from '@/lib/stats/totals';
 import type { Theme } from '@/lib/theme/palette';
-import { dayOf, type DayRange } from '@/lib/time/days';
+import { DAY, dayOf, type DayRange } from '@/lib/time/days';
 import { formatDay, formatTime } from '@/lib/time/format';
 import { splitRange, type Calendar } from '@/lib/time/periods';
 import { joinParts } from '@/lib/units/format';
@@ -26,16 +26,19 @@ import { summaryOf, type Summary } from './summary';
 export const MAX_REPORT_ROWS = 2000;
 
 export interface ReportJob extends ExportJob {
+  /** Where the report is of a check-in. */
+  checkin?: Checkin;
   calendar: Calendar;
   /** A light one, since it is for paper. */
   theme: Theme;
 }
 
 export interface ReportRow {
+  at: number;
   date: string;
   time: string;
   value: string;
-  note: string;
+  notes: string[];
 }
 
 export interface ReportSection extends Summary {
@@ -53,17 +56,14 @@ async function listEntries(reader: Reader, job: ReportJob, tracker: Tracker, roo
   const { wording, range } = job;
   const listing = await openListing(reader, { tracker, range, sort: NEWEST_FIRST });
   const listed = await loadRows(reader, listing, { start: 0, end: Math.min(room, listing.total) });
-  const notes = await loadNotes(
-    reader,
-    listed.map(({ entry }) => entry),
-  );
-  const rows = listed.map(({ entry, rise }, index) => ({
+  const rows = listed.map(({ entry, rise, notes }) => ({
+    at: entry.at,
     date: formatDay(dayOf(entry, 0), 'mediumWithYear', wording.locale),
     time: formatTime(entry, wording.locale),
     value:
       describeEntry(wording, tracker, entry) +
       (rise === null ? '' : ` (+${joinParts(numberParts(wording, tracker, rise))})`),
-    note: notes[index],
+    notes,
   }));
   return { rows, whole: (await loadSeries(reader, tracker, [range]))[0] };
 }
@@ -80,10 +80,11 @@ async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, roo
     .reverse()
     .slice(0, room)
     .map(({ from, value }) => ({
+      at: from * DAY,
       date: formatDay(from, 'mediumWithYear', wording.locale),
       time: '',
       value: describeAggregate(wording, tracker, value),
-      note: '',
+      notes: [],
     }));
   const totals = { ...noTotals(), entries: count, count, sum: (average ?? 0) * count, min, max };
   return { rows, whole: { ...range, totals, value: average } };
@@ -91,7 +92,8 @@ async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, roo
 
 async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Promise<ChartModel | null> {
   const { wording, calendar, theme, range } = job;
-  const history = await loadHistoryRange(reader, [tracker], calendar.today);
+  // A check-in's charts share their dates, so that they can be read against each other.
+  const history = await loadHistoryRange(reader, job.checkin ? job.trackers : [tracker], calendar.today);
   const shown = overlap(range, { from: Math.min(history.from, history.to - 6), to: history.to });
   const timeframe = { calendar, period: 'all', shift: 0 } as const;
   const { span, ranges: whole } = timelineOf(timeframe, [tracker], shown);

@@ -30,7 +30,7 @@ export async function makeReport(job: ReportJob, name: string, font: string): Pr
   const { width, height } = pageOn(paper);
   const pages = new Pages(width - 2 * MARGIN.side, height - MARGIN.top - MARGIN.bottom);
 
-  const title = sections.length === 1 ? sections[0].tracker.name : t('exporting.report.title');
+  const title = sections.length === 1 ? sections[0].tracker.name : (job.checkin?.name ?? t('exporting.report.title'));
   addTitle(pages, title, await describeDates(job));
   addSections(pages, job, sections);
 

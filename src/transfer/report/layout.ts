@@ -1,11 +1,13 @@
 import { sum } from 'd3-array';
 
 import { inBatches } from '@/lib/collections';
+import { movesWithTime } from '@/lib/formulas/calculation';
 import type { PeriodFigure } from '@/lib/period-figures';
 import { joinParts } from '@/lib/units/format';
 
 import { chartPicture, legendKey } from './chart';
-import { MAX_REPORT_ROWS, type ReportJob, type ReportRow, type ReportSection } from './content';
+import { MAX_REPORT_ROWS, type ReportJob, type ReportSection } from './content';
+import { columnWidth, diariesOf, diaryRows, type Diary } from './diary';
 import { markup, type Markup } from './markup';
 import { TABLE_START, type Column, type Pages } from './pages';
 import { FIGURE, HEADING, TEXT, TILE, TITLE } from './style';
@@ -13,12 +15,17 @@ import { captionOf } from './summary';
 import { wrap } from './wrap';
 
 const CHART_HEIGHT = 200;
+const DATE_WIDTH = 136;
+/** The least that a diary leaves for its notes. */
+const NOTE_WIDTH = 150;
 const KEYS_A_LINE = 4;
 const LETTERS_A_TILE = { fewest: 8, most: 26 };
 const GAP = { small: 6, medium: 16, large: 32 };
 /** Figures and a chart, with the lines around them. */
 const SUMMARY_HEIGHT = CHART_HEIGHT + 175;
 const LIST_START = GAP.medium + 2 * TEXT.line + GAP.small + TABLE_START;
+
+type ListField = 'date' | 'time' | 'value' | 'note';
 
 const broken = (lines: readonly string[]): Markup[] =>
   lines.map((line, index) => markup`${index > 0 && markup` <br>`}${line}`);
@@ -81,10 +88,21 @@ function addOverview(pages: Pages, { wording: { t } }: ReportJob, sections: read
   );
 }
 
-function addRows(pages: Pages, { wording: { t } }: ReportJob, { tracker, rows, count }: ReportSection): void {
-  const has = (field: keyof ReportRow): boolean => rows.some((row) => row[field] !== '');
-  const columns: (Column & { field: keyof ReportRow })[] = [
-    { field: 'date', title: t('exporting.report.date'), width: 136, look: 'when' },
+/** `listed` of `all` entries. */
+function startList(pages: Pages, { wording: { t } }: ReportJob, listed: number, all: number): void {
+  pages.need(LIST_START);
+  pages.skip(GAP.medium);
+  if (listed === all) return;
+  addParagraph(pages, t('exporting.report.latestOnly', { listed, all, most: MAX_REPORT_ROWS }));
+  pages.skip(GAP.small);
+}
+
+function addRows(pages: Pages, job: ReportJob, { tracker, rows, count }: ReportSection): void {
+  const { t } = job.wording;
+  const cells = rows.map((row) => ({ ...row, note: row.notes.join('\n') }));
+  const has = (field: ListField): boolean => cells.some((row) => row[field] !== '');
+  const columns: (Column & { field: ListField })[] = [
+    { field: 'date', title: t('exporting.report.date'), width: DATE_WIDTH, look: 'when' },
   ];
   const room = (): number => pages.width - sum(columns, ({ width }) => width);
   if (has('time')) columns.push({ field: 'time', title: t('exporting.report.time'), width: 84, look: 'when' });
@@ -94,15 +112,39 @@ function addRows(pages: Pages, { wording: { t } }: ReportJob, { tracker, rows, c
   columns.push({ field: 'value', title: tracker.name, width, look: isProse ? 'words' : 'value' });
   if (has('note')) columns.push({ field: 'note', title: t('exporting.report.note'), width: room(), look: 'words' });
 
-  pages.need(LIST_START);
-  pages.skip(GAP.medium);
-  if (rows.length < count) {
-    addParagraph(pages, t('exporting.report.latestOnly', { listed: rows.length, all: count, most: MAX_REPORT_ROWS }));
-    pages.skip(GAP.small);
-  }
+  startList(pages, job, rows.length, count);
   pages.addTable(
     columns,
-    rows.map((row) => columns.map(({ field }) => row[field])),
+    cells.map((row) => columns.map(({ field }) => row[field])),
+  );
+}
+
+function addDiary(pages: Pages, job: ReportJob, diary: Diary): void {
+  const { t } = job.wording;
+  const { sections } = diary;
+  const rows = diaryRows(diary);
+  const hasNotes = rows.some(({ notes }) => notes.length > 0);
+  const room = pages.width - DATE_WIDTH - sum(sections, columnWidth);
+  const padding = hasNotes ? Math.min(GAP.medium, (room - NOTE_WIDTH) / sections.length) : room / sections.length;
+  const columns: Column[] = [
+    { title: t('exporting.report.date'), width: DATE_WIDTH, look: 'when' },
+    ...sections.map((section): Column => ({
+      title: section.tracker.name,
+      width: columnWidth(section) + padding,
+      look: 'value',
+    })),
+  ];
+  if (hasNotes)
+    columns.push({ title: t('exporting.report.note'), width: room - padding * sections.length, look: 'words' });
+
+  const listed = sum(rows, ({ values }) => values.filter(Boolean).length);
+  const all = sum(sections, ({ count }) => count);
+  startList(pages, job, listed, all);
+  pages.addTable(
+    columns,
+    rows.map(({ date, time, values, notes }) =>
+      [`${date}\n${time}`, ...values, notes.join('\n')].slice(0, columns.length),
+    ),
   );
 }
 
@@ -124,15 +166,28 @@ function addSummary(pages: Pages, job: ReportJob, section: ReportSection): void 
 
 /** With several trackers, all the figures and charts come before the first list of entries. */
 export function addSections(pages: Pages, job: ReportJob, sections: readonly ReportSection[]): void {
-  const areSeveral = sections.length > 1;
-  if (areSeveral) addOverview(pages, job, sections);
-  for (const section of sections) {
-    if (areSeveral) addHeading(pages, section.tracker.name, section.count > 0 ? SUMMARY_HEIGHT : TEXT.line);
+  const { t, catalog } = job.wording;
+  const filled = sections.filter(({ count }) => count > 0);
+  if (sections.length === 1) {
+    addSummary(pages, job, sections[0]);
+    for (const section of filled) addRows(pages, job, section);
+    return;
+  }
+
+  addOverview(pages, job, sections);
+  for (const section of filled) {
+    addHeading(pages, section.tracker.name, SUMMARY_HEIGHT);
     addSummary(pages, job, section);
   }
-  for (const section of sections.filter(({ count }) => count > 0)) {
-    if (areSeveral)
-      addHeading(pages, job.wording.t('exporting.report.list', { name: section.tracker.name }), LIST_START);
+  const diaries = diariesOf(catalog, filled, pages.width - DATE_WIDTH - NOTE_WIDTH, job.checkin);
+  for (const diary of diaries) {
+    addHeading(pages, t('exporting.report.list', { name: diary.name }), LIST_START);
+    addDiary(pages, job, diary);
+  }
+  for (const section of filled) {
+    // A count of days that goes up by one each day says nothing as a list.
+    if (movesWithTime(catalog, section.tracker) || diaries.some((diary) => diary.sections.includes(section))) continue;
+    addHeading(pages, t('exporting.report.list', { name: section.tracker.name }), LIST_START);
     addRows(pages, job, section);
   }
 }

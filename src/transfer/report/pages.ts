@@ -10,11 +10,13 @@ export interface Column {
 
 const rowHeight = (lines: number): number => lines * TEXT.line + 2 * CELL.down;
 
+const stacked = (lines: readonly string[]): Markup[] => lines.map((line) => markup`<div>${line}</div>`);
+
 /** A row of more lines than this may be split between pages. */
 const LINES_KEPT_TOGETHER = 6;
 
 /** What a table needs in order to start on a page. */
-export const TABLE_START = rowHeight(1) + rowHeight(LINES_KEPT_TOGETHER);
+export const TABLE_START = rowHeight(3) + rowHeight(LINES_KEPT_TOGETHER);
 
 /** Fills pages from blocks of known height. The report makes its own, since WebKit cannot number those that it makes. */
 export class Pages {
@@ -43,17 +45,20 @@ export class Pages {
 
   /** Its titles are repeated on each page that it reaches. */
   addTable(columns: readonly Column[], rows: readonly string[][]): void {
-    const head = columns.map(({ title, width }) => markup`<th scope="col" style="width: ${width}px">${title}</th>`);
-    const cellOf = (lines: string[], index: number): Markup =>
-      markup`<td class="${columns[index].look}">${lines.map((line) => markup`<div>${line}</div>`)}</td>`;
-    const waiting = rows.map((row) =>
+    const [titles, ...waiting] = [columns.map(({ title }) => title), ...rows].map((row) =>
       row.map((text, index) => wrap(text, columns[index].width - CELL.across, TEXT.size)),
     );
+    const head = titles.map(
+      (lines, index) => markup`<th scope="col" style="width: ${columns[index].width}px">${stacked(lines)}</th>`,
+    );
+    const headHeight = rowHeight(Math.max(...titles.map((lines) => lines.length)));
+    const cellOf = (lines: string[], index: number): Markup =>
+      markup`<td class="${columns[index].look}">${stacked(lines)}</td>`;
 
     while (waiting.length > 0) {
-      this.need(TABLE_START);
+      this.need(headHeight + rowHeight(LINES_KEPT_TOGETHER));
       const body: Markup[] = [];
-      let height = rowHeight(1);
+      let height = headHeight;
       while (waiting.length > 0) {
         const lines = Math.max(...waiting[0].map((cell) => cell.length));
         const fitting = Math.min(lines, Math.floor((this.height - this.used - height - rowHeight(0)) / TEXT.line));

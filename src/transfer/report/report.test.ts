@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { momentNow } from '@/lib/time/days';
+
 import { charting } from '../../../test/support/charts';
 import { reportOf } from '../../../test/support/exports';
 import { openNotebook } from '../../../test/support/formulas';
+import { act } from '../../../test/support/store';
 import { wrap } from './wrap';
 
 const textOf = ({ html }) =>
@@ -69,6 +72,38 @@ test('trackers share the stated rows, while the figures count every entry', asyn
   expect(textOf(report)).toContain('las últimas 1.999 de 2.500');
   expect(textOf(report)).toContain(`Página ${report.pageCount} de ${report.pageCount}`);
   expect(report.paper).toEqual({ width: 595, height: 842 });
+});
+
+test('a check-in is one table, with a row and a note for each time it was done', async () => {
+  const { store, add, log, calculate, clock } = await openNotebook();
+  const [pain, aura] = [await add('Pain'), await add('Aura', { kind: 'yesno' })];
+  const trackerIds = [pain, aura, await add('Unused'), await calculate('Clear', 'daysSince([Pain])')].map(
+    ({ id }) => id,
+  );
+  const checkin = await act(store, (tx) => tx.create('checkin', { name: 'Migraine', icon: 'flash', trackerIds }));
+  const session = await act(store, (tx) =>
+    tx.create('session', { checkinId: checkin.id, ...momentNow(clock), note: 'Zigzags' }),
+  );
+  for (const { id } of [await log('Pain', 7, '26T01:30'), await log('Aura', 1, '26T01:30')])
+    await act(store, (tx) => tx.update('entry', id, { sessionId: session.id }));
+  for (const value of [2, 2]) await log('Pain', value);
+
+  const text = textOf(await reportOf(store, { checkin: store.catalog.records.checkin.get(checkin.id) }));
+  expect(text).toContain('Migraine Oct 26, 2026 – Oct 28, 2026');
+  expect(text).toContain(
+    'Migraine in detail Date Pain Aura Note Wed, Oct 28, 2026 8:00 AM 2 Wed, Oct 28, 2026 8:00 AM 2 Mon, Oct 26, 2026 1:30 AM 7 Yes Zigzags',
+  );
+  expect(text.match(/Zigzags|in detail|Unused/g)).toEqual(['Unused', 'in detail', 'Zigzags']);
+});
+
+test('a diary ends where a column has no more of its entries listed', async () => {
+  const { store, track } = await charting();
+  const often = await track({ name: 'Often' }, Array(50).fill(Array(50).fill(1)));
+  const seldom = await track({ name: 'Seldom' }, [777, ...Array(49).fill(2)]);
+  await act(store, (tx) => tx.create('checkin', { name: 'Both', icon: 'flash', trackerIds: [often.id, seldom.id] }));
+  const [figures, diary] = textOf(await reportOf(store)).split('Both in detail');
+  expect([figures.includes('777'), diary.includes('777')]).toEqual([true, false]);
+  expect(diary).toContain('of 2,550 are listed');
 });
 
 test('a note longer than a page runs on, whole', async () => {

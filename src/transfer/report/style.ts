@@ -63,8 +63,8 @@ export const styleSheet = (paper: Paper, theme: Theme, font: string): Markup => 
     padding: ${CELL.down}px ${CELL.across}px ${CELL.down - 1}px 0; border-bottom: 1px solid ${theme.line};
     text-align: left; vertical-align: top;
   }
-  th { font-weight: 600; border-color: ${theme.faint}; overflow: hidden; text-overflow: ellipsis; }
-  td div { height: ${TEXT.line}px; unicode-bidi: plaintext; }
+  th { font-weight: 600; border-color: ${theme.faint}; vertical-align: bottom; }
+  table div { height: ${TEXT.line}px; unicode-bidi: plaintext; }
   .value { font-weight: 600; }
   .words { font-variant-numeric: normal; }
 `;

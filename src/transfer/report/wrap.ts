@@ -11,7 +11,7 @@ const WIDTHS: [RegExp, number][] = [
 /** Other scripts and emoji, in whichever font the system has for them. */
 const WIDEST = 1.35;
 
-function widthOf(text: string): number {
+export function widthOf(text: string): number {
   let width = 0;
   for (const letter of text) width += WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? WIDEST;
   return width;

@@ -10,6 +10,7 @@ export const FITNESS: Template[] = [
       'What you did at the gym or at home, for how long, and how hard it felt.',
       'Qué hiciste en el gimnasio o en casa, cuánto tiempo y cuánto te costó.',
     ],
+    keywords: ['gym exercise training lifting sport', 'gimnasio pesas deporte'],
     trackers: {
       kind: choice(['Workout type', 'Tipo de ejercicio'], 'barbell', 'blue', {
         options: ['Strength, Cardio, Yoga, Sport, Stretching', 'Fuerza, Cardio, Yoga, Deporte, Estiramientos'],
@@ -26,6 +27,7 @@ export const FITNESS: Template[] = [
       'Give the distance and the time. Your pace works itself out.',
       'Anota la distancia y el tiempo. El ritmo se calcula solo.',
     ],
+    keywords: ['running jogging marathon', 'running carrera trotar maratón'],
     trackers: {
       distance: total(['Running', 'Carrera'], 'walk', 'orange', { units: 'distance' }),
       time: minutes(['Run time', 'Tiempo de carrera'], 'timer', 'sky', { step: 1 }),
@@ -41,6 +43,7 @@ export const FITNESS: Template[] = [
       'Weight, waist and body fat together say more than the scale alone.',
       'Peso, cintura y grasa corporal dicen juntos más que la báscula sola.',
     ],
+    keywords: ['weight loss diet scale BMI', 'adelgazar dieta báscula IMC'],
     trackers: {
       weight: level(['Weight', 'Peso'], 'scale', 'violet', { units: 'weight' }),
       waist: level(['Waist', 'Cintura'], 'resize', 'teal', { units: 'length' }),
@@ -55,6 +58,7 @@ export const FITNESS: Template[] = [
       'The parts of a diet that matter most, with no calorie counting.',
       'Lo que más importa de una dieta, sin contar calorías.',
     ],
+    keywords: ['diet nutrition meals calories hydration', 'dieta nutrición alimentación calorías hidratación'],
     trackers: {
       water,
       produce: tally(['Fruit and vegetables', 'Frutas y verduras'], 'nutrition', 'green', {

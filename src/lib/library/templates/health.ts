@@ -10,6 +10,7 @@ export const HEALTH: Template[] = [
       'How bad, how long and what set it off: the record a neurologist asks for.',
       'Intensidad, duración y desencadenante: el registro que pide el neurólogo.',
     ],
+    keywords: ['headaches migraines', 'jaquecas cefaleas'],
     trackers: {
       pain: outOfTen(['Head pain', 'Dolor de cabeza'], 'thunderstorm', 'red'),
       length: total(['Attack length', 'Duración de la crisis'], 'timer', 'orange', { units: 'h min' }),
@@ -22,7 +23,7 @@ export const HEALTH: Template[] = [
       aura: yesNo(['Aura', 'Aura'], 'eye', 'indigo'),
       relief: yesNo(['Took a painkiller', 'Analgésico tomado'], 'medkit', 'green'),
       since: calculated(['Days since a migraine', 'Días sin migraña'], 'calendar', 'teal', {
-        formula: 'daysSince([pain])',
+        formula: 'daysSinceYes([pain])',
         units: 'days',
         decimals: 0,
       }),
@@ -36,6 +37,7 @@ export const HEALTH: Template[] = [
       'Both numbers and your pulse, in the order your monitor shows them.',
       'Las dos cifras y el pulso, en el orden en que los muestra el tensiómetro.',
     ],
+    keywords: ['BP hypertension heart', 'tensión hipertensión corazón'],
     trackers: {
       systolic: level(['Systolic', 'Sistólica'], 'heart', 'red', { units: 'mmhg', range: [40, 300] }),
       diastolic: level(['Diastolic', 'Diastólica'], 'heart', 'blue', { units: 'mmhg', range: [20, 200] }),
@@ -55,6 +57,7 @@ export const HEALTH: Template[] = [
       'Half a minute each morning shows what your good nights have in common.',
       'Medio minuto cada mañana muestra qué tienen en común tus buenas noches.',
     ],
+    keywords: ['insomnia bedtime sleeping tired', 'dormir insomnio descanso'],
     trackers: {
       sleep,
       quality: rating(['Sleep quality', 'Calidad del sueño'], 'bed', 'violet'),
@@ -73,6 +76,7 @@ export const HEALTH: Template[] = [
       'A diabetes log: each reading with its moment, carbs and insulin.',
       'Un diario de diabetes: cada lectura con su momento, carbohidratos e insulina.',
     ],
+    keywords: ['diabetes glucose', 'diabetes azúcar glucemia'],
     trackers: {
       glucose: level(['Glucose', 'Glucosa'], 'flask', 'red', { units: 'glucose' }),
       moment: choice(['Reading taken', 'Momento de la lectura'], 'time', 'indigo', {
@@ -93,6 +97,7 @@ export const HEALTH: Template[] = [
       'Follow a fever or a flu, and never wonder when the last dose was.',
       'Sigue una fiebre o una gripe, y no dudes de cuándo fue la última dosis.',
     ],
+    keywords: ['fever flu cold illness symptoms medicine', 'fiebre gripe resfriado enfermedad síntomas medicina'],
     trackers: {
       temperature: level(['Temperature', 'Temperatura'], 'thermometer', 'red', { units: 'temperature' }),
       symptom: choice(['Worst symptom', 'Peor síntoma'], 'bandage', 'orange', {
@@ -113,6 +118,7 @@ export const HEALTH: Template[] = [
       'Flow, cramps and mood, kept only on your own devices.',
       'Flujo, cólicos y ánimo, guardados solo en tus dispositivos.',
     ],
+    keywords: ['menstruation PMS', 'menstruación periodo'],
     trackers: {
       started: yesNo(['Period started', 'Empezó la regla'], 'flower', 'pink'),
       flow: choice(['Flow', 'Flujo'], 'water', 'red', {
@@ -135,6 +141,7 @@ export const HEALTH: Template[] = [
       'Peak flow and inhaler use, so you see a bad week coming.',
       'Flujo espiratorio y uso del inhalador, para ver venir una mala semana.',
     ],
+    keywords: ['allergy hay fever breathing pollen', 'alergia respiración polen'],
     trackers: {
       peak: level(['Peak flow', 'Flujo máximo'], 'speedometer', 'sky', { unitId: 'lmin', range: [0, 900], step: 10 }),
       puffs: tally(['Rescue inhaler', 'Inhalador de rescate'], 'medkit', 'blue', { units: 'puffs' }),

@@ -9,6 +9,7 @@ export const HOME: Template[] = [
       'Feeds, diapers and naps with one thumb, at three in the morning.',
       'Tomas, pañales y siestas con un solo dedo, a las tres de la mañana.',
     ],
+    keywords: ['newborn breastfeeding nappies diapers', 'recién nacido lactancia biberón pañales'],
     trackers: {
       nursing: minutes(['Nursing', 'Pecho'], 'heart', 'pink'),
       bottle: total(['Bottle', 'Biberón'], 'water', 'sky', { units: 'bottle' }),
@@ -24,6 +25,7 @@ export const HOME: Template[] = [
       'Your child’s height, weight and firsts: the marks on the door frame.',
       'La altura, el peso y las primeras veces de tu peque: las marcas de la puerta.',
     ],
+    keywords: ['children kids growth', 'niños hijos'],
     trackers: {
       height: level(['Child’s height', 'Altura del peque'], 'resize', 'green', { units: 'length' }),
       weight: level(['Child’s weight', 'Peso del peque'], 'scale', 'violet', { units: 'weight' }),
@@ -38,6 +40,7 @@ export const HOME: Template[] = [
       'Walks, appetite and medicine for a dog or cat, ready for the vet’s questions.',
       'Paseos, apetito y medicinas de tu perro o gato, a mano para el veterinario.',
     ],
+    keywords: ['dog cat vet', 'perro gato veterinario'],
     trackers: {
       walk: minutes(['Walk and play', 'Paseo y juego'], 'paw', 'brown'),
       appetite: choice(['Pet’s appetite', 'Apetito de la mascota'], 'fish', 'sky', {
@@ -54,6 +57,7 @@ export const HOME: Template[] = [
       'Watering, rain and harvest, to compare with next season.',
       'Riego, lluvia y cosecha, para comparar con la próxima temporada.',
     ],
+    keywords: ['plants gardening watering', 'plantas jardinería regar'],
     trackers: {
       watered: yesNo(['Watered', 'Riego'], 'water', 'sky'),
       rain: total(['Rainfall', 'Lluvia'], 'rainy', 'indigo', { units: 'rain mm in' }),
@@ -74,6 +78,7 @@ export const HOME: Template[] = [
       'Copy the dials once a week, and know your usage before the bill does.',
       'Copia las lecturas cada semana y conoce tu consumo antes de la factura.',
     ],
+    keywords: ['bills power energy', 'facturas luz consumo medidores'],
     trackers: {
       electricity: meter(['Electricity meter', 'Contador de luz'], 'flash', 'yellow', { units: 'kwh' }),
       gas: meter(['Gas meter', 'Contador de gas'], 'flame', 'orange', { units: 'piped kwh therms' }),

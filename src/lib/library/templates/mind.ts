@@ -7,6 +7,7 @@ export const MIND: Template[] = [
     icon: 'happy',
     name: ['Mood check', '¿Cómo estoy?'],
     about: ['A few taps on how you feel, and what is behind it.', 'Unos toques sobre cómo te sientes y a qué se debe.'],
+    keywords: ['anxiety depression emotions mental health', 'ansiedad depresión emociones humor salud mental'],
     trackers: {
       mood,
       energy,
@@ -27,6 +28,7 @@ export const MIND: Template[] = [
       'End the day with a line, a thank-you and a color. A year of them makes a picture.',
       'Cierra el día con una frase, un gracias y un color. En un año forman un cuadro.',
     ],
+    keywords: ['diary gratitude journaling', 'gratitud reflexión'],
     trackers: {
       best: note(['Best moment', 'Lo mejor del día'], 'sparkles', 'orange'),
       grateful: note(['Grateful for', 'Doy gracias por'], 'heart', 'pink'),
@@ -41,6 +43,7 @@ export const MIND: Template[] = [
       'Keep the streak going, and see which practice leaves you calmest.',
       'Mantén la racha y descubre qué práctica te deja más en calma.',
     ],
+    keywords: ['mindfulness meditate yoga', 'mindfulness meditar yoga'],
     trackers: {
       time: minutes(['Time meditating', 'Tiempo de meditación'], 'timer', 'violet'),
       practice: choice(['Practice', 'Práctica'], 'flower', 'pink', {
@@ -57,6 +60,7 @@ export const MIND: Template[] = [
       'Smoking, drinking or anything else: count the clean days and the money kept.',
       'Tabaco, alcohol o lo que sea: cuenta los días sin recaer y el dinero ahorrado.',
     ],
+    keywords: ['smoking vaping alcohol drinking sober', 'fumar tabaco alcohol beber adicción'],
     trackers: {
       slipped: yesNo(['Slipped', 'Recaída'], 'ban', 'red'),
       craving: outOfTen(['Craving', 'Ganas'], 'flame', 'orange'),

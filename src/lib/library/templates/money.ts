@@ -11,6 +11,7 @@ export const MONEY: Template[] = [
       'Three numbers at the gas pump give your real price, mileage and cost of driving.',
       'Tres cifras en el surtidor te dan el precio real, el consumo y lo que cuesta conducir.',
     ],
+    keywords: ['gas gasoline petrol diesel mileage mpg', 'gasolina diésel gasóleo repostajes consumo coche'],
     trackers: {
       cost: money(['Fuel cost', 'Gasto en combustible'], 'cash', 'green'),
       fuel: total(['Fuel', 'Combustible'], 'water', 'orange', { units: 'fuel l gal', step: 1 }),
@@ -30,6 +31,7 @@ export const MONEY: Template[] = [
     icon: 'flash',
     name: ['Electric car charge', 'Recarga del eléctrico'],
     about: ['What each charge cost, at home and on the road.', 'Lo que costó cada recarga, en casa y en carretera.'],
+    keywords: ['EV battery charging', 'coche batería cargar'],
     trackers: {
       cost: money(['Charging cost', 'Gasto en recarga'], 'cash', 'green'),
       charged: total(['Energy charged', 'Energía cargada'], 'flash', 'orange', { units: 'kwh' }),
@@ -48,6 +50,7 @@ export const MONEY: Template[] = [
       'Log a purchase at the till, and see where the month’s budget went.',
       'Anota cada compra al pagar y mira en qué se fue el presupuesto del mes.',
     ],
+    keywords: ['budget expenses shopping', 'presupuesto compras'],
     trackers: {
       spent: money(['Spent', 'Gastado'], 'wallet', 'green'),
       on: choice(['Spent on', 'Tipo de gasto'], 'cart', 'blue', {
@@ -67,6 +70,7 @@ export const MONEY: Template[] = [
       'Two numbers once a month show what you save and your savings rate.',
       'Dos cifras una vez al mes muestran cuánto ahorras y tu tasa de ahorro.',
     ],
+    keywords: ['budget savings salary net worth', 'presupuesto ahorro sueldo patrimonio'],
     trackers: {
       income: money(['Income', 'Ingresos'], 'cash', 'green'),
       expenses: money(['Expenses', 'Gastos del mes'], 'cart', 'red'),

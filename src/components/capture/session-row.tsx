@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/list-row';
+import { openSession } from '@/context/open-checkin';
+import { loadVisit } from '@/db/repos/sessions';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useLive } from '@/hooks/use-live';
+import { findCheckin } from '@/lib/checkins/checkins';
+
+/** The check-in that an entry was logged in, with its note. */
+export function SessionRow({ id }: { id: string }): ReactNode {
+  const session = useLive(loadVisit, [id], { types: ['session'] }).data?.session;
+  const checkin = findCheckin(useCatalog(), session?.checkinId);
+  if (!checkin || session?.deletedAt !== null) return null;
+  return (
+    <ListRow
+      icon={checkin.icon}
+      title={checkin.name}
+      detail={session.note ?? undefined}
+      onPress={() => openSession(id)}
+    />
+  );
+}
