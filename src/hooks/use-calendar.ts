@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '@/context/app';
 import { useLocale } from '@/context/language';
 import { watchTime } from '@/context/passing-time';
-import { settingValue, WEEK_START } from '@/lib/settings';
+import { weekStartOf } from '@/lib/settings';
 import { dayOf, momentNow } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
@@ -13,10 +13,8 @@ import { useCatalog } from './use-catalog';
 export function useCalendar(): Calendar {
   const { clock, lifecycle } = useServices();
   const { dayStart, records } = useCatalog();
-  const { firstWeekday } = useLocale();
-
   const subscribe = useCallback((check: () => void) => watchTime(lifecycle, check), [lifecycle]);
   const today = useSyncExternalStore(subscribe, () => dayOf(momentNow(clock), dayStart));
-  const weekStart = settingValue(records, WEEK_START) ?? firstWeekday;
+  const weekStart = weekStartOf(records, useLocale());
   return { today, dayStart, weekStart };
 }

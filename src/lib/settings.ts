@@ -23,10 +23,13 @@ export const WEEK_START: Setting<number | null> = {
   schema: v.fallback(v.nullable(wholeNumberUpTo(6)), null),
 };
 
-export function settingValue<Value>(
-  records: { setting: ReadonlyMap<string, { value: unknown; deletedAt: number | null }> },
-  setting: Setting<Value>,
-): Value {
+type SettingRecords = { setting: ReadonlyMap<string, { value: unknown; deletedAt: number | null }> };
+
+export function settingValue<Value>(records: SettingRecords, setting: Setting<Value>): Value {
   const record = records.setting.get(setting.name);
   return v.parse(setting.schema, record?.deletedAt === null ? record.value : undefined);
 }
+
+/** The chosen first day of the week, or else the region's. */
+export const weekStartOf = (records: SettingRecords, region: { firstWeekday: number }): number =>
+  settingValue(records, WEEK_START) ?? region.firstWeekday;

@@ -11,6 +11,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { ChartModel, Reading } from '@/lib/charts/model';
+import { clamp } from '@/lib/numbers/clamp';
 
 interface ChartTableProps {
   model: Pick<ChartModel, 'columns' | 'readingCount' | 'reading'>;
@@ -66,7 +67,7 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
   const styles = useStyles();
   const [wantedPage, setPage] = useState(0);
   const pages = Math.ceil(model.readingCount / pageSize);
-  const page = Math.max(0, Math.min(wantedPage, pages - 1));
+  const page = clamp(wantedPage, 0, pages - 1);
   const [start, end] = [page * pageSize, Math.min((page + 1) * pageSize, model.readingCount)];
   return (
     <Column>

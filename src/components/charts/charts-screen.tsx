@@ -22,7 +22,8 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { ALL_TRACKERS, suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
 import { describePeriod } from '@/lib/charts/period-words';
-import type { ChartType } from '@/lib/charts/types';
+import { showsFigures, type ChartType } from '@/lib/charts/types';
+import { clamp } from '@/lib/numbers/clamp';
 import { rangeOf } from '@/lib/time/periods';
 
 import { Chart } from './chart';
@@ -106,8 +107,7 @@ function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }
   const { today, weekStart } = useCalendar();
   const { wide } = useLayout();
   const { type, view, tracker, period, shift } = choice;
-  const hasFigures = type === 'trend' || type === 'distribution' || type === 'heatmap';
-  const figures = hasFigures && tracker && (
+  const figures = showsFigures(type) && tracker && (
     <PeriodFigures tracker={tracker} range={rangeOf(period, today, weekStart, shift)} />
   );
   // On a phone the figures would push the chart off the first screen.
@@ -131,7 +131,7 @@ export function ChartsScreen(): ReactNode {
   const { type, tracker, period, shift } = choice;
 
   const isEmpty = choice.offered.length === 0 && type !== 'map';
-  const height = Math.max(PLOT.least, Math.min(window.height - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.most));
+  const height = clamp(window.height - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
   const picture: Picture = {
     title: tracker
       ? chartedTrackers(choice)

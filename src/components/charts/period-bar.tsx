@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -6,34 +6,19 @@ import { Segmented } from '@/components/ui/segmented';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE, THUMB } from '@/constants/tokens';
-import { PERIOD, setPreference, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLayout } from '@/hooks/use-layout';
 import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import { describePeriod } from '@/lib/charts/period-words';
-import type { DayRange } from '@/lib/time/days';
-import { PERIODS, rangeOf, type Period } from '@/lib/time/periods';
+import { PERIODS, type Period } from '@/lib/time/periods';
 
-interface PeriodBarProps {
+export interface PeriodBarProps {
   period: Period;
   /** How many periods from the present one: −1 is the one before. */
   shift: number;
   onChange(period: Period, shift?: number): void;
-}
-
-/** The remembered period, and how far this screen has stepped from the present one. */
-export function usePeriod(): PeriodBarProps & { range: DayRange } {
-  const period = usePreference(PERIOD);
-  const { today, weekStart } = useCalendar();
-  const [stepped, setStepped] = useState({ period, shift: 0 });
-  const shift = stepped.period === period ? stepped.shift : 0;
-  const onChange = (next: Period, nextShift = 0): void => {
-    setPreference(PERIOD, next);
-    setStepped({ period: next, shift: nextShift });
-  };
-  return { period, shift, range: rangeOf(period, today, weekStart, shift), onChange };
 }
 
 interface PeriodPickerProps {

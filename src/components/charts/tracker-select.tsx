@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Picker, type PickerChoice } from '@/components/ui/picker';
+import { choiceOf, Picker, type PickerChoice } from '@/components/ui/picker';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
@@ -25,7 +25,7 @@ export function TrackerSelect({ label, trackers, offersAll, value, onChange }: T
   const t = useT();
   const [open, setOpen] = useState(false);
   const all: PickerChoice<string> = { value: ALL_TRACKERS, label: t('charts.allTrackers'), icon: 'apps' };
-  const each = trackers.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, color }));
+  const each = trackers.map(choiceOf);
   const chosen = each.find((choice) => choice.value === value?.id) ?? all;
   return (
     <>

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { FailureBanner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
 import { knownIcon } from '@/components/ui/icon';
+import { choiceOf } from '@/components/ui/picker';
 import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
@@ -93,7 +94,7 @@ export function AddCardSheet(): ReactNode {
       {versus && (
         <SelectField
           label={t('dashboard.versus')}
-          choices={others.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, color }))}
+          choices={others.map(choiceOf)}
           value={versus.id}
           onChange={setVersusId}
         />

@@ -17,6 +17,7 @@ import { SIDEBAR_FOLDED } from '@/context/sidebar';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
+import { clamp } from '@/lib/numbers/clamp';
 
 import { usePlace } from './place';
 import { SidebarRow } from './sidebar-row';
@@ -76,7 +77,7 @@ export function Sidebar(): ReactNode {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const folded = usePreference(SIDEBAR_FOLDED);
-  const pane = usePaneWidth(WIDTH, MIN_WIDTH, Math.min(MAX_WIDTH, Math.max(WIDTH.initial, width - ROOM_FOR_PANES)));
+  const pane = usePaneWidth(WIDTH, MIN_WIDTH, clamp(width - ROOM_FOR_PANES, WIDTH.initial, MAX_WIDTH));
   const [shownHeight, setShownHeight] = useState(0);
   const [fullHeight, setFullHeight] = useState(0);
   const tall = height >= TALL;

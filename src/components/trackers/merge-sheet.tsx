@@ -6,6 +6,7 @@ import { Banner, FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
+import { choiceOf } from '@/components/ui/picker';
 import { RadioList } from '@/components/ui/radio-list';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
@@ -111,11 +112,8 @@ export function MergeSheet(): ReactNode {
             label={t('trackers.merge.partner', { name: first.name })}
             placeholder={t('trackers.merge.choose')}
             choices={candidates.map((tracker) => ({
-              value: tracker.id,
-              label: tracker.name,
+              ...choiceOf(tracker),
               detail: describeTracker(wording, tracker),
-              icon: tracker.icon,
-              color: tracker.color,
             }))}
             value={second?.id}
             onChange={setSecondId}

@@ -20,6 +20,15 @@ export interface PickerChoice<Value> extends Choice<Value> {
   disabled?: boolean;
 }
 
+type Pictured = Record<'id' | 'name' | 'icon' | 'color', string>;
+
+export const choiceOf = ({ id, name, icon, color }: Pictured): PickerChoice<string> => ({
+  value: id,
+  label: name,
+  icon,
+  color,
+});
+
 interface PickerProps<Value> {
   title: string;
   choices: readonly PickerChoice<Value>[];

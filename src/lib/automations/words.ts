@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeEntry, NO_NUMBER, unsaved, type Wording } from '@/lib/describe';
 import type { EntryValue } from '@/lib/entry-rules';
-import { settingValue, WEEK_START } from '@/lib/settings';
+import { weekStartOf } from '@/lib/settings';
 import { clipped } from '@/lib/text';
 import { dayOf, MINUTE, wallTime, type Moment } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/format';
@@ -25,7 +25,7 @@ function describeDays(wording: Wording, { weekdays, monthDay }: Schedule): strin
   if (monthDay !== null) return t('automations.words.dayOfMonth', { day: monthDay });
   const named = Object.entries(NAMED_DAYS).find(([days]) => days === weekdays.join(''));
   if (named) return t(`automations.words.${named[1]}`);
-  const names = weekFrom(settingValue(catalog.records, WEEK_START) ?? locale.firstWeekday)
+  const names = weekFrom(weekStartOf(catalog.records, locale))
     .filter((day) => weekdays.includes(day))
     .map((day) => formatWeekday(day, 'weekday', locale));
   return t('automations.words.every', { days: listed(wording, names) });

@@ -28,6 +28,10 @@ export function chartTypesFor({ kind }: Pick<Tracker, 'kind'>): ChartType[] {
   return [best, ...CHART_TYPES.filter((type) => type !== best && (type !== 'map' || kind !== 'calculated'))];
 }
 
+/** Whether the tracker's figures for the period go with this type of chart. */
+export const showsFigures = (type: ChartType): boolean =>
+  type === 'trend' || type === 'distribution' || type === 'heatmap';
+
 export type ChartView = 'time' | 'sameDay' | 'nextDay' | 'values' | 'weekday' | 'hour' | StreakBasis;
 
 /** The ways to look at one type of chart, the usual one first. */

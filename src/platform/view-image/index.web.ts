@@ -1,5 +1,4 @@
-import inter from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
-import { Asset } from 'expo-asset';
+import { printer } from '@/platform/printer';
 
 import type { ViewImage } from './types';
 
@@ -7,10 +6,8 @@ const PIXELS_A_POINT = 2;
 
 /** html2canvas lays the page out again in a frame and draws each SVG as a lone image. Neither sees the page's fonts. */
 async function fontStyle(): Promise<HTMLStyleElement> {
-  const bytes = new Uint8Array(await (await fetch(Asset.fromModule(inter).uri)).arrayBuffer());
-  const base64 = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
   const style = document.createElement('style');
-  style.textContent = `@font-face{font-family:Inter;font-weight:100 900;src:url(data:font/woff2;base64,${base64})}`;
+  style.textContent = `@font-face{font-family:Inter;font-weight:100 900;src:url(${await printer.font()})}`;
   return style;
 }
 

@@ -13,6 +13,7 @@ import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
+import { showsFigures } from '@/lib/charts/types';
 import { measuredParts } from '@/lib/dashboard/words';
 import type { DayRange } from '@/lib/time/days';
 import { capitalised } from '@/lib/time/format';
@@ -50,11 +51,13 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
   const isCut = type === 'heatmap' && period === 'all';
   const range = isCut ? lastYearOfWeeks(calendar) : rangeOf(period, calendar.today, calendar.weekStart);
   const detail = isCut ? capitalised(wording.t('charts.heatmap.lastYear')) : describePeriod(wording, calendar, period);
-  const hasTotal = type === 'trend' || type === 'distribution' || type === 'heatmap';
+
   return (
     <Column gap="md" style={styles.clear}>
       <FaceHeader card={card} icon="map" detail={detail}>
-        {hasTotal && <PeriodTotal tracker={card.trackers[0]} range={range} large={width >= WIDTH_FOR_LARGE_TOTAL} />}
+        {showsFigures(type) && (
+          <PeriodTotal tracker={card.trackers[0]} range={range} large={width >= WIDTH_FOR_LARGE_TOTAL} />
+        )}
       </FaceHeader>
       {waits ? (
         <Skeleton height={height} />
