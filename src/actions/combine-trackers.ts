@@ -1,10 +1,11 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { offeredOptions } from '@/lib/catalog/values';
 import { cycleThrough } from '@/lib/formulas/references';
 import { mergeProblem } from '@/lib/merging';
+import { freeNameAmong } from '@/lib/names';
 import { Problem } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
-import { unusedName } from '@/lib/unused-name';
 
 import { livingTracker } from './entries';
 import { holdGroupPlace, placeAfter } from './organize-trackers';
@@ -16,23 +17,21 @@ function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
   return fields;
 }
 
-export const freeTrackerName = (tx: Transaction, name: string): string => unusedName(tx.catalog, name);
-
 /** A tracker with the same settings and no entries, next to the first. */
 export async function duplicateTracker(tx: Transaction, sourceId: string): Promise<Tracker> {
   const source = livingTracker(tx, sourceId);
   if (source.kind === 'calculated') await claimFeature(tx, 'calculated');
   const unnumbered = source.name.replace(/ \(\d\d?\)$/, '');
-  const nextInSeries = freeTrackerName(tx, unnumbered);
+  const nextInSeries = freeNameAmong(unnumbered, tx.catalog.trackers);
   const { id } = await tx.create('tracker', {
     ...storedFields(tx, source),
-    name: nextInSeries === unnumbered ? freeTrackerName(tx, source.name) : nextInSeries,
+    name: nextInSeries === unnumbered ? freeNameAmong(source.name, tx.catalog.trackers) : nextInSeries,
     pinned: false,
     createdAt: tx.now,
   });
   await tx.createMany(
     'option',
-    source.options.flatMap(({ label, removed }) => (removed ? [] : [{ trackerId: id, label }])),
+    offeredOptions(source).map(({ label }) => ({ trackerId: id, label })),
   );
   await placeAfter(tx, id, source.id);
   return livingTracker(tx, id);

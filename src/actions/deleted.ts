@@ -2,12 +2,12 @@ import { loadDeletedPage } from '@/db/repos/deleted';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { freeNameAmong } from '@/lib/names';
 import { Problem } from '@/lib/problem';
 import { idsOf } from '@/lib/records/version';
 import { trackerTypeOf } from '@/lib/sources/connected';
 
 import { eraseDeletedCheckins } from './checkins';
-import { freeTrackerName } from './combine-trackers';
 import { livingTracker } from './entries';
 import { eraseConnected } from './erase-connected';
 import { restoreExtras } from './extras';
@@ -35,7 +35,10 @@ export async function restoreTracker(tx: Transaction, id: string): Promise<Track
   const tracker = tx.catalog.trackerById.get(id);
   if (!tracker) throw new Problem('storage.recordGone');
   if (tracker.deletedAt !== null) {
-    await tx.update(trackerTypeOf(tracker), tracker.id, { deletedAt: null, name: freeTrackerName(tx, tracker.name) });
+    await tx.update(trackerTypeOf(tracker), tracker.id, {
+      deletedAt: null,
+      name: freeNameAmong(tracker.name, tx.catalog.trackers),
+    });
     await restoreParts(tx, tracker);
   }
   return livingTracker(tx, id);

@@ -1,12 +1,19 @@
 import { router } from 'expo-router';
 
 import type { Arrangement } from '@/actions/organize-trackers';
-import { translate, useLocale } from '@/context/language';
+import { translate, wordingOf } from '@/context/language';
 import { logInOneTap, openQuickLog } from '@/context/logging';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
-import { arranging, deleting, duplicating, grouping, hiding, pinning } from '@/context/tracker-deeds';
+import {
+  arrangeTrackersDeed,
+  deleteTrackerDeed,
+  duplicateTrackerDeed,
+  groupTrackerDeed,
+  hideTrackerDeed,
+  pinTrackerDeed,
+} from '@/context/tracker-deeds';
 import { useLayout } from '@/hooks/use-layout';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
@@ -56,12 +63,12 @@ const stepping = (step: -1 | 1): Pick<TrackerCommand, 'when' | 'run'> => ({
   when: (context) => !context.cardId && orderAfterStep(context, step) !== null,
   run(context) {
     const arrangement = orderAfterStep(context, step);
-    return arrangement && perform(context.app, arranging(arrangement));
+    return arrangement && perform(context.app, arrangeTrackersDeed(arrangement));
   },
 });
 
 function groupChoices({ app, catalog, tracker }: OnTracker): CommandChoice[] {
-  const moveTo = (group: string | null) => () => void perform(app, grouping(tracker, group));
+  const moveTo = (group: string | null) => () => void perform(app, groupTrackerDeed(tracker, group));
   return [
     ...groupsOf(catalog.trackers).map(({ name, trackers }) => ({
       label: name,
@@ -90,7 +97,7 @@ export const TRACKER_COMMANDS: Command[] = [
     id: 'tracker.logDefault',
     title: 'trackers.commands.logDefault',
     titleFor({ catalog, tracker }) {
-      const amount = describeOneTap({ t: translate, locale: useLocale.getState(), catalog }, tracker);
+      const amount = describeOneTap(wordingOf(catalog), tracker);
       return amount && translate('trackers.commands.logAmount', { amount });
     },
     icon: 'flash-outline',
@@ -122,14 +129,14 @@ export const TRACKER_COMMANDS: Command[] = [
     titleFor: ({ tracker }) => (tracker.pinned ? translate('trackers.commands.unpin') : undefined),
     icon: 'pin-outline',
     keys: ['p'],
-    run: ({ app, tracker }) => perform(app, pinning(tracker, !tracker.pinned)),
+    run: ({ app, tracker }) => perform(app, pinTrackerDeed(tracker, !tracker.pinned)),
   }),
   onTracker(210, {
     id: 'tracker.hide',
     title: 'trackers.commands.hide',
     titleFor: ({ tracker }) => (tracker.hidden ? translate('trackers.commands.unhide') : undefined),
     icon: 'eye-off-outline',
-    run: ({ app, tracker }) => perform(app, hiding(tracker, !tracker.hidden)),
+    run: ({ app, tracker }) => perform(app, hideTrackerDeed(tracker, !tracker.hidden)),
   }),
   onTracker(220, {
     id: 'tracker.group',
@@ -156,7 +163,7 @@ export const TRACKER_COMMANDS: Command[] = [
     title: 'trackers.commands.duplicate',
     icon: 'duplicate-outline',
     when: ({ tracker }) => tracker.kind !== 'connected',
-    run: ({ app, tracker }) => perform(app, duplicating(tracker)),
+    run: ({ app, tracker }) => perform(app, duplicateTrackerDeed(tracker)),
   }),
   onTracker(310, {
     id: 'tracker.merge',
@@ -171,6 +178,6 @@ export const TRACKER_COMMANDS: Command[] = [
     icon: 'trash-outline',
     keys: ['Delete'],
     destructive: true,
-    run: ({ app, tracker }) => perform(app, deleting(tracker)),
+    run: ({ app, tracker }) => perform(app, deleteTrackerDeed(tracker)),
   }),
 ];

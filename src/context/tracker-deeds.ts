@@ -6,24 +6,24 @@ import type { Tracker } from '@/lib/catalog';
 import { translate } from './language';
 import type { Deed } from './perform';
 
-export const arranging = (arrangement: Arrangement): Deed<void> => ({
+export const arrangeTrackersDeed = (arrangement: Arrangement): Deed<void> => ({
   name: { key: 'trackers.deeds.move' },
   write: (tx) => arrangeTrackers(tx, arrangement),
 });
 
-export const pinning = ({ id, name }: Tracker, pinned: boolean): Deed<void> => ({
+export const pinTrackerDeed = ({ id, name }: Tracker, pinned: boolean): Deed<void> => ({
   name: { key: pinned ? 'trackers.deeds.pin' : 'trackers.deeds.unpin', params: { name } },
   write: (tx) => flagTracker(tx, id, { pinned }),
   notice: () => translate(pinned ? 'trackers.notices.pinned' : 'trackers.notices.unpinned', { name }),
 });
 
-export const hiding = ({ id, name }: Tracker, hidden: boolean): Deed<void> => ({
+export const hideTrackerDeed = ({ id, name }: Tracker, hidden: boolean): Deed<void> => ({
   name: { key: hidden ? 'trackers.deeds.hide' : 'trackers.deeds.unhide', params: { name } },
   write: (tx) => flagTracker(tx, id, { hidden }),
   notice: () => translate(hidden ? 'trackers.notices.hidden' : 'trackers.notices.unhidden', { name }),
 });
 
-export const grouping = ({ id, name }: Tracker, group: string | null): Deed<void> => ({
+export const groupTrackerDeed = ({ id, name }: Tracker, group: string | null): Deed<void> => ({
   name: { key: 'trackers.deeds.move' },
   write: (tx) => moveToGroup(tx, id, group),
   notice: () =>
@@ -32,19 +32,19 @@ export const grouping = ({ id, name }: Tracker, group: string | null): Deed<void
       : translate('trackers.notices.grouped', { name, group: group.trim() }),
 });
 
-export const duplicating = ({ id, name }: Tracker): Deed<Tracker> => ({
+export const duplicateTrackerDeed = ({ id, name }: Tracker): Deed<Tracker> => ({
   name: { key: 'trackers.deeds.duplicate', params: { name } },
   write: (tx) => duplicateTracker(tx, id),
   notice: (copy) => translate('trackers.notices.duplicated', { name: copy.name }),
 });
 
-export const deleting = ({ id, name }: Tracker): Deed<void> => ({
+export const deleteTrackerDeed = ({ id, name }: Tracker): Deed<void> => ({
   name: { key: 'trackers.deeds.delete', params: { name } },
   write: (tx) => deleteTracker(tx, id),
   notice: () => translate('trackers.notices.deleted', { name }),
 });
 
-export const restoring = ({ id, name }: Tracker): Deed<Tracker> => ({
+export const restoreTrackerDeed = ({ id, name }: Tracker): Deed<Tracker> => ({
   name: { key: 'trackers.deeds.restore', params: { name } },
   write: (tx) => restoreTracker(tx, id),
   notice: (tracker) => translate('trackers.notices.restored', { name: tracker.name }),

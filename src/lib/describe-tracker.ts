@@ -3,7 +3,7 @@ import { offeredOptions, starsOf } from './catalog/values';
 import { describeAggregate, type Wording } from './describe';
 import { NUMBER_STYLES } from './records/trackers';
 import { goalOf } from './stats/goals';
-import { capitalised } from './time/format';
+import { capitalised } from './text';
 
 /** "8 cups a day" or "at most $50.00 a week", to stand inside a line. Null where there is no goal. */
 export function describeGoal(wording: Wording, tracker: Tracker): string | null {

@@ -8,8 +8,9 @@ import { formatNumber, type Precision } from './numbers/format';
 import type { Translate } from './problem';
 import type { Entry } from './records';
 import { measureOf } from './stats/totals';
+import { capitalised } from './text';
 import { dayOf, type Day, type Moment } from './time/days';
-import { capitalised, formatDay, formatDayNear, formatTime } from './time/format';
+import { formatDay, formatDayNear, formatTime } from './time/format';
 import type { Calendar } from './time/periods';
 import { amountParts, joinParts, type ValueParts } from './units/format';
 

@@ -10,7 +10,7 @@ import {
   type Wording,
 } from './describe';
 import { oneTapValue } from './entry-rules';
-import { numberIn } from './formulas/calculation';
+import { resultNumber } from './formulas/calculation';
 import { describeState } from './formulas/describe';
 import type { Headline } from './formulas/headline';
 import { clamp } from './numbers/clamp';
@@ -66,7 +66,7 @@ export function describeOverview(
   calendar: Calendar,
 ): { value: ValueParts; when: string } {
   if (headline) {
-    const value = aggregateParts(wording, tracker, numberIn(headline.result));
+    const value = aggregateParts(wording, tracker, resultNumber(headline.result));
     return { value, when: describeState(wording, headline, calendar) };
   }
   if (!latest) return { value: NO_NUMBER, when: wording.t('trackers.noEntries') };

@@ -7,3 +7,5 @@ export function clipped(text: string, most: number): string {
 /** "Walk, Bus, Train…" */
 export const firstFew = (names: readonly string[], most: number): string =>
   names.slice(0, most).join(', ') + (names.length > most ? '…' : '');
+
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import icons from '@/assets/icon-variants.json';
-import { capitalised } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
 import en from '@/locales/en/widgets';
 import es from '@/locales/es/widgets';
 

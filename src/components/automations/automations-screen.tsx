@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Fab } from '@/components/ui/fab';
 import { Screen } from '@/components/ui/screen';
@@ -20,8 +20,6 @@ import { accessTo } from '@/lib/purchases';
 import { FAMILIES, familyOf, useWhereItRuns } from './families';
 import { RuleBanners } from './rule-banners';
 import { RuleRow } from './rule-row';
-
-const PAST_ICON = 52;
 
 function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
   const { t, catalog } = useWording();

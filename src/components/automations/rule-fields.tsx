@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CaptureControl } from '@/components/capture/capture-control';
 import { Tiles } from '@/components/editor/tiles';
 import { Field, type FieldProps } from '@/components/ui/field';
+import { choiceOf } from '@/components/ui/picker';
 import { Segmented } from '@/components/ui/segmented';
 import { SelectField } from '@/components/ui/select-field';
 import { SwitchRow } from '@/components/ui/switch';
@@ -31,7 +32,7 @@ function TrackerField({ value, ...field }: TrackerFieldProps): ReactNode {
   const chosen = openTrackerOf(catalog, value);
   const choices = catalog.trackers
     .filter((tracker) => isLoggable(tracker) && (showHidden || !tracker.hidden || tracker === chosen))
-    .map(({ id, name, icon, color }) => ({ value: id, label: name, icon, color }));
+    .map(choiceOf);
   return <SelectField {...field} choices={choices} value={chosen?.id} placeholder={t('automations.form.choose')} />;
 }
 

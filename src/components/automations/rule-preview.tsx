@@ -9,8 +9,8 @@ import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import type { RuleFields } from '@/lib/automations/rules';
 import { nextOccurrences } from '@/lib/automations/schedule';
+import { capitalised } from '@/lib/text';
 import { wallTime } from '@/lib/time/days';
-import { capitalised } from '@/lib/time/format';
 
 import { familyOf, useWhereItRuns } from './families';
 import { RuleSentence } from './rule-sentence';

@@ -15,8 +15,9 @@ import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { MOST_TIMES, weekFrom, type MonthDay, type Schedule } from '@/lib/automations/schedule';
+import { capitalised } from '@/lib/text';
 import { DAY, HOUR, MINUTE } from '@/lib/time/days';
-import { capitalised, formatWeekday } from '@/lib/time/format';
+import { formatWeekday } from '@/lib/time/format';
 
 import type { FormPartProps } from './types';
 

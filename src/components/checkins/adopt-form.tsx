@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { adopt } from '@/actions/adopt';
 import { Banner } from '@/components/ui/banner';
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -116,7 +116,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
         />
       </FormGroup>
       <Section title={t('common.places.trackers')}>
-        <ListCard inset={52}>
+        <ListCard inset={PAST_ICON}>
           {plan.rows.map((row) => {
             const { id } = row.tracker;
             const wish = (change: Wish): void => {

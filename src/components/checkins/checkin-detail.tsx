@@ -7,7 +7,7 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { RowFace } from '@/components/trackers/row-face';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Screen } from '@/components/ui/screen';
@@ -74,7 +74,7 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
     >
       {runs ? (
         <Section title={t('common.places.trackers')}>
-          <ListCard inset={52}>
+          <ListCard inset={PAST_ICON}>
             {trackers.map((tracker) => (
               <ContextMenu key={tracker.id} kind="onTracker" subject={{ trackerId: tracker.id }}>
                 <Touchable

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { eraseCheckin } from '@/actions/checkins';
 import { eraseSessions } from '@/actions/sessions';
-import { DELETED_ROW_INSET, DeletedRow } from '@/components/trackers/deleted-row';
-import { ListCard } from '@/components/ui/card';
+import { DeletedRow } from '@/components/trackers/deleted-row';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { restoreCheckinDeed, restoreSessionDeed } from '@/context/checkin-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
@@ -42,7 +42,7 @@ export function DeletedCheckins(): ReactNode {
     <>
       {checkins.length > 0 && (
         <Section title={t('common.places.checkins')}>
-          <ListCard inset={DELETED_ROW_INSET}>
+          <ListCard inset={PAST_ICON}>
             {checkins.map((checkin) => (
               <DeletedRow
                 key={checkin.id}
@@ -60,7 +60,7 @@ export function DeletedCheckins(): ReactNode {
           </ListCard>
         </Section>
       )}
-      <SessionPages checkinId={null} inset={DELETED_ROW_INSET}>
+      <SessionPages checkinId={null} inset={PAST_ICON}>
         {(visit) => <DeletedVisit key={visit.session.id} {...visit} />}
       </SessionPages>
     </>

@@ -7,8 +7,9 @@ import type { ListedEntry } from '@/db/repos/entries';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
 import { holdsWholeDays } from '@/lib/sources/connected';
+import { capitalised } from '@/lib/text';
 import { dayOf, type Day } from '@/lib/time/days';
-import { capitalised, formatDayNear, formatTime } from '@/lib/time/format';
+import { formatDayNear, formatTime } from '@/lib/time/format';
 
 import type { ColumnName, Room } from './columns';
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';

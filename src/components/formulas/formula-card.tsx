@@ -10,13 +10,13 @@ import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
-import { restoring } from '@/context/tracker-deeds';
+import { restoreTrackerDeed } from '@/context/tracker-deeds';
 import { useLayout } from '@/hooks/use-layout';
 import { useOverview } from '@/hooks/use-overview';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts } from '@/lib/describe';
-import { numberIn } from '@/lib/formulas/calculation';
+import { resultNumber } from '@/lib/formulas/calculation';
 import { isFault } from '@/lib/formulas/describe';
 import { inputsOf } from '@/lib/formulas/references';
 import { formulaText } from '@/lib/formulas/text';
@@ -31,7 +31,10 @@ function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): Rea
   if (!isFault(reason) || reason.key === 'formulas.problem.elsewhere') return <Banner text={text} />;
   const deleted = inputsOf(catalog, tracker.formula).find(({ deletedAt }) => deletedAt !== null);
   const action = deleted
-    ? { label: t('formulas.restore', { name: deleted.name }), onPress: () => void perform(app, restoring(deleted)) }
+    ? {
+        label: t('formulas.restore', { name: deleted.name }),
+        onPress: () => void perform(app, restoreTrackerDeed(deleted)),
+      }
     : { label: t('formulas.edit'), onPress: () => runCommand('tracker.edit', { trackerId: tracker.id }) };
   return <Banner tone="warning" text={text} action={action} />;
 }
@@ -51,7 +54,7 @@ export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
         <Column gap="xs" fill={wide}>
           <Column role="group" aria-label={t('formulas.latestResult')}>
             <Text variant="fine">{t('formulas.latestResult')}</Text>
-            <Figure parts={aggregateParts(wording, tracker, numberIn(result))} variant="figure" numberOfLines={2} />
+            <Figure parts={aggregateParts(wording, tracker, resultNumber(result))} variant="figure" numberOfLines={2} />
           </Column>
           <Text variant="small" tone="supporting" selectable>
             {formulaText(wording, tracker.formula)}

@@ -10,7 +10,7 @@ import { useLive } from '@/hooks/use-live';
 import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { aggregateParts } from '@/lib/describe';
-import { numberIn, type Result } from '@/lib/formulas/calculation';
+import { resultNumber, type Result } from '@/lib/formulas/calculation';
 import { previewWording } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
 
@@ -25,7 +25,7 @@ export function FormulaPreview({ checked, compact }: { checked: CheckedForm; com
   const formulas = checked.problems.formula ? [] : [{ id: tracker.id, name: '', formula: tracker.formula }];
   const headline = useLive(loadHeadlines, [formulas], { trackers: 'all' }).last?.data.at(0);
   const result: Result = headline?.result ?? { key: 'formulas.previewHint' };
-  const parts = aggregateParts(previewWording(wording, checked), tracker, numberIn(result));
+  const parts = aggregateParts(previewWording(wording, checked), tracker, resultNumber(result));
   const caption = typeof result === 'number' ? t('formulas.latestResult') : t(result.key, result.params);
 
   if (compact) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { openTracker } from '@/context/open-tracker';
 import { loadPeriodInputs } from '@/db/repos/period-inputs';
@@ -37,7 +37,7 @@ export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps):
   const note = inputs.some(({ use }) => use === 'value') ? t('formulas.periodNote') : undefined;
   return (
     <Section title={`${t('formulas.inputs')} · ${name}`} note={note}>
-      <ListCard inset={52}>
+      <ListCard inset={PAST_ICON}>
         {inputs.map((input, index) => (
           <InputRow key={index} input={input} detail={takenAs(input)} onOpen={(id) => openTracker(id, days)} />
         ))}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { FieldButton } from '@/components/ui/field-button';
+import { choiceOf } from '@/components/ui/picker';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch';
@@ -44,11 +45,8 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
   const destinations = [
     { value: null, label: t('importing.target.newTracker'), icon: 'add' },
     ...catalog.trackers.filter(isLoggable).map((tracker) => ({
-      value: tracker.id,
-      label: tracker.name,
+      ...choiceOf(tracker),
       detail: describeTracker(wording, tracker),
-      icon: tracker.icon,
-      color: tracker.color,
     })),
   ];
 

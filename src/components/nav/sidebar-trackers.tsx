@@ -15,7 +15,7 @@ import { useApp } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
 import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
-import { arranging } from '@/context/tracker-deeds';
+import { arrangeTrackersDeed } from '@/context/tracker-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLayout } from '@/hooks/use-layout';
@@ -105,7 +105,7 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
         <Reorderable
           items={trackers}
           renderItem={(tracker) => <TrackerLink tracker={tracker} amongPins={amongPins} draggable />}
-          onMove={(ids, movedId) => void perform(app, arranging({ kind, ids, movedId }))}
+          onMove={(ids, movedId) => void perform(app, arrangeTrackersDeed({ kind, ids, movedId }))}
           onHold={({ id }) => openMenu('onTracker', { trackerId: id, amongPins })}
         />
       )}

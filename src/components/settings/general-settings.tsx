@@ -12,8 +12,9 @@ import { perform } from '@/context/perform';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
 import { DAY_START, LATEST_DAY_START, settingValue, WEEK_START, type Setting } from '@/lib/settings';
+import { capitalised } from '@/lib/text';
 import { MINUTE } from '@/lib/time/days';
-import { capitalised, formatTime, formatWeekday } from '@/lib/time/format';
+import { formatTime, formatWeekday } from '@/lib/time/format';
 
 const DAY_STARTS = Array.from({ length: LATEST_DAY_START / 60 + 1 }, (_, hour) => hour * 60);
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

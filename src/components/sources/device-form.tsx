@@ -16,7 +16,7 @@ import { accessTo } from '@/lib/purchases';
 import type { DeviceConfig } from '@/lib/records/sources';
 import { sourceProblems, type SourceDraft } from '@/lib/sources/draft';
 import { SOURCE_MEASURES, usualUnitId } from '@/lib/sources/measures';
-import { capitalised } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
 import { describeUnit } from '@/lib/units/describe';
 
 import { askForAccess, originKey } from './access';

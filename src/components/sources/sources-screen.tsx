@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Fact } from '@/components/ui/fact';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -22,8 +22,6 @@ import { SOURCE_MEASURES } from '@/lib/sources/measures';
 import { OfferRow, OfferTile } from './offers';
 import { StaleBadge } from './stale-badge';
 import { useSourceStatus } from './use-source-status';
-
-const ROW_INSET = 52;
 
 /** Each source that only some devices have, with the measure whose icon stands for it. */
 const PHONE_SOURCES = [
@@ -59,7 +57,7 @@ function Elsewhere(): ReactNode {
       title={t(device.platform === 'web' ? 'sources.sections.onPhones' : 'sources.sections.onIPhones')}
       note={t('sources.elsewhere.note')}
     >
-      <ListCard inset={ROW_INSET}>
+      <ListCard inset={PAST_ICON}>
         {lacking.map(([source, measure]) => (
           <ListRow
             key={source}
@@ -89,7 +87,7 @@ export function SourcesScreen(): ReactNode {
       {access === 'freeTry' && <Banner icon="gift" text={t('sources.freeTry')} />}
       {connected.length > 0 && (
         <Section title={t('sources.sections.connected')}>
-          <ListCard inset={ROW_INSET}>
+          <ListCard inset={PAST_ICON}>
             {connected.map((tracker) => (
               <ConnectedRow key={tracker.id} tracker={tracker} />
             ))}
@@ -119,7 +117,7 @@ export function SourcesScreen(): ReactNode {
       </Section>
       {others.length > 0 && (
         <Section title={t('sources.sections.apps')}>
-          <ListCard inset={ROW_INSET}>
+          <ListCard inset={PAST_ICON}>
             {others.map((measure) => (
               <OfferRow key={measure} measure={measure} />
             ))}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { eraseEntry, restoreEntry } from '@/actions/deleted';
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
@@ -12,18 +12,16 @@ import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import { describeEntry } from '@/lib/describe';
 import type { Entry } from '@/lib/records';
+import { clipped } from '@/lib/text';
 import { dayOf } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
 
-import { DELETED_ROW_INSET, DeletedRow } from './deleted-row';
+import { DeletedRow } from './deleted-row';
 
 const PAGE_SIZE = 20;
 const EXCERPT_LENGTH = 60;
 
-function excerpt(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
-}
+const excerpt = (text: string): string => clipped(text, EXCERPT_LENGTH);
 
 function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
   const wording = useWording();
@@ -61,7 +59,7 @@ export function DeletedEntries({ total }: { total: number }): ReactNode {
     <Section title={t('trackers.deleted.entries')}>
       <Loaded live={{ ...live, data: live.last?.data }}>
         {({ entries }) => (
-          <ListCard inset={DELETED_ROW_INSET}>
+          <ListCard inset={PAST_ICON}>
             {entries.map((entry) => (
               <DeletedEntry key={entry.id} entry={entry} />
             ))}

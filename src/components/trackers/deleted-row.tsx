@@ -11,9 +11,6 @@ import { useT } from '@/hooks/use-t';
 
 import { eraseIfSure, type Erasure } from './erase';
 
-/** Lines up the rules between rows with their text. */
-export const DELETED_ROW_INSET = 52;
-
 interface DeletedRowProps {
   look: { icon: string; color?: string };
   title: string;

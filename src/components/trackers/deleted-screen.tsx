@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { eraseAllDeleted, eraseTrackers } from '@/actions/deleted';
 import { DeletedCheckins } from '@/components/checkins/deleted-checkins';
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
-import { restoring } from '@/context/tracker-deeds';
+import { restoreTrackerDeed } from '@/context/tracker-deeds';
 import { countDeletedEntries } from '@/db/repos/deleted';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { countDeletedCheckins } from '@/db/repos/sessions';
@@ -20,7 +20,7 @@ import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
 
 import { DeletedEntries } from './deleted-entries';
-import { DELETED_ROW_INSET, DeletedRow } from './deleted-row';
+import { DeletedRow } from './deleted-row';
 import { eraseIfSure } from './erase';
 
 function DeletedTrackers(): ReactNode {
@@ -31,7 +31,7 @@ function DeletedTrackers(): ReactNode {
   const counts = useLive(loadEntryCounts, [latestFirst], { trackers: latestFirst }).last?.data;
   return (
     <Section title={t('common.places.trackers')}>
-      <ListCard inset={DELETED_ROW_INSET}>
+      <ListCard inset={PAST_ICON}>
         {latestFirst.map((tracker) => {
           const { id, name, deletedAt } = tracker;
           const count = counts?.get(id);
@@ -43,7 +43,7 @@ function DeletedTrackers(): ReactNode {
               look={tracker}
               title={name}
               detail={count === undefined ? deleted : `${deleted} · ${t('common.entries', { count })}`}
-              restoring={restoring(tracker)}
+              restoring={restoreTrackerDeed(tracker)}
               erasure={{
                 title: t('trackers.deleted.askTracker', { name }),
                 message: t('trackers.deleted.askTrackerText'),

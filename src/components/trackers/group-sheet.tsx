@@ -12,7 +12,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { goBack } from '@/context/navigation';
 import { perform, type Deed } from '@/context/perform';
-import { grouping } from '@/context/tracker-deeds';
+import { groupTrackerDeed } from '@/context/tracker-deeds';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
@@ -77,7 +77,7 @@ export function GroupSheet(): ReactNode {
     write: (tx) => renameGroup(tx, oldName, null),
     notice: () => t('trackers.notices.groupRemoved', { group: oldName }),
   };
-  const submit = (): void => finish(tracker ? grouping(tracker, name) : renaming);
+  const submit = (): void => finish(tracker ? groupTrackerDeed(tracker, name) : renaming);
 
   return (
     <Sheet

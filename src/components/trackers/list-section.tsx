@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
-import { arranging } from '@/context/tracker-deeds';
+import { arrangeTrackersDeed } from '@/context/tracker-deeds';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { ListSection } from '@/lib/tracker-groups';
@@ -64,7 +64,7 @@ export function TrackerSection({
           scrollRef={scrollRef}
         />
       )}
-      onMove={(ids, movedId) => void perform(app, arranging({ kind: props.section.kind, ids, movedId }))}
+      onMove={(ids, movedId) => void perform(app, arrangeTrackersDeed({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
       scrollRef={scrollRef}
     />

@@ -14,7 +14,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { hiding } from '@/context/tracker-deeds';
+import { hideTrackerDeed } from '@/context/tracker-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLayout } from '@/hooks/use-layout';
@@ -80,7 +80,10 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
         <Banner
           icon="eye-off"
           text={t('trackers.detail.hiddenText')}
-          action={{ label: t('trackers.commands.unhide'), onPress: () => void perform(app, hiding(tracker, false)) }}
+          action={{
+            label: t('trackers.commands.unhide'),
+            onPress: () => void perform(app, hideTrackerDeed(tracker, false)),
+          }}
         />
       )}
       {!split && <TwinBanner tracker={tracker} />}

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
-import { restoring } from '@/context/tracker-deeds';
+import { restoreTrackerDeed } from '@/context/tracker-deeds';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 
@@ -28,7 +28,7 @@ export function TrackerGone({ tracker, back }: { tracker: Tracker | undefined; b
             kind="main"
             icon="arrow-undo"
             label={t('trackers.deleted.restore')}
-            onPress={() => void perform(app, restoring(tracker))}
+            onPress={() => void perform(app, restoreTrackerDeed(tracker))}
           />
         )}
         {back && <Button label={t('trackers.detail.toList')} onPress={() => goToPlace('/trackers')} />}

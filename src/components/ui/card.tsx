@@ -6,6 +6,9 @@ import { themedStyles } from '@/hooks/use-theme';
 
 import { Box } from './primitives';
 
+/** The inset that lines a list's rules up with the text beside each icon. */
+export const PAST_ICON = 52;
+
 export function Card({ style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
   return <Box {...props} style={[styles.card, style]} />;

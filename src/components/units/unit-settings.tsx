@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Card, ListCard } from '@/components/ui/card';
+import { Card, ListCard, PAST_ICON } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Loaded } from '@/components/ui/loaded';
@@ -22,7 +22,7 @@ function UnitList({ units }: { units: Unit[] }): ReactNode {
   return (
     <Loaded live={live}>
       {(logged) => (
-        <ListCard inset={52}>
+        <ListCard inset={PAST_ICON}>
           {units.map(({ id }) => {
             const { name, detail } = describeUnit(wording, { unitId: id })!;
             const user = catalog.trackers.find(({ unitId }) => unitId === id);

@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { calculationOf, numberIn, sourceKey, sourcesOf, type Source } from '@/lib/formulas/calculation';
+import { calculationOf, resultNumber, sourceKey, sourcesOf, type Source } from '@/lib/formulas/calculation';
 import { intoBuckets, noTotals, type Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
@@ -36,7 +36,7 @@ export async function loadManySeries(
     }
     return ranges.map(({ from, to }, index) => {
       const result = calculation.run((source) => values.get(source)![index]);
-      return { from, to, totals: noTotals(), value: numberIn(result) };
+      return { from, to, totals: noTotals(), value: resultNumber(result) };
     });
   };
 

@@ -3,8 +3,8 @@ import { sum } from 'd3-array';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { addTotals, measureOf, noTotals, type Bucket, type Totals } from '@/lib/stats/totals';
+import { capitalised } from '@/lib/text';
 import { inRange, type Day } from '@/lib/time/days';
-import { capitalised } from '@/lib/time/format';
 
 import type { AxisRules } from './axis';
 import type { ChartContext, LegendItem } from './model';

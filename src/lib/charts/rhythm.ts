@@ -4,8 +4,9 @@ import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import { aggregateOf, averageOf, measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { capitalised } from '@/lib/text';
 import { HOUR, weekdayOf } from '@/lib/time/days';
-import { capitalised, formatTime, formatWeekday } from '@/lib/time/format';
+import { formatTime, formatWeekday } from '@/lib/time/format';
 
 import { valueAxis, type AxisRules } from './axis';
 import { axisRulesFor, totalsOver, valuesIn } from './bucket-series';

@@ -5,7 +5,7 @@ import { formatNumber } from '@/lib/numbers/format';
 import type { Goal } from '@/lib/records';
 import { goalOf, meetsGoal } from '@/lib/stats/goals';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
-import { capitalised } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
 
 import { valueAxis } from './axis';
 import {

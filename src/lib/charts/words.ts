@@ -3,9 +3,9 @@ import { sum } from 'd3-array';
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
 import { measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
-import { firstFew } from '@/lib/text';
+import { capitalised, firstFew } from '@/lib/text';
 import { inRange, type DayRange } from '@/lib/time/days';
-import { capitalised, formatDayNear, formatRange } from '@/lib/time/format';
+import { formatDayNear, formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 import { formatAmount, unitLabel } from '@/lib/units/format';
 

@@ -21,7 +21,7 @@ export type ValueOf = (source: Source) => number | null;
 /** A number, or the reason that there is none. */
 export type Result = number | Message;
 
-export const numberIn = (result: Result): number | null => (typeof result === 'number' ? result : null);
+export const resultNumber = (result: Result): number | null => (typeof result === 'number' ? result : null);
 
 export interface Calculation {
   /** Each once. None where there is a fault. */

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/lib/catalog';
 import { DAY, type Moment } from '@/lib/time/days';
 
-import { calculationOf, numberIn, type Calculation, type Result, type Source } from './calculation';
+import { calculationOf, resultNumber, type Calculation, type Result, type Source } from './calculation';
 import { unitReadBy, type Calculated } from './references';
 import { storeTokens } from './stored';
 import { countsDays, inputsIn, treeOf, type Input, type Use } from './tree';
@@ -76,7 +76,7 @@ export function headlineOf(
     moment: newest(whole),
     inputs: termsOf(catalog, tracker).map(({ input, own }) => ({
       ...input,
-      value: numberIn(own.run(valueOf)),
+      value: resultNumber(own.run(valueOf)),
       moment: newest(own),
     })),
     expiresAt: Math.min(...ticks),

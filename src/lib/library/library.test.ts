@@ -10,7 +10,7 @@ import { planAdoption } from '@/lib/checkins/adoption';
 import { answerOf, valueWith } from '@/lib/checkins/answers';
 import { catalogOf } from '@/lib/checkins/blueprint';
 import { faultIn } from '@/lib/checkins/blueprint-rules';
-import { calculationOf, numberIn } from '@/lib/formulas/calculation';
+import { calculationOf, resultNumber } from '@/lib/formulas/calculation';
 import { LANGUAGES, localeFor } from '@/lib/locale';
 import { accessTo } from '@/lib/purchases';
 import { DAY } from '@/lib/time/days';
@@ -133,7 +133,7 @@ describe('calculated fields follow what is typed', () => {
         .map(async (tracker) => {
           const { sources, run } = calculationOf(catalog, tracker);
           const background = await store.read((reader) => loadBackground(reader, sources, undefined, []));
-          return numberIn(run((source) => valueWith(answers, background, source)));
+          return resultNumber(run((source) => valueWith(answers, background, source)));
         }),
     );
   }

@@ -1,6 +1,6 @@
 import { readInput, type InputReading } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
-import { starsOf } from '@/lib/catalog/values';
+import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import type { Wording } from '@/lib/describe';
 import { valueForKind, type EntryValue } from '@/lib/entry-rules';
 import type { Message } from '@/lib/problem';
@@ -32,7 +32,7 @@ function readStars(tracker: Tracker, text: string): number | null {
 }
 
 function readOptions(tracker: Tracker, words: readonly string[]): Partial<EntryValue>[] {
-  const offered = tracker.options.filter((option) => !option.removed);
+  const offered = offeredOptions(tracker);
   const fits = offered.map(({ label }) => fitOf(words, wordsOfName(label)));
   const best = Math.max(FIT.loose, ...fits);
   return offered.filter((_, index) => fits[index] === best).map(({ id }) => ({ optionId: id }));

@@ -1,4 +1,4 @@
-import { capitalised } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
 
 import { readGoal, readUsualAmount } from './tracker/goal';
 import { readKind, readKindNoun } from './tracker/kinds';

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/lib/catalog';
 import type { FieldMessages } from '@/lib/problem';
 import type { SourceConfig } from '@/lib/records/sources';
-import { capitalised } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
 import { trackerProblems } from '@/lib/tracker-rules';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 

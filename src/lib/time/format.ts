@@ -1,4 +1,5 @@
 import type { Locale } from '@/lib/locale';
+import { capitalised } from '@/lib/text';
 
 import { DAY, isoDate, wallTime, type Day, type DayRange, type Moment } from './days';
 import type { Span } from './periods';
@@ -35,9 +36,6 @@ function formatter(locale: Locale, name: string, options: Intl.DateTimeFormatOpt
   if (!found) formatters.set(key, (found = new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })));
   return found;
 }
-
-/** Spanish months and weekdays take a capital only where they start a line. */
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function formatDay(day: Day, style: DateStyle, locale: Locale): string {
   return formatter(locale, style, DATE_STYLES[style]).format(day * DAY);

@@ -1,7 +1,7 @@
 import { requireNativeModule } from 'expo';
 
+import { capitalised } from '@/lib/text';
 import { ICON_VARIANTS } from '@/lib/theme/looks';
-import { capitalised } from '@/lib/time/format';
 
 import type { AppIcon } from './types';
 

@@ -15,8 +15,8 @@ import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { showsFigures } from '@/lib/charts/types';
 import { measuredParts } from '@/lib/dashboard/words';
+import { capitalised } from '@/lib/text';
 import type { DayRange } from '@/lib/time/days';
-import { capitalised } from '@/lib/time/format';
 import { lastYearOfWeeks, rangeOf } from '@/lib/time/periods';
 
 import { FaceHeader, Passive } from './face-parts';

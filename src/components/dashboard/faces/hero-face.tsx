@@ -11,7 +11,8 @@ import { useOverviews } from '@/hooks/use-overview';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { tallyToday } from '@/lib/dashboard/today';
-import { capitalised, formatDay } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
+import { formatDay } from '@/lib/time/format';
 
 import { DayDots } from './day-dots';
 import { FaceColumn, Passive } from './face-parts';

@@ -1,5 +1,5 @@
 import { cleanName } from '@/lib/names';
-import { capitalised } from '@/lib/time/format';
+import { capitalised } from '@/lib/text';
 
 import { isBlank, looseKey } from '../cells';
 import type { Item, Series } from '../types';
