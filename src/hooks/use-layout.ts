@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { WIDTHS } from '@/constants/tokens';
-import { clamp } from '@/lib/row-geometry';
+import { clamp } from '@/lib/numbers/clamp';
 
 import { BROWSER_GROWTH, MOST_GROWTH } from './text-size';
 

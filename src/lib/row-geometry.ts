@@ -21,8 +21,6 @@ export interface RowGeometry {
   indexAt(y: number): number;
 }
 
-export { clamp };
-
 /** The last position below `length` that passes a test which holds up to some point and no further. */
 function lastPassing(length: number, passes: (position: number) => boolean): number {
   let [low, high] = [0, length - 1];

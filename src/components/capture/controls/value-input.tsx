@@ -10,6 +10,7 @@ import { textSize } from '@/hooks/text-size';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { amountContextOf } from '@/lib/capture/draft';
+import { clamp } from '@/lib/numbers/clamp';
 import { describeReading, readAmount } from '@/lib/units/read-amount';
 
 import { SELECT_ON_FOCUS } from './assist';
@@ -53,7 +54,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
   const namesItsUnit = /\p{L}|['"]/u.test(input);
   const growth = useLayout(({ textScale }) => (compact ? Math.min(textScale, COMPACT_GROWTH) : 1));
   const fitting = Math.floor(width / (growth * DIGIT_WIDTH * Math.max(1, input.length)));
-  const fontSize = Math.max(FONT_SIZES.least, Math.min(FONT_SIZES[compact ? 'compact' : 'full'], fitting));
+  const fontSize = clamp(fitting, FONT_SIZES.least, FONT_SIZES[compact ? 'compact' : 'full']);
 
   return (
     <View style={[box, !compact && styles.full, !compact && !focused && !error && styles.resting, style]}>
