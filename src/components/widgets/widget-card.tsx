@@ -67,7 +67,7 @@ export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
   const subject = findSubject(subjects, subjectId) ?? subjects.at(0);
   const name = t(`widgets.kinds.${kind}.name`);
   const add = (): void =>
-    void offerWidget?.(kind).then(
+    void offerWidget?.(kind, subject?.id).then(
       (offered) => offered || notify({ text: t('widgets.gallery.addByHand') }),
       notifyFailure,
     );

@@ -16,5 +16,5 @@ export interface Surfaces {
   /** Asks the system not to suspend the app until the work is done. */
   stayAwake(work: () => Promise<void>): Promise<void>;
   /** Offers to put a widget on the home screen, and says whether the launcher could. Null where apps may not. */
-  offerWidget: ((kind: WidgetKind) => Promise<boolean>) | null;
+  offerWidget: ((kind: WidgetKind, subjectId: string | undefined) => Promise<boolean>) | null;
 }
