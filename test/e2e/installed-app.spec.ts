@@ -1,5 +1,5 @@
 import { appendFile, readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { launchDevice } from './support/devices';
 import { offlineReady, test } from './support/release';
@@ -70,7 +70,7 @@ test('a second window takes over with "Use here", but never from a draft @deskto
   expect(errors).toEqual([]);
 });
 
-test('it installs, and opens in its own window with kept storage and no server @desktop', async ({ release }, info) => {
+test('it installs, keeps its storage, and opens links and files with no server @desktop', async ({ release }, info) => {
   const { context, page } = await launchDevice(info.outputPath('profile'), release.url);
   await openKnitting(page);
   await offlineReady(page);
@@ -88,6 +88,12 @@ test('it installs, and opens in its own window with kept storage and no server @
   ]);
   await expect(app.getByText('Installed as an app')).toBeVisible();
   await expect(app.getByText('Storage is protected')).toBeVisible();
+
+  const link = encodeURIComponent('web+notchbook://log?tracker=Knitting&value=7');
+  await session.send('PWA.launch', { manifestId, url: `${release.url}/#${link}` });
+  await expect(field(app, 'Value')).toHaveValue('7');
+  await session.send('PWA.launchFilesInApp', { manifestId, files: [resolve('test/fixtures/checkin-v1.notchbook')] });
+  await expect(app.getByRole('dialog', { name: 'Café run' })).toBeVisible();
   await context.close();
 });
 

@@ -1,5 +1,6 @@
 import { openWithSampleData } from './support/dev-panel';
-import { expect, expectAccessible, test } from './support/test';
+import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { createTracker } from './support/trackers';
 
 test('the gallery draws each widget from the user’s own data, and says where widgets work @desktop', async ({
   page,
@@ -19,4 +20,20 @@ test('the gallery draws each widget from the user’s own data, and says where w
   await expect(preview).toHaveCSS('width', '158px');
   await page.getByRole('radio', { name: 'Wide' }).click();
   await expect(preview).toHaveCSS('width', '338px');
+});
+
+test('a watch’s log above the maximum outlasts a restart, and can be corrected @phone', async ({ page }) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Coffee cups 0-6');
+  await button(page, 'Dev tools').click();
+  await button(page, 'Refuse a watch’s log').click();
+  const refusal = dialog(page, 'An entry couldn’t be saved');
+  await expect(refusal).toContainText(/Coffee · 7\scups\s+Watch · .+from 0\scups to 6\scups/s);
+
+  await page.reload();
+  await button(refusal, 'Review and log').click();
+  await expect(field(page, 'Value')).toHaveValue('7');
+  await field(page, 'Value').fill('6');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^Logged 6\scups/)).toBeVisible();
 });
