@@ -9,7 +9,10 @@ export function useNear(view: RefObject<View | null>, fromTheStart = false): boo
 
   useEffect(() => {
     if (near) return;
-    const observer = new IntersectionObserver((sights) => setNear(sights.some((one) => one.isIntersecting)), MARGIN);
+    const observer = new IntersectionObserver(
+      (sights) => sights.some((one) => one.isIntersecting) && setNear(true),
+      MARGIN,
+    );
     observer.observe(view.current as unknown as Element);
     return () => observer.disconnect();
   }, [view, near]);

@@ -4,7 +4,7 @@ import type { Paper } from '@/platform/printer/types';
 
 import { markup, type Markup } from './markup';
 
-const LETTER_REGIONS = 'US CA MX PR CL CO CR DO GT NI PA PH SV VE'.split(' ');
+const LETTER_REGIONS = 'US CA MX PR CL CO CR DO GT NI PA PH SV VE 419'.split(' ');
 
 export const paperIn = ({ region }: Region): Paper =>
   LETTER_REGIONS.includes(region) ? { width: 612, height: 792 } : { width: 595, height: 842 };
