@@ -7,7 +7,7 @@ import { createEmitter, type Emitter } from '@/lib/emitter';
 const LONGEST_HOLD_MS = 200;
 const COMMIT_SHOWN_MS = 40;
 /** A commit of this many records is taken for one batch of a long job. */
-const BATCH = { records: 500, gapMs: 400, shownEveryMs: 3000 };
+const BATCH = { records: 500, gapMs: 150, shownEveryMs: 3000 };
 
 /** Tells whether the tab around a query is the one on show. */
 export const TabShownContext = createContext<() => boolean>(() => true);
@@ -51,11 +51,14 @@ function feedOf(store: Store): Emitter<Changed> {
     feed.emit({ types, trackerIds: new Set(gathered.flatMap((commit) => [...commit.trackerIds])) });
     gathered = [];
   };
+  const tellOnceQuiet = (): void => {
+    quiet = setTimeout(() => (store.isWritingBatches ? tellOnceQuiet() : tell()), BATCH.gapMs);
+  };
   store.subscribe((commit) => {
     clearTimeout(quiet);
     if (gathered.push(commit) === 1) since = store.clock.now();
     if (commit.count < BATCH.records || store.clock.now() - since > BATCH.shownEveryMs) tell();
-    else quiet = setTimeout(tell, BATCH.gapMs);
+    else tellOnceQuiet();
   });
   feeds.set(store, feed);
   return feed;

@@ -101,4 +101,6 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
     if (error instanceof StalePreview) await makeOffer(app, async () => preview.backup, { mode, renewed: true });
     else showFailure(error);
   }
+  // Letting go of held records changes none of them, so sync wouldn't hear of it.
+  void syncNow();
 }

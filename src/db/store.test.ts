@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
-import { editEntry, logEntry } from '@/actions/entries';
+import { checkedEntry, editEntry, logEntry } from '@/actions/entries';
 import { claimFeature, recordOwnership } from '@/actions/purchases';
 import { reorder } from '@/actions/reorder';
 import { createTracker } from '@/actions/trackers';
@@ -12,7 +13,7 @@ import { FakeClock } from '../../test/fakes/clock';
 import { sqliteDriver } from '../../test/support/sqlite-driver';
 import { act, openStore } from '../../test/support/store';
 import { migrate, MIGRATIONS } from './migrations';
-import { readRecords, readVersions } from './repos/versions';
+import { pageVersions, readRecords, readVersions, writeVersions } from './repos/versions';
 
 const number = (name, more) => ({ name, kind: 'number', ...more });
 const rows = (store, sql) => store.read((reader) => reader.sql.all(sql));
@@ -137,4 +138,39 @@ test('once a list has been placed, a move writes one position', async () => {
   const { changes } = await store.write((tx) => reorder(tx, [c, b, a], b));
   expect(names(store)).toEqual(['C', 'B', 'A']);
   expect(changes).toHaveLength(1);
+});
+
+test('the batches of a long job share commits, and a save waits for one batch only', async () => {
+  const store = await openStore();
+  const { id } = await act(store, createTracker, number('Water'));
+  const counts = [];
+  store.subscribe(({ count }) => counts.push(count));
+  const batches = Array.from({ length: 15 }, (_, index) => async (tx) => {
+    await tx.createMany('entry', Array(100).fill(checkedEntry(tx, { trackerId: id, value: 1 })));
+    if (index === 2) void act(store, logEntry, { trackerId: id, value: 1 });
+  });
+  await store.writeBatches(batches);
+  expect(counts).toEqual([300, 1, 1000, 200]);
+  expect(await rows(store, 'SELECT sum FROM day_totals')).toEqual([{ sum: 1501 }]);
+});
+
+test('a version comes back from the database exactly as it went in', async () => {
+  const driver = sqliteDriver();
+  await migrate(driver);
+  const text = fc.string({ unit: 'binary', minLength: 1 }).filter((made) => !made.includes('\0'));
+  const fields = fc.dictionary(text, fc.oneof(fc.jsonValue({ stringUnit: 'binary' }), fc.constant('\ud800')));
+  const versions = fc.record({
+    id: text,
+    updatedAt: fc.maxSafeInteger(),
+    deviceId: text,
+    deletedAt: fc.option(fc.maxSafeInteger()),
+    erasure: fc.constant(null),
+    body: fields.map((made) => JSON.stringify(made)),
+  });
+  const comesBack = async (version) => {
+    await driver.exec('DELETE FROM foreign_records');
+    await writeVersions(driver, 'foreign', [version]);
+    expect(await pageVersions(driver, 'foreign', '', 1)).toEqual([version]);
+  };
+  await fc.assert(fc.asyncProperty(versions, comesBack), { seed: 1, numRuns: 500 });
 });

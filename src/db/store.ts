@@ -5,7 +5,7 @@ import { refusePastTrackerLimit } from '@/lib/purchases';
 import type { Entry, RecordType } from '@/lib/records';
 import type { Clock } from '@/platform/clock/types';
 
-import { inTransaction, type Driver } from './driver';
+import { emptyLog, inTransaction, type Driver } from './driver';
 import { migrate } from './migrations';
 import type { Reader } from './reader';
 import { readLocal, writeLocal } from './repos/local-state';
@@ -20,6 +20,8 @@ export interface Commit {
   logged: readonly Entry[];
   /** How many records changed. */
   count: number;
+  /** A job keeps these changes from sync until it is complete. */
+  held: boolean;
 }
 
 export interface Written<Result> {
@@ -35,7 +37,11 @@ export interface WriteOptions {
   heldBy?: string;
 }
 
+/** A part of a long job, short enough for a save to wait for. */
+export type Batch = (tx: Transaction) => Promise<void>;
+
 const DEVICE_ID_LENGTH = 10;
+const BATCHES_A_COMMIT = 10;
 
 /** Turns SQLite's failures into words for the user. */
 function explained(driver: Driver): Driver {
@@ -53,6 +59,8 @@ function explained(driver: Driver): Driver {
 /** The only way to the database. Reads and writes take turns, so never call the store from inside one. */
 export class Store {
   private queue: Promise<unknown> = Promise.resolve();
+  private waitingTurns = 0;
+  private longWrites = 0;
   private readonly commits = createEmitter<Commit>();
   readonly subscribe = this.commits.subscribe;
   readonly deviceId: string;
@@ -87,6 +95,8 @@ export class Store {
   /** Commits all of `work` or none of it. Memory changes only after the commit. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.inTurn(async () => {
+      // Not done as a long job ends, since a first sync is many of them in a row.
+      if (!this.isWritingBatches) await this.driver.tuneFor?.('saves');
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
@@ -96,15 +106,42 @@ export class Store {
         return value;
       });
       this.catalog = tx.catalog;
+      for (const follow of tx.afterCommit) follow();
+      if (tx.hasErased) await emptyLog(this.driver);
       if (tx.changedTypes.size > 0)
         this.commits.emit({
           types: tx.changedTypes,
           trackerIds: tx.changedTrackerIds,
           logged: tx.logged,
           count: tx.changedCount,
+          held: options.heldBy !== undefined,
         });
       return { result, changes: tx.changes };
     });
+  }
+
+  /**
+   * Writes a long job. A commit costs as much as a batch, so batches share one, but only for as long as nothing else
+   * is waiting for its turn. A failure leaves the batches of the earlier commits in.
+   */
+  async writeBatches(batches: readonly Batch[], options: WriteOptions = {}): Promise<void> {
+    let next = 0;
+    const writeSome = async (tx: Transaction): Promise<void> => {
+      const end = Math.min(batches.length, next + BATCHES_A_COMMIT);
+      do await batches[next](tx);
+      while (++next < end && this.waitingTurns === 0);
+    };
+    this.longWrites++;
+    try {
+      if (batches.length >= BATCHES_A_COMMIT) await this.inTurn(async () => this.driver.tuneFor?.('bulk'));
+      while (next < batches.length) await this.write(writeSome, options);
+    } finally {
+      this.longWrites--;
+    }
+  }
+
+  get isWritingBatches(): boolean {
+    return this.longWrites > 0;
   }
 
   /** Closes the connection once the work already asked for is done. Later work never starts. */
@@ -115,7 +152,11 @@ export class Store {
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = this.queue.then(work);
+    this.waitingTurns++;
+    const turn = this.queue.then(() => {
+      this.waitingTurns--;
+      return work();
+    });
     this.queue = turn.catch(() => undefined);
     return turn;
   }

@@ -34,6 +34,8 @@ export class Transaction extends VersionWriter {
   readonly changes: Change[] = [];
   /** Entries that were just logged, as opposed to synced, imported or restored. Capture and automations follow these. */
   readonly logged: Entry[] = [];
+  /** For memory that mirrors the database. */
+  readonly afterCommit: (() => void)[] = [];
   readonly now: number;
   readonly locale: Locale;
   readonly deviceId: string;

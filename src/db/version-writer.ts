@@ -3,6 +3,7 @@ import { inBatches } from '@/lib/collections';
 import { isResident, RECORD_TYPES, RECORDS, type Entry, type RecordType } from '@/lib/records';
 import {
   EMPTY_BODY,
+  erasesContent,
   idsOf,
   judgeVersions,
   nextStamp,
@@ -16,7 +17,7 @@ import type { Clock } from '@/platform/clock/types';
 import type { Sql } from './driver';
 import type { Reader } from './reader';
 import { dequeue, enqueue } from './repos/outbox';
-import { countIn, ENTRY_TYPES, recountDays, recountTrackers } from './repos/rollup';
+import { countIn, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
 import {
   dropVersions,
@@ -37,8 +38,8 @@ export class VersionWriter implements Reader {
   /** The trackers whose entries changed, by the id that the entries name. */
   readonly changedTrackerIds = new Set<string>();
   changedCount = 0;
+  hasErased = false;
   private staleDays = { entry: new Map<string, Set<Day>>(), connectedEntry: new Map<string, Set<Day>>() };
-  private uncounted = { entry: [] as string[], connectedEntry: [] as string[] };
   private countedWith: Catalog;
 
   constructor(
@@ -69,6 +70,14 @@ export class VersionWriter implements Reader {
     const won = verdict.won.filter(({ id }) => !kept.has(id));
     await this.replace(type, won.map(replacing), publish);
     return { ...verdict, won, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
+  }
+
+  /** Takes in and publishes versions of records that this device is known to lack. */
+  add(type: RecordType, versions: readonly Version[]): Promise<void> {
+    return this.replace(
+      type,
+      versions.map((after) => ({ before: undefined, after })),
+    );
   }
 
   /** Strips the content of records whose parent is erased, up to `limit` of them. Returns how many. */
@@ -107,7 +116,6 @@ export class VersionWriter implements Reader {
       (relabel) => !before.relabels.includes(relabel) || !after.relabels.includes(relabel),
     );
     for (const type of ENTRY_TYPES) {
-      if (this.uncounted[type].length > 0) await countIn(this, type, this.uncounted[type].splice(0));
       const stale = [...this.staleDays[type]].flatMap(([id, days]) => [...days].map((day): [string, Day] => [id, day]));
       if (stale.length > 0) await recountDays(this, type, stale);
       this.staleDays[type].clear();
@@ -129,24 +137,26 @@ export class VersionWriter implements Reader {
     const synced = !RECORDS[type].localOnly;
     for (const batch of inBatches(replacements, ROWS_A_STATEMENT)) {
       const versions = batch.map(({ after }) => after);
-      await writeVersions(this.sql, type, versions);
+      // The changes are noted while the database writes them.
+      await Promise.all([writeVersions(this.sql, type, versions), (async () => this.noteChanges(type, batch))()]);
+      // Any that replaced another are counted twice, until `recount` does their days afresh.
+      if (isEntryType(type) && batch.some(({ before }) => !before)) await countIn(this, type, batch.length);
       if (publish && synced) await enqueue(this.sql, type, idsOf(versions), this.heldBy);
     }
     if (synced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
-    this.noteChanges(type, replacements);
   }
 
   private noteChanges(type: RecordType, replacements: readonly Replacement[]): void {
     if (replacements.length === 0) return;
     this.changedTypes.add(type);
     this.changedCount += replacements.length;
+    this.hasErased ||= replacements.some(erasesContent);
     if (isResident(type)) {
       this.catalog = catalogWith(this.catalog, new Map([[type, replacements.map(({ after }) => after)]]));
     }
-    if (type !== 'entry' && type !== 'connectedEntry') return;
+    if (!isEntryType(type)) return;
     const staleDays = this.staleDays[type];
     for (const { before, after } of replacements) {
-      if (!before) this.uncounted[type].push(after.id);
       for (const version of [before, after]) {
         if (!version || version.erasure) continue;
         const entry: Entry = JSON.parse(version.body);

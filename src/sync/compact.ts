@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/reader';
+import { readLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { isAnyErased } from '@/db/repos/versions';
 import { writerIn } from '@/lib/folder-names';
@@ -10,7 +11,7 @@ import { foldFiles, reread } from './fold';
 import { reviewForeign, tombstonesOver } from './foreign';
 import type { IntactFile, KnownFile } from './ledger';
 import { hasPassed, OTHERS_FIRST_TIME, REPLACED_TIME } from './limits';
-import type { Link } from './link';
+import { BEING_WRITTEN, type Link } from './link';
 
 /** Files are folded with others of their size, so that a record is rewritten only a few times in its life. */
 const TIERS = [
@@ -42,6 +43,20 @@ export async function foldSmallFiles(link: Link): Promise<void> {
     const standing = small.filter(({ header }) => !replaced.has(header.id));
     if (standing.length >= foldAt) await foldFiles(link, standing);
   }
+}
+
+/**
+ * Removes the file that the app was closed in the middle of writing. Any other in this device's name may be a clone's
+ * that is still arriving, and is given a day.
+ */
+export async function removeUnfinished(link: Link): Promise<void> {
+  const unreadable = link.ledger.all().filter(({ state, size }) => state === 'incomplete' && size !== null);
+  if (unreadable.length === 0) return;
+  const begun = await link.store.read(({ sql }) => readLocal(sql, BEING_WRITTEN));
+  await removeFiles(
+    link,
+    unreadable.filter(({ name }) => name === begun),
+  );
 }
 
 /** Removes what was replaced a day ago, and what this device left half written. */

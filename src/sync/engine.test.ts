@@ -189,3 +189,15 @@ test('what an unfinished import holds leaves by neither publishing, repair nor f
   await syncInTurn(phone, laptop);
   expect(await laptop.values()).toEqual([1, 2, 70]);
 });
+
+test('the file that the app was closed over goes at the next start, and its changes are written again', async () => {
+  const { phone, laptop, names } = await twoDevices();
+  await phone.log(await phone.track('Water'), 1);
+  await new Promise((closed) => {
+    const write = (name) => new Promise(() => phone.folder.write(name, new Uint8Array()).then(closed));
+    void nodeEngine(phone.store, { ...phone.folder, write }).round('full');
+  });
+  await syncInTurn(phone, laptop);
+  expect(phone.engine.state).toMatchObject({ arrivingFiles: 0, setAside: [], waiting: 0 });
+  expect([names().length, await laptop.values()]).toEqual([2, [1]]);
+});

@@ -6,7 +6,7 @@ import { createEmitter } from '@/lib/emitter';
 import { Problem } from '@/lib/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
-import { foldSmallFiles, removeOldFiles, sweepErased } from './compact';
+import { foldSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './compact';
 import { reviewForeign } from './foreign';
 import { Ledger } from './ledger';
 import { RECORDS_A_TURN } from './limits';
@@ -101,6 +101,7 @@ export class SyncEngine {
     }
     const listing = await surveyFolder(link, depth);
     await this.takeIn(link, listing.records);
+    await removeUnfinished(link);
 
     const waiting = await this.countWaiting();
     // What the cloud has yet to download probably holds most of a long queue.

@@ -1,11 +1,18 @@
 import type { Sql } from '@/db/driver';
-import type { Reader } from '@/db/reader';
 import { noteLeftovers } from '@/db/repos/sync-leftovers';
 import { dropVersions, pageVersions, readVersionsById, writeVersions } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
 import { groupBy } from '@/lib/collections';
 import { isRecordType } from '@/lib/records';
-import { compareVersions, idsOf, judgeVersions, type Verdict, type Version } from '@/lib/records/version';
+import {
+  compareVersions,
+  erasesContent,
+  idsOf,
+  judgeVersions,
+  type Verdict,
+  type Version,
+} from '@/lib/records/version';
 
 import { inTurns } from './batches';
 import { RECORDS_A_TURN } from './limits';
@@ -32,7 +39,7 @@ export async function tombstonesOver(sql: Sql, foreign: readonly Version[]): Pro
   return tombstones;
 }
 
-export async function mergeForeign(tx: Reader, versions: readonly Version[]): Promise<Verdict> {
+export async function mergeForeign(tx: Transaction, versions: readonly Version[]): Promise<Verdict> {
   const erased = await tombstonesOver(tx.sql, versions);
   const ours = await readVersionsById(tx.sql, 'foreign', idsOf(versions));
   const verdict = judgeVersions(
@@ -41,6 +48,7 @@ export async function mergeForeign(tx: Reader, versions: readonly Version[]): Pr
   );
   await writeVersions(tx.sql, 'foreign', verdict.won);
   const replacements = verdict.won.map((after) => ({ before: ours.get(after.id), after }));
+  tx.hasErased ||= replacements.some(erasesContent);
   await noteLeftovers(tx, 'foreign', replacements, 'elsewhere');
   return { ...verdict, holdsErased: verdict.holdsErased || erased.size > 0 };
 }
@@ -62,6 +70,7 @@ export async function reviewForeign(store: Store): Promise<void> {
         for (const [shelf, versions] of inTurns([...readable.values()]).flat())
           if (shelf !== 'foreign') await tx.merge(shelf, versions, { publish: true });
         await dropVersions(tx.sql, 'foreign', [...readable.keys(), ...erased.keys()]);
+        tx.hasErased ||= erased.size > 0;
       },
       { beyondLimit: true },
     );

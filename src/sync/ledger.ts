@@ -115,18 +115,17 @@ export class Ledger {
 
   /** Commits `work` together with the change that it returns. */
   async saveWith(work: (tx: Transaction) => Promise<LedgerChange>): Promise<void> {
-    const { result } = await this.store.write(
-      async (tx) => {
-        const { put = [], drop = [] } = await work(tx);
-        const dropped = drop.map(({ name }) => name);
-        if (dropped.length > 0) await dropFileFacts(tx.sql, dropped);
-        if (put.length > 0) await writeFileFacts(tx.sql, put);
-        return { put, dropped };
-      },
-      { beyondLimit: true },
-    );
-    for (const name of result.dropped) this.byName.delete(name);
-    for (const file of result.put) this.byName.set(file.name, file);
+    await this.store.write(async (tx) => this.saveIn(tx, await work(tx)), { beyondLimit: true });
+  }
+
+  async saveIn({ sql, afterCommit }: Transaction, { put = [], drop = [] }: LedgerChange): Promise<void> {
+    const dropped = drop.map(({ name }) => name);
+    if (dropped.length > 0) await dropFileFacts(sql, dropped);
+    if (put.length > 0) await writeFileFacts(sql, put);
+    afterCommit.push(() => {
+      for (const name of dropped) this.byName.delete(name);
+      for (const file of put) this.byName.set(file.name, file);
+    });
   }
 }
 

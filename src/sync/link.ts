@@ -1,5 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { removeLocal, writeLocal } from '@/db/repos/local-state';
 import type { Store } from '@/db/store';
 import { isNamedAsRecords, recordsFileName } from '@/lib/folder-names';
 import type { MediaStore } from '@/platform/media/types';
@@ -34,6 +35,9 @@ export interface Link extends SyncDevice {
   report(progress: Progress | null): void;
 }
 
+/** The name of a file of records, from just before it is made until it is closed. */
+export const BEING_WRITTEN = 'sync.beingWritten';
+
 export const newFileId = ({ crypto }: Link): string => bytesToHex(crypto.randomBytes(8));
 
 export async function readBytes({ folder }: Link, { name, size }: FolderFile): Promise<Uint8Array | Refusal> {
@@ -62,10 +66,12 @@ export async function writeRecordsFile(
   const header = { id, device: store.deviceId, deviceName: link.name(), platform, writtenAt: now, ...history };
   const name = recordsFileName(store.deviceId, now, id);
   const bytes = await packFile(link, header, lines);
+  await store.write(({ sql }) => writeLocal(sql, BEING_WRITTEN, name));
   await link.folder.write(name, bytes);
   const characters = lines.reduce((sum, line) => sum + line.length, 0);
   const fullness = fullnessOf(lines.length, characters);
-  await link.ledger.save({
-    put: [{ name, size: bytes.length, state: 'merged', since: now, header, fullness, cleanAt }],
+  await link.ledger.saveWith(async ({ sql }) => {
+    await removeLocal(sql, BEING_WRITTEN);
+    return { put: [{ name, size: bytes.length, state: 'merged', since: now, header, fullness, cleanAt }] };
   });
 }

@@ -1,6 +1,7 @@
 import { isMediaNamed, noteMediaRemoved, readMediaToSync, readUnwantedMedia } from '@/db/repos/sync-leftovers';
 import { groupBy } from '@/lib/collections';
 import { mediaFileName, mediaHashIn } from '@/lib/folder-names';
+import { Problem } from '@/lib/problem';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
 import { removeFiles } from './compact';
@@ -60,7 +61,9 @@ async function fetchMedia(link: Link, hash: string, copies: readonly FolderFile[
   for (const copy of copies) {
     const bytes = await readBytes(link, copy);
     if (typeof bytes !== 'string' && (await link.crypto.sha256(bytes)) === hash) {
-      await link.media.write(hash, bytes);
+      await link.media.write(hash, bytes).catch((cause: unknown) => {
+        throw new Problem('storage.full', undefined, { cause });
+      });
       await noteWhole(link, copy.name, bytes);
       return true;
     }

@@ -21,9 +21,7 @@ const matches = (pattern: RegExp, text: unknown): text is string => typeof text 
 const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
 function isWithinDepth(value: unknown, depth: number): boolean {
-  if (!isObject(value)) return true;
-  for (const key in value) if (depth === 0 || !isWithinDepth(value[key], depth - 1)) return false;
-  return true;
+  return !isObject(value) || Object.values(value).every((inner) => depth > 0 && isWithinDepth(inner, depth - 1));
 }
 
 /** The type and id that a version has outside this device. */

@@ -8,6 +8,8 @@ import { DEPTHS, type Depth } from './survey';
 
 /** A run of taps goes out as one file. */
 const AFTER_COMMIT_MS = 200;
+/** Lets the screen show a save before the status counts it. */
+const AFTER_DRAWING_MS = 60;
 const AFTER_CHANGE_MS = 40;
 const WHILE_UNSETTLED_MS = 2500;
 const POLL_MS = 30_000;
@@ -31,6 +33,7 @@ interface Triggers {
 export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Triggers): Schedule {
   let soon: ReturnType<typeof setTimeout> | undefined;
   let later: ReturnType<typeof setTimeout> | undefined;
+  let recount: ReturnType<typeof setTimeout> | undefined;
   let stopWatching: (() => void) | undefined;
   let wanted: Depth | null = null;
   let running: Promise<void> | null = null;
@@ -100,11 +103,16 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
     return (running ??= drain());
   }
 
+  function recountWaiting(): void {
+    if (engine.folder && !engine.state.progress) engine.recountWaiting().catch(onFault);
+  }
+
   const now = (): Promise<void> => run('full');
   const subscriptions = [
-    store.subscribe(({ types }) => {
-      if ([...types].every((type) => RECORDS[type].localOnly)) return;
-      if (engine.folder && !engine.state.progress) engine.recountWaiting().catch(onFault);
+    store.subscribe(({ types, held }) => {
+      if (held || [...types].every((type) => RECORDS[type].localOnly)) return;
+      clearTimeout(recount);
+      recount = setTimeout(recountWaiting, AFTER_DRAWING_MS);
       quicklyIn(AFTER_COMMIT_MS);
     }),
     lifecycle.onResume(now),
@@ -116,7 +124,7 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
     now,
     stop() {
       stopped = true;
-      [soon, later].forEach(clearTimeout);
+      [soon, later, recount].forEach(clearTimeout);
       [...subscriptions, stopWatching].forEach((stop) => stop?.());
     },
   };

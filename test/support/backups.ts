@@ -2,7 +2,7 @@ import { writeBackup } from '@/transfer/backup/write';
 import { previewRestore } from '@/transfer/backup/preview';
 import { openBackup } from '@/transfer/backup/read';
 import { restore } from '@/transfer/backup/restore';
-import { pageVersions } from '@/db/repos/versions';
+import { tableOf, VERSION_COLUMNS } from '@/db/repos/versions';
 import { RECORD_TYPES } from '@/lib/records';
 import { unwatched } from '@/transfer/progress';
 
@@ -49,7 +49,10 @@ export function withBackups({ store, media = memoryMedia(), ...rest }) {
     /** Every version on the device, by type. */
     async versions(types = [...RECORD_TYPES, 'foreign']) {
       const all = {};
-      for (const type of types) all[type] = await store.read(({ sql }) => pageVersions(sql, type, '', -1));
+      for (const type of types)
+        all[type] = await store.read(({ sql }) =>
+          sql.all(`SELECT ${VERSION_COLUMNS} FROM ${tableOf(type)} ORDER BY id`),
+        );
       return all;
     },
   };

@@ -44,7 +44,8 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
   }, [input]);
 
   useEffect(() => {
-    if (!source) return;
+    // A plan made during a job would be out of date at its end.
+    if (!source || busy) return;
     let wanted = true;
     const progress: Progress = (done) => {
       if (!wanted) throw new Cancelled();

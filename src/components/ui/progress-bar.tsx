@@ -6,7 +6,8 @@ import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
-const GROW = transition('width', DURATION.slide);
+// The bar slides in, since a changing width would lay the page out on every frame of a long job.
+const GROW = transition('transform', DURATION.slide);
 
 /** `share` runs from 0 to 1. */
 export function ProgressBar({ label, share, color }: { label: string; share: number; color?: string }): ReactNode {
@@ -25,7 +26,10 @@ export function ProgressBar({ label, share, color }: { label: string; share: num
     >
       <Moving
         motion={GROW}
-        style={[styles.bar, { width: `${percent}%`, backgroundColor: color ?? theme.tint.graphic }]}
+        style={[
+          styles.bar,
+          { transform: [{ translateX: `${percent - 100}%` }], backgroundColor: color ?? theme.tint.graphic },
+        ]}
       />
     </View>
   );

@@ -1,14 +1,7 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import { RECORDS, type RecordType } from '@/lib/records';
-import type { Version } from '@/lib/records/version';
 
-import { selectReleased, tableOf, type Shelf } from './versions';
-
-/** The ids after one, up to and including another. Null has no end. */
-export interface IdRange {
-  afterId: string;
-  lastId: string | null;
-}
+import { idsWithin, tableOf, type IdRange, type Shelf } from './versions';
 
 export async function countVersions(sql: Sql, shelves: readonly Shelf[]): Promise<number> {
   const counts = shelves.map((shelf) => `(SELECT count(*) FROM ${tableOf(shelf)})`);
@@ -16,13 +9,9 @@ export async function countVersions(sql: Sql, shelves: readonly Shelf[]): Promis
   return total;
 }
 
-export function pageVersionsWithin(sql: Sql, shelf: Shelf, range: IdRange, limit: number): Promise<Version[]> {
-  const ends = range.lastId === null ? [] : [range.lastId];
-  return sql.all(`${selectReleased(shelf)} AND id > ? ${ends.length > 0 ? 'AND id <= ?' : ''} ORDER BY id LIMIT ?`, [
-    range.afterId,
-    ...ends,
-    limit,
-  ]);
+export async function holdsAnyWithin(sql: Sql, shelf: Shelf, range: IdRange): Promise<boolean> {
+  const within = idsWithin(range);
+  return (await sql.all(`SELECT 1 FROM ${tableOf(shelf)} WHERE ${within.sql} LIMIT 1`, within.params)).length > 0;
 }
 
 export type Fate = 'erased' | 'deleted';

@@ -6,7 +6,7 @@ import { toRecord, type Version } from '@/lib/records/version';
 import type { DayRange } from '@/lib/time/days';
 
 import { fromEntries, withinDays } from './entry-sql';
-import { readRecords, VERSION_COLUMNS } from './versions';
+import { readManyVersions, readRecords, VERSION_COLUMNS } from './versions';
 
 /** What an export or a report is of. */
 export interface Scope {
@@ -23,7 +23,8 @@ export async function pageEntries(
   limit: number,
 ): Promise<Entry[]> {
   const from = fromEntries(reader, tracker, range);
-  const versions = await reader.sql.all<Version>(
+  const versions = await readManyVersions(
+    reader.sql,
     `SELECT ${VERSION_COLUMNS} ${from.sql} ${after ? 'AND (at, id) > (?, ?)' : ''} ORDER BY at, id LIMIT ?`,
     [...from.params, ...(after ? [after.at, after.id] : []), limit],
   );

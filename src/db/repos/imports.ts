@@ -1,4 +1,4 @@
-import { IN_LIST, type Sql } from '@/db/driver';
+import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
@@ -81,14 +81,4 @@ export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, nu
 export async function readIdsInUse({ sql }: Reader): Promise<Set<string>> {
   const rows = await sql.all<Record<string, string>>('SELECT DISTINCT tracker_id, unit_id, pick FROM day_totals');
   return new Set(rows.flatMap((row) => Object.values(row)));
-}
-
-/** Lets sync have the next records that a job holds. Returns where to go on from, or null when there were none. */
-export async function releaseHeld(sql: Sql, job: string, afterSeq: number, limit: number): Promise<number | null> {
-  const [{ last }] = await sql.all<{ last: number | null }>(
-    'SELECT max(seq) AS last FROM (SELECT seq FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?)',
-    [afterSeq, job, limit],
-  );
-  await sql.run('UPDATE outbox SET held_by = NULL WHERE seq > ? AND seq <= ? AND held_by = ?', [afterSeq, last, job]);
-  return last;
 }

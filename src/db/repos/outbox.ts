@@ -1,10 +1,17 @@
 import { IN_LIST, type Sql } from '@/db/driver';
+import type { RecordType } from '@/lib/records';
 
 import { tableOf, type Shelf } from './versions';
 
 export interface Queued {
   seq: number;
   shelf: Shelf;
+  id: string;
+}
+
+interface Held {
+  seq: number;
+  type: RecordType;
   id: string;
 }
 
@@ -50,4 +57,30 @@ export function dequeuePlaces(sql: Sql, seqs: readonly number[]): Promise<void> 
 export async function countOutbox(sql: Sql): Promise<number> {
   const [{ size }] = await sql.all<{ size: number }>('SELECT count(*) AS size FROM outbox WHERE held_by IS NULL');
   return size;
+}
+
+export function pageHeld(sql: Sql, job: string, afterSeq: number, limit: number): Promise<Held[]> {
+  return sql.all('SELECT seq, type, id FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?', [
+    afterSeq,
+    job,
+    limit,
+  ]);
+}
+
+/** Lets sync have the next records that a job holds. Returns where to go on from, or null when there were none. */
+export async function releaseHeld(sql: Sql, job: string, afterSeq: number, limit: number): Promise<number | null> {
+  const [{ last }] = await sql.all<{ last: number | null }>(
+    'SELECT max(seq) AS last FROM (SELECT seq FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?)',
+    [afterSeq, job, limit],
+  );
+  await sql.run('UPDATE outbox SET held_by = NULL WHERE seq > ? AND seq <= ? AND held_by = ?', [afterSeq, last, job]);
+  return last;
+}
+
+export async function isAnyHeld(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<boolean> {
+  const held = await sql.all(`SELECT 1 FROM outbox WHERE type = ? AND id ${IN_LIST} AND held_by IS NOT NULL LIMIT 1`, [
+    shelf,
+    JSON.stringify(ids),
+  ]);
+  return held.length > 0;
 }

@@ -1,16 +1,19 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Catalog } from '@/lib/catalog';
-import { RECORDS } from '@/lib/records';
+import { RECORDS, type RecordType } from '@/lib/records';
 import type { Day } from '@/lib/time/days';
 
 import { dayColumn, withinDays, type Clause } from './entry-sql';
+import { lastWritten } from './versions';
 
 // `day_totals` holds each tracker's entries added up by day, in the units they were logged in. Reads convert those
 // few rows, so a change of unit or a merge recounts nothing.
 
 export const ENTRY_TYPES = ['entry', 'connectedEntry'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
+
+export const isEntryType = (type: RecordType): type is EntryType => ENTRY_TYPES.includes(type as EntryType);
 
 const BEFORE_ANY_RELABEL = Number.MIN_SAFE_INTEGER;
 
@@ -33,12 +36,9 @@ function insertTotals({ sql, catalog }: Reader, entries: Clause): Promise<void> 
   );
 }
 
-/** Adds entries that are new to their days' totals, which is quicker than counting those days again. */
-export function countIn(reader: Reader, type: EntryType, ids: readonly string[]): Promise<void> {
-  return insertTotals(reader, {
-    sql: `FROM ${RECORDS[type].table} e WHERE id ${IN_LIST}`,
-    params: [JSON.stringify(ids)],
-  });
+/** Adds the entries that were written last to their days' totals, which is quicker than counting those days again. */
+export function countIn(reader: Reader, type: EntryType, count: number): Promise<void> {
+  return insertTotals(reader, { sql: `FROM ${RECORDS[type].table} e WHERE ${lastWritten(type)}`, params: [count] });
 }
 
 export async function recountDays(reader: Reader, type: EntryType, trackerDays: [string, Day][]): Promise<void> {

@@ -4,7 +4,7 @@ import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { RECORDS } from '@/lib/records';
 import { mediaHash } from '@/lib/records/fields';
-import type { Replacement, Version } from '@/lib/records/version';
+import { erasesContent, type Replacement, type Version } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 
 import { readLocal, writeLocal } from './local-state';
@@ -47,7 +47,7 @@ export async function noteLeftovers(
   replacements: readonly Replacement[],
   written: 'here' | 'elsewhere',
 ): Promise<void> {
-  if (replacements.some(({ before, after }) => after.erasure && before && !before.erasure)) {
+  if (replacements.some(erasesContent)) {
     const last = await readErasures(sql);
     const count = last.count + 1;
     await writeLocal(sql, ERASURES, {

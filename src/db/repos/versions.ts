@@ -1,7 +1,9 @@
-import { IN_LIST, type Sql } from '@/db/driver';
+import { IN_LIST, type Sql, type SqlValue } from '@/db/driver';
 import { groupBy } from '@/lib/collections';
 import { RECORDS, RESIDENT_TYPES, SYNCED_TYPES, type RecordType, type ResidentType, type Stored } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
+
+import type { Clause } from './entry-sql';
 
 /** Selects a `Version` from any record table. */
 export const VERSION_COLUMNS =
@@ -14,6 +16,23 @@ export type Shelf = RecordType | 'foreign';
 export const SYNCED_SHELVES: readonly Shelf[] = [...SYNCED_TYPES, 'foreign'];
 
 export const tableOf = (shelf: Shelf): string => (shelf === 'foreign' ? 'foreign_records' : RECORDS[shelf].table);
+
+/** Runs a select of `VERSION_COLUMNS`. The rows come as one JSON value, since each value is a call into SQLite. */
+export async function readManyVersions(sql: Sql, select: string, params: readonly SqlValue[]): Promise<Version[]> {
+  const [{ json }] = await sql.all<{ json: string }>(
+    `SELECT json_group_array(json_array(id, updatedAt, deviceId, deletedAt, erasure, body)) AS json FROM (${select})`,
+    params,
+  );
+  const rows: [string, number, string, number | null, Version['erasure'], string][] = JSON.parse(json);
+  return rows.map(([id, updatedAt, deviceId, deletedAt, erasure, body]) => ({
+    id,
+    updatedAt,
+    deviceId,
+    deletedAt,
+    erasure,
+    body,
+  }));
+}
 
 export function readVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<Version[]> {
   return sql.all(`SELECT ${VERSION_COLUMNS} FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
@@ -32,9 +51,28 @@ export function readReleasedVersions(sql: Sql, shelf: Shelf, ids: readonly strin
   return sql.all(`${selectReleased(shelf)} AND id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
+/** The ids after one, up to and including another. Null has no end. */
+export interface IdRange {
+  afterId: string;
+  lastId: string | null;
+}
+
+export const idsWithin = ({ afterId, lastId }: IdRange): Clause =>
+  lastId === null ? { sql: 'id > ?', params: [afterId] } : { sql: 'id > ? AND id <= ?', params: [afterId, lastId] };
+
 /** Versions in order of id, tombstones included and held ones left out. The first page comes after ''. */
-export function pageVersions(sql: Sql, shelf: Shelf, afterId: string, limit: number): Promise<Version[]> {
-  return sql.all(`${selectReleased(shelf)} AND id > ? ORDER BY id LIMIT ?`, [afterId, limit]);
+export function pageVersions(
+  sql: Sql,
+  shelf: Shelf,
+  afterId: string,
+  limit: number,
+  lastId: string | null = null,
+): Promise<Version[]> {
+  const within = idsWithin({ afterId, lastId });
+  return readManyVersions(sql, `${selectReleased(shelf)} AND ${within.sql} ORDER BY id LIMIT ?`, [
+    ...within.params,
+    limit,
+  ]);
 }
 
 export async function isAnyErased(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<boolean> {
@@ -42,6 +80,12 @@ export async function isAnyErased(sql: Sql, shelf: Shelf, ids: readonly string[]
     JSON.stringify(ids),
   ]);
   return erased.length > 0;
+}
+
+/** Those of these types that have any record. */
+export async function readTypesInUse(sql: Sql, types: readonly RecordType[]): Promise<RecordType[]> {
+  const selects = types.map((type) => `SELECT '${type}' AS type WHERE EXISTS (SELECT 1 FROM ${tableOf(type)})`);
+  return (await sql.all<{ type: RecordType }>(selects.join(' UNION ALL '))).map(({ type }) => type);
 }
 
 /** The records with these ids, deleted ones included and erased ones left out. */
@@ -62,15 +106,22 @@ export async function readResident(sql: Sql): Promise<Map<ResidentType, Version[
 }
 
 export function writeVersions(sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> {
-  const rows = versions.map((row) => [row.id, row.updatedAt, row.deviceId, row.deletedAt, row.erasure, row.body]);
-  // OFFSET keeps the subquery from being flattened, which would parse each row again for every column.
+  // One object of stamps to bodies, so that no body is escaped here and unescaped there.
+  const members = versions.map(({ id, updatedAt, deviceId, deletedAt, erasure, body }) => {
+    const stamp = JSON.stringify([id, updatedAt, deviceId, deletedAt, erasure]);
+    return `${JSON.stringify(stamp)}:${body}`;
+  });
+  // OFFSET keeps the subquery from being flattened, which would parse each stamp again for every column.
   return sql.run(
     `REPLACE INTO ${tableOf(shelf)} (id, updated_at, device_id, deleted_at, erasure, body)
-     SELECT v ->> '$[0]', v ->> '$[1]', v ->> '$[2]', v ->> '$[3]', v ->> '$[4]', v ->> '$[5]'
-     FROM (SELECT jsonb(value) AS v FROM json_each(?) LIMIT -1 OFFSET 0)`,
-    [JSON.stringify(rows)],
+     SELECT stamp ->> '$[0]', stamp ->> '$[1]', stamp ->> '$[2]', stamp ->> '$[3]', stamp ->> '$[4]', value
+     FROM (SELECT jsonb(key) AS stamp, value FROM json_each(?) LIMIT -1 OFFSET 0)`,
+    [`{${members.join()}}`],
   );
 }
+
+/** Picks the rows that were written last, as many as its parameter says: SQLite numbers each after all the others. */
+export const lastWritten = (shelf: Shelf): string => `rowid > (SELECT max(rowid) FROM ${tableOf(shelf)}) - ?`;
 
 export function dropVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<void> {
   return sql.run(`DELETE FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);

@@ -14,6 +14,9 @@ export interface Replacement {
   after: Version;
 }
 
+export const erasesContent = ({ before, after }: Replacement): boolean =>
+  after.erasure !== null && before?.erasure === null;
+
 export const EMPTY_BODY = '{}';
 
 export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
@@ -77,6 +80,8 @@ export interface Verdict {
   won: Version[];
   /** Records of ours that an incoming version equals or beats. */
   matchedIds: string[];
+  /** Records of ours that beat an incoming version. */
+  keptIds: string[];
   /** Whether an incoming version holds content that was erased here. */
   holdsErased: boolean;
 }
@@ -84,14 +89,15 @@ export interface Verdict {
 export function judgeVersions(ours: ReadonlyMap<string, Version>, incoming: readonly Version[]): Verdict {
   const winners = new Map<string, Version>();
   const matchedIds: string[] = [];
+  const keptIds: string[] = [];
   let holdsErased = false;
   for (const version of incoming) {
     const held = ours.get(version.id);
     const lead = held ? compareVersions(version, held) : 1;
-    if (held && lead >= 0) matchedIds.push(version.id);
+    if (held) (lead >= 0 ? matchedIds : keptIds).push(version.id);
     if (held?.erasure && lead < 0 && !version.erasure) holdsErased = true;
     const rival = winners.get(version.id);
     if (lead > 0 && (!rival || compareVersions(version, rival) > 0)) winners.set(version.id, version);
   }
-  return { won: [...winners.values()], matchedIds, holdsErased };
+  return { won: [...winners.values()], matchedIds, keptIds, holdsErased };
 }

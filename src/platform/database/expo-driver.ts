@@ -10,11 +10,14 @@ const PAGE_BYTES = 16_384;
 const LOG_PAGES = 64;
 const LOG_BYTES = 4_000_000;
 const STATEMENTS_KEPT = 64;
+// The log makes a small commit one flush, but has every page written twice.
+const JOURNAL_MODES = { saves: 'WAL', bulk: 'TRUNCATE' };
 
 export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver['isFull']): Promise<Driver> {
+  let journalMode = JOURNAL_MODES.saves;
   const database = await openDatabaseAsync(FILE_NAME);
   await database.execAsync(
-    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA locking_mode = ${locking}; PRAGMA journal_mode = WAL;
+    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA locking_mode = ${locking}; PRAGMA journal_mode = ${journalMode};
      PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = ${LOG_PAGES}; PRAGMA journal_size_limit = ${LOG_BYTES};
      PRAGMA cache_size = -${CACHE_KIB}; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;`,
   );
@@ -51,6 +54,12 @@ export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver
     all: execute,
     run: async (sql, params) => void (await execute(sql, params)),
     exec: (script) => database.execAsync(script),
+    async tuneFor(writes) {
+      if (journalMode === JOURNAL_MODES[writes]) return;
+      journalMode = JOURNAL_MODES[writes];
+      // Either mode is safe, and what kept it from changing is the next write's to report.
+      await database.execAsync(`PRAGMA journal_mode = ${journalMode}`).catch(() => undefined);
+    },
     close: () => database.closeAsync(),
     isFull,
   };

@@ -7,7 +7,7 @@ import type { SyncState } from '@/sync/status';
 
 import { keepDailyBackups } from './daily';
 import type { BackupDevice } from './format';
-import { dropUnclaimedMedia } from './restore';
+import { settleRestore } from './journal';
 import { dropUnfinishedBackups, scrubSafetyBackups } from './safety';
 
 /** Lets the first screens, and whatever was just saved, go first. */
@@ -66,7 +66,7 @@ export async function keepBackups(
     }, DELAY_MS);
   }
 
-  await Promise.all([dropUnfinishedBackups(device), dropUnclaimedMedia(device)]).catch(onFault);
+  await Promise.all([dropUnfinishedBackups(device), settleRestore(device)]).catch(onFault);
   store.subscribe(lookSoon);
   engine.subscribe(lookSoon);
   lookSoon();

@@ -1,10 +1,11 @@
 import { sum } from 'd3-array';
 
-import type { IdRange } from '@/db/repos/backup';
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
+import type { IdRange } from '@/db/repos/versions';
 import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
+import { oneAhead } from '@/sync/one-ahead';
 import type { Shelved } from '@/sync/record-line';
 import type { Progress } from '@/transfer/progress';
 
@@ -23,6 +24,8 @@ export interface Difference extends IdRange {
   type: RecordType;
   part: Part | undefined;
   changes: number;
+  /** Those of the changes that add a record of which this device has no version. */
+  lacked: number;
   newer: number;
 }
 
@@ -43,7 +46,8 @@ function count({ tallies }: Preview, outcome: Outcome, type: RecordType): Tally 
 
 function noteSteps(preview: Preview, difference: Difference, steps: readonly Step[]): void {
   const { type } = difference;
-  for (const { outcome, subject } of steps) {
+  for (const { outcome, subject, lacked } of steps) {
+    if (lacked) difference.lacked++;
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
     const tally = outcome && count(preview, outcome, type);
     if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, subject).name);
@@ -73,17 +77,18 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
       if (manifest.holdsMedia && !excused.has(fields.mediaHash)) throw missing(record, fields.name);
       notInBackup.add(fields.mediaHash);
     }
-    advance(part.records);
     return records;
   }
 
   for (const type of BACKED_UP_SHELVES) {
     const parts = manifest.parts.filter((part) => part.type === type);
+    const readNext = oneAhead(parts, readChecked);
     let afterId = '';
     for (const part of parts.length > 0 ? parts : [undefined]) {
-      const theirs = part ? (await readChecked(part)).map(({ version }) => version) : [];
+      const theirs = part ? (await readNext()).map(({ version }) => version) : [];
+      advance(part?.records ?? 0);
       if (type === 'foreign') continue;
-      const difference: Difference = { type, part, afterId, lastId: null, changes: 0, newer: 0 };
+      const difference: Difference = { type, part, afterId, lastId: null, changes: 0, lacked: 0, newer: 0 };
       for (const { id } of theirs) {
         if (id <= afterId) throw refusal('corrupt');
         afterId = id;

@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import { copyFileSync, existsSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { deleteTracker, eraseTrackers } from '@/actions/deleted';
 import { checkedEntry, editEntry } from '@/actions/entries';
+import { countOutbox } from '@/db/repos/outbox';
 import { writeVersions } from '@/db/repos/versions';
 import { living } from '@/lib/catalog';
 import { RECORD_TYPES } from '@/lib/records';
@@ -16,7 +17,8 @@ import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
 import { syncInTurn, temporaryDirectory, twoDevices } from '../../../test/support/sync-devices';
 import { BACKED_UP_SHELVES } from './format';
-import { dropUnclaimedMedia, StalePreview } from './restore';
+import { settleRestore } from './journal';
+import { StalePreview } from './restore';
 import { listSafetyBackups } from './safety';
 
 const countsOf = ({ tallies }) =>
@@ -126,6 +128,23 @@ test('records on both sides of many parts are matched, past the free limit of tr
   expect(await laptop.values()).toEqual(await source.values());
 });
 
+test('a save goes in between the turns of a restore, which sync gets only once it is whole', async () => {
+  const { phone, laptop, water } = await backedUp();
+  await syncInTurn(phone, laptop);
+  await phone.store.write((tx) =>
+    tx.createMany('entry', Array(5000).fill(checkedEntry(tx, { trackerId: water, value: 1 }))),
+  );
+  const restored = withBackups(laptop);
+  const waiting = () => laptop.store.read(({ sql }) => countOutbox(sql));
+  let meanwhile;
+  await restored.apply(await restored.preview(await phone.backUp()), 'keep', () => {
+    meanwhile ??= Promise.all([laptop.log(water, 9), laptop.values(), waiting()]);
+  });
+  const [, values, waitingMeanwhile] = await meanwhile;
+  expect([values.length, waitingMeanwhile, await waiting()]).toEqual([2001, 1, 5001]);
+  expect(await laptop.rows('SELECT total(sum) AS sum FROM day_totals')).toEqual([{ sum: 5015 }]);
+});
+
 describe('erasing', () => {
   test('what was erased stays erased, with children that this device never had', async () => {
     const { phone, laptop, water } = await backedUp();
@@ -194,6 +213,23 @@ describe('nothing is left half done', () => {
     expect(await fresh.versions(BACKED_UP_SHELVES)).toEqual(await old.versions(BACKED_UP_SHELVES));
   });
 
+  test('by cancelling after sync brought an older version of a restored entry', async () => {
+    const { phone, laptop, entries } = await backedUp();
+    await phone.sync();
+    await act(phone.store, editEntry, entries[0], { value: 10 });
+    const restored = withBackups(laptop);
+    const { writeBatches } = laptop.store;
+    vi.spyOn(laptop.store, 'writeBatches').mockImplementationOnce(async (...job) => {
+      await writeBatches.apply(laptop.store, job);
+      await laptop.sync();
+      expect(await laptop.values()).toEqual([2, 3, 10]);
+      throw new Cancelled();
+    });
+    await expect(restored.restore(await phone.backUp())).rejects.toBeInstanceOf(Cancelled);
+    await laptop.sync();
+    expect(await laptop.values()).toEqual([1, 2, 3]);
+  });
+
   test('by a crash just before the commit', async () => {
     const [path, crashed] = [join(temporaryDirectory(), 'live.db'), join(temporaryDirectory(), 'crashed.db')];
     const fresh = await emptyDevice({ driver: sqliteDriver(path) });
@@ -203,7 +239,7 @@ describe('nothing is left half done', () => {
 
     const restarted = withBackups({ store: await openStore({ driver: sqliteDriver(crashed) }), media: fresh.media });
     expect(await restarted.media.list()).toHaveLength(2);
-    await dropUnclaimedMedia(restarted);
+    await settleRestore(restarted);
     expect([Object.values(await restarted.versions()).flat(), await restarted.media.list()]).toEqual([[], []]);
   });
 

@@ -1,63 +1,107 @@
 import { sum } from 'd3-array';
 
-import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
+import { holdsAnyWithin } from '@/db/repos/backup';
 import { enqueue } from '@/db/repos/outbox';
-import { isMediaNamed, readMediaToSync } from '@/db/repos/sync-leftovers';
-import type { Store } from '@/db/store';
+import { MEDIA_SHELVES, readMediaToSync } from '@/db/repos/sync-leftovers';
+import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { Problem } from '@/lib/problem';
+import { isResident, type RecordType } from '@/lib/records';
 import { idsOf, type Version } from '@/lib/records/version';
 import { inTurns } from '@/sync/batches';
 import { mergeForeign } from '@/sync/foreign';
-import { between, Cancelled, type Progress } from '@/transfer/progress';
+import { oneAhead } from '@/sync/one-ahead';
+import { Cancelled, type Progress } from '@/transfer/progress';
 
 import { refusal, type BackupDevice } from './format';
+import { JOB, noteRestore, settleRestore } from './journal';
 import type { Difference, Preview } from './preview';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
-import { compareStretch } from './steps';
+import { compareStretch, type Step } from './steps';
+import { RECORDS_A_PHOTO } from './write';
+
+// Nearly all of a long restore is history and media that the device lacks. Those go in first, in short turns, and can
+// be taken out again without a trace. One last transaction does all the rest, and with it the restore has happened.
 
 export type RestoreMode = 'keep' | 'replace';
 
 /** The data changed after the preview was made, so that it no longer tells what would happen. */
 export class StalePreview extends Error {}
 
-/** Media that a restore may have stored before its records were committed. */
-const UNCLAIMED_MEDIA = 'restore.media';
+interface Restoring extends BackupDevice {
+  backup: Backup;
+  mode: RestoreMode;
+  /** Reports this many records' worth of progress. */
+  advance(records: number): void;
+}
 
 function explainStorage(error: unknown): never {
   throw error instanceof Problem || error instanceof Cancelled ? error : refusal('noRoom');
 }
 
-async function writeRecords(tx: Transaction, preview: Preview, mode: RestoreMode, progress: Progress): Promise<void> {
-  const stepsIn = ({ changes, newer }: Difference): number => changes + (mode === 'replace' ? newer : 0);
-  const differences = preview.differences.filter((difference) => stepsIn(difference) > 0);
+const stepsIn = (mode: RestoreMode, { changes, newer }: Difference): number =>
+  changes + (mode === 'replace' ? newer : 0);
+
+const addsHistory = ({ type, lacked }: Difference): boolean =>
+  lacked > 0 && !isResident(type) && !MEDIA_SHELVES.includes(type);
+
+const doesMore = (mode: RestoreMode, difference: Difference): boolean =>
+  stepsIn(mode, difference) > (addsHistory(difference) ? difference.lacked : 0);
+
+const unpacker = (backup: Backup, differences: readonly Difference[]): (() => Promise<Version[]>) =>
+  oneAhead(differences, async ({ part }) => (part ? (await backup.readPart(part)).map(({ version }) => version) : []));
+
+/** Works out the steps of a difference again, and refuses any other number of them than the preview had. */
+async function takeSteps(
+  tx: Transaction,
+  mode: RestoreMode,
+  stretch: Difference & { theirs: Version[] },
+  take: (steps: Step[]) => Promise<void>,
+): Promise<void> {
   const within: Pick<Store, 'read' | 'deviceId'> = { read: (work) => work(tx), deviceId: tx.deviceId };
-  const total = sum(differences, stepsIn);
-  let done = 0;
+  let count = 0;
+  await compareStretch(within, stretch, (steps) => {
+    const taken = steps.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer');
+    count += taken.length;
+    return take(taken);
+  });
+  if (count !== stepsIn(mode, stretch)) throw new StalePreview();
+}
 
-  const unpack = async (difference: Difference | undefined): Promise<Version[]> =>
-    difference?.part ? (await preview.backup.readPart(difference.part)).map(({ version }) => version) : [];
+async function writeSteps(tx: Transaction, type: RecordType, steps: readonly Step[]): Promise<void> {
+  const versions = steps.flatMap(({ write }) => write ?? []);
+  await tx.merge(type, versions, { publish: true });
+}
 
-  async function settle(difference: Difference, theirs: Version[]): Promise<void> {
-    const expected = done + stepsIn(difference);
-    await compareStretch(within, { ...difference, theirs }, async (steps) => {
-      const taken = steps.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer');
-      const versions = taken.flatMap(({ write }) => write ?? []);
-      await tx.merge(difference.type, versions, { publish: true });
-      progress((done += taken.length) / total);
-    });
-    if (done !== expected) throw new StalePreview();
+function addHistory({ store, backup, mode, advance }: Restoring, differences: readonly Difference[]): Promise<void> {
+  const unpackNext = unpacker(backup, differences);
+  const batches = differences.map((difference): Batch => async (tx) => {
+    const { type, lacked } = difference;
+    if (await holdsAnyWithin(tx.sql, type, difference)) {
+      await takeSteps(tx, mode, { ...difference, theirs: await unpackNext() }, (steps) =>
+        writeSteps(
+          tx,
+          type,
+          steps.filter((step) => step.lacked),
+        ),
+      );
+    } else await tx.add(type, await unpackNext());
+    advance(lacked);
+  });
+  return store.writeBatches(batches, { heldBy: JOB });
+}
+
+async function addMedia({ media, backup, advance }: Restoring, hashes: readonly string[]): Promise<void> {
+  for (const hash of hashes) {
+    await media.write(hash, await backup.readMedia(hash)).catch(explainStorage);
+    advance(RECORDS_A_PHOTO);
   }
+}
 
-  let next = unpack(differences[0]);
-  for (const [index, difference] of differences.entries()) {
-    const theirs = await next;
-    // The next part is unpacked while the database works on this one. Its failure is met when its turn comes.
-    next = unpack(differences[index + 1]);
-    next.catch(() => undefined);
-    await settle(difference, theirs);
-  }
+async function lackedMedia({ media }: BackupDevice, { mediaHashes }: Backup): Promise<string[]> {
+  const held = new Set(await media.list());
+  return [...mediaHashes].filter((hash) => !held.has(hash));
 }
 
 /** What the backup's own device could not read is passed on by the rule of sync. */
@@ -70,54 +114,68 @@ async function passOnForeign(tx: Transaction, backup: Backup): Promise<void> {
   }
 }
 
-/** Removes the media of a restore that was cancelled, failed or was cut off by a crash. */
-export async function dropUnclaimedMedia({ store, media }: BackupDevice): Promise<void> {
-  const hashes = await store.read(({ sql }) => readLocal<string[]>(sql, UNCLAIMED_MEDIA));
-  if (!hashes) return;
-  for (const hash of hashes) await store.read(async ({ sql }) => (await isMediaNamed(sql, hash)) || media.remove(hash));
-  await store.write(({ sql }) => removeLocal(sql, UNCLAIMED_MEDIA));
+async function complete(
+  tx: Transaction,
+  restoring: Restoring,
+  differences: readonly Difference[],
+  addedMedia: readonly string[],
+): Promise<void> {
+  const { backup, mode, advance } = restoring;
+  const unpackNext = unpacker(backup, differences);
+  for (const difference of differences) {
+    await takeSteps(tx, mode, { ...difference, theirs: await unpackNext() }, async (steps) => {
+      await writeSteps(tx, difference.type, steps);
+      advance(steps.length);
+    });
+  }
+  await passOnForeign(tx, backup);
+  await tx.stripOrphans();
+
+  const named = new Set(await readMediaToSync(tx.sql));
+  // Sync may have cleared some away again while no record named them.
+  const cleared = (await lackedMedia(restoring, backup)).filter((hash) => named.has(hash));
+  await addMedia(restoring, cleared);
+  await noteRestore(tx.sql, { stage: 'releasing', media: addedMedia.filter((hash) => !named.has(hash)) });
+  await tx.recount();
+  // The last chance to cancel.
+  advance(0);
 }
 
-async function commit(device: BackupDevice, preview: Preview, mode: RestoreMode, progress: Progress): Promise<void> {
-  const { store, media } = device;
-  const { backup } = preview;
-  const held = new Set(await media.list());
-  const lacking = [...backup.mediaHashes].filter((hash) => !held.has(hash));
-  const recordsShare = lacking.length > 0 ? 0.7 : 1;
-  await store.write(({ sql }) => writeLocal(sql, UNCLAIMED_MEDIA, lacking));
-  await store.write(
-    async (tx) => {
-      await writeRecords(tx, preview, mode, between(progress, 0, recordsShare));
-      await passOnForeign(tx, backup);
-      await tx.stripOrphans();
+async function apply(device: BackupDevice, preview: Preview, mode: RestoreMode, progress: Progress): Promise<void> {
+  const { store } = device;
+  const { backup, differences } = preview;
+  const history = differences.filter(addsHistory);
+  const media = await lackedMedia(device, backup);
+  const rest = differences.filter((difference) => doesMore(mode, difference));
+  const total =
+    sum(history, ({ lacked }) => lacked) +
+    media.length * RECORDS_A_PHOTO +
+    sum(rest, (difference) => stepsIn(mode, difference));
+  let done = 0;
+  const advance = (records: number): void => progress((done += records) / Math.max(1, done, total));
+  const restoring: Restoring = { ...device, backup, mode, advance };
 
-      const named = new Set(await readMediaToSync(tx.sql));
-      for (const [index, hash] of lacking.entries()) {
-        between(progress, recordsShare, 1)(index / lacking.length);
-        if (named.has(hash)) await media.write(hash, await backup.readMedia(hash)).catch(explainStorage);
-      }
-      await removeLocal(tx.sql, UNCLAIMED_MEDIA);
-      await tx.recount();
-      progress(1);
-    },
-    { beyondLimit: true },
-  );
+  await store.write(({ sql }) => noteRestore(sql, { stage: 'writing', media }));
+  await addMedia(restoring, media);
+  await addHistory(restoring, history);
+  await store.write((tx) => complete(tx, restoring, rest, media), { beyondLimit: true });
 }
 
-/** Takes a safety backup, then does what the preview says in one transaction: all of it, or none. */
+/** Takes a safety backup, then does what the preview says: all of it, or none. */
 export async function restore(
   device: BackupDevice,
   preview: Preview,
   mode: RestoreMode,
   progress: { safety: Progress; writing: Progress },
 ): Promise<void> {
+  await settleRestore(device);
   const safetyName = await takeSafetyBackup(device, progress.safety).catch(explainStorage);
   try {
-    await commit(device, preview, mode, progress.writing);
+    await apply(device, preview, mode, progress.writing);
   } catch (error) {
-    await Promise.allSettled([device.safetyBackups.remove(safetyName), dropUnclaimedMedia(device)]);
+    await Promise.allSettled([device.safetyBackups.remove(safetyName), settleRestore(device)]);
     throw error;
   }
-  // The restore has happened, so a failure to tidy must not be reported as its own.
-  await pruneSafetyBackups(device).catch(() => undefined);
+  // The restore has happened, so a failure to tidy must not be reported as its own. The next start tries again.
+  await Promise.allSettled([settleRestore(device), pruneSafetyBackups(device)]);
 }

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
 
 import type { Reader } from '@/db/reader';
-import { pageVersionsWithin, readParentFates, type Fate, type IdRange } from '@/db/repos/backup';
+import { readParentFates, type Fate } from '@/db/repos/backup';
+import { pageVersions, type IdRange } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
 import { RECORDS, type RecordType } from '@/lib/records';
@@ -19,6 +20,8 @@ export interface Step {
   /** The version by which the user knows the record. */
   subject: Version;
   write?: Version;
+  /** This device has no version of the record. */
+  lacked?: true;
 }
 
 /** A stretch of one type's ids, of which the backup holds exactly `theirs`. */
@@ -67,7 +70,7 @@ function stepFor(judge: Judge, { ours, theirs }: Pair, parent: Fate | undefined)
     const waitsInView = !theirs.erasure && (judge.type === 'tracker' || judge.type === 'entry');
     const outcome = isLiving(theirs) ? 'added' : waitsInView ? 'deleted' : null;
     // The child of an erased parent is written only to be stripped, which strips its own children too.
-    return { outcome: parent === 'erased' ? 'erased' : outcome, subject: theirs, write: theirs };
+    return { outcome: parent === 'erased' ? 'erased' : outcome, subject: theirs, write: theirs, lacked: true };
   }
   if (!theirs) {
     const stays = parent !== undefined || isStillNeeded(judge, ours);
@@ -100,8 +103,8 @@ export async function compareStretch(
   take: (steps: Step[]) => Promise<void> | void,
 ): Promise<void> {
   const unmatched = new Map(theirs.map((version) => [version.id, version]));
-  for (const range = { afterId, lastId }; ;) {
-    const page = await store.read(({ sql }) => pageVersionsWithin(sql, type, range, RECORDS_A_TURN));
+  for (let from = afterId; ;) {
+    const page = await store.read(({ sql }) => pageVersions(sql, type, from, RECORDS_A_TURN, lastId));
     const pairs: Pair[] = page.map((ours) => ({ ours, theirs: unmatched.get(ours.id) }));
     for (const { id } of page) unmatched.delete(id);
     const isLast = page.length < RECORDS_A_TURN;
@@ -111,6 +114,6 @@ export async function compareStretch(
     if (differing.length > 0)
       await take(await store.read((reader) => stepsFor(reader, store.deviceId, type, differing)));
     if (isLast) return;
-    range.afterId = page[page.length - 1].id;
+    from = page[page.length - 1].id;
   }
 }

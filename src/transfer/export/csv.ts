@@ -38,7 +38,8 @@ const separatorIn = ({ decimalMark, region }: Region): string =>
 
 function textCell(text: string): string {
   // Text that looks guarded already is guarded again, so that importing can always take one apostrophe off.
-  const inert = text.replace(/^('*)([^]*)$/, (_, guards: string, rest: string) => guards + inertText(rest));
+  const bare = text.replace(/^'+/, '');
+  const inert = inertText(bare) === bare ? text : `'${text}`;
   return /[",;\t\r\n]|^\s|\s$/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
 

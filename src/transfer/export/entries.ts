@@ -37,11 +37,13 @@ export async function visitEntries(
   { store, trackers, range, progress }: ExportJob,
   visit: (tracker: Tracker, entries: Entry[]) => Promise<void>,
 ): Promise<void> {
-  const total = sum((await store.read((reader) => loadEntryCounts(reader, trackers, range))).values());
+  const counts = await store.read((reader) => loadEntryCounts(reader, trackers, range));
+  const total = sum(counts.values());
   let done = 0;
   for (const tracker of trackers) {
     const sort = { column: 'date', descending: false } as const;
-    const { days } = await store.read((reader) => openListing(reader, { tracker, range, sort }));
+    const isLong = (counts.get(tracker.id) ?? 0) > ENTRIES_A_PAGE;
+    const days = isLong ? (await store.read((reader) => openListing(reader, { tracker, range, sort }))).days : [];
     for (const pageRange of inPageRanges(range, days)) {
       let page: Entry[] = [];
       do {

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { pageSessions, readOwnedVersions } from '@/db/repos/exports';
+import { readTypesInUse } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { living, type Tracker } from '@/lib/catalog';
 import { meantUnitId, optionOf } from '@/lib/catalog/values';
@@ -82,7 +83,7 @@ async function withOwned<Owner extends { id: string }>(
   itemFor: (owner: Owner) => Item,
 ): Promise<Item[]> {
   const items = new Map<unknown, Item>(owners.map((owner) => [owner.id, itemFor(owner)]));
-  for (const type of OWNED_TYPES) {
+  for (const type of await store.read(({ sql }) => readTypesInUse(sql, OWNED_TYPES))) {
     for (const version of await store.read(({ sql }) => readOwnedVersions(sql, type, idsOf(owners)))) {
       const { ownerId, ...owned } = itemOf(type, toRecord(type, version));
       ((items.get(ownerId)![listName(type)] ??= []) as Item[]).push(owned);

@@ -1,12 +1,12 @@
 import { fold, nameKey } from '@/lib/names';
 import { NUMBER_PATTERN } from '@/lib/numbers/read';
 import type { Message, MessageKey } from '@/lib/problem';
+import { clipped } from '@/lib/text';
 
 const LONGEST_QUOTE = 40;
 export const LONGEST_NUMBER = 60;
 
-export const shortened = (cell: string): string =>
-  (cell.length > LONGEST_QUOTE ? `${cell.slice(0, LONGEST_QUOTE)}…` : cell).replace(/\s/g, ' ');
+export const shortened = (cell: string): string => clipped(cell, LONGEST_QUOTE);
 
 export const faultIn = (key: MessageKey, cell: string): Message => ({ key, params: { text: shortened(cell) } });
 

@@ -1,9 +1,12 @@
+import { range } from 'd3-array';
+
 import { discardUnused, removeUnused, setUndone, type Made } from '@/actions/imports';
 import { revert } from '@/actions/undo';
-import { releaseHeld } from '@/db/repos/imports';
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
-import type { Store } from '@/db/store';
+import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
+import { RECORDS_A_TURN } from '@/sync/limits';
+import { releaseJob } from '@/transfer/held';
 import { unwatched, type Progress } from '@/transfer/progress';
 
 import type { Plan } from './plan';
@@ -25,46 +28,32 @@ interface Journal extends Receipt {
 
 const JOB = 'import';
 const JOURNAL = 'import.journal';
-/** The longest that a save can be kept waiting is the time these take. */
-const ENTRIES_A_TURN = 2000;
-const RELEASED_A_TURN = 20_000;
 const COUNTER_DIGITS = 6;
 
 const note = (tx: Transaction, receipt: Receipt, stage: Journal['stage']): Promise<void> =>
   writeLocal(tx.sql, JOURNAL, { ...receipt, stage });
 
-/** Commits `work` for each batch of an import's entries, given their ids and the place of the first. */
-async function inTurns(
-  store: Store,
-  { idStem, count }: Receipt,
-  progress: Progress,
-  work: (tx: Transaction, ids: string[], start: number) => Promise<void>,
-  heldBy?: string,
-): Promise<void> {
+type BatchWork = (tx: Transaction, ids: string[], start: number) => Promise<void>;
+
+/** The writes that do `work` for each batch of an import's entries, given their ids and the place of the first. */
+function batchesOf({ idStem, count }: Receipt, progress: Progress, work: BatchWork): Batch[] {
   const idAt = (place: number): string => idStem + place.toString(16).padStart(COUNTER_DIGITS, '0');
-  for (let start = 0; start < count; start += ENTRIES_A_TURN) {
-    const ids = Array.from({ length: Math.min(ENTRIES_A_TURN, count - start) }, (_, index) => idAt(start + index));
-    await store.write((tx) => work(tx, ids, start), { heldBy });
-    progress((start + ids.length) / count);
-  }
+  return range(0, count, RECORDS_A_TURN).map((start) => async (tx) => {
+    const end = Math.min(count, start + RECORDS_A_TURN);
+    await work(tx, range(start, end).map(idAt), start);
+    progress(end / count);
+  });
 }
 
 /** None of it has left the device, so it goes without a trace. */
 async function discard(store: Store, receipt: Receipt, progress: Progress): Promise<void> {
-  await inTurns(store, receipt, progress, (tx, ids) => tx.discard('entry', ids));
+  // A commit for each batch needs the least room, of which there may be none to spare.
+  for (const batch of batchesOf(receipt, progress, (tx, ids) => tx.discard('entry', ids))) await store.write(batch);
   await store.write(async (tx) => {
     await discardUnused(tx, receipt.made);
     await note(tx, receipt, 'releasing');
   });
-  await release(store);
-}
-
-async function release(store: Store): Promise<void> {
-  for (let after: number | null = 0; after !== null;) {
-    const from: number = after;
-    after = (await store.write(({ sql }) => releaseHeld(sql, JOB, from, RELEASED_A_TURN))).result;
-  }
-  await store.write(({ sql }) => removeLocal(sql, JOURNAL));
+  await releaseJob(store, JOB);
 }
 
 /** Deletes an import's entries, and whatever it made that nothing else uses. Gives what `redoImport` needs. */
@@ -74,7 +63,7 @@ export async function undoImport(
   progress: Progress = unwatched,
 ): Promise<readonly Change[]> {
   await store.write((tx) => note(tx, receipt, 'undoing'));
-  await inTurns(store, receipt, progress, (tx, ids) => setUndone(tx, ids, true));
+  await store.writeBatches(batchesOf(receipt, progress, (tx, ids) => setUndone(tx, ids, true)));
   const { changes } = await store.write(async (tx) => {
     await revert(tx, receipt.corrected ?? []);
     await removeUnused(tx, receipt.made);
@@ -94,7 +83,7 @@ export async function redoImport(
     // A redo that is cut short is taken back, like an import.
     await note(tx, receipt, 'undoing');
   });
-  await inTurns(store, receipt, progress, (tx, ids) => setUndone(tx, ids, false));
+  await store.writeBatches(batchesOf(receipt, progress, (tx, ids) => setUndone(tx, ids, false)));
   await store.write(({ sql }) => removeLocal(sql, JOURNAL));
 }
 
@@ -102,7 +91,7 @@ export async function redoImport(
 export async function settleImport(store: Store, progress: Progress = unwatched): Promise<boolean> {
   const journal = await store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
   if (journal?.stage === 'writing') await discard(store, journal, progress);
-  if (journal?.stage === 'releasing') await release(store);
+  if (journal?.stage === 'releasing') await releaseJob(store, JOB);
   if (journal?.stage === 'undoing') await undoImport(store, journal, progress);
   return journal?.stage === 'writing';
 }
@@ -124,12 +113,12 @@ export async function runImport(
   };
   const { homes, receipt } = (await store.write(begin, { heldBy: JOB })).result;
 
-  const writeBatch = async (tx: Transaction, ids: string[], start: number): Promise<void> => {
+  const writeBatch: BatchWork = async (tx, ids, start) => {
     await writeEntries(tx, plan, homes, ids, start);
     await note(tx, { ...receipt, count: start + ids.length }, 'writing');
   };
   try {
-    await inTurns(store, receipt, writing, writeBatch, JOB);
+    await store.writeBatches(batchesOf(receipt, writing, writeBatch), { heldBy: JOB });
     const { changes } = await store.write(async (tx) => {
       await writeCorrections(tx, plan, homes);
       await note(tx, receipt, 'releasing');

@@ -119,5 +119,5 @@ export async function writeEntries(
     const body = JSON.stringify(entryFields(plan, homes, plan.places[start + index], writtenAt));
     return { id, updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null, body };
   });
-  await tx.merge('entry', versions, { publish: true });
+  await tx.add('entry', versions);
 }
