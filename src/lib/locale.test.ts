@@ -20,3 +20,8 @@ test.each([
   );
   expect(usualUnitId('weight', region)).toBe(units.split(' ')[0]);
 });
+
+test('the week starts on the day that the region starts it', () => {
+  const tags = ['en-US', 'en-PK', 'en-KE', 'es-419', 'en-GB', 'es-ES', 'ar-EG'];
+  expect(tags.map((tag) => regionFor(tag).firstWeekday)).toEqual([0, 0, 0, 0, 1, 1, 6]);
+});

@@ -18,8 +18,11 @@ export interface Locale extends Region {
   language: Language;
 }
 
-const SUNDAY_FIRST = 'US CA MX BR CO PE VE GT HN NI PA PR PY SV DO JM JP KR TW HK IN ID IL PH PT SA SG TH ZA 419';
-const SATURDAY_FIRST = 'AF BH DZ EG IQ IR JO KW LY OM QA SD SY';
+// As in Unicode's CLDR.
+const SUNDAY_FIRST =
+  'AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA MH MM ' +
+  'MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW 419';
+const SATURDAY_FIRST = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY';
 
 function dateOrderOf(tag: string): DateOrder {
   const sample = new Intl.DateTimeFormat(tag, { timeZone: 'UTC' }).format(Date.UTC(2033, 10, 22));
