@@ -24,12 +24,17 @@ import { usePlan } from './use-plan';
 
 const BACK = '/settings/data';
 
+/** The choices made for imports that failed or were cancelled, ready for the same file's next try. */
+const unfinished = new Map<string, Choices>();
+const keyOf = (input: IncomingFile | string | null): string =>
+  typeof input === 'string' ? input : `${input?.name} ${input?.size}`;
+
 function Preview({ input }: { input: IncomingFile | string | null }): ReactNode {
   const t = useT();
   const app = useApp();
   const { wide } = useLayout();
   const waiting = useImportJob(({ job }) => job !== null && job.share !== null);
-  const [choices, setChoices] = useState<Choices>({});
+  const [choices, setChoices] = useState(() => unfinished.get(keyOf(input)) ?? {});
   const { source, plan, failure, settled, share } = usePlan(input, choices);
   const choose = (more: Choices): void => setChoices({ ...choices, ...more });
   const chooseFile = (): void => void chooseImportFile(app);
@@ -73,7 +78,8 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     // History that has just come in may hold nothing of this week.
     setPreference(PERIOD, 'all');
     goToPlace('/trackers');
-    void startImport(app, plan);
+    unfinished.set(keyOf(input), choices);
+    void startImport(app, plan).then((done) => done && unfinished.delete(keyOf(input)));
   };
   const button: Partial<ButtonProps> = { disabled: !ready, ...(count > 0 && { icon: 'download-outline' }) };
   const summary = <Summary plan={plan} format={source.format} share={settled ? 0 : share} />;

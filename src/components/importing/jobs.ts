@@ -8,6 +8,7 @@ import { notify, notifyFailure } from '@/context/notices';
 import { showRefusal } from '@/context/refusals';
 import { syncNow } from '@/context/sync';
 import { Problem, type Message } from '@/lib/problem';
+import { MINUTE } from '@/lib/time/days';
 import { redoImport, runImport, settleImport, undoImport, type Receipt } from '@/transfer/import/job';
 import type { Plan } from '@/transfer/import/plan';
 import { Cancelled, type Progress } from '@/transfer/progress';
@@ -53,8 +54,14 @@ function undoOf({ store }: App, receipt: Receipt): Reversal {
   return undo;
 }
 
-/** Imports behind whatever the user does next, as one step of Undo. */
-export async function startImport(app: App, plan: Plan): Promise<void> {
+/** Taking back a failed import needs room too, so on a full device it is tried until there is some. */
+function settleWhenPossible(app: App): void {
+  const later = (): void => void setTimeout(() => settleWhenPossible(app), MINUTE);
+  asJob({ title: TAKING_BACK }, () => settleImport(app.store, show)).then(syncNow, later);
+}
+
+/** Imports behind whatever the user does next, as one step of Undo. Says whether it was done. */
+export async function startImport(app: App, plan: Plan): Promise<boolean> {
   const [count, skipped] = [plan.places.length + plan.corrections.length, plan.badRows.count];
   let cancelled = false;
   const writing: Progress = (share) => {
@@ -73,12 +80,15 @@ export async function startImport(app: App, plan: Plan): Promise<void> {
     remember(step);
     offerUndo(app, step, facts.join(' · '));
     app.services.haptics('success');
+    // Letting go of held records changes none of them, so sync wouldn't hear of it.
+    void syncNow();
+    return true;
   } catch (error) {
     if (error instanceof Cancelled) notify({ text: translate('importing.job.cancelled') });
     else showRefusal(error);
+    settleWhenPossible(app);
+    return false;
   }
-  // Letting go of held records changes none of them, so sync wouldn't hear of it.
-  void syncNow();
 }
 
 export async function settleAfterCrash({ store }: App): Promise<void> {

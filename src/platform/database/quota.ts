@@ -1,7 +1,7 @@
 import type { Driver } from '@/db/driver';
 
 // The browser throws its refusal straight through SQLite, which loses a little of its stack each time, and breaks at about 800.
-const HARMLESS_REFUSALS = 50;
+const HARMLESS_REFUSALS = 150;
 /** The most that Chromium reserves at once for a growing file. */
 const AMPLE_BYTES = 128 * 1024 * 1024;
 

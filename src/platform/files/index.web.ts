@@ -1,19 +1,16 @@
 import { MINUTE } from '@/lib/time/days';
 import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-file';
-import { errorName } from '@/platform/sync-folder/directory-folder';
 
+import { findFolder, ignoreMissing, makeFolder } from './private-folders';
 import type { Files, KeptFiles } from './types';
 
-const safetyFolder = async (): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('safety-backups', { create: true });
-
-function ignoreMissing(error: unknown): undefined {
-  if (errorName(error) !== 'NotFoundError') throw error;
-}
+const SAFETY_FOLDER = 'safety-backups';
 
 const safetyBackups: KeptFiles = {
   async write(name, produce) {
-    const stream = await (await (await safetyFolder()).getFileHandle(name, { create: true })).createWritable();
+    const stream = await (
+      await (await makeFolder(SAFETY_FOLDER)).getFileHandle(name, { create: true })
+    ).createWritable();
     try {
       await produce((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
       await stream.close();
@@ -25,13 +22,13 @@ const safetyBackups: KeptFiles = {
   },
   async list() {
     const found: File[] = [];
-    for await (const handle of (await safetyFolder()).values()) {
+    for await (const handle of (await findFolder(SAFETY_FOLDER))?.values() ?? []) {
       const file = handle.kind === 'file' ? await handle.getFile().catch(ignoreMissing) : undefined;
       if (file) found.push(file);
     }
     return found.map(incomingFromBrowserFile);
   },
-  remove: async (name) => (await safetyFolder()).removeEntry(name).catch(ignoreMissing),
+  remove: async (name) => (await findFolder(SAFETY_FOLDER))?.removeEntry(name).catch(ignoreMissing),
 };
 
 export const files: Files = {

@@ -1,28 +1,24 @@
 import { createEmitter } from '@/lib/emitter';
+import { findFolder, ignoreMissing, makeFolder } from '@/platform/files/private-folders';
 
 import type { MediaStore } from './types';
 
 const writes = createEmitter<string>();
 const addresses = new Map<string, string>();
 
-const folder = async (): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('media', { create: true });
+const FOLDER = 'media';
 
 async function held(hash: string): Promise<File | null> {
-  try {
-    const file = await (await (await folder()).getFileHandle(hash)).getFile();
-    // A write that never finished leaves an empty file.
-    return file.size > 0 ? file : null;
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-    throw error;
-  }
+  const handle = await (await findFolder(FOLDER))?.getFileHandle(hash).catch(ignoreMissing);
+  const file = await handle?.getFile().catch(ignoreMissing);
+  // A write that never finished leaves an empty file.
+  return file?.size ? file : null;
 }
 
 export const media: MediaStore = {
   async write(hash, bytes) {
     if (await held(hash)) return;
-    const stream = await (await (await folder()).getFileHandle(hash, { create: true })).createWritable();
+    const stream = await (await (await makeFolder(FOLDER)).getFileHandle(hash, { create: true })).createWritable();
     await stream.write(bytes as Uint8Array<ArrayBuffer>);
     await stream.close();
     writes.emit(hash);
@@ -38,13 +34,14 @@ export const media: MediaStore = {
   },
   async list() {
     const hashes: string[] = [];
-    for await (const hash of (await folder()).keys()) if (!hash.includes('.') && (await held(hash))) hashes.push(hash);
+    for await (const hash of (await findFolder(FOLDER))?.keys() ?? [])
+      if (!hash.includes('.') && (await held(hash))) hashes.push(hash);
     return hashes;
   },
   async remove(hash) {
     URL.revokeObjectURL(addresses.get(hash) ?? '');
     addresses.delete(hash);
-    if (await held(hash)) await (await folder()).removeEntry(hash);
+    if (await held(hash)) await (await findFolder(FOLDER))?.removeEntry(hash);
   },
   onWrite: writes.subscribe,
 };

@@ -1,4 +1,5 @@
 import { homeWithin } from '@/lib/folder-names';
+import { Problem } from '@/lib/problem';
 
 import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
 import type { SyncFolder, SyncFolders } from './types';
@@ -22,19 +23,28 @@ function withHandles<Result>(request: (handles: IDBObjectStore) => IDBRequest<Re
   });
 }
 
-async function pick(): Promise<SyncFolder> {
+async function chooseHome(): Promise<FileSystemDirectoryHandle> {
   const picked = await showDirectoryPicker({ id: 'sync', mode: 'readwrite' });
   const children = [];
   for await (const { name, kind } of picked.values()) children.push({ name, isFolder: kind === 'directory' });
   const inner = homeWithin(picked.name, children);
-  const home = inner === null ? picked : await picked.getDirectoryHandle(inner, { create: true });
-  await withHandles((handles) => handles.put(home, KEY));
+  return inner === null ? picked : picked.getDirectoryHandle(inner, { create: true });
+}
+
+async function pick(): Promise<SyncFolder | null> {
+  const home = await chooseHome().catch((error: unknown) =>
+    errorName(error) === 'AbortError' ? null : throwAsFailure(error),
+  );
+  if (!home) return null;
+  await withHandles((handles) => handles.put(home, KEY)).catch((cause: unknown) => {
+    throw new Problem('storage.full', undefined, { cause });
+  });
   return directoryFolder(home);
 }
 
 export const syncFolders: SyncFolders = {
   supported: 'showDirectoryPicker' in globalThis,
-  pick: () => pick().catch((error: unknown) => (errorName(error) === 'AbortError' ? null : throwAsFailure(error))),
+  pick,
   async remembered() {
     const home = await withHandles<FileSystemDirectoryHandle | undefined>((handles) => handles.get(KEY));
     return home ? directoryFolder(home) : null;

@@ -1,0 +1,12 @@
+import { errorName } from '@/platform/sync-folder/directory-folder';
+
+export function ignoreMissing(error: unknown): undefined {
+  if (errorName(error) !== 'NotFoundError') throw error;
+}
+
+/** A folder in the browser's private storage. Reading never makes one, so that it works on a full device. */
+export const findFolder = async (name: string): Promise<FileSystemDirectoryHandle | undefined> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(name).catch(ignoreMissing);
+
+export const makeFolder = async (name: string): Promise<FileSystemDirectoryHandle> =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
