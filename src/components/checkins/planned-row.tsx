@@ -13,7 +13,7 @@ import type { Catalog } from '@/lib/catalog';
 import type { PlannedTracker, Wish } from '@/lib/checkins/adoption';
 import type { Wording } from '@/lib/describe';
 import { describeTracker } from '@/lib/describe-tracker';
-import { formulaText } from '@/lib/formulas/text';
+import { describeFormula } from '@/lib/formulas/text';
 
 interface PlannedRowProps {
   row: PlannedTracker;
@@ -34,7 +34,7 @@ function describeRow(
   if (row.fate === 'leave') return t('checkins.adopt.leftOut');
   if (row.fate === 'reuse') return `${t('checkins.adopt.yours')} · ${describeTracker(wording, row.twin!)}`;
   const [inPlan, tracker] = [{ ...wording, catalog: planned }, planned.trackerById.get(row.tracker.id)!];
-  const facts = tracker.formula ? formulaText(inPlan, tracker.formula) : describeTracker(inPlan, tracker);
+  const facts = tracker.formula ? describeFormula(inPlan, tracker.formula) : describeTracker(inPlan, tracker);
   return onForm ? facts : `${t('checkins.adopt.inputOnly')} · ${facts}`;
 }
 

@@ -19,7 +19,7 @@ import { aggregateParts } from '@/lib/describe';
 import { resultNumber } from '@/lib/formulas/calculation';
 import { isFault } from '@/lib/formulas/describe';
 import { inputsOf } from '@/lib/formulas/references';
-import { formulaText } from '@/lib/formulas/text';
+import { describeFormula } from '@/lib/formulas/text';
 import type { Message } from '@/lib/problem';
 
 import { InputRow } from './input-row';
@@ -57,7 +57,7 @@ export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
             <Figure parts={aggregateParts(wording, tracker, resultNumber(result))} variant="figure" numberOfLines={2} />
           </Column>
           <Text variant="small" tone="supporting" selectable>
-            {formulaText(wording, tracker.formula)}
+            {describeFormula(wording, tracker.formula)}
           </Text>
         </Column>
         {!wide && <Divider />}

@@ -4,6 +4,7 @@ import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { ON_FILL } from '@/constants/tokens';
 import { MOST_GROWTH, textSize } from '@/hooks/text-size';
 import { themedStyles } from '@/hooks/use-theme';
+import { factsInOrder } from '@/lib/direction';
 
 import { FONT_FAMILY } from './font';
 import { TextBox } from './primitives';
@@ -26,7 +27,8 @@ const variants = StyleSheet.create({
 });
 
 const extras = StyleSheet.create({
-  font: { fontFamily: FONT_FAMILY },
+  // A right-to-left name stays beside its icon too.
+  font: { fontFamily: FONT_FAMILY, textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
   fill: { flex: 1, minWidth: 0 },
@@ -67,6 +69,7 @@ export function Text({
   center,
   fill,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const tones = useTones();
@@ -85,6 +88,8 @@ export function Text({
         color !== undefined && { color },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? factsInOrder(children) : children}
+    </TextBox>
   );
 }

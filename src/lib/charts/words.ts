@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
+import { isolated } from '@/lib/direction';
 import { measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import { capitalised, firstFew } from '@/lib/text';
 import { inRange, type DayRange } from '@/lib/time/days';
@@ -75,7 +76,7 @@ export function withUnit({ t, catalog, locale }: ChartContext, tracker: Tracker,
 /** "Weight (kg)". */
 export function nameWithUnit({ catalog, locale }: ChartContext, tracker: Tracker): string {
   const unit = catalog.units.get(tracker.unitId);
-  return unit ? `${tracker.name} (${unitLabel(unit, locale)})` : tracker.name;
+  return unit ? `${isolated(tracker.name)} (${isolated(unitLabel(unit, locale))})` : tracker.name;
 }
 
 /** "Cups a day" or "Weekly average in hours". */

@@ -1,4 +1,5 @@
 import type { Wording } from '@/lib/describe';
+import { isolated } from '@/lib/direction';
 import type { Language } from '@/lib/locale';
 
 import { storedTokens, type FunctionName, type Sign, type Token } from './stored';
@@ -25,21 +26,25 @@ export type FormulaContext = Pick<Wording, 'catalog' | 'locale'>;
 /** A closing bracket inside a name is written twice. */
 export const bracketed = (name: string): string => `[${name.replace(/]/g, ']]')}]`;
 
-function shown({ catalog, locale }: FormulaContext, token: Token): string {
+function shown({ catalog, locale }: FormulaContext, token: Token, named: typeof bracketed): string {
   if (token.type === 'number') return String(token.value).replace('.', locale.decimalMark);
   if (token.type === 'sign') return SIGN_SPELLINGS[token.sign][0];
   if (token.type === 'function') return FUNCTION_SPELLINGS[token.name][locale.language];
-  return bracketed(catalog.trackerById.get(token.reference.trackerId)?.name ?? '?');
+  return named(catalog.trackerById.get(token.reference.trackerId)?.name ?? '?');
 }
 
 const isSign = (token: Token, signs: string): boolean => token.type === 'sign' && signs.includes(token.sign);
 
-/** A stored formula as the user reads and edits it: "[Cost] ÷ [Fuel]". */
-export function formulaText(context: FormulaContext, formula: string | null): string {
+/** A stored formula as the user edits it: "[Cost] ÷ [Fuel]". */
+export function formulaText(context: FormulaContext, formula: string | null, named = bracketed): string {
   const tokens = storedTokens(formula);
   const joinsTwo = (index: number): boolean =>
     index > 0 && isSign(tokens[index], '+-*/') && !isSign(tokens[index - 1], '+-*/(');
   return tokens
-    .map((token, index) => (joinsTwo(index) ? ` ${shown(context, token)} ` : shown(context, token)))
+    .map((token, index) => (joinsTwo(index) ? ` ${shown(context, token, named)} ` : shown(context, token, named)))
     .join('');
 }
+
+/** The same for reading only, where a right-to-left name cannot change places with a number. */
+export const describeFormula = (context: FormulaContext, formula: string | null): string =>
+  formulaText(context, formula, (name) => bracketed(isolated(name)));

@@ -1,8 +1,8 @@
 import type { Tracker } from '@/lib/catalog';
 import { fold } from '@/lib/names';
 
-/** Words as names are compared: folded, and without the signs around them. */
-export const bareWord = (word: string): string => fold(word).replace(/^[¿¡("'“«]+|[?!)"'”».,:;]+$/g, '');
+/** Words as names are compared: folded, and without the signs around them. One of signs alone, like ":)", stays. */
+export const bareWord = (word: string): string => fold(word).replace(/^[¿¡("'“«]+|[?!)"'”».,:;]+$/g, '') || word;
 
 export const wordsOfName = (name: string): string[] => name.split(/\s+/).map(bareWord).filter(Boolean);
 

@@ -1,3 +1,4 @@
+import { isolated } from '@/lib/direction';
 import type { Locale } from '@/lib/locale';
 import { decimalsFor, formatNumber, type Precision } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/precision';
@@ -36,7 +37,10 @@ const COMMA_REGIONS_WITH_CURRENCY_FIRST = [
 
 function withSymbolBefore(symbol: string, number: string): ValueParts {
   const sign = number.startsWith('−') ? '−' : '';
-  return { figure: `${sign}${symbol}${/[a-z]$/i.test(symbol) ? ' ' : ''}${number.slice(sign.length)}`, unit: '' };
+  return {
+    figure: `${sign}${isolated(symbol)}${/[a-z]$/i.test(symbol) ? ' ' : ''}${number.slice(sign.length)}`,
+    unit: '',
+  };
 }
 
 function moneyParts(value: number, unit: Unit, locale: Locale, precision: Precision): ValueParts {
@@ -75,9 +79,9 @@ export function amountParts(
   if (!unit) return { figure: number, unit: '' };
   if (unit.symbol === '%' && locale.decimalMark === '.') return { figure: `${number}%`, unit: '' };
   if (unit.symbol)
-    return unit.symbolBefore ? withSymbolBefore(unit.symbol, number) : { figure: number, unit: unit.symbol };
+    return unit.symbolBefore ? withSymbolBefore(unit.symbol, number) : { figure: number, unit: isolated(unit.symbol) };
   const { singular, plural } = unit.names[locale.language];
-  return { figure: number, unit: number === '1' || number === '−1' ? singular : plural };
+  return { figure: number, unit: isolated(number === '1' || number === '−1' ? singular : plural) };
 }
 
 /** "1 cup", "2 cups", "$4.50", "4,50 €", "7 h 15 min". */

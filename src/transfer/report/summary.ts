@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts, NO_NUMBER, numberParts, type Wording } from '@/lib/describe';
-import { formulaText } from '@/lib/formulas/text';
+import { describeFormula } from '@/lib/formulas/text';
 import { formatNumber } from '@/lib/numbers/format';
 import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/period-figures';
 import { averageOf, measureOf, type Bucket } from '@/lib/stats/totals';
@@ -40,6 +40,6 @@ export function captionOf(wording: Wording, tracker: Tracker): string | null {
   const { t } = wording;
   if (tracker.meter) return t('exporting.report.ofRises');
   if (tracker.kind === 'calculated')
-    return t('exporting.report.ofResults', { formula: formulaText(wording, tracker.formula) });
+    return t('exporting.report.ofResults', { formula: describeFormula(wording, tracker.formula) });
   return tracker.kind === 'number' && measureOf(tracker) === 'sum' ? t('exporting.report.ofEntries') : null;
 }

@@ -1,5 +1,8 @@
+import { factsInOrder } from '@/lib/direction';
+
 // Text can't be measured before the page exists, so these are Inter's widths in ems, rounded up.
 const WIDTHS: [RegExp, number][] = [
+  [/\p{Cf}/u, 0],
   [/[ iljíI.,:;'’!|·]/, 0.32],
   [/[tfr()/]/, 0.42],
   [/[mwMW@%—…æœÆŒ]/, 1.05],
@@ -35,7 +38,7 @@ function wrapParagraph(paragraph: string, room: number): string[] {
 
 /** Breaks text into lines that fit `width` at `fontSize`. There is always at least one. */
 export const wrap = (text: string, width: number, fontSize: number): string[] =>
-  text
+  factsInOrder(text)
     .trim()
     .split(/[\r\n]+/)
     .flatMap((paragraph) => wrapParagraph(paragraph.replace(/\s+/g, ' '), width / fontSize));

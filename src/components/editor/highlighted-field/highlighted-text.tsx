@@ -18,7 +18,8 @@ export function HighlightedText({ value, highlights, style, emphasis }: Highligh
         <Fragment key={index}>
           {value.slice(highlights[index - 1]?.end ?? 0, start)}
           <Text tone={faulty ? 'danger' : 'tint'} style={[emphasis, faulty && styles.faulty]}>
-            {value.slice(start, end)}
+            {/* A bare string could gain direction marks, and on a phone this is the input's own value. */}
+            <>{value.slice(start, end)}</>
           </Text>
         </Fragment>
       ))}

@@ -15,15 +15,15 @@ export function HighlightedField({ highlights, ...field }: HighlightedFieldProps
     <TextField
       {...field}
       onScroll={({ target }) => setScrolled((target as unknown as HTMLInputElement).scrollLeft)}
-      style={lit && styles.clear}
+      style={[styles.leftToRight, lit && styles.clear]}
       trailing={
         lit && (
           <View aria-hidden style={styles.copy}>
             <HighlightedText
               value={field.value}
               highlights={highlights}
-              style={[styles.line, { marginLeft: -scrolled }]}
-              emphasis={styles.emphasis}
+              style={[styles.leftToRight, styles.line, { marginLeft: -scrolled }]}
+              emphasis={[styles.leftToRight, styles.emphasis]}
             />
           </View>
         )
@@ -33,6 +33,7 @@ export function HighlightedField({ highlights, ...field }: HighlightedFieldProps
 }
 
 const styles = StyleSheet.create({
+  leftToRight: { writingDirection: 'ltr', unicodeBidi: 'isolate' } as TextStyle,
   clear: { WebkitTextFillColor: 'transparent' } as TextStyle,
   copy: {
     ...StyleSheet.absoluteFill,
