@@ -12,8 +12,8 @@ export interface Driver extends Sql {
   exec(script: string): Promise<void>;
   /** Whether a failure of this connection means that storage is full. */
   isFull(error: unknown): boolean | Promise<boolean>;
-  /** Says, between transactions, what kind comes next. It changes only their speed, and never fails. */
-  tuneFor?(writes: 'saves' | 'bulk'): Promise<void>;
+  /** It has a write-ahead log, and leaves the checkpoints to its user. */
+  hasLog?: boolean;
   close(): Promise<void>;
 }
 
@@ -29,10 +29,6 @@ export async function inTransaction<Result>(driver: Driver, work: () => Promise<
     throw error;
   }
 }
-
-/** Until this, the write-ahead log and the file behind it hold older pages. A failure can't undo the commit before it. */
-export const emptyLog = (driver: Driver): Promise<void> =>
-  driver.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
 
 /** Lists travel as one JSON parameter, which costs one call however long they are. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';

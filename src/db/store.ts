@@ -5,7 +5,8 @@ import { refusePastTrackerLimit } from '@/lib/purchases';
 import type { Entry, RecordType } from '@/lib/records';
 import type { Clock } from '@/platform/clock/types';
 
-import { emptyLog, inTransaction, type Driver } from './driver';
+import { inTransaction, type Driver } from './driver';
+import { Journal } from './journal';
 import { migrate } from './migrations';
 import type { Reader } from './reader';
 import { readLocal, writeLocal } from './repos/local-state';
@@ -61,6 +62,7 @@ export class Store {
   private queue: Promise<unknown> = Promise.resolve();
   private waitingTurns = 0;
   private longWrites = 0;
+  private readonly journal: Journal | undefined;
   private readonly commits = createEmitter<Commit>();
   readonly subscribe = this.commits.subscribe;
   readonly deviceId: string;
@@ -74,6 +76,7 @@ export class Store {
   ) {
     this.deviceId = context.deviceId;
     this.clock = context.clock;
+    this.journal = driver.hasLog ? new Journal(driver, (work) => this.inTurn(work)) : undefined;
   }
 
   static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
@@ -96,7 +99,7 @@ export class Store {
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.inTurn(async () => {
       // Not done as a long job ends, since a first sync is many of them in a row.
-      if (!this.isWritingBatches) await this.driver.tuneFor?.('saves');
+      if (!this.isWritingBatches) await this.journal?.tuneFor('saves');
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
@@ -107,7 +110,7 @@ export class Store {
       });
       this.catalog = tx.catalog;
       for (const follow of tx.afterCommit) follow();
-      if (tx.hasErased) await emptyLog(this.driver);
+      await this.journal?.followCommit(tx.hasErased);
       if (tx.changedTypes.size > 0)
         this.commits.emit({
           types: tx.changedTypes,
@@ -133,7 +136,7 @@ export class Store {
     };
     this.longWrites++;
     try {
-      if (batches.length >= BATCHES_A_COMMIT) await this.inTurn(async () => this.driver.tuneFor?.('bulk'));
+      if (batches.length >= BATCHES_A_COMMIT) await this.inTurn(async () => this.journal?.tuneFor('bulk'));
       while (next < batches.length) await this.write(writeSome, options);
     } finally {
       this.longWrites--;

@@ -1,7 +1,10 @@
+import { sum } from 'd3-array';
+
 import { dequeue, isAnyHeld } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/problem';
 import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
 
@@ -15,6 +18,7 @@ import type { RecordsFile } from './records-file';
 
 /** Less than this is merged before a progress bar could be read. */
 const BYTES_WORTH_SHOWING = 50_000;
+const SMALL_FILES = { bytes: 2000, aRun: 32 };
 
 interface Findings {
   holdsErased: boolean;
@@ -32,50 +36,74 @@ async function mergeTurn(tx: Transaction, turn: Turn, findings: Findings): Promi
   }
 }
 
-async function mergeFile(
-  { ledger, store }: Link,
-  { name }: FolderFile,
-  { header, records, fullness, size }: RecordsFile,
-  onShare: (share: number) => void,
-): Promise<void> {
+interface Unpacked extends RecordsFile {
+  name: string;
+}
+
+function batchesOf({ ledger }: Link, { name, header, records, fullness, size }: Unpacked, erasures: number): Batch[] {
   const turns = records.length > 0 ? inTurns(records) : [[]];
-  const erasures = await store.read(({ sql }) => readErasures(sql));
   const findings: Findings = { holdsErased: false, lostToHeld: false };
-  const batches = turns.map((turn, index): Batch => async (tx) => {
-    onShare(index / turns.length);
+  return turns.map((turn, index) => async (tx) => {
     await mergeTurn(tx, turn, findings);
-    const cleanAt = findings.holdsErased ? -1 : erasures.count;
+    const cleanAt = findings.holdsErased ? -1 : erasures;
     // Noted with the first turn too: if it vanished half merged, what it brought would have to be published again.
     const state = index === turns.length - 1 && !findings.lostToHeld ? 'merged' : 'merging';
     const file: IntactFile = { name, size, state, since: tx.now, header, fullness, cleanAt };
     if (index === 0 || state === 'merged') await ledger.saveIn(tx, { put: [file] });
   });
+}
+
+async function mergeRun(link: Link, files: readonly Unpacked[], onShare: (share: number) => void): Promise<void> {
+  const { count } = await link.store.read(({ sql }) => readErasures(sql));
+  const batches = files.flatMap((file) => batchesOf(link, file, count));
+  const groups = [...inBatches(batches, files.length)];
+  const reported = groups.map((group, index): Batch => async (tx) => {
+    onShare(index / groups.length);
+    for (const batch of group) await batch(tx);
+  });
   try {
-    await store.writeBatches(batches, { beyondLimit: true });
+    await link.store.writeBatches(reported, { beyondLimit: true });
   } catch (error) {
-    // What is neither storage's failure nor the folder's comes of these records, and must not hold up the other files.
+    // What is neither storage's failure nor the folder's comes of one file's records, and must not hold up the others.
     if (error instanceof Problem || error instanceof FolderFailure) throw error;
-    await ledger.refuse({ name, size }, 'malformed');
+    if (files.length === 1) return link.ledger.refuse(files[0], 'malformed');
+    for (const file of files) await mergeRun(link, [file], onShare);
   }
+}
+
+/** Small files in a row are merged together, so that the screen is drawn once for them all. */
+function inRuns(files: readonly FolderFile[]): FolderFile[][] {
+  const isSmall = ({ size }: FolderFile): boolean => size !== null && size <= SMALL_FILES.bytes;
+  const runs: FolderFile[][] = [];
+  for (const file of files) {
+    const last = runs.at(-1);
+    if (last && last.length < SMALL_FILES.aRun && isSmall(last[0]) && isSmall(file)) last.push(file);
+    else runs.push([file]);
+  }
+  return runs;
 }
 
 /** Merges each listed file that is due. Returns whether there was any to merge. */
 export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Promise<boolean> {
-  const due = listed.filter((file) => link.ledger.isDue(file));
-  const total = due.reduce((sum, { size }) => sum + (size ?? 0), 0);
+  const bytesIn = (files: readonly FolderFile[]): number => sum(files, ({ size }) => size);
+  const runs = inRuns(listed.filter((file) => link.ledger.isDue(file)));
+  const readNext = oneAhead(runs, (run) => Promise.all(run.map((file) => readRecordsFile(link, file))));
+  const total = bytesIn(runs.flat());
   let done = 0;
   let merged = false;
-  const readNext = oneAhead(due, (file) => readRecordsFile(link, file));
-  for (const file of due) {
+  for (const run of runs) {
     const report = (share: number): void =>
       link.report(
-        total < BYTES_WORTH_SHOWING ? null : { task: 'reading', share: (done + share * (file.size ?? 0)) / total },
+        total < BYTES_WORTH_SHOWING ? null : { task: 'reading', share: (done + share * bytesIn(run)) / total },
       );
-    const content = await readNext();
-    if (typeof content === 'string') await link.ledger.refuse(file, content);
-    else await mergeFile(link, file, content, report);
-    merged ||= typeof content !== 'string';
-    done += file.size ?? 0;
+    const readable: Unpacked[] = [];
+    for (const [index, content] of (await readNext()).entries()) {
+      if (typeof content === 'string') await link.ledger.refuse(run[index], content);
+      else readable.push({ ...content, name: run[index].name });
+    }
+    if (readable.length > 0) await mergeRun(link, readable, report);
+    merged ||= readable.length > 0;
+    done += bytesIn(run);
   }
   return merged;
 }

@@ -6,19 +6,15 @@ const FILE_NAME = 'notchbook.db';
 const CACHE_KIB = 64_000;
 // In the browser each page is a call to the file system, which costs more than its bytes.
 const PAGE_BYTES = 16_384;
-// The whole log is read at each start.
-const LOG_PAGES = 64;
 const LOG_BYTES = 4_000_000;
 const STATEMENTS_KEPT = 64;
-// The log makes a small commit one flush, but has every page written twice.
-const JOURNAL_MODES = { saves: 'WAL', bulk: 'TRUNCATE' };
 
 export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver['isFull']): Promise<Driver> {
-  let journalMode = JOURNAL_MODES.saves;
   const database = await openDatabaseAsync(FILE_NAME);
+  // In the browser, an automatic checkpoint on a full disk would make a commit throw although it was kept.
   await database.execAsync(
-    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA locking_mode = ${locking}; PRAGMA journal_mode = ${journalMode};
-     PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = ${LOG_PAGES}; PRAGMA journal_size_limit = ${LOG_BYTES};
+    `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA locking_mode = ${locking}; PRAGMA journal_mode = WAL;
+     PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 0; PRAGMA journal_size_limit = ${LOG_BYTES};
      PRAGMA cache_size = -${CACHE_KIB}; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;`,
   );
 
@@ -54,12 +50,7 @@ export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver
     all: execute,
     run: async (sql, params) => void (await execute(sql, params)),
     exec: (script) => database.execAsync(script),
-    async tuneFor(writes) {
-      if (journalMode === JOURNAL_MODES[writes]) return;
-      journalMode = JOURNAL_MODES[writes];
-      // Either mode is safe, and what kept it from changing is the next write's to report.
-      await database.execAsync(`PRAGMA journal_mode = ${journalMode}`).catch(() => undefined);
-    },
+    hasLog: true,
     close: () => database.closeAsync(),
     isFull,
   };
