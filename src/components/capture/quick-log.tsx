@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ANY_TRACKER, prefillOf, type LogPrefill } from '@/context/logging';
-import { loadLatest } from '@/db/repos/latest';
-import { useLive } from '@/hooks/use-live';
+import { useOverview, useOverviewsLoaded } from '@/hooks/use-overview';
 import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
@@ -24,14 +23,14 @@ export function QuickLog(): ReactNode {
 function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): ReactNode {
   const { t, catalog } = useWording();
   const tracker = catalog.trackerById.get(id);
-  const trackers = tracker ? [tracker] : [];
-  const { last, error } = useLive(loadLatest, [trackers], { trackers });
+  const overview = useOverview(tracker?.id ?? id);
+  const { data: loaded, error } = useOverviewsLoaded();
 
   if (!tracker) return <Unavailable />;
   if (!isLoggable(tracker)) {
     return <Unavailable title={tracker.name} text={t('entries.problem.readOnly', { tracker: tracker.name })} />;
   }
   // The form may start from the latest value, which must not arrive under the cursor.
-  if (!last && !error) return null;
-  return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} prefill={prefill} />;
+  if (!loaded && !error) return null;
+  return <QuickLogForm key={id} tracker={tracker} latest={overview?.latest ?? undefined} prefill={prefill} />;
 }

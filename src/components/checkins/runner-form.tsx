@@ -73,7 +73,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
   const { wide, dense } = useLayout();
   const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = useRunner(checkin, visit);
   const hinted = visit ? [] : answers.map(({ tracker }) => tracker);
-  const latest = useLive(loadLatest, [hinted], { trackers: hinted }).last?.data;
+  const latest = useLive(loadLatest, [hinted], {}).last?.data;
   const { t } = wording;
 
   const progress = t('checkins.runner.filled', {

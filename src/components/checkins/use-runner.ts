@@ -63,7 +63,8 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
   const changed = answers.filter((answer) => answer.changed);
   const unreadable = changed.filter((answer) => answer.unreadable);
   const storedNote = visit?.session.note ?? '';
-  const { note = storedNote, moment = visit?.session } = edits;
+  const note = edits.note ?? storedNote;
+  const moment = edits.moment ?? visit?.session;
   const allowLeaving = useLeaveGuard(
     changed.length > 0 || note.trim() !== storedNote || edits.moment !== undefined || extras.edited,
   );
@@ -101,7 +102,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
   };
 
   const submit = async (): Promise<void> => {
-    setTried(true);
+    setTried(unreadable.length > 0);
     if (unreadable.length > 0) return app.services.haptics('warning');
     if (busy.current) return;
     busy.current = true;

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FormulaFields } from '@/components/formulas/formula-fields';
 import { NotFound } from '@/components/nav/not-found';
 import { Button } from '@/components/ui/button';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Later } from '@/components/ui/later';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { openPurchases } from '@/context/refusals';
@@ -41,8 +42,6 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
 
   const { values, set } = form;
   const onSubmit = useLatest(() => submit('leave'));
-  // The form and each letter typed are painted first.
-  const preview = useDeferredValue<ReactNode>(<PreviewPane form={form} />, null);
   const fields: FieldsProps = { values, errors, set, onSubmit };
   const formulasLocked = saved?.kind !== 'calculated' && accessTo(catalog, 'calculated') === 'locked';
   const chooseKind = (kind: Tracker['kind']): void =>
@@ -59,7 +58,7 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
         width={860}
         onSave={onSubmit}
         failure={failure}
-        aside={preview}
+        aside={<Later><PreviewPane form={form} /></Later>}
         footer={
           wide && (
             <>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useLocale } from '@/context/language';
 import { useCatalog } from '@/hooks/use-catalog';
 import type { Tracker } from '@/lib/catalog';
+import type { Wording } from '@/lib/describe';
 import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { checkForm, type CheckedForm } from '@/lib/tracker-form/draft';
 import {
@@ -31,14 +32,11 @@ export interface TrackerForm {
   reset(): void;
 }
 
-/** Holds only what the user did. The rest follows from the line, or from the saved tracker as sync changes it. */
-export function useTrackerForm(saved: Tracker | undefined, firstLine: string): TrackerForm {
-  const context = { catalog: useCatalog(), locale: useLocale() };
-  const [typed, setTyped] = useState<string>();
-  const [dismissed, setDismissed] = useState<Part[]>([]);
-  const [byHand, setByHand] = useState<ByHand>({});
-
-  const text = typed ?? saved?.name ?? firstLine;
+function readForm(
+  saved: Tracker | undefined,
+  { text, dismissed, byHand }: { text: string; dismissed: Part[]; byHand: ByHand },
+  context: Pick<Wording, 'catalog' | 'locale'>,
+): Pick<TrackerForm, 'line' | 'chips' | 'values' | 'checked'> & { changed: boolean } {
   const whole = saved ? plainLine(text) : readTrackerLine(text, context, dismissed);
   const ruledOut = saved ? [] : partsRuledOut(whole, byHand);
   const line = ruledOut.length > 0 ? readTrackerLine(text, context, [...dismissed, ...ruledOut]) : whole;
@@ -47,15 +45,26 @@ export function useTrackerForm(saved: Tracker | undefined, firstLine: string): T
     ? { ...savedValues(saved, byHand.unit ?? savedUnit, context), name: line.name, ...byHand }
     : newValues(line, byHand, context);
   const untouched = saved ? savedValues(saved, savedUnit, context) : newValues(plainLine(''), {}, context);
+  const checked = checkForm(values, context, saved?.id);
+  return { line, chips: partsInForce(line, byHand), values, checked, changed: !dequal(values, untouched) };
+}
+
+/** Holds only what the user did. The rest follows from the line, or from the saved tracker as sync changes it. */
+export function useTrackerForm(saved: Tracker | undefined, firstLine: string): TrackerForm {
+  const catalog = useCatalog();
+  const locale = useLocale();
+  const [typed, setTyped] = useState<string>();
+  const [dismissed, setDismissed] = useState<Part[]>([]);
+  const [byHand, setByHand] = useState<ByHand>({});
+
+  const text = typed ?? saved?.name ?? firstLine;
+  const { changed, ...read } = readForm(saved, { text, dismissed, byHand }, { catalog, locale });
 
   return {
+    ...read,
     saved,
     text,
-    line,
-    chips: partsInForce(line, byHand),
-    values,
-    checked: checkForm(values, context, saved?.id),
-    edited: (typed !== undefined || Object.keys(byHand).length > 0) && !dequal(values, untouched),
+    edited: (typed !== undefined || Object.keys(byHand).length > 0) && changed,
     type: (next) => {
       setTyped(next);
       if (!next) setDismissed([]);

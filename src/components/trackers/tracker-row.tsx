@@ -73,7 +73,7 @@ export function TrackerRow({ tracker, ruled, farDown, scrollRef }: TrackerRowPro
         onAccessibilityAction={() => openMenu('onTracker', subject)}
         pressedScale={0.985}
         onPress={split ? select : () => openTracker(tracker.id)}
-        dataSet={{ skippable: '' }}
+        dataSet={{ skippable: (near && farDown) || undefined }}
         style={styles.link}
       >
         {near ? <RowFace tracker={tracker} /> : <Text style={styles.farOff}>{tracker.name}</Text>}

@@ -45,18 +45,15 @@ const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...day
 export async function openListing(reader: Reader, view: EntryView): Promise<Listing> {
   const { tracker, range, sort } = view;
   // Years of days cross from SQLite far faster as one text than as rows.
-  const [{ json }] = await reader.sql.all<{ json: string }>(
-    `SELECT json_group_array(json_array(day, entries)) AS json FROM (
+  const [json] = await reader.sql.all<{ days: string; counts: string }>(
+    `SELECT json_group_array(day) AS days, json_group_array(entries) AS counts FROM (
        SELECT day, sum(entries) AS entries FROM day_totals WHERE tracker_id ${IN_LIST} AND day BETWEEN ? AND ?
        GROUP BY day ORDER BY day ${sort.descending ? 'DESC' : ''})`,
     [JSON.stringify(tracker.memberIds), range.from, range.to],
   );
   let total = 0;
-  const days = (JSON.parse(json) as [Day, number][]).map(([day, entries]) => ({
-    day,
-    start: total,
-    end: (total += entries),
-  }));
+  const counts: number[] = JSON.parse(json.counts);
+  const days = (JSON.parse(json.days) as Day[]).map((day, at) => ({ day, start: total, end: (total += counts[at]) }));
   return { ...view, total, days, key: await sortKey(reader, tracker, sort) };
 }
 

@@ -28,6 +28,12 @@
     unicode-bidi: plaintext;
   }
 
+  /* Nothing can cover these, so they need no layer of their own. */
+  .text:first-child,
+  .text:first-child + .text {
+    position: static;
+  }
+
   .text .text {
     white-space: inherit;
     unicode-bidi: normal;
