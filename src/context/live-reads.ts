@@ -12,23 +12,37 @@ const BATCH = { records: 500, gapMs: 150, shownEveryMs: 3000 };
 /** Tells whether the tab around a query is the one on show. */
 export const TabShownContext = createContext<() => boolean>(() => true);
 
-/** A read that returns how to show its answer. */
-type LiveRead = (reader: Reader) => Promise<() => void>;
+export interface LiveReader extends Reader {
+  /** Awaited before an answer is shown. It waits for the turn's other reads, so that a screen draws once. */
+  together(): Promise<unknown>;
+}
+
+type LiveRead = (reader: LiveReader) => Promise<void>;
 
 const waiting = new WeakMap<Store, { reads: LiveRead[]; shown: Promise<unknown> }>();
 
 const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> =>
   Promise.race([work, new Promise((resolve) => setTimeout(resolve, ms))]);
 
-/** Live reads share one turn and run side by side. Their answers wait for each other, so that a screen draws once. */
+function runSideBySide(reader: Reader, reads: LiveRead[]): Promise<unknown> {
+  const unanswered = new Set(reads);
+  let release: () => void;
+  const answered = atMost(LONGEST_HOLD_MS, new Promise<void>((resolve) => (release = resolve)));
+  const arrive = (read: LiveRead): Promise<unknown> => {
+    unanswered.delete(read);
+    if (unanswered.size === 0) release();
+    return answered;
+  };
+  return Promise.all(reads.map((read) => read({ ...reader, together: () => arrive(read) })));
+}
+
+/** All the live reads that are waiting share one turn at the database. */
 export function readTogether(store: Store, read: LiveRead): void {
   if (waiting.get(store)?.reads.push(read)) return;
   const reads = [read];
-  const shown = store.read(async (reader) => {
+  const shown = store.read((reader) => {
     waiting.delete(store);
-    const answers = reads.map((one) => one(reader));
-    await atMost(LONGEST_HOLD_MS, Promise.all(answers));
-    await Promise.all(answers.map((answer) => answer.then((show) => show())));
+    return runSideBySide(reader, reads);
   });
   waiting.set(store, { reads, shown });
 }

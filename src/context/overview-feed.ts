@@ -49,10 +49,9 @@ export class OverviewFeed {
     this.waiting = true;
     readTogether(this.store, async (reader) => {
       const error = await this.readStale(reader).then(() => undefined, asProblem);
-      return () => {
-        const shown = this.state.getState();
-        if (this.known !== shown.data || error !== shown.error) this.state.setState({ data: this.known, error });
-      };
+      await reader.together();
+      const shown = this.state.getState();
+      if (this.known !== shown.data || error !== shown.error) this.state.setState({ data: this.known, error });
     });
   };
 

@@ -1,10 +1,9 @@
 import { use, useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
-import { readTogether, TabShownContext, watchChanges, type Changed } from '@/context/live-reads';
+import { readTogether, TabShownContext, watchChanges, type Changed, type LiveReader } from '@/context/live-reads';
 import { asProblem } from '@/context/notices';
 import { watchTime } from '@/context/passing-time';
-import type { Reader } from '@/db/reader';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { movesWithTime, readsEntriesOf } from '@/lib/formulas/calculation';
 import type { Problem } from '@/lib/problem';
@@ -53,7 +52,7 @@ function touches(catalog: Catalog, { types, trackerIds }: Changed, watch: Watch)
  * `load` must be a module's own function; `args` and `watch` are compared by content.
  */
 export function useLive<Args extends unknown[], Data>(
-  load: (reader: Reader, ...args: Args) => Promise<Data>,
+  load: (reader: LiveReader, ...args: Args) => Promise<Data>,
   args: NoInfer<Args>,
   watch: Watch,
 ): Live<Data, Args> {
@@ -73,7 +72,7 @@ export function useLive<Args extends unknown[], Data>(
       setAnswer({ query, data, args: query.args });
       setFailure(undefined);
     };
-    const load = async (reader: Reader): Promise<Data> => query.load(reader, ...query.args);
+    const load = async (reader: LiveReader): Promise<Data> => query.load(reader, ...query.args);
     const run = (): void => {
       later = undefined;
       // A run that is still waiting its turn will see this commit too.
@@ -82,7 +81,8 @@ export function useLive<Args extends unknown[], Data>(
       readTogether(store, async (reader) => {
         waiting = false;
         const show = wanted && (await load(reader).then(answered, failed));
-        return () => wanted && show && show();
+        await reader.together();
+        if (wanted && show) show();
       });
     };
     run();

@@ -105,9 +105,9 @@ export function PlaceFields({ form, errors, set }: FormPartProps): ReactNode {
           title={t('automations.place.past')}
           choices={past}
           onClose={() => setIsPicking(false)}
-          onPick={({ name = form.placeName, radiusM = form.radiusM, ...picked }) => {
+          onPick={({ name, radiusM, ...picked }) => {
             pick(picked);
-            set({ placeName: name, radiusM });
+            set({ placeName: name ?? form.placeName, radiusM: radiusM ?? form.radiusM });
           }}
         />
       )}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ContextMenu } from '@/components/menus/context-menu';
@@ -81,6 +82,9 @@ function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }):
   );
 }
 
+/** Each commit reads the whole page again, and changes few of its rows. */
+const KeptVisitRow = memo(VisitRow, dequal);
+
 export function History({ checkin }: { checkin: Checkin }): ReactNode {
   const t = useT();
   const empty = (
@@ -90,7 +94,7 @@ export function History({ checkin }: { checkin: Checkin }): ReactNode {
   );
   return (
     <SessionPages checkinId={checkin.id} empty={empty}>
-      {(visit) => <VisitRow key={visit.session.id} checkin={checkin} visit={visit} />}
+      {(visit) => <KeptVisitRow key={visit.session.id} checkin={checkin} visit={visit} />}
     </SessionPages>
   );
 }

@@ -58,7 +58,11 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
         width={860}
         onSave={onSubmit}
         failure={failure}
-        aside={<Later><PreviewPane form={form} /></Later>}
+        aside={
+          <Later>
+            <PreviewPane form={form} />
+          </Later>
+        }
         footer={
           wide && (
             <>

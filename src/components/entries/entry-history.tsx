@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
+import type { LiveReader } from '@/context/live-reads';
 import { notifyFailure } from '@/context/notices';
-import type { Reader } from '@/db/reader';
 import type { EntryView, Listing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { useLayout } from '@/hooks/use-layout';
@@ -27,7 +27,8 @@ interface EntryHistoryProps {
   header: ReactNode;
 }
 
-const loadWindow = (reader: Reader, entries: EntryWindow, view: EntryView): Promise<void> => entries.load(reader, view);
+const loadWindow = (reader: LiveReader, entries: EntryWindow, view: EntryView): Promise<void> =>
+  entries.load(reader, view);
 
 /** A tracker's entries: a list by day on a phone, and a table in a wide window. It fills a page that doesn't scroll. */
 export function EntryHistory({ tracker, range, header }: EntryHistoryProps): ReactNode {
@@ -38,7 +39,10 @@ export function EntryHistory({ tracker, range, header }: EntryHistoryProps): Rea
   const [sort, setSort] = useState(NEWEST_FIRST);
   const [entries] = useState(() => new EntryWindow((work) => void store.read(work).catch(notifyFailure)));
   const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
-  const live = useLive(loadWindow, [entries, view], { trackers: [tracker], types: ['session', ...EXTRA_TYPES] });
+  const { error, retry } = useLive(loadWindow, [entries, view], {
+    trackers: [tracker],
+    types: ['session', ...EXTRA_TYPES],
+  });
 
   const reveal = (index: number): void => scroller.current?.reveal(index);
   const geometryOf = ({ total, days }: Listing): RowGeometry =>
@@ -48,7 +52,7 @@ export function EntryHistory({ tracker, range, header }: EntryHistoryProps): Rea
     <WindowedRows
       ref={scroller}
       entries={entries}
-      live={live}
+      live={{ error, retry }}
       header={header}
       geometryOf={geometryOf}
       bars={wide ? { top: heights.heading, bottom: heights.footer } : undefined}

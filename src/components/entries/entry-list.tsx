@@ -16,7 +16,7 @@ import { runAt, type RowGeometry } from '@/lib/row-geometry';
 import { EntryListRow } from './entry-list-row';
 import { rowAt, type EntryWindow } from './entry-window';
 import { useRowHeights } from './use-row-heights';
-import { drawnIndexes } from './windowed-rows';
+import { useDrawnIndexes } from './windowed-rows';
 
 interface EntryListProps {
   entries: EntryWindow;
@@ -25,11 +25,13 @@ interface EntryListProps {
 }
 
 /** Entries newest first, a card for each day. */
-export function EntryList({ entries, listing: { tracker, days, total }, geometry }: EntryListProps): ReactNode {
+export function EntryList({ entries, listing, geometry }: EntryListProps): ReactNode {
+  const { tracker, days } = listing;
   const wording = useWording();
   const { today } = useCalendar();
   const heights = useRowHeights();
   const { rows, visible } = useStore(entries.state);
+  const drawn = useDrawnIndexes(visible, listing);
 
   const heldDays = days.slice(runAt(days, rows[0]?.index ?? 0), runAt(days, rows.at(-1)?.index ?? 0) + 1);
   const busyDays = heldDays.filter(({ start, end }) => end - start > 1).map(({ day }) => ({ from: day, to: day }));
@@ -38,7 +40,7 @@ export function EntryList({ entries, listing: { tracker, days, total }, geometry
 
   return (
     <View style={[styles.list, { height: geometry.height }]}>
-      {drawnIndexes(visible, total).map((index) => {
+      {drawn.map((index) => {
         const { day, start, end } = days[runAt(days, index)];
         const [row, top] = [rowAt(rows, index), geometry.topOf(index)];
         const bucket = buckets.find(({ from }) => from === day);

@@ -22,7 +22,7 @@ import { cellId, TableRow, WaitingRow } from './table-row';
 import { Tick } from './tick';
 import { useRowHeights } from './use-row-heights';
 import { useTableControl } from './use-table-control';
-import { drawnIndexes } from './windowed-rows';
+import { useDrawnIndexes } from './windowed-rows';
 
 const CellEditor = deferred('CellEditor');
 
@@ -46,6 +46,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const { rows, visible, selection } = useStore(entries.state);
   const { column, editingId, subject, pointer, ...control } = useTableControl(entries, listing, grid, onReveal);
 
+  const drawn = useDrawnIndexes(visible, listing);
   const { tracker, total } = listing;
   const { ids, cursor } = selection;
   const selected = new Set(ids);
@@ -55,7 +56,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const context = { gridId, wording, tracker, room, columns, today, height, dense, ...pointer };
 
   // The cursor's row is drawn wherever the page is scrolled to, which keeps an edit and a screen reader's place.
-  const indexes = [...new Set([...drawnIndexes(visible, total), ...(cursor ? [cursor.index] : [])])];
+  const indexes = [...new Set([...drawn, ...(cursor ? [cursor.index] : [])])];
 
   const drawRow = (index: number): ReactNode => {
     const row = index === cursor?.index ? cursor : rowAt(rows, index);
@@ -85,7 +86,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
         aria-rowcount={total + 1}
         aria-multiselectable
         aria-readonly={!isLoggable(tracker)}
-        aria-activedescendant={cursor && cellId(gridId, cursor, column)}
+        aria-activedescendant={cursor && cellId(gridId, cursor.entry, column)}
         onKeyDown={control.onKeyDown}
         onFocus={({ target, currentTarget }) => {
           setFocused(target === currentTarget);

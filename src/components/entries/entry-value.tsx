@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { runCommand } from '@/commands/run';
 import { Chip } from '@/components/ui/chip';
 import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -24,7 +24,7 @@ function Mark({ wording, tracker, entry }: EntryProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const { graphic } = theme.accent(tracker.color);
-  if (entry.color !== null) return <View style={[styles.swatch, { backgroundColor: entry.color }]} />;
+  if (entry.color !== null) return <Box style={[styles.swatch, { backgroundColor: entry.color }]} />;
   if (tracker.kind === 'rating') return <Icon name="star" size={15} color={graphic} />;
   if (tracker.kind === 'yesno' && entry.value) return <Icon name="checkmark-circle" size={18} color={graphic} />;
   if (tracker.kind === 'yesno') return <Icon name="close-circle-outline" size={18} color={theme.faint} />;

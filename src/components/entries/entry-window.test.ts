@@ -32,7 +32,7 @@ async function browsing(drafts, trackerDraft = {}) {
     return entries.state.getState();
   };
   const load = async (sort = NEWEST_FIRST, range = ALL_DAYS) => {
-    await store.read((reader) => entries.load(reader, { tracker, range, sort }));
+    await store.read((reader) => entries.load({ ...reader, together: async () => {} }, { tracker, range, sort }));
     return entries.state.getState();
   };
   const scroll = (start) => (entries.scrolledTo({ start, end: start + 10 }), settled());

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
+import type { LiveReader } from '@/context/live-reads';
 import type { Reader } from '@/db/reader';
 import { countBefore, loadRows, openListing, type EntryView, type ListedEntry, type Listing } from '@/db/repos/entries';
 import { clamp } from '@/lib/numbers/clamp';
@@ -28,6 +29,9 @@ const FIRST_SCREEN: RowSpan = { start: 0, end: 8 };
 
 /** Rows held on each side of the visible ones. No index serves the other orders, so their pages are fewer and longer. */
 const marginOf = ({ sort }: Listing): number => (sort.column === 'date' ? 60 : 250);
+
+/** The rest of the margin is read when scrolling begins. */
+const MARGIN_AT_REST = 16;
 
 const widened = ({ start, end }: RowSpan, margin: number, total: number): RowSpan => ({
   start: clamp(start - margin, 0, total),
@@ -75,7 +79,7 @@ export class EntryWindow {
   }
 
   /** Shows a view, or reads it again after a commit. */
-  async load(reader: Reader, view: EntryView): Promise<void> {
+  async load(reader: LiveReader, view: EntryView): Promise<void> {
     const tracker = reader.catalog.trackerById.get(view.tracker.id) ?? view.tracker;
     const listing = await openListing(reader, { ...view, tracker });
     const { listing: earlier, rows: held, visible } = this.state.getState();
@@ -89,9 +93,11 @@ export class EntryWindow {
       start: Math.max(0, start + to - visible.start),
       end: end + to - visible.start,
     });
-    const span = widened(moved(visible), marginOf(listing), listing.total);
+    const margin = listing.sort.column === 'date' ? MARGIN_AT_REST : marginOf(listing);
+    const span = widened(moved(visible), margin, listing.total);
     const rows = reusing(held, await loadRows(reader, listing, span));
 
+    await reader.together();
     // The user may select something else while this is being read.
     let [followed, selection] = [NO_SELECTION, NO_SELECTION];
     while (earlier?.tracker.id === tracker.id && followed !== this.state.getState().selection) {

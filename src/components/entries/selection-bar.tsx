@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { runCommand } from '@/commands/run';
 import { deferred } from '@/components/startup/deferred';
 import { IconButton } from '@/components/ui/icon-button';
+import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -43,7 +43,7 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
   const run = (command: string): void => runCommand(command, { trackerId: tracker.id, entryIds: ids });
 
   return (
-    <View style={[styles.corners, STICKY]}>
+    <Box style={[styles.corners, STICKY]}>
       <Row style={[styles.bar, !STICKY && styles.apart, { height }]}>
         <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
           {count > 1 ? (
@@ -73,7 +73,7 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
         )}
         {moving && <MovePicker source={tracker} ids={ids} onClose={() => setMoving(false)} />}
       </Row>
-    </View>
+    </Box>
   );
 }
 

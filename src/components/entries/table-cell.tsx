@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ExtraIcons } from '@/components/attachments/extra-icons';
 import { Text } from '@/components/ui/text';
@@ -14,7 +14,7 @@ import { formatDayNear, formatTime } from '@/lib/time/format';
 import type { ColumnName, Room } from './columns';
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';
 
-interface CellContentProps extends EntryProps, Pick<ListedEntry, 'rise' | 'extras'> {
+export interface CellContentProps extends EntryProps, Pick<ListedEntry, 'rise' | 'extras'> {
   column: ColumnName;
   note: string;
   today: Day;
@@ -45,8 +45,7 @@ function wordsOf({ wording, tracker, column, entry, rise, note, today, room }: C
   }
 }
 
-/** A new entry moves every row below it, and changes none of their cells. */
-export const CellContent = memo(function CellContent(props: CellContentProps): ReactNode {
+export function CellContent(props: CellContentProps): ReactNode {
   const { wording, tracker, column, entry, extras } = props;
   if (column === 'value') return <EntryValue wording={wording} tracker={tracker} entry={entry} />;
   const words = wordsOf(props);
@@ -63,4 +62,4 @@ export const CellContent = memo(function CellContent(props: CellContentProps): R
       ) : null}
     </>
   );
-});
+}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -32,12 +33,12 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
     onSort({ column, descending: column === sort.column ? !sort.descending : numeric || column === 'date' });
 
   return (
-    <View role="row" aria-rowindex={1} style={[styles.header, STICKY, { height }]}>
-      <View style={styles.face} />
+    <Box role="row" aria-rowindex={1} style={[styles.header, STICKY, { height }]}>
+      <Box style={styles.face} />
       {tick && (
-        <View role={GRID_CELL} style={columnStyles.tick}>
+        <Box role={GRID_CELL} style={columnStyles.tick}>
           {tick}
-        </View>
+        </Box>
       )}
       {columns.map(({ name, style, numeric }) => {
         const sorted = name === sort.column;
@@ -48,7 +49,7 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
           </Text>
         );
         return (
-          <View
+          <Box
             key={name}
             role="columnheader"
             aria-sort={sorted ? (sort.descending ? 'descending' : 'ascending') : undefined}
@@ -67,10 +68,10 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
                 {sorted && <Icon name={sort.descending ? 'arrow-down' : 'arrow-up'} size={13} color={theme.text} />}
               </Touchable>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

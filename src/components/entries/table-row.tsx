@@ -1,17 +1,18 @@
-import type { MouseEvent, ReactNode } from 'react';
+import { memo, type MouseEvent, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { ListedEntry } from '@/db/repos/entries';
 import { themedStyles } from '@/hooks/use-theme';
 import { describeEntry } from '@/lib/describe';
+import type { Entry } from '@/lib/records';
 import type { Day } from '@/lib/time/days';
 
 import { Box } from '../ui/primitives';
 import { GRID_CELL } from './browser-grid';
-import { columnStyles, type ColumnName, type EditableColumn, type Room, type TableColumn } from './columns';
+import { columnsOf, columnStyles, type ColumnName, type EditableColumn, type Room, type TableColumn } from './columns';
 import type { EntryProps } from './entry-value';
-import { CellContent } from './table-cell';
+import { CellContent, type CellContentProps } from './table-cell';
 import { Tick } from './tick';
 
 /** What all rows of a table share. */
@@ -39,8 +40,27 @@ interface TableRowProps {
   editor: ReactNode;
 }
 
-export const cellId = (gridId: string, { entry }: ListedEntry, column: ColumnName): string =>
-  `${gridId}-${entry.id}-${column}`;
+export const cellId = (gridId: string, entry: Entry, column: ColumnName): string => `${gridId}-${entry.id}-${column}`;
+
+type CellsProps = Omit<CellContentProps, 'column'> &
+  Pick<RowContext, 'gridId'> &
+  Pick<TableRowProps, 'cursor' | 'editor'>;
+
+/** A new entry moves every row below it, and changes none of their cells. */
+const Cells = memo(function Cells({ gridId, cursor, editor, ...content }: CellsProps): ReactNode {
+  const styles = useStyles();
+  return columnsOf(content.tracker, content.room).map(({ name, style }) => (
+    <Box
+      key={name}
+      id={cellId(gridId, content.entry, name)}
+      role={GRID_CELL}
+      style={[style, name === cursor && styles.cursor]}
+    >
+      <CellContent {...content} column={name} />
+      {name === cursor && editor}
+    </Box>
+  ));
+});
 
 export function TableRow({ context, row, selected, cursor, editor }: TableRowProps): ReactNode {
   const styles = useStyles();
@@ -56,29 +76,23 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
       { top: row.index * height, height },
     ],
   };
-  const cells = columns.map(({ name, style }) => (
-    <Box
-      key={name}
-      id={cellId(gridId, row, name)}
-      role={GRID_CELL}
-      onMouseDown={dense ? (event) => context.onCellDown(event, row, name) : undefined}
-      style={[style, name === cursor && styles.cursor]}
-    >
-      <CellContent
-        wording={wording}
-        tracker={tracker}
-        column={name}
-        entry={row.entry}
-        rise={row.rise}
-        note={row.notes.join(' · ')}
-        extras={row.extras}
-        today={today}
-        room={room}
-      />
-      {name === cursor && editor}
-    </Box>
-  ));
-  if (dense) return <Box {...frame}>{cells}</Box>;
+  const { entry, rise, extras } = row;
+  const cells = (
+    <Cells
+      {...{ gridId, wording, tracker, today, room, entry, rise, extras, cursor, editor }}
+      note={row.notes.join(' · ')}
+    />
+  );
+  const onMouseDown = (event: MouseEvent<HTMLElement>): void => {
+    const place = [...event.currentTarget.children].findIndex((cell) => cell.contains(event.target as Node));
+    if (place >= 0) context.onCellDown(event, row, columns[place].name);
+  };
+  if (dense)
+    return (
+      <Box {...frame} onMouseDown={onMouseDown}>
+        {cells}
+      </Box>
+    );
   return (
     <Pressable
       {...frame}

@@ -4,6 +4,7 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useRef,
+  useState,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -17,7 +18,7 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
-import { SPACE } from '@/constants/tokens';
+import { DURATION, SPACE } from '@/constants/tokens';
 import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
 import { useLayout } from '@/hooks/use-layout';
@@ -34,10 +35,16 @@ import type { EntryWindow } from './entry-window';
 const ROWS_BEYOND_EDGE = 8;
 const CLEAR_OF_FLOATING_BUTTON = 96;
 
-/** The rows to draw: the visible ones, and a few more so that scrolling shows no gap. */
-export function drawnIndexes(visible: RowSpan, total: number): number[] {
-  const start = clamp(visible.start - ROWS_BEYOND_EDGE, 0, total);
-  const end = clamp(visible.end + ROWS_BEYOND_EDGE, start, total);
+/** The rows to draw: the visible ones, and a moment later a few more, so that scrolling shows no gap. */
+export function useDrawnIndexes(visible: RowSpan, { tracker, total }: Listing): number[] {
+  const [settledId, setSettledId] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledId(tracker.id), DURATION.press);
+    return () => clearTimeout(timer);
+  }, [tracker.id]);
+  const beyond = settledId === tracker.id ? ROWS_BEYOND_EDGE : 0;
+  const start = clamp(visible.start - beyond, 0, total);
+  const end = clamp(visible.end + beyond, start, total);
   return Array.from({ length: end - start }, (_, offset) => start + offset);
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
+import { Box } from './primitives';
 import { Column } from './stack';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -36,7 +37,7 @@ export function ListRow({ title, detail, label, icon, color, trailing, style, ..
       )}
     </>
   );
-  if (!press.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!press.onPress) return <Box style={[styles.row, style]}>{content}</Box>;
   return (
     <Touchable pressedScale={0.985} {...press} label={label ?? null} style={[styles.row, style]}>
       {content}

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { entrance } from '@/components/anim/motion';
@@ -11,6 +11,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
 import { Icon } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 
 const SHOWN_MS = 5000;
@@ -42,7 +43,7 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
         {notice.text}
       </Text>
       {notice.action && (
-        <View onPointerEnter={() => setHeld(true)} onPointerLeave={() => setHeld(false)}>
+        <Box onPointerEnter={() => setHeld(true)} onPointerLeave={() => setHeld(false)}>
           <Button
             kind="plain"
             label={notice.action.label}
@@ -52,7 +53,7 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
             }}
             style={styles.action}
           />
-        </View>
+        </Box>
       )}
     </Moving>
   );
@@ -64,13 +65,13 @@ export function NoticeBar(): ReactNode {
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   return (
-    <View
+    <Box
       role="status"
       aria-live="polite"
       style={[styles.place, { bottom: insets.bottom + (wide ? CLEAR_OF_TABLE_FOOT : CLEAR_OF_TABS_AND_BUTTON) }]}
     >
       {notice && <Bar notice={notice} />}
-    </View>
+    </Box>
   );
 }
 

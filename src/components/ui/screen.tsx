@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderButtons } from '@/components/nav/header-buttons';
@@ -14,6 +14,7 @@ import { useT } from '@/hooks/use-t';
 import { Boundary } from './boundary';
 import { IconButton } from './icon-button';
 import { AboveKeyboard, PageScroll } from './keyboard';
+import { Box } from './primitives';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -108,7 +109,7 @@ export function Screen({
       )}
       {footer !== undefined && (
         <AboveKeyboard>
-          <View style={[column, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.lg) }]}>{footer}</View>
+          <Box style={[column, styles.footer, { paddingBottom: Math.max(insets.bottom, SPACE.lg) }]}>{footer}</Box>
         </AboveKeyboard>
       )}
       {floating}

@@ -1,10 +1,11 @@
 import { useId, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 
 import { Field, useFieldBox, type FieldProps } from './field';
 import { Input, type InputProps } from './input';
+import { Box } from './primitives';
 
 export interface TextFieldProps extends FieldProps, InputProps {
   leading?: ReactNode;
@@ -26,7 +27,7 @@ export function TextField({
   const box = useFieldBox({ focused, invalid: error !== undefined });
   return (
     <Field {...{ hideLabel, hint, error, fill, noteId }} label={input.label}>
-      <View style={box}>
+      <Box style={box}>
         {leading}
         <Input
           {...input}
@@ -43,7 +44,7 @@ export function TextField({
           style={[styles.input, input.multiline && styles.multiline, style]}
         />
         {trailing}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -31,10 +31,10 @@ interface UnitFieldProps {
 }
 
 function Suggestions({
-  value,
+  chosen,
   suggestions,
   onChange,
-}: Pick<UnitFieldProps, 'value' | 'suggestions' | 'onChange'>): ReactNode {
+}: Pick<UnitFieldProps, 'suggestions' | 'onChange'> & { chosen: number }): ReactNode {
   const wording = useWording();
   const theme = useTheme();
   return (
@@ -43,8 +43,8 @@ function Suggestions({
         <Chip
           key={index}
           text={describeUnit(wording, choice)?.short ?? ''}
-          aria-pressed={dequal(choice, value)}
-          accent={dequal(choice, value) ? theme.tint : undefined}
+          aria-pressed={index === chosen}
+          accent={index === chosen ? theme.tint : undefined}
           onPress={() => onChange(choice)}
         />
       ))}
@@ -104,7 +104,11 @@ export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }
         />
         <MatchList matches={matches} onPick={pick} style={[styles.list, dense ? styles.below : styles.above]} />
       </Column>
-      <Suggestions value={value} suggestions={suggestions} onChange={pick} />
+      <Suggestions
+        chosen={suggestions.findIndex((choice) => dequal(choice, value))}
+        suggestions={suggestions}
+        onChange={pick}
+      />
       {browsing && (
         <UnitPicker
           title={t('units.choose')}

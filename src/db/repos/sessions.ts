@@ -71,16 +71,22 @@ export async function loadSessionPage(
   after?: SessionCursor,
 ): Promise<SessionPage> {
   const all = checkinId ? { sql: 'checkin_id = ? AND deleted_at IS NULL', params: [checkinId] } : deleted(reader);
-  const [total, found] = await Promise.all([countSessions(reader, all), readSessions(reader, {
-    sql: `${all.sql} ${after ? 'AND (at, id) < (?, ?)' : ''} ORDER BY at DESC, id DESC LIMIT ?`,
-    params: [...all.params, ...(after ?? []), size + 1],
-  })]);
+  const [total, found] = await Promise.all([
+    countSessions(reader, all),
+    readSessions(reader, {
+      sql: `${all.sql} ${after ? 'AND (at, id) < (?, ?)' : ''} ORDER BY at DESC, id DESC LIMIT ?`,
+      params: [...all.params, ...(after ?? []), size + 1],
+    }),
+  ]);
   const sessions = found.slice(0, size);
-  const [visits, attached] = await Promise.all([withEntries(reader, sessions), reader.sql.all<{ id: string; count: number }>(
-    `SELECT owner_id AS id, count(*) AS count FROM attachments
+  const [visits, attached] = await Promise.all([
+    withEntries(reader, sessions),
+    reader.sql.all<{ id: string; count: number }>(
+      `SELECT owner_id AS id, count(*) AS count FROM attachments
      WHERE owner_id ${IN_LIST} AND deleted_at IS NULL GROUP BY owner_id`,
-    [JSON.stringify(idsOf(sessions))],
-  )]);
+      [JSON.stringify(idsOf(sessions))],
+    ),
+  ]);
   return {
     visits: visits.map((visit) => ({
       ...visit,
