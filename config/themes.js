@@ -8,4 +8,6 @@ const icons = Object.entries(alternates).map(([name, backgroundColor]) => ({
 }));
 
 /** @type {import('./types').FeatureConfig} */
-module.exports = { plugins: ['./plugins/with-launcher-aliases', ['expo-alternate-app-icons', icons]] };
+module.exports = {
+  plugins: ['./plugins/with-launcher-aliases', './plugins/with-icons-on-app-only', ['expo-alternate-app-icons', icons]],
+};

@@ -51,6 +51,13 @@ test('the app and its widgets name the same app group', () => {
   expect(plistOf('targets/widgets/Info.plist').NotchbookAppGroup).toBe(info.NotchbookAppGroup);
 });
 
+test('only the app names the alternate icons, so that the watch inherits none', () => {
+  const naming = Object.values(project.pbxXCBuildConfigurationSection())
+    .map(({ buildSettings }) => buildSettings)
+    .filter((settings) => settings?.ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES);
+  expect(naming.map((settings) => settings.PRODUCT_BUNDLE_IDENTIFIER)).toEqual(['app.notchbook', 'app.notchbook']);
+});
+
 test.each(['widgets', 'watch'])('the %s target has the icon font', (target) => {
   const [font] = plistOf(`targets/${target}/Info.plist`).UIAppFonts;
   expect(existsSync(prebuilt('targets', target, font))).toBe(true);
