@@ -8,6 +8,7 @@ import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { loadIcons } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
@@ -69,7 +70,10 @@ function Page({ children }: { children: ReactNode }): ReactNode {
 /** What Android shows when a widget is placed or edited. It is a window of its own, outside the app's routes. */
 export function WidgetSetup({ services, ...picking }: SubjectsProps & { services: Services }): ReactNode {
   const [opened, setOpened] = useState<App | Problem>();
-  useEffect(() => void openApp(services).catch(asProblem).then(setOpened), [services]);
+  useEffect(() => {
+    const opening = Promise.all([openApp(services).catch(asProblem), loadIcons().catch(asProblem)]);
+    void opening.then(([app]) => setOpened(app));
+  }, [services]);
   if (!opened) return null;
   const app = opened instanceof Problem ? null : opened;
   return (
