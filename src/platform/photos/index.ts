@@ -35,7 +35,10 @@ export const photos: Photos = {
     try {
       original.write(picture);
       const drawing = ImageManipulator.manipulate(original.uri);
-      const { width, height } = await drawing.renderAsync();
+      const whole = await drawing.renderAsync();
+      const { width, height } = whole;
+      // At full size a photo takes 50 MB or more, and the next one may come before any collection.
+      whole.release();
       if (Math.max(width, height) > longestSide)
         drawing.resize(width > height ? { width: longestSide } : { height: longestSide });
       const image = await drawing.renderAsync();
