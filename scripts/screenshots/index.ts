@@ -23,6 +23,8 @@ import { AWKWARD, EMPTY, USUAL, WIDE_ONLY, type Stops } from './stops';
 const OUTPUT = 'build/screenshots';
 /** A page of the app's origin from which its preferences can be set. */
 const OUTSIDE_THE_APP = '/metadata.json';
+/** The tour sets the clock in every frame, and the report's frame allows no script. */
+const CLOCK_REFUSED = "Blocked script execution in 'about:srcdoc'";
 const USUAL_FONT_SIZE = 16;
 
 const { values: options } = parseArgs({
@@ -55,7 +57,8 @@ async function launch(profile: string, address: string, pass: Pass): Promise<Bro
     if (/^https?:/.test(request.url()) && !request.url().startsWith(address)) fault(page.url(), request.url());
   });
   page.on('console', (message) => {
-    if (message.type() === 'error' && !page.url().endsWith(OUTSIDE_THE_APP)) fault(page.url(), message.text());
+    const isOurOwn = page.url().endsWith(OUTSIDE_THE_APP) || message.text().startsWith(CLOCK_REFUSED);
+    if (message.type() === 'error' && !isOurOwn) fault(page.url(), message.text());
   });
   page.on('pageerror', (error) => fault(page.url(), error.message));
   return { context, page };

@@ -19,7 +19,7 @@ export const PASSES: Record<string, Pass> = {
   phone: { ...PHONE, locale: 'en-US', scheme: 'light' },
   'phone-dark': { ...PHONE, locale: 'es-ES', scheme: 'dark' },
   'phone-small': { ...PHONE, width: 320, height: 568, locale: 'es-MX', scheme: 'light' },
-  'phone-large-text': { ...PHONE, locale: 'en-US', scheme: 'dark', textScale: 1.25 },
+  'phone-large-text': { ...PHONE, locale: 'en-US', scheme: 'dark', textScale: 1.35 },
   'phone-largest-text': { ...PHONE, locale: 'es-ES', scheme: 'light', textScale: 2 },
   tablet: { width: 820, height: 1180, touch: true, locale: 'en-GB', scheme: 'dark' },
   'tablet-wide': { ...TABLET_ON_ITS_SIDE, locale: 'es-ES', scheme: 'light' },

@@ -3,14 +3,19 @@ import type { Page } from '@playwright/test';
 
 import { findSpiltText } from './spilt-text';
 
+const LOADING = '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]';
 const SETTLE_MS = 350;
 const MOST_SCREENFULS = 3;
 
+/** Waits until nothing is loading and the page has stopped changing. */
 export async function settle(page: Page): Promise<void> {
-  await page.waitForTimeout(SETTLE_MS);
-  await page.waitForFunction(
-    () => !document.querySelector('[role=progressbar]:not([aria-valuenow]), [aria-busy=true]'),
-  );
+  const size = (): Promise<number> => page.evaluate(() => document.body.innerHTML.length);
+  let before: number;
+  do {
+    await page.locator(LOADING).first().waitFor({ state: 'detached' });
+    before = await size();
+    await page.waitForTimeout(SETTLE_MS);
+  } while (before !== (await size()));
 }
 
 /** Runs in the page. Scrolls the largest pane in front by a screenful, if much of it is still below. */

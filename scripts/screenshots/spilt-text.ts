@@ -7,7 +7,7 @@ export function findSpiltText(): string[] {
 
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const [text, element] = [node.textContent!, node.parentElement!];
-    if (!/[\p{L}\d]/u.test(text) || element.closest('svg, textarea')) continue;
+    if (!/[\p{L}\d]/u.test(text) || element.closest('svg, textarea, input + [aria-hidden]')) continue;
     if (!element.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
 
     for (const { 0: word, index } of text.matchAll(/\p{L}+|[\d.,]*\d/gu)) {

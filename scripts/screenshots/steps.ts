@@ -42,7 +42,7 @@ export const type =
   (page) =>
     page.keyboard.insertText(text);
 
-export const submit: Step = (page) => page.locator('[data-submit]').last().click();
+export const submit: Step = (page, t) => page.getByRole('button', { name: t('common.save'), exact: true }).click();
 
 export const choose =
   (key: MessageKey, file: Parameters<FileChooser['setFiles']>[0]): Step =>
@@ -57,7 +57,12 @@ export const openMenuOf =
   async (page) => {
     const touch = await page.evaluate("matchMedia('(pointer: coarse)').matches");
     const item = page.getByRole('main').getByText(text, { exact: true }).first();
-    await item.click({ force: true, ...(touch ? { delay: LONG_PRESS_MS } : { button: 'right' }) });
+    if (!touch) return item.click({ force: true, button: 'right' });
+    await item.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    const [finger, { x, y }] = [await page.context().newCDPSession(page), (await item.boundingBox())!];
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+    await page.waitForTimeout(LONG_PRESS_MS);
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   };
 
 export const selectEntries: Step = async (page) => {

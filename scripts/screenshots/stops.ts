@@ -53,7 +53,7 @@ export const USUAL: Stops = {
   'new-choice': ['/new-tracker', press('common.kinds.choice')],
   'new-formula': ['/new-tracker', press('common.kinds.calculated')],
   'unit-picker': ['/new-tracker', press('units.showAll')],
-  'edit-tracker': ['/edit-tracker/:sleep', press('editor.more')],
+  'edit-tracker': ['/edit-tracker/:water'],
   'new-unit': ['/new-unit', submit],
   'edit-unit': ['/edit-unit/:unit'],
   group: ['/group?name=Health'],

@@ -23,12 +23,14 @@ import { useDroppedFiles } from './use-dropped-files';
 import type { Extras } from './use-extras';
 import { WordsSheet } from './words-sheet';
 
+const LEAST_BUTTON_WIDTH = 64;
+
 /** What a form has attached, over the Photo, Voice and Text buttons. */
 export function AttachBar({ extras }: { extras: Extras }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
-  const { dense } = useLayout();
+  const { dense, textScale } = useLayout();
   const { photos, voice } = useServices();
   const { draft, recording, room } = extras;
   const [writing, setWriting] = useState(false);
@@ -54,7 +56,8 @@ export function AttachBar({ extras }: { extras: Extras }): ReactNode {
     return from && (await mayUse('camera', camera.permission)) ? camera.take() : [];
   };
 
-  const button = { size: dense ? 'medium' : 'small', disabled: room <= 0, style: styles.button } as const;
+  const style = [styles.button, { flexBasis: LEAST_BUTTON_WIDTH * textScale }];
+  const button = { size: dense ? 'medium' : 'small', disabled: room <= 0, style } as const;
   const hasPhotos = extras.attachments.some(({ kind }) => kind === 'photo');
   const hint = dense ? t('attachments.dropHint', { max: MAX_PHOTO_MEGABYTES }) : hasPhotos && limit;
 
@@ -65,7 +68,7 @@ export function AttachBar({ extras }: { extras: Extras }): ReactNode {
       {recording ? (
         <Recorder recording={recording} onKeep={draft.keepRecording} onDiscard={draft.discardRecording} />
       ) : (
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button
             {...button}
             icon="camera-outline"
@@ -103,7 +106,7 @@ export function AttachBar({ extras }: { extras: Extras }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  button: { flex: 1, paddingHorizontal: SPACE.xs },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   target: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',

@@ -41,7 +41,7 @@ export function ExtraFace({ icon, title, detail, ...press }: ExtraFaceProps): Re
     <>
       <Icon name={icon} color={theme.tint.graphic} />
       <Column fill>
-        <Text variant={detail === undefined ? 'body' : 'medium'} numberOfLines={3}>
+        <Text variant={detail === undefined ? 'body' : 'medium'} numberOfLines={press.role === 'link' ? 1 : 3}>
           {title}
         </Text>
         {detail !== undefined && (

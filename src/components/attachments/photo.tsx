@@ -6,9 +6,12 @@ import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { ON_FILL } from '@/constants/tokens';
+import { textSize } from '@/hooks/text-size';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useT } from '@/hooks/use-t';
 import { PHOTO_TYPE } from '@/lib/attachments/content';
+
+const FITS_THUMBNAIL = { maxFontSizeMultiplier: 1.1, style: textSize(12, 16, 1.1) };
 
 /** Fills its parent with a stored photo, or with why it can't be shown. `whole` is for the viewer's dark ground. */
 export function Photo({ hash, whole }: { hash: string | null; whole?: boolean }): ReactNode {
@@ -34,7 +37,7 @@ export function Photo({ hash, whole }: { hash: string | null; whole?: boolean })
   return (
     <Column fill gap="xs" style={styles.absent}>
       <Icon name={damaged ? 'alert-circle-outline' : 'cloud-download-outline'} size={whole ? 40 : 20} color={color} />
-      <Text variant={whole ? 'body' : 'fine'} color={color} center>
+      <Text variant={whole ? 'body' : 'fine'} color={color} center {...(!whole && FITS_THUMBNAIL)}>
         {t(damaged ? 'attachments.damaged' : whole ? 'attachments.arrivingLong' : 'attachments.arriving')}
       </Text>
     </Column>

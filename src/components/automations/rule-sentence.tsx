@@ -6,6 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { RuleFields } from '@/lib/automations/rules';
@@ -15,15 +16,18 @@ import { describeRule } from '@/lib/automations/words';
 export function RuleSentence({ rule, children }: { rule: RuleFields; children?: ReactNode }): ReactNode {
   const styles = useStyles();
   const wording = useWording();
+  const { cramped } = useLayout();
   const target = wording.catalog.trackerById.get(rule.targetTrackerId);
   return (
     <Row gap="md">
-      <View>
-        <IconTile icon={target?.icon ?? 'flash'} color={target?.color} />
-        <View style={styles.badge}>
-          <Icon name={rule.action === 'remind' ? 'notifications' : 'create'} size={12} />
+      {!cramped && (
+        <View>
+          <IconTile icon={target?.icon ?? 'flash'} color={target?.color} />
+          <View style={styles.badge}>
+            <Icon name={rule.action === 'remind' ? 'notifications' : 'create'} size={12} />
+          </View>
         </View>
-      </View>
+      )}
       <Column fill style={styles.words}>
         <Text variant="strong" tone={rule.enabled ? 'text' : 'faint'}>
           {describeRule(wording, rule)}

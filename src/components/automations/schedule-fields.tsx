@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { RADIUS, THUMB } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
@@ -24,6 +25,8 @@ import type { FormPartProps } from './types';
 // Every month has these, so none is ever passed over.
 const MONTH_DAYS: MonthDay[] = [...Array.from({ length: 28 }, (_, index) => index + 1), 'last'];
 
+const TIME_WIDTH = 180;
+
 const minutesOf = (wall: number): number => Math.floor((((wall % DAY) + DAY) % DAY) / MINUTE);
 
 interface ListProps {
@@ -35,8 +38,9 @@ function Weekdays({ value, onChange }: ListProps): ReactNode {
   const styles = useStyles();
   const { t, locale } = useWording();
   const { weekStart } = useCalendar();
+  const { cramped } = useLayout();
   return (
-    <Row gap="xs" role="group" aria-label={t('automations.form.days')}>
+    <Row gap="xs" wrap={cramped} role="group" aria-label={t('automations.form.days')}>
       {weekFrom(weekStart).map((day) => {
         const isOn = value.includes(day);
         return (
@@ -48,7 +52,7 @@ function Weekdays({ value, onChange }: ListProps): ReactNode {
             haptic="tick"
             hitSlop={2}
             onPress={() => onChange(isOn ? value.filter((other) => other !== day) : [...value, day])}
-            style={[styles.day, isOn && styles.chosen]}
+            style={[styles.day, cramped && styles.roomyDay, isOn && styles.chosen]}
           >
             <Text variant="label" tone={isOn ? 'onFill' : 'supporting'} numberOfLines={1} adjustsFontSizeToFit>
               {capitalised(formatWeekday(day, 'weekdayShort', locale))}
@@ -62,11 +66,11 @@ function Weekdays({ value, onChange }: ListProps): ReactNode {
 
 function Times({ value, onChange }: ListProps): ReactNode {
   const t = useT();
-  const styles = useStyles();
+  const { textScale } = useLayout();
   return (
     <Row gap="sm" wrap>
       {value.map((time, index) => (
-        <Row key={index} style={styles.time}>
+        <Row key={index} style={{ width: TIME_WIDTH * textScale, maxWidth: '100%' }}>
           <WallTimeField
             fill
             hideLabel
@@ -146,6 +150,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.control,
     backgroundColor: theme.inset,
   },
+  roomyDay: { minWidth: '23%', maxWidth: '25%' },
   chosen: { backgroundColor: theme.tint.fill },
-  time: { width: 180 },
 }));

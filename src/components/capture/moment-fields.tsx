@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Column, Row } from '@/components/ui/stack';
+import { FieldPair } from '@/components/ui/field-pair';
+import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useServices } from '@/context/app';
@@ -21,10 +22,10 @@ export function MomentFields({ moment, original, onChange }: MomentFieldsProps):
   const shared = { value: wallTime(moment), onChange: (wall: number) => onChange(withWallTime(original, wall, clock)) };
   return (
     <Column gap="xs">
-      <Row gap="md" top>
+      <FieldPair>
         <WallTimeField {...shared} fill part="date" label={t('capture.date')} />
         <WallTimeField {...shared} fill part="time" label={t('capture.time')} />
-      </Row>
+      </FieldPair>
       {isFromAnotherZone(original, clock) && (
         <Text variant="fine">{t('capture.otherZone', { zone: describeZone(moment) })}</Text>
       )}

@@ -53,6 +53,7 @@ export function CarSection(): ReactNode {
             color={tracker.color}
             title={tracker.name}
             detail={detailOf(tracker)}
+            stacks
             trailing={
               <Row>
                 {carProblem(tracker) && !tracker.hidden && (
@@ -83,6 +84,7 @@ export function CarSection(): ReactNode {
           icon="car"
           title={t('incoming.car.screens')}
           detail={t(full ? 'incoming.car.full' : advice, { max: MAX_CAR_BUTTONS })}
+          stacks
           trailing={
             <Button
               size="small"

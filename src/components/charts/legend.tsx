@@ -23,7 +23,7 @@ export function Legend({ items }: { items: readonly LegendItem[] }): ReactNode {
           <Svg width={SIDE} height={SIDE} aria-hidden style={styles.swatch}>
             <Marks marks={[{ ...paint, d: paint.strokeDasharray ? DASHES : round ? DOT : SQUARE }]} />
           </Svg>
-          <Text variant="fine" tone="supporting" numberOfLines={1} style={styles.label}>
+          <Text variant="fine" tone="supporting" numberOfLines={2} style={styles.label}>
             {label}
           </Text>
         </Row>

@@ -10,11 +10,13 @@ import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { CHART_ICONS, CHART_TYPES, type ChartType } from '@/lib/charts/types';
 
+const LONGEST_NAME = 87;
+
 export function TypePicker({ value, onChange }: { value: ChartType; onChange(type: ChartType): void }): ReactNode {
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   return (
     <RadioGroup label={t('charts.choose.type')} style={styles.tiles}>
       {CHART_TYPES.map((type, index) => (
@@ -23,7 +25,11 @@ export function TypePicker({ value, onChange }: { value: ChartType; onChange(typ
           label={t(`charts.types.${type}`)}
           {...radioProps(index, CHART_TYPES.indexOf(value))}
           onPress={() => onChange(type)}
-          style={[styles.tile, wide ? styles.inOneRow : styles.inTwoRows, type === value && styles.chosen]}
+          style={[
+            styles.tile,
+            wide ? styles.inOneRow : [styles.inRows, { minWidth: LONGEST_NAME * textScale }],
+            type === value && styles.chosen,
+          ]}
         >
           <Icon name={CHART_ICONS[type]} size={18} color={type === value ? theme.tint.text : theme.faint} />
           <Text variant="label" tone={type === value ? 'tint' : 'supporting'} center>
@@ -49,6 +55,6 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.card,
   },
   inOneRow: { flexDirection: 'row', gap: SPACE.sm },
-  inTwoRows: { flexBasis: '30%' },
+  inRows: { flexBasis: '30%' },
   chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
 }));

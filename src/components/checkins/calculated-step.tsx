@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
 import { THUMB } from '@/constants/tokens';
 import { loadBackground } from '@/db/repos/form-background';
+import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
@@ -24,6 +25,7 @@ interface CalculatedStepProps {
 /** A formula's result from what is on the form, as it is typed. */
 export function CalculatedStep({ tracker, answers, at }: CalculatedStepProps): ReactNode {
   const wording = useWording();
+  const { cramped } = useLayout();
   const { sources, fault, run } = calculationOf(wording.catalog, tracker);
   const own = answers.flatMap(({ entry }) => entry ?? []);
   const background = useLive(loadBackground, [sources, at, own], { trackers: [tracker] }).last?.data;
@@ -41,13 +43,14 @@ export function CalculatedStep({ tracker, answers, at }: CalculatedStepProps): R
         color={tracker.color}
         title={tracker.name}
         detail={reason ? wording.t(reason.key, reason.params) : formulaText(wording, tracker.formula)}
+        stacks
         trailing={
           <Figure
             parts={parts}
             variant="title"
             tone={parts === NO_NUMBER ? 'faint' : 'text'}
             aria-live="polite"
-            style={styles.figure}
+            style={!cramped && styles.figure}
           />
         }
         style={styles.row}

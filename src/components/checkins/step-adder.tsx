@@ -89,6 +89,7 @@ export function StepAdder({ steps, typed, onType, onAdd }: StepAdderProps): Reac
         <ListRow
           {...offer}
           title={t('palette.create', { name: offer.title })}
+          stacks
           trailing={<Chip icon="add" text={t('dashboard.add')} accent={theme.tint} />}
           onPress={create}
         />

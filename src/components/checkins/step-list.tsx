@@ -69,7 +69,7 @@ export function StepList({ steps, onChange }: { steps: readonly Step[]; onChange
               />
             </Row>
           );
-          return <ListRow key={typeof step === 'string' ? step : step.name} {...row} trailing={buttons} />;
+          return <ListRow key={typeof step === 'string' ? step : step.name} {...row} stacks trailing={buttons} />;
         })}
       </Column>
     </Field>

@@ -35,8 +35,8 @@ function Topic({ title, shortcuts }: ShortcutTopic): ReactNode {
       </Text>
       <View role="list">
         {shortcuts.map((shortcut) => (
-          <Row key={shortcut.title} role="listitem" gap="xs" style={styles.row}>
-            <Text variant="small" fill>
+          <Row key={shortcut.title} role="listitem" gap="xs" wrap style={styles.row}>
+            <Text variant="small" fill style={styles.title}>
               {t(shortcut.title).replace('…', '')}
             </Text>
             {[...new Set(shortcut.keys.map((key) => keyLabel(key, t)))].map((key, index) => (
@@ -78,7 +78,8 @@ export function ShortcutSheet(): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: { minHeight: 30 },
+  row: { minHeight: 30, paddingVertical: 2, justifyContent: 'flex-end', alignContent: 'center' },
+  title: { minWidth: '35%' },
   key: {
     minWidth: 24,
     paddingVertical: 2,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { CaptureToggles } from '@/components/surroundings/capture-toggles';
+import { FieldPair } from '@/components/ui/field-pair';
 import { Fold } from '@/components/ui/fold';
-import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useT } from '@/hooks/use-t';
 import { isLoggable } from '@/lib/catalog/values';
@@ -20,14 +20,14 @@ function NumberOptions(fields: FieldsProps): ReactNode {
   const t = useT();
   return (
     <>
-      <Row gap="md" top>
+      <FieldPair>
         <SettingField {...fields} field="min" label={t('editor.min')} />
         <SettingField {...fields} field="max" label={t('editor.max')} />
-      </Row>
-      <Row gap="md" top>
+      </FieldPair>
+      <FieldPair>
         <SettingField {...fields} field="step" label={t('editor.step')} placeholder="1" />
         <SettingField {...fields} field="defaultValue" label={t('editor.defaultValue')} />
-      </Row>
+      </FieldPair>
       <DecimalsField {...fields} />
     </>
   );

@@ -5,6 +5,7 @@ import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/compone
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & {
@@ -17,6 +18,7 @@ type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> 
 export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirst }: TilesProps<Value>): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
+  const { cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={[styles.group, tight && styles.tight]}>
@@ -28,7 +30,7 @@ export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirs
             key={choice.icon}
             label={choice.label}
             dataSet={{ autofocus: (focusFirst && index === chosen) || undefined }}
-            style={[styles.tile, tight && styles.fitted, index === chosen && styles.chosen]}
+            style={[styles.tile, (tight || cramped) && styles.fitted, index === chosen && styles.chosen]}
             onPress={() => onChange(choice.value)}
           >
             <Icon name={choice.icon} size={tight ? 16 : undefined} color={color} />

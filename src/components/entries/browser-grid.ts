@@ -5,6 +5,9 @@ import { Platform, type Role, type View, type ViewStyle } from 'react-native';
 /** Keeps a bar in view while its table is. Tablets have no such thing. */
 export const STICKY = Platform.select({ web: { position: 'sticky' } as unknown as ViewStyle });
 
+/** Marks a sticky bar, whose first child loses its round corners while rows pass under it. */
+export const DOCKS = { docks: '' };
+
 /** Lets a cell's editor rise above the bars, which the other rows pass under. */
 export const UNLAYERED = Platform.select({ web: { zIndex: 'auto' } as unknown as ViewStyle });
 

@@ -59,10 +59,10 @@ export function EntryListRow({
           </Text>
         )}
       </Column>
-      {extras.length > 0 && <ExtraIcons kinds={extras} />}
+      <Column style={styles.end}>
       <Text variant="small" tone="faint" tabular>
         {time}
-      </Text>
+      </Text>{extras.length > 0 && <ExtraIcons kinds={extras} />}</Column>
     </>
   );
 
@@ -115,5 +115,6 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },
+  end: { alignItems: 'flex-end', gap: 2 },
   repair: { justifyContent: 'center', maxWidth: '45%', paddingRight: SPACE.md },
 }));

@@ -17,7 +17,7 @@ import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeTotals, moveTargets } from '@/lib/entry-facts';
 
-import { STICKY } from './browser-grid';
+import { DOCKS, STICKY } from './browser-grid';
 import type { EntryWindow } from './entry-window';
 import { useRowHeights } from './use-row-heights';
 
@@ -43,7 +43,7 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
   const run = (command: string): void => runCommand(command, { trackerId: tracker.id, entryIds: ids });
 
   return (
-    <Box style={[styles.corners, STICKY]}>
+    <Box dataSet={DOCKS} style={[styles.dock, STICKY]}>
       <Row style={[styles.bar, !STICKY && styles.apart, { height }]}>
         <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
           {count > 1 ? (
@@ -78,7 +78,7 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
 }
 
 const useStyles = themedStyles((theme) => ({
-  corners: { bottom: 0, zIndex: 2, backgroundColor: theme.page },
+  dock: { bottom: 0, zIndex: 2 },
   apart: { borderRadius: RADIUS.card },
   bar: {
     paddingLeft: SPACE.lg + 2,

@@ -152,10 +152,10 @@ export function WindowedRows({
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
         onLayout={({ nativeEvent }) => measured({ height: nativeEvent.layout.height })}
-        style={[styles.scroller, wide && styles.clearOfEdge, { marginHorizontal: -gutter }]}
+        style={[styles.scroller, below && styles.clearOfBar, { marginHorizontal: -gutter }]}
         contentContainerStyle={{
           paddingHorizontal: gutter,
-          paddingBottom: wide ? 0 : insets.bottom + CLEAR_OF_FLOATING_BUTTON,
+          paddingBottom: wide ? SPACE.lg : insets.bottom + CLEAR_OF_FLOATING_BUTTON,
         }}
       >
         <Column
@@ -183,6 +183,6 @@ export function WindowedRows({
 
 const styles = StyleSheet.create({
   scroller: { flex: 1 },
-  clearOfEdge: { marginBottom: SPACE.lg },
+  clearOfBar: { marginBottom: SPACE.lg },
   header: { paddingBottom: SPACE.lg },
 });

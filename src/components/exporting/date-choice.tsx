@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { FieldError } from '@/components/ui/field';
+import { FieldPair } from '@/components/ui/field-pair';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { Column, Row } from '@/components/ui/stack';
+import { Column } from '@/components/ui/stack';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useT } from '@/hooks/use-t';
 import { ALL_DAYS, DAY, HOUR, type Day, type DayRange } from '@/lib/time/days';
@@ -37,7 +38,7 @@ export function DateChoice({ value, onChange }: { value: Dates; onChange(dates: 
       />
       {span === 'custom' && (
         <Column gap="xs">
-          <Row gap="md" top>
+          <FieldPair>
             {(['from', 'to'] as const).map((end) => (
               <WallTimeField
                 key={end}
@@ -48,7 +49,7 @@ export function DateChoice({ value, onChange }: { value: Dates; onChange(dates: 
                 onChange={(wall) => onChange({ span, custom: { ...custom, [end]: Math.floor(wall / DAY) } })}
               />
             ))}
-          </Row>
+          </FieldPair>
           {custom.from > custom.to && <FieldError error={{ key: 'exporting.dates.backwards' }} />}
         </Column>
       )}

@@ -45,8 +45,8 @@ export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksP
 
   return (
     <Column>
-      <Row gap="sm">
-        <Text variant="label" tone="supporting" fill aria-hidden>
+      <Row wrap style={styles.heading}>
+        <Text variant="label" tone="supporting" aria-hidden>
           {t('common.places.trackers')}
         </Text>
         <Button
@@ -97,6 +97,7 @@ export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksP
 }
 
 const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
   all: { marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
   list: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
   row: {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Figure } from '@/components/ui/figure';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { describeInput } from '@/lib/formulas/describe';
@@ -18,6 +19,7 @@ interface InputRowProps extends Pick<ListRowProps, 'detail' | 'style'> {
 export function InputRow({ input, detail, style, onOpen }: InputRowProps): ReactNode {
   const wording = useWording();
   const theme = useTheme();
+  const { cramped } = useLayout();
   const { name, value, when } = describeInput(wording, input, useCalendar());
   const tracker = wording.catalog.trackerById.get(input.reference.trackerId);
   const opens = onOpen && tracker?.deletedAt === null;
@@ -27,7 +29,8 @@ export function InputRow({ input, detail, style, onOpen }: InputRowProps): React
       color={tracker?.color ?? theme.faint}
       title={name}
       detail={detail ?? when}
-      trailing={<Figure parts={value} numberOfLines={2} style={styles.value} />}
+      stacks
+      trailing={<Figure parts={value} numberOfLines={2} style={!cramped && styles.value} />}
       onPress={opens ? () => onOpen(tracker.id) : undefined}
       style={style}
     />

@@ -37,6 +37,7 @@ export function ColumnRoles({
                 detail={shortened(column.example) || undefined}
                 aria-haspopup="dialog"
                 onPress={() => setEdited(column)}
+                stacks
                 trailing={
                   <Chip
                     text={t(`importing.columns.roles.${column.role}`)}

@@ -21,6 +21,7 @@ export function InstallSettings({ installation }: { installation: Installation }
           icon="desktop"
           title={t(installed ? 'install.settings.installed' : 'install.settings.inBrowser')}
           detail={canInstall ? t('install.offer.text') : undefined}
+          stacks
           trailing={canInstall && <Button size="small" label={t('install.command')} onPress={installation.install} />}
         />
         <ListRow

@@ -7,11 +7,11 @@ import { keepEarlyKeys } from '@/components/desktop/keys/early-keys';
 import { MenuBar } from '@/components/desktop/menu-bar';
 import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
-import { NoticeBar } from '@/components/ui/notice-bar';
 import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Notices } from './notices';
 import { PlaceKeeper } from './place';
 import { Sidebar } from './sidebar';
 
@@ -40,7 +40,7 @@ export function Shell(): ReactNode {
           {wide && <Sidebar />}
           <Column fill role="main" dataSet={PANE}>
             <Stack screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)} />
-            <NoticeBar />
+            <Notices />
           </Column>
         </View>
       </View>

@@ -14,6 +14,7 @@ import { textSize } from '@/hooks/text-size';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
+export const TAB_HEIGHT = 64;
 const SLIDE = transition('left', DURATION.slide);
 const NAME_GROWTH = 1.2;
 const TAB_PERCENT = 100 / SECTIONS.length;
@@ -61,7 +62,14 @@ export function TabBar({ routeName }: { routeName: string }): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: theme.line, backgroundColor: theme.bar },
-  tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS.control },
+  tab: {
+    flex: 1,
+    minHeight: TAB_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.control,
+  },
   name: { ...textSize(11, 16, NAME_GROWTH), fontWeight: '600' },
   markerPlace: { position: 'absolute', top: -1, width: `${TAB_PERCENT}%`, alignItems: 'center' },
   marker: { width: 30, height: 3, borderRadius: RADIUS.round, backgroundColor: theme.tint.graphic },

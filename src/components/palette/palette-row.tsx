@@ -26,10 +26,10 @@ const TILE = 28;
 export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { dense } = useLayout();
+  const { dense, cramped } = useLayout();
   const { icon, color, title, excerpt, detail, value, shortcut, checked, problem } = item;
   // What is about to be saved, or why it can't be, is shown whole.
-  const lines = item.save || problem ? undefined : 1;
+  const lines = item.save || problem ? undefined : cramped ? 2 : 1;
   return (
     <Pressable
       id={id}
@@ -63,6 +63,7 @@ export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowPr
           )}
           {excerpt?.after}
         </Text>
+        {cramped && value && <Figure parts={value} />}
         {detail !== undefined && (
           <Text variant="small" tone="faint" numberOfLines={lines}>
             {detail}
@@ -75,7 +76,7 @@ export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowPr
         )}
       </Column>
       {checked && <Icon name="checkmark" size={18} color={theme.tint.text} />}
-      {value && <Figure parts={value} tabular style={styles.value} />}
+      {!cramped && value && <Figure parts={value} tabular style={styles.value} />}
       {dense && shortcut !== undefined && (
         <Text variant="fine" style={styles.keys}>
           {shortcut}

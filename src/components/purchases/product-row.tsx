@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { accessTo, countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
@@ -53,16 +54,10 @@ export function ProductRow({
   const styles = useStyles();
   const theme = useTheme();
   const owned = owns(useCatalog(), productId);
+  const stacked = useLayout().cramped;
   const name = t(`purchases.products.${productId}.name`);
   const price = typeof shop.prices === 'object' ? shop.prices[productId] : undefined;
-  return (
-    <Row gap="md" role="group" aria-label={name} style={styles.row}>
-      <IconTile {...LOOKS[productId]} />
-      <Column fill>
-        <Text variant="strong">{name}</Text>
-        <Text variant="fine">{t(`purchases.products.${productId}.gives`)}</Text>
-        {!owned && <FreeUse productId={productId} />}
-      </Column>
+  const standing = (<>
       {owned && <Chip text={t('purchases.owned')} icon="checkmark" accent={theme.good} />}
       {!owned && shop.prices === 'loading' && <Row style={[styles.price, styles.loading]} />}
       {!owned && price !== undefined && (
@@ -77,12 +72,24 @@ export function ProductRow({
           style={styles.price}
         />
       )}
+</>);
+  return (
+    <Row gap="md" role="group" aria-label={name} style={styles.row}>
+      <IconTile {...LOOKS[productId]} />
+      <Column fill>
+        <Text variant="strong">{name}</Text>
+        <Text variant="fine">{t(`purchases.products.${productId}.gives`)}</Text>
+        {!owned && <FreeUse productId={productId} />}
+{stacked && <Row style={styles.under}>{standing}</Row>}
+      </Column>
+      {!stacked && standing}
     </Row>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   row: { paddingVertical: SPACE.md - 2 },
+  under: { marginTop: SPACE.xs },
   price: { minWidth: 78 },
   loading: { height: 32, borderRadius: RADIUS.control, backgroundColor: theme.inset },
 }));

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -72,11 +72,12 @@ export function PictureHost(): ReactNode {
             </>
           }
         >
-          <Image
+          {/* The keyboard can scroll a tall picture only if it can reach it. */}
+<View tabIndex={0}><Image
             source={{ uri: preview.uri }}
             aria-label={t('dashboard.image.preview', { title: preview.title })}
             style={[styles.preview, { aspectRatio: preview.aspectRatio }]}
-          />
+          /></View>
         </Sheet>
       )}
     </>

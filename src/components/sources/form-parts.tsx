@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { accessTo } from '@/lib/purchases';
 import type { SourceConfig } from '@/lib/records/sources';
@@ -19,11 +20,12 @@ export function SourceIntro({
   children?: ReactNode;
 }): ReactNode {
   const t = useT();
+  const { cramped } = useLayout();
   const { icon, color } = SOURCE_MEASURES[measure];
   return (
     <Column gap="md">
       <Row gap="md">
-        <IconTile icon={icon} color={color} size={52} />
+        {!cramped && <IconTile icon={icon} color={color} size={52} />}
         <Text fill>{t(`sources.measures.${measure}.reads`)}</Text>
       </Row>
       {children}

@@ -59,7 +59,7 @@ export function OfferRow({ measure }: OfferProps): ReactNode {
   const theme = useTheme();
   const { taken, ...offer } = useOffer(measure);
   const badge = taken ? <Chip text={t('sources.added')} icon="checkmark" accent={theme.good} /> : undefined;
-  return <ListRow {...offer} trailing={badge} />;
+  return <ListRow {...offer} stacks trailing={badge} />;
 }
 
 export function OfferTile({ measure }: OfferProps): ReactNode {

@@ -24,6 +24,7 @@ export function TwinTrackers(): ReactNode {
               icon={first.icon}
               color={first.color}
               title={t('sync.twins.pair', names)}
+              stacks
               trailing={
                 <Button
                   size="small"

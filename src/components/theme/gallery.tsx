@@ -5,6 +5,7 @@ import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/compone
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 interface GalleryProps<Value> extends Omit<ChoiceProps<Value, Choice<Value> & { picture: ReactNode }>, 'value'> {
@@ -26,6 +27,8 @@ export function Gallery<Value>({
   width,
 }: GalleryProps<Value>): ReactNode {
   const styles = useStyles();
+  const { wide, textScale } = useLayout();
+  const fitting = wide ? columns : Math.round(columns / textScale);
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={styles.grid}>
@@ -35,7 +38,7 @@ export function Gallery<Value>({
           label={choice.label}
           {...radioProps(index, chosen)}
           onPress={() => onChange(choice.value)}
-          style={[styles.choice, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+          style={[styles.choice, { width: `${Math.floor(1000 / fitting) / 10}%` }]}
         >
           <View style={[styles.ring, index === chosen && styles.chosen, width !== undefined && styles.centred]}>
             <View style={[styles.picture, { width, height }]}>{choice.picture}</View>

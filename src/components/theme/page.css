@@ -12,6 +12,16 @@ body {
   outline-offset: 1px;
 }
 
+[data-docks] {
+  container-type: scroll-state;
+}
+
+@container scroll-state((stuck: top) or (stuck: bottom)) {
+  [data-docks] > :first-child {
+    border-radius: 0;
+  }
+}
+
 ::selection {
   background: color-mix(in srgb, var(--focus) 30%, transparent);
 }

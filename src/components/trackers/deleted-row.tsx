@@ -41,5 +41,5 @@ export function DeletedRow({ look, title, detail, restoring, erasure }: DeletedR
       />
     </Row>
   );
-  return <ListRow icon={look.icon} color={look.color} title={title} detail={detail} trailing={buttons} />;
+  return <ListRow icon={look.icon} color={look.color} title={title} detail={detail} stacks trailing={buttons} />;
 }

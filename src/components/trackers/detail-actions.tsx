@@ -7,8 +7,9 @@ import { ShareButton } from '@/components/share/share-button';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
-import { SHADOW, SPACE } from '@/constants/tokens';
+import { FLOATING_BUTTON, SHADOW, SPACE } from '@/constants/tokens';
 import { openQuickLog } from '@/context/logging';
+import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
@@ -18,16 +19,18 @@ import { isLoggable } from '@/lib/catalog/values';
 export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: boolean }): ReactNode {
   const t = useT();
   const insets = useSafeAreaInsets();
+  const besideNotice = useNotice(({ notice }) => floating && notice !== null);
   if (!isLoggable(tracker)) return null;
   return (
     <Button
       kind="main"
       size={floating ? 'large' : 'medium'}
       icon="add"
+      iconOnly={besideNotice}
       label={t('common.log')}
       command="tracker.log"
       onPress={() => openQuickLog(tracker.id)}
-      style={floating && [styles.floating, { bottom: SPACE.lg + insets.bottom }]}
+      style={floating && [styles.floating, !besideNotice && styles.labelled, { bottom: SPACE.lg + insets.bottom }]}
     />
   );
 }
@@ -66,5 +69,6 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
 }
 
 const styles = StyleSheet.create({
-  floating: { position: 'absolute', right: SPACE.lg, paddingHorizontal: SPACE.xl, boxShadow: SHADOW.high },
+  floating: { position: 'absolute', right: SPACE.lg, minHeight: FLOATING_BUTTON, boxShadow: SHADOW.high },
+  labelled: { paddingHorizontal: SPACE.xl },
 });

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { textSize } from '@/hooks/text-size';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { capturesAnything } from '@/lib/overview';
@@ -22,23 +23,43 @@ const SPARKLINE = { width: 56, height: 24 };
 const LETTER_WIDTH = 8.75;
 
 /** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
-function roomForName(name: string): number {
+function roomForName(name: string, textScale: number): number {
   const letters = Math.max(8, name.length / 2, ...name.split(' ').map((word) => word.length));
-  return Math.min(letters, 12) * LETTER_WIDTH;
+  return Math.min(letters * textScale, 12) * LETTER_WIDTH;
 }
 
 /** What a row shows: icon, name, when, sparkline and value. */
 export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
   const styles = useStyles();
+  const { cramped, textScale } = useLayout();
   const glance = useGlance(tracker);
   const color = glance?.latest?.color;
+  const value = glance?.hasValue && (
+    <Column style={!cramped && styles.value}>
+      <Row gap="xs" style={styles.figure}>
+        {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
+        <Figure
+          parts={glance.value}
+          variant={tracker.kind === 'note' ? 'small' : 'strong'}
+          numberOfLines={2}
+          style={[styles.shrinks, !cramped && styles.toEnd]}
+        />
+      </Row>
+      {glance.standing && (
+        <Text variant="fine" tone={glance.standing.tone} numberOfLines={1}>
+          {glance.standing.text}
+        </Text>
+      )}
+    </Column>
+  );
   return (
     <Row gap="sm" style={styles.face}>
       <IconTile icon={tracker.icon} color={tracker.color} />
-      <Column fill style={[styles.words, { minWidth: roomForName(tracker.name) }]}>
+      <Column fill style={[styles.words, !cramped && { minWidth: roomForName(tracker.name, textScale) }]}>
         <Text variant="strong" numberOfLines={2} style={styles.name}>
           {tracker.name}
         </Text>
+        {cramped && value}
         <Row wrap style={styles.facts}>
           {capturesAnything(tracker) && <CaptureBadge tracker={tracker} compact />}
           {glance?.badge !== undefined && (
@@ -51,7 +72,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
           </Text>
         </Row>
       </Column>
-      {glance?.buckets.some(({ value }) => value !== null) && (
+      {!cramped && glance?.buckets.some(({ value }) => value !== null) && (
         <Box style={styles.sparklinePlace}>
           <Box style={styles.firstLine} />
           <Box style={styles.latestDays}>
@@ -59,24 +80,7 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
           </Box>
         </Box>
       )}
-      {glance?.hasValue && (
-        <Column style={styles.value}>
-          <Row gap="xs" style={styles.figure}>
-            {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
-            <Figure
-              parts={glance.value}
-              variant={tracker.kind === 'note' ? 'small' : 'strong'}
-              numberOfLines={2}
-              style={styles.shrinks}
-            />
-          </Row>
-          {glance.standing && (
-            <Text variant="fine" tone={glance.standing.tone} numberOfLines={1}>
-              {glance.standing.text}
-            </Text>
-          )}
-        </Column>
-      )}
+      {!cramped && value}
     </Row>
   );
 }
@@ -100,6 +104,7 @@ const useStyles = themedStyles((theme) => ({
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { flexShrink: 1, minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
   figure: { maxWidth: '100%' },
-  shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight, textAlign: 'right' },
+  shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight },
+  toEnd: { textAlign: 'right' },
   swatch: { width: 14, height: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
 }));

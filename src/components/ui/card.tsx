@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { type ViewProps } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Box } from './primitives';
@@ -22,11 +23,12 @@ export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
 /** One card that holds rows, with a line between each two. */
 export function ListCard({ children, inset }: { children: ReactNode; inset?: number }): ReactNode {
   const styles = useStyles();
+  const { cramped } = useLayout();
   return (
     <Card style={styles.list}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Divider inset={inset} />}
+          {index > 0 && <Divider inset={cramped ? 0 : inset} />}
           {row}
         </Fragment>
       ))}

@@ -24,13 +24,13 @@ interface ChipProps extends Omit<TouchableProps, 'label' | 'children'> {
 /** A pill. Without `onPress` it is a badge. */
 export function Chip({ text, label, accent, icon, trailingIcon, style, ...press }: ChipProps): ReactNode {
   const theme = useTheme();
-  const { dense } = useLayout();
+  const { dense, cramped } = useLayout();
   const color = accent?.text ?? theme.supporting;
   const look = [styles.chip, { backgroundColor: accent?.wash ?? theme.inset }, style];
   const content = (
     <>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.text}>
+      <Text variant="label" color={color} numberOfLines={cramped ? 2 : 1} style={styles.text}>
         {text}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ON_FILL, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { FLOATING_BUTTON, ON_FILL, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -21,8 +21,8 @@ const useStyles = themedStyles((theme) => ({
     position: 'absolute',
     right: SPACE.lg,
     bottom: SPACE.lg,
-    width: 58,
-    height: 58,
+    width: FLOATING_BUTTON,
+    height: FLOATING_BUTTON,
     borderRadius: RADIUS.round,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { transition } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 
 import { Icon } from './icon';
 import { Column } from './stack';
@@ -21,6 +22,7 @@ interface FoldProps {
 const TURN = transition('transform', DURATION.quick);
 
 export function Fold({ title, hint, open, onToggle, children }: FoldProps): ReactNode {
+  const { cramped } = useLayout();
   return (
     <Column gap="md">
       <Touchable
@@ -34,12 +36,14 @@ export function Fold({ title, hint, open, onToggle, children }: FoldProps): Reac
         <Moving motion={TURN} style={{ transform: [{ rotate: open ? '90deg' : '0deg' }] }}>
           <Icon name="chevron-forward" size={18} />
         </Moving>
-        <Text variant="strong" tone="supporting">
+        <Text variant="strong" tone="supporting" fill={cramped}>
           {title}
         </Text>
-        <Text variant="fine" fill numberOfLines={1}>
-          {hint}
-        </Text>
+        {!cramped && (
+          <Text variant="fine" fill numberOfLines={1}>
+            {hint}
+          </Text>
+        )}
       </Touchable>
       {open && children}
     </Column>

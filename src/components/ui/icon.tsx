@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
+import { textSize } from '@/hooks/text-size';
 import { useTheme } from '@/hooks/use-theme';
 
 import { TextBox } from './primitives';
 
 export type { IconName };
+
+/** Icons grow a little with large text, and still fit their buttons and tiles. */
+const GROWTH = 1.25;
 
 export const loadIcons = (): Promise<void> => Ionicons.loadFont();
 
@@ -20,9 +24,9 @@ export function Icon({ name, size = 20, color }: { name: IconName; size?: number
   return (
     <TextBox
       aria-hidden
-      allowFontScaling={false}
+      maxFontSizeMultiplier={GROWTH}
       selectable={false}
-      style={[styles.glyph, { fontSize: size, color: color ?? theme.supporting }]}
+      style={[styles.glyph, textSize(size, undefined, GROWTH), { color: color ?? theme.supporting }]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </TextBox>

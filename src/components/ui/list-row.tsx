@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Box } from './primitives';
-import { Column } from './stack';
+import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -19,21 +20,36 @@ export interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'>
   color?: string;
   /** In place of the chevron that a row has when it can be pressed. */
   trailing?: ReactNode;
+  /** What trails is wide, such as buttons or a value, so large text moves it under the words. */
+  stacks?: boolean;
 }
 
-export function ListRow({ title, detail, label, icon, color, trailing, style, ...press }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  label,
+  icon,
+  color,
+  trailing,
+  stacks,
+  style,
+  ...press
+}: ListRowProps): ReactNode {
   const theme = useTheme();
+  const { cramped } = useLayout();
+  const stacked = stacks && cramped;
   const content = (
     <>
-      {icon !== undefined && <IconTile icon={icon} color={color} />}
+      {icon !== undefined && !cramped && <IconTile icon={icon} color={color} />}
       <Column fill>
         <Text variant="strong">{title}</Text>
         {detail !== undefined && <Text variant="fine">{detail}</Text>}
+        {stacked && trailing && <Row style={styles.under}>{trailing}</Row>}
       </Column>
       {trailing === undefined && press.onPress ? (
         <Icon name="chevron-forward" size={18} color={theme.faint} />
       ) : (
-        trailing
+        !stacked && trailing
       )}
     </>
   );
@@ -57,4 +73,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACE.md,
     borderRadius: RADIUS.control,
   },
+  under: { marginTop: SPACE.xs },
 });

@@ -1,12 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Platform, type ViewStyle } from 'react-native';
 
 import { entrance } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
-import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { DURATION, FLOATING_BUTTON, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { notify, useNotice, type Notice } from '@/context/notices';
-import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -16,8 +14,6 @@ import { Text } from './text';
 
 const SHOWN_MS = 5000;
 const FAILURE_SHOWN_MS = 10_000;
-const CLEAR_OF_TABS_AND_BUTTON = 150;
-const CLEAR_OF_TABLE_FOOT = 72;
 const RISE = entrance({ opacity: 0, transform: 'translateY(16px)' }, DURATION.quick);
 
 function Bar({ notice }: { notice: Notice }): ReactNode {
@@ -59,17 +55,11 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
   );
 }
 
-export function NoticeBar(): ReactNode {
+export function NoticeBar({ style }: { style: ViewStyle }): ReactNode {
   const styles = useStyles();
   const { notice } = useNotice();
-  const { wide } = useLayout();
-  const insets = useSafeAreaInsets();
   return (
-    <Box
-      role="status"
-      aria-live="polite"
-      style={[styles.place, { bottom: insets.bottom + (wide ? CLEAR_OF_TABLE_FOOT : CLEAR_OF_TABS_AND_BUTTON) }]}
-    >
+    <Box role="status" aria-live="polite" style={[styles.place, style]}>
       {notice && <Bar notice={notice} />}
     </Box>
   );
@@ -82,7 +72,7 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     maxWidth: '100%',
-    minHeight: 52,
+    minHeight: FLOATING_BUTTON,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
     borderWidth: 1,
@@ -90,6 +80,6 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.dark ? theme.inset : theme.card,
     boxShadow: SHADOW.high,
   },
-  text: { flexShrink: 1, maxWidth: 440, paddingVertical: SPACE.md },
-  action: { marginRight: -SPACE.sm },
+  text: { flexGrow: 1, flexShrink: 1, maxWidth: 440, paddingVertical: SPACE.sm - 2 },
+  action: { marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
 }));

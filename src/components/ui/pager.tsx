@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 
 import { Button } from './button';
@@ -19,12 +20,14 @@ interface PagerProps<Cursor> {
 /** Newer and Older, for a list that pages by key. A single page needs neither. */
 export function Pager<Cursor>({ passed, next, size, total, onChange }: PagerProps<Cursor>): ReactNode {
   const t = useT();
+  const { wide } = useLayout();
   if (total <= size && passed.length === 0) return null;
   const first = passed.length * size + 1;
   return (
     <Row gap="sm">
       <Button
         size="small"
+        {...(!wide && { icon: 'chevron-back', iconOnly: true })}
         label={t('trackers.deleted.newer')}
         disabled={passed.length === 0}
         onPress={() => onChange(passed.slice(0, -1))}
@@ -34,6 +37,7 @@ export function Pager<Cursor>({ passed, next, size, total, onChange }: PagerProp
       </Text>
       <Button
         size="small"
+        {...(!wide && { icon: 'chevron-forward', iconOnly: true })}
         label={t('trackers.deleted.older')}
         disabled={next === null}
         onPress={() => next && onChange([...passed, next])}

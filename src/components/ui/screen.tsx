@@ -63,7 +63,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const t = useT();
-  const { wide, gutter } = useLayout();
+  const { wide, cramped, gutter } = useLayout();
   const insets = useSafeAreaInsets();
 
   const column = [styles.column, { maxWidth: maxWidth + 2 * gutter, paddingHorizontal: gutter }];
@@ -74,12 +74,16 @@ export function Screen({
         {back && (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} style={styles.back} />
         )}
-        {leading}
+        {!cramped && leading}
         <Column fill>
           <Text variant="heading" level={1} numberOfLines={2}>
             {title}
           </Text>
-          {summary !== undefined && <Text variant="fine">{summary}</Text>}
+          {summary !== undefined && (
+            <Text variant="fine" numberOfLines={scrolls ? undefined : 2}>
+              {summary}
+            </Text>
+          )}
         </Column>
         {actions}
         {isTab && !wide && <HeaderButtons />}

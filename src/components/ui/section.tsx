@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useLayout } from '@/hooks/use-layout';
+
 import { Column, Row } from './stack';
 import { Text } from './text';
+
+const LEAST_TITLE_WIDTH = 110;
 
 interface SectionProps {
   title: string;
@@ -12,10 +16,11 @@ interface SectionProps {
 }
 
 export function Section({ title, note, action, children }: SectionProps): ReactNode {
+  const { textScale } = useLayout();
   return (
     <Column gap="sm">
-      <Row gap="sm">
-        <Text variant="caps" level={2} fill>
+      <Row gap="sm" wrap>
+        <Text variant="caps" level={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: LEAST_TITLE_WIDTH * textScale }}>
           {title}
         </Text>
         {action}

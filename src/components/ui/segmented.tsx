@@ -20,7 +20,7 @@ export function Segmented<Value>({
   style,
 }: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
-  const { dense } = useLayout();
+  const { dense, cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={[styles.track, style]}>
@@ -31,9 +31,9 @@ export function Segmented<Value>({
           {...radioProps(index, chosen)}
           onPress={() => onChange(choice.value)}
           hitSlop={TRACK_PADDING}
-          style={[styles.segment, dense && styles.dense, index === chosen && styles.chosen]}
+          style={[styles.segment, dense && styles.dense, cramped && styles.cramped, index === chosen && styles.chosen]}
         >
-          <Text variant="label" tone={index === chosen ? 'tint' : 'supporting'}>
+          <Text variant="label" tone={index === chosen ? 'tint' : 'supporting'} center>
             {choice.label}
           </Text>
         </Touchable>
@@ -63,5 +63,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.sm,
   },
   dense: { minHeight: 30 },
+  cramped: { maxWidth: '100%', paddingHorizontal: SPACE.xs },
   chosen: { backgroundColor: theme.card, boxShadow: SHADOW.low },
 }));

@@ -53,10 +53,15 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(layer.onClose);
   const sides = wide ? styles.dialogSides : styles.sheetSides;
+  const finePrint = subtitle !== undefined && (
+    <Text variant="fine" style={styles.finePrint}>
+      {subtitle}
+    </Text>
+  );
 
   const handleKey = (event: KeyboardEvent<HTMLElement>): void => {
     if (!onSubmit || event.key !== 'Enter' || !(event.metaKey || event.ctrlKey)) return onKey?.(event);
@@ -87,19 +92,25 @@ export function Sheet({
               <View {...(!wide && drag.handlers)} style={[styles.header, sides, wide && styles.dialogHeader]}>
                 {!wide && <View style={styles.handle} />}
                 <Row gap="md">
-                  {leading}
+                  {!cramped && leading}
                   <Column fill>
                     <Text variant={leading ? 'subheading' : 'title'} level={2} numberOfLines={3}>
                       {title}
                     </Text>
-                    {subtitle !== undefined && <Text variant="fine">{subtitle}</Text>}
+                    {!cramped && finePrint}
                   </Column>
-                  {trailing}
+                  {!cramped && trailing}
                   <IconButton icon="close" label={t('common.close')} onPress={layer.onClose} style={styles.close} />
                 </Row>
                 {pinned}
               </View>
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, sides]}>
+                {cramped && (finePrint || trailing) && (
+                  <Row gap="sm" wrap>
+                    {finePrint}
+                    {trailing}
+                  </Row>
+                )}
                 {children}
               </ScrollView>
             </Column>
@@ -138,6 +149,7 @@ const useStyles = themedStyles((theme) => ({
   header: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
   dialogHeader: { paddingTop: SPACE.xl - SPACE.xs },
   handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: RADIUS.round, backgroundColor: theme.strongLine },
+  finePrint: { flexShrink: 1 },
   close: { marginHorizontal: -SPACE.sm },
   content: { gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl - SPACE.xs },
   aside: {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
@@ -32,7 +32,7 @@ export function AmountField({ context, hint, ...field }: AmountFieldProps): Reac
       trailing={
         context.unit &&
         !reading && (
-          <Text variant="fine" numberOfLines={1}>
+          <Text variant="fine" numberOfLines={1} style={styles.unit}>
             {unitLabel(context.unit, context.locale)}
           </Text>
         )
@@ -40,3 +40,5 @@ export function AmountField({ context, hint, ...field }: AmountFieldProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({ unit: { maxWidth: '45%' } });

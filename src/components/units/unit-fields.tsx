@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormGroup } from '@/components/ui/form-screen';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
@@ -60,11 +61,11 @@ export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsP
   });
   return (
     <FormGroup>
-      <Row gap="md" top>
+      <FieldPair>
         <TextField {...bound('singular')} placeholder={t('units.form.singularExample')} />
         <TextField {...bound('plural')} placeholder={t('units.form.pluralExample')} />
-      </Row>
-      <Row gap="md" top>
+      </FieldPair>
+      <FieldPair>
         <TextField {...bound('symbol')} autoCorrect={false} />
         <SegmentedField
           fill
@@ -76,9 +77,9 @@ export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsP
           value={values.symbolBefore}
           onChange={(symbolBefore) => set({ symbolBefore })}
         />
-      </Row>
+      </FieldPair>
       <Column gap="xs">
-        <Row gap="md" top>
+        <FieldPair>
           <AmountField {...bound('size')} context={sizeContextOf(values, wording)} />
           <FieldButton
             fill
@@ -87,7 +88,7 @@ export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsP
             placeholder={t('units.none')}
             onPress={() => setPicking(true)}
           />
-        </Row>
+        </FieldPair>
         <Text variant="fine">{t('units.form.sizeHint')}</Text>
       </Column>
       {draft.singular !== '' && draft.plural !== '' && <Examples draft={draft} />}

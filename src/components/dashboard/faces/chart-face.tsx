@@ -24,16 +24,20 @@ import type { FaceProps } from './types';
 
 const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
 const MAP_HEIGHTS = { narrow: 200, wide: 204 };
+const WIDTH_FOR_TOTAL_IN_HEADER = 280;
 const WIDTH_FOR_LARGE_TOTAL = 400;
 
-function PeriodTotal({ tracker, range, large }: { tracker: Tracker; range: DayRange; large: boolean }): ReactNode {
+function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRange; room: number }): ReactNode {
   const wording = useWording();
   const { data } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
   const value = data?.[0].value ?? null;
   if (value === null) return null;
   return (
-    <Passive style={styles.total}>
-      <Figure parts={measuredParts(wording, tracker, value)} variant={large ? 'title' : 'subheading'} />
+    <Passive style={room >= WIDTH_FOR_TOTAL_IN_HEADER && styles.total}>
+      <Figure
+        parts={measuredParts(wording, tracker, value)}
+        variant={room >= WIDTH_FOR_LARGE_TOTAL ? 'title' : 'subheading'}
+      />
     </Passive>
   );
 }
@@ -41,7 +45,7 @@ function PeriodTotal({ tracker, range, large }: { tracker: Tracker; range: DayRa
 export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps): ReactNode {
   const wording = useWording();
   const calendar = useCalendar();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const type = card.chartType ?? 'map';
   const period = card.period === null || card.period === 'day' ? pagePeriod : card.period;
   const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
@@ -51,14 +55,15 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
   const isCut = type === 'heatmap' && period === 'all';
   const range = isCut ? lastYearOfWeeks(calendar) : rangeOf(period, calendar.today, calendar.weekStart);
   const detail = isCut ? capitalised(wording.t('charts.heatmap.lastYear')) : describePeriod(wording, calendar, period);
+  const room = width / textScale;
+  const total = showsFigures(type) && <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />;
 
   return (
     <Column gap="md" style={styles.clear}>
       <FaceHeader card={card} icon="map" detail={detail}>
-        {showsFigures(type) && (
-          <PeriodTotal tracker={card.trackers[0]} range={range} large={width >= WIDTH_FOR_LARGE_TOTAL} />
-        )}
+        {room >= WIDTH_FOR_TOTAL_IN_HEADER && total}
       </FaceHeader>
+      {room < WIDTH_FOR_TOTAL_IN_HEADER && total}
       {waits ? (
         <Skeleton height={height} />
       ) : (

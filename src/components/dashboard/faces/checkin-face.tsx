@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { startCheckin } from '@/context/open-checkin';
+import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 import { trackersOf } from '@/lib/checkins/checkins';
 
@@ -21,11 +22,12 @@ const TILE = { size: 30, pitch: 34, fewest: 3 };
 export function CheckinFace({ card, width, height, still }: FaceProps): ReactNode {
   const { t, catalog } = useWording();
   const lastDone = useLastDone();
+  const { textScale } = useLayout();
   const checkin = card.checkin!;
   const trackers = trackersOf(catalog, checkin);
-  const narrow = width < ROOMY_WIDTH;
+  const narrow = width < ROOMY_WIDTH * textScale;
   const namesAll =
-    HEIGHT_AROUND_LIST + trackers.length * TILE.pitch <= height && !trackers.some(({ hidden }) => hidden);
+    (HEIGHT_AROUND_LIST + trackers.length * TILE.pitch) * textScale <= height && !trackers.some(({ hidden }) => hidden);
   const most = Math.max(TILE.fewest, Math.floor((width - WIDTH_OF_COUNT) / TILE.pitch));
   return (
     <FaceColumn height={height}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import type { ValueParts } from '@/lib/units/format';
 
 import { Passive } from './face-parts';
@@ -16,9 +17,10 @@ const UNIT_LETTER_WIDTH = 7.4;
 
 /** A card's big number. It steps down in size, and then its unit wraps, so that no digit is ever cut off. */
 export function Headline({ parts: { figure, unit }, width }: { parts: ValueParts; width: number }): ReactNode {
+  const { textScale } = useLayout();
   const largestWithin = (room: number): (typeof LETTER_WIDTHS)[number] | undefined =>
-    LETTER_WIDTHS.find((letter) => figure.length * letter.width <= room);
-  const fitting = largestWithin(width - (unit.length + 1) * UNIT_LETTER_WIDTH) ?? largestWithin(width);
+    LETTER_WIDTHS.find((letter) => figure.length * letter.width * textScale <= room);
+  const fitting = largestWithin(width - (unit.length + 1) * UNIT_LETTER_WIDTH * textScale) ?? largestWithin(width);
   return (
     <Passive accessible style={styles.line}>
       <Text variant={fitting?.variant ?? 'subheading'}>{figure}</Text>

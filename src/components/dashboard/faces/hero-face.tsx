@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
 import { useOverviews } from '@/hooks/use-overview';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
@@ -21,12 +22,14 @@ import type { FaceProps } from './types';
 const SHADE = 'rgba(8, 15, 40, 0.24)';
 const WIDTH_FOR_THREE_PANES = 420;
 const WIDTH_FOR_LARGE_TYPE = 300;
+const LEAST_PANE_WIDTH = 104;
 const HEIGHT_FOR_DOTS = 200;
 
 export function HeroFace({ width, height }: FaceProps): ReactNode {
   const theme = useTheme();
   const { t, locale, catalog } = useWording();
   const { today } = useCalendar();
+  const { textScale } = useLayout();
   const streaks = useStreak(null);
   const overviews = useOverviews();
   const data = streaks.data &&
@@ -46,7 +49,7 @@ export function HeroFace({ width, height }: FaceProps): ReactNode {
               <Text variant="label" tone="onFill">
                 {capitalised(formatDay(today, 'long', locale))}
               </Text>
-              <Text variant={width >= WIDTH_FOR_LARGE_TYPE ? 'figure' : 'heading'} tone="onFill" level={2}>
+              <Text variant={width >= WIDTH_FOR_LARGE_TYPE * textScale ? 'figure' : 'heading'} tone="onFill" level={2}>
                 {streak.current > 0 ? t('dashboard.hero.streak', { count: streak.current }) : t('dashboard.hero.start')}
               </Text>
             </Passive>
@@ -59,9 +62,9 @@ export function HeroFace({ width, height }: FaceProps): ReactNode {
               />
             )}
             <Passive>
-              <Row gap="sm" style={styles.panes}>
-                {panes.slice(0, width >= WIDTH_FOR_THREE_PANES ? 3 : 2).map(({ label, value }) => (
-                  <Column key={label} fill accessible style={styles.pane}>
+              <Row gap="sm" wrap style={styles.panes}>
+                {panes.slice(0, width >= WIDTH_FOR_THREE_PANES * textScale ? 3 : 2).map(({ label, value }) => (
+                  <Column key={label} accessible style={[styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }]}>
                     <Text variant="fine" tone="onFill">
                       {label}
                     </Text>
@@ -83,6 +86,8 @@ const styles = StyleSheet.create({
   words: { gap: SPACE.xs },
   panes: { alignItems: 'stretch' },
   pane: {
+    flexGrow: 1,
+    flexShrink: 1,
     paddingVertical: SPACE.sm + 1,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,

@@ -4,6 +4,7 @@ import { useStreak } from '@/components/charts/use-streak';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
 import { ON_FILL } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { formatNumber } from '@/lib/numbers/format';
@@ -18,6 +19,7 @@ const HEIGHT_OF_WORDS = 124;
 export function StreakFace({ card, width, height }: FaceProps): ReactNode {
   const theme = useTheme();
   const { t, locale } = useWording();
+  const { textScale } = useLayout();
   const [tracker] = card.trackers;
   const live = useStreak(tracker);
   const best = live.data?.best ? t(`charts.streak.length.${live.data.span}`, { count: live.data.best }) : undefined;
@@ -37,7 +39,7 @@ export function StreakFace({ card, width, height }: FaceProps): ReactNode {
                 width={width}
               />
             </UnderHeader>
-            <DayDots streak={streak} width={width} height={height - HEIGHT_OF_WORDS} colors={colors} />
+            <DayDots streak={streak} width={width} height={height - HEIGHT_OF_WORDS * textScale} colors={colors} />
           </>
         )}
       </Loaded>

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE, THUMB } from '@/constants/tokens';
 import { loadSummary, type Summary } from '@/db/repos/summary';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
@@ -48,12 +49,14 @@ interface ReadingProps extends Pick<FaceProps, 'width' | 'height'> {
 function Reading({ tracker, span, summary: { whole, parts }, width, height, graphWidth }: ReadingProps): ReactNode {
   const theme = useTheme();
   const wording = useWording();
+  const { textScale } = useLayout();
   const { t } = wording;
+  const figureWidth = FIGURE_WIDTH * textScale;
   const goal = goalOf(wording.catalog, tracker);
   const progress = goal?.per === span ? progressToward(goal, whole.value) : null;
 
   const [leading, ...others] = whole.value === null ? [] : periodFigures(wording, tracker, whole, null);
-  const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH) / FIGURE_WIDTH)));
+  const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH * textScale) / figureWidth)));
   const noteFor = (): string | undefined => {
     if (!leading) return progress ? undefined : t('dashboard.nothingYet');
     if (tracker.kind === 'number') return measureOf(tracker) === 'average' ? leading.label : undefined;
@@ -62,7 +65,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   const note = useFormulaNote(tracker) ?? noteFor();
 
   const { least, most } = SPARKLINE_HEIGHTS;
-  const room = height - HEIGHT_OF_WORDS - (progress ? SPACE.xl : 0) - (note ? SPACE.lg : 0);
+  const room = height - (HEIGHT_OF_WORDS + (note ? SPACE.lg : 0)) * textScale - (progress ? SPACE.xl : 0);
   return (
     <>
       <UnderHeader>
@@ -70,7 +73,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
           <Column fill>
             <Headline
               parts={progress ? progressParts(wording, tracker, progress) : leadingParts(wording, tracker, whole)}
-              width={width - beside.length * FIGURE_WIDTH}
+              width={width - beside.length * figureWidth}
             />
             {note !== undefined && (
               <Text variant="fine" numberOfLines={1}>
@@ -79,7 +82,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
             )}
           </Column>
           {beside.map((figure) => (
-            <Column key={figure.label} accessible style={styles.figure}>
+            <Column key={figure.label} accessible style={{ maxWidth: figureWidth }}>
               <Text variant="fine">{figure.label}</Text>
               <Figure parts={figure.parts} numberOfLines={2} />
             </Column>
@@ -131,7 +134,6 @@ export function SummaryFace({ card, period, width, height, still }: FaceProps): 
 }
 
 const styles = StyleSheet.create({
-  figure: { maxWidth: FIGURE_WIDTH },
   graph: { minHeight: SPARKLINE_HEIGHTS.least, justifyContent: 'center', gap: SPACE.md },
   inHeader: { margin: -SPACE.xs },
   inCorner: { position: 'absolute', right: -SPACE.sm, bottom: -SPACE.sm },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Field, useFieldBox } from '@/components/ui/field';
 import { FONT_FAMILY } from '@/components/ui/font';
+import { textSize } from '@/hooks/text-size';
 import { useTheme } from '@/hooks/use-theme';
 
 import type { WallTimeFieldProps } from './types';
@@ -46,7 +47,7 @@ export function WallTimeField({ part, value, onChange, autoFocus, ...field }: Wa
             outline: 0,
             background: 'none',
             color: theme.text,
-            font: `15px ${FONT_FAMILY}`,
+            font: `${textSize(15).fontSize}px ${FONT_FAMILY}`,
           }}
         />
       </View>

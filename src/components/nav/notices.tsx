@@ -1,0 +1,23 @@
+import { useSegments } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NoticeBar } from '@/components/ui/notice-bar';
+import { FLOATING_BUTTON, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+
+import { TAB_HEIGHT } from './tab-bar';
+
+const PAST_BUTTON = SPACE.lg + FLOATING_BUTTON + SPACE.sm;
+
+/** On a phone's lists a notice stands beside the floating button, where it covers no row that was just tapped. */
+export function Notices(): ReactNode {
+  const { wide, cramped } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [route]: string[] = useSegments();
+  const floor = insets.bottom + (route === '(tabs)' && !wide ? TAB_HEIGHT + 1 : 0);
+  const beside = !wide && !cramped && (route === '(tabs)' || route === 'trackers');
+  return (
+    <NoticeBar style={beside ? { bottom: floor + SPACE.lg, right: PAST_BUTTON } : { bottom: floor + PAST_BUTTON }} />
+  );
+}
