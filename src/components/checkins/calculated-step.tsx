@@ -13,7 +13,7 @@ import type { Tracker } from '@/lib/catalog';
 import { valueWith, type Answer } from '@/lib/checkins/answers';
 import { NO_NUMBER, numberParts } from '@/lib/describe';
 import { calculationOf } from '@/lib/formulas/calculation';
-import { formulaText } from '@/lib/formulas/text';
+import { describeFormula } from '@/lib/formulas/text';
 
 interface CalculatedStepProps {
   tracker: Tracker;
@@ -42,7 +42,7 @@ export function CalculatedStep({ tracker, answers, at }: CalculatedStepProps): R
         icon={tracker.icon}
         color={tracker.color}
         title={tracker.name}
-        detail={reason ? wording.t(reason.key, reason.params) : formulaText(wording, tracker.formula)}
+        detail={reason ? wording.t(reason.key, reason.params) : describeFormula(wording, tracker.formula)}
         stacks
         trailing={
           <Figure

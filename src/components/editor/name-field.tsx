@@ -28,13 +28,14 @@ export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode 
   const { dense } = useLayout();
   const input = useFieldRef('name');
   const isNew = !form.saved;
-  const isFormula = form.values.kind === 'calculated';
+  const { kind } = form.values;
+  const isFormula = kind === 'calculated';
   return (
     <Column gap="sm">
       <HighlightedField
         ref={input}
         label={t('editor.name')}
-        placeholder={isNew ? t(isFormula ? 'formulas.namePlaceholder' : 'editor.namePlaceholder') : undefined}
+        placeholder={isNew && kind !== 'connected' ? t(`editor.nameExamples.${kind}`) : undefined}
         value={form.text}
         highlights={form.line.highlights}
         error={error}

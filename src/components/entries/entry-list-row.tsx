@@ -60,9 +60,11 @@ export function EntryListRow({
         )}
       </Column>
       <Column style={styles.end}>
-      <Text variant="small" tone="faint" tabular>
-        {time}
-      </Text>{extras.length > 0 && <ExtraIcons kinds={extras} />}</Column>
+        <Text variant="small" tone="faint" tabular>
+          {time}
+        </Text>
+        {extras.length > 0 && <ExtraIcons kinds={extras} />}
+      </Column>
     </>
   );
 

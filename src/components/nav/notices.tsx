@@ -9,6 +9,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { TAB_HEIGHT } from './tab-bar';
 
 const PAST_BUTTON = SPACE.lg + FLOATING_BUTTON + SPACE.sm;
+const PAST_TABLE_FOOT = 60;
 
 /** On a phone's lists a notice stands beside the floating button, where it covers no row that was just tapped. */
 export function Notices(): ReactNode {
@@ -18,6 +19,12 @@ export function Notices(): ReactNode {
   const floor = insets.bottom + (route === '(tabs)' && !wide ? TAB_HEIGHT + 1 : 0);
   const beside = !wide && !cramped && (route === '(tabs)' || route === 'trackers');
   return (
-    <NoticeBar style={beside ? { bottom: floor + SPACE.lg, right: PAST_BUTTON } : { bottom: floor + PAST_BUTTON }} />
+    <NoticeBar
+      style={
+        beside
+          ? { bottom: floor + SPACE.lg, right: PAST_BUTTON, minHeight: FLOATING_BUTTON }
+          : { bottom: floor + (wide ? PAST_TABLE_FOOT : PAST_BUTTON) }
+      }
+    />
   );
 }

@@ -57,7 +57,8 @@ export function ProductRow({
   const stacked = useLayout().cramped;
   const name = t(`purchases.products.${productId}.name`);
   const price = typeof shop.prices === 'object' ? shop.prices[productId] : undefined;
-  const standing = (<>
+  const standing = (
+    <>
       {owned && <Chip text={t('purchases.owned')} icon="checkmark" accent={theme.good} />}
       {!owned && shop.prices === 'loading' && <Row style={[styles.price, styles.loading]} />}
       {!owned && price !== undefined && (
@@ -72,7 +73,8 @@ export function ProductRow({
           style={styles.price}
         />
       )}
-</>);
+    </>
+  );
   return (
     <Row gap="md" role="group" aria-label={name} style={styles.row}>
       <IconTile {...LOOKS[productId]} />
@@ -80,7 +82,7 @@ export function ProductRow({
         <Text variant="strong">{name}</Text>
         <Text variant="fine">{t(`purchases.products.${productId}.gives`)}</Text>
         {!owned && <FreeUse productId={productId} />}
-{stacked && <Row style={styles.under}>{standing}</Row>}
+        {stacked && <Row style={styles.under}>{standing}</Row>}
       </Column>
       {!stacked && standing}
     </Row>

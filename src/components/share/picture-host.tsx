@@ -73,11 +73,13 @@ export function PictureHost(): ReactNode {
           }
         >
           {/* The keyboard can scroll a tall picture only if it can reach it. */}
-<View tabIndex={0}><Image
-            source={{ uri: preview.uri }}
-            aria-label={t('dashboard.image.preview', { title: preview.title })}
-            style={[styles.preview, { aspectRatio: preview.aspectRatio }]}
-          /></View>
+          <View tabIndex={0}>
+            <Image
+              source={{ uri: preview.uri }}
+              aria-label={t('dashboard.image.preview', { title: preview.title })}
+              style={[styles.preview, { aspectRatio: preview.aspectRatio }]}
+            />
+          </View>
         </Sheet>
       )}
     </>

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, type ViewStyle } from 'react-native';
 
 import { entrance } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
-import { DURATION, FLOATING_BUTTON, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { notify, useNotice, type Notice } from '@/context/notices';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -72,7 +72,8 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.sm,
     maxWidth: '100%',
-    minHeight: FLOATING_BUTTON,
+    flexGrow: 1,
+    minHeight: 48,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
     borderWidth: 1,

@@ -84,19 +84,18 @@ function stripLayout(
     Math.floor((day - rangeOf('week', first, calendar.weekStart).from) / 7);
   const weeks = weekOf(cells[cells.length - 1].day, cells[0].day) + 1;
   const byYear = weeks > 54 && !compact;
+  const rowWith = (bands: number): number => ((height + STRIP.gap) / bands - LABEL_ROW - STRIP.gap) / 7;
   const pitchWith = (bands: number): number =>
-    Math.min(
-      (width - STRIP.gutter) / Math.ceil(weeks / bands),
-      ((height + STRIP.gap) / bands - LABEL_ROW - STRIP.gap) / 7,
-      STRIP.widestPitch,
-    );
+    Math.min((width - STRIP.gutter) / Math.ceil(weeks / bands), rowWith(bands), STRIP.widestPitch);
   const folds = FOLDS.find((bands) => pitchWith(bands) >= STRIP.goodPitch) ?? greatest(FOLDS, pitchWith) ?? 1;
   const pitch = byYear ? (width - STRIP.gutter) / 54 : pitchWith(folds);
-  const side = pitch - Math.max(1, Math.round(pitch / 7));
+  // A card keeps its height, so its cells grow taller to fill it.
+  const down = compact ? Math.min(rowWith(folds), 2 * pitch) : pitch;
+  const seam = Math.max(1, Math.round(pitch / 7));
   const bands = groupBy(cells, ({ day }) =>
     byYear ? isoDate(day).slice(0, 4) : Math.floor(weekOf(day, cells[0].day) / Math.ceil(weeks / folds)),
   );
-  const bandHeight = LABEL_ROW + 7 * pitch + STRIP.gap;
+  const bandHeight = LABEL_ROW + 7 * down + STRIP.gap;
 
   const monthStride = pitch >= STRIP.roomyPitch ? 1 : 3;
   const labels: Label[] = [];
@@ -105,7 +104,7 @@ function stripLayout(
     const start = rangeOf('week', band[0].day, calendar.weekStart).from;
     for (const row of pitch >= STRIP.roomyPitch ? [1, 3, 5] : []) {
       const text = formatWeekday(calendar.weekStart + row, 'weekdayLetter', locale);
-      labels.push({ text, x: 5.5, y: top + row * pitch + side / 2, anchor: 'middle' });
+      labels.push({ text, x: 5.5, y: top + row * down + (down - seam) / 2, anchor: 'middle' });
     }
 
     return band.map(({ day }, index) => {
@@ -117,7 +116,7 @@ function stripLayout(
         if (x + textWidth(text) <= width)
           labels.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
       }
-      return { x, y: top + ((day - start) % 7) * pitch, width: side, height: side };
+      return { x, y: top + ((day - start) % 7) * down, width: pitch - seam, height: down - seam };
     });
   });
   return { boxes, labels, height: bands.size * bandHeight - STRIP.gap, keySteps: { across: 7, down: 1 } };

@@ -3,7 +3,15 @@ import icons from './icon-names';
 export default {
   editTitle: 'Edit tracker',
   name: 'Name',
-  namePlaceholder: 'Water 8 cups a day',
+  nameExamples: {
+    number: 'Water 8 cups a day',
+    yesno: 'Took meds?',
+    rating: 'Mood',
+    choice: 'How I got to work',
+    color: 'Color of the sky',
+    note: 'One good thing',
+    calculated: 'Price per gallon',
+  },
   nameHint: 'Try “Weight in kg”, “Pain 0-10” or “Took meds?”',
   unnamed: 'Your tracker',
   kind: 'Kind',

@@ -1,6 +1,5 @@
 export default {
   label: 'Formula',
-  namePlaceholder: 'Price per gallon',
   placeholder: '[Cost] ÷ [Fuel]',
   hint: 'Type a tracker’s name, or pick one.',
   readAs: { whole: '{{text}} is read as {{value}}.', decimal: '{{text}} is read as a decimal, not as thousands.' },

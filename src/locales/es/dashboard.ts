@@ -34,7 +34,7 @@ export default {
     places: 'Lugares',
     checkin: 'Rutina',
   },
-  measures: { sum: '{{unit}} en total', average: '{{unit}} de media' },
+  measures: { sum: '{{unit}} en total', average: '{{unit}} de promedio' },
   periods: {
     page: 'El de la página',
     day: 'Hoy',

@@ -5,7 +5,15 @@ import icons from './icon-names';
 export default {
   editTitle: 'Editar seguimiento',
   name: 'Nombre',
-  namePlaceholder: 'Agua 8 vasos al día',
+  nameExamples: {
+    number: 'Agua 8 vasos al día',
+    yesno: '¿Tomé la medicina?',
+    rating: 'Ánimo',
+    choice: 'Cómo fui al trabajo',
+    color: 'Color del cielo',
+    note: 'Algo bueno de hoy',
+    calculated: 'Precio por litro',
+  },
   nameHint: 'Prueba «Peso en kg», «Dolor del 0 al 10» o «¿Medité?»',
   unnamed: 'Tu seguimiento',
   kind: 'Tipo',

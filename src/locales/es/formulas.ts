@@ -2,7 +2,6 @@ import type en from '@/locales/en/formulas';
 
 export default {
   label: 'Fórmula',
-  namePlaceholder: 'Precio por litro',
   placeholder: '[Importe] ÷ [Gasolina]',
   hint: 'Escribe el nombre de un seguimiento o elige uno.',
   readAs: { whole: '{{text}} se lee como {{value}}.', decimal: '{{text}} se lee como decimal, no como miles.' },

@@ -47,7 +47,7 @@ export default {
     result: 'Resultado',
     total: 'Total',
     average: 'Promedio',
-    perEntry: 'Media por entrada',
+    perEntry: 'Promedio por entrada',
     latest: 'Última',
     reading: 'Última lectura',
     range: 'Rango',
@@ -71,7 +71,7 @@ export default {
   },
   commands: {
     log: 'Anotar…',
-    logDefault: 'Anotar el valor predeterminado',
+    logDefault: 'Anotar el valor habitual',
     logAmount: 'Anotar {{amount}}',
     open: 'Abrir seguimiento',
     edit: 'Editar seguimiento…',

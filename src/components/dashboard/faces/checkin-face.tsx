@@ -11,7 +11,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 import { trackersOf } from '@/lib/checkins/checkins';
 
-import { FaceColumn, FaceHeader, Passive } from './face-parts';
+import { FaceColumn, FaceHeader, UnderHeader } from './face-parts';
 import type { FaceProps } from './types';
 
 const ROOMY_WIDTH = 200;
@@ -32,7 +32,7 @@ export function CheckinFace({ card, width, height, still }: FaceProps): ReactNod
   return (
     <FaceColumn height={height}>
       <FaceHeader card={card} icon={checkin.icon} detail={lastDone(checkin.id).text} />
-      <Passive>
+      <UnderHeader>
         {namesAll ? (
           <Column gap="xs">
             {trackers.map(({ id, name, icon, color }) => (
@@ -47,7 +47,7 @@ export function CheckinFace({ card, width, height, still }: FaceProps): ReactNod
         ) : (
           <TrackerTiles trackers={trackers} most={most} size={TILE.size} brief={narrow} />
         )}
-      </Passive>
+      </UnderHeader>
       {!still && (
         <Button
           size={narrow ? 'small' : 'medium'}
