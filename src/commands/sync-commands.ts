@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
 
 import { syncNow, useSync } from '@/context/sync';
+import type { Tracker } from '@/lib/catalog';
+import { twinOf } from '@/lib/merging';
 
-import type { Command } from './types';
+import type { Command, CommandContext } from './types';
 
 const hasFolder = (): boolean => useSync.getState().folderName !== null;
+
+const firstTwin = ({ catalog }: CommandContext): Tracker | undefined =>
+  catalog.trackers.find((tracker) => tracker.twinOfId === null && twinOf(catalog, tracker));
 
 export const SYNC_COMMANDS: Command[] = [
   {
@@ -14,6 +19,14 @@ export const SYNC_COMMANDS: Command[] = [
     menus: { file: 700 },
     when: hasFolder,
     run: syncNow,
+  },
+  {
+    id: 'sync.mergeTwins',
+    title: 'sync.commands.mergeTwins',
+    icon: 'git-merge-outline',
+    menus: { tracker: 315 },
+    when: (context) => firstTwin(context) !== undefined,
+    run: (context) => router.push({ pathname: '/merge', params: { a: firstTwin(context)?.id } }),
   },
   {
     id: 'sync.settings',

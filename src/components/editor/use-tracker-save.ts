@@ -6,6 +6,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
 import { useSave } from '@/hooks/use-save';
 import { useWording } from '@/hooks/use-wording';
+import type { Tracker } from '@/lib/catalog';
 import type { FieldMessages, Message } from '@/lib/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
 import type { UnitChange } from '@/lib/units/change';
@@ -34,9 +35,9 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   const [added, setAdded] = useState<string>();
 
   const finish = {
-    leave: (): void => {
+    leave: ({ id }: Tracker): void => {
       release();
-      goBack('/trackers');
+      goBack({ pathname: '/trackers', params: { id } });
     },
     addAnother: (): void => {
       setAdded(values.name);
@@ -45,7 +46,7 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
     },
   };
 
-  const write = (onSaved: () => void, change?: UnitChange): void =>
+  const write = (onSaved: (tracker: Tracker) => void, change?: UnitChange): void =>
     saving.save(
       {
         name: { key: saved ? 'editor.deeds.edit' : 'editor.deeds.create' },

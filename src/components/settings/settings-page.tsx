@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { chooseWithArrows } from '@/components/ui/radio-group';
 import { Screen } from '@/components/ui/screen';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -26,7 +27,12 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
   const strip = useRef<ScrollView>(null);
 
   const tabs = (
-    <View role="tablist" aria-label={t('common.places.settings')} style={wide ? styles.down : styles.across}>
+    <View
+      role="tablist"
+      aria-label={t('common.places.settings')}
+      onKeyDown={chooseWithArrows}
+      style={wide ? styles.down : styles.across}
+    >
       {SETTINGS_TABS.map(({ name, icon }) => {
         const color = name === tab ? theme.tint.text : theme.supporting;
         return (
@@ -35,6 +41,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
             role="tab"
             label={t(`settings.tabs.${name}`)}
             aria-selected={name === tab}
+            tabIndex={name === tab ? 0 : -1}
             haptic="tick"
             onPress={() => router.setParams({ tab: name })}
             onLayout={({ nativeEvent }) =>

@@ -100,6 +100,7 @@ export function MergeSheet(): ReactNode {
             icon="git-merge"
             label={t('trackers.merge.action')}
             disabled={!second}
+            dataSet={{ autofocus: true }}
             onPress={merge}
           />
         ) : undefined
@@ -109,6 +110,7 @@ export function MergeSheet(): ReactNode {
         <>
           <FailureBanner failure={failure ?? problem} />
           <SelectField
+            focusFirst={!second}
             label={t('trackers.merge.partner', { name: first.name })}
             placeholder={t('trackers.merge.choose')}
             choices={candidates.map((tracker) => ({

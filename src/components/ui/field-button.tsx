@@ -9,6 +9,8 @@ interface FieldButtonProps extends FieldProps {
   value: string | undefined;
   placeholder?: string;
   icon?: IconName;
+  /** Its dialog opens with the focus here. */
+  focusFirst?: boolean;
   onPress(): void;
 }
 
@@ -17,6 +19,7 @@ export function FieldButton({
   value,
   placeholder = '',
   icon = 'chevron-down',
+  focusFirst,
   onPress,
   ...field
 }: FieldButtonProps): ReactNode {
@@ -26,6 +29,7 @@ export function FieldButton({
       <Touchable
         label={`${field.label}: ${value ?? placeholder}`}
         aria-haspopup="dialog"
+        dataSet={{ autofocus: focusFirst || undefined }}
         onPress={onPress}
         pressedScale={0.985}
         style={box}

@@ -5,12 +5,15 @@ import type { TouchableProps } from './touchable';
 
 const STEPS: Record<string, number | undefined> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-function chooseWithArrows(event: KeyboardEvent<HTMLElement>): void {
+/** For a group of radios or tabs. */
+export function chooseWithArrows(event: KeyboardEvent<HTMLElement>): void {
   const step = STEPS[event.key];
   if (!step || event.altKey || event.metaKey || event.ctrlKey) return;
   event.preventDefault();
   event.stopPropagation();
-  const radios = [...event.currentTarget.querySelectorAll<HTMLElement>('[role=radio]:not([aria-disabled=true])')];
+  const radios = [
+    ...event.currentTarget.querySelectorAll<HTMLElement>(':is([role=radio], [role=tab]):not([aria-disabled=true])'),
+  ];
   const next = radios.at((radios.indexOf(event.target as HTMLElement) + step) % radios.length);
   next?.focus();
   next?.click();

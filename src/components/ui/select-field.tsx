@@ -8,6 +8,7 @@ interface SelectFieldProps<Value> extends FieldProps {
   choices: readonly PickerChoice<Value>[];
   value: Value | undefined;
   placeholder?: string;
+  focusFirst?: boolean;
   onChange(value: Value): void;
 }
 

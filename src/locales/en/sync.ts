@@ -5,7 +5,7 @@ export default {
   reconnect: 'Reconnect',
   details: 'Details',
   unusable: 'That folder can’t be used. Check that you can write to it, or choose another.',
-  commands: { now: 'Sync Now', settings: 'Sync Settings…' },
+  commands: { now: 'Sync Now', mergeTwins: 'Merge Twin Trackers…', settings: 'Sync Settings…' },
   intro: {
     title: 'Your data, on all your devices',
     text: 'Pick a folder that your cloud drive keeps in step, and pick the same one on your other devices. There’s no account and no server.',

@@ -7,7 +7,11 @@ export default {
   reconnect: 'Volver a conectar',
   details: 'Detalles',
   unusable: 'No se puede usar esa carpeta. Comprueba que puedes escribir en ella o elige otra.',
-  commands: { now: 'Sincronizar ahora', settings: 'Ajustes de sincronización…' },
+  commands: {
+    now: 'Sincronizar ahora',
+    mergeTwins: 'Combinar seguimientos repetidos…',
+    settings: 'Ajustes de sincronización…',
+  },
   intro: {
     title: 'Tus datos, en todos tus dispositivos',
     text: 'Elige una carpeta que tu nube mantenga al día, y elige la misma en tus otros dispositivos. No hay cuenta ni servidor.',

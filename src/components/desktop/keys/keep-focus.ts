@@ -60,7 +60,9 @@ export function followPlace({ path, id }: Place, before: Place): void {
   const isSelected = (element: HTMLElement): boolean => Object.values(itemAround(element)?.subject ?? {}).includes(id);
   const focused = focusedItem()?.element;
   const pane = paneOf(focused);
-  if (!id || id === before.id || !focused || !pane || isSelected(focused)) return;
+  if (!id || id === before.id) return;
+  if (!focused && !focusInPage()?.closest('main')) return focusScreenTitle();
+  if (!focused || !pane || isSelected(focused)) return;
   const selected = itemsIn(pane).find(isSelected);
   if (selected) focusItem(selected);
   else focusScreenTitle();

@@ -4,6 +4,7 @@ import { hideOthers } from 'aria-hidden';
 import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
+import { returnFocus } from '@/commands/page-items';
 import { useLayout } from '@/hooks/use-layout';
 
 import type { LayerProps } from './types';
@@ -32,6 +33,8 @@ export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNod
   const focusOpener = (event: Event): void => {
     event.preventDefault();
     if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    // It was opened from a dialog that has closed since.
+    if (document.activeElement === document.body) returnFocus();
   };
 
   return createPortal(
