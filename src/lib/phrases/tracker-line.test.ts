@@ -89,6 +89,8 @@ test.each(
     Yoga in sun salutations → Yoga | sun salutation/sun salutations
     Stash in balls of yarn → Stash | ball of yarn/balls of yarn
     Pizza slices → Pizza | slice/slices
+    Pace min/km → Pace | min/km/min/km
+    Fuel price $/gal → Fuel price | $/gal/$/gal
     Pace (min/km) → Pace | min/km/min/km
     Protein in scoops of 30 g → Protein | scoop/scoops of 30 g
     Protein in scoops (30g) → Protein | scoop/scoops of 30 g
@@ -117,6 +119,10 @@ test.each(
     Read 1 book a month → Read | book/books | ≥1 a month
     Coffee at most 2 cups a day → Coffee | cup_us | ≤2 a day
     Takeout under $50 a week → Takeout | USD | ≤50 a week
+    Groceries $400 a month → Groceries | USD | ≤400 a month
+    Screen time 2 hours a day → Screen time | h | ≤2 a day
+    Savings $400 a month → Savings | USD | ≥400 a month
+    Alcohol-free 4 days a week → Alcohol-free | day | ≥4 a week
     Budget $400 a month → Budget | USD | ≤400 a month
     Screen time 2 hours a day max → Screen time | h | ≤2 a day
     Sugar <25g a day → Sugar | g | ≤25 a day
@@ -146,6 +152,7 @@ test.each(
     Fever 35-42 °C → Fever | celsius | 35..42
     Weight in kg 40 to 150 → Weight | kg | 40..150
     Sleep 0 to 12 hours → Sleep | h | 0..12
+    Did I floss → Did I floss | yesno
     Took meds? → Took meds | yesno
     Ran 5 km? → Ran 5 km | yesno
     Slept over 8 hours? → Slept over 8 hours | yesno

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import type { Reader } from '@/db/reader';
 import { countImported, readImported, type Imported } from '@/db/repos/imports';
 import { readRecords } from '@/db/repos/versions';
@@ -19,23 +21,25 @@ export interface Correction {
 /** Past this share of entries that the file can't account for, some other file feeds the tracker too. */
 const MOST_UNEXPLAINED = 0.05;
 
-const timeIn = (key: string): string => key.slice(0, key.indexOf(':'));
+const timeIn = (key: string): number => Number(key.slice(0, key.indexOf(':')));
 const valueIn = (key: string): string => key.slice(key.indexOf(':'), key.lastIndexOf(':'));
 
 type Pairs = Map<string, Pick<Correction, 'row' | 'of'>>;
 
-/** Pairs by entry id, where just one row and one entry have a time in common, or else a value. */
+/** Pairs by entry id, with the only row of the entry's time, or else the nearest of its value. */
 function pairUp(list: EntryList, newPlaces: readonly number[], rowless: readonly Imported[]): Pairs {
   const pairs: Pairs = new Map();
   const unpaired = new Set(newPlaces);
-  for (const [of, unchanged] of [['value', timeIn] as const, ['time', valueIn] as const]) {
+  for (const of of ['value', 'time'] as const) {
+    const unchanged = (key: string): string | number => (of === 'value' ? timeIn(key) : valueIn(key));
     const entries = groupBy(
       rowless.filter(({ id }) => !pairs.has(id)),
       ({ key }) => unchanged(key),
     );
-    for (const [part, [place, another]] of groupBy([...unpaired], (one) => unchanged(list.keyOf(one)))) {
+    for (const [part, places] of groupBy([...unpaired], (one) => unchanged(list.keyOf(one)))) {
       const [entry, rival] = entries.get(part) ?? [];
-      if (!entry || rival || another !== undefined) continue;
+      if (!entry || rival || (of === 'value' && places.length > 1)) continue;
+      const place = least(places, (one) => Math.abs(timeIn(list.keyOf(one)) - timeIn(entry.key)))!;
       pairs.set(entry.id, { row: list.at(place), of });
       unpaired.delete(place);
     }
@@ -58,7 +62,7 @@ async function correctionsTo(
   // An export of the last so many days drops its oldest rows.
   const [oldest] = keys;
   const rowless = (await readImported(reader, target.tracker)).filter(
-    ({ key }) => !keys.has(key) && Number(timeIn(key)) >= Number(timeIn(oldest)),
+    ({ key }) => !keys.has(key) && timeIn(key) >= timeIn(oldest),
   );
   const pairs = pairUp(list, plan.places.filter(isOwn), rowless);
   if (pairs.size > known || rowless.length - pairs.size > known * MOST_UNEXPLAINED) return [];

@@ -12,8 +12,10 @@ import {
   AT_LEAST_AFTER,
   AT_MOST,
   AT_MOST_AFTER,
+  CURBED,
   FUNCTION_WORDS,
   GOAL_WORDS,
+  GOING_WITHOUT,
   LABELLED,
   PERIODS,
 } from './words';
@@ -28,6 +30,7 @@ const BOUND = new RegExp(
 );
 const LINK = /\b(?:for|durante|to) $/;
 const CEILING = new RegExp(`(?:^| )(?<!al |lo )(?:${AT_MOST}|${AT_MOST_AFTER})`);
+const FLOOR_AFTER = new RegExp(AT_LEAST_AFTER);
 const SPANISH = /\b(?:dias?|noche|diari|semana|mes|mensual|meta|objetivo|m..imo|menos|mas)/;
 
 /** "Eat 3 apples a day" is named "Eat apples", and "10000 steps a day" is named "Steps". */
@@ -67,10 +70,10 @@ export function readGoal(line: Line): void {
   const link = line.find(LINK, bound?.start ?? start);
   const atMost = CEILING.test(`${bound ? line.rest.slice(bound.start, bound.end) : ''} ${endingWords}`);
   const per = GOAL_PERIODS.find((_, index) => ending?.groups[index]) ?? 'day';
-  const budgeted = /^\s*(?:budget|presupuesto|limit)/.test(line.rest) && !bound;
+  const curbed = !bound && !FLOOR_AFTER.test(endingWords) && CURBED.test(line.rest) && !GOING_WITHOUT.test(line.rest);
   line.take(
     'goal',
-    { value: quantity.value, direction: atMost || budgeted ? 'atMost' : 'atLeast', per },
+    { value: quantity.value, direction: atMost || curbed ? 'atMost' : 'atLeast', per },
     ...[link, bound, quantity.number, ending].filter((span) => span !== null),
   );
   takeUnit(line, quantity);

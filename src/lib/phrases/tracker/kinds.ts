@@ -72,12 +72,13 @@ function readStars(line: Line): void {
     line.take('kind', { kind: 'rating', stars }, found);
 }
 
-/** "Took meds?". A question that asks how or what has no yes or no. */
+/** "Took meds?", "Did I floss". A question that asks how or what has no yes or no. */
 function readQuestion(line: Line): void {
   const mark = line.find(closing('\\?+', ''));
-  if (!mark || line.find(/^[\s¿]*(?:how|what|which|where|who|why|when|cuant[oa]s?|como|que|cual|donde)\b/)) return;
+  const isAsked = mark ?? line.find(/^\s*(?:¿.|(?:did|do|have|was|were|am) (?:i|you|we) .)/);
+  if (!isAsked || line.find(/^[\s¿]*(?:how|what|which|where|who|why|when|cuant[oa]s?|como|que|cual|donde)\b/)) return;
   const opening = line.find(/¿/);
-  line.take('kind', { kind: 'yesno' }, mark, ...(opening ? [opening] : []));
+  line.take('kind', { kind: 'yesno' }, ...[mark, opening].filter((span) => span !== null));
 }
 
 /** Phrases that make the tracker something other than a number. */

@@ -10,6 +10,7 @@ import { COMPOUNDS, FUNCTION_WORDS, LABELLED, PERIODS, SETTINGS, WEAK_NAMES } fr
 const MOST_UNIT_WORDS = 6;
 const ANY_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');
 const WORD_STARTS = /(?<=^|[\s([:,])[^\s([:,]|(?<=\p{L}{3}|\d)[%°º$€£]/gu;
+const RATE = /^[\p{L}$€£]+\/\p{L}+$/u;
 const ANNOUNCEMENT = /(?:[([] ?)?(?:\b(?:measured |medid[oa] )?(in|en) +)$|[([] ?$/;
 
 /** Where the words that are left end, ahead of any "per day". */
@@ -43,7 +44,7 @@ function announcedUnit(line: Line, phrase: string, start: number, language: Lang
     .some((word) => SETTINGS.has(word));
   const known = likelyUnit(line, phrase, !isSetting);
   if (known) return { unitId: known.id };
-  const isRate = /^[\p{L}$€£]+\/\p{L}+$/u.test(phrase) && phrase.split('/').some((word) => knownUnit(line, word));
+  const isRate = RATE.test(phrase) && phrase.split('/').some((word) => knownUnit(line, word));
   if (isRate || measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
 
   // "Time in meetings" and "Gasto en libros" say where it went, and "Lunch in Athens" names a place.
@@ -73,7 +74,8 @@ function bareUnit(line: Line, phrase: string, start: number): UnitChoice | null 
   const { language } = line.context.locale;
   const known = likelyUnit(line, phrase, false);
   if (known) return { unitId: known.id };
-  if (measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
+  const isRate = RATE.test(phrase) && phrase.split('/').every((word) => knownUnit(line, word));
+  if (isRate || measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
   const usual = usualUnits(subjectOf(line.text.slice(0, start)), line.context);
   const sized = /^\p{L}+ (?:of|de) /u.test(phrase) ? sizedUnit(line, phrase, language) : null;
   return sized ?? usual.find(({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase)) ?? null;

@@ -17,6 +17,11 @@ export const AT_MOST =
   'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
   '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';
 export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|>=?|≥';
+/** What people cut down on, so that a bare amount is the most they want. */
+export const CURBED =
+  /^\s*limit|\b(?:budget|spending|expenses|groceries|shopping|cigarettes?|alcohol|beers?|wine|caffeine|screen time|social media|presupuesto|gastos?|compras?|cigarr(?:ill)?os?|cervezas?|vino|cafeina|tiempo (?:en|de) pantalla|redes sociales)\b/;
+/** "Alcohol-free days" are wanted, not curbed. */
+export const GOING_WITHOUT = /\b(?:free|no|without|sin)\b/;
 export const GOAL_WORDS = 'goal|target|meta|objetivo';
 export const AT_MOST_AFTER = 'at most|or less|or fewer|max(?:imum)?|(?:como )?maximo|como mucho|o menos';
 export const AT_LEAST_AFTER = 'at least|or more|minimum|(?:como )?minimo|o mas';
