@@ -1,6 +1,7 @@
+import { requireOptionalNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getCameraPermissionsAsync,
   launchCameraAsync,
@@ -19,6 +20,16 @@ import type { Photos } from './types';
 
 const filesOf = ({ assets }: ImagePickerResult): IncomingFile[] =>
   assets?.map(({ uri, fileName, mimeType }) => incomingFromUri(uri, fileName ?? undefined, mimeType)) ?? [];
+
+// Only Android needs it.
+const opaqueJpeg = requireOptionalNativeModule<{
+  encode(image: ImageRef, percent: number): Promise<Uint8Array>;
+}>('OpaqueJpeg');
+
+async function jpegOf(image: ImageRef): Promise<Uint8Array> {
+  if (opaqueJpeg) return opaqueJpeg.encode(image, Math.round(PHOTO_QUALITY * 100));
+  return takeFile((await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri);
+}
 
 export const photos: Photos = {
   camera: {
@@ -42,10 +53,8 @@ export const photos: Photos = {
       if (Math.max(width, height) > longestSide)
         drawing.resize(width > height ? { width: longestSide } : { height: longestSide });
       const image = await drawing.renderAsync();
-      const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
-      image.release();
       drawing.release();
-      return await takeFile(uri);
+      return await jpegOf(image).finally(() => image.release());
     } finally {
       original.delete();
     }
