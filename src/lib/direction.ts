@@ -7,12 +7,14 @@ const RIGHT_TO_LEFT =
 const SEPARATOR = /( [·→›] )/;
 const [LEFT_TO_RIGHT_MARK, ISOLATE, END_ISOLATE] = ['\u200e', '\u2068', '\u2069'];
 
+export const holdsRightToLeft = (text: string): boolean => RIGHT_TO_LEFT.test(text);
+
 /** Text that can stand in a left-to-right sentence without reordering it. Most text is returned as it is. */
 export function isolated(text: string): string {
-  if (!RIGHT_TO_LEFT.test(text)) return text;
+  if (!holdsRightToLeft(text)) return text;
   return text
     .split(SEPARATOR)
-    .map((fact) => (RIGHT_TO_LEFT.test(fact) ? LEFT_TO_RIGHT_MARK + ISOLATE + fact + END_ISOLATE : fact))
+    .map((fact) => (holdsRightToLeft(fact) ? LEFT_TO_RIGHT_MARK + ISOLATE + fact + END_ISOLATE : fact))
     .join('');
 }
 

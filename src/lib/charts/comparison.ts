@@ -1,5 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted, isLoggable, starsOf } from '@/lib/catalog/values';
+import { isolated } from '@/lib/direction';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
 import type { Conversion } from '@/lib/units/types';
 
@@ -78,7 +79,7 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
     notes: [
       ...(measures[0] === measures[1]
         ? [measures[0]]
-        : measures.map((note, side) => `${trackers[side].name}: ${note}`)),
+        : measures.map((note, side) => `${isolated(trackers[side].name)}: ${note}`)),
       ...trackers.flatMap(({ name }, side) =>
         valuesIn(series[side]).length === 0 ? t('charts.noneFor', { name }) : [],
       ),

@@ -1,5 +1,6 @@
 import { meantUnitId } from '@/lib/catalog/values';
 import { describeEntry, type Wording } from '@/lib/describe';
+import { isolated } from '@/lib/direction';
 import { editableNumber } from '@/lib/numbers/format';
 import { readNumberWith } from '@/lib/numbers/read';
 import type { Translate } from '@/lib/problem';
@@ -59,11 +60,11 @@ export function describeCorrection({ row, entry, of }: Correction, wording: Word
   const when = (moment: Moment): string =>
     formatDay(dayOf(moment, 0), 'shortWithYear', locale) + (sameTime ? '' : ` ${formatTime(moment, locale)}`);
   const was = describeEntry(wording, tracker, entry);
-  if (of === 'time') return `${tracker.name}, ${was}: ${when(entry)} → ${when(row)}`;
+  if (of === 'time') return `${isolated(tracker.name)}, ${isolated(was)}: ${when(entry)} → ${when(row)}`;
   const unitId = isBare(row.reading) ? tracker.unitId : row.reading.unit.unitId;
   const now =
     typeof value === 'number'
       ? describeEntry(wording, tracker, { ...entry, value, unitId, writtenAt: Infinity })
       : value;
-  return `${tracker.name}, ${when(entry)}: ${was} → ${now}`;
+  return `${isolated(tracker.name)}, ${when(entry)}: ${was} → ${now}`;
 }
