@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import { setBehaviour } from './support/dev-panel';
+import { startAtNoon } from './support/same-day';
 import { button, dialog, expect, expectAccessible, field, goToSection, test, watchErrors } from './support/test';
 import { openTracker } from './support/tracker-list';
 import { createTracker } from './support/trackers';
@@ -29,9 +30,11 @@ test('a new user counts rows of knitting, and finds them after restarting the br
   const { launchOptions, contextOptions, viewport, hasTouch, isMobile, locale, timezoneId } = info.project.use;
   const options = { ...launchOptions, ...contextOptions, viewport, hasTouch, isMobile, locale, timezoneId, baseURL };
   const errors = [];
+  const began = Date.now();
   const visit = async (steps) => {
     const browser = await chromium.launchPersistentContext(info.outputPath('profile'), options);
     try {
+      await startAtNoon(browser, began);
       const [page] = browser.pages();
       watchErrors(page, errors);
       await page.goto('/');

@@ -15,4 +15,5 @@ export async function setBehaviour(page, standIn, behaviour) {
     .getByRole('radio', { name: behaviour, exact: true })
     .click();
   await page.keyboard.press('Escape');
+  await expect(dialog(page, 'Dev tools')).toBeHidden();
 }

@@ -1,6 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
+import { loadOnlyAtRest } from './history';
+import { startAtNoon } from './same-day';
+
 export { expect };
 
 /** Collects a page's console errors and uncaught exceptions. */
@@ -14,8 +17,13 @@ export const test = base.extend({
   baseURL: process.env.APP_URL,
   /** Errors that a test provokes on purpose, such as a refused request. */
   expectedErrors: [null, { option: true }],
+  context: async ({ context }, run) => {
+    await startAtNoon(context);
+    await run(context);
+  },
   page: async ({ page, expectedErrors }, run) => {
     const errors = watchErrors(page);
+    await loadOnlyAtRest(page);
     await run(page);
     expect(errors.filter((error) => !expectedErrors?.test(error))).toEqual([]);
   },
