@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { mediaHashIn } from '@/lib/folder-names';
 import type { Message } from '@/lib/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { settleRestore } from '@/transfer/backup/journal';
 import { previewRestore, type Preview } from '@/transfer/backup/preview';
 import { openBackup, type Backup } from '@/transfer/backup/read';
 import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/restore';
@@ -12,8 +13,9 @@ import type { Progress } from '@/transfer/progress';
 import type { App } from './app';
 import { backupDevice, startBackups, useKeeping } from './backups';
 import { translate } from './language';
-import { runLongWork } from './long-work';
+import { runLongWork, useLongWork } from './long-work';
 import { asProblem, notify, notifyFailure } from './notices';
+import { untilItWorks } from './retrying';
 import { runningSync, syncNow, useSync } from './sync';
 
 export interface Offer {
@@ -63,6 +65,7 @@ async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offe
     const checking = stepOf('backup.steps.checking', 0.1);
     stepOf('backup.steps.checking')(0);
     await startBackups(app);
+    await settleRestore(backupDevice(app));
     const backup = await open();
     const folderUnread = !(await mergeFolder(stepOf('backup.steps.merging', 0, 0.1)));
     const preview = await previewRestore(backupDevice(app), backup, checking);
@@ -87,6 +90,13 @@ async function offerUndo(app: App): Promise<void> {
   if (latest) await offerRestore(app, latest.open, 'replace');
 }
 
+async function settle(app: App): Promise<void> {
+  if (useLongWork.getState().work) throw new Error('The journal may be a running restore’s.');
+  await settleRestore(backupDevice(app));
+  // Letting go of held records changes none of them, so sync wouldn't hear of it.
+  await syncNow();
+}
+
 export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode): Promise<void> {
   show(null);
   try {
@@ -101,6 +111,5 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
     if (error instanceof StalePreview) await makeOffer(app, async () => preview.backup, { mode, renewed: true });
     else showFailure(error);
   }
-  // Letting go of held records changes none of them, so sync wouldn't hear of it.
-  void syncNow();
+  untilItWorks(() => settle(app));
 }

@@ -6,9 +6,9 @@ import { offerUndo, remember, type Reversal, type Step } from '@/context/history
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
 import { showRefusal } from '@/context/refusals';
+import { untilItWorks } from '@/context/retrying';
 import { syncNow } from '@/context/sync';
 import { Problem, type Message } from '@/lib/problem';
-import { MINUTE } from '@/lib/time/days';
 import { redoImport, runImport, settleImport, undoImport, type Receipt } from '@/transfer/import/job';
 import type { Plan } from '@/transfer/import/plan';
 import { Cancelled, type Progress } from '@/transfer/progress';
@@ -54,12 +54,6 @@ function undoOf({ store }: App, receipt: Receipt): Reversal {
   return undo;
 }
 
-/** Taking back a failed import needs room too, so on a full device it is tried until there is some. */
-function settleWhenPossible(app: App): void {
-  const later = (): void => void setTimeout(() => settleWhenPossible(app), MINUTE);
-  asJob({ title: TAKING_BACK }, () => settleImport(app.store, show)).then(syncNow, later);
-}
-
 /** Imports behind whatever the user does next, as one step of Undo. Says whether it was done. */
 export async function startImport(app: App, plan: Plan): Promise<boolean> {
   const [count, skipped] = [plan.places.length + plan.corrections.length, plan.badRows.count];
@@ -80,14 +74,14 @@ export async function startImport(app: App, plan: Plan): Promise<boolean> {
     remember(step);
     offerUndo(app, step, facts.join(' · '));
     app.services.haptics('success');
-    // Letting go of held records changes none of them, so sync wouldn't hear of it.
-    void syncNow();
     return true;
   } catch (error) {
     if (error instanceof Cancelled) notify({ text: translate('importing.job.cancelled') });
     else showRefusal(error);
-    settleWhenPossible(app);
     return false;
+  } finally {
+    // Letting go of held records changes none of them, so sync wouldn't hear of it.
+    untilItWorks(() => asJob({ title: TAKING_BACK }, () => settleImport(app.store, show)).then(syncNow));
   }
 }
 
