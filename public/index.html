@@ -33,7 +33,8 @@
         display: flex;
       }
     </style>
-    <script src="/last-backdrop.js"></script>
+    <script src="/last-backdrop.js" async blocking="render"></script>
+    <script src="/warm-up.js" defer></script>
   </head>
   <body>
     <div id="root"></div>

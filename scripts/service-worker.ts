@@ -1,5 +1,7 @@
 import { generateSW } from 'workbox-build';
 
+import { addCompileHints } from './compile-hints';
+
 const LARGEST_FILE_BYTES = 16 * 1024 * 1024;
 
 /** Writes the worker that keeps every file of an exported build, so that the app starts with no server. */
@@ -21,4 +23,6 @@ async function writeServiceWorker(folder: string): Promise<void> {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
+// First, because the worker lists each file with its hash.
+addCompileHints('dist');
 void writeServiceWorker('dist');

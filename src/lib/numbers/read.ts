@@ -3,11 +3,11 @@ import type { Region } from '@/lib/locale';
 export type DecimalMark = Region['decimalMark'];
 
 /** An unsigned number with any marks in it, for building larger patterns. */
-export const NUMBER_PATTERN = String.raw`(?:\d{1,3}(?:[\s'’]\d{3}(?![\d/]))+|\d+|[.,]\d+)(?:[.,]\d+)*(?:e[+-]?\d+)?`;
+export const NUMBER_PATTERN = String.raw`(?:\d{1,3}(?:[\s'\u2019]\d{3}(?![\d/]))+|\d+|[.,]\d+)(?:[.,]\d+)*(?:e[+-]?\d+)?`;
 
 const shapeWith = (decimal: string, group: string): RegExp =>
   new RegExp(
-    String.raw`^(\d*|[1-9]\d{0,2}(?:[${group}\s'’]\d{2,3})*[${group}\s'’]\d{3})(?:[${decimal}](\d*))?(e[+-]?\d+)?$`,
+    String.raw`^(\d*|[1-9]\d{0,2}(?:[${group}\s'\u2019]\d{2,3})*[${group}\s'\u2019]\d{3})(?:[${decimal}](\d*))?(e[+-]?\d+)?$`,
     'i',
   );
 const SHAPES: Record<DecimalMark, RegExp> = { '.': shapeWith('.', ','), ',': shapeWith(',', '.') };

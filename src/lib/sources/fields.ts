@@ -29,7 +29,7 @@ export const describePath = (path: FieldPath): string =>
 
 const LONGEST_NUMBER_TEXT = 40;
 const LARGEST_NUMBER = 1e15;
-const NUMBER_TEXT = new RegExp(String.raw`^([-−+]?)[$€£¥]?(${NUMBER_PATTERN})(?:[%°$€£¥][cf]?|\s[^\d\s]{1,6})?$`, 'i');
+const NUMBER_TEXT = new RegExp(`^([-−+]?)[$€£¥]?(${NUMBER_PATTERN})(?:[%°$€£¥][cf]?|\\s[^\\d\\s]{1,6})?$`, 'i');
 
 function numberInText(text: string): number | null {
   const [, sign, digits] = (text.length <= LONGEST_NUMBER_TEXT && NUMBER_TEXT.exec(text)) || [];
