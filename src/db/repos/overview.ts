@@ -22,13 +22,13 @@ async function loadOwnBuckets(
   trackers: readonly Tracker[],
   rangeFor: (tracker: Tracker) => DayRange | null,
 ): Promise<Map<Tracker, Bucket>> {
-  const buckets = new Map<Tracker, Bucket>();
-  for (const sharing of groupBy(trackers, (tracker) => JSON.stringify(rangeFor(tracker))).values()) {
+  const groups = [...groupBy(trackers, (tracker) => JSON.stringify(rangeFor(tracker))).values()];
+  const loading = groups.map(async (sharing) => {
     const range = rangeFor(sharing[0]);
     const series = range ? await loadManySeries(reader, sharing, [range]) : [];
-    series.forEach(([bucket], index) => buckets.set(sharing[index], bucket));
-  }
-  return buckets;
+    return series.map(([bucket], index) => [sharing[index], bucket] as const);
+  });
+  return new Map((await Promise.all(loading)).flat());
 }
 
 /** An overview for each tracker, in the same order. */
