@@ -23,9 +23,9 @@ export const useApp = (): App => use(AppContext)!;
 let loadingWords: Promise<void> | undefined;
 let opening: Promise<App> | undefined;
 
-async function loadWords({ preferences, device }: Services): Promise<void> {
-  await keepPreferencesIn(preferences);
-  await speak(readPreference(LANGUAGE), device.locale());
+export function loadWords({ preferences, device }: Services): Promise<void> {
+  loadingWords ??= keepPreferencesIn(preferences).then(() => speak(readPreference(LANGUAGE), device.locale()));
+  return loadingWords;
 }
 
 async function openStore({ database, clock, crypto }: Services): Promise<Store> {
@@ -36,7 +36,7 @@ async function openStore({ database, clock, crypto }: Services): Promise<Store> 
 /** Screens and background tasks share one open database. After a failure, the next call tries again. */
 export function openApp(services: Services): Promise<App> {
   opening ??= (async () => {
-    const [store, words] = await Promise.allSettled([openStore(services), (loadingWords ??= loadWords(services))]);
+    const [store, words] = await Promise.allSettled([openStore(services), loadWords(services)]);
     if (words.status === 'rejected') throw words.reason;
     if (store.status === 'fulfilled') return { services, store: store.value };
     opening = undefined;

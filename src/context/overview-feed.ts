@@ -13,6 +13,7 @@ import type { Calendar } from '@/lib/time/periods';
 
 import { readTogether, watchChanges, type Changed } from './live-reads';
 import { asProblem } from './notices';
+import { answerAhead } from './read-ahead';
 
 export interface Overviews {
   /** By tracker id. Undefined until the first answer. */
@@ -85,7 +86,8 @@ export class OverviewFeed {
     if (known?.size === trackers.length && trackers.every((tracker) => current.has(tracker))) return;
 
     const stale = trackers.filter((tracker) => !current.has(tracker));
-    const overviews = await loadOverviews(reader, stale, this.calendar!);
+    const overviews =
+      answerAhead(loadOverviews, [stale, this.calendar!]) ?? (await loadOverviews(reader, stale, this.calendar!));
     const data = new Map<string, Overview>();
     for (const tracker of trackers) {
       const before = known?.get(tracker.id);

@@ -4,6 +4,7 @@ import { useApp } from '@/context/app';
 import { readTogether, TabShownContext, watchChanges, type Changed, type LiveReader } from '@/context/live-reads';
 import { asProblem } from '@/context/notices';
 import { watchTime } from '@/context/passing-time';
+import { answerAhead } from '@/context/read-ahead';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { movesWithTime, readsEntriesOf } from '@/lib/formulas/calculation';
 import type { Problem } from '@/lib/problem';
@@ -60,7 +61,10 @@ export function useLive<Args extends unknown[], Data>(
   const isShown = use(TabShownContext);
   const [attempt, setAttempt] = useState(0);
   const query = useStable({ load, args, watch, attempt });
-  const [answer, setAnswer] = useState<{ query: typeof query; data: Data; args: Args }>();
+  const [answer, setAnswer] = useState<{ query: typeof query; data: Data; args: Args } | undefined>(() => {
+    const data = answerAhead(load, args);
+    return data === undefined ? undefined : { query, data, args };
+  });
   const [failure, setFailure] = useState<{ query: typeof query; error: Problem }>();
 
   useEffect(() => {
@@ -69,10 +73,11 @@ export function useLive<Args extends unknown[], Data>(
     let later: ReturnType<typeof setTimeout> | undefined;
     const failed = (error: unknown) => () => setFailure({ query, error: asProblem(error) });
     const answered = (data: Data) => () => {
-      setAnswer({ query, data, args: query.args });
+      setAnswer((last) => (last?.query === query && last.data === data ? last : { query, data, args: query.args }));
       setFailure(undefined);
     };
-    const load = async (reader: LiveReader): Promise<Data> => query.load(reader, ...query.args);
+    const load = async (reader: LiveReader): Promise<Data> =>
+      answerAhead(query.load, query.args) ?? query.load(reader, ...query.args);
     const run = (): void => {
       later = undefined;
       // A run that is still waiting its turn will see this commit too.

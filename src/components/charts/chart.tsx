@@ -16,7 +16,8 @@ import type { Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { describePeriod } from '@/lib/charts/period-words';
-import { CHART_ICONS, viewsFor, type ChartType, type ChartView } from '@/lib/charts/types';
+import { completeRequest } from '@/lib/charts/request';
+import { CHART_ICONS, type ChartType, type ChartView } from '@/lib/charts/types';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { rangeOf, type Period } from '@/lib/time/periods';
 
@@ -36,6 +37,8 @@ interface ChartProps {
   compact?: boolean;
   /** Of the plot, without its legend. */
   height?: number;
+  /** Where the caller knows it, the chart is drawn without waiting to be measured. */
+  expectedWidth?: number;
   /** A picture, with no controls. */
   still?: boolean;
 }
@@ -71,10 +74,16 @@ function lackOf({ type, view, period }: ChartRequest): Lack {
   return period === 'all' ? 'ever' : 'period';
 }
 
-function LiveChart({ request, height, still }: { request: ChartRequest; height: number; still: boolean }): ReactNode {
+interface LiveChartProps extends Pick<ChartProps, 'expectedWidth'> {
+  request: ChartRequest;
+  height: number;
+  still: boolean;
+}
+
+function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): ReactNode {
   const wording = useWording();
   const theme = useTheme();
-  const [width, measured] = useWidth();
+  const [width, measured] = useWidth(expectedWidth);
   const [asTable, setAsTable] = useState(false);
   const live = useLive(loadChart, [request], { trackers: request.trackers.length > 0 ? request.trackers : 'all' });
   // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
@@ -113,6 +122,7 @@ export function Chart({
   view,
   compact = false,
   height,
+  expectedWidth,
   still = false,
 }: ChartProps): ReactNode {
   const calendar = useCalendar();
@@ -133,22 +143,12 @@ export function Chart({
       />
     );
   }
-  const needed = type === 'comparison' ? 2 : 1;
-  if (type !== 'streak' && trackers.length < needed) {
-    return (
-      <NothingToChart type={type} trackers={trackers} lack={needed === 2 ? 'second' : 'ever'} height={plotHeight} />
-    );
+  const request = completeRequest(wording.catalog, { type, view, trackers, period, shift, calendar, compact });
+  if (!request) {
+    const lack = type === 'comparison' ? 'second' : 'ever';
+    return <NothingToChart type={type} trackers={trackers} lack={lack} height={plotHeight} />;
   }
-  const request = {
-    type,
-    view: view ?? viewsFor(wording.catalog, type, trackers[0]).at(0),
-    trackers: trackers.slice(0, needed),
-    period,
-    shift,
-    calendar,
-    compact,
-  };
-  return <LiveChart request={request} height={plotHeight} still={still || inPicture} />;
+  return <LiveChart request={request} height={plotHeight} expectedWidth={expectedWidth} still={still || inPicture} />;
 }
 
 const styles = StyleSheet.create({ nothing: { justifyContent: 'center' } });

@@ -7,8 +7,8 @@ interface Measured {
 }
 
 /** A view's width, and the props that measure it. `onLayout` alone would answer a frame late. */
-export function useWidth(): [number, Measured] {
-  const [width, setWidth] = useState(0);
+export function useWidth(expected = 0): [number, Measured] {
+  const [width, setWidth] = useState(expected);
   // A screen that is covered measures zero, and should keep its drawing.
   const keep = (measured = 0): void => {
     if (measured > 0) setWidth(Math.round(measured));

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
+import { forgetReadAhead } from '@/context/read-ahead';
 
 import { deferred } from './deferred';
 
@@ -12,7 +13,11 @@ export function AfterFirstScreen(): ReactNode {
   const [due, setDue] = useState(false);
   useEffect(() => {
     const afterFrame = (then: () => void): void => void requestAnimationFrame(() => setTimeout(then));
-    afterFrame(() => void store.read(async () => afterFrame(() => afterFrame(() => setDue(true)))));
+    const onceAnswered = async (): Promise<void> => {
+      forgetReadAhead();
+      afterFrame(() => afterFrame(() => setDue(true)));
+    };
+    afterFrame(() => void store.read(onceAnswered));
   }, [store]);
   return due && <Hosts />;
 }

@@ -1,18 +1,18 @@
 import { ExpoRoot } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { placeToResume } from '@/components/nav/place';
 import { ThemeProvider } from '@/components/theme/theme-provider';
-import { loadIcons } from '@/components/ui/icon';
 import { InputRoot } from '@/components/ui/keyboard';
-import { AppContext, openApp, ServicesContext, type App } from '@/context/app';
+import { AppContext, ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { Problem } from '@/lib/problem';
 import type { Services } from '@/platform/types';
 
 import { routes } from './routes';
+import { start } from './start';
 import { StartFailure } from './start-failure';
 import { Translated } from './translated';
 
@@ -27,9 +27,10 @@ export function Root({ services, children }: { services: Services; children?: Re
 
   useEffect(() => {
     const timer = setTimeout(() => setStarted(new Problem('storage.slow')), START_TIMEOUT_MS);
-    void Promise.all([openApp(services), loadIcons().catch(() => undefined)])
-      .then(([app]) => app, asProblem)
-      .then(setStarted)
+    void start(services)
+      .catch(asProblem)
+      // A transition draws in slices, and the first queries go on between them.
+      .then((outcome) => startTransition(() => setStarted(outcome)))
       .finally(() => clearTimeout(timer));
     return () => clearTimeout(timer);
   }, [services, attempt]);
@@ -38,28 +39,29 @@ export function Root({ services, children }: { services: Services; children?: Re
     if (started) hide();
   }, [started]);
 
-  // Until then the splash shows, or in the browser the last backdrop, so no other theme ever flashes.
-  if (!started) return null;
   return (
-    <ServicesContext value={services}>
-      <AppContext value={started instanceof Problem ? null : started}>
-        <ThemeProvider>
-          <InputRoot>
-            <SafeAreaProvider>
-              <Translated>
-                {started instanceof Problem ? (
-                  <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
-                ) : (
-                  <>
-                    <ExpoRoot context={routes} location={placeToResume()} />
-                    {children}
-                  </>
-                )}
-              </Translated>
-            </SafeAreaProvider>
-          </InputRoot>
-        </ThemeProvider>
-      </AppContext>
-    </ServicesContext>
+    <SafeAreaProvider>
+      <ServicesContext value={services}>
+        {/* Until then the splash shows, or in the browser the last backdrop, so no other theme ever flashes. */}
+        {started && (
+          <AppContext value={started instanceof Problem ? null : started}>
+            <ThemeProvider>
+              <InputRoot>
+                <Translated>
+                  {started instanceof Problem ? (
+                    <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
+                  ) : (
+                    <>
+                      <ExpoRoot context={routes} location={placeToResume()} />
+                      {children}
+                    </>
+                  )}
+                </Translated>
+              </InputRoot>
+            </ThemeProvider>
+          </AppContext>
+        )}
+      </ServicesContext>
+    </SafeAreaProvider>
   );
 }

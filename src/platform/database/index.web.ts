@@ -9,8 +9,12 @@ import { handOver, holdLock } from './window-lock';
 const LOCK_WAIT_MS = 1500;
 const FILES_WAIT_MS = 14_000;
 const FILES_POLL_MS = 25;
+const RESERVE_WAIT_MS = 100;
 
-let workerHoldsFiles = false;
+// Waited for only once: from then on this page's own worker holds the files.
+let filesFree: Promise<void> | undefined;
+
+const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function waitUntilWritable(file: FileSystemFileHandle, deadline: number): Promise<void> {
   for (;;) {
@@ -18,7 +22,7 @@ async function waitUntilWritable(file: FileSystemFileHandle, deadline: number): 
       return await (await file.createWritable()).abort();
     } catch (error) {
       if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, FILES_POLL_MS));
+      await pause(FILES_POLL_MS);
     }
   }
 }
@@ -33,13 +37,16 @@ async function waitForFiles(): Promise<void> {
 }
 
 export const database: Database = {
+  async reserve() {
+    if (!(await holdLock({ ifAvailable: true }))) return;
+    await Promise.any([(filesFree ??= waitForFiles()), pause(RESERVE_WAIT_MS)]);
+  },
   async open() {
     // A free lock is taken without a timer, which a busy start could outrun.
     const locked =
       (await holdLock({ ifAvailable: true })) || (await holdLock({ signal: AbortSignal.timeout(LOCK_WAIT_MS) }));
     if (!locked) throw new Problem('storage.openElsewhere');
-    if (!workerHoldsFiles) await waitForFiles();
-    workerHoldsFiles = true;
+    await (filesFree ??= waitForFiles());
     // The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
     return openDriver('EXCLUSIVE', isOverQuota).then(mindingQuota);
   },

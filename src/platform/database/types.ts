@@ -9,6 +9,8 @@ export interface HandOver {
 }
 
 export interface Database {
+  /** The quick first steps of `open`, each of which other work would hold up. It leaves failures to `open`. */
+  reserve?(): Promise<unknown>;
   /** Fails with the problem `storage.openElsewhere` while another window holds the database. */
   open(): Promise<Driver>;
   /** Absent where the app has one window only. */

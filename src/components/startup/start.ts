@@ -1,0 +1,43 @@
+import { ExpoRoot, Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import Svg from 'react-native-svg';
+
+import { queriesOf } from '@/components/dashboard/card-queries';
+import { placeToResume } from '@/components/nav/place';
+import { loadFont } from '@/components/ui/font';
+import { loadIcons } from '@/components/ui/icon';
+import { loadWords, openApp, type App } from '@/context/app';
+import { useLocale } from '@/context/language';
+import { PERIOD, readPreference, SHOW_HIDDEN } from '@/context/preferences';
+import { query, readAhead } from '@/context/read-ahead';
+import { loadOverviews } from '@/db/repos/overview';
+import type { Store } from '@/db/store';
+import { calendarNow } from '@/lib/calendar';
+import { EMPTY_CATALOG } from '@/lib/catalog';
+import { chartModel } from '@/lib/charts';
+import { shownCards } from '@/lib/dashboard/cards';
+import type { Services } from '@/platform/types';
+
+/** A module runs when it is first named. These are the first screen's slowest, and SQLite is still opening. */
+const runSlowModules = (): unknown[] => [EMPTY_CATALOG, ExpoRoot, Stack, Tabs, Svg, chartModel];
+
+function readFirstScreen(store: Store): void {
+  const { catalog } = store;
+  const calendar = calendarNow(catalog, store.clock, useLocale.getState());
+  const cards = (placeToResume() ?? '/') === '/' ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
+  void readAhead(store, [
+    ...cards.flatMap((card) => queriesOf(card, catalog, readPreference(PERIOD), calendar)),
+    query(loadOverviews, catalog.trackers, calendar),
+  ]);
+}
+
+/** Opens the app, and does beside that all that its first screen will need. */
+export async function start(services: Services): Promise<App> {
+  await services.database.reserve?.();
+  const [app] = await Promise.all([
+    openApp(services),
+    Promise.allSettled([loadWords(services), loadFont(), loadIcons()]).then(runSlowModules),
+  ]);
+  readFirstScreen(app.store);
+  return app;
+}

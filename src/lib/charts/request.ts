@@ -1,0 +1,13 @@
+import type { Catalog } from '@/lib/catalog';
+
+import type { ChartRequest } from './model';
+import { viewsFor } from './types';
+
+/** With its usual view, and only the trackers that it draws. Null where it has too few of them. */
+export function completeRequest(catalog: Catalog, request: ChartRequest): ChartRequest | null {
+  const { type, trackers } = request;
+  const needed = type === 'comparison' ? 2 : 1;
+  if (type !== 'streak' && trackers.length < needed) return null;
+  const view = request.view ?? viewsFor(catalog, type, trackers[0]).at(0);
+  return { ...request, view, trackers: trackers.slice(0, needed) };
+}
