@@ -17,6 +17,8 @@ declare global {
   }
 }
 
+const LAST_REQUESTS_MS = 400;
+
 const ownWindow = window.matchMedia('(display-mode: standalone)');
 const state = createStore<InstallationState>(() => ({
   installed: ownWindow.matches,
@@ -74,7 +76,10 @@ export const installation: Installation | null = {
   },
   update() {
     worker?.addEventListener('controlling', () => location.reload());
-    worker?.messageSkipWaiting();
+    // A request that comes while the old worker stops starts it again, and the update then waits for it to go idle.
+    // Each change of address asks for the favicon, so that ends first, and what was asked for has time to arrive.
+    document.querySelector('link[rel=icon]')?.setAttribute('href', 'data:,');
+    setTimeout(() => worker?.messageSkipWaiting(), LAST_REQUESTS_MS);
   },
   restart: () => location.reload(),
   onLaunch: launches.subscribe,
