@@ -9,7 +9,10 @@ export interface Query {
   run(reader: Reader): Promise<unknown>;
 }
 
-export const query = <Args extends unknown[]>(load: (reader: Reader, ...args: Args) => Promise<unknown>, ...args: NoInfer<Args>): Query => ({
+export const query = <Args extends unknown[]>(
+  load: (reader: Reader, ...args: Args) => Promise<unknown>,
+  ...args: NoInfer<Args>
+): Query => ({
   load,
   args,
   run: (reader) => load(reader, ...args),
@@ -31,6 +34,9 @@ export function readAhead(store: Store, queries: readonly Query[]): Promise<unkn
   });
 }
 
-export function answerAhead<Args extends unknown[], Data>(load: (reader: never, ...args: Args) => Promise<Data>, args: Args): Data | undefined {
+export function answerAhead<Args extends unknown[], Data>(
+  load: (reader: never, ...args: Args) => Promise<Data>,
+  args: Args,
+): Data | undefined {
   for (const [asked, answer] of answers) if (asked.load === load && dequal(asked.args, args)) return answer as Data;
 }

@@ -14,10 +14,10 @@ import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { showsFigures } from '@/lib/charts/types';
+import { chartOf } from '@/lib/dashboard/card-chart';
 import { measuredParts } from '@/lib/dashboard/words';
 import { capitalised } from '@/lib/text';
 import type { DayRange } from '@/lib/time/days';
-import { lastYearOfWeeks, rangeOf } from '@/lib/time/periods';
 
 import { FaceHeader, Passive } from './face-parts';
 import type { FaceProps } from './types';
@@ -46,14 +46,10 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
   const wording = useWording();
   const calendar = useCalendar();
   const { wide, textScale } = useLayout();
-  const type = card.chartType ?? 'map';
-  const period = card.period === null || card.period === 'day' ? pagePeriod : card.period;
+  const { type, period, isCut, range } = chartOf(card, pagePeriod, calendar);
   const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
   // Placed sooner, a map would bring in the rest of the app ahead of the other cards' numbers.
   const waits = !useDeferredLoaded() && type === 'map';
-  // A card's heatmap has room for a year, so that is what its heading and total speak of.
-  const isCut = type === 'heatmap' && period === 'all';
-  const range = isCut ? lastYearOfWeeks(calendar) : rangeOf(period, calendar.today, calendar.weekStart);
   const detail = isCut ? capitalised(wording.t('charts.heatmap.lastYear')) : describePeriod(wording, calendar, period);
   const room = width / textScale;
   const total = showsFigures(type) && <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />;
@@ -67,7 +63,15 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
       {waits ? (
         <Skeleton height={height} />
       ) : (
-        <Chart compact type={type} trackers={card.trackers} period={period} height={height} still={still} />
+        <Chart
+          compact
+          type={type}
+          trackers={card.trackers}
+          period={period}
+          height={height}
+          expectedWidth={width}
+          still={still}
+        />
       )}
     </Column>
   );
