@@ -7,7 +7,7 @@ import { createEmitter, type Emitter } from '@/lib/emitter';
 const LONGEST_HOLD_MS = 200;
 const COMMIT_SHOWN_MS = 40;
 /** A commit of this many records is taken for one batch of a long job. */
-const BATCH = { records: 500, gapMs: 150, shownEveryMs: 3000 };
+const BATCH = { records: 500, gapMs: 150, shownEveryMs: 5000 };
 
 /** Tells whether the tab around a query is the one on show. */
 export const TabShownContext = createContext<() => boolean>(() => true);

@@ -16,6 +16,7 @@ interface RunningWork {
 export type StepOf = (step: MessageKey, from?: number, to?: number) => Progress;
 
 const UNSHOWN_MS = 150;
+const REDRAW_MS = 200;
 
 export const useLongWork = create<{ work: RunningWork | null }>(() => ({ work: null }));
 
@@ -29,15 +30,16 @@ export async function runLongWork<Result>(
 ): Promise<Result | undefined> {
   if (useLongWork.getState().work) return undefined;
   let cancelled = false;
+  let drawnAt = 0;
   useLongWork.setState({ work: { title, step: title, share: 0, shown: false, cancel: () => void (cancelled = true) } });
   const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
 
   const stepOf: StepOf = (step, from = 0, to = 1) => {
-    const report: Progress = (exact) => {
+    const report: Progress = (share) => {
       if (cancelled) throw new Cancelled();
-      const share = Math.floor(exact * 100) / 100;
-      const last = useLongWork.getState().work;
-      if (last?.share !== share || last.step !== step) update({ step, share });
+      if (useLongWork.getState().work?.step === step && performance.now() - drawnAt < REDRAW_MS) return;
+      drawnAt = performance.now();
+      update({ step, share });
     };
     return between(report, from, to);
   };

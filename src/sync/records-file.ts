@@ -17,7 +17,7 @@ const GZIP_MAGIC = [0x1f, 0x8b];
 
 // Work is cut into slices of a few milliseconds.
 const LINES_A_SLICE = 500;
-const TEXT_SLICE = 256 * 1024;
+const TEXT_SLICE = 64 * 1024;
 
 const MARKER = v.object({ format: v.literal(FORMAT), version: v.number() });
 

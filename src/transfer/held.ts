@@ -1,4 +1,6 @@
-import { pageHeld, releaseHeld } from '@/db/repos/outbox';
+import { range } from 'd3-array';
+
+import { pageHeld, readOutboxSpan, releaseHeld } from '@/db/repos/outbox';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { groupBy } from '@/lib/collections';
@@ -9,24 +11,27 @@ import { RECORDS_A_TURN } from '@/sync/limits';
 
 const RELEASED_A_TURN = 20_000;
 
-/** `turn` is given a place in the outbox, and returns the one to go on from, or null at the end. */
-async function throughOutbox(
-  store: Store,
-  turn: (tx: Transaction, afterSeq: number) => Promise<number | null>,
-): Promise<void> {
-  for (let after: number | null = 0; after !== null;) {
-    const from: number = after;
-    after = (await store.write((tx) => turn(tx, from))).result;
+export async function releaseJob(store: Store, job: string): Promise<void> {
+  // A held record that is edited meanwhile moves to the end, so the end is looked for again.
+  for (let done = 0; ;) {
+    const { start, end } = await store.read(({ sql }) => readOutboxSpan(sql));
+    if (end <= done) return;
+    await store.writeBatches(
+      range(Math.max(start, done), end, RELEASED_A_TURN).map(
+        (from) => (tx) => releaseHeld(tx.sql, job, from, from + RELEASED_A_TURN),
+      ),
+    );
+    done = end;
   }
 }
 
-export const releaseJob = (store: Store, job: string): Promise<void> =>
-  throughOutbox(store, ({ sql }, afterSeq) => releaseHeld(sql, job, afterSeq, RELEASED_A_TURN));
-
 /** Removes every record that the job holds, without a trace. Only for a job that changed none that existed. */
-export const discardJob = (store: Store, job: string): Promise<void> =>
-  throughOutbox(store, async (tx, afterSeq) => {
-    const held = await pageHeld(tx.sql, job, afterSeq, RECORDS_A_TURN);
+export async function discardJob(store: Store, job: string): Promise<void> {
+  let afterSeq: number | undefined = 0;
+  const discardPage = async (tx: Transaction): Promise<void> => {
+    const held = await pageHeld(tx.sql, job, afterSeq!, RECORDS_A_TURN);
     for (const [type, records] of groupBy(held, (row) => row.type)) await tx.discard(type, idsOf(records));
-    return held.at(-1)?.seq ?? null;
-  });
+    afterSeq = held.at(-1)?.seq;
+  };
+  while (afterSeq !== undefined) await store.write(discardPage);
+}

@@ -7,6 +7,7 @@ import { useCatalog } from '@/hooks/use-catalog';
 import type { Catalog } from '@/lib/catalog';
 import type { Problem } from '@/lib/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { settleImport } from '@/transfer/import/job';
 import { openSource } from '@/transfer/import/open';
 import { planImport, type Choices, type Plan } from '@/transfer/import/plan';
 import type { Source } from '@/transfer/import/types';
@@ -57,10 +58,14 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
       setResult((last) => ({ ...last, ...next }));
       setShare(0);
     };
-    planImport(store, source, choices, { t: translate, locale }, progress).then(
-      (plan) => settle(() => ({ plan })),
-      (error) => settle(() => ({ failure: asProblem(error) })),
-    );
+    // Rows that a failed import has yet to take back must not count as already here.
+    const tidied = useImportJob.getState().job ? Promise.resolve() : settleImport(store);
+    tidied
+      .then(() => planImport(store, source, choices, { t: translate, locale }, progress))
+      .then(
+        (plan) => settle(() => ({ plan })),
+        (error) => settle(() => ({ failure: asProblem(error) })),
+      );
     return () => {
       wanted = false;
     };

@@ -16,6 +16,18 @@ export async function holdsAnyWithin(sql: Sql, shelf: Shelf, range: IdRange): Pr
 
 export type Fate = 'erased' | 'deleted';
 
+/** False where `readParentFates` has nothing to tell, whatever the ids. */
+export async function isAnyParentGone(sql: Sql, type: RecordType): Promise<boolean> {
+  const tables = RECORDS[type].parent?.tables;
+  if (!tables) return false;
+  // Asked in two halves, each of which has an index of entries.
+  const selects = [...new Set([...tables, RECORDS.tracker.table])].flatMap((table) => [
+    `SELECT 1 FROM ${table} WHERE deleted_at IS NOT NULL AND erasure IS NULL`,
+    `SELECT 1 FROM ${table} WHERE erasure IS NOT NULL`,
+  ]);
+  return (await sql.all(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
+}
+
 /** What became of those parents of this type's records that are gone. A deleted tracker's entries count as deleted. */
 export async function readParentFates(sql: Sql, type: RecordType, ids: readonly string[]): Promise<Map<string, Fate>> {
   const tables = RECORDS[type].parent?.tables ?? [];

@@ -67,14 +67,17 @@ export function pageHeld(sql: Sql, job: string, afterSeq: number, limit: number)
   ]);
 }
 
-/** Lets sync have the next records that a job holds. Returns where to go on from, or null when there were none. */
-export async function releaseHeld(sql: Sql, job: string, afterSeq: number, limit: number): Promise<number | null> {
-  const [{ last }] = await sql.all<{ last: number | null }>(
-    'SELECT max(seq) AS last FROM (SELECT seq FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?)',
-    [afterSeq, job, limit],
+/** The first place in the outbox, and the one after its last. */
+export async function readOutboxSpan(sql: Sql): Promise<{ start: number; end: number }> {
+  const [span] = await sql.all<{ start: number; end: number }>(
+    'SELECT coalesce((SELECT min(seq) FROM outbox), 0) AS start, coalesce((SELECT max(seq) FROM outbox) + 1, 0) AS end',
   );
-  await sql.run('UPDATE outbox SET held_by = NULL WHERE seq > ? AND seq <= ? AND held_by = ?', [afterSeq, last, job]);
-  return last;
+  return span;
+}
+
+/** Lets sync have the records that a job holds in these places. */
+export function releaseHeld(sql: Sql, job: string, start: number, end: number): Promise<void> {
+  return sql.run('UPDATE outbox SET held_by = NULL WHERE seq >= ? AND seq < ? AND held_by = ?', [start, end, job]);
 }
 
 export async function isAnyHeld(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<boolean> {

@@ -3,6 +3,7 @@ import { inBatches } from '@/lib/collections';
 import { FolderFailure, type FolderFile, type SyncFolder } from './types';
 
 const FILES_AT_ONCE = 64;
+const UNWATCHED_POLL_MS = 250;
 
 const REASONS: Record<string, FolderFailure['reason']> = {
   NotAllowedError: 'permission',
@@ -71,10 +72,18 @@ export function directoryFolder(directory: FileSystemDirectoryHandle): SyncFolde
     watch(listener) {
       if (typeof FileSystemObserver === 'undefined') return () => undefined;
       const observer = new FileSystemObserver(listener);
-      // A folder that cannot be watched is still polled, and the round says what is wrong with it.
-      // Watching takes a moment to begin, so the folder is looked at once more for what changed meanwhile.
-      const observing = observer.observe(directory).then(listener, () => undefined);
-      return () => void observing.then(() => observer.disconnect());
+      // Watching takes a moment to begin, and seconds in a browser that has just started. Until then, and once more
+      // when it has, the listener is told that anything may have changed.
+      const meanwhile = setInterval(listener, UNWATCHED_POLL_MS);
+      const observing = observer
+        .observe(directory)
+        // A folder that cannot be watched still gets the slow poll, and the round says what is wrong with it.
+        .then(listener, () => undefined)
+        .finally(() => clearInterval(meanwhile));
+      return () => {
+        clearInterval(meanwhile);
+        void observing.then(() => observer.disconnect());
+      };
     },
     requestAccess: async () => void (await directory.requestPermission({ mode: 'readwrite' }).catch(throwAsFailure)),
   };

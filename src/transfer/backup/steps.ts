@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
 
 import type { Reader } from '@/db/reader';
-import { readParentFates, type Fate } from '@/db/repos/backup';
+import { isAnyParentGone, readParentFates, type Fate } from '@/db/repos/backup';
 import { pageVersions, type IdRange } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
-import { RECORDS, type RecordType } from '@/lib/records';
+import type { RecordType } from '@/lib/records';
 import { compareVersions, fieldsOf, nextStamp, type Version } from '@/lib/records/version';
 import { RECORDS_A_TURN } from '@/sync/limits';
 
@@ -84,13 +84,13 @@ function stepFor(judge: Judge, { ours, theirs }: Pair, parent: Fate | undefined)
   return { outcome: isLiving(ours) ? 'changed' : 'added', subject: theirs, write };
 }
 
-function parentIdOf(type: RecordType, { ours, theirs }: Pair): string {
-  const fields = RECORDS[type].parent ? JSON.parse((theirs ?? ours)!.body) : {};
+function parentIdOf({ ours, theirs }: Pair): string {
+  const fields = JSON.parse((theirs ?? ours)!.body);
   return fields.ownerId ?? fields.trackerId ?? '';
 }
 
 async function stepsFor(reader: Reader, deviceId: string, type: RecordType, pairs: readonly Pair[]): Promise<Step[]> {
-  const parentIds = pairs.map((pair) => parentIdOf(type, pair));
+  const parentIds = (await isAnyParentGone(reader.sql, type)) ? pairs.map(parentIdOf) : [];
   const fates = await readParentFates(reader.sql, type, [...new Set(parentIds)]);
   const judge = { type, catalog: reader.catalog, now: reader.clock.now(), deviceId };
   return pairs.map((pair, index) => stepFor(judge, pair, fates.get(parentIds[index])));

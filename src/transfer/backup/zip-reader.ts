@@ -26,6 +26,7 @@ const ZIP64_END_LENGTH = 56;
 const ZIP64_FIELD = 1;
 const SEE_ZIP64 = 0xffffffff;
 const LONGEST_COMMENT = 0xffff;
+const LONGEST_HEADER = MEMBER_HEADER.length + 2 * 0xffff;
 
 /** A little-endian number. */
 function numberAt(bytes: Uint8Array, at: number, length: 2 | 4 | 8): number {
@@ -96,9 +97,11 @@ export async function listMembers(file: IncomingFile): Promise<Member[]> {
 /** Stops as soon as a member unpacks to more than it claimed. */
 export async function readMember(file: IncomingFile, member: Member, pause: () => Promise<void>): Promise<Uint8Array> {
   if (Math.max(member.size, member.packedSize) > MAX_FILE_BYTES) throw tooLarge();
-  const header = await bytesAt(file, member.offset, MEMBER_HEADER.length);
-  const start = member.offset + MEMBER_HEADER.length + numberAt(header, 26, 2) + numberAt(header, 28, 2);
-  const packed = await bytesAt(file, start, member.packedSize);
+  // Reading past the member costs less than a read of its own for the header, which tells where the content starts.
+  const length = Math.min(LONGEST_HEADER + member.packedSize, Math.max(1, file.size - member.offset));
+  const whole = await bytesAt(file, member.offset, length);
+  const start = MEMBER_HEADER.length + numberAt(whole, 26, 2) + numberAt(whole, 28, 2);
+  const packed = whole.slice(start, start + member.packedSize);
   const bytes = member.deflated ? await inflateUpTo(member.size, Inflate, packed, pause) : packed;
   if (typeof bytes === 'string' || bytes.length !== member.size) throw refusal('corrupt');
   return bytes;

@@ -5,12 +5,13 @@ import { revert } from '@/actions/undo';
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
+import type { Version } from '@/lib/records/version';
 import { RECORDS_A_TURN } from '@/sync/limits';
 import { releaseJob } from '@/transfer/held';
 import { unwatched, type Progress } from '@/transfer/progress';
 
 import type { Plan } from './plan';
-import { makeHomes, writeCorrections, writeEntries, type Homes } from './records';
+import { entryVersions, makeHomes, writeCorrections, type Homes } from './records';
 
 /** All that is needed to take an import back. Its entries' ids count up from one stem, so none is remembered. */
 export interface Receipt {
@@ -33,22 +34,45 @@ const COUNTER_DIGITS = 6;
 const note = (tx: Transaction, receipt: Receipt, stage: Journal['stage']): Promise<void> =>
   writeLocal(tx.sql, JOURNAL, { ...receipt, stage });
 
-type BatchWork = (tx: Transaction, ids: string[], start: number) => Promise<void>;
+/** The ids of the batch of an import's entries that starts at this place. */
+const idsFrom = ({ idStem, count }: Receipt, start: number): string[] =>
+  range(start, Math.min(count, start + RECORDS_A_TURN)).map(
+    (place) => idStem + place.toString(16).padStart(COUNTER_DIGITS, '0'),
+  );
 
-/** The writes that do `work` for each batch of an import's entries, given their ids and the place of the first. */
-function batchesOf({ idStem, count }: Receipt, progress: Progress, work: BatchWork): Batch[] {
-  const idAt = (place: number): string => idStem + place.toString(16).padStart(COUNTER_DIGITS, '0');
+/** The writes that do `work` for each batch, given the place where it starts. */
+function batchesOf(
+  { count }: Receipt,
+  progress: Progress,
+  work: (tx: Transaction, start: number) => Promise<void>,
+): Batch[] {
   return range(0, count, RECORDS_A_TURN).map((start) => async (tx) => {
-    const end = Math.min(count, start + RECORDS_A_TURN);
-    await work(tx, range(start, end).map(idAt), start);
-    progress(end / count);
+    await work(tx, start);
+    progress(Math.min(1, (start + RECORDS_A_TURN) / count));
   });
+}
+
+const setAllUndone = (store: Store, receipt: Receipt, undone: boolean, progress: Progress): Promise<void> =>
+  store.writeBatches(batchesOf(receipt, progress, (tx, start) => setUndone(tx, idsFrom(receipt, start), undone)));
+
+function writeEntries(store: Store, plan: Plan, homes: Homes, receipt: Receipt, progress: Progress): Promise<void> {
+  const make = async (tx: Transaction, start: number): Promise<Version[]> =>
+    entryVersions(tx, plan, homes, idsFrom(receipt, start), start);
+  let next: Version[] | undefined;
+  const batches = batchesOf(receipt, progress, async (tx, start) => {
+    const versions = next ?? (await make(tx, start));
+    // The next batch is made while the database writes this one.
+    [, next] = await Promise.all([tx.add('entry', versions), make(tx, start + versions.length)]);
+    await note(tx, { ...receipt, count: start + versions.length }, 'writing');
+  });
+  return store.writeBatches(batches, { heldBy: JOB });
 }
 
 /** None of it has left the device, so it goes without a trace. */
 async function discard(store: Store, receipt: Receipt, progress: Progress): Promise<void> {
+  const batches = batchesOf(receipt, progress, (tx, start) => tx.discard('entry', idsFrom(receipt, start)));
   // A commit for each batch needs the least room, of which there may be none to spare.
-  for (const batch of batchesOf(receipt, progress, (tx, ids) => tx.discard('entry', ids))) await store.write(batch);
+  for (const batch of batches) await store.write(batch);
   await store.write(async (tx) => {
     await discardUnused(tx, receipt.made);
     await note(tx, receipt, 'releasing');
@@ -63,7 +87,7 @@ export async function undoImport(
   progress: Progress = unwatched,
 ): Promise<readonly Change[]> {
   await store.write((tx) => note(tx, receipt, 'undoing'));
-  await store.writeBatches(batchesOf(receipt, progress, (tx, ids) => setUndone(tx, ids, true)));
+  await setAllUndone(store, receipt, true, progress);
   const { changes } = await store.write(async (tx) => {
     await revert(tx, receipt.corrected ?? []);
     await removeUnused(tx, receipt.made);
@@ -83,7 +107,7 @@ export async function redoImport(
     // A redo that is cut short is taken back, like an import.
     await note(tx, receipt, 'undoing');
   });
-  await store.writeBatches(batchesOf(receipt, progress, (tx, ids) => setUndone(tx, ids, false)));
+  await setAllUndone(store, receipt, false, progress);
   await store.write(({ sql }) => removeLocal(sql, JOURNAL));
 }
 
@@ -113,18 +137,15 @@ export async function runImport(
   };
   const { homes, receipt } = (await store.write(begin, { heldBy: JOB })).result;
 
-  const writeBatch: BatchWork = async (tx, ids, start) => {
-    await writeEntries(tx, plan, homes, ids, start);
-    await note(tx, { ...receipt, count: start + ids.length }, 'writing');
-  };
   try {
-    await store.writeBatches(batchesOf(receipt, writing, writeBatch), { heldBy: JOB });
+    await writeEntries(store, plan, homes, receipt, writing);
     const { changes } = await store.write(async (tx) => {
       await writeCorrections(tx, plan, homes);
       await note(tx, receipt, 'releasing');
     });
     return { ...receipt, corrected: changes };
   } finally {
-    await settleImport(store, takingBack);
+    // Its failure changes nothing about whether the import happened, and the journal stays for another try.
+    await settleImport(store, takingBack).catch(() => undefined);
   }
 }

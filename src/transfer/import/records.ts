@@ -106,18 +106,11 @@ export async function writeCorrections(tx: Transaction, plan: Plan, homes: Homes
   });
 }
 
-/** Writes the plan's entries from `start` on, one for each id. The plan has checked them, so no schema runs again. */
-export async function writeEntries(
-  tx: Transaction,
-  plan: Plan,
-  homes: Homes,
-  ids: string[],
-  start: number,
-): Promise<void> {
+/** The plan's entries from `start` on, one for each id. The plan has checked them, so no schema runs again. */
+export function entryVersions(tx: Transaction, plan: Plan, homes: Homes, ids: string[], start: number): Version[] {
   const writtenAt = afterRelabels(tx);
-  const versions = ids.map((id, index): Version => {
+  return ids.map((id, index) => {
     const body = JSON.stringify(entryFields(plan, homes, plan.places[start + index], writtenAt));
     return { id, updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null, body };
   });
-  await tx.add('entry', versions);
 }
