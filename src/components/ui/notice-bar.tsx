@@ -1,5 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
 import { entrance } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
@@ -55,12 +57,36 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
   );
 }
 
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** A sheet covers the page's bar, so the topmost one shows a failure itself. */
+export function SheetFailure(): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const id = useId();
+  const failure = useNotice(({ notice }) => (notice?.failure ? notice : null));
+  const shows = useOpenSheets(({ ids }) => failure !== null && ids.at(-1) === id);
+
+  useEffect(() => {
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!failure || !shows) return null;
+  return (
+    <Box role="alert" aria-live="assertive" style={[styles.place, { top: top + SPACE.lg }]}>
+      <Bar notice={failure} />
+    </Box>
+  );
+}
+
 export function NoticeBar({ style }: { style: ViewStyle }): ReactNode {
   const styles = useStyles();
   const { notice } = useNotice();
+  const inSheet = useOpenSheets(({ ids }) => notice?.failure && ids.length > 0);
   return (
     <Box role="status" aria-live="polite" style={[styles.place, style]}>
-      {notice && <Bar notice={notice} />}
+      {notice && !inSheet && <Bar notice={notice} />}
     </Box>
   );
 }

@@ -12,6 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
 import type { LayerProps } from './layer/types';
+import { SheetFailure } from './notice-bar';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { useDragToClose } from './use-drag-to-close';
@@ -123,6 +124,7 @@ export function Sheet({
           {footer !== undefined && <View style={[styles.footer, sides, wide && styles.dialogFooter]}>{footer}</View>}
         </Animated.View>
       </Moving>
+      <SheetFailure />
     </Layer>
   );
 }
