@@ -14,7 +14,7 @@ export default {
     widget: 'Widget',
     watch: 'Watch',
     car: 'Car',
-    voice: 'Voice',
+    voice: 'Shortcut',
     automation: 'Automation',
     import: 'Import',
     share: 'Shared',

@@ -16,7 +16,7 @@ export default {
     widget: 'Widget',
     watch: 'Reloj',
     car: 'Coche',
-    voice: 'Voz',
+    voice: 'Atajo',
     automation: 'Automática',
     import: 'Importada',
     share: 'Compartida',
