@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode, RefObject } from 'react';
-import { Dimensions, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ScreenOnly } from '@/components/share/screen-only';
@@ -16,7 +16,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { ListSection } from '@/lib/tracker-groups';
 
-import { ROW_HEIGHT, RowFace } from './row-face';
+import { RowFace } from './row-face';
 import { TrackerRow } from './tracker-row';
 
 interface SectionProps {
@@ -48,21 +48,17 @@ function Titled({ section: { kind, name }, alone, children }: SectionProps & { c
 
 export function TrackerSection({
   scrollRef,
-  rowsAbove,
+  rowsReached,
   ...props
-}: SectionProps & { scrollRef: RefObject<ScrollView | null>; rowsAbove: number }): ReactNode {
+}: SectionProps & { scrollRef: RefObject<ScrollView | null>; rowsReached: number }): ReactNode {
   const app = useApp();
   const { split } = useLayout();
   const rows = (
     <Reorderable
       items={props.section.trackers}
+      farOff={rowsReached === 0}
       renderItem={(tracker, index) => (
-        <TrackerRow
-          tracker={tracker}
-          ruled={index > 0 && !split}
-          farDown={(rowsAbove + index) * ROW_HEIGHT > Dimensions.get('window').height}
-          scrollRef={scrollRef}
-        />
+        <TrackerRow tracker={tracker} ruled={index > 0 && !split} farOff={index >= rowsReached} scrollRef={scrollRef} />
       )}
       onMove={(ids, movedId) => void perform(app, arrangeTrackersDeed({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}

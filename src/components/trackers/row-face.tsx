@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 
 import { Sparkline } from '@/components/charts/sparkline';
 import { deferred } from '@/components/startup/deferred';
@@ -14,7 +15,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { capturesAnything } from '@/lib/overview';
 
-import { useGlance } from './use-glance';
+import { useGlance, type Glance } from './use-glance';
 
 const CaptureBadge = deferred('CaptureBadge');
 
@@ -28,11 +29,9 @@ function roomForName(name: string, textScale: number): number {
   return Math.min(letters * textScale, 12) * LETTER_WIDTH;
 }
 
-/** What a row shows: icon, name, when, sparkline and value. */
-export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
+function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
   const styles = useStyles();
   const { cramped, textScale } = useLayout();
-  const glance = useGlance(tracker);
   const color = glance?.latest?.color;
   const value = glance?.hasValue && (
     <Column style={!cramped && styles.value}>
@@ -83,6 +82,14 @@ export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
       {!cramped && value}
     </Row>
   );
+}
+
+/** Any change to the catalog reaches every row, and alters what few of them say. */
+const KeptFace = memo(Face, dequal);
+
+/** What a row shows: icon, name, when, sparkline and value. */
+export function RowFace({ tracker }: { tracker: Tracker }): ReactNode {
+  return <KeptFace tracker={tracker} glance={useGlance(tracker)} />;
 }
 
 const useStyles = themedStyles((theme) => ({

@@ -15,6 +15,7 @@ import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useWording } from '@/hooks/use-wording';
 import type { Wording } from '@/lib/describe';
 import { twinOf } from '@/lib/merging';
+import { clamp } from '@/lib/numbers/clamp';
 import { countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
 import { formatDay } from '@/lib/time/format';
 import { listSections } from '@/lib/tracker-groups';
@@ -23,6 +24,7 @@ import { ListFilter } from './list-filter';
 import { PicturedSection, TrackerSection } from './list-section';
 import { NewTrackerButton } from './new-tracker-button';
 import { TwinBanner } from './twin-banner';
+import { useRowsReached } from './use-rows-reached';
 
 const MOST_WITHOUT_FILTER = 8;
 
@@ -43,6 +45,7 @@ export function TrackerList(): ReactNode {
   const showHidden = usePreference(SHOW_HIDDEN);
   const overviews = useOverviewsLoaded();
   const scrollRef = useRef<ScrollView>(null);
+  const [rowsReached, onScroll] = useRowsReached();
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
 
@@ -70,6 +73,7 @@ export function TrackerList(): ReactNode {
       title={title}
       summary={describeCount(wording, hiddenCount)}
       scrollRef={scrollRef}
+      onScroll={onScroll}
       actions={wide && <NewTrackerButton />}
       floating={!wide && <NewTrackerButton />}
     >
@@ -90,7 +94,7 @@ export function TrackerList(): ReactNode {
               section={section}
               alone={sections.length === 1}
               scrollRef={scrollRef}
-              rowsAbove={listed.indexOf(section.trackers[0])}
+              rowsReached={clamp(rowsReached - listed.indexOf(section.trackers[0]), 0, section.trackers.length)}
             />
           ))
         }

@@ -9,7 +9,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { openTracker } from '@/context/open-tracker';
 import { useLayout } from '@/hooks/use-layout';
-import { useNear } from '@/hooks/use-near';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
@@ -26,15 +25,15 @@ interface TrackerRowProps {
   tracker: Tracker;
   /** Draws a line above it. */
   ruled: boolean;
-  /** Further down the list than a screen reaches. */
-  farDown: boolean;
+  /** Further down than the list has been scrolled, where it only holds its place. */
+  farOff: boolean;
   scrollRef: RefObject<ScrollView | null>;
 }
 
 // The screen's picture is of the list or of another tracker, and has no place in this row's menu.
 const NO_PICTURE = { 'image.offer': undefined, 'image.copy': undefined, 'image.save': undefined };
 
-export function TrackerRow({ tracker, ruled, farDown, scrollRef }: TrackerRowProps): ReactNode {
+export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { split } = useLayout();
@@ -42,7 +41,7 @@ export function TrackerRow({ tracker, ruled, farDown, scrollRef }: TrackerRowPro
   const selected = useIsSelected(tracker.id);
   const link = useRef<View>(null);
   useReveal(link, scrollRef, selected);
-  const near = useNear(link, selected || !farDown);
+  const near = selected || !farOff;
 
   const subject = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
@@ -73,7 +72,7 @@ export function TrackerRow({ tracker, ruled, farDown, scrollRef }: TrackerRowPro
         onAccessibilityAction={() => openMenu('onTracker', subject)}
         pressedScale={0.985}
         onPress={split ? select : () => openTracker(tracker.id)}
-        dataSet={{ skippable: (near && farDown) || undefined }}
+        dataSet={{ skippable: near || undefined }}
         style={styles.link}
       >
         {near ? <RowFace tracker={tracker} /> : <Text style={styles.farOff}>{tracker.name}</Text>}

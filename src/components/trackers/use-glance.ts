@@ -23,7 +23,7 @@ function standingOf(t: Translate, progress: Progress): Standing {
   return { text: t(isLimit ? 'trackers.goal.shareOfLimit' : 'trackers.goal.share', { percent }), tone: 'faint' };
 }
 
-interface Glance extends Overview {
+export interface Glance extends Overview {
   value: ValueParts;
   when: string;
   /** Absent until something is logged toward the goal. */

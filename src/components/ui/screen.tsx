@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderButtons } from '@/components/nav/header-buttons';
@@ -33,6 +33,7 @@ export interface ScreenProps {
   /** False where the content is a list that scrolls by itself. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
   floating?: ReactNode;
@@ -58,6 +59,7 @@ export function Screen({
   maxWidth = WIDTHS.column,
   scrolls = true,
   scrollRef,
+  onScroll,
   footer,
   floating,
   children,
@@ -99,6 +101,8 @@ export function Screen({
       {scrolls ? (
         <PageScroll
           ref={scrollRef}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
           contentContainerStyle={[
             page,
             { paddingBottom: floating ? CLEAR_OF_FLOATING_BUTTON : SPACE.xl + insets.bottom },

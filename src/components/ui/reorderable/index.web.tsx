@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { deferred, useDeferredLoaded } from '@/components/startup/deferred';
-import { useNear } from '@/hooks/use-near';
+import { Box } from '@/components/ui/primitives';
 
 import type { DraggableProps } from './draggable';
 import { KeptElements } from './kept-elements.web';
@@ -13,21 +13,15 @@ const Draggable = deferred('Draggable') as <Item extends { id: string }>(props: 
 
 const NO_BOX: CSSProperties = { display: 'contents' };
 
-function Still<Item extends { id: string }>({
-  items,
-  renderItem,
-  widthOf,
-  gap,
-  ref,
-}: DraggableProps<Item> & { ref: Ref<View> }): ReactNode {
+function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }: DraggableProps<Item>): ReactNode {
   return (
-    <View ref={ref} style={[widthOf && styles.grid, { gap }]}>
+    <Box style={[widthOf && styles.grid, { gap }]}>
       {items.map((item, index) => (
-        <View key={item.id} style={widthOf && { width: widthOf(item) }}>
+        <Box key={item.id} style={widthOf && { width: widthOf(item) }}>
           {renderItem(item, index)}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -35,17 +29,19 @@ function Still<Item extends { id: string }>({
  * Items stand still until the libraries for dragging have loaded and the list is near the screen. Both layouts hold
  * only slots, and the items stay mounted as they pass from one to the other.
  */
-export function Reorderable<Item extends { id: string }>({ renderItem, ...props }: ReorderableProps<Item>): ReactNode {
+export function Reorderable<Item extends { id: string }>({
+  renderItem,
+  farOff,
+  ...props
+}: ReorderableProps<Item>): ReactNode {
   const loaded = useDeferredLoaded();
   const [elements] = useState(() => new KeptElements());
-  const still = useRef<View>(null);
-  const near = useNear(still);
-  const [draggable, setDraggable] = useState(false);
+  const [draggable, setDraggable] = useState(loaded && !farOff);
   const [pressed, setPressed] = useState(false);
   const takenOver = useRef(false);
 
   // Moving an element while it is pressed would lose the click.
-  if (loaded && near && !pressed && !draggable) setDraggable(true);
+  if (loaded && !farOff && !pressed && !draggable) setDraggable(true);
 
   useEffect(() => {
     if (!pressed) return;
@@ -80,7 +76,7 @@ export function Reorderable<Item extends { id: string }>({ renderItem, ...props 
       onClickCapture={swallowAfterDrag}
       onContextMenuCapture={swallowAfterDrag}
     >
-      {draggable ? <Draggable {...layout} onTakeOver={() => setTakenOver(true)} /> : <Still {...layout} ref={still} />}
+      {draggable ? <Draggable {...layout} onTakeOver={() => setTakenOver(true)} /> : <Still {...layout} />}
       {props.items.map((item, index) => createPortal(renderItem(item, index), elements.elementFor(item.id), item.id))}
     </div>
   );
