@@ -42,6 +42,11 @@ export const type =
   (page) =>
     page.keyboard.insertText(text);
 
+export const until =
+  (key: MessageKey): Step =>
+  (page, t) =>
+    page.getByRole('heading', { name: t(key) }).waitFor();
+
 export const submit: Step = (page, t) => page.getByRole('button', { name: t('common.save'), exact: true }).click();
 
 export const choose =

@@ -2,7 +2,19 @@ import { SETTINGS_TABS } from '@/constants/destinations';
 import { CHART_TYPES } from '@/lib/charts/types';
 
 import { LONG_NAME } from './notebook';
-import { choose, fill, key, openMenuOf, press, pressNamed, selectEntries, submit, type, type Step } from './steps';
+import {
+  choose,
+  fill,
+  key,
+  openMenuOf,
+  press,
+  pressNamed,
+  selectEntries,
+  submit,
+  type,
+  until,
+  type Step,
+} from './steps';
 
 /** A path and what is done there, by the name of its picture. `:water` in a path stands for that record's id. */
 export type Stops = Record<string, [path: string, ...steps: Step[]]>;
@@ -93,7 +105,12 @@ export const USUAL: Stops = {
   export: ['/export'],
   report: ['/export?format=pdf&tracker=:weight', press('exporting.preview.open')],
   restore: ['/settings/data', press('backup.restore')],
-  'restore-offer': ['/settings/data', press('backup.restore'), choose('backup.chooseFile', BACKUP)],
+  'restore-offer': [
+    '/settings/data',
+    press('backup.restore'),
+    choose('backup.chooseFile', BACKUP),
+    until('backup.offer.title'),
+  ],
   'restore-refused': ['/settings/data', press('backup.restore'), choose('backup.chooseFile', FUEL)],
   menu: ['/menu'],
   search: ['/search'],

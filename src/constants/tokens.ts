@@ -5,7 +5,7 @@ export type Space = keyof typeof SPACE;
 
 export const RADIUS = { xs: 6, sm: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
 
-export const WIDTHS = { phone: 280, roomy: 480, column: 640, sidebar: 900, split: 1100 } as const;
+export const WIDTHS = { cramped: 280, narrow: 340, roomy: 480, column: 640, sidebar: 900, split: 1100 } as const;
 
 /** The smallest side of anything that a finger presses. */
 export const THUMB = 44;

@@ -14,7 +14,9 @@ export interface Layout {
   split: boolean;
   /** A wide window with a mouse, where controls may be smaller than a thumb. */
   dense: boolean;
-  /** Large text on a phone, where what usually shares a row is stacked. */
+  /** A small phone, or larger text on any: fields and buttons that usually share a row are stacked. */
+  narrow: boolean;
+  /** The largest text on a phone, where icons too give way to words. */
   cramped: boolean;
   /** How much the system's setting grows text. */
   textScale: number;
@@ -32,7 +34,8 @@ function measure(): Layout {
     wide,
     split: width >= WIDTHS.split,
     dense: wide && !touch,
-    cramped: width < WIDTHS.phone,
+    narrow: width < WIDTHS.narrow,
+    cramped: width < WIDTHS.cramped,
     textScale,
     gutter: width >= WIDTHS.roomy ? 24 : 16,
   };

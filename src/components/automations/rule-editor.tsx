@@ -7,6 +7,7 @@ import { NotFound } from '@/components/nav/not-found';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
 import { deleteRuleDeed } from '@/context/automations';
@@ -90,7 +91,7 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
       failure={failure ?? (scrolls ? Object.values(errors).find(Boolean) : undefined)}
       onSave={submit}
       aside={<RulePreview rule={fields} />}
-      footer={wide && remove}
+      footer={wide && <Row fill>{remove}</Row>}
     >
       {!wide && (
         <Card>

@@ -16,11 +16,11 @@ import { describeRule } from '@/lib/automations/words';
 export function RuleSentence({ rule, children }: { rule: RuleFields; children?: ReactNode }): ReactNode {
   const styles = useStyles();
   const wording = useWording();
-  const { cramped } = useLayout();
+  const { narrow } = useLayout();
   const target = wording.catalog.trackerById.get(rule.targetTrackerId);
   return (
     <Row gap="md">
-      {!cramped && (
+      {!narrow && (
         <View>
           <IconTile icon={target?.icon ?? 'flash'} color={target?.color} />
           <View style={styles.badge}>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
 import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useLive } from '@/hooks/use-live';
@@ -42,11 +44,11 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
 
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <Text variant="small" tone="faint" fill>
+      <Row wrap style={styles.words}>
+        <Text variant="small" tone="faint">
           {counts ? t('capture.goal.withEntry', { period }) : period}
         </Text>
-        <Text variant="label" tabular color={outcome ? outcome.text : undefined}>
+        <Text variant="label" tabular color={outcome ? outcome.text : undefined} style={styles.total}>
           {bucket && joinParts(progressParts(wording, tracker, { goal, value: total, share, met }))}
         </Text>
       </Row>
@@ -58,3 +60,8 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { justifyContent: 'space-between', columnGap: SPACE.sm },
+  total: { flexShrink: 1 },
+});

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
@@ -70,7 +70,7 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
   const page = clamp(wantedPage, 0, pages - 1);
   const [start, end] = [page * pageSize, Math.min((page + 1) * pageSize, model.readingCount)];
   return (
-    <Column>
+    <Column style={styles.table}>
       <View role="table" aria-label={label}>
         <Row role="row" gap="sm" style={[styles.row, styles.short]}>
           {model.columns.map((column, index) => (
@@ -114,6 +114,7 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
 }
 
 const useStyles = themedStyles((theme) => ({
+  table: { maxWidth: WIDTHS.column },
   row: { borderBottomWidth: 1, borderBottomColor: theme.line },
   short: { minHeight: SPACE.xxl },
   tall: { minHeight: THUMB },

@@ -25,7 +25,7 @@ interface CalculatedStepProps {
 /** A formula's result from what is on the form, as it is typed. */
 export function CalculatedStep({ tracker, answers, at }: CalculatedStepProps): ReactNode {
   const wording = useWording();
-  const { cramped } = useLayout();
+  const { narrow } = useLayout();
   const { sources, fault, run } = calculationOf(wording.catalog, tracker);
   const own = answers.flatMap(({ entry }) => entry ?? []);
   const background = useLive(loadBackground, [sources, at, own], { trackers: [tracker] }).last?.data;
@@ -50,7 +50,7 @@ export function CalculatedStep({ tracker, answers, at }: CalculatedStepProps): R
             variant="title"
             tone={parts === NO_NUMBER ? 'faint' : 'text'}
             aria-live="polite"
-            style={!cramped && styles.figure}
+            style={!narrow && styles.figure}
           />
         }
         style={styles.row}

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
 import type { Catalog } from '@/lib/catalog';
 import type { PlannedTracker, Wish } from '@/lib/checkins/adoption';
@@ -40,6 +41,7 @@ function describeRow(
 
 export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedRowProps): ReactNode {
   const wording = useWording();
+  const { narrow } = useLayout();
   const [opened, setOpened] = useState(false);
   const { t } = wording;
   const { tracker, fate, twin, problem } = row;
@@ -49,7 +51,7 @@ export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedR
     <Column>
       <Row gap="md">
         <ListRow
-          icon={tracker.icon}
+          icon={narrow ? undefined : tracker.icon}
           color={tracker.color}
           title={name}
           detail={describeRow(wording, { row, planned, onForm })}

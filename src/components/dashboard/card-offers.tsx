@@ -17,6 +17,8 @@ import { CardView } from './card-view';
 import { Passive } from './faces/face-parts';
 import { useGrid } from './use-grid';
 
+const WIDTH_FOR_CAPTION = 170;
+
 /** Cards as they would look, with the user's own numbers. A press adds one. */
 export function CardOffers({
   drafts,
@@ -46,7 +48,7 @@ export function CardOffers({
         >
           <Row gap="xs" style={styles.caption}>
             <Text variant="label" tone="supporting" fill numberOfLines={1}>
-              {describeFace(t, slot.card)}
+              {slot.width >= WIDTH_FOR_CAPTION && describeFace(t, slot.card)}
             </Text>
             {present.has(topicOf(slot.card)) ? (
               <Chip icon="checkmark" text={t('dashboard.present')} />

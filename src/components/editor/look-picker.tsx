@@ -58,14 +58,18 @@ function Icons({ icons, icon, color, onChange }: LookPickerProps & { icons: read
 export function IconPicker({ icon, color, onChange }: LookPickerProps): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { dense } = useLayout();
+  const { dense, narrow } = useLayout();
   const [browsing, setBrowsing] = useState(false);
   const close = (): void => setBrowsing(false);
   const look = { icon, color, onChange };
+  const family = familyOf(icon);
   return (
     <>
       <Row gap="sm" top>
-        <Icons {...look} icons={familyOf(icon)} />
+        <Icons
+          {...look}
+          icons={narrow ? family.filter((name) => name !== family.findLast((other) => other !== icon)) : family}
+        />
         <Touchable
           label={t('editor.moreIcons')}
           aria-haspopup="dialog"

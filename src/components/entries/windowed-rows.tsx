@@ -73,7 +73,7 @@ function NoEntries({ listing: { tracker, range } }: { listing: Listing }): React
   const t = useT();
   const latest = useOverview(tracker.id)?.latest;
   if (tracker.kind === 'calculated') return null;
-  const span = range.from === ALL_DAYS.from ? 'ever' : 'period';
+  const span = range.from === ALL_DAYS.from || latest === null ? 'ever' : 'period';
   return (
     <Card>
       <EmptyState

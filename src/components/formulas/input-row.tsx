@@ -19,7 +19,7 @@ interface InputRowProps extends Pick<ListRowProps, 'detail' | 'style'> {
 export function InputRow({ input, detail, style, onOpen }: InputRowProps): ReactNode {
   const wording = useWording();
   const theme = useTheme();
-  const { cramped } = useLayout();
+  const { narrow } = useLayout();
   const { name, value, when } = describeInput(wording, input, useCalendar());
   const tracker = wording.catalog.trackerById.get(input.reference.trackerId);
   const opens = onOpen && tracker?.deletedAt === null;
@@ -30,7 +30,7 @@ export function InputRow({ input, detail, style, onOpen }: InputRowProps): React
       title={name}
       detail={detail ?? when}
       stacks
-      trailing={<Figure parts={value} numberOfLines={2} style={!cramped && styles.value} />}
+      trailing={<Figure parts={value} numberOfLines={2} style={!narrow && styles.value} />}
       onPress={opens ? () => onOpen(tracker.id) : undefined}
       style={style}
     />

@@ -20,9 +20,18 @@ export function InstallSettings({ installation }: { installation: Installation }
         <ListRow
           icon="desktop"
           title={t(installed ? 'install.settings.installed' : 'install.settings.inBrowser')}
-          detail={canInstall ? t('install.offer.text') : undefined}
+          detail={canInstall ? t('install.settings.inBrowserText') : undefined}
           stacks
-          trailing={canInstall && <Button size="small" label={t('install.command')} onPress={installation.install} />}
+          trailing={
+            canInstall && (
+              <Button
+                size="small"
+                label={t('install.offer.accept')}
+                spokenLabel={t('install.command')}
+                onPress={installation.install}
+              />
+            )
+          }
         />
         <ListRow
           icon={storageKept ? 'shield-checkmark' : 'shield-half'}

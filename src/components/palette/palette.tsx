@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { goBack } from '@/context/navigation';
 import { textSize } from '@/hooks/text-size';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -25,6 +26,7 @@ const LISTBOX = Platform.select({ web: 'listbox', default: 'list' }) as Role;
 /** One box that finds anything, runs any command, makes a tracker from a phrase and logs from a line. */
 export function Palette(): ReactNode {
   const t = useT();
+  const { narrow } = useLayout();
   const styles = useStyles();
   const theme = useTheme();
   const listId = useId();
@@ -76,7 +78,7 @@ export function Palette(): ReactNode {
           aria-expanded={items.length > 0}
           aria-controls={items.length > 0 ? listId : undefined}
           aria-activedescendant={active && listId + active.id}
-          placeholder={t('palette.placeholder')}
+          placeholder={t(narrow ? 'palette.title' : 'palette.placeholder')}
           autoFocus
           autoCapitalize="none"
           autoCorrect={false}

@@ -54,7 +54,7 @@ export function ProductRow({
   const styles = useStyles();
   const theme = useTheme();
   const owned = owns(useCatalog(), productId);
-  const stacked = useLayout().cramped;
+  const stacked = useLayout().narrow;
   const name = t(`purchases.products.${productId}.name`);
   const price = typeof shop.prices === 'object' ? shop.prices[productId] : undefined;
   const standing = (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { STICKY } from '@/components/entries/browser-grid';
 import { Icon } from '@/components/ui/icon';
 import { chooseWithArrows } from '@/components/ui/radio-group';
 import { Screen } from '@/components/ui/screen';
@@ -23,7 +24,8 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
   const styles = useStyles();
   const theme = useTheme();
   const { device } = useServices();
-  const { wide, dense, gutter } = useLayout();
+  const { wide, dense, textScale, gutter } = useLayout();
+  const tabsWidth = TABS_WIDTH * textScale;
   const strip = useRef<ScrollView>(null);
 
   const tabs = (
@@ -31,7 +33,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
       role="tablist"
       aria-label={t('common.places.settings')}
       onKeyDown={chooseWithArrows}
-      style={wide ? styles.down : styles.across}
+      style={wide ? [styles.down, STICKY && [STICKY, styles.stuck], { width: tabsWidth }] : styles.across}
     >
       {SETTINGS_TABS.map(({ name, icon }) => {
         const color = name === tab ? theme.tint.text : theme.supporting;
@@ -72,7 +74,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
     <Screen
       title={t('common.places.settings')}
       back={wide ? undefined : '/'}
-      maxWidth={WIDTHS.column + (wide ? TABS_WIDTH + SPACE.xl : 0)}
+      maxWidth={WIDTHS.column + (wide ? tabsWidth + SPACE.xl : 0)}
     >
       {wide ? (
         <Row top gap="xl">
@@ -98,7 +100,8 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
 }
 
 const useStyles = themedStyles((theme) => ({
-  down: { width: TABS_WIDTH, gap: 2 },
+  down: { gap: 2 },
+  stuck: { top: SPACE.lg },
   across: { flexDirection: 'row', gap: SPACE.xs },
   strip: { flexGrow: 0, marginVertical: -SPACE.xs },
   tab: {

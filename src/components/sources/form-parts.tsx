@@ -20,12 +20,12 @@ export function SourceIntro({
   children?: ReactNode;
 }): ReactNode {
   const t = useT();
-  const { cramped } = useLayout();
+  const { narrow } = useLayout();
   const { icon, color } = SOURCE_MEASURES[measure];
   return (
     <Column gap="md">
       <Row gap="md">
-        {!cramped && <IconTile icon={icon} color={color} size={52} />}
+        {!narrow && <IconTile icon={icon} color={color} size={52} />}
         <Text fill>{t(`sources.measures.${measure}.reads`)}</Text>
       </Row>
       {children}

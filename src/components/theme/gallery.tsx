@@ -27,8 +27,8 @@ export function Gallery<Value>({
   width,
 }: GalleryProps<Value>): ReactNode {
   const styles = useStyles();
-  const { wide, textScale } = useLayout();
-  const fitting = wide ? columns : Math.round(columns / textScale);
+  const { narrow, cramped } = useLayout();
+  const fitting = cramped ? 2 : narrow ? 3 : columns;
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={styles.grid}>

@@ -12,6 +12,10 @@ body {
   outline-offset: 1px;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 [data-docks] {
   container-type: scroll-state;
 }

@@ -48,7 +48,7 @@ export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayR
 const useStyles = themedStyles((theme) => ({
   count: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: 44,
     maxWidth: 96,
     alignItems: 'center',
     paddingVertical: SPACE.xs,

@@ -13,6 +13,7 @@ import { textSize } from '@/hooks/text-size';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
+import { clamp } from '@/lib/numbers/clamp';
 import { capturesAnything } from '@/lib/overview';
 
 import { useGlance, type Glance } from './use-glance';
@@ -22,26 +23,35 @@ const CaptureBadge = deferred('CaptureBadge');
 export const ROW_HEIGHT = 62;
 const SPARKLINE = { width: 56, height: 24 };
 const LETTER_WIDTH = 8.75;
+const LEAST_VALUE_WIDTH = 74;
+/** What a name and its value have to share. */
+const ROOM = { usual: 192, narrow: 152 };
+
+/** In letters, where a broad one counts for more. */
+const longestWord = (text: string): number =>
+  Math.max(...text.split(' ').map((word) => word.length + (word.match(/[mw]/gi)?.length ?? 0) * 0.75));
 
 /** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
-function roomForName(name: string, textScale: number): number {
-  const letters = Math.max(8, name.length / 2, ...name.split(' ').map((word) => word.length));
-  return Math.min(letters * textScale, 12) * LETTER_WIDTH;
-}
+const roomForName = (name: string): number => clamp(Math.max(name.length / 2, longestWord(name)), 8, 12) * LETTER_WIDTH;
 
 function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
   const styles = useStyles();
-  const { cramped, textScale } = useLayout();
+  const { narrow, cramped, textScale } = useLayout();
   const color = glance?.latest?.color;
+  const isWords = tracker.kind === 'note' || tracker.kind === 'choice';
+  const nameWidth = roomForName(tracker.name);
+  const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * LETTER_WIDTH;
+  const stacked = cramped || nameWidth + Math.max(numberWidth, LEAST_VALUE_WIDTH) > (narrow ? ROOM.narrow : ROOM.usual);
+  const beside = numberWidth > LEAST_VALUE_WIDTH ? { width: numberWidth * textScale } : styles.usualValue;
   const value = glance?.hasValue && (
-    <Column style={!cramped && styles.value}>
+    <Column style={!stacked && [styles.value, beside]}>
       <Row gap="xs" style={styles.figure}>
         {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
         <Figure
           parts={glance.value}
           variant={tracker.kind === 'note' ? 'small' : 'strong'}
           numberOfLines={2}
-          style={[styles.shrinks, !cramped && styles.toEnd]}
+          style={[styles.shrinks, !stacked && !isWords && styles.toEnd]}
         />
       </Row>
       {glance.standing && (
@@ -54,11 +64,11 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
   return (
     <Row gap="sm" style={styles.face}>
       <IconTile icon={tracker.icon} color={tracker.color} />
-      <Column fill style={[styles.words, !cramped && { minWidth: roomForName(tracker.name, textScale) }]}>
+      <Column fill style={[styles.words, !stacked && { minWidth: nameWidth * textScale }]}>
         <Text variant="strong" numberOfLines={2} style={styles.name}>
           {tracker.name}
         </Text>
-        {cramped && value}
+        {stacked && value}
         <Row wrap style={styles.facts}>
           {capturesAnything(tracker) && <CaptureBadge tracker={tracker} compact />}
           {glance?.badge !== undefined && (
@@ -71,7 +81,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
           </Text>
         </Row>
       </Column>
-      {!cramped && glance?.buckets.some(({ value }) => value !== null) && (
+      {!stacked && glance?.buckets.some(({ value }) => value !== null) && (
         <Box style={styles.sparklinePlace}>
           <Box style={styles.firstLine} />
           <Box style={styles.latestDays}>
@@ -79,7 +89,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
           </Box>
         </Box>
       )}
-      {!cramped && value}
+      {!stacked && value}
     </Row>
   );
 }
@@ -109,7 +119,8 @@ const useStyles = themedStyles((theme) => ({
   sparklinePlace: { ...SPARKLINE, flexShrink: 1000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   firstLine: { height: SPARKLINE.height },
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
-  value: { flexShrink: 1, minWidth: 74, maxWidth: '40%', alignItems: 'flex-end' },
+  value: { alignItems: 'flex-end' },
+  usualValue: { flexShrink: 1, minWidth: LEAST_VALUE_WIDTH, maxWidth: '40%' },
   figure: { maxWidth: '100%' },
   shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight },
   toEnd: { textAlign: 'right' },

@@ -23,12 +23,12 @@ export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
 /** One card that holds rows, with a line between each two. */
 export function ListCard({ children, inset }: { children: ReactNode; inset?: number }): ReactNode {
   const styles = useStyles();
-  const { cramped } = useLayout();
+  const { narrow } = useLayout();
   return (
     <Card style={styles.list}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Divider inset={cramped ? 0 : inset} />}
+          {index > 0 && <Divider inset={narrow ? 0 : inset} />}
           {row}
         </Fragment>
       ))}

@@ -4,10 +4,10 @@ import { useLayout } from '@/hooks/use-layout';
 
 import { Column, Row } from './stack';
 
-/** Two `fill` fields side by side, or one above the other where large text leaves no room. */
+/** Two `fill` fields side by side, or one above the other where there is no room. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
-  const { cramped } = useLayout();
-  if (cramped)
+  const { narrow } = useLayout();
+  if (narrow)
     return (
       <Column gap="md">
         {Children.map(children, (field) => (

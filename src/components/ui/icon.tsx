@@ -26,7 +26,7 @@ export function Icon({ name, size = 20, color }: { name: IconName; size?: number
       aria-hidden
       maxFontSizeMultiplier={GROWTH}
       selectable={false}
-      style={[styles.glyph, textSize(size, undefined, GROWTH), { color: color ?? theme.supporting }]}
+      style={[styles.glyph, textSize(size, size, GROWTH), { color: color ?? theme.supporting }]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </TextBox>

@@ -20,7 +20,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'>
   color?: string;
   /** In place of the chevron that a row has when it can be pressed. */
   trailing?: ReactNode;
-  /** What trails is wide, such as buttons or a value, so large text moves it under the words. */
+  /** What trails is wide, such as buttons or a value, so a narrow screen moves it under the words. */
   stacks?: boolean;
 }
 
@@ -36,8 +36,8 @@ export function ListRow({
   ...press
 }: ListRowProps): ReactNode {
   const theme = useTheme();
-  const { cramped } = useLayout();
-  const stacked = stacks && cramped;
+  const { narrow, cramped } = useLayout();
+  const stacked = stacks && narrow;
   const content = (
     <>
       {icon !== undefined && !cramped && <IconTile icon={icon} color={color} />}

@@ -40,6 +40,8 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+/** The letters that fit at full size between a phone's back button and its actions. */
+const SHORT_TITLE = { usual: 10, narrow: 8 };
 const CLEAR_OF_FLOATING_BUTTON = 96;
 
 function WindowTitle({ title }: { title: string }): ReactNode {
@@ -65,20 +67,22 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const t = useT();
-  const { wide, cramped, gutter } = useLayout();
+  const { wide, narrow, gutter } = useLayout();
   const insets = useSafeAreaInsets();
 
   const column = [styles.column, { maxWidth: maxWidth + 2 * gutter, paddingHorizontal: gutter }];
   const page = [column, styles.page, { paddingTop: wide ? SPACE.xl - SPACE.xs : SPACE.md }];
+  const isCrowded = !wide && back && actions && title.length > (narrow ? SHORT_TITLE.narrow : SHORT_TITLE.usual);
+
   const content = (
     <>
       <Row gap="sm" style={styles.header}>
         {back && (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} style={styles.back} />
         )}
-        {!cramped && leading}
+        {!narrow && leading}
         <Column fill>
-          <Text variant="heading" level={1} numberOfLines={2}>
+          <Text variant={isCrowded ? 'title' : 'heading'} level={1} numberOfLines={2}>
             {title}
           </Text>
           {summary !== undefined && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -20,7 +20,7 @@ export function Segmented<Value>({
   style,
 }: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
-  const { dense, cramped } = useLayout();
+  const { dense, narrow } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={[styles.track, style]}>
@@ -31,7 +31,7 @@ export function Segmented<Value>({
           {...radioProps(index, chosen)}
           onPress={() => onChange(choice.value)}
           hitSlop={TRACK_PADDING}
-          style={[styles.segment, dense && styles.dense, cramped && styles.cramped, index === chosen && styles.chosen]}
+          style={[styles.segment, dense && styles.dense, narrow && styles.narrow, index === chosen && styles.chosen]}
         >
           <Text variant="label" tone={index === chosen ? 'tint' : 'supporting'} center>
             {choice.label}
@@ -63,6 +63,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.sm,
   },
   dense: { minHeight: 30 },
-  cramped: { maxWidth: '100%', paddingHorizontal: SPACE.xs },
+  narrow: { minWidth: THUMB, maxWidth: '100%', paddingHorizontal: SPACE.xs },
   chosen: { backgroundColor: theme.card, boxShadow: SHADOW.low },
 }));

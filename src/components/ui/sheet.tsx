@@ -163,7 +163,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.page,
   },
   asideContent: { gap: SPACE.xl, padding: SPACE.xl },
-  footer: { gap: SPACE.sm, paddingBottom: SPACE.lg },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
   dialogFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { goBack } from '@/context/navigation';
 import { loadLoggedUnits } from '@/db/repos/unit-history';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
 import { useSave } from '@/hooks/use-save';
@@ -27,6 +28,7 @@ const SETTINGS = '/settings/units';
 
 function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
   const wording = useWording();
+  const { wide } = useLayout();
   const { t, catalog } = wording;
   const { save, errors, failure, clear } = useSave();
   const [byHand, setByHand] = useState<Partial<UnitValues>>({});
@@ -78,7 +80,13 @@ function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
       footer={
         saved &&
         usage?.names.length === 0 && (
-          <Button kind="warn" icon="trash-outline" label={t('units.form.delete')} onPress={() => remove(saved)} />
+          <Button
+            kind="warn"
+            icon="trash-outline"
+            label={t('units.form.delete')}
+            onPress={() => remove(saved)}
+            style={wide && { marginRight: 'auto' }}
+          />
         )
       }
     >

@@ -109,7 +109,8 @@ function stripLayout(
 
     return band.map(({ day }, index) => {
       const x = STRIP.gutter + Math.floor((day - start) / 7) * pitch;
-      if (dateOfMonth(day) === 1 && new Date(day * DAY).getUTCMonth() % monthStride === 0) {
+      const opensMonth = dateOfMonth(day) <= (index === 0 && place > 0 ? 7 : 1);
+      if (opensMonth && new Date(day * DAY).getUTCMonth() % monthStride === 0) {
         const namesYear = byYear && index === 0;
         const text = formatDay(day, namesYear ? 'year' : 'monthShort', locale);
 

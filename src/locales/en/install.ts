@@ -23,6 +23,7 @@ export default {
     title: 'On this computer',
     installed: 'Installed as an app',
     inBrowser: 'Running in a browser tab',
+    inBrowserText: 'Install it for its own window and icon.',
     kept: 'Storage is protected',
     keptText: 'The browser won’t clear your data to make room.',
     notKept: 'Storage isn’t protected yet',

@@ -25,6 +25,7 @@ export default {
     title: 'En este equipo',
     installed: 'Instalado como app',
     inBrowser: 'Abierto en una pestaña del navegador',
+    inBrowserText: 'Instálalo y tendrá su propia ventana e icono.',
     kept: 'El almacenamiento está protegido',
     keptText: 'El navegador no borrará tus datos para hacer sitio.',
     notKept: 'El almacenamiento aún no está protegido',

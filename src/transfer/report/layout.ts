@@ -16,6 +16,9 @@ import { wrap } from './wrap';
 
 const CHART_HEIGHT = 200;
 const DATE_WIDTH = 136;
+const USUAL_DATE_LETTERS = 18;
+/** For regions that write “dom 28 de may de 2026”. */
+const LONG_DATE_WIDTH = 168;
 /** The least that a diary leaves for its notes. */
 const NOTE_WIDTH = 150;
 const KEYS_A_LINE = 4;
@@ -101,8 +104,9 @@ function addRows(pages: Pages, job: ReportJob, { tracker, rows, count }: ReportS
   const { t } = job.wording;
   const cells = rows.map((row) => ({ ...row, note: row.notes.join('\n') }));
   const has = (field: ListField): boolean => cells.some((row) => row[field] !== '');
+  const dateWidth = rows.some(({ date }) => date.length > USUAL_DATE_LETTERS) ? LONG_DATE_WIDTH : DATE_WIDTH;
   const columns: (Column & { field: ListField })[] = [
-    { field: 'date', title: t('exporting.report.date'), width: DATE_WIDTH, look: 'when' },
+    { field: 'date', title: t('exporting.report.date'), width: dateWidth, look: 'when' },
   ];
   const room = (): number => pages.width - sum(columns, ({ width }) => width);
   if (has('time')) columns.push({ field: 'time', title: t('exporting.report.time'), width: 84, look: 'when' });

@@ -12,6 +12,7 @@ const LETTER_WIDTHS = [
   { variant: 'figure', width: 20 },
   { variant: 'heading', width: 15.5 },
   { variant: 'title', width: 12.5 },
+  { variant: 'subheading', width: 9.5 },
 ] as const;
 const UNIT_LETTER_WIDTH = 7.4;
 
@@ -23,7 +24,7 @@ export function Headline({ parts: { figure, unit }, width }: { parts: ValueParts
   const fitting = largestWithin(width - (unit.length + 1) * UNIT_LETTER_WIDTH * textScale) ?? largestWithin(width);
   return (
     <Passive accessible style={styles.line}>
-      <Text variant={fitting?.variant ?? 'subheading'}>{figure}</Text>
+      <Text variant={fitting?.variant ?? 'label'}>{figure}</Text>
       {unit !== '' && (
         <Text variant="medium" tone="faint" numberOfLines={1}>
           {unit}

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   pane: {
     flexGrow: 1,
     flexShrink: 1,
+    justifyContent: 'space-between',
     paddingVertical: SPACE.sm + 1,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
