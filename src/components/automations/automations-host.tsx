@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/context/app';
 import { useAutomations } from '@/context/automations';
@@ -10,7 +11,7 @@ import { ReminderTray } from './reminder-tray';
 
 export function AutomationsHost(): ReactNode {
   const app = useApp();
-  const { answered, hasBacklog, reminders } = useAutomations();
+  const { answered, hasBacklog, reminders } = useAutomations(useShallow((state) => state));
 
   useEffect(() => void startAutomations(app), [app]);
 

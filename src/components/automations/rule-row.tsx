@@ -10,6 +10,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { openRule, switchRuleDeed } from '@/context/automations';
 import { perform } from '@/context/perform';
+import { useLastFired } from '@/hooks/use-catalog';
 import { useWording } from '@/hooks/use-wording';
 import { fenceIdOf, fencesToWatch } from '@/lib/automations/places';
 import { ruleTrouble, type Rule } from '@/lib/automations/rules';
@@ -34,7 +35,7 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
   const { t, catalog, locale } = wording;
   const { geofences, clock } = app.services;
   const trouble = ruleTrouble(catalog, rule, locale) ?? fenceTrouble(catalog, rule, geofences?.limit);
-  const lastAt = catalog.records.firing.get(rule.id)?.at;
+  const lastAt = useLastFired(rule.id);
   const last = lastAt && t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) });
 
   return (

@@ -4,17 +4,16 @@ import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { placeToResume } from '@/components/nav/place';
-import { ThemeProvider } from '@/components/theme/theme-provider';
 import { InputRoot } from '@/components/ui/keyboard';
-import { AppContext, ServicesContext, type App } from '@/context/app';
+import { ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { Problem } from '@/lib/problem';
 import type { Services } from '@/platform/types';
 
+import { AppProvider } from './app-provider';
 import { routes } from './routes';
 import { start } from './start';
 import { StartFailure } from './start-failure';
-import { Translated } from './translated';
 
 const START_TIMEOUT_MS = 15_000;
 
@@ -44,22 +43,18 @@ export function Root({ services, children }: { services: Services; children?: Re
       <ServicesContext value={services}>
         {/* Until then the splash shows, or in the browser the last backdrop, so no other theme ever flashes. */}
         {started && (
-          <AppContext value={started instanceof Problem ? null : started}>
-            <ThemeProvider>
-              <InputRoot>
-                <Translated>
-                  {started instanceof Problem ? (
-                    <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
-                  ) : (
-                    <>
-                      <ExpoRoot context={routes} location={placeToResume()} />
-                      {children}
-                    </>
-                  )}
-                </Translated>
-              </InputRoot>
-            </ThemeProvider>
-          </AppContext>
+          <AppProvider app={started instanceof Problem ? null : started}>
+            <InputRoot>
+              {started instanceof Problem ? (
+                <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
+              ) : (
+                <>
+                  <ExpoRoot context={routes} location={placeToResume()} />
+                  {children}
+                </>
+              )}
+            </InputRoot>
+          </AppProvider>
         )}
       </ServicesContext>
     </SafeAreaProvider>

@@ -2,8 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { Translated } from '@/components/startup/translated';
-import { ThemeProvider } from '@/components/theme/theme-provider';
+import { AppProvider } from '@/components/startup/app-provider';
 import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -12,7 +11,7 @@ import { loadIcons } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { AppContext, openApp, ServicesContext, type App } from '@/context/app';
+import { openApp, ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { themedStyles } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
@@ -78,13 +77,9 @@ export function WidgetSetup({ services, ...picking }: SubjectsProps & { services
   const app = opened instanceof Problem ? null : opened;
   return (
     <ServicesContext value={services}>
-      <AppContext value={app}>
-        <ThemeProvider>
-          <Translated>
-            <Page>{opened instanceof Problem ? <FailureBanner failure={opened} /> : <Subjects {...picking} />}</Page>
-          </Translated>
-        </ThemeProvider>
-      </AppContext>
+      <AppProvider app={app}>
+        <Page>{opened instanceof Problem ? <FailureBanner failure={opened} /> : <Subjects {...picking} />}</Page>
+      </AppProvider>
     </ServicesContext>
   );
 }

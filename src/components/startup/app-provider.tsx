@@ -1,0 +1,50 @@
+import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+
+import { ThemeProvider } from '@/components/theme/theme-provider';
+import { AppContext, type App } from '@/context/app';
+import { useLocale } from '@/context/language';
+import { watchTime } from '@/context/passing-time';
+import type { Store } from '@/db/store';
+import { CalendarContext } from '@/hooks/use-calendar';
+import { CatalogContext } from '@/hooks/use-catalog';
+import type { Catalog } from '@/lib/catalog';
+import { RESIDENT_TYPES } from '@/lib/records';
+import { weekStartOf } from '@/lib/settings';
+import { dayOf, momentNow } from '@/lib/time/days';
+
+import { Translated } from './translated';
+
+// A firing would redraw every screen at each entry that an automation follows.
+const DRAWN_TYPES = RESIDENT_TYPES.filter((type) => type !== 'firing');
+const onShow = new WeakMap<Store, Catalog>();
+
+function catalogToShow(store: Store): Catalog {
+  const before = onShow.get(store);
+  if (before && DRAWN_TYPES.every((type) => before.records[type] === store.catalog.records[type])) return before;
+  onShow.set(store, store.catalog);
+  return store.catalog;
+}
+
+/** Follows the store and the clock once, for all of a screen's hundreds of components. */
+function Current({ app: { store, services }, children }: { app: App; children: ReactNode }): ReactNode {
+  const catalog = useSyncExternalStore(store.subscribe, () => catalogToShow(store));
+  const { dayStart, records } = catalog;
+  const eachMinute = useCallback((check: () => void) => watchTime(services.lifecycle, check), [services]);
+  const today = useSyncExternalStore(eachMinute, () => dayOf(momentNow(services.clock), dayStart));
+  const weekStart = weekStartOf(records, useLocale());
+  return (
+    <CatalogContext value={catalog}>
+      <CalendarContext value={{ today, dayStart, weekStart }}>{children}</CalendarContext>
+    </CatalogContext>
+  );
+}
+
+/** Without an app, as when the database won't open, there are still a theme and words. */
+export function AppProvider({ app, children }: { app: App | null; children: ReactNode }): ReactNode {
+  const dressed = (
+    <ThemeProvider>
+      <Translated>{children}</Translated>
+    </ThemeProvider>
+  );
+  return <AppContext value={app}>{app ? <Current app={app}>{dressed}</Current> : dressed}</AppContext>;
+}
