@@ -3,7 +3,7 @@ import { loadLatest } from '@/db/repos/latest';
 import type { Store } from '@/db/store';
 import { isLoggable } from '@/lib/catalog/values';
 import { openAtlas } from '@/lib/map/open-atlas';
-import { settingValue, WEEK_START } from '@/lib/settings';
+import { weekStartOf } from '@/lib/settings';
 import type { Painter } from '@/lib/surfaces/faces/parts';
 import { loggableOf } from '@/lib/surfaces/loggable';
 import { SURFACE_WORDS, type Frame, type Snapshot } from '@/lib/surfaces/snapshot';
@@ -35,7 +35,7 @@ function themesOf(look: Look): Record<'light' | 'dark', Theme> {
 
 export function calendarOf({ catalog, clock }: Omit<Reader, 'sql'>, { locale }: Voice, daysAhead = 0): Calendar {
   const { dayStart, records } = catalog;
-  const weekStart = settingValue(records, WEEK_START) ?? locale.firstWeekday;
+  const weekStart = weekStartOf(records, locale);
   return { today: dayOf(momentNow(clock), dayStart) + daysAhead, dayStart, weekStart };
 }
 

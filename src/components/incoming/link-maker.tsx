@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { choiceOf } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
 import { Row } from '@/components/ui/stack';
@@ -52,7 +53,7 @@ export function LinkMaker({ trackers }: { trackers: readonly Tracker[] }): React
       <Card>
         <SelectField
           label={t('incoming.link.tracker')}
-          choices={trackers.map(({ id, name, icon, color }) => ({ value: id, label: name, icon, color }))}
+          choices={trackers.map(choiceOf)}
           value={tracker.id}
           onChange={setPickedId}
         />
