@@ -37,6 +37,12 @@ export const fill =
   (page, t) =>
     page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
 
+/** The app's own metadata is the one JSON file that the tour may fetch. */
+export const fillAddress =
+  (key: MessageKey): Step =>
+  (page, t) =>
+    fill(key, new URL('/metadata.json', page.url()).href)(page, t);
+
 export const type =
   (text: string): Step =>
   (page) =>
@@ -69,6 +75,8 @@ export const openMenuOf =
     await page.waitForTimeout(LONG_PRESS_MS);
     await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   };
+
+export const scrub: Step = (page) => page.getByRole('main').getByRole('slider').press('ArrowLeft');
 
 export const selectEntries: Step = async (page) => {
   await page.getByRole('grid').focus();

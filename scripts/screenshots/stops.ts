@@ -5,10 +5,12 @@ import { LONG_NAME } from './notebook';
 import {
   choose,
   fill,
+  fillAddress,
   key,
   openMenuOf,
   press,
   pressNamed,
+  scrub,
   selectEntries,
   submit,
   type,
@@ -20,7 +22,7 @@ import {
 export type Stops = Record<string, [path: string, ...steps: Step[]]>;
 
 /** These exist only beside a sidebar. */
-export const WIDE_ONLY = ['menu-bar', 'selection'];
+export const WIDE_ONLY = ['menu-bar', 'folded-sidebar', 'selection', 'cell-editor'];
 
 const csv = (text: string): Parameters<typeof choose>[1] => ({
   name: 'history.csv',
@@ -50,7 +52,8 @@ export const USUAL: Stops = {
   dashboard: ['/'],
   'card-menu': ['/', openMenuOf('Water')],
   'add-card': ['/add-card'],
-  'menu-bar': ['/trackers', press('desktop.menus.view')],
+  'menu-bar': ['/trackers', press('desktop.menus.file')],
+  'folded-sidebar': ['/trackers', press('desktop.foldSidebar')],
   trackers: ['/trackers'],
   'tracker-menu': ['/trackers', openMenuOf('Weight')],
   'trackers-logged': ['/trackers', pressNamed(/1 .* Water$/)],
@@ -60,6 +63,7 @@ export const USUAL: Stops = {
   'detail-rating': ['/trackers/:mood'],
   'detail-logged': ['/trackers/:weight', key('l'), fill('capture.value', '72'), submit],
   selection: ['/trackers/:weight', selectEntries],
+  'cell-editor': ['/trackers/:weight', selectEntries, key('F2'), type('heavy'), key('Enter')],
   'new-tracker': ['/new-tracker?line=Sewing 20 stitches a day'],
   'new-tracker-error': ['/new-tracker', submit],
   'new-choice': ['/new-tracker', press('common.kinds.choice')],
@@ -91,12 +95,14 @@ export const USUAL: Stops = {
       [`/charts?type=${chart}&period=year&tracker=${chart === 'comparison' ? ':sleep' : ':running'}&versus=:mood`],
     ]),
   ),
+  'chart-readout': ['/charts?type=trend&tracker=:water', scrub],
   'chart-table': ['/charts?type=trend&tracker=:water', press('charts.table.show')],
   'share-image': ['/charts?type=trend&tracker=:water', press('dashboard.image.share')],
   library: ['/library'],
   template: ['/template/migraine'],
   sources: ['/sources'],
   'web-source': ['/connect/web', press('sources.form.read')],
+  'web-source-read': ['/connect/web', fillAddress('sources.form.address'), press('sources.form.read')],
   automations: ['/automations'],
   'new-automation': ['/new-automation'],
   'place-automation': ['/edit-automation/:placeRule'],

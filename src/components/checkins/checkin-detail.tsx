@@ -30,7 +30,7 @@ const WIDEST = 900;
 
 export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href }): ReactNode {
   const { t, catalog } = useWording();
-  const { wide } = useLayout();
+  const { wide, dense } = useLayout();
   const lastDone = useLastDone();
   const { id, name, icon } = checkin;
   useScreenSubject({ checkinId: id });
@@ -38,13 +38,13 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
   const trackers = trackersOf(catalog, checkin);
   const runs = trackers.some(isLoggable);
   const edit = { label: t('common.edit'), onPress: () => openCheckinEditor(id) };
-  const EditButton = wide ? Button : IconButton;
+  const EditButton = dense ? Button : IconButton;
   const start = runs ? (
     <Button
       kind="main"
       size="large"
       icon="play"
-      label={t('checkins.start')}
+      label={t(wide && !dense ? 'checkins.startShort' : 'checkins.start')}
       command="checkin.start"
       onPress={() => startCheckin(id)}
     />

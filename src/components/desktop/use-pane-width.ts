@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
+import { useLayout } from '@/hooks/use-layout';
 import { clamp } from '@/lib/numbers/clamp';
 
 export interface PaneWidth {
@@ -14,7 +15,10 @@ export interface PaneWidth {
 }
 
 /** A pane's width, kept across restarts. A window too narrow for it squeezes the pane without forgetting the width. */
-export function usePaneWidth(preference: Preference<number>, min: number, max: number): PaneWidth {
+export function usePaneWidth(preference: Preference<number>, least: number, most: number): PaneWidth {
+  const { textScale } = useLayout();
+  const min = Math.round(least * textScale);
+  const max = Math.max(min, most);
   const kept = usePreference(preference);
   const [dragged, setDragged] = useState<number>();
   const fit = (width: number): number => Math.round(clamp(width, min, max));

@@ -2,6 +2,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { SPACE, THUMB } from '@/constants/tokens';
 import type { SortColumn } from '@/db/repos/entries-order';
+import { useLayout } from '@/hooks/use-layout';
 import type { Tracker } from '@/lib/catalog';
 
 export const EDITABLE_COLUMNS = ['date', 'time', 'value', 'note'] as const;
@@ -21,24 +22,27 @@ export interface TableColumn {
 /** A tight table shortens its dates and puts rises beside notes. Only a roomy one says where entries came from. */
 export type Room = 'tight' | 'enough' | 'roomy';
 
-const RISE_WIDTH = 124;
+const COLUMN_WIDTHS = { date: 164, shortDate: 120, time: 100, amount: 136, rise: 124, origin: 112 };
 
 export function roomIn(width: number, tracker: Tracker, hasTicks: boolean): Room {
-  const room = width - (tracker.meter ? RISE_WIDTH : 0) - (hasTicks ? THUMB : 0);
+  const room = width - (tracker.meter ? COLUMN_WIDTHS.rise : 0) - (hasTicks ? THUMB : 0);
   return room < 580 ? 'tight' : room < 720 ? 'enough' : 'roomy';
 }
 
 export function columnsOf({ kind, meter }: Tracker, room: Room): TableColumn[] {
-  const { cell, date, shortDate, time, amount, rise, number, words, text, origin } = columnStyles;
+  const { textScale } = useLayout.getState();
+  const { cell, number, words, text } = columnStyles;
+  const sized = (name: keyof typeof COLUMN_WIDTHS): ViewStyle => ({ width: COLUMN_WIDTHS[name] * textScale });
+  const amount = { ...sized('amount'), flexShrink: 0 };
   const numeric = kind === 'number' || kind === 'connected';
   const value = numeric ? [amount, number] : [kind === 'note' ? text : kind === 'choice' ? words : amount];
   const columns: (TableColumn | false)[] = [
-    { name: 'date', style: [cell, room === 'tight' ? shortDate : date] },
-    { name: 'time', style: [cell, kind === 'connected' ? words : time] },
+    { name: 'date', style: [cell, sized(room === 'tight' ? 'shortDate' : 'date')] },
+    { name: 'time', style: [cell, kind === 'connected' ? words : sized('time')] },
     { name: 'value', style: [cell, ...value], numeric },
-    meter && room !== 'tight' && { name: 'rise', style: [cell, rise, number], numeric },
+    meter && room !== 'tight' && { name: 'rise', style: [cell, sized('rise'), number], numeric },
     kind !== 'connected' && { name: 'note', style: [cell, words] },
-    kind !== 'connected' && room === 'roomy' && { name: 'origin', style: [cell, origin] },
+    kind !== 'connected' && room === 'roomy' && { name: 'origin', style: [cell, sized('origin')] },
   ];
   return columns.filter((column) => column !== false);
 }
@@ -46,13 +50,7 @@ export function columnsOf({ kind, meter }: Tracker, room: Room): TableColumn[] {
 export const columnStyles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, flexShrink: 1, paddingHorizontal: SPACE.md - 2 },
   tick: { width: THUMB, justifyContent: 'center' },
-  date: { width: 164 },
-  shortDate: { width: 120 },
-  time: { width: 100 },
-  amount: { width: 136, flexShrink: 0 },
-  rise: { width: RISE_WIDTH },
   number: { justifyContent: 'flex-end' },
   words: { flex: 1, minWidth: 64 },
   text: { flex: 3, minWidth: 120 },
-  origin: { width: 112 },
 });

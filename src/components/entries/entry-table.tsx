@@ -37,7 +37,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const styles = useStyles();
   const wording = useWording();
   const { today } = useCalendar();
-  const { dense } = useLayout();
+  const { dense, textScale } = useLayout();
   const { row: height } = useRowHeights();
   const gridId = useId();
   const grid = useRef<View>(null);
@@ -51,7 +51,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const { ids, cursor } = selection;
   const selected = new Set(ids);
   const allSelected = ids.length === total;
-  const room = roomIn(width, tracker, !dense);
+  const room = roomIn(width / textScale, tracker, !dense);
   const columns = columnsOf(tracker, room);
   const context = { gridId, wording, tracker, room, columns, today, height, dense, ...pointer };
 

@@ -7,6 +7,7 @@ import { Card, Divider } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
@@ -23,6 +24,8 @@ import { describeFormula } from '@/lib/formulas/text';
 import type { Message } from '@/lib/problem';
 
 import { InputRow } from './input-row';
+
+const LEAST_HALF_WIDTH = 270;
 
 function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): ReactNode {
   const app = useApp();
@@ -42,16 +45,17 @@ function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): Rea
 /** The result from each input's latest value, beside those values and their dates. */
 export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
   const wording = useWording();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const headline = useOverview(tracker.id)?.headline;
   if (!headline) return null;
   const { t } = wording;
   const { result, inputs } = headline;
+  const half = wide && { minWidth: LEAST_HALF_WIDTH * textScale };
   const Halves = wide ? Row : Column;
   return (
     <Card>
-      <Halves gap={wide ? 'xxl' : 'md'} style={wide && styles.halves}>
-        <Column gap="xs" fill={wide}>
+      <Halves gap={wide ? undefined : 'md'} style={wide && styles.halves}>
+        <Column gap="xs" fill={wide} style={half}>
           <Column role="group" aria-label={t('formulas.latestResult')}>
             <Text variant="fine">{t('formulas.latestResult')}</Text>
             <Figure parts={aggregateParts(wording, tracker, resultNumber(result))} variant="figure" numberOfLines={2} />
@@ -61,7 +65,7 @@ export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
           </Text>
         </Column>
         {!wide && <Divider />}
-        <Column role="group" aria-label={t('formulas.inputs')} fill={wide} style={styles.inputs}>
+        <Column role="group" aria-label={t('formulas.inputs')} fill={wide} style={[styles.inputs, half]}>
           {inputs.map((input, index) => (
             <InputRow key={index} input={input} onOpen={openTracker} style={styles.input} />
           ))}
@@ -73,7 +77,7 @@ export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  halves: { alignItems: 'flex-start' },
+  halves: { alignItems: 'flex-start', flexWrap: 'wrap', columnGap: SPACE.xxl, rowGap: SPACE.md },
   inputs: { marginVertical: -6 },
   input: { paddingVertical: 6 },
 });

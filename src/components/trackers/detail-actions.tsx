@@ -37,7 +37,9 @@ export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: 
 
 export function DetailActions({ tracker, picture }: { tracker: Tracker; picture: Picture }): ReactNode {
   const t = useT();
-  const { wide } = useLayout();
+  const { wide, split, dense } = useLayout();
+  // Beside a tablet's list, four buttons would leave no room for the name.
+  const tight = split && !dense;
   const subject = { trackerId: tracker.id, handlers: { ...pictureHandlers(picture), 'tracker.open': undefined } };
   const edit = {
     icon: 'create-outline',
@@ -55,9 +57,9 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
   );
   return wide ? (
     <>
-      <ShareButton picture={picture} />
+      {!tight && <ShareButton picture={picture} />}
       {more}
-      <Button {...edit} />
+      <Button {...edit} iconOnly={tight} />
       <LogButton tracker={tracker} />
     </>
   ) : (

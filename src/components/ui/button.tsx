@@ -36,13 +36,13 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { dense } = useLayout();
+  const { wide, dense } = useLayout();
   const [hovered, setHovered] = useState(false);
 
   const filled = kind === 'main' ? theme.tint : kind === 'destructive' ? theme.danger : null;
   const unfilled = kind === 'quiet' ? theme.text : kind === 'warn' ? theme.danger.text : theme.tint.text;
   const color = filled ? ON_FILL : unfilled;
-  const height = HEIGHTS[dense ? 'dense' : 'touch'][size];
+  const height = HEIGHTS[dense ? 'dense' : 'touch'][wide && size === 'large' ? 'medium' : size];
 
   return (
     <Touchable

@@ -33,6 +33,7 @@ export interface SheetProps extends Omit<LayerProps, 'label'> {
   onSubmit?(): void;
 }
 
+const ASIDE_WIDTH = 330;
 const DIM = entrance({ opacity: 0 }, DURATION.quick);
 const GROW = entrance({ opacity: 0.6, transform: 'scale(0.97)' }, DURATION.press);
 const RISE = entrance({ opacity: 0.6, transform: 'translateY(80px)' }, DURATION.quick);
@@ -54,9 +55,10 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { wide, cramped } = useLayout();
+  const { wide, dense, cramped, textScale } = useLayout();
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(layer.onClose);
+  const forThumbs = dense ? 0 : SPACE.xl;
   const sides = wide ? styles.dialogSides : styles.sheetSides;
   const finePrint = subtitle !== undefined && (
     <Text variant="fine" style={styles.finePrint}>
@@ -84,7 +86,7 @@ export function Sheet({
           style={[
             styles.panel,
             wide
-              ? [styles.dialog, { maxWidth: width }]
+              ? [styles.dialog, { maxWidth: (width + forThumbs) * textScale }]
               : { paddingBottom: insets.bottom, transform: [{ translateY: drag.offset }] },
           ]}
         >
@@ -116,7 +118,10 @@ export function Sheet({
               </ScrollView>
             </Column>
             {wide && aside !== undefined && (
-              <ScrollView style={styles.aside} contentContainerStyle={styles.asideContent}>
+              <ScrollView
+                style={[styles.aside, { width: (ASIDE_WIDTH + forThumbs) * textScale }]}
+                contentContainerStyle={styles.asideContent}
+              >
                 {aside}
               </ScrollView>
             )}
@@ -157,7 +162,6 @@ const useStyles = themedStyles((theme) => ({
   aside: {
     flexGrow: 0,
     flexShrink: 0,
-    width: 330,
     borderLeftWidth: 1,
     borderColor: theme.line,
     backgroundColor: theme.page,

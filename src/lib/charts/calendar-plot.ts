@@ -84,12 +84,16 @@ function stripLayout(
     Math.floor((day - rangeOf('week', first, calendar.weekStart).from) / 7);
   const weeks = weekOf(cells[cells.length - 1].day, cells[0].day) + 1;
   const byYear = weeks > 54 && !compact;
+  const columnWith = (bands: number): number => (width - STRIP.gutter) / Math.ceil(weeks / bands);
   const rowWith = (bands: number): number => ((height + STRIP.gap) / bands - LABEL_ROW - STRIP.gap) / 7;
-  const pitchWith = (bands: number): number =>
-    Math.min((width - STRIP.gutter) / Math.ceil(weeks / bands), rowWith(bands), STRIP.widestPitch);
+  const pitchWith = (bands: number): number => Math.min(columnWith(bands), rowWith(bands), STRIP.widestPitch);
   const folds = FOLDS.find((bands) => pitchWith(bands) >= STRIP.goodPitch) ?? greatest(FOLDS, pitchWith) ?? 1;
-  const pitch = byYear ? (width - STRIP.gutter) / 54 : pitchWith(folds);
-  // A card keeps its height, so its cells grow taller to fill it.
+  // A card keeps its size, so its cells stretch to fill it.
+  const pitch = byYear
+    ? (width - STRIP.gutter) / 54
+    : compact
+      ? Math.min(columnWith(folds), 2 * pitchWith(folds))
+      : pitchWith(folds);
   const down = compact ? Math.min(rowWith(folds), 2 * pitch) : pitch;
   const seam = Math.max(1, Math.round(pitch / 7));
   const bands = groupBy(cells, ({ day }) =>
