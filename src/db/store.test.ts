@@ -7,13 +7,15 @@ import { reorder } from '@/actions/reorder';
 import { createTracker } from '@/actions/trackers';
 import { revert } from '@/actions/undo';
 import { accessTo, Locked } from '@/lib/purchases';
+import { RECORDS } from '@/lib/records';
 import { DAY } from '@/lib/time/days';
 
 import { FakeClock } from '../../test/fakes/clock';
 import { sqliteDriver } from '../../test/support/sqlite-driver';
 import { act, openStore } from '../../test/support/store';
 import { migrate, MIGRATIONS } from './migrations';
-import { pageVersions, readRecords, readVersions, writeVersions } from './repos/versions';
+import { pageVersions, readRecords, readVersions } from './repos/versions';
+import { writeVersions } from './repos/write-versions';
 
 const number = (name, more) => ({ name, kind: 'number', ...more });
 const rows = (store, sql) => store.read((reader) => reader.sql.all(sql));
@@ -173,4 +175,13 @@ test('a version comes back from the database exactly as it went in', async () =>
     expect(await pageVersions(driver, 'foreign', '', 1)).toEqual([version]);
   };
   await fc.assert(fc.asyncProperty(versions, comesBack), { seed: 1, numRuns: 500 });
+});
+
+test('each table has a column for exactly the fields that its type copies', async () => {
+  const store = await openStore();
+  for (const { table, columns = [] } of Object.values(RECORDS)) {
+    const names = (await rows(store, `SELECT name FROM pragma_table_info('${table}')`)).map(({ name }) => name);
+    const copies = names.slice(names.indexOf('erasure') + 1, -1).map((name) => name.replaceAll('_', ''));
+    expect(copies.sort()).toEqual(columns.map((field) => field.toLowerCase()).sort());
+  }
 });

@@ -19,14 +19,8 @@ import type { Reader } from './reader';
 import { dequeue, enqueue } from './repos/outbox';
 import { countIn, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
-import {
-  dropVersions,
-  readIdsOnWholeEntries,
-  readOrphans,
-  readVersions,
-  readVersionsById,
-  writeVersions,
-} from './repos/versions';
+import { dropVersions, readIdsOnWholeEntries, readOrphans, readVersions, readVersionsById } from './repos/versions';
+import { writeVersions } from './repos/write-versions';
 
 const ROWS_A_STATEMENT = 5000;
 

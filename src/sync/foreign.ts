@@ -1,6 +1,7 @@
 import type { Sql } from '@/db/driver';
 import { noteLeftovers } from '@/db/repos/sync-leftovers';
-import { dropVersions, pageVersions, readVersionsById, writeVersions } from '@/db/repos/versions';
+import { dropVersions, pageVersions, readVersionsById } from '@/db/repos/versions';
+import { writeVersions } from '@/db/repos/write-versions';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { groupBy } from '@/lib/collections';

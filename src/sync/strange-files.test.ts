@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { expect, test, vi } from 'vitest';
 
 import { editEntry } from '@/actions/entries';
-import { writeVersions } from '@/db/repos/versions';
+import { writeVersions } from '@/db/repos/write-versions';
 import { DAY, MINUTE } from '@/lib/time/days';
 
 import { act, nodeCrypto } from '../../test/support/store';

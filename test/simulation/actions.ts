@@ -1,5 +1,5 @@
 import { enqueue } from '@/db/repos/outbox';
-import { writeVersions } from '@/db/repos/versions';
+import { writeVersions } from '@/db/repos/write-versions';
 import type { Transaction } from '@/db/transaction';
 
 import { nodeCrypto } from '../support/store';

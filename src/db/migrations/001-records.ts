@@ -1,15 +1,13 @@
-/** A record's fields live in `body` as JSON. Those that SQL filters or adds up are generated columns too. */
-function recordTable(name: string, generated: Record<string, string> = {}): string {
-  const columns = Object.entries(generated).map(([column, field]) => `, ${column} AS (body ->> '$.${field}') STORED`);
+/** A record's fields live in `body` as JSON. Those that SQL filters or adds up are copied into columns too. */
+function recordTable(name: string, columns: string[] = []): string {
   return `
     CREATE TABLE ${name} (
       id TEXT PRIMARY KEY NOT NULL,
       updated_at INTEGER NOT NULL,
       device_id TEXT NOT NULL,
       deleted_at INTEGER,
-      erasure TEXT
-      ${columns.join('')},
-      body TEXT NOT NULL
+      erasure TEXT,
+      ${[...columns, 'body TEXT NOT NULL'].join(', ')}
     );`;
 }
 
@@ -32,30 +30,30 @@ const PLAIN_TABLES = [
 ];
 
 const entryTable = (name: string): string => `
-  ${recordTable(name, {
-    'tracker_id TEXT': 'trackerId',
-    'at INTEGER': 'at',
-    'utc_offset INTEGER': 'utcOffset',
-    'value REAL': 'value',
-    'unit_id TEXT': 'unitId',
-    'written_at INTEGER': 'writtenAt',
-    'option_id TEXT': 'optionId',
-    'color TEXT': 'color',
-    'session_id TEXT': 'sessionId',
-    'import_key TEXT': 'importKey',
-    'text TEXT': 'text',
-    'note TEXT': 'note',
-  })}
+  ${recordTable(name, [
+    'tracker_id TEXT',
+    'at INTEGER',
+    'utc_offset INTEGER',
+    'value REAL',
+    'unit_id TEXT',
+    'written_at INTEGER',
+    'option_id TEXT',
+    'color TEXT',
+    'session_id TEXT',
+    'import_key TEXT',
+    'text TEXT',
+    'note TEXT',
+  ])}
   CREATE INDEX ${name}_by_time ON ${name} (tracker_id, deleted_at, at, utc_offset);`;
 
 const ownedTable = (name: string): string => `
-  ${recordTable(name, { 'owner_id TEXT': 'ownerId' })}
+  ${recordTable(name, ['owner_id TEXT'])}
   CREATE INDEX ${name}_by_owner ON ${name} (owner_id);`;
 
 export const records = `
   ${PLAIN_TABLES.map((name) => recordTable(name)).join('')}
-  ${recordTable('options', { 'tracker_id TEXT': 'trackerId' })}
-  ${recordTable('sessions', { 'checkin_id TEXT': 'checkinId', 'at INTEGER': 'at' })}
+  ${recordTable('options', ['tracker_id TEXT'])}
+  ${recordTable('sessions', ['checkin_id TEXT', 'at INTEGER'])}
   ${['entries', 'connected_entries'].map(entryTable).join('')}
   ${['attachments', 'places', 'weather', 'calendar_notes'].map(ownedTable).join('')}
 

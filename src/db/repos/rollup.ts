@@ -5,7 +5,7 @@ import { RECORDS, type RecordType } from '@/lib/records';
 import type { Day } from '@/lib/time/days';
 
 import { dayColumn, withinDays, type Clause } from './entry-sql';
-import { lastWritten } from './versions';
+import { lastWritten } from './write-versions';
 
 // `day_totals` holds each tracker's entries added up by day, in the units they were logged in. Reads convert those
 // few rows, so a change of unit or a merge recounts nothing.

@@ -105,24 +105,6 @@ export async function readResident(sql: Sql): Promise<Map<ResidentType, Version[
   return groupBy(await sql.all<Version & { type: ResidentType }>(selects.join(' UNION ALL ')), (row) => row.type);
 }
 
-export function writeVersions(sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> {
-  // One object of stamps to bodies, so that no body is escaped here and unescaped there.
-  const members = versions.map(({ id, updatedAt, deviceId, deletedAt, erasure, body }) => {
-    const stamp = JSON.stringify([id, updatedAt, deviceId, deletedAt, erasure]);
-    return `${JSON.stringify(stamp)}:${body}`;
-  });
-  // OFFSET keeps the subquery from being flattened, which would parse each stamp again for every column.
-  return sql.run(
-    `REPLACE INTO ${tableOf(shelf)} (id, updated_at, device_id, deleted_at, erasure, body)
-     SELECT stamp ->> '$[0]', stamp ->> '$[1]', stamp ->> '$[2]', stamp ->> '$[3]', stamp ->> '$[4]', value
-     FROM (SELECT jsonb(key) AS stamp, value FROM json_each(?) LIMIT -1 OFFSET 0)`,
-    [`{${members.join()}}`],
-  );
-}
-
-/** Picks the rows that were written last, as many as its parameter says: SQLite numbers each after all the others. */
-export const lastWritten = (shelf: Shelf): string => `rowid > (SELECT max(rowid) FROM ${tableOf(shelf)}) - ?`;
-
 export function dropVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<void> {
   return sql.run(`DELETE FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }

@@ -13,6 +13,8 @@ import { mergeFields, optionFields, relabelFields, trackerFields, unitFields } f
 interface Declaration {
   table: string;
   fields: v.ObjectEntries;
+  /** The fields that the table also has as columns, in snake case. */
+  columns?: readonly string[];
   /** Few enough to be held in memory, in the catalog. */
   resident?: true;
   /** Never synced, backed up or shared. */
@@ -22,7 +24,8 @@ interface Declaration {
 }
 
 const ofTracker = { column: 'tracker_id', tables: ['trackers'] };
-const ofMoment = { column: 'owner_id', tables: ['entries', 'sessions'] };
+const owned = { columns: ['ownerId'], parent: { column: 'owner_id', tables: ['entries', 'sessions'] } };
+const entries = { fields: entryFields, columns: Object.keys(entryFields).filter((name) => name !== 'origin') };
 
 /** Every record type, parents first. Types, sync, backup and export all derive from this. */
 const DECLARATIONS = {
@@ -32,7 +35,7 @@ const DECLARATIONS = {
   freeTry: { table: 'free_tries', fields: freeTryFields, resident: true },
   unit: { table: 'units', fields: unitFields, resident: true },
   tracker: { table: 'trackers', fields: trackerFields, resident: true },
-  option: { table: 'options', fields: optionFields, resident: true, parent: ofTracker },
+  option: { table: 'options', fields: optionFields, columns: ['trackerId'], resident: true, parent: ofTracker },
   merge: { table: 'merges', fields: mergeFields, resident: true },
   relabel: { table: 'relabels', fields: relabelFields, resident: true },
   /** A fractional key that orders the record of the same id in its list. */
@@ -42,14 +45,14 @@ const DECLARATIONS = {
   automation: { table: 'automations', fields: automationFields, resident: true },
   firing: { table: 'firings', fields: firingFields, resident: true, parent: { column: 'id', tables: ['automations'] } },
   theme: { table: 'themes', fields: themeFields, resident: true },
-  session: { table: 'sessions', fields: sessionFields },
-  entry: { table: 'entries', fields: entryFields, parent: ofTracker },
-  attachment: { table: 'attachments', fields: attachmentFields, parent: ofMoment },
-  place: { table: 'places', fields: placeFields, parent: ofMoment },
-  weather: { table: 'weather', fields: weatherFields, parent: ofMoment },
-  calendarNote: { table: 'calendar_notes', fields: calendarNoteFields, parent: ofMoment },
+  session: { table: 'sessions', fields: sessionFields, columns: ['checkinId', 'at'] },
+  entry: { table: 'entries', ...entries, parent: ofTracker },
+  attachment: { table: 'attachments', fields: attachmentFields, ...owned },
+  place: { table: 'places', fields: placeFields, ...owned },
+  weather: { table: 'weather', fields: weatherFields, ...owned },
+  calendarNote: { table: 'calendar_notes', fields: calendarNoteFields, ...owned },
   connectedTracker: { table: 'connected_trackers', fields: connectedTrackerFields, resident: true, localOnly: true },
-  connectedEntry: { table: 'connected_entries', fields: entryFields, localOnly: true },
+  connectedEntry: { table: 'connected_entries', ...entries, localOnly: true },
 } as const satisfies Record<string, Declaration>;
 
 type Declarations = typeof DECLARATIONS;

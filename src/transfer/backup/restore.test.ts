@@ -5,7 +5,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { deleteTracker, eraseTrackers } from '@/actions/deleted';
 import { checkedEntry, editEntry } from '@/actions/entries';
 import { countOutbox } from '@/db/repos/outbox';
-import { writeVersions } from '@/db/repos/versions';
+import { writeVersions } from '@/db/repos/write-versions';
 import { living } from '@/lib/catalog';
 import { RECORD_TYPES } from '@/lib/records';
 import { HOUR } from '@/lib/time/days';

@@ -102,13 +102,17 @@ export async function compareStretch(
   { type, theirs, afterId, lastId }: Stretch,
   take: (steps: Step[]) => Promise<void> | void,
 ): Promise<void> {
-  const unmatched = new Map(theirs.map((version) => [version.id, version]));
+  let unmatched = theirs;
   for (let from = afterId; ;) {
     const page = await store.read(({ sql }) => pageVersions(sql, type, from, RECORDS_A_TURN, lastId));
-    const pairs: Pair[] = page.map((ours) => ({ ours, theirs: unmatched.get(ours.id) }));
-    for (const { id } of page) unmatched.delete(id);
+    const byId = new Map<string, Pair>(page.map((ours) => [ours.id, { ours }]));
+    if (page.length > 0) {
+      for (const version of unmatched) if (byId.has(version.id)) byId.get(version.id)!.theirs = version;
+      unmatched = unmatched.filter(({ id }) => !byId.has(id));
+    }
+    const pairs = [...byId.values()];
     const isLast = page.length < RECORDS_A_TURN;
-    if (isLast) for (const version of unmatched.values()) pairs.push({ theirs: version });
+    if (isLast) for (const version of unmatched) pairs.push({ theirs: version });
 
     const differing = pairs.filter((pair) => differs(type, pair));
     if (differing.length > 0)
