@@ -4,11 +4,13 @@ import { expect, test, vi } from 'vitest';
 import { checkedEntry, editEntry, logEntry } from '@/actions/entries';
 import { claimFeature, recordOwnership } from '@/actions/purchases';
 import { reorder } from '@/actions/reorder';
+import { changeSetting } from '@/actions/settings';
 import { createTracker } from '@/actions/trackers';
 import { revert } from '@/actions/undo';
 import { accessTo, Locked } from '@/lib/purchases';
 import { RECORDS } from '@/lib/records';
-import { DAY } from '@/lib/time/days';
+import { DAY_START } from '@/lib/settings';
+import { DAY, HOUR } from '@/lib/time/days';
 
 import { FakeClock } from '../../test/fakes/clock';
 import { sqliteDriver } from '../../test/support/sqlite-driver';
@@ -184,4 +186,18 @@ test('each table has a column for exactly the fields that its type copies', asyn
     const copies = names.slice(names.indexOf('erasure') + 1, -1).map((name) => name.replaceAll('_', ''));
     expect(copies.sort()).toEqual(columns.map((field) => field.toLowerCase()).sort());
   }
+});
+
+test('day totals stay right when the start of the day is changed and changed back in one write', async () => {
+  const store = await openStore();
+  const { id } = await act(store, createTracker, number('Water'));
+  const night = { trackerId: id, value: 1, moment: { at: DAY + HOUR, utcOffset: 0 } };
+  const earlier = await act(store, logEntry, night);
+  await store.write(async (tx) => {
+    await changeSetting(tx, DAY_START, 240);
+    await logEntry(tx, night);
+    await editEntry(tx, earlier.id, { value: 5 });
+    await changeSetting(tx, DAY_START, 0);
+  });
+  expect(await rows(store, 'SELECT day, sum FROM day_totals')).toEqual([{ day: 1, sum: 6 }]);
 });

@@ -34,6 +34,7 @@ export class VersionWriter implements Reader {
   changedCount = 0;
   hasErased = false;
   private staleDays = { entry: new Map<string, Set<Day>>(), connectedEntry: new Map<string, Set<Day>>() };
+  /** Day totals go by this until `recount`, whatever is changed, or changed back, meanwhile. */
   private countedWith: Catalog;
 
   constructor(
@@ -134,7 +135,8 @@ export class VersionWriter implements Reader {
       // The changes are noted while the database writes them.
       await Promise.all([writeVersions(this.sql, type, versions), (async () => this.noteChanges(type, batch))()]);
       // Any that replaced another are counted twice, until `recount` does their days afresh.
-      if (isEntryType(type) && batch.some(({ before }) => !before)) await countIn(this, type, batch.length);
+      if (isEntryType(type) && batch.some(({ before }) => !before))
+        await countIn({ sql: this.sql, clock: this.clock, catalog: this.countedWith }, type, batch.length);
       if (publish && synced) await enqueue(this.sql, type, idsOf(versions), this.heldBy);
     }
     if (synced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
@@ -157,7 +159,7 @@ export class VersionWriter implements Reader {
         this.changedTrackerIds.add(entry.trackerId);
         if (!before) continue;
         const days = staleDays.get(entry.trackerId) ?? new Set<Day>();
-        staleDays.set(entry.trackerId, days.add(dayOf(entry, this.catalog.dayStart)));
+        staleDays.set(entry.trackerId, days.add(dayOf(entry, this.countedWith.dayStart)));
       }
     }
   }
