@@ -230,6 +230,22 @@ test('panes and place survive a restart, a link wins, and screens never pile up 
   await expect(heading(linked, 'Charts')).toBeVisible();
 });
 
+test('a dialog opened by a link closes to its own place, and pins have their own order @desktop', async ({ page }) => {
+  for (const name of ['Tea', 'Jam']) {
+    await page.goto(`/new-tracker?line=${name}`);
+    await button(page, 'Save').click();
+    await expect(heading(page, name)).toBeVisible();
+    await expect(page).toHaveURL(/\/trackers\?id=/);
+    await press(page, 'p');
+    await expect(sidebarLink(page, name)).toBeVisible();
+  }
+  const topOf = async (row) => (await row.boundingBox()).y;
+  const jamIsFirst = async (rowOf) => (await topOf(rowOf(page, 'Jam'))) < (await topOf(rowOf(page, 'Tea')));
+  await sidebarLink(page, 'Jam').press('Alt+ArrowUp');
+  await expect.poll(() => jamIsFirst(sidebarLink)).toBe(true);
+  expect(await jamIsFirst(trackerRow)).toBe(false);
+});
+
 test('at 200% zoom, where a form is a page, it still answers a dialog’s keys @desktop', async ({ page }) => {
   await page.setViewportSize({ width: 720, height: 450 });
   await page.goto('/trackers');

@@ -61,7 +61,7 @@ export function followPlace({ path, id }: Place, before: Place): void {
   const focused = focusedItem()?.element;
   const pane = paneOf(focused);
   if (!id || id === before.id) return;
-  if (!focused && !focusInPage()?.closest('main')) return focusScreenTitle();
+  if (!focused && focusInPage()?.closest('nav')) return focusScreenTitle();
   if (!focused || !pane || isSelected(focused)) return;
   const selected = itemsIn(pane).find(isSelected);
   if (selected) focusItem(selected);
