@@ -127,10 +127,14 @@ export class Store {
    * Writes a long job. A commit costs as much as a batch, so batches share one, but only for as long as nothing else
    * is waiting for its turn. A failure leaves the batches of the earlier commits in.
    */
-  async writeBatches(batches: readonly Batch[], options: WriteOptions = {}): Promise<void> {
+  async writeBatches(
+    batches: readonly Batch[],
+    options: WriteOptions = {},
+    mostACommit = BATCHES_A_COMMIT,
+  ): Promise<void> {
     let next = 0;
     const writeSome = async (tx: Transaction): Promise<void> => {
-      const end = Math.min(batches.length, next + BATCHES_A_COMMIT);
+      const end = Math.min(batches.length, next + mostACommit);
       do await batches[next](tx);
       while (++next < end && this.waitingTurns === 0);
     };

@@ -16,15 +16,33 @@ import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';
 import type { Reader } from './reader';
-import { dequeue, enqueue } from './repos/outbox';
+import { dequeue, enqueueLastWritten } from './repos/outbox';
 import { countIn, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
 import { dropVersions, readIdsOnWholeEntries, readOrphans, readVersions, readVersionsById } from './repos/versions';
-import { writeVersions } from './repos/write-versions';
+import { packVersions } from './repos/write-versions';
 
 const ROWS_A_STATEMENT = 5000;
 
 export type { Replacement };
+
+/** A batch that is ready for the database. A long job packs its next one while the last is being written. */
+export interface Packed {
+  type: RecordType;
+  replacements: readonly Replacement[];
+  write(sql: Sql): Promise<void>;
+}
+
+function pack(type: RecordType, replacements: readonly Replacement[]): Packed {
+  const versions = replacements.map(({ after }) => after);
+  return { type, replacements, write: packVersions(type, versions) };
+}
+
+/** Only for records of which this device has no version. */
+export function packAdditions(type: RecordType, versions: readonly Version[]): Packed {
+  const additions = versions.map((after) => ({ before: undefined, after }));
+  return pack(type, additions);
+}
 
 /** Puts versions into their tables within one transaction, keeping the outbox, day totals and catalog in step. */
 export class VersionWriter implements Reader {
@@ -67,12 +85,9 @@ export class VersionWriter implements Reader {
     return { ...verdict, won, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
   }
 
-  /** Takes in and publishes versions of records that this device is known to lack. */
-  add(type: RecordType, versions: readonly Version[]): Promise<void> {
-    return this.replace(
-      type,
-      versions.map((after) => ({ before: undefined, after })),
-    );
+  /** Writes and publishes what `packAdditions` made. */
+  add(packed: Packed): Promise<void> {
+    return this.writePacked(packed, true);
   }
 
   /** Strips the content of records whose parent is erased, up to `limit` of them. Returns how many. */
@@ -129,17 +144,18 @@ export class VersionWriter implements Reader {
   }
 
   protected async replace(type: RecordType, replacements: readonly Replacement[], publish = true): Promise<void> {
-    const synced = !RECORDS[type].localOnly;
-    for (const batch of inBatches(replacements, ROWS_A_STATEMENT)) {
-      const versions = batch.map(({ after }) => after);
-      // The changes are noted while the database writes them.
-      await Promise.all([writeVersions(this.sql, type, versions), (async () => this.noteChanges(type, batch))()]);
-      // Any that replaced another are counted twice, until `recount` does their days afresh.
-      if (isEntryType(type) && batch.some(({ before }) => !before))
-        await countIn({ sql: this.sql, clock: this.clock, catalog: this.countedWith }, type, batch.length);
-      if (publish && synced) await enqueue(this.sql, type, idsOf(versions), this.heldBy);
-    }
-    if (synced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
+    for (const batch of inBatches(replacements, ROWS_A_STATEMENT)) await this.writePacked(pack(type, batch), publish);
+    if (!RECORDS[type].localOnly) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
+  }
+
+  private async writePacked({ type, replacements, write }: Packed, publish: boolean): Promise<void> {
+    const { sql, clock } = this;
+    // The changes are noted while the database writes them.
+    await Promise.all([write(sql), (async () => this.noteChanges(type, replacements))()]);
+    // Any that replaced another are counted twice, until `recount` does their days afresh.
+    if (isEntryType(type) && replacements.some(({ before }) => !before))
+      await countIn({ sql, clock, catalog: this.countedWith }, type, replacements.length);
+    if (publish && !RECORDS[type].localOnly) await enqueueLastWritten(sql, type, replacements.length, this.heldBy);
   }
 
   private noteChanges(type: RecordType, replacements: readonly Replacement[]): void {

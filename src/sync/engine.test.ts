@@ -201,3 +201,14 @@ test('the file that the app was closed over goes at the next start, and its chan
   expect(phone.engine.state).toMatchObject({ arrivingFiles: 0, setAside: [], waiting: 0 });
   expect([names().length, await laptop.values()]).toEqual([2, [1]]);
 });
+
+test('many small files that were waiting come in with one commit', async () => {
+  const { phone, laptop } = await twoDevices();
+  const water = await phone.track('Water');
+  await syncInTurn(phone, laptop);
+  for (let value = 0; value < 12; value++) await phone.log(water, value).then(() => phone.sync('quick'));
+  const counts = [];
+  laptop.store.subscribe(({ count }) => counts.push(count));
+  await laptop.sync();
+  expect(counts).toEqual([12]);
+});

@@ -19,7 +19,7 @@ interface Write extends Row {
   photos: string[];
 }
 
-export const keyOf = (row: Row) => `${row.table}/${row.id}`;
+const keyOf = (row: Row) => `${row.table}/${row.id}`;
 export const field = (row: Row, name: string) => JSON.parse(row.body)[name];
 
 const rank = (row: Row) =>

@@ -2,6 +2,7 @@ import { IN_LIST, type Sql } from '@/db/driver';
 import type { RecordType } from '@/lib/records';
 
 import { tableOf, type Shelf } from './versions';
+import { lastWritten } from './write-versions';
 
 export interface Queued {
   seq: number;
@@ -19,12 +20,12 @@ interface Held {
  * Each write gives a record a new place, so a publish that is under way cannot take the newer version out with it.
  * A record that a job holds back stays held, whoever writes it next.
  */
-export function enqueue(sql: Sql, shelf: Shelf, ids: readonly string[], heldBy: string | null): Promise<void> {
+export function enqueueLastWritten(sql: Sql, shelf: Shelf, count: number, heldBy: string | null): Promise<void> {
   return sql.run(
     `REPLACE INTO outbox (type, id, held_by)
-     SELECT ?, ids.value, coalesce(?, (SELECT held_by FROM outbox WHERE type = ? AND id = ids.value))
-     FROM json_each(?) ids`,
-    [shelf, heldBy, shelf, JSON.stringify(ids)],
+     SELECT ?, id, coalesce(?, (SELECT held_by FROM outbox WHERE type = ? AND id = written.id))
+     FROM ${tableOf(shelf)} written WHERE ${lastWritten(shelf)}`,
+    [shelf, heldBy, shelf, count],
   );
 }
 

@@ -3,6 +3,7 @@ import { groupBy } from '@/lib/collections';
 import { RECORDS } from '@/lib/records';
 import type { Version } from '@/lib/records/version';
 
+import type { Clause } from './entry-sql';
 import { tableOf, type Shelf } from './versions';
 
 // Half of a bulk write goes on taking values out of JSON, and binding them one by one is slower still. So versions
@@ -18,7 +19,7 @@ const memberOf = ({ updatedAt, deletedAt, id, body }: Version): string =>
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /** The versions all have the same device and erasure. */
-function writeAlike(sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> {
+function statementFor(shelf: Shelf, versions: readonly Version[]): Clause {
   const json = `{${versions.map(memberOf).join()}}`;
   const copied = (shelf !== 'foreign' && RECORDS[shelf].columns) || [];
   const fields = copied.filter((field) => json.includes(`${field}":`));
@@ -30,17 +31,25 @@ function writeAlike(sql: Sql, shelf: Shelf, versions: readonly Version[]): Promi
     ...fields.map((field) => `parsed ->> '$.${field}'`),
   ];
   // OFFSET keeps the subquery from being flattened, which would parse each body again for every column.
-  return sql.run(
-    `REPLACE INTO ${tableOf(shelf)} (${columns.join()})
-     SELECT ${values.join()} FROM (SELECT key, value, jsonb(value) AS parsed FROM json_each(?) LIMIT -1 OFFSET 0)`,
-    [versions[0].deviceId, versions[0].erasure, json],
-  );
+  return {
+    sql: `REPLACE INTO ${tableOf(shelf)} (${columns.join()}) SELECT ${values.join()}
+          FROM (SELECT key, value, jsonb(value) AS parsed FROM json_each(?) LIMIT -1 OFFSET 0)`,
+    params: [versions[0].deviceId, versions[0].erasure, json],
+  };
 }
 
-export async function writeVersions(sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> {
-  for (const ofDevice of groupBy(versions, ({ deviceId }) => deviceId).values())
-    for (const alike of groupBy(ofDevice, ({ erasure }) => erasure).values()) await writeAlike(sql, shelf, alike);
+/** Does all the work of writing versions that needs no database, and returns the rest. */
+export function packVersions(shelf: Shelf, versions: readonly Version[]): (sql: Sql) => Promise<void> {
+  const statements = [...groupBy(versions, ({ deviceId }) => deviceId).values()]
+    .flatMap((ofDevice) => [...groupBy(ofDevice, ({ erasure }) => erasure).values()])
+    .map((alike) => statementFor(shelf, alike));
+  return async (sql) => {
+    for (const statement of statements) await sql.run(statement.sql, statement.params);
+  };
 }
+
+export const writeVersions = (sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> =>
+  packVersions(shelf, versions)(sql);
 
 /** Picks the rows that were written last, as many as its parameter says: SQLite numbers each after all the others. */
 export const lastWritten = (shelf: Shelf): string => `rowid > (SELECT max(rowid) FROM ${tableOf(shelf)}) - ?`;

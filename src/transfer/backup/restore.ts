@@ -1,13 +1,14 @@
 import { sum } from 'd3-array';
 
 import { holdsAnyWithin } from '@/db/repos/backup';
-import { enqueue } from '@/db/repos/outbox';
+import { enqueueLastWritten } from '@/db/repos/outbox';
 import { MEDIA_SHELVES, readMediaToSync } from '@/db/repos/sync-leftovers';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { packAdditions } from '@/db/version-writer';
 import { Problem } from '@/lib/problem';
 import { isResident, type RecordType } from '@/lib/records';
-import { idsOf, type Version } from '@/lib/records/version';
+import type { Version } from '@/lib/records/version';
 import { inTurns } from '@/sync/batches';
 import { mergeForeign } from '@/sync/foreign';
 import { oneAhead } from '@/sync/one-ahead';
@@ -23,6 +24,9 @@ import { RECORDS_A_PHOTO } from './write';
 
 // Nearly all of a long restore is history and media that the device lacks. Those go in first, in short turns, and can
 // be taken out again without a trace. One last transaction does all the rest, and with it the restore has happened.
+
+/** More than in other jobs: behind the progress sheet, no save that waits for a commit is being watched. */
+const BATCHES_A_COMMIT = 50;
 
 export type RestoreMode = 'keep' | 'replace';
 
@@ -49,8 +53,8 @@ const addsHistory = ({ type, lacked }: Difference): boolean =>
 const doesMore = (mode: RestoreMode, difference: Difference): boolean =>
   stepsIn(mode, difference) > (addsHistory(difference) ? difference.lacked : 0);
 
-const unpacker = (backup: Backup, differences: readonly Difference[]): (() => Promise<Version[]>) =>
-  oneAhead(differences, async ({ part }) => (part ? (await backup.readPart(part)).map(({ version }) => version) : []));
+const versionsIn = async (backup: Backup, { part }: Difference): Promise<Version[]> =>
+  part ? (await backup.readPart(part)).map(({ version }) => version) : [];
 
 /** Works out the steps of a difference again, and refuses any other number of them than the preview had. */
 async function takeSteps(
@@ -75,21 +79,24 @@ async function writeSteps(tx: Transaction, type: RecordType, steps: readonly Ste
 }
 
 function addHistory({ store, backup, mode, advance }: Restoring, differences: readonly Difference[]): Promise<void> {
-  const unpackNext = unpacker(backup, differences);
+  const readNext = oneAhead(differences, async (difference) => {
+    const theirs = await versionsIn(backup, difference);
+    return { theirs, packed: packAdditions(difference.type, theirs) };
+  });
   const batches = differences.map((difference): Batch => async (tx) => {
     const { type, lacked } = difference;
-    if (await holdsAnyWithin(tx.sql, type, difference)) {
-      await takeSteps(tx, mode, { ...difference, theirs: await unpackNext() }, (steps) =>
-        writeSteps(
-          tx,
-          type,
-          steps.filter((step) => step.lacked),
-        ),
+    const isAllNew = !(await holdsAnyWithin(tx.sql, type, difference));
+    const { theirs, packed } = await readNext();
+    const writeLacked = (steps: Step[]): Promise<void> =>
+      writeSteps(
+        tx,
+        type,
+        steps.filter((step) => step.lacked),
       );
-    } else await tx.add(type, await unpackNext());
+    await (isAllNew ? tx.add(packed) : takeSteps(tx, mode, { ...difference, theirs }, writeLacked));
     advance(lacked);
   });
-  return store.writeBatches(batches, { heldBy: JOB });
+  return store.writeBatches(batches, { heldBy: JOB }, BATCHES_A_COMMIT);
 }
 
 async function addMedia({ media, backup, advance }: Restoring, hashes: readonly string[]): Promise<void> {
@@ -108,7 +115,8 @@ async function lackedMedia({ media }: BackupDevice, { mediaHashes }: Backup): Pr
 async function passOnForeign(tx: Transaction, backup: Backup): Promise<void> {
   for (const part of backup.manifest.parts.filter(({ type }) => type === 'foreign')) {
     for (const [shelf, versions] of inTurns(await backup.readPart(part)).flat()) {
-      if (shelf === 'foreign') await enqueue(tx.sql, shelf, idsOf((await mergeForeign(tx, versions)).won), null);
+      if (shelf === 'foreign')
+        await enqueueLastWritten(tx.sql, shelf, (await mergeForeign(tx, versions)).won.length, null);
       else await tx.merge(shelf, versions, { publish: true });
     }
   }
@@ -121,9 +129,9 @@ async function complete(
   addedMedia: readonly string[],
 ): Promise<void> {
   const { backup, mode, advance } = restoring;
-  const unpackNext = unpacker(backup, differences);
+  const readNext = oneAhead(differences, (difference) => versionsIn(backup, difference));
   for (const difference of differences) {
-    await takeSteps(tx, mode, { ...difference, theirs: await unpackNext() }, async (steps) => {
+    await takeSteps(tx, mode, { ...difference, theirs: await readNext() }, async (steps) => {
       await writeSteps(tx, difference.type, steps);
       advance(steps.length);
     });

@@ -5,7 +5,7 @@ import { revert } from '@/actions/undo';
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
-import type { Version } from '@/lib/records/version';
+import { packAdditions, type Packed } from '@/db/version-writer';
 import { RECORDS_A_TURN } from '@/sync/limits';
 import { releaseJob } from '@/transfer/held';
 import { unwatched, type Progress } from '@/transfer/progress';
@@ -56,14 +56,14 @@ const setAllUndone = (store: Store, receipt: Receipt, undone: boolean, progress:
   store.writeBatches(batchesOf(receipt, progress, (tx, start) => setUndone(tx, idsFrom(receipt, start), undone)));
 
 function writeEntries(store: Store, plan: Plan, homes: Homes, receipt: Receipt, progress: Progress): Promise<void> {
-  const make = async (tx: Transaction, start: number): Promise<Version[]> =>
-    entryVersions(tx, plan, homes, idsFrom(receipt, start), start);
-  let next: Version[] | undefined;
+  const pack = async (tx: Transaction, start: number): Promise<Packed> =>
+    packAdditions('entry', entryVersions(tx, plan, homes, idsFrom(receipt, start), start));
+  let next: Packed | undefined;
   const batches = batchesOf(receipt, progress, async (tx, start) => {
-    const versions = next ?? (await make(tx, start));
-    // The next batch is made while the database writes this one.
-    [, next] = await Promise.all([tx.add('entry', versions), make(tx, start + versions.length)]);
-    await note(tx, { ...receipt, count: start + versions.length }, 'writing');
+    const packed = next ?? (await pack(tx, start));
+    const end = start + packed.replacements.length;
+    [, next] = await Promise.all([tx.add(packed), pack(tx, end)]);
+    await note(tx, { ...receipt, count: end }, 'writing');
   });
   return store.writeBatches(batches, { heldBy: JOB });
 }

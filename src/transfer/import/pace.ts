@@ -1,6 +1,6 @@
 import type { Progress } from '@/transfer/progress';
 
-const LONGEST_STRETCH_MS = 40;
+const LONGEST_STRETCH_MS = 80;
 
 /** For work that never waits for anything. Called between its pieces, it reports and lets the screen draw. */
 export function pacer(progress: Progress): (share: number) => Promise<void> {
