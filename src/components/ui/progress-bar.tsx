@@ -5,6 +5,7 @@ import { transition } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { clamp } from '@/lib/numbers/clamp';
 
 // The bar slides in, since a changing width would lay the page out on every frame of a long job.
 const GROW = transition('transform', DURATION.slide);
@@ -13,7 +14,7 @@ const GROW = transition('transform', DURATION.slide);
 export function ProgressBar({ label, share, color }: { label: string; share: number; color?: string }): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const percent = Math.floor(Math.min(1, Math.max(0, share)) * 100);
+  const percent = Math.floor(clamp(share, 0, 1) * 100);
   return (
     <View
       accessible
