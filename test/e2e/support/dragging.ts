@@ -2,6 +2,10 @@ import { expect } from './test';
 
 /** A row or card grows a little once it has been held long enough to drag. */
 export async function untilLifted(row, press) {
+  // A new list stands still for a moment, until the gesture library takes it over.
+  await expect
+    .poll(() => row.evaluate((element) => element.closest('[style*="touch-action"]:not(:has(main))') !== null))
+    .toBe(true);
   const frame = row.locator('..');
   const { width } = await frame.boundingBox();
   await press();
