@@ -62,6 +62,9 @@ test.each(
     Wind miles per hour → Wind | mph
     Resting heart rate bpm → Resting heart rate | bpm
     Time in bed hours → Time in bed | h
+    Sit in silence minutes → Sit in silence | min
+    Work in garden hours → Work in garden | h
+    Lessons in half hours → Lessons | half hour/half hours
     Time in meetings in minutes → Time in meetings | min
     Vitamin B12 mcg → Vitamin B12 | mcg
     Vitamin A IU → Vitamin A | iu
@@ -192,6 +195,7 @@ test.each(
     Café € → Café | EUR
     Fiebre ºC → Fiebre | celsius
     Sueño en horas → Sueño | h
+    Estudiar en casa horas → Estudiar en casa | h
     Glucosa en ayunas mg/dl → Glucosa en ayunas | mgdl
     Altura en pies → Altura | ft
     Horas de sueño → Horas de sueño | h
@@ -235,7 +239,7 @@ test.each(
 
 test.each(
   lines(`
-    Walk in the park · Time in bed · Time in meetings · Check in · Sleep in · Screen time · Leg day · Protein bar
+    Walk in the park · Time in bed · Time in meetings · Check in · Check in calls · Sleep in · Screen time · Leg day · Protein bar
     Vitamin C · Vitamin D · Vitamin K · Vitamin B12 · Plan B · Omega 3 · Covid-19 · Couch to 5k · 7 minute workout
     Top 10 movies · Work 9-5 · Taxes 2024-2025 · Resting HR · Call Bob · Insulin pen · Kidney stone · Pelvic floor
     Sore feet · Apple pies · TV series · Batting average · Weight (morning) · Lunch in Athens · Pain in legs

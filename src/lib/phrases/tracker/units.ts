@@ -5,7 +5,16 @@ import type { UnitChoice } from '@/lib/units/custom';
 import { closing, type Line, type Span } from './line';
 import { subjectOf, usualUnits } from './subjects';
 import { couldBeUnit, knownUnit, likelyUnit, looksPlural, measureWordLanguage, ownUnit, sizedUnit } from './unit-words';
-import { COMPOUNDS, FUNCTION_WORDS, LABELLED, PERIODS, SETTINGS, WEAK_NAMES } from './words';
+import {
+  COMPOUNDS,
+  FUNCTION_WORDS,
+  LABELLED,
+  PERIODS,
+  SETTINGS,
+  TIMED_SETTING,
+  VERBS_WITH_IN,
+  WEAK_NAMES,
+} from './words';
 
 const MOST_UNIT_WORDS = 6;
 const ANY_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');
@@ -36,6 +45,12 @@ function leadingUnit(line: Line): UnitChoice | null {
   return unit && (isSymbol || looksPlural(word)) ? { unitId: unit.id } : null;
 }
 
+/** Whether the "in" is part of a verb, as in "Check in calls", or of what is timed, as in "Sit in silence minutes". */
+function belongsToName(line: Line, phrase: string, start: number): boolean {
+  const [verb, link] = line.wordsBefore(start).slice(-2);
+  return (link === 'in' && VERBS_WITH_IN.has(verb)) || TIMED_SETTING.test(fold(phrase));
+}
+
 function announcedUnit(line: Line, phrase: string, start: number, language: Language): UnitChoice | null {
   const sized = sizedUnit(line, phrase, language);
   if (sized) return sized;
@@ -47,6 +62,7 @@ function announcedUnit(line: Line, phrase: string, start: number, language: Lang
   const isRate = RATE.test(phrase) && phrase.split('/').some((word) => knownUnit(line, word));
   if (isRate || measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
 
+  if (belongsToName(line, phrase, start)) return null;
   // "Time in meetings" and "Gasto en libros" say where it went, and "Lunch in Athens" names a place.
   const spent = subjectOf(line.text.slice(0, start)).spent || leadingUnit(line) !== null;
   const isProperName = /^\p{Lu}/u.test(phrase) && / (?:in|en) +$/.test(line.text.slice(0, start));

@@ -95,6 +95,12 @@ export const MEASURE_WORDS = {
 
 export const IRREGULAR_PLURALS = wordSet('people, children, men, women, mice, geese, sheep, fish');
 
+export const VERBS_WITH_IN = wordSet('check, sign, drop, lie, call, clock, phone, dial, hand, turn, trade');
+
+/** Some words and then a unit of time, unless the words make it another unit, as in "half hours". */
+export const TIMED_SETTING =
+  /(?<!\b(?:half|quarter|man|person|billable|credit|active|medias|of|de)) (?:seconds|minutes|mins|hours|hrs|segundos|minutos|horas)$/;
+
 /** Plurals that follow "in" as a place or state, not a unit: "Walk in woods", "Glucosa en ayunas". */
 export const SETTINGS = wordSet(`
   meetings, woods, mountains, hills, parks, fields, clouds, crowds, queues, shops, stores, restaurants, cafes, pubs,
