@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/tokens';
 import { toScreen, type Viewport } from '@/lib/map/camera';
@@ -49,5 +49,11 @@ export function MovingCanvas({ view, draw }: MovingCanvasProps): ReactNode {
 
 const styles = StyleSheet.create({
   window: { ...StyleSheet.absoluteFill, overflow: 'hidden', borderRadius: RADIUS.control, pointerEvents: 'none' },
-  canvas: { position: 'absolute', top: -MARGIN, left: -MARGIN },
+  // Without a layer of its own, a browser paints the whole drawing again for each step.
+  canvas: {
+    position: 'absolute',
+    top: -MARGIN,
+    left: -MARGIN,
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  },
 });

@@ -40,7 +40,8 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
   const [width, measured] = useWidth();
   const mapped = trackers.length > 0 ? trackers : trackersOnShow(catalog, showHidden);
   const live = useLive(loadSpots, [mapped, range], { trackers: mapped, types: ['place'] });
-  const atlas = useAtlas(Boolean(live.data?.length));
+  // A map that was asked for loads beside its query. A card waits to know that it has places.
+  const atlas = useAtlas(live.data ? live.data.length > 0 : !look.compact);
 
   const only = trackers.length === 1 ? trackers[0] : undefined;
   const turnOn =

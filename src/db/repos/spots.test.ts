@@ -43,8 +43,10 @@ test('an entry takes its check-in’s place unless it has its own', async () => 
   await log(running, DAY, PARK, 'evening');
   await log(coffee, DAY, undefined, 'evening');
 
-  expect(await spots([running])).toMatchObject([PARK]);
-  expect(await spots([coffee])).toMatchObject([RIVER]);
+  for (const range of [ALL_DAYS, { from: DAY, to: DAY }]) {
+    expect(await spots([running], range)).toMatchObject([PARK]);
+    expect(await spots([coffee], range)).toMatchObject([RIVER]);
+  }
 });
 
 test('deleted entries, removed places, impossible coordinates and weather stay off the map', async () => {

@@ -1,42 +1,50 @@
+import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import type { Spot } from '@/lib/map/markers';
-import type { DayRange } from '@/lib/time/days';
+import { ALL_DAYS, type DayRange } from '@/lib/time/days';
 
-import { dayColumn, entryTableOf, fromEntries } from './entry-sql';
+import { dayColumn, withinDays } from './entry-sql';
 
 // About ten meters, which is as well as a phone knows where it is.
 const STEPS_A_DEGREE = 10_000;
 
 // Whole steps, because SQLite is slow to round and print fractions.
-const inSteps = (field: 'lat' | 'lon'): string => `CAST(round((body ->> '$.${field}') * ${STEPS_A_DEGREE}) AS INTEGER)`;
+const inSteps = (field: 'lat' | 'lon'): string =>
+  `CAST(round((places.body ->> '$.${field}') * ${STEPS_A_DEGREE}) AS INTEGER) AS ${field}`;
 
-const placeOf = (owner: string): string =>
-  `(SELECT rowid FROM places WHERE owner_id = ${owner} AND places.deleted_at IS NULL)`;
+/** A row for each entry whose `owner` column names a place. */
+function placedBy(owner: 'id' | 'session_id', { from, to }: DayRange, dayStart: number): string {
+  // All time has fewer places than entries, so it starts from those. The plus keeps SQLite off the trackers' index.
+  const [tables, chosen] =
+    from === ALL_DAYS.from && to === ALL_DAYS.to
+      ? ['places CROSS JOIN entries', `+tracker_id ${IN_LIST}`]
+      : ['entries CROSS JOIN places', `tracker_id ${IN_LIST} AND ${withinDays(from, to, dayStart)}`];
+  return `SELECT ${inSteps('lat')}, ${inSteps('lon')}, ${dayColumn(dayStart)} AS day
+          FROM ${tables} ON owner_id = entries.${owner}
+          WHERE ${chosen} AND entries.deleted_at IS NULL AND places.deleted_at IS NULL`;
+}
 
 /** Where these trackers' entries were logged. An entry with no place of its own has its check-in's. */
-export async function loadSpots(reader: Reader, trackers: readonly Tracker[], range: DayRange): Promise<Spot[]> {
-  if (trackers.length === 0) return [];
-  const placed = trackers.map((tracker) => {
-    const entries = fromEntries(reader, tracker, range);
-    const place = `coalesce(${placeOf(`${entryTableOf(tracker)}.id`)}, ${placeOf('session_id')})`;
-    return { ...entries, sql: `SELECT ${dayColumn(reader.catalog.dayStart)} AS day, ${place} AS place ${entries.sql}` };
-  });
+export async function loadSpots(
+  { sql, catalog }: Reader,
+  trackers: readonly Tracker[],
+  range: DayRange,
+): Promise<Spot[]> {
+  const ids = JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds));
   // One row of JSON crosses from SQLite many times faster than a row a spot.
-  const [{ spots }] = await reader.sql.all<{ spots: string }>(
-    `WITH placed AS MATERIALIZED (${placed.map(({ sql }) => sql).join(' UNION ALL ')})
-     SELECT json_group_array(json_array(lat, lon, entries, last_day)) AS spots FROM (
-       SELECT ${inSteps('lat')} AS lat, ${inSteps('lon')} AS lon,
-         count(*) AS entries, max(day) AS last_day
-       FROM placed CROSS JOIN places ON places.rowid = place
-       GROUP BY 1, 2 HAVING abs(lat / ${STEPS_A_DEGREE}.0) <= 90 AND abs(lon / ${STEPS_A_DEGREE}.0) <= 180
+  const [{ spots }] = await sql.all<{ spots: string }>(
+    `SELECT json_group_array(json_array(lat, lon, entries, last_day)) AS spots FROM (
+       SELECT lat, lon, count(*) AS entries, max(day) AS last_day FROM (
+         ${placedBy('id', range, catalog.dayStart)}
+         UNION ALL
+         ${placedBy('session_id', range, catalog.dayStart)}
+           AND NOT EXISTS (SELECT 1 FROM places own WHERE own.owner_id = entries.id AND own.deleted_at IS NULL)
+       ) GROUP BY lat, lon
      )`,
-    placed.flatMap(({ params }) => params),
+    [ids, ids],
   );
-  return (JSON.parse(spots) as number[][]).map(([lat, lon, entries, lastDay]) => ({
-    lat: lat / STEPS_A_DEGREE,
-    lon: lon / STEPS_A_DEGREE,
-    entries,
-    lastDay,
-  }));
+  return (JSON.parse(spots) as number[][])
+    .map(([lat, lon, entries, lastDay]) => ({ lat: lat / STEPS_A_DEGREE, lon: lon / STEPS_A_DEGREE, entries, lastDay }))
+    .filter(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
 }

@@ -23,9 +23,8 @@ interface PastPlace {
 export function pastPlaces(wording: Wording, cities: readonly City[], spots: SpotIndex): PastPlace[] {
   const { t, locale, catalog } = wording;
   const named = new Map(allRules(catalog).flatMap(({ place }) => (place ? [[fenceIdOf(place), place] as const] : [])));
-  const busiest = spots
-    .getClusters([-180, -90, 180, 90], FENCE_ZOOM)
-    .sort((a, b) => b.properties.entries - a.properties.entries)
+  const busiest = spots(FENCE_ZOOM, [-180, -90, 180, 90])
+    .sort((a, b) => b.entries - a.entries)
     .slice(0, MOST_OFFERED);
   return [
     ...[...named.values()].map((place) => ({
@@ -34,8 +33,8 @@ export function pastPlaces(wording: Wording, cities: readonly City[], spots: Spo
       detail: describeCoordinates(wording, place),
       icon: 'flash',
     })),
-    ...busiest.map(({ geometry, properties: { entries, lastDay } }) => {
-      const value = { lon: geometry.coordinates[0], lat: geometry.coordinates[1] };
+    ...busiest.map(({ lat, lon, entries, lastDay }) => {
+      const value = { lat, lon };
       return {
         value,
         label: t('map.near', { place: nameOfPlace(wording, cities, value) }),

@@ -70,6 +70,11 @@ describe('markers', () => {
     expect(markerAt(apart, { x: 330, y: 195 })).toBe(apart[0]);
     expect(markerAt(apart, { x: 20, y: 20 })).toBeUndefined();
   });
+
+  test('spots a few steps apart never come apart, so a tap tells of them', () => {
+    const index = indexSpots(Supercluster, [spot(MADRID), spot({ ...MADRID, lat: MADRID.lat + 0.0001 })]);
+    expect(markersInView(index, viewOf(MADRID, 12))).toMatchObject([{ entries: 2, partsAt: null }]);
+  });
 });
 
 describe('the atlas', () => {

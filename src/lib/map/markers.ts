@@ -28,9 +28,13 @@ export interface Marker extends Spot, Disc {
   partsAt: number | null;
 }
 
-export type SpotIndex = Supercluster<Tally, Tally>;
+/** A tally with the bounds of its spots, in degrees. */
+type Gathered = Tally & Record<'west' | 'south' | 'east' | 'north', number>;
 
-const CLUSTER_REACH = 40;
+/** The clusters of a whole zoom level that lie within west, south, east and north. */
+export type SpotIndex = (level: number, bounds: [number, number, number, number]) => (Spot & Gathered)[];
+
+const CLUSTER_REACH = 50;
 
 function addTally(sum: Tally, more: Tally): void {
   sum.entries += more.entries;
@@ -39,20 +43,53 @@ function addTally(sum: Tally, more: Tally): void {
 
 const byEntries = (a: Tally, b: Tally): number => b.entries - a.entries;
 
+function gather(sum: Gathered, more: Gathered): void {
+  addTally(sum, more);
+  sum.west = Math.min(sum.west, more.west);
+  sum.south = Math.min(sum.south, more.south);
+  sum.east = Math.max(sum.east, more.east);
+  sum.north = Math.max(sum.north, more.north);
+}
+
+/** A level is clustered when it is first asked for. All at once would take ten times as long as the one that shows. */
 export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): SpotIndex {
-  return new Index<Tally, Tally>({
-    radius: CLUSTER_REACH,
-    extent: worldSize(0),
-    maxZoom: MOST_ZOOM,
-    map: ({ entries, lastDay }) => ({ entries, lastDay }),
-    reduce: addTally,
-  }).load(
-    spots.map((spot) => ({
-      type: 'Feature',
-      properties: spot,
-      geometry: { type: 'Point', coordinates: [spot.lon, spot.lat] },
-    })),
-  );
+  const levels: Supercluster<Spot, Gathered>[] = [];
+  const alone = ({ lat, lon, entries, lastDay }: Spot): Gathered => ({
+    entries,
+    lastDay,
+    west: lon,
+    south: lat,
+    east: lon,
+    north: lat,
+  });
+  return (level, bounds) => {
+    levels[level] ??= new Index({
+      radius: CLUSTER_REACH,
+      extent: worldSize(0),
+      minZoom: level,
+      maxZoom: level,
+      map: alone,
+      reduce: gather,
+    }).load(
+      spots.map((spot) => ({
+        type: 'Feature',
+        properties: spot,
+        geometry: { type: 'Point', coordinates: [spot.lon, spot.lat] },
+      })),
+    );
+    return levels[level].getClusters(bounds, level).map(({ geometry, properties }) => {
+      const [lon, lat] = geometry.coordinates;
+      return { ...('cluster_id' in properties ? properties : alone(properties)), lat, lon };
+    });
+  };
+}
+
+/** The first level at which a cluster is wider than one can be. Null where it stays whole at the closest. */
+function partingLevel({ west, south, east, north }: Gathered, level: number): number | null {
+  const [from, to] = [toWorld({ lon: west, lat: north }), toWorld({ lon: east, lat: south })];
+  const reaches = (Math.max(to.x - from.x, to.y - from.y) * worldSize(0)) / CLUSTER_REACH;
+  const outOfReach = Math.floor(-Math.log2(reaches)) + 1;
+  return outOfReach > MOST_ZOOM || level === MOST_ZOOM ? null : Math.min(outOfReach + 1, MOST_ZOOM);
 }
 
 /** Just room for its count. The number says how many, so that no area can overstate it. */
@@ -80,23 +117,20 @@ export function markersInView(index: SpotIndex, view: Viewport): Marker[] {
   const [northWest, southEast] = [toCoordinates(from), toCoordinates(to)];
   // The top and bottom edges stand for the poles too.
   const [north, south] = [from.y === 0 ? 90 : northWest.lat, to.y === 1 ? -90 : southEast.lat];
-  const markers = index
-    .getClusters([northWest.lon, south, southEast.lon, north], Math.floor(view.zoom))
-    .map(({ geometry, properties }): Marker => {
-      const [lon, lat] = geometry.coordinates;
-      const { entries, lastDay } = properties;
-      const partsAt = 'cluster_id' in properties ? index.getClusterExpansionZoom(properties.cluster_id) : Infinity;
-      return {
-        key: `${lat} ${lon}`,
-        lat,
-        lon,
-        entries,
-        lastDay,
-        ...toScreen(view, toWorld({ lat, lon })),
-        radius: radiusFor(entries),
-        partsAt: partsAt > MOST_ZOOM ? null : partsAt,
-      };
-    });
+  const level = Math.max(0, Math.floor(view.zoom));
+  const markers = index(level, [northWest.lon, south, southEast.lon, north]).map((cluster): Marker => {
+    const { lat, lon, entries, lastDay } = cluster;
+    return {
+      key: `${lat} ${lon}`,
+      lat,
+      lon,
+      entries,
+      lastDay,
+      ...toScreen(view, toWorld(cluster)),
+      radius: radiusFor(entries),
+      partsAt: partingLevel(cluster, level),
+    };
+  });
   return withoutOverlaps(markers.sort(byEntries), view.zoom);
 }
 
