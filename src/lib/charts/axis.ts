@@ -1,4 +1,5 @@
 import { extent, max, nice, ticks } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 
 import type { Region } from '@/lib/locale';
 import { formatNumber } from '@/lib/numbers/format';
@@ -7,7 +8,6 @@ import type { Theme } from '@/lib/theme/palette';
 
 import { textWidth } from './labels';
 import type { Box, Drawing } from './model';
-import { linearScale } from './scales';
 import { across, joinMarks } from './shapes';
 
 export interface Axis {
@@ -86,7 +86,7 @@ export const axisWidth = (axes: readonly Axis[]): number =>
   2;
 
 export const uprightScale = ({ low, high }: Axis, plot: Box): ((value: number) => number) =>
-  linearScale([low, high], [plot.y + plot.height, plot.y]);
+  scaleLinear([low, high], [plot.y + plot.height, plot.y]);
 
 /** Grid lines across a plot, with their labels at its left. The zero line is the strongest. */
 export function drawAxis(theme: Theme, axis: Axis, plot: Box): Pick<Drawing, 'marks' | 'labels'> {

@@ -1,3 +1,5 @@
+import { scaleLinear } from 'd3-scale';
+
 import { groupBy } from '@/lib/collections';
 import { formatNumber } from '@/lib/numbers/format';
 import { FEWEST_PAIRS, linkBetween, type Link } from '@/lib/stats/correlation';
@@ -7,7 +9,6 @@ import { axisWidth, drawAxis, uprightScale, valueAxis, type Axis } from './axis'
 import { axisRulesFor } from './bucket-series';
 import { LABEL_ROW, shortened, tickLabels } from './labels';
 import type { ChartContext, ChartModel, Drawing, Size } from './model';
-import { linearScale } from './scales';
 import { dot } from './shapes';
 import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes, nameWithUnit } from './words';
 
@@ -43,7 +44,7 @@ function drawScatter(
   const left = axisWidth([axes[1]]);
   const bottom = height - 2 * LABEL_ROW;
   const plot = { x: left, y: TITLE_ROW, width: width - left, height: bottom - TITLE_ROW - DOT_RADIUS.single };
-  const x = linearScale([axes[0].low, axes[0].high], [left + DOT_RADIUS.most, width - DOT_RADIUS.most]);
+  const x = scaleLinear([axes[0].low, axes[0].high], [left + DOT_RADIUS.most, width - DOT_RADIUS.most]);
   const y = uprightScale(axes[1], plot);
   const points = values[0].map((value, index) => ({ x: x(value), y: y(values[1][index]) }));
 

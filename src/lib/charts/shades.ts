@@ -1,4 +1,5 @@
 import { colord } from 'colord';
+import { scaleQuantile } from 'd3-scale';
 
 import { NAMED_COLORS } from '@/constants/colors';
 import { ON_FILL } from '@/constants/tokens';
@@ -8,7 +9,6 @@ import { BLACK, mix } from '@/lib/theme/contrast';
 import type { Theme } from '@/lib/theme/palette';
 
 import type { Paint } from './model';
-import { quantileScale } from './scales';
 
 /** The values from `low` to `high` share one colour. */
 export interface Shade {
@@ -44,7 +44,7 @@ export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >
 
 /** Palest first. Each shade takes a like share of the values, so that one outlier doesn't wash out the rest. */
 function ramp(theme: Theme, color: string, values: readonly number[], steps: number): Shade[] {
-  const byShare = quantileScale(values, steps);
+  const byShare = scaleQuantile(values, [...Array(steps).keys()]);
   const isFew = new Set(values).size <= steps;
   const groups = [...groupBy(values, (value) => (isFew ? value : byShare(value))).values()];
   return groups.map((group, index) => ({

@@ -1,3 +1,5 @@
+import { line } from 'd3-shape';
+
 import type { Box, Mark, Paint, Position } from './model';
 
 const short = (length: number): number => Math.round(length * 100) / 100;
@@ -31,11 +33,13 @@ export function bar(middle: number, width: number, zero: number, end: number, ra
   return end > zero ? roundedBox({ ...box, y: zero }, 0, radius) : roundedBox({ ...box, y: zero - height }, radius, 0);
 }
 
+const straightLine = line<Position | null>()
+  .defined((point) => point !== null)
+  .x((point) => short(point!.x))
+  .y((point) => short(point!.y));
+
 /** Straight segments between neighbours. A null breaks the line. */
-export const brokenLine = (points: readonly (Position | null)[]): string =>
-  points
-    .map((point, index) => (point ? `${points[index - 1] ? 'L' : 'M'}${short(point.x)},${short(point.y)}` : ''))
-    .join('');
+export const brokenLine = (points: readonly (Position | null)[]): string => straightLine(points) ?? '';
 
 /** Joins the shapes of each paint into one path, since a thousand SVG nodes are slow and a long path is not. */
 export function joinMarks(shapes: readonly (readonly [Paint, string])[]): Mark[] {

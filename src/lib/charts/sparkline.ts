@@ -1,4 +1,5 @@
 import { extent } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
@@ -8,7 +9,6 @@ import type { Theme } from '@/lib/theme/palette';
 import { widened } from './axis';
 import type { Mark, Paint, Size } from './model';
 import { hasPicks, pickColor, topPick } from './picks';
-import { linearScale } from './scales';
 import { solidPaint } from './shades';
 import { across, bar, brokenLine, dot, joinMarks } from './shapes';
 
@@ -43,7 +43,7 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
 
   if (measureOf(tracker) !== 'average') {
     const pitch = width / buckets.length;
-    const y = linearScale([Math.min(low, 0), high > 0 || low < 0 ? Math.max(high, 0) : 1], [height - 1, 1]);
+    const y = scaleLinear([Math.min(low, 0), high > 0 || low < 0 ? Math.max(high, 0) : 1], [height - 1, 1]);
     const bars = buckets.map(({ value }, index) =>
       value === null ? '' : bar((index + 0.5) * pitch, Math.min(pitch * 0.68, 16), y(0), y(value), 2),
     );
@@ -54,8 +54,8 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
   }
 
   const domain = tracker.kind === 'rating' ? [1, Math.max(high, starsOf(tracker))] : widened(low, high, LEAST_SPAN);
-  const x = linearScale([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
-  const y = linearScale(domain, [height - LINE_MARGIN, LINE_MARGIN]);
+  const x = scaleLinear([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
+  const y = scaleLinear(domain, [height - LINE_MARGIN, LINE_MARGIN]);
   const points = buckets.map(({ value }, index) => (value === null ? null : { x: x(index), y: y(value) }));
   const latest = points.filter((point) => point !== null).at(-1)!;
   const alone = points.map((point, index) =>
