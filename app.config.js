@@ -57,7 +57,7 @@ module.exports = {
   web: { output: 'single' },
   platforms: ['ios', 'android', 'web'],
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'react-native-cloud-storage',
     '@react-native-community/datetimepicker',

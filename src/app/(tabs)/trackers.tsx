@@ -1,1 +1,3 @@
-export { TrackersTab as default } from '@/components/trackers/trackers-tab';
+import { deferred } from '@/components/startup/deferred';
+
+export default deferred('TrackersTab');

@@ -1,1 +1,3 @@
-export { TrackerPage as default } from '@/components/trackers/tracker-page';
+import { deferred } from '@/components/startup/deferred';
+
+export default deferred('TrackerPage');

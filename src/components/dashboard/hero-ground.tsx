@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Gradient } from '@/components/ui/gradient';
+import { Box } from '@/components/ui/primitives';
 import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { BLACK, mix } from '@/lib/theme/contrast';
@@ -10,11 +11,11 @@ import { BLACK, mix } from '@/lib/theme/contrast';
 export function HeroGround(): ReactNode {
   const { fill } = useTheme().tint;
   return (
-    <View style={styles.ground}>
+    <Box style={styles.ground}>
       <Gradient from={fill} to={mix(fill, BLACK, 0.42)} />
-      <View style={[styles.disc, styles.high]} />
-      <View style={[styles.disc, styles.aside]} />
-    </View>
+      <Box style={[styles.disc, styles.high]} />
+      <Box style={[styles.disc, styles.aside]} />
+    </Box>
   );
 }
 

@@ -10,7 +10,7 @@ const useParts = create<{ parts?: typeof Parts; failure?: unknown }>(() => ({}))
 /** Whether the deferred bundle is in. It doesn't start the load. */
 export const useDeferredLoaded = (): boolean => useParts(({ parts }) => parts !== undefined);
 
-function loadParts(): void {
+export function loadParts(): void {
   import('./deferred-parts').then(
     (parts) => useParts.setState({ parts, failure: undefined }),
     (failure: unknown) => useParts.setState({ failure }),

@@ -18,26 +18,33 @@ import { chartModel } from '@/lib/charts';
 import { shownCards } from '@/lib/dashboard/cards';
 import type { Services } from '@/platform/types';
 
+import { loadParts } from './deferred';
+
+const startsOnDashboard = (): boolean => (placeToResume() ?? '/') === '/';
+
 /** A module runs when it is first named. These are the first screen's slowest, and SQLite is still opening. */
 const runSlowModules = (): unknown[] => [EMPTY_CATALOG, ExpoRoot, Stack, Tabs, Svg, chartModel];
 
 function readFirstScreen(store: Store): void {
   const { catalog } = store;
   const calendar = calendarNow(catalog, store.clock, useLocale.getState());
-  const cards = (placeToResume() ?? '/') === '/' ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
+  const cards = startsOnDashboard() ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
   void readAhead(store, [
     ...cards.flatMap((card) => queriesOf(card, catalog, readPreference(PERIOD), calendar)),
     query(loadOverviews, catalog.trackers, calendar),
   ]);
 }
 
+async function prepareToDraw(services: Services): Promise<void> {
+  await Promise.allSettled([loadWords(services), loadFont(), loadIcons()]);
+  if (!startsOnDashboard()) loadParts();
+  runSlowModules();
+}
+
 /** Opens the app, and does beside that all that its first screen will need. */
 export async function start(services: Services): Promise<App> {
   await services.database.reserve?.();
-  const [app] = await Promise.all([
-    openApp(services),
-    Promise.allSettled([loadWords(services), loadFont(), loadIcons()]).then(runSlowModules),
-  ]);
+  const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
   readFirstScreen(app.store);
   return app;
 }

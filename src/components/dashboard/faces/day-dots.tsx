@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -55,7 +56,7 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
       {[...inBatches(starts, IN_A_ROW)].map((row) => (
         <Row key={row[0]} style={styles.spread}>
           {row.map((day) => (
-            <View
+            <Box
               key={day}
               style={[
                 styles.dot,
@@ -63,7 +64,7 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
               ]}
             >
               {kept.includes(day) && <Icon name="checkmark" size={Math.round(size * 0.62)} color={colors.tick} />}
-            </View>
+            </Box>
           ))}
         </Row>
       ))}
