@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import type { Arrangement } from '@/actions/organize-trackers';
+import { arrangeTrackersDeed } from '@/context/arrange-deed';
 import { translate, wordingOf } from '@/context/language';
 import { logInOneTap, openQuickLog } from '@/context/logging';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import {
-  arrangeTrackersDeed,
   deleteTrackerDeed,
   duplicateTrackerDeed,
   groupTrackerDeed,

@@ -1,15 +1,10 @@
 import { duplicateTracker } from '@/actions/combine-trackers';
 import { deleteTracker, restoreTracker } from '@/actions/deleted';
-import { arrangeTrackers, flagTracker, moveToGroup, type Arrangement } from '@/actions/organize-trackers';
+import { flagTracker, moveToGroup } from '@/actions/organize-trackers';
 import type { Tracker } from '@/lib/catalog';
 
 import { translate } from './language';
 import type { Deed } from './perform';
-
-export const arrangeTrackersDeed = (arrangement: Arrangement): Deed<void> => ({
-  name: { key: 'trackers.deeds.move' },
-  write: (tx) => arrangeTrackers(tx, arrangement),
-});
 
 export const pinTrackerDeed = ({ id, name }: Tracker, pinned: boolean): Deed<void> => ({
   name: { key: pinned ? 'trackers.deeds.pin' : 'trackers.deeds.unpin', params: { name } },

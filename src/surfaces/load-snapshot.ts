@@ -1,9 +1,9 @@
 import type { Reader } from '@/db/reader';
 import { loadLatest } from '@/db/repos/latest';
 import type { Store } from '@/db/store';
+import { calendarNow } from '@/lib/calendar';
 import { isLoggable } from '@/lib/catalog/values';
 import { openAtlas } from '@/lib/map/open-atlas';
-import { weekStartOf } from '@/lib/settings';
 import type { Painter } from '@/lib/surfaces/faces/parts';
 import { loggableOf } from '@/lib/surfaces/loggable';
 import { SURFACE_WORDS, type Frame, type Snapshot } from '@/lib/surfaces/snapshot';
@@ -11,7 +11,7 @@ import { findSubject, shownTrackers, subjectsOf, WIDGET_KINDS, type WidgetKind }
 import type { FaceSize } from '@/lib/surfaces/tree';
 import { currentLook, type Look } from '@/lib/theme/looks';
 import { buildTheme, type Theme } from '@/lib/theme/palette';
-import { DAY, dayOf, MINUTE, momentNow, momentOfWallTime } from '@/lib/time/days';
+import { DAY, MINUTE, momentOfWallTime } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
 import { loadWidget } from './load-widget';
@@ -34,9 +34,8 @@ function themesOf(look: Look): Record<'light' | 'dark', Theme> {
 }
 
 export function calendarOf({ catalog, clock }: Omit<Reader, 'sql'>, { locale }: Voice, daysAhead = 0): Calendar {
-  const { dayStart, records } = catalog;
-  const weekStart = weekStartOf(records, locale);
-  return { today: dayOf(momentNow(clock), dayStart) + daysAhead, dayStart, weekStart };
+  const calendar = calendarNow(catalog, clock, locale);
+  return { ...calendar, today: calendar.today + daysAhead };
 }
 
 export async function loadSnapshot(reader: Reader, voice: Voice): Promise<Snapshot> {

@@ -1,2 +1,1 @@
 export { CellEditor } from './cell-editor';
-export { MovePicker } from './move-picker';

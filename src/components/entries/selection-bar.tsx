@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { runCommand } from '@/commands/run';
-import { deferred } from '@/components/startup/deferred';
 import { IconButton } from '@/components/ui/icon-button';
 import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
@@ -19,9 +18,8 @@ import { describeTotals, moveTargets } from '@/lib/entry-facts';
 
 import { DOCKS, STICKY } from './browser-grid';
 import type { EntryWindow } from './entry-window';
+import { MovePicker } from './move-picker';
 import { useRowHeights } from './use-row-heights';
-
-const MovePicker = deferred('MovePicker');
 
 function SelectionTotals({ tracker, ids }: { tracker: Tracker; ids: readonly string[] }): ReactNode {
   const wording = useWording();

@@ -1,3 +1,2 @@
-export { SourceCard } from './source-card';
 export { EditSource, NewSource } from './source-routes';
 export { SourcesScreen } from './sources-screen';

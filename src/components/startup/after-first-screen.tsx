@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useApp } from '@/context/app';
 import { forgetReadAhead } from '@/context/read-ahead';
 
-import { deferred } from './deferred';
+import { deferred, partsSettled } from './deferred';
 
 const Hosts = deferred('Hosts');
 
@@ -17,7 +17,7 @@ export function AfterFirstScreen(): ReactNode {
       forgetReadAhead();
       afterFrame(() => afterFrame(() => setDue(true)));
     };
-    afterFrame(() => void store.read(onceAnswered));
+    void partsSettled().then(() => afterFrame(() => void store.read(onceAnswered)));
   }, [store]);
   return due && <Hosts />;
 }

@@ -1,6 +1,5 @@
 // All that the first screen doesn't need. It is one bundle, because code that two bundles share is loaded at start.
 
-export * from '@/components/attachments/deferred';
 export * from '@/components/automations/deferred';
 export * from '@/components/capture/deferred';
 export * from '@/components/charts/deferred';
@@ -10,7 +9,6 @@ export * from '@/components/desktop/deferred';
 export * from '@/components/editor/deferred';
 export * from '@/components/entries/deferred';
 export * from '@/components/exporting/deferred';
-export * from '@/components/formulas/deferred';
 export * from '@/components/importing/deferred';
 export * from '@/components/library/deferred';
 export * from '@/components/map/deferred';

@@ -10,8 +10,13 @@ const useParts = create<{ parts?: typeof Parts; failure?: unknown }>(() => ({}))
 /** Whether the deferred bundle is in. It doesn't start the load. */
 export const useDeferredLoaded = (): boolean => useParts(({ parts }) => parts !== undefined);
 
+let loading: Promise<void> | undefined;
+
+/** Waits for a load that is under way. It doesn't start one. */
+export const partsSettled = async (): Promise<void> => loading;
+
 export function loadParts(): void {
-  import('./deferred-parts').then(
+  loading = import('./deferred-parts').then(
     (parts) => useParts.setState({ parts, failure: undefined }),
     (failure: unknown) => useParts.setState({ failure }),
   );

@@ -20,6 +20,9 @@ import type { Services } from '@/platform/types';
 
 import { loadParts } from './deferred';
 
+/** The browser's SQLite worker needs the main thread while it starts, and then not for a good while. */
+const WORKER_START_MS = 20;
+
 const startsOnDashboard = (): boolean => (placeToResume() ?? '/') === '/';
 
 /** A module runs when it is first named. These are the first screen's slowest, and SQLite is still opening. */
@@ -38,7 +41,7 @@ function readFirstScreen(store: Store): void {
 async function prepareToDraw(services: Services): Promise<void> {
   await Promise.allSettled([loadWords(services), loadFont(), loadIcons()]);
   if (!startsOnDashboard()) loadParts();
-  runSlowModules();
+  setTimeout(runSlowModules, WORKER_START_MS);
 }
 
 /** Opens the app, and does beside that all that its first screen will need. */

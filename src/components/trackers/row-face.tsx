@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
 
 import { Sparkline } from '@/components/charts/sparkline';
-import { deferred } from '@/components/startup/deferred';
+import { CaptureBadge } from '@/components/surroundings/capture-badge';
 import { Figure } from '@/components/ui/figure';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Box } from '@/components/ui/primitives';
@@ -17,8 +17,6 @@ import { clamp } from '@/lib/numbers/clamp';
 import { capturesAnything } from '@/lib/overview';
 
 import { useGlance, type Glance } from './use-glance';
-
-const CaptureBadge = deferred('CaptureBadge');
 
 export const ROW_HEIGHT = 62;
 const SPARKLINE = { width: 56, height: 24 };

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
 import { EntryHistory } from '@/components/entries/entry-history';
-import { deferred } from '@/components/startup/deferred';
+import { FormulaCard } from '@/components/formulas/formula-card';
+import { PeriodInputs } from '@/components/formulas/period-inputs';
+import { SourceCard } from '@/components/sources/source-card';
+import { CaptureBadge } from '@/components/surroundings/capture-badge';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -36,11 +39,6 @@ import { RatingCounts } from './rating-counts';
 import { TrackerGone } from './tracker-gone';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
-
-const CaptureBadge = deferred('CaptureBadge');
-const FormulaCard = deferred('FormulaCard');
-const PeriodInputs = deferred('PeriodInputs');
-const SourceCard = deferred('SourceCard');
 
 export const WIDEST_PAGE = 1400;
 

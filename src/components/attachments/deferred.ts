@@ -1,1 +1,0 @@
-export { CaptureBadge } from '@/components/surroundings/capture-badge';

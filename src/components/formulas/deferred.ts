@@ -1,2 +1,0 @@
-export { FormulaCard } from './formula-card';
-export { PeriodInputs } from './period-inputs';
