@@ -9,7 +9,7 @@ import { PERIOD, readPreference, setPreference, SHOW_HIDDEN } from '@/context/pr
 import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
 import { useLayout } from '@/hooks/use-layout';
 import { PERIODS } from '@/lib/time/periods';
-import { trackersOnShow } from '@/lib/dashboard/cards';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { moveFocus } from './focus';
 import { PALETTE_KEY } from './key-labels';

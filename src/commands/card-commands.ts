@@ -7,9 +7,10 @@ import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Patch } from '@/db/transaction';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { CHART_TYPES, chartTypesFor } from '@/lib/charts/types';
-import { FACE_OPTIONS, shownCards, trackersOnShow, type ShownCard } from '@/lib/dashboard/cards';
+import { FACE_OPTIONS, shownCards, type ShownCard } from '@/lib/dashboard/cards';
 import { chartCard } from '@/lib/dashboard/offers';
 import { movedTo } from '@/lib/ordering';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { IMAGE_COMMANDS } from './image-commands';
 import type { Command, CommandContext } from './types';

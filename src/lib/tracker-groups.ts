@@ -26,6 +26,9 @@ export function pinnedTrackers({ records, trackers }: Catalog): Tracker[] {
   return inOrder(records, pins).map(({ tracker }) => tracker);
 }
 
+export const trackersOnShow = (catalog: Catalog, showHidden: boolean): Tracker[] =>
+  catalog.trackers.filter((tracker) => showHidden || !tracker.hidden);
+
 export interface ListSection extends Group {
   kind: 'pinned' | 'group' | 'rest';
 }

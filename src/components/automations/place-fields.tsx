@@ -17,10 +17,10 @@ import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import { pastPlaces } from '@/lib/automations/past-places';
 import { coordinatesText, RADII, readCoordinates, toNearestMeter } from '@/lib/automations/places';
-import { trackersOnShow } from '@/lib/dashboard/cards';
 import type { Coordinates } from '@/lib/map/camera';
 import { nameOfPlace } from '@/lib/map/words';
 import { ALL_DAYS } from '@/lib/time/days';
+import { trackersOnShow } from '@/lib/tracker-groups';
 import { formatAmount } from '@/lib/units/format';
 
 import type { FormPartProps } from './types';

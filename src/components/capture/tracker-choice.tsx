@@ -15,6 +15,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useWording } from '@/hooks/use-wording';
 import { linkHost } from '@/lib/attachments/content';
 import { isLoggable } from '@/lib/catalog/values';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 const MOST_WITHOUT_SEARCH = 8;
 
@@ -23,7 +24,7 @@ export function TrackerChoice({ prefill, onPick }: { prefill: LogPrefill; onPick
   const { t, catalog } = useWording();
   const showHidden = usePreference(SHOW_HIDDEN);
   const [search, setSearch] = useState('');
-  const trackers = catalog.trackers.filter((tracker) => isLoggable(tracker) && (showHidden || !tracker.hidden));
+  const trackers = trackersOnShow(catalog, showHidden).filter(isLoggable);
   const shown = search.trim() ? matchSorter(trackers, search.trim(), { keys: ['name'] }) : trackers;
   const { photos = [], texts = [] } = prefill;
 

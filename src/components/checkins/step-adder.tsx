@@ -12,12 +12,12 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { openPurchases } from '@/context/refusals';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
-import { trackersOnShow } from '@/lib/dashboard/cards';
 import { nameProblem } from '@/lib/names';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { checkForm } from '@/lib/tracker-form/draft';
 import { newValues } from '@/lib/tracker-form/values';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { describeStep } from './step-list';
 

@@ -18,8 +18,9 @@ import { useSave } from '@/hooks/use-save';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
-import { trackersOnShow, type CardDraft } from '@/lib/dashboard/cards';
+import type { CardDraft } from '@/lib/dashboard/cards';
 import { cardsFor, checkinCard, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { CardOffers } from './card-offers';
 import { addedCards } from './use-scroll-to-added';

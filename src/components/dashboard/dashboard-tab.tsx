@@ -22,7 +22,8 @@ import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import { describePeriod } from '@/lib/charts/period-words';
-import { shownCards, trackersOnShow } from '@/lib/dashboard/cards';
+import { shownCards } from '@/lib/dashboard/cards';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { CardGrid } from './card-grid';
 import { StillGrid } from './still-grid';

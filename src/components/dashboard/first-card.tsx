@@ -9,8 +9,9 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useSave } from '@/hooks/use-save';
 import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
-import { trackersOnShow, type CardDraft } from '@/lib/dashboard/cards';
+import type { CardDraft } from '@/lib/dashboard/cards';
 import { checkinCard, suggestedCards } from '@/lib/dashboard/offers';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { CardOffers } from './card-offers';
 

@@ -14,8 +14,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { trackersOnShow } from '@/lib/dashboard/cards';
 import type { DayRange } from '@/lib/time/days';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { SpotMap } from './spot-map';
 import { useAtlas } from './use-atlas';

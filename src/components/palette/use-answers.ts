@@ -12,6 +12,7 @@ import { useOverviews } from '@/hooks/use-overview';
 import { useWording } from '@/hooks/use-wording';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
 import type { Problem } from '@/lib/problem';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { answer } from './sources';
 import { MOST_NOTES } from './sources/checkins';
@@ -48,7 +49,7 @@ export function useAnswers(line: string): Answers {
     );
   }, [needsDates]);
 
-  const trackers = wording.catalog.trackers.filter(({ hidden }) => showHidden || !hidden);
+  const trackers = trackersOnShow(wording.catalog, showHidden);
   const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
   const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], { trackers: 'all' });
   const entries = found.last?.data ?? [];

@@ -34,9 +34,6 @@ export interface ShownCard {
   period: Span | null;
 }
 
-export const trackersOnShow = (catalog: Catalog, showHidden: boolean): Tracker[] =>
-  catalog.trackers.filter((tracker) => showHidden || !tracker.hidden);
-
 function faceOf({ kind, trackerIds, chartType }: CardDraft, trackers: readonly Tracker[]): Face | null {
   if (kind === 'checkin') return null;
   if (trackerIds.length > 0) return trackers.length > 0 ? kind : null;
