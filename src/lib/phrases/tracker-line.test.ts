@@ -63,6 +63,7 @@ test.each(
     Resting heart rate bpm → Resting heart rate | bpm
     Time in bed hours → Time in bed | h
     Sit in silence minutes → Sit in silence | min
+    Sunlight in lux → Sunlight | lux
     Work in garden hours → Work in garden | h
     Lessons in half hours → Lessons | half hour/half hours
     Time in meetings in minutes → Time in meetings | min
@@ -195,6 +196,8 @@ test.each(
     Café € → Café | EUR
     Fiebre ºC → Fiebre | celsius
     Sueño en horas → Sueño | h
+    Pulso ppm → Pulso | bpm
+    Cloro ppm → Cloro | ppm
     Estudiar en casa horas → Estudiar en casa | h
     Glucosa en ayunas mg/dl → Glucosa en ayunas | mgdl
     Altura en pies → Altura | ft

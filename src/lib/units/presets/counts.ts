@@ -20,7 +20,7 @@ export const COUNTS: Unit[] = presets('count', [
 export const READINGS: Unit[] = [
   // mg/dL and mmol/L stay apart: their ratio depends on what is measured.
   ...presets('health', [
-    ['bpm', 'bpm', 'beat per minute|beats per minute', 'latido por minuto|latidos por minuto', null, 'lpm,pulsaciones'],
+    ['bpm', 'bpm', 'beat per minute|beats per minute', 'latido por minuto|latidos por minuto', null, 'lpm,ppm,pulsaciones'],
     [
       'brpm',
       'br/min',
@@ -60,6 +60,7 @@ export const READINGS: Unit[] = [
     ['w', 'W', 'watt', 'vatio', 1, '', { dimension: 'power' }],
     ['kw', 'kW', 'kilowatt', 'kilovatio', 1000, '', { dimension: 'power' }],
     ['db', 'dB', 'decibel', 'decibelio', null, 'decibeles'],
+    ['lux', 'lux', 'lux|lux', 'lux|lux', null, 'lx,luxes'],
     [
       'rpm',
       'rpm',
