@@ -58,3 +58,10 @@ export async function loadDueReminders(reader: Reader): Promise<DueReminders> {
   const open = due.filter((one) => !answered.includes(one));
   return { due, wanted: await stillWanted(reader, open) };
 }
+
+/** The reminders whose tracker has an entry from their time or later. */
+export async function loadAnswered(reader: Reader, reminders: readonly Occurrence[]): Promise<Occurrence[]> {
+  const targets = reminders.map(({ target }) => target);
+  const latest = await loadLatest(reader, targets);
+  return reminders.filter(({ target, moment }) => (latest.get(target.id)?.at ?? -Infinity) >= moment.at);
+}

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { createEmitter } from '@/lib/emitter';
 
 import type { MediaStore } from './types';
@@ -17,13 +18,8 @@ function held(hash: string): File | null {
   return file.exists ? file : null;
 }
 
-const SOUND_EXTENSIONS = new Map([
-  ['audio/mp4', 'm4a'],
-  ['audio/wav', 'wav'],
-]);
-
 /** iOS tells a sound's format by its extension alone, so it plays from a copy that has one. */
-const playableCopy = (hash: string, extension: string): File => new File(Paths.cache, `${hash}.${extension}`);
+const playableCopy = (hash: string, extension: string): File => new File(Paths.cache, `${hash}${extension}`);
 
 export const media: MediaStore = {
   async write(hash, bytes) {

@@ -6,6 +6,7 @@ import { commit } from '@/context/perform';
 import { startCapture } from '@/context/surroundings';
 import { syncNow } from '@/context/sync';
 import { startSync } from '@/context/sync-control';
+import { loadAnswered } from '@/db/repos/reminders';
 import { activeRules, allRules } from '@/lib/automations/rules';
 import { MINUTE } from '@/lib/time/days';
 
@@ -39,9 +40,16 @@ function start(app: App): AutomationRunner {
     onFault: asProblem,
   });
 
-  store.subscribe(({ types, trackerIds }) => {
+  store.subscribe(({ types, trackerIds, logged }) => {
     const active = activeRules(store.catalog);
-    dropReminders(({ rule, target }) => trackerIds.has(target.id) || !active.some((one) => one.rule.id === rule.id));
+    dropReminders(({ rule }) => !active.some((one) => one.rule.id === rule.id));
+    dropReminders(({ target }) => logged.some(({ trackerId }) => trackerId === target.id));
+    // Another device may have answered it.
+    const touched = useAutomations.getState().reminders.filter(({ target }) => trackerIds.has(target.id));
+    if (touched.length > 0) {
+      const answers = store.read((reader) => loadAnswered(reader, touched));
+      answers.then((answered) => dropReminders((one) => answered.includes(one)), asProblem);
+    }
     if (active.length > 0 || types.has('automation') || types.has('tracker')) void runner.run();
   });
   lifecycle.onResume(runner.run);

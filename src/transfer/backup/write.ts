@@ -4,6 +4,7 @@ import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
 import { countVersions } from '@/db/repos/backup';
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
 import { pageVersions } from '@/db/repos/versions';
+import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
 import { CHARACTERS_A_FILE, RECORDS_A_TURN } from '@/sync/limits';
@@ -26,11 +27,7 @@ import {
 /** For progress: a photo takes about as long as this many records. */
 export const RECORDS_A_PHOTO = 500;
 
-const EXTENSIONS = new Map<unknown, string>([
-  ['image/jpeg', '.jpg'],
-  ['audio/mp4', '.m4a'],
-  ['audio/wav', '.wav'],
-]);
+const EXTENSIONS = new Map<unknown, string>([['image/jpeg', '.jpg'], ...SOUND_EXTENSIONS]);
 
 /** Packed in one go. A `ZipDeflate` would keep its buffers until the whole zip is finished. */
 class Deflated extends ZipPassThrough {
