@@ -19,6 +19,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { DURATION, SPACE } from '@/constants/tokens';
+import { useNotice } from '@/context/notices';
 import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
 import { useLayout } from '@/hooks/use-layout';
@@ -140,6 +141,16 @@ export function WindowedRows({
 
   const startOver = useEffectEvent(() => scrollTo(0));
   useLayoutEffect(() => startOver(), [listing?.tracker.id]);
+
+  const uncoverNewest = useEffectEvent(() => {
+    if (wide || !listing?.total) return;
+    const { topOf, rowHeight } = geometryOf(listing);
+    const { offset, height, headerHeight } = frame.current;
+    const clearance = insets.bottom + CLEAR_OF_FLOATING_BUTTON;
+    const covered = headerHeight + topOf(0) + rowHeight + clearance - offset - height;
+    if (covered > 0 && covered < clearance + rowHeight) scrollTo(offset + covered);
+  });
+  useEffect(() => useNotice.subscribe(({ notice }) => notice && uncoverNewest()), []);
 
   const fillView = useEffectEvent(() => measured({}));
   useEffect(() => fillView(), [listing]);

@@ -65,6 +65,7 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.md,
     minHeight: THUMB + SPACE.xs,
+    paddingVertical: SPACE.sm - 2,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.sm,
   },

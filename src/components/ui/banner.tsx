@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { Message } from '@/lib/problem';
@@ -10,6 +11,8 @@ import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
+
+const LEAST_WORDS_WIDTH = 190;
 
 const ICONS = {
   tint: 'information-circle',
@@ -28,6 +31,7 @@ interface BannerProps {
 
 export function Banner({ tone = 'tint', icon, title, text, action }: BannerProps): ReactNode {
   const theme = useTheme();
+  const { textScale } = useLayout();
   return (
     <Row
       gap="sm"
@@ -35,7 +39,7 @@ export function Banner({ tone = 'tint', icon, title, text, action }: BannerProps
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: theme[tone].wash }]}
     >
-      <Row gap="sm" top style={styles.words}>
+      <Row gap="sm" top style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
         <Icon name={icon ?? ICONS[tone]} size={18} color={theme[tone].text} />
         <Column fill>
           {title !== undefined && <Text variant="label">{title}</Text>}
@@ -61,5 +65,5 @@ export function FailureBanner({ failure, onRetry }: { failure: Message | undefin
 
 const styles = StyleSheet.create({
   banner: { justifyContent: 'flex-end', padding: SPACE.md, borderRadius: RADIUS.control },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ export function Segmented<Value>({
   style,
 }: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
-  const { dense, narrow } = useLayout();
+  const { wide, dense } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={[styles.track, style]}>
@@ -31,7 +31,7 @@ export function Segmented<Value>({
           {...radioProps(index, chosen)}
           onPress={() => onChange(choice.value)}
           hitSlop={TRACK_PADDING}
-          style={[styles.segment, dense && styles.dense, narrow && styles.narrow, index === chosen && styles.chosen]}
+          style={[styles.segment, dense && styles.dense, !wide && styles.narrow, index === chosen && styles.chosen]}
         >
           <Text variant="label" tone={index === chosen ? 'tint' : 'supporting'} center>
             {choice.label}

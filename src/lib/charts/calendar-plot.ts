@@ -106,7 +106,7 @@ function stripLayout(
   const boxes = [...bands.values()].flatMap((band, place) => {
     const top = place * bandHeight + LABEL_ROW;
     const start = rangeOf('week', band[0].day, calendar.weekStart).from;
-    for (const row of pitch >= STRIP.roomyPitch ? [1, 3, 5] : []) {
+    for (const row of down >= STRIP.roomyPitch ? [1, 3, 5] : []) {
       const text = formatWeekday(calendar.weekStart + row, 'weekdayLetter', locale);
       labels.push({ text, x: 5.5, y: top + row * down + (down - seam) / 2, anchor: 'middle' });
     }

@@ -4,6 +4,8 @@ import { aggregateParts, type Wording } from '@/lib/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Translate } from '@/lib/problem';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { capitalised } from '@/lib/text';
+import { formatDay } from '@/lib/time/format';
 import type { Calendar, Span } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
 
@@ -24,8 +26,11 @@ export function cardTitle(t: Translate, card: ShownCard): string {
 export const cardName = (t: Translate, card: ShownCard): string =>
   card.checkin || card.trackers.length > 0 ? `${cardTitle(t, card)}, ${describeFace(t, card)}` : describeFace(t, card);
 
-export const describeSpan = (wording: Wording, calendar: Calendar, span: Span): string =>
-  span === 'day' ? wording.t('common.today') : describePeriod(wording, calendar, span);
+/** Short enough for a small card. */
+export function describeSpan(wording: Wording, calendar: Calendar, span: Span): string {
+  if (span === 'month') return capitalised(formatDay(calendar.today, 'month', wording.locale));
+  return span === 'day' ? wording.t('common.today') : describePeriod(wording, calendar, span);
+}
 
 /** A period's leading figure. A rating leads with its count, as yes/no and choice do. */
 export function leadingParts(wording: Wording, tracker: Tracker, { value, totals }: Bucket): ValueParts {

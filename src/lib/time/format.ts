@@ -18,6 +18,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayLetter: { weekday: 'narrow' },
+  month: { month: 'long' },
   monthShort: { month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
   year: { year: 'numeric' },

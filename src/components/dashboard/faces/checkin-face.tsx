@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
 import { startCheckin } from '@/context/open-checkin';
 import { useLayout } from '@/hooks/use-layout';
 import { useWording } from '@/hooks/use-wording';
@@ -16,7 +17,7 @@ import type { FaceProps } from './types';
 
 const ROOMY_WIDTH = 200;
 const WIDTH_OF_COUNT = 90;
-const HEIGHT_AROUND_LIST = 130;
+const HEIGHT_AROUND_LIST = { still: 46, withButton: 130 };
 const TILE = { size: 30, pitch: 34, fewest: 3 };
 
 export function CheckinFace({ card, width, height, still }: FaceProps): ReactNode {
@@ -27,7 +28,8 @@ export function CheckinFace({ card, width, height, still }: FaceProps): ReactNod
   const trackers = trackersOf(catalog, checkin);
   const narrow = width < ROOMY_WIDTH * textScale;
   const namesAll =
-    (HEIGHT_AROUND_LIST + trackers.length * TILE.pitch) * textScale <= height && !trackers.some(({ hidden }) => hidden);
+    (HEIGHT_AROUND_LIST[still ? 'still' : 'withButton'] + trackers.length * TILE.pitch) * textScale <= height &&
+    !trackers.some(({ hidden }) => hidden);
   const most = Math.max(TILE.fewest, Math.floor((width - WIDTH_OF_COUNT) / TILE.pitch));
   return (
     <FaceColumn height={height}>
@@ -54,6 +56,7 @@ export function CheckinFace({ card, width, height, still }: FaceProps): ReactNod
           label={t(narrow ? 'checkins.startShort' : 'checkins.start')}
           spokenLabel={t('checkins.startNamed', { name: checkin.name })}
           onPress={() => startCheckin(checkin.id)}
+          style={{ marginTop: SPACE.xs }}
         />
       )}
     </FaceColumn>
