@@ -41,7 +41,7 @@ function describeRow(
 
 export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedRowProps): ReactNode {
   const wording = useWording();
-  const { narrow } = useLayout();
+  const { narrow, cramped } = useLayout();
   const [opened, setOpened] = useState(false);
   const { t } = wording;
   const { tracker, fate, twin, problem } = row;
@@ -55,6 +55,7 @@ export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedR
           color={tracker.color}
           title={name}
           detail={describeRow(wording, { row, planned, onForm })}
+          stacks={cramped}
           style={styles.summary}
           {...(fate === 'create' && {
             'aria-expanded': open,
