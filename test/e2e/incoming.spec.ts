@@ -15,12 +15,16 @@ async function paste(page, text) {
   await page.keyboard.press('ControlOrMeta+V');
 }
 
-/** Drags a file in from the system, as the browser sees it. */
+/** Drags a file in from the system, as the browser sees it, onto something that goes at the last moment. */
 async function drop(page, path) {
+  const underPointer = await page.evaluateHandle(() =>
+    Object.assign(document.body.appendChild(document.createElement('div')), { style: 'position: fixed; inset: 0' }),
+  );
   const browser = await page.context().newCDPSession(page);
   const drag = { x: 700, y: 400, data: { items: [], files: [resolve(path)], dragOperationsMask: 1 } };
   for (const type of ['dragEnter', 'dragOver']) await browser.send('Input.dispatchDragEvent', { type, ...drag });
   await expect(page.getByText('Drop it anywhere')).toBeVisible();
+  await underPointer.evaluate((element) => (element.ondragover = () => element.remove()));
   await browser.send('Input.dispatchDragEvent', { type: 'drop', ...drag });
   await expect(page.getByText('Drop it anywhere')).toBeHidden();
 }

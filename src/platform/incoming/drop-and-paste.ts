@@ -18,6 +18,7 @@ function parcelOf(carried: DataTransfer, pasted: boolean): Parcel {
 /** Takes what is dropped or pasted where no field or form wants it. */
 export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: AbortSignal): void {
   let dragIsOurs = false;
+  let hovered: EventTarget | null = null;
 
   const on = <Name extends keyof WindowEventMap>(name: Name, handle: (event: WindowEventMap[Name]) => void): void =>
     window.addEventListener(name, handle, { signal });
@@ -33,15 +34,29 @@ export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: Abort
     if (parcel.files.length + parcel.texts.length > 0) onParcel(parcel);
   }
 
-  on('dragstart', (event) => (dragIsOurs = !event.defaultPrevented));
-  on('dragend', () => (dragIsOurs = false));
-  on('dragenter', (event) => onHover(claim(event)));
-  on('dragover', (event) => onHover(claim(event)));
-  on('dragleave', (event) => event.relatedTarget ?? onHover(false));
-  on('drop', (event) => {
+  function drop(event: DragEvent): void {
     onHover(false);
     if (event.dataTransfer && claim(event)) deliver(parcelOf(event.dataTransfer, false));
-  });
+  }
+
+  // The screen can change under the pointer, and a drop on an element that has just gone never reaches the window.
+  function dropOnRemoved(event: Event): void {
+    if (!(event.target as Node).isConnected) drop(event as DragEvent);
+  }
+
+  function hover(event: DragEvent): void {
+    hovered?.removeEventListener('drop', dropOnRemoved);
+    hovered = event.target;
+    hovered?.addEventListener('drop', dropOnRemoved, { signal });
+    onHover(claim(event));
+  }
+
+  on('dragstart', (event) => (dragIsOurs = !event.defaultPrevented));
+  on('dragend', () => (dragIsOurs = false));
+  on('dragenter', hover);
+  on('dragover', hover);
+  on('dragleave', (event) => event.relatedTarget ?? onHover(false));
+  on('drop', drop);
   on('paste', (event) => {
     if (!event.clipboardData || isInField(event) || document.querySelector('[role$="dialog"]')) return;
     event.preventDefault();
