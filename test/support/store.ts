@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomInt } from 'node:crypto';
 
 import { runChains } from '@/actions/automations/fire';
 import type { Driver } from '@/db/driver';
@@ -11,6 +11,10 @@ import type { Crypto } from '@/platform/crypto/types';
 
 import { FakeClock } from '../fakes/clock';
 import { sqliteDriver } from './sqlite-driver';
+
+// Device ids break ties, so a unit test gets the same ones every run. Other tools need ids that no test will share.
+let draws = process.env.VITEST ? 0 : randomInt(2 ** 32, 2 ** 48);
+const randomBytes = (outputLength: number) => createHash('shake128', { outputLength }).update(`${draws++}`).digest();
 
 export const nodeCrypto: Crypto = {
   randomBytes,
