@@ -14,7 +14,7 @@ async function fontStyle(): Promise<HTMLStyleElement> {
 
 /** html2canvas draws a word letter by letter if it is spaced out or touches a direction mark, which tears Arabic apart. */
 function keepWordsWhole(view: HTMLElement): void {
-  for (const element of view.querySelectorAll<HTMLElement>('div, span')) {
+  for (const element of view.querySelectorAll<HTMLElement>(':not(svg *)')) {
     for (const node of [...element.childNodes]) {
       if (!(node instanceof Text) || !holdsRightToLeft(node.data)) continue;
       element.style.letterSpacing = '0';
