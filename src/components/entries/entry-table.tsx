@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ContextMenu } from '@/components/menus/context-menu';
-import { deferred } from '@/components/startup/deferred';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort } from '@/db/repos/entries-order';
 import { useCalendar } from '@/hooks/use-calendar';
@@ -13,6 +12,7 @@ import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
 import { NO_FOCUS_RING, STICKY, UNLAYERED } from './browser-grid';
+import { CellEditor } from './cell-editor';
 import { columnsOf, roomIn } from './columns';
 import { rowAt, type EntryWindow } from './entry-window';
 import { selectAll, selectNone } from './selecting';
@@ -23,8 +23,6 @@ import { Tick } from './tick';
 import { useRowHeights } from './use-row-heights';
 import { useTableControl } from './use-table-control';
 import { useDrawnIndexes } from './windowed-rows';
-
-const CellEditor = deferred('CellEditor');
 
 interface EntryTableProps {
   entries: EntryWindow;

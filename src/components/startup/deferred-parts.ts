@@ -7,7 +7,6 @@ export * from '@/components/checkins/deferred';
 export * from '@/components/dashboard/deferred';
 export * from '@/components/desktop/deferred';
 export * from '@/components/editor/deferred';
-export * from '@/components/entries/deferred';
 export * from '@/components/exporting/deferred';
 export * from '@/components/importing/deferred';
 export * from '@/components/library/deferred';

@@ -25,23 +25,26 @@ function heirTo({ element, kind, subject }: PageItem): () => HTMLElement | undef
 
 /** When the focused item is deleted or moves to another group, focus follows it or goes to what took its place. */
 export function keepFocusInLists(signal: AbortSignal): void {
-  let findHeir: () => HTMLElement | undefined;
-  // An element that leaves the page is reported as resized, which is cheaper than watching every mutation.
-  const watcher = new ResizeObserver(([{ target }]) => {
-    if (target.isConnected || document.activeElement !== document.body || document.querySelector(OVERLAY)) return;
-    const heir = findHeir();
-    // Focus makes this watch the heir, which the browser refuses from inside the watcher's own call.
-    if (heir) setTimeout(() => document.activeElement === document.body && focusItem(heir));
-  });
+  let watcher: MutationObserver | undefined;
   const follow = ({ target }: FocusEvent): void => {
     const item = itemAround(target as Element);
-    watcher.disconnect();
+    watcher?.disconnect();
     if (!item) return;
-    findHeir = heirTo(item);
-    watcher.observe(item.element);
+    const findHeir = heirTo(item);
+    const passOn = (): void => {
+      const heir = document.activeElement === document.body && !document.querySelector(OVERLAY) && findHeir();
+      if (heir) focusItem(heir);
+    };
+    watcher = new MutationObserver((_, self) => {
+      if (item.element.isConnected) return;
+      self.disconnect();
+      // A row that moves has its new place by the next frame.
+      requestAnimationFrame(passOn);
+    });
+    watcher.observe(paneOf(item.element) ?? document.body, { childList: true, subtree: true });
   };
   document.addEventListener('focusin', follow, { signal });
-  signal.addEventListener('abort', () => watcher.disconnect());
+  signal.addEventListener('abort', () => watcher?.disconnect());
 }
 
 function focusScreenTitle(): void {

@@ -1,1 +1,0 @@
-export { CellEditor } from './cell-editor';
