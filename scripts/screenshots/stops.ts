@@ -61,7 +61,7 @@ export const USUAL: Stops = {
   'detail-total': ['/trackers/:water'],
   'detail-yes-no': ['/trackers/:vitamins'],
   'detail-rating': ['/trackers/:mood'],
-  'detail-logged': ['/trackers/:weight', key('l'), fill('capture.value', '72'), submit],
+  'detail-logged': ['/trackers/:water', key('l'), fill('capture.value', '3'), submit],
   selection: ['/trackers/:weight', selectEntries],
   'cell-editor': ['/trackers/:weight', selectEntries, key('F2'), type('heavy'), key('Enter')],
   'new-tracker': ['/new-tracker?line=Sewing 20 stitches a day'],

@@ -16,7 +16,7 @@ export function TypePicker({ value, onChange }: { value: ChartType; onChange(typ
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
-  const { wide, textScale } = useLayout();
+  const { wide, split, textScale } = useLayout();
   return (
     <RadioGroup label={t('charts.choose.type')} style={styles.tiles}>
       {CHART_TYPES.map((type, index) => (
@@ -27,7 +27,8 @@ export function TypePicker({ value, onChange }: { value: ChartType; onChange(typ
           onPress={() => onChange(type)}
           style={[
             styles.tile,
-            wide ? styles.inOneRow : [styles.inRows, { minWidth: LONGEST_NAME * textScale }],
+            split && styles.besideIcon,
+            !wide && [styles.inRows, { minWidth: LONGEST_NAME * textScale }],
             type === value && styles.chosen,
           ]}
         >
@@ -54,7 +55,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.card,
   },
-  inOneRow: { flexDirection: 'row', gap: SPACE.sm },
+  besideIcon: { flexDirection: 'row', gap: SPACE.sm },
   inRows: { flexBasis: '30%' },
   chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
 }));

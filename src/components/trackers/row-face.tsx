@@ -40,7 +40,10 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
   const nameWidth = roomForName(tracker.name);
   const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * LETTER_WIDTH;
   const stacked = cramped || nameWidth + Math.max(numberWidth, LEAST_VALUE_WIDTH) > (narrow ? ROOM.narrow : ROOM.usual);
-  const beside = numberWidth > LEAST_VALUE_WIDTH ? { width: numberWidth * textScale } : styles.usualValue;
+  const beside =
+    numberWidth > LEAST_VALUE_WIDTH
+      ? { width: numberWidth * textScale }
+      : [styles.usualValue, textScale > 1 && styles.largeValue];
   const value = glance?.hasValue && (
     <Column style={!stacked && [styles.value, beside]}>
       <Row gap="xs" style={styles.figure}>
@@ -119,6 +122,7 @@ const useStyles = themedStyles((theme) => ({
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { alignItems: 'flex-end' },
   usualValue: { flexShrink: 1, minWidth: LEAST_VALUE_WIDTH, maxWidth: '40%' },
+  largeValue: { maxWidth: '50%' },
   figure: { maxWidth: '100%' },
   shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight },
   toEnd: { textAlign: 'right' },

@@ -55,11 +55,11 @@ const useStyles = themedStyles((theme) => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: 50,
     minHeight: 38,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md - 2,
+    paddingHorizontal: SPACE.sm + 1,
     borderRadius: RADIUS.sm,
   },
   dense: { minHeight: 30 },

@@ -59,7 +59,7 @@ export function Swatches({ label, choices, value, onChange, size }: SwatchesProp
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginRight: -SPACE.md },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.round },
   disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: RADIUS.round },
 });

@@ -14,14 +14,16 @@ const LETTER_WIDTHS = [
   { variant: 'title', width: 12.5 },
   { variant: 'subheading', width: 9.5 },
 ] as const;
+const SIZES_BESIDE_UNIT = 3;
 const UNIT_LETTER_WIDTH = 7.4;
 
 /** A card's big number. It steps down in size, and then its unit wraps, so that no digit is ever cut off. */
 export function Headline({ parts: { figure, unit }, width }: { parts: ValueParts; width: number }): ReactNode {
   const { textScale } = useLayout();
-  const largestWithin = (room: number): (typeof LETTER_WIDTHS)[number] | undefined =>
-    LETTER_WIDTHS.find((letter) => figure.length * letter.width * textScale <= room);
-  const fitting = largestWithin(width - (unit.length + 1) * UNIT_LETTER_WIDTH * textScale) ?? largestWithin(width);
+  const largestWithin = (room: number, sizes?: number): (typeof LETTER_WIDTHS)[number] | undefined =>
+    LETTER_WIDTHS.slice(0, sizes).find((letter) => figure.length * letter.width * textScale <= room);
+  const fitting =
+    largestWithin(width - (unit.length + 1) * UNIT_LETTER_WIDTH * textScale, SIZES_BESIDE_UNIT) ?? largestWithin(width);
   return (
     <Passive accessible style={styles.line}>
       <Text variant={fitting?.variant ?? 'label'}>{figure}</Text>

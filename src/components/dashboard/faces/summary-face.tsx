@@ -84,7 +84,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
           {beside.map((figure) => (
             <Column key={figure.label} accessible style={{ maxWidth: figureWidth }}>
               <Text variant="fine">{figure.label}</Text>
-              <Figure parts={figure.parts} numberOfLines={2} />
+              <Figure parts={figure.parts} numberOfLines={tracker.kind === 'number' ? 2 : 1} />
             </Column>
           ))}
         </Row>
