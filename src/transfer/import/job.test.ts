@@ -24,6 +24,7 @@ const LARGE = [
 const rowsIn = (store, ...tables) =>
   store.read(({ sql }) => Promise.all(tables.map(async (table) => (await sql.all(`SELECT * FROM ${table}`)).length)));
 const everyRow = (store) => rowsIn(store, 'entries', 'trackers', 'options', 'units', 'day_totals', 'outbox');
+const localKeys = (store) => store.read(({ sql }) => sql.all('SELECT key FROM local_state'));
 const waitingToSync = (store) => store.read(({ sql }) => countOutbox(sql));
 
 test('importing again adds nothing, after corrections, a rename and a journey', async () => {
@@ -105,7 +106,7 @@ test('sync sees nothing of an import until it is complete', async () => {
   const seen = [];
   await runImport(store, await planFor(store, LARGE), () => seen.push(waitingToSync(store)));
   expect(await Promise.all(seen)).toEqual([0, 0, 0]);
-  expect(await waitingToSync(store)).toBe(5005);
+  expect([await waitingToSync(store), await localKeys(store)]).toEqual([5005, [{ key: 'deviceId' }]]);
 });
 
 test('a cancel leaves no trace', async () => {
@@ -115,6 +116,7 @@ test('a cancel leaves no trace', async () => {
   });
   await expect(running).rejects.toThrow(Cancelled);
   expect(await everyRow(store)).toEqual([0, 0, 0, 0, 0, 0]);
+  expect(await localKeys(store)).toEqual([{ key: 'deviceId' }]);
 });
 
 test('the start after a crash takes the import back, but keeps what was logged meanwhile', async () => {

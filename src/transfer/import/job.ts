@@ -77,7 +77,12 @@ async function discard(store: Store, receipt: Receipt, progress: Progress): Prom
     await discardUnused(tx, receipt.made);
     await note(tx, receipt, 'releasing');
   });
+  await release(store);
+}
+
+async function release(store: Store): Promise<void> {
   await releaseJob(store, JOB);
+  await store.write(({ sql }) => removeLocal(sql, JOURNAL));
 }
 
 /** Deletes an import's entries, and whatever it made that nothing else uses. Gives what `redoImport` needs. */
@@ -115,7 +120,7 @@ export async function redoImport(
 export async function settleImport(store: Store, progress: Progress = unwatched): Promise<boolean> {
   const journal = await store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
   if (journal?.stage === 'writing') await discard(store, journal, progress);
-  if (journal?.stage === 'releasing') await releaseJob(store, JOB);
+  if (journal?.stage === 'releasing') await release(store);
   if (journal?.stage === 'undoing') await undoImport(store, journal, progress);
   return journal?.stage === 'writing';
 }
