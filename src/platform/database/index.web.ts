@@ -10,6 +10,8 @@ const LOCK_WAIT_MS = 1500;
 const FILES_WAIT_MS = 14_000;
 const FILES_POLL_MS = 25;
 const RESERVE_WAIT_MS = 100;
+/** The database, its log and its journal. */
+const FILES_NEEDED = 3;
 
 // Waited for only once: from then on this page's own worker holds the files.
 let filesFree: Promise<void> | undefined;
@@ -34,6 +36,9 @@ async function waitForFiles(): Promise<void> {
   const waits: Promise<void>[] = [];
   for await (const file of pool.values()) if (file.kind === 'file') waits.push(waitUntilWritable(file, deadline));
   await Promise.all(waits);
+  // SQLite fills its pool only when it is empty, so one that a crash cut short would never open.
+  for (let count = waits.length; count > 0 && count < FILES_NEEDED; count++)
+    await pool.getFileHandle(`spare-${count}`, { create: true });
 }
 
 export const database: Database = {
