@@ -1,4 +1,5 @@
 import type { Driver } from './driver';
+import type { VersionWriter } from './version-writer';
 
 // The write-ahead log makes a small commit one flush, but has every page written twice.
 const MODES = { saves: 'WAL', bulk: 'TRUNCATE' };
@@ -7,6 +8,7 @@ export type Writes = keyof typeof MODES;
 const CHECKPOINT_DELAY_MS = 1000;
 /** About eight saves. The whole log is read at each start. */
 const ROWS_A_CHECKPOINT = 50;
+const LARGE_COMMIT_RECORDS = 1000;
 
 /**
  * Looks after the journal of a connection that was opened with a write-ahead log. None of it decides whether a write
@@ -29,10 +31,12 @@ export class Journal {
     await this.pragma(`journal_mode = ${MODES[writes]}`);
   }
 
-  /** Until a checkpoint, the log and the file behind it hold older pages, so erased content gets one at once. */
-  async followCommit(hasErased: boolean): Promise<void> {
+  async followCommit({ hasErased, changedCount }: VersionWriter): Promise<void> {
+    // Until a checkpoint, the log and the file behind it hold older pages, so erased content gets one at once.
     if (hasErased) return this.pragma('wal_checkpoint(TRUNCATE)');
     if (this.writes === 'bulk') return;
+    // The log then starts over, so taking a job back on a full disk needs room for one batch only.
+    if (changedCount >= LARGE_COMMIT_RECORDS) return this.pragma('wal_checkpoint');
     this.timer ??= setTimeout(() => this.inTurn(() => this.checkpoint()).catch(() => undefined), CHECKPOINT_DELAY_MS);
   }
 

@@ -110,7 +110,7 @@ export class Store {
       });
       this.catalog = tx.catalog;
       for (const follow of tx.afterCommit) follow();
-      await this.journal?.followCommit(tx.hasErased);
+      await this.journal?.followCommit(tx);
       if (tx.changedTypes.size > 0)
         this.commits.emit({
           types: tx.changedTypes,
