@@ -23,6 +23,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
 }
 
+// Painting the release at once would come between a click and its result.
+const LINGER_MS = 50;
 const SHRINK = transition('transform', DURATION.press);
 
 /** Anything that can be pressed, with its hover, pressed, focus and disabled states. */
@@ -79,7 +81,7 @@ export function Touchable({
         props.onPressIn?.(event);
       }}
       onPressOut={(event) => {
-        setPressed(false);
+        setTimeout(() => setPressed(false), LINGER_MS);
         props.onPressOut?.(event);
       }}
       style={[
