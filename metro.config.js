@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -7,5 +8,7 @@ config.resolver.assetExts.push('wasm', 'woff2');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// By default Metro leaves a core idle, which on a small machine is half of it.
+config.maxWorkers = Math.min(availableParallelism(), 8);
 
 module.exports = config;

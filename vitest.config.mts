@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -7,6 +8,7 @@ export default defineConfig({
   resolve: { alias: { '@/assets': folder('assets'), '@': folder('src') } },
   test: {
     include: ['{src,dev,scripts,plugins,test}/**/*.test.{ts,tsx}'],
+    maxWorkers: availableParallelism(),
     testTimeout: 120_000,
   },
 });

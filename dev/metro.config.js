@@ -6,6 +6,7 @@ const release = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = release.resolver.assetExts;
 config.transformer.getTransformOptions = release.transformer.getTransformOptions;
+config.maxWorkers = release.maxWorkers;
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;
