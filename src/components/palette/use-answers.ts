@@ -51,7 +51,8 @@ export function useAnswers(line: string): Answers {
 
   const trackers = trackersOnShow(wording.catalog, showHidden);
   const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
-  const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], { trackers: 'all' });
+  // Only typing searches again: a save from here would otherwise wait for a search of every note.
+  const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], {});
   const entries = found.last?.data ?? [];
   const noted = useLive(searchSessions, [query, MOST_NOTES], { types: ['session'] });
   const sessions = noted.last?.data ?? [];

@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
+import { Later } from '@/components/ui/later';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -102,7 +103,9 @@ export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }
             </>
           }
         />
-        <MatchList matches={matches} onPick={pick} style={[styles.list, dense ? styles.below : styles.above]} />
+        <Later>
+          <MatchList matches={matches} onPick={pick} style={[styles.list, dense ? styles.below : styles.above]} />
+        </Later>
       </Column>
       <Suggestions
         chosen={suggestions.findIndex((choice) => dequal(choice, value))}
