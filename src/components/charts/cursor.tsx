@@ -72,6 +72,12 @@ export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: C
     else scrub(at);
   };
 
+  // A click can come before the cursor has been drawn under it.
+  const open = (at?: Position): void => {
+    const chosen = at ? readingAt(drawing, at) : index;
+    onOpen(opensOnTap || chosen === null ? undefined : model.reading(chosen));
+  };
+
   const takeKey = (key: string): boolean => {
     const next = readingAfterKey(drawing, index, key);
     const dismisses = key === 'Escape' && index !== null;
@@ -89,7 +95,7 @@ export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: C
         onScrub={scrub}
         onTap={tap}
         onKey={takeKey}
-        onOpen={() => onOpen(opensOnTap ? undefined : reading)}
+        onOpen={open}
         onLeave={() => setPlace(null)}
       />
       {spot && (

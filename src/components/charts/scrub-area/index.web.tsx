@@ -68,7 +68,7 @@ export function ScrubArea({
 
   const click = (event: MouseEvent): void => {
     event.stopPropagation();
-    if (!finger.current) onOpen();
+    if (!finger.current) onOpen(positionOf(event));
     else if (!finger.current.isScrubbing) onTap(positionOf(event));
   };
 

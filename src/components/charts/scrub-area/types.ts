@@ -11,7 +11,7 @@ export interface ScrubAreaProps {
   onTap(at: Position): void;
   /** Takes a key's name, and answers whether the chart used it. */
   onKey(key: string): boolean;
-  onOpen(): void;
+  onOpen(at?: Position): void;
   onLeave(): void;
 }
 
