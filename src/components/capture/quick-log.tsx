@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ANY_TRACKER, prefillOf, type LogPrefill } from '@/context/logging';
-import { useOverview, useOverviewsLoaded } from '@/hooks/use-overview';
+import { loadLatest } from '@/db/repos/latest';
+import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
@@ -23,14 +24,14 @@ export function QuickLog(): ReactNode {
 function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): ReactNode {
   const { t, catalog } = useWording();
   const tracker = catalog.trackerById.get(id);
-  const overview = useOverview(tracker?.id ?? id);
-  const { data: loaded, error } = useOverviewsLoaded();
+  // Read afresh, since the list's copy can lag behind a save that was just made.
+  const { last, error } = useLive(loadLatest, [tracker ? [tracker] : []], {});
 
   if (!tracker) return <Unavailable />;
   if (!isLoggable(tracker)) {
     return <Unavailable title={tracker.name} text={t('entries.problem.readOnly', { tracker: tracker.name })} />;
   }
   // The form may start from the latest value, which must not arrive under the cursor.
-  if (!loaded && !error) return null;
-  return <QuickLogForm key={id} tracker={tracker} latest={overview?.latest ?? undefined} prefill={prefill} />;
+  if (!last && !error) return null;
+  return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} prefill={prefill} />;
 }
