@@ -1,4 +1,5 @@
 import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { ThemeProvider } from '@/components/theme/theme-provider';
 import { AppContext, type App } from '@/context/app';
@@ -7,10 +8,10 @@ import { watchTime } from '@/context/passing-time';
 import type { Store } from '@/db/store';
 import { CalendarContext } from '@/hooks/use-calendar';
 import { CatalogContext } from '@/hooks/use-catalog';
+import { calendarNow } from '@/lib/calendar';
 import type { Catalog } from '@/lib/catalog';
 import { RESIDENT_TYPES } from '@/lib/records';
-import { weekStartOf } from '@/lib/settings';
-import { dayOf, momentNow } from '@/lib/time/days';
+import type { Clock } from '@/platform/clock/types';
 
 import { Translated } from './translated';
 
@@ -28,13 +29,13 @@ function catalogToShow(store: Store): Catalog {
 /** Follows the store and the clock once, for all of a screen's hundreds of components. */
 function Current({ app: { store, services }, children }: { app: App; children: ReactNode }): ReactNode {
   const catalog = useSyncExternalStore(store.subscribe, () => catalogToShow(store));
-  const { dayStart, records } = catalog;
+  const locale = useLocale();
   const eachMinute = useCallback((check: () => void) => watchTime(services.lifecycle, check), [services]);
-  const today = useSyncExternalStore(eachMinute, () => dayOf(momentNow(services.clock), dayStart));
-  const weekStart = weekStartOf(records, useLocale());
+  const currentCalendar = useShallow((clock: Clock) => calendarNow(catalog, clock, locale));
+  const calendar = useSyncExternalStore(eachMinute, () => currentCalendar(services.clock));
   return (
     <CatalogContext value={catalog}>
-      <CalendarContext value={{ today, dayStart, weekStart }}>{children}</CalendarContext>
+      <CalendarContext value={calendar}>{children}</CalendarContext>
     </CatalogContext>
   );
 }
