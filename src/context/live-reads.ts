@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import type { Reader } from '@/db/reader';
 import type { Commit, Store } from '@/db/store';
 import { createEmitter, type Emitter } from '@/lib/emitter';
+import { atMost } from '@/lib/waiting';
 
 const LONGEST_HOLD_MS = 200;
 const COMMIT_SHOWN_MS = 40;
@@ -20,9 +21,6 @@ export interface LiveReader extends Reader {
 type LiveRead = (reader: LiveReader) => Promise<void>;
 
 const waiting = new WeakMap<Store, { reads: LiveRead[]; shown: Promise<unknown> }>();
-
-const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> =>
-  Promise.race([work, new Promise((resolve) => setTimeout(resolve, ms))]);
 
 function runSideBySide(reader: Reader, reads: LiveRead[]): Promise<unknown> {
   const unanswered = new Set(reads);

@@ -1,4 +1,5 @@
 import { Problem } from '@/lib/problem';
+import { pause } from '@/lib/waiting';
 
 import { openDriver } from './expo-driver';
 import { isOverQuota, mindingQuota } from './quota';
@@ -15,8 +16,6 @@ const FILES_NEEDED = 3;
 
 // Waited for only once: from then on this page's own worker holds the files.
 let filesFree: Promise<void> | undefined;
-
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function waitUntilWritable(file: FileSystemFileHandle, deadline: number): Promise<void> {
   for (;;) {

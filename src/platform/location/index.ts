@@ -6,6 +6,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
+import { atMost } from '@/lib/waiting';
 import { expoPermission } from '@/platform/permissions/expo-permission';
 
 import { FIX_MAX_AGE, FIX_TIMEOUT, type Location, type Position } from './types';
@@ -20,11 +21,5 @@ async function locate(): Promise<Position> {
 
 export const location: Location = {
   permission: expoPermission(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
-  current: () =>
-    new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), FIX_TIMEOUT);
-      void locate()
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timer));
-    }),
+  current: async () => (await atMost(FIX_TIMEOUT, locate()).catch(() => null)) ?? null,
 };

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { pause } from '@/lib/waiting';
+
 import type { SyncFolder, SyncFolders } from './types';
 
 const KEY = 'notchbook.syncFolder';
@@ -19,6 +21,6 @@ export function phoneFolders(choose: () => Promise<string | null>, open: (addres
       return address === null ? null : open(address);
     },
     forget: () => AsyncStorage.removeItem(KEY),
-    pause: () => new Promise((resolve) => setTimeout(resolve)),
+    pause,
   };
 }

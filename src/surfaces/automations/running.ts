@@ -9,6 +9,7 @@ import { startSync } from '@/context/sync-control';
 import { loadAnswered } from '@/db/repos/reminders';
 import { activeRules, allRules } from '@/lib/automations/rules';
 import { MINUTE } from '@/lib/time/days';
+import { atMost } from '@/lib/waiting';
 
 import { answerNotification } from './answering';
 import { AutomationRunner } from './runner';
@@ -16,10 +17,7 @@ import { AutomationRunner } from './runner';
 /** A slow folder only delays catching up: an entry that both devices log is still one entry. */
 const LONGEST_SYNC_MS = 20_000;
 
-export function syncBriefly(app: App): Promise<unknown> {
-  const patience = new Promise((resolve) => setTimeout(resolve, LONGEST_SYNC_MS));
-  return Promise.race([startSync(app).then(syncNow), patience]);
-}
+export const syncBriefly = (app: App): Promise<unknown> => atMost(LONGEST_SYNC_MS, startSync(app).then(syncNow));
 
 function start(app: App): AutomationRunner {
   const { store, services } = app;
