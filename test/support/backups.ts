@@ -6,30 +6,9 @@ import { tableOf, VERSION_COLUMNS } from '@/db/repos/versions';
 import { RECORD_TYPES } from '@/lib/records';
 import { unwatched } from '@/transfer/progress';
 
+import { collect, incoming, memoryFiles } from '../fakes/files';
 import { memoryMedia } from '../fakes/media';
 import { nodeCrypto, openStore } from './store';
-
-export const incoming = (bytes, name = 'backup.zip') => ({
-  name,
-  mimeType: '',
-  size: bytes.length,
-  read: async (start, end) => bytes.subarray(start, end),
-});
-
-export async function collect(produce) {
-  const pieces = [];
-  await produce(async (bytes) => void pieces.push(bytes));
-  return Buffer.concat(pieces);
-}
-
-function memoryFiles() {
-  const files = new Map();
-  return {
-    write: async (name, produce) => void files.set(name, await collect(produce)),
-    list: async () => Array.from(files, ([name, bytes]) => incoming(bytes, name)),
-    remove: async (name) => void files.delete(name),
-  };
-}
 
 /** Gives a store and its media what backups need, and the steps of a restore as the app takes them. */
 export function withBackups({ store, media = memoryMedia(), ...rest }) {

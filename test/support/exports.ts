@@ -4,7 +4,7 @@ import { writeJson } from '@/transfer/export/json';
 import { unwatched } from '@/transfer/progress';
 import { makeReport } from '@/transfer/report';
 
-import { collect } from './backups';
+import { collect } from '../fakes/files';
 import { theme } from './charts';
 import { wordingFor } from './translator';
 

@@ -4,35 +4,30 @@ import { localeFor, type Locale } from '@/lib/locale';
 import { withoutNoise } from '@/lib/precision';
 import { checkFields } from '@/lib/records/version';
 import { wallTime } from '@/lib/time/days';
-import type { IncomingFile } from '@/platform/file-picker/types';
+import type { KeptFiles } from '@/platform/files/types';
 import { runImport } from '@/transfer/import/job';
 import { openSource } from '@/transfer/import/open';
 import { planImport, type Choices } from '@/transfer/import/plan';
 
+import { incoming, memoryFiles } from '../fakes/files';
 import { openStore } from './store';
 import { translatorFor } from './translator';
 
 interface Options extends Choices {
   locale?: string | Locale;
+  scratch?: KeptFiles;
 }
-
-const asFile = (bytes: Uint8Array): IncomingFile => ({
-  name: 'history.csv',
-  mimeType: '',
-  size: bytes.length,
-  read: async (start, end) => bytes.subarray(start, end),
-});
 
 /** The preview of pasted text or of a file's bytes. */
 export async function planFor(
   store: Store,
   content: string | Uint8Array,
-  { locale: given = 'en-US', ...choices }: Options = {},
+  { locale: given = 'en-US', scratch = memoryFiles(), ...choices }: Options = {},
 ) {
   const locale = typeof given === 'string' ? localeFor(given) : given;
   const t = translatorFor(locale);
-  const source = await openSource(typeof content === 'string' ? content : asFile(content), t);
-  return planImport(store, source, choices, { t, locale });
+  const source = await openSource(typeof content === 'string' ? content : incoming(content, 'history.csv'), t);
+  return planImport({ store, scratch }, source, choices, { t, locale });
 }
 
 export async function importInto(store: Store, content: string | Uint8Array, options?: Options) {

@@ -12,6 +12,7 @@ import { PERIOD, setPreference } from '@/context/preferences';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { countWritten } from '@/transfer/import/outcome';
 import type { Choices } from '@/transfer/import/plan';
 
 import { ColumnRoles } from './column-roles';
@@ -70,7 +71,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     );
   }
 
-  const count = plan.places.length + plan.corrections.length;
+  const count = countWritten(plan);
   const ready = settled && !failure;
   const confirm = (): void => {
     if (!ready) return;

@@ -10,7 +10,8 @@ import { untilItWorks } from '@/context/retrying';
 import { syncNow } from '@/context/sync';
 import { Problem, type Message } from '@/lib/problem';
 import { redoImport, runImport, settleImport, undoImport, type Receipt } from '@/transfer/import/job';
-import type { Plan } from '@/transfer/import/plan';
+import { countWritten, type Plan } from '@/transfer/import/outcome';
+import { clearRuns } from '@/transfer/import/sorter';
 import { Cancelled, type Progress } from '@/transfer/progress';
 
 export interface Job {
@@ -31,23 +32,26 @@ const update = (change: Partial<Job>): void =>
 
 const show: Progress = (share) => share < 1 && update({ share });
 
-async function asJob<Result>(job: Omit<Job, 'share'>, work: () => Promise<Result>): Promise<Result> {
+async function asJob<Result>({ services }: App, job: Omit<Job, 'share'>, work: () => Promise<Result>): Promise<Result> {
   if (useImportJob.getState().job) throw new Problem('importing.problem.busy');
   useImportJob.setState({ job: { ...job, share: null } });
   const allowReload = holdDraft();
   try {
     return await work();
   } finally {
+    // Any plan is out of date after a job.
+    await clearRuns(services.files.scratch);
     allowReload();
     useImportJob.setState({ job: null });
   }
 }
 
-function undoOf({ store }: App, receipt: Receipt): Reversal {
+function undoOf(app: App, receipt: Receipt): Reversal {
+  const { store } = app;
   const undo: Reversal = async () => {
-    const undone = await asJob({ title: TAKING_BACK }, () => undoImport(store, receipt, show));
+    const undone = await asJob(app, { title: TAKING_BACK }, () => undoImport(store, receipt, show));
     return async () => {
-      await asJob({ title: importing(receipt.count) }, () => redoImport(store, receipt, undone, show));
+      await asJob(app, { title: importing(receipt.count) }, () => redoImport(store, receipt, undone, show));
       return undo;
     };
   };
@@ -56,7 +60,7 @@ function undoOf({ store }: App, receipt: Receipt): Reversal {
 
 /** Imports behind whatever the user does next, as one step of Undo. Says whether it was done. */
 export async function startImport(app: App, plan: Plan): Promise<boolean> {
-  const [count, skipped] = [plan.places.length + plan.corrections.length, plan.badRows.count];
+  const [count, skipped] = [countWritten(plan), plan.badRows.count];
   let cancelled = false;
   const writing: Progress = (share) => {
     if (cancelled) throw new Cancelled();
@@ -67,7 +71,9 @@ export async function startImport(app: App, plan: Plan): Promise<boolean> {
     update({ title: TAKING_BACK, share: 0, cancel: undefined });
   };
   try {
-    const receipt = await asJob({ title: importing(count), cancel }, () => runImport(app.store, plan, writing, show));
+    const receipt = await asJob(app, { title: importing(count), cancel }, () =>
+      runImport(app.store, plan, writing, show),
+    );
     const step: Step = { name: { key: 'importing.job.step', params: { count } }, reverse: undoOf(app, receipt) };
     const facts = [translate('importing.job.done', { count })];
     if (skipped > 0) facts.push(translate('importing.summary.skipped', { count: skipped }));
@@ -81,12 +87,12 @@ export async function startImport(app: App, plan: Plan): Promise<boolean> {
     return false;
   } finally {
     // Letting go of held records changes none of them, so sync wouldn't hear of it.
-    untilItWorks(() => asJob({ title: TAKING_BACK }, () => settleImport(app.store, show)).then(syncNow));
+    untilItWorks(() => asJob(app, { title: TAKING_BACK }, () => settleImport(app.store, show)).then(syncNow));
   }
 }
 
-export async function settleAfterCrash({ store }: App): Promise<void> {
+export async function settleAfterCrash(app: App): Promise<void> {
   if (useImportJob.getState().job) return;
-  const settling = asJob({ title: TAKING_BACK }, () => settleImport(store, show));
+  const settling = asJob(app, { title: TAKING_BACK }, () => settleImport(app.store, show));
   if (await settling.catch(notifyFailure)) notify({ text: translate('importing.job.interrupted'), failure: true });
 }

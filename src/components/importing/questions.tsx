@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
-import type { Choices, Plan } from '@/transfer/import/plan';
+import type { Plan } from '@/transfer/import/outcome';
+import type { Choices } from '@/transfer/import/plan';
 import { questionsOf } from '@/transfer/import/words';
 
 export function Questions({ plan, onAnswer }: { plan: Plan; onAnswer(choice: Choices): void }): ReactNode {

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
-import type { Plan } from '@/transfer/import/plan';
+import type { Plan } from '@/transfer/import/outcome';
 import { describeBadRow, describeCorrection } from '@/transfer/import/words';
 
 const SHOWN_AT_FIRST = 5;

@@ -7,7 +7,8 @@ import { Section } from '@/components/ui/section';
 import { openPurchases } from '@/context/refusals';
 import { useT } from '@/hooks/use-t';
 import { FREE_TRACKER_LIMIT } from '@/lib/purchases';
-import type { Choices, Plan } from '@/transfer/import/plan';
+import type { Plan } from '@/transfer/import/outcome';
+import type { Choices } from '@/transfer/import/plan';
 import type { Target, TargetChoice } from '@/transfer/import/targets';
 
 import { TargetRow } from './target-row';

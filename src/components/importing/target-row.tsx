@@ -13,7 +13,7 @@ import { useWording } from '@/hooks/use-wording';
 import type { Wording } from '@/lib/describe';
 import { nameKey } from '@/lib/names';
 import { describeUnit } from '@/lib/units/describe';
-import type { Outcome } from '@/transfer/import/plan';
+import type { Outcome } from '@/transfer/import/outcome';
 import { unitOfTarget, type Target } from '@/transfer/import/targets';
 
 import { describeDays } from './days';

@@ -9,7 +9,9 @@ import type { Problem } from '@/lib/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { settleImport } from '@/transfer/import/job';
 import { openSource } from '@/transfer/import/open';
-import { planImport, type Choices, type Plan } from '@/transfer/import/plan';
+import type { Plan } from '@/transfer/import/outcome';
+import { planImport, type Choices } from '@/transfer/import/plan';
+import { clearRuns } from '@/transfer/import/sorter';
 import type { Source } from '@/transfer/import/types';
 import { Cancelled, type Progress } from '@/transfer/progress';
 
@@ -29,9 +31,15 @@ interface Result extends Pick<Planning, 'plan' | 'failure'> {
   madeFor?: { choices: Choices; catalog: Catalog; busy: boolean };
 }
 
+/** Settles when the last plan has stopped and given up its scratch files. */
+let scratchIsFree: Promise<unknown> = Promise.resolve();
+
+const isBusy = (): boolean => useImportJob.getState().job !== null;
+
 /** Opens the input, and plans its import again whenever the choices or the user's data change. */
 export function usePlan(input: IncomingFile | string | null, choices: Choices): Planning {
-  const { store } = useApp();
+  const { store, services } = useApp();
+  const { scratch } = services.files;
   const catalog = useCatalog();
   const locale = useLocale();
   const busy = useImportJob(({ job }) => job !== null);
@@ -58,18 +66,22 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
       setResult((last) => ({ ...last, ...next }));
       setShare(0);
     };
-    // Rows that a failed import has yet to take back must not count as already here.
-    const tidied = useImportJob.getState().job ? Promise.resolve() : settleImport(store);
-    tidied
-      .then(() => planImport(store, source, choices, { t: translate, locale }, progress))
-      .then(
-        (plan) => settle(() => ({ plan })),
-        (error) => settle(() => ({ failure: asProblem(error) })),
-      );
+    const makePlan = async (): Promise<Plan> => {
+      progress(0);
+      // Rows that a failed import has yet to take back must not count as already here.
+      if (!isBusy()) await settleImport(store);
+      return planImport({ store, scratch }, source, choices, { t: translate, locale }, progress);
+    };
+    const planning = scratchIsFree.then(makePlan).then(
+      (plan) => settle(() => ({ plan })),
+      (error) => settle(() => ({ failure: asProblem(error) })),
+    );
     return () => {
       wanted = false;
+      // A job may be writing this plan, and clears up after itself.
+      scratchIsFree = planning.then(() => (isBusy() ? undefined : clearRuns(scratch)));
     };
-  }, [store, source, choices, locale, catalog, busy]);
+  }, [store, scratch, source, choices, locale, catalog, busy]);
 
   const settled = madeFor?.choices === choices && madeFor.catalog === catalog && !madeFor.busy && !busy;
   return { ...result, source, settled, share };

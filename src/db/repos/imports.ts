@@ -3,41 +3,53 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
+import type { Moment } from '@/lib/time/days';
 
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
 export const UNDONE_MARK = '~';
 
-/** The tracker id of the entry that has each key. A deleted entry counts, unless its whole tracker was deleted. */
-export async function readKnownKeys({ sql, catalog }: Reader, keys: readonly string[]): Promise<Map<string, string>> {
-  if (catalog.trackers.length === 0) return new Map();
-  const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(json_array(import_key, tracker_id)) AS found
-     FROM entries INDEXED BY entries_by_import_key
-     WHERE import_key IS NOT NULL AND import_key ${IN_LIST} AND tracker_id ${IN_LIST}`,
-    [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
-  );
-  return new Map(JSON.parse(found));
+const IMPORTED_A_PAGE = 2000;
+
+export interface Numbered {
+  /** SQLite's number for an entry's row. Each write gives it one above all the others. */
+  number: number;
 }
 
-export interface Imported {
+export async function readLastEntryNumber({ sql }: Reader): Promise<number> {
+  const [{ number }] = await sql.all<Numbered>('SELECT coalesce(max(rowid), 0) AS number FROM entries');
+  return number;
+}
+
+interface KeyHolder extends Numbered {
+  keyIndex: number;
+  trackerId: string;
+}
+
+/** The entries that have these keys. A deleted entry counts, unless its whole tracker was deleted. */
+export async function readKeyHolders({ sql, catalog }: Reader, keys: readonly string[]): Promise<KeyHolder[]> {
+  if (catalog.trackers.length === 0) return [];
+  const [{ found }] = await sql.all<{ found: string }>(
+    `SELECT json_group_array(json_object('number', entries.rowid, 'keyIndex', wanted.key, 'trackerId', tracker_id)) AS found
+     FROM json_each(?) wanted CROSS JOIN entries INDEXED BY entries_by_import_key
+     WHERE import_key = wanted.value AND tracker_id ${IN_LIST}`,
+    [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
+  );
+  return JSON.parse(found);
+}
+
+export interface Imported extends Numbered, Moment {
   id: string;
   key: string;
 }
 
-const IMPORTED = `FROM entries WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL AND +import_key IS NOT NULL`;
-
-export async function countImported({ sql }: Reader, { memberIds }: Tracker): Promise<number> {
-  const [{ count }] = await sql.all<{ count: number }>(`SELECT count(*) AS count ${IMPORTED}`, [
-    JSON.stringify(memberIds),
-  ]);
-  return count;
-}
-
-/** A tracker's living entries that came from a file. */
-export async function readImported({ sql }: Reader, { memberIds }: Tracker): Promise<Imported[]> {
+/** The living entries that came from a file, by the tracker id that they name. Empty past the last. */
+export async function pageImported({ sql }: Reader, trackerId: string, after?: Imported): Promise<Imported[]> {
   const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(json_object('id', id, 'key', import_key)) AS found ${IMPORTED}`,
-    [JSON.stringify(memberIds)],
+    `SELECT json_group_array(json_object('number', number, 'at', at, 'utcOffset', utc_offset, 'id', id, 'key', import_key)) AS found
+     FROM (SELECT rowid AS number, at, utc_offset, id, import_key FROM entries
+           WHERE tracker_id = ? AND deleted_at IS NULL AND (at, utc_offset, rowid) > (?, ?, ?) AND +import_key IS NOT NULL
+           ORDER BY at, utc_offset, rowid LIMIT ${IMPORTED_A_PAGE})`,
+    [trackerId, after?.at ?? Number.MIN_SAFE_INTEGER, after?.utcOffset ?? 0, after?.number ?? 0],
   );
   return JSON.parse(found);
 }
@@ -56,7 +68,7 @@ export async function readImportedUnit(
   return entry && meantUnitId(catalog, entry);
 }
 
-interface Logged {
+interface Logged extends Numbered {
   trackerId: string;
   at: number;
   /** Its number, colour or text. */
@@ -68,8 +80,8 @@ interface Logged {
 /** The living entries that each tracker, by id, has within these seconds since 1970. */
 export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, number[]>): Promise<Logged[]> {
   return sql.all(
-    `SELECT tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value, option_id AS optionId,
-       import_key AS importKey
+    `SELECT e.rowid AS number, tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value,
+       option_id AS optionId, import_key AS importKey
      FROM json_each(?) tracker CROSS JOIN json_each(tracker.value) second CROSS JOIN entries e
      WHERE tracker_id = tracker.key AND deleted_at IS NULL
        AND at BETWEEN second.value * 1000 AND second.value * 1000 + 999`,

@@ -123,6 +123,8 @@ export default {
     noTable:
       'No table with dates was found. Use the columns tracker, timestamp and value, or a date column and one for each tracker.',
     noValues: 'It has no value column. It needs tracker, timestamp and value.',
+    noRows: 'It has headers, but no rows under them.',
+    longLine: 'One of its lines has more than {{max, figure}} characters, so it can’t be a table.',
     unreadable: 'The file couldn’t be opened. It may have been moved or changed, so choose it again.',
     workbook: 'It’s a workbook. Save the sheet as CSV, or copy its cells and paste them.',
     otherZip: 'This zip isn’t a Loop export. Unpack it and choose a CSV file, or use Restore if it’s a backup.',

@@ -125,6 +125,8 @@ export default {
     noTable:
       'No hay ninguna tabla con fechas. Usa las columnas seguimiento, fecha y valor, o una columna de fechas y otra por seguimiento.',
     noValues: 'No tiene columna de valores. Necesita seguimiento, fecha y valor.',
+    noRows: 'Tiene encabezados, pero ninguna fila debajo.',
+    longLine: 'Una de sus líneas tiene más de {{max, figure}} caracteres, así que no puede ser una tabla.',
     unreadable: 'No se pudo abrir el archivo. Puede que se haya movido o cambiado: elígelo de nuevo.',
     workbook: 'Es un libro de hojas de cálculo. Guarda la hoja como CSV, o copia sus celdas y pégalas.',
     otherZip:

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { incomingFromUri } from '@/platform/file-picker/from-uri';
 
 import { afterDismissal } from './after-dismissal';
-import type { Files, Produce } from './types';
+import type { Files, KeptFiles, Produce } from './types';
 
 let outgoing: Directory | undefined;
 
@@ -16,12 +16,6 @@ function outgoingFolder(): Directory {
   }
   outgoing.create({ idempotent: true });
   return outgoing;
-}
-
-function safetyFolder(): Directory {
-  const folder = new Directory(Paths.document, 'safety-backups');
-  folder.create({ idempotent: true });
-  return folder;
 }
 
 async function writeOutgoing(name: string, produce: Produce): Promise<File> {
@@ -37,22 +31,32 @@ async function writeOutgoing(name: string, produce: Produce): Promise<File> {
   return file;
 }
 
+function keptFiles(place: 'document' | 'cache', folderName: string): KeptFiles {
+  function folder(): Directory {
+    const directory = new Directory(Paths[place], folderName);
+    directory.create({ idempotent: true });
+    return directory;
+  }
+  return {
+    // Written aside and then moved, so that a crash never leaves half a file in the list.
+    write: async (name, produce) => (await writeOutgoing(name, produce)).move(folder(), { overwrite: true }),
+    list: async () =>
+      folder()
+        .list()
+        .map(({ uri }) => incomingFromUri(uri)),
+    async remove(name) {
+      const file = new File(folder(), name);
+      if (file.exists) file.delete();
+    },
+  };
+}
+
 export const files: Files = {
   handOver: async (file) => (await files.prepare(file, (write) => write(file.bytes)))(),
   async prepare({ name, mimeType }, produce) {
     const { uri } = await writeOutgoing(name, produce);
     return () => afterDismissal().then(() => shareAsync(uri, { mimeType, dialogTitle: name }));
   },
-  safetyBackups: {
-    // Written aside and then moved, so that a crash never leaves half a backup in the list.
-    write: async (name, produce) => (await writeOutgoing(name, produce)).move(safetyFolder(), { overwrite: true }),
-    list: async () =>
-      safetyFolder()
-        .list()
-        .map(({ uri }) => incomingFromUri(uri)),
-    async remove(name) {
-      const file = new File(safetyFolder(), name);
-      if (file.exists) file.delete();
-    },
-  },
+  safetyBackups: keptFiles('document', 'safety-backups'),
+  scratch: keptFiles('cache', 'scratch'),
 };

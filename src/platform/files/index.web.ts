@@ -4,32 +4,31 @@ import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-fil
 import { findFolder, ignoreMissing, makeFolder } from './private-folders';
 import type { Files, KeptFiles } from './types';
 
-const SAFETY_FOLDER = 'safety-backups';
+const removeFrom = async (folder: string, name: string): Promise<void> =>
+  (await findFolder(folder))?.removeEntry(name).catch(ignoreMissing);
 
-const safetyBackups: KeptFiles = {
+const keptFiles = (folder: string): KeptFiles => ({
   async write(name, produce) {
-    const stream = await (
-      await (await makeFolder(SAFETY_FOLDER)).getFileHandle(name, { create: true })
-    ).createWritable();
+    const stream = await (await (await makeFolder(folder)).getFileHandle(name, { create: true })).createWritable();
     try {
       await produce((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
       await stream.close();
     } catch (error) {
       await stream.abort().catch(() => undefined);
-      await safetyBackups.remove(name);
+      await removeFrom(folder, name);
       throw error;
     }
   },
   async list() {
     const found: File[] = [];
-    for await (const handle of (await findFolder(SAFETY_FOLDER))?.values() ?? []) {
+    for await (const handle of (await findFolder(folder))?.values() ?? []) {
       const file = handle.kind === 'file' ? await handle.getFile().catch(ignoreMissing) : undefined;
       if (file) found.push(file);
     }
     return found.map(incomingFromBrowserFile);
   },
-  remove: async (name) => (await findFolder(SAFETY_FOLDER))?.removeEntry(name).catch(ignoreMissing),
-};
+  remove: (name) => removeFrom(folder, name),
+});
 
 export const files: Files = {
   handOver: async (file) => (await files.prepare(file, (write) => write(file.bytes)))(),
@@ -45,5 +44,6 @@ export const files: Files = {
       setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
     };
   },
-  safetyBackups,
+  safetyBackups: keptFiles('safety-backups'),
+  scratch: keptFiles('scratch'),
 };

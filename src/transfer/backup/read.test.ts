@@ -5,7 +5,8 @@ import { expect, test, vi } from 'vitest';
 
 import { Problem } from '@/lib/problem';
 
-import { emptyDevice, incoming } from '../../../test/support/backups';
+import { incoming } from '../../../test/fakes/files';
+import { emptyDevice } from '../../../test/support/backups';
 import { addEveryRecord } from '../../../test/support/every-record';
 import { BACKED_UP_SHELVES } from './format';
 import { openBackup } from './read';

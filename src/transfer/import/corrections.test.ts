@@ -9,6 +9,7 @@ import { redoImport, undoImport } from './job';
 
 const sheet = (...rows) => ['Date,Fuel', ...rows.map((row) => `2025-01-${row}`)].join('\n');
 const FIRST = sheet('01,41', '08,42', '15,43', '22,44', '29,45');
+const NOTHING = { added: 0, plan: { corrections: [] } };
 const days = async (store) => (await entryLines(store)).map((line) => line.replace(/.*-01-(\d\d).*\| /, '$1,'));
 
 test('a value or date edited in the file corrects its entry, and Undo takes that back', async () => {
@@ -20,7 +21,7 @@ test('a value or date edited in the file corrects its entry, and Undo takes that
     ['2 value', '4 time'],
   ]);
   expect(await days(store)).toEqual(edited);
-  expect((await importInto(store, sheet(...edited))).plan).toMatchObject({ places: [], corrections: [] });
+  expect(await importInto(store, sheet(...edited))).toMatchObject(NOTHING);
 
   const undone = await undoImport(store, receipt);
   expect(await days(store)).toEqual(before);
@@ -32,7 +33,7 @@ test('a correction made both here and in the file is made once', async () => {
   const { store } = await importAfresh(FIRST);
   const [{ id }] = await store.read(({ sql }) => sql.all('SELECT id FROM entries WHERE value = 43'));
   await act(store, editEntry, id, { value: 34 });
-  expect((await importInto(store, FIRST.replace('43', '34'))).plan).toMatchObject({ places: [], corrections: [] });
+  expect(await importInto(store, FIRST.replace('43', '34'))).toMatchObject(NOTHING);
 });
 
 test.each([

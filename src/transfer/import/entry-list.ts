@@ -1,69 +1,121 @@
 import { MINUTE, type Moment } from '@/lib/time/days';
+import type { UnitChoice } from '@/lib/units/custom';
+import type { KeptFiles } from '@/platform/files/types';
+import { RECORDS_A_TURN } from '@/sync/limits';
 
 import type { RowMoment } from './moments';
+import { Sorter } from './sorter';
+import type { Target } from './targets';
 import type { Reading } from './values';
 
-export interface ListedEntry extends Moment {
+export interface ListedEntry extends Moment, Omit<Reading, 'fingerprint'> {
+  /** Counts from 0 in the file's order. */
   place: number;
   line: number;
-  reading: Reading;
   note: string;
-}
-
-/** A file's entries, kept as columns: a million take some tens of megabytes, where objects would take hundreds. */
-export class EntryList {
-  private readonly lines: number[] = [];
-  private readonly instants: number[] = [];
-  private readonly offsets: number[] = [];
-  private readonly zoned: boolean[] = [];
-  private readonly readings: Reading[] = [];
-  private readonly notes: string[] = [];
-  private ranks = new Uint32Array();
-
-  add(line: number, { at, utcOffset, zoned }: RowMoment, reading: Reading, note: string): void {
-    this.lines.push(line);
-    this.instants.push(at);
-    this.offsets.push(utcOffset);
-    this.zoned.push(zoned);
-    this.readings.push(reading);
-    this.notes.push(note);
-  }
-
-  /** Call it after the last `add`. It ranks identical rows, and gives every place in order of time. */
-  finish(): number[] {
-    const { instants, readings } = this;
-    const places = instants.map((_, place) => place).sort((a, b) => instants[a] - instants[b]);
-    this.ranks = new Uint32Array(places.length);
-    let seen: Map<string, number> | undefined;
-    for (let index = 1; index < places.length; index++) {
-      const [previous, place] = [places[index - 1], places[index]];
-      if (instants[place] !== instants[previous]) seen = undefined;
-      else {
-        seen ??= new Map([[readings[previous].fingerprint, 1]]);
-        this.ranks[place] = seen.get(readings[place].fingerprint) ?? 0;
-        seen.set(readings[place].fingerprint, this.ranks[place] + 1);
-      }
-    }
-    return places;
-  }
-
-  at(place: number): ListedEntry {
-    return {
-      place,
-      line: this.lines[place],
-      at: this.instants[place],
-      utcOffset: this.offsets[place],
-      reading: this.readings[place],
-      note: this.notes[place],
-    };
-  }
-
   /**
    * The row's time, tracker, value and rank among identical rows. A time with no offset counts as it is written, so
    * that the key is the same in every zone. It comes first, so that the index grows at its end.
    */
-  keyOf(place: number): string {
-    const time = this.instants[place] + (this.zoned[place] ? 0 : this.offsets[place] * MINUTE);
-    return `${time}:${this.readings[place].fingerprint}:${this.ranks[place]}`;
+  key: string;
+}
+
+type Row = [
+  at: number,
+  place: number,
+  line: number,
+  utcOffset: number,
+  keyOffset: number,
+  target: number,
+  unit: number,
+  value: Reading['value'],
+  fingerprint: string,
+  note: string,
+];
+
+/** A run is full at either of these. */
+const A_RUN = { entries: 50_000, characters: 4_000_000 };
+
+export const timeInKey = (key: string): number => Number(key.slice(0, key.indexOf(':')));
+export const valueInKey = (key: string): string => key.slice(key.indexOf(':'), key.lastIndexOf(':'));
+
+/** A file's entries. However many there are, only the last run of them is in memory. */
+export class EntryList {
+  size = 0;
+  private readonly sorter: Sorter<Row>;
+  private readonly targetNumbers: Map<Target, number>;
+  private readonly unitNumbers = new Map<unknown, number>();
+  private readonly units: UnitChoice[] = [];
+  private run = { entries: 0, characters: 0 };
+
+  constructor(
+    scratch: KeptFiles,
+    private readonly targets: readonly Target[],
+  ) {
+    this.sorter = new Sorter(scratch, (a, b) => a[0] - b[0] || a[1] - b[1]);
+    this.targetNumbers = new Map(targets.map((target, number) => [target, number]));
+  }
+
+  add(line: number, { at, utcOffset, zoned }: RowMoment, reading: Reading, note: string): void {
+    const [target, unit] = [this.targetNumbers.get(reading.target)!, this.numberOf(reading.unit)];
+    const keyOffset = zoned ? 0 : utcOffset;
+    this.sorter.add([
+      at,
+      this.size++,
+      line,
+      utcOffset,
+      keyOffset,
+      target,
+      unit,
+      reading.value,
+      reading.fingerprint,
+      note,
+    ]);
+    this.run.entries++;
+    this.run.characters += note.length + (typeof reading.value === 'string' ? reading.value.length : 0);
+  }
+
+  /** Call it between groups of `add`. */
+  async keepSmall(): Promise<void> {
+    if (this.run.entries < A_RUN.entries && this.run.characters < A_RUN.characters) return;
+    await this.sorter.spill();
+    this.run = { entries: 0, characters: 0 };
+  }
+
+  /** The wanted entries, oldest first, as many at a time as one turn at the database takes. */
+  async *inTurns(isWanted: (entry: ListedEntry) => boolean = () => true): AsyncGenerator<ListedEntry[]> {
+    const ranks = new Map<string, number>();
+    let [turn, lastAt]: [ListedEntry[], number] = [[], NaN];
+    for await (const rows of this.sorter.sorted()) {
+      for (const [at, place, line, utcOffset, keyOffset, target, unit, value, fingerprint, note] of rows) {
+        if (at !== lastAt) ranks.clear();
+        lastAt = at;
+        const rank = ranks.get(fingerprint) ?? 0;
+        ranks.set(fingerprint, rank + 1);
+        const key = `${at + keyOffset * MINUTE}:${fingerprint}:${rank}`;
+        const entry = {
+          at,
+          utcOffset,
+          place,
+          line,
+          target: this.targets[target],
+          unit: this.units[unit],
+          value,
+          note,
+          key,
+        };
+        if (isWanted(entry) && turn.push(entry) === RECORDS_A_TURN) {
+          yield turn;
+          turn = [];
+        }
+      }
+    }
+    if (turn.length > 0) yield turn;
+  }
+
+  private numberOf(unit: UnitChoice): number {
+    const identity = unit.newUnit ?? unit.unitId;
+    if (!this.unitNumbers.has(identity)) this.unitNumbers.set(identity, this.units.push(unit) - 1);
+    return this.unitNumbers.get(identity)!;
   }
 }

@@ -10,7 +10,7 @@ import { RECORDS_A_TURN } from '@/sync/limits';
 import { releaseJob } from '@/transfer/held';
 import { unwatched, type Progress } from '@/transfer/progress';
 
-import type { Plan } from './plan';
+import { additionsOf, countAdded, type Plan } from './outcome';
 import { entryVersions, makeHomes, writeCorrections, type Homes } from './records';
 
 /** All that is needed to take an import back. Its entries' ids count up from one stem, so none is remembered. */
@@ -56,8 +56,11 @@ const setAllUndone = (store: Store, receipt: Receipt, undone: boolean, progress:
   store.writeBatches(batchesOf(receipt, progress, (tx, start) => setUndone(tx, idsFrom(receipt, start), undone)));
 
 function writeEntries(store: Store, plan: Plan, homes: Homes, receipt: Receipt, progress: Progress): Promise<void> {
-  const pack = async (tx: Transaction, start: number): Promise<Packed> =>
-    packAdditions('entry', entryVersions(tx, plan, homes, idsFrom(receipt, start), start));
+  const additions = additionsOf(plan);
+  const pack = async (tx: Transaction, start: number): Promise<Packed> => {
+    const { value: rows } = await additions.next();
+    return packAdditions('entry', entryVersions(tx, rows, homes, idsFrom(receipt, start)));
+  };
   let next: Packed | undefined;
   const batches = batchesOf(receipt, progress, async (tx, start) => {
     const packed = next ?? (await pack(tx, start));
@@ -136,7 +139,7 @@ export async function runImport(
   const begin = async (tx: Transaction): Promise<{ homes: Homes; receipt: Receipt }> => {
     const homes = await makeHomes(tx, plan);
     const made = tx.changes.map(({ type, id }) => ({ type, id }));
-    const receipt = { idStem: tx.newId().slice(0, -COUNTER_DIGITS), count: plan.places.length, made };
+    const receipt = { idStem: tx.newId().slice(0, -COUNTER_DIGITS), count: countAdded(plan), made };
     await note(tx, { ...receipt, count: 0 }, 'writing');
     return { homes, receipt };
   };

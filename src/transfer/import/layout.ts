@@ -21,7 +21,7 @@ export interface Layout {
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const ROWS_SAMPLED = 100;
-const CHARACTERS_SAMPLED = 200_000;
+export const CHARACTERS_SAMPLED = 200_000;
 
 const filled = ({ cells }: Row): number => cells.filter(Boolean).length;
 const hasNumbers = ({ cells }: Row): boolean => cells.some((cell) => /^-?[\d.,]+$/.test(cell));
@@ -47,8 +47,8 @@ function isUnitsRow(row: Row): boolean {
 
 function layoutWith(parser: Parser, text: string, delimiter: string): Layout & { fit: number } {
   const rows: Row[] = [];
-  for (const chunk of readRows(parser, text, delimiter)) {
-    rows.push(...chunk.rows.slice(0, ROWS_SAMPLED - rows.length));
+  for (const some of readRows(parser, text, delimiter)) {
+    rows.push(...some.slice(0, ROWS_SAMPLED - rows.length));
     if (rows.length === ROWS_SAMPLED) break;
   }
   for (const row of rows) row.cells.splice(2 * MAX_TRACKERS);

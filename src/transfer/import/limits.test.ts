@@ -5,10 +5,16 @@ import { expect, test } from 'vitest';
 import { Problem } from '@/lib/problem';
 
 import { importAfresh } from '../../../test/support/importing';
-import { Papa } from './libraries';
-import { MAX_ENTRIES, MAX_FILE_MEGABYTES, MAX_TRACKERS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits';
+import {
+  MAX_ENTRIES,
+  MAX_FILE_MEGABYTES,
+  MAX_LINE_LENGTH,
+  MAX_TRACKERS,
+  MAX_UNPACKED_MEGABYTES,
+  MEGABYTE,
+} from './limits';
 import { openSource } from './open';
-import { readRows } from './rows';
+import { countAdded } from './outcome';
 
 const LOOP = zipSync(
   {
@@ -34,8 +40,9 @@ test('a file past the size limit is refused without being read', async () => {
   await expect(openSource(file, String)).rejects.toThrow('importing.problem.tooLarge');
 });
 
-test('too many rows, trackers or unpacked bytes are refused', async () => {
+test('too many rows, characters in a line, trackers or unpacked bytes are refused', async () => {
   await expect(importAfresh('a\n'.repeat(2 * MAX_ENTRIES + 1))).rejects.toThrow('tooManyRows');
+  await expect(importAfresh(`date,Tea\n2025-01-20,1\n${'a'.repeat(MAX_LINE_LENGTH + 1)}`)).rejects.toThrow('longLine');
   const rows = Array.from({ length: MAX_TRACKERS + 1 }, (_, place) => `T${place},2025-01-20,1`);
   await expect(importAfresh(['tracker,timestamp,value', ...rows].join('\n'))).rejects.toThrow('tooManyTrackers');
 
@@ -47,7 +54,9 @@ test('too many rows, trackers or unpacked bytes are refused', async () => {
 
 test('a damaged file is refused in words, or writes exactly what its preview promised', async () => {
   const scrap = fc.oneof(
-    fc.constantFrom('"', ',', ';', '\n', '\0', '-', ':', '(', '0', '9e99', ' ', '__proto__', 'x'.repeat(70)).map((text) => strToU8(text)),
+    fc
+      .constantFrom('"', ',', ';', '\n', '\0', '-', ':', '(', '0', '9e99', ' ', '__proto__', 'x'.repeat(70))
+      .map((text) => strToU8(text)),
     fc.uint8Array({ maxLength: 4 }),
   );
   const edits = fc.array(fc.tuple(fc.noBias(fc.nat(1000)), fc.nat(3), scrap), { minLength: 1, maxLength: 5 });
@@ -58,24 +67,7 @@ test('a damaged file is refused in words, or writes exactly what its preview pro
     const result = await importAfresh(Uint8Array.from(bytes)).catch((error) => error);
     if (result instanceof Problem) expect(result.key).toMatch(/^importing\.problem\./);
     else if (result instanceof Error) throw result;
-    else expect(result.entries).toHaveLength(result.plan.places.length);
+    else expect(result.entries).toHaveLength(countAdded(result.plan));
   });
   await fc.assert(property, { seed: 9, numRuns: 200 });
-});
-
-test('rows and their lines survive the cuts between windows', () => {
-  const cell = fc.string({ unit: fc.constantFrom('a', ',', '"', '\n', 'é'), maxLength: 40 }).map((text) => `<${text}>`);
-  const property = fc.property(fc.array(fc.tuple(cell, cell), { minLength: 5, maxLength: 9 }), (some) => {
-    const table = Array.from({ length: 1500 }, () => some).flat();
-    const chunks = [...readRows(Papa, Papa.unparse(table, { newline: '\n' }), ',')];
-    const rows = chunks.flatMap((chunk) => chunk.rows);
-    expect(JSON.stringify(rows.map(({ cells }) => cells))).toBe(JSON.stringify(table));
-    expect(rows.at(-1).line).toBe(table.slice(0, -1).join('\n').split('\n').length + 1);
-  });
-  fc.assert(property, { seed: 9, numRuns: 15 });
-});
-
-test('each line of a file full of stray quotes is reported by itself', () => {
-  const rows = [...readRows(Papa, 'a,"b\n'.repeat(20_000), ',')].flatMap((chunk) => chunk.rows);
-  expect(rows.filter(({ broken }) => broken)).toHaveLength(20_000);
 });

@@ -6,6 +6,8 @@ export const MAX_ZIP_MEGABYTES = 20;
 export const MAX_UNPACKED_MEGABYTES = 100;
 
 export const MAX_ENTRIES = 2_000_000;
+export const MAX_LINE_LENGTH = 1_000_000;
+export const MAX_CORRECTIONS = 5000;
 export const MAX_TRACKERS = 500;
 export const MAX_OPTIONS = 1000;
 export const MAX_LISTED_ROWS = 1000;

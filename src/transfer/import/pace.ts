@@ -1,3 +1,4 @@
+import { pause } from '@/lib/waiting';
 import type { Progress } from '@/transfer/progress';
 
 const LONGEST_STRETCH_MS = 80;
@@ -8,7 +9,7 @@ export function pacer(progress: Progress): (share: number) => Promise<void> {
   return async (share) => {
     if (performance.now() - rested < LONGEST_STRETCH_MS) return;
     progress(share);
-    await new Promise((resume) => setTimeout(resume));
+    await pause();
     rested = performance.now();
   };
 }

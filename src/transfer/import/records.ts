@@ -9,7 +9,8 @@ import type { NewFields } from '@/lib/records';
 import type { Version } from '@/lib/records/version';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import type { Plan } from './plan';
+import type { ListedEntry } from './entry-list';
+import type { Plan } from './outcome';
 import { isBare, type Target } from './targets';
 
 /** The ids that a target's entries are written with. */
@@ -21,34 +22,15 @@ interface Home {
 
 export type Homes = Map<Target, Home>;
 
-function needsOf({
-  list,
-  places,
-  corrections,
-  outcomes,
-}: Plan): Map<Target, { labels: Map<string, number>; units: Set<UnitChoice> }> {
-  const needs: ReturnType<typeof needsOf> = new Map();
-  const corrected = corrections.map(({ row }) => row);
-  for (const [target, { added }] of outcomes)
-    if (added > 0 || corrected.some(({ reading }) => reading.target === target))
-      needs.set(target, { labels: new Map(), units: new Set() });
-  for (const place of places.concat(corrected.map((row) => row.place))) {
-    const { target, value, unit } = list.at(place).reading;
-    const { labels, units } = needs.get(target)!;
-    if (target.tracker.kind === 'choice') labels.set(String(value), (labels.get(String(value)) ?? 0) + 1);
-    if (unit.newUnit) units.add(unit);
-  }
-  return needs;
-}
-
 /** Makes the trackers, options and units that a plan's entries need. */
-export async function makeHomes(tx: Transaction, plan: Plan): Promise<Homes> {
+export async function makeHomes(tx: Transaction, { outcomes, corrections }: Plan): Promise<Homes> {
   const homes: Homes = new Map();
-  for (const [target, { labels, units }] of needsOf(plan)) {
+  for (const [target, { added, labels, newUnits }] of outcomes) {
+    if (added === 0 && !corrections.some(({ row }) => row.target === target)) continue;
     const tracker = target.isNew ? await createTracker(tx, target.draft) : livingTracker(tx, target.tracker.id);
     if (tracker.kind !== target.tracker.kind) throw new Problem('entries.problem.trackerGone');
     const unitIds: Home['unitIds'] = new Map();
-    for (const unit of units) unitIds.set(unit, await ensureUnit(tx, unit.newUnit!));
+    for (const unit of newUnits) unitIds.set(unit, await ensureUnit(tx, unit.newUnit!));
     const mostUsedFirst = [...labels].sort(([, a], [, b]) => b - a).map(([label]) => label);
     homes.set(target, {
       trackerId: tracker.id,
@@ -60,9 +42,8 @@ export async function makeHomes(tx: Transaction, plan: Plan): Promise<Homes> {
 }
 
 /** Fields that hold their default are undefined, which leaves them out of the body. */
-function entryFields({ list }: Plan, homes: Homes, place: number, writtenAt: number): NewFields<'entry'> {
-  const { at, utcOffset, reading, note } = list.at(place);
-  const { target, value, unit } = reading;
+function entryFields(row: ListedEntry, homes: Homes, writtenAt: number): NewFields<'entry'> {
+  const { at, utcOffset, target, value, unit, note, key } = row;
   const { trackerId, optionIds, unitIds } = homes.get(target)!;
   const { kind } = target.tracker;
   return {
@@ -77,7 +58,7 @@ function entryFields({ list }: Plan, homes: Homes, place: number, writtenAt: num
     text: kind === 'note' ? String(value) : undefined,
     note: (note && cleanText(note)) || undefined,
     origin: 'import',
-    importKey: list.keyOf(place),
+    importKey: key,
   };
 }
 
@@ -89,7 +70,7 @@ export async function writeCorrections(tx: Transaction, plan: Plan, homes: Homes
   const byId = new Map(plan.corrections.map((correction) => [correction.entry.id, correction]));
   await tx.updateMany('entry', [...byId.keys()], ({ id }) => {
     const { row, of } = byId.get(id)!;
-    const fields = entryFields(plan, homes, row.place, afterRelabels(tx));
+    const fields = entryFields(row, homes, afterRelabels(tx));
     const {
       at,
       utcOffset,
@@ -102,15 +83,15 @@ export async function writeCorrections(tx: Transaction, plan: Plan, homes: Homes
       text = null,
     } = fields;
     if (of === 'time') return { importKey, at, utcOffset };
-    return { importKey, value, optionId, color, text, ...(!isBare(row.reading) && { unitId, writtenAt }) };
+    return { importKey, value, optionId, color, text, ...(!isBare(row) && { unitId, writtenAt }) };
   });
 }
 
-/** The plan's entries from `start` on, one for each id. The plan has checked them, so no schema runs again. */
-export function entryVersions(tx: Transaction, plan: Plan, homes: Homes, ids: string[], start: number): Version[] {
+/** Each row takes the id at its place. The plan has checked them, so no schema runs again. */
+export function entryVersions(tx: Transaction, rows: ListedEntry[], homes: Homes, ids: string[]): Version[] {
   const writtenAt = afterRelabels(tx);
   return ids.map((id, index) => {
-    const body = JSON.stringify(entryFields(plan, homes, plan.places[start + index], writtenAt));
+    const body = JSON.stringify(entryFields(rows[index], homes, writtenAt));
     return { id, updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null, body };
   });
 }

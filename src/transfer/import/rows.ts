@@ -1,4 +1,7 @@
+import { Problem } from '@/lib/problem';
+
 import type { Papa } from './libraries';
+import { MAX_LINE_LENGTH } from './limits';
 
 export type Parser = typeof Papa;
 
@@ -13,10 +16,6 @@ export interface Row {
 
 /** In characters. It holds the longest note several times over. */
 const WIDEST_WINDOW = 1 << 16;
-const CONTROLS = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f]/g;
-
-/** One kind of line end, and no control characters: SQLite cuts text at a NUL. */
-export const tidyText = (text: string): string => text.replace(/\r\n?/g, '\n').replace(CONTROLS, '');
 
 export function countOf(character: string, text: string): number {
   let count = 0;
@@ -24,13 +23,16 @@ export function countOf(character: string, text: string): number {
   return count;
 }
 
-/** The rows that aren't blank, a window of tidy text at a time. A stray quote spoils only its own line. */
-export function* readRows(parser: Parser, text: string, delimiter: string): Generator<{ rows: Row[]; share: number }> {
+/**
+ * Takes a text piece by piece, and gives the rows that aren't blank, a window at a time. A stray quote spoils only its
+ * own line.
+ */
+export function rowReader(parser: Parser, delimiter: string): (more: string, isLast: boolean) => Generator<Row[]> {
   const spaceBeforeQuote = new RegExp(`[${delimiter}] +(?="[^"])`, 'g');
+  let [text, start, line, window] = ['', 0, 1, WIDEST_WINDOW];
   const lineEnd = (from: number): number => (text.indexOf('\n', from) + 1 || text.length + 1) - 1;
-  let [start, line, window] = [0, 1, WIDEST_WINDOW];
 
-  while (start < text.length) {
+  function readWindow(): Row[] {
     const end = lineEnd(start + window);
     const piece = text.slice(start, end);
     const quoted = piece.includes('"');
@@ -58,6 +60,18 @@ export function* readRows(parser: Parser, text: string, delimiter: string): Gene
       // Starting small again keeps a file full of stray quotes from being parsed once for each of them.
       window = 1;
     } else window = Math.min(WIDEST_WINDOW, 4 * Math.max(window, piece.length));
-    yield { rows, share: Math.min(1, start / text.length) };
+    return rows;
   }
+
+  return function* (more, isLast) {
+    [text, start] = [text.slice(start) + more, 0];
+    const lastLineEnd = text.lastIndexOf('\n');
+    if (text.length - lastLineEnd > MAX_LINE_LENGTH)
+      throw new Problem('importing.problem.longLine', { max: MAX_LINE_LENGTH });
+    // A window that would reach past the whole lines waits for the next piece.
+    while (start < (isLast ? text.length : lastLineEnd - WIDEST_WINDOW)) yield readWindow();
+  };
 }
+
+export const readRows = (parser: Parser, text: string, delimiter: string): Generator<Row[]> =>
+  rowReader(parser, delimiter)(text, true);

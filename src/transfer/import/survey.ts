@@ -134,7 +134,7 @@ export async function surveySource(source: Source, columns: readonly Column[], p
   const profiles = new Map<string, Profile>();
   const dayOrder: Evidence<DayOrder> = { votes: { dmy: 0, mdy: 0 } };
   let [count, lastDate] = [0, ''];
-  for (const { items, share } of source.read(columns)) {
+  for await (const { items, share } of source.read(columns)) {
     for (const item of items) {
       if ('reason' in item) continue;
       let profile = profiles.get(item.series.id);

@@ -4,7 +4,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { readColor } from '@/lib/capture/colors';
 import { starsOf } from '@/lib/catalog/values';
 import { textProblem } from '@/lib/entry-rules';
-import { cleanName, nameKey, nameProblem } from '@/lib/names';
+import { cleanName, MAX_NAME_LENGTH, nameKey, nameProblem } from '@/lib/names';
 import type { DecimalMark } from '@/lib/numbers/read';
 import { withoutNoise } from '@/lib/precision';
 import type { Message, Translate } from '@/lib/problem';
@@ -23,14 +23,15 @@ interface Value {
   unit: UnitChoice;
 }
 
-/** A cell as its tracker takes it. Rows that say the same share one. */
+/** A cell as its tracker takes it. */
 export interface Reading extends Value {
   target: Target;
   /** Stands for the file's tracker and this value in an import key. */
   fingerprint: string;
 }
 
-const READINGS_KEPT = 20_000;
+/** For all of a file's trackers together. */
+const READINGS_KEPT = 30_000;
 
 const digest = (text: string): string => bytesToHex(sha256(utf8ToBytes(text)).subarray(0, 5));
 const plain = (value: number | string): Value => ({ value, unit: NO_UNIT });
@@ -84,9 +85,9 @@ function readerForKind(
   }
 }
 
-export function valueReader(...setting: Parameters<typeof readerForKind>): (item: Item) => Reading | Message {
-  const [target] = setting;
-  const read = readerForKind(...setting);
+type ValueReader = (item: Item) => Reading | Message;
+
+function valueReader(target: Target, read: (item: Item) => Value | Message, mostKept: number): ValueReader {
   const name = digest(target.profile.series.id);
   const known = new Map<string, Reading | Message>();
 
@@ -102,8 +103,23 @@ export function valueReader(...setting: Parameters<typeof readerForKind>): (item
     let reading = known.get(cell);
     if (!reading) {
       reading = readAnew(item);
-      if (known.size < READINGS_KEPT) known.set(cell, reading);
+      if (known.size < mostKept && cell.length <= MAX_NAME_LENGTH) known.set(cell, reading);
     }
     return reading;
   };
+}
+
+/** By the id of each of the file's trackers. */
+export function valueReaders(
+  targets: readonly Target[],
+  mark: DecimalMark,
+  context: ImportContext,
+  t: Translate,
+): Map<string, ValueReader> {
+  return new Map(
+    targets.map((target) => [
+      target.profile.series.id,
+      valueReader(target, readerForKind(target, mark, context, t), READINGS_KEPT / targets.length),
+    ]),
+  );
 }

@@ -9,7 +9,8 @@ import { formatDay, formatTime } from '@/lib/time/format';
 
 import type { Correction } from './corrections';
 import { readDate } from './dates';
-import type { Choices, Plan } from './plan';
+import type { Plan } from './outcome';
+import type { Choices } from './plan';
 import { isBare } from './targets';
 import type { BadRow } from './types';
 
@@ -53,7 +54,7 @@ export const describeBadRow = ({ tracker, reason }: BadRow, t: Translate): strin
 /** "Fuel, Jan 8, 2025: 42 L → 24 L", or "Fuel, 42 L: Jan 8, 2025 → Jan 9, 2025". */
 export function describeCorrection({ row, entry, of }: Correction, wording: Wording): string {
   const { locale, catalog } = wording;
-  const { value, target } = row.reading;
+  const { value, target } = row;
   // Both numbers read as the file has them.
   const tracker = { ...target.tracker, unitId: meantUnitId(catalog, entry) };
   const sameTime = formatTime(entry, locale) === formatTime(row, locale);
@@ -61,7 +62,7 @@ export function describeCorrection({ row, entry, of }: Correction, wording: Word
     formatDay(dayOf(moment, 0), 'shortWithYear', locale) + (sameTime ? '' : ` ${formatTime(moment, locale)}`);
   const was = describeEntry(wording, tracker, entry);
   if (of === 'time') return `${isolated(tracker.name)}, ${isolated(was)}: ${when(entry)} → ${when(row)}`;
-  const unitId = isBare(row.reading) ? tracker.unitId : row.reading.unit.unitId;
+  const unitId = isBare(row) ? tracker.unitId : row.unit.unitId;
   const now =
     typeof value === 'number'
       ? describeEntry(wording, tracker, { ...entry, value, unitId, writtenAt: Infinity })

@@ -7,6 +7,7 @@ import type { Goal } from '@/lib/records';
 import { headerKey } from '../columns';
 import { MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../limits';
 import { readRows, type Parser, type Row } from '../rows';
+import { wholeText } from '../text';
 import type { Series, Source } from '../types';
 import { itemMaker } from './table';
 
@@ -57,11 +58,13 @@ function valueOf(written: string, measured: boolean): string {
   return code === '2' ? 'yes' : code;
 }
 
-export function openLoop(bytes: Uint8Array, parser: Parser, decode: (bytes: Uint8Array) => string): Source {
-  const files = Object.entries(unpack(bytes));
+export async function openLoop(bytes: Uint8Array, parser: Parser): Promise<Source> {
+  const files = await Promise.all(
+    Object.entries(unpack(bytes)).map(async ([name, content]) => [name, await wholeText(content)]),
+  );
   const list = files.find(([name]) => HABITS.test(name));
   if (!list) throw new Problem('importing.problem.otherZip');
-  const [header, ...listed] = [...readRows(parser, decode(list[1]), ',')].flatMap(({ rows }) => rows);
+  const [header, ...listed] = [...readRows(parser, list[1], ',')].flat();
   const keys = header?.cells.map(headerKey) ?? [];
   const byPosition = new Map(files.map(([name, content]) => [Number(CHECKMARKS.exec(name)?.[1] ?? -1), content]));
   const ids = new Set<string>();
@@ -69,10 +72,9 @@ export function openLoop(bytes: Uint8Array, parser: Parser, decode: (bytes: Uint
   const habits = listed.flatMap(({ cells }) => {
     const field = (key: string): string => cells[keys.indexOf(key)] ?? '';
     const position = Number(field('position'));
-    const content = byPosition.get(position);
-    if (!content) return [];
+    const text = byPosition.get(position);
+    if (text === undefined) return [];
     byPosition.delete(position);
-    const text = decode(content);
     const measured = field('type') ? ['NUMERICAL', '1'].includes(field('type')) : /^[\d-]+,\d{2,}/m.test(text);
     // Loop lets two habits share a name.
     const name = freeName(field('name') || field('position'), (key) => ids.has(key));
@@ -93,14 +95,14 @@ export function openLoop(bytes: Uint8Array, parser: Parser, decode: (bytes: Uint
   return {
     format: 'loop',
     columns: [],
-    *read() {
+    async *read() {
       for (const [place, { series, text, measured, unit }] of habits.entries()) {
-        for (const { rows, share } of readRows(parser, text, ',')) {
+        for (const rows of readRows(parser, text, ',')) {
           const items = rows.filter(isEntry).map((row) => {
             const [date, value = '', ...note] = row.cells;
             return { ...makeItem(row, series, valueOf(value, measured)), date, unit, note: note.join(', ') };
           });
-          yield { items, share: (place + share) / habits.length };
+          yield { items, share: (place + 1) / habits.length };
         }
       }
     },
