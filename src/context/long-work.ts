@@ -9,7 +9,8 @@ interface RunningWork {
   share: number;
   /** False at first, so that work that is over at once flashes no sheet. */
   shown: boolean;
-  cancel(): void;
+  /** Gone once it has been called, or the work is being taken back. */
+  cancel?(): void;
 }
 
 /** Names a step, and the stretch of the bar that it fills. */
@@ -23,6 +24,15 @@ export const useLongWork = create<{ work: RunningWork | null }>(() => ({ work: n
 const update = (change: Partial<RunningWork>): void =>
   useLongWork.setState(({ work }) => ({ work: work && { ...work, ...change } }));
 
+/** For taking back what the running work has done: the bar empties from where it stopped. */
+export function retreat(step: MessageKey): Progress {
+  let reached: number | undefined;
+  return (share) => {
+    reached ??= useLongWork.getState().work?.share ?? 0;
+    update({ step, share: reached * (1 - share), cancel: undefined });
+  };
+}
+
 /** Runs work behind a progress sheet. It gives undefined if it was cancelled, or if other work is running. */
 export async function runLongWork<Result>(
   title: MessageKey,
@@ -31,7 +41,11 @@ export async function runLongWork<Result>(
   if (useLongWork.getState().work) return undefined;
   let cancelled = false;
   let drawnAt = 0;
-  useLongWork.setState({ work: { title, step: title, share: 0, shown: false, cancel: () => void (cancelled = true) } });
+  const cancel = (): void => {
+    cancelled = true;
+    update({ cancel: undefined });
+  };
+  useLongWork.setState({ work: { title, step: title, share: 0, shown: false, cancel } });
   const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
 
   const stepOf: StepOf = (step, from = 0, to = 1) => {

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { mediaHashIn } from '@/lib/folder-names';
 import type { Message } from '@/lib/problem';
+import { atMost } from '@/lib/waiting';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { settleRestore } from '@/transfer/backup/journal';
 import { previewRestore, type Preview } from '@/transfer/backup/preview';
@@ -13,7 +14,7 @@ import type { Progress } from '@/transfer/progress';
 import type { App } from './app';
 import { backupDevice, startBackups, useKeeping } from './backups';
 import { translate } from './language';
-import { runLongWork, useLongWork } from './long-work';
+import { retreat, runLongWork, useLongWork } from './long-work';
 import { asProblem, notify, notifyFailure } from './notices';
 import { untilItWorks } from './retrying';
 import { runningSync, syncNow, useSync } from './sync';
@@ -47,7 +48,7 @@ async function mergeFolder(progress: Progress): Promise<boolean> {
   for (;;) {
     if (useSync.getState().folderName === null) return true;
     progress(useSync.getState().progress?.share ?? 0);
-    const state = await Promise.race([syncing, new Promise<void>((resolve) => setTimeout(resolve, CANCEL_CHECK_MS))]);
+    const state = await atMost(CANCEL_CHECK_MS, syncing);
     if (state) return !state.failure && state.arrivingFiles + state.newerFiles === 0;
   }
 }
@@ -101,8 +102,11 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
   show(null);
   try {
     await runLongWork('backup.restoring', async (stepOf) => {
-      const progress = { safety: stepOf('backup.steps.safety', 0, 0.3), writing: stepOf('backup.steps.writing', 0.3) };
-      await restore(backupDevice(app), preview, mode, progress);
+      await restore(backupDevice(app), preview, mode, {
+        safety: stepOf('backup.steps.safety', 0, 0.3),
+        writing: stepOf('backup.steps.writing', 0.3),
+        takingBack: retreat('backup.steps.takingBack'),
+      });
       const undo = { label: translate('common.undo'), run: () => void offerUndo(app).catch(notifyFailure) };
       notify({ text: translate('backup.restored'), action: undo });
       useKeeping.setState(({ revision }) => ({ revision: revision + 1 }));

@@ -16,7 +16,8 @@ import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';
 import type { Reader } from './reader';
-import { dequeue, enqueueLastWritten } from './repos/outbox';
+import { dequeue, enqueueLastWritten, releaseRecords } from './repos/outbox';
+import type { Replaced } from './repos/replaced';
 import { countIn, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
 import { dropVersions, readIdsOnWholeEntries, readOrphans, readVersions, readVersionsById } from './repos/versions';
@@ -117,6 +118,21 @@ export class VersionWriter implements Reader {
       type,
       versions.map((before) => ({ before, after: { ...before, erasure: 'self' } })),
     );
+  }
+
+  /** Brings back versions that held ones replaced. A record that was edited, erased or synced since stays as it is. */
+  async putBack(type: RecordType, replaced: readonly Replaced[]): Promise<void> {
+    const heldIds = await releaseRecords(
+      this.sql,
+      type,
+      replaced.map(({ before }) => before.id),
+    );
+    const held = await this.versionsById(type, heldIds);
+    const reversals = replaced.flatMap(({ before, replacedAt }) => {
+      const current = held.get(before.id);
+      return current?.updatedAt === replacedAt && !current.erasure ? { before: current, after: before } : [];
+    });
+    await this.replace(type, reversals);
   }
 
   /** Brings day totals up to date. The store calls it before each commit; call it sooner to read totals mid-write. */

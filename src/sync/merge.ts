@@ -109,7 +109,7 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
 }
 
 /** Strips what arrived for an erased parent. It follows the last file, since any of them may move an entry away. */
-export async function stripLateChildren({ store }: Link): Promise<void> {
+export async function stripLateChildren({ store }: Pick<Link, 'store'>): Promise<void> {
   for (let stripped = RECORDS_A_TURN; stripped === RECORDS_A_TURN;)
     stripped = (await store.write((tx) => tx.stripOrphans(RECORDS_A_TURN), { beyondLimit: true })).result;
 }

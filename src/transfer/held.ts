@@ -25,13 +25,14 @@ export async function releaseJob(store: Store, job: string): Promise<void> {
   }
 }
 
-/** Removes every record that the job holds, without a trace. Only for a job that changed none that existed. */
-export async function discardJob(store: Store, job: string): Promise<void> {
+/** Removes every record that the job holds, without a trace. Those that existed before it have to be let go of first. */
+export async function discardJob(store: Store, job: string, advance: (records: number) => void): Promise<void> {
   let afterSeq: number | undefined = 0;
   const discardPage = async (tx: Transaction): Promise<void> => {
     const held = await pageHeld(tx.sql, job, afterSeq!, RECORDS_A_TURN);
     for (const [type, records] of groupBy(held, (row) => row.type)) await tx.discard(type, idsOf(records));
     afterSeq = held.at(-1)?.seq;
+    advance(held.length);
   };
   while (afterSeq !== undefined) await store.write(discardPage);
 }

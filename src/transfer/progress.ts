@@ -10,3 +10,9 @@ export const between =
   (progress: Progress, from: number, to: number): Progress =>
   (share) =>
     progress(from + (to - from) * Math.min(1, share));
+
+/** Returns what reports so many more done, of about `total`. */
+export function counting(progress: Progress, total: number): (more: number) => void {
+  let done = 0;
+  return (more) => progress((done += more) / Math.max(1, done, total));
+}

@@ -23,7 +23,7 @@ export function withBackups({ store, media = memoryMedia(), ...rest }) {
     backUp: () => collect((write) => writeBackup(device, write, { holdsMedia: true, progress: unwatched })),
     preview: async (bytes) => previewRestore(device, await openBackup(device, incoming(bytes)), unwatched),
     apply: (preview, mode = 'keep', writing = unwatched) =>
-      restore(device, preview, mode, { safety: unwatched, writing }),
+      restore(device, preview, mode, { safety: unwatched, writing, takingBack: unwatched }),
     restore: async (bytes, mode) => device.apply(await device.preview(bytes), mode),
     /** Every version on the device, by type. */
     async versions(types = [...RECORD_TYPES, 'foreign']) {

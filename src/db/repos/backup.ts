@@ -16,31 +16,36 @@ export async function holdsAnyWithin(sql: Sql, shelf: Shelf, range: IdRange): Pr
 
 export type Fate = 'erased' | 'deleted';
 
-/** False where `readParentFates` has nothing to tell, whatever the ids. */
-export async function isAnyParentGone(sql: Sql, type: RecordType): Promise<boolean> {
-  const tables = RECORDS[type].parent?.tables;
-  if (!tables) return false;
-  // Asked in two halves, each of which has an index of entries.
-  const selects = [...new Set([...tables, RECORDS.tracker.table])].flatMap((table) => [
-    `SELECT 1 FROM ${table} WHERE deleted_at IS NOT NULL AND erasure IS NULL`,
-    `SELECT 1 FROM ${table} WHERE erasure IS NOT NULL`,
-  ]);
-  return (await sql.all(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
+export async function isAnyParentErased(sql: Sql, type: RecordType): Promise<boolean> {
+  const selects = RECORDS[type].parent?.tables.map((table) => `SELECT 1 FROM ${table} WHERE erasure IS NOT NULL`);
+  return selects !== undefined && (await sql.all(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }
 
-/** What became of those parents of this type's records that are gone. A deleted tracker's entries count as deleted. */
-export async function readParentFates(sql: Sql, type: RecordType, ids: readonly string[]): Promise<Map<string, Fate>> {
+/**
+ * What became of those parents of this type's records that are gone. Every tracker but the kept ones counts as
+ * deleted, and so do its entries.
+ */
+export async function readParentFates(
+  sql: Sql,
+  type: RecordType,
+  ids: readonly string[],
+  keptTrackerIds: readonly string[],
+): Promise<Map<string, Fate>> {
   const tables = RECORDS[type].parent?.tables ?? [];
   if (ids.length === 0 || tables.length === 0) return new Map();
-  const withTracker = 'OR +tracker_id IN (SELECT id FROM trackers WHERE deleted_at IS NOT NULL)';
+  const isGone: Record<string, string | undefined> = {
+    [RECORDS.tracker.table]: 'id IN gone',
+    [RECORDS.entry.table]: 'deleted_at IS NOT NULL OR +tracker_id IN gone',
+  };
   const selects = tables.map(
     (table) => `SELECT id, iif(erasure IS NULL, 'deleted', 'erased') AS fate FROM ${table}
-                WHERE id ${IN_LIST} AND (deleted_at IS NOT NULL ${table === RECORDS.entry.table ? withTracker : ''})`,
+                WHERE id IN wanted AND (${isGone[table] ?? 'deleted_at IS NOT NULL'})`,
   );
-  const list = JSON.stringify(ids);
   const rows = await sql.all<{ id: string; fate: Fate }>(
-    selects.join(' UNION ALL '),
-    tables.map(() => list),
+    `WITH wanted AS (SELECT value FROM json_each(?)),
+       gone AS (SELECT id FROM trackers WHERE erasure IS NOT NULL OR id NOT ${IN_LIST})
+     ${selects.join(' UNION ALL ')}`,
+    [JSON.stringify(ids), JSON.stringify(keptTrackerIds)],
   );
   return new Map(rows.map(({ id, fate }) => [id, fate]));
 }

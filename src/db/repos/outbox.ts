@@ -1,5 +1,6 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import type { RecordType } from '@/lib/records';
+import { idsOf } from '@/lib/records/version';
 
 import { tableOf, type Shelf } from './versions';
 import { lastWritten } from './write-versions';
@@ -60,6 +61,11 @@ export async function countOutbox(sql: Sql): Promise<number> {
   return size;
 }
 
+export async function countHeld(sql: Sql, job: string): Promise<number> {
+  const [{ size }] = await sql.all<{ size: number }>('SELECT count(*) AS size FROM outbox WHERE held_by = ?', [job]);
+  return size;
+}
+
 export function pageHeld(sql: Sql, job: string, afterSeq: number, limit: number): Promise<Held[]> {
   return sql.all('SELECT seq, type, id FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?', [
     afterSeq,
@@ -79,6 +85,16 @@ export async function readOutboxSpan(sql: Sql): Promise<{ start: number; end: nu
 /** Lets sync have the records that a job holds in these places. */
 export function releaseHeld(sql: Sql, job: string, start: number, end: number): Promise<void> {
   return sql.run('UPDATE outbox SET held_by = NULL WHERE seq >= ? AND seq < ? AND held_by = ?', [start, end, job]);
+}
+
+/** Lets sync have these records. Returns the ids of those that were held. */
+export async function releaseRecords(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<string[]> {
+  return idsOf(
+    await sql.all(
+      `UPDATE outbox SET held_by = NULL WHERE type = ? AND id ${IN_LIST} AND held_by IS NOT NULL RETURNING id`,
+      [shelf, JSON.stringify(ids)],
+    ),
+  );
 }
 
 export async function isAnyHeld(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<boolean> {

@@ -35,7 +35,9 @@ export async function readManyVersions(sql: Sql, select: string, params: readonl
 }
 
 export function readVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<Version[]> {
-  return sql.all(`SELECT ${VERSION_COLUMNS} FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+  return readManyVersions(sql, `SELECT ${VERSION_COLUMNS} FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [
+    JSON.stringify(ids),
+  ]);
 }
 
 export async function readVersionsById(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<Map<string, Version>> {

@@ -25,6 +25,7 @@ export default {
     merging: 'Getting changes from your other devices…',
     safety: 'Taking a safety backup…',
     writing: 'Bringing your data back. If you cancel, nothing changes.',
+    takingBack: 'Putting everything back as it was…',
   },
   daily: {
     title: 'Daily backups',
@@ -103,6 +104,7 @@ export default {
     tooLarge:
       'The backup is too large. One can hold {{records, figure}} records ({{textGigabytes}} GB of text) and {{files, figure}} files of up to {{megabytes}} MB each, {{gigabytes}} GB in all.',
     unreadable: 'The file couldn’t be read. It may have been moved, or still be downloading. Try again in a moment.',
+    restoring: 'A restore is still being tidied up. Try again in a moment.',
     noRoom: 'This device couldn’t store the files that a restore needs. Free some space and try again.',
   },
 };

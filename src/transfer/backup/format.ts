@@ -70,7 +70,8 @@ type Cause =
   | 'missingMedia'
   | 'tooLarge'
   | 'unreadable'
-  | 'noRoom';
+  | 'noRoom'
+  | 'restoring';
 
 export const refusal = (cause: Cause, params?: MessageParams): Problem =>
   new Problem(`backup.problem.${cause}`, params);

@@ -1,7 +1,13 @@
 import type { Sql } from '@/db/driver';
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
+import { countHeld } from '@/db/repos/outbox';
+import { takeReplaced, type ReplacedPage } from '@/db/repos/replaced';
 import { isMediaNamed } from '@/db/repos/sync-leftovers';
+import type { Store } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
+import { stripLateChildren } from '@/sync/merge';
 import { discardJob, releaseJob } from '@/transfer/held';
+import { counting, unwatched, type Progress } from '@/transfer/progress';
 
 import type { BackupDevice } from './format';
 
@@ -17,12 +23,47 @@ const JOURNAL = 'restore.journal';
 
 export const noteRestore = (sql: Sql, journal: Journal): Promise<void> => writeLocal(sql, JOURNAL, journal);
 
+async function removeUnnamed({ store, media }: BackupDevice, hashes: readonly string[]): Promise<void> {
+  for (const hash of hashes) await store.read(async ({ sql }) => (await isMediaNamed(sql, hash)) || media.remove(hash));
+}
+
+/** Removes the versions that the restore wrote over, a page in each turn. */
+async function clearReplaced(
+  store: Store,
+  withPage?: (tx: Transaction, page: ReplacedPage) => Promise<void>,
+): Promise<void> {
+  const clearPage = async (tx: Transaction): Promise<boolean> => {
+    const page = await takeReplaced(tx.sql);
+    if (page) await withPage?.(tx, page);
+    return page !== undefined;
+  };
+  while ((await store.write(clearPage)).result);
+}
+
+async function takeBack(store: Store, progress: Progress): Promise<void> {
+  const advance = counting(progress, await store.read(({ sql }) => countHeld(sql, JOB)));
+  advance(0);
+  await clearReplaced(store, async (tx, { type, replaced }) => {
+    await tx.putBack(type, replaced);
+    advance(replaced.length);
+  });
+  await discardJob(store, JOB, advance);
+}
+
 /** Hands a complete restore over to sync, and takes back one that was cancelled, failed or was cut off. */
-export async function settleRestore({ store, media }: BackupDevice): Promise<void> {
+export async function settleRestore(device: BackupDevice, takingBack: Progress = unwatched): Promise<void> {
+  const { store } = device;
   const journal = await store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
   if (!journal) return;
-  for (const hash of journal.media)
-    await store.read(async ({ sql }) => (await isMediaNamed(sql, hash)) || media.remove(hash));
-  await (journal.stage === 'writing' ? discardJob : releaseJob)(store, JOB);
+  if (journal.stage === 'writing') {
+    // On a full disk this makes room for the rest.
+    await removeUnnamed(device, journal.media);
+    await takeBack(store, takingBack);
+  } else {
+    await stripLateChildren(device);
+    await releaseJob(store, JOB);
+    await clearReplaced(store);
+  }
+  await removeUnnamed(device, journal.media);
   await store.write(({ sql }) => removeLocal(sql, JOURNAL));
 }

@@ -1,4 +1,5 @@
 import { readErasures } from '@/db/repos/sync-leftovers';
+import { Problem } from '@/lib/problem';
 import { dayOf, MINUTE, momentNow } from '@/lib/time/days';
 import { FolderFailure, type SyncFolder } from '@/platform/sync-folder/types';
 import type { SyncEngine } from '@/sync/engine';
@@ -52,7 +53,9 @@ export async function keepBackups(
       await keepDailyBackups(device, folder);
       last.failedAt = null;
     } catch (error) {
-      if (!(error instanceof FolderFailure)) onFault(error);
+      // It is tried again after the restore, whose end starts a round of sync.
+      if (error instanceof Problem && error.key === 'backup.problem.restoring') last = undefined;
+      else if (!(error instanceof FolderFailure)) onFault(error);
     }
     report();
   }

@@ -7,11 +7,11 @@ import type { RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
 import { oneAhead } from '@/sync/one-ahead';
 import type { Shelved } from '@/sync/record-line';
-import type { Progress } from '@/transfer/progress';
+import { counting, type Progress } from '@/transfer/progress';
 
 import { BACKED_UP_SHELVES, mediaFields, refusal, type BackupDevice, type Part } from './format';
 import type { Backup } from './read';
-import { compareStretch, type Outcome, type Step } from './steps';
+import { compareStretch, type Outcome, type Step, type Stretch } from './steps';
 import { RECORDS_A_PHOTO } from './write';
 
 export interface Tally {
@@ -19,7 +19,7 @@ export interface Tally {
   trackerNames: string[];
 }
 
-/** A stretch in which the backup and this device differ, with how many steps that takes. */
+/** A stretch in which the backup and this device differ, short enough for one turn, with how many steps that takes. */
 export interface Difference extends IdRange {
   type: RecordType;
   part: Part | undefined;
@@ -34,6 +34,8 @@ export interface Preview {
   backup: Backup;
   tallies: Partial<Record<Outcome, Tally>>;
   differences: Difference[];
+  /** Those that are living in the backup. */
+  trackerIds: string[];
   /** Media that the records name, which the backup never held and this device lacks. */
   unavailableMedia: string[];
 }
@@ -46,8 +48,9 @@ function count({ tallies }: Preview, outcome: Outcome, type: RecordType): Tally 
 
 function noteSteps(preview: Preview, difference: Difference, steps: readonly Step[]): void {
   const { type } = difference;
-  for (const { outcome, subject, lacked } of steps) {
-    if (lacked) difference.lacked++;
+  preview.differences.push(difference);
+  for (const { outcome, subject, ours } of steps) {
+    if (!ours) difference.lacked++;
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
     const tally = outcome && count(preview, outcome, type);
     if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, subject).name);
@@ -62,10 +65,9 @@ function missing({ shelf }: Shelved, name: unknown): Problem {
 /** Checks all of a backup and works out what restoring it would change. It writes nothing. */
 export async function previewRestore(device: BackupDevice, backup: Backup, progress: Progress): Promise<Preview> {
   const { manifest, mediaHashes } = backup;
-  const preview: Preview = { backup, tallies: {}, differences: [], unavailableMedia: [] };
+  const preview: Preview = { backup, tallies: {}, differences: [], trackerIds: [], unavailableMedia: [] };
   const total = sum(manifest.parts, ({ records }) => records) + mediaHashes.size * RECORDS_A_PHOTO;
-  let done = 0;
-  const advance = (records: number): void => progress((done += records) / Math.max(1, total));
+  const advance = counting(progress, total);
 
   const excused = new Set(manifest.absentMedia);
   const notInBackup = new Set<string>();
@@ -88,17 +90,17 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
       const theirs = part ? (await readNext()).map(({ version }) => version) : [];
       advance(part?.records ?? 0);
       if (type === 'foreign') continue;
-      const difference: Difference = { type, part, afterId, lastId: null, changes: 0, lacked: 0, newer: 0 };
-      for (const { id } of theirs) {
+      const stretch: Stretch = { type, theirs, trackerIds: preview.trackerIds, afterId, lastId: null };
+      for (const { id, deletedAt } of theirs) {
         if (id <= afterId) throw refusal('corrupt');
         afterId = id;
+        if (type === 'tracker' && deletedAt === null) preview.trackerIds.push(id);
       }
-      if (part !== parts.at(-1)) difference.lastId = afterId;
-      await compareStretch(device.store, { ...difference, theirs }, (steps) => {
-        noteSteps(preview, difference, steps);
+      if (part !== parts.at(-1)) stretch.lastId = afterId;
+      for await (const { range, steps } of compareStretch(device.store, stretch)) {
+        noteSteps(preview, { ...range, type, part, changes: 0, lacked: 0, newer: 0 }, steps);
         advance(0);
-      });
-      if (difference.changes + difference.newer > 0) preview.differences.push(difference);
+      }
     }
   }
 

@@ -2,28 +2,28 @@ import { sum } from 'd3-array';
 
 import { holdsAnyWithin } from '@/db/repos/backup';
 import { enqueueLastWritten } from '@/db/repos/outbox';
-import { MEDIA_SHELVES, readMediaToSync } from '@/db/repos/sync-leftovers';
+import { keepReplaced } from '@/db/repos/replaced';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { packAdditions } from '@/db/version-writer';
 import { Problem } from '@/lib/problem';
-import { isResident, type RecordType } from '@/lib/records';
+import { isResident } from '@/lib/records';
 import type { Version } from '@/lib/records/version';
 import { inTurns } from '@/sync/batches';
 import { mergeForeign } from '@/sync/foreign';
 import { oneAhead } from '@/sync/one-ahead';
-import { Cancelled, type Progress } from '@/transfer/progress';
+import { Cancelled, counting, type Progress } from '@/transfer/progress';
 
-import { refusal, type BackupDevice } from './format';
+import { refusal, type BackupDevice, type Part } from './format';
 import { JOB, noteRestore, settleRestore } from './journal';
 import type { Difference, Preview } from './preview';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
-import { compareStretch, type Step } from './steps';
+import { compareStretch, versionsWithin, type Step } from './steps';
 import { RECORDS_A_PHOTO } from './write';
 
-// Nearly all of a long restore is history and media that the device lacks. Those go in first, in short turns, and can
-// be taken out again without a trace. One last transaction does all the rest, and with it the restore has happened.
+// Nearly all of a long restore is media and history. Those go first, in short turns that are held from sync and can be
+// taken back. One last transaction writes the trackers, settings and the like, and with it the restore has happened.
 
 /** More than in other jobs: behind the progress sheet, no save that waits for a commit is being watched. */
 const BATCHES_A_COMMIT = 50;
@@ -33,8 +33,7 @@ export type RestoreMode = 'keep' | 'replace';
 /** The data changed after the preview was made, so that it no longer tells what would happen. */
 export class StalePreview extends Error {}
 
-interface Restoring extends BackupDevice {
-  backup: Backup;
+interface Restoring extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds'> {
   mode: RestoreMode;
   /** Reports this many records' worth of progress. */
   advance(records: number): void;
@@ -47,56 +46,56 @@ function explainStorage(error: unknown): never {
 const stepsIn = (mode: RestoreMode, { changes, newer }: Difference): number =>
   changes + (mode === 'replace' ? newer : 0);
 
-const addsHistory = ({ type, lacked }: Difference): boolean =>
-  lacked > 0 && !isResident(type) && !MEDIA_SHELVES.includes(type);
+/** Gives the backup's versions in each difference. Those that follow each other may lie in the same part. */
+function versionReader(backup: Backup): (difference: Difference) => Promise<Version[]> {
+  let last: { part?: Part; versions: Version[] } = { versions: [] };
+  return async (difference) => {
+    const { part } = difference;
+    if (part !== last.part)
+      last = { part, versions: part ? (await backup.readPart(part)).map(({ version }) => version) : [] };
+    return versionsWithin(last.versions, difference);
+  };
+}
 
-const doesMore = (mode: RestoreMode, difference: Difference): boolean =>
-  stepsIn(mode, difference) > (addsHistory(difference) ? difference.lacked : 0);
-
-const versionsIn = async (backup: Backup, { part }: Difference): Promise<Version[]> =>
-  part ? (await backup.readPart(part)).map(({ version }) => version) : [];
-
-/** Works out the steps of a difference again, and refuses any other number of them than the preview had. */
+/** Works out the steps of a difference again and writes them. It refuses any other number than the preview had. */
 async function takeSteps(
   tx: Transaction,
-  mode: RestoreMode,
-  stretch: Difference & { theirs: Version[] },
-  take: (steps: Step[]) => Promise<void>,
-): Promise<void> {
+  { mode, trackerIds }: Restoring,
+  difference: Difference,
+  theirs: readonly Version[],
+): Promise<Step[]> {
   const within: Pick<Store, 'read' | 'deviceId'> = { read: (work) => work(tx), deviceId: tx.deviceId };
-  let count = 0;
-  await compareStretch(within, stretch, (steps) => {
-    const taken = steps.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer');
-    count += taken.length;
-    return take(taken);
-  });
-  if (count !== stepsIn(mode, stretch)) throw new StalePreview();
+  const taken: Step[] = [];
+  for await (const { steps } of compareStretch(within, { ...difference, theirs, trackerIds }))
+    taken.push(...steps.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer'));
+  if (taken.length !== stepsIn(mode, difference)) throw new StalePreview();
+  const versions = taken.flatMap(({ write }) => write ?? []);
+  await tx.merge(difference.type, versions, { publish: true });
+  return taken;
 }
 
-async function writeSteps(tx: Transaction, type: RecordType, steps: readonly Step[]): Promise<void> {
-  const versions = steps.flatMap(({ write }) => write ?? []);
-  await tx.merge(type, versions, { publish: true });
-}
-
-function addHistory({ store, backup, mode, advance }: Restoring, differences: readonly Difference[]): Promise<void> {
+function writeHistory(restoring: Restoring, differences: readonly Difference[]): Promise<void> {
+  const versionsIn = versionReader(restoring.backup);
   const readNext = oneAhead(differences, async (difference) => {
-    const theirs = await versionsIn(backup, difference);
-    return { theirs, packed: packAdditions(difference.type, theirs) };
+    const theirs = await versionsIn(difference);
+    const lacksAll = difference.lacked > 0 && difference.lacked === theirs.length;
+    return { theirs, packed: lacksAll && packAdditions(difference.type, theirs) };
   });
   const batches = differences.map((difference): Batch => async (tx) => {
-    const { type, lacked } = difference;
+    const { type } = difference;
     const isAllNew = !(await holdsAnyWithin(tx.sql, type, difference));
     const { theirs, packed } = await readNext();
-    const writeLacked = (steps: Step[]): Promise<void> =>
-      writeSteps(
-        tx,
-        type,
-        steps.filter((step) => step.lacked),
+    if (isAllNew && packed) await tx.add(packed);
+    else {
+      const steps = await takeSteps(tx, restoring, difference, theirs);
+      const replaced = steps.flatMap(({ ours, write }) =>
+        ours && write ? { before: ours, replacedAt: write.updatedAt } : [],
       );
-    await (isAllNew ? tx.add(packed) : takeSteps(tx, mode, { ...difference, theirs }, writeLacked));
-    advance(lacked);
+      if (replaced.length > 0) await keepReplaced(tx.sql, { type, replaced });
+    }
+    restoring.advance(stepsIn(restoring.mode, difference));
   });
-  return store.writeBatches(batches, { heldBy: JOB }, BATCHES_A_COMMIT);
+  return restoring.store.writeBatches(batches, { heldBy: JOB }, BATCHES_A_COMMIT);
 }
 
 async function addMedia({ media, backup, advance }: Restoring, hashes: readonly string[]): Promise<void> {
@@ -129,21 +128,17 @@ async function complete(
   addedMedia: readonly string[],
 ): Promise<void> {
   const { backup, mode, advance } = restoring;
-  const readNext = oneAhead(differences, (difference) => versionsIn(backup, difference));
+  const versionsIn = versionReader(backup);
   for (const difference of differences) {
-    await takeSteps(tx, mode, { ...difference, theirs: await readNext() }, async (steps) => {
-      await writeSteps(tx, difference.type, steps);
-      advance(steps.length);
-    });
+    await takeSteps(tx, restoring, difference, await versionsIn(difference));
+    advance(stepsIn(mode, difference));
   }
   await passOnForeign(tx, backup);
-  await tx.stripOrphans();
 
-  const named = new Set(await readMediaToSync(tx.sql));
   // Sync may have cleared some away again while no record named them.
-  const cleared = (await lackedMedia(restoring, backup)).filter((hash) => named.has(hash));
+  const cleared = await lackedMedia(restoring, backup);
   await addMedia(restoring, cleared);
-  await noteRestore(tx.sql, { stage: 'releasing', media: addedMedia.filter((hash) => !named.has(hash)) });
+  await noteRestore(tx.sql, { stage: 'releasing', media: [...addedMedia, ...cleared] });
   await tx.recount();
   // The last chance to cancel.
   advance(0);
@@ -151,22 +146,20 @@ async function complete(
 
 async function apply(device: BackupDevice, preview: Preview, mode: RestoreMode, progress: Progress): Promise<void> {
   const { store } = device;
-  const { backup, differences } = preview;
-  const history = differences.filter(addsHistory);
+  const { backup, trackerIds } = preview;
+  const differences = preview.differences.filter((difference) => stepsIn(mode, difference) > 0);
   const media = await lackedMedia(device, backup);
-  const rest = differences.filter((difference) => doesMore(mode, difference));
-  const total =
-    sum(history, ({ lacked }) => lacked) +
-    media.length * RECORDS_A_PHOTO +
-    sum(rest, (difference) => stepsIn(mode, difference));
-  let done = 0;
-  const advance = (records: number): void => progress((done += records) / Math.max(1, done, total));
-  const restoring: Restoring = { ...device, backup, mode, advance };
+  const total = media.length * RECORDS_A_PHOTO + sum(differences, (difference) => stepsIn(mode, difference));
+  const advance = counting(progress, total);
+  const restoring: Restoring = { ...device, backup, trackerIds, mode, advance };
+  const [history, rest] = [false, true].map((resident) =>
+    differences.filter(({ type }) => isResident(type) === resident),
+  );
 
   await store.write(({ sql }) => noteRestore(sql, { stage: 'writing', media }));
   await addMedia(restoring, media);
-  await addHistory(restoring, history);
-  await store.write((tx) => complete(tx, restoring, rest, media), { beyondLimit: true });
+  await writeHistory(restoring, history);
+  await store.write((tx) => complete(tx, restoring, rest, media), { beyondLimit: true, heldBy: JOB });
 }
 
 /** Takes a safety backup, then does what the preview says: all of it, or none. */
@@ -174,14 +167,14 @@ export async function restore(
   device: BackupDevice,
   preview: Preview,
   mode: RestoreMode,
-  progress: { safety: Progress; writing: Progress },
+  progress: { safety: Progress; writing: Progress; takingBack: Progress },
 ): Promise<void> {
   await settleRestore(device);
   const safetyName = await takeSafetyBackup(device, progress.safety).catch(explainStorage);
   try {
     await apply(device, preview, mode, progress.writing);
   } catch (error) {
-    await Promise.allSettled([device.safetyBackups.remove(safetyName), settleRestore(device)]);
+    await Promise.allSettled([device.safetyBackups.remove(safetyName), settleRestore(device, progress.takingBack)]);
     throw error;
   }
   // The restore has happened, so a failure to tidy must not be reported as its own. The next start tries again.

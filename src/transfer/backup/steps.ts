@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { Reader } from '@/db/reader';
-import { isAnyParentGone, readParentFates, type Fate } from '@/db/repos/backup';
+import { isAnyParentErased, readParentFates, type Fate } from '@/db/repos/backup';
 import { pageVersions, type IdRange } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
@@ -20,14 +20,16 @@ export interface Step {
   /** The version by which the user knows the record. */
   subject: Version;
   write?: Version;
-  /** This device has no version of the record. */
-  lacked?: true;
+  /** Missing where this device has no version of the record. */
+  ours?: Version;
 }
 
 /** A stretch of one type's ids, of which the backup holds exactly `theirs`. */
 export interface Stretch extends IdRange {
   type: RecordType;
   theirs: readonly Version[];
+  /** The backup's living trackers. Replacing everything deletes the others, and their entries wait with them. */
+  trackerIds: readonly string[];
 }
 
 type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
@@ -70,7 +72,7 @@ function stepFor(judge: Judge, { ours, theirs }: Pair, parent: Fate | undefined)
     const waitsInView = !theirs.erasure && (judge.type === 'tracker' || judge.type === 'entry');
     const outcome = isLiving(theirs) ? 'added' : waitsInView ? 'deleted' : null;
     // The child of an erased parent is written only to be stripped, which strips its own children too.
-    return { outcome: parent === 'erased' ? 'erased' : outcome, subject: theirs, write: theirs, lacked: true };
+    return { outcome: parent === 'erased' ? 'erased' : outcome, subject: theirs, write: theirs };
   }
   if (!theirs) {
     const stays = parent !== undefined || isStillNeeded(judge, ours);
@@ -89,35 +91,38 @@ function parentIdOf({ ours, theirs }: Pair): string {
   return fields.ownerId ?? fields.trackerId ?? '';
 }
 
-async function stepsFor(reader: Reader, deviceId: string, type: RecordType, pairs: readonly Pair[]): Promise<Step[]> {
-  const parentIds = (await isAnyParentGone(reader.sql, type)) ? pairs.map(parentIdOf) : [];
-  const fates = await readParentFates(reader.sql, type, [...new Set(parentIds)]);
+async function stepsFor(reader: Reader, deviceId: string, stretch: Stretch, pairs: readonly Pair[]): Promise<Step[]> {
+  const { type, trackerIds } = stretch;
+  const fatesMatter = pairs.some(({ theirs }) => !theirs) || (await isAnyParentErased(reader.sql, type));
+  const parentIds = fatesMatter ? pairs.map(parentIdOf) : [];
+  const fates = await readParentFates(reader.sql, type, [...new Set(parentIds)], trackerIds);
   const judge = { type, catalog: reader.catalog, now: reader.clock.now(), deviceId };
-  return pairs.map((pair, index) => stepFor(judge, pair, fates.get(parentIds[index])));
+  return pairs.map((pair, index) => ({ ours: pair.ours, ...stepFor(judge, pair, fates.get(parentIds[index])) }));
 }
 
-/** Holds a stretch of the backup against this device's records, a page at a time. */
-export async function compareStretch(
-  store: Pick<Store, 'read' | 'deviceId'>,
-  { type, theirs, afterId, lastId }: Stretch,
-  take: (steps: Step[]) => Promise<void> | void,
-): Promise<void> {
-  let unmatched = theirs;
-  for (let from = afterId; ;) {
-    const page = await store.read(({ sql }) => pageVersions(sql, type, from, RECORDS_A_TURN, lastId));
-    const byId = new Map<string, Pair>(page.map((ours) => [ours.id, { ours }]));
-    if (page.length > 0) {
-      for (const version of unmatched) if (byId.has(version.id)) byId.get(version.id)!.theirs = version;
-      unmatched = unmatched.filter(({ id }) => !byId.has(id));
-    }
-    const pairs = [...byId.values()];
-    const isLast = page.length < RECORDS_A_TURN;
-    if (isLast) for (const version of unmatched) pairs.push({ theirs: version });
+export const versionsWithin = (versions: readonly Version[], { afterId, lastId }: IdRange): Version[] =>
+  versions.filter(({ id }) => id > afterId && (lastId === null || id <= lastId));
 
-    const differing = pairs.filter((pair) => differs(type, pair));
+/** Holds a stretch of the backup against this device's records. It gives the steps of each page of ours, with its ids. */
+export async function* compareStretch(
+  store: Pick<Store, 'read' | 'deviceId'>,
+  stretch: Stretch,
+): AsyncGenerator<{ range: IdRange; steps: Step[] }> {
+  const { type, lastId } = stretch;
+  for (let { afterId } = stretch; ;) {
+    const range: IdRange = { afterId, lastId };
+    const page: Version[] = await store.read(({ sql }) =>
+      pageVersions(sql, type, range.afterId, RECORDS_A_TURN, lastId),
+    );
+    if (page.length === RECORDS_A_TURN) range.lastId = page[page.length - 1].id;
+    const byId = new Map<string, Pair>(page.map((ours) => [ours.id, { ours }]));
+    for (const theirs of versionsWithin(stretch.theirs, range))
+      byId.set(theirs.id, { ours: byId.get(theirs.id)?.ours, theirs });
+
+    const differing = [...byId.values()].filter((pair) => differs(type, pair));
     if (differing.length > 0)
-      await take(await store.read((reader) => stepsFor(reader, store.deviceId, type, differing)));
-    if (isLast) return;
-    from = page[page.length - 1].id;
+      yield { range, steps: await store.read((reader) => stepsFor(reader, store.deviceId, stretch, differing)) };
+    if (range.lastId === null || range.lastId === lastId) return;
+    afterId = range.lastId;
   }
 }

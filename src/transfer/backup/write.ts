@@ -2,6 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { countVersions } from '@/db/repos/backup';
+import { isAnyReplaced } from '@/db/repos/replaced';
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
 import { pageVersions } from '@/db/repos/versions';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
@@ -9,7 +10,7 @@ import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
 import { CHARACTERS_A_FILE, RECORDS_A_TURN } from '@/sync/limits';
 import { encodeLine, type Shelved } from '@/sync/record-line';
-import type { Progress } from '@/transfer/progress';
+import { counting, type Progress } from '@/transfer/progress';
 
 import {
   BACKED_UP_SHELVES,
@@ -17,6 +18,7 @@ import {
   isPurchase,
   MANIFEST_NAME,
   mediaFields,
+  refusal,
   refusePastLimits,
   VERSION,
   type BackupDevice,
@@ -109,16 +111,17 @@ export async function writeBackup(
       (await countVersions(sql, BACKED_UP_SHELVES)) +
       (holdsMedia ? (await readMediaToSync(sql)).length * RECORDS_A_PHOTO : 0),
   );
-  let done = 0;
-  const advance = (records: number): void => progress((done += records) / Math.max(1, done, total));
+  const advance = counting(progress, total);
 
   const mediaNames = new Map<string, string>();
   // Children go first, so that whatever is saved meanwhile, none is in the backup without its parent.
   for (const shelf of [...BACKED_UP_SHELVES].reverse()) {
     const pageAfter = (id: string): Promise<Shelved[]> =>
-      store.read(async ({ sql }) =>
-        (await pageVersions(sql, shelf, id, RECORDS_A_TURN)).map((version) => ({ shelf, version })),
-      );
+      store.read(async ({ sql }) => {
+        // What a restore has changed so far is held, and would be missing from the backup.
+        if (await isAnyReplaced(sql)) throw refusal('restoring');
+        return (await pageVersions(sql, shelf, id, RECORDS_A_TURN)).map((version) => ({ shelf, version }));
+      });
     for (let page = await pageAfter(''); page.length > 0;) {
       advance(page.length);
       for (const fields of holdsMedia ? page.map(mediaFields) : []) {
