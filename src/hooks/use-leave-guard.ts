@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
+import { takeOverBack } from '@/context/browser-back';
 import { confirmDiscard, holdDraft } from '@/context/drafts';
 
 /**
@@ -13,6 +14,7 @@ export function useLeaveGuard(edited: boolean): () => void {
   const saved = useRef(false);
 
   useEffect(() => (edited ? holdDraft() : undefined), [edited]);
+  useEffect(() => (edited ? takeOverBack() : undefined), [edited]);
 
   usePreventRemove(edited, ({ data }) => {
     if (saved.current) navigation.dispatch(data.action);

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { placeToResume } from '@/components/nav/place';
 import { InputRoot } from '@/components/ui/keyboard';
 import { ServicesContext, type App } from '@/context/app';
+import '@/context/browser-back';
 import { asProblem } from '@/context/notices';
 import { Problem } from '@/lib/problem';
 import type { Services } from '@/platform/types';
