@@ -87,6 +87,7 @@ test.each(
     Knitting rows → Knitting | row/rows
     Knitting (stitches) → Knitting | stitch/stitches
     Knitting In Rows → Knitting | row/rows
+    Knitting in Rows → Knitting | row/rows
     Baking in loaves → Baking | loaf/loaves
     Snacks in cookies → Snacks | cookie/cookies
     Moving in boxes → Moving | box/boxes
@@ -137,6 +138,16 @@ test.each(
     Omega 3 2 pills a day → Omega 3 | pill | ≥2 a day
     Protein 2 scoops of 30 g a day → Protein | scoop/scoops of 30 g | ≥2 a day
     Sleep 7-9 hours a night → Sleep | h | ≥7 a day
+    Sleep 7-9 hours → Sleep | h | ≥7 a day
+    Wine 2 to 3 glasses → Wine | glass | ≤3 a day
+    SAT 400-1600 points → SAT | point | 400..1600
+    Spending goal $400 a month → Spending | USD | ≤400 a month
+    Weight goal 70 kg → Weight | kg | ≤70 a day
+    Run 5 km 3 times a week → Run | km | ≥15 a week | usually 5
+    Aspirin 100 mg twice a day → Aspirin | mg | ≥200 a day | usually 100
+    Ibuprofen 400 mg up to 3 times a day → Ibuprofen | mg | ≤1200 a day | usually 400
+    Couch to 5k 3 times a week → Couch to 5k | time | ≥3 a week
+    Read 12 books a year → Read 12 books a year | book/books
     Swim 2 to 3 times a week → Swim | time | ≥2 a week
     Weight in kg (morning) → Weight (morning) | kg
     Height in feet and inches → Height | in
@@ -213,6 +224,10 @@ test.each(
     Proteína en cacitos de 30 g → Proteína | cacito/cacitos of 30 g
     Agua en botellas de 1,5 l → Agua | botella/botellas of 1.5 l
     Correr 20 km por semana → Correr | km | ≥20 a week
+    Correr 5 km tres veces por semana → Correr | km | ≥15 a week | usually 5
+    Ibuprofeno 400 mg como mucho 3 veces al día → Ibuprofeno | mg | ≤1200 a day | usually 400
+    Dormir de 7 a 9 horas → Dormir | h | ≥7 a day
+    Leer 12 libros al año → Leer 12 libros al año | libro/libros
     Agua: 1,5 litros al día → Agua | l | ≥1.5 a day
     Caminar 10.000 pasos diarios → Caminar | step | ≥10000 a day
     Beber dos litros de agua al día → Beber agua | l | ≥2 a day
@@ -280,7 +295,7 @@ test.each([
 
 describe('any line', () => {
   const pieces =
-    'Water|in|en|of|de|a day|al mes|max|under|for|rows|kg|h|$|%|8|0-10|1,5|1/0|7:30|5k|stars|total|?|¿|:|,|(|)|/|twice|an';
+    'Water|in|en|of|de|a day|al mes|max|under|for|rows|kg|h|$|%|8|0-10|1,5|1/0|7:30|5k|stars|total|times|a year|7-9|?|¿|:|,|(|)|/|twice|an';
   const nearlyLines = fc
     .array(fc.tuple(fc.constantFrom(...pieces.split('|')), fc.constantFrom(' ', ' ', '')), { maxLength: 9 })
     .map((words) => words.flat().join(''));

@@ -1,6 +1,6 @@
 import { capitalised } from '@/lib/text';
 
-import { readGoal, readUsualAmount } from './tracker/goal';
+import { readGoal, readRangeAsGoal, readUsualAmount, readYearlyUnit } from './tracker/goal';
 import { readKind, readKindNoun } from './tracker/kinds';
 import { closing, Line, type LineContext, type Part, type Span, type Understood } from './tracker/line';
 import { readRange } from './tracker/range';
@@ -53,15 +53,13 @@ function readPhrases(line: Line): void {
   const { understood } = line;
   readGoal(line);
   readKind(line);
-  if (understood.kind) {
-    // In "Gym? 3 times a week", the times belong to the goal.
-    delete understood.unit;
-    for (const span of line.spans) if (span.part === 'unit') span.part = 'goal';
-    return;
-  }
+  // In "Gym? 3 times a week", the times belong to the goal.
+  if (understood.kind) return line.handOver('unit', 'goal');
   readAggregation(line);
   readNumberPhrases(line);
+  readRangeAsGoal(line);
   if (line.spans.length === 0) readBeforeAside(line);
+  if (!understood.unit) readYearlyUnit(line);
   if (!understood.unit) readLeadingUnit(line);
   if (line.find(METER)) line.take('meter', true);
   if (Object.keys(understood).length === 0) readKindNoun(line);

@@ -42,6 +42,7 @@ test.each([
   ['Sleep hours', 'avg stepper 0.25 moon'],
   ['Reading minutes', 'sum tally 5 book'],
   ['Blood sugar mg/dL', 'avg dial 1 flask'],
+  ['VO2 max', 'avg dial 1 analytics'],
   ['Odometer km', 'sum stepper 1 speedometer'],
   ['Flexiones', 'sum tally 1 barbell'],
 ])('"%s" suggests %s', (text, expected) => {

@@ -1,4 +1,5 @@
 import { amountIn } from '@/lib/catalog/values';
+import type { Language } from '@/lib/locale';
 import { withoutNoise } from '@/lib/precision';
 import { GOAL_PERIODS } from '@/lib/records/trackers';
 import { unitsWith } from '@/lib/units/custom';
@@ -8,6 +9,7 @@ import { findQuantity, type Quantity } from './quantity';
 import { measureWordLanguage } from './unit-words';
 import { findAnnouncedUnit, isWeakName } from './units';
 import {
+  A_YEAR,
   AT_LEAST,
   AT_LEAST_AFTER,
   AT_MOST,
@@ -17,7 +19,9 @@ import {
   GOAL_WORDS,
   GOING_WITHOUT,
   LABELLED,
+  NUMBER_WORDS,
   PERIODS,
+  TIMES_WORDS,
 } from './words';
 
 const BOUND_AFTER = `(?:${AT_MOST_AFTER}|${AT_LEAST_AFTER})`;
@@ -30,8 +34,15 @@ const BOUND = new RegExp(
 );
 const LINK = /\b(?:for|durante|to) $/;
 const CEILING = new RegExp(`(?:^| )(?<!al |lo )(?:${AT_MOST}|${AT_MOST_AFTER})`);
-const FLOOR_AFTER = new RegExp(AT_LEAST_AFTER);
-const SPANISH = /\b(?:dias?|noche|diari|semana|mes|mensual|meta|objetivo|m..imo|menos|mas)/;
+const FLOOR = new RegExp(`${AT_LEAST}|${AT_LEAST_AFTER}`);
+const COUNT = String.raw`(?:\d+ ?|(?:${[...NUMBER_WORDS.keys()].join('|')}) )`;
+const REPEATS = closing(
+  `(?:(?:${AT_MOST}|${AT_LEAST}) )?(?:${COUNT}(?:times|veces|vez|x)|${[...TIMES_WORDS.keys()].join('|')})`,
+);
+const YEARLY = closing(A_YEAR, '(?:(?<= )|(?=/))');
+/** The categories and units that people aim at a day's worth of. */
+const DAILY = new Set('count custom volume energy h min km mi g'.split(' '));
+const SPANISH = /\b(?:dias?|ano|anual|noche|diari|semana|mes|mensual|meta|objetivo|m..imo|menos|mas)/;
 
 /** "Eat 3 apples a day" is named "Eat apples", and "10000 steps a day" is named "Steps". */
 function takeUnit(line: Line, { unit, end }: Quantity): void {
@@ -56,28 +67,62 @@ function preferAnnouncedUnit(line: Line): void {
   line.take('goal', { ...goal, value: withoutNoise(value) });
 }
 
+const isCurbed = (line: Line): boolean => CURBED.test(line.rest) && !GOING_WITHOUT.test(line.rest);
+
+/** "5 km 3 times": an amount, and how often it is meant. */
+function findRepeated(line: Line, end: number, language: Language): [amount: Quantity, repeats: Quantity] | null {
+  const found = line.find(REPEATS, end);
+  if (!found) return null;
+  const amount = findQuantity(line, found.start, language);
+  const repeats = amount?.unit && findQuantity(line, end, language, found.start);
+  return repeats ? [amount, { ...repeats, number: found }] : null;
+}
+
 /** "8 cups a day", "20 km por semana", "under $50 a week", "twice daily". With no period it is a daily goal. */
 export function readGoal(line: Line): void {
   const ending = line.find(ENDING);
   const endingWords = ending ? line.rest.slice(ending.start, ending.end) : '';
   const language = ending ? (SPANISH.test(endingWords) ? 'es' : 'en') : line.context.locale.language;
-  const quantity = findQuantity(line, ending?.start ?? line.rest.length, language);
+  const end = ending?.start ?? line.rest.length;
+  const [quantity, repeats] = findRepeated(line, end, language) ?? [findQuantity(line, end, language)];
   if (!quantity || /\?/.test(line.rest.slice(quantity.end))) return;
 
   const start = Math.min(quantity.number.start, quantity.unit?.span.start ?? Infinity);
   const bound = line.find(BOUND, start);
   if (!ending && (!bound || LABELLED.has(line.wordsBefore(bound.start).at(-1) ?? ''))) return;
   const link = line.find(LINK, bound?.start ?? start);
-  const atMost = CEILING.test(`${bound ? line.rest.slice(bound.start, bound.end) : ''} ${endingWords}`);
+  const boundWords = [bound, repeats?.number, ending]
+    .map((span) => span && line.rest.slice(span.start, span.end))
+    .join(' ');
+  const atMost = CEILING.test(boundWords) || (!FLOOR.test(boundWords) && isCurbed(line));
   const per = GOAL_PERIODS.find((_, index) => ending?.groups[index]) ?? 'day';
-  const curbed = !bound && !FLOOR_AFTER.test(endingWords) && CURBED.test(line.rest) && !GOING_WITHOUT.test(line.rest);
+  if (repeats) line.take('usual', quantity.value, quantity.number);
   line.take(
     'goal',
-    { value: quantity.value, direction: atMost || curbed ? 'atMost' : 'atLeast', per },
-    ...[link, bound, quantity.number, ending].filter((span) => span !== null),
+    { value: withoutNoise(quantity.value * (repeats?.value ?? 1)), direction: atMost ? 'atMost' : 'atLeast', per },
+    ...[link, bound, (repeats ?? quantity).number, ending].filter((span) => span !== null),
   );
   takeUnit(line, quantity);
   preferAnnouncedUnit(line);
+}
+
+/** "Sleep 7-9 hours" is a daily goal. As limits it would refuse a night of 6. Scales start at 0 or 1. */
+export function readRangeAsGoal(line: Line): void {
+  const { range, unit: choice, goal } = line.understood;
+  const unit = choice && unitsWith(line.context.catalog, choice.newUnit).get(choice.unitId);
+  const isDaily = unit && unit.id !== 'point' && (DAILY.has(unit.category) || DAILY.has(unit.id));
+  if (goal || !range || range.min <= 1 || !isDaily) return;
+  const direction = isCurbed(line) ? 'atMost' : 'atLeast';
+  line.take('goal', { value: direction === 'atMost' ? range.max : range.min, direction, per: 'day' });
+  line.handOver('range', 'goal');
+}
+
+/** No goal runs for a year, so "Read 12 books a year" stays the name and gives only its unit. */
+export function readYearlyUnit(line: Line): void {
+  const ending = line.find(YEARLY);
+  const unit =
+    ending && findQuantity(line, ending.start, SPANISH.test(line.rest.slice(ending.start)) ? 'es' : 'en')?.unit;
+  if (unit) line.take('unit', unit.choice);
 }
 
 /** "Aspirin 100 mg": an amount with no period is the usual one. "Couch to 5 km" and "Top 10 movies" are names. */

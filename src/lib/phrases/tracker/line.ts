@@ -64,6 +64,12 @@ export class Line {
     return this.rest.slice(0, place).match(/[\p{L}\p{N}\p{So}]+/gu) ?? [];
   }
 
+  /** Forgets a part, whose words turn out to belong to another. */
+  handOver(from: Part, to: Part): void {
+    delete this.understood[from];
+    for (const span of this.spans) if (span.part === from) span.part = to;
+  }
+
   take<Taken extends Part>(part: Taken, value: Understood[Taken], ...spans: Span[]): void {
     this.understood[part] = value;
     for (const { start, end } of spans) {

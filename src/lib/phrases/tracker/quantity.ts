@@ -85,11 +85,11 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
   return withUnit(value, choice, { start: tailStart, end }, end);
 }
 
-/** The first quantity that accounts for the line as far as `end`. */
-export function findQuantity(line: Line, end: number, language: Language): Quantity | null {
+/** The first quantity from `start` on that accounts for the line as far as `end`. */
+export function findQuantity(line: Line, end: number, language: Language, start = 0): Quantity | null {
   const head = line.rest.slice(0, end).replace(/[\s,;.)]+$/, '');
   for (const match of [...head.matchAll(NUMBERS)].slice(-MOST_NUMBERS)) {
-    if (LABELLED.has(line.wordsBefore(match.index).at(-1) ?? '')) continue;
+    if (match.index < start || LABELLED.has(line.wordsBefore(match.index).at(-1) ?? '')) continue;
     const quantity = quantityAt(line, match, head.length, language);
     if (quantity) return quantity;
   }

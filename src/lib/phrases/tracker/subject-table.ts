@@ -39,6 +39,7 @@ export const QUANTITIES: SubjectRow[] = [
   ['speed,wind,velocidad,viento', 'speedometer', 'sky', 'speed', level],
   ['body fat,humidity,battery,oxygen,spo2,grasa corporal,humedad,bateria,oxigeno', 'pulse', 'teal', '%', level],
   ['level,score,quality,average,rate,index,nivel,puntuacion,calidad,promedio,indice', 'analytics', 'blue', '', level],
+  ['ph,bmi,vo2,aqi,elo,gpa,handicap,pace,ratio,imc,ritmo', 'analytics', 'teal', '', level],
 ];
 
 /** What it is about. The first one in a name gives the icon and colour. */
@@ -118,7 +119,13 @@ export const TOPICS: SubjectRow[] = [
     'red',
     'times h',
   ],
-  ['heart rate,heart,pulse,hr,pulso,pulsaciones,corazon,frecuencia cardiaca', 'heart', 'red', 'bpm', level],
+  [
+    'heart rate,heart,pulse,hr,pulso,pulsaciones,corazon,frecuencia cardiaca,ritmo cardiaco',
+    'heart',
+    'red',
+    'bpm',
+    level,
+  ],
   ['hrv,vfc', 'pulse', 'red', 'ms', level],
   ['blood pressure,bp,systolic,diastolic,presion arterial,tension,sistolica,diastolica', 'pulse', 'red', 'mmhg', level],
   ['glucose,blood sugar,cholesterol,ketone,glucosa,glucemia,colesterol', 'flask', 'red', 'glucose', level],

@@ -51,6 +51,12 @@ function belongsToName(line: Line, phrase: string, start: number): boolean {
   return (link === 'in' && VERBS_WITH_IN.has(verb)) || TIMED_SETTING.test(fold(phrase));
 }
 
+/** A custom unit that the words before it are usually measured in: "rows" after "Knitting". */
+const usualOwnUnit = (line: Line, phrase: string, start: number): UnitChoice | undefined =>
+  usualUnits(subjectOf(line.text.slice(0, start)), line.context).find(
+    ({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase),
+  );
+
 function announcedUnit(line: Line, phrase: string, start: number, language: Language): UnitChoice | null {
   const sized = sizedUnit(line, phrase, language);
   if (sized) return sized;
@@ -64,8 +70,9 @@ function announcedUnit(line: Line, phrase: string, start: number, language: Lang
 
   if (belongsToName(line, phrase, start)) return null;
   // "Time in meetings" and "Gasto en libros" say where it went, and "Lunch in Athens" names a place.
-  const spent = subjectOf(line.text.slice(0, start)).spent || leadingUnit(line) !== null;
-  const isProperName = /^\p{Lu}/u.test(phrase) && / (?:in|en) +$/.test(line.text.slice(0, start));
+  const before = line.text.slice(0, start);
+  const spent = subjectOf(before).spent || leadingUnit(line) !== null;
+  const isProperName = /^\p{Lu}/u.test(phrase) && / (?:in|en) +$/.test(before) && !usualOwnUnit(line, phrase, start);
   return couldBeUnit(phrase) && !isSetting && !spent && !isProperName ? ownUnit(line, phrase, language) : null;
 }
 
@@ -92,9 +99,8 @@ function bareUnit(line: Line, phrase: string, start: number): UnitChoice | null 
   if (known) return { unitId: known.id };
   const isRate = RATE.test(phrase) && phrase.split('/').every((word) => knownUnit(line, word));
   if (isRate || measureWordLanguage(phrase)) return ownUnit(line, phrase, language);
-  const usual = usualUnits(subjectOf(line.text.slice(0, start)), line.context);
   const sized = /^\p{L}+ (?:of|de) /u.test(phrase) ? sizedUnit(line, phrase, language) : null;
-  return sized ?? usual.find(({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase)) ?? null;
+  return sized ?? usualOwnUnit(line, phrase, start) ?? null;
 }
 
 export const isWeakName = (words: string[]): boolean => words.every((word) => WEAK_NAMES.has(word));

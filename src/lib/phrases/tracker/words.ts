@@ -13,13 +13,15 @@ export const PERIODS: Record<Goal['per'], string> = {
   month: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:month|mo|mes)|monthly|mensual(?:es)?',
 };
 
+export const A_YEAR = '(?:(?:a|per|each|every|this|al|por|cada|este) |/ ?)(?:year|yr|ano)|yearly|annually|anual(?:es)?';
+
 export const AT_MOST =
   'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
   '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';
 export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|>=?|≥';
 /** What people cut down on, so that a bare amount is the most they want. */
 export const CURBED =
-  /^\s*limit|\b(?:budget|spending|expenses|groceries|shopping|cigarettes?|alcohol|beers?|wine|caffeine|screen time|social media|presupuesto|gastos?|compras?|cigarr(?:ill)?os?|cervezas?|vino|cafeina|tiempo (?:en|de) pantalla|redes sociales)\b/;
+  /^\s*(?:limit|(?:weight|peso) (?:goal|target|meta|objetivo))|\b(?:budget|spending|expenses|groceries|shopping|cigarettes?|alcohol|beers?|wine|caffeine|screen time|social media|presupuesto|gastos?|compras?|cigarr(?:ill)?os?|cervezas?|vino|cafeina|tiempo (?:en|de) pantalla|redes sociales)\b/;
 /** "Alcohol-free days" are wanted, not curbed. */
 export const GOING_WITHOUT = /\b(?:free|no|without|sin)\b/;
 export const GOAL_WORDS = 'goal|target|meta|objetivo';
@@ -48,7 +50,7 @@ export const KIND_MARKERS: [TrackerKind, string][] = [
 export const KIND_NOUNS: [TrackerKind, RegExp][] = [
   ['rating', /\brating$|^(?:valoracion|calificacion)\b/],
   ['color', /\bcolou?r$|^colou?r (?:of|de|del)\b/],
-  ['note', /\b(?:notes|journal|diary)$|^diario\b|^notas$/],
+  ['note', /\b(?:notes?|journal|diary)$|^diario\b|^notas$/],
 ];
 
 export const METER =
