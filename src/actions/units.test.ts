@@ -1,14 +1,20 @@
 import { expect, test } from 'vitest';
 
 import { amountIn, entryValue } from '@/lib/catalog/values';
+import { describeTracker } from '@/lib/describe-tracker';
+import { describeLoggedAs } from '@/lib/entry-facts';
+import { localeFor } from '@/lib/locale';
 import { inventedUnit, NEW_UNIT_ID } from '@/lib/units/custom';
+import { unitValues } from '@/lib/units/unit-form';
 import { managedUnits } from '@/lib/units/usage';
 
 import { act, openStore } from '../../test/support/store';
+import { translatorFor } from '../../test/support/translator';
 import { logEntry } from './entries';
 import { createTracker, editTracker } from './trackers';
 import { createUnit, deleteUnit, editUnit } from './units';
 
+const locale = localeFor('en-US');
 const grams = (value) => ({ value, unitId: 'g' });
 const draft = (name, size = null) => inventedUnit(name, 'en', size).newUnit;
 const names = (store) => managedUnits(store.catalog).map((unit) => unit.names.en.plural);
@@ -38,6 +44,21 @@ test('resizing from now on makes a new unit, and past entries keep their weight'
   expect([entryValue(store.catalog, tracker(), entry), amountIn(store.catalog, entry, 'g')]).toEqual([3, 60]);
   expect(amountIn(store.catalog, tracker().defaultValue, 'g')).toBe(20);
   expect(names(store)).toEqual(['scoops']);
+});
+
+test('units of one name are told apart by their size', async () => {
+  const { store, unitId, entry, tracker } = await protein();
+  await act(store, editUnit, unitId, { size: grams(20) }, 'fromNow');
+  const wording = { t: translatorFor(locale), locale, catalog: store.catalog };
+  expect(describeTracker(wording, tracker())).toBe('Scoops of 20 g · total · stepper');
+  expect(describeLoggedAs(wording, tracker(), entry)).toBe('Logged as 2 scoops of 30 g');
+});
+
+test('a new singular brings its plural along, and a new plural changes nothing else', async () => {
+  const { catalog } = await openStore();
+  const namesAfter = (byHand) => unitValues(draft('scoops'), byHand, { catalog, locale });
+  expect(namesAfter({ singular: 'loaf' })).toMatchObject({ singular: 'loaf', plural: 'loaves' });
+  expect(namesAfter({ plural: 'scoopen' })).toMatchObject({ singular: 'scoop', plural: 'scoopen' });
 });
 
 test('a size cannot go while entries need it to convert', async () => {

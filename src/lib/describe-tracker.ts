@@ -4,6 +4,7 @@ import { describeAggregate, type Wording } from './describe';
 import { NUMBER_STYLES } from './records/trackers';
 import { goalOf } from './stats/goals';
 import { capitalised } from './text';
+import { withSize } from './units/describe';
 
 /** "8 cups a day" or "at most $50.00 a week", to stand inside a line. Null where there is no goal. */
 export function describeGoal(wording: Wording, tracker: Tracker): string | null {
@@ -17,9 +18,11 @@ export function describeGoal(wording: Wording, tracker: Tracker): string | null 
   return t(`editor.facts.${goal.direction}`, { amount, per: t(`editor.facts.per.${goal.per}`) });
 }
 
-function factsOf({ t, locale, catalog }: Wording, tracker: Tracker): string[] {
+function factsOf(wording: Wording, tracker: Tracker): string[] {
+  const { t, locale, catalog } = wording;
   const kind = t(`common.kinds.${tracker.kind}`);
-  const unit = catalog.units.get(tracker.unitId)?.names[locale.language].plural;
+  const measuredIn = catalog.units.get(tracker.unitId);
+  const unit = measuredIn && withSize(wording, measuredIn, measuredIn.names[locale.language].plural);
   switch (tracker.kind) {
     case 'number': {
       const measure = t(`editor.facts.${tracker.meter ? 'meter' : tracker.aggregation}`);

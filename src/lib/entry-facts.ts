@@ -8,6 +8,7 @@ import { inertText } from './spreadsheet';
 import { averageOf, measureOf, sumOf, type Bucket, type Totals } from './stats/totals';
 import { wallTime, type Day } from './time/days';
 import { formatDayNear } from './time/format';
+import { withSize } from './units/describe';
 import { formatAmount, joinParts, unitLabel } from './units/format';
 
 /** In a unit that doesn't convert to its tracker's, and so left out of totals. */
@@ -24,11 +25,12 @@ export function moveTargets(catalog: Catalog, source: Tracker): Tracker[] {
 }
 
 /** "Logged as 159.4 lb", for an entry that now reads as another number. */
-export function describeLoggedAs({ t, catalog, locale }: Wording, tracker: Tracker, entry: Entry): string | undefined {
+export function describeLoggedAs(wording: Wording, tracker: Tracker, entry: Entry): string | undefined {
+  const { t, catalog, locale } = wording;
   const value = entryValue(catalog, tracker, entry);
   if (value === null || entry.value === null || compareValues(value, entry.value) === 0) return undefined;
   const unit = catalog.units.get(meantUnitId(catalog, entry));
-  return t('table.loggedAs', { amount: formatAmount(entry.value, unit, locale) });
+  return t('table.loggedAs', { amount: withSize(wording, unit, formatAmount(entry.value, unit, locale)) });
 }
 
 /** "+42 km", or "Baseline" for a meter's first or lower reading. */

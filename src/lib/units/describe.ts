@@ -1,6 +1,5 @@
 import type { Wording } from '@/lib/describe';
 import type { Translate } from '@/lib/problem';
-import type { Amount } from '@/lib/records/fields';
 
 import { unitsWith, type UnitChoice } from './custom';
 import { formatAmount, unitLabel } from './format';
@@ -16,10 +15,16 @@ export interface UnitWords {
   detail: string;
 }
 
-function sizeOf({ catalog }: Wording, unit: Unit, { newUnit }: UnitChoice): Amount | null {
-  if (unit.custom) return (newUnit ?? catalog.records.unit.get(unit.id))?.size ?? null;
+function describeSize({ catalog, locale }: Wording, unit: Unit): string | null {
   const varies = unit.category === 'volume' && (unit.variant !== null || unit.symbol === null);
-  return varies ? { value: unit.scale, unitId: 'ml' } : null;
+  const size = varies ? { value: unit.scale, unitId: 'ml' } : unit.size;
+  return size ? formatAmount(size.value, catalog.units.get(size.unitId), locale) : null;
+}
+
+/** "2 scoops of 30 g" for "2 scoops". Nothing else tells two custom units of one name apart. */
+export function withSize(wording: Wording, unit: Unit | null, words: string): string {
+  const size = unit?.custom && describeSize(wording, unit);
+  return size ? wording.t('units.sized', { unit: words, size }) : words;
 }
 
 export function describeUnit(wording: Wording, choice: UnitChoice): UnitWords | null {
@@ -27,12 +32,10 @@ export function describeUnit(wording: Wording, choice: UnitChoice): UnitWords | 
   const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
   if (!unit) return null;
   const { plural } = unit.names[locale.language];
-  const amount = sizeOf(wording, unit, choice);
-  const size = amount && formatAmount(amount.value, catalog.units.get(amount.unitId), locale);
-  const label = unitLabel(unit, locale);
+  const size = describeSize(wording, unit);
   return {
     name: unit.variant ? `${plural} (${t(`units.variants.${unit.variant}`)})` : plural,
-    short: unit.custom && size ? t('units.sized', { unit: label, size }) : label,
+    short: withSize(wording, unit, unitLabel(unit, locale)),
     detail:
       [...new Set([unit.symbol, unit.category === 'money' && unit.id, size])].filter(Boolean).join(' · ') ||
       [1, 2].map((count) => formatAmount(count, unit, locale)).join(', '),

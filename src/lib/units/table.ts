@@ -22,6 +22,7 @@ function customUnit({ id, singular, plural, symbol, symbolBefore, size }: Custom
     aliases: [],
     variant: null,
     regions: [],
+    size,
     // Two devices can each invent "rows" before they sync. Going by the name makes those one unit.
     dimension: sized ? sizedIn.dimension : `custom ${nameKey(plural)}`,
     scale: sized ? size.value * sizedIn.scale : 1,

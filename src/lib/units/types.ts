@@ -1,4 +1,5 @@
 import type { Language } from '@/lib/locale';
+import type { Amount } from '@/lib/records/fields';
 
 export const UNIT_CATEGORIES = [
   'custom',
@@ -40,6 +41,8 @@ export interface Unit {
   variant: 'us' | 'uk' | 'metric' | null;
   /** Where a spelling that several units share means this one. */
   regions: string[];
+  /** A custom unit's size in another, as the user gave it. */
+  size?: Amount | null;
   /** Units convert exactly when their dimensions are equal. */
   dimension: string;
   /** `value * scale + offset` is the amount in the dimension's base unit. */

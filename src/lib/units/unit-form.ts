@@ -1,4 +1,5 @@
 import type { Wording } from '@/lib/describe';
+import type { Language } from '@/lib/locale';
 import { editableNumber } from '@/lib/numbers/format';
 import type { FieldMessages } from '@/lib/problem';
 
@@ -6,6 +7,7 @@ import { cleanUnit, type UnitDraft } from './custom';
 import { inflect } from './inflect';
 import { readAmount, type AmountContext } from './read-amount';
 import { findUnit } from './spellings';
+import type { UnitNames } from './types';
 
 /** What the fields of a custom unit hold. */
 export interface UnitValues {
@@ -19,13 +21,18 @@ export interface UnitValues {
 
 type Context = Pick<Wording, 'catalog' | 'locale'>;
 
-/** For a new unit, either name fills in the other until that one is typed too. */
+/** One name fills in the other until that is typed too. A saved unit's plural doesn't: it may just be irregular. */
+function namesOf(saved: UnitDraft | undefined, byHand: Partial<UnitValues>, language: Language): UnitNames {
+  const keepsName = saved && (byHand.singular ?? saved.singular) === saved.singular;
+  return keepsName ? saved : inflect(byHand.singular ?? byHand.plural ?? '', language);
+}
+
 export function unitValues(
   saved: UnitDraft | undefined,
   byHand: Partial<UnitValues>,
   { catalog, locale }: Context,
 ): UnitValues {
-  const { singular, plural } = saved ?? inflect(byHand.singular ?? byHand.plural ?? '', locale.language);
+  const { singular, plural } = namesOf(saved, byHand, locale.language);
   const typedMeasure = findUnit(byHand.size?.replace(/^[\d\s.,/½¼¾]+|[\d\s.,]+$/g, '') ?? '', {
     units: catalog.units,
     region: locale.region,
