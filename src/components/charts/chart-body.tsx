@@ -14,6 +14,7 @@ import { ChartFooter, type TableSwitch } from './chart-footer';
 import { ChartTable } from './chart-table';
 import { Cursor } from './cursor';
 import { Plot } from './plot';
+import { useGrowth } from './use-growth';
 
 interface ChartBodyProps extends Size, TableSwitch {
   context: ChartContext;
@@ -38,7 +39,9 @@ function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & {
 /** Any chart model, as a plot or as a table, with its legend and small print. */
 export function ChartBody({ context, model, width, height, still, asTable, onToggleTable }: ChartBodyProps): ReactNode {
   const { trackers, compact, view } = context;
-  const drawing = model.draw({ width, height });
+  // Drawn narrower and then magnified, a chart gives large labels their room and keeps fewer of them.
+  const growth = useGrowth(width);
+  const drawing = model.draw({ width: width / growth, height });
   const name = chartName(context);
 
   const open = (reading?: Reading): void => {
@@ -59,10 +62,10 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
           onOpen={open}
         />
       ) : (
-        <Box style={{ height: drawing.height }}>
+        <Box style={{ height: drawing.height * growth }}>
           {/* Out of the flow, so that a drawing never holds a shrinking window open. */}
           <Box style={StyleSheet.absoluteFill}>
-            <Plot drawing={drawing} width={width} />
+            <Plot drawing={drawing} width={width} growth={growth} />
           </Box>
           {!still && (
             <Cursor
@@ -71,6 +74,7 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
               drawing={drawing}
               summary={spokenSummary(context, model)}
               width={width}
+              growth={growth}
               opensOnTap={compact}
               onOpen={open}
             />

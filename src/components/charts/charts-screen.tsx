@@ -124,14 +124,14 @@ function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }
 export function ChartsScreen(): ReactNode {
   const wording = useWording();
   const calendar = useCalendar();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const window = useWindowDimensions();
   const [choice, change] = useChartChoice();
   const { t } = wording;
   const { type, tracker, period, shift } = choice;
 
   const isEmpty = choice.offered.length === 0 && type !== 'map';
-  const height = clamp(window.height - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
+  const height = clamp(window.height / textScale - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
   const picture: Picture = {
     title: tracker
       ? chartedTrackers(choice)

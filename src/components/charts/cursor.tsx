@@ -16,6 +16,8 @@ interface CursorProps {
   drawing: Drawing;
   summary: string;
   width: number;
+  /** How much larger the plot is than its drawing. */
+  growth: number;
   /** On a card a tap opens the tracker. Elsewhere it places the cursor. */
   opensOnTap: boolean;
   onOpen(reading?: Reading): void;
@@ -24,10 +26,10 @@ interface CursorProps {
 const DOT = 13;
 const RING_GAP = 2.5;
 
-function Highlight({ spot, rule }: { spot: Spot; rule: Drawing['rule'] }): ReactNode {
+function Highlight({ spot, rule, growth }: { spot: Spot; rule: Drawing['rule']; growth: number }): ReactNode {
   const styles = useStyles();
   return (
-    <>
+    <View style={[styles.highlight, { transform: [{ scale: growth }] }]}>
       {rule && <View style={[styles.rule, { left: spot.x - 0.5, top: rule.top, height: rule.bottom - rule.top }]} />}
       {spot.boxes?.map(({ x, y, width, height }, index) => (
         <View
@@ -47,12 +49,12 @@ function Highlight({ spot, rule }: { spot: Spot; rule: Drawing['rule'] }): React
       {spot.dots?.map(({ x, y, color }, index) => (
         <View key={index} style={[styles.dot, { left: x, top: y, backgroundColor: color }]} />
       ))}
-    </>
+    </View>
   );
 }
 
 /** Lies over a plot and holds the only state that scrubbing changes, so the plot is never drawn again for it. */
-export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: CursorProps): ReactNode {
+export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onOpen }: CursorProps): ReactNode {
   const { haptics } = useServices();
   const [place, setPlace] = useState<number | null>(null);
   const index = place !== null && place < drawing.spots.length ? place : null;
@@ -60,21 +62,23 @@ export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: C
   const reading = index === null ? undefined : model.reading(index);
   const text = reading ? readingText(reading) : '';
 
+  const under = ({ x, y }: Position): number | null => readingAt(drawing, { x: x / growth, y: y / growth });
+
   const scrub = (at: Position): void => {
-    const next = readingAt(drawing, at);
+    const next = under(at);
     if (next !== index) haptics('tick');
     setPlace(next);
   };
 
   const tap = (at: Position): void => {
     if (opensOnTap) onOpen();
-    else if (readingAt(drawing, at) === index) setPlace(null);
+    else if (under(at) === index) setPlace(null);
     else scrub(at);
   };
 
   // A click can come before the cursor has been drawn under it.
   const open = (at?: Position): void => {
-    const chosen = at ? readingAt(drawing, at) : index;
+    const chosen = at ? under(at) : index;
     onOpen(opensOnTap || chosen === null ? undefined : model.reading(chosen));
   };
 
@@ -100,10 +104,10 @@ export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: C
       />
       {spot && (
         <>
-          <Highlight spot={spot} rule={drawing.rule} />
+          <Highlight spot={spot} rule={drawing.rule} growth={growth} />
           <Readout
             text={text}
-            above={{ x: spot.x, y: drawing.rule ? drawing.rule.top + SPACE.xs : spot.y }}
+            above={{ x: spot.x * growth, y: (drawing.rule ? drawing.rule.top + SPACE.xs : spot.y) * growth }}
             plotWidth={width}
             onOpen={reading?.range && (() => onOpen(reading))}
           />
@@ -114,6 +118,8 @@ export function Cursor({ model, drawing, summary, width, opensOnTap, onOpen }: C
 }
 
 const useStyles = themedStyles((theme) => ({
+  // It has no size, so it is scaled about the plot's corner.
+  highlight: { position: 'absolute', left: 0, top: 0 },
   rule: { position: 'absolute', pointerEvents: 'none', width: 1, backgroundColor: theme.fieldLine },
   ring: { position: 'absolute', pointerEvents: 'none', margin: -RING_GAP, borderWidth: 1.5, borderColor: theme.text },
   dot: {

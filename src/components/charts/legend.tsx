@@ -5,6 +5,7 @@ import Svg from 'react-native-svg';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import type { LegendItem } from '@/lib/charts/model';
 import { across, dot, roundedBox } from '@/lib/charts/shapes';
 
@@ -16,11 +17,12 @@ const DOT = dot({ x: SIDE / 2, y: SIDE / 2 }, SIDE / 3);
 const DASHES = across(1, SIDE, SIDE / 2);
 
 export function Legend({ items }: { items: readonly LegendItem[] }): ReactNode {
+  const side = SIDE * useLayout().textScale;
   return (
     <Row wrap style={styles.legend}>
       {items.map(({ label, paint, round }, index) => (
         <Row key={index} gap="xs" style={styles.item}>
-          <Svg width={SIDE} height={SIDE} aria-hidden style={styles.swatch}>
+          <Svg width={side} height={side} viewBox={`0 0 ${SIDE} ${SIDE}`} aria-hidden style={styles.swatch}>
             <Marks marks={[{ ...paint, d: paint.strokeDasharray ? DASHES : round ? DOT : SQUARE }]} />
           </Svg>
           <Text variant="fine" tone="supporting" numberOfLines={2} style={styles.label}>

@@ -2,37 +2,69 @@ import type { ReactNode } from 'react';
 import Svg, { Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILY } from '@/components/ui/font';
+import { TextBox } from '@/components/ui/primitives';
 import { useTheme } from '@/hooks/use-theme';
-import { LABEL_SIZE } from '@/lib/charts/labels';
-import type { Drawing } from '@/lib/charts/model';
+import { LABEL_ROW, LABEL_SIZE } from '@/lib/charts/labels';
+import type { Drawing, Label } from '@/lib/charts/model';
 
 import { Marks } from './marks';
 
 /** From the middle of a line of text to its baseline, as a share of its size. */
 const BASELINE = 0.35;
+const BEYOND_SIMPLE_ALPHABETS = /[^ -\u058f\u2000-\u22ff]/;
 
-export function Plot({ drawing, width }: { drawing: Drawing; width: number }): ReactNode {
+/** A phone draws SVG text letter by letter, which tears Arabic and joined emoji apart. No name is ever centred. */
+const needsShaping = ({ text, anchor }: Label): boolean => anchor !== 'middle' && BEYOND_SIMPLE_ALPHABETS.test(text);
+
+const sizeOf = ({ strong }: Label): number => (strong ? LABEL_SIZE.strong : LABEL_SIZE.axis);
+
+/** `width` is on screen, where the drawing is magnified by `growth`. */
+export function Plot({ drawing, width, growth }: { drawing: Drawing; width: number; growth: number }): ReactNode {
   const theme = useTheme();
+  const { height, marks, labels } = drawing;
+  const colorOf = ({ color, strong }: Label): string => color ?? (strong ? theme.text : theme.faint);
   return (
-    <Svg width={width} height={drawing.height} aria-hidden>
-      <Marks marks={drawing.marks} />
-      {drawing.labels.map(({ text, x, y, anchor, color, strong }, index) => {
-        const size = strong ? LABEL_SIZE.strong : LABEL_SIZE.axis;
-        return (
-          <SvgText
-            key={index}
-            x={x}
-            y={y + size * BASELINE}
-            textAnchor={anchor}
-            fill={color ?? (strong ? theme.text : theme.faint)}
-            fontFamily={FONT_FAMILY}
-            fontSize={size}
-            fontWeight="500"
-          >
-            {text}
-          </SvgText>
-        );
-      })}
-    </Svg>
+    <>
+      <Svg width={width} height={height * growth} viewBox={`0 0 ${width / growth} ${height}`} aria-hidden>
+        <Marks marks={marks} />
+        {labels.map(
+          (label, index) =>
+            !needsShaping(label) && (
+              <SvgText
+                key={index}
+                x={label.x}
+                y={label.y + sizeOf(label) * BASELINE}
+                textAnchor={label.anchor}
+                fill={colorOf(label)}
+                fontFamily={FONT_FAMILY}
+                fontSize={sizeOf(label)}
+                fontWeight="500"
+              >
+                {label.text}
+              </SvgText>
+            ),
+        )}
+      </Svg>
+      {labels.filter(needsShaping).map((label, index) => (
+        <TextBox
+          key={index}
+          aria-hidden
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={{
+            position: 'absolute',
+            top: (label.y - LABEL_ROW / 2) * growth,
+            ...(label.anchor === 'start' ? { left: label.x * growth } : { right: width - label.x * growth }),
+            color: colorOf(label),
+            fontFamily: FONT_FAMILY,
+            fontSize: sizeOf(label) * growth,
+            fontWeight: '500',
+            lineHeight: LABEL_ROW * growth,
+          }}
+        >
+          {label.text}
+        </TextBox>
+      ))}
+    </>
   );
 }

@@ -32,7 +32,7 @@ export function Readout({ text, above: { x, y }, plotWidth, onOpen }: ReadoutPro
     </View>
   );
   return (
-    <View style={[styles.place, side, { top: y - THUMB, maxWidth: plotWidth }]}>
+    <View style={[styles.place, side, { marginBottom: -y, maxWidth: plotWidth }]}>
       {onOpen ? (
         <Touchable
           label={t('charts.openEntries', { reading: text })}
@@ -52,12 +52,13 @@ export function Readout({ text, above: { x, y }, plotWidth, onOpen }: ReadoutPro
 const useStyles = themedStyles((theme) => ({
   place: {
     position: 'absolute',
-    height: THUMB,
+    bottom: '100%',
+    minHeight: THUMB,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  target: { height: THUMB, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: THUMB, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

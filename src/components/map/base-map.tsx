@@ -51,13 +51,19 @@ export function BaseMap({ tiles, view, colors }: BaseMapProps): ReactNode {
   );
 }
 
-export function CityNames({ labels, colors }: { labels: readonly City[]; colors: MapColors }): ReactNode {
+interface CityNamesProps {
+  labels: readonly City[];
+  colors: MapColors;
+  growth: number;
+}
+
+export function CityNames({ labels, colors, growth }: CityNamesProps): ReactNode {
   return labels.map(({ name, x, y }) => {
     const text = {
       x,
-      y: y + 4,
+      y: y + 4 * growth,
       textAnchor: 'middle',
-      fontSize: 12,
+      fontSize: 12 * growth,
       fontWeight: '500',
       fontFamily: FONT_FAMILY,
     } as const;

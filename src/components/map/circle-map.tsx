@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
+import { useGrowth } from '@/components/charts/use-growth';
 import { useWidth } from '@/components/charts/use-width';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -125,8 +126,9 @@ export function CircleMap(props: CircleMapProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const [width, measured] = useWidth();
+  const growth = useGrowth(width);
   const live = useAtlas(true);
-  const scene = live.data && { atlas: live.data, index: live.data.index(props.spots), color: SPOT_COLOR };
+  const scene = live.data && { atlas: live.data, index: live.data.index(props.spots), color: SPOT_COLOR, growth };
   return (
     <Column gap="xs">
       <View {...measured} style={styles.frame}>

@@ -40,7 +40,7 @@ export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNod
   const zoom = (steps: number, focus?: Point): void => move((from) => zoomed(from, steps, focus));
 
   const tap = (point: Point): void => {
-    const tapped = markerAt(markersInView(scene.index, view), point);
+    const tapped = markerAt(markersInView(scene.index, view, scene.growth), point);
     const partsAt = tapped?.partsAt;
     setChosen(tapped && !partsAt ? { scene, marker: tapped } : undefined);
     if (partsAt) move((from) => zoomed({ ...from, ...toWorld(tapped) }, partsAt - from.zoom));

@@ -14,10 +14,11 @@ interface MarkerLayerProps {
   /** An accent's `fill`. */
   color: string;
   region: Region;
+  growth: number;
 }
 
 /** A dot for one entry and a count for more, with the busiest on top. */
-export function MarkerLayer({ markers, color, region }: MarkerLayerProps): ReactNode {
+export function MarkerLayer({ markers, color, region, growth }: MarkerLayerProps): ReactNode {
   return [...markers].reverse().map(({ key, x, y, radius, entries }) => (
     <G key={key}>
       <Circle cx={x} cy={y} r={radius + HALO} fill={color} fillOpacity={0.2} />
@@ -25,9 +26,9 @@ export function MarkerLayer({ markers, color, region }: MarkerLayerProps): React
       {entries > 1 && (
         <Text
           x={x}
-          y={y + 4.2}
+          y={y + 4.2 * growth}
           textAnchor="middle"
-          fontSize={12}
+          fontSize={12 * growth}
           fontWeight="700"
           fontFamily={FONT_FAMILY}
           fill={ON_FILL}

@@ -17,6 +17,8 @@ export interface Scene {
   atlas: OpenAtlas;
   index: SpotIndex;
   color: string;
+  /** How much large text magnifies names and markers. */
+  growth: number;
 }
 
 interface PlaceSceneProps {
@@ -30,12 +32,13 @@ interface PlaceSceneProps {
 export function PlaceScene({ scene, view, children }: PlaceSceneProps): ReactNode {
   const locale = useLocale();
   const colors = mapColors(useTheme(), tileFade(view.zoom));
-  const markers = markersInView(scene.index, view);
+  const { atlas, index, color, growth } = scene;
+  const markers = markersInView(index, view, growth);
   return (
     <Svg width={view.width} height={view.height}>
-      <BaseMap tiles={scene.atlas.tiles} view={view} colors={colors} />
-      <CityNames labels={cityLabels(scene.atlas.cities, view, markers)} colors={colors} />
-      <MarkerLayer markers={markers} color={scene.color} region={locale} />
+      <BaseMap tiles={atlas.tiles} view={view} colors={colors} />
+      <CityNames labels={cityLabels(atlas.cities, view, markers, growth)} colors={colors} growth={growth} />
+      <MarkerLayer markers={markers} color={color} region={locale} growth={growth} />
       {children}
     </Svg>
   );

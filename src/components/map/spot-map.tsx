@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChartFooter } from '@/components/charts/chart-footer';
+import { useGrowth } from '@/components/charts/use-growth';
 import { Column } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
 import { useStable } from '@/hooks/use-stable';
@@ -32,7 +33,7 @@ function FittedMap({ scene, spots, subject, width, height, compact, still }: Fit
   const { t } = wording;
   const [asTable, setAsTable] = useState(false);
   const whole = fitted(spots, { width, height });
-  const areas = markersInView(scene.index, whole);
+  const areas = markersInView(scene.index, whole, scene.growth);
   const summary = describeMap(wording, scene.atlas.cities, subject, areas);
 
   return (
@@ -68,9 +69,11 @@ interface SpotMapProps extends Omit<FittedMapProps, 'scene'> {
 
 /** Spots as a map or as a table, with the small print. */
 export function SpotMap({ atlas, color, spots, ...map }: SpotMapProps): ReactNode {
+  const growth = useGrowth(map.width);
   // Most saves add no place, and then the spots need no clustering again.
   const same = useStable(spots);
-  return <FittedMap {...map} spots={same} scene={{ atlas, color, index: atlas.index(same) }} />;
+  const index = atlas.index(same);
+  return <FittedMap {...map} spots={same} scene={{ atlas, color, index, growth }} />;
 }
 
 const useStyles = themedStyles((theme) => ({

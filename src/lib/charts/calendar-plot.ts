@@ -27,6 +27,7 @@ const PAGE = { gap: 4, tallestRow: 72 };
 const VALUE_ROOM: Size = { width: 64, height: 38 };
 const STRIP = { gutter: 16, roomyPitch: 7.5, goodPitch: 10, widestPitch: 26, gap: 8 };
 const FOLDS = [1, 2, 3];
+const LEAST_MONTH_GAP = 3;
 
 /** Weeks as rows, like a wall calendar. */
 function pageLayout(
@@ -74,6 +75,16 @@ function pageLayout(
   };
 }
 
+/** A month gives way to the next one, and to the year that opens its band. */
+function monthsWithRoom(months: readonly Label[], width: number): Label[] {
+  const endOf = ({ text, x, strong }: Label): number => x + textWidth(text, strong ? LABEL_SIZE.strong : undefined);
+  const touch = (a?: Label, b?: Label): boolean => !!a && a.y === b?.y && endOf(a) + LEAST_MONTH_GAP > b.x;
+  return months.filter((month, index) => {
+    const [before, after] = [months[index - 1], months[index + 1]];
+    return month.strong || (endOf(month) <= width && !touch(month, after) && !(touch(before, month) && before.strong));
+  });
+}
+
 /** Weeks as columns. One year folds into bands where its cells would be tiny, and several get a band each. */
 function stripLayout(
   { calendar, locale, compact }: ChartContext,
@@ -102,13 +113,14 @@ function stripLayout(
   const bandHeight = LABEL_ROW + 7 * down + STRIP.gap;
 
   const monthStride = pitch >= STRIP.roomyPitch ? 1 : 3;
-  const labels: Label[] = [];
+  const weekdays: Label[] = [];
+  const months: Label[] = [];
   const boxes = [...bands.values()].flatMap((band, place) => {
     const top = place * bandHeight + LABEL_ROW;
     const start = rangeOf('week', band[0].day, calendar.weekStart).from;
     for (const row of down >= STRIP.roomyPitch ? [1, 3, 5] : []) {
       const text = formatWeekday(calendar.weekStart + row, 'weekdayLetter', locale);
-      labels.push({ text, x: 5.5, y: top + row * down + (down - seam) / 2, anchor: 'middle' });
+      weekdays.push({ text, x: 5.5, y: top + row * down + (down - seam) / 2, anchor: 'middle' });
     }
 
     return band.map(({ day }, index) => {
@@ -117,13 +129,12 @@ function stripLayout(
       if (opensMonth && new Date(day * DAY).getUTCMonth() % monthStride === 0) {
         const namesYear = byYear && index === 0;
         const text = formatDay(day, namesYear ? 'year' : 'monthShort', locale);
-
-        if (x + textWidth(text) <= width)
-          labels.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
+        months.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
       }
       return { x, y: top + ((day - start) % 7) * down, width: pitch - seam, height: down - seam };
     });
   });
+  const labels = [...weekdays, ...monthsWithRoom(months, width)];
   return { boxes, labels, height: bands.size * bandHeight - STRIP.gap, keySteps: { across: 7, down: 1 } };
 }
 

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { PERIODS } from '@/lib/time/periods';
 
 import { charting, SIZE, theme } from '../../../test/support/charts';
+import { LABEL_SIZE, NARROWEST_DRAWING, shortened, textWidth } from './labels';
 import { readingAfterKey, readingAt } from './seek';
 import { CHART_TYPES, viewsFor } from './types';
 
@@ -230,6 +231,22 @@ describe('streak', () => {
   });
 });
 
+test.each(['🇪🇸', '👍🏽', '👨‍👩‍👧', '1️⃣'])('a name is never cut inside %s', (emoji) => {
+  expect(shortened(`Tea${emoji} with milk`, 40)).toBe(`Tea${emoji}…`);
+});
+
+function collisions(labels) {
+  const boxes = labels.map(({ text, x, y, anchor, strong }) => {
+    const size = LABEL_SIZE[strong ? 'strong' : 'axis'];
+    const half = textWidth(text, size) / 2;
+    return { text, half, size, y, x: x + half * { start: 1, middle: 0, end: -1 }[anchor] };
+  });
+  const touch = (a, b) => Math.abs(a.x - b.x) < a.half + b.half && Math.abs(a.y - b.y) < (a.size + b.size) / 2;
+  return boxes.flatMap((a, index) =>
+    boxes.slice(0, index).flatMap((b) => (touch(a, b) ? `${a.text} on ${b.text}` : [])),
+  );
+}
+
 test.each([
   ['no entries', {}, []],
   ['one entry', WEIGHT, [72.4]],
@@ -240,26 +257,31 @@ test.each([
   ['tiny values', {}, times(12, (index) => index * 1e-7)],
   ['a huge outlier', {}, [...times(20, (index) => index), 9e11, 1]],
   ['notes', { kind: 'note' }, [{ text: 'Hola' }, { text: 'Adiós' }]],
-])('every chart of %s stays inside its frame', async (_, draft, days) => {
-  const { store, track, chart } = await charting('es-ES');
-  const trackers = [
-    await track({ ...draft, name: 'Medio de transporte para ir a la oficina por las mañanas' }, days),
-    await track({ ...draft, name: 'Otro' }, days),
-  ];
-  const charts = [];
-  for (const type of CHART_TYPES.filter((drawn) => drawn !== 'map')) {
-    for (const view of new Set([
-      ...viewsFor(store.catalog, type, trackers[0]),
-      viewsFor(store.catalog, type, trackers[0])[0],
-    ])) {
-      for (const period of PERIODS)
-        charts.push(await chart(type, trackers.slice(0, type === 'comparison' ? 2 : 1), { view, period }));
+])(
+  'every chart of %s stays inside its frame, and keeps its labels apart at the largest text',
+  async (_, draft, days) => {
+    const { store, track, chart } = await charting('es-ES');
+    const trackers = [
+      await track({ ...draft, name: 'Medio de transporte para ir a la oficina por las mañanas' }, days),
+      await track({ ...draft, name: 'Otro' }, days),
+    ];
+    const charts = [];
+    for (const type of CHART_TYPES.filter((drawn) => drawn !== 'map')) {
+      for (const view of new Set([
+        ...viewsFor(store.catalog, type, trackers[0]),
+        viewsFor(store.catalog, type, trackers[0])[0],
+      ])) {
+        for (const period of PERIODS)
+          charts.push(await chart(type, trackers.slice(0, type === 'comparison' ? 2 : 1), { view, period }));
+      }
     }
-  }
-  expect(charts.some(Boolean)).toBe(days.length > 0);
-  for (const { drawing, rows, summary } of charts.filter(Boolean)) {
-    expect(JSON.stringify([drawing, rows, summary])).not.toMatch(/NaN|Infinity|null|undefined|charts\.|{{/);
-    const isInside = ({ x, y }) => x >= 0 && x <= SIZE.width && y >= 0 && y <= drawing.height;
-    expect([...drawing.spots, ...drawing.labels].filter((place) => !isInside(place))).toEqual([]);
-  }
-});
+    expect(charts.some(Boolean)).toBe(days.length > 0);
+    for (const { drawing, draw, rows, summary } of charts.filter(Boolean)) {
+      expect(JSON.stringify([drawing, rows, summary])).not.toMatch(/NaN|Infinity|null|undefined|charts\.|{{/);
+      const isInside = ({ x, y }) => x >= 0 && x <= SIZE.width && y >= 0 && y <= drawing.height;
+      expect([...drawing.spots, ...drawing.labels].filter((place) => !isInside(place))).toEqual([]);
+      for (const height of [150, 210, 260])
+        expect(collisions(draw({ width: NARROWEST_DRAWING, height }).labels), summary).toEqual([]);
+    }
+  },
+);

@@ -1,4 +1,5 @@
 import { clamp } from '@/lib/numbers/clamp';
+import { lettersOf } from '@/lib/text';
 
 import type { Label } from './model';
 
@@ -7,6 +8,9 @@ export const LABEL_SIZE = { axis: 11, strong: 13 } as const;
 /** The height kept for a row of axis labels. */
 export const LABEL_ROW = 22;
 
+/** The least width in which every chart's labels stay apart. */
+export const NARROWEST_DRAWING = 190;
+
 // SVG text can't be measured before it is drawn, so this is a generous average.
 const LETTER_WIDTH = 0.6;
 const LABEL_GAP = 8;
@@ -14,7 +18,7 @@ const LABEL_GAP = 8;
 export const textWidth = (text: string, size: number = LABEL_SIZE.axis): number => text.length * size * LETTER_WIDTH;
 
 export function shortened(text: string, width: number): string {
-  const letters = [...text];
+  const letters = lettersOf(text);
   const room = Math.max(2, Math.floor(width / (LABEL_SIZE.strong * LETTER_WIDTH)));
   return letters.length <= room
     ? text

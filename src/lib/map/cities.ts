@@ -23,20 +23,19 @@ const LABEL_GAP = { x: 44, y: 52 };
 // Far out, this keeps the names to the great cities, where every islet's town would otherwise find room.
 const MOST_CONSIDERED = 300;
 
-const halfWidth = ({ name }: City): number => (name.length * LETTER_WIDTH) / 2;
+/** The largest cities in view whose names, centred on them and magnified by `growth`, clear each other and the discs. */
+export function cityLabels(cities: readonly City[], view: Viewport, discs: readonly Disc[], growth = 1): City[] {
+  const lineHeight = LINE_HEIGHT * growth;
+  const halfWidth = ({ name }: City): number => (name.length * LETTER_WIDTH * growth) / 2;
+  const isWithin = (label: City, other: Point, x: number, y: number): boolean =>
+    Math.abs(other.x - label.x) < halfWidth(label) + x && Math.abs(other.y - label.y) < y;
+  const covers = (disc: Disc, label: City): boolean => isWithin(label, disc, disc.radius, disc.radius + lineHeight / 2);
 
-const isWithin = (label: City, other: Point, x: number, y: number): boolean =>
-  Math.abs(other.x - label.x) < halfWidth(label) + x && Math.abs(other.y - label.y) < y;
-
-const covers = (disc: Disc, label: City): boolean => isWithin(label, disc, disc.radius, disc.radius + LINE_HEIGHT / 2);
-
-/** The largest cities in view whose names, centred on them, clear each other and the discs. */
-export function cityLabels(cities: readonly City[], view: Viewport, discs: readonly Disc[]): City[] {
   const [from, to] = corners(view);
   const labels: City[] = [];
   const hasRoom = (label: City): boolean =>
     Math.min(label.x, view.width - label.x) > halfWidth(label) &&
-    Math.min(label.y, view.height - label.y) > LINE_HEIGHT / 2 &&
+    Math.min(label.y, view.height - label.y) > lineHeight / 2 &&
     !discs.some((disc) => covers(disc, label)) &&
     !labels.some((other) => isWithin(label, other, halfWidth(other) + LABEL_GAP.x, LABEL_GAP.y));
 
@@ -47,7 +46,7 @@ export function cityLabels(cities: readonly City[], view: Viewport, discs: reado
     const label = { name: city.name, ...toScreen(view, city) };
     // The city under a marker is the one most worth naming, so its name steps out on its own side.
     const cover = discs.find((disc) => covers(disc, label));
-    if (cover) label.y = cover.y + (label.y < cover.y ? -1 : 1) * (cover.radius + LINE_HEIGHT - 2);
+    if (cover) label.y = cover.y + (label.y < cover.y ? -1 : 1) * (cover.radius + lineHeight - 2);
     if (hasRoom(label)) labels.push(label);
   }
   return labels;

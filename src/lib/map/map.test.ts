@@ -87,10 +87,11 @@ describe('the atlas', () => {
     expect(cityNear(cities, PACIFIC)).toBeUndefined();
   });
 
-  test('a city’s name steps out from under a marker', () => {
-    const disc = { x: 320, y: 200, radius: 15 };
-    const madrid = cityLabels(cities, viewOf(MADRID, 7), [disc]).find(({ name }) => name === 'Madrid');
-    expect(Math.abs(madrid.y - disc.y)).toBeGreaterThan(disc.radius + 8);
+  test.each([1, 2])('a city’s name steps out from under a marker, at %i times the text size', (growth) => {
+    const [disc] = markersInView(indexSpots(Supercluster, [spot(MADRID, 12)]), viewOf(MADRID, 7), growth);
+    expect(disc.radius).toBe(15 * growth);
+    const madrid = cityLabels(cities, viewOf(MADRID, 7), [disc], growth).find(({ name }) => name === 'Madrid');
+    expect(Math.abs(madrid.y - disc.y)).toBeGreaterThan(disc.radius + 8 * growth);
   });
 });
 

@@ -93,10 +93,11 @@ function partingLevel({ west, south, east, north }: Gathered, level: number): nu
 }
 
 /** Just room for its count. The number says how many, so that no area can overstate it. */
-const radiusFor = (entries: number): number => (entries === 1 ? 7 : 9 + 3 * String(entries).length);
+const radiusFor = (entries: number, growth: number): number =>
+  growth * (entries === 1 ? 7 : 9 + 3 * String(entries).length);
 
 /** A cluster sits at the middle of its spots, which can be under a neighbor. It then joins that one. */
-function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number): Marker[] {
+function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number, growth: number): Marker[] {
   const apart: Marker[] = [];
   for (const marker of busiestFirst) {
     const host = apart.find((other) => distance(other, marker) < other.radius + marker.radius);
@@ -105,14 +106,14 @@ function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number): Marker[
       continue;
     }
     addTally(host, marker);
-    host.radius = radiusFor(host.entries);
+    host.radius = radiusFor(host.entries, growth);
     host.partsAt ??= Math.min(zoom + 1, MOST_ZOOM);
   }
   return apart.sort(byEntries);
 }
 
-/** The busiest first. */
-export function markersInView(index: SpotIndex, view: Viewport): Marker[] {
+/** The busiest first. `growth` is that of their text. */
+export function markersInView(index: SpotIndex, view: Viewport, growth = 1): Marker[] {
   const [from, to] = corners(view);
   const [northWest, southEast] = [toCoordinates(from), toCoordinates(to)];
   // The top and bottom edges stand for the poles too.
@@ -127,17 +128,17 @@ export function markersInView(index: SpotIndex, view: Viewport): Marker[] {
       entries,
       lastDay,
       ...toScreen(view, toWorld(cluster)),
-      radius: radiusFor(entries),
+      radius: radiusFor(entries, growth),
       partsAt: partingLevel(cluster, level),
     };
   });
-  return withoutOverlaps(markers.sort(byEntries), view.zoom);
+  return withoutOverlaps(markers.sort(byEntries), view.zoom, growth);
 }
 
 const TAP_REACH = 26;
 
 export function markerAt(markers: readonly Marker[], tap: Point): Marker | undefined {
   return markers
-    .filter((marker) => distance(marker, tap) <= TAP_REACH)
+    .filter((marker) => distance(marker, tap) <= Math.max(TAP_REACH, marker.radius))
     .sort((a, b) => distance(a, tap) - distance(b, tap))[0];
 }
