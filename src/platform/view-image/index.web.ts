@@ -1,6 +1,6 @@
-import { holdsRightToLeft } from '@/lib/direction';
 import { printer } from '@/platform/printer';
 
+import { prepareRightToLeft } from './right-to-left';
 import type { ViewImage } from './types';
 
 const PIXELS_A_POINT = 2;
@@ -12,23 +12,11 @@ async function fontStyle(): Promise<HTMLStyleElement> {
   return style;
 }
 
-/** html2canvas draws a word letter by letter if it is spaced out or touches a direction mark, which tears Arabic apart. */
-function keepWordsWhole(view: HTMLElement): void {
-  for (const element of view.querySelectorAll<HTMLElement>(':not(svg *)')) {
-    for (const node of [...element.childNodes]) {
-      if (!(node instanceof Text) || !holdsRightToLeft(node.data)) continue;
-      element.style.letterSpacing = '0';
-      node.replaceWith(...node.data.split(/(\p{Bidi_Control}+)/u));
-    }
-  }
-}
-
 /** A copy of the view outside the window, enlarged so that the image is sharp whatever the screen. */
 function stageCopy(view: HTMLElement, font: HTMLStyleElement): HTMLElement {
   const scale = Math.max(1, PIXELS_A_POINT / window.devicePixelRatio);
   const copy = view.cloneNode(true) as HTMLElement;
   Object.assign(copy.style, { transform: `scale(${scale})`, transformOrigin: '0 0' });
-  keepWordsWhole(copy);
   for (const drawing of copy.querySelectorAll('svg:has(text)')) drawing.append(font.cloneNode(true));
 
   const stage = document.createElement('div');
@@ -41,7 +29,9 @@ function stageCopy(view: HTMLElement, font: HTMLStyleElement): HTMLElement {
     height: `${view.offsetHeight * scale}px`,
   });
   stage.append(font, copy);
-  return document.body.appendChild(stage);
+  document.body.append(stage);
+  prepareRightToLeft(copy);
+  return stage;
 }
 
 export const viewImage: ViewImage = {

@@ -1,6 +1,7 @@
 import { LABEL_SIZE } from '@/lib/charts/labels';
 import type { ChartModel, Label, LegendItem, Mark, Size } from '@/lib/charts/model';
 import { across, roundedBox } from '@/lib/charts/shapes';
+import { isolated } from '@/lib/direction';
 import type { Theme } from '@/lib/theme/palette';
 
 import { markup, type Markup } from './markup';
@@ -13,7 +14,7 @@ const pathOf = ({ d, fill, stroke, strokeWidth, strokeDasharray, opacity }: Mark
 
 const textOf = (theme: Theme, { text, x, y, anchor, color, strong }: Label): Markup =>
   markup`<text x="${x}" y="${y}" text-anchor="${anchor}" font-size="${LABEL_SIZE[strong ? 'strong' : 'axis']}"
-    fill="${color ?? (strong ? theme.text : theme.faint)}">${text}</text>`;
+    fill="${color ?? (strong ? theme.text : theme.faint)}">${isolated(text)}</text>`;
 
 export function chartPicture(model: ChartModel, theme: Theme, size: Size): Markup {
   const { marks, labels } = model.draw(size);
@@ -25,5 +26,5 @@ export function legendKey({ label, paint, round }: LegendItem): Markup {
   const box = { x: 1, y: 1, width: SWATCH - 2, height: SWATCH - 2 };
   const d = paint.strokeDasharray ? across(0, SWATCH, SWATCH / 2) : roundedBox(box, round ? box.width / 2 : 2);
   return markup`<span><svg aria-hidden="true" width="${SWATCH}" height="${SWATCH}">${pathOf({ ...paint, d })}</svg>
-    ${label}</span>`;
+    <bdi>${label}</bdi></span>`;
 }

@@ -41,6 +41,7 @@ export const styleSheet = (paper: Paper, theme: Theme, font: string): Markup => 
 
   h1 { font-size: ${TITLE.size}px; line-height: ${TITLE.line}px; letter-spacing: -0.4px; }
   h2 { font-size: ${HEADING.size}px; line-height: ${HEADING.line}px; letter-spacing: -0.2px; }
+  h1, h2, dd { unicode-bidi: plaintext; text-align: left; }
   p, dt, th, footer, small, .when, .legend { color: ${theme.supporting}; }
   small { font-size: ${TEXT.size}px; font-weight: 500; line-height: 1; letter-spacing: 0; }
   footer {

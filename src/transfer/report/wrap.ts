@@ -1,4 +1,5 @@
 import { factsInOrder } from '@/lib/direction';
+import { lettersOf } from '@/lib/text';
 
 // Text can't be measured before the page exists, so these are Inter's widths in ems, rounded up.
 const WIDTHS: [RegExp, number][] = [
@@ -24,7 +25,7 @@ function wrapParagraph(paragraph: string, room: number): string[] {
   const lines = [''];
   let used = 0;
   for (const word of paragraph.match(/\S+ ?/g) ?? []) {
-    for (const piece of widthOf(word) > room ? [...word] : [word]) {
+    for (const piece of widthOf(word) > room ? lettersOf(word) : [word]) {
       if (used > 0 && used + widthOf(piece.trimEnd()) > room) {
         lines.push('');
         used = 0;

@@ -14,6 +14,7 @@ import {
   type WidgetNode,
   type Words,
 } from '@/lib/surfaces/tree';
+import { lettersOf } from '@/lib/text';
 import type { Accent, Theme } from '@/lib/theme/palette';
 import type { Calendar } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
@@ -101,7 +102,7 @@ const LEAST_FIGURE = 14;
 /** A large number with its small unit, shrunk to fit `room`. Words that still don't fit are cut. */
 export function figure({ theme }: Painter, parts: ValueParts, largest: number, room: number): Box {
   const left = Math.max(room / 2, room - parts.unit.length * UNIT_SIZE * 0.55);
-  const letters = [...parts.figure.replace(/\s+/g, ' ')];
+  const letters = lettersOf(parts.figure.replace(/\s+/g, ' '));
   const size = clamp(Math.floor(left / letters.length / LETTER_WIDTH), LEAST_FIGURE, largest);
   const most = Math.floor(room / LEAST_FIGURE / 0.5);
   const text = letters.length > most ? `${letters.slice(0, most - 1).join('')}…` : letters.join('');
