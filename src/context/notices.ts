@@ -13,6 +13,9 @@ export interface Notice {
 /** What the bar at the foot of the window shows. There is one notice at a time. */
 export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
 
+/** How far above a page's foot a row must be to clear that bar, or 0 while there is none. */
+export const useNoticeReach = create<number>(() => 0);
+
 export const notify = (notice: Notice | null): void => useNotice.setState({ notice });
 
 /** Anything thrown, as words for the user. What isn't a `Problem` is a fault of ours, and is logged. */

@@ -16,10 +16,11 @@ import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { CLEAR_OF_FLOATING_BUTTON, FootRoom } from '@/components/ui/foot-room';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { DURATION, SPACE } from '@/constants/tokens';
-import { useNotice } from '@/context/notices';
+import { useNotice, useNoticeReach } from '@/context/notices';
 import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
 import { useLayout } from '@/hooks/use-layout';
@@ -34,7 +35,6 @@ import { ALL_DAYS } from '@/lib/time/days';
 import type { EntryWindow } from './entry-window';
 
 const ROWS_BEYOND_EDGE = 8;
-const CLEAR_OF_FLOATING_BUTTON = 96;
 
 /** The rows to draw: the visible ones, and a moment later a few more, so that scrolling shows no gap. */
 export function useDrawnIndexes(visible: RowSpan, { tracker, total }: Listing): number[] {
@@ -146,11 +146,12 @@ export function WindowedRows({
     if (wide || !listing?.total) return;
     const { topOf, rowHeight } = geometryOf(listing);
     const { offset, height, headerHeight } = frame.current;
-    const clearance = insets.bottom + CLEAR_OF_FLOATING_BUTTON;
+    const clearance = Math.max(insets.bottom + CLEAR_OF_FLOATING_BUTTON, useNoticeReach.getState());
     const covered = headerHeight + topOf(0) + rowHeight + clearance - offset - height;
     if (covered > 0 && covered < clearance + rowHeight) scrollTo(offset + covered);
   });
   useEffect(() => useNotice.subscribe(({ notice }) => notice && uncoverNewest()), []);
+  useEffect(() => useNoticeReach.subscribe((reach) => reach > 0 && uncoverNewest()), []);
 
   const fillView = useEffectEvent(() => measured({}));
   useEffect(() => fillView(), [listing]);
@@ -164,10 +165,7 @@ export function WindowedRows({
         onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
         onLayout={({ nativeEvent }) => measured({ height: nativeEvent.layout.height })}
         style={[styles.scroller, below && styles.clearOfBar, { marginHorizontal: -gutter }]}
-        contentContainerStyle={{
-          paddingHorizontal: gutter,
-          paddingBottom: wide ? SPACE.lg : insets.bottom + CLEAR_OF_FLOATING_BUTTON,
-        }}
+        contentContainerStyle={{ paddingHorizontal: gutter }}
       >
         <Column
           gap="lg"
@@ -184,6 +182,7 @@ export function WindowedRows({
         ) : (
           children(listing)
         )}
+        <FootRoom least={wide ? SPACE.lg : insets.bottom + CLEAR_OF_FLOATING_BUTTON} />
       </ScrollView>
       {below && listing && listing.total > 0 && (
         <Column style={{ paddingBottom: insets.bottom }}>{below(listing)}</Column>

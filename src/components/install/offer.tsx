@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { Mark } from '@/components/ui/mark';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { SHADOW, SPACE } from '@/constants/tokens';
+import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
+import { themedStyles } from '@/hooks/use-theme';
 
 interface OfferProps {
   title: string;
@@ -19,38 +20,35 @@ interface OfferProps {
   onDecline(): void;
 }
 
-/** A card in the window's corner that waits for an answer without taking focus. */
+const LEAST_WORDS_WIDTH = 150;
+
+/** A bar that waits for an answer without taking focus. It has its own room, away from a phone's tabs. */
 export function Offer({ title, text, acceptLabel, accepted, onAccept, onDecline }: OfferProps): ReactNode {
   const t = useT();
-  const { wide } = useLayout();
+  const styles = useStyles();
+  const { wide, narrow, cramped, textScale } = useLayout();
+  const insets = useSafeAreaInsets();
+  const edge = wide
+    ? { borderTopWidth: 1, paddingBottom: SPACE.sm + insets.bottom }
+    : { borderBottomWidth: 1, paddingTop: SPACE.sm + insets.top, order: -1 };
   return (
-    <Card role="region" aria-label={title} style={[styles.offer, !wide && styles.aboveTabs]}>
-      <Row gap="md" top>
-        <Mark size={40} />
-        <Column fill aria-live="polite">
-          <Text variant="strong">{title}</Text>
-          <Text variant="small" tone="supporting">
-            {text}
-          </Text>
-        </Column>
-      </Row>
-      <Row gap="sm" style={styles.buttons}>
-        <Button size="small" kind="plain" label={t('install.later')} onPress={onDecline} />
+    <Row role="region" aria-label={title} gap="md" style={[styles.bar, edge]}>
+      {!narrow && <Mark size={wide ? 22 : 36} />}
+      <Row wrap style={styles.middle}>
+        <Row wrap aria-live="polite" style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
+          <Text variant="label">{title}</Text>
+          {(!cramped || accepted) && <Text variant="fine">{text}</Text>}
+        </Row>
         <Button size="small" kind="main" label={acceptLabel} busy={accepted} onPress={onAccept} />
       </Row>
-    </Card>
+      <IconButton icon="close" label={t('install.later')} onPress={onDecline} style={styles.close} />
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  offer: {
-    position: 'absolute',
-    right: SPACE.lg,
-    bottom: SPACE.lg,
-    width: 340,
-    maxWidth: '90%',
-    boxShadow: SHADOW.high,
-  },
-  aboveTabs: { bottom: 150 },
-  buttons: { justifyContent: 'flex-end' },
-});
+const useStyles = themedStyles((theme) => ({
+  bar: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg, borderColor: theme.line, backgroundColor: theme.bar },
+  middle: { flex: 1, columnGap: SPACE.md, rowGap: SPACE.sm },
+  words: { flexGrow: 1, flexShrink: 1, columnGap: SPACE.sm },
+  close: { marginHorizontal: -SPACE.sm },
+}));

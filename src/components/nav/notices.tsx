@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { FLOATING_BUTTON, SPACE } from '@/constants/tokens';
+import { useNotice, useNoticeReach } from '@/context/notices';
 import { useLayout } from '@/hooks/use-layout';
 
 import { TAB_HEIGHT } from './tab-bar';
@@ -16,14 +17,15 @@ export function Notices(): ReactNode {
   const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
   const [route]: string[] = useSegments();
-  const floor = insets.bottom + (route === '(tabs)' && !wide ? TAB_HEIGHT + 1 : 0);
+  const hasTabs = route === '(tabs)' && !wide;
   const beside = !wide && !cramped && (route === '(tabs)' || route === 'trackers');
+  const pageFoot = hasTabs ? insets.bottom + TAB_HEIGHT + 1 : 0;
+  const lift = (hasTabs ? 0 : insets.bottom) + (beside ? SPACE.lg : wide ? PAST_TABLE_FOOT : PAST_BUTTON);
   return (
     <NoticeBar
-      style={
-        beside
-          ? { bottom: floor + SPACE.lg, right: PAST_BUTTON, minHeight: FLOATING_BUTTON }
-          : { bottom: floor + (wide ? PAST_TABLE_FOOT : PAST_BUTTON) }
+      style={[{ bottom: pageFoot + lift }, beside && { right: PAST_BUTTON, minHeight: FLOATING_BUTTON }]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        useNoticeReach.setState(useNotice.getState().notice ? lift + layout.height + SPACE.sm : 0)
       }
     />
   );

@@ -27,9 +27,10 @@ const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: 236 };
 const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;
-/** In a window shorter than this, the destinations scroll with the rest. */
+/** In a window shorter than this, all destinations but Settings scroll with the rest. */
 const TALL = 640 + MENU_DESTINATIONS.length * THUMB;
 const EDGE = SPACE.sm + 2;
+const SETTINGS = MENU_DESTINATIONS.at(-1)!;
 
 function PlaceLink({ href, title, icon }: Destination): ReactNode {
   const t = useT();
@@ -54,9 +55,7 @@ function Destinations(): ReactNode {
   const showHidden = usePreference(SHOW_HIDDEN);
   return (
     <View>
-      {MENU_DESTINATIONS.map((destination) => (
-        <PlaceLink key={destination.href} {...destination} />
-      ))}
+      {MENU_DESTINATIONS.map((place) => place !== SETTINGS && <PlaceLink key={place.href} {...place} />)}
       <SidebarRow
         role="switch"
         aria-checked={showHidden}
@@ -113,11 +112,10 @@ export function Sidebar(): ReactNode {
           )}
         </ScrollView>
         <Column gap="sm" style={styles.foot}>
-          {tall && (
-            <View style={[styles.fixed, fullHeight > shownHeight + 1 && styles.overScrolled]}>
-              <Destinations />
-            </View>
-          )}
+          <View style={[styles.fixed, fullHeight > shownHeight + 1 && styles.overScrolled]}>
+            {tall && <Destinations />}
+            <PlaceLink {...SETTINGS} />
+          </View>
           <View style={styles.status}>
             <SyncStatus folded={folded} />
           </View>
@@ -132,11 +130,11 @@ const useStyles = themedStyles((theme) => ({
   // The divider's grip reaches over the page beside it.
   sidebar: { zIndex: 1, flexDirection: 'row' },
   rail: { borderRightWidth: 1, borderColor: theme.line },
-  scrolled: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.md + 2, paddingBottom: SPACE.sm, paddingHorizontal: EDGE },
+  scrolled: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.md + 2, paddingHorizontal: EDGE },
   find: { backgroundColor: theme.inset },
   last: { marginTop: 'auto' },
-  fixed: { paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: 'transparent' },
-  overScrolled: { borderColor: theme.line },
+  fixed: { borderTopWidth: 1, borderColor: 'transparent' },
+  overScrolled: { paddingTop: SPACE.sm, borderColor: theme.line },
   foot: { paddingHorizontal: EDGE },
   status: { paddingVertical: SPACE.xs, borderTopWidth: 1, borderColor: theme.line },
 }));

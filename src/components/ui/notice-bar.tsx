@@ -1,5 +1,5 @@
 import { useEffect, useId, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -7,6 +7,7 @@ import { entrance } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { notify, useNotice, type Notice } from '@/context/notices';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -21,6 +22,7 @@ const RISE = entrance({ opacity: 0, transform: 'translateY(16px)' }, DURATION.qu
 function Bar({ notice }: { notice: Notice }): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
+  const { cramped } = useLayout();
   const [held, setHeld] = useState(false);
 
   useEffect(() => {
@@ -35,8 +37,8 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
   }, [notice, held]);
 
   return (
-    <Moving motion={RISE} style={styles.bar}>
-      {notice.failure && <Icon name="alert-circle" color={theme.danger.text} />}
+    <Moving motion={RISE} style={[styles.bar, cramped && styles.stacked]}>
+      {notice.failure && !cramped && <Icon name="alert-circle" color={theme.danger.text} />}
       <Text variant="medium" style={styles.text}>
         {notice.text}
       </Text>
@@ -80,12 +82,12 @@ export function SheetFailure(): ReactNode {
   );
 }
 
-export function NoticeBar({ style }: { style: ViewStyle }): ReactNode {
+export function NoticeBar({ style, onLayout }: Pick<ViewProps, 'style' | 'onLayout'>): ReactNode {
   const styles = useStyles();
   const { notice } = useNotice();
   const inSheet = useOpenSheets(({ ids }) => notice?.failure && ids.length > 0);
   return (
-    <Box role="status" aria-live="polite" style={[styles.place, style]}>
+    <Box role="status" aria-live="polite" onLayout={onLayout} style={[styles.place, style]}>
       {notice && !inSheet && <Bar notice={notice} />}
     </Box>
   );
@@ -107,6 +109,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.dark ? theme.inset : theme.card,
     boxShadow: SHADOW.high,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: 440, paddingVertical: SPACE.sm - 2 },
   action: { marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
 }));

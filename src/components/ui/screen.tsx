@@ -12,6 +12,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 
 import { Boundary } from './boundary';
+import { CLEAR_OF_FLOATING_BUTTON, FootRoom } from './foot-room';
 import { IconButton } from './icon-button';
 import { AboveKeyboard, PageScroll } from './keyboard';
 import { Box } from './primitives';
@@ -42,7 +43,7 @@ export interface ScreenProps {
 
 /** The letters that fit at full size between a phone's back button and its actions. */
 const SHORT_TITLE = { usual: 10, narrow: 8 };
-const CLEAR_OF_FLOATING_BUTTON = 96;
+const PAGE_GAP = SPACE.lg;
 
 function WindowTitle({ title }: { title: string }): ReactNode {
   useWindowTitle(title);
@@ -103,16 +104,9 @@ export function Screen({
       style={{ paddingTop: wide ? 0 : insets.top, paddingLeft: wide ? 0 : insets.left, paddingRight: insets.right }}
     >
       {scrolls ? (
-        <PageScroll
-          ref={scrollRef}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          contentContainerStyle={[
-            page,
-            { paddingBottom: floating ? CLEAR_OF_FLOATING_BUTTON : SPACE.xl + insets.bottom },
-          ]}
-        >
+        <PageScroll ref={scrollRef} onScroll={onScroll} scrollEventThrottle={16} contentContainerStyle={page}>
           {content}
+          <FootRoom least={(floating ? CLEAR_OF_FLOATING_BUTTON : SPACE.xl + insets.bottom) - PAGE_GAP} />
         </PageScroll>
       ) : (
         <Column fill style={page}>
@@ -132,7 +126,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
-  page: { flexGrow: 1, gap: SPACE.lg },
+  page: { flexGrow: 1, gap: PAGE_GAP },
   header: { minHeight: THUMB },
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
