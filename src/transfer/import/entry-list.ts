@@ -39,6 +39,22 @@ const A_RUN = { entries: 50_000, characters: 4_000_000 };
 export const timeInKey = (key: string): number => Number(key.slice(0, key.indexOf(':')));
 export const valueInKey = (key: string): string => key.slice(key.indexOf(':'), key.lastIndexOf(':'));
 
+/** Given the rows in order of time, it tells how many identical ones came before each. */
+function ranker(): (at: number, fingerprint: string) => number {
+  let [lastAt, first] = [NaN, ''];
+  let counts: Map<string, number> | undefined;
+  return (at, fingerprint) => {
+    if (at !== lastAt) {
+      [lastAt, first, counts] = [at, fingerprint, undefined];
+      return 0;
+    }
+    counts ??= new Map([[first, 1]]);
+    const rank = counts.get(fingerprint) ?? 0;
+    counts.set(fingerprint, rank + 1);
+    return rank;
+  };
+}
+
 /** A file's entries. However many there are, only the last run of them is in memory. */
 export class EntryList {
   size = 0;
@@ -84,15 +100,11 @@ export class EntryList {
 
   /** The wanted entries, oldest first, as many at a time as one turn at the database takes. */
   async *inTurns(isWanted: (entry: ListedEntry) => boolean = () => true): AsyncGenerator<ListedEntry[]> {
-    const ranks = new Map<string, number>();
-    let [turn, lastAt]: [ListedEntry[], number] = [[], NaN];
+    const rankOf = ranker();
+    let turn: ListedEntry[] = [];
     for await (const rows of this.sorter.sorted()) {
       for (const [at, place, line, utcOffset, keyOffset, target, unit, value, fingerprint, note] of rows) {
-        if (at !== lastAt) ranks.clear();
-        lastAt = at;
-        const rank = ranks.get(fingerprint) ?? 0;
-        ranks.set(fingerprint, rank + 1);
-        const key = `${at + keyOffset * MINUTE}:${fingerprint}:${rank}`;
+        const key = `${at + keyOffset * MINUTE}:${fingerprint}:${rankOf(at, fingerprint)}`;
         const entry = {
           at,
           utcOffset,

@@ -26,7 +26,7 @@ const APPS: { format: Format; headers: string[]; reader: TableReader }[] = [
 ];
 
 /** A sheet of a usual size is read once, so that its preview outlasts its being saved again or moved. */
-const MOST_BYTES_HELD = 2 * MEGABYTE;
+const MOST_BYTES_HELD = 8 * MEGABYTE;
 
 const LIKELY_MARKS: Record<string, DecimalMark | undefined> = { ',': '.', ';': ',' };
 
