@@ -47,8 +47,12 @@ test('an update waits for a draft to be saved @desktop', async ({ page, release 
   await expect(page.getByText('will restart once you save')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Knitting in rows');
 
-  await Promise.all([page.waitForEvent('load'), button(page, 'Save').click()]);
+  // Requests keep the old worker busy, and must not hold the update up.
+  await page.evaluate(() => void setInterval(() => fetch('/warm-up.js').catch(() => undefined), 5));
+  const backInApp = page.waitForEvent('load', () => page.url().includes(`${release.url}/trackers`));
+  await Promise.all([backInApp, button(page, 'Save').click()]);
   await expect(page.getByRole('link', { name: /^Knitting/ })).toBeVisible();
+  expect(await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting)).toBeNull();
   await expect(button(page, 'Restart to update')).toHaveCount(0);
 });
 

@@ -17,8 +17,6 @@ declare global {
   }
 }
 
-const LAST_REQUESTS_MS = 400;
-
 const ownWindow = window.matchMedia('(display-mode: standalone)');
 const state = createStore<InstallationState>(() => ({
   installed: ownWindow.matches,
@@ -74,13 +72,7 @@ export const installation: Installation | null = {
     state.setState({ canInstall: false });
     await installPrompt?.prompt();
   },
-  update() {
-    worker?.addEventListener('controlling', () => location.reload());
-    // A request that comes while the old worker stops starts it again, and the update then waits for it to go idle.
-    // Each change of address asks for the favicon, so that ends first, and what was asked for has time to arrive.
-    document.querySelector('link[rel=icon]')?.setAttribute('href', 'data:,');
-    setTimeout(() => worker?.messageSkipWaiting(), LAST_REQUESTS_MS);
-  },
+  update: () => location.replace(`/restart.html#${location.pathname}${location.search}`),
   restart: () => location.reload(),
   onLaunch: launches.subscribe,
   askBeforeClosing() {
