@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { chooseFile } from './support/files';
 import { button, dialog, expect, expectAccessible, field, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 import { createTracker } from './support/trackers';
@@ -42,8 +43,7 @@ test('a photo, a voice note and a link are saved with an entry, and the photo lo
   await button(page, 'Log').first().click();
   await field(page, 'Value').fill('4');
 
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Photo').click()]);
-  await chooser.setFiles(GEOTAGGED);
+  await chooseFile(button(page, 'Photo'), GEOTAGGED);
   await expect(button(page, 'View photo 1')).toBeVisible();
   await hand(page, 'drop', 'poster.png', 25_000_001);
   await expect(page.getByRole('alert')).toContainText('“poster.png” is over the limit of 25 MB');

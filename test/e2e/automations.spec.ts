@@ -1,9 +1,7 @@
-import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { button, dialog, expect, expectAccessible, field, radio, test } from './support/test';
 import { createTracker } from './support/trackers';
 
 test.use({ timezoneId: 'America/New_York', permissions: ['notifications'] });
-
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 /** Opens the editor on a Wednesday morning, with Vitamins as the only tracker. */
 async function startRule(page) {
@@ -12,6 +10,13 @@ async function startRule(page) {
   await createTracker(page, 'Vitamins yes/no');
   await page.goto('/automations');
   await button(page, 'New automation').click();
+}
+
+/** The app is closed first, or it might catch up before the restart. */
+async function reopenAt(page, time) {
+  await page.goto('about:blank');
+  await page.clock.setSystemTime(time);
+  await page.goto('/automations');
 }
 
 test('a weekday reminder reads as a sentence, comes on time and offers its own day @desktop', async ({ page }) => {
@@ -49,14 +54,12 @@ test('a schedule catches up with Undo, and asks after a week @desktop', async ({
   await expect(page.getByRole('switch', { name: /Every day at 9:00.AM, log Yes to Vitamins/ })).toBeChecked();
   await expect(page).toHaveURL(/automations$/);
 
-  await page.clock.setSystemTime('2026-10-30T12:00:00-04:00');
-  await page.reload();
+  await reopenAt(page, '2026-10-30T12:00:00-04:00');
   await expect(page.getByText('Logged 3 entries that were due earlier')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(page.getByText('Undone: Automatic Logging')).toBeVisible();
 
-  await page.clock.setSystemTime('2026-11-09T12:00:00-05:00');
-  await page.reload();
+  await reopenAt(page, '2026-11-09T12:00:00-05:00');
   await expect(dialog(page, 'Log what was missed?')).toContainText('Vitamins: 10 entries since Oct 31');
   await button(page, 'Log 10 entries').click();
   await expect(page.getByText('Logged 10 entries that were due earlier')).toBeVisible();

@@ -1,9 +1,10 @@
 import { openWithSampleData } from './support/dev-panel';
-import { button, dialog, expect, expectAccessible, goToSection, test } from './support/test';
+import { fingerOn } from './support/dragging';
+import { log } from './support/quick-log';
+import { button, dialog, expect, expectAccessible, goToSection, radio, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 import { createTracker } from './support/trackers';
 
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const chart = (page, name) => page.getByRole('slider', { name });
 
 async function choose(page, label, name) {
@@ -23,10 +24,7 @@ test('Acceptance check 11: Screen reader', async ({ page }) => {
     [28, '72.4'],
   ]) {
     await page.clock.setSystemTime(`2026-10-${date}T08:00:00-04:00`);
-    await button(page, 'Log').click();
-    await page.getByRole('dialog').getByRole('textbox').first().fill(value);
-    await button(page, 'Save').click();
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await log(page, value);
   }
 
   await page.goto('/charts?type=trend&period=month');
@@ -76,14 +74,16 @@ test('a finger scrubs sideways, and still scrolls the page @phone', async ({ pag
   await page.setViewportSize({ width: 390, height: 700 });
   await openWithSampleData(page, '/charts?type=trend&period=week&shift=-1');
   const trend = chart(page, 'Trend of Water');
-  const touch = await page.context().newCDPSession(page);
+  const touch = await fingerOn(page);
   async function drag(right, down) {
     const { x, y } = await trend.boundingBox();
     for (let step = 0; step <= 10; step++) {
-      const touchPoints = [{ x: x + 50 + (right * step) / 10, y: y + 60 + (down * step) / 10 }];
-      await touch.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+      await touch(step ? 'touchMove' : 'touchStart', {
+        x: x + 50 + (right * step) / 10,
+        y: y + 60 + (down * step) / 10,
+      });
     }
-    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await touch('touchEnd');
   }
 
   const { y: top } = await trend.boundingBox();

@@ -1,15 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
+import { chooseFile, download } from './support/files';
 import { chooseFromMenu } from './support/menus';
 import { option, typeInPalette } from './support/palette';
 import { button, dialog, expect, expectAccessible, field, goToSection, test } from './support/test';
 
 const link = (page, name) => page.getByRole('link', { name });
-
-async function chooseFile(page, buttonName, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, buttonName).click()]);
-  await chooser.setFiles(file);
-}
 
 test('Acceptance check 2: Check-in save @desktop', async ({ page }) => {
   await page.goto('/checkins');
@@ -63,10 +59,10 @@ test('Acceptance check 10: Shared check-in', async ({ page }) => {
   const shared = await readFile('test/fixtures/checkin-v1.notchbook');
   const file = (buffer) => ({ name: 'Café run.notchbook', mimeType: 'application/octet-stream', buffer });
   await page.goto('/checkins');
-  await chooseFile(page, 'Open a shared check-in', file(shared.subarray(0, 300)));
+  await chooseFile(button(page, 'Open a shared check-in'), file(shared.subarray(0, 300)));
   await expect(page.getByText(/damaged or cut short.*Nothing was added/)).toBeVisible();
 
-  await chooseFile(page, 'Choose a file', file(shared));
+  await chooseFile(button(page, 'Choose a file'), file(shared));
   await expect(page.getByText('Adds 4 trackers · room for 10')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Add check-in').click();
@@ -75,9 +71,9 @@ test('Acceptance check 10: Shared check-in', async ({ page }) => {
   for (const name of ['Coffee', 'Espresso', 'Milk'])
     await expect(link(page.getByRole('main'), name)).toContainText('No entries');
   await button(page, 'Edit').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share as a file').click()]);
-  expect(download.suggestedFilename()).toMatch(/\.notchbook$/);
-  expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject(JSON.parse(shared.toString()));
+  const saved = await download(button(page, 'Share as a file'));
+  expect(saved.name).toMatch(/\.notchbook$/);
+  expect(JSON.parse(String(saved.buffer))).toMatchObject(JSON.parse(shared.toString()));
 });
 
 test('a first check-in comes from the Library, customized, and starts from the dashboard @phone', async ({ page }) => {

@@ -1,13 +1,11 @@
-import { readFile } from 'node:fs/promises';
-
 import { openWithSampleData } from './support/dev-panel';
 import { fingerOn, untilLifted } from './support/dragging';
+import { download } from './support/files';
 import { chooseFromMenu } from './support/menus';
-import { button, dialog, expect, expectAccessible, field, goToSection, test } from './support/test';
+import { button, dialog, expect, expectAccessible, field, goToSection, group, test } from './support/test';
 import { createTracker } from './support/trackers';
 
-const card = (page, name) => page.getByRole('group', { name, exact: true });
-const insideCard = (page, name) => card(page, name).locator('> *');
+const insideCard = (page, name) => group(page, name).locator('> *');
 const opener = (page, name) => page.getByRole('link', { name: `Open ${name}`, exact: true });
 const ON_HEADER = { x: 70, y: 30 };
 
@@ -23,8 +21,8 @@ const expectFirst = (page, ...names) =>
   expect.poll(async () => (await order(page)).slice(0, names.length)).toEqual(names);
 
 async function headerOf(page, name) {
-  await card(page, name).hover({ position: ON_HEADER, trial: true });
-  const { x, y } = await card(page, name).boundingBox();
+  await group(page, name).hover({ position: ON_HEADER, trial: true });
+  const { x, y } = await group(page, name).boundingBox();
   return { x: x + ON_HEADER.x, y: y + ON_HEADER.y };
 }
 
@@ -35,7 +33,7 @@ test('a first card is added from its preview, logs in place and opens its tracke
   await expect(page.getByRole('heading', { name: 'Add your first card.' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Add Logging streak').click();
-  await expect(card(page, 'Logging streak')).toContainText('Start a streak');
+  await expect(group(page, 'Logging streak')).toContainText('Start a streak');
 
   await button(page, 'Add card').click();
   await dialog(page, 'Add card').getByRole('radio', { name: 'Water' }).click();
@@ -43,45 +41,45 @@ test('a first card is added from its preview, logs in place and opens its tracke
   await expectAccessible(page);
   await button(page, 'Add Water, Summary').click();
 
-  await card(page, 'Water, Summary')
+  await group(page, 'Water, Summary')
     .getByRole('button', { name: /^Log .*Water$/ })
     .click();
   await field(dialog(page, 'Water'), 'Value').fill('2');
   await button(page, 'Save').click();
-  await expect(card(page, 'Water, Summary')).toContainText('2of 8 cups');
-  await expect(card(page, 'Logging streak')).toContainText('1-day streak');
+  await expect(group(page, 'Water, Summary')).toContainText('2of 8 cups');
+  await expect(group(page, 'Logging streak')).toContainText('1-day streak');
   await opener(page, 'Water, Summary').click();
   await expect(page.getByRole('group', { name: 'Total' })).toContainText('2 cups');
 });
 
 test('cards are arranged by mouse, keyboard and right-click, and stay that way @desktop', async ({ page }) => {
   await openWithSampleData(page);
-  await expect(card(page, 'Running, Map').getByRole('img', { name: /^Map of Running, All time/ })).toBeVisible();
+  await expect(group(page, 'Running, Map').getByRole('img', { name: /^Map of Running, All time/ })).toBeVisible();
   await expectAccessible(page);
 
   const [from, to] = [await headerOf(page, 'Knitting, Summary'), await headerOf(page, 'Water, Summary')];
   await page.mouse.move(from.x, from.y);
   await untilLifted(insideCard(page, 'Knitting, Summary'), () => page.mouse.down());
   await page.mouse.move(to.x, to.y, { steps: 12 });
-  await expect.poll(async () => (await card(page, 'Water, Summary').boundingBox()).x).toBeGreaterThan(to.x);
+  await expect.poll(async () => (await group(page, 'Water, Summary').boundingBox()).x).toBeGreaterThan(to.x);
   await page.mouse.up();
   await expect(page.getByText('Card moved to place 2 of 10')).toBeVisible();
 
   await opener(page, 'Knitting, Summary').press('Alt+ArrowUp');
   await expectFirst(page, 'Knitting, Summary', 'Logging streak', 'Water, Summary');
   await page.keyboard.press('Delete');
-  await expect(card(page, 'Knitting, Summary')).toBeHidden();
+  await expect(group(page, 'Knitting, Summary')).toBeHidden();
   await button(page, 'Undo').click();
 
   await opener(page, 'Weight, Trend').click({ button: 'right', position: ON_HEADER });
   await chooseFromMenu(page, 'Card Period', 'All Time');
   await opener(page, 'Weight, Trend').click({ button: 'right', position: ON_HEADER });
   await chooseFromMenu(page, 'Chart Type', 'Distribution');
-  await expect(card(page, 'Weight, Distribution')).toBeVisible();
+  await expect(group(page, 'Weight, Distribution')).toBeVisible();
 
   await page.reload();
   await expectFirst(page, 'Knitting, Summary', 'Logging streak', 'Water, Summary');
-  await expect(card(page, 'Weight, Distribution')).toContainText('All time');
+  await expect(group(page, 'Weight, Distribution')).toContainText('All time');
 });
 
 test('a held card can be dragged, or let go for its menu @phone', async ({ page }) => {
@@ -91,7 +89,7 @@ test('a held card can be dragged, or let go for its menu @phone', async ({ page 
   const [from, to] = [await headerOf(page, 'Knitting, Summary'), await headerOf(page, 'Water, Summary')];
   await untilLifted(insideCard(page, 'Knitting, Summary'), () => touch('touchStart', from));
   for (let x = from.x; x > to.x; x -= 15) await touch('touchMove', { x, y: from.y });
-  await expect.poll(async () => (await card(page, 'Water, Summary').boundingBox()).x).toBeGreaterThan(to.x);
+  await expect.poll(async () => (await group(page, 'Water, Summary').boundingBox()).x).toBeGreaterThan(to.x);
   await touch('touchEnd');
   await expect(page.getByText('Card moved to place 2 of 10')).toBeVisible();
 
@@ -100,7 +98,7 @@ test('a held card can be dragged, or let go for its menu @phone', async ({ page 
   await touch('touchEnd');
   await chooseFromMenu(page, 'Remove Card');
   await expectFirst(page, 'Logging streak', 'Knitting, Summary', 'Water, Trend');
-  const widthOf = async (name) => Math.round((await card(page, name).boundingBox()).width);
+  const widthOf = async (name) => Math.round((await group(page, name).boundingBox()).width);
   await expect.poll(() => widthOf('Knitting, Summary')).toBe(await widthOf('Logging streak'));
 });
 
@@ -119,9 +117,9 @@ test('the dashboard is saved, and a card copied, as an image @desktop', async ({
   await button(page, 'Share as image').click();
   await expect(dialog(page, 'Share as image').getByRole('img', { name: 'Image of Dashboard' })).toBeAttached();
   await expectAccessible(page);
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save image').click()]);
-  expect(download.suggestedFilename()).toMatch(/^Dashboard \d{4}-\d\d-\d\d\.png$/);
+  const saved = await download(button(page, 'Save image'));
+  expect(saved.name).toMatch(/^Dashboard \d{4}-\d\d-\d\d\.png$/);
   // At two pixels a point, and with the cards that were scrolled out of the window.
-  const height = (await readFile(await download.path())).readUInt32BE(20);
+  const height = saved.buffer.readUInt32BE(20);
   expect(height).toBeGreaterThan(2 * page.viewportSize().height);
 });

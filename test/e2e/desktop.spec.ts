@@ -1,6 +1,7 @@
 import { openWithSampleData } from './support/dev-panel';
+import { fingerOn } from './support/dragging';
 import { barMenu, chooseFromMenu, menuRow } from './support/menus';
-import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { button, cell, dialog, expect, expectAccessible, field, heading, press, test } from './support/test';
 import { trackerRow } from './support/tracker-list';
 import { createTracker } from './support/trackers';
 
@@ -8,12 +9,7 @@ const MOD = 'ControlOrMeta';
 
 const sidebar = (page) => page.getByRole('navigation');
 const sidebarLink = (page, name) => sidebar(page).getByRole('link', { name });
-const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
 const divider = (page, name) => page.getByRole('separator', { name });
-
-async function press(page, ...keys) {
-  for (const key of keys) await page.keyboard.press(key);
-}
 
 async function start(page, path) {
   await page.goto(path);
@@ -22,7 +18,6 @@ async function start(page, path) {
 
 test('a day’s work needs no mouse @desktop', async ({ page }) => {
   const grid = page.getByRole('grid', { name: 'Knitting entries' });
-  const cell = (name) => grid.getByRole('gridcell', { name, exact: true });
   const submit = async (key = 'Enter') => {
     await press(page, key);
     await expect(page.getByRole('dialog')).toBeHidden();
@@ -52,19 +47,19 @@ test('a day’s work needs no mouse @desktop', async ({ page }) => {
   await typeInto(field(page, 'Value'), '12');
   await submit();
   await find(`${MOD}+k`, 'knitting 3', 'Log 3 rows to Knitting');
-  await expect(cell('3 rows')).toBeVisible();
+  await expect(cell(grid, '3 rows')).toBeVisible();
 
   await press(page, 'k');
   await expect(heading(page, 'Water')).toBeVisible();
   await press(page, 'j');
   await expect(trackerRow(page, 'Knitting')).toBeFocused();
-  await expect(cell('3 rows')).toBeVisible();
+  await expect(cell(grid, '3 rows')).toBeVisible();
   await press(page, 'ArrowRight');
   await expect(grid.getByRole('row', { selected: true })).toHaveCount(1);
   await press(page, 'e');
   await typeInto(field(page, 'Value'), '30');
   await press(page, 'Enter');
-  await expect(cell('30 rows')).toBeVisible();
+  await expect(cell(grid, '30 rows')).toBeVisible();
   await expect(grid).toBeFocused();
 
   await press(page, `${MOD}+a`);
@@ -78,9 +73,9 @@ test('a day’s work needs no mouse @desktop', async ({ page }) => {
   await expect(menuRow(page, 'Undo Delete 2 Entries')).toBeFocused();
   await expect(menuRow(page, 'Redo')).toBeDisabled();
   await press(page, 'Enter');
-  await expect(cell('30 rows')).toBeVisible();
+  await expect(cell(grid, '30 rows')).toBeVisible();
   await press(page, `${MOD}+z`);
-  await expect(cell('3 rows')).toBeVisible();
+  await expect(cell(grid, '3 rows')).toBeVisible();
   await press(page, `${MOD}+Shift+z`);
   await expect(trackerRow(page, 'Knitting')).toHaveAccessibleName(/42 rows/);
 
@@ -89,7 +84,7 @@ test('a day’s work needs no mouse @desktop', async ({ page }) => {
   await press(page, '<');
   await expect(grid).toBeHidden();
   await press(page, '>');
-  await expect(cell('12 rows')).toBeVisible();
+  await expect(cell(grid, '12 rows')).toBeVisible();
 
   // A Spanish keyboard's "/" is Shift+7.
   await page.dispatchEvent('body', 'keydown', { key: '/', code: 'Digit7', shiftKey: true });
@@ -260,7 +255,7 @@ test('at 200% zoom, where a form is a page, it still answers a dialog’s keys @
   await expect(trackerRow(page, 'Water')).toBeVisible();
 });
 
-test('the search button logs, and holding an entry opens its menu @phone', async ({ page, context }) => {
+test('the search button logs, and holding an entry opens its menu @phone', async ({ page }) => {
   await page.goto('/trackers');
   await createTracker(page, 'Water in cups');
   await button(page, 'Search').click();
@@ -271,10 +266,10 @@ test('the search button logs, and holding an entry opens its menu @phone', async
   const entry = page.getByRole('button', { name: /^2 cups, / });
   await entry.scrollIntoViewIfNeeded();
   const { x, y } = await entry.boundingBox();
-  const touch = await context.newCDPSession(page);
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 10, y: y + 20 }] });
+  const touch = await fingerOn(page);
+  await touch('touchStart', { x: x + 10, y: y + 20 });
   await expect(dialog(page, 'Entry')).toBeVisible();
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await touch('touchEnd');
   await expectAccessible(page);
   await chooseFromMenu(page, 'Delete Entry');
   await expect(

@@ -1,8 +1,8 @@
-import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { log } from './support/quick-log';
+import { button, dialog, expect, expectAccessible, field, radio, test } from './support/test';
 import { createTracker } from './support/trackers';
 
 const unitField = (page) => page.getByRole('combobox', { name: 'Unit', exact: true });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 async function openTracker(page, name) {
@@ -15,13 +15,6 @@ const edit = (page) =>
     .getByRole('button', { name: /^Edit\b/ })
     .first()
     .click();
-
-async function log(page, value) {
-  await button(page, 'Log').click();
-  await field(page, 'Value').fill(value);
-  await button(page, 'Save').click();
-  await expect(field(page, 'Value')).toBeHidden();
-}
 
 test('"Knitting in rows" and Enter make a tracker with its own unit', async ({ page }) => {
   await page.goto('/trackers');

@@ -1,15 +1,10 @@
 import { openWithSampleData } from './support/dev-panel';
 import { paletteBox, runInPalette } from './support/palette';
-import { button, expect, expectAccessible, field, test } from './support/test';
+import { button, cell, expect, expectAccessible, field, press, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 
 const grid = (page) => page.getByRole('grid');
 const rows = (page) => grid(page).getByRole('rowgroup').getByRole('row');
-const cell = (page, name) => grid(page).getByRole('gridcell', { name, exact: true });
-
-async function press(page, ...keys) {
-  for (const key of keys) await page.keyboard.press(key);
-}
 
 async function openThreeWeights(page) {
   await page.goto('/trackers');
@@ -115,6 +110,7 @@ test('a phone lists entries by day; a tap edits one and a long press offers its 
 
   await entry.click();
   await expect(field(page, /^Note/)).toHaveValue('with lemon');
+  await expect(page).toHaveURL(/\/entries\//);
   await page.goBack();
 
   await entry.hover();

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
 
 import { openWithSampleData } from './support/dev-panel';
-import { barMenu, chooseFromMenu } from './support/menus';
+import { chooseFile, download } from './support/files';
+import { barMenu, chooseFromMenu, menuRow } from './support/menus';
 import { runInPalette } from './support/palette';
 import { button, dialog, expect, expectAccessible, test } from './support/test';
 import { createTracker } from './support/trackers';
@@ -10,16 +10,6 @@ import { createTracker } from './support/trackers';
 async function fromFileMenu(page, name) {
   await barMenu(page, 'File').click();
   await chooseFromMenu(page, name);
-}
-
-async function downloaded(page, press) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press()]);
-  return { name: download.suggestedFilename(), mimeType: '', buffer: await readFile(await download.path()) };
-}
-
-async function chooseFile(page, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
-  await chooser.setFiles(file);
 }
 
 /** Prints the previewed report, and gives the text of each page. */
@@ -46,7 +36,7 @@ test('Acceptance check 12: Export @desktop', async ({ page }, info) => {
     expect.stringMatching(/^Widgets\s[^]*?Count\s3\sAverage\s4\sRange\s2–6\sTotal\s12[^]*Page 1 of 1/),
   ]);
   const fonts = () => [...document.fonts].map(({ family, status }) => `${family} ${status}`);
-  expect(await report.getByRole('main').evaluate(fonts)).toEqual(['Inter loaded']);
+  await expect.poll(() => report.getByRole('main').evaluate(fonts)).toEqual(['Inter loaded']);
 
   const printing = await page.getByTitle('PDF report').evaluateHandle(({ contentWindow }) => ({
     begun: new Promise((resolve) => contentWindow.addEventListener('beforeprint', () => resolve(document.title))),
@@ -59,15 +49,18 @@ test('Acceptance check 9: Restore @phone', async ({ page }) => {
   await page.goto('/trackers');
   await createTracker(page, 'Widgets');
   await page.goto('/settings/data');
-  const backup = await downloaded(page, () => page.getByRole('button', { name: /^Back up now/ }).click());
+  const backup = await download(page.getByRole('button', { name: /^Back up now/ }));
   await page.getByRole('button', { name: /^Restore a backup/ }).click();
-  await chooseFile(page, { ...backup, buffer: backup.buffer.subarray(0, backup.buffer.length / 2) });
+  await chooseFile(button(page, 'Choose a file'), {
+    ...backup,
+    buffer: backup.buffer.subarray(0, backup.buffer.length / 2),
+  });
   await expect(dialog(page, 'This backup wasn’t restored').getByRole('alert')).toContainText('it was cut short');
   await expectAccessible(page);
 
   // The whole backup finds no difference, so the data is as it was.
   await button(page, 'Choose another backup').click();
-  await chooseFile(page, backup);
+  await chooseFile(button(page, 'Choose a file'), backup);
   await expect(dialog(page, 'Nothing to bring back')).toContainText('Everything in this backup is already here.');
   await page.goto('/trackers');
   await expect(page.getByRole('main').getByText('Widgets', { exact: true })).toBeVisible();
@@ -77,18 +70,19 @@ test('everything is exported, backed up, replaced and brought back @desktop', as
   await openWithSampleData(page, '/trackers');
   const exportCsv = async () => {
     await fromFileMenu(page, 'Export CSV…');
-    const { buffer } = await downloaded(page, () => button(page, 'Export CSV').click());
+    const { buffer } = await download(button(page, 'Export CSV'));
     await expect(dialog(page, 'Export')).toBeHidden();
     return String(buffer);
   };
   const before = await exportCsv();
   expect(before).toMatch(/^Water,[\d :-]+,\d+,cups,/m);
-  const backup = await downloaded(page, () => fromFileMenu(page, 'Back Up Now'));
+  await barMenu(page, 'File').click();
+  const backup = await download(menuRow(page, 'Back Up Now'));
   await createTracker(page, 'Widgets');
   await runInPalette(page, 'widgets 7');
 
   await fromFileMenu(page, 'Restore a Backup…');
-  await chooseFile(page, backup);
+  await chooseFile(button(page, 'Choose a file'), backup);
   await page.getByRole('radio', { name: 'Replace everything' }).click();
   await expect(dialog(page, 'Restore this backup?')).toContainText('1 tracker (Widgets) · 1 entry');
   await expectAccessible(page);

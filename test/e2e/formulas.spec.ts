@@ -1,16 +1,14 @@
 import { runInPalette } from './support/palette';
-import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { button, dialog, expect, expectAccessible, group, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
-import { createTracker } from './support/trackers';
+import { beginTracker, createTracker } from './support/trackers';
 
 const formulaBox = (page) => page.getByRole('combobox', { name: 'Formula' });
 const offer = (page, name) => page.getByRole('option', { name, exact: true });
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const chooseFormula = (page) => page.getByRole('radio', { name: 'Formula' }).click();
 
 async function beginFormula(page, name) {
-  await button(page, 'New tracker').first().click();
-  await field(page, 'Name').fill(name);
+  await beginTracker(page, name);
   await chooseFormula(page);
 }
 

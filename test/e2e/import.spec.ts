@@ -1,15 +1,13 @@
-import { barMenu, chooseFromMenu } from './support/menus';
+import { chooseFile } from './support/files';
+import { barMenu, menuRow } from './support/menus';
 import { button, dialog, expect, expectAccessible, field, test } from './support/test';
 import { trackerRow } from './support/tracker-list';
 
-async function answerPicker(page, open, text) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), open()]);
-  await chooser.setFiles({ name: 'history.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-}
+const csv = (text) => ({ name: 'history.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 
 async function importFromMenu(page, text) {
   await barMenu(page, 'File').click();
-  await answerPicker(page, () => chooseFromMenu(page, 'Import CSV…'), text);
+  await chooseFile(menuRow(page, 'Import CSV…'), csv(text));
 }
 
 test('Acceptance check 7: CSV import', async ({ page }) => {
@@ -21,7 +19,7 @@ Weight,2025-03-01 07:00,72.4
 Weight,2025-03-08 07:00,72.1`;
   const preview = async () => {
     await page.goto('/settings/data');
-    await answerPicker(page, () => page.getByRole('button', { name: /^Import CSV/ }).click(), file);
+    await chooseFile(page.getByRole('button', { name: /^Import CSV/ }), csv(file));
   };
 
   await preview();

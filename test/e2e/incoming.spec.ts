@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 
 import { offlineReady, test as released } from './support/release';
 import { button, dialog, expect, expectAccessible, field, goToSection, test } from './support/test';
-import { createTracker } from './support/trackers';
+import { beginTracker, createTracker } from './support/trackers';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -33,11 +33,7 @@ test('Acceptance check 8: Car buttons @phone', async ({ page }) => {
   const names = ['Tolls', 'Parking', 'Washes', 'Trips', 'Stops'];
   await page.goto('/trackers');
   for (const name of names) {
-    await page
-      .getByRole('button', { name: /^(New tracker|Create a tracker)$/ })
-      .first()
-      .click();
-    await field(page, 'Name').fill(name);
+    await beginTracker(page, name);
     await page.getByRole('button', { name: /^More options/ }).click();
     await field(page, 'Default value').fill('2');
     await field(page, 'Name').press('Enter');
@@ -74,7 +70,7 @@ test('a link only fills in Quick Log, until it carries the secret @desktop', asy
 
   await page.goto(trusted);
   await expect(page.getByText('Logged 3 km · Walk')).toBeVisible();
-  expect(page.url()).not.toContain('#');
+  await expect(page).not.toHaveURL(/#/);
   await page.reload();
   await goToSection(page, 'Dashboard');
 

@@ -1,29 +1,17 @@
 import { chromium } from '@playwright/test';
 
 import { setBehaviour } from './support/dev-panel';
+import { log, openQuickLog } from './support/quick-log';
 import { startAtNoon } from './support/same-day';
-import { button, dialog, expect, expectAccessible, field, goToSection, test, watchErrors } from './support/test';
+import { button, dialog, expect, expectAccessible, field, goToSection, radio, test, watchErrors } from './support/test';
 import { openTracker } from './support/tracker-list';
-import { createTracker } from './support/trackers';
+import { beginTracker, createTracker } from './support/trackers';
 
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
 async function startWith(page, ...lines) {
   await page.goto('/trackers');
   for (const line of lines) await createTracker(page, line);
-}
-
-async function openQuickLog(page) {
-  await button(page, 'Log').first().click();
-  await expect(button(page.getByRole('dialog'), 'Save')).toBeVisible();
-}
-
-async function log(page, typed) {
-  await openQuickLog(page);
-  await field(page, 'Value').fill(typed);
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test('a new user counts rows of knitting, and finds them after restarting the browser', async ({ baseURL }, info) => {
@@ -181,11 +169,7 @@ test('every other kind of tracker is logged from the keyboard @desktop', async (
     ['Wall', 'Color', [...'#f80'], /^Logged #FF8800/],
     ['Diary', 'Note', [...'Hi'], /^Logged a note/],
   ] as const) {
-    await page
-      .getByRole('button', { name: /^(New tracker|Create a tracker)$/ })
-      .first()
-      .click();
-    await field(page, 'Name').fill(line);
+    await beginTracker(page, line);
     await radio(page, kind).first().click();
     await button(page, 'Save').click();
     await expect(page.getByRole('main').getByRole('heading', { name: line.slice(0, 4) })).toBeVisible();

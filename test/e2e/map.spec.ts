@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { openWithSampleData } from './support/dev-panel';
 import { fingerOn } from './support/dragging';
 import { button, expect, expectAccessible, test } from './support/test';
@@ -35,6 +37,6 @@ test('the map is spoken, explored and tabulated without the network', async ({ p
   const total = Number(/(\d+) entries in/.exec(await map.getAttribute('aria-label'))[1]);
   await expect(map.getByText(String(total), { exact: true })).toBeVisible();
   await page.getByRole('button', { name: /table/i }).click();
-  const counts = await page.getByRole('cell', { name: /^\d+$/ }).allTextContents();
-  expect(counts.reduce((sum, count) => sum + Number(count), 0)).toBe(total);
+  const counts = page.getByRole('cell', { name: /^\d+$/ });
+  await expect.poll(async () => sum(await counts.allTextContents(), Number)).toBe(total);
 });

@@ -1,11 +1,8 @@
 import { openWithSampleData } from './support/dev-panel';
 import { fingerOn, untilLifted } from './support/dragging';
 import { chooseFromMenu } from './support/menus';
-import { button, dialog, expect, expectAccessible, field, test } from './support/test';
+import { button, dialog, expect, expectAccessible, field, group, heading, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
-
-const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
-const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function centreOf(locator) {
   await locator.hover();
@@ -60,8 +57,8 @@ test('a tracker is duplicated, merged, hidden, deleted, restored and erased', as
 
   await openTracker(page, 'Coffee');
   await page.getByRole('radio', { name: 'All', exact: true }).click();
-  await expect(figure(page, 'Entries')).toHaveText(/\d{3}/);
-  const entries = Number((await figure(page, 'Entries').innerText()).replace(/\D/g, ''));
+  await expect(group(page, 'Entries')).toHaveText(/\d{3}/);
+  const entries = Number((await group(page, 'Entries').innerText()).replace(/\D/g, ''));
   await expectAccessible(page);
   await runFromMore(page, 'Duplicate');
   await backToList();
@@ -77,7 +74,7 @@ test('a tracker is duplicated, merged, hidden, deleted, restored and erased', as
   await expectAccessible(page);
   await button(page, 'Merge').click();
   await expect(heading(page, 'Coffee')).toBeVisible();
-  await expect(figure(page, 'Entries')).toContainText(String(entries + 1));
+  await expect(group(page, 'Entries')).toContainText(String(entries + 1));
 
   await runFromMore(page, 'Hide');
   await backToList();
@@ -95,6 +92,7 @@ test('a tracker is duplicated, merged, hidden, deleted, restored and erased', as
   await expect(page.getByText(`${entries + 1} entries`)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Restore Mood').click();
+  await expect(button(page, 'Restore Mood')).toBeHidden();
   await button(page, 'Erase Coffee').click();
   await button(dialog(page, 'Erase Coffee?'), 'Erase').click();
   await expect(page.getByText('Nothing deleted')).toBeVisible();

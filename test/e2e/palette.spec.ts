@@ -1,9 +1,7 @@
 import { openWithSampleData } from './support/dev-panel';
 import { option, paletteBox, runInPalette, typeInPalette } from './support/palette';
-import { dialog, expect, expectAccessible, field, test } from './support/test';
+import { dialog, expect, expectAccessible, field, heading, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
-
-const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
 
 test('the palette logs the entry that it shows, asks which tracker, refuses, and finds it again', async ({ page }) => {
   await openWithSampleData(page, '/trackers');

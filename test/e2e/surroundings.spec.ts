@@ -1,5 +1,6 @@
 import { startWebServer } from '../support/web-server';
 import { setBehaviour } from './support/dev-panel';
+import { log } from './support/quick-log';
 import { button, dialog, expect, expectAccessible, field, goToSection, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 
@@ -18,13 +19,6 @@ async function saveAndOpen(page, name) {
   await field(page, 'Name').press('Enter');
   await goToSection(page, 'Trackers');
   await openTracker(page, name);
-}
-
-async function log(page, value) {
-  await button(page, 'Log').first().click();
-  await field(page, 'Value').fill(value);
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test.describe(() => {

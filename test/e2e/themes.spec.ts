@@ -1,3 +1,4 @@
+import { chooseFile } from './support/files';
 import { test } from './support/release';
 import { button, expect, expectAccessible, field } from './support/test';
 
@@ -15,8 +16,7 @@ test('a theme applies at once, is kept as a preset, and is there before the app 
 
   await field(page, 'Other tint').fill('#ffff00');
   await page.keyboard.press('Enter');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Use your own picture').click()]);
-  await chooser.setFiles('assets/icons/sunset.png');
+  await chooseFile(button(page, 'Use your own picture'), 'assets/icons/sunset.png');
   await expect(page.getByRole('radio', { name: 'Picture' })).toBeChecked();
   await button(page, 'Save as a preset').click();
   await field(page, 'Name').fill('Mine');

@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-
+import { download } from './support/files';
 import { barMenu, chooseFromMenu } from './support/menus';
 import { option, runInPalette, typeInPalette } from './support/palette';
 import { button, expect, field, test } from './support/test';
@@ -49,7 +48,7 @@ test('markup, SQL, formulas and right-to-left words stay text @desktop', async (
   await button(page, 'More').click();
   await chooseFromMenu(page, 'Export Tracker…');
   await page.getByRole('radio', { name: 'CSV' }).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export CSV').click()]);
-  expect(download.suggestedFilename()).toMatch(/^b Tea b {{value}} \$t\(common\.yes\) .* 2026-10-28\.csv$/);
-  expect(await readFile(await download.path(), 'utf8')).toContain(`'${NOTE}`);
+  const saved = await download(button(page, 'Export CSV'));
+  expect(saved.name).toMatch(/^b Tea b {{value}} \$t\(common\.yes\) .* 2026-10-28\.csv$/);
+  expect(String(saved.buffer)).toContain(`'${NOTE}`);
 });

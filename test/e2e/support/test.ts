@@ -32,6 +32,14 @@ export const test = base.extend({
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
+export const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
+export const group = (page, name) => page.getByRole('group', { name, exact: true });
+export const cell = (scope, name) => scope.getByRole('gridcell', { name, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { level: 1, name, exact: true });
+
+export async function press(page, ...keys) {
+  for (const key of keys) await page.keyboard.press(key);
+}
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

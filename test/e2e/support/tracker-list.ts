@@ -1,4 +1,4 @@
-import { expect } from './test';
+import { expect, heading } from './test';
 
 /** A row of the Trackers list. Its name goes on to its value and when that is from. */
 export const trackerRow = (page, name) =>
@@ -6,5 +6,5 @@ export const trackerRow = (page, name) =>
 
 export async function openTracker(page, name) {
   await trackerRow(page, name).click();
-  await expect(page.getByRole('heading', { level: 1, name, exact: true })).toBeVisible();
+  await expect(heading(page, name)).toBeVisible();
 }
