@@ -20,8 +20,16 @@ export function readNumberWith(text: string, decimalMark: DecimalMark): number |
 
 export interface NumberReading {
   value: number;
-  /** It could be read two ways, like "1.459", and the region decided. */
+  /** It could be read two ways, like "1.459", or "5 400" where thousands aren't set apart with spaces. */
   ambiguous: boolean;
+}
+
+const SPACED_FIGURES = /(?<![\d.,:/])(\d{1,3}) ([1-9]\d\d)(?![\d/])/;
+
+/** Figures that a reader of this region may take for two numbers: "5 400", but never "10 000". */
+export function spacedFigures(text: string, { groupMark }: Region): { first: string; second: string } | null {
+  const [, first, second] = SPACED_FIGURES.exec(text) ?? [];
+  return first && !/\s/.test(groupMark) ? { first, second } : null;
 }
 
 /** Reads an unsigned number. A mark that can only be a decimal mark is one, in every region. */
@@ -30,7 +38,7 @@ export function readNumber(text: string, region: Region): NumberReading | null {
   const local = readNumberWith(text, region.decimalMark);
   const foreign = readNumberWith(text, otherMark);
   if (local === null) return foreign === null ? null : { value: foreign, ambiguous: false };
-  if (foreign === null || foreign === local) return { value: local, ambiguous: false };
+  if (foreign === null || foreign === local) return { value: local, ambiguous: spacedFigures(text, region) !== null };
   // A region that groups with spaces never groups with the other mark.
   return { value: text.includes(otherMark) && region.groupMark !== otherMark ? foreign : local, ambiguous: true };
 }

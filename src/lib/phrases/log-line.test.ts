@@ -202,6 +202,23 @@ describe('a line in Spanish', () => {
   ])('%s', (line, expected) => expect(spanish.read(line)).toBe(expected));
 });
 
+describe('figures with a space between them', () => {
+  const oneOrTwo = 'Running ! “5 400” could be one number or two. Write 5400, or 5 × 400.';
+
+  test.each([
+    ['running 5 400m', oneOrTwo],
+    ['running 5 400m on the track', oneOrTwo],
+    ['running 5 x 400m', 'Running | 2 km'],
+    ['running 5 × 400m', 'Running | 2 km'],
+    ['running 5, 400m uphill', 'Running | 5 km | 400m uphill'],
+    ['running 10 000 m', 'Running | 10 km'],
+  ])('%s', (line, expected) => expect(english.read(line)).toBe(expected));
+
+  test('are one number where thousands are written that way', async () => {
+    expect((await setUp('fr-FR')).read('running 5 400m')).toBe('Running | 5,4 km');
+  });
+});
+
 describe('the time in a line', () => {
   test.each([
     ['now', '10-28 20:00'],

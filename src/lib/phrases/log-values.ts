@@ -3,6 +3,7 @@ import type { Tracker } from '@/lib/catalog';
 import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import type { Wording } from '@/lib/describe';
 import { valueForKind, type EntryValue } from '@/lib/entry-rules';
+import { spacedFigures } from '@/lib/numbers/read';
 import type { Message } from '@/lib/problem';
 
 import { bareWord, FIT, fitOf, wordsOfName } from './log-names';
@@ -22,6 +23,8 @@ function withoutScale(text: string, top: number | undefined): string {
 
 function readTyped(tracker: Tracker, words: readonly string[], { t, locale, catalog }: Wording): InputReading {
   const text = inFigures(words.join(' ').replace(/[,;:]$/, ''), locale).replace(AND_A_HALF, '$1 1/2$2');
+  const spaced = tracker.kind === 'number' ? spacedFigures(text, locale) : null;
+  if (spaced) return { problem: { key: 'amounts.oneOrTwo', params: spaced } };
   return readInput(tracker, withoutScale(text, tracker.max?.value), { t, locale, units: catalog.units });
 }
 
@@ -69,6 +72,7 @@ export function strayAmountProblem(
   const next = words.at(read);
   if (tracker.kind !== 'number' || next === undefined || (read > 0 && /[,;:]$/.test(words[read - 1]))) return undefined;
   const { problem } = readTyped(tracker, words.slice(0, read + 1), wording);
+  if (problem?.key === 'amounts.oneOrTwo') return problem;
   if (read === 0 || /^(?:[+*/×÷]|\d\P{L}*$)/u.test(words.slice(read).join(' '))) return problem;
   return problem?.key === 'amounts.wontConvert' && !/^(?:in|a)$/i.test(next) ? problem : undefined;
 }

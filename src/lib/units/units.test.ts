@@ -116,6 +116,13 @@ test.each([
 });
 
 test.each([
+  ['en-US', true],
+  ['fr-FR', false],
+])('in %s "5 400" is 5400, and the field says so: %s', (tag, interpreted) => {
+  expect(read('5 400', null, tag)).toMatchObject({ value: 5400, interpreted });
+});
+
+test.each([
   ['5 miles', 'kg', 'amounts.wontConvert'],
   ['5 €', 'USD', 'amounts.wontConvert'],
   ['5 kg', null, 'amounts.takesNoUnit'],

@@ -3,6 +3,7 @@ import type en from '@/locales/en/amounts';
 export default {
   readAs: 'Se lee como {{amount}}',
   notANumber: '«{{text}}» no es un número.',
+  oneOrTwo: '«{{first}} {{second}}» puede ser un número o dos. Escribe {{first}}{{second}} o {{first}} × {{second}}.',
   unknownUnit: '«{{text}}» no es una unidad que Notchbook conozca.',
   wontConvert: 'No se puede convertir de {{from}} a {{to}}.',
   takesNoUnit: 'Aquí va un número sin unidad, no {{from}}.',
