@@ -72,7 +72,13 @@ export const installation: Installation | null = {
     state.setState({ canInstall: false });
     await installPrompt?.prompt();
   },
-  update: () => location.replace(`/restart.html#${location.pathname}${location.search}`),
+  update(path) {
+    const leave = (): void =>
+      location.replace(`/restart.html#${path}${location.pathname === path ? location.search : ''}`);
+    // A form that has just closed may still be going back, which calls off any other navigation.
+    window.addEventListener('popstate', leave);
+    leave();
+  },
   restart: () => location.reload(),
   onLaunch: launches.subscribe,
   askBeforeClosing() {

@@ -21,8 +21,8 @@ export interface Installation {
   state(): InstallationState;
   subscribe(listener: () => void): () => void;
   install(): Promise<void>;
-  /** Restarts into the update that is ready. */
-  update(): void;
+  /** Restarts into the update that is ready, on the page at `path`. */
+  update(path: string): void;
   restart(): void;
   onLaunch(listener: (launch: Launch) => void): () => void;
   /** Has the browser ask before the window closes, until what it returns is called. */
