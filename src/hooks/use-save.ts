@@ -7,9 +7,15 @@ import { openPurchases } from '@/context/refusals';
 import { InvalidInput, type FieldMessages, type Problem } from '@/lib/problem';
 import { Locked } from '@/lib/purchases';
 
+/** A deed, or a question to ask first, which gives no deed where the user backs out. */
+export type Intent<Result> = Deed<Result> | (() => Promise<Deed<Result> | undefined>);
+
+type Save = <Result>(intent: Intent<Result>, onSaved: (result: Result) => void) => void;
+
 export interface Saving {
-  /** Calls `onSaved` after the commit. On a refusal the form stays as it was typed. */
-  save<Result>(deed: Deed<Result>, onSaved: (result: Result) => void): void;
+  /** For a form that `onSaved` closes. It takes a moment to go, and saves nothing more meanwhile. */
+  save: Save;
+  saveAndStay: Save;
   /** To show beside each field. */
   errors: FieldMessages;
   /** What went wrong, where no field is at fault. */
@@ -19,10 +25,11 @@ export interface Saving {
 
 const NO_ERRORS: FieldMessages = {};
 
+/** A double press saves once. On a refusal the form stays as it was typed. */
 export function useSave(): Saving {
   const app = useApp();
   const [problem, setProblem] = useState<Problem>();
-  const underWay = useRef(false);
+  const busy = useRef(false);
 
   const refuse = (error: unknown): void => {
     if (error instanceof Locked) return openPurchases(error.productId);
@@ -30,20 +37,24 @@ export function useSave(): Saving {
     setProblem(asProblem(error));
   };
 
-  const save: Saving['save'] = (deed, onSaved) => {
-    // A double press saves once.
-    if (underWay.current) return;
-    underWay.current = true;
+  const attempt = <Result>(intent: Intent<Result>, onSaved: (result: Result) => void, closes: boolean): void => {
+    if (busy.current) return;
+    busy.current = true;
     setProblem(undefined);
-    void commit(app, deed)
-      .then(onSaved, refuse)
-      .finally(() => {
-        underWay.current = false;
-      });
+    const run = async (): Promise<void> => {
+      const deed = typeof intent === 'function' ? await intent() : intent;
+      if (deed) onSaved(await commit(app, deed));
+      busy.current = closes && deed !== undefined;
+    };
+    run().catch((error: unknown) => {
+      busy.current = false;
+      refuse(error);
+    });
   };
 
   return {
-    save,
+    save: (intent, onSaved) => attempt(intent, onSaved, true),
+    saveAndStay: (intent, onSaved) => attempt(intent, onSaved, false),
     errors: problem instanceof InvalidInput ? problem.fields : NO_ERRORS,
     failure: problem instanceof InvalidInput ? undefined : problem,
     clear: () => setProblem(undefined),

@@ -26,6 +26,14 @@ async function headerOf(page, name) {
   return { x: x + ON_HEADER.x, y: y + ON_HEADER.y };
 }
 
+const pressUntilGone = (locator) =>
+  locator.evaluate(async (element) => {
+    while (element.isConnected) {
+      element.click();
+      await new Promise((resume) => setTimeout(resume));
+    }
+  });
+
 test('a first card is added from its preview, logs in place and opens its tracker', async ({ page }) => {
   await page.goto('/');
   await createTracker(page, 'Water 8 cups a day');
@@ -39,7 +47,7 @@ test('a first card is added from its preview, logs in place and opens its tracke
   await dialog(page, 'Add card').getByRole('radio', { name: 'Water' }).click();
   await expect(button(page, 'Add Water, Summary')).toContainText('0of 8 cups');
   await expectAccessible(page);
-  await button(page, 'Add Water, Summary').click();
+  await pressUntilGone(button(page, 'Add Water, Summary'));
 
   await group(page, 'Water, Summary')
     .getByRole('button', { name: /^Log .*Water$/ })
@@ -48,6 +56,7 @@ test('a first card is added from its preview, logs in place and opens its tracke
   await button(page, 'Save').click();
   await expect(group(page, 'Water, Summary')).toContainText('2of 8 cups');
   await expect(group(page, 'Logging streak')).toContainText('1-day streak');
+  expect(await order(page)).toEqual(['Logging streak', 'Water, Summary']);
   await opener(page, 'Water, Summary').click();
   await expect(page.getByRole('group', { name: 'Total' })).toContainText('2 cups');
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type KeyboardEvent } from 'react';
+import { useState, type KeyboardEvent } from 'react';
 
 import type { EntryDraft } from '@/actions/entries';
 import { useApp } from '@/context/app';
@@ -10,7 +10,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
 import type { Message } from '@/lib/problem';
 
-interface EntrySaving extends Omit<Saving, 'save'> {
+interface EntrySaving extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
   /** Commits the deed and leaves the form. `reading` is first checked against its meter's previous one. */
   finish(deed: Deed<unknown>, reading?: EntryDraft): void;
   /** Says why the value couldn't be read. */
@@ -23,28 +23,18 @@ export function useEntrySave(edited: boolean, entryId?: string): EntrySaving {
   const { save, errors, failure, clear } = useSave();
   const allowLeaving = useLeaveGuard(edited);
   const [unreadable, setUnreadable] = useState<Message>();
-  const busy = useRef(false);
 
   const leave = (): void => {
-    // The form takes a moment to go, and a second press must not save it again.
-    busy.current = true;
     app.services.haptics('success');
     allowLeaving();
     goBack('/trackers');
   };
 
-  const finish = async (deed: Deed<unknown>, reading?: EntryDraft): Promise<void> => {
-    if (busy.current) return;
-    busy.current = true;
-    const confirmed = !reading || (await confirmMeterReading(app, reading, entryId));
-    busy.current = false;
-    if (confirmed) save(deed, leave);
-  };
-
   return {
     errors: unreadable ? { value: unreadable } : errors,
     failure,
-    finish: (deed, reading) => void finish(deed, reading),
+    finish: (deed, reading) =>
+      save(async () => (!reading || (await confirmMeterReading(app, reading, entryId)) ? deed : undefined), leave),
     refuse(problem) {
       app.services.haptics('warning');
       setUnreadable(problem);

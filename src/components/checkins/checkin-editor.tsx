@@ -35,7 +35,7 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
   const theme = useTheme();
   const { t, catalog } = useWording();
   const { wide } = useLayout();
-  const { save, errors, failure, clear } = useSave();
+  const { save, saveAndStay, errors, failure, clear } = useSave();
   // Only edits are held here, so what sync changes meanwhile shows in the other fields and is not written over.
   const [edits, setEdits] = useState<Partial<CheckinDraft>>({});
   const [line, setLine] = useState('');
@@ -70,7 +70,7 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
       else showNewCheckin(id);
     });
   const share = (): void =>
-    save(deed, ({ id }) => {
+    saveAndStay(deed, ({ id }) => {
       setEdits({});
       runCommand('checkin.share', { checkinId: id });
     });

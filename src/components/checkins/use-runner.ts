@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { saveExtras } from '@/actions/extras';
 import { correctSession, logSession, type SessionDraft } from '@/actions/sessions';
@@ -9,7 +9,7 @@ import { confirmMeterReading } from '@/context/logging';
 import { goBack } from '@/context/navigation';
 import type { Deed } from '@/context/perform';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useSave } from '@/hooks/use-save';
+import { useSave, type Intent } from '@/hooks/use-save';
 import { useWording } from '@/hooks/use-wording';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
@@ -51,7 +51,6 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
   const extras = useExtras(visit?.session.id);
   const [edits, setEdits] = useState<Edits>({ typed: {} });
   const [tried, setTried] = useState(false);
-  const busy = useRef(false);
 
   const entries = visit?.entries ?? [];
   const all = trackersOfVisit(catalog, checkin, entries);
@@ -84,10 +83,8 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
         : t('checkins.notices.logged', { count: changed.length, name: checkin.name }),
   });
 
-  const finish = (deed: Deed<unknown>): void =>
-    saving.save(deed, () => {
-      // The form takes a moment to go, and a second press must not save it again.
-      busy.current = true;
+  const finish = (intent: Intent<unknown>): void =>
+    saving.save(intent, () => {
       app.services.haptics('success');
       allowLeaving();
       goBack('/checkins');
@@ -101,14 +98,13 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     return true;
   };
 
-  const submit = async (): Promise<void> => {
+  const submit = (): void => {
     setTried(unreadable.length > 0);
     if (unreadable.length > 0) return app.services.haptics('warning');
-    if (busy.current) return;
-    busy.current = true;
-    const attached = (await metersConfirmed()) && (await extras.settle());
-    busy.current = false;
-    if (attached) finish(deedWith(attached));
+    finish(async () => {
+      const attached = (await metersConfirmed()) && (await extras.settle());
+      return attached ? deedWith(attached) : undefined;
+    });
   };
 
   const unread = Object.fromEntries(unreadable.map((answer) => [answer.tracker.id, answer.unreadable]));
@@ -124,7 +120,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     finish,
     // The tracker at fault may be scrolled out of sight.
     failure: names ? { key: 'checkins.problem.mend', params: { names } } : (saving.failure ?? errors.note),
-    submit: () => void submit(),
+    submit,
     edit(change) {
       setEdits((held) => ({ ...held, ...change, typed: { ...held.typed, ...change.typed } }));
       setTried(false);

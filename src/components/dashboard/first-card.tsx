@@ -17,10 +17,10 @@ import { CardOffers } from './card-offers';
 
 export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
   const { t, catalog } = useWording();
-  const { save, failure } = useSave();
+  const { saveAndStay, failure } = useSave();
   const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
   const suggested = [...suggestedCards(trackers), ...checkinsOf(catalog).slice(0, 2).map(checkinCard)];
-  const add = (drafts: readonly CardDraft[]): void => save(addCardsDeed(drafts), () => undefined);
+  const add = (drafts: readonly CardDraft[]): void => saveAndStay(addCardsDeed(drafts), () => undefined);
   return (
     <>
       <EmptyState icon="grid-outline" title={t('dashboard.empty.title')} text={t('dashboard.empty.text')}>

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { createTracker, editTracker } from '@/actions/trackers';
 import { goBack } from '@/context/navigation';
+import type { Deed } from '@/context/perform';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
-import { useSave } from '@/hooks/use-save';
+import { useSave, type Intent } from '@/hooks/use-save';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import type { FieldMessages, Message } from '@/lib/problem';
@@ -34,39 +35,38 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   const [tried, setTried] = useState(false);
   const [added, setAdded] = useState<string>();
 
-  const finish = {
-    leave: ({ id }: Tracker): void => {
-      release();
-      goBack({ pathname: '/trackers', params: { id } });
-    },
-    addAnother: (): void => {
-      setAdded(values.name);
-      form.reset();
-      goTo('name');
-    },
+  const leave = ({ id }: Tracker): void => {
+    release();
+    goBack({ pathname: '/trackers', params: { id } });
   };
 
-  const write = (onSaved: (tracker: Tracker) => void, change?: UnitChange): void =>
-    saving.save(
-      {
-        name: { key: saved ? 'editor.deeds.edit' : 'editor.deeds.create' },
-        write: (tx) =>
-          saved
-            ? editTracker(tx, saved.id, editOf(saved, values, wording, change), change)
-            : createTracker(tx, checked.draft),
-        notice: ({ name }) => wording.t(saved ? 'editor.saved' : 'editor.created', { name }),
-      },
-      onSaved,
-    );
+  const beginAnother = (): void => {
+    setAdded(values.name);
+    form.reset();
+    goTo('name');
+  };
+
+  const deedWith = (change?: UnitChange): Deed<Tracker> => ({
+    name: { key: saved ? 'editor.deeds.edit' : 'editor.deeds.create' },
+    write: (tx) =>
+      saved
+        ? editTracker(tx, saved.id, editOf(saved, values, wording, change), change)
+        : createTracker(tx, checked.draft),
+    notice: ({ name }) => wording.t(saved ? 'editor.saved' : 'editor.created', { name }),
+  });
+
+  const intent: Intent<Tracker> = async () => {
+    if (!saved || !history || checked.draft.unitId === saved.unitId) return deedWith();
+    const change = await askUnitChange(wording.t, saved, history, fieldContextOf(values, wording));
+    return change ? deedWith(change) : undefined;
+  };
 
   const submit: TrackerSave['submit'] = (then) => {
     const [faulty] = Object.keys(checked.problems);
     setTried(faulty !== undefined);
     if (faulty) return goTo(faulty);
-    if (!saved || !history || checked.draft.unitId === saved.unitId) return write(finish[then]);
-    void askUnitChange(wording.t, saved, history, fieldContextOf(values, wording)).then(
-      (change) => change && write(finish[then], change),
-    );
+    if (then === 'leave') saving.save(intent, leave);
+    else saving.saveAndStay(intent, beginAnother);
   };
 
   return {

@@ -11,7 +11,7 @@ import type { Tracker } from '@/lib/catalog';
 import type { SourceDraft } from '@/lib/sources/draft';
 import type { UnitChange } from '@/lib/units/change';
 
-interface SourceSave extends Omit<Saving, 'save'> {
+interface SourceSave extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
   save(draft: SourceDraft, earlier?: UnitChange): void;
 }
 
