@@ -1,12 +1,20 @@
 import { MINUTE } from '@/lib/time/days';
-import type { Lifecycle } from '@/platform/lifecycle/types';
+import type { Services } from '@/platform/types';
 
-/** Calls `check` each minute, and on coming back to the app, whose timers sleep meanwhile. Gives what stops it. */
-export function watchTime(lifecycle: Lifecycle, check: () => void): () => void {
-  const timer = setInterval(check, MINUTE);
+/** Calls `check` on the minute, and on coming back to the app, whose timers sleep meanwhile. Gives what stops it. */
+export function watchTime({ clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>, check: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const awaitMinute = (): void => {
+    timer = setTimeout(onTheMinute, MINUTE - (clock.now() % MINUTE));
+  };
+  const onTheMinute = (): void => {
+    awaitMinute();
+    check();
+  };
+  awaitMinute();
   const stopResume = lifecycle.onResume(check);
   return () => {
-    clearInterval(timer);
+    clearTimeout(timer);
     stopResume();
   };
 }

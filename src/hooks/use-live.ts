@@ -99,7 +99,7 @@ export function useLive<Args extends unknown[], Data>(
     const watched = query.watch.trackers === 'all' ? [] : (query.watch.trackers ?? []);
     const formulas = watched.filter(({ kind }) => kind === 'calculated');
     const keepTime = (): unknown => formulas.some((tracker) => movesWithTime(store.catalog, tracker)) && run();
-    const stopClock = formulas.length > 0 ? watchTime(services.lifecycle, keepTime) : undefined;
+    const stopClock = formulas.length > 0 ? watchTime(services, keepTime) : undefined;
     return () => {
       stopClock?.();
       wanted = false;

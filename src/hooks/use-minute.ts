@@ -6,7 +6,7 @@ import { MINUTE } from '@/lib/time/days';
 
 /** The start of the present minute, which moves on while the app stays open. */
 export function useMinute(): number {
-  const { clock, lifecycle } = useServices();
-  const subscribe = useCallback((check: () => void) => watchTime(lifecycle, check), [lifecycle]);
-  return useSyncExternalStore(subscribe, () => Math.floor(clock.now() / MINUTE) * MINUTE);
+  const services = useServices();
+  const subscribe = useCallback((check: () => void) => watchTime(services, check), [services]);
+  return useSyncExternalStore(subscribe, () => Math.floor(services.clock.now() / MINUTE) * MINUTE);
 }

@@ -19,7 +19,7 @@ function feedOf({ store, services }: App): OverviewFeed {
   if (running) return running;
   const feed = new OverviewFeed(store);
   feeds.set(store, feed);
-  watchTime(services.lifecycle, feed.keepTime);
+  watchTime(services, feed.keepTime);
   return feed;
 }
 

@@ -36,7 +36,7 @@ function start(app: App, surfaces: Surfaces): () => Promise<void> {
     });
 
   services.lifecycle.onResume(() => void exchange().catch(asProblem));
-  watchTime(services.lifecycle, () => void publisher.catchUp().catch(asProblem));
+  watchTime(services, () => void publisher.catchUp().catch(asProblem));
   useLocale.subscribe(() => void publisher.catchUp().catch(asProblem));
   return exchange;
 }

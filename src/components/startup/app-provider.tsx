@@ -30,7 +30,7 @@ function catalogToShow(store: Store): Catalog {
 function Current({ app: { store, services }, children }: { app: App; children: ReactNode }): ReactNode {
   const catalog = useSyncExternalStore(store.subscribe, () => catalogToShow(store));
   const locale = useLocale();
-  const eachMinute = useCallback((check: () => void) => watchTime(services.lifecycle, check), [services]);
+  const eachMinute = useCallback((check: () => void) => watchTime(services, check), [services]);
   const currentCalendar = useShallow((clock: Clock) => calendarNow(catalog, clock, locale));
   const calendar = useSyncExternalStore(eachMinute, () => currentCalendar(services.clock));
   return (

@@ -12,6 +12,7 @@ import { activeRules } from '@/lib/automations/rules';
 import type { Wording } from '@/lib/describe';
 import type { Crossing, Fence } from '@/platform/geofences/types';
 import type { Services } from '@/platform/types';
+import { oneAtATime } from '@/surfaces/one-at-a-time';
 
 export interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
   store: Store;
@@ -29,8 +30,6 @@ export interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> 
 
 /** Does what is due on one device and tells its system what comes next. It sets no timers. */
 export class AutomationRunner {
-  private queue: Promise<void> = Promise.resolve();
-  private isQueued = false;
   private watched: Fence[] | undefined;
   private hasBacklog = false;
   /** The place rules whose trackers have had nothing from sync since they were searched for echoes. */
@@ -45,16 +44,11 @@ export class AutomationRunner {
   }
 
   /** Calls made during a round become one more round. It never rejects. */
-  readonly run = (): Promise<void> => {
-    if (this.isQueued) return this.queue;
-    this.isQueued = true;
-    return (this.queue = this.queue.then(async () => {
-      this.isQueued = false;
-      for (const step of [this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
-        await step.call(this).catch(this.device.onFault);
-      }
-    }));
-  };
+  readonly run = oneAtATime(async () => {
+    for (const step of [this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
+      await step.call(this).catch(this.device.onFault);
+    }
+  });
 
   async cross(crossing: Crossing): Promise<void> {
     await this.device.log((tx) => crossFence(tx, crossing), false).catch(this.device.onFault);

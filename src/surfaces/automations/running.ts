@@ -2,13 +2,13 @@ import type { App } from '@/context/app';
 import { dropReminders, firingDeed, useAutomations } from '@/context/automations';
 import { useLocale, wordingOf } from '@/context/language';
 import { asProblem } from '@/context/notices';
+import { watchTime } from '@/context/passing-time';
 import { commit } from '@/context/perform';
 import { startCapture } from '@/context/surroundings';
 import { syncNow } from '@/context/sync';
 import { startSync } from '@/context/sync-control';
 import { loadAnswered } from '@/db/repos/reminders';
 import { activeRules, allRules } from '@/lib/automations/rules';
-import { MINUTE } from '@/lib/time/days';
 import { atMost } from '@/lib/waiting';
 
 import { answerNotification } from './answering';
@@ -21,7 +21,7 @@ export const syncBriefly = (app: App): Promise<unknown> => atMost(LONGEST_SYNC_M
 
 function start(app: App): AutomationRunner {
   const { store, services } = app;
-  const { reminders, geofences, lifecycle, clock } = services;
+  const { reminders, geofences, lifecycle } = services;
   startCapture(app);
   const runner = new AutomationRunner({
     store,
@@ -56,11 +56,9 @@ function start(app: App): AutomationRunner {
   if (!reminders.whileClosed) reminders.onAnswer((answer) => answerNotification(app, answer));
 
   // A timer set for the next occurrence would go wrong when the device sleeps or changes zone.
-  const onTheMinute = (): void => {
+  watchTime(services, () => {
     if (allRules(store.catalog).some((rule) => rule.enabled && rule.trigger === 'schedule')) void runner.run();
-    setTimeout(onTheMinute, MINUTE - (clock.now() % MINUTE));
-  };
-  onTheMinute();
+  });
   void runner.run();
   return runner;
 }
