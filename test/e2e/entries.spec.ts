@@ -21,7 +21,9 @@ test('entries are corrected in place, and a refused value is kept for another tr
   await openThreeWeights(page);
 
   await cell(page, '70 kg').dblclick();
-  await field(page, 'Value').fill('5 miles');
+  await expect(field(page, 'Value')).toBeFocused();
+  await page.keyboard.type('5 miles');
+  await expect(field(page, 'Value')).toHaveValue('5 miles');
   await press(page, 'Enter');
   await expect(grid(page).getByRole('alert')).toContainText('Can’t convert');
   await field(page, 'Value').fill('160 lb');

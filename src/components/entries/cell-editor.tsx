@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SELECT_ON_FOCUS } from '@/components/capture/controls/assist';
 import { Picker } from '@/components/ui/picker';
 import { TextField } from '@/components/ui/text-field';
 import { WallTimeField } from '@/components/ui/wall-time-field';
@@ -63,7 +64,7 @@ function AmountCell(cell: EditedCell): ReactNode {
         label={t('table.columns.value')}
         hideLabel
         autoFocus
-        selectTextOnFocus
+        {...SELECT_ON_FOCUS}
         value={text}
         onChangeText={setText}
       />

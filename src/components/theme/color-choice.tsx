@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SELECT_ON_FOCUS } from '@/components/capture/controls/assist';
 import { Field } from '@/components/ui/field';
 import type { Choice } from '@/components/ui/radio-group';
 import { Column } from '@/components/ui/stack';
@@ -52,7 +53,7 @@ export function ColorChoice({ otherLabel, ...swatches }: ColorChoiceProps): Reac
           error={refused ? { key: 'themes.notAColor' } : undefined}
           autoCapitalize="none"
           autoCorrect={false}
-          selectTextOnFocus
+          {...SELECT_ON_FOCUS}
           onChangeText={type}
           onSubmitEditing={submit}
           onBlur={submit}

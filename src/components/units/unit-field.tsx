@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { useState, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
+import { SELECT_ON_FOCUS } from '@/components/capture/controls/assist';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Later } from '@/components/ui/later';
@@ -81,7 +82,7 @@ export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }
           placeholder={t('units.placeholder')}
           value={typed ?? words?.name ?? ''}
           error={error}
-          selectTextOnFocus
+          {...SELECT_ON_FOCUS}
           onChangeText={(text) => {
             setTyped(text);
             onChange(unitNamed(text, catalog.units, locale));
