@@ -6,24 +6,54 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useServices } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { playTime } from '@/lib/attachments/content';
+import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import type { AttachmentContent } from '@/lib/attachments/extras';
 import { createEmitter } from '@/lib/emitter';
+import { fileName } from '@/lib/file-name';
 
 import { ExtraFace, ExtraRow } from './extra-row';
 
 /** Tells of the player that starts, so that the others pause. */
 const starts = createEmitter<object>();
 
-function Player({ uri, length }: { uri: string; length: number }): ReactNode {
+interface Sound {
+  hash: string;
+  mimeType: string;
+}
+
+function Unplayable({ hash, mimeType }: Sound): ReactNode {
+  const t = useT();
+  const { media, files } = useServices();
+  const saveFile = async (): Promise<void> => {
+    const bytes = await media.read(hash);
+    const name = fileName(t('attachments.kinds.voice'), SOUND_EXTENSIONS.get(mimeType)?.slice(1) ?? 'bin');
+    if (bytes) await files.handOver({ name, mimeType, bytes });
+  };
+  return (
+    <>
+      <ExtraFace icon="mic" title={t('attachments.unplayable')} detail={t('attachments.unplayableAdvice')} />
+      <IconButton
+        icon="download-outline"
+        label={t('attachments.saveVoice')}
+        onPress={() => void saveFile().catch(notifyFailure)}
+      />
+    </>
+  );
+}
+
+function Player({ uri, length, ...sound }: Sound & { uri: string; length: number }): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const player = useAudioPlayer(uri, { updateInterval: 100 });
+  const player = useAudioPlayer(null, { updateInterval: 100 });
   const { playing, currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
+  // A failure to load is told once, so loading waits until the status is being followed.
+  useEffect(() => player.replace(uri), [player, uri]);
   useEffect(() => starts.subscribe((started) => started !== player && player.pause()), [player]);
 
   const ended = didJustFinish || (duration > 0 && currentTime >= duration);
@@ -36,7 +66,7 @@ function Player({ uri, length }: { uri: string; length: number }): ReactNode {
     player.play();
   };
 
-  if (error) return <ExtraFace icon="mic" title={t('attachments.kinds.voice')} detail={t('attachments.unplayable')} />;
+  if (error) return <Unplayable {...sound} />;
   return (
     <Row fill gap="sm">
       <IconButton
@@ -67,12 +97,13 @@ type VoiceRowProps = Pick<AttachmentContent, 'mediaHash' | 'mimeType' | 'duratio
 
 export function VoiceRow({ mediaHash, mimeType, durationSec, onRemove }: VoiceRowProps): ReactNode {
   const t = useT();
-  const uri = useMediaUri(mediaHash ?? '', mimeType ?? '');
+  const sound: Sound = { hash: mediaHash ?? '', mimeType: mimeType ?? '' };
+  const uri = useMediaUri(sound.hash, sound.mimeType);
   const length = durationSec ?? 0;
   return (
     <ExtraRow kind="voice" onRemove={onRemove}>
       {uri ? (
-        <Player uri={uri} length={length} />
+        <Player {...sound} uri={uri} length={length} />
       ) : (
         <ExtraFace
           icon={uri === null ? 'cloud-download-outline' : 'mic'}

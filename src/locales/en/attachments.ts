@@ -50,7 +50,9 @@ export default {
   discardRecording: 'Discard recording',
   play: 'Play voice note',
   pause: 'Pause voice note',
-  unplayable: 'This device can’t play it. Try it on your phone.',
+  unplayable: 'Can’t play this voice note',
+  unplayableAdvice: 'Save it to open in another app.',
+  saveVoice: 'Save voice note as a file',
   editLink: 'Edit link',
   words: {
     title: 'Text or link',

@@ -52,7 +52,9 @@ export default {
   discardRecording: 'Descartar la grabación',
   play: 'Reproducir la nota de voz',
   pause: 'Pausar la nota de voz',
-  unplayable: 'Este dispositivo no puede reproducirla. Prueba en tu teléfono.',
+  unplayable: 'No se puede reproducir la nota de voz',
+  unplayableAdvice: 'Guárdala y ábrela con otra app.',
+  saveVoice: 'Guardar la nota de voz como archivo',
   editLink: 'Editar el enlace',
   words: {
     title: 'Texto o enlace',
