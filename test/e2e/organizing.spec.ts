@@ -1,6 +1,7 @@
-import { openWithSampleData } from './support/dev-panel';
+import { openWithSampleData, setBehaviour } from './support/dev-panel';
 import { fingerOn, untilLifted } from './support/dragging';
 import { chooseFromMenu } from './support/menus';
+import { paletteBox, typeInPalette } from './support/palette';
 import { button, dialog, expect, expectAccessible, field, group, heading, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
 
@@ -130,6 +131,25 @@ test('the list beside the detail keeps its focus, order and selection @desktop',
   await openTracker(page, 'Coffee');
   await page.goto(`/trackers/${sleepId}`);
   await expect(trackerRow(page, 'Sleep')).toHaveAttribute('aria-current', 'true');
+});
+
+test('a failure shows above the sheet or the palette that it came from', async ({ page }) => {
+  const failure = page.getByRole('dialog').getByRole('alert').filter({ hasText: 'storage is full' });
+  await openWithSampleData(page, '/trackers');
+  await setBehaviour(page, 'Disk', 'full');
+  await page
+    .getByRole('button', { name: /^Edit group/ })
+    .first()
+    .click();
+  await button(page, 'Move down').click();
+  await expect(failure).toBeInViewport();
+  await page.keyboard.press('Escape');
+  await expect(page).toHaveURL(/\/trackers/);
+
+  await typeInPalette(page, 'water 2');
+  await page.keyboard.press('Enter');
+  await expect(failure).toBeInViewport();
+  await expect(paletteBox(page)).toHaveValue('water 2');
 });
 
 test('holding a row drags it, or opens its menu when let go in place @phone', async ({ page }) => {

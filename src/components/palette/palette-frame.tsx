@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Layer } from '@/components/ui/layer';
 import type { LayerProps } from '@/components/ui/layer/types';
+import { SheetFailure } from '@/components/ui/notice-bar';
 import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/tokens';
 import { goBack } from '@/context/navigation';
 import { useLayout } from '@/hooks/use-layout';
@@ -26,6 +27,7 @@ export function PaletteFrame({ children, ...layer }: Pick<LayerProps, 'label' | 
       >
         <View style={styles.panel}>{children}</View>
       </View>
+      <SheetFailure />
     </Layer>
   );
 }
