@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { makeSyncFile } from '../support/sync-files';
 import { connectFolder, launchDevice, savedToFolder } from './support/devices';
+import { runInPalette } from './support/palette';
 import { button, cell, dialog, expect, expectAccessible, field, test as base, watchErrors } from './support/test';
 import { openTracker } from './support/tracker-list';
 import { createTracker } from './support/trackers';
@@ -151,6 +152,10 @@ test('joining offers to merge twins and reports odd files, and disconnecting kee
   await expect(status(laptop, 'Only on this device')).toBeVisible();
   await expect(laptop.getByText('2 of 10 trackers')).toBeVisible();
   expect(await readdir(folder)).toEqual(expect.arrayContaining(files));
+
+  await runInPalette(laptop, 'merge twin');
+  await button(dialog(laptop, 'Merge trackers'), 'Merge').click();
+  await expect(laptop.getByText('1 of 10 trackers')).toBeVisible();
 });
 
 test('a browser without folder access says where sync works @phone', async ({ page }) => {
