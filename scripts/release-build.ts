@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { addressOf, serve } from './serve';
 
 export const RELEASE_FOLDER = 'dist';
+const DEV_FOLDER = 'dev/dist';
 
 const SOURCE_FOLDERS = ['src', 'assets', 'public', 'config'];
 const SOURCE_FILES = [
@@ -19,21 +20,40 @@ const SOURCE_FILES = [
 
 const changedAt = (path: string): number => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
+const pathsIn = (folder: string): string[] =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((path) => join(folder, path));
+
+function runIfStale(script: string, output: string, moreSources: string[] = []): void {
+  const sources = [...SOURCE_FILES, ...SOURCE_FOLDERS.flatMap(pathsIn), ...moreSources];
+  const builtAt = changedAt(output);
+  if (sources.some((path) => changedAt(path) > builtAt)) execSync(`npm run -s ${script}`, { stdio: 'inherit' });
+}
+
 /** Builds the release unless the last build is newer than all its sources. */
 export function buildIfNeeded(): void {
-  const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
-    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((path) => join(folder, path)),
-  );
   // The service worker is written last, so a build that was cut short has none.
-  const builtAt = changedAt(join(RELEASE_FOLDER, 'service-worker.js'));
-  if ([...SOURCE_FILES, ...inFolders].some((path) => changedAt(path) > builtAt)) {
-    execSync('npm run -s build', { stdio: 'inherit' });
-  }
+  runIfStale('build', join(RELEASE_FOLDER, 'service-worker.js'));
+}
+
+interface Served {
+  server: Server;
+  address: string;
+}
+
+async function serveOnFreePort(folder: string): Promise<Served> {
+  const server = await serve(folder, 0);
+  return { server, address: addressOf(server) };
 }
 
 /** Serves an up-to-date release on any free port. */
-export async function serveRelease(): Promise<{ server: Server; address: string }> {
+export function serveRelease(): Promise<Served> {
   buildIfNeeded();
-  const server = await serve(RELEASE_FOLDER, 0);
-  return { server, address: addressOf(server) };
+  return serveOnFreePort(RELEASE_FOLDER);
+}
+
+/** The same for the dev entry's export. */
+export function serveWithStandIns(): Promise<Served> {
+  const standIns = ['dev', 'test/fakes'].flatMap(pathsIn).filter((path) => /\.tsx?$/.test(path));
+  runIfStale('build:dev', join(DEV_FOLDER, 'index.html'), standIns);
+  return serveOnFreePort(DEV_FOLDER);
 }

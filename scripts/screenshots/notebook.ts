@@ -139,8 +139,10 @@ async function addAwkward(tx: Transaction, photo: string): Promise<Ids> {
   return { ...Object.fromEntries(Object.entries(named).map(([name, { id }]) => [name, id])), entry: entries[0] };
 }
 
+export type Data = 'usual' | 'awkward';
+
 /** A phone that adds more data at each call, and saves it to a sync folder. */
-export async function openNotebook(folder: string): Promise<(data: 'usual' | 'awkward') => Promise<Ids>> {
+export async function openNotebook(folder: string): Promise<(data: Data) => Promise<Ids>> {
   await mkdir(folder);
   const store = await openStore({ clock: EVENING });
   const jpeg = await readFile('dev/sample/river.jpg');

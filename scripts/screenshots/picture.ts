@@ -1,22 +1,15 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import type Axe from 'axe-core';
 
 import { findSpiltText } from './spilt-text';
 
-const LOADING = '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]';
-const SETTLE_MS = 350;
+declare const axe: typeof Axe;
+
+export const PATIENCE_MS = 60_000;
 const MOST_SCREENFULS = 3;
 
-/** Waits until nothing is loading and the page has stopped changing. */
-export async function settle(page: Page): Promise<void> {
-  const size = (): Promise<number> => page.evaluate(() => document.body.innerHTML.length);
-  let before: number;
-  do {
-    await page.locator(LOADING).first().waitFor({ state: 'detached' });
-    before = await size();
-    await page.waitForTimeout(SETTLE_MS);
-  } while (before !== (await size()));
-}
+export const settle = (page: Page, mayBeLoading = false): Promise<void> =>
+  page.evaluate((given) => comeToRest(...given), [PATIENCE_MS, mayBeLoading] as const);
 
 /** Runs in the page. Scrolls the largest pane in front by a screenful, if much of it is still below. */
 function scrollOn(): boolean {
@@ -29,17 +22,19 @@ function scrollOn(): boolean {
   return true;
 }
 
+/** Runs in the page. */
+async function findViolations(): Promise<string[]> {
+  const { violations } = await axe.run({ resultTypes: ['violations'], selectors: false });
+  return violations.map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`);
+}
+
 /** Pictures the screen as `name.png`, and what lies below as `name.2.png` and so on. Returns what is wrong with it. */
 export async function picture(page: Page, name: string): Promise<string[]> {
   await page.screenshot({ path: `${name}.png` });
-  const spilt = await page.evaluate(findSpiltText);
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+  const faults = [...(await page.evaluate(findSpiltText)), ...(await page.evaluate(findViolations))];
   for (let screenful = 2; screenful <= MOST_SCREENFULS && (await page.evaluate(scrollOn)); screenful++) {
-    await settle(page);
+    await settle(page, true);
     await page.screenshot({ path: `${name}.${screenful}.png` });
   }
-  return [...spilt, ...violations.map(({ id, nodes }) => `${id} at ${nodes[0].html.slice(0, 200)}`)];
+  return faults;
 }

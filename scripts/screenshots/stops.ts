@@ -15,14 +15,8 @@ import {
   submit,
   type,
   until,
-  type Step,
 } from './steps';
-
-/** A path and what is done there, by the name of its picture. `:water` in a path stands for that record's id. */
-export type Stops = Record<string, [path: string, ...steps: Step[]]>;
-
-/** These exist only beside a sidebar. */
-export const WIDE_ONLY = ['menu-bar', 'folded-sidebar', 'selection', 'cell-editor'];
+import type { Stops } from './types';
 
 const csv = (text: string): Parameters<typeof choose>[1] => ({
   name: 'history.csv',
@@ -52,8 +46,6 @@ export const USUAL: Stops = {
   dashboard: ['/'],
   'card-menu': ['/', openMenuOf('Water')],
   'add-card': ['/add-card'],
-  'menu-bar': ['/trackers', press('desktop.menus.file')],
-  'folded-sidebar': ['/trackers', press('desktop.foldSidebar')],
   trackers: ['/trackers'],
   'tracker-menu': ['/trackers', openMenuOf('Weight')],
   'trackers-logged': ['/trackers', pressNamed(/1 .* Water$/)],
@@ -62,8 +54,6 @@ export const USUAL: Stops = {
   'detail-yes-no': ['/trackers/:vitamins'],
   'detail-rating': ['/trackers/:mood'],
   'detail-logged': ['/trackers/:water', key('l'), fill('capture.value', '3'), submit],
-  selection: ['/trackers/:weight', selectEntries],
-  'cell-editor': ['/trackers/:weight', selectEntries, key('F2'), type('heavy'), key('Enter')],
   'new-tracker': ['/new-tracker?line=Sewing 20 stitches a day'],
   'new-tracker-error': ['/new-tracker', submit],
   'new-choice': ['/new-tracker', press('common.kinds.choice')],
@@ -95,9 +85,9 @@ export const USUAL: Stops = {
       [`/charts?type=${chart}&period=year&tracker=${chart === 'comparison' ? ':sleep' : ':running'}&versus=:mood`],
     ]),
   ),
-  'chart-readout': ['/charts?type=trend&tracker=:water', scrub],
-  'chart-table': ['/charts?type=trend&tracker=:water', press('charts.table.show')],
-  'share-image': ['/charts?type=trend&tracker=:water', press('dashboard.image.share')],
+  'chart-readout': ['/charts?type=trend&period=month&tracker=:water', scrub],
+  'chart-table': ['/charts?type=trend&period=month&tracker=:water', press('charts.table.show')],
+  'share-image': ['/charts?type=trend&period=month&tracker=:water', press('dashboard.image.share')],
   library: ['/library'],
   template: ['/template/migraine'],
   sources: ['/sources'],
@@ -126,6 +116,13 @@ export const USUAL: Stops = {
   about: ['/about'],
   purchases: ['/purchases?for=unlimited'],
   ...Object.fromEntries(SETTINGS_TABS.map(({ name }) => [`settings-${name}`, [`/settings/${name}`]])),
+};
+
+export const WIDE: Stops = {
+  'menu-bar': ['/trackers', press('desktop.menus.file')],
+  'folded-sidebar': ['/trackers', press('desktop.foldSidebar')],
+  selection: ['/trackers/:weight', selectEntries],
+  'cell-editor': ['/trackers/:weight', selectEntries, key('F2'), type('heavy'), key('Enter')],
 };
 
 export const AWKWARD: Stops = {
