@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import type { MessageKey } from '@/lib/problem';
 import { between, Cancelled, type Progress } from '@/transfer/progress';
 
+import { holdDraft } from './drafts';
+
 interface RunningWork {
   title: MessageKey;
   step: MessageKey;
@@ -46,6 +48,7 @@ export async function runLongWork<Result>(
     update({ cancel: undefined });
   };
   useLongWork.setState({ work: { title, step: title, share: 0, shown: false, cancel } });
+  const allowReload = holdDraft();
   const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
 
   const stepOf: StepOf = (step, from = 0, to = 1) => {
@@ -65,6 +68,7 @@ export async function runLongWork<Result>(
     throw error;
   } finally {
     clearTimeout(timer);
+    allowReload();
     useLongWork.setState({ work: null });
   }
 }
