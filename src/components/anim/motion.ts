@@ -2,6 +2,8 @@ import type { ComponentType, Ref } from 'react';
 import { Pressable, type PressableProps, type View, type ViewProps, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { DURATION } from '@/constants/tokens';
+
 // Motion is written as CSS transitions and keyframes. Reanimated runs them on phones; the browser has its own.
 
 export { useReducedMotion } from 'react-native-reanimated';
@@ -27,3 +29,5 @@ export const entrance = (from: ViewStyle, duration: number, delay = 0): ViewStyl
     animationTimingFunction: 'ease-out',
     animationFillMode: 'backwards',
   }) as ViewStyle;
+
+export const PRESS_MOTION = transition('transform', DURATION.press);

@@ -25,3 +25,6 @@ export const entrance = (from: ViewStyle, duration: number, delay = 0): ViewStyl
       animationFillMode: 'backwards',
     } as ViewStyle,
   }).entrance;
+
+/** A press shows at once. Easing it splits the page into layers, whose painting delays the click's result by a frame. */
+export const PRESS_MOTION: ViewStyle = {};

@@ -1,9 +1,8 @@
 import { use, useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import { Platform, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
-import { MotionPressable, transition } from '@/components/anim/motion';
+import { MotionPressable, PRESS_MOTION } from '@/components/anim/motion';
 import { LongPressContext } from '@/components/menus/long-press';
-import { DURATION } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Haptic } from '@/platform/haptics/types';
@@ -25,7 +24,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 // Painting the release at once would come between a click and its result.
 const LINGER_MS = 50;
-const SHRINK = transition('transform', DURATION.press);
 
 /** Anything that can be pressed, with its hover, pressed, focus and disabled states. */
 export function Touchable({
@@ -86,7 +84,7 @@ export function Touchable({
       }}
       style={[
         style,
-        SHRINK,
+        PRESS_MOTION,
         hovered && !props.disabled && styles.hovered,
         pressed && { opacity: 0.85, transform: [{ scale: pressedScale }] },
         props.disabled && styles.disabled,
