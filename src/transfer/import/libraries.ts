@@ -1,5 +1,4 @@
 // Loaded when the first file is opened.
 
-export { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 export { default as isUtf8 } from 'isutf8';
 export { default as Papa } from 'papaparse';

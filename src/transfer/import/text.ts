@@ -1,3 +1,5 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { unwatched } from '@/transfer/progress';
 
@@ -43,7 +45,7 @@ async function everyPiece({ size, read }: Bytes, passes: (piece: Uint8Array) => 
 }
 
 export async function openText(file: Bytes): Promise<Text> {
-  const { getBOMEncoding, isUtf8, TextDecoder } = await import('./libraries');
+  const { isUtf8 } = await import('./libraries');
   const encoding =
     getBOMEncoding(await file.read(0, 3)) ?? ((await everyPiece(file, isUtf8)) ? 'utf-8' : 'windows-1252');
   return async function* () {
