@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type 
 import { createPortal } from 'react-dom';
 import { StyleSheet } from 'react-native';
 
+import { useFirstScreenShown } from '@/components/startup/after-first-screen';
 import { deferred, useDeferredLoaded } from '@/components/startup/deferred';
 import { Box } from '@/components/ui/primitives';
 
@@ -26,8 +27,8 @@ function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }:
 }
 
 /**
- * Items stand still until the libraries for dragging have loaded and the list is near the screen. Both layouts hold
- * only slots, and the items stay mounted as they pass from one to the other.
+ * Items stand still until the app has started, the libraries for dragging have loaded and the list is near the screen.
+ * Both layouts hold only slots, and the items stay mounted as they pass from one to the other.
  */
 export function Reorderable<Item extends { id: string }>({
   renderItem,
@@ -35,13 +36,14 @@ export function Reorderable<Item extends { id: string }>({
   ...props
 }: ReorderableProps<Item>): ReactNode {
   const loaded = useDeferredLoaded();
+  const ready = useFirstScreenShown() && loaded && !farOff;
   const [elements] = useState(() => new KeptElements());
-  const [draggable, setDraggable] = useState(loaded && !farOff);
+  const [draggable, setDraggable] = useState(ready);
   const [pressed, setPressed] = useState(false);
   const takenOver = useRef(false);
 
   // Moving an element while it is pressed would lose the click.
-  if (loaded && !farOff && !pressed && !draggable) setDraggable(true);
+  if (ready && !pressed && !draggable) setDraggable(true);
 
   useEffect(() => {
     if (!pressed) return;
