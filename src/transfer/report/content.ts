@@ -9,7 +9,7 @@ import { loadSeries } from '@/db/repos/series';
 import type { Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartModel } from '@/lib/charts/model';
-import { timelineOf } from '@/lib/charts/timeline';
+import { timelineOf, type Timeline } from '@/lib/charts/timeline';
 import type { Checkin } from '@/lib/checkins/checkins';
 import { describeAggregate, describeEntry, numberParts } from '@/lib/describe';
 import { noTotals, type Bucket } from '@/lib/stats/totals';
@@ -24,6 +24,8 @@ import { summaryOf, type Summary } from './summary';
 
 /** The most entries that a report lists. Its figures and charts cover all of them. */
 export const MAX_REPORT_ROWS = 2000;
+/** A shorter chart names weekdays, which on paper could be any week's. */
+const FEWEST_DAYS = 14;
 
 export interface ReportJob extends ExportJob {
   /** Where the report is of a check-in. */
@@ -92,11 +94,14 @@ async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, roo
 
 async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Promise<ChartModel | null> {
   const { wording, calendar, theme, range } = job;
-  // A check-in's charts share their dates, so that they can be read against each other.
-  const history = await loadHistoryRange(reader, job.checkin ? job.trackers : [tracker], calendar.today);
-  const shown = overlap(range, { from: Math.min(history.from, history.to - 6), to: history.to });
   const timeframe = { calendar, period: 'all', shift: 0 } as const;
-  const { span, ranges: whole } = timelineOf(timeframe, [tracker], shown);
+  const timelineFor = async (trackers: readonly Tracker[]): Promise<Timeline> => {
+    const { from, to } = await loadHistoryRange(reader, trackers, calendar.today);
+    return timelineOf(timeframe, [tracker], overlap(range, { from: Math.min(from, to + 1 - FEWEST_DAYS), to }));
+  };
+  const [own, shared] = [await timelineFor([tracker]), await timelineFor(job.trackers)];
+  // Charts share their dates so that they can be read against each other. Only a check-in's give up detail for it.
+  const { span, ranges: whole } = job.checkin || shared.span === own.span ? shared : own;
   // Nothing from outside the chosen dates may get into a bar.
   const ranges = whole.map((bucket) => overlap(bucket, range));
   const model = chartModel(

@@ -52,6 +52,18 @@ test('nothing outside the chosen dates reaches the figures, the chart or the lis
   expect(report.html).not.toMatch(/9,999|10,00\d/);
 });
 
+test('charts share their dates, unless a long history would blur a short one', async () => {
+  const { store, track } = await charting();
+  const [pain, sleep] = [await track({ name: 'Pain' }, [7]), await track({ name: 'Sleep' }, Array(20).fill(8))];
+  const fuel = await track({ name: 'Fuel' }, [40, ...Array(99).fill(null)]);
+  const firstDates = async (...trackers) =>
+    (await reportOf(store, { trackers })).html
+      .match(/<svg[^]*?<\/svg>/g)
+      .flatMap((svg) => svg.match(/>((?:Jul|Oct)[ \d]*)</)?.[1] ?? []);
+  expect(await firstDates(pain, sleep)).toEqual(['Oct 9', 'Oct 9']);
+  expect(await firstDates(pain, fuel)).toEqual(['Oct 15', 'Jul']);
+});
+
 test('the user’s words stay text', async () => {
   const { store, track } = await charting();
   const words = '"></title><img src=x>';
