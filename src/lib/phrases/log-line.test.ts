@@ -95,6 +95,8 @@ describe('a line in English', () => {
     ['water 2 hours ago', 'Water | 1 cup | 10-28 18:00'],
     ['w 2', 'Water | 2 cups OR Weight | 2 kg'],
     ['w 72 kg', 'Weight | 72 kg OR Water ! Can’t convert kilograms to cups.'],
+    ['t yes', 'Took meds? | Yes'],
+    ['p 11', 'Push-ups | 11 OR Pain ! Enter a value from 0 to 10.'],
     ['whisky 40', 'Whisky | 40 ml'],
     ['run 5 km yesterday 7am', 'Running | 5 km | 10-27 07:00'],
     ['run yesterday 5k at 7am', 'Running | 5 km | 10-27 07:00'],

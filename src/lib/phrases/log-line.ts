@@ -110,6 +110,9 @@ function readingsOf({ tracker, start, end, fit }: Naming, words: string[], conte
   }));
 }
 
+const hasValue = ({ entry }: LogReading): boolean =>
+  (entry.value ?? entry.text ?? entry.color ?? entry.optionId) !== null;
+
 const isWhole = ({ fit }: Naming): number => Number(fit === FIT.whole);
 
 /** Negative where `a` is plainly what was meant rather than `b`, and zero where the user has to choose. */
@@ -131,7 +134,9 @@ export function readLogLine(line: string, context: LogContext): LogReading[] {
     if (!nameAlone) readings.push(...readingsOf(naming, words, context));
     if (readings.length > 0) first ??= naming;
   }
-  return readings.sort((a, b) => Number(Boolean(a.problem)) - Number(Boolean(b.problem))).slice(0, MOST_READINGS);
+  // "pain 7" can't mean the yes/no "Painkiller", so there is nothing to ask.
+  const meant = readings.some(({ problem }) => !problem) ? readings.filter(hasValue) : readings;
+  return meant.sort((a, b) => Number(Boolean(a.problem)) - Number(Boolean(b.problem))).slice(0, MOST_READINGS);
 }
 
 /** The entry as the tracker will show it. */

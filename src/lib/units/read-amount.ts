@@ -14,6 +14,7 @@ export type { AmountContext } from './scan-quantity';
 
 const LONGEST_AMOUNT = 200;
 const OPERATOR = /^(?:[-+*/()]|x(?!\p{L}))/u;
+const BLOOD_PRESSURE = /^\d{2,3} ?\/ ?\d{2,3}\b/;
 
 export type AmountReading =
   | { status: 'empty' }
@@ -90,6 +91,7 @@ export function readAmount(typed: string, context: AmountContext): AmountReading
   const text = tidy(typed);
   if (!text) return { status: 'empty' };
   try {
+    if (context.unit?.id === 'mmhg' && BLOOD_PRESSURE.test(text)) throw new Problem('amounts.twoReadings');
     const { arithmetic, quantities } = separate(text, context);
     const quantity = evaluate(jsep(arithmetic), quantities, context);
     const value = valueIn(quantity, context.unit, context);

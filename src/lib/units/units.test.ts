@@ -130,6 +130,7 @@ test.each([
   ['abc', 'kg', 'amounts.notANumber'],
   ['1.2.3', null, 'amounts.notANumber'],
   ['1e999', 'kg', 'entries.problem.tooLarge'],
+  ['120/80', 'mmhg', 'amounts.twoReadings'],
   ['3/0', null, 'amounts.dividedByZero'],
   ['2 +', null, 'amounts.unfinished'],
   ['2 3', null, 'amounts.unfinished'],

@@ -2,6 +2,7 @@ export default {
   readAs: 'Read as {{amount}}',
   notANumber: '“{{text}}” isn’t a number.',
   oneOrTwo: '“{{first}} {{second}}” could be one number or two. Write {{first}}{{second}}, or {{first}} × {{second}}.',
+  twoReadings: 'That’s two readings. Use a tracker for each, as the Library’s Blood pressure does.',
   unknownUnit: '“{{text}}” isn’t a unit that Notchbook knows.',
   wontConvert: 'Can’t convert {{from}} to {{to}}.',
   takesNoUnit: 'This takes a plain number, not {{from}}.',

@@ -4,6 +4,7 @@ export default {
   readAs: 'Se lee como {{amount}}',
   notANumber: '«{{text}}» no es un número.',
   oneOrTwo: '«{{first}} {{second}}» puede ser un número o dos. Escribe {{first}}{{second}} o {{first}} × {{second}}.',
+  twoReadings: 'Son dos lecturas. Usa un seguimiento para cada una, como en Presión arterial, en la Biblioteca.',
   unknownUnit: '«{{text}}» no es una unidad que Notchbook conozca.',
   wontConvert: 'No se puede convertir de {{from}} a {{to}}.',
   takesNoUnit: 'Aquí va un número sin unidad, no {{from}}.',
