@@ -5,7 +5,9 @@ import { formulaText } from '@/lib/formulas/text';
 import { editableNumber } from '@/lib/numbers/format';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
 import { subjectOf } from '@/lib/phrases/tracker/subjects';
+import { withoutNoise } from '@/lib/precision';
 import type { Goal } from '@/lib/records';
+import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 import type { OptionDraft } from '@/lib/tracker-rules';
 import { settingIn } from '@/lib/units/change';
@@ -56,17 +58,34 @@ export function partsRuledOut({ understood }: TrackerLine, { kind }: ByHand): Pa
   return kind === 'number' ? ['kind'] : PARTS;
 }
 
+/** An amount as its field holds it: in the form's unit, and rounded only where it was converted. */
+function fieldText(amount: Amount, field: AmountField, unit: UnitChoice, { catalog, locale }: LineContext): string {
+  const value = settingIn(unitsWith(catalog, unit.newUnit), amount, field, unit.unitId);
+  return editableNumber(value, locale, value === amount.value ? 'exact' : 'typed');
+}
+
+/** A number of the line keeps the line's unit: "2 L a day" is 2000 once ml are chosen by hand. */
+function saidAmount(value: number, said: UnitChoice, chosen: UnitChoice, { catalog }: LineContext): Amount {
+  if (!said.newUnit || said === chosen) return { value, unitId: said.unitId };
+  const { size } = said.newUnit;
+  const converts = size && unitsWith(catalog, chosen.newUnit).conversion(size.unitId, chosen.unitId);
+  return converts ? { value: withoutNoise(value * size.value), unitId: size.unitId } : { value, unitId: null };
+}
+
 /** A new tracker's fields: what was set by hand, then what the line says, then what its name and unit suggest. */
 export function newValues({ name, understood }: TrackerLine, byHand: ByHand, context: LineContext): FormValues {
   const { catalog, locale } = context;
   const { range, goal } = understood;
-  const text = (value: number | undefined): string => (value === undefined ? '' : editableNumber(value, locale));
   const subject = subjectOf(name);
   const kind = byHand.kind ?? understood.kind?.kind ?? 'number';
   const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
   const stored = kind === 'calculated' ? readFormulaField(formula, context).formula : null;
   const choice = byHand.unit ?? understood.unit ?? (stored ? suggestFormulaUnit(context, stored) : { unitId: null });
   const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
+  const text = (field: AmountField, value: number | undefined): string =>
+    value === undefined
+      ? ''
+      : fieldText(saidAmount(value, understood.unit ?? choice, choice, context), field, choice, context);
   const meter = byHand.meter ?? understood.meter ?? false;
   const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(subject, unit, understood);
   return {
@@ -77,11 +96,11 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
     aggregation,
     captureStyle: meter ? 'stepper' : suggestStyle(subject, unit, aggregation),
     ...suggestLook(catalog, subject, kind),
-    min: text(range?.min),
-    max: text(range?.max),
-    step: text(meter ? 1 : suggestStep(subject, unit, range)),
-    defaultValue: text(understood.usual),
-    goal: text(goal?.value),
+    min: text('min', range?.min),
+    max: text('max', range?.max),
+    step: editableNumber(meter ? 1 : suggestStep(subject, unit, range), locale),
+    defaultValue: text('defaultValue', understood.usual),
+    goal: text('goal', goal?.value),
     goalDirection: goal?.direction ?? 'atLeast',
     goalPer: goal?.per ?? 'day',
     stars: understood.kind?.stars ?? starsOf({ max: null }),
@@ -97,13 +116,10 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
 }
 
 /** A saved tracker's fields, with its amounts as they would read in `unit`. */
-export function savedValues(tracker: Tracker, unit: UnitChoice, { catalog, locale }: LineContext): FormValues {
-  const units = unitsWith(catalog, unit.newUnit);
+export function savedValues(tracker: Tracker, unit: UnitChoice, context: LineContext): FormValues {
   const text = (field: AmountField): string => {
     const amount = tracker[field];
-    if (!amount) return '';
-    const value = settingIn(units, amount, field, unit.unitId);
-    return editableNumber(value, locale, value === amount.value ? 'exact' : 'typed');
+    return amount ? fieldText(amount, field, unit, context) : '';
   };
   const { name, kind, captureStyle, aggregation, icon, color, decimals, meter, hidden, goal } = tracker;
   return {
@@ -117,7 +133,7 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, { catalog, local
     meter,
     hidden,
     unit,
-    formula: formulaText({ catalog, locale }, tracker.formula),
+    formula: formulaText(context, tracker.formula),
     earlierFormula: tracker.formula,
     captureLocation: tracker.captureLocation,
     captureWeather: tracker.captureWeather,
