@@ -13,6 +13,7 @@ import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
+import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import type { Message } from '@/lib/problem';
 import type { UnitChoice } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
@@ -85,7 +86,7 @@ export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }
           {...SELECT_ON_FOCUS}
           onChangeText={(text) => {
             setTyped(text);
-            onChange(unitNamed(text, catalog.units, locale));
+            onChange(sizedUnitNamed(text, wording) ?? unitNamed(text, catalog.units, locale));
           }}
           onBlur={settle}
           onSubmitEditing={() => (matches.active ? pick(matches.active) : onSubmit())}

@@ -2,6 +2,7 @@ import { useId, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
 import { useWording } from '@/hooks/use-wording';
+import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import { ownUnitNamed, type UnitChoice } from '@/lib/units/custom';
 import { searchUnits } from '@/lib/units/search';
 import { findUnit } from '@/lib/units/spellings';
@@ -33,10 +34,9 @@ export function useUnitMatches({ text: typed, most, invents, literal }: UnitSear
   const text = typed.trim();
 
   const found = text ? searchUnits(text, catalog, locale).slice(0, most) : [];
-  const invention =
-    text && invents
-      ? [{ choice: ownUnitNamed(catalog, text, locale.language), title: t('units.invent', { text }) }]
-      : [];
+  const invented =
+    text && invents && (sizedUnitNamed(text, { catalog, locale }) ?? ownUnitNamed(catalog, text, locale.language));
+  const invention = invented ? [{ choice: invented, title: t('units.invent', { text }) }] : [];
   const offers = [...found.map(({ id }) => ({ choice: { unitId: id } })), ...invention];
   const isNew = literal && !findUnit(text, { units: catalog.units, region: locale.region });
   const index = moved?.text === text ? moved.index : isNew ? offers.length - 1 : 0;

@@ -7,6 +7,7 @@ import { localeFor } from '@/lib/locale';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { QUANTITIES, TOPICS } from '@/lib/phrases/tracker/subject-table';
 import { usualUnits } from '@/lib/phrases/tracker/subjects';
+import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import { searchUnits } from '@/lib/units/search';
 
 import { act, openStore } from '../../../test/support/store';
@@ -164,6 +165,14 @@ test.each([
   ['mercur', 'es-ES', 'mmhg'],
 ])('searching "%s" in %s finds %s first', (text, tag, id) => {
   expect(searchUnits(text, EMPTY_CATALOG, localeFor(tag))[0].id).toBe(id);
+});
+
+test.each([
+  ['cubes of 4 g', 'en-US', 'cubes', { value: 4, unitId: 'g' }],
+  ['bottle (750 ml) ', 'en-US', 'bottles', { value: 750, unitId: 'ml' }],
+  ['garrafa de 2,5 l', 'es-ES', 'garrafas', { value: 2.5, unitId: 'l' }],
+])('"%s" in the Unit field in %s is a unit that converts', (text, tag, plural, size) => {
+  expect(sizedUnitNamed(text, contextFor(tag)).newUnit).toMatchObject({ plural, size });
 });
 
 test('a recent unit comes first in a search', async () => {

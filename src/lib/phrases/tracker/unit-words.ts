@@ -6,7 +6,7 @@ import { readAmount } from '@/lib/units/read-amount';
 import { findUnit, spellingKey } from '@/lib/units/spellings';
 import type { Unit } from '@/lib/units/types';
 
-import type { Line } from './line';
+import { Line, type LineContext } from './line';
 import { subjectOf, usualUnits } from './subjects';
 import { EVERYDAY_WORDS, FUNCTION_WORDS, INITIALS, IRREGULAR_PLURALS, MEASURE_WORDS, NEVER_UNITS } from './words';
 
@@ -77,12 +77,16 @@ const SIZE_AFTER = new RegExp(String.raw`^([\p{L} -]+?) ?(?: of | de |= ?|\()${S
 const SIZE_BEFORE = new RegExp(String.raw`^${SIZE} (\p{L}+)$`, 'u');
 
 /** "scoops of 30 g", "vasos de 200 ml", "500 ml bottles". */
-export function sizedUnit(line: Line, phrase: string, language: Language): UnitChoice | null {
+export function sizedUnit(line: Line, phrase: string, language: Language, isName = couldBeUnit): UnitChoice | null {
   const [after, before] = [SIZE_AFTER.exec(phrase), SIZE_BEFORE.exec(phrase)];
   const [name, size, measure] = after?.slice(1) ?? (before ? [before[3], before[1], before[2]] : []);
-  const unit = name && couldBeUnit(name) ? knownUnit(line, measure) : null;
+  const unit = name && isName(name) ? knownUnit(line, measure) : null;
   if (!unit || unit.category === 'temperature') return null;
   const { catalog, locale } = line.context;
   const reading = readAmount(size, { units: catalog.units, locale, unit });
   return reading.status === 'read' && reading.value > 0 ? ownUnit(line, name, language, reading.amount) : null;
 }
+
+/** The same in a Unit field, where any word is a unit's name. */
+export const sizedUnitNamed = (text: string, context: LineContext): UnitChoice | null =>
+  sizedUnit(new Line(text, context), text.trim(), context.locale.language, () => true);
