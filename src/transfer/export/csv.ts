@@ -2,13 +2,15 @@ import { strToU8 } from 'fflate';
 
 import { loadNotes } from '@/db/repos/exports';
 import type { Tracker } from '@/lib/catalog';
-import { meantUnitId, optionOf, starsOf } from '@/lib/catalog/values';
+import { amountIn, meantUnitId, optionOf, starsOf } from '@/lib/catalog/values';
 import type { Wording } from '@/lib/describe';
 import type { Region } from '@/lib/locale';
 import { editableNumber } from '@/lib/numbers/format';
+import { withoutNoise } from '@/lib/precision';
 import type { Entry } from '@/lib/records';
 import { inertText } from '@/lib/spreadsheet';
 import { unitLabel } from '@/lib/units/format';
+import type { Unit } from '@/lib/units/types';
 import type { Write } from '@/platform/files/types';
 
 import { isoOffset, isoWallTime, visitEntries, type ExportJob } from './entries';
@@ -50,6 +52,16 @@ function valueCell({ t, locale }: Wording, tracker: Tracker, entry: Entry): stri
   return editableNumber(entry.value, locale);
 }
 
+/** A preset's id. A custom unit's would mean nothing elsewhere, so its size stands for it: "30 g scoops". */
+function unitIdCell({ catalog, locale }: Wording, unit: Unit): string {
+  if (!unit.custom) return unit.id;
+  const preset = [catalog.units.get(unit.size?.unitId ?? null), ...catalog.units.offered].find(
+    (other) => other && !other.custom && other.dimension === unit.dimension,
+  );
+  const size = preset && amountIn(catalog, { value: 1, unitId: unit.id }, preset.id);
+  return size ? textCell(`${withoutNoise(size)} ${preset.id} ${unitLabel(unit, locale)}`) : '';
+}
+
 function rowOf(wording: Wording, tracker: Tracker, entry: Entry, note: string): Row {
   const { catalog, locale } = wording;
   const unit = catalog.units.get(meantUnitId(catalog, entry));
@@ -64,7 +76,7 @@ function rowOf(wording: Wording, tracker: Tracker, entry: Entry, note: string): 
     utc_offset: `UTC${isoOffset(entry)}`,
     kind,
     aggregation: kind !== 'number' ? '' : tracker.meter ? 'meter' : tracker.aggregation,
-    unit_id: unit && !unit.custom ? unit.id : '',
+    unit_id: unit ? unitIdCell(wording, unit) : '',
     stars: kind === 'rating' ? String(starsOf(tracker)) : '',
   };
 }

@@ -1,7 +1,10 @@
 import { greatest, sum } from 'd3-array';
 
+import { amountIn } from '@/lib/catalog/values';
 import { fold, MAX_NAME_LENGTH } from '@/lib/names';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
+import { withoutNoise } from '@/lib/precision';
+import type { Amount } from '@/lib/records/fields';
 import { OPTIONS } from '@/lib/tracker-rules';
 import { inventedUnit, unitProblems, type UnitChoice } from '@/lib/units/custom';
 import { findUnit } from '@/lib/units/spellings';
@@ -40,6 +43,12 @@ export function guessKind(profile: Profile, understood: Understood): ImportKind 
   return texts.size >= OPTIONS.fewest && texts.size <= OPTIONS.most && (repeats || areWords) ? 'choice' : 'note';
 }
 
+/** Our export writes "30 g scoops" for the id of a custom unit that has a size. */
+function sizeIn(unitId: string): Amount | null {
+  const [value, measure] = unitId.split(' ');
+  return measure && Number.isFinite(Number(value)) ? { value: Number(value), unitId: measure } : null;
+}
+
 /** The unit that a file names, which may be one to make. Null where no unit could have that name. */
 export function unitSpelt(
   { unit, unitId }: Pick<Item, 'unit' | 'unitId'>,
@@ -48,9 +57,11 @@ export function unitSpelt(
 ): UnitChoice | null {
   if (catalog.units.get(unitId)) return { unitId };
   const known = findUnit(unit, { units: catalog.units, region: locale.region, toward });
+  const size = sizeIn(unitId);
+  const isThatSize = !size || withoutNoise(amountIn(catalog, size, known?.id ?? null) ?? 0) === 1;
   // Our own export gives the id of every preset, so a unit without one is the user's, even if it is called "cups".
-  if (known && (known.custom || format !== 'notchbook')) return { unitId: known.id };
-  const invented = inventedUnit(unit, locale.language);
+  if (known && isThatSize && (known.custom || format !== 'notchbook')) return { unitId: known.id };
+  const invented = inventedUnit(unit, locale.language, size);
   if (format === 'notchbook') invented.newUnit.plural = unit;
   return Object.values(unitProblems(catalog, invented.newUnit)).some(Boolean) ? null : invented;
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
+import { editUnit } from '@/actions/units';
 import { localeFor } from '@/lib/locale';
 import { ALL_DAYS, DAY } from '@/lib/time/days';
 import { inventedUnit } from '@/lib/units/custom';
@@ -10,6 +11,8 @@ import { writeCsv } from '@/transfer/export/csv';
 import { entryLines, importAfresh, importInto } from '../../../test/support/importing';
 import { act, openStore } from '../../../test/support/store';
 import { translatorFor } from '../../../test/support/translator';
+
+const SCOOPS = inventedUnit('scoops', 'en', { value: 2.5, unitId: 'g' });
 
 const HISTORY = [
   [
@@ -25,6 +28,7 @@ const HISTORY = [
     { name: '@home', kind: 'number', ...inventedUnit('rows', 'en') },
     { value: -3, note: "'=kept" },
   ],
+  [{ name: 'Protein', kind: 'number', ...SCOOPS }, { value: 2 }, { value: 1 }, { value: 45, unitId: 'g' }],
   [{ name: 'Total', kind: 'number', meter: true }, { value: 120450 }],
   [{ name: 'Meds', kind: 'yesno' }, { value: 1 }, { value: 0 }],
   [{ name: 'Sleep', kind: 'rating', aggregation: 'avg', max: { value: 10, unitId: null } }, { value: 7 }],
@@ -45,15 +49,26 @@ async function storeWithHistory() {
   return store;
 }
 
+async function csvOf(store, tag) {
+  const { catalog } = store;
+  const locale = localeFor(tag);
+  const wording = { t: translatorFor(locale), locale, catalog };
+  const parts = [];
+  const job = { store, wording, trackers: catalog.trackers, range: ALL_DAYS, progress: () => undefined };
+  await writeCsv(job, async (bytes) => void parts.push(bytes));
+  return Buffer.concat(parts);
+}
+
 const contentOf = async (store) => ({
   entries: await entryLines(store),
   moments: await store.read(({ sql }) => sql.all('SELECT at / 1000, utc_offset FROM entries ORDER BY at')),
-  trackers: store.catalog.trackers.map(({ name, kind, aggregation, meter, max }) => [
+  trackers: store.catalog.trackers.map(({ name, kind, aggregation, meter, max, unitId }) => [
     name,
     kind,
     aggregation,
     meter,
     max,
+    store.catalog.units.get(unitId)?.size,
   ]),
 });
 
@@ -63,16 +78,20 @@ test.each([
   ['de-CH', 'es-ES'],
 ])('a CSV exported in %s comes back whole in %s, and adds nothing where it came from', async (from, to) => {
   const store = await storeWithHistory();
-  const { catalog } = store;
-  const locale = localeFor(from);
-  const wording = { t: translatorFor(locale), locale, catalog };
-  const parts = [];
-  const job = { store, wording, trackers: catalog.trackers, range: ALL_DAYS, progress: () => undefined };
-  await writeCsv(job, async (bytes) => void parts.push(bytes));
-  const file = Buffer.concat(parts);
-
+  const file = await csvOf(store, from);
   const imported = await importAfresh(file, { locale: to });
   expect(imported.errors).toEqual([]);
   expect(await contentOf(imported.store)).toEqual(await contentOf(store));
   expect((await importInto(store, file)).added).toEqual(0);
+});
+
+test('entries from before and after a unit was resized come back with their own sizes', async () => {
+  const store = await openStore();
+  const { id, unitId } = await act(store, createTracker, { name: 'Protein', kind: 'number', ...SCOOPS });
+  await act(store, logEntry, { trackerId: id, value: 2 });
+  await act(store, editUnit, unitId, { size: { value: 1, unitId: 'oz' } }, 'fromNow');
+  await act(store, logEntry, { trackerId: id, value: 3 });
+  const imported = await importAfresh(await csvOf(store, 'en-US'));
+  const sizes = [...imported.store.catalog.records.unit.values()].map(({ size }) => `${size.value} ${size.unitId}`);
+  expect(sizes.sort()).toEqual(['1 oz', '2.5 g']);
 });
