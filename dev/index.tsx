@@ -11,6 +11,7 @@ import { billing } from './billing';
 import { withDiskFaults } from './disk';
 import { DevPanel } from './panel';
 import { automationsStandIns } from './stand-ins/automations';
+import { photos } from './stand-ins/camera';
 import { sourcesStandIns } from './stand-ins/sources';
 import { surroundingsStandIns } from './stand-ins/surroundings';
 
@@ -20,6 +21,7 @@ const services: Services = {
   ...automationsStandIns,
   ...sourcesStandIns,
   billing,
+  photos,
   // The other icons are files of the release's public folder.
   ...(deviceServices.installation && { appIcon: { show: async () => undefined } }),
   database: withDiskFaults(deviceServices.database),

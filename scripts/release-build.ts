@@ -14,6 +14,7 @@ const SOURCE_FILES = [
   'app.config.js',
   'metro.config.js',
   'package-lock.json',
+  'scripts/compile-hints.ts',
   'scripts/manifests.ts',
   'scripts/service-worker.ts',
 ];

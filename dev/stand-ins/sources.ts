@@ -2,6 +2,7 @@ import { readPreference, setPreference, type Preference } from '@/context/prefer
 import { DEVICE_MEASURES, type DeviceMeasure, type Source } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
 import type { Day } from '@/lib/time/days';
+import { pause } from '@/lib/waiting';
 import type { DeviceSource } from '@/platform/device-sources/types';
 import type { PermissionStatus } from '@/platform/permissions/types';
 import { deviceServices } from '@/platform/services';
@@ -54,7 +55,7 @@ function standIn(measure: DeviceMeasure): DeviceSource {
     lists: lists && (async () => lists.map((title) => ({ id: title, title }))),
     async read({ from, to }, _, skippedIds) {
       if (behaviour() === 'fail') throw new Error('The source is unavailable');
-      if (behaviour() === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_READ_MS));
+      if (behaviour() === 'slow') await pause(SLOW_READ_MS);
       const share = lists ? 1 - skippedIds.length / lists.length : 1;
       const days = Array.from({ length: to - from + 1 }, (_, index) => from + index);
       return new Map(days.map((day) => [day, valueOn(day, measure, share)]));

@@ -1,18 +1,13 @@
-import type { Permission } from '@/platform/permissions/types';
 import { deviceServices } from '@/platform/services';
 import type { Services } from '@/platform/types';
 
 import { fakeWeather } from '../../test/fakes/weather';
 import { behaviourSwitch } from '../behaviours';
+import { permissionWhile } from './permission';
 
 const weatherBehaviour = behaviourSwitch('Weather', ['answer', 'time out', 'refuse', 'no stand-in']);
 const locationBehaviour = behaviourSwitch('Location', ['answer', 'refuse', 'no stand-in']);
 const calendarBehaviour = behaviourSwitch('Calendar capture', ['no stand-in', 'answer', 'refuse']);
-
-const answering = (granted: boolean): Permission => {
-  const status: Permission['status'] = async () => (granted ? 'granted' : 'blocked');
-  return { status, request: status };
-};
 
 /** An address that was set in Settings is always read for real. */
 function weather(): Services['weather'] {
@@ -24,13 +19,16 @@ function weather(): Services['weather'] {
 function location(): Services['location'] {
   const chosen = locationBehaviour();
   if (chosen === 'no stand-in') return deviceServices.location;
-  return { permission: answering(chosen === 'answer'), current: async () => ({ lat: 37.7694, lon: -122.4762 }) };
+  return {
+    permission: permissionWhile(() => chosen === 'answer'),
+    current: async () => ({ lat: 37.7694, lon: -122.4762 }),
+  };
 }
 
 function calendar(): Services['calendar'] {
   const chosen = calendarBehaviour();
   if (chosen === 'no stand-in') return deviceServices.calendar;
-  return { permission: answering(chosen === 'answer'), titlesAt: async () => ['Team lunch'] };
+  return { permission: permissionWhile(() => chosen === 'answer'), titlesAt: async () => ['Team lunch'] };
 }
 
 export const surroundingsStandIns: Partial<Services> = {

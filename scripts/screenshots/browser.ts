@@ -1,6 +1,6 @@
 import { launchDevice, type BrowserDevice } from '../../test/e2e/support/devices';
 import { startAt } from '../../test/e2e/support/same-day';
-import { EVENING } from './notebook';
+import { EVENING } from './data/notebook';
 import type { Pass } from './passes';
 import { PATIENCE_MS } from './picture';
 import { followWork } from './rest';

@@ -1,10 +1,26 @@
-import { AWKWARD, EMPTY, USUAL, WIDE } from './stops';
-import { bringIn } from './steps';
+import { addAwkward } from './data/awkward';
+import { addOdd } from './data/odd';
+import { addUsual } from './data/usual';
+import { bringIn } from './steps/folder';
+import { FILES } from './stops/files';
+import { FIRST_DAY, FIRST_TRACKER } from './stops/first-day';
+import { FORMS } from './stops/forms';
+import { ODD, ODD_AND_WIDE } from './stops/odd-data';
+import { PHONE_SERVICES, SAMPLE_DATA } from './stops/phone-services';
+import { AWKWARD, EMPTY, USUAL, WIDE } from './stops/screens';
+import { SYNC } from './stops/sync';
+import { VIEWS } from './stops/views';
 import type { Leg } from './types';
 
 /** The longest come first, so that the browsers finish together. */
 export const LEGS: Record<string, Leg> = {
-  usual: { start: bringIn('usual'), stops: USUAL, wideStops: WIDE },
-  awkward: { start: bringIn('usual', 'awkward'), stops: AWKWARD },
+  usual: { start: bringIn(addUsual), stops: USUAL, wideStops: WIDE },
+  states: { start: bringIn(addUsual), stops: { ...VIEWS, ...FORMS } },
+  'phone-services': { standIns: true, start: SAMPLE_DATA, stops: PHONE_SERVICES },
+  awkward: { start: bringIn(addUsual, addAwkward), stops: AWKWARD },
+  odd: { start: bringIn(addOdd), stops: ODD, wideStops: ODD_AND_WIDE },
+  'first-day': { start: FIRST_TRACKER, stops: FIRST_DAY },
+  files: { start: FIRST_TRACKER, stops: FILES },
+  sync: { start: [...FIRST_TRACKER, ...bringIn()], stops: SYNC },
   empty: { start: [], stops: EMPTY },
 };

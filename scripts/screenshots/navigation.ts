@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { settle } from './picture';
 
 const PREFERENCES = 'notchbook.preferences';
+/** Of the app's own origin, so that the browser keeps its process and compiled code. */
+const OUTSIDE_THE_APP = '/metadata.json';
 /** Quick to draw, and no place in the sidebar. */
 const BETWEEN_STOPS = '/between-stops';
 
@@ -31,6 +33,11 @@ export class Navigation {
 
   restartNextTime(): void {
     this.started = null;
+  }
+
+  async closeApp(): Promise<void> {
+    this.restartNextTime();
+    await this.page.goto(OUTSIDE_THE_APP);
   }
 
   async open(path: string, preferences: object, mayBeLoading: boolean): Promise<void> {

@@ -6,7 +6,6 @@ import { findSpiltText } from './spilt-text';
 declare const axe: typeof Axe;
 
 export const PATIENCE_MS = 60_000;
-const MOST_SCREENFULS = 3;
 
 export const settle = (page: Page, mayBeLoading = false): Promise<void> =>
   page.evaluate((given) => comeToRest(...given), [PATIENCE_MS, mayBeLoading] as const);
@@ -29,10 +28,10 @@ async function findViolations(): Promise<string[]> {
 }
 
 /** Pictures the screen as `name.png`, and what lies below as `name.2.png` and so on. Returns what is wrong with it. */
-export async function picture(page: Page, name: string): Promise<string[]> {
+export async function picture(page: Page, name: string, screenfuls: number): Promise<string[]> {
   await page.screenshot({ path: `${name}.png` });
   const faults = [...(await page.evaluate(findSpiltText)), ...(await page.evaluate(findViolations))];
-  for (let screenful = 2; screenful <= MOST_SCREENFULS && (await page.evaluate(scrollOn)); screenful++) {
+  for (let screenful = 2; screenful <= screenfuls && (await page.evaluate(scrollOn)); screenful++) {
     await settle(page, true);
     await page.screenshot({ path: `${name}.${screenful}.png` });
   }

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { unseenStrings } from './unseen-strings';
+import { unseenStrings } from './strings';
 
 const OUTPUT = 'build/screenshots';
 

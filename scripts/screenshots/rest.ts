@@ -8,7 +8,12 @@ export function followWork(): void {
   const LOADING = '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]';
   /** Longer timers are polls and time limits. */
   const SHORT_TIMER_MS = 200;
+  /** Notices and time limits last ten times as long, so that a busy machine pictures what an idle one does. */
+  const LONG_TIMER_MS = 5000;
   const QUIET_MS = 60;
+
+  // A new window is blank at first.
+  if (!isSecureContext) return;
 
   const underWay = new Set<unknown>();
   let stirredAt = 0;
@@ -18,7 +23,7 @@ export function followWork(): void {
   const { setTimeout: set, clearTimeout: clear } = window;
   Object.assign(window, {
     setTimeout(run: (...given: unknown[]) => void, delay = 0, ...given: unknown[]) {
-      const timer = set(() => (end(timer), run(...given)), delay);
+      const timer = set(() => (end(timer), run(...given)), delay < LONG_TIMER_MS ? delay : delay * 10);
       if (delay <= SHORT_TIMER_MS) underWay.add(timer);
       return timer;
     },

@@ -1,15 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import type { Translate } from '@/lib/problem';
+import type { MessageKey } from '@/lib/problem';
 
+import type { Ids } from './data/notebook';
 import type { Navigation } from './navigation';
-import type { Ids } from './notebook';
+import type { Params } from './strings';
 
 /** What the steps of one stop share. */
 export interface Visit {
   page: Page;
   navigation: Navigation;
-  t: Translate;
+  /** A pattern for a string, in the pass's language. */
+  words(key: MessageKey, params?: Params): string;
+  wide: boolean;
+  touch: boolean;
   ids: Ids;
   /** The sync folder, once a step has made it. */
   folder: string;
@@ -19,7 +23,9 @@ export interface Visit {
   expectedErrors: RegExp[];
   /** Set while the stop keeps something loading, which is then not waited for. */
   holding: boolean;
-  /** Run as the stop ends, however it ends. */
+  /** Set once the stop has changed how the page works, so that the next must have a new one. */
+  altered: boolean;
+  /** Run as the stop ends, however it ends, once the app has closed. */
   cleanUps: (() => unknown)[];
   /** Pictures and checks the screen. */
   look(state?: string): Promise<void>;
@@ -28,7 +34,7 @@ export interface Visit {
 /** Something that the visitor does. */
 export type Step = (visit: Visit) => unknown;
 
-/** A string is a path to load, in which `:water` stands for that record's id. The last screen is pictured. */
+/** A string is a path to load, in which `:water` stands for that record's id. Without a `look`, its end is pictured. */
 export type Stop = (string | Step)[];
 
 /** By the names of their pictures. */

@@ -4,26 +4,28 @@ import { join } from 'node:path';
 
 import { localeFor } from '@/lib/locale';
 
-import { translatorFor } from '../../test/support/translator';
 import { launchFor } from './browser';
 import { Navigation } from './navigation';
-import { PASSES } from './passes';
+import { hasSidebar, PASSES } from './passes';
 import { picture, settle } from './picture';
 import type { Report } from './report';
+import { isUntranslated, patternOf, wordsOnShow } from './strings';
 import type { Stop, Visit } from './types';
-import { wordsOnShow } from './unseen-strings';
 
 /** The tour's scripts go into every frame, and the report's frame allows none. */
 const SCRIPT_REFUSED = /^Blocked script execution in 'about:srcdoc'/;
+const MOST_SCREENFULS = 3;
 
 async function take(steps: Stop, visit: Visit): Promise<void> {
+  let hasOpened = false;
   for (const step of steps) {
     if (typeof step === 'string') {
       const path = step.replace(/(?<=[/=]):(\w+)/g, (_, record: string) => visit.ids[record]);
       await visit.navigation.open(path, visit.preferences, visit.holding);
+      hasOpened = true;
     } else {
       await step(visit);
-      if (visit.page.url() !== 'about:blank') await settle(visit.page, visit.holding);
+      if (hasOpened) await settle(visit.page, visit.holding);
     }
   }
 }
@@ -43,7 +45,9 @@ export async function walk({ pass, leg, address, start, stops }: Walk, report: R
   const shared = {
     page,
     navigation: new Navigation(page),
-    t: translatorFor(localeFor(PASSES[pass].locale)),
+    words: patternOf.bind(null, localeFor(PASSES[pass].locale).language),
+    touch: PASSES[pass].touch ?? false,
+    wide: hasSidebar(PASSES[pass]),
     ids: {},
     folder: join(scratch, 'Notchbook'),
   };
@@ -58,7 +62,7 @@ export async function walk({ pass, leg, address, start, stops }: Walk, report: R
   context.on('console', (message) => message.type() === 'error' && hear(message.text()));
   context.on('weberror', (thrown) => hear(thrown.error().message));
 
-  async function stopAt(name: string, work: (visit: Visit) => Promise<void>): Promise<boolean> {
+  async function stopAt(name: string, steps: Stop, needsPicture: boolean): Promise<boolean> {
     where = `${pass}/${name}`;
     expectedErrors = [SCRIPT_REFUSED];
     const visit: Visit = {
@@ -66,30 +70,37 @@ export async function walk({ pass, leg, address, start, stops }: Walk, report: R
       preferences: { period: 'month', installDeclined: true },
       expectedErrors,
       holding: false,
+      altered: false,
       cleanUps: [],
       async look(state) {
         const named = state ? `${where}-${state}` : where;
-        report.saw(await visit.page.evaluate(wordsOnShow));
-        for (const found of await picture(visit.page, report.pathOf(named))) report.fault(named, found);
+        const lines = await visit.page.evaluate(wordsOnShow);
+        const faults = await picture(visit.page, report.pathOf(named), state ? 1 : MOST_SCREENFULS);
+        const untranslated = lines.filter(isUntranslated).map((line) => `“${line}” is not put into words`);
+        for (const fault of [...faults, ...untranslated]) report.fault(named, fault);
+        report.saw(lines);
+        needsPicture = false;
       },
     };
     try {
-      await work(visit);
+      await take(steps, visit);
+      if (needsPicture) await visit.look();
       return true;
     } catch (error) {
       report.fault(where, String(error));
       await visit.page.screenshot({ path: report.pathOf(`${where}.failed.png`) });
-      visit.navigation.restartNextTime();
+      visit.altered = true;
       return false;
     } finally {
+      if (visit.altered || visit.cleanUps.length > 0) await visit.navigation.closeApp();
       for (const cleanUp of visit.cleanUps.reverse()) await cleanUp();
       if (PASSES[pass].restarts) visit.navigation.restartNextTime();
     }
   }
 
   try {
-    if (!(await stopAt(`start-of-${leg}`, (visit) => take(start, visit)))) return;
-    for (const [name, steps] of stops) await stopAt(name, (visit) => take(steps, visit).then(() => visit.look()));
+    if (!(await stopAt(`start-of-${leg}`, start, false))) return;
+    for (const [name, steps] of stops) await stopAt(name, steps, true);
   } finally {
     await context.close();
     await rm(scratch, { recursive: true, maxRetries: 3 });

@@ -1,5 +1,3 @@
-import { mkdir, readFile } from 'node:fs/promises';
-
 import { createCheckin } from '@/actions/checkins';
 import { deleteTracker } from '@/actions/deleted';
 import { logEntry, type EntryDraft } from '@/actions/entries';
@@ -11,49 +9,18 @@ import type { Transaction } from '@/db/transaction';
 import { photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
 import { living, type Tracker } from '@/lib/catalog';
 import { chartCard, checkinCard, streakCard, summaryCard } from '@/lib/dashboard/offers';
-import { readFormula } from '@/lib/formulas/read';
 import { idsOf } from '@/lib/records/version';
 import { DAY, HOUR, momentAt } from '@/lib/time/days';
 
-import { addSampleAutomations } from '../../dev/sample/automations';
-import { addSampleCards } from '../../dev/sample/cards';
-import { addSampleCheckins } from '../../dev/sample/checkins';
-import { addSamplePlaces } from '../../dev/sample/places';
-import { addSampleTrackers } from '../../dev/sample/trackers';
-import { FakeClock } from '../../test/fakes/clock';
-import { memoryMedia } from '../../test/fakes/media';
-import { nodeEngine, nodeFolder } from '../../test/support/node-folder';
-import { act, nodeCrypto, openStore } from '../../test/support/store';
-import { translatorFor } from '../../test/support/translator';
-
-/** The tour's evening, late in a month so that its charts are full. */
-export const EVENING = new FakeClock('2026-10-28T19:30:00-04:00');
+import { formulaOf, idsByName, type Ids, type Media } from './notebook';
 
 export const LONG_NAME = 'Minutes spent practising the cello before breakfast each day';
 const LONG_NOTE =
   'Scales, then the prelude twice through. The shift in the third bar is still late, so slow it down tomorrow.';
 const MISSING_MEDIA = 'f'.repeat(64);
 
-/** Record ids, by the names that stops write as `:name` in their paths. */
-export type Ids = Record<string, string>;
-
-async function addUsual(tx: Transaction): Promise<Ids> {
-  const sample = await addSampleTrackers(tx);
-  for (const add of [addSampleCheckins, addSamplePlaces, addSampleCards, addSampleAutomations]) await add(tx, sample);
-  const [session] = await tx.sql.all<{ id: string }>('SELECT id FROM sessions ORDER BY at DESC LIMIT 1');
-  const { records } = tx.catalog;
-  return {
-    ...Object.fromEntries(Object.entries(sample.trackers).map(([name, { id }]) => [name, id])),
-    entry: sample.entries.at(-1)!.id,
-    session: session.id,
-    checkin: living(records, 'checkin')[0].id,
-    unit: living(records, 'unit')[0].id,
-    placeRule: living(records, 'automation').find(({ place }) => place)!.id,
-  };
-}
-
 /** The kinds that the sample lacks, the longest names and numbers, twins, deleted things and a texture. */
-async function addAwkward(tx: Transaction, photo: string): Promise<Ids> {
+export async function addAwkward(tx: Transaction, { photo }: Media): Promise<Ids> {
   await recordOwnership(tx, 'test', ['pro']);
   await changeLook(tx, { tint: NAMED_COLORS.teal, texture: 'grid' });
   await namePreset(tx, 'Sunday morning at the kitchen table');
@@ -95,9 +62,11 @@ async function addAwkward(tx: Transaction, photo: string): Promise<Ids> {
   }));
   const color = await add({ name: 'Sky', kind: 'color' }, (age) => ({ color: colors[age % 4] }));
   const note = await add({ name: 'Diary', kind: 'note' }, () => ({ text: LONG_NOTE }));
-  const wording = { catalog: tx.catalog, locale: tx.locale, t: translatorFor(tx.locale) };
-  const read = readFormula('[Mortgage] / [Odometer]', wording, { id: '', name: '', formula: null });
-  const formula = await add({ name: 'Cost per kilometre', kind: 'calculated', formula: read.formula });
+  const formula = await add({
+    name: 'Cost per kilometre',
+    kind: 'calculated',
+    formula: formulaOf(tx, '[Mortgage] / [Odometer]'),
+  });
   const unused = await add({ name: 'Push-ups', kind: 'number' });
   const twin = await add({ name: 'Press-ups', kind: 'number' });
   await tx.update('tracker', twin.id, { name: unused.name });
@@ -136,20 +105,5 @@ async function addAwkward(tx: Transaction, photo: string): Promise<Ids> {
   await tx.put('weather', entries[0], { ownerId: entries[0], tempC: 14.5, symbol: 'partlyCloudy', fetchedAt: tx.now });
 
   const named = { long, money, meter, choice, color, note, formula, unused, twin, hidden, deleted, checkin };
-  return { ...Object.fromEntries(Object.entries(named).map(([name, { id }]) => [name, id])), entry: entries[0] };
-}
-
-export type Data = 'usual' | 'awkward';
-
-/** A phone that adds more data at each call, and saves it to a sync folder. */
-export async function openNotebook(folder: string): Promise<(data: Data) => Promise<Ids>> {
-  await mkdir(folder);
-  const store = await openStore({ clock: EVENING });
-  const jpeg = await readFile('dev/sample/river.jpg');
-  const photo = await nodeCrypto.sha256(jpeg);
-  return async (data) => {
-    const ids = await act(store, data === 'usual' ? addUsual : addAwkward, photo);
-    await nodeEngine(store, nodeFolder(folder), { media: memoryMedia(new Map([[photo, jpeg]])) }).round('quick');
-    return ids;
-  };
+  return { ...idsByName(named), entry: entries[0] };
 }

@@ -1,7 +1,8 @@
 import { SETTINGS_TABS } from '@/constants/destinations';
 import { CHART_TYPES } from '@/lib/charts/types';
 
-import { LONG_NAME } from './notebook';
+import { LONG_NAME } from '../data/awkward';
+import { BACKUP, csv, FUEL, SHARED_CHECKIN } from '../data/files';
 import {
   choose,
   fill,
@@ -14,17 +15,9 @@ import {
   selectEntries,
   submit,
   type,
-  until,
-} from './steps';
-import type { Stops } from './types';
-
-const csv = (text: string): Parameters<typeof choose>[1] => ({
-  name: 'history.csv',
-  mimeType: 'text/csv',
-  buffer: Buffer.from(text),
-});
-const FUEL = csv('Date,Fuel (L),Price,Water\n03/04/2026,41.5,62.10,6\n05/06/2026,38,n/a,7\nsoon,40,60,8\n');
-const BACKUP = 'test/fixtures/v1/backup.zip';
+} from '../steps/input';
+import { until } from '../steps/looking';
+import type { Stops } from '../types';
 
 export const EMPTY: Stops = {
   onboarding: ['/'],
@@ -48,7 +41,7 @@ export const USUAL: Stops = {
   'add-card': ['/add-card'],
   trackers: ['/trackers'],
   'tracker-menu': ['/trackers', openMenuOf('Weight')],
-  'trackers-logged': ['/trackers', pressNamed(/1 .* Water$/)],
+  'trackers-logged': ['/trackers', pressNamed('.*1.* Water')],
   'detail-average': ['/trackers/:weight'],
   'detail-total': ['/trackers/:water'],
   'detail-yes-no': ['/trackers/:vitamins'],
@@ -65,7 +58,7 @@ export const USUAL: Stops = {
   group: ['/group?name=Health'],
   'log-tally': ['/log/:water'],
   'log-dial': ['/log/:weight'],
-  'log-stepper': ['/log/:running', press('capture.changeTime', { when: '' })],
+  'log-stepper': ['/log/:running', press('capture.changeTime')],
   'log-error': ['/log/:running', fill('capture.value', '5 kg'), submit],
   'log-yes-no': ['/log/:vitamins'],
   'log-stars': ['/log/:mood'],
@@ -78,7 +71,7 @@ export const USUAL: Stops = {
   'checkin-editor': ['/edit-checkin/:checkin'],
   'checkin-runner': ['/run/:checkin'],
   'past-checkin': ['/sessions/:session'],
-  'shared-checkin': ['/shared-checkin', choose('checkins.file.choose', 'test/fixtures/checkin-v1.notchbook')],
+  'shared-checkin': ['/shared-checkin', choose('checkins.file.choose', SHARED_CHECKIN)],
   ...Object.fromEntries(
     CHART_TYPES.map((chart) => [
       `chart-${chart}`,
@@ -92,7 +85,11 @@ export const USUAL: Stops = {
   template: ['/template/migraine'],
   sources: ['/sources'],
   'web-source': ['/connect/web', press('sources.form.read')],
-  'web-source-read': ['/connect/web', fillAddress('sources.form.address'), press('sources.form.read')],
+  'web-source-read': [
+    '/connect/web',
+    fillAddress('sources.form.address', '/metadata.json'),
+    press('sources.form.read'),
+  ],
   automations: ['/automations'],
   'new-automation': ['/new-automation'],
   'place-automation': ['/edit-automation/:placeRule'],
@@ -135,6 +132,9 @@ export const AWKWARD: Stops = {
     ]),
   ),
   ...Object.fromEntries(['long', 'meter', 'choice', 'color', 'note'].map((name) => [`log-${name}`, [`/log/:${name}`]])),
+  'log-shades': ['/log/:color', press('capture.moreColors')],
+  'no-such-tracker': ['/trackers', fill('trackers.filter', 'Falconry')],
+  'edit-choice': ['/edit-tracker/:choice'],
   question: ['/log/:meter', fill('capture.value', '12'), submit],
   'long-editor': ['/edit-tracker/:long'],
   'edit-formula': ['/edit-tracker/:formula'],

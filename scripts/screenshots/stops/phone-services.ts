@@ -1,0 +1,120 @@
+import type { MessageKey } from '@/lib/problem';
+
+import { prefer, standIn, STATION, stationAnswers } from '../steps/device';
+import { fill, fillAddress, press, pressNamed, submit } from '../steps/input';
+import { aboveTabs, besideSidebar, look } from '../steps/looking';
+import type { Stop, Stops } from '../types';
+
+const devTool = (name: string): Stop => [pressNamed('Dev tools'), pressNamed(name)];
+const withPro = prefer('dev.sold', ['pro']);
+const connect = press('sources.form.connect');
+
+const buying = (behaviour: string, outcome: MessageKey): Stop => [
+  standIn('Store', behaviour),
+  '/purchases?for=unlimited',
+  press('purchases.buy', { price: '$4.99' }),
+  look('outcome', outcome),
+];
+
+export const SAMPLE_DATA: Stop = ['/trackers', ...devTool('Load sample data')];
+
+export const PHONE_SERVICES: Stops = {
+  'store-prices': ['/settings/purchases'],
+  'store-unreachable': [standIn('Store', 'unreachable'), '/purchases', look('banner', 'purchases.unreachable')],
+  'store-pending': buying('pending', 'purchases.outcome.pending'),
+  'store-declined': buying('fail', 'purchases.outcome.failed'),
+  'store-bought': buying('succeed', 'purchases.outcome.purchased'),
+  'phone-sources': ['/sources'],
+  'calendar-source': [
+    '/connect/events',
+    press('sources.form.calendar'),
+    look('question', 'sources.access.promise'),
+    press('common.permission.continue'),
+    look('lists', 'sources.form.calendar'),
+  ],
+  'photos-source': [
+    standIn('Sources', 'refuse'),
+    '/connect/photos',
+    connect,
+    press('common.permission.continue'),
+    look('refused', 'sources.problem.refused'),
+  ],
+  'health-source': [withPro, '/connect/distance', connect, press('common.permission.continue')],
+  'reminders-source': [
+    withPro,
+    standIn('Sources', 'fail'),
+    '/connect/reminders',
+    connect,
+    press('common.permission.continue'),
+    look('failed', 'sources.problem.failed'),
+    '/sources',
+    look('listed', 'sources.sections.connected'),
+  ],
+  station: [
+    withPro,
+    stationAnswers(200),
+    '/connect/web',
+    fillAddress('sources.form.address', STATION),
+    press('sources.form.read'),
+    pressNamed('temperature, 21'),
+    look('settings', 'sources.form.everyHint'),
+    connect,
+    stationAnswers(503),
+    press('sources.status.refresh'),
+    look('stale', 'sources.problem.status'),
+  ],
+  'weather-address': [
+    standIn('Weather', 'no stand-in'),
+    stationAnswers(200),
+    '/settings/weather',
+    fillAddress('surroundings.source.address', STATION),
+    press('surroundings.source.read'),
+    pressNamed('temperature, 21'),
+    look('read', 'surroundings.source.readNow'),
+    press('surroundings.source.save'),
+    look('in-use', 'surroundings.source.inUse'),
+  ],
+  capture: [
+    withPro,
+    standIn('Weather', 'no stand-in'),
+    '/new-tracker',
+    press('editor.more'),
+    press('attachments.kinds.weather'),
+    look('needs-address', 'surroundings.source.alsoInSettings'),
+  ],
+  'weather-late': [
+    withPro,
+    standIn('Weather', 'time out'),
+    standIn('Calendar capture', 'answer'),
+    '/new-tracker?line=Walk km',
+    press('editor.more'),
+    press('attachments.kinds.weather'),
+    press('attachments.kinds.calendarNote'),
+    look('switches', 'surroundings.details.calendarNote'),
+    submit,
+    '/trackers',
+    press('trackers.logTo', { name: 'Walk' }),
+    fill('capture.value', '4'),
+    submit,
+    pressNamed('Walk, '),
+    ...besideSidebar(press('attachments.open')),
+    ...aboveTabs(pressNamed('4.km, ')),
+    look('awaited', 'surroundings.awaitedDetail'),
+  ],
+  'place-rule': ['/new-automation', press('automations.triggers.arrive'), press('automations.place.here')],
+  geofences: [standIn('Geofences', 'refuse'), '/automations', look('refused', 'automations.access.geofences.lacking')],
+  camera: [
+    standIn('Camera', 'offer'),
+    '/trackers',
+    press('trackers.logTo', { name: 'Running' }),
+    press('attachments.photo'),
+    look('question', 'attachments.takePhoto'),
+  ],
+  'widget-setup': ['/trackers', ...devTool('Place an Android widget')],
+  watch: [
+    '/trackers',
+    ...devTool('Refuse a watch’s log'),
+    look('refused', 'widgets.refused.title'),
+    press('widgets.refused.discard'),
+  ],
+};

@@ -1,0 +1,68 @@
+import { makeSyncFile } from '../../../test/support/sync-files';
+import { BACKUP } from '../data/files';
+import { EVENING } from '../data/notebook';
+import { addUsual } from '../data/usual';
+import { fillStorage, resume, stallAt } from '../steps/database';
+import { addToFolder, folderThrows, moveFolderAway, offerFolder } from '../steps/folder';
+import { choose, press } from '../steps/input';
+import { look } from '../steps/looking';
+import type { Stops } from '../types';
+
+const fromTablet = (records: unknown[], version = 1): Buffer =>
+  makeSyncFile(records, { version, writtenAt: EVENING.now(), changedAt: EVENING.now() });
+
+const NEW_UNIT = fromTablet([['unit', 'ladle', 1, 'other', null, null, { singular: 'ladle', plural: 'ladles' }]]);
+const syncNow = press('sync.now');
+
+export const SYNC: Stops = {
+  'sync-alone': ['/settings/sync'],
+  'sync-odd-files': [
+    addToFolder({ 'later.nbsync': fromTablet([], 2), 'half.nbsync': NEW_UNIT.subarray(0, 60), 'Shopping.txt': 'milk' }),
+    '/settings/sync',
+    look('newer', 'sync.newer.text'),
+    look('set-aside', 'sync.setAside.stray'),
+  ],
+  'sync-failure': [
+    '/settings/sync',
+    folderThrows('NotAllowedError'),
+    syncNow,
+    look('permission', 'sync.failure.permission.text'),
+    folderThrows('QuotaExceededError'),
+    syncNow,
+    look('folder-full', 'sync.failure.full.text'),
+    folderThrows('NotReadableError'),
+    syncNow,
+    look('unreachable', 'sync.failure.unreachable.text'),
+  ],
+  'sync-device': [
+    '/settings/sync',
+    fillStorage,
+    addToFolder({ 'tablet.nbsync': NEW_UNIT }),
+    syncNow,
+    look('full', 'sync.failure.deviceFull.text'),
+  ],
+  'sync-gone': [
+    moveFolderAway,
+    '/trackers',
+    look('elsewhere', 'sync.failure.gone.title'),
+    '/settings/sync',
+    look('settings', 'sync.failure.gone.text'),
+    '/settings/data',
+    press('backup.restore'),
+    look('backups', 'backup.daily.unreadable'),
+    choose('backup.chooseFile', BACKUP),
+    look('restore', 'backup.offer.folderUnread'),
+  ],
+  'sync-again': [
+    '/settings/sync',
+    press('sync.disconnect.action'),
+    look('question', 'sync.disconnect.message'),
+    press('sync.disconnect.action'),
+    offerFolder(addUsual),
+    stallAt('sync.status.usable'),
+    press('sync.choose'),
+    look('progress', 'sync.status.usable'),
+    resume,
+    look('twins', 'sync.twins.note'),
+  ],
+};

@@ -1,0 +1,39 @@
+import { prefer } from '../steps/device';
+import { dragFileIn, fill, openMenuOf, paste, press, pressNamed, type } from '../steps/input';
+import { look } from '../steps/looking';
+import type { Stops } from '../types';
+
+/** Other views of the usual data: menus, pickers, searches and links. */
+export const VIEWS: Stops = {
+  'chart-scatter': ['/charts?type=comparison&view=nextDay&period=year&tracker=:sleep&versus=:mood'],
+  'chart-weekday': ['/charts?type=distribution&view=weekday&period=year&tracker=:sleep'],
+  'chart-hour': ['/charts?type=distribution&view=hour&period=year&tracker=:water'],
+  'chart-week': ['/charts?type=trend&period=week&tracker=:water'],
+  'chart-answers': ['/charts?type=heatmap&period=all&tracker=:vitamins'],
+  'chart-picker': ['/charts?type=trend&period=month&tracker=:water', pressNamed('\\w+: Water')],
+  'card-periods': ['/', openMenuOf('Water'), press('dashboard.commands.period')],
+  'checkin-menu': ['/checkins/:checkin', press('common.more')],
+  grouping: [
+    '/trackers/:water',
+    press('common.more'),
+    press('trackers.commands.group'),
+    look('menu', 'trackers.commands.noGroup'),
+    press('trackers.commands.newGroup'),
+    look('new', 'trackers.group.name'),
+  ],
+  'detail-some-days': ['/trackers/:weight?from=20740&to=20746'],
+  'merge-alone': ['/merge?a=:mood'],
+  'library-search': ['/library', fill('library.search', 'falconry'), look('empty', 'library.noMatchText')],
+  'search-nothing': ['/search', type('7 zzz')],
+  'day-start': ['/settings/general', press('settings.general.dayStart')],
+  'car-picker': ['/settings/data', press('incoming.car.addButton')],
+  secret: [
+    prefer('linkSecret', 'k3v9x2m7q4w8z1b6'),
+    '/settings/links',
+    look('kept', 'incoming.secret.ending'),
+    press('incoming.secret.replace'),
+    look('question', 'incoming.secret.consequence'),
+  ],
+  dropping: ['/trackers', dragFileIn, look('a-file', 'incoming.drop.text')],
+  pasting: ['/trackers', paste('https://example.com/route'), look('a-link', 'attachments.pickTracker')],
+};
