@@ -7,7 +7,6 @@ import { FakeClock } from '../../../test/fakes/clock';
 import { memoryMedia } from '../../../test/fakes/media';
 import { nodeEngine, nodeFolder } from '../../../test/support/node-folder';
 import { act, nodeCrypto, openStore } from '../../../test/support/store';
-import { translatorFor } from '../../../test/support/translator';
 
 /** The tour's evening, late in a month so that its charts are full. */
 export const EVENING = new FakeClock('2026-10-28T19:30:00-04:00');
@@ -24,11 +23,7 @@ export const idsByName = (records: Record<string, { id: string }>): Ids =>
   Object.fromEntries(Object.entries(records).map(([name, { id }]) => [name, id]));
 
 export function formulaOf({ catalog, locale }: Transaction, text: string): string {
-  const { formula } = readFormula(
-    text,
-    { catalog, locale, t: translatorFor(locale) },
-    { id: '', name: '', formula: null },
-  );
+  const { formula } = readFormula(text, { catalog, locale }, { id: '', name: '', formula: null });
   if (!formula) throw new Error(`${text} is not a formula`);
   return formula;
 }

@@ -44,7 +44,7 @@ export const FIRST_DAY: Stops = {
     beforeStart(() => (navigator.storage.persist = async () => false)),
     '/settings/general',
     inPage(announce, 'beforeinstallprompt'),
-    look('offer', 'install.offer.text'),
+    look('offer', 'install.offer.accept'),
     inPage(announce, 'appinstalled'),
     look('done', 'install.settings.installed'),
   ],
@@ -52,7 +52,7 @@ export const FIRST_DAY: Stops = {
   update: [
     '/trackers',
     nextRelease,
-    look('ready', 'install.update.text'),
+    look('ready', 'install.update.title'),
     ...aboveTabs(
       press('common.newTracker'),
       fill('editor.name', 'Sleep'),

@@ -21,6 +21,7 @@ export const SAMPLE_DATA: Stop = ['/trackers', ...devTool('Load sample data')];
 export const PHONE_SERVICES: Stops = {
   'store-prices': ['/settings/purchases'],
   'store-unreachable': [standIn('Store', 'unreachable'), '/purchases', look('banner', 'purchases.unreachable')],
+  'store-restore': ['/purchases', press('purchases.restore'), look('outcome', 'purchases.outcome.nothingToRestore')],
   'store-pending': buying('pending', 'purchases.outcome.pending'),
   'store-declined': buying('fail', 'purchases.outcome.failed'),
   'store-bought': buying('succeed', 'purchases.outcome.purchased'),

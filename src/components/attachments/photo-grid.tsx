@@ -12,7 +12,7 @@ import type { Attachment } from '@/lib/attachments/extras';
 import { Photo } from './photo';
 import { PhotoViewer } from './photo-viewer';
 
-const SIDE = 78;
+const SIDE = 72;
 const CROSS = 26;
 
 interface PhotoGridProps {
@@ -70,7 +70,7 @@ export function PhotoGrid({ photos, preparing, onRemove }: PhotoGridProps): Reac
 }
 
 const useStyles = themedStyles((theme) => ({
-  grid: { paddingVertical: SPACE.xs },
+  grid: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   thumbnail: {
     width: SIDE,
     height: SIDE,

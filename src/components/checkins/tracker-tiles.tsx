@@ -19,11 +19,13 @@ export function TrackerTiles({ trackers, most, size, brief }: TrackerTilesProps)
   const t = useT();
   return (
     <Row gap="sm" wrap>
-      <Row gap="xs">
-        {trackers.slice(0, most).map(({ icon, color }, index) => (
-          <IconTile key={index} icon={icon} color={color} size={size} />
-        ))}
-      </Row>
+      {trackers.length > 0 && (
+        <Row gap="xs">
+          {trackers.slice(0, most).map(({ icon, color }, index) => (
+            <IconTile key={index} icon={icon} color={color} size={size} />
+          ))}
+        </Row>
+      )}
       <Text variant="fine">
         {brief
           ? trackers.length > most && `+${trackers.length - most}`

@@ -45,10 +45,12 @@ export function ProductRow({
   productId,
   shop,
   prominent,
+  outcome,
 }: {
   productId: ProductId;
   shop: Shop;
   prominent: boolean;
+  outcome: ReactNode;
 }): ReactNode {
   const t = useT();
   const styles = useStyles();
@@ -76,16 +78,19 @@ export function ProductRow({
     </>
   );
   return (
-    <Row gap="md" role="group" aria-label={name} style={styles.row}>
-      <IconTile {...LOOKS[productId]} />
-      <Column fill>
-        <Text variant="strong">{name}</Text>
-        <Text variant="fine">{t(`purchases.products.${productId}.gives`)}</Text>
-        {!owned && <FreeUse productId={productId} />}
-        {stacked && <Row style={styles.under}>{standing}</Row>}
-      </Column>
-      {!stacked && standing}
-    </Row>
+    <Column gap="sm" role="group" aria-label={name} style={styles.row}>
+      <Row gap="md">
+        <IconTile {...LOOKS[productId]} />
+        <Column fill>
+          <Text variant="strong">{name}</Text>
+          <Text variant="fine">{t(`purchases.products.${productId}.gives`)}</Text>
+          {!owned && <FreeUse productId={productId} />}
+          {stacked && <Row style={styles.under}>{standing}</Row>}
+        </Column>
+        {!stacked && standing}
+      </Row>
+      {outcome}
+    </Column>
   );
 }
 

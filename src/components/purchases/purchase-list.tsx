@@ -14,7 +14,7 @@ import { FREE_TRACKER_LIMIT, owns, type Locked } from '@/lib/purchases';
 import { PRODUCTS, type ProductId } from '@/lib/records/purchases';
 
 import { ProductRow } from './product-row';
-import { useShop } from './use-shop';
+import { useShop, type Task } from './use-shop';
 
 const TONES = {
   purchased: 'good',
@@ -35,8 +35,18 @@ export function PurchaseList({ wanted }: { wanted?: Locked['productId'] }): Reac
   const { billing } = useServices();
   const synced = useSync(({ folderName }) => folderName !== null);
   const leading: ProductId[] = wanted ? [wanted, 'pro'] : ['pro'];
+  const { ended } = shop;
+  // Beside the button that was pressed, since the top of the list may have scrolled away.
+  const outcomeOf = (task: Task): ReactNode =>
+    ended?.task === task && <Banner tone={TONES[ended.outcome]} text={t(`purchases.outcome.${ended.outcome}`)} />;
   const rowFor = (productId: ProductId): ReactNode => (
-    <ProductRow key={productId} productId={productId} shop={shop} prominent={productId === leading[0]} />
+    <ProductRow
+      key={productId}
+      productId={productId}
+      shop={shop}
+      prominent={productId === leading[0]}
+      outcome={outcomeOf(productId)}
+    />
   );
   return (
     <Column gap="md" aria-live="polite">
@@ -47,9 +57,9 @@ export function PurchaseList({ wanted }: { wanted?: Locked['productId'] }): Reac
       {shop.prices === 'unreachable' && (
         <FailureBanner failure={{ key: 'purchases.unreachable' }} onRetry={shop.retry} />
       )}
-      {shop.outcome && <Banner tone={TONES[shop.outcome]} text={t(`purchases.outcome.${shop.outcome}`)} />}
       <ListCard>{leading.map(rowFor)}</ListCard>
       <ListCard>{PRODUCTS.filter((productId) => !leading.includes(productId)).map(rowFor)}</ListCard>
+      {outcomeOf('restore')}
       {billing || synced ? (
         <Button
           kind="outlined"

@@ -10,10 +10,12 @@ import type { Billing, Products, PurchaseResult } from '@/platform/billing/types
 export type Outcome =
   PurchaseResult['outcome'] | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed' | 'folderFailed';
 
+export type Task = ProductId | 'restore';
+
 export interface Shop {
   prices: Products['prices'] | 'loading' | 'unreachable';
-  busy: ProductId | 'restore' | null;
-  outcome: Outcome | null;
+  busy: Task | null;
+  ended: { task: Task; outcome: Outcome } | null;
   retry(): void;
   buy(productId: ProductId): void;
   restore(): void;
@@ -51,23 +53,23 @@ export function useShop(): Shop {
   const { billing } = app.services;
   const [prices, setPrices] = useState<Shop['prices']>(billing ? 'loading' : {});
   const [busy, setBusy] = useState<Shop['busy']>(null);
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [ended, setEnded] = useState<Shop['ended']>(null);
 
   useEffect(() => {
     if (billing && prices === 'loading') fetchProducts(app, billing).then(setPrices, () => setPrices('unreachable'));
   }, [app, billing, prices]);
 
-  const run = async (task: NonNullable<Shop['busy']>, work: Promise<Outcome>, failure: Outcome): Promise<void> => {
+  const run = async (task: Task, work: Promise<Outcome>, failure: Outcome): Promise<void> => {
     setBusy(task);
-    setOutcome(null);
-    setOutcome(await work.catch(() => failure));
+    setEnded(null);
+    setEnded({ task, outcome: await work.catch(() => failure) });
     setBusy(null);
   };
 
   return {
     prices,
     busy,
-    outcome,
+    ended,
     retry: () => setPrices('loading'),
     buy: (productId) => billing && void run(productId, purchase(app, billing, productId), 'failed'),
     restore: () => void run('restore', billing ? restore(app, billing) : restoreFromFolder(app), 'restoreFailed'),

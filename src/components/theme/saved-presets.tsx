@@ -32,11 +32,11 @@ function NameSheet({ preset, onClose }: { preset: Preset | undefined; onClose():
   const t = useT();
   const { save, errors, failure } = useSave();
   const [name, setName] = useState(preset?.name ?? '');
-  const title = preset ? 'themes.preset.renameTitle' : 'themes.preset.saveTitle';
-  const submit = (): void => save({ name: { key: title }, write: (tx) => namePreset(tx, name, preset?.id) }, onClose);
+  const step = preset ? 'themes.preset.renameTitle' : 'themes.preset.saveTitle';
+  const submit = (): void => save({ name: { key: step }, write: (tx) => namePreset(tx, name, preset?.id) }, onClose);
   return (
     <Sheet
-      title={t(title)}
+      title={preset ? t('themes.preset.rename', { name: preset.name }) : t('themes.preset.save')}
       width={400}
       onClose={onClose}
       onSubmit={submit}

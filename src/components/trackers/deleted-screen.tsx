@@ -14,6 +14,7 @@ import { countDeletedEntries } from '@/db/repos/deleted';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { countDeletedCheckins } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useWording } from '@/hooks/use-wording';
 import { dayOf, momentAt } from '@/lib/time/days';
@@ -60,6 +61,7 @@ function DeletedTrackers(): ReactNode {
 export function DeletedScreen(): ReactNode {
   const app = useApp();
   const { t, catalog } = useWording();
+  const { wide } = useLayout();
   const checkinCount = useLive(countDeletedCheckins, [], { types: ['checkin', 'session'] });
   const entryCount = useLive(countDeletedEntries, [], { trackers: 'all', types: ['session'] });
   const hasTrackers = catalog.deletedTrackers.length > 0;
@@ -73,7 +75,11 @@ export function DeletedScreen(): ReactNode {
     });
 
   return (
-    <Screen title={t('common.places.deleted')} summary={t('trackers.deleted.summary')} back="/trackers">
+    <Screen
+      title={t('common.places.deleted')}
+      summary={t('trackers.deleted.summary')}
+      back={wide ? undefined : '/trackers'}
+    >
       {hasTrackers && <DeletedTrackers />}
       {Boolean(checkinCount.data) && <DeletedCheckins />}
       <Loaded live={entryCount}>

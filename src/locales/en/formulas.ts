@@ -39,7 +39,10 @@ export default {
   previewHint: 'The result shows here as you type.',
   inputs: 'Inputs',
   periodNote: 'A period’s result comes from each input’s total or average for that period.',
-  emptyPeriod: { title: 'No result in this period', text: 'Every input needs a value in it. Try another period.' },
+  emptyPeriod: {
+    title: 'No result in this period',
+    text: 'Every input needs a value in it, and nothing can be divided by zero. Try another period.',
+  },
   unknownInput: { connected: 'Connected tracker', other: 'Missing tracker' },
   notHere: 'Not on this device',
   deletedInput: 'Deleted',

@@ -47,7 +47,7 @@ export default {
   periodNote: 'El resultado de un periodo sale del total o del promedio de cada dato en ese periodo.',
   emptyPeriod: {
     title: 'Sin resultado en este periodo',
-    text: 'Cada dato necesita un valor en él. Prueba con otro periodo.',
+    text: 'Cada dato necesita un valor en él, y no se puede dividir entre cero. Prueba con otro periodo.',
   },
   unknownInput: { connected: 'Seguimiento conectado', other: 'Seguimiento no disponible' },
   notHere: 'No está en este dispositivo',
