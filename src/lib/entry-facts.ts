@@ -26,6 +26,7 @@ export function moveTargets(catalog: Catalog, source: Tracker): Tracker[] {
 
 /** "Logged as 159.4 lb", for an entry that now reads as another number. */
 export function describeLoggedAs(wording: Wording, tracker: Tracker, entry: Entry): string | undefined {
+  if (entry.origin === 'source') return undefined;
   const { t, catalog, locale } = wording;
   const value = entryValue(catalog, tracker, entry);
   if (value === null || entry.value === null || compareValues(value, entry.value) === 0) return undefined;
