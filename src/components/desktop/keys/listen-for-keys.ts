@@ -10,6 +10,7 @@ import { goBack } from '@/context/navigation';
 import { notify } from '@/context/notices';
 import type { Direction } from '@/lib/neighbours';
 
+import { answerAfterDialog, queueKey } from './after-dialog';
 import { isTextField, takeEarlyKeys } from './early-keys';
 import { awaitDialog, typeAhead } from './type-ahead';
 
@@ -46,12 +47,16 @@ function answerForm(save: HTMLElement, { key, ctrlKey, metaKey }: KeyboardEvent)
   return true;
 }
 
+const pageSaveButton = (): HTMLElement | undefined => firstShown('main [data-submit]');
+
+const showsDialog = (): boolean => pageSaveButton() !== undefined || document.querySelector('[role=dialog]') !== null;
+
 function answer(app: App, event: KeyboardEvent): boolean {
-  const inField = isTextField(event.target);
+  const inField = isTextField(event.target) && event.target.isConnected;
   const covered = document.querySelector(OVERLAY) !== null;
   const held = event.ctrlKey || event.metaKey;
   if (!inField && typeAhead(event)) return true;
-  const save = firstShown('main [data-submit]');
+  const save = pageSaveButton();
   if (save && !covered && answerForm(save, event)) {
     // Or the field would take Enter as a second save.
     event.stopPropagation();
@@ -60,10 +65,11 @@ function answer(app: App, event: KeyboardEvent): boolean {
   if (!held && (covered || inField || save)) return false;
   if (steer(event)) return true;
 
-  const inDialog = save !== undefined || document.querySelector('[role=dialog]') !== null;
+  const inDialog = showsDialog();
   const context = commandContext(app);
   const command = commandForKey(event, inField || inDialog ? 'field' : focusedItem() ? 'item' : 'page', context);
   if (!command) return false;
+  if (inDialog) answerAfterDialog(event, showsDialog, (key) => answer(app, key));
   // Taken although nothing runs, or the browser would open a window or change tabs.
   if (inDialog || (event.repeat && !command.repeats)) return true;
   if (covered) {
@@ -83,6 +89,7 @@ export function listenForKeys(app: App, signal: AbortSignal): void {
   // A view gets each key first. Fields stop all keys from bubbling and buttons stop Enter, so those are heard earlier.
   const neverBubbles = ({ target, key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
     isTextField(target) || (key === 'Enter' && (ctrlKey || metaKey));
+  window.addEventListener('keydown', queueKey, { capture: true, signal });
   window.addEventListener('keydown', (event) => neverBubbles(event) && hear(event), { capture: true, signal });
   window.addEventListener('keydown', (event) => neverBubbles(event) || hear(event), { signal });
   for (const event of takeEarlyKeys()) answer(app, event);
