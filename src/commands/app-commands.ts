@@ -27,6 +27,13 @@ const FILE: Command[] = [
     run: ({ catalog }) => openNewTracker(catalog),
   },
   {
+    id: 'app.newUnit',
+    title: 'desktop.commands.newUnit',
+    icon: 'scale-outline',
+    menus: { file: 180 },
+    run: () => router.push('/new-unit'),
+  },
+  {
     id: 'app.palette',
     title: 'desktop.commands.palette',
     icon: 'search',

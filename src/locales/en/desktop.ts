@@ -18,6 +18,7 @@ export default {
   listWidth: 'List width',
   commands: {
     newTracker: 'New Tracker…',
+    newUnit: 'New Unit…',
     palette: 'Find or Log…',
     undo: 'Undo',
     redo: 'Redo',

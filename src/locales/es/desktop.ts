@@ -20,6 +20,7 @@ export default {
   listWidth: 'Ancho de la lista',
   commands: {
     newTracker: 'Nuevo seguimiento…',
+    newUnit: 'Nueva unidad…',
     palette: 'Buscar o anotar…',
     undo: 'Deshacer',
     redo: 'Rehacer',
