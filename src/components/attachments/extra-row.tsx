@@ -6,9 +6,12 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { ExtraKind } from '@/lib/attachments/extras';
+
+const MOST_LINES = 3;
 
 interface ExtraRowProps {
   kind: Exclude<ExtraKind, 'photo'>;
@@ -37,15 +40,17 @@ interface ExtraFaceProps extends Pick<TouchableProps, 'onPress' | 'role'> {
 export function ExtraFace({ icon, title, detail, ...press }: ExtraFaceProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
+  const { cramped, textScale } = useLayout();
+  const lines = Math.ceil(MOST_LINES * textScale);
   const content = (
     <>
-      <Icon name={icon} color={theme.tint.graphic} />
+      {!cramped && <Icon name={icon} color={theme.tint.graphic} />}
       <Column fill>
-        <Text variant={detail === undefined ? 'body' : 'medium'} numberOfLines={press.role === 'link' ? 1 : 3}>
+        <Text variant={detail === undefined ? 'body' : 'medium'} numberOfLines={press.role === 'link' ? 1 : lines}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="fine" numberOfLines={2}>
+          <Text variant="fine" numberOfLines={lines}>
             {detail}
           </Text>
         )}

@@ -77,8 +77,8 @@ function Player({ uri, length, ...sound }: Sound & { uri: string; length: number
         style={styles.button}
       />
       <Column fill gap="xs" style={styles.words}>
-        <Row gap="sm">
-          <Text variant="medium" numberOfLines={1} fill>
+        <Row wrap style={styles.heading}>
+          <Text variant="medium" numberOfLines={1}>
             {t('attachments.kinds.voice')}
           </Text>
           <Text variant="fine" tabular>
@@ -118,6 +118,7 @@ export function VoiceRow({ mediaHash, mimeType, durationSec, onRemove }: VoiceRo
 const useStyles = themedStyles((theme) => ({
   button: { backgroundColor: theme.card },
   words: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  heading: { justifyContent: 'space-between', columnGap: SPACE.sm },
   track: { height: SPACE.xs, overflow: 'hidden', borderRadius: RADIUS.round, backgroundColor: theme.strongLine },
   played: { height: '100%', backgroundColor: theme.tint.graphic },
 }));

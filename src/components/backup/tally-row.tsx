@@ -38,7 +38,9 @@ function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
     return count ? [t(`backup.counts.${type}`, { count, names })] : [];
   });
   const others = sum(Object.values(counts)) - sum(NAMED_TYPES, (type) => counts[type]);
-  return [...named, ...(others > 0 ? [t('backup.counts.detail', { count: others })] : [])].join(' · ');
+  const facts = others > 0 ? [...named, t('backup.counts.detail', { count: others })] : named;
+  // A number stays on its noun's line.
+  return facts.map((fact) => fact.replace(' ', '\u00a0')).join(' · ');
 }
 
 export function TallyRow({ kind, tally }: { kind: keyof typeof LOOKS; tally: Tally }): ReactNode {

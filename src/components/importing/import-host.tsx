@@ -16,13 +16,14 @@ import { settleAfterCrash, useImportJob } from './jobs';
 
 const CLEAR_OF_TABS = 76;
 const CLEAR_OF_BUTTON = 88;
+const CORNER_WIDTH = 360;
 
 /** A running import's progress floats over the app, which stays in use. */
 export function ImportHost(): ReactNode {
   const t = useT();
   const app = useApp();
   const { job } = useImportJob();
-  const { wide } = useLayout();
+  const { wide, narrow, textScale } = useLayout();
   const insets = useSafeAreaInsets();
 
   useEffect(() => void settleAfterCrash(app), [app]);
@@ -31,9 +32,9 @@ export function ImportHost(): ReactNode {
   const title = t(job.title.key, job.title.params);
   const bottom = insets.bottom + (wide ? SPACE.xl : CLEAR_OF_TABS);
   return (
-    <View role="region" aria-label={t('importing.title')} style={[wide ? styles.corner : styles.foot, { bottom }]}>
-      <Card style={styles.card}>
-        <Column fill gap="sm">
+    <View role="region" aria-label={t('importing.title')} style={[wide ? [styles.corner, { width: CORNER_WIDTH * textScale }] : styles.foot, { bottom }]}>
+      <Card style={[styles.card, !narrow && styles.inOneRow]}>
+        <Column fill={!narrow} gap="sm">
           <Text variant="label" aria-live="polite">
             {title}
           </Text>
@@ -47,6 +48,7 @@ export function ImportHost(): ReactNode {
 
 const styles = StyleSheet.create({
   foot: { position: 'absolute', left: SPACE.lg, right: CLEAR_OF_BUTTON },
-  corner: { position: 'absolute', right: SPACE.xl, width: 360 },
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md, boxShadow: SHADOW.high },
+  corner: { position: 'absolute', right: SPACE.xl },
+  inOneRow: { flexDirection: 'row', alignItems: 'center' },
+  card: { paddingVertical: SPACE.md, boxShadow: SHADOW.high },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -14,13 +15,18 @@ const USES = [
   ['sheet', 'grid'],
   ['file', 'archive'],
 ] as const;
+const WIDTH = 420;
+/** It can't be scrolled during a drag, so a lower window gets the title alone. */
+const HEIGHT_WITH_USES = 580;
 
 export function DropOverlay(): ReactNode {
   const t = useT();
   const styles = useStyles();
+  const { textScale } = useLayout();
+  const hasRoom = useWindowDimensions().height >= HEIGHT_WITH_USES * textScale;
   return (
     <View role="status" style={styles.scrim}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, { maxWidth: WIDTH * textScale }]}>
         <Column gap="xl" style={styles.target}>
           <Column gap="sm" style={styles.head}>
             <IconTile icon="download" size={64} />
@@ -31,7 +37,7 @@ export function DropOverlay(): ReactNode {
               {t('incoming.drop.text')}
             </Text>
           </Column>
-          <Column gap="md">
+          {hasRoom && <Column gap="md">
             {USES.map(([use, icon]) => (
               <Row key={use} gap="md">
                 <IconTile icon={icon} />
@@ -41,7 +47,7 @@ export function DropOverlay(): ReactNode {
                 </Column>
               </Row>
             ))}
-          </Column>
+          </Column>}
         </Column>
       </Card>
     </View>
@@ -58,7 +64,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.scrim,
     pointerEvents: 'none',
   },
-  card: { width: '100%', maxWidth: 420, padding: SPACE.sm, borderRadius: RADIUS.sheet, boxShadow: SHADOW.high },
+  card: { width: '100%', padding: SPACE.sm, borderRadius: RADIUS.sheet, boxShadow: SHADOW.high },
   target: {
     padding: SPACE.xl,
     borderWidth: 2,

@@ -40,6 +40,7 @@ function ConnectedRow({ tracker }: { tracker: Tracker }): ReactNode {
       icon={tracker.icon}
       color={tracker.color}
       role="link"
+      stacks
       trailing={status?.failure && <StaleBadge trackerId={tracker.id} />}
       onPress={() => openTracker(tracker.id)}
     />

@@ -28,9 +28,9 @@ export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
         <Text variant="label" tone="supporting">
           {label}
         </Text>
-        <Column fill>
+        <Column style={styles.standing}>
           {standing && standing.tone !== 'faint' && (
-            <Text variant="label" tone={standing.tone} numberOfLines={1}>
+            <Text variant="label" tone={standing.tone}>
               {standing.text}
             </Text>
           )}
@@ -42,4 +42,4 @@ export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingTop: SPACE.md } });
+const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingTop: SPACE.md }, standing: { flexGrow: 1, flexShrink: 1 } });

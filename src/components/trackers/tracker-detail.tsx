@@ -129,6 +129,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
 
 export function TrackerDetail({ id, ...props }: DetailProps & { id: string }): ReactNode {
   const tracker = useCatalog().trackerById.get(id);
+  const { wide } = useLayout();
   if (tracker?.deletedAt === null) return <LivingDetail tracker={tracker} {...props} />;
-  return <TrackerGone tracker={tracker} back={props.back} />;
+  return <TrackerGone tracker={tracker} back={props.back} maxWidth={wide ? WIDEST_PAGE : undefined} />;
 }

@@ -1,23 +1,26 @@
-import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { goToPlace } from '@/commands/places';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { Screen, type ScreenProps } from '@/components/ui/screen';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
 import { restoreTrackerDeed } from '@/context/tracker-deeds';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 
+interface TrackerGoneProps extends Pick<ScreenProps, 'back' | 'maxWidth'> {
+  tracker: Tracker | undefined;
+}
+
 /** The detail of a tracker that is deleted, or with none, of one that this device doesn't have. */
-export function TrackerGone({ tracker, back }: { tracker: Tracker | undefined; back?: Href }): ReactNode {
+export function TrackerGone({ tracker, back, maxWidth }: TrackerGoneProps): ReactNode {
   const t = useT();
   const app = useApp();
   const state = tracker ? 'deleted' : 'missing';
   return (
-    <Screen title={tracker?.name ?? t('common.notFound.title')} back={back}>
+    <Screen title={tracker?.name ?? t('common.notFound.title')} back={back} maxWidth={maxWidth}>
       <EmptyState
         icon={tracker ? 'trash-outline' : 'help-outline'}
         title={t(`trackers.detail.${state}`)}
