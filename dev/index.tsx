@@ -11,7 +11,7 @@ import { billing } from './billing';
 import { withDiskFaults } from './disk';
 import { DevPanel } from './panel';
 import { automationsStandIns } from './stand-ins/automations';
-import { photos } from './stand-ins/camera';
+import { chosenSurfaces, device, photos } from './stand-ins/phone';
 import { sourcesStandIns } from './stand-ins/sources';
 import { surroundingsStandIns } from './stand-ins/surroundings';
 
@@ -21,7 +21,11 @@ const services: Services = {
   ...automationsStandIns,
   ...sourcesStandIns,
   billing,
+  device,
   photos,
+  get surfaces() {
+    return chosenSurfaces();
+  },
   // The other icons are files of the release's public folder.
   ...(deviceServices.installation && { appIcon: { show: async () => undefined } }),
   database: withDiskFaults(deviceServices.database),

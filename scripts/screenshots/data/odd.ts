@@ -81,6 +81,7 @@ export async function addOdd(tx: Transaction, media: Media): Promise<Ids> {
     defaultValue: { value: 1, unitId },
   });
   const scoop = await tx.create('unit', { singular: 'scoop', plural: 'scoops', size: { value: 30, unitId: 'g' } });
+  const ladle = await tx.create('unit', { singular: 'ladle', plural: 'ladles' });
   const limit = { value: 2, unitId: scoop.id, direction: 'atMost', per: 'day' } as const;
   const walk = await add(tx, counted('Walk', 'km'));
   const coffee = await add(tx, { ...counted('Coffee', scoop.id), goal: limit }, [3, 1, 2]);
@@ -91,7 +92,7 @@ export async function addOdd(tx: Transaction, media: Media): Promise<Ids> {
   await log(tx, hike, 400, { value: 14 });
 
   const ids = {
-    ...idsByName({ scoop, walk, coffee, swim, hike, tolls, headache }),
+    ...idsByName({ scoop, ladle, walk, coffee, swim, hike, tolls, headache }),
     ...(await addEntries(tx, walk, media)),
     ...(await addFormulas(tx)),
     ...(await addCheckins(tx, headache, swim)),

@@ -2,6 +2,7 @@ import type { FileChooser, Locator } from '@playwright/test';
 
 import type { MessageKey } from '@/lib/problem';
 
+import { settle } from '../picture';
 import type { Params } from '../strings';
 import type { Step, Visit } from '../types';
 
@@ -98,16 +99,28 @@ export const paste =
 
 /** By right-click, or by a long press where there is no mouse. */
 export const openMenuOf =
-  (text: string): Step =>
+  (pattern: string): Step =>
   async ({ page, touch }) => {
-    const item = page.getByRole('main').getByText(text, { exact: true }).filter({ visible: true }).first();
+    const item = page
+      .getByRole('main')
+      .getByText(new RegExp(`^${pattern}$`))
+      .filter({ visible: true })
+      .first();
     await item.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await settle(page);
     if (!touch) return item.click({ force: true, button: 'right' });
     const [finger, { x, y }] = [await page.context().newCDPSession(page), (await item.boundingBox())!];
     await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
     // By the page's own timers, which a busy machine holds up as much as the app's.
     await page.evaluate((ms) => new Promise((resume) => setTimeout(resume, ms)), LONG_PRESS_MS);
     await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
+
+export const pointAt =
+  (key: MessageKey): Step =>
+  async (visit) => {
+    await (await control(visit, visit.words(key))).hover();
+    await visit.page.getByRole('tooltip').waitFor();
   };
 
 export const scrub: Step = ({ page }) => page.getByRole('main').getByRole('slider').press('ArrowLeft');

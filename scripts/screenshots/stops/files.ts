@@ -1,7 +1,7 @@
 import { BACKUP, csv, FUEL, HOURLY_STEPS } from '../data/files';
 import { fillStorage, resume, stall, stallAt } from '../steps/database';
 import { restart } from '../steps/device';
-import { choose, fileOf, press, pressNamed } from '../steps/input';
+import { choose, fileOf, paste, press, pressNamed } from '../steps/input';
 import { look, until } from '../steps/looking';
 import type { Stops } from '../types';
 
@@ -24,6 +24,11 @@ export const FILES: Stops = {
     press('common.done'),
     pressNamed('Date'),
     look('column', 'importing.columns.pick'),
+  ],
+  'import-cells': [
+    '/trackers',
+    paste('Date\tRent\n2026-09-01\t1.250\n2026-10-01\t1.250'),
+    look('pasted', 'importing.pasted'),
   ],
   'import-many': [
     '/import',

@@ -1,6 +1,6 @@
 import { CHECKIN_IN_DOLLARS, PHOTOS } from '../data/files';
 import { allowOnly } from '../steps/device';
-import { choose, dragFileIn, fileOf, fill, fillNamed, key, press, submit } from '../steps/input';
+import { choose, dragFileIn, fileOf, fill, fillNamed, key, press, pressNamed, submit } from '../steps/input';
 import { aboveTabs, inMotion, look } from '../steps/looking';
 import type { Stops } from '../types';
 
@@ -80,6 +80,9 @@ export const FORMS: Stops = {
     choose('checkins.file.choose', CHECKIN_IN_DOLLARS),
     press('checkins.adopt.create'),
     look('renamed', 'checkins.adopt.twin'),
+    pressNamed('Espresso'),
+    press('checkins.adopt.include', { name: 'Coffee' }),
+    look('left-out', 'checkins.adopt.trackerName'),
   ],
   'template-past-limit': ['/template/fuel', look('refused', 'checkins.adopt.over')],
   rule: [

@@ -9,6 +9,11 @@ export const ODD: Stops = {
   'detail-stray-unit': ['/trackers/:walk'],
   'detail-over-limit': ['/trackers/:coffee'],
   'detail-lapsed': ['/trackers/:hike'],
+  location: [
+    '/trackers/:hike',
+    press('surroundings.obstacles.location.fix'),
+    look('question', 'surroundings.ask.location.reason'),
+  ],
   'detail-days-since': ['/trackers/:since'],
   'detail-never': ['/trackers/:never'],
   'detail-by-zero': ['/trackers/:byZero'],
@@ -29,6 +34,7 @@ export const ODD: Stops = {
   'chart-no-places': ['/charts?type=map&period=month&tracker=:walk'],
   'merge-caution': ['/merge?a=:walk&b=:coffee', look('units', 'trackers.merge.caution.units')],
   resize: ['/edit-unit/:scoop', fill('units.form.size', '45'), submit, look('question', 'units.resize.title')],
+  'unit-unused': ['/edit-unit/:ladle', look('deletable', 'units.form.delete')],
   'automations-paused': ['/automations'],
   car: ['/settings/data', look('full', 'incoming.car.noDefault')],
   'deleted-checkins': ['/deleted'],
@@ -45,7 +51,7 @@ export const ODD: Stops = {
 };
 
 export const ODD_AND_WIDE: Stops = {
-  'entry-menu': ['/trackers/:coffee', selectEntries, key('Shift+F10'), look('open', 'table.commands.move')],
+  'entries-menu': ['/trackers/:coffee', selectEntries, key('Shift+F10'), look('open', 'table.commands.move')],
   move: [
     '/trackers/:coffee',
     selectEntries,

@@ -1,5 +1,6 @@
 import type { MessageKey } from '@/lib/problem';
 
+import { resume, stallAt } from '../steps/database';
 import { prefer, standIn, STATION, stationAnswers } from '../steps/device';
 import { fill, fillAddress, press, pressNamed, submit } from '../steps/input';
 import { aboveTabs, besideSidebar, look } from '../steps/looking';
@@ -40,7 +41,18 @@ export const PHONE_SERVICES: Stops = {
     press('common.permission.continue'),
     look('refused', 'sources.problem.refused'),
   ],
-  'health-source': [withPro, '/connect/distance', connect, press('common.permission.continue')],
+  'health-source': [
+    withPro,
+    '/connect/distance',
+    connect,
+    stallAt('sources.status.history'),
+    press('common.permission.continue'),
+    look('reading', 'sources.status.history'),
+    resume,
+    look('read', 'sources.status.read'),
+    press('sources.form.settings'),
+    look('settings', 'sources.form.shownIn'),
+  ],
   'reminders-source': [
     withPro,
     standIn('Sources', 'fail'),
@@ -72,6 +84,9 @@ export const PHONE_SERVICES: Stops = {
     press('surroundings.source.read'),
     pressNamed('temperature, 21'),
     look('read', 'surroundings.source.readNow'),
+    press('surroundings.source.readsSky'),
+    pressNamed('sky, '),
+    look('sky', 'surroundings.source.conditions'),
     press('surroundings.source.save'),
     look('in-use', 'surroundings.source.inUse'),
   ],
@@ -94,6 +109,7 @@ export const PHONE_SERVICES: Stops = {
     look('switches', 'surroundings.details.calendarNote'),
     submit,
     '/trackers',
+    fill('trackers.filter', 'Walk'),
     press('trackers.logTo', { name: 'Walk' }),
     fill('capture.value', '4'),
     submit,
@@ -105,12 +121,17 @@ export const PHONE_SERVICES: Stops = {
   'place-rule': ['/new-automation', press('automations.triggers.arrive'), press('automations.place.here')],
   geofences: [standIn('Geofences', 'refuse'), '/automations', look('refused', 'automations.access.geofences.lacking')],
   camera: [
-    standIn('Camera', 'offer'),
+    standIn('Phone', 'ios'),
     '/trackers',
     press('trackers.logTo', { name: 'Running' }),
     press('attachments.photo'),
     look('question', 'attachments.takePhoto'),
   ],
+  ...Object.fromEntries(
+    ['ios', 'android'].flatMap((system) =>
+      ['sync', 'widgets', 'links'].map((tab) => [`${system}-${tab}`, [standIn('Phone', system), `/settings/${tab}`]]),
+    ),
+  ),
   'widget-setup': ['/trackers', ...devTool('Place an Android widget')],
   watch: [
     '/trackers',

@@ -3,12 +3,15 @@ import { CHART_TYPES } from '@/lib/charts/types';
 
 import { LONG_NAME } from '../data/awkward';
 import { BACKUP, csv, FUEL, SHARED_CHECKIN } from '../data/files';
+import { prefer } from '../steps/device';
 import {
   choose,
   fill,
   fillAddress,
   key,
   openMenuOf,
+  paste,
+  pointAt,
   press,
   pressNamed,
   scrub,
@@ -32,15 +35,19 @@ export const EMPTY: Stops = {
   'empty-widgets': ['/settings/widgets'],
   'empty-import': ['/import'],
   'empty-shared-checkin': ['/shared-checkin'],
+  'empty-links': ['/settings/links'],
+  'empty-purchases': ['/purchases?for=automations'],
+  'empty-formula': ['/new-tracker', press('common.kinds.calculated'), until('formulas.noTrackers')],
+  'empty-paste': ['/trackers', paste('Ran by the river'), until('attachments.noTrackers')],
   'not-found': ['/nowhere'],
 };
 
 export const USUAL: Stops = {
   dashboard: ['/'],
-  'card-menu': ['/', openMenuOf('Water')],
+  'card-menu': ['/', openMenuOf('Water'), until('dashboard.commands.size')],
   'add-card': ['/add-card'],
   trackers: ['/trackers'],
-  'tracker-menu': ['/trackers', openMenuOf('Weight')],
+  'tracker-menu': ['/trackers', openMenuOf('Weight'), until('trackers.commands.edit')],
   'trackers-logged': ['/trackers', pressNamed('.*1.* Water')],
   'detail-average': ['/trackers/:weight'],
   'detail-total': ['/trackers/:water'],
@@ -117,6 +124,7 @@ export const USUAL: Stops = {
 
 export const WIDE: Stops = {
   'menu-bar': ['/trackers', press('desktop.menus.file')],
+  tooltip: ['/trackers', pointAt('desktop.foldSidebar')],
   'folded-sidebar': ['/trackers', press('desktop.foldSidebar')],
   selection: ['/trackers/:weight', selectEntries],
   'cell-editor': ['/trackers/:weight', selectEntries, key('F2'), type('heavy'), key('Enter')],
@@ -141,11 +149,18 @@ export const AWKWARD: Stops = {
   merge: ['/merge?a=:unused&b=:twin'],
   'long-entry': ['/entries/:entry'],
   photo: ['/entries/:entry', press('attachments.viewPhoto', { number: 1 })],
+  'photo-arriving': [
+    '/entries/:entry',
+    press('attachments.viewPhoto', { number: 2 }),
+    until('attachments.arrivingLong'),
+  ],
   'long-checkins': ['/checkins'],
   'long-checkin': ['/checkins/:checkin'],
   'long-checkin-editor': ['/edit-checkin/:checkin'],
   'long-runner': ['/run/:checkin', submit],
   'long-comparison': ['/charts?type=comparison&period=month&tracker=:long&versus=:money'],
+  'search-twins': ['/search', type('push-ups 5'), until('palette.groups.whichTracker')],
+  'hidden-shown': [prefer('showHidden', true), '/trackers', until('trackers.hideHidden')],
   'long-search': ['/search', type(LONG_NAME.slice(0, 13))],
   'long-automation': ['/new-automation?tracker=:long'],
   'long-theme': ['/settings/theme'],

@@ -13,6 +13,13 @@ export const VIEWS: Stops = {
   'chart-picker': ['/charts?type=trend&period=month&tracker=:water', pressNamed('\\w+: Water')],
   'card-periods': ['/', openMenuOf('Water'), press('dashboard.commands.period')],
   'checkin-menu': ['/checkins/:checkin', press('common.more')],
+  'entry-menu': ['/trackers/:running', openMenuOf('5.8.km'), look('of-one', 'table.commands.open')],
+  'checkin-report': [
+    '/export?format=pdf&checkin=:checkin',
+    press('exporting.dates.last', { days: 30 }),
+    press('exporting.preview.open'),
+    look('preview', 'exporting.preview.title'),
+  ],
   grouping: [
     '/trackers/:water',
     press('common.more'),

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { openEntry } from '@/context/logging';
 import type { ListedEntry } from '@/db/repos/entries';
+import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeEntry } from '@/lib/describe';
@@ -37,11 +38,13 @@ export function EntryListRow({
   closesDay,
 }: EntryListRowProps): ReactNode {
   const styles = useStyles();
+  const { narrow } = useLayout();
   const frame = [styles.frame, opensDay && styles.opens, closesDay && styles.closes, { top, height }];
   if (!row) return <View style={frame} />;
 
   const { entry, rise, extras, notes } = row;
   const unconverted = isUnconverted(wording.catalog, tracker, entry);
+  const repairable = unconverted && isLoggable(tracker);
   const time = holdsWholeDays(wording.catalog, tracker.id) ? '' : formatTime(entry, wording.locale);
   const details = [
     unconverted && wording.t('table.notCounted'),
@@ -59,12 +62,14 @@ export function EntryListRow({
           </Text>
         )}
       </Column>
-      <Column style={styles.end}>
-        <Text variant="small" tone="faint" tabular>
-          {time}
-        </Text>
-        {extras.length > 0 && <ExtraIcons kinds={extras} />}
-      </Column>
+      {!(repairable && narrow) && (
+        <Column style={styles.end}>
+          <Text variant="small" tone="faint" tabular>
+            {time}
+          </Text>
+          {extras.length > 0 && <ExtraIcons kinds={extras} />}
+        </Column>
+      )}
     </>
   );
 
@@ -86,7 +91,7 @@ export function EntryListRow({
           {content}
         </View>
       )}
-      {unconverted && isLoggable(tracker) && (
+      {repairable && (
         <View style={styles.repair}>
           <RepairChip wording={wording} tracker={tracker} entry={entry} />
         </View>

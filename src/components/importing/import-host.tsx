@@ -32,7 +32,11 @@ export function ImportHost(): ReactNode {
   const title = t(job.title.key, job.title.params);
   const bottom = insets.bottom + (wide ? SPACE.xl : CLEAR_OF_TABS);
   return (
-    <View role="region" aria-label={t('importing.title')} style={[wide ? [styles.corner, { width: CORNER_WIDTH * textScale }] : styles.foot, { bottom }]}>
+    <View
+      role="region"
+      aria-label={t('importing.title')}
+      style={[wide ? [styles.corner, { width: CORNER_WIDTH * textScale }] : styles.foot, { bottom }]}
+    >
       <Card style={[styles.card, !narrow && styles.inOneRow]}>
         <Column fill={!narrow} gap="sm">
           <Text variant="label" aria-live="polite">

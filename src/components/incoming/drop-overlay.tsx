@@ -37,17 +37,19 @@ export function DropOverlay(): ReactNode {
               {t('incoming.drop.text')}
             </Text>
           </Column>
-          {hasRoom && <Column gap="md">
-            {USES.map(([use, icon]) => (
-              <Row key={use} gap="md">
-                <IconTile icon={icon} />
-                <Column fill>
-                  <Text variant="strong">{t(`incoming.drop.${use}`)}</Text>
-                  <Text variant="fine">{t(`incoming.drop.${use}Detail`)}</Text>
-                </Column>
-              </Row>
-            ))}
-          </Column>}
+          {hasRoom && (
+            <Column gap="md">
+              {USES.map(([use, icon]) => (
+                <Row key={use} gap="md">
+                  <IconTile icon={icon} />
+                  <Column fill>
+                    <Text variant="strong">{t(`incoming.drop.${use}`)}</Text>
+                    <Text variant="fine">{t(`incoming.drop.${use}Detail`)}</Text>
+                  </Column>
+                </Row>
+              ))}
+            </Column>
+          )}
         </Column>
       </Card>
     </View>

@@ -53,7 +53,9 @@ export function PurchaseList({ wanted }: { wanted?: Locked['productId'] }): Reac
       {wanted && !owns(catalog, wanted) && (
         <Text tone="supporting">{t(`purchases.locked.${wanted}`, { limit: FREE_TRACKER_LIMIT })}</Text>
       )}
-      {!billing && !PRODUCTS.every((id) => id === 'pro' || owns(catalog, id)) && <Banner icon="phone-portrait-outline" text={t('purchases.onPhone')} />}
+      {!billing && !PRODUCTS.every((id) => id === 'pro' || owns(catalog, id)) && (
+        <Banner icon="phone-portrait-outline" text={t('purchases.onPhone')} />
+      )}
       {shop.prices === 'unreachable' && (
         <FailureBanner failure={{ key: 'purchases.unreachable' }} onRetry={shop.retry} />
       )}

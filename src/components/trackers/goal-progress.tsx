@@ -42,4 +42,7 @@ export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.sm, paddingTop: SPACE.md }, standing: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, paddingTop: SPACE.md },
+  standing: { flexGrow: 1, flexShrink: 1 },
+});

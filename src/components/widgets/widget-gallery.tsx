@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { ListCard } from '@/components/ui/card';
@@ -25,7 +24,7 @@ const GUIDES = [
 
 export function WidgetGallery(): ReactNode {
   const t = useT();
-  const { surfaces } = useServices();
+  const { device, surfaces } = useServices();
   const [size, setSize] = useState<FaceSize>('small');
   return (
     <>
@@ -47,7 +46,7 @@ export function WidgetGallery(): ReactNode {
       </Section>
       <Section title={t('widgets.gallery.howTo')}>
         <ListCard>
-          {GUIDES.filter(({ system }) => !surfaces || system === Platform.OS).map(({ name, icon }) => (
+          {GUIDES.filter(({ system }) => !surfaces || system === device.platform).map(({ name, icon }) => (
             <ListRow
               key={name}
               icon={icon}
