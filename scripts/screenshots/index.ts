@@ -42,11 +42,13 @@ async function takeScreenshots(): Promise<void> {
   const release = await serveRelease();
   const dev = wanted.some(({ standIns }) => standIns) ? await serveWithStandIns() : release;
 
+  let walked = 0;
   const queue = wanted.values();
   const work = async (): Promise<void> => {
     for (const next of queue) {
       const { address } = next.standIns ? dev : release;
       await walk({ ...next, address }, report).catch((error) => report.fault(`${next.pass}/${next.leg}`, error));
+      console.log(`${++walked} of ${wanted.length} legs done`);
     }
   };
   await Promise.all(Array.from({ length: Number(options.browsers) }, work));

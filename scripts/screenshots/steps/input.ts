@@ -120,7 +120,7 @@ export const pointAt =
   (key: MessageKey): Step =>
   async (visit) => {
     await (await control(visit, visit.words(key))).hover();
-    await visit.page.getByRole('tooltip').waitFor();
+    await visit.page.getByRole('tooltip', { includeHidden: true }).waitFor();
   };
 
 export const scrub: Step = ({ page }) => page.getByRole('main').getByRole('slider').press('ArrowLeft');

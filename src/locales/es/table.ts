@@ -32,7 +32,7 @@ export default {
   loggedAs: 'Anotada como {{amount}}',
   allDay: 'Todo el día',
   baseline: 'Lectura inicial',
-  notCounted: 'Fuera de los totales',
+  notCounted: 'No cuenta',
   selectOne: 'Seleccionar {{value}}',
   selected_one: '{{count, figure}} seleccionada',
   selected_other: '{{count, figure}} seleccionadas',
