@@ -1,4 +1,4 @@
-import { button, dialog, expect, expectAccessible, goToSection, test } from './support/test';
+import { button, dialog, expect, expectAccessible, goToSection, heading, test } from './support/test';
 
 const title = (page) => page.getByRole('heading', { level: 1 }).first();
 
@@ -49,4 +49,18 @@ test('an unknown address offers a way home', async ({ page }) => {
   await page.goto('/no/such/place');
   await button(page, 'Go to Dashboard').click();
   await expect(page).toHaveURL(/\/$/);
+});
+
+test.describe(() => {
+  test.use({ expectedErrors: /deferred-parts|Failed to load resource/ });
+
+  test('a screen that fails to load says so, and can be tried again', async ({ page }) => {
+    await page.route('**/deferred-parts*', (route) => route.abort());
+    await page.goto('/trackers');
+    await expect(heading(page, 'This screen couldn’t be shown')).toBeVisible();
+    await expectAccessible(page);
+    await page.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(heading(page, 'Trackers')).toBeVisible();
+  });
 });

@@ -1,11 +1,11 @@
-import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { create } from 'zustand';
 
 import type * as Parts from './deferred-parts';
 
 type Name = keyof typeof Parts;
 
-const useParts = create<{ parts?: typeof Parts; failure?: unknown }>(() => ({}));
+const useParts = create<{ parts?: typeof Parts }>(() => ({}));
 
 /** Whether the deferred bundle is in. It doesn't start the load. */
 export const useDeferredLoaded = (): boolean => useParts(({ parts }) => parts !== undefined);
@@ -15,11 +15,9 @@ let loading: Promise<void> | undefined;
 /** Waits for a load that is under way. It doesn't start one. */
 export const partsSettled = async (): Promise<void> => loading;
 
-export function loadParts(): void {
-  loading = import('./deferred-parts').then(
-    (parts) => useParts.setState({ parts, failure: undefined }),
-    (failure: unknown) => useParts.setState({ failure }),
-  );
+/** After a failure, the next part to be drawn tries again. */
+export function loadParts(onFailure: (failure: unknown) => void = () => undefined): void {
+  loading = import('./deferred-parts').then((parts) => useParts.setState({ parts }), onFailure);
 }
 
 /**
@@ -28,9 +26,10 @@ export function loadParts(): void {
  */
 export function deferred<Part extends Name>(name: Part): (props: ComponentProps<(typeof Parts)[Part]>) => ReactNode {
   return function Deferred(props) {
-    const { parts, failure } = useParts();
+    const { parts } = useParts();
+    const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
-      if (!parts) loadParts();
+      if (!parts) loadParts(setFailure);
     }, [parts]);
     if (failure) throw failure;
     const Loaded = parts?.[name] as ComponentType | undefined;

@@ -17,6 +17,7 @@ export default {
   loading: 'Loading',
   noMatches: 'Nothing matches that.',
   loadFailed: 'This couldn’t be shown. Your data is untouched.',
+  screenFailed: { title: 'This screen couldn’t be shown', text: 'Everything that you saved is still here.' },
   unexpected: 'That didn’t work. Try it again.',
   yes: 'Yes',
   no: 'No',

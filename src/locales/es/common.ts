@@ -19,6 +19,7 @@ export default {
   loading: 'Cargando',
   noMatches: 'No hay coincidencias.',
   loadFailed: 'No se pudo mostrar esto. Tus datos siguen intactos.',
+  screenFailed: { title: 'No se pudo mostrar esta pantalla', text: 'Todo lo que guardaste sigue aquí.' },
   unexpected: 'No ha funcionado. Inténtalo de nuevo.',
   yes: 'Sí',
   no: 'No',
