@@ -4,6 +4,7 @@ import type { Arrangement } from '@/actions/organize-trackers';
 import { arrangeTrackersDeed } from '@/context/arrange-deed';
 import { translate, wordingOf } from '@/context/language';
 import { logInOneTap, openQuickLog } from '@/context/logging';
+import { openTrackerEditor } from '@/context/navigation';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
@@ -121,7 +122,7 @@ export const TRACKER_COMMANDS: Command[] = [
     icon: 'create-outline',
     keys: ['e'],
     menus: { onCard: 120 },
-    run: ({ tracker }) => router.push({ pathname: '/edit-tracker/[id]', params: { id: tracker.id } }),
+    run: ({ tracker }) => openTrackerEditor(tracker),
   }),
   onTracker(200, {
     id: 'tracker.pin',

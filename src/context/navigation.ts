@@ -31,3 +31,6 @@ export function openNewTracker(catalog: Catalog, line?: string): void {
   if (freeTrackerSlots(catalog) === 0) openPurchases('unlimited');
   else router.push({ pathname: '/new-tracker', params: line ? { line } : {} });
 }
+
+export const openTrackerEditor = ({ id }: { id: string }): void =>
+  router.push({ pathname: '/edit-tracker/[id]', params: { id } });

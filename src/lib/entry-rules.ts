@@ -5,6 +5,7 @@ import { compareValues } from './precision';
 import type { Message } from './problem';
 import type { Entry } from './records';
 import { formatAmount } from './units/format';
+import type { Unit } from './units/types';
 
 const MAX_TEXT_LENGTH = 10_000;
 /** Far above any real amount, and the most that 12 significant digits show to the unit. */
@@ -68,8 +69,17 @@ function numberProblem(catalog: Catalog, tracker: Tracker, logged: EntryValue, l
   const min = amountIn(catalog, tracker.min, tracker.unitId);
   const max = amountIn(catalog, tracker.max, tracker.unitId);
   if (compareValues(value, min ?? value) >= 0 && compareValues(value, max ?? value) <= 0) return undefined;
-  const shown = (limit: number | null): string =>
-    limit === null ? '' : formatAmount(limit, catalog.units.get(tracker.unitId), locale);
+  return outOfRange({ min, max }, catalog.units.get(tracker.unitId), locale);
+}
+
+/** Names the range that a value has to be in. */
+export function outOfRange(
+  { min, max }: Record<'min' | 'max', number | null>,
+  unit: Unit | null,
+  locale: Locale,
+): Message {
+  if (min === null && max === null) return { key: 'entries.problem.tooLarge' };
+  const shown = (limit: number | null): string => (limit === null ? '' : formatAmount(limit, unit, locale));
   const range = min === null ? 'atMost' : max === null ? 'atLeast' : 'between';
   return { key: `entries.problem.${range}`, params: { min: shown(min), max: shown(max) } };
 }

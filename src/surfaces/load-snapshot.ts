@@ -3,6 +3,7 @@ import { loadLatest } from '@/db/repos/latest';
 import type { Store } from '@/db/store';
 import { calendarNow } from '@/lib/calendar';
 import { isLoggable } from '@/lib/catalog/values';
+import { recordOf } from '@/lib/collections';
 import { openAtlas } from '@/lib/map/open-atlas';
 import type { Painter } from '@/lib/surfaces/faces/parts';
 import { loggableOf } from '@/lib/surfaces/loggable';
@@ -21,9 +22,6 @@ export type Voice = Pick<Painter, 't' | 'locale' | 'glyph'>;
 
 /** The days on which words for today go out of date: it becomes yesterday, then a weekday, then a date. */
 const DAYS_AHEAD = [0, 1, 2, 7];
-
-const recordOf = <Key extends string, Value>(keys: readonly Key[], valueOf: (key: Key) => Value): Record<Key, Value> =>
-  Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
 
 // A theme remembers the accents that it has worked out.
 const themes = new WeakMap<Look, Record<'light' | 'dark', Theme>>();

@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useApp } from '@/context/app';
 import { useAutomations } from '@/context/automations';
@@ -11,7 +10,7 @@ import { ReminderTray } from './reminder-tray';
 
 export function AutomationsHost(): ReactNode {
   const app = useApp();
-  const { answered, hasBacklog, reminders } = useAutomations(useShallow((state) => state));
+  const { answered, hasBacklog, reminders } = useAutomations();
 
   useEffect(() => void startAutomations(app), [app]);
 

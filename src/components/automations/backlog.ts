@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { arrears, owedBy, settleBacklog } from '@/actions/automations/schedules';
 import type { App } from '@/context/app';
 import { firingDeed } from '@/context/automations';
@@ -18,7 +20,7 @@ export async function askAboutBacklog(app: App): Promise<void> {
       count: [...owedBy(app.store, rule)].length,
       day: formatDayNear(dayOf(since, 0), today, 'short', locale),
     }));
-  const count = waiting.reduce((sum, one) => sum + one.count, 0);
+  const count = sum(waiting, (one) => one.count);
   if (count === 0) return;
   const lines = waiting.map((one) => translate('automations.backlog.line', one));
   const choice = await ask({

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { addCarButton, moveCarButton, removeCarButton } from '@/actions/car';
@@ -12,15 +11,13 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { HAS_CAR } from '@/constants/build';
 import { useApp } from '@/context/app';
-import { openNewTracker } from '@/context/navigation';
+import { openTrackerEditor, openNewTracker } from '@/context/navigation';
 import { perform, type Deed } from '@/context/perform';
 import { useWording } from '@/hooks/use-wording';
 import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/car';
 import type { Tracker } from '@/lib/catalog';
 import { describeOneTap } from '@/lib/overview';
 import { shownTrackers } from '@/lib/surfaces/subjects';
-
-const edit = ({ id }: Tracker): void => router.push({ pathname: '/edit-tracker/[id]', params: { id } });
 
 export function CarSection(): ReactNode {
   const app = useApp();
@@ -60,7 +57,7 @@ export function CarSection(): ReactNode {
                   <IconButton
                     icon="pencil"
                     label={t('incoming.car.edit', { name: tracker.name })}
-                    onPress={() => edit(tracker)}
+                    onPress={() => openTrackerEditor(tracker)}
                   />
                 )}
                 {slot > 0 && (
@@ -107,7 +104,7 @@ export function CarSection(): ReactNode {
             color: tracker.color,
           }))}
           onPick={(tracker) =>
-            unready.includes(tracker) ? edit(tracker) : change((tx) => addCarButton(tx, tracker.id))
+            unready.includes(tracker) ? openTrackerEditor(tracker) : change((tx) => addCarButton(tx, tracker.id))
           }
           onClose={() => setPicking(false)}
         />

@@ -11,6 +11,7 @@ import { DURATION, RADIUS } from '@/constants/tokens';
 import { openCheckin } from '@/context/open-checkin';
 import { openTracker } from '@/context/open-tracker';
 import { useT } from '@/hooks/use-t';
+import { ALL_TRACKERS } from '@/lib/charts/choice';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';
 import type { Period } from '@/lib/time/periods';
@@ -26,7 +27,7 @@ const SHRINK = transition('transform', DURATION.press);
 function openCard({ trackers: [tracker], checkin, face, period }: ShownCard): void {
   if (checkin) return openCheckin(checkin.id);
   if (tracker) return openTracker(tracker.id);
-  const params = { type: face === 'places' ? 'map' : 'streak', tracker: 'all', ...(period && { period }) };
+  const params = { type: face === 'places' ? 'map' : 'streak', tracker: ALL_TRACKERS, ...(period && { period }) };
   router.navigate({ pathname: '/charts', params });
 }
 

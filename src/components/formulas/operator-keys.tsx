@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { KEEPS_CURSOR } from '@/components/units/listbox';
+import { LEAVE_FOCUS } from '@/components/capture/controls/assist';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
@@ -17,7 +17,7 @@ export function OperatorKeys({ onSign }: { onSign(sign: Sign): void }): ReactNod
   const t = useT();
   const styles = useStyles();
   return (
-    <Row {...KEEPS_CURSOR} gap="xs" role="group" aria-label={t('formulas.keys')}>
+    <Row {...LEAVE_FOCUS} gap="xs" role="group" aria-label={t('formulas.keys')}>
       {(Object.keys(KEYS) as (keyof typeof KEYS)[]).map((key) => (
         <Touchable
           key={key}

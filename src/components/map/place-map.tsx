@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
+import { openTrackerEditor } from '@/context/navigation';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { loadSpots } from '@/db/repos/spots';
 import { useLive } from '@/hooks/use-live';
@@ -46,11 +46,7 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
   const only = trackers.length === 1 ? trackers[0] : undefined;
   const turnOn =
     only && isLoggable(only) && !only.captureLocation && !look.compact && !look.still ? (
-      <Button
-        icon="location-outline"
-        label={t('map.empty.turnOn')}
-        onPress={() => router.push({ pathname: '/edit-tracker/[id]', params: { id: only.id } })}
-      />
+      <Button icon="location-outline" label={t('map.empty.turnOn')} onPress={() => openTrackerEditor(only)} />
     ) : undefined;
   const loading = <Skeleton height={look.height} />;
   return (

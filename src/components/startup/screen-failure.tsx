@@ -11,7 +11,12 @@ export function ScreenFailure({ retry }: ErrorBoundaryProps): ReactNode {
   const t = useT();
   return (
     <Backdrop role="main">
-      <EmptyState icon="alert-circle-outline" title={t('common.screenFailed.title')} level={1} text={t('common.screenFailed.text')}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.screenFailed.title')}
+        level={1}
+        text={t('common.screenFailed.text')}
+      >
         <Button kind="main" icon="refresh" label={t('common.tryAgain')} onPress={retry} />
       </EmptyState>
     </Backdrop>

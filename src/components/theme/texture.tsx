@@ -4,6 +4,7 @@ import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useTheme } from '@/hooks/use-theme';
+import { PHOTO_TYPE } from '@/lib/attachments/content';
 import { TEXTURES, type Texture } from '@/lib/theme/looks';
 import { PICTURE_OPACITY, TEXTURE_OPACITY } from '@/lib/theme/neutrals';
 
@@ -49,7 +50,7 @@ export function TexturePattern({ texture, opacity }: { texture: Texture; opacity
 
 /** Fills its parent, once the picture has reached this device. */
 export function TexturePicture({ hash, opacity }: { hash: string; opacity: number }): ReactNode {
-  const uri = useMediaUri(hash, 'image/jpeg');
+  const uri = useMediaUri(hash, PHOTO_TYPE);
   if (!uri) return null;
   return (
     <View aria-hidden style={[styles.cover, { opacity }]}>

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -31,7 +32,7 @@ function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNod
   const wording = useWording();
   const { t, catalog } = wording;
   const counts = useLive(loadEntryCounts, [pair], { trackers: pair }).data;
-  const count = counts && [...counts.values()].reduce((sum, entries) => sum + entries, 0);
+  const count = counts && sum(counts.values());
   const other = kept === pair[0] ? pair[1] : pair[0];
   const caution = counts?.get(other.id) ? mergeCaution(catalog, kept, other) : undefined;
   const choices = pair.map((tracker) => {

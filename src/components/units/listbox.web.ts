@@ -1,9 +1,8 @@
-import { useEffect, type MouseEvent } from 'react';
+import { useEffect } from 'react';
 
-/** A press on this view leaves the cursor in its field. */
-export const KEEPS_CURSOR = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
+import { LEAVE_FOCUS } from '@/components/capture/controls/assist';
 
-export const LISTBOX = { role: 'listbox', ...KEEPS_CURSOR };
+export const LISTBOX = { role: 'listbox', ...LEAVE_FOCUS };
 
 /** While there is something to close, Escape closes that and not the dialog around it. */
 export function useEscape(close: (() => void) | null): void {

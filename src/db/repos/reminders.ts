@@ -53,8 +53,7 @@ export async function loadDueReminders(reader: Reader): Promise<DueReminders> {
   });
 
   const missed = due.filter(({ moment }) => isMissed(moment, clock.now()));
-  const latest = await loadLatest(reader, [...new Set(missed.map(({ target }) => target))]);
-  const answered = missed.filter(({ target, moment }) => (latest.get(target.id)?.at ?? -Infinity) >= moment.at);
+  const answered = await loadAnswered(reader, missed);
   const open = due.filter((one) => !answered.includes(one));
   return { due, wanted: await stillWanted(reader, open) };
 }

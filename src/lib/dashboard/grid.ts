@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { CardSize } from '@/lib/records/cards';
 
 const SPANS: Record<CardSize, number> = { small: 1, medium: 2, large: 4 };
@@ -20,7 +22,7 @@ export interface Cell<Card> {
   span: number;
 }
 
-const taken = (row: readonly Cell<unknown>[]): number => row.reduce((sum, { span }) => sum + span, 0);
+const taken = (row: readonly Cell<unknown>[]): number => sum(row, ({ span }) => span);
 
 function widen(row: readonly Cell<unknown>[], columns: number): void {
   const widestFirst = [...row].sort((a, b) => b.span - a.span);

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import type { Overview } from '@/lib/overview';
@@ -13,7 +15,7 @@ export function tallyToday(trackers: readonly Tracker[], overviews: ReadonlyMap<
   const entriesOf = ({ id }: Tracker): number => overviews.get(id)?.buckets.at(-1)?.totals.entries ?? 0;
   const goals = trackers.flatMap(({ id, hidden }) => (hidden ? [] : (overviews.get(id)?.progress ?? [])));
   return {
-    entries: trackers.filter(isLoggable).reduce((sum, tracker) => sum + entriesOf(tracker), 0),
+    entries: sum(trackers.filter(isLoggable), entriesOf),
     goals: goals.length,
     goalsMet: goals.filter(({ met }) => met).length,
   };

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { Wording } from '@/lib/describe';
 import { formatNumber } from '@/lib/numbers/format';
 
@@ -17,7 +19,7 @@ export function describeCoordinates({ t, locale }: Words, { lat, lon }: Coordina
 export const nameOfPlace = (words: Words, cities: readonly City[], place: Coordinates): string =>
   cityNear(cities, place)?.name ?? describeCoordinates(words, place);
 
-export const countEntries = (spots: readonly Spot[]): number => spots.reduce((sum, spot) => sum + spot.entries, 0);
+export const countEntries = (spots: readonly Spot[]): number => sum(spots, ({ entries }) => entries);
 
 const AREAS_NAMED = 3;
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** Features with one free try. */
-export const FEATURES = ['attachments', 'calculated', 'connected', 'automations'] as const;
+const FEATURES = ['attachments', 'calculated', 'connected', 'automations'] as const;
 export type Feature = (typeof FEATURES)[number];
 
 export const PRODUCTS = ['unlimited', ...FEATURES, 'pro'] as const;

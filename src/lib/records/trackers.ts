@@ -6,7 +6,7 @@ export const KINDS = ['number', 'yesno', 'rating', 'choice', 'color', 'note', 'c
 export type TrackerKind = (typeof KINDS)[number];
 
 export const NUMBER_STYLES = ['stepper', 'tally', 'dial'] as const;
-export const CAPTURE_STYLES = [...NUMBER_STYLES, 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
+const CAPTURE_STYLES = [...NUMBER_STYLES, 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
 export type CaptureStyle = (typeof CAPTURE_STYLES)[number];
 
 export const GOAL_DIRECTIONS = ['atLeast', 'atMost'] as const;

@@ -2,6 +2,8 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
+import { recordOf } from '@/lib/collections';
+
 import { RECORD_TYPES, RECORDS, type Fields, type RecordType, type Stamp, type Stored } from './index';
 
 /** One version of a record as it is stored and passed on. `body` is its fields as JSON, unknown ones included. */
@@ -21,11 +23,8 @@ export const EMPTY_BODY = '{}';
 
 export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 
-const byType = <Value>(make: (type: RecordType) => Value): Record<RecordType, Value> =>
-  Object.fromEntries(RECORD_TYPES.map((type) => [type, make(type)])) as Record<RecordType, Value>;
-
-export const FIELD_SCHEMAS = byType((type) => v.looseObject(RECORDS[type].fields));
-const DEFAULTS = byType((type): Record<string, unknown> => {
+export const FIELD_SCHEMAS = recordOf(RECORD_TYPES, (type) => v.looseObject(RECORDS[type].fields));
+const DEFAULTS = recordOf(RECORD_TYPES, (type): Record<string, unknown> => {
   const defaults = Object.entries(RECORDS[type].fields).map(([name, schema]) => [name, v.getDefault(schema)]);
   return Object.fromEntries(defaults);
 });

@@ -2,11 +2,11 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, entryValue } from '@/lib/catalog/values';
-import { numberParts, type Wording } from '@/lib/describe';
-import { MAX_MAGNITUDE } from '@/lib/entry-rules';
+import type { Wording } from '@/lib/describe';
+import { MAX_MAGNITUDE, outOfRange } from '@/lib/entry-rules';
 import { decimalsFor } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
-import { isClockUnit, joinParts, unitLabel } from '@/lib/units/format';
+import { isClockUnit, unitLabel } from '@/lib/units/format';
 
 import type { Painter } from './faces/parts';
 import { offersOf, type Offer } from './offers';
@@ -48,13 +48,6 @@ export interface Loggable {
 /** Further than anyone turns a crown. */
 const MOST_STEPS = 100_000;
 
-function describeRange(wording: Wording, tracker: Tracker, min: number | null, max: number | null): string {
-  if (min === null && max === null) return wording.t('entries.problem.tooLarge');
-  const shown = (limit: number | null): string => joinParts(numberParts(wording, tracker, limit ?? 0));
-  const range = min === null ? 'atMost' : max === null ? 'atLeast' : 'between';
-  return wording.t(`entries.problem.${range}`, { min: shown(min), max: shown(max) });
-}
-
 function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): Dial {
   const { catalog, locale } = wording;
   const context = amountContextOf(tracker, { units: catalog.units, locale });
@@ -65,6 +58,7 @@ function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): 
   const last = latest ? entryValue(catalog, tracker, latest) : null;
   // Only the app can ask whether a meter was reset.
   const min = tracker.meter && last !== null ? Math.min(Math.max(last, least ?? last), max ?? Infinity) : least;
+  const refusal = outOfRange({ min, max }, unit, locale);
   const step = stepSize(tracker, context);
   const tidy = (value: number): number => (isClockUnit(unit) ? value : +value.toFixed(decimalsFor(value, 'typed')));
 
@@ -89,7 +83,7 @@ function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): 
     decimalMark: locale.decimalMark,
     unit: unit ? unitLabel(unit, locale) : '',
     seconds: unit && isClockUnit(unit) ? unit.scale : null,
-    refusal: describeRange(wording, tracker, min, max),
+    refusal: wording.t(refusal.key, refusal.params),
   };
 }
 

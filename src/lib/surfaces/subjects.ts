@@ -3,6 +3,7 @@ import { isLoggable } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
 import type { Wording } from '@/lib/describe';
+import { trackersOnShow } from '@/lib/tracker-groups';
 
 export const WIDGET_KINDS = ['log', 'trend', 'recent', 'checkin', 'streak', 'map'] as const;
 export type WidgetKind = (typeof WIDGET_KINDS)[number];
@@ -22,7 +23,7 @@ export interface SubjectWithTrackers extends Subject {
 export const EVERYTHING = 'all';
 
 /** The trackers that may be named outside the app. */
-export const shownTrackers = (catalog: Catalog): Tracker[] => catalog.trackers.filter(({ hidden }) => !hidden);
+export const shownTrackers = (catalog: Catalog): Tracker[] => trackersOnShow(catalog, false);
 
 const alone = (tracker: Tracker): SubjectWithTrackers => ({
   id: tracker.id,
