@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
-import { transition } from '@/components/anim/motion';
+import { PRESS_MOTION } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { Touchable } from '@/components/ui/touchable';
-import { DURATION, RADIUS } from '@/constants/tokens';
+import { RADIUS } from '@/constants/tokens';
 import { openCheckin } from '@/context/open-checkin';
 import { openTracker } from '@/context/open-tracker';
 import { useT } from '@/hooks/use-t';
@@ -20,8 +20,6 @@ import { cardSubject } from './card-subject';
 import { CardView } from './card-view';
 import { FACES } from './faces';
 import type { Slot } from './use-grid';
-
-const SHRINK = transition('transform', DURATION.press);
 
 /** A card of all trackers together has no detail to open, and leads to its chart. */
 function openCard({ trackers: [tracker], checkin, face, period }: ShownCard): void {
@@ -39,7 +37,7 @@ export function DashboardCard({ slot, period }: { slot: Slot; period: Period }):
   const subject = cardSubject(t, slot, period);
   return (
     <ContextMenu kind="onCard" subject={subject} longPress={false} role="group" aria-label={name}>
-      <Moving motion={SHRINK} style={pressed && styles.pressed}>
+      <Moving motion={PRESS_MOTION} style={pressed && styles.pressed}>
         <CardView {...slot} period={period} still={false}>
           <Touchable
             role="link"
