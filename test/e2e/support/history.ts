@@ -20,9 +20,14 @@ export async function loadOnlyAtRest(page) {
   await page.addInitScript(followHistory);
   for (const name of ['goto', 'reload']) {
     const load = page[name].bind(page);
-    page[name] = async (...args) => {
+    const loadAtRest = async (...args) => {
       await page.evaluate(() => window.historyAtRest?.());
       return load(...args);
     };
+    // A save shows behind its form just before that starts to close.
+    page[name] = (...args) =>
+      loadAtRest(...args).catch((error) =>
+        error.message.includes('net::ERR_ABORTED') ? loadAtRest(...args) : Promise.reject(error),
+      );
   }
 }
