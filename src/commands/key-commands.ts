@@ -6,7 +6,7 @@ import { COMMANDS } from './registry';
 import type { Command, CommandContext, ContextMenuKind, Subject } from './types';
 
 /** Where focus is: in a text field, on a row or card, or anywhere else. */
-export type KeyPlace = 'field' | 'item' | 'page';
+type KeyPlace = 'field' | 'item' | 'page';
 
 const FIELD_KEYS = /^([acvxyz]|Backspace|Delete|Enter|Home|End|Arrow\w+)$/i;
 const ITEM_KEYS = /^(Backspace|Delete|Enter)$/;

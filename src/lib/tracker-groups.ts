@@ -33,7 +33,7 @@ export interface ListSection extends Group {
   kind: 'pinned' | 'group' | 'rest';
 }
 
-export interface ListView {
+interface ListView {
   showHidden: boolean;
   /** Where there is no sidebar to hold them, pinned trackers head the list. */
   pinsFirst: boolean;

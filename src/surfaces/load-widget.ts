@@ -20,7 +20,7 @@ import type { Face, FaceSize } from '@/lib/surfaces/tree';
 import type { Calendar } from '@/lib/time/periods';
 
 /** A widget's data, ready to be laid out in any size and theme without holding the database. */
-export interface LoadedWidget {
+interface LoadedWidget {
   needsAtlas?: boolean;
   face(painter: Painter, atlas?: OpenAtlas): Face;
 }

@@ -10,7 +10,7 @@ import { oneAtATime } from './one-at-a-time';
 /** Long enough for a save to be drawn, and for a run of taps to end. */
 const DELAY_MS = 400;
 
-export interface Publisher {
+interface Publisher {
   publish(): Promise<void>;
   /** Publishes if the day, the time zone or the language has changed, which no commit tells of. */
   catchUp(): Promise<void>;

@@ -2,7 +2,7 @@ import type { WeatherNeed, WeatherProvider } from '@/platform/weather/types';
 
 export const FIXED_WEATHER = { tempC: 18, symbol: 'partlyCloudy' };
 
-export type WeatherBehaviour = 'answer' | 'time out' | 'refuse';
+type WeatherBehaviour = 'answer' | 'time out' | 'refuse';
 
 /** Gives one fixed snapshot, or times out or refuses, as `behaviour` says at each call. */
 export function fakeWeather(

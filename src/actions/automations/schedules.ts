@@ -14,7 +14,7 @@ const ASK_AFTER = 7 * DAY;
 export const owedBy = ({ catalog, clock }: Known, rule: Rule): Generator<Moment> =>
   dueOccurrences(rule, catalog.records.firing.get(rule.id)?.through, clock);
 
-export interface Arrears extends ActiveRule {
+interface Arrears extends ActiveRule {
   /** Its oldest occurrence that is not logged yet. */
   since: Moment;
   /** It is so far behind that the user decides. */

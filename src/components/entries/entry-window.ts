@@ -16,7 +16,7 @@ export interface Slip {
   to: number;
 }
 
-export interface WindowState {
+interface WindowState {
   listing?: Listing;
   /** A run of rows around the visible ones. */
   rows: readonly ListedEntry[];

@@ -2,7 +2,7 @@ import type { KeyboardEvent } from 'react';
 
 import type { SelectMode } from './selecting';
 
-export interface TableMoves {
+interface TableMoves {
   /** Infinite steps go to an end. */
   stepRows(steps: number, mode: SelectMode): void;
   stepPages(steps: number, mode: SelectMode): void;

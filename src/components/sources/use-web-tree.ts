@@ -11,7 +11,7 @@ interface Answer {
   failure?: Message;
 }
 
-export interface WebTree extends Answer {
+interface WebTree extends Answer {
   load(address: string): void;
   clear(): void;
 }

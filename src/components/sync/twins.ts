@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { twinOf } from '@/lib/merging';
 
-export type Twins = [first: Tracker, second: Tracker];
+type Twins = [first: Tracker, second: Tracker];
 
 export function twinsIn(catalog: Catalog): Twins[] {
   return catalog.trackers.flatMap((second): Twins[] => {

@@ -16,7 +16,7 @@ export interface CaptureDraft {
   touched: boolean;
 }
 
-export type InputContext = Omit<AmountContext, 'unit'>;
+type InputContext = Omit<AmountContext, 'unit'>;
 export type ReadingContext = InputContext & { t: Translate };
 
 export const touchedDraft = (input: string): CaptureDraft => ({ input, touched: true });

@@ -5,7 +5,7 @@ import type { Box, ChartContext, Drawing, Label, Paint } from './model';
 import { solidPaint } from './shades';
 import { joinMarks, roundedBox } from './shapes';
 
-export interface BarRow {
+interface BarRow {
   label: string;
   value: number;
   /** The value in words, shown at the right. */

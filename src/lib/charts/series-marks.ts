@@ -23,7 +23,7 @@ export interface Series {
   write?(value: number): string;
 }
 
-export interface Placement {
+interface Placement {
   x(index: number): number;
   y(value: number): number;
   barWidth: number;

@@ -11,7 +11,7 @@ import type { Theme } from '@/lib/theme/palette';
 import type { Paint } from './model';
 
 /** The values from `low` to `high` share one colour. */
-export interface Shade {
+interface Shade {
   low: number;
   high: number;
   fill: string;

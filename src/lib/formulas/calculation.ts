@@ -16,7 +16,7 @@ export interface Source {
 export const sourceKey = ({ tracker, use }: Source): string => `${use} ${tracker.id}`;
 
 /** A source's number in its tracker's own unit, or in days. Null where it has none. */
-export type ValueOf = (source: Source) => number | null;
+type ValueOf = (source: Source) => number | null;
 
 /** A number, or the reason that there is none. */
 export type Result = number | Message;

@@ -14,7 +14,7 @@ export function logQueryInFragment(fragment: string): string | null {
   return logQueryIn(fragment) ?? logQueryIn(unescaped);
 }
 
-export type LinkFields = Partial<Record<'tracker' | 'value' | 'secret', string>>;
+type LinkFields = Partial<Record<'tracker' | 'value' | 'secret', string>>;
 
 export const linkQuery = (fields: LinkFields): string =>
   Object.entries(fields)

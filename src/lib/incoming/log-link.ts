@@ -15,7 +15,7 @@ interface Shared {
   origin: Entry['origin'];
 }
 
-export interface LinkPlan {
+interface LinkPlan {
   /** What to log without asking. Only a link with the secret, a tracker and a value that it takes has one. */
   entry?: EntryValue & Shared & { trackerId: string };
   /** What Quick Log opens with otherwise. */

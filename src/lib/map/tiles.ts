@@ -4,7 +4,7 @@ import { TILE_LEVELS, tileKey, type Atlas, type Layer } from './atlas';
 import { corners, toScreen, worldSize, type Point, type Viewport } from './camera';
 
 /** A tile's paths, to be drawn enlarged by `scale` with their origin at this point of the screen. */
-export interface PlacedTile extends Point {
+interface PlacedTile extends Point {
   key: string;
   scale: number;
   paths: Partial<Record<Layer, string>>;

@@ -18,7 +18,7 @@ export function readNumberWith(text: string, decimalMark: DecimalMark): number |
   return whole || fraction ? Number(`${whole.replace(/\D/g, '')}.${fraction}0${exponent}`) : null;
 }
 
-export interface NumberReading {
+interface NumberReading {
   value: number;
   /** It could be read two ways, like "1.459", or "5 400" where thousands aren't set apart with spaces. */
   ambiguous: boolean;

@@ -22,7 +22,7 @@ export interface Streak {
   runs: Run[];
 }
 
-export interface StreakRule extends Pick<Streak, 'basis' | 'span'> {
+interface StreakRule extends Pick<Streak, 'basis' | 'span'> {
   isKept(value: number | null): boolean;
   /** Whether the unfinished day, week or month is already lost. */
   isLost(value: number | null): boolean;

@@ -48,7 +48,7 @@ export interface Glyph {
   color: string;
 }
 
-export interface Shape {
+interface Shape {
   /** Straight lines only, as `outline` writes them. */
   d: string;
   fill?: string;
@@ -57,7 +57,7 @@ export interface Shape {
 }
 
 /** Centred on its point. */
-export interface Caption {
+interface Caption {
   text: string;
   x: number;
   y: number;

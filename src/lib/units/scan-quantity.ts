@@ -20,7 +20,7 @@ export interface Quantity {
   unit?: Unit;
 }
 
-export interface Scanned extends Quantity {
+interface Scanned extends Quantity {
   rest: string;
 }
 

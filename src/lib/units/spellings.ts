@@ -38,7 +38,7 @@ function spelt(table: UnitTable, key: string): Unit[] {
   return index.get(key)?.map(({ unit }) => unit) ?? [];
 }
 
-export interface UnitContext {
+interface UnitContext {
   units: UnitTable;
   region: string;
   /** The unit that the amount is wanted in, which settles spellings like "m" and "oz". */

@@ -1,4 +1,4 @@
-export interface Mailbox<Item> {
+interface Mailbox<Item> {
   post(item: Item): void;
   open(take: (item: Item) => void): () => void;
 }

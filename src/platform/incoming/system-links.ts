@@ -2,7 +2,7 @@ import { logQueryIn } from '@/lib/incoming/addresses';
 
 import { createMailbox } from './mailbox';
 
-export type SystemLink = { kind: 'log'; query: string } | { kind: 'file'; uri: string } | { kind: 'share' };
+type SystemLink = { kind: 'log'; query: string } | { kind: 'file'; uri: string } | { kind: 'share' };
 
 export const systemLinks = createMailbox<SystemLink>();
 

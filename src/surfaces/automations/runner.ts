@@ -14,7 +14,7 @@ import type { Crossing, Fence } from '@/platform/geofences/types';
 import type { Services } from '@/platform/types';
 import { oneAtATime } from '@/surfaces/one-at-a-time';
 
-export interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
+interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
   store: Store;
   wording(): Wording;
   /** Takes in what other devices did. It never rejects. */
