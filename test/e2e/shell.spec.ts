@@ -54,13 +54,14 @@ test('an unknown address offers a way home', async ({ page }) => {
 test.describe(() => {
   test.use({ expectedErrors: /deferred-parts|Failed to load resource/ });
 
-  test('a screen that fails to load says so, and can be tried again', async ({ page }) => {
+  test('a screen that fails to load says so, and loads at the next try', async ({ page }) => {
     await page.route('**/deferred-parts*', (route) => route.abort());
     await page.goto('/trackers');
     await expect(heading(page, 'This screen couldn’t be shown')).toBeVisible();
     await expectAccessible(page);
     await page.unrouteAll();
-    await button(page, 'Try again').click();
+    await button(page, 'Go to Dashboard').click();
+    await goToSection(page, 'Trackers');
     await expect(heading(page, 'Trackers')).toBeVisible();
   });
 });

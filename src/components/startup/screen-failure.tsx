@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useT } from '@/hooks/use-t';
 
-/** Stands in for the whole app when a part with no `Boundary` of its own fails to load or draw. */
+/** Stands in for the whole app when a part with no `Boundary` of its own fails. A retry starts on the Dashboard. */
 export function ScreenFailure({ retry }: ErrorBoundaryProps): ReactNode {
   const t = useT();
   return (
@@ -17,7 +17,7 @@ export function ScreenFailure({ retry }: ErrorBoundaryProps): ReactNode {
         level={1}
         text={t('common.screenFailed.text')}
       >
-        <Button kind="main" icon="refresh" label={t('common.tryAgain')} onPress={retry} />
+        <Button kind="main" label={t('common.notFound.home')} onPress={retry} />
       </EmptyState>
     </Backdrop>
   );
