@@ -30,6 +30,7 @@ export const startBackups = (app: App): Promise<void> =>
   (starting ??= runningSync.then(({ engine }) =>
     keepBackups(backupDevice(app), engine, {
       onFault: asProblem,
+      onTakenBack: () => notify({ text: translate('backup.interrupted'), failure: true }),
       onKept: (dailyFailed) => useKeeping.setState(({ revision }) => ({ revision: revision + 1, dailyFailed })),
     }),
   ));

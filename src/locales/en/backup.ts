@@ -15,6 +15,7 @@ export default {
   chooseAnother: 'Choose another backup',
   reading: 'Reading the backup',
   restoring: 'Restoring',
+  interrupted: 'A restore was interrupted, so nothing was changed. You can run it again.',
   restored: 'Backup restored',
   failed: 'This backup wasn’t restored',
   untouched: 'Your data is untouched.',

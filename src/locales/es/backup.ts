@@ -17,6 +17,7 @@ export default {
   chooseAnother: 'Elegir otra copia',
   reading: 'Leyendo la copia',
   restoring: 'Restaurando',
+  interrupted: 'Una restauración se interrumpió, así que no cambió nada. Puedes repetirla.',
   restored: 'Copia restaurada',
   failed: 'No se restauró la copia',
   untouched: 'Tus datos siguen intactos.',

@@ -50,11 +50,11 @@ async function takeBack(store: Store, progress: Progress): Promise<void> {
   await discardJob(store, JOB, advance);
 }
 
-/** Hands a complete restore over to sync, and takes back one that was cancelled, failed or was cut off. */
-export async function settleRestore(device: BackupDevice, takingBack: Progress = unwatched): Promise<void> {
+/** Hands a complete restore over to sync, or takes back one that was cancelled, failed or was cut off, and says so. */
+export async function settleRestore(device: BackupDevice, takingBack: Progress = unwatched): Promise<boolean> {
   const { store } = device;
   const journal = await store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
-  if (!journal) return;
+  if (!journal) return false;
   if (journal.stage === 'writing') {
     // On a full disk this makes room for the rest.
     await removeUnnamed(device, journal.media);
@@ -66,4 +66,5 @@ export async function settleRestore(device: BackupDevice, takingBack: Progress =
   }
   await removeUnnamed(device, journal.media);
   await store.write(({ sql }) => removeLocal(sql, JOURNAL));
+  return journal.stage === 'writing';
 }

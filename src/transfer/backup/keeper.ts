@@ -20,6 +20,8 @@ interface Listeners {
   onKept(dailyFailed: boolean): void;
   /** Hears of failures that are not the folder's. */
   onFault(error: unknown): void;
+  /** An earlier run ended in mid-restore. */
+  onTakenBack(): void;
 }
 
 /** A device that is still reading the folder would write a backup that lacks most of the data. */
@@ -30,7 +32,7 @@ const isSettled = ({ checkedAt, failure, progress, arrivingFiles }: SyncState): 
 export async function keepBackups(
   device: BackupDevice,
   engine: Pick<SyncEngine, 'folder' | 'state' | 'subscribe'>,
-  { onKept, onFault }: Listeners,
+  { onKept, onFault, onTakenBack }: Listeners,
 ): Promise<void> {
   const { store } = device;
   let scrubbedAt = 0;
@@ -69,7 +71,8 @@ export async function keepBackups(
     }, DELAY_MS);
   }
 
-  await Promise.all([dropUnfinishedBackups(device), settleRestore(device)]).catch(onFault);
+  const settling = settleRestore(device).then((wasCutOff) => wasCutOff && onTakenBack());
+  await Promise.all([dropUnfinishedBackups(device), settling]).catch(onFault);
   store.subscribe(lookSoon);
   engine.subscribe(lookSoon);
   lookSoon();
