@@ -7,6 +7,7 @@ import { recordOwnership } from '@/actions/purchases';
 import { changeSetting } from '@/actions/settings';
 import { DAY_START } from '@/lib/settings';
 import { DAY, MINUTE } from '@/lib/time/days';
+import { Problem } from '@/lib/problem';
 import { FolderFailure } from '@/platform/sync-folder/types';
 
 import { nodeEngine } from '../../test/support/node-folder';
@@ -211,4 +212,18 @@ test('many small files that were waiting come in with one commit', async () => {
   laptop.store.subscribe(({ count }) => counts.push(count));
   await laptop.sync();
   expect(counts).toEqual([12]);
+});
+
+test('a folder that is picked on a full device is joined once there is room', async () => {
+  const [{ phone }, { laptop }] = [await twoDevices(), await twoDevices()];
+  await phone.log(await phone.track('Water'), 1);
+  await phone.sync();
+  const full = vi.spyOn(phone.store, 'write').mockRejectedValue(new Problem('storage.full'));
+  await phone.engine.switchTo(laptop.folder);
+  await expect(phone.engine.round('full')).rejects.toThrow('storage.full');
+  expect(phone.engine.state.failure).toBe('deviceFull');
+
+  full.mockRestore();
+  await syncInTurn(phone, laptop);
+  expect(await laptop.values()).toEqual([1]);
 });

@@ -31,6 +31,7 @@ export class SyncEngine {
 
   private queue: Promise<unknown> = Promise.resolve();
   private ledger: Ledger | undefined;
+  private hasFolderToForget = false;
   /** True at the start, since the last run may have ended between merging and stripping. */
   private mayHaveOrphans = true;
   /** The media files as of the last time that there was nothing to copy. Null once that may have changed. */
@@ -54,7 +55,9 @@ export class SyncEngine {
     this.update({ ...NO_FOLDER, folderName: folder?.name ?? null });
     return this.inTurn(async () => {
       this.settledMedia = null;
-      await leaveFolder(await this.openLedger());
+      this.hasFolderToForget = true;
+      // If that fails, the next round tries again and shows why.
+      await this.openLedger().catch(() => undefined);
     });
   }
 
@@ -157,7 +160,10 @@ export class SyncEngine {
 
   private async openLedger(): Promise<Ledger> {
     if (!this.ledger) await reviewForeign(this.device.store);
-    return (this.ledger ??= await Ledger.load(this.device.store));
+    this.ledger ??= await Ledger.load(this.device.store);
+    if (this.hasFolderToForget) await leaveFolder(this.ledger);
+    this.hasFolderToForget = false;
+    return this.ledger;
   }
 
   private linkTo(folder: SyncFolder, ledger: Ledger): Link {
