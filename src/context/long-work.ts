@@ -52,6 +52,7 @@ export async function runLongWork<Result>(
   const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
 
   const stepOf: StepOf = (step, from = 0, to = 1) => {
+    if (useLongWork.getState().work?.step === title) update({ step });
     const report: Progress = (share) => {
       if (cancelled) throw new Cancelled();
       if (useLongWork.getState().work?.step === step && performance.now() - drawnAt < REDRAW_MS) return;

@@ -4,7 +4,7 @@ import { mediaHashIn } from '@/lib/folder-names';
 import type { Message } from '@/lib/problem';
 import { atMost } from '@/lib/waiting';
 import type { IncomingFile } from '@/platform/file-picker/types';
-import { settleRestore } from '@/transfer/backup/journal';
+import { awaitsTakingBack, settleRestore } from '@/transfer/backup/journal';
 import { previewRestore, type Preview } from '@/transfer/backup/preview';
 import { openBackup, type Backup } from '@/transfer/backup/read';
 import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/restore';
@@ -30,14 +30,21 @@ export interface Offer {
   renewed: boolean;
 }
 
-type Stage = { name: 'choosing' } | { name: 'offered'; offer: Offer } | { name: 'failed'; cause: Message } | null;
+type Stage =
+  | { name: 'choosing' }
+  | { name: 'offered'; offer: Offer }
+  | { name: 'failed'; cause: Message; untouched: boolean }
+  | null;
 
 const CANCEL_CHECK_MS = 100;
 
 export const useRestoring = create<{ stage: Stage }>(() => ({ stage: null }));
 
 const show = (stage: Stage): void => useRestoring.setState({ stage });
-const showFailure = (error: unknown): void => show({ name: 'failed', cause: asProblem(error) });
+
+async function showFailure({ store }: App, error: unknown): Promise<void> {
+  show({ name: 'failed', cause: asProblem(error), untouched: !(await awaitsTakingBack(store).catch(() => true)) });
+}
 
 export const chooseBackup = (): void => show({ name: 'choosing' });
 export const closeRestoring = (): void => show(null);
@@ -64,14 +71,13 @@ async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offe
   show(null);
   const offer = await runLongWork('backup.reading', async (stepOf): Promise<Offer> => {
     const checking = stepOf('backup.steps.checking', 0.1);
-    stepOf('backup.steps.checking')(0);
     await startBackups(app);
     await settleRestore(backupDevice(app));
     const backup = await open();
     const folderUnread = !(await mergeFolder(stepOf('backup.steps.merging', 0, 0.1)));
     const preview = await previewRestore(backupDevice(app), backup, checking);
     return { ...terms, preview, folderUnread, lostMedia: await countLost(preview.unavailableMedia) };
-  }).catch(showFailure);
+  }).catch((error: unknown) => showFailure(app, error));
   if (offer) show({ name: 'offered', offer });
 }
 
@@ -113,7 +119,7 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
     });
   } catch (error) {
     if (error instanceof StalePreview) await makeOffer(app, async () => preview.backup, { mode, renewed: true });
-    else showFailure(error);
+    else await showFailure(app, error);
   }
   untilItWorks(() => settle(app));
 }

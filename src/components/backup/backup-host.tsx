@@ -25,6 +25,6 @@ export function BackupHost(): ReactNode {
       )
     );
   if (stage?.name === 'offered') return <RestoreOffer offer={stage.offer} />;
-  if (stage?.name === 'failed') return <RestoreFailure cause={stage.cause} />;
+  if (stage?.name === 'failed') return <RestoreFailure cause={stage.cause} untouched={stage.untouched} />;
   return stage && <BackupChooser />;
 }

@@ -8,7 +8,7 @@ import { chooseBackup, closeRestoring } from '@/context/restoring';
 import { useT } from '@/hooks/use-t';
 import type { Message } from '@/lib/problem';
 
-export function RestoreFailure({ cause }: { cause: Message }): ReactNode {
+export function RestoreFailure({ cause, untouched }: { cause: Message; untouched: boolean }): ReactNode {
   const t = useT();
   return (
     <Sheet
@@ -20,7 +20,7 @@ export function RestoreFailure({ cause }: { cause: Message }): ReactNode {
       }
     >
       <FailureBanner failure={cause} />
-      <Fact icon="shield-checkmark-outline" text={t('backup.untouched')} />
+      <Fact icon="shield-checkmark-outline" text={t(untouched ? 'backup.untouched' : 'backup.goesBack')} />
     </Sheet>
   );
 }

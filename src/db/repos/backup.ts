@@ -14,17 +14,15 @@ export async function holdsAnyWithin(sql: Sql, shelf: Shelf, range: IdRange): Pr
   return (await sql.all(`SELECT 1 FROM ${tableOf(shelf)} WHERE ${within.sql} LIMIT 1`, within.params)).length > 0;
 }
 
-export type Fate = 'erased' | 'deleted';
+/** `leaving` is alive now, but goes if a restore replaces everything. */
+export type Fate = 'erased' | 'deleted' | 'leaving';
 
 export async function isAnyParentErased(sql: Sql, type: RecordType): Promise<boolean> {
   const selects = RECORDS[type].parent?.tables.map((table) => `SELECT 1 FROM ${table} WHERE erasure IS NOT NULL`);
   return selects !== undefined && (await sql.all(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }
 
-/**
- * What became of those parents of this type's records that are gone. Every tracker but the kept ones counts as
- * deleted, and so do its entries.
- */
+/** What becomes of those parents of this type's records that don't stay. Entries share their tracker's fate. */
 export async function readParentFates(
   sql: Sql,
   type: RecordType,
@@ -33,17 +31,16 @@ export async function readParentFates(
 ): Promise<Map<string, Fate>> {
   const tables = RECORDS[type].parent?.tables ?? [];
   if (ids.length === 0 || tables.length === 0) return new Map();
-  const isGone: Record<string, string | undefined> = {
-    [RECORDS.tracker.table]: 'id IN gone',
-    [RECORDS.entry.table]: 'deleted_at IS NOT NULL OR +tracker_id IN gone',
-  };
-  const selects = tables.map(
-    (table) => `SELECT id, iif(erasure IS NULL, 'deleted', 'erased') AS fate FROM ${table}
-                WHERE id IN wanted AND (${isGone[table] ?? 'deleted_at IS NOT NULL'})`,
-  );
+  const selects = tables.map((table) => {
+    const trackerId = { [RECORDS.tracker.table]: 'id', [RECORDS.entry.table]: 'tracker_id' }[table] ?? 'NULL';
+    return `SELECT id, CASE WHEN erasure IS NOT NULL THEN 'erased'
+              WHEN deleted_at IS NOT NULL OR ${trackerId} IN deleted THEN 'deleted'
+              WHEN ${trackerId} IN leaving THEN 'leaving' END AS fate
+            FROM ${table} WHERE id IN wanted AND fate IS NOT NULL`;
+  });
   const rows = await sql.all<{ id: string; fate: Fate }>(
-    `WITH wanted AS (SELECT value FROM json_each(?)),
-       gone AS (SELECT id FROM trackers WHERE erasure IS NOT NULL OR id NOT ${IN_LIST})
+    `WITH wanted AS (SELECT value FROM json_each(?)), deleted AS (SELECT id FROM trackers WHERE deleted_at IS NOT NULL),
+       leaving AS (SELECT id FROM trackers WHERE id NOT ${IN_LIST})
      ${selects.join(' UNION ALL ')}`,
     [JSON.stringify(ids), JSON.stringify(keptTrackerIds)],
   );

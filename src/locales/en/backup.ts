@@ -18,6 +18,7 @@ export default {
   interrupted: 'A restore was interrupted, so nothing was changed. You can run it again.',
   restored: 'Backup restored',
   failed: 'This backup wasn’t restored',
+  goesBack: 'Nothing is lost. What it had changed goes back as soon as the device can save again.',
   untouched: 'Your data is untouched.',
   commands: { make: 'Back Up Now', restore: 'Restore a Backup…' },
   steps: {

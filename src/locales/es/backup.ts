@@ -20,6 +20,7 @@ export default {
   interrupted: 'Una restauración se interrumpió, así que no cambió nada. Puedes repetirla.',
   restored: 'Copia restaurada',
   failed: 'No se restauró la copia',
+  goesBack: 'No se pierde nada. Lo que había cambiado se revierte en cuanto el dispositivo pueda guardar.',
   untouched: 'Tus datos siguen intactos.',
   commands: { make: 'Hacer una copia de seguridad', restore: 'Restaurar una copia…' },
   steps: {

@@ -23,6 +23,12 @@ const JOURNAL = 'restore.journal';
 
 export const noteRestore = (sql: Sql, journal: Journal): Promise<void> => writeLocal(sql, JOURNAL, journal);
 
+const readJournal = (store: Store): Promise<Journal | undefined> =>
+  store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
+
+export const awaitsTakingBack = async (store: Store): Promise<boolean> =>
+  (await readJournal(store))?.stage === 'writing';
+
 async function removeUnnamed({ store, media }: BackupDevice, hashes: readonly string[]): Promise<void> {
   for (const hash of hashes) await store.read(async ({ sql }) => (await isMediaNamed(sql, hash)) || media.remove(hash));
 }
@@ -53,7 +59,7 @@ async function takeBack(store: Store, progress: Progress): Promise<void> {
 /** Hands a complete restore over to sync, or takes back one that was cancelled, failed or was cut off, and says so. */
 export async function settleRestore(device: BackupDevice, takingBack: Progress = unwatched): Promise<boolean> {
   const { store } = device;
-  const journal = await store.read(({ sql }) => readLocal<Journal>(sql, JOURNAL));
+  const journal = await readJournal(store);
   if (!journal) return false;
   if (journal.stage === 'writing') {
     // On a full disk this makes room for the rest.

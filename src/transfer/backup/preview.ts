@@ -49,10 +49,10 @@ function count({ tallies }: Preview, outcome: Outcome, type: RecordType): Tally 
 function noteSteps(preview: Preview, difference: Difference, steps: readonly Step[]): void {
   const { type } = difference;
   preview.differences.push(difference);
-  for (const { outcome, subject, ours } of steps) {
+  for (const { outcome, subject, ours, unlisted } of steps) {
     if (!ours) difference.lacked++;
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
-    const tally = outcome && count(preview, outcome, type);
+    const tally = outcome && !unlisted ? count(preview, outcome, type) : undefined;
     if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, subject).name);
   }
 }

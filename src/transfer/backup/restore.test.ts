@@ -87,6 +87,7 @@ test('replacing everything deletes what is newer, whole, and the safety backup b
   // Tea's entry and photo wait with it in Recently Deleted.
   expect(await phone.values()).toEqual([1, 2, 3, 5]);
   expect(await phone.rows('SELECT deleted_at FROM attachments')).toEqual([{ deleted_at: null }]);
+  expect(countsOf(await phone.preview(backup))).toEqual({});
 
   clock.advance(HOUR);
   const [safety] = await listSafetyBackups(phone);

@@ -22,6 +22,8 @@ export interface Step {
   write?: Version;
   /** Missing where this device has no version of the record. */
   ours?: Version;
+  /** It waits in Recently Deleted with its parent already, so the preview leaves it out. */
+  unlisted?: boolean;
 }
 
 /** A stretch of one type's ids, of which the backup holds exactly `theirs`. */
@@ -76,7 +78,8 @@ function stepFor(judge: Judge, { ours, theirs }: Pair, parent: Fate | undefined)
   }
   if (!theirs) {
     const stays = parent !== undefined || isStillNeeded(judge, ours);
-    return { outcome: 'newer', subject: ours, write: stays ? undefined : deletionOf(judge, ours) };
+    const write = stays ? undefined : deletionOf(judge, ours);
+    return { outcome: 'newer', subject: ours, write, unlisted: parent === 'deleted' };
   }
   if (ours.erasure) return { outcome: 'erased', subject: theirs };
   // A restore can be taken back, so it never erases what this device holds, nor moves it under what was erased.
