@@ -4,6 +4,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/problem';
 import type { KeptFiles } from '@/platform/files/types';
+import { oneAhead } from '@/sync/one-ahead';
 
 type Page<Row> = () => Promise<Row[]>;
 
@@ -55,9 +56,13 @@ export class Sorter<Row> {
 
   async *sorted(): AsyncGenerator<Row[]> {
     const lastRun = this.heldPages().map((rows) => async () => rows);
-    let runs = [...this.runs, lastRun].map((pages) => ({ unread: [...pages], rows: [] as Row[] }));
+    let runs = [...this.runs, lastRun].map((pages) => ({
+      unread: pages.length,
+      readNext: oneAhead(pages, (page) => page()),
+      rows: [] as Row[],
+    }));
     for (;;) {
-      for (const run of runs) if (run.rows.length === 0) run.rows = (await run.unread.shift()?.()) ?? [];
+      for (const run of runs) if (run.rows.length === 0 && run.unread-- > 0) run.rows = await run.readNext();
       runs = runs.filter(({ rows }) => rows.length > 0);
       // Up to the end of the page that ends first, no unread row can come in between.
       const last = least(

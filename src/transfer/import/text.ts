@@ -1,6 +1,8 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { range } from 'd3-array';
 
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { oneAhead } from '@/sync/one-ahead';
 import { unwatched } from '@/transfer/progress';
 
 import { MEGABYTE } from './limits';
@@ -50,10 +52,12 @@ export async function openText(file: Bytes): Promise<Text> {
     getBOMEncoding(await file.read(0, 3)) ?? ((await everyPiece(file, isUtf8)) ? 'utf-8' : 'windows-1252');
   return async function* () {
     const decoder = new TextDecoder(encoding);
+    const starts = range(0, file.size, PIECE_BYTES);
+    const readNext = oneAhead(starts, (start) => file.read(start, start + PIECE_BYTES));
     let carried = '';
-    for (let start = 0; start < file.size; start += PIECE_BYTES) {
+    for (const start of starts) {
       const share = Math.min(1, (start + PIECE_BYTES) / file.size);
-      const text = carried + decoder.decode(await file.read(start, start + PIECE_BYTES), { stream: share < 1 });
+      const text = carried + decoder.decode(await readNext(), { stream: share < 1 });
       carried = (share < 1 && UNFINISHED.exec(text.slice(-LONGEST_UNFINISHED))?.[0]) || '';
       yield { text: tidy(text.slice(0, text.length - carried.length)), share };
     }
