@@ -26,8 +26,8 @@ export function PaletteFrame({ children, ...layer }: Pick<LayerProps, 'label' | 
         style={[styles.stage, { marginTop: wide ? height * SHARE_ABOVE : insets.top, marginBottom: insets.bottom }]}
       >
         <View style={styles.panel}>{children}</View>
+        <SheetFailure inline />
       </View>
-      <SheetFailure />
     </Layer>
   );
 }

@@ -61,8 +61,8 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
 
 const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** A sheet covers the page's bar, so the topmost one shows a failure itself. */
-export function SheetFailure(): ReactNode {
+/** A sheet covers the page's bar, so the topmost one shows a failure itself: at the top, unless `inline`. */
+export function SheetFailure({ inline }: { inline?: boolean }): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const id = useId();
@@ -76,7 +76,7 @@ export function SheetFailure(): ReactNode {
 
   if (!failure || !shows) return null;
   return (
-    <Box role="alert" aria-live="assertive" style={[styles.place, { top: top + SPACE.lg }]}>
+    <Box role="alert" aria-live="assertive" style={inline ? styles.inline : [styles.place, { top: top + SPACE.lg }]}>
       <Bar notice={failure} />
     </Box>
   );
@@ -95,6 +95,7 @@ export function NoticeBar({ style, onLayout }: Pick<ViewProps, 'style' | 'onLayo
 
 const useStyles = themedStyles((theme) => ({
   place: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  inline: { maxWidth: '100%', marginTop: SPACE.sm },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
