@@ -48,3 +48,6 @@ Dimensions.addEventListener('change', () => {
   const layout = measure();
   if (!shallow(layout, useLayout.getState())) useLayout.setState(layout);
 });
+
+/** A length that holds text, at the present text size. */
+export const grown = (length: number): number => length * useLayout.getState().textScale;

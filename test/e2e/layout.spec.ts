@@ -9,6 +9,7 @@ test('the offer to install covers nothing, and a tablet on its side shows Settin
 
   await page.setViewportSize({ width: 1180, height: 820 });
   await expect(page.getByRole('link', { name: 'Settings' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('navigation').getByRole('button', { name: 'Menu' })).toBeInViewport();
   const { y, height } = await main.boundingBox();
   expect((await offer.boundingBox()).y).toBe(y + height);
 });

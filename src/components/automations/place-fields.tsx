@@ -96,7 +96,13 @@ export function PlaceFields({ form, errors, set }: FormPartProps): ReactNode {
       <SegmentedField
         label={t('automations.place.radius')}
         error={errors.radius}
-        choices={RADII.map((value) => ({ value, label: formatAmount(value, catalog.units.get('m'), locale) }))}
+        choices={RADII.map((value) => ({
+          value,
+          label:
+            value < 1000
+              ? formatAmount(value, catalog.units.get('m'), locale)
+              : formatAmount(value / 1000, catalog.units.get('km'), locale),
+        }))}
         value={form.radiusM}
         onChange={(radiusM) => set({ radiusM })}
       />

@@ -38,9 +38,9 @@ function Weekdays({ value, onChange }: ListProps): ReactNode {
   const styles = useStyles();
   const { t, locale } = useWording();
   const { weekStart } = useCalendar();
-  const { cramped } = useLayout();
+  const { narrow } = useLayout();
   return (
-    <Row gap="xs" wrap={cramped} role="group" aria-label={t('automations.form.days')}>
+    <Row gap="xs" wrap={narrow} role="group" aria-label={t('automations.form.days')}>
       {weekFrom(weekStart).map((day) => {
         const isOn = value.includes(day);
         return (
@@ -52,7 +52,7 @@ function Weekdays({ value, onChange }: ListProps): ReactNode {
             haptic="tick"
             hitSlop={2}
             onPress={() => onChange(isOn ? value.filter((other) => other !== day) : [...value, day])}
-            style={[styles.day, cramped && styles.roomyDay, isOn && styles.chosen]}
+            style={[styles.day, narrow && styles.roomyDay, isOn && styles.chosen]}
           >
             <Text variant="label" tone={isOn ? 'onFill' : 'supporting'} numberOfLines={1} adjustsFontSizeToFit>
               {capitalised(formatWeekday(day, 'weekdayShort', locale))}
@@ -150,6 +150,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.control,
     backgroundColor: theme.inset,
   },
-  roomyDay: { minWidth: '23%', maxWidth: '25%' },
+  roomyDay: { minWidth: '23%', maxWidth: '24%' },
   chosen: { backgroundColor: theme.tint.fill },
 }));

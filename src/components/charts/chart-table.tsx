@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { ChartModel, Reading } from '@/lib/charts/model';
@@ -114,7 +114,7 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
 }
 
 const useStyles = themedStyles((theme) => ({
-  table: { maxWidth: WIDTHS.column },
+  table: { maxWidth: grown(WIDTHS.column) },
   row: { borderBottomWidth: 1, borderBottomColor: theme.line },
   short: { minHeight: SPACE.xxl },
   tall: { minHeight: THUMB },

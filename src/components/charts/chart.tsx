@@ -44,6 +44,8 @@ interface ChartProps {
 }
 
 const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
+/** A drag on a map moves the map, so it must leave some of the page to scroll by. */
+const MOST_MAP_GROWTH = 1.5;
 
 type Lack = 'ever' | 'period' | 'streak' | 'pairs' | 'second';
 
@@ -127,7 +129,7 @@ export function Chart({
 }: ChartProps): ReactNode {
   const calendar = useCalendar();
   const wording = useWording();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const inPicture = useInPicture();
   const plotHeight = height ?? (compact ? HEIGHTS.card : wide ? HEIGHTS.wide : HEIGHTS.narrow);
 
@@ -137,7 +139,7 @@ export function Chart({
         trackers={trackers}
         range={rangeOf(period, calendar.today, calendar.weekStart, shift)}
         periodName={describePeriod(wording, calendar, period, shift)}
-        height={plotHeight}
+        height={inPicture ? plotHeight : plotHeight * Math.min(textScale, MOST_MAP_GROWTH)}
         compact={compact}
         still={still || inPicture}
       />

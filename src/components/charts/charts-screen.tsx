@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ShareButton } from '@/components/share/share-button';
 import { PeriodFigures } from '@/components/trackers/period-figures';
 import { Button } from '@/components/ui/button';
-import { Card, Divider } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -108,14 +108,13 @@ function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }
   const { wide } = useLayout();
   const { type, view, tracker, period, shift } = choice;
   const figures = showsFigures(type) && tracker && (
-    <PeriodFigures tracker={tracker} range={rangeOf(period, today, weekStart, shift)} />
+    <PeriodFigures tracker={tracker} range={rangeOf(period, today, weekStart, shift)} divided={!wide} />
   );
   // On a phone the figures would push the chart off the first screen.
   return (
     <>
       {wide && figures}
       <Chart type={type} view={view} trackers={chartedTrackers(choice)} period={period} shift={shift} height={height} />
-      {!wide && figures && <Divider />}
       {!wide && figures}
     </>
   );

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
 import { SPACE, THUMB } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
@@ -91,5 +91,5 @@ export function AnswerStep({ answer, latest, at, error, focusFirst, onChange }: 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
   heading: { minHeight: THUMB, paddingVertical: 0 },
-  beside: { width: 340 },
+  beside: { width: grown(340) },
 });

@@ -37,8 +37,9 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
 
   const trackers = trackersOf(catalog, checkin);
   const runs = trackers.some(isLoggable);
-  const edit = { label: t('common.edit'), onPress: () => openCheckinEditor(id) };
+  const editing = { label: t('common.edit'), onPress: () => openCheckinEditor(id) };
   const EditButton = dense ? Button : IconButton;
+  const edit = <EditButton icon="create-outline" command="checkin.edit" {...editing} />;
   const start = runs ? (
     <Button
       kind="main"
@@ -51,13 +52,14 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
   ) : undefined;
   const actions = (
     <Row gap={wide ? 'sm' : undefined}>
+      {!wide && edit}
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.more')}
         aria-haspopup="menu"
         onPress={() => openMenu('onCheckin', { checkinId: id })}
       />
-      <EditButton icon="create-outline" command="checkin.edit" {...edit} />
+      {wide && edit}
       {wide && start}
     </Row>
   );
@@ -91,7 +93,7 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
           </ListCard>
         </Section>
       ) : (
-        <Banner tone="warning" text={t('checkins.nothingToLog')} action={edit} />
+        <Banner tone="warning" text={t('checkins.nothingToLog')} action={editing} />
       )}
       <History checkin={checkin} />
     </Screen>

@@ -16,7 +16,7 @@ import { deleteSessionDeed } from '@/context/checkin-deeds';
 import { openSession } from '@/context/open-checkin';
 import { perform } from '@/context/perform';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   sideBySide: { flexDirection: 'row' },
-  when: { width: 200 },
+  when: { width: grown(200) },
 });

@@ -5,6 +5,7 @@ import { findCommand, shortcutOf } from '@/commands/menu-items';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { grown } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 const DELAY_MS = 500;
@@ -86,7 +87,7 @@ export function Tooltips(): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   tip: {
-    maxWidth: 320,
+    maxWidth: grown(320),
     paddingVertical: SPACE.xs + 1,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.sm,

@@ -19,14 +19,15 @@ export function usePaneWidth(preference: Preference<number>, least: number, most
   const { textScale } = useLayout();
   const min = Math.round(least * textScale);
   const max = Math.max(min, most);
+  const usual = Math.round(preference.initial * textScale);
   const kept = usePreference(preference);
   const [dragged, setDragged] = useState<number>();
   const fit = (width: number): number => Math.round(clamp(width, min, max));
   return {
-    width: fit(dragged ?? kept),
+    width: fit(dragged ?? (kept === preference.initial ? usual : kept)),
     min,
     max,
-    usual: preference.initial,
+    usual,
     dragging: dragged !== undefined,
     drag: setDragged,
     keep(width) {

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
@@ -93,12 +93,16 @@ export function IconPicker({ icon, color, onChange }: LookPickerProps): ReactNod
   );
 }
 
+const SWATCHES_A_ROW = 6;
+
 export function LookPicker(look: LookPickerProps): ReactNode {
   const t = useT();
   return (
     <Section title={t('editor.look')}>
       <IconPicker {...look} />
-      <Swatches label={t('editor.color')} value={look.color} onChange={(color) => look.onChange({ color })} />
+      <Column style={{ maxWidth: SWATCHES_A_ROW * (THUMB + SPACE.sm) - SPACE.lg }}>
+        <Swatches label={t('editor.color')} value={look.color} onChange={(color) => look.onChange({ color })} />
+      </Column>
     </Section>
   );
 }

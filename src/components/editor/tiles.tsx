@@ -18,7 +18,7 @@ type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> 
 export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirst }: TilesProps<Value>): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { cramped } = useLayout();
+  const { narrow, cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
   return (
     <RadioGroup label={label} style={[styles.group, tight && styles.tight]}>
@@ -30,7 +30,12 @@ export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirs
             key={choice.icon}
             label={choice.label}
             dataSet={{ autofocus: (focusFirst && index === chosen) || undefined }}
-            style={[styles.tile, (tight || cramped) && styles.fitted, index === chosen && styles.chosen]}
+            style={[
+              styles.tile,
+              narrow && styles.snug,
+              (tight || cramped) && styles.fitted,
+              index === chosen && styles.chosen,
+            ]}
             onPress={() => onChange(choice.value)}
           >
             <Icon name={choice.icon} size={tight ? 16 : undefined} color={color} />
@@ -59,6 +64,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.card,
   },
+  snug: { flexBasis: 'auto', paddingHorizontal: SPACE.xs },
   // Seven don't fit across a phone, so they make two low rows.
   fitted: {
     flexBasis: 'auto',

@@ -125,8 +125,12 @@ function editorFor({ column, ...cell }: EditedCell & { column: EditableColumn })
 export function CellEditor(props: EditedCell & { column: EditableColumn }): ReactNode {
   return (
     // A press in here, or in a picker opened from here, is no press on the row.
-    <View onMouseDown={(event) => event.stopPropagation()} style={StyleSheet.absoluteFill}>
+    <View onMouseDown={(event) => event.stopPropagation()} style={styles.overCell}>
       {editorFor(props)}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  overCell: { position: 'absolute', top: 0, left: 0, right: 0, minHeight: '100%', justifyContent: 'center' },
+});

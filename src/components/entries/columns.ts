@@ -31,11 +31,11 @@ export function roomIn(width: number, tracker: Tracker, hasTicks: boolean): Room
 
 export function columnsOf({ kind, meter }: Tracker, room: Room): TableColumn[] {
   const { textScale } = useLayout.getState();
-  const { cell, number, words, text } = columnStyles;
+  const { cell, number, words, option, text } = columnStyles;
   const sized = (name: keyof typeof COLUMN_WIDTHS): ViewStyle => ({ width: COLUMN_WIDTHS[name] * textScale });
   const amount = { ...sized('amount'), flexShrink: 0 };
   const numeric = kind === 'number' || kind === 'connected';
-  const value = numeric ? [amount, number] : [kind === 'note' ? text : kind === 'choice' ? words : amount];
+  const value = numeric ? [amount, number] : [kind === 'note' ? text : kind === 'choice' ? option : amount];
   const columns: (TableColumn | false)[] = [
     { name: 'date', style: [cell, sized(room === 'tight' ? 'shortDate' : 'date')] },
     { name: 'time', style: [cell, kind === 'connected' ? words : sized('time')] },
@@ -52,5 +52,6 @@ export const columnStyles = StyleSheet.create({
   tick: { width: THUMB, justifyContent: 'center' },
   number: { justifyContent: 'flex-end' },
   words: { flex: 1, minWidth: 64 },
+  option: { flex: 1.5, minWidth: 64 },
   text: { flex: 3, minWidth: 120 },
 });

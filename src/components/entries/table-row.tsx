@@ -54,7 +54,7 @@ const Cells = memo(function Cells({ gridId, cursor, editor, ...content }: CellsP
       key={name}
       id={cellId(gridId, content.entry, name)}
       role={GRID_CELL}
-      style={[style, name === cursor && styles.cursor]}
+      style={[style, name === cursor && !editor && styles.cursor]}
     >
       <CellContent {...content} column={name} />
       {name === cursor && editor}

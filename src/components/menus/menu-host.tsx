@@ -5,14 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeMenu, useOpenMenu, type MenuAnchor, type OpenMenu } from '@/commands/run';
 import { Layer } from '@/components/ui/layer';
 import { SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 
 import { MenuPanel } from './menu-row';
 import { SheetMenu, TouchRows } from './touch-menu';
 import { useMenu } from './use-menu';
 
-const WIDTH = 300;
+const WIDTH = grown(300);
 
 function HangingMenu({ menu, anchor }: { menu: OpenMenu; anchor: MenuAnchor }): ReactNode {
   const t = useT();

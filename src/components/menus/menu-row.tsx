@@ -5,6 +5,7 @@ import type { MenuItem } from '@/commands/menu-items';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { ON_FILL, RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
+import { grown } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 /** A command or one of its choices. */
@@ -75,7 +76,7 @@ const useStyles = themedStyles((theme) => ({
   rule: { height: 1, marginVertical: SPACE.xs, marginHorizontal: SPACE.xs, backgroundColor: theme.line },
   panel: {
     minWidth: 220,
-    maxWidth: 380,
+    maxWidth: grown(380),
     padding: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,

@@ -9,7 +9,8 @@ import { PaneDivider } from '@/components/desktop/pane-divider';
 import { usePaneWidth } from '@/components/desktop/use-pane-width';
 import { PANE, STOP } from '@/components/menus/marks';
 import { SyncStatus } from '@/components/sync/sync-status';
-import { Column } from '@/components/ui/stack';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
 import { SPACE, THUMB } from '@/constants/tokens';
 import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
@@ -27,7 +28,7 @@ const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: 236 };
 const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;
-/** In a window shorter than this, all destinations but Settings scroll with the rest. */
+/** In a window shorter than this, all destinations but Settings scroll with the rest, and a button lists them. */
 const TALL = 640 + MENU_DESTINATIONS.length * THUMB;
 const EDGE = SPACE.sm + 2;
 const SETTINGS = MENU_DESTINATIONS.at(-1)!;
@@ -80,6 +81,7 @@ export function Sidebar(): ReactNode {
   const [shownHeight, setShownHeight] = useState(0);
   const [fullHeight, setFullHeight] = useState(0);
   const tall = height >= TALL;
+  const overflows = fullHeight > shownHeight + 1;
   return (
     <View role="navigation" style={[styles.sidebar, folded && styles.rail]}>
       <View dataSet={PANE} style={{ width: folded ? THUMB + 2 * EDGE : pane.width, paddingBottom: insets.bottom }}>
@@ -112,9 +114,16 @@ export function Sidebar(): ReactNode {
           )}
         </ScrollView>
         <Column gap="sm" style={styles.foot}>
-          <View style={[styles.fixed, fullHeight > shownHeight + 1 && styles.overScrolled]}>
+          <View style={[styles.fixed, overflows && styles.overScrolled]}>
             {tall && <Destinations />}
-            <PlaceLink {...SETTINGS} />
+            <Row gap="xs">
+              <Column fill>
+                <PlaceLink {...SETTINGS} />
+              </Column>
+              {overflows && !tall && !folded && (
+                <IconButton icon="menu" label={t('common.menu')} dataSet={STOP} onPress={() => router.push('/menu')} />
+              )}
+            </Row>
           </View>
           <View style={styles.status}>
             <SyncStatus folded={folded} />

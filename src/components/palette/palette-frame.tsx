@@ -7,7 +7,7 @@ import type { LayerProps } from '@/components/ui/layer/types';
 import { SheetFailure } from '@/components/ui/notice-bar';
 import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/tokens';
 import { goBack } from '@/context/navigation';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 const SHARE_ABOVE = 0.12;
@@ -37,8 +37,8 @@ const useStyles = themedStyles((theme) => ({
   stage: { flex: 1, alignItems: 'center', padding: SPACE.sm, pointerEvents: 'box-none' },
   panel: {
     width: '100%',
-    maxWidth: WIDTHS.column,
-    maxHeight: 620,
+    maxWidth: grown(WIDTHS.column),
+    maxHeight: grown(620),
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.card,

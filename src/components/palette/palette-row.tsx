@@ -65,7 +65,7 @@ export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowPr
         </Text>
         {cramped && value && <Figure parts={value} />}
         {detail !== undefined && (
-          <Text variant="small" tone="faint" numberOfLines={lines}>
+          <Text variant="small" tone="faint" numberOfLines={lines} style={value && styles.whole}>
             {detail}
           </Text>
         )}
@@ -102,6 +102,7 @@ const useStyles = themedStyles((theme) => ({
   refused: { backgroundColor: theme.danger.wash },
   icon: { width: TILE, alignItems: 'center' },
   oneLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
+  whole: { flexShrink: 0 },
   value: { maxWidth: '40%' },
   keys: {
     paddingVertical: 2,

@@ -25,7 +25,6 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
   const theme = useTheme();
   const { device } = useServices();
   const { wide, dense, textScale, gutter } = useLayout();
-  const tabsWidth = TABS_WIDTH * textScale;
   const strip = useRef<ScrollView>(null);
 
   const tabs = (
@@ -33,7 +32,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
       role="tablist"
       aria-label={t('common.places.settings')}
       onKeyDown={chooseWithArrows}
-      style={wide ? [styles.down, STICKY && [STICKY, styles.stuck], { width: tabsWidth }] : styles.across}
+      style={wide ? [styles.down, STICKY && [STICKY, styles.stuck], { width: TABS_WIDTH * textScale }] : styles.across}
     >
       {SETTINGS_TABS.map(({ name, icon }) => {
         const color = name === tab ? theme.tint.text : theme.supporting;
@@ -49,7 +48,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
             onLayout={({ nativeEvent }) =>
               name === tab && strip.current?.scrollTo({ x: nativeEvent.layout.x - 2 * THUMB, animated: false })
             }
-            style={[styles.tab, dense && styles.dense, name === tab && styles.chosen]}
+            style={[styles.tab, dense && styles.dense, !wide && styles.filled, name === tab && styles.chosen]}
           >
             <Icon name={icon} size={18} color={color} />
             <Text variant="medium" color={color}>
@@ -74,7 +73,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
     <Screen
       title={t('common.places.settings')}
       back={wide ? undefined : '/'}
-      maxWidth={WIDTHS.column + (wide ? tabsWidth + SPACE.xl : 0)}
+      maxWidth={WIDTHS.column + (wide ? TABS_WIDTH + SPACE.xl : 0)}
     >
       {wide ? (
         <Row top gap="xl">
@@ -113,5 +112,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.control,
   },
   dense: { minHeight: 38 },
+  // The edge of the next tab shows that the strip goes on.
+  filled: { backgroundColor: theme.card },
   chosen: { backgroundColor: theme.tint.wash },
 }));

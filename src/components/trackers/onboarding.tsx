@@ -12,7 +12,7 @@ import { NAMED_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/tokens';
 import { openNewTracker } from '@/context/navigation';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -95,8 +95,8 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: 19,
     boxShadow: `0 0 0 10px ${theme.tint.wash}, 0 0 0 20px ${theme.tint.wash}77`,
   },
-  words: { maxWidth: 400 },
-  buttons: { width: '100%', maxWidth: 320 },
+  words: { maxWidth: grown(400) },
+  buttons: { width: '100%', maxWidth: grown(320) },
   create: { minHeight: 52 },
-  examples: { justifyContent: 'center', width: '100%', maxWidth: 480 },
+  examples: { justifyContent: 'center', width: '100%', maxWidth: grown(480) },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FailureBanner } from '@/components/ui/banner';
+import { Divider } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
 import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
@@ -24,9 +25,11 @@ interface PeriodFiguresProps {
   range: DayRange;
   /** Follows the figures, and is left out with them where the period is empty. */
   children?: ReactNode;
+  /** Puts a line above them. */
+  divided?: boolean;
 }
 
-export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps): ReactNode {
+export function PeriodFigures({ tracker, range, children, divided }: PeriodFiguresProps): ReactNode {
   const wording = useWording();
   const { wide } = useLayout();
   const inPicture = useInPicture();
@@ -41,9 +44,11 @@ export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps):
     return (inPicture || shown.kind === 'calculated') && children;
 
   const figures = period ? periodFigures(wording, shown, period, latest) : [];
-  const leadsAlone = !wide && figures.length > MOST_ON_A_PHONE_LINE;
+  const areWords = shown.kind === 'choice' || shown.kind === 'color';
+  const leadsAlone = !wide && (areWords || figures.length > MOST_ON_A_PHONE_LINE);
   return (
     <>
+      {divided && <Divider />}
       <Row wrap style={[styles.figures, wide && styles.spread]}>
         {figures.map(({ label, parts }, index) => (
           <Box
@@ -68,7 +73,7 @@ export function PeriodFigures({ tracker, range, children }: PeriodFiguresProps):
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start', minHeight: 56, columnGap: SPACE.xl, rowGap: SPACE.sm },
-  spread: { columnGap: SPACE.xxl + SPACE.sm },
+  spread: { columnGap: SPACE.xxl + SPACE.sm, rowGap: SPACE.lg },
   figure: { maxWidth: '100%' },
   ownLine: { width: '100%' },
   // Puts the smaller figures on the leading one's baseline.

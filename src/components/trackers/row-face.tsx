@@ -43,7 +43,10 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
   const beside =
     numberWidth > LEAST_VALUE_WIDTH
       ? { width: numberWidth * textScale }
-      : [styles.usualValue, textScale > 1 && styles.largeValue];
+      : [
+          styles.usualValue,
+          textScale > 1 && (narrow ? styles.largeValue : { minWidth: LEAST_VALUE_WIDTH * textScale }),
+        ];
   const value = glance?.hasValue && (
     <Column style={!stacked && [styles.value, beside]}>
       <Row gap="xs" style={styles.figure}>
@@ -116,8 +119,9 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   warning: { color: theme.warning.text, backgroundColor: theme.warning.wash },
-  // Short of room, a sparkline loses its oldest days, and then wraps out of sight.
-  sparklinePlace: { ...SPARKLINE, flexShrink: 1000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  // Short of room, a sparkline loses its oldest days, and then wraps out of sight. It gives up all of it, since a
+  // value that shrank by a hair would wrap or be cut.
+  sparklinePlace: { ...SPARKLINE, flexShrink: 100_000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   firstLine: { height: SPARKLINE.height },
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { alignItems: 'flex-end' },

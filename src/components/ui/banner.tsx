@@ -8,11 +8,13 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Message } from '@/lib/problem';
 
 import { Button } from './button';
-import { Icon, type IconName } from './icon';
+import { LeadingIcon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
 const LEAST_WORDS_WIDTH = 190;
+/** A letter's share of the width that holds a text in three lines. With less, the action goes below. */
+const WIDTH_A_LETTER = 2.4;
 
 const ICONS = {
   tint: 'information-circle',
@@ -32,6 +34,7 @@ interface BannerProps {
 export function Banner({ tone = 'tint', icon, title, text, action }: BannerProps): ReactNode {
   const theme = useTheme();
   const { textScale } = useLayout();
+  const wordsWidth = Math.max(LEAST_WORDS_WIDTH, text.length * WIDTH_A_LETTER);
   return (
     <Row
       gap="sm"
@@ -39,8 +42,8 @@ export function Banner({ tone = 'tint', icon, title, text, action }: BannerProps
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: theme[tone].wash }]}
     >
-      <Row gap="sm" top style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * textScale }]}>
-        <Icon name={icon ?? ICONS[tone]} size={18} color={theme[tone].text} />
+      <Row gap="sm" top style={[styles.words, { flexBasis: wordsWidth * textScale }]}>
+        <LeadingIcon name={icon ?? ICONS[tone]} size={18} color={theme[tone].text} />
         <Column fill>
           {title !== undefined && <Text variant="label">{title}</Text>}
           <Text variant="small">{text}</Text>

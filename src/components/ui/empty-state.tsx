@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { grown } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -53,6 +54,6 @@ const useStyles = themedStyles((theme) => ({
     boxShadow: `0 0 0 16px ${theme.tint.wash}77`,
   },
   smallDisc: { width: 52, height: 52, margin: SPACE.md, boxShadow: `0 0 0 10px ${theme.tint.wash}77` },
-  narrow: { width: '100%', maxWidth: 320 },
+  narrow: { width: '100%', maxWidth: grown(320) },
   actions: { gap: SPACE.sm, marginTop: SPACE.lg },
 }));

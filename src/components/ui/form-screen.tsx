@@ -1,7 +1,8 @@
 import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { goBack } from '@/context/navigation';
+import { notify } from '@/context/notices';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Message } from '@/lib/problem';
@@ -38,6 +39,12 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   const t = useT();
   const { wide } = useLayout();
+  const refusal = failure?.key;
+  useEffect(() => {
+    // On a phone an earlier notice would stand where the failure shows.
+    if (refusal && !wide) notify(null);
+  }, [refusal, wide]);
+
   const banner = <FailureBanner failure={failure} />;
   const buttons = (
     <>

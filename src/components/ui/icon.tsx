@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { textSize } from '@/hooks/text-size';
+import { grown } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
-import { TextBox } from './primitives';
+import { Box, TextBox } from './primitives';
 
 export type { IconName };
 
@@ -19,7 +20,13 @@ export const loadIcons = (): Promise<void> => Ionicons.loadFont();
 export const knownIcon = (name: string): IconName =>
   Object.hasOwn(Ionicons.glyphMap, name) ? (name as IconName) : 'ellipse';
 
-export function Icon({ name, size = 20, color }: { name: IconName; size?: number; color?: string }): ReactNode {
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+export function Icon({ name, size = 20, color }: IconProps): ReactNode {
   const theme = useTheme();
   return (
     <TextBox
@@ -33,4 +40,16 @@ export function Icon({ name, size = 20, color }: { name: IconName; size?: number
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily() } });
+/** Stays level with the first line of the small text beside it, which grows more than it does. */
+export function LeadingIcon(icon: IconProps): ReactNode {
+  return (
+    <Box style={styles.firstLine}>
+      <Icon {...icon} />
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily() },
+  firstLine: { height: grown(18), justifyContent: 'center' },
+});

@@ -38,6 +38,7 @@ export function ListRow({
   const theme = useTheme();
   const { narrow, cramped } = useLayout();
   const stacked = stacks && narrow;
+  const look = [styles.row, stacked && styles.stacked, style];
   const content = (
     <>
       {icon !== undefined && !cramped && <IconTile icon={icon} color={color} />}
@@ -53,9 +54,9 @@ export function ListRow({
       )}
     </>
   );
-  if (!press.onPress) return <Box style={[styles.row, style]}>{content}</Box>;
+  if (!press.onPress) return <Box style={look}>{content}</Box>;
   return (
-    <Touchable pressedScale={0.985} {...press} label={label ?? null} style={[styles.row, style]}>
+    <Touchable pressedScale={0.985} {...press} label={label ?? null} style={look}>
       {content}
     </Touchable>
   );
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACE.md,
     borderRadius: RADIUS.control,
   },
+  stacked: { alignItems: 'flex-start' },
   under: { marginTop: SPACE.xs },
 });

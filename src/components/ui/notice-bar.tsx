@@ -7,7 +7,7 @@ import { entrance } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { notify, useNotice, type Notice } from '@/context/notices';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -111,6 +111,6 @@ const useStyles = themedStyles((theme) => ({
     boxShadow: SHADOW.high,
   },
   stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
-  text: { flexGrow: 1, flexShrink: 1, maxWidth: 440, paddingVertical: SPACE.sm - 2 },
+  text: { flexGrow: 1, flexShrink: 1, maxWidth: grown(440), paddingVertical: SPACE.sm - 2 },
   action: { marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
 }));

@@ -37,6 +37,6 @@ export function ProgressBar({ label, share, color }: { label: string; share: num
 }
 
 const useStyles = themedStyles((theme) => ({
-  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: theme.inset, overflow: 'hidden' },
+  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: theme.line, overflow: 'hidden' },
   bar: { height: '100%', borderRadius: RADIUS.round },
 }));

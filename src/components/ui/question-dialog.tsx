@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SPACE } from '@/constants/tokens';
 import { useQuestions } from '@/context/questions';
 import { useT } from '@/hooks/use-t';
 
@@ -28,7 +29,7 @@ export function QuestionDialog(): ReactNode {
               onPress={() => question.answer(value)}
             />
             {hint !== undefined && (
-              <Text variant="fine" center>
+              <Text variant="fine" center style={{ marginBottom: SPACE.sm }}>
                 {hint}
               </Text>
             )}

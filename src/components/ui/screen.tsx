@@ -30,6 +30,7 @@ export interface ScreenProps {
   embedded?: boolean;
   leading?: ReactNode;
   actions?: ReactNode;
+  /** At the usual text size. */
   maxWidth?: number;
   /** False where the content is a list that scrolls by itself. */
   scrolls?: boolean;
@@ -41,8 +42,8 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-/** The letters that fit at full size between a phone's back button and its actions. */
-const SHORT_TITLE = { usual: 10, narrow: 8 };
+/** The letters that fit at full size between a phone's back button and its actions, and where there is more room. */
+const SHORT_TITLE = { usual: 10, narrow: 8, roomy: 28 };
 const PAGE_GAP = SPACE.lg;
 
 function WindowTitle({ title }: { title: string }): ReactNode {
@@ -68,13 +69,26 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const t = useT();
-  const { wide, narrow, gutter } = useLayout();
+  const { wide, narrow, cramped, textScale, gutter } = useLayout();
   const insets = useSafeAreaInsets();
 
-  const column = [styles.column, { maxWidth: maxWidth + 2 * gutter, paddingHorizontal: gutter }];
+  const column = [styles.column, { maxWidth: maxWidth * textScale + 2 * gutter, paddingHorizontal: gutter }];
   const page = [column, styles.page, { paddingTop: wide ? SPACE.xl - SPACE.xs : SPACE.md }];
-  const isCrowded = !wide && back && actions && title.length > (narrow ? SHORT_TITLE.narrow : SHORT_TITLE.usual);
+  const isCrowded = title.length > SHORT_TITLE[wide || !back || !actions ? 'roomy' : narrow ? 'narrow' : 'usual'];
+  const titleBelow = cramped && isCrowded;
 
+  const heading = (
+    <>
+      <Text variant={isCrowded ? 'title' : 'heading'} level={1} numberOfLines={2}>
+        {title}
+      </Text>
+      {summary !== undefined && (
+        <Text variant="fine" numberOfLines={scrolls ? undefined : 2}>
+          {summary}
+        </Text>
+      )}
+    </>
+  );
   const content = (
     <>
       <Row gap="sm" style={styles.header}>
@@ -82,19 +96,11 @@ export function Screen({
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} style={styles.back} />
         )}
         {!narrow && leading}
-        <Column fill>
-          <Text variant={isCrowded ? 'title' : 'heading'} level={1} numberOfLines={2}>
-            {title}
-          </Text>
-          {summary !== undefined && (
-            <Text variant="fine" numberOfLines={scrolls ? undefined : 2}>
-              {summary}
-            </Text>
-          )}
-        </Column>
+        <Column fill>{!titleBelow && heading}</Column>
         {actions}
         {isTab && !wide && <HeaderButtons />}
       </Row>
+      {titleBelow && <Column style={styles.underButtons}>{heading}</Column>}
       <Boundary>{children}</Boundary>
     </>
   );
@@ -128,6 +134,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   page: { flexGrow: 1, gap: PAGE_GAP },
   header: { minHeight: THUMB },
+  underButtons: { marginTop: -PAGE_GAP },
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
 });

@@ -64,5 +64,6 @@ const useStyles = themedStyles((theme) => ({
   },
   dense: { minHeight: 30 },
   narrow: { minWidth: THUMB, maxWidth: '100%', paddingHorizontal: SPACE.xs },
-  chosen: { backgroundColor: theme.card, boxShadow: SHADOW.low },
+  // In the dark a card is dimmer than a hovered segment, which would then look chosen.
+  chosen: { backgroundColor: theme.dark ? theme.tint.wash : theme.card, boxShadow: SHADOW.low },
 }));

@@ -1,11 +1,11 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { entrance } from '@/components/anim/motion';
 import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -58,6 +58,7 @@ export function Sheet({
   const { wide, dense, cramped, textScale } = useLayout();
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(layer.onClose);
+  const [scrolled, setScrolled] = useState(false);
   const forThumbs = dense ? 0 : SPACE.xl;
   const sides = wide ? styles.dialogSides : styles.sheetSides;
   const finePrint = subtitle !== undefined && (
@@ -106,8 +107,14 @@ export function Sheet({
                   <IconButton icon="close" label={t('common.close')} onPress={layer.onClose} style={styles.close} />
                 </Row>
                 {pinned}
+                {scrolled && <View style={styles.edge} />}
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, sides]}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+                contentContainerStyle={[styles.content, sides]}
+              >
                 {cramped && (finePrint || trailing) && (
                   <Row gap="sm" wrap>
                     {finePrint}
@@ -141,7 +148,7 @@ const useStyles = themedStyles((theme) => ({
   centred: { justifyContent: 'center', padding: SPACE.xl },
   panel: {
     width: '100%',
-    maxWidth: 640,
+    maxWidth: grown(640),
     flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
@@ -149,11 +156,12 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.card,
     boxShadow: SHADOW.high,
   },
-  dialog: { borderRadius: RADIUS.sheet, borderWidth: 1, borderColor: theme.line },
+  dialog: { borderRadius: RADIUS.sheet, borderWidth: 1, borderColor: theme.dark ? theme.strongLine : theme.line },
   panes: { flexDirection: 'row', flexShrink: 1 },
   sheetSides: { paddingHorizontal: SPACE.lg },
   dialogSides: { paddingHorizontal: SPACE.xl },
   header: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1, backgroundColor: theme.line },
   dialogHeader: { paddingTop: SPACE.xl - SPACE.xs },
   handle: { alignSelf: 'center', width: 40, height: 5, borderRadius: RADIUS.round, backgroundColor: theme.strongLine },
   finePrint: { flexShrink: 1 },

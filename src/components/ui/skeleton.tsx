@@ -38,7 +38,7 @@ export function Skeleton({ height }: { height?: number }): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   row: { paddingVertical: SPACE.md },
-  shape: { borderRadius: RADIUS.control, backgroundColor: theme.inset },
+  shape: { borderRadius: RADIUS.control, backgroundColor: theme.line },
   tile: { width: 40, height: 40 },
   title: { width: '58%', height: 13 },
   detail: { width: '38%', height: 11 },

@@ -37,13 +37,13 @@ interface FaceHeaderProps {
 
 export function FaceHeader({ card, detail, icon = 'grid', children }: FaceHeaderProps): ReactNode {
   const t = useT();
-  const { narrow } = useLayout();
+  const { cramped } = useLayout();
   const tracker = card.trackers.at(0);
   const hidden = card.trackers.some((shown) => shown.hidden);
   return (
     <Row gap="sm" style={styles.header}>
       <Row fill gap="sm" style={styles.passive}>
-        {!narrow && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
+        {!cramped && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
         <Column fill>
           <Text variant="strong" level={2} numberOfLines={card.checkin ? 2 : 1}>
             {cardTitle(t, card)}

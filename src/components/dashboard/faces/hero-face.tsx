@@ -83,7 +83,7 @@ export function HeroFace({ width, height }: FaceProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  words: { gap: SPACE.xs },
+  words: { gap: SPACE.xs, marginBottom: SPACE.xs },
   panes: { alignItems: 'stretch' },
   pane: {
     flexGrow: 1,
