@@ -32,9 +32,9 @@ import { TrackerSelect } from './tracker-select';
 import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
 
-const PAGE_WIDTH = 1160;
+const PAGE_WIDTH = 1400;
 /** The plot takes the window's height less what stands around it, within limits. */
-const PLOT = { least: 250, most: 520, inPicture: 320, around: { wide: 480, narrow: 600 } };
+const PLOT = { least: 250, most: 620, inPicture: 320, around: { wide: 480, narrow: 600 } };
 
 function NoTrackers(): ReactNode {
   const { t, catalog } = useWording();

@@ -107,7 +107,7 @@ export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onO
           <Highlight spot={spot} rule={drawing.rule} growth={growth} />
           <Readout
             text={text}
-            above={{ x: spot.x * growth, y: (drawing.rule ? drawing.rule.top + SPACE.xs : spot.y) * growth }}
+            above={{ x: spot.x * growth, y: (drawing.rule ? drawing.rule.top + SPACE.sm : spot.y) * growth }}
             plotWidth={width}
             onOpen={reading?.range && (() => onOpen(reading))}
           />

@@ -42,6 +42,7 @@ export function DashboardCard({ slot, period }: { slot: Slot; period: Period }):
           <Touchable
             role="link"
             label={t('dashboard.open', { name })}
+            dataSet={{ lifts: '' }}
             pressedScale={1}
             onPress={() => openCard(card)}
             onPressIn={() => setPressed(true)}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TrackerTiles } from '@/components/checkins/tracker-tiles';
 import { Card } from '@/components/ui/card';
@@ -10,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { inLanguage } from '@/lib/library';
@@ -25,7 +26,6 @@ export function TemplateCard({
   color: string;
   width: number;
 }): ReactNode {
-  const styles = useStyles();
   const theme = useTheme();
   const { t, locale, catalog } = useWording();
   const { id, icon, name, about, trackers } = template;
@@ -35,6 +35,7 @@ export function TemplateCard({
     <Touchable
       role="link"
       label={null}
+      dataSet={{ lifts: '' }}
       pressedScale={0.985}
       onPress={() => router.push({ pathname: '/template/[id]', params: { id } })}
       style={[styles.link, { width }]}
@@ -56,9 +57,8 @@ export function TemplateCard({
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  link: { borderRadius: RADIUS.card, backgroundColor: theme.card },
-  // Clear, so that the link's hover shade shows.
-  card: { flexGrow: 1, gap: SPACE.sm, backgroundColor: 'transparent' },
+const styles = StyleSheet.create({
+  link: { borderRadius: RADIUS.card },
+  card: { flexGrow: 1, gap: SPACE.sm },
   about: { flexGrow: 1, marginBottom: SPACE.xs },
-}));
+});

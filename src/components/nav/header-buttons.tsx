@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
+import { SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 
 export function HeaderButtons(): ReactNode {
   const t = useT();
   return (
-    <Row>
+    <Row style={styles.closeUp}>
       <IconButton
         icon="search"
         label={t('common.search')}
@@ -19,3 +21,6 @@ export function HeaderButtons(): ReactNode {
     </Row>
   );
 }
+
+// Takes back the header's gap, so that a button before these is as near as they are to each other.
+const styles = StyleSheet.create({ closeUp: { marginLeft: -SPACE.sm } });

@@ -1,5 +1,6 @@
 import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeBar } from '@/components/ui/notice-bar';
@@ -23,10 +24,12 @@ export function Notices(): ReactNode {
   const lift = (hasTabs ? 0 : insets.bottom) + (beside ? SPACE.lg : wide ? PAST_TABLE_FOOT : PAST_BUTTON);
   return (
     <NoticeBar
-      style={[{ bottom: pageFoot + lift }, beside && { right: PAST_BUTTON, minHeight: FLOATING_BUTTON }]}
+      style={[{ bottom: pageFoot + lift }, beside && styles.beside]}
       onLayout={({ nativeEvent: { layout } }) =>
         useNoticeReach.setState(useNotice.getState().notice ? lift + layout.height + SPACE.sm : 0)
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ beside: { right: PAST_BUTTON, minHeight: FLOATING_BUTTON, alignItems: 'stretch' } });

@@ -16,6 +16,16 @@ input {
   text-overflow: ellipsis;
 }
 
+/* The usual hover shade would grey a whole card, and hide its chart's faint marks. */
+@media (hover: hover) {
+  [data-lifts]:hover {
+    background-image: none;
+    box-shadow:
+      0 0 0 1px color-mix(in srgb, var(--focus) 35%, transparent),
+      0 4px 12px rgb(15 23 42 / 8%);
+  }
+}
+
 [data-docks] {
   container-type: scroll-state;
 }

@@ -20,14 +20,19 @@ import { useGlance, type Glance } from './use-glance';
 
 export const ROW_HEIGHT = 62;
 const SPARKLINE = { width: 56, height: 24 };
-const LETTER_WIDTH = 8.75;
+const LETTER_WIDTH = 9.3;
+const DIGIT_WIDTH = 8.75;
 const LEAST_VALUE_WIDTH = 74;
 /** What a name and its value have to share. */
 const ROOM = { usual: 192, narrow: 152 };
 
-/** In letters, where a broad one counts for more. */
+const countIn = (word: string, letters: RegExp): number => word.match(letters)?.length ?? 0;
+
+/** In letters, where a broad one counts for more and a thin one for less. */
 const longestWord = (text: string): number =>
-  Math.max(...text.split(' ').map((word) => word.length + (word.match(/[mw]/gi)?.length ?? 0) * 0.75));
+  Math.max(
+    ...text.split(' ').map((word) => word.length + countIn(word, /[mw]/gi) * 0.6 - countIn(word, /[ilt]/g) * 0.35),
+  );
 
 /** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
 const roomForName = (name: string): number => clamp(Math.max(name.length / 2, longestWord(name)), 8, 12) * LETTER_WIDTH;
@@ -38,7 +43,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
   const color = glance?.latest?.color;
   const isWords = tracker.kind === 'note' || tracker.kind === 'choice';
   const nameWidth = roomForName(tracker.name);
-  const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * LETTER_WIDTH;
+  const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * DIGIT_WIDTH;
   const stacked = cramped || nameWidth + Math.max(numberWidth, LEAST_VALUE_WIDTH) > (narrow ? ROOM.narrow : ROOM.usual);
   const beside =
     numberWidth > LEAST_VALUE_WIDTH
@@ -59,7 +64,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
         />
       </Row>
       {glance.standing && (
-        <Text variant="fine" tone={glance.standing.tone} numberOfLines={1}>
+        <Text variant="fine" tone={glance.standing.tone} numberOfLines={2} style={!stacked && styles.toEnd}>
           {glance.standing.text}
         </Text>
       )}

@@ -20,9 +20,11 @@ export interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'>
   color?: string;
   /** In place of the chevron that a row has when it can be pressed. */
   trailing?: ReactNode;
-  /** What trails is wide, such as buttons or a value, so a narrow screen moves it under the words. */
+  /** What trails is wide, such as buttons or a value, so a narrow screen or a long title moves it under the words. */
   stacks?: boolean;
 }
+
+const LONG_TITLE = 36;
 
 export function ListRow({
   title,
@@ -36,8 +38,8 @@ export function ListRow({
   ...press
 }: ListRowProps): ReactNode {
   const theme = useTheme();
-  const { narrow, cramped } = useLayout();
-  const stacked = stacks && narrow;
+  const { wide, narrow, cramped } = useLayout();
+  const stacked = stacks && (narrow || (!wide && title.length > LONG_TITLE));
   const look = [styles.row, stacked && styles.stacked, style];
   const content = (
     <>

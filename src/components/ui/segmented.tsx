@@ -65,5 +65,7 @@ const useStyles = themedStyles((theme) => ({
   dense: { minHeight: 30 },
   narrow: { minWidth: THUMB, maxWidth: '100%', paddingHorizontal: SPACE.xs },
   // In the dark a card is dimmer than a hovered segment, which would then look chosen.
-  chosen: { backgroundColor: theme.dark ? theme.tint.wash : theme.card, boxShadow: SHADOW.low },
+  chosen: theme.dark
+    ? { backgroundColor: theme.tint.wash, boxShadow: `inset 0 0 0 1px ${theme.tint.graphic}80` }
+    : { backgroundColor: theme.card, boxShadow: SHADOW.low },
 }));

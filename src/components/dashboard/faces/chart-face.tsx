@@ -56,7 +56,7 @@ export function ChartFace({ card, period: pagePeriod, width, still }: FaceProps)
 
   return (
     <Column gap="md" style={styles.clear}>
-      <FaceHeader card={card} icon="map" detail={detail}>
+      <FaceHeader card={card} width={width} icon="map" detail={detail}>
         {room >= WIDTH_FOR_TOTAL_IN_HEADER && total}
       </FaceHeader>
       {room < WIDTH_FOR_TOTAL_IN_HEADER && total}

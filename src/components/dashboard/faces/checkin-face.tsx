@@ -33,7 +33,7 @@ export function CheckinFace({ card, width, height, still }: FaceProps): ReactNod
   const most = Math.max(TILE.fewest, Math.floor((width - WIDTH_OF_COUNT) / TILE.pitch));
   return (
     <FaceColumn height={height}>
-      <FaceHeader card={card} icon={checkin.icon} detail={lastDone(checkin.id).text} />
+      <FaceHeader card={card} width={width} icon={checkin.icon} detail={lastDone(checkin.id).text} />
       <UnderHeader>
         {namesAll ? (
           <Column gap="xs">

@@ -27,23 +27,28 @@ export function UnderHeader({ children }: { children: ReactNode }): ReactNode {
   return <Passive style={[styles.underHeader, wide && styles.airy]}>{children}</Passive>;
 }
 
+/** On a narrow screen only a card that has the row to itself can spare the room. */
+const NARROW_WIDTH_FOR_ICON = 200;
+
 interface FaceHeaderProps {
   card: ShownCard;
+  width: number;
   detail: string;
   /** For a card that has no tracker to take one from. */
   icon?: string;
   children?: ReactNode;
 }
 
-export function FaceHeader({ card, detail, icon = 'grid', children }: FaceHeaderProps): ReactNode {
+export function FaceHeader({ card, width, detail, icon = 'grid', children }: FaceHeaderProps): ReactNode {
   const t = useT();
-  const { cramped } = useLayout();
+  const { narrow, textScale } = useLayout();
+  const showsIcon = !narrow || width / textScale >= NARROW_WIDTH_FOR_ICON;
   const tracker = card.trackers.at(0);
   const hidden = card.trackers.some((shown) => shown.hidden);
   return (
     <Row gap="sm" style={styles.header}>
       <Row fill gap="sm" style={styles.passive}>
-        {!cramped && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
+        {showsIcon && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
         <Column fill>
           <Text variant="strong" level={2} numberOfLines={card.checkin ? 2 : 1}>
             {cardTitle(t, card)}

@@ -26,7 +26,7 @@ export function StreakFace({ card, width, height }: FaceProps): ReactNode {
   const colors = { kept: theme.accent(tracker.color).fill, tick: ON_FILL, missed: theme.line, label: theme.faint };
   return (
     <FaceColumn height={height}>
-      <FaceHeader card={card} detail={best ? t('dashboard.best', { best }) : t('charts.types.streak')} />
+      <FaceHeader card={card} width={width} detail={best ? t('dashboard.best', { best }) : t('charts.types.streak')} />
       <Loaded live={live} loading={<Skeleton height={height / 2} />}>
         {(streak) => (
           <>

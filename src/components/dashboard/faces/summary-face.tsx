@@ -120,7 +120,7 @@ export function SummaryFace({ card, period, width, height, still }: FaceProps): 
   const graphWidth = button && !inHeader ? width - THUMB : width;
   return (
     <FaceColumn height={height}>
-      <FaceHeader card={card} detail={describeSpan(wording, calendar, span)}>
+      <FaceHeader card={card} width={width} detail={describeSpan(wording, calendar, span)}>
         {inHeader && button}
       </FaceHeader>
       <Loaded live={{ ...live, data: live.last }} loading={<Skeleton height={height / 2} />}>
