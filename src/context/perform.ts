@@ -4,6 +4,7 @@ import type { Message } from '@/lib/problem';
 import type { App } from './app';
 import { offerUndo, remember } from './history';
 import { commitShown } from './live-reads';
+import { notify, useNotice } from './notices';
 import { showRefusal } from './refusals';
 
 /** Something that the user does to their data. */
@@ -17,12 +18,15 @@ export interface Deed<Result> {
 
 /** Commits a deed as one undoable step. Throws what the write path refuses. */
 export async function commit<Result>(app: App, deed: Deed<Result>): Promise<Result> {
+  const { notice: earlier } = useNotice.getState();
   const { result, changes } = await app.store.write(deed.write);
   if (changes.length === 0) return result;
   const step = { name: deed.name, changes };
   remember(step);
   await commitShown(app.store);
   if (deed.notice) offerUndo(app, step, deed.notice(result));
+  // Left in view, a first try's failure would seem to be this one's.
+  else if (earlier?.failure && useNotice.getState().notice === earlier) notify(null);
   return result;
 }
 
