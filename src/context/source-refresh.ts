@@ -5,6 +5,7 @@ import { isDue, type Occasion } from '@/lib/sources/schedule';
 import { readSource } from '@/transfer/read-source';
 
 import type { App } from './app';
+import { useLocale } from './language';
 import { useSources } from './sources';
 
 async function showStates({ store }: App): Promise<void> {
@@ -19,7 +20,8 @@ export async function refreshSource(app: App, id: string, { whole = false } = {}
   const config = configOf(app.store.catalog, id);
   show({});
   try {
-    await readSource(app, id, { whole, onProgress: (share) => show({ share }) });
+    const { decimalMark } = useLocale.getState();
+    await readSource(app, id, { whole, decimalMark, onProgress: (share) => show({ share }) });
     await showStates(app);
   } finally {
     show(undefined);

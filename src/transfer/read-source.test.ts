@@ -152,6 +152,13 @@ describe('a device source', () => {
 });
 
 describe('a web source', () => {
+  test('reads a comma that could be either mark by the region', async () => {
+    const { station, read, readings } = await connectStation();
+    station.body = '{"now":{"temp":"1,459"}}';
+    await read({ decimalMark: ',' });
+    expect(await readings()).toEqual(['1.459 celsius']);
+  });
+
   test('keeps one reading an interval, zero included', async () => {
     const { clock, station, read, readings } = await connectStation();
     await read();

@@ -4,6 +4,7 @@ import { keepReading, mirrorDays } from '@/actions/source-entries';
 import { loadSourceStates, saveSourceState } from '@/db/repos/sources';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import type { DecimalMark } from '@/lib/numbers/read';
 import { Problem } from '@/lib/problem';
 import type { DeviceConfig } from '@/lib/records/sources';
 import { configOf } from '@/lib/sources/connected';
@@ -19,6 +20,8 @@ interface SourceHost {
 }
 
 interface ReadOptions {
+  /** The region's, for a web source whose number comes as text. */
+  decimalMark?: DecimalMark;
   /** Reads a device's whole history even if the recent days would do. */
   whole?: boolean;
   /** Called only while a whole history is read, with a share from 0 to 1. */
@@ -77,7 +80,7 @@ export async function readSource(host: SourceHost, id: string, options: ReadOpti
   const state: SourceState = { fingerprint: fingerprintOf(config), triedAt: now.at, read: before?.read };
   try {
     if (config.measure === 'web') {
-      const value = numberAt(await services.web.read(config.address), config.path);
+      const value = numberAt(await services.web.read(config.address), config.path, options.decimalMark);
       await write((tx) => keepReading(tx, id, config, value));
     } else {
       // A whole read that fails part way is owed until one finishes.

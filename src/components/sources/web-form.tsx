@@ -9,11 +9,12 @@ import { SelectField } from '@/components/ui/select-field';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
 import { UnitField } from '@/components/units/unit-field';
-import { useT } from '@/hooks/use-t';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
+import type { Wording } from '@/lib/describe';
+import { editableNumber } from '@/lib/numbers/format';
 import { INTERVALS, type WebConfig } from '@/lib/records/sources';
-import { describePath } from '@/lib/sources/fields';
+import { describePath, numberIn, valueAt } from '@/lib/sources/fields';
 import { suggestUnits } from '@/lib/tracker-form/suggest';
 import { describeUnit } from '@/lib/units/describe';
 
@@ -65,8 +66,16 @@ function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNo
   );
 }
 
+/** Without grouping, "1,459" plainly shows which way it was read. */
+function describePick({ t, locale }: Wording, path: string, value: unknown): string {
+  const number = numberIn(value, locale.decimalMark);
+  if (number === null) return t('sources.form.numberHint');
+  return t('sources.form.picked', { path, value: editableNumber(number, locale) });
+}
+
 export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker }): ReactNode {
-  const t = useT();
+  const wording = useWording();
+  const { t } = wording;
   const form = useWebForm(config, saved);
   const { values, tree, errors } = form;
   const chosen = values.path && (describePath(values.path) || t('sources.tree.value'));
@@ -102,7 +111,7 @@ export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker 
         {tree !== undefined ? (
           <FieldPicker
             label={t('sources.form.number')}
-            hint={chosen ? t('sources.form.picked', { path: chosen }) : t('sources.form.numberHint')}
+            hint={describePick(wording, chosen ?? '', values.path && valueAt(tree, values.path))}
             error={errors.path}
             tree={tree}
             value={values.path}

@@ -1,4 +1,4 @@
-import { NUMBER_PATTERN, readNumberWith } from '@/lib/numbers/read';
+import { NUMBER_PATTERN, readNumberWith, type DecimalMark } from '@/lib/numbers/read';
 import { Problem } from '@/lib/problem';
 
 /** The way to a value in a JSON or XML tree. A negative index counts from the end of its list. */
@@ -31,21 +31,26 @@ const LONGEST_NUMBER_TEXT = 40;
 const LARGEST_NUMBER = 1e15;
 const NUMBER_TEXT = new RegExp(`^([-−+]?)[$€£¥]?(${NUMBER_PATTERN})(?:[%°$€£¥][cf]?|\\s[^\\d\\s]{1,6})?$`, 'i');
 
-function numberInText(text: string): number | null {
+function numberInText(text: string, decimalMark: DecimalMark): number | null {
   const [, sign, digits] = (text.length <= LONGEST_NUMBER_TEXT && NUMBER_TEXT.exec(text)) || [];
-  const size = digits ? (readNumberWith(digits, '.') ?? readNumberWith(digits, ',')) : null;
+  if (!digits) return null;
+  const [withPoint, withComma] = [readNumberWith(digits, '.'), readNumberWith(digits, ',')];
+  const size = decimalMark === ',' && digits.includes(',') ? (withComma ?? withPoint) : (withPoint ?? withComma);
   return size && (sign === '-' || sign === '−') ? -size : size;
 }
 
-/** A number, or text that is one, such as "21.5" or "21,5 °C". A mark that could be either is read as in JSON. */
-export function numberIn(value: unknown): number | null {
-  const number = typeof value === 'string' ? numberInText(value.trim()) : value;
+/**
+ * A number, or text that is one, such as "21.5" or "21,5 °C". Programs everywhere write a decimal point, so "1.459" is
+ * read as in JSON. The region's `decimalMark` decides "1,459".
+ */
+export function numberIn(value: unknown, decimalMark: DecimalMark = '.'): number | null {
+  const number = typeof value === 'string' ? numberInText(value.trim(), decimalMark) : value;
   return typeof number === 'number' && Math.abs(number) < LARGEST_NUMBER ? number : null;
 }
 
-export function numberAt(tree: unknown, path: FieldPath): number {
+export function numberAt(tree: unknown, path: FieldPath, decimalMark?: DecimalMark): number {
   const value = valueAt(tree, path);
-  const number = numberIn(value);
+  const number = numberIn(value, decimalMark);
   if (number !== null) return number;
   throw new Problem(value === undefined ? 'sources.problem.fieldGone' : 'sources.problem.notNumber');
 }

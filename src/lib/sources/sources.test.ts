@@ -26,6 +26,14 @@ describe('fields', () => {
     ]),
   ])('%j is the number %j', (value, number) => expect(numberIn(value)).toBe(number));
 
+  test.each([
+    ['1,459', 1.459],
+    ['-1,459 €', -1.459],
+    ['1.459', 1.459],
+    ['1,234,567', 1234567],
+    ['$1,200.50', 1200.5],
+  ])('in a region with a decimal comma, %j is %j', (value, number) => expect(numberIn(value, ',')).toBe(number));
+
   test('a path follows the end of a list, reads a lone XML element as a list, and stays in the document', () => {
     expect(valueAt({ a: [1, 2, 3] }, ['a', -1])).toBe(3);
     expect(valueAt({ a: { b: '5' } }, ['a', -1, 'b'])).toBe('5');

@@ -120,7 +120,7 @@ export default {
     read: 'Read address',
     number: 'Number to track',
     numberHint: 'Pick one of the highlighted values.',
-    picked: 'Tracking: {{path}}',
+    picked: 'Tracking: {{path}}, read as {{value}}',
     name: 'Name',
     shownIn: 'Show it in',
     every: 'Read it every',

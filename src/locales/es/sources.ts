@@ -122,7 +122,7 @@ export default {
     read: 'Leer dirección',
     number: 'Número que seguir',
     numberHint: 'Elige uno de los valores resaltados.',
-    picked: 'Se sigue: {{path}}',
+    picked: 'Se sigue: {{path}}, que se lee como {{value}}',
     name: 'Nombre',
     shownIn: 'Mostrar en',
     every: 'Leer cada',

@@ -10,6 +10,8 @@ const MOST_BYTES = MOST_MEGABYTES * 1_000_000;
 interface Transport {
   adapter: 'fetch' | 'xhr';
   seconds?: number;
+  /** For an adapter that would take any answer for UTF-8. */
+  decode?(bytes: ArrayBuffer): string;
   /** After a request that failed with no answer: whether the server is there, and only refuses browsers. */
   refusesBrowsers?(address: string, signal: AbortSignal): Promise<boolean>;
 }
@@ -21,7 +23,10 @@ async function fetchWithinLimit(input: URL | Request | string, init?: RequestIni
   return response;
 }
 
-async function download(address: string, { adapter, seconds = 10, refusesBrowsers }: Transport): Promise<string> {
+async function download(
+  address: string,
+  { adapter, seconds = 10, decode, refusesBrowsers }: Transport,
+): Promise<string> {
   const { default: axios } = await import('axios');
   const request = new AbortController();
   const tooLarge = new Problem('sources.problem.tooLarge', { megabytes: MOST_MEGABYTES });
@@ -37,7 +42,7 @@ async function download(address: string, { adapter, seconds = 10, refusesBrowser
     const { data } = await axios.get<string>(address, {
       adapter,
       signal: request.signal,
-      responseType: 'text',
+      ...(decode ? { responseType: 'arraybuffer', transformResponse: decode } : { responseType: 'text' }),
       headers: { Accept: 'application/json, application/xml, text/xml, */*' },
       withCredentials: false,
       fetchOptions: { cache: 'no-store' },

@@ -10,4 +10,13 @@ function refusesBrowsers(address: string, signal: AbortSignal): Promise<boolean>
   );
 }
 
-export const web: Web = axiosWeb({ adapter: 'fetch', refusesBrowsers });
+/** Weather stations and older services answer in Latin-1, often without saying so. */
+function decode(bytes: ArrayBuffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return new TextDecoder('latin1').decode(bytes);
+  }
+}
+
+export const web: Web = axiosWeb({ adapter: 'fetch', decode, refusesBrowsers });

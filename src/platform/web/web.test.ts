@@ -35,6 +35,11 @@ test.each([
   expect(await refusal(web.read(await serving((_, response) => response.writeHead(status).end(body))))).toBe(reason);
 });
 
+test.each(['utf8', 'latin1'])('reads accents and degrees in %s', async (encoding) => {
+  const url = await serving((_, response) => response.end('<máxima>21,5°C</máxima>', encoding));
+  expect(await web.read(url)).toEqual({ máxima: '21,5°C' });
+});
+
 test('only http and https are asked for', async () => {
   let requests = 0;
   const url = await serving((_, response) => response.end(String(++requests)));
