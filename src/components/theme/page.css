@@ -17,7 +17,7 @@ input {
 }
 
 /* The usual hover shade would grey a whole card, and hide its chart's faint marks. */
-@media (hover: hover) {
+@media not (pointer: coarse) {
   [data-lifts]:hover {
     background-image: none;
     box-shadow:
