@@ -82,13 +82,15 @@ export async function walk({ pass, leg, address, start, stops }: Walk, report: R
         needsPicture = false;
       },
     };
+    const lastSight = report.pathOf(`${where}.failed.png`);
+    await rm(lastSight, { force: true });
     try {
       await take(steps, visit);
       if (needsPicture) await visit.look();
       return true;
     } catch (error) {
       report.fault(where, String(error));
-      await visit.page.screenshot({ path: report.pathOf(`${where}.failed.png`) });
+      await visit.page.screenshot({ path: lastSight });
       visit.altered = true;
       return false;
     } finally {

@@ -74,11 +74,10 @@ export const secondWindow: Step = async (visit) => {
 };
 
 /** The browser takes a worker at another address for a new release. It goes on waiting after the stop. */
-export const nextRelease = inPage(async () => {
-  const { serviceWorker } = navigator;
-  if (!serviceWorker.controller) await new Promise((resume) => (serviceWorker.oncontrollerchange = resume));
-  await serviceWorker.register('/service-worker.js?next');
-});
+export const nextRelease: Step = async (visit) => {
+  await visit.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await inPage(() => navigator.serviceWorker.register('/service-worker.js?next'))(visit);
+};
 
 /** Makes the next address a new start, whatever the app is in the middle of. */
 export const restart: Step = (visit) => {
