@@ -1,4 +1,5 @@
 import { openWithSampleData } from './support/dev-panel';
+import { fingerOn } from './support/dragging';
 import { paletteBox, runInPalette } from './support/palette';
 import { button, cell, expect, expectAccessible, field, press, test } from './support/test';
 import { openTracker } from './support/tracker-list';
@@ -115,10 +116,13 @@ test('a phone lists entries by day; a tap edits one and a long press offers its 
   await expect(page).toHaveURL(/\/entries\//);
   await page.goBack();
 
+  await entry.evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await entry.hover();
-  await page.mouse.down();
-  await expect(button(page, 'Delete Entry')).toBeVisible();
-  await page.mouse.up();
+  const [touch, { x, y }] = [await fingerOn(page), await entry.boundingBox()];
+  await touch('touchStart', { x: x + 20, y: y + 20 });
+  // The finger lifts at once, and over the scrim, which a browser would take for a tap there.
+  await page.waitForFunction(() => document.querySelector('[role=dialog]'));
+  await touch('touchEnd');
   await button(page, 'Delete Entry').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(entry).toBeHidden();

@@ -29,7 +29,6 @@ export async function runExport(
     const job: ReportJob = { ...order, store, progress, theme: buildTheme(DEFAULT_LOOK, false) };
     const prepare = (produce: Produce): ReturnType<typeof files.prepare> =>
       files.prepare({ name, mimeType: MIME_TYPES[format] }, (write) => produce(write).then(() => progress(1)));
-    progress(0);
     if (format !== 'pdf') return prepare((write) => (format === 'csv' ? writeCsv : writeJson)(job, write));
 
     const report = await makeReport(job, title, await printer.font());

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeItem } from '@/commands/page-items';
@@ -9,12 +9,24 @@ import type { ContextMenuProps } from './types';
 /** A row or card that commands can act on: it has a menu, the arrows stop on it, and focus makes it the subject. */
 export function ContextMenu({ kind, subject, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {
   const open = useMenuOnHold(kind, subject, longPress);
+  const wasHeld = useRef(false);
+  const hold = (): void => {
+    wasHeld.current = true;
+    open?.();
+  };
   const describe = (element: unknown): void => {
     if (element instanceof HTMLElement) describeItem({ element, kind, subject, onArrive });
   };
   return (
-    <LongPressContext value={open}>
-      <View {...view} ref={describe} dataSet={{ ...view.dataSet, item: kind }} />
+    <LongPressContext value={open && hold}>
+      <View
+        {...view}
+        ref={describe}
+        dataSet={{ ...view.dataSet, item: kind }}
+        onTouchStart={() => (wasHeld.current = false)}
+        // Lifting the finger would otherwise click the menu, or the scrim, that is now under it.
+        onTouchEnd={(event) => wasHeld.current && event.cancelable && event.preventDefault()}
+      />
     </LongPressContext>
   );
 }
