@@ -7,10 +7,12 @@ import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
+import { inBatches } from '@/lib/collections';
 import { mix } from '@/lib/theme/contrast';
 
 import { Icon } from './icon';
 import { RadioGroup, radioProps, type Choice } from './radio-group';
+import { Row } from './stack';
 import { Touchable } from './touchable';
 
 interface SwatchesProps {
@@ -30,29 +32,33 @@ export function Swatches({ label, choices, value, onChange, size }: SwatchesProp
     choices ?? COLOR_NAMES.map((name) => ({ value: NAMED_COLORS[name], label: t(`common.colors.${name}`) }));
   const chosen = colors.findIndex((color) => color.value === value);
   const side = size ?? (dense ? 38 : THUMB);
+  const swatches = colors.map((color, index) => (
+    <Touchable
+      key={color.value}
+      label={color.label}
+      {...radioProps(index, chosen)}
+      onPress={() => onChange(color.value)}
+      pressedScale={0.9}
+      style={[
+        styles.ring,
+        { width: side, height: side },
+        index === chosen && { borderColor: theme.accent(color.value).graphic },
+      ]}
+    >
+      <View style={[styles.disc, { backgroundColor: color.value, borderColor: mix(color.value, theme.text, 0.16) }]}>
+        {index === chosen && (
+          <Icon name="checkmark" size={18} color={colord(color.value).brightness() > 0.6 ? 'black' : 'white'} />
+        )}
+      </View>
+    </Touchable>
+  ));
+  // They wrap in pairs, so that the last is never alone on its line.
   return (
     <RadioGroup label={label} style={styles.group}>
-      {colors.map((color, index) => (
-        <Touchable
-          key={color.value}
-          label={color.label}
-          {...radioProps(index, chosen)}
-          onPress={() => onChange(color.value)}
-          pressedScale={0.9}
-          style={[
-            styles.ring,
-            { width: side, height: side },
-            index === chosen && { borderColor: theme.accent(color.value).graphic },
-          ]}
-        >
-          <View
-            style={[styles.disc, { backgroundColor: color.value, borderColor: mix(color.value, theme.text, 0.16) }]}
-          >
-            {index === chosen && (
-              <Icon name="checkmark" size={18} color={colord(color.value).brightness() > 0.6 ? 'black' : 'white'} />
-            )}
-          </View>
-        </Touchable>
+      {Array.from(inBatches(swatches, 2), (pair, index) => (
+        <Row key={index} gap="sm">
+          {pair}
+        </Row>
       ))}
     </RadioGroup>
   );

@@ -20,7 +20,7 @@ export default {
       place: 'Your phone watches for these places while Notchbook is closed. It can take a few minutes to notice.',
     },
     desktop: {
-      schedule: 'On this computer, schedules run while Notchbook is open, and catch up the next time you open it.',
+      schedule: 'On this device, schedules run while Notchbook is open, and catch up the next time you open it.',
       place: 'Place automations run on your phone. They get there by sync.',
     },
     onEntry: 'Runs on the device where you log. Synced, imported and edited entries don’t set it off.',

@@ -20,7 +20,7 @@ export default {
     useHere: 'Use here',
   },
   settings: {
-    title: 'On this computer',
+    title: 'On this device',
     installed: 'Installed as an app',
     inBrowser: 'Running in a browser tab',
     inBrowserText: 'Install it for its own window and icon.',

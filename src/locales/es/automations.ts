@@ -22,7 +22,8 @@ export default {
       place: 'Tu teléfono detecta estos lugares con Notchbook cerrado. Puede tardar unos minutos.',
     },
     desktop: {
-      schedule: 'En este equipo, los horarios funcionan con Notchbook abierto y se ponen al día al volver a abrirlo.',
+      schedule:
+        'En este dispositivo, los horarios funcionan con Notchbook abierto y se ponen al día al volver a abrirlo.',
       place: 'Las automatizaciones de lugar funcionan en tu teléfono. Le llegan al sincronizar.',
     },
     onEntry:

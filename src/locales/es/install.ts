@@ -22,7 +22,7 @@ export default {
     useHere: 'Usar aquí',
   },
   settings: {
-    title: 'En este equipo',
+    title: 'En este dispositivo',
     installed: 'Instalado como app',
     inBrowser: 'Abierto en una pestaña del navegador',
     inBrowserText: 'Instálalo y tendrá su propia ventana e icono.',
