@@ -12,7 +12,6 @@ import { inFigures } from './number-words';
 const YES = /^(?:y|yes|yep|yeah|done|true|s|si|hecho|hecha|1|✓)$/;
 const NO = /^(?:n|no|nope|false|skipped|missed|0|✗)$/;
 const OUT_OF = /^(\d+(?:[.,]\d+)?) ?(?:\/|out of|of|de|sobre) ?(\d+)$/i;
-const AND_A_HALF = /^(\d+)( \p{L}+)? (?:and a half|y medi[ao])/iu;
 const STARS = / ?(?:stars?|estrellas?)$/i;
 
 /** "7/10" is 7 on a scale that ends at 10, and not a fraction. */
@@ -22,7 +21,7 @@ function withoutScale(text: string, top: number | undefined): string {
 }
 
 function readTyped(tracker: Tracker, words: readonly string[], { t, locale, catalog }: Wording): InputReading {
-  const text = inFigures(words.join(' ').replace(/[,;:]$/, ''), locale).replace(AND_A_HALF, '$1 1/2$2');
+  const text = inFigures(words.join(' ').replace(/[,;:]$/, ''), locale);
   const spaced = tracker.kind === 'number' ? spacedFigures(text, locale) : null;
   if (spaced) return { problem: { key: 'amounts.oneOrTwo', params: spaced } };
   return readInput(tracker, withoutScale(text, tracker.max?.value), { t, locale, units: catalog.units });

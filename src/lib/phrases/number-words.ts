@@ -25,10 +25,33 @@ export const CARDINALS: Record<Language, ReadonlyMap<string, number>> = {
   ]),
 };
 
-const GRAMMAR: Record<Language, { and: string; point: RegExp; article: RegExp; half: RegExp }> = {
-  en: { and: 'and', point: /^point$/, article: /^an?$/, half: /^half(?: an?)?(?= |$)/i },
-  es: { and: 'y', point: /^(?:coma|punto|con)$/, article: /^una?$/, half: /^medi[ao](?= )/i },
+const GRAMMAR: Record<Language, { and: string; point: RegExp; article: RegExp; part: RegExp }> = {
+  en: {
+    and: 'and',
+    point: /^point$/,
+    article: /^an?$/,
+    part: /^(?:(?:a |one )?(?:half|quarter)|three[ -]quarters)(?: of)?(?: an?)?(?= |$)/i,
+  },
+  es: {
+    and: 'y',
+    point: /^(?:coma|punto|con)$/,
+    article: /^una?$/,
+    part: /^(?:medi[ao](?= |$)|(?:(?:un )?cuarto|tres cuartos)(?: de\b|$))/i,
+  },
 };
+
+/** What can follow a number or its unit. */
+export const AND_A_PART = String.raw` (?:and a half|and a quarter|and three quarters|y medi[ao]|(?:y|menos) cuarto|y tres cuartos)\b`;
+
+const WITH_A_PART = new RegExp(String.raw`^(?:(\d+) ?)?(\p{L}*)(${AND_A_PART})`, 'iu');
+const MULTIPLIED = /^([\d.,]+) ?(hundred|thousand|mil)(?!\p{L})/iu;
+
+/** "And a half" has two. */
+export function quartersIn(part: string): number {
+  if (/half|medi/i.test(part)) return 2;
+  if (/three|tres/i.test(part)) return 3;
+  return /menos/i.test(part) ? -1 : 1;
+}
 
 interface Spelt {
   figures: string;
@@ -73,10 +96,9 @@ function replaceNumbers(words: readonly string[], language: Language, decimalMar
   return [figures, ...replaceNumbers(words.slice(length), language, decimalMark)];
 }
 
-/** An amount that starts with a number in words, as dictation writes it, in figures: "two cups" gives "2 cups". */
-export function inFigures(text: string, { language, decimalMark }: Locale): string {
-  const { article, half } = GRAMMAR[language];
-  if (half.test(text)) return text.replace(half, '1/2');
+function leadingInFigures(text: string, { language, decimalMark }: Locale): string {
+  const { article, part } = GRAMMAR[language];
+  if (part.test(text)) return text.replace(part, (words) => `${quartersIn(words)}/4`);
   const [first, ...others] = text.split(' ');
   // "A cup" is one cup, but "a bit worse" has no amount.
   if (article.test(fold(first))) {
@@ -87,3 +109,12 @@ export function inFigures(text: string, { language, decimalMark }: Locale): stri
   const replaced = replaceNumbers([first, ...others], language, decimalMark);
   return replaced[0] === first ? text : replaced.join(' ');
 }
+
+/** An amount as it is said or dictated, in figures: "two cups" gives "2 cups", and "hora y cuarto" "5/4 hora". */
+export const inFigures = (text: string, locale: Locale): string =>
+  leadingInFigures(text, locale)
+    .replace(WITH_A_PART, (_, whole = '1', unit, part) => `${Number(whole) * 4 + quartersIn(part)}/4 ${unit}`.trim())
+    .replace(MULTIPLIED, (written, figures, word) => {
+      const factor = CARDINALS[locale.language].get(fold(word));
+      return factor ? `${figures}e${Math.log10(factor)}` : written;
+    });

@@ -116,6 +116,24 @@ test.each(
     Drink 8 glasses of water a day → Drink water | glass | ≥8 a day
     Meditate for at least 10 minutes every day → Meditate | min | ≥10 a day
     Piano half an hour a day → Piano | h | ≥0.5 a day
+    Study an hour and a half a day → Study | h | ≥1.5 a day
+    Study 2 and a half hours a day → Study | h | ≥2.5 a day
+    Walk a mile and a half a day → Walk | mi | ≥1.5 a day
+    Read twenty five minutes a day → Read | min | ≥25 a day
+    Walk ten thousand steps a day → Walk | step | ≥10000 a day
+    Water .5 gallons a day → Water | gal_us | ≥0.5 a day
+    Milk 1-1/2 cups a day → Milk | cup_us | ≥1.5 a day
+    Milk 500 mil a day → Milk 500 mil a day
+    Protein 120g+ daily → Protein | g | ≥120 a day
+    Social media daily → Social media daily
+    Social media minutes per day → Social media | min
+    Tylenol every 6 hours → Tylenol every 6 hours
+    Oil change every 5,000 miles → Oil change every 5,000 miles
+    Ibuprofen 400 mg every 8 hours → Ibuprofen every 8 hours | mg | usually 400
+    10k steps → 10k steps | step
+    Coffee $20 a week → Coffee | USD | ≤20 a week
+    Car fund $200 a month → Car fund | USD | ≥200 a month
+    Donations $50 a month → Donations | USD | ≥50 a month
     Sleep 7h30 a night → Sleep | h | ≥7.5 a day
     Gym 3 times a week → Gym | time | ≥3 a week
     Gym 3x/week → Gym | time | ≥3 a week
@@ -232,6 +250,14 @@ test.each(
     Caminar 10.000 pasos diarios → Caminar | step | ≥10000 a day
     Beber dos litros de agua al día → Beber agua | l | ≥2 a day
     Leer media hora al día → Leer | h | ≥0.5 a day
+    Beber litro y medio de agua al día → Beber agua | l | ≥1.5 a day
+    Estudiar dos horas y media al día → Estudiar | h | ≥2.5 a day
+    Meditar un cuarto de hora al día → Meditar | h | ≥0.25 a day
+    Leer treinta y cinco páginas al día → Leer | page | ≥35 a day
+    Caminar 10 mil pasos al día → Caminar | step | ≥10000 a day
+    Ahorrar 2 mil al mes → Ahorrar | ≥2000 a month
+    Súper 300 € al mes → Súper | EUR | ≤300 a month
+    Paracetamol 1 g cada ocho horas → Paracetamol cada ocho horas | g | usually 1
     Nadar al menos 3 veces a la semana → Nadar | time | ≥3 a week
     Café máximo 2 tazas al día → Café | cup | ≤2 a day
     Ocio menos de 100 € al mes → Ocio | EUR | ≤100 a month

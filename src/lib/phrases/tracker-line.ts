@@ -5,7 +5,7 @@ import { readKind, readKindNoun } from './tracker/kinds';
 import { closing, Line, type LineContext, type Part, type Span, type Understood } from './tracker/line';
 import { readRange } from './tracker/range';
 import { findAnnouncedUnit, readClosingUnit, readLeadingUnit } from './tracker/units';
-import { METER } from './tracker/words';
+import { INTERVAL, METER } from './tracker/words';
 
 export type { LineContext, Part, Span, Understood };
 
@@ -19,6 +19,8 @@ export interface TrackerLine {
 
 const LONGEST_LINE = 600;
 const AGGREGATION = closing('(total|sum|suma)|average|avg|promedio|media');
+const ASIDE = /\([^()]*\)? *$/;
+const HOW_OFTEN = closing(INTERVAL);
 
 function readNumberPhrases(line: Line): void {
   const { understood } = line;
@@ -35,8 +37,7 @@ function numberPhrasesBefore(line: Line, end: number): Line {
 }
 
 /** "Weight in kg (morning)" is named "Weight (morning)". */
-function readBeforeAside(line: Line): void {
-  const aside = line.find(/\([^()]*\)? *$/);
+function readBeforeAside(line: Line, aside: Span | null): void {
   if (!aside) return;
   const { understood, spans } = numberPhrasesBefore(line, aside.start);
   for (const span of spans) line.take(span.part, understood[span.part], span);
@@ -55,10 +56,12 @@ function readPhrases(line: Line): void {
   readKind(line);
   // In "Gym? 3 times a week", the times belong to the goal.
   if (understood.kind) return line.handOver('unit', 'goal');
+  const interval = line.find(HOW_OFTEN);
+  if (interval) return readBeforeAside(line, interval);
   readAggregation(line);
   readNumberPhrases(line);
   readRangeAsGoal(line);
-  if (line.spans.length === 0) readBeforeAside(line);
+  if (line.spans.length === 0) readBeforeAside(line, line.find(ASIDE));
   if (!understood.unit) readYearlyUnit(line);
   if (!understood.unit) readLeadingUnit(line);
   if (line.find(METER)) line.take('meter', true);

@@ -2,6 +2,7 @@ import jsep from 'jsep';
 
 import { MAX_MAGNITUDE } from '@/lib/entry-rules';
 import { readNumber } from '@/lib/numbers/read';
+import { inFigures } from '@/lib/phrases/number-words';
 import { withoutCancellation, withoutNoise } from '@/lib/precision';
 import { Problem, type Message, type Translate } from '@/lib/problem';
 import type { Amount } from '@/lib/records/fields';
@@ -15,6 +16,9 @@ export type { AmountContext } from './scan-quantity';
 const LONGEST_AMOUNT = 200;
 const OPERATOR = /^(?:[-+*/()]|x(?!\p{L}))/u;
 const BLOOD_PRESSURE = /^\d{2,3} ?\/ ?\d{2,3}\b/;
+const RANGE = /^([\d.,]+)-([\d.,]+)[\p{L} ]*$/u;
+const HYPHENED_FRACTION = /^(\d+)-(?=[1-7]\/[2348](?![\d.,]))/;
+const CENTS_AFTER_SIGN = /^(\d+)(\p{Sc})(\d\d)$/u;
 
 export type AmountReading =
   | { status: 'empty' }
@@ -33,7 +37,31 @@ const tidy = (text: string): string =>
   spellingKey(text.replace(/[¼-¾⅐-⅞]/g, (fraction) => ` ${fraction.normalize('NFKD')}`))
     .replace(/[−–]/g, '-')
     .replace(/×/g, '*')
-    .replace(/[÷⁄]/g, '/');
+    .replace(/[÷⁄]/g, '/')
+    .replace(HYPHENED_FRACTION, '$1 ')
+    .replace(CENTS_AFTER_SIGN, '$1.$3$2');
+
+/** Besides feet, an apostrophe marks minutes, and decimals where those take a comma: "45'", "72'5". */
+function settleApostrophes(text: string, { unit, locale }: AmountContext): string {
+  const id = unit?.id ?? '';
+  const marksUnit = ['ft', 'in', 'min', 's'].includes(id) || (id === 'cm' && /^[3-7]'/.test(text));
+  const settled = locale.decimalMark === ',' && !marksUnit ? text.replace(/(\d)'(?=\d\d?(?![\d"']))/g, '$1,') : text;
+  return unit?.dimension === 'time'
+    ? settled
+        .replace(/"|''/g, 's ')
+        .replace(/'(?!\d{3})/g, 'min ')
+        .trim()
+    : settled;
+}
+
+/** "7-8" is seven or eight, and nobody's way to write minus one. */
+function isRange(text: string, { locale }: AmountContext): boolean {
+  const [from, to] =
+    RANGE.exec(text)
+      ?.slice(1)
+      .map((end) => readNumber(end, locale)?.value) ?? [];
+  return from !== undefined && to !== undefined && from < to;
+}
 
 /** Swaps each quantity for its place in a list, leaving plain arithmetic for the parser. */
 function separate(text: string, context: AmountContext): { arithmetic: string; quantities: Quantity[] } {
@@ -92,7 +120,8 @@ export function readAmount(typed: string, context: AmountContext): AmountReading
   if (!text) return { status: 'empty' };
   try {
     if (context.unit?.id === 'mmhg' && BLOOD_PRESSURE.test(text)) throw new Problem('amounts.twoReadings');
-    const { arithmetic, quantities } = separate(text, context);
+    if (isRange(text, context)) throw new Problem('amounts.range');
+    const { arithmetic, quantities } = separate(inFigures(settleApostrophes(text, context), context.locale), context);
     const quantity = evaluate(jsep(arithmetic), quantities, context);
     const value = valueIn(quantity, context.unit, context);
     if (!(Math.max(Math.abs(value), Math.abs(quantity.value)) <= MAX_MAGNITUDE))

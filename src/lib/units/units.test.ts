@@ -68,6 +68,13 @@ test.each([
   ['4,50 €', 'EUR', 4.5],
   ['1 1/2', 'cup_us', 1.5],
   ['1½ cups', 'cup_us', 1.5],
+  ['1-1/2', 'cup_us', 1.5],
+  ['10-2', null, 8],
+  ['7 - 8', null, -1],
+  ['2 and a half', 'cup_us', 2.5],
+  ['half a gallon', 'cup_us', 8],
+  ['an hour and a half', 'min', 90],
+  ['4’30”', 'min', 4.5],
   ['8/4/2', null, 1],
   ['(2+3) x 4', null, 20],
   ['2x250ml', 'l', 0.5],
@@ -102,6 +109,21 @@ test.each([
   expect(withoutNoise(read(text, unitId).value)).toBe(value);
 });
 
+test.each([
+  ["72'5", 'kg', 72.5],
+  ["1'75", 'm', 1.75],
+  ["5'11", 'cm', 180.34],
+  ["45'", 'h', 0.75],
+  ['12€50', 'EUR', 12.5],
+  ['dos', null, 2],
+  ['10 mil', 'step', 10_000],
+  ['cuarto de kilo', 'g', 250],
+  ['litro y medio', 'ml', 1500],
+  ['hora y cuarto', 'min', 75],
+])('in Spain "%s" into %s is %d', (text, unitId, value) => {
+  expect(withoutNoise(read(text, unitId, 'es-ES').value)).toBe(value);
+});
+
 test('an amount keeps the unit it was typed in', () => {
   expect(read('500 ml', 'cup_us').amount).toEqual({ value: 500, unitId: 'ml' });
 });
@@ -131,6 +153,9 @@ test.each([
   ['1.2.3', null, 'amounts.notANumber'],
   ['1e999', 'kg', 'entries.problem.tooLarge'],
   ['120/80', 'mmhg', 'amounts.twoReadings'],
+  ['7-8', 'h', 'amounts.range'],
+  ['2-3 cups', 'cup_us', 'amounts.range'],
+  ['250 mil', 'ml', 'amounts.unknownUnit'],
   ['3/0', null, 'amounts.dividedByZero'],
   ['2 +', null, 'amounts.unfinished'],
   ['2 3', null, 'amounts.unfinished'],

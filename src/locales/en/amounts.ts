@@ -3,6 +3,7 @@ export default {
   notANumber: '“{{text}}” isn’t a number.',
   oneOrTwo: '“{{first}} {{second}}” could be one number or two. Write {{first}}{{second}}, or {{first}} × {{second}}.',
   twoReadings: 'That’s two readings. Use a tracker for each, as the Library’s Blood pressure does.',
+  range: 'That’s a range. Type one number, or put spaces around the minus to subtract.',
   unknownUnit: '“{{text}}” isn’t a unit that Notchbook knows.',
   wontConvert: 'Can’t convert {{from}} to {{to}}.',
   takesNoUnit: 'This takes a plain number, not {{from}}.',

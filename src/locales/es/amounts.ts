@@ -5,6 +5,7 @@ export default {
   notANumber: '«{{text}}» no es un número.',
   oneOrTwo: '«{{first}} {{second}}» puede ser un número o dos. Escribe {{first}}{{second}} o {{first}} × {{second}}.',
   twoReadings: 'Son dos lecturas. Usa un seguimiento para cada una, como en Presión arterial, en la Biblioteca.',
+  range: 'Eso es un intervalo. Escribe un solo número o, para restar, deja espacios junto al signo.',
   unknownUnit: '«{{text}}» no es una unidad que Notchbook conozca.',
   wontConvert: 'No se puede convertir de {{from}} a {{to}}.',
   takesNoUnit: 'Aquí va un número sin unidad, no {{from}}.',

@@ -6,6 +6,7 @@ import { unitsWith } from '@/lib/units/custom';
 
 import { closing, OPENING, type Line } from './line';
 import { findQuantity, type Quantity } from './quantity';
+import { subjectOf } from './subjects';
 import { measureWordLanguage } from './unit-words';
 import { findAnnouncedUnit, isWeakName } from './units';
 import {
@@ -18,9 +19,10 @@ import {
   FUNCTION_WORDS,
   GOAL_WORDS,
   GOING_WITHOUT,
+  GROWN,
   LABELLED,
-  NUMBER_WORDS,
   PERIODS,
+  SPELT_NUMBER,
   TIMES_WORDS,
 } from './words';
 
@@ -35,7 +37,7 @@ const BOUND = new RegExp(
 const LINK = /\b(?:for|durante|to) $/;
 const CEILING = new RegExp(`(?:^| )(?<!al |lo )(?:${AT_MOST}|${AT_MOST_AFTER})`);
 const FLOOR = new RegExp(`${AT_LEAST}|${AT_LEAST_AFTER}`);
-const COUNT = String.raw`(?:\d+ ?|(?:${[...NUMBER_WORDS.keys()].join('|')}) )`;
+const COUNT = String.raw`(?:\d+ ?|(?:${SPELT_NUMBER}) )`;
 const REPEATS = closing(
   `(?:(?:${AT_MOST}|${AT_LEAST}) )?(?:${COUNT}(?:times|veces|vez|x)|${[...TIMES_WORDS.keys()].join('|')})`,
 );
@@ -69,6 +71,13 @@ function preferAnnouncedUnit(line: Line): void {
 
 const isCurbed = (line: Line): boolean => CURBED.test(line.rest) && !GOING_WITHOUT.test(line.rest);
 
+/** Money for something that is bought: "Coffee $20 a week". */
+function isBudget(line: Line, { unit }: Quantity): boolean {
+  if (line.context.catalog.units.get(unit?.choice.unitId ?? null)?.category !== 'money') return false;
+  const { units, level, earned } = subjectOf(line.text);
+  return units.includes('money') && !level && !earned && !GROWN.test(line.rest);
+}
+
 /** "5 km 3 times": an amount, and how often it is meant. */
 function findRepeated(line: Line, end: number, language: Language): [amount: Quantity, repeats: Quantity] | null {
   const found = line.find(REPEATS, end);
@@ -94,7 +103,7 @@ export function readGoal(line: Line): void {
   const boundWords = [bound, repeats?.number, ending]
     .map((span) => span && line.rest.slice(span.start, span.end))
     .join(' ');
-  const atMost = CEILING.test(boundWords) || (!FLOOR.test(boundWords) && isCurbed(line));
+  const atMost = CEILING.test(boundWords) || (!FLOOR.test(boundWords) && (isCurbed(line) || isBudget(line, quantity)));
   const per = GOAL_PERIODS.find((_, index) => ending?.groups[index]) ?? 'day';
   if (repeats) line.take('usual', quantity.value, quantity.number);
   line.take(

@@ -1,12 +1,13 @@
-import type { Language } from '@/lib/locale';
+import { LANGUAGES, type Language } from '@/lib/locale';
 import type { UnitChoice } from '@/lib/units/custom';
 import { readAmount } from '@/lib/units/read-amount';
 import type { Unit } from '@/lib/units/types';
 
+import { AND_A_PART, quartersIn } from '../number-words';
 import type { Line, Span } from './line';
 import { subjectOf } from './subjects';
 import { couldBeUnit, knownUnit, looksPlural, ownUnit, sizedUnit } from './unit-words';
-import { FUNCTION_WORDS, LABELLED, NUMBER_WORDS, TIMES_WORDS } from './words';
+import { FUNCTION_WORDS, LABELLED, SPELT_NUMBER, TIMES_WORDS } from './words';
 
 /** A number in a line with the unit beside it: "8 cups", "$50", "twice", "1h30". */
 export interface Quantity {
@@ -17,20 +18,33 @@ export interface Quantity {
   end: number;
 }
 
-const SPELT = [...NUMBER_WORDS.keys(), ...TIMES_WORDS.keys()].join('|');
-const FIGURES = String.raw`(?:\d+ )?\d/\d|\d*[½¼¾]|\d+(?::\d\d)|\d+(?: 000|[.,]\d+)*`;
+const SPELT = [SPELT_NUMBER, ...TIMES_WORDS.keys()].join('|');
+// "An hour" and "litro y medio" leave their one unsaid.
+const UNSAID_ONE = String.raw`an\b|(?:a )?(?=\p{L}+${AND_A_PART})`;
+const PART_AFTER = new RegExp(`^${AND_A_PART}`, 'i');
+const FIGURES = String.raw`(?:\d+[ -])?\d/\d|\d*[½¼¾]|\d+(?::\d\d)|\.\d+|\d+(?: 000|[.,]\d+)*`;
 // "7-9 hours a night" is a goal of 7, and no reason to refuse a night of 6.
 const UPPER_END = String.raw`(?:(?: ?[-–] ?| to | a )\d+)?`;
 const NUMBERS = new RegExp(
-  String.raw`(?<=^|[\s(:,<>=≤≥])(?:(\p{Sc} ?)?(${FIGURES})${UPPER_END}(k\b)?\+?|(${SPELT})\b)`,
+  String.raw`(?<=^|[\s(:,<>=≤≥])(?:(\p{Sc} ?)?(${FIGURES})${UPPER_END}(k\b| thousand\b| mil\b)?\+?|(${SPELT})\b|${UNSAID_ONE})(${AND_A_PART})?`,
   'gu',
 );
 const MOST_NUMBERS = 4;
 const TIMES: UnitChoice = { unitId: 'time' };
 
+const sizeOf = (part: string | undefined): number => (part ? quartersIn(part) / 4 : 0);
+
+/** A line may be in either language, whatever the device's is. */
 function valueOf({ context }: Line, written: string, unit: Unit | null): number | undefined {
-  const reading = readAmount(written, { units: context.catalog.units, locale: context.locale, unit });
-  return reading.status === 'read' ? reading.value : undefined;
+  for (const language of LANGUAGES) {
+    const reading = readAmount(written, {
+      units: context.catalog.units,
+      locale: { ...context.locale, language },
+      unit,
+    });
+    if (reading.status === 'read') return reading.value;
+  }
+  return undefined;
 }
 
 /** The unit that the words after a number start with, and how many characters it takes. */
@@ -41,7 +55,7 @@ function unitAfter(line: Line, tail: string, value: number, language: Language):
   const words = tail.split(' ');
   const runs = [4, 3, 2, 1].map((count) => words.slice(0, count).join(' '));
   for (const run of runs) {
-    const known = knownUnit(line, run);
+    const known = knownUnit(line, run.replace(/\+$/, ''));
     if (known && (run === tail || !FUNCTION_WORDS.has(run))) return [{ unitId: known.id }, run.length];
   }
   const firstIsNoun = language === 'en' && looksPlural(words[0]);
@@ -50,7 +64,7 @@ function unitAfter(line: Line, tail: string, value: number, language: Language):
 }
 
 function quantityAt(line: Line, match: RegExpExecArray, limit: number, language: Language): Quantity | null {
-  const [written, symbol, figures, thousands, spelt] = match;
+  const [written, symbol, figures, thousands, spelt, part] = match;
   const number = { start: match.index + (symbol?.length ?? 0), end: match.index + written.length };
   const tail = line.text.slice(number.end, limit).trimStart();
   const tailStart = limit - tail.length;
@@ -64,11 +78,12 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
 
   if (TIMES_WORDS.has(spelt)) return tail ? null : withUnit(TIMES_WORDS.get(spelt)!, TIMES, nowhere, limit);
   const isClock = figures?.includes(':');
-  const plain = NUMBER_WORDS.get(spelt) ?? valueOf(line, figures, isClock ? line.context.catalog.units.get('h') : null);
-  if (plain === undefined) return null;
-  if (thousands && !tail && subjectOf(line.text).units.startsWith('distance'))
+  const plain = valueOf(line, figures ?? spelt ?? '1', isClock ? line.context.catalog.units.get('h') : null);
+  // In English a "mil" is a millilitre.
+  if (plain === undefined || (thousands === ' mil' && language === 'en')) return null;
+  if (thousands === 'k' && !tail && subjectOf(line.text).units.startsWith('distance'))
     return withUnit(plain, { unitId: 'km' }, nowhere, limit);
-  const value = thousands ? plain * 1000 : plain;
+  const value = (thousands ? plain * 1000 : plain) + sizeOf(part);
 
   const currency = symbol && knownUnit(line, symbol);
   if (currency) return withUnit(value, { unitId: currency.id }, { start: match.index, end: number.start }, number.end);
@@ -79,10 +94,12 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
   if (sum) return { ...withUnit(sum, { unitId: largest.id }, nowhere, limit), number: { ...number, end: limit } };
 
   if (!tail) return { value, number, end: limit };
-  const [choice, length = 0] = unitAfter(line, tail, value, language) ?? [];
-  if (!choice || /\d/.test(tail.slice(length))) return null;
+  const [choice, unitLength = 0] = unitAfter(line, tail, value, language) ?? [];
+  if (!choice || /\d/.test(tail.slice(unitLength))) return null;
+  const [partAfter = ''] = PART_AFTER.exec(tail.slice(unitLength)) ?? [];
+  const length = unitLength + partAfter.length;
   const end = tailStart + length + (/^ (?:of|de) /i.exec(tail.slice(length))?.[0].length ?? 0);
-  return withUnit(value, choice, { start: tailStart, end }, end);
+  return withUnit(value + sizeOf(partAfter), choice, { start: tailStart, end }, end);
 }
 
 /** The first quantity from `start` on that accounts for the line as far as `end`. */

@@ -8,6 +8,8 @@ export interface Traits {
   typed?: boolean;
   /** Time or money, which is spent "in" things that are not units. */
   spent?: boolean;
+  /** Money whose goal is a floor and not a budget. */
+  earned?: boolean;
 }
 
 /**
@@ -195,8 +197,14 @@ export const TOPICS: SubjectRow[] = [
   ['tv,television,movie,film,show,tele,pelicula,cine', 'film', 'violet', 'h episodes/episodios'],
   ['game,gaming,chess,puzzle,videojuego,juego,jugar,ajedrez', 'game-controller', 'indigo', 'h games/partidas'],
   ['podcast,audiobook,audiolibro', 'headset', 'violet', 'min h'],
-  ['groceries,grocery,shopping,supermarket,compra,supermercado,super', 'cart', 'green', 'money items'],
-  ['income,salary,saving,save,tip,sale,donation,ingreso,sueldo,ahorro,ahorrar,propina,venta', 'cash', 'green', 'money'],
+  ['groceries,grocery,shopping,supermarket,compra,supermercado,super,despensa', 'cart', 'green', 'money items'],
+  [
+    'income,salary,saving,save,tip,sale,donation,ingreso,sueldo,ahorro,ahorrar,propina,venta',
+    'cash',
+    'green',
+    'money',
+    { earned: true },
+  ],
   ['rent,mortgage,bill,alquiler,renta,hipoteca,factura', 'home', 'brown', 'money'],
   ['chore,cleaning,clean,dishes,tidy,limpieza,limpiar,tarea', 'home', 'teal', 'min times'],
   ['laundry,outfit,clothes,colada,lavadora,ropa', 'shirt', 'sky', 'loads/cargas items'],

@@ -103,7 +103,8 @@ function bareUnit(line: Line, phrase: string, start: number): UnitChoice | null 
   return sized ?? usualOwnUnit(line, phrase, start) ?? null;
 }
 
-export const isWeakName = (words: string[]): boolean => words.every((word) => WEAK_NAMES.has(word));
+export const isWeakName = (words: string[]): boolean =>
+  words.every((word) => WEAK_NAMES.has(word) || /^\d+k?$/.test(word));
 
 /** "Water cups", "Coffee $". In "Daily steps" and "Number of pages" the unit stays in the name. */
 function readBareUnit(line: Line): void {

@@ -22,6 +22,9 @@ export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al men
 /** What people cut down on, so that a bare amount is the most they want. */
 export const CURBED =
   /^\s*(?:limit|(?:weight|peso) (?:goal|target|meta|objetivo))|\b(?:budget|spending|expenses|groceries|shopping|cigarettes?|alcohol|beers?|wine|caffeine|screen time|social media|presupuesto|gastos?|compras?|cigarr(?:ill)?os?|cervezas?|vino|cafeina|tiempo (?:en|de) pantalla|redes sociales)\b/;
+/** Money that people want more of, whatever it is for. */
+export const GROWN =
+  /\b(?:sav(?:e|ing)|fund|earn|make|overpay|income|sales?\b|sell|tips|invest|debt|ahorr|fondo|hucha|gana|ingreso|ven[dt]|inver|deuda)/;
 /** "Alcohol-free days" are wanted, not curbed. */
 export const GOING_WITHOUT = /\b(?:free|no|without|sin)\b/;
 export const GOAL_WORDS = 'goal|target|meta|objetivo';
@@ -29,14 +32,18 @@ export const AT_MOST_AFTER = 'at most|or less|or fewer|max(?:imum)?|(?:como )?ma
 export const AT_LEAST_AFTER = 'at least|or more|minimum|(?:como )?minimo|o mas';
 
 export const TIMES_WORDS: ReadonlyMap<string, number> = new Map(counted('once twice thrice'));
-export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map([
-  ['half an', 0.5],
-  ['half a', 0.5],
-  ['media', 0.5],
-  ['medio', 0.5],
-  ['an', 1],
-  ...[...CARDINALS.en, ...CARDINALS.es].filter(([word, value]) => value > 0 && value <= 12 && !TIMES_WORDS.has(word)),
-]);
+
+const CARDINAL = `(?:${[...CARDINALS.en, ...CARDINALS.es].flatMap(([word, value]) => (value > 0 && !TIMES_WORDS.has(word) ? word : [])).join('|')})\\b`;
+export const SPELT_NUMBER = [
+  '(?:half|(?:a )?quarter of|three quarters of) an?',
+  // Half of one thing, so not "Social media" or "Media minutes".
+  String.raw`(?<!social )medi[ao](?= \p{L}+(?<!s)\b)`,
+  '(?:(?:un )?cuarto|tres cuartos) de(?= (?:hora|kilo|litro))',
+  `${CARDINAL}(?:(?:[ -]| y | and )${CARDINAL})*`,
+].join('|');
+
+/** How often something is due, which is no amount: "every 6 hours". */
+export const INTERVAL = String.raw`(?:(?:once|una vez) )?(?:every|cada) (?:\d[\d.,-]*k? ?|(?:${SPELT_NUMBER}) )\p{L}+`;
 
 /** Said outright, as in "Outfit (color)" or "Dreams as text". */
 export const KIND_MARKERS: [TrackerKind, string][] = [
@@ -90,7 +97,7 @@ export const NEVER_UNITS = wordSet('time, day, week, dia, semana, hora, count, m
 /** Words that only ever measure, so they make a unit even without "in". */
 export const MEASURE_WORDS = {
   en: wordSet(`servings, portions, slices, scoops, pieces, bottles, cans, mugs, bowls, spoonfuls, handfuls, tablets,
-    capsules, units, chapters, episodes, stitches, skeins, lengths, rounds, loads, pomodoros, packs, sachets, xp`),
+    capsules, units, chapters, episodes, stitches, skeins, lengths, rounds, loads, pomodoros, packs, sachets, xp, wpm`),
   es: wordSet(`raciones, porciones, rebanadas, cacitos, piezas, botellas, latas, copas, punados, comprimidos, capsulas,
     unidades, capitulos, episodios, ovillos, largos, rondas, cajetillas, sobres, hileras`),
 };
