@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { translate } from './language';
@@ -9,6 +10,10 @@ export const useDrafts = create<{ count: number }>(() => ({ count: 0 }));
 export function holdDraft(): () => void {
   useDrafts.setState(({ count }) => ({ count: count + 1 }));
   return () => useDrafts.setState(({ count }) => ({ count: count - 1 }));
+}
+
+export function useHeldDraft(edited: boolean): void {
+  useEffect(() => (edited ? holdDraft() : undefined), [edited]);
 }
 
 export async function confirmDiscard(): Promise<boolean> {

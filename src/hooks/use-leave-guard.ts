@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
 import { takeOverBack } from '@/context/browser-back';
-import { confirmDiscard, holdDraft } from '@/context/drafts';
+import { confirmDiscard, useHeldDraft } from '@/context/drafts';
 
 /**
  * Asks before an edited form's screen is left, by any route. Returns what to call once the form is saved, before
@@ -13,7 +13,7 @@ export function useLeaveGuard(edited: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
 
-  useEffect(() => (edited ? holdDraft() : undefined), [edited]);
+  useHeldDraft(edited);
   useEffect(() => (edited ? takeOverBack() : undefined), [edited]);
 
   usePreventRemove(edited, ({ data }) => {

@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { confirmDiscard, holdDraft } from '@/context/drafts';
+import { confirmDiscard, useHeldDraft } from '@/context/drafts';
 import { useT } from '@/hooks/use-t';
 import { linkHost } from '@/lib/attachments/content';
 import { cleanText, textProblem } from '@/lib/entry-rules';
@@ -24,7 +24,7 @@ export function WordsSheet({ initial = '', onDone, onClose }: WordsSheetProps): 
   const text = cleanText(typed);
   const edited = text !== cleanText(initial);
   const host = linkHost(text);
-  useEffect(() => (edited ? holdDraft() : undefined), [edited]);
+  useHeldDraft(edited);
 
   const close = async (): Promise<void> => {
     if (!edited || (await confirmDiscard())) onClose();

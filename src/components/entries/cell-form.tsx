@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EntryEdit } from '@/actions/entries';
@@ -6,7 +6,7 @@ import { FieldError } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { holdDraft } from '@/context/drafts';
+import { useHeldDraft } from '@/context/drafts';
 import { confirmMeterReading, editEntryDeed } from '@/context/logging';
 import { asProblem, notifyFailure } from '@/context/notices';
 import { commit } from '@/context/perform';
@@ -41,7 +41,7 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
   // Ending moves the focus, and that must not save a second time.
   const ending = useRef(false);
   const edited = outcome !== undefined;
-  useEffect(() => (edited ? holdDraft() : undefined), [edited]);
+  useHeldDraft(edited);
 
   const save = async (field: unknown): Promise<boolean> => {
     const problem = isUnfinished(field) ? unfinished : outcome && 'problem' in outcome ? outcome.problem : undefined;
