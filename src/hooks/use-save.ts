@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
@@ -30,6 +30,12 @@ export function useSave(): Saving {
   const app = useApp();
   const [problem, setProblem] = useState<Problem>();
   const busy = useRef(false);
+
+  // A refusal such as "That tracker was deleted" is about records, which sync can change. A failure has a cause, and stays.
+  useEffect(() => {
+    if (!problem || problem.cause || problem instanceof InvalidInput) return undefined;
+    return app.store.subscribe(() => setProblem(undefined));
+  }, [app, problem]);
 
   const refuse = (error: unknown): void => {
     if (error instanceof Locked) return openPurchases(error.productId);
