@@ -1,13 +1,26 @@
 import { inReadingOrder, neighbour, type Box, type Direction } from '@/lib/neighbours';
 
-import { focusedItem, focusInPage, focusItem, ITEM, itemAround, itemsIn, PANE, paneOf } from './page-items';
+import {
+  ARROW_STOP,
+  chosenIn,
+  focusedItem,
+  focusInPage,
+  focusItem,
+  itemAround,
+  itemsIn,
+  PANE,
+  paneOf,
+  successors,
+} from './page-items';
 import type { Subject } from './types';
 
 type Placed = Box & { element: HTMLElement };
 
-const CHOSEN = '[aria-current=page], [aria-current=true], [aria-selected=true]';
-
-export const focusedSubject = (): Subject | undefined => focusedItem()?.subject;
+/** A group has no keys, so from its heading they still act on what the screen shows. */
+export function focusedSubject(): Subject | undefined {
+  const item = focusedItem();
+  return item?.kind === 'onGroup' ? undefined : item?.subject;
+}
 
 function placed(element: HTMLElement): Placed {
   const { left, top, right, bottom } = element.getBoundingClientRect();
@@ -17,11 +30,10 @@ function placed(element: HTMLElement): Placed {
 const panesWithItems = (): HTMLElement[] =>
   [...document.querySelectorAll<HTMLElement>(PANE)].filter((pane) => itemsIn(pane).length > 0);
 
-const chosenIn = (pane: HTMLElement): HTMLElement | undefined =>
-  itemsIn(pane).find((item) => item.matches(CHOSEN) || item.querySelector(CHOSEN));
-
 const entryTo = (pane: HTMLElement): HTMLElement =>
-  chosenIn(pane) ?? inReadingOrder(itemsIn(pane).map(placed))[0].element;
+  chosenIn(pane) ??
+  itemsIn(pane).find((item) => item === successors.get(pane)) ??
+  inReadingOrder(itemsIn(pane).map(placed))[0].element;
 
 function nextAmong(elements: HTMLElement[], from: HTMLElement, direction: Direction): HTMLElement | undefined {
   const boxes = elements.map(placed);
@@ -31,7 +43,7 @@ function nextAmong(elements: HTMLElement[], from: HTMLElement, direction: Direct
 function destination(direction: Direction): HTMLElement | undefined {
   const sideways = direction === 'left' || direction === 'right';
   const focus = focusInPage();
-  const from = focus?.closest<HTMLElement>(ITEM);
+  const from = focus?.closest<HTMLElement>(ARROW_STOP);
   const panes = panesWithItems();
   const pane = panes.find((other) => other === paneOf(focus)) ?? panes.find((other) => other.closest('main'));
   if (!pane) return undefined;

@@ -9,14 +9,19 @@ export interface PageItem {
   onArrive?(): void;
 }
 
-export const ITEM = '[data-item]';
+const ITEM = '[data-item]';
+export const ARROW_STOP = `${ITEM}:not([data-no-stop])`;
 export const PANE = '[data-pane]';
 export const OVERLAY = '[role=dialog], [role=menu]';
 
+const CHOSEN = '[aria-current=page], [aria-current=true], [aria-selected=true]';
 const FOCUSABLE = '[tabindex="0"], button:enabled';
 
 const items = new WeakMap<Element, PageItem>();
 let pageFocus: HTMLElement | undefined;
+
+/** By pane, what stands where the focused item was. The arrows go on from there while nothing is chosen. */
+export const successors = new WeakMap<HTMLElement, HTMLElement | undefined>();
 
 export const describeItem = (item: PageItem): void => void items.set(item.element, item);
 
@@ -33,7 +38,10 @@ export const paneOf = (element: Element | undefined): HTMLElement | undefined =>
   element?.closest<HTMLElement>(PANE) ?? undefined;
 
 export const itemsIn = (pane: HTMLElement): HTMLElement[] =>
-  [...pane.querySelectorAll<HTMLElement>(ITEM)].filter((item) => paneOf(item) === pane && item.checkVisibility());
+  [...pane.querySelectorAll<HTMLElement>(ARROW_STOP)].filter((item) => paneOf(item) === pane && item.checkVisibility());
+
+export const chosenIn = (pane: HTMLElement): HTMLElement | undefined =>
+  itemsIn(pane).find((item) => item.matches(CHOSEN) || item.querySelector(CHOSEN));
 
 export function focusItem(item: HTMLElement): void {
   const control = item.matches(FOCUSABLE) ? item : item.querySelector<HTMLElement>(FOCUSABLE);

@@ -4,6 +4,7 @@ import { CARD_COMMANDS } from './card-commands';
 import { CHECKIN_COMMANDS } from './checkin-commands';
 import { ENTRY_COMMANDS } from './entry-commands';
 import { EXPORT_COMMANDS } from './export-commands';
+import { GROUP_COMMANDS } from './group-commands';
 import { IMPORT_COMMANDS } from './import-commands';
 import { INSTALL_COMMANDS } from './install-commands';
 import { SOURCE_COMMANDS } from './source-commands';
@@ -16,6 +17,7 @@ import type { Command } from './types';
 export const COMMANDS: readonly Command[] = [
   ...APP_COMMANDS,
   ...TRACKER_COMMANDS,
+  ...GROUP_COMMANDS,
   ...ENTRY_COMMANDS,
   ...CARD_COMMANDS,
   ...SYNC_COMMANDS,

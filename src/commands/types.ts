@@ -8,6 +8,7 @@ export interface Subject {
   trackerId?: string;
   /** The tracker is among the sidebar's pins, which have an order of their own. */
   amongPins?: boolean;
+  groupName?: string;
   entryIds?: readonly string[];
   cardId?: string;
   checkinId?: string;
@@ -25,7 +26,7 @@ export interface CommandContext extends Subject {
 
 export const BAR_MENUS = ['file', 'edit', 'view', 'tracker', 'go', 'help'] as const;
 export type BarMenu = (typeof BAR_MENUS)[number];
-export type ContextMenuKind = 'onTracker' | 'onEntry' | 'onCard' | 'onCheckin' | 'onAutomation';
+export type ContextMenuKind = 'onTracker' | 'onGroup' | 'onEntry' | 'onCard' | 'onCheckin' | 'onAutomation';
 export type MenuName = BarMenu | ContextMenuKind;
 
 export const isBarMenu = (name: string): name is BarMenu => BAR_MENUS.some((menu) => menu === name);

@@ -131,6 +131,12 @@ test('the list beside the detail keeps its focus, order and selection @desktop',
   await openTracker(page, 'Coffee');
   await page.goto(`/trackers/${sleepId}`);
   await expect(trackerRow(page, 'Sleep')).toHaveAttribute('aria-current', 'true');
+
+  const drinks = page.getByRole('heading', { name: 'Drinks' });
+  await drinks.click({ button: 'right' });
+  await chooseFromMenu(page, 'Ungroup');
+  await expect(page.getByText('Ungrouped Drinks')).toBeVisible();
+  await expect(drinks).toBeHidden();
 });
 
 test('a failure shows above the sheet or the palette that it came from', async ({ page }) => {

@@ -5,10 +5,19 @@ import { makeSyncFile } from '../support/sync-files';
 import { connectFolder, launchDevice, savedToFolder } from './support/devices';
 import { runInPalette } from './support/palette';
 import { button, cell, dialog, expect, expectAccessible, field, test as base, watchErrors } from './support/test';
-import { openTracker } from './support/tracker-list';
+import { openTracker, trackerRow } from './support/tracker-list';
 import { createTracker } from './support/trackers';
 
 const SIZES = { laptop: {}, phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true } };
+const WATER = {
+  name: 'Water',
+  kind: 'number',
+  captureStyle: 'stepper',
+  aggregation: 'sum',
+  icon: 'water',
+  color: '#0284c7',
+  createdAt: 1,
+};
 
 const test = base.extend({
   /** Starts the laptop's or the phone's own browser, or starts it again. */
@@ -114,17 +123,8 @@ test('joining offers to merge twins and reports odd files, and disconnecting kee
   start,
 }) => {
   const { drive, folder } = await makeDrive();
-  const water = {
-    name: 'Water',
-    kind: 'number',
-    captureStyle: 'stepper',
-    aggregation: 'sum',
-    icon: 'water',
-    color: '#0284c7',
-    createdAt: 1,
-  };
   await mkdir(folder);
-  await writeFile(join(folder, 'tablet.nbsync'), makeSyncFile([['tracker', 'w', 1, 'other', null, null, water]]));
+  await writeFile(join(folder, 'tablet.nbsync'), makeSyncFile([['tracker', 'w', 1, 'other', null, null, WATER]]));
   await writeFile(join(folder, 'later.nbsync'), makeSyncFile([], { version: 2 }));
   await writeFile(join(folder, 'notes.txt'), 'milk');
 
@@ -156,6 +156,46 @@ test('joining offers to merge twins and reports odd files, and disconnecting kee
   await runInPalette(laptop, 'merge twin');
   await button(dialog(laptop, 'Merge trackers'), 'Merge').click();
   await expect(laptop.getByText('1 of 10 trackers')).toBeVisible();
+});
+
+test('a tracker that another device deletes and brings back keeps its keys and its Quick Log @desktop', async ({
+  start,
+}) => {
+  const { drive, folder } = await makeDrive();
+  let stamp = 0;
+  const send = async (deleted) => {
+    const name = `tablet-${++stamp}.nbsync`;
+    await writeFile(
+      join(drive, name),
+      makeSyncFile([['tracker', 'w', stamp, 'other', deleted ? stamp : null, null, WATER]]),
+    );
+    await rename(join(drive, name), join(folder, name));
+  };
+  await mkdir(folder);
+  await send(false);
+  const laptop = await start('laptop', '/trackers');
+  await createTracker(laptop, 'Tea');
+  await status(laptop, 'Only on this device').click();
+  await connectFolder(laptop, drive);
+  await expect(savedToFolder(laptop)).toBeVisible();
+  await laptop.goBack();
+  await openTracker(laptop, 'Water');
+  const arrives = expect.configure({ timeout: 45_000 });
+  test.slow();
+
+  await send(true);
+  await arrives(laptop.getByText('This tracker was deleted')).toBeVisible();
+  await send(false);
+  await arrives(trackerRow(laptop, 'Water')).toBeFocused();
+
+  await laptop.keyboard.press('l');
+  const refusal = dialog(laptop, 'Water').getByText('That tracker was deleted.');
+  await field(laptop, 'Value').fill('2');
+  await send(true);
+  await arrives(refusal).toBeVisible();
+  await laptop.keyboard.press('Enter');
+  await send(false);
+  await arrives(refusal).toBeHidden();
 });
 
 test('a browser without folder access says where sync works @phone', async ({ page }) => {

@@ -25,7 +25,7 @@ export function useMenu({ kind, subject }: OpenMenu): Menu {
   const [menu] = useState(() => {
     const context = commandContext(app, subject);
     const owner = context.tracker ?? findCheckin(context.catalog, context.checkinId);
-    return { title: titleOf(kind, owner), owner, groups: menuGroups(kind, context) };
+    return { title: context.groupName ?? titleOf(kind, owner), owner, groups: menuGroups(kind, context) };
   });
   return menu;
 }

@@ -84,23 +84,32 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
   const { dense } = useLayout();
   const open = usePreference(preference);
   const amongPins = kind === 'pinned';
+  const heading = (
+    <Touchable
+      label={title}
+      aria-expanded={open}
+      dataSet={amongPins ? STOP : undefined}
+      haptic="tick"
+      pressedScale={0.985}
+      onPress={() => setPreference(preference, !open)}
+      style={[styles.heading, dense && styles.dense]}
+    >
+      <Text variant="caps" numberOfLines={1} selectable={false} fill>
+        {title}
+      </Text>
+      {!open && <Text variant="fine">{trackers.length}</Text>}
+      <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={13} color={theme.faint} />
+    </Touchable>
+  );
   return (
     <View style={open && styles.open}>
-      <Touchable
-        label={title}
-        aria-expanded={open}
-        dataSet={STOP}
-        haptic="tick"
-        pressedScale={0.985}
-        onPress={() => setPreference(preference, !open)}
-        style={[styles.heading, dense && styles.dense]}
-      >
-        <Text variant="caps" numberOfLines={1} selectable={false} fill>
-          {title}
-        </Text>
-        {!open && <Text variant="fine">{trackers.length}</Text>}
-        <Icon name={open ? 'chevron-down' : 'chevron-forward'} size={13} color={theme.faint} />
-      </Touchable>
+      {amongPins ? (
+        heading
+      ) : (
+        <ContextMenu kind="onGroup" subject={{ groupName: title }}>
+          {heading}
+        </ContextMenu>
+      )}
       {open && (
         <Reorderable
           items={trackers}

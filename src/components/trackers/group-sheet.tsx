@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { moveGroup, renameGroup } from '@/actions/organize-trackers';
+import { renameGroup } from '@/actions/organize-trackers';
 import { Banner, FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
+import { moveGroupDeed, ungroupDeed } from '@/context/groups';
 import { goBack } from '@/context/navigation';
 import { perform, type Deed } from '@/context/perform';
 import { groupTrackerDeed } from '@/context/tracker-deeds';
@@ -26,8 +27,7 @@ function GroupPlace({ name }: { name: string }): ReactNode {
   const app = useApp();
   const groups = groupsOf(useCatalog().trackers);
   const place = groups.findIndex((group) => group.name === name) + 1;
-  const move = (step: -1 | 1): void =>
-    void perform(app, { name: { key: 'trackers.deeds.moveGroup' }, write: (tx) => moveGroup(tx, name, step) });
+  const move = (step: -1 | 1): void => void perform(app, moveGroupDeed(name, step));
   if (groups.length < 2) return null;
   return (
     <Row gap="sm">
@@ -72,11 +72,6 @@ export function GroupSheet(): ReactNode {
     name: { key: 'trackers.deeds.renameGroup' },
     write: (tx) => renameGroup(tx, oldName, name),
   };
-  const ungrouping: Deed<void> = {
-    name: { key: 'trackers.deeds.ungroup' },
-    write: (tx) => renameGroup(tx, oldName, null),
-    notice: () => t('trackers.notices.groupRemoved', { group: oldName }),
-  };
   const submit = (): void => finish(tracker ? groupTrackerDeed(tracker, name) : renaming);
 
   return (
@@ -93,7 +88,7 @@ export function GroupSheet(): ReactNode {
       onSubmit={submit}
       footer={
         <>
-          {group && <Button label={t('trackers.group.ungroup')} onPress={() => finish(ungrouping)} />}
+          {group && <Button label={t('trackers.group.ungroup')} onPress={() => finish(ungroupDeed(oldName))} />}
           <Button
             kind="main"
             icon="checkmark"
@@ -110,6 +105,7 @@ export function GroupSheet(): ReactNode {
         label={t('trackers.group.name')}
         placeholder={t('trackers.group.example')}
         autoFocus={trackerId !== undefined}
+        selectTextOnFocus
         enterKeyHint="done"
         value={name}
         error={errors.name}

@@ -1,16 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
+import { ContextMenu } from '@/components/menus/context-menu';
+import { NO_STOP } from '@/components/menus/marks';
 import { ScreenOnly } from '@/components/share/screen-only';
 import { Card, ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Reorderable } from '@/components/ui/reorderable';
 import { Section } from '@/components/ui/section';
-import { SPACE } from '@/constants/tokens';
+import { Column } from '@/components/ui/stack';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { arrangeTrackersDeed } from '@/context/arrange-deed';
+import { openGroupEditor } from '@/context/groups';
 import { perform } from '@/context/perform';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
@@ -34,15 +37,20 @@ function Titled({ section: { kind, name }, alone, children }: SectionProps & { c
       <IconButton
         icon="ellipsis-horizontal"
         label={t('trackers.group.editNamed', { name })}
-        onPress={() => router.push({ pathname: '/group', params: { name } })}
+        onPress={() => openGroupEditor(name)}
         style={styles.edit}
       />
     </ScreenOnly>
   );
   return (
-    <Section title={name} action={edit}>
+    <Column gap="sm">
+      <ContextMenu kind="onGroup" subject={{ groupName: name }} dataSet={NO_STOP} style={styles.heading}>
+        <Section title={name} action={edit}>
+          {null}
+        </Section>
+      </ContextMenu>
       {children}
-    </Section>
+    </Column>
   );
 }
 
@@ -88,5 +96,12 @@ export function PicturedSection(props: SectionProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: SPACE.xs, paddingHorizontal: 0 },
   bare: { marginHorizontal: -SPACE.md },
+  heading: {
+    margin: -SPACE.xs,
+    padding: SPACE.xs,
+    marginHorizontal: -SPACE.md,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.sm,
+  },
   edit: { marginVertical: -SPACE.md, opacity: 0.6 },
 });

@@ -3,6 +3,7 @@ export default {
   menus: { file: 'File', edit: 'Edit', view: 'View', tracker: 'Tracker', go: 'Go', help: 'Help' },
   contextMenus: {
     onTracker: 'Tracker',
+    onGroup: 'Group',
     onEntry: 'Entry',
     onCard: 'Card',
     onCheckin: 'Check-in',

@@ -80,6 +80,7 @@ export default {
     group: 'Move to Group',
     noGroup: 'No Group',
     newGroup: 'New Group…',
+    renameGroup: 'Rename Group…',
     moveUp: 'Move Up',
     moveDown: 'Move Down',
     duplicate: 'Duplicate',

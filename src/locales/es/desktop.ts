@@ -5,6 +5,7 @@ export default {
   menus: { file: 'Archivo', edit: 'Edición', view: 'Ver', tracker: 'Seguimiento', go: 'Ir', help: 'Ayuda' },
   contextMenus: {
     onTracker: 'Seguimiento',
+    onGroup: 'Grupo',
     onEntry: 'Entrada',
     onCard: 'Tarjeta',
     onCheckin: 'Rutina',

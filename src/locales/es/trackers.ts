@@ -82,6 +82,7 @@ export default {
     group: 'Mover a un grupo',
     noGroup: 'Sin grupo',
     newGroup: 'Nuevo grupo…',
+    renameGroup: 'Renombrar grupo…',
     moveUp: 'Subir',
     moveDown: 'Bajar',
     duplicate: 'Duplicar',

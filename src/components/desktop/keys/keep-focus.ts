@@ -1,4 +1,5 @@
 import {
+  chosenIn,
   firstShown,
   focusedItem,
   focusInPage,
@@ -7,23 +8,32 @@ import {
   itemsIn,
   OVERLAY,
   paneOf,
+  successors,
   type PageItem,
 } from '@/commands/page-items';
-import type { Place } from '@/components/nav/place';
+import { usePlace, type Place } from '@/components/nav/place';
 
-function heirTo({ element, kind, subject }: PageItem): () => HTMLElement | undefined {
+function heirTo({ element, kind, subject, onArrive }: PageItem): () => HTMLElement | undefined {
   const pane = paneOf(element);
   const peers = (): HTMLElement[] => (pane ? itemsIn(pane).filter((peer) => itemAround(peer)?.kind === kind) : []);
   const index = peers().indexOf(element);
   const showsTheSame = (peer: HTMLElement): boolean =>
-    (['trackerId', 'cardId', 'checkinId'] as const).every((id) => itemAround(peer)?.subject[id] === subject[id]);
+    (['trackerId', 'groupName', 'cardId', 'checkinId'] as const).every(
+      (id) => itemAround(peer)?.subject[id] === subject[id],
+    );
   return () => {
     const left = peers();
-    return left.find(showsTheSame) ?? left[index] ?? left.at(-1);
+    const successor = left[index] ?? left.at(-1);
+    if (pane && onArrive) successors.set(pane, successor);
+    // Beside a detail, a neighbour would take the keys meant for what is shown.
+    return left.find(showsTheSame) ?? (pane && onArrive ? chosenIn(pane) : successor);
   };
 }
 
-/** When the focused item is deleted or moves to another group, focus follows it or goes to what took its place. */
+/**
+ * When the focused item is deleted or moves to another group, focus follows it or goes to what took its place. Where
+ * nothing has, it waits for the item to come back.
+ */
 export function keepFocusInLists(signal: AbortSignal): void {
   let watcher: MutationObserver | undefined;
   const follow = ({ target }: FocusEvent): void => {
@@ -35,13 +45,13 @@ export function keepFocusInLists(signal: AbortSignal): void {
       const heir = document.activeElement === document.body && !document.querySelector(OVERLAY) && findHeir();
       if (heir) focusItem(heir);
     };
-    watcher = new MutationObserver((_, self) => {
-      if (item.element.isConnected) return;
-      self.disconnect();
-      // A row that moves has its new place by the next frame.
-      requestAnimationFrame(passOn);
+    // A row that moves has its new place by the next frame.
+    watcher = new MutationObserver(() => item.element.isConnected || requestAnimationFrame(passOn));
+    watcher.observe(paneOf(item.element) ?? document.body, {
+      childList: true,
+      subtree: true,
+      attributeFilter: ['aria-current'],
     });
-    watcher.observe(paneOf(item.element) ?? document.body, { childList: true, subtree: true });
   };
   document.addEventListener('focusin', follow, { signal });
   signal.addEventListener('abort', () => watcher?.disconnect());
@@ -55,9 +65,20 @@ function focusScreenTitle(): void {
   title.focus({ preventScroll: true });
 }
 
+/** Runs once the menu or dialog has closed, if it gives focus back to the item that it took it from. */
+function onReturningFocus(run: () => void): void {
+  const lender = focusedItem()?.element;
+  const hear = ({ target }: FocusEvent): void => {
+    if ((target as Element).closest(OVERLAY)) return;
+    document.removeEventListener('focusin', hear);
+    if (lender?.contains(target as Element)) run();
+  };
+  if (lender) document.addEventListener('focusin', hear);
+}
+
 /** A new screen starts from its title. A new selection takes focus with it, so that keys act on what is shown. */
 export function followPlace({ path, id }: Place, before: Place): void {
-  if (document.querySelector(OVERLAY)) return;
+  if (document.querySelector(OVERLAY)) return onReturningFocus(() => followPlace(usePlace.getState(), before));
   if (path !== before.path && !focusInPage()?.closest('main')) return focusScreenTitle();
 
   const isSelected = (element: HTMLElement): boolean => Object.values(itemAround(element)?.subject ?? {}).includes(id);

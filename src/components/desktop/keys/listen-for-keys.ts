@@ -1,7 +1,7 @@
-import { moveFocus } from '@/commands/focus';
+import { focusedSubject, moveFocus } from '@/commands/focus';
 import { commandForKey } from '@/commands/key-commands';
 import { commandContext, execute } from '@/commands/menu-items';
-import { firstShown, focusedItem, OVERLAY, returnFocus } from '@/commands/page-items';
+import { firstShown, OVERLAY, returnFocus } from '@/commands/page-items';
 import { closeMenu } from '@/commands/run';
 import { openFocusedMenu } from '@/components/menus/item-menus';
 import type { App } from '@/context/app';
@@ -67,7 +67,7 @@ function answer(app: App, event: KeyboardEvent): boolean {
 
   const inDialog = showsDialog();
   const context = commandContext(app);
-  const command = commandForKey(event, inField || inDialog ? 'field' : focusedItem() ? 'item' : 'page', context);
+  const command = commandForKey(event, inField || inDialog ? 'field' : focusedSubject() ? 'item' : 'page', context);
   if (!command) return false;
   if (inDialog) answerAfterDialog(event, showsDialog, (key) => answer(app, key));
   // Taken although nothing runs, or the browser would open a window or change tabs.
