@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useApp } from '@/context/app';
+import { closingForms } from '@/context/drafts';
 import { asProblem } from '@/context/notices';
 import { commit, type Deed } from '@/context/perform';
 import { openPurchases } from '@/context/refusals';
@@ -30,6 +31,7 @@ export function useSave(): Saving {
   const app = useApp();
   const [problem, setProblem] = useState<Problem>();
   const busy = useRef(false);
+  useEffect(() => () => void closingForms.delete(busy), []);
 
   // A refusal such as "That tracker was deleted" is about records, which sync can change. A failure has a cause, and stays.
   useEffect(() => {
@@ -49,11 +51,13 @@ export function useSave(): Saving {
     setProblem(undefined);
     const run = async (): Promise<void> => {
       const deed = typeof intent === 'function' ? await intent() : intent;
+      if (deed && closes) closingForms.add(busy);
       if (deed) onSaved(await commit(app, deed));
       busy.current = closes && deed !== undefined;
     };
     run().catch((error: unknown) => {
       busy.current = false;
+      closingForms.delete(busy);
       refuse(error);
     });
   };

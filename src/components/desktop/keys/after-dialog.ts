@@ -19,13 +19,13 @@ export function queueKey(event: KeyboardEvent): void {
   event.stopImmediatePropagation();
 }
 
-/** Where Enter leaves the dialog open, the keys are dropped. */
+/** Where Enter leaves the dialog open, the keys are dropped. False where the shortcut didn't follow Enter. */
 export function answerAfterDialog(
   shortcut: KeyboardEvent,
   isOpen: () => boolean,
   answer: (event: KeyboardEvent) => void,
-): void {
-  if (lastTwoKeys[1] !== 'Enter') return;
+): boolean {
+  if (lastTwoKeys[1] !== 'Enter') return false;
   const keys = (waiting = [shortcut]);
   const check = (msLeft: number, wasClosed: boolean): void => {
     if (waiting !== keys) return;
@@ -35,4 +35,5 @@ export function answerAfterDialog(
     if (!isOpen()) keys.forEach(answer);
   };
   check(PATIENCE_MS, false);
+  return true;
 }

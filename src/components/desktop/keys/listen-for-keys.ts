@@ -5,6 +5,7 @@ import { firstShown, OVERLAY, returnFocus } from '@/commands/page-items';
 import { closeMenu } from '@/commands/run';
 import { openFocusedMenu } from '@/components/menus/item-menus';
 import type { App } from '@/context/app';
+import { closingForms } from '@/context/drafts';
 import { translate } from '@/context/language';
 import { goBack } from '@/context/navigation';
 import { notify } from '@/context/notices';
@@ -51,6 +52,14 @@ const pageSaveButton = (): HTMLElement | undefined => firstShown('main [data-sub
 
 const showsDialog = (): boolean => pageSaveButton() !== undefined || document.querySelector('[role=dialog]') !== null;
 
+const isClosing = (): boolean => closingForms.size > 0 && showsDialog();
+
+/** A form that Enter has just saved has no use for J. Were it lost there, the L after it would log to the same tracker. */
+function keepForScreen(app: App, event: KeyboardEvent): boolean {
+  if (!isClosing() || (event.key.length > 1 && !ARROWS[event.key])) return false;
+  return answerAfterDialog(event, isClosing, (key) => showsDialog() || answer(app, key));
+}
+
 function answer(app: App, event: KeyboardEvent): boolean {
   const inField = isTextField(event.target) && event.target.isConnected;
   const covered = document.querySelector(OVERLAY) !== null;
@@ -62,7 +71,7 @@ function answer(app: App, event: KeyboardEvent): boolean {
     event.stopPropagation();
     return true;
   }
-  if (!held && (covered || inField || save)) return false;
+  if (!held && (covered || inField || save)) return keepForScreen(app, event);
   if (steer(event)) return true;
 
   const inDialog = showsDialog();
