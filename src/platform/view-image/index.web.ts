@@ -1,5 +1,6 @@
 import { printer } from '@/platform/printer';
 
+import { pageStyles } from './page-styles';
 import { prepareRightToLeft } from './right-to-left';
 import type { ViewImage } from './types';
 
@@ -36,8 +37,9 @@ function stageCopy(view: HTMLElement, font: HTMLStyleElement): HTMLElement {
 
 export const viewImage: ViewImage = {
   async capture(view) {
-    const [{ captureRef }, font] = await Promise.all([import('./view-shot'), fontStyle()]);
+    const [{ captureRef }, font, styles] = await Promise.all([import('./view-shot'), fontStyle(), pageStyles()]);
     const stage = stageCopy(view as HTMLElement, font);
+    stage.append(styles);
     const uri = await captureRef({ current: stage }, { result: 'data-uri' }).finally(() => stage.remove());
     return { uri, bytes: Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (letter) => letter.charCodeAt(0)) };
   },
