@@ -75,7 +75,9 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
   const stops = stopsOf(calendar.today, [days]);
   const contents = hasPicks(tracker)
     ? t('charts.mostOften', { label: legend[0]?.label ?? '' })
-    : extremesOf(context, tracker, days);
+    : tracker.kind === 'yesno'
+      ? t('charts.heatmap.withYes', { days: days.filter(({ value }) => value).length })
+      : extremesOf(context, tracker, days);
 
   return {
     gist: `${t(tracker.kind === 'calculated' ? 'formulas.chart.days' : 'charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,

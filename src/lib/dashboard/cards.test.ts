@@ -14,7 +14,7 @@ import { translatorFor } from '../../../test/support/translator';
 import { shownCards } from './cards';
 import { cardsFor, chartCard, HERO_CARD, PLACES_CARD, suggestedCards, summaryCard } from './offers';
 import { tallyToday } from './today';
-import { cardName, leadingParts } from './words';
+import { cardName, describeLack, leadingParts } from './words';
 
 const locale = localeFor('en-US');
 const t = translatorFor(locale);
@@ -112,6 +112,18 @@ test('a summary adds up its own period, a blank one is not zero, and a rating le
   const figures = await Promise.all(['day', 'week', 'month', 'year', 'all'].map((span) => figure(water, span)));
   expect(figures).toEqual(['—', '2 cups', '5 cups', '9 cups', '14 cups']);
   expect(await figure(mood, 'day')).toBe('1 entry');
+});
+
+test('a summary says that there are no entries yet only where there are none', async () => {
+  const { store, water, mood, log } = await setUp();
+  const meter = await act(store, createTracker, { name: 'Odometer', kind: 'number', meter: true });
+  await log(meter, 1000);
+  await log(water, 2, 40);
+  const lack = async (tracker, span) =>
+    describeLack(t, span, (await store.read((reader) => loadSummary(reader, tracker, span, calendar))).whole);
+  expect(await lack(water, 'month')).toBe('Nothing in this period');
+  expect(await lack(meter, 'all')).toBe('No amount');
+  expect(await lack(mood, 'all')).toBe('No entries yet');
 });
 
 test('the hero counts today’s entries, and the goals of trackers in sight', async () => {

@@ -39,6 +39,12 @@ export function leadingParts(wording: Wording, tracker: Tracker, { value, totals
   return { figure: formatNumber(count, wording.locale), unit: wording.t('common.entryUnit', { count }) };
 }
 
+/** Why a period has no figure. A meter's first reading is an entry without an amount. */
+export function describeLack(t: Translate, span: Span, { totals }: Bucket): string {
+  if (totals.entries > 0) return t('charts.noAmount');
+  return t(span === 'all' ? 'trackers.noEntries' : 'charts.empty.period.title');
+}
+
 /** What a chart comes to: "196" and "cups total", or "73.1" and "kg average". */
 export function measuredParts(wording: Wording, tracker: Tracker, value: number): ValueParts {
   const { figure, unit } = aggregateParts(wording, tracker, value);

@@ -133,6 +133,7 @@ export default {
   heatmap: {
     loggedOn_one: 'Logged on {{logged, figure}} of {{count, figure}} day',
     loggedOn_other: 'Logged on {{logged, figure}} of {{count, figure}} days',
+    withYes: 'Days with a yes: {{days, figure}}',
     answer: 'Each day’s answer',
     mostLogged: 'What was logged most each day',
     lastYear: 'last 52 weeks',

@@ -9,7 +9,6 @@ export default {
   open: 'Open {{name}}',
   pair: '{{first}} and {{second}}',
   hidden: 'Hidden',
-  nothingYet: 'No entries yet',
   goalOf: 'Goal of {{name}}',
   best: 'Best {{best}}',
   kept: 'Kept in {{kept}} of the last {{of}}',

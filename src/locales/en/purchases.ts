@@ -4,7 +4,7 @@ export default {
   locked: {
     unlimited: 'The free version holds {{limit}} trackers. Unlock more, or delete one to make room.',
     attachments: 'You’ve used your free try of weather and calendar. What it captured stays.',
-    calculated: 'You’ve used your free calculated field. It keeps working.',
+    calculated: 'The free version makes one calculated field. Any that you have keep working.',
     connected: 'You’ve used your free connected tracker. It keeps working.',
     automations: 'You’ve used your free automation. It keeps working.',
   },

@@ -144,6 +144,7 @@ export default {
   heatmap: {
     loggedOn_one: 'Anotado {{logged, figure}} de {{count, figure}} día',
     loggedOn_other: 'Anotado {{logged, figure}} de {{count, figure}} días',
+    withYes: 'Días con un sí: {{days, figure}}',
     answer: 'La respuesta de cada día',
     mostLogged: 'Lo más anotado de cada día',
     lastYear: 'últimas 52 semanas',

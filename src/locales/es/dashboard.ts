@@ -11,7 +11,6 @@ export default {
   open: 'Abrir {{name}}',
   pair: '{{first}} y {{second}}',
   hidden: 'Oculto',
-  nothingYet: 'Aún sin entradas',
   goalOf: 'Meta de {{name}}',
   best: 'Récord: {{best}}',
   kept: 'Racha reciente: {{kept}} de {{of}}',

@@ -6,7 +6,7 @@ export default {
   locked: {
     unlimited: 'La versión gratuita admite {{limit}} seguimientos. Desbloquea más o elimina uno para hacer sitio.',
     attachments: 'Ya usaste tu prueba gratuita de clima y calendario. Lo que capturó se conserva.',
-    calculated: 'Ya usaste tu campo calculado gratuito. Sigue funcionando.',
+    calculated: 'La versión gratuita crea un solo campo calculado. Los que ya tengas siguen funcionando.',
     connected: 'Ya usaste tu seguimiento conectado gratuito. Sigue funcionando.',
     automations: 'Ya usaste tu automatización gratuita. Sigue funcionando.',
   },

@@ -19,7 +19,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeSpan, leadingParts } from '@/lib/dashboard/words';
+import { describeLack, describeSpan, leadingParts } from '@/lib/dashboard/words';
 import { clamp } from '@/lib/numbers/clamp';
 import { progressColor, progressParts, progressToward } from '@/lib/overview';
 import { periodFigures } from '@/lib/period-figures';
@@ -58,7 +58,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   const [leading, ...others] = whole.value === null ? [] : periodFigures(wording, tracker, whole, null);
   const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH * textScale) / figureWidth)));
   const noteFor = (): string | undefined => {
-    if (!leading) return progress ? undefined : t('dashboard.nothingYet');
+    if (!leading) return progress ? undefined : describeLack(t, span, whole);
     if (tracker.kind === 'number') return measureOf(tracker) === 'average' ? leading.label : undefined;
     return beside.length === 0 && others[0] ? `${others[0].label}: ${joinParts(others[0].parts)}` : undefined;
   };
