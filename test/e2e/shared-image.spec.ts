@@ -28,20 +28,21 @@ test('a shared image draws Arabic words whole, with their brackets turned @deskt
 released.describe(() => {
   released.use({ expectedErrors: /Failed to load resource/ });
 
-  released('a shared image is laid out the same offline @desktop', async ({ page, release }) => {
+  released('a shared image is laid out the same offline @desktop', async ({ page, context }) => {
     await page.addInitScript(noteDrawnText);
     await page.goto('/trackers');
     await createTracker(page, 'Knitting in rows');
     await offlineReady(page);
-    const share = async () => {
+    const share = async ({ offline }) => {
+      await context.setOffline(offline);
       await page.reload();
       await button(page, 'Share list as image').click();
       await expect(dialog(page, 'Share as image').getByRole('img', { name: /^Image of/ })).toBeAttached();
       return page.evaluate(() => window.drawn);
     };
-    const online = await share();
-    expect(online).not.toEqual([]);
-    release.stop();
-    expect(await share()).toEqual(online);
+    // Offline first, while the browser's own cache can't help.
+    const drawnOffline = await share({ offline: true });
+    expect(drawnOffline).not.toEqual([]);
+    expect(drawnOffline).toEqual(await share({ offline: false }));
   });
 });
