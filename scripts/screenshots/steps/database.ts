@@ -47,7 +47,7 @@ export const stallAt =
 export const fillStorage = inPage(() => {
   const { postMessage } = Worker.prototype;
   Worker.prototype.postMessage = function (message) {
-    if (JSON.stringify(message).includes('"COMMIT"')) throw new DOMException('No room', 'QuotaExceededError');
+    if (JSON.stringify(message).includes('COMMIT')) throw new DOMException('No room', 'QuotaExceededError');
     postMessage.call(this, message);
   };
 });

@@ -43,7 +43,7 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
         {notice.text}
       </Text>
       {notice.action && (
-        <Box onPointerEnter={() => setHeld(true)} onPointerLeave={() => setHeld(false)}>
+        <Box onPointerEnter={() => setHeld(true)} onPointerLeave={() => setHeld(false)} style={styles.atEnd}>
           <Button
             kind="plain"
             label={notice.action.label}
@@ -112,5 +112,6 @@ const useStyles = themedStyles((theme) => ({
   },
   stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   text: { flexGrow: 1, flexShrink: 1, maxWidth: grown(440), paddingVertical: SPACE.sm - 2 },
+  atEnd: { marginLeft: 'auto' },
   action: { marginRight: -SPACE.sm, paddingHorizontal: SPACE.sm },
 }));
