@@ -1,4 +1,5 @@
-import { button, expect, field, test } from './support/test';
+import { chooseFile } from './support/files';
+import { button, expect, field, goToSection, test } from './support/test';
 import { createTracker } from './support/trackers';
 
 /** Lets the database's worker write so many more times, and then has the browser refuse. */
@@ -40,12 +41,14 @@ test('wherever storage runs out in a save, the entry is kept once or refused @de
 
 test('an import that finds storage full keeps its choices for the next try @desktop', async ({ page }) => {
   const preview = async () => {
-    await page.getByRole('link', { name: 'Settings', exact: true }).click();
+    await goToSection(page, 'Settings');
     await page.getByRole('tab', { name: 'Data' }).click();
-    const choosing = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: /^Import CSV/ }).click();
     const buffer = Buffer.from('Date,Tea,Naps\n2025-04-13,2,1');
-    await (await choosing).setFiles({ name: 'history.csv', mimeType: 'text/csv', buffer });
+    await chooseFile(page.getByRole('button', { name: /^Import CSV/ }), {
+      name: 'history.csv',
+      mimeType: 'text/csv',
+      buffer,
+    });
   };
   await page.goto('/trackers');
   await preview();

@@ -1,3 +1,5 @@
+import isUtf8 from 'isutf8';
+
 import { axiosWeb } from './axios-web';
 import type { Web } from './types';
 
@@ -11,12 +13,7 @@ function refusesBrowsers(address: string, signal: AbortSignal): Promise<boolean>
 }
 
 /** Weather stations and older services answer in Latin-1, often without saying so. */
-function decode(bytes: ArrayBuffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return new TextDecoder('latin1').decode(bytes);
-  }
-}
+const decode = (bytes: ArrayBuffer): string =>
+  new TextDecoder(isUtf8(new Uint8Array(bytes)) ? 'utf-8' : 'latin1').decode(bytes);
 
 export const web: Web = axiosWeb({ adapter: 'fetch', decode, refusesBrowsers });

@@ -32,7 +32,7 @@ export interface Choices {
   targets?: ReadonlyMap<string, TargetChoice>;
 }
 
-export interface ImportDevice {
+interface ImportDevice {
   store: Store;
   /** Where the entries of a large file wait. It holds those of one plan at a time. */
   scratch: KeptFiles;

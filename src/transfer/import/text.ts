@@ -10,7 +10,7 @@ import { pacer } from './pace';
 
 export type Bytes = Pick<IncomingFile, 'size' | 'read'>;
 
-export interface Piece {
+interface Piece {
   text: string;
   /** How much of the file has been read with it. The last has 1. */
   share: number;
