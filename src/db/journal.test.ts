@@ -18,7 +18,10 @@ async function storeWithLog(home) {
 test.each(['here', 'elsewhere'])('what is erased %s is in neither the database’s file nor its log', async (where) => {
   const [{ phone, path }, home] = [await twoDevices(), temporaryDirectory()];
   const store = await storeWithLog(home);
-  const isOnDisk = () => readdirSync(home).some((name) => readFileSync(join(home, name)).includes('a secret'));
+  const isOnDisk = () =>
+    readdirSync(home)
+      .filter((name) => !name.endsWith('.lock'))
+      .some((name) => readFileSync(join(home, name)).includes('a secret'));
   const id = await phone.log(await phone.track('Water'), 1, 'a secret');
   await phone.sync();
   await publishStore(store, path);

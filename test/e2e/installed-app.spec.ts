@@ -111,7 +111,7 @@ test.describe('the release build', () => {
 
     const scripts = (await readdir(release.folder, { recursive: true })).filter((name) => name.endsWith('.js'));
     const code = (await Promise.all(scripts.map((name) => readFile(join(release.folder, name), 'utf8')))).join();
-    const inBuild = ['Use here', 'Load sample data', 'dev.sold', 'better-sqlite3'].filter((words) =>
+    const inBuild = ['Use here', 'Load sample data', 'dev.sold', 'node-sqlite3-wasm'].filter((words) =>
       code.includes(words),
     );
     expect(inBuild).toEqual(['Use here']);

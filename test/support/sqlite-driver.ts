@@ -1,24 +1,33 @@
-import Sqlite from 'better-sqlite3';
+import sqlite, { type Statement } from 'node-sqlite3-wasm';
 
 import type { Driver, SqlValue } from '@/db/driver';
 
-// better-sqlite3 binds every number as REAL, where expo-sqlite, except on iOS, binds whole ones as INTEGER.
+// This library binds numbers past 32 bits as REAL, where expo-sqlite, except on iOS, binds whole ones as INTEGER.
 const bound = (params: readonly SqlValue[] = []) =>
   params.map((value) => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
 
 /** Real SQLite for Node: tests, the benchmark's seed and the inspect tool. */
 export function sqliteDriver(path = ':memory:'): Driver {
-  const database = new Sqlite(path);
-  const statements = new Map<string, Sqlite.Statement>();
-  const prepared = (sql: string) => {
-    if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
-    return statements.get(sql)!;
+  const database = new sqlite.Database(path);
+  // As in the browser, a write-ahead log works only under an exclusive lock.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  const statements = new Map<string, Statement>();
+  const execute = (sql: string, params?: readonly SqlValue[]) => {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    // A statement that has failed cannot be run again.
+    statements.delete(sql);
+    const rows = statement.all(bound(params));
+    statements.set(sql, statement);
+    return rows;
   };
   return {
-    all: async <Row>(sql: string, params?: readonly SqlValue[]) => prepared(sql).all(bound(params)) as Row[],
-    run: async (sql, params) => void prepared(sql).run(bound(params)),
-    exec: async (script) => void database.exec(script),
-    isFull: (error) => error instanceof Sqlite.SqliteError && error.code === 'SQLITE_FULL',
-    close: async () => void database.close(),
+    all: async <Row>(sql: string, params?: readonly SqlValue[]) => execute(sql, params) as Row[],
+    run: async (sql, params) => void execute(sql, params),
+    exec: async (script) => database.exec(script),
+    isFull: (error) => String(error).includes('database or disk is full'),
+    async close() {
+      for (const statement of statements.values()) statement.finalize();
+      database.close();
+    },
   };
 }
