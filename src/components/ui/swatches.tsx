@@ -32,22 +32,22 @@ export function Swatches({ label, choices, value, onChange, size }: SwatchesProp
     choices ?? COLOR_NAMES.map((name) => ({ value: NAMED_COLORS[name], label: t(`common.colors.${name}`) }));
   const chosen = colors.findIndex((color) => color.value === value);
   const side = size ?? (dense ? 38 : THUMB);
-  const swatches = colors.map((color, index) => (
+  const swatches = colors.map(({ value: color, label: name }, index) => (
     <Touchable
-      key={color.value}
-      label={color.label}
+      key={color}
+      label={name}
       {...radioProps(index, chosen)}
-      onPress={() => onChange(color.value)}
+      onPress={() => onChange(color)}
       pressedScale={0.9}
       style={[
         styles.ring,
         { width: side, height: side },
-        index === chosen && { borderColor: theme.accent(color.value).graphic },
+        index === chosen && { borderColor: theme.accent(color).graphic },
       ]}
     >
-      <View style={[styles.disc, { backgroundColor: color.value, borderColor: mix(color.value, theme.text, 0.16) }]}>
+      <View style={[styles.disc, { backgroundColor: color, borderColor: mix(color, theme.text, 0.16) }]}>
         {index === chosen && (
-          <Icon name="checkmark" size={18} color={colord(color.value).brightness() > 0.6 ? 'black' : 'white'} />
+          <Icon name="checkmark" size={18} color={colord(color).brightness() > 0.6 ? 'black' : 'white'} />
         )}
       </View>
     </Touchable>

@@ -3,9 +3,9 @@ import { requireNativeModule } from 'expo';
 import type { Clock } from './types';
 
 // After a journey, Hermes's dates stay in the zone that the app started in.
-const zone = requireNativeModule<{ secondsEastAt(at: number): number }>('SystemZone');
+const zone = (): { secondsEastAt(at: number): number } => requireNativeModule('SystemZone');
 
 export const clock: Clock = {
   now: () => Date.now(),
-  offsetAt: (at) => Math.round(zone.secondsEastAt(at) / 60),
+  offsetAt: (at) => Math.round(zone().secondsEastAt(at) / 60),
 };

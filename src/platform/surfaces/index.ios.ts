@@ -15,19 +15,19 @@ declare class SurfacesModule extends NativeModule<{ onInbox(): void }> {
   endWork(task: number): Promise<void>;
 }
 
-const native = requireNativeModule<SurfacesModule>('Surfaces');
+const native = (): SurfacesModule => requireNativeModule('Surfaces');
 
 let written = new Map<string, Frame[]>();
 
 async function stayAwake(work: () => Promise<void>): Promise<void> {
-  const task = await native.beginWork();
-  await work().finally(() => native.endWork(task));
+  const task = await native().beginWork();
+  await work().finally(() => native().endWork(task));
 }
 
 export const surfaces: Surfaces | null = {
   inbox: {
-    ...inboxIn(() => new Directory(native.inboxUri())),
-    watch: (listener) => void native.addListener('onInbox', listener),
+    ...inboxIn(() => new Directory(native().inboxUri())),
+    watch: (listener) => void native().addListener('onInbox', listener),
   },
   publish: (snapshot, framesOf) =>
     stayAwake(async () => {
@@ -35,7 +35,7 @@ export const surfaces: Surfaces | null = {
       const changed = [...frames]
         .filter(([name, present]) => written.get(name) !== present)
         .map(([name, present]) => [name, encodeForSwift(present)]);
-      await native.publish(index, watch, Object.fromEntries(changed), [...frames.keys()]);
+      await native().publish(index, watch, Object.fromEntries(changed), [...frames.keys()]);
       written = frames;
     }),
   stayAwake,

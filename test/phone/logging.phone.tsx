@@ -1,0 +1,74 @@
+import { atEachSize, fill, launch, names, open, restart, shown, stored, tap } from './support';
+
+async function makeTracker(line, ...choices) {
+  await open('/trackers');
+  await tap('New tracker');
+  await fill('Name', line);
+  for (const choice of choices) await tap(choice, 'radio');
+  await tap('Save');
+}
+
+async function openTracker(name) {
+  await open('/trackers');
+  await tap(new RegExp(`^${name}, `), 'link');
+}
+
+async function log(name, capture) {
+  await openTracker(name);
+  await tap('Log');
+  await capture();
+  await tap('Save');
+}
+
+atEachSize(() => {
+  test('a tracker with a custom unit and a log in every capture style are all there after a restart', async () => {
+    await launch();
+    await tap('Create a tracker');
+    await fill('Name', 'Knitting');
+    await fill('Unit', 'rows');
+    await tap('Tally', 'radio');
+    await tap('Save');
+    await log('Knitting', async () => {
+      for (const key of ['Add 10 rows', 'Add 5 rows', 'Add 1 row', 'Take back the last tap']) await tap(key);
+    });
+    await makeTracker('Running in km', 'Stepper');
+    await log('Running', async () => {
+      await fill('Value', '5');
+      await tap(/^Add .* km$/);
+      await fill('Note (optional)', 'River loop');
+    });
+    await makeTracker('Weight in kg', 'Dial');
+    await log('Weight', () => fill('Value', '72.4'));
+    await makeTracker('Vitamins', 'Yes/no');
+    await log('Vitamins', () => tap('Yes'));
+    await makeTracker('Mood', 'Rating');
+    await log('Mood', () => tap('4 stars'));
+    await makeTracker('Trigger: stress, wine, light', 'Choice');
+    await log('Trigger', () => tap(/^wine$/i));
+    await makeTracker('Outfit', 'Color');
+    await log('Outfit', () => tap('Teal'));
+    await makeTracker('Diary', 'Note');
+    await log('Diary', () => fill(/^(Value|Note)$/, 'First frost'));
+
+    await restart();
+    await tap('Trackers');
+    expect(names('link').flatMap((name) => /^(.*), \d+:\d+$/.exec(name)?.[1] ?? [])).toEqual([
+      'Knitting, 15 rows',
+      'Running, 5.5 km',
+      'Weight, 72.4 kg',
+      'Vitamins, Yes',
+      'Mood, 4 of 5',
+      'Trigger, wine',
+      'Outfit, Teal',
+      'Diary, First frost',
+    ]);
+    await openTracker('Running');
+    expect(shown()).toContain('River loop');
+    await open('/settings/units');
+    expect(shown()).toContain('1 row, 2 rows · Used by Knitting');
+    const styles = (await stored('tracker')).map(({ captureStyle }) => captureStyle);
+    expect(new Set(styles)).toEqual(
+      new Set(['tally', 'stepper', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options']),
+    );
+  });
+});

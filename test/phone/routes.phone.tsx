@@ -1,0 +1,114 @@
+import { readdirSync } from 'node:fs';
+import { join, sep } from 'node:path';
+
+import { atEachSize, backToTabs, launch, loadSampleData, open, shown, stored, write } from './support';
+
+/** For each file of src/app, its addresses and something that each shows. `:Water` is that record's id. */
+const ROUTES = {
+  '(tabs)/index': { '/': '17-day streak' },
+  '(tabs)/trackers': { '/trackers': '25% of goal' },
+  '(tabs)/checkins': { '/checkins': 'Last done yesterday' },
+  '(tabs)/charts': {
+    '/charts?type=trend&period=year&tracker=:Running': 'Kilometers a week',
+    '/charts?type=streak&period=year&tracker=:Vitamins': 'Current streak',
+    '/charts?type=comparison&period=year&tracker=:Sleep&versus=:Mood': 'Same day',
+    '/charts?type=distribution&period=year&tracker=:Running': 'Entries by value in kilometers · 107 entries',
+    '/charts?type=heatmap&period=year&tracker=:Running': 'Kilometers a day',
+    '/charts?type=map&period=year&tracker=:Running': '107 entries with a place',
+  },
+  'trackers/[id]': {
+    '/trackers/:Water': 'First 4 days: 28 cups',
+    '/trackers/:Weight': '71.87 kg on average',
+    '/trackers/:Vitamins': 'Share of yes',
+    '/trackers/:Mood': '3.33 of 5 on average',
+    '/trackers/:Meetings': 'Last read: just now',
+  },
+  'checkins/[id]': { '/checkins/:checkin': 'Friends over for soup' },
+  'settings/[tab]': {
+    '/settings/general': 'Days and weeks',
+    '/settings/theme': 'Presets',
+    '/settings/units': 'Used by Knitting',
+    '/settings/sync': 'Your data, on all your devices',
+    '/settings/data': 'Import CSV',
+    '/settings/weather': 'Weather source',
+    '/settings/widgets': 'One-tap log',
+    '/settings/links': 'On this device',
+    '/settings/purchases': 'All five unlocks together',
+    '/settings/language': 'Español',
+  },
+  automations: { '/automations': '2 of 5 on' },
+  deleted: { '/deleted': 'Nothing deleted' },
+  library: { '/library': 'Migraine diary' },
+  sources: { '/sources': 'Your sources' },
+  '+not-found': { '/nowhere': 'There’s nothing here' },
+
+  '(sheets)/about': { '/about': 'About Notchbook' },
+  '(sheets)/add-card': { '/add-card': 'Suggested' },
+  '(sheets)/export': { '/export': '3,249 entries' },
+  '(sheets)/group': { '/group?name=Health': '6 trackers' },
+  '(sheets)/log/[id]': { '/log/:Water': 'Today, with this entry' },
+  '(sheets)/menu': { '/menu': 'Show Hidden' },
+  '(sheets)/merge': { '/merge?a=:Water&b=:Tea': 'Together they have 3,249 entries' },
+  '(sheets)/purchases': { '/purchases?for=unlimited': 'All five unlocks together' },
+  '(sheets)/search': { '/search': 'Recent trackers' },
+  '(sheets)/shortcuts': { '/shortcuts': 'Keyboard shortcuts' },
+
+  '(forms)/connect/[measure]': { '/connect/web': 'Read address', '/connect/events': 'From Calendar' },
+  '(forms)/edit-automation/[id]': {
+    '/edit-automation/:schedule': 'log Yes to Vitamins',
+    '/edit-automation/:leave': 'When I leave Golden Gate Park',
+  },
+  '(forms)/edit-checkin/[id]': { '/edit-checkin/:checkin': 'Share as a file' },
+  '(forms)/edit-source/[id]': { '/edit-source/:Meetings': 'Source settings' },
+  '(forms)/edit-tracker/[id]': { '/edit-tracker/:Water': 'Edit tracker' },
+  '(forms)/edit-unit/[id]': { '/edit-unit/:unit': 'used by Knitting' },
+  '(forms)/entries/[id]': { '/entries/:entry': 'Running club' },
+  '(forms)/import': { '/import': 'Bring your history in' },
+  '(forms)/new-automation': { '/new-automation': 'Choose a tracker' },
+  '(forms)/new-checkin': { '/new-checkin': 'Pick one of yours' },
+  '(forms)/new-tracker': { '/new-tracker': 'Save and add another' },
+  '(forms)/new-unit': { '/new-unit': 'With a size' },
+  '(forms)/run/[id]': { '/run/:checkin': '0 of 3 filled' },
+  '(forms)/sessions/[id]': { '/sessions/:session': '3 of 3 filled' },
+  '(forms)/shared-checkin': { '/shared-checkin': 'Open a check-in that someone shared' },
+  '(forms)/template/[id]': { '/template/migraine': 'Likely trigger' },
+};
+
+/** Adds what the sample data lacks, and gives the id for each name that an address uses. */
+async function idsByName() {
+  await write(async (tx) => {
+    const usual = { captureStyle: 'tally', aggregation: 'sum', icon: 'cafe', color: '#336699', createdAt: tx.now };
+    const source = { source: 'calendar', sourceConfig: { measure: 'events', skippedListIds: [] } };
+    await tx.create('ownership', { productId: 'pro', store: 'dev' });
+    await tx.create('tracker', { ...usual, name: 'Tea', kind: 'number', unitId: 'cup_us' });
+    await tx.create('connectedTracker', { ...usual, ...source, name: 'Meetings', kind: 'connected' });
+  });
+  const named = [...(await stored('tracker')), ...(await stored('connectedTracker'))];
+  const ids = Object.fromEntries(named.map(({ name, id }) => [name, id]));
+  for (const { trigger, id } of await stored('automation')) ids[trigger] = id;
+  for (const type of ['checkin', 'session', 'unit']) ids[type] = (await stored(type))[0].id;
+  // This entry has photos, a voice note, text, a place and weather.
+  ids.entry = (await stored('attachment'))[0].ownerId;
+  return ids;
+}
+
+test('every route has an address here', () => {
+  const files = readdirSync(join(__dirname, '../../src/app'), { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => file.slice(0, -'.tsx'.length).replaceAll(sep, '/'));
+  expect(Object.keys(ROUTES).sort()).toEqual(files.sort());
+});
+
+atEachSize(() => {
+  test('every route is drawn with sample data', async () => {
+    await launch();
+    await loadSampleData();
+    const ids = await idsByName();
+    for (const [address, text] of Object.values(ROUTES).flatMap(Object.entries)) {
+      const fail = (fault) => Promise.reject(new Error(`At ${address}: ${fault.message}`));
+      await open(address.replace(/:(\w+)/g, (_, name) => ids[name])).catch(fail);
+      expect(`At ${address}: ${shown().join(' | ')}`).toContain(text);
+      await backToTabs().catch(fail);
+    }
+  });
+});
