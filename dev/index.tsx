@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-
 import { registerRootComponent } from 'expo';
 
 import { Root } from '@/components/startup/root';
@@ -10,14 +9,14 @@ import { registerBackgroundWork } from '@/surfaces/background';
 import { billing } from './billing';
 import { withDiskFaults } from './disk';
 import { DevPanel } from './panel';
+import { autoCaptureStandIns } from './stand-ins/auto-capture';
 import { automationsStandIns } from './stand-ins/automations';
 import { chosenSurfaces, device, photos } from './stand-ins/phone';
 import { sourcesStandIns } from './stand-ins/sources';
-import { surroundingsStandIns } from './stand-ins/surroundings';
 
 const services: Services = {
   ...deviceServices,
-  ...surroundingsStandIns,
+  ...autoCaptureStandIns,
   ...automationsStandIns,
   ...sourcesStandIns,
   billing,

@@ -27,9 +27,9 @@ async function notebookWith(text) {
   const double = await calculate('Double', `[${text.replaceAll(']', ']]')}] * 2`);
   const entry = await act(store, logEntry, { trackerId: tracker.id, value: 3, note: text });
   await act(store, logEntry, { trackerId: choice.id, optionId: choice.options[0].id, note: 'añother 1000 abc' });
-  const steps = [tracker.id, choice.id, double.id];
-  const checkin = await act(store, createCheckin, { name: text, icon: 'moon', steps });
-  return { ...notebook, tracker, choice, double, entry, checkin, steps };
+  const items = [tracker.id, choice.id, double.id];
+  const checkin = await act(store, createCheckin, { name: text, icon: 'moon', items });
+  return { ...notebook, tracker, choice, double, entry, checkin, items };
 }
 
 describe.each([
@@ -50,18 +50,18 @@ describe.each([
   'constructor',
 ])('%j stays text', (text) => {
   test('in a sentence, a formula, a search and a line that logs', async () => {
-    const { store, wording, result, tracker, choice, double, entry, steps } = await notebookWith(text);
-    expect(unmarked(wording().t('entries.logged', { value: text, tracker: 'B' }))).toBe(`Logged ${text} · B`);
+    const { store, formatContext, result, tracker, choice, double, entry, items } = await notebookWith(text);
+    expect(unmarked(formatContext().t('entries.logged', { value: text, tracker: 'B' }))).toBe(`Logged ${text} · B`);
 
     expect(await result('Double')).toBe(6);
-    expect(formulaText(wording(), double.formula)).toBe(`[${text.replaceAll(']', ']]')}] × 2`);
+    expect(formulaText(formatContext(), double.formula)).toBe(`[${text.replaceAll(']', ']]')}] × 2`);
 
-    expect(await store.read((reader) => searchEntries(reader, text, steps, 9))).toEqual([entry]);
+    expect(await store.read((reader) => searchEntries(reader, text, items, 9))).toEqual([entry]);
     expect(listSections(store.catalog, { search: text, pinsFirst: false })).toMatchObject([
       { name: text, trackers: [{ name: text }] },
     ]);
 
-    const context = { ...wording(), clock: store.clock, dates: await loadDateReader() };
+    const context = { ...formatContext(), clock: store.clock, dates: await loadDateReader() };
     expect(readLogLine(`${text} 5`, context)).toMatchObject([{ tracker: { id: tracker.id }, entry: { value: 5 } }]);
     expect(readLogLine(`cause ${text}`, context)).toMatchObject([{ entry: { optionId: choice.options[0].id } }]);
   });

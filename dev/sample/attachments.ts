@@ -5,9 +5,9 @@ import type { Transaction } from '@/db/transaction';
 import { photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
 import type { AttachmentContent } from '@/lib/attachments/extras';
 import { encodeWav } from '@/lib/attachments/wav';
+import type { Sky } from '@/lib/auto-capture/skies';
 import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
-import type { Sky } from '@/lib/surroundings/skies';
 import type { Services } from '@/platform/types';
 
 import type { Sample } from './trackers';

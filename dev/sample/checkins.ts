@@ -17,12 +17,12 @@ const NOTES = [
 
 /** Gathers the last weeks' evening entries into check-ins, so that no total changes. */
 export async function addSampleCheckins(tx: Transaction, { trackers, entries }: Sample): Promise<void> {
-  const steps = idsOf([trackers.mood, trackers.knitting, trackers.vitamins]);
-  const checkin = await createCheckin(tx, { name: 'Evening review', icon: 'moon', steps });
+  const items = idsOf([trackers.mood, trackers.knitting, trackers.vitamins]);
+  const checkin = await createCheckin(tx, { name: 'Evening review', icon: 'moon', items });
 
   const today = dayOf(momentNow(tx.clock), 0);
   const byDay = groupBy(
-    entries.filter(({ trackerId }) => steps.includes(trackerId)),
+    entries.filter(({ trackerId }) => items.includes(trackerId)),
     (entry) => dayOf(entry, 0),
   );
   const evenings = [...byDay].filter(([day]) => day < today && day >= today - EVENINGS).reverse();

@@ -43,7 +43,7 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
     name = freeCheckinName(tx.catalog, checkin.name),
   } = adoption;
   const { rows } = planAdoption(tx.catalog, adoption);
-  refuseInvalid({ steps: rows.find(({ problem }) => problem)?.problem });
+  refuseInvalid({ items: rows.find(({ problem }) => problem)?.problem });
   const unitFor = await adoptUnits(
     tx,
     units,
@@ -60,6 +60,6 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
     const draft = { ...draftOf(trackerUnder(unitFor, row.tracker)), name: row.name, formula: formula || null };
     own.set(row.tracker.id, await createTracker(tx, draft, { free: templateId !== undefined }));
   }
-  const steps = checkin.trackerIds.flatMap((key) => own.get(key)?.id ?? []);
-  return createCheckin(tx, { name, icon: checkin.icon, steps, fromTemplate: templateId });
+  const items = checkin.trackerIds.flatMap((key) => own.get(key)?.id ?? []);
+  return createCheckin(tx, { name, icon: checkin.icon, items, fromTemplate: templateId });
 }

@@ -3,17 +3,17 @@ import { writeCaptureJob } from '@/db/repos/capture-queue';
 import { hasHeldPaidExtra, loadExtras } from '@/db/repos/extras';
 import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
-import { Locked } from '@/lib/purchases';
-import type { NewFields } from '@/lib/records';
 import {
   isLocked,
   isPlaceTimely,
   isWeatherTimely,
   roughly,
+  type AutoCapture,
   type CaptureJob,
   type Owner,
-  type Surrounding,
-} from '@/lib/surroundings/rules';
+} from '@/lib/auto-capture/rules';
+import { Locked } from '@/lib/purchases';
+import type { NewFields } from '@/lib/records';
 import type { Position } from '@/platform/location/types';
 import type { Services } from '@/platform/types';
 
@@ -31,7 +31,7 @@ async function readOwner({ sql }: Reader, owner: Owner): Promise<{ at: number; d
  * Under its owner's id and only once, so it never replaces what the user typed or removed. Its stamp is the earliest
  * there is, so the same holds against another device's.
  */
-async function attach<Type extends Surrounding>(
+async function attach<Type extends AutoCapture>(
   store: Store,
   owner: Owner,
   type: Type,
@@ -77,8 +77,8 @@ export async function runCaptureJob(store: Store, senses: Senses, queued: Captur
   const { owner } = queued;
   const { location, weather } = senses;
   let job = queued;
-  const wants = (what: Surrounding): boolean => job.wanted.includes(what);
-  const finish = async (ended: readonly Surrounding[], near = job.near): Promise<void> => {
+  const wants = (what: AutoCapture): boolean => job.wanted.includes(what);
+  const finish = async (ended: readonly AutoCapture[], near = job.near): Promise<void> => {
     if (!ended.some(wants) && near === job.near) return;
     job = { owner, near, wanted: job.wanted.filter((what) => !ended.includes(what)) };
     await store.write(({ sql }) => writeCaptureJob(sql, job));

@@ -3,8 +3,8 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { readCaptureJobs } from '@/db/repos/capture-queue';
 import { loadExtras } from '@/db/repos/extras';
 import { NO_CHANGES, NO_EXTRAS } from '@/lib/attachments/extras';
+import { obstaclesOf } from '@/lib/auto-capture/obstacles';
 import { accessTo } from '@/lib/purchases';
-import { obstaclesOf } from '@/lib/surroundings/obstacles';
 import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
 
 import { FakeClock } from '../../test/fakes/clock';

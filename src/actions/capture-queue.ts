@@ -1,6 +1,6 @@
 import { readCaptureJobs, writeCaptureJob } from '@/db/repos/capture-queue';
 import type { Store } from '@/db/store';
-import { jobsFor, type CaptureJob } from '@/lib/surroundings/rules';
+import { jobsFor, type CaptureJob } from '@/lib/auto-capture/rules';
 import { MINUTE } from '@/lib/time/days';
 
 import { runCaptureJob, type Senses } from './capture-job';

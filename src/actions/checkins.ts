@@ -5,7 +5,7 @@ import {
   deletedCheckins,
   findCheckin,
   freeCheckinName,
-  stepsProblem,
+  itemsProblem,
   trackersOf,
   type Checkin,
 } from '@/lib/checkins/checkins';
@@ -16,35 +16,35 @@ import { eraseSessions } from './sessions';
 import { createTracker, type TrackerDraft } from './trackers';
 
 /** A tracker's id, or a tracker to make along with the check-in. */
-export type Step = string | TrackerDraft;
+export type CheckinItem = string | TrackerDraft;
 
 export interface CheckinDraft {
   name: string;
   icon: string;
-  steps: readonly Step[];
+  items: readonly CheckinItem[];
   fromTemplate?: string;
 }
 
-async function trackerIdsFor(tx: Transaction, steps: readonly Step[]): Promise<string[]> {
+async function trackerIdsFor(tx: Transaction, items: readonly CheckinItem[]): Promise<string[]> {
   const trackerIds: string[] = [];
-  for (const step of steps) trackerIds.push(typeof step === 'string' ? step : (await createTracker(tx, step)).id);
-  refuseInvalid({ steps: stepsProblem(trackersOf(tx.catalog, { trackerIds })) });
+  for (const item of items) trackerIds.push(typeof item === 'string' ? item : (await createTracker(tx, item)).id);
+  refuseInvalid({ items: itemsProblem(trackersOf(tx.catalog, { trackerIds })) });
   return trackerIds;
 }
 
-export async function createCheckin(tx: Transaction, { steps, name, ...fields }: CheckinDraft): Promise<Checkin> {
+export async function createCheckin(tx: Transaction, { items, name, ...fields }: CheckinDraft): Promise<Checkin> {
   refuseInvalid({ name: checkinNameProblem(tx.catalog, name) });
-  return tx.create('checkin', { ...fields, name: cleanName(name), trackerIds: await trackerIdsFor(tx, steps) });
+  return tx.create('checkin', { ...fields, name: cleanName(name), trackerIds: await trackerIdsFor(tx, items) });
 }
 
 /** Changes only what `edit` names. Trackers that are deleted or not here yet stay in the check-in. */
 export async function editCheckin(tx: Transaction, id: string, edit: Partial<CheckinDraft>): Promise<Checkin> {
-  const { name, icon, steps } = edit;
+  const { name, icon, items } = edit;
   const saved = findCheckin(tx.catalog, id);
   if (!saved) throw new Problem('checkins.problem.gone');
   if (name !== undefined) refuseInvalid({ name: checkinNameProblem(tx.catalog, name, id) });
   const waiting = saved.trackerIds.filter((trackerId) => tx.catalog.trackerById.get(trackerId)?.deletedAt !== null);
-  const trackerIds = steps && (await trackerIdsFor(tx, [...new Set([...steps, ...waiting])]));
+  const trackerIds = items && (await trackerIdsFor(tx, [...new Set([...items, ...waiting])]));
   return tx.update('checkin', id, { name: name && cleanName(name), icon, trackerIds });
 }
 

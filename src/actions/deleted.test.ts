@@ -78,11 +78,11 @@ test('deleted entries page latest first, with none repeated or missed where time
 async function withCheckin() {
   const clock = new FakeClock();
   const store = await openStore({ clock });
-  const steps = [(await withEntries(store, 'Water', 0)).id, (await withEntries(store, 'Tea', 0)).id];
-  const { id } = await act(store, createCheckin, { name: 'Evening', icon: 'moon', steps });
-  const values = Object.fromEntries(steps.map((step, value) => [step, { value }]));
+  const items = [(await withEntries(store, 'Water', 0)).id, (await withEntries(store, 'Tea', 0)).id];
+  const { id } = await act(store, createCheckin, { name: 'Evening', icon: 'moon', items });
+  const values = Object.fromEntries(items.map((step, value) => [step, { value }]));
   const log = {
-    entry: (tx) => logEntry(tx, { trackerId: steps[0], value: 1 }),
+    entry: (tx) => logEntry(tx, { trackerId: items[0], value: 1 }),
     'check-in': async (tx) => (await logSession(tx, id, { values })).session,
   };
   return { clock, store, log };

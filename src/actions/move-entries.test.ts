@@ -19,7 +19,7 @@ async function twoTrackers(from, to, drafts) {
   const ids = [];
   for (const draft of typeof drafts === 'function' ? drafts(source) : drafts)
     ids.push((await act(store, logEntry, { trackerId: source.id, ...draft })).id);
-  const wording = (tag = 'en-US') => ({
+  const format = (tag = 'en-US') => ({
     t: translatorFor(localeFor(tag)),
     locale: localeFor(tag),
     catalog: store.catalog,
@@ -27,18 +27,18 @@ async function twoTrackers(from, to, drafts) {
   const entries = () => store.read(({ sql }) => readRecords(sql, 'entry', ids));
   const totalsIn = async ({ id }) => {
     const tracker = store.catalog.trackerById.get(id);
-    return describeTotals(wording(), tracker, await store.read((reader) => loadEntryTotals(reader, tracker, ids)));
+    return describeTotals(format(), tracker, await store.read((reader) => loadEntryTotals(reader, tracker, ids)));
   };
-  return { store, source, target, ids, wording, entries, totalsIn };
+  return { store, source, target, ids, format, entries, totalsIn };
 }
 
 test('moved entries keep what they were logged as, and one undo brings them all back', async () => {
   const moving = await twoTrackers({ unitId: 'ml' }, { unitId: 'l' }, [{ value: 500 }, { value: 250 }]);
-  const { store, source, target, ids, wording, entries, totalsIn } = moving;
+  const { store, source, target, ids, format, entries, totalsIn } = moving;
   const { changes } = await store.write((tx) => moveEntries(tx, ids, target.id));
   expect(await totalsIn(target)).toEqual(['sum 0.75 L', 'average 0.38 L']);
   const half = (await entries()).find(({ value }) => value === 500);
-  expect(describeLoggedAs(wording(), target, half)).toBe('Logged as 500 ml');
+  expect(describeLoggedAs(format(), target, half)).toBe('Logged as 500 ml');
   await act(store, revert, changes);
   expect((await entries()).map(({ trackerId }) => trackerId)).toEqual([source.id, source.id]);
 });
@@ -86,7 +86,7 @@ test('an entry in a unit that doesn’t convert is left out of totals until it i
 });
 
 test('copied cells hold a plain number for the region, and a note that can’t run', async () => {
-  const { source, wording, entries } = await twoTrackers({ unitId: 'kg' }, {}, [{ value: -1234.5, note: '=1+1' }]);
+  const { source, format, entries } = await twoTrackers({ unitId: 'kg' }, {}, [{ value: -1234.5, note: '=1+1' }]);
   const [entry] = await entries();
-  expect(entryCells(wording('es-ES'), source, entry)).toEqual(['2026-10-28', '12:00', '-1234,5', 'kg', "'=1+1"]);
+  expect(entryCells(format('es-ES'), source, entry)).toEqual(['2026-10-28', '12:00', '-1234,5', 'kg', "'=1+1"]);
 });

@@ -19,7 +19,7 @@ async function setUp() {
   const checkin = await act(store, createCheckin, {
     name: 'Evening',
     icon: 'moon',
-    steps: [
+    items: [
       { name: 'Water', kind: 'number', max: { value: 20, unitId: null } },
       { name: 'Mood', kind: 'rating' },
       { name: 'Tea', kind: 'number' },
@@ -145,7 +145,7 @@ test('notes are found without case or accents, until they are deleted', async ()
 test('a check-in follows merges, and keeps a deleted tracker through an edit', async () => {
   const { store, checkin, water, mood, tea, names } = await setUp();
   await act(store, deleteTracker, mood);
-  await act(store, editCheckin, checkin.id, { steps: [tea, water] });
+  await act(store, editCheckin, checkin.id, { items: [tea, water] });
   await act(store, restoreTracker, mood);
   expect(names()).toEqual(['Tea', 'Water', 'Mood']);
   await act(store, mergeTrackers, water, tea);
@@ -158,7 +158,7 @@ test('a refused check-in leaves none of its new trackers behind', async () => {
     act(store, createCheckin, {
       name,
       icon: 'moon',
-      steps: Array.from({ length: count }, (_, index) => ({ name: `New ${index}`, kind: 'yesno' as const })),
+      items: Array.from({ length: count }, (_, index) => ({ name: `New ${index}`, kind: 'yesno' as const })),
     });
   await expect(create(' EVENING', 1)).rejects.toThrow('common.name.taken');
   await expect(create('Morning', 0)).rejects.toThrow('checkins.problem.noTrackers');
@@ -169,7 +169,7 @@ test('a refused check-in leaves none of its new trackers behind', async () => {
 test('a restored check-in is numbered where its name was taken meanwhile', async () => {
   const { store, checkin, water } = await setUp();
   await store.write((tx) => tx.remove('checkin', [checkin.id]));
-  await act(store, createCheckin, { name: 'Evening', icon: 'moon', steps: [water] });
+  await act(store, createCheckin, { name: 'Evening', icon: 'moon', items: [water] });
   await act(store, restoreCheckin, checkin.id);
   expect(checkinsOf(store.catalog).map(({ name }) => name)).toEqual(['Evening (2)', 'Evening']);
 });

@@ -49,9 +49,9 @@ test('resizing from now on makes a new unit, and past entries keep their weight'
 test('units of one name are told apart by their size', async () => {
   const { store, unitId, entry, tracker } = await protein();
   await act(store, editUnit, unitId, { size: grams(20) }, 'fromNow');
-  const wording = { t: translatorFor(locale), locale, catalog: store.catalog };
-  expect(describeTracker(wording, tracker())).toBe('Scoops of 20 g · total · stepper');
-  expect(describeLoggedAs(wording, tracker(), entry)).toBe('Logged as 2 scoops of 30 g');
+  const format = { t: translatorFor(locale), locale, catalog: store.catalog };
+  expect(describeTracker(format, tracker())).toBe('Scoops of 20 g · total · stepper');
+  expect(describeLoggedAs(format, tracker(), entry)).toBe('Logged as 2 scoops of 30 g');
 });
 
 test('a new singular brings its plural along, and a new plural changes nothing else', async () => {

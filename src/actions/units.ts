@@ -62,12 +62,12 @@ export async function editUnit(
   const saved = before.records.unit.get(id);
   if (!saved) throw new Problem('storage.recordGone');
   const ids = twinIdsOf(before, id);
-  const { size, ...wording } = cleanUnit({ ...saved, ...edit });
-  refuseInvalidUnit(tx, { ...wording, size }, ids);
-  await tx.updateMany('unit', ids, () => wording);
+  const { size, ...format } = cleanUnit({ ...saved, ...edit });
+  refuseInvalidUnit(tx, { ...format, size }, ids);
+  await tx.updateMany('unit', ids, () => format);
   await tx.restore('unit', [id]);
   if (dequal(size, saved.size)) return;
-  if (resize === 'fromNow') return replaceUnit(tx, ids, { ...wording, size });
+  if (resize === 'fromNow') return replaceUnit(tx, ids, { ...format, size });
 
   await tx.updateMany('unit', ids, () => ({ size }));
   const stranded = strandedBy(before, await loadLoggedUnits(tx), tx.catalog.units);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { MENU_DESTINATIONS, SECTIONS } from '@/constants/destinations';
-import { travel, useHistory } from '@/context/history';
+import { undoOrRedo, useHistory } from '@/context/history';
 import { say, translate } from '@/context/language';
 import { openNewTracker } from '@/context/navigation';
 import { openTracker } from '@/context/open-tracker';
@@ -13,7 +13,7 @@ import { trackersOnShow } from '@/lib/tracker-groups';
 
 import { moveFocus } from './focus';
 import { PALETTE_KEY } from './key-labels';
-import { goToPlace } from './places';
+import { goToPage } from './places';
 import type { Command } from './types';
 import { viewCommand } from './view-command';
 
@@ -54,7 +54,7 @@ function historyCommand(way: 'undo' | 'redo', keys: string[], place: number): Co
     repeats: true,
     menus: { edit: place },
     when: () => useHistory.getState()[way].length > 0,
-    run: ({ app }) => travel(app, way),
+    run: ({ app }) => undoOrRedo(app, way),
   };
 }
 
@@ -77,7 +77,7 @@ const VIEW: Command[] = [
   periodStep('later', { icon: 'chevron-forward', keys: ['>', '.'], menus: { view: 210 } }),
   {
     id: 'view.showHidden',
-    title: 'common.places.showHidden',
+    title: 'common.pages.showHidden',
     icon: 'eye-outline',
     menus: { view: 800 },
     checked: () => readPreference(SHOW_HIDDEN),
@@ -107,7 +107,7 @@ function focusStep(way: 'next' | 'previous', rest: Pick<Command, 'icon' | 'keys'
   };
 }
 
-const SETTINGS_PLACE: Partial<Command> = { keys: ['$mod+,'], menus: { file: 900 } };
+const SETTINGS_PAGE: Partial<Command> = { keys: ['$mod+,'], menus: { file: 900 } };
 
 const GO: Command[] = [
   {
@@ -125,7 +125,7 @@ const GO: Command[] = [
     icon,
     keys: [`$mod+${index + 1}`],
     menus: { go: 200 + index },
-    run: () => goToPlace(href),
+    run: () => goToPage(href),
   })),
   {
     id: 'go.tracker',
@@ -144,8 +144,8 @@ const GO: Command[] = [
     title,
     icon,
     menus: { go: 400 + index },
-    ...(href === '/settings/general' && SETTINGS_PLACE),
-    run: () => goToPlace(href),
+    ...(href === '/settings/general' && SETTINGS_PAGE),
+    run: () => goToPage(href),
   })),
   focusStep('next', { icon: 'arrow-down', keys: ['j'] }),
   focusStep('previous', { icon: 'arrow-up', keys: ['k'] }),

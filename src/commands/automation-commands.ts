@@ -1,4 +1,4 @@
-import { deleteRuleDeed, openNewRule, openRule, switchRuleDeed } from '@/context/automations';
+import { deleteRuleOperation, openNewRule, openRule, switchRuleOperation } from '@/context/automations';
 import { translate } from '@/context/language';
 import { perform } from '@/context/perform';
 import { isLoggable } from '@/lib/catalog/values';
@@ -42,7 +42,7 @@ export const AUTOMATION_COMMANDS: Command[] = [
     icon: 'power-outline',
     menus: { onAutomation: 110 },
     when: hasRule,
-    run: (context) => perform(context.app, switchRuleDeed(context.automationId!, !isOn(context))),
+    run: (context) => perform(context.app, switchRuleOperation(context.automationId!, !isOn(context))),
   },
   {
     id: 'automation.delete',
@@ -52,6 +52,6 @@ export const AUTOMATION_COMMANDS: Command[] = [
     menus: { onAutomation: 900 },
     destructive: true,
     when: hasRule,
-    run: ({ app, automationId }) => perform(app, deleteRuleDeed(automationId!)),
+    run: ({ app, automationId }) => perform(app, deleteRuleOperation(automationId!)),
   },
 ];

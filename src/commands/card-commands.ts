@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
-import { changeCardDeed, moveCardDeed, removeCardDeed } from '@/context/card-deeds';
+import { changeCardOperation, moveCardOperation, removeCardOperation } from '@/context/card-deeds';
 import { translate } from '@/context/language';
 import { perform } from '@/context/perform';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Patch } from '@/db/transaction';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { CHART_TYPES, chartTypesFor } from '@/lib/charts/types';
-import { FACE_OPTIONS, shownCards, type ShownCard } from '@/lib/dashboard/cards';
+import { shownCards, VARIANT_OPTIONS, type ShownCard } from '@/lib/dashboard/cards';
 import { chartCard } from '@/lib/dashboard/offers';
 import { movedTo } from '@/lib/ordering';
 import { trackersOnShow } from '@/lib/tracker-groups';
@@ -36,14 +36,14 @@ function submenu(list: (card: ShownCard, catalog: Catalog) => Alternative[]): Pi
     if (!card) return [];
     return list(card, context.catalog).map(({ patch, ...choice }) => ({
       ...choice,
-      run: () => void perform(context.app, changeCardDeed(card.id, patch)),
+      run: () => void perform(context.app, changeCardOperation(card.id, patch)),
     }));
   };
   return { choices, when: (context) => choices(context).length > 0 };
 }
 
-function chartTypes({ face, chartType, trackers }: ShownCard, catalog: Catalog): Alternative[] {
-  if (face !== 'chart') return [];
+function chartTypes({ variant, chartType, trackers }: ShownCard, catalog: Catalog): Alternative[] {
+  if (variant !== 'chart') return [];
   const [tracker, versus = othersThan(tracker, catalog).at(0)] = trackers;
   return CHART_TYPES.filter((type) => chartTypesFor(tracker).includes(type)).flatMap((type) => {
     const patch = type === 'comparison' ? versus && chartCard(type, tracker, versus) : chartCard(type, tracker);
@@ -61,7 +61,7 @@ function comparisons({ chartType, trackers: [tracker, versus] }: ShownCard, cata
 }
 
 function periods(card: ShownCard): Alternative[] {
-  const own = FACE_OPTIONS[card.face].periods;
+  const own = VARIANT_OPTIONS[card.variant].periods;
   return (own.length === 0 ? [] : [null, ...own]).map((period) => ({
     label: translate(`dashboard.periods.${period ?? 'page'}`),
     checked: period === card.period,
@@ -70,7 +70,7 @@ function periods(card: ShownCard): Alternative[] {
 }
 
 const sizes = (card: ShownCard): Alternative[] =>
-  FACE_OPTIONS[card.face].sizes.map((size) => ({
+  VARIANT_OPTIONS[card.variant].sizes.map((size) => ({
     label: translate(`dashboard.sizes.${size}`),
     checked: size === card.size,
     patch: { size },
@@ -84,7 +84,7 @@ function move(step: 1 | -1): Pick<Command, 'when' | 'run'> {
   };
   return {
     when: (context) => orderAfter(context) !== null,
-    run: (context) => perform(context.app, moveCardDeed(orderAfter(context)!, context.cardId!)),
+    run: (context) => perform(context.app, moveCardOperation(orderAfter(context)!, context.cardId!)),
   };
 }
 
@@ -150,7 +150,7 @@ export const CARD_COMMANDS: Command[] = [
     menus: { onCard: 400, view: 420 },
     destructive: true,
     when: (context) => cardIn(context) !== undefined,
-    run: ({ app, cardId }) => perform(app, removeCardDeed(cardId!)),
+    run: ({ app, cardId }) => perform(app, removeCardOperation(cardId!)),
   },
   ...IMAGE_COMMANDS,
 ];

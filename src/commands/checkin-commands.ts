@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { addCardsDeed } from '@/context/card-deeds';
-import { deleteCheckinDeed, duplicateCheckinDeed, moveCheckinDeed } from '@/context/checkin-deeds';
+import { addCardsOperation } from '@/context/card-deeds';
+import { deleteCheckinOperation, duplicateCheckinOperation, moveCheckinOperation } from '@/context/checkin-deeds';
 import { pickCheckinFile, shareCheckin } from '@/context/checkin-files';
 import { openCheckin, openCheckinEditor, startCheckin } from '@/context/open-checkin';
 import { perform } from '@/context/perform';
@@ -32,7 +32,7 @@ function moving(step: -1 | 1): Behaviour {
     checkinsOf(catalog).findIndex(({ id }) => id === checkinId) + step;
   return withCheckin(
     ({ id }, context) =>
-      perform(context.app, moveCheckinDeed(movedTo(idsOf(checkinsOf(context.catalog)), id, placeOf(context)), id)),
+      perform(context.app, moveCheckinOperation(movedTo(idsOf(checkinsOf(context.catalog)), id, placeOf(context)), id)),
     (context) => placeOf(context) in checkinsOf(context.catalog),
   );
 }
@@ -100,7 +100,7 @@ export const CHECKIN_COMMANDS: Command[] = [
     icon: 'grid-outline',
     menus: { onCheckin: 210 },
     ...withCheckin(
-      (checkin, { app }) => perform(app, addCardsDeed([checkinCard(checkin)])),
+      (checkin, { app }) => perform(app, addCardsOperation([checkinCard(checkin)])),
       ({ catalog, checkinId }) => !living(catalog.records, 'card').some((card) => card.checkinId === checkinId),
     ),
   },
@@ -109,7 +109,7 @@ export const CHECKIN_COMMANDS: Command[] = [
     title: 'checkins.commands.duplicate',
     icon: 'duplicate-outline',
     menus: { onCheckin: 220 },
-    ...withCheckin((checkin, { app }) => perform(app, duplicateCheckinDeed(checkin))),
+    ...withCheckin((checkin, { app }) => perform(app, duplicateCheckinOperation(checkin))),
   },
   {
     id: 'checkin.moveUp',
@@ -134,7 +134,7 @@ export const CHECKIN_COMMANDS: Command[] = [
     keys: ['Delete'],
     menus: { onCheckin: 900 },
     destructive: true,
-    ...withCheckin((checkin, { app }) => perform(app, deleteCheckinDeed(checkin))),
+    ...withCheckin((checkin, { app }) => perform(app, deleteCheckinOperation(checkin))),
   },
   viewCommand({
     id: 'session.open',

@@ -1,6 +1,6 @@
 import { repairEntry } from '@/actions/move-entries';
-import { translate, wordingOf } from '@/context/language';
-import { deleteEntriesDeed, openEntry } from '@/context/logging';
+import { formatContextOf, translate } from '@/context/language';
+import { deleteEntriesOperation, openEntry } from '@/context/logging';
 import { moveEntriesTo } from '@/context/moving-entries';
 import { notify } from '@/context/notices';
 import { perform } from '@/context/perform';
@@ -27,12 +27,12 @@ const counted =
 
 async function copyEntries({ app, catalog, tracker, entryIds = [] }: CommandContext): Promise<void> {
   if (!tracker) return;
-  const wording = wordingOf(catalog);
+  const format = formatContextOf(catalog);
 
   const blocks: string[] = [];
   for (const ids of inBatches(entryIds, ENTRIES_A_READ)) {
     const entries = await app.store.read(({ sql }) => readRecords(sql, entryTypeOf(tracker), ids));
-    const cellsById = new Map(entries.map((entry) => [entry.id, entryCells(wording, tracker, entry)]));
+    const cellsById = new Map(entries.map((entry) => [entry.id, entryCells(format, tracker, entry)]));
     blocks.push(tabSeparated(ids.map((id) => cellsById.get(id)).filter((cells) => cells !== undefined)));
   }
   await app.services.clipboard.copyText(blocks.join('\n'));
@@ -111,7 +111,7 @@ export const ENTRY_COMMANDS: Command[] = [
     when: canChange,
     run: ({ app, entryIds = [] }) =>
       perform(app, {
-        name: { key: 'table.repair.deed' },
+        name: { key: 'table.repair.operation' },
         write: (tx) => repairEntry(tx, entryIds[0]),
         notice: () => translate('table.repair.done'),
       }),
@@ -125,6 +125,6 @@ export const ENTRY_COMMANDS: Command[] = [
     menus: { edit: 400, onEntry: 900 },
     destructive: true,
     when: canChange,
-    run: ({ app, entryIds = [] }) => perform(app, deleteEntriesDeed(entryIds)),
+    run: ({ app, entryIds = [] }) => perform(app, deleteEntriesOperation(entryIds)),
   },
 ];

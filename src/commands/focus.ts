@@ -2,8 +2,8 @@
 
 import type { Direction } from '@/lib/neighbours';
 
-import type { Subject } from './types';
+import type { CommandTarget } from './types';
 
-export const focusedSubject = (): Subject | undefined => undefined;
+export const focusedTarget = (): CommandTarget | undefined => undefined;
 
 export const moveFocus: (direction: Direction) => boolean = () => false;

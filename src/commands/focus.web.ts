@@ -12,14 +12,14 @@ import {
   paneOf,
   successors,
 } from './page-items';
-import type { Subject } from './types';
+import type { CommandTarget } from './types';
 
 type Placed = Box & { element: HTMLElement };
 
 /** A group has no keys, so from its heading they still act on what the screen shows. */
-export function focusedSubject(): Subject | undefined {
+export function focusedTarget(): CommandTarget | undefined {
   const item = focusedItem();
-  return item?.kind === 'onGroup' ? undefined : item?.subject;
+  return item?.kind === 'onGroup' ? undefined : item?.target;
 }
 
 function placed(element: HTMLElement): Placed {

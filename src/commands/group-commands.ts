@@ -1,4 +1,4 @@
-import { moveGroupDeed, openGroupEditor, ungroupDeed } from '@/context/groups';
+import { moveGroupOperation, openGroupEditor, ungroupOperation } from '@/context/groups';
 import { perform } from '@/context/perform';
 import { groupsOf } from '@/lib/tracker-groups';
 
@@ -9,7 +9,7 @@ const hasGroup = ({ groupName }: CommandContext): boolean => groupName !== undef
 const stepping = (step: -1 | 1): Pick<Command, 'when' | 'run'> => ({
   when: (context) =>
     hasGroup(context) && groupsOf(context.catalog.trackers).at(step < 0 ? 0 : -1)?.name !== context.groupName,
-  run: ({ app, groupName }) => perform(app, moveGroupDeed(groupName!, step)),
+  run: ({ app, groupName }) => perform(app, moveGroupOperation(groupName!, step)),
 });
 
 export const GROUP_COMMANDS: Command[] = [
@@ -35,6 +35,6 @@ export const GROUP_COMMANDS: Command[] = [
     icon: 'folder-outline',
     menus: { onGroup: 300 },
     when: hasGroup,
-    run: ({ app, groupName }) => perform(app, ungroupDeed(groupName!)),
+    run: ({ app, groupName }) => perform(app, ungroupOperation(groupName!)),
   },
 ];

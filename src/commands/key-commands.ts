@@ -3,10 +3,10 @@ import { matchKeyBindingPress, parseKeybinding } from 'tinykeys';
 import { activeKeys } from './key-preferences';
 import { applies } from './menu-items';
 import { COMMANDS } from './registry';
-import type { Command, CommandContext, ContextMenuKind, Subject } from './types';
+import type { Command, CommandContext, CommandTarget, ContextMenuKind } from './types';
 
 /** Where focus is: in a text field, on a row or card, or anywhere else. */
-type KeyPlace = 'field' | 'item' | 'page';
+type KeyScope = 'field' | 'item' | 'page';
 
 const FIELD_KEYS = /^([acvxyz]|Backspace|Delete|Enter|Home|End|Arrow\w+)$/i;
 const ITEM_KEYS = /^(Backspace|Delete|Enter)$/;
@@ -23,7 +23,7 @@ const presses = (event: KeyboardEvent, command: Command): boolean =>
     .flatMap(spellings)
     .some((binding) => matchKeyBindingPress(event, parseKeybinding(binding)[0]));
 
-function menuOf({ entryIds, cardId, checkinId, automationId }: Subject): ContextMenuKind {
+function menuOf({ entryIds, cardId, checkinId, automationId }: CommandTarget): ContextMenuKind {
   if (entryIds) return 'onEntry';
   if (cardId) return 'onCard';
   if (automationId) return 'onAutomation';
@@ -31,9 +31,9 @@ function menuOf({ entryIds, cardId, checkinId, automationId }: Subject): Context
 }
 
 /** The one command that a key press means, if any. */
-export function commandForKey(event: KeyboardEvent, place: KeyPlace, context: CommandContext): Command | undefined {
-  if (place === 'field' && (!(event.ctrlKey || event.metaKey) || FIELD_KEYS.test(event.key))) return undefined;
-  if (place === 'page' && ITEM_KEYS.test(event.key)) return undefined;
+export function commandForKey(event: KeyboardEvent, scope: KeyScope, context: CommandContext): Command | undefined {
+  if (scope === 'field' && (!(event.ctrlKey || event.metaKey) || FIELD_KEYS.test(event.key))) return undefined;
+  if (scope === 'page' && ITEM_KEYS.test(event.key)) return undefined;
   const bound = COMMANDS.filter((command) => presses(event, command));
   const listedIn = (menu: ContextMenuKind): Command | undefined => bound.find(({ menus = {} }) => menu in menus);
   // A key may reach past the subject to its tracker, but never to destroy it.

@@ -6,8 +6,15 @@ import { groupBy } from '@/lib/collections';
 import { keyLabel } from './key-labels';
 import { activeKeys } from './key-preferences';
 import { COMMANDS } from './registry';
-import { currentSubject } from './subjects';
-import { isBarMenu, type Command, type CommandChoice, type CommandContext, type MenuName, type Subject } from './types';
+import { currentTarget } from './targets';
+import {
+  isBarMenu,
+  type Command,
+  type CommandChoice,
+  type CommandContext,
+  type CommandTarget,
+  type MenuName,
+} from './types';
 
 /** A command as it stands for one subject, ready to draw. */
 export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
@@ -20,11 +27,11 @@ export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
   run(): void;
 }
 
-export function commandContext(app: App, chosen?: Subject): CommandContext {
-  const subject = currentSubject(chosen);
+export function commandContext(app: App, chosen?: CommandTarget): CommandContext {
+  const target = currentTarget(chosen);
   const { catalog } = app.store;
-  const tracker = catalog.trackerById.get(subject.trackerId ?? '');
-  return { ...subject, app, catalog, tracker: tracker?.deletedAt === null ? tracker : undefined };
+  const tracker = catalog.trackerById.get(target.trackerId ?? '');
+  return { ...target, app, catalog, tracker: tracker?.deletedAt === null ? tracker : undefined };
 }
 
 export const findCommand = (id: string): Command | undefined => COMMANDS.find((command) => command.id === id);

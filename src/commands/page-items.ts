@@ -1,11 +1,11 @@
 // The browser's rows and cards, found from their elements, so that none of them needs a listener of its own.
 
-import type { ContextMenuKind, Subject } from './types';
+import type { CommandTarget, ContextMenuKind } from './types';
 
 export interface PageItem {
   element: HTMLElement;
   kind: ContextMenuKind;
-  subject: Subject;
+  target: CommandTarget;
   onArrive?(): void;
 }
 

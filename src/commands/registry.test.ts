@@ -93,8 +93,8 @@ describe('what a key press means', async () => {
   function meaning(press, on, code = '') {
     const [key, ...held] = press.replace('Mod', MOD).split(' ').reverse();
     const event = { key, code, ctrlKey: held.includes(MOD), getModifierState: (name) => held.includes(name) };
-    const [place, subject] = SUBJECTS[on];
-    return commandForKey(event, place, commandContext(app, subject))?.id;
+    const [place, target] = SUBJECTS[on];
+    return commandForKey(event, place, commandContext(app, target))?.id;
   }
 
   test.each([

@@ -3,9 +3,9 @@
 import type { View } from 'react-native';
 import { create } from 'zustand';
 
-import type { MenuName, Subject } from './types';
+import type { CommandTarget, MenuName } from './types';
 
-type Runner = (id: string, subject?: Subject) => void;
+type Runner = (id: string, target?: CommandTarget) => void;
 
 const waiting: Parameters<Runner>[] = [];
 const useRunner = create<{ run?: Runner }>(() => ({}));
@@ -13,10 +13,10 @@ const useRunner = create<{ run?: Runner }>(() => ({}));
 export const useRegistryLoaded = (): boolean => useRunner(({ run }) => run !== undefined);
 
 /** Runs a command if it applies, by default to the current subject. */
-export function runCommand(id: string, subject?: Subject): void {
+export function runCommand(id: string, target?: CommandTarget): void {
   const { run } = useRunner.getState();
-  if (run) run(id, subject);
-  else waiting.push([id, subject]);
+  if (run) run(id, target);
+  else waiting.push([id, target]);
 }
 
 export function runCommandsWith(run: Runner): void {
@@ -29,15 +29,15 @@ export type MenuAnchor = { x: number; y: number } | View;
 
 export interface OpenMenu {
   kind: MenuName;
-  subject?: Subject;
+  target?: CommandTarget;
   anchor?: MenuAnchor | null;
 }
 
 export const useOpenMenu = create<{ menu: OpenMenu | null }>(() => ({ menu: null }));
 
 /** Without an anchor, it hangs from what has focus: the button that was just pressed. Phones show a sheet. */
-export function openMenu(kind: MenuName, subject?: Subject, anchor?: MenuAnchor | null): void {
-  useOpenMenu.setState({ menu: { kind, subject, anchor } });
+export function openMenu(kind: MenuName, target?: CommandTarget, anchor?: MenuAnchor | null): void {
+  useOpenMenu.setState({ menu: { kind, target, anchor } });
 }
 
 export const closeMenu = (): void => useOpenMenu.setState({ menu: null });

@@ -11,11 +11,11 @@ export interface ShortcutTopic {
 
 /** A command goes under the first of these whose menus list it. */
 const BY_MENU: [title: MessageKey, ...menus: MenuName[]][] = [
-  ['common.places.trackers', 'onTracker', 'tracker'],
+  ['common.pages.trackers', 'onTracker', 'tracker'],
   ['desktop.shortcuts.entries', 'onEntry'],
   ['desktop.shortcuts.cards', 'onCard'],
-  ['common.places.checkins', 'onCheckin'],
-  ['common.places.automations', 'onAutomation'],
+  ['common.pages.checkins', 'onCheckin'],
+  ['common.pages.automations', 'onAutomation'],
   ['desktop.shortcuts.general', 'file', 'edit', 'help'],
   ['desktop.menus.view', 'view'],
 ];

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 
 import type { Arrangement } from '@/actions/organize-trackers';
-import { arrangeTrackersDeed } from '@/context/arrange-deed';
-import { translate, wordingOf } from '@/context/language';
+import { arrangeTrackersOperation } from '@/context/arrange-deed';
+import { formatContextOf, translate } from '@/context/language';
 import { logInOneTap, openQuickLog } from '@/context/logging';
 import { openTrackerEditor } from '@/context/navigation';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import {
-  deleteTrackerDeed,
-  duplicateTrackerDeed,
-  groupTrackerDeed,
-  hideTrackerDeed,
-  pinTrackerDeed,
+  deleteTrackerOperation,
+  duplicateTrackerOperation,
+  groupTrackerOperation,
+  hideTrackerOperation,
+  pinTrackerOperation,
 } from '@/context/tracker-deeds';
 import { useLayout } from '@/hooks/use-layout';
 import type { Tracker } from '@/lib/catalog';
@@ -64,12 +64,12 @@ const stepping = (step: -1 | 1): Pick<TrackerCommand, 'when' | 'run'> => ({
   when: (context) => !context.cardId && orderAfterStep(context, step) !== null,
   run(context) {
     const arrangement = orderAfterStep(context, step);
-    return arrangement && perform(context.app, arrangeTrackersDeed(arrangement));
+    return arrangement && perform(context.app, arrangeTrackersOperation(arrangement));
   },
 });
 
 function groupChoices({ app, catalog, tracker }: OnTracker): CommandChoice[] {
-  const moveTo = (group: string | null) => () => void perform(app, groupTrackerDeed(tracker, group));
+  const moveTo = (group: string | null) => () => void perform(app, groupTrackerOperation(tracker, group));
   return [
     ...groupsOf(catalog.trackers).map(({ name, trackers }) => ({
       label: name,
@@ -98,7 +98,7 @@ export const TRACKER_COMMANDS: Command[] = [
     id: 'tracker.logDefault',
     title: 'trackers.commands.logDefault',
     titleFor({ catalog, tracker }) {
-      const amount = describeOneTap(wordingOf(catalog), tracker);
+      const amount = describeOneTap(formatContextOf(catalog), tracker);
       return amount && translate('trackers.commands.logAmount', { amount });
     },
     icon: 'flash-outline',
@@ -130,14 +130,14 @@ export const TRACKER_COMMANDS: Command[] = [
     titleFor: ({ tracker }) => (tracker.pinned ? translate('trackers.commands.unpin') : undefined),
     icon: 'pin-outline',
     keys: ['p'],
-    run: ({ app, tracker }) => perform(app, pinTrackerDeed(tracker, !tracker.pinned)),
+    run: ({ app, tracker }) => perform(app, pinTrackerOperation(tracker, !tracker.pinned)),
   }),
   onTracker(210, {
     id: 'tracker.hide',
     title: 'trackers.commands.hide',
     titleFor: ({ tracker }) => (tracker.hidden ? translate('trackers.commands.unhide') : undefined),
     icon: 'eye-off-outline',
-    run: ({ app, tracker }) => perform(app, hideTrackerDeed(tracker, !tracker.hidden)),
+    run: ({ app, tracker }) => perform(app, hideTrackerOperation(tracker, !tracker.hidden)),
   }),
   onTracker(220, {
     id: 'tracker.group',
@@ -164,7 +164,7 @@ export const TRACKER_COMMANDS: Command[] = [
     title: 'trackers.commands.duplicate',
     icon: 'duplicate-outline',
     when: ({ tracker }) => tracker.kind !== 'connected',
-    run: ({ app, tracker }) => perform(app, duplicateTrackerDeed(tracker)),
+    run: ({ app, tracker }) => perform(app, duplicateTrackerOperation(tracker)),
   }),
   onTracker(310, {
     id: 'tracker.merge',
@@ -179,6 +179,6 @@ export const TRACKER_COMMANDS: Command[] = [
     icon: 'trash-outline',
     keys: ['Delete'],
     destructive: true,
-    run: ({ app, tracker }) => perform(app, deleteTrackerDeed(tracker)),
+    run: ({ app, tracker }) => perform(app, deleteTrackerOperation(tracker)),
   }),
 ];

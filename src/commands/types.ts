@@ -4,7 +4,7 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import type { MessageKey } from '@/lib/problem';
 
 /** What a command acts on: whatever was right-clicked, else what has focus, else what the screen shows. */
-export interface Subject {
+export interface CommandTarget {
   trackerId?: string;
   /** The tracker is among the sidebar's pins, which have an order of their own. */
   amongPins?: boolean;
@@ -17,7 +17,7 @@ export interface Subject {
   handlers?: Record<string, (() => void) | undefined>;
 }
 
-export interface CommandContext extends Subject {
+export interface CommandContext extends CommandTarget {
   app: App;
   catalog: Catalog;
   /** The subject's tracker, while it isn't deleted. */

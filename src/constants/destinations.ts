@@ -2,7 +2,7 @@ import type { MessageKey } from '@/lib/problem';
 
 import type { IconName } from './icons';
 
-interface Place {
+interface Page {
   href: string;
   title: MessageKey;
   icon: IconName;
@@ -11,20 +11,20 @@ interface Place {
 
 /** The four tabs, which head the sidebar in a wide window. */
 export const SECTIONS = [
-  { href: '/', routeName: 'index', title: 'common.places.dashboard', icon: 'grid' },
-  { href: '/trackers', routeName: 'trackers', title: 'common.places.trackers', icon: 'list' },
-  { href: '/checkins', routeName: 'checkins', title: 'common.places.checkins', icon: 'checkbox' },
-  { href: '/charts', routeName: 'charts', title: 'common.places.charts', icon: 'stats-chart' },
-] as const satisfies Place[];
+  { href: '/', routeName: 'index', title: 'common.pages.dashboard', icon: 'grid' },
+  { href: '/trackers', routeName: 'trackers', title: 'common.pages.trackers', icon: 'list' },
+  { href: '/checkins', routeName: 'checkins', title: 'common.pages.checkins', icon: 'checkbox' },
+  { href: '/charts', routeName: 'charts', title: 'common.pages.charts', icon: 'stats-chart' },
+] as const satisfies Page[];
 
 /** Where the menu button leads, and the foot of the sidebar. */
 export const MENU_DESTINATIONS = [
-  { href: '/library', title: 'common.places.library', icon: 'library-outline' },
-  { href: '/sources', title: 'common.places.sources', icon: 'link-outline' },
-  { href: '/automations', title: 'common.places.automations', icon: 'flash-outline' },
-  { href: '/deleted', title: 'common.places.deleted', icon: 'trash-outline' },
-  { href: '/settings/general', title: 'common.places.settings', icon: 'settings-outline' },
-] as const satisfies Place[];
+  { href: '/library', title: 'common.pages.library', icon: 'library-outline' },
+  { href: '/sources', title: 'common.pages.sources', icon: 'link-outline' },
+  { href: '/automations', title: 'common.pages.automations', icon: 'flash-outline' },
+  { href: '/deleted', title: 'common.pages.deleted', icon: 'trash-outline' },
+  { href: '/settings/general', title: 'common.pages.settings', icon: 'settings-outline' },
+] as const satisfies Page[];
 
 export type Destination = (typeof SECTIONS | typeof MENU_DESTINATIONS)[number];
 

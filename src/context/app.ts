@@ -5,7 +5,7 @@ import { Store } from '@/db/store';
 import { idMaker } from '@/lib/ids';
 import type { Services } from '@/platform/types';
 
-import { speak, useLocale } from './language';
+import { setLanguage, useLocale } from './language';
 import { keepPreferencesIn, LANGUAGE, readPreference } from './preferences';
 
 /** The running app: what the entry handed in, and the open database. */
@@ -24,7 +24,7 @@ let loadingWords: Promise<void> | undefined;
 let opening: Promise<App> | undefined;
 
 export function loadWords({ preferences, device }: Services): Promise<void> {
-  loadingWords ??= keepPreferencesIn(preferences).then(() => speak(readPreference(LANGUAGE), device.locale()));
+  loadingWords ??= keepPreferencesIn(preferences).then(() => setLanguage(readPreference(LANGUAGE), device.locale()));
   return loadingWords;
 }
 

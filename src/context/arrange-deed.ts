@@ -1,9 +1,9 @@
 import { arrangeTrackers, type Arrangement } from '@/actions/organize-trackers';
 
-import type { Deed } from './perform';
+import type { Operation } from './perform';
 
-/** Apart from a tracker's other deeds, which the sidebar would otherwise bring into the first bundle. */
-export const arrangeTrackersDeed = (arrangement: Arrangement): Deed<void> => ({
-  name: { key: 'trackers.deeds.move' },
+/** Apart from a tracker's other operations, which the sidebar would otherwise bring into the first bundle. */
+export const arrangeTrackersOperation = (arrangement: Arrangement): Operation<void> => ({
+  name: { key: 'trackers.operations.move' },
   write: (tx) => arrangeTrackers(tx, arrangement),
 });

@@ -7,7 +7,7 @@ import type { Catalog } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 
 import { translate } from './language';
-import type { Deed } from './perform';
+import type { Operation } from './perform';
 import { openPurchases } from './refusals';
 
 export interface AnsweredReminder {
@@ -38,20 +38,20 @@ export function openNewRule(catalog: Catalog, tracker?: string): void {
 
 export const openRule = (id: string): void => router.push({ pathname: '/edit-automation/[id]', params: { id } });
 
-export const switchRuleDeed = (id: string, enabled: boolean): Deed<unknown> => ({
-  name: { key: enabled ? 'automations.deeds.turnOn' : 'automations.deeds.turnOff' },
+export const switchRuleOperation = (id: string, enabled: boolean): Operation<unknown> => ({
+  name: { key: enabled ? 'automations.operations.turnOn' : 'automations.operations.turnOff' },
   write: (tx) => tx.update('automation', id, { enabled }),
 });
 
-export const deleteRuleDeed = (id: string): Deed<void> => ({
-  name: { key: 'automations.deeds.delete' },
+export const deleteRuleOperation = (id: string): Operation<void> => ({
+  name: { key: 'automations.operations.delete' },
   write: (tx) => tx.remove('automation', [id]),
   notice: () => translate('automations.notices.deleted'),
 });
 
 /** `write` counts the entries that it logs. */
-export const firingDeed = (write: (tx: Transaction) => Promise<number>, missed: boolean): Deed<number> => ({
-  name: { key: 'automations.deeds.fire' },
+export const firingOperation = (write: (tx: Transaction) => Promise<number>, missed: boolean): Operation<number> => ({
+  name: { key: 'automations.operations.fire' },
   write,
   notice: (count) => translate(missed ? 'automations.notices.caughtUp' : 'automations.notices.logged', { count }),
 });

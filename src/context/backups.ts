@@ -41,9 +41,9 @@ export async function backUp(app: App): Promise<void> {
   const file = { name: `notchbook-backup-${isoDate(dayOf(momentNow(clock), 0))}.zip`, mimeType: 'application/zip' };
   let absent = 0;
   try {
-    const handOver = await runLongWork('backup.making', (stepOf) =>
+    const handOver = await runLongWork('backup.making', (phaseOf) =>
       files.prepare(file, async (write) => {
-        const options = { holdsMedia: true, progress: stepOf('backup.steps.packing') };
+        const options = { holdsMedia: true, progress: phaseOf('backup.steps.packing') };
         absent = (await writeBackup(backupDevice(app), write, options)).absentMedia.length;
       }),
     );

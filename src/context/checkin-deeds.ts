@@ -5,42 +5,42 @@ import type { Transaction } from '@/db/transaction';
 import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
 
 import { translate } from './language';
-import type { Deed } from './perform';
+import type { Operation } from './perform';
 
-export const addCheckinDeed = (write: (tx: Transaction) => Promise<Checkin>): Deed<Checkin> => ({
-  name: { key: 'checkins.deeds.add' },
+export const addCheckinOperation = (write: (tx: Transaction) => Promise<Checkin>): Operation<Checkin> => ({
+  name: { key: 'checkins.operations.add' },
   write,
   notice: ({ name }) => translate('checkins.notices.added', { name }),
 });
 
-export const duplicateCheckinDeed = ({ name, icon, trackerIds }: Checkin): Deed<Checkin> =>
-  addCheckinDeed((tx) => createCheckin(tx, { name: freeCheckinName(tx.catalog, name), icon, steps: trackerIds }));
+export const duplicateCheckinOperation = ({ name, icon, trackerIds }: Checkin): Operation<Checkin> =>
+  addCheckinOperation((tx) => createCheckin(tx, { name: freeCheckinName(tx.catalog, name), icon, items: trackerIds }));
 
-export const moveCheckinDeed = (ids: readonly string[], movedId: string): Deed<void> => ({
-  name: { key: 'checkins.deeds.move' },
+export const moveCheckinOperation = (ids: readonly string[], movedId: string): Operation<void> => ({
+  name: { key: 'checkins.operations.move' },
   write: (tx) => reorder(tx, ids, movedId),
 });
 
-export const deleteCheckinDeed = ({ id, name }: Checkin): Deed<void> => ({
-  name: { key: 'trackers.deeds.delete', params: { name } },
+export const deleteCheckinOperation = ({ id, name }: Checkin): Operation<void> => ({
+  name: { key: 'trackers.operations.delete', params: { name } },
   write: (tx) => tx.remove('checkin', [id]),
   notice: () => translate('checkins.notices.deleted', { name }),
 });
 
-export const restoreCheckinDeed = ({ id, name }: Checkin): Deed<void> => ({
-  name: { key: 'trackers.deeds.restore', params: { name } },
+export const restoreCheckinOperation = ({ id, name }: Checkin): Operation<void> => ({
+  name: { key: 'trackers.operations.restore', params: { name } },
   write: (tx) => restoreCheckin(tx, id),
   notice: () => translate('checkins.notices.restored'),
 });
 
-export const deleteSessionDeed = (id: string): Deed<void> => ({
-  name: { key: 'checkins.deeds.deletePast' },
+export const deleteSessionOperation = (id: string): Operation<void> => ({
+  name: { key: 'checkins.operations.deletePast' },
   write: (tx) => deleteSession(tx, id),
   notice: () => translate('checkins.notices.pastDeleted'),
 });
 
-export const restoreSessionDeed = (id: string): Deed<void> => ({
-  name: { key: 'checkins.deeds.restorePast' },
+export const restoreSessionOperation = (id: string): Operation<void> => ({
+  name: { key: 'checkins.operations.restorePast' },
   write: (tx) => restoreSession(tx, id),
   notice: () => translate('checkins.notices.restored'),
 });

@@ -13,13 +13,13 @@ import { asProblem, notify } from './notices';
 
 interface OpenedFile {
   /** Rises with each file, so that one opened over another starts a fresh preview. */
-  turn: number;
+  revision: number;
   name?: string;
   blueprint?: Blueprint;
   problem?: Message;
 }
 
-export const useOpenedFile = create<OpenedFile>(() => ({ turn: 0 }));
+export const useOpenedFile = create<OpenedFile>(() => ({ revision: 0 }));
 
 /** Shows what a shared check-in would add, or what is wrong with the file. It writes nothing. */
 export async function openCheckinFile(file: IncomingFile): Promise<void> {
@@ -27,7 +27,7 @@ export async function openCheckinFile(file: IncomingFile): Promise<void> {
     (blueprint) => ({ blueprint }),
     (error: unknown) => ({ problem: asProblem(error) }),
   );
-  useOpenedFile.setState(({ turn }) => ({ turn: turn + 1, name: file.name, ...read }), true);
+  useOpenedFile.setState(({ revision }) => ({ revision: revision + 1, name: file.name, ...read }), true);
   router.navigate('/shared-checkin');
 }
 

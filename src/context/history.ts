@@ -9,49 +9,49 @@ import { say, translate } from './language';
 import { notify } from './notices';
 import { showRefusal } from './refusals';
 
-const STEPS_KEPT = 100;
+const ITEMS_KEPT = 100;
 
 /** Takes back work that is too large to list its changes, and gives what takes that back in turn. */
 export type Reversal = () => Promise<Reversal>;
 
-export type Step = {
+export type UndoItem = {
   /** Follows "Undo" in the Edit menu: "Delete 3 Entries". */
   name: Message;
 } & ({ changes: readonly Change[] } | { reverse: Reversal });
 
 /** This run's undo and redo stacks, latest last. */
-export const useHistory = create<{ undo: Step[]; redo: Step[] }>(() => ({ undo: [], redo: [] }));
+export const useHistory = create<{ undo: UndoItem[]; redo: UndoItem[] }>(() => ({ undo: [], redo: [] }));
 
-export function remember(step: Step): void {
-  useHistory.setState(({ undo }) => ({ undo: [...undo, step].slice(-STEPS_KEPT), redo: [] }));
+export function remember(item: UndoItem): void {
+  useHistory.setState(({ undo }) => ({ undo: [...undo, item].slice(-ITEMS_KEPT), redo: [] }));
 }
 
 /** Says what a step did, beside a button that undoes it. */
-export function offerUndo(app: App, step: Step, text: string): void {
-  notify({ text, action: { label: translate('common.undo'), run: () => void travel(app, 'undo', step) } });
+export function offerUndo(app: App, item: UndoItem, text: string): void {
+  notify({ text, action: { label: translate('common.undo'), run: () => void undoOrRedo(app, 'undo', item) } });
 }
 
-async function reversed({ store }: App, step: Step): Promise<Step> {
-  if ('reverse' in step) return { name: step.name, reverse: await step.reverse() };
-  const { changes } = await store.write((tx) => revert(tx, step.changes));
-  return { name: step.name, changes };
+async function reversed({ store }: App, item: UndoItem): Promise<UndoItem> {
+  if ('reverse' in item) return { name: item.name, reverse: await item.reverse() };
+  const { changes } = await store.write((tx) => revert(tx, item.changes));
+  return { name: item.name, changes };
 }
 
 /** Undoes or redoes a step, by default the latest. */
-export async function travel(app: App, way: 'undo' | 'redo', chosen?: Step): Promise<void> {
+export async function undoOrRedo(app: App, way: 'undo' | 'redo', chosen?: UndoItem): Promise<void> {
   const stack = useHistory.getState()[way];
-  const step = chosen ?? stack.at(-1);
-  if (!step || !stack.includes(step)) return;
-  const push = (onto: 'undo' | 'redo', pushed: Step): void =>
+  const item = chosen ?? stack.at(-1);
+  if (!item || !stack.includes(item)) return;
+  const push = (onto: 'undo' | 'redo', pushed: UndoItem): void =>
     useHistory.setState((stacks) => ({ [onto]: [...stacks[onto], pushed] }));
 
   // Taken off first, so that a second press goes one step further.
-  useHistory.setState({ [way]: stack.filter((other) => other !== step) });
+  useHistory.setState({ [way]: stack.filter((other) => other !== item) });
   try {
-    push(way === 'undo' ? 'redo' : 'undo', await reversed(app, step));
-    notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step: say(step.name) }) });
+    push(way === 'undo' ? 'redo' : 'undo', await reversed(app, item));
+    notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step: say(item.name) }) });
   } catch (error) {
-    push(way, step);
+    push(way, item);
     showRefusal(error);
   }
 }

@@ -13,15 +13,15 @@ interface Offered {
   /** A file, or cells pasted from a spreadsheet. */
   input: IncomingFile | string | null;
   /** Rises with each one, so that the preview starts afresh. */
-  turn: number;
+  revision: number;
   previewOpen: boolean;
 }
 
-export const useOffered = create<Offered>(() => ({ input: null, turn: 0, previewOpen: false }));
+export const useOffered = create<Offered>(() => ({ input: null, revision: 0, previewOpen: false }));
 
 export function previewImport(input: IncomingFile | string): void {
-  const { turn, previewOpen } = useOffered.getState();
-  useOffered.setState({ input, turn: turn + 1 });
+  const { revision, previewOpen } = useOffered.getState();
+  useOffered.setState({ input, revision: revision + 1 });
   if (!previewOpen) router.push('/import');
 }
 

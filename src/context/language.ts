@@ -4,18 +4,18 @@ import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
 import type { Catalog } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Language, Locale } from '@/lib/locale';
 import type { Message, Translate } from '@/lib/problem';
 import { loadStrings } from '@/locales';
 import { setUpTranslation } from '@/locales/set-up';
 
-/** The app's language with the device's region. `speak` fills it before the first screen. */
+/** The app's language with the device's region. `setLanguage` fills it before the first screen. */
 export const useLocale = create<Locale>(() => ({}) as Locale);
 
 setUpTranslation(i18next.use(initReactI18next), useLocale.getState);
 
-export async function speak(language: Language | null, system: Locale): Promise<void> {
+export async function setLanguage(language: Language | null, system: Locale): Promise<void> {
   const chosen = language ?? system.language;
   if (!i18next.hasResourceBundle(chosen, 'translation')) {
     i18next.addResourceBundle(chosen, 'translation', await loadStrings(chosen));
@@ -26,8 +26,12 @@ export async function speak(language: Language | null, system: Locale): Promise<
 
 /** For code outside components, which use `useT` so that they follow a change of language. */
 export const translate = i18next.t.bind(i18next) as Translate;
-/** `useWording` for code outside components. */
-export const wordingOf = (catalog: Catalog): Wording => ({ t: translate, locale: useLocale.getState(), catalog });
+/** `useFormatContext` for code outside components. */
+export const formatContextOf = (catalog: Catalog): FormatContext => ({
+  t: translate,
+  locale: useLocale.getState(),
+  catalog,
+});
 
 export const say = (message: Message): string => translate(message.key, message.params);
 

@@ -5,7 +5,7 @@ import type { Message } from '@/lib/problem';
 import type { Crypto } from '@/platform/crypto/types';
 
 import type { App } from './app';
-import { say, translate, wordingOf } from './language';
+import { formatContextOf, say, translate } from './language';
 import { logNow, openPrefilledLog } from './logging';
 import { readPreference, setPreference, type Preference } from './preferences';
 import { ask } from './questions';
@@ -28,8 +28,8 @@ async function goesOnDespite(problem: Message): Promise<boolean> {
 }
 
 export async function followLogLink(app: App, query: string): Promise<void> {
-  const wording = wordingOf(app.store.catalog);
-  const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), wording);
+  const format = formatContextOf(app.store.catalog);
+  const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), format);
   if (entry && (await logNow(app, entry))) return;
   if (!problem || (await goesOnDespite(problem))) openPrefilledLog(prefill);
 }

@@ -13,9 +13,9 @@ import { joinParts } from '@/lib/units/format';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
 import type { App } from './app';
-import { translate, wordingOf } from './language';
+import { formatContextOf, translate } from './language';
 import { notifyFailure } from './notices';
-import { perform, type Deed } from './perform';
+import { perform, type Operation } from './perform';
 import { ask } from './questions';
 
 export const openQuickLog = (id: string): void => router.push({ pathname: '/log/[id]', params: { id } });
@@ -42,12 +42,16 @@ export function openPrefilledLog(prefill: LogPrefill): void {
   router.push({ pathname: '/log/[id]', params: { id: prefill.trackerId ?? ANY_TRACKER, prefill: key } });
 }
 
-/** The same deed, also saving a form's changes to the extras of its entry or of that entry's check-in. */
-export function withExtras(deed: Deed<Entry>, changes: ExtraChanges, owner: 'id' | 'sessionId' = 'id'): Deed<Entry> {
+/** The same operation, also saving a form's changes to the extras of its entry or of that entry's check-in. */
+export function withExtras(
+  operation: Operation<Entry>,
+  changes: ExtraChanges,
+  owner: 'id' | 'sessionId' = 'id',
+): Operation<Entry> {
   return {
-    ...deed,
+    ...operation,
     async write(tx) {
-      const entry = await deed.write(tx);
+      const entry = await operation.write(tx);
       const ownerId = entry[owner];
       if (ownerId) await saveExtras(tx, ownerId, changes);
       return entry;
@@ -55,33 +59,33 @@ export function withExtras(deed: Deed<Entry>, changes: ExtraChanges, owner: 'id'
   };
 }
 
-export function logDeed(app: App, draft: EntryDraft): Deed<Entry> {
+export function logOperation(app: App, draft: EntryDraft): Operation<Entry> {
   return {
-    name: { key: 'entries.deed.log' },
+    name: { key: 'entries.operation.log' },
     write: (tx) => logEntry(tx, draft),
     notice(entry) {
       const tracker = app.store.catalog.trackerById.get(entry.trackerId)!;
       if (tracker.kind === 'note') return translate('entries.noted', { tracker: tracker.name });
       return translate('entries.logged', {
         tracker: tracker.name,
-        value: describeEntry(wordingOf(app.store.catalog), tracker, entry),
+        value: describeEntry(formatContextOf(app.store.catalog), tracker, entry),
       });
     },
   };
 }
 
-export function editEntryDeed(id: string, edit: EntryEdit): Deed<Entry> {
+export function editEntryOperation(id: string, edit: EntryEdit): Operation<Entry> {
   return {
-    name: { key: 'entries.deed.edit' },
+    name: { key: 'entries.operation.edit' },
     write: (tx) => editEntry(tx, id, edit),
     notice: () => translate('entries.edited'),
   };
 }
 
-export function deleteEntriesDeed(ids: readonly string[]): Deed<void> {
+export function deleteEntriesOperation(ids: readonly string[]): Operation<void> {
   const params = { count: ids.length };
   return {
-    name: { key: 'entries.deed.delete', params },
+    name: { key: 'entries.operation.delete', params },
     write: (tx) => tx.remove('entry', ids),
     notice: () => translate('entries.deleted', params),
   };
@@ -89,20 +93,20 @@ export function deleteEntriesDeed(ids: readonly string[]): Deed<void> {
 
 /** Whether to go on saving. A meter reading below the one before it asks if the meter was reset. */
 export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?: string): Promise<boolean> {
-  const wording = wordingOf(app.store.catalog);
-  const tracker = wording.catalog.trackerById.get(draft.trackerId);
+  const format = formatContextOf(app.store.catalog);
+  const tracker = format.catalog.trackerById.get(draft.trackerId);
   if (!tracker?.meter) return true;
   const given = valueForKind(tracker, draft);
   // The save itself refuses these, with the reason.
-  if (valueProblem(wording.catalog, tracker, given, wording.locale)) return true;
-  const reading = numberIn(wording.catalog, given, tracker.unitId);
+  if (valueProblem(format.catalog, tracker, given, format.locale)) return true;
+  const reading = numberIn(format.catalog, given, tracker.unitId);
   const before = await app.store
     .read((reader) => loadReadingBefore(reader, tracker, draft.moment?.at, entryId))
     .catch(notifyFailure);
   if (before === undefined) return false;
   if (reading === null || before === null || compareValues(reading, before) >= 0) return true;
 
-  const shown = (value: number): string => joinParts(numberParts(wording, tracker, value));
+  const shown = (value: number): string => joinParts(numberParts(format, tracker, value));
   const answer = await ask({
     title: translate('capture.meter.question'),
     message: translate('capture.meter.explanation', { reading: shown(reading), before: shown(before) }),
@@ -114,7 +118,7 @@ export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?:
 
 /** Logs from a button or command, with Undo in the notice bar. */
 export async function logNow(app: App, draft: EntryDraft): Promise<Entry | undefined> {
-  return (await confirmMeterReading(app, draft)) ? perform(app, logDeed(app, draft)) : undefined;
+  return (await confirmMeterReading(app, draft)) ? perform(app, logOperation(app, draft)) : undefined;
 }
 
 /** Logs the tracker's default value, or opens Quick Log where it has none. */

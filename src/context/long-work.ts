@@ -7,7 +7,7 @@ import { holdDraft } from './drafts';
 
 interface RunningWork {
   title: MessageKey;
-  step: MessageKey;
+  phase: MessageKey;
   share: number;
   /** False at first, so that work that is over at once flashes no sheet. */
   shown: boolean;
@@ -16,7 +16,7 @@ interface RunningWork {
 }
 
 /** Names a step, and the stretch of the bar that it fills. */
-export type StepOf = (step: MessageKey, from?: number, to?: number) => Progress;
+export type PhaseOf = (phase: MessageKey, from?: number, to?: number) => Progress;
 
 const UNSHOWN_MS = 150;
 const REDRAW_MS = 200;
@@ -27,18 +27,18 @@ const update = (change: Partial<RunningWork>): void =>
   useLongWork.setState(({ work }) => ({ work: work && { ...work, ...change } }));
 
 /** For taking back what the running work has done: the bar empties from where it stopped. */
-export function retreat(step: MessageKey): Progress {
+export function retreat(phase: MessageKey): Progress {
   let reached: number | undefined;
   return (share) => {
     reached ??= useLongWork.getState().work?.share ?? 0;
-    update({ step, share: reached * (1 - share), cancel: undefined });
+    update({ phase, share: reached * (1 - share), cancel: undefined });
   };
 }
 
 /** Runs work behind a progress sheet. It gives undefined if it was cancelled, or if other work is running. */
 export async function runLongWork<Result>(
   title: MessageKey,
-  work: (stepOf: StepOf) => Promise<Result>,
+  work: (phaseOf: PhaseOf) => Promise<Result>,
 ): Promise<Result | undefined> {
   if (useLongWork.getState().work) return undefined;
   let cancelled = false;
@@ -47,23 +47,23 @@ export async function runLongWork<Result>(
     cancelled = true;
     update({ cancel: undefined });
   };
-  useLongWork.setState({ work: { title, step: title, share: 0, shown: false, cancel } });
+  useLongWork.setState({ work: { title, phase: title, share: 0, shown: false, cancel } });
   const allowReload = holdDraft();
   const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
 
-  const stepOf: StepOf = (step, from = 0, to = 1) => {
-    if (useLongWork.getState().work?.step === title) update({ step });
+  const phaseOf: PhaseOf = (phase, from = 0, to = 1) => {
+    if (useLongWork.getState().work?.phase === title) update({ phase });
     const report: Progress = (share) => {
       if (cancelled) throw new Cancelled();
-      if (useLongWork.getState().work?.step === step && performance.now() - drawnAt < REDRAW_MS) return;
+      if (useLongWork.getState().work?.phase === phase && performance.now() - drawnAt < REDRAW_MS) return;
       drawnAt = performance.now();
-      update({ step, share });
+      update({ phase, share });
     };
     return between(report, from, to);
   };
 
   try {
-    return await work(stepOf);
+    return await work(phaseOf);
   } catch (error) {
     if (error instanceof Cancelled) return undefined;
     throw error;

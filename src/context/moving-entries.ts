@@ -5,12 +5,12 @@ import type { Entry } from '@/lib/records';
 
 import type { App } from './app';
 import { say, translate } from './language';
-import { commit, perform, type Deed } from './perform';
+import { commit, perform, type Operation } from './perform';
 import { ask } from './questions';
 import { showRefusal } from './refusals';
 
-const moveDeed = (ids: readonly string[], target: Tracker, keepNumbers: boolean): Deed<Entry[]> => ({
-  name: { key: 'table.move.deed', params: { count: ids.length } },
+const moveOperation = (ids: readonly string[], target: Tracker, keepNumbers: boolean): Operation<Entry[]> => ({
+  name: { key: 'table.move.operation', params: { count: ids.length } },
   write: (tx) => moveEntries(tx, ids, target.id, { keepNumbers }),
   notice: (moved) => translate('table.move.done', { count: moved.length, tracker: target.name }),
 });
@@ -18,7 +18,7 @@ const moveDeed = (ids: readonly string[], target: Tracker, keepNumbers: boolean)
 /** Moves entries as one undoable step, asking first where their unit doesn't convert to the target's. */
 export async function moveEntriesTo(app: App, ids: readonly string[], target: Tracker): Promise<void> {
   try {
-    await commit(app, moveDeed(ids, target, false));
+    await commit(app, moveOperation(ids, target, false));
   } catch (error) {
     if (!(error instanceof Problem && error.key === 'table.move.otherUnit')) return showRefusal(error);
     const answer = await ask({
@@ -26,6 +26,6 @@ export async function moveEntriesTo(app: App, ids: readonly string[], target: Tr
       message: say(error),
       answers: [{ value: 'keep', label: translate('table.move.keep') }],
     });
-    if (answer) await perform(app, moveDeed(ids, target, true));
+    if (answer) await perform(app, moveOperation(ids, target, true));
   }
 }

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { goToPlace } from '@/commands/places';
+import { goToPage } from '@/commands/places';
 import { useLayout } from '@/hooks/use-layout';
 
 /** Shows a check-in's detail: beside the list where there is room, and otherwise as a pushed page. */
 export function openCheckin(id: string): void {
   const { wide, split } = useLayout.getState();
-  (wide ? goToPlace : router.navigate)({ pathname: split ? '/checkins' : '/checkins/[id]', params: { id } });
+  (wide ? goToPage : router.navigate)({ pathname: split ? '/checkins' : '/checkins/[id]', params: { id } });
 }
 
 export const startCheckin = (id: string): void => router.push({ pathname: '/run/[id]', params: { id } });
@@ -14,4 +14,4 @@ export const openSession = (id: string): void => router.push({ pathname: '/sessi
 export const openCheckinEditor = (id: string): void => router.push({ pathname: '/edit-checkin/[id]', params: { id } });
 
 /** Leaves the form that made a check-in for the list, which shows it. */
-export const showNewCheckin = (id: string): void => goToPlace({ pathname: '/checkins', params: { id } });
+export const showNewCheckin = (id: string): void => goToPage({ pathname: '/checkins', params: { id } });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { goToPlace } from '@/commands/places';
+import { goToPage } from '@/commands/places';
 import { useLayout } from '@/hooks/use-layout';
 import type { DayRange } from '@/lib/time/days';
 
@@ -8,6 +8,6 @@ import type { DayRange } from '@/lib/time/days';
 export function openTracker(id: string, days?: DayRange): void {
   const params = { id, ...(days && { from: days.from, to: days.to }) };
   const { wide, split } = useLayout.getState();
-  if (split) goToPlace({ pathname: '/trackers', params });
-  else (wide ? goToPlace : router.navigate)({ pathname: '/trackers/[id]', params });
+  if (split) goToPage({ pathname: '/trackers', params });
+  else (wide ? goToPage : router.navigate)({ pathname: '/trackers/[id]', params });
 }

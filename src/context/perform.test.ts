@@ -11,7 +11,7 @@ vi.mock('expo-router', () => ({ router: {} }));
 test.each([
   [{ text: 'Not a picture', failure: true }, null],
   [{ text: 'Deleted Water' }, { text: 'Deleted Water' }],
-])('after %j, a deed that succeeds quietly leaves %j', async (notice, left) => {
+])('after %j, an operation that succeeds quietly leaves %j', async (notice, left) => {
   const app: any = { store: await openStore() };
   notify(notice);
   await commit(app, { name: { key: 'themes.change' }, write: (tx) => changeLook(tx, { texture: 'dots' }) });

@@ -8,7 +8,7 @@ import { notify, useNotice } from './notices';
 import { showRefusal } from './refusals';
 
 /** Something that the user does to their data. */
-export interface Deed<Result> {
+export interface Operation<Result> {
   /** Follows "Undo" in the Edit menu. */
   name: Message;
   write(tx: Transaction): Promise<Result>;
@@ -16,21 +16,21 @@ export interface Deed<Result> {
   notice?(result: Result): string;
 }
 
-/** Commits a deed as one undoable step. Throws what the write path refuses. */
-export async function commit<Result>(app: App, deed: Deed<Result>): Promise<Result> {
+/** Commits an operation as one undoable step. Throws what the write path refuses. */
+export async function commit<Result>(app: App, operation: Operation<Result>): Promise<Result> {
   const { notice: earlier } = useNotice.getState();
-  const { result, changes } = await app.store.write(deed.write);
+  const { result, changes } = await app.store.write(operation.write);
   if (changes.length === 0) return result;
-  const step = { name: deed.name, changes };
-  remember(step);
+  const item = { name: operation.name, changes };
+  remember(item);
   await commitShown(app.store);
-  if (deed.notice) offerUndo(app, step, deed.notice(result));
+  if (operation.notice) offerUndo(app, item, operation.notice(result));
   // Left in view, a first try's failure would seem to be this one's.
   else if (earlier?.failure && useNotice.getState().notice === earlier) notify(null);
   return result;
 }
 
 /** `commit` for a button or command with no form to show a refusal in. */
-export function perform<Result>(app: App, deed: Deed<Result>): Promise<Result | undefined> {
-  return commit(app, deed).catch((error: unknown) => void showRefusal(error));
+export function perform<Result>(app: App, operation: Operation<Result>): Promise<Result | undefined> {
+  return commit(app, operation).catch((error: unknown) => void showRefusal(error));
 }

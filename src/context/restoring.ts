@@ -69,12 +69,12 @@ async function countLost(hashes: readonly string[]): Promise<number> {
 
 async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offer, 'mode' | 'renewed'>): Promise<void> {
   show(null);
-  const offer = await runLongWork('backup.reading', async (stepOf): Promise<Offer> => {
-    const checking = stepOf('backup.steps.checking', 0.1);
+  const offer = await runLongWork('backup.reading', async (phaseOf): Promise<Offer> => {
+    const checking = phaseOf('backup.steps.checking', 0.1);
     await startBackups(app);
     await settleRestore(backupDevice(app));
     const backup = await open();
-    const folderUnread = !(await mergeFolder(stepOf('backup.steps.merging', 0, 0.1)));
+    const folderUnread = !(await mergeFolder(phaseOf('backup.steps.merging', 0, 0.1)));
     const preview = await previewRestore(backupDevice(app), backup, checking);
     return { ...terms, preview, folderUnread, lostMedia: await countLost(preview.unavailableMedia) };
   }).catch((error: unknown) => showFailure(app, error));
@@ -107,10 +107,10 @@ async function settle(app: App): Promise<void> {
 export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode): Promise<void> {
   show(null);
   try {
-    await runLongWork('backup.restoring', async (stepOf) => {
+    await runLongWork('backup.restoring', async (phaseOf) => {
       await restore(backupDevice(app), preview, mode, {
-        safety: stepOf('backup.steps.safety', 0, 0.3),
-        writing: stepOf('backup.steps.writing', 0.3),
+        safety: phaseOf('backup.steps.safety', 0, 0.3),
+        writing: phaseOf('backup.steps.writing', 0.3),
         takingBack: retreat('backup.steps.takingBack'),
       });
       const undo = { label: translate('common.undo'), run: () => void offerUndo(app).catch(notifyFailure) };

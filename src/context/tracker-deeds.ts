@@ -4,22 +4,22 @@ import { flagTracker, moveToGroup } from '@/actions/organize-trackers';
 import type { Tracker } from '@/lib/catalog';
 
 import { translate } from './language';
-import type { Deed } from './perform';
+import type { Operation } from './perform';
 
-export const pinTrackerDeed = ({ id, name }: Tracker, pinned: boolean): Deed<void> => ({
-  name: { key: pinned ? 'trackers.deeds.pin' : 'trackers.deeds.unpin', params: { name } },
+export const pinTrackerOperation = ({ id, name }: Tracker, pinned: boolean): Operation<void> => ({
+  name: { key: pinned ? 'trackers.operations.pin' : 'trackers.operations.unpin', params: { name } },
   write: (tx) => flagTracker(tx, id, { pinned }),
   notice: () => translate(pinned ? 'trackers.notices.pinned' : 'trackers.notices.unpinned', { name }),
 });
 
-export const hideTrackerDeed = ({ id, name }: Tracker, hidden: boolean): Deed<void> => ({
-  name: { key: hidden ? 'trackers.deeds.hide' : 'trackers.deeds.unhide', params: { name } },
+export const hideTrackerOperation = ({ id, name }: Tracker, hidden: boolean): Operation<void> => ({
+  name: { key: hidden ? 'trackers.operations.hide' : 'trackers.operations.unhide', params: { name } },
   write: (tx) => flagTracker(tx, id, { hidden }),
   notice: () => translate(hidden ? 'trackers.notices.hidden' : 'trackers.notices.unhidden', { name }),
 });
 
-export const groupTrackerDeed = ({ id, name }: Tracker, group: string | null): Deed<void> => ({
-  name: { key: 'trackers.deeds.move' },
+export const groupTrackerOperation = ({ id, name }: Tracker, group: string | null): Operation<void> => ({
+  name: { key: 'trackers.operations.move' },
   write: (tx) => moveToGroup(tx, id, group),
   notice: () =>
     group === null
@@ -27,20 +27,20 @@ export const groupTrackerDeed = ({ id, name }: Tracker, group: string | null): D
       : translate('trackers.notices.grouped', { name, group: group.trim() }),
 });
 
-export const duplicateTrackerDeed = ({ id, name }: Tracker): Deed<Tracker> => ({
-  name: { key: 'trackers.deeds.duplicate', params: { name } },
+export const duplicateTrackerOperation = ({ id, name }: Tracker): Operation<Tracker> => ({
+  name: { key: 'trackers.operations.duplicate', params: { name } },
   write: (tx) => duplicateTracker(tx, id),
   notice: (copy) => translate('trackers.notices.duplicated', { name: copy.name }),
 });
 
-export const deleteTrackerDeed = ({ id, name }: Tracker): Deed<void> => ({
-  name: { key: 'trackers.deeds.delete', params: { name } },
+export const deleteTrackerOperation = ({ id, name }: Tracker): Operation<void> => ({
+  name: { key: 'trackers.operations.delete', params: { name } },
   write: (tx) => deleteTracker(tx, id),
   notice: () => translate('trackers.notices.deleted', { name }),
 });
 
-export const restoreTrackerDeed = ({ id, name }: Tracker): Deed<Tracker> => ({
-  name: { key: 'trackers.deeds.restore', params: { name } },
+export const restoreTrackerOperation = ({ id, name }: Tracker): Operation<Tracker> => ({
+  name: { key: 'trackers.operations.restore', params: { name } },
   write: (tx) => restoreTracker(tx, id),
   notice: (tracker) => translate('trackers.notices.restored', { name: tracker.name }),
 });

@@ -7,7 +7,7 @@ export type Writes = keyof typeof MODES;
 
 const CHECKPOINT_DELAY_MS = 1000;
 /** About eight saves. The whole log is read at each start. */
-const ROWS_A_CHECKPOINT = 50;
+const ROWS_PER_CHECKPOINT = 50;
 const LARGE_COMMIT_RECORDS = 1000;
 
 /**
@@ -22,7 +22,7 @@ export class Journal {
 
   constructor(
     private readonly driver: Driver,
-    private readonly inTurn: (work: () => Promise<void>) => Promise<void>,
+    private readonly enqueue: (work: () => Promise<void>) => Promise<void>,
   ) {}
 
   async tuneFor(writes: Writes): Promise<void> {
@@ -37,13 +37,13 @@ export class Journal {
     if (this.writes === 'bulk') return;
     // The log then starts over, so taking a job back on a full disk needs room for one batch only.
     if (changedCount >= LARGE_COMMIT_RECORDS) return this.pragma('wal_checkpoint');
-    this.timer ??= setTimeout(() => this.inTurn(() => this.checkpoint()).catch(() => undefined), CHECKPOINT_DELAY_MS);
+    this.timer ??= setTimeout(() => this.enqueue(() => this.checkpoint()).catch(() => undefined), CHECKPOINT_DELAY_MS);
   }
 
   private async checkpoint(): Promise<void> {
     this.timer = undefined;
     const [{ rows }] = await this.driver.all<{ rows: number }>('SELECT total_changes() AS rows');
-    if (rows - this.rowsAtCheckpoint < ROWS_A_CHECKPOINT) return;
+    if (rows - this.rowsAtCheckpoint < ROWS_PER_CHECKPOINT) return;
     await this.driver.exec('PRAGMA wal_checkpoint');
     this.rowsAtCheckpoint = rows;
   }

@@ -42,7 +42,7 @@ export interface WriteOptions {
 export type Batch = (tx: Transaction) => Promise<void>;
 
 const DEVICE_ID_LENGTH = 10;
-const BATCHES_A_COMMIT = 10;
+const BATCHES_PER_COMMIT = 10;
 
 /** Turns SQLite's failures into words for the user. */
 function explained(driver: Driver): Driver {
@@ -60,7 +60,7 @@ function explained(driver: Driver): Driver {
 /** The only way to the database. Reads and writes take turns, so never call the store from inside one. */
 export class Store {
   private queue: Promise<unknown> = Promise.resolve();
-  private waitingTurns = 0;
+  private queuedJobs = 0;
   private longWrites = 0;
   private readonly journal: Journal | undefined;
   private readonly commits = createEmitter<Commit>();
@@ -76,7 +76,7 @@ export class Store {
   ) {
     this.deviceId = context.deviceId;
     this.clock = context.clock;
-    this.journal = driver.hasLog ? new Journal(driver, (work) => this.inTurn(work)) : undefined;
+    this.journal = driver.hasLog ? new Journal(driver, (work) => this.enqueue(work)) : undefined;
   }
 
   static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
@@ -92,12 +92,12 @@ export class Store {
   }
 
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
-    return this.inTurn(() => work({ sql: this.driver, catalog: this.catalog, clock: this.clock }));
+    return this.enqueue(() => work({ sql: this.driver, catalog: this.catalog, clock: this.clock }));
   }
 
   /** Commits all of `work` or none of it. Memory changes only after the commit. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       // Not done as a long job ends, since a first sync is many of them in a row.
       if (!this.isWritingBatches) await this.journal?.tuneFor('saves');
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
@@ -130,17 +130,17 @@ export class Store {
   async writeBatches(
     batches: readonly Batch[],
     options: WriteOptions = {},
-    mostACommit = BATCHES_A_COMMIT,
+    mostPerCommit = BATCHES_PER_COMMIT,
   ): Promise<void> {
     let next = 0;
     const writeSome = async (tx: Transaction): Promise<void> => {
-      const end = Math.min(batches.length, next + mostACommit);
+      const end = Math.min(batches.length, next + mostPerCommit);
       do await batches[next](tx);
-      while (++next < end && this.waitingTurns === 0);
+      while (++next < end && this.queuedJobs === 0);
     };
     this.longWrites++;
     try {
-      if (batches.length >= BATCHES_A_COMMIT) await this.inTurn(async () => this.journal?.tuneFor('bulk'));
+      if (batches.length >= BATCHES_PER_COMMIT) await this.enqueue(async () => this.journal?.tuneFor('bulk'));
       while (next < batches.length) await this.write(writeSome, options);
     } finally {
       this.longWrites--;
@@ -153,18 +153,18 @@ export class Store {
 
   /** Closes the connection once the work already asked for is done. Later work never starts. */
   close(): Promise<void> {
-    const closed = this.inTurn(() => this.driver.close());
+    const closed = this.enqueue(() => this.driver.close());
     this.queue = new Promise(() => undefined);
     return closed;
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    this.waitingTurns++;
-    const turn = this.queue.then(() => {
-      this.waitingTurns--;
+  private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.queuedJobs++;
+    const job = this.queue.then(() => {
+      this.queuedJobs--;
       return work();
     });
-    this.queue = turn.catch(() => undefined);
-    return turn;
+    this.queue = job.catch(() => undefined);
+    return job;
   }
 }

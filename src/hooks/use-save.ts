@@ -3,13 +3,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useApp } from '@/context/app';
 import { closingForms } from '@/context/drafts';
 import { asProblem } from '@/context/notices';
-import { commit, type Deed } from '@/context/perform';
+import { commit, type Operation } from '@/context/perform';
 import { openPurchases } from '@/context/refusals';
 import { InvalidInput, type FieldMessages, type Problem } from '@/lib/problem';
 import { Locked } from '@/lib/purchases';
 
-/** A deed, or a question to ask first, which gives no deed where the user backs out. */
-export type Intent<Result> = Deed<Result> | (() => Promise<Deed<Result> | undefined>);
+/** An operation, or a question to ask first, which gives no operation where the user backs out. */
+export type Intent<Result> = Operation<Result> | (() => Promise<Operation<Result> | undefined>);
 
 type Save = <Result>(intent: Intent<Result>, onSaved: (result: Result) => void) => void;
 
@@ -50,10 +50,10 @@ export function useSave(): Saving {
     busy.current = true;
     setProblem(undefined);
     const run = async (): Promise<void> => {
-      const deed = typeof intent === 'function' ? await intent() : intent;
-      if (deed && closes) closingForms.add(busy);
-      if (deed) onSaved(await commit(app, deed));
-      busy.current = closes && deed !== undefined;
+      const operation = typeof intent === 'function' ? await intent() : intent;
+      if (operation && closes) closingForms.add(busy);
+      if (operation) onSaved(await commit(app, operation));
+      busy.current = closes && operation !== undefined;
     };
     run().catch((error: unknown) => {
       busy.current = false;

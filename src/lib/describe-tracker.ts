@@ -1,28 +1,28 @@
 import type { Tracker } from './catalog';
 import { offeredOptions, starsOf } from './catalog/values';
-import { describeAggregate, type Wording } from './describe';
+import { describeAggregate, type FormatContext } from './describe';
 import { NUMBER_STYLES } from './records/trackers';
 import { goalOf } from './stats/goals';
 import { capitalised } from './text';
 import { withSize } from './units/describe';
 
 /** "8 cups a day" or "at most $50.00 a week", to stand inside a line. Null where there is no goal. */
-export function describeGoal(wording: Wording, tracker: Tracker): string | null {
-  const { t, catalog } = wording;
+export function describeGoal(format: FormatContext, tracker: Tracker): string | null {
+  const { t, catalog } = format;
   const goal = goalOf(catalog, tracker);
   if (!goal) return null;
   const amount =
     tracker.kind === 'yesno'
       ? t('editor.facts.times', { count: goal.value })
-      : describeAggregate(wording, tracker, goal.value);
+      : describeAggregate(format, tracker, goal.value);
   return t(`editor.facts.${goal.direction}`, { amount, per: t(`editor.facts.per.${goal.per}`) });
 }
 
-function factsOf(wording: Wording, tracker: Tracker): string[] {
-  const { t, locale, catalog } = wording;
+function factsOf(format: FormatContext, tracker: Tracker): string[] {
+  const { t, locale, catalog } = format;
   const kind = t(`common.kinds.${tracker.kind}`);
   const measuredIn = catalog.units.get(tracker.unitId);
-  const unit = measuredIn && withSize(wording, measuredIn, measuredIn.names[locale.language].plural);
+  const unit = measuredIn && withSize(format, measuredIn, measuredIn.names[locale.language].plural);
   switch (tracker.kind) {
     case 'number': {
       const measure = t(`editor.facts.${tracker.meter ? 'meter' : tracker.aggregation}`);
@@ -45,9 +45,9 @@ function factsOf(wording: Wording, tracker: Tracker): string[] {
 }
 
 /** "Kilograms · average · dial", or "Total · goal 8 cups a day" where there is a goal. */
-export function describeTracker(wording: Wording, tracker: Tracker): string {
-  const facts = factsOf(wording, tracker);
-  const goal = describeGoal(wording, tracker);
-  if (goal) facts.push(wording.t('editor.facts.goal', { goal }));
+export function describeTracker(format: FormatContext, tracker: Tracker): string {
+  const facts = factsOf(format, tracker);
+  const goal = describeGoal(format, tracker);
+  if (goal) facts.push(format.t('editor.facts.goal', { goal }));
   return capitalised(facts.join(' · '));
 }

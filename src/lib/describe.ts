@@ -14,8 +14,8 @@ import { formatDay, formatDayNear, formatTime } from './time/format';
 import type { Calendar } from './time/periods';
 import { amountParts, joinParts, type ValueParts } from './units/format';
 
-/** All that it takes to put data into words. Components get it from `useWording`. */
-export interface Wording {
+/** All that it takes to put data into words. Components get it from `useFormatContext`. */
+export interface FormatContext {
   t: Translate;
   locale: Locale;
   catalog: Catalog;
@@ -29,7 +29,7 @@ export const FORMULA_DECIMALS = 2;
 
 /** A number in the tracker's own unit, with the decimals that it asks for. */
 export function numberParts(
-  { catalog, locale }: Wording,
+  { catalog, locale }: FormatContext,
   tracker: Tracker,
   value: number,
   precision: Precision = 'typed',
@@ -53,38 +53,38 @@ export const unsaved = (tracker: Tracker, value: EntryValue): LoggedValue => ({
 });
 
 /** What one entry says. A unit that doesn't convert to the tracker's is shown as it is. */
-export function entryParts(wording: Wording, tracker: Tracker, entry: LoggedValue): ValueParts {
-  const { t, locale, catalog } = wording;
+export function entryParts(format: FormatContext, tracker: Tracker, entry: LoggedValue): ValueParts {
+  const { t, locale, catalog } = format;
   if (entry.optionId !== null) return wordsAlone(optionOf(tracker, entry.optionId)?.label ?? NO_NUMBER.figure);
   if (entry.color !== null) return wordsAlone(colorName(t, entry.color));
   if (entry.value === null) return wordsAlone(entry.text ?? NO_NUMBER.figure);
   if (tracker.kind === 'yesno') return wordsAlone(t(entry.value ? 'common.yes' : 'common.no'));
-  if (tracker.kind === 'rating') return aggregateParts(wording, tracker, entry.value);
+  if (tracker.kind === 'rating') return aggregateParts(format, tracker, entry.value);
   const value = entryValue(catalog, tracker, entry);
-  if (value !== null) return numberParts(wording, tracker, value);
+  if (value !== null) return numberParts(format, tracker, value);
   return amountParts(entry.value, catalog.units.get(meantUnitId(catalog, entry)), locale);
 }
 
-export const describeEntry = (wording: Wording, tracker: Tracker, entry: LoggedValue): string =>
-  joinParts(entryParts(wording, tracker, entry));
+export const describeEntry = (format: FormatContext, tracker: Tracker, entry: LoggedValue): string =>
+  joinParts(entryParts(format, tracker, entry));
 
 /** A bucket's value: "42 rows", "3.8 of 5", "12 yes" or "9 entries". */
-export function aggregateParts(wording: Wording, tracker: Tracker, value: number | null): ValueParts {
+export function aggregateParts(format: FormatContext, tracker: Tracker, value: number | null): ValueParts {
   if (value === null) return NO_NUMBER;
-  const { t, locale } = wording;
+  const { t, locale } = format;
   const figure = formatNumber(value, locale, 'rounded');
   if (tracker.kind === 'rating') return { figure, unit: t('common.ofMax', { max: starsOf(tracker) }) };
   if (tracker.kind === 'yesno') return { figure, unit: t('common.yesUnit', { count: value }) };
   const measure = measureOf(tracker);
   if (measure === 'count') return { figure, unit: t('common.entryUnit', { count: value }) };
-  return numberParts(wording, tracker, value, measure === 'sum' ? 'typed' : 'rounded');
+  return numberParts(format, tracker, value, measure === 'sum' ? 'typed' : 'rounded');
 }
 
-export const describeAggregate = (wording: Wording, tracker: Tracker, value: number | null): string =>
-  joinParts(aggregateParts(wording, tracker, value));
+export const describeAggregate = (format: FormatContext, tracker: Tracker, value: number | null): string =>
+  joinParts(aggregateParts(format, tracker, value));
 
 /** "Today", "Yesterday", "Monday" or "Oct 12". */
-export function describeDay({ t, locale }: Pick<Wording, 't' | 'locale'>, day: Day, today: Day): string {
+export function describeDay({ t, locale }: Pick<FormatContext, 't' | 'locale'>, day: Day, today: Day): string {
   if (day === today) return t('common.today');
   if (day === today - 1) return t('common.yesterday');
   return day < today && day > today - 7
@@ -94,10 +94,10 @@ export function describeDay({ t, locale }: Pick<Wording, 't' | 'locale'>, day: D
 
 /** The time for something today, and otherwise its day. */
 export function describeWhen(
-  wording: Pick<Wording, 't' | 'locale'>,
+  format: Pick<FormatContext, 't' | 'locale'>,
   moment: Moment,
   { today, dayStart }: Calendar,
 ): string {
   const day = dayOf(moment, dayStart);
-  return day === today ? formatTime(moment, wording.locale) : describeDay(wording, day, today);
+  return day === today ? formatTime(moment, format.locale) : describeDay(format, day, today);
 }

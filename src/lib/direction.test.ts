@@ -20,11 +20,11 @@ test.each([
 });
 
 test('right-to-left words are set apart in sentences, amounts and formulas', async () => {
-  const { store, add, calculate, wording } = await openNotebook();
+  const { store, add, calculate, format } = await openNotebook();
   const { unitId } = await add(WATER, inventedUnit(COFFEE, 'en'));
   const { formula } = await calculate('Half', `[${WATER}] / 2`);
-  const { t, locale } = wording();
+  const { t, locale } = format();
   expect(marked(t('entries.logged', { value: '3', tracker: WATER }))).toBe(`Logged 3 · <${WATER}>`);
   expect(marked(formatAmount(-3, store.catalog.units.get(unitId), locale))).toBe(`−3 <${COFFEE}>`);
-  expect(marked(describeFormula(wording(), formula))).toBe(`[<${WATER}>] ÷ 2`);
+  expect(marked(describeFormula(format(), formula))).toBe(`[<${WATER}>] ÷ 2`);
 });

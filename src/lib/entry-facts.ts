@@ -1,6 +1,6 @@
 import type { Catalog, Tracker } from './catalog';
 import { entryValue, isLoggable, meantUnitId } from './catalog/values';
-import { describeAggregate, describeDay, describeEntry, numberParts, type Wording } from './describe';
+import { describeAggregate, describeDay, describeEntry, numberParts, type FormatContext } from './describe';
 import { editableNumber } from './numbers/format';
 import { compareValues } from './precision';
 import type { Entry } from './records';
@@ -25,67 +25,67 @@ export function moveTargets(catalog: Catalog, source: Tracker): Tracker[] {
 }
 
 /** "Logged as 159.4 lb", for an entry that now reads as another number. */
-export function describeLoggedAs(wording: Wording, tracker: Tracker, entry: Entry): string | undefined {
+export function describeLoggedAs(format: FormatContext, tracker: Tracker, entry: Entry): string | undefined {
   if (entry.origin === 'source') return undefined;
-  const { t, catalog, locale } = wording;
+  const { t, catalog, locale } = format;
   const value = entryValue(catalog, tracker, entry);
   if (value === null || entry.value === null || compareValues(value, entry.value) === 0) return undefined;
   const unit = catalog.units.get(meantUnitId(catalog, entry));
-  return t('table.loggedAs', { amount: withSize(wording, unit, formatAmount(entry.value, unit, locale)) });
+  return t('table.loggedAs', { amount: withSize(format, unit, formatAmount(entry.value, unit, locale)) });
 }
 
 /** "+42 km", or "Baseline" for a meter's first or lower reading. */
 export function describeRise(
-  wording: Wording,
+  format: FormatContext,
   tracker: Tracker,
   entry: Entry,
   rise: number | null,
 ): string | undefined {
-  if (!tracker.meter || isUnconverted(wording.catalog, tracker, entry)) return undefined;
-  return rise === null ? wording.t('table.baseline') : `+${joinParts(numberParts(wording, tracker, rise))}`;
+  if (!tracker.meter || isUnconverted(format.catalog, tracker, entry)) return undefined;
+  return rise === null ? format.t('table.baseline') : `+${joinParts(numberParts(format, tracker, rise))}`;
 }
 
 /** "Read as kg": what repairing an unconverted entry does. */
-export function describeRepair({ t, catalog, locale }: Wording, tracker: Tracker): string {
+export function describeRepair({ t, catalog, locale }: FormatContext, tracker: Tracker): string {
   const unit = catalog.units.get(tracker.unitId);
   return unit ? t('table.repair.readAs', { unit: unitLabel(unit, locale) }) : t('table.repair.dropUnit');
 }
 
 /** What is worth saying of some entries together: "sum 144.9 kg" and "average 72.45 kg", or "2 yes". */
-export function describeTotals(wording: Wording, tracker: Tracker, totals: Totals): string[] {
-  const { t } = wording;
+export function describeTotals(format: FormatContext, tracker: Tracker, totals: Totals): string[] {
+  const { t } = format;
   const [sum, average] = [sumOf(totals), averageOf(totals)];
   const leftOut = totals.unconverted > 0 ? [t('table.leftOut', { count: totals.unconverted })] : [];
   if (sum === null || average === null) return leftOut;
-  if (tracker.kind === 'yesno') return [describeAggregate(wording, tracker, sum)];
-  if (tracker.kind === 'rating') return [t('table.average', { amount: describeAggregate(wording, tracker, average) })];
+  if (tracker.kind === 'yesno') return [describeAggregate(format, tracker, sum)];
+  if (tracker.kind === 'rating') return [t('table.average', { amount: describeAggregate(format, tracker, average) })];
   return [
-    t('table.sum', { amount: joinParts(numberParts(wording, tracker, sum)) }),
-    t('table.average', { amount: joinParts(numberParts(wording, tracker, average, 'rounded')) }),
+    t('table.sum', { amount: joinParts(numberParts(format, tracker, sum)) }),
+    t('table.average', { amount: joinParts(numberParts(format, tracker, average, 'rounded')) }),
     ...leftOut,
   ];
 }
 
-export function describeDayHeading(wording: Wording, day: Day, today: Day): string {
+export function describeDayHeading(format: FormatContext, day: Day, today: Day): string {
   const hasName = day === today || day === today - 1;
-  return hasName ? describeDay(wording, day, today) : formatDayNear(day, today, 'medium', wording.locale);
+  return hasName ? describeDay(format, day, today) : formatDayNear(day, today, 'medium', format.locale);
 }
 
 /** "6 cups", or "average 72.45 kg". */
-export function describeDayTotal(wording: Wording, tracker: Tracker, { value }: Bucket): string {
-  const amount = describeAggregate(wording, tracker, value);
-  return value !== null && measureOf(tracker) === 'average' ? wording.t('table.average', { amount }) : amount;
+export function describeDayTotal(format: FormatContext, tracker: Tracker, { value }: Bucket): string {
+  const amount = describeAggregate(format, tracker, value);
+  return value !== null && measureOf(tracker) === 'average' ? format.t('table.average', { amount }) : amount;
 }
 
 /** Date, time, value, unit and note, written so that a spreadsheet of this region reads each as what it is. */
-export function entryCells(wording: Wording, tracker: Tracker, entry: Entry): string[] {
-  const { catalog, locale } = wording;
+export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry): string[] {
+  const { catalog, locale } = format;
   const [date, time] = new Date(wallTime(entry)).toISOString().split('T');
   const inTrackerUnit = entryValue(catalog, tracker, entry);
   const unit = catalog.units.get(inTrackerUnit === null ? meantUnitId(catalog, entry) : tracker.unitId);
   const value =
     entry.value === null || tracker.kind === 'yesno'
-      ? inertText(describeEntry(wording, tracker, entry))
+      ? inertText(describeEntry(format, tracker, entry))
       : editableNumber(inTrackerUnit ?? entry.value, locale);
   return [date, time.slice(0, 5), value, unit ? inertText(unitLabel(unit, locale)) : '', inertText(entry.note ?? '')];
 }

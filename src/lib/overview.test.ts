@@ -34,7 +34,7 @@ async function tracked(draft, entries: Record<number, number[]>) {
       await act(store, logEntry, { trackerId: tracker.id, moment, value, optionId: tracker.options[value]?.id });
   }
   const [overview] = await store.read((reader) => loadOverviews(reader, [tracker], calendar));
-  return { store, tracker, overview, wording: { t, locale, catalog: store.catalog } };
+  return { store, tracker, overview, format: { t, locale, catalog: store.catalog } };
 }
 
 test.each([
@@ -46,8 +46,8 @@ test.each([
   ['1,250 km · Yesterday', { unitId: 'km', meter: true }, { 1: [1200, 1250], 5: [1000] }],
   ['No · Yesterday', { kind: 'yesno' }, { 1: [1, 0] }],
 ])('the current value reads “%s”', async (words, draft, entries) => {
-  const { wording, tracker, overview } = await tracked(draft, entries);
-  const { value, when } = describeOverview(wording, tracker, overview, calendar);
+  const { format, tracker, overview } = await tracked(draft, entries);
+  const { value, when } = describeOverview(format, tracker, overview, calendar);
   expect(`${joinParts(value)} · ${when}`.replace(/\s/g, ' ')).toBe(words);
 });
 
@@ -58,8 +58,8 @@ test.each([
   ['0 of 8 km', 0, false, goal(8, 'day', 'atMost'), { 1: [2] }],
   ['30 min of 2 h', 0.25, false, goal(2, 'day', 'atLeast', 'h'), { 0: [0.5] }],
 ])('goal progress reads “%s”', async (words, share, met, draft, entries) => {
-  const { wording, tracker, overview } = await tracked(draft, entries);
-  expect(joinParts(progressParts(wording, tracker, overview.progress))).toBe(words);
+  const { format, tracker, overview } = await tracked(draft, entries);
+  expect(joinParts(progressParts(format, tracker, overview.progress))).toBe(words);
   expect(overview.progress).toMatchObject({ share, met });
 });
 
@@ -78,9 +78,9 @@ test.each([
   ['Ratings 2 · Average 4.5 of 5 · Latest 4 of 5', { kind: 'rating' }, { 0: [4], 1: [5] }],
   ['Entries 3 · Most often Stress · Latest Wine', choice, { 0: [0], 1: [1, 1] }],
 ])('a week sums up as “%s”', async (words, draft, entries) => {
-  const { store, wording, tracker, overview } = await tracked(draft, entries);
+  const { store, format, tracker, overview } = await tracked(draft, entries);
   const [week] = await store.read((reader) => loadSeries(reader, tracker, [rangeOf('week', calendar.today, 0)]));
-  const figures = periodFigures(wording, tracker, week, overview.latest);
+  const figures = periodFigures(format, tracker, week, overview.latest);
   expect(figures.map(({ label, parts }) => `${label} ${joinParts(parts)}`).join(' · ')).toBe(words);
 });
 

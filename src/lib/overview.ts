@@ -7,7 +7,7 @@ import {
   entryParts,
   NO_NUMBER,
   unsaved,
-  type Wording,
+  type FormatContext,
 } from './describe';
 import { oneTapValue } from './entry-rules';
 import { resultNumber } from './formulas/calculation';
@@ -60,41 +60,41 @@ export const progressColor = (theme: Theme, tracker: Tracker, progress: Progress
 
 /** A tracker's current value and when it is from: "6 cups" and "Today", or "72.4 kg" and "7:10 AM". */
 export function describeOverview(
-  wording: Wording,
+  format: FormatContext,
   tracker: Tracker,
   { latest, headline, dayTotal }: Overview,
   calendar: Calendar,
 ): { value: ValueParts; when: string } {
   if (headline) {
-    const value = aggregateParts(wording, tracker, resultNumber(headline.result));
-    return { value, when: describeState(wording, headline, calendar) };
+    const value = aggregateParts(format, tracker, resultNumber(headline.result));
+    return { value, when: describeState(format, headline, calendar) };
   }
-  if (!latest) return { value: NO_NUMBER, when: wording.t('trackers.noEntries') };
-  const isWholeDay = dayTotal !== null || holdsWholeDays(wording.catalog, tracker.id);
+  if (!latest) return { value: NO_NUMBER, when: format.t('trackers.noEntries') };
+  const isWholeDay = dayTotal !== null || holdsWholeDays(format.catalog, tracker.id);
   return {
-    value: dayTotal === null ? entryParts(wording, tracker, latest) : aggregateParts(wording, tracker, dayTotal),
+    value: dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal),
     when: isWholeDay
-      ? describeDay(wording, dayOf(latest, calendar.dayStart), calendar.today)
-      : describeWhen(wording, latest, calendar),
+      ? describeDay(format, dayOf(latest, calendar.dayStart), calendar.today)
+      : describeWhen(format, latest, calendar),
   };
 }
 
 /** "6" and "of 8 cups". */
-export function progressParts(wording: Wording, tracker: Tracker, { goal, value }: Progress): ValueParts {
-  const done = aggregateParts(wording, tracker, value ?? (measureOf(tracker) === 'average' ? null : 0));
-  const target = aggregateParts(wording, tracker, goal.value);
+export function progressParts(format: FormatContext, tracker: Tracker, { goal, value }: Progress): ValueParts {
+  const done = aggregateParts(format, tracker, value ?? (measureOf(tracker) === 'average' ? null : 0));
+  const target = aggregateParts(format, tracker, goal.value);
   // "45 min of 2 h" needs both units, where "1 cup of 8 cups" needs one.
-  const keepsUnit = isClockUnit(wording.catalog.units.get(tracker.unitId));
+  const keepsUnit = isClockUnit(format.catalog.units.get(tracker.unitId));
   return {
     figure: keepsUnit ? joinParts(done) : done.figure,
-    unit: wording.t('common.ofMax', { max: tracker.kind === 'rating' ? target.figure : joinParts(target) }),
+    unit: format.t('common.ofMax', { max: tracker.kind === 'rating' ? target.figure : joinParts(target) }),
   };
 }
 
 /** What one tap would log, such as "1 cup", where the tracker has such a value. */
-export function describeOneTap(wording: Wording, tracker: Tracker): string | undefined {
+export function describeOneTap(format: FormatContext, tracker: Tracker): string | undefined {
   const value = oneTapValue(tracker);
-  return value ? describeEntry(wording, tracker, unsaved(tracker, value)) : undefined;
+  return value ? describeEntry(format, tracker, unsaved(tracker, value)) : undefined;
 }
 
 export const capturesAnything = ({ captureLocation, captureWeather, captureCalendar }: Tracker): boolean =>

@@ -1,6 +1,6 @@
 import type { Tracker } from './catalog';
 import { optionOf } from './catalog/values';
-import { aggregateParts, colorName, entryParts, NO_NUMBER, numberParts, type Wording } from './describe';
+import { aggregateParts, colorName, entryParts, NO_NUMBER, numberParts, type FormatContext } from './describe';
 import { formatNumber } from './numbers/format';
 import type { Entry } from './records';
 import { averageOf, measureOf, type Bucket, type Totals } from './stats/totals';
@@ -27,17 +27,17 @@ export interface PeriodFigure {
   parts: ValueParts;
 }
 
-export function rangeParts(wording: Wording, tracker: Tracker, { min, max }: Totals): ValueParts {
+export function rangeParts(format: FormatContext, tracker: Tracker, { min, max }: Totals): ValueParts {
   if (min === null || max === null) return NO_NUMBER;
-  const [low, high] = [numberParts(wording, tracker, min), numberParts(wording, tracker, max)];
+  const [low, high] = [numberParts(format, tracker, min), numberParts(format, tracker, max)];
   if (joinParts(low) === joinParts(high)) return high;
-  const isDuration = isClockUnit(wording.catalog.units.get(tracker.unitId));
+  const isDuration = isClockUnit(format.catalog.units.get(tracker.unitId));
   const dash = isDuration || min < 0 ? ' – ' : '–';
   return { figure: (isDuration ? joinParts(low) : low.figure) + dash + high.figure, unit: high.unit };
 }
 
 /** Every pick that ties for first place is named. */
-function commonestParts({ t }: Wording, tracker: Tracker, { picks }: Totals): ValueParts {
+function commonestParts({ t }: FormatContext, tracker: Tracker, { picks }: Totals): ValueParts {
   const most = Math.max(...Object.values(picks));
   const names = Object.keys(picks)
     .filter((pick) => picks[pick] === most)
@@ -46,15 +46,15 @@ function commonestParts({ t }: Wording, tracker: Tracker, { picks }: Totals): Va
 }
 
 function figuresByName(
-  wording: Wording,
+  format: FormatContext,
   tracker: Tracker,
   { totals, value }: Bucket,
   latest: ValueParts | undefined,
 ): Partial<Record<FigureName, ValueParts>> {
-  const { locale, catalog } = wording;
+  const { locale, catalog } = format;
   const counted = (count: number): ValueParts => ({ figure: formatNumber(count, locale), unit: '' });
   const entries = counted(totals.entries);
-  const aggregate = aggregateParts(wording, tracker, value);
+  const aggregate = aggregateParts(format, tracker, value);
   const mean = averageOf(totals);
 
   switch (tracker.kind) {
@@ -68,18 +68,18 @@ function figuresByName(
       return { ratings: entries, average: aggregate, latest };
     case 'choice':
     case 'color':
-      return { entries, mostOften: commonestParts(wording, tracker, totals), latest };
+      return { entries, mostOften: commonestParts(format, tracker, totals), latest };
     case 'calculated':
       return { result: aggregate };
     case 'note':
       return { entries };
     default:
       if (measureOf(tracker) === 'average' && !tracker.meter) {
-        return { average: aggregate, latest, range: rangeParts(wording, tracker, totals), entries };
+        return { average: aggregate, latest, range: rangeParts(format, tracker, totals), entries };
       }
       return {
         total: measureOf(tracker) === 'sum' ? aggregate : undefined,
-        perEntry: mean === null ? NO_NUMBER : numberParts(wording, tracker, mean, 'rounded'),
+        perEntry: mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded'),
         [tracker.meter ? 'reading' : 'latest']: latest,
         entries,
       };
@@ -88,14 +88,14 @@ function figuresByName(
 
 /** What sums up a period for this kind of tracker, the leading figure first. */
 export function periodFigures(
-  wording: Wording,
+  format: FormatContext,
   tracker: Tracker,
   period: Bucket,
   latest: Entry | null,
 ): PeriodFigure[] {
-  const isWithin = latest !== null && inRange(dayOf(latest, wording.catalog.dayStart), period);
-  const figures = figuresByName(wording, tracker, period, isWithin ? entryParts(wording, tracker, latest) : undefined);
+  const isWithin = latest !== null && inRange(dayOf(latest, format.catalog.dayStart), period);
+  const figures = figuresByName(format, tracker, period, isWithin ? entryParts(format, tracker, latest) : undefined);
   return Object.entries(figures).flatMap(([name, parts]) =>
-    parts ? [{ label: wording.t(`trackers.figures.${name as FigureName}`), parts }] : [],
+    parts ? [{ label: format.t(`trackers.figures.${name as FigureName}`), parts }] : [],
   );
 }

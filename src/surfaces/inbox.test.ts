@@ -74,7 +74,7 @@ test.each(['', '{"id":', 'null', '{"id":"a","at":"noon"}'])(
 );
 
 test('a log that can no longer be accepted is kept once, until the user has seen it', async () => {
-  const { store, clock, voice, press, drain, cup, water } = await setUp();
+  const { store, clock, widgetLocale, press, drain, cup, water } = await setUp();
   const tooMuch = press({ ...cup, value: 5 });
   await act(store, editTracker, water.id, { max: cups(2) });
   await drain();
@@ -85,11 +85,11 @@ test('a log that can no longer be accepted is kept once, until the user has seen
   await drain();
 
   const refused = await store.read(loadRefusedLogs);
-  expect(refused.map(({ reason }) => voice.t(reason.key, reason.params))).toEqual([
+  expect(refused.map(({ reason }) => widgetLocale.t(reason.key, reason.params))).toEqual([
     'Enter 2 cups or less.',
     'That tracker was deleted.',
   ]);
-  expect(describeRefused({ ...voice, catalog: store.catalog }, clock, refused[0].log)).toMatchObject({
+  expect(describeRefused({ ...widgetLocale, catalog: store.catalog }, clock, refused[0].log)).toMatchObject({
     facts: expect.stringMatching(/^Water · 5 cups\nWidget · Oct 28, 12:00\sPM$/),
     prefill: { trackerId: undefined, input: '5', moment: { at: tooMuch.at }, origin: 'widget' },
   });

@@ -5,11 +5,11 @@ import { calendarNow } from '@/lib/calendar';
 import { isLoggable } from '@/lib/catalog/values';
 import { recordOf } from '@/lib/collections';
 import { openAtlas } from '@/lib/map/open-atlas';
-import type { Painter } from '@/lib/surfaces/faces/parts';
+import type { WidgetContext } from '@/lib/surfaces/layouts/parts';
 import { loggableOf } from '@/lib/surfaces/loggable';
 import { SURFACE_WORDS, type Frame, type Snapshot } from '@/lib/surfaces/snapshot';
 import { findSubject, shownTrackers, subjectsOf, WIDGET_KINDS, type WidgetKind } from '@/lib/surfaces/subjects';
-import type { FaceSize } from '@/lib/surfaces/tree';
+import type { WidgetSize } from '@/lib/surfaces/tree';
 import { currentLook, type Look } from '@/lib/theme/looks';
 import { buildTheme, type Theme } from '@/lib/theme/palette';
 import { DAY, MINUTE, momentOfWallTime } from '@/lib/time/days';
@@ -18,7 +18,7 @@ import type { Calendar } from '@/lib/time/periods';
 import { loadWidget } from './load-widget';
 
 /** The user's language and region, and the icon font. */
-export type Voice = Pick<Painter, 't' | 'locale' | 'glyph'>;
+export type WidgetLocale = Pick<WidgetContext, 't' | 'locale' | 'glyph'>;
 
 /** The days on which words for today go out of date: it becomes yesterday, then a weekday, then a date. */
 const DAYS_AHEAD = [0, 1, 2, 7];
@@ -31,19 +31,19 @@ function themesOf(look: Look): Record<'light' | 'dark', Theme> {
   return themes.get(look)!;
 }
 
-export function calendarOf({ catalog, clock }: Omit<Reader, 'sql'>, { locale }: Voice, daysAhead = 0): Calendar {
+export function calendarOf({ catalog, clock }: Omit<Reader, 'sql'>, { locale }: WidgetLocale, daysAhead = 0): Calendar {
   const calendar = calendarNow(catalog, clock, locale);
   return { ...calendar, today: calendar.today + daysAhead };
 }
 
-export async function loadSnapshot(reader: Reader, voice: Voice): Promise<Snapshot> {
+export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): Promise<Snapshot> {
   const { catalog } = reader;
   // A watch is always dark.
-  const painter = {
-    ...voice,
+  const context = {
+    ...widgetLocale,
     catalog,
     theme: themesOf(currentLook(catalog)).dark,
-    calendar: calendarOf(reader, voice),
+    calendar: calendarOf(reader, widgetLocale),
   };
   const trackers = shownTrackers(catalog)
     .filter((tracker) => isLoggable(tracker) && tracker.kind !== 'color')
@@ -51,29 +51,34 @@ export async function loadSnapshot(reader: Reader, voice: Voice): Promise<Snapsh
   const latest = await loadLatest(reader, trackers);
   return {
     subjects: recordOf(WIDGET_KINDS, (kind) =>
-      subjectsOf(painter, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
+      subjectsOf(context, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
     ),
-    loggables: trackers.map((tracker) => loggableOf(painter, tracker, latest.get(tracker.id))),
-    words: recordOf(SURFACE_WORDS, (word) => voice.t(`widgets.outside.${word}`)),
+    loggables: trackers.map((tracker) => loggableOf(context, tracker, latest.get(tracker.id))),
+    words: recordOf(SURFACE_WORDS, (word) => widgetLocale.t(`widgets.outside.${word}`)),
   };
 }
 
 /** Each frame takes its own short turn at the database, and is laid out after it, so that no save waits for a widget. */
-export async function loadFrames(store: Store, voice: Voice, kind: WidgetKind, id: string | null): Promise<Frame[]> {
+export async function loadFrames(
+  store: Store,
+  widgetLocale: WidgetLocale,
+  kind: WidgetKind,
+  id: string | null,
+): Promise<Frame[]> {
   const frames: Frame[] = [];
   for (const daysAhead of kind === 'map' ? [0] : DAYS_AHEAD) {
     const { catalog, clock } = store;
-    const wording = { ...voice, catalog };
-    const calendar = calendarOf(store, voice, daysAhead);
-    const subject = findSubject(subjectsOf(wording, kind), id);
+    const format = { ...widgetLocale, catalog };
+    const calendar = calendarOf(store, widgetLocale, daysAhead);
+    const subject = findSubject(subjectsOf(format, kind), id);
     const widget = await store.read((reader) => loadWidget(reader, kind, subject, calendar));
     const atlas = widget.needsAtlas ? await openAtlas() : undefined;
-    const facesIn = (size: FaceSize): Frame[FaceSize] =>
+    const layoutsIn = (size: WidgetSize): Frame[WidgetSize] =>
       recordOf(['light', 'dark'], (mode) =>
-        widget.face({ ...wording, calendar, size, theme: themesOf(currentLook(catalog))[mode] }, atlas),
+        widget.layout({ ...format, calendar, size, theme: themesOf(currentLook(catalog))[mode] }, atlas),
       );
     const from = momentOfWallTime(calendar.today * DAY + calendar.dayStart * MINUTE, clock).at;
-    frames.push({ from, small: facesIn('small'), medium: facesIn('medium') });
+    frames.push({ from, small: layoutsIn('small'), medium: layoutsIn('medium') });
     if (!subject) break;
   }
   return frames;

@@ -4,7 +4,7 @@ import type { Frame, FramesOf } from '@/lib/surfaces/snapshot';
 import type { WidgetKind } from '@/lib/surfaces/subjects';
 import type { Surfaces } from '@/platform/surfaces/types';
 
-import { calendarOf, loadFrames, loadSnapshot, type Voice } from './load-snapshot';
+import { calendarOf, loadFrames, loadSnapshot, type WidgetLocale } from './load-snapshot';
 import { oneAtATime } from './one-at-a-time';
 
 /** Long enough for a save to be drawn, and for a run of taps to end. */
@@ -26,7 +26,7 @@ interface Kept {
 export function startPublisher(
   store: Store,
   surfaces: Pick<Surfaces, 'publish'>,
-  voiceNow: () => Voice,
+  currentLocale: () => WidgetLocale,
   onFault: (error: unknown) => void,
 ): Publisher {
   const kept = new Map<string, Kept>();
@@ -34,7 +34,11 @@ export function startPublisher(
   let published = { catalog: store.catalog, setting: '' };
 
   const settingNow = (): string =>
-    JSON.stringify([voiceNow().locale, calendarOf(store, voiceNow()), store.clock.offsetAt(store.clock.now())]);
+    JSON.stringify([
+      currentLocale().locale,
+      calendarOf(store, currentLocale()),
+      store.clock.offsetAt(store.clock.now()),
+    ]);
 
   function isOutdated({ kind, id }: Kept, { types, trackerIds }: Commit): boolean {
     const changed = (type: RecordType): boolean => types.has(type);
@@ -47,7 +51,7 @@ export function startPublisher(
 
   const framesOf: FramesOf = (kind, id) => {
     const key = `${kind} ${id}`;
-    const found = kept.get(key) ?? { kind, id, frames: loadFrames(store, voiceNow(), kind, id) };
+    const found = kept.get(key) ?? { kind, id, frames: loadFrames(store, currentLocale(), kind, id) };
     kept.set(key, found);
     found.frames.catch(() => kept.delete(key));
     return found.frames;
@@ -57,7 +61,7 @@ export function startPublisher(
     clearTimeout(timer);
     const present = { catalog: store.catalog, setting: settingNow() };
     if (present.catalog !== published.catalog || present.setting !== published.setting) kept.clear();
-    await surfaces.publish(await store.read((reader) => loadSnapshot(reader, voiceNow())), framesOf);
+    await surfaces.publish(await store.read((reader) => loadSnapshot(reader, currentLocale())), framesOf);
     published = present;
   });
 

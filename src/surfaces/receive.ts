@@ -1,6 +1,6 @@
 import { logFromOutside, type Receipt } from '@/actions/outside-logs';
 import type { App } from '@/context/app';
-import { startCapture } from '@/context/surroundings';
+import { startCapture } from '@/context/auto-capture';
 import { createEmitter } from '@/lib/emitter';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
 

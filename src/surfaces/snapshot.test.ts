@@ -54,8 +54,8 @@ test('everything published has the shape that Swift decodes', async () => {
 
 test('each widget opens its own screen, and has a dark look', async () => {
   const { framesOf, water, checkin } = await setUpEverything();
-  const faces = await Promise.all(WIDGET_KINDS.map(async (kind) => (await framesOf(kind))[0].medium));
-  expect(faces.map(({ light }) => light.link.replace('notchbook://', ''))).toEqual([
+  const layouts = await Promise.all(WIDGET_KINDS.map(async (kind) => (await framesOf(kind))[0].medium));
+  expect(layouts.map(({ light }) => light.link.replace('notchbook://', ''))).toEqual([
     `/log/${water.id}`,
     `/trackers/${water.id}`,
     '/trackers',
@@ -63,7 +63,7 @@ test('each widget opens its own screen, and has a dark look', async () => {
     '/',
     '/charts?type=map&period=all&tracker=all',
   ]);
-  expect([faces[0].light.ground, faces[0].dark.ground]).toEqual(['#ffffff', '#151c2c']);
+  expect([layouts[0].light.ground, layouts[0].dark.ground]).toEqual(['#ffffff', '#151c2c']);
 });
 
 test('with nothing to show, each widget says what would fill it', async () => {
@@ -124,13 +124,13 @@ test('the crown starts at the last value and reaches both limits, and a meter do
 test('saves end before anything is published, and only what they touched is laid out again', async () => {
   const { store, clock, create, log } = await setUpSurfaces();
   const [water, weight] = [await create(WATER), await create(WEIGHT)];
-  let voice = voiceFor('en-US');
+  let widgetLocale = voiceFor('en-US');
   const published = [];
   const publish = async (_, framesOf) =>
     void published.push([await framesOf('trend', water.id), await framesOf('trend', weight.id)]);
   const waterLabel = () => published.at(-1)[0][0].small.light.label;
   vi.useFakeTimers();
-  const publisher = startPublisher(store, { publish }, () => voice, expect.unreachable);
+  const publisher = startPublisher(store, { publish }, () => widgetLocale, expect.unreachable);
   await publisher.publish();
 
   await log(water, { value: 1 });
@@ -142,7 +142,7 @@ test('saves end before anything is published, and only what they touched is laid
   expect(published[1][1]).toBe(published[0][1]);
 
   clock.advance(DAY);
-  voice = voiceFor('es-MX');
+  widgetLocale = voiceFor('es-MX');
   await publisher.catchUp();
   expect(waterLabel()).toBe('Water, 3 tazas, Ayer');
 });

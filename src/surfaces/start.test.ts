@@ -23,7 +23,7 @@ const eventually = (read) => expect.poll(read, { timeout: 60_000 });
 
 /** A phone with one tracker, whose app the system starts with no screen. */
 async function closedApp() {
-  const { inbox, files, press, voice } = await setUpSurfaces();
+  const { inbox, files, press, widgetLocale } = await setUpSurfaces();
   const [{ openApp }, { useSync }, { registerBackgroundWork }] = await Promise.all([
     import('@/context/app'),
     import('@/context/sync'),
@@ -37,7 +37,7 @@ async function closedApp() {
     clock: new FakeClock(),
     crypto: nodeCrypto,
     database: { open: async () => sqliteDriver() },
-    device: { platform: 'ios', locale: () => voice.locale },
+    device: { platform: 'ios', locale: () => widgetLocale.locale },
     preferences: { load: async () => ({}), save: async () => undefined },
     lifecycle: { onResume: never, onReconnect: never },
     media: memoryMedia(),

@@ -8,16 +8,16 @@ import type { Services } from '@/platform/types';
 import { syncBriefly } from './automations/running';
 import { glyph } from './glyph';
 import { drainInbox } from './inbox';
-import type { Voice } from './load-snapshot';
+import type { WidgetLocale } from './load-snapshot';
 import { oneAtATime } from './one-at-a-time';
 import { startPublisher } from './publisher';
 import { followLogs, refusals } from './receive';
 
-const voiceNow = (): Voice => ({ t: translate, locale: useLocale.getState(), glyph });
+const currentLocale = (): WidgetLocale => ({ t: translate, locale: useLocale.getState(), glyph });
 
 function start(app: App, surfaces: Surfaces): () => Promise<void> {
   const { store, services } = app;
-  const publisher = startPublisher(store, surfaces, voiceNow, asProblem);
+  const publisher = startPublisher(store, surfaces, currentLocale, asProblem);
   const followed = followLogs(app);
   let sent: Promise<unknown> | undefined;
   const drain = oneAtATime(async () => {

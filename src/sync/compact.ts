@@ -6,10 +6,10 @@ import { writerIn } from '@/lib/folder-names';
 import { idsOf } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 
-import { inTurns, type Turn } from './batches';
+import { versionBatches, type VersionBatch } from './batches';
+import type { IntactFile, KnownFile } from './file-index';
 import { foldFiles, reread } from './fold';
 import { reviewForeign, tombstonesOver } from './foreign';
-import type { IntactFile, KnownFile } from './ledger';
 import { hasPassed, OTHERS_FIRST_TIME, REPLACED_TIME } from './limits';
 import { BEING_WRITTEN, type Link } from './link';
 
@@ -20,17 +20,20 @@ const TIERS = [
 ];
 const RETIRED_TIME = 90 * DAY;
 
-export async function removeFiles({ folder, ledger }: Link, files: readonly Pick<KnownFile, 'name'>[]): Promise<void> {
+export async function removeFiles(
+  { folder, fileIndex }: Link,
+  files: readonly Pick<KnownFile, 'name'>[],
+): Promise<void> {
   for (const { name } of files) await folder.remove(name);
-  await ledger.save({ drop: files });
+  await fileIndex.save({ drop: files });
 }
 
 /** Folds the small files of this device, and of those that have long been silent. */
 export async function foldSmallFiles(link: Link): Promise<void> {
-  const { ledger, store } = link;
+  const { fileIndex, store } = link;
   const now = store.clock.now();
   for (const { from, below, foldAt } of TIERS) {
-    const merged = ledger.intact('merged');
+    const merged = fileIndex.intact('merged');
     const active = new Set(
       merged.filter(({ header }) => now - header.writtenAt < RETIRED_TIME).map(({ header }) => header.device),
     );
@@ -39,7 +42,7 @@ export async function foldSmallFiles(link: Link): Promise<void> {
       ({ header, fullness }) => !active.has(header.device) && fullness >= from && fullness < below,
     );
     if (small.length < foldAt) continue;
-    const replaced = ledger.replacedIds();
+    const replaced = fileIndex.replacedIds();
     const standing = small.filter(({ header }) => !replaced.has(header.id));
     if (standing.length >= foldAt) await foldFiles(link, standing);
   }
@@ -50,7 +53,7 @@ export async function foldSmallFiles(link: Link): Promise<void> {
  * that is still arriving, and is given a day.
  */
 export async function removeUnfinished(link: Link): Promise<void> {
-  const unreadable = link.ledger.all().filter(({ state, size }) => state === 'incomplete' && size !== null);
+  const unreadable = link.fileIndex.all().filter(({ state, size }) => state === 'incomplete' && size !== null);
   if (unreadable.length === 0) return;
   const begun = await link.store.read(({ sql }) => readLocal(sql, BEING_WRITTEN));
   await removeFiles(
@@ -61,21 +64,21 @@ export async function removeUnfinished(link: Link): Promise<void> {
 
 /** Removes what was replaced a day ago, and what this device left half written. */
 export function removeOldFiles(link: Link): Promise<void> {
-  const { ledger, store } = link;
+  const { fileIndex, store } = link;
   const isOld = ({ since }: KnownFile): boolean => hasPassed(REPLACED_TIME, since, store.clock.now());
-  const merged = ledger.intact('merged');
-  const replaced = ledger.replacedIds();
+  const merged = fileIndex.intact('merged');
+  const replaced = fileIndex.replacedIds();
   const longClaimed = new Set(merged.filter(isOld).flatMap(({ header }) => header.replaces));
   const longReplaced = ({ header: { id } }: IntactFile): boolean => replaced.has(id) && longClaimed.has(id);
   const abandoned = (file: KnownFile): boolean =>
     file.state === 'incomplete' && file.size !== null && writerIn(file.name) === store.deviceId && isOld(file);
-  return removeFiles(link, [...merged.filter(longReplaced), ...ledger.all().filter(abandoned)]);
+  return removeFiles(link, [...merged.filter(longReplaced), ...fileIndex.all().filter(abandoned)]);
 }
 
-async function isAnyErasedIn({ sql }: Reader, turn: Turn): Promise<boolean> {
-  for (const [shelf, versions] of turn) {
-    if (await isAnyErased(sql, shelf, idsOf(versions))) return true;
-    if (shelf === 'foreign' && (await tombstonesOver(sql, versions)).size > 0) return true;
+async function isAnyErasedIn({ sql }: Reader, batch: VersionBatch): Promise<boolean> {
+  for (const [storedType, versions] of batch) {
+    if (await isAnyErased(sql, storedType, idsOf(versions))) return true;
+    if (storedType === 'foreign' && (await tombstonesOver(sql, versions)).size > 0) return true;
   }
   return false;
 }
@@ -84,8 +87,8 @@ async function isAnyErasedIn({ sql }: Reader, turn: Turn): Promise<boolean> {
 async function holdsErased(link: Link, file: IntactFile): Promise<boolean | null> {
   const records = await reread(link, file);
   if (!records) return null;
-  for (const turn of inTurns(records.filter(({ version }) => !version.erasure)))
-    if (await link.store.read((reader) => isAnyErasedIn(reader, turn))) return true;
+  for (const batch of versionBatches(records.filter(({ version }) => !version.erasure)))
+    if (await link.store.read((reader) => isAnyErasedIn(reader, batch))) return true;
   return false;
 }
 
@@ -94,10 +97,10 @@ async function holdsErased(link: Link, file: IntactFile): Promise<boolean | null
  * The others look a little later, for files that it never saw.
  */
 export async function sweepErased(link: Link): Promise<void> {
-  const { ledger, store } = link;
+  const { fileIndex, store } = link;
   const { count, ownCount, lastAt } = await store.read(({ sql }) => readErasures(sql));
   const due = hasPassed(OTHERS_FIRST_TIME, lastAt, store.clock.now()) ? count : ownCount;
-  const suspects = ledger.intact('merged').filter(({ cleanAt }) => cleanAt < due);
+  const suspects = fileIndex.intact('merged').filter(({ cleanAt }) => cleanAt < due);
   if (suspects.length === 0) return;
 
   await reviewForeign(store);
@@ -107,14 +110,14 @@ export async function sweepErased(link: Link): Promise<void> {
     const found = await holdsErased(link, file);
     if (found !== null) (found ? tainted : clean).push(file);
   }
-  await ledger.save({ put: clean.map((file) => ({ ...file, cleanAt: count })) });
+  await fileIndex.save({ put: clean.map((file) => ({ ...file, cleanAt: count })) });
 
-  const replacedBefore = ledger.replacedIds();
+  const replacedBefore = fileIndex.replacedIds();
   await foldFiles(
     link,
     tainted.filter(({ header }) => !replacedBefore.has(header.id)),
   );
-  const replaced = ledger.replacedIds();
+  const replaced = fileIndex.replacedIds();
   await removeFiles(
     link,
     tainted.filter(({ header }) => replaced.has(header.id)),

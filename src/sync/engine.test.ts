@@ -5,14 +5,14 @@ import { expect, test, vi } from 'vitest';
 import { checkedEntry, editEntry } from '@/actions/entries';
 import { recordOwnership } from '@/actions/purchases';
 import { changeSetting } from '@/actions/settings';
+import { Problem } from '@/lib/problem';
 import { DAY_START } from '@/lib/settings';
 import { DAY, MINUTE } from '@/lib/time/days';
-import { Problem } from '@/lib/problem';
 import { FolderFailure } from '@/platform/sync-folder/types';
 
 import { nodeEngine } from '../../test/support/node-folder';
 import { act } from '../../test/support/store';
-import { syncInTurn, twoDevices } from '../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../test/support/sync-devices';
 
 const logMany = (device, trackerId, count, options) =>
   device.store.write(
@@ -27,7 +27,7 @@ test('joining merges both sides, settings and purchases too, and each device lis
   clock.advance(MINUTE);
   await laptop.log(await laptop.track('water'), 2);
   await act(laptop.store, changeSetting, DAY_START, 240);
-  await syncInTurn(phone, laptop, phone);
+  await syncEach(phone, laptop, phone);
 
   for (const { store, values } of [phone, laptop]) {
     expect(await values()).toEqual([1, 2]);
@@ -41,7 +41,7 @@ test('rejoining a folder publishes only what it lacks', async () => {
   const { phone, laptop, records } = await twoDevices();
   const water = await phone.track('Water');
   await phone.log(water, 1);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   const before = records().length;
 
   await laptop.engine.switchTo(null);
@@ -90,7 +90,7 @@ test('an edit made while its record is being written stays queued', async () => 
   });
   await phone.sync();
   expect(phone.engine.state.waiting).toBe(1);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.values()).toEqual([2]);
 });
 
@@ -123,7 +123,7 @@ test.each([
 
   clock.advance(MINUTE);
   const tablet = await another();
-  await syncInTurn(laptop, tablet);
+  await syncEach(laptop, tablet);
   expect([laptop.engine.state.missingFiles, await tablet.values()]).toEqual([0, [1]]);
 });
 
@@ -143,7 +143,7 @@ test('a file under any other name is the same file', async () => {
 test('months of logging leave few files, and a device that was away needs no repair', async () => {
   const { phone, laptop, names, clock } = await twoDevices();
   const water = await phone.track('Water');
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   for (let value = 0; value < 240; value++) {
     await phone.log(water, value);
     await phone.sync();
@@ -177,17 +177,17 @@ test('what an unfinished import holds leaves by neither publishing, repair nor f
   await phone.store.write((tx) => tx.update('entry', old, { value: 70 }), { heldBy: 'import' });
   await act(phone.store, editEntry, result[0].id, { value: 2 });
   await phone.store.write((tx) => tx.erase('entry', [doomed]));
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.values()).toEqual([7]);
 
   for (const name of names()) rmSync(join(path, name));
   await phone.sync();
   clock.advance(MINUTE);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.values()).toEqual([7]);
 
   await phone.store.write(({ sql }) => sql.run('UPDATE outbox SET held_by = NULL'));
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.values()).toEqual([1, 2, 70]);
 });
 
@@ -198,7 +198,7 @@ test('the file that the app was closed over goes at the next start, and its chan
     const write = (name) => new Promise(() => phone.folder.write(name, new Uint8Array()).then(closed));
     void nodeEngine(phone.store, { ...phone.folder, write }).round('full');
   });
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(phone.engine.state).toMatchObject({ arrivingFiles: 0, setAside: [], waiting: 0 });
   expect([names().length, await laptop.values()]).toEqual([2, [1]]);
 });
@@ -206,7 +206,7 @@ test('the file that the app was closed over goes at the next start, and its chan
 test('many small files that were waiting come in with one commit', async () => {
   const { phone, laptop } = await twoDevices();
   const water = await phone.track('Water');
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   for (let value = 0; value < 12; value++) await phone.log(water, value).then(() => phone.sync('quick'));
   const counts = [];
   laptop.store.subscribe(({ count }) => counts.push(count));
@@ -224,6 +224,6 @@ test('a folder that is picked on a full device is joined once there is room', as
   expect(phone.engine.state.failure).toBe('deviceFull');
 
   full.mockRestore();
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.values()).toEqual([1]);
 });

@@ -1,15 +1,15 @@
 import { dequal } from 'dequal';
 
 import { countOutbox } from '@/db/repos/outbox';
-import { MEDIA_SHELVES } from '@/db/repos/sync-leftovers';
+import { MEDIA_TYPES } from '@/db/repos/sync-leftovers';
 import { createEmitter } from '@/lib/emitter';
 import { Problem } from '@/lib/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
 import { foldSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './compact';
+import { FileIndex } from './file-index';
 import { reviewForeign } from './foreign';
-import { Ledger } from './ledger';
-import { RECORDS_A_TURN } from './limits';
+import { RECORDS_PER_BATCH } from './limits';
 import type { Link, SyncDevice } from './link';
 import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
 import { mergeFiles, stripLateChildren } from './merge';
@@ -30,7 +30,7 @@ export class SyncEngine {
   readonly subscribe = this.states.subscribe;
 
   private queue: Promise<unknown> = Promise.resolve();
-  private ledger: Ledger | undefined;
+  private fileIndex: FileIndex | undefined;
   private hasFolderToForget = false;
   /** True at the start, since the last run may have ended between merging and stripping. */
   private mayHaveOrphans = true;
@@ -45,7 +45,7 @@ export class SyncEngine {
   ) {
     this.state = { ...NO_FOLDER, folderName: folder?.name ?? null };
     device.store.subscribe(({ types }) => {
-      if ([...types].some((type) => MEDIA_SHELVES.includes(type))) this.settledMedia = null;
+      if ([...types].some((type) => MEDIA_TYPES.includes(type))) this.settledMedia = null;
     });
   }
 
@@ -53,11 +53,11 @@ export class SyncEngine {
   switchTo(folder: SyncFolder | null): Promise<void> {
     this.folder = folder;
     this.update({ ...NO_FOLDER, folderName: folder?.name ?? null });
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       this.settledMedia = null;
       this.hasFolderToForget = true;
       // If that fails, the next round tries again and shows why.
-      await this.openLedger().catch(() => undefined);
+      await this.openFileIndex().catch(() => undefined);
     });
   }
 
@@ -76,13 +76,13 @@ export class SyncEngine {
 
   /** Merges, publishes and tidies. A failure is both thrown and shown in the state, and loses nothing. */
   round(depth: Depth): Promise<void> {
-    return this.inTurn(async () => {
+    return this.enqueue(async () => {
       const { folder } = this;
       let link: Link | undefined;
       try {
-        const ledger = await this.openLedger();
+        const fileIndex = await this.openFileIndex();
         if (!folder) return await this.dropLocalMedia();
-        link = this.linkTo(folder, ledger);
+        link = this.linkTo(folder, fileIndex);
         await this.exchange(link, depth);
         await this.show(link, { failure: null, checkedAt: link.store.clock.now() });
       } catch (error) {
@@ -99,7 +99,7 @@ export class SyncEngine {
 
   private async exchange(link: Link, depth: Depth): Promise<void> {
     if (depth === 'full') {
-      link.ledger.retryRefused();
+      link.fileIndex.retryRefused();
       this.settledMedia = null;
     }
     const listing = await surveyFolder(link, depth);
@@ -108,8 +108,8 @@ export class SyncEngine {
 
     const waiting = await this.countWaiting();
     // What the cloud has yet to download probably holds most of a long queue.
-    const downloading = link.ledger.arriving().some(({ size }) => size === null);
-    if (!downloading || waiting <= RECORDS_A_TURN) await publish(link, waiting);
+    const downloading = link.fileIndex.arriving().some(({ size }) => size === null);
+    if (!downloading || waiting <= RECORDS_PER_BATCH) await publish(link, waiting);
 
     await sweepErased(link);
     await this.dropLocalMedia();
@@ -136,7 +136,7 @@ export class SyncEngine {
   }
 
   private async exchangeMedia(link: Link, files: FolderFile[]): Promise<void> {
-    const isRetryDue = (file: FolderFile): boolean => !!link.ledger.get(file.name) && link.ledger.isDue(file);
+    const isRetryDue = (file: FolderFile): boolean => !!link.fileIndex.get(file.name) && link.fileIndex.isDue(file);
     const mustRetry = this.state.arrivingMedia > 0 && files.some(isRetryDue);
     if (dequal(files, this.settledMedia) && !mustRetry) return link.report(null);
     this.settledMedia = files;
@@ -158,20 +158,20 @@ export class SyncEngine {
     return dropLocalMedia(this.device, (hash) => [...this.draftMedia].some((hold) => hold.hash === hash));
   }
 
-  private async openLedger(): Promise<Ledger> {
-    if (!this.ledger) await reviewForeign(this.device.store);
-    this.ledger ??= await Ledger.load(this.device.store);
-    if (this.hasFolderToForget) await leaveFolder(this.ledger);
+  private async openFileIndex(): Promise<FileIndex> {
+    if (!this.fileIndex) await reviewForeign(this.device.store);
+    this.fileIndex ??= await FileIndex.load(this.device.store);
+    if (this.hasFolderToForget) await leaveFolder(this.fileIndex);
     this.hasFolderToForget = false;
-    return this.ledger;
+    return this.fileIndex;
   }
 
-  private linkTo(folder: SyncFolder, ledger: Ledger): Link {
+  private linkTo(folder: SyncFolder, fileIndex: FileIndex): Link {
     const report: Link['report'] = (progress) => {
       if (this.folder !== folder) throw new FolderFailure('gone');
       this.update(progress ? { progress, failure: null } : { progress });
     };
-    return { ...this.device, folder, ledger, report };
+    return { ...this.device, folder, fileIndex, report };
   }
 
   private async show(link: Link, outcome?: Partial<SyncState>): Promise<void> {
@@ -184,9 +184,9 @@ export class SyncEngine {
     if (!dequal(next, this.state)) this.states.emit((this.state = next));
   }
 
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = this.queue.then(work);
-    this.queue = turn.catch(() => undefined);
-    return turn;
+  private enqueue(work: () => Promise<void>): Promise<void> {
+    const batch = this.queue.then(work);
+    this.queue = batch.catch(() => undefined);
+    return batch;
   }
 }

@@ -6,7 +6,7 @@ import { editEntry } from '@/actions/entries';
 import { DAY, MINUTE } from '@/lib/time/days';
 
 import { act } from '../../test/support/store';
-import { syncInTurn, twoDevices } from '../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../test/support/sync-devices';
 
 const erase = (device, type, id) => device.store.write((tx) => tx.erase(type, [id]));
 
@@ -15,7 +15,7 @@ test('erasing takes the content and its photo out of the folder at once, whoever
   const [diary, water] = [await phone.track('Secret diary'), await phone.track('Water')];
   const photo = await phone.attach(await phone.log(diary, 1, 'secret note'), 'photo');
   await phone.log(water, 2);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.media.list()).toEqual([photo]);
 
   await erase(laptop, 'tracker', diary);
@@ -30,13 +30,13 @@ test('a later edit and a late entry of an erased tracker are stripped too', asyn
   const { phone, laptop, records, clock } = await twoDevices();
   const diary = await phone.track('Diary');
   const entry = await phone.log(diary, 1);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   await erase(laptop, 'tracker', diary);
   clock.advance(DAY);
   await phone.store.write((tx) => tx.update('tracker', diary, { name: 'Secret' }));
   await act(phone.store, editEntry, entry, { note: 'secret' });
   await phone.log(diary, 2, 'secret');
-  await syncInTurn(phone, laptop, phone);
+  await syncEach(phone, laptop, phone);
   expect(JSON.stringify(records())).not.toMatch(/secret/i);
   expect([await phone.values(), await laptop.values(), phone.store.catalog.trackers]).toEqual([[], [], []]);
 });
@@ -46,11 +46,11 @@ test('an entry moved out of a tracker keeps its photo when another device erases
   const [old, kept] = [await phone.track('Old'), await phone.track('Kept')];
   const entry = await phone.log(old, 1);
   const photo = await phone.attach(entry, 'photo');
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   clock.advance(MINUTE);
   await phone.store.write((tx) => tx.update('entry', entry, { trackerId: kept }));
   await erase(laptop, 'tracker', old);
-  await syncInTurn(laptop, phone, laptop);
+  await syncEach(laptop, phone, laptop);
 
   for (const { rows, values, media } of [phone, laptop]) {
     expect(await rows('SELECT owner_id FROM attachments')).toEqual([{ owner_id: entry }]);

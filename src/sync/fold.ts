@@ -3,44 +3,44 @@ import { readErasures } from '@/db/repos/sync-leftovers';
 import { readReleasedVersions } from '@/db/repos/versions';
 import { compareVersions, idsOf } from '@/lib/records/version';
 
-import { inTurns, type Turn } from './batches';
+import { versionBatches, type VersionBatch } from './batches';
+import type { IntactFile } from './file-index';
 import { tombstonesOver } from './foreign';
-import type { IntactFile } from './ledger';
 import { readRecordsFile, writeRecordsFile, type Link } from './link';
-import { encodeLine, type Shelved } from './record-line';
+import { encodeLine, type TypedVersion } from './record-line';
 import { fullnessOf, type Header } from './records-file';
 
 /** A file also names what its sources replaced, so that a device that was away finds its files accounted for. */
 const INHERITED_IDS = 2000;
 
-type Best = Map<string, Shelved>;
+type Best = Map<string, TypedVersion>;
 
 /** The records of a merged file, or null where it can no longer be read, which is then noted as its loss. */
-export async function reread(link: Link, file: IntactFile): Promise<Shelved[] | null> {
+export async function reread(link: Link, file: IntactFile): Promise<TypedVersion[] | null> {
   link.report(null);
   const content = await readRecordsFile(link, file);
   if (typeof content !== 'string' && content.header.id === file.header.id) return content.records;
-  await link.ledger.refuse(file, 'incomplete');
+  await link.fileIndex.refuse(file, 'incomplete');
   return null;
 }
 
 /** These versions, without the foreign ones that were erased, and what this device now holds in their place. */
-async function withSuccessors({ sql }: Reader, turn: Turn): Promise<Shelved[]> {
-  const records: Shelved[] = [];
-  for (const [shelf, versions] of turn) {
-    const all = [...versions, ...(await readReleasedVersions(sql, shelf, idsOf(versions)))];
-    const erased = shelf === 'foreign' ? await tombstonesOver(sql, all) : undefined;
+async function withSuccessors({ sql }: Reader, batch: VersionBatch): Promise<TypedVersion[]> {
+  const records: TypedVersion[] = [];
+  for (const [storedType, versions] of batch) {
+    const all = [...versions, ...(await readReleasedVersions(sql, storedType, idsOf(versions)))];
+    const erased = storedType === 'foreign' ? await tombstonesOver(sql, all) : undefined;
     for (const version of all) {
       const tombstone = erased?.get(version.id);
-      records.push(tombstone && compareVersions(tombstone.version, version) > 0 ? tombstone : { shelf, version });
+      records.push(tombstone && compareVersions(tombstone.version, version) > 0 ? tombstone : { storedType, version });
     }
   }
   return records;
 }
 
-function keepBest(best: Best, records: Iterable<Shelved>): Best {
+function keepBest(best: Best, records: Iterable<TypedVersion>): Best {
   for (const record of records) {
-    const key = `${record.shelf}/${record.version.id}`;
+    const key = `${record.storedType}/${record.version.id}`;
     const rival = best.get(key);
     if (!rival || compareVersions(record.version, rival.version) > 0) best.set(key, record);
   }
@@ -56,7 +56,7 @@ function fitsOneFile(best: Best): boolean {
 function writeFolded(link: Link, best: Best, sources: readonly Header[], cleanAt: number): Promise<void> {
   const inherited = [...sources].sort((a, b) => b.writtenAt - a.writtenAt).flatMap(({ replaces }) => replaces);
   const replaces = [...new Set([...idsOf(sources), ...inherited.slice(0, INHERITED_IDS)])];
-  const own = link.ledger.intact('merged').filter(({ header }) => header.device === link.store.deviceId);
+  const own = link.fileIndex.intact('merged').filter(({ header }) => header.device === link.store.deviceId);
   const changedAt = Math.max(0, ...own.map(({ header }) => header.changedAt));
   return writeRecordsFile(link, Array.from(best.values(), encodeLine), { replaces, changedAt, cleanAt });
 }
@@ -73,8 +73,8 @@ export async function foldFiles(link: Link, files: readonly IntactFile[]): Promi
     const records = await reread(link, file);
     if (!records) continue;
     const best: Best = new Map();
-    for (const turn of inTurns(records))
-      keepBest(best, await link.store.read((reader) => withSuccessors(reader, turn)));
+    for (const batch of versionBatches(records))
+      keepBest(best, await link.store.read((reader) => withSuccessors(reader, batch)));
     const joined = keepBest(new Map(folded), best.values());
     if (sources.length === 0 || fitsOneFile(joined)) {
       [folded, sources] = [joined, [...sources, file.header]];

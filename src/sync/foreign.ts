@@ -15,26 +15,26 @@ import {
   type Version,
 } from '@/lib/records/version';
 
-import { inTurns } from './batches';
-import { RECORDS_A_TURN } from './limits';
-import { decodeLine, encodeLine, identify, type Shelved } from './record-line';
+import { versionBatches } from './batches';
+import { RECORDS_PER_BATCH } from './limits';
+import { decodeLine, encodeLine, identify, type TypedVersion } from './record-line';
 
 // Versions that this release cannot read are kept apart, merged among themselves by the usual rule, and passed on.
 
 /** For each foreign version of a record that was erased in its own table, that tombstone, by the foreign id. */
-export async function tombstonesOver(sql: Sql, foreign: readonly Version[]): Promise<Map<string, Shelved>> {
+export async function tombstonesOver(sql: Sql, foreign: readonly Version[]): Promise<Map<string, TypedVersion>> {
   const identified = foreign.map((version) => {
-    const [type, id] = identify({ shelf: 'foreign', version });
+    const [type, id] = identify({ storedType: 'foreign', version });
     return { type, id, version };
   });
-  const tombstones = new Map<string, Shelved>();
+  const tombstones = new Map<string, TypedVersion>();
   for (const [type, records] of groupBy(identified, (record) => record.type)) {
     if (!isRecordType(type)) continue;
     const ours = await readVersionsById(sql, type, idsOf(records));
     for (const { id, version } of records) {
       const held = ours.get(id);
       if (held?.erasure && compareVersions(held, version) > 0)
-        tombstones.set(version.id, { shelf: type, version: held });
+        tombstones.set(version.id, { storedType: type, version: held });
     }
   }
   return tombstones;
@@ -57,19 +57,19 @@ export async function mergeForeign(tx: Transaction, versions: readonly Version[]
 /** Takes in the foreign versions that an update has made readable, and drops those whose record was erased. */
 export async function reviewForeign(store: Store): Promise<void> {
   for (let afterId = ''; ;) {
-    const page = await store.read(({ sql }) => pageVersions(sql, 'foreign', afterId, RECORDS_A_TURN));
+    const page = await store.read(({ sql }) => pageVersions(sql, 'foreign', afterId, RECORDS_PER_BATCH));
     if (page.length === 0) return;
     afterId = page[page.length - 1].id;
-    const readable = new Map<string, Shelved>();
+    const readable = new Map<string, TypedVersion>();
     for (const version of page) {
-      const record = decodeLine(encodeLine({ shelf: 'foreign', version }));
-      if (typeof record !== 'string' && record.shelf !== 'foreign') readable.set(version.id, record);
+      const record = decodeLine(encodeLine({ storedType: 'foreign', version }));
+      if (typeof record !== 'string' && record.storedType !== 'foreign') readable.set(version.id, record);
     }
     await store.write(
       async (tx) => {
         const erased = await tombstonesOver(tx.sql, page);
-        for (const [shelf, versions] of inTurns([...readable.values()]).flat())
-          if (shelf !== 'foreign') await tx.merge(shelf, versions, { publish: true });
+        for (const [storedType, versions] of versionBatches([...readable.values()]).flat())
+          if (storedType !== 'foreign') await tx.merge(storedType, versions, { publish: true });
         await dropVersions(tx.sql, 'foreign', [...readable.keys(), ...erased.keys()]);
         tx.hasErased ||= erased.size > 0;
       },

@@ -9,7 +9,7 @@ export const RECORDS_A_FILE = 20_000;
 export const CHARACTERS_A_FILE = 8_000_000;
 
 /** Records in one turn at the database, which is the longest that a save can be kept waiting. */
-export const RECORDS_A_TURN = 2000;
+export const RECORDS_PER_BATCH = 2000;
 
 /** How long an unreadable file counts as still arriving, before it is reported. */
 export const ARRIVAL_TIME = 5 * MINUTE;

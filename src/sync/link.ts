@@ -6,7 +6,7 @@ import { isNamedAsRecords, recordsFileName } from '@/lib/folder-names';
 import type { MediaStore } from '@/platform/media/types';
 import type { FolderFile, SyncFolder } from '@/platform/sync-folder/types';
 
-import type { IntactFile, Ledger } from './ledger';
+import type { FileIndex, IntactFile } from './file-index';
 import { MAX_FILE_BYTES } from './limits';
 import {
   fullnessOf,
@@ -30,7 +30,7 @@ export interface SyncDevice extends CodecTools {
 /** A device joined to a folder: what every step of a round works with. */
 export interface Link extends SyncDevice {
   folder: SyncFolder;
-  ledger: Ledger;
+  fileIndex: FileIndex;
   /** Called between batches. It throws once the folder has been disconnected, which ends the round. */
   report(progress: Progress | null): void;
 }
@@ -70,7 +70,7 @@ export async function writeRecordsFile(
   await link.folder.write(name, bytes);
   const characters = lines.reduce((sum, line) => sum + line.length, 0);
   const fullness = fullnessOf(lines.length, characters);
-  await link.ledger.saveWith(async ({ sql }) => {
+  await link.fileIndex.saveWith(async ({ sql }) => {
     await removeLocal(sql, BEING_WRITTEN);
     return { put: [{ name, size: bytes.length, state: 'merged', since: now, header, fullness, cleanAt }] };
   });

@@ -35,7 +35,7 @@ export async function dropLocalMedia({ store, media }: SyncDevice, isKept: (hash
 /** Removes the same media from the folder, once no file is on its way that might name it again. */
 export async function dropFolderMedia(link: Link, listed: readonly FolderFile[]): Promise<void> {
   const unwanted = new Set(await link.store.read((reader) => readUnwantedMedia(reader, 'folder')));
-  const unread = [...link.ledger.arriving(), ...link.ledger.all().filter(({ state }) => state === 'newer')];
+  const unread = [...link.fileIndex.arriving(), ...link.fileIndex.all().filter(({ state }) => state === 'newer')];
   if (unwanted.size === 0 || unread.length > 0) return;
   await removeFiles(
     link,
@@ -44,8 +44,8 @@ export async function dropFolderMedia(link: Link, listed: readonly FolderFile[])
   await link.store.write(({ sql }) => noteMediaRemoved(sql, [...unwanted], 'folder'));
 }
 
-const noteWhole = ({ ledger, store }: Link, name: string, bytes: Uint8Array): Promise<void> =>
-  ledger.save({ put: [{ name, size: bytes.length, state: 'media', since: store.clock.now() }] });
+const noteWhole = ({ fileIndex, store }: Link, name: string, bytes: Uint8Array): Promise<void> =>
+  fileIndex.save({ put: [{ name, size: bytes.length, state: 'media', since: store.clock.now() }] });
 
 async function sendMedia(link: Link, hash: string, copies: readonly FolderFile[]): Promise<void> {
   const bytes = await link.media.read(hash);
@@ -67,21 +67,21 @@ async function fetchMedia(link: Link, hash: string, copies: readonly FolderFile[
       await noteWhole(link, copy.name, bytes);
       return true;
     }
-    await link.ledger.refuse(copy, typeof bytes === 'string' ? bytes : 'incomplete');
+    await link.fileIndex.refuse(copy, typeof bytes === 'string' ? bytes : 'incomplete');
   }
   return false;
 }
 
 /** Copies the media that records name to whichever side lacks it. */
 export async function copyMedia(link: Link, listed: readonly FolderFile[]): Promise<MediaOutcome> {
-  const { store, ledger } = link;
+  const { store, fileIndex } = link;
   const named = await store.read(({ sql }) => readMediaToSync(sql));
   const held = new Set(named.length > 0 ? await link.media.list() : []);
   const copies = groupBy(listed, ({ name }) => mediaHashIn(name));
   const isInFolder = (hash: string): boolean =>
-    !!copies.get(hash)?.some(({ name }) => ledger.get(name)?.state === 'media');
+    !!copies.get(hash)?.some(({ name }) => fileIndex.get(name)?.state === 'media');
   const worthReading = (hash: string): FolderFile[] =>
-    copies.get(hash)?.filter((file) => ledger.get(file.name)?.state === 'media' || ledger.isDue(file)) ?? [];
+    copies.get(hash)?.filter((file) => fileIndex.get(file.name)?.state === 'media' || fileIndex.isDue(file)) ?? [];
   const toCopy = named.filter((hash) => (held.has(hash) ? !isInFolder(hash) : worthReading(hash).length > 0));
 
   const start = store.clock.now();

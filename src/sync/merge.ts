@@ -8,10 +8,10 @@ import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/problem';
 import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
 
-import { inTurns, type Turn } from './batches';
+import { versionBatches, type VersionBatch } from './batches';
+import type { IntactFile } from './file-index';
 import { mergeForeign } from './foreign';
-import type { IntactFile } from './ledger';
-import { RECORDS_A_TURN } from './limits';
+import { RECORDS_PER_BATCH } from './limits';
 import { readRecordsFile, type Link } from './link';
 import { oneAhead } from './one-ahead';
 import type { RecordsFile } from './records-file';
@@ -26,13 +26,13 @@ interface Findings {
   lostToHeld: boolean;
 }
 
-async function mergeTurn(tx: Transaction, turn: Turn, findings: Findings): Promise<void> {
-  for (const [shelf, versions] of turn) {
-    const verdict = await (shelf === 'foreign' ? mergeForeign(tx, versions) : tx.merge(shelf, versions));
+async function mergeBatch(tx: Transaction, batch: VersionBatch, findings: Findings): Promise<void> {
+  for (const [storedType, versions] of batch) {
+    const verdict = await (storedType === 'foreign' ? mergeForeign(tx, versions) : tx.merge(storedType, versions));
     // The folder has these already, or better.
-    if (verdict.matchedIds.length > 0) await dequeue(tx.sql, shelf, verdict.matchedIds);
+    if (verdict.matchedIds.length > 0) await dequeue(tx.sql, storedType, verdict.matchedIds);
     findings.holdsErased ||= verdict.holdsErased;
-    findings.lostToHeld ||= verdict.keptIds.length > 0 && (await isAnyHeld(tx.sql, shelf, verdict.keptIds));
+    findings.lostToHeld ||= verdict.keptIds.length > 0 && (await isAnyHeld(tx.sql, storedType, verdict.keptIds));
   }
 }
 
@@ -40,33 +40,37 @@ interface Unpacked extends RecordsFile {
   name: string;
 }
 
-function batchesOf({ ledger }: Link, { name, header, records, fullness, size }: Unpacked, erasures: number): Batch[] {
-  const turns = records.length > 0 ? inTurns(records) : [[]];
+function batchesOf(
+  { fileIndex }: Link,
+  { name, header, records, fullness, size }: Unpacked,
+  erasures: number,
+): Batch[] {
+  const batches = records.length > 0 ? versionBatches(records) : [[]];
   const findings: Findings = { holdsErased: false, lostToHeld: false };
-  return turns.map((turn, index) => async (tx) => {
-    await mergeTurn(tx, turn, findings);
+  return batches.map((batch, index) => async (tx) => {
+    await mergeBatch(tx, batch, findings);
     const cleanAt = findings.holdsErased ? -1 : erasures;
     // Noted with the first turn too: if it vanished half merged, what it brought would have to be published again.
-    const state = index === turns.length - 1 && !findings.lostToHeld ? 'merged' : 'merging';
+    const state = index === batches.length - 1 && !findings.lostToHeld ? 'merged' : 'merging';
     const file: IntactFile = { name, size, state, since: tx.now, header, fullness, cleanAt };
-    if (index === 0 || state === 'merged') await ledger.saveIn(tx, { put: [file] });
+    if (index === 0 || state === 'merged') await fileIndex.saveIn(tx, { put: [file] });
   });
 }
 
 async function mergeRun(link: Link, files: readonly Unpacked[], onShare: (share: number) => void): Promise<void> {
   const { count } = await link.store.read(({ sql }) => readErasures(sql));
-  const batches = files.flatMap((file) => batchesOf(link, file, count));
-  const groups = [...inBatches(batches, files.length)];
+  const writes = files.flatMap((file) => batchesOf(link, file, count));
+  const groups = [...inBatches(writes, files.length)];
   const reported = groups.map((group, index): Batch => async (tx) => {
     onShare(index / groups.length);
-    for (const batch of group) await batch(tx);
+    for (const write of group) await write(tx);
   });
   try {
     await link.store.writeBatches(reported, { beyondLimit: true });
   } catch (error) {
     // What is neither storage's failure nor the folder's comes of one file's records, and must not hold up the others.
     if (error instanceof Problem || error instanceof FolderFailure) throw error;
-    if (files.length === 1) return link.ledger.refuse(files[0], 'malformed');
+    if (files.length === 1) return link.fileIndex.refuse(files[0], 'malformed');
     for (const file of files) await mergeRun(link, [file], onShare);
   }
 }
@@ -86,7 +90,7 @@ function inRuns(files: readonly FolderFile[]): FolderFile[][] {
 /** Merges each listed file that is due. Returns whether there was any to merge. */
 export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Promise<boolean> {
   const bytesIn = (files: readonly FolderFile[]): number => sum(files, ({ size }) => size);
-  const runs = inRuns(listed.filter((file) => link.ledger.isDue(file)));
+  const runs = inRuns(listed.filter((file) => link.fileIndex.isDue(file)));
   const readNext = oneAhead(runs, (run) => Promise.all(run.map((file) => readRecordsFile(link, file))));
   const total = bytesIn(runs.flat());
   let done = 0;
@@ -98,7 +102,7 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
       );
     const readable: Unpacked[] = [];
     for (const [index, content] of (await readNext()).entries()) {
-      if (typeof content === 'string') await link.ledger.refuse(run[index], content);
+      if (typeof content === 'string') await link.fileIndex.refuse(run[index], content);
       else readable.push({ ...content, name: run[index].name });
     }
     if (readable.length > 0) await mergeRun(link, readable, report);
@@ -110,6 +114,6 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
 
 /** Strips what arrived for an erased parent. It follows the last file, since any of them may move an entry away. */
 export async function stripLateChildren({ store }: Pick<Link, 'store'>): Promise<void> {
-  for (let stripped = RECORDS_A_TURN; stripped === RECORDS_A_TURN;)
-    stripped = (await store.write((tx) => tx.stripOrphans(RECORDS_A_TURN), { beyondLimit: true })).result;
+  for (let stripped = RECORDS_PER_BATCH; stripped === RECORDS_PER_BATCH;)
+    stripped = (await store.write((tx) => tx.stripOrphans(RECORDS_PER_BATCH), { beyondLimit: true })).result;
 }

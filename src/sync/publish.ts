@@ -6,7 +6,7 @@ import { readVersionsById } from '@/db/repos/versions';
 import { groupBy, inBatches } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
 
-import { RECORDS_A_TURN } from './limits';
+import { RECORDS_PER_BATCH } from './limits';
 import { writeRecordsFile, type Link } from './link';
 import { encodeLine } from './record-line';
 import { fullnessOf } from './records-file';
@@ -21,11 +21,14 @@ interface Outgoing {
 
 async function readOutgoing({ sql }: Reader, afterSeq: number): Promise<Outgoing[]> {
   const outgoing: Outgoing[] = [];
-  for (const [shelf, queued] of groupBy(await pageOutbox(sql, afterSeq, RECORDS_A_TURN), (row) => row.shelf)) {
-    const versions = await readVersionsById(sql, shelf, idsOf(queued));
+  for (const [storedType, queued] of groupBy(
+    await pageOutbox(sql, afterSeq, RECORDS_PER_BATCH),
+    (row) => row.storedType,
+  )) {
+    const versions = await readVersionsById(sql, storedType, idsOf(queued));
     for (const { seq, id } of queued) {
       const version = versions.get(id);
-      outgoing.push({ seq, line: version && encodeLine({ shelf, version }) });
+      outgoing.push({ seq, line: version && encodeLine({ storedType, version }) });
     }
   }
   return outgoing.sort((a, b) => a.seq - b.seq);
@@ -42,7 +45,7 @@ async function readFileful({ store }: Link): Promise<Outgoing[]> {
       if (fileful.length > 0 && fullnessOf(fileful.length + 1, characters) > 1) return fileful;
       fileful.push(outgoing);
     }
-    if (page.length < RECORDS_A_TURN) return fileful;
+    if (page.length < RECORDS_PER_BATCH) return fileful;
   }
 }
 
@@ -54,16 +57,16 @@ async function publishFile(link: Link): Promise<number> {
   const lines = fileful.flatMap(({ line }) => line ?? []);
   await writeRecordsFile(link, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
   const places = fileful.map(({ seq }) => seq);
-  for (const batch of inBatches(places, RECORDS_A_TURN)) await store.write(({ sql }) => dequeuePlaces(sql, batch));
+  for (const batch of inBatches(places, RECORDS_PER_BATCH)) await store.write(({ sql }) => dequeuePlaces(sql, batch));
   return places.length;
 }
 
 /** Writes the `waiting` changes to the folder. With none, a device that is new or renamed writes a file to say so. */
 export async function publish(link: Link, waiting: number): Promise<void> {
-  const { store, ledger } = link;
+  const { store, fileIndex } = link;
   const name = link.name();
   const renamed = name !== (await store.read(({ sql }) => readLocal(sql, ANNOUNCED_NAME)));
-  const present = [...ledger.intact('merged'), ...ledger.intact('missing')].some(
+  const present = [...fileIndex.intact('merged'), ...fileIndex.intact('missing')].some(
     ({ header }) => header.device === store.deviceId,
   );
   if (waiting === 0 && present && !renamed) return;
@@ -71,7 +74,7 @@ export async function publish(link: Link, waiting: number): Promise<void> {
   let done = 0;
   let published: number;
   do {
-    link.report(waiting > RECORDS_A_TURN ? { task: 'writing', share: done / waiting } : null);
+    link.report(waiting > RECORDS_PER_BATCH ? { task: 'writing', share: done / waiting } : null);
     published = await publishFile(link);
     done += published;
   } while (published > 0 && done < waiting);

@@ -1,13 +1,13 @@
 import { is } from 'valibot';
 
-import type { Shelf } from '@/db/repos/versions';
+import type { StoredType } from '@/db/repos/versions';
 import { isRecordType, RECORDS } from '@/lib/records';
 import { instant } from '@/lib/records/fields';
 import { EMPTY_BODY, FIELD_SCHEMAS, type Version } from '@/lib/records/version';
 
 /** A version with the place where it is kept. On the foreign shelf its id is "type/id". */
-export interface Shelved {
-  shelf: Shelf;
+export interface TypedVersion {
+  storedType: StoredType;
   version: Version;
 }
 
@@ -25,15 +25,15 @@ function isWithinDepth(value: unknown, depth: number): boolean {
 }
 
 /** The type and id that a version has outside this device. */
-export function identify({ shelf, version: { id } }: Shelved): [type: string, id: string] {
-  if (shelf !== 'foreign') return [shelf, id];
+export function identify({ storedType, version: { id } }: TypedVersion): [type: string, id: string] {
+  if (storedType !== 'foreign') return [storedType, id];
   const slash = id.indexOf('/');
   return [id.slice(0, slash), id.slice(slash + 1)];
 }
 
-export function encodeLine(shelved: Shelved): string {
-  const { updatedAt, deviceId, deletedAt, erasure, body } = shelved.version;
-  const stamp = JSON.stringify([...identify(shelved), updatedAt, deviceId, deletedAt, erasure]);
+export function encodeLine(typed: TypedVersion): string {
+  const { updatedAt, deviceId, deletedAt, erasure, body } = typed.version;
+  const stamp = JSON.stringify([...identify(typed), updatedAt, deviceId, deletedAt, erasure]);
   return `${stamp.slice(0, -1)},${body}]`;
 }
 
@@ -46,7 +46,7 @@ export function parseJson(text: string): unknown {
 }
 
 /** A record of an unknown type, or one that fails its schema, may be a later release's: it is kept as foreign. */
-export function decodeLine(line: string): Shelved | 'localOnly' | 'malformed' {
+export function decodeLine(line: string): TypedVersion | 'localOnly' | 'malformed' {
   const parts = parseJson(line);
   if (!Array.isArray(parts) || parts.length !== 7) return 'malformed';
   const [type, id, updatedAt, deviceId, deletedAt, erasure, fields] = parts;
@@ -68,7 +68,7 @@ export function decodeLine(line: string): Shelved | 'localOnly' | 'malformed' {
   if (isRecordType(type)) {
     if (RECORDS[type].localOnly) return 'localOnly';
     const readable = bare || (is(FIELD_SCHEMAS[type], fields) && (deletedAt === null || is(instant, deletedAt)));
-    if (readable) return { shelf: type, version };
+    if (readable) return { storedType: type, version };
   }
-  return { shelf: 'foreign', version: { ...version, id: `${type}/${id}` } };
+  return { storedType: 'foreign', version: { ...version, id: `${type}/${id}` } };
 }

@@ -8,7 +8,7 @@ import type { Crypto } from '@/platform/crypto/types';
 
 import { inflateUpTo } from './inflate';
 import { CHARACTERS_A_FILE, MAX_FILE_BYTES, RECORDS_A_FILE } from './limits';
-import { decodeLine, parseJson, type Shelved } from './record-line';
+import { decodeLine, parseJson, type TypedVersion } from './record-line';
 
 const FORMAT = 'notchbook-sync';
 const VERSION = 1;
@@ -37,7 +37,7 @@ const CHECKSUM = v.object({ version: v.literal(VERSION), sha256: v.string() });
 
 export interface RecordsFile {
   header: Header;
-  records: Shelved[];
+  records: TypedVersion[];
   fullness: number;
   /** In bytes, as it lies in the folder. */
   size: number;
@@ -80,8 +80,8 @@ async function inflate({ pause }: CodecTools, packed: Uint8Array): Promise<Uint8
 const endsWithLength = ({ buffer, byteOffset, length }: Uint8Array, contentLength: number): boolean =>
   new DataView(buffer).getUint32(byteOffset + length - 4, true) === contentLength;
 
-export async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<Shelved[] | 'malformed'> {
-  const records: Shelved[] = [];
+export async function decodeLines({ pause }: CodecTools, text: Uint8Array): Promise<TypedVersion[] | 'malformed'> {
+  const records: TypedVersion[] = [];
   for (let start = 0; start < text.length;) {
     if (start > 0) await pause();
     const end = text.indexOf(NEWLINE, start + TEXT_SLICE) + 1 || text.length;

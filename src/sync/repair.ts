@@ -1,12 +1,12 @@
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import { enqueuePage } from '@/db/repos/outbox';
-import { SYNCED_SHELVES } from '@/db/repos/versions';
+import { SYNCED_STORED_TYPES } from '@/db/repos/versions';
 
-import { isIntact, type IntactFile, type Ledger } from './ledger';
-import { hasPassed, OTHERS_FIRST_TIME, RECORDS_A_TURN } from './limits';
+import { isIntact, type FileIndex, type IntactFile } from './file-index';
+import { hasPassed, OTHERS_FIRST_TIME, RECORDS_PER_BATCH } from './limits';
 import type { Link } from './link';
 
-// Every version on this device is either in the outbox, or equalled or beaten by a file in the ledger. Joining a
+// Every version on this device is either in the outbox, or equalled or beaten by a file in the file index. Joining a
 // folder and losing a file both break that, and are mended alike: queue everything, and merge the whole folder again.
 // Merging takes out of the outbox what the folder has, so that only the rest is published.
 
@@ -15,10 +15,10 @@ const JOINED = 'sync.joined';
 const SECOND_LOOK_TIME = 2000;
 
 /** Forgets the folder, so that the next one is joined afresh. */
-export function leaveFolder(ledger: Ledger): Promise<void> {
-  return ledger.saveWith(async ({ sql }) => {
+export function leaveFolder(fileIndex: FileIndex): Promise<void> {
+  return fileIndex.saveWith(async ({ sql }) => {
     await removeLocal(sql, JOINED);
-    return { drop: ledger.all() };
+    return { drop: fileIndex.all() };
   });
 }
 
@@ -26,34 +26,34 @@ export async function hasJoined({ store }: Link): Promise<boolean> {
   return (await store.read(({ sql }) => readLocal(sql, JOINED))) === true;
 }
 
-export async function queueEverything({ store, ledger }: Link): Promise<void> {
-  const shelves = [...SYNCED_SHELVES];
+export async function queueEverything({ store, fileIndex }: Link): Promise<void> {
+  const storedTypes = [...SYNCED_STORED_TYPES];
   let afterId: string | null = null;
-  while (shelves.length > 0) {
+  while (storedTypes.length > 0) {
     // A turn ends at a full page, so that the many small shelves share one commit.
     await store.write(async ({ sql }) => {
       do {
-        afterId = await enqueuePage(sql, shelves[0], afterId ?? '', RECORDS_A_TURN);
-        if (afterId === null) shelves.shift();
-      } while (afterId === null && shelves.length > 0);
+        afterId = await enqueuePage(sql, storedTypes[0], afterId ?? '', RECORDS_PER_BATCH);
+        if (afterId === null) storedTypes.shift();
+      } while (afterId === null && storedTypes.length > 0);
     });
   }
-  await ledger.saveWith(async ({ sql }) => {
+  await fileIndex.saveWith(async ({ sql }) => {
     await writeLocal(sql, JOINED, true);
-    return { drop: ledger.all().filter(isIntact) };
+    return { drop: fileIndex.all().filter(isIntact) };
   });
 }
 
 /** Forgets the missing files that were only renamed or replaced, and says whether any other is to be given up for lost. */
-export async function hasLostFiles({ ledger, store }: Link): Promise<boolean> {
-  const missing = ledger.intact('missing');
+export async function hasLostFiles({ fileIndex, store }: Link): Promise<boolean> {
+  const missing = fileIndex.intact('missing');
   if (missing.length === 0) return false;
-  const covered = ledger.replacedIds();
-  for (const { header } of ledger.intact('merged')) covered.add(header.id);
-  await ledger.save({ drop: missing.filter(({ header }) => covered.has(header.id)) });
+  const covered = fileIndex.replacedIds();
+  for (const { header } of fileIndex.intact('merged')) covered.add(header.id);
+  await fileIndex.save({ drop: missing.filter(({ header }) => covered.has(header.id)) });
 
   const isOverdue = ({ header, since }: IntactFile): boolean =>
     hasPassed(header.device === store.deviceId ? SECOND_LOOK_TIME : OTHERS_FIRST_TIME, since, store.clock.now());
   // A file that is still arriving may be the replacement.
-  return ledger.arriving().length === 0 && ledger.intact('missing').some(isOverdue);
+  return fileIndex.arriving().length === 0 && fileIndex.intact('missing').some(isOverdue);
 }

@@ -8,7 +8,7 @@ import { writeVersions } from '@/db/repos/write-versions';
 import { DAY, MINUTE } from '@/lib/time/days';
 
 import { act, nodeCrypto } from '../../test/support/store';
-import { syncInTurn, twoDevices } from '../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../test/support/sync-devices';
 import { makeSyncFile } from '../../test/support/sync-files';
 import { MAX_FILE_BYTES } from './limits';
 import { decodeLine, encodeLine } from './record-line';
@@ -137,7 +137,7 @@ test('connected data neither leaves nor enters', async () => {
   await phone.sync();
   expect(records()).toEqual([]);
   writeFileSync(join(path, 'a.nbsync'), makeSyncFile([line('connectedEntry', 'c', FIELDS), entry('e')]));
-  await syncInTurn(laptop);
+  await syncEach(laptop);
   expect(await laptop.values()).toEqual([1]);
   expect(await laptop.rows('SELECT id FROM connected_entries UNION SELECT id FROM foreign_records')).toEqual([]);
 });

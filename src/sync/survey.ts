@@ -3,7 +3,7 @@ import { groupBy } from '@/lib/collections';
 import { isLeftAlone, mediaHashIn } from '@/lib/folder-names';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
-import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './ledger';
+import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './file-index';
 import { ARRIVAL_TIME } from './limits';
 import type { Link } from './link';
 import type { OtherDevice, SyncState } from './status';
@@ -23,16 +23,19 @@ export interface Listing {
 const TRUSTED: Record<Depth, KnownFile['state'][]> = { quick: ['merged', 'media'], poll: ['media'], full: [] };
 
 /** Lists the folder, and notes the known files that are gone or of another size. It reads no content. */
-export async function surveyFolder({ folder, ledger, store }: Link, depth: Depth): Promise<Listing> {
+export async function surveyFolder({ folder, fileIndex, store }: Link, depth: Depth): Promise<Listing> {
   const trusted = new Map<string, number>();
-  for (const { name, size, state } of ledger.all()) if (size && TRUSTED[depth].includes(state)) trusted.set(name, size);
+  for (const { name, size, state } of fileIndex.all())
+    if (size && TRUSTED[depth].includes(state)) trusted.set(name, size);
   const files = (await folder.list(trusted)).filter(({ name }) => !isLeftAlone(name));
   const sizes = new Map(files.map(({ name, size }) => [name, size]));
 
   const now = store.clock.now();
-  const gone = ledger.all().filter(({ name, state }) => state !== 'missing' && !sizes.has(name));
+  const gone = fileIndex.all().filter(({ name, state }) => state !== 'missing' && !sizes.has(name));
   // A placeholder has no size to differ.
-  const resized = ledger.all().filter((file) => !isRefused(file) && (sizes.get(file.name) ?? file.size) !== file.size);
+  const resized = fileIndex
+    .all()
+    .filter((file) => !isRefused(file) && (sizes.get(file.name) ?? file.size) !== file.size);
   // A file that was whole is not on its way, so it holds nothing up. It is due to be read again at once.
   const damaged = resized.map(({ name }): RefusedFile => ({
     name,
@@ -42,7 +45,7 @@ export async function surveyFolder({ folder, ledger, store }: Link, depth: Depth
     triedAt: 0,
   }));
   const missing = [...gone, ...resized].filter(isIntact).map((file) => asMissing(file, now));
-  await ledger.save({ drop: gone, put: [...missing, ...damaged] });
+  await fileIndex.save({ drop: gone, put: [...missing, ...damaged] });
 
   files.sort((a, b) => compareText(a.name, b.name));
   return {
@@ -51,8 +54,8 @@ export async function surveyFolder({ folder, ledger, store }: Link, depth: Depth
   };
 }
 
-function otherDevices({ ledger, store }: Link): OtherDevice[] {
-  const headers = ledger
+function otherDevices({ fileIndex, store }: Link): OtherDevice[] {
+  const headers = fileIndex
     .intact('merged')
     .map(({ header }) => header)
     .filter(({ device }) => device !== store.deviceId)
@@ -68,19 +71,19 @@ function otherDevices({ ledger, store }: Link): OtherDevice[] {
   ).sort((a, b) => b.changedAt - a.changedAt);
 }
 
-/** What the ledger has to tell the user. */
+/** What the file index has to tell the user. */
 export function describeFolder(link: Link): Partial<SyncState> {
-  const { ledger } = link;
-  const refused = ledger.all().filter(isRefused);
+  const { fileIndex } = link;
+  const refused = fileIndex.all().filter(isRefused);
   // A placeholder is never at fault, however long the cloud takes over it.
   const arriving = new Set([
-    ...ledger.arriving(),
+    ...fileIndex.arriving(),
     ...refused.filter(({ state, size }) => state === 'incomplete' && size === null),
   ]);
   return {
     devices: otherDevices(link),
     arrivingFiles: [...arriving].filter(({ name }) => !mediaHashIn(name)).length,
-    missingFiles: ledger.intact('missing').length,
+    missingFiles: fileIndex.intact('missing').length,
     newerFiles: refused.filter(({ state }) => state === 'newer').length,
     setAside: refused
       .flatMap((file) =>

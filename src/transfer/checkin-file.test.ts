@@ -75,7 +75,7 @@ test('a file carries inputs and the units that formulas were written in, and not
   } = await open(sender);
   await act(sender, logSession, id, { values: { [coffee]: { value: 4.75 } }, note: 'Secret' });
   await act(sender, editTracker, espresso, { unitId: 'ml', captureLocation: true, hidden: true, group: 'Secret' });
-  const checkin = await act(sender, editCheckin, id, { steps: [price, coffee] });
+  const checkin = await act(sender, editCheckin, id, { items: [price, coffee] });
 
   const { name, bytes } = checkinFileOf(sender.catalog, checkin);
   expect(name).toBe('Café run.notchbook');
@@ -94,15 +94,15 @@ test('a formula over a connected tracker stays out of the file', async () => {
   const store = await openStore();
   await act(store, recordOwnership, 'play', ['calculated']);
   const { id, trackerIds } = await open(store);
-  const steps = await act(store, (tx) =>
+  const items = await act(store, (tx) =>
     tx.create('tracker', { ...store.catalog.trackers[0], name: 'Steps', kind: 'connected' }),
   );
   const double = await act(store, createTracker, {
     name: 'Double',
     kind: 'calculated',
-    formula: `[${steps.id}||0|connected] * 2`,
+    formula: `[${items.id}||0|connected] * 2`,
   });
-  const checkin = await act(store, editCheckin, id, { steps: [trackerIds[0], double.id] });
+  const checkin = await act(store, editCheckin, id, { items: [trackerIds[0], double.id] });
   expect((await read(checkinFileOf(store.catalog, checkin).bytes)).trackers).toMatchObject([{ name: 'Coffee' }]);
 });
 

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import type { Catalog } from '@/lib/catalog';
 import { blueprintOf, blueprintSchema, type Blueprint } from '@/lib/checkins/blueprint';
 import { faultIn } from '@/lib/checkins/blueprint-rules';
-import { stepsProblem, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { itemsProblem, trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { fileName } from '@/lib/file-name';
 import { Problem, refuseInvalid } from '@/lib/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
@@ -22,7 +22,7 @@ const marked = v.object({ format: v.literal(FORMAT) });
 const versioned = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
 export function checkinFileOf(catalog: Catalog, checkin: Checkin): OutgoingFile {
-  refuseInvalid({ steps: stepsProblem(trackersOf(catalog, checkin)) });
+  refuseInvalid({ items: itemsProblem(trackersOf(catalog, checkin)) });
   const content = { format: FORMAT, version: VERSION, ...blueprintOf(catalog, checkin) };
   const text = JSON.stringify(content, null, 2);
   return {

@@ -5,11 +5,11 @@ import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { groupBy } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
-import { RECORDS_A_TURN } from '@/sync/limits';
+import { RECORDS_PER_BATCH } from '@/sync/limits';
 
 // A long job keeps what it writes from sync, under its own name, until it is known to be complete.
 
-const RELEASED_A_TURN = 20_000;
+const RELEASED_PER_BATCH = 20_000;
 
 export async function releaseJob(store: Store, job: string): Promise<void> {
   // A held record that is edited meanwhile moves to the end, so the end is looked for again.
@@ -17,8 +17,8 @@ export async function releaseJob(store: Store, job: string): Promise<void> {
     const { start, end } = await store.read(({ sql }) => readOutboxSpan(sql));
     if (end <= done) return;
     await store.writeBatches(
-      range(Math.max(start, done), end, RELEASED_A_TURN).map(
-        (from) => (tx) => releaseHeld(tx.sql, job, from, from + RELEASED_A_TURN),
+      range(Math.max(start, done), end, RELEASED_PER_BATCH).map(
+        (from) => (tx) => releaseHeld(tx.sql, job, from, from + RELEASED_PER_BATCH),
       ),
     );
     done = end;
@@ -29,7 +29,7 @@ export async function releaseJob(store: Store, job: string): Promise<void> {
 export async function discardJob(store: Store, job: string, advance: (records: number) => void): Promise<void> {
   let afterSeq: number | undefined = 0;
   const discardPage = async (tx: Transaction): Promise<void> => {
-    const held = await pageHeld(tx.sql, job, afterSeq!, RECORDS_A_TURN);
+    const held = await pageHeld(tx.sql, job, afterSeq!, RECORDS_PER_BATCH);
     for (const [type, records] of groupBy(held, (row) => row.type)) await tx.discard(type, idsOf(records));
     afterSeq = held.at(-1)?.seq;
     advance(held.length);

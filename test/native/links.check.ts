@@ -14,8 +14,8 @@ const ROUTES = readdirSync('src/app', { recursive: true })
   .filter((file) => file.endsWith('.tsx'))
   .map((file) => `/${file.replace(/\(\w+\)\/|(index)?\.tsx/g, '')}`);
 
-const { store, voice, create, log, framesOf } = await setUpSurfaces();
-const wording = () => ({ ...voice, catalog: store.catalog });
+const { store, widgetLocale, create, log, framesOf } = await setUpSurfaces();
+const format = () => ({ ...widgetLocale, catalog: store.catalog });
 
 /** The route that a link opens, or the tracker that it opens Quick Log on. */
 function destinationOf(link) {
@@ -25,14 +25,14 @@ function destinationOf(link) {
     return ROUTES.find((route) => new RegExp(`^${route.replace(/\[\w+]/, '[^/]+')}$`).test(pathname));
   }
   let plan;
-  systemLinks.open(({ query }) => (plan = planLogLink(query, null, wording())))();
+  systemLinks.open(({ query }) => (plan = planLogLink(query, null, format())))();
   return `Quick Log: ${store.catalog.trackerById.get(plan.prefill.trackerId)?.name ?? 'any'}`;
 }
 
 async function widgetLinks(subjectId) {
   const frames = await Promise.all(WIDGET_KINDS.map((kind) => framesOf(kind, subjectId)));
-  const faces = frames.flatMap(([{ small, medium }]) => [small.light, medium.light]);
-  return faces.flatMap((face) => [face, ...nodesOf(face.content)]).flatMap(({ link }) => link ?? []);
+  const layouts = frames.flatMap(([{ small, medium }]) => [small.light, medium.light]);
+  return layouts.flatMap((layout) => [layout, ...nodesOf(layout.content)]).flatMap(({ link }) => link ?? []);
 }
 
 const whileEmpty = await widgetLinks();
@@ -59,7 +59,7 @@ test('every link on a widget, be it empty, filled or orphaned, opens a route', a
 
 test('Android’s shortcuts and Assistant open a route or Quick Log', () => {
   const xml = textOf(prebuilt('android/app/src/main/res/xml/shortcuts.xml')).replaceAll('{?said}', '?said=weight%2070');
-  const links = [...firstGroups(xml, /"(notchbook:.+?)"/g), ...launcherShortcuts(wording()).map(({ link }) => link)];
+  const links = [...firstGroups(xml, /"(notchbook:.+?)"/g), ...launcherShortcuts(format()).map(({ link }) => link)];
   expect(Object.fromEntries(links.map((link) => [link, destinationOf(link)]))).toEqual({
     'notchbook://log?said=weight%2070': 'Quick Log: Weight',
     'notchbook://log': 'Quick Log: any',

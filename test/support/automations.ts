@@ -9,7 +9,7 @@ import { AutomationRunner } from '@/surfaces/automations/runner';
 import { FakeClock } from '../fakes/clock';
 import { fakeGeofences } from '../fakes/geofences';
 import { act, openStore } from './store';
-import { wordingFor } from './translator';
+import { formatContextFor } from './translator';
 
 /** "10-28 09:00", as the wall clock showed it. */
 export const wall = ({ at, utcOffset }) =>
@@ -26,11 +26,11 @@ export function automated(store, { phone = false, mergeFolder = async () => unde
     plan: async (reminders) => void (system.planned = reminders),
     keepWaking: async (wanted) => void (system.waking = wanted),
   };
-  const words = wordingFor(store);
+  const words = formatContextFor(store);
   const runner = new AutomationRunner({
     store,
     mergeFolder,
-    wording: () => ({ ...words, catalog: store.catalog }),
+    formatContext: () => ({ ...words, catalog: store.catalog }),
     reminders: {
       permission: { status },
       show: async (reminder) => void system.shown.push(reminder),

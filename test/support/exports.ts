@@ -6,7 +6,7 @@ import { makeReport } from '@/transfer/report';
 
 import { collect } from '../fakes/files';
 import { theme } from './charts';
-import { wordingFor } from './translator';
+import { formatContextFor } from './translator';
 
 /** By default, what the export sheet starts with: all time, and every tracker but the connected ones. */
 function jobFor(store, { tag = 'en-US', ...scope } = {}) {
@@ -15,7 +15,7 @@ function jobFor(store, { tag = 'en-US', ...scope } = {}) {
     store,
     theme,
     progress: unwatched,
-    wording: wordingFor(store, tag),
+    formatContext: formatContextFor(store, tag),
     calendar: { today: dayOf(momentNow(store.clock), 0), dayStart: 0, weekStart: 1 },
     trackers: catalog.trackers.filter(({ kind }) => kind !== 'connected'),
     range: ALL_DAYS,

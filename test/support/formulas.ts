@@ -7,22 +7,22 @@ import { momentAt } from '@/lib/time/days';
 
 import { FakeClock } from '../fakes/clock';
 import { act, openStore } from './store';
-import { wordingFor } from './translator';
+import { formatContextFor } from './translator';
 
 /** A store in which trackers are made, logged and read by name. Its clock stands at noon on 28 October 2026. */
 export async function openNotebook({ owned = true } = {}) {
   const clock = new FakeClock();
   const store = await openStore({ clock });
   if (owned) await act(store, recordOwnership, 'test', ['pro']);
-  const wording = (tag?) => wordingFor(store, tag);
+  const format = (tag?) => formatContextFor(store, tag);
   const named = (name) => [...store.catalog.trackerById.values()].find((tracker) => tracker.name === name);
-  const stored = (text) => readFormula(text, wording(), { id: '', name: '', formula: null }).formula;
+  const stored = (text) => readFormula(text, format(), { id: '', name: '', formula: null }).formula;
   const add = (name, more = {}) => act(store, createTracker, { name, kind: 'number', ...more });
   const headline = async (name) => (await store.read((reader) => loadHeadlines(reader, [named(name)])))[0];
   return {
     clock,
     store,
-    wording,
+    format,
     named,
     stored,
     add,
@@ -38,7 +38,7 @@ export async function openNotebook({ owned = true } = {}) {
     /** The latest result, or in words why there is none. */
     async result(name) {
       const { result } = await headline(name);
-      return typeof result === 'number' ? result : wording().t(result.key, result.params);
+      return typeof result === 'number' ? result : format().t(result.key, result.params);
     },
   };
 }

@@ -6,7 +6,7 @@ import { checkFields } from '@/lib/records/version';
 import { wallTime } from '@/lib/time/days';
 import type { KeptFiles } from '@/platform/files/types';
 import { runImport } from '@/transfer/import/job';
-import { openSource } from '@/transfer/import/open';
+import { openImportFile } from '@/transfer/import/open';
 import { planImport, type Choices } from '@/transfer/import/plan';
 
 import { incoming, memoryFiles } from '../fakes/files';
@@ -26,8 +26,8 @@ export async function planFor(
 ) {
   const locale = typeof given === 'string' ? localeFor(given) : given;
   const t = translatorFor(locale);
-  const source = await openSource(typeof content === 'string' ? content : incoming(content, 'history.csv'), t);
-  return planImport({ store, scratch }, source, choices, { t, locale });
+  const importFile = await openImportFile(typeof content === 'string' ? content : incoming(content, 'history.csv'), t);
+  return planImport({ store, scratch }, importFile, choices, { t, locale });
 }
 
 export async function importInto(store: Store, content: string | Uint8Array, options?: Options) {

@@ -13,8 +13,8 @@ export const cups = (value) => ({ value, unitId: 'cup' });
 export const WATER = { name: 'Water', kind: 'number', aggregation: 'sum', unitId: 'cup', defaultValue: cups(1) };
 
 export const nodesOf = (node) => [node, ...(node.children ?? []).flatMap(nodesOf)];
-export const textsOf = (face) => nodesOf(face.content).flatMap((node) => (node.type === 'text' ? [node.text] : []));
-export const buttonsOf = (face) => nodesOf(face.content).filter((node) => node.log);
+export const textsOf = (layout) => nodesOf(layout.content).flatMap((node) => (node.type === 'text' ? [node.text] : []));
+export const buttonsOf = (layout) => nodesOf(layout.content).filter((node) => node.log);
 
 export function voiceFor(tag) {
   const locale = localeFor(tag);
@@ -25,12 +25,12 @@ export function voiceFor(tag) {
 export async function setUpSurfaces(tag = 'en-US') {
   const clock = new FakeClock();
   const store = await openStore({ clock, locale: tag });
-  const voice = voiceFor(tag);
+  const widgetLocale = voiceFor(tag);
   const files = new Map();
   return {
     clock,
     store,
-    voice,
+    widgetLocale,
     files,
     inbox: {
       read: async () => [...files].map(([name, text]) => ({ name, text })),
@@ -50,8 +50,8 @@ export async function setUpSurfaces(tag = 'en-US') {
     },
     create: (draft) => act(store, createTracker, draft),
     log: (tracker, draft) => act(store, logEntry, { trackerId: tracker.id, ...draft }),
-    snapshot: () => store.read((reader) => loadSnapshot(reader, voice)),
-    framesOf: (kind, id = null) => loadFrames(store, voice, kind, id),
+    snapshot: () => store.read((reader) => loadSnapshot(reader, widgetLocale)),
+    framesOf: (kind, id = null) => loadFrames(store, widgetLocale, kind, id),
     countEntries: () =>
       store.read(async ({ sql }) => (await sql.all('SELECT id FROM entries WHERE deleted_at IS NULL')).length),
   };

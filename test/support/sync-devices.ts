@@ -52,6 +52,6 @@ export async function twoDevices() {
   return { path, clock, names, records, another, phone: await another('Phone'), laptop: await another('Laptop') };
 }
 
-export async function syncInTurn(...devices) {
+export async function syncEach(...devices) {
   for (const device of devices) await device.sync();
 }

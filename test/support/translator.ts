@@ -7,7 +7,7 @@ import en from '@/locales/en';
 import es from '@/locales/es';
 import { setUpTranslation } from '@/locales/set-up';
 
-export function wordingFor({ catalog }: Store, tag = 'en-US') {
+export function formatContextFor({ catalog }: Store, tag = 'en-US') {
   const locale = localeFor(tag);
   return { t: translatorFor(locale), locale, catalog };
 }

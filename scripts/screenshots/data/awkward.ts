@@ -75,11 +75,11 @@ export async function addAwkward(tx: Transaction, { photo }: Media): Promise<Ids
   await deleteTracker(tx, deleted.id);
   await tx.remove('entry', entries.slice(3, 5));
 
-  const steps = idsOf([long, choice, color, note, money, meter, formula]);
+  const items = idsOf([long, choice, color, note, money, meter, formula]);
   const checkin = await createCheckin(tx, {
     name: 'Everything I note down before leaving the house',
     icon: 'home',
-    steps,
+    items,
   });
   await tx.remove('card', idsOf(living(tx.catalog.records, 'card')));
   await tx.createMany('card', [

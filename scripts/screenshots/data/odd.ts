@@ -54,8 +54,8 @@ async function addFormulas(tx: Transaction): Promise<Ids> {
 }
 
 async function addCheckins(tx: Transaction, headache: Tracker, swim: Tracker): Promise<Ids> {
-  const create = (name: string, ...steps: Tracker[]): Promise<{ id: string }> =>
-    createCheckin(tx, { name, icon: 'sunny', steps: idsOf(steps) });
+  const create = (name: string, ...items: Tracker[]): Promise<{ id: string }> =>
+    createCheckin(tx, { name, icon: 'sunny', items: idsOf(items) });
   const [done, emptied] = [await create('Morning', headache), await create('At the pool', swim)];
   await tx.remove('checkin', [(await create('Holiday', headache)).id]);
   const sessions = [];

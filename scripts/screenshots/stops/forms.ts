@@ -100,10 +100,10 @@ export const FORMS: Stops = {
   ],
   'typed-weather': [
     '/entries/:entry',
-    press('surroundings.addWeather'),
-    fill('surroundings.temperature', '900'),
+    press('autoCapture.addWeather'),
+    fill('autoCapture.temperature', '900'),
     press('common.done'),
-    look('refused', 'surroundings.outOfRange'),
+    look('refused', 'autoCapture.outOfRange'),
   ],
   'export-form': [
     '/export?format=json',

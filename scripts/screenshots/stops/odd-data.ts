@@ -11,8 +11,8 @@ export const ODD: Stops = {
   'detail-lapsed': ['/trackers/:hike'],
   location: [
     '/trackers/:hike',
-    press('surroundings.obstacles.location.fix'),
-    look('question', 'surroundings.ask.location.reason'),
+    press('autoCapture.obstacles.location.fix'),
+    look('question', 'autoCapture.ask.location.reason'),
   ],
   'detail-days-since': ['/trackers/:since'],
   'detail-never': ['/trackers/:never'],

@@ -71,7 +71,7 @@ export const USUAL: Stops = {
   'log-stars': ['/log/:mood'],
   'attach-text': ['/log/:mood', press('attachments.text')],
   entry: ['/entries/:entry'],
-  'add-weather': ['/entries/:entry', press('surroundings.addWeather')],
+  'add-weather': ['/entries/:entry', press('autoCapture.addWeather')],
   checkins: ['/checkins'],
   'checkin-detail': ['/checkins/:checkin'],
   'new-checkin': ['/new-checkin', submit],

@@ -31,13 +31,13 @@ export function ExtraRow({ kind, onRemove, children }: ExtraRowProps): ReactNode
   );
 }
 
-interface ExtraFaceProps extends Pick<TouchableProps, 'onPress' | 'role'> {
+interface ExtraContentProps extends Pick<TouchableProps, 'onPress' | 'role'> {
   icon: IconName;
   title: string;
   detail?: string;
 }
 
-export function ExtraFace({ icon, title, detail, ...press }: ExtraFaceProps): ReactNode {
+export function ExtraContent({ icon, title, detail, ...press }: ExtraContentProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const { cramped, textScale } = useLayout();
@@ -57,9 +57,9 @@ export function ExtraFace({ icon, title, detail, ...press }: ExtraFaceProps): Re
       </Column>
     </>
   );
-  if (!press.onPress) return <Row style={styles.face}>{content}</Row>;
+  if (!press.onPress) return <Row style={styles.body}>{content}</Row>;
   return (
-    <Touchable {...press} label={null} pressedScale={0.985} style={styles.face}>
+    <Touchable {...press} label={null} pressedScale={0.985} style={styles.body}>
       {content}
     </Touchable>
   );
@@ -67,7 +67,7 @@ export function ExtraFace({ icon, title, detail, ...press }: ExtraFaceProps): Re
 
 const useStyles = themedStyles((theme) => ({
   frame: { minHeight: 52, padding: SPACE.xs, borderRadius: RADIUS.control, backgroundColor: theme.inset },
-  face: {
+  body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ import type { AttachmentContent } from '@/lib/attachments/extras';
 import { createEmitter } from '@/lib/emitter';
 import { fileName } from '@/lib/file-name';
 
-import { ExtraFace, ExtraRow } from './extra-row';
+import { ExtraContent, ExtraRow } from './extra-row';
 
 /** Tells of the player that starts, so that the others pause. */
 const starts = createEmitter<object>();
@@ -37,7 +37,7 @@ function Unplayable({ hash, mimeType }: Sound): ReactNode {
   };
   return (
     <>
-      <ExtraFace icon="mic" title={t('attachments.unplayable')} detail={t('attachments.unplayableAdvice')} />
+      <ExtraContent icon="mic" title={t('attachments.unplayable')} detail={t('attachments.unplayableAdvice')} />
       <IconButton
         icon="download-outline"
         label={t('attachments.saveVoice')}
@@ -105,7 +105,7 @@ export function VoiceRow({ mediaHash, mimeType, durationSec, onRemove }: VoiceRo
       {uri ? (
         <Player {...sound} uri={uri} length={length} />
       ) : (
-        <ExtraFace
+        <ExtraContent
           icon={uri === null ? 'cloud-download-outline' : 'mic'}
           title={t('attachments.kinds.voice')}
           detail={uri === null ? `${playTime(length)} · ${t('attachments.arriving')}` : playTime(length)}

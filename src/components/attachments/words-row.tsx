@@ -6,7 +6,7 @@ import { notifyFailure } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import { linkHost } from '@/lib/attachments/content';
 
-import { ExtraFace, ExtraRow } from './extra-row';
+import { ExtraContent, ExtraRow } from './extra-row';
 import { WordsSheet } from './words-sheet';
 
 interface WordsRowProps {
@@ -24,7 +24,7 @@ export function WordsRow({ text, onChange, onRemove }: WordsRowProps): ReactNode
     <ExtraRow kind={host ? 'link' : 'text'} onRemove={onRemove}>
       {host ? (
         <>
-          <ExtraFace
+          <ExtraContent
             role="link"
             icon="link"
             title={host}
@@ -34,7 +34,7 @@ export function WordsRow({ text, onChange, onRemove }: WordsRowProps): ReactNode
           <IconButton icon="create-outline" label={t('attachments.editLink')} onPress={() => setEditing(true)} />
         </>
       ) : (
-        <ExtraFace icon="document-text" title={text} onPress={() => setEditing(true)} />
+        <ExtraContent icon="document-text" title={text} onPress={() => setEditing(true)} />
       )}
       {editing && <WordsSheet initial={text} onDone={onChange} onClose={() => setEditing(false)} />}
     </ExtraRow>

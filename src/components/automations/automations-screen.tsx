@@ -9,9 +9,9 @@ import { Section } from '@/components/ui/section';
 import { openNewRule } from '@/context/automations';
 import { openNewTracker } from '@/context/navigation';
 import { loadUpcoming } from '@/db/repos/reminders';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { activeRules, allRules, type Rule } from '@/lib/automations/rules';
 import { MOST_TIMES } from '@/lib/automations/schedule';
 import { isLoggable } from '@/lib/catalog/values';
@@ -22,7 +22,7 @@ import { RuleBanners } from './rule-banners';
 import { RuleRow } from './rule-row';
 
 function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const whereItRuns = useWhereItRuns();
   const active = activeRules(catalog);
   // Far enough to pass over a whole day that is logged already.
@@ -49,7 +49,7 @@ function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
 }
 
 export function AutomationsScreen(): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const rules = allRules(catalog);
   const hasRules = rules.length > 0;
@@ -62,7 +62,7 @@ export function AutomationsScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('common.places.automations')}
+      title={t('common.pages.automations')}
       summary={summary.filter(Boolean).join(' · ') || undefined}
       back={wide ? undefined : '/'}
       actions={hasRules && wide && <Button kind="main" icon="add" {...add} />}

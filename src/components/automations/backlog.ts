@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import { arrears, owedBy, settleBacklog } from '@/actions/automations/schedules';
 import type { App } from '@/context/app';
-import { firingDeed } from '@/context/automations';
+import { firingOperation } from '@/context/automations';
 import { translate, useLocale } from '@/context/language';
 import { perform } from '@/context/perform';
 import { ask } from '@/context/questions';
@@ -35,6 +35,6 @@ export async function askAboutBacklog(app: App): Promise<void> {
   if (!choice) return;
   await perform(
     app,
-    firingDeed((tx) => settleBacklog(tx, choice), true),
+    firingOperation((tx) => settleBacklog(tx, choice), true),
   );
 }

@@ -13,8 +13,8 @@ import { useServices } from '@/context/app';
 import { obtainPermission } from '@/context/permissions';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { loadSpots } from '@/db/repos/spots';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { pastPlaces } from '@/lib/automations/past-places';
 import { coordinatesText, RADII, readCoordinates, toNearestMeter } from '@/lib/automations/places';
 import type { Coordinates } from '@/lib/map/camera';
@@ -26,15 +26,15 @@ import { formatAmount } from '@/lib/units/format';
 import type { FormPartProps } from './types';
 
 export function PlaceFields({ form, errors, set }: FormPartProps): ReactNode {
-  const wording = useWording();
-  const { t, locale, catalog } = wording;
+  const format = useFormatContext();
+  const { t, locale, catalog } = format;
   const { location } = useServices();
   const [locating, setLocating] = useState<'underWay' | 'failed'>();
   const [isPicking, setIsPicking] = useState(false);
   const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
   const spots = useLive(loadSpots, [trackers, ALL_DAYS], {}).last?.data ?? [];
   const atlas = useAtlas(true).data;
-  const past = atlas ? pastPlaces(wording, atlas.cities, atlas.index(spots)) : [];
+  const past = atlas ? pastPlaces(format, atlas.cities, atlas.index(spots)) : [];
   const point = readCoordinates(form.coordinates);
 
   const pick = (picked: Coordinates): void => {
@@ -87,7 +87,7 @@ export function PlaceFields({ form, errors, set }: FormPartProps): ReactNode {
       <TextField
         label={t('automations.place.coordinates')}
         placeholder={t('automations.place.coordinatesExample')}
-        hint={point && atlas ? t('map.near', { place: nameOfPlace(wording, atlas.cities, point) }) : undefined}
+        hint={point && atlas ? t('map.near', { place: nameOfPlace(format, atlas.cities, point) }) : undefined}
         autoCorrect={false}
         value={form.coordinates}
         error={errors.place}

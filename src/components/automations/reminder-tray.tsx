@@ -11,10 +11,10 @@ import { Text } from '@/components/ui/text';
 import { SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { dropReminders } from '@/context/automations';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { themedStyles } from '@/hooks/use-theme';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
+import { themedStyles } from '@/hooks/use-theme';
 import { reminderFor, type Occurrence } from '@/lib/automations/reminders';
 import { answerReminder } from '@/surfaces/automations/answering';
 
@@ -26,11 +26,11 @@ const BELOW_HEADER = 112;
 function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
   const app = useApp();
   const styles = useStyles();
-  const wording = useWording();
+  const format = useFormatContext();
   const occasion = useOccasion();
-  const { t } = wording;
+  const { t } = format;
   const { target, moment } = reminder;
-  const { title, logLabel } = reminderFor(wording, reminder);
+  const { title, logLabel } = reminderFor(format, reminder);
   const answer = (choice: 'open' | 'log'): void => void answerReminder(app, { reminder, choice });
   return (
     <Card role="alert" style={styles.card}>

@@ -10,14 +10,14 @@ import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
-import { deleteRuleDeed } from '@/context/automations';
+import { deleteRuleOperation } from '@/context/automations';
 import { goBack } from '@/context/navigation';
 import { asProblem } from '@/context/notices';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
-import { useWording } from '@/hooks/use-wording';
 import { formOf, readForm, type RuleForm } from '@/lib/automations/form';
 import { ruleProblems } from '@/lib/automations/problems';
 import { openTrackerOf, type Rule } from '@/lib/automations/rules';
@@ -35,15 +35,15 @@ const LIST = '/automations';
 
 function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?: string }): ReactNode {
   const app = useApp();
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const { wide } = useLayout();
   const whereItRuns = useWhereItRuns();
   const { save, errors, failure, clear } = useSave();
-  const [opened] = useState(() => formOf(wording, saved ?? { targetTrackerId }));
+  const [opened] = useState(() => formOf(format, saved ?? { targetTrackerId }));
   const [form, setForm] = useState(opened);
   const release = useLeaveGuard(!dequal(form, opened));
-  const { fields, unread } = readForm(wording, form);
+  const { fields, unread } = readForm(format, form);
   // The field at fault may then be out of sight.
   const scrolls = !wide || familyOf(form.trigger) === 'place';
 
@@ -60,11 +60,11 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
   const submit = (): void =>
     save(
       {
-        name: { key: saved ? 'automations.deeds.edit' : 'automations.deeds.create' },
+        name: { key: saved ? 'automations.operations.edit' : 'automations.operations.create' },
         async write(tx) {
           refuseInvalid({ ...ruleProblems(tx.catalog, fields, tx.locale, saved?.id), ...unread });
           if (!saved) return createRule(tx, fields);
-          return editRule(tx, saved.id, changedFields(readForm(wording, opened).fields, fields));
+          return editRule(tx, saved.id, changedFields(readForm(format, opened).fields, fields));
         },
         notice: () => t('automations.notices.saved'),
       },
@@ -79,7 +79,7 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
       kind="warn"
       icon="trash-outline"
       label={t('automations.form.delete')}
-      onPress={() => save(deleteRuleDeed(saved.id), leave)}
+      onPress={() => save(deleteRuleOperation(saved.id), leave)}
     />
   );
 

@@ -8,8 +8,8 @@ import { Segmented } from '@/components/ui/segmented';
 import { SelectField } from '@/components/ui/select-field';
 import { SwitchRow } from '@/components/ui/switch';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { openTrackerOf } from '@/lib/automations/rules';
 import { isLoggable } from '@/lib/catalog/values';
 import { RULE_ACTIONS, TRIGGERS } from '@/lib/records/automations';
@@ -27,7 +27,7 @@ interface TrackerFieldProps extends FieldProps {
 }
 
 function TrackerField({ value, ...field }: TrackerFieldProps): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const chosen = openTrackerOf(catalog, value);
   const choices = catalog.trackers
@@ -66,7 +66,7 @@ export function TriggerFields(props: FormPartProps): ReactNode {
 }
 
 export function ActionFields({ form, errors, set }: FormPartProps): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const target = openTrackerOf(catalog, form.targetTrackerId);
   return (
     <>

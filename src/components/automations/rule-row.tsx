@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { openRule, switchRuleDeed } from '@/context/automations';
+import { openRule, switchRuleOperation } from '@/context/automations';
 import { perform } from '@/context/perform';
 import { useLastFired } from '@/hooks/use-catalog';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { fenceIdOf, fencesToWatch } from '@/lib/automations/places';
 import { ruleTrouble, type Rule } from '@/lib/automations/rules';
 import { describeRule } from '@/lib/automations/words';
@@ -30,16 +30,16 @@ function fenceTrouble(catalog: Catalog, { enabled, place }: Rule, limit: number 
 
 export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }): ReactNode {
   const app = useApp();
-  const wording = useWording();
+  const format = useFormatContext();
   const occasion = useOccasion();
-  const { t, catalog, locale } = wording;
+  const { t, catalog, locale } = format;
   const { geofences, clock } = app.services;
   const trouble = ruleTrouble(catalog, rule, locale) ?? fenceTrouble(catalog, rule, geofences?.limit);
   const lastAt = useLastFired(rule.id);
   const last = lastAt && t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) });
 
   return (
-    <ContextMenu kind="onAutomation" subject={{ automationId: rule.id }} style={styles.row}>
+    <ContextMenu kind="onAutomation" target={{ automationId: rule.id }} style={styles.row}>
       <Touchable label={null} pressedScale={0.985} onPress={() => openRule(rule.id)} style={styles.words}>
         <RuleSentence rule={rule}>
           <Row wrap style={styles.facts}>
@@ -58,9 +58,9 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
         </RuleSentence>
       </Touchable>
       <Switch
-        label={describeRule(wording, rule)}
+        label={describeRule(format, rule)}
         value={rule.enabled}
-        onChange={(enabled) => void perform(app, switchRuleDeed(rule.id, enabled))}
+        onChange={(enabled) => void perform(app, switchRuleOperation(rule.id, enabled))}
       />
     </ContextMenu>
   );

@@ -6,18 +6,18 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { RuleFields } from '@/lib/automations/rules';
 import { describeRule } from '@/lib/automations/words';
 
 /** A rule in words, beside its tracker's icon. `children` are the small print. */
 export function RuleSentence({ rule, children }: { rule: RuleFields; children?: ReactNode }): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
+  const format = useFormatContext();
   const { narrow } = useLayout();
-  const target = wording.catalog.trackerById.get(rule.targetTrackerId);
+  const target = format.catalog.trackerById.get(rule.targetTrackerId);
   return (
     <Row gap="md">
       {!narrow && (
@@ -30,7 +30,7 @@ export function RuleSentence({ rule, children }: { rule: RuleFields; children?: 
       )}
       <Column fill style={styles.words}>
         <Text variant="strong" tone={rule.enabled ? 'text' : 'faint'}>
-          {describeRule(wording, rule)}
+          {describeRule(format, rule)}
         </Text>
         {children}
       </Column>

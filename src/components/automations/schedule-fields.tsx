@@ -11,10 +11,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { RADIUS, THUMB } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { MOST_TIMES, weekFrom, type MonthDay, type Schedule } from '@/lib/automations/schedule';
 import { capitalised } from '@/lib/text';
 import { DAY, HOUR, MINUTE } from '@/lib/time/days';
@@ -36,7 +36,7 @@ interface ListProps {
 
 function Weekdays({ value, onChange }: ListProps): ReactNode {
   const styles = useStyles();
-  const { t, locale } = useWording();
+  const { t, locale } = useFormatContext();
   const { weekStart } = useCalendar();
   const { narrow } = useLayout();
   return (

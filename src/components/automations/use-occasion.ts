@@ -1,12 +1,12 @@
 import { useServices } from '@/context/app';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useMinute } from '@/hooks/use-minute';
-import { useWording } from '@/hooks/use-wording';
 import { describeOccasion } from '@/lib/automations/words';
 import { momentAt, type Moment } from '@/lib/time/days';
 
 /** Puts a moment as "tomorrow at 9:00 AM", and keeps that true past midnight. */
 export function useOccasion(): (moment: Moment) => string {
-  const wording = useWording();
+  const format = useFormatContext();
   const now = momentAt(useMinute(), useServices().clock);
-  return (moment) => describeOccasion(wording, moment, now);
+  return (moment) => describeOccasion(format, moment, now);
 }

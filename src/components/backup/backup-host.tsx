@@ -21,7 +21,7 @@ export function BackupHost(): ReactNode {
   if (work)
     return (
       work.shown && (
-        <ProgressSheet title={t(work.title)} step={t(work.step)} share={work.share} onCancel={work.cancel} />
+        <ProgressSheet title={t(work.title)} phase={t(work.phase)} share={work.share} onCancel={work.cancel} />
       )
     );
   if (stage?.name === 'offered') return <RestoreOffer offer={stage.offer} />;

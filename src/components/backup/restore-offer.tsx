@@ -12,7 +12,7 @@ import { acceptOffer, closeRestoring, type Offer } from '@/context/restoring';
 import { useSync } from '@/context/sync';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
-import { OUTCOMES } from '@/transfer/backup/steps';
+import { OUTCOMES } from '@/transfer/backup/compare';
 
 import { TallyRow } from './tally-row';
 import { useBackupTime } from './use-backup-time';

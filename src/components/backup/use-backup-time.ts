@@ -1,13 +1,13 @@
 import { useServices } from '@/context/app';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { describeMoment } from '@/lib/capture/moments';
 import { momentAt } from '@/lib/time/days';
 
 /** Words when a backup was made: "Yesterday, 9:12 AM". */
 export function useBackupTime(): (at: number) => string {
   const { clock } = useServices();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
-  return (at) => describeMoment(wording, momentAt(at, clock), calendar);
+  return (at) => describeMoment(format, momentAt(at, clock), calendar);
 }

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { loadEntry } from '@/db/repos/logging';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeEntry } from '@/lib/describe';
 
@@ -12,8 +12,8 @@ import { Unavailable } from './unavailable';
 
 export function EntryEditor(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const { data: entry, error } = useLive(loadEntry, [id], { types: ['entry'] });
   if (entry === undefined)
     return error && <Unavailable title={t('entries.editor.title')} text={t('common.loadFailed')} />;
@@ -23,7 +23,7 @@ export function EntryEditor(): ReactNode {
   if (isLoggable(tracker)) return <EntryForm key={id} entry={entry} tracker={tracker} />;
   return (
     <Unavailable
-      title={`${tracker.name} · ${describeEntry(wording, tracker, entry)}`}
+      title={`${tracker.name} · ${describeEntry(format, tracker, entry)}`}
       text={t('entries.editor.readOnly')}
     />
   );

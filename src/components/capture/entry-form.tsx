@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AttachBar } from '@/components/attachments/attach-bar';
 import { AttachmentList } from '@/components/attachments/attachment-list';
 import { useExtras } from '@/components/attachments/use-extras';
-import { SurroundingsRows } from '@/components/surroundings/surroundings-rows';
+import { AutoCaptureRows } from '@/components/auto-capture/auto-capture-rows';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
@@ -11,9 +11,9 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { deleteEntriesDeed, editEntryDeed, withExtras } from '@/context/logging';
+import { deleteEntriesOperation, editEntryOperation, withExtras } from '@/context/logging';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useWording } from '@/hooks/use-wording';
 import { inputFor, readInput } from '@/lib/capture/draft';
 import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Tracker } from '@/lib/catalog';
@@ -30,7 +30,7 @@ import { saveOnEnter, useEntrySave } from './use-entry-save';
 import { useReadingContext } from './use-reading-context';
 
 export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }): ReactNode {
-  const { t, locale, catalog } = useWording();
+  const { t, locale, catalog } = useFormatContext();
   const context = useReadingContext();
   const { wide, dense } = useLayout();
 
@@ -57,10 +57,14 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
 
   const save = (): void => {
     if (edits.typed && problem) return refuse(problem);
-    const deed = editEntryDeed(entry.id, { ...(edits.typed && value), moment: edits.moment, note: edits.note });
+    const operation = editEntryOperation(entry.id, {
+      ...(edits.typed && value),
+      moment: edits.moment,
+      note: edits.note,
+    });
     const reading = (edits.typed ?? edits.moment) && { trackerId: tracker.id, ...value, moment };
     void extras.settle().then((changes) => {
-      if (changes) finish(withExtras(withExtras(deed, changes), shared.changes, 'sessionId'), reading);
+      if (changes) finish(withExtras(withExtras(operation, changes), shared.changes, 'sessionId'), reading);
     });
   };
 
@@ -69,7 +73,7 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
       kind="warn"
       icon="trash-outline"
       label={t('entries.editor.delete')}
-      onPress={() => finish(deleteEntriesDeed([entry.id]))}
+      onPress={() => finish(deleteEntriesOperation([entry.id]))}
     />
   );
 
@@ -128,11 +132,11 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
         <Field label={t('attachments.title')}>
           <AttachBar extras={extras} />
         </Field>
-        <Field label={t(entry.sessionId ? 'attachments.ofCheckin' : 'surroundings.around')}>
+        <Field label={t(entry.sessionId ? 'attachments.ofCheckin' : 'autoCapture.around')}>
           <Column gap="sm">
             {entry.sessionId && <SessionRow id={entry.sessionId} />}
             <AttachmentList extras={shared} />
-            <SurroundingsRows extras={entry.sessionId ? shared : extras} />
+            <AutoCaptureRows extras={entry.sessionId ? shared : extras} />
           </Column>
         </Field>
       </FormGroup>

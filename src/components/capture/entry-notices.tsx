@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/describe';
 import { numberIn, type EntryValue } from '@/lib/entry-rules';
@@ -16,7 +16,7 @@ export function DeletedNotice({ entryId }: { entryId: string }): ReactNode {
   const app = useApp();
   const t = useT();
   const restore = (): void =>
-    void perform(app, { name: { key: 'entries.deed.restore' }, write: (tx) => restoreEntry(tx, entryId) });
+    void perform(app, { name: { key: 'entries.operation.restore' }, write: (tx) => restoreEntry(tx, entryId) });
   return (
     <Banner
       tone="warning"
@@ -36,11 +36,11 @@ interface OtherUnitNoticeProps {
 
 /** How a value in a unit other than its tracker's counts, if it does. */
 export function OtherUnitNotice({ tracker, logged, onKeepNumber }: OtherUnitNoticeProps): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   if (logged.value === null) return null;
   const converted = numberIn(catalog, logged, tracker.unitId);
-  const value = joinParts(numberParts(wording, tracker, converted ?? logged.value));
+  const value = joinParts(numberParts(format, tracker, converted ?? logged.value));
   if (converted !== null) return <Text variant="fine">{t('entries.editor.showsAs', { value })}</Text>;
   return (
     <Banner

@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { progressParts } from '@/lib/overview';
 import type { Goal } from '@/lib/records';
@@ -29,8 +29,8 @@ interface GoalPreviewProps {
 /** Where a total will stand against its goal once the entry is saved. */
 export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps): ReactNode {
   const theme = useTheme();
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const { today, weekStart, dayStart } = useCalendar();
   const range = rangeOf(goal.per, today, weekStart);
   const bucket = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] }).data?.[0];
@@ -49,7 +49,7 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
           {counts ? t('capture.goal.withEntry', { period }) : period}
         </Text>
         <Text variant="label" tabular color={outcome ? outcome.text : undefined} style={styles.total}>
-          {bucket && joinParts(progressParts(wording, tracker, { goal, value: total, share, met }))}
+          {bucket && joinParts(progressParts(format, tracker, { goal, value: total, share, met }))}
         </Text>
       </Row>
       <ProgressBar

@@ -4,9 +4,9 @@ import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { useServices } from '@/context/app';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { describeWhen } from '@/lib/describe';
 import { DAY, HOUR, momentAt, momentNow, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
 
@@ -25,14 +25,14 @@ export function LogTimeChip({
   onPress(): void;
 }): ReactNode {
   const theme = useTheme();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
-  const when = moment ? describeWhen(wording, moment, calendar) : wording.t('capture.now');
+  const when = moment ? describeWhen(format, moment, calendar) : format.t('capture.now');
   return (
     <Chip
       icon="time-outline"
       text={when}
-      label={wording.t('capture.changeTime', { when })}
+      label={format.t('capture.changeTime', { when })}
       accent={moment && theme.tint}
       aria-expanded={open}
       onPress={onPress}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { loadReadingBefore } from '@/db/repos/logging';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/describe';
 import { withoutCancellation } from '@/lib/precision';
@@ -20,14 +20,14 @@ interface MeterRiseProps {
 
 /** What a meter reading will add to the totals. */
 export function MeterRise({ tracker, reading, at, entryId }: MeterRiseProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const before = useLive(loadReadingBefore, [tracker, at, entryId], { trackers: [tracker] }).last?.data;
   // Holds its room, or a centred dialog would move under the pointer when the answer comes.
   if (before === undefined) return <Banner icon="speedometer" text="…" />;
   if (before === null) return <Banner icon="speedometer" text={t('capture.meter.baseline')} />;
 
-  const shown = (value: number): string => joinParts(numberParts(wording, tracker, value));
+  const shown = (value: number): string => joinParts(numberParts(format, tracker, value));
   const rise = withoutCancellation((reading ?? before) - before, Math.abs(before));
   const params = { before: shown(before), rise: shown(rise) };
   if (rise < 0) return <Banner tone="warning" text={t('capture.meter.lower', params)} />;

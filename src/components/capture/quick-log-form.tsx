@@ -9,11 +9,11 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { logDeed, withExtras, type LogPrefill } from '@/context/logging';
+import { logOperation, withExtras, type LogPrefill } from '@/context/logging';
 import { goBack } from '@/context/navigation';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useWording } from '@/hooks/use-wording';
 import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
 import { isFilled, readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
 import { describeLatest } from '@/lib/capture/moments';
@@ -38,8 +38,8 @@ interface QuickLogFormProps {
 
 export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): ReactNode {
   const app = useApp();
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const calendar = useCalendar();
   const context = useReadingContext();
   const { dense } = useLayout();
@@ -71,7 +71,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   const save = (): void => {
     if (problem) return refuse(problem);
     const entry = { trackerId: tracker.id, ...value, moment, note, origin: prefill.origin };
-    void extras.settle().then((changes) => changes && finish(withExtras(logDeed(app, entry), changes), entry));
+    void extras.settle().then((changes) => changes && finish(withExtras(logOperation(app, entry), changes), entry));
   };
 
   return (
@@ -79,7 +79,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
       isRoute
       width={440}
       title={tracker.name}
-      subtitle={latest ? describeLatest(wording, tracker, latest, calendar) : t('capture.first')}
+      subtitle={latest ? describeLatest(format, tracker, latest, calendar) : t('capture.first')}
       leading={<IconTile icon={tracker.icon} color={tracker.color} />}
       trailing={<LogTimeChip moment={moment} open={timeOpen} onPress={() => setTimeOpen(!timeOpen)} />}
       pinned={<FailureBanner failure={tracker.deletedAt === null ? failure : { key: 'entries.problem.trackerGone' }} />}

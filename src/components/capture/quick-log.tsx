@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 
 import { ANY_TRACKER, prefillOf, type LogPrefill } from '@/context/logging';
 import { loadLatest } from '@/db/repos/latest';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
 import { QuickLogForm } from './quick-log-form';
@@ -22,7 +22,7 @@ export function QuickLog(): ReactNode {
 }
 
 function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const tracker = catalog.trackerById.get(id);
   // Read afresh, since the list's copy can lag behind a save that was just made.
   const { last, error } = useLive(loadLatest, [tracker ? [tracker] : []], {});

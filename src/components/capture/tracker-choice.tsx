@@ -12,7 +12,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { LogPrefill } from '@/context/logging';
 import { goBack, openNewTracker } from '@/context/navigation';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { linkHost } from '@/lib/attachments/content';
 import { isLoggable } from '@/lib/catalog/values';
 import { trackersOnShow } from '@/lib/tracker-groups';
@@ -21,7 +21,7 @@ const MOST_WITHOUT_SEARCH = 8;
 
 /** Quick Log's first step where something arrived with no tracker named. */
 export function TrackerChoice({ prefill, onPick }: { prefill: LogPrefill; onPick(id: string): void }): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const [search, setSearch] = useState('');
   const trackers = trackersOnShow(catalog, showHidden).filter(isLoggable);

@@ -4,15 +4,15 @@ import type { EntryDraft } from '@/actions/entries';
 import { useApp } from '@/context/app';
 import { confirmMeterReading } from '@/context/logging';
 import { goBack } from '@/context/navigation';
-import type { Deed } from '@/context/perform';
+import type { Operation } from '@/context/perform';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
 import type { Message } from '@/lib/problem';
 
 interface EntrySaving extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
-  /** Commits the deed and leaves the form. `reading` is first checked against its meter's previous one. */
-  finish(deed: Deed<unknown>, reading?: EntryDraft): void;
+  /** Commits the operation and leaves the form. `reading` is first checked against its meter's previous one. */
+  finish(operation: Operation<unknown>, reading?: EntryDraft): void;
   /** Says why the value couldn't be read. */
   refuse(problem: Message): void;
 }
@@ -33,8 +33,8 @@ export function useEntrySave(edited: boolean, entryId?: string): EntrySaving {
   return {
     errors: unreadable ? { value: unreadable } : errors,
     failure,
-    finish: (deed, reading) =>
-      save(async () => (!reading || (await confirmMeterReading(app, reading, entryId)) ? deed : undefined), leave),
+    finish: (operation, reading) =>
+      save(async () => (!reading || (await confirmMeterReading(app, reading, entryId)) ? operation : undefined), leave),
     refuse(problem) {
       app.services.haptics('warning');
       setUnreadable(problem);

@@ -1,8 +1,8 @@
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { ReadingContext } from '@/lib/capture/draft';
 import type { UnitTable } from '@/lib/units/types';
 
 export function useReadingContext(units?: UnitTable): ReadingContext {
-  const { t, locale, catalog } = useWording();
+  const { t, locale, catalog } = useFormatContext();
   return { t, locale, units: units ?? catalog.units };
 }

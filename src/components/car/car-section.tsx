@@ -11,9 +11,9 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { HAS_CAR } from '@/constants/build';
 import { useApp } from '@/context/app';
-import { openTrackerEditor, openNewTracker } from '@/context/navigation';
-import { perform, type Deed } from '@/context/perform';
-import { useWording } from '@/hooks/use-wording';
+import { openNewTracker, openTrackerEditor } from '@/context/navigation';
+import { perform, type Operation } from '@/context/perform';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/car';
 import type { Tracker } from '@/lib/catalog';
 import { describeOneTap } from '@/lib/overview';
@@ -21,19 +21,20 @@ import { shownTrackers } from '@/lib/surfaces/subjects';
 
 export function CarSection(): ReactNode {
   const app = useApp();
-  const wording = useWording();
+  const format = useFormatContext();
   const [picking, setPicking] = useState(false);
   if (!HAS_CAR) return null;
 
-  const { t, catalog } = wording;
+  const { t, catalog } = format;
   const chosen = chosenForCar(catalog);
   const offered = shownTrackers(catalog).filter((one) => one.kind === 'number' && !one.meter && !chosen.includes(one));
   const unready = offered.filter(carProblem);
   const full = chosen.length === MAX_CAR_BUTTONS;
 
-  const change = (write: Deed<void>['write']): void => void perform(app, { name: { key: 'incoming.car.deed' }, write });
+  const change = (write: Operation<void>['write']): void =>
+    void perform(app, { name: { key: 'incoming.car.operation' }, write });
   const detailOf = (tracker: Tracker): string =>
-    t(carProblem(tracker)?.key ?? 'incoming.car.logs', { value: describeOneTap(wording, tracker) ?? '' });
+    t(carProblem(tracker)?.key ?? 'incoming.car.logs', { value: describeOneTap(format, tracker) ?? '' });
   const advice = offered.length > 0 ? 'incoming.car.advice' : 'incoming.car.noneLeft';
 
   return (

@@ -8,10 +8,10 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { useInPicture } from '@/context/pictures';
 import { loadChart } from '@/db/repos/charts';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
@@ -54,7 +54,7 @@ interface NothingProps extends Pick<ChartProps, 'type' | 'trackers' | 'height'> 
 }
 
 function NothingToChart({ type, trackers, lack, height }: NothingProps): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const formula = type === 'comparison' ? undefined : trackers.find(({ kind }) => kind === 'calculated');
   const fault = formula && calculationOf(catalog, formula).fault;
   const words = formula ? 'formulas.emptyPeriod' : (`charts.empty.${lack}` as const);
@@ -83,13 +83,13 @@ interface LiveChartProps extends Pick<ChartProps, 'expectedWidth'> {
 }
 
 function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const theme = useTheme();
   const [width, measured] = useWidth(expectedWidth);
   const [asTable, setAsTable] = useState(false);
   const live = useLive(loadChart, [request], { trackers: request.trackers.length > 0 ? request.trackers : 'all' });
   // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
-  const context = { ...(live.last?.args[0] ?? request), ...wording, theme };
+  const context = { ...(live.last?.args[0] ?? request), ...format, theme };
   const model = live.last && chartModel(context, live.last.data);
 
   return (
@@ -128,7 +128,7 @@ export function Chart({
   still = false,
 }: ChartProps): ReactNode {
   const calendar = useCalendar();
-  const wording = useWording();
+  const format = useFormatContext();
   const { wide, textScale } = useLayout();
   const inPicture = useInPicture();
   const plotHeight = height ?? (compact ? HEIGHTS.card : wide ? HEIGHTS.wide : HEIGHTS.narrow);
@@ -138,14 +138,14 @@ export function Chart({
       <PlaceMap
         trackers={trackers}
         range={rangeOf(period, calendar.today, calendar.weekStart, shift)}
-        periodName={describePeriod(wording, calendar, period, shift)}
+        periodName={describePeriod(format, calendar, period, shift)}
         height={inPicture ? plotHeight : plotHeight * Math.min(textScale, MOST_MAP_GROWTH)}
         compact={compact}
         still={still || inPicture}
       />
     );
   }
-  const request = completeRequest(wording.catalog, { type, view, trackers, period, shift, calendar, compact });
+  const request = completeRequest(format.catalog, { type, view, trackers, period, shift, calendar, compact });
   if (!request) {
     const lack = type === 'comparison' ? 'second' : 'ever';
     return <NothingToChart type={type} trackers={trackers} lack={lack} height={plotHeight} />;

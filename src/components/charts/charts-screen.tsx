@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useCommandTarget } from '@/commands/use-command-target';
 import { ShareButton } from '@/components/share/share-button';
 import { PeriodFigures } from '@/components/trackers/period-figures';
 import { Button } from '@/components/ui/button';
@@ -15,10 +16,9 @@ import { openNewTracker } from '@/context/navigation';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { ALL_TRACKERS, suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
 import { describePeriod } from '@/lib/charts/period-words';
@@ -37,7 +37,7 @@ const PAGE_WIDTH = 1400;
 const PLOT = { least: 250, most: 620, inPicture: 320, around: { wide: 480, narrow: 600 } };
 
 function NoTrackers(): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const lack = catalog.trackers.length > 0 ? 'hidden' : 'trackers';
   return (
     <EmptyState
@@ -46,7 +46,7 @@ function NoTrackers(): ReactNode {
       text={t(`charts.empty.${lack}.text`)}
     >
       {lack === 'hidden' ? (
-        <Button kind="main" label={t('common.places.showHidden')} onPress={() => setPreference(SHOW_HIDDEN, true)} />
+        <Button kind="main" label={t('common.pages.showHidden')} onPress={() => setPreference(SHOW_HIDDEN, true)} />
       ) : (
         <Button kind="main" icon="add" label={t('common.newTracker')} onPress={() => openNewTracker(catalog)} />
       )}
@@ -121,12 +121,12 @@ function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }
 }
 
 export function ChartsScreen(): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const { wide, textScale } = useLayout();
   const window = useWindowDimensions();
   const [choice, change] = useChartChoice();
-  const { t } = wording;
+  const { t } = format;
   const { type, tracker, period, shift } = choice;
 
   const isEmpty = choice.offered.length === 0 && type !== 'map';
@@ -137,18 +137,18 @@ export function ChartsScreen(): ReactNode {
           .map(({ name }) => name)
           .join(' · ')
       : t('charts.allTrackers'),
-    subtitle: `${t(`charts.types.${type}`)} · ${describePeriod(wording, calendar, period, shift)}`,
+    subtitle: `${t(`charts.types.${type}`)} · ${describePeriod(format, calendar, period, shift)}`,
     content: <ChosenChart choice={choice} height={PLOT.inPicture} />,
   };
   // The map of a tracker that captures no location would open empty.
   const changeType = (next: ChartType): void =>
     change({ type: next, ...(next === 'map' && !tracker?.captureLocation && { tracker: ALL_TRACKERS }) });
-  useScreenSubject(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
+  useCommandTarget(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
 
   return (
     <Screen
       isTab
-      title={t('common.places.charts')}
+      title={t('common.pages.charts')}
       maxWidth={PAGE_WIDTH}
       actions={!isEmpty && <ShareButton picture={picture} />}
     >

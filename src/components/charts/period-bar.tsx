@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useCommandTarget } from '@/commands/use-command-target';
 import { IconButton } from '@/components/ui/icon-button';
 import { Segmented } from '@/components/ui/segmented';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE, THUMB } from '@/constants/tokens';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { describePeriod } from '@/lib/charts/period-words';
 import { PERIODS, type Period } from '@/lib/time/periods';
 
@@ -39,7 +39,7 @@ const STEPS = {
 } as const;
 
 export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const { wide } = useLayout();
 
@@ -47,12 +47,12 @@ export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNod
     'view.earlier': period === 'all' ? undefined : () => onChange(period, shift - 1),
     'view.later': period === 'all' || shift >= 0 ? undefined : () => onChange(period, shift + 1),
   };
-  useScreenSubject({ handlers });
+  useCommandTarget({ handlers });
 
   const step = (direction: keyof typeof STEPS): ReactNode => {
     const { command, icon } = STEPS[direction];
     if (period === 'all') return null;
-    const label = wording.t(`charts.${direction}.${period}`);
+    const label = format.t(`charts.${direction}.${period}`);
     return (
       <IconButton
         icon={icon}
@@ -67,7 +67,7 @@ export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNod
     <Row style={[period !== 'all' && styles.flush, !wide && styles.tall]}>
       {step('previous')}
       <Text variant="strong" center fill={!wide} aria-live="polite" style={period !== 'all' && styles.name}>
-        {describePeriod(wording, calendar, period, shift)}
+        {describePeriod(format, calendar, period, shift)}
       </Text>
       {step('next')}
     </Row>

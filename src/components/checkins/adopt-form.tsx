@@ -8,14 +8,14 @@ import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { addCheckinDeed } from '@/context/checkin-deeds';
+import { addCheckinOperation } from '@/context/checkin-deeds';
 import { showNewCheckin } from '@/context/open-checkin';
 import { openPurchases } from '@/context/refusals';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { planAdoption, type Adoption, type Plan, type Wish } from '@/lib/checkins/adoption';
 import { catalogOf } from '@/lib/checkins/blueprint';
 import { freeCheckinName, trackersOf } from '@/lib/checkins/checkins';
@@ -57,7 +57,7 @@ function Gates({ plan: { excess, gated } }: { plan: Plan }): ReactNode {
 
 /** Shows what a template or a shared file would add, and lets the user change that before anything is written. */
 export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitField }: AdoptFormProps): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const { save, errors, failure, clear } = useSave();
   const [name, setName] = useState<string>();
@@ -80,7 +80,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
 
   const submit = (): void =>
     save(
-      addCheckinDeed((tx) => adopt(tx, adoption)),
+      addCheckinOperation((tx) => adopt(tx, adoption)),
       ({ id }) => {
         allowLeaving();
         showNewCheckin(id);
@@ -93,7 +93,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
       back={back}
       width={900}
       saveLabel={saveLabel}
-      failure={failure ?? errors.steps ?? errors.name}
+      failure={failure ?? errors.items ?? errors.name}
       onSave={submit}
       aside={preview}
       footer={
@@ -115,7 +115,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
           }}
         />
       </FormGroup>
-      <Section title={t('common.places.trackers')}>
+      <Section title={t('common.pages.trackers')}>
         <ListCard inset={PAST_ICON}>
           {plan.rows.map((row) => {
             const { id } = row.tracker;

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
+import { useCommandTarget } from '@/commands/use-command-target';
 import { ContextMenu } from '@/components/menus/context-menu';
-import { RowFace } from '@/components/trackers/row-face';
+import { TrackerRowContent } from '@/components/trackers/row-content';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard, PAST_ICON } from '@/components/ui/card';
@@ -17,9 +18,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { openCheckinEditor, startCheckin } from '@/context/open-checkin';
 import { openTracker } from '@/context/open-tracker';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useScreenSubject } from '@/hooks/use-screen-subject';
-import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 
@@ -29,11 +29,11 @@ import { useLastDone } from './use-last-done';
 const WIDEST = 900;
 
 export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href }): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide, dense } = useLayout();
   const lastDone = useLastDone();
   const { id, name, icon } = checkin;
-  useScreenSubject({ checkinId: id });
+  useCommandTarget({ checkinId: id });
 
   const trackers = trackersOf(catalog, checkin);
   const runs = trackers.some(isLoggable);
@@ -75,10 +75,10 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
       maxWidth={wide ? WIDEST : undefined}
     >
       {runs ? (
-        <Section title={t('common.places.trackers')}>
+        <Section title={t('common.pages.trackers')}>
           <ListCard inset={PAST_ICON}>
             {trackers.map((tracker) => (
-              <ContextMenu key={tracker.id} kind="onTracker" subject={{ trackerId: tracker.id }}>
+              <ContextMenu key={tracker.id} kind="onTracker" target={{ trackerId: tracker.id }}>
                 <Touchable
                   role="link"
                   label={null}
@@ -86,7 +86,7 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
                   onPress={() => openTracker(tracker.id)}
                   style={styles.tracker}
                 >
-                  <RowFace tracker={tracker} />
+                  <TrackerRowContent tracker={tracker} />
                 </Touchable>
               </ContextMenu>
             ))}

@@ -10,30 +10,30 @@ import { Field } from '@/components/ui/field';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
-import { addCheckinDeed } from '@/context/checkin-deeds';
+import { addCheckinOperation } from '@/context/checkin-deeds';
 import { goBack } from '@/context/navigation';
 import { showNewCheckin } from '@/context/open-checkin';
-import type { Deed } from '@/context/perform';
+import type { Operation } from '@/context/perform';
 import type { Transaction } from '@/db/transaction';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { changedFields } from '@/lib/changed-fields';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { Problem } from '@/lib/problem';
 import { idsOf } from '@/lib/records/version';
 
-import { StepAdder } from './step-adder';
-import { StepList } from './step-list';
+import { ItemAdder } from './item-adder';
+import { ItemList } from './item-list';
 
-const BLANK: CheckinDraft = { name: '', icon: 'checkmark-circle', steps: [] };
+const BLANK: CheckinDraft = { name: '', icon: 'checkmark-circle', items: [] };
 
 function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
   const theme = useTheme();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const { save, saveAndStay, errors, failure, clear } = useSave();
   // Only edits are held here, so what sync changes meanwhile shows in the other fields and is not written over.
@@ -44,7 +44,7 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
   const allowLeaving = useLeaveGuard(edited);
 
   const stored: CheckinDraft = saved
-    ? { name: saved.name, icon: saved.icon, steps: idsOf(trackersOf(catalog, saved)) }
+    ? { name: saved.name, icon: saved.icon, items: idsOf(trackersOf(catalog, saved)) }
     : BLANK;
   const draft = { ...stored, ...edits };
   const edit = (change: Partial<CheckinDraft>): void => {
@@ -56,21 +56,21 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
     if (waiting) throw new Problem('checkins.editor.notAdded', { line: waiting });
     return saved ? editCheckin(tx, saved.id, edits) : createCheckin(tx, draft);
   };
-  const deed: Deed<Checkin> = saved
+  const operation: Operation<Checkin> = saved
     ? {
-        name: { key: 'checkins.deeds.edit' },
+        name: { key: 'checkins.operations.edit' },
         write,
         notice: () => t('checkins.notices.updated'),
       }
-    : addCheckinDeed(write);
+    : addCheckinOperation(write);
   const submit = (): void =>
-    save(deed, ({ id }) => {
+    save(operation, ({ id }) => {
       allowLeaving();
       if (saved) goBack('/checkins');
       else showNewCheckin(id);
     });
   const share = (): void =>
-    saveAndStay(deed, ({ id }) => {
+    saveAndStay(operation, ({ id }) => {
       setEdits({});
       runCommand('checkin.share', { checkinId: id });
     });
@@ -87,7 +87,7 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
       title={t(saved ? 'checkins.editor.title' : 'checkins.new')}
       back="/checkins"
       width={560}
-      failure={failure ?? errors.steps}
+      failure={failure ?? errors.items}
       onSave={submit}
       footer={wide && <Row fill>{shareButton}</Row>}
     >
@@ -105,12 +105,12 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
         </Field>
       </FormGroup>
       <FormGroup>
-        {draft.steps.length > 0 && <StepList steps={draft.steps} onChange={(steps) => edit({ steps })} />}
-        <StepAdder
-          steps={draft.steps}
+        {draft.items.length > 0 && <ItemList items={draft.items} onChange={(items) => edit({ items })} />}
+        <ItemAdder
+          items={draft.items}
           typed={line}
           onType={setLine}
-          onAdd={(step) => edit({ steps: [...draft.steps, step] })}
+          onAdd={(item) => edit({ items: [...draft.items, item] })}
         />
       </FormGroup>
       {!wide && shareButton}

@@ -11,11 +11,11 @@ import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { moveCheckinDeed } from '@/context/checkin-deeds';
+import { moveCheckinOperation } from '@/context/checkin-deeds';
 import { perform } from '@/context/perform';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
 
 import { CheckinRow } from './checkin-row';
@@ -46,7 +46,7 @@ export function OtherWaysToAdd({ prominent }: { prominent?: boolean }): ReactNod
 
 export function CheckinList({ selectedId }: { selectedId?: string }): ReactNode {
   const app = useApp();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide, split } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   const lastDone = useLastDone();
@@ -57,7 +57,7 @@ export function CheckinList({ selectedId }: { selectedId?: string }): ReactNode 
     <Screen
       isTab
       embedded={split}
-      title={t('common.places.checkins')}
+      title={t('common.pages.checkins')}
       summary={t('checkins.count', { count: checkins.length })}
       scrollRef={scrollRef}
       actions={wide && <Button kind="main" icon="add" iconOnly command="checkin.new" {...add} />}
@@ -74,7 +74,7 @@ export function CheckinList({ selectedId }: { selectedId?: string }): ReactNode 
               ruled={index > 0 && !split}
             />
           )}
-          onMove={(ids, movedId) => void perform(app, moveCheckinDeed(ids, movedId))}
+          onMove={(ids, movedId) => void perform(app, moveCheckinOperation(ids, movedId))}
           onHold={({ id }) => openMenu('onCheckin', { checkinId: id })}
           scrollRef={scrollRef}
         />

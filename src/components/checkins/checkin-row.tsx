@@ -12,9 +12,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { openCheckin, startCheckin } from '@/context/open-checkin';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 
 import { TrackerTiles } from './tracker-tiles';
@@ -32,16 +32,16 @@ const TEXT_INSET = 64;
 
 export function CheckinRow({ checkin, lastDone, selected, ruled }: CheckinRowProps): ReactNode {
   const theme = useTheme();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { split } = useLayout();
   const { id, name, icon } = checkin;
-  const subject = { checkinId: id };
+  const target = { checkinId: id };
   const open = (): void => (split ? router.setParams({ id }) : openCheckin(id));
   const backgroundColor = selected ? theme.tint.wash : split ? theme.page : theme.card;
   return (
     <ContextMenu
       kind="onCheckin"
-      subject={subject}
+      target={target}
       longPress={false}
       onArrive={split ? open : undefined}
       style={[styles.row, { backgroundColor }]}
@@ -52,7 +52,7 @@ export function CheckinRow({ checkin, lastDone, selected, ruled }: CheckinRowPro
         label={`${name}, ${lastDone.text}`}
         aria-current={selected}
         accessibilityActions={[{ name: 'more', label: t('common.more') }]}
-        onAccessibilityAction={() => openMenu('onCheckin', subject)}
+        onAccessibilityAction={() => openMenu('onCheckin', target)}
         pressedScale={0.985}
         onPress={open}
         style={styles.link}

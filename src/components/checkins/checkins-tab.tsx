@@ -21,7 +21,7 @@ import { CheckinList, OtherWaysToAdd } from './checkin-list';
 function NoCheckins(): ReactNode {
   const t = useT();
   return (
-    <Screen isTab title={t('common.places.checkins')} maxWidth={WIDEST_PAGE}>
+    <Screen isTab title={t('common.pages.checkins')} maxWidth={WIDEST_PAGE}>
       <EmptyState icon="checkbox-outline" title={t('checkins.empty.title')} text={t('checkins.empty.text')}>
         <Button kind="main" icon="add" label={t('checkins.new')} onPress={() => router.push('/new-checkin')} />
         <OtherWaysToAdd prominent />

@@ -5,18 +5,18 @@ import { eraseSessions } from '@/actions/sessions';
 import { DeletedRow } from '@/components/trackers/deleted-row';
 import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { restoreCheckinDeed, restoreSessionDeed } from '@/context/checkin-deeds';
+import { restoreCheckinOperation, restoreSessionOperation } from '@/context/checkin-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { describeMoment } from '@/lib/capture/moments';
 import { deletedCheckins, trackersOf, type Visit } from '@/lib/checkins/checkins';
 
 import { SessionPages } from './session-pages';
 
 function DeletedVisit({ session, entries }: Visit): ReactNode {
-  const wording = useWording();
-  const when = describeMoment(wording, session, useCalendar());
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const when = describeMoment(format, session, useCalendar());
+  const { t, catalog } = format;
   const checkin = catalog.records.checkin.get(session.checkinId);
   if (!checkin) return null;
   return (
@@ -24,7 +24,7 @@ function DeletedVisit({ session, entries }: Visit): ReactNode {
       look={checkin}
       title={`${checkin.name} · ${when}`}
       detail={t('common.entries', { count: entries.length })}
-      restoring={restoreSessionDeed(session.id)}
+      restoring={restoreSessionOperation(session.id)}
       erasure={{
         title: t('checkins.erase.past'),
         message: t('checkins.erase.pastText'),
@@ -36,12 +36,12 @@ function DeletedVisit({ session, entries }: Visit): ReactNode {
 
 /** The check-ins and past check-ins that wait in Recently Deleted. */
 export function DeletedCheckins(): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const checkins = deletedCheckins(catalog);
   return (
     <>
       {checkins.length > 0 && (
-        <Section title={t('common.places.checkins')}>
+        <Section title={t('common.pages.checkins')}>
           <ListCard inset={PAST_ICON}>
             {checkins.map((checkin) => (
               <DeletedRow
@@ -49,7 +49,7 @@ export function DeletedCheckins(): ReactNode {
                 look={checkin}
                 title={checkin.name}
                 detail={t('common.trackers', { count: trackersOf(catalog, checkin).length })}
-                restoring={restoreCheckinDeed(checkin)}
+                restoring={restoreCheckinOperation(checkin)}
                 erasure={{
                   title: t('trackers.deleted.askTracker', { name: checkin.name }),
                   message: t('checkins.erase.text'),

@@ -12,14 +12,14 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { deleteSessionDeed } from '@/context/checkin-deeds';
+import { deleteSessionOperation } from '@/context/checkin-deeds';
 import { openSession } from '@/context/open-checkin';
 import { perform } from '@/context/perform';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { describeMoment } from '@/lib/capture/moments';
 import { entryFor, trackersOfVisit, type Checkin } from '@/lib/checkins/checkins';
 import { describeEntry } from '@/lib/describe';
@@ -29,22 +29,22 @@ import { SessionPages, type ListedVisit } from './session-pages';
 function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }): ReactNode {
   const app = useApp();
   const theme = useTheme();
-  const wording = useWording();
+  const format = useFormatContext();
   const { wide } = useLayout();
   const { session, entries, attachments } = visit;
-  const when = describeMoment(wording, session, useCalendar());
-  const logged = trackersOfVisit(wording.catalog, checkin, entries).flatMap((tracker) => {
+  const when = describeMoment(format, session, useCalendar());
+  const logged = trackersOfVisit(format.catalog, checkin, entries).flatMap((tracker) => {
     const entry = entryFor(entries, tracker);
-    return entry ? { tracker, value: describeEntry(wording, tracker, entry) } : [];
+    return entry ? { tracker, value: describeEntry(format, tracker, entry) } : [];
   });
-  const attached = attachments > 0 && wording.t('checkins.past.attachments', { count: attachments });
+  const attached = attachments > 0 && format.t('checkins.past.attachments', { count: attachments });
   const facts = [when, ...logged.map(({ tracker, value }) => `${tracker.name}: ${value}`), attached, session.note];
   const handlers = {
     'session.open': () => openSession(session.id),
-    'session.delete': () => void perform(app, deleteSessionDeed(session.id)),
+    'session.delete': () => void perform(app, deleteSessionOperation(session.id)),
   };
   return (
-    <ContextMenu kind="onCheckin" subject={{ handlers }}>
+    <ContextMenu kind="onCheckin" target={{ handlers }}>
       <Touchable
         role="link"
         label={facts.filter(Boolean).join(', ')}
@@ -67,7 +67,7 @@ function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }):
                 />
               ))}
               {attached && <Chip icon="attach" text={attached} />}
-              {logged.length === 0 && <Chip text={wording.t('checkins.past.noEntries')} />}
+              {logged.length === 0 && <Chip text={format.t('checkins.past.noEntries')} />}
             </Row>
             {session.note !== null && (
               <Text variant="small" tone="supporting" numberOfLines={2}>

@@ -8,11 +8,11 @@ import { Column, Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useWording } from '@/hooks/use-wording';
 import type { Catalog } from '@/lib/catalog';
 import type { PlannedTracker, Wish } from '@/lib/checkins/adoption';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { describeTracker } from '@/lib/describe-tracker';
 import { describeFormula } from '@/lib/formulas/text';
 
@@ -27,23 +27,23 @@ interface PlannedRowProps {
 }
 
 function describeRow(
-  wording: Wording,
+  format: FormatContext,
   { row, planned, onForm }: Pick<PlannedRowProps, 'row' | 'planned' | 'onForm'>,
 ): string {
-  const { t } = wording;
+  const { t } = format;
   if (row.lacks !== undefined) return t('checkins.adopt.needs', { name: row.lacks });
   if (row.fate === 'leave') return t('checkins.adopt.leftOut');
-  if (row.fate === 'reuse') return `${t('checkins.adopt.yours')} · ${describeTracker(wording, row.twin!)}`;
-  const [inPlan, tracker] = [{ ...wording, catalog: planned }, planned.trackerById.get(row.tracker.id)!];
+  if (row.fate === 'reuse') return `${t('checkins.adopt.yours')} · ${describeTracker(format, row.twin!)}`;
+  const [inPlan, tracker] = [{ ...format, catalog: planned }, planned.trackerById.get(row.tracker.id)!];
   const facts = tracker.formula ? describeFormula(inPlan, tracker.formula) : describeTracker(inPlan, tracker);
   return onForm ? facts : `${t('checkins.adopt.inputOnly')} · ${facts}`;
 }
 
 export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedRowProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const { narrow, cramped } = useLayout();
   const [opened, setOpened] = useState(false);
-  const { t } = wording;
+  const { t } = format;
   const { tracker, fate, twin, problem } = row;
   const open = fate === 'create' && (opened || problem !== undefined);
   const name = row.name.trim() || tracker.name;
@@ -54,7 +54,7 @@ export function PlannedRow({ row, planned, onForm, unitField, onWish }: PlannedR
           icon={narrow ? undefined : tracker.icon}
           color={tracker.color}
           title={name}
-          detail={describeRow(wording, { row, planned, onForm })}
+          detail={describeRow(format, { row, planned, onForm })}
           stacks={cramped}
           style={styles.summary}
           {...(fate === 'create' && {

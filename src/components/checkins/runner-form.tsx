@@ -2,9 +2,9 @@ import { Fragment, useState, type ReactNode } from 'react';
 
 import { keyLabel } from '@/commands/key-labels';
 import { AttachBar } from '@/components/attachments/attach-bar';
+import { AutoCaptureRows } from '@/components/auto-capture/auto-capture-rows';
 import { LogTimeChip, LogTimeFields } from '@/components/capture/log-time';
 import { MomentFields } from '@/components/capture/moment-fields';
-import { SurroundingsRows } from '@/components/surroundings/surroundings-rows';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
@@ -13,21 +13,21 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { deleteSessionDeed, restoreCheckinDeed, restoreSessionDeed } from '@/context/checkin-deeds';
+import { deleteSessionOperation, restoreCheckinOperation, restoreSessionOperation } from '@/context/checkin-deeds';
 import { openCheckinEditor } from '@/context/open-checkin';
 import { perform } from '@/context/perform';
 import { loadLatest } from '@/db/repos/latest';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { describeMoment } from '@/lib/capture/moments';
 import type { Checkin, Visit } from '@/lib/checkins/checkins';
 
-import { AnswerStep } from './answer-step';
-import { CalculatedStep } from './calculated-step';
-import { moveThroughAnswers } from './step-keys';
+import { AnswerItem } from './answer-item';
+import { moveThroughAnswers } from './answer-keys';
+import { CalculatedItem } from './calculated-item';
 import { useRunner, type Runner } from './use-runner';
 
 interface RunnerFormProps {
@@ -41,7 +41,7 @@ function DeletedNotice({ checkin, visit }: RunnerFormProps): ReactNode {
   const app = useApp();
   if ((visit?.session ?? checkin).deletedAt === null) return null;
   const restore = (): void =>
-    void perform(app, visit ? restoreSessionDeed(visit.session.id) : restoreCheckinDeed(checkin));
+    void perform(app, visit ? restoreSessionOperation(visit.session.id) : restoreCheckinOperation(checkin));
   return (
     <Banner
       tone="warning"
@@ -68,13 +68,13 @@ function StartTime({ moment, edit }: Pick<Runner, 'moment' | 'edit'>): ReactNode
 }
 
 export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const { wide, dense } = useLayout();
   const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = useRunner(checkin, visit);
   const hinted = visit ? [] : answers.map(({ tracker }) => tracker);
   const latest = useLive(loadLatest, [hinted], {}).last?.data;
-  const { t } = wording;
+  const { t } = format;
 
   const progress = t('checkins.runner.filled', {
     filled: answers.filter(({ value }) => value).length,
@@ -85,7 +85,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
       kind="warn"
       icon="trash-outline"
       label={t('checkins.past.delete')}
-      onPress={() => finish(deleteSessionDeed(visit.session.id))}
+      onPress={() => finish(deleteSessionOperation(visit.session.id))}
     />
   );
   const keys = dense && <Text variant="fine">{t('checkins.runner.keys', { keys: keyLabel('$mod+Enter', t) })}</Text>;
@@ -93,7 +93,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
   return (
     <FormScreen
       title={checkin.name}
-      subtitle={visit ? `${describeMoment(wording, visit.session, calendar)} · ${progress}` : progress}
+      subtitle={visit ? `${describeMoment(format, visit.session, calendar)} · ${progress}` : progress}
       back="/checkins"
       width={680}
       failure={failure}
@@ -117,7 +117,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
             <Fragment key={tracker.id}>
               {place > 0 && <Divider />}
               {answer ? (
-                <AnswerStep
+                <AnswerItem
                   answer={answer}
                   latest={latest?.get(tracker.id)}
                   at={moment?.at}
@@ -126,7 +126,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
                   onChange={(typed) => edit({ typed: { [tracker.id]: typed } })}
                 />
               ) : (
-                <CalculatedStep tracker={tracker} answers={answers} at={moment?.at} />
+                <CalculatedItem tracker={tracker} answers={answers} at={moment?.at} />
               )}
             </Fragment>
           );
@@ -149,7 +149,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
           onChangeText={(changed) => edit({ note: changed })}
         />
         <AttachBar extras={extras} />
-        <SurroundingsRows extras={extras} />
+        <AutoCaptureRows extras={extras} />
       </FormGroup>
       {!wide && deleteButton}
     </FormScreen>

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Unavailable } from '@/components/capture/unavailable';
 import { loadVisit } from '@/db/repos/sessions';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 
 import { RunnerForm } from './runner-form';
 
@@ -18,7 +18,7 @@ export function RunCheckin(): ReactNode {
 
 export function PastCheckin(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { data: visit, error } = useLive(loadVisit, [id], { types: ['session', 'entry'] });
   if (visit === undefined)
     return error && <Unavailable title={t('checkins.past.title')} text={t('common.loadFailed')} />;

@@ -17,11 +17,11 @@ export function SharedCheckin(): ReactNode {
   const t = useT();
   const app = useApp();
   const { wide } = useLayout();
-  const { turn, name = '', blueprint, problem } = useOpenedFile();
+  const { revision, name = '', blueprint, problem } = useOpenedFile();
   if (blueprint) {
     return (
       <AdoptForm
-        key={turn}
+        key={revision}
         blueprint={blueprint}
         about={t('checkins.file.about')}
         saveLabel={t('checkins.file.add')}

@@ -1,7 +1,7 @@
 import { loadLastSessions } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { describeLastDone, isDoneToday } from '@/lib/checkins/words';
 
 export interface LastDone {
@@ -14,11 +14,11 @@ const UNKNOWN: LastDone = { text: '\u00a0', today: false };
 
 /** When each check-in was last done, from one query. */
 export function useLastDone(): (checkinId: string) => LastDone {
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const { data } = useLive(loadLastSessions, [], { types: ['session', 'checkin'] });
   return (checkinId) => {
     const last = data?.get(checkinId);
-    return data ? { text: describeLastDone(wording, last, calendar), today: isDoneToday(last, calendar) } : UNKNOWN;
+    return data ? { text: describeLastDone(format, last, calendar), today: isDoneToday(last, calendar) } : UNKNOWN;
   };
 }

@@ -7,10 +7,10 @@ import { useReadingContext } from '@/components/capture/use-reading-context';
 import { useApp } from '@/context/app';
 import { confirmMeterReading } from '@/context/logging';
 import { goBack } from '@/context/navigation';
-import type { Deed } from '@/context/perform';
+import type { Operation } from '@/context/perform';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
-import { useWording } from '@/hooks/use-wording';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
@@ -38,14 +38,14 @@ export interface Runner {
   failure: Message | undefined;
   edit(change: Partial<Edits>): void;
   submit(): void;
-  /** Commits a deed and leaves the form. */
-  finish(deed: Deed<unknown>): void;
+  /** Commits an operation and leaves the form. */
+  finish(operation: Operation<unknown>): void;
 }
 
 /** A check-in's form, new or past. Only edits are held, so the rest follows what is stored. */
 export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
   const app = useApp();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const context = useReadingContext();
   const saving = useSave();
   const extras = useExtras(visit?.session.id);
@@ -68,8 +68,8 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     changed.length > 0 || note.trim() !== storedNote || edits.moment !== undefined || extras.edited,
   );
 
-  const deedWith = (attached: ExtraChanges): Deed<Visit> => ({
-    name: { key: visit ? 'checkins.deeds.correct' : 'checkins.deeds.log' },
+  const operationWith = (attached: ExtraChanges): Operation<Visit> => ({
+    name: { key: visit ? 'checkins.operations.correct' : 'checkins.operations.log' },
     async write(tx) {
       const values = Object.fromEntries(changed.map(({ tracker, value }) => [tracker.id, value]));
       const draft: SessionDraft = { values, note: edits.note, moment: edits.moment };
@@ -103,7 +103,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     if (unreadable.length > 0) return app.services.haptics('warning');
     finish(async () => {
       const attached = (await metersConfirmed()) && (await extras.settle());
-      return attached ? deedWith(attached) : undefined;
+      return attached ? operationWith(attached) : undefined;
     });
   };
 

@@ -10,13 +10,13 @@ import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACE } from '@/constants/tokens';
-import { addCardsDeed } from '@/context/card-deeds';
+import { addCardsOperation } from '@/context/card-deeds';
 import { goBack } from '@/context/navigation';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useSave } from '@/hooks/use-save';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
 import { cardsFor, checkinCard, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
@@ -29,7 +29,7 @@ const MOST_WRAPPED_CHIPS = 24;
 
 export function AddCardSheet(): ReactNode {
   const theme = useTheme();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const { save, failure } = useSave();
   const [trackerId, setTrackerId] = useState<string>();
@@ -41,7 +41,7 @@ export function AddCardSheet(): ReactNode {
   const versus = tracker && (others.find(({ id }) => id === versusId) ?? others.at(0));
 
   const add = (draft: CardDraft): void =>
-    save(addCardsDeed([draft]), () => {
+    save(addCardsOperation([draft]), () => {
       router.dismissTo('/');
       addedCards.emit();
     });
@@ -50,14 +50,14 @@ export function AddCardSheet(): ReactNode {
   const wraps = wide && subjects.length <= MOST_WRAPPED_CHIPS;
   const chips = (
     <RadioGroup label={t('dashboard.cardOf')} style={[styles.chips, wraps && styles.wrapped]}>
-      {subjects.map((subject, index) => (
+      {subjects.map((target, index) => (
         <Chip
-          key={subject?.id ?? ''}
+          key={target?.id ?? ''}
           {...radioProps(index, subjects.indexOf(tracker))}
-          text={subject?.name ?? t('dashboard.suggested')}
-          icon={subject ? knownIcon(subject.icon) : 'sparkles'}
-          accent={subject !== tracker ? undefined : subject ? theme.accent(subject.color) : theme.tint}
-          onPress={() => setTrackerId(subject?.id)}
+          text={target?.name ?? t('dashboard.suggested')}
+          icon={target ? knownIcon(target.icon) : 'sparkles'}
+          accent={target !== tracker ? undefined : target ? theme.accent(target.color) : theme.tint}
+          onPress={() => setTrackerId(target?.id)}
           style={styles.chip}
         />
       ))}

@@ -4,11 +4,11 @@ import type { ScrollView } from 'react-native';
 import { openMenu } from '@/commands/run';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';
-import { moveCardDeed } from '@/context/card-deeds';
+import { moveCardOperation } from '@/context/card-deeds';
 import { perform } from '@/context/perform';
 import { useT } from '@/hooks/use-t';
 
-import { cardSubject } from './card-subject';
+import { cardTarget } from './card-target';
 import { DashboardCard } from './dashboard-card';
 import type { GridProps } from './still-grid';
 import { useGrid } from './use-grid';
@@ -29,8 +29,8 @@ export function CardGrid({
       gap={gap}
       scrollRef={scrollRef}
       renderItem={({ slot }) => <DashboardCard slot={slot} period={period} />}
-      onMove={(ids, movedId) => void perform(app, moveCardDeed(ids, movedId))}
-      onHold={({ slot }) => openMenu('onCard', cardSubject(t, slot, period))}
+      onMove={(ids, movedId) => void perform(app, moveCardOperation(ids, movedId))}
+      onHold={({ slot }) => openMenu('onCard', cardTarget(t, slot, period))}
     />
   );
 }

@@ -8,13 +8,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { PERIOD, SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { showCard, shownCards, topicOf, type CardDraft } from '@/lib/dashboard/cards';
-import { cardName, describeFace } from '@/lib/dashboard/words';
+import { cardName, describeVariant } from '@/lib/dashboard/words';
 
+import { Passive } from './bodies/parts';
 import { CardView } from './card-view';
-import { Passive } from './faces/face-parts';
 import { useGrid } from './use-grid';
 
 const WIDTH_FOR_CAPTION = 170;
@@ -28,7 +28,7 @@ export function CardOffers({
   onAdd(draft: CardDraft): void;
 }): ReactNode {
   const theme = useTheme();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const period = usePreference(PERIOD);
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
@@ -48,7 +48,7 @@ export function CardOffers({
         >
           <Row gap="xs" style={styles.caption}>
             <Text variant="label" tone="supporting" fill numberOfLines={1}>
-              {slot.width >= WIDTH_FOR_CAPTION && describeFace(t, slot.card)}
+              {slot.width >= WIDTH_FOR_CAPTION && describeVariant(t, slot.card)}
             </Text>
             {present.has(topicOf(slot.card)) ? (
               <Chip icon="checkmark" text={t('dashboard.present')} />

@@ -13,10 +13,10 @@ import type { Calendar, Period } from '@/lib/time/periods';
 
 /** What a card's face will ask of the database. */
 export function queriesOf(card: ShownCard, catalog: Catalog, pagePeriod: Period, calendar: Calendar): Query[] {
-  const { face, trackers } = card;
-  if (face === 'hero' || face === 'streak') return [query(loadStreak, trackers.at(0) ?? null, calendar)];
-  if (face === 'summary') return [query(loadSummary, trackers[0], card.period ?? pagePeriod, calendar)];
-  if (face === 'checkin') return [query(loadLastSessions)];
+  const { variant, trackers } = card;
+  if (variant === 'hero' || variant === 'streak') return [query(loadStreak, trackers.at(0) ?? null, calendar)];
+  if (variant === 'summary') return [query(loadSummary, trackers[0], card.period ?? pagePeriod, calendar)];
+  if (variant === 'checkin') return [query(loadLastSessions)];
 
   const { type, period, range } = chartOf(card, pagePeriod, calendar);
   if (type === 'map') return [];

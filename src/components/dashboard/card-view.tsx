@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/card';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
-import { FACES } from './faces';
-import type { FaceProps } from './faces/types';
+import { CARD_BODIES } from './bodies';
+import type { CardBodyProps } from './bodies/types';
 import { HeroGround } from './hero-ground';
 
 // Padding and border.
@@ -15,7 +15,7 @@ const PLAIN_EDGE = SPACE.lg + 1;
 const LOUD_EDGE = SPACE.xl - 2;
 
 /** Here `width` and `height` are the whole card's. */
-interface CardViewProps extends FaceProps {
+interface CardViewProps extends CardBodyProps {
   /** Told the height that the card takes, which is more than it was given where its content needs that. */
   onHeight?(height: number): void;
   /** Lies under the content. */
@@ -23,9 +23,9 @@ interface CardViewProps extends FaceProps {
 }
 
 /** A card as it looks on the dashboard, in a preview and in an image. */
-export function CardView({ width, height, onHeight, children, ...face }: CardViewProps): ReactNode {
+export function CardView({ width, height, onHeight, children, ...variant }: CardViewProps): ReactNode {
   const theme = useTheme();
-  const { Content, loud } = FACES[face.card.face];
+  const { Content, loud } = CARD_BODIES[variant.card.variant];
   const edges = 2 * (loud ? LOUD_EDGE : PLAIN_EDGE);
   return (
     <Card style={[{ width, minHeight: height }, loud && [styles.loud, { backgroundColor: theme.tint.fill }]]}>
@@ -33,7 +33,7 @@ export function CardView({ width, height, onHeight, children, ...face }: CardVie
       {children}
       <View style={styles.content} onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height + edges)}>
         <Boundary>
-          <Content {...face} width={width - edges} height={height - edges} />
+          <Content {...variant} width={width - edges} height={height - edges} />
         </Boundary>
       </View>
     </Card>

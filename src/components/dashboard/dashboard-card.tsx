@@ -16,16 +16,16 @@ import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';
 import type { Period } from '@/lib/time/periods';
 
-import { cardSubject } from './card-subject';
+import { CARD_BODIES } from './bodies';
+import { cardTarget } from './card-target';
 import { CardView } from './card-view';
-import { FACES } from './faces';
 import type { Slot } from './use-grid';
 
 /** A card of all trackers together has no detail to open, and leads to its chart. */
-function openCard({ trackers: [tracker], checkin, face, period }: ShownCard): void {
+function openCard({ trackers: [tracker], checkin, variant, period }: ShownCard): void {
   if (checkin) return openCheckin(checkin.id);
   if (tracker) return openTracker(tracker.id);
-  const params = { type: face === 'places' ? 'map' : 'streak', tracker: ALL_TRACKERS, ...(period && { period }) };
+  const params = { type: variant === 'places' ? 'map' : 'streak', tracker: ALL_TRACKERS, ...(period && { period }) };
   router.navigate({ pathname: '/charts', params });
 }
 
@@ -34,9 +34,9 @@ export function DashboardCard({ slot, period }: { slot: Slot; period: Period }):
   const [pressed, setPressed] = useState(false);
   const { card } = slot;
   const name = cardName(t, card);
-  const subject = cardSubject(t, slot, period);
+  const target = cardTarget(t, slot, period);
   return (
-    <ContextMenu kind="onCard" subject={subject} longPress={false} role="group" aria-label={name}>
+    <ContextMenu kind="onCard" target={target} longPress={false} role="group" aria-label={name}>
       <Moving motion={PRESS_MOTION} style={pressed && styles.pressed}>
         <CardView {...slot} period={period} still={false}>
           <Touchable
@@ -48,8 +48,8 @@ export function DashboardCard({ slot, period }: { slot: Slot; period: Period }):
             onPressIn={() => setPressed(true)}
             onPressOut={() => setPressed(false)}
             accessibilityActions={[{ name: 'longpress', label: t('common.menu') }]}
-            onAccessibilityAction={() => openMenu('onCard', subject)}
-            style={[styles.cover, FACES[card.face].loud && styles.loudCover]}
+            onAccessibilityAction={() => openMenu('onCard', target)}
+            style={[styles.cover, CARD_BODIES[card.variant].loud && styles.loudCover]}
           />
         </CardView>
       </Moving>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCommandTarget } from '@/commands/use-command-target';
 import { PeriodPicker } from '@/components/charts/period-bar';
 import { useWidth } from '@/components/charts/use-width';
 import { ShareButton } from '@/components/share/share-button';
@@ -17,10 +18,9 @@ import { pictureHandlers, type Picture } from '@/context/pictures';
 import { PERIOD, setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { describePeriod } from '@/lib/charts/period-words';
 import { shownCards } from '@/lib/dashboard/cards';
 import { trackersOnShow } from '@/lib/tracker-groups';
@@ -37,8 +37,8 @@ const WIDTH_FOR_PERIODS_IN_HEADER = 960;
 const LEAST_PICTURE_WIDTH = 760;
 
 function Cards(): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const calendar = useCalendar();
   const { wide, dense } = useLayout();
   const period = usePreference(PERIOD);
@@ -48,14 +48,14 @@ function Cards(): ReactNode {
 
   const cards = shownCards(catalog, showHidden);
   const hasCards = cards.length > 0;
-  const title = t('common.places.dashboard');
-  const periodName = describePeriod(wording, calendar, period);
+  const title = t('common.pages.dashboard');
+  const periodName = describePeriod(format, calendar, period);
   const trackerCount = t('common.trackers', { count: trackersOnShow(catalog, showHidden).length });
 
   const pictureWidth = Math.max(width, LEAST_PICTURE_WIDTH);
   const content = <StillGrid cards={cards} period={period} width={pictureWidth} />;
   const picture: Picture = { title, subtitle: periodName, onPage: true, width: pictureWidth, content };
-  useScreenSubject({ handlers: hasCards ? pictureHandlers(picture) : undefined });
+  useCommandTarget({ handlers: hasCards ? pictureHandlers(picture) : undefined });
 
   const addCard = { label: t('dashboard.addCard'), onPress: () => router.push('/add-card') };
   const periodsInHeader = width >= WIDTH_FOR_PERIODS_IN_HEADER;
@@ -115,7 +115,7 @@ export function DashboardTab(): ReactNode {
   const { trackers } = useCatalog();
   if (trackers.length > 0) return <Cards />;
   return (
-    <Screen isTab title={t('common.places.dashboard')} maxWidth={WIDEST_GRID}>
+    <Screen isTab title={t('common.pages.dashboard')} maxWidth={WIDEST_GRID}>
       <Onboarding />
     </Screen>
   );

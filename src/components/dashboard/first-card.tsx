@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { FailureBanner } from '@/components/ui/banner';
 import { Section } from '@/components/ui/section';
-import { addCardsDeed } from '@/context/card-deeds';
+import { addCardsOperation } from '@/context/card-deeds';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useSave } from '@/hooks/use-save';
-import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
 import { checkinCard, suggestedCards } from '@/lib/dashboard/offers';
@@ -16,11 +16,11 @@ import { trackersOnShow } from '@/lib/tracker-groups';
 import { CardOffers } from './card-offers';
 
 export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { saveAndStay, failure } = useSave();
   const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
   const suggested = [...suggestedCards(trackers), ...checkinsOf(catalog).slice(0, 2).map(checkinCard)];
-  const add = (drafts: readonly CardDraft[]): void => saveAndStay(addCardsDeed(drafts), () => undefined);
+  const add = (drafts: readonly CardDraft[]): void => saveAndStay(addCardsOperation(drafts), () => undefined);
   return (
     <>
       <EmptyState icon="grid-outline" title={t('dashboard.empty.title')} text={t('dashboard.empty.text')}>

@@ -5,7 +5,7 @@ import { useLayout } from '@/hooks/use-layout';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { columnsFor, intoRows, widthOfSpan } from '@/lib/dashboard/grid';
 
-import { FACES } from './faces';
+import { CARD_BODIES } from './bodies';
 
 export interface Slot {
   card: ShownCard;
@@ -27,7 +27,9 @@ export function useGrid(cards: readonly ShownCard[], width: number): { slots: Sl
       const cardWidth = widthOfSpan(span, columns, width, gap);
       return { card, width: cardWidth, key: `${card.id} ${cardWidth}` };
     });
-    const height = Math.max(...cells.flatMap(({ card, key }) => [FACES[card.face].height[room], measured[key] ?? 0]));
+    const height = Math.max(
+      ...cells.flatMap(({ card, key }) => [CARD_BODIES[card.variant].height[room], measured[key] ?? 0]),
+    );
     return cells.map(({ key, ...cell }) => {
       // A card that only fills the row says nothing about its own height.
       const onHeight = (taken: number): void => {

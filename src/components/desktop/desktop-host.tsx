@@ -11,10 +11,10 @@ import { KeysAndMouse } from './keys-and-mouse';
 export function DesktopHost(): ReactNode {
   const app = useApp();
   useEffect(() => {
-    runCommandsWith((id, subject) => {
+    runCommandsWith((id, target) => {
       const command = findCommand(id);
       if (!command) throw new Error(`There is no command "${id}".`);
-      void execute(command, commandContext(app, subject));
+      void execute(command, commandContext(app, target));
     });
   }, [app]);
   return (

@@ -1,10 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { listenForRightClicks } from '@/components/menus/item-menus';
-import { usePlace } from '@/components/nav/place';
+import { useCurrentPage } from '@/components/nav/current-page';
 import { useApp } from '@/context/app';
 
-import { followPlace, keepFocusInLists } from './keys/keep-focus';
+import { followPage, keepFocusInLists } from './keys/keep-focus';
 import { listenForKeys } from './keys/listen-for-keys';
 import { Tooltips } from './tooltips';
 
@@ -19,7 +19,7 @@ export function KeysAndMouse(): ReactNode {
     return () => listening.abort();
   }, [app]);
 
-  useEffect(() => usePlace.subscribe(followPlace), []);
+  useEffect(() => useCurrentPage.subscribe(followPage), []);
 
   return <Tooltips />;
 }

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { nameKey } from '@/lib/names';
 import { groupsOf } from '@/lib/tracker-groups';
 
 import { useFieldRef, type FieldsProps } from './fields';
 
 export function GroupField({ values, errors, set, onSubmit }: FieldsProps): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const theme = useTheme();
   const input = useFieldRef('group');
   const groups = groupsOf(catalog.trackers).map(({ name }) => name);

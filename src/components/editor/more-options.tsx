@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CaptureToggles } from '@/components/surroundings/capture-toggles';
+import { CaptureToggles } from '@/components/auto-capture/capture-toggles';
 import { FieldPair } from '@/components/ui/field-pair';
 import { Fold } from '@/components/ui/fold';
 import { SwitchRow } from '@/components/ui/switch';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Message } from '@/lib/problem';
 import { describePart } from '@/lib/tracker-form/describe';
 
@@ -22,8 +22,8 @@ interface NameFieldProps {
 
 /** The name, and for a new tracker a chip for each thing that was read from it. */
 export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const theme = useTheme();
   const { dense } = useLayout();
   const input = useFieldRef('name');
@@ -49,7 +49,7 @@ export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode 
         <Row gap="sm" wrap aria-live="polite" style={dense ? styles.denseChips : styles.chips}>
           {form.chips.length === 0 && <Text variant="fine">{t('editor.nameHint')}</Text>}
           {form.chips.map((part) => {
-            const chip = describePart(wording, form.checked, part);
+            const chip = describePart(format, form.checked, part);
             return (
               <Chip
                 key={part}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Field } from '@/components/ui/field';
 import { UnitField } from '@/components/units/unit-field';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
-import { useWording } from '@/hooks/use-wording';
 import type { CaptureStyle } from '@/lib/records/trackers';
 import { suggestUnits } from '@/lib/tracker-form/suggest';
 import { numberStylesFor, styleFor } from '@/lib/tracker-rules';
@@ -15,12 +15,12 @@ import { Tiles } from './tiles';
 const STYLE_ICONS = { stepper: 'add-circle-outline', tally: 'keypad', dial: 'speedometer-outline' } as const;
 
 export function NumberFields({ values, errors, set, onSubmit }: FieldsProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const { meter, captureStyle, aggregation } = values;
   const unitInput = useFieldRef('unit');
   const unit = useStable(values.unit);
-  const suggestions = useStable(suggestUnits(values.name, wording));
+  const suggestions = useStable(suggestUnits(values.name, format));
   return (
     <>
       <UnitField

@@ -9,13 +9,13 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import type { CaptureDraft } from '@/lib/capture/draft';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeTracker } from '@/lib/describe-tracker';
-import { previewWording } from '@/lib/tracker-form/describe';
+import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
 import { unitsWith } from '@/lib/units/custom';
 
@@ -23,22 +23,22 @@ import { LookPicker } from './look-picker';
 import type { TrackerForm } from './use-tracker-form';
 
 function Summary({ checked, ...row }: Partial<ListRowProps> & { checked: CheckedForm }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const tracker = previewOf(checked);
   return (
     <ListRow
       {...row}
       icon={tracker.icon}
       color={tracker.color}
-      title={tracker.name || wording.t('editor.unnamed')}
-      detail={describeTracker(previewWording(wording, checked), tracker)}
+      title={tracker.name || format.t('editor.unnamed')}
+      detail={describeTracker(previewFormat(format, checked), tracker)}
     />
   );
 }
 
 /** The control that Quick Log will show, to be tried out. Nothing set on it is saved. */
 function TrialControl({ checked }: { checked: CheckedForm }): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const [draft, setDraft] = useState<CaptureDraft>();
   // Without the name, most keystrokes leave the control as it is.
   const { tracker, newUnit } = useStable({

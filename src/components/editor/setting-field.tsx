@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AmountField } from '@/components/units/amount-field';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { AmountField as Setting } from '@/lib/records/trackers';
 import { fieldContextOf } from '@/lib/tracker-form/draft';
 import { unitsFor } from '@/lib/units/change';
@@ -24,15 +24,15 @@ export function SettingField({
   set,
   onSubmit,
 }: SettingFieldProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const input = useFieldRef(field);
-  const context = fieldContextOf(values, wording);
+  const context = fieldContextOf(values, format);
   return (
     <AmountField
       ref={input}
       fill
       label={label}
-      placeholder={placeholder ?? wording.t('editor.none')}
+      placeholder={placeholder ?? format.t('editor.none')}
       value={values[field]}
       context={{ ...context, units: unitsFor(field, context.units) }}
       error={errors[field]}

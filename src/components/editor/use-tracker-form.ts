@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useLocale } from '@/context/language';
 import { useCatalog } from '@/hooks/use-catalog';
 import type { Tracker } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { checkForm, type CheckedForm } from '@/lib/tracker-form/draft';
 import {
@@ -35,7 +35,7 @@ export interface TrackerForm {
 function readForm(
   saved: Tracker | undefined,
   { text, dismissed, byHand }: { text: string; dismissed: Part[]; byHand: ByHand },
-  context: Pick<Wording, 'catalog' | 'locale'>,
+  context: Pick<FormatContext, 'catalog' | 'locale'>,
 ): Pick<TrackerForm, 'line' | 'chips' | 'values' | 'checked'> & { changed: boolean } {
   const whole = saved ? plainLine(text) : readTrackerLine(text, context, dismissed);
   const ruledOut = saved ? [] : partsRuledOut(whole, byHand);

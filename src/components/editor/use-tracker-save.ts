@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { createTracker, editTracker } from '@/actions/trackers';
 import { goBack } from '@/context/navigation';
-import type { Deed } from '@/context/perform';
+import type { Operation } from '@/context/perform';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
 import { useSave, type Intent } from '@/hooks/use-save';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import type { FieldMessages, Message } from '@/lib/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
@@ -28,7 +28,7 @@ interface TrackerSave {
 /** `goTo` brings the user to a field: the first at fault, or the name of the next tracker. */
 export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void): TrackerSave {
   const { saved, values, checked } = form;
-  const wording = useWording();
+  const format = useFormatContext();
   const saving = useSave();
   const release = useLeaveGuard(form.edited);
   const history = useLive(loadHistory, [saved], { trackers: saved && [saved] }).last?.data;
@@ -46,19 +46,19 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
     goTo('name');
   };
 
-  const deedWith = (change?: UnitChange): Deed<Tracker> => ({
-    name: { key: saved ? 'editor.deeds.edit' : 'editor.deeds.create' },
+  const operationWith = (change?: UnitChange): Operation<Tracker> => ({
+    name: { key: saved ? 'editor.operations.edit' : 'editor.operations.create' },
     write: (tx) =>
       saved
-        ? editTracker(tx, saved.id, editOf(saved, values, wording, change), change)
+        ? editTracker(tx, saved.id, editOf(saved, values, format, change), change)
         : createTracker(tx, checked.draft),
-    notice: ({ name }) => wording.t(saved ? 'editor.saved' : 'editor.created', { name }),
+    notice: ({ name }) => format.t(saved ? 'editor.saved' : 'editor.created', { name }),
   });
 
   const intent: Intent<Tracker> = async () => {
-    if (!saved || !history || checked.draft.unitId === saved.unitId) return deedWith();
-    const change = await askUnitChange(wording.t, saved, history, fieldContextOf(values, wording));
-    return change ? deedWith(change) : undefined;
+    if (!saved || !history || checked.draft.unitId === saved.unitId) return operationWith();
+    const change = await askUnitChange(format.t, saved, history, fieldContextOf(values, format));
+    return change ? operationWith(change) : undefined;
   };
 
   const submit: TrackerSave['submit'] = (then) => {

@@ -8,10 +8,10 @@ import { WallTimeField } from '@/components/ui/wall-time-field';
 import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
 import { NAMED_COLORS } from '@/constants/colors';
 import { useApp } from '@/context/app';
-import { editEntryDeed } from '@/context/logging';
+import { editEntryOperation } from '@/context/logging';
 import { perform } from '@/context/perform';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { inputFor, readInput } from '@/lib/capture/draft';
 import { withWallTime } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
@@ -48,7 +48,7 @@ function MomentCell({ part, ...cell }: EditedCell & { part: 'date' | 'time' }): 
 
 function AmountCell(cell: EditedCell): ReactNode {
   const { tracker, entry } = cell;
-  const { t, locale, catalog } = useWording();
+  const { t, locale, catalog } = useFormatContext();
   const context = { t, locale, units: catalog.units, unit: catalog.units.get(tracker.unitId) };
   const [initial] = useState(() => inputFor(tracker, { ...entry, unitId: meantUnitId(catalog, entry) }, context));
   const [text, setText] = useState(initial);
@@ -97,18 +97,18 @@ function possibleValues(tracker: Tracker): Partial<EntryValue>[] {
 
 function PickedCell({ tracker, entry, onEnd }: EditedCell): ReactNode {
   const app = useApp();
-  const wording = useWording();
+  const format = useFormatContext();
   const choices = possibleValues(tracker).map((value) => ({
     value,
-    label: describeEntry(wording, tracker, { ...entry, ...value }),
+    label: describeEntry(format, tracker, { ...entry, ...value }),
     ...(value.color && { icon: 'ellipse', color: value.color }),
   }));
   return (
     <Picker
       title={tracker.name}
       choices={choices}
-      value={choices.find(({ label }) => label === describeEntry(wording, tracker, entry))?.value}
-      onPick={(value) => void perform(app, editEntryDeed(entry.id, value))}
+      value={choices.find(({ label }) => label === describeEntry(format, tracker, entry))?.value}
+      onPick={(value) => void perform(app, editEntryOperation(entry.id, value))}
       onClose={() => onEnd()}
     />
   );

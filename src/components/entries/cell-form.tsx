@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useHeldDraft } from '@/context/drafts';
-import { confirmMeterReading, editEntryDeed } from '@/context/logging';
+import { confirmMeterReading, editEntryOperation } from '@/context/logging';
 import { asProblem, notifyFailure } from '@/context/notices';
 import { commit } from '@/context/perform';
 import { themedStyles } from '@/hooks/use-theme';
@@ -49,7 +49,7 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
     if (!outcome || 'problem' in outcome) return true;
     const reading = { trackerId: tracker.id, moment: entry, ...outcome.edit };
     if ('value' in outcome.edit && !(await confirmMeterReading(app, reading, entry.id))) return false;
-    await commit(app, editEntryDeed(entry.id, outcome.edit));
+    await commit(app, editEntryOperation(entry.id, outcome.edit));
     return true;
   };
 

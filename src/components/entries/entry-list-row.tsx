@@ -28,34 +28,26 @@ interface EntryListRowProps extends Omit<EntryProps, 'entry'> {
   closesDay: boolean;
 }
 
-export function EntryListRow({
-  wording,
-  tracker,
-  row,
-  top,
-  height,
-  opensDay,
-  closesDay,
-}: EntryListRowProps): ReactNode {
+export function EntryListRow({ format, tracker, row, top, height, opensDay, closesDay }: EntryListRowProps): ReactNode {
   const styles = useStyles();
   const { narrow } = useLayout();
   const frame = [styles.frame, opensDay && styles.opens, closesDay && styles.closes, { top, height }];
   if (!row) return <View style={frame} />;
 
   const { entry, rise, extras, notes } = row;
-  const unconverted = isUnconverted(wording.catalog, tracker, entry);
+  const unconverted = isUnconverted(format.catalog, tracker, entry);
   const repairable = unconverted && isLoggable(tracker);
-  const time = holdsWholeDays(wording.catalog, tracker.id) ? '' : formatTime(entry, wording.locale);
+  const time = holdsWholeDays(format.catalog, tracker.id) ? '' : formatTime(entry, format.locale);
   const details = [
-    unconverted && wording.t('table.notCounted'),
-    describeRise(wording, tracker, entry, rise),
-    describeLoggedAs(wording, tracker, entry),
+    unconverted && format.t('table.notCounted'),
+    describeRise(format, tracker, entry, rise),
+    describeLoggedAs(format, tracker, entry),
     ...notes,
   ].filter(Boolean);
   const content = (
     <>
       <Column fill>
-        <EntryValue wording={wording} tracker={tracker} entry={entry} lines={details.length > 0 ? 1 : 2} />
+        <EntryValue format={format} tracker={tracker} entry={entry} lines={details.length > 0 ? 1 : 2} />
         {details.length > 0 && (
           <Text variant="small" tone="faint" numberOfLines={1}>
             {details.join(' · ')}
@@ -74,12 +66,10 @@ export function EntryListRow({
   );
 
   return (
-    <ContextMenu kind="onEntry" subject={{ trackerId: tracker.id, entryIds: [entry.id] }} style={frame}>
+    <ContextMenu kind="onEntry" target={{ trackerId: tracker.id, entryIds: [entry.id] }} style={frame}>
       {isLoggable(tracker) ? (
         <Touchable
-          label={[describeEntry(wording, tracker, entry), time, ...details, ...nameExtras(wording.t, extras)].join(
-            ', ',
-          )}
+          label={[describeEntry(format, tracker, entry), time, ...details, ...nameExtras(format.t, extras)].join(', ')}
           pressedScale={0.985}
           onPress={() => openEntry(entry.id)}
           style={styles.content}
@@ -93,7 +83,7 @@ export function EntryListRow({
       )}
       {repairable && (
         <View style={styles.repair}>
-          <RepairChip wording={wording} tracker={tracker} entry={entry} />
+          <RepairChip format={format} tracker={tracker} entry={entry} />
         </View>
       )}
     </ContextMenu>

@@ -8,8 +8,8 @@ import { SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { describeDayHeading, describeDayTotal } from '@/lib/entry-facts';
 import { runAt, type RowGeometry } from '@/lib/row-geometry';
 
@@ -27,7 +27,7 @@ interface EntryListProps {
 /** Entries newest first, a card for each day. */
 export function EntryList({ entries, listing, geometry }: EntryListProps): ReactNode {
   const { tracker, days } = listing;
-  const wording = useWording();
+  const format = useFormatContext();
   const { today } = useCalendar();
   const heights = useRowHeights();
   const { rows, visible } = useStore(entries.state);
@@ -49,13 +49,13 @@ export function EntryList({ entries, listing, geometry }: EntryListProps): React
             {index === start && (
               <Row gap="sm" style={[styles.heading, { top: top - heights.heading, height: heights.heading }]}>
                 <Text variant="caps" level={2} numberOfLines={1} fill>
-                  {describeDayHeading(wording, day, today)}
+                  {describeDayHeading(format, day, today)}
                 </Text>
-                {bucket && <Text variant="fine">{describeDayTotal(wording, tracker, bucket)}</Text>}
+                {bucket && <Text variant="fine">{describeDayTotal(format, tracker, bucket)}</Text>}
               </Row>
             )}
             <EntryListRow
-              wording={wording}
+              format={format}
               tracker={tracker}
               row={row}
               top={top}

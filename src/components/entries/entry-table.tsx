@@ -6,9 +6,9 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort } from '@/db/repos/entries-order';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { isLoggable } from '@/lib/catalog/values';
 
 import { NO_FOCUS_RING, STICKY, UNLAYERED } from './browser-grid';
@@ -33,7 +33,7 @@ interface EntryTableProps {
 
 export function EntryTable({ entries, listing, onSort, onReveal }: EntryTableProps): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
+  const format = useFormatContext();
   const { today } = useCalendar();
   const { dense, textScale } = useLayout();
   const { row: height } = useRowHeights();
@@ -42,7 +42,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const [width, setWidth] = useState(Infinity);
   const [focused, setFocused] = useState(false);
   const { rows, visible, selection } = useStore(entries.state);
-  const { column, editingId, subject, pointer, ...control } = useTableControl(entries, listing, grid, onReveal);
+  const { column, editingId, target, pointer, ...control } = useTableControl(entries, listing, grid, onReveal);
 
   const drawn = useDrawnIndexes(visible, listing);
   const { tracker, total } = listing;
@@ -51,7 +51,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const allSelected = ids.length === total;
   const room = roomIn(width / textScale, tracker, !dense);
   const columns = columnsOf(tracker, room);
-  const context = { gridId, wording, tracker, room, columns, today, height, dense, ...pointer };
+  const context = { gridId, format, tracker, room, columns, today, height, dense, ...pointer };
 
   // The cursor's row is drawn wherever the page is scrolled to, which keeps an edit and a screen reader's place.
   const indexes = [...new Set([...drawn, ...(cursor ? [cursor.index] : [])])];
@@ -75,12 +75,12 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   };
 
   return (
-    <ContextMenu kind="onEntry" subject={subject} longPress={false}>
+    <ContextMenu kind="onEntry" target={target} longPress={false}>
       <View
         ref={grid}
         role="grid"
         tabIndex={0}
-        aria-label={wording.t('table.name', { tracker: tracker.name })}
+        aria-label={format.t('table.name', { tracker: tracker.name })}
         aria-rowcount={total + 1}
         aria-multiselectable
         aria-readonly={!isLoggable(tracker)}
@@ -101,7 +101,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
           tick={
             !dense && (
               <Tick
-                label={wording.t('table.commands.selectAll')}
+                label={format.t('table.commands.selectAll')}
                 checked={allSelected}
                 onPress={() => (allSelected ? selectNone : selectAll)(entries)}
               />

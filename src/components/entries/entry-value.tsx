@@ -9,18 +9,18 @@ import { Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { entryParts, type Wording } from '@/lib/describe';
+import { entryParts, type FormatContext } from '@/lib/describe';
 import { describeRepair, isUnconverted } from '@/lib/entry-facts';
 import type { Entry } from '@/lib/records';
 
 /** Rows are many, so they are handed their wording and don't each subscribe to it. */
 export interface EntryProps {
-  wording: Wording;
+  format: FormatContext;
   tracker: Tracker;
   entry: Entry;
 }
 
-function Mark({ wording, tracker, entry }: EntryProps): ReactNode {
+function Mark({ format, tracker, entry }: EntryProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const { graphic } = theme.accent(tracker.color);
@@ -29,7 +29,7 @@ function Mark({ wording, tracker, entry }: EntryProps): ReactNode {
   if (tracker.kind === 'yesno' && entry.value) return <Icon name="checkmark-circle" size={18} color={graphic} />;
   if (tracker.kind === 'yesno') return <Icon name="close-circle-outline" size={18} color={theme.faint} />;
   return (
-    isUnconverted(wording.catalog, tracker, entry) && <Icon name="warning" size={15} color={theme.warning.graphic} />
+    isUnconverted(format.catalog, tracker, entry) && <Icon name="warning" size={15} color={theme.warning.graphic} />
   );
 }
 
@@ -41,7 +41,7 @@ export function EntryValue({ lines = 1, ...props }: EntryProps & { lines?: numbe
     <Row gap="sm" style={styles.shrinks}>
       <Mark {...props} />
       <Figure
-        parts={entryParts(props.wording, props.tracker, props.entry)}
+        parts={entryParts(props.format, props.tracker, props.entry)}
         variant={isText ? 'body' : 'strong'}
         tabular={!isText}
         numberOfLines={isText ? lines : 1}
@@ -52,13 +52,13 @@ export function EntryValue({ lines = 1, ...props }: EntryProps & { lines?: numbe
 }
 
 /** Offers to give an entry whose unit doesn't convert the tracker's own. */
-export function RepairChip({ wording, tracker, entry }: EntryProps): ReactNode {
+export function RepairChip({ format, tracker, entry }: EntryProps): ReactNode {
   const theme = useTheme();
-  const repair = describeRepair(wording, tracker);
+  const repair = describeRepair(format, tracker);
   return (
     <Chip
       text={repair}
-      label={wording.t('table.repair.spoken', { repair })}
+      label={format.t('table.repair.spoken', { repair })}
       accent={theme.warning}
       onPress={() => runCommand('entry.repair', { trackerId: tracker.id, entryIds: [entry.id] })}
     />

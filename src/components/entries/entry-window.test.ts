@@ -28,7 +28,7 @@ async function browsing(drafts, trackerDraft = {}) {
   const entries = new EntryWindow((work) => void store.read(work));
   const settled = async () => {
     // A read can ask for one more.
-    for (let turn = 0; turn < 2; turn++) await store.read(async () => {});
+    for (let revision = 0; revision < 2; revision++) await store.read(async () => {});
     return entries.state.getState();
   };
   const load = async (sort = NEWEST_FIRST, range = ALL_DAYS) => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Picker } from '@/components/ui/picker';
 import { useApp } from '@/context/app';
 import { moveEntriesTo } from '@/context/moving-entries';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
 import { moveTargets } from '@/lib/entry-facts';
 import { unitLabel } from '@/lib/units/format';
@@ -16,7 +16,7 @@ interface MovePickerProps {
 
 export function MovePicker({ source, ids, onClose }: MovePickerProps): ReactNode {
   const app = useApp();
-  const { t, catalog, locale } = useWording();
+  const { t, catalog, locale } = useFormatContext();
   const choices = moveTargets(catalog, source).map((target) => {
     const unit = catalog.units.get(target.unitId);
     const detail = unit ? unitLabel(unit, locale) : undefined;

@@ -9,7 +9,7 @@ import type { Selection } from './selection';
 export type SelectMode = 'only' | 'toggle' | 'extend' | 'visit';
 
 function change({ state }: EntryWindow, patch: Partial<Selection>): void {
-  state.setState(({ selection }) => ({ selection: { ...selection, ...patch, turn: selection.turn + 1 } }));
+  state.setState(({ selection }) => ({ selection: { ...selection, ...patch, revision: selection.revision + 1 } }));
 }
 
 /** For what the rows in memory can't answer. The answer is dropped if the user has selected something else by then. */
@@ -18,8 +18,8 @@ function afterReading<Answer>(
   load: (reader: Reader, listing: Listing) => Promise<Answer>,
   apply: (answer: Answer) => void,
 ): void {
-  const { turn } = entries.state.getState().selection;
-  const isCurrent = (): boolean => entries.state.getState().selection.turn === turn;
+  const { revision } = entries.state.getState().selection;
+  const isCurrent = (): boolean => entries.state.getState().selection.revision === revision;
   entries.read(async (reader) => {
     const { listing } = entries.state.getState();
     if (!listing?.total || !isCurrent()) return;

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import { loadEntryTotals } from '@/db/repos/entries-totals';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeTotals, moveTargets } from '@/lib/entry-facts';
@@ -22,17 +22,17 @@ import { MovePicker } from './move-picker';
 import { useRowHeights } from './use-row-heights';
 
 function SelectionTotals({ tracker, ids }: { tracker: Tracker; ids: readonly string[] }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const totals = useLive(loadEntryTotals, [tracker, ids], { trackers: [tracker] }).last?.data;
   // The count comes with the totals, so that the two never disagree while the next answer loads.
-  const facts = totals ? describeTotals(wording, tracker, totals) : [];
-  return [wording.t('table.selected', { count: totals?.entries ?? ids.length }), ...facts].join(' · ');
+  const facts = totals ? describeTotals(format, tracker, totals) : [];
+  return [format.t('table.selected', { count: totals?.entries ?? ids.length }), ...facts].join(' · ');
 }
 
 /** The table's foot: how many entries there are, or what the selected ones add up to and what can be done with them. */
 export function SelectionBar({ entries, listing }: { entries: EntryWindow; listing: Listing }): ReactNode {
   const styles = useStyles();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { footer: height } = useRowHeights();
   const ids = useStore(entries.state, (state) => state.selection.ids);
   const [moving, setMoving] = useState(false);

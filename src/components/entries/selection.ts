@@ -9,10 +9,10 @@ export interface Selection {
   /** The fixed end of a range. */
   pivot?: ListedEntry;
   /** Goes up with each change that the user makes, and with no other. */
-  turn: number;
+  revision: number;
 }
 
-export const NO_SELECTION: Selection = { ids: [], turn: 0 };
+export const NO_SELECTION: Selection = { ids: [], revision: 0 };
 
 /** The same entries in a later listing. Where the cursor's entry has gone, it moves to the row that took its place. */
 export async function followSelection(

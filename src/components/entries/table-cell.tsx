@@ -21,23 +21,21 @@ export interface CellContentProps extends EntryProps, Pick<ListedEntry, 'rise' |
   room: Room;
 }
 
-function wordsOf({ wording, tracker, column, entry, rise, note, today, room }: CellContentProps): string | undefined {
+function wordsOf({ format, tracker, column, entry, rise, note, today, room }: CellContentProps): string | undefined {
   switch (column) {
     case 'date':
       // The date on the calendar, which is the one that is edited, wherever the user's day starts.
-      return capitalised(formatDayNear(dayOf(entry, 0), today, room === 'tight' ? 'short' : 'medium', wording.locale));
+      return capitalised(formatDayNear(dayOf(entry, 0), today, room === 'tight' ? 'short' : 'medium', format.locale));
     case 'time':
-      return holdsWholeDays(wording.catalog, tracker.id)
-        ? wording.t('table.allDay')
-        : formatTime(entry, wording.locale);
+      return holdsWholeDays(format.catalog, tracker.id) ? format.t('table.allDay') : formatTime(entry, format.locale);
     case 'rise':
-      return describeRise(wording, tracker, entry, rise);
+      return describeRise(format, tracker, entry, rise);
     case 'origin':
-      return wording.t(`table.origins.${entry.origin}`);
+      return format.t(`table.origins.${entry.origin}`);
     default:
       return [
-        room === 'tight' && describeRise(wording, tracker, entry, rise),
-        describeLoggedAs(wording, tracker, entry),
+        room === 'tight' && describeRise(format, tracker, entry, rise),
+        describeLoggedAs(format, tracker, entry),
         note,
       ]
         .filter(Boolean)
@@ -46,13 +44,13 @@ function wordsOf({ wording, tracker, column, entry, rise, note, today, room }: C
 }
 
 export function CellContent(props: CellContentProps): ReactNode {
-  const { wording, tracker, column, entry, extras } = props;
-  if (column === 'value') return <EntryValue wording={wording} tracker={tracker} entry={entry} />;
+  const { format, tracker, column, entry, extras } = props;
+  if (column === 'value') return <EntryValue format={format} tracker={tracker} entry={entry} />;
   const words = wordsOf(props);
   return (
     <>
-      {column === 'note' && isLoggable(tracker) && isUnconverted(wording.catalog, tracker, entry) && (
-        <RepairChip wording={wording} tracker={tracker} entry={entry} />
+      {column === 'note' && isLoggable(tracker) && isUnconverted(format.catalog, tracker, entry) && (
+        <RepairChip format={format} tracker={tracker} entry={entry} />
       )}
       {column === 'note' && extras.length > 0 && <ExtraIcons kinds={extras} onOpen={() => openEntry(entry.id)} />}
       {words ? (

@@ -34,7 +34,7 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
 
   return (
     <Box role="row" aria-rowindex={1} dataSet={DOCKS} style={[styles.header, STICKY, { height }]}>
-      <Box style={styles.face} />
+      <Box style={styles.content} />
       {tick && (
         <Box role={GRID_CELL} style={columnStyles.tick}>
           {tick}
@@ -82,7 +82,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     paddingHorizontal: SPACE.sm + 1,
   },
-  face: {
+  content: {
     ...StyleSheet.absoluteFill,
     borderWidth: 1,
     borderColor: theme.line,

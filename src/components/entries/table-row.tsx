@@ -64,7 +64,7 @@ const Cells = memo(function Cells({ gridId, cursor, editor, ...content }: CellsP
 
 export function TableRow({ context, row, selected, cursor, editor }: TableRowProps): ReactNode {
   const styles = useStyles();
-  const { gridId, wording, tracker, today, room, columns, height, dense } = context;
+  const { gridId, format, tracker, today, room, columns, height, dense } = context;
   const frame = {
     role: 'row' as const,
     'aria-rowindex': row.index + 2,
@@ -79,7 +79,7 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
   const { entry, rise, extras } = row;
   const cells = (
     <Cells
-      {...{ gridId, wording, tracker, today, room, entry, rise, extras, cursor, editor }}
+      {...{ gridId, format, tracker, today, room, entry, rise, extras, cursor, editor }}
       note={row.notes.join(' · ')}
     />
   );
@@ -103,7 +103,7 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
     >
       <Box role={GRID_CELL} style={columnStyles.tick}>
         <Tick
-          label={wording.t('table.selectOne', { value: describeEntry(wording, tracker, row.entry) })}
+          label={format.t('table.selectOne', { value: describeEntry(format, tracker, row.entry) })}
           checked={selected}
           onPress={() => context.onTick(row)}
         />

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { openMenu } from '@/commands/run';
-import type { Subject } from '@/commands/types';
+import type { CommandTarget } from '@/commands/types';
 import { openEntry } from '@/context/logging';
 import type { ListedEntry, Listing } from '@/db/repos/entries';
 import { useLayout } from '@/hooks/use-layout';
@@ -21,7 +21,7 @@ interface TableControl {
   column: EditableColumn;
   /** The entry whose cell in `column` is being edited. */
   editingId: string | undefined;
-  subject: Subject;
+  target: CommandTarget;
   pointer: Pick<RowContext, 'onCellDown' | 'onTap' | 'onTick' | 'onHold'>;
   onKeyDown(event: KeyboardEvent<HTMLElement>): void;
   /** Puts the cursor on a row, if it is on none. */
@@ -95,7 +95,7 @@ export function useTableControl(
     },
   };
 
-  const handlers: Subject['handlers'] = {
+  const handlers: CommandTarget['handlers'] = {
     'go.next': () => stepRows(1, 'only'),
     'go.previous': () => stepRows(-1, 'only'),
     'entry.selectNext': () => stepRows(1, 'extend'),
@@ -107,7 +107,7 @@ export function useTableControl(
   return {
     column,
     editingId,
-    subject: { trackerId: tracker.id, entryIds: ids.length === 0 && cursor ? [cursor.entry.id] : ids, handlers },
+    target: { trackerId: tracker.id, entryIds: ids.length === 0 && cursor ? [cursor.entry.id] : ids, handlers },
     pointer,
     onKeyDown: (event) =>
       handleTableKey(event, {

@@ -14,8 +14,8 @@ import { goBack } from '@/context/navigation';
 import { asProblem } from '@/context/notices';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { findCheckin, trackersOf } from '@/lib/checkins/checkins';
 import type { Message } from '@/lib/problem';
@@ -35,9 +35,9 @@ const close = (): void => goBack('/settings/data');
 
 export function ExportSheet(): ReactNode {
   const app = useApp();
-  const wording = useWording();
+  const formatContext = useFormatContext();
   const calendar = useCalendar();
-  const { t, catalog } = wording;
+  const { t, catalog } = formatContext;
   const { today } = calendar;
   const asked = useLocalSearchParams<{ format?: string; tracker?: string; checkin?: string }>();
   const checkin = findCheckin(catalog, asked.checkin);
@@ -62,7 +62,7 @@ export function ExportSheet(): ReactNode {
   function submit(): void {
     if (!isReady) return;
     setFailure(undefined);
-    runExport(app, format, { trackers, checkin, range, wording, calendar }).then(
+    runExport(app, format, { trackers, checkin, range, formatContext, calendar }).then(
       (outcome) => (outcome === 'handedOver' ? close() : setReport(outcome)),
       (error: unknown) => setFailure(asProblem(error)),
     );

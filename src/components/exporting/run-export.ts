@@ -18,14 +18,14 @@ const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'applicatio
 export async function runExport(
   { store, services: { files, printer } }: App,
   format: ExportFormat,
-  order: Pick<ReportJob, 'trackers' | 'checkin' | 'range' | 'wording' | 'calendar'>,
+  order: Pick<ReportJob, 'trackers' | 'checkin' | 'range' | 'formatContext' | 'calendar'>,
 ): Promise<Report | 'handedOver' | undefined> {
-  const { trackers, checkin, calendar, wording } = order;
+  const { trackers, checkin, calendar, formatContext } = order;
   const title = `${trackers.length === 1 ? trackers[0].name : (checkin?.name ?? 'Notchbook')} ${isoDate(calendar.today)}`;
   const name = fileName(title, format);
 
-  const made = await runLongWork('exporting.working', async (stepOf) => {
-    const progress = stepOf(`exporting.formats.${format}.step`);
+  const made = await runLongWork('exporting.working', async (phaseOf) => {
+    const progress = phaseOf(`exporting.formats.${format}.step`);
     const job: ReportJob = { ...order, store, progress, theme: buildTheme(DEFAULT_LOOK, false) };
     const prepare = (produce: Produce): ReturnType<typeof files.prepare> =>
       files.prepare({ name, mimeType: MIME_TYPES[format] }, (write) => produce(write).then(() => progress(1)));
@@ -37,6 +37,6 @@ export async function runExport(
   });
   if (typeof made !== 'function') return made;
   await made();
-  notify({ text: wording.t('exporting.done', { name }) });
+  notify({ text: formatContext.t('exporting.done', { name }) });
   return 'handedOver';
 }

@@ -47,7 +47,7 @@ export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksP
     <Column>
       <Row wrap style={styles.heading}>
         <Text variant="label" tone="supporting" aria-hidden>
-          {t('common.places.trackers')}
+          {t('common.pages.trackers')}
         </Text>
         <Button
           kind="plain"
@@ -57,7 +57,7 @@ export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksP
           style={styles.all}
         />
       </Row>
-      <View role="group" aria-label={t('common.places.trackers')} style={styles.list}>
+      <View role="group" aria-label={t('common.pages.trackers')} style={styles.list}>
         {trackers.map((tracker) => {
           const ticked = chosen.includes(tracker);
           return (

@@ -11,10 +11,10 @@ import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
-import { restoreTrackerDeed } from '@/context/tracker-deeds';
+import { restoreTrackerOperation } from '@/context/tracker-deeds';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useOverview } from '@/hooks/use-overview';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts } from '@/lib/describe';
 import { resultNumber } from '@/lib/formulas/calculation';
@@ -29,14 +29,14 @@ const LEAST_HALF_WIDTH = 270;
 
 function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): ReactNode {
   const app = useApp();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const text = t(reason.key, reason.params);
   if (!isFault(reason) || reason.key === 'formulas.problem.elsewhere') return <Banner text={text} />;
   const deleted = inputsOf(catalog, tracker.formula).find(({ deletedAt }) => deletedAt !== null);
   const action = deleted
     ? {
         label: t('formulas.restore', { name: deleted.name }),
-        onPress: () => void perform(app, restoreTrackerDeed(deleted)),
+        onPress: () => void perform(app, restoreTrackerOperation(deleted)),
       }
     : { label: t('formulas.edit'), onPress: () => runCommand('tracker.edit', { trackerId: tracker.id }) };
   return <Banner tone="warning" text={text} action={action} />;
@@ -44,11 +44,11 @@ function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): Rea
 
 /** The result from each input's latest value, beside those values and their dates. */
 export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const { wide, textScale } = useLayout();
   const headline = useOverview(tracker.id)?.headline;
   if (!headline) return null;
-  const { t } = wording;
+  const { t } = format;
   const { result, inputs } = headline;
   const half = wide && { minWidth: LEAST_HALF_WIDTH * textScale };
   const Halves = wide ? Row : Column;
@@ -58,10 +58,10 @@ export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
         <Column gap="xs" fill={wide} style={half}>
           <Column role="group" aria-label={t('formulas.latestResult')}>
             <Text variant="fine">{t('formulas.latestResult')}</Text>
-            <Figure parts={aggregateParts(wording, tracker, resultNumber(result))} variant="figure" numberOfLines={2} />
+            <Figure parts={aggregateParts(format, tracker, resultNumber(result))} variant="figure" numberOfLines={2} />
           </Column>
           <Text variant="small" tone="supporting" selectable>
-            {describeFormula(wording, tracker.formula)}
+            {describeFormula(format, tracker.formula)}
           </Text>
         </Column>
         {!wide && <Divider />}

@@ -4,9 +4,9 @@ import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
 import { HighlightedField } from '@/components/editor/highlighted-field';
 import { Field } from '@/components/ui/field';
 import { Column } from '@/components/ui/stack';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useWording } from '@/hooks/use-wording';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { completionAt, withSign, type Completion, type Typing } from '@/lib/formulas/editing';
 import { piecesOf, type Piece } from '@/lib/formulas/scan';
 import { editableNumber } from '@/lib/numbers/format';
@@ -21,7 +21,7 @@ const MOST_TRACKERS_WRAPPED = 10;
 const ARROWS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** Explains the function being filled in, or says how a number that could be read two ways was read. */
-function hintFor({ t, locale, catalog }: Wording, pieces: Piece[], { within }: Completion): string {
+function hintFor({ t, locale, catalog }: FormatContext, pieces: Piece[], { within }: Completion): string {
   if (catalog.trackers.length === 0) return t('formulas.noTrackers');
   if (within) return t(`formulas.functions.${within}`);
   const readings = pieces.flatMap(({ kind, text }) => {
@@ -41,8 +41,8 @@ export function FormulaField({
   onSubmit,
   ownId = '',
 }: FieldsProps & { ownId?: string }): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const { dense } = useLayout();
   const listId = useId();
   const input = useFieldRef('formula');
@@ -51,13 +51,13 @@ export function FormulaField({
   const [focused, setFocused] = useState(false);
   const [moved, setMoved] = useState({ text, index: 0 });
 
-  const completion = completionAt(wording, typing, ownId);
+  const completion = completionAt(format, typing, ownId);
   const offers = completion.offers.filter(({ tracker }, place) => !dense || !tracker || place < MOST_TRACKERS_WRAPPED);
   const index = moved.text === text && moved.index < offers.length ? moved.index : 0;
   const active = completion.begun ? offers.at(index) : undefined;
 
   // A formula is unfinished for most of the time that it is being typed.
-  const reading = readFormulaField(values, wording, ownId);
+  const reading = readFormulaField(values, format, ownId);
   const error = errors.formula ?? (focused || text === '' ? undefined : reading.problem);
   const pieces = piecesOf(text);
   const highlights = pieces
@@ -88,7 +88,7 @@ export function FormulaField({
           hint={
             active && focused && dense
               ? t('formulas.completes', { name: active.name })
-              : hintFor(wording, pieces, completion)
+              : hintFor(format, pieces, completion)
           }
           role="combobox"
           aria-expanded={offers.length > 0}

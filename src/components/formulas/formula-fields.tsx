@@ -6,8 +6,8 @@ import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
 import type { TrackerForm } from '@/components/editor/use-tracker-form';
 import { Banner } from '@/components/ui/banner';
 import { UnitField } from '@/components/units/unit-field';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useWording } from '@/hooks/use-wording';
 import { rememberedUnitNotes } from '@/lib/formulas/describe';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { accessTo } from '@/lib/purchases';
@@ -17,14 +17,14 @@ import { FormulaPreview } from './formula-preview';
 
 /** The Tracker Editor's fields for a calculated tracker. */
 export function FormulaFields({ form: { saved, checked }, ...fields }: FieldsProps & { form: TrackerForm }): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const { wide } = useLayout();
   const unitInput = useFieldRef('unit');
   const { values, errors, set, onSubmit } = fields;
   const formula = checked.draft.formula ?? null;
-  const suggested = suggestFormulaUnit(wording, formula);
-  const remembered = rememberedUnitNotes(wording, formula);
+  const suggested = suggestFormulaUnit(format, formula);
+  const remembered = rememberedUnitNotes(format, formula);
   return (
     <>
       <FormulaField {...fields} ownId={saved?.id} />

@@ -6,26 +6,26 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { loadHeadlines } from '@/db/repos/formulas';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { aggregateParts } from '@/lib/describe';
 import { resultNumber, type Result } from '@/lib/formulas/calculation';
-import { previewWording } from '@/lib/tracker-form/describe';
+import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
 
 import { InputRow } from './input-row';
 
 /** What the formula being typed gives now. `compact` is one line, without the inputs. */
 export function FormulaPreview({ checked, compact }: { checked: CheckedForm; compact?: boolean }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const styles = useStyles();
-  const { t } = wording;
+  const { t } = format;
   const tracker = previewOf(checked);
   const formulas = checked.problems.formula ? [] : [{ id: tracker.id, name: '', formula: tracker.formula }];
   const headline = useLive(loadHeadlines, [formulas], { trackers: 'all' }).last?.data.at(0);
   const result: Result = headline?.result ?? { key: 'formulas.previewHint' };
-  const parts = aggregateParts(previewWording(wording, checked), tracker, resultNumber(result));
+  const parts = aggregateParts(previewFormat(format, checked), tracker, resultNumber(result));
   const caption = typeof result === 'number' ? t('formulas.latestResult') : t(result.key, result.params);
 
   if (compact) {

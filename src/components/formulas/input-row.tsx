@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Figure } from '@/components/ui/figure';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { describeInput } from '@/lib/formulas/describe';
 import type { InputReading } from '@/lib/formulas/headline';
 
@@ -17,11 +17,11 @@ interface InputRowProps extends Pick<ListRowProps, 'detail' | 'style'> {
 
 /** One of a formula's inputs, with the number that was taken from it. */
 export function InputRow({ input, detail, style, onOpen }: InputRowProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const theme = useTheme();
   const { narrow } = useLayout();
-  const { name, value, when } = describeInput(wording, input, useCalendar());
-  const tracker = wording.catalog.trackerById.get(input.reference.trackerId);
+  const { name, value, when } = describeInput(format, input, useCalendar());
+  const tracker = format.catalog.trackerById.get(input.reference.trackerId);
   const opens = onOpen && tracker?.deletedAt === null;
   return (
     <ListRow

@@ -4,8 +4,8 @@ import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { openTracker } from '@/context/open-tracker';
 import { loadPeriodInputs } from '@/db/repos/period-inputs';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { wordedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';
@@ -25,7 +25,7 @@ interface PeriodInputsProps {
 
 /** Stands where other trackers list their entries, and leads to those of each input. */
 export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const inputs = useLive(loadPeriodInputs, [tracker, days ?? range], { trackers: [tracker] }).last?.data ?? [];
   if (inputs.length === 0) return null;
   const takenAs = ({ reference, use }: InputReading): string => {

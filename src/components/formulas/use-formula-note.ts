@@ -1,15 +1,15 @@
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useOverview } from '@/hooks/use-overview';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/describe';
 import { describeState } from '@/lib/formulas/describe';
 
 /** For a card, under its period's figure: "Latest: 4.00 $/gal", or why there is no result. Only a formula has one. */
 export function useFormulaNote(tracker: Tracker): string | undefined {
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const headline = useOverview(tracker.id)?.headline;
-  if (typeof headline?.result !== 'number') return headline && describeState(wording, headline, calendar);
-  return wording.t('formulas.latest', { value: describeAggregate(wording, tracker, headline.result) });
+  if (typeof headline?.result !== 'number') return headline && describeState(format, headline, calendar);
+  return format.t('formulas.latest', { value: describeAggregate(format, tracker, headline.result) });
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { goToPlace } from '@/commands/places';
+import { goToPage } from '@/commands/places';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormScreen } from '@/components/ui/form-screen';
@@ -36,7 +36,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
   const { wide } = useLayout();
   const waiting = useImportJob(({ job }) => job !== null && job.share !== null);
   const [choices, setChoices] = useState(() => unfinished.get(keyOf(input)) ?? {});
-  const { source, plan, failure, settled, share } = usePlan(input, choices);
+  const { importFile, plan, failure, settled, share } = usePlan(input, choices);
   const choose = (more: Choices): void => setChoices({ ...choices, ...more });
   const chooseFile = (): void => void chooseImportFile(app);
   const heading = {
@@ -45,7 +45,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     back: BACK,
   } as const;
 
-  if (!plan || !source) {
+  if (!plan || !importFile) {
     return (
       <FormScreen
         {...heading}
@@ -78,14 +78,14 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     if (count === 0) return goBack(BACK);
     // History that has just come in may hold nothing of this week.
     setPreference(PERIOD, 'all');
-    goToPlace('/trackers');
+    goToPage('/trackers');
     unfinished.set(keyOf(input), choices);
     void startImport(app, plan).then((done) => done && unfinished.delete(keyOf(input)));
   };
   const button: Partial<ButtonProps> = { disabled: !ready, ...(count > 0 && { icon: 'download-outline' }) };
-  const summary = <Summary plan={plan} format={source.format} share={settled ? 0 : share} />;
-  const columns = source.columns.length > 0 && (
-    <ColumnRoles columns={choices.columns ?? source.columns} onChange={(changed) => choose({ columns: changed })} />
+  const summary = <Summary plan={plan} format={importFile.format} share={settled ? 0 : share} />;
+  const columns = importFile.columns.length > 0 && (
+    <ColumnRoles columns={choices.columns ?? importFile.columns} onChange={(changed) => choose({ columns: changed })} />
   );
   return (
     <FormScreen
@@ -113,10 +113,10 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
 }
 
 export function ImportScreen(): ReactNode {
-  const { input, turn } = useOffered();
+  const { input, revision } = useOffered();
   useEffect(() => {
     useOffered.setState({ previewOpen: true });
     return () => useOffered.setState({ previewOpen: false });
   }, []);
-  return <Preview key={turn} input={input} />;
+  return <Preview key={revision} input={input} />;
 }

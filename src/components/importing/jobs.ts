@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { App } from '@/context/app';
 import { holdDraft } from '@/context/drafts';
-import { offerUndo, remember, type Reversal, type Step } from '@/context/history';
+import { offerUndo, remember, type Reversal, type UndoItem } from '@/context/history';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
 import { showRefusal } from '@/context/refusals';
@@ -74,7 +74,7 @@ export async function startImport(app: App, plan: Plan): Promise<boolean> {
     const receipt = await asJob(app, { title: importing(count), cancel }, () =>
       runImport(app.store, plan, writing, show),
     );
-    const step: Step = { name: { key: 'importing.job.step', params: { count } }, reverse: undoOf(app, receipt) };
+    const step: UndoItem = { name: { key: 'importing.job.step', params: { count } }, reverse: undoOf(app, receipt) };
     const facts = [translate('importing.job.done', { count })];
     if (skipped > 0) facts.push(translate('importing.summary.skipped', { count: skipped }));
     remember(step);

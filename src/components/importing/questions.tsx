@@ -5,24 +5,24 @@ import { RadioList } from '@/components/ui/radio-list';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Plan } from '@/transfer/import/outcome';
 import type { Choices } from '@/transfer/import/plan';
 import { questionsOf } from '@/transfer/import/words';
 
 export function Questions({ plan, onAnswer }: { plan: Plan; onAnswer(choice: Choices): void }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const styles = useStyles();
   const theme = useTheme();
-  return questionsOf(plan, wording).map(({ text, answers }) => (
+  return questionsOf(plan, format).map(({ text, answers }) => (
     <Column key={text} gap="md" style={styles.question}>
       <Row gap="sm" top>
         <Icon name="help-circle" size={22} color={theme.tint.text} />
         <Column fill>
           <Text variant="strong">{text}</Text>
           <Text variant="small" tone="supporting">
-            {wording.t('importing.ask.why')}
+            {format.t('importing.ask.why')}
           </Text>
         </Column>
       </Row>

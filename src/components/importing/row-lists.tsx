@@ -7,8 +7,8 @@ import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import type { Plan } from '@/transfer/import/outcome';
 import { describeBadRow, describeCorrection } from '@/transfer/import/words';
 
@@ -56,9 +56,9 @@ function RowList({ kind, count, listed }: RowListProps): ReactNode {
 
 /** The rows that correct an entry, then those that can't be imported. */
 export function RowLists({ plan: { corrections, badRows } }: { plan: Plan }): ReactNode {
-  const wording = useWording();
-  const corrected = corrections.map((one) => ({ line: one.row.line, text: describeCorrection(one, wording) }));
-  const skipped = badRows.listed.map((row) => ({ line: row.line, text: describeBadRow(row, wording.t) }));
+  const format = useFormatContext();
+  const corrected = corrections.map((one) => ({ line: one.row.line, text: describeCorrection(one, format) }));
+  const skipped = badRows.listed.map((row) => ({ line: row.line, text: describeBadRow(row, format.t) }));
   return (
     <>
       <RowList kind="corrected" count={corrected.length} listed={corrected} />

@@ -7,8 +7,8 @@ import { Figure } from '@/components/ui/figure';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { formatNumber } from '@/lib/numbers/format';
 import { countAdded, type Plan } from '@/transfer/import/outcome';
 import type { Format } from '@/transfer/import/types';
@@ -23,7 +23,7 @@ interface SummaryProps {
 }
 
 export function Summary({ plan, format, share }: SummaryProps): ReactNode {
-  const { t, locale } = useWording();
+  const { t, locale } = useFormatContext();
   const theme = useTheme();
   const outcomes = [...plan.outcomes];
   const count = countAdded(plan);

@@ -34,7 +34,7 @@ export function TargetList({ plan, choices, onChange }: TargetListProps): ReactN
     );
   }
   return (
-    <Section title={t('common.places.trackers')}>
+    <Section title={t('common.pages.trackers')}>
       {refused > 0 && (
         <Banner
           tone="warning"

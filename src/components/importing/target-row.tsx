@@ -9,8 +9,8 @@ import { Text, type Tone } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useWording } from '@/hooks/use-wording';
-import type { Wording } from '@/lib/describe';
+import { useFormatContext } from '@/hooks/use-format-context';
+import type { FormatContext } from '@/lib/describe';
 import { nameKey } from '@/lib/names';
 import { describeUnit } from '@/lib/units/describe';
 import type { Outcome } from '@/transfer/import/outcome';
@@ -28,18 +28,22 @@ interface TargetRowProps {
 
 const TONES = { new: 'tint', matched: 'good', pastLimit: 'warning', leftOut: 'faint' } satisfies Record<string, Tone>;
 
-function kindFacts(wording: Wording, target: Target): string[] {
-  const { t } = wording;
+function kindFacts(format: FormatContext, target: Target): string[] {
+  const { t } = format;
   const { tracker, profile } = target;
   const { name } = profile.series;
   return [
     t(tracker.meter ? 'importing.target.meter' : `common.kinds.${tracker.kind}`),
-    describeUnit(wording, unitOfTarget(target))?.short ?? '',
+    describeUnit(format, unitOfTarget(target))?.short ?? '',
     nameKey(name).includes(nameKey(tracker.name)) ? '' : t('importing.target.from', { name }),
   ];
 }
 
-function countFacts({ t, locale }: Wording, { profile }: Target, { added, known, refused, days }: Outcome): string[] {
+function countFacts(
+  { t, locale }: FormatContext,
+  { profile }: Target,
+  { added, known, refused, days }: Outcome,
+): string[] {
   if (!days) return [t('importing.target.values', { count: profile.cells })];
   return [
     added + refused > 0 ? t('common.entries', { count: added + refused }) : '',
@@ -51,8 +55,8 @@ function countFacts({ t, locale }: Wording, { profile }: Target, { added, known,
 const joined = (facts: string[]): string => facts.filter(Boolean).join(' · ');
 
 export function TargetRow({ target, outcome, included, onInclude, onEdit }: TargetRowProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const { tracker } = target;
   const state = !included ? 'leftOut' : outcome.refused > 0 ? 'pastLimit' : target.isNew ? 'new' : 'matched';
   return (
@@ -70,9 +74,9 @@ export function TargetRow({ target, outcome, included, onInclude, onEdit }: Targ
             <Text variant="fine" tone={TONES[state]}>
               {t(`importing.target.${state}`)}
             </Text>
-            {` · ${joined(kindFacts(wording, target))}`}
+            {` · ${joined(kindFacts(format, target))}`}
           </Text>
-          <Text variant="fine">{joined(countFacts(wording, target, outcome))}</Text>
+          <Text variant="fine">{joined(countFacts(format, target, outcome))}</Text>
         </Column>
       </Touchable>
       <Switch

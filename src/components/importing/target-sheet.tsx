@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { UnitPicker } from '@/components/units/unit-picker';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeTracker } from '@/lib/describe-tracker';
 import { nameProblem } from '@/lib/names';
@@ -26,8 +26,8 @@ interface TargetSheetProps {
 
 /** Sends one of the file's trackers to one of the user's, or sets up the new one. */
 export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheetProps): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const { draft, profile } = target;
   const [edit, setEdit] = useState<TargetChoice>({});
   const [pickingUnit, setPickingUnit] = useState(false);
@@ -46,7 +46,7 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
     { value: null, label: t('importing.target.newTracker'), icon: 'add' },
     ...catalog.trackers.filter(isLoggable).map((tracker) => ({
       ...choiceOf(tracker),
-      detail: describeTracker(wording, tracker),
+      detail: describeTracker(format, tracker),
     })),
   ];
 
@@ -83,7 +83,7 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
           {kind === 'number' && (
             <FieldButton
               label={t('units.unit')}
-              value={describeUnit(wording, unit)?.name}
+              value={describeUnit(format, unit)?.name}
               placeholder={t('importing.target.noUnit')}
               onPress={() => setPickingUnit(true)}
             />

@@ -8,17 +8,17 @@ import type { Catalog } from '@/lib/catalog';
 import type { Problem } from '@/lib/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { settleImport } from '@/transfer/import/job';
-import { openSource } from '@/transfer/import/open';
+import { openImportFile } from '@/transfer/import/open';
 import type { Plan } from '@/transfer/import/outcome';
 import { planImport, type Choices } from '@/transfer/import/plan';
 import { clearRuns } from '@/transfer/import/sorter';
-import type { Source } from '@/transfer/import/types';
+import type { ImportFile } from '@/transfer/import/types';
 import { Cancelled, type Progress } from '@/transfer/progress';
 
 import { useImportJob } from './jobs';
 
 interface Planning {
-  source?: Source;
+  importFile?: ImportFile;
   /** The last one made. It stays on show while the next is worked out. */
   plan?: Plan;
   failure?: Problem;
@@ -43,18 +43,18 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
   const catalog = useCatalog();
   const locale = useLocale();
   const busy = useImportJob(({ job }) => job !== null);
-  const [source, setSource] = useState<Source>();
+  const [importFile, setSource] = useState<ImportFile>();
   const [{ madeFor, ...result }, setResult] = useState<Result>({});
   const [share, setShare] = useState(0);
 
   useEffect(() => {
     if (input !== null)
-      openSource(input, translate).then(setSource, (error) => setResult({ failure: asProblem(error) }));
+      openImportFile(input, translate).then(setSource, (error) => setResult({ failure: asProblem(error) }));
   }, [input]);
 
   useEffect(() => {
     // A plan made during a job would be out of date at its end.
-    if (!source || busy) return;
+    if (!importFile || busy) return;
     let wanted = true;
     const progress: Progress = (done) => {
       if (!wanted) throw new Cancelled();
@@ -70,7 +70,7 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
       progress(0);
       // Rows that a failed import has yet to take back must not count as already here.
       if (!isBusy()) await settleImport(store);
-      return planImport({ store, scratch }, source, choices, { t: translate, locale }, progress);
+      return planImport({ store, scratch }, importFile, choices, { t: translate, locale }, progress);
     };
     const planning = scratchIsFree.then(makePlan).then(
       (plan) => settle(() => ({ plan })),
@@ -81,8 +81,8 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
       // A job may be writing this plan, and clears up after itself.
       scratchIsFree = planning.then(() => (isBusy() ? undefined : clearRuns(scratch)));
     };
-  }, [store, scratch, source, choices, locale, catalog, busy]);
+  }, [store, scratch, importFile, choices, locale, catalog, busy]);
 
   const settled = madeFor?.choices === choices && madeFor.catalog === catalog && !madeFor.busy && !busy;
-  return { ...result, source, settled, share };
+  return { ...result, importFile, settled, share };
 }

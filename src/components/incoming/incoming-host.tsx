@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useApp } from '@/context/app';
 import { followLogLink } from '@/context/log-links';
 import { asProblem, notifyFailure } from '@/context/notices';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
-import { useWording } from '@/hooks/use-wording';
 import { launcherShortcuts } from '@/lib/incoming/shortcuts';
 import { Problem } from '@/lib/problem';
 
@@ -17,7 +17,7 @@ const onFailure = (cause: unknown): void =>
 export function IncomingHost(): ReactNode {
   const app = useApp();
   const [hovering, setHovering] = useState(false);
-  const shortcuts = useStable(launcherShortcuts(useWording()));
+  const shortcuts = useStable(launcherShortcuts(useFormatContext()));
 
   useEffect(
     () =>

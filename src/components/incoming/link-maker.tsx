@@ -14,8 +14,8 @@ import { useServices } from '@/context/app';
 import { LINK_SECRET } from '@/context/log-links';
 import { openNewTracker } from '@/context/navigation';
 import { usePreference } from '@/context/preferences';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { linkQuery } from '@/lib/incoming/addresses';
 import { planLogLink } from '@/lib/incoming/log-link';
@@ -23,8 +23,8 @@ import { planLogLink } from '@/lib/incoming/log-link';
 import { copyAndSay } from './copy';
 
 export function LinkMaker({ trackers }: { trackers: readonly Tracker[] }): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const { clipboard, incoming } = useServices();
   const styles = useStyles();
   const secret = usePreference(LINK_SECRET);
@@ -46,7 +46,7 @@ export function LinkMaker({ trackers }: { trackers: readonly Tracker[] }): React
 
   const query = linkQuery({ tracker: tracker.name, value: value.trim() });
   const link = `${incoming.linkStart}?${query}`;
-  const { problem } = planLogLink(query, null, wording);
+  const { problem } = planLogLink(query, null, format);
 
   return (
     <Section title={t('incoming.link.title')} note={t('incoming.link.note')}>

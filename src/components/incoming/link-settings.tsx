@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/app';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { isLoggable } from '@/lib/catalog/values';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 
@@ -21,7 +21,7 @@ const WAYS = [
 ] as const;
 
 export function LinkSettings(): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { platform } = useServices().device;
   const trackers = shownTrackers(catalog).filter(isLoggable);
   const tracker = trackers.at(0)?.name ?? t('incoming.ways.example');

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { usePlace } from '@/components/nav/place';
+import { useCurrentPage } from '@/components/nav/current-page';
 import { useApp } from '@/context/app';
 import { useDrafts } from '@/context/drafts';
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
@@ -43,7 +43,8 @@ export function InstallHost({ installation }: { installation: Installation }): R
 
   useEffect(() => {
     // Waiting its turn at the store lets a save that is under way finish.
-    if (update === 'accepted' && !hasDraft) void store.read(async () => installation.update(usePlace.getState().path));
+    if (update === 'accepted' && !hasDraft)
+      void store.read(async () => installation.update(useCurrentPage.getState().path));
   }, [installation, store, update, hasDraft]);
 
   if (updateReady && update !== 'declined') {

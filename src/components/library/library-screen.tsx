@@ -15,9 +15,9 @@ import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { widthOfSpan } from '@/lib/dashboard/grid';
 import { CATEGORIES, inLanguage, searchLibrary, TEMPLATES, type Category } from '@/lib/library';
 
@@ -28,7 +28,7 @@ const FILTERS = [undefined, ...CATEGORIES];
 
 function CategoryChips({ chosen, onChange }: { chosen?: Category; onChange(category?: Category): void }): ReactNode {
   const theme = useTheme();
-  const { t, locale } = useWording();
+  const { t, locale } = useFormatContext();
   const { wide, gutter } = useLayout();
   const chips = (
     <RadioGroup label={t('library.category')} style={[styles.chips, wide && styles.wrapped]}>
@@ -60,7 +60,7 @@ function CategoryChips({ chosen, onChange }: { chosen?: Category; onChange(categ
 }
 
 export function LibraryScreen(): ReactNode {
-  const { t, locale } = useWording();
+  const { t, locale } = useFormatContext();
   const { wide, textScale } = useLayout();
   const [width, measured] = useWidth();
   const [search, setSearch] = useState('');
@@ -76,7 +76,7 @@ export function LibraryScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('common.places.library')}
+      title={t('common.pages.library')}
       summary={t('library.summary', { count: TEMPLATES.length })}
       back={wide ? undefined : '/checkins'}
       maxWidth={WIDEST_PAGE}

@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { inLanguage } from '@/lib/library';
 import type { Template } from '@/lib/library/define';
@@ -27,7 +27,7 @@ export function TemplateCard({
   width: number;
 }): ReactNode {
   const theme = useTheme();
-  const { t, locale, catalog } = useWording();
+  const { t, locale, catalog } = useFormatContext();
   const { id, icon, name, about, trackers } = template;
   const inUse = checkinsOf(catalog).some(({ fromTemplate }) => fromTemplate === id);
   const tiles = Object.values(trackers).map((tracker) => ({ icon: tracker.icon, color: NAMED_COLORS[tracker.color] }));

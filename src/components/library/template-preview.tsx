@@ -4,16 +4,16 @@ import { useState, type ReactNode } from 'react';
 import { Unavailable } from '@/components/capture/unavailable';
 import { AdoptForm } from '@/components/checkins/adopt-form';
 import { SelectField } from '@/components/ui/select-field';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { inLanguage, TEMPLATES } from '@/lib/library';
 import { blueprintFor, unitGroupOf, unitsOffered, type PickedUnits } from '@/lib/library/blueprints';
 import { describeUnit } from '@/lib/units/describe';
 
 export function TemplatePreview(): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [picked, setPicked] = useState<PickedUnits>({});
-  const { t, locale } = wording;
+  const { t, locale } = format;
   const template = TEMPLATES.find((other) => other.id === id);
   if (!template) return <Unavailable />;
 
@@ -22,7 +22,7 @@ export function TemplatePreview(): ReactNode {
     const unitIds = unitsOffered(template.trackers[key], locale);
     const group = unitGroupOf(template, key);
     const choices = unitIds.map((unitId) => {
-      const { name, detail } = describeUnit(wording, { unitId })!;
+      const { name, detail } = describeUnit(format, { unitId })!;
       return { value: unitId, label: name, detail };
     });
     if (choices.length < 2) return null;

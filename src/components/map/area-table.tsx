@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ChartTable } from '@/components/charts/chart-table';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { Reading } from '@/lib/charts/model';
 import { describeDay } from '@/lib/describe';
 import { cityNear, type City } from '@/lib/map/cities';
@@ -18,17 +18,17 @@ interface AreaTableProps {
 }
 
 export function AreaTable({ areas, cities, label, compact }: AreaTableProps): ReactNode {
-  const wording = useWording();
-  const { t, locale } = wording;
+  const format = useFormatContext();
+  const { t, locale } = format;
   const { today } = useCalendar();
 
   const reading = (index: number): Reading => {
     const area = areas[index];
-    const [city, coordinates] = [cityNear(cities, area), describeCoordinates(wording, area)];
+    const [city, coordinates] = [cityNear(cities, area), describeCoordinates(format, area)];
     return {
       label: city?.name ?? coordinates,
       remark: city && coordinates,
-      values: [formatNumber(area.entries, locale), describeDay(wording, area.lastDay, today)],
+      values: [formatNumber(area.entries, locale), describeDay(format, area.lastDay, today)],
     };
   };
   const columns = [t('map.columns.near'), t('map.columns.entries'), t('map.columns.latest')];

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Text } from '@/components/ui/text';
 import { useCalendar } from '@/hooks/use-calendar';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { describeDay } from '@/lib/describe';
 import { panned, toWorld, zoomed, type Point, type Viewport } from '@/lib/map/camera';
 import { markerAt, markersInView, type Marker } from '@/lib/map/markers';
@@ -23,8 +23,8 @@ interface ExploredMapProps {
 
 /** The map with its gestures and buttons. A tap opens up a cluster, or tells of a single place. */
 export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const { today } = useCalendar();
   const [chosen, setChosen] = useState<{ scene: Scene; marker: Marker }>();
   const marker = chosen?.scene === scene ? chosen.marker : undefined;
@@ -60,9 +60,9 @@ export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNod
       <ScaleBar camera={view} />
       {marker && (
         <MapCallout>
-          <Text variant="label">{t('map.near', { place: nameOfPlace(wording, scene.atlas.cities, marker) })}</Text>
+          <Text variant="label">{t('map.near', { place: nameOfPlace(format, scene.atlas.cities, marker) })}</Text>
           <Text variant="fine">
-            {`${t('common.entries', { count: marker.entries })} · ${describeDay(wording, marker.lastDay, today)}`}
+            {`${t('common.entries', { count: marker.entries })} · ${describeDay(format, marker.lastDay, today)}`}
           </Text>
         </MapCallout>
       )}

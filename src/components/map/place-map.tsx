@@ -9,9 +9,9 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { openTrackerEditor } from '@/context/navigation';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { loadSpots } from '@/db/repos/spots';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import type { DayRange } from '@/lib/time/days';
@@ -35,7 +35,7 @@ interface PlaceMapProps {
 /** Where these trackers' entries were logged. */
 export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps): ReactNode {
   const theme = useTheme();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
   const mapped = trackers.length > 0 ? trackers : trackersOnShow(catalog, showHidden);
@@ -67,7 +67,7 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
                   width={width}
                   atlas={opened}
                   spots={spots}
-                  subject={`${only?.name ?? t('map.allTrackers')}, ${periodName}`}
+                  target={`${only?.name ?? t('map.allTrackers')}, ${periodName}`}
                   color={(only ? theme.accent(only.color) : theme.tint).fill}
                 />
               )}

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Camera } from '@/lib/map/camera';
 import { scaleAt } from '@/lib/map/scale';
 import { formatAmount } from '@/lib/units/format';
 
 export function ScaleBar({ camera }: { camera: Camera }): ReactNode {
   const styles = useStyles();
-  const { catalog, locale } = useWording();
+  const { catalog, locale } = useFormatContext();
   const { value, unitId, length } = scaleAt(camera, locale.region);
   return (
     <View style={styles.plate}>

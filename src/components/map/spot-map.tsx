@@ -5,9 +5,9 @@ import { ChartFooter } from '@/components/charts/chart-footer';
 import { useGrowth } from '@/components/charts/use-growth';
 import { Column } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { fitted, type Size } from '@/lib/map/camera';
 import { markersInView, type Spot } from '@/lib/map/markers';
 import { countEntries, describeMap } from '@/lib/map/words';
@@ -22,24 +22,24 @@ interface FittedMapProps extends Size {
   scene: Scene;
   spots: readonly Spot[];
   /** "Running, October 2026". */
-  subject: string;
+  target: string;
   compact: boolean;
   still: boolean;
 }
 
-function FittedMap({ scene, spots, subject, width, height, compact, still }: FittedMapProps): ReactNode {
+function FittedMap({ scene, spots, target, width, height, compact, still }: FittedMapProps): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const [asTable, setAsTable] = useState(false);
   const whole = fitted(spots, { width, height });
   const areas = markersInView(scene.index, whole, scene.growth);
-  const summary = describeMap(wording, scene.atlas.cities, subject, areas);
+  const summary = describeMap(format, scene.atlas.cities, target, areas);
 
   return (
     <Column gap={compact ? 'sm' : 'md'} style={styles.clear}>
       {asTable ? (
-        <AreaTable areas={areas} cities={scene.atlas.cities} label={subject} compact={compact} />
+        <AreaTable areas={areas} cities={scene.atlas.cities} label={target} compact={compact} />
       ) : (
         <View style={[styles.frame, styles.clear, { height }]}>
           {compact || still ? (

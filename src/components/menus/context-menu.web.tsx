@@ -7,15 +7,15 @@ import { LongPressContext, useMenuOnHold } from './long-press';
 import type { ContextMenuProps } from './types';
 
 /** A row or card that commands can act on: it has a menu, the arrows stop on it, and focus makes it the subject. */
-export function ContextMenu({ kind, subject, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {
-  const open = useMenuOnHold(kind, subject, longPress);
+export function ContextMenu({ kind, target, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {
+  const open = useMenuOnHold(kind, target, longPress);
   const wasHeld = useRef(false);
   const hold = (): void => {
     wasHeld.current = true;
     open?.();
   };
   const describe = (element: unknown): void => {
-    if (element instanceof HTMLElement) describeItem({ element, kind, subject, onArrive });
+    if (element instanceof HTMLElement) describeItem({ element, kind, target, onArrive });
   };
   return (
     <LongPressContext value={open && hold}>

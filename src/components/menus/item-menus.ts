@@ -19,7 +19,7 @@ function ring({ element }: PageItem): void {
 }
 
 function openAt(item: PageItem, x: number, y: number): void {
-  openMenu(item.kind, item.subject, { x, y });
+  openMenu(item.kind, item.target, { x, y });
   ring(item);
 }
 

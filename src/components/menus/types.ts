@@ -1,10 +1,10 @@
 import type { ViewProps } from 'react-native';
 
-import type { ContextMenuKind, Subject } from '@/commands/types';
+import type { CommandTarget, ContextMenuKind } from '@/commands/types';
 
 export interface ContextMenuProps extends ViewProps {
   kind: ContextMenuKind;
-  subject: Subject;
+  target: CommandTarget;
   /** False where holding starts a drag. */
   longPress?: boolean;
   /** The arrows, J or K moved focus here. */

@@ -20,10 +20,10 @@ function titleOf(kind: MenuName, owner: Menu['owner']): string {
 }
 
 /** A menu as it stood when it opened: rows must not move under the pointer. */
-export function useMenu({ kind, subject }: OpenMenu): Menu {
+export function useMenu({ kind, target }: OpenMenu): Menu {
   const app = useApp();
   const [menu] = useState(() => {
-    const context = commandContext(app, subject);
+    const context = commandContext(app, target);
     const owner = context.tracker ?? findCheckin(context.catalog, context.checkinId);
     return { title: context.groupName ?? titleOf(kind, owner), owner, groups: menuGroups(kind, context) };
   });

@@ -21,7 +21,7 @@ export function MenuSheet(): ReactNode {
         ))}
         <SwitchRow
           icon="eye-outline"
-          label={t('common.places.showHidden')}
+          label={t('common.pages.showHidden')}
           value={showHidden}
           onChange={(show) => setPreference(SHOW_HIDDEN, show)}
         />

@@ -11,8 +11,8 @@ import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
+import { PageKeeper } from './current-page';
 import { Notices } from './notices';
-import { PlaceKeeper } from './place';
 import { Sidebar } from './sidebar';
 
 const PAGE = { headerShown: false, animation: 'slide_from_right' } as const;
@@ -44,7 +44,7 @@ export function Shell(): ReactNode {
           </Column>
         </View>
       </View>
-      <PlaceKeeper />
+      <PageKeeper />
       <AfterFirstScreen />
     </ThemeProvider>
   );

@@ -12,24 +12,24 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { arrangeTrackersDeed } from '@/context/arrange-deed';
+import { arrangeTrackersOperation } from '@/context/arrange-deed';
 import { openTracker } from '@/context/open-tracker';
 import { perform } from '@/context/perform';
 import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useOverview } from '@/hooks/use-overview';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { nameKey } from '@/lib/names';
 import { describeOverview } from '@/lib/overview';
 import { listSections, pinnedTrackers } from '@/lib/tracker-groups';
 import { joinParts } from '@/lib/units/format';
 
-import { usePlace } from './place';
+import { useCurrentPage } from './current-page';
 import { ROW_ICON, SidebarRow } from './sidebar-row';
 
 const PINNED_OPEN: Preference<boolean> = { name: 'sidebarPinned', initial: true };
@@ -43,15 +43,15 @@ interface TrackerLinkProps {
 
 function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const overview = useOverview(tracker.id);
-  const shown = usePlace(({ id }) => id === tracker.id);
-  const value = overview && joinParts(describeOverview(wording, tracker, overview, calendar).value);
+  const shown = useCurrentPage(({ id }) => id === tracker.id);
+  const value = overview && joinParts(describeOverview(format, tracker, overview, calendar).value);
   return (
     <ContextMenu
       kind="onTracker"
-      subject={{ trackerId: tracker.id, amongPins }}
+      target={{ trackerId: tracker.id, amongPins }}
       longPress={!draggable}
       style={styles.item}
     >
@@ -106,7 +106,7 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
       {amongPins ? (
         heading
       ) : (
-        <ContextMenu kind="onGroup" subject={{ groupName: title }}>
+        <ContextMenu kind="onGroup" target={{ groupName: title }}>
           {heading}
         </ContextMenu>
       )}
@@ -114,7 +114,7 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
         <Reorderable
           items={trackers}
           renderItem={(tracker) => <TrackerLink tracker={tracker} amongPins={amongPins} draggable />}
-          onMove={(ids, movedId) => void perform(app, arrangeTrackersDeed({ kind, ids, movedId }))}
+          onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind, ids, movedId }))}
           onHold={({ id }) => openMenu('onTracker', { trackerId: id, amongPins })}
         />
       )}

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { keyLabel, PALETTE_KEY } from '@/commands/key-labels';
-import { goToPlace } from '@/commands/places';
+import { goToPage } from '@/commands/places';
 import { PaneDivider } from '@/components/desktop/pane-divider';
 import { usePaneWidth } from '@/components/desktop/use-pane-width';
 import { PANE, STOP } from '@/components/menus/marks';
@@ -20,7 +20,7 @@ import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { clamp } from '@/lib/numbers/clamp';
 
-import { usePlace } from './place';
+import { useCurrentPage } from './current-page';
 import { SidebarRow } from './sidebar-row';
 import { SidebarTrackers } from './sidebar-trackers';
 
@@ -33,9 +33,9 @@ const TALL = 640 + MENU_DESTINATIONS.length * THUMB;
 const EDGE = SPACE.sm + 2;
 const SETTINGS = MENU_DESTINATIONS.at(-1)!;
 
-function PlaceLink({ href, title, icon }: Destination): ReactNode {
+function PageLink({ href, title, icon }: Destination): ReactNode {
   const t = useT();
-  const active = usePlace(({ path }) => path.split('/')[1] === href.split('/')[1]);
+  const active = useCurrentPage(({ path }) => path.split('/')[1] === href.split('/')[1]);
   return (
     <SidebarRow
       role="link"
@@ -46,7 +46,7 @@ function PlaceLink({ href, title, icon }: Destination): ReactNode {
       aria-current={active && 'page'}
       accessibilityState={{ selected: active }}
       dataSet={STOP}
-      onPress={() => goToPlace(href)}
+      onPress={() => goToPage(href)}
     />
   );
 }
@@ -56,11 +56,11 @@ function Destinations(): ReactNode {
   const showHidden = usePreference(SHOW_HIDDEN);
   return (
     <View>
-      {MENU_DESTINATIONS.map((place) => place !== SETTINGS && <PlaceLink key={place.href} {...place} />)}
+      {MENU_DESTINATIONS.map((page) => page !== SETTINGS && <PageLink key={page.href} {...page} />)}
       <SidebarRow
         role="switch"
         aria-checked={showHidden}
-        title={t('common.places.showHidden')}
+        title={t('common.pages.showHidden')}
         icon={showHidden ? 'eye' : 'eye-off-outline'}
         note={t(showHidden ? 'desktop.on' : 'desktop.off')}
         dataSet={STOP}
@@ -103,7 +103,7 @@ export function Sidebar(): ReactNode {
           />
           <Column gap="xs">
             {SECTIONS.map((section) => (
-              <PlaceLink key={section.href} {...section} />
+              <PageLink key={section.href} {...section} />
             ))}
           </Column>
           <SidebarTrackers folded={folded} />
@@ -118,7 +118,7 @@ export function Sidebar(): ReactNode {
             {tall && <Destinations />}
             <Row gap="xs">
               <Column fill>
-                <PlaceLink {...SETTINGS} />
+                <PageLink {...SETTINGS} />
               </Column>
               {overflows && !tall && !folded && (
                 <IconButton icon="menu" label={t('common.menu')} dataSet={STOP} onPress={() => router.push('/menu')} />

@@ -4,14 +4,14 @@ import { keyLabel } from '@/commands/key-labels';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 
 /** Teaches the box by example, with a tracker of the user's own where there is one. */
 export function PaletteFoot(): ReactNode {
   const styles = useStyles();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { dense } = useLayout();
   const example = catalog.trackers.find(
     ({ kind, hidden, meter, min }) => kind === 'number' && !hidden && !meter && !min,

@@ -1,7 +1,7 @@
 import type { App } from '@/context/app';
 import type { Tracker } from '@/lib/catalog';
 import type { Session } from '@/lib/checkins/checkins';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Overview } from '@/lib/overview';
 import type { LogReading } from '@/lib/phrases/log-line';
 import type { Entry } from '@/lib/records';
@@ -40,7 +40,7 @@ export interface PaletteGroup {
 export interface Search {
   query: string;
   app: App;
-  wording: Wording;
+  format: FormatContext;
   calendar: Calendar;
   /** Hidden ones are here only while Show Hidden is on. */
   trackers: readonly Tracker[];
@@ -52,4 +52,4 @@ export interface Search {
   sessions: readonly Session[];
 }
 
-export type PaletteSource = (search: Search) => PaletteGroup;
+export type PaletteProvider = (search: Search) => PaletteGroup;

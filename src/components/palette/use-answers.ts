@@ -7,17 +7,17 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { searchEntries } from '@/db/repos/search';
 import { searchSessions } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useOverviews } from '@/hooks/use-overview';
-import { useWording } from '@/hooks/use-wording';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
 import type { Problem } from '@/lib/problem';
 import { trackersOnShow } from '@/lib/tracker-groups';
 
-import { answer } from './sources';
-import { MOST_NOTES } from './sources/checkins';
-import { gatherCommands } from './sources/commands';
-import { MOST_ENTRIES } from './sources/entries';
+import { answer } from './providers';
+import { MOST_NOTES } from './providers/checkins';
+import { gatherCommands } from './providers/commands';
+import { MOST_ENTRIES } from './providers/entries';
 import type { PaletteGroup } from './types';
 
 interface Answers {
@@ -31,7 +31,7 @@ const useDateReader = create<{ dates?: DateReader; failure?: Problem }>(() => ({
 
 export function useAnswers(line: string): Answers {
   const app = useApp();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const showHidden = usePreference(SHOW_HIDDEN);
   const overviews = useOverviews().data;
@@ -49,17 +49,17 @@ export function useAnswers(line: string): Answers {
     );
   }, [needsDates]);
 
-  const trackers = trackersOnShow(wording.catalog, showHidden);
+  const trackers = trackersOnShow(format.catalog, showHidden);
   const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
   // Only typing searches again: a save from here would otherwise wait for a search of every note.
   const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], {});
   const entries = found.last?.data ?? [];
   const noted = useLive(searchSessions, [query, MOST_NOTES], { types: ['session'] });
   const sessions = noted.last?.data ?? [];
-  const readings = dates ? readLogLine(query, { ...wording, clock: app.services.clock, dates }) : [];
+  const readings = dates ? readLogLine(query, { ...format, clock: app.services.clock, dates }) : [];
 
   return {
-    groups: answer({ query, app, wording, calendar, trackers, overviews, commands, readings, entries, sessions }),
+    groups: answer({ query, app, format, calendar, trackers, overviews, commands, readings, entries, sessions }),
     settled: (!needsDates || failure !== undefined) && [found, noted].every(({ data, error }) => data ?? error),
     failure: failure ?? found.error ?? noted.error,
   };

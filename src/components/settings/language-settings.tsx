@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { RadioList } from '@/components/ui/radio-list';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/app';
-import { speak } from '@/context/language';
+import { setLanguage } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
 import { LANGUAGE, setPreference, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
@@ -19,7 +19,7 @@ export function LanguageSettings(): ReactNode {
 
   const choose = (language: Language | null): void => {
     setPreference(LANGUAGE, language);
-    speak(language, device.locale()).catch(notifyFailure);
+    setLanguage(language, device.locale()).catch(notifyFailure);
   };
 
   return (

@@ -30,7 +30,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
   const tabs = (
     <View
       role="tablist"
-      aria-label={t('common.places.settings')}
+      aria-label={t('common.pages.settings')}
       onKeyDown={chooseWithArrows}
       style={wide ? [styles.down, STICKY && [STICKY, styles.stuck], { width: TABS_WIDTH * textScale }] : styles.across}
     >
@@ -71,7 +71,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
 
   return (
     <Screen
-      title={t('common.places.settings')}
+      title={t('common.pages.settings')}
       back={wide ? undefined : '/'}
       maxWidth={WIDTHS.column + (wide ? TABS_WIDTH + SPACE.xl : 0)}
     >

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
+import { WeatherSettings } from '@/components/auto-capture/weather-settings';
 import { LinkSettings } from '@/components/incoming/link-settings';
 import { NotFound } from '@/components/nav/not-found';
 import { PurchaseList } from '@/components/purchases/purchase-list';
-import { WeatherSettings } from '@/components/surroundings/weather-settings';
 import { SyncSettings } from '@/components/sync/sync-settings';
 import { ThemeSettings } from '@/components/theme/theme-settings';
 import { UnitSettings } from '@/components/units/unit-settings';

@@ -8,7 +8,7 @@ import { SegmentedField } from '@/components/ui/segmented-field';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { asProblem } from '@/context/notices';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
 import { freeNameAmong } from '@/lib/names';
 import { Problem, type Message } from '@/lib/problem';
@@ -25,9 +25,9 @@ import { ListChoice } from './list-choice';
 import { useSourceSave } from './use-source-save';
 
 export function DeviceForm({ config, saved }: { config: DeviceConfig; saved?: Tracker }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const services = useServices();
-  const { t, catalog, locale } = wording;
+  const { t, catalog, locale } = format;
   const { measure } = config;
   const { aggregation, unitIds } = SOURCE_MEASURES[measure];
   const title = t(`sources.measures.${measure}.name`);
@@ -90,7 +90,7 @@ export function DeviceForm({ config, saved }: { config: DeviceConfig; saved?: Tr
             label={t('sources.form.shownIn')}
             choices={unitIds.map((unitId) => ({
               value: unitId,
-              label: capitalised(describeUnit(wording, { unitId })?.name ?? unitId),
+              label: capitalised(describeUnit(format, { unitId })?.name ?? unitId),
             }))}
             value={draft.unitId}
             onChange={(unitId) => set({ unitId })}

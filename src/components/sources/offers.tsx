@@ -11,10 +11,10 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { openTracker } from '@/context/open-tracker';
 import { openPurchases } from '@/context/refusals';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { living } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 import type { Source, SourceConfig } from '@/lib/records/sources';
@@ -35,7 +35,7 @@ interface Offer {
 const CONNECTED_ONCE: Source[] = ['health', 'photos'];
 
 function useOffer(measure: OfferProps['measure']): Offer {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { source, icon, color } = SOURCE_MEASURES[measure];
   const existing = living(catalog.records, 'connectedTracker').find(
     ({ sourceConfig }) => sourceConfig.measure === measure && CONNECTED_ONCE.includes(source),

@@ -26,8 +26,8 @@ export function SourceCard({ tracker }: { tracker: Tracker }): ReactNode {
   if (!status) return null;
 
   const { config, origin, freshness, reading, failure } = status;
-  const subject = { trackerId: tracker.id };
-  const refresh = (): void => runCommand('source.refresh', subject);
+  const target = { trackerId: tracker.id };
+  const refresh = (): void => runCommand('source.refresh', target);
   const allow =
     config.measure !== 'web' && failure?.key === 'sources.problem.refused'
       ? {
@@ -62,7 +62,7 @@ export function SourceCard({ tracker }: { tracker: Tracker }): ReactNode {
           icon="options-outline"
           iconOnly={!wide}
           label={t('sources.form.settings')}
-          onPress={() => runCommand('source.settings', subject)}
+          onPress={() => runCommand('source.settings', target)}
         />
       </Row>
       {reading?.share !== undefined && <ProgressBar label={t('sources.status.history')} share={reading.share} />}

@@ -11,9 +11,9 @@ import { SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { openTracker } from '@/context/open-tracker';
 import { openPurchases } from '@/context/refusals';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 import { DEVICE_MEASURES } from '@/lib/records/sources';
@@ -74,7 +74,7 @@ function Elsewhere(): ReactNode {
 }
 
 export function SourcesScreen(): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { deviceSources } = useServices();
   const { wide } = useLayout();
   const access = accessTo(catalog, 'connected');
@@ -84,7 +84,7 @@ export function SourcesScreen(): ReactNode {
   const others = offered.filter((measure) => !health.includes(measure));
 
   return (
-    <Screen title={t('common.places.sources')} summary={t('sources.summary')} back={wide ? undefined : '/trackers'}>
+    <Screen title={t('common.pages.sources')} summary={t('sources.summary')} back={wide ? undefined : '/trackers'}>
       {access === 'freeTry' && <Banner icon="gift" text={t('sources.freeTry')} />}
       {connected.length > 0 && (
         <Section title={t('sources.sections.connected')}>

@@ -34,9 +34,9 @@ export function useSourceSave(saved: Tracker | undefined, edited: boolean): Sour
     save: (draft, earlier) =>
       saving.save(
         {
-          name: { key: saved ? 'sources.deeds.edit' : 'sources.deeds.connect' },
+          name: { key: saved ? 'sources.operations.edit' : 'sources.operations.connect' },
           write: (tx) => (saved ? editSource(tx, saved.id, draft, earlier) : connectSource(tx, draft)),
-          notice: ({ name }) => t(saved ? 'editor.saved' : 'sources.deeds.connected', { name }),
+          notice: ({ name }) => t(saved ? 'editor.saved' : 'sources.operations.connected', { name }),
         },
         leave,
       ),

@@ -1,7 +1,7 @@
 import { useAgo } from '@/components/sync/use-ago';
 import { useServices } from '@/context/app';
 import { useSources } from '@/context/sources';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { Message } from '@/lib/problem';
 import type { SourceConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';
@@ -21,7 +21,7 @@ interface SourceStatus {
 
 export function useSourceStatus(trackerId: string): SourceStatus | undefined {
   const services = useServices();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const ago = useAgo();
   const state = useSources(({ states }) => states[trackerId]);
   const reading = useSources((sources) => sources.reading[trackerId]);

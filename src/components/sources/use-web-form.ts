@@ -2,9 +2,9 @@ import { dequal } from 'dequal';
 import { useState } from 'react';
 
 import { ask } from '@/context/questions';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { freeNameAmong } from '@/lib/names';
 import type { FieldMessages, Message } from '@/lib/problem';
 import type { Interval, WebConfig } from '@/lib/records/sources';
@@ -43,9 +43,9 @@ export interface WebFormState {
   submit(): void;
 }
 
-function askAboutEarlierReadings(wording: Wording, ...units: UnitChoice[]): Promise<UnitChange | null> {
-  const { t } = wording;
-  const [from, to] = units.map((unit) => describeUnit(wording, unit)?.name ?? '');
+function askAboutEarlierReadings(format: FormatContext, ...units: UnitChoice[]): Promise<UnitChange | null> {
+  const { t } = format;
+  const [from, to] = units.map((unit) => describeUnit(format, unit)?.name ?? '');
   return ask({
     title: t('sources.unitChange.title'),
     message: t('sources.unitChange.message', { to }),
@@ -57,7 +57,7 @@ function askAboutEarlierReadings(wording: Wording, ...units: UnitChoice[]): Prom
 }
 
 export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFormState {
-  const wording = useWording();
+  const format = useFormatContext();
   const answer = useWebTree();
   const [untouched] = useState<WebValues>({
     address: config.address,
@@ -82,7 +82,7 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   };
   const read = (): void => answer.load(address);
   const nameFor = (field: FieldPath): string =>
-    freeNameAmong(nameOfField(field) || hostOf(address), wording.catalog.trackers);
+    freeNameAmong(nameOfField(field) || hostOf(address), format.catalog.trackers);
 
   const isUntried = tree === undefined && (!saved || address !== config.address);
 
@@ -98,9 +98,9 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
       newUnit: unit.newUnit,
       config: { ...config, address, path, every, unitId: unit.unitId },
     };
-    const couldConvert = unit.unitId !== config.unitId && wording.catalog.units.conversion(config.unitId, unit.unitId);
+    const couldConvert = unit.unitId !== config.unitId && format.catalog.units.conversion(config.unitId, unit.unitId);
     if (!couldConvert) return saving.save(draft);
-    void askAboutEarlierReadings(wording, untouched.unit, unit).then((change) => change && saving.save(draft, change));
+    void askAboutEarlierReadings(format, untouched.unit, unit).then((change) => change && saving.save(draft, change));
   };
 
   return {

@@ -9,9 +9,9 @@ import { SelectField } from '@/components/ui/select-field';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
 import { UnitField } from '@/components/units/unit-field';
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { editableNumber } from '@/lib/numbers/format';
 import { INTERVALS, type WebConfig } from '@/lib/records/sources';
 import { describePath, numberIn, valueAt } from '@/lib/sources/fields';
@@ -23,8 +23,8 @@ import { FreeTryNote, SourceIntro } from './form-parts';
 import { useWebForm, type WebFormState } from './use-web-form';
 
 function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const convertible = catalog.units.offered.filter(({ id }) => catalog.units.conversion(values.unit.unitId, id));
   return (
     <FormGroup>
@@ -38,7 +38,7 @@ function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNo
       <UnitField
         ref={null}
         value={values.unit}
-        suggestions={suggestUnits(values.name, wording)}
+        suggestions={suggestUnits(values.name, format)}
         error={errors.unit}
         onChange={(unit) => set({ unit, shownUnitId: unit.unitId })}
         onSubmit={submit}
@@ -48,7 +48,7 @@ function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNo
           label={t('sources.form.shownIn')}
           choices={convertible.map(({ id }) => ({
             value: id,
-            label: describeUnit(wording, { unitId: id })?.name ?? id,
+            label: describeUnit(format, { unitId: id })?.name ?? id,
           }))}
           value={values.shownUnitId}
           onChange={(shownUnitId) => set({ shownUnitId })}
@@ -67,15 +67,15 @@ function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNo
 }
 
 /** Without grouping, "1,459" plainly shows which way it was read. */
-function describePick({ t, locale }: Wording, path: string, value: unknown): string {
+function describePick({ t, locale }: FormatContext, path: string, value: unknown): string {
   const number = numberIn(value, locale.decimalMark);
   if (number === null) return t('sources.form.numberHint');
   return t('sources.form.picked', { path, value: editableNumber(number, locale) });
 }
 
 export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker }): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const form = useWebForm(config, saved);
   const { values, tree, errors } = form;
   const chosen = values.path && (describePath(values.path) || t('sources.tree.value'));
@@ -111,7 +111,7 @@ export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker 
         {tree !== undefined ? (
           <FieldPicker
             label={t('sources.form.number')}
-            hint={describePick(wording, chosen ?? '', values.path && valueAt(tree, values.path))}
+            hint={describePick(format, chosen ?? '', values.path && valueAt(tree, values.path))}
             error={errors.path}
             tree={tree}
             value={values.path}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AutoCaptureHost } from '@/components/auto-capture/auto-capture-host';
 import { AutomationsHost } from '@/components/automations/automations-host';
 import { BackupHost } from '@/components/backup/backup-host';
 import { DesktopHost } from '@/components/desktop/desktop-host';
@@ -9,7 +10,6 @@ import { InstallHost } from '@/components/install/install-host';
 import { PurchasesHost } from '@/components/purchases/purchases-host';
 import { PictureHost } from '@/components/share/picture-host';
 import { SourcesHost } from '@/components/sources/sources-host';
-import { SurroundingsHost } from '@/components/surroundings/surroundings-host';
 import { SyncHost } from '@/components/sync/sync-host';
 import { QuestionDialog } from '@/components/ui/question-dialog';
 import { SurfacesHost } from '@/components/widgets/surfaces-host';
@@ -25,7 +25,7 @@ export function Hosts(): ReactNode {
       <PictureHost />
       <PurchasesHost />
       <SyncHost />
-      <SurroundingsHost />
+      <AutoCaptureHost />
       <AutomationsHost />
       <SourcesHost />
       <ImportHost />

@@ -3,7 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { placeToResume } from '@/components/nav/place';
+import { pageToResume } from '@/components/nav/current-page';
 import { InputRoot } from '@/components/ui/keyboard';
 import { ServicesContext, type App } from '@/context/app';
 import '@/context/browser-back';
@@ -50,7 +50,7 @@ export function Root({ services, children }: { services: Services; children?: Re
                 <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
               ) : (
                 <>
-                  <ExpoRoot context={routes} location={placeToResume()} />
+                  <ExpoRoot context={routes} location={pageToResume()} />
                   {children}
                 </>
               )}

@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import Svg from 'react-native-svg';
 
 import { queriesOf } from '@/components/dashboard/card-queries';
-import { placeToResume } from '@/components/nav/place';
+import { pageToResume } from '@/components/nav/current-page';
 import { loadFont } from '@/components/ui/font';
 import { loadIcons } from '@/components/ui/icon';
 import { loadWords, openApp, type App } from '@/context/app';
@@ -23,7 +23,7 @@ import { loadParts } from './deferred';
 /** The browser's SQLite worker needs the main thread while it starts, and then not for a good while. */
 const WORKER_START_MS = 20;
 
-const startsOnDashboard = (): boolean => (placeToResume() ?? '/') === '/';
+const startsOnDashboard = (): boolean => (pageToResume() ?? '/') === '/';
 
 /** A module runs when it is first named. These are the first screen's slowest, and SQLite is still opening. */
 const runSlowModules = (): unknown[] => [EMPTY_CATALOG, ExpoRoot, Stack, Tabs, Svg, chartModel];

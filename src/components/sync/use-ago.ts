@@ -1,21 +1,21 @@
 import { useServices } from '@/context/app';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useMinute } from '@/hooks/use-minute';
-import { useWording } from '@/hooks/use-wording';
 import { describeWhen } from '@/lib/describe';
 import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
 
 /** Words a past instant as "just now" or "2 min ago", and after an hour by its time or date. */
 export function useAgo(): (at: number) => string {
   const { clock } = useServices();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const now = useMinute();
 
   return (at) => {
     // Another device's clock may run ahead.
-    if (Math.abs(now - at) >= HOUR) return describeWhen(wording, momentAt(at, clock), calendar);
+    if (Math.abs(now - at) >= HOUR) return describeWhen(format, momentAt(at, clock), calendar);
     const minutes = Math.floor((now - at) / MINUTE);
-    return minutes < 1 ? wording.t('sync.ago.now') : wording.t('sync.ago.minutes', { minutes });
+    return minutes < 1 ? format.t('sync.ago.now') : format.t('sync.ago.minutes', { minutes });
   };
 }

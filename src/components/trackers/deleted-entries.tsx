@@ -7,9 +7,9 @@ import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
 import { loadDeletedPage, type DeletedCursor } from '@/db/repos/deleted';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { describeEntry } from '@/lib/describe';
 import type { Entry } from '@/lib/records';
 import { clipped } from '@/lib/text';
@@ -24,8 +24,8 @@ const EXCERPT_LENGTH = 60;
 const excerpt = (text: string): string => clipped(text, EXCERPT_LENGTH);
 
 function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
-  const wording = useWording();
-  const { t, locale, catalog } = wording;
+  const format = useFormatContext();
+  const { t, locale, catalog } = format;
   const { today } = useCalendar();
   const tracker = catalog.trackerById.get(entry.trackerId);
   if (!tracker) return null;
@@ -33,10 +33,10 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
   return (
     <DeletedRow
       look={tracker}
-      title={`${tracker.name} · ${excerpt(describeEntry(wording, tracker, entry))}`}
+      title={`${tracker.name} · ${excerpt(describeEntry(format, tracker, entry))}`}
       detail={entry.note ? `${when} · ${excerpt(entry.note)}` : when}
       restoring={{
-        name: { key: 'trackers.deeds.restoreEntry' },
+        name: { key: 'trackers.operations.restoreEntry' },
         write: (tx) => restoreEntry(tx, entry.id),
         notice: () => t('trackers.notices.entryRestored', { name: tracker.name }),
       }}

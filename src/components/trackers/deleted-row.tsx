@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
-import { perform, type Deed } from '@/context/perform';
+import { perform, type Operation } from '@/context/perform';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 
@@ -15,7 +15,7 @@ interface DeletedRowProps {
   look: { icon: string; color?: string };
   title: string;
   detail: string;
-  restoring: Deed<unknown>;
+  restoring: Operation<unknown>;
   erasure: Erasure;
 }
 

@@ -9,14 +9,14 @@ import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
-import { restoreTrackerDeed } from '@/context/tracker-deeds';
+import { restoreTrackerOperation } from '@/context/tracker-deeds';
 import { countDeletedEntries } from '@/db/repos/deleted';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { countDeletedCheckins } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
 
@@ -25,13 +25,13 @@ import { DeletedRow } from './deleted-row';
 import { eraseIfSure } from './erase';
 
 function DeletedTrackers(): ReactNode {
-  const { t, locale, catalog } = useWording();
+  const { t, locale, catalog } = useFormatContext();
   const { clock } = useServices();
   const { today } = useCalendar();
   const latestFirst = [...catalog.deletedTrackers].sort((a, b) => b.deletedAt! - a.deletedAt!);
   const counts = useLive(loadEntryCounts, [latestFirst], { trackers: latestFirst }).last?.data;
   return (
-    <Section title={t('common.places.trackers')}>
+    <Section title={t('common.pages.trackers')}>
       <ListCard inset={PAST_ICON}>
         {latestFirst.map((tracker) => {
           const { id, name, deletedAt } = tracker;
@@ -44,7 +44,7 @@ function DeletedTrackers(): ReactNode {
               look={tracker}
               title={name}
               detail={count === undefined ? deleted : `${deleted} · ${t('common.entries', { count })}`}
-              restoring={restoreTrackerDeed(tracker)}
+              restoring={restoreTrackerOperation(tracker)}
               erasure={{
                 title: t('trackers.deleted.askTracker', { name }),
                 message: t('trackers.deleted.askTrackerText'),
@@ -60,7 +60,7 @@ function DeletedTrackers(): ReactNode {
 
 export function DeletedScreen(): ReactNode {
   const app = useApp();
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const checkinCount = useLive(countDeletedCheckins, [], { types: ['checkin', 'session'] });
   const entryCount = useLive(countDeletedEntries, [], { trackers: 'all', types: ['session'] });
@@ -76,7 +76,7 @@ export function DeletedScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('common.places.deleted')}
+      title={t('common.pages.deleted')}
       summary={t('trackers.deleted.summary')}
       back={wide ? undefined : '/trackers'}
     >

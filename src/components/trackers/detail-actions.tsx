@@ -40,19 +40,19 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
   const { wide, split, dense } = useLayout();
   // Beside a tablet's list, four buttons would leave no room for the name.
   const tight = split && !dense;
-  const subject = { trackerId: tracker.id, handlers: { ...pictureHandlers(picture), 'tracker.open': undefined } };
+  const target = { trackerId: tracker.id, handlers: { ...pictureHandlers(picture), 'tracker.open': undefined } };
   const edit = {
     icon: 'create-outline',
     label: t('common.edit'),
     command: 'tracker.edit',
-    onPress: () => runCommand('tracker.edit', subject),
+    onPress: () => runCommand('tracker.edit', target),
   } as const;
   const more = (
     <IconButton
       icon="ellipsis-horizontal"
       label={t('common.more')}
       aria-haspopup="menu"
-      onPress={() => openMenu('onTracker', subject)}
+      onPress={() => openMenu('onTracker', target)}
     />
   );
   return wide ? (

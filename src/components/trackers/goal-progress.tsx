@@ -7,8 +7,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { progressColor, progressParts } from '@/lib/overview';
 
@@ -16,12 +16,12 @@ import { useGlance } from './use-glance';
 
 /** How the goal stands now, whatever period is on show. */
 export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const theme = useTheme();
   const glance = useGlance(tracker);
   if (!glance?.progress) return null;
   const { progress, standing } = glance;
-  const label = wording.t(`trackers.goal.${progress.goal.direction}.${progress.goal.per}`);
+  const label = format.t(`trackers.goal.${progress.goal.direction}.${progress.goal.per}`);
   return (
     <Card style={styles.card}>
       <Row gap="sm" wrap>
@@ -35,7 +35,7 @@ export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
             </Text>
           )}
         </Column>
-        <Figure parts={progressParts(wording, tracker, progress)} />
+        <Figure parts={progressParts(format, tracker, progress)} />
       </Row>
       <ProgressBar label={label} share={progress.share} color={progressColor(theme, tracker, progress)} />
     </Card>

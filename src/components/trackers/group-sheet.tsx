@@ -10,10 +10,10 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { moveGroupDeed, ungroupDeed } from '@/context/groups';
+import { moveGroupOperation, ungroupOperation } from '@/context/groups';
 import { goBack } from '@/context/navigation';
-import { perform, type Deed } from '@/context/perform';
-import { groupTrackerDeed } from '@/context/tracker-deeds';
+import { perform, type Operation } from '@/context/perform';
+import { groupTrackerOperation } from '@/context/tracker-deeds';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
@@ -27,7 +27,7 @@ function GroupPlace({ name }: { name: string }): ReactNode {
   const app = useApp();
   const groups = groupsOf(useCatalog().trackers);
   const place = groups.findIndex((group) => group.name === name) + 1;
-  const move = (step: -1 | 1): void => void perform(app, moveGroupDeed(name, step));
+  const move = (step: -1 | 1): void => void perform(app, moveGroupOperation(name, step));
   if (groups.length < 2) return null;
   return (
     <Row gap="sm">
@@ -63,16 +63,16 @@ export function GroupSheet(): ReactNode {
   const tracker = trackers.find(({ id }) => id === trackerId);
   const group = findGroup(trackers, oldName);
 
-  const finish = (deed: Deed<void>): void =>
-    save(deed, () => {
+  const finish = (operation: Operation<void>): void =>
+    save(operation, () => {
       markSaved();
       close();
     });
-  const renaming: Deed<void> = {
-    name: { key: 'trackers.deeds.renameGroup' },
+  const renaming: Operation<void> = {
+    name: { key: 'trackers.operations.renameGroup' },
     write: (tx) => renameGroup(tx, oldName, name),
   };
-  const submit = (): void => finish(tracker ? groupTrackerDeed(tracker, name) : renaming);
+  const submit = (): void => finish(tracker ? groupTrackerOperation(tracker, name) : renaming);
 
   return (
     <Sheet
@@ -88,7 +88,7 @@ export function GroupSheet(): ReactNode {
       onSubmit={submit}
       footer={
         <>
-          {group && <Button label={t('trackers.group.ungroup')} onPress={() => finish(ungroupDeed(oldName))} />}
+          {group && <Button label={t('trackers.group.ungroup')} onPress={() => finish(ungroupOperation(oldName))} />}
           <Button
             kind="main"
             icon="checkmark"

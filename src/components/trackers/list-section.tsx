@@ -12,14 +12,14 @@ import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { arrangeTrackersDeed } from '@/context/arrange-deed';
+import { arrangeTrackersOperation } from '@/context/arrange-deed';
 import { openGroupEditor } from '@/context/groups';
 import { perform } from '@/context/perform';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { ListSection } from '@/lib/tracker-groups';
 
-import { RowFace } from './row-face';
+import { TrackerRowContent } from './row-content';
 import { TrackerRow } from './tracker-row';
 
 interface SectionProps {
@@ -44,7 +44,7 @@ function Titled({ section: { kind, name }, alone, children }: SectionProps & { c
   );
   return (
     <Column gap="sm">
-      <ContextMenu kind="onGroup" subject={{ groupName: name }} dataSet={NO_STOP} style={styles.heading}>
+      <ContextMenu kind="onGroup" target={{ groupName: name }} dataSet={NO_STOP} style={styles.heading}>
         <Section title={name} action={edit}>
           {null}
         </Section>
@@ -68,7 +68,7 @@ export function TrackerSection({
       renderItem={(tracker, index) => (
         <TrackerRow tracker={tracker} ruled={index > 0 && !split} farOff={index >= rowsReached} scrollRef={scrollRef} />
       )}
-      onMove={(ids, movedId) => void perform(app, arrangeTrackersDeed({ kind: props.section.kind, ids, movedId }))}
+      onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
       scrollRef={scrollRef}
     />
@@ -86,7 +86,7 @@ export function PicturedSection(props: SectionProps): ReactNode {
     <Titled {...props}>
       <ListCard>
         {props.section.trackers.map((tracker) => (
-          <RowFace key={tracker.id} tracker={tracker} />
+          <TrackerRowContent key={tracker.id} tracker={tracker} />
         ))}
       </ListCard>
     </Titled>

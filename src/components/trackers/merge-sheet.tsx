@@ -13,9 +13,9 @@ import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { goBack } from '@/context/navigation';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useSave } from '@/hooks/use-save';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describeTracker } from '@/lib/describe-tracker';
 import { mergeCandidates, mergeCaution, mergeProblem, twinOf } from '@/lib/merging';
@@ -29,8 +29,8 @@ interface SurvivorChoiceProps {
 }
 
 function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const counts = useLive(loadEntryCounts, [pair], { trackers: pair }).data;
   const count = counts && sum(counts.values());
   const other = kept === pair[0] ? pair[1] : pair[0];
@@ -40,7 +40,7 @@ function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNod
     return {
       value: tracker.id,
       label: tracker.name,
-      detail: [describeTracker(wording, tracker), ...entries].join(' · '),
+      detail: [describeTracker(format, tracker), ...entries].join(' · '),
     };
   });
   return (
@@ -58,8 +58,8 @@ function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNod
 
 /** Merges tracker `a` with `b`, which can be chosen here. */
 export function MergeSheet(): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const { a, b } = useLocalSearchParams<{ a?: string; b?: string }>();
   const { save, failure } = useSave();
   const [secondId, setSecondId] = useState(b);
@@ -77,7 +77,7 @@ export function MergeSheet(): ReactNode {
     if (!kept || !other) return;
     save(
       {
-        name: { key: 'trackers.deeds.merge' },
+        name: { key: 'trackers.operations.merge' },
         write: (tx) => mergeTrackers(tx, kept.id, other.id),
         notice: ({ name }) => t('trackers.notices.merged', { name }),
       },
@@ -116,7 +116,7 @@ export function MergeSheet(): ReactNode {
             placeholder={t('trackers.merge.choose')}
             choices={candidates.map((tracker) => ({
               ...choiceOf(tracker),
-              detail: describeTracker(wording, tracker),
+              detail: describeTracker(format, tracker),
             }))}
             value={second?.id}
             onChange={setSecondId}

@@ -8,8 +8,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, THUMB } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { logInOneTap } from '@/context/logging';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describeOneTap, progressColor, type Progress } from '@/lib/overview';
 
@@ -29,12 +29,12 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
   const app = useApp();
   const styles = useStyles();
   const theme = useTheme();
-  const wording = useWording();
+  const format = useFormatContext();
   const { name } = tracker;
-  const amount = describeOneTap(wording, tracker);
+  const amount = describeOneTap(format, tracker);
   return (
     <Touchable
-      label={amount ? wording.t('trackers.logAmountTo', { amount, name }) : wording.t('trackers.logTo', { name })}
+      label={amount ? format.t('trackers.logAmountTo', { amount, name }) : format.t('trackers.logTo', { name })}
       command={amount ? 'tracker.logDefault' : 'tracker.log'}
       pressedScale={0.9}
       onPress={() => void logInOneTap(app, tracker)}

@@ -10,10 +10,10 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useInPicture } from '@/context/pictures';
 import { loadSeries } from '@/db/repos/series';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useOverview } from '@/hooks/use-overview';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { periodFigures } from '@/lib/period-figures';
 import type { DayRange } from '@/lib/time/days';
@@ -30,7 +30,7 @@ interface PeriodFiguresProps {
 }
 
 export function PeriodFigures({ tracker, range, children, divided }: PeriodFiguresProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const { wide } = useLayout();
   const inPicture = useInPicture();
   // The last figures stay until the next arrive, a frame later, so that nothing under them jumps.
@@ -43,7 +43,7 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   if (period?.totals.entries === 0 && period.value === null)
     return (inPicture || shown.kind === 'calculated') && children;
 
-  const figures = period ? periodFigures(wording, shown, period, latest) : [];
+  const figures = period ? periodFigures(format, shown, period, latest) : [];
   const areWords = shown.kind === 'choice' || shown.kind === 'color';
   const leadsAlone = !wide && (areWords || figures.length > MOST_ON_A_PHONE_LINE);
   return (

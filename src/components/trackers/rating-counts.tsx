@@ -6,9 +6,9 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { loadBins } from '@/db/repos/distributions';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { NO_NUMBER } from '@/lib/describe';
@@ -17,7 +17,7 @@ import type { DayRange } from '@/lib/time/days';
 
 /** How often each number of stars was given. */
 export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
-  const { t, locale } = useWording();
+  const { t, locale } = useFormatContext();
   const styles = useStyles();
   const theme = useTheme();
   const binning = { start: 1, step: 1, count: starsOf(tracker) };

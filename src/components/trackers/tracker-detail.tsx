@@ -1,13 +1,14 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useCommandTarget } from '@/commands/use-command-target';
+import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
 import { EntryHistory } from '@/components/entries/entry-history';
 import { FormulaCard } from '@/components/formulas/formula-card';
 import { PeriodInputs } from '@/components/formulas/period-inputs';
 import { SourceCard } from '@/components/sources/source-card';
-import { CaptureBadge } from '@/components/surroundings/capture-badge';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -17,13 +18,12 @@ import { Column, Row } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { hideTrackerDeed } from '@/context/tracker-deeds';
+import { hideTrackerOperation } from '@/context/tracker-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
-import { useScreenSubject } from '@/hooks/use-screen-subject';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { chartTypesFor } from '@/lib/charts/types';
@@ -51,11 +51,11 @@ interface DetailProps {
 function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker }): ReactNode {
   const app = useApp();
   const theme = useTheme();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const { wide, split } = useLayout();
   const { range, showAllDays, ...choice } = useDetailPeriod(days);
-  const { t, locale } = wording;
+  const { t, locale } = format;
 
   const summary = (
     <PeriodFigures tracker={tracker} range={range}>
@@ -63,13 +63,13 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
     </PeriodFigures>
   );
-  const periodName = describePeriod(wording, calendar, choice.period, choice.shift);
+  const periodName = describePeriod(format, calendar, choice.period, choice.shift);
   const picture: Picture = {
     title: tracker.name,
     subtitle: periodName,
     content: summary,
   };
-  useScreenSubject({ trackerId: tracker.id, handlers: pictureHandlers(picture) });
+  useCommandTarget({ trackerId: tracker.id, handlers: pictureHandlers(picture) });
 
   const dates = days && formatRange('day', days, calendar.today, locale);
   const header = (
@@ -80,7 +80,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
           text={t('trackers.detail.hiddenText')}
           action={{
             label: t('trackers.commands.unhide'),
-            onPress: () => void perform(app, hideTrackerDeed(tracker, false)),
+            onPress: () => void perform(app, hideTrackerOperation(tracker, false)),
           }}
         />
       )}
@@ -114,7 +114,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   return (
     <Screen
       title={tracker.name}
-      summary={describeTracker(wording, tracker)}
+      summary={describeTracker(format, tracker)}
       back={back}
       leading={<IconTile icon={tracker.icon} color={tracker.color} size={wide ? 46 : 40} />}
       actions={<DetailActions tracker={tracker} picture={picture} />}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { goToPlace } from '@/commands/places';
+import { goToPage } from '@/commands/places';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
 import { useApp } from '@/context/app';
 import { perform } from '@/context/perform';
-import { restoreTrackerDeed } from '@/context/tracker-deeds';
+import { restoreTrackerOperation } from '@/context/tracker-deeds';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 
@@ -31,10 +31,10 @@ export function TrackerGone({ tracker, back, maxWidth }: TrackerGoneProps): Reac
             kind="main"
             icon="arrow-undo"
             label={t('trackers.deleted.restore')}
-            onPress={() => void perform(app, restoreTrackerDeed(tracker))}
+            onPress={() => void perform(app, restoreTrackerOperation(tracker))}
           />
         )}
-        {back && <Button label={t('trackers.detail.toList')} onPress={() => goToPlace('/trackers')} />}
+        {back && <Button label={t('trackers.detail.toList')} onPress={() => goToPage('/trackers')} />}
       </EmptyState>
     </Screen>
   );

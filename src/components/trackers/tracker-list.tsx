@@ -1,6 +1,7 @@
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { useCommandTarget } from '@/commands/use-command-target';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
@@ -9,11 +10,10 @@ import { openTracker } from '@/context/open-tracker';
 import { orderPicture, pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useOverviewsLoaded } from '@/hooks/use-overview';
-import { useScreenSubject } from '@/hooks/use-screen-subject';
-import { useWording } from '@/hooks/use-wording';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { twinOf } from '@/lib/merging';
 import { clamp } from '@/lib/numbers/clamp';
 import { countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
@@ -28,7 +28,7 @@ import { useRowsReached } from './use-rows-reached';
 
 const MOST_WITHOUT_FILTER = 8;
 
-function describeCount({ t, catalog }: Wording, hiddenCount: number): string {
+function describeCount({ t, catalog }: FormatContext, hiddenCount: number): string {
   const used = countedTrackers(catalog);
   const count =
     owns(catalog, 'unlimited') || used > FREE_TRACKER_LIMIT
@@ -38,8 +38,8 @@ function describeCount({ t, catalog }: Wording, hiddenCount: number): string {
 }
 
 export function TrackerList(): ReactNode {
-  const wording = useWording();
-  const { t, locale, catalog } = wording;
+  const format = useFormatContext();
+  const { t, locale, catalog } = format;
   const { today } = useCalendar();
   const { wide, split } = useLayout();
   const showHidden = usePreference(SHOW_HIDDEN);
@@ -49,7 +49,7 @@ export function TrackerList(): ReactNode {
   const [typed, setTyped] = useState('');
   const search = useDeferredValue(typed);
 
-  const title = t('common.places.trackers');
+  const title = t('common.pages.trackers');
   const sections = listSections(catalog, { showHidden, pinsFirst: !wide, search });
   const listed = sections.flatMap((section) => section.trackers);
   const hiddenCount = catalog.trackers.filter((tracker) => tracker.hidden).length;
@@ -64,14 +64,14 @@ export function TrackerList(): ReactNode {
     )),
   };
   // Beside a detail, the image commands belong to the detail.
-  useScreenSubject(split ? {} : { handlers: pictureHandlers(picture) });
+  useCommandTarget(split ? {} : { handlers: pictureHandlers(picture) });
 
   return (
     <Screen
       isTab
       embedded={split}
       title={title}
-      summary={describeCount(wording, hiddenCount)}
+      summary={describeCount(format, hiddenCount)}
       scrollRef={scrollRef}
       onScroll={onScroll}
       actions={wide && <NewTrackerButton />}

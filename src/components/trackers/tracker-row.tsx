@@ -16,7 +16,7 @@ import { isLoggable } from '@/lib/catalog/values';
 import { joinParts } from '@/lib/units/format';
 
 import { OneTapButton } from './one-tap-button';
-import { ROW_HEIGHT, RowFace } from './row-face';
+import { ROW_HEIGHT, TrackerRowContent } from './row-content';
 import { useGlance } from './use-glance';
 import { useReveal } from './use-reveal';
 import { useIsSelected } from './use-selection';
@@ -43,7 +43,7 @@ export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProp
   useReveal(link, scrollRef, selected);
   const near = selected || !farOff;
 
-  const subject = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
+  const target = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
   const facts = [
     tracker.name,
@@ -56,7 +56,7 @@ export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProp
   return (
     <ContextMenu
       kind="onTracker"
-      subject={subject}
+      target={target}
       longPress={false}
       onArrive={split ? select : undefined}
       style={[styles.row, split ? styles.onPage : styles.onCard, selected && styles.selected]}
@@ -69,13 +69,13 @@ export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProp
         aria-current={selected}
         // A screen reader cannot hold and release.
         accessibilityActions={[{ name: 'more', label: t('common.more') }]}
-        onAccessibilityAction={() => openMenu('onTracker', subject)}
+        onAccessibilityAction={() => openMenu('onTracker', target)}
         pressedScale={0.985}
         onPress={split ? select : () => openTracker(tracker.id)}
         dataSet={{ skippable: near || undefined }}
         style={styles.link}
       >
-        {near ? <RowFace tracker={tracker} /> : <Text style={styles.farOff}>{tracker.name}</Text>}
+        {near ? <TrackerRowContent tracker={tracker} /> : <Text style={styles.farOff}>{tracker.name}</Text>}
       </Touchable>
       {near && isLoggable(tracker) && (
         <OneTapButton tracker={tracker} progress={glance?.progress} style={styles.oneTap} />

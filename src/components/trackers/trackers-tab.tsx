@@ -31,7 +31,7 @@ export function TrackersTab(): ReactNode {
   return (
     <Screen
       isTab
-      title={t('common.places.trackers')}
+      title={t('common.pages.trackers')}
       maxWidth={wide ? WIDEST_PAGE : undefined}
       actions={wide && <NewTrackerButton />}
       floating={!wide && <NewTrackerButton />}

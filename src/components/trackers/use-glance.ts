@@ -1,8 +1,8 @@
 import type { Tone } from '@/components/ui/text';
 import { useIsStale } from '@/context/sources';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useOverview } from '@/hooks/use-overview';
-import { useWording } from '@/hooks/use-wording';
 import type { Tracker } from '@/lib/catalog';
 import { describeOverview, isOverLimit, type Overview, type Progress } from '@/lib/overview';
 import type { Translate } from '@/lib/problem';
@@ -37,17 +37,17 @@ export interface Glance extends Overview {
 
 /** All that a row says about its tracker. */
 export function useGlance(tracker: Tracker): Glance | undefined {
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const overview = useOverview(tracker.id);
   const stale = useIsStale(tracker.id);
   if (!overview) return undefined;
-  const { t } = wording;
+  const { t } = format;
   const { progress } = overview;
   const warning = tracker.twinOfId ? t('trackers.twin') : stale ? t('sources.stale') : undefined;
   return {
     ...overview,
-    ...describeOverview(wording, tracker, overview, calendar),
+    ...describeOverview(format, tracker, overview, calendar),
     standing: progress && progress.value !== null ? standingOf(t, progress) : undefined,
     badge: warning ?? (tracker.hidden ? t('trackers.hidden') : undefined),
     warns: warning !== undefined,

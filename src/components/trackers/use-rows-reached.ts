@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 
-import { ROW_HEIGHT } from './row-face';
+import { ROW_HEIGHT } from './row-content';
 
 /** How many rows to draw in full: a screen of them at first, and then as far as the list was scrolled, and a little more. */
 export function useRowsReached(): [number, ScrollViewProps['onScroll']] {

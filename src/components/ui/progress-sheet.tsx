@@ -11,21 +11,21 @@ import { Text } from './text';
 interface ProgressSheetProps {
   title: string;
   /** What is being done now. */
-  step: string;
+  phase: string;
   /** From 0 to 1. */
   share: number;
   /** Left out once the work can no longer be stopped. Closing the sheet cancels too. */
   onCancel?(): void;
 }
 
-export function ProgressSheet({ title, step, share, onCancel }: ProgressSheetProps): ReactNode {
+export function ProgressSheet({ title, phase, share, onCancel }: ProgressSheetProps): ReactNode {
   const t = useT();
   return (
     <Sheet title={title} width={420} onClose={() => onCancel?.()}>
       <Column gap="sm">
         <ProgressBar label={title} share={share} />
         <Text variant="small" tone="supporting" aria-live="polite">
-          {step}
+          {phase}
         </Text>
       </Column>
       <Button kind="outlined" label={t('common.cancel')} disabled={!onCancel} onPress={onCancel} />

@@ -1,14 +1,14 @@
 import type { Resize } from '@/actions/units';
 import { ask } from '@/context/questions';
 import { amountIn } from '@/lib/catalog/values';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { compareValues } from '@/lib/precision';
 import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
 import { formatAmount } from '@/lib/units/format';
 
 /** Asks whether a new size changes history too. Where past entries could not read any other way, it doesn't ask. */
 export async function askResize(
-  { t, catalog, locale }: Wording,
+  { t, catalog, locale }: FormatContext,
   saved: UnitDraft,
   draft: UnitDraft,
 ): Promise<Resize | null> {

@@ -10,11 +10,11 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { goBack } from '@/context/navigation';
 import { loadLoggedUnits } from '@/db/repos/unit-history';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
 import { useSave } from '@/hooks/use-save';
-import { useWording } from '@/hooks/use-wording';
 import { changedFields } from '@/lib/changed-fields';
 import { refuseInvalid } from '@/lib/problem';
 import type { Stored } from '@/lib/records';
@@ -27,15 +27,15 @@ import { UnitFields } from './unit-fields';
 const SETTINGS = '/settings/units';
 
 function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const { wide } = useLayout();
-  const { t, catalog } = wording;
+  const { t, catalog } = format;
   const { save, errors, failure, clear } = useSave();
   const [byHand, setByHand] = useState<Partial<UnitValues>>({});
   const logged = useLive(loadLoggedUnits, [], { trackers: 'all' }).data;
 
-  const [untouched, values] = [unitValues(saved, {}, wording), unitValues(saved, byHand, wording)];
-  const { draft, unread } = readUnitValues(values, wording);
+  const [untouched, values] = [unitValues(saved, {}, format), unitValues(saved, byHand, format)];
+  const { draft, unread } = readUnitValues(values, format);
   const usage = saved && logged && usageOf(catalog, logged, saved.id);
   const release = useLeaveGuard(!dequal(values, untouched));
 
@@ -45,12 +45,12 @@ function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
   };
 
   const submit = async (): Promise<void> => {
-    const resize = saved && usage?.hasHistory !== false ? await askResize(wording, saved, draft) : 'always';
+    const resize = saved && usage?.hasHistory !== false ? await askResize(format, saved, draft) : 'always';
     if (!resize) return;
-    const edit = changedFields(readUnitValues(untouched, wording).draft, draft);
+    const edit = changedFields(readUnitValues(untouched, format).draft, draft);
     save(
       {
-        name: { key: saved ? 'units.deeds.edit' : 'units.deeds.create' },
+        name: { key: saved ? 'units.operations.edit' : 'units.operations.create' },
         write: async (tx) => {
           refuseInvalid(unread);
           await (saved ? editUnit(tx, saved.id, edit, resize) : createUnit(tx, draft));
@@ -64,7 +64,7 @@ function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
   const remove = ({ id, plural }: Stored<'unit'>): void =>
     save(
       {
-        name: { key: 'units.deeds.delete' },
+        name: { key: 'units.operations.delete' },
         write: (tx) => deleteUnit(tx, id),
         notice: () => t('units.deleted', { name: plural }),
       },

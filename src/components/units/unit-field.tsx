@@ -10,9 +10,9 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import type { Message } from '@/lib/problem';
 import type { UnitChoice } from '@/lib/units/custom';
@@ -38,14 +38,14 @@ function Suggestions({
   suggestions,
   onChange,
 }: Pick<UnitFieldProps, 'suggestions' | 'onChange'> & { chosen: number }): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const theme = useTheme();
   return (
     <Row gap="sm" wrap>
       {suggestions.map((choice, index) => (
         <Chip
           key={index}
-          text={describeUnit(wording, choice)?.short ?? ''}
+          text={describeUnit(format, choice)?.short ?? ''}
           aria-pressed={index === chosen}
           accent={index === chosen ? theme.tint : undefined}
           onPress={() => onChange(choice)}
@@ -57,14 +57,14 @@ function Suggestions({
 
 /** A combobox in which whatever is typed is the unit, known or new, with no need to pick a row. */
 export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }: UnitFieldProps): ReactNode {
-  const wording = useWording();
-  const { t, catalog, locale } = wording;
+  const format = useFormatContext();
+  const { t, catalog, locale } = format;
   const styles = useStyles();
   const { dense } = useLayout();
   const [typed, setTyped] = useState<string | null>(null);
   const [browsing, setBrowsing] = useState(false);
   const matches = useUnitMatches({ text: typed ?? '', most: dense ? 5 : 3, invents: true, literal: true });
-  const words = describeUnit(wording, value);
+  const words = describeUnit(format, value);
 
   const settle = (): void => setTyped(null);
   const pick = (choice: UnitChoice): void => {
@@ -86,7 +86,7 @@ export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }
           {...SELECT_ON_FOCUS}
           onChangeText={(text) => {
             setTyped(text);
-            onChange(sizedUnitNamed(text, wording) ?? unitNamed(text, catalog.units, locale));
+            onChange(sizedUnitNamed(text, format) ?? unitNamed(text, catalog.units, locale));
           }}
           onBlur={settle}
           onSubmitEditing={() => (matches.active ? pick(matches.active) : onSubmit())}

@@ -9,8 +9,8 @@ import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { FieldMessages } from '@/lib/problem';
 import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
@@ -21,7 +21,7 @@ import { AmountField } from './amount-field';
 import { UnitPicker } from './unit-picker';
 
 function Examples({ draft }: { draft: UnitDraft }): ReactNode {
-  const { t, catalog, locale } = useWording();
+  const { t, catalog, locale } = useFormatContext();
   const theme = useTheme();
   const unit = unitsWith(catalog, draft).get(NEW_UNIT_ID);
   const { size } = draft;
@@ -47,8 +47,8 @@ interface UnitFieldsProps {
 }
 
 export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsProps): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const [picking, setPicking] = useState(false);
   const bound = (field: 'singular' | 'plural' | 'symbol' | 'size'): TextFieldProps & { value: string } => ({
     label: t(`units.form.${field}`),
@@ -80,11 +80,11 @@ export function UnitFields({ values, draft, errors, set, onSubmit }: UnitFieldsP
       </FieldPair>
       <Column gap="xs">
         <FieldPair>
-          <AmountField {...bound('size')} context={sizeContextOf(values, wording)} />
+          <AmountField {...bound('size')} context={sizeContextOf(values, format)} />
           <FieldButton
             fill
             label={t('units.form.sizeUnit')}
-            value={describeUnit(wording, { unitId: values.sizeUnitId })?.name}
+            value={describeUnit(format, { unitId: values.sizeUnitId })?.name}
             placeholder={t('units.none')}
             onPress={() => setPicking(true)}
           />

@@ -8,8 +8,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
-import { useWording } from '@/hooks/use-wording';
 import { groupBy } from '@/lib/collections';
 import type { UnitChoice } from '@/lib/units/custom';
 import { unitLabel } from '@/lib/units/format';
@@ -31,7 +31,7 @@ interface UnitPickerProps {
 const MOST_MATCHES = 10;
 
 function AllUnits({ unitId, onPick }: Pick<UnitPickerProps, 'unitId' | 'onPick'>): ReactNode {
-  const { t, catalog, locale } = useWording();
+  const { t, catalog, locale } = useFormatContext();
   const [open, setOpen] = useState<UnitCategory | undefined>(catalog.units.get(unitId)?.category);
   const recent = recentUnits(catalog);
   const categories = groupBy(unitsByCategory(catalog.units, locale.region), ({ category }) => category);

@@ -5,10 +5,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import type { UnitChoice } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
 
@@ -24,11 +24,11 @@ interface UnitRowProps extends Omit<TouchableProps, 'label'> {
 }
 
 export function UnitRow({ choice, title, active, onPick, ...press }: UnitRowProps): ReactNode {
-  const wording = useWording();
+  const format = useFormatContext();
   const styles = useStyles();
   const theme = useTheme();
   const { dense } = useLayout();
-  const words = describeUnit(wording, choice);
+  const words = describeUnit(format, choice);
   return (
     <Touchable
       {...press}
@@ -40,7 +40,7 @@ export function UnitRow({ choice, title, active, onPick, ...press }: UnitRowProp
     >
       {title !== undefined && <Icon name="add-circle" size={18} color={theme.tint.text} />}
       <Text variant="medium" tone={title || active ? 'tint' : 'text'} numberOfLines={1} style={styles.name}>
-        {title ?? words?.name ?? wording.t('units.none')}
+        {title ?? words?.name ?? format.t('units.none')}
       </Text>
       <Text variant="fine" tone="supporting" fill numberOfLines={1} style={styles.detail}>
         {title === undefined && words?.detail}

@@ -8,23 +8,23 @@ import { ListRow } from '@/components/ui/list-row';
 import { Loaded } from '@/components/ui/loaded';
 import { Section } from '@/components/ui/section';
 import { loadLoggedUnits } from '@/db/repos/unit-history';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { useWording } from '@/hooks/use-wording';
 import { describeUnit, describeUsage } from '@/lib/units/describe';
 import { PRESET_UNITS } from '@/lib/units/presets';
 import type { Unit } from '@/lib/units/types';
 import { managedUnits, usageOf } from '@/lib/units/usage';
 
 function UnitList({ units }: { units: Unit[] }): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
+  const format = useFormatContext();
+  const { t, catalog } = format;
   const live = useLive(loadLoggedUnits, [], { trackers: 'all' });
   return (
     <Loaded live={live}>
       {(logged) => (
         <ListCard inset={PAST_ICON}>
           {units.map(({ id }) => {
-            const { name, detail } = describeUnit(wording, { unitId: id })!;
+            const { name, detail } = describeUnit(format, { unitId: id })!;
             const user = catalog.trackers.find(({ unitId }) => unitId === id);
             return (
               <ListRow
@@ -44,7 +44,7 @@ function UnitList({ units }: { units: Unit[] }): ReactNode {
 }
 
 export function UnitSettings(): ReactNode {
-  const { t, catalog } = useWording();
+  const { t, catalog } = useFormatContext();
   const units = managedUnits(catalog);
   const add = { icon: 'add', label: t('units.form.add'), onPress: () => router.push('/new-unit') } as const;
   return (

@@ -1,7 +1,7 @@
 import { useId, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useWording } from '@/hooks/use-wording';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import { ownUnitNamed, type UnitChoice } from '@/lib/units/custom';
 import { searchUnits } from '@/lib/units/search';
@@ -28,7 +28,7 @@ export interface UnitMatches {
 const ARROWS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
 
 export function useUnitMatches({ text: typed, most, invents, literal }: UnitSearch): UnitMatches {
-  const { t, catalog, locale } = useWording();
+  const { t, catalog, locale } = useFormatContext();
   const listId = useId();
   const [moved, setMoved] = useState<{ text: string; index: number }>();
   const text = typed.trim();

@@ -1,6 +1,6 @@
 import { forgetRefusals } from '@/actions/outside-logs';
 import type { App } from '@/context/app';
-import { say, translate as t, wordingOf } from '@/context/language';
+import { formatContextOf, say, translate as t } from '@/context/language';
 import { openPrefilledLog } from '@/context/logging';
 import { ask } from '@/context/questions';
 import { loadRefusedLogs } from '@/db/repos/refused-logs';
@@ -11,7 +11,7 @@ import { describeRefused } from '@/lib/surfaces/refused';
 export async function reviewRefusals({ store }: App): Promise<void> {
   const waiting = await store.read(loadRefusedLogs);
   for (const [index, { id, log, reason }] of waiting.entries()) {
-    const told = log && describeRefused(wordingOf(store.catalog), store.clock, log);
+    const told = log && describeRefused(formatContextOf(store.catalog), store.clock, log);
     const left = waiting.slice(index);
     const answer = await ask({
       title: t('widgets.refused.title'),

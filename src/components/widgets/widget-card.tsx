@@ -13,26 +13,26 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { notify, notifyFailure } from '@/context/notices';
 import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { findSubject, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
-import { FACE_RADIUS, FACE_SIZES, type FaceSize } from '@/lib/surfaces/tree';
+import { WIDGET_RADIUS, WIDGET_SIZES, type WidgetSize } from '@/lib/surfaces/tree';
 import { mix } from '@/lib/theme/contrast';
 import { glyph } from '@/surfaces/glyph';
 import { loadWidget } from '@/surfaces/load-widget';
 
-import { FaceView } from './face-view';
+import { WidgetView } from './widget-view';
 
 interface WidgetProps {
   kind: WidgetKind;
-  size: FaceSize;
+  size: WidgetSize;
 }
 
 function Preview({ kind, size, subject }: WidgetProps & { subject: SubjectWithTrackers | undefined }): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const wording = useWording();
+  const format = useFormatContext();
   const calendar = useCalendar();
   const [width, measured] = useWidth();
   const live = useLive(loadWidget, [kind, subject, calendar], {
@@ -42,15 +42,15 @@ function Preview({ kind, size, subject }: WidgetProps & { subject: SubjectWithTr
   const widget = live.last?.data;
   const atlas = useAtlas(widget?.needsAtlas === true);
   const isReady = widget && (atlas.data || !widget.needsAtlas) && width > 0;
-  const face = isReady ? widget.face({ ...wording, theme, calendar, size, glyph }, atlas.data) : undefined;
+  const layout = isReady ? widget.layout({ ...format, theme, calendar, size, glyph }, atlas.data) : undefined;
 
   return (
     <View {...measured} style={styles.wallpaper}>
       <Loaded
-        live={{ ...(widget?.needsAtlas && atlas.error ? atlas : live), data: face }}
-        loading={<View style={[styles.loading, FACE_SIZES.small]} />}
+        live={{ ...(widget?.needsAtlas && atlas.error ? atlas : live), data: layout }}
+        loading={<View style={[styles.loading, WIDGET_SIZES.small]} />}
       >
-        {(loaded) => <FaceView face={loaded} size={size} room={width - 2 * SPACE.md} />}
+        {(loaded) => <WidgetView layout={loaded} size={size} room={width - 2 * SPACE.md} />}
       </Loaded>
     </View>
   );
@@ -59,11 +59,11 @@ function Preview({ kind, size, subject }: WidgetProps & { subject: SubjectWithTr
 /** One kind of widget, drawn from the user's own data. */
 export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
   const styles = useStyles();
-  const wording = useWording();
-  const { t } = wording;
+  const format = useFormatContext();
+  const { t } = format;
   const offerWidget = useServices().surfaces?.offerWidget;
   const [subjectId, setSubjectId] = useState<string | null>(null);
-  const subjects = subjectsOf(wording, kind);
+  const subjects = subjectsOf(format, kind);
   const subject = findSubject(subjects, subjectId) ?? subjects.at(0);
   const name = t(`widgets.kinds.${kind}.name`);
   const add = (): void =>
@@ -116,13 +116,13 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: SPACE.xs,
   },
   wallpaper: {
-    height: FACE_SIZES.small.height + 2 * SPACE.xl,
+    height: WIDGET_SIZES.small.height + 2 * SPACE.xl,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.control,
     backgroundColor: mix(theme.inset, theme.tint.fill, theme.dark ? 0.22 : 0.14),
   },
-  loading: { borderRadius: FACE_RADIUS, backgroundColor: theme.card, opacity: 0.5 },
+  loading: { borderRadius: WIDGET_RADIUS, backgroundColor: theme.card, opacity: 0.5 },
   foot: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 }));

@@ -9,11 +9,11 @@ import { Row } from '@/components/ui/stack';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
-import type { FaceSize } from '@/lib/surfaces/tree';
+import type { WidgetSize } from '@/lib/surfaces/tree';
 
 import { WidgetCard } from './widget-card';
 
-const SIZES: FaceSize[] = ['small', 'medium'];
+const SIZES: WidgetSize[] = ['small', 'medium'];
 
 const GUIDES = [
   { name: 'iphone', icon: 'logo-apple', system: 'ios' },
@@ -25,7 +25,7 @@ const GUIDES = [
 export function WidgetGallery(): ReactNode {
   const t = useT();
   const { device, surfaces } = useServices();
-  const [size, setSize] = useState<FaceSize>('small');
+  const [size, setSize] = useState<WidgetSize>('small');
   return (
     <>
       {!surfaces && (

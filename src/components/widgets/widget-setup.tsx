@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { openApp, ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
+import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
-import { useWording } from '@/hooks/use-wording';
 import { findCheckin } from '@/lib/checkins/checkins';
 import { Problem } from '@/lib/problem';
 import { subjectsOf, type WidgetKind } from '@/lib/surfaces/subjects';
@@ -27,9 +27,9 @@ interface SubjectsProps {
 }
 
 function Subjects({ kind, onPick }: SubjectsProps): ReactNode {
-  const wording = useWording();
-  const { t, catalog } = wording;
-  const subjects = subjectsOf(wording, kind);
+  const format = useFormatContext();
+  const { t, catalog } = format;
+  const subjects = subjectsOf(format, kind);
   if (subjects.length === 0) {
     const lack = kind === 'checkin' ? 'checkins' : 'trackers';
     return (

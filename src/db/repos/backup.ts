@@ -1,17 +1,17 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import { RECORDS, type RecordType } from '@/lib/records';
 
-import { idsWithin, tableOf, type IdRange, type Shelf } from './versions';
+import { idsWithin, tableOf, type IdRange, type StoredType } from './versions';
 
-export async function countVersions(sql: Sql, shelves: readonly Shelf[]): Promise<number> {
-  const counts = shelves.map((shelf) => `(SELECT count(*) FROM ${tableOf(shelf)})`);
+export async function countVersions(sql: Sql, storedTypes: readonly StoredType[]): Promise<number> {
+  const counts = storedTypes.map((storedType) => `(SELECT count(*) FROM ${tableOf(storedType)})`);
   const [{ total }] = await sql.all<{ total: number }>(`SELECT ${counts.join(' + ')} AS total`);
   return total;
 }
 
-export async function holdsAnyWithin(sql: Sql, shelf: Shelf, range: IdRange): Promise<boolean> {
+export async function holdsAnyWithin(sql: Sql, storedType: StoredType, range: IdRange): Promise<boolean> {
   const within = idsWithin(range);
-  return (await sql.all(`SELECT 1 FROM ${tableOf(shelf)} WHERE ${within.sql} LIMIT 1`, within.params)).length > 0;
+  return (await sql.all(`SELECT 1 FROM ${tableOf(storedType)} WHERE ${within.sql} LIMIT 1`, within.params)).length > 0;
 }
 
 /** `leaving` is alive now, but goes if a restore replaces everything. */

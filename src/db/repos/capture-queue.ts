@@ -1,5 +1,5 @@
 import type { Sql } from '@/db/driver';
-import type { CaptureJob } from '@/lib/surroundings/rules';
+import type { CaptureJob } from '@/lib/auto-capture/rules';
 
 import { removeLocal, writeLocal } from './local-state';
 

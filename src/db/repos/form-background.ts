@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/reader';
 import type { Background } from '@/lib/checkins/answers';
 import { entryFor } from '@/lib/checkins/checkins';
-import { sourceKey, type Source } from '@/lib/formulas/calculation';
+import { operandKey, type Operand } from '@/lib/formulas/calculation';
 import { daysSince, valueAt } from '@/lib/formulas/headline';
 import type { Entry } from '@/lib/records';
 
@@ -11,19 +11,19 @@ import { loadReadingBefore } from './logging';
 /** What a formula on a check-in's form needs from the database. `own` are the entries that the form is correcting. */
 export async function loadBackground(
   reader: Reader,
-  sources: readonly Source[],
+  operands: readonly Operand[],
   at: number | undefined,
   own: readonly Entry[],
 ): Promise<Background> {
   const now = reader.clock.now();
-  const sightings = await loadSightings(reader, sources);
+  const sightings = await loadSightings(reader, operands);
   const readingsBefore = new Map<string, number | null>();
-  for (const { tracker } of sources) {
+  for (const { tracker } of operands) {
     if (tracker.meter)
       readingsBefore.set(tracker.id, await loadReadingBefore(reader, tracker, at, entryFor(own, tracker)?.id));
   }
   return {
-    saved: (source) => valueAt(now, source.use, sightings.get(sourceKey(source)) ?? null),
+    saved: (operand) => valueAt(now, operand.use, sightings.get(operandKey(operand)) ?? null),
     readingsBefore,
     daysAgo: daysSince(at ?? now, now),
   };

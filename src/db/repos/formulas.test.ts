@@ -42,12 +42,12 @@ async function fuelStops(options = {}) {
 
 test('the headline takes latest values, a period takes aggregates, and a missing input is a gap', async () => {
   const book = await fuelStops();
-  const { store, named, wording } = book;
+  const { store, named, format } = book;
   await book.add('Other');
   await book.log('Other', 1, '01T08:00');
   const { result, inputs } = await book.headline('Price');
-  expect(describeAggregate(wording(), named('Price'), result as number)).toBe('4.00');
-  expect(inputs.map((input) => describeInput(wording(), input, calendar))).toEqual([
+  expect(describeAggregate(format(), named('Price'), result as number)).toBe('4.00');
+  expect(inputs.map((input) => describeInput(format(), input, calendar))).toEqual([
     { name: 'Cost', value: { figure: '$40.00', unit: '' }, when: expect.stringMatching(/^8:00/) },
     { name: 'Fuel', value: { figure: '10', unit: 'gal' }, when: 'Yesterday' },
   ]);
@@ -116,19 +116,19 @@ test('days are completed spans of 24 hours, and go up with nothing logged', asyn
 
 describe('an input that changes', () => {
   test('is shown by its new name, and read in the old unit after Convert, even once the formula is edited', async () => {
-    const { store, named, wording, result } = await fuelStops();
+    const { store, named, format, result } = await fuelStops();
     await act(store, editTracker, named('Fuel').id, { name: 'Gas', unitId: 'l' }, 'convert');
     const price = named('Price');
-    expect([formulaText(wording(), price.formula), await result('Price')]).toEqual([
+    expect([formulaText(format(), price.formula), await result('Price')]).toEqual([
       '[Cost] ÷ [Gas]',
       expect.closeTo(4),
     ]);
-    expect(rememberedUnitNotes(wording(), price.formula)).toEqual([expect.stringMatching(/^Gas is read in gal/)]);
+    expect(rememberedUnitNotes(format(), price.formula)).toEqual([expect.stringMatching(/^Gas is read in gal/)]);
 
-    const values = { ...savedValues(price, { unitId: null }, wording()), formula: '2 * [Cost] / [Gas]' };
-    await act(store, editTracker, price.id, editOf(price, values, wording()));
+    const values = { ...savedValues(price, { unitId: null }, format()), formula: '2 * [Cost] / [Gas]' };
+    await act(store, editTracker, price.id, editOf(price, values, format()));
     expect(await result('Price')).toBeCloseTo(8);
-    await act(store, editTracker, price.id, editOf(price, { ...values, earlierFormula: null }, wording()));
+    await act(store, editTracker, price.id, editOf(price, { ...values, earlierFormula: null }, format()));
     expect(await result('Price')).toBeCloseTo(2.113);
   });
 
@@ -163,7 +163,7 @@ describe('an input that changes', () => {
 });
 
 test('a formula over another device’s connected tracker holds no name, says so, and survives an edit', async () => {
-  const { store, named, wording, add, result } = await fuelStops();
+  const { store, named, format, add, result } = await fuelStops();
   const elsewhere = { ...named('Fuel'), id: 'remote', name: 'Heart rate', kind: 'connected' } as const;
   const formula = buildFormula('[a] * 2', () => referenceTo(store.catalog, elsewhere));
   expect(formula).not.toContain('Heart');
@@ -174,9 +174,9 @@ test('a formula over another device’s connected tracker holds no name, says so
   expect(await result('Price')).toMatch(/connected tracker that isn’t on this device/);
 
   const price = named('Price');
-  const values = { ...savedValues(price, { unitId: null }, wording()), name: 'Twice' };
-  expect([values.formula, checkForm(values, wording(), price.id).problems]).toEqual(['[?] × 2', {}]);
-  expect(await act(store, editTracker, price.id, editOf(price, values, wording()))).toMatchObject({
+  const values = { ...savedValues(price, { unitId: null }, format()), name: 'Twice' };
+  expect([values.formula, checkForm(values, format(), price.id).problems]).toEqual(['[?] × 2', {}]);
+  expect(await act(store, editTracker, price.id, editOf(price, values, format()))).toMatchObject({
     name: 'Twice',
     formula,
   });

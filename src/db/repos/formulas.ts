@@ -1,5 +1,5 @@
 import type { Reader } from '@/db/reader';
-import { sourceKey, type Source } from '@/lib/formulas/calculation';
+import { operandKey, type Operand } from '@/lib/formulas/calculation';
 import { headlineOf, termsOf, valueAt, type Headline, type Sighting } from '@/lib/formulas/headline';
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
@@ -8,14 +8,17 @@ import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange } from '@/lib/ti
 import { loadLastSeen } from './last-seen';
 
 /** The latest entry of each source, by `sourceKey`. */
-export async function loadSightings(reader: Reader, sources: readonly Source[]): Promise<Map<string, Sighting | null>> {
+export async function loadSightings(
+  reader: Reader,
+  operands: readonly Operand[],
+): Promise<Map<string, Sighting | null>> {
   const today = dayOf(momentNow(reader.clock), reader.catalog.dayStart);
   const sightings = new Map<string, Sighting | null>();
-  for (const source of sources) {
-    if (sightings.has(sourceKey(source))) continue;
+  for (const operand of operands) {
+    if (sightings.has(operandKey(operand))) continue;
     // No days have passed since something that is still to come.
-    const [last] = await loadLastSeen(reader, source, [countsDays(source.use) ? today : ALL_DAYS.to]);
-    sightings.set(sourceKey(source), last);
+    const [last] = await loadLastSeen(reader, operand, [countsDays(operand.use) ? today : ALL_DAYS.to]);
+    sightings.set(operandKey(operand), last);
   }
   return sightings;
 }
@@ -26,27 +29,27 @@ export async function loadHeadlines(reader: Reader, trackers: readonly Calculate
   const terms = trackers.flatMap((tracker) => termsOf(catalog, tracker));
   const sightings = await loadSightings(
     reader,
-    terms.flatMap(({ own }) => own.sources),
+    terms.flatMap(({ own }) => own.operands),
   );
-  const lastOf = (source: Source): Sighting | null => sightings.get(sourceKey(source)) ?? null;
+  const lastOf = (operand: Operand): Sighting | null => sightings.get(operandKey(operand)) ?? null;
   return trackers.map((tracker) => headlineOf(catalog, tracker, lastOf, clock.now()));
 }
 
 /** What `latest` or a count of days gives at the end of each range: now for the present one, and nothing for the future. */
 export async function loadCarried(
   reader: Reader,
-  source: Source,
+  operand: Operand,
   ranges: readonly DayRange[],
 ): Promise<(number | null)[]> {
   const { catalog, clock } = reader;
   const today = dayOf(momentNow(clock), catalog.dayStart);
   const lastDays = ranges.filter(({ from }) => from <= today).map(({ to }) => Math.min(to, today));
-  const sightings = await loadLastSeen(reader, source, lastDays);
+  const sightings = await loadLastSeen(reader, operand, lastDays);
   return ranges.map(({ to }, index) => {
     const last = sightings[index] ?? null;
-    const hasEnded = last !== null && countsDays(source.use) && to < today;
+    const hasEnded = last !== null && countsDays(operand.use) && to < today;
     // A past day ends by the clock that the entry was logged under, so that travel changes no history.
     const end = hasEnded ? (to + 1) * DAY + (catalog.dayStart - last.utcOffset) * MINUTE - 1 : clock.now();
-    return valueAt(end, source.use, last);
+    return valueAt(end, operand.use, last);
   });
 }

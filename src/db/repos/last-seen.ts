@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
-import type { Source } from '@/lib/formulas/calculation';
+import type { Operand } from '@/lib/formulas/calculation';
 import type { Sighting } from '@/lib/formulas/headline';
 import { countsDays } from '@/lib/formulas/tree';
 import type { Entry } from '@/lib/records';
@@ -26,7 +26,7 @@ async function loadAmounts(reader: Reader, tracker: Tracker, rows: readonly Row[
 /** A source's last entry by the end of each of these days, which are in order. */
 export async function loadLastSeen(
   reader: Reader,
-  { tracker, use }: Source,
+  { tracker, use }: Operand,
   days: readonly Day[],
 ): Promise<(Sighting | null)[]> {
   // Each search stops at the day before it in the list, so no entry is passed over twice.

@@ -2,12 +2,12 @@ import { IN_LIST, type Sql } from '@/db/driver';
 import type { RecordType } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
 
-import { tableOf, type Shelf } from './versions';
+import { tableOf, type StoredType } from './versions';
 import { lastWritten } from './write-versions';
 
 export interface Queued {
   seq: number;
-  shelf: Shelf;
+  storedType: StoredType;
   id: string;
 }
 
@@ -21,23 +21,33 @@ interface Held {
  * Each write gives a record a new place, so a publish that is under way cannot take the newer version out with it.
  * A record that a job holds back stays held, whoever writes it next.
  */
-export function enqueueLastWritten(sql: Sql, shelf: Shelf, count: number, heldBy: string | null): Promise<void> {
+export function enqueueLastWritten(
+  sql: Sql,
+  storedType: StoredType,
+  count: number,
+  heldBy: string | null,
+): Promise<void> {
   return sql.run(
     `REPLACE INTO outbox (type, id, held_by)
      SELECT ?, id, coalesce(?, (SELECT held_by FROM outbox WHERE type = ? AND id = written.id))
-     FROM ${tableOf(shelf)} written WHERE ${lastWritten(shelf)}`,
-    [shelf, heldBy, shelf, count],
+     FROM ${tableOf(storedType)} written WHERE ${lastWritten(storedType)}`,
+    [storedType, heldBy, storedType, count],
   );
 }
 
-export function dequeue(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<void> {
-  return sql.run(`DELETE FROM outbox WHERE type = ? AND id ${IN_LIST}`, [shelf, JSON.stringify(ids)]);
+export function dequeue(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<void> {
+  return sql.run(`DELETE FROM outbox WHERE type = ? AND id ${IN_LIST}`, [storedType, JSON.stringify(ids)]);
 }
 
 /** Queues a page of a shelf, leaving what is queued or held as it is. Returns its last id, or null past the end. */
-export async function enqueuePage(sql: Sql, shelf: Shelf, afterId: string, limit: number): Promise<string | null> {
-  const page = `(SELECT id FROM ${tableOf(shelf)} WHERE id > ? ORDER BY id LIMIT ?)`;
-  await sql.run(`INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM ${page}`, [shelf, afterId, limit]);
+export async function enqueuePage(
+  sql: Sql,
+  storedType: StoredType,
+  afterId: string,
+  limit: number,
+): Promise<string | null> {
+  const page = `(SELECT id FROM ${tableOf(storedType)} WHERE id > ? ORDER BY id LIMIT ?)`;
+  await sql.run(`INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM ${page}`, [storedType, afterId, limit]);
   const [{ lastId, size }] = await sql.all<{ lastId: string; size: number }>(
     `SELECT max(id) AS lastId, count(*) AS size FROM ${page}`,
     [afterId, limit],
@@ -46,10 +56,10 @@ export async function enqueuePage(sql: Sql, shelf: Shelf, afterId: string, limit
 }
 
 export function pageOutbox(sql: Sql, afterSeq: number, limit: number): Promise<Queued[]> {
-  return sql.all('SELECT seq, type AS shelf, id FROM outbox WHERE seq > ? AND held_by IS NULL ORDER BY seq LIMIT ?', [
-    afterSeq,
-    limit,
-  ]);
+  return sql.all(
+    'SELECT seq, type AS storedType, id FROM outbox WHERE seq > ? AND held_by IS NULL ORDER BY seq LIMIT ?',
+    [afterSeq, limit],
+  );
 }
 
 export function dequeuePlaces(sql: Sql, seqs: readonly number[]): Promise<void> {
@@ -88,18 +98,18 @@ export function releaseHeld(sql: Sql, job: string, start: number, end: number): 
 }
 
 /** Lets sync have these records. Returns the ids of those that were held. */
-export async function releaseRecords(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<string[]> {
+export async function releaseRecords(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<string[]> {
   return idsOf(
     await sql.all(
       `UPDATE outbox SET held_by = NULL WHERE type = ? AND id ${IN_LIST} AND held_by IS NOT NULL RETURNING id`,
-      [shelf, JSON.stringify(ids)],
+      [storedType, JSON.stringify(ids)],
     ),
   );
 }
 
-export async function isAnyHeld(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<boolean> {
+export async function isAnyHeld(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<boolean> {
   const held = await sql.all(`SELECT 1 FROM outbox WHERE type = ? AND id ${IN_LIST} AND held_by IS NOT NULL LIMIT 1`, [
-    shelf,
+    storedType,
     JSON.stringify(ids),
   ]);
   return held.length > 0;

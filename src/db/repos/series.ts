@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { calculationOf, resultNumber, sourceKey, sourcesOf, type Source } from '@/lib/formulas/calculation';
+import { calculationOf, operandKey, operandsOf, resultNumber, type Operand } from '@/lib/formulas/calculation';
 import { intoBuckets, noTotals, type Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
@@ -21,21 +21,21 @@ export async function loadManySeries(
 ): Promise<Bucket[][]> {
   if (ranges.length === 0) return trackers.map(() => []);
   const { catalog } = reader;
-  const sources = trackers.flatMap((tracker) => sourcesOf(catalog, tracker));
-  const distinct = [...new Map(sources.map((source) => [sourceKey(source), source])).values()];
+  const operands = trackers.flatMap((tracker) => operandsOf(catalog, tracker));
+  const distinct = [...new Map(operands.map((operand) => [operandKey(operand), operand])).values()];
   const totalled = distinct.flatMap(({ tracker, use }) => (use === 'value' ? tracker : []));
   const days = await loadTotals(reader, totalled, ranges);
   const bucketsOf = (tracker: Tracker): Bucket[] => intoBuckets(tracker, days.get(tracker.id) ?? [], ranges);
 
   const resultsOf = async (tracker: Tracker): Promise<Bucket[]> => {
     const calculation = calculationOf(catalog, tracker);
-    const values = new Map<Source, (number | null)[]>();
-    for (const source of calculation.sources) {
-      const aggregates = source.use === 'value' && bucketsOf(source.tracker).map(({ value }) => value);
-      values.set(source, aggregates || (await loadCarried(reader, source, ranges)));
+    const values = new Map<Operand, (number | null)[]>();
+    for (const operand of calculation.operands) {
+      const aggregates = operand.use === 'value' && bucketsOf(operand.tracker).map(({ value }) => value);
+      values.set(operand, aggregates || (await loadCarried(reader, operand, ranges)));
     }
     return ranges.map(({ from, to }, index) => {
-      const result = calculation.run((source) => values.get(source)![index]);
+      const result = calculation.run((operand) => values.get(operand)![index]);
       return { from, to, totals: noTotals(), value: resultNumber(result) };
     });
   };

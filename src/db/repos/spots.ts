@@ -7,11 +7,11 @@ import { ALL_DAYS, type DayRange } from '@/lib/time/days';
 import { dayColumn, withinDays } from './entry-sql';
 
 // About ten meters, which is as well as a phone knows where it is.
-const STEPS_A_DEGREE = 10_000;
+const STEPS_PER_DEGREE = 10_000;
 
 // Whole steps, because SQLite is slow to round and print fractions.
 const inSteps = (field: 'lat' | 'lon'): string =>
-  `CAST(round((places.body ->> '$.${field}') * ${STEPS_A_DEGREE}) AS INTEGER) AS ${field}`;
+  `CAST(round((places.body ->> '$.${field}') * ${STEPS_PER_DEGREE}) AS INTEGER) AS ${field}`;
 
 /** A row for each entry whose `owner` column names a place. */
 function placedBy(owner: 'id' | 'session_id', { from, to }: DayRange, dayStart: number): string {
@@ -45,6 +45,11 @@ export async function loadSpots(
     [ids, ids],
   );
   return (JSON.parse(spots) as number[][])
-    .map(([lat, lon, entries, lastDay]) => ({ lat: lat / STEPS_A_DEGREE, lon: lon / STEPS_A_DEGREE, entries, lastDay }))
+    .map(([lat, lon, entries, lastDay]) => ({
+      lat: lat / STEPS_PER_DEGREE,
+      lon: lon / STEPS_PER_DEGREE,
+      entries,
+      lastDay,
+    }))
     .filter(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
 }

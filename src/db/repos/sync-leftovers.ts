@@ -8,7 +8,7 @@ import { erasesContent, type Replacement, type Version } from '@/lib/records/ver
 import { DAY } from '@/lib/time/days';
 
 import { readLocal, writeLocal } from './local-state';
-import { selectReleased, SYNCED_SHELVES, tableOf, type Shelf } from './versions';
+import { selectReleased, SYNCED_STORED_TYPES, tableOf, type StoredType } from './versions';
 
 // A write can leave things behind outside the database: erased content in the folder, and media that nothing names.
 // They are noted in the same transaction, so that no crash lets them be forgotten.
@@ -25,12 +25,12 @@ const ERASURES = 'sync.erasures';
 /** An edit can be undone, or lose to one that still names the old media. */
 const KEEP_REPLACED_MEDIA = 30 * DAY;
 
-export const MEDIA_SHELVES = SYNCED_SHELVES.filter(
-  (shelf) => shelf === 'foreign' || 'mediaHash' in RECORDS[shelf].fields,
+export const MEDIA_TYPES = SYNCED_STORED_TYPES.filter(
+  (storedType) => storedType === 'foreign' || 'mediaHash' in RECORDS[storedType].fields,
 );
 
-const NAMED_MEDIA = MEDIA_SHELVES.map(
-  (shelf) => `SELECT body ->> '$.mediaHash' AS named FROM ${tableOf(shelf)} WHERE named IS NOT NULL`,
+const NAMED_MEDIA = MEDIA_TYPES.map(
+  (storedType) => `SELECT body ->> '$.mediaHash' AS named FROM ${tableOf(storedType)} WHERE named IS NOT NULL`,
 ).join(' UNION ');
 
 // A foreign record's fields are unchecked, and a hash becomes a file name.
@@ -43,7 +43,7 @@ export async function readErasures(sql: Sql): Promise<Erasures> {
 
 export async function noteLeftovers(
   { sql, clock }: Reader,
-  shelf: Shelf,
+  storedType: StoredType,
   replacements: readonly Replacement[],
   written: 'here' | 'elsewhere',
 ): Promise<void> {
@@ -56,7 +56,7 @@ export async function noteLeftovers(
       lastAt: clock.now(),
     });
   }
-  if (!MEDIA_SHELVES.includes(shelf)) return;
+  if (!MEDIA_TYPES.includes(storedType)) return;
   const released = replacements.flatMap(({ before, after }) => {
     const hash = mediaOf(before);
     return isHash(hash) && hash !== mediaOf(after)
@@ -71,7 +71,9 @@ export async function noteLeftovers(
 
 /** The media that records name, deleted ones included and held ones left out. */
 export async function readMediaToSync(sql: Sql): Promise<string[]> {
-  const selects = MEDIA_SHELVES.map((shelf) => `SELECT body ->> '$.mediaHash' AS hash FROM (${selectReleased(shelf)})`);
+  const selects = MEDIA_TYPES.map(
+    (storedType) => `SELECT body ->> '$.mediaHash' AS hash FROM (${selectReleased(storedType)})`,
+  );
   const rows = await sql.all<{ hash: unknown }>(selects.join(' UNION '));
   return rows.map(({ hash }) => hash).filter(isHash);
 }
@@ -92,10 +94,12 @@ export function noteMediaRemoved(sql: Sql, hashes: readonly string[], from: 'dev
 }
 
 export async function isMediaNamed(sql: Sql, hash: string): Promise<boolean> {
-  const selects = MEDIA_SHELVES.map((shelf) => `SELECT 1 FROM ${tableOf(shelf)} WHERE body ->> '$.mediaHash' = ?`);
+  const selects = MEDIA_TYPES.map(
+    (storedType) => `SELECT 1 FROM ${tableOf(storedType)} WHERE body ->> '$.mediaHash' = ?`,
+  );
   const naming = await sql.all(
     `${selects.join(' UNION ALL ')} LIMIT 1`,
-    MEDIA_SHELVES.map(() => hash),
+    MEDIA_TYPES.map(() => hash),
   );
   return naming.length > 0;
 }

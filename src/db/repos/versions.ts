@@ -10,12 +10,13 @@ export const VERSION_COLUMNS =
   'id, updated_at AS updatedAt, device_id AS deviceId, deleted_at AS deletedAt, erasure, body';
 
 /** Where versions are kept: their type's table, or `foreign` for those that this release cannot read. */
-export type Shelf = RecordType | 'foreign';
+export type StoredType = RecordType | 'foreign';
 
 /** Parents come before their children. */
-export const SYNCED_SHELVES: readonly Shelf[] = [...SYNCED_TYPES, 'foreign'];
+export const SYNCED_STORED_TYPES: readonly StoredType[] = [...SYNCED_TYPES, 'foreign'];
 
-export const tableOf = (shelf: Shelf): string => (shelf === 'foreign' ? 'foreign_records' : RECORDS[shelf].table);
+export const tableOf = (storedType: StoredType): string =>
+  storedType === 'foreign' ? 'foreign_records' : RECORDS[storedType].table;
 
 /** Runs a select of `VERSION_COLUMNS`. The rows come as one JSON value, since each value is a call into SQLite. */
 export async function readManyVersions(sql: Sql, select: string, params: readonly SqlValue[]): Promise<Version[]> {
@@ -34,23 +35,27 @@ export async function readManyVersions(sql: Sql, select: string, params: readonl
   }));
 }
 
-export function readVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<Version[]> {
-  return readManyVersions(sql, `SELECT ${VERSION_COLUMNS} FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [
+export function readVersions(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<Version[]> {
+  return readManyVersions(sql, `SELECT ${VERSION_COLUMNS} FROM ${tableOf(storedType)} WHERE id ${IN_LIST}`, [
     JSON.stringify(ids),
   ]);
 }
 
-export async function readVersionsById(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<Map<string, Version>> {
-  return new Map((await readVersions(sql, shelf, ids)).map((version) => [version.id, version]));
+export async function readVersionsById(
+  sql: Sql,
+  storedType: StoredType,
+  ids: readonly string[],
+): Promise<Map<string, Version>> {
+  return new Map((await readVersions(sql, storedType, ids)).map((version) => [version.id, version]));
 }
 
 /** Selects the versions that may leave this device: all but those that an unfinished job holds back. */
-export const selectReleased = (shelf: Shelf): string =>
-  `SELECT ${VERSION_COLUMNS} FROM ${tableOf(shelf)} record WHERE NOT EXISTS
-     (SELECT 1 FROM outbox WHERE type = '${shelf}' AND outbox.id = record.id AND held_by IS NOT NULL)`;
+export const selectReleased = (storedType: StoredType): string =>
+  `SELECT ${VERSION_COLUMNS} FROM ${tableOf(storedType)} record WHERE NOT EXISTS
+     (SELECT 1 FROM outbox WHERE type = '${storedType}' AND outbox.id = record.id AND held_by IS NOT NULL)`;
 
-export function readReleasedVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<Version[]> {
-  return sql.all(`${selectReleased(shelf)} AND id ${IN_LIST}`, [JSON.stringify(ids)]);
+export function readReleasedVersions(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<Version[]> {
+  return sql.all(`${selectReleased(storedType)} AND id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
 /** The ids after one, up to and including another. Null has no end. */
@@ -65,22 +70,23 @@ export const idsWithin = ({ afterId, lastId }: IdRange): Clause =>
 /** Versions in order of id, tombstones included and held ones left out. The first page comes after ''. */
 export function pageVersions(
   sql: Sql,
-  shelf: Shelf,
+  storedType: StoredType,
   afterId: string,
   limit: number,
   lastId: string | null = null,
 ): Promise<Version[]> {
   const within = idsWithin({ afterId, lastId });
-  return readManyVersions(sql, `${selectReleased(shelf)} AND ${within.sql} ORDER BY id LIMIT ?`, [
+  return readManyVersions(sql, `${selectReleased(storedType)} AND ${within.sql} ORDER BY id LIMIT ?`, [
     ...within.params,
     limit,
   ]);
 }
 
-export async function isAnyErased(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<boolean> {
-  const erased = await sql.all(`SELECT 1 FROM ${tableOf(shelf)} WHERE erasure IS NOT NULL AND id ${IN_LIST} LIMIT 1`, [
-    JSON.stringify(ids),
-  ]);
+export async function isAnyErased(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<boolean> {
+  const erased = await sql.all(
+    `SELECT 1 FROM ${tableOf(storedType)} WHERE erasure IS NOT NULL AND id ${IN_LIST} LIMIT 1`,
+    [JSON.stringify(ids)],
+  );
   return erased.length > 0;
 }
 
@@ -107,8 +113,8 @@ export async function readResident(sql: Sql): Promise<Map<ResidentType, Version[
   return groupBy(await sql.all<Version & { type: ResidentType }>(selects.join(' UNION ALL ')), (row) => row.type);
 }
 
-export function dropVersions(sql: Sql, shelf: Shelf, ids: readonly string[]): Promise<void> {
-  return sql.run(`DELETE FROM ${tableOf(shelf)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
+export function dropVersions(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<void> {
+  return sql.run(`DELETE FROM ${tableOf(storedType)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
 /** Versions that still hold content although their parent was erased. */

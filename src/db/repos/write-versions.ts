@@ -4,7 +4,7 @@ import { RECORDS } from '@/lib/records';
 import type { Version } from '@/lib/records/version';
 
 import type { Clause } from './entry-sql';
-import { tableOf, type Shelf } from './versions';
+import { tableOf, type StoredType } from './versions';
 
 // Half of a bulk write goes on taking values out of JSON, and binding them one by one is slower still. So versions
 // travel as one object from their times and id to their body, and a field that none of them has is never looked for.
@@ -19,9 +19,9 @@ const memberOf = ({ updatedAt, deletedAt, id, body }: Version): string =>
 const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /** The versions all have the same device and erasure. */
-function statementFor(shelf: Shelf, versions: readonly Version[]): Clause {
+function statementFor(storedType: StoredType, versions: readonly Version[]): Clause {
   const json = `{${versions.map(memberOf).join()}}`;
-  const copied = (shelf !== 'foreign' && RECORDS[shelf].columns) || [];
+  const copied = (storedType !== 'foreign' && RECORDS[storedType].columns) || [];
   const fields = copied.filter((field) => json.includes(`${field}":`));
   const columns = ['updated_at', 'deleted_at', 'id', 'device_id', 'erasure', 'body', ...fields.map(columnOf)];
   const values = [
@@ -32,24 +32,25 @@ function statementFor(shelf: Shelf, versions: readonly Version[]): Clause {
   ];
   // OFFSET keeps the subquery from being flattened, which would parse each body again for every column.
   return {
-    sql: `REPLACE INTO ${tableOf(shelf)} (${columns.join()}) SELECT ${values.join()}
+    sql: `REPLACE INTO ${tableOf(storedType)} (${columns.join()}) SELECT ${values.join()}
           FROM (SELECT key, value, jsonb(value) AS parsed FROM json_each(?) LIMIT -1 OFFSET 0)`,
     params: [versions[0].deviceId, versions[0].erasure, json],
   };
 }
 
 /** Does all the work of writing versions that needs no database, and returns the rest. */
-export function packVersions(shelf: Shelf, versions: readonly Version[]): (sql: Sql) => Promise<void> {
+export function packVersions(storedType: StoredType, versions: readonly Version[]): (sql: Sql) => Promise<void> {
   const statements = [...groupBy(versions, ({ deviceId }) => deviceId).values()]
     .flatMap((ofDevice) => [...groupBy(ofDevice, ({ erasure }) => erasure).values()])
-    .map((alike) => statementFor(shelf, alike));
+    .map((alike) => statementFor(storedType, alike));
   return async (sql) => {
     for (const statement of statements) await sql.run(statement.sql, statement.params);
   };
 }
 
-export const writeVersions = (sql: Sql, shelf: Shelf, versions: readonly Version[]): Promise<void> =>
-  packVersions(shelf, versions)(sql);
+export const writeVersions = (sql: Sql, storedType: StoredType, versions: readonly Version[]): Promise<void> =>
+  packVersions(storedType, versions)(sql);
 
 /** Picks the rows that were written last, as many as its parameter says: SQLite numbers each after all the others. */
-export const lastWritten = (shelf: Shelf): string => `rowid > (SELECT max(rowid) FROM ${tableOf(shelf)}) - ?`;
+export const lastWritten = (storedType: StoredType): string =>
+  `rowid > (SELECT max(rowid) FROM ${tableOf(storedType)}) - ?`;

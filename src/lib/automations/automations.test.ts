@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { localeFor } from '@/lib/locale';
 
 import { oneDevice, ruleOf } from '../../../test/support/automations';
-import { wordingFor } from '../../../test/support/translator';
+import { formatContextFor } from '../../../test/support/translator';
 import { formOf, readForm } from './form';
 import { coordinatesText, readCoordinates } from './places';
 import { fromCron } from './schedule';
@@ -40,10 +40,9 @@ test.each([
 ])('a rule reads as a sentence and comes through the editor unchanged: %j', async (fields, ...sentences) => {
   const { store, water } = await oneDevice();
   const rule = ruleOf({ ...fields, targetTrackerId: water });
-  const wordings = ['en-US', 'es-ES'].map((tag) => wordingFor(store, tag));
-  expect(wordings.map((wording) => describeRule(wording, rule).replace(/\s/g, ' '))).toEqual(sentences);
-  for (const wording of wordings)
-    expect(readForm(wording, formOf(wording, rule))).toEqual({ fields: rule, unread: {} });
+  const wordings = ['en-US', 'es-ES'].map((tag) => formatContextFor(store, tag));
+  expect(wordings.map((format) => describeRule(format, rule).replace(/\s/g, ' '))).toEqual(sentences);
+  for (const format of wordings) expect(readForm(format, formOf(format, rule))).toEqual({ fields: rule, unread: {} });
 });
 
 test.each([
@@ -56,10 +55,10 @@ test.each([
 ])('a rule logs to %j', async (draft, input, said, logged) => {
   const { store, track, addRule, runAt, entries } = await oneDevice();
   const id = await track('Day', draft);
-  const wording = wordingFor(store);
+  const format = formatContextFor(store);
   const value = { input: input ?? store.catalog.trackerById.get(id).options[1].id, touched: true };
-  const { fields } = readForm(wording, { ...formOf(wording, { targetTrackerId: id }), action: 'log', value });
-  expect(describeRule(wording, fields).replace(/\s/g, ' ')).toBe(`Every day at 9:00 AM, log ${said} to Day`);
+  const { fields } = readForm(format, { ...formOf(format, { targetTrackerId: id }), action: 'log', value });
+  expect(describeRule(format, fields).replace(/\s/g, ' ')).toBe(`Every day at 9:00 AM, log ${said} to Day`);
   await addRule(fields);
   await runAt('2026-10-29T09:00:00-04:00');
   expect((await entries(id)).map(({ body }) => JSON.parse(body))).toMatchObject([{ ...logged, origin: 'automation' }]);

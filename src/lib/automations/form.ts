@@ -1,5 +1,5 @@
 import { inputFor, readInput, startingDraft, touchedDraft, type CaptureDraft } from '@/lib/capture/draft';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { NO_VALUE } from '@/lib/entry-rules';
 import { cleanName } from '@/lib/names';
 import type { FieldMessages } from '@/lib/problem';
@@ -24,7 +24,7 @@ export interface RuleForm extends Pick<
 const USUAL_SCHEDULE: Schedule = { weekdays: EVERY_DAY, monthDay: null, times: [9 * 60] };
 const USUAL_RADIUS = 150;
 
-export function formOf({ catalog, locale }: Wording, rule: Partial<RuleFields>): RuleForm {
+export function formOf({ catalog, locale }: FormatContext, rule: Partial<RuleFields>): RuleForm {
   const target = catalog.trackerById.get(rule.targetTrackerId ?? '');
   const logged = target && rule.action === 'log' && ruleValue(target, rule as RuleFields);
   const input = logged && inputFor(target, logged, { units: catalog.units, locale });
@@ -44,7 +44,7 @@ export function formOf({ catalog, locale }: Wording, rule: Partial<RuleFields>):
 
 /** The rule that a form describes, turned on, and what of it could not be read. */
 export function readForm(
-  { t, locale, catalog }: Wording,
+  { t, locale, catalog }: FormatContext,
   form: RuleForm,
 ): { fields: RuleFields; unread: FieldMessages } {
   const { trigger, action, targetTrackerId, radiusM } = form;

@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Coordinates } from '@/lib/map/camera';
 import type { City } from '@/lib/map/cities';
 import type { SpotIndex } from '@/lib/map/markers';
@@ -20,8 +20,8 @@ interface PastPlace {
 }
 
 /** The places of other rules, then those with the most entries. */
-export function pastPlaces(wording: Wording, cities: readonly City[], spots: SpotIndex): PastPlace[] {
-  const { t, locale, catalog } = wording;
+export function pastPlaces(format: FormatContext, cities: readonly City[], spots: SpotIndex): PastPlace[] {
+  const { t, locale, catalog } = format;
   const named = new Map(allRules(catalog).flatMap(({ place }) => (place ? [[fenceIdOf(place), place] as const] : [])));
   const busiest = spots(FENCE_ZOOM, [-180, -90, 180, 90])
     .sort((a, b) => b.entries - a.entries)
@@ -30,18 +30,18 @@ export function pastPlaces(wording: Wording, cities: readonly City[], spots: Spo
     ...[...named.values()].map((place) => ({
       value: place,
       label: place.name,
-      detail: describeCoordinates(wording, place),
+      detail: describeCoordinates(format, place),
       icon: 'flash',
     })),
     ...busiest.map(({ lat, lon, entries, lastDay }) => {
       const value = { lat, lon };
       return {
         value,
-        label: t('map.near', { place: nameOfPlace(wording, cities, value) }),
+        label: t('map.near', { place: nameOfPlace(format, cities, value) }),
         detail: [
           t('common.entries', { count: entries }),
           formatDay(lastDay, 'short', locale),
-          describeCoordinates(wording, value),
+          describeCoordinates(format, value),
         ].join(' · '),
         icon: 'location',
       };

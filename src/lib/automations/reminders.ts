@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { oneTapValue } from '@/lib/entry-rules';
 import { MINUTE, type Moment } from '@/lib/time/days';
 import type { Reminder } from '@/platform/reminders/types';
@@ -23,23 +23,23 @@ export function readReminderId(id: string): { ruleId: string; moment: Moment } {
   return { ruleId, moment: { at: Number(at), utcOffset: Number(utcOffset) } };
 }
 
-function causeOf({ t, catalog }: Wording, { trigger, place, sourceTrackerId }: Rule): string {
+function causeOf({ t, catalog }: FormatContext, { trigger, place, sourceTrackerId }: Rule): string {
   const source = catalog.trackerById.get(sourceTrackerId ?? '');
   const cause = source?.hidden ? 'schedule' : trigger;
   return t(`automations.reminder.${cause}`, { place: place?.name ?? '', tracker: source?.name ?? '' });
 }
 
 /** Notifications reach lock screens and watches, so they name no hidden tracker. */
-export function reminderFor(wording: Wording, occurrence: Occurrence): Reminder {
-  const { t } = wording;
+export function reminderFor(format: FormatContext, occurrence: Occurrence): Reminder {
+  const { t } = format;
   const { rule, target, moment } = occurrence;
   const usual = target.hidden ? null : oneTapValue(target);
   return {
     id: reminderIdOf(occurrence),
     at: moment.at,
     title: target.hidden ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
-    body: causeOf(wording, rule),
-    logLabel: usual && t('automations.reminder.log', { value: describeValue(wording, target, usual) }),
+    body: causeOf(format, rule),
+    logLabel: usual && t('automations.reminder.log', { value: describeValue(format, target, usual) }),
     group: t('automations.reminder.group'),
   };
 }

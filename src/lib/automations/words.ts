@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { describeEntry, NO_NUMBER, unsaved, type Wording } from '@/lib/describe';
+import { describeEntry, NO_NUMBER, unsaved, type FormatContext } from '@/lib/describe';
 import type { EntryValue } from '@/lib/entry-rules';
 import { weekStartOf } from '@/lib/settings';
 import { clipped } from '@/lib/text';
@@ -14,13 +14,13 @@ const BLANK = '…';
 const LONGEST_QUOTE = 40;
 const NAMED_DAYS = { '0123456': 'daily', '12345': 'weekdays', '06': 'weekends' } as const;
 
-function listed({ t }: Wording, items: readonly string[]): string {
+function listed({ t }: FormatContext, items: readonly string[]): string {
   const [first, last] = [items.slice(0, -1).join(', '), items[items.length - 1]];
   return first ? t('automations.words.and', { first, last }) : last;
 }
 
-function describeDays(wording: Wording, { weekdays, monthDay }: Schedule): string {
-  const { t, locale, catalog } = wording;
+function describeDays(format: FormatContext, { weekdays, monthDay }: Schedule): string {
+  const { t, locale, catalog } = format;
   if (monthDay === 'last') return t('automations.words.lastOfMonth');
   if (monthDay !== null) return t('automations.words.dayOfMonth', { day: monthDay });
   const named = Object.entries(NAMED_DAYS).find(([days]) => days === weekdays.join(''));
@@ -28,55 +28,55 @@ function describeDays(wording: Wording, { weekdays, monthDay }: Schedule): strin
   const names = weekFrom(weekStartOf(catalog.records, locale))
     .filter((day) => weekdays.includes(day))
     .map((day) => formatWeekday(day, 'weekday', locale));
-  return t('automations.words.every', { days: listed(wording, names) });
+  return t('automations.words.every', { days: listed(format, names) });
 }
 
 /** Spanish says "a la 1:00" but "a las 2:00", so the hour that the first time shows is the count. */
-function atTimes(wording: Wording, days: string, moments: readonly Moment[]): string {
-  const { t, locale } = wording;
+function atTimes(format: FormatContext, days: string, moments: readonly Moment[]): string {
+  const { t, locale } = format;
   const count = new Date(wallTime(moments[0])).getUTCHours() % (locale.hour12 ? 12 : 24);
   // A line never breaks before "AM".
   const times = moments.map((moment) => formatTime(moment, locale).replace(/\s/g, '\u00a0'));
-  return t('automations.words.at', { days, count, times: listed(wording, times) });
+  return t('automations.words.at', { days, count, times: listed(format, times) });
 }
 
 /** "tomorrow at 9:00 AM", by the calendar. */
-export function describeOccasion(wording: Wording, moment: Moment, now: Moment): string {
-  const { t, locale } = wording;
+export function describeOccasion(format: FormatContext, moment: Moment, now: Moment): string {
+  const { t, locale } = format;
   const [day, today] = [dayOf(moment, 0), dayOf(now, 0)];
   const near = (['yesterday', 'today', 'tomorrow'] as const)[day - today + 1];
   const far =
     Math.abs(day - today) < 7 ? formatDay(day, 'weekday', locale) : formatDayNear(day, today, 'short', locale);
-  return atTimes(wording, near ? t(`automations.words.${near}`) : t('automations.words.onDay', { day: far }), [moment]);
+  return atTimes(format, near ? t(`automations.words.${near}`) : t('automations.words.onDay', { day: far }), [moment]);
 }
 
 /** A value that is not an entry yet, in the tracker's present unit. */
-export function describeValue(wording: Wording, tracker: Tracker, value: EntryValue): string {
-  const said = describeEntry(wording, tracker, unsaved(tracker, value));
+export function describeValue(format: FormatContext, tracker: Tracker, value: EntryValue): string {
+  const said = describeEntry(format, tracker, unsaved(tracker, value));
   if (value.text === null) return said === NO_NUMBER.figure ? BLANK : said;
-  return wording.t('automations.words.quoted', { text: clipped(said, LONGEST_QUOTE) });
+  return format.t('automations.words.quoted', { text: clipped(said, LONGEST_QUOTE) });
 }
 
-function nameOf({ t, catalog }: Wording, id: string | null): string {
+function nameOf({ t, catalog }: FormatContext, id: string | null): string {
   return id ? (catalog.trackerById.get(id)?.name ?? t('automations.words.missingTracker')) : BLANK;
 }
 
-function describeTrigger(wording: Wording, { trigger, cron, place, sourceTrackerId }: RuleFields): string {
-  const { t } = wording;
-  if (trigger === 'onEntry') return t('automations.words.onEntry', { tracker: nameOf(wording, sourceTrackerId) });
+function describeTrigger(format: FormatContext, { trigger, cron, place, sourceTrackerId }: RuleFields): string {
+  const { t } = format;
+  if (trigger === 'onEntry') return t('automations.words.onEntry', { tracker: nameOf(format, sourceTrackerId) });
   if (trigger !== 'schedule') return t(`automations.words.${trigger}`, { place: place?.name || BLANK });
   const schedule = fromCron(cron);
   if (!schedule) return BLANK;
   const times = schedule.times.map((time) => ({ at: time * MINUTE, utcOffset: 0 }));
-  return atTimes(wording, describeDays(wording, schedule), times);
+  return atTimes(format, describeDays(format, schedule), times);
 }
 
 /** "Weekdays at 9:00 AM, remind me to log Water". */
-export function describeRule(wording: Wording, rule: RuleFields): string {
-  const { t, catalog } = wording;
-  const parts = { when: describeTrigger(wording, rule), tracker: nameOf(wording, rule.targetTrackerId) };
+export function describeRule(format: FormatContext, rule: RuleFields): string {
+  const { t, catalog } = format;
+  const parts = { when: describeTrigger(format, rule), tracker: nameOf(format, rule.targetTrackerId) };
   if (rule.action === 'remind') return t(`automations.words.${rule.onlyIfUnlogged ? 'remindUnless' : 'remind'}`, parts);
   const target = catalog.trackerById.get(rule.targetTrackerId);
-  const value = target ? describeValue(wording, target, ruleValue(target, rule)) : BLANK;
+  const value = target ? describeValue(format, target, ruleValue(target, rule)) : BLANK;
   return t('automations.words.log', { ...parts, value });
 }

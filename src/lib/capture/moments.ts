@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { describeDay, describeEntry, describeWhen, type Wording } from '@/lib/describe';
+import { describeDay, describeEntry, describeWhen, type FormatContext } from '@/lib/describe';
 import type { Entry } from '@/lib/records';
 import { clipped } from '@/lib/text';
 import { dayOf, MINUTE, momentOfWallTime, type Moment } from '@/lib/time/days';
@@ -25,14 +25,14 @@ export function describeZone({ utcOffset }: Moment): string {
 }
 
 /** "Yesterday, 7:00 AM". */
-export function describeMoment(wording: Wording, moment: Moment, { today, dayStart }: Calendar): string {
-  return `${describeDay(wording, dayOf(moment, dayStart), today)}, ${formatTime(moment, wording.locale)}`;
+export function describeMoment(format: FormatContext, moment: Moment, { today, dayStart }: Calendar): string {
+  return `${describeDay(format, dayOf(moment, dayStart), today)}, ${formatTime(moment, format.locale)}`;
 }
 
 const LONGEST_LAST_VALUE = 32;
 
 /** "Last: 72.6 kg, yesterday" */
-export function describeLatest(wording: Wording, tracker: Tracker, latest: Entry, calendar: Calendar): string {
-  const value = clipped(describeEntry(wording, tracker, latest), LONGEST_LAST_VALUE);
-  return wording.t('capture.last', { value, when: describeWhen(wording, latest, calendar) });
+export function describeLatest(format: FormatContext, tracker: Tracker, latest: Entry, calendar: Calendar): string {
+  const value = clipped(describeEntry(format, tracker, latest), LONGEST_LAST_VALUE);
+  return format.t('capture.last', { value, when: describeWhen(format, latest, calendar) });
 }

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Theme } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
 import type { Calendar, Period } from '@/lib/time/periods';
@@ -24,7 +24,7 @@ export interface ChartRequest extends Timeframe {
 }
 
 /** What a chart needs besides its data. */
-export interface ChartContext extends ChartRequest, Wording {
+export interface ChartContext extends ChartRequest, FormatContext {
   theme: Theme;
 }
 

@@ -1,10 +1,10 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { formatRange } from '@/lib/time/format';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 
 /** "October 2026" or "All time". */
 export function describePeriod(
-  { t, locale }: Pick<Wording, 't' | 'locale'>,
+  { t, locale }: Pick<FormatContext, 't' | 'locale'>,
   { today, weekStart }: Calendar,
   period: Period,
   shift = 0,

@@ -2,7 +2,7 @@ import { readInput, type ReadingContext } from '@/lib/capture/draft';
 import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { numberIn, type EntryValue } from '@/lib/entry-rules';
-import { sourcesOf, type Source } from '@/lib/formulas/calculation';
+import { operandsOf, type Operand } from '@/lib/formulas/calculation';
 import { withoutCancellation } from '@/lib/precision';
 import type { Message } from '@/lib/problem';
 import type { Entry } from '@/lib/records';
@@ -51,12 +51,12 @@ export function answerOf(
 
 /** Whether the tracker's number comes from the form's own values alone. */
 export const restsOn = (catalog: Catalog, tracker: Tracker, onForm: readonly Tracker[]): boolean =>
-  sourcesOf(catalog, tracker).every((source) => source.use === 'value' && onForm.includes(source.tracker));
+  operandsOf(catalog, tracker).every((operand) => operand.use === 'value' && onForm.includes(operand.tracker));
 
 /** What the form knows beyond its answers. */
 export interface Background {
   /** A source's number as it stands without this form. */
-  saved(source: Source): number | null;
+  saved(operand: Operand): number | null;
   /** Each meter's reading before the form's time, by tracker id. */
   readingsBefore: ReadonlyMap<string, number | null>;
   /** Whole days from the form's time until now. */
@@ -64,10 +64,10 @@ export interface Background {
 }
 
 /** A formula's source as it would be with these answers. A blank on the form gives nothing, never an older value. */
-export function valueWith(answers: readonly Answer[], background: Background, source: Source): number | null {
-  const { tracker, use } = source;
+export function valueWith(answers: readonly Answer[], background: Background, operand: Operand): number | null {
+  const { tracker, use } = operand;
   const answer = answers.find((other) => other.tracker.id === tracker.id);
-  const saved = background.saved(source);
+  const saved = background.saved(operand);
   if (!answer?.value || (use === 'daysSinceYes' && (answer.number ?? 0) <= 0))
     return answer && use === 'value' ? null : saved;
   if (use === 'daysSince' || use === 'daysSinceYes') return Math.min(saved ?? Infinity, background.daysAgo);

@@ -6,7 +6,7 @@ import { unitProblems } from '@/lib/units/custom';
 import { PRESET_UNITS } from '@/lib/units/presets';
 
 import { catalogOf, draftOf, unitIdsOf, type Blueprint } from './blueprint';
-import { stepsProblem, trackersOf } from './checkins';
+import { itemsProblem, trackersOf } from './checkins';
 
 const fieldAtFault = (faults: Record<string, unknown>): string | undefined =>
   Object.entries(faults).find(([, fault]) => fault)?.[0];
@@ -43,7 +43,7 @@ export function faultIn(blueprint: Blueprint): string | undefined {
   }
 
   const { checkin } = blueprint;
-  const steps = trackersOf(catalog, checkin);
-  if (steps.length !== checkin.trackerIds.length || stepsProblem(steps)) return 'checkin.trackerIds';
+  const items = trackersOf(catalog, checkin);
+  if (items.length !== checkin.trackerIds.length || itemsProblem(items)) return 'checkin.trackerIds';
   return nameProblem(checkin.name, []) && 'checkin.name';
 }

@@ -11,10 +11,10 @@ import { previewOf } from '@/lib/tracker-form/draft';
 import { OPTIONS, type TrackerDraft } from '@/lib/tracker-rules';
 import { createUnitTable } from '@/lib/units/table';
 
-import { MOST_STEPS, trackersOf, type Checkin } from './checkins';
+import { MOST_ITEMS, trackersOf, type Checkin } from './checkins';
 
 /** A check-in's own trackers, and the inputs of its formulas. */
-const MOST_TRACKERS = 4 * MOST_STEPS;
+const MOST_TRACKERS = 4 * MOST_ITEMS;
 
 const key = v.pipe(v.string(), v.regex(/^[\w-]{1,40}$/));
 /** No field of the app can type a line break or a control character into a name. */
@@ -54,7 +54,7 @@ const blueprintTracker = v.object({
 });
 
 export const blueprintSchema = v.object({
-  checkin: v.object({ name: oneLine, icon: key, trackerIds: v.pipe(v.array(key), v.maxLength(MOST_STEPS)) }),
+  checkin: v.object({ name: oneLine, icon: key, trackerIds: v.pipe(v.array(key), v.maxLength(MOST_ITEMS)) }),
   trackers: v.pipe(v.array(blueprintTracker), v.maxLength(MOST_TRACKERS)),
   units: v.optional(v.pipe(v.array(blueprintUnit), v.maxLength(MOST_TRACKERS)), []),
 });
@@ -116,8 +116,8 @@ export function catalogOf(blueprint: Pick<Blueprint, 'trackers' | 'units'>): Cat
 /** A formula that is broken, or that reads a connected tracker, stays behind. */
 export function isShareable(catalog: Catalog, tracker: Tracker): boolean {
   if (tracker.kind !== 'calculated') return true;
-  const { fault, sources } = calculationOf(catalog, tracker);
-  return !fault && sources.every((source) => source.tracker.kind !== 'connected');
+  const { fault, operands } = calculationOf(catalog, tracker);
+  return !fault && operands.every((operand) => operand.tracker.kind !== 'connected');
 }
 
 export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {

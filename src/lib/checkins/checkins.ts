@@ -13,7 +13,7 @@ export interface Visit {
   entries: Entry[];
 }
 
-export const MOST_STEPS = 50;
+export const MOST_ITEMS = 50;
 
 export const checkinsOf = (catalog: Catalog): Checkin[] => living(catalog.records, 'checkin');
 
@@ -46,7 +46,7 @@ export function checkinNameProblem(catalog: Catalog, name: string, ownId?: strin
   return nameProblem(name, otherNames);
 }
 
-export function stepsProblem(steps: readonly Pick<Tracker, 'kind'>[]): Message | undefined {
-  if (steps.length > MOST_STEPS) return { key: 'checkins.problem.tooMany', params: { most: MOST_STEPS } };
-  return steps.some(isLoggable) ? undefined : { key: 'checkins.problem.noTrackers' };
+export function itemsProblem(items: readonly Pick<Tracker, 'kind'>[]): Message | undefined {
+  if (items.length > MOST_ITEMS) return { key: 'checkins.problem.tooMany', params: { most: MOST_ITEMS } };
+  return items.some(isLoggable) ? undefined : { key: 'checkins.problem.noTrackers' };
 }

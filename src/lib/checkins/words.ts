@@ -1,4 +1,4 @@
-import { describeDay, type Wording } from '@/lib/describe';
+import { describeDay, type FormatContext } from '@/lib/describe';
 import { dayOf, type Moment } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
 import type { Calendar } from '@/lib/time/periods';
@@ -7,14 +7,14 @@ export const isDoneToday = (last: Moment | undefined, { today, dayStart }: Calen
   last !== undefined && dayOf(last, dayStart) === today;
 
 /** "Done today, 9:15 PM", "Last done yesterday" or "Not done yet". */
-export function describeLastDone(wording: Wording, last: Moment | undefined, calendar: Calendar): string {
-  const { t, locale } = wording;
+export function describeLastDone(format: FormatContext, last: Moment | undefined, calendar: Calendar): string {
+  const { t, locale } = format;
   if (!last) return t('checkins.notDone');
   if (isDoneToday(last, calendar)) return t('checkins.doneToday', { time: formatTime(last, locale) });
   const day = dayOf(last, calendar.dayStart);
   const when =
     day === calendar.today - 1
-      ? describeDay(wording, day, calendar.today).toLowerCase()
+      ? describeDay(format, day, calendar.today).toLowerCase()
       : formatDayNear(day, calendar.today, 'short', locale);
   return t('checkins.lastDone', { when });
 }

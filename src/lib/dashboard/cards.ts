@@ -9,7 +9,7 @@ import { PERIODS, type Span } from '@/lib/time/periods';
 export type CardDraft = NewFields<'card'>;
 
 /** The sizes that each face can have, its usual one first, and the periods that it can be held to. */
-export const FACE_OPTIONS = {
+export const VARIANT_OPTIONS = {
   hero: { sizes: ['medium', 'large'], periods: [] },
   summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },
   streak: { sizes: ['small', 'medium'], periods: [] },
@@ -19,12 +19,12 @@ export const FACE_OPTIONS = {
 } as const satisfies Record<string, { sizes: readonly CardSize[]; periods: readonly Span[] }>;
 
 /** What a card draws. */
-export type Face = keyof typeof FACE_OPTIONS;
+export type CardVariant = keyof typeof VARIANT_OPTIONS;
 
 /** A card as it shows now, with its trackers looked up. */
 export interface ShownCard {
   id: string;
-  face: Face;
+  variant: CardVariant;
   /** Empty where it is of all trackers together. */
   trackers: Tracker[];
   checkin: Checkin | undefined;
@@ -34,7 +34,7 @@ export interface ShownCard {
   period: Span | null;
 }
 
-function faceOf({ kind, trackerIds, chartType }: CardDraft, trackers: readonly Tracker[]): Face | null {
+function variantOf({ kind, trackerIds, chartType }: CardDraft, trackers: readonly Tracker[]): CardVariant | null {
   if (kind === 'checkin') return null;
   if (trackerIds.length > 0) return trackers.length > 0 ? kind : null;
   if (kind === 'streak') return 'hero';
@@ -53,13 +53,13 @@ function chartTypeOf({ chartType }: CardDraft, trackers: readonly Tracker[]): Ch
 export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidden: boolean): ShownCard | null {
   const trackers = livingTrackers(catalog, card.trackerIds).filter(({ hidden }) => showHidden || !hidden);
   const checkin = card.kind === 'checkin' ? findCheckin(catalog, card.checkinId) : undefined;
-  const face = checkin ? 'checkin' : faceOf(card, trackers);
-  if (!face) return null;
-  const { sizes, periods } = FACE_OPTIONS[face];
-  const chartType = face === 'chart' ? chartTypeOf(card, trackers) : null;
+  const variant = checkin ? 'checkin' : variantOf(card, trackers);
+  if (!variant) return null;
+  const { sizes, periods } = VARIANT_OPTIONS[variant];
+  const chartType = variant === 'chart' ? chartTypeOf(card, trackers) : null;
   return {
     id,
-    face,
+    variant,
     trackers: trackers.slice(0, chartType === 'comparison' ? 2 : 1),
     checkin,
     chartType,
@@ -73,5 +73,5 @@ export function shownCards(catalog: Catalog, showHidden: boolean): ShownCard[] {
 }
 
 /** Equal for cards that show the same thing, whatever their size and period. */
-export const topicOf = ({ face, chartType, checkin, trackers }: ShownCard): string =>
-  [face, chartType, checkin?.id, ...trackers.map(({ id }) => id)].join(' ');
+export const topicOf = ({ variant, chartType, checkin, trackers }: ShownCard): string =>
+  [variant, chartType, checkin?.id, ...trackers.map(({ id }) => id)].join(' ');

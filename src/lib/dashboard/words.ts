@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
-import { aggregateParts, type Wording } from '@/lib/describe';
+import { aggregateParts, type FormatContext } from '@/lib/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Translate } from '@/lib/problem';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
@@ -12,31 +12,33 @@ import type { ValueParts } from '@/lib/units/format';
 import type { ShownCard } from './cards';
 
 /** "Summary", "Heatmap" or "Logging streak". */
-export function describeFace(t: Translate, { face, chartType }: ShownCard): string {
-  return face === 'chart' ? t(`charts.types.${chartType!}`) : t(`dashboard.faces.${face}`);
+export function describeVariant(t: Translate, { variant, chartType }: ShownCard): string {
+  return variant === 'chart' ? t(`charts.types.${chartType!}`) : t(`dashboard.faces.${variant}`);
 }
 
 /** "Water", "Sleep and Mood" or "Places". */
 export function cardTitle(t: Translate, card: ShownCard): string {
   const [first, second] = card.trackers.map(({ name }) => name);
-  return second ? t('dashboard.pair', { first, second }) : (first ?? card.checkin?.name ?? describeFace(t, card));
+  return second ? t('dashboard.pair', { first, second }) : (first ?? card.checkin?.name ?? describeVariant(t, card));
 }
 
 /** "Water, Trend": tells a card from the tracker's others. */
 export const cardName = (t: Translate, card: ShownCard): string =>
-  card.checkin || card.trackers.length > 0 ? `${cardTitle(t, card)}, ${describeFace(t, card)}` : describeFace(t, card);
+  card.checkin || card.trackers.length > 0
+    ? `${cardTitle(t, card)}, ${describeVariant(t, card)}`
+    : describeVariant(t, card);
 
 /** Short enough for a small card. */
-export function describeSpan(wording: Wording, calendar: Calendar, span: Span): string {
-  if (span === 'month') return capitalised(formatDay(calendar.today, 'month', wording.locale));
-  return span === 'day' ? wording.t('common.today') : describePeriod(wording, calendar, span);
+export function describeSpan(format: FormatContext, calendar: Calendar, span: Span): string {
+  if (span === 'month') return capitalised(formatDay(calendar.today, 'month', format.locale));
+  return span === 'day' ? format.t('common.today') : describePeriod(format, calendar, span);
 }
 
 /** A period's leading figure. A rating leads with its count, as yes/no and choice do. */
-export function leadingParts(wording: Wording, tracker: Tracker, { value, totals }: Bucket): ValueParts {
-  if (tracker.kind !== 'rating' || value === null) return aggregateParts(wording, tracker, value);
+export function leadingParts(format: FormatContext, tracker: Tracker, { value, totals }: Bucket): ValueParts {
+  if (tracker.kind !== 'rating' || value === null) return aggregateParts(format, tracker, value);
   const count = totals.entries;
-  return { figure: formatNumber(count, wording.locale), unit: wording.t('common.entryUnit', { count }) };
+  return { figure: formatNumber(count, format.locale), unit: format.t('common.entryUnit', { count }) };
 }
 
 /** Why a period has no figure. A meter's first reading is an entry without an amount. */
@@ -46,9 +48,9 @@ export function describeLack(t: Translate, span: Span, { totals }: Bucket): stri
 }
 
 /** What a chart comes to: "196" and "cups total", or "73.1" and "kg average". */
-export function measuredParts(wording: Wording, tracker: Tracker, value: number): ValueParts {
-  const { figure, unit } = aggregateParts(wording, tracker, value);
+export function measuredParts(format: FormatContext, tracker: Tracker, value: number): ValueParts {
+  const { figure, unit } = aggregateParts(format, tracker, value);
   const measure = measureOf(tracker);
   if (measure === 'count' || tracker.kind === 'yesno' || tracker.kind === 'calculated') return { figure, unit };
-  return { figure, unit: wording.t(`dashboard.measures.${measure}`, { unit }).trim() };
+  return { figure, unit: format.t(`dashboard.measures.${measure}`, { unit }).trim() };
 }

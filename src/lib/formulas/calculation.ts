@@ -8,15 +8,15 @@ import { formulaProblem } from './rules';
 import { countsDays, treeOf, type Input, type Operator, type Tree, type Use } from './tree';
 
 /** Something that a formula takes from entries, itself or through other formulas. */
-export interface Source {
+export interface Operand {
   tracker: Tracker;
   use: Use;
 }
 
-export const sourceKey = ({ tracker, use }: Source): string => `${use} ${tracker.id}`;
+export const operandKey = ({ tracker, use }: Operand): string => `${use} ${tracker.id}`;
 
 /** A source's number in its tracker's own unit, or in days. Null where it has none. */
-type ValueOf = (source: Source) => number | null;
+type ValueOf = (operand: Operand) => number | null;
 
 /** A number, or the reason that there is none. */
 export type Result = number | Message;
@@ -25,7 +25,7 @@ export const resultNumber = (result: Result): number | null => (typeof result ==
 
 export interface Calculation {
   /** Each once. None where there is a fault. */
-  sources: Source[];
+  operands: Operand[];
   /** Set where nothing that is logged could give a result. */
   fault: Message | undefined;
   run(valueOf: ValueOf): Result;
@@ -51,10 +51,10 @@ function bounded(result: Result): Result {
 }
 
 /** What a use is called. For a number, a yes is a value above zero. */
-export const wordedUse = ({ tracker, use }: Source): Use | 'daysSinceAboveZero' =>
+export const wordedUse = ({ tracker, use }: Operand): Use | 'daysSinceAboveZero' =>
   use === 'daysSinceYes' && tracker.kind !== 'yesno' ? 'daysSinceAboveZero' : use;
 
-function lackOf({ tracker, use }: Source): Message {
+function lackOf({ tracker, use }: Operand): Message {
   const ofValue = tracker.meter ? 'noRise' : 'noValue';
   const lacks = {
     value: ofValue,
@@ -68,24 +68,24 @@ function lackOf({ tracker, use }: Source): Message {
 }
 
 /** Works out one number from those of the steps before it. */
-type Step = (valueOf: ValueOf, earlier: readonly Result[]) => Result;
+type Instruction = (valueOf: ValueOf, earlier: readonly Result[]) => Result;
 
 /** Lays a formula and those under it out as steps, so that each is worked out once however often it is named. */
 class Plan {
-  readonly steps: Step[] = [];
-  readonly sources: Source[] = [];
+  readonly instructions: Instruction[] = [];
+  readonly operands: Operand[] = [];
   fault: Message | undefined;
   private readonly places = new Map<string, number>();
 
   constructor(private readonly catalog: Catalog) {}
 
   /** `plain` is what a bare `[name]` takes: inside `latest(…)`, it too is carried forward. */
-  formula(tracker: Calculated, plain: Use): Step {
+  formula(tracker: Calculated, plain: Use): Instruction {
     const fault = (this.fault ??= formulaProblem(this.catalog, tracker));
     return fault ? () => fault : this.branch(treeOf(tracker.formula)!, plain);
   }
 
-  private branch(tree: Tree, plain: Use): Step {
+  private branch(tree: Tree, plain: Use): Instruction {
     if (tree.type === 'number') return () => tree.value;
     if (tree.type === 'input') return this.input(tree, plain);
     const [left, right] = [this.branch(tree.left, plain), this.branch(tree.right, plain)];
@@ -96,7 +96,7 @@ class Plan {
     };
   }
 
-  private input({ reference, use }: Input, plain: Use): Step {
+  private input({ reference, use }: Input, plain: Use): Instruction {
     const { catalog } = this;
     const tracker = catalog.trackerById.get(reference.trackerId)!;
     const place = this.placeOf({ tracker, use: use === 'value' ? plain : use });
@@ -108,46 +108,46 @@ class Plan {
     };
   }
 
-  private placeOf(source: Source): number {
-    const key = sourceKey(source);
-    const place = this.places.get(key) ?? this.steps.push(this.stepFor(source)) - 1;
+  private placeOf(operand: Operand): number {
+    const key = operandKey(operand);
+    const place = this.places.get(key) ?? this.instructions.push(this.instructionFor(operand)) - 1;
     this.places.set(key, place);
     return place;
   }
 
-  private stepFor(source: Source): Step {
-    if (source.tracker.kind === 'calculated') return this.formula(source.tracker, source.use);
-    this.sources.push(source);
-    const lack = lackOf(source);
-    return (valueOf) => valueOf(source) ?? lack;
+  private instructionFor(operand: Operand): Instruction {
+    if (operand.tracker.kind === 'calculated') return this.formula(operand.tracker, operand.use);
+    this.operands.push(operand);
+    const lack = lackOf(operand);
+    return (valueOf) => valueOf(operand) ?? lack;
   }
 }
 
 export function calculationOf(catalog: Catalog, tracker: Calculated): Calculation {
   const plan = new Plan(catalog);
   const last = plan.formula(tracker, 'value');
-  const { fault, steps, sources } = plan;
-  if (fault) return { fault, sources: [], run: () => fault };
+  const { fault, instructions, operands } = plan;
+  if (fault) return { fault, operands: [], run: () => fault };
   return {
     fault,
-    sources,
+    operands,
     run(valueOf) {
       const results: Result[] = [];
-      for (const step of steps) results.push(step(valueOf, results));
+      for (const instruction of instructions) results.push(instruction(valueOf, results));
       return last(valueOf, results);
     },
   };
 }
 
 /** Where a tracker's numbers come from: its own entries, or a formula's sources. */
-export const sourcesOf = (catalog: Catalog, tracker: Tracker): Source[] =>
-  tracker.kind === 'calculated' ? calculationOf(catalog, tracker).sources : [{ tracker, use: 'value' }];
+export const operandsOf = (catalog: Catalog, tracker: Tracker): Operand[] =>
+  tracker.kind === 'calculated' ? calculationOf(catalog, tracker).operands : [{ tracker, use: 'value' }];
 
 /** Whether entries under any of these ids count in a tracker's numbers. */
 export const readsEntriesOf = (catalog: Catalog, reader: Tracker, trackerIds: ReadonlySet<string>): boolean =>
   trackerIds.size > 0 &&
-  sourcesOf(catalog, reader).some(({ tracker }) => tracker.memberIds.some((id) => trackerIds.has(id)));
+  operandsOf(catalog, reader).some(({ tracker }) => tracker.memberIds.some((id) => trackerIds.has(id)));
 
 /** Whether a tracker's numbers change with no entry being logged. */
 export const movesWithTime = (catalog: Catalog, tracker: Tracker): boolean =>
-  sourcesOf(catalog, tracker).some(({ use }) => countsDays(use));
+  operandsOf(catalog, tracker).some(({ use }) => countsDays(use));

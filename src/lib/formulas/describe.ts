@@ -1,4 +1,4 @@
-import { aggregateParts, describeWhen, NO_NUMBER, numberParts, type Wording } from '@/lib/describe';
+import { aggregateParts, describeWhen, NO_NUMBER, numberParts, type FormatContext } from '@/lib/describe';
 import type { Message } from '@/lib/problem';
 import type { Calendar } from '@/lib/time/periods';
 import { amountParts, unitLabel, type ValueParts } from '@/lib/units/format';
@@ -12,9 +12,9 @@ import { countsDays, inputsIn, treeOf } from './tree';
 export const isFault = ({ key }: Message): boolean => key.startsWith('formulas.problem.');
 
 /** When a result is from, or in a few words why there is none. It names no input, since one may be hidden. */
-export function describeState(wording: Wording, { result, moment }: Headline, calendar: Calendar): string {
-  const { t } = wording;
-  if (typeof result === 'number') return moment ? describeWhen(wording, moment, calendar) : '';
+export function describeState(format: FormatContext, { result, moment }: Headline, calendar: Calendar): string {
+  const { t } = format;
+  if (typeof result === 'number') return moment ? describeWhen(format, moment, calendar) : '';
   if (result.key === 'formulas.reason.zero') return t('formulas.state.zero');
   if (result.key === 'formulas.problem.elsewhere') return t('formulas.state.elsewhere');
   return t(isFault(result) ? 'formulas.state.fault' : 'formulas.state.none');
@@ -22,17 +22,17 @@ export function describeState(wording: Wording, { result, moment }: Headline, ca
 
 /** An input's name, the number that the formula took from it, and when that is from. */
 export function describeInput(
-  wording: Wording,
+  format: FormatContext,
   { reference, use, value, unitId, moment }: InputReading,
   calendar: Calendar,
 ): { name: string; value: ValueParts; when: string } {
-  const { t, catalog, locale } = wording;
+  const { t, catalog, locale } = format;
   const tracker = catalog.trackerById.get(reference.trackerId);
   const name = tracker?.name ?? t(`formulas.unknownInput.${reference.connected ? 'connected' : 'other'}`);
   if (tracker?.deletedAt !== null)
     return { name, value: NO_NUMBER, when: t(tracker ? 'formulas.deletedInput' : 'formulas.notHere') };
 
-  const logged = moment && describeWhen(wording, moment, calendar);
+  const logged = moment && describeWhen(format, moment, calendar);
   const worded = wordedUse({ tracker, use });
   const when =
     worded === 'value' || worded === 'latest'
@@ -41,11 +41,11 @@ export function describeInput(
   if (value === null) return { name, value: NO_NUMBER, when };
   if (countsDays(use)) return { name, value: amountParts(value, catalog.units.get(unitId), locale), when };
   const parts = tracker.kind === 'number' ? numberParts : aggregateParts;
-  return { name, value: parts(wording, { ...tracker, unitId }, value), when };
+  return { name, value: parts(format, { ...tracker, unitId }, value), when };
 }
 
 /** A sentence for each input that has been converted to another unit since the formula was written. */
-export function rememberedUnitNotes({ t, catalog, locale }: Wording, formula: string | null): string[] {
+export function rememberedUnitNotes({ t, catalog, locale }: FormatContext, formula: string | null): string[] {
   const notes = inputsIn(treeOf(formula)).flatMap(({ reference, use }) => {
     const tracker = catalog.trackerById.get(reference.trackerId);
     const unit = tracker && catalog.units.get(unitReadBy(catalog, reference, tracker));

@@ -20,7 +20,7 @@ await book.add('Smoked', { kind: 'yesno', hidden: true });
 await book.calculate('Price', '[Cost] / [Fuel]');
 
 const { catalog } = book.store;
-const [us, spain, france] = ['en-US', 'es-ES', 'fr-FR'].map((tag) => book.wording(tag));
+const [us, spain, france] = ['en-US', 'es-ES', 'fr-FR'].map((tag) => book.format(tag));
 const owner = { id: '', name: 'New', formula: null };
 const VALUES = { Cost: 40, Fuel: 10, Tips: 0 };
 const run = (formula) => calculationOf(catalog, { ...owner, formula }).run(({ tracker }) => VALUES[tracker.name] ?? 2);

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/lib/catalog';
 import { DAY, type Moment } from '@/lib/time/days';
 
-import { calculationOf, resultNumber, type Calculation, type Result, type Source } from './calculation';
+import { calculationOf, resultNumber, type Calculation, type Operand, type Result } from './calculation';
 import { unitReadBy, type Calculated } from './references';
 import { storeTokens } from './stored';
 import { countsDays, inputsIn, treeOf, type Input, type Use } from './tree';
@@ -60,16 +60,16 @@ export function termsOf(catalog: Catalog, tracker: Calculated): Term[] {
 export function headlineOf(
   catalog: Catalog,
   tracker: Calculated,
-  lastOf: (source: Source) => Sighting | null,
+  lastOf: (operand: Operand) => Sighting | null,
   now: number,
 ): Headline {
-  const valueOf = (source: Source): number | null => valueAt(now, source.use, lastOf(source));
-  const newest = ({ sources }: Calculation): Moment | null =>
-    sources.flatMap((source) => lastOf(source) ?? []).sort((a, b) => b.at - a.at)[0] ?? null;
+  const valueOf = (operand: Operand): number | null => valueAt(now, operand.use, lastOf(operand));
+  const newest = ({ operands }: Calculation): Moment | null =>
+    operands.flatMap((operand) => lastOf(operand) ?? []).sort((a, b) => b.at - a.at)[0] ?? null;
   const whole = calculationOf(catalog, tracker);
-  const ticks = whole.sources.map((source) => {
-    const last = countsDays(source.use) && lastOf(source);
-    return last ? last.at + ((valueOf(source) ?? 0) + 1) * DAY : Infinity;
+  const ticks = whole.operands.map((operand) => {
+    const last = countsDays(operand.use) && lastOf(operand);
+    return last ? last.at + ((valueOf(operand) ?? 0) + 1) * DAY : Infinity;
   });
   return {
     result: whole.run(valueOf),

@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { isolated } from '@/lib/direction';
 import type { Language } from '@/lib/locale';
 
@@ -21,7 +21,7 @@ export const FUNCTION_SPELLINGS: Record<FunctionName, Record<Language, string>> 
   latest: { en: 'latest', es: 'último' },
 };
 
-export type FormulaContext = Pick<Wording, 'catalog' | 'locale'>;
+export type FormulaContext = Pick<FormatContext, 'catalog' | 'locale'>;
 
 /** A closing bracket inside a name is written twice. */
 export const bracketed = (name: string): string => `[${name.replace(/]/g, ']]')}]`;

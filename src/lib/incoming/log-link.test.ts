@@ -13,12 +13,12 @@ import { launcherShortcuts } from './shortcuts';
 
 let store;
 const named = (name) => store.catalog.trackers.find((tracker) => tracker.name === name);
-const wording = (tag = 'en-US') => ({
+const format = (tag = 'en-US') => ({
   t: translatorFor(localeFor(tag)),
   locale: localeFor(tag),
   catalog: store.catalog,
 });
-const plan = (query, tag?) => planLogLink(query, 'abc', wording(tag));
+const plan = (query, tag?) => planLogLink(query, 'abc', format(tag));
 
 beforeAll(async () => {
   store = await openStore();
@@ -72,7 +72,7 @@ test.each([
 
 test('a device with no secret trusts no link', () => {
   for (const secret of ['', '&secret=', '&secret=null']) {
-    expect(planLogLink(`tracker=Water${secret}`, null, wording()).entry).toBeUndefined();
+    expect(planLogLink(`tracker=Water${secret}`, null, format()).entry).toBeUndefined();
   }
 });
 
@@ -92,10 +92,7 @@ test('what was said is split after the longest name', () => {
 });
 
 test('the launcher names no hidden tracker', () => {
-  expect(launcherShortcuts(wording('es-ES')).map(({ title }) => title)).toEqual([
-    'Anotar Water',
-    'Anotar Water plants',
-  ]);
+  expect(launcherShortcuts(format('es-ES')).map(({ title }) => title)).toEqual(['Anotar Water', 'Anotar Water plants']);
 });
 
 test.each([

@@ -1,7 +1,7 @@
+import { inputFor } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { inputFor } from '@/lib/capture/draft';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { cleanText, oneTapValue, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
 import { fold, MAX_NAME_LENGTH, nameKey } from '@/lib/names';
 import { readValues } from '@/lib/phrases/log-values';
@@ -24,7 +24,7 @@ interface LinkPlan {
 }
 
 /** By id or by whole name. Accents may be left out where only one tracker fits. */
-function findTracker({ catalog }: Wording, named: string): Tracker | undefined {
+function findTracker({ catalog }: FormatContext, named: string): Tracker | undefined {
   const key = nameKey(named);
   const exact = catalog.trackers.find(({ name, memberIds }) => memberIds.includes(named) || nameKey(name) === key);
   const close = catalog.trackers.filter(({ name }) => fold(name) === fold(key));
@@ -32,30 +32,30 @@ function findTracker({ catalog }: Wording, named: string): Tracker | undefined {
 }
 
 /** An assistant hands over all that was said: the longest run of first words that names a tracker, then the value. */
-function splitSpeech(said: string, wording: Wording): [tracker: string, value: string | null] {
+function splitSpeech(said: string, format: FormatContext): [tracker: string, value: string | null] {
   const words = said.slice(0, MAX_NAME_LENGTH + 1).split(' ');
   const names = words.map((_, index) => words.slice(0, words.length - index).join(' '));
-  const name = names.find((candidate) => findTracker(wording, candidate)) ?? said;
+  const name = names.find((candidate) => findTracker(format, candidate)) ?? said;
   return [name, cleanText(said.slice(name.length))];
 }
 
-function readValue(tracker: Tracker, given: string | null, wording: Wording): EntryValue | null {
+function readValue(tracker: Tracker, given: string | null, format: FormatContext): EntryValue | null {
   if (given === null) return oneTapValue(tracker);
   if (tracker.kind === 'note') return valueForKind(tracker, { text: given });
-  const values = given.length > LONGEST_VALUE ? [] : readValues(tracker, given.split(/\s+/), wording);
+  const values = given.length > LONGEST_VALUE ? [] : readValues(tracker, given.split(/\s+/), format);
   return values.length === 1 ? values[0] : null;
 }
 
 /** Decides what a link from outside may do. `secret` is this device's, or null where it has none. */
-export function planLogLink(query: string, secret: string | null, wording: Wording): LinkPlan {
-  const { catalog, locale } = wording;
+export function planLogLink(query: string, secret: string | null, format: FormatContext): LinkPlan {
+  const { catalog, locale } = format;
   const fields = new URLSearchParams(query);
   const field = (name: string): string | null => cleanText(fields.get(name));
   const said = field('said');
-  const [named, given] = said ? splitSpeech(said, wording) : [field('tracker'), field('value')];
+  const [named, given] = said ? splitSpeech(said, format) : [field('tracker'), field('value')];
   const shared: Shared = { note: field('note') ?? undefined, origin: 'voice' };
 
-  const tracker = named === null ? undefined : findTracker(wording, named);
+  const tracker = named === null ? undefined : findTracker(format, named);
   if (!tracker) {
     const name = named?.slice(0, MAX_NAME_LENGTH);
     const prefill = { ...shared, input: given ?? undefined };
@@ -65,7 +65,7 @@ export function planLogLink(query: string, secret: string | null, wording: Wordi
   if (!isLoggable(tracker)) return { prefill: aimed };
 
   // A script writes 1.459 with a decimal point, whatever the region.
-  const value = readValue(tracker, given, said ? wording : { ...wording, locale: { ...locale, decimalMark: '.' } });
+  const value = readValue(tracker, given, said ? format : { ...format, locale: { ...locale, decimalMark: '.' } });
   const refusal = value && valueProblem(catalog, tracker, value, locale);
   const typed = tracker.kind === 'number' || tracker.kind === 'color' || tracker.kind === 'note';
   const shown = value && (typed || !refusal) ? inputFor(tracker, value, { units: catalog.units, locale }) : undefined;

@@ -1,5 +1,5 @@
 import { isLoggable } from '@/lib/catalog/values';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 import type { LauncherShortcut } from '@/platform/incoming/types';
 
@@ -8,7 +8,7 @@ import { linkQuery, PHONE_LOG_LINK } from './addresses';
 /** Android 8 allows five shortcuts, and three are fixed. */
 const TRACKER_SHORTCUTS = 2;
 
-export const launcherShortcuts = ({ t, catalog }: Wording): LauncherShortcut[] =>
+export const launcherShortcuts = ({ t, catalog }: FormatContext): LauncherShortcut[] =>
   shownTrackers(catalog)
     .filter(isLoggable)
     .slice(0, TRACKER_SHORTCUTS)

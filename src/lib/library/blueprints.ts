@@ -6,7 +6,7 @@ import { blueprintSchema, catalogOf, type Blueprint, type BlueprintInput } from 
 import { buildFormula } from '@/lib/formulas/read';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import type { Locale } from '@/lib/locale';
-import { usualUnits } from '@/lib/phrases/tracker/subjects';
+import { usualUnits } from '@/lib/phrases/tracker/topics';
 import { suggestStep } from '@/lib/tracker-form/suggest';
 import { styleFor } from '@/lib/tracker-rules';
 import type { UnitChoice } from '@/lib/units/custom';

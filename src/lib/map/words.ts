@@ -1,13 +1,13 @@
 import { sum } from 'd3-array';
 
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { formatNumber } from '@/lib/numbers/format';
 
 import type { Coordinates } from './camera';
 import { cityNear, type City } from './cities';
 import type { Spot } from './markers';
 
-type Words = Pick<Wording, 't' | 'locale'>;
+type Words = Pick<FormatContext, 't' | 'locale'>;
 
 /** "37.770° N, 122.480° W". */
 export function describeCoordinates({ t, locale }: Words, { lat, lon }: Coordinates): string {

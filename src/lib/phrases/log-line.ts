@@ -1,7 +1,7 @@
 import { describeMoment } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeEntry, unsaved, type Wording } from '@/lib/describe';
+import { describeEntry, unsaved, type FormatContext } from '@/lib/describe';
 import { cleanText, NO_VALUE, oneTapValue, textProblem, valueProblem, type EntryValue } from '@/lib/entry-rules';
 import { fold } from '@/lib/names';
 import type { Message } from '@/lib/problem';
@@ -141,12 +141,12 @@ export function readLogLine(line: string, context: LogContext): LogReading[] {
 
 /** The entry as the tracker will show it. */
 export function describeLogReading(
-  wording: Wording,
+  format: FormatContext,
   { tracker, entry }: LogReading,
   calendar: Calendar,
 ): { value: string; when: string } {
   return {
-    value: describeEntry(wording, tracker, unsaved(tracker, entry)),
-    when: entry.moment ? describeMoment(wording, entry.moment, calendar) : wording.t('capture.now'),
+    value: describeEntry(format, tracker, unsaved(tracker, entry)),
+    when: entry.moment ? describeMoment(format, entry.moment, calendar) : format.t('capture.now'),
   };
 }

@@ -1,7 +1,7 @@
 import { readInput, type InputReading } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions, starsOf } from '@/lib/catalog/values';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { valueForKind, type EntryValue } from '@/lib/entry-rules';
 import { spacedFigures } from '@/lib/numbers/read';
 import type { Message } from '@/lib/problem';
@@ -20,7 +20,7 @@ function withoutScale(text: string, top: number | undefined): string {
   return Number(outOf) === top ? score : text;
 }
 
-function readTyped(tracker: Tracker, words: readonly string[], { t, locale, catalog }: Wording): InputReading {
+function readTyped(tracker: Tracker, words: readonly string[], { t, locale, catalog }: FormatContext): InputReading {
   const text = inFigures(words.join(' ').replace(/[,;:]$/, ''), locale);
   const spaced = tracker.kind === 'number' ? spacedFigures(text, locale) : null;
   if (spaced) return { problem: { key: 'amounts.oneOrTwo', params: spaced } };
@@ -40,22 +40,22 @@ function readOptions(tracker: Tracker, words: readonly string[]): Partial<EntryV
   return offered.filter((_, index) => fits[index] === best).map(({ id }) => ({ optionId: id }));
 }
 
-function readKind(tracker: Tracker, words: readonly string[], wording: Wording): Partial<EntryValue>[] {
+function readKind(tracker: Tracker, words: readonly string[], format: FormatContext): Partial<EntryValue>[] {
   const bare = words.map(bareWord);
   const text = bare.join(' ');
   if (tracker.kind === 'choice') return readOptions(tracker, bare);
   if (tracker.kind === 'yesno') return YES.test(text) || NO.test(text) ? [{ value: Number(YES.test(text)) }] : [];
   if (tracker.kind === 'rating') {
-    const value = readStars(tracker, inFigures(text, wording.locale));
+    const value = readStars(tracker, inFigures(text, format.locale));
     return value === null ? [] : [{ value }];
   }
-  const { value } = readTyped(tracker, words, wording);
+  const { value } = readTyped(tracker, words, format);
   return value ? [value] : [];
 }
 
 /** The values that all of these words together may mean: several only where they start more than one option. */
-export function readValues(tracker: Tracker, words: readonly string[], wording: Wording): EntryValue[] {
-  return readKind(tracker, words, wording).map((value) => valueForKind(tracker, value));
+export function readValues(tracker: Tracker, words: readonly string[], format: FormatContext): EntryValue[] {
+  return readKind(tracker, words, format).map((value) => valueForKind(tracker, value));
 }
 
 /**
@@ -66,11 +66,11 @@ export function strayAmountProblem(
   tracker: Tracker,
   words: readonly string[],
   read: number,
-  wording: Wording,
+  format: FormatContext,
 ): Message | undefined {
   const next = words.at(read);
   if (tracker.kind !== 'number' || next === undefined || (read > 0 && /[,;:]$/.test(words[read - 1]))) return undefined;
-  const { problem } = readTyped(tracker, words.slice(0, read + 1), wording);
+  const { problem } = readTyped(tracker, words.slice(0, read + 1), format);
   if (problem?.key === 'amounts.oneOrTwo') return problem;
   if (read === 0 || /^(?:[+*/×÷]|\d\P{L}*$)/u.test(words.slice(read).join(' '))) return problem;
   return problem?.key === 'amounts.wontConvert' && !/^(?:in|a)$/i.test(next) ? problem : undefined;

@@ -1,6 +1,6 @@
 import type { ParsedComponents } from 'chrono-node';
 
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import {
   DAY,
   dayFromDate,
@@ -22,7 +22,7 @@ import type { readDate } from './log-dates';
 
 export type DateReader = typeof readDate;
 
-export interface LogContext extends Wording {
+export interface LogContext extends FormatContext {
   clock: Clock;
   dates: DateReader;
 }

@@ -2,13 +2,13 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, entryValue } from '@/lib/catalog/values';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { MAX_MAGNITUDE, outOfRange } from '@/lib/entry-rules';
 import { decimalsFor } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
 import { isClockUnit, unitLabel } from '@/lib/units/format';
 
-import type { Painter } from './faces/parts';
+import type { WidgetContext } from './layouts/parts';
 import { offersOf, type Offer } from './offers';
 import type { LogOffer } from './outside-log';
 
@@ -48,10 +48,10 @@ export interface Loggable {
 /** Further than anyone turns a crown. */
 const MOST_STEPS = 100_000;
 
-function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): Dial {
-  const { catalog, locale } = wording;
-  const context = amountContextOf(tracker, { units: catalog.units, locale });
-  const { unit } = context;
+function dialOf(format: FormatContext, tracker: Tracker, latest: Entry | undefined): Dial {
+  const { catalog, locale } = format;
+  const reading = amountContextOf(tracker, { units: catalog.units, locale });
+  const { unit } = reading;
   const [least, max, usual] = [tracker.min, tracker.max, tracker.defaultValue].map((amount) =>
     amountIn(catalog, amount, tracker.unitId),
   );
@@ -59,7 +59,7 @@ function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): 
   // Only the app can ask whether a meter was reset.
   const min = tracker.meter && last !== null ? Math.min(Math.max(last, least ?? last), max ?? Infinity) : least;
   const refusal = outOfRange({ min, max }, unit, locale);
-  const step = stepSize(tracker, context);
+  const step = stepSize(tracker, reading);
   const tidy = (value: number): number => (isClockUnit(unit) ? value : +value.toFixed(decimalsFor(value, 'typed')));
 
   const wanted = tidy((tracker.meter ? last : (usual ?? last)) ?? step);
@@ -83,22 +83,26 @@ function dialOf(wording: Wording, tracker: Tracker, latest: Entry | undefined): 
     decimalMark: locale.decimalMark,
     unit: unit ? unitLabel(unit, locale) : '',
     seconds: unit && isClockUnit(unit) ? unit.scale : null,
-    refusal: wording.t(refusal.key, refusal.params),
+    refusal: format.t(refusal.key, refusal.params),
   };
 }
 
-export function loggableOf(painter: Omit<Painter, 'size'>, tracker: Tracker, latest: Entry | undefined): Loggable {
+export function loggableOf(
+  context: Omit<WidgetContext, 'size'>,
+  tracker: Tracker,
+  latest: Entry | undefined,
+): Loggable {
   const { id, memberIds, name, kind, unitId } = tracker;
-  const accent = painter.theme.accent(tracker.color);
+  const accent = context.theme.accent(tracker.color);
   return {
     id,
     aliases: memberIds,
     name,
-    icon: painter.glyph(tracker.icon),
+    icon: context.glyph(tracker.icon),
     color: accent.text,
     fill: accent.fill,
-    dial: kind === 'number' ? dialOf(painter, tracker, latest) : null,
-    offers: kind === 'number' ? [] : offersOf(painter, tracker),
+    dial: kind === 'number' ? dialOf(context, tracker, latest) : null,
+    offers: kind === 'number' ? [] : offersOf(context, tracker),
     log: { trackerId: id, unitId },
   };
 }

@@ -2,7 +2,7 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { tallyKeys } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { isRunningTotal } from '@/lib/catalog/values';
-import { entryParts, unsaved, type Wording } from '@/lib/describe';
+import { entryParts, unsaved, type FormatContext } from '@/lib/describe';
 import { fixedValuesOf, oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
 import { joinParts } from '@/lib/units/format';
 
@@ -17,7 +17,7 @@ export interface Offer {
   log: LogOffer;
 }
 
-function valuesOf({ catalog, locale }: Wording, tracker: Tracker): Partial<EntryValue>[] {
+function valuesOf({ catalog, locale }: FormatContext, tracker: Tracker): Partial<EntryValue>[] {
   if (tracker.kind !== 'number') return fixedValuesOf(tracker);
   const usual = oneTapValue(tracker);
   const isTallied = isRunningTotal(tracker) && tracker.captureStyle === 'tally';
@@ -25,8 +25,8 @@ function valuesOf({ catalog, locale }: Wording, tracker: Tracker): Partial<Entry
   return usual ? [usual, ...keys] : keys;
 }
 
-export function offerOf(wording: Wording, tracker: Tracker, given: EntryValue): Offer {
-  const parts = entryParts(wording, tracker, unsaved(tracker, given));
+export function offerOf(format: FormatContext, tracker: Tracker, given: EntryValue): Offer {
+  const parts = entryParts(format, tracker, unsaved(tracker, given));
   const spoken = joinParts(parts);
   const sign = isRunningTotal(tracker) && given.value! > 0 ? '+' : '';
   const { value, unitId, optionId } = given;
@@ -38,10 +38,10 @@ export function offerOf(wording: Wording, tracker: Tracker, given: EntryValue): 
 }
 
 /** None where a value has to be typed. */
-export function offersOf(wording: Wording, tracker: Tracker): Offer[] {
-  return valuesOf(wording, tracker)
+export function offersOf(format: FormatContext, tracker: Tracker): Offer[] {
+  return valuesOf(format, tracker)
     .map((given) => valueForKind(tracker, given))
-    .filter((value) => !valueProblem(wording.catalog, tracker, value, wording.locale))
-    .map((value) => offerOf(wording, tracker, value))
+    .filter((value) => !valueProblem(format.catalog, tracker, value, format.locale))
+    .map((value) => offerOf(format, tracker, value))
     .filter((offer, index, all) => all.findIndex(({ title }) => title === offer.title) === index);
 }

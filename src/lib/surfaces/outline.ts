@@ -2,7 +2,7 @@ import type { Position } from '@/lib/charts/model';
 
 /** How far, in points, a straight piece may stray from its arc. */
 const ARC_TOLERANCE = 0.1;
-const NUMBERS_A_STEP: Record<string, number> = { m: 2, l: 2, h: 1, v: 1, a: 7 };
+const NUMBERS_PER_STEP: Record<string, number> = { m: 2, l: 2, h: 1, v: 1, a: 7 };
 
 function circularArc(from: Position, to: Position, [radius, , , large, sweep]: number[]): Position[] {
   const [right, down] = [to.x - from.x, to.y - from.y];
@@ -28,8 +28,8 @@ export function polylinesOf(path: string): Position[][] {
     const command = letter.toLowerCase();
     const numbers = (rest.match(/-?\d*\.?\d+(?:e-?\d+)?/g) ?? []).map(Number);
     if (command === 'z') lines.at(-1)!.push((pen = lines.at(-1)![0]));
-    for (let index = 0; index < numbers.length; index += NUMBERS_A_STEP[command]) {
-      const step = numbers.slice(index, index + NUMBERS_A_STEP[command]);
+    for (let index = 0; index < numbers.length; index += NUMBERS_PER_STEP[command]) {
+      const step = numbers.slice(index, index + NUMBERS_PER_STEP[command]);
       const origin = letter === command ? pen : { x: 0, y: 0 };
       const to = {
         x: command === 'v' ? pen.x : origin.x + step.at(command === 'h' ? -1 : -2)!,

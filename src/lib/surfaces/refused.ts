@@ -1,5 +1,5 @@
 import { inputFor } from '@/lib/capture/draft';
-import { describeEntry, unsaved, type Wording } from '@/lib/describe';
+import { describeEntry, unsaved, type FormatContext } from '@/lib/describe';
 import { valueForKind } from '@/lib/entry-rules';
 import type { Origin } from '@/lib/records/entries';
 import { dayOf, momentAt, type Moment } from '@/lib/time/days';
@@ -16,14 +16,14 @@ interface Refused {
   prefill: { trackerId?: string; input?: string; note?: string | null; moment: Moment; origin: Origin };
 }
 
-export function describeRefused(wording: Wording, clock: Clock, log: OutsideLog): Refused {
-  const { t, catalog, locale } = wording;
+export function describeRefused(format: FormatContext, clock: Clock, log: OutsideLog): Refused {
+  const { t, catalog, locale } = format;
   const { at, utcOffset = momentAt(at, clock).utcOffset, value = null, unitId = null, note, origin } = log;
   const moment = { at, utcOffset };
   const tracker = catalog.trackerById.get(log.trackerId);
   const given = tracker && valueForKind(tracker, log);
   const bare = value === null ? log.text : formatAmount(value, catalog.units.get(unitId), locale);
-  const what = given ? [tracker.name, describeEntry(wording, tracker, unsaved(tracker, given))] : [bare];
+  const what = given ? [tracker.name, describeEntry(format, tracker, unsaved(tracker, given))] : [bare];
   const when = `${formatDay(dayOf(moment, 0), 'short', locale)}, ${formatTime(moment, locale)}`;
   return {
     facts: `${what.join(' · ')}\n${t(`table.origins.${origin}`)} · ${when}`.trim(),

@@ -1,6 +1,6 @@
 import type { Loggable } from './loggable';
 import type { Subject, WidgetKind } from './subjects';
-import type { Face, FaceSize } from './tree';
+import type { WidgetLayout, WidgetSize } from './tree';
 
 export const SURFACE_WORDS = ['title', 'log', 'logged', 'waiting', 'empty', 'write', 'gone'] as const;
 
@@ -12,7 +12,7 @@ export interface Snapshot {
 }
 
 /** How a widget looks from an instant on, so that "Today" turns into "Yesterday" while the app is closed. */
-export interface Frame extends Record<FaceSize, { light: Face; dark: Face }> {
+export interface Frame extends Record<WidgetSize, { light: WidgetLayout; dark: WidgetLayout }> {
   from: number;
 }
 

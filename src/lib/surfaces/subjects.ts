@@ -2,7 +2,7 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { trackersOnShow } from '@/lib/tracker-groups';
 
 export const WIDGET_KINDS = ['log', 'trend', 'recent', 'checkin', 'streak', 'map'] as const;
@@ -36,7 +36,7 @@ const together = (id: string, name: string, trackers: Tracker[]): SubjectWithTra
   trackers.length > 0 ? [{ id, name, aliases: [id], trackers }] : [];
 
 /** A new widget starts with the first. */
-export function subjectsOf({ t, catalog }: Wording, kind: WidgetKind): SubjectWithTrackers[] {
+export function subjectsOf({ t, catalog }: FormatContext, kind: WidgetKind): SubjectWithTrackers[] {
   const shown = shownTrackers(catalog);
   const loggable = shown.filter(isLoggable);
   const everything = (trackers: Tracker[]): SubjectWithTrackers[] => together(EVERYTHING, t('widgets.all'), trackers);

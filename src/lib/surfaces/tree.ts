@@ -77,7 +77,7 @@ export interface Drawing {
 
 export type WidgetNode = Box | Words | Glyph | Drawing;
 
-export interface Face {
+export interface WidgetLayout {
   ground: string;
   /** Covers the whole widget, under the content. */
   backdrop?: Drawing;
@@ -87,7 +87,7 @@ export interface Face {
   label: string;
 }
 
-export const FACE_PADDING = 14;
-export const FACE_RADIUS = 22;
-export const FACE_SIZES = { small: { width: 158, height: 158 }, medium: { width: 338, height: 158 } } as const;
-export type FaceSize = keyof typeof FACE_SIZES;
+export const WIDGET_PADDING = 14;
+export const WIDGET_RADIUS = 22;
+export const WIDGET_SIZES = { small: { width: 158, height: 158 }, medium: { width: 338, height: 158 } } as const;
+export type WidgetSize = keyof typeof WIDGET_SIZES;

@@ -40,7 +40,7 @@ export const BACKDROPS = {
 
 export const PRESETS = {
   notchbook: preset('#2563eb', BACKDROPS.slate, null, 'classic'),
-  ledger: preset('#b45309', BACKDROPS.sand, 'grid', 'graphite', 'light'),
+  fileIndex: preset('#b45309', BACKDROPS.sand, 'grid', 'graphite', 'light'),
   meadow: preset('#16a34a', BACKDROPS.sage, 'crosses', 'forest'),
   lagoon: preset('#0d9488', BACKDROPS.mist, 'waves', 'classic'),
   blossom: preset('#db2777', BACKDROPS.rose, 'dots', 'blossom'),

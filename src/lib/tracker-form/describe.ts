@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { describeGoal, describeTracker } from '@/lib/describe-tracker';
 import type { Part } from '@/lib/phrases/tracker-line';
 import { unitsWith } from '@/lib/units/custom';
@@ -8,26 +8,26 @@ import { formatAmount } from '@/lib/units/format';
 import { previewOf, type CheckedForm } from './draft';
 
 /** Wording that knows the unit which the form would make. */
-export const previewWording = (wording: Wording, { draft }: CheckedForm): Wording => ({
-  ...wording,
-  catalog: { ...wording.catalog, units: unitsWith(wording.catalog, draft.newUnit) },
+export const previewFormat = (format: FormatContext, { draft }: CheckedForm): FormatContext => ({
+  ...format,
+  catalog: { ...format.catalog, units: unitsWith(format.catalog, draft.newUnit) },
 });
 
 /** The words on a chip: "New unit: rows", "Goal: 20 a day". */
-export function describePart(wording: Wording, { draft }: CheckedForm, part: Part): string {
-  const { t, locale } = wording;
+export function describePart(format: FormatContext, { draft }: CheckedForm, part: Part): string {
+  const { t, locale } = format;
   const tracker = previewOf({ draft, problems: {} });
   const { unitId, goal, min, max, defaultValue } = tracker;
   switch (part) {
     case 'kind':
-      return describeTracker(wording, { ...tracker, goal: null });
+      return describeTracker(format, { ...tracker, goal: null });
     case 'unit': {
-      const unit = describeUnit(wording, { unitId, newUnit: draft.newUnit })?.short ?? '';
+      const unit = describeUnit(format, { unitId, newUnit: draft.newUnit })?.short ?? '';
       return t(draft.newUnit ? 'editor.understood.newUnit' : 'editor.understood.unit', { unit });
     }
     case 'goal': {
       const withoutUnit = { ...tracker, unitId: null, goal: goal && { ...goal, unitId: null } };
-      return t('editor.understood.goal', { goal: describeGoal(wording, withoutUnit) ?? '' });
+      return t('editor.understood.goal', { goal: describeGoal(format, withoutUnit) ?? '' });
     }
     case 'range':
       return t('editor.understood.range', { min: min?.value ?? 0, max: max?.value ?? 0 });

@@ -5,8 +5,8 @@ import { NAMED_COLORS } from '@/constants/colors';
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { localeFor } from '@/lib/locale';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
-import { QUANTITIES, TOPICS } from '@/lib/phrases/tracker/subject-table';
-import { usualUnits } from '@/lib/phrases/tracker/subjects';
+import { QUANTITIES, TOPICS } from '@/lib/phrases/tracker/topic-table';
+import { usualUnits } from '@/lib/phrases/tracker/topics';
 import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import { searchUnits } from '@/lib/units/search';
 
@@ -105,9 +105,9 @@ test.each([
   ['Fiebre 35,5-42 ºC', 'es-ES', ['Unidad: °C', 'De 35,5 a 42']],
   ['Ánimo 7 estrellas', 'es-ES', ['Valoración · 7 estrellas']],
 ])('"%s" in %s shows the chips %j', (text, tag, chips) => {
-  const wording = { ...contextFor(tag), t: translatorFor(localeFor(tag)) };
-  const checked = checkForm(valuesFor(text, {}, wording), wording);
-  expect(partsInForce(readTrackerLine(text, wording), {}).map((part) => describePart(wording, checked, part))).toEqual(
+  const format = { ...contextFor(tag), t: translatorFor(localeFor(tag)) };
+  const checked = checkForm(valuesFor(text, {}, format), format);
+  expect(partsInForce(readTrackerLine(text, format), {}).map((part) => describePart(format, checked, part))).toEqual(
     chips,
   );
 });

@@ -2,7 +2,7 @@ import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
 import type { TrackerIcon } from '@/constants/tracker-icons';
 import type { Catalog } from '@/lib/catalog';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
-import { subjectOf, usualUnits, type Subject } from '@/lib/phrases/tracker/subjects';
+import { topicOf, usualUnits, type Topic } from '@/lib/phrases/tracker/topics';
 import type { CaptureStyle, TrackerKind } from '@/lib/records/trackers';
 import type { UnitChoice } from '@/lib/units/custom';
 import { recentUnits } from '@/lib/units/search';
@@ -17,11 +17,11 @@ const KIND_ICONS: Partial<Record<TrackerKind, TrackerIcon>> = {
 };
 
 /** An unknown subject gets the colour that the user's trackers have least of. */
-export function suggestLook(catalog: Catalog, subject: Subject, kind: TrackerKind): { icon: string; color: string } {
+export function suggestLook(catalog: Catalog, topic: Topic, kind: TrackerKind): { icon: string; color: string } {
   const uses = COLOR_NAMES.map((name) => catalog.trackers.filter(({ color }) => color === NAMED_COLORS[name]).length);
   return {
-    icon: subject.icon ?? KIND_ICONS[kind] ?? 'analytics',
-    color: NAMED_COLORS[subject.color ?? COLOR_NAMES[uses.indexOf(Math.min(...uses))]],
+    icon: topic.icon ?? KIND_ICONS[kind] ?? 'analytics',
+    color: NAMED_COLORS[topic.color ?? COLOR_NAMES[uses.indexOf(Math.min(...uses))]],
   };
 }
 
@@ -32,19 +32,19 @@ const BODY_UNITS = ['kg', 'lb', 'cm', 'in'];
 /** These add up even where the subject is a level: "Pain pills", "Bench press reps", "Energy kWh". */
 const SUMMED_CATEGORIES: UnitCategory[] = ['count', 'health', 'energy'];
 
-export function suggestAggregation(subject: Subject, unit: Unit | null, { range, goal }: Understood): 'sum' | 'avg' {
+export function suggestAggregation(topic: Topic, unit: Unit | null, { range, goal }: Understood): 'sum' | 'avg' {
   if (range) return 'avg';
-  if (!unit) return subject.level ? 'avg' : 'sum';
+  if (!unit) return topic.level ? 'avg' : 'sum';
   const isRate = unit.custom && /\/| (?:per|por) /.test(unit.names.en.plural);
   if (isRate || LEVEL_CATEGORIES.includes(unit.category) || LEVEL_UNITS.includes(unit.id)) return 'avg';
   if ((goal && goal.per !== 'day') || (SUMMED_CATEGORIES.includes(unit.category) && unit.id !== 'point')) return 'sum';
-  return subject.level || (!subject.icon && BODY_UNITS.includes(unit.id)) ? 'avg' : 'sum';
+  return topic.level || (!topic.icon && BODY_UNITS.includes(unit.id)) ? 'avg' : 'sum';
 }
 
 const TALLIED: UnitCategory[] = ['custom', 'count', 'volume', 'health'];
 
-export function suggestStyle(subject: Subject, unit: Unit | null, aggregation: 'sum' | 'avg'): CaptureStyle {
-  if (subject.typed || unit?.id === 'h') return 'stepper';
+export function suggestStyle(topic: Topic, unit: Unit | null, aggregation: 'sum' | 'avg'): CaptureStyle {
+  if (topic.typed || unit?.id === 'h') return 'stepper';
   if (aggregation === 'avg') return 'dial';
   return !unit || TALLIED.includes(unit.category) || ['min', 'g', 'kcal'].includes(unit.id) ? 'tally' : 'stepper';
 }
@@ -62,8 +62,8 @@ const STEPS: [step: number, unitIds: string][] = [
 
 const GLASS: Record<string, number | undefined> = { ml: 250, cl: 25, floz_us: 8, floz_uk: 10 };
 
-export function suggestStep(subject: Subject, unit: Unit | null, range: Understood['range']): number {
-  const glass = subject.units === 'drink' && GLASS[unit?.id ?? ''];
+export function suggestStep(topic: Topic, unit: Unit | null, range: Understood['range']): number {
+  const glass = topic.units === 'drink' && GLASS[unit?.id ?? ''];
   if (glass && !range) return glass;
   const usual = STEPS.find(([, ids]) => unit && ids.split(' ').includes(unit.id))?.[0] ?? 1;
   if (!range) return usual;
@@ -77,7 +77,7 @@ const COMMON_UNITS = 'times min money distance';
 
 /** One-tap units for a name: its subject's, or else the user's recent ones and a few common ones. */
 export function suggestUnits(name: string, context: LineContext): UnitChoice[] {
-  const usual = usualUnits(subjectOf(name), context);
+  const usual = usualUnits(topicOf(name), context);
   if (usual.length > 0) return usual.slice(0, MOST_SUGGESTED_UNITS);
   const recent = recentUnits(context.catalog).map(({ id }) => id);
   const common = usualUnits({ units: COMMON_UNITS }, context).map(({ unitId }) => unitId);

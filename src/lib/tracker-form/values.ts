@@ -4,7 +4,7 @@ import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { formulaText } from '@/lib/formulas/text';
 import { editableNumber } from '@/lib/numbers/format';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
-import { subjectOf } from '@/lib/phrases/tracker/subjects';
+import { topicOf } from '@/lib/phrases/tracker/topics';
 import { withoutNoise } from '@/lib/precision';
 import type { Goal } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
@@ -76,7 +76,7 @@ function saidAmount(value: number, said: UnitChoice, chosen: UnitChoice, { catal
 export function newValues({ name, understood }: TrackerLine, byHand: ByHand, context: LineContext): FormValues {
   const { catalog, locale } = context;
   const { range, goal } = understood;
-  const subject = subjectOf(name);
+  const topic = topicOf(name);
   const kind = byHand.kind ?? understood.kind?.kind ?? 'number';
   const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
   const stored = kind === 'calculated' ? readFormulaField(formula, context).formula : null;
@@ -87,18 +87,18 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
       ? ''
       : fieldText(saidAmount(value, understood.unit ?? choice, choice, context), field, choice, context);
   const meter = byHand.meter ?? understood.meter ?? false;
-  const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(subject, unit, understood);
+  const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(topic, unit, understood);
   return {
     ...formula,
     kind,
     unit: choice,
     meter,
     aggregation,
-    captureStyle: meter ? 'stepper' : suggestStyle(subject, unit, aggregation),
-    ...suggestLook(catalog, subject, kind),
+    captureStyle: meter ? 'stepper' : suggestStyle(topic, unit, aggregation),
+    ...suggestLook(catalog, topic, kind),
     min: text('min', range?.min),
     max: text('max', range?.max),
-    step: editableNumber(meter ? 1 : suggestStep(subject, unit, range), locale),
+    step: editableNumber(meter ? 1 : suggestStep(topic, unit, range), locale),
     defaultValue: text('defaultValue', understood.usual),
     goal: text('goal', goal?.value),
     goalDirection: goal?.direction ?? 'atLeast',

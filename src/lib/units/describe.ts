@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Translate } from '@/lib/problem';
 
 import { unitsWith, type UnitChoice } from './custom';
@@ -15,27 +15,27 @@ export interface UnitWords {
   detail: string;
 }
 
-function describeSize({ catalog, locale }: Wording, unit: Unit): string | null {
+function describeSize({ catalog, locale }: FormatContext, unit: Unit): string | null {
   const varies = unit.category === 'volume' && (unit.variant !== null || unit.symbol === null);
   const size = varies ? { value: unit.scale, unitId: 'ml' } : unit.size;
   return size ? formatAmount(size.value, catalog.units.get(size.unitId), locale) : null;
 }
 
 /** "2 scoops of 30 g" for "2 scoops". Nothing else tells two custom units of one name apart. */
-export function withSize(wording: Wording, unit: Unit | null, words: string): string {
-  const size = unit?.custom && describeSize(wording, unit);
-  return size ? wording.t('units.sized', { unit: words, size }) : words;
+export function withSize(format: FormatContext, unit: Unit | null, words: string): string {
+  const size = unit?.custom && describeSize(format, unit);
+  return size ? format.t('units.sized', { unit: words, size }) : words;
 }
 
-export function describeUnit(wording: Wording, choice: UnitChoice): UnitWords | null {
-  const { t, locale, catalog } = wording;
+export function describeUnit(format: FormatContext, choice: UnitChoice): UnitWords | null {
+  const { t, locale, catalog } = format;
   const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
   if (!unit) return null;
   const { plural } = unit.names[locale.language];
-  const size = describeSize(wording, unit);
+  const size = describeSize(format, unit);
   return {
     name: unit.variant ? `${plural} (${t(`units.variants.${unit.variant}`)})` : plural,
-    short: withSize(wording, unit, unitLabel(unit, locale)),
+    short: withSize(format, unit, unitLabel(unit, locale)),
     detail:
       [...new Set([unit.symbol, unit.category === 'money' && unit.id, size])].filter(Boolean).join(' · ') ||
       [1, 2].map((count) => formatAmount(count, unit, locale)).join(', '),

@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Language } from '@/lib/locale';
 import { editableNumber } from '@/lib/numbers/format';
 import type { FieldMessages } from '@/lib/problem';
@@ -19,7 +19,7 @@ export interface UnitValues {
   sizeUnitId: string | null;
 }
 
-type Context = Pick<Wording, 'catalog' | 'locale'>;
+type Context = Pick<FormatContext, 'catalog' | 'locale'>;
 
 /** One name fills in the other until that is typed too. A saved unit's plural doesn't: it may just be irregular. */
 function namesOf(saved: UnitDraft | undefined, byHand: Partial<UnitValues>, language: Language): UnitNames {

@@ -149,7 +149,7 @@ export default {
     caughtUp_one: 'Logged {{count, figure}} entry that was due earlier',
     caughtUp_other: 'Logged {{count, figure}} entries that were due earlier',
   },
-  deeds: {
+  operations: {
     create: 'New Automation',
     edit: 'Edit Automation',
     delete: 'Delete Automation',

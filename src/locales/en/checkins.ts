@@ -110,7 +110,7 @@ export default {
     logged_other: 'Logged {{count, figure}} entries · {{name}}',
     pastDeleted: 'Check-in deleted with its entries',
   },
-  deeds: {
+  operations: {
     add: 'Add Check-in',
     edit: 'Edit Check-in',
     move: 'Move Check-in',

@@ -49,7 +49,7 @@ export default {
     calculated: 'Formula',
     connected: 'Connected',
   },
-  places: {
+  pages: {
     dashboard: 'Dashboard',
     trackers: 'Trackers',
     checkins: 'Check-ins',

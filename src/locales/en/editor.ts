@@ -69,7 +69,7 @@ export default {
   saveAndAdd: 'Save and add another',
   created: 'Created {{name}}',
   saved: 'Saved {{name}}',
-  deeds: { create: 'Create Tracker', edit: 'Edit Tracker' },
+  operations: { create: 'Create Tracker', edit: 'Edit Tracker' },
   understood: {
     dismiss: 'Dismiss {{chip}}',
     unit: 'Unit: {{unit}}',

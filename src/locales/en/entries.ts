@@ -4,7 +4,7 @@ export default {
   edited: 'Entry updated',
   deleted_one: 'Entry deleted',
   deleted_other: '{{count, figure}} entries deleted',
-  deed: {
+  operation: {
     log: 'Log Entry',
     edit: 'Edit Entry',
     restore: 'Restore Entry',

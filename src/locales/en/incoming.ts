@@ -79,7 +79,7 @@ export default {
     edit: 'Edit {{name}}',
     moveUp: 'Move {{name}} up',
     remove: 'Remove {{name}} from the car',
-    deed: 'Change Car Buttons',
+    operation: 'Change Car Buttons',
     notNumber: 'Only number trackers show in the car',
     hidden: 'Hidden trackers don’t show in the car',
     meter: 'A meter reading can’t be logged in one tap',

@@ -153,7 +153,7 @@ export default {
     refresh: 'Refresh Source',
     settings: 'Source Settings…',
   },
-  deeds: {
+  operations: {
     connect: 'Connect Source',
     edit: 'Edit Source',
     connected: 'Connected {{name}}',

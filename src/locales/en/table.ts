@@ -61,8 +61,8 @@ export default {
   move: {
     title_one: 'Move this entry to',
     title_other: 'Move {{count, figure}} entries to',
-    deed_one: 'Move Entry',
-    deed_other: 'Move {{count, figure}} Entries',
+    operation_one: 'Move Entry',
+    operation_other: 'Move {{count, figure}} Entries',
     done_one: 'Moved {{count, figure}} entry to {{tracker}}',
     done_other: 'Moved {{count, figure}} entries to {{tracker}}',
     keepTitle: 'Keep the numbers?',
@@ -74,7 +74,7 @@ export default {
   },
   repair: {
     title: 'Repair Unit',
-    deed: 'Repair Unit',
+    operation: 'Repair Unit',
     readAs: 'Read as {{unit}}',
     dropUnit: 'Drop the unit',
     spoken: '{{repair}}. This entry’s unit doesn’t convert, so totals leave it out.',

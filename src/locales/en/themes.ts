@@ -4,7 +4,7 @@ export default {
   yours: 'Your presets',
   presetNames: {
     notchbook: 'Notchbook',
-    ledger: 'Ledger',
+    fileIndex: 'Ledger',
     meadow: 'Meadow',
     lagoon: 'Lagoon',
     blossom: 'Blossom',

@@ -87,7 +87,7 @@ export default {
     merge: 'Merge…',
     delete: 'Delete Tracker',
   },
-  deeds: {
+  operations: {
     move: 'Move Tracker',
     pin: 'Pin {{name}}',
     unpin: 'Unpin {{name}}',

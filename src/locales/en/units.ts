@@ -63,7 +63,7 @@ export default {
   },
   saved: 'Saved {{name}}',
   deleted: 'Deleted {{name}}',
-  deeds: { create: 'Create Unit', edit: 'Edit Unit', delete: 'Delete Unit' },
+  operations: { create: 'Create Unit', edit: 'Edit Unit', delete: 'Delete Unit' },
   problem: {
     startsLikeNumber: 'A unit can’t start with a digit or an arithmetic sign.',
     sizeNotPositive: 'The size must be greater than 0.',

@@ -154,7 +154,7 @@ export default {
     caughtUp_one: 'Se anotó {{count, figure}} entrada pendiente',
     caughtUp_other: 'Se anotaron {{count, figure}} entradas pendientes',
   },
-  deeds: {
+  operations: {
     create: 'crear automatización',
     edit: 'editar automatización',
     delete: 'eliminar automatización',

@@ -113,7 +113,7 @@ export default {
     logged_other: '{{count, figure}} entradas anotadas · {{name}}',
     pastDeleted: 'Rutina eliminada con sus entradas',
   },
-  deeds: {
+  operations: {
     add: 'añadir rutina',
     edit: 'editar rutina',
     move: 'mover rutina',

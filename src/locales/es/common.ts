@@ -51,7 +51,7 @@ export default {
     calculated: 'Fórmula',
     connected: 'Conectado',
   },
-  places: {
+  pages: {
     dashboard: 'Panel',
     trackers: 'Seguimientos',
     checkins: 'Rutinas',

@@ -71,7 +71,7 @@ export default {
   saveAndAdd: 'Guardar y añadir otro',
   created: 'Se creó {{name}}',
   saved: 'Se guardó {{name}}',
-  deeds: { create: 'crear seguimiento', edit: 'editar seguimiento' },
+  operations: { create: 'crear seguimiento', edit: 'editar seguimiento' },
   understood: {
     dismiss: 'Descartar {{chip}}',
     unit: 'Unidad: {{unit}}',

@@ -6,7 +6,7 @@ export default {
   edited: 'Entrada actualizada',
   deleted_one: 'Entrada eliminada',
   deleted_other: '{{count, figure}} entradas eliminadas',
-  deed: {
+  operation: {
     log: 'anotar entrada',
     edit: 'editar entrada',
     restore: 'recuperar entrada',

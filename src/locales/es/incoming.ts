@@ -82,7 +82,7 @@ export default {
     edit: 'Editar {{name}}',
     moveUp: 'Subir {{name}}',
     remove: 'Quitar {{name}} del coche',
-    deed: 'cambiar los botones del coche',
+    operation: 'cambiar los botones del coche',
     notNumber: 'En el coche solo salen seguimientos numéricos',
     hidden: 'Los seguimientos ocultos no salen en el coche',
     meter: 'Una lectura de contador no se anota con un toque',

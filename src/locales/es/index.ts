@@ -1,5 +1,6 @@
 import amounts from './amounts';
 import attachments from './attachments';
+import autoCapture from './auto-capture';
 import automations from './automations';
 import backup from './backup';
 import capture from './capture';
@@ -22,7 +23,6 @@ import purchases from './purchases';
 import settings from './settings';
 import sources from './sources';
 import storage from './storage';
-import surroundings from './surroundings';
 import sync from './sync';
 import table from './table';
 import themes from './themes';
@@ -55,7 +55,7 @@ export default {
   settings,
   sources,
   storage,
-  surroundings,
+  autoCapture,
   sync,
   table,
   themes,

@@ -155,7 +155,7 @@ export default {
     refresh: 'Actualizar fuente',
     settings: 'Ajustes de la fuente…',
   },
-  deeds: {
+  operations: {
     connect: 'conectar fuente',
     edit: 'editar fuente',
     connected: 'Se conectó {{name}}',

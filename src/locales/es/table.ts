@@ -63,8 +63,8 @@ export default {
   move: {
     title_one: 'Mover esta entrada a',
     title_other: 'Mover {{count, figure}} entradas a',
-    deed_one: 'mover entrada',
-    deed_other: 'mover {{count, figure}} entradas',
+    operation_one: 'mover entrada',
+    operation_other: 'mover {{count, figure}} entradas',
     done_one: 'Se movió {{count, figure}} entrada a {{tracker}}',
     done_other: 'Se movieron {{count, figure}} entradas a {{tracker}}',
     keepTitle: '¿Conservar los números?',
@@ -76,7 +76,7 @@ export default {
   },
   repair: {
     title: 'Corregir la unidad',
-    deed: 'corregir la unidad',
+    operation: 'corregir la unidad',
     readAs: 'Leer como {{unit}}',
     dropUnit: 'Quitar la unidad',
     spoken: '{{repair}}. La unidad de esta entrada no se convierte, así que queda fuera de los totales.',

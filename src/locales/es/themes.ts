@@ -6,7 +6,7 @@ export default {
   yours: 'Tus temas',
   presetNames: {
     notchbook: 'Notchbook',
-    ledger: 'Libreta',
+    fileIndex: 'Libreta',
     meadow: 'Pradera',
     lagoon: 'Laguna',
     blossom: 'Flor',

@@ -89,7 +89,7 @@ export default {
     merge: 'Combinar…',
     delete: 'Eliminar seguimiento',
   },
-  deeds: {
+  operations: {
     move: 'mover seguimiento',
     pin: 'fijar {{name}}',
     unpin: 'dejar de fijar {{name}}',

@@ -65,7 +65,7 @@ export default {
   },
   saved: 'Se guardó «{{name}}»',
   deleted: 'Se eliminó «{{name}}»',
-  deeds: { create: 'crear unidad', edit: 'editar unidad', delete: 'eliminar unidad' },
+  operations: { create: 'crear unidad', edit: 'editar unidad', delete: 'eliminar unidad' },
   problem: {
     startsLikeNumber: 'Una unidad no puede empezar por una cifra ni por un signo aritmético.',
     sizeNotPositive: 'El tamaño debe ser mayor que 0.',

@@ -25,15 +25,15 @@ test.each(WIDGET_KINDS)('the library builds the %s widget in both sizes and look
   const [frame] = await framesOf(kind);
   for (const [size, sides] of Object.entries(SIZES)) {
     for (const [mode, view] of Object.entries(androidViews(frame, sides))) {
-      const face = frame[size][mode];
+      const layout = frame[size][mode];
       const [root, ...inside] = propsIn(view);
       expect(root).toMatchObject({
         clickAction: 'OPEN_URI',
-        clickActionData: { uri: face.link },
-        accessibilityLabel: face.label,
+        clickActionData: { uri: layout.link },
+        accessibilityLabel: layout.label,
       });
       expect(inside.filter(({ text, fontFamily }) => text && !fontFamily).map(({ text }) => text)).toEqual(
-        textsOf(face),
+        textsOf(layout),
       );
     }
   }

@@ -14,7 +14,14 @@ import {
 import type { Size } from '@/lib/charts/model';
 import type { Frame } from '@/lib/surfaces/snapshot';
 import { svgOf } from '@/lib/surfaces/svg';
-import { FACE_PADDING, FACE_RADIUS, FACE_SIZES, type Box, type Face, type WidgetNode } from '@/lib/surfaces/tree';
+import {
+  WIDGET_PADDING,
+  WIDGET_RADIUS,
+  WIDGET_SIZES,
+  type Box,
+  type WidgetLayout,
+  type WidgetNode,
+} from '@/lib/surfaces/tree';
 
 const LEAST_MEDIUM_WIDTH = 270;
 const WHOLE = { width: 'match_parent', height: 'match_parent' } as const;
@@ -72,12 +79,16 @@ function viewOf(node: WidgetNode, scale: number, inRow = false, key = 0): JSX.El
   }
 }
 
-function faceView(face: Face, size: Size, scale: number): JSX.Element {
-  const ground = { backgroundColor: face.ground as HexColor, borderRadius: FACE_RADIUS, overflow: 'hidden' } as const;
+function widgetView(layout: WidgetLayout, size: Size, scale: number): JSX.Element {
+  const ground = {
+    backgroundColor: layout.ground as HexColor,
+    borderRadius: WIDGET_RADIUS,
+    overflow: 'hidden',
+  } as const;
   return (
-    <OverlapWidget style={{ ...WHOLE, ...ground }} {...pressOf(face)}>
-      {face.backdrop && <SvgWidget svg={svgOf(face.backdrop, size)} style={WHOLE} />}
-      <FlexWidget style={{ ...WHOLE, padding: FACE_PADDING }}>{viewOf(face.content, scale)}</FlexWidget>
+    <OverlapWidget style={{ ...WHOLE, ...ground }} {...pressOf(layout)}>
+      {layout.backdrop && <SvgWidget svg={svgOf(layout.backdrop, size)} style={WHOLE} />}
+      <FlexWidget style={{ ...WHOLE, padding: WIDGET_PADDING }}>{viewOf(layout.content, scale)}</FlexWidget>
     </OverlapWidget>
   );
 }
@@ -86,8 +97,8 @@ function faceView(face: Face, size: Size, scale: number): JSX.Element {
 export function androidViews(frame: Frame, size: Size): Record<'light' | 'dark', JSX.Element> {
   const fitting = size.width >= LEAST_MEDIUM_WIDTH ? 'medium' : 'small';
   const share = (side: keyof Size): number =>
-    (size[side] - 2 * FACE_PADDING) / (FACE_SIZES[fitting][side] - 2 * FACE_PADDING);
+    (size[side] - 2 * WIDGET_PADDING) / (WIDGET_SIZES[fitting][side] - 2 * WIDGET_PADDING);
   const scale = Math.max(0, Math.min(share('width'), share('height')));
   const { light, dark } = frame[fitting];
-  return { light: faceView(light, size, scale), dark: faceView(dark, size, scale) };
+  return { light: widgetView(light, size, scale), dark: widgetView(dark, size, scale) };
 }

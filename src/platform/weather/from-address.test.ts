@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { readSky } from '@/lib/surroundings/skies';
+import { readSky } from '@/lib/auto-capture/skies';
 import { axiosWeb } from '@/platform/web/axios-web';
 
 import { startWebServer } from '../../../test/support/web-server';
@@ -14,8 +14,8 @@ async function station(answer, { seconds = 10, ...fields } = {}) {
   });
   onTestFinished(server.stop);
   const address = `${server.url}/now?lat={lat}&lon={lon}&key=k`;
-  const source = { address, temperature: ['now', 'temp'], unit: 'celsius', conditions: null, ...fields };
-  const provider = weatherFromAddress(axiosWeb({ adapter: 'fetch', seconds }), () => source);
+  const config = { address, temperature: ['now', 'temp'], unit: 'celsius', conditions: null, ...fields };
+  const provider = weatherFromAddress(axiosWeb({ adapter: 'fetch', seconds }), () => config);
   return { asked, provider, get: () => provider.getWeather(37.76943, -0.001, 0) };
 }
 
@@ -55,7 +55,7 @@ test.each([
 test('an address that needs a place is not read without one', async () => {
   const { provider, asked } = await station((response) => response.end('{}'));
   expect(provider.needs()).toBe('place');
-  await expect(provider.getWeather(null, null, 0)).rejects.toMatchObject({ key: 'surroundings.source.noPlace' });
+  await expect(provider.getWeather(null, null, 0)).rejects.toMatchObject({ key: 'autoCapture.source.noPlace' });
   expect(asked).toEqual([]);
 });
 

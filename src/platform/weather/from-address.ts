@@ -1,22 +1,22 @@
+import { addressAt, asksForPlace, weatherIn, type WeatherConfig } from '@/lib/auto-capture/weather';
 import { Problem } from '@/lib/problem';
-import { addressAt, asksForPlace, weatherIn, type WeatherSource } from '@/lib/surroundings/weather';
 import type { Web } from '@/platform/web/types';
 
 import type { WeatherProvider } from './types';
 
 /** Reads the present weather from the address that the user gave. */
-export function weatherFromAddress(web: Web, chosen: () => WeatherSource | null): WeatherProvider {
+export function weatherFromAddress(web: Web, chosen: () => WeatherConfig | null): WeatherProvider {
   return {
     needs() {
-      const source = chosen();
-      return !source ? 'address' : asksForPlace(source.address) ? 'place' : 'nothing';
+      const config = chosen();
+      return !config ? 'address' : asksForPlace(config.address) ? 'place' : 'nothing';
     },
     async getWeather(lat, lon) {
-      const source = chosen();
-      if (!source) throw new Problem('surroundings.obstacles.address.title');
-      const address = lat === null || lon === null ? source.address : addressAt(source.address, lat, lon);
-      if (asksForPlace(address)) throw new Problem('surroundings.source.noPlace');
-      return weatherIn(await web.read(address), source);
+      const config = chosen();
+      if (!config) throw new Problem('autoCapture.obstacles.address.title');
+      const address = lat === null || lon === null ? config.address : addressAt(config.address, lat, lon);
+      if (asksForPlace(address)) throw new Problem('autoCapture.source.noPlace');
+      return weatherIn(await web.read(address), config);
     },
   };
 }

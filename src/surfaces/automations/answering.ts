@@ -4,7 +4,7 @@ import { logDefault } from '@/actions/automations/reminders';
 import type { App } from '@/context/app';
 import { dropReminders, useAutomations, type AnsweredReminder } from '@/context/automations';
 import { translate, useLocale } from '@/context/language';
-import { logDeed, openPrefilledLog } from '@/context/logging';
+import { logOperation, openPrefilledLog } from '@/context/logging';
 import { perform } from '@/context/perform';
 import { ask } from '@/context/questions';
 import { readReminderId, type Occurrence } from '@/lib/automations/reminders';
@@ -20,8 +20,8 @@ function daysOf({ store }: App, { moment }: Occurrence): { day: number; today: n
 }
 
 async function logFor(app: App, reminder: Occurrence, moment: Moment | undefined): Promise<void> {
-  const deed = logDeed(app, { trackerId: reminder.target.id });
-  await perform(app, { ...deed, write: async (tx) => (await logDefault(tx, reminder, moment))[0] });
+  const operation = logOperation(app, { trackerId: reminder.target.id });
+  await perform(app, { ...operation, write: async (tx) => (await logDefault(tx, reminder, moment))[0] });
 }
 
 /** Logs the default or opens Quick Log. Once the reminder's day is over, it first asks which day is meant. */

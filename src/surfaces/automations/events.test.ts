@@ -9,7 +9,7 @@ import { HOUR, MINUTE } from '@/lib/time/days';
 
 import { automated, oneDevice, ruleOf } from '../../../test/support/automations';
 import { act } from '../../../test/support/store';
-import { syncInTurn, twoDevices } from '../../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 
 describe('a chain', () => {
   async function chain() {
@@ -114,18 +114,18 @@ describe('a place rule', () => {
     const [visits, towels] = [await phone.track('Visits'), await phone.track('Towels')];
     await both[0].addRule({ trigger: 'arrive', place, targetTrackerId: visits });
     await both[0].addRule({ sourceTrackerId: visits, targetTrackerId: towels });
-    await syncInTurn(phone, other);
+    await syncEach(phone, other);
     clock.set('2026-10-29T09:04:30-04:00');
     for (const { runner, system } of both) {
       await runner.run();
       for (const isInside of [false, true]) await runner.cross({ ...place, fenceId: system.watched[0].id, isInside });
       clock.advance(apart);
     }
-    await syncInTurn(other, phone);
+    await syncEach(other, phone);
     if (edit) await act(other.store, editEntry, (await both[1].entries(visits))[0].id, { value: edit });
     clock.advance(MINUTE);
     await both[0].runner.run();
-    await syncInTurn(phone, other, phone);
+    await syncEach(phone, other, phone);
     for (const { runner } of both) await runner.run();
     expect([await phone.values(), await other.values()]).toEqual([values, values]);
   });

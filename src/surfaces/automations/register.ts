@@ -1,6 +1,6 @@
 import { openApp, type App } from '@/context/app';
+import { startCapture } from '@/context/auto-capture';
 import { asProblem } from '@/context/notices';
-import { startCapture } from '@/context/surroundings';
 import type { Services } from '@/platform/types';
 import { exchangeWithSurfaces } from '@/surfaces/start';
 

@@ -9,14 +9,14 @@ import type { Transaction } from '@/db/transaction';
 import { fencesToWatch } from '@/lib/automations/places';
 import { isMissed, reminderFor, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules } from '@/lib/automations/rules';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Crossing, Fence } from '@/platform/geofences/types';
 import type { Services } from '@/platform/types';
 import { oneAtATime } from '@/surfaces/one-at-a-time';
 
 interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
   store: Store;
-  wording(): Wording;
+  formatContext(): FormatContext;
   /** Takes in what other devices did. It never rejects. */
   mergeFolder(): Promise<unknown>;
   /** Commits a write that counts the entries it logs, and tells the user of them. */
@@ -76,8 +76,8 @@ export class AutomationRunner {
   }
 
   private async catchUp(): Promise<void> {
-    const { store, wording, mergeFolder, log, onBacklog } = this.device;
-    const { locale } = wording();
+    const { store, formatContext, mergeFolder, log, onBacklog } = this.device;
+    const { locale } = formatContext();
     // A backlog that waits for its answer needs no merge each round.
     const fresh = arrears(store, locale).filter(({ mustAsk }) => !mustAsk || !this.hasBacklog);
     const missed = fresh.some(({ since }) => isMissed(since, store.clock.now()));
@@ -88,7 +88,7 @@ export class AutomationRunner {
   }
 
   private async remind(): Promise<void> {
-    const { store, reminders, wording, mergeFolder, present } = this.device;
+    const { store, reminders, formatContext, mergeFolder, present } = this.device;
     let found = await store.read(loadDueReminders);
     if (found.due.length === 0) return;
     const isAllowed = (await reminders.permission.status()) === 'granted';
@@ -102,20 +102,20 @@ export class AutomationRunner {
     for (const reminder of isAllowed ? found.wanted : []) {
       // A phone has shown the scheduled ones from its plan.
       const isNews = bySystem ? reminder.rule.trigger !== 'schedule' : !missed(reminder);
-      if (isNews) await reminders.show(reminderFor(wording(), reminder)).catch(() => present([reminder]));
+      if (isNews) await reminders.show(reminderFor(formatContext(), reminder)).catch(() => present([reminder]));
     }
     await store.write((tx) => noteReminded(tx, found));
   }
 
   private async plan(): Promise<void> {
-    const { store, reminders, wording } = this.device;
+    const { store, reminders, formatContext } = this.device;
     const { whileClosed, permission } = reminders;
     if (!whileClosed) return;
     const scheduled = activeRules(store.catalog).filter(({ rule }) => rule.trigger === 'schedule');
     const isAllowed = (await permission.status()) === 'granted';
     const reminding = scheduled.filter(({ rule }) => isAllowed && rule.action === 'remind');
     const upcoming = await store.read((reader) => loadUpcoming(reader, reminding, whileClosed.limit));
-    await whileClosed.plan(upcoming.slice(0, whileClosed.limit).map((next) => reminderFor(wording(), next)));
+    await whileClosed.plan(upcoming.slice(0, whileClosed.limit).map((next) => reminderFor(formatContext(), next)));
     await whileClosed.keepWaking(scheduled.length > 0);
   }
 }

@@ -1,10 +1,10 @@
 import type { App } from '@/context/app';
-import { dropReminders, firingDeed, useAutomations } from '@/context/automations';
-import { useLocale, wordingOf } from '@/context/language';
+import { startCapture } from '@/context/auto-capture';
+import { dropReminders, firingOperation, useAutomations } from '@/context/automations';
+import { formatContextOf, useLocale } from '@/context/language';
 import { asProblem } from '@/context/notices';
 import { watchTime } from '@/context/passing-time';
 import { commit } from '@/context/perform';
-import { startCapture } from '@/context/surroundings';
 import { syncNow } from '@/context/sync';
 import { startSync } from '@/context/sync-control';
 import { loadAnswered } from '@/db/repos/reminders';
@@ -27,9 +27,9 @@ function start(app: App): AutomationRunner {
     store,
     reminders,
     geofences,
-    wording: () => wordingOf(store.catalog),
+    formatContext: () => formatContextOf(store.catalog),
     mergeFolder: () => syncBriefly(app),
-    log: (write, missed) => commit(app, firingDeed(write, missed)),
+    log: (write, missed) => commit(app, firingOperation(write, missed)),
     present(due) {
       dropReminders(({ rule }) => due.some((newer) => newer.rule.id === rule.id));
       useAutomations.setState((state) => ({ reminders: [...due, ...state.reminders] }));

@@ -12,7 +12,7 @@ import { MINUTE } from '@/lib/time/days';
 
 import { automated, oneDevice } from '../../../test/support/automations';
 import { act } from '../../../test/support/store';
-import { syncInTurn, twoDevices } from '../../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 
 /** Unless told otherwise, it starts at noon on Wednesday 28 October and logs each day at 9:00. */
 async function daily(start?, cron = '0 9 * * *') {
@@ -130,7 +130,7 @@ describe('three synced devices', () => {
     const [water, salt] = [await phone.track('Water'), await phone.track('Salt')];
     const rule = await devices[0].addRule({ cron: '0 9 * * *', targetTrackerId: water });
     await devices[0].addRule({ sourceTrackerId: water, targetTrackerId: salt });
-    await syncInTurn(...synced);
+    await syncEach(...synced);
     return { clock, synced, devices, water, salt, rule };
   }
 
@@ -141,7 +141,7 @@ describe('three synced devices', () => {
     const [first, ...others] = await held();
     expect(first.map(({ length }) => length)).toEqual([1, 1]);
     expect(others).toEqual([first, first]);
-    await syncInTurn(...synced, ...synced);
+    await syncEach(...synced, ...synced);
     expect(await held()).toEqual([first, first, first]);
   });
 
@@ -153,7 +153,7 @@ describe('three synced devices', () => {
     await act(phone.store, editEntry, corrected.id, { value: 7 });
     await act(phone.store, (tx) => tx.remove('entry', [deleted.id]));
     await tablet.runAt('2026-10-30T20:00:00-04:00');
-    await syncInTurn(...synced, ...synced);
+    await syncEach(...synced, ...synced);
     for (const one of devices)
       expect((await one.entries(water)).map(({ body }) => JSON.parse(body).value)).toEqual([7]);
   });

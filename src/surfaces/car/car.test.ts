@@ -31,7 +31,7 @@ async function setUp(...names: string[]) {
 
   const locale = localeFor('en-US');
   const parts = {
-    wording: () => ({ t: translatorFor(locale), locale, catalog: store.catalog }),
+    formatContext: () => ({ t: translatorFor(locale), locale, catalog: store.catalog }),
     log: vi.fn().mockResolvedValue(true),
     draw: vi.fn().mockResolvedValue(undefined),
     onFault: vi.fn(),

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { NAMED_COLORS } from '@/constants/colors';
 import { shownInCar } from '@/lib/car';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { oneTapValue } from '@/lib/entry-rules';
 import { describeOneTap } from '@/lib/overview';
 import type { LogOffer } from '@/lib/surfaces/outside-log';
@@ -14,7 +14,7 @@ const LOGGED = { icon: 'checkmark-circle', color: NAMED_COLORS.green };
 const REFUSED = { icon: 'alert-circle', color: NAMED_COLORS.red };
 
 interface DriveParts {
-  wording(): Wording;
+  formatContext(): FormatContext;
   /** Gives whether it was logged. */
   log(offer: LogOffer): Promise<boolean>;
   draw: DrawCar;
@@ -27,14 +27,14 @@ export interface Drive {
 }
 
 /** Runs the buttons for as long as the car is connected. */
-export function startDrive({ wording, log, draw, onFault }: DriveParts): Drive {
+export function startDrive({ formatContext, log, draw, onFault }: DriveParts): Drive {
   // A tap is answered by the icon alone: Android Auto allows only five changes of a grid's words.
   const answers = new Map<string, { icon: string; color: string }>();
   let drawn: CarScreen | undefined;
   let ended = false;
 
   function redraw(): void {
-    const words = wording();
+    const words = formatContext();
     const { t, catalog } = words;
     const screen = {
       title: 'Notchbook',
@@ -51,7 +51,7 @@ export function startDrive({ wording, log, draw, onFault }: DriveParts): Drive {
   }
 
   async function press(trackerId: string): Promise<void> {
-    const tracker = shownInCar(wording().catalog).find(({ id }) => id === trackerId);
+    const tracker = shownInCar(formatContext().catalog).find(({ id }) => id === trackerId);
     if (!tracker) return;
     const logged = await log({ trackerId, ...oneTapValue(tracker) }).catch((error: unknown) => void onFault(error));
     const answer = { ...(logged ? LOGGED : REFUSED) };

@@ -1,6 +1,6 @@
 import { HAS_CAR } from '@/constants/build';
 import { openApp } from '@/context/app';
-import { useLocale, wordingOf } from '@/context/language';
+import { formatContextOf, useLocale } from '@/context/language';
 import { asProblem } from '@/context/notices';
 import { startSync } from '@/context/sync-control';
 import { idMaker } from '@/lib/ids';
@@ -21,7 +21,7 @@ async function connect(services: Services, draw: DrawCar): Promise<() => void> {
   exchangeWithSurfaces(services).catch(onFault);
   const newId = idMaker(clock.now, crypto.randomBytes);
   const drive = startDrive({
-    wording: () => wordingOf(app.store.catalog),
+    formatContext: () => formatContextOf(app.store.catalog),
     async log(offer) {
       const { status } = await receiveLog(app, { ...offer, id: newId(), at: clock.now(), origin: 'car' });
       return status === 'logged';

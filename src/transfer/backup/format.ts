@@ -1,15 +1,15 @@
 import { sum } from 'd3-array';
 import * as v from 'valibot';
 
-import { MEDIA_SHELVES } from '@/db/repos/sync-leftovers';
-import { SYNCED_SHELVES } from '@/db/repos/versions';
+import { MEDIA_TYPES } from '@/db/repos/sync-leftovers';
+import { SYNCED_STORED_TYPES } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { Problem, type MessageParams } from '@/lib/problem';
 import { instant, mediaHash } from '@/lib/records/fields';
 import type { KeptFiles } from '@/platform/files/types';
 import type { MediaStore } from '@/platform/media/types';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@/sync/limits';
-import { identify, type Shelved } from '@/sync/record-line';
+import { identify, type TypedVersion } from '@/sync/record-line';
 import type { CodecTools } from '@/sync/records-file';
 
 /** What backups need of a device. */
@@ -48,15 +48,15 @@ export type Manifest = v.InferOutput<typeof MANIFEST>;
 const PURCHASE_TYPES: readonly string[] = ['ownership', 'freeTry'];
 
 /** Parents come before their children. */
-export const BACKED_UP_SHELVES = SYNCED_SHELVES.filter((shelf) => !PURCHASE_TYPES.includes(shelf));
+export const BACKED_UP_SHELVES = SYNCED_STORED_TYPES.filter((storedType) => !PURCHASE_TYPES.includes(storedType));
 
-export const isPurchase = (record: Shelved): boolean => PURCHASE_TYPES.includes(identify(record)[0]);
+export const isPurchase = (record: TypedVersion): boolean => PURCHASE_TYPES.includes(identify(record)[0]);
 
 const NAMES_MEDIA = v.object({ mediaHash, mimeType: v.optional(v.unknown()), name: v.optional(v.unknown()) });
 
 /** The fields of a record, where they name a photo, voice note or texture. */
-export function mediaFields({ shelf, version }: Shelved): v.InferOutput<typeof NAMES_MEDIA> | null {
-  const fields: unknown = MEDIA_SHELVES.includes(shelf) && JSON.parse(version.body);
+export function mediaFields({ storedType, version }: TypedVersion): v.InferOutput<typeof NAMES_MEDIA> | null {
+  const fields: unknown = MEDIA_TYPES.includes(storedType) && JSON.parse(version.body);
   return fields && v.is(NAMES_MEDIA, fields) ? fields : null;
 }
 

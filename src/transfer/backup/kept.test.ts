@@ -7,7 +7,7 @@ import { DAY, HOUR, MINUTE } from '@/lib/time/days';
 import { FolderFailure } from '@/platform/sync-folder/types';
 
 import { emptyDevice, withBackups } from '../../../test/support/backups';
-import { syncInTurn, twoDevices } from '../../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 import { keepDailyBackups, listDailyBackups } from './daily';
 import { keepBackups } from './keeper';
 import { listSafetyBackups, scrubSafetyBackups } from './safety';
@@ -22,7 +22,7 @@ async function sharing() {
   const water = await phone.track('Water');
   const secret = await phone.log(water, 1, 'a secret');
   await phone.attach(await phone.log(water, 2), 'pixels');
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   const texts = () => world.names('.zip').map((name) => textIn(readFileSync(join(world.path, name))));
   return { ...world, phone, laptop, water, texts, erase: () => phone.store.write((tx) => tx.erase('entry', [secret])) };
 }
@@ -56,7 +56,7 @@ test('erasing replaces them with a fresh one, and a device that had not heard re
   clock.advance(DAY);
   await keep(laptop);
   expect(texts().join()).toContain('a secret');
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   await keep(laptop);
   expect(texts().map((text) => text.includes('a secret'))).toEqual([false, false]);
 });

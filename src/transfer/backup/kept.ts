@@ -2,9 +2,9 @@ import { readVersions } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { idsOf } from '@/lib/records/version';
 import type { IncomingFile } from '@/platform/file-picker/types';
-import { inTurns } from '@/sync/batches';
+import { versionBatches } from '@/sync/batches';
 import { tombstonesOver } from '@/sync/foreign';
-import type { Shelved } from '@/sync/record-line';
+import type { TypedVersion } from '@/sync/record-line';
 
 /** A backup that the app made by itself. It holds records alone, since the media is beside it already. */
 export interface KeptBackup {
@@ -20,14 +20,14 @@ export const surplusOf = (backups: readonly KeptBackup[], count: number, now: nu
   [...backups].sort((a, b) => Math.abs(now - a.createdAt) - Math.abs(now - b.createdAt)).slice(count);
 
 /** These records of a backup, less those whose content has been erased since. */
-export async function withoutErased(store: Store, records: readonly Shelved[]): Promise<Shelved[]> {
+export async function withoutErased(store: Store, records: readonly TypedVersion[]): Promise<TypedVersion[]> {
   const erased = new Set<string>();
-  for (const [shelf, versions] of inTurns(records).flat()) {
+  for (const [storedType, versions] of versionBatches(records).flat()) {
     await store.read(async ({ sql }) => {
-      const here = (await readVersions(sql, shelf, idsOf(versions))).filter(({ erasure }) => erasure);
-      const inOwnTable = shelf === 'foreign' ? (await tombstonesOver(sql, versions)).keys() : [];
-      for (const id of [...idsOf(here), ...inOwnTable]) erased.add(`${shelf}/${id}`);
+      const here = (await readVersions(sql, storedType, idsOf(versions))).filter(({ erasure }) => erasure);
+      const inOwnTable = storedType === 'foreign' ? (await tombstonesOver(sql, versions)).keys() : [];
+      for (const id of [...idsOf(here), ...inOwnTable]) erased.add(`${storedType}/${id}`);
     });
   }
-  return records.filter(({ shelf, version }) => version.erasure || !erased.has(`${shelf}/${version.id}`));
+  return records.filter(({ storedType, version }) => version.erasure || !erased.has(`${storedType}/${version.id}`));
 }

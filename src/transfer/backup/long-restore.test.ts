@@ -8,7 +8,7 @@ import { Cancelled } from '@/transfer/progress';
 
 import { withBackups } from '../../../test/support/backups';
 import { act } from '../../../test/support/store';
-import { syncInTurn, twoDevices } from '../../../test/support/sync-devices';
+import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 import { settleRestore } from './journal';
 
 const totalOn = async (device) => (await device.rows('SELECT total(sum) AS sum FROM day_totals'))[0].sum;
@@ -31,7 +31,7 @@ async function changedSinceBackup() {
   const backup = await phone.backUp();
   world.clock.advance(HOUR);
   await phone.store.write((tx) => tx.updateMany('entry', ids, () => ({ value: 2 })));
-  await syncInTurn(phone, world.laptop);
+  await syncEach(phone, world.laptop);
   world.clock.advance(HOUR);
   return { ...world, phone, water, ids, backup };
 }
@@ -53,7 +53,7 @@ test('a save goes in while entries are changed back, and is all that sync gets u
     meanwhile ??= Promise.all([phone.log(water, 9), totalOn(phone), waitingOn(phone)]);
   });
   expect((await meanwhile).slice(1)).toEqual([3009, 1]);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect([await totalOn(phone), await totalOn(laptop), await leftoversOn(phone)]).toEqual([2509, 2509, []]);
 });
 
@@ -73,7 +73,7 @@ test('a cancel puts every entry back as it was, and no backup is made of the sta
   const { phone, laptop, backup } = await changedSinceBackup();
   const before = await phone.versions();
   cancelAfter(phone, async () => {
-    await syncInTurn(phone, laptop);
+    await syncEach(phone, laptop);
     expect([await totalOn(phone), await totalOn(laptop)]).toEqual([2500, 5000]);
     await expect(phone.backUp()).rejects.toThrow('backup.problem.restoring');
   });
@@ -92,10 +92,10 @@ test('a cancel keeps what was edited or erased meanwhile, here or elsewhere', as
     await act(laptop.store, editEntry, ids[1], { value: 102 });
     await act(phone.store, editEntry, ids[2], { value: 1002 });
     await phone.store.write((tx) => tx.erase('entry', [ids[3]]));
-    await syncInTurn(laptop, phone);
+    await syncEach(laptop, phone);
   });
   await expect(phone.restore(backup)).rejects.toBeInstanceOf(Cancelled);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect([await totalOn(phone), await totalOn(laptop)]).toEqual([6108, 6108]);
 });
 
@@ -109,6 +109,6 @@ test('the start after a crash puts back changes that had not been synced, and sy
 
   dead.mockRestore();
   await settleRestore(phone);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect([await totalOn(phone), await totalOn(laptop)]).toEqual([5005, 5005]);
 });

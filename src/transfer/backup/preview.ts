@@ -6,12 +6,12 @@ import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
 import { oneAhead } from '@/sync/one-ahead';
-import type { Shelved } from '@/sync/record-line';
+import type { TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
 
+import { compareStretch, type Outcome, type RecordPlan, type Stretch } from './compare';
 import { BACKED_UP_SHELVES, mediaFields, refusal, type BackupDevice, type Part } from './format';
 import type { Backup } from './read';
-import { compareStretch, type Outcome, type Step, type Stretch } from './steps';
 import { RECORDS_A_PHOTO } from './write';
 
 export interface Tally {
@@ -46,19 +46,19 @@ function count({ tallies }: Preview, outcome: Outcome, type: RecordType): Tally 
   return tally;
 }
 
-function noteSteps(preview: Preview, difference: Difference, steps: readonly Step[]): void {
+function noteSteps(preview: Preview, difference: Difference, plans: readonly RecordPlan[]): void {
   const { type } = difference;
   preview.differences.push(difference);
-  for (const { outcome, subject, ours, unlisted } of steps) {
+  for (const { outcome, shownAs, ours, unlisted } of plans) {
     if (!ours) difference.lacked++;
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
     const tally = outcome && !unlisted ? count(preview, outcome, type) : undefined;
-    if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, subject).name);
+    if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, shownAs).name);
   }
 }
 
-function missing({ shelf }: Shelved, name: unknown): Problem {
-  if (shelf !== 'theme') return refusal('missingMedia');
+function missing({ storedType }: TypedVersion, name: unknown): Problem {
+  if (storedType !== 'theme') return refusal('missingMedia');
   return name ? refusal('missingPresetTexture', { name: String(name) }) : refusal('missingTexture');
 }
 
@@ -71,7 +71,7 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
 
   const excused = new Set(manifest.absentMedia);
   const notInBackup = new Set<string>();
-  async function readChecked(part: Part): Promise<Shelved[]> {
+  async function readChecked(part: Part): Promise<TypedVersion[]> {
     const records = await backup.readPart(part);
     for (const record of records) {
       const fields = mediaFields(record);
@@ -97,8 +97,8 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
         if (type === 'tracker' && deletedAt === null) preview.trackerIds.push(id);
       }
       if (part !== parts.at(-1)) stretch.lastId = afterId;
-      for await (const { range, steps } of compareStretch(device.store, stretch)) {
-        noteSteps(preview, { ...range, type, part, changes: 0, lacked: 0, newer: 0 }, steps);
+      for await (const { range, plans } of compareStretch(device.store, stretch)) {
+        noteSteps(preview, { ...range, type, part, changes: 0, lacked: 0, newer: 0 }, plans);
         advance(0);
       }
     }

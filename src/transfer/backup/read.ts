@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { isRecordType } from '@/lib/records';
 import type { IncomingFile } from '@/platform/file-picker/types';
-import { parseJson, type Shelved } from '@/sync/record-line';
+import { parseJson, type TypedVersion } from '@/sync/record-line';
 import { decodeLines } from '@/sync/records-file';
 
 import {
@@ -25,7 +25,7 @@ import { listMembers, readMember, type Member } from './zip-reader';
 export interface Backup {
   manifest: Manifest;
   mediaHashes: ReadonlySet<string>;
-  readPart(part: Part): Promise<Shelved[]>;
+  readPart(part: Part): Promise<TypedVersion[]>;
   readMedia(hash: string): Promise<Uint8Array>;
 }
 
@@ -78,7 +78,7 @@ export async function openBackup(device: BackupDevice, file: IncomingFile): Prom
       const records = await decodeLines(device, await readChecked(byName.get(root + part.name), part.sha256));
       if (records === 'malformed' || records.length !== part.records) throw refusal('corrupt');
       if (part.type === 'foreign') return records.filter((record) => !isPurchase(record));
-      if (records.some(({ shelf }) => shelf !== part.type)) throw refusal(misfit);
+      if (records.some(({ storedType }) => storedType !== part.type)) throw refusal(misfit);
       return records;
     },
     readMedia: (hash) => readChecked(byHash.get(hash), hash),

@@ -1,5 +1,5 @@
-import { join } from 'node:path';
 import { copyFileSync, existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
 
 import { deleteTracker, eraseTrackers } from '@/actions/deleted';
@@ -15,7 +15,7 @@ import { emptyDevice, withBackups } from '../../../test/support/backups';
 import { addEveryRecord } from '../../../test/support/every-record';
 import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
-import { syncInTurn, temporaryDirectory, twoDevices } from '../../../test/support/sync-devices';
+import { syncEach, temporaryDirectory, twoDevices } from '../../../test/support/sync-devices';
 import { BACKED_UP_SHELVES } from './format';
 import { settleRestore } from './journal';
 import { StalePreview } from './restore';
@@ -63,7 +63,7 @@ test('only what the preview lists is written, newer entries stay, and other devi
   await act(phone.store, editEntry, entries[0], { value: 10 });
   await phone.store.write((tx) => tx.remove('entry', [entries[1]]));
   await phone.log(water, 4);
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   const before = (await phone.versions()).entry;
 
   clock.advance(HOUR);
@@ -73,7 +73,7 @@ test('only what the preview lists is written, newer entries stay, and other devi
   const after = (await phone.versions()).entry;
   expect(after.slice(0, 2).map(({ updatedAt }) => updatedAt)).toEqual([clock.now(), clock.now()]);
   expect(after.slice(2)).toEqual(before.slice(2));
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   expect(await laptop.values()).toEqual([1, 2, 3, 4]);
   expect(await phone.rows('SELECT sum FROM day_totals')).toEqual([{ sum: 10 }]);
 });
@@ -115,7 +115,7 @@ test('records on both sides of many parts are matched, past the free limit of tr
   const { phone, laptop: other, clock } = await twoDevices();
   const [source, laptop] = [withBackups(phone), withBackups(other)];
   const steps = await source.track('Steps');
-  await syncInTurn(source, laptop);
+  await syncEach(source, laptop);
   for (let count = 0; count < 9; count++) await Promise.all([source.track(`A${count}`), laptop.track(`B${count}`)]);
   for (const [value, { store }] of [laptop, source, laptop, source, laptop].entries()) {
     clock.advance(1);
@@ -131,7 +131,7 @@ test('records on both sides of many parts are matched, past the free limit of tr
 
 test('a save goes in between the turns of a restore, which sync gets only once it is whole', async () => {
   const { phone, laptop, water } = await backedUp();
-  await syncInTurn(phone, laptop);
+  await syncEach(phone, laptop);
   await phone.store.write((tx) =>
     tx.createMany('entry', Array(5000).fill(checkedEntry(tx, { trackerId: water, value: 1 }))),
   );
@@ -149,7 +149,7 @@ test('a save goes in between the turns of a restore, which sync gets only once i
 describe('erasing', () => {
   test('what was erased stays erased, with children that this device never had', async () => {
     const { phone, laptop, water } = await backedUp();
-    await syncInTurn(phone, laptop);
+    await syncEach(phone, laptop);
     await laptop.attach(await laptop.log(water, 9), 'glass');
     await act(phone.store, deleteTracker, water);
     await act(phone.store, eraseTrackers, [water]);
@@ -173,7 +173,7 @@ describe('erasing', () => {
 
   test('what only the backup has erased goes to Recently Deleted', async () => {
     const { phone, laptop, entries } = await backedUp();
-    await syncInTurn(phone, laptop);
+    await syncEach(phone, laptop);
     await laptop.store.write((tx) => tx.erase('entry', [entries[0]]));
     await phone.restore(await withBackups(laptop).backUp());
     expect(await phone.rows('SELECT value FROM entries WHERE deleted_at IS NOT NULL')).toEqual([{ value: 1 }]);

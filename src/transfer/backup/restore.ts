@@ -9,24 +9,24 @@ import { packAdditions } from '@/db/version-writer';
 import { Problem } from '@/lib/problem';
 import { isResident } from '@/lib/records';
 import type { Version } from '@/lib/records/version';
-import { inTurns } from '@/sync/batches';
+import { versionBatches } from '@/sync/batches';
 import { mergeForeign } from '@/sync/foreign';
 import { oneAhead } from '@/sync/one-ahead';
 import { Cancelled, counting, type Progress } from '@/transfer/progress';
 
+import { compareStretch, versionsWithin, type RecordPlan } from './compare';
 import { refusal, type BackupDevice, type Part } from './format';
 import { JOB, noteRestore, settleRestore } from './journal';
 import type { Difference, Preview } from './preview';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
-import { compareStretch, versionsWithin, type Step } from './steps';
 import { RECORDS_A_PHOTO } from './write';
 
 // Nearly all of a long restore is media and history. Those go first, in short turns that are held from sync and can be
 // taken back. One last transaction writes the trackers, settings and the like, and with it the restore has happened.
 
 /** More than in other jobs: behind the progress sheet, no save that waits for a commit is being watched. */
-const BATCHES_A_COMMIT = 50;
+const BATCHES_PER_COMMIT = 50;
 
 export type RestoreMode = 'keep' | 'replace';
 
@@ -58,16 +58,16 @@ function versionReader(backup: Backup): (difference: Difference) => Promise<Vers
 }
 
 /** Works out the steps of a difference again and writes them. It refuses any other number than the preview had. */
-async function takeSteps(
+async function applyPlans(
   tx: Transaction,
   { mode, trackerIds }: Restoring,
   difference: Difference,
   theirs: readonly Version[],
-): Promise<Step[]> {
+): Promise<RecordPlan[]> {
   const within: Pick<Store, 'read' | 'deviceId'> = { read: (work) => work(tx), deviceId: tx.deviceId };
-  const taken: Step[] = [];
-  for await (const { steps } of compareStretch(within, { ...difference, theirs, trackerIds }))
-    taken.push(...steps.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer'));
+  const taken: RecordPlan[] = [];
+  for await (const { plans } of compareStretch(within, { ...difference, theirs, trackerIds }))
+    taken.push(...plans.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer'));
   if (taken.length !== stepsIn(mode, difference)) throw new StalePreview();
   const versions = taken.flatMap(({ write }) => write ?? []);
   await tx.merge(difference.type, versions, { publish: true });
@@ -87,15 +87,15 @@ function writeHistory(restoring: Restoring, differences: readonly Difference[]):
     const { theirs, packed } = await readNext();
     if (isAllNew && packed) await tx.add(packed);
     else {
-      const steps = await takeSteps(tx, restoring, difference, theirs);
-      const replaced = steps.flatMap(({ ours, write }) =>
+      const plans = await applyPlans(tx, restoring, difference, theirs);
+      const replaced = plans.flatMap(({ ours, write }) =>
         ours && write ? { before: ours, replacedAt: write.updatedAt } : [],
       );
       if (replaced.length > 0) await keepReplaced(tx.sql, { type, replaced });
     }
     restoring.advance(stepsIn(restoring.mode, difference));
   });
-  return restoring.store.writeBatches(batches, { heldBy: JOB }, BATCHES_A_COMMIT);
+  return restoring.store.writeBatches(batches, { heldBy: JOB }, BATCHES_PER_COMMIT);
 }
 
 async function addMedia({ media, backup, advance }: Restoring, hashes: readonly string[]): Promise<void> {
@@ -113,10 +113,10 @@ async function lackedMedia({ media }: BackupDevice, { mediaHashes }: Backup): Pr
 /** What the backup's own device could not read is passed on by the rule of sync. */
 async function passOnForeign(tx: Transaction, backup: Backup): Promise<void> {
   for (const part of backup.manifest.parts.filter(({ type }) => type === 'foreign')) {
-    for (const [shelf, versions] of inTurns(await backup.readPart(part)).flat()) {
-      if (shelf === 'foreign')
-        await enqueueLastWritten(tx.sql, shelf, (await mergeForeign(tx, versions)).won.length, null);
-      else await tx.merge(shelf, versions, { publish: true });
+    for (const [storedType, versions] of versionBatches(await backup.readPart(part)).flat()) {
+      if (storedType === 'foreign')
+        await enqueueLastWritten(tx.sql, storedType, (await mergeForeign(tx, versions)).won.length, null);
+      else await tx.merge(storedType, versions, { publish: true });
     }
   }
 }
@@ -130,7 +130,7 @@ async function complete(
   const { backup, mode, advance } = restoring;
   const versionsIn = versionReader(backup);
   for (const difference of differences) {
-    await takeSteps(tx, restoring, difference, await versionsIn(difference));
+    await applyPlans(tx, restoring, difference, await versionsIn(difference));
     advance(stepsIn(mode, difference));
   }
   await passOnForeign(tx, backup);

@@ -8,8 +8,8 @@ import { pageVersions } from '@/db/repos/versions';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
-import { CHARACTERS_A_FILE, RECORDS_A_TURN } from '@/sync/limits';
-import { encodeLine, type Shelved } from '@/sync/record-line';
+import { CHARACTERS_A_FILE, RECORDS_PER_BATCH } from '@/sync/limits';
+import { encodeLine, type TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
 
 import {
@@ -57,7 +57,7 @@ export class BackupWriter {
   ) {}
 
   /** The records of a type must come in order of id. */
-  async addRecords(type: string, records: readonly Shelved[]): Promise<void> {
+  async addRecords(type: string, records: readonly TypedVersion[]): Promise<void> {
     if (records.length === 0) return;
     const text = `${records.map(encodeLine).join('\n')}\n`;
     if (text.length > CHARACTERS_A_FILE && records.length > 1) {
@@ -115,21 +115,21 @@ export async function writeBackup(
 
   const mediaNames = new Map<string, string>();
   // Children go first, so that whatever is saved meanwhile, none is in the backup without its parent.
-  for (const shelf of [...BACKED_UP_SHELVES].reverse()) {
-    const pageAfter = (id: string): Promise<Shelved[]> =>
+  for (const storedType of [...BACKED_UP_SHELVES].reverse()) {
+    const pageAfter = (id: string): Promise<TypedVersion[]> =>
       store.read(async ({ sql }) => {
         // What a restore has changed so far is held, and would be missing from the backup.
         if (await isAnyReplaced(sql)) throw refusal('restoring');
-        return (await pageVersions(sql, shelf, id, RECORDS_A_TURN)).map((version) => ({ shelf, version }));
+        return (await pageVersions(sql, storedType, id, RECORDS_PER_BATCH)).map((version) => ({ storedType, version }));
       });
     for (let page = await pageAfter(''); page.length > 0;) {
       advance(page.length);
       for (const fields of holdsMedia ? page.map(mediaFields) : []) {
-        const extension = shelf === 'theme' ? '.jpg' : (EXTENSIONS.get(fields?.mimeType) ?? '');
+        const extension = storedType === 'theme' ? '.jpg' : (EXTENSIONS.get(fields?.mimeType) ?? '');
         if (fields) mediaNames.set(fields.mediaHash, fields.mediaHash + extension);
       }
       const kept = page.filter((record) => !isPurchase(record));
-      [page] = await Promise.all([pageAfter(page[page.length - 1].version.id), writer.addRecords(shelf, kept)]);
+      [page] = await Promise.all([pageAfter(page[page.length - 1].version.id), writer.addRecords(storedType, kept)]);
     }
   }
 

@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { loadNotes } from '@/db/repos/exports';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, meantUnitId, optionOf, starsOf } from '@/lib/catalog/values';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Region } from '@/lib/locale';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/precision';
@@ -45,7 +45,7 @@ function textCell(text: string): string {
   return /[",;\t\r\n]|^\s|\s$/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
 
-function valueCell({ t, locale }: Wording, tracker: Tracker, entry: Entry): string {
+function valueCell({ t, locale }: FormatContext, tracker: Tracker, entry: Entry): string {
   if (entry.value === null)
     return textCell(optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text ?? '');
   if (tracker.kind === 'yesno') return t(entry.value ? 'common.yes' : 'common.no').toLowerCase();
@@ -53,7 +53,7 @@ function valueCell({ t, locale }: Wording, tracker: Tracker, entry: Entry): stri
 }
 
 /** A preset's id. A custom unit's would mean nothing elsewhere, so its size stands for it: "30 g scoops". */
-function unitIdCell({ catalog, locale }: Wording, unit: Unit): string {
+function unitIdCell({ catalog, locale }: FormatContext, unit: Unit): string {
   if (!unit.custom) return unit.id;
   const preset = [catalog.units.get(unit.size?.unitId ?? null), ...catalog.units.offered].find(
     (other) => other && !other.custom && other.dimension === unit.dimension,
@@ -62,33 +62,33 @@ function unitIdCell({ catalog, locale }: Wording, unit: Unit): string {
   return size ? textCell(`${withoutNoise(size)} ${preset.id} ${unitLabel(unit, locale)}`) : '';
 }
 
-function rowOf(wording: Wording, tracker: Tracker, entry: Entry, note: string): Row {
-  const { catalog, locale } = wording;
+function rowOf(formatContext: FormatContext, tracker: Tracker, entry: Entry, note: string): Row {
+  const { catalog, locale } = formatContext;
   const unit = catalog.units.get(meantUnitId(catalog, entry));
   const kind = tracker.kind === 'connected' ? 'number' : tracker.kind;
   return {
     tracker: textCell(tracker.name),
     // With a "T", an offset or milliseconds, Excel would not show it as a date.
     timestamp: isoWallTime(entry).replace('T', ' ').slice(0, -'.000'.length),
-    value: valueCell(wording, tracker, entry),
+    value: valueCell(formatContext, tracker, entry),
     unit: unit ? textCell(unitLabel(unit, locale)) : '',
     note: textCell(note),
     utc_offset: `UTC${isoOffset(entry)}`,
     kind,
     aggregation: kind !== 'number' ? '' : tracker.meter ? 'meter' : tracker.aggregation,
-    unit_id: unit ? unitIdCell(wording, unit) : '',
+    unit_id: unit ? unitIdCell(formatContext, unit) : '',
     stars: kind === 'rating' ? String(starsOf(tracker)) : '',
   };
 }
 
 /** One row for each entry, in the value and unit that it was logged in. */
 export async function writeCsv(job: ExportJob, write: Write): Promise<void> {
-  const separator = separatorIn(job.wording.locale);
+  const separator = separatorIn(job.formatContext.locale);
   const line = (cells: readonly string[]): string => `${cells.join(separator)}\r\n`;
   await write(strToU8(BYTE_ORDER_MARK + line(COLUMNS)));
   await visitEntries(job, async (tracker, entries) => {
     const notes = await job.store.read((reader) => loadNotes(reader, entries));
-    const rows = entries.map((entry, index) => rowOf(job.wording, tracker, entry, notes[index]));
+    const rows = entries.map((entry, index) => rowOf(job.formatContext, tracker, entry, notes[index]));
     await write(strToU8(rows.map((row) => line(COLUMNS.map((column) => row[column]))).join('')));
   });
 }

@@ -5,7 +5,7 @@ import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { pageEntries, type Scope } from '@/db/repos/exports';
 import type { Store } from '@/db/store';
 import type { Tracker } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import type { Entry } from '@/lib/records';
 import type { DayRun } from '@/lib/row-geometry';
 import { wallTime, type DayRange, type Moment } from '@/lib/time/days';
@@ -13,7 +13,7 @@ import type { Progress } from '@/transfer/progress';
 
 export interface ExportJob extends Scope {
   store: Store;
-  wording: Wording;
+  formatContext: FormatContext;
   progress: Progress;
 }
 

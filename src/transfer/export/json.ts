@@ -5,7 +5,7 @@ import { readTypesInUse } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { living, type Tracker } from '@/lib/catalog';
 import { meantUnitId, optionOf } from '@/lib/catalog/values';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { formulaText } from '@/lib/formulas/text';
 import { withoutNoise } from '@/lib/precision';
 import { RECORD_TYPES, RECORDS, RESIDENT_TYPES, type Entry, type RecordType, type Stored } from '@/lib/records';
@@ -39,20 +39,20 @@ function itemOf(type: RecordType, record: { id: string }): Item {
   return Object.fromEntries(['id', ...names].map((name) => [name, (record as Item)[name] ?? undefined]));
 }
 
-function unitName({ catalog, locale }: Wording, unitId: string | null): string | undefined {
+function unitName({ catalog, locale }: FormatContext, unitId: string | null): string | undefined {
   const unit = catalog.units.get(unitId);
   return unit ? unitLabel(unit, locale) : undefined;
 }
 
-function trackerItem(wording: Wording, tracker: Tracker): Item {
+function trackerItem(formatContext: FormatContext, tracker: Tracker): Item {
   const options = tracker.options.flatMap(({ label, removed }) => (removed ? [] : [label]));
-  const unit = unitName(wording, tracker.unitId);
-  const formula = tracker.formula === null ? undefined : formulaText(wording, tracker.formula);
+  const unit = unitName(formatContext, tracker.unitId);
+  const formula = tracker.formula === null ? undefined : formulaText(formatContext, tracker.formula);
   return { ...itemOf('tracker', tracker), unit, formula, options: tracker.kind === 'choice' ? options : undefined };
 }
 
-function entryItem(wording: Wording, tracker: Tracker, entry: Entry): Item {
-  const unitId = meantUnitId(wording.catalog, entry);
+function entryItem(formatContext: FormatContext, tracker: Tracker, entry: Entry): Item {
+  const unitId = meantUnitId(formatContext.catalog, entry);
   const value = entry.value ?? optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
   return {
     id: entry.id,
@@ -60,7 +60,7 @@ function entryItem(wording: Wording, tracker: Tracker, entry: Entry): Item {
     tracker: tracker.name,
     timestamp: timestampOf(entry),
     value: tracker.kind === 'yesno' && entry.value !== null ? entry.value !== 0 : value,
-    unit: unitName(wording, unitId),
+    unit: unitName(formatContext, unitId),
     unitId: unitId ?? undefined,
     note: entry.note ?? undefined,
     sessionId: entry.sessionId ?? undefined,
@@ -68,7 +68,7 @@ function entryItem(wording: Wording, tracker: Tracker, entry: Entry): Item {
   };
 }
 
-const sessionItem = ({ catalog }: Wording, session: Stored<'session'>): Item => ({
+const sessionItem = ({ catalog }: FormatContext, session: Stored<'session'>): Item => ({
   id: session.id,
   checkinId: session.checkinId,
   checkin: catalog.records.checkin.get(session.checkinId)?.name,
@@ -94,8 +94,8 @@ async function withOwned<Owner extends { id: string }>(
 
 /** One JSON object, with a line for each item. An export of everything also has check-ins, cards, rules and themes. */
 export async function writeJson(job: ExportJob, write: Write): Promise<void> {
-  const { store, wording, trackers, range } = job;
-  const { catalog } = wording;
+  const { store, formatContext, trackers, range } = job;
+  const { catalog } = formatContext;
 
   async function writeList(
     name: string,
@@ -113,7 +113,7 @@ export async function writeJson(job: ExportJob, write: Write): Promise<void> {
   const head = { format: 'notchbook-export', version: 1, exportedAt: timestampOf(momentNow(store.clock)), ...dates };
   await write(strToU8(JSON.stringify(head, null, 2).slice(0, -'\n}'.length)));
 
-  await writeList('trackers', (add) => add(trackers.map((tracker) => trackerItem(wording, tracker))));
+  await writeList('trackers', (add) => add(trackers.map((tracker) => trackerItem(formatContext, tracker))));
   const hasAll = catalog.trackers.every(({ id, kind }) => kind === 'connected' || idsOf(trackers).includes(id));
   for (const type of isAllTime && hasAll ? SETUP_TYPES : [])
     await writeList(listName(type), (add) => add(living(catalog.records, type).map((record) => itemOf(type, record))));
@@ -122,13 +122,13 @@ export async function writeJson(job: ExportJob, write: Write): Promise<void> {
     for (let afterId = ''; ;) {
       const page = await store.read((reader) => pageSessions(reader, job, afterId, ENTRIES_A_PAGE));
       if (page.length === 0) return;
-      await add(await withOwned(store, page, (session) => sessionItem(wording, session)));
+      await add(await withOwned(store, page, (session) => sessionItem(formatContext, session)));
       afterId = page[page.length - 1].id;
     }
   });
   await writeList('entries', (add) =>
     visitEntries(job, async (tracker, page) =>
-      add(await withOwned(store, page, (entry) => entryItem(wording, tracker, entry))),
+      add(await withOwned(store, page, (entry) => entryItem(formatContext, tracker, entry))),
     ),
   );
   await write(strToU8('\n}\n'));

@@ -5,7 +5,7 @@ import type { DecimalMark } from '@/lib/numbers/read';
 
 import type { DayOrder } from './dates';
 import type { Evidence, Profile } from './survey';
-import type { Source } from './types';
+import type { ImportFile } from './types';
 
 export interface Settled<Way extends string> {
   way: Way;
@@ -27,7 +27,7 @@ export function settleDayOrder(evidence: Evidence<DayOrder>, locale: Locale, ans
 /** One mark for the whole file, from the cells of these trackers. */
 export function settleMark(
   profiles: readonly Profile[],
-  { format, likelyMark }: Source,
+  { format, likelyMark }: ImportFile,
   locale: Locale,
   answer?: DecimalMark,
 ): Settled<DecimalMark> {

@@ -1,7 +1,7 @@
 import { MINUTE, type Moment } from '@/lib/time/days';
 import type { UnitChoice } from '@/lib/units/custom';
 import type { KeptFiles } from '@/platform/files/types';
-import { RECORDS_A_TURN } from '@/sync/limits';
+import { RECORDS_PER_BATCH } from '@/sync/limits';
 
 import type { RowMoment } from './moments';
 import { Sorter } from './sorter';
@@ -99,9 +99,9 @@ export class EntryList {
   }
 
   /** The wanted entries, oldest first, as many at a time as one turn at the database takes. */
-  async *inTurns(isWanted: (entry: ListedEntry) => boolean = () => true): AsyncGenerator<ListedEntry[]> {
+  async *batches(isWanted: (entry: ListedEntry) => boolean = () => true): AsyncGenerator<ListedEntry[]> {
     const rankOf = ranker();
-    let turn: ListedEntry[] = [];
+    let batch: ListedEntry[] = [];
     for await (const rows of this.sorter.sorted()) {
       for (const [at, place, line, utcOffset, keyOffset, target, unit, value, fingerprint, note] of rows) {
         const key = `${at + keyOffset * MINUTE}:${fingerprint}:${rankOf(at, fingerprint)}`;
@@ -116,13 +116,13 @@ export class EntryList {
           note,
           key,
         };
-        if (isWanted(entry) && turn.push(entry) === RECORDS_A_TURN) {
-          yield turn;
-          turn = [];
+        if (isWanted(entry) && batch.push(entry) === RECORDS_PER_BATCH) {
+          yield batch;
+          batch = [];
         }
       }
     }
-    if (turn.length > 0) yield turn;
+    if (batch.length > 0) yield batch;
   }
 
   private numberOf(unit: UnitChoice): number {

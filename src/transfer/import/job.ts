@@ -6,7 +6,7 @@ import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
 import { packAdditions, type Packed } from '@/db/version-writer';
-import { RECORDS_A_TURN } from '@/sync/limits';
+import { RECORDS_PER_BATCH } from '@/sync/limits';
 import { releaseJob } from '@/transfer/held';
 import { unwatched, type Progress } from '@/transfer/progress';
 
@@ -36,7 +36,7 @@ const note = (tx: Transaction, receipt: Receipt, stage: Journal['stage']): Promi
 
 /** The ids of the batch of an import's entries that starts at this place. */
 const idsFrom = ({ idStem, count }: Receipt, start: number): string[] =>
-  range(start, Math.min(count, start + RECORDS_A_TURN)).map(
+  range(start, Math.min(count, start + RECORDS_PER_BATCH)).map(
     (place) => idStem + place.toString(16).padStart(COUNTER_DIGITS, '0'),
   );
 
@@ -46,9 +46,9 @@ function batchesOf(
   progress: Progress,
   work: (tx: Transaction, start: number) => Promise<void>,
 ): Batch[] {
-  return range(0, count, RECORDS_A_TURN).map((start) => async (tx) => {
+  return range(0, count, RECORDS_PER_BATCH).map((start) => async (tx) => {
     await work(tx, start);
-    progress(Math.min(1, (start + RECORDS_A_TURN) / count));
+    progress(Math.min(1, (start + RECORDS_PER_BATCH) / count));
   });
 }
 

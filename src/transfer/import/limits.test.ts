@@ -13,7 +13,7 @@ import {
   MAX_UNPACKED_MEGABYTES,
   MEGABYTE,
 } from './limits';
-import { openSource } from './open';
+import { openImportFile } from './open';
 import { countAdded } from './outcome';
 
 const LOOP = zipSync(
@@ -37,7 +37,7 @@ const FILES = [
 test('a file past the size limit is refused without being read', async () => {
   const read = async (_, end) => (end ? new Uint8Array(end) : expect.unreachable());
   const file = { name: 'huge.csv', mimeType: '', size: MAX_FILE_MEGABYTES * MEGABYTE + 1, read };
-  await expect(openSource(file, String)).rejects.toThrow('importing.problem.tooLarge');
+  await expect(openImportFile(file, String)).rejects.toThrow('importing.problem.tooLarge');
 });
 
 test('too many rows, characters in a line, trackers or unpacked bytes are refused', async () => {

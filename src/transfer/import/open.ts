@@ -16,7 +16,7 @@ import { onlyData, type TableReader } from './readers/table';
 import { readWide } from './readers/wide';
 import { countOf, rowReader, type Parser } from './rows';
 import { inMemory, openText, type Bytes, type Text } from './text';
-import type { Column, Format, Role, Source } from './types';
+import type { Column, Format, ImportFile, Role } from './types';
 
 /** Each app is known by headers that only it writes. */
 const APPS: { format: Format; headers: string[]; reader: TableReader }[] = [
@@ -59,7 +59,7 @@ async function startOf(text: Text): Promise<string> {
   return start;
 }
 
-async function openTable(parser: Parser, text: Text, t: Translate): Promise<Source> {
+async function openTable(parser: Parser, text: Text, t: Translate): Promise<ImportFile> {
   const start = await startOf(text);
   if (!/\S/.test(start)) throw new Problem('importing.problem.empty');
   const layout = findLayout(parser, start);
@@ -90,7 +90,7 @@ const explained = ({ size, read }: IncomingFile): Bytes => ({
 });
 
 /** Opens a file, or cells pasted from a spreadsheet. What can't be imported at all is thrown as a `Problem`. */
-export async function openSource(input: IncomingFile | string, t: Translate): Promise<Source> {
+export async function openImportFile(input: IncomingFile | string, t: Translate): Promise<ImportFile> {
   const { Papa } = await import('./libraries');
   const file = typeof input === 'string' ? inMemory(strToU8(input)) : explained(input);
   const isZip = String.fromCharCode(...(await file.read(0, 4))) === 'PK\x03\x04';

@@ -60,4 +60,4 @@ export const countAdded = ({ outcomes }: Plan): number => sum(outcomes.values(),
 export const countWritten = (plan: Plan): number => countAdded(plan) + plan.corrections.length;
 
 export const additionsOf = ({ list, leftOut, outcomes }: Plan): AsyncGenerator<ListedEntry[]> =>
-  list.inTurns(({ place, target }) => !leftOut.has(place) && outcomes.get(target)!.refused === 0);
+  list.batches(({ place, target }) => !leftOut.has(place) && outcomes.get(target)!.refused === 0);

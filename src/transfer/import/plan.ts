@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import { readImportedUnit } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
-import type { Wording } from '@/lib/describe';
+import type { FormatContext } from '@/lib/describe';
 import { textProblem } from '@/lib/entry-rules';
 import type { DecimalMark } from '@/lib/numbers/read';
 import type { Message } from '@/lib/problem';
@@ -18,9 +18,9 @@ import { momentReader, type RowMoment } from './moments';
 import { BadRows, Outcome, type Plan } from './outcome';
 import { pacer } from './pace';
 import { applyTrackerLimit, keepNew } from './sift';
-import { surveySource } from './survey';
+import { surveyFile } from './survey';
 import { chooseTargets, type TargetChoice } from './targets';
-import type { Chunk, Column, Item, Source } from './types';
+import type { Chunk, Column, ImportFile, Item } from './types';
 import { valueReaders, type Reading } from './values';
 
 /** What the user changed in the preview. */
@@ -99,19 +99,19 @@ async function followEarlierUnits(reader: Reader, plan: Plan, { targets }: Choic
 
 export async function planImport(
   device: ImportDevice,
-  source: Source,
+  importFile: ImportFile,
   choices: Choices,
-  { t, locale }: Omit<Wording, 'catalog'>,
+  { t, locale }: Omit<FormatContext, 'catalog'>,
   progress: Progress = unwatched,
 ): Promise<Plan> {
   const { store } = device;
-  const columns = choices.columns ?? source.columns;
-  const survey = await surveySource(source, columns, between(progress, 0, 0.3));
-  const context: ImportContext = { catalog: store.catalog, locale, format: source.format };
+  const columns = choices.columns ?? importFile.columns;
+  const survey = await surveyFile(importFile, columns, between(progress, 0, 0.3));
+  const context: ImportContext = { catalog: store.catalog, locale, format: importFile.format };
   const targets = chooseTargets(survey.profiles, choices.targets, context);
   const numbers = targets.filter(({ tracker }) => tracker.kind === 'number').map(({ profile }) => profile);
   const dayOrder = settleDayOrder(survey.dayOrder, locale, choices.dayOrder);
-  const decimalMark = settleMark(numbers, source, locale, choices.decimalMark);
+  const decimalMark = settleMark(numbers, importFile, locale, choices.decimalMark);
 
   const included = targets.filter((target) => target.included);
   const readers: CellReaders = {
@@ -119,7 +119,7 @@ export async function planImport(
     values: valueReaders(included, decimalMark.way, context, t),
   };
   const read = { list: new EntryList(device.scratch, targets), badRows: new BadRows() };
-  await readEntries(read, source.read(columns), readers, between(progress, 0.3, 0.75));
+  await readEntries(read, importFile.read(columns), readers, between(progress, 0.3, 0.75));
 
   const outcomes = new Map(targets.map((target) => [target, new Outcome()]));
   const plan: Plan = { ...read, outcomes, leftOut: new Marks(read.list.size), corrections: [], dayOrder, decimalMark };
@@ -128,7 +128,7 @@ export async function planImport(
   followed.push(...(await store.read((reader) => followEarlierUnits(reader, plan, choices))));
   if (followed.length > 0) {
     const redirected = { ...choices, targets: new Map([...(choices.targets ?? []), ...followed]) };
-    return planImport(device, source, redirected, { t, locale }, progress);
+    return planImport(device, importFile, redirected, { t, locale }, progress);
   }
   // Faults in the file come first, or the limit's many rows would bury them.
   plan.badRows.listed.sort((a, b) => a.line - b.line);

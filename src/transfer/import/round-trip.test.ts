@@ -52,9 +52,9 @@ async function storeWithHistory() {
 async function csvOf(store, tag) {
   const { catalog } = store;
   const locale = localeFor(tag);
-  const wording = { t: translatorFor(locale), locale, catalog };
+  const formatContext = { t: translatorFor(locale), locale, catalog };
   const parts = [];
-  const job = { store, wording, trackers: catalog.trackers, range: ALL_DAYS, progress: () => undefined };
+  const job = { store, formatContext, trackers: catalog.trackers, range: ALL_DAYS, progress: () => undefined };
   await writeCsv(job, async (bytes) => void parts.push(bytes));
   return Buffer.concat(parts);
 }

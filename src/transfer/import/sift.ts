@@ -39,7 +39,7 @@ export async function keepNew(plan: Plan, store: Store, context: ImportContext, 
   const pace = pacer(progress);
   const claimed = new Marks(await store.read(readLastEntryNumber));
   let done = 0;
-  for await (const rows of plan.list.inTurns()) {
+  for await (const rows of plan.list.batches()) {
     const known = await store.read((reader) => findKnown(reader, rows, context.format, claimed));
     for (const row of rows) {
       const outcome = plan.outcomes.get(row.target)!;
@@ -70,7 +70,7 @@ export async function applyTrackerLimit(plan: Plan, catalog: Catalog, progress: 
 
   const pace = pacer(progress);
   const reason: Message = { key: 'importing.row.pastLimit', params: { limit: FREE_TRACKER_LIMIT } };
-  for await (const rows of plan.list.inTurns()) {
+  for await (const rows of plan.list.batches()) {
     for (const { place, line, target } of rows)
       if (refused.has(target) && !plan.leftOut.has(place))
         plan.badRows.add({ line, reason, tracker: target.tracker.name });

@@ -18,7 +18,7 @@ import { noteStep, type Climb } from './climb';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
 import { pacer } from './pace';
-import type { Column, Item, Series, Source } from './types';
+import type { Column, ImportFile, Item, Series } from './types';
 
 /** How many cells can be read only one way, and the first that reads differently each way. */
 export interface Evidence<Way extends string> {
@@ -129,12 +129,16 @@ function noteDate(evidence: Evidence<DayOrder>, cell: string): void {
 }
 
 /** Reads the whole file for what no one row can tell: kinds, units, and how numbers and dates are written. */
-export async function surveySource(source: Source, columns: readonly Column[], progress: Progress): Promise<Survey> {
+export async function surveyFile(
+  importFile: ImportFile,
+  columns: readonly Column[],
+  progress: Progress,
+): Promise<Survey> {
   const pace = pacer(progress);
   const profiles = new Map<string, Profile>();
   const dayOrder: Evidence<DayOrder> = { votes: { dmy: 0, mdy: 0 } };
   let [count, lastDate] = [0, ''];
-  for await (const { items, share } of source.read(columns)) {
+  for await (const { items, share } of importFile.read(columns)) {
     for (const item of items) {
       if ('reason' in item) continue;
       let profile = profiles.get(item.series.id);

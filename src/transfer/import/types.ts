@@ -63,7 +63,7 @@ export interface Chunk {
 }
 
 /** An opened file, which can be read any number of times. */
-export interface Source {
+export interface ImportFile {
   format: Format;
   /** Empty where the format fixes what each column means. */
   columns: Column[];

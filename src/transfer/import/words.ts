@@ -1,5 +1,5 @@
 import { meantUnitId } from '@/lib/catalog/values';
-import { describeEntry, type Wording } from '@/lib/describe';
+import { describeEntry, type FormatContext } from '@/lib/describe';
 import { isolated } from '@/lib/direction';
 import { editableNumber } from '@/lib/numbers/format';
 import { readNumberWith } from '@/lib/numbers/read';
@@ -20,7 +20,10 @@ export interface Question {
 }
 
 /** What the file leaves open, with its own cell read each way. */
-export function questionsOf({ dayOrder, decimalMark }: Plan, { t, locale }: Omit<Wording, 'catalog'>): Question[] {
+export function questionsOf(
+  { dayOrder, decimalMark }: Plan,
+  { t, locale }: Omit<FormatContext, 'catalog'>,
+): Question[] {
   const [date, number] = [dayOrder.doubtful, decimalMark.doubtful];
   const questions: Question[] = [];
   if (date) {
@@ -52,20 +55,20 @@ export const describeBadRow = ({ tracker, reason }: BadRow, t: Translate): strin
   (tracker === undefined ? '' : `${tracker}: `) + t(reason.key, reason.params);
 
 /** "Fuel, Jan 8, 2025: 42 L → 24 L", or "Fuel, 42 L: Jan 8, 2025 → Jan 9, 2025". */
-export function describeCorrection({ row, entry, of }: Correction, wording: Wording): string {
-  const { locale, catalog } = wording;
+export function describeCorrection({ row, entry, of }: Correction, format: FormatContext): string {
+  const { locale, catalog } = format;
   const { value, target } = row;
   // Both numbers read as the file has them.
   const tracker = { ...target.tracker, unitId: meantUnitId(catalog, entry) };
   const sameTime = formatTime(entry, locale) === formatTime(row, locale);
   const when = (moment: Moment): string =>
     formatDay(dayOf(moment, 0), 'shortWithYear', locale) + (sameTime ? '' : ` ${formatTime(moment, locale)}`);
-  const was = describeEntry(wording, tracker, entry);
+  const was = describeEntry(format, tracker, entry);
   if (of === 'time') return `${isolated(tracker.name)}, ${isolated(was)}: ${when(entry)} → ${when(row)}`;
   const unitId = isBare(row) ? tracker.unitId : row.unit.unitId;
   const now =
     typeof value === 'number'
-      ? describeEntry(wording, tracker, { ...entry, value, unitId, writtenAt: Infinity })
+      ? describeEntry(format, tracker, { ...entry, value, unitId, writtenAt: Infinity })
       : value;
   return `${isolated(tracker.name)}, ${when(entry)}: ${was} → ${now}`;
 }

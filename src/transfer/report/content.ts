@@ -55,16 +55,16 @@ type Listed = Pick<ReportSection, 'rows'> & { whole: Bucket };
 const overlap = (a: DayRange, b: DayRange): DayRange => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) });
 
 async function listEntries(reader: Reader, job: ReportJob, tracker: Tracker, room: number): Promise<Listed> {
-  const { wording, range } = job;
+  const { formatContext, range } = job;
   const listing = await openListing(reader, { tracker, range, sort: NEWEST_FIRST });
   const listed = await loadRows(reader, listing, { start: 0, end: Math.min(room, listing.total) });
   const rows = listed.map(({ entry, rise, notes }) => ({
     at: entry.at,
-    date: formatDay(dayOf(entry, 0), 'mediumWithYear', wording.locale),
-    time: formatTime(entry, wording.locale),
+    date: formatDay(dayOf(entry, 0), 'mediumWithYear', formatContext.locale),
+    time: formatTime(entry, formatContext.locale),
     value:
-      describeEntry(wording, tracker, entry) +
-      (rise === null ? '' : ` (+${joinParts(numberParts(wording, tracker, rise))})`),
+      describeEntry(formatContext, tracker, entry) +
+      (rise === null ? '' : ` (+${joinParts(numberParts(formatContext, tracker, rise))})`),
     notes,
   }));
   return { rows, whole: (await loadSeries(reader, tracker, [range]))[0] };
@@ -72,7 +72,7 @@ async function listEntries(reader: Reader, job: ReportJob, tracker: Tracker, roo
 
 /** A formula has no entries, so its result for each day stands in for them. */
 async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, room: number): Promise<Listed> {
-  const { wording, calendar } = job;
+  const { formatContext, calendar } = job;
   const range = overlap(job.range, await loadHistoryRange(reader, [tracker], calendar.today));
   const days = (await loadSeries(reader, tracker, splitRange(range, 'day', 0))).filter(({ value }) => value !== null);
   const [min = null, max = null] = extent(days, ({ value }) => value);
@@ -83,9 +83,9 @@ async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, roo
     .slice(0, room)
     .map(({ from, value }) => ({
       at: from * DAY,
-      date: formatDay(from, 'mediumWithYear', wording.locale),
+      date: formatDay(from, 'mediumWithYear', formatContext.locale),
       time: '',
-      value: describeAggregate(wording, tracker, value),
+      value: describeAggregate(formatContext, tracker, value),
       notes: [],
     }));
   const totals = { ...noTotals(), entries: count, count, sum: (average ?? 0) * count, min, max };
@@ -93,7 +93,7 @@ async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, roo
 }
 
 async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Promise<ChartModel | null> {
-  const { wording, calendar, theme, range } = job;
+  const { formatContext, calendar, theme, range } = job;
   const timeframe = { calendar, period: 'all', shift: 0 } as const;
   const timelineFor = async (trackers: readonly Tracker[]): Promise<Timeline> => {
     const { from, to } = await loadHistoryRange(reader, trackers, calendar.today);
@@ -105,17 +105,17 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
   // Nothing from outside the chosen dates may get into a bar.
   const ranges = whole.map((bucket) => overlap(bucket, range));
   const model = chartModel(
-    { ...wording, ...timeframe, theme, type: 'trend', view: undefined, trackers: [tracker], compact: false },
+    { ...formatContext, ...timeframe, theme, type: 'trend', view: undefined, trackers: [tracker], compact: false },
     { form: 'trend', timeline: { span, ranges }, buckets: await loadSeries(reader, tracker, ranges), compared: [] },
   );
   const isCut = whole[0].from < range.from || (whole[whole.length - 1].to > range.to && range.to < calendar.today);
-  if (isCut && span !== 'week') model?.notes.push(wording.t('exporting.report.cutEnds'));
+  if (isCut && span !== 'week') model?.notes.push(formatContext.t('exporting.report.cutEnds'));
   return model;
 }
 
 /** One section for each tracker. They share the rows equally, and what a small one leaves goes to the larger. */
 export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
-  const { store, trackers, range, wording, progress } = job;
+  const { store, trackers, range, formatContext, progress } = job;
   const counts = await store.read((reader) => loadEntryCounts(reader, trackers, range));
   const smallestFirst = [...trackers].sort((a, b) => counts.get(a.id)! - counts.get(b.id)!);
   const sections = new Map<Tracker, ReportSection>();
@@ -126,7 +126,7 @@ export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
     await store.read(async (reader) => {
       const { rows, whole } = await list(reader, job, tracker, room);
       const chart = whole.totals.entries > 0 ? await loadTrend(reader, job, tracker) : null;
-      sections.set(tracker, { tracker, rows, chart, ...summaryOf(wording, tracker, whole) });
+      sections.set(tracker, { tracker, rows, chart, ...summaryOf(formatContext, tracker, whole) });
       rowsLeft -= rows.length;
     });
     progress(sections.size / trackers.length);

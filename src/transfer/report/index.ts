@@ -16,15 +16,17 @@ export interface Report {
   pageCount: number;
 }
 
-async function describeDates({ store, trackers, range, wording }: ReportJob): Promise<string> {
+async function describeDates({ store, trackers, range, formatContext }: ReportJob): Promise<string> {
   const days = range.from === ALL_DAYS.from ? await store.read((reader) => loadExtent(reader, trackers)) : range;
-  if (!days) return wording.t('charts.allTime');
-  return [...new Set([days.from, days.to])].map((day) => formatDay(day, 'shortWithYear', wording.locale)).join(' – ');
+  if (!days) return formatContext.t('charts.allTime');
+  return [...new Set([days.from, days.to])]
+    .map((day) => formatDay(day, 'shortWithYear', formatContext.locale))
+    .join(' – ');
 }
 
 /** `name` is what a print dialog calls the file, and `font` is Inter as a `data:` address. */
 export async function makeReport(job: ReportJob, name: string, font: string): Promise<Report> {
-  const { t, locale } = job.wording;
+  const { t, locale } = job.formatContext;
   const sections = await loadSections(job);
   const paper = paperIn(locale);
   const { width, height } = pageOn(paper);

@@ -75,7 +75,7 @@ function addFigures(pages: Pages, figures: readonly PeriodFigure[]): void {
 }
 
 /** Every tracker's figures on a line, ahead of their sections. */
-function addOverview(pages: Pages, { wording: { t } }: ReportJob, sections: readonly ReportSection[]): void {
+function addOverview(pages: Pages, { formatContext: { t } }: ReportJob, sections: readonly ReportSection[]): void {
   const titles = [t('exporting.report.count'), t('trackers.figures.average'), t('trackers.figures.range')];
   const columns = titles.map((title, index): Column => ({ title, width: index === 0 ? 80 : 190, look: 'words' }));
   const cellOf = (figure: PeriodFigure | undefined, title: string): string =>
@@ -92,7 +92,7 @@ function addOverview(pages: Pages, { wording: { t } }: ReportJob, sections: read
 }
 
 /** `listed` of `all` entries. */
-function startList(pages: Pages, { wording: { t } }: ReportJob, listed: number, all: number): void {
+function startList(pages: Pages, { formatContext: { t } }: ReportJob, listed: number, all: number): void {
   pages.need(LIST_START);
   pages.skip(GAP.medium);
   if (listed === all) return;
@@ -101,7 +101,7 @@ function startList(pages: Pages, { wording: { t } }: ReportJob, listed: number, 
 }
 
 function addRows(pages: Pages, job: ReportJob, { tracker, rows, count }: ReportSection): void {
-  const { t } = job.wording;
+  const { t } = job.formatContext;
   const cells = rows.map((row) => ({ ...row, note: row.notes.join('\n') }));
   const has = (field: ListField): boolean => cells.some((row) => row[field] !== '');
   const dateWidth = rows.some(({ date }) => date.length > USUAL_DATE_LETTERS) ? LONG_DATE_WIDTH : DATE_WIDTH;
@@ -124,7 +124,7 @@ function addRows(pages: Pages, job: ReportJob, { tracker, rows, count }: ReportS
 }
 
 function addDiary(pages: Pages, job: ReportJob, diary: Diary): void {
-  const { t } = job.wording;
+  const { t } = job.formatContext;
   const { sections } = diary;
   const rows = diaryRows(diary);
   const hasNotes = rows.some(({ notes }) => notes.length > 0);
@@ -153,10 +153,10 @@ function addDiary(pages: Pages, job: ReportJob, diary: Diary): void {
 }
 
 function addSummary(pages: Pages, job: ReportJob, section: ReportSection): void {
-  const { t } = job.wording;
+  const { t } = job.formatContext;
   const { tracker, count, figures, chart } = section;
   if (count === 0) return addParagraph(pages, t('exporting.noEntries'));
-  const caption = captionOf(job.wording, tracker);
+  const caption = captionOf(job.formatContext, tracker);
   if (caption) addParagraph(pages, caption);
   addFigures(pages, figures);
   if (chart) {
@@ -170,7 +170,7 @@ function addSummary(pages: Pages, job: ReportJob, section: ReportSection): void 
 
 /** With several trackers, all the figures and charts come before the first list of entries. */
 export function addSections(pages: Pages, job: ReportJob, sections: readonly ReportSection[]): void {
-  const { t, catalog } = job.wording;
+  const { t, catalog } = job.formatContext;
   const filled = sections.filter(({ count }) => count > 0);
   if (sections.length === 1) {
     addSummary(pages, job, sections[0]);

@@ -30,7 +30,7 @@ export class Pages {
 
   /** Turns the page unless this much fits on it. */
   need(height: number): void {
-    if (this.used > 0 && this.used + height > this.height) this.turn();
+    if (this.used > 0 && this.used + height > this.height) this.batch();
   }
 
   add(height: number, content?: Markup): void {
@@ -71,7 +71,7 @@ export class Pages {
     }
   }
 
-  private turn(): void {
+  private batch(): void {
     this.all.push([]);
     this.used = 0;
   }

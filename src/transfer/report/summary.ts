@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { aggregateParts, NO_NUMBER, numberParts, type Wording } from '@/lib/describe';
+import { aggregateParts, NO_NUMBER, numberParts, type FormatContext } from '@/lib/describe';
 import { describeFormula } from '@/lib/formulas/text';
 import { formatNumber } from '@/lib/numbers/format';
 import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/period-figures';
@@ -12,34 +12,34 @@ export interface Summary {
   figures: PeriodFigure[];
 }
 
-function figuresAfterCount(wording: Wording, tracker: Tracker, whole: Bucket): PeriodFigure[] {
-  const { t } = wording;
-  if (tracker.kind === 'yesno') return periodFigures(wording, tracker, whole, null);
-  if (measureOf(tracker) === 'count') return periodFigures(wording, tracker, whole, null).slice(1);
+function figuresAfterCount(formatContext: FormatContext, tracker: Tracker, whole: Bucket): PeriodFigure[] {
+  const { t } = formatContext;
+  if (tracker.kind === 'yesno') return periodFigures(formatContext, tracker, whole, null);
+  if (measureOf(tracker) === 'count') return periodFigures(formatContext, tracker, whole, null).slice(1);
 
   const mean = averageOf(whole.totals);
-  const average = mean === null ? NO_NUMBER : numberParts(wording, tracker, mean, 'rounded');
-  const aggregate = aggregateParts(wording, tracker, whole.value);
+  const average = mean === null ? NO_NUMBER : numberParts(formatContext, tracker, mean, 'rounded');
+  const aggregate = aggregateParts(formatContext, tracker, whole.value);
   const addsUp = measureOf(tracker) === 'sum' && tracker.kind !== 'calculated';
   return [
     { label: t('trackers.figures.average'), parts: addsUp ? average : aggregate },
-    { label: t('trackers.figures.range'), parts: rangeParts(wording, tracker, whole.totals) },
+    { label: t('trackers.figures.range'), parts: rangeParts(formatContext, tracker, whole.totals) },
     ...(addsUp ? [{ label: t('trackers.figures.total'), parts: aggregate }] : []),
   ];
 }
 
-export function summaryOf(wording: Wording, tracker: Tracker, whole: Bucket): Summary {
+export function summaryOf(formatContext: FormatContext, tracker: Tracker, whole: Bucket): Summary {
   const count = whole.totals.entries;
-  const parts = { figure: formatNumber(count, wording.locale), unit: '' };
-  const rest = count > 0 ? figuresAfterCount(wording, tracker, whole) : [];
-  return { count, figures: [{ label: wording.t('exporting.report.count'), parts }, ...rest] };
+  const parts = { figure: formatNumber(count, formatContext.locale), unit: '' };
+  const rest = count > 0 ? figuresAfterCount(formatContext, tracker, whole) : [];
+  return { count, figures: [{ label: formatContext.t('exporting.report.count'), parts }, ...rest] };
 }
 
 /** What the figures are of, where a reader could take them for something else. */
-export function captionOf(wording: Wording, tracker: Tracker): string | null {
-  const { t } = wording;
+export function captionOf(formatContext: FormatContext, tracker: Tracker): string | null {
+  const { t } = formatContext;
   if (tracker.meter) return t('exporting.report.ofRises');
   if (tracker.kind === 'calculated')
-    return t('exporting.report.ofResults', { formula: describeFormula(wording, tracker.formula) });
+    return t('exporting.report.ofResults', { formula: describeFormula(formatContext, tracker.formula) });
   return tracker.kind === 'number' && measureOf(tracker) === 'sum' ? t('exporting.report.ofEntries') : null;
 }

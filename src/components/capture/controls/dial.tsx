@@ -20,7 +20,7 @@ import { ValueInput, ValueReading } from './value-input';
 
 const SIZE = 248;
 const CENTRE = SIZE / 2;
-const FACE = 160;
+const DIAL = 160;
 const DIAL_KEYS: typeof STEP_KEYS = { ...STEP_KEYS, ArrowRight: 1, ArrowLeft: -1 };
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -95,7 +95,7 @@ export function DialControl(control: ControlProps): ReactNode {
             <View style={[styles.marker, { backgroundColor: control.accent.graphic }]} />
           </View>
         </GestureDetector>
-        <ValueInput control={{ ...control, onInput: type }} noteId={noteId} onSteps={turn} style={styles.face} />
+        <ValueInput control={{ ...control, onInput: type }} noteId={noteId} onSteps={turn} style={styles.content} />
       </View>
       <ValueReading control={control} noteId={noteId} />
     </Column>
@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   ring: { ...StyleSheet.absoluteFill, overflow: 'hidden', borderRadius: RADIUS.round, cursor: 'pointer' },
   ticks: { pointerEvents: 'none' },
   marker: { position: 'absolute', top: 1, left: CENTRE - 3, width: 6, height: 32, borderRadius: RADIUS.round },
-  face: { width: FACE, height: FACE, borderRadius: RADIUS.round },
+  content: { width: DIAL, height: DIAL, borderRadius: RADIUS.round },
 });

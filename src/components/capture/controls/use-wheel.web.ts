@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 // A wheel's notch is more than this and makes one step; a trackpad's small moves add up to it.
-const PIXELS_A_STEP = 30;
+const PIXELS_PER_STEP = 30;
 
 export function useWheel(view: RefObject<View | null>, onSteps: (steps: number) => void): void {
   const step = useEffectEvent(onSteps);
@@ -13,7 +13,7 @@ export function useWheel(view: RefObject<View | null>, onSteps: (steps: number) 
       if (event.ctrlKey) return;
       event.preventDefault();
       travelled -= event.deltaY;
-      if (Math.abs(travelled) < PIXELS_A_STEP) return;
+      if (Math.abs(travelled) < PIXELS_PER_STEP) return;
       step(Math.sign(travelled));
       travelled = 0;
     };

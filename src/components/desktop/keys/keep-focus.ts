@@ -11,15 +11,15 @@ import {
   successors,
   type PageItem,
 } from '@/commands/page-items';
-import { usePlace, type Place } from '@/components/nav/place';
+import { useCurrentPage, type Page } from '@/components/nav/current-page';
 
-function heirTo({ element, kind, subject, onArrive }: PageItem): () => HTMLElement | undefined {
+function heirTo({ element, kind, target, onArrive }: PageItem): () => HTMLElement | undefined {
   const pane = paneOf(element);
   const peers = (): HTMLElement[] => (pane ? itemsIn(pane).filter((peer) => itemAround(peer)?.kind === kind) : []);
   const index = peers().indexOf(element);
   const showsTheSame = (peer: HTMLElement): boolean =>
     (['trackerId', 'groupName', 'cardId', 'checkinId'] as const).every(
-      (id) => itemAround(peer)?.subject[id] === subject[id],
+      (id) => itemAround(peer)?.target[id] === target[id],
     );
   return () => {
     const left = peers();
@@ -77,11 +77,11 @@ function onReturningFocus(run: () => void): void {
 }
 
 /** A new screen starts from its title. A new selection takes focus with it, so that keys act on what is shown. */
-export function followPlace({ path, id }: Place, before: Place): void {
-  if (document.querySelector(OVERLAY)) return onReturningFocus(() => followPlace(usePlace.getState(), before));
+export function followPage({ path, id }: Page, before: Page): void {
+  if (document.querySelector(OVERLAY)) return onReturningFocus(() => followPage(useCurrentPage.getState(), before));
   if (path !== before.path && !focusInPage()?.closest('main')) return focusScreenTitle();
 
-  const isSelected = (element: HTMLElement): boolean => Object.values(itemAround(element)?.subject ?? {}).includes(id);
+  const isSelected = (element: HTMLElement): boolean => Object.values(itemAround(element)?.target ?? {}).includes(id);
   const focused = focusedItem()?.element;
   const pane = paneOf(focused);
   if (!id || id === before.id) return;

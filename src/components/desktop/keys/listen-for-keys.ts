@@ -1,4 +1,4 @@
-import { focusedSubject, moveFocus } from '@/commands/focus';
+import { focusedTarget, moveFocus } from '@/commands/focus';
 import { commandForKey } from '@/commands/key-commands';
 import { commandContext, execute } from '@/commands/menu-items';
 import { firstShown, OVERLAY, returnFocus } from '@/commands/page-items';
@@ -76,7 +76,7 @@ function answer(app: App, event: KeyboardEvent): boolean {
 
   const inDialog = showsDialog();
   const context = commandContext(app);
-  const command = commandForKey(event, inField || inDialog ? 'field' : focusedSubject() ? 'item' : 'page', context);
+  const command = commandForKey(event, inField || inDialog ? 'field' : focusedTarget() ? 'item' : 'page', context);
   if (!command) return false;
   if (inDialog) answerAfterDialog(event, showsDialog, (key) => answer(app, key));
   // Taken although nothing runs, or the browser would open a window or change tabs.

@@ -32,7 +32,7 @@ const PAN_KEYS: Record<string, Point | undefined> = {
 const ZOOM_KEYS: Record<string, number | undefined> = { '+': 1, '=': 1, '-': -1 };
 const MOST_TRAVEL_OF_A_TAP = 6;
 // A trackpad's pinch arrives as a wheel with Ctrl, in much smaller amounts.
-const SCROLL_A_ZOOM_STEP = { wheel: 240, pinch: 70 };
+const SCROLL_PER_ZOOM_STEP = { wheel: 240, pinch: 70 };
 
 function pointIn(surface: Element, { clientX, clientY }: { clientX: number; clientY: number }): Point {
   const { left, top } = surface.getBoundingClientRect();
@@ -43,11 +43,11 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
   const t = useT();
   const surface = useRef<HTMLDivElement>(null);
   const pointers = useRef(new Map<number, Point>());
-  const travel = useRef(0);
+  const undoOrRedo = useRef(0);
 
   const turnWheel = useEffectEvent((event: WheelEvent) => {
     event.preventDefault();
-    onZoom(-event.deltaY / SCROLL_A_ZOOM_STEP[event.ctrlKey ? 'pinch' : 'wheel'], pointIn(surface.current!, event));
+    onZoom(-event.deltaY / SCROLL_PER_ZOOM_STEP[event.ctrlKey ? 'pinch' : 'wheel'], pointIn(surface.current!, event));
   });
   // React's own wheel listener is passive, and could not keep the page from scrolling.
   useEffect(() => {
@@ -58,7 +58,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
 
   const press = (event: PointerEvent): void => {
     if (event.button !== 0) return;
-    if (pointers.current.size === 0) travel.current = 0;
+    if (pointers.current.size === 0) undoOrRedo.current = 0;
     pointers.current.set(event.pointerId, pointIn(event.currentTarget, event));
     event.currentTarget.setPointerCapture(event.pointerId);
   };
@@ -69,7 +69,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
     const to = pointIn(event.currentTarget, event);
     const other = [...pointers.current.values()].find((point) => point !== from);
     pointers.current.set(event.pointerId, to);
-    travel.current += distance(from, to);
+    undoOrRedo.current += distance(from, to);
     const fingers = pointers.current.size;
     onPan({ x: (to.x - from.x) / fingers, y: (to.y - from.y) / fingers });
     if (!other) return;
@@ -78,7 +78,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
   };
 
   const release = (event: PointerEvent): void => {
-    const tapped = pointers.current.delete(event.pointerId) && travel.current <= MOST_TRAVEL_OF_A_TAP;
+    const tapped = pointers.current.delete(event.pointerId) && undoOrRedo.current <= MOST_TRAVEL_OF_A_TAP;
     if (tapped) onTap(pointIn(event.currentTarget, event));
   };
 

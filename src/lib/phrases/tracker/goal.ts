@@ -6,7 +6,7 @@ import { unitsWith } from '@/lib/units/custom';
 
 import { closing, OPENING, type Line } from './line';
 import { findQuantity, type Quantity } from './quantity';
-import { subjectOf } from './subjects';
+import { topicOf } from './topics';
 import { measureWordLanguage } from './unit-words';
 import { findAnnouncedUnit, isWeakName } from './units';
 import {
@@ -74,7 +74,7 @@ const isCurbed = (line: Line): boolean => CURBED.test(line.rest) && !GOING_WITHO
 /** Money for something that is bought: "Coffee $20 a week". */
 function isBudget(line: Line, { unit }: Quantity): boolean {
   if (line.context.catalog.units.get(unit?.choice.unitId ?? null)?.category !== 'money') return false;
-  const { units, level, earned } = subjectOf(line.text);
+  const { units, level, earned } = topicOf(line.text);
   return units.includes('money') && !level && !earned && !GROWN.test(line.rest);
 }
 

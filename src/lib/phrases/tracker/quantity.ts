@@ -5,7 +5,7 @@ import type { Unit } from '@/lib/units/types';
 
 import { AND_A_PART, quartersIn } from '../number-words';
 import type { Line, Span } from './line';
-import { subjectOf } from './subjects';
+import { topicOf } from './topics';
 import { couldBeUnit, knownUnit, looksPlural, ownUnit, sizedUnit } from './unit-words';
 import { FUNCTION_WORDS, LABELLED, SPELT_NUMBER, TIMES_WORDS } from './words';
 
@@ -81,7 +81,7 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
   const plain = valueOf(line, figures ?? spelt ?? '1', isClock ? line.context.catalog.units.get('h') : null);
   // In English a "mil" is a millilitre.
   if (plain === undefined || (thousands === ' mil' && language === 'en')) return null;
-  if (thousands === 'k' && !tail && subjectOf(line.text).units.startsWith('distance'))
+  if (thousands === 'k' && !tail && topicOf(line.text).units.startsWith('distance'))
     return withUnit(plain, { unitId: 'km' }, nowhere, limit);
   const value = (thousands ? plain * 1000 : plain) + sizeOf(part);
 

@@ -7,13 +7,13 @@ import { findUnit, spellingKey } from '@/lib/units/spellings';
 import type { Unit } from '@/lib/units/types';
 
 import { Line, type LineContext } from './line';
-import { subjectOf, usualUnits } from './subjects';
+import { topicOf, usualUnits } from './topics';
 import { EVERYDAY_WORDS, FUNCTION_WORDS, INITIALS, IRREGULAR_PLURALS, MEASURE_WORDS, NEVER_UNITS } from './words';
 
 /** The unit that a spelling means for this subject, such as fluid ounces for "Water oz". */
-function subjectUnit({ text, context }: Line, spelling: string): Unit | undefined {
+function topicUnit({ text, context }: Line, spelling: string): Unit | undefined {
   const { units } = context.catalog;
-  for (const { unitId } of usualUnits(subjectOf(text), context)) {
+  for (const { unitId } of usualUnits(topicOf(text), context)) {
     const toward = units.get(unitId);
     const unit = toward && findUnit(spelling, { units, region: context.locale.region, toward });
     if (unit && unit.dimension === toward.dimension) return unit;
@@ -24,7 +24,7 @@ function subjectUnit({ text, context }: Line, spelling: string): Unit | undefine
 export function knownUnit(line: Line, spelling: string): Unit | null {
   const { catalog, locale } = line.context;
   const unit = findUnit(spelling, { units: catalog.units, region: locale.region });
-  return unit && (subjectUnit(line, spelling) ?? unit);
+  return unit && (topicUnit(line, spelling) ?? unit);
 }
 
 /**
@@ -44,7 +44,7 @@ export function likelyUnit(line: Line, spelling: string, announced: boolean): Un
   const doubtful = announced
     ? !isSymbol && isSingular
     : isSingular || /^\p{L}$/u.test(key) || EVERYDAY_WORDS.has(key) || (INITIALS.has(key) && /^[A-Z]+$/.test(spelling));
-  return !doubtful || /^[ghlLms]$/.test(spelling) || subjectUnit(line, spelling) ? unit : null;
+  return !doubtful || /^[ghlLms]$/.test(spelling) || topicUnit(line, spelling) ? unit : null;
 }
 
 export const measureWordLanguage = (word: string): Language | undefined =>

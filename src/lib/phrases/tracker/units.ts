@@ -3,7 +3,7 @@ import { fold } from '@/lib/names';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { closing, type Line, type Span } from './line';
-import { subjectOf, usualUnits } from './subjects';
+import { topicOf, usualUnits } from './topics';
 import { couldBeUnit, knownUnit, likelyUnit, looksPlural, measureWordLanguage, ownUnit, sizedUnit } from './unit-words';
 import {
   COMPOUNDS,
@@ -53,7 +53,7 @@ function belongsToName(line: Line, phrase: string, start: number): boolean {
 
 /** A custom unit that the words before it are usually measured in: "rows" after "Knitting". */
 const usualOwnUnit = (line: Line, phrase: string, start: number): UnitChoice | undefined =>
-  usualUnits(subjectOf(line.text.slice(0, start)), line.context).find(
+  usualUnits(topicOf(line.text.slice(0, start)), line.context).find(
     ({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase),
   );
 
@@ -71,7 +71,7 @@ function announcedUnit(line: Line, phrase: string, start: number, language: Lang
   if (belongsToName(line, phrase, start)) return null;
   // "Time in meetings" and "Gasto en libros" say where it went, and "Lunch in Athens" names a place.
   const before = line.text.slice(0, start);
-  const spent = subjectOf(before).spent || leadingUnit(line) !== null;
+  const spent = topicOf(before).spent || leadingUnit(line) !== null;
   const isProperName = /^\p{Lu}/u.test(phrase) && / (?:in|en) +$/.test(before) && !usualOwnUnit(line, phrase, start);
   return couldBeUnit(phrase) && !isSetting && !spent && !isProperName ? ownUnit(line, phrase, language) : null;
 }

@@ -8,7 +8,7 @@ import { headerKey } from '../columns';
 import { MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../limits';
 import { readRows, type Parser, type Row } from '../rows';
 import { wholeText } from '../text';
-import type { Series, Source } from '../types';
+import type { ImportFile, Series } from '../types';
 import { itemMaker } from './table';
 
 const HABITS = /(?:^|\/)Habits\.csv$/;
@@ -58,7 +58,7 @@ function valueOf(written: string, measured: boolean): string {
   return code === '2' ? 'yes' : code;
 }
 
-export async function openLoop(bytes: Uint8Array, parser: Parser): Promise<Source> {
+export async function openLoop(bytes: Uint8Array, parser: Parser): Promise<ImportFile> {
   const files = await Promise.all(
     Object.entries(unpack(bytes)).map(async ([name, content]) => [name, await wholeText(content)]),
   );

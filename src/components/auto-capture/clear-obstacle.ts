@@ -1,0 +1,21 @@
+import type { App } from '@/context/app';
+import { checkReadiness } from '@/context/auto-capture';
+import { translate } from '@/context/language';
+import { obtainPermission } from '@/context/permissions';
+import { openPurchases } from '@/context/refusals';
+import type { Obstacle, Readiness } from '@/lib/auto-capture/obstacles';
+
+import { askForAddress } from './address-sheet';
+
+/** Leads the user to the fix, and gives how things stand after it. */
+export async function clearObstacle({ services }: App, obstacle: Obstacle): Promise<Readiness> {
+  if (obstacle === 'locked') openPurchases('attachments');
+  else if (obstacle === 'address') await askForAddress();
+  else {
+    await obtainPermission(services[obstacle].permission!, {
+      title: translate(`autoCapture.ask.${obstacle}.title`),
+      reason: translate(`autoCapture.ask.${obstacle}.reason`),
+    });
+  }
+  return checkReadiness(services);
+}

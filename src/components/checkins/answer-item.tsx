@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { CaptureControl } from '@/components/capture/capture-control';
+import { MeterRise } from '@/components/capture/meter-rise';
+import { useReadingContext } from '@/components/capture/use-reading-context';
+import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Column } from '@/components/ui/stack';
+import { SPACE, THUMB } from '@/constants/tokens';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
+import { grown, useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+import { readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
+import { describeLatest } from '@/lib/capture/moments';
+import { entryValue } from '@/lib/catalog/values';
+import type { Answer, Typed } from '@/lib/checkins/answers';
+import { describeEntry, unsaved } from '@/lib/describe';
+import type { Message } from '@/lib/problem';
+import type { Entry } from '@/lib/records';
+
+import { ANSWER } from './answer-keys';
+
+interface AnswerItemProps {
+  answer: Answer;
+  latest: Entry | undefined;
+  at: number | undefined;
+  error: Message | undefined;
+  focusFirst: boolean;
+  onChange(typed: Typed): void;
+}
+
+export function AnswerItem({ answer, latest, at, error, focusFirst, onChange }: AnswerItemProps): ReactNode {
+  const theme = useTheme();
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const context = useReadingContext();
+  const { wide, dense } = useLayout();
+  const { t, catalog } = format;
+  const { tracker, typed, entry } = answer;
+  const last = latest ? entryValue(catalog, tracker, latest) : null;
+
+  // What Quick Log would start with is offered, and counts only once it is taken.
+  const { input } = startingDraft(tracker, context, last);
+  const usual = input === '' || typed.input !== '' ? undefined : readInput(tracker, input, context).value;
+  const value = usual && describeEntry(format, tracker, unsaved(tracker, usual));
+  const status =
+    value === undefined ? (
+      answer.value && !error && <Icon name="checkmark-circle" color={theme.good.graphic} />
+    ) : (
+      <Chip
+        text={t('checkins.runner.use', { value })}
+        label={t('checkins.runner.useFor', { value, name: tracker.name })}
+        tabIndex={-1}
+        onPress={() => onChange({ input, unitId: tracker.unitId })}
+      />
+    );
+
+  return (
+    <Column gap="sm" dataSet={ANSWER} style={wide && styles.sideBySide}>
+      <ListRow
+        icon={tracker.icon}
+        color={tracker.color}
+        title={tracker.name}
+        detail={latest && describeLatest(format, tracker, latest, calendar)}
+        trailing={status}
+        style={[styles.heading, wide && styles.beside]}
+      />
+      <Column fill={wide} gap="sm">
+        <CaptureControl
+          compact
+          label={tracker.name}
+          tracker={{ ...tracker, unitId: typed.unitId }}
+          draft={touchedDraft(typed.input)}
+          last={last}
+          error={error}
+          focusFirst={focusFirst}
+          onSubmit={dense ? undefined : Keyboard.dismiss}
+          onChange={(draft) => onChange({ input: draft.input, unitId: typed.unitId })}
+        />
+        {tracker.meter && answer.number !== null && (
+          <MeterRise tracker={tracker} reading={answer.number} at={at} entryId={entry?.id} />
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
+  heading: { minHeight: THUMB, paddingVertical: 0 },
+  beside: { width: grown(340) },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Figure } from '@/components/ui/figure';
+import { ListRow } from '@/components/ui/list-row';
+import { Column } from '@/components/ui/stack';
+import { THUMB } from '@/constants/tokens';
+import { loadBackground } from '@/db/repos/form-background';
+import { useFormatContext } from '@/hooks/use-format-context';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import type { Tracker } from '@/lib/catalog';
+import { valueWith, type Answer } from '@/lib/checkins/answers';
+import { NO_NUMBER, numberParts } from '@/lib/describe';
+import { calculationOf } from '@/lib/formulas/calculation';
+import { describeFormula } from '@/lib/formulas/text';
+
+interface CalculatedItemProps {
+  tracker: Tracker;
+  answers: readonly Answer[];
+  /** Now, unless given. */
+  at: number | undefined;
+}
+
+/** A formula's result from what is on the form, as it is typed. */
+export function CalculatedItem({ tracker, answers, at }: CalculatedItemProps): ReactNode {
+  const format = useFormatContext();
+  const { narrow } = useLayout();
+  const { operands, fault, run } = calculationOf(format.catalog, tracker);
+  const own = answers.flatMap(({ entry }) => entry ?? []);
+  const background = useLive(loadBackground, [operands, at, own], { trackers: [tracker] }).last?.data;
+  const result = background && run((operand) => valueWith(answers, background, operand));
+  // A blank on the form needs no explaining.
+  const waits = answers.some(
+    (answer) => !answer.value && operands.some((operand) => operand.tracker.id === answer.tracker.id),
+  );
+  const reason = fault ?? (waits || typeof result === 'number' ? undefined : result);
+  const parts = typeof result === 'number' ? numberParts(format, tracker, result) : NO_NUMBER;
+  return (
+    <Column role="group" aria-label={tracker.name}>
+      <ListRow
+        icon={tracker.icon}
+        color={tracker.color}
+        title={tracker.name}
+        detail={reason ? format.t(reason.key, reason.params) : describeFormula(format, tracker.formula)}
+        stacks
+        trailing={
+          <Figure
+            parts={parts}
+            variant="title"
+            tone={parts === NO_NUMBER ? 'faint' : 'text'}
+            aria-live="polite"
+            style={!narrow && styles.figure}
+          />
+        }
+        style={styles.row}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: THUMB, paddingVertical: 0 }, figure: { maxWidth: '50%' } });

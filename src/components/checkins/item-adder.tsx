@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+
+import type { CheckinItem } from '@/actions/checkins';
+import { matching } from '@/components/palette/providers/matching';
+import { Chip } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/field';
+import { knownIcon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Column, Row } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { openPurchases } from '@/context/refusals';
+import { useFormatContext } from '@/hooks/use-format-context';
+import { useTheme } from '@/hooks/use-theme';
+import { nameProblem } from '@/lib/names';
+import { readTrackerLine } from '@/lib/phrases/tracker-line';
+import { freeTrackerSlots } from '@/lib/purchases';
+import { checkForm } from '@/lib/tracker-form/draft';
+import { newValues } from '@/lib/tracker-form/values';
+import { trackersOnShow } from '@/lib/tracker-groups';
+
+import { describeCheckinItem } from './item-list';
+
+interface ItemAdderProps {
+  items: readonly CheckinItem[];
+  typed: string;
+  onType(typed: string): void;
+  onAdd(item: CheckinItem): void;
+}
+
+const MOST_OFFERED = 12;
+
+/** One field that finds a tracker by name, or makes one from a line such as "Pages read 20 a day". */
+export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): ReactNode {
+  const theme = useTheme();
+  const format = useFormatContext();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const { t, catalog } = format;
+  const line = typed.trim();
+
+  const { draft, problems } = checkForm(newValues(readTrackerLine(line, format), {}, format), format);
+  const unused = trackersOnShow(catalog, showHidden || line !== '').filter(
+    ({ id, kind }) => kind !== 'connected' && !items.includes(id),
+  );
+  const found = line ? matching(unused, line, ({ name }) => name) : unused;
+  const newNames = items.flatMap((item) => (typeof item === 'string' ? [] : item.name));
+  const problem = line ? (Object.values(problems).at(0) ?? nameProblem(draft.name, newNames)) : undefined;
+  const offer = line && !problem ? describeCheckinItem(format, draft) : undefined;
+
+  const add = (item: CheckinItem): void => {
+    onType('');
+    onAdd(item);
+  };
+  const create = (): void => (freeTrackerSlots(catalog) > newNames.length ? add(draft) : openPurchases('unlimited'));
+  const takeFirst = (): void => {
+    if (line && found[0]) add(found[0].id);
+    else if (offer) create();
+  };
+
+  return (
+    <Column gap="sm">
+      <TextField
+        label={t('checkins.editor.add')}
+        placeholder={t('checkins.editor.addExample')}
+        hint={t('checkins.editor.addHint')}
+        value={typed}
+        enterKeyHint="done"
+        onChangeText={onType}
+        onSubmitEditing={takeFirst}
+      />
+      {found.length === 0 ? (
+        <FieldError error={problem} />
+      ) : (
+        <Row wrap gap="sm">
+          {found.slice(0, MOST_OFFERED).map(({ id, name, icon, color }) => (
+            <Chip
+              key={id}
+              text={name}
+              label={t('dashboard.addNamed', { name })}
+              icon={knownIcon(icon)}
+              trailingIcon="add"
+              accent={theme.accent(color)}
+              onPress={() => add(id)}
+            />
+          ))}
+        </Row>
+      )}
+      {offer && (
+        <ListRow
+          {...offer}
+          title={t('palette.create', { name: offer.title })}
+          stacks
+          trailing={<Chip icon="add" text={t('dashboard.add')} accent={theme.tint} />}
+          onPress={create}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chart } from '@/components/charts/chart';
+import { useDeferredLoaded } from '@/components/startup/deferred';
+import { Figure } from '@/components/ui/figure';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { loadSeries } from '@/db/repos/series';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import type { Tracker } from '@/lib/catalog';
+import { describePeriod } from '@/lib/charts/period-words';
+import { showsFigures } from '@/lib/charts/types';
+import { chartOf } from '@/lib/dashboard/card-chart';
+import { measuredParts } from '@/lib/dashboard/words';
+import { capitalised } from '@/lib/text';
+import type { DayRange } from '@/lib/time/days';
+
+import { CardHeader, Passive } from './parts';
+import type { CardBodyProps } from './types';
+
+const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
+const MAP_HEIGHTS = { narrow: 200, wide: 204 };
+const WIDTH_FOR_TOTAL_IN_HEADER = 280;
+const WIDTH_FOR_LARGE_TOTAL = 400;
+
+function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRange; room: number }): ReactNode {
+  const format = useFormatContext();
+  const { data } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
+  const value = data?.[0].value ?? null;
+  if (value === null) return null;
+  return (
+    <Passive style={room >= WIDTH_FOR_TOTAL_IN_HEADER && styles.total}>
+      <Figure
+        parts={measuredParts(format, tracker, value)}
+        variant={room >= WIDTH_FOR_LARGE_TOTAL ? 'title' : 'subheading'}
+      />
+    </Passive>
+  );
+}
+
+export function ChartCardBody({ card, period: pagePeriod, width, still }: CardBodyProps): ReactNode {
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const { wide, textScale } = useLayout();
+  const { type, period, isCut, range } = chartOf(card, pagePeriod, calendar);
+  const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
+  // Placed sooner, a map would bring in the rest of the app ahead of the other cards' numbers.
+  const waits = !useDeferredLoaded() && type === 'map';
+  const detail = isCut ? capitalised(format.t('charts.heatmap.lastYear')) : describePeriod(format, calendar, period);
+  const room = width / textScale;
+  const total = showsFigures(type) && <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />;
+
+  return (
+    <Column gap="md" style={styles.clear}>
+      <CardHeader card={card} width={width} icon="map" detail={detail}>
+        {room >= WIDTH_FOR_TOTAL_IN_HEADER && total}
+      </CardHeader>
+      {room < WIDTH_FOR_TOTAL_IN_HEADER && total}
+      {waits ? (
+        <Skeleton height={height} />
+      ) : (
+        <Chart
+          compact
+          type={type}
+          trackers={card.trackers}
+          period={period}
+          height={height}
+          expectedWidth={width}
+          still={still}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ clear: { pointerEvents: 'box-none' }, total: { maxWidth: '55%' } });

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useStreak } from '@/components/charts/use-streak';
+import { Loaded } from '@/components/ui/loaded';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
+import { useLayout } from '@/hooks/use-layout';
+import { useOverviews } from '@/hooks/use-overview';
+import { useTheme } from '@/hooks/use-theme';
+import { tallyToday } from '@/lib/dashboard/today';
+import { capitalised } from '@/lib/text';
+import { formatDay } from '@/lib/time/format';
+
+import { DayDots } from './day-dots';
+import { CardColumn, Passive } from './parts';
+import type { CardBodyProps } from './types';
+
+const SHADE = 'rgba(8, 15, 40, 0.24)';
+const WIDTH_FOR_THREE_PANES = 420;
+const WIDTH_FOR_LARGE_TYPE = 300;
+const LEAST_PANE_WIDTH = 104;
+const HEIGHT_FOR_DOTS = 200;
+
+export function HeroCardBody({ width, height }: CardBodyProps): ReactNode {
+  const theme = useTheme();
+  const { t, locale, catalog } = useFormatContext();
+  const { today } = useCalendar();
+  const { textScale } = useLayout();
+  const streaks = useStreak(null);
+  const overviews = useOverviews();
+  const data = streaks.data &&
+    overviews.data && { streak: streaks.data, ...tallyToday(catalog.trackers, overviews.data) };
+
+  return (
+    <Loaded live={{ ...(streaks.error ? streaks : overviews), data }} loading={false}>
+      {({ streak, entries, goals, goalsMet }) => {
+        const panes = [
+          { label: t('dashboard.hero.today'), value: t('common.entries', { count: entries }) },
+          goals > 0 && { label: t('dashboard.hero.goals'), value: t('dashboard.hero.met', { met: goalsMet, goals }) },
+          { label: t('dashboard.hero.best'), value: t('charts.streak.length.day', { count: streak.best }) },
+        ].filter((pane) => pane !== false);
+        return (
+          <CardColumn height={height}>
+            <Passive style={styles.words}>
+              <Text variant="label" tone="onFill">
+                {capitalised(formatDay(today, 'long', locale))}
+              </Text>
+              <Text variant={width >= WIDTH_FOR_LARGE_TYPE * textScale ? 'figure' : 'heading'} tone="onFill" level={2}>
+                {streak.current > 0 ? t('dashboard.hero.streak', { count: streak.current }) : t('dashboard.hero.start')}
+              </Text>
+            </Passive>
+            {height >= HEIGHT_FOR_DOTS && (
+              <DayDots
+                streak={streak}
+                width={width}
+                height={0}
+                colors={{ kept: ON_FILL, tick: theme.tint.fill, missed: SHADE, label: ON_FILL }}
+              />
+            )}
+            <Passive>
+              <Row gap="sm" wrap style={styles.panes}>
+                {panes.slice(0, width >= WIDTH_FOR_THREE_PANES * textScale ? 3 : 2).map(({ label, value }) => (
+                  <Column key={label} accessible style={[styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }]}>
+                    <Text variant="fine" tone="onFill">
+                      {label}
+                    </Text>
+                    <Text variant="subheading" tone="onFill">
+                      {value}
+                    </Text>
+                  </Column>
+                ))}
+              </Row>
+            </Passive>
+          </CardColumn>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: SPACE.xs, marginBottom: SPACE.xs },
+  panes: { alignItems: 'stretch' },
+  pane: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'space-between',
+    paddingVertical: SPACE.sm + 1,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: SHADE,
+  },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { StaleBadge } from '@/components/sources/stale-badge';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useT } from '@/hooks/use-t';
+import type { ShownCard } from '@/lib/dashboard/cards';
+import { cardTitle } from '@/lib/dashboard/words';
+
+/** Spreads a face's parts over its height. Presses between them reach the card. */
+export function CardColumn({ height, children }: { height: number; children: ReactNode }): ReactNode {
+  return <View style={[styles.column, { minHeight: height }]}>{children}</View>;
+}
+
+/** A part of a face that lets presses through to the card. */
+export function Passive({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[styles.passive, style]} />;
+}
+
+/** Keeps to the header, so that the figures of neighboring cards stand on one line. */
+export function UnderHeader({ children }: { children: ReactNode }): ReactNode {
+  const { wide } = useLayout();
+  return <Passive style={[styles.underHeader, wide && styles.airy]}>{children}</Passive>;
+}
+
+/** On a narrow screen only a card that has the row to itself can spare the room. */
+const NARROW_WIDTH_FOR_ICON = 200;
+
+interface CardHeaderProps {
+  card: ShownCard;
+  width: number;
+  detail: string;
+  /** For a card that has no tracker to take one from. */
+  icon?: string;
+  children?: ReactNode;
+}
+
+export function CardHeader({ card, width, detail, icon = 'grid', children }: CardHeaderProps): ReactNode {
+  const t = useT();
+  const { narrow, textScale } = useLayout();
+  const showsIcon = !narrow || width / textScale >= NARROW_WIDTH_FOR_ICON;
+  const tracker = card.trackers.at(0);
+  const hidden = card.trackers.some((shown) => shown.hidden);
+  return (
+    <Row gap="sm" style={styles.header}>
+      <Row fill gap="sm" style={styles.passive}>
+        {showsIcon && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
+        <Column fill>
+          <Text variant="strong" level={2} numberOfLines={card.checkin ? 2 : 1}>
+            {cardTitle(t, card)}
+          </Text>
+          <Text variant="fine" numberOfLines={2}>
+            {hidden ? `${t('dashboard.hidden')} · ${detail}` : detail}
+          </Text>
+          {tracker?.kind === 'connected' && (
+            <Row>
+              <StaleBadge trackerId={tracker.id} />
+            </Row>
+          )}
+        </Column>
+      </Row>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { justifyContent: 'space-between', gap: SPACE.xs, pointerEvents: 'box-none' },
+  header: { pointerEvents: 'box-none' },
+  underHeader: { marginTop: SPACE.xs, marginBottom: 'auto' },
+  airy: { marginTop: SPACE.lg },
+  passive: { pointerEvents: 'none' },
+});

@@ -1,0 +1,140 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Sparkline } from '@/components/charts/sparkline';
+import { useFormulaNote } from '@/components/formulas/use-formula-note';
+import { OneTapButton } from '@/components/trackers/one-tap-button';
+import { Figure } from '@/components/ui/figure';
+import { Loaded } from '@/components/ui/loaded';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACE, THUMB } from '@/constants/tokens';
+import { loadSummary, type Summary } from '@/db/repos/summary';
+import { useCalendar } from '@/hooks/use-calendar';
+import { useFormatContext } from '@/hooks/use-format-context';
+import { useLayout } from '@/hooks/use-layout';
+import { useLive } from '@/hooks/use-live';
+import { useTheme } from '@/hooks/use-theme';
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/catalog/values';
+import { describeLack, describeSpan, leadingParts } from '@/lib/dashboard/words';
+import { clamp } from '@/lib/numbers/clamp';
+import { progressColor, progressParts, progressToward } from '@/lib/overview';
+import { periodFigures } from '@/lib/period-figures';
+import { goalOf } from '@/lib/stats/goals';
+import { measureOf } from '@/lib/stats/totals';
+import type { Span } from '@/lib/time/periods';
+import { joinParts } from '@/lib/units/format';
+
+import { Headline } from './headline';
+import { CardColumn, CardHeader, Passive, UnderHeader } from './parts';
+import type { CardBodyProps } from './types';
+
+const WIDTH_FOR_BUTTON_IN_HEADER = 190;
+const HEADLINE_WIDTH = 170;
+const FIGURE_WIDTH = 130;
+const HEIGHT_OF_WORDS = 108;
+const SPARKLINE_HEIGHTS = { least: 24, most: 150 };
+
+interface ReadingProps extends Pick<CardBodyProps, 'width' | 'height'> {
+  tracker: Tracker;
+  span: Span;
+  summary: Summary;
+  /** Of the sparkline or the progress bar. */
+  graphWidth: number;
+}
+
+function Reading({ tracker, span, summary: { whole, parts }, width, height, graphWidth }: ReadingProps): ReactNode {
+  const theme = useTheme();
+  const format = useFormatContext();
+  const { textScale } = useLayout();
+  const { t } = format;
+  const figureWidth = FIGURE_WIDTH * textScale;
+  const goal = goalOf(format.catalog, tracker);
+  const progress = goal?.per === span ? progressToward(goal, whole.value) : null;
+
+  const [leading, ...others] = whole.value === null ? [] : periodFigures(format, tracker, whole, null);
+  const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH * textScale) / figureWidth)));
+  const noteFor = (): string | undefined => {
+    if (!leading) return progress ? undefined : describeLack(t, span, whole);
+    if (tracker.kind === 'number') return measureOf(tracker) === 'average' ? leading.label : undefined;
+    return beside.length === 0 && others[0] ? `${others[0].label}: ${joinParts(others[0].parts)}` : undefined;
+  };
+  const note = useFormulaNote(tracker) ?? noteFor();
+
+  const { least, most } = SPARKLINE_HEIGHTS;
+  const room = height - (HEIGHT_OF_WORDS + (note ? SPACE.lg : 0)) * textScale - (progress ? SPACE.xl : 0);
+  return (
+    <>
+      <UnderHeader>
+        <Row gap="xl">
+          <Column fill>
+            <Headline
+              parts={progress ? progressParts(format, tracker, progress) : leadingParts(format, tracker, whole)}
+              width={width - beside.length * figureWidth}
+            />
+            {note !== undefined && (
+              <Text variant="fine" numberOfLines={1}>
+                {note}
+              </Text>
+            )}
+          </Column>
+          {beside.map((figure) => (
+            <Column key={figure.label} accessible style={{ maxWidth: figureWidth }}>
+              <Text variant="fine">{figure.label}</Text>
+              <Figure parts={figure.parts} numberOfLines={tracker.kind === 'number' ? 2 : 1} />
+            </Column>
+          ))}
+        </Row>
+      </UnderHeader>
+      <Passive style={[styles.graph, { width: graphWidth }]}>
+        {(!progress || room >= least) && (
+          <Sparkline tracker={tracker} buckets={parts} width={graphWidth} height={clamp(room, least, most)} />
+        )}
+        {progress && (
+          <ProgressBar
+            label={t('dashboard.goalOf', { name: tracker.name })}
+            share={progress.share}
+            color={progressColor(theme, tracker, progress)}
+          />
+        )}
+      </Passive>
+    </>
+  );
+}
+
+export function SummaryCardBody({ card, period, width, height, still }: CardBodyProps): ReactNode {
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const [tracker] = card.trackers;
+  const live = useLive(loadSummary, [tracker, card.period ?? period, calendar], { trackers: [tracker] });
+  // The last numbers stay, under their own period's name, until the next arrive.
+  const span = live.last?.args[1] ?? card.period ?? period;
+
+  const inHeader = width >= WIDTH_FOR_BUTTON_IN_HEADER;
+  const button = !still && isLoggable(tracker) && (
+    <OneTapButton tracker={tracker} progress={null} style={inHeader ? styles.inHeader : styles.inCorner} />
+  );
+  const graphWidth = button && !inHeader ? width - THUMB : width;
+  return (
+    <CardColumn height={height}>
+      <CardHeader card={card} width={width} detail={describeSpan(format, calendar, span)}>
+        {inHeader && button}
+      </CardHeader>
+      <Loaded live={{ ...live, data: live.last }} loading={<Skeleton height={height / 2} />}>
+        {({ data, args }) => (
+          <Reading tracker={args[0]} span={span} summary={data} width={width} height={height} graphWidth={graphWidth} />
+        )}
+      </Loaded>
+      {!inHeader && button}
+    </CardColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  graph: { minHeight: SPARKLINE_HEIGHTS.least, justifyContent: 'center', gap: SPACE.md },
+  inHeader: { margin: -SPACE.xs },
+  inCorner: { position: 'absolute', right: -SPACE.sm, bottom: -SPACE.sm },
+});

@@ -1,0 +1,56 @@
+import { getLinkingURL } from 'expo-linking';
+import { useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+
+import { forgetLeftScreens } from '@/commands/targets';
+import { noteShown } from '@/context/navigation';
+import { readPreference, setPreference, type Preference } from '@/context/preferences';
+import { useLayout } from '@/hooks/use-layout';
+
+const LAST_PAGE: Preference<string> = { name: 'lastPlace', initial: '/' };
+const NOT_PAGES = ['(sheets)', '(forms)'];
+const WINDOW_USED = 'notchbook.windowUsed';
+
+/** The page on show, behind any dialog, and the record that it shows. */
+export interface Page {
+  path: string;
+  id?: string;
+}
+
+export const useCurrentPage = create<Page>(() => ({ path: '' }));
+
+export function PageKeeper(): ReactNode {
+  const path = usePathname();
+  const [group]: string[] = useSegments();
+  const { id } = useGlobalSearchParams<{ id?: string }>();
+
+  useEffect(() => {
+    noteShown(path, group === '(tabs)');
+    if (NOT_PAGES.includes(group)) return;
+    forgetLeftScreens();
+    useCurrentPage.setState({ path, id });
+    if (group !== '+not-found')
+      setPreference(LAST_PAGE, id && !path.includes(id) ? `${path}?id=${encodeURIComponent(id)}` : path);
+  }, [path, group, id]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') sessionStorage.setItem(WINDOW_USED, 'yes');
+  }, []);
+
+  return null;
+}
+
+function openedByLink(): boolean {
+  if (Platform.OS !== 'web') return getLinkingURL() !== null;
+  // In a window that has shown the app before, the bare address is a link to the Dashboard.
+  return location.pathname + location.search !== '/' || sessionStorage.getItem(WINDOW_USED) !== null;
+}
+
+/** Where a wide window was left, unless a link says where to start. Phones start on the Dashboard. */
+export function pageToResume(): string | undefined {
+  if (useLayout.getState().wide && !openedByLink()) return readPreference(LAST_PAGE);
+  // Left to itself the router would restore the fragment that it saw as it loaded, and with it a link's secret.
+  return Platform.OS === 'web' ? location.pathname + location.search : undefined;
+}

@@ -1,0 +1,39 @@
+import type { PaletteProvider } from '@/components/palette/types';
+import { openSession, startCheckin } from '@/context/open-checkin';
+import { checkinsOf, findCheckin, trackersOf } from '@/lib/checkins/checkins';
+import { describeWhen } from '@/lib/describe';
+import { excerptOf, holdsWords } from '@/lib/search';
+
+import { matching } from './matching';
+
+const MOST_FOUND = 5;
+export const MOST_NOTES = 10;
+
+export const findCheckins: PaletteProvider = ({ query, format: { t, catalog } }) => ({
+  title: t('common.pages.checkins'),
+  items: (query ? matching(checkinsOf(catalog), query, ({ name }) => name) : [])
+    .slice(0, MOST_FOUND)
+    .map((checkin) => ({
+      id: `checkin-${checkin.id}`,
+      icon: checkin.icon,
+      title: checkin.name,
+      detail: `${t('checkins.start')} · ${t('common.trackers', { count: trackersOf(catalog, checkin).length })}`,
+      run: () => startCheckin(checkin.id),
+    })),
+});
+
+export const findCheckinNotes: PaletteProvider = ({ query, sessions, format, calendar }) => ({
+  title: format.t('palette.groups.checkinNotes'),
+  items: sessions.flatMap((session) => {
+    const checkin = findCheckin(format.catalog, session.checkinId);
+    if (!checkin || !session.note || !holdsWords(session.note, query)) return [];
+    return {
+      id: `session-${session.id}`,
+      icon: checkin.icon,
+      title: session.note,
+      excerpt: excerptOf(session.note, query),
+      detail: `${checkin.name} · ${describeWhen(format, session, calendar)}`,
+      run: () => openSession(session.id),
+    };
+  }),
+});

@@ -1,0 +1,28 @@
+import type { PaletteProvider } from '@/components/palette/types';
+import { openEntry } from '@/context/logging';
+import { describeWhen, entryParts } from '@/lib/describe';
+import { excerptOf, holdsWords } from '@/lib/search';
+
+export const MOST_ENTRIES = 30;
+
+export const findEntries: PaletteProvider = ({ query, entries, format, calendar }) => ({
+  title: format.t(entries.length < MOST_ENTRIES ? 'palette.groups.entries' : 'palette.groups.newestEntries', {
+    most: MOST_ENTRIES,
+  }),
+  items: entries.flatMap((entry) => {
+    const tracker = format.catalog.trackerById.get(entry.trackerId);
+    const words = [entry.text, entry.note].filter(Boolean).join(' · ');
+    // Until this query is answered, the entries are those of the one before. The ones that still fit stay.
+    if (!tracker || !holdsWords(words, query)) return [];
+    return {
+      id: `entry-${entry.id}`,
+      icon: tracker.icon,
+      color: tracker.color,
+      title: words,
+      excerpt: excerptOf(words, query),
+      detail: `${tracker.name} · ${describeWhen(format, entry, calendar)}`,
+      value: entry.text === null ? entryParts(format, tracker, entry) : undefined,
+      run: () => openEntry(entry.id),
+    };
+  }),
+});

@@ -1,0 +1,22 @@
+import type { PaletteGroup, PaletteProvider, Search } from '@/components/palette/types';
+
+import { findCheckinNotes, findCheckins } from './checkins';
+import { findCommands } from './commands';
+import { findEntries } from './entries';
+import { offerLogs } from './logs';
+import { offerNewTracker } from './new-tracker';
+import { findTrackers } from './trackers';
+
+/** In the order that the palette shows them. */
+const PROVIDERS: PaletteProvider[] = [
+  offerLogs,
+  findTrackers,
+  findCheckins,
+  findCommands,
+  findEntries,
+  findCheckinNotes,
+  offerNewTracker,
+];
+
+export const answer = (search: Search): PaletteGroup[] =>
+  PROVIDERS.map((provider) => provider(search)).filter(({ items }) => items.length > 0);

@@ -1,0 +1,33 @@
+import type { PaletteProvider } from '@/components/palette/types';
+import { openTracker } from '@/context/open-tracker';
+import type { Tracker } from '@/lib/catalog';
+import { describeOverview } from '@/lib/overview';
+
+import { matching } from './matching';
+
+const MOST_RECENT = 4;
+const MOST_FOUND = 8;
+
+export const findTrackers: PaletteProvider = ({ query, trackers, overviews, format, calendar }) => {
+  const loggedAt = ({ id, createdAt }: Tracker): number => overviews?.get(id)?.latest?.at ?? createdAt;
+  const found = query
+    ? matching(trackers, query, ({ name }) => name).slice(0, MOST_FOUND)
+    : [...trackers].sort((a, b) => loggedAt(b) - loggedAt(a)).slice(0, MOST_RECENT);
+  return {
+    title: format.t(query ? 'common.pages.trackers' : 'palette.groups.recent'),
+    items: found.map((tracker) => {
+      const { id, icon, color, name } = tracker;
+      const overview = overviews?.get(id);
+      const now = overview && describeOverview(format, tracker, overview, calendar);
+      return {
+        id: `tracker-${id}`,
+        icon,
+        color,
+        title: name,
+        detail: now?.when,
+        value: now?.value,
+        run: () => openTracker(id),
+      };
+    }),
+  };
+};

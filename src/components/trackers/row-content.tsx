@@ -1,0 +1,139 @@
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
+
+import { CaptureBadge } from '@/components/auto-capture/capture-badge';
+import { Sparkline } from '@/components/charts/sparkline';
+import { Figure } from '@/components/ui/figure';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Box } from '@/components/ui/primitives';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { textSize } from '@/hooks/text-size';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+import type { Tracker } from '@/lib/catalog';
+import { clamp } from '@/lib/numbers/clamp';
+import { capturesAnything } from '@/lib/overview';
+
+import { useGlance, type Glance } from './use-glance';
+
+export const ROW_HEIGHT = 62;
+const SPARKLINE = { width: 56, height: 24 };
+const LETTER_WIDTH = 9.3;
+const DIGIT_WIDTH = 8.75;
+const LEAST_VALUE_WIDTH = 74;
+/** What a name and its value have to share. */
+const ROOM = { usual: 192, narrow: 152 };
+
+const countIn = (word: string, letters: RegExp): number => word.match(letters)?.length ?? 0;
+
+/** In letters, where a broad one counts for more and a thin one for less. */
+const longestWord = (text: string): number =>
+  Math.max(
+    ...text.split(' ').map((word) => word.length + countIn(word, /[mw]/gi) * 0.6 - countIn(word, /[ilt]/g) * 0.35),
+  );
+
+/** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
+const roomForName = (name: string): number => clamp(Math.max(name.length / 2, longestWord(name)), 8, 12) * LETTER_WIDTH;
+
+function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
+  const styles = useStyles();
+  const { narrow, cramped, textScale } = useLayout();
+  const color = glance?.latest?.color;
+  const isWords = tracker.kind === 'note' || tracker.kind === 'choice';
+  const nameWidth = roomForName(tracker.name);
+  const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * DIGIT_WIDTH;
+  const stacked = cramped || nameWidth + Math.max(numberWidth, LEAST_VALUE_WIDTH) > (narrow ? ROOM.narrow : ROOM.usual);
+  const beside =
+    numberWidth > LEAST_VALUE_WIDTH
+      ? { width: numberWidth * textScale }
+      : [
+          styles.usualValue,
+          textScale > 1 && (narrow ? styles.largeValue : { minWidth: LEAST_VALUE_WIDTH * textScale }),
+        ];
+  const value = glance?.hasValue && (
+    <Column style={!stacked && [styles.value, beside]}>
+      <Row gap="xs" style={styles.figure}>
+        {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
+        <Figure
+          parts={glance.value}
+          variant={tracker.kind === 'note' ? 'small' : 'strong'}
+          numberOfLines={2}
+          style={[styles.shrinks, !stacked && !isWords && styles.toEnd]}
+        />
+      </Row>
+      {glance.standing && (
+        <Text variant="fine" tone={glance.standing.tone} numberOfLines={2} style={!stacked && styles.toEnd}>
+          {glance.standing.text}
+        </Text>
+      )}
+    </Column>
+  );
+  return (
+    <Row gap="sm" style={styles.content}>
+      <IconTile icon={tracker.icon} color={tracker.color} />
+      <Column fill style={[styles.words, !stacked && { minWidth: nameWidth * textScale }]}>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
+          {tracker.name}
+        </Text>
+        {stacked && value}
+        <Row wrap style={styles.facts}>
+          {capturesAnything(tracker) && <CaptureBadge tracker={tracker} compact />}
+          {glance?.badge !== undefined && (
+            <Text variant="fine" style={[styles.badge, glance.warns && styles.warning]}>
+              {glance.badge}
+            </Text>
+          )}
+          <Text variant="fine" numberOfLines={1}>
+            {glance?.when ?? ' '}
+          </Text>
+        </Row>
+      </Column>
+      {!stacked && glance?.buckets.some(({ value }) => value !== null) && (
+        <Box style={styles.sparklinePlace}>
+          <Box style={styles.firstLine} />
+          <Box style={styles.latestDays}>
+            <Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} />
+          </Box>
+        </Box>
+      )}
+      {!stacked && value}
+    </Row>
+  );
+}
+
+/** Any change to the catalog reaches every row, and alters what few of them say. */
+const MemoizedContent = memo(Face, dequal);
+
+/** What a row shows: icon, name, when, sparkline and value. */
+export function TrackerRowContent({ tracker }: { tracker: Tracker }): ReactNode {
+  return <MemoizedContent tracker={tracker} glance={useGlance(tracker)} />;
+}
+
+const useStyles = themedStyles((theme) => ({
+  content: { minHeight: ROW_HEIGHT, paddingVertical: SPACE.sm },
+  words: { marginLeft: SPACE.xs, gap: 2 },
+  name: textSize(15, 19),
+  facts: { columnGap: SPACE.xs },
+  badge: {
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.xs,
+    color: theme.supporting,
+    backgroundColor: theme.inset,
+    overflow: 'hidden',
+  },
+  warning: { color: theme.warning.text, backgroundColor: theme.warning.wash },
+  // Short of room, a sparkline loses its oldest days, and then wraps out of sight. It gives up all of it, since a
+  // value that shrank by a hair would wrap or be cut.
+  sparklinePlace: { ...SPARKLINE, flexShrink: 100_000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  firstLine: { height: SPARKLINE.height },
+  latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
+  value: { alignItems: 'flex-end' },
+  usualValue: { flexShrink: 1, minWidth: LEAST_VALUE_WIDTH, maxWidth: '40%' },
+  largeValue: { maxWidth: '50%' },
+  figure: { maxWidth: '100%' },
+  shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight },
+  toEnd: { textAlign: 'right' },
+  swatch: { width: 14, height: 14, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
+}));

@@ -1,0 +1,90 @@
+import { SPACE, THUMB } from '@/constants/tokens';
+import type { Tracker } from '@/lib/catalog';
+import { roundedBox } from '@/lib/charts/shapes';
+import { sparklineMarks } from '@/lib/charts/sparkline';
+import { inBatches } from '@/lib/collections';
+import { describeSpan } from '@/lib/dashboard/words';
+import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/overview';
+import { offersOf, type Offer } from '@/lib/surfaces/offers';
+import type { Box, Drawing, WidgetLayout } from '@/lib/surfaces/tree';
+import { joinParts } from '@/lib/units/format';
+
+import {
+  button,
+  column,
+  drawing,
+  figure,
+  innerWidth,
+  linkTo,
+  row,
+  SPACER,
+  trackerHeading,
+  type WidgetContext,
+} from './parts';
+
+const LEAST_BUTTON_WIDTH = 42;
+const STACKED_BUTTON_HEIGHT = 40;
+const BAR_HEIGHT = 8;
+
+const widthFor = ({ title }: Offer): number => Math.max(LEAST_BUTTON_WIDTH, title.length * 7 + SPACE.md);
+
+/** As many offers as fit. Answers may take two rows, and lead on to Quick Log where some are left out. */
+function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box[] {
+  const { t, theme } = context;
+  const accent = theme.accent(tracker.color);
+  const offers = offersOf(context, tracker);
+  const opening = { link, label: t('widgets.open', { tracker: tracker.name }), grow: true };
+  if (offers.length === 0) return [row({}, button(t('widgets.logValue'), accent, true, opening))];
+
+  const isAmount = tracker.kind === 'number';
+  const fitting = (some: Offer[]): number => Math.floor(innerWidth(context) / Math.max(...some.map(widthFor)));
+  const leading = offers.filter((_, index) => index < fitting(offers.slice(0, index + 1)));
+  const across = isAmount ? Math.max(1, leading.length) : Math.max(2, fitting(offers));
+  const room = isAmount ? across : 2 * across;
+  const leadsOn = !isAmount && offers.length > room;
+  const buttons = offers.slice(0, leadsOn ? room - 1 : room).map(({ title, spoken, log }, index) => {
+    const label = t('widgets.logOffer', { value: spoken, tracker: tracker.name });
+    return button(title, accent, index === 0 && (isAmount || tracker.kind === 'yesno'), { log, label, grow: true });
+  });
+  if (leadsOn) buttons.push(button(t('common.more'), accent, false, opening));
+
+  const rows = Math.ceil(buttons.length / across);
+  const sized = buttons.map((one) => ({ ...one, height: rows > 1 ? STACKED_BUTTON_HEIGHT : THUMB }));
+  return [...inBatches(sized, Math.ceil(sized.length / rows))].map((some) => row({ gap: SPACE.xs }, ...some));
+}
+
+function standing(context: WidgetContext, tracker: Tracker, { progress, buckets }: Overview): Drawing {
+  const { theme } = context;
+  const size = { width: innerWidth(context), height: progress ? BAR_HEIGHT : 26 };
+  if (!progress) return drawing(size, sparklineMarks(theme, tracker, buckets, size));
+  const bar = (width: number): string => roundedBox({ x: 0, y: 0, width, height: BAR_HEIGHT }, BAR_HEIGHT / 2);
+
+  return drawing(size, [
+    { d: bar(size.width), fill: theme.inset },
+    { d: bar(size.width * progress.share), fill: progressColor(theme, tracker, progress) },
+  ]);
+}
+
+export function logLayout(context: WidgetContext, tracker: Tracker, overview: Overview): WidgetLayout {
+  const { theme, calendar, size } = context;
+  const { progress } = overview;
+  const { value, when } = progress
+    ? { value: progressParts(context, tracker, progress), when: describeSpan(context, calendar, progress.goal.per) }
+    : describeOverview(context, tracker, overview, calendar);
+  const link = linkTo('/log/', tracker.id);
+  const buttons = buttonRows(context, tracker, link);
+  const isWide = size === 'medium';
+  const middle = isWide ? standing(context, tracker, overview) : figure(context, value, 28, innerWidth(context));
+  return {
+    ground: theme.card,
+    link,
+    label: `${tracker.name}, ${joinParts(value)}, ${when}`,
+    content: column(
+      { grow: true },
+      trackerHeading(context, tracker, when, isWide && figure(context, value, 26, innerWidth(context) / 2)),
+      ...(buttons.length === 1 ? [SPACER, middle] : []),
+      SPACER,
+      column({ gap: SPACE.xs }, ...buttons),
+    ),
+  };
+}
