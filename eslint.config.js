@@ -5,13 +5,18 @@ const expo = require('eslint-config-expo/flat');
 const LAYERS = [
   ['app'],
   ['components'],
-  ['commands', 'hooks', 'context'],
+  ['commands'],
+  ['hooks'],
+  ['runtime'],
+  ['operations'],
+  ['queries'],
+  ['context'],
   ['sync', 'transfer'],
   ['actions'],
   ['db'],
   ['lib'],
 ];
-const FIRST_LAYER_WITHOUT_REACT = 3;
+const WITHOUT_REACT = ['sync', 'transfer', 'actions', 'db', 'lib'];
 
 const everywhere = [
   { regex: '(^|/)(dev|test|bench)/', message: 'The release holds nothing from dev/, test/ or bench/.' },
@@ -38,19 +43,39 @@ const iteratorHelper = {
   message: 'Hermes has no iterator helpers: spread it into an array first.',
 };
 
-const layerRules = LAYERS.map((folders, depth) => {
-  const above = LAYERS.slice(0, depth).flat();
-  const upward = above.map((folder) => ({
-    regex: `^(@|\\.\\.)/${folder}(/|$)`,
-    message: `${folder} is a layer above this one.`,
-  }));
-  const patterns = [...everywhere, ...upward, ...(depth >= FIRST_LAYER_WITHOUT_REACT ? withoutPlatform : [])];
-  return {
-    files: folders.map((folder) => `src/${folder}/**`),
-    ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
-  };
+const recordWrite = {
+  selector:
+    'CallExpression[callee.object.name="tx"][callee.property.name=/^(create|update|remove|restore|erase|put$)/]',
+  message: 'Records are written by a function in actions/.',
+};
+
+const importsOf = (folders) => `^(@|\\.\\.)/(${folders.join('|')})(/|$)`;
+const above = (folders) => ({ regex: importsOf(folders), message: 'That is a layer above this one.' });
+
+const restrictImports = (folder, patterns) => ({
+  files: [`src/${folder}/**`],
+  ignores: ['**/*.test.*'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [...everywhere, ...patterns] }] },
 });
+
+const aboveLib = LAYERS.slice(0, -1).flat();
+
+const layerRules = [
+  ...LAYERS.slice(1).flatMap((folders, index) =>
+    folders.map((folder) =>
+      restrictImports(folder, [
+        above(LAYERS.slice(0, index + 1).flat()),
+        ...(WITHOUT_REACT.includes(folder) ? withoutPlatform : []),
+      ]),
+    ),
+  ),
+  restrictImports('platform', [{ ...above(aboveLib), allowTypeImports: true }]),
+  restrictImports('{constants,locales}', [above([...aboveLib, 'platform'])]),
+  restrictImports('components/ui', [
+    above(['app']),
+    { regex: '^(@/components/(?!ui/)|\\.\\./)', message: 'The kit imports no feature.' },
+  ]),
+];
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', 'build/', 'ios/', 'android/', '**/.expo/', '**/expo-env.d.ts', 'test-results/'] },
@@ -87,6 +112,11 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-syntax': ['error', iteratorHelper],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*', '**/*.web.*', 'src/{actions,db}/**'],
+    rules: { 'no-restricted-syntax': ['error', iteratorHelper, recordWrite] },
   },
   ...layerRules,
 ]);

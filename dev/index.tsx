@@ -2,9 +2,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { Root } from '@/components/startup/root';
-import { deviceServices } from '@/platform/services';
+import { registerWidgetSetup } from '@/components/widgets/register-setup';
 import type { Services } from '@/platform/types';
-import { registerBackgroundWork } from '@/surfaces/background';
+import { registerBackgroundWork } from '@/runtime/background';
+import { deviceServices } from '@/runtime/device-services';
 
 import { billing } from './billing';
 import { withDiskFaults } from './disk';
@@ -33,6 +34,7 @@ const services: Services = {
 };
 
 registerBackgroundWork(services);
+registerWidgetSetup(services);
 registerRootComponent(() => (
   <Root services={services}>
     <DevPanel />

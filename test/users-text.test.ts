@@ -6,7 +6,7 @@ import { logEntry } from '@/actions/entries';
 import { searchEntries } from '@/db/repos/search';
 import { formulaText } from '@/lib/formulas/text';
 import { loadDateReader, readLogLine } from '@/lib/phrases/log-line';
-import { listSections } from '@/lib/tracker-groups';
+import { listSections } from '@/lib/trackers/groups';
 import { NEW_UNIT_ID } from '@/lib/units/custom';
 import { checkinFileOf, readCheckinFile } from '@/transfer/checkin-file';
 

@@ -1,6 +1,6 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { withoutNoise } from '@/lib/precision';
-import type { Message } from '@/lib/problem';
+import { withoutNoise } from '@/lib/numbers/precision';
+import type { Message } from '@/lib/text/problem';
 import { fieldContextOf } from '@/lib/tracker-form/draft';
 import { readAmount } from '@/lib/units/read-amount';
 import { unitNamed } from '@/lib/units/search';

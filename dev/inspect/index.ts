@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 
 import { amount } from './amount';
 import { importFile } from './import';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 
 import { amount } from './amount';
 import { importFile } from './import';

@@ -1,4 +1,4 @@
-import type { Locale } from '@/lib/locale';
+import type { Locale } from '@/lib/text/locale';
 
 export interface Subcommand {
   usage: string;

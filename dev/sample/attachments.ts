@@ -1,6 +1,5 @@
 import { Asset } from 'expo-asset';
 
-import { storeMedia } from '@/context/media';
 import type { Transaction } from '@/db/transaction';
 import { photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
 import type { AttachmentContent } from '@/lib/attachments/extras';
@@ -8,6 +7,7 @@ import { encodeWav } from '@/lib/attachments/wav';
 import type { Sky } from '@/lib/auto-capture/skies';
 import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
+import { storeMedia } from '@/operations/media';
 import type { Services } from '@/platform/types';
 
 import type { Sample } from './trackers';

@@ -1,5 +1,5 @@
-import { deviceServices } from '@/platform/services';
 import type { Services } from '@/platform/types';
+import { deviceServices } from '@/runtime/device-services';
 
 import { fakeWeather } from '../../test/fakes/weather';
 import { behaviourSwitch } from '../behaviours';

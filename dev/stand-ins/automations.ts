@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
 import type { Fence } from '@/platform/geofences/types';
-import { deviceServices } from '@/platform/services';
 import type { Services } from '@/platform/types';
+import { deviceServices } from '@/runtime/device-services';
 
 import { fakeGeofences } from '../../test/fakes/geofences';
 import { behaviourSwitch } from '../behaviours';

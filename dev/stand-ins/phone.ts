@@ -1,6 +1,6 @@
-import { deviceServices } from '@/platform/services';
 import type { Surfaces } from '@/platform/surfaces/types';
 import type { Services } from '@/platform/types';
+import { deviceServices } from '@/runtime/device-services';
 
 import { behaviourSwitch } from '../behaviours';
 import { permissionWhile } from './permission';

@@ -7,7 +7,7 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { fenceIdOf } from '@/lib/automations/places';
 import { allRules } from '@/lib/automations/rules';
 import type { Fence } from '@/platform/geofences/types';
-import { startAutomations } from '@/surfaces/automations/running';
+import { startAutomations } from '@/runtime/automations/running';
 
 import { useWatchedFences } from './automations';
 

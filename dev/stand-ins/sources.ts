@@ -1,12 +1,12 @@
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
+import { pause } from '@/lib/async/waiting';
 import { DEVICE_MEASURES, type DeviceMeasure, type Source } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
 import type { Day } from '@/lib/time/days';
-import { pause } from '@/lib/waiting';
 import type { DeviceSource } from '@/platform/device-sources/types';
 import type { PermissionStatus } from '@/platform/permissions/types';
-import { deviceServices } from '@/platform/services';
 import type { Services } from '@/platform/types';
+import { deviceServices } from '@/runtime/device-services';
 
 import { behaviourSwitch } from '../behaviours';
 

@@ -8,7 +8,7 @@ import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
 import { useCatalog } from '@/hooks/use-catalog';
 import { MINUTE } from '@/lib/time/days';
-import { receiveLog } from '@/surfaces/receive';
+import { receiveLog } from '@/runtime/outside-logs';
 
 /** Opens the screens that only a watch or Android's launcher would. */
 export function SurfaceControls(): ReactNode {

@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import type { Language } from '@/lib/locale';
+import type { Language } from '@/lib/text/locale';
 import en from '@/locales/en';
 import es from '@/locales/es';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 import type { Ids } from './data/notebook';
 import type { Navigation } from './navigation';

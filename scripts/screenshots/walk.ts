@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 
 import { launchFor } from './browser';
 import { Navigation } from './navigation';

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/db/transaction';
-import { CAR_BUTTONS, carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/car';
-import { movedTo } from '@/lib/ordering';
-import { Problem } from '@/lib/problem';
+import { movedTo } from '@/lib/collections/ordering';
+import { CAR_BUTTONS, carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/surfaces/car';
+import { Problem } from '@/lib/text/problem';
 
 import { livingTracker } from './entries';
 import { changeSetting } from './settings';

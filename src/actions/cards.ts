@@ -1,6 +1,8 @@
-import type { Transaction } from '@/db/transaction';
+import type { Patch, Transaction } from '@/db/transaction';
 import { living } from '@/lib/catalog';
-import { movedTo } from '@/lib/ordering';
+import { movedTo } from '@/lib/collections/ordering';
+import type { CardDraft } from '@/lib/dashboard/cards';
+import type { Stored } from '@/lib/records';
 
 import { reorder } from './reorder';
 
@@ -10,3 +12,9 @@ export function moveCard(tx: Transaction, shownIds: readonly string[], movedId: 
   const follows = shownIds[shownIds.indexOf(movedId) - 1];
   return reorder(tx, movedTo(others, movedId, others.indexOf(follows) + 1), movedId);
 }
+
+export const addCards = (tx: Transaction, drafts: readonly CardDraft[]): Promise<Stored<'card'>[]> => tx.createMany('card', drafts);
+
+export const changeCard = (tx: Transaction, id: string, patch: Patch<'card'>): Promise<Stored<'card'>> => tx.update('card', id, patch);
+
+export const removeCard = (tx: Transaction, id: string): Promise<void> => tx.remove('card', [id]);

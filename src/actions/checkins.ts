@@ -1,16 +1,8 @@
 import { loadSessionIds } from '@/db/repos/sessions';
 import type { Transaction } from '@/db/transaction';
-import {
-  checkinNameProblem,
-  deletedCheckins,
-  findCheckin,
-  freeCheckinName,
-  itemsProblem,
-  trackersOf,
-  type Checkin,
-} from '@/lib/checkins/checkins';
-import { cleanName } from '@/lib/names';
-import { Problem, refuseInvalid } from '@/lib/problem';
+import { checkinNameProblem, deletedCheckins, findCheckin, freeCheckinName, itemsProblem, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { cleanName } from '@/lib/text/names';
+import { Problem, refuseInvalid } from '@/lib/text/problem';
 
 import { eraseSessions } from './sessions';
 import { createTracker, type TrackerDraft } from './trackers';
@@ -66,3 +58,5 @@ export async function eraseDeletedCheckins(tx: Transaction): Promise<void> {
   await eraseSessions(tx, await loadSessionIds(tx, null));
   for (const { id } of deletedCheckins(tx.catalog)) await eraseCheckin(tx, id);
 }
+
+export const deleteCheckin = (tx: Transaction, id: string): Promise<void> => tx.remove('checkin', [id]);

@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 
 import { loadSeries } from '@/db/repos/series';
 import { readVersions } from '@/db/repos/versions';
-import { mergeCaution, twinOf } from '@/lib/merging';
 import { Locked } from '@/lib/purchases';
 import { ALL_DAYS } from '@/lib/time/days';
+import { mergeCaution, twinOf } from '@/lib/trackers/merging';
 
 import { FakeClock } from '../../test/fakes/clock';
 import { act, openStore } from '../../test/support/store';

@@ -2,10 +2,10 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { cycleThrough } from '@/lib/formulas/references';
-import { mergeProblem } from '@/lib/merging';
-import { freeNameAmong } from '@/lib/names';
-import { Problem } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
+import { freeNameAmong } from '@/lib/text/names';
+import { Problem } from '@/lib/text/problem';
+import { mergeProblem } from '@/lib/trackers/merging';
 
 import { livingTracker } from './entries';
 import { holdGroupPlace, placeAfter } from './organize-trackers';

@@ -2,10 +2,10 @@ import { loadDeletedPage } from '@/db/repos/deleted';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { freeNameAmong } from '@/lib/names';
-import { Problem } from '@/lib/problem';
 import { idsOf } from '@/lib/records/version';
 import { trackerTypeOf } from '@/lib/sources/connected';
+import { freeNameAmong } from '@/lib/text/names';
+import { Problem } from '@/lib/text/problem';
 
 import { eraseDeletedCheckins } from './checkins';
 import { livingTracker } from './entries';

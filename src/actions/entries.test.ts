@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { loadReadingBefore } from '@/db/repos/logging';
 import { entryFieldsOf } from '@/lib/capture/entry-fields';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 
 import { act, openStore } from '../../test/support/store';
 import { editEntry, logEntry } from './entries';

@@ -4,10 +4,10 @@ import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
-import { cleanText, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
-import { Problem, refuseInvalid } from '@/lib/problem';
+import { cleanText, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Entry, NewFields } from '@/lib/records';
 import type { Origin } from '@/lib/records/entries';
+import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { momentAt, type Moment } from '@/lib/time/days';
 
 export interface EntryDraft extends Partial<EntryValue> {
@@ -84,3 +84,5 @@ export async function editEntry(tx: Transaction, id: string, { moment, note, ...
     note: note === undefined ? undefined : cleanText(note),
   });
 }
+
+export const deleteEntries = (tx: Transaction, ids: readonly string[]): Promise<void> => tx.remove('entry', ids);

@@ -2,9 +2,9 @@ import { hasHeldPaidExtra, loadExtras, readIdsDeletedWith } from '@/db/repos/ext
 import type { Transaction } from '@/db/transaction';
 import { MAX_ATTACHMENTS, writtenContent } from '@/lib/attachments/content';
 import { EXTRA_TYPES, type ExtraChanges } from '@/lib/attachments/extras';
-import { textProblem } from '@/lib/entry-rules';
-import { Problem } from '@/lib/problem';
+import { textProblem } from '@/lib/entries/rules';
 import type { Stamp } from '@/lib/records';
+import { Problem } from '@/lib/text/problem';
 
 import { claimFeature } from './purchases';
 

@@ -1,13 +1,13 @@
 import { readIdsInUse, UNDONE_MARK } from '@/db/repos/imports';
 import { hasEntries } from '@/db/repos/unit-history';
-import type { Change, Transaction } from '@/db/transaction';
+import type { Change, Patch, Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
-import { nameKey } from '@/lib/names';
 import type { RecordType } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
-import { OPTIONS } from '@/lib/tracker-rules';
+import { nameKey } from '@/lib/text/names';
+import { OPTIONS } from '@/lib/trackers/rules';
 
 /** A tracker, option or unit that an import made. */
 export type Made = Pick<Change, 'type' | 'id'>;
@@ -28,6 +28,10 @@ export async function addImportedOptions(
   await tx.remove('option', idsOf(added.slice(Math.max(0, room))));
   const ids = new Map([...tracker.options, ...added].map(({ id, label }) => [nameKey(label), id]));
   return new Map(labels.map((label) => [label, ids.get(nameKey(label))!]));
+}
+
+export async function correctEntries(tx: Transaction, patches: ReadonlyMap<string, Patch<'entry'>>): Promise<void> {
+  await tx.updateMany('entry', [...patches.keys()], ({ id }) => patches.get(id)!);
 }
 
 /** Deletes imported entries and frees their keys, or the reverse. */

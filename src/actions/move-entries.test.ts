@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 
 import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { readRecords } from '@/db/repos/versions';
-import { describeLoggedAs, describeTotals, entryCells } from '@/lib/entry-facts';
-import { localeFor } from '@/lib/locale';
+import { describeLoggedAs, describeTotals, entryCells } from '@/lib/entries/facts';
+import { localeFor } from '@/lib/text/locale';
 
 import { act, openStore } from '../../test/support/store';
 import { translatorFor } from '../../test/support/translator';

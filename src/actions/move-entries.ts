@@ -1,11 +1,11 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { meantUnitId, optionOf } from '@/lib/catalog/values';
-import { isUnconverted } from '@/lib/entry-facts';
-import { valueProblem } from '@/lib/entry-rules';
-import { nameKey } from '@/lib/names';
-import { Problem } from '@/lib/problem';
+import { isUnconverted } from '@/lib/entries/facts';
+import { valueProblem } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
+import { nameKey } from '@/lib/text/names';
+import { Problem } from '@/lib/text/problem';
 import { formatAmount } from '@/lib/units/format';
 
 import { checkedEntry, livingTracker } from './entries';

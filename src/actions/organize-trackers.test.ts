@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { listSections } from '@/lib/tracker-groups';
-import { selectionAfter } from '@/lib/tracker-selection';
+import { listSections } from '@/lib/trackers/groups';
+import { selectionAfter } from '@/lib/trackers/selection';
 
 import { act, openStore } from '../../test/support/store';
 import { mergeTrackers } from './combine-trackers';

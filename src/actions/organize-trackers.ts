@@ -1,10 +1,10 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { cleanName, nameKey, nameProblem } from '@/lib/names';
-import { movedTo, withOrder } from '@/lib/ordering';
-import { refuseInvalid } from '@/lib/problem';
+import { movedTo, withOrder } from '@/lib/collections/ordering';
 import { trackerTypeOf } from '@/lib/sources/connected';
-import { findGroup, groupsOf, listOrder, pinIdOf, pinnedTrackers, type ListSection } from '@/lib/tracker-groups';
+import { cleanName, nameKey, nameProblem } from '@/lib/text/names';
+import { refuseInvalid } from '@/lib/text/problem';
+import { findGroup, groupsOf, listOrder, pinIdOf, pinnedTrackers, type ListSection } from '@/lib/trackers/groups';
 
 import { livingTracker } from './entries';
 import { reorder } from './reorder';

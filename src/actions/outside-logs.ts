@@ -1,9 +1,9 @@
 import { loadEntry } from '@/db/repos/logging';
 import { loadRefusedLogs, saveRefusedLogs, type RefusedLog } from '@/db/repos/refused-logs';
 import type { Transaction } from '@/db/transaction';
-import { Problem } from '@/lib/problem';
 import type { Entry, NewFields } from '@/lib/records';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
+import { Problem } from '@/lib/text/problem';
 import { momentAt } from '@/lib/time/days';
 
 import { checkedEntry } from './entries';

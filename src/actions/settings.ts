@@ -1,5 +1,5 @@
 import type { Transaction } from '@/db/transaction';
-import type { Setting } from '@/lib/settings';
+import type { Setting } from '@/lib/catalog/settings';
 
 export async function changeSetting<Value>(tx: Transaction, setting: Setting<Value>, value: Value): Promise<void> {
   await tx.put('setting', setting.name, { value });

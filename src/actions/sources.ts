@@ -1,13 +1,13 @@
 import { visitConnectedEntries } from '@/db/repos/sources';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { cleanName } from '@/lib/names';
-import { Problem, refuseInvalid } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
 import { configOf } from '@/lib/sources/connected';
 import { sourceProblems, type SourceDraft } from '@/lib/sources/draft';
 import { arrivingUnitId, SHOWN_DECIMALS, SOURCE_MEASURES } from '@/lib/sources/measures';
-import { trackerFieldsOf } from '@/lib/tracker-rules';
+import { cleanName } from '@/lib/text/names';
+import { Problem, refuseInvalid } from '@/lib/text/problem';
+import { trackerFieldsOf } from '@/lib/trackers/rules';
 import { amountsAfter, type UnitChange } from '@/lib/units/change';
 import { NEW_UNIT_ID } from '@/lib/units/custom';
 

@@ -1,8 +1,8 @@
 import type { Transaction } from '@/db/transaction';
 import { living, type Catalog } from '@/lib/catalog';
-import { cleanName, nameProblem } from '@/lib/names';
-import { refuseInvalid } from '@/lib/problem';
 import type { Stored } from '@/lib/records';
+import { cleanName, nameProblem } from '@/lib/text/names';
+import { refuseInvalid } from '@/lib/text/problem';
 import { CURRENT_THEME_ID, currentLook, lookOf, type Look } from '@/lib/theme/looks';
 
 export const savedPresets = ({ records }: Catalog): Stored<'theme'>[] =>
@@ -24,3 +24,5 @@ export async function namePreset(tx: Transaction, typed: string, id?: string): P
   const name = cleanName(typed);
   await (id ? tx.update('theme', id, { name }) : tx.create('theme', { name, ...lookOf(currentLook(tx.catalog)) }));
 }
+
+export const deletePreset = (tx: Transaction, id: string): Promise<void> => tx.remove('theme', [id]);

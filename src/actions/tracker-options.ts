@@ -2,8 +2,8 @@ import { dequal } from 'dequal';
 
 import type { Transaction } from '@/db/transaction';
 import { optionOf } from '@/lib/catalog/values';
-import { cleanName } from '@/lib/names';
-import type { OptionDraft } from '@/lib/tracker-rules';
+import { cleanName } from '@/lib/text/names';
+import type { OptionDraft } from '@/lib/trackers/rules';
 
 import { livingTracker } from './entries';
 import { placeAll } from './reorder';

@@ -2,12 +2,12 @@ import { hasEntries, loadLastWritten } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { aggregationFor } from '@/lib/formulas/rules';
-import { nameKey } from '@/lib/names';
-import { refuseInvalid } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
 import { trackerFields } from '@/lib/records/trackers';
 import { trackerTypeOf } from '@/lib/sources/connected';
-import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/tracker-rules';
+import { nameKey } from '@/lib/text/names';
+import { refuseInvalid } from '@/lib/text/problem';
+import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
 import { amountsAfter, withUnitSwapped, type UnitChange } from '@/lib/units/change';
 import { NEW_UNIT_ID, twinIdsOf, unitsWith } from '@/lib/units/custom';
 

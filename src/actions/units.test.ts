@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { amountIn, entryValue } from '@/lib/catalog/values';
-import { describeTracker } from '@/lib/describe-tracker';
-import { describeLoggedAs } from '@/lib/entry-facts';
-import { localeFor } from '@/lib/locale';
+import { describeLoggedAs } from '@/lib/entries/facts';
+import { localeFor } from '@/lib/text/locale';
+import { describeTracker } from '@/lib/trackers/describe';
 import { inventedUnit, NEW_UNIT_ID } from '@/lib/units/custom';
 import { unitValues } from '@/lib/units/unit-form';
 import { managedUnits } from '@/lib/units/usage';

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 
 import { loadLoggedUnits } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
-import { Problem, refuseInvalid } from '@/lib/problem';
+import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { withUnitSwapped } from '@/lib/units/change';
 import { cleanUnit, savedTwinOf, twinIdsOf, unitProblems, type UnitDraft } from '@/lib/units/custom';
 import { strandedBy, usageOf } from '@/lib/units/usage';

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 
 import { MENU_DESTINATIONS, SECTIONS } from '@/constants/destinations';
-import { undoOrRedo, useHistory } from '@/context/history';
+import { useHistory } from '@/context/history';
 import { say, translate } from '@/context/language';
-import { openNewTracker } from '@/context/navigation';
-import { openTracker } from '@/context/open-tracker';
-import { PERIOD, readPreference, setPreference, SHOW_HIDDEN } from '@/context/preferences';
-import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
+import { PERIOD, readPreference, setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, toggleSidebar } from '@/context/preferences';
 import { PERIODS } from '@/lib/time/periods';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { goToPage, openNewTracker } from '@/operations/navigation';
+import { openTracker } from '@/operations/open-tracker';
+import { undoOrRedo } from '@/operations/undo';
 
 import { moveFocus } from './focus';
 import { PALETTE_KEY } from './key-labels';
-import { goToPage } from './places';
 import type { Command } from './types';
 import { viewCommand } from './view-command';
 

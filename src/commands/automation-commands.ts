@@ -1,7 +1,7 @@
-import { deleteRuleOperation, openNewRule, openRule, switchRuleOperation } from '@/context/automations';
 import { translate } from '@/context/language';
-import { perform } from '@/context/perform';
 import { isLoggable } from '@/lib/catalog/values';
+import { deleteRuleOperation, openNewRule, openRule, switchRuleOperation } from '@/operations/automations';
+import { perform } from '@/operations/perform';
 
 import type { Command, CommandContext } from './types';
 

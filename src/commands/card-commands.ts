@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 
-import { changeCardOperation, moveCardOperation, removeCardOperation } from '@/context/card-deeds';
 import { translate } from '@/context/language';
-import { perform } from '@/context/perform';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Patch } from '@/db/transaction';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { CHART_TYPES, chartTypesFor } from '@/lib/charts/types';
+import { movedTo } from '@/lib/collections/ordering';
 import { shownCards, VARIANT_OPTIONS, type ShownCard } from '@/lib/dashboard/cards';
 import { chartCard } from '@/lib/dashboard/offers';
-import { movedTo } from '@/lib/ordering';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { changeCardOperation, moveCardOperation, removeCardOperation } from '@/operations/cards';
+import { perform } from '@/operations/perform';
 
 import { IMAGE_COMMANDS } from './image-commands';
 import type { Command, CommandContext } from './types';

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
-import { addCardsOperation } from '@/context/card-deeds';
-import { deleteCheckinOperation, duplicateCheckinOperation, moveCheckinOperation } from '@/context/checkin-deeds';
-import { pickCheckinFile, shareCheckin } from '@/context/checkin-files';
-import { openCheckin, openCheckinEditor, startCheckin } from '@/context/open-checkin';
-import { perform } from '@/context/perform';
 import { living } from '@/lib/catalog';
 import { checkinsOf, findCheckin, type Checkin } from '@/lib/checkins/checkins';
+import { movedTo } from '@/lib/collections/ordering';
 import { checkinCard } from '@/lib/dashboard/offers';
-import { movedTo } from '@/lib/ordering';
 import { idsOf } from '@/lib/records/version';
+import { addCardsOperation } from '@/operations/cards';
+import { pickCheckinFile, shareCheckin } from '@/operations/checkin-files';
+import { deleteCheckinOperation, duplicateCheckinOperation, moveCheckinOperation } from '@/operations/checkins';
+import { openCheckin, openCheckinEditor, startCheckin } from '@/operations/open-checkin';
+import { perform } from '@/operations/perform';
 
 import type { Command, CommandContext } from './types';
 import { viewCommand } from './view-command';

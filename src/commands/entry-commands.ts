@@ -1,16 +1,16 @@
 import { repairEntry } from '@/actions/move-entries';
 import { formatContextOf, translate } from '@/context/language';
-import { deleteEntriesOperation, openEntry } from '@/context/logging';
-import { moveEntriesTo } from '@/context/moving-entries';
 import { notify } from '@/context/notices';
-import { perform } from '@/context/perform';
 import { readRecords } from '@/db/repos/versions';
 import { isLoggable } from '@/lib/catalog/values';
 import { inBatches } from '@/lib/collections';
-import { entryCells, moveTargets } from '@/lib/entry-facts';
-import type { MessageKey } from '@/lib/problem';
+import { entryCells, moveTargets } from '@/lib/entries/facts';
 import { entryTypeOf } from '@/lib/sources/connected';
-import { tabSeparated } from '@/lib/spreadsheet';
+import type { MessageKey } from '@/lib/text/problem';
+import { tabSeparated } from '@/lib/text/spreadsheet';
+import { deleteEntriesOperation, openEntry } from '@/operations/logging';
+import { moveEntriesTo } from '@/operations/move-entries';
+import { perform } from '@/operations/perform';
 
 import type { Command, CommandContext } from './types';
 import { viewCommand } from './view-command';

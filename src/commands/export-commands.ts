@@ -1,7 +1,7 @@
-import { backUp } from '@/context/backups';
-import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/context/exporting';
-import { chooseBackup } from '@/context/restoring';
 import { findCheckin } from '@/lib/checkins/checkins';
+import { backUp } from '@/operations/backups';
+import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/operations/exporting';
+import { chooseBackup } from '@/operations/restoring';
 
 import type { Command } from './types';
 

@@ -1,6 +1,6 @@
 // Nothing holds a keyboard's focus on a phone.
 
-import type { Direction } from '@/lib/neighbours';
+import type { Direction } from '@/lib/geometry/neighbours';
 
 import type { CommandTarget } from './types';
 

@@ -1,6 +1,6 @@
-import { moveGroupOperation, openGroupEditor, ungroupOperation } from '@/context/groups';
-import { perform } from '@/context/perform';
-import { groupsOf } from '@/lib/tracker-groups';
+import { groupsOf } from '@/lib/trackers/groups';
+import { moveGroupOperation, openGroupEditor, ungroupOperation } from '@/operations/groups';
+import { perform } from '@/operations/perform';
 
 import type { Command, CommandContext } from './types';
 

@@ -1,4 +1,4 @@
-import { chooseImportFile, pasteCells } from '@/context/importing';
+import { chooseImportFile, pasteCells } from '@/operations/importing';
 
 import type { Command } from './types';
 

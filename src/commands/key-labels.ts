@@ -1,4 +1,4 @@
-import type { MessageKey, Translate } from '@/lib/problem';
+import type { MessageKey, Translate } from '@/lib/text/problem';
 
 /** The same test by which tinykeys reads "$mod". */
 const ON_APPLE = /Mac|iPod|iPhone|iPad/.test(globalThis.navigator?.platform ?? '');

@@ -5,7 +5,7 @@ import { createTracker } from '@/actions/trackers';
 import { MENU_DESTINATIONS, SECTIONS } from '@/constants/destinations';
 import { setPreference } from '@/context/preferences';
 import { groupBy } from '@/lib/collections';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 
 import { act, openStore } from '../../test/support/store';
 import { translatorFor } from '../../test/support/translator';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { notifyFailure } from '@/context/notices';
-import { refreshSource } from '@/context/source-refresh';
+import { refreshSource } from '@/runtime/sources';
 
 import type { Command, CommandContext } from './types';
 

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
-import { syncNow, useSync } from '@/context/sync';
+import { useSync } from '@/context/sync';
 import type { Tracker } from '@/lib/catalog';
-import { twinOf } from '@/lib/merging';
+import { twinOf } from '@/lib/trackers/merging';
+import { syncNow } from '@/operations/sync';
 
 import type { Command, CommandContext } from './types';
 
@@ -18,7 +19,7 @@ export const SYNC_COMMANDS: Command[] = [
     icon: 'sync-outline',
     menus: { file: 700 },
     when: hasFolder,
-    run: syncNow,
+    run: ({ app }) => syncNow(app),
   },
   {
     id: 'sync.mergeTwins',

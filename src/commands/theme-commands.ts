@@ -1,6 +1,6 @@
-import { applyLook } from '@/context/change-look';
 import { translate } from '@/context/language';
 import { currentLook, MODES } from '@/lib/theme/looks';
+import { applyLook } from '@/operations/themes';
 
 import type { Command } from './types';
 

@@ -1,28 +1,22 @@
 import { router } from 'expo-router';
 
 import type { Arrangement } from '@/actions/organize-trackers';
-import { arrangeTrackersOperation } from '@/context/arrange-deed';
 import { formatContextOf, translate } from '@/context/language';
-import { logInOneTap, openQuickLog } from '@/context/logging';
-import { openTrackerEditor } from '@/context/navigation';
-import { openTracker } from '@/context/open-tracker';
-import { perform } from '@/context/perform';
+import { useLayout } from '@/context/layout';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
-import {
-  deleteTrackerOperation,
-  duplicateTrackerOperation,
-  groupTrackerOperation,
-  hideTrackerOperation,
-  pinTrackerOperation,
-} from '@/context/tracker-deeds';
-import { useLayout } from '@/hooks/use-layout';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { oneTapValue } from '@/lib/entry-rules';
-import { mergeCandidates } from '@/lib/merging';
-import { movedTo } from '@/lib/ordering';
-import { describeOneTap } from '@/lib/overview';
-import { groupsOf, listSections } from '@/lib/tracker-groups';
+import { movedTo } from '@/lib/collections/ordering';
+import { oneTapValue } from '@/lib/entries/rules';
+import { groupsOf, listSections } from '@/lib/trackers/groups';
+import { mergeCandidates } from '@/lib/trackers/merging';
+import { describeOneTap } from '@/lib/trackers/overview';
+import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
+import { logInOneTap, openQuickLog } from '@/operations/logging';
+import { openTrackerEditor } from '@/operations/navigation';
+import { openTracker } from '@/operations/open-tracker';
+import { perform } from '@/operations/perform';
+import { deleteTrackerOperation, duplicateTrackerOperation, groupTrackerOperation, hideTrackerOperation, pinTrackerOperation } from '@/operations/trackers';
 
 import type { Command, CommandChoice, CommandContext } from './types';
 

@@ -1,7 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { App } from '@/context/app';
 import type { Catalog, Tracker } from '@/lib/catalog';
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 /** What a command acts on: whatever was right-clicked, else what has focus, else what the screen shows. */
 export interface CommandTarget {

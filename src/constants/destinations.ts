@@ -1,4 +1,4 @@
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 import type { IconName } from './icons';
 

@@ -1,17 +1,24 @@
 import { createContext, use } from 'react';
 
-import { runChains } from '@/actions/automations/fire';
 import { Store } from '@/db/store';
-import { idMaker } from '@/lib/ids';
+import { EMPTY_CATALOG } from '@/lib/catalog';
+import type { Calendar } from '@/lib/time/periods';
 import type { Services } from '@/platform/types';
-
-import { setLanguage, useLocale } from './language';
-import { keepPreferencesIn, LANGUAGE, readPreference } from './preferences';
 
 /** The running app: what the entry handed in, and the open database. */
 export interface App {
   services: Services;
   store: Store;
+  /** What `perApp` has made: the sync engine, the query cache and everything else that lives as long as the app. */
+  parts: Map<unknown, unknown>;
+}
+
+/** Gives a function that makes a part of the app on its first call, and returns the same part after that. */
+export function perApp<Part>(make: (app: App) => Part): (app: App) => Part {
+  return (app) => {
+    if (!app.parts.has(make)) app.parts.set(make, make(app));
+    return app.parts.get(make) as Part;
+  };
 }
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -20,27 +27,6 @@ export const AppContext = createContext<App | null>(null);
 export const useServices = (): Services => use(ServicesContext)!;
 export const useApp = (): App => use(AppContext)!;
 
-let loadingWords: Promise<void> | undefined;
-let opening: Promise<App> | undefined;
+export const CalendarContext = createContext<Calendar | null>(null);
 
-export function loadWords({ preferences, device }: Services): Promise<void> {
-  loadingWords ??= keepPreferencesIn(preferences).then(() => setLanguage(readPreference(LANGUAGE), device.locale()));
-  return loadingWords;
-}
-
-async function openStore({ database, clock, crypto }: Services): Promise<Store> {
-  const newId = idMaker(clock.now, crypto.randomBytes);
-  return Store.open(await database.open(), { clock, newId, locale: useLocale.getState, followLogged: runChains });
-}
-
-/** Screens and background tasks share one open database. After a failure, the next call tries again. */
-export function openApp(services: Services): Promise<App> {
-  opening ??= (async () => {
-    const [store, words] = await Promise.allSettled([openStore(services), loadWords(services)]);
-    if (words.status === 'rejected') throw words.reason;
-    if (store.status === 'fulfilled') return { services, store: store.value };
-    opening = undefined;
-    throw store.reason;
-  })();
-  return opening;
-}
+export const CatalogContext = createContext(EMPTY_CATALOG);

@@ -1,13 +1,9 @@
 import { create } from 'zustand';
 
-import { revert } from '@/actions/undo';
 import type { Change } from '@/db/transaction';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 
-import type { App } from './app';
-import { say, translate } from './language';
-import { notify } from './notices';
-import { showRefusal } from './refusals';
+
 
 const ITEMS_KEPT = 100;
 
@@ -24,34 +20,4 @@ export const useHistory = create<{ undo: UndoItem[]; redo: UndoItem[] }>(() => (
 
 export function remember(item: UndoItem): void {
   useHistory.setState(({ undo }) => ({ undo: [...undo, item].slice(-ITEMS_KEPT), redo: [] }));
-}
-
-/** Says what a step did, beside a button that undoes it. */
-export function offerUndo(app: App, item: UndoItem, text: string): void {
-  notify({ text, action: { label: translate('common.undo'), run: () => void undoOrRedo(app, 'undo', item) } });
-}
-
-async function reversed({ store }: App, item: UndoItem): Promise<UndoItem> {
-  if ('reverse' in item) return { name: item.name, reverse: await item.reverse() };
-  const { changes } = await store.write((tx) => revert(tx, item.changes));
-  return { name: item.name, changes };
-}
-
-/** Undoes or redoes a step, by default the latest. */
-export async function undoOrRedo(app: App, way: 'undo' | 'redo', chosen?: UndoItem): Promise<void> {
-  const stack = useHistory.getState()[way];
-  const item = chosen ?? stack.at(-1);
-  if (!item || !stack.includes(item)) return;
-  const push = (onto: 'undo' | 'redo', pushed: UndoItem): void =>
-    useHistory.setState((stacks) => ({ [onto]: [...stacks[onto], pushed] }));
-
-  // Taken off first, so that a second press goes one step further.
-  useHistory.setState({ [way]: stack.filter((other) => other !== item) });
-  try {
-    push(way === 'undo' ? 'redo' : 'undo', await reversed(app, item));
-    notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step: say(item.name) }) });
-  } catch (error) {
-    push(way, item);
-    showRefusal(error);
-  }
 }

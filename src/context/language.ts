@@ -4,9 +4,9 @@ import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 
 import type { Catalog } from '@/lib/catalog';
-import type { FormatContext } from '@/lib/describe';
-import type { Language, Locale } from '@/lib/locale';
-import type { Message, Translate } from '@/lib/problem';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Language, Locale } from '@/lib/text/locale';
+import type { Message, Translate } from '@/lib/text/problem';
 import { loadStrings } from '@/locales';
 import { setUpTranslation } from '@/locales/set-up';
 

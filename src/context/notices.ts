@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 import { say } from './language';
 

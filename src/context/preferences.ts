@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import type { Language } from '@/lib/locale';
+import type { TemperatureUnit, WeatherConfig } from '@/lib/auto-capture/weather';
+import type { Language } from '@/lib/text/locale';
 import type { Period } from '@/lib/time/periods';
 import type { Preferences } from '@/platform/preferences/types';
 
@@ -30,8 +31,22 @@ export function setPreference<Value>(preference: Preference<Value>, value: Value
   if (readPreference(preference) !== value) useValues.setState({ [preference.name]: value });
 }
 
+export function watchPreference<Value>(preference: Preference<Value>, onChange: () => void): void {
+  useValues.subscribe((values, before) => valueIn(values, preference) !== valueIn(before, preference) && onChange());
+}
+
 export async function keepPreferencesIn(storage: Preferences): Promise<void> {
   // Preferences are conveniences: storage that fails must not stop the app.
   useValues.setState(await storage.load().catch(() => ({})));
   useValues.subscribe((values) => void storage.save(values).catch(() => undefined));
 }
+
+export const SIDEBAR_FOLDED: Preference<boolean> = { name: 'sidebarFolded', initial: false };
+
+export const toggleSidebar = (): void => setPreference(SIDEBAR_FOLDED, !readPreference(SIDEBAR_FOLDED));
+
+/** An address can hold a key, so it never leaves this device. */
+export const WEATHER_CONFIG: Preference<WeatherConfig | null> = { name: 'weatherSource', initial: null };
+
+/** What temperatures are shown in. Null follows the region. */
+export const WEATHER_UNIT: Preference<TemperatureUnit | null> = { name: 'weatherUnit', initial: null };

@@ -7,9 +7,9 @@ import { reorder } from '@/actions/reorder';
 import { changeSetting } from '@/actions/settings';
 import { createTracker } from '@/actions/trackers';
 import { revert } from '@/actions/undo';
+import { DAY_START } from '@/lib/catalog/settings';
 import { accessTo, Locked } from '@/lib/purchases';
 import { RECORDS } from '@/lib/records';
-import { DAY_START } from '@/lib/settings';
 import { DAY, HOUR } from '@/lib/time/days';
 
 import { FakeClock } from '../../test/fakes/clock';

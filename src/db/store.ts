@@ -1,8 +1,8 @@
+import { createEmitter } from '@/lib/async/emitter';
 import { catalogWith, EMPTY_CATALOG, type Catalog } from '@/lib/catalog';
-import { createEmitter } from '@/lib/emitter';
-import { Problem } from '@/lib/problem';
 import { refusePastTrackerLimit } from '@/lib/purchases';
 import type { Entry, RecordType } from '@/lib/records';
+import { Problem } from '@/lib/text/problem';
 import type { Clock } from '@/platform/clock/types';
 
 import { inTransaction, type Driver } from './driver';

@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 
 import type { Catalog } from '@/lib/catalog';
-import type { Locale } from '@/lib/locale';
-import { Problem } from '@/lib/problem';
 import type { Entry, Fields, NewFields, RecordType, Stored } from '@/lib/records';
 import { checkFields, EMPTY_BODY, fieldsOf, nextStamp, toBody, toRecord, type Version } from '@/lib/records/version';
+import type { Locale } from '@/lib/text/locale';
+import { Problem } from '@/lib/text/problem';
 import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';

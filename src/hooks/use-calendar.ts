@@ -1,8 +1,7 @@
-import { createContext, use } from 'react';
+import { use } from 'react';
 
+import { CalendarContext } from '@/context/app';
 import type { Calendar } from '@/lib/time/periods';
-
-export const CalendarContext = createContext<Calendar | null>(null);
 
 /** Today, which moves on while the app stays open, and the user's day and week starts. */
 export const useCalendar = (): Calendar => use(CalendarContext)!;

@@ -1,9 +1,7 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
 
-import { useApp } from '@/context/app';
-import { EMPTY_CATALOG, type Catalog } from '@/lib/catalog';
-
-export const CatalogContext = createContext(EMPTY_CATALOG);
+import { CatalogContext, useApp } from '@/context/app';
+import type { Catalog } from '@/lib/catalog';
 
 /** Its `firing` records lag behind: those are read with `useLastFired`. */
 export const useCatalog = (): Catalog => use(CatalogContext);

@@ -1,5 +1,5 @@
 import { useLocale } from '@/context/language';
-import type { FormatContext } from '@/lib/describe';
+import type { FormatContext } from '@/lib/text/format-context';
 
 import { useCatalog } from './use-catalog';
 import { useT } from './use-t';

@@ -2,8 +2,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
-import { takeOverBack } from '@/context/browser-back';
-import { confirmDiscard, useHeldDraft } from '@/context/drafts';
+import { holdDraft } from '@/context/drafts';
+import { takeOverBack } from '@/operations/browser-back';
+import { confirmDiscard } from '@/operations/confirm-discard';
 
 /**
  * Asks before an edited form's screen is left, by any route. Returns what to call once the form is saved, before
@@ -24,4 +25,8 @@ export function useLeaveGuard(edited: boolean): () => void {
   return () => {
     saved.current = true;
   };
+}
+
+export function useHeldDraft(edited: boolean): void {
+  useEffect(() => (edited ? holdDraft() : undefined), [edited]);
 }

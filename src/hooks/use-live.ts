@@ -1,14 +1,14 @@
 import { use, useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
-import { readTogether, TabShownContext, watchChanges, type Changed, type LiveReader } from '@/context/live-reads';
 import { asProblem } from '@/context/notices';
-import { watchTime } from '@/context/passing-time';
-import { answerAhead } from '@/context/read-ahead';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { movesWithTime, readsEntriesOf } from '@/lib/formulas/calculation';
-import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
+import type { Problem } from '@/lib/text/problem';
+import { watchTime } from '@/lib/time/watch';
+import { readTogether, TabShownContext, watchChanges, type Changed, type LiveReader } from '@/queries/live-reads';
+import { answerAhead } from '@/queries/read-ahead';
 
 import { useStable } from './use-stable';
 

@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/app';
-import { watchTime } from '@/context/passing-time';
 import { MINUTE } from '@/lib/time/days';
+import { watchTime } from '@/lib/time/watch';
 
 /** The start of the present minute, which moves on while the app stays open. */
 export function useMinute(): number {

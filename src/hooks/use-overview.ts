@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp, type App } from '@/context/app';
-import { OverviewFeed } from '@/context/overview-feed';
-import { watchTime } from '@/context/passing-time';
 import type { Store } from '@/db/store';
-import type { Overview } from '@/lib/overview';
+import { watchTime } from '@/lib/time/watch';
+import type { Overview } from '@/lib/trackers/overview';
+import { OverviewFeed } from '@/queries/overview-feed';
 
 import { useCalendar } from './use-calendar';
 import type { Live } from './use-live';

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import { useApp } from '@/context/app';
 import { closingForms } from '@/context/drafts';
 import { asProblem } from '@/context/notices';
-import { commit, type Operation } from '@/context/perform';
-import { openPurchases } from '@/context/refusals';
-import { InvalidInput, type FieldMessages, type Problem } from '@/lib/problem';
 import { Locked } from '@/lib/purchases';
+import { InvalidInput, type FieldMessages, type Problem } from '@/lib/text/problem';
+import { commit, type Operation } from '@/operations/perform';
+import { openPurchases } from '@/operations/refusals';
 
 /** An operation, or a question to ask first, which gives no operation where the user backs out. */
 export type Intent<Result> = Operation<Result> | (() => Promise<Operation<Result> | undefined>);

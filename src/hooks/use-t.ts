@@ -1,6 +1,6 @@
 import { use } from 'react';
 
 import { TranslateContext } from '@/context/language';
-import type { Translate } from '@/lib/problem';
+import type { Translate } from '@/lib/text/problem';
 
 export const useT = (): Translate => use(TranslateContext);

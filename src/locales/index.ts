@@ -1,4 +1,4 @@
-import type { Language } from '@/lib/locale';
+import type { Language } from '@/lib/text/locale';
 
 import './plural-rules';
 

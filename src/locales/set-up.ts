@@ -1,8 +1,8 @@
 import type { i18n } from 'i18next';
 
-import { isolated } from '@/lib/direction';
-import type { Region } from '@/lib/locale';
 import { formatNumber } from '@/lib/numbers/format';
+import { isolated } from '@/lib/text/direction';
+import type { Region } from '@/lib/text/locale';
 
 export function setUpTranslation(instance: i18n, region: () => Region): void {
   // React escapes markup itself, so a value needs only to keep its direction to itself.

@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import { readLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { isAnyErased } from '@/db/repos/versions';
-import { writerIn } from '@/lib/folder-names';
+import { writerIn } from '@/lib/files/folder-names';
 import { idsOf } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 

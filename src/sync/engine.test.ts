@@ -5,8 +5,8 @@ import { expect, test, vi } from 'vitest';
 import { checkedEntry, editEntry } from '@/actions/entries';
 import { recordOwnership } from '@/actions/purchases';
 import { changeSetting } from '@/actions/settings';
-import { Problem } from '@/lib/problem';
-import { DAY_START } from '@/lib/settings';
+import { DAY_START } from '@/lib/catalog/settings';
+import { Problem } from '@/lib/text/problem';
 import { DAY, MINUTE } from '@/lib/time/days';
 import { FolderFailure } from '@/platform/sync-folder/types';
 

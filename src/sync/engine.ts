@@ -2,8 +2,8 @@ import { dequal } from 'dequal';
 
 import { countOutbox } from '@/db/repos/outbox';
 import { MEDIA_TYPES } from '@/db/repos/sync-leftovers';
-import { createEmitter } from '@/lib/emitter';
-import { Problem } from '@/lib/problem';
+import { createEmitter } from '@/lib/async/emitter';
+import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
 import { foldSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './compact';

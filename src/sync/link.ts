@@ -2,21 +2,13 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { removeLocal, writeLocal } from '@/db/repos/local-state';
 import type { Store } from '@/db/store';
-import { isNamedAsRecords, recordsFileName } from '@/lib/folder-names';
+import { isNamedAsRecords, recordsFileName } from '@/lib/files/folder-names';
 import type { MediaStore } from '@/platform/media/types';
 import type { FolderFile, SyncFolder } from '@/platform/sync-folder/types';
 
 import type { FileIndex, IntactFile } from './file-index';
 import { MAX_FILE_BYTES } from './limits';
-import {
-  fullnessOf,
-  packFile,
-  unpackFile,
-  type CodecTools,
-  type Header,
-  type RecordsFile,
-  type Refusal,
-} from './records-file';
+import { fullnessOf, packFile, unpackFile, type CodecTools, type Header, type RecordsFile, type Refusal } from './records-file';
 import type { Progress } from './status';
 
 /** What sync needs of a device. */

@@ -1,7 +1,7 @@
 import { isMediaNamed, noteMediaRemoved, readMediaToSync, readUnwantedMedia } from '@/db/repos/sync-leftovers';
 import { groupBy } from '@/lib/collections';
-import { mediaFileName, mediaHashIn } from '@/lib/folder-names';
-import { Problem } from '@/lib/problem';
+import { mediaFileName, mediaHashIn } from '@/lib/files/folder-names';
+import { Problem } from '@/lib/text/problem';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
 import { removeFiles } from './compact';

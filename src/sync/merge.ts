@@ -5,7 +5,7 @@ import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { inBatches } from '@/lib/collections';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
 
 import { versionBatches, type VersionBatch } from './batches';

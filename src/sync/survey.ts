@@ -1,6 +1,6 @@
 import { compareText } from '@/lib/catalog/order';
 import { groupBy } from '@/lib/collections';
-import { isLeftAlone, mediaHashIn } from '@/lib/folder-names';
+import { isLeftAlone, mediaHashIn } from '@/lib/files/folder-names';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
 import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './file-index';

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -10,9 +9,9 @@ import { logSession } from '@/actions/sessions';
 import { createTracker, editTracker } from '@/actions/trackers';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { formulaText } from '@/lib/formulas/text';
-import { localeFor } from '@/lib/locale';
-import { Problem } from '@/lib/problem';
 import { accessTo } from '@/lib/purchases';
+import { localeFor } from '@/lib/text/locale';
+import { Problem } from '@/lib/text/problem';
 
 import { act, openStore } from '../../test/support/store';
 import { checkinFileOf, readCheckinFile } from './checkin-file';

@@ -6,8 +6,8 @@ import type { Catalog } from '@/lib/catalog';
 import { blueprintOf, blueprintSchema, type Blueprint } from '@/lib/checkins/blueprint';
 import { faultIn } from '@/lib/checkins/blueprint-rules';
 import { itemsProblem, trackersOf, type Checkin } from '@/lib/checkins/checkins';
-import { fileName } from '@/lib/file-name';
-import { Problem, refuseInvalid } from '@/lib/problem';
+import { fileName } from '@/lib/files/file-name';
+import { Problem, refuseInvalid } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { OutgoingFile } from '@/platform/files/types';
 

@@ -5,12 +5,12 @@ import { loadSourceStates, saveSourceState } from '@/db/repos/sources';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import type { DecimalMark } from '@/lib/numbers/read';
-import { Problem } from '@/lib/problem';
 import type { DeviceConfig } from '@/lib/records/sources';
 import { configOf } from '@/lib/sources/connected';
 import type { DailyValues } from '@/lib/sources/daily';
 import { numberAt } from '@/lib/sources/fields';
 import { fingerprintOf, historyBatches, needsWholeRead, type SourceState } from '@/lib/sources/schedule';
+import { Problem } from '@/lib/text/problem';
 import { dayOf, momentNow, type DayRange } from '@/lib/time/days';
 import type { Services } from '@/platform/types';
 

@@ -1,4 +1,4 @@
-import { createEmitter } from '@/lib/emitter';
+import { createEmitter } from '@/lib/async/emitter';
 import type { MediaStore } from '@/platform/media/types';
 
 export function memoryMedia(files = new Map<string, Uint8Array>()): MediaStore {

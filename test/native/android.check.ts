@@ -1,11 +1,11 @@
-import { AndroidConfig, XML } from 'expo/config-plugins.js';
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { AndroidConfig, XML } from 'expo/config-plugins.js';
 import { expect, test } from 'vitest';
 
 import icons from '@/assets/icon-variants.json';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import en from '@/locales/en/widgets';
 import es from '@/locales/es/widgets';
 

@@ -1,7 +1,7 @@
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
-import { idMaker } from '@/lib/ids';
-import { localeFor } from '@/lib/locale';
+import { idMaker } from '@/lib/records/ids';
+import { localeFor } from '@/lib/text/locale';
 import { FolderFailure } from '@/platform/sync-folder/types';
 import type { SyncEngine } from '@/sync/engine';
 import type { Depth } from '@/sync/survey';

@@ -4,7 +4,7 @@ import { createRule } from '@/actions/automations/save';
 import { recordOwnership } from '@/actions/purchases';
 import { createTracker } from '@/actions/trackers';
 import { checkFields } from '@/lib/records/version';
-import { AutomationRunner } from '@/surfaces/automations/runner';
+import { AutomationRunner } from '@/runtime/automations/runner';
 
 import { FakeClock } from '../fakes/clock';
 import { fakeGeofences } from '../fakes/geofences';

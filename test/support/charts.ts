@@ -4,7 +4,7 @@ import { loadChart } from '@/db/repos/charts';
 import { chartModel } from '@/lib/charts';
 import { viewsFor } from '@/lib/charts/types';
 import { readingText, spokenSummary } from '@/lib/charts/words';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 import { DEFAULT_LOOK } from '@/lib/theme/looks';
 import { buildTheme } from '@/lib/theme/palette';
 import { dayOf, momentNow, noonOf } from '@/lib/time/days';

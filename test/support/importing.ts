@@ -1,8 +1,8 @@
 import type { Store } from '@/db/store';
 import { optionOf } from '@/lib/catalog/values';
-import { localeFor, type Locale } from '@/lib/locale';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 import { checkFields } from '@/lib/records/version';
+import { localeFor, type Locale } from '@/lib/text/locale';
 import { wallTime } from '@/lib/time/days';
 import type { KeptFiles } from '@/platform/files/types';
 import { runImport } from '@/transfer/import/job';

@@ -4,8 +4,8 @@ import { runChains } from '@/actions/automations/fire';
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
-import { idMaker } from '@/lib/ids';
-import { localeFor } from '@/lib/locale';
+import { idMaker } from '@/lib/records/ids';
+import { localeFor } from '@/lib/text/locale';
 import type { Clock } from '@/platform/clock/types';
 import type { Crypto } from '@/platform/crypto/types';
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
-import { localeFor } from '@/lib/locale';
-import { loadFrames, loadSnapshot } from '@/surfaces/load-snapshot';
+import { localeFor } from '@/lib/text/locale';
+import { loadFrames, loadSnapshot } from '@/runtime/widgets/load-snapshot';
 
 import { FakeClock } from '../fakes/clock';
 import { act, openStore } from './store';

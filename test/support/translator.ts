@@ -1,8 +1,8 @@
 import { createInstance } from 'i18next';
 
 import type { Store } from '@/db/store';
-import { localeFor, type Locale } from '@/lib/locale';
-import type { Translate } from '@/lib/problem';
+import { localeFor, type Locale } from '@/lib/text/locale';
+import type { Translate } from '@/lib/text/problem';
 import en from '@/locales/en';
 import es from '@/locales/es';
 import { setUpTranslation } from '@/locales/set-up';

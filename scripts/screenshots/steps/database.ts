@@ -1,4 +1,4 @@
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 import type { Step } from '../types';
 import { beforeStart, expecting, inPage } from './device';

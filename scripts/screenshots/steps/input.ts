@@ -1,6 +1,6 @@
 import type { FileChooser, Locator } from '@playwright/test';
 
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 import { settle } from '../picture';
 import type { Params } from '../strings';

@@ -1,4 +1,4 @@
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 import { resume, stallAt } from '../steps/database';
 import { prefer, standIn, STATION, stationAnswers } from '../steps/device';

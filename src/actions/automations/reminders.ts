@@ -3,7 +3,7 @@ import type { DueReminders } from '@/db/repos/reminders';
 import { changeRuleState } from '@/db/repos/rule-state';
 import type { Transaction } from '@/db/transaction';
 import type { Occurrence } from '@/lib/automations/reminders';
-import { oneTapValue } from '@/lib/entry-rules';
+import { oneTapValue } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
 import { wallTime, type Moment } from '@/lib/time/days';
 

@@ -2,7 +2,7 @@ import { claimFeature } from '@/actions/purchases';
 import type { Transaction } from '@/db/transaction';
 import { ruleProblems } from '@/lib/automations/problems';
 import type { Rule, RuleFields } from '@/lib/automations/rules';
-import { Problem, refuseInvalid } from '@/lib/problem';
+import { Problem, refuseInvalid } from '@/lib/text/problem';
 
 export async function createRule(tx: Transaction, fields: RuleFields): Promise<Rule> {
   refuseInvalid(ruleProblems(tx.catalog, fields, tx.locale));
@@ -17,3 +17,7 @@ export async function editRule(tx: Transaction, id: string, edit: Partial<RuleFi
   refuseInvalid(ruleProblems(tx.catalog, { ...saved, ...edit }, tx.locale, id));
   return tx.update('automation', id, edit);
 }
+
+export const switchRule = (tx: Transaction, id: string, enabled: boolean): Promise<Rule> => tx.update('automation', id, { enabled });
+
+export const deleteRule = (tx: Transaction, id: string): Promise<void> => tx.remove('automation', [id]);

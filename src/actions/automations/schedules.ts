@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import type { Transaction } from '@/db/transaction';
 import { allRules, ruleTrouble, type ActiveRule, type Rule } from '@/lib/automations/rules';
 import { dueOccurrences } from '@/lib/automations/schedule';
-import type { Locale } from '@/lib/locale';
+import type { Locale } from '@/lib/text/locale';
 import { DAY, wallTime, type Moment } from '@/lib/time/days';
 
 import { fire, noteFiring } from './fire';

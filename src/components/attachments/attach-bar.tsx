@@ -8,12 +8,12 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
-import { obtainPermission } from '@/context/permissions';
+import { useLayout } from '@/context/layout';
 import { ask } from '@/context/questions';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { MAX_ATTACHMENTS, MAX_PHOTO_MEGABYTES } from '@/lib/attachments/content';
+import { obtainPermission } from '@/operations/permissions';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Permission } from '@/platform/permissions/types';
 

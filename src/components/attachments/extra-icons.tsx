@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { ExtraKind } from '@/lib/attachments/extras';
-import type { Translate } from '@/lib/problem';
+import type { Translate } from '@/lib/text/problem';
 
 const ICONS: Record<ExtraKind, IconName> = {
   photo: 'image-outline',

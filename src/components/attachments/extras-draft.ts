@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { App } from '@/context/app';
-import { holdDraftMedia, storeMedia, storePhoto } from '@/context/media';
 import { asProblem } from '@/context/notices';
 import { MAX_ATTACHMENTS, photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
 import { NO_CHANGES, type AttachmentContent, type ExtraChanges } from '@/lib/attachments/extras';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
+import { holdDraftMedia, storeMedia, storePhoto } from '@/operations/media';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Recording } from '@/platform/voice/types';
 

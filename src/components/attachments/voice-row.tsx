@@ -11,11 +11,11 @@ import { notifyFailure } from '@/context/notices';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
+import { createEmitter } from '@/lib/async/emitter';
 import { playTime } from '@/lib/attachments/content';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import type { AttachmentContent } from '@/lib/attachments/extras';
-import { createEmitter } from '@/lib/emitter';
-import { fileName } from '@/lib/file-name';
+import { fileName } from '@/lib/files/file-name';
 
 import { ExtraContent, ExtraRow } from './extra-row';
 

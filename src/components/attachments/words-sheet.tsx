@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { confirmDiscard, useHeldDraft } from '@/context/drafts';
+import { useHeldDraft } from '@/hooks/use-leave-guard';
 import { useT } from '@/hooks/use-t';
 import { linkHost } from '@/lib/attachments/content';
-import { cleanText, textProblem } from '@/lib/entry-rules';
-import type { Message } from '@/lib/problem';
+import { cleanText, textProblem } from '@/lib/entries/rules';
+import type { Message } from '@/lib/text/problem';
+import { confirmDiscard } from '@/operations/confirm-discard';
 
 interface WordsSheetProps {
   initial?: string;

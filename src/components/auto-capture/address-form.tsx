@@ -6,8 +6,7 @@ import { Column } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
-import { setPreference, usePreference } from '@/context/preferences';
-import { WEATHER_CONFIG } from '@/context/weather-preferences';
+import { setPreference, usePreference, WEATHER_CONFIG } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
 import { addressAt, asksForPlace } from '@/lib/auto-capture/weather';
 

@@ -10,7 +10,7 @@ import { asProblem } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import type { Weather } from '@/lib/attachments/extras';
 import { TEMPERATURE_UNITS, weatherIn, type WeatherConfig } from '@/lib/auto-capture/weather';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 
 import { skyIcon, useWeatherWords } from './use-weather-words';
 

@@ -5,13 +5,13 @@ import type { Extras } from '@/components/attachments/use-extras';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
 import { useAutoCapture } from '@/context/auto-capture';
-import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { withoutAny } from '@/lib/attachments/changes';
 import type { AutoCapture } from '@/lib/auto-capture/rules';
 import { describeCoordinates } from '@/lib/map/words';
 import { accessTo } from '@/lib/purchases';
+import { openPurchases } from '@/operations/refusals';
 
 import { skyIcon, useWeatherWords } from './use-weather-words';
 import { WeatherSheet } from './weather-sheet';

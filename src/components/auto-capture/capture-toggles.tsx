@@ -4,13 +4,13 @@ import { Field } from '@/components/ui/field';
 import { Column } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useApp } from '@/context/app';
-import { checkReadiness } from '@/context/auto-capture';
 import { notifyFailure } from '@/context/notices';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
 import { obstacleTo } from '@/lib/auto-capture/obstacles';
 import { AUTO_CAPTURES, TOGGLES, type AutoCapture, type CaptureSettings } from '@/lib/auto-capture/rules';
 import { accessTo } from '@/lib/purchases';
+import { checkReadiness } from '@/runtime/auto-capture';
 
 import { CaptureBadge } from './capture-badge';
 import { clearObstacle } from './clear-obstacle';

@@ -1,9 +1,9 @@
 import type { App } from '@/context/app';
-import { checkReadiness } from '@/context/auto-capture';
 import { translate } from '@/context/language';
-import { obtainPermission } from '@/context/permissions';
-import { openPurchases } from '@/context/refusals';
 import type { Obstacle, Readiness } from '@/lib/auto-capture/obstacles';
+import { obtainPermission } from '@/operations/permissions';
+import { openPurchases } from '@/operations/refusals';
+import { checkReadiness } from '@/runtime/auto-capture';
 
 import { askForAddress } from './address-sheet';
 

@@ -1,6 +1,5 @@
 import type { IconName } from '@/components/ui/icon';
-import { usePreference } from '@/context/preferences';
-import { WEATHER_UNIT } from '@/context/weather-preferences';
+import { usePreference, WEATHER_UNIT } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Weather } from '@/lib/attachments/extras';
 import { knownSky, type Sky } from '@/lib/auto-capture/skies';

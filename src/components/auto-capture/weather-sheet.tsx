@@ -14,7 +14,7 @@ import { SKIES } from '@/lib/auto-capture/skies';
 import { AIR_RANGE, isAirTemperature } from '@/lib/auto-capture/weather';
 import { amountIn } from '@/lib/catalog/values';
 import { editableNumber } from '@/lib/numbers/format';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 import { readAmount } from '@/lib/units/read-amount';
 
 import { skyIcon, useWeatherWords } from './use-weather-words';

@@ -2,17 +2,14 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
 import { useAutomations } from '@/context/automations';
-import { answerReminder } from '@/surfaces/automations/answering';
-import { startAutomations } from '@/surfaces/automations/running';
+import { askAboutBacklog } from '@/operations/automation-backlog';
+import { answerReminder } from '@/runtime/automations/answering';
 
-import { askAboutBacklog } from './backlog';
 import { ReminderTray } from './reminder-tray';
 
 export function AutomationsHost(): ReactNode {
   const app = useApp();
   const { answered, hasBacklog, reminders } = useAutomations();
-
-  useEffect(() => void startAutomations(app), [app]);
 
   useEffect(() => {
     if (hasBacklog) void askAboutBacklog(app);

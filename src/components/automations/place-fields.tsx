@@ -10,7 +10,6 @@ import { SegmentedField } from '@/components/ui/segmented-field';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
-import { obtainPermission } from '@/context/permissions';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { loadSpots } from '@/db/repos/spots';
 import { useFormatContext } from '@/hooks/use-format-context';
@@ -20,8 +19,9 @@ import { coordinatesText, RADII, readCoordinates, toNearestMeter } from '@/lib/a
 import type { Coordinates } from '@/lib/map/camera';
 import { nameOfPlace } from '@/lib/map/words';
 import { ALL_DAYS } from '@/lib/time/days';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
 import { formatAmount } from '@/lib/units/format';
+import { obtainPermission } from '@/operations/permissions';
 
 import type { FormPartProps } from './types';
 

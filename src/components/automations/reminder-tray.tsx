@@ -11,12 +11,12 @@ import { Text } from '@/components/ui/text';
 import { SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { dropReminders } from '@/context/automations';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { reminderFor, type Occurrence } from '@/lib/automations/reminders';
-import { answerReminder } from '@/surfaces/automations/answering';
+import { answerReminder } from '@/runtime/automations/answering';
 
 import { useOccasion } from './use-occasion';
 

@@ -6,9 +6,8 @@ import { useAutomations } from '@/context/automations';
 import { asProblem } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import type { ActiveRule } from '@/lib/automations/rules';
-
-import { checkAccess, hasNeed, NEEDS, obtainAccess, useAccess } from './access';
-import { askAboutBacklog } from './backlog';
+import { checkAccess, hasNeed, NEEDS, obtainAccess, useAccess } from '@/operations/automation-access';
+import { askAboutBacklog } from '@/operations/automation-backlog';
 
 /** What keeps these rules from doing all that they say, each with its remedy. */
 export function RuleBanners({ active }: { active: readonly ActiveRule[] }): ReactNode {

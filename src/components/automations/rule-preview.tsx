@@ -9,7 +9,7 @@ import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import type { RuleFields } from '@/lib/automations/rules';
 import { nextOccurrences } from '@/lib/automations/schedule';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { wallTime } from '@/lib/time/days';
 
 import { familyOf, useWhereItRuns } from './families';

@@ -10,13 +10,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { RADIUS, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { MOST_TIMES, weekFrom, type MonthDay, type Schedule } from '@/lib/automations/schedule';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { DAY, HOUR, MINUTE } from '@/lib/time/days';
 import { formatWeekday } from '@/lib/time/format';
 

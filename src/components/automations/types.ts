@@ -1,5 +1,5 @@
 import type { RuleForm } from '@/lib/automations/form';
-import type { FieldMessages } from '@/lib/problem';
+import type { FieldMessages } from '@/lib/text/problem';
 
 /** What each part of the editor is given. */
 export interface FormPartProps {

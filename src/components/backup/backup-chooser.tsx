@@ -9,9 +9,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
-import { closeRestoring, offerRestore, pickBackupFile } from '@/context/restoring';
 import { useSync } from '@/context/sync';
 import { useT } from '@/hooks/use-t';
+import { closeRestoring, offerRestore, pickBackupFile } from '@/operations/restoring';
 import { DAILY_BACKUPS_KEPT } from '@/transfer/backup/daily';
 import { SAFETY_BACKUPS_KEPT } from '@/transfer/backup/safety';
 

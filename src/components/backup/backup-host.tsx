@@ -1,10 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ProgressSheet } from '@/components/ui/progress-sheet';
-import { useApp } from '@/context/app';
-import { startBackups } from '@/context/backups';
+import { useRestoreStage } from '@/context/backups';
 import { useLongWork } from '@/context/long-work';
-import { useRestoring } from '@/context/restoring';
 import { useT } from '@/hooks/use-t';
 
 import { BackupChooser } from './backup-chooser';
@@ -13,10 +11,8 @@ import { RestoreOffer } from './restore-offer';
 
 export function BackupHost(): ReactNode {
   const t = useT();
-  const app = useApp();
   const { work } = useLongWork();
-  const { stage } = useRestoring();
-  useEffect(() => void startBackups(app), [app]);
+  const { stage } = useRestoreStage();
 
   if (work)
     return (

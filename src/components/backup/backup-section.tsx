@@ -5,11 +5,12 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useApp } from '@/context/app';
-import { backUp, useKeeping } from '@/context/backups';
-import { chooseBackup } from '@/context/restoring';
+import { useBackupStatus } from '@/context/backups';
 import { useSync } from '@/context/sync';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
+import { backUp } from '@/operations/backups';
+import { chooseBackup } from '@/operations/restoring';
 
 import { useBackupTime } from './use-backup-time';
 import { useKeptBackups } from './use-kept-backups';
@@ -19,7 +20,7 @@ function DailyStatus({ folder }: { folder: string }): ReactNode {
   const theme = useTheme();
   const timeOf = useBackupTime();
   const backups = useKeptBackups('daily');
-  const { dailyFailed } = useKeeping();
+  const { dailyFailed } = useBackupStatus();
   const title = t('backup.daily.title');
   if (dailyFailed || backups === 'unreadable')
     return <ListRow icon="warning" color={theme.warning.graphic} title={title} detail={t('backup.daily.failed')} />;

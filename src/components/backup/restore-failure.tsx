@@ -4,9 +4,9 @@ import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Fact } from '@/components/ui/fact';
 import { Sheet } from '@/components/ui/sheet';
-import { chooseBackup, closeRestoring } from '@/context/restoring';
 import { useT } from '@/hooks/use-t';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
+import { chooseBackup, closeRestoring } from '@/operations/restoring';
 
 export function RestoreFailure({ cause, untouched }: { cause: Message; untouched: boolean }): ReactNode {
   const t = useT();

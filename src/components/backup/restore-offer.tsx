@@ -8,10 +8,11 @@ import { SegmentedField } from '@/components/ui/segmented-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
-import { acceptOffer, closeRestoring, type Offer } from '@/context/restoring';
+import type { Offer } from '@/context/backups';
+import { useLayout } from '@/context/layout';
 import { useSync } from '@/context/sync';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
+import { acceptOffer, closeRestoring } from '@/operations/restoring';
 import { OUTCOMES } from '@/transfer/backup/compare';
 
 import { TallyRow } from './tally-row';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/list-row';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
-import type { Translate } from '@/lib/problem';
-import { firstFew } from '@/lib/text';
+import { firstFew } from '@/lib/text/letters';
+import type { Translate } from '@/lib/text/problem';
 import type { Tally } from '@/transfer/backup/preview';
 
 const LOOKS = {

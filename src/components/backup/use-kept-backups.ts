@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { useApp, type App } from '@/context/app';
-import { backupDevice, useKeeping } from '@/context/backups';
+import { useBackupStatus } from '@/context/backups';
 import { runningSync, useSync } from '@/context/sync';
+import { backupDevice } from '@/operations/backups';
 import { listDailyBackups } from '@/transfer/backup/daily';
 import type { KeptBackup } from '@/transfer/backup/kept';
 import { listSafetyBackups } from '@/transfer/backup/safety';
@@ -11,14 +12,14 @@ export type KeptKind = 'daily' | 'safety';
 
 async function list(app: App, kind: KeptKind): Promise<KeptBackup[]> {
   if (kind === 'safety') return listSafetyBackups(backupDevice(app));
-  const { folder } = (await runningSync).engine;
+  const { folder } = (await runningSync(app)).engine;
   return folder ? (await listDailyBackups(folder)).filter(({ isEmpty }) => !isEmpty) : [];
 }
 
 /** Newest first, and undefined while they load. */
 export function useKeptBackups(kind: KeptKind): KeptBackup[] | 'unreadable' | undefined {
   const app = useApp();
-  const { revision } = useKeeping();
+  const { revision } = useBackupStatus();
   const folderState = useSync(({ folderName, failure }) => `${folderName} ${failure}`);
   const [backups, setBackups] = useState<KeptBackup[] | 'unreadable'>();
   useEffect(() => {

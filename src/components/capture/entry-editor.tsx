@@ -5,7 +5,7 @@ import { loadEntry } from '@/db/repos/logging';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeEntry } from '@/lib/describe';
+import { describeEntry } from '@/lib/entries/describe';
 
 import { EntryForm } from './entry-form';
 import { Unavailable } from './unavailable';

@@ -4,13 +4,13 @@ import { restoreEntry } from '@/actions/deleted';
 import { Banner } from '@/components/ui/banner';
 import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
-import { perform } from '@/context/perform';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
-import { numberParts } from '@/lib/describe';
-import { numberIn, type EntryValue } from '@/lib/entry-rules';
+import { numberParts } from '@/lib/entries/describe';
+import { numberIn, type EntryValue } from '@/lib/entries/rules';
 import { joinParts } from '@/lib/units/format';
+import { perform } from '@/operations/perform';
 
 export function DeletedNotice({ entryId }: { entryId: string }): ReactNode {
   const app = useApp();

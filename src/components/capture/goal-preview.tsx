@@ -11,11 +11,11 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { progressParts } from '@/lib/overview';
+import { meetsGoal } from '@/lib/goals';
 import type { Goal } from '@/lib/records';
-import { meetsGoal } from '@/lib/stats/goals';
 import { dayOf, inRange, type Moment } from '@/lib/time/days';
 import { rangeOf } from '@/lib/time/periods';
+import { progressParts } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
 interface GoalPreviewProps {

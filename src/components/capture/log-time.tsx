@@ -7,8 +7,8 @@ import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
-import { describeWhen } from '@/lib/describe';
 import { DAY, HOUR, momentAt, momentNow, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
+import { describeWhen } from '@/lib/time/describe';
 
 import { MomentFields } from './moment-fields';
 

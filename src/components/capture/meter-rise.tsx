@@ -5,8 +5,8 @@ import { loadReadingBefore } from '@/db/repos/logging';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import type { Tracker } from '@/lib/catalog';
-import { numberParts } from '@/lib/describe';
-import { withoutCancellation } from '@/lib/precision';
+import { numberParts } from '@/lib/entries/describe';
+import { withoutCancellation } from '@/lib/numbers/precision';
 import { joinParts } from '@/lib/units/format';
 
 interface MeterRiseProps {

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ANY_TRACKER, prefillOf, type LogPrefill } from '@/context/logging';
+import { prefillOf, type LogPrefill } from '@/context/log-prefills';
 import { loadLatest } from '@/db/repos/latest';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { isLoggable } from '@/lib/catalog/values';
+import { ANY_TRACKER } from '@/operations/logging';
 
 import { QuickLogForm } from './quick-log-form';
 import { TrackerChoice } from './tracker-choice';

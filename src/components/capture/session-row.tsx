@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
-import { openSession } from '@/context/open-checkin';
 import { loadVisit } from '@/db/repos/sessions';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLive } from '@/hooks/use-live';
 import { findCheckin } from '@/lib/checkins/checkins';
+import { openSession } from '@/operations/open-checkin';
 
 /** The check-in that an entry was logged in, with its note. */
 export function SessionRow({ id }: { id: string }): ReactNode {

@@ -9,13 +9,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import type { LogPrefill } from '@/context/logging';
-import { goBack, openNewTracker } from '@/context/navigation';
+import type { LogPrefill } from '@/context/log-prefills';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { linkHost } from '@/lib/attachments/content';
 import { isLoggable } from '@/lib/catalog/values';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { goBack, openNewTracker } from '@/operations/navigation';
 
 const MOST_WITHOUT_SEARCH = 8;
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { goBack } from '@/context/navigation';
 import { useT } from '@/hooks/use-t';
+import { goBack } from '@/operations/navigation';
 
 /** Stands in for a form whose tracker or entry is gone or can't be written to. */
 export function Unavailable({ title, text }: { title?: string; text?: string }): ReactNode {

@@ -2,13 +2,13 @@ import { useState, type KeyboardEvent } from 'react';
 
 import type { EntryDraft } from '@/actions/entries';
 import { useApp } from '@/context/app';
-import { confirmMeterReading } from '@/context/logging';
-import { goBack } from '@/context/navigation';
-import type { Operation } from '@/context/perform';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
+import { confirmMeterReading } from '@/operations/logging';
+import { goBack } from '@/operations/navigation';
+import type { Operation } from '@/operations/perform';
 
 interface EntrySaving extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
   /** Commits the operation and leaves the form. `reading` is first checked against its meter's previous one. */

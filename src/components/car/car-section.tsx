@@ -11,13 +11,13 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { HAS_CAR } from '@/constants/build';
 import { useApp } from '@/context/app';
-import { openNewTracker, openTrackerEditor } from '@/context/navigation';
-import { perform, type Operation } from '@/context/perform';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/car';
 import type { Tracker } from '@/lib/catalog';
-import { describeOneTap } from '@/lib/overview';
+import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/surfaces/car';
 import { shownTrackers } from '@/lib/surfaces/subjects';
+import { describeOneTap } from '@/lib/trackers/overview';
+import { openNewTracker, openTrackerEditor } from '@/operations/navigation';
+import { perform, type Operation } from '@/operations/perform';
 
 export function CarSection(): ReactNode {
   const app = useApp();

@@ -6,9 +6,9 @@ import { Box } from '@/components/ui/primitives';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { openTracker } from '@/context/open-tracker';
 import type { ChartContext, ChartModel, Reading, Size } from '@/lib/charts/model';
 import { chartName, spokenSummary } from '@/lib/charts/words';
+import { openTracker } from '@/operations/open-tracker';
 
 import { ChartFooter, type TableSwitch } from './chart-footer';
 import { ChartTable } from './chart-table';

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
-import { grown, useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { ChartModel, Reading } from '@/lib/charts/model';

@@ -2,22 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
+import { TabScreen } from '@/components/nav/tab-screen';
 import { ShareButton } from '@/components/share/share-button';
 import { PeriodFigures } from '@/components/trackers/period-figures';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
 import { Row } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
-import { openNewTracker } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import { ALL_TRACKERS, suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
@@ -25,6 +24,7 @@ import { describePeriod } from '@/lib/charts/period-words';
 import { showsFigures, type ChartType } from '@/lib/charts/types';
 import { clamp } from '@/lib/numbers/clamp';
 import { rangeOf } from '@/lib/time/periods';
+import { openNewTracker } from '@/operations/navigation';
 
 import { Chart } from './chart';
 import { PeriodBar } from './period-bar';
@@ -146,8 +146,7 @@ export function ChartsScreen(): ReactNode {
   useCommandTarget(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
 
   return (
-    <Screen
-      isTab
+    <TabScreen
       title={t('common.pages.charts')}
       maxWidth={PAGE_WIDTH}
       actions={!isEmpty && <ShareButton picture={picture} />}
@@ -168,7 +167,7 @@ export function ChartsScreen(): ReactNode {
           </Card>
         </>
       )}
-    </Screen>
+    </TabScreen>
   );
 }
 

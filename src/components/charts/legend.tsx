@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import type { LegendItem } from '@/lib/charts/model';
 import { across, dot, roundedBox } from '@/lib/charts/shapes';
 

@@ -5,7 +5,7 @@ import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { CHART_ICONS, CHART_TYPES, type ChartType } from '@/lib/charts/types';

@@ -1,5 +1,5 @@
+import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
-import { useLayout } from '@/hooks/use-layout';
 import { NARROWEST_DRAWING } from '@/lib/charts/labels';
 import { clamp } from '@/lib/numbers/clamp';
 

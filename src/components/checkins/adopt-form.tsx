@@ -8,11 +8,8 @@ import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { addCheckinOperation } from '@/context/checkin-deeds';
-import { showNewCheckin } from '@/context/open-checkin';
-import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { useT } from '@/hooks/use-t';
@@ -20,6 +17,9 @@ import { planAdoption, type Adoption, type Plan, type Wish } from '@/lib/checkin
 import { catalogOf } from '@/lib/checkins/blueprint';
 import { freeCheckinName, trackersOf } from '@/lib/checkins/checkins';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots, type Locked } from '@/lib/purchases';
+import { addCheckinOperation } from '@/operations/checkins';
+import { showNewCheckin } from '@/operations/open-checkin';
+import { openPurchases } from '@/operations/refusals';
 
 import { FormPreview } from './form-preview';
 import { PlannedRow } from './planned-row';

@@ -9,17 +9,17 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
 import { SPACE, THUMB } from '@/constants/tokens';
+import { grown, useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { grown, useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
 import { describeLatest } from '@/lib/capture/moments';
 import { entryValue } from '@/lib/catalog/values';
 import type { Answer, Typed } from '@/lib/checkins/answers';
-import { describeEntry, unsaved } from '@/lib/describe';
-import type { Message } from '@/lib/problem';
+import { describeEntry, unsaved } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
+import type { Message } from '@/lib/text/problem';
 
 import { ANSWER } from './answer-keys';
 

@@ -5,13 +5,13 @@ import { Figure } from '@/components/ui/figure';
 import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
 import { THUMB } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { loadBackground } from '@/db/repos/form-background';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import type { Tracker } from '@/lib/catalog';
 import { valueWith, type Answer } from '@/lib/checkins/answers';
-import { NO_NUMBER, numberParts } from '@/lib/describe';
+import { NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { describeFormula } from '@/lib/formulas/text';
 

@@ -16,12 +16,12 @@ import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { openCheckinEditor, startCheckin } from '@/context/open-checkin';
-import { openTracker } from '@/context/open-tracker';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { isLoggable } from '@/lib/catalog/values';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { openCheckinEditor, startCheckin } from '@/operations/open-checkin';
+import { openTracker } from '@/operations/open-tracker';
 
 import { History } from './history';
 import { useLastDone } from './use-last-done';

@@ -3,20 +3,20 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { openMenu, runCommand } from '@/commands/run';
+import { TabScreen } from '@/components/nav/tab-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Fab } from '@/components/ui/fab';
 import { Reorderable } from '@/components/ui/reorderable';
-import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { moveCheckinOperation } from '@/context/checkin-deeds';
-import { perform } from '@/context/perform';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { checkinsOf } from '@/lib/checkins/checkins';
+import { moveCheckinOperation } from '@/operations/checkins';
+import { perform } from '@/operations/perform';
 
 import { CheckinRow } from './checkin-row';
 import { useLastDone } from './use-last-done';
@@ -54,8 +54,7 @@ export function CheckinList({ selectedId }: { selectedId?: string }): ReactNode 
   const add = { label: t('checkins.new'), onPress: () => router.push('/new-checkin') };
   const Frame = split ? View : Card;
   return (
-    <Screen
-      isTab
+    <TabScreen
       embedded={split}
       title={t('common.pages.checkins')}
       summary={t('checkins.count', { count: checkins.length })}
@@ -80,7 +79,7 @@ export function CheckinList({ selectedId }: { selectedId?: string }): ReactNode 
         />
       </Frame>
       <OtherWaysToAdd />
-    </Screen>
+    </TabScreen>
   );
 }
 

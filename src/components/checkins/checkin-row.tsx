@@ -11,11 +11,11 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { openCheckin, startCheckin } from '@/context/open-checkin';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { openCheckin, startCheckin } from '@/operations/open-checkin';
 
 import { TrackerTiles } from './tracker-tiles';
 import type { LastDone } from './use-last-done';

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 
 import { SplitView } from '@/components/desktop/split-view';
 import { NotFound } from '@/components/nav/not-found';
-import { Backdrop } from '@/components/theme/backdrop';
+import { TabScreen } from '@/components/nav/tab-screen';
 import { WIDEST_PAGE } from '@/components/trackers/tracker-detail';
+import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
-import { goBack } from '@/context/navigation';
-import { openCheckin } from '@/context/open-checkin';
+import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { checkinsOf, findCheckin } from '@/lib/checkins/checkins';
+import { goBack } from '@/operations/navigation';
+import { openCheckin } from '@/operations/open-checkin';
 
 import { CheckinDetail } from './checkin-detail';
 import { CheckinList, OtherWaysToAdd } from './checkin-list';
@@ -21,12 +21,12 @@ import { CheckinList, OtherWaysToAdd } from './checkin-list';
 function NoCheckins(): ReactNode {
   const t = useT();
   return (
-    <Screen isTab title={t('common.pages.checkins')} maxWidth={WIDEST_PAGE}>
+    <TabScreen title={t('common.pages.checkins')} maxWidth={WIDEST_PAGE}>
       <EmptyState icon="checkbox-outline" title={t('checkins.empty.title')} text={t('checkins.empty.text')}>
         <Button kind="main" icon="add" label={t('checkins.new')} onPress={() => router.push('/new-checkin')} />
         <OtherWaysToAdd prominent />
       </EmptyState>
-    </Screen>
+    </TabScreen>
   );
 }
 

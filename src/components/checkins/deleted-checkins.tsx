@@ -5,11 +5,11 @@ import { eraseSessions } from '@/actions/sessions';
 import { DeletedRow } from '@/components/trackers/deleted-row';
 import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { restoreCheckinOperation, restoreSessionOperation } from '@/context/checkin-deeds';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { describeMoment } from '@/lib/capture/moments';
 import { deletedCheckins, trackersOf, type Visit } from '@/lib/checkins/checkins';
+import { restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
 
 import { SessionPages } from './session-pages';
 

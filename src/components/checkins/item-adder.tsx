@@ -4,20 +4,20 @@ import type { CheckinItem } from '@/actions/checkins';
 import { matching } from '@/components/palette/providers/matching';
 import { Chip } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/field';
-import { knownIcon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { knownIcon } from '@/constants/icons';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { openPurchases } from '@/context/refusals';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { nameProblem } from '@/lib/names';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
+import { nameProblem } from '@/lib/text/names';
 import { checkForm } from '@/lib/tracker-form/draft';
 import { newValues } from '@/lib/tracker-form/values';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { openPurchases } from '@/operations/refusals';
 
 import { describeCheckinItem } from './item-list';
 

@@ -6,11 +6,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { Column, Row } from '@/components/ui/stack';
 import { useFormatContext } from '@/hooks/use-format-context';
-import type { FormatContext } from '@/lib/describe';
-import { describeTracker } from '@/lib/describe-tracker';
-import { movedTo } from '@/lib/ordering';
+import { movedTo } from '@/lib/collections/ordering';
+import type { FormatContext } from '@/lib/text/format-context';
 import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf } from '@/lib/tracker-form/draft';
+import { describeTracker } from '@/lib/trackers/describe';
 
 /** A step's row. A tracker that was erased meanwhile has none. */
 export function describeCheckinItem(

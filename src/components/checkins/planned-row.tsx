@@ -8,13 +8,13 @@ import { Column, Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import type { Catalog } from '@/lib/catalog';
 import type { PlannedTracker, Wish } from '@/lib/checkins/adoption';
-import type { FormatContext } from '@/lib/describe';
-import { describeTracker } from '@/lib/describe-tracker';
 import { describeFormula } from '@/lib/formulas/text';
+import type { FormatContext } from '@/lib/text/format-context';
+import { describeTracker } from '@/lib/trackers/describe';
 
 interface PlannedRowProps {
   row: PlannedTracker;

@@ -5,11 +5,12 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/context/app';
-import { pickCheckinFile, useOpenedFile } from '@/context/checkin-files';
-import { goBack } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
-import { useLayout } from '@/hooks/use-layout';
+import { useOpenedFile } from '@/context/opened-files';
 import { useT } from '@/hooks/use-t';
+import { pickCheckinFile } from '@/operations/checkin-files';
+import { goBack } from '@/operations/navigation';
 
 import { AdoptForm } from './adopt-form';
 

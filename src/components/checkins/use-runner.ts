@@ -5,9 +5,6 @@ import { correctSession, logSession, type SessionDraft } from '@/actions/session
 import { useExtras } from '@/components/attachments/use-extras';
 import { useReadingContext } from '@/components/capture/use-reading-context';
 import { useApp } from '@/context/app';
-import { confirmMeterReading } from '@/context/logging';
-import { goBack } from '@/context/navigation';
-import type { Operation } from '@/context/perform';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
@@ -16,8 +13,11 @@ import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { answerOf, restsOn, type Answer, type Typed } from '@/lib/checkins/answers';
 import { entryFor, trackersOfVisit, type Checkin, type Visit } from '@/lib/checkins/checkins';
-import type { FieldMessages, Message } from '@/lib/problem';
+import type { FieldMessages, Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
+import { confirmMeterReading } from '@/operations/logging';
+import { goBack } from '@/operations/navigation';
+import type { Operation } from '@/operations/perform';
 
 interface Edits {
   /** By tracker id. */

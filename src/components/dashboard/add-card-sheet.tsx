@@ -4,23 +4,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { FailureBanner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
-import { knownIcon } from '@/components/ui/icon';
 import { choiceOf } from '@/components/ui/picker';
 import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
+import { knownIcon } from '@/constants/icons';
 import { SPACE } from '@/constants/tokens';
-import { addCardsOperation } from '@/context/card-deeds';
-import { goBack } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useSave } from '@/hooks/use-save';
 import { useTheme } from '@/hooks/use-theme';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
 import { cardsFor, checkinCard, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { addCardsOperation } from '@/operations/cards';
+import { goBack } from '@/operations/navigation';
 
 import { CardOffers } from './card-offers';
 import { addedCards } from './use-scroll-to-added';

@@ -4,9 +4,9 @@ import type { ScrollView } from 'react-native';
 import { openMenu } from '@/commands/run';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';
-import { moveCardOperation } from '@/context/card-deeds';
-import { perform } from '@/context/perform';
 import { useT } from '@/hooks/use-t';
+import { moveCardOperation } from '@/operations/cards';
+import { perform } from '@/operations/perform';
 
 import { cardTarget } from './card-target';
 import { DashboardCard } from './dashboard-card';

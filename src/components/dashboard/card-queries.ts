@@ -1,4 +1,3 @@
-import { query, type Query } from '@/context/read-ahead';
 import { loadChart } from '@/db/repos/charts';
 import { loadSeries } from '@/db/repos/series';
 import { loadLastSessions } from '@/db/repos/sessions';
@@ -10,6 +9,7 @@ import { showsFigures } from '@/lib/charts/types';
 import { chartOf } from '@/lib/dashboard/card-chart';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import type { Calendar, Period } from '@/lib/time/periods';
+import { query, type Query } from '@/queries/read-ahead';
 
 /** What a card's face will ask of the database. */
 export function queriesOf(card: ShownCard, catalog: Catalog, pagePeriod: Period, calendar: Calendar): Query[] {

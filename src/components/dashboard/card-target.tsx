@@ -1,7 +1,7 @@
 import type { CommandTarget } from '@/commands/types';
 import { pictureHandlers } from '@/context/pictures';
 import { cardTitle } from '@/lib/dashboard/words';
-import type { Translate } from '@/lib/problem';
+import type { Translate } from '@/lib/text/problem';
 import type { Period } from '@/lib/time/periods';
 
 import { CARD_BODIES } from './bodies';

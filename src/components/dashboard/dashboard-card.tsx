@@ -3,18 +3,18 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
-import { PRESS_MOTION } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { ContextMenu } from '@/components/menus/context-menu';
+import { PRESS_MOTION } from '@/components/ui/motion';
+import { Moving } from '@/components/ui/motion/moving';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/tokens';
-import { openCheckin } from '@/context/open-checkin';
-import { openTracker } from '@/context/open-tracker';
 import { useT } from '@/hooks/use-t';
 import { ALL_TRACKERS } from '@/lib/charts/choice';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';
 import type { Period } from '@/lib/time/periods';
+import { openCheckin } from '@/operations/open-checkin';
+import { openTracker } from '@/operations/open-tracker';
 
 import { CARD_BODIES } from './bodies';
 import { cardTarget } from './card-target';

@@ -5,25 +5,25 @@ import { StyleSheet } from 'react-native';
 import { useCommandTarget } from '@/commands/use-command-target';
 import { PeriodPicker } from '@/components/charts/period-bar';
 import { useWidth } from '@/components/charts/use-width';
+import { TabScreen } from '@/components/nav/tab-screen';
 import { ShareButton } from '@/components/share/share-button';
 import { deferred } from '@/components/startup/deferred';
 import { Onboarding } from '@/components/trackers/onboarding';
 import { Button } from '@/components/ui/button';
 import { Fab } from '@/components/ui/fab';
-import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { openNewTracker } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { PERIOD, setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { describePeriod } from '@/lib/charts/period-words';
 import { shownCards } from '@/lib/dashboard/cards';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { openNewTracker } from '@/operations/navigation';
 
 import { CardGrid } from './card-grid';
 import { StillGrid } from './still-grid';
@@ -84,8 +84,7 @@ function Cards(): ReactNode {
   );
 
   return (
-    <Screen
-      isTab
+    <TabScreen
       title={title}
       summary={wide ? `${periodName} · ${trackerCount}` : periodName}
       maxWidth={WIDEST_GRID}
@@ -106,7 +105,7 @@ function Cards(): ReactNode {
           <FirstCard addCard={addCard.onPress} />
         )}
       </Column>
-    </Screen>
+    </TabScreen>
   );
 }
 
@@ -115,9 +114,9 @@ export function DashboardTab(): ReactNode {
   const { trackers } = useCatalog();
   if (trackers.length > 0) return <Cards />;
   return (
-    <Screen isTab title={t('common.pages.dashboard')} maxWidth={WIDEST_GRID}>
+    <TabScreen title={t('common.pages.dashboard')} maxWidth={WIDEST_GRID}>
       <Onboarding />
-    </Screen>
+    </TabScreen>
   );
 }
 

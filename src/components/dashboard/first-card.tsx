@@ -4,14 +4,14 @@ import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Section } from '@/components/ui/section';
-import { addCardsOperation } from '@/context/card-deeds';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useSave } from '@/hooks/use-save';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
 import { checkinCard, suggestedCards } from '@/lib/dashboard/offers';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { addCardsOperation } from '@/operations/cards';
 
 import { CardOffers } from './card-offers';
 

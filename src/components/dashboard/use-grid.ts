@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { SPACE, WIDTHS } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { columnsFor, intoRows, widthOfSpan } from '@/lib/dashboard/grid';
 

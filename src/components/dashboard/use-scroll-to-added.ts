@@ -1,9 +1,9 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { useReducedMotion } from '@/components/anim/motion';
+import { useReducedMotion } from '@/components/ui/motion';
 import { DURATION } from '@/constants/tokens';
-import { createEmitter } from '@/lib/emitter';
+import { createEmitter } from '@/lib/async/emitter';
 
 /** Tells of a card added on this device. One that arrives by sync must not move the page. */
 export const addedCards = createEmitter<void>();

@@ -5,8 +5,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/context/app';
-import { goBack } from '@/context/navigation';
 import { useT } from '@/hooks/use-t';
+import { goBack } from '@/operations/navigation';
 
 export function AboutSheet(): ReactNode {
   const t = useT();

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { listenForRightClicks } from '@/components/menus/item-menus';
-import { useCurrentPage } from '@/components/nav/current-page';
 import { useApp } from '@/context/app';
+import { useCurrentPage } from '@/context/current-page';
 
 import { followPage, keepFocusInLists } from './keys/keep-focus';
 import { listenForKeys } from './keys/listen-for-keys';

@@ -8,9 +8,8 @@ import { Mark } from '@/components/ui/mark';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { usePreference } from '@/context/preferences';
-import { SIDEBAR_FOLDED, toggleSidebar } from '@/context/sidebar';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
+import { SIDEBAR_FOLDED, toggleSidebar, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 

@@ -2,7 +2,7 @@ import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 import type { PaneWidth } from './use-pane-width';

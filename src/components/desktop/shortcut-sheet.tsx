@@ -9,12 +9,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { goBack } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { usePreference } from '@/context/preferences';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { groupBy } from '@/lib/collections';
+import { goBack } from '@/operations/navigation';
 
 import { SingleKeysSwitch } from './desktop-settings';
 

@@ -5,7 +5,7 @@ import { findCommand, shortcutOf } from '@/commands/menu-items';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { grown } from '@/hooks/use-layout';
+import { grown } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 const DELAY_MS = 500;

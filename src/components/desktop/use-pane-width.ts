@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { useLayout } from '@/context/layout';
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
-import { useLayout } from '@/hooks/use-layout';
 import { clamp } from '@/lib/numbers/clamp';
 
 export interface PaneWidth {

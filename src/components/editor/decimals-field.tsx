@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { useT } from '@/hooks/use-t';
-import { FORMULA_DECIMALS } from '@/lib/describe';
+import { FORMULA_DECIMALS } from '@/lib/entries/describe';
 
 import type { FieldsProps } from './fields';
 

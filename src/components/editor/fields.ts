@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { FieldMessages } from '@/lib/problem';
+import type { FieldMessages } from '@/lib/text/problem';
 import type { ByHand, FormValues } from '@/lib/tracker-form/values';
 
 /** What each group of the editor's fields is given. */

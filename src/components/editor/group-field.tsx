@@ -5,8 +5,8 @@ import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import { nameKey } from '@/lib/names';
-import { groupsOf } from '@/lib/tracker-groups';
+import { nameKey } from '@/lib/text/names';
+import { groupsOf } from '@/lib/trackers/groups';
 
 import { useFieldRef, type FieldsProps } from './fields';
 

@@ -5,10 +5,10 @@ import { Field } from '@/components/ui/field';
 import { Segmented } from '@/components/ui/segmented';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
-import type { Message } from '@/lib/problem';
 import type { TrackerKind } from '@/lib/records/trackers';
+import type { Message } from '@/lib/text/problem';
 
 import { Tiles } from './tiles';
 

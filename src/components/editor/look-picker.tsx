@@ -10,7 +10,7 @@ import { Swatches } from '@/components/ui/swatches';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { ICON_FAMILIES, type TrackerIcon } from '@/constants/tracker-icons';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 

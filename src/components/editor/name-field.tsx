@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 import { describePart } from '@/lib/tracker-form/describe';
 
 import { useFieldRef } from './fields';

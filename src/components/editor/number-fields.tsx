@@ -6,7 +6,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
 import type { CaptureStyle } from '@/lib/records/trackers';
 import { suggestUnits } from '@/lib/tracker-form/suggest';
-import { numberStylesFor, styleFor } from '@/lib/tracker-rules';
+import { numberStylesFor, styleFor } from '@/lib/trackers/rules';
 
 import { AggregationField } from './aggregation-field';
 import { useFieldRef, type FieldsProps } from './fields';

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useT } from '@/hooks/use-t';
 import type { OptionRow } from '@/lib/tracker-form/values';
-import { optionField, OPTIONS } from '@/lib/tracker-rules';
+import { optionField, OPTIONS } from '@/lib/trackers/rules';
 
 import { useFieldRef, type FieldsProps } from './fields';
 

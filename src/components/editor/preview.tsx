@@ -14,9 +14,9 @@ import { useStable } from '@/hooks/use-stable';
 import { useT } from '@/hooks/use-t';
 import type { CaptureDraft } from '@/lib/capture/draft';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeTracker } from '@/lib/describe-tracker';
 import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { describeTracker } from '@/lib/trackers/describe';
 import { unitsWith } from '@/lib/units/custom';
 
 import { LookPicker } from './look-picker';

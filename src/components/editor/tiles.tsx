@@ -5,7 +5,7 @@ import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/compone
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & {

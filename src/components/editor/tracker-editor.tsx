@@ -9,13 +9,13 @@ import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Later } from '@/components/ui/later';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLatest } from '@/hooks/use-latest';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import { accessTo, freeTrackerSlots } from '@/lib/purchases';
+import { openPurchases } from '@/operations/refusals';
 
 import { WantedField, type FieldsProps } from './fields';
 import { KindField } from './kind-field';

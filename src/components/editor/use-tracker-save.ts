@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
 import { createTracker, editTracker } from '@/actions/trackers';
-import { goBack } from '@/context/navigation';
-import type { Operation } from '@/context/perform';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
-import type { FieldMessages, Message } from '@/lib/problem';
+import type { FieldMessages, Message } from '@/lib/text/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
 import type { UnitChange } from '@/lib/units/change';
+import { askUnitChange, loadHistory } from '@/operations/ask-unit-change';
+import { goBack } from '@/operations/navigation';
+import type { Operation } from '@/operations/perform';
 
-import { askUnitChange, loadHistory } from './ask-unit-change';
 import type { TrackerForm } from './use-tracker-form';
 
 interface TrackerSave {

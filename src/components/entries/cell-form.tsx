@@ -6,14 +6,14 @@ import { FieldError } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { useHeldDraft } from '@/context/drafts';
-import { confirmMeterReading, editEntryOperation } from '@/context/logging';
 import { asProblem, notifyFailure } from '@/context/notices';
-import { commit } from '@/context/perform';
+import { useHeldDraft } from '@/hooks/use-leave-guard';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { Problem, type Message } from '@/lib/problem';
 import type { Entry } from '@/lib/records';
+import { Problem, type Message } from '@/lib/text/problem';
+import { confirmMeterReading, editEntryOperation } from '@/operations/logging';
+import { commit } from '@/operations/perform';
 
 import { isUnfinished, keepsFocus } from './browser-grid';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { SPACE, THUMB } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import type { SortColumn } from '@/db/repos/entries-order';
-import { useLayout } from '@/hooks/use-layout';
 import type { Tracker } from '@/lib/catalog';
 
 export const EDITABLE_COLUMNS = ['date', 'time', 'value', 'note'] as const;

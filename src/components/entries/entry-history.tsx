@@ -1,16 +1,16 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
-import type { LiveReader } from '@/context/live-reads';
+import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
 import type { EntryView, Listing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
-import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { EXTRA_TYPES } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
-import { evenRows, headedRows, type RowGeometry } from '@/lib/row-geometry';
+import { evenRows, headedRows, type RowGeometry } from '@/lib/geometry/rows';
 import type { DayRange } from '@/lib/time/days';
+import type { LiveReader } from '@/queries/live-reads';
 
 import { STICKY } from './browser-grid';
 import { EntryList } from './entry-list';

@@ -7,15 +7,15 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { openEntry } from '@/context/logging';
+import { useLayout } from '@/context/layout';
 import type { ListedEntry } from '@/db/repos/entries';
-import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeEntry } from '@/lib/describe';
-import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
+import { describeEntry } from '@/lib/entries/describe';
+import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entries/facts';
 import { holdsWholeDays } from '@/lib/sources/connected';
 import { formatTime } from '@/lib/time/format';
+import { openEntry } from '@/operations/logging';
 
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';
 

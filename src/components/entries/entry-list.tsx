@@ -10,8 +10,8 @@ import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
-import { describeDayHeading, describeDayTotal } from '@/lib/entry-facts';
-import { runAt, type RowGeometry } from '@/lib/row-geometry';
+import { describeDayHeading, describeDayTotal } from '@/lib/entries/facts';
+import { runAt, type RowGeometry } from '@/lib/geometry/rows';
 
 import { EntryListRow } from './entry-list-row';
 import { rowAt, type EntryWindow } from './entry-window';

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ContextMenu } from '@/components/menus/context-menu';
+import { useLayout } from '@/context/layout';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort } from '@/db/repos/entries-order';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { isLoggable } from '@/lib/catalog/values';
 

@@ -9,9 +9,10 @@ import { Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { entryParts, type FormatContext } from '@/lib/describe';
-import { describeRepair, isUnconverted } from '@/lib/entry-facts';
+import { entryParts } from '@/lib/entries/describe';
+import { describeRepair, isUnconverted } from '@/lib/entries/facts';
 import type { Entry } from '@/lib/records';
+import type { FormatContext } from '@/lib/text/format-context';
 
 /** Rows are many, so they are handed their wording and don't each subscribe to it. */
 export interface EntryProps {

@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
-import type { LiveReader } from '@/context/live-reads';
 import type { Reader } from '@/db/reader';
 import { countBefore, loadRows, openListing, type EntryView, type ListedEntry, type Listing } from '@/db/repos/entries';
+import type { RowSpan } from '@/lib/geometry/rows';
 import { clamp } from '@/lib/numbers/clamp';
-import type { RowSpan } from '@/lib/row-geometry';
+import type { LiveReader } from '@/queries/live-reads';
 
 import { followSelection, NO_SELECTION, type Selection } from './selection';
 

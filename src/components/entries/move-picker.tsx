@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Picker } from '@/components/ui/picker';
 import { useApp } from '@/context/app';
-import { moveEntriesTo } from '@/context/moving-entries';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
-import { moveTargets } from '@/lib/entry-facts';
+import { moveTargets } from '@/lib/entries/facts';
 import { unitLabel } from '@/lib/units/format';
+import { moveEntriesTo } from '@/operations/move-entries';
 
 interface MovePickerProps {
   source: Tracker;

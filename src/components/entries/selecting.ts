@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import { listedIds, loadIds, loadRows, type ListedEntry, type Listing } from '@/db/repos/entries';
-import type { RowSpan } from '@/lib/row-geometry';
+import type { RowSpan } from '@/lib/geometry/rows';
 
 import { rowAt, type EntryWindow } from './entry-window';
 import type { Selection } from './selection';

@@ -14,7 +14,7 @@ import { useLive } from '@/hooks/use-live';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeTotals, moveTargets } from '@/lib/entry-facts';
+import { describeTotals, moveTargets } from '@/lib/entries/facts';
 
 import { DOCKS, STICKY } from './browser-grid';
 import type { EntryWindow } from './entry-window';

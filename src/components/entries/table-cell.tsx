@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 
 import { ExtraIcons } from '@/components/attachments/extra-icons';
 import { Text } from '@/components/ui/text';
-import { openEntry } from '@/context/logging';
 import type { ListedEntry } from '@/db/repos/entries';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entry-facts';
+import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entries/facts';
 import { holdsWholeDays } from '@/lib/sources/connected';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { dayOf, type Day } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
+import { openEntry } from '@/operations/logging';
 
 import type { ColumnName, Room } from './columns';
 import { EntryValue, RepairChip, type EntryProps } from './entry-value';

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { ListedEntry } from '@/db/repos/entries';
 import { themedStyles } from '@/hooks/use-theme';
-import { describeEntry } from '@/lib/describe';
+import { describeEntry } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
 import type { Day } from '@/lib/time/days';
 

@@ -1,4 +1,4 @@
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 
 interface RowHeights {
   row: number;

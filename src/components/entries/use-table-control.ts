@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 
 import { openMenu } from '@/commands/run';
 import type { CommandTarget } from '@/commands/types';
-import { openEntry } from '@/context/logging';
+import { useLayout } from '@/context/layout';
 import type { ListedEntry, Listing } from '@/db/repos/entries';
-import { useLayout } from '@/hooks/use-layout';
 import { isLoggable } from '@/lib/catalog/values';
 import { clamp } from '@/lib/numbers/clamp';
+import { openEntry } from '@/operations/logging';
 
 import { focusInPlace } from './browser-grid';
 import { columnsOf, EDITABLE_COLUMNS, isEditable, type EditableColumn } from './columns';

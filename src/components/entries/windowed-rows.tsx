@@ -1,13 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -20,16 +11,16 @@ import { CLEAR_OF_FLOATING_BUTTON, FootRoom } from '@/components/ui/foot-room';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { DURATION, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';
 import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
-import { useLayout } from '@/hooks/use-layout';
 import type { Live } from '@/hooks/use-live';
 import { useOverview } from '@/hooks/use-overview';
 import { useT } from '@/hooks/use-t';
 import { isLoggable } from '@/lib/catalog/values';
+import type { RowGeometry, RowSpan } from '@/lib/geometry/rows';
 import { clamp } from '@/lib/numbers/clamp';
-import type { RowGeometry, RowSpan } from '@/lib/row-geometry';
 import { ALL_DAYS } from '@/lib/time/days';
 
 import type { EntryWindow } from './entry-window';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/context/exporting';
 import { useT } from '@/hooks/use-t';
+import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/operations/exporting';
 
 export function ExportSection(): ReactNode {
   const t = useT();

@@ -9,8 +9,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/context/app';
-import { EXPORT_FORMATS, FORMAT_ICONS } from '@/context/exporting';
-import { goBack } from '@/context/navigation';
 import { asProblem } from '@/context/notices';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { useCalendar } from '@/hooks/use-calendar';
@@ -18,15 +16,17 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import type { Tracker } from '@/lib/catalog';
 import { findCheckin, trackersOf } from '@/lib/checkins/checkins';
-import type { Message } from '@/lib/problem';
 import { idsOf } from '@/lib/records/version';
+import type { Message } from '@/lib/text/problem';
+import { EXPORT_FORMATS, FORMAT_ICONS } from '@/operations/exporting';
+import { goBack } from '@/operations/navigation';
+import { runExport } from '@/operations/run-export';
 import type { Report } from '@/transfer/report';
 import { MAX_REPORT_ROWS } from '@/transfer/report/content';
 
 import { DateChoice, rangeOfDates, type Dates } from './date-choice';
 import { FooterNote } from './footer-note';
 import { ReportPreview } from './report-preview';
-import { runExport } from './run-export';
 import { TrackerTicks, type Ticks } from './tracker-ticks';
 
 const DAYS_A_YEAR = 365;

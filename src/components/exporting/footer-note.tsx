@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 
 /** Beside a dialog's button, and above a sheet's. */
 export function FooterNote({ children }: { children: string }): ReactNode {

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';

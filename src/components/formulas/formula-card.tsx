@@ -9,19 +9,19 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { openTracker } from '@/context/open-tracker';
-import { perform } from '@/context/perform';
-import { restoreTrackerOperation } from '@/context/tracker-deeds';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
-import { aggregateParts } from '@/lib/describe';
+import { aggregateParts } from '@/lib/entries/describe';
 import { resultNumber } from '@/lib/formulas/calculation';
 import { isFault } from '@/lib/formulas/describe';
 import { inputsOf } from '@/lib/formulas/references';
 import { describeFormula } from '@/lib/formulas/text';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
+import { openTracker } from '@/operations/open-tracker';
+import { perform } from '@/operations/perform';
+import { restoreTrackerOperation } from '@/operations/trackers';
 
 import { InputRow } from './input-row';
 

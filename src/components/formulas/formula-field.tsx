@@ -4,13 +4,13 @@ import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
 import { HighlightedField } from '@/components/editor/highlighted-field';
 import { Field } from '@/components/ui/field';
 import { Column } from '@/components/ui/stack';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
-import type { FormatContext } from '@/lib/describe';
 import { completionAt, withSign, type Completion, type Typing } from '@/lib/formulas/editing';
 import { piecesOf, type Piece } from '@/lib/formulas/scan';
 import { editableNumber } from '@/lib/numbers/format';
 import { readNumber } from '@/lib/numbers/read';
+import type { FormatContext } from '@/lib/text/format-context';
 import { readFormulaField } from '@/lib/tracker-form/formula';
 
 import { OfferList } from './offer-list';

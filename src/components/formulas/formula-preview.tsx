@@ -9,7 +9,7 @@ import { loadHeadlines } from '@/db/repos/formulas';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { themedStyles } from '@/hooks/use-theme';
-import { aggregateParts } from '@/lib/describe';
+import { aggregateParts } from '@/lib/entries/describe';
 import { resultNumber, type Result } from '@/lib/formulas/calculation';
 import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';

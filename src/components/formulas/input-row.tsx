@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { describeInput } from '@/lib/formulas/describe';
 import type { InputReading } from '@/lib/formulas/headline';

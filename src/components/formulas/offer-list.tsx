@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
-import { knownIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { LISTBOX } from '@/components/units/listbox';
-import { useLayout } from '@/hooks/use-layout';
+import { knownIcon } from '@/constants/icons';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { Offer } from '@/lib/formulas/editing';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { openTracker } from '@/context/open-tracker';
 import { loadPeriodInputs } from '@/db/repos/period-inputs';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
@@ -11,6 +10,7 @@ import { wordedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';
 import { measureOf } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
+import { openTracker } from '@/operations/open-tracker';
 
 import { InputRow } from './input-row';
 

@@ -2,7 +2,7 @@ import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
-import { describeAggregate } from '@/lib/describe';
+import { describeAggregate } from '@/lib/entries/describe';
 import { describeState } from '@/lib/formulas/describe';
 
 /** For a card, under its period's figure: "Latest: 4.00 $/gal", or why there is no result. Only a formula has one. */

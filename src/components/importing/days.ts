@@ -1,4 +1,4 @@
-import type { Locale } from '@/lib/locale';
+import type { Locale } from '@/lib/text/locale';
 import type { DayRange } from '@/lib/time/days';
 import { formatDay, formatDayNear } from '@/lib/time/format';
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,11 +8,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SHADOW, SPACE } from '@/constants/tokens';
-import { useApp } from '@/context/app';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
+import { useImportJob } from '@/context/long-work';
 import { useT } from '@/hooks/use-t';
-
-import { settleAfterCrash, useImportJob } from './jobs';
 
 const CLEAR_OF_TABS = 76;
 const CLEAR_OF_BUTTON = 88;
@@ -21,12 +19,9 @@ const CORNER_WIDTH = 360;
 /** A running import's progress floats over the app, which stays in use. */
 export function ImportHost(): ReactNode {
   const t = useT();
-  const app = useApp();
   const { job } = useImportJob();
   const { wide, narrow, textScale } = useLayout();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => void settleAfterCrash(app), [app]);
 
   if (!job || job.share === null) return null;
   const title = t(job.title.key, job.title.params);

@@ -1,22 +1,23 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { goToPage } from '@/commands/places';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormScreen } from '@/components/ui/form-screen';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { useApp } from '@/context/app';
-import { chooseImportFile, useOffered } from '@/context/importing';
-import { goBack } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
+import { useImportJob } from '@/context/long-work';
+import { useImportInput } from '@/context/opened-files';
 import { PERIOD, setPreference } from '@/context/preferences';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
+import { startImport } from '@/operations/import-jobs';
+import { chooseImportFile } from '@/operations/importing';
+import { goBack, goToPage } from '@/operations/navigation';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { countWritten } from '@/transfer/import/outcome';
 import type { Choices } from '@/transfer/import/plan';
 
 import { ColumnRoles } from './column-roles';
-import { startImport, useImportJob } from './jobs';
 import { Questions } from './questions';
 import { RowLists } from './row-lists';
 import { Summary } from './summary';
@@ -113,10 +114,10 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
 }
 
 export function ImportScreen(): ReactNode {
-  const { input, revision } = useOffered();
+  const { input, revision } = useImportInput();
   useEffect(() => {
-    useOffered.setState({ previewOpen: true });
-    return () => useOffered.setState({ previewOpen: false });
+    useImportInput.setState({ previewOpen: true });
+    return () => useImportInput.setState({ previewOpen: false });
   }, []);
   return <Preview key={revision} input={input} />;
 }

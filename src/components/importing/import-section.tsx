@@ -4,8 +4,8 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useApp } from '@/context/app';
-import { chooseImportFile, pasteCells } from '@/context/importing';
 import { useT } from '@/hooks/use-t';
+import { chooseImportFile, pasteCells } from '@/operations/importing';
 
 export function ImportSection(): ReactNode {
   const t = useT();

@@ -2,10 +2,11 @@ import { useEffect, useState } from 'react';
 
 import { useApp } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
+import { useImportJob } from '@/context/long-work';
 import { asProblem } from '@/context/notices';
 import { useCatalog } from '@/hooks/use-catalog';
 import type { Catalog } from '@/lib/catalog';
-import type { Problem } from '@/lib/problem';
+import type { Problem } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { settleImport } from '@/transfer/import/job';
 import { openImportFile } from '@/transfer/import/open';
@@ -14,8 +15,6 @@ import { planImport, type Choices } from '@/transfer/import/plan';
 import { clearRuns } from '@/transfer/import/sorter';
 import type { ImportFile } from '@/transfer/import/types';
 import { Cancelled, type Progress } from '@/transfer/progress';
-
-import { useImportJob } from './jobs';
 
 interface Planning {
   importFile?: ImportFile;

@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
-import { followLogLink } from '@/context/log-links';
 import { asProblem, notifyFailure } from '@/context/notices';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
 import { launcherShortcuts } from '@/lib/incoming/shortcuts';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
+import { followLogLink } from '@/operations/log-links';
+import { openParcel } from '@/operations/open-parcel';
 
 import { DropOverlay } from './drop-overlay';
-import { openParcel } from './open-parcel';
 
 const onFailure = (cause: unknown): void =>
   notifyFailure(new Problem('incoming.problem.unreadable', undefined, { cause }));

@@ -11,16 +11,15 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
-import { LINK_SECRET } from '@/context/log-links';
-import { openNewTracker } from '@/context/navigation';
 import { usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { linkQuery } from '@/lib/incoming/addresses';
 import { planLogLink } from '@/lib/incoming/log-link';
-
-import { copyAndSay } from './copy';
+import { copyAndSay } from '@/operations/copy';
+import { LINK_SECRET } from '@/operations/log-links';
+import { openNewTracker } from '@/operations/navigation';
 
 export function LinkMaker({ trackers }: { trackers: readonly Tracker[] }): ReactNode {
   const format = useFormatContext();

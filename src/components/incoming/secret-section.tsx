@@ -7,13 +7,12 @@ import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useServices } from '@/context/app';
-import { LINK_SECRET, makeLinkSecret } from '@/context/log-links';
 import { notify } from '@/context/notices';
 import { setPreference, usePreference } from '@/context/preferences';
 import { ask } from '@/context/questions';
 import { useT } from '@/hooks/use-t';
-
-import { copyAndSay } from './copy';
+import { copyAndSay } from '@/operations/copy';
+import { LINK_SECRET, makeLinkSecret } from '@/operations/log-links';
 
 const SHOWN_CHARACTERS = 4;
 

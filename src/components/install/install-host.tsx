@@ -1,8 +1,8 @@
 import { router, type Href } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useCurrentPage } from '@/components/nav/current-page';
 import { useApp } from '@/context/app';
+import { useCurrentPage } from '@/context/current-page';
 import { useDrafts } from '@/context/drafts';
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';

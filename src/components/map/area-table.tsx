@@ -4,11 +4,11 @@ import { ChartTable } from '@/components/charts/chart-table';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Reading } from '@/lib/charts/model';
-import { describeDay } from '@/lib/describe';
 import { cityNear, type City } from '@/lib/map/cities';
 import type { Spot } from '@/lib/map/markers';
 import { describeCoordinates } from '@/lib/map/words';
 import { formatNumber } from '@/lib/numbers/format';
+import { describeDay } from '@/lib/time/describe';
 
 interface AreaTableProps {
   areas: readonly Spot[];

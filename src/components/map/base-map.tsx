@@ -5,9 +5,8 @@ import { FONT_FAMILY } from '@/components/ui/font';
 import { LAYERS, type Atlas, type Layer } from '@/lib/map/atlas';
 import type { Viewport } from '@/lib/map/camera';
 import type { City } from '@/lib/map/cities';
+import type { MapColors } from '@/lib/map/colors';
 import { gridPath, tileFade, tilesInView } from '@/lib/map/tiles';
-
-import type { MapColors } from './map-colors';
 
 const PAINTS: Record<Layer, { color: keyof MapColors; lineWidth?: number }> = {
   land: { color: 'land' },

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { Text } from '@/components/ui/text';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { describeDay } from '@/lib/describe';
 import { panned, toWorld, zoomed, type Point, type Viewport } from '@/lib/map/camera';
 import { markerAt, markersInView, type Marker } from '@/lib/map/markers';
 import { nameOfPlace } from '@/lib/map/words';
+import { describeDay } from '@/lib/time/describe';
 
 import { MapGestures } from './gestures';
 import { MapButtons, MapCallout } from './map-overlays';

@@ -3,9 +3,9 @@ import { Circle, G, Text } from 'react-native-svg';
 
 import { FONT_FAMILY } from '@/components/ui/font';
 import { ON_FILL } from '@/constants/tokens';
-import type { Region } from '@/lib/locale';
 import type { Marker } from '@/lib/map/markers';
 import { formatNumber } from '@/lib/numbers/format';
+import type { Region } from '@/lib/text/locale';
 
 const HALO = 5;
 

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
-import { openTrackerEditor } from '@/context/navigation';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { loadSpots } from '@/db/repos/spots';
 import { useFormatContext } from '@/hooks/use-format-context';
@@ -15,7 +14,8 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import type { DayRange } from '@/lib/time/days';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import { trackersOnShow } from '@/lib/trackers/groups';
+import { openTrackerEditor } from '@/operations/navigation';
 
 import { SpotMap } from './spot-map';
 import { useAtlas } from './use-atlas';

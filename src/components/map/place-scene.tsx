@@ -5,11 +5,11 @@ import { useLocale } from '@/context/language';
 import { useTheme } from '@/hooks/use-theme';
 import type { Viewport } from '@/lib/map/camera';
 import { cityLabels } from '@/lib/map/cities';
+import { mapColors } from '@/lib/map/colors';
 import { markersInView, type SpotIndex } from '@/lib/map/markers';
 import { tileFade } from '@/lib/map/tiles';
 
 import { BaseMap, CityNames } from './base-map';
-import { mapColors } from './map-colors';
 import { MarkerLayer } from './marker-layer';
 import type { OpenAtlas } from './use-atlas';
 

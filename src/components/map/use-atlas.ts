@@ -5,7 +5,7 @@ import { asProblem } from '@/context/notices';
 import { useHoldPicture } from '@/context/pictures';
 import type { Live } from '@/hooks/use-live';
 import { openAtlas, type OpenAtlas } from '@/lib/map/open-atlas';
-import type { Problem } from '@/lib/problem';
+import type { Problem } from '@/lib/text/problem';
 
 export type { OpenAtlas };
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
-import { LongPressContext, useMenuOnHold } from './long-press';
+import { LongPressContext } from '@/context/long-press';
+
+import { useMenuOnHold } from './long-press';
 import type { ContextMenuProps } from './types';
 
 /** A row or card that commands can act on. Holding it opens its menu. */

@@ -2,8 +2,9 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeItem } from '@/commands/page-items';
+import { LongPressContext } from '@/context/long-press';
 
-import { LongPressContext, useMenuOnHold } from './long-press';
+import { useMenuOnHold } from './long-press';
 import type { ContextMenuProps } from './types';
 
 /** A row or card that commands can act on: it has a menu, the arrows stop on it, and focus makes it the subject. */

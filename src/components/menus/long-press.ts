@@ -1,12 +1,7 @@
-import { createContext } from 'react';
-
 import { openMenu } from '@/commands/run';
 import type { CommandTarget, ContextMenuKind } from '@/commands/types';
 import { useServices } from '@/context/app';
-import { useLayout } from '@/hooks/use-layout';
-
-/** A press goes to the innermost pressable view, so each one inside an item passes a long press on to this. */
-export const LongPressContext = createContext<(() => void) | undefined>(undefined);
+import { useLayout } from '@/context/layout';
 
 export function useMenuOnHold(kind: ContextMenuKind, target: CommandTarget, wanted: boolean): (() => void) | undefined {
   const { haptics } = useServices();

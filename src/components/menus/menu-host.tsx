@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeMenu, useOpenMenu, type MenuAnchor, type OpenMenu } from '@/commands/run';
 import { Layer } from '@/components/ui/layer';
 import { SPACE } from '@/constants/tokens';
-import { grown, useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 
 import { MenuPanel } from './menu-row';

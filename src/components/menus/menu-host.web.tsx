@@ -6,7 +6,7 @@ import { returnFocus } from '@/commands/page-items';
 import { closeMenu, useOpenMenu, type OpenMenu } from '@/commands/run';
 import { isBarMenu } from '@/commands/types';
 import { SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 
 import { BARE, hasMouse, PointerRows } from './pointer-rows';

@@ -5,7 +5,7 @@ import type { MenuItem } from '@/commands/menu-items';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { ON_FILL, RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
-import { grown } from '@/hooks/use-layout';
+import { grown } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 /** A command or one of its choices. */

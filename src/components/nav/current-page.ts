@@ -2,24 +2,15 @@ import { getLinkingURL } from 'expo-linking';
 import { useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { create } from 'zustand';
 
 import { forgetLeftScreens } from '@/commands/targets';
-import { noteShown } from '@/context/navigation';
+import { noteShown, useCurrentPage } from '@/context/current-page';
+import { useLayout } from '@/context/layout';
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
-import { useLayout } from '@/hooks/use-layout';
 
 const LAST_PAGE: Preference<string> = { name: 'lastPlace', initial: '/' };
 const NOT_PAGES = ['(sheets)', '(forms)'];
 const WINDOW_USED = 'notchbook.windowUsed';
-
-/** The page on show, behind any dialog, and the record that it shows. */
-export interface Page {
-  path: string;
-  id?: string;
-}
-
-export const useCurrentPage = create<Page>(() => ({ path: '' }));
 
 export function PageKeeper(): ReactNode {
   const path = usePathname();

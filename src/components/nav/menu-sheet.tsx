@@ -6,9 +6,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { MENU_DESTINATIONS } from '@/constants/destinations';
-import { goBack } from '@/context/navigation';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
+import { goBack } from '@/operations/navigation';
 
 export function MenuSheet(): ReactNode {
   const t = useT();

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoticeBar } from '@/components/ui/notice-bar';
 import { FLOATING_BUTTON, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';
-import { useLayout } from '@/hooks/use-layout';
 
 import { TAB_HEIGHT } from './tab-bar';
 

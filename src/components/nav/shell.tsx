@@ -8,7 +8,7 @@ import { MenuBar } from '@/components/desktop/menu-bar';
 import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
 import { Column } from '@/components/ui/stack';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { PageKeeper } from './current-page';

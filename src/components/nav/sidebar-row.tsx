@@ -4,11 +4,10 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { usePreference } from '@/context/preferences';
-import { SIDEBAR_FOLDED } from '@/context/sidebar';
-import { textSize } from '@/hooks/text-size';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
+import { SIDEBAR_FOLDED, usePreference } from '@/context/preferences';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 interface SidebarRowProps extends Omit<TouchableProps, 'label'> {

@@ -4,7 +4,6 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { keyLabel, PALETTE_KEY } from '@/commands/key-labels';
-import { goToPage } from '@/commands/places';
 import { PaneDivider } from '@/components/desktop/pane-divider';
 import { usePaneWidth } from '@/components/desktop/use-pane-width';
 import { PANE, STOP } from '@/components/menus/marks';
@@ -13,14 +12,14 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
 import { SPACE, THUMB } from '@/constants/tokens';
-import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
-import { SIDEBAR_FOLDED } from '@/context/sidebar';
-import { useLayout } from '@/hooks/use-layout';
+import { useCurrentPage } from '@/context/current-page';
+import { useLayout } from '@/context/layout';
+import { setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, usePreference, type Preference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import { clamp } from '@/lib/numbers/clamp';
+import { goToPage } from '@/operations/navigation';
 
-import { useCurrentPage } from './current-page';
 import { SidebarRow } from './sidebar-row';
 import { SidebarTrackers } from './sidebar-trackers';
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { transition } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { Icon } from '@/components/ui/icon';
+import { transition } from '@/components/ui/motion';
+import { Moving } from '@/components/ui/motion/moving';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SECTIONS } from '@/constants/destinations';
+import { textSize } from '@/constants/text-size';
 import { DURATION, RADIUS } from '@/constants/tokens';
-import { textSize } from '@/hooks/text-size';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 

@@ -4,8 +4,8 @@ import { keyLabel } from '@/commands/key-labels';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 /** Teaches the box by example, with a tracker of the user's own where there is one. */

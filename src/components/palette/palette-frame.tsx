@@ -6,9 +6,9 @@ import { Layer } from '@/components/ui/layer';
 import type { LayerProps } from '@/components/ui/layer/types';
 import { SheetFailure } from '@/components/ui/notice-bar';
 import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/tokens';
-import { goBack } from '@/context/navigation';
-import { grown, useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
+import { goBack } from '@/operations/navigation';
 
 const SHARE_ABOVE = 0.12;
 

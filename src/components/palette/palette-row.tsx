@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Figure } from '@/components/ui/figure';
-import { Icon, knownIcon } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { knownIcon } from '@/constants/icons';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import type { PaletteItem } from './types';

@@ -7,12 +7,12 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { textSize } from '@/constants/text-size';
 import { SPACE } from '@/constants/tokens';
-import { goBack } from '@/context/navigation';
-import { textSize } from '@/hooks/text-size';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { goBack } from '@/operations/navigation';
 
 import { PaletteFoot } from './palette-foot';
 import { PaletteFrame } from './palette-frame';

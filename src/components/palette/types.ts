@@ -1,12 +1,12 @@
 import type { App } from '@/context/app';
 import type { Tracker } from '@/lib/catalog';
 import type { Session } from '@/lib/checkins/checkins';
-import type { FormatContext } from '@/lib/describe';
-import type { Overview } from '@/lib/overview';
 import type { LogReading } from '@/lib/phrases/log-line';
 import type { Entry } from '@/lib/records';
-import type { Excerpt } from '@/lib/search';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Excerpt } from '@/lib/text/search';
 import type { Calendar } from '@/lib/time/periods';
+import type { Overview } from '@/lib/trackers/overview';
 import type { ValueParts } from '@/lib/units/format';
 
 export interface PaletteItem {

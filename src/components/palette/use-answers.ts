@@ -11,8 +11,8 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useOverviews } from '@/hooks/use-overview';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
-import type { Problem } from '@/lib/problem';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import type { Problem } from '@/lib/text/problem';
+import { trackersOnShow } from '@/lib/trackers/groups';
 
 import { answer } from './providers';
 import { MOST_NOTES } from './providers/checkins';

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/context/app';
-import { goBack } from '@/context/navigation';
+import { goBack } from '@/operations/navigation';
 
 import type { PaletteItem } from './types';
 

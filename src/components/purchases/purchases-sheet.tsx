@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Sheet } from '@/components/ui/sheet';
-import { goBack } from '@/context/navigation';
 import { useT } from '@/hooks/use-t';
 import { PRODUCTS } from '@/lib/records/purchases';
+import { goBack } from '@/operations/navigation';
 
 import { PurchaseList } from './purchase-list';
 

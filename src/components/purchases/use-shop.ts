@@ -1,14 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { recordOwnership } from '@/actions/purchases';
-import { useApp, type App } from '@/context/app';
-import { syncNow } from '@/context/sync';
-import { living } from '@/lib/catalog';
+import { useApp } from '@/context/app';
 import type { ProductId } from '@/lib/records/purchases';
-import type { Billing, Products, PurchaseResult } from '@/platform/billing/types';
-
-export type Outcome =
-  PurchaseResult['outcome'] | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed' | 'folderFailed';
+import { fetchProducts, purchase, restore, restoreFromFolder, type Outcome } from '@/operations/purchases';
+import type { Products } from '@/platform/billing/types';
 
 export type Task = ProductId | 'restore';
 
@@ -19,33 +14,6 @@ export interface Shop {
   retry(): void;
   buy(productId: ProductId): void;
   restore(): void;
-}
-
-const cache = (app: App, billing: Billing, owned: ProductId[]): Promise<unknown> =>
-  app.store.write((tx) => recordOwnership(tx, billing.store, owned));
-
-export async function fetchProducts(app: App, billing: Billing): Promise<Products['prices']> {
-  const { prices, owned } = await billing.getProducts();
-  await cache(app, billing, owned);
-  return prices;
-}
-
-async function purchase(app: App, billing: Billing, productId: ProductId): Promise<Outcome> {
-  const { outcome, owned } = await billing.purchase(productId);
-  await cache(app, billing, owned);
-  return outcome;
-}
-
-async function restore(app: App, billing: Billing): Promise<Outcome> {
-  const owned = await billing.restore();
-  await cache(app, billing, owned);
-  return owned.length > 0 ? 'restored' : 'nothingToRestore';
-}
-
-/** With no store, purchases come from the phone through the sync folder. */
-async function restoreFromFolder(app: App): Promise<Outcome> {
-  if ((await syncNow()).failure) return 'folderFailed';
-  return living(app.store.catalog.records, 'ownership').length > 0 ? 'restored' : 'nothingToRestore';
 }
 
 export function useShop(): Shop {

@@ -8,13 +8,13 @@ import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
 import { useApp } from '@/context/app';
 import { useLocale } from '@/context/language';
-import { perform } from '@/context/perform';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
-import { DAY_START, LATEST_DAY_START, settingValue, WEEK_START, type Setting } from '@/lib/settings';
-import { capitalised } from '@/lib/text';
+import { DAY_START, LATEST_DAY_START, settingValue, WEEK_START, type Setting } from '@/lib/catalog/settings';
+import { capitalised } from '@/lib/text/letters';
 import { MINUTE } from '@/lib/time/days';
 import { formatTime, formatWeekday } from '@/lib/time/format';
+import { perform } from '@/operations/perform';
 
 const DAY_STARTS = Array.from({ length: LATEST_DAY_START / 60 + 1 }, (_, hour) => hour * 60);
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

@@ -7,7 +7,7 @@ import { setLanguage } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
 import { LANGUAGE, setPreference, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
-import { LANGUAGES, type Language } from '@/lib/locale';
+import { LANGUAGES, type Language } from '@/lib/text/locale';
 
 /** Each in its own words, so that it can be found from the other. */
 const OWN_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };

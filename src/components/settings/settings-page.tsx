@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
 import { useServices } from '@/context/app';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 

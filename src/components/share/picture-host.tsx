@@ -10,7 +10,7 @@ import { usePictureOrder, type PictureOrder } from '@/context/pictures';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
-import { fileName } from '@/lib/file-name';
+import { fileName } from '@/lib/files/file-name';
 import { isoDate } from '@/lib/time/days';
 
 import { PictureStage, type Shot } from './picture-stage';

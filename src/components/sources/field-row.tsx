@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { clamp } from '@/lib/numbers/clamp';

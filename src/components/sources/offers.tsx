@@ -9,16 +9,16 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { openTracker } from '@/context/open-tracker';
-import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { living } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 import type { Source, SourceConfig } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
+import { openTracker } from '@/operations/open-tracker';
+import { openPurchases } from '@/operations/refusals';
 
 type OfferProps = Pick<SourceConfig, 'measure'>;
 

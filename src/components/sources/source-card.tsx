@@ -8,12 +8,12 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/context/app';
+import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
+import { askForAccess } from '@/operations/source-access';
 
-import { askForAccess } from './access';
 import { StaleBadge } from './stale-badge';
 import { useSourceStatus } from './use-source-status';
 

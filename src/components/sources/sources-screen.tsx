@@ -9,15 +9,15 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
-import { openTracker } from '@/context/open-tracker';
-import { openPurchases } from '@/context/refusals';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 import { DEVICE_MEASURES } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
+import { openTracker } from '@/operations/open-tracker';
+import { openPurchases } from '@/operations/refusals';
 
 import { OfferRow, OfferTile } from './offers';
 import { StaleBadge } from './stale-badge';

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
 import { connectSource, editSource } from '@/actions/sources';
-import { goBack } from '@/context/navigation';
-import { openTracker } from '@/context/open-tracker';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import type { SourceDraft } from '@/lib/sources/draft';
 import type { UnitChange } from '@/lib/units/change';
+import { goBack } from '@/operations/navigation';
+import { openTracker } from '@/operations/open-tracker';
 
 interface SourceSave extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
   save(draft: SourceDraft, earlier?: UnitChange): void;

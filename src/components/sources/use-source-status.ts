@@ -2,12 +2,11 @@ import { useAgo } from '@/components/sync/use-ago';
 import { useServices } from '@/context/app';
 import { useSources } from '@/context/sources';
 import { useFormatContext } from '@/hooks/use-format-context';
-import type { Message } from '@/lib/problem';
 import type { SourceConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';
 import { configOf } from '@/lib/sources/connected';
-
-import { originKey } from './access';
+import type { Message } from '@/lib/text/problem';
+import { originKey } from '@/operations/source-access';
 
 interface SourceStatus {
   config: SourceConfig;

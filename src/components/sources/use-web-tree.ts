@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '@/context/app';
 import { asProblem } from '@/context/notices';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 
 interface Answer {
   /** Undefined until an address has been read. */

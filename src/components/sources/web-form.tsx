@@ -11,10 +11,10 @@ import { TextField } from '@/components/ui/text-field';
 import { UnitField } from '@/components/units/unit-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
-import type { FormatContext } from '@/lib/describe';
 import { editableNumber } from '@/lib/numbers/format';
 import { INTERVALS, type WebConfig } from '@/lib/records/sources';
 import { describePath, numberIn, valueAt } from '@/lib/sources/fields';
+import type { FormatContext } from '@/lib/text/format-context';
 import { suggestUnits } from '@/lib/tracker-form/suggest';
 import { describeUnit } from '@/lib/units/describe';
 

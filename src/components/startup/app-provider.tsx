@@ -2,15 +2,13 @@ import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ThemeProvider } from '@/components/theme/theme-provider';
-import { AppContext, type App } from '@/context/app';
+import { AppContext, CalendarContext, CatalogContext, type App } from '@/context/app';
 import { useLocale } from '@/context/language';
-import { watchTime } from '@/context/passing-time';
 import type { Store } from '@/db/store';
-import { CalendarContext } from '@/hooks/use-calendar';
-import { CatalogContext } from '@/hooks/use-catalog';
-import { calendarNow } from '@/lib/calendar';
 import type { Catalog } from '@/lib/catalog';
 import { RESIDENT_TYPES } from '@/lib/records';
+import { calendarNow } from '@/lib/time/calendar';
+import { watchTime } from '@/lib/time/watch';
 import type { Clock } from '@/platform/clock/types';
 
 import { Translated } from './translated';

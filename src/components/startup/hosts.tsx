@@ -1,36 +1,38 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
-import { AutoCaptureHost } from '@/components/auto-capture/auto-capture-host';
+import { AddressSheet } from '@/components/auto-capture/address-sheet';
 import { AutomationsHost } from '@/components/automations/automations-host';
 import { BackupHost } from '@/components/backup/backup-host';
 import { DesktopHost } from '@/components/desktop/desktop-host';
 import { ImportHost } from '@/components/importing/import-host';
 import { IncomingHost } from '@/components/incoming/incoming-host';
 import { InstallHost } from '@/components/install/install-host';
-import { PurchasesHost } from '@/components/purchases/purchases-host';
 import { PictureHost } from '@/components/share/picture-host';
-import { SourcesHost } from '@/components/sources/sources-host';
-import { SyncHost } from '@/components/sync/sync-host';
+import { SyncNotices } from '@/components/sync/sync-notices';
 import { QuestionDialog } from '@/components/ui/question-dialog';
-import { SurfacesHost } from '@/components/widgets/surfaces-host';
-import { useServices } from '@/context/app';
+import { Draggable } from '@/components/ui/reorderable/draggable';
+import { useDragging } from '@/components/ui/reorderable/dragging';
+import { useApp } from '@/context/app';
+import { startRuntime } from '@/runtime/start';
 
 /** What runs or waits behind every screen. */
 export function Hosts(): ReactNode {
-  const { installation } = useServices();
+  const app = useApp();
+  const { installation } = app.services;
+  useEffect(() => {
+    startRuntime(app);
+    useDragging.setState({ Draggable });
+  }, [app]);
   return (
     <>
       <DesktopHost />
       {installation && <InstallHost installation={installation} />}
       <PictureHost />
-      <PurchasesHost />
-      <SyncHost />
-      <AutoCaptureHost />
+      <SyncNotices />
+      <AddressSheet />
       <AutomationsHost />
-      <SourcesHost />
       <ImportHost />
       <BackupHost />
-      <SurfacesHost />
       <IncomingHost />
       <QuestionDialog />
     </>

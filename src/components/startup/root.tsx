@@ -6,9 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { pageToResume } from '@/components/nav/current-page';
 import { InputRoot } from '@/components/ui/keyboard';
 import { ServicesContext, type App } from '@/context/app';
-import '@/context/browser-back';
 import { asProblem } from '@/context/notices';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
+import '@/operations/browser-back';
 import type { Services } from '@/platform/types';
 
 import { AppProvider } from './app-provider';

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { Backdrop } from '@/components/theme/backdrop';
+import { Backdrop } from '@/components/ui/backdrop';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
-import type { Problem } from '@/lib/problem';
+import type { Problem } from '@/lib/text/problem';
 import type { HandOver } from '@/platform/database/types';
 
 function OpenElsewhere({ handOver, onGranted }: { handOver: HandOver; onGranted(): void }): ReactNode {

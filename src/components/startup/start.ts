@@ -6,17 +6,18 @@ import { queriesOf } from '@/components/dashboard/card-queries';
 import { pageToResume } from '@/components/nav/current-page';
 import { loadFont } from '@/components/ui/font';
 import { loadIcons } from '@/components/ui/icon';
-import { loadWords, openApp, type App } from '@/context/app';
+import type { App } from '@/context/app';
 import { useLocale } from '@/context/language';
 import { PERIOD, readPreference, SHOW_HIDDEN } from '@/context/preferences';
-import { query, readAhead } from '@/context/read-ahead';
 import { loadOverviews } from '@/db/repos/overview';
 import type { Store } from '@/db/store';
-import { calendarNow } from '@/lib/calendar';
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import { shownCards } from '@/lib/dashboard/cards';
+import { calendarNow } from '@/lib/time/calendar';
 import type { Services } from '@/platform/types';
+import { query, readAhead } from '@/queries/read-ahead';
+import { loadWords, openApp } from '@/runtime/open-app';
 
 import { loadParts } from './deferred';
 

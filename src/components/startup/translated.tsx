@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TranslateContext } from '@/context/language';
-import type { Translate } from '@/lib/problem';
+import type { Translate } from '@/lib/text/problem';
 
 function remembering(t: Translate): Translate {
   const plain = new Map<string, string>();

@@ -7,10 +7,10 @@ import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { setPreference } from '@/context/preferences';
-import { syncNow, useSync } from '@/context/sync';
-import { DEVICE_NAME, deviceName } from '@/context/sync-control';
+import { useSync } from '@/context/sync';
 import { useT } from '@/hooks/use-t';
-import { cleanName, nameProblem } from '@/lib/names';
+import { cleanName, nameProblem } from '@/lib/text/names';
+import { DEVICE_NAME, deviceName, syncNow } from '@/operations/sync';
 
 import { useAgo } from './use-ago';
 
@@ -34,7 +34,7 @@ export function ThisDevice(): ReactNode {
           error={problem}
           value={name}
           onChangeText={rename}
-          onBlur={() => void syncNow()}
+          onBlur={() => void syncNow(app)}
           enterKeyHint="done"
         />
       </Card>

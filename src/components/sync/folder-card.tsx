@@ -11,11 +11,11 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { syncNow, useSync } from '@/context/sync';
-import { chooseFolder, disconnectFolder, reconnectFolder } from '@/context/sync-control';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
+import { useSync } from '@/context/sync';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
+import { chooseFolder, disconnectFolder, reconnectFolder, syncNow } from '@/operations/sync';
 import type { SyncFailure } from '@/sync/status';
 
 import { headlineOf } from './headline';
@@ -35,7 +35,7 @@ function WayOut({ failure }: { failure: SyncFailure }): ReactNode {
     permission: { label: t('sync.reconnect'), onPress: () => void reconnectFolder(app) },
     gone: { label: t('sync.choose'), onPress: () => void chooseFolder(app) },
   };
-  const action = special[failure] ?? { label: t('common.tryAgain'), onPress: () => void syncNow() };
+  const action = special[failure] ?? { label: t('common.tryAgain'), onPress: () => void syncNow(app) };
   return <Banner tone="danger" text={t(`sync.failure.${failure}.text`)} action={action} />;
 }
 
@@ -95,7 +95,7 @@ export function FolderCard(): ReactNode {
             icon="sync"
             label={t('sync.now')}
             busy={syncing}
-            onPress={() => startSyncing(async () => void (await syncNow()))}
+            onPress={() => startSyncing(async () => void (await syncNow(app)))}
             style={buttonStyle}
           />
           <Button

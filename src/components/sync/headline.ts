@@ -1,5 +1,5 @@
 import type { IconName } from '@/constants/icons';
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
 import type { SyncState } from '@/sync/status';
 
 export interface Headline {

@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { NAMED_COLORS } from '@/constants/colors';
 import { useApp } from '@/context/app';
-import { chooseFolder } from '@/context/sync-control';
 import { useT } from '@/hooks/use-t';
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
+import { chooseFolder } from '@/operations/sync';
 import type { Device } from '@/platform/device/types';
 
 interface Provider {

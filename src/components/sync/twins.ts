@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { twinOf } from '@/lib/merging';
+import { twinOf } from '@/lib/trackers/merging';
 
 type Twins = [first: Tracker, second: Tracker];
 

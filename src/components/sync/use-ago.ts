@@ -2,8 +2,8 @@ import { useServices } from '@/context/app';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useMinute } from '@/hooks/use-minute';
-import { describeWhen } from '@/lib/describe';
 import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
+import { describeWhen } from '@/lib/time/describe';
 
 /** Words a past instant as "just now" or "2 min ago", and after an hour by its time or date. */
 export function useAgo(): (at: number) => string {

@@ -5,7 +5,7 @@ import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/compone
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 interface GalleryProps<Value> extends Omit<ChoiceProps<Value, Choice<Value> & { picture: ReactNode }>, 'value'> {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Backdrop } from '@/components/ui/backdrop';
 import { Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Look } from '@/lib/theme/looks';
 
-import { Backdrop } from './backdrop';
 import { InLook } from './theme-provider';
 
 const BARS = ['35%', '60%', '45%', '80%', '100%'] as const;

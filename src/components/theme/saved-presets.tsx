@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { namePreset, savedPresets } from '@/actions/themes';
+import { deletePreset, namePreset, savedPresets } from '@/actions/themes';
 import { FailureBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -15,14 +15,14 @@ import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { applyLook } from '@/context/change-look';
-import { perform } from '@/context/perform';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useSave } from '@/hooks/use-save';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Stored } from '@/lib/records';
 import { lookOf } from '@/lib/theme/looks';
+import { perform } from '@/operations/perform';
+import { applyLook } from '@/operations/themes';
 
 import { Miniature } from './miniature';
 
@@ -65,7 +65,7 @@ function PresetRow({ preset, onRename }: { preset: Preset; onRename(): void }): 
   const remove = (): void =>
     void perform(app, {
       name: { key: 'themes.preset.deleteStep' },
-      write: (tx) => tx.remove('theme', [id]),
+      write: (tx) => deletePreset(tx, id),
       notice: () => t('themes.preset.deleted', { name }),
     });
   return (

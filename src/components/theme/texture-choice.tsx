@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { TexturePattern, TexturePicture } from '@/components/ui/texture';
 import { useApp, type App } from '@/context/app';
-import { applyLook } from '@/context/change-look';
-import { storePhoto } from '@/context/media';
 import { notifyFailure } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { TEXTURES } from '@/lib/theme/looks';
+import { storePhoto } from '@/operations/media';
+import { applyLook } from '@/operations/themes';
 
 import { Gallery } from './gallery';
-import { TexturePattern, TexturePicture } from './texture';
 
 // Stronger than on a page, so that a small sample can be made out.
 const SAMPLE_OPACITY = 0.28;

@@ -6,11 +6,11 @@ import { Mark } from '@/components/ui/mark';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
 import { useApp } from '@/context/app';
-import { applyLook } from '@/context/change-look';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { BACKDROPS, ICON_COLORS, ICON_VARIANTS, iconOf, lookOf, MODES, PRESETS } from '@/lib/theme/looks';
+import { applyLook } from '@/operations/themes';
 
 import { ColorChoice } from './color-choice';
 import { Gallery } from './gallery';

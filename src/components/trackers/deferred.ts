@@ -1,5 +1,3 @@
-export { Draggable } from '@/components/ui/reorderable/draggable';
-
 export { DeletedScreen } from './deleted-screen';
 export { GroupSheet } from './group-sheet';
 export { MergeSheet } from './merge-sheet';

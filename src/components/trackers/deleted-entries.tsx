@@ -10,9 +10,9 @@ import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useT } from '@/hooks/use-t';
-import { describeEntry } from '@/lib/describe';
+import { describeEntry } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
-import { clipped } from '@/lib/text';
+import { clipped } from '@/lib/text/letters';
 import { dayOf } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
 

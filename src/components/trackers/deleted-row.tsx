@@ -5,11 +5,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
-import { perform, type Operation } from '@/context/perform';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
-
-import { eraseIfSure, type Erasure } from './erase';
+import { eraseIfSure, type Erasure } from '@/operations/erase';
+import { perform, type Operation } from '@/operations/perform';
 
 interface DeletedRowProps {
   look: { icon: string; color?: string };

@@ -9,20 +9,20 @@ import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
-import { restoreTrackerOperation } from '@/context/tracker-deeds';
+import { useLayout } from '@/context/layout';
 import { countDeletedEntries } from '@/db/repos/deleted';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { countDeletedCheckins } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
+import { eraseIfSure } from '@/operations/erase';
+import { restoreTrackerOperation } from '@/operations/trackers';
 
 import { DeletedEntries } from './deleted-entries';
 import { DeletedRow } from './deleted-row';
-import { eraseIfSure } from './erase';
 
 function DeletedTrackers(): ReactNode {
   const { t, locale, catalog } = useFormatContext();

@@ -8,13 +8,13 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
 import { FLOATING_BUTTON, SHADOW, SPACE } from '@/constants/tokens';
-import { openQuickLog } from '@/context/logging';
+import { useLayout } from '@/context/layout';
 import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
+import { openQuickLog } from '@/operations/logging';
 
 export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: boolean }): ReactNode {
   const t = useT();

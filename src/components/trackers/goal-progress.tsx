@@ -10,7 +10,7 @@ import { SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { progressColor, progressParts } from '@/lib/overview';
+import { progressColor, progressParts } from '@/lib/trackers/overview';
 
 import { useGlance } from './use-glance';
 

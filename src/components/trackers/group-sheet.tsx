@@ -10,15 +10,15 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { moveGroupOperation, ungroupOperation } from '@/context/groups';
-import { goBack } from '@/context/navigation';
-import { perform, type Operation } from '@/context/perform';
-import { groupTrackerOperation } from '@/context/tracker-deeds';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { useT } from '@/hooks/use-t';
-import { findGroup, groupsOf } from '@/lib/tracker-groups';
+import { findGroup, groupsOf } from '@/lib/trackers/groups';
+import { moveGroupOperation, ungroupOperation } from '@/operations/groups';
+import { goBack } from '@/operations/navigation';
+import { perform, type Operation } from '@/operations/perform';
+import { groupTrackerOperation } from '@/operations/trackers';
 
 const close = (): void => goBack('/trackers');
 

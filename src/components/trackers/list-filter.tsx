@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
-import { openNewTracker } from '@/context/navigation';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
+import { openNewTracker } from '@/operations/navigation';
 
 interface ListFilterProps {
   search: string;

@@ -12,12 +12,12 @@ import { Section } from '@/components/ui/section';
 import { Column } from '@/components/ui/stack';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { arrangeTrackersOperation } from '@/context/arrange-deed';
-import { openGroupEditor } from '@/context/groups';
-import { perform } from '@/context/perform';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
-import type { ListSection } from '@/lib/tracker-groups';
+import type { ListSection } from '@/lib/trackers/groups';
+import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
+import { openGroupEditor } from '@/operations/groups';
+import { perform } from '@/operations/perform';
 
 import { TrackerRowContent } from './row-content';
 import { TrackerRow } from './tracker-row';

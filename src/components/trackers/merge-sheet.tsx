@@ -11,14 +11,14 @@ import { choiceOf } from '@/components/ui/picker';
 import { RadioList } from '@/components/ui/radio-list';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
-import { goBack } from '@/context/navigation';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLive } from '@/hooks/use-live';
 import { useSave } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
-import { describeTracker } from '@/lib/describe-tracker';
-import { mergeCandidates, mergeCaution, mergeProblem, twinOf } from '@/lib/merging';
+import { describeTracker } from '@/lib/trackers/describe';
+import { mergeCandidates, mergeCaution, mergeProblem, twinOf } from '@/lib/trackers/merging';
+import { goBack } from '@/operations/navigation';
 
 const close = (): void => goBack('/trackers');
 

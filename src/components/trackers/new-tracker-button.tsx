@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Fab } from '@/components/ui/fab';
-import { openNewTracker } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
+import { openNewTracker } from '@/operations/navigation';
 
 /** It floats on a phone, and stands in the header of a wide window. */
 export function NewTrackerButton(): ReactNode {

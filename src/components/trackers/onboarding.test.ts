@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { localeFor } from '@/lib/locale';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
+import { localeFor } from '@/lib/text/locale';
 import en from '@/locales/en/trackers';
 import es from '@/locales/es/trackers';
 

@@ -10,11 +10,11 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { NAMED_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/tokens';
-import { openNewTracker } from '@/context/navigation';
+import { grown, useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
-import { grown, useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { openNewTracker } from '@/operations/navigation';
 
 const EXAMPLES = [
   { name: 'water', icon: 'water', color: NAMED_COLORS.sky },

@@ -7,11 +7,11 @@ import { Box } from '@/components/ui/primitives';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, THUMB } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { logInOneTap } from '@/context/logging';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { describeOneTap, progressColor, type Progress } from '@/lib/overview';
+import { describeOneTap, progressColor, type Progress } from '@/lib/trackers/overview';
+import { logInOneTap } from '@/operations/logging';
 
 const DISC = 36;
 const RING_WIDTH = 3;

@@ -8,15 +8,15 @@ import { Box } from '@/components/ui/primitives';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
 import { loadSeries } from '@/db/repos/series';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useLive } from '@/hooks/use-live';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
-import { periodFigures } from '@/lib/period-figures';
 import type { DayRange } from '@/lib/time/days';
+import { periodFigures } from '@/lib/trackers/period-figures';
 
 const MOST_ON_A_PHONE_LINE = 3;
 

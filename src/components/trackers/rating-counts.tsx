@@ -11,7 +11,7 @@ import { useLive } from '@/hooks/use-live';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
-import { NO_NUMBER } from '@/lib/describe';
+import { NO_NUMBER } from '@/lib/entries/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import type { DayRange } from '@/lib/time/days';
 

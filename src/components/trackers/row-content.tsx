@@ -8,13 +8,13 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Box } from '@/components/ui/primitives';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { textSize } from '@/hooks/text-size';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { clamp } from '@/lib/numbers/clamp';
-import { capturesAnything } from '@/lib/overview';
+import { capturesAnything } from '@/lib/trackers/overview';
 
 import { useGlance, type Glance } from './use-glance';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { goToPage } from '@/commands/places';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
 import { useApp } from '@/context/app';
-import { perform } from '@/context/perform';
-import { restoreTrackerOperation } from '@/context/tracker-deeds';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
+import { goToPage } from '@/operations/navigation';
+import { perform } from '@/operations/perform';
+import { restoreTrackerOperation } from '@/operations/trackers';
 
 interface TrackerGoneProps extends Pick<ScreenProps, 'back' | 'maxWidth'> {
   tracker: Tracker | undefined;

@@ -2,23 +2,23 @@ import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
+import { TabScreen } from '@/components/nav/tab-screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
-import { openTracker } from '@/context/open-tracker';
+import { useLayout } from '@/context/layout';
 import { orderPicture, pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useOverviewsLoaded } from '@/hooks/use-overview';
-import type { FormatContext } from '@/lib/describe';
-import { twinOf } from '@/lib/merging';
 import { clamp } from '@/lib/numbers/clamp';
 import { countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
+import type { FormatContext } from '@/lib/text/format-context';
 import { formatDay } from '@/lib/time/format';
-import { listSections } from '@/lib/tracker-groups';
+import { listSections } from '@/lib/trackers/groups';
+import { twinOf } from '@/lib/trackers/merging';
+import { openTracker } from '@/operations/open-tracker';
 
 import { ListFilter } from './list-filter';
 import { PicturedSection, TrackerSection } from './list-section';
@@ -67,8 +67,7 @@ export function TrackerList(): ReactNode {
   useCommandTarget(split ? {} : { handlers: pictureHandlers(picture) });
 
   return (
-    <Screen
-      isTab
+    <TabScreen
       embedded={split}
       title={title}
       summary={describeCount(format, hiddenCount)}
@@ -120,6 +119,6 @@ export function TrackerList(): ReactNode {
           onPress={() => orderPicture(picture, 'offer')}
         />
       )}
-    </Screen>
+    </TabScreen>
   );
 }

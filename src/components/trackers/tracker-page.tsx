@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Backdrop } from '@/components/theme/backdrop';
+import { Backdrop } from '@/components/ui/backdrop';
 import { useApp } from '@/context/app';
-import { goBack } from '@/context/navigation';
-import { openTracker } from '@/context/open-tracker';
-import { useLayout } from '@/hooks/use-layout';
-import { wasDeletedHere } from '@/lib/tracker-selection';
+import { useLayout } from '@/context/layout';
+import { wasDeletedHere } from '@/lib/trackers/selection';
+import { goBack } from '@/operations/navigation';
+import { openTracker } from '@/operations/open-tracker';
 
 import { TrackerDetail } from './tracker-detail';
 import { useDetailParams } from './use-detail-params';

@@ -7,13 +7,13 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { openTracker } from '@/context/open-tracker';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { joinParts } from '@/lib/units/format';
+import { openTracker } from '@/operations/open-tracker';
 
 import { OneTapButton } from './one-tap-button';
 import { ROW_HEIGHT, TrackerRowContent } from './row-content';

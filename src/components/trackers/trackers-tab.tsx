@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { SplitView } from '@/components/desktop/split-view';
+import { TabScreen } from '@/components/nav/tab-screen';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
 
 import { NewTrackerButton } from './new-tracker-button';
@@ -29,14 +29,13 @@ export function TrackersTab(): ReactNode {
   if (trackers.length > 0)
     return split ? <SplitView list={<TrackerList />} detail={<SelectedTracker />} /> : <TrackerList />;
   return (
-    <Screen
-      isTab
+    <TabScreen
       title={t('common.pages.trackers')}
       maxWidth={wide ? WIDEST_PAGE : undefined}
       actions={wide && <NewTrackerButton />}
       floating={!wide && <NewTrackerButton />}
     >
       <Onboarding />
-    </Screen>
+    </TabScreen>
   );
 }

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
-import { twinOf } from '@/lib/merging';
+import { twinOf } from '@/lib/trackers/merging';
 
 /** Offers Merge where sync has brought a second tracker of this name. */
 export function TwinBanner({ tracker }: { tracker: Tracker }): ReactNode {

@@ -4,8 +4,8 @@ import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
-import { describeOverview, isOverLimit, type Overview, type Progress } from '@/lib/overview';
-import type { Translate } from '@/lib/problem';
+import type { Translate } from '@/lib/text/problem';
+import { describeOverview, isOverLimit, type Overview, type Progress } from '@/lib/trackers/overview';
 import type { ValueParts } from '@/lib/units/format';
 
 interface Standing {

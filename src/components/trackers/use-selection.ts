@@ -5,8 +5,8 @@ import { create } from 'zustand';
 import { useApp } from '@/context/app';
 import { readPreference, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
 import { useCatalog } from '@/hooks/use-catalog';
-import { listOrder } from '@/lib/tracker-groups';
-import { selectionAfter } from '@/lib/tracker-selection';
+import { listOrder } from '@/lib/trackers/groups';
+import { selectionAfter } from '@/lib/trackers/selection';
 
 import { watchTrackers } from './watch-trackers';
 

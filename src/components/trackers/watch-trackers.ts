@@ -1,5 +1,5 @@
 import type { Store } from '@/db/store';
-import type { CatalogChange } from '@/lib/tracker-selection';
+import type { CatalogChange } from '@/lib/trackers/selection';
 
 /** Calls back after each commit that changes a tracker. Returns what stops it. */
 export function watchTrackers(store: Store, onChange: (change: CatalogChange) => unknown): () => void {

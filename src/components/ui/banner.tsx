@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 
 import { Button } from './button';
 import { LeadingIcon, type IconName } from './icon';

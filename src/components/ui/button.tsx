@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ON_FILL, RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Gradient } from './gradient';

@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Box } from './primitives';

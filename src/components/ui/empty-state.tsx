@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { grown } from '@/hooks/use-layout';
+import { grown } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 
 import { Column } from './stack';
 import { Text } from './text';

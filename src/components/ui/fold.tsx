@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { transition } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 
 import { Icon } from './icon';
+import { transition } from './motion';
+import { Moving } from './motion/moving';
 import { Column } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -1,11 +1,11 @@
 import type { Href } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { goBack } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { notify } from '@/context/notices';
-import { useLayout } from '@/hooks/use-layout';
 import { useT } from '@/hooks/use-t';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
+import { goBack } from '@/operations/navigation';
 
 import { FailureBanner } from './banner';
 import { Button, type ButtonProps } from './button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RADIUS, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { knownIcon } from '@/constants/icons';
 import { useTheme } from '@/hooks/use-theme';
 
-import { Icon, knownIcon } from './icon';
+import { Icon } from './icon';
 import { Box } from './primitives';
 
 /** An icon on a pastel square of its own colour, by default the tint. */

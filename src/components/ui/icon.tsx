@@ -2,9 +2,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '@/constants/icons';
-import { textSize } from '@/hooks/text-size';
-import { grown } from '@/hooks/use-layout';
+import { glyph, type IconName } from '@/constants/icons';
+import { textSize } from '@/constants/text-size';
+import { grown } from '@/context/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Box, TextBox } from './primitives';
@@ -15,10 +15,6 @@ export type { IconName };
 const GROWTH = 1.25;
 
 export const loadIcons = (): Promise<void> => Ionicons.loadFont();
-
-/** A stored icon name can come from a later release. */
-export const knownIcon = (name: string): IconName =>
-  Object.hasOwn(Ionicons.glyphMap, name) ? (name as IconName) : 'ellipse';
 
 interface IconProps {
   name: IconName;
@@ -35,7 +31,7 @@ export function Icon({ name, size = 20, color }: IconProps): ReactNode {
       selectable={false}
       style={[styles.glyph, textSize(size, size, GROWTH), { color: color ?? theme.supporting }]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {glyph(name)}
     </TextBox>
   );
 }

@@ -3,15 +3,15 @@ import { AccessibilityInfo, Platform, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { entrance } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { grown, useLayout } from '@/context/layout';
 import { notify, useNotice, type Notice } from '@/context/notices';
-import { grown, useLayout } from '@/hooks/use-layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Button } from './button';
 import { Icon } from './icon';
+import { entrance } from './motion';
+import { Moving } from './motion/moving';
 import { Box } from './primitives';
 import { Text } from './text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 
 import { Button } from './button';

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { transition } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS } from '@/constants/tokens';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { clamp } from '@/lib/numbers/clamp';
+
+import { transition } from './motion';
+import { Moving } from './motion/moving';
 
 // The bar slides in, since a changing width would lay the page out on every frame of a long job.
 const GROW = transition('transform', DURATION.slide);

@@ -3,14 +3,13 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HeaderButtons } from '@/components/nav/header-buttons';
-import { useWindowTitle } from '@/components/nav/window-title';
-import { Backdrop } from '@/components/theme/backdrop';
 import { SPACE, THUMB, WIDTHS } from '@/constants/tokens';
-import { goBack } from '@/context/navigation';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
+import { useWindowTitle } from '@/hooks/use-window-title';
+import { goBack } from '@/operations/navigation';
 
+import { Backdrop } from './backdrop';
 import { Boundary } from './boundary';
 import { CLEAR_OF_FLOATING_BUTTON, FootRoom } from './foot-room';
 import { IconButton } from './icon-button';
@@ -22,8 +21,6 @@ import { Text } from './text';
 export interface ScreenProps {
   title: string;
   summary?: string;
-  /** One of the four tabs, whose header has the search and menu buttons on a phone. */
-  isTab?: boolean;
   /** Shows a back button, which leads here when there is nowhere to go back to. */
   back?: Href;
   /** A list beside its detail, which names the window in its place. */
@@ -55,7 +52,6 @@ function WindowTitle({ title }: { title: string }): ReactNode {
 export function Screen({
   title,
   summary,
-  isTab,
   back,
   embedded,
   leading,
@@ -98,7 +94,6 @@ export function Screen({
         {!narrow && leading}
         <Column fill>{!titleBelow && heading}</Column>
         {actions}
-        {isTab && !wide && <HeaderButtons />}
       </Row>
       {titleBelow && <Column style={styles.underButtons}>{heading}</Column>}
       <Boundary>{children}</Boundary>

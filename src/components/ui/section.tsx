@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 
 import { Column, Row } from './stack';
 import { Text } from './text';

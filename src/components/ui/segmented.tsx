@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { RadioGroup, radioProps, type ChoiceProps } from './radio-group';

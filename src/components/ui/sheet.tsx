@@ -2,16 +2,16 @@ import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { entrance } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { grown, useLayout } from '@/hooks/use-layout';
+import { grown, useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
 import { Layer } from './layer';
 import type { LayerProps } from './layer/types';
+import { entrance } from './motion';
+import { Moving } from './motion/moving';
 import { SheetFailure } from './notice-bar';
 import { Column, Row } from './stack';
 import { Text } from './text';

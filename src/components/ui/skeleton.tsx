@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { entrance, MotionView } from '@/components/anim/motion';
 import { DURATION, RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { entrance, MotionView } from './motion';
 import { Column, Row } from './stack';
 
 // Most loads end before it shows, so nothing flickers.

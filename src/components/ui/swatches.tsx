@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import { inBatches } from '@/lib/collections';

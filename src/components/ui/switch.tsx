@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { transition } from '@/components/anim/motion';
-import { Moving } from '@/components/anim/moving';
 import { DURATION, ON_FILL, RADIUS, SHADOW, THUMB } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { ListRow } from './list-row';
+import { transition } from './motion';
+import { Moving } from './motion/moving';
 import { Touchable } from './touchable';
 
 interface SwitchProps {

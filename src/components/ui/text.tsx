@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { MOST_GROWTH, textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
-import { MOST_GROWTH, textSize } from '@/hooks/text-size';
 import { themedStyles } from '@/hooks/use-theme';
-import { factsInOrder } from '@/lib/direction';
+import { factsInOrder } from '@/lib/text/direction';
 
 import { FONT_FAMILY } from './font';
 import { TextBox } from './primitives';

@@ -1,11 +1,12 @@
 import { use, useState, type KeyboardEvent, type ReactNode, type Ref } from 'react';
 import { Platform, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
-import { MotionPressable, PRESS_MOTION } from '@/components/anim/motion';
-import { LongPressContext } from '@/components/menus/long-press';
 import { useServices } from '@/context/app';
+import { LongPressContext } from '@/context/long-press';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Haptic } from '@/platform/haptics/types';
+
+import { MotionPressable, PRESS_MOTION } from './motion';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. Null where the text inside already says it all. */

@@ -7,21 +7,21 @@ import { NotFound } from '@/components/nav/not-found';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
-import { goBack } from '@/context/navigation';
+import { useLayout } from '@/context/layout';
 import { loadLoggedUnits } from '@/db/repos/unit-history';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useLive } from '@/hooks/use-live';
 import { useSave } from '@/hooks/use-save';
-import { changedFields } from '@/lib/changed-fields';
-import { refuseInvalid } from '@/lib/problem';
 import type { Stored } from '@/lib/records';
+import { changedFields } from '@/lib/records/changed-fields';
+import { refuseInvalid } from '@/lib/text/problem';
 import { readUnitValues, unitValues, type UnitValues } from '@/lib/units/unit-form';
 import { usageOf } from '@/lib/units/usage';
+import { askResize } from '@/operations/ask-resize';
+import { goBack } from '@/operations/navigation';
 
-import { askResize } from './ask-resize';
 import { UnitFields } from './unit-fields';
 
 const SETTINGS = '/settings/units';

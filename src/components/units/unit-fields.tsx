@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
-import type { FieldMessages } from '@/lib/problem';
+import type { FieldMessages } from '@/lib/text/problem';
 import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
 import { formatAmount } from '@/lib/units/format';

@@ -9,6 +9,7 @@ import { Loaded } from '@/components/ui/loaded';
 import { SelectField } from '@/components/ui/select-field';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { glyph } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { notify, notifyFailure } from '@/context/notices';
@@ -19,8 +20,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { findSubject, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
 import { WIDGET_RADIUS, WIDGET_SIZES, type WidgetSize } from '@/lib/surfaces/tree';
 import { mix } from '@/lib/theme/contrast';
-import { glyph } from '@/surfaces/glyph';
-import { loadWidget } from '@/surfaces/load-widget';
+import { loadWidget } from '@/runtime/widgets/load-widget';
 
 import { WidgetView } from './widget-view';
 

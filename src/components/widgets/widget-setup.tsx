@@ -11,14 +11,15 @@ import { loadIcons } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { openApp, ServicesContext, type App } from '@/context/app';
+import { ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
 import { findCheckin } from '@/lib/checkins/checkins';
-import { Problem } from '@/lib/problem';
 import { subjectsOf, type WidgetKind } from '@/lib/surfaces/subjects';
+import { Problem } from '@/lib/text/problem';
 import type { Services } from '@/platform/types';
+import { openApp } from '@/runtime/open-app';
 
 interface SubjectsProps {
   kind: WidgetKind;

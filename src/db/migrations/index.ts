@@ -1,5 +1,5 @@
 import { inTransaction, type Driver } from '@/db/driver';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 import { records } from './001-records';
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
 import { changeSetting } from '@/actions/settings';
-import { DAY_START } from '@/lib/settings';
+import { DAY_START } from '@/lib/catalog/settings';
 import { isoDate, momentAt } from '@/lib/time/days';
 import { PERIODS } from '@/lib/time/periods';
 

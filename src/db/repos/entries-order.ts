@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 import { DAY } from '@/lib/time/days';
 
 import { convertedValue, dayColumn, WALL_TIME, type Clause } from './entry-sql';

@@ -2,9 +2,9 @@ import { IN_LIST, type SqlValue } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { ExtraKind } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
+import { runAt, type DayRun, type RowSpan } from '@/lib/geometry/rows';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
-import { runAt, type DayRun, type RowSpan } from '@/lib/row-geometry';
 import { inRange, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';

@@ -3,8 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { duplicateTracker, mergeTrackers } from '@/actions/combine-trackers';
 import { deleteTracker, eraseTrackers, restoreTracker } from '@/actions/deleted';
 import { createTracker, editTracker } from '@/actions/trackers';
-import { OverviewFeed } from '@/context/overview-feed';
-import { describeAggregate } from '@/lib/describe';
+import { describeAggregate } from '@/lib/entries/describe';
 import { describeInput, rememberedUnitNotes } from '@/lib/formulas/describe';
 import { buildFormula } from '@/lib/formulas/read';
 import { referenceTo } from '@/lib/formulas/references';
@@ -13,6 +12,7 @@ import { accessTo, Locked } from '@/lib/purchases';
 import { ALL_DAYS, dayFromDate } from '@/lib/time/days';
 import { checkForm, editOf } from '@/lib/tracker-form/draft';
 import { savedValues } from '@/lib/tracker-form/values';
+import { OverviewFeed } from '@/queries/overview-feed';
 
 import { openNotebook } from '../../../test/support/formulas';
 import { act } from '../../../test/support/store';

@@ -1,11 +1,11 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
-import { progressToward, type Overview } from '@/lib/overview';
-import { goalOf } from '@/lib/stats/goals';
+import { goalOf } from '@/lib/goals';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
 import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
+import { progressToward, type Overview } from '@/lib/trackers/overview';
 
 import { loadHeadlines } from './formulas';
 import { loadLatest } from './latest';

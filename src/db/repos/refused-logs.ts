@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
-import type { Message } from '@/lib/problem';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
+import type { Message } from '@/lib/text/problem';
 
 import { readLocal, writeLocal } from './local-state';
 

@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
-import { excerptOf } from '@/lib/search';
+import { excerptOf } from '@/lib/text/search';
 
 import { act, openStore } from '../../../test/support/store';
 import { searchEntries } from './search';

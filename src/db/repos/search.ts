@@ -1,10 +1,10 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { groupBy } from '@/lib/collections';
-import { fold } from '@/lib/names';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
-import { searchWords } from '@/lib/search';
+import { fold } from '@/lib/text/names';
+import { searchWords } from '@/lib/text/search';
 
 import type { Clause } from './entry-sql';
 import { VERSION_COLUMNS } from './versions';

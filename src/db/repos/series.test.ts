@@ -4,8 +4,8 @@ import { editEntry, logEntry } from '@/actions/entries';
 import { changeSetting } from '@/actions/settings';
 import { createTracker } from '@/actions/trackers';
 import { revert } from '@/actions/undo';
-import { withoutNoise } from '@/lib/precision';
-import { DAY_START } from '@/lib/settings';
+import { DAY_START } from '@/lib/catalog/settings';
+import { withoutNoise } from '@/lib/numbers/precision';
 import { dayFromDate, momentOfWallTime } from '@/lib/time/days';
 import { splitRange } from '@/lib/time/periods';
 

@@ -1,4 +1,4 @@
-import { cleanText } from '@/lib/entry-rules';
+import { cleanText } from '@/lib/entries/rules';
 
 import type { AttachmentContent } from './extras';
 

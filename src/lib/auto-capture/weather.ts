@@ -1,8 +1,8 @@
 import type { Weather } from '@/lib/attachments/extras';
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
-import { Problem } from '@/lib/problem';
 import { numberAt, valueAt, type FieldPath } from '@/lib/sources/fields';
+import { Problem } from '@/lib/text/problem';
 
 import { roughly } from './rules';
 import { readSky } from './skies';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 
 import { oneDevice, ruleOf } from '../../../test/support/automations';
 import { formatContextFor } from '../../../test/support/translator';

@@ -1,8 +1,8 @@
 import { inputFor, readInput, startingDraft, touchedDraft, type CaptureDraft } from '@/lib/capture/draft';
-import type { FormatContext } from '@/lib/describe';
-import { NO_VALUE } from '@/lib/entry-rules';
-import { cleanName } from '@/lib/names';
-import type { FieldMessages } from '@/lib/problem';
+import { NO_VALUE } from '@/lib/entries/rules';
+import type { FormatContext } from '@/lib/text/format-context';
+import { cleanName } from '@/lib/text/names';
+import type { FieldMessages } from '@/lib/text/problem';
 
 import { coordinatesText, readCoordinates } from './places';
 import { openTrackerOf, ruleValue, type RuleFields } from './rules';

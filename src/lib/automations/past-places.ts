@@ -1,8 +1,8 @@
-import type { FormatContext } from '@/lib/describe';
 import type { Coordinates } from '@/lib/map/camera';
 import type { City } from '@/lib/map/cities';
 import type { SpotIndex } from '@/lib/map/markers';
 import { describeCoordinates, nameOfPlace } from '@/lib/map/words';
+import type { FormatContext } from '@/lib/text/format-context';
 import { formatDay } from '@/lib/time/format';
 
 import { fenceIdOf } from './places';

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/lib/catalog';
-import type { Region } from '@/lib/locale';
 import type { Coordinates } from '@/lib/map/camera';
 import { editableNumber } from '@/lib/numbers/format';
+import type { Region } from '@/lib/text/locale';
 import type { Fence } from '@/platform/geofences/types';
 
 import { activeRules, type Place } from './rules';

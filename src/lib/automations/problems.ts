@@ -1,8 +1,8 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { valueProblem } from '@/lib/entry-rules';
-import type { Locale } from '@/lib/locale';
-import { nameProblem } from '@/lib/names';
-import type { FieldMessages, Message } from '@/lib/problem';
+import { valueProblem } from '@/lib/entries/rules';
+import type { Locale } from '@/lib/text/locale';
+import { nameProblem } from '@/lib/text/names';
+import type { FieldMessages, Message } from '@/lib/text/problem';
 
 import { RADII } from './places';
 import { allRules, openTrackerOf, ruleValue, type Place, type Rule, type RuleFields } from './rules';

@@ -1,5 +1,5 @@
-import type { FormatContext } from '@/lib/describe';
-import { oneTapValue } from '@/lib/entry-rules';
+import { oneTapValue } from '@/lib/entries/rules';
+import type { FormatContext } from '@/lib/text/format-context';
 import { MINUTE, type Moment } from '@/lib/time/days';
 import type { Reminder } from '@/platform/reminders/types';
 

@@ -1,9 +1,9 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
-import type { Locale } from '@/lib/locale';
-import type { Message } from '@/lib/problem';
+import { valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Fields, Stored } from '@/lib/records';
+import type { Locale } from '@/lib/text/locale';
+import type { Message } from '@/lib/text/problem';
 
 export type Rule = Stored<'automation'>;
 export type RuleFields = Fields<'automation'>;

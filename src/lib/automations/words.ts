@@ -1,8 +1,9 @@
 import type { Tracker } from '@/lib/catalog';
-import { describeEntry, NO_NUMBER, unsaved, type FormatContext } from '@/lib/describe';
-import type { EntryValue } from '@/lib/entry-rules';
-import { weekStartOf } from '@/lib/settings';
-import { clipped } from '@/lib/text';
+import { weekStartOf } from '@/lib/catalog/settings';
+import { describeEntry, NO_NUMBER, unsaved } from '@/lib/entries/describe';
+import type { EntryValue } from '@/lib/entries/rules';
+import type { FormatContext } from '@/lib/text/format-context';
+import { clipped } from '@/lib/text/letters';
 import { dayOf, MINUTE, wallTime, type Moment } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/format';
 

@@ -1,6 +1,6 @@
 import { amountIn } from '@/lib/catalog/values';
 import { decimalsFor, editableNumber } from '@/lib/numbers/format';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 import type { Amount } from '@/lib/records/fields';
 import { unitLabel } from '@/lib/units/format';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';

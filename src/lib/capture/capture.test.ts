@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import type { Tracker } from '@/lib/catalog';
-import { NO_VALUE, oneTapValue } from '@/lib/entry-rules';
-import { localeFor } from '@/lib/locale';
-import { compareValues } from '@/lib/precision';
+import { NO_VALUE, oneTapValue } from '@/lib/entries/rules';
+import { compareValues } from '@/lib/numbers/precision';
+import { localeFor } from '@/lib/text/locale';
 import { createUnitTable } from '@/lib/units/table';
 
 import { FakeClock } from '../../../test/fakes/clock';

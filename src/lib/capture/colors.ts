@@ -2,8 +2,8 @@ import { colord, extend } from 'colord';
 import names from 'colord/plugins/names';
 
 import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
-import { fold } from '@/lib/names';
-import type { Translate } from '@/lib/problem';
+import { fold } from '@/lib/text/names';
+import type { Translate } from '@/lib/text/problem';
 
 extend([names]);
 

@@ -1,8 +1,8 @@
 import type { Tracker } from '@/lib/catalog';
 import { optionOf } from '@/lib/catalog/values';
-import { NO_VALUE, valueForKind, type EntryValue } from '@/lib/entry-rules';
+import { NO_VALUE, valueForKind, type EntryValue } from '@/lib/entries/rules';
 import { plainNumber } from '@/lib/numbers/format';
-import type { Message, Translate } from '@/lib/problem';
+import type { Message, Translate } from '@/lib/text/problem';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';
 
 import { amountInput } from './amount-input';

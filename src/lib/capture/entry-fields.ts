@@ -1,7 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
-import type { Locale } from '@/lib/locale';
 import type { Entry } from '@/lib/records';
+import type { Locale } from '@/lib/text/locale';
 import type { Moment } from '@/lib/time/days';
 
 import { inputFor } from './draft';

@@ -1,8 +1,10 @@
 import type { Tracker } from '@/lib/catalog';
-import { describeDay, describeEntry, describeWhen, type FormatContext } from '@/lib/describe';
+import { describeEntry } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
-import { clipped } from '@/lib/text';
+import type { FormatContext } from '@/lib/text/format-context';
+import { clipped } from '@/lib/text/letters';
 import { dayOf, MINUTE, momentOfWallTime, type Moment } from '@/lib/time/days';
+import { describeDay, describeWhen } from '@/lib/time/describe';
 import { formatTime } from '@/lib/time/format';
 import type { Calendar } from '@/lib/time/periods';
 import type { Clock } from '@/platform/clock/types';

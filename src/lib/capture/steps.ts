@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
 import { decimalsFor, plainNumber } from '@/lib/numbers/format';
-import { compareValues, withoutCancellation, withoutNoise } from '@/lib/precision';
+import { compareValues, withoutCancellation, withoutNoise } from '@/lib/numbers/precision';
 import type { Amount } from '@/lib/records/fields';
 import { isClockUnit } from '@/lib/units/format';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';

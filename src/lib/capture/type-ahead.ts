@@ -1,4 +1,4 @@
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 
 interface Typing {
   /** The keys that led to this choice. */

@@ -2,10 +2,10 @@ import { dequal } from 'dequal';
 
 import { RESIDENT_TYPES, type ResidentType, type Stamp } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
-import { DAY_START, settingValue } from '@/lib/settings';
 import { createUnitTable } from '@/lib/units/table';
 
 import { living } from './order';
+import { DAY_START, settingValue } from './settings';
 import { resolveTrackers } from './trackers';
 import type { Catalog, ResidentRecords } from './types';
 

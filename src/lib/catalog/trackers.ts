@@ -1,6 +1,6 @@
 import { groupBy } from '@/lib/collections';
-import { freeName, nameKey } from '@/lib/names';
 import type { Stored } from '@/lib/records';
+import { freeName, nameKey } from '@/lib/text/names';
 
 import { compareText, inOrder, living } from './order';
 import type { Option, ResidentRecords, Tracker } from './types';

@@ -1,4 +1,4 @@
-import { withoutCancellation } from '@/lib/precision';
+import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import type { Conversion } from '@/lib/units/types';

@@ -1,9 +1,9 @@
 import { extent, max, nice, ticks } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
-import type { Region } from '@/lib/locale';
 import { formatNumber } from '@/lib/numbers/format';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
+import type { Region } from '@/lib/text/locale';
 import type { Theme } from '@/lib/theme/palette';
 
 import { textWidth } from './labels';

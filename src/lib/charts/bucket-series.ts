@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { addTotals, measureOf, noTotals, type Bucket, type Totals } from '@/lib/stats/totals';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { inRange, type Day } from '@/lib/time/days';
 
 import type { AxisRules } from './axis';

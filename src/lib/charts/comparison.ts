@@ -1,7 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted, isLoggable, starsOf } from '@/lib/catalog/values';
-import { isolated } from '@/lib/direction';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { isolated } from '@/lib/text/direction';
 import type { Conversion } from '@/lib/units/types';
 
 import { valueAxis } from './axis';
@@ -10,17 +10,7 @@ import { drawColumns, type Panel } from './column-plot';
 import type { ChartContext, ChartModel } from './model';
 import { colorApartFrom } from './shades';
 import { timeTicks, type Timeline } from './timeline';
-import {
-  axisNotes,
-  bucketName,
-  bucketValue,
-  entriesOf,
-  extremesOf,
-  leftOutNotes,
-  measureNote,
-  nameWithUnit,
-  partialRemark,
-} from './words';
+import { axisNotes, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, nameWithUnit, partialRemark } from './words';
 
 export interface ComparisonData {
   timeline: Timeline;

@@ -2,9 +2,9 @@ import { greatest, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable, starsOf } from '@/lib/catalog/values';
-import { numberParts } from '@/lib/describe';
+import { numberParts } from '@/lib/entries/describe';
 import { formatNumber } from '@/lib/numbers/format';
-import { compareValues, withoutCancellation } from '@/lib/precision';
+import { compareValues, withoutCancellation } from '@/lib/numbers/precision';
 import type { Histogram } from '@/lib/stats/histogram';
 import type { Bucket } from '@/lib/stats/totals';
 import { joinParts } from '@/lib/units/format';

@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { formatNumber } from '@/lib/numbers/format';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 import type { Bucket } from '@/lib/stats/totals';
 
 import { categoriesOf, categoryLegend, stopsOf } from './bucket-series';
@@ -8,16 +8,7 @@ import { drawCalendar, type Cell } from './calendar-plot';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
 import { hasPicks, pickColor, topPick } from './picks';
 import { shadesOf, solidPaint } from './shades';
-import {
-  blankOf,
-  bucketName,
-  bucketValue,
-  entriesOf,
-  extremesOf,
-  leftOutNotes,
-  measureNote,
-  partialRemark,
-} from './words';
+import { blankOf, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface HeatmapData {
   days: Bucket[];

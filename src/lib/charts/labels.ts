@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/numbers/clamp';
-import { lettersOf } from '@/lib/text';
+import { lettersOf } from '@/lib/text/letters';
 
 import type { Label } from './model';
 

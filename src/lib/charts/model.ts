@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import type { FormatContext } from '@/lib/describe';
+import type { FormatContext } from '@/lib/text/format-context';
 import type { Theme } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
 import type { Calendar, Period } from '@/lib/time/periods';

@@ -1,4 +1,4 @@
-import type { FormatContext } from '@/lib/describe';
+import type { FormatContext } from '@/lib/text/format-context';
 import { formatRange } from '@/lib/time/format';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 

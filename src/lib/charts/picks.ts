@@ -3,9 +3,9 @@ import { greatest } from 'd3-array';
 import { NAMED_COLORS } from '@/constants/colors';
 import type { Tracker } from '@/lib/catalog';
 import { optionOf } from '@/lib/catalog/values';
-import { colorName, NO_NUMBER } from '@/lib/describe';
-import type { Translate } from '@/lib/problem';
+import { colorName, NO_NUMBER } from '@/lib/entries/describe';
 import type { Totals } from '@/lib/stats/totals';
+import type { Translate } from '@/lib/text/problem';
 import type { Theme } from '@/lib/theme/palette';
 
 // A pick is what an entry of a choice or colour tracker holds: an option's id or a colour.

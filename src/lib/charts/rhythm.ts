@@ -1,10 +1,10 @@
 import { greatest, least, mean, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { describeAggregate } from '@/lib/describe';
+import { describeAggregate } from '@/lib/entries/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import { aggregateOf, averageOf, measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { HOUR, weekdayOf } from '@/lib/time/days';
 import { formatTime, formatWeekday } from '@/lib/time/format';
 

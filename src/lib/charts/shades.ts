@@ -4,7 +4,7 @@ import { scaleQuantile } from 'd3-scale';
 import { NAMED_COLORS } from '@/constants/colors';
 import { ON_FILL } from '@/constants/tokens';
 import { groupBy } from '@/lib/collections';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 import { BLACK, mix } from '@/lib/theme/contrast';
 import type { Theme } from '@/lib/theme/palette';
 

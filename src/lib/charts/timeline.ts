@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
-import type { Locale } from '@/lib/locale';
 import { measureOf } from '@/lib/stats/totals';
+import type { Locale } from '@/lib/text/locale';
 import { DAY, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { formatDay, type DateStyle } from '@/lib/time/format';
 import { rangeOf, splitRange, type Span } from '@/lib/time/periods';

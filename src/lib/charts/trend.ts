@@ -1,38 +1,19 @@
 import type { Tracker } from '@/lib/catalog';
-import { describeAggregate } from '@/lib/describe';
-import { describeGoal } from '@/lib/describe-tracker';
+import { describeAggregate } from '@/lib/entries/describe';
+import { goalOf, meetsGoal } from '@/lib/goals';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Goal } from '@/lib/records';
-import { goalOf, meetsGoal } from '@/lib/stats/goals';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
+import { describeGoal } from '@/lib/trackers/describe';
 
 import { valueAxis } from './axis';
-import {
-  axisRulesFor,
-  bucketSeries,
-  categoriesOf,
-  categoryLegend,
-  partialLegend,
-  stacked,
-  stopsOf,
-  valuesIn,
-} from './bucket-series';
+import { axisRulesFor, bucketSeries, categoriesOf, categoryLegend, partialLegend, stacked, stopsOf, valuesIn } from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
 import type { ChartContext, ChartModel, LegendItem } from './model';
 import { hasPicks } from './picks';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
-import {
-  axisNotes,
-  bucketName,
-  bucketValue,
-  daysName,
-  entriesOf,
-  extremesOf,
-  leftOutNotes,
-  measureNote,
-  partialRemark,
-} from './words';
+import { axisNotes, bucketName, bucketValue, daysName, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface TrendData {
   timeline: Timeline;

@@ -1,10 +1,10 @@
 import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { describeAggregate } from '@/lib/describe';
-import { isolated } from '@/lib/direction';
+import { describeAggregate } from '@/lib/entries/describe';
 import { measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
-import { capitalised, firstFew } from '@/lib/text';
+import { isolated } from '@/lib/text/direction';
+import { capitalised, firstFew } from '@/lib/text/letters';
 import { inRange, type DayRange } from '@/lib/time/days';
 import { formatDayNear, formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';

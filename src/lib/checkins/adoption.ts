@@ -1,8 +1,8 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { referencesOf } from '@/lib/formulas/stored';
-import { freeName, nameKey, nameProblem } from '@/lib/names';
-import type { Message } from '@/lib/problem';
 import { accessTo, freeTrackerSlots, type Access } from '@/lib/purchases';
+import { freeName, nameKey, nameProblem } from '@/lib/text/names';
+import type { Message } from '@/lib/text/problem';
 
 import type { Blueprint, BlueprintTracker } from './blueprint';
 

@@ -1,11 +1,11 @@
 import { readInput, type ReadingContext } from '@/lib/capture/draft';
 import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { numberIn, type EntryValue } from '@/lib/entry-rules';
+import { numberIn, type EntryValue } from '@/lib/entries/rules';
 import { operandsOf, type Operand } from '@/lib/formulas/calculation';
-import { withoutCancellation } from '@/lib/precision';
-import type { Message } from '@/lib/problem';
+import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
+import type { Message } from '@/lib/text/problem';
 
 export type Typed = EntryFields['typed'];
 

@@ -1,7 +1,7 @@
 import { formulaProblem } from '@/lib/formulas/rules';
 import { referencesOf } from '@/lib/formulas/stored';
-import { nameProblem } from '@/lib/names';
-import { trackerProblems } from '@/lib/tracker-rules';
+import { nameProblem } from '@/lib/text/names';
+import { trackerProblems } from '@/lib/trackers/rules';
 import { unitProblems } from '@/lib/units/custom';
 import { PRESET_UNITS } from '@/lib/units/presets';
 

@@ -8,7 +8,7 @@ import { mapReferences, referencesOf } from '@/lib/formulas/stored';
 import { maybe, type Amount } from '@/lib/records/fields';
 import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
 import { previewOf } from '@/lib/tracker-form/draft';
-import { OPTIONS, type TrackerDraft } from '@/lib/tracker-rules';
+import { OPTIONS, type TrackerDraft } from '@/lib/trackers/rules';
 import { createUnitTable } from '@/lib/units/table';
 
 import { MOST_ITEMS, trackersOf, type Checkin } from './checkins';

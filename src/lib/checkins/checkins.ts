@@ -1,8 +1,8 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
 import { isLoggable, livingTrackers } from '@/lib/catalog/values';
-import { freeNameAmong, nameProblem } from '@/lib/names';
-import type { Message } from '@/lib/problem';
 import type { Entry, Stored } from '@/lib/records';
+import { freeNameAmong, nameProblem } from '@/lib/text/names';
+import type { Message } from '@/lib/text/problem';
 
 export type Checkin = Stored<'checkin'>;
 export type Session = Stored<'session'>;

@@ -1,5 +1,6 @@
-import { describeDay, type FormatContext } from '@/lib/describe';
+import type { FormatContext } from '@/lib/text/format-context';
 import { dayOf, type Moment } from '@/lib/time/days';
+import { describeDay } from '@/lib/time/describe';
 import { formatDayNear, formatTime } from '@/lib/time/format';
 import type { Calendar } from '@/lib/time/periods';
 

@@ -5,7 +5,7 @@ import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
 import { loadOverviews } from '@/db/repos/overview';
 import { loadSummary } from '@/db/repos/summary';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 import { dayFromDate, noonOf } from '@/lib/time/days';
 import { joinParts } from '@/lib/units/format';
 

@@ -8,7 +8,7 @@ import { PERIODS, type Span } from '@/lib/time/periods';
 
 export type CardDraft = NewFields<'card'>;
 
-/** The sizes that each face can have, its usual one first, and the periods that it can be held to. */
+/** The sizes that each variant can have, its usual one first, and the periods that it can be held to. */
 export const VARIANT_OPTIONS = {
   hero: { sizes: ['medium', 'large'], periods: [] },
   summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import type { Overview } from '@/lib/overview';
+import type { Overview } from '@/lib/trackers/overview';
 
 interface Today {
   entries: number;

@@ -1,10 +1,11 @@
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
-import { aggregateParts, type FormatContext } from '@/lib/describe';
+import { aggregateParts } from '@/lib/entries/describe';
 import { formatNumber } from '@/lib/numbers/format';
-import type { Translate } from '@/lib/problem';
 import { measureOf, type Bucket } from '@/lib/stats/totals';
-import { capitalised } from '@/lib/text';
+import type { FormatContext } from '@/lib/text/format-context';
+import { capitalised } from '@/lib/text/letters';
+import type { Translate } from '@/lib/text/problem';
 import { formatDay } from '@/lib/time/format';
 import type { Calendar, Span } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
@@ -13,7 +14,7 @@ import type { ShownCard } from './cards';
 
 /** "Summary", "Heatmap" or "Logging streak". */
 export function describeVariant(t: Translate, { variant, chartType }: ShownCard): string {
-  return variant === 'chart' ? t(`charts.types.${chartType!}`) : t(`dashboard.faces.${variant}`);
+  return variant === 'chart' ? t(`charts.types.${chartType!}`) : t(`dashboard.variants.${variant}`);
 }
 
 /** "Water", "Sleep and Mood" or "Places". */

@@ -1,7 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
-import { withoutCancellation } from '@/lib/precision';
-import type { Message } from '@/lib/problem';
+import { withoutCancellation } from '@/lib/numbers/precision';
+import type { Message } from '@/lib/text/problem';
 
 import { unitReadBy, type Calculated } from './references';
 import { formulaProblem } from './rules';

@@ -1,5 +1,7 @@
-import { aggregateParts, describeWhen, NO_NUMBER, numberParts, type FormatContext } from '@/lib/describe';
-import type { Message } from '@/lib/problem';
+import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Message } from '@/lib/text/problem';
+import { describeWhen } from '@/lib/time/describe';
 import type { Calendar } from '@/lib/time/periods';
 import { amountParts, unitLabel, type ValueParts } from '@/lib/units/format';
 

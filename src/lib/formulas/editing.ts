@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 
 import { cycleThrough, referenceTo } from './references';
 import { inputProblem } from './rules';

@@ -1,8 +1,8 @@
 import type { Catalog } from '@/lib/catalog';
-import { nameKey } from '@/lib/names';
 import { readNumber } from '@/lib/numbers/read';
-import type { Message } from '@/lib/problem';
-import { clipped } from '@/lib/text';
+import { clipped } from '@/lib/text/letters';
+import { nameKey } from '@/lib/text/names';
+import type { Message } from '@/lib/text/problem';
 
 import { cycleThrough, referenceTo, type Calculated } from './references';
 import { inputProblem } from './rules';

@@ -1,6 +1,6 @@
 import type { Catalog } from '@/lib/catalog';
-import type { Message } from '@/lib/problem';
 import { measureOf } from '@/lib/stats/totals';
+import type { Message } from '@/lib/text/problem';
 
 import { cycleThrough, type Calculated } from './references';
 import { countsDays, inputsIn, treeOf, type Input, type Tree } from './tree';

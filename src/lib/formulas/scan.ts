@@ -1,5 +1,5 @@
-import { fold } from '@/lib/names';
 import { NUMBER_PATTERN } from '@/lib/numbers/read';
+import { fold } from '@/lib/text/names';
 
 import { FUNCTIONS, MOST_TOKENS, type FunctionName, type Sign } from './stored';
 import { FUNCTION_SPELLINGS, SIGN_SPELLINGS } from './text';

@@ -1,6 +1,6 @@
-import type { FormatContext } from '@/lib/describe';
-import { isolated } from '@/lib/direction';
-import type { Language } from '@/lib/locale';
+import { isolated } from '@/lib/text/direction';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Language } from '@/lib/text/locale';
 
 import { storedTokens, type FunctionName, type Sign, type Token } from './stored';
 

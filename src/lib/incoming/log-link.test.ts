@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { createTracker } from '@/actions/trackers';
 import { redirectSystemPath } from '@/app/+native-intent';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 import { systemLinks } from '@/platform/incoming/system-links';
 
 import { act, openStore } from '../../../test/support/store';

@@ -1,12 +1,12 @@
 import { inputFor } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import type { FormatContext } from '@/lib/describe';
-import { cleanText, oneTapValue, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
-import { fold, MAX_NAME_LENGTH, nameKey } from '@/lib/names';
+import { cleanText, oneTapValue, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import { readValues } from '@/lib/phrases/log-values';
-import type { Message } from '@/lib/problem';
 import type { Entry } from '@/lib/records';
+import type { FormatContext } from '@/lib/text/format-context';
+import { fold, MAX_NAME_LENGTH, nameKey } from '@/lib/text/names';
+import type { Message } from '@/lib/text/problem';
 
 const LONGEST_VALUE = 200;
 

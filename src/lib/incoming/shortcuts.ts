@@ -1,6 +1,6 @@
 import { isLoggable } from '@/lib/catalog/values';
-import type { FormatContext } from '@/lib/describe';
 import { shownTrackers } from '@/lib/surfaces/subjects';
+import type { FormatContext } from '@/lib/text/format-context';
 import type { LauncherShortcut } from '@/platform/incoming/types';
 
 import { linkQuery, PHONE_LOG_LINK } from './addresses';

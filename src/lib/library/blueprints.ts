@@ -5,10 +5,10 @@ import { EMPTY_CATALOG } from '@/lib/catalog';
 import { blueprintSchema, catalogOf, type Blueprint, type BlueprintInput } from '@/lib/checkins/blueprint';
 import { buildFormula } from '@/lib/formulas/read';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
-import type { Locale } from '@/lib/locale';
 import { usualUnits } from '@/lib/phrases/tracker/topics';
+import type { Locale } from '@/lib/text/locale';
 import { suggestStep } from '@/lib/tracker-form/suggest';
-import { styleFor } from '@/lib/tracker-rules';
+import { styleFor } from '@/lib/trackers/rules';
 import type { UnitChoice } from '@/lib/units/custom';
 import { CURRENCIES } from '@/lib/units/presets/currencies';
 

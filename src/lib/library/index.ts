@@ -1,7 +1,7 @@
 import { NAMED_COLORS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import type { Language } from '@/lib/locale';
-import { passesFilter } from '@/lib/search';
+import type { Language } from '@/lib/text/locale';
+import { passesFilter } from '@/lib/text/search';
 
 import type { Template, Words } from './define';
 import { FITNESS } from './templates/fitness';

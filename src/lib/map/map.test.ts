@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { localeFor } from '@/lib/text/locale';
+
 import { translatorFor } from '../../../test/support/translator';
-import { localeFor } from '../locale';
 import { fitted, fromScreen, MOST_ZOOM, panned, toCoordinates, toScreen, toWorld, zoomed } from './camera';
 import { cityLabels, cityNear, readCities } from './cities';
 import { atlas, Supercluster } from './heavy-parts';

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
-import type { FormatContext } from '@/lib/describe';
 import { formatNumber } from '@/lib/numbers/format';
+import type { FormatContext } from '@/lib/text/format-context';
 
 import type { Coordinates } from './camera';
 import { cityNear, type City } from './cities';

@@ -1,5 +1,6 @@
-import type { Region } from '@/lib/locale';
-import { withoutNoise } from '@/lib/precision';
+import type { Region } from '@/lib/text/locale';
+
+import { withoutNoise } from './precision';
 
 /**
  * How many decimals to show. `typed` keeps all that a person would have typed and rounds the long tail of a

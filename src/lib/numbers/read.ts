@@ -1,4 +1,4 @@
-import type { Region } from '@/lib/locale';
+import type { Region } from '@/lib/text/locale';
 
 export type DecimalMark = Region['decimalMark'];
 

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { checkedEntry } from '@/actions/entries';
 import { recordOwnership } from '@/actions/purchases';
 import { createTracker, type TrackerDraft } from '@/actions/trackers';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 import { dayOf, momentNow, wallTime } from '@/lib/time/days';
 
 import { FakeClock } from '../../../test/fakes/clock';

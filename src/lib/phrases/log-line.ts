@@ -1,10 +1,11 @@
 import { describeMoment } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { describeEntry, unsaved, type FormatContext } from '@/lib/describe';
-import { cleanText, NO_VALUE, oneTapValue, textProblem, valueProblem, type EntryValue } from '@/lib/entry-rules';
-import { fold } from '@/lib/names';
-import type { Message } from '@/lib/problem';
+import { describeEntry, unsaved } from '@/lib/entries/describe';
+import { cleanText, NO_VALUE, oneTapValue, textProblem, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import type { FormatContext } from '@/lib/text/format-context';
+import { fold } from '@/lib/text/names';
+import type { Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 
 /** Words as names are compared: folded, and without the signs around them. One of signs alone, like ":)", stays. */
 export const bareWord = (word: string): string => fold(word).replace(/^[¿¡("'“«]+|[?!)"'”».,:;]+$/g, '') || word;

@@ -1,10 +1,10 @@
 import { readInput, type InputReading } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions, starsOf } from '@/lib/catalog/values';
-import type { FormatContext } from '@/lib/describe';
-import { valueForKind, type EntryValue } from '@/lib/entry-rules';
+import { valueForKind, type EntryValue } from '@/lib/entries/rules';
 import { spacedFigures } from '@/lib/numbers/read';
-import type { Message } from '@/lib/problem';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Message } from '@/lib/text/problem';
 
 import { bareWord, FIT, fitOf, wordsOfName } from './log-names';
 import { inFigures } from './number-words';

@@ -1,5 +1,5 @@
-import type { Language, Locale } from '@/lib/locale';
-import { fold } from '@/lib/names';
+import type { Language, Locale } from '@/lib/text/locale';
+import { fold } from '@/lib/text/names';
 
 /** Words that count up from `first`. A bar parts the forms of one number. */
 export const counted = (words: string, first = 1, step = 1): [string, number][] =>

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 import { checkForm, previewOf } from '@/lib/tracker-form/draft';
 import { newValues } from '@/lib/tracker-form/values';
 

@@ -1,4 +1,4 @@
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 
 import { readGoal, readRangeAsGoal, readUsualAmount, readYearlyUnit } from './tracker/goal';
 import { readKind, readKindNoun } from './tracker/kinds';

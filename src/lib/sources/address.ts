@@ -1,4 +1,4 @@
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 
 function parsed(address: string): URL | null {
   try {

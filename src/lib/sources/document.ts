@@ -1,4 +1,4 @@
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 const WEB_PAGE = /<(!doctype\s+)?html[\s>]/i;
 

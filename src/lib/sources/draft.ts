@@ -1,8 +1,8 @@
 import type { Catalog } from '@/lib/catalog';
-import type { FieldMessages } from '@/lib/problem';
 import type { SourceConfig } from '@/lib/records/sources';
-import { capitalised } from '@/lib/text';
-import { trackerProblems } from '@/lib/tracker-rules';
+import { capitalised } from '@/lib/text/letters';
+import type { FieldMessages } from '@/lib/text/problem';
+import { trackerProblems } from '@/lib/trackers/rules';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
 import { addressProblem } from './address';

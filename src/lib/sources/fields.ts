@@ -1,5 +1,5 @@
 import { NUMBER_PATTERN, readNumberWith, type DecimalMark } from '@/lib/numbers/read';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 /** The way to a value in a JSON or XML tree. A negative index counts from the end of its list. */
 export type FieldPath = (string | number)[];

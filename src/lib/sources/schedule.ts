@@ -1,8 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { Message } from '@/lib/problem';
 import type { Interval, SourceConfig } from '@/lib/records/sources';
+import type { Message } from '@/lib/text/problem';
 import { DAY, dayOf, HOUR, MINUTE, momentNow, type Day, type DayRange, type Moment } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 

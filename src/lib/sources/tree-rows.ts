@@ -1,4 +1,4 @@
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 
 import { isBranch, type FieldPath } from './fields';
 

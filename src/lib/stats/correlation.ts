@@ -1,6 +1,6 @@
 import { rank, sum } from 'd3-array';
 
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 
 export const FEWEST_PAIRS = 10;
 

@@ -2,7 +2,7 @@ import { extent, quantile, tickStep } from 'd3-array';
 
 import { groupBy } from '@/lib/collections';
 import { clamp } from '@/lib/numbers/clamp';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 
 /** `count` bins of one width. Values below them go in bin −1, and values above them in bin `count`. */
 export interface Binning {

@@ -1,8 +1,8 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { goalOf, meetsGoal } from '@/lib/goals';
 import type { Goal } from '@/lib/records';
 import { inRange, type Day, type DayRange } from '@/lib/time/days';
 
-import { goalOf, meetsGoal } from './goals';
 import { measureOf, type Bucket } from './totals';
 
 /** What keeps a streak going: a yes, a goal met, or any entry. */

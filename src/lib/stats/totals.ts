@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { withoutCancellation } from '@/lib/precision';
+import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Day, DayRange } from '@/lib/time/days';
 
 /** What some entries add up to, in the tracker's unit. */

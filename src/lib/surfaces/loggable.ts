@@ -2,10 +2,10 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, entryValue } from '@/lib/catalog/values';
-import type { FormatContext } from '@/lib/describe';
-import { MAX_MAGNITUDE, outOfRange } from '@/lib/entry-rules';
+import { MAX_MAGNITUDE, outOfRange } from '@/lib/entries/rules';
 import { decimalsFor } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
+import type { FormatContext } from '@/lib/text/format-context';
 import { isClockUnit, unitLabel } from '@/lib/units/format';
 
 import type { WidgetContext } from './layouts/parts';

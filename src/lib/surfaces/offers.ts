@@ -2,8 +2,9 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { tallyKeys } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { isRunningTotal } from '@/lib/catalog/values';
-import { entryParts, unsaved, type FormatContext } from '@/lib/describe';
-import { fixedValuesOf, oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entry-rules';
+import { entryParts, unsaved } from '@/lib/entries/describe';
+import { fixedValuesOf, oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import type { FormatContext } from '@/lib/text/format-context';
 import { joinParts } from '@/lib/units/format';
 
 import type { LogOffer } from './outside-log';

@@ -1,7 +1,8 @@
 import { inputFor } from '@/lib/capture/draft';
-import { describeEntry, unsaved, type FormatContext } from '@/lib/describe';
-import { valueForKind } from '@/lib/entry-rules';
+import { describeEntry, unsaved } from '@/lib/entries/describe';
+import { valueForKind } from '@/lib/entries/rules';
 import type { Origin } from '@/lib/records/entries';
+import type { FormatContext } from '@/lib/text/format-context';
 import { dayOf, momentAt, type Moment } from '@/lib/time/days';
 import { formatDay, formatTime } from '@/lib/time/format';
 import { formatAmount } from '@/lib/units/format';

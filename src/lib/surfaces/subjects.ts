@@ -2,8 +2,8 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
-import type { FormatContext } from '@/lib/describe';
-import { trackersOnShow } from '@/lib/tracker-groups';
+import type { FormatContext } from '@/lib/text/format-context';
+import { trackersOnShow } from '@/lib/trackers/groups';
 
 export const WIDGET_KINDS = ['log', 'trend', 'recent', 'checkin', 'streak', 'map'] as const;
 export type WidgetKind = (typeof WIDGET_KINDS)[number];

@@ -1,5 +1,5 @@
-import type { Locale } from '@/lib/locale';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
+import type { Locale } from '@/lib/text/locale';
 
 import { DAY, isoDate, wallTime, type Day, type DayRange, type Moment } from './days';
 import type { Span } from './periods';

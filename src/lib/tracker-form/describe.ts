@@ -1,6 +1,6 @@
-import type { FormatContext } from '@/lib/describe';
-import { describeGoal, describeTracker } from '@/lib/describe-tracker';
 import type { Part } from '@/lib/phrases/tracker-line';
+import type { FormatContext } from '@/lib/text/format-context';
+import { describeGoal, describeTracker } from '@/lib/trackers/describe';
 import { unitsWith } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
 import { formatAmount } from '@/lib/units/format';

@@ -1,12 +1,12 @@
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { changedFields } from '@/lib/changed-fields';
-import { cleanName } from '@/lib/names';
 import type { LineContext } from '@/lib/phrases/tracker-line';
-import type { FieldMessages } from '@/lib/problem';
+import { changedFields } from '@/lib/records/changed-fields';
 import type { Amount } from '@/lib/records/fields';
 import { AMOUNT_FIELDS, type AmountField, type TrackerKind } from '@/lib/records/trackers';
-import { styleFor, trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/tracker-rules';
+import { cleanName } from '@/lib/text/names';
+import type { FieldMessages } from '@/lib/text/problem';
+import { styleFor, trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
 import { amountsAfter, type UnitChange } from '@/lib/units/change';
 import { unitsWith } from '@/lib/units/custom';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';

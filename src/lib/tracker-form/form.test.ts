@@ -3,11 +3,11 @@ import { describe, expect, test } from 'vitest';
 import { createTracker } from '@/actions/trackers';
 import { NAMED_COLORS } from '@/constants/colors';
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { localeFor } from '@/lib/locale';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { QUANTITIES, TOPICS } from '@/lib/phrases/tracker/topic-table';
 import { usualUnits } from '@/lib/phrases/tracker/topics';
 import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
+import { localeFor } from '@/lib/text/locale';
 import { searchUnits } from '@/lib/units/search';
 
 import { act, openStore } from '../../../test/support/store';

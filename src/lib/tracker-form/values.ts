@@ -3,13 +3,13 @@ import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { formulaText } from '@/lib/formulas/text';
 import { editableNumber } from '@/lib/numbers/format';
+import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
 import { topicOf } from '@/lib/phrases/tracker/topics';
-import { withoutNoise } from '@/lib/precision';
 import type { Goal } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
-import type { OptionDraft } from '@/lib/tracker-rules';
+import type { OptionDraft } from '@/lib/trackers/rules';
 import { settingIn } from '@/lib/units/change';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 

@@ -1,8 +1,8 @@
 import type { Catalog } from '@/lib/catalog';
-import type { Language } from '@/lib/locale';
-import { cleanName } from '@/lib/names';
-import type { FieldMessages, Message } from '@/lib/problem';
 import type { Fields } from '@/lib/records';
+import type { Language } from '@/lib/text/locale';
+import { cleanName } from '@/lib/text/names';
+import type { FieldMessages, Message } from '@/lib/text/problem';
 
 import { inflect } from './inflect';
 import { createUnitTable, twinKey } from './table';

@@ -1,5 +1,5 @@
-import type { FormatContext } from '@/lib/describe';
-import type { Translate } from '@/lib/problem';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Translate } from '@/lib/text/problem';
 
 import { unitsWith, type UnitChoice } from './custom';
 import { formatAmount, unitLabel } from './format';

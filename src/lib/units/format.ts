@@ -1,7 +1,7 @@
-import { isolated } from '@/lib/direction';
-import type { Locale } from '@/lib/locale';
 import { decimalsFor, formatNumber, type Precision } from '@/lib/numbers/format';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
+import { isolated } from '@/lib/text/direction';
+import type { Locale } from '@/lib/text/locale';
 
 import { CURRENCIES_WITHOUT_CENTS } from './presets/currencies';
 import type { Unit } from './types';

@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 
-import type { Language } from '@/lib/locale';
-import { fold } from '@/lib/names';
+import type { Language } from '@/lib/text/locale';
+import { fold } from '@/lib/text/names';
 
 import type { UnitNames } from './types';
 

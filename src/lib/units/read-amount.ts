@@ -1,11 +1,11 @@
 import jsep from 'jsep';
 
-import { MAX_MAGNITUDE } from '@/lib/entry-rules';
+import { MAX_MAGNITUDE } from '@/lib/entries/rules';
+import { withoutCancellation, withoutNoise } from '@/lib/numbers/precision';
 import { readNumber } from '@/lib/numbers/read';
 import { inFigures } from '@/lib/phrases/number-words';
-import { withoutCancellation, withoutNoise } from '@/lib/precision';
-import { Problem, type Message, type Translate } from '@/lib/problem';
 import type { Amount } from '@/lib/records/fields';
+import { Problem, type Message, type Translate } from '@/lib/text/problem';
 
 import { formatAmount } from './format';
 import { scanQuantity, valueIn, type AmountContext, type Quantity } from './scan-quantity';

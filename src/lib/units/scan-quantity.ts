@@ -1,8 +1,8 @@
 import { converted } from '@/lib/catalog/values';
-import type { Locale } from '@/lib/locale';
+import { withoutNoise } from '@/lib/numbers/precision';
 import { NUMBER_PATTERN, readNumber } from '@/lib/numbers/read';
-import { withoutNoise } from '@/lib/precision';
-import { Problem } from '@/lib/problem';
+import type { Locale } from '@/lib/text/locale';
+import { Problem } from '@/lib/text/problem';
 
 import { findUnit } from './spellings';
 import type { Unit, UnitTable } from './types';

@@ -1,7 +1,7 @@
 import { matchSorter, rankings } from 'match-sorter';
 
 import type { Catalog } from '@/lib/catalog';
-import type { Locale } from '@/lib/locale';
+import type { Locale } from '@/lib/text/locale';
 
 import { inventedUnit, type UnitChoice } from './custom';
 import { findUnit, spellingKey, spellingsOf } from './spellings';

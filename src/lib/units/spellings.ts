@@ -1,5 +1,5 @@
 import { groupBy } from '@/lib/collections';
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 
 import type { Unit, UnitTable } from './types';
 

@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/collections';
-import { nameKey } from '@/lib/names';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 import type { Fields, Stamp } from '@/lib/records';
+import { nameKey } from '@/lib/text/names';
 
 import { PRESET_UNITS } from './presets';
 import type { Conversion, Unit, UnitTable } from './types';

@@ -1,5 +1,5 @@
-import type { Language } from '@/lib/locale';
 import type { Amount } from '@/lib/records/fields';
+import type { Language } from '@/lib/text/locale';
 
 export const UNIT_CATEGORIES = [
   'custom',

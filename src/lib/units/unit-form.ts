@@ -1,7 +1,7 @@
-import type { FormatContext } from '@/lib/describe';
-import type { Language } from '@/lib/locale';
 import { editableNumber } from '@/lib/numbers/format';
-import type { FieldMessages } from '@/lib/problem';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Language } from '@/lib/text/locale';
+import type { FieldMessages } from '@/lib/text/problem';
 
 import { cleanUnit, type UnitDraft } from './custom';
 import { inflect } from './inflect';

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { converted } from '@/lib/catalog/values';
-import { localeFor } from '@/lib/locale';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
+import { localeFor } from '@/lib/text/locale';
 
 import { formatAmount } from './format';
 import { PRESET_UNITS } from './presets';

@@ -24,7 +24,7 @@ export default {
     addSuggested: 'Add suggested cards',
     choose: 'Choose a card',
   },
-  faces: {
+  variants: {
     hero: 'Logging streak',
     summary: 'Summary',
     streak: 'Current streak',

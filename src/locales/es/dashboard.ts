@@ -26,7 +26,7 @@ export default {
     addSuggested: 'Añadir las sugeridas',
     choose: 'Elegir una tarjeta',
   },
-  faces: {
+  variants: {
     hero: 'Racha de anotaciones',
     summary: 'Resumen',
     streak: 'Racha actual',

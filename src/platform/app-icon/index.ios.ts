@@ -1,6 +1,6 @@
 import { getAppIconName, setAlternateAppIcon, type AlternateAppIcons } from 'expo-alternate-app-icons';
 
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 
 import type { AppIcon } from './types';
 

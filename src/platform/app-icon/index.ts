@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { ICON_VARIANTS } from '@/lib/theme/looks';
 
 import type { AppIcon } from './types';

@@ -1,5 +1,5 @@
-import { Problem } from '@/lib/problem';
-import { pause } from '@/lib/waiting';
+import { pause } from '@/lib/async/waiting';
+import { Problem } from '@/lib/text/problem';
 
 import { openDriver } from './expo-driver';
 import { isOverQuota, mindingQuota } from './quota';

@@ -1,21 +1,7 @@
-import {
-  aggregateGroupByPeriod,
-  getGrantedPermissions,
-  getSdkStatus,
-  initialize,
-  readRecords,
-  requestPermission,
-  SdkAvailabilityStatus,
-  SleepStageType,
-  type AggregateResult,
-  type AggregateResultRecordType,
-  type ReadRecordsOptions,
-  type RecordResult,
-  type RecordType,
-} from 'react-native-health-connect';
+import { aggregateGroupByPeriod, getGrantedPermissions, getSdkStatus, initialize, readRecords, requestPermission, SdkAvailabilityStatus, SleepStageType, type AggregateResult, type AggregateResultRecordType, type ReadRecordsOptions, type RecordResult, type RecordType } from 'react-native-health-connect';
 
-import { Problem } from '@/lib/problem';
 import { sleepHoursByDay, stretchBetween, stretchOfDays, stretchOfNights, type Stretch } from '@/lib/sources/daily';
+import { Problem } from '@/lib/text/problem';
 import { DAY } from '@/lib/time/days';
 import type { Permission } from '@/platform/permissions/types';
 

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import { languageFor, regionFor, type Locale } from '@/lib/locale';
+import { languageFor, regionFor, type Locale } from '@/lib/text/locale';
 
 import type { Device } from './types';
 

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { pause } from '@/lib/waiting';
+import { pause } from '@/lib/async/waiting';
 
 const DISMISSAL_MS = 250;
 

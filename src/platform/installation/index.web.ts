@@ -1,7 +1,7 @@
 import { Workbox } from 'workbox-window';
 import { createStore } from 'zustand';
 
-import { createEmitter } from '@/lib/emitter';
+import { createEmitter } from '@/lib/async/emitter';
 
 import type { Installation, InstallationState, Launch } from './types';
 

@@ -1,12 +1,6 @@
-import {
-  Accuracy,
-  getCurrentPositionAsync,
-  getForegroundPermissionsAsync,
-  getLastKnownPositionAsync,
-  requestForegroundPermissionsAsync,
-} from 'expo-location';
+import { Accuracy, getCurrentPositionAsync, getForegroundPermissionsAsync, getLastKnownPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
-import { atMost } from '@/lib/waiting';
+import { atMost } from '@/lib/async/waiting';
 import { expoPermission } from '@/platform/permissions/expo-permission';
 
 import { FIX_MAX_AGE, FIX_TIMEOUT, type Location, type Position } from './types';

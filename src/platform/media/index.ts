@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { createEmitter } from '@/lib/async/emitter';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
-import { createEmitter } from '@/lib/emitter';
 
 import type { MediaStore } from './types';
 

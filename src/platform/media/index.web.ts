@@ -1,4 +1,4 @@
-import { createEmitter } from '@/lib/emitter';
+import { createEmitter } from '@/lib/async/emitter';
 import { findFolder, ignoreMissing, makeFolder } from '@/platform/files/private-folders';
 
 import type { MediaStore } from './types';

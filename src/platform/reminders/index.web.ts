@@ -1,4 +1,4 @@
-import { createEmitter } from '@/lib/emitter';
+import { createEmitter } from '@/lib/async/emitter';
 
 import type { ReminderAnswer, Reminders } from './types';
 

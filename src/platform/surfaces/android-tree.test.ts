@@ -2,7 +2,7 @@ import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widge
 import { expect, test, vi } from 'vitest';
 
 import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
-import { drainInbox } from '@/surfaces/inbox';
+import { drainInbox } from '@/runtime/widgets/inbox';
 
 import { nodesOf, setUpSurfaces, textsOf, WATER } from '../../../test/support/surfaces';
 import { androidViews } from './android-tree';

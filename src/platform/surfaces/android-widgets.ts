@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { WidgetInfo } from 'react-native-android-widget';
 
 import { WIDGET_KINDS, type WidgetKind } from '@/lib/surfaces/subjects';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 
 /** The class of its receiver. */
 export const widgetName = (kind: WidgetKind): string => `${capitalised(kind)}Widget`;

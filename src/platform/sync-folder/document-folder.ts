@@ -1,6 +1,6 @@
 import type { Directory, File } from 'expo-file-system';
 
-import { homeWithin } from '@/lib/folder-names';
+import { homeWithin } from '@/lib/files/folder-names';
 
 import { FolderFailure, type FolderFile, type SyncFolder } from './types';
 

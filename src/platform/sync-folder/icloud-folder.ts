@@ -1,4 +1,4 @@
-import { HOME_FOLDER } from '@/lib/folder-names';
+import { HOME_FOLDER } from '@/lib/files/folder-names';
 
 import { FolderFailure, type FolderFile, type SyncFolder } from './types';
 

@@ -1,5 +1,5 @@
-import { homeWithin } from '@/lib/folder-names';
-import { Problem } from '@/lib/problem';
+import { homeWithin } from '@/lib/files/folder-names';
+import { Problem } from '@/lib/text/problem';
 
 import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
 import type { SyncFolder, SyncFolders } from './types';

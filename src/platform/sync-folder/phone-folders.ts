@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { pause } from '@/lib/waiting';
+import { pause } from '@/lib/async/waiting';
 
 import type { SyncFolder, SyncFolders } from './types';
 

@@ -1,4 +1,4 @@
-import { holdsRightToLeft } from '@/lib/direction';
+import { holdsRightToLeft } from '@/lib/text/direction';
 
 const BRACKET = /[()[\]{}<>«»]/g;
 const CLOSING = /[)\]}>»]/;

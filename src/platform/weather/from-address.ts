@@ -1,5 +1,5 @@
 import { addressAt, asksForPlace, weatherIn, type WeatherConfig } from '@/lib/auto-capture/weather';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 import type { Web } from '@/platform/web/types';
 
 import type { WeatherProvider } from './types';

@@ -1,6 +1,6 @@
-import { Problem } from '@/lib/problem';
 import { addressProblem } from '@/lib/sources/address';
 import { readDocument } from '@/lib/sources/document';
+import { Problem } from '@/lib/text/problem';
 
 import type { Web } from './types';
 

@@ -2,7 +2,7 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
 import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 import { dayOf, momentAt } from '@/lib/time/days';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { SyncFolder } from '@/platform/sync-folder/types';

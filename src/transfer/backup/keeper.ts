@@ -1,5 +1,5 @@
 import { readErasures } from '@/db/repos/sync-leftovers';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 import { dayOf, MINUTE, momentNow } from '@/lib/time/days';
 import { FolderFailure, type SyncFolder } from '@/platform/sync-folder/types';
 import type { SyncEngine } from '@/sync/engine';

@@ -2,9 +2,9 @@ import { sum } from 'd3-array';
 
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
 import type { IdRange } from '@/db/repos/versions';
-import type { Problem } from '@/lib/problem';
 import type { RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
+import type { Problem } from '@/lib/text/problem';
 import { oneAhead } from '@/sync/one-ahead';
 import type { TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';

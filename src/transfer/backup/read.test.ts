@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 import { incoming } from '../../../test/fakes/files';
 import { emptyDevice } from '../../../test/support/backups';

@@ -5,9 +5,9 @@ import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { pageEntries, type Scope } from '@/db/repos/exports';
 import type { Store } from '@/db/store';
 import type { Tracker } from '@/lib/catalog';
-import type { FormatContext } from '@/lib/describe';
+import type { DayRun } from '@/lib/geometry/rows';
 import type { Entry } from '@/lib/records';
-import type { DayRun } from '@/lib/row-geometry';
+import type { FormatContext } from '@/lib/text/format-context';
 import { wallTime, type DayRange, type Moment } from '@/lib/time/days';
 import type { Progress } from '@/transfer/progress';
 

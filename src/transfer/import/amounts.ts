@@ -1,6 +1,6 @@
-import { MAX_MAGNITUDE } from '@/lib/entry-rules';
+import { MAX_MAGNITUDE } from '@/lib/entries/rules';
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
-import { Problem, type Message } from '@/lib/problem';
+import { Problem, type Message } from '@/lib/text/problem';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 import { scanQuantity, type AmountContext } from '@/lib/units/scan-quantity';
 import { spellingKey } from '@/lib/units/spellings';

@@ -1,7 +1,7 @@
-import { fold, nameKey } from '@/lib/names';
 import { NUMBER_PATTERN } from '@/lib/numbers/read';
-import type { Message, MessageKey } from '@/lib/problem';
-import { clipped } from '@/lib/text';
+import { clipped } from '@/lib/text/letters';
+import { fold, nameKey } from '@/lib/text/names';
+import type { Message, MessageKey } from '@/lib/text/problem';
 
 const LONGEST_QUOTE = 40;
 export const LONGEST_NUMBER = 60;

@@ -1,5 +1,5 @@
-import type { Region } from '@/lib/locale';
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
+import type { Region } from '@/lib/text/locale';
 
 import { readDate } from './dates';
 

@@ -1,4 +1,4 @@
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 
 import { splitNumber } from './cells';
 import { isDate, readDate, readOffset, readTime } from './dates';

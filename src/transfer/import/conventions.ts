@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
-import type { Locale } from '@/lib/locale';
 import type { DecimalMark } from '@/lib/numbers/read';
+import type { Locale } from '@/lib/text/locale';
 
 import type { DayOrder } from './dates';
 import type { Evidence, Profile } from './survey';

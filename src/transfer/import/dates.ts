@@ -1,4 +1,4 @@
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 import { DAY, dayFromDate, HOUR, MINUTE, type Day } from '@/lib/time/days';
 
 export type DayOrder = 'dmy' | 'mdy';

@@ -1,11 +1,11 @@
 import { greatest, sum } from 'd3-array';
 
 import { amountIn } from '@/lib/catalog/values';
-import { fold, MAX_NAME_LENGTH } from '@/lib/names';
+import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
-import { withoutNoise } from '@/lib/precision';
 import type { Amount } from '@/lib/records/fields';
-import { OPTIONS } from '@/lib/tracker-rules';
+import { fold, MAX_NAME_LENGTH } from '@/lib/text/names';
+import { OPTIONS } from '@/lib/trackers/rules';
 import { inventedUnit, unitProblems, type UnitChoice } from '@/lib/units/custom';
 import { findUnit } from '@/lib/units/spellings';
 import type { Unit } from '@/lib/units/types';

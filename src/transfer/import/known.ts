@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import { readEntriesInSeconds, readKeyHolders, UNDONE_MARK, type Numbered } from '@/db/repos/imports';
 import { optionOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 
 import type { ListedEntry } from './entry-list';
 import type { Marks } from './marks';

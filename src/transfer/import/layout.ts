@@ -1,7 +1,7 @@
 import { greatest } from 'd3-array';
 
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 import { findUnit } from '@/lib/units/spellings';
 
 import { isBlank } from './cells';

@@ -2,17 +2,10 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 import { importAfresh } from '../../../test/support/importing';
-import {
-  MAX_ENTRIES,
-  MAX_FILE_MEGABYTES,
-  MAX_LINE_LENGTH,
-  MAX_TRACKERS,
-  MAX_UNPACKED_MEGABYTES,
-  MEGABYTE,
-} from './limits';
+import { MAX_ENTRIES, MAX_FILE_MEGABYTES, MAX_LINE_LENGTH, MAX_TRACKERS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits';
 import { openImportFile } from './open';
 import { countAdded } from './outcome';
 

@@ -1,4 +1,4 @@
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 import { DAY, HOUR, MINUTE, momentAt, momentOfWallTime, type Day, type Moment } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 

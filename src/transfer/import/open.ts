@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import type { DecimalMark } from '@/lib/numbers/read';
-import { Problem, type Translate } from '@/lib/problem';
+import { Problem, type Translate } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { unwatched } from '@/transfer/progress';
 

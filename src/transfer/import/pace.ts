@@ -1,4 +1,4 @@
-import { pause } from '@/lib/waiting';
+import { pause } from '@/lib/async/waiting';
 import type { Progress } from '@/transfer/progress';
 
 const LONGEST_STRETCH_MS = 80;

@@ -2,10 +2,10 @@ import type { Reader } from '@/db/reader';
 import { readImportedUnit } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
-import type { FormatContext } from '@/lib/describe';
-import { textProblem } from '@/lib/entry-rules';
+import { textProblem } from '@/lib/entries/rules';
 import type { DecimalMark } from '@/lib/numbers/read';
-import type { Message } from '@/lib/problem';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Message } from '@/lib/text/problem';
 import type { KeptFiles } from '@/platform/files/types';
 import { between, unwatched, type Progress } from '@/transfer/progress';
 

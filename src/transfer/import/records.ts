@@ -1,12 +1,12 @@
 import { livingTracker } from '@/actions/entries';
-import { addImportedOptions } from '@/actions/imports';
+import { addImportedOptions, correctEntries } from '@/actions/imports';
 import { createTracker } from '@/actions/trackers';
 import { ensureUnit } from '@/actions/units';
-import type { Transaction } from '@/db/transaction';
-import { cleanText } from '@/lib/entry-rules';
-import { Problem } from '@/lib/problem';
+import type { Patch, Transaction } from '@/db/transaction';
+import { cleanText } from '@/lib/entries/rules';
 import type { NewFields } from '@/lib/records';
 import type { Version } from '@/lib/records/version';
+import { Problem } from '@/lib/text/problem';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import type { ListedEntry } from './entry-list';
@@ -67,9 +67,7 @@ const afterRelabels = (tx: Transaction): number => Math.max(tx.now, ...tx.catalo
 
 /** Only what changed in the file is written, so that the user's other edits stay. */
 export async function writeCorrections(tx: Transaction, plan: Plan, homes: Homes): Promise<void> {
-  const byId = new Map(plan.corrections.map((correction) => [correction.entry.id, correction]));
-  await tx.updateMany('entry', [...byId.keys()], ({ id }) => {
-    const { row, of } = byId.get(id)!;
+  const patchFor = ({ row, of }: Plan['corrections'][number]): Patch<'entry'> => {
     const fields = entryFields(row, homes, afterRelabels(tx));
     const {
       at,
@@ -84,7 +82,8 @@ export async function writeCorrections(tx: Transaction, plan: Plan, homes: Homes
     } = fields;
     if (of === 'time') return { importKey, at, utcOffset };
     return { importKey, value, optionId, color, text, ...(!isBare(row) && { unitId, writtenAt }) };
-  });
+  };
+  await correctEntries(tx, new Map(plan.corrections.map((one) => [one.entry.id, patchFor(one)])));
 }
 
 /** Each row takes the id at its place. The plan has checked them, so no schema runs again. */

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
 import { editUnit } from '@/actions/units';
-import { localeFor } from '@/lib/locale';
+import { localeFor } from '@/lib/text/locale';
 import { ALL_DAYS, DAY } from '@/lib/time/days';
 import { inventedUnit } from '@/lib/units/custom';
 import { writeCsv } from '@/transfer/export/csv';

@@ -1,4 +1,4 @@
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 
 import type { Papa } from './libraries';
 import { MAX_LINE_LENGTH } from './limits';

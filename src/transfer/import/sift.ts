@@ -1,9 +1,9 @@
 import { readLastEntryNumber } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
-import { NO_VALUE, valueProblem } from '@/lib/entry-rules';
-import type { Message } from '@/lib/problem';
+import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
+import type { Message } from '@/lib/text/problem';
 import { dayOf } from '@/lib/time/days';
 import type { Progress } from '@/transfer/progress';
 

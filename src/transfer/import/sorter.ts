@@ -2,7 +2,7 @@ import { least } from 'd3-array';
 import { strFromU8, strToU8 } from 'fflate';
 
 import { inBatches } from '@/lib/collections';
-import { Problem } from '@/lib/problem';
+import { Problem } from '@/lib/text/problem';
 import type { KeptFiles } from '@/platform/files/types';
 import { oneAhead } from '@/sync/one-ahead';
 

@@ -1,19 +1,9 @@
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
-import { Problem } from '@/lib/problem';
-import { OPTIONS } from '@/lib/tracker-rules';
+import { Problem } from '@/lib/text/problem';
+import { OPTIONS } from '@/lib/trackers/rules';
 import type { Progress } from '@/transfer/progress';
 
-import {
-  DURATION,
-  FRACTION,
-  HEX_COLOR,
-  IN_PARTS,
-  isBlank,
-  looseKey,
-  readAnswer,
-  readScore,
-  splitNumber,
-} from './cells';
+import { DURATION, FRACTION, HEX_COLOR, IN_PARTS, isBlank, looseKey, readAnswer, readScore, splitNumber } from './cells';
 import { noteStep, type Climb } from './climb';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';

@@ -1,11 +1,11 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { isLoggable, starsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
-import { freeName, nameKey } from '@/lib/names';
 import { plainLine, readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
+import { freeName, nameKey } from '@/lib/text/names';
 import { checkForm, previewOf } from '@/lib/tracker-form/draft';
 import { newValues, type FormValues } from '@/lib/tracker-form/values';
-import { STARS, type TrackerDraft } from '@/lib/tracker-rules';
+import { STARS, type TrackerDraft } from '@/lib/trackers/rules';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { bracketedIn, looseKey } from './cells';

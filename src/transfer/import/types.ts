@@ -1,6 +1,6 @@
 import type { DecimalMark } from '@/lib/numbers/read';
-import type { Message } from '@/lib/problem';
 import type { Goal } from '@/lib/records';
+import type { Message } from '@/lib/text/problem';
 
 export const IMPORT_KINDS = ['number', 'yesno', 'rating', 'choice', 'color', 'note'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];

@@ -3,11 +3,11 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { readColor } from '@/lib/capture/colors';
 import { starsOf } from '@/lib/catalog/values';
-import { textProblem } from '@/lib/entry-rules';
-import { cleanName, MAX_NAME_LENGTH, nameKey, nameProblem } from '@/lib/names';
+import { textProblem } from '@/lib/entries/rules';
+import { withoutNoise } from '@/lib/numbers/precision';
 import type { DecimalMark } from '@/lib/numbers/read';
-import { withoutNoise } from '@/lib/precision';
-import type { Message, Translate } from '@/lib/problem';
+import { cleanName, MAX_NAME_LENGTH, nameKey, nameProblem } from '@/lib/text/names';
+import type { Message, Translate } from '@/lib/text/problem';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { amountReader } from './amounts';

@@ -1,9 +1,10 @@
 import { meantUnitId } from '@/lib/catalog/values';
-import { describeEntry, type FormatContext } from '@/lib/describe';
-import { isolated } from '@/lib/direction';
+import { describeEntry } from '@/lib/entries/describe';
 import { editableNumber } from '@/lib/numbers/format';
 import { readNumberWith } from '@/lib/numbers/read';
-import type { Translate } from '@/lib/problem';
+import { isolated } from '@/lib/text/direction';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Translate } from '@/lib/text/problem';
 import { dayOf, type Moment } from '@/lib/time/days';
 import { formatDay, formatTime } from '@/lib/time/format';
 

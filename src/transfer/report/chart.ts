@@ -1,7 +1,7 @@
 import { LABEL_SIZE } from '@/lib/charts/labels';
 import type { ChartModel, Label, LegendItem, Mark, Size } from '@/lib/charts/model';
 import { across, roundedBox } from '@/lib/charts/shapes';
-import { isolated } from '@/lib/direction';
+import { isolated } from '@/lib/text/direction';
 import type { Theme } from '@/lib/theme/palette';
 
 import { markup, type Markup } from './markup';

@@ -11,7 +11,7 @@ import { chartModel } from '@/lib/charts';
 import type { ChartModel } from '@/lib/charts/model';
 import { timelineOf, type Timeline } from '@/lib/charts/timeline';
 import type { Checkin } from '@/lib/checkins/checkins';
-import { describeAggregate, describeEntry, numberParts } from '@/lib/describe';
+import { describeAggregate, describeEntry, numberParts } from '@/lib/entries/describe';
 import { noTotals, type Bucket } from '@/lib/stats/totals';
 import type { Theme } from '@/lib/theme/palette';
 import { DAY, dayOf, type DayRange } from '@/lib/time/days';

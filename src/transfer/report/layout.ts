@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import { inBatches } from '@/lib/collections';
 import { movesWithTime } from '@/lib/formulas/calculation';
-import type { PeriodFigure } from '@/lib/period-figures';
+import type { PeriodFigure } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
 
 import { chartPicture, legendKey } from './chart';

@@ -1,4 +1,4 @@
-import type { Region } from '@/lib/locale';
+import type { Region } from '@/lib/text/locale';
 import type { Theme } from '@/lib/theme/palette';
 import type { Paper } from '@/platform/printer/types';
 

@@ -1,9 +1,10 @@
 import type { Tracker } from '@/lib/catalog';
-import { aggregateParts, NO_NUMBER, numberParts, type FormatContext } from '@/lib/describe';
+import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { describeFormula } from '@/lib/formulas/text';
 import { formatNumber } from '@/lib/numbers/format';
-import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/period-figures';
 import { averageOf, measureOf, type Bucket } from '@/lib/stats/totals';
+import type { FormatContext } from '@/lib/text/format-context';
+import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/trackers/period-figures';
 
 /** What stands at the top of a tracker's part of the report. */
 export interface Summary {

@@ -1,5 +1,5 @@
-import { factsInOrder } from '@/lib/direction';
-import { lettersOf } from '@/lib/text';
+import { factsInOrder } from '@/lib/text/direction';
+import { lettersOf } from '@/lib/text/letters';
 
 // Text can't be measured before the page exists, so these are Inter's widths in ems, rounded up.
 const WIDTHS: [RegExp, number][] = [

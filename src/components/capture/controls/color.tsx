@@ -10,8 +10,8 @@ import { NAMED_COLORS, type ColorName } from '@/constants/colors';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import { readColor } from '@/lib/capture/colors';
-import { colorName } from '@/lib/describe';
-import type { Translate } from '@/lib/problem';
+import { colorName } from '@/lib/entries/describe';
+import type { Translate } from '@/lib/text/problem';
 import { BLACK, mix, WHITE } from '@/lib/theme/contrast';
 
 import type { ControlProps } from './types';

@@ -1,6 +1,6 @@
 import type { ReadingContext } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
-import type { Message } from '@/lib/problem';
+import type { Message } from '@/lib/text/problem';
 import type { Accent } from '@/lib/theme/palette';
 
 /** What every capture style is given. */

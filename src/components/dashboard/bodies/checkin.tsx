@@ -7,10 +7,10 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { startCheckin } from '@/context/open-checkin';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { trackersOf } from '@/lib/checkins/checkins';
+import { startCheckin } from '@/operations/open-checkin';
 
 import { CardColumn, CardHeader, UnderHeader } from './parts';
 import type { CardBodyProps } from './types';

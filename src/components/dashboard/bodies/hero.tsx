@@ -6,13 +6,13 @@ import { Loaded } from '@/components/ui/loaded';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useOverviews } from '@/hooks/use-overview';
 import { useTheme } from '@/hooks/use-theme';
 import { tallyToday } from '@/lib/dashboard/today';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
 import { formatDay } from '@/lib/time/format';
 
 import { DayDots } from './day-dots';

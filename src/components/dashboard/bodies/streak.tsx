@@ -4,8 +4,8 @@ import { useStreak } from '@/components/charts/use-streak';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
 import { ON_FILL } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { formatNumber } from '@/lib/numbers/format';
 

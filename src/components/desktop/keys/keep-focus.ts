@@ -1,17 +1,5 @@
-import {
-  chosenIn,
-  firstShown,
-  focusedItem,
-  focusInPage,
-  focusItem,
-  itemAround,
-  itemsIn,
-  OVERLAY,
-  paneOf,
-  successors,
-  type PageItem,
-} from '@/commands/page-items';
-import { useCurrentPage, type Page } from '@/components/nav/current-page';
+import { chosenIn, firstShown, focusedItem, focusInPage, focusItem, itemAround, itemsIn, OVERLAY, paneOf, successors, type PageItem } from '@/commands/page-items';
+import { useCurrentPage, type Page } from '@/context/current-page';
 
 function heirTo({ element, kind, target, onArrive }: PageItem): () => HTMLElement | undefined {
   const pane = paneOf(element);

@@ -7,9 +7,9 @@ import { openFocusedMenu } from '@/components/menus/item-menus';
 import type { App } from '@/context/app';
 import { closingForms } from '@/context/drafts';
 import { translate } from '@/context/language';
-import { goBack } from '@/context/navigation';
 import { notify } from '@/context/notices';
-import type { Direction } from '@/lib/neighbours';
+import type { Direction } from '@/lib/geometry/neighbours';
+import { goBack } from '@/operations/navigation';
 
 import { answerAfterDialog, queueKey } from './after-dialog';
 import { isTextField, takeEarlyKeys } from './early-keys';

@@ -1,6 +1,6 @@
 // What is typed while a dialog is on its way belongs in its first field. Run as commands, "water" would do harm.
 
-import { goBack } from '@/context/navigation';
+import { goBack } from '@/operations/navigation';
 
 import { isTextField } from './early-keys';
 

@@ -1,8 +1,8 @@
 import type { PaletteProvider } from '@/components/palette/types';
-import { openSession, startCheckin } from '@/context/open-checkin';
 import { checkinsOf, findCheckin, trackersOf } from '@/lib/checkins/checkins';
-import { describeWhen } from '@/lib/describe';
-import { excerptOf, holdsWords } from '@/lib/search';
+import { excerptOf, holdsWords } from '@/lib/text/search';
+import { describeWhen } from '@/lib/time/describe';
+import { openSession, startCheckin } from '@/operations/open-checkin';
 
 import { matching } from './matching';
 

@@ -1,11 +1,11 @@
 import { commandContext, paletteItems, type MenuItem } from '@/commands/menu-items';
-import { goToPage } from '@/commands/places';
 import type { PaletteItem, PaletteProvider } from '@/components/palette/types';
 import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { findCheckin } from '@/lib/checkins/checkins';
-import type { MessageKey } from '@/lib/problem';
+import type { MessageKey } from '@/lib/text/problem';
+import { goToPage } from '@/operations/navigation';
 
 import { matching } from './matching';
 

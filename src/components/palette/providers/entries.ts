@@ -1,7 +1,8 @@
 import type { PaletteProvider } from '@/components/palette/types';
-import { openEntry } from '@/context/logging';
-import { describeWhen, entryParts } from '@/lib/describe';
-import { excerptOf, holdsWords } from '@/lib/search';
+import { entryParts } from '@/lib/entries/describe';
+import { excerptOf, holdsWords } from '@/lib/text/search';
+import { describeWhen } from '@/lib/time/describe';
+import { openEntry } from '@/operations/logging';
 
 export const MOST_ENTRIES = 30;
 

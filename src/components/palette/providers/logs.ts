@@ -1,6 +1,6 @@
 import type { PaletteProvider } from '@/components/palette/types';
-import { logNow } from '@/context/logging';
 import { describeLogReading } from '@/lib/phrases/log-line';
+import { logNow } from '@/operations/logging';
 
 export const offerLogs: PaletteProvider = ({ app, readings, format, calendar }) => {
   const { t } = format;

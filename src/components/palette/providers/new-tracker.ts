@@ -1,15 +1,15 @@
 import { createTracker } from '@/actions/trackers';
 import type { PaletteItem, PaletteProvider, Search } from '@/components/palette/types';
-import { openNewTracker } from '@/context/navigation';
-import { openTracker } from '@/context/open-tracker';
-import { perform } from '@/context/perform';
 import type { Tracker } from '@/lib/catalog';
-import { describeTracker } from '@/lib/describe-tracker';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { previewFormat } from '@/lib/tracker-form/describe';
 import { checkForm, previewOf } from '@/lib/tracker-form/draft';
 import { newValues } from '@/lib/tracker-form/values';
+import { describeTracker } from '@/lib/trackers/describe';
+import { openNewTracker } from '@/operations/navigation';
+import { openTracker } from '@/operations/open-tracker';
+import { perform } from '@/operations/perform';
 
 function offers({ query, app, format, readings }: Search): PaletteItem[] {
   const { t, catalog } = format;

@@ -1,7 +1,7 @@
 import type { PaletteProvider } from '@/components/palette/types';
-import { openTracker } from '@/context/open-tracker';
 import type { Tracker } from '@/lib/catalog';
-import { describeOverview } from '@/lib/overview';
+import { describeOverview } from '@/lib/trackers/overview';
+import { openTracker } from '@/operations/open-tracker';
 
 import { matching } from './matching';
 

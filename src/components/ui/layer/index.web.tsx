@@ -5,7 +5,7 @@ import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 
 import { createPortal } from 'react-dom';
 
 import { returnFocus } from '@/commands/page-items';
-import { useLayout } from '@/hooks/use-layout';
+import { useLayout } from '@/context/layout';
 
 import type { LayerProps } from './types';
 

@@ -5,8 +5,8 @@ import Sortable, { type DragMoveParams } from 'react-native-sortables';
 
 import { DURATION } from '@/constants/tokens';
 import { useServices } from '@/context/app';
-import { useLayout } from '@/hooks/use-layout';
-import { movedTo } from '@/lib/ordering';
+import { useLayout } from '@/context/layout';
+import { movedTo } from '@/lib/collections/ordering';
 
 import type { ReorderableProps } from './types';
 

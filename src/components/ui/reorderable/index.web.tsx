@@ -2,15 +2,12 @@ import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type 
 import { createPortal } from 'react-dom';
 import { StyleSheet } from 'react-native';
 
-import { useFirstScreenShown } from '@/components/startup/after-first-screen';
-import { deferred, useDeferredLoaded } from '@/components/startup/deferred';
 import { Box } from '@/components/ui/primitives';
 
 import type { DraggableProps } from './draggable';
+import { useDragging } from './dragging';
 import { KeptElements } from './kept-elements.web';
 import type { ReorderableProps } from './types';
-
-const Draggable = deferred('Draggable') as <Item extends { id: string }>(props: DraggableProps<Item>) => ReactNode;
 
 const NO_BOX: CSSProperties = { display: 'contents' };
 
@@ -35,8 +32,8 @@ export function Reorderable<Item extends { id: string }>({
   farOff,
   ...props
 }: ReorderableProps<Item>): ReactNode {
-  const loaded = useDeferredLoaded();
-  const ready = useFirstScreenShown() && loaded && !farOff;
+  const { Draggable } = useDragging();
+  const ready = Draggable !== undefined && !farOff;
   const [elements] = useState(() => new KeptElements());
   const [draggable, setDraggable] = useState(ready);
   const [pressed, setPressed] = useState(false);
@@ -78,7 +75,7 @@ export function Reorderable<Item extends { id: string }>({
       onClickCapture={swallowAfterDrag}
       onContextMenuCapture={swallowAfterDrag}
     >
-      {draggable ? <Draggable {...layout} onTakeOver={() => setTakenOver(true)} /> : <Still {...layout} />}
+      {draggable && Draggable ? <Draggable {...layout} onTakeOver={() => setTakenOver(true)} /> : <Still {...layout} />}
       {props.items.map((item, index) => createPortal(renderItem(item, index), elements.elementFor(item.id), item.id))}
     </div>
   );

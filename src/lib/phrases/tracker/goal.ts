@@ -1,7 +1,7 @@
 import { amountIn } from '@/lib/catalog/values';
-import type { Language } from '@/lib/locale';
-import { withoutNoise } from '@/lib/precision';
+import { withoutNoise } from '@/lib/numbers/precision';
 import { GOAL_PERIODS } from '@/lib/records/trackers';
+import type { Language } from '@/lib/text/locale';
 import { unitsWith } from '@/lib/units/custom';
 
 import { closing, OPENING, type Line } from './line';
@@ -9,22 +9,7 @@ import { findQuantity, type Quantity } from './quantity';
 import { topicOf } from './topics';
 import { measureWordLanguage } from './unit-words';
 import { findAnnouncedUnit, isWeakName } from './units';
-import {
-  A_YEAR,
-  AT_LEAST,
-  AT_LEAST_AFTER,
-  AT_MOST,
-  AT_MOST_AFTER,
-  CURBED,
-  FUNCTION_WORDS,
-  GOAL_WORDS,
-  GOING_WITHOUT,
-  GROWN,
-  LABELLED,
-  PERIODS,
-  SPELT_NUMBER,
-  TIMES_WORDS,
-} from './words';
+import { A_YEAR, AT_LEAST, AT_LEAST_AFTER, AT_MOST, AT_MOST_AFTER, CURBED, FUNCTION_WORDS, GOAL_WORDS, GOING_WITHOUT, GROWN, LABELLED, PERIODS, SPELT_NUMBER, TIMES_WORDS } from './words';
 
 const BOUND_AFTER = `(?:${AT_MOST_AFTER}|${AT_LEAST_AFTER})`;
 const PERIOD = GOAL_PERIODS.map((period) => `(${PERIODS[period]})`).join('|');

@@ -1,5 +1,5 @@
-import { nameKey } from '@/lib/names';
-import { OPTIONS, STARS } from '@/lib/tracker-rules';
+import { nameKey } from '@/lib/text/names';
+import { OPTIONS, STARS } from '@/lib/trackers/rules';
 
 import { closing, type Line } from './line';
 import { knownUnit } from './unit-words';

@@ -1,8 +1,8 @@
 import type { Catalog } from '@/lib/catalog';
-import type { Locale } from '@/lib/locale';
-import { fold } from '@/lib/names';
 import type { Fields, Goal } from '@/lib/records';
 import type { TrackerKind } from '@/lib/records/trackers';
+import type { Locale } from '@/lib/text/locale';
+import { fold } from '@/lib/text/names';
 import type { UnitChoice } from '@/lib/units/custom';
 
 export interface LineContext {

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@/lib/locale';
+import { LANGUAGES, type Language } from '@/lib/text/locale';
 import type { UnitChoice } from '@/lib/units/custom';
 import { readAmount } from '@/lib/units/read-amount';
 import type { Unit } from '@/lib/units/types';

@@ -1,6 +1,6 @@
 import type { ColorName } from '@/constants/colors';
 import type { TrackerIcon } from '@/constants/tracker-icons';
-import { fold } from '@/lib/names';
+import { fold } from '@/lib/text/names';
 import { inventedUnit, type UnitChoice } from '@/lib/units/custom';
 import { regionalSpellings } from '@/lib/units/regional';
 import { findUnit } from '@/lib/units/spellings';

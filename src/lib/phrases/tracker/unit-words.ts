@@ -1,6 +1,6 @@
-import { LANGUAGES, type Language } from '@/lib/locale';
-import { fold } from '@/lib/names';
 import type { Amount } from '@/lib/records/fields';
+import { LANGUAGES, type Language } from '@/lib/text/locale';
+import { fold } from '@/lib/text/names';
 import { MAX_UNIT_NAME_LENGTH, ownUnitNamed, type UnitChoice } from '@/lib/units/custom';
 import { readAmount } from '@/lib/units/read-amount';
 import { findUnit, spellingKey } from '@/lib/units/spellings';

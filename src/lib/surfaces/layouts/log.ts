@@ -4,23 +4,12 @@ import { roundedBox } from '@/lib/charts/shapes';
 import { sparklineMarks } from '@/lib/charts/sparkline';
 import { inBatches } from '@/lib/collections';
 import { describeSpan } from '@/lib/dashboard/words';
-import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/overview';
 import { offersOf, type Offer } from '@/lib/surfaces/offers';
 import type { Box, Drawing, WidgetLayout } from '@/lib/surfaces/tree';
+import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
-import {
-  button,
-  column,
-  drawing,
-  figure,
-  innerWidth,
-  linkTo,
-  row,
-  SPACER,
-  trackerHeading,
-  type WidgetContext,
-} from './parts';
+import { button, column, drawing, figure, innerWidth, linkTo, row, SPACER, trackerHeading, type WidgetContext } from './parts';
 
 const LEAST_BUTTON_WIDTH = 42;
 const STACKED_BUTTON_HEIGHT = 40;

@@ -1,10 +1,10 @@
 import { SPACE, THUMB } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
-import { oneTapValue } from '@/lib/entry-rules';
-import { describeOverview, type Overview } from '@/lib/overview';
+import { oneTapValue } from '@/lib/entries/rules';
 import { offerOf } from '@/lib/surfaces/offers';
 import type { Box, WidgetLayout } from '@/lib/surfaces/tree';
+import { describeOverview, type Overview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
 import { column, figure, icon, linkTo, row, square, trackerHeading, type WidgetContext } from './parts';

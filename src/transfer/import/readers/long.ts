@@ -1,5 +1,5 @@
-import { cleanName, nameKey } from '@/lib/names';
-import { inertText } from '@/lib/spreadsheet';
+import { cleanName, nameKey } from '@/lib/text/names';
+import { inertText } from '@/lib/text/spreadsheet';
 
 import { bracketedIn, looseKey } from '../cells';
 import type { Row } from '../rows';

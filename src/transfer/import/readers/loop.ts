@@ -1,8 +1,8 @@
 import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
 
-import { freeName, nameKey } from '@/lib/names';
-import { Problem } from '@/lib/problem';
 import type { Goal } from '@/lib/records';
+import { freeName, nameKey } from '@/lib/text/names';
+import { Problem } from '@/lib/text/problem';
 
 import { headerKey } from '../columns';
 import { MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../limits';

@@ -1,4 +1,4 @@
-import type { Translate } from '@/lib/problem';
+import type { Translate } from '@/lib/text/problem';
 
 import { headerKey } from '../columns';
 import type { Layout } from '../layout';

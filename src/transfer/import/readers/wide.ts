@@ -1,5 +1,5 @@
-import { cleanName } from '@/lib/names';
-import { capitalised } from '@/lib/text';
+import { capitalised } from '@/lib/text/letters';
+import { cleanName } from '@/lib/text/names';
 
 import { isBlank, looseKey } from '../cells';
 import type { Item, Series } from '../types';

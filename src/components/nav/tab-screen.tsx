@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen, type ScreenProps } from '@/components/ui/screen';
+import { Row } from '@/components/ui/stack';
+import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
+import { useT } from '@/hooks/use-t';
+
+function HeaderButtons(): ReactNode {
+  const t = useT();
+  return (
+    <Row style={styles.closeUp}>
+      <IconButton
+        icon="search"
+        label={t('common.search')}
+        command="app.palette"
+        onPress={() => router.push('/search')}
+      />
+      <IconButton icon="menu" label={t('common.menu')} onPress={() => router.push('/menu')} />
+    </Row>
+  );
+}
+
+/** One of the four tabs, whose header has the search and menu buttons on a phone. */
+export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
+  const { wide } = useLayout();
+  return <Screen {...props} actions={<>{actions}{!wide && <HeaderButtons />}</>} />;
+}
+
+// Takes back the header's gap, so that a button before these is as near as they are to each other.
+const styles = StyleSheet.create({ closeUp: { marginLeft: -SPACE.sm } });

@@ -1,9 +1,0 @@
-import { changeLook } from '@/actions/themes';
-import type { Look } from '@/lib/theme/looks';
-
-import type { App } from './app';
-import { perform } from './perform';
-
-export function applyLook(app: App, change: Partial<Look>): void {
-  void perform(app, { name: { key: 'themes.change' }, write: (tx) => changeLook(tx, change) });
-}

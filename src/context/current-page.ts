@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+
+
+/** The page on show, behind any dialog, and the record that it shows. */
+export interface Page {
+  path: string;
+  id?: string;
+}
+
+export const useCurrentPage = create<Page>(() => ({ path: '' }));
+
+interface ShownRoute {
+  path: string;
+  /** The screen that a link started the app on. It is null once the tabs have been on show. */
+  linkedPath?: string | null;
+}
+
+export const useShownRoute = create<ShownRoute>(() => ({ path: '' }));
+
+export function noteShown(path: string, isTab: boolean): void {
+  useShownRoute.setState(({ linkedPath = path }) => ({ path, linkedPath: isTab ? null : linkedPath }));
+}
+
+/** The tabs lie behind such a screen, though the user did not come from them. */
+export function showsLinkedScreen(): boolean {
+  const { path, linkedPath } = useShownRoute.getState();
+  return path === linkedPath;
+}

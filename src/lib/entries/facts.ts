@@ -1,0 +1,94 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { entryValue, isLoggable, meantUnitId } from '@/lib/catalog/values';
+import { editableNumber } from '@/lib/numbers/format';
+import { compareValues } from '@/lib/numbers/precision';
+import type { Entry } from '@/lib/records';
+import { averageOf, measureOf, sumOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import type { FormatContext } from '@/lib/text/format-context';
+import { inertText } from '@/lib/text/spreadsheet';
+import { wallTime, type Day } from '@/lib/time/days';
+import { describeDay } from '@/lib/time/describe';
+import { formatDayNear } from '@/lib/time/format';
+import { withSize } from '@/lib/units/describe';
+import { formatAmount, joinParts, unitLabel } from '@/lib/units/format';
+
+import { describeAggregate, describeEntry, numberParts } from './describe';
+
+/** In a unit that doesn't convert to its tracker's, and so left out of totals. */
+export const isUnconverted = (catalog: Catalog, tracker: Tracker, entry: Entry): boolean =>
+  entry.value !== null && entryValue(catalog, tracker, entry) === null;
+
+/** The trackers that can take this one's entries. Those whose unit converts come first. */
+export function moveTargets(catalog: Catalog, source: Tracker): Tracker[] {
+  if (!isLoggable(source)) return [];
+  const converts = (target: Tracker): number => (catalog.units.conversion(source.unitId, target.unitId) ? 1 : 0);
+  return catalog.trackers
+    .filter((target) => target.kind === source.kind && target.id !== source.id)
+    .sort((a, b) => converts(b) - converts(a));
+}
+
+/** "Logged as 159.4 lb", for an entry that now reads as another number. */
+export function describeLoggedAs(format: FormatContext, tracker: Tracker, entry: Entry): string | undefined {
+  if (entry.origin === 'source') return undefined;
+  const { t, catalog, locale } = format;
+  const value = entryValue(catalog, tracker, entry);
+  if (value === null || entry.value === null || compareValues(value, entry.value) === 0) return undefined;
+  const unit = catalog.units.get(meantUnitId(catalog, entry));
+  return t('table.loggedAs', { amount: withSize(format, unit, formatAmount(entry.value, unit, locale)) });
+}
+
+/** "+42 km", or "Baseline" for a meter's first or lower reading. */
+export function describeRise(
+  format: FormatContext,
+  tracker: Tracker,
+  entry: Entry,
+  rise: number | null,
+): string | undefined {
+  if (!tracker.meter || isUnconverted(format.catalog, tracker, entry)) return undefined;
+  return rise === null ? format.t('table.baseline') : `+${joinParts(numberParts(format, tracker, rise))}`;
+}
+
+/** "Read as kg": what repairing an unconverted entry does. */
+export function describeRepair({ t, catalog, locale }: FormatContext, tracker: Tracker): string {
+  const unit = catalog.units.get(tracker.unitId);
+  return unit ? t('table.repair.readAs', { unit: unitLabel(unit, locale) }) : t('table.repair.dropUnit');
+}
+
+/** What is worth saying of some entries together: "sum 144.9 kg" and "average 72.45 kg", or "2 yes". */
+export function describeTotals(format: FormatContext, tracker: Tracker, totals: Totals): string[] {
+  const { t } = format;
+  const [sum, average] = [sumOf(totals), averageOf(totals)];
+  const leftOut = totals.unconverted > 0 ? [t('table.leftOut', { count: totals.unconverted })] : [];
+  if (sum === null || average === null) return leftOut;
+  if (tracker.kind === 'yesno') return [describeAggregate(format, tracker, sum)];
+  if (tracker.kind === 'rating') return [t('table.average', { amount: describeAggregate(format, tracker, average) })];
+  return [
+    t('table.sum', { amount: joinParts(numberParts(format, tracker, sum)) }),
+    t('table.average', { amount: joinParts(numberParts(format, tracker, average, 'rounded')) }),
+    ...leftOut,
+  ];
+}
+
+export function describeDayHeading(format: FormatContext, day: Day, today: Day): string {
+  const hasName = day === today || day === today - 1;
+  return hasName ? describeDay(format, day, today) : formatDayNear(day, today, 'medium', format.locale);
+}
+
+/** "6 cups", or "average 72.45 kg". */
+export function describeDayTotal(format: FormatContext, tracker: Tracker, { value }: Bucket): string {
+  const amount = describeAggregate(format, tracker, value);
+  return value !== null && measureOf(tracker) === 'average' ? format.t('table.average', { amount }) : amount;
+}
+
+/** Date, time, value, unit and note, written so that a spreadsheet of this region reads each as what it is. */
+export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry): string[] {
+  const { catalog, locale } = format;
+  const [date, time] = new Date(wallTime(entry)).toISOString().split('T');
+  const inTrackerUnit = entryValue(catalog, tracker, entry);
+  const unit = catalog.units.get(inTrackerUnit === null ? meantUnitId(catalog, entry) : tracker.unitId);
+  const value =
+    entry.value === null || tracker.kind === 'yesno'
+      ? inertText(describeEntry(format, tracker, entry))
+      : editableNumber(inTrackerUnit ?? entry.value, locale);
+  return [date, time.slice(0, 5), value, unit ? inertText(unitLabel(unit, locale)) : '', inertText(entry.note ?? '')];
+}

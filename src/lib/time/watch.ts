@@ -1,0 +1,21 @@
+import type { Services } from '@/platform/types';
+
+import { MINUTE } from './days';
+
+/** Calls `check` on the minute, and on coming back to the app, whose timers sleep meanwhile. Gives what stops it. */
+export function watchTime({ clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>, check: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const awaitMinute = (): void => {
+    timer = setTimeout(onTheMinute, MINUTE - (clock.now() % MINUTE));
+  };
+  const onTheMinute = (): void => {
+    awaitMinute();
+    check();
+  };
+  awaitMinute();
+  const stopResume = lifecycle.onResume(check);
+  return () => {
+    clearTimeout(timer);
+    stopResume();
+  };
+}

@@ -1,0 +1,26 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { starsOf } from '@/lib/catalog/values';
+import type { Message } from '@/lib/text/problem';
+
+/** Why two trackers cannot be merged, if they cannot. */
+export function mergeProblem(a: Tracker, b: Tracker): Message | undefined {
+  if (a.id === b.id) return { key: 'trackers.merge.problem.same' };
+  if (a.kind !== b.kind || a.kind === 'connected') return { key: 'trackers.merge.problem.kinds' };
+  return a.meter === b.meter ? undefined : { key: 'trackers.merge.problem.meter' };
+}
+
+export const mergeCandidates = (catalog: Catalog, tracker: Tracker): Tracker[] =>
+  catalog.trackers.filter((other) => !mergeProblem(tracker, other));
+
+/** The other tracker of the same name, from either side, where the two can be merged. */
+export const twinOf = (catalog: Catalog, tracker: Tracker): Tracker | undefined =>
+  mergeCandidates(catalog, tracker).find((other) => other.id === tracker.twinOfId || other.twinOfId === tracker.id);
+
+/** What the user should know before `other`'s entries are read with `kept`'s settings. */
+export function mergeCaution(catalog: Catalog, kept: Tracker, other: Tracker): Message | undefined {
+  const params = { kept: kept.name, other: other.name };
+  if (!catalog.units.conversion(other.unitId, kept.unitId)) return { key: 'trackers.merge.caution.units', params };
+  if (kept.kind === 'rating' && starsOf(kept) !== starsOf(other))
+    return { key: 'trackers.merge.caution.stars', params };
+  return undefined;
+}

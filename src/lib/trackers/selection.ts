@@ -1,0 +1,28 @@
+import type { Catalog } from '@/lib/catalog';
+
+import { listOrder } from './groups';
+
+export interface CatalogChange {
+  before: Catalog;
+  after: Catalog;
+  /** This device's. */
+  deviceId: string;
+}
+
+const isLiving = (catalog: Catalog, id: string): boolean => catalog.trackerById.get(id)?.deletedAt === null;
+
+export const wasDeletedHere = (id: string, { before, after, deviceId }: CatalogChange): boolean =>
+  isLiving(before, id) && !isLiving(after, id) && after.trackerById.get(id)?.deviceId === deviceId;
+
+/**
+ * The selection goes to a tracker that the user has just added, or off one that they have just deleted. What arrives
+ * from another device moves nothing.
+ */
+export function selectionAfter(id: string | undefined, change: CatalogChange, showHidden: boolean): string | undefined {
+  const added = change.after.trackers.filter((tracker) => !isLiving(change.before, tracker.id));
+  if (added.length === 1 && added[0].deviceId === change.deviceId) return added[0].id;
+  if (!id || !wasDeletedHere(id, change)) return id;
+  const rows = listOrder(change.before, showHidden);
+  const index = rows.findIndex((row) => row.id === id);
+  return (rows[index + 1] ?? rows[index - 1])?.id;
+}

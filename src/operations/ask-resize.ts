@@ -1,0 +1,35 @@
+import type { Resize } from '@/actions/units';
+import { ask } from '@/context/questions';
+import { amountIn } from '@/lib/catalog/values';
+import { compareValues } from '@/lib/numbers/precision';
+import type { FormatContext } from '@/lib/text/format-context';
+import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
+import { formatAmount } from '@/lib/units/format';
+
+/** Asks whether a new size changes history too. Where past entries could not read any other way, it doesn't ask. */
+export async function askResize(
+  { t, catalog, locale }: FormatContext,
+  saved: UnitDraft,
+  draft: UnitDraft,
+): Promise<Resize | null> {
+  const { size } = draft;
+  const oldSize = size && amountIn(catalog, saved.size, size.unitId);
+  if (!oldSize || size.value <= 0 || compareValues(oldSize, size.value) === 0) return 'always';
+  const unit = unitsWith(catalog, draft).get(NEW_UNIT_ID);
+  const measure = catalog.units.get(size.unitId);
+  const words = {
+    one: formatAmount(1, unit, locale),
+    before: formatAmount(oldSize, measure, locale),
+    after: formatAmount(size.value, measure, locale),
+    reads: formatAmount(oldSize / size.value, unit, locale),
+  };
+  return ask({
+    title: t('units.resize.title'),
+    message: t('units.resize.message', words),
+    answers: (['fromNow', 'always'] as const).map((value) => ({
+      value,
+      label: t(`units.resize.${value}`),
+      hint: t(`units.resize.${value}Hint`, words),
+    })),
+  });
+}

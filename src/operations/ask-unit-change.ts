@@ -1,0 +1,51 @@
+import { ask, type Question } from '@/context/questions';
+import type { Reader } from '@/db/reader';
+import { loadLatest } from '@/db/repos/latest';
+import { loadLoggedUnits } from '@/db/repos/unit-history';
+import type { Tracker } from '@/lib/catalog';
+import { amountIn, meantUnitId } from '@/lib/catalog/values';
+import type { Translate } from '@/lib/text/problem';
+import type { UnitChange } from '@/lib/units/change';
+import { formatAmount, unitLabel } from '@/lib/units/format';
+import type { AmountContext } from '@/lib/units/read-amount';
+
+interface History {
+  /** A value logged in the tracker's unit, to explain the choice with. */
+  example: number;
+  /** The other units that entries were logged in. */
+  otherUnitIds: (string | null)[];
+}
+
+/** Null where the tracker has no entries. */
+export async function loadHistory(reader: Reader, tracker: Tracker | undefined): Promise<History | null> {
+  const logged = tracker ? await loadLoggedUnits(reader, tracker.memberIds) : [];
+  if (!tracker || logged.length === 0) return null;
+  const latest = (await loadLatest(reader, [tracker])).get(tracker.id);
+  const unitIds = new Set(logged.map((written) => meantUnitId(reader.catalog, written)));
+  return {
+    example: (latest && meantUnitId(reader.catalog, latest) === tracker.unitId && latest.value) || 1,
+    otherUnitIds: [...unitIds].filter((id) => id !== tracker.unitId),
+  };
+}
+
+export function askUnitChange(
+  t: Translate,
+  tracker: Tracker,
+  { example, otherUnitIds }: History,
+  { units, unit, locale }: AmountContext,
+): Promise<UnitChange | null> {
+  const before = formatAmount(example, units.get(tracker.unitId), locale);
+  const answer = (value: UnitChange, reading: number): Question<UnitChange>['answers'][number] => ({
+    value,
+    label: t(`editor.unitChange.${value}`),
+    hint: t(`editor.unitChange.${value}Hint`, { before, after: formatAmount(reading, unit, locale) }),
+  });
+  const converted = amountIn({ units }, { value: example, unitId: tracker.unitId }, unit?.id ?? null);
+  const others = otherUnitIds.flatMap((id) => units.get(id) ?? []).map((other) => unitLabel(other, locale));
+  const message = t(converted === null ? 'editor.unitChange.onlyKeep' : 'editor.unitChange.message');
+  return ask({
+    title: t('editor.unitChange.title', { name: tracker.name }),
+    message: others.length > 0 ? `${message} ${t('editor.unitChange.others', { units: others.join(', ') })}` : message,
+    answers: [...(converted === null ? [] : [answer('convert', converted)]), answer('keep', example)],
+  });
+}

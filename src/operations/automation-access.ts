@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+
+import type { App } from '@/context/app';
+import { translate } from '@/context/language';
+import { notifyFailure } from '@/context/notices';
+import type { RuleFields } from '@/lib/automations/rules';
+import type { PermissionStatus } from '@/platform/permissions/types';
+import { startAutomations } from '@/runtime/automations/running';
+
+import { obtainPermission } from './permissions';
+
+export const NEEDS = ['reminders', 'geofences'] as const;
+type Need = (typeof NEEDS)[number];
+
+export const hasNeed = (rule: RuleFields, need: Need): boolean =>
+  need === 'reminders' ? rule.action === 'remind' : rule.place !== null;
+
+/** Undefined until it is known, and where the device has no such permission. */
+export const useAccess = create<Partial<Record<Need, PermissionStatus>>>(() => ({}));
+
+export async function checkAccess({ services }: App): Promise<void> {
+  for (const need of NEEDS) useAccess.setState({ [need]: await services[need]?.permission.status() });
+}
+
+export async function obtainAccess(app: App, need: Need): Promise<void> {
+  const words = {
+    title: translate(`automations.access.${need}.title`),
+    reason: translate(`automations.access.${need}.reason`),
+  };
+  await obtainPermission(app.services[need]!.permission, words).catch(notifyFailure);
+  await checkAccess(app);
+  void startAutomations(app).run();
+}
+
+/** Asks for what a rule needs. After a refusal for good, the list says so instead. */
+export async function obtainAccessFor(app: App, rule: RuleFields): Promise<void> {
+  await checkAccess(app);
+  for (const need of NEEDS) {
+    if (hasNeed(rule, need) && useAccess.getState()[need] === 'askable') await obtainAccess(app, need);
+  }
+}

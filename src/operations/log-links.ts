@@ -1,0 +1,35 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import type { App } from '@/context/app';
+import { formatContextOf, say, translate } from '@/context/language';
+import { readPreference, setPreference, type Preference } from '@/context/preferences';
+import { ask } from '@/context/questions';
+import { planLogLink } from '@/lib/incoming/log-link';
+import type { Message } from '@/lib/text/problem';
+import type { Crypto } from '@/platform/crypto/types';
+
+import { logNow, openPrefilledLog } from './logging';
+
+const SECRET_BYTES = 16;
+
+/** Null until the user makes one, and no link logs by itself until then. */
+export const LINK_SECRET: Preference<string | null> = { name: 'linkSecret', initial: null };
+
+export const makeLinkSecret = (crypto: Crypto): void =>
+  setPreference(LINK_SECRET, bytesToHex(crypto.randomBytes(SECRET_BYTES)));
+
+async function goesOnDespite(problem: Message): Promise<boolean> {
+  const answer = await ask({
+    title: translate('incoming.problem.notLogged'),
+    message: say(problem),
+    answers: [{ value: 'open', label: translate('incoming.problem.review') }],
+  });
+  return answer === 'open';
+}
+
+export async function followLogLink(app: App, query: string): Promise<void> {
+  const format = formatContextOf(app.store.catalog);
+  const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), format);
+  if (entry && (await logNow(app, entry))) return;
+  if (!problem || (await goesOnDespite(problem))) openPrefilledLog(prefill);
+}

@@ -1,0 +1,33 @@
+import { router, type Href } from 'expo-router';
+
+import { showsLinkedScreen, useShownRoute } from '@/context/current-page';
+import type { Catalog } from '@/lib/catalog';
+import { freeTrackerSlots } from '@/lib/purchases';
+
+import { openPurchases } from './refusals';
+
+
+/** Back, or to `otherwise` where the screen was opened by a link. */
+export function goBack(otherwise: Href = '/'): void {
+  if (showsLinkedScreen()) {
+    useShownRoute.setState({ linkedPath: null });
+    router.dismissTo(otherwise);
+  } else if (router.canGoBack()) router.back();
+  else router.replace(otherwise);
+}
+
+/** At the free limit this opens Purchases in place of the editor. `line` is typed into the Name field. */
+export function openNewTracker(catalog: Catalog, line?: string): void {
+  if (freeTrackerSlots(catalog) === 0) openPurchases('unlimited');
+  else router.push({ pathname: '/new-tracker', params: line ? { line } : {} });
+}
+
+export const openTrackerEditor = ({ id }: { id: string }): void =>
+  router.push({ pathname: '/edit-tracker/[id]', params: { id } });
+
+/** Goes somewhere from the sidebar, a menu or the palette, leaving no screens piled up behind. */
+export function goToPage(href: Href): void {
+  // The router doesn't see its stack until the first move.
+  if (router.canDismiss() || showsLinkedScreen()) router.dismissTo(href);
+  else router.navigate(href);
+}

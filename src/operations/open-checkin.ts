@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+
+import { useLayout } from '@/context/layout';
+
+import { goToPage } from './navigation';
+
+/** Shows a check-in's detail: beside the list where there is room, and otherwise as a pushed page. */
+export function openCheckin(id: string): void {
+  const { wide, split } = useLayout.getState();
+  (wide ? goToPage : router.navigate)({ pathname: split ? '/checkins' : '/checkins/[id]', params: { id } });
+}
+
+export const startCheckin = (id: string): void => router.push({ pathname: '/run/[id]', params: { id } });
+export const openSession = (id: string): void => router.push({ pathname: '/sessions/[id]', params: { id } });
+export const openCheckinEditor = (id: string): void => router.push({ pathname: '/edit-checkin/[id]', params: { id } });
+
+/** Leaves the form that made a check-in for the list, which shows it. */
+export const showNewCheckin = (id: string): void => goToPage({ pathname: '/checkins', params: { id } });

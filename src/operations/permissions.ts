@@ -1,0 +1,31 @@
+import { Linking, Platform } from 'react-native';
+
+import { translate } from '@/context/language';
+import { ask } from '@/context/questions';
+import type { Permission } from '@/platform/permissions/types';
+
+/** Says what access is for before the system asks, and after a refusal for good says where to change it. */
+export async function obtainPermission(
+  permission: Permission,
+  { title, reason }: { title: string; reason: string },
+): Promise<boolean> {
+  const status = await permission.status();
+  if (status === 'granted') return true;
+  const cancelLabel = translate('common.permission.decline');
+  if (status === 'askable') {
+    const answers = [{ value: 'continue', label: translate('common.permission.continue') }];
+    return (
+      (await ask({ title, message: reason, answers, cancelLabel })) !== null &&
+      (await permission.request()) === 'granted'
+    );
+  }
+  const inBrowser = Platform.OS === 'web';
+  const answer = await ask({
+    title,
+    message: `${reason} ${translate(inBrowser ? 'common.permission.blockedInBrowser' : 'common.permission.blocked')}`,
+    answers: inBrowser ? [] : [{ value: 'open', label: translate('common.permission.openSettings') }],
+    cancelLabel: inBrowser ? translate('common.close') : cancelLabel,
+  });
+  if (answer) await Linking.openSettings();
+  return false;
+}

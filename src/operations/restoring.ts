@@ -1,0 +1,109 @@
+import type { App } from '@/context/app';
+import { backupsStart, useBackupStatus, useRestoreStage, type Offer, type Stage } from '@/context/backups';
+import { translate } from '@/context/language';
+import { useLongWork } from '@/context/long-work';
+import { asProblem, notify, notifyFailure } from '@/context/notices';
+import { runningSync, useSync } from '@/context/sync';
+import { untilItWorks } from '@/lib/async/retry';
+import { atMost } from '@/lib/async/waiting';
+import { mediaHashIn } from '@/lib/files/folder-names';
+import type { IncomingFile } from '@/platform/file-picker/types';
+import { awaitsTakingBack, settleRestore } from '@/transfer/backup/journal';
+import { previewRestore, type Preview } from '@/transfer/backup/preview';
+import { openBackup, type Backup } from '@/transfer/backup/read';
+import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/restore';
+import { listSafetyBackups } from '@/transfer/backup/safety';
+import type { Progress } from '@/transfer/progress';
+
+import { backupDevice } from './backups';
+import { retreat, runLongWork } from './long-work';
+import { syncNow } from './sync';
+
+const CANCEL_CHECK_MS = 100;
+
+const show = (stage: Stage): void => useRestoreStage.setState({ stage });
+
+async function showFailure({ store }: App, error: unknown): Promise<void> {
+  show({ name: 'failed', cause: asProblem(error), untouched: !(await awaitsTakingBack(store).catch(() => true)) });
+}
+
+export const chooseBackup = (): void => show({ name: 'choosing' });
+export const closeRestoring = (): void => show(null);
+
+/** Returns whether all of the folder was read. Cancelling ends the wait, and sync goes on by itself. */
+async function mergeFolder(app: App, progress: Progress): Promise<boolean> {
+  const syncing = syncNow(app);
+  for (;;) {
+    if (useSync.getState().folderName === null) return true;
+    progress(useSync.getState().progress?.share ?? 0);
+    const state = await atMost(CANCEL_CHECK_MS, syncing);
+    if (state) return !state.failure && state.arrivingFiles + state.newerFiles === 0;
+  }
+}
+
+async function countLost(app: App, hashes: readonly string[]): Promise<number> {
+  const { folder } = (await runningSync(app)).engine;
+  const listed = folder && hashes.length > 0 ? await folder.list().catch(() => []) : [];
+  const inFolder = new Set(listed.map(({ name }) => mediaHashIn(name)));
+  return hashes.filter((hash) => !inFolder.has(hash)).length;
+}
+
+async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offer, 'mode' | 'renewed'>): Promise<void> {
+  show(null);
+  const offer = await runLongWork('backup.reading', async (phaseOf): Promise<Offer> => {
+    const checking = phaseOf('backup.steps.checking', 0.1);
+    await backupsStart(app).promise;
+    await settleRestore(backupDevice(app));
+    const backup = await open();
+    const folderUnread = !(await mergeFolder(app, phaseOf('backup.steps.merging', 0, 0.1)));
+    const preview = await previewRestore(backupDevice(app), backup, checking);
+    return { ...terms, preview, folderUnread, lostMedia: await countLost(app, preview.unavailableMedia) };
+  }).catch((error: unknown) => showFailure(app, error));
+  if (offer) show({ name: 'offered', offer });
+}
+
+/** Checks a backup and shows what restoring it would change, or why it can't be restored. */
+export const offerRestore = (app: App, open: () => Promise<IncomingFile>, mode: RestoreMode = 'keep'): Promise<void> =>
+  makeOffer(app, async () => openBackup(backupDevice(app), await open()), { mode, renewed: false });
+
+export async function pickBackupFile(app: App): Promise<void> {
+  // On iOS the sheet would cover the system's picker.
+  if (app.services.device.platform === 'ios') show(null);
+  const file = await app.services.filePicker.pick(['.zip']).catch(notifyFailure);
+  if (file) await offerRestore(app, async () => file);
+}
+
+async function offerUndo(app: App): Promise<void> {
+  const [latest] = await listSafetyBackups(backupDevice(app));
+  if (latest) await offerRestore(app, latest.open, 'replace');
+}
+
+async function settle(app: App): Promise<void> {
+  if (useLongWork.getState().work) throw new Error('The journal may be a running restore’s.');
+  await settleRestore(backupDevice(app));
+  // Letting go of held records changes none of them, so sync wouldn't hear of it.
+  await syncNow(app);
+}
+
+export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode): Promise<void> {
+  show(null);
+  try {
+    await runLongWork('backup.restoring', async (phaseOf) => {
+      await restore(backupDevice(app), preview, mode, {
+        safety: phaseOf('backup.steps.safety', 0, 0.3),
+        writing: phaseOf('backup.steps.writing', 0.3),
+        takingBack: retreat('backup.steps.takingBack'),
+      });
+      const undo = { label: translate('common.undo'), run: () => void offerUndo(app).catch(notifyFailure) };
+      notify({ text: translate('backup.restored'), action: undo });
+      useBackupStatus.setState(({ revision }) => ({ revision: revision + 1 }));
+    });
+  } catch (error) {
+    if (error instanceof StalePreview) await makeOffer(app, async () => preview.backup, { mode, renewed: true });
+    else await showFailure(app, error);
+  }
+  untilItWorks(() => settle(app));
+}
+
+/** Shows what restoring the file would change, or why it can't be restored. It never rejects. */
+export const openBackupFile = (app: App, file: IncomingFile): Promise<void> => offerRestore(app, async () => file);

@@ -1,0 +1,67 @@
+import { Platform } from 'react-native';
+
+import type { App } from '@/context/app';
+import { translate } from '@/context/language';
+import { notify, notifyFailure } from '@/context/notices';
+import { readPreference, type Preference } from '@/context/preferences';
+import { ask } from '@/context/questions';
+import { runningSync } from '@/context/sync';
+import { FolderFailure } from '@/platform/sync-folder/types';
+import type { SyncState } from '@/sync/status';
+
+/** Null goes by the kind of device. */
+export const DEVICE_NAME: Preference<string | null> = { name: 'deviceName', initial: null };
+
+export function deviceName({ services }: App): string {
+  const kind = Platform.OS === 'ios' && Platform.isPad ? 'ipad' : services.device.platform;
+  return readPreference(DEVICE_NAME) ?? translate(`sync.device.usualName.${kind}`);
+}
+
+function showFailure(error: unknown): void {
+  if (!(error instanceof FolderFailure)) return notifyFailure(error);
+  notify({
+    text: translate(error.reason === 'signedOut' ? 'sync.failure.signedOut.text' : 'sync.unusable'),
+    failure: true,
+  });
+}
+
+export async function chooseFolder(app: App): Promise<void> {
+  try {
+    const folder = await app.services.syncFolders.pick();
+    if (!folder) return;
+    await (await runningSync(app)).engine.switchTo(folder);
+    await syncNow(app);
+  } catch (error) {
+    showFailure(error);
+  }
+}
+
+/** Gets a lapsed permission back: by asking where the platform can, and otherwise by picking again. */
+export async function reconnectFolder(app: App): Promise<void> {
+  const { folder } = (await runningSync(app)).engine;
+  if (folder?.requestAccess) await folder.requestAccess().then(() => syncNow(app), showFailure);
+  else await chooseFolder(app);
+}
+
+export async function disconnectFolder(app: App): Promise<void> {
+  const { engine } = await runningSync(app);
+  const { waiting } = engine.state;
+  const unsent = waiting > 0 ? ` ${translate('sync.disconnect.unsent', { count: waiting })}` : '';
+  const answer = await ask({
+    title: translate('sync.disconnect.title'),
+    message: translate('sync.disconnect.message') + unsent,
+    answers: [{ value: 'disconnect', label: translate('sync.disconnect.action') }],
+  });
+  if (!answer) return;
+  await app.services.syncFolders
+    .forget()
+    .then(() => engine.switchTo(null))
+    .then(() => syncNow(app), showFailure);
+}
+
+/** Reads and writes the folder at once. It never rejects: the state that it gives says how it went. */
+export async function syncNow(app: App): Promise<SyncState> {
+  const { engine, schedule } = await runningSync(app);
+  await schedule.now();
+  return engine.state;
+}

@@ -1,0 +1,37 @@
+import { revert } from '@/actions/undo';
+import type { App } from '@/context/app';
+import { useHistory, type UndoItem } from '@/context/history';
+import { say, translate } from '@/context/language';
+import { notify } from '@/context/notices';
+
+import { showRefusal } from './refusals';
+
+/** Says what a step did, beside a button that undoes it. */
+export function offerUndo(app: App, item: UndoItem, text: string): void {
+  notify({ text, action: { label: translate('common.undo'), run: () => void undoOrRedo(app, 'undo', item) } });
+}
+
+async function reversed({ store }: App, item: UndoItem): Promise<UndoItem> {
+  if ('reverse' in item) return { name: item.name, reverse: await item.reverse() };
+  const { changes } = await store.write((tx) => revert(tx, item.changes));
+  return { name: item.name, changes };
+}
+
+/** Undoes or redoes a step, by default the latest. */
+export async function undoOrRedo(app: App, way: 'undo' | 'redo', chosen?: UndoItem): Promise<void> {
+  const stack = useHistory.getState()[way];
+  const item = chosen ?? stack.at(-1);
+  if (!item || !stack.includes(item)) return;
+  const push = (onto: 'undo' | 'redo', pushed: UndoItem): void =>
+    useHistory.setState((stacks) => ({ [onto]: [...stacks[onto], pushed] }));
+
+  // Taken off first, so that a second press goes one step further.
+  useHistory.setState({ [way]: stack.filter((other) => other !== item) });
+  try {
+    push(way === 'undo' ? 'redo' : 'undo', await reversed(app, item));
+    notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step: say(item.name) }) });
+  } catch (error) {
+    push(way, item);
+    showRefusal(error);
+  }
+}

@@ -1,0 +1,35 @@
+import { CaptureQueue } from '@/actions/capture-queue';
+import { perApp } from '@/context/app';
+import { useAutoCapture } from '@/context/auto-capture';
+import { asProblem } from '@/context/notices';
+import { watchPreference, WEATHER_CONFIG } from '@/context/preferences';
+import type { Readiness } from '@/lib/auto-capture/obstacles';
+import type { Services } from '@/platform/types';
+
+/** Asks the system again, since permissions change outside the app. */
+export async function checkReadiness({ location, calendar, weather }: Services): Promise<Readiness> {
+  const readiness = {
+    location: await location.permission.status(),
+    calendar: (await calendar.permission?.status()) ?? null,
+    weatherNeeds: weather.needs(),
+  };
+  useAutoCapture.setState({ readiness });
+  return readiness;
+}
+
+/** Starts capturing, which then runs for as long as the app does. It needs no screen. */
+export const startCapture = perApp(({ store, services }): CaptureQueue => {
+  const queue = new CaptureQueue(store, services, {
+    onWaiting(waiting) {
+      useAutoCapture.setState({ waiting });
+      checkReadiness(services).catch(asProblem);
+    },
+    onFault: asProblem,
+  });
+  services.lifecycle.onReconnect(queue.retry);
+  services.lifecycle.onResume(queue.retry);
+  // A corrected address may answer where the old one didn't.
+  watchPreference(WEATHER_CONFIG, queue.retry);
+  queue.retry();
+  return queue;
+});

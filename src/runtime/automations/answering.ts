@@ -1,0 +1,61 @@
+import { AppState } from 'react-native';
+
+import { logDefault } from '@/actions/automations/reminders';
+import type { App } from '@/context/app';
+import { dropReminders, useAutomations, type AnsweredReminder } from '@/context/automations';
+import { translate, useLocale } from '@/context/language';
+import { ask } from '@/context/questions';
+import { readReminderId, type Occurrence } from '@/lib/automations/reminders';
+import { openTrackerOf } from '@/lib/automations/rules';
+import { oneTapValue } from '@/lib/entries/rules';
+import { dayOf, momentNow, type Moment } from '@/lib/time/days';
+import { describeDay } from '@/lib/time/describe';
+import { logOperation, openPrefilledLog } from '@/operations/logging';
+import { perform } from '@/operations/perform';
+import type { ReminderAnswer } from '@/platform/reminders/types';
+
+function daysOf({ store }: App, { moment }: Occurrence): { day: number; today: number } {
+  const { dayStart } = store.catalog;
+  return { day: dayOf(moment, dayStart), today: dayOf(momentNow(store.clock), dayStart) };
+}
+
+async function logFor(app: App, reminder: Occurrence, moment: Moment | undefined): Promise<void> {
+  const operation = logOperation(app, { trackerId: reminder.target.id });
+  await perform(app, { ...operation, write: async (tx) => (await logDefault(tx, reminder, moment))[0] });
+}
+
+/** Logs the default or opens Quick Log. Once the reminder's day is over, it first asks which day is meant. */
+export async function answerReminder(app: App, { reminder, choice }: AnsweredReminder): Promise<void> {
+  const { day, today } = daysOf(app, reminder);
+  const meant =
+    day >= today
+      ? 'today'
+      : await ask({
+          title: translate('automations.reminder.whichDay', { tracker: reminder.target.name }),
+          answers: [
+            { value: 'then', label: describeDay({ t: translate, locale: useLocale.getState() }, day, today) },
+            { value: 'today', label: translate('common.today') },
+          ],
+        });
+  if (!meant) return;
+  dropReminders(({ rule }) => rule.id === reminder.rule.id);
+  const moment = meant === 'then' ? reminder.moment : undefined;
+  if (choice === 'log') await logFor(app, reminder, moment);
+  else openPrefilledLog({ trackerId: reminder.target.id, moment });
+}
+
+export async function answerNotification(app: App, answer: ReminderAnswer): Promise<void> {
+  const { ruleId, moment } = readReminderId(answer.reminderId);
+  const rule = app.store.catalog.records.automation.get(ruleId);
+  const target = openTrackerOf(app.store.catalog, rule?.targetTrackerId);
+  if (!rule || !target) return;
+  const reminder = { rule, target, moment };
+  // The default may have been removed since the notification was made.
+  const choice = oneTapValue(target) ? answer.choice : 'open';
+  if (choice === 'open' || AppState.currentState === 'active') {
+    return useAutomations.setState({ answered: { reminder, choice } });
+  }
+  // With no screen to ask on, a late answer goes to the reminder's own day.
+  const { day, today } = daysOf(app, reminder);
+  await logFor(app, reminder, day < today ? moment : undefined);
+}

@@ -1,0 +1,121 @@
+import { dequal } from 'dequal';
+
+import { crossFence, dropEchoes, forgetOtherFences } from '@/actions/automations/crossings';
+import { noteReminded } from '@/actions/automations/reminders';
+import { arrears, logDue } from '@/actions/automations/schedules';
+import { loadDueReminders, loadUpcoming } from '@/db/repos/reminders';
+import type { Store } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
+import { oneAtATime } from '@/lib/async/one-at-a-time';
+import { fencesToWatch } from '@/lib/automations/places';
+import { isMissed, reminderFor, type Occurrence } from '@/lib/automations/reminders';
+import { activeRules } from '@/lib/automations/rules';
+import type { FormatContext } from '@/lib/text/format-context';
+import type { Crossing, Fence } from '@/platform/geofences/types';
+import type { Services } from '@/platform/types';
+
+interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
+  store: Store;
+  formatContext(): FormatContext;
+  /** Takes in what other devices did. It never rejects. */
+  mergeFolder(): Promise<unknown>;
+  /** Commits a write that counts the entries it logs, and tells the user of them. */
+  log(write: (tx: Transaction) => Promise<number>, missed: boolean): Promise<unknown>;
+  /** Shows reminders inside the app. */
+  present(reminders: Occurrence[]): void;
+  /** Whether some schedule is so far behind that the user must decide. */
+  onBacklog(waiting: boolean): void;
+  onFault(error: unknown): void;
+}
+
+/** Does what is due on one device and tells its system what comes next. It sets no timers. */
+export class AutomationRunner {
+  private watched: Fence[] | undefined;
+  private hasBacklog = false;
+  /** The place rules whose trackers have had nothing from sync since they were searched for echoes. */
+  private readonly echoless = new Set<string>();
+
+  constructor(private readonly device: RunnerDevice) {
+    device.store.subscribe(({ trackerIds, logged }) => {
+      if (logged.length > 0 || this.echoless.size === 0) return;
+      for (const { rule, target } of activeRules(device.store.catalog))
+        if (target.memberIds.some((id) => trackerIds.has(id))) this.echoless.delete(rule.id);
+    });
+  }
+
+  /** Calls made during a round become one more round. It never rejects. */
+  readonly run = oneAtATime(async () => {
+    for (const step of [this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
+      await step.call(this).catch(this.device.onFault);
+    }
+  });
+
+  async cross(crossing: Crossing): Promise<void> {
+    await this.device.log((tx) => crossFence(tx, crossing), false).catch(this.device.onFault);
+    await this.run();
+  }
+
+  private async watchFences(): Promise<void> {
+    const { store, geofences } = this.device;
+    if (!geofences) return;
+    const wanted = fencesToWatch(store.catalog, geofences.limit);
+    const fences = wanted.length > 0 && (await geofences.permission.status()) === 'granted' ? wanted : [];
+    if (dequal(fences, this.watched)) return;
+    await store.write((tx) => forgetOtherFences(tx, fences));
+    await geofences.watch(fences);
+    this.watched = fences;
+  }
+
+  private async settleVisits(): Promise<void> {
+    const { store } = this.device;
+    for (const { rule, target } of activeRules(store.catalog)) {
+      if (!rule.place || rule.action !== 'log' || this.echoless.has(rule.id)) continue;
+      this.echoless.add(rule.id);
+      await store.write((tx) => dropEchoes(tx, { rule, target }));
+    }
+  }
+
+  private async catchUp(): Promise<void> {
+    const { store, formatContext, mergeFolder, log, onBacklog } = this.device;
+    const { locale } = formatContext();
+    // A backlog that waits for its answer needs no merge each round.
+    const fresh = arrears(store, locale).filter(({ mustAsk }) => !mustAsk || !this.hasBacklog);
+    const missed = fresh.some(({ since }) => isMissed(since, store.clock.now()));
+    if (missed) await mergeFolder();
+    const behind = arrears(store, locale);
+    if (behind.some(({ mustAsk }) => !mustAsk)) await log(logDue, missed);
+    onBacklog((this.hasBacklog = behind.some(({ mustAsk }) => mustAsk)));
+  }
+
+  private async remind(): Promise<void> {
+    const { store, reminders, formatContext, mergeFolder, present } = this.device;
+    let found = await store.read(loadDueReminders);
+    if (found.due.length === 0) return;
+    const isAllowed = (await reminders.permission.status()) === 'granted';
+    const bySystem = isAllowed && reminders.whileClosed !== null;
+    const missed = ({ moment }: Occurrence): boolean => isMissed(moment, store.clock.now());
+    if (!bySystem && found.wanted.some(missed)) {
+      await mergeFolder();
+      found = await store.read(loadDueReminders);
+    }
+    if (!bySystem) present(found.wanted);
+    for (const reminder of isAllowed ? found.wanted : []) {
+      // A phone has shown the scheduled ones from its plan.
+      const isNews = bySystem ? reminder.rule.trigger !== 'schedule' : !missed(reminder);
+      if (isNews) await reminders.show(reminderFor(formatContext(), reminder)).catch(() => present([reminder]));
+    }
+    await store.write((tx) => noteReminded(tx, found));
+  }
+
+  private async plan(): Promise<void> {
+    const { store, reminders, formatContext } = this.device;
+    const { whileClosed, permission } = reminders;
+    if (!whileClosed) return;
+    const scheduled = activeRules(store.catalog).filter(({ rule }) => rule.trigger === 'schedule');
+    const isAllowed = (await permission.status()) === 'granted';
+    const reminding = scheduled.filter(({ rule }) => isAllowed && rule.action === 'remind');
+    const upcoming = await store.read((reader) => loadUpcoming(reader, reminding, whileClosed.limit));
+    await whileClosed.plan(upcoming.slice(0, whileClosed.limit).map((next) => reminderFor(formatContext(), next)));
+    await whileClosed.keepWaking(scheduled.length > 0);
+  }
+}

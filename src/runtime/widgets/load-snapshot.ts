@@ -1,0 +1,85 @@
+import type { Reader } from '@/db/reader';
+import { loadLatest } from '@/db/repos/latest';
+import type { Store } from '@/db/store';
+import { isLoggable } from '@/lib/catalog/values';
+import { recordOf } from '@/lib/collections';
+import { openAtlas } from '@/lib/map/open-atlas';
+import type { WidgetContext } from '@/lib/surfaces/layouts/parts';
+import { loggableOf } from '@/lib/surfaces/loggable';
+import { SURFACE_WORDS, type Frame, type Snapshot } from '@/lib/surfaces/snapshot';
+import { findSubject, shownTrackers, subjectsOf, WIDGET_KINDS, type WidgetKind } from '@/lib/surfaces/subjects';
+import type { WidgetSize } from '@/lib/surfaces/tree';
+import { currentLook, type Look } from '@/lib/theme/looks';
+import { buildTheme, type Theme } from '@/lib/theme/palette';
+import { calendarNow } from '@/lib/time/calendar';
+import { DAY, MINUTE, momentOfWallTime } from '@/lib/time/days';
+import type { Calendar } from '@/lib/time/periods';
+
+import { loadWidget } from './load-widget';
+
+/** The user's language and region, and the icon font. */
+export type WidgetLocale = Pick<WidgetContext, 't' | 'locale' | 'glyph'>;
+
+/** The days on which words for today go out of date: it becomes yesterday, then a weekday, then a date. */
+const DAYS_AHEAD = [0, 1, 2, 7];
+
+// A theme remembers the accents that it has worked out.
+const themes = new WeakMap<Look, Record<'light' | 'dark', Theme>>();
+
+function themesOf(look: Look): Record<'light' | 'dark', Theme> {
+  if (!themes.has(look)) themes.set(look, { light: buildTheme(look, false), dark: buildTheme(look, true) });
+  return themes.get(look)!;
+}
+
+export function calendarOf({ catalog, clock }: Omit<Reader, 'sql'>, { locale }: WidgetLocale, daysAhead = 0): Calendar {
+  const calendar = calendarNow(catalog, clock, locale);
+  return { ...calendar, today: calendar.today + daysAhead };
+}
+
+export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): Promise<Snapshot> {
+  const { catalog } = reader;
+  // A watch is always dark.
+  const context = {
+    ...widgetLocale,
+    catalog,
+    theme: themesOf(currentLook(catalog)).dark,
+    calendar: calendarOf(reader, widgetLocale),
+  };
+  const trackers = shownTrackers(catalog)
+    .filter((tracker) => isLoggable(tracker) && tracker.kind !== 'color')
+    .sort((a, b) => Number(b.pinned) - Number(a.pinned));
+  const latest = await loadLatest(reader, trackers);
+  return {
+    subjects: recordOf(WIDGET_KINDS, (kind) =>
+      subjectsOf(context, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
+    ),
+    loggables: trackers.map((tracker) => loggableOf(context, tracker, latest.get(tracker.id))),
+    words: recordOf(SURFACE_WORDS, (word) => widgetLocale.t(`widgets.outside.${word}`)),
+  };
+}
+
+/** Each frame takes its own short turn at the database, and is laid out after it, so that no save waits for a widget. */
+export async function loadFrames(
+  store: Store,
+  widgetLocale: WidgetLocale,
+  kind: WidgetKind,
+  id: string | null,
+): Promise<Frame[]> {
+  const frames: Frame[] = [];
+  for (const daysAhead of kind === 'map' ? [0] : DAYS_AHEAD) {
+    const { catalog, clock } = store;
+    const format = { ...widgetLocale, catalog };
+    const calendar = calendarOf(store, widgetLocale, daysAhead);
+    const subject = findSubject(subjectsOf(format, kind), id);
+    const widget = await store.read((reader) => loadWidget(reader, kind, subject, calendar));
+    const atlas = widget.needsAtlas ? await openAtlas() : undefined;
+    const layoutsIn = (size: WidgetSize): Frame[WidgetSize] =>
+      recordOf(['light', 'dark'], (mode) =>
+        widget.layout({ ...format, calendar, size, theme: themesOf(currentLook(catalog))[mode] }, atlas),
+      );
+    const from = momentOfWallTime(calendar.today * DAY + calendar.dayStart * MINUTE, clock).at;
+    frames.push({ from, small: layoutsIn('small'), medium: layoutsIn('medium') });
+    if (!subject) break;
+  }
+  return frames;
+}

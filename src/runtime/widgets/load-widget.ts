@@ -1,0 +1,87 @@
+import type { Reader } from '@/db/reader';
+import { loadLatest } from '@/db/repos/latest';
+import { loadOverviews } from '@/db/repos/overview';
+import { loadLastSessions } from '@/db/repos/sessions';
+import { loadSpots } from '@/db/repos/spots';
+import { loadStreak } from '@/db/repos/streaks';
+import { findCheckin } from '@/lib/checkins/checkins';
+import { mapColors } from '@/lib/map/colors';
+import type { OpenAtlas } from '@/lib/map/open-atlas';
+import { blankLayout } from '@/lib/surfaces/layouts/blank';
+import { checkinLayout } from '@/lib/surfaces/layouts/checkin';
+import { logLayout } from '@/lib/surfaces/layouts/log';
+import { mapLayout, mapScene, type MapScene } from '@/lib/surfaces/layouts/map';
+import type { WidgetContext } from '@/lib/surfaces/layouts/parts';
+import { RECENT_ROWS, recentLayout } from '@/lib/surfaces/layouts/recent';
+import { streakLayout } from '@/lib/surfaces/layouts/streak';
+import { trendLayout } from '@/lib/surfaces/layouts/trend';
+import { EVERYTHING, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
+import type { WidgetLayout, WidgetSize } from '@/lib/surfaces/tree';
+import type { Calendar } from '@/lib/time/periods';
+
+/** A widget's data, ready to be laid out in any size and theme without holding the database. */
+interface LoadedWidget {
+  needsAtlas?: boolean;
+  layout(context: WidgetContext, atlas?: OpenAtlas): WidgetLayout;
+}
+
+/** Bounded, so that years of history cost the map no more. */
+const MAPPED_DAYS = 90;
+
+type Loader = (reader: Reader, subject: SubjectWithTrackers, calendar: Calendar) => Promise<LoadedWidget>;
+
+const fromOverview =
+  (layout: typeof logLayout): Loader =>
+  async (reader, { trackers }, calendar) => {
+    const [overview] = await loadOverviews(reader, trackers, calendar);
+    return { layout: (context) => layout(context, trackers[0], overview) };
+  };
+
+const LOADERS: Record<WidgetKind, Loader> = {
+  log: fromOverview(logLayout),
+  trend: fromOverview(trendLayout),
+
+  async recent(reader, { trackers }, calendar) {
+    const latest = await loadLatest(reader, trackers);
+    const lastLogged = ({ id }: { id: string }): number => latest.get(id)?.at ?? Number.MIN_SAFE_INTEGER;
+    const recent = [...trackers].sort((a, b) => lastLogged(b) - lastLogged(a)).slice(0, RECENT_ROWS);
+    const overviews = await loadOverviews(reader, recent, calendar);
+    return { layout: (context) => recentLayout(context, recent, overviews) };
+  },
+
+  async checkin(reader, { id }) {
+    const checkin = findCheckin(reader.catalog, id);
+    const last = (await loadLastSessions(reader)).get(id);
+    return { layout: (context) => (checkin ? checkinLayout(context, checkin, last) : blankLayout(context, 'gone')) };
+  },
+
+  async streak(reader, { id, trackers }, calendar) {
+    const tracker = id === EVERYTHING ? null : trackers[0];
+    const streak = await loadStreak(reader, tracker, calendar);
+    return { layout: (context) => streakLayout(context, tracker, streak) };
+  },
+
+  async map(reader, subject, { today }) {
+    const spots = await loadSpots(reader, subject.trackers, { from: today - MAPPED_DAYS + 1, to: today });
+    if (spots.length === 0) return { layout: (context) => blankLayout(context, 'places') };
+    const scenes: Partial<Record<WidgetSize, MapScene>> = {};
+    return {
+      needsAtlas: true,
+      layout(context, atlas) {
+        const scene = (scenes[context.size] ??= mapScene(atlas!, spots, context.size));
+        return mapLayout(context, subject, scene, mapColors(context.theme, 0));
+      },
+    };
+  },
+};
+
+export async function loadWidget(
+  reader: Reader,
+  kind: WidgetKind,
+  subject: SubjectWithTrackers | undefined,
+  calendar: Calendar,
+): Promise<LoadedWidget> {
+  if (subject) return LOADERS[kind](reader, subject, calendar);
+  const lack = kind === 'checkin' ? 'checkins' : 'trackers';
+  return { layout: (context) => blankLayout(context, subjectsOf(context, kind).length > 0 ? 'gone' : lack) };
+}
