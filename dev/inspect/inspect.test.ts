@@ -39,6 +39,8 @@ test('import gives each tracker’s totals, the bad rows and the open questions'
   expect(await importFile.run(path, { locale: localeFor('en-GB') })).toEqual({
     trackers: [{ name: 'Tea', count: 2, sum: 0.3, min: 0.1, max: 0.2, firstDay: '2025-04-03', lastDay: '2025-04-04' }],
     errors: [{ line: 3, reason: '“30/02/2025” isn’t a day on the calendar.' }],
-    questions: [{ question: 'Which day is “03/04/2025”?', answers: ['3 Apr 2025', '4 Mar 2025'], assumed: '3 Apr 2025' }],
+    questions: [
+      { question: 'Which day is “03/04/2025”?', answers: ['3 Apr 2025', '4 Mar 2025'], assumed: '3 Apr 2025' },
+    ],
   });
 });

@@ -1,7 +1,14 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { planAdoption, type Adoption } from '@/lib/checkins/adoption';
-import { amountUnder, draftOf, trackerUnder, unitIdsOf, type Blueprint, type BlueprintTracker } from '@/lib/checkins/blueprint';
+import {
+  amountUnder,
+  draftOf,
+  trackerUnder,
+  unitIdsOf,
+  type Blueprint,
+  type BlueprintTracker,
+} from '@/lib/checkins/blueprint';
 import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
 import { referenceTo } from '@/lib/formulas/references';
 import { mapReferences } from '@/lib/formulas/stored';

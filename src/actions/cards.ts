@@ -13,8 +13,10 @@ export function moveCard(tx: Transaction, shownIds: readonly string[], movedId: 
   return reorder(tx, movedTo(others, movedId, others.indexOf(follows) + 1), movedId);
 }
 
-export const addCards = (tx: Transaction, drafts: readonly CardDraft[]): Promise<Stored<'card'>[]> => tx.createMany('card', drafts);
+export const addCards = (tx: Transaction, drafts: readonly CardDraft[]): Promise<Stored<'card'>[]> =>
+  tx.createMany('card', drafts);
 
-export const changeCard = (tx: Transaction, id: string, patch: Patch<'card'>): Promise<Stored<'card'>> => tx.update('card', id, patch);
+export const changeCard = (tx: Transaction, id: string, patch: Patch<'card'>): Promise<Stored<'card'>> =>
+  tx.update('card', id, patch);
 
 export const removeCard = (tx: Transaction, id: string): Promise<void> => tx.remove('card', [id]);

@@ -1,6 +1,14 @@
 import { loadSessionIds } from '@/db/repos/sessions';
 import type { Transaction } from '@/db/transaction';
-import { checkinNameProblem, deletedCheckins, findCheckin, freeCheckinName, itemsProblem, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import {
+  checkinNameProblem,
+  deletedCheckins,
+  findCheckin,
+  freeCheckinName,
+  itemsProblem,
+  trackersOf,
+  type Checkin,
+} from '@/lib/checkins/checkins';
 import { cleanName } from '@/lib/text/names';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 

@@ -4,7 +4,14 @@ import { MENU_DESTINATIONS, SECTIONS } from '@/constants/destinations';
 import { useHistory } from '@/context/history';
 import { say, translate } from '@/context/language';
 import { useLayout } from '@/context/layout';
-import { PERIOD, readPreference, setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, toggleSidebar } from '@/context/preferences';
+import {
+  PERIOD,
+  readPreference,
+  setPreference,
+  SHOW_HIDDEN,
+  SIDEBAR_FOLDED,
+  toggleSidebar,
+} from '@/context/preferences';
 import { PERIODS } from '@/lib/time/periods';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { goToPage, openNewTracker } from '@/operations/navigation';

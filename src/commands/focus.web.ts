@@ -1,6 +1,17 @@
 import { inReadingOrder, neighbour, type Box, type Direction } from '@/lib/geometry/neighbours';
 
-import { ARROW_STOP, chosenIn, focusedItem, focusInPage, focusItem, itemAround, itemsIn, PANE, paneOf, successors } from './page-items';
+import {
+  ARROW_STOP,
+  chosenIn,
+  focusedItem,
+  focusInPage,
+  focusItem,
+  itemAround,
+  itemsIn,
+  PANE,
+  paneOf,
+  successors,
+} from './page-items';
 import type { CommandTarget } from './types';
 
 type Placed = Box & { element: HTMLElement };

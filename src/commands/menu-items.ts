@@ -7,7 +7,14 @@ import { keyLabel } from './key-labels';
 import { activeKeys } from './key-preferences';
 import { COMMANDS } from './registry';
 import { currentTarget } from './targets';
-import { isBarMenu, type Command, type CommandChoice, type CommandContext, type CommandTarget, type MenuName } from './types';
+import {
+  isBarMenu,
+  type Command,
+  type CommandChoice,
+  type CommandContext,
+  type CommandTarget,
+  type MenuName,
+} from './types';
 
 /** A command as it stands for one subject, ready to draw. */
 export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {

@@ -16,7 +16,13 @@ import { logInOneTap, openQuickLog } from '@/operations/logging';
 import { openTrackerEditor } from '@/operations/navigation';
 import { openTracker } from '@/operations/open-tracker';
 import { perform } from '@/operations/perform';
-import { deleteTrackerOperation, duplicateTrackerOperation, groupTrackerOperation, hideTrackerOperation, pinTrackerOperation } from '@/operations/trackers';
+import {
+  deleteTrackerOperation,
+  duplicateTrackerOperation,
+  groupTrackerOperation,
+  hideTrackerOperation,
+  pinTrackerOperation,
+} from '@/operations/trackers';
 
 import type { Command, CommandChoice, CommandContext } from './types';
 

@@ -2,8 +2,6 @@ import { create } from 'zustand';
 
 import type { Occurrence } from '@/lib/automations/reminders';
 
-
-
 export interface AnsweredReminder {
   reminder: Occurrence;
   choice: 'open' | 'log';

@@ -7,8 +7,6 @@ import type { RestoreMode } from '@/transfer/backup/restore';
 
 import { perApp } from './app';
 
-
-
 /** Of the backups that the app makes by itself. `revision` rises whenever their lists may have changed. */
 export const useBackupStatus = create(() => ({ revision: 0, dailyFailed: false }));
 

@@ -1,6 +1,5 @@
+import { createContext } from 'react';
 import { create } from 'zustand';
-
-
 
 /** The page on show, behind any dialog, and the record that it shows. */
 export interface Page {
@@ -27,3 +26,6 @@ export function showsLinkedScreen(): boolean {
   const { path, linkedPath } = useShownRoute.getState();
   return path === linkedPath;
 }
+
+/** Tells whether the tab around a query is the one on show. */
+export const TabShownContext = createContext<() => boolean>(() => true);

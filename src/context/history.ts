@@ -3,8 +3,6 @@ import { create } from 'zustand';
 import type { Change } from '@/db/transaction';
 import type { Message } from '@/lib/text/problem';
 
-
-
 const ITEMS_KEPT = 100;
 
 /** Takes back work that is too large to list its changes, and gives what takes that back in turn. */

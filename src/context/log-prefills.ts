@@ -3,8 +3,6 @@ import { create } from 'zustand';
 import type { EntryDraft } from '@/actions/entries';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-
-
 /** What Quick Log starts with, where a link, a widget or another app opens it. */
 export interface LogPrefill extends Partial<Pick<EntryDraft, 'trackerId' | 'note' | 'moment' | 'origin'>> {
   /** As a capture control holds it. */
@@ -15,7 +13,8 @@ export interface LogPrefill extends Partial<Pick<EntryDraft, 'trackerId' | 'note
 
 // Files don't fit in an address, and private words don't belong in the browser's history.
 const usePrefills = create<{ kept: LogPrefill[] }>(() => ({ kept: [] }));
-export const prefillOf = (key: string | undefined): LogPrefill | undefined => usePrefills.getState().kept[Number(key) - 1];
+export const prefillOf = (key: string | undefined): LogPrefill | undefined =>
+  usePrefills.getState().kept[Number(key) - 1];
 
 /** Gives the key that stands for the prefill in Quick Log's address. */
 export function keepPrefill(prefill: LogPrefill): string {

@@ -2,8 +2,6 @@ import { create } from 'zustand';
 
 import type { Message, MessageKey } from '@/lib/text/problem';
 
-
-
 export interface RunningWork {
   title: MessageKey;
   phase: MessageKey;

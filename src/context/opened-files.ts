@@ -4,8 +4,6 @@ import type { Blueprint } from '@/lib/checkins/blueprint';
 import type { Message } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-
-
 interface OpenedFile {
   /** Rises with each file, so that one opened over another starts a fresh preview. */
   revision: number;

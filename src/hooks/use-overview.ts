@@ -1,42 +1,47 @@
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { useApp, type App } from '@/context/app';
-import type { Store } from '@/db/store';
-import { watchTime } from '@/lib/time/watch';
+import { useApp } from '@/context/app';
+import type { Tracker } from '@/lib/catalog';
+import type { Problem } from '@/lib/text/problem';
 import type { Overview } from '@/lib/trackers/overview';
-import { OverviewFeed } from '@/queries/overview-feed';
+import { queryCache, type Answer } from '@/queries/cache';
+import { overviewQuery } from '@/queries/overview';
 
 import { useCalendar } from './use-calendar';
-import type { Live } from './use-live';
+import { useCatalog } from './use-catalog';
+import { useLiveQuery, type Live } from './use-live-query';
 
-type Answer<Data> = Pick<Live<Data>, 'data' | 'error' | 'retry'>;
-
-const feeds = new WeakMap<Store, OverviewFeed>();
-
-function feedOf({ store, services }: App): OverviewFeed {
-  const running = feeds.get(store);
-  if (running) return running;
-  const feed = new OverviewFeed(store);
-  feeds.set(store, feed);
-  watchTime(services, feed.keepTime);
-  return feed;
-}
-
-function useFeed<Data>(select: (overviews: ReadonlyMap<string, Overview>) => Data | undefined): Answer<Data> {
-  const feed = feedOf(useApp());
-  const calendar = useCalendar();
-  useEffect(() => feed.setCalendar(calendar), [feed, calendar]);
-  const data = useStore(feed.state, (state) => state.data && select(state.data));
-  const error = useStore(feed.state, (state) => state.error);
-  return { data, error, retry: feed.refresh };
-}
+type Loading<Data> = Omit<Live<Data>, 'last'>;
+type Results = UseQueryResult<Answer<Overview, Tracker>, Problem>[];
 
 /** One tracker's overview. A change to another tracker doesn't render its caller again. */
-export const useOverview = (trackerId: string): Overview | undefined =>
-  useFeed((overviews) => overviews.get(trackerId)).data;
+export function useOverview(tracker: Tracker): Overview | undefined {
+  const { last } = useLiveQuery(overviewQuery(tracker, useCalendar()));
+  return last?.args.id === tracker.id ? last.data : undefined;
+}
 
-export const useOverviews = (): Answer<ReadonlyMap<string, Overview>> => useFeed((overviews) => overviews);
+/** Once every overview is in, what `select` made of them stays while a new or edited tracker's is read. */
+function useEveryOverview<Data>(select: (results: Results) => Data): Loading<Data> {
+  const cache = queryCache(useApp());
+  const calendar = useCalendar();
+  const queries = useCatalog().trackers.map((tracker) => cache.optionsFor(overviewQuery(tracker, calendar)));
+  const combine = (results: Results): Omit<Loading<Data>, 'retry'> => ({
+    data: results.every(({ data }) => data) ? select(results) : undefined,
+    error: results.find(({ error }) => error)?.error ?? undefined,
+  });
+  const { data, error } = useQueries({ queries, combine }, cache.client);
+  const [last, setLast] = useState(data);
+  if (data && !shallow(data, last)) setLast(data);
+  return { data: last, error, retry: () => void cache.client.refetchQueries({ queryKey: ['overview'] }) };
+}
+
+const byTrackerId = (results: Results): ReadonlyMap<string, Overview> =>
+  new Map(results.map(({ data }) => [data!.args.id, data!.data]));
+const areIn = (): true => true;
+
+export const useOverviews = (): Loading<ReadonlyMap<string, Overview>> => useEveryOverview(byTrackerId);
 
 /** The loading and error states of a list whose rows each call `useOverview`. */
-export const useOverviewsLoaded = (): Answer<true> => useFeed(() => true);
+export const useOverviewsLoaded = (): Loading<true> => useEveryOverview(areIn);

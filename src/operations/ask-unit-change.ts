@@ -1,32 +1,11 @@
 import { ask, type Question } from '@/context/questions';
-import type { Reader } from '@/db/reader';
-import { loadLatest } from '@/db/repos/latest';
-import { loadLoggedUnits } from '@/db/repos/unit-history';
+import type { History } from '@/db/repos/unit-history';
 import type { Tracker } from '@/lib/catalog';
-import { amountIn, meantUnitId } from '@/lib/catalog/values';
+import { amountIn } from '@/lib/catalog/values';
 import type { Translate } from '@/lib/text/problem';
 import type { UnitChange } from '@/lib/units/change';
 import { formatAmount, unitLabel } from '@/lib/units/format';
 import type { AmountContext } from '@/lib/units/read-amount';
-
-interface History {
-  /** A value logged in the tracker's unit, to explain the choice with. */
-  example: number;
-  /** The other units that entries were logged in. */
-  otherUnitIds: (string | null)[];
-}
-
-/** Null where the tracker has no entries. */
-export async function loadHistory(reader: Reader, tracker: Tracker | undefined): Promise<History | null> {
-  const logged = tracker ? await loadLoggedUnits(reader, tracker.memberIds) : [];
-  if (!tracker || logged.length === 0) return null;
-  const latest = (await loadLatest(reader, [tracker])).get(tracker.id);
-  const unitIds = new Set(logged.map((written) => meantUnitId(reader.catalog, written)));
-  return {
-    example: (latest && meantUnitId(reader.catalog, latest) === tracker.unitId && latest.value) || 1,
-    otherUnitIds: [...unitIds].filter((id) => id !== tracker.unitId),
-  };
-}
 
 export function askUnitChange(
   t: Translate,

@@ -1,8 +1,6 @@
 import { translate } from '@/context/language';
 import { ask } from '@/context/questions';
 
-
-
 export async function confirmDiscard(): Promise<boolean> {
   const answer = await ask({
     title: translate('common.discard.title'),

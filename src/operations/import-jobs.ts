@@ -78,7 +78,9 @@ export async function startImport(app: App, plan: Plan): Promise<boolean> {
     return false;
   } finally {
     // Letting go of held records changes none of them, so sync wouldn't hear of it.
-    untilItWorks(() => asJob(app, { title: TAKING_BACK }, () => settleImport(app.store, show)).then(() => syncNow(app)));
+    untilItWorks(() =>
+      asJob(app, { title: TAKING_BACK }, () => settleImport(app.store, show)).then(() => syncNow(app)),
+    );
   }
 }
 

@@ -6,7 +6,6 @@ import { freeTrackerSlots } from '@/lib/purchases';
 
 import { openPurchases } from './refusals';
 
-
 /** Back, or to `otherwise` where the screen was opened by a link. */
 export function goBack(otherwise: Href = '/'): void {
   if (showsLinkedScreen()) {

@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { changeLook } from '@/actions/themes';
 import { notify, useNotice } from '@/context/notices';
 
-import { openStore } from '../../test/support/store';
+import { appWith, openStore } from '../../test/support/store';
 import { commit } from './perform';
 
 vi.mock('expo-router', () => ({ router: {} }));
@@ -12,7 +12,7 @@ test.each([
   [{ text: 'Not a picture', failure: true }, null],
   [{ text: 'Deleted Water' }, { text: 'Deleted Water' }],
 ])('after %j, an operation that succeeds quietly leaves %j', async (notice, left) => {
-  const app: any = { store: await openStore() };
+  const app = appWith(await openStore());
   notify(notice);
   await commit(app, { name: { key: 'themes.change' }, write: (tx) => changeLook(tx, { texture: 'dots' }) });
   expect(useNotice.getState().notice).toEqual(left);

@@ -3,7 +3,7 @@ import { remember } from '@/context/history';
 import { notify, useNotice } from '@/context/notices';
 import type { Transaction } from '@/db/transaction';
 import type { Message } from '@/lib/text/problem';
-import { commitShown } from '@/queries/live-reads';
+import { queryCache } from '@/queries/cache';
 
 import { showRefusal } from './refusals';
 import { offerUndo } from './undo';
@@ -24,7 +24,7 @@ export async function commit<Result>(app: App, operation: Operation<Result>): Pr
   if (changes.length === 0) return result;
   const item = { name: operation.name, changes };
   remember(item);
-  await commitShown(app.store);
+  await queryCache(app).commitShown();
   if (operation.notice) offerUndo(app, item, operation.notice(result));
   // Left in view, a first try's failure would seem to be this one's.
   else if (earlier?.failure && useNotice.getState().notice === earlier) notify(null);

@@ -6,8 +6,6 @@ import type { Billing, Products, PurchaseResult } from '@/platform/billing/types
 
 import { syncNow } from './sync';
 
-
-
 export type Outcome =
   PurchaseResult['outcome'] | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed' | 'folderFailed';
 

@@ -6,8 +6,6 @@ import { runningSync } from '@/context/sync';
 import { backupDevice } from '@/operations/backups';
 import { keepBackups } from '@/transfer/backup/keeper';
 
-
-
 /** Starts the daily backups. */
 export async function startBackups(app: App): Promise<void> {
   const { engine } = await runningSync(app);

@@ -6,8 +6,6 @@ import { Store } from '@/db/store';
 import { idMaker } from '@/lib/records/ids';
 import type { Services } from '@/platform/types';
 
-
-
 let loadingWords: Promise<void> | undefined;
 let opening: Promise<App> | undefined;
 

@@ -6,8 +6,6 @@ import { deviceName, syncNow } from '@/operations/sync';
 import { SyncEngine } from '@/sync/engine';
 import { keepInSync } from '@/sync/schedule';
 
-
-
 /** Starts sync, which then runs for as long as the app does. */
 export const startSync = perApp(async (app): Promise<void> => {
   const { store, services } = app;
@@ -27,4 +25,8 @@ export const startSync = perApp(async (app): Promise<void> => {
 /** A slow folder only delays catching up: an entry that both devices log is still one entry. */
 const LONGEST_SYNC_MS = 20_000;
 
-export const syncBriefly = (app: App): Promise<unknown> => atMost(LONGEST_SYNC_MS, startSync(app).then(() => syncNow(app)));
+export const syncBriefly = (app: App): Promise<unknown> =>
+  atMost(
+    LONGEST_SYNC_MS,
+    startSync(app).then(() => syncNow(app)),
+  );

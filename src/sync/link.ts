@@ -8,7 +8,15 @@ import type { FolderFile, SyncFolder } from '@/platform/sync-folder/types';
 
 import type { FileIndex, IntactFile } from './file-index';
 import { MAX_FILE_BYTES } from './limits';
-import { fullnessOf, packFile, unpackFile, type CodecTools, type Header, type RecordsFile, type Refusal } from './records-file';
+import {
+  fullnessOf,
+  packFile,
+  unpackFile,
+  type CodecTools,
+  type Header,
+  type RecordsFile,
+  type Refusal,
+} from './records-file';
 import type { Progress } from './status';
 
 /** What sync needs of a device. */

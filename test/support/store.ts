@@ -43,3 +43,8 @@ export async function act<Args extends unknown[], Result>(
 ) {
   return (await store.write((tx) => action(tx, ...args))).result;
 }
+
+/** An app with a store and a clock, and no device around them. */
+export function appWith(store: Store): any {
+  return { store, services: { clock: store.clock, lifecycle: { onResume: () => () => undefined } }, parts: new Map() };
+}

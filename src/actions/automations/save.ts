@@ -18,6 +18,7 @@ export async function editRule(tx: Transaction, id: string, edit: Partial<RuleFi
   return tx.update('automation', id, edit);
 }
 
-export const switchRule = (tx: Transaction, id: string, enabled: boolean): Promise<Rule> => tx.update('automation', id, { enabled });
+export const switchRule = (tx: Transaction, id: string, enabled: boolean): Promise<Rule> =>
+  tx.update('automation', id, { enabled });
 
 export const deleteRule = (tx: Transaction, id: string): Promise<void> => tx.remove('automation', [id]);

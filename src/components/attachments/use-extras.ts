@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/context/app';
-import { loadExtras } from '@/db/repos/extras';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { withChanges, type ShownExtras } from '@/lib/attachments/changes';
 import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
-import { EXTRA_TYPES, NO_CHANGES, NO_EXTRAS, type StoredExtras } from '@/lib/attachments/extras';
+import { NO_CHANGES, NO_EXTRAS, type StoredExtras } from '@/lib/attachments/extras';
+import { extrasQuery } from '@/queries/entries';
 
 import { ExtrasDraft, type DraftState } from './extras-draft';
 
@@ -25,7 +25,7 @@ export function useExtras(ownerId?: string): Extras {
   const app = useApp();
   const [draft] = useState(() => new ExtrasDraft(app));
   const state = useStore(draft.state);
-  const { data: stored = NO_EXTRAS, error } = useLive(loadExtras, [ownerId], { types: ownerId ? EXTRA_TYPES : [] });
+  const { data: stored = NO_EXTRAS, error } = useLiveQuery(extrasQuery(ownerId));
   useEffect(() => draft.open(), [draft]);
 
   const shown = withChanges(stored, state.changes);

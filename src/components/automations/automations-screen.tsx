@@ -7,15 +7,15 @@ import { Fab } from '@/components/ui/fab';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useLayout } from '@/context/layout';
-import { loadUpcoming } from '@/db/repos/reminders';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { activeRules, allRules, type Rule } from '@/lib/automations/rules';
 import { MOST_TIMES } from '@/lib/automations/schedule';
 import { isLoggable } from '@/lib/catalog/values';
 import { accessTo } from '@/lib/purchases';
 import { openNewRule } from '@/operations/automations';
 import { openNewTracker } from '@/operations/navigation';
+import { upcomingQuery } from '@/queries/automations';
 
 import { FAMILIES, familyOf, useWhereItRuns } from './families';
 import { RuleBanners } from './rule-banners';
@@ -26,7 +26,7 @@ function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
   const whereItRuns = useWhereItRuns();
   const active = activeRules(catalog);
   // Far enough to pass over a whole day that is logged already.
-  const upcoming = useLive(loadUpcoming, [active, MOST_TIMES + 1], { trackers: 'all', types: ['firing'] }).last?.data;
+  const upcoming = useLiveQuery(upcomingQuery(active, MOST_TIMES + 1)).last?.data;
   return (
     <>
       <RuleBanners active={active} />

@@ -11,9 +11,8 @@ import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { loadSpots } from '@/db/repos/spots';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { pastPlaces } from '@/lib/automations/past-places';
 import { coordinatesText, RADII, readCoordinates, toNearestMeter } from '@/lib/automations/places';
 import type { Coordinates } from '@/lib/map/camera';
@@ -22,6 +21,7 @@ import { ALL_DAYS } from '@/lib/time/days';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { formatAmount } from '@/lib/units/format';
 import { obtainPermission } from '@/operations/permissions';
+import { spotsQuery } from '@/queries/charts';
 
 import type { FormPartProps } from './types';
 
@@ -32,7 +32,7 @@ export function PlaceFields({ form, errors, set }: FormPartProps): ReactNode {
   const [locating, setLocating] = useState<'underWay' | 'failed'>();
   const [isPicking, setIsPicking] = useState(false);
   const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
-  const spots = useLive(loadSpots, [trackers, ALL_DAYS], {}).last?.data ?? [];
+  const spots = useLiveQuery(spotsQuery(trackers, ALL_DAYS)).last?.data ?? [];
   const atlas = useAtlas(true).data;
   const past = atlas ? pastPlaces(format, atlas.cities, atlas.index(spots)) : [];
   const point = readCoordinates(form.coordinates);

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { loadEntry } from '@/db/repos/logging';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeEntry } from '@/lib/entries/describe';
+import { entryQuery } from '@/queries/entries';
 
 import { EntryForm } from './entry-form';
 import { Unavailable } from './unavailable';
@@ -14,7 +14,7 @@ export function EntryEditor(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const format = useFormatContext();
   const { t, catalog } = format;
-  const { data: entry, error } = useLive(loadEntry, [id], { types: ['entry'] });
+  const { data: entry, error } = useLiveQuery(entryQuery(id));
   if (entry === undefined)
     return error && <Unavailable title={t('entries.editor.title')} text={t('common.loadFailed')} />;
 

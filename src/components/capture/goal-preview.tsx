@@ -5,10 +5,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { meetsGoal } from '@/lib/goals';
@@ -17,6 +16,7 @@ import { dayOf, inRange, type Moment } from '@/lib/time/days';
 import { rangeOf } from '@/lib/time/periods';
 import { progressParts } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
+import { seriesQuery } from '@/queries/charts';
 
 interface GoalPreviewProps {
   tracker: Tracker;
@@ -33,7 +33,7 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
   const { t } = format;
   const { today, weekStart, dayStart } = useCalendar();
   const range = rangeOf(goal.per, today, weekStart);
-  const bucket = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] }).data?.[0];
+  const bucket = useLiveQuery(seriesQuery(tracker, [range])).data?.[0];
 
   const counts = adding !== null && (!moment || inRange(dayOf(moment, dayStart), range));
   const total = (bucket?.value ?? 0) + (counts ? adding : 0);

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { loadReadingBefore } from '@/db/repos/logging';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/entries/describe';
 import { withoutCancellation } from '@/lib/numbers/precision';
 import { joinParts } from '@/lib/units/format';
+import { readingBeforeQuery } from '@/queries/entries';
 
 interface MeterRiseProps {
   tracker: Tracker;
@@ -22,7 +22,7 @@ interface MeterRiseProps {
 export function MeterRise({ tracker, reading, at, entryId }: MeterRiseProps): ReactNode {
   const format = useFormatContext();
   const { t } = format;
-  const before = useLive(loadReadingBefore, [tracker, at, entryId], { trackers: [tracker] }).last?.data;
+  const before = useLiveQuery(readingBeforeQuery(tracker, at, entryId)).last?.data;
   // Holds its room, or a centred dialog would move under the pointer when the answer comes.
   if (before === undefined) return <Banner icon="speedometer" text="…" />;
   if (before === null) return <Banner icon="speedometer" text={t('capture.meter.baseline')} />;

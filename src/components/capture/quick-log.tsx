@@ -2,11 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { prefillOf, type LogPrefill } from '@/context/log-prefills';
-import { loadLatest } from '@/db/repos/latest';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { isLoggable } from '@/lib/catalog/values';
 import { ANY_TRACKER } from '@/operations/logging';
+import { once } from '@/queries/define';
+import { latestQuery } from '@/queries/entries';
 
 import { QuickLogForm } from './quick-log-form';
 import { TrackerChoice } from './tracker-choice';
@@ -26,7 +27,7 @@ function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): React
   const { t, catalog } = useFormatContext();
   const tracker = catalog.trackerById.get(id);
   // Read afresh, since the list's copy can lag behind a save that was just made.
-  const { last, error } = useLive(loadLatest, [tracker ? [tracker] : []], {});
+  const { last, error } = useLiveQuery(once(latestQuery(tracker ? [tracker] : [])));
 
   if (!tracker) return <Unavailable />;
   if (!isLoggable(tracker)) {

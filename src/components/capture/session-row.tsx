@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
-import { loadVisit } from '@/db/repos/sessions';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { findCheckin } from '@/lib/checkins/checkins';
 import { openSession } from '@/operations/open-checkin';
+import { visitQuery } from '@/queries/checkins';
 
 /** The check-in that an entry was logged in, with its note. */
 export function SessionRow({ id }: { id: string }): ReactNode {
-  const session = useLive(loadVisit, [id], { types: ['session'] }).data?.session;
+  const session = useLiveQuery(visitQuery(id)).data?.session;
   const checkin = findCheckin(useCatalog(), session?.checkinId);
   if (!checkin || session?.deletedAt !== null) return null;
   return (

@@ -7,19 +7,20 @@ import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
-import { loadChart } from '@/db/repos/charts';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
+import type { Catalog } from '@/lib/catalog/types';
 import { chartModel } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { describePeriod } from '@/lib/charts/period-words';
 import { completeRequest } from '@/lib/charts/request';
 import { CHART_ICONS, type ChartType, type ChartView } from '@/lib/charts/types';
 import { calculationOf } from '@/lib/formulas/calculation';
-import { rangeOf, type Period } from '@/lib/time/periods';
+import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
+import { chartQuery } from '@/queries/charts';
 
 import { ChartBody } from './chart-body';
 import { useWidth } from './use-width';
@@ -87,7 +88,7 @@ function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): R
   const theme = useTheme();
   const [width, measured] = useWidth(expectedWidth);
   const [asTable, setAsTable] = useState(false);
-  const live = useLive(loadChart, [request], { trackers: request.trackers.length > 0 ? request.trackers : 'all' });
+  const live = useLiveQuery(chartQuery(request));
   // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
   const context = { ...(live.last?.args[0] ?? request), ...format, theme };
   const model = live.last && chartModel(context, live.last.data);
@@ -115,18 +116,15 @@ function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): R
   );
 }
 
+/** What a chart with these props reads. A map has no request, and nor has a chart that lacks a tracker. */
+export function requestFor(catalog: Catalog, calendar: Calendar, props: ChartProps): ChartRequest | null {
+  const { type, view, trackers, period, shift = 0, compact = false } = props;
+  return type === 'map' ? null : completeRequest(catalog, { type, view, trackers, period, shift, calendar, compact });
+}
+
 /** Any of the six charts, live, without a card or a title. */
-export function Chart({
-  type,
-  trackers,
-  period,
-  shift = 0,
-  view,
-  compact = false,
-  height,
-  expectedWidth,
-  still = false,
-}: ChartProps): ReactNode {
+export function Chart(props: ChartProps): ReactNode {
+  const { type, trackers, period, shift = 0, compact = false, height, expectedWidth, still = false } = props;
   const calendar = useCalendar();
   const format = useFormatContext();
   const { wide, textScale } = useLayout();
@@ -145,7 +143,7 @@ export function Chart({
       />
     );
   }
-  const request = completeRequest(format.catalog, { type, view, trackers, period, shift, calendar, compact });
+  const request = requestFor(format.catalog, calendar, props);
   if (!request) {
     const lack = type === 'comparison' ? 'second' : 'ever';
     return <NothingToChart type={type} trackers={trackers} lack={lack} height={plotHeight} />;

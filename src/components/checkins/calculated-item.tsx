@@ -6,14 +6,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
 import { THUMB } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { loadBackground } from '@/db/repos/form-background';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { valueWith, type Answer } from '@/lib/checkins/answers';
 import { NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { describeFormula } from '@/lib/formulas/text';
+import { formBackgroundQuery } from '@/queries/formulas';
 
 interface CalculatedItemProps {
   tracker: Tracker;
@@ -28,7 +28,7 @@ export function CalculatedItem({ tracker, answers, at }: CalculatedItemProps): R
   const { narrow } = useLayout();
   const { operands, fault, run } = calculationOf(format.catalog, tracker);
   const own = answers.flatMap(({ entry }) => entry ?? []);
-  const background = useLive(loadBackground, [operands, at, own], { trackers: [tracker] }).last?.data;
+  const background = useLiveQuery(formBackgroundQuery(operands, at, own)).last?.data;
   const result = background && run((operand) => valueWith(answers, background, operand));
   // A blank on the form needs no explaining.
   const waits = answers.some(

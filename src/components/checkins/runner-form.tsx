@@ -14,16 +14,17 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { loadLatest } from '@/db/repos/latest';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useT } from '@/hooks/use-t';
 import { describeMoment } from '@/lib/capture/moments';
 import type { Checkin, Visit } from '@/lib/checkins/checkins';
 import { deleteSessionOperation, restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
 import { openCheckinEditor } from '@/operations/open-checkin';
 import { perform } from '@/operations/perform';
+import { once } from '@/queries/define';
+import { latestQuery } from '@/queries/entries';
 
 import { AnswerItem } from './answer-item';
 import { moveThroughAnswers } from './answer-keys';
@@ -73,7 +74,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
   const { wide, dense } = useLayout();
   const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = useRunner(checkin, visit);
   const hinted = visit ? [] : answers.map(({ tracker }) => tracker);
-  const latest = useLive(loadLatest, [hinted], {}).last?.data;
+  const latest = useLiveQuery(once(latestQuery(hinted))).last?.data;
   const { t } = format;
 
   const progress = t('checkins.runner.filled', {

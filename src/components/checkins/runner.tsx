@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Unavailable } from '@/components/capture/unavailable';
-import { loadVisit } from '@/db/repos/sessions';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { visitQuery } from '@/queries/checkins';
 
 import { RunnerForm } from './runner-form';
 
@@ -19,7 +19,7 @@ export function RunCheckin(): ReactNode {
 export function PastCheckin(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, catalog } = useFormatContext();
-  const { data: visit, error } = useLive(loadVisit, [id], { types: ['session', 'entry'] });
+  const { data: visit, error } = useLiveQuery(visitQuery(id));
   if (visit === undefined)
     return error && <Unavailable title={t('checkins.past.title')} text={t('common.loadFailed')} />;
   const checkin = visit && catalog.records.checkin.get(visit.session.checkinId);

@@ -4,9 +4,10 @@ import { ListCard } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
-import { loadSessionPage, type SessionCursor, type SessionPage } from '@/db/repos/sessions';
-import { useLive } from '@/hooks/use-live';
+import type { SessionCursor, SessionPage } from '@/db/repos/sessions';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useT } from '@/hooks/use-t';
+import { sessionPageQuery } from '@/queries/checkins';
 
 export type ListedVisit = SessionPage['visits'][number];
 
@@ -23,9 +24,7 @@ const PAGE_SIZE = 20;
 export function SessionPages({ checkinId, empty, inset, children }: SessionPagesProps): ReactNode {
   const t = useT();
   const [passed, setPassed] = useState<SessionCursor[]>([]);
-  const live = useLive(loadSessionPage, [checkinId, PAGE_SIZE, passed.at(-1)], {
-    types: ['checkin', 'session', 'entry', 'attachment'],
-  });
+  const live = useLiveQuery(sessionPageQuery(checkinId, PAGE_SIZE, passed.at(-1)));
   if (live.data?.visits.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
   return (
     <Loaded live={{ ...live, data: live.last?.data }}>

@@ -1,8 +1,8 @@
-import { loadLastSessions } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { describeLastDone, isDoneToday } from '@/lib/checkins/words';
+import { lastSessionsQuery } from '@/queries/checkins';
 
 export interface LastDone {
   text: string;
@@ -16,7 +16,7 @@ const UNKNOWN: LastDone = { text: '\u00a0', today: false };
 export function useLastDone(): (checkinId: string) => LastDone {
   const format = useFormatContext();
   const calendar = useCalendar();
-  const { data } = useLive(loadLastSessions, [], { types: ['session', 'checkin'] });
+  const { data } = useLiveQuery(lastSessionsQuery());
   return (checkinId) => {
     const last = data?.get(checkinId);
     return data ? { text: describeLastDone(format, last, calendar), today: isDoneToday(last, calendar) } : UNKNOWN;

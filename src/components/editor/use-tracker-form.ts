@@ -7,7 +7,14 @@ import type { Tracker } from '@/lib/catalog';
 import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/phrases/tracker-line';
 import type { FormatContext } from '@/lib/text/format-context';
 import { checkForm, type CheckedForm } from '@/lib/tracker-form/draft';
-import { newValues, partsInForce, partsRuledOut, savedValues, type ByHand, type FormValues } from '@/lib/tracker-form/values';
+import {
+  newValues,
+  partsInForce,
+  partsRuledOut,
+  savedValues,
+  type ByHand,
+  type FormValues,
+} from '@/lib/tracker-form/values';
 
 export interface TrackerForm {
   /** The tracker being edited. */

@@ -3,15 +3,16 @@ import { useState } from 'react';
 import { createTracker, editTracker } from '@/actions/trackers';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
 import type { FieldMessages, Message } from '@/lib/text/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
 import type { UnitChange } from '@/lib/units/change';
-import { askUnitChange, loadHistory } from '@/operations/ask-unit-change';
+import { askUnitChange } from '@/operations/ask-unit-change';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
+import { unitHistoryQuery } from '@/queries/entries';
 
 import type { TrackerForm } from './use-tracker-form';
 
@@ -31,7 +32,7 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   const format = useFormatContext();
   const saving = useSave();
   const release = useLeaveGuard(form.edited);
-  const history = useLive(loadHistory, [saved], { trackers: saved && [saved] }).last?.data;
+  const history = useLiveQuery(unitHistoryQuery(saved)).last?.data;
   const [tried, setTried] = useState(false);
   const [added, setAdded] = useState<string>();
 

@@ -1,16 +1,16 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useId, useRef, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
 import type { EntryView, Listing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { EXTRA_TYPES } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { evenRows, headedRows, type RowGeometry } from '@/lib/geometry/rows';
 import type { DayRange } from '@/lib/time/days';
-import type { LiveReader } from '@/queries/live-reads';
+import type { Query } from '@/queries/define';
 
 import { STICKY } from './browser-grid';
 import { EntryList } from './entry-list';
@@ -27,8 +27,14 @@ interface EntryHistoryProps {
   header: ReactNode;
 }
 
-const loadWindow = (reader: LiveReader, entries: EntryWindow, view: EntryView): Promise<void> =>
-  entries.load(reader, view);
+/** Its answer is the window's own state, so each window has a key of its own and nothing is cached. */
+const windowQuery = (id: string, entries: EntryWindow, view: EntryView): Query => ({
+  key: ['entry window', id, view],
+  args: view,
+  reads: { trackers: [view.tracker], types: ['session', ...EXTRA_TYPES] },
+  load: (reader) => entries.load(reader, view),
+  cached: false,
+});
 
 /** A tracker's entries: a list by day on a phone, and a table in a wide window. It fills a page that doesn't scroll. */
 export function EntryHistory({ tracker, range, header }: EntryHistoryProps): ReactNode {
@@ -39,10 +45,7 @@ export function EntryHistory({ tracker, range, header }: EntryHistoryProps): Rea
   const [sort, setSort] = useState(NEWEST_FIRST);
   const [entries] = useState(() => new EntryWindow((work) => void store.read(work).catch(notifyFailure)));
   const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
-  const { error, retry } = useLive(loadWindow, [entries, view], {
-    trackers: [tracker],
-    types: ['session', ...EXTRA_TYPES],
-  });
+  const { error, retry } = useLiveQuery(windowQuery(useId(), entries, view));
 
   const reveal = (index: number): void => scroller.current?.reveal(index);
   const geometryOf = ({ total, days }: Listing): RowGeometry =>

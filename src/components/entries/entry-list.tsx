@@ -6,12 +6,12 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
-import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { describeDayHeading, describeDayTotal } from '@/lib/entries/facts';
 import { runAt, type RowGeometry } from '@/lib/geometry/rows';
+import { seriesQuery } from '@/queries/charts';
 
 import { EntryListRow } from './entry-list-row';
 import { rowAt, type EntryWindow } from './entry-window';
@@ -35,7 +35,7 @@ export function EntryList({ entries, listing, geometry }: EntryListProps): React
 
   const heldDays = days.slice(runAt(days, rows[0]?.index ?? 0), runAt(days, rows.at(-1)?.index ?? 0) + 1);
   const busyDays = heldDays.filter(({ start, end }) => end - start > 1).map(({ day }) => ({ from: day, to: day }));
-  const totals = useLive(loadSeries, [tracker, [...busyDays].reverse()], { trackers: [tracker] }).last;
+  const totals = useLiveQuery(seriesQuery(tracker, [...busyDays].reverse())).last;
   const buckets = totals?.args[0].id === tracker.id ? totals.data : [];
 
   return (

@@ -5,7 +5,7 @@ import type { Reader } from '@/db/reader';
 import { countBefore, loadRows, openListing, type EntryView, type ListedEntry, type Listing } from '@/db/repos/entries';
 import type { RowSpan } from '@/lib/geometry/rows';
 import { clamp } from '@/lib/numbers/clamp';
-import type { LiveReader } from '@/queries/live-reads';
+import type { QueryReader } from '@/queries/define';
 
 import { followSelection, NO_SELECTION, type Selection } from './selection';
 
@@ -79,7 +79,7 @@ export class EntryWindow {
   }
 
   /** Shows a view, or reads it again after a commit. */
-  async load(reader: LiveReader, view: EntryView): Promise<void> {
+  async load(reader: QueryReader, view: EntryView): Promise<void> {
     const tracker = reader.catalog.trackerById.get(view.tracker.id) ?? view.tracker;
     const listing = await openListing(reader, { ...view, tracker });
     const { listing: earlier, rows: held, visible } = this.state.getState();

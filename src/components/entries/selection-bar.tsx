@@ -8,13 +8,13 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
-import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import { describeTotals, moveTargets } from '@/lib/entries/facts';
+import { entryTotalsQuery } from '@/queries/entries';
 
 import { DOCKS, STICKY } from './browser-grid';
 import type { EntryWindow } from './entry-window';
@@ -23,7 +23,7 @@ import { useRowHeights } from './use-row-heights';
 
 function SelectionTotals({ tracker, ids }: { tracker: Tracker; ids: readonly string[] }): ReactNode {
   const format = useFormatContext();
-  const totals = useLive(loadEntryTotals, [tracker, ids], { trackers: [tracker] }).last?.data;
+  const totals = useLiveQuery(entryTotalsQuery(tracker, ids)).last?.data;
   // The count comes with the totals, so that the two never disagree while the next answer loads.
   const facts = totals ? describeTotals(format, tracker, totals) : [];
   return [format.t('table.selected', { count: totals?.entries ?? ids.length }), ...facts].join(' · ');

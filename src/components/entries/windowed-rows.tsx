@@ -1,4 +1,13 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -15,7 +24,7 @@ import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';
 import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
-import type { Live } from '@/hooks/use-live';
+import type { Live } from '@/hooks/use-live-query';
 import { useOverview } from '@/hooks/use-overview';
 import { useT } from '@/hooks/use-t';
 import { isLoggable } from '@/lib/catalog/values';
@@ -63,7 +72,7 @@ const NO_BARS = { top: 0, bottom: 0 };
 
 function NoEntries({ listing: { tracker, range } }: { listing: Listing }): ReactNode {
   const t = useT();
-  const latest = useOverview(tracker.id)?.latest;
+  const latest = useOverview(tracker)?.latest;
   if (tracker.kind === 'calculated') return null;
   const span = range.from === ALL_DAYS.from || latest === null ? 'ever' : 'period';
   return (

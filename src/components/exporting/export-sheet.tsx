@@ -10,10 +10,9 @@ import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
-import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { findCheckin, trackersOf } from '@/lib/checkins/checkins';
 import { idsOf } from '@/lib/records/version';
@@ -21,6 +20,7 @@ import type { Message } from '@/lib/text/problem';
 import { EXPORT_FORMATS, FORMAT_ICONS } from '@/operations/exporting';
 import { goBack } from '@/operations/navigation';
 import { runExport } from '@/operations/run-export';
+import { entryCountsQuery } from '@/queries/entries';
 import type { Report } from '@/transfer/report';
 import { MAX_REPORT_ROWS } from '@/transfer/report/content';
 
@@ -54,7 +54,7 @@ export function ExportSheet(): ReactNode {
   const askedIds = checkin ? idsOf(trackersOf(catalog, checkin)) : asked.tracker && [asked.tracker];
   const startsTicked = ({ id, kind }: Tracker): boolean => (askedIds ? askedIds.includes(id) : kind !== 'connected');
   const trackers = offered.filter((tracker) => ticks[tracker.id] ?? startsTicked(tracker));
-  const counted = useLive(loadEntryCounts, [catalog.trackers, range], { trackers: 'all' });
+  const counted = useLiveQuery(entryCountsQuery(catalog.trackers, range));
   const counts = counted.last?.data;
   const entries = sum(trackers, ({ id }) => counts?.get(id));
   const isReady = trackers.length > 0 && range.from <= range.to;

@@ -46,7 +46,7 @@ function Reason({ tracker, reason }: { tracker: Tracker; reason: Message }): Rea
 export function FormulaCard({ tracker }: { tracker: Tracker }): ReactNode {
   const format = useFormatContext();
   const { wide, textScale } = useLayout();
-  const headline = useOverview(tracker.id)?.headline;
+  const headline = useOverview(tracker)?.headline;
   if (!headline) return null;
   const { t } = format;
   const { result, inputs } = headline;

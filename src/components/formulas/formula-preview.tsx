@@ -5,14 +5,14 @@ import { Figure } from '@/components/ui/figure';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { loadHeadlines } from '@/db/repos/formulas';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { themedStyles } from '@/hooks/use-theme';
 import { aggregateParts } from '@/lib/entries/describe';
 import { resultNumber, type Result } from '@/lib/formulas/calculation';
 import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { headlinesQuery } from '@/queries/formulas';
 
 import { InputRow } from './input-row';
 
@@ -23,7 +23,7 @@ export function FormulaPreview({ checked, compact }: { checked: CheckedForm; com
   const { t } = format;
   const tracker = previewOf(checked);
   const formulas = checked.problems.formula ? [] : [{ id: tracker.id, name: '', formula: tracker.formula }];
-  const headline = useLive(loadHeadlines, [formulas], { trackers: 'all' }).last?.data.at(0);
+  const headline = useLiveQuery(headlinesQuery(formulas)).last?.data.at(0);
   const result: Result = headline?.result ?? { key: 'formulas.previewHint' };
   const parts = aggregateParts(previewFormat(format, checked), tracker, resultNumber(result));
   const caption = typeof result === 'number' ? t('formulas.latestResult') : t(result.key, result.params);

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 
 import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { loadPeriodInputs } from '@/db/repos/period-inputs';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { wordedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';
 import { measureOf } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 import { openTracker } from '@/operations/open-tracker';
+import { periodInputsQuery } from '@/queries/formulas';
 
 import { InputRow } from './input-row';
 
@@ -26,7 +26,7 @@ interface PeriodInputsProps {
 /** Stands where other trackers list their entries, and leads to those of each input. */
 export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps): ReactNode {
   const { t, catalog } = useFormatContext();
-  const inputs = useLive(loadPeriodInputs, [tracker, days ?? range], { trackers: [tracker] }).last?.data ?? [];
+  const inputs = useLiveQuery(periodInputsQuery(tracker, days ?? range)).last?.data ?? [];
   if (inputs.length === 0) return null;
   const takenAs = ({ reference, use }: InputReading): string => {
     const input = catalog.trackerById.get(reference.trackerId);

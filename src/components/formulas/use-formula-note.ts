@@ -9,7 +9,7 @@ import { describeState } from '@/lib/formulas/describe';
 export function useFormulaNote(tracker: Tracker): string | undefined {
   const format = useFormatContext();
   const calendar = useCalendar();
-  const headline = useOverview(tracker.id)?.headline;
+  const headline = useOverview(tracker)?.headline;
   if (typeof headline?.result !== 'number') return headline && describeState(format, headline, calendar);
   return format.t('formulas.latest', { value: describeAggregate(format, tracker, headline.result) });
 }

@@ -7,15 +7,15 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { loadSpots } from '@/db/repos/spots';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
 import type { DayRange } from '@/lib/time/days';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openTrackerEditor } from '@/operations/navigation';
+import { spotsQuery } from '@/queries/charts';
 
 import { SpotMap } from './spot-map';
 import { useAtlas } from './use-atlas';
@@ -39,7 +39,7 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
   const mapped = trackers.length > 0 ? trackers : trackersOnShow(catalog, showHidden);
-  const live = useLive(loadSpots, [mapped, range], { trackers: mapped, types: ['place'] });
+  const live = useLiveQuery(spotsQuery(mapped, range));
   // A map that was asked for loads beside its query. A card waits to know that it has places.
   const atlas = useAtlas(live.data ? live.data.length > 0 : !look.compact);
 

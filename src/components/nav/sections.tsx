@@ -2,8 +2,8 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { TabShownContext } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
-import { TabShownContext } from '@/queries/live-reads';
 
 import { TabBar } from './tab-bar';
 

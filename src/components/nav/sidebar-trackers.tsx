@@ -45,7 +45,7 @@ function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): React
   const styles = useStyles();
   const format = useFormatContext();
   const calendar = useCalendar();
-  const overview = useOverview(tracker.id);
+  const overview = useOverview(tracker);
   const shown = useCurrentPage(({ id }) => id === tracker.id);
   const value = overview && joinParts(describeOverview(format, tracker, overview, calendar).value);
   return (

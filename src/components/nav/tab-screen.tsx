@@ -27,7 +27,17 @@ function HeaderButtons(): ReactNode {
 /** One of the four tabs, whose header has the search and menu buttons on a phone. */
 export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
   const { wide } = useLayout();
-  return <Screen {...props} actions={<>{actions}{!wide && <HeaderButtons />}</>} />;
+  return (
+    <Screen
+      {...props}
+      actions={
+        <>
+          {actions}
+          {!wide && <HeaderButtons />}
+        </>
+      }
+    />
+  );
 }
 
 // Takes back the header's gap, so that a button before these is as near as they are to each other.

@@ -4,15 +4,16 @@ import { create } from 'zustand';
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { searchEntries } from '@/db/repos/search';
-import { searchSessions } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useOverviews } from '@/hooks/use-overview';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
 import type { Problem } from '@/lib/text/problem';
 import { trackersOnShow } from '@/lib/trackers/groups';
+import { sessionSearchQuery } from '@/queries/checkins';
+import { once } from '@/queries/define';
+import { entrySearchQuery } from '@/queries/entries';
 
 import { answer } from './providers';
 import { MOST_NOTES } from './providers/checkins';
@@ -52,9 +53,9 @@ export function useAnswers(line: string): Answers {
   const trackers = trackersOnShow(format.catalog, showHidden);
   const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
   // Only typing searches again: a save from here would otherwise wait for a search of every note.
-  const found = useLive(searchEntries, [query, trackerIds, MOST_ENTRIES], {});
+  const found = useLiveQuery(once(entrySearchQuery(query, trackerIds, MOST_ENTRIES)));
   const entries = found.last?.data ?? [];
-  const noted = useLive(searchSessions, [query, MOST_NOTES], { types: ['session'] });
+  const noted = useLiveQuery(sessionSearchQuery(query, MOST_NOTES));
   const sessions = noted.last?.data ?? [];
   const readings = dates ? readLogLine(query, { ...format, clock: app.services.clock, dates }) : [];
 

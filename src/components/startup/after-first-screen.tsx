@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
-import { forgetReadAhead } from '@/queries/read-ahead';
 
 import { deferred, partsSettled } from './deferred';
 
@@ -13,10 +12,7 @@ export function AfterFirstScreen(): ReactNode {
   const [due, setDue] = useState(false);
   useEffect(() => {
     const afterFrame = (then: () => void): void => void requestAnimationFrame(() => setTimeout(then));
-    const onceAnswered = async (): Promise<void> => {
-      forgetReadAhead();
-      afterFrame(() => afterFrame(() => setDue(true)));
-    };
+    const onceAnswered = async (): Promise<void> => afterFrame(() => afterFrame(() => setDue(true)));
     void partsSettled().then(() => afterFrame(() => void store.read(onceAnswered)));
   }, [store]);
   return due && <Hosts />;

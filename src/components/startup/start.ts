@@ -2,21 +2,20 @@ import { ExpoRoot, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Svg from 'react-native-svg';
 
-import { queriesOf } from '@/components/dashboard/card-queries';
+import { CARD_BODIES } from '@/components/dashboard/bodies';
 import { pageToResume } from '@/components/nav/current-page';
 import { loadFont } from '@/components/ui/font';
 import { loadIcons } from '@/components/ui/icon';
 import type { App } from '@/context/app';
 import { useLocale } from '@/context/language';
 import { PERIOD, readPreference, SHOW_HIDDEN } from '@/context/preferences';
-import { loadOverviews } from '@/db/repos/overview';
-import type { Store } from '@/db/store';
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import { shownCards } from '@/lib/dashboard/cards';
 import { calendarNow } from '@/lib/time/calendar';
 import type { Services } from '@/platform/types';
-import { query, readAhead } from '@/queries/read-ahead';
+import { queryCache } from '@/queries/cache';
+import { overviewQuery } from '@/queries/overview';
 import { loadWords, openApp } from '@/runtime/open-app';
 
 import { loadParts } from './deferred';
@@ -29,13 +28,14 @@ const startsOnDashboard = (): boolean => (pageToResume() ?? '/') === '/';
 /** A module runs when it is first named. These are the first screen's slowest, and SQLite is still opening. */
 const runSlowModules = (): unknown[] => [EMPTY_CATALOG, ExpoRoot, Stack, Tabs, Svg, chartModel];
 
-function readFirstScreen(store: Store): void {
-  const { catalog } = store;
-  const calendar = calendarNow(catalog, store.clock, useLocale.getState());
+function prefetchFirstScreen(app: App): void {
+  const { catalog, clock } = app.store;
+  const calendar = calendarNow(catalog, clock, useLocale.getState());
+  const page = { catalog, calendar, period: readPreference(PERIOD) };
   const cards = startsOnDashboard() ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
-  void readAhead(store, [
-    ...cards.flatMap((card) => queriesOf(card, catalog, readPreference(PERIOD), calendar)),
-    query(loadOverviews, catalog.trackers, calendar),
+  void queryCache(app).prefetch([
+    ...cards.flatMap((card) => CARD_BODIES[card.variant].query(card, page) ?? []),
+    ...catalog.trackers.map((tracker) => overviewQuery(tracker, calendar)),
   ]);
 }
 
@@ -49,6 +49,6 @@ async function prepareToDraw(services: Services): Promise<void> {
 export async function start(services: Services): Promise<App> {
   await services.database.reserve?.();
   const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
-  readFirstScreen(app.store);
+  prefetchFirstScreen(app);
   return app;
 }

@@ -5,16 +5,17 @@ import { ListCard, PAST_ICON } from '@/components/ui/card';
 import { Loaded } from '@/components/ui/loaded';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
-import { loadDeletedPage, type DeletedCursor } from '@/db/repos/deleted';
+import type { DeletedCursor } from '@/db/repos/deleted';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useT } from '@/hooks/use-t';
 import { describeEntry } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
 import { clipped } from '@/lib/text/letters';
 import { dayOf } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
+import { deletedPageQuery } from '@/queries/deleted';
 
 import { DeletedRow } from './deleted-row';
 
@@ -52,7 +53,7 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
 export function DeletedEntries({ total }: { total: number }): ReactNode {
   const t = useT();
   const [passed, setPassed] = useState<DeletedCursor[]>([]);
-  const live = useLive(loadDeletedPage, [PAGE_SIZE, passed.at(-1)], { trackers: 'all', types: ['session'] });
+  const live = useLiveQuery(deletedPageQuery(PAGE_SIZE, passed.at(-1)));
   if (live.data?.entries.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
 
   return (

@@ -10,16 +10,15 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { countDeletedEntries } from '@/db/repos/deleted';
-import { loadEntryCounts } from '@/db/repos/entry-counts';
-import { countDeletedCheckins } from '@/db/repos/sessions';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
 import { eraseIfSure } from '@/operations/erase';
 import { restoreTrackerOperation } from '@/operations/trackers';
+import { deletedCheckinCountQuery, deletedEntryCountQuery } from '@/queries/deleted';
+import { entryCountsQuery } from '@/queries/entries';
 
 import { DeletedEntries } from './deleted-entries';
 import { DeletedRow } from './deleted-row';
@@ -29,7 +28,7 @@ function DeletedTrackers(): ReactNode {
   const { clock } = useServices();
   const { today } = useCalendar();
   const latestFirst = [...catalog.deletedTrackers].sort((a, b) => b.deletedAt! - a.deletedAt!);
-  const counts = useLive(loadEntryCounts, [latestFirst], { trackers: latestFirst }).last?.data;
+  const counts = useLiveQuery(entryCountsQuery(latestFirst)).last?.data;
   return (
     <Section title={t('common.pages.trackers')}>
       <ListCard inset={PAST_ICON}>
@@ -62,8 +61,8 @@ export function DeletedScreen(): ReactNode {
   const app = useApp();
   const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
-  const checkinCount = useLive(countDeletedCheckins, [], { types: ['checkin', 'session'] });
-  const entryCount = useLive(countDeletedEntries, [], { trackers: 'all', types: ['session'] });
+  const checkinCount = useLiveQuery(deletedCheckinCountQuery());
+  const entryCount = useLiveQuery(deletedEntryCountQuery());
   const hasTrackers = catalog.deletedTrackers.length > 0;
   const hasAny = hasTrackers || Boolean(checkinCount.data) || Boolean(entryCount.data);
 

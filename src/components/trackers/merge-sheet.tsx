@@ -11,14 +11,14 @@ import { choiceOf } from '@/components/ui/picker';
 import { RadioList } from '@/components/ui/radio-list';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
-import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useSave } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
 import { describeTracker } from '@/lib/trackers/describe';
 import { mergeCandidates, mergeCaution, mergeProblem, twinOf } from '@/lib/trackers/merging';
 import { goBack } from '@/operations/navigation';
+import { entryCountsQuery } from '@/queries/entries';
 
 const close = (): void => goBack('/trackers');
 
@@ -31,7 +31,7 @@ interface SurvivorChoiceProps {
 function SurvivorChoice({ pair, kept, onChange }: SurvivorChoiceProps): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
-  const counts = useLive(loadEntryCounts, [pair], { trackers: pair }).data;
+  const counts = useLiveQuery(entryCountsQuery(pair)).data;
   const count = counts && sum(counts.values());
   const other = kept === pair[0] ? pair[1] : pair[0];
   const caution = counts?.get(other.id) ? mergeCaution(catalog, kept, other) : undefined;

@@ -10,13 +10,13 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
-import { loadSeries } from '@/db/repos/series';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
 import type { DayRange } from '@/lib/time/days';
 import { periodFigures } from '@/lib/trackers/period-figures';
+import { seriesQuery } from '@/queries/charts';
 
 const MOST_ON_A_PHONE_LINE = 3;
 
@@ -34,9 +34,9 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const { wide } = useLayout();
   const inPicture = useInPicture();
   // The last figures stay until the next arrive, a frame later, so that nothing under them jumps.
-  const { last, error, retry } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
+  const { last, error, retry } = useLiveQuery(seriesQuery(tracker, [range]));
   const shown = last?.args[0] ?? tracker;
-  const latest = useOverview(shown.id)?.latest ?? null;
+  const latest = useOverview(shown)?.latest ?? null;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
   // On screen the entries below say that the period is empty. In a picture, or for a formula, only the chart can.

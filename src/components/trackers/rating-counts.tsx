@@ -5,15 +5,15 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { loadBins } from '@/db/repos/distributions';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { NO_NUMBER } from '@/lib/entries/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import type { DayRange } from '@/lib/time/days';
+import { binsQuery } from '@/queries/charts';
 
 /** How often each number of stars was given. */
 export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
@@ -21,7 +21,7 @@ export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayR
   const styles = useStyles();
   const theme = useTheme();
   const binning = { start: 1, step: 1, count: starsOf(tracker) };
-  const { last, error } = useLive(loadBins, [tracker, range, binning], { trackers: [tracker] });
+  const { last, error } = useLiveQuery(binsQuery(tracker, range, binning));
   const bins = error ? undefined : last?.data;
   return (
     <Row wrap gap="sm">

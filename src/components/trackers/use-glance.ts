@@ -39,7 +39,7 @@ export interface Glance extends Overview {
 export function useGlance(tracker: Tracker): Glance | undefined {
   const format = useFormatContext();
   const calendar = useCalendar();
-  const overview = useOverview(tracker.id);
+  const overview = useOverview(tracker);
   const stale = useIsStale(tracker.id);
   if (!overview) return undefined;
   const { t } = format;

@@ -8,11 +8,10 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { useLayout } from '@/context/layout';
-import { loadLoggedUnits } from '@/db/repos/unit-history';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useSave } from '@/hooks/use-save';
 import type { Stored } from '@/lib/records';
 import { changedFields } from '@/lib/records/changed-fields';
@@ -21,6 +20,7 @@ import { readUnitValues, unitValues, type UnitValues } from '@/lib/units/unit-fo
 import { usageOf } from '@/lib/units/usage';
 import { askResize } from '@/operations/ask-resize';
 import { goBack } from '@/operations/navigation';
+import { loggedUnitsQuery } from '@/queries/entries';
 
 import { UnitFields } from './unit-fields';
 
@@ -32,7 +32,7 @@ function UnitEditor({ saved }: { saved?: Stored<'unit'> }): ReactNode {
   const { t, catalog } = format;
   const { save, errors, failure, clear } = useSave();
   const [byHand, setByHand] = useState<Partial<UnitValues>>({});
-  const logged = useLive(loadLoggedUnits, [], { trackers: 'all' }).data;
+  const logged = useLiveQuery(loggedUnitsQuery()).data;
 
   const [untouched, values] = [unitValues(saved, {}, format), unitValues(saved, byHand, format)];
   const { draft, unread } = readUnitValues(values, format);

@@ -7,18 +7,18 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Loaded } from '@/components/ui/loaded';
 import { Section } from '@/components/ui/section';
-import { loadLoggedUnits } from '@/db/repos/unit-history';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { describeUnit, describeUsage } from '@/lib/units/describe';
 import { PRESET_UNITS } from '@/lib/units/presets';
 import type { Unit } from '@/lib/units/types';
 import { managedUnits, usageOf } from '@/lib/units/usage';
+import { loggedUnitsQuery } from '@/queries/entries';
 
 function UnitList({ units }: { units: Unit[] }): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
-  const live = useLive(loadLoggedUnits, [], { trackers: 'all' });
+  const live = useLiveQuery(loggedUnitsQuery());
   return (
     <Loaded live={live}>
       {(logged) => (

@@ -15,12 +15,12 @@ import { useServices } from '@/context/app';
 import { notify, notifyFailure } from '@/context/notices';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import { findSubject, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
 import { WIDGET_RADIUS, WIDGET_SIZES, type WidgetSize } from '@/lib/surfaces/tree';
 import { mix } from '@/lib/theme/contrast';
-import { loadWidget } from '@/runtime/widgets/load-widget';
+import { widgetQuery } from '@/runtime/widgets/load-widget';
 
 import { WidgetView } from './widget-view';
 
@@ -35,10 +35,7 @@ function Preview({ kind, size, subject }: WidgetProps & { subject: SubjectWithTr
   const format = useFormatContext();
   const calendar = useCalendar();
   const [width, measured] = useWidth();
-  const live = useLive(loadWidget, [kind, subject, calendar], {
-    trackers: 'all',
-    types: ['checkin', 'session', 'place'],
-  });
+  const live = useLiveQuery(widgetQuery(kind, subject, calendar));
   const widget = live.last?.data;
   const atlas = useAtlas(widget?.needsAtlas === true);
   const isReady = widget && (atlas.data || !widget.needsAtlas) && width > 0;

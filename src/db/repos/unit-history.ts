@@ -1,6 +1,10 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog';
+import { meantUnitId } from '@/lib/catalog/values';
 import type { LoggedUnit } from '@/lib/units/usage';
+
+import { loadLatest } from './latest';
 
 // Entries in Recently Deleted count throughout, since they can come back.
 
@@ -33,4 +37,23 @@ export function loadLoggedUnits(
      WHERE tracker_id ${IN_LIST} AND deleted_at IS NOT NULL GROUP BY tracker_id, unit_id`,
     [ids, ids],
   );
+}
+
+export interface History {
+  /** A value logged in the tracker's unit, to explain the choice with. */
+  example: number;
+  /** The other units that entries were logged in. */
+  otherUnitIds: (string | null)[];
+}
+
+/** Null where the tracker has no entries. */
+export async function loadHistory(reader: Reader, tracker: Tracker | undefined): Promise<History | null> {
+  const logged = tracker ? await loadLoggedUnits(reader, tracker.memberIds) : [];
+  if (!tracker || logged.length === 0) return null;
+  const latest = (await loadLatest(reader, [tracker])).get(tracker.id);
+  const unitIds = new Set(logged.map((written) => meantUnitId(reader.catalog, written)));
+  return {
+    example: (latest && meantUnitId(reader.catalog, latest) === tracker.unitId && latest.value) || 1,
+    otherUnitIds: [...unitIds].filter((id) => id !== tracker.unitId),
+  };
 }

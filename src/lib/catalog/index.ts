@@ -22,8 +22,6 @@ export const EMPTY_CATALOG: Catalog = {
   dayStart: 0,
 };
 
-const SHAPES_TRACKERS: ResidentType[] = ['tracker', 'connectedTracker', 'option', 'merge', 'position'];
-
 function trackerLists(
   records: ResidentRecords,
   previous: Catalog,
@@ -33,11 +31,11 @@ function trackerLists(
     const before = previous.trackerById.get(tracker.id);
     return before && dequal(before, tracker) ? before : tracker;
   });
-  return {
-    trackers: all.filter((tracker) => tracker.deletedAt === null),
-    deletedTrackers: all.filter((tracker) => tracker.deletedAt !== null),
-    trackerById: new Map(all.flatMap((tracker) => tracker.memberIds.map((id) => [id, tracker] as const))),
-  };
+  const trackers = all.filter((tracker) => tracker.deletedAt === null);
+  const deletedTrackers = all.filter((tracker) => tracker.deletedAt !== null);
+  if (dequal([trackers, deletedTrackers], [previous.trackers, previous.deletedTrackers])) return previous;
+  const trackerById = new Map(all.flatMap((tracker) => tracker.memberIds.map((id) => [id, tracker] as const)));
+  return { trackers, deletedTrackers, trackerById };
 }
 
 /** The catalog after these versions were written. */
@@ -53,7 +51,7 @@ export function catalogWith(catalog: Catalog, written: ReadonlyMap<ResidentType,
   }
   return {
     ...catalog,
-    ...(SHAPES_TRACKERS.some((type) => written.has(type)) && trackerLists(records, catalog)),
+    ...trackerLists(records, catalog),
     ...(written.has('unit') && { units: createUnitTable([...records.unit.values()]) }),
     ...(written.has('relabel') && { relabels: living(records, 'relabel').sort((a, b) => a.before - b.before) }),
     records,

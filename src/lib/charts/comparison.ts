@@ -10,7 +10,17 @@ import { drawColumns, type Panel } from './column-plot';
 import type { ChartContext, ChartModel } from './model';
 import { colorApartFrom } from './shades';
 import { timeTicks, type Timeline } from './timeline';
-import { axisNotes, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, nameWithUnit, partialRemark } from './words';
+import {
+  axisNotes,
+  bucketName,
+  bucketValue,
+  entriesOf,
+  extremesOf,
+  leftOutNotes,
+  measureNote,
+  nameWithUnit,
+  partialRemark,
+} from './words';
 
 export interface ComparisonData {
   timeline: Timeline;

@@ -8,7 +8,16 @@ import { drawCalendar, type Cell } from './calendar-plot';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
 import { hasPicks, pickColor, topPick } from './picks';
 import { shadesOf, solidPaint } from './shades';
-import { blankOf, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+import {
+  blankOf,
+  bucketName,
+  bucketValue,
+  entriesOf,
+  extremesOf,
+  leftOutNotes,
+  measureNote,
+  partialRemark,
+} from './words';
 
 export interface HeatmapData {
   days: Bucket[];

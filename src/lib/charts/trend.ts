@@ -8,12 +8,31 @@ import { capitalised } from '@/lib/text/letters';
 import { describeGoal } from '@/lib/trackers/describe';
 
 import { valueAxis } from './axis';
-import { axisRulesFor, bucketSeries, categoriesOf, categoryLegend, partialLegend, stacked, stopsOf, valuesIn } from './bucket-series';
+import {
+  axisRulesFor,
+  bucketSeries,
+  categoriesOf,
+  categoryLegend,
+  partialLegend,
+  stacked,
+  stopsOf,
+  valuesIn,
+} from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
 import type { ChartContext, ChartModel, LegendItem } from './model';
 import { hasPicks } from './picks';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
-import { axisNotes, bucketName, bucketValue, daysName, entriesOf, extremesOf, leftOutNotes, measureNote, partialRemark } from './words';
+import {
+  axisNotes,
+  bucketName,
+  bucketValue,
+  daysName,
+  entriesOf,
+  extremesOf,
+  leftOutNotes,
+  measureNote,
+  partialRemark,
+} from './words';
 
 export interface TrendData {
   timeline: Timeline;

@@ -1,7 +1,21 @@
 import type { ParsedComponents } from 'chrono-node';
 
 import type { FormatContext } from '@/lib/text/format-context';
-import { DAY, dayFromDate, dayOf, HOUR, MINUTE, momentAt, momentNow, momentOfWallTime, noonOf, wallTime, weekdayOf, type Day, type Moment } from '@/lib/time/days';
+import {
+  DAY,
+  dayFromDate,
+  dayOf,
+  HOUR,
+  MINUTE,
+  momentAt,
+  momentNow,
+  momentOfWallTime,
+  noonOf,
+  wallTime,
+  weekdayOf,
+  type Day,
+  type Moment,
+} from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 
 import type { readDate } from './log-dates';

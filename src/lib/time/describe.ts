@@ -5,8 +5,6 @@ import { dayOf, type Day, type Moment } from './days';
 import { formatDay, formatDayNear, formatTime } from './format';
 import type { Calendar } from './periods';
 
-
-
 /** "Today", "Yesterday", "Monday" or "Oct 12". */
 export function describeDay({ t, locale }: Pick<FormatContext, 't' | 'locale'>, day: Day, today: Day): string {
   if (day === today) return t('common.today');

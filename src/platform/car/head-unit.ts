@@ -1,5 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { GridTemplate, HybridAutoPlay, InformationTemplate, setIconFont, type AutoImage } from '@iternio/react-native-auto-play';
+import {
+  GridTemplate,
+  HybridAutoPlay,
+  InformationTemplate,
+  setIconFont,
+  type AutoImage,
+} from '@iternio/react-native-auto-play';
 
 import { knownIcon } from '@/constants/icons';
 

@@ -1,4 +1,18 @@
-import { aggregateGroupByPeriod, getGrantedPermissions, getSdkStatus, initialize, readRecords, requestPermission, SdkAvailabilityStatus, SleepStageType, type AggregateResult, type AggregateResultRecordType, type ReadRecordsOptions, type RecordResult, type RecordType } from 'react-native-health-connect';
+import {
+  aggregateGroupByPeriod,
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  readRecords,
+  requestPermission,
+  SdkAvailabilityStatus,
+  SleepStageType,
+  type AggregateResult,
+  type AggregateResultRecordType,
+  type ReadRecordsOptions,
+  type RecordResult,
+  type RecordType,
+} from 'react-native-health-connect';
 
 import { sleepHoursByDay, stretchBetween, stretchOfDays, stretchOfNights, type Stretch } from '@/lib/sources/daily';
 import { Problem } from '@/lib/text/problem';

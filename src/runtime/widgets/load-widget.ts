@@ -18,6 +18,7 @@ import { trendLayout } from '@/lib/surfaces/layouts/trend';
 import { EVERYTHING, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
 import type { WidgetLayout, WidgetSize } from '@/lib/surfaces/tree';
 import type { Calendar } from '@/lib/time/periods';
+import { defineQuery } from '@/queries/define';
 
 /** A widget's data, ready to be laid out in any size and theme without holding the database. */
 interface LoadedWidget {
@@ -85,3 +86,9 @@ export async function loadWidget(
   const lack = kind === 'checkin' ? 'checkins' : 'trackers';
   return { layout: (context) => blankLayout(context, subjectsOf(context, kind).length > 0 ? 'gone' : lack) };
 }
+
+/** For the gallery, which shows each widget live. */
+export const widgetQuery = defineQuery('widget', loadWidget, {
+  trackers: 'all',
+  types: ['checkin', 'session', 'place'],
+});

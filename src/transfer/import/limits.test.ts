@@ -5,7 +5,14 @@ import { expect, test } from 'vitest';
 import { Problem } from '@/lib/text/problem';
 
 import { importAfresh } from '../../../test/support/importing';
-import { MAX_ENTRIES, MAX_FILE_MEGABYTES, MAX_LINE_LENGTH, MAX_TRACKERS, MAX_UNPACKED_MEGABYTES, MEGABYTE } from './limits';
+import {
+  MAX_ENTRIES,
+  MAX_FILE_MEGABYTES,
+  MAX_LINE_LENGTH,
+  MAX_TRACKERS,
+  MAX_UNPACKED_MEGABYTES,
+  MEGABYTE,
+} from './limits';
 import { openImportFile } from './open';
 import { countAdded } from './outcome';
 

@@ -3,7 +3,17 @@ import { Problem } from '@/lib/text/problem';
 import { OPTIONS } from '@/lib/trackers/rules';
 import type { Progress } from '@/transfer/progress';
 
-import { DURATION, FRACTION, HEX_COLOR, IN_PARTS, isBlank, looseKey, readAnswer, readScore, splitNumber } from './cells';
+import {
+  DURATION,
+  FRACTION,
+  HEX_COLOR,
+  IN_PARTS,
+  isBlank,
+  looseKey,
+  readAnswer,
+  readScore,
+  splitNumber,
+} from './cells';
 import { noteStep, type Climb } from './climb';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';

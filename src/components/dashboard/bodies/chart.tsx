@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chart } from '@/components/charts/chart';
+import { Chart, requestFor } from '@/components/charts/chart';
 import { useDeferredLoaded } from '@/components/startup/deferred';
 import { Figure } from '@/components/ui/figure';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/context/layout';
-import { loadSeries } from '@/db/repos/series';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { showsFigures } from '@/lib/charts/types';
 import { chartOf } from '@/lib/dashboard/card-chart';
+import type { ShownCard } from '@/lib/dashboard/cards';
 import { measuredParts } from '@/lib/dashboard/words';
 import { capitalised } from '@/lib/text/letters';
 import type { DayRange } from '@/lib/time/days';
+import { chartQuery, seriesQuery } from '@/queries/charts';
+import type { Query } from '@/queries/define';
 
 import { CardHeader, Passive } from './parts';
-import type { CardBodyProps } from './types';
+import type { CardBodyProps, CardPage } from './types';
 
 const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
 const MAP_HEIGHTS = { narrow: 200, wide: 204 };
@@ -29,7 +31,7 @@ const WIDTH_FOR_LARGE_TOTAL = 400;
 
 function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRange; room: number }): ReactNode {
   const format = useFormatContext();
-  const { data } = useLive(loadSeries, [tracker, [range]], { trackers: [tracker] });
+  const { data } = useLiveQuery(seriesQuery(tracker, [range]));
   const value = data?.[0].value ?? null;
   if (value === null) return null;
   return (
@@ -40,6 +42,15 @@ function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRan
       />
     </Passive>
   );
+}
+
+export function chartCardQuery(card: ShownCard, { catalog, calendar, period }: CardPage): Query | undefined {
+  const request = requestFor(catalog, calendar, {
+    ...chartOf(card, period, calendar),
+    trackers: card.trackers,
+    compact: true,
+  });
+  return request ? chartQuery(request) : undefined;
 }
 
 export function ChartCardBody({ card, period: pagePeriod, width, still }: CardBodyProps): ReactNode {

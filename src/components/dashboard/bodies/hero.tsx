@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useStreak } from '@/components/charts/use-streak';
 import { Loaded } from '@/components/ui/loaded';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -9,6 +8,7 @@ import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useOverviews } from '@/hooks/use-overview';
 import { useTheme } from '@/hooks/use-theme';
 import { tallyToday } from '@/lib/dashboard/today';
@@ -17,6 +17,7 @@ import { formatDay } from '@/lib/time/format';
 
 import { DayDots } from './day-dots';
 import { CardColumn, Passive } from './parts';
+import { streakCardQuery } from './streak';
 import type { CardBodyProps } from './types';
 
 const SHADE = 'rgba(8, 15, 40, 0.24)';
@@ -25,12 +26,12 @@ const WIDTH_FOR_LARGE_TYPE = 300;
 const LEAST_PANE_WIDTH = 104;
 const HEIGHT_FOR_DOTS = 200;
 
-export function HeroCardBody({ width, height }: CardBodyProps): ReactNode {
+export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode {
   const theme = useTheme();
   const { t, locale, catalog } = useFormatContext();
   const { today } = useCalendar();
   const { textScale } = useLayout();
-  const streaks = useStreak(null);
+  const streaks = useLiveQuery(streakCardQuery(card, { calendar: useCalendar() }));
   const overviews = useOverviews();
   const data = streaks.data &&
     overviews.data && { streak: streaks.data, ...tallyToday(catalog.trackers, overviews.data) };

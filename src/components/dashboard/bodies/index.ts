@@ -1,16 +1,20 @@
 import type { ComponentType } from 'react';
 
-import type { CardVariant } from '@/lib/dashboard/cards';
+import type { CardVariant, ShownCard } from '@/lib/dashboard/cards';
+import { lastSessionsQuery } from '@/queries/checkins';
+import type { Query } from '@/queries/define';
 
-import { ChartCardBody } from './chart';
+import { ChartCardBody, chartCardQuery } from './chart';
 import { CheckinCardBody } from './checkin';
 import { HeroCardBody } from './hero';
-import { StreakCardBody } from './streak';
-import { SummaryCardBody } from './summary';
-import type { CardBodyProps } from './types';
+import { StreakCardBody, streakCardQuery } from './streak';
+import { SummaryCardBody, summaryCardQuery } from './summary';
+import type { CardBodyProps, CardPage } from './types';
 
 interface CardBody {
   Content: ComponentType<CardBodyProps>;
+  /** The query that `Content` waits for, which a start runs while the shell is still being drawn. */
+  query(card: ShownCard, page: CardPage): Query | undefined;
   /** The least height of its card. */
   height: { narrow: number; wide: number };
   /** On the tint's gradient, in place of a plain card. */
@@ -21,10 +25,10 @@ const TILE = { narrow: 160, wide: 182 };
 const PANEL = { narrow: 270, wide: 316 };
 
 export const CARD_BODIES: Record<CardVariant, CardBody> = {
-  hero: { Content: HeroCardBody, height: { ...TILE, narrow: TILE.wide }, loud: true },
-  summary: { Content: SummaryCardBody, height: TILE },
-  streak: { Content: StreakCardBody, height: TILE },
-  checkin: { Content: CheckinCardBody, height: { ...TILE, narrow: TILE.wide } },
-  chart: { Content: ChartCardBody, height: PANEL },
-  places: { Content: ChartCardBody, height: PANEL },
+  hero: { Content: HeroCardBody, query: streakCardQuery, height: { ...TILE, narrow: TILE.wide }, loud: true },
+  summary: { Content: SummaryCardBody, query: summaryCardQuery, height: TILE },
+  streak: { Content: StreakCardBody, query: streakCardQuery, height: TILE },
+  checkin: { Content: CheckinCardBody, query: () => lastSessionsQuery(), height: { ...TILE, narrow: TILE.wide } },
+  chart: { Content: ChartCardBody, query: chartCardQuery, height: PANEL },
+  places: { Content: ChartCardBody, query: chartCardQuery, height: PANEL },
 };

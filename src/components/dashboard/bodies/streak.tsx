@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
 
-import { useStreak } from '@/components/charts/use-streak';
 import { Loaded } from '@/components/ui/loaded';
 import { Skeleton } from '@/components/ui/skeleton';
 import { ON_FILL } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
+import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
+import type { ShownCard } from '@/lib/dashboard/cards';
 import { formatNumber } from '@/lib/numbers/format';
+import type { Streak } from '@/lib/stats/streaks';
+import { streakQuery } from '@/queries/charts';
+import type { Query } from '@/queries/define';
 
 import { DayDots } from './day-dots';
 import { Headline } from './headline';
 import { CardColumn, CardHeader, UnderHeader } from './parts';
-import type { CardBodyProps } from './types';
+import type { CardBodyProps, CardPage } from './types';
 
 const HEIGHT_OF_WORDS = 124;
+
+export const streakCardQuery = ({ trackers }: ShownCard, { calendar }: Pick<CardPage, 'calendar'>): Query<Streak> =>
+  streakQuery(trackers.at(0) ?? null, calendar);
 
 export function StreakCardBody({ card, width, height }: CardBodyProps): ReactNode {
   const theme = useTheme();
   const { t, locale } = useFormatContext();
   const { textScale } = useLayout();
   const [tracker] = card.trackers;
-  const live = useStreak(tracker);
+  const live = useLiveQuery(streakCardQuery(card, { calendar: useCalendar() }));
   const best = live.data?.best ? t(`charts.streak.length.${live.data.span}`, { count: live.data.best }) : undefined;
   const colors = { kept: theme.accent(tracker.color).fill, tick: ON_FILL, missed: theme.line, label: theme.faint };
   return (

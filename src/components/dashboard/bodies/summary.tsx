@@ -12,13 +12,14 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { loadSummary, type Summary } from '@/db/repos/summary';
+import type { Summary } from '@/db/repos/summary';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { useLive } from '@/hooks/use-live';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/catalog/values';
+import type { ShownCard } from '@/lib/dashboard/cards';
 import { describeLack, describeSpan, leadingParts } from '@/lib/dashboard/words';
 import { goalOf } from '@/lib/goals';
 import { clamp } from '@/lib/numbers/clamp';
@@ -27,10 +28,11 @@ import type { Span } from '@/lib/time/periods';
 import { progressColor, progressParts, progressToward } from '@/lib/trackers/overview';
 import { periodFigures } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
+import { summaryQuery } from '@/queries/charts';
 
 import { Headline } from './headline';
 import { CardColumn, CardHeader, Passive, UnderHeader } from './parts';
-import type { CardBodyProps } from './types';
+import type { CardBodyProps, CardPage } from './types';
 
 const WIDTH_FOR_BUTTON_IN_HEADER = 190;
 const HEADLINE_WIDTH = 170;
@@ -105,11 +107,14 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   );
 }
 
+export const summaryCardQuery = (card: ShownCard, page: Omit<CardPage, 'catalog'>): ReturnType<typeof summaryQuery> =>
+  summaryQuery(card.trackers[0], card.period ?? page.period, page.calendar);
+
 export function SummaryCardBody({ card, period, width, height, still }: CardBodyProps): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const [tracker] = card.trackers;
-  const live = useLive(loadSummary, [tracker, card.period ?? period, calendar], { trackers: [tracker] });
+  const live = useLiveQuery(summaryCardQuery(card, { period, calendar }));
   // The last numbers stay, under their own period's name, until the next arrive.
   const span = live.last?.args[1] ?? card.period ?? period;
 

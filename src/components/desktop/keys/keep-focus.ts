@@ -1,4 +1,16 @@
-import { chosenIn, firstShown, focusedItem, focusInPage, focusItem, itemAround, itemsIn, OVERLAY, paneOf, successors, type PageItem } from '@/commands/page-items';
+import {
+  chosenIn,
+  firstShown,
+  focusedItem,
+  focusInPage,
+  focusItem,
+  itemAround,
+  itemsIn,
+  OVERLAY,
+  paneOf,
+  successors,
+  type PageItem,
+} from '@/commands/page-items';
 import { useCurrentPage, type Page } from '@/context/current-page';
 
 function heirTo({ element, kind, target, onArrive }: PageItem): () => HTMLElement | undefined {

@@ -9,7 +9,22 @@ import { findQuantity, type Quantity } from './quantity';
 import { topicOf } from './topics';
 import { measureWordLanguage } from './unit-words';
 import { findAnnouncedUnit, isWeakName } from './units';
-import { A_YEAR, AT_LEAST, AT_LEAST_AFTER, AT_MOST, AT_MOST_AFTER, CURBED, FUNCTION_WORDS, GOAL_WORDS, GOING_WITHOUT, GROWN, LABELLED, PERIODS, SPELT_NUMBER, TIMES_WORDS } from './words';
+import {
+  A_YEAR,
+  AT_LEAST,
+  AT_LEAST_AFTER,
+  AT_MOST,
+  AT_MOST_AFTER,
+  CURBED,
+  FUNCTION_WORDS,
+  GOAL_WORDS,
+  GOING_WITHOUT,
+  GROWN,
+  LABELLED,
+  PERIODS,
+  SPELT_NUMBER,
+  TIMES_WORDS,
+} from './words';
 
 const BOUND_AFTER = `(?:${AT_MOST_AFTER}|${AT_LEAST_AFTER})`;
 const PERIOD = GOAL_PERIODS.map((period) => `(${PERIODS[period]})`).join('|');

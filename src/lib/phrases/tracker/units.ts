@@ -5,7 +5,16 @@ import type { UnitChoice } from '@/lib/units/custom';
 import { closing, type Line, type Span } from './line';
 import { topicOf, usualUnits } from './topics';
 import { couldBeUnit, knownUnit, likelyUnit, looksPlural, measureWordLanguage, ownUnit, sizedUnit } from './unit-words';
-import { COMPOUNDS, FUNCTION_WORDS, LABELLED, PERIODS, SETTINGS, TIMED_SETTING, VERBS_WITH_IN, WEAK_NAMES } from './words';
+import {
+  COMPOUNDS,
+  FUNCTION_WORDS,
+  LABELLED,
+  PERIODS,
+  SETTINGS,
+  TIMED_SETTING,
+  VERBS_WITH_IN,
+  WEAK_NAMES,
+} from './words';
 
 const MOST_UNIT_WORDS = 6;
 const ANY_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');

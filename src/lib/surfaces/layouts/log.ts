@@ -9,7 +9,18 @@ import type { Box, Drawing, WidgetLayout } from '@/lib/surfaces/tree';
 import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
-import { button, column, drawing, figure, innerWidth, linkTo, row, SPACER, trackerHeading, type WidgetContext } from './parts';
+import {
+  button,
+  column,
+  drawing,
+  figure,
+  innerWidth,
+  linkTo,
+  row,
+  SPACER,
+  trackerHeading,
+  type WidgetContext,
+} from './parts';
 
 const LEAST_BUTTON_WIDTH = 42;
 const STACKED_BUTTON_HEIGHT = 40;

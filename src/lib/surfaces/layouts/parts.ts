@@ -3,7 +3,16 @@ import type { Tracker } from '@/lib/catalog';
 import type { Mark, Size } from '@/lib/charts/model';
 import { clamp } from '@/lib/numbers/clamp';
 import { outline, polylinesOf } from '@/lib/surfaces/outline';
-import { WIDGET_PADDING, WIDGET_SIZES, type Box, type Drawing, type Glyph, type WidgetNode, type WidgetSize, type Words } from '@/lib/surfaces/tree';
+import {
+  WIDGET_PADDING,
+  WIDGET_SIZES,
+  type Box,
+  type Drawing,
+  type Glyph,
+  type WidgetNode,
+  type WidgetSize,
+  type Words,
+} from '@/lib/surfaces/tree';
 import type { FormatContext } from '@/lib/text/format-context';
 import { lettersOf } from '@/lib/text/letters';
 import type { Accent, Theme } from '@/lib/theme/palette';

@@ -5,7 +5,18 @@ import { formatDayNear } from '@/lib/time/format';
 import { describeOverview, type Overview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
-import { column, drawing, figure, fine, innerWidth, linkTo, row, SPACER, trackerHeading, type WidgetContext } from './parts';
+import {
+  column,
+  drawing,
+  figure,
+  fine,
+  innerWidth,
+  linkTo,
+  row,
+  SPACER,
+  trackerHeading,
+  type WidgetContext,
+} from './parts';
 
 export function trendLayout(context: WidgetContext, tracker: Tracker, overview: Overview): WidgetLayout {
   const { theme, calendar, locale, size } = context;

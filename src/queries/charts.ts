@@ -1,0 +1,21 @@
+import { loadChart } from '@/db/repos/charts';
+import { loadBins } from '@/db/repos/distributions';
+import { loadSeries } from '@/db/repos/series';
+import { loadSpots } from '@/db/repos/spots';
+import { loadStreak } from '@/db/repos/streaks';
+import { loadSummary } from '@/db/repos/summary';
+
+import { defineQuery, ofTracker } from './define';
+
+export const seriesQuery = defineQuery('series', loadSeries, ofTracker);
+export const summaryQuery = defineQuery('summary', loadSummary, ofTracker);
+export const binsQuery = defineQuery('bins', loadBins, ofTracker);
+
+export const chartQuery = defineQuery('chart', loadChart, ({ trackers }) => ({
+  trackers: trackers.length > 0 ? trackers : 'all',
+}));
+
+/** A tracker's usual streak, or with null the streak of logging anything at all. */
+export const streakQuery = defineQuery('streak', loadStreak, (tracker) => ({ trackers: tracker ? [tracker] : 'all' }));
+
+export const spotsQuery = defineQuery('spots', loadSpots, (trackers) => ({ trackers, types: ['place'] }));

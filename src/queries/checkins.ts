@@ -1,0 +1,11 @@
+import { loadLastSessions, loadSessionPage, loadVisit, searchSessions } from '@/db/repos/sessions';
+
+import { defineQuery } from './define';
+
+export const visitQuery = defineQuery('visit', loadVisit, { types: ['session', 'entry'] });
+export const lastSessionsQuery = defineQuery('last sessions', loadLastSessions, { types: ['session', 'checkin'] });
+export const sessionSearchQuery = defineQuery('session search', searchSessions, { types: ['session'] });
+
+export const sessionPageQuery = defineQuery('session page', loadSessionPage, {
+  types: ['checkin', 'session', 'entry', 'attachment'],
+});

@@ -1,0 +1,22 @@
+import { loadEntryTotals } from '@/db/repos/entries-totals';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
+import { loadExtras } from '@/db/repos/extras';
+import { loadLatest } from '@/db/repos/latest';
+import { loadEntry, loadReadingBefore } from '@/db/repos/logging';
+import { searchEntries } from '@/db/repos/search';
+import { loadHistory, loadLoggedUnits } from '@/db/repos/unit-history';
+import { EXTRA_TYPES } from '@/lib/attachments/extras';
+
+import { defineQuery, ofTracker } from './define';
+
+export const entryQuery = defineQuery('entry', loadEntry, { types: ['entry'] });
+export const latestQuery = defineQuery('latest', loadLatest, (trackers) => ({ trackers }));
+export const readingBeforeQuery = defineQuery('reading before', loadReadingBefore, ofTracker);
+export const entryTotalsQuery = defineQuery('entry totals', loadEntryTotals, ofTracker);
+export const entryCountsQuery = defineQuery('entry counts', loadEntryCounts, (trackers) => ({ trackers }));
+export const loggedUnitsQuery = defineQuery('logged units', loadLoggedUnits, { trackers: 'all' });
+export const extrasQuery = defineQuery('extras', loadExtras, (ownerId) => ({ types: ownerId ? EXTRA_TYPES : [] }));
+export const entrySearchQuery = defineQuery('entry search', searchEntries, { trackers: 'all' });
+export const unitHistoryQuery = defineQuery('unit history', loadHistory, (tracker) => ({
+  trackers: tracker && [tracker],
+}));
