@@ -50,18 +50,18 @@ describe.each([
   'constructor',
 ])('%j stays text', (text) => {
   test('in a sentence, a formula, a search and a line that logs', async () => {
-    const { store, formatContext, result, tracker, choice, double, entry, items } = await notebookWith(text);
-    expect(unmarked(formatContext().t('entries.logged', { value: text, tracker: 'B' }))).toBe(`Logged ${text} · B`);
+    const { store, format, result, tracker, choice, double, entry, items } = await notebookWith(text);
+    expect(unmarked(format().t('entries.logged', { value: text, tracker: 'B' }))).toBe(`Logged ${text} · B`);
 
     expect(await result('Double')).toBe(6);
-    expect(formulaText(formatContext(), double.formula)).toBe(`[${text.replaceAll(']', ']]')}] × 2`);
+    expect(formulaText(format(), double.formula)).toBe(`[${text.replaceAll(']', ']]')}] × 2`);
 
     expect(await store.read((reader) => searchEntries(reader, text, items, 9))).toEqual([entry]);
     expect(listSections(store.catalog, { search: text, pinsFirst: false })).toMatchObject([
       { name: text, trackers: [{ name: text }] },
     ]);
 
-    const context = { ...formatContext(), clock: store.clock, dates: await loadDateReader() };
+    const context = { ...format(), clock: store.clock, dates: await loadDateReader() };
     expect(readLogLine(`${text} 5`, context)).toMatchObject([{ tracker: { id: tracker.id }, entry: { value: 5 } }]);
     expect(readLogLine(`cause ${text}`, context)).toMatchObject([{ entry: { optionId: choice.options[0].id } }]);
   });

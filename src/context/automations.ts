@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { Occurrence } from '@/lib/automations/reminders';
+import type { PermissionStatus } from '@/platform/permissions/types';
 
 export interface AnsweredReminder {
   reminder: Occurrence;
@@ -21,3 +22,9 @@ export function dropReminders(isDone: (reminder: Occurrence) => boolean): void {
   const { reminders } = useAutomations.getState();
   if (reminders.some(isDone)) useAutomations.setState({ reminders: reminders.filter((one) => !isDone(one)) });
 }
+
+export const NEEDS = ['reminders', 'geofences'] as const;
+export type Need = (typeof NEEDS)[number];
+
+/** Undefined until it is known, and where the device has no such permission. */
+export const useAccess = create<Partial<Record<Need, PermissionStatus>>>(() => ({}));

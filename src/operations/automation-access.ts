@@ -1,22 +1,13 @@
-import { create } from 'zustand';
-
 import type { App } from '@/context/app';
+import { NEEDS, useAccess, type Need } from '@/context/automations';
 import { translate } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
 import type { RuleFields } from '@/lib/automations/rules';
-import type { PermissionStatus } from '@/platform/permissions/types';
-import { startAutomations } from '@/runtime/automations/running';
 
 import { obtainPermission } from './permissions';
 
-export const NEEDS = ['reminders', 'geofences'] as const;
-type Need = (typeof NEEDS)[number];
-
 export const hasNeed = (rule: RuleFields, need: Need): boolean =>
   need === 'reminders' ? rule.action === 'remind' : rule.place !== null;
-
-/** Undefined until it is known, and where the device has no such permission. */
-export const useAccess = create<Partial<Record<Need, PermissionStatus>>>(() => ({}));
 
 export async function checkAccess({ services }: App): Promise<void> {
   for (const need of NEEDS) useAccess.setState({ [need]: await services[need]?.permission.status() });
@@ -29,7 +20,6 @@ export async function obtainAccess(app: App, need: Need): Promise<void> {
   };
   await obtainPermission(app.services[need]!.permission, words).catch(notifyFailure);
   await checkAccess(app);
-  void startAutomations(app).run();
 }
 
 /** Asks for what a rule needs. After a refusal for good, the list says so instead. */

@@ -4,6 +4,7 @@ import { runChains } from '@/actions/automations/fire';
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { createEmitter } from '@/lib/async/emitter';
 import { idMaker } from '@/lib/records/ids';
 import { localeFor } from '@/lib/text/locale';
 import type { Clock } from '@/platform/clock/types';
@@ -46,5 +47,7 @@ export async function act<Args extends unknown[], Result>(
 
 /** An app with a store and a clock, and no device around them. */
 export function appWith(store: Store): any {
-  return { store, services: { clock: store.clock, lifecycle: { onResume: () => () => undefined } }, parts: new Map() };
+  const resumes = createEmitter<void>();
+  const services = { clock: store.clock, lifecycle: { onResume: resumes.subscribe } };
+  return { store, services, parts: new Map(), resume: resumes.emit };
 }

@@ -2,11 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { useApp } from '@/context/app';
-import { useAutomations } from '@/context/automations';
+import { NEEDS, useAccess, useAutomations } from '@/context/automations';
 import { asProblem } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import type { ActiveRule } from '@/lib/automations/rules';
-import { checkAccess, hasNeed, NEEDS, obtainAccess, useAccess } from '@/operations/automation-access';
+import { checkAccess, hasNeed, obtainAccess } from '@/operations/automation-access';
 import { askAboutBacklog } from '@/operations/automation-backlog';
 
 /** What keeps these rules from doing all that they say, each with its remedy. */

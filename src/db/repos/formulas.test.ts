@@ -1,4 +1,5 @@
-import { describe, expect, test } from 'vitest';
+import { QueryObserver } from '@tanstack/react-query';
+import { describe, expect, test, vi } from 'vitest';
 
 import { duplicateTracker, mergeTrackers } from '@/actions/combine-trackers';
 import { deleteTracker, eraseTrackers, restoreTracker } from '@/actions/deleted';
@@ -12,10 +13,11 @@ import { accessTo, Locked } from '@/lib/purchases';
 import { ALL_DAYS, dayFromDate } from '@/lib/time/days';
 import { checkForm, editOf } from '@/lib/tracker-form/draft';
 import { savedValues } from '@/lib/tracker-form/values';
-import { OverviewFeed } from '@/queries/overview-feed';
+import { queryCache } from '@/queries/cache';
+import { overviewQuery } from '@/queries/overview';
 
 import { openNotebook } from '../../../test/support/formulas';
-import { act } from '../../../test/support/store';
+import { act, appWith } from '../../../test/support/store';
 import { loadHistoryRange } from './history-range';
 import { loadPeriodInputs } from './period-inputs';
 import { loadSeries } from './series';
@@ -96,19 +98,24 @@ test('days are completed spans of 24 hours, and go up with nothing logged', asyn
   const book = await openNotebook();
   await book.add('Smoked', { kind: 'yesno' });
   await book.calculate('Asked', 'daysSince([Smoked])');
-  const { id } = await book.calculate('Clean', 'daysSinceYes([Smoked])');
+  await book.calculate('Clean', 'daysSinceYes([Smoked])');
   expect(await book.result('Asked')).toBe('Smoked has no value to use yet.');
   await book.log('Smoked', 0, '27T23:00');
   expect([await book.result('Asked'), await book.result('Clean')]).toEqual([0, 'Smoked has no yes yet.']);
   await book.log('Smoked', 1, '24T12:30');
   expect(await series(book, 'Clean', days(23, 24, 25, 27, 28, 29))).toEqual([null, 0, 1, 3, 3, null]);
 
-  const feed = new OverviewFeed(book.store);
-  const shown = () => book.store.read(async () => feed.state.getState().data.get(id).headline.result);
-  feed.setCalendar(calendar);
+  const app = appWith(book.store);
+  const cache = queryCache(app);
+  const overview = new QueryObserver(cache.client, cache.optionsFor(overviewQuery(book.named('Clean'), calendar)));
+  overview.subscribe(() => undefined);
+  const shown = async () => {
+    await vi.waitUntil(() => cache.client.isFetching() === 0);
+    return overview.getCurrentQuery().state.data.data.headline.result;
+  };
   expect(await shown()).toBe(3);
   book.clock.set('2026-10-28T12:30:00-04:00');
-  feed.keepTime();
+  await app.resume();
   expect(await shown()).toBe(4);
   await book.log('Smoked', 1, '28T13:00');
   expect(await shown()).toBe(0);

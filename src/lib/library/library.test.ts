@@ -131,9 +131,9 @@ describe('calculated fields follow what is typed', () => {
       catalog.trackers
         .filter(({ formula }) => formula)
         .map(async (tracker) => {
-          const { sources, run } = calculationOf(catalog, tracker);
-          const background = await store.read((reader) => loadBackground(reader, sources, undefined, []));
-          return resultNumber(run((source) => valueWith(answers, background, source)));
+          const { operands, run } = calculationOf(catalog, tracker);
+          const background = await store.read((reader) => loadBackground(reader, operands, undefined, []));
+          return resultNumber(run((operand) => valueWith(answers, background, operand)));
         }),
     );
   }

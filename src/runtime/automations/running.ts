@@ -1,5 +1,5 @@
 import { perApp } from '@/context/app';
-import { dropReminders, useAutomations } from '@/context/automations';
+import { dropReminders, useAccess, useAutomations } from '@/context/automations';
 import { formatContextOf, useLocale } from '@/context/language';
 import { asProblem } from '@/context/notices';
 import { loadAnswered } from '@/db/repos/reminders';
@@ -47,6 +47,7 @@ export const startAutomations = perApp((app): AutomationRunner => {
   });
   lifecycle.onResume(runner.run);
   useLocale.subscribe(runner.run);
+  useAccess.subscribe(runner.run);
   // A phone listens from its entry file instead, since an answer can be what starts the app.
   if (!reminders.whileClosed) reminders.onAnswer((answer) => answerNotification(app, answer));
 

@@ -14,7 +14,7 @@ const car = vi.hoisted(() => ({ connect: undefined }));
 
 vi.mock('react-native', () => ({ Platform: { OS: 'ios' }, AppState: { currentState: 'background' } }));
 vi.mock('expo-router', () => ({}));
-vi.mock('./glyph', () => ({ glyph: String }));
+vi.mock('@expo/vector-icons/Ionicons', () => ({ default: { glyphMap: { ellipse: 0x25cf } } }));
 vi.mock('@/platform/car/head-unit', () => ({ onCarConnection: (begin) => (car.connect = begin) }));
 
 afterEach(() => void vi.resetModules());
@@ -25,7 +25,7 @@ const eventually = (read) => expect.poll(read, { timeout: 60_000 });
 async function closedApp() {
   const { inbox, files, press, widgetLocale } = await setUpSurfaces();
   const [{ openApp }, { useSync }, { registerBackgroundWork }] = await Promise.all([
-    import('@/context/app'),
+    import('@/runtime/open-app'),
     import('@/context/sync'),
     import('@/runtime/background'),
   ]);

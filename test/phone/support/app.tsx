@@ -1,11 +1,11 @@
 // The phone tests' entry, and their only way into the app's code. Each launch loads it afresh.
 
 import { Root } from '@/components/startup/root';
-import { openApp } from '@/context/app';
 import { readRecords } from '@/db/repos/versions';
 import { RECORDS } from '@/lib/records';
-import { deviceServices } from '@/platform/services';
-import { registerBackgroundWork } from '@/surfaces/background';
+import { registerBackgroundWork } from '@/runtime/background';
+import { deviceServices } from '@/runtime/device-services';
+import { openApp } from '@/runtime/open-app';
 
 import { billing } from '../../../dev/billing';
 import { loadSampleData } from '../../../dev/sample';
