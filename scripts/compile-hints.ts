@@ -16,7 +16,7 @@ function oneLineDown(sourceMap: string): string {
  * Has V8 compile the bundles of every start whole, so that its code cache holds them whole.
  * Otherwise each start compiles thousands of functions again, one by one, as they are first called.
  */
-export function addCompileHints(folder: string): void {
+function addCompileHints(folder: string): void {
   const page = readFileSync(join(folder, 'index.html'), 'utf8');
   const names = readdirSync(join(folder, BUNDLES));
   for (const name of names.filter((bundle) => page.includes(bundle) || /^deferred-parts-\w+\.js$/.test(bundle))) {
@@ -25,3 +25,5 @@ export function addCompileHints(folder: string): void {
     if (existsSync(`${path}.map`)) rewrite(`${path}.map`, oneLineDown);
   }
 }
+
+addCompileHints('dist');

@@ -1,7 +1,5 @@
 import { generateSW } from 'workbox-build';
 
-import { addCompileHints } from './compile-hints';
-
 const LARGEST_FILE_BYTES = 16 * 1024 * 1024;
 
 /** Writes the worker that keeps every file of an exported build, so that the app starts with no server. */
@@ -23,6 +21,5 @@ async function writeServiceWorker(folder: string): Promise<void> {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
-// First, because the worker lists each file with its hash.
-addCompileHints('dist');
+// This is the build's last step, because the worker lists each file with its hash.
 void writeServiceWorker('dist');
