@@ -1,20 +1,23 @@
 import type { Transaction } from '@/db/transaction';
 import { checkinsOf } from '@/lib/checkins/checkins';
+import { shownCards } from '@/lib/dashboard/cards';
 import { chartCard, checkinCard, HERO_CARD, streakCard, summaryCard } from '@/lib/dashboard/offers';
 
 import type { Sample } from './trackers';
 
 export async function addSampleCards(tx: Transaction, { trackers }: Sample): Promise<void> {
   const { water, weight, sleep, running, vitamins, mood, knitting } = trackers;
+  const hasHero = shownCards(tx.catalog, true).some(({ variant }) => variant === 'hero');
+  const checkins = checkinsOf(tx.catalog).filter(({ trackerIds }) => trackerIds.includes(mood.id));
   await tx.createMany('card', [
-    HERO_CARD,
+    ...(hasHero ? [] : [HERO_CARD]),
     summaryCard(water),
     summaryCard(knitting),
     chartCard('trend', water),
     chartCard('trend', weight),
     { ...chartCard('heatmap', running), period: 'all' },
     streakCard(vitamins),
-    ...checkinsOf(tx.catalog).map(checkinCard),
+    ...checkins.map(checkinCard),
     chartCard('comparison', sleep, mood),
     { ...chartCard('map', running), period: 'all' },
   ]);

@@ -1,5 +1,6 @@
 import { createCheckin } from '@/actions/checkins';
 import type { Transaction } from '@/db/transaction';
+import { freeCheckinName } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
 import { dayOf, momentNow } from '@/lib/time/days';
@@ -18,7 +19,7 @@ const NOTES = [
 /** Gathers the last weeks' evening entries into check-ins, so that no total changes. */
 export async function addSampleCheckins(tx: Transaction, { trackers, entries }: Sample): Promise<void> {
   const items = idsOf([trackers.mood, trackers.knitting, trackers.vitamins]);
-  const checkin = await createCheckin(tx, { name: 'Evening review', icon: 'moon', items });
+  const checkin = await createCheckin(tx, { name: freeCheckinName(tx.catalog, 'Evening review'), icon: 'moon', items });
 
   const today = dayOf(momentNow(tx.clock), 0);
   const byDay = groupBy(

@@ -2,11 +2,13 @@ import { randomLcg } from 'd3-random';
 
 import { checkedEntry, type EntryDraft } from '@/actions/entries';
 import { createTracker, type TrackerDraft } from '@/actions/trackers';
+import { ensureUnit } from '@/actions/units';
 import { NAMED_COLORS } from '@/constants/colors';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Entry, Goal } from '@/lib/records';
+import { freeNameAmong } from '@/lib/text/names';
 import { DAY, dayOf, HOUR, MINUTE, momentNow, momentOfWallTime, weekdayOf } from '@/lib/time/days';
 
 const DAYS = 730;
@@ -117,9 +119,19 @@ function history(tx: Transaction, trackers: Sample['trackers']): EntryDraft[] {
 }
 
 export async function addSampleTrackers(tx: Transaction): Promise<Sample> {
-  const rows = await tx.create('unit', { singular: 'row', plural: 'rows' });
+  const rowsId = await ensureUnit(tx, {
+    singular: 'row',
+    plural: 'rows',
+    symbol: null,
+    symbolBefore: false,
+    size: null,
+  });
   const trackers = {} as Sample['trackers'];
-  for (const [name, draft] of Object.entries(drafts(rows.id))) trackers[name as Name] = await createTracker(tx, draft);
+  for (const [key, draft] of Object.entries(drafts(rowsId))) {
+    // Made-up entries never go into a tracker of the user's, so a name that is taken gets a number.
+    const name = freeNameAmong(draft.name, tx.catalog.trackers);
+    trackers[key as Name] = await createTracker(tx, { ...draft, name });
+  }
   const entries = await tx.createMany(
     'entry',
     history(tx, trackers).map((draft) => checkedEntry(tx, draft)),
