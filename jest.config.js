@@ -1,45 +1,40 @@
 // The phone tests. Everything else runs under Vitest or Playwright.
 
+const { availableParallelism, tmpdir } = require('node:os');
+const { join } = require('node:path');
+
 const SUPPORT = '<rootDir>/test/phone/support';
 
-// These are already CommonJS and large, so Babel would only slow the first run.
-const UNTRANSFORMED = [
-  'react',
-  'react-test-renderer',
-  'node-sqlite3-wasm',
-  '@babel',
-  '@testing-library',
-  'chrono-node',
-];
-
-const babel = (platform, isNodeModule) => [
-  require.resolve('./test/phone/support/transformer.js'),
-  { platform, isNodeModule },
-];
-
 function project(platform) {
-  const { haste, moduleFileExtensions, moduleNameMapper, setupFiles, testEnvironment } = require(
-    `jest-expo/${platform}/jest-preset`,
-  );
+  const expo = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
-    testMatch: ['<rootDir>/test/phone/*.phone.tsx'],
+    // With these two fixed, every checkout uses one cache.
+    id: platform,
+    cacheDirectory: join(tmpdir(), 'notchbook-jest'),
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-    haste,
-    testEnvironment,
-    moduleFileExtensions,
-    moduleNameMapper,
+    testMatch: ['<rootDir>/test/phone/*.phone.tsx'],
+    testEnvironment: expo.testEnvironment,
+    haste: expo.haste,
+    moduleFileExtensions: expo.moduleFileExtensions,
+    moduleNameMapper: expo.moduleNameMapper,
     resolver: `${SUPPORT}/resolver.js`,
     transform: {
       '\\.(png|jpg|ttf|woff2|xml)$': 'jest-expo/src/preset/assetFileTransformer.js',
-      '/node_modules/.*\\.m?[jt]sx?$': babel(platform, true),
-      '\\.[jt]sx?$': babel(platform, false),
+      '\\.m?[jt]sx?$': [`${SUPPORT}/transformer.js`, { platform }],
     },
-    transformIgnorePatterns: [`/node_modules/(${UNTRANSFORMED.join('|')})/`],
-    setupFiles,
+    transformIgnorePatterns: [],
+    setupFiles: expo.setupFiles,
     setupFilesAfterEnv: [`${SUPPORT}/setup.ts`],
-    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'hrtime'] },
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: Math.min(availableParallelism(), 8),
+  // Each launch of the app leaves its modules in memory.
+  workerIdleMemoryLimit: '1GB',
+  // With nothing cached, the first test of each file waits for Babel.
+  testTimeout: 300_000,
+};

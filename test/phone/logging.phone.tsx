@@ -1,7 +1,26 @@
-import { atEachSize, fill, launch, names, open, restart, shown, stored, tap } from './support';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import {
+  add,
+  atEachSize,
+  backToTabs,
+  contentAt,
+  device,
+  fill,
+  find,
+  launch,
+  names,
+  open,
+  restart,
+  shown,
+  stored,
+  tap,
+  wait,
+} from './support';
 
 async function makeTracker(line, ...choices) {
-  await open('/trackers');
+  await backToTabs();
   await tap('New tracker');
   await fill('Name', line);
   for (const choice of choices) await tap(choice, 'radio');
@@ -9,7 +28,7 @@ async function makeTracker(line, ...choices) {
 }
 
 async function openTracker(name) {
-  await open('/trackers');
+  await backToTabs();
   await tap(new RegExp(`^${name}, `), 'link');
 }
 
@@ -28,6 +47,7 @@ atEachSize(() => {
     await fill('Unit', 'rows');
     await tap('Tally', 'radio');
     await tap('Save');
+    await tap('Trackers');
     await log('Knitting', async () => {
       for (const key of ['Add 10 rows', 'Add 5 rows', 'Add 1 row', 'Take back the last tap']) await tap(key);
     });
@@ -71,4 +91,25 @@ atEachSize(() => {
       new Set(['tally', 'stepper', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options']),
     );
   });
+});
+
+test('a photo, without its location, and a voice note are still on their entry after a restart', async () => {
+  const content = readFileSync(join(__dirname, '../fixtures/geotagged.jpg'));
+  device.fileToPick = { name: 'river.jpg', content };
+  await launch();
+  const [walk] = await add('tracker', { name: 'Walk' });
+  await open(`/log/${walk.id}`);
+  await fill('Value', '4');
+  for (const button of ['Photo', 'Choose from library', 'Voice']) await tap(button);
+  await wait(3000);
+  await tap('Stop');
+  await tap('Save');
+
+  const [entry] = await stored('entry');
+  await restart(`/entries/${entry.id}`);
+  expect(find('Play voice note')).toBeEnabled();
+  const [image] = find('View photo 1').findAll((view) => view.props.source);
+  const kept = contentAt(image.props.source.uri ?? image.props.source);
+  expect([content.includes('Exif'), kept.includes('Exif')]).toEqual([true, false]);
+  expect(kept.subarray(-100)).toEqual(content.subarray(-100));
 });

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join, sep } from 'node:path';
 
-import { atEachSize, backToTabs, launch, loadSampleData, open, shown, stored, write } from './support';
+import { add, atEachSize, backToTabs, launch, loadSampleData, open, shown, stored } from './support';
 
 /** For each file of src/app, its addresses and something that each shows. `:Water` is that record's id. */
 const ROUTES = {
@@ -76,13 +76,11 @@ const ROUTES = {
 
 /** Adds what the sample data lacks, and gives the id for each name that an address uses. */
 async function idsByName() {
-  await write(async (tx) => {
-    const usual = { captureStyle: 'tally', aggregation: 'sum', icon: 'cafe', color: '#336699', createdAt: tx.now };
-    const source = { source: 'calendar', sourceConfig: { measure: 'events', skippedListIds: [] } };
-    await tx.create('ownership', { productId: 'pro', store: 'dev' });
-    await tx.create('tracker', { ...usual, name: 'Tea', kind: 'number', unitId: 'cup_us' });
-    await tx.create('connectedTracker', { ...usual, ...source, name: 'Meetings', kind: 'connected' });
-  });
+  await add('ownership', { productId: 'pro', store: 'dev' });
+  const [tea] = await add('tracker', { name: 'Tea', unitId: 'cup_us' });
+  const source = { kind: 'connected', source: 'calendar', sourceConfig: { measure: 'events', skippedListIds: [] } };
+  const { captureStyle, aggregation, icon, color, createdAt } = tea;
+  await add('connectedTracker', { name: 'Meetings', captureStyle, aggregation, icon, color, createdAt, ...source });
   const named = [...(await stored('tracker')), ...(await stored('connectedTracker'))];
   const ids = Object.fromEntries(named.map(({ name, id }) => [name, id]));
   for (const { trigger, id } of await stored('automation')) ids[trigger] = id;
@@ -111,4 +109,29 @@ atEachSize(() => {
       await backToTabs().catch(fail);
     }
   });
+});
+
+test('sample data loads beside records of the same names, past the free limit, and twice', async () => {
+  await launch('/library');
+  const [rows] = await add('unit', { singular: 'row', plural: 'rows' });
+  const own = await add(
+    'tracker',
+    { name: 'sleep', kind: 'yesno' },
+    { name: 'Tea' },
+    { name: 'Scarf', unitId: rows.id },
+  );
+  const [checkin] = await add('checkin', { name: 'Evening review', icon: 'moon', trackerIds: [own[0].id] });
+  await loadSampleData();
+  await loadSampleData();
+
+  const namesOf = async (type) => (await stored(type)).map(({ name }) => name);
+  expect((await namesOf('tracker')).filter((name) => /sleep/i.test(name))).toEqual(['sleep', 'Sleep (2)', 'Sleep (3)']);
+  expect(await namesOf('checkin')).toEqual(['Evening review', 'Evening review (2)', 'Evening review (3)']);
+  expect(await stored('unit')).toEqual([rows]);
+  expect((await stored('entry')).filter(({ trackerId }) => own.some(({ id }) => id === trackerId))).toEqual([]);
+  const topics = (await stored('card')).map((card) =>
+    [card.kind, card.chartType, card.checkinId, card.trackerIds].join(),
+  );
+  expect(topics).toEqual([...new Set(topics)]);
+  expect(topics.join()).not.toContain(checkin.id);
 });

@@ -1,8 +1,12 @@
 // The phone tests' entry, and their only way into the app's code. Each launch loads it afresh.
 
+import { logEntry } from '@/actions/entries';
+import { createTracker } from '@/actions/trackers';
 import { Root } from '@/components/startup/root';
 import { readRecords } from '@/db/repos/versions';
 import { RECORDS } from '@/lib/records';
+import { idsOf } from '@/lib/records/version';
+import { momentAt } from '@/lib/time/days';
 import { registerBackgroundWork } from '@/runtime/background';
 import { deviceServices } from '@/runtime/device-services';
 import { openApp } from '@/runtime/open-app';
@@ -26,21 +30,27 @@ const standIns = {
   }),
 };
 
+/** How a test adds the records that have rules of their own. Any other type is stored as it is given. */
+const ADD = {
+  tracker: (tx, draft) => createTracker(tx, { kind: 'number', ...draft }),
+  entry: (tx, { at, ...draft }) => logEntry(tx, { ...draft, moment: at && momentAt(Date.parse(at), tx.clock) }),
+};
+
 export function startApp(ownServices) {
   const services = { ...deviceServices, ...standIns, ...ownServices };
+  const store = async () => (await openApp(services)).store;
   registerBackgroundWork(services);
   return {
     root: <Root services={services} />,
     loadSampleData: async () => loadSampleData(await openApp(services)),
-    write: async (work) => (await (await openApp(services)).store.write(work)).result,
+    async add(type, draft) {
+      const { result } = await (await store()).write((tx) => ADD[type]?.(tx, draft) ?? tx.create(type, draft));
+      return result;
+    },
     stored: async (type) =>
-      (await openApp(services)).store.read(async (reader) => {
-        const rows = await reader.sql.all(`SELECT id FROM ${RECORDS[type].table} WHERE deleted_at IS NULL ORDER BY id`);
-        return readRecords(
-          reader.sql,
-          type,
-          rows.map(({ id }) => id),
-        );
+      (await store()).read(async ({ sql }) => {
+        const rows = await sql.all(`SELECT id FROM ${RECORDS[type].table} WHERE deleted_at IS NULL ORDER BY id`);
+        return readRecords(sql, type, idsOf(rows));
       }),
   };
 }

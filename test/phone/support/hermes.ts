@@ -15,3 +15,6 @@ const MISSING: [object, string[]][] = [
 ];
 
 for (const [owner, names] of MISSING) for (const name of names) delete owner[name];
+
+// Marks Node's Buffer as a polyfill. Otherwise @exodus/bytes believes it is in Node, and trusts Expo's TextDecoder.
+Buffer.TYPED_ARRAY_SUPPORT = true;

@@ -1,10 +1,10 @@
-import { render, screen } from '@testing-library/react-native/pure';
-import { Profiler } from 'react';
+import { screen } from '@testing-library/react-native/pure';
 
 import type { startApp } from './app';
-import { device, discardDevice, newDevice, SIZES } from './device';
-import { noteUndrawable, throwFaults } from './faults';
-import { connectReactNative } from './react-native';
+import { device, discardDevice, newDevice, SIZES, withStorageFrozen, type DeviceFile } from './device';
+import { connectReactNative, emit } from './doubles/react-native';
+import { received } from './doubles/storage';
+import { renderStrictly, throwFaults } from './faults';
 
 // React schedules its own work as it does on a phone, on the fake clock, so nothing needs `act`.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -28,12 +28,7 @@ export async function launch(path?: string, services = {}) {
   jest.resetModules();
   connectReactNative();
   app = jest.requireActual('./app').startApp(services);
-  let drawn;
-  drawn = render(
-    <Profiler id="app" onRender={() => noteUndrawable(drawn?.toJSON())}>
-      {app.root}
-    </Profiler>,
-  );
+  renderStrictly(app.root);
   await wait();
 }
 
@@ -41,12 +36,14 @@ export async function launch(path?: string, services = {}) {
 async function quit() {
   if (!app) return;
   app = undefined;
-  screen.unmount();
-  await jest.advanceTimersByTimeAsync(0);
-  const now = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(now);
-  await device.closeDatabase();
+  await withStorageFrozen(async () => {
+    screen.unmount();
+    await jest.advanceTimersByTimeAsync(0);
+    // Clearing the timers also turns the clock back.
+    const now = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(now);
+  });
 }
 
 export async function restart(path?: string, services = {}) {
@@ -56,7 +53,16 @@ export async function restart(path?: string, services = {}) {
 
 /** Follows a link while the app runs: a path such as `/library`, or a whole address. */
 export async function open(path: string) {
-  jest.requireActual('react-native').DeviceEventEmitter.emit('url', { url: linkTo(path) });
+  emit('url', { url: linkTo(path) });
+  await wait();
+}
+
+/** Opens a file with the running app, as from a message. */
+export const openFile = (file: DeviceFile) => open(received(file));
+
+export async function setOnline(online: boolean) {
+  device.online = online;
+  emit('connection');
   await wait();
 }
 
@@ -75,8 +81,8 @@ async function finish<Result>(work: Promise<Result>) {
 
 export const loadSampleData = () => finish(app.loadSampleData());
 
-/** Commits one write, to set a test's scene. */
-export const write = (work) => finish(app.write(work));
+/** Stores records of one type to set a test's scene, and gives them back with their ids. */
+export const add = (type: string, ...drafts) => finish(Promise.all(drafts.map((draft) => app.add(type, draft))));
 
 /** The stored records of a type that are not deleted, oldest first. */
 export const stored = (type: string) => app.stored(type);

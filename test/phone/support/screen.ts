@@ -1,12 +1,12 @@
-import { screen, userEvent, within } from '@testing-library/react-native/pure';
+import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native/pure';
 
-import { wait } from './running';
+export type Name = string | RegExp;
 
-type Name = string | RegExp;
+const PRESSABLE = /^(button|link|radio|tab|switch|checkbox|menuitem|option)$/;
 
-const PRESSABLE = /^(button|link|radio|tab|switch|checkbox|menuitem|option|combobox)$/;
-
-const user = userEvent.setup({ advanceTimers: (delay) => jest.advanceTimersByTimeAsync(delay) });
+// Telling whether a view is hidden is slow, so it is asked last, and of as few as possible.
+const EVEN_HIDDEN = { includeHiddenElements: true };
+const isVisible = (view) => !isHiddenFromAccessibility(view);
 
 /** Without direction marks and icons, and with ordinary spaces. */
 const plain = (text: string) =>
@@ -15,17 +15,21 @@ const plain = (text: string) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-const textIn = (node) =>
+const textIn = (node): string =>
   typeof node === 'string' ? node : (node.children ?? []).map(textIn).join(node.type === 'Text' ? '' : ' ');
 
-/** What a screen reader calls it. */
+/** What a screen reader calls a view. */
 export const nameOf = (view) => plain(view.props['aria-label'] ?? view.props.accessibilityLabel ?? textIn(view));
 
+/** What a screen reader gives as its value. */
+export const valueOf = (view) => plain(view.props['aria-valuetext'] ?? view.props.value ?? textIn(view));
+
 /** The topmost sheet or dialog, or else the whole screen: all that a finger can reach. */
-function reachable() {
-  const layers = screen.UNSAFE_root.findAll((view) => view.type === 'View' && view.props['aria-modal']);
-  return layers.length > 0 ? within(layers.at(-1)) : screen;
-}
+export const topLayer = () =>
+  screen.UNSAFE_root.findAll((view) => typeof view.type === 'string' && view.props['aria-modal']).at(-1) ??
+  screen.UNSAFE_root;
+
+const withRole = (role: Name) => within(topLayer()).queryAllByRole(role, EVEN_HIDDEN);
 
 function textsOn(node): string[] {
   const isCoveredScreen = node.type === 'RNSScreen' && node.props['aria-hidden'];
@@ -34,42 +38,29 @@ function textsOn(node): string[] {
 }
 
 /** Each piece of text on show, in order. */
-export const shown = (): string[] => [screen.toJSON()].flat().flatMap(textsOn).filter(Boolean);
+export const shown = (): string[] => [screen.toJSON() ?? []].flat().flatMap(textsOn).filter(Boolean);
 
 /** The names of all that can be reached with this role. */
-export const names = (role: Name = PRESSABLE): string[] => reachable().queryAllByRole(role).map(nameOf);
+export const names = (role: Name = PRESSABLE): string[] => withRole(role).filter(isVisible).map(nameOf);
 
 function first(views, name: Name) {
-  const found = views.find((view) => (typeof name === 'string' ? nameOf(view) === name : name.test(nameOf(view))));
+  const isNamed = (view) => (typeof name === 'string' ? nameOf(view) === name : name.test(nameOf(view)));
+  const found = views.find((view) => isNamed(view) && isVisible(view));
   if (found) return found;
-  throw new Error(
-    `Nothing is named ${name}. There are: ${views.map(nameOf).join(' | ')}\n\nOn show: ${shown().join(' | ')}`,
-  );
+  const others = views.filter(isVisible).map(nameOf);
+  throw new Error(`Nothing is named ${name}. There are: ${others.join(' | ')}\n\nOn show: ${shown().join(' | ')}`);
 }
 
 /** The first view of this name that can be reached. With no role, it is anything that can be pressed. */
-export const find = (name: Name, role: Name = PRESSABLE) => first(reachable().queryAllByRole(role), name);
+export const find = (name: Name, role: Name = PRESSABLE) => first(withRole(role), name);
 
-export const field = (name: Name) =>
-  first(
-    reachable()
-      .queryAllByLabelText(/./)
-      .filter((view) => view.type === 'TextInput'),
-    name,
-  );
-
-export async function tap(name: Name, role?: Name) {
-  await user.press(find(name, role));
-  await wait();
+/** A text field, or another native input by its type. */
+export function field(name: Name, type = 'TextInput') {
+  return first(topLayer().findAllByType(type), name);
 }
 
-export async function longPress(name: Name, role?: Name) {
-  await user.longPress(find(name, role), { duration: 600 });
-  await wait();
-}
-
-/** Replaces what a field holds. */
-export async function fill(name: Name, text: string) {
-  await user.paste(field(name), text);
-  await wait();
+/** The nearest view that passes a test, going outward from `view` itself. */
+export function around(view, passes) {
+  if (!view) throw new Error(`No view passes ${passes}`);
+  return passes(view) ? view : around(view.parent, passes);
 }

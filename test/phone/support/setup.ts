@@ -1,9 +1,24 @@
 // As it loads, Testing Library swaps the fake clock for a new one. React's scheduler must load later, or it would
 // wait on the old clock for ever.
 import '@testing-library/react-native/build/helpers/timers';
-// SQLite needs WebAssembly, which is about to be taken away.
-import 'node-sqlite3-wasm';
 
 import './faults';
-import './native-modules';
+// These stand for other people's native modules, where jest-expo has no double or an empty one. Our own get none: the
+// services that need them are handed in, by app.tsx.
+import './doubles/media';
+import './doubles/network';
+import './doubles/sqlite';
+import './doubles/storage';
+import './doubles/system';
+// This comes last, since SQLite needs WebAssembly to load.
 import './hermes';
+
+expect.extend(jest.requireActual('@testing-library/react-native/matchers'));
+
+// Each launch loads every module afresh, except the two that draw the app for the tests.
+const [react, testingLibrary] = ['react', '@testing-library/react-native/pure'].map(jest.requireActual);
+jest.doMock('react', () => react);
+jest.doMock('@testing-library/react-native', () => testingLibrary);
+
+// React records a stack for each element, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 15;

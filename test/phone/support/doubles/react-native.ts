@@ -1,9 +1,17 @@
-import { device } from './device';
+import { device } from '../device';
+
+/** The copy that the running app has. An import would give the one from before the first launch. */
+const reactNative = () => jest.requireActual('react-native');
+
+/** Sends the app an event, as native code does. */
+export const emit = (type: string, event?) => reactNative().DeviceEventEmitter.emit(type, event);
+export const listen = (type: string, listener) => reactNative().DeviceEventEmitter.addListener(type, listener);
+
+export const styleOf = (view) => reactNative().StyleSheet.flatten(view.props.style) ?? {};
 
 /** Nothing is laid out under Node, so a view is taken to fill the window unless its style says less. */
-function sizeOf(view) {
-  const { width, maxWidth, height, maxHeight } =
-    jest.requireActual('react-native').StyleSheet.flatten(view.props.style) ?? {};
+export function sizeOf(view) {
+  const { width, maxWidth, height, maxHeight } = styleOf(view);
   const least = (...lengths) => Math.min(...lengths.filter(Number.isFinite));
   return { width: least(device.window.width, width, maxWidth), height: least(device.window.height, height, maxHeight) };
 }
@@ -17,18 +25,22 @@ const measuring = {
   componentWillUnmount() {
     clearTimeout(this.layoutTimer);
   },
+  measure(answer) {
+    const { x, y, width, height } = device.measuredFrame;
+    answer(0, 0, width, height, x, y);
+  },
 };
 
 /** React Native's own doubles do nothing. This connects a freshly loaded copy of them to the device. */
 export function connectReactNative() {
-  const { AppState, DeviceEventEmitter, Dimensions, Linking, PermissionsAndroid, ScrollView, View } =
-    jest.requireActual('react-native');
-  const listen = (type, listener) => DeviceEventEmitter.addListener(type, listener);
-
-  Dimensions.set({ window: { ...device.window, scale: 3, fontScale: 1 } });
+  const { AppState, Dimensions, Linking, PermissionsAndroid, ScrollView, View } = reactNative();
+  Dimensions.set({ window: { scale: 3, fontScale: 1, ...device.window } });
   Object.assign(AppState, { currentState: 'active', addEventListener: listen });
   Object.assign(Linking, { getInitialURL: async () => device.launchUrl, addEventListener: listen });
-  Object.assign(PermissionsAndroid, { check: async () => true, request: async () => 'granted' });
+  Object.assign(PermissionsAndroid, {
+    check: async () => device.grantsPermissions,
+    request: async () => (device.grantsPermissions ? 'granted' : 'never_ask_again'),
+  });
   for (const { prototype } of [View, ScrollView]) Object.assign(prototype, measuring);
   // Reanimated follows a scroll view by its native tag.
   ScrollView.prototype.getScrollableNode = () => 1;

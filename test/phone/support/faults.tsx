@@ -1,4 +1,6 @@
+import { render } from '@testing-library/react-native/pure';
 import { format } from 'node:util';
+import { Profiler } from 'react';
 
 const faults = new Set<string>();
 
@@ -6,12 +8,11 @@ const note = (...parts) => void faults.add(format(...parts));
 console.error = note;
 console.warn = note;
 // React reports here what no boundary catches.
-globalThis.reportError = note;
+process.on('uncaughtException', note);
 
 const HOLDS_TEXT = ['Text', 'TextInput'];
 
-/** The test renderer draws anything. A phone crashes on a DOM element, and on text outside `Text`. */
-export function noteUndrawable(node) {
+function noteUndrawable(node) {
   if (Array.isArray(node)) return node.forEach(noteUndrawable);
   if (!node) return;
   if (/^[a-z]/.test(node.type)) note(`<${node.type}> is a DOM element`);
@@ -19,6 +20,18 @@ export function noteUndrawable(node) {
     if (typeof child !== 'string') noteUndrawable(child);
     else if (!HOLDS_TEXT.includes(node.type)) note(`"${child}" is outside Text, in <${node.type}>`);
   }
+}
+
+/** The test renderer draws anything, where a phone crashes on a DOM element and on text outside `Text`. */
+export function renderStrictly(element) {
+  let drawn;
+  const check = () => noteUndrawable(drawn?.toJSON());
+  drawn = render(
+    <Profiler id="app" onRender={check}>
+      {element}
+    </Profiler>,
+  );
+  check();
 }
 
 /** Throws what has gone wrong since the last call. */

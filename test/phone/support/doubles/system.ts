@@ -1,0 +1,102 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { createHash, randomFillSync, randomUUID } from 'node:crypto';
+
+import { device } from '../device';
+
+const done = async () => {};
+
+export const permission = async () => ({ granted: device.grantsPermissions, canAskAgain: false });
+
+// jest-expo poses as Expo Go, where some modules refuse to work.
+globalThis.expo.modules.ExpoGo = false;
+
+jest.doMock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+
+jest.doMock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.doMock('react-native-reanimated/lib/module/platformFunctions/measure', () => ({
+  measure: () => ({ ...device.measuredFrame, pageX: device.measuredFrame.x, pageY: device.measuredFrame.y }),
+}));
+
+jest.doMock('react-native-reanimated/lib/module/platformFunctions/scrollTo', () => ({ scrollTo() {} }));
+
+jest.doMock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: { expoConfig: jest.requireActual('../../../../app.config'), executionEnvironment: 'bare' },
+}));
+
+jest.doMock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: () => device.launchUrl }));
+
+jest.doMock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digest: async (algorithm, bytes) => createHash(algorithm).update(bytes).digest(),
+  getRandomValues: randomFillSync,
+  randomUUID,
+}));
+
+for (const [module, action] of [
+  ['NativeModuleDatePicker', 'dateSetAction'],
+  ['NativeModuleTimePicker', 'timeSetAction'],
+  ['NativeModuleMaterialDatePicker', 'dateSetAction'],
+  ['NativeModuleMaterialTimePicker', 'timeSetAction'],
+]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/${module}`, () => ({
+    open: (options) =>
+      new Promise((resolve) => {
+        device.picker = { options, choose: (timestamp) => resolve({ action, timestamp, utcOffset: 0 }) };
+      }).finally(() => (device.picker = null)),
+  }));
+}
+
+jest.doMock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: {},
+  getPermissionsAsync: permission,
+  requestPermissionsAsync: permission,
+  setNotificationHandler() {},
+  addNotificationResponseReceivedListener() {},
+  getLastNotificationResponse: () => null,
+  registerTaskAsync: done,
+  setNotificationChannelAsync: done,
+  setNotificationCategoryAsync: done,
+  getAllScheduledNotificationsAsync: async () => [...device.notifications.values()],
+  scheduleNotificationAsync: async (request) => void device.notifications.set(request.identifier, request),
+  cancelScheduledNotificationAsync: async (identifier) => void device.notifications.delete(identifier),
+}));
+
+jest.doMock('expo-location', () => ({
+  getForegroundPermissionsAsync: permission,
+  requestForegroundPermissionsAsync: permission,
+  getBackgroundPermissionsAsync: permission,
+  requestBackgroundPermissionsAsync: permission,
+  getLastKnownPositionAsync: async () => ({ coords: device.position }),
+  startGeofencingAsync: done,
+}));
+
+jest.doMock('expo-calendar', () => ({
+  EntityTypes: {},
+  getCalendars: async () => [],
+  getCalendarPermissions: permission,
+  requestCalendarPermissions: permission,
+  getRemindersPermissions: permission,
+  requestRemindersPermissions: permission,
+}));
+
+jest.doMock('expo-media-library', () => ({ getPermissionsAsync: permission, requestPermissionsAsync: permission }));
+
+jest.doMock('@kingstinct/react-native-healthkit', () => ({
+  isHealthDataAvailable: () => true,
+  CategoryValueSleepAnalysis: {},
+}));
+
+jest.doMock('@iternio/react-native-auto-play', () => ({ setIconFont() {}, HybridAutoPlay: { addListener() {} } }));
+
+jest.doMock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget'),
+  getWidgetInfo: async () => [],
+}));
