@@ -1,5 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const tsx = require('tsx/cjs/api');
+
+const { CAPTURE_STYLES, GOAL_DIRECTIONS, KINDS } = tsx.require('./src/lib/records/trackers.ts', __filename);
 
 // Imports run one way, down this list.
 const LAYERS = [
@@ -49,6 +52,29 @@ const recordWrite = {
   message: 'Records are written by a function in actions/.',
 };
 
+// These also name other things, so they are refused only beside the field that holds a kind or a style.
+const EVERYDAY_WORDS = ['number', 'note', 'color', 'text', 'toggle'];
+
+const anyOf = (words) => `/^(${words.join('|')})$/`;
+const comparedWith = (names) => `BinaryExpression:matches([left.value=${names}], [right.value=${names}])`;
+
+const nameTests = [
+  ['kind', KINDS, 'lib/kinds'],
+  ['style', CAPTURE_STYLES, 'lib/kinds/styles.ts'],
+  ['direction', GOAL_DIRECTIONS, 'lib/goals'],
+].map(([field, names, home]) => {
+  const ofField = `:has(Identifier[name=/${field}$/i])`;
+  return {
+    selector: [
+      comparedWith(anyOf(names.filter((name) => !EVERYDAY_WORDS.includes(name)))),
+      comparedWith(anyOf(names)) + ofField,
+      `SwitchStatement:matches([discriminant.name=/${field}$/i], [discriminant.property.name=/${field}$/i]) > [test.value=${anyOf(names)}]`,
+      `CallExpression[callee.property.name="includes"][callee.object.elements.0.value=${anyOf(names)}]${ofField}`,
+    ].join(', '),
+    message: `Ask ${home} for a trait instead of testing the name of a ${field}.`,
+  };
+});
+
 const importsOf = (folders) => `^(@|\\.\\.)/(${folders.join('|')})(/|$)`;
 const above = (folders) => ({ regex: importsOf(folders), message: 'That is a layer above this one.' });
 
@@ -91,7 +117,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['**/*.test.*', 'test/**'],
@@ -105,17 +131,29 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: { 'no-restricted-imports': ['error', { patterns: everywhere }] },
   },
+  { files: ['src/**/*.web.*'], rules: { 'no-restricted-syntax': ['error', ...nameTests] } },
   {
     files: ['src/**'],
     ignores: ['**/*.test.*', '**/*.web.*'],
     rules: {
       'no-restricted-properties': ['error', ...missingInHermes],
-      'no-restricted-syntax': ['error', iteratorHelper],
+      'no-restricted-syntax': ['error', ...nameTests, iteratorHelper],
     },
   },
   {
     files: ['src/**'],
     ignores: ['**/*.test.*', '**/*.web.*', 'src/{actions,db}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...nameTests, iteratorHelper, recordWrite] },
+  },
+  {
+    // These still test the names of kinds.
+    files: [
+      'src/transfer/import/**',
+      'src/lib/phrases/tracker/**',
+      'src/commands/tracker-commands.ts',
+      'src/lib/catalog/values.ts',
+    ],
+    ignores: ['**/*.test.*'],
     rules: { 'no-restricted-syntax': ['error', iteratorHelper, recordWrite] },
   },
   ...layerRules,

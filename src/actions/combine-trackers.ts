@@ -9,7 +9,7 @@ import { mergeProblem } from '@/lib/trackers/merging';
 
 import { livingTracker } from './entries';
 import { holdGroupPlace, placeAfter } from './organize-trackers';
-import { claimFeature } from './purchases';
+import { claimKind } from './purchases';
 
 /** A tracker's fields as they are stored, so a twin's name comes without its suffix. */
 function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
@@ -20,7 +20,7 @@ function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
 /** A tracker with the same settings and no entries, next to the first. */
 export async function duplicateTracker(tx: Transaction, sourceId: string): Promise<Tracker> {
   const source = livingTracker(tx, sourceId);
-  if (source.kind === 'calculated') await claimFeature(tx, 'calculated');
+  await claimKind(tx, source);
   const unnumbered = source.name.replace(/ \(\d\d?\)$/, '');
   const nextInSeries = freeNameAmong(unnumbered, tx.catalog.trackers);
   const { id } = await tx.create('tracker', {

@@ -4,9 +4,10 @@ import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
-import { cleanText, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Entry, NewFields } from '@/lib/records';
 import type { Origin } from '@/lib/records/entries';
+import { textProblem } from '@/lib/text/names';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { momentAt, type Moment } from '@/lib/time/days';
 

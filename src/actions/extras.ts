@@ -2,8 +2,8 @@ import { hasHeldPaidExtra, loadExtras, readIdsDeletedWith } from '@/db/repos/ext
 import type { Transaction } from '@/db/transaction';
 import { MAX_ATTACHMENTS, writtenContent } from '@/lib/attachments/content';
 import { EXTRA_TYPES, type ExtraChanges } from '@/lib/attachments/extras';
-import { textProblem } from '@/lib/entries/rules';
 import type { Stamp } from '@/lib/records';
+import { textProblem } from '@/lib/text/names';
 import { Problem } from '@/lib/text/problem';
 
 import { claimFeature } from './purchases';

@@ -1,4 +1,6 @@
 import type { Transaction } from '@/db/transaction';
+import type { Tracker } from '@/lib/catalog/types';
+import { kindOf } from '@/lib/kinds';
 import { accessTo, Locked } from '@/lib/purchases';
 import type { Feature, ProductId } from '@/lib/records/purchases';
 
@@ -14,4 +16,10 @@ export async function recordOwnership(tx: Transaction, store: string, owned: rea
   await tx.beyondUndo(async () => {
     for (const productId of owned) await tx.put('ownership', `${store}:${productId}`, { productId, store });
   });
+}
+
+/** Claims the feature that making a tracker of this kind takes, if it takes one. */
+export async function claimKind(tx: Transaction, tracker: Pick<Tracker, 'kind'>): Promise<void> {
+  const { feature } = kindOf(tracker);
+  if (feature) await claimFeature(tx, feature);
 }

@@ -2,9 +2,10 @@ import { loadSessionEntries, loadVisit } from '@/db/repos/sessions';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { entryFor, findCheckin, type Session, type Visit } from '@/lib/checkins/checkins';
-import { cleanText, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
+import { textProblem } from '@/lib/text/names';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { momentAt, type Moment } from '@/lib/time/days';
 

@@ -2,6 +2,7 @@ import { hasEntries, loadLastWritten } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { aggregationFor } from '@/lib/formulas/rules';
+import { hasFormula } from '@/lib/kinds';
 import type { Fields } from '@/lib/records';
 import { trackerFields } from '@/lib/records/trackers';
 import { trackerTypeOf } from '@/lib/sources/connected';
@@ -13,7 +14,7 @@ import { NEW_UNIT_ID, twinIdsOf, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
 import { moveToGroup } from './organize-trackers';
-import { claimFeature } from './purchases';
+import { claimKind } from './purchases';
 import { saveOptions } from './tracker-options';
 import { ensureUnit, relabelAutomations } from './units';
 
@@ -29,7 +30,7 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
   return {
     ...fields,
     ...(draft.newUnit && withUnitSwapped(fields, [NEW_UNIT_ID], await ensureUnit(tx, draft.newUnit))),
-    ...(fields.kind === 'calculated' ? { aggregation: aggregationFor(tx.catalog, fields.formula) } : { formula: null }),
+    ...(hasFormula(fields) ? { aggregation: aggregationFor(tx.catalog, fields.formula) } : { formula: null }),
     group: groupMate?.group ?? fields.group,
   };
 }
@@ -37,7 +38,7 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
 /** A calculated tracker needs its purchase or free try, unless it comes `free` with a Library template. */
 export async function createTracker(tx: Transaction, draft: TrackerDraft, { free = false } = {}): Promise<Tracker> {
   const { id } = await tx.create('tracker', await checkedTracker(tx, draft));
-  if (draft.kind === 'calculated' && !free) await claimFeature(tx, 'calculated');
+  if (!free) await claimKind(tx, draft);
   if (draft.options) await saveOptions(tx, id, draft.options);
   return livingTracker(tx, id);
 }
@@ -84,7 +85,7 @@ export async function editTracker(
     ...edit,
   };
   const { name, ...fields } = await checkedTracker(tx, draft, tracker);
-  if (kind === 'calculated' && tracker.kind !== kind) await claimFeature(tx, 'calculated');
+  if (kind !== tracker.kind) await claimKind(tx, { kind });
   if ((change === 'keep' || !converts) && fields.unitId !== tracker.unitId)
     await keepNumbers(tx, tracker, fields.unitId);
   if (fields.group !== tracker.group) await moveToGroup(tx, tracker.id, fields.group);

@@ -1,5 +1,5 @@
 import { translate } from '@/context/language';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { deleteRuleOperation, openNewRule, openRule, switchRuleOperation } from '@/operations/automations';
 import { perform } from '@/operations/perform';
 

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 
 import { notifyFailure } from '@/context/notices';
+import { hasSource } from '@/lib/kinds';
 import { refreshSource } from '@/runtime/sources';
 
 import type { Command, CommandContext } from './types';
 
-const isConnected = ({ tracker }: CommandContext): boolean => tracker?.kind === 'connected';
+const isConnected = ({ tracker }: CommandContext): boolean => tracker !== undefined && hasSource(tracker);
 
 export const SOURCE_COMMANDS: Command[] = [
   {

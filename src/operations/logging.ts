@@ -12,6 +12,7 @@ import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { describeEntry, numberParts } from '@/lib/entries/describe';
 import { numberIn, oneTapValue, valueForKind, valueProblem } from '@/lib/entries/rules';
+import { holdsText } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import { joinParts } from '@/lib/units/format';
@@ -52,7 +53,7 @@ export function logOperation(app: App, draft: EntryDraft): Operation<Entry> {
     write: (tx) => logEntry(tx, draft),
     notice(entry) {
       const tracker = app.store.catalog.trackerById.get(entry.trackerId)!;
-      if (tracker.kind === 'note') return translate('entries.noted', { tracker: tracker.name });
+      if (holdsText(tracker)) return translate('entries.noted', { tracker: tracker.name });
       return translate('entries.logged', {
         tracker: tracker.name,
         value: describeEntry(formatContextOf(app.store.catalog), tracker, entry),

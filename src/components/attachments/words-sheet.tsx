@@ -7,7 +7,8 @@ import { TextField } from '@/components/ui/text-field';
 import { useHeldDraft } from '@/hooks/use-leave-guard';
 import { useT } from '@/hooks/use-t';
 import { linkHost } from '@/lib/attachments/content';
-import { cleanText, textProblem } from '@/lib/entries/rules';
+import { cleanText } from '@/lib/entries/rules';
+import { textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 import { confirmDiscard } from '@/operations/confirm-discard';
 

@@ -11,7 +11,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { activeRules, allRules, type Rule } from '@/lib/automations/rules';
 import { MOST_TIMES } from '@/lib/automations/schedule';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { accessTo } from '@/lib/purchases';
 import { openNewRule } from '@/operations/automations';
 import { openNewTracker } from '@/operations/navigation';

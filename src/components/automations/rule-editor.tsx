@@ -19,7 +19,7 @@ import { useSave } from '@/hooks/use-save';
 import { formOf, readForm, type RuleForm } from '@/lib/automations/form';
 import { ruleProblems } from '@/lib/automations/problems';
 import { openTrackerOf, type Rule } from '@/lib/automations/rules';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { changedFields } from '@/lib/records/changed-fields';
 import { refuseInvalid } from '@/lib/text/problem';
 import { obtainAccessFor } from '@/operations/automation-access';

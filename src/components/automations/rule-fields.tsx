@@ -11,7 +11,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
 import { openTrackerOf } from '@/lib/automations/rules';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { RULE_ACTIONS, TRIGGERS } from '@/lib/records/automations';
 
 import { familyOf } from './families';

@@ -1,36 +1,13 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
+import { STYLE_VIEWS } from '@/components/kinds/styles';
+import type { ControlProps } from '@/components/kinds/types';
 import { useTheme } from '@/hooks/use-theme';
 import { startingDraft, touchedDraft, type CaptureDraft } from '@/lib/capture/draft';
-import type { TrackerKind } from '@/lib/records/trackers';
+import { isLoggable, styleFor } from '@/lib/kinds';
 import type { UnitTable } from '@/lib/units/types';
 
-import { ColorControl } from './controls/color';
-import { DialControl } from './controls/dial';
-import { OptionsControl } from './controls/options';
-import { StarsControl } from './controls/stars';
-import { StepperControl } from './controls/stepper';
-import { TallyControl } from './controls/tally';
-import { TextControl } from './controls/text';
-import type { ControlProps } from './controls/types';
-import { YesNoControl } from './controls/yes-no';
 import { useReadingContext } from './use-reading-context';
-
-const BY_KIND: Partial<Record<TrackerKind, ComponentType<ControlProps>>> = {
-  number: NumberControl,
-  yesno: YesNoControl,
-  rating: StarsControl,
-  choice: OptionsControl,
-  color: ColorControl,
-  note: TextControl,
-};
-
-function NumberControl(props: ControlProps): ReactNode {
-  const style = props.tracker.captureStyle;
-  if (style === 'tally' && !props.tracker.meter) return <TallyControl {...props} />;
-  // In a form that scrolls, a dial would catch the finger.
-  return style === 'dial' && !props.compact ? <DialControl {...props} /> : <StepperControl {...props} />;
-}
 
 interface CaptureControlProps extends Pick<
   ControlProps,
@@ -49,9 +26,10 @@ interface CaptureControlProps extends Pick<
 export function CaptureControl({ draft, onChange, label, units, ...props }: CaptureControlProps): ReactNode {
   const theme = useTheme();
   const context = useReadingContext(units);
-  const Control = BY_KIND[props.tracker.kind];
+  const view = STYLE_VIEWS[styleFor(props.tracker)];
+  const Control = (props.compact && view.Compact) || view.Control;
   return (
-    Control && (
+    isLoggable(props.tracker) && (
       <Control
         {...props}
         {...(draft ?? startingDraft(props.tracker, context, props.last))}

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
-import { isLoggable } from '@/lib/catalog/values';
 import { describeEntry } from '@/lib/entries/describe';
+import { isLoggable } from '@/lib/kinds';
 import { entryQuery } from '@/queries/entries';
 
 import { EntryForm } from './entry-form';

@@ -17,6 +17,7 @@ import { inputFor, readInput } from '@/lib/capture/draft';
 import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Tracker } from '@/lib/catalog';
 import { numberIn } from '@/lib/entries/rules';
+import { holdsText, takesAmounts } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { changedFields } from '@/lib/records/changed-fields';
 import { deleteEntriesOperation, editEntryOperation, withExtras } from '@/operations/logging';
@@ -105,7 +106,7 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
             onSubmit={save}
             onChange={({ input }) => edit({ typed: { input, unitId: typed.unitId } })}
           />
-          {tracker.kind === 'number' && typed.unitId !== tracker.unitId && value && (
+          {takesAmounts(tracker) && typed.unitId !== tracker.unitId && value && (
             <OtherUnitNotice tracker={tracker} logged={value} onKeepNumber={keepNumber} />
           )}
         </Field>
@@ -118,7 +119,7 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
           />
         )}
         <MomentFields moment={moment} original={stored.moment} onChange={(changed) => edit({ moment: changed })} />
-        {(tracker.kind !== 'note' || entry.note !== null) && (
+        {(!holdsText(tracker) || entry.note !== null) && (
           <TextField
             multiline
             label={t('capture.note')}

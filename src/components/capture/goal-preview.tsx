@@ -10,7 +10,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { meetsGoal } from '@/lib/goals';
+import { exceedsGoal, isLimit, meetsGoal } from '@/lib/goals';
 import type { Goal } from '@/lib/records';
 import { dayOf, inRange, type Moment } from '@/lib/time/days';
 import { rangeOf } from '@/lib/time/periods';
@@ -38,7 +38,7 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
   const counts = adding !== null && (!moment || inRange(dayOf(moment, dayStart), range));
   const total = (bucket?.value ?? 0) + (counts ? adding : 0);
   const met = meetsGoal(goal, total);
-  const outcome = goal.direction === 'atLeast' ? met && theme.good : !met && theme.warning;
+  const outcome = exceedsGoal(goal, total) ? theme.warning : met && !isLimit(goal) && theme.good;
   const share = bucket ? total / goal.value || 0 : 0;
   const period = t(`capture.goal.${goal.per}`);
 

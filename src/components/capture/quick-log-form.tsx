@@ -17,9 +17,10 @@ import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
 import { isFilled, readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
 import { describeLatest } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
-import { entryValue, isRunningTotal } from '@/lib/catalog/values';
+import { entryValue } from '@/lib/catalog/values';
 import { numberIn } from '@/lib/entries/rules';
 import { goalOf } from '@/lib/goals';
+import { holdsText, isRunningTotal } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { logOperation, withExtras } from '@/operations/logging';
 import { goBack } from '@/operations/navigation';
@@ -113,7 +114,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
       />
       {tracker.meter && <MeterRise tracker={tracker} reading={number} at={moment?.at} />}
       {goal && <GoalPreview tracker={tracker} goal={goal} adding={number} moment={moment} />}
-      {(tracker.kind !== 'note' || !!prefill.note) && (
+      {(!holdsText(tracker) || !!prefill.note) && (
         <TextField
           hideLabel
           label={t('capture.note')}

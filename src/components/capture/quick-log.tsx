@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { prefillOf, type LogPrefill } from '@/context/log-prefills';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { ANY_TRACKER } from '@/operations/logging';
 import { once } from '@/queries/define';
 import { latestQuery } from '@/queries/entries';

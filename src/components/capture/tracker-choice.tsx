@@ -13,7 +13,7 @@ import type { LogPrefill } from '@/context/log-prefills';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { linkHost } from '@/lib/attachments/content';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { goBack, openNewTracker } from '@/operations/navigation';
 

@@ -13,6 +13,7 @@ import { HAS_CAR } from '@/constants/build';
 import { useApp } from '@/context/app';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Tracker } from '@/lib/catalog';
+import { takesAmounts } from '@/lib/kinds';
 import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/surfaces/car';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 import { describeOneTap } from '@/lib/trackers/overview';
@@ -27,7 +28,7 @@ export function CarSection(): ReactNode {
 
   const { t, catalog } = format;
   const chosen = chosenForCar(catalog);
-  const offered = shownTrackers(catalog).filter((one) => one.kind === 'number' && !one.meter && !chosen.includes(one));
+  const offered = shownTrackers(catalog).filter((one) => takesAmounts(one) && !one.meter && !chosen.includes(one));
   const unready = offered.filter(carProblem);
   const full = chosen.length === MAX_CAR_BUTTONS;
 

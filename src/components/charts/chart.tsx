@@ -19,6 +19,7 @@ import { describePeriod } from '@/lib/charts/period-words';
 import { completeRequest } from '@/lib/charts/request';
 import { CHART_ICONS, type ChartType, type ChartView } from '@/lib/charts/types';
 import { calculationOf } from '@/lib/formulas/calculation';
+import { hasFormula } from '@/lib/kinds';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 import { chartQuery } from '@/queries/charts';
 
@@ -56,7 +57,7 @@ interface NothingProps extends Pick<ChartProps, 'type' | 'trackers' | 'height'> 
 
 function NothingToChart({ type, trackers, lack, height }: NothingProps): ReactNode {
   const { t, catalog } = useFormatContext();
-  const formula = type === 'comparison' ? undefined : trackers.find(({ kind }) => kind === 'calculated');
+  const formula = type === 'comparison' ? undefined : trackers.find(hasFormula);
   const fault = formula && calculationOf(catalog, formula).fault;
   const words = formula ? 'formulas.emptyPeriod' : (`charts.empty.${lack}` as const);
   return (

@@ -18,8 +18,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { isLoggable } from '@/lib/catalog/values';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { isLoggable } from '@/lib/kinds';
 import { openCheckinEditor, startCheckin } from '@/operations/open-checkin';
 import { openTracker } from '@/operations/open-tracker';
 

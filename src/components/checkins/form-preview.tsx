@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/section';
 import { useT } from '@/hooks/use-t';
 import type { CaptureDraft } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import type { UnitTable } from '@/lib/units/types';
 
 /** The controls that a check-in will have, to be tried out. Nothing set on them is saved. */

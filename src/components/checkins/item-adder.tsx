@@ -11,6 +11,7 @@ import { knownIcon } from '@/constants/icons';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
+import { isLocalOnly } from '@/lib/kinds';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { nameProblem } from '@/lib/text/names';
@@ -40,7 +41,7 @@ export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): Reac
 
   const { draft, problems } = checkForm(newValues(readTrackerLine(line, format), {}, format), format);
   const unused = trackersOnShow(catalog, showHidden || line !== '').filter(
-    ({ id, kind }) => kind !== 'connected' && !items.includes(id),
+    (tracker) => !isLocalOnly(tracker) && !items.includes(tracker.id),
   );
   const found = line ? matching(unused, line, ({ name }) => name) : unused;
   const newNames = items.flatMap((item) => (typeof item === 'string' ? [] : item.name));

@@ -2,19 +2,18 @@ import type { ReactNode } from 'react';
 
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { useT } from '@/hooks/use-t';
-import { FORMULA_DECIMALS } from '@/lib/entries/describe';
 
 import type { FieldsProps } from './fields';
 
-export function DecimalsField({ values, set }: FieldsProps): ReactNode {
+/** Without a `usual` number of decimals, it offers "Auto". */
+export function DecimalsField({ values, set, usual = null }: FieldsProps & { usual?: number | null }): ReactNode {
   const t = useT();
-  const isFormula = values.kind === 'calculated';
-  const choices = isFormula ? [0, 1, 2, 3, 4] : [null, 0, 1, 2, 3];
+  const choices = usual === null ? [null, 0, 1, 2, 3] : [0, 1, 2, 3, 4];
   return (
     <SegmentedField
       label={t('editor.decimals')}
       choices={choices.map((value) => ({ value, label: String(value ?? t('editor.automatic')) }))}
-      value={values.decimals ?? (isFormula ? FORMULA_DECIMALS : null)}
+      value={values.decimals ?? usual}
       onChange={(decimals) => set({ decimals })}
     />
   );

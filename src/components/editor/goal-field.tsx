@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Segmented } from '@/components/ui/segmented';
 import { Column, Row } from '@/components/ui/stack';
 import { useT } from '@/hooks/use-t';
+import { hasSetting } from '@/lib/kinds';
 import { GOAL_DIRECTIONS, GOAL_PERIODS } from '@/lib/records/trackers';
-import { isMeasured } from '@/lib/tracker-form/draft';
 
 import type { FieldsProps } from './fields';
 import { SettingField } from './setting-field';
@@ -13,7 +13,7 @@ import { SettingField } from './setting-field';
 export function GoalField(fields: FieldsProps): ReactNode {
   const t = useT();
   const { values, set } = fields;
-  const label = isMeasured(values.kind) ? 'label' : values.kind === 'rating' ? 'ratingLabel' : 'timesLabel';
+  const label = hasSetting(values, 'unit') ? 'label' : hasSetting(values, 'stars') ? 'ratingLabel' : 'timesLabel';
   return (
     <Column gap="sm">
       <Row>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { viewOf } from '@/components/kinds';
 import { Chip } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Segmented } from '@/components/ui/segmented';
@@ -7,20 +8,10 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
-import type { TrackerKind } from '@/lib/records/trackers';
+import { KINDS, type TrackerKind } from '@/lib/records/trackers';
 import type { Message } from '@/lib/text/problem';
 
 import { Tiles } from './tiles';
-
-const KINDS = [
-  { value: 'number', icon: 'calculator-outline' },
-  { value: 'yesno', icon: 'checkmark-circle-outline' },
-  { value: 'rating', icon: 'star-outline' },
-  { value: 'choice', icon: 'list-outline' },
-  { value: 'color', icon: 'color-palette-outline' },
-  { value: 'note', icon: 'document-text-outline' },
-  { value: 'calculated', icon: 'flask-outline' },
-] as const;
 
 interface KindFieldProps {
   kind: TrackerKind;
@@ -42,7 +33,10 @@ export function KindField({ kind, fixed, error, onChange }: KindFieldProps): Rea
       </Row>
     );
   }
-  const choices = KINDS.map((choice) => ({ ...choice, label: t(`common.kinds.${choice.value}`) }));
+  const choices = KINDS.flatMap((value) => {
+    const { tile } = viewOf({ kind: value });
+    return tile ? { value, icon: tile.icon, label: t(`common.kinds.${value}`) } : [];
+  });
   const choosing = { label: t('editor.kind'), choices, value: kind, onChange };
   return (
     <Field label={choosing.label} hideLabel error={error}>

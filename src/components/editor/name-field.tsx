@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { viewOf } from '@/components/kinds';
 import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
+import { hasFormula } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
 import { describePart } from '@/lib/tracker-form/describe';
 
@@ -28,14 +30,13 @@ export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode 
   const { dense } = useLayout();
   const input = useFieldRef('name');
   const isNew = !form.saved;
-  const { kind } = form.values;
-  const isFormula = kind === 'calculated';
+  const { tile } = viewOf(form.values);
   return (
     <Column gap="sm">
       <HighlightedField
         ref={input}
         label={t('editor.name')}
-        placeholder={isNew && kind !== 'connected' ? t(`editor.nameExamples.${kind}`) : undefined}
+        placeholder={isNew && tile ? t(tile.example) : undefined}
         value={form.text}
         highlights={form.line.highlights}
         error={error}
@@ -45,7 +46,7 @@ export function NameField({ form, error, onSubmit }: NameFieldProps): ReactNode 
         onChangeText={form.type}
         onSubmitEditing={onSubmit}
       />
-      {isNew && !isFormula && (
+      {isNew && !hasFormula(form.values) && (
         <Row gap="sm" wrap aria-live="polite" style={dense ? styles.denseChips : styles.chips}>
           {form.chips.length === 0 && <Text variant="fine">{t('editor.nameHint')}</Text>}
           {form.chips.map((part) => {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CaptureControl } from '@/components/capture/capture-control';
-import { FormulaPreview } from '@/components/formulas/formula-preview';
+import { viewOf } from '@/components/kinds';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
@@ -13,7 +13,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';
 import { useT } from '@/hooks/use-t';
 import type { CaptureDraft } from '@/lib/capture/draft';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
 import { describeTracker } from '@/lib/trackers/describe';
@@ -59,17 +59,18 @@ function TrialControl({ checked }: { checked: CheckedForm }): ReactNode {
 /** Beside the form in a wide window. */
 export function PreviewPane({ form: { checked, values, set } }: { form: TrackerForm }): ReactNode {
   const t = useT();
+  const { Preview } = viewOf(values);
   return (
     <>
       <Section title={t('editor.preview')}>
         <Card style={styles.card}>
           <Summary checked={checked} />
-          {values.kind !== 'connected' && (
+          {(Preview || isLoggable(values)) && (
             <Column style={styles.body}>
-              {isLoggable(values) ? (
-                <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
+              {Preview ? (
+                <Preview checked={checked} />
               ) : (
-                <FormulaPreview checked={checked} />
+                <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />
               )}
             </Column>
           )}

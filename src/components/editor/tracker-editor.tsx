@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FormulaFields } from '@/components/formulas/formula-fields';
+import { viewOf } from '@/components/kinds';
 import { NotFound } from '@/components/nav/not-found';
 import { Button } from '@/components/ui/button';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
@@ -14,6 +14,7 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { useLatest } from '@/hooks/use-latest';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
+import { kindOf } from '@/lib/kinds';
 import { accessTo, freeTrackerSlots } from '@/lib/purchases';
 import { openPurchases } from '@/operations/refusals';
 
@@ -21,10 +22,7 @@ import { WantedField, type FieldsProps } from './fields';
 import { KindField } from './kind-field';
 import { FOLDED_FIELDS, MoreOptions } from './more-options';
 import { NameField } from './name-field';
-import { NumberFields } from './number-fields';
-import { OptionsField } from './options-field';
 import { PreviewCard, PreviewPane } from './preview';
-import { StarsField } from './stars-field';
 import { useTrackerForm } from './use-tracker-form';
 import { useTrackerSave } from './use-tracker-save';
 
@@ -43,9 +41,12 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
   const { values, set } = form;
   const onSubmit = useLatest(() => submit('leave'));
   const fields: FieldsProps = { values, errors, set, onSubmit };
-  const formulasLocked = saved?.kind !== 'calculated' && accessTo(catalog, 'calculated') === 'locked';
-  const chooseKind = (kind: Tracker['kind']): void =>
-    kind === 'calculated' && formulasLocked ? openPurchases('calculated') : set({ kind });
+  const { Fields, tile } = viewOf(values);
+  const chooseKind = (kind: Tracker['kind']): void => {
+    const { feature } = kindOf({ kind });
+    if (feature && kind !== saved?.kind && accessTo(catalog, feature) === 'locked') openPurchases(feature);
+    else set({ kind });
+  };
   const addAnother = !saved && freeTrackerSlots(catalog) > 1 && (
     <Button kind={wide ? 'quiet' : 'plain'} label={t('editor.saveAndAdd')} onPress={() => submit('addAnother')} />
   );
@@ -76,15 +77,10 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
       >
         <Column gap={wide ? 'lg' : 'md'} style={wide && styles.steady}>
           {!wide && <PreviewCard form={form} />}
-          {values.kind !== 'connected' && (
-            <KindField kind={values.kind} fixed={kindIsFixed} error={errors.kind} onChange={chooseKind} />
-          )}
+          {tile && <KindField kind={values.kind} fixed={kindIsFixed} error={errors.kind} onChange={chooseKind} />}
           <FormGroup>
             <NameField form={form} error={errors.name} onSubmit={onSubmit} />
-            {values.kind === 'number' && <NumberFields {...fields} />}
-            {values.kind === 'rating' && <StarsField {...fields} />}
-            {values.kind === 'choice' && <OptionsField {...fields} goTo={setWanted} />}
-            {values.kind === 'calculated' && <FormulaFields {...fields} form={form} />}
+            {Fields && <Fields {...fields} form={form} goTo={setWanted} />}
             <MoreOptions {...fields} open={moreOpen} onToggle={setMoreOpen} />
           </FormGroup>
           {!wide && addAnother}

@@ -4,6 +4,7 @@ import { SPACE, THUMB } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { SortColumn } from '@/db/repos/entries-order';
 import type { Tracker } from '@/lib/catalog';
+import { hasSetting, isLoggable, kindOf } from '@/lib/kinds';
 
 export const EDITABLE_COLUMNS = ['date', 'time', 'value', 'note'] as const;
 export type EditableColumn = (typeof EDITABLE_COLUMNS)[number];
@@ -29,20 +30,23 @@ export function roomIn(width: number, tracker: Tracker, hasTicks: boolean): Room
   return room < 580 ? 'tight' : room < 720 ? 'enough' : 'roomy';
 }
 
-export function columnsOf({ kind, meter }: Tracker, room: Room): TableColumn[] {
+export function columnsOf(tracker: Tracker, room: Room): TableColumn[] {
   const { textScale } = useLayout.getState();
   const { cell, number, words, option, text } = columnStyles;
   const sized = (name: keyof typeof COLUMN_WIDTHS): ViewStyle => ({ width: COLUMN_WIDTHS[name] * textScale });
   const amount = { ...sized('amount'), flexShrink: 0 };
-  const numeric = kind === 'number' || kind === 'connected';
-  const value = numeric ? [amount, number] : [kind === 'note' ? text : kind === 'choice' ? option : amount];
+  const numeric = hasSetting(tracker, 'unit');
+  const value = numeric
+    ? [amount, number]
+    : [{ value: amount, color: amount, optionId: option, text }[kindOf(tracker).field]];
+  const logged = isLoggable(tracker);
   const columns: (TableColumn | false)[] = [
     { name: 'date', style: [cell, sized(room === 'tight' ? 'shortDate' : 'date')] },
-    { name: 'time', style: [cell, kind === 'connected' ? words : sized('time')] },
+    { name: 'time', style: [cell, logged ? sized('time') : words] },
     { name: 'value', style: [cell, ...value], numeric },
-    meter && room !== 'tight' && { name: 'rise', style: [cell, sized('rise'), number], numeric },
-    kind !== 'connected' && { name: 'note', style: [cell, words] },
-    kind !== 'connected' && room === 'roomy' && { name: 'origin', style: [cell, sized('origin')] },
+    tracker.meter && room !== 'tight' && { name: 'rise', style: [cell, sized('rise'), number], numeric },
+    logged && { name: 'note', style: [cell, words] },
+    logged && room === 'roomy' && { name: 'origin', style: [cell, sized('origin')] },
   ];
   return columns.filter((column) => column !== false);
 }

@@ -9,7 +9,7 @@ import type { EntrySort } from '@/db/repos/entries-order';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 
 import { NO_FOCUS_RING, STICKY, UNLAYERED } from './browser-grid';
 import { CellEditor } from './cell-editor';

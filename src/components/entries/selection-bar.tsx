@@ -12,8 +12,8 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import { describeTotals, moveTargets } from '@/lib/entries/facts';
+import { isLoggable } from '@/lib/kinds';
 import { entryTotalsQuery } from '@/queries/entries';
 
 import { DOCKS, STICKY } from './browser-grid';

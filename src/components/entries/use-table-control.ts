@@ -6,7 +6,7 @@ import { openMenu } from '@/commands/run';
 import type { CommandTarget } from '@/commands/types';
 import { useLayout } from '@/context/layout';
 import type { ListedEntry, Listing } from '@/db/repos/entries';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { openEntry } from '@/operations/logging';
 

@@ -27,8 +27,8 @@ import type { Listing } from '@/db/repos/entries';
 import type { Live } from '@/hooks/use-live-query';
 import { useOverview } from '@/hooks/use-overview';
 import { useT } from '@/hooks/use-t';
-import { isLoggable } from '@/lib/catalog/values';
 import type { RowGeometry, RowSpan } from '@/lib/geometry/rows';
+import { hasFormula, isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { ALL_DAYS } from '@/lib/time/days';
 
@@ -73,7 +73,7 @@ const NO_BARS = { top: 0, bottom: 0 };
 function NoEntries({ listing: { tracker, range } }: { listing: Listing }): ReactNode {
   const t = useT();
   const latest = useOverview(tracker)?.latest;
-  if (tracker.kind === 'calculated') return null;
+  if (hasFormula(tracker)) return null;
   const span = range.from === ALL_DAYS.from || latest === null ? 'ever' : 'period';
   return (
     <Card>

@@ -15,6 +15,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { findCheckin, trackersOf } from '@/lib/checkins/checkins';
+import { hasFormula, isLocalOnly } from '@/lib/kinds';
 import { idsOf } from '@/lib/records/version';
 import type { Message } from '@/lib/text/problem';
 import { EXPORT_FORMATS, FORMAT_ICONS } from '@/operations/exporting';
@@ -50,9 +51,9 @@ export function ExportSheet(): ReactNode {
 
   const range = rangeOfDates(dates, today);
   // A formula's results are never stored, so it has no rows.
-  const offered = catalog.trackers.filter(({ kind }) => format !== 'csv' || kind !== 'calculated');
+  const offered = catalog.trackers.filter((tracker) => format !== 'csv' || !hasFormula(tracker));
   const askedIds = checkin ? idsOf(trackersOf(catalog, checkin)) : asked.tracker && [asked.tracker];
-  const startsTicked = ({ id, kind }: Tracker): boolean => (askedIds ? askedIds.includes(id) : kind !== 'connected');
+  const startsTicked = (tracker: Tracker): boolean => askedIds?.includes(tracker.id) ?? !isLocalOnly(tracker);
   const trackers = offered.filter((tracker) => ticks[tracker.id] ?? startsTicked(tracker));
   const counted = useLiveQuery(entryCountsQuery(catalog.trackers, range));
   const counts = counted.last?.data;

@@ -12,6 +12,7 @@ import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
+import { hasFormula, isLocalOnly, isLoggable } from '@/lib/kinds';
 
 /** What the user ticked or unticked, by tracker id. */
 export type Ticks = Record<string, boolean | undefined>;
@@ -29,14 +30,14 @@ export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksP
   const theme = useTheme();
   const { wide } = useLayout();
   // A connected tracker leaves the device only by a tick of its own.
-  const own = trackers.filter(({ kind }) => kind !== 'connected');
+  const own = trackers.filter((tracker) => !isLocalOnly(tracker));
   const hasAll = own.every((tracker) => chosen.includes(tracker));
 
   function factsOf({ id, kind, hidden }: Tracker): string {
     const count = counts?.get(id);
     return [
-      (kind === 'calculated' || kind === 'connected') && t(`common.kinds.${kind}`),
-      kind !== 'calculated' && (count === undefined ? '…' : t('common.entries', { count })),
+      !isLoggable({ kind }) && t(`common.kinds.${kind}`),
+      !hasFormula({ kind }) && (count === undefined ? '…' : t('common.entries', { count })),
       hidden && t('exporting.trackers.hidden'),
     ]
       .filter(Boolean)

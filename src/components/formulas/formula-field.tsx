@@ -25,7 +25,7 @@ function hintFor({ t, locale, catalog }: FormatContext, pieces: Piece[], { withi
   if (catalog.trackers.length === 0) return t('formulas.noTrackers');
   if (within) return t(`formulas.functions.${within}`);
   const readings = pieces.flatMap(({ kind, text }) => {
-    const reading = kind === 'number' && readNumber(text, locale);
+    const reading = kind === 'numeral' && readNumber(text, locale);
     if (!reading || !reading.ambiguous) return [];
     const form = Number.isInteger(reading.value) ? 'whole' : 'decimal';
     return t(`formulas.readAs.${form}`, { text, value: editableNumber(reading.value, locale) });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { LEAVE_FOCUS } from '@/components/capture/assist';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { LEAVE_FOCUS } from '@/components/capture/controls/assist';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';

@@ -7,7 +7,7 @@ import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
 import { wordedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';
-import { measureOf } from '@/lib/stats/totals';
+import { hasFormula, measureOf } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { openTracker } from '@/operations/open-tracker';
 import { periodInputsQuery } from '@/queries/formulas';
@@ -32,7 +32,7 @@ export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps):
     const input = catalog.trackerById.get(reference.trackerId);
     const worded = input ? wordedUse({ tracker: input, use }) : use;
     if (worded !== 'value') return t(`formulas.takenAs.${worded}`);
-    return t(!input || input.kind === 'calculated' ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
+    return t(!input || hasFormula(input) ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
   };
   const note = inputs.some(({ use }) => use === 'value') ? t('formulas.periodNote') : undefined;
   return (

@@ -9,7 +9,7 @@ import { SwitchRow } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { UnitPicker } from '@/components/units/unit-picker';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { isLoggable } from '@/lib/catalog/values';
+import { hasSetting, isLoggable } from '@/lib/kinds';
 import { nameProblem } from '@/lib/text/names';
 import { describeTracker } from '@/lib/trackers/describe';
 import { describeUnit } from '@/lib/units/describe';
@@ -80,7 +80,7 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
             value={IMPORT_KINDS.find((value) => value === kind)}
             onChange={(chosen) => set({ kind: chosen })}
           />
-          {kind === 'number' && (
+          {hasSetting({ kind }, 'unit') && (
             <FieldButton
               label={t('units.unit')}
               value={describeUnit(format, unit)?.name}
@@ -88,7 +88,7 @@ export function TargetSheet({ target, newNames, onChange, onClose }: TargetSheet
               onPress={() => setPickingUnit(true)}
             />
           )}
-          {kind === 'number' && (
+          {hasSetting({ kind }, 'meter') && (
             <SwitchRow
               label={t('editor.meter')}
               detail={t('editor.meterHint')}

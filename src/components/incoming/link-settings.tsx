@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/app';
 import { useFormatContext } from '@/hooks/use-format-context';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 
 import { LinkMaker } from './link-maker';

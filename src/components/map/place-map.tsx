@@ -11,7 +11,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openTrackerEditor } from '@/operations/navigation';

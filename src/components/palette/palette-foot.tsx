@@ -7,6 +7,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
+import { takesAmounts } from '@/lib/kinds';
 
 /** Teaches the box by example, with a tracker of the user's own where there is one. */
 export function PaletteFoot(): ReactNode {
@@ -14,7 +15,7 @@ export function PaletteFoot(): ReactNode {
   const { t, catalog } = useFormatContext();
   const { dense } = useLayout();
   const example = catalog.trackers.find(
-    ({ kind, hidden, meter, min }) => kind === 'number' && !hidden && !meter && !min,
+    ({ kind, hidden, meter, min }) => takesAmounts({ kind }) && !hidden && !meter && !min,
   );
   return (
     <Row gap="lg" style={styles.foot}>

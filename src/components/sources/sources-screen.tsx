@@ -13,6 +13,7 @@ import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
+import { hasSource } from '@/lib/kinds';
 import { accessTo } from '@/lib/purchases';
 import { DEVICE_MEASURES } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
@@ -78,7 +79,7 @@ export function SourcesScreen(): ReactNode {
   const { deviceSources } = useServices();
   const { wide } = useLayout();
   const access = accessTo(catalog, 'connected');
-  const connected = catalog.trackers.filter(({ kind }) => kind === 'connected');
+  const connected = catalog.trackers.filter(hasSource);
   const offered = DEVICE_MEASURES.filter((measure) => deviceSources[measure]);
   const health = offered.filter((measure) => SOURCE_MEASURES[measure].source === 'health');
   const others = offered.filter((measure) => !health.includes(measure));

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SELECT_ON_FOCUS } from '@/components/capture/controls/assist';
+import { SELECT_ON_FOCUS } from '@/components/capture/assist';
 import { Field } from '@/components/ui/field';
 import type { Choice } from '@/components/ui/radio-group';
 import { Column } from '@/components/ui/stack';

@@ -13,7 +13,7 @@ import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { openQuickLog } from '@/operations/logging';
 
 export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: boolean }): ReactNode {

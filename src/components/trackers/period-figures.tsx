@@ -14,6 +14,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
+import { hasFormula, hasPicks } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { periodFigures } from '@/lib/trackers/period-figures';
 import { seriesQuery } from '@/queries/charts';
@@ -40,12 +41,10 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
   // On screen the entries below say that the period is empty. In a picture, or for a formula, only the chart can.
-  if (period?.totals.entries === 0 && period.value === null)
-    return (inPicture || shown.kind === 'calculated') && children;
+  if (period?.totals.entries === 0 && period.value === null) return (inPicture || hasFormula(shown)) && children;
 
   const figures = period ? periodFigures(format, shown, period, latest) : [];
-  const areWords = shown.kind === 'choice' || shown.kind === 'color';
-  const leadsAlone = !wide && (areWords || figures.length > MOST_ON_A_PHONE_LINE);
+  const leadsAlone = !wide && (hasPicks(shown) || figures.length > MOST_ON_A_PHONE_LINE);
   return (
     <>
       {divided && <Divider />}

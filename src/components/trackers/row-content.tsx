@@ -13,6 +13,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
+import { hasSetting, holdsText } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { capturesAnything } from '@/lib/trackers/overview';
 
@@ -41,7 +42,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
   const styles = useStyles();
   const { narrow, cramped, textScale } = useLayout();
   const color = glance?.latest?.color;
-  const isWords = tracker.kind === 'note' || tracker.kind === 'choice';
+  const isWords = holdsText(tracker) || hasSetting(tracker, 'options');
   const nameWidth = roomForName(tracker.name);
   const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * DIGIT_WIDTH;
   const stacked = cramped || nameWidth + Math.max(numberWidth, LEAST_VALUE_WIDTH) > (narrow ? ROOM.narrow : ROOM.usual);
@@ -58,7 +59,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
         {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
         <Figure
           parts={glance.value}
-          variant={tracker.kind === 'note' ? 'small' : 'strong'}
+          variant={holdsText(tracker) ? 'small' : 'strong'}
           numberOfLines={2}
           style={[styles.shrinks, !stacked && !isWords && styles.toEnd]}
         />

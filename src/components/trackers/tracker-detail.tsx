@@ -6,9 +6,7 @@ import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
 import { EntryHistory } from '@/components/entries/entry-history';
-import { FormulaCard } from '@/components/formulas/formula-card';
-import { PeriodInputs } from '@/components/formulas/period-inputs';
-import { SourceCard } from '@/components/sources/source-card';
+import { viewOf } from '@/components/kinds';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -35,7 +33,6 @@ import { hideTrackerOperation } from '@/operations/trackers';
 import { DetailActions, LogButton } from './detail-actions';
 import { GoalProgress } from './goal-progress';
 import { PeriodFigures } from './period-figures';
-import { RatingCounts } from './rating-counts';
 import { TrackerGone } from './tracker-gone';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
@@ -56,10 +53,11 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const { wide, split } = useLayout();
   const { range, showAllDays, ...choice } = useDetailPeriod(days);
   const { t, locale } = format;
+  const { Status, Breakdown, History } = viewOf(tracker);
 
   const summary = (
     <PeriodFigures tracker={tracker} range={range}>
-      {tracker.kind === 'rating' && <RatingCounts tracker={tracker} range={range} />}
+      {Breakdown && <Breakdown tracker={tracker} range={range} />}
       <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
     </PeriodFigures>
   );
@@ -85,8 +83,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
         />
       )}
       {!split && <TwinBanner tracker={tracker} />}
-      {tracker.kind === 'connected' && <SourceCard tracker={tracker} />}
-      {tracker.kind === 'calculated' && <FormulaCard tracker={tracker} />}
+      {Status && <Status tracker={tracker} />}
       {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
       <GoalProgress tracker={tracker} />
       <Card>
@@ -105,9 +102,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
           />
         </Row>
       )}
-      {tracker.kind === 'calculated' && (
-        <PeriodInputs tracker={tracker} range={range} days={days} name={dates ?? periodName} />
-      )}
+      {History && <History tracker={tracker} range={range} days={days} name={dates ?? periodName} />}
     </Column>
   );
 

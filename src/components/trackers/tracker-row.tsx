@@ -11,7 +11,7 @@ import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { joinParts } from '@/lib/units/format';
 import { openTracker } from '@/operations/open-tracker';
 

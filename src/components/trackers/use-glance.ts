@@ -4,8 +4,9 @@ import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useOverview } from '@/hooks/use-overview';
 import type { Tracker } from '@/lib/catalog';
+import { exceedsGoal, isLimit } from '@/lib/goals';
 import type { Translate } from '@/lib/text/problem';
-import { describeOverview, isOverLimit, type Overview, type Progress } from '@/lib/trackers/overview';
+import { describeOverview, type Overview, type Progress } from '@/lib/trackers/overview';
 import type { ValueParts } from '@/lib/units/format';
 
 interface Standing {
@@ -14,13 +15,12 @@ interface Standing {
 }
 
 /** "75% of goal", "Goal met" or "Over limit". */
-function standingOf(t: Translate, progress: Progress): Standing {
-  const isLimit = progress.goal.direction === 'atMost';
-  if (isOverLimit(progress)) return { text: t('trackers.goal.over'), tone: 'danger' };
-  if (progress.met && !isLimit) return { text: t('trackers.goal.met'), tone: 'good' };
+function standingOf(t: Translate, { goal, value, met, share }: Progress): Standing {
+  if (exceedsGoal(goal, value)) return { text: t('trackers.goal.over'), tone: 'danger' };
+  if (met && !isLimit(goal)) return { text: t('trackers.goal.met'), tone: 'good' };
   // Never rounds up to a hundred.
-  const percent = progress.share < 1 ? Math.min(99, Math.round(progress.share * 100)) : 100;
-  return { text: t(isLimit ? 'trackers.goal.shareOfLimit' : 'trackers.goal.share', { percent }), tone: 'faint' };
+  const percent = share < 1 ? Math.min(99, Math.round(share * 100)) : 100;
+  return { text: t(isLimit(goal) ? 'trackers.goal.shareOfLimit' : 'trackers.goal.share', { percent }), tone: 'faint' };
 }
 
 export interface Glance extends Overview {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { LEAVE_FOCUS } from '@/components/capture/controls/assist';
+import { LEAVE_FOCUS } from '@/components/capture/assist';
 
 export const LISTBOX = { role: 'listbox', ...LEAVE_FOCUS };
 

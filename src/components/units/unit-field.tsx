@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { useState, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { SELECT_ON_FOCUS } from '@/components/capture/controls/assist';
+import { SELECT_ON_FOCUS } from '@/components/capture/assist';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Later } from '@/components/ui/later';

@@ -2,7 +2,7 @@ import { createElement } from 'react';
 import { registerWidgetConfigurationScreen } from 'react-native-android-widget';
 
 import { asProblem } from '@/context/notices';
-import { kindOf, pointWidget } from '@/platform/surfaces/android-widgets';
+import { pointWidget, widgetKindOf } from '@/platform/surfaces/android-widgets';
 import type { Services } from '@/platform/types';
 import { exchangeWithSurfaces } from '@/runtime/widgets/start';
 
@@ -18,7 +18,7 @@ export function registerWidgetSetup(services: Services): void {
     };
     return createElement(WidgetSetup, {
       services,
-      kind: kindOf(widgetInfo),
+      kind: widgetKindOf(widgetInfo),
       onPick: (subjectId) => void finish(subjectId).catch(asProblem),
     });
   });

@@ -1,9 +1,9 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import type { ChartData } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { comparableSpans, daysIn, timelineOf } from '@/lib/charts/timeline';
+import { hasFormula, isLoggable, measureOf, scaleTopOf } from '@/lib/kinds';
 import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/stats/histogram';
 import { streakBasesFor } from '@/lib/stats/streaks';
 import type { Bucket } from '@/lib/stats/totals';
@@ -29,11 +29,11 @@ async function loadHistogram(
   range: DayRange,
   days: Bucket[],
 ): Promise<Histogram | null> {
-  if (tracker.kind === 'calculated') return histogramOf(days.flatMap(({ value }) => value ?? []));
-  if (!['number', 'connected', 'rating'].includes(tracker.kind)) return null;
+  if (hasFormula(tracker)) return histogramOf(days.flatMap(({ value }) => value ?? []));
+  if (['count', 'yes'].includes(measureOf(tracker))) return null;
   // Each day's least and greatest entries stand in for all of them, which stay in the database.
   const sample = days.flatMap(({ totals: { min, max } }) => (min === null || max === null ? [] : [min, max]));
-  const binning = tracker.kind === 'rating' ? BIN_A_STAR : binningFor(sample);
+  const binning = scaleTopOf(tracker) ? BIN_A_STAR : binningFor(sample);
   return { binning, bins: await loadBins(reader, tracker, range, binning) };
 }
 

@@ -1,7 +1,8 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { measureOf } from '@/lib/kinds';
 import { BIN_DECIMALS, type Bin, type Binning } from '@/lib/stats/histogram';
-import { measureOf, noTotals, type Totals } from '@/lib/stats/totals';
+import { noTotals, type Totals } from '@/lib/stats/totals';
 import { DAY, HOUR, type DayRange } from '@/lib/time/days';
 
 import { AMOUNT_TOTALS, convertedValue, fromEntries, WALL_TIME, type Clause } from './entry-sql';

@@ -1,5 +1,6 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { kindOf } from '@/lib/kinds';
 import { fold } from '@/lib/text/names';
 import { DAY } from '@/lib/time/days';
 
@@ -41,9 +42,9 @@ export async function sortKey(reader: Reader, tracker: Tracker, { column, descen
   if (column === 'time') return plain(`((${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY})`);
   if (column === 'origin') return plain("(body ->> '$.origin')");
   if (column === 'note') return words(plain(alphabetical('note')));
-  if (tracker.kind === 'note') return words(plain(alphabetical('text')));
-  if (tracker.kind === 'color') return words(plain('color'));
-  if (tracker.kind === 'choice') return words(optionLabel(tracker));
+  const { field } = kindOf(tracker);
+  if (field !== 'value')
+    return words({ text: plain(alphabetical('text')), color: plain('color'), optionId: optionLabel(tracker) }[field]);
   const value = await convertedValue(reader, tracker);
   return { sql: `coalesce(${value.sql}, ${descending ? '-' : ''}${Number.MAX_SAFE_INTEGER})`, params: value.params };
 }

@@ -4,8 +4,8 @@ import { entryValue } from '@/lib/catalog/values';
 import type { Operand } from '@/lib/formulas/calculation';
 import type { Sighting } from '@/lib/formulas/headline';
 import { countsDays } from '@/lib/formulas/tree';
+import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
-import { measureOf } from '@/lib/stats/totals';
 import { ALL_DAYS, type Day } from '@/lib/time/days';
 
 import { entryTableOf, withinDays } from './entry-sql';

@@ -2,7 +2,8 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
 import { goalOf } from '@/lib/goals';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { hasFormula, measureOf } from '@/lib/kinds';
+import type { Bucket } from '@/lib/stats/totals';
 import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 import { progressToward, type Overview } from '@/lib/trackers/overview';
@@ -13,8 +14,7 @@ import { loadManySeries } from './series';
 
 const RECENT_DAYS = 14;
 
-const addsUpByDay = (tracker: Tracker): boolean =>
-  measureOf(tracker) === 'sum' && tracker.kind !== 'yesno' && !tracker.meter;
+const addsUpByDay = (tracker: Tracker): boolean => measureOf(tracker) === 'sum' && !tracker.meter;
 
 /** One bucket for each tracker that is given a range, with one query for all that share it. */
 async function loadOwnBuckets(
@@ -38,7 +38,7 @@ export async function loadOverviews(
   { today, weekStart }: Pick<Calendar, 'today' | 'weekStart'>,
 ): Promise<Overview[]> {
   const recent = { from: today - RECENT_DAYS + 1, to: today };
-  const formulas = trackers.filter(({ kind }) => kind === 'calculated');
+  const formulas = trackers.filter(hasFormula);
   const [latest, headlines, series, goalPeriods] = await Promise.all([
     loadLatest(reader, trackers),
     loadHeadlines(reader, formulas),

@@ -1,6 +1,7 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { calculationOf, operandKey, operandsOf, resultNumber, type Operand } from '@/lib/formulas/calculation';
+import { hasFormula } from '@/lib/kinds';
 import { intoBuckets, noTotals, type Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
@@ -41,7 +42,6 @@ export async function loadManySeries(
   };
 
   const series: Bucket[][] = [];
-  for (const tracker of trackers)
-    series.push(tracker.kind === 'calculated' ? await resultsOf(tracker) : bucketsOf(tracker));
+  for (const tracker of trackers) series.push(hasFormula(tracker) ? await resultsOf(tracker) : bucketsOf(tracker));
   return series;
 }

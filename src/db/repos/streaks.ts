@@ -1,7 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { streakBasesFor, streakOf, streakRule, type Streak, type StreakBasis } from '@/lib/stats/streaks';
 import type { Bucket } from '@/lib/stats/totals';
 import type { Day, DayRange } from '@/lib/time/days';

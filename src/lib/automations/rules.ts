@@ -1,6 +1,6 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import { valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { isLoggable } from '@/lib/kinds';
 import type { Fields, Stored } from '@/lib/records';
 import type { Locale } from '@/lib/text/locale';
 import type { Message } from '@/lib/text/problem';

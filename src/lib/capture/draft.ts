@@ -1,12 +1,13 @@
 import type { Tracker } from '@/lib/catalog';
 import { optionOf } from '@/lib/catalog/values';
 import { NO_VALUE, valueForKind, type EntryValue } from '@/lib/entries/rules';
+import { kindOf, styleFor, takesAmounts } from '@/lib/kinds';
+import * as parsers from '@/lib/kinds/parsers';
+import { STYLES } from '@/lib/kinds/styles';
+import type { ParseContext } from '@/lib/kinds/types';
 import { plainNumber } from '@/lib/numbers/format';
 import type { Message, Translate } from '@/lib/text/problem';
-import { readAmount, type AmountContext } from '@/lib/units/read-amount';
-
-import { amountInput } from './amount-input';
-import { readColor } from './colors';
+import type { AmountContext } from '@/lib/units/read-amount';
 
 /** What a capture control holds until it is saved. */
 export interface CaptureDraft {
@@ -29,17 +30,21 @@ export function amountContextOf(tracker: Tracker, { units, locale }: InputContex
   return { units, locale, unit: units.get(tracker.unitId) };
 }
 
+export function parseContextOf(tracker: Tracker, context: ReadingContext): ParseContext {
+  return { ...amountContextOf(tracker, context), t: context.t, parsers };
+}
+
 /** The input that reads back as this value. */
 export function inputFor(tracker: Tracker, logged: EntryValue, context: InputContext): string {
   const { value, unitId, optionId, color, text } = logged;
   if (value === null) return optionOf(tracker, optionId)?.id ?? color ?? text ?? '';
-  return tracker.kind === 'number' ? amountInput({ value, unitId }, amountContextOf(tracker, context)) : String(value);
+  return kindOf(tracker).input({ value, unitId }, { ...amountContextOf(tracker, context), parsers });
 }
 
 /** The default value. Without one, a measurement starts at `last`, its latest value, since it moves little. */
 export function startingDraft(tracker: Tracker, context: InputContext, last: number | null = null): CaptureDraft {
-  const resumes = last !== null && tracker.kind === 'number' && tracker.aggregation === 'avg';
-  const resumed = resumes && tracker.captureStyle !== 'tally' ? Number(plainNumber(last, 'typed')) : null;
+  const resumes = last !== null && takesAmounts(tracker) && tracker.aggregation === 'avg';
+  const resumed = resumes && !STYLES[styleFor(tracker)].countsUp ? Number(plainNumber(last, 'typed')) : null;
   const start = tracker.defaultValue ?? { value: resumed, unitId: tracker.unitId };
   return { input: tracker.meter ? '' : inputFor(tracker, valueForKind(tracker, start), context), touched: false };
 }
@@ -49,14 +54,6 @@ export type InputReading = { value: EntryValue; problem?: undefined } | { value?
 /** Reads an input. Whether the tracker takes the value, a blank one included, is for `valueProblem` to say. */
 export function readInput(tracker: Tracker, input: string, context: ReadingContext): InputReading {
   if (input.trim() === '') return { value: NO_VALUE };
-  if (tracker.kind === 'number') {
-    const reading = readAmount(input, amountContextOf(tracker, context));
-    if (reading.status === 'refused') return { problem: reading.problem };
-    return { value: reading.status === 'read' ? valueForKind(tracker, reading.amount) : NO_VALUE };
-  }
-  if (tracker.kind === 'color') {
-    const color = readColor(input, context.t);
-    return color ? { value: valueForKind(tracker, { color }) } : { problem: { key: 'entries.problem.colorUnknown' } };
-  }
-  return { value: valueForKind(tracker, { value: Number(input), optionId: input, text: input }) };
+  const read = kindOf(tracker).read(input, parseContextOf(tracker, context), tracker);
+  return 'key' in read ? { problem: read } : { value: valueForKind(tracker, read) };
 }

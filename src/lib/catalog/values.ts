@@ -50,16 +50,11 @@ const DEFAULT_STARS = 5;
 
 export const starsOf = (tracker: Pick<Tracker, 'max'>): number => tracker.max?.value ?? DEFAULT_STARS;
 
-/** A number tracker whose entries add up as they are logged, which a meter's readings don't. */
-export const isRunningTotal = ({ kind, aggregation, meter }: Tracker): boolean =>
-  kind === 'number' && aggregation === 'sum' && !meter;
-
 /** The trackers of these ids, in order and each once, with merges followed. Deleted and missing ones are left out. */
 export function livingTrackers({ trackerById }: Catalog, ids: readonly string[]): Tracker[] {
   const named = new Set(ids.flatMap((id) => trackerById.get(id) ?? []));
   return [...named].filter(({ deletedAt }) => deletedAt === null);
 }
 
-/** Calculated and connected trackers take no entries from the user. */
-export const isLoggable = (tracker: Pick<Tracker, 'kind'>): boolean =>
-  tracker.kind !== 'calculated' && tracker.kind !== 'connected';
+/** @deprecated Import it from `@/lib/kinds`. */
+export const isLoggable = ({ kind }: Pick<Tracker, 'kind'>): boolean => kind !== 'calculated' && kind !== 'connected';

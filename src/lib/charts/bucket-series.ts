@@ -1,14 +1,14 @@
 import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { starsOf } from '@/lib/catalog/values';
-import { addTotals, measureOf, noTotals, type Bucket, type Totals } from '@/lib/stats/totals';
+import { hasPicks, measureOf, scaleTopOf } from '@/lib/kinds';
+import { addTotals, noTotals, type Bucket, type Totals } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
 import { inRange, type Day } from '@/lib/time/days';
 
 import type { AxisRules } from './axis';
 import type { ChartContext, LegendItem } from './model';
-import { hasPicks, pickColor, pickName, rankedPicks } from './picks';
+import { pickColor, pickName, rankedPicks } from './picks';
 import type { Series } from './series-marks';
 import { partialPaint, solidPaint } from './shades';
 import type { Timeline } from './timeline';
@@ -31,7 +31,7 @@ export function totalsOver(buckets: readonly Bucket[]): Totals {
 
 /** The most frequent first. Trackers of numbers and notes have none. */
 export function categoriesOf({ t, theme }: ChartContext, tracker: Tracker, buckets: readonly Bucket[]): Category[] {
-  if (tracker.kind === 'yesno') {
+  if (measureOf(tracker) === 'yes') {
     return [
       { label: t('common.yes'), color: theme.accent(tracker.color).graphic, countIn: (totals) => totals.sum },
       { label: t('common.no'), color: theme.fieldLine, countIn: (totals) => totals.count - totals.sum },
@@ -49,9 +49,10 @@ export const categoryLegend = ({ theme }: ChartContext, categories: readonly Cat
   categories.slice(0, MOST_IN_LEGEND).map(({ label, color }) => ({ label, paint: solidPaint(theme, color) }));
 
 export function axisRulesFor(tracker: Tracker): AxisRules {
-  if (tracker.kind === 'rating') return { mayBeTight: false, whole: true, top: starsOf(tracker) };
+  const top = scaleTopOf(tracker);
+  if (top) return { mayBeTight: false, whole: true, top };
   const measure = measureOf(tracker);
-  return { mayBeTight: measure === 'average', whole: measure === 'count' || tracker.kind === 'yesno' };
+  return { mayBeTight: measure === 'average', whole: measure === 'count' || measure === 'yes' };
 }
 
 /** Bars for totals and counts, and a line for averages. */

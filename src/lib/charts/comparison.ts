@@ -1,6 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { converted, isLoggable, starsOf } from '@/lib/catalog/values';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { converted } from '@/lib/catalog/values';
+import { hasSetting, measureOf, scaleTopOf } from '@/lib/kinds';
+import type { Bucket } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
 import type { Conversion } from '@/lib/units/types';
 
@@ -29,10 +30,8 @@ export interface ComparisonData {
 }
 
 /** What a tracker's numbers count, apart from any unit. */
-function scaleOf(tracker: Tracker): string {
-  if (tracker.kind === 'number' || !isLoggable(tracker)) return 'amount';
-  return tracker.kind === 'rating' ? `${starsOf(tracker)} stars` : measureOf(tracker);
-}
+const scaleOf = (tracker: Tracker): string | number =>
+  hasSetting(tracker, 'unit') ? 'amount' : (scaleTopOf(tracker) ?? measureOf(tracker));
 
 /** From the second tracker's numbers to the first's, or null where they can't share an axis. */
 const sharedScale = (catalog: Catalog, first: Tracker, second: Tracker): Conversion | null =>

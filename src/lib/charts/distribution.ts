@@ -1,8 +1,8 @@
 import { greatest, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable, starsOf } from '@/lib/catalog/values';
 import { numberParts } from '@/lib/entries/describe';
+import { isLoggable, scaleTopOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { compareValues, withoutCancellation } from '@/lib/numbers/precision';
 import type { Histogram } from '@/lib/stats/histogram';
@@ -133,12 +133,9 @@ function spreadOf(context: ChartContext, tracker: Tracker, { days, histogram }: 
     );
   }
   const { bins } = histogram;
-  if (tracker.kind === 'rating') {
-    const stars = range(
-      Math.max(starsOf(tracker), ...bins.map(({ index }) => index)),
-      Math.min(1, bins[0].index) - 1,
-      -1,
-    );
+  const top = scaleTopOf(tracker);
+  if (top) {
+    const stars = range(Math.max(top, ...bins.map(({ index }) => index)), Math.min(1, bins[0].index) - 1, -1);
     const countOf = (star: number): number => bins.find(({ index }) => index === star)?.count ?? 0;
     return asRows(
       context,

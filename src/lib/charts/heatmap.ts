@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Bucket } from '@/lib/stats/totals';
@@ -6,7 +7,7 @@ import type { Bucket } from '@/lib/stats/totals';
 import { categoriesOf, categoryLegend, stopsOf } from './bucket-series';
 import { drawCalendar, type Cell } from './calendar-plot';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
-import { hasPicks, pickColor, topPick } from './picks';
+import { pickColor, topPick } from './picks';
 import { shadesOf, solidPaint } from './shades';
 import {
   blankOf,
@@ -33,12 +34,12 @@ interface Colouring {
 function colouringOf(context: ChartContext, tracker: Tracker, days: readonly Bucket[]): Colouring {
   const { t, theme, locale } = context;
   if (hasPicks(tracker)) {
-    const colorOf = ({ totals }: Bucket): string => pickColor(theme, tracker, topPick(totals) ?? tracker.color);
+    const colorOf = ({ totals }: Bucket): string => pickColor(theme, tracker, topPick(totals));
     const painted = new Set(days.filter(({ value }) => value !== null).map(colorOf));
     const categories = categoriesOf(context, tracker, days).filter(({ color }) => painted.has(color));
     return { legend: categoryLegend(context, categories), paintOf: (day) => solidPaint(theme, colorOf(day)) };
   }
-  const isYesNo = tracker.kind === 'yesno';
+  const isYesNo = measureOf(tracker) === 'yes';
   const values = days.flatMap(({ value }) => value ?? []);
   const shades = shadesOf(theme, tracker.color, isYesNo ? values.map(Math.sign) : values);
   const zero = { fill: theme.card, stroke: theme.accent(tracker.color).graphic, strokeWidth: 1.25 };
@@ -75,16 +76,16 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
   const stops = stopsOf(calendar.today, [days]);
   const contents = hasPicks(tracker)
     ? t('charts.mostOften', { label: legend[0]?.label ?? '' })
-    : tracker.kind === 'yesno'
+    : measureOf(tracker) === 'yes'
       ? t('charts.heatmap.withYes', { days: days.filter(({ value }) => value).length })
       : extremesOf(context, tracker, days);
 
   return {
-    gist: `${t(tracker.kind === 'calculated' ? 'formulas.chart.days' : 'charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,
+    gist: `${t(hasFormula(tracker) ? 'formulas.chart.days' : 'charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,
     notes: [
       hasPicks(tracker)
         ? t('charts.heatmap.mostLogged')
-        : tracker.kind === 'yesno'
+        : measureOf(tracker) === 'yes'
           ? t('charts.heatmap.answer')
           : measureNote(context, tracker, 'day'),
       ...(isCut ? [t('charts.heatmap.lastYear')] : []),

@@ -2,8 +2,9 @@ import { greatest, least, mean, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
+import { measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
-import { aggregateOf, averageOf, measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { aggregateOf, averageOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
 import { HOUR, weekdayOf } from '@/lib/time/days';
 import { formatTime, formatWeekday } from '@/lib/time/format';
@@ -37,7 +38,7 @@ function rhythmModel(context: ChartContext, { slots, ticks, rules, columns, note
     shape: measureOf(tracker) === 'average' ? 'dots' : 'bars',
     color: theme.accent(tracker.color).graphic,
     columns: slots.map(({ value, partial }) => (value === null ? null : { value, partial })),
-    write: (value) => formatNumber(value, locale, tracker.kind === 'yesno' ? 0 : 'rounded'),
+    write: (value) => formatNumber(value, locale, measureOf(tracker) === 'yes' ? 0 : 'rounded'),
   };
   const axis = valueAxis(valuesIn(series), rules, locale);
   const named = ({ label, values }: Slot): string => `${label}, ${values[0]}`;
@@ -54,11 +55,11 @@ function rhythmModel(context: ChartContext, { slots, ticks, rules, columns, note
 
 /** Amounts go by the logged day, since a month's five Mondays would outweigh its four Tuesdays. */
 function weekdayValue(context: ChartContext, tracker: Tracker, days: readonly Bucket[]): [number, string] {
-  if (tracker.kind === 'yesno') {
+  const measure = measureOf(tracker);
+  if (measure === 'yes') {
     const share = days.filter(({ value }) => value).length / days.length;
     return [share * 100, percentOf(context, share)];
   }
-  const measure = measureOf(tracker);
   const perEntry = measure === 'average' ? averageOf(totalsOver(days)) : null;
   const value = measure === 'count' ? sum(days, (day) => day.value) : (perEntry ?? mean(days, (day) => day.value) ?? 0);
   return [value, describeAggregate(context, { ...tracker, aggregation: 'avg' }, value)];
@@ -67,7 +68,7 @@ function weekdayValue(context: ChartContext, tracker: Tracker, days: readonly Bu
 export function weekdayModel(context: ChartContext, { days }: { days: Bucket[] }): ChartModel | null {
   const { t, locale, calendar } = context;
   const [tracker] = context.trackers;
-  const measure = tracker.kind === 'yesno' ? 'yes' : measureOf(tracker);
+  const measure = measureOf(tracker);
   const weekdays = range(7).map((place) => (calendar.weekStart + place) % 7);
   const slots = weekdays.map((weekday): Slot => {
     const label = capitalised(formatWeekday(weekday, 'weekday', locale));
@@ -106,7 +107,7 @@ export function hourModel(context: ChartContext, { hours }: { hours: Totals[] })
         : bucketValue(context, tracker, { value, totals });
     return { label: `${clockAt(hour)} – ${clockAt(hour + 1)}`, value, values: [text] };
   });
-  const measure = tracker.kind === 'yesno' ? 'yes' : measureOf(tracker);
+  const measure = measureOf(tracker);
   return rhythmModel(context, {
     slots,
     ticks: range(0, 24, 3).map((hour) => ({

@@ -1,9 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 
 import { groupBy } from '@/lib/collections';
+import { measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { FEWEST_PAIRS, linkBetween, type Link } from '@/lib/stats/correlation';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Bucket } from '@/lib/stats/totals';
 
 import { axisWidth, drawAxis, uprightScale, valueAxis, type Axis } from './axis';
 import { axisRulesFor } from './bucket-series';

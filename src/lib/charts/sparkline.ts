@@ -2,13 +2,13 @@ import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import type { Tracker } from '@/lib/catalog';
-import { starsOf } from '@/lib/catalog/values';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import { hasPicks, measureOf, scaleTopOf } from '@/lib/kinds';
+import type { Bucket } from '@/lib/stats/totals';
 import type { Theme } from '@/lib/theme/palette';
 
 import { widened } from './axis';
 import type { Mark, Paint, Size } from './model';
-import { hasPicks, pickColor, topPick } from './picks';
+import { pickColor, topPick } from './picks';
 import { solidPaint } from './shades';
 import { across, bar, brokenLine, dot, joinMarks } from './shapes';
 
@@ -26,16 +26,14 @@ function dots(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], { widt
       const middle = { x: (index + 0.5) * pitch, y: height / 2 };
       if (value === null) return [{ fill: theme.strongLine }, dot(middle, 1.25)];
       if (value === 0) return [{ stroke: theme.fieldLine, strokeWidth: 1.25 }, dot(middle, radius - 0.6)];
-      const pick = topPick(totals);
-      const fill = pick ? pickColor(theme, tracker, pick) : theme.accent(tracker.color).graphic;
-      return [solidPaint(theme, fill), dot(middle, radius)];
+      return [solidPaint(theme, pickColor(theme, tracker, topPick(totals))), dot(middle, radius)];
     }),
   );
 }
 
 /** Dots for yes/no, options and colours, bars from zero for sums and counts, and a line with gaps for averages. */
 export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], size: Size): Mark[] {
-  if (tracker.kind === 'yesno' || hasPicks(tracker)) return dots(theme, tracker, buckets, size);
+  if (measureOf(tracker) === 'yes' || hasPicks(tracker)) return dots(theme, tracker, buckets, size);
   const { width, height } = size;
   const [low, high] = extent(buckets, ({ value }) => value);
   if (low === undefined) return [{ d: across(1, width, height / 2), stroke: theme.strongLine, strokeDasharray: '1 4' }];
@@ -53,7 +51,8 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
     ];
   }
 
-  const domain = tracker.kind === 'rating' ? [1, Math.max(high, starsOf(tracker))] : widened(low, high, LEAST_SPAN);
+  const top = scaleTopOf(tracker);
+  const domain = top ? [1, Math.max(high, top)] : widened(low, high, LEAST_SPAN);
   const x = scaleLinear([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
   const y = scaleLinear(domain, [height - LINE_MARGIN, LINE_MARGIN]);
   const points = buckets.map(({ value }, index) => (value === null ? null : { x: x(index), y: y(value) }));

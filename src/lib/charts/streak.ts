@@ -1,5 +1,6 @@
 import { range as countTo, sum } from 'd3-array';
 
+import { hasFormula } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Run, Streak } from '@/lib/stats/streaks';
@@ -119,7 +120,7 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
   });
   const goingFrom = current > 0 ? streak.runs[streak.runs.length - 1].from : null;
 
-  const byResult = basis === 'logged' && context.trackers.at(0)?.kind === 'calculated';
+  const byResult = basis === 'logged' && context.trackers.some(hasFormula);
   return {
     gist: t('charts.streak.gist', { current: length(current), best: length(best) }),
     figures: [

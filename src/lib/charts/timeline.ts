@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { measureOf } from '@/lib/stats/totals';
+import { measureOf } from '@/lib/kinds';
 import type { Locale } from '@/lib/text/locale';
 import { DAY, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { formatDay, type DateStyle } from '@/lib/time/format';

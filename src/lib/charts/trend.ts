@@ -1,9 +1,10 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
 import { goalOf, meetsGoal } from '@/lib/goals';
+import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Goal } from '@/lib/records';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Bucket } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
 import { describeGoal } from '@/lib/trackers/describe';
 
@@ -20,7 +21,6 @@ import {
 } from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
 import type { ChartContext, ChartModel, LegendItem } from './model';
-import { hasPicks } from './picks';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
 import {
   axisNotes,
@@ -52,7 +52,7 @@ function changeFinding(context: ChartContext, tracker: Tracker, [before, present
   const { t, period, shift } = context;
   if (period === 'all' || !before || before.value === null || present.value === null) return undefined;
   const [was, now] = [before, present].map(({ value }) => describeAggregate(context, tracker, value));
-  const isAverage = measureOf(tracker) === 'average' && tracker.kind !== 'calculated';
+  const isAverage = measureOf(tracker) === 'average' && !hasFormula(tracker);
   const change = t(`charts.change.${was === now ? 'same' : present.value > before.value ? 'up' : 'down'}`, {
     now: isAverage ? t('charts.change.onAverage', { value: now }) : now,
     was,
@@ -67,7 +67,7 @@ function gapNotes(context: ChartContext, span: BucketSpan, buckets: readonly Buc
   const gaps = buckets.slice(filled.indexOf(true), filled.lastIndexOf(true)).filter(({ value }) => value === null);
   if (gaps.length === 0) return [];
   const { t } = context;
-  const words = context.trackers[0].kind === 'calculated' ? 'formulas.chart' : 'charts';
+  const words = hasFormula(context.trackers[0]) ? 'formulas.chart' : 'charts';
   const isOneGap = gaps.every((gap, index) => index === 0 || gaps[index - 1].to + 1 === gap.from);
   if (!isOneGap) return [t(`${words}.gaps`, { length: t(`charts.streak.length.${span}`, { count: gaps.length }) })];
   return [t(`${words}.gap`, { days: daysName(context, { from: gaps[0].from, to: gaps[gaps.length - 1].to }) })];

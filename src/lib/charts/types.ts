@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { hasFormula, holdsText, isLoggable, kindOf } from '@/lib/kinds';
 import { streakBasesFor, type StreakBasis } from '@/lib/stats/streaks';
 
 export const CHART_TYPES = ['trend', 'streak', 'comparison', 'distribution', 'heatmap', 'map'] as const;
@@ -15,17 +15,10 @@ export const CHART_ICONS = {
   map: 'map',
 } as const satisfies Record<ChartType, IconName>;
 
-const BEST_TYPE: Partial<Record<Tracker['kind'], ChartType>> = {
-  yesno: 'streak',
-  choice: 'distribution',
-  color: 'heatmap',
-  note: 'heatmap',
-};
-
 /** The charts that a tracker can have, the one that suits it best first. A formula is logged in no place. */
-export function chartTypesFor({ kind }: Pick<Tracker, 'kind'>): ChartType[] {
-  const best = BEST_TYPE[kind] ?? 'trend';
-  return [best, ...CHART_TYPES.filter((type) => type !== best && (type !== 'map' || kind !== 'calculated'))];
+export function chartTypesFor(tracker: Pick<Tracker, 'kind'>): ChartType[] {
+  const best = kindOf(tracker).bestChart;
+  return [best, ...CHART_TYPES.filter((type) => type !== best && (type !== 'map' || !hasFormula(tracker)))];
 }
 
 /** Whether the tracker's figures for the period go with this type of chart. */
@@ -39,6 +32,6 @@ export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | u
   if (type === 'streak') return streakBasesFor(catalog, tracker ?? null);
   if (type === 'comparison') return ['time', 'sameDay', 'nextDay'];
   if (type !== 'distribution' || !tracker) return [];
-  if (tracker.kind === 'note') return ['weekday', 'hour'];
+  if (holdsText(tracker)) return ['weekday', 'hour'];
   return isLoggable(tracker) ? ['values', 'weekday', 'hour'] : ['values', 'weekday'];
 }

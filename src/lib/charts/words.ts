@@ -2,7 +2,8 @@ import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
-import { measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
+import type { Bucket, Totals } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { inRange, type DayRange } from '@/lib/time/days';
@@ -13,7 +14,7 @@ import { formatAmount, unitLabel } from '@/lib/units/format';
 import type { Axis } from './axis';
 import type { ChartContext, ChartModel, Reading } from './model';
 import { describePeriod } from './period-words';
-import { hasPicks, pickName, rankedPicks } from './picks';
+import { pickName, rankedPicks } from './picks';
 import { daysIn, type BucketSpan } from './timeline';
 
 const MOST_PICKS_NAMED = 3;
@@ -37,8 +38,8 @@ export function partialRemark({ t, calendar }: ChartContext, span: BucketSpan, r
 }
 
 /** What a gap is called. */
-export const blankOf = ({ t }: ChartContext, { kind }: Tracker): string =>
-  t(kind === 'calculated' ? 'formulas.state.none' : 'charts.noEntry');
+export const blankOf = ({ t }: ChartContext, tracker: Tracker): string =>
+  t(hasFormula(tracker) ? 'formulas.state.none' : 'charts.noEntry');
 
 /** "6 cups", "Yes", "20 yes, 3 no", "Walk, Bus × 2" or "No entry". */
 export function bucketValue(
@@ -48,7 +49,7 @@ export function bucketValue(
 ): string {
   const { t } = context;
   if (value === null) return totals.entries > 0 ? t('charts.noAmount') : blankOf(context, tracker);
-  if (tracker.kind === 'yesno') {
+  if (measureOf(tracker) === 'yes') {
     if (totals.count === 1) return t(value ? 'common.yes' : 'common.no');
     return t('charts.yesAndNo', { yes: value, no: totals.count - value });
   }
@@ -83,11 +84,9 @@ export function nameWithUnit({ catalog, locale }: ChartContext, tracker: Tracker
 export function measureNote(context: ChartContext, tracker: Tracker, span: BucketSpan): string {
   const { t, catalog, locale } = context;
   const measure = measureOf(tracker);
-  if (tracker.kind === 'calculated') return withUnit(context, tracker, t(`charts.result.${span}`));
+  if (hasFormula(tracker)) return withUnit(context, tracker, t(`charts.result.${span}`));
   if (measure === 'average') return withUnit(context, tracker, t(`charts.average.${span}`));
-  const counted = t(
-    tracker.kind === 'yesno' ? 'charts.yeses' : measure === 'count' ? 'charts.entries' : 'charts.total',
-  );
+  const counted = t(measure === 'yes' ? 'charts.yeses' : measure === 'count' ? 'charts.entries' : 'charts.total');
   const what = catalog.units.get(tracker.unitId)?.names[locale.language].plural ?? counted;
   return t(`charts.per.${span}`, { what: capitalised(what) });
 }

@@ -1,5 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { referencesOf } from '@/lib/formulas/stored';
+import { hasFormula } from '@/lib/kinds';
 import { accessTo, freeTrackerSlots, type Access } from '@/lib/purchases';
 import { freeName, nameKey, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
@@ -74,7 +75,7 @@ export function planAdoption(catalog: Catalog, { blueprint, templateId, wishes }
     rows.push(row);
   }
   const added = rows.filter(({ fate }) => fate === 'create');
-  const formulas = added.filter(({ tracker }) => tracker.kind === 'calculated' && templateId === undefined);
+  const formulas = added.filter(({ tracker }) => hasFormula(tracker) && templateId === undefined);
   return {
     rows,
     added: added.length,

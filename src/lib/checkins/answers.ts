@@ -3,6 +3,7 @@ import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { numberIn, type EntryValue } from '@/lib/entries/rules';
 import { operandsOf, type Operand } from '@/lib/formulas/calculation';
+import { measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { Message } from '@/lib/text/problem';
@@ -72,7 +73,7 @@ export function valueWith(answers: readonly Answer[], background: Background, op
     return answer && use === 'value' ? null : saved;
   if (use === 'daysSince' || use === 'daysSinceYes') return Math.min(saved ?? Infinity, background.daysAgo);
   // A choice, colour or note counts as one entry.
-  if (answer.number === null) return tracker.kind === 'number' ? null : 1;
+  if (answer.number === null) return measureOf(tracker) === 'count' ? 1 : null;
   if (!tracker.meter) return answer.number;
   const before = background.readingsBefore.get(tracker.id) ?? null;
   return before === null || answer.number < before

@@ -1,5 +1,6 @@
 import { formulaProblem } from '@/lib/formulas/rules';
 import { referencesOf } from '@/lib/formulas/stored';
+import { hasFormula, hasSetting, isLocalOnly } from '@/lib/kinds';
 import { nameProblem } from '@/lib/text/names';
 import { trackerProblems } from '@/lib/trackers/rules';
 import { unitProblems } from '@/lib/units/custom';
@@ -25,18 +26,17 @@ export function faultIn(blueprint: Blueprint): string | undefined {
 
   const trackerIds = new Set<string>();
   for (const [place, tracker] of blueprint.trackers.entries()) {
-    const { id, kind, meter, formula } = tracker;
+    const { id, meter, formula } = tracker;
     const inputs = referencesOf(formula);
     const field =
       fieldAtFault({
         id: trackerIds.has(id),
-        kind: kind === 'connected',
-        meter: meter && kind !== 'number',
+        kind: isLocalOnly(tracker),
+        meter: meter && !hasSetting(tracker, 'meter'),
         unitId: unitIdsOf(tracker).some((unitId) => !unitIds.has(unitId)),
-        formula:
-          kind === 'calculated'
-            ? inputs.some(({ trackerId }) => !trackerIds.has(trackerId)) || formulaProblem(catalog, tracker)
-            : formula !== null,
+        formula: hasFormula(tracker)
+          ? inputs.some(({ trackerId }) => !trackerIds.has(trackerId)) || formulaProblem(catalog, tracker)
+          : formula !== null,
       }) ?? fieldAtFault(trackerProblems(catalog, draftOf(tracker), id));
     if (field) return `trackers.${place}.${field}`;
     trackerIds.add(id);

@@ -5,6 +5,7 @@ import { offeredOptions } from '@/lib/catalog/values';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { unitReadBy } from '@/lib/formulas/references';
 import { mapReferences, referencesOf } from '@/lib/formulas/stored';
+import { hasFormula, hasSetting, isLocalOnly } from '@/lib/kinds';
 import { maybe, type Amount } from '@/lib/records/fields';
 import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
 import { previewOf } from '@/lib/tracker-form/draft';
@@ -91,7 +92,7 @@ export const unitIdsOf = (tracker: BlueprintTracker): (string | null)[] =>
 
 export const draftOf = ({ id, options, ...fields }: BlueprintTracker): TrackerDraft => ({
   ...fields,
-  options: fields.kind === 'choice' ? options.map((label) => ({ label })) : undefined,
+  options: hasSetting(fields, 'options') ? options.map((label) => ({ label })) : undefined,
 });
 
 const NO_STAMP = { updatedAt: 0, deviceId: '', deletedAt: null, erasure: null };
@@ -115,9 +116,9 @@ export function catalogOf(blueprint: Pick<Blueprint, 'trackers' | 'units'>): Cat
 
 /** A formula that is broken, or that reads a connected tracker, stays behind. */
 export function isShareable(catalog: Catalog, tracker: Tracker): boolean {
-  if (tracker.kind !== 'calculated') return true;
+  if (!hasFormula(tracker)) return true;
   const { fault, operands } = calculationOf(catalog, tracker);
-  return !fault && operands.every((operand) => operand.tracker.kind !== 'connected');
+  return !fault && operands.every((operand) => !isLocalOnly(operand.tracker));
 }
 
 export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
@@ -136,7 +137,7 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
   const addTracker = (tracker: Tracker): string => {
     const known = keys.get(tracker.id);
     if (known) return known;
-    const formula = mapReferences(tracker.kind === 'calculated' ? tracker.formula : null, (reference) => {
+    const formula = mapReferences(hasFormula(tracker) ? tracker.formula : null, (reference) => {
       const input = catalog.trackerById.get(reference.trackerId)!;
       return {
         trackerId: addTracker(input),

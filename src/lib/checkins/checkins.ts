@@ -1,5 +1,6 @@
 import { living, type Catalog, type Tracker } from '@/lib/catalog';
-import { isLoggable, livingTrackers } from '@/lib/catalog/values';
+import { livingTrackers } from '@/lib/catalog/values';
+import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import type { Entry, Stored } from '@/lib/records';
 import { freeNameAmong, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
@@ -29,7 +30,7 @@ export const deletedCheckins = (catalog: Catalog): Checkin[] =>
 
 /** In order, merges followed. A tracker that is deleted or not here yet keeps its place, out of sight. */
 export function trackersOf(catalog: Catalog, { trackerIds }: Pick<Checkin, 'trackerIds'>): Tracker[] {
-  return livingTrackers(catalog, trackerIds).filter(({ kind }) => kind !== 'connected');
+  return livingTrackers(catalog, trackerIds).filter((tracker) => !isLocalOnly(tracker));
 }
 
 /** The check-in's trackers as they stand, then any that were logged before they left it. */

@@ -1,6 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { chartTypesFor, type ChartType } from '@/lib/charts/types';
 import type { Checkin } from '@/lib/checkins/checkins';
+import { kindOf } from '@/lib/kinds';
 
 import type { CardDraft } from './cards';
 
@@ -36,9 +37,10 @@ const importance = ({ pinned, goal }: Tracker): number => Number(pinned) + Numbe
 /** A good first dashboard: the logging streak, then a glance at and a chart of the leading trackers. */
 export function suggestedCards(trackers: readonly Tracker[]): CardDraft[] {
   const leading = [...trackers].sort((a, b) => importance(b) - importance(a)).slice(0, 2);
+  const isHabit = (tracker: Tracker): boolean => kindOf(tracker).bestChart === 'streak';
   return [
     HERO_CARD,
-    ...leading.map((tracker) => (tracker.kind === 'yesno' ? streakCard(tracker) : summaryCard(tracker))),
-    ...leading.map((tracker) => chartCard(tracker.kind === 'yesno' ? 'heatmap' : chartTypesFor(tracker)[0], tracker)),
+    ...leading.map((tracker) => (isHabit(tracker) ? streakCard(tracker) : summaryCard(tracker))),
+    ...leading.map((tracker) => chartCard(isHabit(tracker) ? 'heatmap' : kindOf(tracker).bestChart, tracker)),
   ];
 }

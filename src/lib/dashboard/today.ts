@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import type { Overview } from '@/lib/trackers/overview';
 
 interface Today {

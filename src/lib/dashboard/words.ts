@@ -1,8 +1,9 @@
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { aggregateParts } from '@/lib/entries/describe';
+import { hasFormula, kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised } from '@/lib/text/letters';
 import type { Translate } from '@/lib/text/problem';
@@ -37,7 +38,8 @@ export function describeSpan(format: FormatContext, calendar: Calendar, span: Sp
 
 /** A period's leading figure. A rating leads with its count, as yes/no and choice do. */
 export function leadingParts(format: FormatContext, tracker: Tracker, { value, totals }: Bucket): ValueParts {
-  if (tracker.kind !== 'rating' || value === null) return aggregateParts(format, tracker, value);
+  if (kindOf(tracker).figures(tracker)[0] !== 'ratings' || value === null)
+    return aggregateParts(format, tracker, value);
   const count = totals.entries;
   return { figure: formatNumber(count, format.locale), unit: format.t('common.entryUnit', { count }) };
 }
@@ -52,6 +54,6 @@ export function describeLack(t: Translate, span: Span, { totals }: Bucket): stri
 export function measuredParts(format: FormatContext, tracker: Tracker, value: number): ValueParts {
   const { figure, unit } = aggregateParts(format, tracker, value);
   const measure = measureOf(tracker);
-  if (measure === 'count' || tracker.kind === 'yesno' || tracker.kind === 'calculated') return { figure, unit };
+  if (measure === 'count' || measure === 'yes' || hasFormula(tracker)) return { figure, unit };
   return { figure, unit: format.t(`dashboard.measures.${measure}`, { unit }).trim() };
 }

@@ -1,9 +1,10 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { entryValue, isLoggable, meantUnitId } from '@/lib/catalog/values';
+import { entryValue, meantUnitId, optionOf } from '@/lib/catalog/values';
+import { hasSetting, isLoggable, kindOf, measureOf } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
-import { averageOf, measureOf, sumOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { averageOf, sumOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { inertText } from '@/lib/text/spreadsheet';
 import { wallTime, type Day } from '@/lib/time/days';
@@ -60,8 +61,9 @@ export function describeTotals(format: FormatContext, tracker: Tracker, totals: 
   const [sum, average] = [sumOf(totals), averageOf(totals)];
   const leftOut = totals.unconverted > 0 ? [t('table.leftOut', { count: totals.unconverted })] : [];
   if (sum === null || average === null) return leftOut;
-  if (tracker.kind === 'yesno') return [describeAggregate(format, tracker, sum)];
-  if (tracker.kind === 'rating') return [t('table.average', { amount: describeAggregate(format, tracker, average) })];
+  if (measureOf(tracker) === 'yes') return [describeAggregate(format, tracker, sum)];
+  if (!hasSetting(tracker, 'unit'))
+    return [t('table.average', { amount: describeAggregate(format, tracker, average) })];
   return [
     t('table.sum', { amount: joinParts(numberParts(format, tracker, sum)) }),
     t('table.average', { amount: joinParts(numberParts(format, tracker, average, 'rounded')) }),
@@ -80,15 +82,22 @@ export function describeDayTotal(format: FormatContext, tracker: Tracker, { valu
   return value !== null && measureOf(tracker) === 'average' ? format.t('table.average', { amount }) : amount;
 }
 
+/** An entry's value as files hold it: in the unit that it was logged in, and with an option's label for its id. */
+export function exportedValue(tracker: Tracker, entry: Entry): number | boolean | string | null {
+  if (entry.value !== null) return kindOf(tracker).exported(entry.value);
+  return optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
+}
+
 /** Date, time, value, unit and note, written so that a spreadsheet of this region reads each as what it is. */
 export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry): string[] {
   const { catalog, locale } = format;
   const [date, time] = new Date(wallTime(entry)).toISOString().split('T');
   const inTrackerUnit = entryValue(catalog, tracker, entry);
   const unit = catalog.units.get(inTrackerUnit === null ? meantUnitId(catalog, entry) : tracker.unitId);
+  const exported = exportedValue(tracker, entry);
   const value =
-    entry.value === null || tracker.kind === 'yesno'
-      ? inertText(describeEntry(format, tracker, entry))
-      : editableNumber(inTrackerUnit ?? entry.value, locale);
+    typeof exported === 'number'
+      ? editableNumber(inTrackerUnit ?? exported, locale)
+      : inertText(describeEntry(format, tracker, entry));
   return [date, time.slice(0, 5), value, unit ? inertText(unitLabel(unit, locale)) : '', inertText(entry.note ?? '')];
 }

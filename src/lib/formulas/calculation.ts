@@ -1,5 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
+import { hasFormula, measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Message } from '@/lib/text/problem';
 
@@ -52,7 +53,7 @@ function bounded(result: Result): Result {
 
 /** What a use is called. For a number, a yes is a value above zero. */
 export const wordedUse = ({ tracker, use }: Operand): Use | 'daysSinceAboveZero' =>
-  use === 'daysSinceYes' && tracker.kind !== 'yesno' ? 'daysSinceAboveZero' : use;
+  use === 'daysSinceYes' && measureOf(tracker) !== 'yes' ? 'daysSinceAboveZero' : use;
 
 function lackOf({ tracker, use }: Operand): Message {
   const ofValue = tracker.meter ? 'noRise' : 'noValue';
@@ -116,7 +117,7 @@ class Plan {
   }
 
   private instructionFor(operand: Operand): Instruction {
-    if (operand.tracker.kind === 'calculated') return this.formula(operand.tracker, operand.use);
+    if (hasFormula(operand.tracker)) return this.formula(operand.tracker, operand.use);
     this.operands.push(operand);
     const lack = lackOf(operand);
     return (valueOf) => valueOf(operand) ?? lack;
@@ -141,7 +142,7 @@ export function calculationOf(catalog: Catalog, tracker: Calculated): Calculatio
 
 /** Where a tracker's numbers come from: its own entries, or a formula's sources. */
 export const operandsOf = (catalog: Catalog, tracker: Tracker): Operand[] =>
-  tracker.kind === 'calculated' ? calculationOf(catalog, tracker).operands : [{ tracker, use: 'value' }];
+  hasFormula(tracker) ? calculationOf(catalog, tracker).operands : [{ tracker, use: 'value' }];
 
 /** Whether entries under any of these ids count in a tracker's numbers. */
 export const readsEntriesOf = (catalog: Catalog, reader: Tracker, trackerIds: ReadonlySet<string>): boolean =>

@@ -1,4 +1,5 @@
 import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
+import { hasFormula, takesAmounts } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Message } from '@/lib/text/problem';
 import { describeWhen } from '@/lib/time/describe';
@@ -38,11 +39,11 @@ export function describeInput(
   const worded = wordedUse({ tracker, use });
   const when =
     worded === 'value' || worded === 'latest'
-      ? (logged ?? t(tracker.kind === 'calculated' ? 'formulas.state.none' : 'trackers.noEntries'))
+      ? (logged ?? t(hasFormula(tracker) ? 'formulas.state.none' : 'trackers.noEntries'))
       : t(`formulas.${logged ? 'since' : 'never'}.${worded}`, { when: logged ?? '' });
   if (value === null) return { name, value: NO_NUMBER, when };
   if (countsDays(use)) return { name, value: amountParts(value, catalog.units.get(unitId), locale), when };
-  const parts = tracker.kind === 'number' ? numberParts : aggregateParts;
+  const parts = takesAmounts(tracker) ? numberParts : aggregateParts;
   return { name, value: parts(format, { ...tracker, unitId }, value), when };
 }
 

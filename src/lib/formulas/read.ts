@@ -31,7 +31,7 @@ function tokenOf(piece: Piece, lexicon: Lexicon): Token | Message {
     const reference = lexicon.reference(nameIn(piece));
     return 'key' in reference ? reference : { type: 'reference', reference };
   }
-  if (kind === 'number') {
+  if (kind === 'numeral') {
     const value = lexicon.number(text) ?? NaN;
     return Number.isFinite(value) ? { type: 'number', value } : { key: 'formulas.problem.number', params };
   }

@@ -1,5 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
+import { hasFormula, isLocalOnly } from '@/lib/kinds';
 
 import { referencesOf, type Reference } from './stored';
 
@@ -10,13 +11,13 @@ export type Calculated = Pick<Tracker, 'id' | 'name' | 'formula'>;
 export function referenceTo(catalog: Catalog, tracker: Tracker, unitId: string | null = tracker.unitId): Reference {
   const relabels = catalog.relabels.filter(({ trackerIds }) => trackerIds.includes(tracker.id));
   const writtenAt = Math.max(0, ...relabels.map(({ before }) => before));
-  return { trackerId: tracker.id, unitId, writtenAt, connected: tracker.kind === 'connected' };
+  return { trackerId: tracker.id, unitId, writtenAt, connected: isLocalOnly(tracker) };
 }
 
 /** The unit in which a reference reads its tracker today. A formula's own unit is a label, and converts nothing. */
 export function unitReadBy(catalog: Catalog, reference: Reference, tracker: Tracker): string | null {
   const meant = meantUnitId(catalog, reference);
-  return tracker.kind !== 'calculated' && catalog.units.conversion(tracker.unitId, meant) ? meant : tracker.unitId;
+  return !hasFormula(tracker) && catalog.units.conversion(tracker.unitId, meant) ? meant : tracker.unitId;
 }
 
 /** The trackers that a formula names, each once, with merges followed. Deleted ones are among them. */
@@ -31,7 +32,7 @@ export function cycleThrough(catalog: Catalog, start: Calculated): string | unde
   for (const [{ formula }, path] of paths) {
     for (const input of inputsOf(catalog, formula)) {
       if (input.id === start.id) return `${path} → ${start.name}`;
-      if (input.kind === 'calculated' && !paths.has(input)) paths.set(input, `${path} → ${input.name}`);
+      if (hasFormula(input) && !paths.has(input)) paths.set(input, `${path} → ${input.name}`);
     }
   }
   return undefined;

@@ -1,5 +1,5 @@
 import type { Catalog } from '@/lib/catalog';
-import { measureOf } from '@/lib/stats/totals';
+import { hasFormula, hasSetting, measureOf } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
 
 import { cycleThrough, type Calculated } from './references';
@@ -14,9 +14,9 @@ export function inputProblem(
   if (!tracker) return { key: reference.connected ? 'formulas.problem.elsewhere' : 'formulas.problem.gone' };
   const params = { name: tracker.name };
   if (tracker.deletedAt !== null) return { key: 'formulas.problem.deleted', params };
-  const hasYes = ['yesno', 'number', 'connected'].includes(tracker.kind);
+  const hasYes = measureOf(tracker) === 'yes' || (hasSetting(tracker, 'unit') && !hasFormula(tracker));
   if (use === 'daysSinceYes' && !hasYes) return { key: 'formulas.problem.notYesNo', params };
-  return countsDays(use) && tracker.kind === 'calculated' ? { key: 'formulas.problem.noDays', params } : undefined;
+  return countsDays(use) && hasFormula(tracker) ? { key: 'formulas.problem.noDays', params } : undefined;
 }
 
 /** What keeps a formula from being saved, or one that sync or a deletion has broken from giving a result. */

@@ -11,7 +11,7 @@ export interface Stretch {
 
 /** A run of typed text that is one name in brackets, number, word or sign. */
 export interface Piece extends Stretch {
-  kind: 'name' | 'openName' | 'number' | 'word' | 'mark';
+  kind: 'name' | 'openName' | 'numeral' | 'word' | 'mark';
   text: string;
 }
 
@@ -22,7 +22,7 @@ export function piecesOf(typed: string): Piece[] {
   const pieces: Piece[] = [];
   for (const match of typed.matchAll(PIECE)) {
     const [text, opened, closed, number, word] = match;
-    const kind = opened ? (closed ? 'name' : 'openName') : number ? 'number' : word ? 'word' : 'mark';
+    const kind = opened ? (closed ? 'name' : 'openName') : number ? 'numeral' : word ? 'word' : 'mark';
     if (pieces.push({ kind, text, start: match.index, end: match.index + text.length }) > MOST_TOKENS) break;
   }
   return pieces;

@@ -1,11 +1,11 @@
 import { inputFor } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
-import { cleanText, oneTapValue, textProblem, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { cleanText, oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { holdsText, isLoggable, kindOf } from '@/lib/kinds';
 import { readValues } from '@/lib/phrases/log-values';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
-import { fold, MAX_NAME_LENGTH, nameKey } from '@/lib/text/names';
+import { fold, MAX_NAME_LENGTH, nameKey, textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
 const LONGEST_VALUE = 200;
@@ -41,7 +41,7 @@ function splitSpeech(said: string, format: FormatContext): [tracker: string, val
 
 function readValue(tracker: Tracker, given: string | null, format: FormatContext): EntryValue | null {
   if (given === null) return oneTapValue(tracker);
-  if (tracker.kind === 'note') return valueForKind(tracker, { text: given });
+  if (holdsText(tracker)) return valueForKind(tracker, { text: given });
   const values = given.length > LONGEST_VALUE ? [] : readValues(tracker, given.split(/\s+/), format);
   return values.length === 1 ? values[0] : null;
 }
@@ -67,7 +67,7 @@ export function planLogLink(query: string, secret: string | null, format: Format
   // A script writes 1.459 with a decimal point, whatever the region.
   const value = readValue(tracker, given, said ? format : { ...format, locale: { ...locale, decimalMark: '.' } });
   const refusal = value && valueProblem(catalog, tracker, value, locale);
-  const typed = tracker.kind === 'number' || tracker.kind === 'color' || tracker.kind === 'note';
+  const typed = !kindOf(tracker).choices;
   const shown = value && (typed || !refusal) ? inputFor(tracker, value, { units: catalog.units, locale }) : undefined;
   const prefill = { ...aimed, input: given === null ? undefined : (shown ?? (typed ? given : undefined)) };
 

@@ -1,4 +1,4 @@
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { LauncherShortcut } from '@/platform/incoming/types';

@@ -5,10 +5,10 @@ import { EMPTY_CATALOG } from '@/lib/catalog';
 import { blueprintSchema, catalogOf, type Blueprint, type BlueprintInput } from '@/lib/checkins/blueprint';
 import { buildFormula } from '@/lib/formulas/read';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
+import { styleFor, takesAmounts } from '@/lib/kinds';
 import { usualUnits } from '@/lib/phrases/tracker/topics';
 import type { Locale } from '@/lib/text/locale';
 import { suggestStep } from '@/lib/tracker-form/suggest';
-import { styleFor } from '@/lib/trackers/rules';
 import type { UnitChoice } from '@/lib/units/custom';
 import { CURRENCIES } from '@/lib/units/presets/currencies';
 
@@ -50,7 +50,7 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
   const soFar = (): Blueprint => v.parse(blueprintSchema, { checkin, trackers, units });
 
   for (const [id, tracker] of Object.entries(template.trackers)) {
-    const { kind, name, color, options, range, aggregation = 'sum' } = tracker;
+    const { name, color, options, range, aggregation = 'sum' } = tracker;
     const formula = buildFormula(tracker.formula ?? '', (trackerId) => ({
       trackerId,
       unitId: trackers.find((input) => input.id === trackerId)?.unitId ?? null,
@@ -74,7 +74,7 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
       name: inLanguage(name, locale.language),
       color: NAMED_COLORS[color],
       captureStyle: styleFor(tracker),
-      step: kind === 'number' ? { value: step, unitId } : null,
+      step: takesAmounts(tracker) ? { value: step, unitId } : null,
       options: options && inLanguage(options, locale.language).split(', '),
       formula: formula || null,
     });

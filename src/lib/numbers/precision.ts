@@ -11,3 +11,6 @@ export function withoutCancellation(result: number, magnitude: number): number {
   const decimals = SIGNIFICANT_DIGITS - Math.ceil(Math.log10(Math.max(Math.abs(result), magnitude)));
   return decimals >= 0 && decimals <= 100 ? Number(result.toFixed(decimals)) + 0 : result;
 }
+
+/** Far above any real amount, and the most that 12 significant digits show to the unit. */
+export const MAX_MAGNITUDE = 1e12;

@@ -42,3 +42,11 @@ export function readNumber(text: string, region: Region): NumberReading | null {
   // A region that groups with spaces never groups with the other mark.
   return { value: text.includes(otherMark) && region.groupMark !== otherMark ? foreign : local, ambiguous: true };
 }
+
+const OUT_OF = /^(\d+(?:[.,]\d+)?) ?(?:\/|out of|of|de|sobre) ?(\d+)$/i;
+
+/** "7/10" is 7 on a scale that ends at 10, and not a fraction. */
+export function withoutScale(text: string, top: number | undefined): string {
+  const [, score, outOf] = OUT_OF.exec(text) ?? [];
+  return Number(outOf) === top ? score : text;
+}

@@ -1,10 +1,10 @@
 import { describeMoment } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import { describeEntry, unsaved } from '@/lib/entries/describe';
-import { cleanText, NO_VALUE, oneTapValue, textProblem, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { cleanText, NO_VALUE, oneTapValue, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { holdsText, isLoggable } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
-import { fold } from '@/lib/text/names';
+import { fold, textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
@@ -80,7 +80,7 @@ function takeText(words: string[], context: LogContext): Division {
 }
 
 function divide(tracker: Tracker, words: string[], context: LogContext): Division {
-  if (tracker.kind === 'note') return takeText(words, context);
+  if (holdsText(tracker)) return takeText(words, context);
   const valueFirst = takeValue(tracker, words, context);
   if (valueFirst.values.length > 0 && valueFirst.rest.length === 0) return valueFirst;
   const { moment, rest } = takeWhen(words, context);
@@ -95,7 +95,7 @@ function readingsOf({ tracker, start, end, fit }: Naming, words: string[], conte
   const first = LEADING_VERB.test(words[0]) ? 1 : 0;
   const before = words.slice(first, JOINING_WORD.test(words[start - 1] ?? '') ? start - 1 : start);
   const after = words.slice(end);
-  if (tracker.kind === 'note' && (before.length > 0 || after.length === 0)) return [];
+  if (holdsText(tracker) && (before.length > 0 || after.length === 0)) return [];
   const { values, moment, rest, problem } = divide(tracker, [...before, ...after], context);
   // Words that give no value are more likely a search, unless they follow the full name or start like a number.
   const meantAsLog = values.length > 0 || (start === 0 && (fit === FIT.whole || /^\d/.test(after[0] ?? '')));

@@ -24,6 +24,13 @@ export function fitOf(typed: readonly string[], name: readonly string[]): number
   return initials || name.some((_, offset) => startsAt(offset)) ? FIT.loose : FIT.none;
 }
 
+/** The items that some words name best. */
+export function bestNamed<Item extends { label: string }>(words: string, items: readonly Item[]): Item[] {
+  const fits = items.map(({ label }) => fitOf(wordsOfName(words), wordsOfName(label)));
+  const best = Math.max(FIT.loose, ...fits);
+  return items.filter((_, index) => fits[index] === best);
+}
+
 export interface Naming {
   tracker: Tracker;
   /** The words from `start` up to `end` name it. */

@@ -1,4 +1,5 @@
 import { living, type Catalog } from '@/lib/catalog';
+import { hasSource } from '@/lib/kinds';
 import type { Feature, ProductId } from '@/lib/records/purchases';
 import { Problem } from '@/lib/text/problem';
 
@@ -17,7 +18,7 @@ export function owns(catalog: Catalog, productId: ProductId): boolean {
 
 /** Hidden and calculated trackers count toward the limit; connected ones don't. */
 export const countedTrackers = (catalog: Catalog): number =>
-  catalog.trackers.filter((tracker) => tracker.kind !== 'connected').length;
+  catalog.trackers.filter((tracker) => !hasSource(tracker)).length;
 
 export function freeTrackerSlots(catalog: Catalog): number {
   return owns(catalog, 'unlimited') ? Infinity : Math.max(0, FREE_TRACKER_LIMIT - countedTrackers(catalog));

@@ -1,12 +1,13 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { isLocalOnly } from '@/lib/kinds';
 import type { SourceConfig } from '@/lib/records/sources';
 
 /** Connected trackers are records of a type that never leaves the device. */
-export const trackerTypeOf = ({ kind }: Pick<Tracker, 'kind'>): 'tracker' | 'connectedTracker' =>
-  kind === 'connected' ? 'connectedTracker' : 'tracker';
+export const trackerTypeOf = (tracker: Pick<Tracker, 'kind'>): 'tracker' | 'connectedTracker' =>
+  isLocalOnly(tracker) ? 'connectedTracker' : 'tracker';
 
-export const entryTypeOf = ({ kind }: Pick<Tracker, 'kind'>): 'entry' | 'connectedEntry' =>
-  kind === 'connected' ? 'connectedEntry' : 'entry';
+export const entryTypeOf = (tracker: Pick<Tracker, 'kind'>): 'entry' | 'connectedEntry' =>
+  isLocalOnly(tracker) ? 'connectedEntry' : 'entry';
 
 /** What a connected tracker reads. Undefined for any other tracker, and once it is deleted. */
 export function configOf({ records }: Catalog, trackerId: string): SourceConfig | undefined {

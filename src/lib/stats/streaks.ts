@@ -1,9 +1,10 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { goalOf, meetsGoal } from '@/lib/goals';
+import { exceedsGoal, goalOf, meetsGoal } from '@/lib/goals';
+import { measureOf } from '@/lib/kinds';
 import type { Goal } from '@/lib/records';
 import { inRange, type Day, type DayRange } from '@/lib/time/days';
 
-import { measureOf, type Bucket } from './totals';
+import type { Bucket } from './totals';
 
 /** What keeps a streak going: a yes, a goal met, or any entry. */
 export type StreakBasis = 'yes' | 'goal' | 'logged';
@@ -32,16 +33,16 @@ interface StreakRule extends Pick<Streak, 'basis' | 'span'> {
 export function streakBasesFor(catalog: Catalog, tracker: Tracker | null): StreakBasis[] {
   const bases: StreakBasis[] = [];
   if (tracker && goalOf(catalog, tracker)) bases.push('goal');
-  if (tracker?.kind === 'yesno') bases.unshift('yes');
+  if (tracker && measureOf(tracker) === 'yes') bases.unshift('yes');
   return [...bases, 'logged'];
 }
 
 export function streakRule(catalog: Catalog, tracker: Tracker | null, basis: StreakBasis): StreakRule {
   const goal = basis === 'goal' && tracker && goalOf(catalog, tracker);
   if (goal) {
-    const isLimit = goal.direction === 'atMost' && measureOf(tracker) !== 'average';
-    const isKept = (value: number | null): boolean => meetsGoal(goal, value);
-    return { basis, span: goal.per, isKept, isLost: (value) => isLimit && value !== null && !isKept(value) };
+    // An average can come back down.
+    const isLost: StreakRule['isLost'] = (value) => measureOf(tracker) !== 'average' && exceedsGoal(goal, value);
+    return { basis, span: goal.per, isKept: (value) => meetsGoal(goal, value), isLost };
   }
   if (basis === 'yes') return { basis, span: 'day', isKept: Boolean, isLost: (value) => value === 0 };
   return { basis: 'logged', span: 'day', isKept: (value) => value !== null, isLost: () => false };

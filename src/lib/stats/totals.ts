@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Day, DayRange } from '@/lib/time/days';
 
@@ -52,20 +53,14 @@ export function averageOf(totals: Totals): number | null {
   return sum === null ? null : sum / totals.count;
 }
 
-export type Measure = 'sum' | 'average' | 'count';
-
-/** How a tracker's entries become one number. Summing a yes/no tracker counts its yeses. */
-export function measureOf(tracker: Pick<Tracker, 'kind' | 'aggregation'>): Measure {
-  if (tracker.kind === 'choice' || tracker.kind === 'color' || tracker.kind === 'note') return 'count';
-  if (tracker.kind === 'yesno') return 'sum';
-  return tracker.kind === 'rating' || tracker.aggregation === 'avg' ? 'average' : 'sum';
-}
+/** How entries become one number: their sum, their average, how many there are, or how many say yes. */
+export type Measure = 'sum' | 'average' | 'count' | 'yes';
 
 /** The number that a chart or formula takes from these totals, or null for a gap. */
 export function aggregateOf(tracker: Pick<Tracker, 'kind' | 'aggregation'>, totals: Totals): number | null {
   const measure = measureOf(tracker);
   if (measure === 'count') return totals.entries || null;
-  return measure === 'sum' ? sumOf(totals) : averageOf(totals);
+  return measure === 'average' ? averageOf(totals) : sumOf(totals);
 }
 
 export interface Bucket extends DayRange {

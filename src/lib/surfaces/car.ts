@@ -4,6 +4,7 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { settingValue, type Setting } from '@/lib/catalog/settings';
 import { livingTrackers } from '@/lib/catalog/values';
 import { oneTapValue } from '@/lib/entries/rules';
+import { takesAmounts } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
 
 export const MAX_CAR_BUTTONS = 4;
@@ -17,7 +18,7 @@ export function chosenForCar(catalog: Catalog): Tracker[] {
 
 /** Why a tracker can't be a button, if it can't. A chosen one may come to this by a later edit. */
 export function carProblem(tracker: Tracker): Message | undefined {
-  if (tracker.kind !== 'number') return { key: 'incoming.car.notNumber' };
+  if (!takesAmounts(tracker)) return { key: 'incoming.car.notNumber' };
   if (tracker.hidden) return { key: 'incoming.car.hidden' };
   if (tracker.meter) return { key: 'incoming.car.meter' };
   return oneTapValue(tracker) ? undefined : { key: 'incoming.car.noDefault' };

@@ -2,8 +2,10 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, entryValue } from '@/lib/catalog/values';
-import { MAX_MAGNITUDE, outOfRange } from '@/lib/entries/rules';
+import { holdsText, kindOf, takesAmounts } from '@/lib/kinds';
+import { outOfRange } from '@/lib/kinds/number';
 import { decimalsFor } from '@/lib/numbers/format';
+import { MAX_MAGNITUDE } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { isClockUnit, unitLabel } from '@/lib/units/format';
@@ -45,6 +47,10 @@ export interface Loggable {
   log: LogOffer;
 }
 
+/** The watch and the assistant can give an amount, one of a few answers or a text. */
+export const isLoggableOutside = (tracker: Tracker): boolean =>
+  takesAmounts(tracker) || kindOf(tracker).choices !== undefined || holdsText(tracker);
+
 /** Further than anyone turns a crown. */
 const MOST_STEPS = 100_000;
 
@@ -58,7 +64,7 @@ function dialOf(format: FormatContext, tracker: Tracker, latest: Entry | undefin
   const last = latest ? entryValue(catalog, tracker, latest) : null;
   // Only the app can ask whether a meter was reset.
   const min = tracker.meter && last !== null ? Math.min(Math.max(last, least ?? last), max ?? Infinity) : least;
-  const refusal = outOfRange({ min, max }, unit, locale);
+  const refusal = outOfRange(min, max, unit, locale);
   const step = stepSize(tracker, reading);
   const tidy = (value: number): number => (isClockUnit(unit) ? value : +value.toFixed(decimalsFor(value, 'typed')));
 
@@ -92,7 +98,7 @@ export function loggableOf(
   tracker: Tracker,
   latest: Entry | undefined,
 ): Loggable {
-  const { id, memberIds, name, kind, unitId } = tracker;
+  const { id, memberIds, name, unitId } = tracker;
   const accent = context.theme.accent(tracker.color);
   return {
     id,
@@ -101,8 +107,8 @@ export function loggableOf(
     icon: context.glyph(tracker.icon),
     color: accent.text,
     fill: accent.fill,
-    dial: kind === 'number' ? dialOf(context, tracker, latest) : null,
-    offers: kind === 'number' ? [] : offersOf(context, tracker),
+    dial: takesAmounts(tracker) ? dialOf(context, tracker, latest) : null,
+    offers: takesAmounts(tracker) ? [] : offersOf(context, tracker),
     log: { trackerId: id, unitId },
   };
 }

@@ -1,9 +1,10 @@
 import { amountContextOf } from '@/lib/capture/draft';
 import { tallyKeys } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
-import { isRunningTotal } from '@/lib/catalog/values';
 import { entryParts, unsaved } from '@/lib/entries/describe';
-import { fixedValuesOf, oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { isRunningTotal, kindOf, scaleTopOf } from '@/lib/kinds';
+import { STYLES } from '@/lib/kinds/styles';
 import type { FormatContext } from '@/lib/text/format-context';
 import { joinParts } from '@/lib/units/format';
 
@@ -19,9 +20,10 @@ export interface Offer {
 }
 
 function valuesOf({ catalog, locale }: FormatContext, tracker: Tracker): Partial<EntryValue>[] {
-  if (tracker.kind !== 'number') return fixedValuesOf(tracker);
+  const { choices } = kindOf(tracker);
+  if (choices) return choices(tracker);
   const usual = oneTapValue(tracker);
-  const isTallied = isRunningTotal(tracker) && tracker.captureStyle === 'tally';
+  const isTallied = isRunningTotal(tracker) && STYLES[tracker.captureStyle].hasKeys;
   const keys = isTallied ? tallyKeys(tracker, amountContextOf(tracker, { units: catalog.units, locale })) : [];
   return usual ? [usual, ...keys] : keys;
 }
@@ -32,7 +34,7 @@ export function offerOf(format: FormatContext, tracker: Tracker, given: EntryVal
   const sign = isRunningTotal(tracker) && given.value! > 0 ? '+' : '';
   const { value, unitId, optionId } = given;
   return {
-    title: tracker.kind === 'rating' ? parts.figure : sign + spoken,
+    title: scaleTopOf(tracker) ? parts.figure : sign + spoken,
     spoken,
     log: { trackerId: tracker.id, value, unitId, optionId },
   };

@@ -1,7 +1,7 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
+import { isLoggable } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import { trackersOnShow } from '@/lib/trackers/groups';
 

@@ -40,3 +40,10 @@ export function freeName(name: string, isTaken: (key: string) => boolean): strin
 /** `name`, numbered where one of the others already has it. */
 export const freeNameAmong = (name: string, others: readonly { name: string }[]): string =>
   freeName(name, (key) => others.some((other) => nameKey(other.name) === key));
+
+const MAX_TEXT_LENGTH = 10_000;
+
+export function textProblem(text: string | null): Message | undefined {
+  const tooLong = text !== null && text.length > MAX_TEXT_LENGTH;
+  return tooLong ? { key: 'entries.problem.textTooLong', params: { max: MAX_TEXT_LENGTH } } : undefined;
+}

@@ -1,12 +1,13 @@
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { hasFormula, hasSetting, isLoggable, kindOf, styleFor } from '@/lib/kinds';
+import type { KindSetting } from '@/lib/kinds/types';
 import type { LineContext } from '@/lib/phrases/tracker-line';
 import { changedFields } from '@/lib/records/changed-fields';
 import type { Amount } from '@/lib/records/fields';
-import { AMOUNT_FIELDS, type AmountField, type TrackerKind } from '@/lib/records/trackers';
+import { AMOUNT_FIELDS, type AmountField } from '@/lib/records/trackers';
 import { cleanName } from '@/lib/text/names';
 import type { FieldMessages } from '@/lib/text/problem';
-import { styleFor, trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
+import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
 import { amountsAfter, type UnitChange } from '@/lib/units/change';
 import { unitsWith } from '@/lib/units/custom';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';
@@ -14,16 +15,13 @@ import { readAmount, type AmountContext } from '@/lib/units/read-amount';
 import { readFormulaField } from './formula';
 import { savedValues, type FormValues } from './values';
 
-/** The kinds that have a unit and decimals. */
-export const isMeasured = (kind: TrackerKind): boolean => kind === 'number' || !isLoggable({ kind });
-
 /** How the form's number fields are read. */
 export function fieldContextOf(
   { kind, unit }: Pick<FormValues, 'kind' | 'unit'>,
   { catalog, locale }: LineContext,
 ): AmountContext {
   const units = unitsWith(catalog, unit.newUnit);
-  return { units, locale, unit: isMeasured(kind) ? units.get(unit.unitId) : null };
+  return { units, locale, unit: hasSetting({ kind }, 'unit') ? units.get(unit.unitId) : null };
 }
 
 function readValues(
@@ -32,17 +30,17 @@ function readValues(
   ownId?: string,
 ): { draft: TrackerDraft; unread: FieldMessages } {
   const { name, kind, icon, color, group, hidden } = values;
-  const isNumber = kind === 'number';
+  const has = (setting: KindSetting): boolean => hasSetting(values, setting);
   const amounts = fieldContextOf(values, context);
   const unread: FieldMessages = {};
   const read = (field: AmountField): Amount | null => {
-    const reading = readAmount(isNumber || field === 'goal' ? values[field] : '', amounts);
+    const reading = readAmount(has('amounts') || field === 'goal' ? values[field] : '', amounts);
     if (reading.status === 'refused') unread[field] = reading.problem;
     return reading.status === 'read' ? reading.amount : null;
   };
   const goal = read('goal');
-  const meter = isNumber && values.meter;
-  const reading = kind === 'calculated' ? readFormulaField(values, context, ownId) : null;
+  const meter = has('meter') && values.meter;
+  const reading = hasFormula(values) ? readFormulaField(values, context, ownId) : null;
   if (reading?.problem) unread.formula = reading.problem;
   const captures = isLoggable(values);
   const draft: TrackerDraft = {
@@ -53,20 +51,21 @@ function readValues(
     group,
     hidden,
     meter,
-    ...(isMeasured(kind) ? values.unit : { unitId: null }),
+    ...(has('unit') ? values.unit : { unitId: null }),
     formula: reading?.formula ?? null,
     captureLocation: captures && values.captureLocation,
     captureWeather: captures && values.captureWeather,
     captureCalendar: captures && values.captureCalendar,
     captureStyle: styleFor(values),
-    aggregation: isNumber && !meter ? values.aggregation : kind === 'rating' ? 'avg' : 'sum',
-    decimals: isMeasured(kind) ? values.decimals : null,
+    aggregation:
+      has('aggregation') && !meter ? values.aggregation : kindOf(values).measure === 'average' ? 'avg' : 'sum',
+    decimals: has('unit') ? values.decimals : null,
     min: read('min'),
-    max: kind === 'rating' ? { value: values.stars, unitId: null } : read('max'),
+    max: has('stars') ? { value: values.stars, unitId: null } : read('max'),
     step: read('step'),
     defaultValue: read('defaultValue'),
     goal: goal && { ...goal, direction: values.goalDirection, per: values.goalPer },
-    options: kind === 'choice' ? values.options : undefined,
+    options: has('options') ? values.options : undefined,
   };
   return { draft, unread };
 }

@@ -1,6 +1,6 @@
 import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
-import type { TrackerIcon } from '@/constants/tracker-icons';
 import type { Catalog } from '@/lib/catalog';
+import { kindOf } from '@/lib/kinds';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
 import { topicOf, usualUnits, type Topic } from '@/lib/phrases/tracker/topics';
 import type { CaptureStyle, TrackerKind } from '@/lib/records/trackers';
@@ -8,19 +8,11 @@ import type { UnitChoice } from '@/lib/units/custom';
 import { recentUnits } from '@/lib/units/search';
 import type { Unit, UnitCategory } from '@/lib/units/types';
 
-const KIND_ICONS: Partial<Record<TrackerKind, TrackerIcon>> = {
-  yesno: 'checkmark-circle',
-  rating: 'star',
-  choice: 'list',
-  color: 'color-palette',
-  note: 'journal',
-};
-
 /** An unknown subject gets the colour that the user's trackers have least of. */
 export function suggestLook(catalog: Catalog, topic: Topic, kind: TrackerKind): { icon: string; color: string } {
   const uses = COLOR_NAMES.map((name) => catalog.trackers.filter(({ color }) => color === NAMED_COLORS[name]).length);
   return {
-    icon: topic.icon ?? KIND_ICONS[kind] ?? 'analytics',
+    icon: topic.icon ?? kindOf({ kind }).icon,
     color: NAMED_COLORS[topic.color ?? COLOR_NAMES[uses.indexOf(Math.min(...uses))]],
   };
 }

@@ -2,6 +2,7 @@ import type { Tracker } from '@/lib/catalog';
 import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { formulaText } from '@/lib/formulas/text';
+import { hasFormula, hasSetting, takesAmounts } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
@@ -55,7 +56,7 @@ export const partsInForce = ({ understood }: TrackerLine, byHand: ByHand): Part[
 /** The parts that make no sense for a kind chosen by hand. Their words stay in the name. */
 export function partsRuledOut({ understood }: TrackerLine, { kind }: ByHand): Part[] {
   if (kind === undefined || kind === (understood.kind?.kind ?? 'number')) return [];
-  return kind === 'number' ? ['kind'] : PARTS;
+  return takesAmounts({ kind }) ? ['kind'] : PARTS;
 }
 
 /** An amount as its field holds it: in the form's unit, and rounded only where it was converted. */
@@ -79,7 +80,7 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
   const topic = topicOf(name);
   const kind = byHand.kind ?? understood.kind?.kind ?? 'number';
   const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
-  const stored = kind === 'calculated' ? readFormulaField(formula, context).formula : null;
+  const stored = hasFormula({ kind }) ? readFormulaField(formula, context).formula : null;
   const choice = byHand.unit ?? understood.unit ?? (stored ? suggestFormulaUnit(context, stored) : { unitId: null });
   const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
   const text = (field: AmountField, value: number | undefined): string =>
@@ -139,13 +140,13 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, context: LineCon
     captureWeather: tracker.captureWeather,
     captureCalendar: tracker.captureCalendar,
     min: text('min'),
-    max: kind === 'rating' ? '' : text('max'),
+    max: hasSetting(tracker, 'stars') ? '' : text('max'),
     step: text('step'),
     defaultValue: text('defaultValue'),
     goal: text('goal'),
     goalDirection: goal?.direction ?? 'atLeast',
     goalPer: goal?.per ?? 'day',
-    stars: starsOf(kind === 'rating' ? tracker : { max: null }),
+    stars: starsOf(hasSetting(tracker, 'stars') ? tracker : { max: null }),
     options: offeredOptions(tracker).map(({ id, label }) => ({ key: id, label, saved: { id, label } })),
     group: tracker.group ?? '',
   };

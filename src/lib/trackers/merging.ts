@@ -1,11 +1,11 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { starsOf } from '@/lib/catalog/values';
+import { isLocalOnly, scaleTopOf } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
 
 /** Why two trackers cannot be merged, if they cannot. */
 export function mergeProblem(a: Tracker, b: Tracker): Message | undefined {
   if (a.id === b.id) return { key: 'trackers.merge.problem.same' };
-  if (a.kind !== b.kind || a.kind === 'connected') return { key: 'trackers.merge.problem.kinds' };
+  if (a.kind !== b.kind || isLocalOnly(a)) return { key: 'trackers.merge.problem.kinds' };
   return a.meter === b.meter ? undefined : { key: 'trackers.merge.problem.meter' };
 }
 
@@ -20,7 +20,6 @@ export const twinOf = (catalog: Catalog, tracker: Tracker): Tracker | undefined 
 export function mergeCaution(catalog: Catalog, kept: Tracker, other: Tracker): Message | undefined {
   const params = { kept: kept.name, other: other.name };
   if (!catalog.units.conversion(other.unitId, kept.unitId)) return { key: 'trackers.merge.caution.units', params };
-  if (kept.kind === 'rating' && starsOf(kept) !== starsOf(other))
-    return { key: 'trackers.merge.caution.stars', params };
+  if (scaleTopOf(kept) !== scaleTopOf(other)) return { key: 'trackers.merge.caution.stars', params };
   return undefined;
 }

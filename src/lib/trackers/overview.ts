@@ -4,11 +4,12 @@ import { oneTapValue } from '@/lib/entries/rules';
 import { resultNumber } from '@/lib/formulas/calculation';
 import { describeState } from '@/lib/formulas/describe';
 import type { Headline } from '@/lib/formulas/headline';
-import { meetsGoal } from '@/lib/goals';
+import { exceedsGoal, meetsGoal } from '@/lib/goals';
+import { measureOf, scaleTopOf } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Entry, Goal } from '@/lib/records';
 import { holdsWholeDays } from '@/lib/sources/connected';
-import { measureOf, type Bucket } from '@/lib/stats/totals';
+import type { Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Theme } from '@/lib/theme/palette';
 import { dayOf } from '@/lib/time/days';
@@ -44,12 +45,8 @@ export function progressToward(goal: Goal, value: number | null): Progress {
   return { goal, value, share, met };
 }
 
-/** An "at most" that has been passed. */
-export const isOverLimit = ({ goal, value, met }: Progress): boolean =>
-  goal.direction === 'atMost' && value !== null && !met;
-
-export const progressColor = (theme: Theme, tracker: Tracker, progress: Progress): string =>
-  (isOverLimit(progress) ? theme.danger : theme.accent(tracker.color)).graphic;
+export const progressColor = (theme: Theme, tracker: Tracker, { goal, value }: Progress): string =>
+  (exceedsGoal(goal, value) ? theme.danger : theme.accent(tracker.color)).graphic;
 
 /** A tracker's current value and when it is from: "6 cups" and "Today", or "72.4 kg" and "7:10 AM". */
 export function describeOverview(
@@ -80,7 +77,7 @@ export function progressParts(format: FormatContext, tracker: Tracker, { goal, v
   const keepsUnit = isClockUnit(format.catalog.units.get(tracker.unitId));
   return {
     figure: keepsUnit ? joinParts(done) : done.figure,
-    unit: format.t('common.ofMax', { max: tracker.kind === 'rating' ? target.figure : joinParts(target) }),
+    unit: format.t('common.ofMax', { max: scaleTopOf(tracker) ? target.figure : joinParts(target) }),
   };
 }
 

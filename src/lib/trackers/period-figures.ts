@@ -1,27 +1,15 @@
 import type { Tracker } from '@/lib/catalog';
-import { optionOf } from '@/lib/catalog/values';
-import { aggregateParts, colorName, entryParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
+import { aggregateParts, entryParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
+import { kindOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
-import { averageOf, measureOf, type Bucket, type Totals } from '@/lib/stats/totals';
+import { averageOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { dayOf, inRange } from '@/lib/time/days';
 import { amountParts, isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
+import type strings from '@/locales/en/trackers';
 
-type FigureName =
-  | 'result'
-  | 'total'
-  | 'average'
-  | 'perEntry'
-  | 'latest'
-  | 'reading'
-  | 'range'
-  | 'entries'
-  | 'yes'
-  | 'no'
-  | 'yesShare'
-  | 'ratings'
-  | 'mostOften';
+export type FigureName = keyof (typeof strings)['figures'];
 
 export interface PeriodFigure {
   label: string;
@@ -42,49 +30,8 @@ function commonestParts({ t }: FormatContext, tracker: Tracker, { picks }: Total
   const most = Math.max(...Object.values(picks));
   const names = Object.keys(picks)
     .filter((pick) => picks[pick] === most)
-    .flatMap((pick) => (tracker.kind === 'color' ? colorName(t, pick) : (optionOf(tracker, pick)?.label ?? [])));
+    .flatMap((pick) => kindOf(tracker).picks?.name(t, pick, tracker) ?? []);
   return names.length > 0 ? { figure: names.join(', '), unit: '' } : NO_NUMBER;
-}
-
-function figuresByName(
-  format: FormatContext,
-  tracker: Tracker,
-  { totals, value }: Bucket,
-  latest: ValueParts | undefined,
-): Partial<Record<FigureName, ValueParts>> {
-  const { locale, catalog } = format;
-  const counted = (count: number): ValueParts => ({ figure: formatNumber(count, locale), unit: '' });
-  const entries = counted(totals.entries);
-  const aggregate = aggregateParts(format, tracker, value);
-  const mean = averageOf(totals);
-
-  switch (tracker.kind) {
-    case 'yesno':
-      return {
-        yes: counted(totals.sum),
-        no: counted(totals.count - totals.sum),
-        yesShare: mean === null ? NO_NUMBER : amountParts(mean * 100, catalog.units.get('percent'), locale, 0),
-      };
-    case 'rating':
-      return { ratings: entries, average: aggregate, latest };
-    case 'choice':
-    case 'color':
-      return { entries, mostOften: commonestParts(format, tracker, totals), latest };
-    case 'calculated':
-      return { result: aggregate };
-    case 'note':
-      return { entries };
-    default:
-      if (measureOf(tracker) === 'average' && !tracker.meter) {
-        return { average: aggregate, latest, range: rangeParts(format, tracker, totals), entries };
-      }
-      return {
-        total: measureOf(tracker) === 'sum' ? aggregate : undefined,
-        perEntry: mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded'),
-        [tracker.meter ? 'reading' : 'latest']: latest,
-        entries,
-      };
-  }
 }
 
 /** What sums up a period for this kind of tracker, the leading figure first. */
@@ -94,9 +41,31 @@ export function periodFigures(
   period: Bucket,
   latest: Entry | null,
 ): PeriodFigure[] {
-  const isWithin = latest !== null && inRange(dayOf(latest, format.catalog.dayStart), period);
-  const figures = figuresByName(format, tracker, period, isWithin ? entryParts(format, tracker, latest) : undefined);
-  return Object.entries(figures).flatMap(([name, parts]) =>
-    parts ? [{ label: format.t(`trackers.figures.${name as FigureName}`), parts }] : [],
-  );
+  const { t, locale, catalog } = format;
+  const { totals, value } = period;
+  const mean = averageOf(totals);
+  const counted = (count: number) => (): ValueParts => ({ figure: formatNumber(count, locale), unit: '' });
+  const aggregate = (): ValueParts => aggregateParts(format, tracker, value);
+  const last = (): ValueParts | null =>
+    latest && inRange(dayOf(latest, catalog.dayStart), period) ? entryParts(format, tracker, latest) : null;
+  const figures: Record<FigureName, () => ValueParts | null> = {
+    result: aggregate,
+    total: aggregate,
+    average: aggregate,
+    perEntry: () => (mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded')),
+    latest: last,
+    reading: last,
+    range: () => rangeParts(format, tracker, totals),
+    entries: counted(totals.entries),
+    ratings: counted(totals.entries),
+    yes: counted(totals.sum),
+    no: counted(totals.count - totals.sum),
+    yesShare: () => (mean === null ? NO_NUMBER : amountParts(mean * 100, catalog.units.get('percent'), locale, 0)),
+    mostOften: () => commonestParts(format, tracker, totals),
+  };
+  const names = kindOf(tracker).figures(tracker);
+  return names.flatMap((name) => {
+    const parts = figures[name]();
+    return parts ? { label: t(`trackers.figures.${name}`), parts } : [];
+  });
 }

@@ -2,10 +2,11 @@ import { NAMED_COLORS } from '@/constants/colors';
 import type { Catalog } from '@/lib/catalog';
 import { amountIn, starsOf } from '@/lib/catalog/values';
 import { formulaProblem } from '@/lib/formulas/rules';
+import { hasFormula, hasSetting, styleFor, takesAmounts } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Fields } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
-import { NUMBER_STYLES, type CaptureStyle, type TrackerKind } from '@/lib/records/trackers';
+import type { TrackerKind } from '@/lib/records/trackers';
 import { checkFields } from '@/lib/records/version';
 import { cleanName, MAX_NAME_LENGTH, nameProblem } from '@/lib/text/names';
 import type { FieldMessages, Message } from '@/lib/text/problem';
@@ -30,26 +31,6 @@ export interface TrackerDraft extends Partial<Omit<Fields<'tracker'>, 'createdAt
   newUnit?: UnitDraft;
 }
 
-const ONLY_STYLE: Partial<Record<TrackerKind, CaptureStyle>> = {
-  yesno: 'toggle',
-  rating: 'stars',
-  choice: 'options',
-  color: 'swatch',
-  note: 'text',
-};
-
-/** A meter's reading is set as a whole, never tapped up from zero. */
-export const numberStylesFor = (meter: boolean | undefined): (typeof NUMBER_STYLES)[number][] =>
-  NUMBER_STYLES.filter((style) => !meter || style !== 'tally');
-
-export function styleFor({
-  kind,
-  meter,
-  captureStyle,
-}: Pick<TrackerDraft, 'kind' | 'meter' | 'captureStyle'>): CaptureStyle {
-  return ONLY_STYLE[kind] ?? numberStylesFor(meter).find((style) => style === captureStyle) ?? 'stepper';
-}
-
 /** The record that a draft makes, with whatever it leaves out filled in. */
 export function trackerFieldsOf({ options, newUnit, ...draft }: TrackerDraft, createdAt: number): Fields<'tracker'> {
   return checkFields('tracker', {
@@ -69,7 +50,7 @@ const when = (broken: boolean, key: Message['key'], params?: Message['params']):
 
 const isBelow = (a: number | null, b: number | null): boolean => a !== null && b !== null && compareValues(a, b) < 0;
 
-function numberProblems(units: UnitTable, tracker: Fields<'tracker'>): FieldMessages {
+function amountProblems(units: UnitTable, tracker: Fields<'tracker'>): FieldMessages {
   const read = (amount: Amount | null): number | null => amountIn({ units }, amount, tracker.unitId);
   const stray = (amount: Amount | null): Message | undefined =>
     when(amount !== null && read(amount) === null, 'editor.problem.wrongUnit');
@@ -86,7 +67,7 @@ function numberProblems(units: UnitTable, tracker: Fields<'tracker'>): FieldMess
   };
 }
 
-function ratingProblems(tracker: Fields<'tracker'>): FieldMessages {
+function starProblems(tracker: Fields<'tracker'>): FieldMessages {
   const stars = starsOf(tracker);
   const goal = tracker.goal?.value ?? 1;
   return {
@@ -114,18 +95,17 @@ function optionProblems(options: readonly OptionDraft[]): FieldMessages {
 export function trackerProblems(catalog: Catalog, draft: TrackerDraft, ownId?: string): FieldMessages {
   const tracker = trackerFieldsOf(draft, 0);
   const otherNames = catalog.trackers.filter(({ id }) => id !== ownId).map(({ name }) => name);
-  const counted = tracker.kind in ONLY_STYLE;
+  const counted = !hasSetting(tracker, 'unit');
   // A formula that sync or a deletion has broken doesn't stand in the way of other changes.
   const keepsFormula = tracker.formula !== null && tracker.formula === catalog.trackerById.get(ownId ?? '')?.formula;
   return {
     name: nameProblem(tracker.name, otherNames),
-    ...(tracker.kind === 'calculated' &&
-      !keepsFormula && { formula: formulaProblem(catalog, { ...tracker, id: ownId ?? '' }) }),
+    ...(hasFormula(tracker) && !keepsFormula && { formula: formulaProblem(catalog, { ...tracker, id: ownId ?? '' }) }),
     unit: draft.newUnit && Object.values(unitProblems(catalog, draft.newUnit)).find(Boolean),
     goal: when(counted && (tracker.goal?.value ?? 0) < 0, 'editor.problem.goalNegative'),
-    ...(tracker.kind === 'number' && numberProblems(unitsWith(catalog, draft.newUnit), tracker)),
-    ...(tracker.kind === 'rating' && ratingProblems(tracker)),
-    ...(tracker.kind === 'choice' && draft.options && optionProblems(draft.options)),
+    ...(takesAmounts(tracker) && amountProblems(unitsWith(catalog, draft.newUnit), tracker)),
+    ...(hasSetting(tracker, 'stars') && starProblems(tracker)),
+    ...(hasSetting(tracker, 'options') && draft.options && optionProblems(draft.options)),
     group: when([...(tracker.group ?? '')].length > MAX_NAME_LENGTH, 'common.name.tooLong', { max: MAX_NAME_LENGTH }),
   };
 }

@@ -1,7 +1,6 @@
 import jsep from 'jsep';
 
-import { MAX_MAGNITUDE } from '@/lib/entries/rules';
-import { withoutCancellation, withoutNoise } from '@/lib/numbers/precision';
+import { MAX_MAGNITUDE, withoutCancellation, withoutNoise } from '@/lib/numbers/precision';
 import { readNumber } from '@/lib/numbers/read';
 import { inFigures } from '@/lib/phrases/number-words';
 import type { Amount } from '@/lib/records/fields';

@@ -29,6 +29,7 @@ export default {
   never: { daysSince: 'No entries yet', daysSinceYes: 'No yes yet', daysSinceAboveZero: 'Nothing above zero yet' },
   takenAs: {
     sum: 'Total',
+    yes: 'Total',
     average: 'Average',
     count: 'Entries',
     latest: 'Last value by then',

@@ -35,6 +35,7 @@ export default {
   },
   takenAs: {
     sum: 'Total',
+    yes: 'Total',
     average: 'Promedio',
     count: 'Entradas',
     latest: 'Último valor hasta entonces',

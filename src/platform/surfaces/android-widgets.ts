@@ -7,7 +7,7 @@ import { capitalised } from '@/lib/text/letters';
 /** The class of its receiver. */
 export const widgetName = (kind: WidgetKind): string => `${capitalised(kind)}Widget`;
 
-export const kindOf = (info: WidgetInfo): WidgetKind =>
+export const widgetKindOf = (info: WidgetInfo): WidgetKind =>
   WIDGET_KINDS.find((kind) => widgetName(kind) === info.widgetName)!;
 
 const keyOf = (widgetId: number): string => `widget ${widgetId}`;

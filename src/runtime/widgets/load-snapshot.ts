@@ -1,11 +1,10 @@
 import type { Reader } from '@/db/reader';
 import { loadLatest } from '@/db/repos/latest';
 import type { Store } from '@/db/store';
-import { isLoggable } from '@/lib/catalog/values';
 import { recordOf } from '@/lib/collections';
 import { openAtlas } from '@/lib/map/open-atlas';
 import type { WidgetContext } from '@/lib/surfaces/layouts/parts';
-import { loggableOf } from '@/lib/surfaces/loggable';
+import { isLoggableOutside, loggableOf } from '@/lib/surfaces/loggable';
 import { SURFACE_WORDS, type Frame, type Snapshot } from '@/lib/surfaces/snapshot';
 import { findSubject, shownTrackers, subjectsOf, WIDGET_KINDS, type WidgetKind } from '@/lib/surfaces/subjects';
 import type { WidgetSize } from '@/lib/surfaces/tree';
@@ -46,7 +45,7 @@ export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): 
     calendar: calendarOf(reader, widgetLocale),
   };
   const trackers = shownTrackers(catalog)
-    .filter((tracker) => isLoggable(tracker) && tracker.kind !== 'color')
+    .filter(isLoggableOutside)
     .sort((a, b) => Number(b.pinned) - Number(a.pinned));
   const latest = await loadLatest(reader, trackers);
   return {

@@ -1,5 +1,6 @@
 import type { Commit, Store } from '@/db/store';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
+import { hasFormula } from '@/lib/kinds';
 import type { RecordType } from '@/lib/records';
 import type { Frame, FramesOf } from '@/lib/surfaces/snapshot';
 import type { WidgetKind } from '@/lib/surfaces/subjects';
@@ -45,7 +46,7 @@ export function startPublisher(
     if (kind === 'checkin') return changed('session');
     if (kind === 'map' && changed('place')) return true;
     const tracker = store.catalog.trackerById.get(id ?? '');
-    if (!tracker || tracker.kind === 'calculated') return trackerIds.size > 0;
+    if (!tracker || hasFormula(tracker)) return trackerIds.size > 0;
     return tracker.memberIds.some((member) => trackerIds.has(member));
   }
 

@@ -2,7 +2,9 @@ import { strToU8 } from 'fflate';
 
 import { loadNotes } from '@/db/repos/exports';
 import type { Tracker } from '@/lib/catalog';
-import { amountIn, meantUnitId, optionOf, starsOf } from '@/lib/catalog/values';
+import { amountIn, meantUnitId } from '@/lib/catalog/values';
+import { exportedValue } from '@/lib/entries/facts';
+import { hasSetting, hasSource, scaleTopOf } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
@@ -46,10 +48,9 @@ function textCell(text: string): string {
 }
 
 function valueCell({ t, locale }: FormatContext, tracker: Tracker, entry: Entry): string {
-  if (entry.value === null)
-    return textCell(optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text ?? '');
-  if (tracker.kind === 'yesno') return t(entry.value ? 'common.yes' : 'common.no').toLowerCase();
-  return editableNumber(entry.value, locale);
+  const value = exportedValue(tracker, entry);
+  if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no').toLowerCase();
+  return typeof value === 'number' ? editableNumber(value, locale) : textCell(value ?? '');
 }
 
 /** A preset's id. A custom unit's would mean nothing elsewhere, so its size stands for it: "30 g scoops". */
@@ -65,7 +66,8 @@ function unitIdCell({ catalog, locale }: FormatContext, unit: Unit): string {
 function rowOf(formatContext: FormatContext, tracker: Tracker, entry: Entry, note: string): Row {
   const { catalog, locale } = formatContext;
   const unit = catalog.units.get(meantUnitId(catalog, entry));
-  const kind = tracker.kind === 'connected' ? 'number' : tracker.kind;
+  // Without its source, it is imported as plain numbers.
+  const kind = hasSource(tracker) ? 'number' : tracker.kind;
   return {
     tracker: textCell(tracker.name),
     // With a "T", an offset or milliseconds, Excel would not show it as a date.
@@ -75,9 +77,9 @@ function rowOf(formatContext: FormatContext, tracker: Tracker, entry: Entry, not
     note: textCell(note),
     utc_offset: `UTC${isoOffset(entry)}`,
     kind,
-    aggregation: kind !== 'number' ? '' : tracker.meter ? 'meter' : tracker.aggregation,
+    aggregation: !hasSetting({ kind }, 'aggregation') ? '' : tracker.meter ? 'meter' : tracker.aggregation,
     unit_id: unit ? unitIdCell(formatContext, unit) : '',
-    stars: kind === 'rating' ? String(starsOf(tracker)) : '',
+    stars: String(scaleTopOf(tracker) ?? ''),
   };
 }
 

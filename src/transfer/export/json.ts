@@ -4,8 +4,10 @@ import { pageSessions, readOwnedVersions } from '@/db/repos/exports';
 import { readTypesInUse } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { living, type Tracker } from '@/lib/catalog';
-import { meantUnitId, optionOf } from '@/lib/catalog/values';
+import { meantUnitId } from '@/lib/catalog/values';
+import { exportedValue } from '@/lib/entries/facts';
 import { formulaText } from '@/lib/formulas/text';
+import { hasSetting, isLocalOnly } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { RECORD_TYPES, RECORDS, RESIDENT_TYPES, type Entry, type RecordType, type Stored } from '@/lib/records';
 import { idsOf, toRecord } from '@/lib/records/version';
@@ -48,18 +50,22 @@ function trackerItem(formatContext: FormatContext, tracker: Tracker): Item {
   const options = tracker.options.flatMap(({ label, removed }) => (removed ? [] : [label]));
   const unit = unitName(formatContext, tracker.unitId);
   const formula = tracker.formula === null ? undefined : formulaText(formatContext, tracker.formula);
-  return { ...itemOf('tracker', tracker), unit, formula, options: tracker.kind === 'choice' ? options : undefined };
+  return {
+    ...itemOf('tracker', tracker),
+    unit,
+    formula,
+    options: hasSetting(tracker, 'options') ? options : undefined,
+  };
 }
 
 function entryItem(formatContext: FormatContext, tracker: Tracker, entry: Entry): Item {
   const unitId = meantUnitId(formatContext.catalog, entry);
-  const value = entry.value ?? optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
   return {
     id: entry.id,
     trackerId: tracker.id,
     tracker: tracker.name,
     timestamp: timestampOf(entry),
-    value: tracker.kind === 'yesno' && entry.value !== null ? entry.value !== 0 : value,
+    value: exportedValue(tracker, entry),
     unit: unitName(formatContext, unitId),
     unitId: unitId ?? undefined,
     note: entry.note ?? undefined,
@@ -114,7 +120,7 @@ export async function writeJson(job: ExportJob, write: Write): Promise<void> {
   await write(strToU8(JSON.stringify(head, null, 2).slice(0, -'\n}'.length)));
 
   await writeList('trackers', (add) => add(trackers.map((tracker) => trackerItem(formatContext, tracker))));
-  const hasAll = catalog.trackers.every(({ id, kind }) => kind === 'connected' || idsOf(trackers).includes(id));
+  const hasAll = catalog.trackers.every((tracker) => isLocalOnly(tracker) || idsOf(trackers).includes(tracker.id));
   for (const type of isAllTime && hasAll ? SETUP_TYPES : [])
     await writeList(listName(type), (add) => add(living(catalog.records, type).map((record) => itemOf(type, record))));
 

@@ -1,7 +1,9 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { isLoggable, starsOf } from '@/lib/catalog/values';
+import { starsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
+import { isLoggable, kindOf } from '@/lib/kinds';
 import { plainLine, readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
+import type { TrackerKind } from '@/lib/records/trackers';
 import { freeName, nameKey } from '@/lib/text/names';
 import { checkForm, previewOf } from '@/lib/tracker-form/draft';
 import { newValues, type FormValues } from '@/lib/tracker-form/values';
@@ -80,7 +82,7 @@ function draftFor(profile: Profile, line: TrackerLine, choice: TargetChoice, con
 
 /** A tracker of the same name, unless the file's app says that its entries are of another sort. */
 function namesake({ series }: Profile, line: TrackerLine, { trackers }: Catalog): Tracker | undefined {
-  const holdsWords = (kind: string): boolean => ['choice', 'note', 'color'].includes(kind);
+  const holdsWords = (kind: TrackerKind): boolean => kindOf({ kind }).field !== 'value';
   const fitting = trackers.filter(
     (tracker) => isLoggable(tracker) && (!series.kind || holdsWords(series.kind) === holdsWords(tracker.kind)),
   );

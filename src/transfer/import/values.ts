@@ -1,9 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { readColor } from '@/lib/capture/colors';
-import { starsOf } from '@/lib/catalog/values';
-import { textProblem } from '@/lib/entries/rules';
+import { parseContextOf } from '@/lib/capture/draft';
+import { valueForKind } from '@/lib/entries/rules';
+import { hasSetting, kindOf } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { DecimalMark } from '@/lib/numbers/read';
 import { cleanName, MAX_NAME_LENGTH, nameKey, nameProblem } from '@/lib/text/names';
@@ -11,7 +11,7 @@ import type { Message, Translate } from '@/lib/text/problem';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { amountReader } from './amounts';
-import { faultIn, looseKey, readAnswer, readScore } from './cells';
+import { faultIn, looseKey } from './cells';
 import { NO_UNIT, type ImportContext } from './guess';
 import { MAX_OPTIONS } from './limits';
 import type { Target } from './targets';
@@ -35,7 +35,6 @@ const READINGS_KEPT = 30_000;
 
 const digest = (text: string): string => bytesToHex(sha256(utf8ToBytes(text)).subarray(0, 5));
 const plain = (value: number | string): Value => ({ value, unit: NO_UNIT });
-const looseNumber = (cell: string): number => Number(cell.replace(',', '.'));
 
 /** Gives each option one label, which is the tracker's own where it has the option already. */
 function labelReader({ tracker }: Target, { format }: ImportContext): (item: Item) => Value | Message {
@@ -58,31 +57,20 @@ function readerForKind(
   context: ImportContext,
   t: Translate,
 ): (item: Item) => Value | Message {
-  switch (target.tracker.kind) {
-    case 'yesno':
-      return ({ value }) => {
-        const answer = readAnswer(value) ?? looseNumber(value);
-        return answer === 0 || answer === 1 ? plain(answer) : faultIn('importing.row.notAnAnswer', value);
-      };
-    case 'rating':
-      return ({ value }) => {
-        const max = starsOf(target.tracker);
-        const { score = looseNumber(value), outOf = max } = readScore(value) ?? {};
-        const fits = Number.isInteger(score) && outOf === max;
-        return fits ? plain(score) : { key: 'entries.problem.ratingMissing', params: { max } };
-      };
-    case 'choice':
-      return labelReader(target, context);
-    case 'color':
-      return ({ value }) => {
-        const color = readColor(value, t);
-        return color ? plain(color) : faultIn('importing.row.notAColor', value);
-      };
-    case 'note':
-      return ({ value }) => textProblem(value) ?? plain(cleanName(value));
-    default:
-      return amountReader(target, mark, context);
-  }
+  const { tracker } = target;
+  // A file can bring units and options that the tracker doesn't have yet.
+  if (hasSetting(tracker, 'unit')) return amountReader(target, mark, context);
+  if (hasSetting(tracker, 'options')) return labelReader(target, context);
+
+  const { read, check, field, badCell } = kindOf(tracker);
+  const parsing = parseContextOf(tracker, { t, locale: context.locale, units: context.catalog.units });
+  return ({ value: cell }) => {
+    const parsed = read(cell, parsing, tracker);
+    if ('key' in parsed) return badCell ? faultIn(badCell, cell) : parsed;
+    const value = valueForKind(tracker, parsed);
+    // A whole number may only be out of range, which is judged later, since it binds new entries alone.
+    return (!Number.isInteger(value.value) && check(value, tracker, context)) || plain(value[field]!);
+  };
 }
 
 type ValueReader = (item: Item) => Reading | Message;

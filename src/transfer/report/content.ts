@@ -12,6 +12,7 @@ import type { ChartModel } from '@/lib/charts/model';
 import { timelineOf, type Timeline } from '@/lib/charts/timeline';
 import type { Checkin } from '@/lib/checkins/checkins';
 import { describeAggregate, describeEntry, numberParts } from '@/lib/entries/describe';
+import { hasFormula } from '@/lib/kinds';
 import { noTotals, type Bucket } from '@/lib/stats/totals';
 import type { Theme } from '@/lib/theme/palette';
 import { DAY, dayOf, type DayRange } from '@/lib/time/days';
@@ -122,7 +123,7 @@ export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
   let rowsLeft = MAX_REPORT_ROWS;
   for (const tracker of smallestFirst) {
     const room = Math.floor(rowsLeft / (trackers.length - sections.size));
-    const list = tracker.kind === 'calculated' ? listResults : listEntries;
+    const list = hasFormula(tracker) ? listResults : listEntries;
     await store.read(async (reader) => {
       const { rows, whole } = await list(reader, job, tracker, room);
       const chart = whole.totals.entries > 0 ? await loadTrend(reader, job, tracker) : null;

@@ -1,8 +1,8 @@
 import { max, sum } from 'd3-array';
 
 import type { Catalog } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import { checkinsOf, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { holdsText, isLoggable } from '@/lib/kinds';
 
 import type { ReportRow, ReportSection } from './content';
 import { CELL, TEXT } from './style';
@@ -40,7 +40,7 @@ export function diariesOf(
   return [...new Set([first ?? [], checkinsOf(catalog)].flat())].flatMap((checkin) => {
     const taken: ReportSection[] = [];
     for (const tracker of trackersOf(catalog, checkin)) {
-      const section = isLoggable(tracker) && tracker.kind !== 'note' && left.get(tracker.id);
+      const section = isLoggable(tracker) && !holdsText(tracker) && left.get(tracker.id);
       if (section && sum([...taken, section], columnWidth) <= room) taken.push(section);
     }
     if (taken.length < 2) return [];

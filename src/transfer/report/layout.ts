@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import { inBatches } from '@/lib/collections';
 import { movesWithTime } from '@/lib/formulas/calculation';
+import { holdsText } from '@/lib/kinds';
 import type { PeriodFigure } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
 
@@ -110,7 +111,7 @@ function addRows(pages: Pages, job: ReportJob, { tracker, rows, count }: ReportS
   ];
   const room = (): number => pages.width - sum(columns, ({ width }) => width);
   if (has('time')) columns.push({ field: 'time', title: t('exporting.report.time'), width: 84, look: 'when' });
-  const isProse = tracker.kind === 'note';
+  const isProse = holdsText(tracker);
   const width = has('note') ? room() * (isProse ? 0.6 : 0.33) : room();
   // Its name heads the values, so that a page that continues a table says whose it is.
   columns.push({ field: 'value', title: tracker.name, width, look: isProse ? 'words' : 'value' });

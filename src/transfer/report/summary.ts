@@ -1,8 +1,9 @@
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { describeFormula } from '@/lib/formulas/text';
+import { hasFormula, measureOf, takesAmounts } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
-import { averageOf, measureOf, type Bucket } from '@/lib/stats/totals';
+import { averageOf, type Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/trackers/period-figures';
 
@@ -15,13 +16,13 @@ export interface Summary {
 
 function figuresAfterCount(formatContext: FormatContext, tracker: Tracker, whole: Bucket): PeriodFigure[] {
   const { t } = formatContext;
-  if (tracker.kind === 'yesno') return periodFigures(formatContext, tracker, whole, null);
+  if (measureOf(tracker) === 'yes') return periodFigures(formatContext, tracker, whole, null);
   if (measureOf(tracker) === 'count') return periodFigures(formatContext, tracker, whole, null).slice(1);
 
   const mean = averageOf(whole.totals);
   const average = mean === null ? NO_NUMBER : numberParts(formatContext, tracker, mean, 'rounded');
   const aggregate = aggregateParts(formatContext, tracker, whole.value);
-  const addsUp = measureOf(tracker) === 'sum' && tracker.kind !== 'calculated';
+  const addsUp = measureOf(tracker) === 'sum' && !hasFormula(tracker);
   return [
     { label: t('trackers.figures.average'), parts: addsUp ? average : aggregate },
     { label: t('trackers.figures.range'), parts: rangeParts(formatContext, tracker, whole.totals) },
@@ -40,7 +41,7 @@ export function summaryOf(formatContext: FormatContext, tracker: Tracker, whole:
 export function captionOf(formatContext: FormatContext, tracker: Tracker): string | null {
   const { t } = formatContext;
   if (tracker.meter) return t('exporting.report.ofRises');
-  if (tracker.kind === 'calculated')
+  if (hasFormula(tracker))
     return t('exporting.report.ofResults', { formula: describeFormula(formatContext, tracker.formula) });
-  return tracker.kind === 'number' && measureOf(tracker) === 'sum' ? t('exporting.report.ofEntries') : null;
+  return takesAmounts(tracker) && measureOf(tracker) === 'sum' ? t('exporting.report.ofEntries') : null;
 }

@@ -10,6 +10,7 @@ import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardTitle } from '@/lib/dashboard/words';
+import { hasSource } from '@/lib/kinds';
 
 /** Spreads a face's parts over its height. Presses between them reach the card. */
 export function CardColumn({ height, children }: { height: number; children: ReactNode }): ReactNode {
@@ -56,7 +57,7 @@ export function CardHeader({ card, width, detail, icon = 'grid', children }: Car
           <Text variant="fine" numberOfLines={2}>
             {hidden ? `${t('dashboard.hidden')} · ${detail}` : detail}
           </Text>
-          {tracker?.kind === 'connected' && (
+          {tracker && hasSource(tracker) && (
             <Row>
               <StaleBadge trackerId={tracker.id} />
             </Row>

@@ -18,12 +18,11 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { describeLack, describeSpan, leadingParts } from '@/lib/dashboard/words';
 import { goalOf } from '@/lib/goals';
+import { isLoggable, measureOf, takesAmounts } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
-import { measureOf } from '@/lib/stats/totals';
 import type { Span } from '@/lib/time/periods';
 import { progressColor, progressParts, progressToward } from '@/lib/trackers/overview';
 import { periodFigures } from '@/lib/trackers/period-figures';
@@ -61,7 +60,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH * textScale) / figureWidth)));
   const noteFor = (): string | undefined => {
     if (!leading) return progress ? undefined : describeLack(t, span, whole);
-    if (tracker.kind === 'number') return measureOf(tracker) === 'average' ? leading.label : undefined;
+    if (takesAmounts(tracker)) return measureOf(tracker) === 'average' ? leading.label : undefined;
     return beside.length === 0 && others[0] ? `${others[0].label}: ${joinParts(others[0].parts)}` : undefined;
   };
   const note = useFormulaNote(tracker) ?? noteFor();
@@ -86,7 +85,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
           {beside.map((figure) => (
             <Column key={figure.label} accessible style={{ maxWidth: figureWidth }}>
               <Text variant="fine">{figure.label}</Text>
-              <Figure parts={figure.parts} numberOfLines={tracker.kind === 'number' ? 2 : 1} />
+              <Figure parts={figure.parts} numberOfLines={takesAmounts(tracker) ? 2 : 1} />
             </Column>
           ))}
         </Row>

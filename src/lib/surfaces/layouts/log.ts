@@ -4,6 +4,7 @@ import { roundedBox } from '@/lib/charts/shapes';
 import { sparklineMarks } from '@/lib/charts/sparkline';
 import { inBatches } from '@/lib/collections';
 import { describeSpan } from '@/lib/dashboard/words';
+import { measureOf, takesAmounts } from '@/lib/kinds';
 import { offersOf, type Offer } from '@/lib/surfaces/offers';
 import type { Box, Drawing, WidgetLayout } from '@/lib/surfaces/tree';
 import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/trackers/overview';
@@ -36,7 +37,7 @@ function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box
   const opening = { link, label: t('widgets.open', { tracker: tracker.name }), grow: true };
   if (offers.length === 0) return [row({}, button(t('widgets.logValue'), accent, true, opening))];
 
-  const isAmount = tracker.kind === 'number';
+  const isAmount = takesAmounts(tracker);
   const fitting = (some: Offer[]): number => Math.floor(innerWidth(context) / Math.max(...some.map(widthFor)));
   const leading = offers.filter((_, index) => index < fitting(offers.slice(0, index + 1)));
   const across = isAmount ? Math.max(1, leading.length) : Math.max(2, fitting(offers));
@@ -44,7 +45,7 @@ function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box
   const leadsOn = !isAmount && offers.length > room;
   const buttons = offers.slice(0, leadsOn ? room - 1 : room).map(({ title, spoken, log }, index) => {
     const label = t('widgets.logOffer', { value: spoken, tracker: tracker.name });
-    return button(title, accent, index === 0 && (isAmount || tracker.kind === 'yesno'), { log, label, grow: true });
+    return button(title, accent, index === 0 && (isAmount || measureOf(tracker) === 'yes'), { log, label, grow: true });
   });
   if (leadsOn) buttons.push(button(t('common.more'), accent, false, opening));
 

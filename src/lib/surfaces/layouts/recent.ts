@@ -1,7 +1,7 @@
 import { SPACE, THUMB } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
 import { oneTapValue } from '@/lib/entries/rules';
+import { isLoggable } from '@/lib/kinds';
 import { offerOf } from '@/lib/surfaces/offers';
 import type { Box, WidgetLayout } from '@/lib/surfaces/tree';
 import { describeOverview, type Overview } from '@/lib/trackers/overview';

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { EntryProps } from '@/components/entries/entry-value';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
 
+import { PickedCell } from './cells';
 import { Picks } from './picks';
-import type { ControlProps } from './types';
+import type { ControlProps, KindView } from './types';
 
 export function YesNoControl(control: ControlProps): ReactNode {
   const { context, accent, compact } = control;
@@ -31,6 +34,18 @@ export function YesNoControl(control: ControlProps): ReactNode {
     </Picks>
   );
 }
+
+function AnswerMark({ tracker, entry }: EntryProps): ReactNode {
+  const theme = useTheme();
+  if (!entry.value) return <Icon name="close-circle-outline" size={18} color={theme.faint} />;
+  return <Icon name="checkmark-circle" size={18} color={theme.accent(tracker.color).graphic} />;
+}
+
+export const yesno: KindView = {
+  tile: { icon: 'checkmark-circle-outline', example: 'editor.nameExamples.yesno' },
+  Cell: PickedCell,
+  Mark: AnswerMark,
+};
 
 const styles = StyleSheet.create({
   answer: { flex: 1 },

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Picks } from '@/components/kinds/picks';
+import type { ControlProps } from '@/components/kinds/types';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-
-import { Picks } from './picks';
-import type { ControlProps } from './types';
 
 export function OptionsControl(control: ControlProps): ReactNode {
   const { tracker, input, context, accent, compact } = control;

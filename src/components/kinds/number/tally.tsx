@@ -1,6 +1,8 @@
 import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { announce, LEAVE_FOCUS } from '@/components/capture/assist';
+import type { ControlProps } from '@/components/kinds/types';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -11,8 +13,6 @@ import { tallied, tallyKeys } from '@/lib/capture/steps';
 import type { Amount } from '@/lib/records/fields';
 import { amountParts, joinParts } from '@/lib/units/format';
 
-import { announce, LEAVE_FOCUS } from './assist';
-import type { ControlProps } from './types';
 import { ValueInput, ValueReading } from './value-input';
 
 interface TallyKeyProps {

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Picks } from '@/components/kinds/picks';
+import type { ControlProps } from '@/components/kinds/types';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { starsOf } from '@/lib/catalog/values';
-
-import { Picks } from './picks';
-import type { ControlProps } from './types';
 
 export function StarsControl(control: ControlProps): ReactNode {
   const { tracker, input, context, accent, compact } = control;

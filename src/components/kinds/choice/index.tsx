@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
+import { PickedCell } from '@/components/kinds/cells';
+import type { KindView } from '@/components/kinds/types';
 import { Button } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,20 +13,12 @@ import { useT } from '@/hooks/use-t';
 import type { OptionRow } from '@/lib/tracker-form/values';
 import { optionField, OPTIONS } from '@/lib/trackers/rules';
 
-import { useFieldRef, type FieldsProps } from './fields';
-
 function OptionInput({ index, ...field }: TextFieldProps & { index: number }): ReactNode {
   const input = useFieldRef(optionField(index));
   return <TextField {...field} ref={input} hideLabel fill enterKeyHint="next" />;
 }
 
-export function OptionsField({
-  values,
-  errors,
-  set,
-  onSubmit,
-  goTo,
-}: FieldsProps & { goTo(field: string): void }): ReactNode {
+function OptionsField({ values, errors, set, onSubmit, goTo }: FieldsProps & { goTo(field: string): void }): ReactNode {
   const t = useT();
   const { options } = values;
   const shown = options.filter(({ removed }) => !removed);
@@ -101,4 +96,10 @@ export function OptionsField({
 }
 
 // Level with the box, which an error below it must not change.
+export const choice: KindView = {
+  tile: { icon: 'list-outline', example: 'editor.nameExamples.choice' },
+  Fields: OptionsField,
+  Cell: PickedCell,
+};
+
 const styles = StyleSheet.create({ buttons: { paddingTop: 3 } });

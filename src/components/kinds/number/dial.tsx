@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import type { ControlProps } from '@/components/kinds/types';
 import { Column } from '@/components/ui/stack';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
@@ -12,7 +13,6 @@ import { amountIn } from '@/lib/catalog/values';
 import { formatAmount } from '@/lib/units/format';
 import { readAmount } from '@/lib/units/read-amount';
 
-import type { ControlProps } from './types';
 import { DETENTS, useSpin } from './use-spin';
 import { STEP_KEYS, useSteps } from './use-steps';
 import { useWheel } from './use-wheel';

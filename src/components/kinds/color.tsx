@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { EntryProps } from '@/components/entries/entry-value';
 import { Button } from '@/components/ui/button';
+import { Box } from '@/components/ui/primitives';
 import type { Choice } from '@/components/ui/radio-group';
 import { Column, Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
@@ -10,11 +12,12 @@ import { NAMED_COLORS, type ColorName } from '@/constants/colors';
 import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import { readColor } from '@/lib/capture/colors';
-import { colorName } from '@/lib/entries/describe';
+import { colorName } from '@/lib/kinds/color';
 import type { Translate } from '@/lib/text/problem';
 import { BLACK, mix, WHITE } from '@/lib/theme/contrast';
 
-import type { ControlProps } from './types';
+import { PickedCell } from './cells';
+import type { ControlProps, KindView } from './types';
 
 const ROWS: ColorName[][] = [
   ['red', 'orange', 'yellow', 'green', 'teal', 'sky'],
@@ -85,7 +88,21 @@ export function ColorControl({ input, onInput, context, label, error, compact, o
   );
 }
 
+const SWATCHES = Object.values(NAMED_COLORS).map((hex) => ({ color: hex }));
+
+function ColorMark({ entry }: EntryProps): ReactNode {
+  const styles = useStyles();
+  return entry.color !== null && <Box style={[styles.mark, { backgroundColor: entry.color }]} />;
+}
+
+export const color: KindView = {
+  tile: { icon: 'color-palette-outline', example: 'editor.nameExamples.color' },
+  Cell: (cell) => <PickedCell {...cell} values={SWATCHES} />,
+  Mark: ColorMark,
+};
+
 const useStyles = themedStyles((theme) => ({
+  mark: { width: 16, height: 16, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
   centred: { alignSelf: 'center', width: '100%' },
   sample: { width: 24, height: 24, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
   more: { marginTop: 1 },

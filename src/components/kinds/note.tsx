@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { TextField } from '@/components/ui/text-field';
 
-import type { ControlProps } from './types';
+import { WordsCell } from './cells';
+import type { ControlProps, KindView } from './types';
 
 export function TextControl({ input, onInput, context, label, error, focusFirst }: ControlProps): ReactNode {
   return (
@@ -18,3 +19,8 @@ export function TextControl({ input, onInput, context, label, error, focusFirst 
     />
   );
 }
+
+export const note: KindView = {
+  tile: { icon: 'document-text-outline', example: 'editor.nameExamples.note' },
+  Cell: (cell) => <WordsCell {...cell} field="text" />,
+};

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { SELECT_ON_FOCUS } from '@/components/capture/assist';
+import type { ControlProps } from '@/components/kinds/types';
 import { FieldError, useFieldBox } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
@@ -13,8 +15,6 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { clamp } from '@/lib/numbers/clamp';
 import { describeReading, readAmount } from '@/lib/units/read-amount';
 
-import { SELECT_ON_FOCUS } from './assist';
-import type { ControlProps } from './types';
 import { STEP_KEYS, useSteps } from './use-steps';
 
 const FONT_SIZES = { full: 48, compact: 22, least: 15 };

@@ -1,6 +1,8 @@
 import { useEffect, useId, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { announce, LEAVE_FOCUS } from '@/components/capture/assist';
+import type { ControlProps } from '@/components/kinds/types';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
@@ -9,8 +11,6 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import { formatAmount } from '@/lib/units/format';
 
-import { announce, LEAVE_FOCUS } from './assist';
-import type { ControlProps } from './types';
 import { inputAfter, useSteps } from './use-steps';
 import { ValueInput, ValueReading } from './value-input';
 

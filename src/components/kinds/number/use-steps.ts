@@ -1,10 +1,9 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
+import type { ControlProps } from '@/components/kinds/types';
 import { useServices } from '@/context/app';
 import { amountContextOf } from '@/lib/capture/draft';
 import { stepped } from '@/lib/capture/steps';
-
-import type { ControlProps } from './types';
 
 export const STEP_KEYS: Record<string, number | undefined> = { ArrowUp: 1, ArrowDown: -1, PageUp: 10, PageDown: -10 };
 

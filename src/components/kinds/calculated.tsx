@@ -2,21 +2,23 @@ import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 
 import { DecimalsField } from '@/components/editor/decimals-field';
-import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
-import type { TrackerForm } from '@/components/editor/use-tracker-form';
+import { useFieldRef } from '@/components/editor/fields';
+import { FormulaCard } from '@/components/formulas/formula-card';
+import { FormulaField } from '@/components/formulas/formula-field';
+import { FormulaPreview } from '@/components/formulas/formula-preview';
+import { PeriodInputs } from '@/components/formulas/period-inputs';
 import { Banner } from '@/components/ui/banner';
 import { UnitField } from '@/components/units/unit-field';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { rememberedUnitNotes } from '@/lib/formulas/describe';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
+import { FORMULA_DECIMALS } from '@/lib/kinds/calculated';
 import { accessTo } from '@/lib/purchases';
 
-import { FormulaField } from './formula-field';
-import { FormulaPreview } from './formula-preview';
+import type { KindFieldsProps, KindView } from './types';
 
-/** The Tracker Editor's fields for a calculated tracker. */
-export function FormulaFields({ form: { saved, checked }, ...fields }: FieldsProps & { form: TrackerForm }): ReactNode {
+function FormulaFields({ form: { saved, checked }, ...fields }: KindFieldsProps): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
   const { wide } = useLayout();
@@ -43,10 +45,19 @@ export function FormulaFields({ form: { saved, checked }, ...fields }: FieldsPro
         onChange={(unit) => set({ unit })}
         onSubmit={onSubmit}
       />
-      <DecimalsField {...fields} />
-      {saved?.kind !== 'calculated' && accessTo(catalog, 'calculated') === 'freeTry' && (
+      <DecimalsField {...fields} usual={FORMULA_DECIMALS} />
+      {saved?.kind !== values.kind && accessTo(catalog, 'calculated') === 'freeTry' && (
         <Banner icon="gift" text={t('formulas.freeTry')} />
       )}
     </>
   );
 }
+
+export const calculated: KindView = {
+  tile: { icon: 'flask-outline', example: 'editor.nameExamples.calculated' },
+  Fields: FormulaFields,
+  Preview: FormulaPreview,
+  Cell: null,
+  Status: FormulaCard,
+  History: PeriodInputs,
+};

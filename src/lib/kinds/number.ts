@@ -1,0 +1,59 @@
+import { amountIn } from '@/lib/catalog/values';
+import { compareValues, MAX_MAGNITUDE } from '@/lib/numbers/precision';
+import { spacedFigures, withoutScale } from '@/lib/numbers/read';
+import type { Locale } from '@/lib/text/locale';
+import type { Message } from '@/lib/text/problem';
+import { formatAmount } from '@/lib/units/format';
+import type { Unit } from '@/lib/units/types';
+
+import { DEFAULTS } from './defaults';
+import { STYLES } from './styles';
+import type { Kind } from './types';
+
+/** Names the range that a value has to be in. */
+export function outOfRange(min: number | null, max: number | null, unit: Unit | null, locale: Locale): Message {
+  if (min === null && max === null) return { key: 'entries.problem.tooLarge' };
+  const shown = (limit: number | null): string => (limit === null ? '' : formatAmount(limit, unit, locale));
+  const range = min === null ? 'atMost' : max === null ? 'atLeast' : 'between';
+  return { key: `entries.problem.${range}`, params: { min: shown(min), max: shown(max) } };
+}
+
+export const number: Kind = {
+  ...DEFAULTS,
+  settings: ['unit', 'amounts', 'aggregation', 'meter'],
+  styles: ['stepper', 'tally', 'dial'],
+  icon: 'analytics',
+  facts(t, { meter, aggregation, goal, captureStyle }, { kind, unit }) {
+    const measure = t(`editor.facts.${meter ? 'meter' : aggregation}`);
+    // A goal names the unit itself.
+    return goal ? [measure] : [unit ?? kind, measure, t(STYLES[captureStyle].name).toLowerCase()];
+  },
+
+  check({ value: logged, unitId }, tracker, { catalog, locale }) {
+    if (logged === null || Number.isNaN(logged)) return { key: 'entries.problem.numberMissing' };
+    if (Math.abs(logged) > MAX_MAGNITUDE) return { key: 'entries.problem.tooLarge' };
+    const amounts = [{ value: logged, unitId }, tracker.min, tracker.max];
+    const [value, min, max] = amounts.map((amount) => amountIn(catalog, amount, tracker.unitId));
+    if (value === null) return { key: 'entries.problem.wrongUnit', params: { tracker: tracker.name } };
+    const fits = compareValues(value, min ?? value) >= 0 && compareValues(value, max ?? value) <= 0;
+    return fits ? undefined : outOfRange(min, max, catalog.units.get(tracker.unitId), locale);
+  },
+  oneTap: ({ meter, defaultValue }) => (meter ? null : defaultValue),
+
+  read(text, context) {
+    const reading = context.parsers.readAmount(text, context);
+    return reading.status === 'read' ? reading.amount : reading.status === 'refused' ? reading.problem : {};
+  },
+  readWords(words, context, tracker) {
+    const text = context.parsers.inFigures(words, context.locale);
+    const spaced = spacedFigures(text, context.locale);
+    if (spaced) return [{ key: 'amounts.oneOrTwo', params: spaced }];
+    return [number.read(withoutScale(text, tracker.max?.value), context, tracker)];
+  },
+  input: (amount, context) => context.parsers.amountInput(amount, context),
+
+  figures({ meter, aggregation }) {
+    if (aggregation === 'sum') return ['total', 'perEntry', meter ? 'reading' : 'latest', 'entries'];
+    return meter ? ['perEntry', 'reading', 'entries'] : ['average', 'latest', 'range', 'entries'];
+  },
+};

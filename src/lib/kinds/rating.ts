@@ -1,0 +1,52 @@
+import { range } from 'd3-array';
+
+import { starsOf } from '@/lib/catalog/values';
+import { formatNumber } from '@/lib/numbers/format';
+import { withoutScale } from '@/lib/numbers/read';
+import type { Message } from '@/lib/text/problem';
+
+import { DEFAULTS } from './defaults';
+import type { Kind } from './types';
+
+const DRAWN_STARS = new RegExp('^([*★⭐]+)☆*$');
+const STARS_WORD = / ?(?:stars?|estrellas?)$/i;
+
+const unrated = (max: number): Message => ({ key: 'entries.problem.ratingMissing', params: { max } });
+
+const outOfStars: Kind['numberParts'] = ({ t, locale }, tracker, value) => ({
+  figure: formatNumber(value, locale, 'rounded'),
+  unit: t('common.ofMax', { max: starsOf(tracker) }),
+});
+
+export const rating: Kind = {
+  ...DEFAULTS,
+  settings: ['stars'],
+  styles: ['stars'],
+  icon: 'star',
+  facts: (t, tracker, { kind }) => [kind, t('editor.facts.stars', { count: starsOf(tracker) })],
+
+  check({ value }, tracker) {
+    const fits = value !== null && Number.isInteger(value) && value >= 1 && value <= starsOf(tracker);
+    return fits ? undefined : unrated(starsOf(tracker));
+  },
+  choices: (tracker) => range(1, starsOf(tracker) + 1).map((value) => ({ value })),
+  oneTap: ({ defaultValue }) => defaultValue,
+
+  read(text, _, tracker) {
+    const drawn = DRAWN_STARS.exec(text.replaceAll('\ufe0f', ''));
+    if (drawn) return { value: drawn[1].length };
+    const score = withoutScale(text.replace(STARS_WORD, ''), starsOf(tracker));
+    return /^\d+(?:[.,]\d+)?$/.test(score) ? { value: Number(score.replace(',', '.')) } : unrated(starsOf(tracker));
+  },
+  readWords(words, context, tracker) {
+    const { bareWord, inFigures } = context.parsers;
+    return [rating.read(inFigures(bareWord(words), context.locale), context, tracker)];
+  },
+
+  entryParts: outOfStars,
+  aggregateParts: outOfStars,
+
+  measure: 'average',
+  figures: () => ['ratings', 'average', 'latest'],
+  scaleTop: starsOf,
+};
