@@ -94,6 +94,7 @@ export const CARD_COMMANDS: Command[] = [
     title: 'dashboard.commands.add',
     icon: 'duplicate-outline',
     keys: ['Shift+N'],
+    opensDialog: true,
     menus: { file: 150 },
     when: ({ catalog }) => catalog.trackers.length > 0,
     run: () => router.push('/add-card'),

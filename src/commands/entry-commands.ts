@@ -45,6 +45,7 @@ export const ENTRY_COMMANDS: Command[] = [
     title: 'table.commands.open',
     icon: 'open-outline',
     keys: ['Enter'],
+    opensDialog: true,
     menus: { edit: 300, onEntry: 100 },
     when: (context) => canChange(context) && countOf(context) === 1,
     run: ({ entryIds = [] }) => openEntry(entryIds[0]),

@@ -28,7 +28,7 @@ export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
 }
 
 export function commandContext(app: App, chosen?: CommandTarget): CommandContext {
-  const target = currentTarget(chosen);
+  const target = currentTarget(app, chosen);
   const { catalog } = app.store;
   const tracker = catalog.trackerById.get(target.trackerId ?? '');
   return { ...target, app, catalog, tracker: tracker?.deletedAt === null ? tracker : undefined };

@@ -52,6 +52,11 @@ test('for any subject, a key means one command', () => {
   expect(clashes.map(([key]) => key)).toEqual([]);
 });
 
+test('a command that has a key and a title ending in "…" says that it opens a dialog', () => {
+  const keyed = COMMANDS.filter(({ keys }) => keys);
+  expect(keyed.filter(({ opensDialog }) => opensDialog)).toEqual(keyed.filter(({ title }) => en(title).endsWith('…')));
+});
+
 test('no key needs Ctrl+Alt, which is AltGr on a Spanish keyboard', () => {
   expect(
     COMMANDS.flatMap(({ keys = [] }) => keys).filter((key) => key.includes('$mod') && key.includes('Alt')),
@@ -79,7 +84,7 @@ test.each([
 describe('what a key press means', async () => {
   const store = await openStore();
   const { id: trackerId } = await act(store, createTracker, { name: 'Water', kind: 'number' });
-  const app = { store, services: { device: { platform: 'web' } } };
+  const app = { store, services: { device: { platform: 'web' } }, parts: new Map() };
   const SUBJECTS = {
     nothing: ['page', {}],
     'a tracker’s screen': ['page', { trackerId }],

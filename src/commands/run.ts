@@ -1,4 +1,4 @@
-// The first bundle's way to the registry, which loads after it.
+// The registry loads after the first screen, so screens run commands and open menus through these stores.
 
 import type { View } from 'react-native';
 import { create } from 'zustand';
@@ -7,21 +7,21 @@ import type { CommandTarget, MenuName } from './types';
 
 type Runner = (id: string, target?: CommandTarget) => void;
 
-const waiting: Parameters<Runner>[] = [];
-const useRunner = create<{ run?: Runner }>(() => ({}));
+const useRunner = create<{ run?: Runner; waiting: Parameters<Runner>[] }>(() => ({ waiting: [] }));
 
 export const useRegistryLoaded = (): boolean => useRunner(({ run }) => run !== undefined);
 
-/** Runs a command if it applies, by default to the current subject. */
+/** Runs a command if it applies, by default to the current target. */
 export function runCommand(id: string, target?: CommandTarget): void {
-  const { run } = useRunner.getState();
+  const { run, waiting } = useRunner.getState();
   if (run) run(id, target);
-  else waiting.push([id, target]);
+  else useRunner.setState({ waiting: [...waiting, [id, target]] });
 }
 
 export function runCommandsWith(run: Runner): void {
-  useRunner.setState({ run });
-  for (const request of waiting.splice(0)) run(...request);
+  const { waiting } = useRunner.getState();
+  useRunner.setState({ run, waiting: [] });
+  for (const request of waiting) run(...request);
 }
 
 /** A point in the window, or the view that the menu hangs from. */

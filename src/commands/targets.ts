@@ -1,3 +1,5 @@
+import { perApp, type App } from '@/context/app';
+
 import { focusedTarget } from './focus';
 import type { CommandTarget } from './types';
 
@@ -7,15 +9,15 @@ export interface ScreenPart {
 }
 
 /** The parts of the page on show. They stay while a dialog, such as the palette, covers it. */
-export const screenParts = new Set<ScreenPart>();
+export const screenParts = perApp(() => new Set<ScreenPart>());
 
-export function forgetLeftScreens(): void {
-  for (const part of screenParts) if (!part.isFocused()) screenParts.delete(part);
+export function forgetLeftScreens(app: App): void {
+  for (const part of screenParts(app)) if (!part.isFocused()) screenParts(app).delete(part);
 }
 
-/** The chosen subject, else the focused one, else the screen's. The screen's handlers serve all three. */
-export function currentTarget(chosen = focusedTarget()): CommandTarget {
-  const parts = [...screenParts].map((part) => part.target());
+/** The chosen target, else the focused one, else the screen's. The screen's handlers serve all three. */
+export function currentTarget(app: App, chosen = focusedTarget()): CommandTarget {
+  const parts = [...screenParts(app)].map((part) => part.target());
   const handlers = Object.assign({}, ...parts.map((part) => part.handlers), chosen?.handlers);
   return { ...(chosen ?? Object.assign({}, ...parts)), handlers };
 }

@@ -57,6 +57,8 @@ export interface Command {
   destructive?: boolean;
   /** False for what makes no sense there, such as moving focus. */
   inPalette?: boolean;
+  /** What is typed after its key is held until the dialog has opened, and then goes into the first field. */
+  opensDialog?: boolean;
   /** Runs again while its key is held. */
   repeats?: boolean;
   /** Makes it a submenu, in place of `run`. */

@@ -1,12 +1,15 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
+import { useApp } from '@/context/app';
+
 import { screenParts, type ScreenPart } from './targets';
 import type { CommandTarget } from './types';
 
 /** What commands act on while this screen shows and no item has focus. Several parts of a screen may each give one. */
 export function useCommandTarget(target: CommandTarget): void {
   const navigation = useNavigation();
+  const parts = screenParts(useApp());
   const latest = useRef(target);
 
   useEffect(() => {
@@ -15,11 +18,11 @@ export function useCommandTarget(target: CommandTarget): void {
 
   useEffect(() => {
     const part: ScreenPart = { target: () => latest.current, isFocused: navigation.isFocused };
-    if (navigation.isFocused()) screenParts.add(part);
-    const stop = navigation.addListener('focus', () => screenParts.add(part));
+    if (navigation.isFocused()) parts.add(part);
+    const stop = navigation.addListener('focus', () => parts.add(part));
     return () => {
       stop();
-      screenParts.delete(part);
+      parts.delete(part);
     };
-  }, [navigation]);
+  }, [navigation, parts]);
 }

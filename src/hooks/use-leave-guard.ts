@@ -2,8 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
-import { holdDraft } from '@/context/drafts';
-import { takeOverBack } from '@/operations/browser-back';
+import { guardForm, holdDraft } from '@/context/drafts';
 import { confirmDiscard } from '@/operations/confirm-discard';
 
 /**
@@ -15,7 +14,7 @@ export function useLeaveGuard(edited: boolean): () => void {
   const saved = useRef(false);
 
   useHeldDraft(edited);
-  useEffect(() => (edited ? takeOverBack() : undefined), [edited]);
+  useEffect(() => (edited ? guardForm() : undefined), [edited]);
 
   usePreventRemove(edited, ({ data }) => {
     if (saved.current) navigation.dispatch(data.action);

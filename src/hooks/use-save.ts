@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useApp } from '@/context/app';
-import { closingForms } from '@/context/drafts';
+import { reportClosing, reportUnchanged } from '@/context/dialogs';
 import { asProblem } from '@/context/notices';
 import { Locked } from '@/lib/purchases';
 import { InvalidInput, type FieldMessages, type Problem } from '@/lib/text/problem';
@@ -31,7 +31,6 @@ export function useSave(): Saving {
   const app = useApp();
   const [problem, setProblem] = useState<Problem>();
   const busy = useRef(false);
-  useEffect(() => () => void closingForms.delete(busy), []);
 
   // A refusal such as "That tracker was deleted" is about records, which sync can change. A failure has a cause, and stays.
   useEffect(() => {
@@ -50,14 +49,17 @@ export function useSave(): Saving {
     busy.current = true;
     setProblem(undefined);
     const run = async (): Promise<void> => {
+      if (closes) reportClosing();
       const operation = typeof intent === 'function' ? await intent() : intent;
-      if (operation && closes) closingForms.add(busy);
+      // A question is a dialog of its own, so the form has to report again once it is answered.
+      if (operation && closes) reportClosing();
+      else reportUnchanged();
       if (operation) onSaved(await commit(app, operation));
       busy.current = closes && operation !== undefined;
     };
     run().catch((error: unknown) => {
       busy.current = false;
-      closingForms.delete(busy);
+      reportUnchanged();
       refuse(error);
     });
   };

@@ -1,3 +1,3 @@
-// A phone's Back is the app's own already.
+// A phone's Back button already goes through the navigator, which asks an edited form first.
 
-export const takeOverBack = (): (() => void) => () => undefined;
+export const guardBrowserBack = (): void => undefined;

@@ -1,32 +1,28 @@
 // The router answers the browser's Back by resetting its screens, which closes a form without asking it.
 
+import { useDrafts } from '@/context/drafts';
 import { useQuestions } from '@/context/questions';
 
 import { goBack } from './navigation';
 
-let forms = 0;
-/** The history entry that Back has left, until the browser is on it again. */
-let leftKey: string | undefined;
+/** Makes the browser's Back act as the app's own while a form is edited. Call it before the router adds its listener. */
+export function guardBrowserBack(): void {
+  /** The history entry that Back has left, until the browser is on it again. */
+  let leftKey: string | undefined;
 
-window.navigation?.addEventListener('navigate', ({ navigationType, userInitiated, destination }) => {
-  const from = window.navigation.currentEntry;
-  const isBack = navigationType === 'traverse' && destination.sameDocument && destination.index < (from?.index ?? 0);
-  if (forms > 0 && isBack && userInitiated) leftKey ??= from?.key;
-});
+  window.navigation?.addEventListener('navigate', ({ navigationType, userInitiated, destination }) => {
+    const from = window.navigation.currentEntry;
+    const isBack = navigationType === 'traverse' && destination.sameDocument && destination.index < (from?.index ?? 0);
+    if (useDrafts.getState().guardedForms > 0 && isBack && userInitiated) leftKey ??= from?.key;
+  });
 
-// Listeners run in the order they were added, so the root loads this before the router starts.
-window.addEventListener('popstate', (event) => {
-  if (leftKey === undefined) return;
-  event.stopImmediatePropagation();
-  if (window.navigation.currentEntry?.key !== leftKey) return void window.navigation.traverseTo(leftKey);
-  leftKey = undefined;
-  const question = useQuestions.getState().open.at(-1);
-  if (question) question.answer(null);
-  else goBack();
-});
-
-/** Makes the browser's Back act as the app's own, until what it returns is called. */
-export function takeOverBack(): () => void {
-  forms++;
-  return () => void forms--;
+  window.addEventListener('popstate', (event) => {
+    if (leftKey === undefined) return;
+    event.stopImmediatePropagation();
+    if (window.navigation.currentEntry?.key !== leftKey) return void window.navigation.traverseTo(leftKey);
+    leftKey = undefined;
+    const question = useQuestions.getState().open.at(-1);
+    if (question) question.answer(null);
+    else goBack();
+  });
 }

@@ -185,6 +185,41 @@ test('keys pressed while the app loads are kept, pause in dialogs, and can be tu
   await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
 });
 
+test('keys typed while a dialog opens or saves reach what they were meant for @desktop', async ({ page }) => {
+  await start(page, '/trackers');
+  await page.keyboard.type('nWater in cups');
+  await expect(field(page, 'Name')).toHaveValue('Water in cups');
+  await page.keyboard.type('\nnKnitting in rows');
+  await expect(field(page, 'Name')).toHaveValue('Knitting in rows');
+  await press(page, 'Enter');
+  await expect(page).toHaveTitle('Knitting · Notchbook');
+
+  await page.keyboard.type('l12');
+  await expect(field(page, 'Value')).toHaveValue('12');
+  await press(page, 'Enter', `${MOD}+k`);
+  await page.keyboard.type('knitting 3');
+  await expect(page.getByRole('combobox')).toHaveValue('knitting 3');
+  await press(page, 'Enter', `${MOD}+k`);
+  await page.keyboard.type('water 2');
+  await expect(page.getByRole('combobox')).toHaveValue('water 2');
+  await press(page, 'Enter');
+  await expect(trackerRow(page, 'Knitting')).toHaveAccessibleName(/15 rows/);
+  await expect(trackerRow(page, 'Water')).toHaveAccessibleName(/2 cups/);
+
+  await page.keyboard.type('l1');
+  await expect(field(page, 'Value')).toHaveValue('1');
+  await page.keyboard.type('\nk');
+  await expect(page).toHaveTitle('Water · Notchbook');
+
+  // In a narrow window the form is a page.
+  await page.setViewportSize({ width: 500, height: 800 });
+  await expect(page.getByRole('menubar')).toBeHidden();
+  await page.keyboard.type('nYoga');
+  await expect(field(page, 'Name')).toHaveValue('Yoga');
+  await page.keyboard.type('\n/wat');
+  await expect(page.getByRole('combobox')).toHaveValue('wat');
+});
+
 test('panes and place survive a restart, a link wins, and screens never pile up @desktop', async ({
   page,
   context,

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { forgetLeftScreens } from '@/commands/targets';
+import { useApp } from '@/context/app';
 import { noteShown, useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
@@ -13,6 +14,7 @@ const NOT_PAGES = ['(sheets)', '(forms)'];
 const WINDOW_USED = 'notchbook.windowUsed';
 
 export function PageKeeper(): ReactNode {
+  const app = useApp();
   const path = usePathname();
   const [group]: string[] = useSegments();
   const { id } = useGlobalSearchParams<{ id?: string }>();
@@ -20,11 +22,11 @@ export function PageKeeper(): ReactNode {
   useEffect(() => {
     noteShown(path, group === '(tabs)');
     if (NOT_PAGES.includes(group)) return;
-    forgetLeftScreens();
+    forgetLeftScreens(app);
     useCurrentPage.setState({ path, id });
     if (group !== '+not-found')
       setPreference(LAST_PAGE, id && !path.includes(id) ? `${path}?id=${encodeURIComponent(id)}` : path);
-  }, [path, group, id]);
+  }, [app, path, group, id]);
 
   useEffect(() => {
     if (Platform.OS === 'web') sessionStorage.setItem(WINDOW_USED, 'yes');

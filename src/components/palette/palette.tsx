@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { textSize } from '@/constants/text-size';
 import { SPACE } from '@/constants/tokens';
+import { reportClosing, reportUnchanged } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -43,6 +44,8 @@ export function Palette(): ReactNode {
   const entered = useRef(false);
   const submit = (): void => {
     entered.current = !settled;
+    if (!settled || (active && active.problem === undefined)) reportClosing();
+    else reportUnchanged();
     if (!settled) return;
     if (active) void choose(active);
     else setPointedId(items.at(0)?.id);
@@ -52,6 +55,7 @@ export function Palette(): ReactNode {
 
   const type = (text: string): void => {
     entered.current = false;
+    reportUnchanged();
     setLine(text);
     setPointedId(undefined);
     list.current?.scrollTo({ y: 0, animated: false });

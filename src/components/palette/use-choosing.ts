@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/context/app';
+import { reportUnchanged } from '@/context/dialogs';
 import { goBack } from '@/operations/navigation';
 
 import type { PaletteItem } from './types';
@@ -20,7 +21,7 @@ export function useChoosing(): (item: PaletteItem) => Promise<void> {
     busy.current = true;
     if (item.save && !(await item.save())) {
       busy.current = false;
-      return;
+      return reportUnchanged();
     }
     afterClosing.current = item.run;
     goBack();

@@ -8,7 +8,7 @@ import { InputRoot } from '@/components/ui/keyboard';
 import { ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { Problem } from '@/lib/text/problem';
-import '@/operations/browser-back';
+import { guardBrowserBack } from '@/operations/browser-back';
 import type { Services } from '@/platform/types';
 
 import { AppProvider } from './app-provider';
@@ -19,6 +19,7 @@ import { StartFailure } from './start-failure';
 const START_TIMEOUT_MS = 15_000;
 
 void preventAutoHideAsync();
+guardBrowserBack();
 
 /** The whole app, on the services that its entry hands in. `children` are drawn above it. */
 export function Root({ services, children }: { services: Services; children?: ReactNode }): ReactNode {

@@ -1,6 +1,7 @@
-import type { Href } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused, type Href } from 'expo-router';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
+import { reportOpen } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
 import { notify } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
@@ -39,6 +40,9 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   const t = useT();
   const { wide } = useLayout();
+  const isPageOnShow = useIsFocused() && !wide;
+  useLayoutEffect(() => (isPageOnShow ? reportOpen() : undefined), [isPageOnShow]);
+
   const refusal = failure?.key;
   useEffect(() => {
     // On a phone an earlier notice would stand where the failure shows.

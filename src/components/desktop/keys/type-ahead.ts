@@ -1,42 +1,50 @@
-// What is typed while a dialog is on its way belongs in its first field. Run as commands, "water" would do harm.
+// A fast typist doesn't wait for a dialog to open or close. Keys typed meanwhile are held and passed on afterwards,
+// because otherwise a word meant for a field would run as single-key commands.
 
+import { holdKey, reportUnchanged, takeHeldKeys, useDialogs } from '@/context/dialogs';
 import { goBack } from '@/operations/navigation';
 
-import { isTextField } from './early-keys';
+const LONGEST_WAIT_MS = 2000;
+/** The screen behind a dialog gets its focus back a moment after the dialog has gone. */
+const FOCUS_RETURN_MS = 16;
 
-const PATIENCE_MS = 1500;
-
-let typed: string | undefined;
-let cancelled = false;
-let timer: ReturnType<typeof setTimeout> | undefined;
-
-function stopWaiting(): void {
-  typed = undefined;
-  clearTimeout(timer);
-  document.removeEventListener('focusin', handOver);
+/** Returns true if the key was held, and so must do nothing now. */
+export function holdIfWaiting(event: KeyboardEvent): boolean {
+  const { key, ctrlKey, metaKey } = event;
+  const { phase, heldKeys } = useDialogs.getState();
+  if (phase !== 'opening' && key === 'Escape') {
+    takeHeldKeys();
+    return false;
+  }
+  const mayBeShortcut = key.length === 1 || key.startsWith('Arrow');
+  const waits =
+    phase === 'opening' ? !ctrlKey && !metaKey : heldKeys.length > 0 || (phase === 'closing' && mayBeShortcut);
+  if (waits) holdKey(event);
+  return waits;
 }
 
-function handOver({ target }: FocusEvent): void {
-  const text = typed;
-  stopWaiting();
-  if (cancelled && (target as Element).closest('[role=dialog]')) return goBack();
-  // After the field's own focus handling, which may select its text. Only this call keeps the field's undo.
-  if (text && isTextField(target)) queueMicrotask(() => document.execCommand('insertText', false, text));
+/** Enter is left out, so that nothing is saved before the user has seen it. */
+function typeIntoDialog(): void {
+  let text = '';
+  for (const { key } of takeHeldKeys()) {
+    if (key === 'Escape') return goBack();
+    if (key === 'Backspace') text = text.slice(0, -1);
+    else if (key.length === 1) text += key;
+  }
+  // This is the only way to insert text that keeps the field's own undo. It does nothing unless a field has focus.
+  if (text) document.execCommand('insertText', false, text);
 }
 
-export function awaitDialog(): void {
-  stopWaiting();
-  typed = '';
-  cancelled = false;
-  timer = setTimeout(stopWaiting, PATIENCE_MS);
-  document.addEventListener('focusin', handOver);
-}
-
-/** True where the key was taken for the dialog. Enter is dropped: nothing is saved unseen. */
-export function typeAhead({ key, ctrlKey, metaKey }: KeyboardEvent): boolean {
-  if (typed === undefined || ctrlKey || metaKey) return false;
-  if (key === 'Escape') cancelled = true;
-  else if (key === 'Backspace') typed = typed.slice(0, -1);
-  else if (key.length === 1) typed += key;
-  return true;
+/** Passes the held keys to a dialog that has opened, or to `replay` once it has closed. Otherwise they are dropped. */
+export function releaseHeldKeys(replay: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return useDialogs.subscribe(({ phase }, before) => {
+    if (phase === before.phase) return;
+    clearTimeout(timer);
+    if (phase === 'opening' || phase === 'closing') timer = setTimeout(reportUnchanged, LONGEST_WAIT_MS);
+    // The microtask runs after the dialog has focused its first field and selected the text there.
+    else if (before.phase === 'opening' && phase === 'open') queueMicrotask(typeIntoDialog);
+    else if (before.phase === 'closing' && phase === 'closed') timer = setTimeout(replay, FOCUS_RETURN_MS);
+    else takeHeldKeys();
+  });
 }

@@ -1,10 +1,11 @@
 import { DismissableLayer } from '@radix-ui/react-dismissable-layer';
 import { FocusScope } from '@radix-ui/react-focus-scope';
 import { hideOthers } from 'aria-hidden';
-import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
 import { returnFocus } from '@/commands/page-items';
+import { reportOpen } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
 
 import type { LayerProps } from './types';
@@ -20,6 +21,7 @@ export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNod
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   const cover = useRef<HTMLDivElement>(null);
 
+  useLayoutEffect(() => reportOpen(), []);
   useEffect(() => hideOthers(cover.current!), []);
 
   // Where a field would raise a keyboard, only `autoFocus` puts the cursor in it.
