@@ -6,7 +6,7 @@ import { deferred, partsSettled } from './deferred';
 
 const Hosts = deferred('Hosts');
 
-/** Brings in the rest of the app once the first screen has had its data and a frame to show it in. */
+/** Loads the rest of the app after the first screen has been painted with its data, so as not to delay that. */
 export function AfterFirstScreen(): ReactNode {
   const { store } = useApp();
   const [due, setDue] = useState(false);

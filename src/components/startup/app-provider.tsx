@@ -13,7 +13,7 @@ import type { Clock } from '@/platform/clock/types';
 
 import { Translated } from './translated';
 
-// A firing would redraw every screen at each entry that an automation follows.
+// Firings are left out, because otherwise each entry that triggers an automation would redraw every screen.
 const DRAWN_TYPES = RESIDENT_TYPES.filter((type) => type !== 'firing');
 const onShow = new WeakMap<Store, Catalog>();
 
@@ -24,7 +24,7 @@ function catalogToShow(store: Store): Catalog {
   return store.catalog;
 }
 
-/** Follows the store and the clock once, for all of a screen's hundreds of components. */
+/** Subscribes to the store and the clock once, so that a screen's hundreds of components don't each have to. */
 function Current({ app: { store, services }, children }: { app: App; children: ReactNode }): ReactNode {
   const catalog = useSyncExternalStore(store.subscribe, () => catalogToShow(store));
   const locale = useLocale();
@@ -38,7 +38,7 @@ function Current({ app: { store, services }, children }: { app: App; children: R
   );
 }
 
-/** Without an app, as when the database won't open, there are still a theme and words. */
+/** Provides the theme and translations even without an app, so that a failure to open the database can be shown. */
 export function AppProvider({ app, children }: { app: App | null; children: ReactNode }): ReactNode {
   const dressed = (
     <ThemeProvider>

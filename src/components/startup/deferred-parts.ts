@@ -1,4 +1,5 @@
-// All that the first screen doesn't need. It is one bundle, because code that two bundles share is loaded at start.
+// This bundle holds all that the first screen doesn't need. It isn't split further, because Metro moves any code that
+// two lazy bundles share into the start-up bundle.
 
 export * from '@/components/automations/deferred';
 export * from '@/components/capture/deferred';

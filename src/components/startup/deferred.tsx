@@ -7,7 +7,7 @@ type Name = keyof typeof Parts;
 
 const useParts = create<{ parts?: typeof Parts }>(() => ({}));
 
-/** Whether the deferred bundle is in. It doesn't start the load. */
+/** Whether the deferred bundle has loaded. It doesn't start the load. */
 export const useDeferredLoaded = (): boolean => useParts(({ parts }) => parts !== undefined);
 
 let loading: Promise<void> | undefined;
@@ -22,7 +22,7 @@ export function loadParts(onFailure: (failure: unknown) => void = () => undefine
 
 /**
  * A component from the bundle that loads just after the first screen. Unlike `lazy`, it draws in the same frame
- * once that bundle is in. Call it outside components.
+ * once that bundle has loaded. Call it outside components.
  */
 export function deferred<Part extends Name>(name: Part): (props: ComponentProps<(typeof Parts)[Part]>) => ReactNode {
   return function Deferred(props) {

@@ -15,7 +15,7 @@ import { useDragging } from '@/components/ui/reorderable/dragging';
 import { useApp } from '@/context/app';
 import { startRuntime } from '@/runtime/start';
 
-/** What runs or waits behind every screen. */
+/** Starts the runtime, and mounts the dialogs and listeners that belong to no one screen. */
 export function Hosts(): ReactNode {
   const app = useApp();
   const { installation } = app.services;

@@ -30,7 +30,7 @@ export function Root({ services, children }: { services: Services; children?: Re
     const timer = setTimeout(() => setStarted(new Problem('storage.slow')), START_TIMEOUT_MS);
     void start(services)
       .catch(asProblem)
-      // A transition draws in slices, and the first queries go on between them.
+      // React draws a transition in short slices, which lets the first queries run meanwhile.
       .then((outcome) => startTransition(() => setStarted(outcome)))
       .finally(() => clearTimeout(timer));
     return () => clearTimeout(timer);
@@ -43,7 +43,7 @@ export function Root({ services, children }: { services: Services; children?: Re
   return (
     <SafeAreaProvider>
       <ServicesContext value={services}>
-        {/* Until then the splash shows, or in the browser the last backdrop, so no other theme ever flashes. */}
+        {/* Nothing is drawn over the splash until the app has started, so that the wrong theme never flashes. */}
         {started && (
           <AppProvider app={started instanceof Problem ? null : started}>
             <InputRoot>

@@ -45,7 +45,7 @@ async function prepareToDraw(services: Services): Promise<void> {
   setTimeout(runSlowModules, WORKER_START_MS);
 }
 
-/** Opens the app, and does beside that all that its first screen will need. */
+/** Opens the app, and meanwhile loads everything that its first screen will need. */
 export async function start(services: Services): Promise<App> {
   await services.database.reserve?.();
   const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);

@@ -5,7 +5,7 @@ import { themedStyles } from '@/hooks/use-theme';
 
 import { PageTexture } from './texture';
 
-/** The ground of a page. */
+/** A page's background. */
 export function Backdrop({ style, children, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
   return (

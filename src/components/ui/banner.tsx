@@ -13,7 +13,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 
 const LEAST_WORDS_WIDTH = 190;
-/** A letter's share of the width that holds a text in three lines. With less, the action goes below. */
+/** A text needs this much width per letter to fit in three lines. With less room, the action moves below it. */
 const WIDTH_A_LETTER = 2.4;
 
 const ICONS = {

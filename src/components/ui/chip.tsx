@@ -15,7 +15,7 @@ interface ChipProps extends Omit<TouchableProps, 'label' | 'children'> {
   text: string;
   /** For screen readers, where the text doesn't say what a press does. */
   label?: string;
-  /** Grey where there is none. */
+  /** A chip without an accent is grey. */
   accent?: Accent;
   icon?: IconName;
   trailingIcon?: IconName;

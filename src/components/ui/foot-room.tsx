@@ -14,7 +14,7 @@ export function FootRoom({ least }: { least: number }): ReactNode {
   const [reached, setReached] = useState(0);
   useEffect(() => {
     const grow = (reach: number): void => setReached((most) => Math.max(most, reach));
-    // A notice can outlast the page on which it came up.
+    // A notice from the previous page may still be showing, and needs its room too.
     grow(useNoticeReach.getState());
     return useNoticeReach.subscribe(grow);
   }, []);

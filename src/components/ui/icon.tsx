@@ -36,7 +36,7 @@ export function Icon({ name, size = 20, color }: IconProps): ReactNode {
   );
 }
 
-/** Stays level with the first line of the small text beside it, which grows more than it does. */
+/** An icon that stays level with the first line of the small text beside it, at any text size. */
 export function LeadingIcon(icon: IconProps): ReactNode {
   return (
     <Box style={styles.firstLine}>

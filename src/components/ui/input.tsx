@@ -23,7 +23,7 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
       keyboardAppearance={theme.dark ? 'dark' : 'light'}
       autoComplete="off"
       maxFontSizeMultiplier={MOST_GROWTH}
-      // Enter may be refused, and the correction is typed in the same field. The browser build lacks `submitBehavior`.
+      // Focus stays after Enter, so that a refused value can be corrected. The browser build lacks `submitBehavior`.
       blurOnSubmit={false}
       // Where Return has nothing else to do, it puts a phone's keyboard away.
       submitBehavior={props.multiline || props.onSubmitEditing ? undefined : 'blurAndSubmit'}

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Draws its content just after the rest, so that it holds up neither a dialog that opens nor a letter typed. */
+/** Draws its content just after the rest, so that slow content doesn't delay typing or the opening of a dialog. */
 export function Later({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children, null);
 }

@@ -20,7 +20,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'>
   color?: string;
   /** In place of the chevron that a row has when it can be pressed. */
   trailing?: ReactNode;
-  /** What trails is wide, such as buttons or a value, so a narrow screen or a long title moves it under the words. */
+  /** Set this if `trailing` is wide. It then moves below the title on a narrow screen or when the title is long. */
   stacks?: boolean;
 }
 

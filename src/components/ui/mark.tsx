@@ -4,7 +4,7 @@ import { Image } from 'react-native';
 import mark from '@/assets/icons/mark.png';
 import { useTheme } from '@/hooks/use-theme';
 
-/** Four rising notches struck through, white on the tint. */
+/** The app's logo: four rising notches struck through, white on the tint. */
 export function Mark({ size, color }: { size: number; color?: string }): ReactNode {
   const theme = useTheme();
   return (

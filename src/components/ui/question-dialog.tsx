@@ -14,7 +14,7 @@ export function QuestionDialog(): ReactNode {
   const t = useT();
   const question = useQuestions(({ open }) => open.at(0));
   if (!question) return null;
-  // Enter never destroys anything by default.
+  // Focus starts on Cancel if the main answer is destructive, so that a stray Enter destroys nothing.
   const startsOnCancel = question.answers.length === 0 || question.answers[0].destructive;
   return (
     <Sheet key={question.title} title={question.title} width={420} onClose={() => question.answer(null)}>

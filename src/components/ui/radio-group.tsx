@@ -5,7 +5,7 @@ import type { TouchableProps } from './touchable';
 
 const STEPS: Record<string, number | undefined> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
-/** For a group of radios or tabs. */
+/** Lets the arrow keys choose within a group of radios or tabs. */
 export function chooseWithArrows(event: KeyboardEvent<HTMLElement>): void {
   const step = STEPS[event.key];
   if (!step || event.altKey || event.metaKey || event.ctrlKey) return;

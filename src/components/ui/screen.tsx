@@ -23,11 +23,11 @@ export interface ScreenProps {
   summary?: string;
   /** Shows a back button, which leads here when there is nowhere to go back to. */
   back?: Href;
-  /** A list beside its detail, which names the window in its place. */
+  /** True for a list shown beside its detail. The detail then sets the window's title. */
   embedded?: boolean;
   leading?: ReactNode;
   actions?: ReactNode;
-  /** At the usual text size. */
+  /** The column's greatest width at the usual text size. It grows with the text. */
   maxWidth?: number;
   /** False where the content is a list that scrolls by itself. */
   scrolls?: boolean;
@@ -39,7 +39,7 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-/** The letters that fit at full size between a phone's back button and its actions, and where there is more room. */
+/** How many letters of a title fit at full size. A phone's header with a back button and actions has the least room. */
 const SHORT_TITLE = { usual: 10, narrow: 8, roomy: 28 };
 const PAGE_GAP = SPACE.lg;
 

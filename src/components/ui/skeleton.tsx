@@ -8,7 +8,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { entrance, MotionView } from './motion';
 import { Column, Row } from './stack';
 
-// Most loads end before it shows, so nothing flickers.
+// The skeleton appears after a delay, so that a quick load doesn't flicker.
 const SHOW_LATE = entrance({ opacity: 0 }, DURATION.quick, DURATION.quick);
 
 const ROWS = 4;

@@ -27,7 +27,7 @@ const variants = StyleSheet.create({
 });
 
 const extras = StyleSheet.create({
-  // A right-to-left name stays beside its icon too.
+  // Text is always aligned left, so that a right-to-left name stays beside its icon.
   font: { fontFamily: FONT_FAMILY, textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
@@ -50,7 +50,7 @@ export type Tone = keyof ReturnType<typeof useTones>;
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
-  /** An accent's `text`, in place of a tone. */
+  /** Overrides the tone. Pass an accent's `text` colour, which has enough contrast. */
   color?: string;
   /** Makes it a heading of this level. */
   level?: 1 | 2 | 3;

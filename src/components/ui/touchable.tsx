@@ -23,7 +23,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
 }
 
-// Painting the release at once would come between a click and its result.
+/** The pressed look stays this long, because painting the release at once would delay the click's result. */
 const LINGER_MS = 50;
 
 /** Anything that can be pressed, with its hover, pressed, focus and disabled states. */
@@ -49,7 +49,7 @@ export function Touchable({
     onPress?.();
   };
 
-  // The browser build presses only buttons with Space, and leaves Enter on a link to an <a> that isn't there.
+  // react-native-web ignores Space on anything but a button, and Enter on a link, which it expects to be a real <a>.
   const pressWithKey = (event: KeyboardEvent<HTMLElement>): void => {
     props.onKeyDown?.(event);
     const missed = event.key === ' ' ? role !== 'button' : event.key === 'Enter' && role === 'link';

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { Animated, PanResponder, Platform, type GestureResponderHandlers } from 'react-native';
 
 const CLOSING_DISTANCE = 120;
-/** In points a millisecond. */
+/** A drag faster than this, in points a millisecond, closes the sheet. */
 const CLOSING_SPEED = 0.8;
 const SLOP = 6;
 
@@ -18,14 +18,14 @@ export function useDragToClose(onClose: () => void): { offset: Animated.Value; h
         useNativeDriver: Platform.OS !== 'web',
       }).start();
     return PanResponder.create({
-      // Android's Modal takes any touch that nothing claims as it starts, and its children then hear of no move.
+      // The touch is claimed as it starts, because otherwise Android's Modal takes it and no move is reported.
       onStartShouldSetPanResponder: () => Platform.OS !== 'web',
       onMoveShouldSetPanResponder: (_, { dy }) => dy > SLOP,
       onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
       onPanResponderTerminationRequest: () => false,
       onPanResponderTerminate: settle,
       onPanResponderRelease(_, { dy, vy }) {
-        // It settles either way, since closing may be declined.
+        // The sheet always springs back, because the user may still decide not to close it.
         settle();
         if (dy > CLOSING_DISTANCE || vy > CLOSING_SPEED) onClose();
       },

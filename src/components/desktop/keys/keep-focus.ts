@@ -13,7 +13,7 @@ import {
 } from '@/commands/page-items';
 import { useCurrentPage, type Page } from '@/context/current-page';
 
-function heirTo({ element, kind, target, onArrive }: PageItem): () => HTMLElement | undefined {
+function replacementFor({ element, kind, target, onArrive }: PageItem): () => HTMLElement | undefined {
   const pane = paneOf(element);
   const peers = (): HTMLElement[] => (pane ? itemsIn(pane).filter((peer) => itemAround(peer)?.kind === kind) : []);
   const index = peers().indexOf(element);
@@ -25,14 +25,14 @@ function heirTo({ element, kind, target, onArrive }: PageItem): () => HTMLElemen
     const left = peers();
     const successor = left[index] ?? left.at(-1);
     if (pane && onArrive) successors.set(pane, successor);
-    // Beside a detail, a neighbour would take the keys meant for what is shown.
+    // In a list beside a detail, focus goes to the selected row, so that keys still act on what the detail shows.
     return left.find(showsTheSame) ?? (pane && onArrive ? chosenIn(pane) : successor);
   };
 }
 
 /**
- * When the focused item is deleted or moves to another group, focus follows it or goes to what took its place. Where
- * nothing has, it waits for the item to come back.
+ * When the focused item is deleted or moves to another group, focus follows it or goes to what took its place. If
+ * nothing took its place, the item gets focus again when it comes back.
  */
 export function keepFocusInLists(signal: AbortSignal): void {
   let watcher: MutationObserver | undefined;
@@ -40,12 +40,12 @@ export function keepFocusInLists(signal: AbortSignal): void {
     const item = itemAround(target as Element);
     watcher?.disconnect();
     if (!item) return;
-    const findHeir = heirTo(item);
+    const findReplacement = replacementFor(item);
     const passOn = (): void => {
-      const heir = document.activeElement === document.body && !document.querySelector(OVERLAY) && findHeir();
-      if (heir) focusItem(heir);
+      const replacement = document.activeElement === document.body && !document.querySelector(OVERLAY) && findReplacement();
+      if (replacement) focusItem(replacement);
     };
-    // A row that moves has its new place by the next frame.
+    // This waits a frame, by which time a row that moved is in its new place.
     watcher = new MutationObserver(() => item.element.isConnected || requestAnimationFrame(passOn));
     watcher.observe(paneOf(item.element) ?? document.body, {
       childList: true,
@@ -76,7 +76,7 @@ function onReturningFocus(run: () => void): void {
   if (lender) document.addEventListener('focusin', hear);
 }
 
-/** A new screen starts from its title. A new selection takes focus with it, so that keys act on what is shown. */
+/** Moves focus to a new screen's title or to the newly selected item, so that keys act on what is shown. */
 export function followPage({ path, id }: Page, before: Page): void {
   if (document.querySelector(OVERLAY)) return onReturningFocus(() => followPage(useCurrentPage.getState(), before));
   if (path !== before.path && !focusInPage()?.closest('main')) return focusScreenTitle();

@@ -73,7 +73,7 @@ function answer(app: App, event: KeyboardEvent): boolean {
   return true;
 }
 
-/** Views get each key before commands do. Fields stop every key from bubbling and buttons stop Enter, though. */
+/** Commands wait for a key to bubble, so that views get it first. Fields stop every key, and buttons stop Enter. */
 const neverBubbles = ({ target, key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
   isTextField(target) || (key === 'Enter' && (ctrlKey || metaKey));
 

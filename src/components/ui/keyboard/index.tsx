@@ -8,10 +8,10 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
-// Room for a field's error and a form's footer.
+/** The focused field stays this far above the keyboard, to leave room for its error and the form's footer. */
 const CLEARANCE = 120;
 
-/** What gestures and keyboard handling need at the root. The browser needs neither, and starts sooner without. */
+/** The providers for gestures and the keyboard. The browser needs neither, and leaves them out to start sooner. */
 export function InputRoot({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>

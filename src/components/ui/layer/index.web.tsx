@@ -24,7 +24,7 @@ export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNod
   useLayoutEffect(() => reportOpen(), []);
   useEffect(() => hideOthers(cover.current!), []);
 
-  // Where a field would raise a keyboard, only `autoFocus` puts the cursor in it.
+  // On a touch screen a focused field raises the keyboard, so there a field gets focus only through `autoFocus`.
   const focusFirst = (event: Event): void => {
     event.preventDefault();
     const dialog = event.target as HTMLElement;
@@ -35,7 +35,7 @@ export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNod
   const focusOpener = (event: Event): void => {
     event.preventDefault();
     if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
-    // It was opened from a dialog that has closed since.
+    // The opener can't take focus if it was in a dialog that has closed since, so the page gets it.
     if (document.activeElement === document.body) returnFocus();
   };
 

@@ -26,5 +26,5 @@ export const entrance = (from: ViewStyle, duration: number, delay = 0): ViewStyl
     } as ViewStyle,
   }).entrance;
 
-/** A press shows at once. Easing it splits the page into layers, whose painting delays the click's result by a frame. */
+/** A press isn't animated in the browser, because painting the extra layers would delay the click's result by a frame. */
 export const PRESS_MOTION: ViewStyle = {};

@@ -11,7 +11,7 @@ import { movedTo } from '@/lib/collections/ordering';
 import type { ReorderableProps } from './types';
 
 const IN_PLACE = 8;
-// A finger that moves early is scrolling, but a mouse that does is already dragging.
+// A finger has to rest before it drags, because moving at once means scrolling. A mouse may move at once.
 const BY_FINGER = { dragActivationDelay: 320, dragActivationFailOffset: IN_PLACE };
 const BY_MOUSE = { dragActivationDelay: 160, dragActivationFailOffset: 10_000 };
 
@@ -27,7 +27,7 @@ const LIFTED = {
   itemExiting: null,
 } as const;
 
-/** Comes ahead of the sortable, so that its effect has run when the sortable first looks at the ref. */
+/** Copies the scroll view's ref. It is drawn before the sortable list, so that the copy is there when the list reads it. */
 function ScrollLink({ from, to }: { from: RefObject<ScrollView | null>; to: AnimatedRef<ScrollView> }): null {
   useEffect(() => void to(from.current), [from, to]);
   return null;
@@ -82,7 +82,7 @@ export function Draggable<Item extends { id: string }>({
     ...LIFTED,
     ...(dense ? BY_MOUSE : BY_FINGER),
     scrollableRef: scrollRef && scrollable,
-    // While this is on, the library asks for every frame.
+    // Auto-scroll is on only during a drag, because the library then does work in every frame.
     autoScrollEnabled: dragging,
     sortEnabled: !disabled,
     onDragStart,

@@ -24,8 +24,8 @@ function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }:
 }
 
 /**
- * Items stand still until the app has started, the libraries for dragging have loaded and the list is near the screen.
- * Both layouts hold only slots, and the items stay mounted as they pass from one to the other.
+ * The list is drawn plainly until the libraries for dragging have loaded and it is near the screen.
+ * The plain and the draggable layout hold only empty slots, so the items keep their state and focus when it changes.
  */
 export function Reorderable<Item extends { id: string }>({
   renderItem,
@@ -39,7 +39,7 @@ export function Reorderable<Item extends { id: string }>({
   const [pressed, setPressed] = useState(false);
   const takenOver = useRef(false);
 
-  // Moving an element while it is pressed would lose the click.
+  // The layout doesn't change during a press, because moving the pressed element would lose the click.
   if (ready && !pressed && !draggable) setDraggable(true);
 
   useEffect(() => {

@@ -22,7 +22,7 @@ function keep(): Kept {
   };
 }
 
-/** An element for each id, which outlives the slots that show it and takes its focus along. */
+/** Keeps one element for each item, and moves it from slot to slot without losing its focus. */
 export class KeptElements {
   private readonly byId = new Map<string, Kept>();
 

@@ -17,7 +17,7 @@ export function WallTimeField({ part, value, onChange, ...field }: WallTimeField
   const theme = useTheme();
   const picker = {
     mode: part,
-    // iOS takes an instant of 0, such as a schedule's midnight, for no value and shows the present.
+    // iOS treats the instant 0 as no value and shows the present time, so a schedule's midnight is passed as 1 ms.
     value: new Date(value || 1),
     timeZoneName: 'UTC',
     onValueChange: (_: unknown, date: Date) => onChange(date.getTime() - date.getUTCMilliseconds()),

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { WallTimeFieldProps } from './types';
 
-// A year is typed a digit at a time, so "0202" is on its way to a date and not one yet.
+// A year is typed a digit at a time, and these bounds keep a half-typed one such as "0202" from counting as a date.
 const DATES = { min: '1900-01-01', max: '2999-12-31' };
 
 export function WallTimeField({ part, value, onChange, autoFocus, ...field }: WallTimeFieldProps): ReactNode {
