@@ -166,7 +166,7 @@ const HELP: Command[] = [
     icon: 'keypad-outline',
     keys: ['?', '$mod+/'],
     menus: { help: 100 },
-    when: ({ app }) => app.services.device.platform === 'web',
+    supported: ({ device }) => device.platform === 'web',
     run: () => router.navigate('/shortcuts'),
   },
   {

@@ -36,7 +36,10 @@ export function commandContext(app: App, chosen?: CommandTarget): CommandContext
 
 export const findCommand = (id: string): Command | undefined => COMMANDS.find((command) => command.id === id);
 
-export const applies = (command: Command, context: CommandContext): boolean => command.when?.(context) ?? true;
+const isSupported = (command: Command, { app }: CommandContext): boolean => command.supported?.(app.services) ?? true;
+
+export const applies = (command: Command, context: CommandContext): boolean =>
+  isSupported(command, context) && (command.when?.(context) ?? true);
 
 export async function execute(command: Command, context: CommandContext): Promise<void> {
   try {
@@ -72,7 +75,7 @@ function itemFor(command: Command, context: CommandContext): MenuItem {
 export function menuGroups(menu: MenuName, context: CommandContext): MenuItem[][] {
   const listed = COMMANDS.flatMap((command) => {
     const place = command.menus?.[menu];
-    return place === undefined ? [] : [{ place, item: itemFor(command, context) }];
+    return place === undefined || !isSupported(command, context) ? [] : [{ place, item: itemFor(command, context) }];
   });
   const shown = listed.filter(({ item }) => isBarMenu(menu) || !item.disabled).sort((a, b) => a.place - b.place);
   const groups = groupBy(shown, ({ place }) => Math.floor(place / 100));

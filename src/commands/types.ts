@@ -2,6 +2,7 @@ import type { IconName } from '@/constants/icons';
 import type { App } from '@/context/app';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import type { MessageKey } from '@/lib/text/problem';
+import type { Services } from '@/platform/types';
 
 /** What a command acts on: whatever was right-clicked, else what has focus, else what the screen shows. */
 export interface CommandTarget {
@@ -50,6 +51,8 @@ export interface Command {
   keys?: string[];
   /** Its place in each menu that lists it. A line is drawn wherever the hundreds change. */
   menus?: Partial<Record<MenuName, number>>;
+  /** False on a device that can never do it. Not even the menu bar lists it there. */
+  supported?(services: Services): boolean;
   /** Where false, the menu bar disables it and everything else leaves it out. */
   when?(context: CommandContext): boolean;
   checked?(context: CommandContext): boolean;

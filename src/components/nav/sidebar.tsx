@@ -43,7 +43,6 @@ function PageLink({ href, title, icon }: Destination): ReactNode {
       command={`go.${href}`}
       active={active}
       aria-current={active && 'page'}
-      accessibilityState={{ selected: active }}
       dataSet={STOP}
       onPress={() => goToPage(href)}
     />

@@ -38,7 +38,6 @@ export function TabBar({ routeName }: { routeName: string }): ReactNode {
             role="link"
             label={t(title)}
             aria-current={index === active && 'page'}
-            accessibilityState={{ selected: index === active }}
             haptic="tick"
             onPress={() => router.navigate(href)}
             style={styles.tab}

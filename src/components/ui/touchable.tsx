@@ -63,6 +63,8 @@ export function Touchable({
       {...props}
       role={role}
       aria-label={label ?? undefined}
+      // Phones know neither `aria-current` nor `aria-pressed`.
+      accessibilityState={props['aria-current'] || props['aria-pressed'] ? { selected: true } : undefined}
       dataSet={tooltip || command ? { ...props.dataSet, tooltip: command ?? '' } : props.dataSet}
       onPress={press}
       onLongPress={props.onLongPress ?? openItemMenu}

@@ -42,7 +42,8 @@ export function keepFocusInLists(signal: AbortSignal): void {
     if (!item) return;
     const findReplacement = replacementFor(item);
     const passOn = (): void => {
-      const replacement = document.activeElement === document.body && !document.querySelector(OVERLAY) && findReplacement();
+      const replacement =
+        document.activeElement === document.body && !document.querySelector(OVERLAY) && findReplacement();
       if (replacement) focusItem(replacement);
     };
     // This waits a frame, by which time a row that moved is in its new place.

@@ -30,7 +30,7 @@ export function WallTimeField({ part, value, onChange, ...field }: WallTimeField
           <DateTimePicker
             {...picker}
             display="compact"
-            aria-label={field.label}
+            accessibilityLabel={field.label}
             accentColor={theme.tint.text}
             themeVariant={theme.dark ? 'dark' : 'light'}
           />
