@@ -2,7 +2,7 @@ import { repairEntry } from '@/actions/move-entries';
 import { formatContextOf, translate } from '@/context/language';
 import { notify } from '@/context/notices';
 import { readRecords } from '@/db/repos/versions';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLoggable } from '@/lib/kinds';
 import { inBatches } from '@/lib/collections';
 import { entryCells, moveTargets } from '@/lib/entries/facts';
 import { entryTypeOf } from '@/lib/sources/connected';

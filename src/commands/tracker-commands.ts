@@ -5,7 +5,7 @@ import { formatContextOf, translate } from '@/context/language';
 import { useLayout } from '@/context/layout';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Tracker } from '@/lib/catalog';
-import { isLoggable } from '@/lib/catalog/values';
+import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import { movedTo } from '@/lib/collections/ordering';
 import { oneTapValue } from '@/lib/entries/rules';
 import { groupsOf, listSections } from '@/lib/trackers/groups';
@@ -165,7 +165,7 @@ export const TRACKER_COMMANDS: Command[] = [
     id: 'tracker.duplicate',
     title: 'trackers.commands.duplicate',
     icon: 'duplicate-outline',
-    when: ({ tracker }) => tracker.kind !== 'connected',
+    when: ({ tracker }) => !isLocalOnly(tracker),
     run: ({ app, tracker }) => perform(app, duplicateTrackerOperation(tracker)),
   }),
   onTracker(310, {
