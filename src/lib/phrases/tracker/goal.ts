@@ -121,8 +121,8 @@ export function readRangeAsGoal(line: Line): void {
   const unit = choice && unitsWith(line.context.catalog, choice.newUnit).get(choice.unitId);
   const isDaily = unit && unit.id !== 'point' && (DAILY.has(unit.category) || DAILY.has(unit.id));
   if (goal || !range || range.min <= 1 || !isDaily) return;
-  const direction = isCurbed(line) ? 'atMost' : 'atLeast';
-  line.take('goal', { value: direction === 'atMost' ? range.max : range.min, direction, per: 'day' });
+  if (isCurbed(line)) line.take('goal', { value: range.max, direction: 'atMost', per: 'day' });
+  else line.take('goal', { value: range.min, direction: 'atLeast', per: 'day' });
   line.handOver('range', 'goal');
 }
 

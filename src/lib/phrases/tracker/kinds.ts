@@ -1,3 +1,4 @@
+import { kindOf } from '@/lib/kinds';
 import { nameKey } from '@/lib/text/names';
 import { OPTIONS, STARS } from '@/lib/trackers/rules';
 
@@ -6,7 +7,7 @@ import { knownUnit } from './unit-words';
 import { KIND_MARKERS, KIND_NOUNS } from './words';
 
 const MARKERS = KIND_MARKERS.map(([kind, words]) => {
-  const lead = kind === 'yesno' ? '' : String.raw`(?:(?<=[(\[:] ?)|as (?:an? )?|como )`;
+  const lead = kindOf({ kind }).measure === 'yes' ? '' : String.raw`(?:(?<=[(\[:] ?)|as (?:an? )?|como )`;
   return { kind, pattern: closing(`${lead}(?:${words})\\??`) };
 });
 
