@@ -8,6 +8,7 @@ export default defineConfig({
   resolve: { alias: { '@/assets': folder('assets'), '@': folder('src') } },
   test: {
     include: ['{src,dev,scripts,plugins,test}/**/*.test.{ts,tsx}'],
+    setupFiles: ['test/support/setup.ts'],
     maxWorkers: availableParallelism(),
     testTimeout: 120_000,
   },

@@ -1,18 +1,20 @@
 import { readIdsInUse, UNDONE_MARK } from '@/db/repos/imports';
+import type { ImportReceipt } from '@/db/repos/jobs';
 import { hasEntries } from '@/db/repos/unit-history';
-import type { Change, Patch, Transaction } from '@/db/transaction';
+import type { Patch, Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
-import type { RecordType } from '@/lib/records';
+import type { NewFields } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
 import { nameKey } from '@/lib/text/names';
 import { OPTIONS } from '@/lib/trackers/rules';
 
-/** A tracker, option or unit that an import made. */
-export type Made = Pick<Change, 'type' | 'id'>;
+import { discardHeld } from './jobs';
 
-/** Gives the option id of each label. Those past the most that a tracker offers are kept for history only. */
+type Made = ImportReceipt['made'];
+
+/** Returns each label's option id. Options past a tracker's limit are created as deleted, so only history shows them. */
 export async function addImportedOptions(
   tx: Transaction,
   tracker: Tracker,
@@ -30,6 +32,13 @@ export async function addImportedOptions(
   return new Map(labels.map((label) => [label, ids.get(nameKey(label))!]));
 }
 
+export async function addImportedEntries(
+  tx: Transaction,
+  entries: readonly { id: string; fields: NewFields<'entry'> }[],
+): Promise<void> {
+  await tx.createOnce('entry', entries);
+}
+
 export async function correctEntries(tx: Transaction, patches: ReadonlyMap<string, Patch<'entry'>>): Promise<void> {
   await tx.updateMany('entry', [...patches.keys()], ({ id }) => patches.get(id)!);
 }
@@ -45,26 +54,24 @@ export async function setUndone(tx: Transaction, ids: readonly string[], undone:
 }
 
 /** A tracker that the user has logged to meanwhile stays, with its options and its unit. */
-function unused({ catalog }: Transaction, made: readonly Made[], inUse: Set<string>): Map<RecordType, Made[]> {
+function unused({ catalog }: Transaction, made: Made, inUse: Set<string>): Made {
   const madeIds = new Set(idsOf(made));
   for (const { id, memberIds, unitId, options } of catalog.trackers) {
     const isTheImports = memberIds.length === 1 && madeIds.has(id);
     if (isTheImports && !inUse.has(id)) continue;
     for (const kept of [...memberIds, unitId ?? '', ...(isTheImports ? idsOf(options) : [])]) inUse.add(kept);
   }
-  return groupBy(
-    made.filter(({ id }) => !inUse.has(id)),
-    ({ type }) => type,
-  );
+  return made.filter(({ id }) => !inUse.has(id));
 }
 
-export async function removeUnused(tx: Transaction, made: readonly Made[]): Promise<void> {
-  for (const [type, records] of unused(tx, made, await readIdsInUse(tx))) await tx.remove(type, idsOf(records));
+export async function removeUnused(tx: Transaction, made: Made): Promise<void> {
+  const leaving = unused(tx, made, await readIdsInUse(tx));
+  for (const [type, records] of groupBy(leaving, (record) => record.type)) await tx.remove(type, idsOf(records));
 }
 
-export async function discardUnused(tx: Transaction, made: readonly Made[]): Promise<void> {
+export async function discardUnused(tx: Transaction, made: Made): Promise<void> {
   const inUse = await readIdsInUse(tx);
-  // Discarding leaves nothing to restore, so even a deleted entry keeps its tracker.
+  // A discarded tracker cannot be undeleted, so it stays even if its only entries are in Recently Deleted.
   for (const { type, id } of made) if (type === 'tracker' && (await hasEntries(tx, [id]))) inUse.add(id);
-  for (const [type, records] of unused(tx, made, inUse)) await tx.discard(type, idsOf(records));
+  await discardHeld(tx, unused(tx, made, inUse));
 }

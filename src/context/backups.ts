@@ -1,13 +1,10 @@
 import { create } from 'zustand';
 
-import { withResolvers } from '@/lib/async/waiting';
 import type { Message } from '@/lib/text/problem';
 import type { Preview } from '@/transfer/backup/preview';
 import type { RestoreMode } from '@/transfer/backup/restore';
 
-import { perApp } from './app';
-
-/** Of the backups that the app makes by itself. `revision` rises whenever their lists may have changed. */
+/** The state of the daily and safety backups. `revision` rises whenever their lists may have changed. */
 export const useBackupStatus = create(() => ({ revision: 0, dailyFailed: false }));
 
 export interface Offer {
@@ -17,7 +14,7 @@ export interface Offer {
   lostMedia: number;
   /** Other devices may have changes that the preview doesn't know of. */
   folderUnread: boolean;
-  /** It replaces a preview that the data outran. */
+  /** The data changed after the last preview, so this one replaces it. */
   renewed: boolean;
 }
 
@@ -28,6 +25,3 @@ export type Stage =
   | null;
 
 export const useRestoreStage = create<{ stage: Stage }>(() => ({ stage: null }));
-
-/** Resolves once whatever an earlier run left half done has been cleared away. */
-export const backupsStart = perApp(() => withResolvers());

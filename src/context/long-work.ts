@@ -1,25 +1,20 @@
 import { create } from 'zustand';
 
-import type { Message, MessageKey } from '@/lib/text/problem';
+import type { MessageKey } from '@/lib/text/problem';
 
 export interface RunningWork {
   title: MessageKey;
   phase: MessageKey;
+  /** For a phase that says how many entries it has. */
+  count: number;
   share: number;
-  /** False at first, so that work that is over at once flashes no sheet. */
+  /** False at first, so that work that ends at once flashes nothing on the screen. */
   shown: boolean;
-  /** Gone once it has been called, or the work is being taken back. */
+  /** Removed once it has been called, or the work is being rolled back. */
   cancel?(): void;
 }
 
-export const useLongWork = create<{ work: RunningWork | null }>(() => ({ work: null }));
+/** Work in the foreground covers the app with a sheet. Work in the background leaves the app in use. */
+export type WorkSlot = 'foreground' | 'background';
 
-export interface Job {
-  title: Message;
-  /** Null until there is progress worth showing, which a small job never has. */
-  share: number | null;
-  cancel?(): void;
-}
-
-/** The import, or the undoing of one, that is under way. There is one at a time. */
-export const useImportJob = create<{ job: Job | null }>(() => ({ job: null }));
+export const useLongWork = create<Record<WorkSlot, RunningWork | null>>(() => ({ foreground: null, background: null }));

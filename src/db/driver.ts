@@ -12,8 +12,6 @@ export interface Driver extends Sql {
   exec(script: string): Promise<void>;
   /** Whether a failure of this connection means that storage is full. */
   isFull(error: unknown): boolean | Promise<boolean>;
-  /** It has a write-ahead log, and leaves the checkpoints to its user. */
-  hasLog?: boolean;
   close(): Promise<void>;
 }
 

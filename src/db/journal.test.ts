@@ -2,15 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { sqliteDriver } from '../../test/support/sqlite-driver';
 import { publishStore } from '../../test/support/node-folder';
+import { sqliteDriver } from '../../test/support/sqlite-driver';
 import { openStore } from '../../test/support/store';
 import { temporaryDirectory, twoDevices } from '../../test/support/sync-devices';
 
 async function storeWithLog(home) {
-  const driver = { ...sqliteDriver(join(home, 'notchbook.db')), hasLog: true };
-  await driver.exec('PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = 0; PRAGMA secure_delete = ON');
-  const store = await openStore({ driver });
+  const store = await openStore({ driver: sqliteDriver(join(home, 'notchbook.db')) });
   onTestFinished(() => store.close());
   return store;
 }

@@ -1,4 +1,5 @@
 import { createEmitter } from '@/lib/async/emitter';
+import { serialQueue } from '@/lib/async/serial-queue';
 import { catalogWith, EMPTY_CATALOG, type Catalog } from '@/lib/catalog';
 import { refusePastTrackerLimit } from '@/lib/purchases';
 import type { Entry, RecordType } from '@/lib/records';
@@ -59,10 +60,10 @@ function explained(driver: Driver): Driver {
 
 /** The only way to the database. Reads and writes take turns, so never call the store from inside one. */
 export class Store {
-  private queue: Promise<unknown> = Promise.resolve();
-  private queuedJobs = 0;
+  private readonly queue = serialQueue();
+  private waiting = 0;
   private longWrites = 0;
-  private readonly journal: Journal | undefined;
+  private readonly journal: Journal;
   private readonly commits = createEmitter<Commit>();
   readonly subscribe = this.commits.subscribe;
   readonly deviceId: string;
@@ -76,7 +77,7 @@ export class Store {
   ) {
     this.deviceId = context.deviceId;
     this.clock = context.clock;
-    this.journal = driver.hasLog ? new Journal(driver, (work) => this.enqueue(work)) : undefined;
+    this.journal = new Journal(driver, (work) => this.enqueue(work));
   }
 
   static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
@@ -99,7 +100,7 @@ export class Store {
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.enqueue(async () => {
       // Not done as a long job ends, since a first sync is many of them in a row.
-      if (!this.isWritingBatches) await this.journal?.tuneFor('saves');
+      if (!this.isWritingBatches) await this.journal.tuneFor('saves');
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
@@ -110,7 +111,7 @@ export class Store {
       });
       this.catalog = tx.catalog;
       for (const follow of tx.afterCommit) follow();
-      await this.journal?.followCommit(tx);
+      await this.journal.followCommit(tx);
       if (tx.changedTypes.size > 0)
         this.commits.emit({
           types: tx.changedTypes,
@@ -127,20 +128,16 @@ export class Store {
    * Writes a long job. A commit costs as much as a batch, so batches share one, but only for as long as nothing else
    * is waiting for its turn. A failure leaves the batches of the earlier commits in.
    */
-  async writeBatches(
-    batches: readonly Batch[],
-    options: WriteOptions = {},
-    mostPerCommit = BATCHES_PER_COMMIT,
-  ): Promise<void> {
+  async writeBatches(batches: readonly Batch[], options: WriteOptions = {}): Promise<void> {
     let next = 0;
     const writeSome = async (tx: Transaction): Promise<void> => {
-      const end = Math.min(batches.length, next + mostPerCommit);
+      const end = Math.min(batches.length, next + BATCHES_PER_COMMIT);
       do await batches[next](tx);
-      while (++next < end && this.queuedJobs === 0);
+      while (++next < end && this.waiting === 0);
     };
     this.longWrites++;
     try {
-      if (batches.length >= BATCHES_PER_COMMIT) await this.enqueue(async () => this.journal?.tuneFor('bulk'));
+      if (batches.length >= BATCHES_PER_COMMIT) await this.enqueue(() => this.journal.tuneFor('bulk'));
       while (next < batches.length) await this.write(writeSome, options);
     } finally {
       this.longWrites--;
@@ -154,17 +151,15 @@ export class Store {
   /** Closes the connection once the work already asked for is done. Later work never starts. */
   close(): Promise<void> {
     const closed = this.enqueue(() => this.driver.close());
-    this.queue = new Promise(() => undefined);
+    void this.queue(() => new Promise(() => undefined));
     return closed;
   }
 
   private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-    this.queuedJobs++;
-    const job = this.queue.then(() => {
-      this.queuedJobs--;
+    this.waiting++;
+    return this.queue(() => {
+      this.waiting--;
       return work();
     });
-    this.queue = job.catch(() => undefined);
-    return job;
   }
 }

@@ -2,13 +2,22 @@ import { dequal } from 'dequal';
 
 import type { Catalog } from '@/lib/catalog';
 import type { Entry, Fields, NewFields, RecordType, Stored } from '@/lib/records';
-import { checkFields, EMPTY_BODY, fieldsOf, nextStamp, toBody, toRecord, type Version } from '@/lib/records/version';
+import {
+  checkFields,
+  EMPTY_BODY,
+  fieldsOf,
+  nextStamp,
+  toBody,
+  toRecord,
+  type Replacement,
+  type Version,
+} from '@/lib/records/version';
 import type { Locale } from '@/lib/text/locale';
 import { Problem } from '@/lib/text/problem';
 import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';
-import { VersionWriter, type Replacement } from './version-writer';
+import { VersionWriter } from './version-writer';
 
 export type Patch<T extends RecordType> = Partial<Fields<T> & { deletedAt: number | null }>;
 

@@ -16,34 +16,14 @@ import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';
 import type { Reader } from './reader';
-import { dequeue, enqueueLastWritten, releaseRecords } from './repos/outbox';
-import type { Replaced } from './repos/replaced';
-import { countIn, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
+import type { Replaced } from './repos/jobs';
+import { dequeue, enqueue, releaseRecords } from './repos/outbox';
+import { addToTotals, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
 import { dropVersions, readIdsOnWholeEntries, readOrphans, readVersions, readVersionsById } from './repos/versions';
-import { packVersions } from './repos/write-versions';
+import { writeVersions } from './repos/write-versions';
 
-const ROWS_A_STATEMENT = 5000;
-
-export type { Replacement };
-
-/** A batch that is ready for the database. A long job packs its next one while the last is being written. */
-export interface Packed {
-  type: RecordType;
-  replacements: readonly Replacement[];
-  write(sql: Sql): Promise<void>;
-}
-
-function pack(type: RecordType, replacements: readonly Replacement[]): Packed {
-  const versions = replacements.map(({ after }) => after);
-  return { type, replacements, write: packVersions(type, versions) };
-}
-
-/** Only for records of which this device has no version. */
-export function packAdditions(type: RecordType, versions: readonly Version[]): Packed {
-  const additions = versions.map((after) => ({ before: undefined, after }));
-  return pack(type, additions);
-}
+const ROWS_PER_STATEMENT = 5000;
 
 /** Puts versions into their tables within one transaction, keeping the outbox, day totals and catalog in step. */
 export class VersionWriter implements Reader {
@@ -86,17 +66,12 @@ export class VersionWriter implements Reader {
     return { ...verdict, won, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
   }
 
-  /** Writes and publishes what `packAdditions` made. */
-  add(packed: Packed): Promise<void> {
-    return this.writePacked(packed, true);
-  }
-
   /** Strips the content of records whose parent is erased, up to `limit` of them. Returns how many. */
   async stripOrphans(limit = Infinity): Promise<number> {
     let count = 0;
     for (const type of RECORD_TYPES) {
       while (count < limit) {
-        const orphans = await readOrphans(this.sql, type, Math.min(ROWS_A_STATEMENT, limit - count));
+        const orphans = await readOrphans(this.sql, type, Math.min(ROWS_PER_STATEMENT, limit - count));
         if (orphans.length === 0) break;
         const stripped = orphans.map((before): Replacement => ({
           before,
@@ -160,18 +135,18 @@ export class VersionWriter implements Reader {
   }
 
   protected async replace(type: RecordType, replacements: readonly Replacement[], publish = true): Promise<void> {
-    for (const batch of inBatches(replacements, ROWS_A_STATEMENT)) await this.writePacked(pack(type, batch), publish);
-    if (!RECORDS[type].localOnly) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
-  }
-
-  private async writePacked({ type, replacements, write }: Packed, publish: boolean): Promise<void> {
     const { sql, clock } = this;
-    // The changes are noted while the database writes them.
-    await Promise.all([write(sql), (async () => this.noteChanges(type, replacements))()]);
-    // Any that replaced another are counted twice, until `recount` does their days afresh.
-    if (isEntryType(type) && replacements.some(({ before }) => !before))
-      await countIn({ sql, clock, catalog: this.countedWith }, type, replacements.length);
-    if (publish && !RECORDS[type].localOnly) await enqueueLastWritten(sql, type, replacements.length, this.heldBy);
+    const isSynced = !RECORDS[type].localOnly;
+    for (const batch of inBatches(replacements, ROWS_PER_STATEMENT)) {
+      const versions = batch.map(({ after }) => after);
+      const newIds = batch.filter(({ before }) => !before).map(({ after }) => after.id);
+      await writeVersions(sql, type, versions);
+      if (isEntryType(type) && newIds.length > 0)
+        await addToTotals({ sql, clock, catalog: this.countedWith }, type, newIds);
+      if (isSynced && publish) await enqueue(sql, type, idsOf(versions), this.heldBy);
+    }
+    this.noteChanges(type, replacements);
+    if (isSynced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
   }
 
   private noteChanges(type: RecordType, replacements: readonly Replacement[]): void {

@@ -1,61 +1,68 @@
 import { holdDraft } from '@/context/drafts';
-import { useLongWork, type RunningWork } from '@/context/long-work';
+import { useLongWork, type RunningWork, type WorkSlot } from '@/context/long-work';
 import type { MessageKey } from '@/lib/text/problem';
 import { between, Cancelled, type Progress } from '@/transfer/progress';
 
-/** Names a step, and the stretch of the bar that it fills. */
-export type PhaseOf = (phase: MessageKey, from?: number, to?: number) => Progress;
+/** Names a step, and the part of the bar that it fills. */
+type PhaseOf = (phase: MessageKey, from?: number, to?: number) => Progress;
 
-const UNSHOWN_MS = 150;
-const REDRAW_MS = 200;
+/** Names the step that rolls the work back. It empties the bar, and cannot be cancelled. */
+type RollbackOf = (phase: MessageKey) => Progress;
 
-const update = (change: Partial<RunningWork>): void =>
-  useLongWork.setState(({ work }) => ({ work: work && { ...work, ...change } }));
+export type Work<Result> = (phaseOf: PhaseOf, rollbackOf: RollbackOf) => Promise<Result>;
 
-/** For taking back what the running work has done: the bar empties from where it stopped. */
-export function retreat(phase: MessageKey): Progress {
-  let reached: number | undefined;
-  return (share) => {
-    reached ??= useLongWork.getState().work?.share ?? 0;
-    update({ phase, share: reached * (1 - share), cancel: undefined });
-  };
+export interface WorkOptions {
+  count?: number;
+  slot?: WorkSlot;
+  cancellable?: boolean;
 }
 
-/** Runs work behind a progress sheet. It gives undefined if it was cancelled, or if other work is running. */
+const SHOW_AFTER_MS = 150;
+const REDRAW_MS = 200;
+
+/** Runs work and shows its progress. Returns undefined if it was cancelled, or if other work has the slot. */
 export async function runLongWork<Result>(
   title: MessageKey,
-  work: (phaseOf: PhaseOf) => Promise<Result>,
+  work: Work<Result>,
+  { slot = 'foreground', cancellable = true, count = 0 }: WorkOptions = {},
 ): Promise<Result | undefined> {
-  if (useLongWork.getState().work) return undefined;
+  const current = (): RunningWork | null => useLongWork.getState()[slot];
+  if (current()) return undefined;
+  const update = (change: Partial<RunningWork>): void =>
+    useLongWork.setState({ [slot]: current() && { ...current(), ...change } });
   let cancelled = false;
-  let drawnAt = 0;
+  let drawn = { at: 0, share: 0 };
   const cancel = (): void => {
     cancelled = true;
     update({ cancel: undefined });
   };
-  useLongWork.setState({ work: { title, phase: title, share: 0, shown: false, cancel } });
-  const allowReload = holdDraft();
-  const timer = setTimeout(() => update({ shown: true }), UNSHOWN_MS);
 
   const phaseOf: PhaseOf = (phase, from = 0, to = 1) => {
-    if (useLongWork.getState().work?.phase === title) update({ phase });
+    if (current()?.phase === title) update({ phase });
     const report: Progress = (share) => {
       if (cancelled) throw new Cancelled();
-      if (useLongWork.getState().work?.phase === phase && performance.now() - drawnAt < REDRAW_MS) return;
-      drawnAt = performance.now();
+      if (current()?.phase === phase && performance.now() - drawn.at < REDRAW_MS) return;
+      drawn = { at: performance.now(), share };
       update({ phase, share });
     };
     return between(report, from, to);
   };
+  const rollbackOf: RollbackOf = (phase) => (share) =>
+    update({ phase, share: drawn.share * (1 - share), cancel: undefined });
 
+  useLongWork.setState({
+    [slot]: { title, phase: title, count, share: 0, shown: false, ...(cancellable && { cancel }) },
+  });
+  const allowReload = holdDraft();
+  const timer = setTimeout(() => update({ shown: true }), SHOW_AFTER_MS);
   try {
-    return await work(phaseOf);
+    return await work(phaseOf, rollbackOf);
   } catch (error) {
     if (error instanceof Cancelled) return undefined;
     throw error;
   } finally {
     clearTimeout(timer);
     allowReload();
-    useLongWork.setState({ work: null });
+    useLongWork.setState({ [slot]: null });
   }
 }

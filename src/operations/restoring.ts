@@ -1,14 +1,12 @@
 import type { App } from '@/context/app';
-import { backupsStart, useBackupStatus, useRestoreStage, type Offer, type Stage } from '@/context/backups';
+import { useBackupStatus, useRestoreStage, type Offer, type Stage } from '@/context/backups';
 import { translate } from '@/context/language';
-import { useLongWork } from '@/context/long-work';
 import { asProblem, notify, notifyFailure } from '@/context/notices';
 import { runningSync, useSync } from '@/context/sync';
-import { untilItWorks } from '@/lib/async/retry';
+import { readJournal } from '@/db/repos/jobs';
 import { atMost } from '@/lib/async/waiting';
 import { mediaHashIn } from '@/lib/files/folder-names';
 import type { IncomingFile } from '@/platform/file-picker/types';
-import { awaitsTakingBack, settleRestore } from '@/transfer/backup/journal';
 import { previewRestore, type Preview } from '@/transfer/backup/preview';
 import { openBackup, type Backup } from '@/transfer/backup/read';
 import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/restore';
@@ -16,7 +14,8 @@ import { listSafetyBackups } from '@/transfer/backup/safety';
 import type { Progress } from '@/transfer/progress';
 
 import { backupDevice } from './backups';
-import { retreat, runLongWork } from './long-work';
+import { jobs, recoverFromCrash, settleAndSync } from './jobs';
+import { runLongWork } from './long-work';
 import { syncNow } from './sync';
 
 const CANCEL_CHECK_MS = 100;
@@ -24,7 +23,8 @@ const CANCEL_CHECK_MS = 100;
 const show = (stage: Stage): void => useRestoreStage.setState({ stage });
 
 async function showFailure({ store }: App, error: unknown): Promise<void> {
-  show({ name: 'failed', cause: asProblem(error), untouched: !(await awaitsTakingBack(store).catch(() => true)) });
+  const isRolledBack = store.read(async ({ sql }) => (await readJournal(sql, 'restore'))?.stage !== 'writing');
+  show({ name: 'failed', cause: asProblem(error), untouched: await isRolledBack.catch(() => false) });
 }
 
 export const chooseBackup = (): void => show({ name: 'choosing' });
@@ -52,8 +52,8 @@ async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offe
   show(null);
   const offer = await runLongWork('backup.reading', async (phaseOf): Promise<Offer> => {
     const checking = phaseOf('backup.steps.checking', 0.1);
-    await backupsStart(app).promise;
-    await settleRestore(backupDevice(app));
+    await recoverFromCrash(app);
+    await jobs(app).restore.settle();
     const backup = await open();
     const folderUnread = !(await mergeFolder(app, phaseOf('backup.steps.merging', 0, 0.1)));
     const preview = await previewRestore(backupDevice(app), backup, checking);
@@ -78,21 +78,14 @@ async function offerUndo(app: App): Promise<void> {
   if (latest) await offerRestore(app, latest.open, 'replace');
 }
 
-async function settle(app: App): Promise<void> {
-  if (useLongWork.getState().work) throw new Error('The journal may be a running restore’s.');
-  await settleRestore(backupDevice(app));
-  // Letting go of held records changes none of them, so sync wouldn't hear of it.
-  await syncNow(app);
-}
-
 export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode): Promise<void> {
   show(null);
   try {
-    await runLongWork('backup.restoring', async (phaseOf) => {
-      await restore(backupDevice(app), preview, mode, {
+    await runLongWork('backup.restoring', async (phaseOf, rollbackOf) => {
+      await restore(jobs(app).restore, backupDevice(app), preview, mode, {
         safety: phaseOf('backup.steps.safety', 0, 0.3),
         writing: phaseOf('backup.steps.writing', 0.3),
-        takingBack: retreat('backup.steps.takingBack'),
+        rollingBack: rollbackOf('backup.steps.takingBack'),
       });
       const undo = { label: translate('common.undo'), run: () => void offerUndo(app).catch(notifyFailure) };
       notify({ text: translate('backup.restored'), action: undo });
@@ -102,7 +95,7 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
     if (error instanceof StalePreview) await makeOffer(app, async () => preview.backup, { mode, renewed: true });
     else await showFailure(app, error);
   }
-  untilItWorks(() => settle(app));
+  settleAndSync(app, 'restore');
 }
 
 /** Shows what restoring the file would change, or why it can't be restored. It never rejects. */

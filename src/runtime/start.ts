@@ -1,6 +1,6 @@
 import { perApp, type App } from '@/context/app';
 import { asProblem, notifyFailure } from '@/context/notices';
-import { settleAfterCrash } from '@/operations/import-jobs';
+import { recoverFromCrash } from '@/operations/jobs';
 import { sweepDraftMedia } from '@/operations/media';
 import { fetchProducts } from '@/operations/purchases';
 import { reviewRefusals } from '@/operations/review-refusals';
@@ -45,7 +45,7 @@ export const startRuntime = perApp((app): void => {
   sweepDraftMedia(app).catch(asProblem);
   startAutomations(app);
   startSources(app);
-  void settleAfterCrash(app);
+  void recoverFromCrash(app);
   void startBackups(app);
   watchRefusals(app);
   exchangeWithSurfaces(app.services).catch(asProblem);

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { countOutbox } from '@/db/repos/outbox';
 import { MEDIA_TYPES } from '@/db/repos/sync-leftovers';
 import { createEmitter } from '@/lib/async/emitter';
+import { serialQueue } from '@/lib/async/serial-queue';
 import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
@@ -29,7 +30,7 @@ export class SyncEngine {
   private readonly states = createEmitter<SyncState>();
   readonly subscribe = this.states.subscribe;
 
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueue = serialQueue();
   private fileIndex: FileIndex | undefined;
   private hasFolderToForget = false;
   /** True at the start, since the last run may have ended between merging and stripping. */
@@ -131,7 +132,7 @@ export class SyncEngine {
       await queueEverything(link);
       await mergeFiles(link, files);
     }
-    if (hadOrphans || merged || lost) await stripLateChildren(link);
+    if (hadOrphans || merged || lost) await stripLateChildren(link.store);
     this.mayHaveOrphans = false;
   }
 
@@ -182,11 +183,5 @@ export class SyncEngine {
   private update(change: Partial<SyncState>): void {
     const next = { ...this.state, ...change };
     if (!dequal(next, this.state)) this.states.emit((this.state = next));
-  }
-
-  private enqueue(work: () => Promise<void>): Promise<void> {
-    const batch = this.queue.then(work);
-    this.queue = batch.catch(() => undefined);
-    return batch;
   }
 }

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import { dequeue, isAnyHeld } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
-import type { Batch } from '@/db/store';
+import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
@@ -113,7 +113,7 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
 }
 
 /** Strips what arrived for an erased parent. It follows the last file, since any of them may move an entry away. */
-export async function stripLateChildren({ store }: Pick<Link, 'store'>): Promise<void> {
+export async function stripLateChildren(store: Store): Promise<void> {
   for (let stripped = RECORDS_PER_BATCH; stripped === RECORDS_PER_BATCH;)
     stripped = (await store.write((tx) => tx.stripOrphans(RECORDS_PER_BATCH), { beyondLimit: true })).result;
 }

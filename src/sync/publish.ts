@@ -1,6 +1,6 @@
 import type { Reader } from '@/db/reader';
 import { readLocal, writeLocal } from '@/db/repos/local-state';
-import { dequeuePlaces, pageOutbox } from '@/db/repos/outbox';
+import { dequeueBySeq, pageOutbox } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { readVersionsById } from '@/db/repos/versions';
 import { groupBy, inBatches } from '@/lib/collections';
@@ -56,9 +56,9 @@ async function publishFile(link: Link): Promise<number> {
   const fileful = await readFileful(link);
   const lines = fileful.flatMap(({ line }) => line ?? []);
   await writeRecordsFile(link, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
-  const places = fileful.map(({ seq }) => seq);
-  for (const batch of inBatches(places, RECORDS_PER_BATCH)) await store.write(({ sql }) => dequeuePlaces(sql, batch));
-  return places.length;
+  const seqs = fileful.map(({ seq }) => seq);
+  for (const batch of inBatches(seqs, RECORDS_PER_BATCH)) await store.write(({ sql }) => dequeueBySeq(sql, batch));
+  return seqs.length;
 }
 
 /** Writes the `waiting` changes to the folder. With none, a device that is new or renamed writes a file to say so. */

@@ -1,11 +1,11 @@
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { KeptFiles, Produce } from '@/platform/files/types';
-import { inMemory } from '@/transfer/import/text';
 
 export const incoming = (bytes: Uint8Array, name = 'backup.zip'): IncomingFile => ({
   name,
   mimeType: '',
-  ...inMemory(bytes),
+  size: bytes.length,
+  read: async (start, end) => bytes.subarray(start, end),
 });
 
 export async function collect(produce: Produce): Promise<Buffer> {

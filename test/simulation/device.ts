@@ -52,7 +52,6 @@ export class Device {
       run: async (...query) => this.step(() => database.run(...query)),
       exec: async (script) => this.step(() => database.exec(script)),
     };
-    await database.exec('PRAGMA temp_store = MEMORY');
     const clock = { now: () => this.world.time + this.clockError, offsetAt: () => 0 };
     this.store = await Store.open(driver, { clock, newId: idMaker(clock.now, dice.bytes), locale: () => LOCALE });
     const around = async <Result>(call: () => Result) => {

@@ -1,9 +1,10 @@
-import { writeBackup } from '@/transfer/backup/write';
+import { tableOf, VERSION_COLUMNS } from '@/db/repos/versions';
+import { RECORD_TYPES } from '@/lib/records';
 import { previewRestore } from '@/transfer/backup/preview';
 import { openBackup } from '@/transfer/backup/read';
 import { restore } from '@/transfer/backup/restore';
-import { tableOf, VERSION_COLUMNS } from '@/db/repos/versions';
-import { RECORD_TYPES } from '@/lib/records';
+import { writeBackup } from '@/transfer/backup/write';
+import { Job } from '@/transfer/job';
 import { unwatched } from '@/transfer/progress';
 
 import { collect, incoming, memoryFiles } from '../fakes/files';
@@ -16,6 +17,7 @@ export function withBackups({ store, media = memoryMedia(), ...rest }) {
     ...rest,
     store,
     media,
+    job: new Job('restore', store, media),
     crypto: nodeCrypto,
     pause: async () => undefined,
     safetyBackups: memoryFiles(),
@@ -23,7 +25,7 @@ export function withBackups({ store, media = memoryMedia(), ...rest }) {
     backUp: () => collect((write) => writeBackup(device, write, { holdsMedia: true, progress: unwatched })),
     preview: async (bytes) => previewRestore(device, await openBackup(device, incoming(bytes)), unwatched),
     apply: (preview, mode = 'keep', writing = unwatched) =>
-      restore(device, preview, mode, { safety: unwatched, writing, takingBack: unwatched }),
+      restore(device.job, device, preview, mode, { safety: unwatched, writing, rollingBack: unwatched }),
     restore: async (bytes, mode) => device.apply(await device.preview(bytes), mode),
     /** Every version on the device, by type. */
     async versions(types = [...RECORD_TYPES, 'foreign']) {

@@ -4,35 +4,37 @@ import { withoutNoise } from '@/lib/numbers/precision';
 import { checkFields } from '@/lib/records/version';
 import { localeFor, type Locale } from '@/lib/text/locale';
 import { wallTime } from '@/lib/time/days';
-import type { KeptFiles } from '@/platform/files/types';
-import { runImport } from '@/transfer/import/job';
 import { openImportFile } from '@/transfer/import/open';
 import { planImport, type Choices } from '@/transfer/import/plan';
+import { runImport } from '@/transfer/import/run';
+import { Job } from '@/transfer/job';
 
-import { incoming, memoryFiles } from '../fakes/files';
+import { incoming } from '../fakes/files';
+import { memoryMedia } from '../fakes/media';
 import { openStore } from './store';
 import { translatorFor } from './translator';
 
 interface Options extends Choices {
   locale?: string | Locale;
-  scratch?: KeptFiles;
 }
 
 /** The preview of pasted text or of a file's bytes. */
 export async function planFor(
   store: Store,
   content: string | Uint8Array,
-  { locale: given = 'en-US', scratch = memoryFiles(), ...choices }: Options = {},
+  { locale: given = 'en-US', ...choices }: Options = {},
 ) {
   const locale = typeof given === 'string' ? localeFor(given) : given;
   const t = translatorFor(locale);
   const importFile = await openImportFile(typeof content === 'string' ? content : incoming(content, 'history.csv'), t);
-  return planImport({ store, scratch }, importFile, choices, { t, locale });
+  return planImport(store, importFile, choices, { t, locale });
 }
+
+export const importJob = (store: Store) => new Job('import', store, memoryMedia());
 
 export async function importInto(store: Store, content: string | Uint8Array, options?: Options) {
   const plan = await planFor(store, content, options);
-  const receipt = await runImport(store, plan);
+  const receipt = await runImport(importJob(store), plan);
   return { plan, receipt, added: receipt.count };
 }
 

@@ -1,16 +1,22 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import sqlite, { type Statement } from 'node-sqlite3-wasm';
 
 import type { Driver, SqlValue } from '@/db/driver';
+import { openingPragmas } from '@/platform/database/pragmas';
+
+import { temporaryDatabase } from './temporary-databases';
 
 // This library binds numbers past 32 bits as REAL, where expo-sqlite, except on iOS, binds whole ones as INTEGER.
-const bound = (params: readonly SqlValue[] = []) =>
+export const bound = (params: readonly SqlValue[] = []) =>
   params.map((value) => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
 
-/** Real SQLite for Node: tests, the benchmark's seed and the inspect tool. */
-export function sqliteDriver(path = ':memory:'): Driver {
+/** Real SQLite for Node, set up as the app's is: for tests, the benchmark's seed and the inspect tool. */
+export function sqliteDriver(path = temporaryDatabase()): Driver {
   const database = new sqlite.Database(path);
   // As in the browser, a write-ahead log works only under an exclusive lock.
-  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  database.exec(openingPragmas('EXCLUSIVE'));
   const statements = new Map<string, Statement>();
   const execute = (sql: string, params?: readonly SqlValue[]) => {
     const statement = statements.get(sql) ?? database.prepare(sql);

@@ -11,7 +11,7 @@ import { RestoreOffer } from './restore-offer';
 
 export function BackupHost(): ReactNode {
   const t = useT();
-  const { work } = useLongWork();
+  const work = useLongWork(({ foreground }) => foreground);
   const { stage } = useRestoreStage();
 
   if (work)

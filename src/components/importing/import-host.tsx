@@ -9,37 +9,37 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useImportJob } from '@/context/long-work';
+import { useLongWork } from '@/context/long-work';
 import { useT } from '@/hooks/use-t';
 
 const CLEAR_OF_TABS = 76;
 const CLEAR_OF_BUTTON = 88;
 const CORNER_WIDTH = 360;
 
-/** A running import's progress floats over the app, which stays in use. */
+/** The progress of an import, or of a job being rolled back, floats over the app, which stays in use. */
 export function ImportHost(): ReactNode {
   const t = useT();
-  const { job } = useImportJob();
+  const work = useLongWork(({ background }) => background);
   const { wide, narrow, textScale } = useLayout();
   const insets = useSafeAreaInsets();
 
-  if (!job || job.share === null) return null;
-  const title = t(job.title.key, job.title.params);
+  if (!work?.shown || work.share === 0) return null;
+  const phase = t(work.phase, { count: work.count });
   const bottom = insets.bottom + (wide ? SPACE.xl : CLEAR_OF_TABS);
   return (
     <View
       role="region"
-      aria-label={t('importing.title')}
+      aria-label={t(work.title)}
       style={[wide ? [styles.corner, { width: CORNER_WIDTH * textScale }] : styles.foot, { bottom }]}
     >
       <Card style={[styles.card, !narrow && styles.inOneRow]}>
         <Column fill={!narrow} gap="sm">
           <Text variant="label" aria-live="polite">
-            {title}
+            {phase}
           </Text>
-          <ProgressBar label={title} share={job.share} />
+          <ProgressBar label={phase} share={work.share} />
         </Column>
-        {job.cancel && <Button size="small" label={t('common.cancel')} onPress={job.cancel} />}
+        {work.cancel && <Button size="small" label={t('common.cancel')} onPress={work.cancel} />}
       </Card>
     </View>
   );

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
 import { formatNumber } from '@/lib/numbers/format';
-import { countAdded, type Plan } from '@/transfer/import/outcome';
+import type { Plan } from '@/transfer/import/outcome';
 import type { Format } from '@/transfer/import/types';
 
 import { describeDays } from './days';
@@ -26,7 +26,7 @@ export function Summary({ plan, format, share }: SummaryProps): ReactNode {
   const { t, locale } = useFormatContext();
   const theme = useTheme();
   const outcomes = [...plan.outcomes];
-  const count = countAdded(plan);
+  const count = plan.additions.length;
   const [from, to] = extent(outcomes.flatMap(([, { days, added }]) => (days && added ? [days.from, days.to] : [])));
   const known = sum(outcomes, ([, outcome]) => outcome.known);
   const made = outcomes.filter(([{ isNew }, { added }]) => isNew && added > 0).length;

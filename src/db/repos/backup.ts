@@ -1,7 +1,9 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import { RECORDS, type RecordType } from '@/lib/records';
+import type { Version } from '@/lib/records/version';
 
-import { idsWithin, tableOf, type IdRange, type StoredType } from './versions';
+import type { Clause } from './entry-sql';
+import { readManyVersions, selectReleased, tableOf, type StoredType } from './versions';
 
 export async function countVersions(sql: Sql, storedTypes: readonly StoredType[]): Promise<number> {
   const counts = storedTypes.map((storedType) => `(SELECT count(*) FROM ${tableOf(storedType)})`);
@@ -9,9 +11,29 @@ export async function countVersions(sql: Sql, storedTypes: readonly StoredType[]
   return total;
 }
 
-export async function holdsAnyWithin(sql: Sql, storedType: StoredType, range: IdRange): Promise<boolean> {
+/** The ids after `afterId`, up to and including `lastId`. A null `lastId` leaves the range open. */
+export interface IdRange {
+  afterId: string;
+  lastId: string | null;
+}
+
+const idsWithin = ({ afterId, lastId }: IdRange): Clause =>
+  lastId === null ? { sql: 'id > ?', params: [afterId] } : { sql: 'id > ? AND id <= ?', params: [afterId, lastId] };
+
+export function readVersionsWithin(sql: Sql, type: RecordType, range: IdRange): Promise<Version[]> {
   const within = idsWithin(range);
-  return (await sql.all(`SELECT 1 FROM ${tableOf(storedType)} WHERE ${within.sql} LIMIT 1`, within.params)).length > 0;
+  return readManyVersions(sql, `${selectReleased(type)} AND ${within.sql} ORDER BY id`, within.params);
+}
+
+/** Splits a range of ids into ranges that each hold at most `size` of this device's records. */
+export async function splitIdRange(sql: Sql, type: RecordType, range: IdRange, size: number): Promise<IdRange[]> {
+  const within = idsWithin(range);
+  const [last] = await sql.all<{ id: string }>(
+    `SELECT id FROM ${tableOf(type)} WHERE ${within.sql} ORDER BY id LIMIT 1 OFFSET ${size - 1}`,
+    within.params,
+  );
+  if (!last || last.id === range.lastId) return [range];
+  return [{ ...range, lastId: last.id }, ...(await splitIdRange(sql, type, { ...range, afterId: last.id }, size))];
 }
 
 /** `leaving` is alive now, but goes if a restore replaces everything. */

@@ -3,24 +3,12 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { meantUnitId } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
-import type { Moment } from '@/lib/time/days';
 
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
 export const UNDONE_MARK = '~';
 
-const IMPORTED_A_PAGE = 2000;
-
-export interface Numbered {
-  /** SQLite's number for an entry's row. Each write gives it one above all the others. */
-  number: number;
-}
-
-export async function readLastEntryNumber({ sql }: Reader): Promise<number> {
-  const [{ number }] = await sql.all<Numbered>('SELECT coalesce(max(rowid), 0) AS number FROM entries');
-  return number;
-}
-
-interface KeyHolder extends Numbered {
+interface KeyHolder {
+  id: string;
   keyIndex: number;
   trackerId: string;
 }
@@ -29,7 +17,7 @@ interface KeyHolder extends Numbered {
 export async function readKeyHolders({ sql, catalog }: Reader, keys: readonly string[]): Promise<KeyHolder[]> {
   if (catalog.trackers.length === 0) return [];
   const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(json_object('number', entries.rowid, 'keyIndex', wanted.key, 'trackerId', tracker_id)) AS found
+    `SELECT json_group_array(json_object('id', entries.id, 'keyIndex', wanted.key, 'trackerId', tracker_id)) AS found
      FROM json_each(?) wanted CROSS JOIN entries INDEXED BY entries_by_import_key
      WHERE import_key = wanted.value AND tracker_id ${IN_LIST}`,
     [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
@@ -37,19 +25,12 @@ export async function readKeyHolders({ sql, catalog }: Reader, keys: readonly st
   return JSON.parse(found);
 }
 
-export interface Imported extends Numbered, Moment {
-  id: string;
-  key: string;
-}
-
-/** The living entries that came from a file, by the tracker id that they name. Empty past the last. */
-export async function pageImported({ sql }: Reader, trackerId: string, after?: Imported): Promise<Imported[]> {
+/** The keys of a tracker's living entries that came from a file. */
+export async function readImportKeys({ sql }: Reader, { memberIds }: Tracker): Promise<{ id: string; key: string }[]> {
   const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(json_object('number', number, 'at', at, 'utcOffset', utc_offset, 'id', id, 'key', import_key)) AS found
-     FROM (SELECT rowid AS number, at, utc_offset, id, import_key FROM entries
-           WHERE tracker_id = ? AND deleted_at IS NULL AND (at, utc_offset, rowid) > (?, ?, ?) AND +import_key IS NOT NULL
-           ORDER BY at, utc_offset, rowid LIMIT ${IMPORTED_A_PAGE})`,
-    [trackerId, after?.at ?? Number.MIN_SAFE_INTEGER, after?.utcOffset ?? 0, after?.number ?? 0],
+    `SELECT json_group_array(json_object('id', id, 'key', import_key)) AS found FROM entries
+     WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL AND import_key IS NOT NULL`,
+    [JSON.stringify(memberIds)],
   );
   return JSON.parse(found);
 }
@@ -68,7 +49,8 @@ export async function readImportedUnit(
   return entry && meantUnitId(catalog, entry);
 }
 
-interface Logged extends Numbered {
+interface Logged {
+  id: string;
   trackerId: string;
   at: number;
   /** Its number, colour or text. */
@@ -80,7 +62,7 @@ interface Logged extends Numbered {
 /** The living entries that each tracker, by id, has within these seconds since 1970. */
 export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, number[]>): Promise<Logged[]> {
   return sql.all(
-    `SELECT e.rowid AS number, tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value,
+    `SELECT e.id, tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value,
        option_id AS optionId, import_key AS importKey
      FROM json_each(?) tracker CROSS JOIN json_each(tracker.value) second CROSS JOIN entries e
      WHERE tracker_id = tracker.key AND deleted_at IS NULL

@@ -3,7 +3,6 @@ import type { RecordType } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
 
 import { tableOf, type StoredType } from './versions';
-import { lastWritten } from './write-versions';
 
 export interface Queued {
   seq: number;
@@ -11,27 +10,26 @@ export interface Queued {
   id: string;
 }
 
-interface Held {
+export interface Held {
   seq: number;
   type: RecordType;
   id: string;
 }
 
 /**
- * Each write gives a record a new place, so a publish that is under way cannot take the newer version out with it.
- * A record that a job holds back stays held, whoever writes it next.
+ * Each write gives a record a new sequence number, so that a publish already under way cannot dequeue the newer version.
+ * A record that a job holds stays held, whoever writes it next.
  */
-export function enqueueLastWritten(
+export function enqueue(
   sql: Sql,
   storedType: StoredType,
-  count: number,
+  ids: readonly string[],
   heldBy: string | null,
 ): Promise<void> {
   return sql.run(
     `REPLACE INTO outbox (type, id, held_by)
-     SELECT ?, id, coalesce(?, (SELECT held_by FROM outbox WHERE type = ? AND id = written.id))
-     FROM ${tableOf(storedType)} written WHERE ${lastWritten(storedType)}`,
-    [storedType, heldBy, storedType, count],
+     SELECT ?, value, coalesce(?, (SELECT held_by FROM outbox WHERE type = ? AND id = value)) FROM json_each(?)`,
+    [storedType, heldBy, storedType, JSON.stringify(ids)],
   );
 }
 
@@ -39,7 +37,7 @@ export function dequeue(sql: Sql, storedType: StoredType, ids: readonly string[]
   return sql.run(`DELETE FROM outbox WHERE type = ? AND id ${IN_LIST}`, [storedType, JSON.stringify(ids)]);
 }
 
-/** Queues a page of a shelf, leaving what is queued or held as it is. Returns its last id, or null past the end. */
+/** Queues a page of a table, except records already queued or held. Returns its last id, or null past the end. */
 export async function enqueuePage(
   sql: Sql,
   storedType: StoredType,
@@ -62,7 +60,7 @@ export function pageOutbox(sql: Sql, afterSeq: number, limit: number): Promise<Q
   );
 }
 
-export function dequeuePlaces(sql: Sql, seqs: readonly number[]): Promise<void> {
+export function dequeueBySeq(sql: Sql, seqs: readonly number[]): Promise<void> {
   return sql.run(`DELETE FROM outbox WHERE seq ${IN_LIST}`, [JSON.stringify(seqs)]);
 }
 
@@ -84,17 +82,13 @@ export function pageHeld(sql: Sql, job: string, afterSeq: number, limit: number)
   ]);
 }
 
-/** The first place in the outbox, and the one after its last. */
-export async function readOutboxSpan(sql: Sql): Promise<{ start: number; end: number }> {
-  const [span] = await sql.all<{ start: number; end: number }>(
-    'SELECT coalesce((SELECT min(seq) FROM outbox), 0) AS start, coalesce((SELECT max(seq) FROM outbox) + 1, 0) AS end',
-  );
-  return span;
-}
-
-/** Lets sync have the records that a job holds in these places. */
-export function releaseHeld(sql: Sql, job: string, start: number, end: number): Promise<void> {
-  return sql.run('UPDATE outbox SET held_by = NULL WHERE seq >= ? AND seq < ? AND held_by = ?', [start, end, job]);
+/** Lets sync have a page of a job's records. Returns its last sequence number, or null when none were left. */
+export async function releasePage(sql: Sql, job: string, afterSeq: number, limit: number): Promise<number | null> {
+  const page = 'SELECT seq FROM outbox WHERE seq > ? AND held_by = ? ORDER BY seq LIMIT ?';
+  const params = [afterSeq, job, limit];
+  const [{ last }] = await sql.all<{ last: number | null }>(`SELECT max(seq) AS last FROM (${page})`, params);
+  await sql.run(`UPDATE outbox SET held_by = NULL WHERE seq IN (${page})`, params);
+  return last;
 }
 
 /** Lets sync have these records. Returns the ids of those that were held. */

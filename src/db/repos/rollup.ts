@@ -5,7 +5,6 @@ import { RECORDS, type RecordType } from '@/lib/records';
 import type { Day } from '@/lib/time/days';
 
 import { dayColumn, withinDays, type Clause } from './entry-sql';
-import { lastWritten } from './write-versions';
 
 // `day_totals` holds each tracker's entries added up by day, in the units they were logged in. Reads convert those
 // few rows, so a change of unit or a merge recounts nothing.
@@ -36,9 +35,12 @@ function insertTotals({ sql, catalog }: Reader, entries: Clause): Promise<void> 
   );
 }
 
-/** Adds the entries that were written last to their days' totals, which is quicker than counting those days again. */
-export function countIn(reader: Reader, type: EntryType, count: number): Promise<void> {
-  return insertTotals(reader, { sql: `FROM ${RECORDS[type].table} e WHERE ${lastWritten(type)}`, params: [count] });
+/** Adds new entries to their days' totals, which is quicker than counting those days again. */
+export function addToTotals(reader: Reader, type: EntryType, ids: readonly string[]): Promise<void> {
+  return insertTotals(reader, {
+    sql: `FROM ${RECORDS[type].table} e WHERE id ${IN_LIST}`,
+    params: [JSON.stringify(ids)],
+  });
 }
 
 export async function recountDays(reader: Reader, type: EntryType, trackerDays: [string, Day][]): Promise<void> {

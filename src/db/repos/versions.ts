@@ -3,8 +3,6 @@ import { groupBy } from '@/lib/collections';
 import { RECORDS, RESIDENT_TYPES, SYNCED_TYPES, type RecordType, type ResidentType, type Stored } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 
-import type { Clause } from './entry-sql';
-
 /** Selects a `Version` from any record table. */
 export const VERSION_COLUMNS =
   'id, updated_at AS updatedAt, device_id AS deviceId, deleted_at AS deletedAt, erasure, body';
@@ -58,28 +56,9 @@ export function readReleasedVersions(sql: Sql, storedType: StoredType, ids: read
   return sql.all(`${selectReleased(storedType)} AND id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
-/** The ids after one, up to and including another. Null has no end. */
-export interface IdRange {
-  afterId: string;
-  lastId: string | null;
-}
-
-export const idsWithin = ({ afterId, lastId }: IdRange): Clause =>
-  lastId === null ? { sql: 'id > ?', params: [afterId] } : { sql: 'id > ? AND id <= ?', params: [afterId, lastId] };
-
 /** Versions in order of id, tombstones included and held ones left out. The first page comes after ''. */
-export function pageVersions(
-  sql: Sql,
-  storedType: StoredType,
-  afterId: string,
-  limit: number,
-  lastId: string | null = null,
-): Promise<Version[]> {
-  const within = idsWithin({ afterId, lastId });
-  return readManyVersions(sql, `${selectReleased(storedType)} AND ${within.sql} ORDER BY id LIMIT ?`, [
-    ...within.params,
-    limit,
-  ]);
+export function pageVersions(sql: Sql, storedType: StoredType, afterId: string, limit: number): Promise<Version[]> {
+  return readManyVersions(sql, `${selectReleased(storedType)} AND id > ? ORDER BY id LIMIT ?`, [afterId, limit]);
 }
 
 export async function isAnyErased(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<boolean> {

@@ -2,35 +2,29 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Driver, SqlValue } from '@/db/driver';
 
+import { connectionPragmas, openingPragmas, type Locking } from './pragmas';
+
 const FILE_NAME = 'notchbook.db';
-const CACHE_KIB = 64_000;
-// In the browser each page is a call to the file system, which costs more than its bytes.
-const PAGE_BYTES = 16_384;
-const LOG_BYTES = 4_000_000;
 const STATEMENTS_KEPT = 64;
 
 export interface ExpoDriver extends Driver {
-  /** It rises with each row that `run` changes. */
+  /** A running total of the rows that `run` has changed. */
   changedRows(): number;
-  /** Goes on with a new connection. The old one is left as a crash would leave it, since closing it would write. */
+  /** Switches to a new connection. The old one is not closed, because closing it would write to the full disk. */
   reconnect(): Promise<void>;
 }
 
-export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver['isFull']): Promise<ExpoDriver> {
-  // In the browser, an automatic checkpoint on a full disk would make a commit throw although it was kept.
-  const settings = `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA locking_mode = ${locking}; PRAGMA synchronous = FULL;
-    PRAGMA wal_autocheckpoint = 0; PRAGMA journal_size_limit = ${LOG_BYTES}; PRAGMA cache_size = -${CACHE_KIB};
-    PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;`;
+export async function openDriver(locking: Locking, isFull: Driver['isFull']): Promise<ExpoDriver> {
   let database = await openDatabaseAsync(FILE_NAME);
-  await database.execAsync(`${settings} PRAGMA journal_mode = WAL;`);
+  await database.execAsync(openingPragmas(locking));
 
-  // Each call is a round trip that waits behind drawing, and a kept statement saves two. Latest used last.
+  // Reusing a prepared statement saves two round trips to SQLite. The least recently used comes first.
   const idle = new Map<string, SQLiteStatement[]>();
 
   async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
-    const twins = idle.get(sql) ?? [];
+    const others = idle.get(sql) ?? [];
     idle.delete(sql);
-    idle.set(sql, [...twins, statement]);
+    idle.set(sql, [...others, statement]);
     if (idle.size <= STATEMENTS_KEPT) return;
     const [[oldest, unused]] = idle;
     idle.delete(oldest);
@@ -60,14 +54,13 @@ export async function openDriver(locking: 'NORMAL' | 'EXCLUSIVE', isFull: Driver
     all: execute,
     run: async (sql, params) => void (await execute(sql, params, true)),
     exec: (script) => database.execAsync(script),
-    hasLog: true,
     changedRows: () => changedRows,
     close: () => database.closeAsync(),
     async reconnect() {
       await database.execAsync('PRAGMA shrink_memory').catch(() => undefined);
       idle.clear();
       database = await openDatabaseAsync(FILE_NAME, { useNewConnection: true });
-      await database.execAsync(settings);
+      await database.execAsync(connectionPragmas(locking));
     },
     isFull,
   };

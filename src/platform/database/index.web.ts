@@ -2,11 +2,11 @@ import { pause } from '@/lib/async/waiting';
 import { Problem } from '@/lib/text/problem';
 
 import { openDriver } from './expo-driver';
-import { isOverQuota, mindingQuota } from './quota';
+import { isOverQuota, withQuotaRecovery } from './quota';
 import type { Database } from './types';
 import { handOver, holdLock } from './window-lock';
 
-// Long enough for a page that is reloading to let go.
+/** This gives a page that is reloading time to release the lock. */
 const LOCK_WAIT_MS = 1500;
 const FILES_WAIT_MS = 14_000;
 const FILES_POLL_MS = 25;
@@ -14,7 +14,7 @@ const RESERVE_WAIT_MS = 100;
 /** The database, its log and its journal. */
 const FILES_NEEDED = 3;
 
-// Waited for only once: from then on this page's own worker holds the files.
+// The files are waited for only once, because after that this page's own worker holds them.
 let filesFree: Promise<void> | undefined;
 
 async function waitUntilWritable(file: FileSystemFileHandle, deadline: number): Promise<void> {
@@ -35,7 +35,7 @@ async function waitForFiles(): Promise<void> {
   const waits: Promise<void>[] = [];
   for await (const file of pool.values()) if (file.kind === 'file') waits.push(waitUntilWritable(file, deadline));
   await Promise.all(waits);
-  // SQLite fills its pool only when it is empty, so one that a crash cut short would never open.
+  // SQLite creates its pool of files only if there are none, so a pool that a crash left incomplete is filled here.
   for (let count = waits.length; count > 0 && count < FILES_NEEDED; count++)
     await pool.getFileHandle(`spare-${count}`, { create: true });
 }
@@ -52,7 +52,7 @@ export const database: Database = {
     if (!locked) throw new Problem('storage.openElsewhere');
     await (filesFree ??= waitForFiles());
     // The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
-    return openDriver('EXCLUSIVE', isOverQuota).then(mindingQuota);
+    return openDriver('EXCLUSIVE', isOverQuota).then(withQuotaRecovery);
   },
   handOver,
 };

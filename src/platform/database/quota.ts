@@ -2,12 +2,12 @@ import type { Driver } from '@/db/driver';
 
 import type { ExpoDriver } from './expo-driver';
 
-/** Each one costs SQLite memory until the page goes. Past these, a write begins only if there is clearly room for it. */
-const HARMLESS_REFUSALS = 60;
+/** Each abandoned connection leaks memory. After this many, a write starts only if there is clearly room for it. */
+const MAX_RECONNECTS = 60;
 /** The most that Chromium reserves at once for a growing file. */
 const AMPLE_BYTES = 128 * 1024 * 1024;
 
-// Only the error's text crosses from SQLite's worker. `storage.estimate()` is no help: it always shows 10 GiB free.
+// SQLite's worker passes on only the text of an error, and `storage.estimate()` always reports 10 GiB free.
 export const isOverQuota = (error: unknown): boolean => String(error).includes('QuotaExceededError');
 
 async function requireAmpleRoom(): Promise<void> {
@@ -18,30 +18,31 @@ async function requireAmpleRoom(): Promise<void> {
 }
 
 /**
- * A refusal stops SQLite in mid-step, with pages or a transaction that it never lets go of. So the connection is given
- * up, and a new one recovers the file as after a crash.
+ * The browser's quota error is thrown straight through SQLite, which gets no chance to release its pages or end its
+ * transaction. The connection is therefore abandoned, and a new one recovers the file as it would after a crash.
  */
-export function mindingQuota(driver: ExpoDriver): Driver {
-  let refusals = 0;
-  let isSpoilt = false;
+export function withQuotaRecovery(driver: ExpoDriver): Driver {
+  let reconnects = 0;
+  let mustReconnect = false;
   let rowsAtBegin = 0;
 
   function noteFailure(error: unknown): never {
-    if (isOverQuota(error)) [refusals, isSpoilt] = [refusals + 1, true];
+    if (isOverQuota(error)) [reconnects, mustReconnect] = [reconnects + 1, true];
     throw error;
   }
 
-  // Every transaction ends with a script, so no statement of a failed one reaches the new connection.
+  // Reconnecting waits for the ROLLBACK or COMMIT, so that no statement of the failed transaction runs outside it.
   async function exec(script: string): Promise<void> {
     try {
       await driver.exec(script).catch(noteFailure);
     } finally {
-      if (isSpoilt) await driver.reconnect();
-      isSpoilt = false;
+      if (mustReconnect) await driver.reconnect();
+      mustReconnect = false;
     }
   }
 
-  // A commit ends with padding, so a refused one may be whole all the same. A mark in the file's header tells.
+  // SQLite pads the log after it has written a commit. If only the padding exceeds the quota, COMMIT throws although the
+  // transaction is saved. So each commit also writes a random mark to the file's header, which is read back on failure.
   async function commit(): Promise<void> {
     const mark = Math.floor(Math.random() * 2 ** 31);
     try {
@@ -59,7 +60,7 @@ export function mindingQuota(driver: ExpoDriver): Driver {
     async exec(script) {
       if (script.startsWith('BEGIN')) {
         rowsAtBegin = driver.changedRows();
-        if (refusals >= HARMLESS_REFUSALS) await requireAmpleRoom();
+        if (reconnects >= MAX_RECONNECTS) await requireAmpleRoom();
       }
       return script === 'COMMIT' && driver.changedRows() > rowsAtBegin ? commit() : exec(script);
     },

@@ -2,14 +2,14 @@ import type { Driver } from '@/db/driver';
 
 /** Moves the database between two windows of the app. */
 export interface HandOver {
-  /** Asks the window that holds the database to let go. */
+  /** Asks the window that holds the database to close it. */
   request(): Promise<'granted' | 'busy' | 'silent'>;
   /** `release` closes the database and answers true, or answers false to keep it. */
   onRequest(release: () => Promise<boolean>): () => void;
 }
 
 export interface Database {
-  /** The quick first steps of `open`, each of which other work would hold up. It leaves failures to `open`. */
+  /** Takes the lock and the files early, before start-up makes the thread busy. `open` reports any failure. */
   reserve?(): Promise<unknown>;
   /** Fails with the problem `storage.openElsewhere` while another window holds the database. */
   open(): Promise<Driver>;

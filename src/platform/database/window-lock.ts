@@ -5,7 +5,7 @@ const HAND_OVER_WAIT_MS = 10_000;
 
 let held = false;
 
-/** Holds the lock until the page goes, as SQLite's worker does its files. False where it could not be had. */
+/** Returns whether it got the lock. It is held until the page closes, since SQLite's worker keeps its files as long. */
 export function holdLock(options: LockOptions): Promise<boolean> {
   if (held) return Promise.resolve(true);
   return new Promise((resolve) => {

@@ -31,9 +31,9 @@ async function writeOutgoing(name: string, produce: Produce): Promise<File> {
   return file;
 }
 
-function keptFiles(place: 'document' | 'cache', folderName: string): KeptFiles {
+function keptFiles(folderName: string): KeptFiles {
   function folder(): Directory {
-    const directory = new Directory(Paths[place], folderName);
+    const directory = new Directory(Paths.document, folderName);
     directory.create({ idempotent: true });
     return directory;
   }
@@ -57,6 +57,5 @@ export const files: Files = {
     const { uri } = await writeOutgoing(name, produce);
     return () => afterDismissal().then(() => shareAsync(uri, { mimeType, dialogTitle: name }));
   },
-  safetyBackups: keptFiles('document', 'safety-backups'),
-  scratch: keptFiles('cache', 'scratch'),
+  safetyBackups: keptFiles('safety-backups'),
 };

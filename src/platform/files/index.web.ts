@@ -45,5 +45,6 @@ export const files: Files = {
     };
   },
   safetyBackups: keptFiles('safety-backups'),
-  scratch: keptFiles('scratch'),
+  removeObsolete: async () =>
+    (await navigator.storage.getDirectory()).removeEntry('scratch', { recursive: true }).catch(ignoreMissing),
 };

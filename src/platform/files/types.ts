@@ -25,6 +25,6 @@ export interface Files {
   /** Writes a file that may be too large for memory. Returns what hands it over. */
   prepare(file: Omit<OutgoingFile, 'bytes'>, produce: Produce): Promise<() => Promise<void>>;
   safetyBackups: KeptFiles;
-  /** For what a long job keeps out of memory. The job removes it. */
-  scratch: KeptFiles;
+  /** Removes the temporary files that version 1.0's import may have left. Phones clear their own cache. */
+  removeObsolete?(): Promise<void>;
 }

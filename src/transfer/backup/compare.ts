@@ -1,13 +1,10 @@
 import { dequal } from 'dequal';
 
 import type { Reader } from '@/db/reader';
-import { isAnyParentErased, readParentFates, type Fate } from '@/db/repos/backup';
-import { pageVersions, type IdRange } from '@/db/repos/versions';
-import type { Store } from '@/db/store';
+import { isAnyParentErased, readParentFates, readVersionsWithin, type Fate, type IdRange } from '@/db/repos/backup';
 import type { Catalog } from '@/lib/catalog';
 import type { RecordType } from '@/lib/records';
 import { compareVersions, fieldsOf, nextStamp, type Version } from '@/lib/records/version';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
 
 /** `newer` is on this device alone, and goes only when everything is replaced. `erased` stays so. */
 export const OUTCOMES = ['added', 'changed', 'deleted', 'newer', 'erased'] as const;
@@ -26,8 +23,8 @@ export interface RecordPlan {
   unlisted?: boolean;
 }
 
-/** A stretch of one type's ids, of which the backup holds exactly `theirs`. */
-export interface Stretch extends IdRange {
+/** A range of one type's ids. `theirs` includes every version that the backup has in that range. */
+export interface BackupRange extends IdRange {
   type: RecordType;
   theirs: readonly Version[];
   /** The backup's living trackers. Replacing everything deletes the others, and their entries wait with them. */
@@ -94,43 +91,22 @@ function parentIdOf({ ours, theirs }: Pair): string {
   return fields.ownerId ?? fields.trackerId ?? '';
 }
 
-async function stepsFor(
-  reader: Reader,
-  deviceId: string,
-  stretch: Stretch,
-  pairs: readonly Pair[],
-): Promise<RecordPlan[]> {
-  const { type, trackerIds } = stretch;
-  const fatesMatter = pairs.some(({ theirs }) => !theirs) || (await isAnyParentErased(reader.sql, type));
-  const parentIds = fatesMatter ? pairs.map(parentIdOf) : [];
-  const fates = await readParentFates(reader.sql, type, [...new Set(parentIds)], trackerIds);
-  const judge = { type, catalog: reader.catalog, now: reader.clock.now(), deviceId };
-  return pairs.map((pair, index) => ({ ours: pair.ours, ...stepFor(judge, pair, fates.get(parentIds[index])) }));
-}
-
-export const versionsWithin = (versions: readonly Version[], { afterId, lastId }: IdRange): Version[] =>
+const versionsWithin = (versions: readonly Version[], { afterId, lastId }: IdRange): Version[] =>
   versions.filter(({ id }) => id > afterId && (lastId === null || id <= lastId));
 
-/** Holds a stretch of the backup against this device's records. It gives the steps of each page of ours, with its ids. */
-export async function* compareStretch(
-  store: Pick<Store, 'read' | 'deviceId'>,
-  stretch: Stretch,
-): AsyncGenerator<{ range: IdRange; plans: RecordPlan[] }> {
-  const { type, lastId } = stretch;
-  for (let { afterId } = stretch; ;) {
-    const range: IdRange = { afterId, lastId };
-    const page: Version[] = await store.read(({ sql }) =>
-      pageVersions(sql, type, range.afterId, RECORDS_PER_BATCH, lastId),
-    );
-    if (page.length === RECORDS_PER_BATCH) range.lastId = page[page.length - 1].id;
-    const byId = new Map<string, Pair>(page.map((ours) => [ours.id, { ours }]));
-    for (const theirs of versionsWithin(stretch.theirs, range))
-      byId.set(theirs.id, { ours: byId.get(theirs.id)?.ours, theirs });
+/** Compares a range of the backup with this device's records, and returns a plan for each record that differs. */
+export async function compareRange(reader: Reader, deviceId: string, range: BackupRange): Promise<RecordPlan[]> {
+  const { sql, catalog, clock } = reader;
+  const { type, trackerIds } = range;
+  const byId = new Map<string, Pair>();
+  for (const ours of await readVersionsWithin(sql, type, range)) byId.set(ours.id, { ours });
+  for (const theirs of versionsWithin(range.theirs, range))
+    byId.set(theirs.id, { ours: byId.get(theirs.id)?.ours, theirs });
+  const pairs = [...byId.values()].filter((pair) => differs(type, pair));
 
-    const differing = [...byId.values()].filter((pair) => differs(type, pair));
-    if (differing.length > 0)
-      yield { range, plans: await store.read((reader) => stepsFor(reader, store.deviceId, stretch, differing)) };
-    if (range.lastId === null || range.lastId === lastId) return;
-    afterId = range.lastId;
-  }
+  const parentsMatter = pairs.some(({ theirs }) => !theirs) || (await isAnyParentErased(sql, type));
+  const parentIds = parentsMatter ? pairs.map(parentIdOf) : [];
+  const parents = await readParentFates(sql, type, [...new Set(parentIds)], trackerIds);
+  const judge = { type, catalog, now: clock.now(), deviceId };
+  return pairs.map((pair, index) => ({ ours: pair.ours, ...stepFor(judge, pair, parents.get(parentIds[index])) }));
 }

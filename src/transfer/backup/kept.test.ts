@@ -9,8 +9,8 @@ import { FolderFailure } from '@/platform/sync-folder/types';
 import { emptyDevice, withBackups } from '../../../test/support/backups';
 import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 import { keepDailyBackups, listDailyBackups } from './daily';
-import { keepBackups } from './keeper';
 import { listSafetyBackups, scrubSafetyBackups } from './safety';
+import { scheduleBackups } from './schedule';
 
 const textIn = (zip) => String(Buffer.concat(Object.values(unzipSync(zip))));
 const bytesOf = async (kept) => (await kept.open()).read();
@@ -90,14 +90,14 @@ test('five safety backups are kept, and erasing takes only its own content out o
   }
 });
 
-test('the keeper waits for sync, tries again after a failure, and follows an erasure', async () => {
+test('the schedule waits for sync, tries again after a failure, and follows an erasure', async () => {
   const { another, clock, texts } = await sharing();
   const tablet = withBackups(await another());
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   onTestFinished(vi.useRealTimers);
   let kept;
   const onFault = vi.fn();
-  await keepBackups(tablet, tablet.engine, { onKept: (failed) => kept(failed), onFault });
+  scheduleBackups(tablet, tablet.engine, { onKept: (failed) => kept(failed), onFault });
   const failsAfter = async (work) => {
     await work;
     return new Promise((resolve) => {

@@ -9,7 +9,6 @@ import { Cancelled } from '@/transfer/progress';
 import { withBackups } from '../../../test/support/backups';
 import { act } from '../../../test/support/store';
 import { syncEach, twoDevices } from '../../../test/support/sync-devices';
-import { settleRestore } from './journal';
 
 const totalOn = async (device) => (await device.rows('SELECT total(sum) AS sum FROM day_totals'))[0].sum;
 const waitingOn = ({ store }) => store.read(({ sql }) => countOutbox(sql));
@@ -108,7 +107,7 @@ test('the start after a crash puts back changes that had not been synced, and sy
   expect(await totalOn(phone)).toBe(2500);
 
   dead.mockRestore();
-  await settleRestore(phone);
+  await phone.job.settle();
   await syncEach(phone, laptop);
   expect([await totalOn(phone), await totalOn(laptop)]).toEqual([5005, 5005]);
 });

@@ -1,15 +1,15 @@
 import { sum } from 'd3-array';
 
+import { splitIdRange, type IdRange } from '@/db/repos/backup';
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
-import type { IdRange } from '@/db/repos/versions';
 import type { RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
 import type { Problem } from '@/lib/text/problem';
-import { oneAhead } from '@/sync/one-ahead';
+import { RECORDS_PER_BATCH } from '@/sync/limits';
 import type { TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
 
-import { compareStretch, type Outcome, type RecordPlan, type Stretch } from './compare';
+import { compareRange, type Outcome, type RecordPlan } from './compare';
 import { BACKED_UP_SHELVES, mediaFields, refusal, type BackupDevice, type Part } from './format';
 import type { Backup } from './read';
 import { RECORDS_A_PHOTO } from './write';
@@ -19,13 +19,11 @@ export interface Tally {
   trackerNames: string[];
 }
 
-/** A stretch in which the backup and this device differ, short enough for one turn, with how many steps that takes. */
+/** A range of ids in which the backup and this device differ. It is small enough to be written as one batch. */
 export interface Difference extends IdRange {
   type: RecordType;
   part: Part | undefined;
   changes: number;
-  /** Those of the changes that add a record of which this device has no version. */
-  lacked: number;
   newer: number;
 }
 
@@ -34,7 +32,7 @@ export interface Preview {
   backup: Backup;
   tallies: Partial<Record<Outcome, Tally>>;
   differences: Difference[];
-  /** Those that are living in the backup. */
+  /** The backup's trackers that are not deleted. */
   trackerIds: string[];
   /** Media that the records name, which the backup never held and this device lacks. */
   unavailableMedia: string[];
@@ -46,11 +44,10 @@ function count({ tallies }: Preview, outcome: Outcome, type: RecordType): Tally 
   return tally;
 }
 
-function noteSteps(preview: Preview, difference: Difference, plans: readonly RecordPlan[]): void {
+function addDifference(preview: Preview, difference: Difference, plans: readonly RecordPlan[]): void {
   const { type } = difference;
   preview.differences.push(difference);
-  for (const { outcome, shownAs, ours, unlisted } of plans) {
-    if (!ours) difference.lacked++;
+  for (const { outcome, shownAs, unlisted } of plans) {
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
     const tally = outcome && !unlisted ? count(preview, outcome, type) : undefined;
     if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, shownAs).name);
@@ -64,6 +61,7 @@ function missing({ storedType }: TypedVersion, name: unknown): Problem {
 
 /** Checks all of a backup and works out what restoring it would change. It writes nothing. */
 export async function previewRestore(device: BackupDevice, backup: Backup, progress: Progress): Promise<Preview> {
+  const { store } = device;
   const { manifest, mediaHashes } = backup;
   const preview: Preview = { backup, tallies: {}, differences: [], trackerIds: [], unavailableMedia: [] };
   const total = sum(manifest.parts, ({ records }) => records) + mediaHashes.size * RECORDS_A_PHOTO;
@@ -84,21 +82,22 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
 
   for (const type of BACKED_UP_SHELVES) {
     const parts = manifest.parts.filter((part) => part.type === type);
-    const readNext = oneAhead(parts, readChecked);
     let afterId = '';
     for (const part of parts.length > 0 ? parts : [undefined]) {
-      const theirs = part ? (await readNext()).map(({ version }) => version) : [];
+      const theirs = part ? (await readChecked(part)).map(({ version }) => version) : [];
       advance(part?.records ?? 0);
       if (type === 'foreign') continue;
-      const stretch: Stretch = { type, theirs, trackerIds: preview.trackerIds, afterId, lastId: null };
+      const ids: IdRange = { afterId, lastId: null };
       for (const { id, deletedAt } of theirs) {
         if (id <= afterId) throw refusal('corrupt');
         afterId = id;
         if (type === 'tracker' && deletedAt === null) preview.trackerIds.push(id);
       }
-      if (part !== parts.at(-1)) stretch.lastId = afterId;
-      for await (const { range, plans } of compareStretch(device.store, stretch)) {
-        noteSteps(preview, { ...range, type, part, changes: 0, lacked: 0, newer: 0 }, plans);
+      if (part !== parts.at(-1)) ids.lastId = afterId;
+      for (const range of await store.read(({ sql }) => splitIdRange(sql, type, ids, RECORDS_PER_BATCH))) {
+        const inBackup = { ...range, type, theirs, trackerIds: preview.trackerIds };
+        const plans = await store.read((reader) => compareRange(reader, store.deviceId, inBackup));
+        if (plans.length > 0) addDifference(preview, { ...range, type, part, changes: 0, newer: 0 }, plans);
         advance(0);
       }
     }

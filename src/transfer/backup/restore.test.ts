@@ -17,7 +17,6 @@ import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
 import { syncEach, temporaryDirectory, twoDevices } from '../../../test/support/sync-devices';
 import { BACKED_UP_SHELVES } from './format';
-import { settleRestore } from './journal';
 import { StalePreview } from './restore';
 import { listSafetyBackups } from './safety';
 
@@ -235,12 +234,12 @@ describe('nothing is left half done', () => {
     const [path, crashed] = [join(temporaryDirectory(), 'live.db'), join(temporaryDirectory(), 'crashed.db')];
     const fresh = await emptyDevice({ driver: sqliteDriver(path) });
     await fresh.apply(await fresh.preview((await fullBackup()).backup), 'keep', () => {
-      for (const end of ['', '-journal']) if (existsSync(path + end)) copyFileSync(path + end, crashed + end);
+      for (const end of ['', '-journal', '-wal']) if (existsSync(path + end)) copyFileSync(path + end, crashed + end);
     });
 
     const restarted = withBackups({ store: await openStore({ driver: sqliteDriver(crashed) }), media: fresh.media });
     expect(await restarted.media.list()).toHaveLength(2);
-    await settleRestore(restarted);
+    await restarted.job.settle();
     expect([Object.values(await restarted.versions()).flat(), await restarted.media.list()]).toEqual([[], []]);
   });
 

@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { countVersions } from '@/db/repos/backup';
-import { isAnyReplaced } from '@/db/repos/replaced';
+import { isAnyReplaced } from '@/db/repos/jobs';
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
 import { pageVersions } from '@/db/repos/versions';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
@@ -119,7 +119,7 @@ export async function writeBackup(
     const pageAfter = (id: string): Promise<TypedVersion[]> =>
       store.read(async ({ sql }) => {
         // What a restore has changed so far is held, and would be missing from the backup.
-        if (await isAnyReplaced(sql)) throw refusal('restoring');
+        if (await isAnyReplaced(sql, 'restore')) throw refusal('restoring');
         return (await pageVersions(sql, storedType, id, RECORDS_PER_BATCH)).map((version) => ({ storedType, version }));
       });
     for (let page = await pageAfter(''); page.length > 0;) {

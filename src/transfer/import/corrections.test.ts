@@ -5,7 +5,7 @@ import { editTracker } from '@/actions/trackers';
 
 import { entryLines, importAfresh, importInto } from '../../../test/support/importing';
 import { act } from '../../../test/support/store';
-import { redoImport, undoImport } from './job';
+import { redoImport, undoImport } from './undo';
 
 const sheet = (...rows) => ['Date,Fuel', ...rows.map((row) => `2025-01-${row}`)].join('\n');
 const FIRST = sheet('01,41', '08,42', '15,43', '22,44', '29,45');

@@ -1,109 +1,102 @@
-import { pageImported, type Imported } from '@/db/repos/imports';
+import { readImportKeys } from '@/db/repos/imports';
 import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { optionOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
 
-import { timeInKey, valueInKey, type ListedEntry } from './entry-list';
-import { isUnclaimed } from './known';
+import { parseImportKey, type FileEntry } from './entries';
 import { MAX_CORRECTIONS } from './limits';
-import type { Marks } from './marks';
-import { additionsOf, type Outcome, type Plan } from './outcome';
+import type { Outcome, Plan } from './outcome';
 import type { Target } from './targets';
 
-/** A row that was edited in the file since it brought this entry. */
+/** A row that was edited in the file after this entry was imported from it. */
 export interface Correction {
-  row: ListedEntry;
+  row: FileEntry;
   entry: Entry;
   of: 'value' | 'time';
 }
 
-/** An imported entry that no row of the file has claimed. */
-interface Rowless extends Imported {
-  target: Target;
+/** An imported entry that matches no row of the file. */
+interface Unmatched extends Pick<FileEntry, 'target' | 'keyTime' | 'fingerprint'> {
+  id: string;
   pair?: Pick<Correction, 'row' | 'of'>;
 }
 
 interface Search {
   store: Store;
   plan: Plan;
-  claimed: Marks;
-  rest(): Promise<void>;
+  matchedIds: ReadonlySet<string>;
 }
 
-/** Past this share of entries that the file can't account for, some other file feeds the tracker too. */
-const MOST_UNEXPLAINED = 0.05;
+/** If more than this share of a tracker's imported entries have no row, they probably came from another file. */
+const MAX_UNEXPLAINED = 0.05;
 
-/** None, if there are more than `most`. */
-async function findRowless({ store, plan, claimed, rest }: Search, target: Target, most: number): Promise<Rowless[]> {
-  // An export of the last so many days drops its oldest rows.
-  const oldest = timeInKey(plan.outcomes.get(target)!.firstKey!);
-  const rowless: Rowless[] = [];
-  for (const trackerId of target.tracker.memberIds) {
-    let page: Imported[] = [];
-    do {
-      page = await store.read((reader) => pageImported(reader, trackerId, page.at(-1)));
-      for (const entry of page)
-        if (isUnclaimed(claimed, entry) && timeInKey(entry.key) >= oldest) rowless.push({ ...entry, target });
-      if (rowless.length > most) return [];
-      await rest();
-    } while (page.length > 0);
-  }
-  return rowless;
+async function findUnmatched({ store, plan, matchedIds }: Search, target: Target): Promise<Unmatched[]> {
+  const imported = await store.read((reader) => readImportKeys(reader, target.tracker));
+  // An export that covers only recent days drops its oldest rows, so older entries are not expected to match.
+  const oldest = plan.outcomes.get(target)!.oldestRow!;
+  return imported
+    .filter(({ id }) => !matchedIds.has(id))
+    .map(({ id, key }) => ({ id, target, ...parseImportKey(key) }))
+    .filter(({ keyTime }) => keyTime >= oldest.keyTime);
 }
 
-/** Gives an entry the only new row of its time, or the nearest new row of its value. */
-async function pairUp({ plan, rest }: Search, rowless: readonly Rowless[], of: Correction['of']): Promise<void> {
-  const unchanged = ({ target, key }: Rowless | ListedEntry): string =>
-    `${of === 'value' ? timeInKey(key) : valueInKey(key)} ${target.profile.series.id}`;
+/** Pairs each entry with the only new row at its time, or with the nearest new row of its value. */
+function pairUp(additions: readonly FileEntry[], unmatched: readonly Unmatched[], of: Correction['of']): void {
+  const unchanged = ({ target, keyTime, fingerprint }: Unmatched | FileEntry): string =>
+    `${of === 'value' ? keyTime : fingerprint} ${target.profile.series.id}`;
   const unpaired = groupBy(
-    rowless.filter(({ pair }) => !pair),
+    unmatched.filter(({ pair }) => !pair),
     unchanged,
   );
   if (unpaired.size === 0) return;
 
-  const taken = new Set(rowless.map(({ pair }) => pair?.row.place));
-  for await (const rows of additionsOf(plan)) {
-    for (const row of rows.filter(({ place }) => !taken.has(place))) {
-      const [entry, rival] = unpaired.get(unchanged(row)) ?? [];
-      if (!entry || rival) continue;
-      const distanceOf = ({ key }: ListedEntry): number => Math.abs(timeInKey(key) - timeInKey(entry.key));
-      if (entry.pair && of === 'value') {
-        entry.pair = undefined;
-        unpaired.delete(unchanged(row));
-      } else if (!entry.pair || distanceOf(row) < distanceOf(entry.pair.row)) entry.pair = { row, of };
-    }
-    await rest();
+  const taken = new Set(unmatched.map(({ pair }) => pair?.row));
+  for (const row of additions) {
+    const [entry, rival] = unpaired.get(unchanged(row)) ?? [];
+    if (!entry || rival || taken.has(row)) continue;
+    const distanceOf = ({ keyTime }: FileEntry): number => Math.abs(keyTime - entry.keyTime);
+    if (entry.pair && of === 'value') {
+      entry.pair = undefined;
+      unpaired.delete(unchanged(row));
+    } else if (!entry.pair || distanceOf(row) < distanceOf(entry.pair.row)) entry.pair = { row, of };
   }
 }
 
-function isMade({ row, entry, of }: Correction): boolean {
+function isAlreadyMade({ row, entry, of }: Correction): boolean {
   const value = optionOf(row.target.tracker, entry.optionId)?.label ?? entry.value ?? entry.color ?? entry.text;
   return of === 'time' ? entry.at === row.at : value === row.value;
 }
 
-async function takePairs({ store, plan }: Search, outcome: Outcome, rowless: readonly Rowless[]): Promise<void> {
-  const pairs = new Map(rowless.flatMap(({ id, pair }) => (pair ? [[id, pair]] : [])));
-  if (pairs.size > outcome.known || rowless.length - pairs.size > outcome.known * MOST_UNEXPLAINED) return;
-  for (const entry of await store.read(({ sql }) => readRecords(sql, 'entry', [...pairs.keys()]))) {
-    const correction = { entry, ...pairs.get(entry.id)! };
-    plan.leftOut.add(correction.row.place);
-    outcome.added--;
-    if (isMade(correction)) outcome.known++;
-    else plan.corrections.push(correction);
-  }
+/** Returns no corrections where too much of the file differs for it to be the one that was imported before. */
+async function confirmPairs(store: Store, { known }: Outcome, unmatched: readonly Unmatched[]): Promise<Correction[]> {
+  const pairs = new Map(unmatched.flatMap(({ id, pair }) => (pair ? [[id, pair]] : [])));
+  if (pairs.size > known || unmatched.length - pairs.size > known * MAX_UNEXPLAINED) return [];
+  const entries = await store.read(({ sql }) => readRecords(sql, 'entry', [...pairs.keys()]));
+  return entries.map((entry) => ({ entry, ...pairs.get(entry.id)! }));
 }
 
-/** Takes rows that correct earlier ones out of what a plan adds, where they would count twice. */
+/** Moves the rows that correct earlier ones from a plan's additions to its corrections. */
 export async function findCorrections(search: Search): Promise<void> {
-  const { outcomes, corrections } = search.plan;
-  const rowless: Rowless[] = [];
-  for (const [target, { known, added }] of outcomes)
-    if (known > 0 && added > 0) rowless.push(...(await findRowless(search, target, MAX_CORRECTIONS - rowless.length)));
-  await pairUp(search, rowless, 'value');
-  await pairUp(search, rowless, 'time');
-  for (const [target, ofTarget] of groupBy(rowless, (entry) => entry.target))
-    await takePairs(search, outcomes.get(target)!, ofTarget);
-  corrections.sort((a, b) => a.row.line - b.row.line);
+  const { store, plan } = search;
+  const unmatched: Unmatched[] = [];
+  for (const [target, { known, added }] of plan.outcomes) {
+    const found = known > 0 && added > 0 ? await findUnmatched(search, target) : [];
+    if (unmatched.length + found.length <= MAX_CORRECTIONS) unmatched.push(...found);
+  }
+  pairUp(plan.additions, unmatched, 'value');
+  pairUp(plan.additions, unmatched, 'time');
+
+  const correcting = new Set<FileEntry>();
+  for (const [outcome, ofTarget] of groupBy(unmatched, ({ target }) => plan.outcomes.get(target)!)) {
+    for (const correction of await confirmPairs(store, outcome, ofTarget)) {
+      correcting.add(correction.row);
+      outcome.added--;
+      if (isAlreadyMade(correction)) outcome.known++;
+      else plan.corrections.push(correction);
+    }
+  }
+  plan.additions = plan.additions.filter((row) => !correcting.has(row));
+  plan.corrections.sort((a, b) => a.row.line - b.row.line);
 }

@@ -21,7 +21,7 @@ export interface Layout {
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const ROWS_SAMPLED = 100;
-export const CHARACTERS_SAMPLED = 200_000;
+const CHARACTERS_SAMPLED = 200_000;
 
 const filled = ({ cells }: Row): number => cells.filter(Boolean).length;
 const hasNumbers = ({ cells }: Row): boolean => cells.some((cell) => /^-?[\d.,]+$/.test(cell));

@@ -14,7 +14,6 @@ import {
   MEGABYTE,
 } from './limits';
 import { openImportFile } from './open';
-import { countAdded } from './outcome';
 
 const LOOP = zipSync(
   {
@@ -67,7 +66,7 @@ test('a damaged file is refused in words, or writes exactly what its preview pro
     const result = await importAfresh(Uint8Array.from(bytes)).catch((error) => error);
     if (result instanceof Problem) expect(result.key).toMatch(/^importing\.problem\./);
     else if (result instanceof Error) throw result;
-    else expect(result.entries).toHaveLength(countAdded(result.plan));
+    else expect(result.entries).toHaveLength(result.plan.additions.length);
   });
   await fc.assert(property, { seed: 9, numRuns: 200 });
 });

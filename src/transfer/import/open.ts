@@ -3,19 +3,17 @@ import { strToU8 } from 'fflate';
 import type { DecimalMark } from '@/lib/numbers/read';
 import { Problem, type Translate } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
-import { unwatched } from '@/transfer/progress';
 
 import { headerKey } from './columns';
-import { CHARACTERS_SAMPLED, findLayout } from './layout';
+import { findLayout } from './layout';
 import { MAX_ENTRIES, MAX_FILE_MEGABYTES, MAX_ZIP_MEGABYTES, MEGABYTE } from './limits';
-import { pacer } from './pace';
 import { readDaylio } from './readers/daylio';
 import { readLong, readOwnExport, readTrackAndGraph } from './readers/long';
 import { openLoop } from './readers/loop';
 import { onlyData, type TableReader } from './readers/table';
 import { readWide } from './readers/wide';
-import { countOf, rowReader, type Parser } from './rows';
-import { inMemory, openText, type Bytes, type Text } from './text';
+import { countOf, readRows, type Parser } from './rows';
+import { decodeText } from './text';
 import type { Column, Format, ImportFile, Role } from './types';
 
 /** Each app is known by headers that only it writes. */
@@ -24,9 +22,6 @@ const APPS: { format: Format; headers: string[]; reader: TableReader }[] = [
   { format: 'trackAndGraph', headers: ['featurename', 'timestamp', 'value'], reader: readTrackAndGraph },
   { format: 'daylio', headers: ['fulldate', 'mood', 'activities'], reader: readDaylio },
 ];
-
-/** A sheet of a usual size is read once, so that its preview outlasts its being saved again or moved. */
-const MOST_BYTES_HELD = 8 * MEGABYTE;
 
 const LIKELY_MARKS: Record<string, DecimalMark | undefined> = { ',': '.', ';': ',' };
 
@@ -45,24 +40,12 @@ const readSheet: TableReader = (columns, t) => {
   return (row) => [...long(row), ...wide(row)];
 };
 
-/** The start of a text, once it is known to have no more lines than an import takes. */
-async function startOf(text: Text): Promise<string> {
-  const pace = pacer(unwatched);
-  let [start, lines] = ['', 0];
-  for await (const piece of text()) {
-    if (start.length < CHARACTERS_SAMPLED) start += piece.text;
-    lines += countOf('\n', piece.text);
-    // Leaves room for blank lines and notes of several. Entries are counted exactly as they are read.
-    if (lines > 2 * MAX_ENTRIES) throw new Problem('importing.problem.tooManyRows', { max: MAX_ENTRIES });
-    await pace(piece.share);
-  }
-  return start;
-}
-
-async function openTable(parser: Parser, text: Text, t: Translate): Promise<ImportFile> {
-  const start = await startOf(text);
-  if (!/\S/.test(start)) throw new Problem('importing.problem.empty');
-  const layout = findLayout(parser, start);
+function openTable(parser: Parser, text: string, t: Translate): ImportFile {
+  if (!/\S/.test(text)) throw new Problem('importing.problem.empty');
+  const lines = countOf('\n', text) + 1;
+  // Doubling allows for blank lines and notes of several lines. Entries are counted exactly as they are read.
+  if (lines > 2 * MAX_ENTRIES) throw new Problem('importing.problem.tooManyRows', { max: MAX_ENTRIES });
+  const layout = findLayout(parser, text);
   if (has(layout.columns, 'tracker') && !has(layout.columns, 'value')) throw new Problem('importing.problem.noValues');
   if (!layout.columns.some(({ example }) => example)) throw new Problem('importing.problem.noRows');
   const keys = layout.columns.map(({ header }) => headerKey(header));
@@ -71,31 +54,29 @@ async function openTable(parser: Parser, text: Text, t: Translate): Promise<Impo
     format: app?.format ?? (has(layout.columns, 'tracker') ? 'long' : 'wide'),
     columns: app ? [] : layout.columns,
     likelyMark: LIKELY_MARKS[layout.delimiter],
-    async *read(chosen) {
+    *read(chosen) {
       const columns = app ? layout.columns : chosen;
       const readRow = onlyData(layout, columns, (app?.reader ?? readSheet)(columns, t));
-      const rowsIn = rowReader(parser, layout.delimiter);
-      for await (const { text: more, share } of text())
-        for (const rows of rowsIn(more, share === 1)) yield { items: rows.flatMap(readRow), share };
+      for (const rows of readRows(parser, text, layout.delimiter))
+        yield { items: rows.flatMap(readRow), share: rows[0].line / lines };
     },
   };
 }
 
-const explained = ({ size, read }: IncomingFile): Bytes => ({
-  size,
-  read: (start, end) =>
-    read(start, end).catch((cause: unknown) => {
-      throw new Problem('importing.problem.unreadable', undefined, { cause });
-    }),
-});
+const isZip = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
 
-/** Opens a file, or cells pasted from a spreadsheet. What can't be imported at all is thrown as a `Problem`. */
+async function readWithinLimit(file: IncomingFile): Promise<Uint8Array> {
+  const unreadable = (cause: unknown): never => {
+    throw new Problem('importing.problem.unreadable', undefined, { cause });
+  };
+  const max = isZip(await file.read(0, 4).catch(unreadable)) ? MAX_ZIP_MEGABYTES : MAX_FILE_MEGABYTES;
+  if (file.size > max * MEGABYTE) throw new Problem('importing.problem.tooLarge', { max });
+  return file.read().catch(unreadable);
+}
+
+/** Opens a file, or cells pasted from a spreadsheet. It throws a `Problem` if nothing in it can be imported. */
 export async function openImportFile(input: IncomingFile | string, t: Translate): Promise<ImportFile> {
   const { Papa } = await import('./libraries');
-  const file = typeof input === 'string' ? inMemory(strToU8(input)) : explained(input);
-  const isZip = String.fromCharCode(...(await file.read(0, 4))) === 'PK\x03\x04';
-  const max = isZip ? MAX_ZIP_MEGABYTES : MAX_FILE_MEGABYTES;
-  if (file.size > max * MEGABYTE) throw new Problem('importing.problem.tooLarge', { max });
-  if (isZip) return openLoop(await file.read(), Papa);
-  return openTable(Papa, await openText(file.size > MOST_BYTES_HELD ? file : inMemory(await file.read())), t);
+  const bytes = typeof input === 'string' ? strToU8(input) : await readWithinLimit(input);
+  return isZip(bytes) ? openLoop(bytes, Papa) : openTable(Papa, await decodeText(bytes), t);
 }

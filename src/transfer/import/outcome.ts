@@ -1,5 +1,3 @@
-import { sum } from 'd3-array';
-
 import type { DecimalMark } from '@/lib/numbers/read';
 import type { DayRange } from '@/lib/time/days';
 import type { UnitChoice } from '@/lib/units/custom';
@@ -7,9 +5,8 @@ import type { UnitChoice } from '@/lib/units/custom';
 import type { Settled } from './conventions';
 import type { Correction } from './corrections';
 import type { DayOrder } from './dates';
-import type { EntryList, ListedEntry } from './entry-list';
+import type { FileEntry } from './entries';
 import { MAX_LISTED_ROWS } from './limits';
-import type { Marks } from './marks';
 import type { Target } from './targets';
 import type { BadRow } from './types';
 
@@ -20,8 +17,7 @@ export class Outcome {
   /** Rows of a new tracker that the free version has no room for. */
   refused = 0;
   days: DayRange | null = null;
-  /** The key of the oldest row. */
-  firstKey?: string;
+  oldestRow?: FileEntry;
   /** The tracker that holds the latest of the known rows. */
   knownOn?: string;
   /** The key of the oldest known row whose number names no unit. */
@@ -45,19 +41,13 @@ export class BadRows {
 /** All that an import would do. Making one changes nothing of the user's. */
 export interface Plan {
   outcomes: Map<Target, Outcome>;
-  list: EntryList;
-  /** The places in `list` of the rows that are known, out of range, or corrections. */
-  leftOut: Marks;
+  /** The entries to add, oldest first. */
+  additions: FileEntry[];
   corrections: Correction[];
   badRows: BadRows;
   dayOrder: Settled<DayOrder>;
   decimalMark: Settled<DecimalMark>;
 }
 
-export const countAdded = ({ outcomes }: Plan): number => sum(outcomes.values(), ({ added }) => added);
-
 /** How many entries a plan adds or corrects. */
-export const countWritten = (plan: Plan): number => countAdded(plan) + plan.corrections.length;
-
-export const additionsOf = ({ list, leftOut, outcomes }: Plan): AsyncGenerator<ListedEntry[]> =>
-  list.batches(({ place, target }) => !leftOut.has(place) && outcomes.get(target)!.refused === 0);
+export const countWritten = (plan: Plan): number => plan.additions.length + plan.corrections.length;

@@ -14,7 +14,7 @@ export interface Row {
   broken?: boolean;
 }
 
-/** In characters. It holds the longest note several times over. */
+/** How many characters are parsed at once. The longest note fits several times over. */
 const WIDEST_WINDOW = 1 << 16;
 
 export function countOf(character: string, text: string): number {
@@ -23,17 +23,17 @@ export function countOf(character: string, text: string): number {
   return count;
 }
 
-/**
- * Takes a text piece by piece, and gives the rows that aren't blank, a window at a time. A stray quote spoils only its
- * own line.
- */
-export function rowReader(parser: Parser, delimiter: string): (more: string, isLast: boolean) => Generator<Row[]> {
+/** Yields the rows that aren't blank, a window of the text at a time. A stray quote spoils only its own line. */
+export function* readRows(parser: Parser, text: string, delimiter: string): Generator<Row[]> {
   const spaceBeforeQuote = new RegExp(`[${delimiter}] +(?="[^"])`, 'g');
-  let [text, start, line, window] = ['', 0, 1, WIDEST_WINDOW];
+  let [start, line, window] = [0, 1, WIDEST_WINDOW];
   const lineEnd = (from: number): number => (text.indexOf('\n', from) + 1 || text.length + 1) - 1;
 
-  function readWindow(): Row[] {
+  while (start < text.length) {
     const end = lineEnd(start + window);
+    const lastLineStart = text.lastIndexOf('\n', end - 1) + 1;
+    if (end - lastLineStart > MAX_LINE_LENGTH)
+      throw new Problem('importing.problem.longLine', { max: MAX_LINE_LENGTH });
     const piece = text.slice(start, end);
     const quoted = piece.includes('"');
     const { data, errors } = parser.parse<string[]>(quoted ? piece.replace(spaceBeforeQuote, delimiter) : piece, {
@@ -60,18 +60,6 @@ export function rowReader(parser: Parser, delimiter: string): (more: string, isL
       // Starting small again keeps a file full of stray quotes from being parsed once for each of them.
       window = 1;
     } else window = Math.min(WIDEST_WINDOW, 4 * Math.max(window, piece.length));
-    return rows;
+    if (rows.length > 0) yield rows;
   }
-
-  return function* (more, isLast) {
-    [text, start] = [text.slice(start) + more, 0];
-    const lastLineEnd = text.lastIndexOf('\n');
-    if (text.length - lastLineEnd > MAX_LINE_LENGTH)
-      throw new Problem('importing.problem.longLine', { max: MAX_LINE_LENGTH });
-    // A window that would reach past the whole lines waits for the next piece.
-    while (start < (isLast ? text.length : lastLineEnd - WIDEST_WINDOW)) yield readWindow();
-  };
 }
-
-export const readRows = (parser: Parser, text: string, delimiter: string): Generator<Row[]> =>
-  rowReader(parser, delimiter)(text, true);

@@ -69,7 +69,7 @@ test.each([
 
 test('a time keeps its own offset, and otherwise takes the one in force here that day', async () => {
   const { plan } = await importAfresh('date,Water\n2025-01-10 08:00,1\n2025-07-10 08:00,1\n2025-08-10 08:00+0530,1');
-  expect((await plan.list.batches().next()).value.map(({ utcOffset }) => utcOffset)).toEqual([-300, -240, 330]);
+  expect(plan.additions.map(({ utcOffset }) => utcOffset)).toEqual([-300, -240, 330]);
 });
 
 test.each([

@@ -138,7 +138,7 @@ export async function surveyFile(
   const profiles = new Map<string, Profile>();
   const dayOrder: Evidence<DayOrder> = { votes: { dmy: 0, mdy: 0 } };
   let [count, lastDate] = [0, ''];
-  for await (const { items, share } of importFile.read(columns)) {
+  for (const { items, share } of importFile.read(columns)) {
     for (const item of items) {
       if ('reason' in item) continue;
       let profile = profiles.get(item.series.id);

@@ -69,5 +69,5 @@ export interface ImportFile {
   columns: Column[];
   /** The decimal mark that goes with the file's separator. */
   likelyMark?: DecimalMark;
-  read(columns: readonly Column[]): AsyncIterable<Chunk>;
+  read(columns: readonly Column[]): Iterable<Chunk>;
 }

@@ -7,7 +7,7 @@ import { Problem } from '@/lib/text/problem';
 import { headerKey } from '../columns';
 import { MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../limits';
 import { readRows, type Parser, type Row } from '../rows';
-import { wholeText } from '../text';
+import { decodeText } from '../text';
 import type { ImportFile, Series } from '../types';
 import { itemMaker } from './table';
 
@@ -60,7 +60,7 @@ function valueOf(written: string, measured: boolean): string {
 
 export async function openLoop(bytes: Uint8Array, parser: Parser): Promise<ImportFile> {
   const files = await Promise.all(
-    Object.entries(unpack(bytes)).map(async ([name, content]) => [name, await wholeText(content)]),
+    Object.entries(unpack(bytes)).map(async ([name, content]) => [name, await decodeText(content)]),
   );
   const list = files.find(([name]) => HABITS.test(name));
   if (!list) throw new Problem('importing.problem.otherZip');
@@ -95,7 +95,7 @@ export async function openLoop(bytes: Uint8Array, parser: Parser): Promise<Impor
   return {
     format: 'loop',
     columns: [],
-    async *read() {
+    *read() {
       for (const [place, { series, text, measured, unit }] of habits.entries()) {
         for (const rows of readRows(parser, text, ',')) {
           const items = rows.filter(isEntry).map((row) => {

@@ -1,52 +1,59 @@
-import { readLastEntryNumber } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
+import { inBatches } from '@/lib/collections';
 import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
 import type { Message } from '@/lib/text/problem';
 import { dayOf } from '@/lib/time/days';
+import { RECORDS_PER_BATCH } from '@/sync/limits';
 import type { Progress } from '@/transfer/progress';
 
 import { findCorrections } from './corrections';
-import type { ListedEntry } from './entry-list';
+import { importKey, type FileEntry } from './entries';
 import type { ImportContext } from './guess';
 import { findKnown } from './known';
-import { Marks } from './marks';
 import type { Outcome, Plan } from './outcome';
 import { pacer } from './pace';
 import { isBare } from './targets';
 
-function rangeProblem({ target, value, unit }: ListedEntry, { catalog, locale }: ImportContext): Message | undefined {
+function rangeProblem({ target, value, unit }: FileEntry, { catalog, locale }: ImportContext): Message | undefined {
   const { tracker } = target;
   if (typeof value !== 'number' || !(tracker.min || tracker.max || tracker.kind === 'rating')) return undefined;
   return valueProblem(catalog, tracker, { ...NO_VALUE, value, unitId: unit.unitId }, locale);
 }
 
-function noteKnown(outcome: Outcome, row: ListedEntry, trackerId: string): void {
+function noteKnown(outcome: Outcome, row: FileEntry, trackerId: string): void {
   outcome.known++;
   outcome.knownOn = trackerId;
-  if (isBare(row)) outcome.knownBare ??= row.key;
+  if (isBare(row)) outcome.knownBare ??= importKey(row);
 }
 
-function noteNew(outcome: Outcome, { target, value, unit }: ListedEntry): void {
+function noteNew(plan: Plan, outcome: Outcome, row: FileEntry): void {
+  const { target, value, unit } = row;
+  plan.additions.push(row);
   outcome.added++;
   if (target.tracker.kind === 'choice') outcome.labels.set(String(value), (outcome.labels.get(String(value)) ?? 0) + 1);
   if (unit.newUnit) outcome.newUnits.add(unit);
 }
 
-/** Keeps the entries that are new and within their tracker's range, which binds only new ones. */
-export async function keepNew(plan: Plan, store: Store, context: ImportContext, progress: Progress): Promise<void> {
+/** Adds to the plan the entries that the user doesn't have yet and that are within their tracker's range. */
+export async function keepNew(
+  plan: Plan,
+  entries: readonly FileEntry[],
+  store: Store,
+  context: ImportContext,
+  progress: Progress,
+): Promise<void> {
   const pace = pacer(progress);
-  const claimed = new Marks(await store.read(readLastEntryNumber));
+  const matchedIds = new Set<string>();
   let done = 0;
-  for await (const rows of plan.list.batches()) {
-    const known = await store.read((reader) => findKnown(reader, rows, context.format, claimed));
+  for (const rows of inBatches(entries, RECORDS_PER_BATCH)) {
+    const known = await store.read((reader) => findKnown(reader, rows, context.format, matchedIds));
     for (const row of rows) {
       const outcome = plan.outcomes.get(row.target)!;
       const knownOn = known.get(row);
       const reason = knownOn ? undefined : rangeProblem(row, context);
-      outcome.firstKey ??= row.key;
-      if (knownOn || reason) plan.leftOut.add(row.place);
+      outcome.oldestRow ??= row;
       if (reason) {
         plan.badRows.add({ line: row.line, reason, tracker: row.target.profile.series.name });
         continue;
@@ -54,26 +61,22 @@ export async function keepNew(plan: Plan, store: Store, context: ImportContext, 
       const day = dayOf(row, context.catalog.dayStart);
       outcome.days = { from: Math.min(outcome.days?.from ?? day, day), to: Math.max(outcome.days?.to ?? day, day) };
       if (knownOn) noteKnown(outcome, row, knownOn);
-      else noteNew(outcome, row);
+      else noteNew(plan, outcome, row);
     }
-    await pace((done += rows.length) / plan.list.size);
+    await pace((done += rows.length) / entries.length);
   }
-  await findCorrections({ store, plan, claimed, rest: () => pace(1) });
+  await findCorrections({ store, plan, matchedIds });
 }
 
 /** New trackers take the free slots in the file's order. One with nothing to add takes none. */
-export async function applyTrackerLimit(plan: Plan, catalog: Catalog, progress: Progress): Promise<void> {
+export function applyTrackerLimit(plan: Plan, catalog: Catalog): void {
   const made = [...plan.outcomes].filter(([{ isNew }, { added }]) => isNew && added > 0);
   const refused = new Map(made.slice(freeTrackerSlots(catalog)));
   if (refused.size === 0) return;
   for (const outcome of refused.values()) Object.assign(outcome, { added: 0, refused: outcome.added });
 
-  const pace = pacer(progress);
   const reason: Message = { key: 'importing.row.pastLimit', params: { limit: FREE_TRACKER_LIMIT } };
-  for await (const rows of plan.list.batches()) {
-    for (const { place, line, target } of rows)
-      if (refused.has(target) && !plan.leftOut.has(place))
-        plan.badRows.add({ line, reason, tracker: target.tracker.name });
-    await pace(1);
-  }
+  for (const { line, target } of plan.additions)
+    if (refused.has(target)) plan.badRows.add({ line, reason, tracker: target.tracker.name });
+  plan.additions = plan.additions.filter(({ target }) => !refused.has(target));
 }

@@ -7,10 +7,11 @@ import { countOutbox } from '@/db/repos/outbox';
 import { Cancelled } from '@/transfer/progress';
 
 import { FakeClock } from '../../../test/fakes/clock';
-import { entryLines, importInto, planFor } from '../../../test/support/importing';
+import { entryLines, importInto, importJob, planFor } from '../../../test/support/importing';
 import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
-import { redoImport, runImport, settleImport, undoImport } from './job';
+import { runImport } from './run';
+import { redoImport, undoImport } from './undo';
 
 const SMALL = 'tracker,timestamp,value\nWater,2025-01-20 08:00,2\nWater,2025-01-20 08:00,2\nWater,2025-01-21 08:00,3';
 const LARGE = [
@@ -104,14 +105,14 @@ test('rows past the tracker limit are listed, and leaving a column out or remapp
 test('sync sees nothing of an import until it is complete', async () => {
   const store = await openStore();
   const seen = [];
-  await runImport(store, await planFor(store, LARGE), () => seen.push(waitingToSync(store)));
+  await runImport(importJob(store), await planFor(store, LARGE), () => seen.push(waitingToSync(store)));
   expect(await Promise.all(seen)).toEqual([0, 0, 0]);
   expect([await waitingToSync(store), await localKeys(store)]).toEqual([5005, [{ key: 'deviceId' }]]);
 });
 
 test('a cancel leaves no trace', async () => {
   const store = await openStore();
-  const running = runImport(store, await planFor(store, LARGE), () => {
+  const running = runImport(importJob(store), await planFor(store, LARGE), () => {
     throw new Cancelled();
   });
   await expect(running).rejects.toThrow(Cancelled);
@@ -128,16 +129,16 @@ test('the start after a crash takes the import back, but keeps what was logged m
       void act(crashing, logEntry, { trackerId: crashing.catalog.trackers[0].id, value: 7 });
       crashed(crashing.close());
     };
-    void runImport(crashing, plan, logAndCrash);
+    void runImport(importJob(crashing), plan, logAndCrash);
   });
 
   const store = await openStore({ driver });
   expect(await rowsIn(store, 'entries')).toEqual([2001]);
-  expect(await settleImport(store)).toBe(true);
+  expect(await importJob(store).settle()).toBe(true);
   expect(await entryLines(store)).toEqual(['Knitting | 2026-10-28 12:00 | 7 rows']);
   expect(await everyRow(store)).toEqual([1, 1, 0, 1, 1, 3]);
   expect(await waitingToSync(store)).toBe(3);
-  expect(await settleImport(store)).toBe(false);
+  expect(await importJob(store).settle()).toBe(false);
 });
 
 test('undo spares what was logged since, redo brings the rest back, and an undone file imports again', async () => {

@@ -1,4 +1,5 @@
 import { readErasures } from '@/db/repos/sync-leftovers';
+import { serialQueue } from '@/lib/async/serial-queue';
 import { Problem } from '@/lib/text/problem';
 import { dayOf, MINUTE, momentNow } from '@/lib/time/days';
 import { FolderFailure, type SyncFolder } from '@/platform/sync-folder/types';
@@ -8,8 +9,7 @@ import type { SyncState } from '@/sync/status';
 
 import { keepDailyBackups } from './daily';
 import type { BackupDevice } from './format';
-import { settleRestore } from './journal';
-import { dropUnfinishedBackups, scrubSafetyBackups } from './safety';
+import { scrubSafetyBackups } from './safety';
 
 /** Lets the first screens, and whatever was just saved, go first. */
 const DELAY_MS = 5000;
@@ -20,8 +20,6 @@ interface Listeners {
   onKept(dailyFailed: boolean): void;
   /** Hears of failures that are not the folder's. */
   onFault(error: unknown): void;
-  /** An earlier run ended in mid-restore. */
-  onTakenBack(): void;
 }
 
 /** A device that is still reading the folder would write a backup that lacks most of the data. */
@@ -29,11 +27,11 @@ const isSettled = ({ checkedAt, failure, progress, arrivingFiles }: SyncState): 
   checkedAt !== null && !failure && !progress && arrivingFiles === 0;
 
 /** From now on, makes the daily backups and keeps erased content out of them and of the safety backups. */
-export async function keepBackups(
+export function scheduleBackups(
   device: BackupDevice,
   engine: Pick<SyncEngine, 'folder' | 'state' | 'subscribe'>,
-  { onKept, onFault, onTakenBack }: Listeners,
-): Promise<void> {
+  { onKept, onFault }: Listeners,
+): void {
   const { store } = device;
   let scrubbedAt = 0;
   let last: { folder: SyncFolder; occasion: string; failedAt: number | null } | undefined;
@@ -62,17 +60,15 @@ export async function keepBackups(
     report();
   }
 
-  let looking = Promise.resolve();
+  const enqueue = serialQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
   function lookSoon(): void {
     timer ??= setTimeout(() => {
       timer = undefined;
-      looking = looking.then(look).catch(onFault);
+      enqueue(look).catch(onFault);
     }, DELAY_MS);
   }
 
-  const settling = settleRestore(device).then((wasCutOff) => wasCutOff && onTakenBack());
-  await Promise.all([dropUnfinishedBackups(device), settling]).catch(onFault);
   store.subscribe(lookSoon);
   engine.subscribe(lookSoon);
   lookSoon();

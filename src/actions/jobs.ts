@@ -1,0 +1,26 @@
+import { keepReplaced, takeReplaced, type JobName } from '@/db/repos/jobs';
+import type { Held } from '@/db/repos/outbox';
+import type { Transaction } from '@/db/transaction';
+import { groupBy } from '@/lib/collections';
+import type { RecordType } from '@/lib/records';
+import { idsOf, type Replacement } from '@/lib/records/version';
+
+/** Writes a backup's versions, and keeps those that they replace in case the restore is rolled back. */
+export async function restoreVersions(tx: Transaction, type: RecordType, all: readonly Replacement[]): Promise<void> {
+  const versions = all.map(({ after }) => after);
+  await tx.merge(type, versions, { publish: true });
+  const replaced = all.flatMap(({ before, after }) => (before ? { before, replacedAt: after.updatedAt } : []));
+  if (replaced.length > 0) await keepReplaced(tx.sql, 'restore', { type, replaced });
+}
+
+/** Puts back one page of the versions that a job replaced, and returns its size. */
+export async function putBackReplaced(tx: Transaction, job: JobName): Promise<number> {
+  const page = await takeReplaced(tx.sql, job);
+  if (page) await tx.putBack(page.type, page.replaced);
+  return page?.replaced.length ?? 0;
+}
+
+/** Removes records that a job added. They need no tombstones, because no other device has seen them. */
+export async function discardHeld(tx: Transaction, held: readonly Omit<Held, 'seq'>[]): Promise<void> {
+  for (const [type, records] of groupBy(held, (record) => record.type)) await tx.discard(type, idsOf(records));
+}

@@ -1,0 +1,58 @@
+import type { Sql } from '@/db/driver';
+import type { Change } from '@/db/transaction';
+import type { RecordType } from '@/lib/records';
+import type { Version } from '@/lib/records/version';
+
+import { readLocal, removeLocal, writeLocal } from './local-state';
+
+export const JOB_NAMES = ['import', 'restore'] as const;
+export type JobName = (typeof JOB_NAMES)[number];
+
+/** What Undo needs to know about an import. Its entries' ids count up from `idStem`, so they are not listed. */
+export interface ImportReceipt {
+  idStem: string;
+  count: number;
+  /** The trackers, options and units that it created. */
+  made: readonly Pick<Change, 'type' | 'id'>[];
+  /** What it changed in existing entries. */
+  corrected: readonly Change[];
+}
+
+/** Stored while a job runs, so that the next start can finish it or roll it back. `media` lists the files it adds. */
+export type JobJournal = { stage: 'writing' | 'releasing'; media?: string[] } | ({ stage: 'undoing' } & ImportReceipt);
+
+export const readJournal = (sql: Sql, job: JobName): Promise<JobJournal | undefined> =>
+  readLocal(sql, `${job}.journal`);
+
+export const writeJournal = (sql: Sql, job: JobName, journal: JobJournal): Promise<void> =>
+  writeLocal(sql, `${job}.journal`, journal);
+
+export const removeJournal = (sql: Sql, job: JobName): Promise<void> => removeLocal(sql, `${job}.journal`);
+
+/** A version that an unfinished job has overwritten. */
+export interface Replaced {
+  before: Version;
+  /** The stamp of the version that took its place. */
+  replacedAt: number;
+}
+
+interface ReplacedPage {
+  type: RecordType;
+  replaced: Replaced[];
+}
+
+const anyPage = (job: JobName): string => `SELECT key FROM local_state WHERE key GLOB '${job}.replaced.*' LIMIT 1`;
+
+export const keepReplaced = (sql: Sql, job: JobName, page: ReplacedPage): Promise<void> =>
+  writeLocal(sql, `${job}.replaced.${page.type}.${page.replaced[0].before.id}`, page);
+
+export const isAnyReplaced = async (sql: Sql, job: JobName): Promise<boolean> =>
+  (await sql.all(anyPage(job))).length > 0;
+
+/** Removes one page of replaced versions and returns it. */
+export async function takeReplaced(sql: Sql, job: JobName): Promise<ReplacedPage | undefined> {
+  const [row] = await sql.all<{ value: string }>(
+    `DELETE FROM local_state WHERE key = (${anyPage(job)}) RETURNING value`,
+  );
+  return row && JSON.parse(row.value);
+}
