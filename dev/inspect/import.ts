@@ -11,7 +11,7 @@ import { sumOf } from '@/lib/stats/totals';
 import { Problem } from '@/lib/text/problem';
 import { ALL_DAYS, isoDate } from '@/lib/time/days';
 import { clock } from '@/platform/clock';
-import { describeBadRow, questionsOf } from '@/transfer/import/words';
+import { describeBadRow, questionsOf } from '@/transfer/import/describe';
 
 import { importInto } from '../../test/support/importing';
 import { act, openStore } from '../../test/support/store';

@@ -6,7 +6,7 @@ export interface Sql {
   run(sql: string, params?: readonly SqlValue[]): Promise<void>;
 }
 
-/** One open SQLite connection. The store is its only user, and lets nothing but reads overlap. */
+/** One open SQLite connection. Only the store uses it, and only reads ever overlap. */
 export interface Driver extends Sql {
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;
@@ -28,7 +28,7 @@ export async function inTransaction<Result>(driver: Driver, work: () => Promise<
   }
 }
 
-/** Lists travel as one JSON parameter, which costs one call however long they are. */
+/** A list is passed as one JSON parameter, so binding it costs one call however long it is. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 export const placeholders = (values: readonly unknown[]): string => values.map(() => '?').join(', ');

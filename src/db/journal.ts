@@ -1,22 +1,22 @@
 import type { Driver } from './driver';
 import type { VersionWriter } from './version-writer';
 
-// The write-ahead log makes a small commit one flush, but has every page written twice.
+// The write-ahead log commits a save with one flush, but it writes every page twice, which slows bulk jobs.
 const MODES = { saves: 'WAL', bulk: 'TRUNCATE' };
 export type Writes = keyof typeof MODES;
 
 const CHECKPOINT_DELAY_MS = 1000;
-/** About eight saves. The whole log is read at each start. */
+/** This is about eight saves. The log is kept short because SQLite reads all of it at each start. */
 const ROWS_PER_CHECKPOINT = 50;
 const LARGE_COMMIT_RECORDS = 1000;
 
 /**
- * Looks after the journal of a connection that was opened with a write-ahead log. None of it decides whether a write
- * is kept, so its failures are left for the next write to meet.
+ * Switches the journal mode and runs the checkpoints. Its failures are ignored, because they lose no data and the next
+ * write will report the same cause.
  */
 export class Journal {
   private writes: Writes = 'saves';
-  /** The last run may have left a long log. */
+  /** This starts low enough to force a checkpoint, because the last run may have left a long log. */
   private rowsAtCheckpoint = -Infinity;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -25,17 +25,17 @@ export class Journal {
     private readonly enqueue: (work: () => Promise<void>) => Promise<void>,
   ) {}
 
-  async tuneFor(writes: Writes): Promise<void> {
+  async setModeFor(writes: Writes): Promise<void> {
     if (writes === this.writes) return;
     this.writes = writes;
     await this.pragma(`journal_mode = ${MODES[writes]}`);
   }
 
-  async followCommit({ hasErased, changedCount }: VersionWriter): Promise<void> {
-    // Until a checkpoint, the log and the file behind it hold older pages, so erased content gets one at once.
+  async afterCommit({ hasErased, changedCount }: VersionWriter): Promise<void> {
+    // Erased content stays in the log and in the database file until a checkpoint, so one is run at once.
     if (hasErased) return this.pragma('wal_checkpoint(TRUNCATE)');
     if (this.writes === 'bulk') return;
-    // The log then starts over, so taking a job back on a full disk needs room for one batch only.
+    // A checkpoint lets SQLite reuse the log, so rolling back a job on a full disk needs room for only one batch.
     if (changedCount >= LARGE_COMMIT_RECORDS) return this.pragma('wal_checkpoint');
     this.timer ??= setTimeout(() => this.enqueue(() => this.checkpoint()).catch(() => undefined), CHECKPOINT_DELAY_MS);
   }

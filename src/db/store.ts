@@ -33,7 +33,7 @@ export interface Written<Result> {
 }
 
 export interface WriteOptions {
-  /** Sync and restore may bring more trackers than the free version makes. */
+  /** Skips the check of the free tracker limit, which sync and restore may exceed. */
   beyondLimit?: boolean;
   /** Keeps the written records from being published until the job of this name releases them. */
   heldBy?: string;
@@ -45,8 +45,8 @@ export type Batch = (tx: Transaction) => Promise<void>;
 const DEVICE_ID_LENGTH = 10;
 const BATCHES_PER_COMMIT = 10;
 
-/** Turns SQLite's failures into words for the user. */
-function explained(driver: Driver): Driver {
+/** Turns SQLite's errors into problems that can be shown to the user. */
+function withProblems(driver: Driver): Driver {
   const explain = async (cause: unknown): Promise<never> => {
     throw new Problem((await driver.isFull(cause)) ? 'storage.full' : 'storage.failed', undefined, { cause });
   };
@@ -58,7 +58,7 @@ function explained(driver: Driver): Driver {
   };
 }
 
-/** The only way to the database. Reads and writes take turns, so never call the store from inside one. */
+/** The only way to the database. Reads and writes share one queue, so calling the store from inside one deadlocks. */
 export class Store {
   private readonly queue = serialQueue();
   private waiting = 0;
@@ -81,7 +81,7 @@ export class Store {
   }
 
   static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
-    const driver = explained(connection);
+    const driver = withProblems(connection);
     await migrate(driver);
     let deviceId = await readLocal<string>(driver, 'deviceId');
     if (!deviceId) {
@@ -99,8 +99,8 @@ export class Store {
   /** Commits all of `work` or none of it. Memory changes only after the commit. */
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.enqueue(async () => {
-      // Not done as a long job ends, since a first sync is many of them in a row.
-      if (!this.isWritingBatches) await this.journal.tuneFor('saves');
+      // The first save switches the mode back. Doing it after each bulk job would slow a first sync, which runs many.
+      if (!this.isWritingBatches) await this.journal.setModeFor('saves');
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
@@ -111,7 +111,7 @@ export class Store {
       });
       this.catalog = tx.catalog;
       for (const follow of tx.afterCommit) follow();
-      await this.journal.followCommit(tx);
+      await this.journal.afterCommit(tx);
       if (tx.changedTypes.size > 0)
         this.commits.emit({
           types: tx.changedTypes,
@@ -125,8 +125,8 @@ export class Store {
   }
 
   /**
-   * Writes a long job. A commit costs as much as a batch, so batches share one, but only for as long as nothing else
-   * is waiting for its turn. A failure leaves the batches of the earlier commits in.
+   * Writes a long job. Commits are slow, so several batches share one unless other work is waiting in the queue. If a
+   * batch fails, earlier commits are kept.
    */
   async writeBatches(batches: readonly Batch[], options: WriteOptions = {}): Promise<void> {
     let next = 0;
@@ -137,7 +137,7 @@ export class Store {
     };
     this.longWrites++;
     try {
-      if (batches.length >= BATCHES_PER_COMMIT) await this.enqueue(() => this.journal.tuneFor('bulk'));
+      if (batches.length >= BATCHES_PER_COMMIT) await this.enqueue(() => this.journal.setModeFor('bulk'));
       while (next < batches.length) await this.write(writeSome, options);
     } finally {
       this.longWrites--;

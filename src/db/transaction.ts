@@ -34,7 +34,7 @@ export interface WriteContext {
   deviceId: string;
   newId(): string;
   locale(): Locale;
-  /** Writes what a transaction's logged entries set off, just before it commits. */
+  /** Runs the automations that the transaction's logged entries trigger, just before it commits. */
   followLogged?(tx: Transaction): Promise<void>;
 }
 
@@ -43,7 +43,7 @@ export class Transaction extends VersionWriter {
   readonly changes: Change[] = [];
   /** Entries that were just logged, as opposed to synced, imported or restored. Capture and automations follow these. */
   readonly logged: Entry[] = [];
-  /** For memory that mirrors the database. */
+  /** Callbacks that update in-memory copies of the data once the commit has succeeded. */
   readonly afterCommit: (() => void)[] = [];
   readonly now: number;
   readonly locale: Locale;

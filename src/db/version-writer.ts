@@ -33,7 +33,7 @@ export class VersionWriter implements Reader {
   changedCount = 0;
   hasErased = false;
   private staleDays = { entry: new Map<string, Set<Day>>(), connectedEntry: new Map<string, Set<Day>>() };
-  /** Day totals go by this until `recount`, whatever is changed, or changed back, meanwhile. */
+  /** The catalog that the day totals were counted with. Changes of settings reach them only in `recount`. */
   private countedWith: Catalog;
 
   constructor(
@@ -46,14 +46,14 @@ export class VersionWriter implements Reader {
     this.countedWith = catalog;
   }
 
-  /** Takes in versions stamped elsewhere, where they beat ours. */
+  /** Writes those of the incoming versions that are newer than ours. */
   async merge(type: RecordType, versions: readonly Version[], { publish = false } = {}): Promise<Verdict> {
     const ours = await this.versionsById(type, idsOf(versions));
     const verdict = judgeVersions(ours, versions);
     const replacing = (after: Version): Replacement => ({ before: ours.get(after.id), after });
 
-    // A device that erased a tracker strips the children of its entries, not knowing that one had been moved away.
-    // Where the entry is still whole, its children answer with a stamp that beats their tombstones.
+    // A device that erases a tracker also strips its entries' attachments, and may not know that an entry was moved to
+    // another tracker. If the entry is intact here, its attachments get a newer stamp than those tombstones.
     const stripped = verdict.won.filter(({ erasure }) => erasure === 'parent');
     const kept = await readIdsOnWholeEntries(this.sql, type, idsOf(stripped));
     const answers = stripped

@@ -5,10 +5,10 @@ import type { Version } from '@/lib/records/version';
 import { RECORDS_PER_BATCH } from './limits';
 import type { TypedVersion } from './record-line';
 
-/** As many versions as one turn at the database takes. */
+/** Up to `RECORDS_PER_BATCH` versions, grouped by type. */
 export type VersionBatch = [StoredType, Version[]][];
 
-/** Parents come first, and a small file is one turn, so that what was saved together shows together. */
+/** Parents come first. A small file is one batch, so records that were saved together appear together. */
 export function versionBatches(records: readonly TypedVersion[]): VersionBatch[] {
   const byType = groupBy(records, ({ storedType }) => storedType);
   const ordered = SYNCED_STORED_TYPES.flatMap((storedType) => byType.get(storedType) ?? []);

@@ -1,125 +1,92 @@
 import type { Reader } from '@/db/reader';
-import { readLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
-import { isAnyErased } from '@/db/repos/versions';
-import { writerIn } from '@/lib/files/folder-names';
-import { idsOf } from '@/lib/records/version';
-import { DAY } from '@/lib/time/days';
+import { readReleasedVersions } from '@/db/repos/versions';
+import { compareVersions, idsOf } from '@/lib/records/version';
 
 import { versionBatches, type VersionBatch } from './batches';
-import type { IntactFile, KnownFile } from './file-index';
-import { foldFiles, reread } from './fold';
-import { reviewForeign, tombstonesOver } from './foreign';
-import { hasPassed, OTHERS_FIRST_TIME, REPLACED_TIME } from './limits';
-import { BEING_WRITTEN, type Link } from './link';
+import type { IntactFile } from './file-index';
+import { tombstonesOver } from './foreign';
+import { readRecordsFile, writeRecordsFile, type Link } from './link';
+import { encodeLine, type TypedVersion } from './record-line';
+import { fullnessOf, type Header } from './records-file';
 
-/** Files are folded with others of their size, so that a record is rewritten only a few times in its life. */
-const TIERS = [
-  { from: 0, below: 0.05, foldAt: 16 },
-  { from: 0.05, below: 0.5, foldAt: 10 },
-];
-const RETIRED_TIME = 90 * DAY;
+/** A new file also lists what its sources replaced, so a device that was offline does not think those are lost. */
+const INHERITED_IDS = 2000;
 
-export async function removeFiles(
-  { folder, fileIndex }: Link,
-  files: readonly Pick<KnownFile, 'name'>[],
-): Promise<void> {
-  for (const { name } of files) await folder.remove(name);
-  await fileIndex.save({ drop: files });
+type LatestVersions = Map<string, TypedVersion>;
+
+/** Reads a merged file again. If it has become unreadable, it is marked as missing and null is returned. */
+export async function reread(link: Link, file: IntactFile): Promise<TypedVersion[] | null> {
+  link.report(null);
+  const content = await readRecordsFile(link, file);
+  if (typeof content !== 'string' && content.header.id === file.header.id) return content.records;
+  await link.fileIndex.refuse(file, 'incomplete');
+  return null;
 }
 
-/** Folds the small files of this device, and of those that have long been silent. */
-export async function foldSmallFiles(link: Link): Promise<void> {
-  const { fileIndex, store } = link;
-  const now = store.clock.now();
-  for (const { from, below, foldAt } of TIERS) {
-    const merged = fileIndex.intact('merged');
-    const active = new Set(
-      merged.filter(({ header }) => now - header.writtenAt < RETIRED_TIME).map(({ header }) => header.device),
-    );
-    active.delete(store.deviceId);
-    const small = merged.filter(
-      ({ header, fullness }) => !active.has(header.device) && fullness >= from && fullness < below,
-    );
-    if (small.length < foldAt) continue;
-    const replaced = fileIndex.replacedIds();
-    const standing = small.filter(({ header }) => !replaced.has(header.id));
-    if (standing.length >= foldAt) await foldFiles(link, standing);
-  }
-}
-
-/**
- * Removes the file that the app was closed in the middle of writing. Any other in this device's name may be a clone's
- * that is still arriving, and is given a day.
- */
-export async function removeUnfinished(link: Link): Promise<void> {
-  const unreadable = link.fileIndex.all().filter(({ state, size }) => state === 'incomplete' && size !== null);
-  if (unreadable.length === 0) return;
-  const begun = await link.store.read(({ sql }) => readLocal(sql, BEING_WRITTEN));
-  await removeFiles(
-    link,
-    unreadable.filter(({ name }) => name === begun),
-  );
-}
-
-/** Removes what was replaced a day ago, and what this device left half written. */
-export function removeOldFiles(link: Link): Promise<void> {
-  const { fileIndex, store } = link;
-  const isOld = ({ since }: KnownFile): boolean => hasPassed(REPLACED_TIME, since, store.clock.now());
-  const merged = fileIndex.intact('merged');
-  const replaced = fileIndex.replacedIds();
-  const longClaimed = new Set(merged.filter(isOld).flatMap(({ header }) => header.replaces));
-  const longReplaced = ({ header: { id } }: IntactFile): boolean => replaced.has(id) && longClaimed.has(id);
-  const abandoned = (file: KnownFile): boolean =>
-    file.state === 'incomplete' && file.size !== null && writerIn(file.name) === store.deviceId && isOld(file);
-  return removeFiles(link, [...merged.filter(longReplaced), ...fileIndex.all().filter(abandoned)]);
-}
-
-async function isAnyErasedIn({ sql }: Reader, batch: VersionBatch): Promise<boolean> {
+/** Adds this device's current version of each record, and swaps erased foreign versions for their tombstones. */
+async function withCurrentVersions({ sql }: Reader, batch: VersionBatch): Promise<TypedVersion[]> {
+  const records: TypedVersion[] = [];
   for (const [storedType, versions] of batch) {
-    if (await isAnyErased(sql, storedType, idsOf(versions))) return true;
-    if (storedType === 'foreign' && (await tombstonesOver(sql, versions)).size > 0) return true;
+    const all = [...versions, ...(await readReleasedVersions(sql, storedType, idsOf(versions)))];
+    const erased = storedType === 'foreign' ? await tombstonesOver(sql, all) : undefined;
+    for (const version of all) {
+      const tombstone = erased?.get(version.id);
+      records.push(tombstone && compareVersions(tombstone.version, version) > 0 ? tombstone : { storedType, version });
+    }
   }
-  return false;
+  return records;
 }
 
-/** Null where the file could not be read. */
-async function holdsErased(link: Link, file: IntactFile): Promise<boolean | null> {
-  const records = await reread(link, file);
-  if (!records) return null;
-  for (const batch of versionBatches(records.filter(({ version }) => !version.erasure)))
-    if (await link.store.read((reader) => isAnyErasedIn(reader, batch))) return true;
-  return false;
+function keepLatest(latest: LatestVersions, records: Iterable<TypedVersion>): LatestVersions {
+  for (const record of records) {
+    const key = `${record.storedType}/${record.version.id}`;
+    const rival = latest.get(key);
+    if (!rival || compareVersions(record.version, rival.version) > 0) latest.set(key, record);
+  }
+  return latest;
+}
+
+function fitsOneFile(latest: LatestVersions): boolean {
+  let characters = 0;
+  for (const { version } of latest.values()) characters += version.body.length;
+  return fullnessOf(latest.size, characters) <= 1;
+}
+
+function writeCompacted(
+  link: Link,
+  latest: LatestVersions,
+  sources: readonly Header[],
+  cleanAt: number,
+): Promise<void> {
+  const inherited = [...sources].sort((a, b) => b.writtenAt - a.writtenAt).flatMap(({ replaces }) => replaces);
+  const replaces = [...new Set([...idsOf(sources), ...inherited.slice(0, INHERITED_IDS)])];
+  const own = link.fileIndex.intact('merged').filter(({ header }) => header.device === link.store.deviceId);
+  const changedAt = Math.max(0, ...own.map(({ header }) => header.changedAt));
+  return writeRecordsFile(link, Array.from(latest.values(), encodeLine), { replaces, changedAt, cleanAt });
 }
 
 /**
- * Replaces and removes every file that holds erased content, whoever wrote it. The device that erased does so at once.
- * The others look a little later, for files that it never saw.
+ * Writes files that replace these, with the newest known version of each record. A source is never split between new
+ * files, so each new file fully replaces its sources even if another is lost.
  */
-export async function sweepErased(link: Link): Promise<void> {
-  const { fileIndex, store } = link;
-  const { count, ownCount, lastAt } = await store.read(({ sql }) => readErasures(sql));
-  const due = hasPassed(OTHERS_FIRST_TIME, lastAt, store.clock.now()) ? count : ownCount;
-  const suspects = fileIndex.intact('merged').filter(({ cleanAt }) => cleanAt < due);
-  if (suspects.length === 0) return;
-
-  await reviewForeign(store);
-  const clean: IntactFile[] = [];
-  const tainted: IntactFile[] = [];
-  for (const file of suspects) {
-    const found = await holdsErased(link, file);
-    if (found !== null) (found ? tainted : clean).push(file);
+export async function compactFiles(link: Link, files: readonly IntactFile[]): Promise<void> {
+  const { count: cleanAt } = await link.store.read(({ sql }) => readErasures(sql));
+  let compacted: LatestVersions = new Map();
+  let sources: Header[] = [];
+  for (const file of files) {
+    const records = await reread(link, file);
+    if (!records) continue;
+    const latest: LatestVersions = new Map();
+    for (const batch of versionBatches(records))
+      keepLatest(latest, await link.store.read((reader) => withCurrentVersions(reader, batch)));
+    const joined = keepLatest(new Map(compacted), latest.values());
+    if (sources.length === 0 || fitsOneFile(joined)) {
+      [compacted, sources] = [joined, [...sources, file.header]];
+    } else {
+      await writeCompacted(link, compacted, sources, cleanAt);
+      [compacted, sources] = [latest, [file.header]];
+    }
   }
-  await fileIndex.save({ put: clean.map((file) => ({ ...file, cleanAt: count })) });
-
-  const replacedBefore = fileIndex.replacedIds();
-  await foldFiles(
-    link,
-    tainted.filter(({ header }) => !replacedBefore.has(header.id)),
-  );
-  const replaced = fileIndex.replacedIds();
-  await removeFiles(
-    link,
-    tainted.filter(({ header }) => replaced.has(header.id)),
-  );
+  if (sources.length > 0) await writeCompacted(link, compacted, sources, cleanAt);
 }

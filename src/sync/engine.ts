@@ -7,9 +7,9 @@ import { serialQueue } from '@/lib/async/serial-queue';
 import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
-import { foldSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './compact';
 import { FileIndex } from './file-index';
 import { reviewForeign } from './foreign';
+import { compactSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './housekeeping';
 import { RECORDS_PER_BATCH } from './limits';
 import type { Link, SyncDevice } from './link';
 import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
@@ -35,7 +35,7 @@ export class SyncEngine {
   private hasFolderToForget = false;
   /** True at the start, since the last run may have ended between merging and stripping. */
   private mayHaveOrphans = true;
-  /** The media files as of the last time that there was nothing to copy. Null once that may have changed. */
+  /** The listing of media when there was last nothing to copy, or null if there may be something now. */
   private settledMedia: FolderFile[] | null = null;
   private readonly draftMedia = new Set<{ hash: string }>();
 
@@ -62,7 +62,7 @@ export class SyncEngine {
     });
   }
 
-  /** Keeps media on the device for an unsaved draft, even if a record that shares it is erased. Returns what lets go. */
+  /** Protects an unsaved draft's media from being removed. Returns a function that ends the protection. */
   keepMedia(hash: string): () => void {
     const hold = { hash };
     this.draftMedia.add(hold);
@@ -104,11 +104,11 @@ export class SyncEngine {
       this.settledMedia = null;
     }
     const listing = await surveyFolder(link, depth);
-    await this.takeIn(link, listing.records);
+    await this.mergeFolder(link, listing.records);
     await removeUnfinished(link);
 
     const waiting = await this.countWaiting();
-    // What the cloud has yet to download probably holds most of a long queue.
+    // Files that are still downloading probably contain most of a long outbox, so publishing waits for them.
     const downloading = link.fileIndex.arriving().some(({ size }) => size === null);
     if (!downloading || waiting <= RECORDS_PER_BATCH) await publish(link, waiting);
 
@@ -117,12 +117,12 @@ export class SyncEngine {
     await dropFolderMedia(link, listing.media);
     if (depth !== 'quick') {
       await removeOldFiles(link);
-      await foldSmallFiles(link);
+      await compactSmallFiles(link);
     }
     await this.exchangeMedia(link, listing.media);
   }
 
-  private async takeIn(link: Link, files: readonly FolderFile[]): Promise<void> {
+  private async mergeFolder(link: Link, files: readonly FolderFile[]): Promise<void> {
     if (!(await hasJoined(link))) await queueEverything(link);
     const hadOrphans = this.mayHaveOrphans;
     this.mayHaveOrphans = true;
@@ -146,7 +146,7 @@ export class SyncEngine {
       throw error;
     });
     link.report(work === 'unfinished' ? (this.state.progress ?? { task: 'media', share: 1 }) : null);
-    // A file that was just written and then lost would leave the listing as it was.
+    // The next round checks again, because an unchanged listing could mean that a new file was lost.
     if (work !== 'none') this.settledMedia = null;
     this.update({ arrivingMedia: arriving });
   }

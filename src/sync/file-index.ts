@@ -7,26 +7,26 @@ import type { FolderFile } from '@/platform/sync-folder/types';
 import { ARRIVAL_TIME, hasPassed } from './limits';
 import type { Header, Refusal } from './records-file';
 
-interface Sighting extends FolderFile {
+interface SeenFile extends FolderFile {
   /** When it came into its state, by this device's clock. */
   since: number;
 }
 
 /** A file of records that was read whole. It is `merging` until its last batch is in. */
-export interface IntactFile extends Sighting {
+export interface IntactFile extends SeenFile {
   state: 'merging' | 'merged' | 'missing';
   header: Header;
   fullness: number;
-  /** The count of erasures at which it held no erased content, or -1 where it is known to hold some. */
+  /** The erasure count when the file was last found free of erased content, or -1 if it is known to hold some. */
   cleanAt: number;
 }
 
-export interface RefusedFile extends Sighting {
+export interface RefusedFile extends SeenFile {
   state: Refusal;
   triedAt: number;
 }
 
-interface MediaFile extends Sighting {
+interface MediaFile extends SeenFile {
   state: 'media';
 }
 
@@ -75,7 +75,7 @@ export class FileIndex {
     return this.all().filter((file) => file.state === 'incomplete' && !hasPassed(ARRIVAL_TIME, file.since, now));
   }
 
-  /** The ids of the files that a merged one stands in for. Files that only claim each other replace nothing. */
+  /** The ids of the files that a merged file replaces. Files that only list each other replace nothing. */
   replacedIds(): Set<string> {
     const headers = new Map(this.intact('merged').map(({ header }) => [header.id, header]));
     const claimed = new Set([...headers.values()].flatMap(({ replaces }) => replaces));
@@ -129,7 +129,7 @@ export class FileIndex {
   }
 }
 
-/** Filed under a name that no file can have, since a damaged file may still stand under its own. */
+/** The entry gets an impossible file name, because a damaged file may still be indexed under the real one. */
 export function asMissing(file: IntactFile, now: number): IntactFile {
   return { ...file, name: `/${file.header.id}`, state: 'missing', since: now };
 }

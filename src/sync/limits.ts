@@ -4,21 +4,21 @@ import { DAY, MINUTE } from '@/lib/time/days';
 export const MAX_FILE_MEGABYTES = 64;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
-// A file that we write is full at either of these, far below what a reader takes.
-export const RECORDS_A_FILE = 20_000;
-export const CHARACTERS_A_FILE = 8_000_000;
+// We start a new file at either of these limits, which are far below the size that a reader accepts.
+export const RECORDS_PER_FILE = 20_000;
+export const CHARACTERS_PER_FILE = 8_000_000;
 
-/** Records in one turn at the database, which is the longest that a save can be kept waiting. */
+/** A save waits for at most one batch of a long job, so batches are kept small. */
 export const RECORDS_PER_BATCH = 2000;
 
 /** How long an unreadable file counts as still arriving, before it is reported. */
 export const ARRIVAL_TIME = 5 * MINUTE;
 
-/** How long a device leaves a job to the one that should do it, so that they don't all write the same file. */
+/** How long a device waits for the responsible one to repair a file, so that they do not all rewrite it. */
 export const OTHERS_FIRST_TIME = MINUTE;
 
 /** How long a replaced file stays, so that its replacement reaches every device before its removal does. */
 export const REPLACED_TIME = DAY;
 
-/** A clock that was set back must not put work off for days, so time counts in both directions. */
+/** Time counts in both directions, because a clock that was set back would otherwise delay work for days. */
 export const hasPassed = (span: number, since: number, now: number): boolean => Math.abs(now - since) >= span;

@@ -35,7 +35,7 @@ export interface Link extends SyncDevice {
   report(progress: Progress | null): void;
 }
 
-/** The name of a file of records, from just before it is made until it is closed. */
+/** The key under which a file name is stored while it is being written, so that a crash can be cleaned up. */
 export const BEING_WRITTEN = 'sync.beingWritten';
 
 export const newFileId = ({ crypto }: Link): string => bytesToHex(crypto.randomBytes(8));
@@ -49,7 +49,7 @@ export async function readRecordsFile(link: Link, file: FolderFile): Promise<Rec
   const bytes = await readBytes(link, file);
   if (bytes === 'incomplete' && file.size !== 0) return bytes;
   const content = typeof bytes === 'string' ? bytes : await unpackFile(link, bytes);
-  // Where the content doesn't say whose file it is, the name is the best hint.
+  // If the content is unreadable, the name decides whether it is a damaged file of ours or someone else's.
   if (isNamedAsRecords(file.name)) return content === 'stray' ? 'malformed' : content;
   return content === 'incomplete' || content === 'oversized' ? 'stray' : content;
 }

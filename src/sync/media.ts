@@ -4,7 +4,7 @@ import { mediaFileName, mediaHashIn } from '@/lib/files/folder-names';
 import { Problem } from '@/lib/text/problem';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
-import { removeFiles } from './compact';
+import { removeFiles } from './housekeeping';
 import { hasPassed } from './limits';
 import { newFileId, readBytes, type Link, type SyncDevice } from './link';
 
@@ -18,11 +18,11 @@ export interface MediaOutcome {
   work: 'none' | 'finished' | 'unfinished';
 }
 
-/** Removes from the device the media that records have let go of, except what is kept for a draft. */
+/** Removes from the device the media that no record uses any more, unless a draft does. */
 export async function dropLocalMedia({ store, media }: SyncDevice, isKept: (hash: string) => boolean): Promise<void> {
   const removed: string[] = [];
   for (const hash of await store.read((reader) => readUnwantedMedia(reader, 'device'))) {
-    // Asked again within the turn, so that no save can name it between the question and the removal.
+    // The check and the removal share one read, so that no save can start using the file in between.
     await store.read(async ({ sql }) => {
       if ((await isMediaNamed(sql, hash)) || isKept(hash)) return;
       await media.remove(hash);
@@ -56,7 +56,7 @@ async function sendMedia(link: Link, hash: string, copies: readonly FolderFile[]
   await noteWhole(link, name, bytes);
 }
 
-/** Returns whether a copy checked out. */
+/** Returns whether any copy had the right hash. */
 async function fetchMedia(link: Link, hash: string, copies: readonly FolderFile[]): Promise<boolean> {
   for (const copy of copies) {
     const bytes = await readBytes(link, copy);

@@ -13,7 +13,7 @@ import { fullnessOf } from './records-file';
 
 const ANNOUNCED_NAME = 'sync.announcedName';
 
-/** A place in the outbox, and the version that stood there when it was read. */
+/** A row of the outbox, with the record's version at the time it was read. */
 interface Outgoing {
   seq: number;
   line: string | undefined;
@@ -35,28 +35,28 @@ async function readOutgoing({ sql }: Reader, afterSeq: number): Promise<Outgoing
 }
 
 /** The head of the outbox, up to one file's worth. */
-async function readFileful({ store }: Link): Promise<Outgoing[]> {
-  const fileful: Outgoing[] = [];
+async function readOutboxHead({ store }: Link): Promise<Outgoing[]> {
+  const head: Outgoing[] = [];
   let characters = 0;
   for (;;) {
-    const page = await store.read((reader) => readOutgoing(reader, fileful.at(-1)?.seq ?? 0));
+    const page = await store.read((reader) => readOutgoing(reader, head.at(-1)?.seq ?? 0));
     for (const outgoing of page) {
       characters += outgoing.line?.length ?? 0;
-      if (fileful.length > 0 && fullnessOf(fileful.length + 1, characters) > 1) return fileful;
-      fileful.push(outgoing);
+      if (head.length > 0 && fullnessOf(head.length + 1, characters) > 1) return head;
+      head.push(outgoing);
     }
-    if (page.length < RECORDS_PER_BATCH) return fileful;
+    if (page.length < RECORDS_PER_BATCH) return head;
   }
 }
 
-/** Returns how many places it took out of the outbox. */
+/** Returns how many rows it removed from the outbox. */
 async function publishFile(link: Link): Promise<number> {
   const { store } = link;
   const erasures = await store.read(({ sql }) => readErasures(sql));
-  const fileful = await readFileful(link);
-  const lines = fileful.flatMap(({ line }) => line ?? []);
+  const head = await readOutboxHead(link);
+  const lines = head.flatMap(({ line }) => line ?? []);
   await writeRecordsFile(link, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
-  const seqs = fileful.map(({ seq }) => seq);
+  const seqs = head.map(({ seq }) => seq);
   for (const batch of inBatches(seqs, RECORDS_PER_BATCH)) await store.write(({ sql }) => dequeueBySeq(sql, batch));
   return seqs.length;
 }

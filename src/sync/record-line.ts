@@ -5,7 +5,7 @@ import { isRecordType, RECORDS } from '@/lib/records';
 import { instant } from '@/lib/records/fields';
 import { EMPTY_BODY, FIELD_SCHEMAS, type Version } from '@/lib/records/version';
 
-/** A version with the place where it is kept. On the foreign shelf its id is "type/id". */
+/** A version and the type it is stored under. The id of a foreign version is "type/id". */
 export interface TypedVersion {
   storedType: StoredType;
   version: Version;

@@ -7,7 +7,7 @@ import { id, instant } from '@/lib/records/fields';
 import type { Crypto } from '@/platform/crypto/types';
 
 import { inflateUpTo } from './inflate';
-import { CHARACTERS_A_FILE, MAX_FILE_BYTES, RECORDS_A_FILE } from './limits';
+import { CHARACTERS_PER_FILE, MAX_FILE_BYTES, RECORDS_PER_FILE } from './limits';
 import { decodeLine, parseJson, type TypedVersion } from './record-line';
 
 const FORMAT = 'notchbook-sync';
@@ -27,7 +27,7 @@ const HEADER = v.object({
   deviceName: v.pipe(v.string(), v.maxLength(200)),
   platform: v.string(),
   writtenAt: instant,
-  /** When the device last published a change of its own. Folding old files is not one. */
+  /** When the device last published a change of its own. Compacting old files does not count. */
   changedAt: instant,
   replaces: v.array(id),
 });
@@ -43,7 +43,7 @@ export interface RecordsFile {
   size: number;
 }
 
-/** Why a file cannot be merged. Only an incomplete one may come right without changing its size. */
+/** Why a file cannot be merged. Only an incomplete file can become readable without changing its size. */
 export type Refusal = 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'newer';
 
 export interface CodecTools {
@@ -51,9 +51,9 @@ export interface CodecTools {
   pause(): Promise<void>;
 }
 
-/** The share of one file that this much takes up. */
+/** How full a file with this content is, where 1 is the most that we write. */
 export const fullnessOf = (records: number, characters: number): number =>
-  Math.max(records / RECORDS_A_FILE, characters / CHARACTERS_A_FILE);
+  Math.max(records / RECORDS_PER_FILE, characters / CHARACTERS_PER_FILE);
 
 export async function packFile(tools: CodecTools, header: Header, lines: readonly string[]): Promise<Uint8Array> {
   const slices = Array.from(inBatches(lines, LINES_A_SLICE), (slice) => strToU8(`${slice.join('\n')}\n`));
@@ -70,13 +70,13 @@ export async function packFile(tools: CodecTools, header: Header, lines: readonl
 }
 
 async function inflate({ pause }: CodecTools, packed: Uint8Array): Promise<Uint8Array | Refusal> {
-  // A download may be given its full length, in zeros, before its content.
+  // Some cloud drives fill a file with zeros until its content has downloaded.
   if (packed.length < GZIP_MAGIC.length || packed[0] === 0) return 'incomplete';
   if (GZIP_MAGIC.some((byte, index) => packed[index] !== byte)) return 'stray';
   return inflateUpTo(MAX_FILE_BYTES, Gunzip, packed, pause);
 }
 
-/** A cut stream can inflate without an error. A whole one ends with the length of its content. */
+/** A truncated gzip stream can inflate without an error, but only a complete one ends with its content length. */
 const endsWithLength = ({ buffer, byteOffset, length }: Uint8Array, contentLength: number): boolean =>
   new DataView(buffer).getUint32(byteOffset + length - 4, true) === contentLength;
 

@@ -6,12 +6,12 @@ import { isIntact, type FileIndex, type IntactFile } from './file-index';
 import { hasPassed, OTHERS_FIRST_TIME, RECORDS_PER_BATCH } from './limits';
 import type { Link } from './link';
 
-// Every version on this device is either in the outbox, or equalled or beaten by a file in the file index. Joining a
-// folder and losing a file both break that, and are mended alike: queue everything, and merge the whole folder again.
-// Merging takes out of the outbox what the folder has, so that only the rest is published.
+// Every version on this device is either in the outbox or matched by the same or a newer one in an indexed file.
+// Joining a folder or losing a file breaks that rule, so everything is queued and the whole folder is merged again.
+// Merging dequeues what the folder already has, and only the rest is published.
 
 const JOINED = 'sync.joined';
-/** A listing is no snapshot: it can miss both a file and the one that is just replacing it. */
+/** A listing is not atomic and can miss both a file and its replacement, so a missing file gets a second look. */
 const SECOND_LOOK_TIME = 2000;
 
 /** Forgets the folder, so that the next one is joined afresh. */
@@ -30,7 +30,7 @@ export async function queueEverything({ store, fileIndex }: Link): Promise<void>
   const storedTypes = [...SYNCED_STORED_TYPES];
   let afterId: string | null = null;
   while (storedTypes.length > 0) {
-    // A turn ends at a full page, so that the many small shelves share one commit.
+    // A transaction ends only at a full page, so that the many small tables share one commit.
     await store.write(async ({ sql }) => {
       do {
         afterId = await enqueuePage(sql, storedTypes[0], afterId ?? '', RECORDS_PER_BATCH);
@@ -44,7 +44,7 @@ export async function queueEverything({ store, fileIndex }: Link): Promise<void>
   });
 }
 
-/** Forgets the missing files that were only renamed or replaced, and says whether any other is to be given up for lost. */
+/** Forgets the missing files that were only renamed or replaced. Returns whether any other now counts as lost. */
 export async function hasLostFiles({ fileIndex, store }: Link): Promise<boolean> {
   const missing = fileIndex.intact('missing');
   if (missing.length === 0) return false;

@@ -6,7 +6,7 @@ import type { Lifecycle } from '@/platform/lifecycle/types';
 import type { SyncEngine } from './engine';
 import { DEPTHS, type Depth } from './survey';
 
-/** A run of taps goes out as one file. */
+/** This delay lets several quick saves be published as one file. */
 const AFTER_COMMIT_MS = 200;
 /** Lets the screen show a save before the status counts it. */
 const AFTER_DRAWING_MS = 60;
@@ -47,7 +47,7 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
   }
 
   // While the folder is failing, only the backoff and the user try it again.
-  function quicklyIn(delay: number): void {
+  function quickRoundIn(delay: number): void {
     if (failures > 0) return;
     soon ??= setTimeout(() => {
       soon = undefined;
@@ -55,31 +55,31 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
     }, delay);
   }
 
-  function watchAfresh(): void {
+  function restartWatcher(): void {
     stopWatching?.();
-    stopWatching = stopped ? undefined : engine.folder?.watch(() => quicklyIn(AFTER_CHANGE_MS));
+    stopWatching = stopped ? undefined : engine.folder?.watch(() => quickRoundIn(AFTER_CHANGE_MS));
   }
 
   async function attempt(depth: Depth): Promise<void> {
     const isRetry = failures > 0;
-    if (!stopWatching) watchAfresh();
+    if (!stopWatching) restartWatcher();
     try {
       await engine.round(depth);
       failures = 0;
     } catch (error) {
       if (engine.state.failure === 'unexpected') onFault(error);
       if (wanted === 'quick') wanted = null;
-      // Looking for a missing folder costs less than an idle poll.
+      // Checking for a missing folder is cheap, so its backoff stops at the polling interval.
       const longest = engine.state.failure === 'gone' ? POLL_MS : LAST_RETRY_MS;
       return pollIn(Math.min(longest, FIRST_RETRY_MS * 2 ** failures++));
     }
-    // A watcher dies silently with a folder that is moved, and never starts on one that is away. So it is renewed
-    // once a round has found the folder.
-    if (depth !== 'quick') watchAfresh();
-    // Changes went unheeded until now.
-    if (isRetry) quicklyIn(0);
+    // A watcher stops silently if its folder is moved, and fails to start if the folder is missing. It is therefore
+    // renewed after each round that finds the folder.
+    if (depth !== 'quick') restartWatcher();
+    // Commits and folder changes were ignored while the folder was failing.
+    if (isRetry) quickRoundIn(0);
     const { progress, arrivingFiles, missingFiles, waiting } = engine.state;
-    if (progress) quicklyIn(0);
+    if (progress) quickRoundIn(0);
     if (depth === 'poll') unsettledPolls++;
     const settled = arrivingFiles + missingFiles + waiting === 0;
     if (settled) unsettledPolls = 0;
@@ -113,7 +113,7 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
       if (held || [...types].every((type) => RECORDS[type].localOnly)) return;
       clearTimeout(recount);
       recount = setTimeout(recountWaiting, AFTER_DRAWING_MS);
-      quicklyIn(AFTER_COMMIT_MS);
+      quickRoundIn(AFTER_COMMIT_MS);
     }),
     lifecycle.onResume(now),
     lifecycle.onReconnect(now),

@@ -12,7 +12,7 @@ export interface OtherDevice {
   id: string;
   name: string;
   platform: string;
-  /** By its own clock. */
+  /** This is measured by that device's clock. */
   changedAt: number;
 }
 

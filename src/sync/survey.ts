@@ -9,8 +9,8 @@ import type { Link } from './link';
 import type { OtherDevice, SyncState } from './status';
 
 /**
- * How closely a round looks. `quick` measures only new files and puts housekeeping off, `poll` measures every file of
- * records, and `full` measures media too and gives unreadable files another try.
+ * How much a round checks. `quick` reads the sizes of new files only and skips housekeeping. `poll` reads the size of
+ * every file of records. `full` also reads the sizes of media, and retries unreadable files.
  */
 export const DEPTHS = ['quick', 'poll', 'full'] as const;
 export type Depth = (typeof DEPTHS)[number];
@@ -32,11 +32,11 @@ export async function surveyFolder({ folder, fileIndex, store }: Link, depth: De
 
   const now = store.clock.now();
   const gone = fileIndex.all().filter(({ name, state }) => state !== 'missing' && !sizes.has(name));
-  // A placeholder has no size to differ.
+  // A cloud placeholder has no size, so it does not count as resized.
   const resized = fileIndex
     .all()
     .filter((file) => !isRefused(file) && (sizes.get(file.name) ?? file.size) !== file.size);
-  // A file that was whole is not on its way, so it holds nothing up. It is due to be read again at once.
+  // A file that was intact before is damaged and not still arriving, so it is backdated to be reported at once.
   const damaged = resized.map(({ name }): RefusedFile => ({
     name,
     size: sizes.get(name)!,
@@ -75,7 +75,7 @@ function otherDevices({ fileIndex, store }: Link): OtherDevice[] {
 export function describeFolder(link: Link): Partial<SyncState> {
   const { fileIndex } = link;
   const refused = fileIndex.all().filter(isRefused);
-  // A placeholder is never at fault, however long the cloud takes over it.
+  // A cloud placeholder counts as arriving, however long its download takes.
   const arriving = new Set([
     ...fileIndex.arriving(),
     ...refused.filter(({ state, size }) => state === 'incomplete' && size === null),

@@ -1,4 +1,4 @@
-import { enqueueLastWritten } from '@/db/repos/outbox';
+import { enqueue } from '@/db/repos/outbox';
 import { writeVersions } from '@/db/repos/write-versions';
 import type { Transaction } from '@/db/transaction';
 
@@ -38,7 +38,7 @@ export async function actAtRandom(tx: Transaction, { media }: Device, rows: Row[
     await writeVersions(tx.sql, 'foreign', [
       { id, updatedAt, deviceId: tx.deviceId, deletedAt: null, erasure: null, body },
     ]);
-    await enqueueLastWritten(tx.sql, 'foreign', 1, null);
+    await enqueue(tx.sql, 'foreign', [id], null);
   }
 
   const choices: [weight: number, possible: unknown, act: () => Promise<unknown>][] = [

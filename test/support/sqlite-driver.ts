@@ -1,6 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import sqlite, { type Statement } from 'node-sqlite3-wasm';
 
 import type { Driver, SqlValue } from '@/db/driver';

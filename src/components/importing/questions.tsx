@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { questionsOf } from '@/transfer/import/describe';
 import type { Plan } from '@/transfer/import/outcome';
 import type { Choices } from '@/transfer/import/plan';
-import { questionsOf } from '@/transfer/import/words';
 
 export function Questions({ plan, onAnswer }: { plan: Plan; onAnswer(choice: Choices): void }): ReactNode {
   const format = useFormatContext();

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
+import { describeBadRow, describeCorrection } from '@/transfer/import/describe';
 import type { Plan } from '@/transfer/import/outcome';
-import { describeBadRow, describeCorrection } from '@/transfer/import/words';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_A_PRESS = 50;

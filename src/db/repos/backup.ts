@@ -36,35 +36,35 @@ export async function splitIdRange(sql: Sql, type: RecordType, range: IdRange, s
   return [{ ...range, lastId: last.id }, ...(await splitIdRange(sql, type, { ...range, afterId: last.id }, size))];
 }
 
-/** `leaving` is alive now, but goes if a restore replaces everything. */
-export type Fate = 'erased' | 'deleted' | 'leaving';
+/** `leaving` means that the record exists now, but is deleted if the restore replaces everything. */
+export type ParentState = 'erased' | 'deleted' | 'leaving';
 
 export async function isAnyParentErased(sql: Sql, type: RecordType): Promise<boolean> {
   const selects = RECORDS[type].parent?.tables.map((table) => `SELECT 1 FROM ${table} WHERE erasure IS NOT NULL`);
   return selects !== undefined && (await sql.all(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }
 
-/** What becomes of those parents of this type's records that don't stay. Entries share their tracker's fate. */
-export async function readParentFates(
+/** The state of each of these parents that will not remain. An entry has the same state as its tracker. */
+export async function readParentStates(
   sql: Sql,
   type: RecordType,
   ids: readonly string[],
   keptTrackerIds: readonly string[],
-): Promise<Map<string, Fate>> {
+): Promise<Map<string, ParentState>> {
   const tables = RECORDS[type].parent?.tables ?? [];
   if (ids.length === 0 || tables.length === 0) return new Map();
   const selects = tables.map((table) => {
     const trackerId = { [RECORDS.tracker.table]: 'id', [RECORDS.entry.table]: 'tracker_id' }[table] ?? 'NULL';
     return `SELECT id, CASE WHEN erasure IS NOT NULL THEN 'erased'
               WHEN deleted_at IS NOT NULL OR ${trackerId} IN deleted THEN 'deleted'
-              WHEN ${trackerId} IN leaving THEN 'leaving' END AS fate
-            FROM ${table} WHERE id IN wanted AND fate IS NOT NULL`;
+              WHEN ${trackerId} IN leaving THEN 'leaving' END AS state
+            FROM ${table} WHERE id IN wanted AND state IS NOT NULL`;
   });
-  const rows = await sql.all<{ id: string; fate: Fate }>(
+  const rows = await sql.all<{ id: string; state: ParentState }>(
     `WITH wanted AS (SELECT value FROM json_each(?)), deleted AS (SELECT id FROM trackers WHERE deleted_at IS NOT NULL),
        leaving AS (SELECT id FROM trackers WHERE id NOT ${IN_LIST})
      ${selects.join(' UNION ALL ')}`,
     [JSON.stringify(ids), JSON.stringify(keptTrackerIds)],
   );
-  return new Map(rows.map(({ id, fate }) => [id, fate]));
+  return new Map(rows.map(({ id, state }) => [id, state]));
 }

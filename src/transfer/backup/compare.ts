@@ -1,12 +1,18 @@
 import { dequal } from 'dequal';
 
 import type { Reader } from '@/db/reader';
-import { isAnyParentErased, readParentFates, readVersionsWithin, type Fate, type IdRange } from '@/db/repos/backup';
+import {
+  isAnyParentErased,
+  readParentStates,
+  readVersionsWithin,
+  type IdRange,
+  type ParentState,
+} from '@/db/repos/backup';
 import type { Catalog } from '@/lib/catalog';
 import type { RecordType } from '@/lib/records';
 import { compareVersions, fieldsOf, nextStamp, type Version } from '@/lib/records/version';
 
-/** `newer` is on this device alone, and goes only when everything is replaced. `erased` stays so. */
+/** `newer` records are not in the backup, and only "Replace everything" deletes them. `erased` ones stay erased. */
 export const OUTCOMES = ['added', 'changed', 'deleted', 'newer', 'erased'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
@@ -14,12 +20,12 @@ export type Outcome = (typeof OUTCOMES)[number];
 export interface RecordPlan {
   /** Null where the user would see no difference. */
   outcome: Outcome | null;
-  /** The version by which the user knows the record. */
+  /** The version that the preview names. */
   shownAs: Version;
   write?: Version;
   /** Missing where this device has no version of the record. */
   ours?: Version;
-  /** It waits in Recently Deleted with its parent already, so the preview leaves it out. */
+  /** The record is already in Recently Deleted with its parent, so the preview leaves it out. */
   unlisted?: boolean;
 }
 
@@ -27,13 +33,13 @@ export interface RecordPlan {
 export interface BackupRange extends IdRange {
   type: RecordType;
   theirs: readonly Version[];
-  /** The backup's living trackers. Replacing everything deletes the others, and their entries wait with them. */
+  /** The backup's trackers that are not deleted. "Replace everything" deletes all others. */
   trackerIds: readonly string[];
 }
 
 type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
 
-interface Judge {
+interface CompareContext {
   type: RecordType;
   catalog: Catalog;
   now: number;
@@ -52,37 +58,38 @@ function differs(type: RecordType, { ours, theirs }: Pair): boolean {
   return ours.body !== theirs.body && !dequal(fieldsOf(type, ours), fieldsOf(type, theirs));
 }
 
-const editOf = ({ now, deviceId }: Judge, ours: Version, content: Version): Version => ({
+const editOf = ({ now, deviceId }: CompareContext, ours: Version, content: Version): Version => ({
   ...content,
   updatedAt: nextStamp(now, ours),
   deviceId,
 });
 
-const deletionOf = (judge: Judge, ours: Version): Version => editOf(judge, ours, { ...ours, deletedAt: judge.now });
+const deletionOf = (context: CompareContext, ours: Version): Version =>
+  editOf(context, ours, { ...ours, deletedAt: context.now });
 
 /** Whether a connected or deleted tracker needs this record for its numbers to keep their meaning. */
-function isStillNeeded({ type, catalog }: Judge, ours: Version): boolean {
+function isStillNeeded({ type, catalog }: CompareContext, ours: Version): boolean {
   if (type === 'unit') return [...catalog.records.connectedTracker.values()].some(({ unitId }) => unitId === ours.id);
   return type === 'relabel' && fieldsOf(type, ours).trackerIds.every((id) => catalog.trackerById.get(id)?.deletedAt);
 }
 
-function stepFor(judge: Judge, { ours, theirs }: Pair, parent: Fate | undefined): RecordPlan {
+function planFor(context: CompareContext, { ours, theirs }: Pair, parent: ParentState | undefined): RecordPlan {
   if (!ours) {
-    const waitsInView = !theirs.erasure && (judge.type === 'tracker' || judge.type === 'entry');
+    const waitsInView = !theirs.erasure && (context.type === 'tracker' || context.type === 'entry');
     const outcome = isLiving(theirs) ? 'added' : waitsInView ? 'deleted' : null;
     // The child of an erased parent is written only to be stripped, which strips its own children too.
     return { outcome: parent === 'erased' ? 'erased' : outcome, shownAs: theirs, write: theirs };
   }
   if (!theirs) {
-    const stays = parent !== undefined || isStillNeeded(judge, ours);
-    const write = stays ? undefined : deletionOf(judge, ours);
+    const stays = parent !== undefined || isStillNeeded(context, ours);
+    const write = stays ? undefined : deletionOf(context, ours);
     return { outcome: 'newer', shownAs: ours, write, unlisted: parent === 'deleted' };
   }
   if (ours.erasure) return { outcome: 'erased', shownAs: theirs };
-  // A restore can be taken back, so it never erases what this device holds, nor moves it under what was erased.
-  if (!isLiving(theirs)) return { outcome: 'deleted', shownAs: ours, write: deletionOf(judge, ours) };
+  // A restore must be reversible, so it deletes where the backup erased, and moves nothing under an erased parent.
+  if (!isLiving(theirs)) return { outcome: 'deleted', shownAs: ours, write: deletionOf(context, ours) };
   if (parent === 'erased') return { outcome: null, shownAs: ours };
-  const write = compareVersions(theirs, ours) > 0 ? theirs : editOf(judge, ours, theirs);
+  const write = compareVersions(theirs, ours) > 0 ? theirs : editOf(context, ours, theirs);
   return { outcome: isLiving(ours) ? 'changed' : 'added', shownAs: theirs, write };
 }
 
@@ -106,7 +113,7 @@ export async function compareRange(reader: Reader, deviceId: string, range: Back
 
   const parentsMatter = pairs.some(({ theirs }) => !theirs) || (await isAnyParentErased(sql, type));
   const parentIds = parentsMatter ? pairs.map(parentIdOf) : [];
-  const parents = await readParentFates(sql, type, [...new Set(parentIds)], trackerIds);
-  const judge = { type, catalog, now: clock.now(), deviceId };
-  return pairs.map((pair, index) => ({ ours: pair.ours, ...stepFor(judge, pair, parents.get(parentIds[index])) }));
+  const parents = await readParentStates(sql, type, [...new Set(parentIds)], trackerIds);
+  const context = { type, catalog, now: clock.now(), deviceId };
+  return pairs.map((pair, index) => ({ ours: pair.ours, ...planFor(context, pair, parents.get(parentIds[index])) }));
 }

@@ -17,11 +17,11 @@ export const DAILY_BACKUPS_KEPT = 14;
 
 interface DailyBackup extends KeptBackup {
   writer: string;
-  /** Still being written or carried, or left so by a crash. */
+  /** The file is still being written or downloaded, or a crash left it empty. */
   isEmpty: boolean;
 }
 
-/** The count of erasures at which the folder's backups held no erased content. */
+/** The key of the erasure count when the folder's backups were last checked for erased content. */
 const CLEAN_AT = 'backup.cleanAt';
 
 // The end is left open for the " (1)" that a drive gives a copy.
@@ -64,8 +64,8 @@ async function mayHoldErased(device: BackupDevice, daily: DailyBackup): Promise<
 }
 
 /**
- * The device that erases removes them all. Any other, and one that erased before it ever had a folder, removes only
- * those that hold what was erased. Returns the rest.
+ * Removes backups after an erasure, and returns the rest. The device that erased removes them all. Other devices, and
+ * one that erased before it had a folder, remove only those that hold the erased content.
  */
 async function removeErased(device: BackupDevice, folder: SyncFolder): Promise<DailyBackup[]> {
   const { store } = device;
@@ -84,7 +84,7 @@ async function removeErased(device: BackupDevice, folder: SyncFolder): Promise<D
   return rest;
 }
 
-/** Sees that the folder has a backup of today, by any device, and none that is too old or holds erased content. */
+/** Writes today's backup unless some device has, and removes those that are too old or hold erased content. */
 export async function keepDailyBackups(device: BackupDevice, folder: SyncFolder): Promise<void> {
   const { clock, deviceId, catalog } = device.store;
   const listed = await removeErased(device, folder);

@@ -48,7 +48,7 @@ export type Manifest = v.InferOutput<typeof MANIFEST>;
 const PURCHASE_TYPES: readonly string[] = ['ownership', 'freeTry'];
 
 /** Parents come before their children. */
-export const BACKED_UP_SHELVES = SYNCED_STORED_TYPES.filter((storedType) => !PURCHASE_TYPES.includes(storedType));
+export const BACKED_UP_TYPES = SYNCED_STORED_TYPES.filter((storedType) => !PURCHASE_TYPES.includes(storedType));
 
 export const isPurchase = (record: TypedVersion): boolean => PURCHASE_TYPES.includes(identify(record)[0]);
 

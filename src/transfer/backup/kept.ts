@@ -6,7 +6,7 @@ import { versionBatches } from '@/sync/batches';
 import { tombstonesOver } from '@/sync/foreign';
 import type { TypedVersion } from '@/sync/record-line';
 
-/** A backup that the app made by itself. It holds records alone, since the media is beside it already. */
+/** A daily or safety backup. It holds only records, because the media is already in the folder or on the device. */
 export interface KeptBackup {
   name: string;
   createdAt: number;

@@ -10,9 +10,9 @@ import type { TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
 
 import { compareRange, type Outcome, type RecordPlan } from './compare';
-import { BACKED_UP_SHELVES, mediaFields, refusal, type BackupDevice, type Part } from './format';
+import { BACKED_UP_TYPES, mediaFields, refusal, type BackupDevice, type Part } from './format';
 import type { Backup } from './read';
-import { RECORDS_A_PHOTO } from './write';
+import { RECORDS_PER_PHOTO } from './write';
 
 export interface Tally {
   counts: Partial<Record<RecordType, number>>;
@@ -64,7 +64,7 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
   const { store } = device;
   const { manifest, mediaHashes } = backup;
   const preview: Preview = { backup, tallies: {}, differences: [], trackerIds: [], unavailableMedia: [] };
-  const total = sum(manifest.parts, ({ records }) => records) + mediaHashes.size * RECORDS_A_PHOTO;
+  const total = sum(manifest.parts, ({ records }) => records) + mediaHashes.size * RECORDS_PER_PHOTO;
   const advance = counting(progress, total);
 
   const excused = new Set(manifest.absentMedia);
@@ -80,7 +80,7 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
     return records;
   }
 
-  for (const type of BACKED_UP_SHELVES) {
+  for (const type of BACKED_UP_TYPES) {
     const parts = manifest.parts.filter((part) => part.type === type);
     let afterId = '';
     for (const part of parts.length > 0 ? parts : [undefined]) {
@@ -106,7 +106,7 @@ export async function previewRestore(device: BackupDevice, backup: Backup, progr
   for (const hash of mediaHashes) {
     await backup.readMedia(hash);
     await device.pause();
-    advance(RECORDS_A_PHOTO);
+    advance(RECORDS_PER_PHOTO);
   }
   const held = new Set(await device.media.list());
   for (const hash of await device.store.read(({ sql }) => readMediaToSync(sql)))

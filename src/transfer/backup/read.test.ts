@@ -8,7 +8,7 @@ import { Problem } from '@/lib/text/problem';
 import { incoming } from '../../../test/fakes/files';
 import { emptyDevice } from '../../../test/support/backups';
 import { addEveryRecord } from '../../../test/support/every-record';
-import { BACKED_UP_SHELVES } from './format';
+import { BACKED_UP_TYPES } from './format';
 import { openBackup } from './read';
 import { listMembers } from './zip-reader';
 
@@ -120,14 +120,14 @@ test('what is too large is refused before it is unpacked, whatever size it claim
 async function restoredOrRefused(bytes) {
   const fresh = await emptyDevice();
   const failure = await fresh.restore(bytes).catch((error) => error);
-  if (!failure) return fresh.versions(BACKED_UP_SHELVES);
+  if (!failure) return fresh.versions(BACKED_UP_TYPES);
   expect(failure).toBeInstanceOf(Problem);
   expect(failure.key).toMatch(/^backup\.problem\./);
   expect([Object.values(await fresh.versions()).flat(), await fresh.media.list()]).toEqual([[], []]);
 }
 
 test('a damaged backup is restored exactly, or not at all', async () => {
-  const original = await old.versions(BACKED_UP_SHELVES);
+  const original = await old.versions(BACKED_UP_TYPES);
   const place = fc.nat(backup.length - 1);
   const damage = fc.array(fc.tuple(place, fc.nat(255)), { minLength: 1, maxLength: 3 });
   await fc.assert(

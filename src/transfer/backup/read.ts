@@ -55,8 +55,8 @@ export async function openBackup(device: BackupDevice, file: IncomingFile): Prom
   const head = members.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST_NAME}`));
   const manifest = checkManifest(head && parseJson(strFromU8(await readMember(file, head, device.pause))), members);
   const root = head!.name.slice(0, -MANIFEST_NAME.length);
-  const misfit = isLaterRelease(manifest.appVersion, device.appVersion) ? 'newer' : 'corrupt';
-  if (manifest.parts.some(({ type }) => type !== 'foreign' && !isRecordType(type))) throw refusal(misfit);
+  const unknownRecordCause = isLaterRelease(manifest.appVersion, device.appVersion) ? 'newer' : 'corrupt';
+  if (manifest.parts.some(({ type }) => type !== 'foreign' && !isRecordType(type))) throw refusal(unknownRecordCause);
 
   const byName = new Map(members.map((member) => [member.name, member]));
   const byHash = new Map<string, Member>();
@@ -78,7 +78,7 @@ export async function openBackup(device: BackupDevice, file: IncomingFile): Prom
       const records = await decodeLines(device, await readChecked(byName.get(root + part.name), part.sha256));
       if (records === 'malformed' || records.length !== part.records) throw refusal('corrupt');
       if (part.type === 'foreign') return records.filter((record) => !isPurchase(record));
-      if (records.some(({ storedType }) => storedType !== part.type)) throw refusal(misfit);
+      if (records.some(({ storedType }) => storedType !== part.type)) throw refusal(unknownRecordCause);
       return records;
     },
     readMedia: (hash) => readChecked(byHash.get(hash), hash),

@@ -16,7 +16,7 @@ import { addEveryRecord } from '../../../test/support/every-record';
 import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
 import { syncEach, temporaryDirectory, twoDevices } from '../../../test/support/sync-devices';
-import { BACKED_UP_SHELVES } from './format';
+import { BACKED_UP_TYPES } from './format';
 import { StalePreview } from './restore';
 import { listSafetyBackups } from './safety';
 
@@ -210,7 +210,7 @@ describe('nothing is left half done', () => {
       ]);
     }
     expect(cancellations).toBeGreaterThan(15);
-    expect(await fresh.versions(BACKED_UP_SHELVES)).toEqual(await old.versions(BACKED_UP_SHELVES));
+    expect(await fresh.versions(BACKED_UP_TYPES)).toEqual(await old.versions(BACKED_UP_TYPES));
   });
 
   test('by cancelling after sync brought an older version of a restored entry', async () => {

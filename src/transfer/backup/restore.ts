@@ -17,7 +17,7 @@ import { refusal, type BackupDevice, type Part } from './format';
 import type { Difference, Preview } from './preview';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
-import { RECORDS_A_PHOTO } from './write';
+import { RECORDS_PER_PHOTO } from './write';
 
 // Media and entries take nearly all of a restore's time, so they go first, in batches that can be rolled back. One last
 // transaction writes the catalog (trackers, settings and the like) and completes the job.
@@ -27,7 +27,7 @@ export type RestoreMode = 'keep' | 'replace';
 /** The data changed after the preview was made, so that it no longer tells what would happen. */
 export class StalePreview extends Error {}
 
-interface Restoring extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds'> {
+interface RestoreContext extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds'> {
   mode: RestoreMode;
   versionsIn(difference: Difference): Promise<Version[]>;
   /** Reports this many records' worth of progress. */
@@ -38,11 +38,11 @@ function explainStorage(error: unknown): never {
   throw error instanceof Problem || error instanceof Cancelled ? error : refusal('noRoom');
 }
 
-const stepsIn = (mode: RestoreMode, { changes, newer }: Difference): number =>
+const countChanges = (mode: RestoreMode, { changes, newer }: Difference): number =>
   changes + (mode === 'replace' ? newer : 0);
 
 /** Remembers the part that it read last, since consecutive differences often lie in the same one. */
-function versionReader(backup: Backup): Restoring['versionsIn'] {
+function versionReader(backup: Backup): RestoreContext['versionsIn'] {
   let last: { part?: Part; versions: Version[] } = { versions: [] };
   return async ({ part }) => {
     if (part !== last.part)
@@ -52,32 +52,32 @@ function versionReader(backup: Backup): Restoring['versionsIn'] {
 }
 
 /** Compares a range again and writes the result, unless the number of changes differs from the preview's. */
-async function applyDifference(tx: Transaction, restoring: Restoring, difference: Difference): Promise<void> {
-  const { mode, trackerIds, versionsIn, advance } = restoring;
+async function applyDifference(tx: Transaction, context: RestoreContext, difference: Difference): Promise<void> {
+  const { mode, trackerIds, versionsIn, advance } = context;
   const theirs = await versionsIn(difference);
   const plans = (await compareRange(tx, tx.deviceId, { ...difference, theirs, trackerIds })).filter(
     ({ outcome }) => mode === 'replace' || outcome !== 'newer',
   );
-  if (plans.length !== stepsIn(mode, difference)) throw new StalePreview();
+  if (plans.length !== countChanges(mode, difference)) throw new StalePreview();
   const replacements = plans.flatMap(({ ours, write }) => (write ? { before: ours, after: write } : []));
   await restoreVersions(tx, difference.type, replacements);
   advance(plans.length);
 }
 
-async function addMedia({ media, backup, advance }: Restoring, hashes: readonly string[]): Promise<void> {
+async function addMedia({ media, backup, advance }: RestoreContext, hashes: readonly string[]): Promise<void> {
   for (const hash of hashes) {
     await media.write(hash, await backup.readMedia(hash)).catch(explainStorage);
-    advance(RECORDS_A_PHOTO);
+    advance(RECORDS_PER_PHOTO);
   }
 }
 
-async function lackedMedia({ media }: BackupDevice, { mediaHashes }: Backup): Promise<string[]> {
+async function missingMedia({ media }: BackupDevice, { mediaHashes }: Backup): Promise<string[]> {
   const held = new Set(await media.list());
   return [...mediaHashes].filter((hash) => !held.has(hash));
 }
 
-/** What the backup's own device could not read is passed on by the rule of sync. */
-async function passOnForeign(tx: Transaction, backup: Backup): Promise<void> {
+/** Merges the records that the backup's device could not read, in the same way as sync would. */
+async function mergeForeignParts(tx: Transaction, backup: Backup): Promise<void> {
   for (const part of backup.manifest.parts.filter(({ type }) => type === 'foreign')) {
     for (const [storedType, versions] of versionBatches(await backup.readPart(part)).flat()) {
       if (storedType === 'foreign')
@@ -96,29 +96,29 @@ async function apply(
 ): Promise<void> {
   const { store } = device;
   const { backup, trackerIds } = preview;
-  const differences = preview.differences.filter((difference) => stepsIn(mode, difference) > 0);
-  const media = await lackedMedia(device, backup);
-  const total = media.length * RECORDS_A_PHOTO + sum(differences, (difference) => stepsIn(mode, difference));
+  const differences = preview.differences.filter((difference) => countChanges(mode, difference) > 0);
+  const media = await missingMedia(device, backup);
+  const total = media.length * RECORDS_PER_PHOTO + sum(differences, (difference) => countChanges(mode, difference));
   const advance = counting(progress, total);
-  const restoring: Restoring = { ...device, backup, trackerIds, mode, advance, versionsIn: versionReader(backup) };
+  const context: RestoreContext = { ...device, backup, trackerIds, mode, advance, versionsIn: versionReader(backup) };
   const history = differences.filter(({ type }) => !isResident(type));
   const catalog = differences.filter(({ type }) => isResident(type));
 
   await store.write((tx) => job.begin(tx, media));
-  await addMedia(restoring, media);
+  await addMedia(context, media);
   const options = { beyondLimit: true, heldBy: job.name };
   const batches = history.map(
     (difference): Batch =>
       (tx) =>
-        applyDifference(tx, restoring, difference),
+        applyDifference(tx, context, difference),
   );
   await store.writeBatches(batches, options);
   await store.write(async (tx) => {
-    for (const difference of catalog) await applyDifference(tx, restoring, difference);
-    await passOnForeign(tx, backup);
+    for (const difference of catalog) await applyDifference(tx, context, difference);
+    await mergeForeignParts(tx, backup);
     // Sync may have removed some of the media again while no record named it.
-    const removed = await lackedMedia(device, backup);
-    await addMedia(restoring, removed);
+    const removed = await missingMedia(device, backup);
+    await addMedia(context, removed);
     await job.complete(tx, [...media, ...removed]);
     await tx.recount();
     // Reporting progress gives the user a last chance to cancel.

@@ -9,7 +9,7 @@ import { BackupWriter, writeBackup } from './write';
 export const SAFETY_BACKUPS_KEPT = 5;
 
 interface SafetyBackup extends KeptBackup {
-  /** The count of erasures at which it held no erased content. */
+  /** The erasure count when it was written. If the count is higher now, it may hold erased content. */
   cleanAt: number;
 }
 
@@ -58,7 +58,7 @@ async function rewrite(device: BackupDevice, old: SafetyBackup, cleanAt: number)
   });
 }
 
-/** Writes the safety backups again without what was erased. One that cannot be rewritten goes all the same. */
+/** Rewrites the safety backups without what was erased. One that cannot be rewritten is still removed. */
 export async function scrubSafetyBackups(device: BackupDevice): Promise<void> {
   const erasures = await countErasures(device);
   for (const old of (await listSafetyBackups(device)).filter(({ cleanAt }) => cleanAt < erasures)) {

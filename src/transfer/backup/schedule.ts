@@ -11,14 +11,14 @@ import { keepDailyBackups } from './daily';
 import type { BackupDevice } from './format';
 import { scrubSafetyBackups } from './safety';
 
-/** Lets the first screens, and whatever was just saved, go first. */
+/** Backups wait this long, so that they do not slow down start-up or a save. */
 const DELAY_MS = 5000;
 const RETRY_MS = 10 * MINUTE;
 
 interface Listeners {
   /** The lists of backups may have changed. */
   onKept(dailyFailed: boolean): void;
-  /** Hears of failures that are not the folder's. */
+  /** Called for unexpected errors, but not when the folder is unavailable. */
   onFault(error: unknown): void;
 }
 
@@ -37,7 +37,7 @@ export function scheduleBackups(
   let last: { folder: SyncFolder; occasion: string; failedAt: number | null } | undefined;
   const report = (): void => onKept(last !== undefined && last.failedAt !== null);
 
-  async function look(): Promise<void> {
+  async function check(): Promise<void> {
     const { count: erasures } = await store.read(({ sql }) => readErasures(sql));
     if (erasures > 0) await scrubSafetyBackups(device);
     if (erasures !== scrubbedAt) report();
@@ -62,14 +62,14 @@ export function scheduleBackups(
 
   const enqueue = serialQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  function lookSoon(): void {
+  function checkSoon(): void {
     timer ??= setTimeout(() => {
       timer = undefined;
-      enqueue(look).catch(onFault);
+      enqueue(check).catch(onFault);
     }, DELAY_MS);
   }
 
-  store.subscribe(lookSoon);
-  engine.subscribe(lookSoon);
-  lookSoon();
+  store.subscribe(checkSoon);
+  engine.subscribe(checkSoon);
+  checkSoon();
 }

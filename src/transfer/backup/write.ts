@@ -8,12 +8,12 @@ import { pageVersions } from '@/db/repos/versions';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
-import { CHARACTERS_A_FILE, RECORDS_PER_BATCH } from '@/sync/limits';
+import { CHARACTERS_PER_FILE, RECORDS_PER_BATCH } from '@/sync/limits';
 import { encodeLine, type TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
 
 import {
-  BACKED_UP_SHELVES,
+  BACKED_UP_TYPES,
   FORMAT,
   isPurchase,
   MANIFEST_NAME,
@@ -27,11 +27,11 @@ import {
 } from './format';
 
 /** For progress: a photo takes about as long as this many records. */
-export const RECORDS_A_PHOTO = 500;
+export const RECORDS_PER_PHOTO = 500;
 
 const EXTENSIONS = new Map<unknown, string>([['image/jpeg', '.jpg'], ...SOUND_EXTENSIONS]);
 
-/** Packed in one go. A `ZipDeflate` would keep its buffers until the whole zip is finished. */
+/** Compresses a member in one call, because a `ZipDeflate` would keep its buffers until the zip is finished. */
 class Deflated extends ZipPassThrough {
   compression = 8;
 
@@ -40,7 +40,7 @@ class Deflated extends ZipPassThrough {
   }
 }
 
-/** Writes a backup a member at a time, holding no more than that one. */
+/** Writes a backup one zip member at a time, so that only that member is in memory. */
 export class BackupWriter {
   private readonly chunks: Uint8Array[] = [];
   private readonly members: { name: string; size: number }[] = [];
@@ -60,7 +60,7 @@ export class BackupWriter {
   async addRecords(type: string, records: readonly TypedVersion[]): Promise<void> {
     if (records.length === 0) return;
     const text = `${records.map(encodeLine).join('\n')}\n`;
-    if (text.length > CHARACTERS_A_FILE && records.length > 1) {
+    if (text.length > CHARACTERS_PER_FILE && records.length > 1) {
       for (const half of inBatches(records, Math.ceil(records.length / 2))) await this.addRecords(type, half);
       return;
     }
@@ -97,7 +97,7 @@ export class BackupWriter {
   }
 }
 
-/** Every record of this device but purchases and connected trackers, and with `holdsMedia` all the media they name. */
+/** Writes every record except purchases and connected trackers, and with `holdsMedia` their media too. */
 export async function writeBackup(
   device: BackupDevice,
   write: Write,
@@ -108,14 +108,14 @@ export async function writeBackup(
   const writer = new BackupWriter(device, write);
   const total = await store.read(
     async ({ sql }) =>
-      (await countVersions(sql, BACKED_UP_SHELVES)) +
-      (holdsMedia ? (await readMediaToSync(sql)).length * RECORDS_A_PHOTO : 0),
+      (await countVersions(sql, BACKED_UP_TYPES)) +
+      (holdsMedia ? (await readMediaToSync(sql)).length * RECORDS_PER_PHOTO : 0),
   );
   const advance = counting(progress, total);
 
   const mediaNames = new Map<string, string>();
   // Children go first, so that whatever is saved meanwhile, none is in the backup without its parent.
-  for (const storedType of [...BACKED_UP_SHELVES].reverse()) {
+  for (const storedType of [...BACKED_UP_TYPES].reverse()) {
     const pageAfter = (id: string): Promise<TypedVersion[]> =>
       store.read(async ({ sql }) => {
         // What a restore has changed so far is held, and would be missing from the backup.
@@ -135,9 +135,9 @@ export async function writeBackup(
 
   const absentMedia: string[] = [];
   for (const [hash, name] of mediaNames) {
-    advance(RECORDS_A_PHOTO);
+    advance(RECORDS_PER_PHOTO);
     const bytes = await media.read(hash);
-    // One photo that has rotted on the disk must not make the whole backup fail its checks.
+    // A corrupt photo is left out, because it would make the whole backup fail its checks.
     if (bytes && (await device.crypto.sha256(bytes)) === hash) await writer.addMedia(name, bytes);
     else absentMedia.push(hash);
   }

@@ -11,7 +11,7 @@ import { MAX_BACKUP_BYTES, MAX_MEMBERS, refusal, tooLarge } from './format';
 
 export interface Member {
   name: string;
-  /** Unpacked, as the index claims. */
+  /** The unpacked size, according to the zip's index. */
   size: number;
   packedSize: number;
   offset: number;
@@ -97,7 +97,7 @@ export async function listMembers(file: IncomingFile): Promise<Member[]> {
 /** Stops as soon as a member unpacks to more than it claimed. */
 export async function readMember(file: IncomingFile, member: Member, pause: () => Promise<void>): Promise<Uint8Array> {
   if (Math.max(member.size, member.packedSize) > MAX_FILE_BYTES) throw tooLarge();
-  // Reading past the member costs less than a read of its own for the header, which tells where the content starts.
+  // The length of the header is unknown, and reading too much once is quicker than reading twice.
   const length = Math.min(LONGEST_HEADER + member.packedSize, Math.max(1, file.size - member.offset));
   const whole = await bytesAt(file, member.offset, length);
   const start = MEMBER_HEADER.length + numberAt(whole, 26, 2) + numberAt(whole, 28, 2);

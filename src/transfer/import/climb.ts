@@ -18,11 +18,11 @@ export interface Climb {
 }
 
 const FEWEST_STEPS = 7;
-/** These are enough to tell, and keep a long file quick. */
+/** Later rows are ignored, because this many show the trend. */
 const MOST_STEPS = 300;
-/** A slip of the pen or a new meter breaks the run. */
+/** Not every step has to rise, because a typo or a replaced meter gives a lower reading. */
 const STEADY_SHARE = 0.93;
-/** A training plan climbs too, but not this far. */
+/** A training plan rises steadily too, but it stays below this number. */
 const LOWEST_TOP = 1000;
 
 const numberOf = ({ digits }: Cell, mark: DecimalMark): number =>

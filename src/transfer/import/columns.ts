@@ -24,7 +24,7 @@ const HEADERS = {
 const SURELY_TRACKERS = HEADERS.tracker.slice(0, 5);
 const NAMES_A_DATE = /date|fecha|timestamp|marca(?:detiempo|temporal)|^(?:day|dia|when|cuando|time|createdat)$/;
 
-/** How many of the columns that matter most a row would name, if it were the header. */
+/** Scores a row as a possible header, by how many of the essential columns it names. */
 export function countKnownHeaders(cells: readonly string[]): number {
   const keys = cells.map(headerKey);
   return [
@@ -58,7 +58,7 @@ export function guessRoles(headers: readonly string[], samples: readonly (readon
   const holds = (test: (cell: string) => unknown) => (place: number) => mostly(samples[place], test);
   if (date !== undefined && !mostly(samples[date], (cell) => readDate(cell)?.time)) {
     const unnamed = named(['']).filter(holds((cell) => cell.includes(':')));
-    // Away from the date, a "Time" of 0:25:30 is how long a run took.
+    // A "Time" such as 0:25:30 that is not next to the date is taken for a duration.
     const titled = named(HEADERS.time).filter((place) => Math.abs(place - date) === 1 || !holds(isStopwatch)(place));
     give('time', [...titled, ...unnamed.filter((place) => !headers[place])].find(holds(readTime)));
   }

@@ -7,20 +7,20 @@ import type { DayOrder } from './dates';
 import type { Evidence, Profile } from './survey';
 import type { ImportFile } from './types';
 
-export interface Settled<Way extends string> {
+export interface Convention<Way extends string> {
   way: Way;
   /** A cell that the rest of the file doesn't explain. The user is asked about it. */
-  doubtful?: string;
+  ambiguous?: string;
 }
 
-function settle<Way extends string>({ votes, doubtful }: Evidence<Way>, likely: Way, answer?: Way): Settled<Way> {
+function settle<Way extends string>({ votes, ambiguous }: Evidence<Way>, likely: Way, answer?: Way): Convention<Way> {
   const seen = (Object.keys(votes) as Way[]).filter((way) => votes[way] > 0);
   const way = seen.find((other) => votes[other] > votes[likely]) ?? likely;
-  return seen.length === 1 || !doubtful ? { way } : { way: answer ?? way, doubtful };
+  return seen.length === 1 || !ambiguous ? { way } : { way: answer ?? way, ambiguous };
 }
 
-export function settleDayOrder(evidence: Evidence<DayOrder>, locale: Locale, answer?: DayOrder): Settled<DayOrder> {
-  const withPoints = /^\d+\./.test(evidence.doubtful ?? '');
+export function settleDayOrder(evidence: Evidence<DayOrder>, locale: Locale, answer?: DayOrder): Convention<DayOrder> {
+  const withPoints = /^\d+\./.test(evidence.ambiguous ?? '');
   return settle(evidence, withPoints || locale.dateOrder === 'dmy' ? 'dmy' : 'mdy', answer);
 }
 
@@ -30,11 +30,11 @@ export function settleMark(
   { format, likelyMark }: ImportFile,
   locale: Locale,
   answer?: DecimalMark,
-): Settled<DecimalMark> {
+): Convention<DecimalMark> {
   const votesFor = (mark: DecimalMark): number => sum(profiles, ({ marks }) => marks.votes[mark]);
   const votes = { '.': votesFor('.'), ',': votesFor(',') };
-  const doubtful = profiles.find(({ marks }) => marks.doubtful)?.marks.doubtful;
+  const ambiguous = profiles.find(({ marks }) => marks.ambiguous)?.marks.ambiguous;
   // Apps write no thousands marks.
-  if (doubtful && format !== 'long' && format !== 'wide') votes[doubtful.includes(',') ? ',' : '.']++;
-  return settle({ votes, doubtful }, likelyMark ?? locale.decimalMark, answer);
+  if (ambiguous && format !== 'long' && format !== 'wide') votes[ambiguous.includes(',') ? ',' : '.']++;
+  return settle({ votes, ambiguous }, likelyMark ?? locale.decimalMark, answer);
 }

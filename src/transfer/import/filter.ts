@@ -68,7 +68,7 @@ export async function keepNew(
   await findCorrections({ store, plan, matchedIds });
 }
 
-/** New trackers take the free slots in the file's order. One with nothing to add takes none. */
+/** Refuses the rows of new trackers past the free limit, counting in the file's order those that add entries. */
 export function applyTrackerLimit(plan: Plan, catalog: Catalog): void {
   const made = [...plan.outcomes].filter(([{ isNew }, { added }]) => isNew && added > 0);
   const refused = new Map(made.slice(freeTrackerSlots(catalog)));

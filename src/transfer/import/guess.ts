@@ -21,7 +21,7 @@ export const NO_UNIT: UnitChoice = { unitId: null };
 
 /** Texts this short are options even where few of them repeat. */
 const SHORT_LABEL = 16;
-/** Fewer zeros and ones than these may as well be a count. */
+/** A column with fewer zeros and ones than this could be a count, so it is not taken for yes/no. */
 const FEWEST_FLAGS = 7;
 
 export function guessKind(profile: Profile, understood: Understood): ImportKind {
@@ -35,7 +35,7 @@ export function guessKind(profile: Profile, understood: Understood): ImportKind 
   // A third answer that keeps coming up, like "maybe", makes it a choice.
   if (shapes.yesno > 0 && shapes.yesno + zeros + ones >= 0.75 * filled) return 'yesno';
   if (shapes.rating > 0 && most(shapes.rating)) return 'rating';
-  // Words among numbers are more often mistakes than numbers are options.
+  // Numbers count extra, because a few words in a column of numbers are usually mistakes.
   if (shapes.number * 3 >= filled) return said === 'rating' ? said : 'number';
   if (most(shapes.color)) return 'color';
   const repeats = texts.size * 2 <= filled && longestText <= MAX_NAME_LENGTH;

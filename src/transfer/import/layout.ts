@@ -27,7 +27,7 @@ const filled = ({ cells }: Row): number => cells.filter(Boolean).length;
 const hasNumbers = ({ cells }: Row): boolean => cells.some((cell) => /^-?[\d.,]+$/.test(cell));
 const withoutBrackets = (cell: string): string => cell.replace(/^[([](.*)[)\]]$/, '$1');
 
-/** The fullest row without a date, where one that names a known column beats any that doesn't. */
+/** The header is the fullest row without a date. A row that names a known column is preferred. */
 function findHeader(rows: readonly Row[]): Row | undefined {
   const isData = rows.map((row) => filled(row) > 1 && row.cells.some(isSpeltDate));
   const candidates = rows.filter(

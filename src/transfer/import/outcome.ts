@@ -2,7 +2,7 @@ import type { DecimalMark } from '@/lib/numbers/read';
 import type { DayRange } from '@/lib/time/days';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import type { Settled } from './conventions';
+import type { Convention } from './conventions';
 import type { Correction } from './corrections';
 import type { DayOrder } from './dates';
 import type { FileEntry } from './entries';
@@ -45,8 +45,8 @@ export interface Plan {
   additions: FileEntry[];
   corrections: Correction[];
   badRows: BadRows;
-  dayOrder: Settled<DayOrder>;
-  decimalMark: Settled<DecimalMark>;
+  dayOrder: Convention<DayOrder>;
+  decimalMark: Convention<DecimalMark>;
 }
 
 /** How many entries a plan adds or corrects. */

@@ -27,7 +27,7 @@ export interface Choices {
   targets?: ReadonlyMap<string, TargetChoice>;
 }
 
-/** Rows follow the earlier ones of their file to the tracker that has them, whatever it is called by now. */
+/** Sends new rows to the tracker that has the file's earlier rows, even if it has been renamed since. */
 function followEarlierRows({ outcomes }: Plan, { targets }: Choices, catalog: Catalog): [string, TargetChoice][] {
   return [...outcomes].flatMap(([{ isNew, profile }, { knownOn }]) => {
     const choice = targets?.get(profile.series.id);

@@ -35,7 +35,7 @@ describe.each(['en-US', 'es-ES'])('in %s, a file reads like the clean one', (loc
   )('%s', async (_, content) => {
     const { entries, errors, plan } = await importAfresh(content, { locale });
     expect({ entries, errors }).toEqual({ entries: ENTRIES, errors: [] });
-    expect([plan.dayOrder.doubtful, plan.decimalMark.doubtful]).toEqual([undefined, undefined]);
+    expect([plan.dayOrder.ambiguous, plan.decimalMark.ambiguous]).toEqual([undefined, undefined]);
   });
 });
 
@@ -120,8 +120,8 @@ test('what the file can’t settle is asked, and the answer goes for every row',
   const sheet = 'Date;Walk\n03/04/2025;1.250\n05/04/2025;980';
   const assumed = await importAfresh(sheet);
   expect([assumed.plan.dayOrder, assumed.plan.decimalMark]).toEqual([
-    { way: 'mdy', doubtful: '03/04/2025' },
-    { way: ',', doubtful: '1.250' },
+    { way: 'mdy', ambiguous: '03/04/2025' },
+    { way: ',', ambiguous: '1.250' },
   ]);
   expect(assumed.entries).toEqual(['Walk | 2025-03-04 12:00 | 1250', 'Walk | 2025-05-04 12:00 | 980']);
   const answered = await importAfresh(sheet, { dayOrder: 'dmy', decimalMark: '.' });

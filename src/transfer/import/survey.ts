@@ -20,10 +20,10 @@ import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
 import { pacer } from './pace';
 import type { Column, ImportFile, Item, Series } from './types';
 
-/** How many cells can be read only one way, and the first that reads differently each way. */
+/** How many cells can be read in only one way, and the first cell that is ambiguous. */
 export interface Evidence<Way extends string> {
   votes: Record<Way, number>;
-  doubtful?: string;
+  ambiguous?: string;
 }
 
 /** What one tracker's cells look like. */
@@ -81,7 +81,7 @@ function noteDigits(profile: Profile, digits: string): void {
   if (/\.\d\d?$/.test(digits)) return void marks.votes['.']++;
   const [point, comma] = [readNumberWith(digits, '.'), readNumberWith(digits, ',')];
   if (point === comma) return;
-  if (point !== null && comma !== null) marks.doubtful ??= digits;
+  if (point !== null && comma !== null) marks.ambiguous ??= digits;
   else marks.votes[point === null ? ',' : '.']++;
 }
 
@@ -124,11 +124,11 @@ function noteItem(profile: Profile, { series, value, date, unit, unitId }: Item)
 function noteDate(evidence: Evidence<DayOrder>, cell: string): void {
   const date = /^\d{4}/.test(cell) ? null : readDate(cell);
   if (!date || date.dmy === date.mdy) return;
-  if (date.dmy !== null && date.mdy !== null) evidence.doubtful ??= cell;
+  if (date.dmy !== null && date.mdy !== null) evidence.ambiguous ??= cell;
   else evidence.votes[date.dmy === null ? 'mdy' : 'dmy']++;
 }
 
-/** Reads the whole file for what no one row can tell: kinds, units, and how numbers and dates are written. */
+/** Reads the whole file to detect kinds, units, and how numbers and dates are written. */
 export async function surveyFile(
   importFile: ImportFile,
   columns: readonly Column[],

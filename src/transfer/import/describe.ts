@@ -25,7 +25,7 @@ export function questionsOf(
   { dayOrder, decimalMark }: Plan,
   { t, locale }: Omit<FormatContext, 'catalog'>,
 ): Question[] {
-  const [date, number] = [dayOrder.doubtful, decimalMark.doubtful];
+  const [date, number] = [dayOrder.ambiguous, decimalMark.ambiguous];
   const questions: Question[] = [];
   if (date) {
     questions.push({
