@@ -1,4 +1,4 @@
-import { MAX_MAGNITUDE } from '@/lib/entries/rules';
+import { MAX_MAGNITUDE } from '@/lib/numbers/precision';
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
 import { Problem, type Message } from '@/lib/text/problem';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';

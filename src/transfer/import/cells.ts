@@ -1,6 +1,6 @@
 import { NUMBER_PATTERN } from '@/lib/numbers/read';
 import { clipped } from '@/lib/text/letters';
-import { fold, nameKey } from '@/lib/text/names';
+import { nameKey } from '@/lib/text/names';
 import type { Message, MessageKey } from '@/lib/text/problem';
 
 const LONGEST_QUOTE = 40;
@@ -54,15 +54,6 @@ export const IN_PARTS = /^\d+ ?([a-z'’]{1,8}) ?\d+ ?[a-z"”]{0,8}(?: \d+ ?[a-
 /** "1 1/2". Other pairs, such as a blood pressure of 120/80, are not one number. */
 export const FRACTION = /^(?:\d+ )?(?:1\/[2348]|2\/3|3\/[48])(?![\d/])/;
 export const HEX_COLOR = /^#[0-9a-f]{6}$/i;
-
-const YES = /^(?:y|yes|s|si|true|verdadero|done|hecho|x|[✓✔✅☑]\ufe0f?)\.?$/;
-const NO = /^(?:n|no|false|falso|[✗✘❌☐])\.?$/;
-
-/** 1 for a word that means yes, and 0 for one that means no. */
-export function readAnswer(cell: string): number | null {
-  const word = fold(cell);
-  return YES.test(word) ? 1 : NO.test(word) ? 0 : null;
-}
 
 /** "4/5" or "★★★★☆". */
 export function readScore(cell: string): { score: number; outOf?: number } | null {

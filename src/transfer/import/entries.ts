@@ -1,4 +1,4 @@
-import { textProblem } from '@/lib/entries/rules';
+import { textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 import { wallTime, type Moment } from '@/lib/time/days';
 import type { Progress } from '@/transfer/progress';

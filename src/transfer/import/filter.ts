@@ -2,6 +2,7 @@ import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
 import { inBatches } from '@/lib/collections';
 import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
+import { hasSetting, scaleTopOf } from '@/lib/kinds';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
 import type { Message } from '@/lib/text/problem';
 import { dayOf } from '@/lib/time/days';
@@ -18,7 +19,7 @@ import { isBare } from './targets';
 
 function rangeProblem({ target, value, unit }: FileEntry, { catalog, locale }: ImportContext): Message | undefined {
   const { tracker } = target;
-  if (typeof value !== 'number' || !(tracker.min || tracker.max || tracker.kind === 'rating')) return undefined;
+  if (typeof value !== 'number' || !(tracker.min || tracker.max || scaleTopOf(tracker))) return undefined;
   return valueProblem(catalog, tracker, { ...NO_VALUE, value, unitId: unit.unitId }, locale);
 }
 
@@ -32,7 +33,8 @@ function noteNew(plan: Plan, outcome: Outcome, row: FileEntry): void {
   const { target, value, unit } = row;
   plan.additions.push(row);
   outcome.added++;
-  if (target.tracker.kind === 'choice') outcome.labels.set(String(value), (outcome.labels.get(String(value)) ?? 0) + 1);
+  if (hasSetting(target.tracker, 'options'))
+    outcome.labels.set(String(value), (outcome.labels.get(String(value)) ?? 0) + 1);
   if (unit.newUnit) outcome.newUnits.add(unit);
 }
 

@@ -1,6 +1,7 @@
 import { greatest, sum } from 'd3-array';
 
 import { amountIn } from '@/lib/catalog/values';
+import { kindOf } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
 import type { Amount } from '@/lib/records/fields';
@@ -29,14 +30,14 @@ export function guessKind(profile: Profile, understood: Understood): ImportKind 
   if (series.kind) return series.kind;
   const filled = sum(Object.values(shapes));
   const most = (count: number): boolean => count * 2 >= filled;
-  const said = understood.kind?.kind;
+  const said = understood.kind && kindOf(understood.kind);
   const isFlag = zeros + ones === filled && units.size === 0 && !understood.unit;
-  if (isFlag && (said === 'yesno' || (zeros > 0 && ones > 0 && filled >= FEWEST_FLAGS))) return 'yesno';
+  if (isFlag && (said?.measure === 'yes' || (zeros > 0 && ones > 0 && filled >= FEWEST_FLAGS))) return 'yesno';
   // A third answer that keeps coming up, like "maybe", makes it a choice.
   if (shapes.yesno > 0 && shapes.yesno + zeros + ones >= 0.75 * filled) return 'yesno';
   if (shapes.rating > 0 && most(shapes.rating)) return 'rating';
   // Numbers count extra, because a few words in a column of numbers are usually mistakes.
-  if (shapes.number * 3 >= filled) return said === 'rating' ? said : 'number';
+  if (shapes.number * 3 >= filled) return said?.scaleTop ? 'rating' : 'number';
   if (most(shapes.color)) return 'color';
   const repeats = texts.size * 2 <= filled && longestText <= MAX_NAME_LENGTH;
   const areWords = longestText <= SHORT_LABEL && ![...texts].some((text) => /^\d/.test(text));

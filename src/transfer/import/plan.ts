@@ -2,6 +2,7 @@ import type { Reader } from '@/db/reader';
 import { readImportedUnit } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
+import { takesAmounts } from '@/lib/kinds';
 import type { DecimalMark } from '@/lib/numbers/read';
 import type { FormatContext } from '@/lib/text/format-context';
 import { between, unwatched, type Progress } from '@/transfer/progress';
@@ -59,7 +60,7 @@ export async function planImport(
   const survey = await surveyFile(importFile, columns, between(progress, 0, 0.3));
   const context: ImportContext = { catalog: store.catalog, locale, format: importFile.format };
   const targets = chooseTargets(survey.profiles, choices.targets, context);
-  const numbers = targets.filter(({ tracker }) => tracker.kind === 'number').map(({ profile }) => profile);
+  const numbers = targets.filter(({ tracker }) => takesAmounts(tracker)).map(({ profile }) => profile);
   const dayOrder = settleDayOrder(survey.dayOrder, locale, choices.dayOrder);
   const decimalMark = settleMark(numbers, importFile, locale, choices.decimalMark);
 

@@ -4,6 +4,7 @@ import { createTracker } from '@/actions/trackers';
 import { ensureUnit } from '@/actions/units';
 import type { Patch, Transaction } from '@/db/transaction';
 import { cleanText } from '@/lib/entries/rules';
+import { kindOf } from '@/lib/kinds';
 import type { NewFields } from '@/lib/records';
 import { Problem } from '@/lib/text/problem';
 import type { UnitChoice } from '@/lib/units/custom';
@@ -43,18 +44,15 @@ export async function createTargets(tx: Transaction, { outcomes, corrections }: 
 export function entryFields(tx: Transaction, row: FileEntry, idsByTarget: IdsByTarget): NewFields<'entry'> {
   const { at, utcOffset, target, value, unit, note } = row;
   const { trackerId, optionIds, unitIds } = idsByTarget.get(target)!;
-  const { kind } = target.tracker;
+  const { field } = kindOf(target.tracker);
   return {
     trackerId,
     at,
     utcOffset,
-    value: typeof value === 'number' ? value : null,
+    [field]: field === 'optionId' ? optionIds.get(String(value)) : value,
     unitId: unitIds.get(unit) ?? unit.unitId,
     // This is later than every relabel, even one from a clock that runs ahead, so none applies to the file's units.
     writtenAt: Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before)),
-    optionId: kind === 'choice' ? optionIds.get(String(value)) : null,
-    color: kind === 'color' ? String(value) : null,
-    text: kind === 'note' ? String(value) : null,
     note: (note && cleanText(note)) || null,
     origin: 'import',
     importKey: importKey(row),
@@ -65,9 +63,10 @@ export function entryFields(tx: Transaction, row: FileEntry, idsByTarget: IdsByT
 export async function writeCorrections(tx: Transaction, plan: Plan, idsByTarget: IdsByTarget): Promise<void> {
   const patchFor = ({ row, of }: Plan['corrections'][number]): Patch<'entry'> => {
     const fields = entryFields(tx, row, idsByTarget);
-    const { at, utcOffset, writtenAt, value, unitId, optionId, color, text } = fields;
+    const { at, utcOffset, writtenAt, unitId } = fields;
+    const { field } = kindOf(row.target.tracker);
     if (of === 'time') return { importKey: fields.importKey, at, utcOffset };
-    return { importKey: fields.importKey, value, optionId, color, text, ...(!isBare(row) && { unitId, writtenAt }) };
+    return { importKey: fields.importKey, [field]: fields[field], ...(!isBare(row) && { unitId, writtenAt }) };
   };
   await correctEntries(tx, new Map(plan.corrections.map((one) => [one.entry.id, patchFor(one)])));
 }

@@ -1,19 +1,11 @@
+import { takesAmounts } from '@/lib/kinds';
+import { readAnswer } from '@/lib/kinds/yesno';
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
 import { Problem } from '@/lib/text/problem';
 import { OPTIONS } from '@/lib/trackers/rules';
 import type { Progress } from '@/transfer/progress';
 
-import {
-  DURATION,
-  FRACTION,
-  HEX_COLOR,
-  IN_PARTS,
-  isBlank,
-  looseKey,
-  readAnswer,
-  readScore,
-  splitNumber,
-} from './cells';
+import { DURATION, FRACTION, HEX_COLOR, IN_PARTS, isBlank, looseKey, readScore, splitNumber } from './cells';
 import { noteStep, type Climb } from './climb';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
@@ -117,7 +109,7 @@ function noteItem(profile: Profile, { series, value, date, unit, unitId }: Item)
   profile.series = series;
   profile.cells++;
   if (unit || unitId) noteUnit(profile, unit, unitId, false);
-  const mayBeNumber = (series.kind ?? 'number') === 'number';
+  const mayBeNumber = !series.kind || takesAmounts({ kind: series.kind });
   if (mayBeNumber && !isBlank(value) && !FAILED_NUMBER.test(value)) profile.shapes[shapeOf(profile, value, date)]++;
 }
 
