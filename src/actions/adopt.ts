@@ -2,9 +2,9 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { planAdoption, type Adoption } from '@/lib/checkins/adoption';
 import {
-  amountUnder,
   draftOf,
-  trackerUnder,
+  mapAmountUnit,
+  mapTrackerUnits,
   unitIdsOf,
   type Blueprint,
   type BlueprintTracker,
@@ -18,7 +18,7 @@ import { createCheckin } from './checkins';
 import { createTracker } from './trackers';
 import { ensureUnit } from './units';
 
-/** Makes the custom units that these trackers need, unless the user has them. Gives the user's id for each. */
+/** Creates any missing custom units, and returns a lookup from a blueprint's unit id to the user's. */
 async function adoptUnits(
   tx: Transaction,
   units: Blueprint['units'],
@@ -30,7 +30,7 @@ async function adoptUnits(
   const ids = new Map<string | null, string>();
   const unitFor = (key: string | null): string | null => ids.get(key) ?? key;
   for (const { id, ...unit } of units) {
-    if (needed.has(id)) ids.set(id, await ensureUnit(tx, { ...unit, size: amountUnder(unitFor, unit.size) }));
+    if (needed.has(id)) ids.set(id, await ensureUnit(tx, { ...unit, size: mapAmountUnit(unitFor, unit.size) }));
   }
   return unitFor;
 }
@@ -57,7 +57,7 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
     const formula = mapReferences(row.tracker.formula, ({ trackerId, unitId }) =>
       referenceTo(tx.catalog, own.get(trackerId)!, unitFor(unitId)),
     );
-    const draft = { ...draftOf(trackerUnder(unitFor, row.tracker)), name: row.name, formula: formula || null };
+    const draft = { ...draftOf(mapTrackerUnits(unitFor, row.tracker)), name: row.name, formula: formula || null };
     own.set(row.tracker.id, await createTracker(tx, draft, { free: templateId !== undefined }));
   }
   const items = checkin.trackerIds.flatMap((key) => own.get(key)?.id ?? []);

@@ -4,10 +4,10 @@ import { hasHeldPaidExtra, loadExtras } from '@/db/repos/extras';
 import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import {
+  coarsenCoordinate,
   isLocked,
   isPlaceTimely,
   isWeatherTimely,
-  roughly,
   type AutoCapture,
   type CaptureJob,
   type Owner,
@@ -19,7 +19,7 @@ import type { Services } from '@/platform/types';
 
 import { claimPaidExtra } from './extras';
 
-export type Senses = Pick<Services, 'location' | 'weather' | 'calendar'>;
+export type CaptureServices = Pick<Services, 'location' | 'weather' | 'calendar'>;
 
 const MOST_EVENTS = 10;
 
@@ -27,10 +27,7 @@ async function readOwner({ sql }: Reader, owner: Owner): Promise<{ at: number; d
   return (await readRecords(sql, owner.type, [owner.id])).at(0);
 }
 
-/**
- * Under its owner's id and only once, so it never replaces what the user typed or removed. Its stamp is the earliest
- * there is, so the same holds against another device's.
- */
+/** Creates the record once, with the owner's id and timestamp 0, so it never overrides a user's edit on any device. */
 async function attach<Type extends AutoCapture>(
   store: Store,
   owner: Owner,
@@ -51,7 +48,7 @@ async function attach<Type extends AutoCapture>(
   }
 }
 
-async function captureCalendar(store: Store, { calendar }: Senses, owner: Owner, at: number): Promise<void> {
+async function captureCalendar(store: Store, { calendar }: CaptureServices, owner: Owner, at: number): Promise<void> {
   if ((await calendar.permission?.status()) !== 'granted') return;
   const events = await calendar.titlesAt(at).catch((): string[] => []);
   const titles = [...new Set(events.map((title) => title.trim()).filter(Boolean))].slice(0, MOST_EVENTS);
@@ -59,8 +56,12 @@ async function captureCalendar(store: Store, { calendar }: Senses, owner: Owner,
     await attach(store, owner, 'calendarNote', { ownerId: owner.id, titles }, (current) => current === at);
 }
 
-/** Returns whether that is the end of it. */
-async function captureWeather(store: Store, { weather }: Senses, { owner, near }: CaptureJob): Promise<boolean> {
+/** Returns false if the weather should be tried again later. */
+async function captureWeather(
+  store: Store,
+  { weather }: CaptureServices,
+  { owner, near }: CaptureJob,
+): Promise<boolean> {
   if (isLocked(store.catalog, 'weather') && !(await store.read(({ sql }) => hasHeldPaidExtra(sql, owner.id))))
     return true;
   const { lat = null, lon = null } = near ?? {};
@@ -73,7 +74,7 @@ async function captureWeather(store: Store, { weather }: Senses, { owner, near }
 }
 
 /** Captures what it can now, and leaves in the queue what is worth another try. Returns whether anything is left. */
-export async function runCaptureJob(store: Store, senses: Senses, queued: CaptureJob): Promise<boolean> {
+export async function runCaptureJob(store: Store, senses: CaptureServices, queued: CaptureJob): Promise<boolean> {
   const { owner } = queued;
   const { location, weather } = senses;
   let job = queued;
@@ -89,7 +90,7 @@ export async function runCaptureJob(store: Store, senses: Senses, queued: Captur
   );
   const isRecent = logged !== undefined && isWeatherTimely(logged.at, store.clock.now());
   if (logged?.deletedAt !== null) {
-    // An undone entry waits out its hour, since it can be redone.
+    // An undone entry can be redone, so its job stays queued until it is too late to fetch the weather.
     if (!isRecent) await finish(job.wanted);
     return isRecent;
   }
@@ -110,7 +111,7 @@ export async function runCaptureJob(store: Store, senses: Senses, queued: Captur
         await attach(store, owner, 'place', { ownerId: owner.id, ...position }, isPlaceTimely);
     }
     if (position) {
-      const near = { lat: roughly(position.lat), lon: roughly(position.lon) };
+      const near = { lat: coarsenCoordinate(position.lat), lon: coarsenCoordinate(position.lon) };
       await finish(['place'], weatherLacksPlace() ? near : job.near);
     } else if (!(await mayLocate())) await finish(weatherLacksPlace() ? ['place', 'weather'] : ['place']);
   }

@@ -3,18 +3,18 @@ import type { Store } from '@/db/store';
 import { jobsFor, type CaptureJob } from '@/lib/auto-capture/rules';
 import { MINUTE } from '@/lib/time/days';
 
-import { runCaptureJob, type Senses } from './capture-job';
+import { runCaptureJob, type CaptureServices } from './capture-job';
 
 const FIRST_WAIT = 15_000;
 const LONGEST_WAIT = 5 * MINUTE;
 
 interface Listener {
-  /** What is still waiting, whenever that may have changed. */
+  /** Called with the pending jobs whenever they may have changed. */
   onWaiting(jobs: CaptureJob[]): void;
   onFault(error: unknown): void;
 }
 
-/** Adds place, weather and calendar to what was logged, after its commit. Its jobs outlast a restart. */
+/** Adds place, weather and calendar events to entries after they are committed. Jobs survive a restart. */
 export class CaptureQueue {
   private work: Promise<unknown> = Promise.resolve();
   /** The owners whose jobs are running, each with whether it was asked for again meanwhile. */
@@ -24,7 +24,7 @@ export class CaptureQueue {
 
   constructor(
     private readonly store: Store,
-    private readonly senses: Senses,
+    private readonly senses: CaptureServices,
     private readonly listener: Listener,
   ) {
     store.subscribe(({ logged }) => {
@@ -39,7 +39,7 @@ export class CaptureQueue {
     this.follow(this.runWaiting());
   };
 
-  /** Resolves once everything logged so far has had its try. */
+  /** Resolves once every job queued so far has been attempted. */
   async settled(): Promise<void> {
     for (let awaited; awaited !== this.work;) await (awaited = this.work);
   }
@@ -62,7 +62,7 @@ export class CaptureQueue {
     return jobs;
   }
 
-  // Side by side, so that a slow weather address cannot make the next entry miss its two minutes.
+  // Jobs run concurrently, so a slow weather request can't make another entry miss its location window.
   private async runWaiting(): Promise<void> {
     const jobs = await this.waiting();
     if (jobs.length === 0) return;

@@ -6,7 +6,7 @@ import type { Stored } from '@/lib/records';
 
 import { reorder } from './reorder';
 
-/** `shownIds` is the new order of the cards on show. Those that are waiting out of sight keep their places. */
+/** `shownIds` is the new order of the visible cards. The other cards keep their positions. */
 export function moveCard(tx: Transaction, shownIds: readonly string[], movedId: string): Promise<void> {
   const others = living(tx.catalog.records, 'card').flatMap(({ id }) => (id === movedId ? [] : id));
   const follows = shownIds[shownIds.indexOf(movedId) - 1];

@@ -48,14 +48,14 @@ export async function editCheckin(tx: Transaction, id: string, edit: Partial<Che
   return tx.update('checkin', id, { name: name && cleanName(name), icon, trackerIds });
 }
 
-/** It comes back numbered where its name has been taken since. */
+/** If another check-in has taken the name, the restored one gets a numeric suffix. */
 export async function restoreCheckin(tx: Transaction, id: string): Promise<void> {
   await tx.updateMany('checkin', [id], ({ name, deletedAt }) =>
     deletedAt === null ? {} : { deletedAt: null, name: freeCheckinName(tx.catalog, name) },
   );
 }
 
-/** Its notes and attachments go with it. What it logged belongs to the trackers, and stays. */
+/** Also erases the check-in's notes and attachments. Its entries belong to the trackers and are kept. */
 export async function eraseCheckin(tx: Transaction, id: string): Promise<void> {
   if (findCheckin(tx.catalog, id)) return;
   await tx.erase('session', await loadSessionIds(tx, id));

@@ -8,10 +8,10 @@ import { Problem } from '@/lib/text/problem';
 import { mergeProblem } from '@/lib/trackers/merging';
 
 import { livingTracker } from './entries';
-import { holdGroupPlace, placeAfter } from './organize-trackers';
+import { keepGroupPosition, placeAfter } from './organize-trackers';
 import { claimKind } from './purchases';
 
-/** A tracker's fields as they are stored, so a twin's name comes without its suffix. */
+/** A tracker's stored fields, without the "(2)" that is displayed after a duplicate name. */
 function storedFields(tx: Transaction, tracker: Tracker): Fields<'tracker'> {
   const { id, updatedAt, deviceId, deletedAt, erasure, ...fields } = tx.catalog.records.tracker.get(tracker.id)!;
   return fields;
@@ -38,8 +38,8 @@ export async function duplicateTracker(tx: Transaction, sourceId: string): Promi
 }
 
 /**
- * Joins two trackers under the name and settings of `keptId`. No entry is rewritten: the lesser id always survives
- * and reads follow the merge record, so entries that arrive late and merges made the other way round come out right.
+ * Merges two trackers, keeping the name and settings of `keptId`. The smaller id always survives and reads follow the
+ * merge record, so no entry is rewritten and devices agree in any sync order.
  */
 export async function mergeTrackers(tx: Transaction, keptId: string, otherId: string): Promise<Tracker> {
   const [kept, other] = [livingTracker(tx, keptId), livingTracker(tx, otherId)];
@@ -47,7 +47,7 @@ export async function mergeTrackers(tx: Transaction, keptId: string, otherId: st
   if (problem) throw new Problem(problem.key, problem.params);
 
   const [intoId, fromId] = [kept.id, other.id].sort();
-  await holdGroupPlace(tx, other);
+  await keepGroupPosition(tx, other);
   await placeAfter(tx, intoId, kept.id);
   await tx.update('tracker', intoId, storedFields(tx, kept));
   await tx.create('merge', { fromId, intoId });

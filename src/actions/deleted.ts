@@ -11,18 +11,18 @@ import { eraseDeletedCheckins } from './checkins';
 import { livingTracker } from './entries';
 import { eraseConnected } from './erase-connected';
 import { restoreExtras } from './extras';
-import { holdGroupPlace } from './organize-trackers';
+import { keepGroupPosition } from './organize-trackers';
 
 const ERASED_AT_ONCE = 5000;
 
-/** Only the tracker gets a tombstone. Its entries wait with it. */
+/** Only the tracker gets a tombstone. Its entries are untouched, so they return if it is restored. */
 export async function deleteTracker(tx: Transaction, id: string): Promise<void> {
   const tracker = livingTracker(tx, id);
-  await holdGroupPlace(tx, tracker);
+  await keepGroupPosition(tx, tracker);
   await tx.remove(trackerTypeOf(tracker), [tracker.id]);
 }
 
-/** Undoing a new tracker deletes the options and the unit that were made with it. */
+/** Restores the options and unit that were deleted when the tracker's creation was undone. */
 async function restoreParts(tx: Transaction, { id, unitId, deletedAt }: Tracker): Promise<void> {
   const { option, unit } = tx.catalog.records;
   const options = [...option.values()].filter((one) => one.trackerId === id && one.deletedAt === deletedAt);
@@ -30,7 +30,7 @@ async function restoreParts(tx: Transaction, { id, unitId, deletedAt }: Tracker)
   if (unitId && unit.has(unitId)) await tx.restore('unit', [unitId]);
 }
 
-/** It comes back numbered where its name has been taken since. */
+/** If another tracker has taken the name, the restored one gets a numeric suffix. */
 export async function restoreTracker(tx: Transaction, id: string): Promise<Tracker> {
   const tracker = tx.catalog.trackerById.get(id);
   if (!tracker) throw new Problem('storage.recordGone');
@@ -49,7 +49,7 @@ export async function restoreEntry(tx: Transaction, id: string): Promise<void> {
   await tx.restore('entry', [id]);
 }
 
-// Another device can restore something while the question is open, so each of these erases only what is still deleted.
+// Sync can restore a record while the user is confirming, so these functions erase only what is still deleted.
 
 export async function eraseTrackers(tx: Transaction, ids: readonly string[]): Promise<void> {
   const trackers = tx.catalog.deletedTrackers.filter(({ id }) => ids.includes(id));

@@ -26,7 +26,7 @@ export function livingTracker(tx: Transaction, trackerId: string): Tracker {
   return tracker;
 }
 
-/** A value written after a relabel must read as written after it, even where that came from a clock that runs ahead. */
+/** A `writtenAt` no earlier than the tracker's relabels, which may come from a device with a fast clock. */
 const writtenNow = (tx: Transaction, tracker: Tracker): number =>
   Math.max(
     tx.now,
@@ -66,7 +66,7 @@ export interface EntryEdit extends Partial<EntryValue> {
   note?: string | null;
 }
 
-/** Changes only what `edit` names. Min and max bind a new value, never one that stays as it was. */
+/** Updates only the given fields. Min and max are checked only if the value changes. */
 export async function editEntry(tx: Transaction, id: string, { moment, note, ...given }: EntryEdit): Promise<Entry> {
   const [entry] = await readRecords(tx.sql, 'entry', [id]);
   if (!entry) throw new Problem('storage.recordGone');

@@ -8,7 +8,7 @@ import { Problem } from '@/lib/text/problem';
 
 import { claimFeature } from './purchases';
 
-/** The free try covers all the weather and calendar of one entry or check-in, whenever each arrives. */
+/** One free try covers both weather and calendar for an entry or check-in, even if they arrive separately. */
 export async function claimPaidExtra(tx: Transaction, ownerId: string): Promise<void> {
   if (!(await hasHeldPaidExtra(tx.sql, ownerId))) await claimFeature(tx, 'attachments');
 }

@@ -53,7 +53,7 @@ export async function setUndone(tx: Transaction, ids: readonly string[], undone:
   });
 }
 
-/** A tracker that the user has logged to meanwhile stays, with its options and its unit. */
+/** The imported records that nothing uses. A tracker with entries is kept, along with its options and unit. */
 function unused({ catalog }: Transaction, made: Made, inUse: Set<string>): Made {
   const madeIds = new Set(idsOf(made));
   for (const { id, memberIds, unitId, options } of catalog.trackers) {

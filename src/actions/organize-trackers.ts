@@ -37,8 +37,8 @@ export async function placeAfter(tx: Transaction, id: string, neighbourId: strin
   if (id !== neighbourId) await reorder(tx, movedTo(others, id, others.indexOf(neighbourId) + 1), id);
 }
 
-/** A group stands where its first tracker does, so before that one leaves, the next moves up behind it. */
-export async function holdGroupPlace(tx: Transaction, leaving: Tracker): Promise<void> {
+/** A group sorts by its first tracker, so move the second one up before the first leaves. */
+export async function keepGroupPosition(tx: Transaction, leaving: Tracker): Promise<void> {
   const { trackers } = tx.catalog;
   const [first, next] = findGroup(trackers, leaving.group ?? '')?.trackers ?? [];
   if (first?.id === leaving.id && next && trackers[trackers.indexOf(first) + 1] !== next)

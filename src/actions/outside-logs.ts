@@ -22,7 +22,7 @@ export async function forgetRefusals(tx: Transaction, ids: readonly string[]): P
   await saveRefusedLogs(tx, await otherRefusals(tx, ids));
 }
 
-/** Logs once however often it is called with one id. What the tracker refuses is kept, to be shown to the user. */
+/** Logs at most once per id. A log that fails validation is kept so that the user can review it. */
 export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<Receipt> {
   const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, ...draft } = log;
   let fields: NewFields<'entry'>;

@@ -8,7 +8,7 @@ export async function placeAll(tx: Transaction, ids: readonly string[]): Promise
   for (const [place, id] of ids.entries()) await tx.put('position', id, { key: keys[place] });
 }
 
-/** Gives a list the order of `ids`, in which `movedId` has its new place. Usually that writes one position. */
+/** Saves the order in `ids` after `movedId` has moved, usually by writing a single position. */
 export async function reorder(tx: Transaction, ids: readonly string[], movedId: string): Promise<void> {
   const keys = ids
     .filter((id) => id !== movedId)
@@ -20,6 +20,6 @@ export async function reorder(tx: Transaction, ids: readonly string[], movedId: 
     await tx.put('position', movedId, { key: generateKeyBetween(keys[index - 1], keys[index]) });
     return;
   }
-  // Some were never placed, or two devices made the same key.
+  // Some keys are missing, or two devices generated the same one, so rewrite them all.
   await placeAll(tx, ids);
 }

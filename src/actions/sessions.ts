@@ -24,8 +24,8 @@ export interface SessionDraft {
 const answersOf = ({ values }: SessionDraft): Answer[] =>
   Object.entries(values).filter((answer): answer is Answer => answer[1] !== null);
 
-/** Names every fault at once, each under its tracker's id. */
-function refuseFaults(tx: Transaction, draft: SessionDraft): void {
+/** Throws all validation errors at once, keyed by tracker id. */
+function validateSession(tx: Transaction, draft: SessionDraft): void {
   const problems = answersOf(draft).map(([trackerId, value]) => {
     const tracker = livingTracker(tx, trackerId);
     return [trackerId, valueProblem(tx.catalog, tracker, valueForKind(tracker, value), tx.locale)] as const;
@@ -51,7 +51,7 @@ async function visitOf(tx: Transaction, id: string): Promise<Visit> {
 export async function logSession(tx: Transaction, checkinId: string, draft: SessionDraft): Promise<Visit> {
   if (!findCheckin(tx.catalog, checkinId)) throw new Problem('checkins.problem.gone');
   if (answersOf(draft).length === 0) throw new Problem('checkins.problem.nothingFilled');
-  refuseFaults(tx, draft);
+  validateSession(tx, draft);
   const { at, utcOffset } = draft.moment ?? momentAt(tx.now, tx.clock);
   const session = await tx.create('session', { checkinId, at, utcOffset, note: cleanText(draft.note) });
   const entries = await addEntries(tx, session, answersOf(draft));
@@ -63,7 +63,7 @@ export async function logSession(tx: Transaction, checkinId: string, draft: Sess
 export async function correctSession(tx: Transaction, id: string, draft: SessionDraft): Promise<Visit> {
   const { entries, session: before } = await visitOf(tx, id);
   if (before.deletedAt !== null) throw new Problem('checkins.past.isDeleted');
-  refuseFaults(tx, draft);
+  validateSession(tx, draft);
   const time = { at: draft.moment?.at, utcOffset: draft.moment?.utcOffset };
   const note = draft.note === undefined ? undefined : cleanText(draft.note);
   const session = await tx.update('session', id, { ...time, note });

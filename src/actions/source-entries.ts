@@ -31,7 +31,7 @@ export async function mirrorDays(
   values: DailyValues,
 ): Promise<void> {
   const idOf = (day: Day): string => `${trackerId}:${day}`;
-  // Some systems answer 0 for a day without data, and a blank is never zero.
+  // Some systems report 0 for a day without data, so treat 0 as no value.
   const valueOn = (day: Day): number | undefined => values.get(day) || undefined;
   const present = (entry: Moment): number | undefined => valueOn(dayOf(entry, 0));
 
@@ -53,7 +53,7 @@ export async function mirrorDays(
   );
 }
 
-/** A second reading within one interval takes the place of the first. */
+/** A second reading in the same interval replaces the first. */
 export async function keepReading(tx: Transaction, trackerId: string, config: WebConfig, value: number): Promise<void> {
   const now = momentAt(tx.now, tx.clock);
   const latest = (await loadLatest(tx, [livingTracker(tx, trackerId)])).get(trackerId);

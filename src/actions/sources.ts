@@ -17,7 +17,7 @@ import { ensureUnit } from './units';
 
 type Settings = Pick<Fields<'connectedTracker'>, 'name' | 'aggregation' | 'unitId' | 'sourceConfig'>;
 
-/** Checks a draft and makes the unit that it invents. */
+/** Validates a draft and creates its new unit, if it has one. */
 async function checkedSettings(tx: Transaction, draft: SourceDraft, ownId?: string): Promise<Settings> {
   refuseInvalid(sourceProblems(tx.catalog, draft, ownId));
   const { name, aggregation, config, newUnit } = draft;
@@ -58,7 +58,7 @@ export async function editSource(
   const settings = await checkedSettings(tx, draft, id);
   const [from, to] = [before, settings.sourceConfig].map(arrivingUnitId);
   const change = from === to || (earlier === 'convert' && tx.catalog.units.conversion(from, to)) ? 'convert' : 'keep';
-  // A relabel record would sync, so these entries take the new label themselves.
+  // Connected data must not sync and a relabel record would, so update the entries directly.
   if (change === 'keep') {
     await visitConnectedEntries(tx.sql, id, (ids) =>
       tx.updateMany('connectedEntry', ids, ({ unitId }) => (unitId === from ? { unitId: to } : {})),

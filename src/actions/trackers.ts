@@ -20,7 +20,7 @@ import { ensureUnit, relabelAutomations } from './units';
 
 export type { TrackerDraft };
 
-/** Checks a draft, makes the unit that it invents, and gives the record's fields. */
+/** Validates a draft, creates its new unit if it has one, and returns the record's fields. */
 async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Tracker): Promise<Fields<'tracker'>> {
   refuseInvalid(trackerProblems(tx.catalog, draft, saved?.id));
   const fields = trackerFieldsOf(draft, saved?.createdAt ?? tx.now);
@@ -49,7 +49,7 @@ async function keepNumbers(tx: Transaction, tracker: Tracker, toUnitId: string |
   await relabelAutomations(tx, tracker.memberIds, fromIds, toUnitId);
   const lastWritten = await loadLastWritten(tx, tracker.memberIds);
   if (lastWritten === null) return;
-  // It must follow every entry and relabel so far, even those stamped by a clock that runs ahead.
+  // The cutoff must be later than every entry and relabel so far, even those from a device with a fast clock.
   const before = Math.max(tx.now, lastWritten, ...tx.catalog.relabels.map((relabel) => relabel.before)) + 1;
   await tx.createMany(
     'relabel',
@@ -89,7 +89,7 @@ export async function editTracker(
   if ((change === 'keep' || !converts) && fields.unitId !== tracker.unitId)
     await keepNumbers(tx, tracker, fields.unitId);
   if (fields.group !== tracker.group) await moveToGroup(tx, tracker.id, fields.group);
-  // The "(2)" of a twin is shown, not stored.
+  // Write the name only if it was edited, so that a duplicate's displayed "(2)" isn't stored.
   await tx.update(trackerTypeOf(tracker), tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
   if (edit.options) await saveOptions(tx, tracker.id, edit.options);
   return livingTracker(tx, tracker.id);

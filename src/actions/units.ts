@@ -5,7 +5,7 @@ import type { Transaction } from '@/db/transaction';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { withUnitSwapped } from '@/lib/units/change';
 import { cleanUnit, savedTwinOf, twinIdsOf, unitProblems, type UnitDraft } from '@/lib/units/custom';
-import { strandedBy, usageOf } from '@/lib/units/usage';
+import { findUnconvertibleTracker, usageOf } from '@/lib/units/usage';
 
 /** Whether a new size applies to what was already logged. */
 export type Resize = 'always' | 'fromNow';
@@ -51,7 +51,7 @@ async function replaceUnit(tx: Transaction, oldIds: string[], draft: UnitDraft):
   await relabelAutomations(tx, trackerIds, oldIds, id);
 }
 
-/** Changes only what `edit` names, on the unit and its twins. */
+/** Updates only the fields in `edit`, on the unit and on any duplicates that sync has brought. */
 export async function editUnit(
   tx: Transaction,
   id: string,
@@ -70,7 +70,7 @@ export async function editUnit(
   if (resize === 'fromNow') return replaceUnit(tx, ids, { ...format, size });
 
   await tx.updateMany('unit', ids, () => ({ size }));
-  const stranded = strandedBy(before, await loadLoggedUnits(tx), tx.catalog.units);
+  const stranded = findUnconvertibleTracker(before, await loadLoggedUnits(tx), tx.catalog.units);
   if (stranded) refuseInvalid({ size: { key: 'units.problem.strands', params: { tracker: stranded.name } } });
 }
 

@@ -66,7 +66,7 @@ function historyCommand(way: 'undo' | 'redo', keys: string[], place: number): Co
   };
 }
 
-/** Applies where the screen has a period bar, which does the stepping. */
+/** A command that the screen's period bar handles, so it applies only if there is one. */
 function periodStep(way: 'earlier' | 'later', rest: Pick<Command, 'icon' | 'keys' | 'menus'>): Command {
   return viewCommand({ ...rest, id: `view.${way}`, title: `desktop.commands.${way}`, repeats: true });
 }

@@ -29,7 +29,7 @@ interface Alternative {
   patch: Patch<'card'>;
 }
 
-/** A submenu of changes to the card, there only for a card that has some. */
+/** A submenu of changes to the card, available only if it has any choices. */
 function submenu(list: (card: ShownCard, catalog: Catalog) => Alternative[]): Pick<Command, 'when' | 'choices'> {
   const choices: Command['choices'] = (context) => {
     const card = cardIn(context);

@@ -16,7 +16,7 @@ import { viewCommand } from './view-command';
 
 type Behaviour = Pick<Command, 'when' | 'run'>;
 
-/** Applies only where the subject is a check-in. */
+/** Applies only when the target is a check-in. */
 function withCheckin(
   run: (checkin: Checkin, context: CommandContext) => unknown,
   when: (context: CommandContext) => boolean = () => true,

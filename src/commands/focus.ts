@@ -1,4 +1,4 @@
-// Nothing holds a keyboard's focus on a phone.
+// Phones have no keyboard focus.
 
 import type { Direction } from '@/lib/geometry/neighbours';
 

@@ -16,7 +16,7 @@ import type { CommandTarget } from './types';
 
 type Placed = Box & { element: HTMLElement };
 
-/** A group has no keys, so from its heading they still act on what the screen shows. */
+/** Groups have no shortcuts, so when a group heading has focus, commands target the screen instead. */
 export function focusedTarget(): CommandTarget | undefined {
   const item = focusedItem();
   return item?.kind === 'onGroup' ? undefined : item?.target;

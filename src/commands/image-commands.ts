@@ -5,7 +5,7 @@ const hasShareSheet = ({ app }: CommandContext): boolean => app.services.viewIma
 
 const lacksShareSheet = (context: CommandContext): boolean => !hasShareSheet(context);
 
-/** They act on any subject that has `pictureHandlers`. */
+/** These commands apply to any target that has `pictureHandlers`. */
 export const IMAGE_COMMANDS: Command[] = [
   viewCommand({
     id: 'image.offer',

@@ -36,7 +36,7 @@ export function commandForKey(event: KeyboardEvent, scope: KeyScope, context: Co
   if (scope === 'page' && ITEM_KEYS.test(event.key)) return undefined;
   const bound = COMMANDS.filter((command) => presses(event, command));
   const listedIn = (menu: ContextMenuKind): Command | undefined => bound.find(({ menus = {} }) => menu in menus);
-  // A key may reach past the subject to its tracker, but never to destroy it.
+  // If the target's menu doesn't use the key, fall back to another command unless it is destructive.
   const beyond = bound.length > 1 ? listedIn('onTracker') : bound.at(0);
   const meant = listedIn(menuOf(context)) ?? (beyond?.destructive ? undefined : beyond);
   return meant && applies(meant, context) ? meant : undefined;

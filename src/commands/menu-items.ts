@@ -16,7 +16,6 @@ import {
   type MenuName,
 } from './types';
 
-/** A command as it stands for one subject, ready to draw. */
 export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
   label: string;
   /** Its key, as it is printed. */
@@ -71,7 +70,7 @@ function itemFor(command: Command, context: CommandContext): MenuItem {
   };
 }
 
-/** A menu's items, in the groups that lines part. A context menu leaves out what the menu bar disables. */
+/** A menu's items, grouped between separators. Context menus omit the items that the menu bar disables. */
 export function menuGroups(menu: MenuName, context: CommandContext): MenuItem[][] {
   const listed = COMMANDS.flatMap((command) => {
     const place = command.menus?.[menu];

@@ -20,7 +20,7 @@ const FOCUSABLE = '[tabindex="0"], button:enabled';
 const items = new WeakMap<Element, PageItem>();
 let pageFocus: HTMLElement | undefined;
 
-/** By pane, what stands where the focused item was. The arrows go on from there while nothing is chosen. */
+/** For each pane, the item that replaced the focused one. Arrow keys resume there if nothing is selected. */
 export const successors = new WeakMap<HTMLElement, HTMLElement | undefined>();
 
 export const describeItem = (item: PageItem): void => void items.set(item.element, item);
@@ -49,7 +49,7 @@ export function focusItem(item: HTMLElement): void {
   (control ?? item).focus({ preventScroll: true });
 }
 
-/** What has focus, or had it before a menu or dialog borrowed it. */
+/** The focused element, or the one that had focus before a menu or dialog opened. */
 export const focusInPage = (): HTMLElement | undefined => (pageFocus?.checkVisibility() ? pageFocus : undefined);
 
 export const focusedItem = (): PageItem | undefined => itemAround(focusInPage());

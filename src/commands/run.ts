@@ -35,7 +35,7 @@ export interface OpenMenu {
 
 export const useOpenMenu = create<{ menu: OpenMenu | null }>(() => ({ menu: null }));
 
-/** Without an anchor, it hangs from what has focus: the button that was just pressed. Phones show a sheet. */
+/** Without an anchor, the menu opens at the focused element. Phones show a sheet instead. */
 export function openMenu(kind: MenuName, target?: CommandTarget, anchor?: MenuAnchor | null): void {
   useOpenMenu.setState({ menu: { kind, target, anchor } });
 }

@@ -9,7 +9,7 @@ export interface ShortcutTopic {
   shortcuts: { title: MessageKey; keys: string[] }[];
 }
 
-/** A command goes under the first of these whose menus list it. */
+/** A command is listed under the first topic that has one of its menus. */
 const BY_MENU: [title: MessageKey, ...menus: MenuName[]][] = [
   ['common.pages.trackers', 'onTracker', 'tracker'],
   ['desktop.shortcuts.entries', 'onEntry'],

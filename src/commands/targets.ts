@@ -8,7 +8,7 @@ export interface ScreenPart {
   isFocused(): boolean;
 }
 
-/** The parts of the page on show. They stay while a dialog, such as the palette, covers it. */
+/** The parts of the current page that supply a command target. They stay registered while a dialog covers it. */
 export const screenParts = perApp(() => new Set<ScreenPart>());
 
 export function forgetLeftScreens(app: App): void {

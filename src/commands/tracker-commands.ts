@@ -37,7 +37,7 @@ interface TrackerCommand extends Omit<Command, 'titleFor' | 'when' | 'checked' |
 
 const hasTracker = (context: CommandContext): context is OnTracker => context.tracker !== undefined;
 
-/** A command that applies only with a tracker, at the same place in the Tracker menu and a tracker's own. */
+/** A command that needs a tracker. It has the same position in the Tracker menu and the context menu. */
 function onTracker(place: number, { titleFor, when, choices, run, ...command }: TrackerCommand): Command {
   return {
     ...command,
@@ -49,7 +49,7 @@ function onTracker(place: number, { titleFor, when, choices, run, ...command }: 
   };
 }
 
-/** The order of the tracker's section after one step, or null at its end. */
+/** The section's order after the tracker moves one row, or null if it can't move further. */
 function orderAfterStep({ catalog, tracker, amongPins }: OnTracker, step: -1 | 1): Arrangement | null {
   const view = { showHidden: readPreference(SHOW_HIDDEN), pinsFirst: amongPins || !useLayout.getState().wide };
   const section = listSections(catalog, view).find(({ trackers }) => trackers.includes(tracker));
@@ -113,7 +113,7 @@ export const TRACKER_COMMANDS: Command[] = [
     icon: 'open-outline',
     keys: ['Enter'],
     menus: { onCard: 110 },
-    // The detail, which is open already, turns it off with an empty handler.
+    // The detail screen is already open, so it disables this command by setting an empty handler.
     when: ({ handlers = {} }) => !('tracker.open' in handlers),
     run: ({ tracker }) => openTracker(tracker.id),
   }),

@@ -21,7 +21,7 @@ export interface CommandTarget {
 export interface CommandContext extends CommandTarget {
   app: App;
   catalog: Catalog;
-  /** The subject's tracker, while it isn't deleted. */
+  /** The target's tracker, unless it is deleted. */
   tracker: Tracker | undefined;
 }
 
@@ -41,19 +41,19 @@ export interface CommandChoice {
 export interface Command {
   id: string;
   title: MessageKey;
-  /** A title that follows the subject: "Delete 3 Entries". */
+  /** A title that depends on the target, such as "Delete 3 Entries". */
   titleFor?(context: CommandContext): string;
   icon: IconName;
   /**
-   * In tinykeys' spelling, such as "$mod+k". Menus show the first. Commands may share a key if no context menu lists
-   * two of them: the subject's menu decides.
+   * In tinykeys syntax, such as "$mod+k"; menus show the first. Commands in different context menus may share a key,
+   * and the target's menu decides which one runs.
    */
   keys?: string[];
-  /** Its place in each menu that lists it. A line is drawn wherever the hundreds change. */
+  /** The position in each menu that lists the command. A separator is drawn between each block of 100. */
   menus?: Partial<Record<MenuName, number>>;
   /** False on a device that can never do it. Not even the menu bar lists it there. */
   supported?(services: Services): boolean;
-  /** Where false, the menu bar disables it and everything else leaves it out. */
+  /** If this returns false, the menu bar disables the command and everything else hides it. */
   when?(context: CommandContext): boolean;
   checked?(context: CommandContext): boolean;
   /** Drawn in red. */

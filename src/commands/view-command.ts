@@ -1,6 +1,6 @@
 import type { Command } from './types';
 
-/** A command that only a view can carry out. It applies where the subject has a handler under its id. */
+/** A command that a view implements. It applies when the target has a handler for the command's id. */
 export const viewCommand = (command: Omit<Command, 'run'>): Command => ({
   ...command,
   when: (context) => context.handlers?.[command.id] !== undefined && (command.when?.(context) ?? true),

@@ -17,7 +17,7 @@ export const SECTIONS = [
   { href: '/charts', routeName: 'charts', title: 'common.pages.charts', icon: 'stats-chart' },
 ] as const satisfies Page[];
 
-/** Where the menu button leads, and the foot of the sidebar. */
+/** The pages listed under the menu button and at the bottom of the sidebar. */
 export const MENU_DESTINATIONS = [
   { href: '/library', title: 'common.pages.library', icon: 'library-outline' },
   { href: '/sources', title: 'common.pages.sources', icon: 'link-outline' },

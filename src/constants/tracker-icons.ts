@@ -1,6 +1,6 @@
 import type { IconName } from './icons';
 
-/** The icons offered for a tracker. The editor keeps the chosen one's family at hand. */
+/** The icons offered for a tracker. The editor shows the rest of the chosen icon's family as quick picks. */
 export const ICON_FAMILIES = [
   ['analytics', 'checkmark-circle', 'star', 'list', 'flag'],
   ['water', 'cafe', 'pint', 'beer', 'wine'],

@@ -11,7 +11,7 @@ export interface AnsweredReminder {
 interface AutomationsState {
   /** Shown in the window until they are answered or dismissed: one for each rule at most. */
   reminders: Occurrence[];
-  /** An answer to a notification that waits for the app's screen. */
+  /** A notification response that is waiting for the app's UI to handle it. */
   answered: AnsweredReminder | null;
   hasBacklog: boolean;
 }

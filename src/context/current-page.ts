@@ -21,7 +21,7 @@ export function noteShown(path: string, isTab: boolean): void {
   useShownRoute.setState(({ linkedPath = path }) => ({ path, linkedPath: isTab ? null : linkedPath }));
 }
 
-/** The tabs lie behind such a screen, though the user did not come from them. */
+/** Whether the current screen was opened by a link at startup. The tabs are still behind it in the stack. */
 export function showsLinkedScreen(): boolean {
   const { path, linkedPath } = useShownRoute.getState();
   return path === linkedPath;

@@ -5,7 +5,7 @@ import type { Message } from '@/lib/text/problem';
 
 const ITEMS_KEPT = 100;
 
-/** Takes back work that is too large to list its changes, and gives what takes that back in turn. */
+/** Undoes work that is too large to record change by change, and returns a function that reverses the undo. */
 export type Reversal = () => Promise<Reversal>;
 
 export type UndoItem = {

@@ -18,7 +18,7 @@ export const useNoticeReach = create<number>(() => 0);
 
 export const notify = (notice: Notice | null): void => useNotice.setState({ notice });
 
-/** Anything thrown, as words for the user. What isn't a `Problem` is a fault of ours, and is logged. */
+/** Converts anything thrown to a `Problem` that can be shown to the user, and logs unexpected errors. */
 export function asProblem(error: unknown): Problem {
   if (error instanceof Problem && error.key !== 'storage.failed') return error;
   console.error(error instanceof Problem ? error.cause : error);

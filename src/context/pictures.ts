@@ -11,11 +11,11 @@ export interface Picture {
   selfTitled?: boolean;
   /** True where the content is cards already. Otherwise it is put on one. */
   onPage?: boolean;
-  /** Of the content, in points. */
+  /** The content's width, in points. */
   width?: number;
 }
 
-/** To offer is to open the share sheet on phones, and a preview with Copy and Save on desktop. */
+/** `offer` opens the share sheet on phones, and a preview with Copy and Save on desktop. */
 export type PictureUse = 'offer' | 'copy' | 'save';
 
 export interface PictureOrder {
@@ -30,7 +30,7 @@ export function orderPicture(picture: Picture, pictureUse: PictureUse): void {
   usePictureOrder.setState(({ order }) => ({ order: order ?? { picture, use: pictureUse } }));
 }
 
-/** For a subject's `handlers`: they turn on the Share, Copy and Save as Image commands. */
+/** Add these to a target's `handlers` to enable the Share, Copy and Save as Image commands. */
 export const pictureHandlers = (picture: Picture): Record<`image.${PictureUse}`, () => void> => ({
   'image.offer': () => orderPicture(picture, 'offer'),
   'image.copy': () => orderPicture(picture, 'copy'),
@@ -42,7 +42,7 @@ export const PictureContext = createContext<Set<symbol> | null>(null);
 
 export const useInPicture = (): boolean => use(PictureContext) !== null;
 
-/** A picture waits for live queries by itself. This holds it for anything else that is loading. */
+/** Delays the image capture while `loading` is true. Live queries are awaited automatically. */
 export function useHoldPicture(loading: boolean): void {
   const holds = use(PictureContext);
   useEffect(() => {

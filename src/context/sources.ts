@@ -4,7 +4,7 @@ import type { SourceStates } from '@/db/repos/sources';
 
 interface Sources {
   states: SourceStates;
-  /** The sources being read, by tracker id. One that is reading its whole history has the share that is done. */
+  /** The sources being read, by tracker id. `share` is the progress of a full-history read. */
   reading: Partial<Record<string, { share?: number }>>;
 }
 

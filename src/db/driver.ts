@@ -10,7 +10,6 @@ export interface Sql {
 export interface Driver extends Sql {
   /** Runs statements that take no parameters. */
   exec(script: string): Promise<void>;
-  /** Whether a failure of this connection means that storage is full. */
   isFull(error: unknown): boolean | Promise<boolean>;
   close(): Promise<void>;
 }
@@ -22,7 +21,7 @@ export async function inTransaction<Result>(driver: Driver, work: () => Promise<
     await driver.exec('COMMIT');
     return result;
   } catch (error) {
-    // After a disk error SQLite has rolled back by itself, and refuses a second time.
+    // After a disk error SQLite has already rolled back, so this ROLLBACK may fail.
     await driver.exec('ROLLBACK').catch(() => undefined);
     throw error;
   }

@@ -3,7 +3,7 @@ import { use, useSyncExternalStore } from 'react';
 import { CatalogContext, useApp } from '@/context/app';
 import type { Catalog } from '@/lib/catalog';
 
-/** Its `firing` records lag behind: those are read with `useLastFired`. */
+/** The catalog's `firing` records may be stale, so read those with `useLastFired`. */
 export const useCatalog = (): Catalog => use(CatalogContext);
 
 export function useLastFired(ruleId: string): number | null | undefined {

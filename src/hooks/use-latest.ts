@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** A handler of unchanging identity, so that what it is passed to need not draw again when it changes. */
+/** Returns a stable function that calls the latest `handler`, so that children don't re-render when it changes. */
 export function useLatest(handler: () => void): () => void {
   const latest = useRef(handler);
   useLayoutEffect(() => {

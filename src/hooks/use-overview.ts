@@ -22,7 +22,7 @@ export function useOverview(tracker: Tracker): Overview | undefined {
   return last?.args.id === tracker.id ? last.data : undefined;
 }
 
-/** Once every overview is in, what `select` made of them stays while a new or edited tracker's is read. */
+/** Runs `select` once all overviews have loaded, and keeps the last result while any of them reloads. */
 function useEveryOverview<Data>(select: (results: Results) => Data): Loading<Data> {
   const cache = queryCache(useApp());
   const calendar = useCalendar();

@@ -8,13 +8,13 @@ import { InvalidInput, type FieldMessages, type Problem } from '@/lib/text/probl
 import { commit, type Operation } from '@/operations/perform';
 import { openPurchases } from '@/operations/refusals';
 
-/** An operation, or a question to ask first, which gives no operation where the user backs out. */
+/** An operation, or a function that asks the user first and returns undefined if they cancel. */
 export type Intent<Result> = Operation<Result> | (() => Promise<Operation<Result> | undefined>);
 
 type Save = <Result>(intent: Intent<Result>, onSaved: (result: Result) => void) => void;
 
 export interface Saving {
-  /** For a form that `onSaved` closes. It takes a moment to go, and saves nothing more meanwhile. */
+  /** For a form that `onSaved` closes. Further saves are ignored while it is closing. */
   save: Save;
   saveAndStay: Save;
   /** To show beside each field. */
@@ -32,7 +32,7 @@ export function useSave(): Saving {
   const [problem, setProblem] = useState<Problem>();
   const busy = useRef(false);
 
-  // A refusal such as "That tracker was deleted" is about records, which sync can change. A failure has a cause, and stays.
+  // Clear a refusal like "That tracker was deleted" on the next commit, since sync may have resolved it.
   useEffect(() => {
     if (!problem || problem.cause || problem instanceof InvalidInput) return undefined;
     return app.store.subscribe(() => setProblem(undefined));

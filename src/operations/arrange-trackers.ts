@@ -2,7 +2,7 @@ import { arrangeTrackers, type Arrangement } from '@/actions/organize-trackers';
 
 import type { Operation } from './perform';
 
-/** Apart from a tracker's other operations, which the sidebar would otherwise bring into the first bundle. */
+/** This has its own file so that the sidebar doesn't pull the other tracker operations into the first bundle. */
 export const arrangeTrackersOperation = (arrangement: Arrangement): Operation<void> => ({
   name: { key: 'trackers.operations.move' },
   write: (tx) => arrangeTrackers(tx, arrangement),

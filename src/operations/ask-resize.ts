@@ -6,7 +6,7 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
 import { formatAmount } from '@/lib/units/format';
 
-/** Asks whether a new size changes history too. Where past entries could not read any other way, it doesn't ask. */
+/** Asks whether a unit's new size also applies to past entries, unless only one answer is possible. */
 export async function askResize(
   { t, catalog, locale }: FormatContext,
   saved: UnitDraft,

@@ -22,7 +22,7 @@ export async function obtainAccess(app: App, need: Need): Promise<void> {
   await checkAccess(app);
 }
 
-/** Asks for what a rule needs. After a refusal for good, the list says so instead. */
+/** Requests the permissions that a rule needs. Blocked ones are skipped, since the list shows a banner for them. */
 export async function obtainAccessFor(app: App, rule: RuleFields): Promise<void> {
   await checkAccess(app);
   for (const need of NEEDS) {

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { arrears, owedBy, settleBacklog } from '@/actions/automations/schedules';
+import { dueMomentsOf, overdueSchedules, settleBacklog } from '@/actions/automations/schedules';
 import type { App } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
 import { ask } from '@/context/questions';
@@ -14,11 +14,11 @@ import { perform } from './perform';
 export async function askAboutBacklog(app: App): Promise<void> {
   const locale = useLocale.getState();
   const today = dayOf(momentNow(app.store.clock), 0);
-  const waiting = arrears(app.store, locale)
+  const waiting = overdueSchedules(app.store, locale)
     .filter(({ mustAsk }) => mustAsk)
     .map(({ rule, target, since }) => ({
       tracker: target.name,
-      count: [...owedBy(app.store, rule)].length,
+      count: [...dueMomentsOf(app.store, rule)].length,
       day: formatDayNear(dayOf(since, 0), today, 'short', locale),
     }));
   const count = sum(waiting, (one) => one.count);

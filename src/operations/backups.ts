@@ -18,7 +18,7 @@ export const backupDevice = ({ store, services }: App): BackupDevice => ({
 
 export async function backUp(app: App): Promise<void> {
   const { files, clock } = app.services;
-  // Named so that sync leaves it alone, should it be saved in the folder.
+  // Sync ignores files with this name, in case the user saves the backup in the sync folder.
   const file = { name: `notchbook-backup-${isoDate(dayOf(momentNow(clock), 0))}.zip`, mimeType: 'application/zip' };
   let absent = 0;
   try {

@@ -7,7 +7,7 @@ import { goBack } from './navigation';
 
 /** Makes the browser's Back act as the app's own while a form is edited. Call it before the router adds its listener. */
 export function guardBrowserBack(): void {
-  /** The history entry that Back has left, until the browser is on it again. */
+  /** The key of the history entry that Back left. It is cleared once the browser returns there. */
   let leftKey: string | undefined;
 
   window.navigation?.addEventListener('navigate', ({ navigationType, userInitiated, destination }) => {

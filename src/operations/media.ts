@@ -9,7 +9,7 @@ import { Problem } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Services } from '@/platform/types';
 
-/** Returns the hash that names it. */
+/** Returns the media's hash. */
 export async function storeMedia({ crypto, media }: Services, bytes: Uint8Array): Promise<string> {
   const hash = await crypto.sha256(bytes);
   await media.write(hash, bytes).catch((cause: unknown) => {
@@ -47,7 +47,7 @@ export async function sweepDraftMedia(app: App): Promise<void> {
   });
 }
 
-/** Keeps media for an open form. Returns what lets go of it. */
+/** Protects an open form's media from cleanup, and returns a function that releases it. */
 export function holdDraftMedia(app: App, hash: string): () => Promise<void> {
   const hold = { hash };
   const keeping = runningSync(app).then(({ engine }) => engine.keepMedia(hash));

@@ -26,7 +26,7 @@ export const openTrackerEditor = ({ id }: { id: string }): void =>
 
 /** Goes somewhere from the sidebar, a menu or the palette, leaving no screens piled up behind. */
 export function goToPage(href: Href): void {
-  // The router doesn't see its stack until the first move.
+  // After a start from a link, the router doesn't see its stack until the first navigation.
   if (router.canDismiss() || showsLinkedScreen()) router.dismissTo(href);
   else router.navigate(href);
 }

@@ -14,5 +14,5 @@ export const startCheckin = (id: string): void => router.push({ pathname: '/run/
 export const openSession = (id: string): void => router.push({ pathname: '/sessions/[id]', params: { id } });
 export const openCheckinEditor = (id: string): void => router.push({ pathname: '/edit-checkin/[id]', params: { id } });
 
-/** Leaves the form that made a check-in for the list, which shows it. */
+/** Goes to the check-in list and shows the new check-in there. */
 export const showNewCheckin = (id: string): void => goToPage({ pathname: '/checkins', params: { id } });

@@ -26,7 +26,7 @@ export async function commit<Result>(app: App, operation: Operation<Result>): Pr
   remember(item);
   await queryCache(app).commitShown();
   if (operation.notice) offerUndo(app, item, operation.notice(result));
-  // Left in view, a first try's failure would seem to be this one's.
+  // Clear an earlier attempt's error, or it would look as if this one had failed.
   else if (earlier?.failure && useNotice.getState().notice === earlier) notify(null);
   return result;
 }

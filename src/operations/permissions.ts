@@ -4,7 +4,7 @@ import { translate } from '@/context/language';
 import { ask } from '@/context/questions';
 import type { Permission } from '@/platform/permissions/types';
 
-/** Says what access is for before the system asks, and after a refusal for good says where to change it. */
+/** Explains a permission before the system prompt. If it is blocked, tells the user where to enable it. */
 export async function obtainPermission(
   permission: Permission,
   { title, reason }: { title: string; reason: string },

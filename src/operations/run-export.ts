@@ -15,7 +15,7 @@ import { runLongWork } from './long-work';
 
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'application/pdf' };
 
-/** Gives the report where this device can only preview and print one, and undefined where it was cancelled. */
+/** Returns the report if this device can only preview and print it, or undefined if the export was cancelled. */
 export async function runExport(
   { store, services: { files, printer } }: App,
   format: ExportFormat,

@@ -6,13 +6,13 @@ import type { Services } from '@/platform/types';
 
 import { obtainPermission } from './permissions';
 
-/** What this device calls the place that a measure comes from. */
+/** The message key for this platform's name for a measure's source, such as Health Connect. */
 export function originKey({ device }: Services, measure: DeviceMeasure): MessageKey {
   const { source } = SOURCE_MEASURES[measure];
   return `sources.origins.${source === 'health' && device.platform === 'android' ? 'healthConnect' : source}`;
 }
 
-/** Says what will be read, then lets the system ask. Answers whether access stands. */
+/** Explains what will be read, then shows the system prompt. Returns whether access is granted. */
 export async function askForAccess(services: Services, measure: DeviceMeasure): Promise<boolean> {
   const source = services.deviceSources[measure];
   if (!source) return false;

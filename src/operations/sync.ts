@@ -9,7 +9,7 @@ import { runningSync } from '@/context/sync';
 import { FolderFailure } from '@/platform/sync-folder/types';
 import type { SyncState } from '@/sync/status';
 
-/** Null goes by the kind of device. */
+/** Null uses a default name based on the kind of device. */
 export const DEVICE_NAME: Preference<string | null> = { name: 'deviceName', initial: null };
 
 export function deviceName({ services }: App): string {

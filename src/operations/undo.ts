@@ -25,7 +25,7 @@ export async function undoOrRedo(app: App, way: 'undo' | 'redo', chosen?: UndoIt
   const push = (onto: 'undo' | 'redo', pushed: UndoItem): void =>
     useHistory.setState((stacks) => ({ [onto]: [...stacks[onto], pushed] }));
 
-  // Taken off first, so that a second press goes one step further.
+  // Remove the item before awaiting, so that a second press moves on to the next one.
   useHistory.setState({ [way]: stack.filter((other) => other !== item) });
   try {
     push(way === 'undo' ? 'redo' : 'undo', await reversed(app, item));

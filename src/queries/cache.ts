@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import { perApp, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { atMost } from '@/lib/async/waiting';
-import { movesWithTime } from '@/lib/formulas/calculation';
+import { isTimeDependent } from '@/lib/formulas/calculation';
 import type { Problem } from '@/lib/text/problem';
 import { MINUTE } from '@/lib/time/days';
 import { watchTime } from '@/lib/time/watch';
@@ -55,7 +55,7 @@ export class QueryCache {
       this.refresh(({ expiresAt, reads: { trackers = [] } }, answer) =>
         expiresAt
           ? answer !== undefined && expiresAt(answer.data) <= store.clock.now()
-          : trackers !== 'all' && trackers.some((tracker) => movesWithTime(store.catalog, tracker)),
+          : trackers !== 'all' && trackers.some((tracker) => isTimeDependent(store.catalog, tracker)),
       ),
     );
   }

@@ -6,7 +6,6 @@ import { backupDevice } from '@/operations/backups';
 import { recoverFromCrash } from '@/operations/jobs';
 import { scheduleBackups } from '@/transfer/backup/schedule';
 
-/** Starts the daily backups. */
 export async function startBackups(app: App): Promise<void> {
   const { engine } = await runningSync(app);
   await recoverFromCrash(app);

@@ -9,15 +9,15 @@ import { startAutomations } from './automations/running';
 /** Tells the screen, if there is one, that a refused log is waiting. */
 export const refusals = perApp(() => createEmitter<void>());
 
-/** Starts what follows a log, which no screen may have done yet. Gives a way to wait until it has finished. */
-export function followLogs(app: App): () => Promise<unknown> {
+/** Starts auto-capture and automations in case no screen has, and returns a function that waits for them. */
+export function startPostLogWork(app: App): () => Promise<unknown> {
   const capture = startCapture(app);
   const automations = startAutomations(app);
   return () => Promise.all([capture.settled(), automations.run()]);
 }
 
 export async function receiveLog(app: App, log: OutsideLog): Promise<Receipt> {
-  followLogs(app);
+  startPostLogWork(app);
   const { result } = await app.store.write((tx) => logFromOutside(tx, log));
   if (result.status === 'refused') refusals(app).emit();
   return result;

@@ -5,7 +5,7 @@ import { useSources } from '@/context/sources';
 import { loadSourceStates } from '@/db/repos/sources';
 import { living } from '@/lib/catalog';
 import { configOf } from '@/lib/sources/connected';
-import { isDue, type Occasion } from '@/lib/sources/schedule';
+import { isDue, type RefreshTrigger } from '@/lib/sources/schedule';
 import { MINUTE } from '@/lib/time/days';
 import { readSource } from '@/transfer/read-source';
 
@@ -30,8 +30,7 @@ export async function refreshSource(app: App, id: string, { whole = false } = {}
   if (config !== configOf(app.store.catalog, id)) await refreshDueSources(app, 'timer');
 }
 
-/** Reads each source whose time has come. */
-export async function refreshDueSources(app: App, occasion: Occasion): Promise<void> {
+export async function refreshDueSources(app: App, occasion: RefreshTrigger): Promise<void> {
   const { clock, catalog } = app.store;
   const trackers = living(catalog.records, 'connectedTracker');
   if (trackers.length === 0) return;
@@ -45,7 +44,7 @@ export async function refreshDueSources(app: App, occasion: Occasion): Promise<v
 
 /** Keeps connected trackers fresh while the app is open. */
 export function startSources(app: App): void {
-  const check = (occasion: Occasion): void => void refreshDueSources(app, occasion).catch(notifyFailure);
+  const check = (occasion: RefreshTrigger): void => void refreshDueSources(app, occasion).catch(notifyFailure);
   setInterval(() => check('timer'), MINUTE);
   app.services.lifecycle.onResume(() => check('waking'));
   app.services.lifecycle.onReconnect(() => check('waking'));

@@ -10,7 +10,7 @@ import { keepInSync } from '@/sync/schedule';
 export const startSync = perApp(async (app): Promise<void> => {
   const { store, services } = app;
   const { crypto, media, lifecycle, device, syncFolders } = services;
-  // A choice that cannot be recalled shows as no folder, and choosing it again loses nothing.
+  // If the saved folder can't be read, act as if there is none. Choosing it again loses nothing.
   const folder = await syncFolders.remembered().catch(() => null);
   const engine = new SyncEngine(
     { store, crypto, media, platform: device.platform, name: () => deviceName(app), pause: syncFolders.pause },

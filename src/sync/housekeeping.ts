@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import { readLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { isAnyErased } from '@/db/repos/versions';
-import { writerIn } from '@/lib/files/folder-names';
+import { deviceIdInFileName } from '@/lib/files/folder-names';
 import { idsOf } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 
@@ -71,7 +71,10 @@ export function removeOldFiles(link: Link): Promise<void> {
   const longClaimed = new Set(merged.filter(isOld).flatMap(({ header }) => header.replaces));
   const longReplaced = ({ header: { id } }: IntactFile): boolean => replaced.has(id) && longClaimed.has(id);
   const abandoned = (file: KnownFile): boolean =>
-    file.state === 'incomplete' && file.size !== null && writerIn(file.name) === store.deviceId && isOld(file);
+    file.state === 'incomplete' &&
+    file.size !== null &&
+    deviceIdInFileName(file.name) === store.deviceId &&
+    isOld(file);
   return removeFiles(link, [...merged.filter(longReplaced), ...fileIndex.all().filter(abandoned)]);
 }
 

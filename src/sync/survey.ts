@@ -1,6 +1,6 @@
 import { compareText } from '@/lib/catalog/order';
 import { groupBy } from '@/lib/collections';
-import { isLeftAlone, mediaHashIn } from '@/lib/files/folder-names';
+import { isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
 import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './file-index';
@@ -27,7 +27,7 @@ export async function surveyFolder({ folder, fileIndex, store }: Link, depth: De
   const trusted = new Map<string, number>();
   for (const { name, size, state } of fileIndex.all())
     if (size && TRUSTED[depth].includes(state)) trusted.set(name, size);
-  const files = (await folder.list(trusted)).filter(({ name }) => !isLeftAlone(name));
+  const files = (await folder.list(trusted)).filter(({ name }) => !isIgnoredFile(name));
   const sizes = new Map(files.map(({ name, size }) => [name, size]));
 
   const now = store.clock.now();

@@ -28,10 +28,10 @@ interface ReadOptions {
   onProgress?(share: number): void;
 }
 
-/** Commits unless the tracker was deleted or given other settings meanwhile. Answers whether it did. */
+/** Commits unless the tracker has been deleted or reconfigured, and returns whether it did. */
 type Write = (work: (tx: Transaction) => Promise<void>) => Promise<boolean>;
 
-/** Answers whether the whole history was read. */
+/** Returns whether the whole history was read. */
 async function readDevice(
   { store, services }: SourceHost,
   id: string,
@@ -44,7 +44,7 @@ async function readDevice(
 
   const batches = historyBatches(dayOf(momentNow(store.clock), store.catalog.dayStart));
   const unwritten: [DayRange, DailyValues][] = [];
-  // Where a refusal looks like no data, nothing is removed until some data shows that access stands.
+  // If denied access looks like empty data, delete nothing until some data proves that access is granted.
   let believed = !source.hidesRefusal;
   for (const [index, days] of batches.entries()) {
     if (whole) onProgress?.(index / batches.length);
@@ -83,7 +83,7 @@ export async function readSource(host: SourceHost, id: string, options: ReadOpti
       const value = numberAt(await services.web.read(config.address), config.path, options.decimalMark);
       await write((tx) => keepReading(tx, id, config, value));
     } else {
-      // A whole read that fails part way is owed until one finishes.
+      // A full read that fails partway is retried until one finishes.
       if (!options.whole && before?.fingerprint === state.fingerprint) state.readWhole = before.readWhole;
       const whole = needsWholeRead(state.readWhole, store.clock);
       if (await readDevice(host, id, config, write, { ...options, whole })) state.readWhole = now;

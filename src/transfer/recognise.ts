@@ -7,7 +7,7 @@ export type FileKind = 'photo' | 'checkin' | 'backup' | 'import';
 
 const HEAD_BYTES = 256;
 const PHOTO_NAME = /\.(?:jpe?g|png|gif|webp|avif|hei[cf])$/i;
-/** Loop's export, or a workbook, for which the importer has the better advice. */
+/** Matches files inside a Loop export or a spreadsheet workbook. The importer has a clearer error for workbooks. */
 const IMPORT_MEMBER = /(?:^|\/)Habits\.csv$|^xl\/|^content\.xml$/;
 
 /** Goes by content where it can, since Android often gives no name. The importer explains what nothing can read. */

@@ -10,12 +10,12 @@ import type { Crossing, Fence } from '@/platform/geofences/types';
 
 import { fire, noteFiring, occurrenceId } from './fire';
 
-/** Crossings this close together are one: a fix that wavers at the edge, or two devices in one bag. */
+/** Crossings this close together count as one visit, since GPS can jitter and a user may carry two devices. */
 const SAME_VISIT = 5 * MINUTE;
 
 const visitKey = (at: number): string => `place ${Math.floor(at / SAME_VISIT)}`;
 
-/** Fires a fence's rules where the device has changed sides, and counts the entries. */
+/** Fires a geofence's rules if the device has entered or left it, and returns the number of entries logged. */
 export async function crossFence(tx: Transaction, { fenceId, isInside, lat, lon }: Crossing): Promise<number> {
   const rules = activeRules(tx.catalog).filter(({ rule }) => rule.place && fenceIdOf(rule.place) === fenceId);
   const wasInside = (await readRuleState(tx.sql)).inside[fenceId];
@@ -42,22 +42,22 @@ export async function crossFence(tx: Transaction, { fenceId, isInside, lat, lon 
 async function withdraw(tx: Transaction, ids: readonly string[]): Promise<void> {
   if (ids.length === 0) return;
   const untouched = (await readVersions(tx.sql, 'entry', ids)).filter(({ updatedAt }) => updatedAt === 0);
-  // Stamped 1, which beats every device's copy and loses to a person's edit that is still on its way.
+  // An `updatedAt` of 1 beats other devices' automatic copies, but loses to a user's edit that syncs later.
   const deleted = untouched.map((version) => ({ ...version, updatedAt: 1, deviceId: tx.deviceId, deletedAt: tx.now }));
   await tx.merge('entry', deleted, { publish: true });
   const chained = allRules(tx.catalog).flatMap((rule) => untouched.map(({ id }) => occurrenceId(rule.id, id)));
   await withdraw(tx, chained);
 }
 
-/** Two phones that cross on either side of a five-minute mark give one visit two ids. Once both are here, the later goes. */
-export async function dropEchoes(tx: Transaction, { rule, target }: ActiveRule): Promise<void> {
+/** Deletes the later entry when two phones logged the same visit in adjacent five-minute windows. */
+export async function dropDuplicateVisits(tx: Transaction, { rule, target }: ActiveRule): Promise<void> {
   const idAt = (at: number): string => occurrenceId(rule.id, visitKey(at));
   const followers = await loadCloseFollowers(tx, target, SAME_VISIT);
   const echoes = followers.filter(({ id, at, earlierId }) => id === idAt(at) && earlierId === idAt(at - SAME_VISIT));
   await withdraw(tx, idsOf(echoes));
 }
 
-/** The device may change sides while a fence isn't watched, so only watched ones keep theirs. */
+/** Drops the inside/outside state of unwatched geofences, since it may be stale when they are watched again. */
 export function forgetOtherFences(tx: Transaction, watched: readonly Fence[]): Promise<void> {
   return changeRuleState(tx.sql, ({ inside }) => ({
     inside: Object.fromEntries(watched.map(({ id }) => [id, inside[id]])),

@@ -24,7 +24,7 @@ interface Cause {
   moment: Moment;
 }
 
-/** Does what a rule says, once for each cause, and gives the entries that are new. */
+/** Runs a rule's action once for each cause, and returns the new entries. */
 export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes: readonly Cause[]): Promise<Entry[]> {
   if (causes.length === 0 || ruleTrouble(tx.catalog, rule, tx.locale)) return [];
   if (rule.action === 'remind') {
@@ -35,10 +35,10 @@ export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes
   const draft = { trackerId: target.id, ...ruleValue(target, rule), origin: 'automation' } as const;
   const wanted = causes.map(({ key, moment }) => ({
     id: occurrenceId(rule.id, key),
-    // The value was given when the rule was saved, so a relabel that this device has yet to hear of still covers it.
+    // The value dates from when the rule was saved, so a later relabel applies even if it hasn't synced yet.
     fields: { ...checkedEntry(tx, { ...draft, moment }), writtenAt: rule.updatedAt },
   }));
-  // Stamped 0, so that a person's edit or deletion beats any device's copy.
+  // An `updatedAt` of 0 lets a user's edit or deletion win over any device's automatic copy.
   const entries = await tx.createOnce('entry', wanted, 0);
   for (const entry of entries) tx.logged.push(entry);
   const last = entries.at(-1);
@@ -50,7 +50,7 @@ export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes
 export async function runChains(tx: Transaction): Promise<void> {
   if (tx.logged.length === 0) return;
   const followers = activeRules(tx.catalog).filter(({ rule }) => rule.trigger === 'onEntry');
-  // Each entry starts a chain in which a rule fires once: sync can close a loop that no device allowed.
+  // A rule fires only once per chain, because rules synced from different devices can form a cycle.
   let links = tx.logged.map((entry) => ({ entry, fired: new Set<string>() }));
   while (links.length > 0) {
     const next: typeof links = [];

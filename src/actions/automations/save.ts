@@ -10,7 +10,7 @@ export async function createRule(tx: Transaction, fields: RuleFields): Promise<R
   return tx.create('automation', fields);
 }
 
-/** Changes only what `edit` names. It needs no purchase. */
+/** Updates only the fields in `edit`. Editing a rule needs no purchase. */
 export async function editRule(tx: Transaction, id: string, edit: Partial<RuleFields>): Promise<Rule> {
   const saved = tx.catalog.records.automation.get(id);
   if (saved?.deletedAt !== null) throw new Problem('storage.recordGone');

@@ -7,7 +7,6 @@ import type { Extras } from './use-extras';
 import { VoiceRow } from './voice-row';
 import { WordsRow } from './words-row';
 
-/** Thumbnails of the photos, then a row for each other attachment. */
 export function AttachmentList({ extras: { attachments, preparing, draft } }: { extras: Extras }): ReactNode {
   const photos = attachments.filter(({ kind }) => kind === 'photo');
   const remove = (id: string): void => draft.change((changes) => withoutAttachment(changes, id));

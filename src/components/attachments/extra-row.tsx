@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -72,7 +72,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sm,

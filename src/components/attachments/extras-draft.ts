@@ -31,7 +31,7 @@ export class ExtrasDraft {
 
   constructor(private readonly app: App) {}
 
-  /** Returns what to call when the form goes. */
+  /** Returns a cleanup function to call when the form closes. */
   open(): () => void {
     this.isOpen = true;
     return () => {
@@ -63,7 +63,7 @@ export class ExtrasDraft {
   async startRecording(permitted: Promise<boolean>): Promise<void> {
     if (!(await permitted.catch(notRecorded))) return;
     const recording = await this.app.services.voice.record().catch(notRecorded);
-    // A second press, or closing the form, may have come while the microphone opened.
+    // The user may have pressed again or closed the form while the microphone was opening.
     this.discardRecording();
     this.state.setState({ recording, failure: undefined });
     if (!this.isOpen) this.discardRecording();
@@ -83,7 +83,7 @@ export class ExtrasDraft {
       ?.stop()
       .catch(() => undefined);
 
-  /** The changes, once what is under way has ended. Null if some of that failed, which the form then shows. */
+  /** Waits for pending work and returns the changes, or null if that work failed or the form closed. */
   settle = async (): Promise<ExtraChanges | null> => {
     const { failure } = this.state.getState();
     this.keepRecording();

@@ -17,7 +17,7 @@ interface PhotoStageProps {
   onSwipe(by: number): void;
 }
 
-/** Dragging moves a zoomed photo, and otherwise leads to its neighbour. */
+/** Dragging pans a zoomed photo, and otherwise swipes to the next or previous one. */
 export function PhotoStage({ hash, zoomed, onTap, onSwipe }: PhotoStageProps): ReactNode {
   const [offset, setOffset] = useState(CENTRE);
   const reach = useRef(CENTRE);

@@ -7,7 +7,7 @@ import { Layer } from '@/components/ui/layer';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { Attachment } from '@/lib/attachments/extras';
 
@@ -78,10 +78,10 @@ export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps
 
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: GROUND },
-  bar: { justifyContent: 'center', minHeight: THUMB + 2 * SPACE.md, paddingHorizontal: SPACE.lg },
+  bar: { justifyContent: 'center', minHeight: TOUCH_TARGET + 2 * SPACE.md, paddingHorizontal: SPACE.lg },
   button: {
-    width: THUMB,
-    height: THUMB,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

@@ -13,7 +13,7 @@ import { PHOTO_TYPE } from '@/lib/attachments/content';
 
 const FITS_THUMBNAIL = { maxFontSizeMultiplier: 1.1, style: textSize(12, 16, 1.1) };
 
-/** Fills its parent with a stored photo, or with why it can't be shown. `whole` is for the viewer's dark ground. */
+/** Fills its parent with a photo or the reason it can't be shown. `whole` is the uncropped style for the viewer. */
 export function Photo({ hash, whole }: { hash: string | null; whole?: boolean }): ReactNode {
   const t = useT();
   const uri = useMediaUri(hash ?? '', PHOTO_TYPE);

@@ -1,4 +1,4 @@
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-/** Nothing is dropped on a phone. */
+/** Phones have no drag and drop. */
 export const useDroppedFiles: (onFiles: (files: IncomingFile[]) => void) => boolean = () => false;

@@ -20,7 +20,7 @@ export interface Extras extends ShownExtras, DraftState, Pick<ExtrasDraft, 'sett
   room: number;
 }
 
-/** The attachments and surroundings of the entry or check-in session in a form. A new one has no id yet. */
+/** The attachments and auto-captured data of a form's entry or session. `ownerId` is absent for a new one. */
 export function useExtras(ownerId?: string): Extras {
   const app = useApp();
   const [draft] = useState(() => new ExtrasDraft(app));

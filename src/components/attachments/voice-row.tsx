@@ -19,7 +19,7 @@ import { fileName } from '@/lib/files/file-name';
 
 import { ExtraContent, ExtraRow } from './extra-row';
 
-/** Tells of the player that starts, so that the others pause. */
+/** Emits the player that has just started, so that the others can pause. */
 const starts = createEmitter<object>();
 
 interface Sound {
@@ -52,7 +52,7 @@ function Player({ uri, length, ...sound }: Sound & { uri: string; length: number
   const styles = useStyles();
   const player = useAudioPlayer(null, { updateInterval: 100 });
   const { playing, currentTime, duration, didJustFinish, error } = useAudioPlayerStatus(player);
-  // A failure to load is told once, so loading waits until the status is being followed.
+  // A load error is reported only once, so load after subscribing to the status.
   useEffect(() => player.replace(uri), [player, uri]);
   useEffect(() => starts.subscribe((started) => started !== player && player.pause()), [player]);
 

@@ -15,7 +15,7 @@ interface WordsRowProps {
   onRemove(): void;
 }
 
-/** A text or a link. The words decide which, since a synced record can call anything a link. */
+/** A text or link attachment. The content decides which, since a synced record's kind can't be trusted. */
 export function WordsRow({ text, onChange, onRemove }: WordsRowProps): ReactNode {
   const t = useT();
   const [editing, setEditing] = useState(false);

@@ -18,7 +18,7 @@ interface WordsSheetProps {
   onClose(): void;
 }
 
-/** Writes or corrects a text or a link. */
+/** A form for adding or editing a text or link attachment. */
 export function WordsSheet({ initial = '', onDone, onClose }: WordsSheetProps): ReactNode {
   const t = useT();
   const [typed, setTyped] = useState(initial);

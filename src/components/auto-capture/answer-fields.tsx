@@ -19,7 +19,7 @@ type SourceFields = Omit<WeatherConfig, 'address'>;
 interface AnswerFieldsProps {
   answer: unknown;
   saved: SourceFields | null;
-  /** Says what the preview is of. */
+  /** The preview's caption. */
   note: string;
   onSave(fields: SourceFields): void;
 }

@@ -22,7 +22,6 @@ interface CaptureTogglesProps {
   onChange(patch: Partial<CaptureSettings>): void;
 }
 
-/** The Tracker Editor's switches for location, weather and calendar. */
 export function CaptureToggles({ value, onChange }: CaptureTogglesProps): ReactNode {
   const t = useT();
   const app = useApp();

@@ -7,7 +7,7 @@ import { checkReadiness } from '@/runtime/auto-capture';
 
 import { askForAddress } from './address-sheet';
 
-/** Leads the user to the fix, and gives how things stand after it. */
+/** Opens the purchase, form or permission prompt that fixes the obstacle, then checks readiness again. */
 export async function clearObstacle({ services }: App, obstacle: Obstacle): Promise<Readiness> {
   if (obstacle === 'locked') openPurchases('attachments');
   else if (obstacle === 'address') await askForAddress();

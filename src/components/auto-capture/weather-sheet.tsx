@@ -26,7 +26,7 @@ interface WeatherSheetProps {
   onClose(): void;
 }
 
-/** Weather as the user saw it. */
+/** A form for entering the weather manually. */
 export function WeatherSheet({ initial, spendsTry, onDone, onClose }: WeatherSheetProps): ReactNode {
   const { t, locale, catalog } = useFormatContext();
   const theme = useTheme();

@@ -25,7 +25,7 @@ function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
   const { t, catalog } = useFormatContext();
   const whereItRuns = useWhereItRuns();
   const active = activeRules(catalog);
-  // Far enough to pass over a whole day that is logged already.
+  // Look far enough ahead to skip every reminder of a day that is already logged.
   const upcoming = useLiveQuery(upcomingQuery(active, MOST_TIMES + 1)).last?.data;
   return (
     <>

@@ -7,7 +7,7 @@ type Family = (typeof FAMILIES)[number];
 
 export const familyOf = (trigger: Trigger): Family => (trigger === 'arrive' || trigger === 'leave' ? 'place' : trigger);
 
-/** Says what this kind of device does about a family of triggers. */
+/** Describes when each family of triggers runs on this kind of device. */
 export function useWhereItRuns(): (family: Family) => string {
   const t = useT();
   const device = useServices().reminders.whileClosed ? 'phone' : 'desktop';

@@ -9,7 +9,7 @@ import type { ActiveRule } from '@/lib/automations/rules';
 import { checkAccess, hasNeed, obtainAccess } from '@/operations/automation-access';
 import { askAboutBacklog } from '@/operations/automation-backlog';
 
-/** What keeps these rules from doing all that they say, each with its remedy. */
+/** Banners for missing permissions and overdue schedules, each with a button that fixes it. */
 export function RuleBanners({ active }: { active: readonly ActiveRule[] }): ReactNode {
   const t = useT();
   const app = useApp();

@@ -44,7 +44,7 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
   const [form, setForm] = useState(opened);
   const release = useLeaveGuard(!dequal(form, opened));
   const { fields, unread } = readForm(format, form);
-  // The field at fault may then be out of sight.
+  // If the form scrolls, an invalid field may be off screen, so its error is also shown for the whole form.
   const scrolls = !wide || familyOf(form.trigger) === 'place';
 
   const set = (change: Partial<RuleForm>): void => {

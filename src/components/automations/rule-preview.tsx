@@ -18,7 +18,6 @@ import { useOccasion } from './use-occasion';
 
 const TIMES_SHOWN = 4;
 
-/** The editor's side pane: the rule in words, its next times and where it runs. */
 export function RulePreview({ rule }: { rule: RuleFields }): ReactNode {
   const t = useT();
   const occasion = useOccasion();

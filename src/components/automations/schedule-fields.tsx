@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { WallTimeField } from '@/components/ui/wall-time-field';
-import { RADIUS, THUMB } from '@/constants/tokens';
+import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
@@ -22,7 +22,7 @@ import { formatWeekday } from '@/lib/time/format';
 
 import type { FormPartProps } from './types';
 
-// Every month has these, so none is ever passed over.
+// Days 29 to 31 aren't offered, so that a monthly schedule never skips a month.
 const MONTH_DAYS: MonthDay[] = [...Array.from({ length: 28 }, (_, index) => index + 1), 'last'];
 
 const TIME_WIDTH = 180;
@@ -144,7 +144,7 @@ export function ScheduleFields({ form: { schedule }, errors, set }: FormPartProp
 const useStyles = themedStyles((theme) => ({
   day: {
     flex: 1,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -4,7 +4,7 @@ import { useMinute } from '@/hooks/use-minute';
 import { describeOccasion } from '@/lib/automations/words';
 import { momentAt, type Moment } from '@/lib/time/days';
 
-/** Puts a moment as "tomorrow at 9:00 AM", and keeps that true past midnight. */
+/** Formats a moment like "tomorrow at 9:00 AM", and updates after midnight. */
 export function useOccasion(): (moment: Moment) => string {
   const format = useFormatContext();
   const now = momentAt(useMinute(), useServices().clock);

@@ -18,7 +18,7 @@ import { SAFETY_BACKUPS_KEPT } from '@/transfer/backup/safety';
 import { useBackupTime } from './use-backup-time';
 import { useKeptBackups, type KeptKind } from './use-kept-backups';
 
-// Going back to before a restore means taking away what it brought.
+// A safety backup replaces everything, since undoing a restore must remove what the restore added.
 const KINDS = {
   safety: { icon: 'arrow-undo', kept: SAFETY_BACKUPS_KEPT, mode: 'replace' },
   daily: { icon: 'calendar', kept: DAILY_BACKUPS_KEPT, mode: 'keep' },

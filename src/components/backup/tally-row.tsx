@@ -39,7 +39,7 @@ function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
   });
   const others = sum(Object.values(counts)) - sum(NAMED_TYPES, (type) => counts[type]);
   const facts = others > 0 ? [...named, t('backup.counts.detail', { count: others })] : named;
-  // A number stays on its noun's line.
+  // A non-breaking space keeps each number on the same line as its noun.
   return facts.map((fact) => fact.replace(' ', '\u00a0')).join(' · ');
 }
 

@@ -4,7 +4,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { describeMoment } from '@/lib/capture/moments';
 import { momentAt } from '@/lib/time/days';
 
-/** Words when a backup was made: "Yesterday, 9:12 AM". */
+/** Formats a backup's time, such as "Yesterday, 9:12 AM". */
 export function useBackupTime(): (at: number) => string {
   const { clock } = useServices();
   const format = useFormatContext();

@@ -1,10 +1,9 @@
 import { AccessibilityInfo, type TextInputProps, type ViewProps } from 'react-native';
 
-/** Tells a screen reader the value that a button has just set. */
 export const announce = (text: string): void => AccessibilityInfo.announceForAccessibility(text);
 
 /** Typing replaces the value that a field starts with. */
 export const SELECT_ON_FOCUS: TextInputProps = { selectTextOnFocus: true };
 
-/** For buttons that leave the focus in the field, so that Enter still saves. A phone's never take it. */
-export const LEAVE_FOCUS: Pick<ViewProps, 'onMouseDown'> = {};
+/** Keeps a button from taking focus from the field, so that Enter still saves. Phones don't need it. */
+export const KEEP_FIELD_FOCUS: Pick<ViewProps, 'onMouseDown'> = {};

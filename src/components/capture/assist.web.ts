@@ -8,4 +8,4 @@ export const SELECT_ON_FOCUS: typeof Native.SELECT_ON_FOCUS = {
   onFocus: ({ currentTarget }) => (currentTarget as unknown as HTMLInputElement).select(),
 };
 
-export const LEAVE_FOCUS: typeof Native.LEAVE_FOCUS = { onMouseDown: (event) => event.preventDefault() };
+export const KEEP_FIELD_FOCUS: typeof Native.KEEP_FIELD_FOCUS = { onMouseDown: (event) => event.preventDefault() };

@@ -30,7 +30,7 @@ export function DeletedNotice({ entryId }: { entryId: string }): ReactNode {
 interface OtherUnitNoticeProps {
   tracker: Tracker;
   logged: EntryValue;
-  /** The same number is to be taken in the tracker's unit. */
+  /** Changes the value to the tracker's unit without converting the number. */
   onKeepNumber(): void;
 }
 

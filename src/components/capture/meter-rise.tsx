@@ -23,7 +23,7 @@ export function MeterRise({ tracker, reading, at, entryId }: MeterRiseProps): Re
   const format = useFormatContext();
   const { t } = format;
   const before = useLiveQuery(readingBeforeQuery(tracker, at, entryId)).last?.data;
-  // Holds its room, or a centred dialog would move under the pointer when the answer comes.
+  // Reserve the space while loading, or a centred dialog would shift under the pointer.
   if (before === undefined) return <Banner icon="speedometer" text="…" />;
   if (before === null) return <Banner icon="speedometer" text={t('capture.meter.baseline')} />;
 

@@ -33,7 +33,7 @@ function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): React
   if (!isLoggable(tracker)) {
     return <Unavailable title={tracker.name} text={t('entries.problem.readOnly', { tracker: tracker.name })} />;
   }
-  // The form may start from the latest value, which must not arrive under the cursor.
+  // Wait for the latest value, since it may prefill the form and must not arrive while the user is typing.
   if (!last && !error) return null;
   return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} prefill={prefill} />;
 }

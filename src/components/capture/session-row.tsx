@@ -7,7 +7,6 @@ import { findCheckin } from '@/lib/checkins/checkins';
 import { openSession } from '@/operations/open-checkin';
 import { visitQuery } from '@/queries/checkins';
 
-/** The check-in that an entry was logged in, with its note. */
 export function SessionRow({ id }: { id: string }): ReactNode {
   const session = useLiveQuery(visitQuery(id)).data?.session;
   const checkin = findCheckin(useCatalog(), session?.checkinId);

@@ -19,7 +19,7 @@ import { goBack, openNewTracker } from '@/operations/navigation';
 
 const MOST_WITHOUT_SEARCH = 8;
 
-/** Quick Log's first step where something arrived with no tracker named. */
+/** Asks which tracker to log to when Quick Log is opened without one. */
 export function TrackerChoice({ prefill, onPick }: { prefill: LogPrefill; onPick(id: string): void }): ReactNode {
   const { t, catalog } = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);

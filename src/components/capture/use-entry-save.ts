@@ -11,7 +11,7 @@ import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
 
 interface EntrySaving extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
-  /** Commits the operation and leaves the form. `reading` is first checked against its meter's previous one. */
+  /** Commits the operation and closes the form. A meter `reading` is first compared with the previous one. */
   finish(operation: Operation<unknown>, reading?: EntryDraft): void;
   /** Says why the value couldn't be read. */
   refuse(problem: Message): void;

@@ -39,7 +39,7 @@ function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & {
 /** Any chart model, as a plot or as a table, with its legend and small print. */
 export function ChartBody({ context, model, width, height, still, asTable, onToggleTable }: ChartBodyProps): ReactNode {
   const { trackers, compact, view } = context;
-  // Drawn narrower and then magnified, a chart gives large labels their room and keeps fewer of them.
+  // For large text, draw the chart narrower and scale it up, so it has fewer, larger labels.
   const growth = useGrowth(width);
   const drawing = model.draw({ width: width / growth, height });
   const name = chartName(context);

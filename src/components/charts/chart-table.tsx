@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
@@ -61,7 +61,6 @@ function TableRow({
   );
 }
 
-/** A chart's readings as rows, a page at a time. */
 export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps): ReactNode {
   const t = useT();
   const styles = useStyles();
@@ -117,7 +116,7 @@ const useStyles = themedStyles((theme) => ({
   table: { maxWidth: grown(WIDTHS.column) },
   row: { borderBottomWidth: 1, borderBottomColor: theme.line },
   short: { minHeight: SPACE.xxl },
-  tall: { minHeight: THUMB },
+  tall: { minHeight: TOUCH_TARGET },
   first: { flex: 1.5, minWidth: 0 },
   link: { alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%', borderRadius: RADIUS.xs },
   number: { textAlign: 'right' },

@@ -30,14 +30,14 @@ const PlaceMap = deferred('PlaceMap');
 
 interface ChartProps {
   type: ChartType;
-  /** Two for a comparison. A streak or a map of none is that of all trackers. */
+  /** A comparison takes two. For a streak or a map, an empty list means all trackers. */
   trackers: readonly Tracker[];
   period: Period;
   shift?: number;
   view?: ChartView;
   /** For a card. */
   compact?: boolean;
-  /** Of the plot, without its legend. */
+  /** The plot's height, excluding the legend. */
   height?: number;
   /** Where the caller knows it, the chart is drawn without waiting to be measured. */
   expectedWidth?: number;
@@ -46,7 +46,7 @@ interface ChartProps {
 }
 
 const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
-/** A drag on a map moves the map, so it must leave some of the page to scroll by. */
+/** Dragging on a map pans it, so the map must leave part of the page free for scrolling. */
 const MOST_MAP_GROWTH = 1.5;
 
 type Lack = 'ever' | 'period' | 'streak' | 'pairs' | 'second';

@@ -33,7 +33,7 @@ import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
 
 const PAGE_WIDTH = 1400;
-/** The plot takes the window's height less what stands around it, within limits. */
+/** The plot's height is the window's height minus `around`, kept between `least` and `most`. */
 const PLOT = { least: 250, most: 620, inPicture: 320, around: { wide: 480, narrow: 600 } };
 
 function NoTrackers(): ReactNode {
@@ -66,7 +66,7 @@ function ChartHeader({ choice, onChange }: { choice: ChartChoice; onChange(chang
           trackers={offered}
           offersAll={suitsAllTrackers(type)}
           value={tracker}
-          // Each tracker has a streak of its own that suits it best.
+          // Reset the streak view, since each tracker has its own default.
           onChange={(id) => onChange({ tracker: id, ...(type === 'streak' && { view: undefined }) })}
         />
         {type === 'comparison' && versus && (

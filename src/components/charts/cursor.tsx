@@ -118,7 +118,7 @@ export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onO
 }
 
 const useStyles = themedStyles((theme) => ({
-  // It has no size, so it is scaled about the plot's corner.
+  // This view has no size, so it scales from the plot's top left corner.
   highlight: { position: 'absolute', left: 0, top: 0 },
   rule: { position: 'absolute', pointerEvents: 'none', width: 1, backgroundColor: theme.fieldLine },
   ring: { position: 'absolute', pointerEvents: 'none', margin: -RING_GAP, borderWidth: 1.5, borderColor: theme.text },

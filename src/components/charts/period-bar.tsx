@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Segmented } from '@/components/ui/segmented';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
@@ -90,7 +90,7 @@ export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNod
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   flush: { marginHorizontal: -SPACE.sm },
-  tall: { minHeight: THUMB },
+  tall: { minHeight: TOUCH_TARGET },
   // Keeps the arrows under the pointer while the name changes.
   name: { minWidth: 132 },
 });

@@ -13,7 +13,7 @@ import { Marks } from './marks';
 const BASELINE = 0.35;
 const BEYOND_SIMPLE_ALPHABETS = /[^ -\u058f\u2000-\u22ff]/;
 
-/** A phone draws SVG text letter by letter, which tears Arabic and joined emoji apart. No name is ever centred. */
+/** Phones draw SVG text letter by letter, which breaks Arabic and emoji. Centred labels never hold user text. */
 const needsShaping = ({ text, anchor }: Label): boolean => anchor !== 'middle' && BEYOND_SIMPLE_ALPHABETS.test(text);
 
 const sizeOf = ({ strong }: Label): number => (strong ? LABEL_SIZE.strong : LABEL_SIZE.axis);

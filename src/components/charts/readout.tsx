@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Position } from '@/lib/charts/model';
 
 interface ReadoutProps {
   text: string;
-  /** The middle of its lower edge. It moves aside to stay within the plot's width. */
+  /** The readout's bottom centre. It shifts sideways if needed to stay inside the plot. */
   above: Position;
   plotWidth: number;
   onOpen?(): void;
@@ -53,12 +53,12 @@ const useStyles = themedStyles((theme) => ({
   place: {
     position: 'absolute',
     bottom: '100%',
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  target: { minHeight: THUMB, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { choiceOf, Picker, type PickerChoice } from '@/components/ui/picker';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import { ALL_TRACKERS } from '@/lib/charts/choice';
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     maxWidth: '100%',
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
   },

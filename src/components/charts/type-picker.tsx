@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -46,7 +46,7 @@ const useStyles = themedStyles((theme) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
     flexGrow: 1,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.xs,

@@ -8,7 +8,7 @@ import { chooseChart, paramsOf, type ChartChoice, type ChartParams } from '@/lib
 
 const LAST_CHART: Preference<ChartParams> = { name: 'lastChart', initial: {} };
 
-/** The Charts tab's choice. It lives in the address, and an address without one shows the last. */
+/** The Charts tab's selection, kept in the URL. A URL without one falls back to the last chart shown. */
 export function useChartChoice(): [ChartChoice, (change: ChartParams) => void] {
   const catalog = useCatalog();
   const showHidden = usePreference(SHOW_HIDDEN);

@@ -13,7 +13,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { useT } from '@/hooks/use-t';
-import { planAdoption, type Adoption, type Plan, type Wish } from '@/lib/checkins/adoption';
+import { planAdoption, type Adoption, type Plan, type TrackerOverride } from '@/lib/checkins/adoption';
 import { catalogOf } from '@/lib/checkins/blueprint';
 import { freeCheckinName, trackersOf } from '@/lib/checkins/checkins';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots, type Locked } from '@/lib/purchases';
@@ -32,8 +32,8 @@ interface AdoptFormProps extends Pick<Adoption, 'blueprint' | 'templateId'> {
   unitField?(trackerId: string): ReactNode;
 }
 
-/** What the plan needs that the free version lacks, or spends. */
-function Gates({ plan: { excess, gated } }: { plan: Plan }): ReactNode {
+/** Warns if the plan needs a purchase or would use up a free try. */
+function PurchaseWarnings({ plan: { excess, gated } }: { plan: Plan }): ReactNode {
   const t = useT();
   const warning = (text: string, productId: Locked['productId']): ReactNode => (
     <Banner
@@ -61,7 +61,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
   const { wide } = useLayout();
   const { save, errors, failure, clear } = useSave();
   const [name, setName] = useState<string>();
-  const [wishes, setWishes] = useState<ReadonlyMap<string, Wish>>(new Map());
+  const [wishes, setWishes] = useState<ReadonlyMap<string, TrackerOverride>>(new Map());
   const allowLeaving = useLeaveGuard([{ name }, ...wishes.values()].some((wish) => wish.name !== undefined));
 
   const adoption = { blueprint, templateId, name, wishes };
@@ -103,7 +103,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
       }
     >
       <Text tone="supporting">{about}</Text>
-      <Gates plan={plan} />
+      <PurchaseWarnings plan={plan} />
       <FormGroup>
         <TextField
           label={t('checkins.adopt.name')}
@@ -119,7 +119,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
         <ListCard inset={PAST_ICON}>
           {plan.rows.map((row) => {
             const { id } = row.tracker;
-            const wish = (change: Wish): void => {
+            const wish = (change: TrackerOverride): void => {
               setWishes(new Map(wishes).set(id, { ...wishes.get(id), ...change }));
               clear();
             };

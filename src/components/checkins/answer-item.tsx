@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
@@ -42,7 +42,7 @@ export function AnswerItem({ answer, latest, at, error, focusFirst, onChange }: 
   const { tracker, typed, entry } = answer;
   const last = latest ? entryValue(catalog, tracker, latest) : null;
 
-  // What Quick Log would start with is offered, and counts only once it is taken.
+  // Quick Log's starting value is only a suggestion here. It isn't saved unless the user accepts it.
   const { input } = startingDraft(tracker, context, last);
   const usual = input === '' || typed.input !== '' ? undefined : readInput(tracker, input, context).value;
   const value = usual && describeEntry(format, tracker, unsaved(tracker, usual));
@@ -90,6 +90,6 @@ export function AnswerItem({ answer, latest, at, error, focusFirst, onChange }: 
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
-  heading: { minHeight: THUMB, paddingVertical: 0 },
+  heading: { minHeight: TOUCH_TARGET, paddingVertical: 0 },
   beside: { width: grown(340) },
 });

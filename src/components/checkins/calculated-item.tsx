@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Figure } from '@/components/ui/figure';
 import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
-import { THUMB } from '@/constants/tokens';
+import { TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
@@ -30,7 +30,7 @@ export function CalculatedItem({ tracker, answers, at }: CalculatedItemProps): R
   const own = answers.flatMap(({ entry }) => entry ?? []);
   const background = useLiveQuery(formBackgroundQuery(operands, at, own)).last?.data;
   const result = background && run((operand) => valueWith(answers, background, operand));
-  // A blank on the form needs no explaining.
+  // Don't explain a missing result when one of its inputs is still blank on the form.
   const waits = answers.some(
     (answer) => !answer.value && operands.some((operand) => operand.tracker.id === answer.tracker.id),
   );
@@ -59,4 +59,4 @@ export function CalculatedItem({ tracker, answers, at }: CalculatedItemProps): R
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: THUMB, paddingVertical: 0 }, figure: { maxWidth: '50%' } });
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET, paddingVertical: 0 }, figure: { maxWidth: '50%' } });

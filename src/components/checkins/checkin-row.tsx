@@ -10,7 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACE.md,
     padding: SPACE.md,
-    paddingRight: THUMB + SPACE.lg,
+    paddingRight: TOUCH_TARGET + SPACE.lg,
     borderRadius: RADIUS.control,
     outlineOffset: -2,
   },

@@ -34,7 +34,6 @@ function DeletedVisit({ session, entries }: Visit): ReactNode {
   );
 }
 
-/** The check-ins and past check-ins that wait in Recently Deleted. */
 export function DeletedCheckins(): ReactNode {
   const { t, catalog } = useFormatContext();
   const checkins = deletedCheckins(catalog);

@@ -83,8 +83,8 @@ function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }):
   );
 }
 
-/** Each commit reads the whole page again, and changes few of its rows. */
-const KeptVisitRow = memo(VisitRow, dequal);
+/** Rows are compared deeply, because each commit reloads the whole page but changes few of them. */
+const MemoizedVisitRow = memo(VisitRow, dequal);
 
 export function History({ checkin }: { checkin: Checkin }): ReactNode {
   const t = useT();
@@ -95,7 +95,7 @@ export function History({ checkin }: { checkin: Checkin }): ReactNode {
   );
   return (
     <SessionPages checkinId={checkin.id} empty={empty}>
-      {(visit) => <KeptVisitRow key={visit.session.id} checkin={checkin} visit={visit} />}
+      {(visit) => <MemoizedVisitRow key={visit.session.id} checkin={checkin} visit={visit} />}
     </SessionPages>
   );
 }

@@ -12,7 +12,7 @@ import { previewFormat } from '@/lib/tracker-form/describe';
 import { previewOf } from '@/lib/tracker-form/draft';
 import { describeTracker } from '@/lib/trackers/describe';
 
-/** A step's row. A tracker that was erased meanwhile has none. */
+/** The list row for a check-in item, or undefined if its tracker has been erased. */
 export function describeCheckinItem(
   format: FormatContext,
   item: CheckinItem,

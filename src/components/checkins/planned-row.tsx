@@ -11,7 +11,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Catalog } from '@/lib/catalog';
-import type { PlannedTracker, Wish } from '@/lib/checkins/adoption';
+import type { PlannedTracker, TrackerOverride } from '@/lib/checkins/adoption';
 import { describeFormula } from '@/lib/formulas/text';
 import type { FormatContext } from '@/lib/text/format-context';
 import { describeTracker } from '@/lib/trackers/describe';
@@ -23,7 +23,7 @@ interface PlannedRowProps {
   /** False for a tracker that only feeds a formula. */
   onForm: boolean;
   unitField: ReactNode;
-  onWish(wish: Wish): void;
+  onWish(wish: TrackerOverride): void;
 }
 
 function describeRow(

@@ -11,7 +11,7 @@ import { RunnerForm } from './runner-form';
 
 export function RunCheckin(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // One that is deleted meanwhile stays on screen with what was typed, and says so.
+  // Include deleted check-ins, so that an open form keeps its input if the check-in is deleted.
   const checkin = useCatalog().records.checkin.get(id);
   return checkin ? <RunnerForm key={id} checkin={checkin} /> : <Unavailable />;
 }

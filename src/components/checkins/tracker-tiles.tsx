@@ -10,7 +10,7 @@ interface TrackerTilesProps {
   trackers: readonly Pick<Tracker, 'icon' | 'color'>[];
   most: number;
   size: number;
-  /** Counts only those that have no tile, as "+2". */
+  /** Shows only the number of trackers without a tile, such as "+2". */
   brief?: boolean;
 }
 

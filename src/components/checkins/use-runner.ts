@@ -10,7 +10,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
-import { answerOf, restsOn, type Answer, type Typed } from '@/lib/checkins/answers';
+import { answerOf, dependsOnlyOn, type Answer, type Typed } from '@/lib/checkins/answers';
 import { entryFor, trackersOfVisit, type Checkin, type Visit } from '@/lib/checkins/checkins';
 import { isLoggable } from '@/lib/kinds';
 import type { FieldMessages, Message } from '@/lib/text/problem';
@@ -54,8 +54,8 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
 
   const entries = visit?.entries ?? [];
   const all = trackersOfVisit(catalog, checkin, entries);
-  // A past check-in leaves out formulas that would speak of today.
-  const trackers = visit ? all.filter((tracker) => restsOn(catalog, tracker, all)) : all;
+  // A past check-in omits formulas that need data from outside the form, since they would show today's values.
+  const trackers = visit ? all.filter((tracker) => dependsOnlyOn(catalog, tracker, all)) : all;
   const answers = trackers
     .filter(isLoggable)
     .map((tracker) => answerOf(catalog, context, tracker, entryFor(entries, tracker), edits.typed[tracker.id]));

@@ -13,7 +13,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { showCard, shownCards, topicOf, type CardDraft } from '@/lib/dashboard/cards';
 import { cardName, describeVariant } from '@/lib/dashboard/words';
 
-import { Passive } from './bodies/parts';
+import { PassThrough } from './bodies/parts';
 import { CardView } from './card-view';
 import { useGrid } from './use-grid';
 
@@ -56,9 +56,9 @@ export function CardOffers({
               <Chip icon="add" text={t('dashboard.add')} accent={theme.tint} />
             )}
           </Row>
-          <Passive aria-hidden>
+          <PassThrough aria-hidden>
             <CardView {...slot} period={period} still />
-          </Passive>
+          </PassThrough>
         </Touchable>
       ))}
     </Row>

@@ -8,10 +8,9 @@ import { CARD_BODIES } from './bodies';
 import { CardView } from './card-view';
 import type { Slot } from './use-grid';
 
-// Wide enough for a long name, which an image gives no other way to read.
+// Wide enough for a long name, since a truncated one can't be read in an image.
 const LEAST_PICTURE_WIDTH = 440;
 
-/** What a card's menu and keys act on. */
 export function cardTarget(t: Translate, slot: Slot, period: Period): CommandTarget {
   const { card } = slot;
   const width = Math.max(slot.width, LEAST_PICTURE_WIDTH);

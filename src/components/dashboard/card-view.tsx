@@ -16,7 +16,7 @@ const LOUD_EDGE = SPACE.xl - 2;
 
 /** Here `width` and `height` are the whole card's. */
 interface CardViewProps extends CardBodyProps {
-  /** Told the height that the card takes, which is more than it was given where its content needs that. */
+  /** Called with the card's measured height, which exceeds `height` if its content needs more. */
   onHeight?(height: number): void;
   /** Lies under the content. */
   children?: ReactNode;
@@ -25,11 +25,13 @@ interface CardViewProps extends CardBodyProps {
 /** A card as it looks on the dashboard, in a preview and in an image. */
 export function CardView({ width, height, onHeight, children, ...variant }: CardViewProps): ReactNode {
   const theme = useTheme();
-  const { Content, loud } = CARD_BODIES[variant.card.variant];
-  const edges = 2 * (loud ? LOUD_EDGE : PLAIN_EDGE);
+  const { Content, onGradient } = CARD_BODIES[variant.card.variant];
+  const edges = 2 * (onGradient ? LOUD_EDGE : PLAIN_EDGE);
   return (
-    <Card style={[{ width, minHeight: height }, loud && [styles.loud, { backgroundColor: theme.tint.fill }]]}>
-      {loud && <HeroGround />}
+    <Card
+      style={[{ width, minHeight: height }, onGradient && [styles.onGradient, { backgroundColor: theme.tint.fill }]]}
+    >
+      {onGradient && <HeroGround />}
       {children}
       <View style={styles.content} onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height + edges)}>
         <Boundary>
@@ -41,7 +43,7 @@ export function CardView({ width, height, onHeight, children, ...variant }: Card
 }
 
 const styles = StyleSheet.create({
-  loud: {
+  onGradient: {
     paddingVertical: LOUD_EDGE,
     paddingHorizontal: LOUD_EDGE,
     borderWidth: 0,

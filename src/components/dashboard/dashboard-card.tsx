@@ -49,7 +49,7 @@ export function DashboardCard({ slot, period }: { slot: Slot; period: Period }):
             onPressOut={() => setPressed(false)}
             accessibilityActions={[{ name: 'longpress', label: t('common.menu') }]}
             onAccessibilityAction={() => openMenu('onCard', target)}
-            style={[styles.cover, CARD_BODIES[card.variant].loud && styles.loudCover]}
+            style={[styles.cover, CARD_BODIES[card.variant].onGradient && styles.loudCover]}
           />
         </CardView>
       </Moving>

@@ -7,7 +7,7 @@ import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { BLACK, mix } from '@/lib/theme/contrast';
 
-/** The tint's gradient. Its discs keep to the darker side, where they cost the text no contrast that it needs. */
+/** The tint's gradient. The decorative discs stay on the darker side, so that the text keeps enough contrast. */
 export function HeroGround(): ReactNode {
   const { fill } = useTheme().tint;
   return (

@@ -31,7 +31,7 @@ export function useGrid(cards: readonly ShownCard[], width: number): { slots: Sl
       ...cells.flatMap(({ card, key }) => [CARD_BODIES[card.variant].height[room], measured[key] ?? 0]),
     );
     return cells.map(({ key, ...cell }) => {
-      // A card that only fills the row says nothing about its own height.
+      // Ignore a height equal to the row's, since the card may only have been stretched to fit.
       const onHeight = (taken: number): void => {
         if (taken > SPACE.huge && Math.abs(taken - height) > 1)
           setMeasured((all) => ({ ...all, [key]: Math.ceil(taken) }));

@@ -5,7 +5,7 @@ import { useReducedMotion } from '@/components/ui/motion';
 import { DURATION } from '@/constants/tokens';
 import { createEmitter } from '@/lib/async/emitter';
 
-/** Tells of a card added on this device. One that arrives by sync must not move the page. */
+/** Emits when a card is added on this device. A card that arrives by sync must not scroll the page. */
 export const addedCards = createEmitter<void>();
 
 /** For the dashboard's scroll view, which then brings each new card into sight. */

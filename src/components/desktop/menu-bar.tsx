@@ -43,7 +43,7 @@ export function MenuBar(): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  // Its menus hang over the panes.
+  // The z-index keeps open menus above the panes.
   bar: {
     zIndex: 1,
     minHeight: 40,
@@ -51,7 +51,7 @@ const useStyles = themedStyles((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.line,
   },
-  // On its side, the icon of a window shows a sidebar.
+  // Rotated, the window icon looks like a sidebar.
   fold: { marginLeft: 'auto', marginRight: -SPACE.sm, opacity: 0.7, transform: [{ rotate: '-90deg' }] },
   name: { marginLeft: SPACE.sm, marginRight: SPACE.sm + 2 },
 }));

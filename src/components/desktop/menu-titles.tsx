@@ -6,7 +6,7 @@ import { BAR_MENUS, type BarMenu } from '@/commands/types';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
@@ -40,7 +40,7 @@ function TitleButton({ name }: { name: BarMenu }): ReactNode {
   );
 }
 
-/** A tablet's menus. In the browser they stand in, looking the same, until the live ones have loaded. */
+/** The menu titles on a tablet. The browser shows them as placeholders until its real menus have loaded. */
 export function MenuTitles(): ReactNode {
   const t = useT();
   return (
@@ -53,7 +53,12 @@ export function MenuTitles(): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  title: { minHeight: THUMB, justifyContent: 'center', paddingHorizontal: SPACE.md + 2, borderRadius: RADIUS.sm },
+  title: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md + 2,
+    borderRadius: RADIUS.sm,
+  },
   dense: { minHeight: 28, paddingHorizontal: SPACE.sm + 2 },
   hovered: { backgroundColor: theme.inset },
   open: { backgroundColor: theme.tint.wash },

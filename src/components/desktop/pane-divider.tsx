@@ -37,7 +37,7 @@ export function PaneDivider({ label, pane }: { label: string; pane: PaneWidth })
         aria-label={label}
         aria-valuenow={width}
         aria-valuemin={min}
-        // A tablet's window can be a fraction wide, and it takes only whole numbers here.
+        // A tablet's window width can be fractional, but the native prop accepts only integers.
         aria-valuemax={Math.round(max)}
         tabIndex={0}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

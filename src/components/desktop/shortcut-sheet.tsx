@@ -18,7 +18,7 @@ import { goBack } from '@/operations/navigation';
 
 import { SingleKeysSwitch } from './desktop-settings';
 
-/** In order, and as near to equal in length as whole topics allow. */
+/** Splits the topics, in order, into columns of about equal length. */
 function inColumns(topics: ShortcutTopic[], count: number): ShortcutTopic[][] {
   const lines = (some: ShortcutTopic[]): number => some.reduce((sum, { shortcuts }) => sum + shortcuts.length + 1, 0);
   const middleOf = (topic: ShortcutTopic): number => lines(topics.slice(0, topics.indexOf(topic))) + lines([topic]) / 2;

@@ -10,7 +10,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 const DELAY_MS = 500;
 
-/** Beside what is in the sidebar, and otherwise under the control where there is room. */
+/** Positions the tooltip beside a sidebar item, and otherwise below the control, or above it if there is no room. */
 function placeBy(control: HTMLElement): CSSProperties {
   const { left, right, top, bottom } = control.getBoundingClientRect();
   if (control.closest('nav')) return { left: right + SPACE.md, top: (top + bottom) / 2, translate: '0 -50%' };
@@ -29,7 +29,7 @@ function Tooltip({ control }: { control: HTMLElement }): ReactNode {
   const label = control.ariaLabel ?? control.innerText;
   if (!shortcut && control.innerText.includes(label)) return null;
   return createPortal(
-    // A screen reader has just said the label.
+    // Hide the tooltip from screen readers, which have already announced the label.
     <div
       aria-hidden
       role="tooltip"

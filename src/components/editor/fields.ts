@@ -4,7 +4,6 @@ import type { TextInput } from 'react-native';
 import type { FieldMessages } from '@/lib/text/problem';
 import type { ByHand, FormValues } from '@/lib/tracker-form/values';
 
-/** What each group of the editor's fields is given. */
 export interface FieldsProps {
   values: FormValues;
   errors: FieldMessages;
@@ -12,11 +11,11 @@ export interface FieldsProps {
   onSubmit(): void;
 }
 
-/** The field that should take the cursor, and what it calls once it has. It may not be on screen yet. */
-export const WantedField = createContext<{ field: string; done(): void } | null>(null);
+/** The field that should get focus once it is mounted, and a callback for when it has. */
+export const FocusRequestContext = createContext<{ field: string; done(): void } | null>(null);
 
 export function useFieldRef(field: string): RefObject<TextInput | null> {
-  const wanted = use(WantedField);
+  const wanted = use(FocusRequestContext);
   const ref = useRef<TextInput>(null);
   useEffect(() => {
     if (wanted?.field !== field) return;

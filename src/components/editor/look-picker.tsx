@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { ICON_FAMILIES, type TrackerIcon } from '@/constants/tracker-icons';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
@@ -54,7 +54,7 @@ function Icons({ icons, icon, color, onChange }: LookPickerProps & { icons: read
   );
 }
 
-/** The icon's own family, and a way to all the others. */
+/** Shows the icons in the current icon's family, and a button to browse the rest. */
 export function IconPicker({ icon, color, onChange }: LookPickerProps): ReactNode {
   const t = useT();
   const styles = useStyles();
@@ -100,7 +100,7 @@ export function LookPicker(look: LookPickerProps): ReactNode {
   return (
     <Section title={t('editor.look')}>
       <IconPicker {...look} />
-      <Column style={{ maxWidth: SWATCHES_A_ROW * (THUMB + SPACE.sm) - SPACE.lg }}>
+      <Column style={{ maxWidth: SWATCHES_A_ROW * (TOUCH_TARGET + SPACE.sm) - SPACE.lg }}>
         <Swatches label={t('editor.color')} value={look.color} onChange={(color) => look.onChange({ color })} />
       </Column>
     </Section>
@@ -110,8 +110,8 @@ export function LookPicker(look: LookPickerProps): ReactNode {
 const useStyles = themedStyles((theme) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: SPACE.sm },
   tile: {
-    width: THUMB,
-    height: THUMB,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -40,7 +40,7 @@ function Summary({ checked, ...row }: Partial<ListRowProps> & { checked: Checked
 function TrialControl({ checked }: { checked: CheckedForm }): ReactNode {
   const { t, catalog } = useFormatContext();
   const [draft, setDraft] = useState<CaptureDraft>();
-  // Without the name, most keystrokes leave the control as it is.
+  // Leave the name out, so that typing it doesn't re-render the control.
   const { tracker, newUnit } = useStable({
     tracker: { ...previewOf(checked), name: '' },
     newUnit: checked.draft.newUnit,

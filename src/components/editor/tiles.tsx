@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/components/ui/radio-group';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -69,7 +69,7 @@ const useStyles = themedStyles((theme) => ({
   fitted: {
     flexBasis: 'auto',
     minWidth: '22%',
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,

@@ -18,7 +18,7 @@ import { kindOf } from '@/lib/kinds';
 import { accessTo, freeTrackerSlots } from '@/lib/purchases';
 import { openPurchases } from '@/operations/refusals';
 
-import { WantedField, type FieldsProps } from './fields';
+import { FocusRequestContext, type FieldsProps } from './fields';
 import { KindField } from './kind-field';
 import { FOLDED_FIELDS, MoreOptions } from './more-options';
 import { NameField } from './name-field';
@@ -52,7 +52,7 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
   );
 
   return (
-    <WantedField value={wanted === undefined ? null : { field: wanted, done: () => setWanted(undefined) }}>
+    <FocusRequestContext value={wanted === undefined ? null : { field: wanted, done: () => setWanted(undefined) }}>
       <FormScreen
         title={t(saved ? 'editor.editTitle' : 'common.newTracker')}
         back="/trackers"
@@ -86,7 +86,7 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
           {!wide && addAnother}
         </Column>
       </FormScreen>
-    </WantedField>
+    </FocusRequestContext>
   );
 }
 
@@ -97,7 +97,7 @@ export function NewTracker(): ReactNode {
 
 export function EditTracker(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // One that is deleted meanwhile stays on screen with what was typed, and Save says why it can't.
+  // Include deleted trackers, so that an open editor keeps its input if the tracker is deleted.
   const tracker = useCatalog().trackerById.get(id);
   return tracker ? <TrackerEditor key={id} saved={tracker} /> : <NotFound />;
 }

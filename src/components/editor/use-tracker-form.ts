@@ -8,8 +8,8 @@ import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/p
 import type { FormatContext } from '@/lib/text/format-context';
 import { checkForm, type CheckedForm } from '@/lib/tracker-form/draft';
 import {
+  activeParts,
   newValues,
-  partsInForce,
   partsRuledOut,
   savedValues,
   type ByHand,
@@ -46,10 +46,10 @@ function readForm(
     : newValues(line, byHand, context);
   const untouched = saved ? savedValues(saved, savedUnit, context) : newValues(plainLine(''), {}, context);
   const checked = checkForm(values, context, saved?.id);
-  return { line, chips: partsInForce(line, byHand), values, checked, changed: !dequal(values, untouched) };
+  return { line, chips: activeParts(line, byHand), values, checked, changed: !dequal(values, untouched) };
 }
 
-/** Holds only what the user did. The rest follows from the line, or from the saved tracker as sync changes it. */
+/** Stores only the user's edits. The rest derives from the typed line or the saved tracker, which sync may change. */
 export function useTrackerForm(saved: Tracker | undefined, firstLine: string): TrackerForm {
   const catalog = useCatalog();
   const locale = useLocale();

@@ -17,7 +17,7 @@ import { unitHistoryQuery } from '@/queries/entries';
 import type { TrackerForm } from './use-tracker-form';
 
 interface TrackerSave {
-  /** Empty until a save is tried. After that each one goes as soon as it is mended. */
+  /** Empty until the first save attempt. After that, each error clears as soon as it is fixed. */
   errors: FieldMessages;
   failure: Message | undefined;
   kindIsFixed: boolean;
@@ -26,7 +26,7 @@ interface TrackerSave {
   submit(then: 'leave' | 'addAnother'): void;
 }
 
-/** `goTo` brings the user to a field: the first at fault, or the name of the next tracker. */
+/** `goTo` focuses a field: the first invalid one, or the name when adding another tracker. */
 export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void): TrackerSave {
   const { saved, values, checked } = form;
   const format = useFormatContext();

@@ -1,19 +1,19 @@
-// What the table takes from the browser, and React Native's types have no word for.
+// Browser features that the table uses and React Native's types lack.
 
 import { Platform, type Role, type View, type ViewStyle } from 'react-native';
 
-/** Keeps a bar in view while its table is. Tablets have no such thing. */
+/** Keeps a bar in view while its table scrolls. It works only in the browser. */
 export const STICKY = Platform.select({ web: { position: 'sticky' } as unknown as ViewStyle });
 
-/** Marks a sticky bar, whose first child loses its round corners while rows pass under it. */
-export const DOCKS = { docks: '' };
+/** Marks a sticky bar, so that CSS can square its first child's corners while rows scroll under it. */
+export const STICKY_MARKER = { docks: '' };
 
-/** Lets a cell's editor rise above the bars, which the other rows pass under. */
-export const UNLAYERED = Platform.select({ web: { zIndex: 'auto' } as unknown as ViewStyle });
+/** Avoids a stacking context, so that a cell's editor can appear above the sticky bars. */
+export const NO_STACKING_CONTEXT = Platform.select({ web: { zIndex: 'auto' } as unknown as ViewStyle });
 
 export const GRID_CELL = Platform.select({ web: 'gridcell', default: 'cell' }) as Role;
 
-/** The cursor's cell shows the focus. It is not in a style sheet, so that it outranks the page's own ring. */
+/** The active cell shows focus instead. This is an inline style so that it overrides the page's focus ring. */
 export const NO_FOCUS_RING: ViewStyle = { outlineWidth: 0 };
 
 export const focusInPlace = (view: Pick<HTMLElement, 'focus'> | View | null): void =>

@@ -41,10 +41,9 @@ function editorFor({ column, ...cell }: EditedCell & { column: EditableColumn })
   return Cell && <Cell {...cell} />;
 }
 
-/** Edits one cell of the table in place. */
 export function CellEditor(props: EditedCell & { column: EditableColumn }): ReactNode {
   return (
-    // A press in here, or in a picker opened from here, is no press on the row.
+    // Keep clicks in the editor or its pickers from reaching the row.
     <View onMouseDown={(event) => event.stopPropagation()} style={styles.overCell}>
       {editorFor(props)}
     </View>

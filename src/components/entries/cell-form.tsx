@@ -20,7 +20,7 @@ import { isUnfinished, keepsFocus } from './browser-grid';
 export interface EditedCell {
   tracker: Tracker;
   entry: Entry;
-  /** With `columnSteps`, the grid takes the keyboard back that many columns along. */
+  /** If `columnSteps` is given, focus returns to the grid and moves by that many columns. */
   onEnd(columnSteps?: number): void;
 }
 
@@ -38,7 +38,7 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
   const app = useApp();
   const styles = useStyles();
   const [refusal, setRefusal] = useState<Message>();
-  // Ending moves the focus, and that must not save a second time.
+  // Closing the editor blurs the field, which must not trigger a second save.
   const ending = useRef(false);
   const edited = outcome !== undefined;
   useHeldDraft(edited);

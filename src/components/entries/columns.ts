@@ -1,6 +1,6 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { SortColumn } from '@/db/repos/entries-order';
 import type { Tracker } from '@/lib/catalog';
@@ -16,17 +16,17 @@ export const isEditable = (name: ColumnName): name is EditableColumn =>
 export interface TableColumn {
   name: ColumnName;
   style: ViewStyle[];
-  /** Numbers line up by their ends. */
+  /** Right-aligns the column. */
   numeric?: boolean;
 }
 
-/** A tight table shortens its dates and puts rises beside notes. Only a roomy one says where entries came from. */
+/** A tight table shortens dates and shows meter rises beside notes. Only a roomy one has the origin column. */
 export type Room = 'tight' | 'enough' | 'roomy';
 
 const COLUMN_WIDTHS = { date: 164, shortDate: 120, time: 100, amount: 136, rise: 124, origin: 112 };
 
 export function roomIn(width: number, tracker: Tracker, hasTicks: boolean): Room {
-  const room = width - (tracker.meter ? COLUMN_WIDTHS.rise : 0) - (hasTicks ? THUMB : 0);
+  const room = width - (tracker.meter ? COLUMN_WIDTHS.rise : 0) - (hasTicks ? TOUCH_TARGET : 0);
   return room < 580 ? 'tight' : room < 720 ? 'enough' : 'roomy';
 }
 
@@ -53,7 +53,7 @@ export function columnsOf(tracker: Tracker, room: Room): TableColumn[] {
 
 export const columnStyles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, flexShrink: 1, paddingHorizontal: SPACE.md - 2 },
-  tick: { width: THUMB, justifyContent: 'center' },
+  tick: { width: TOUCH_TARGET, justifyContent: 'center' },
   number: { justifyContent: 'flex-end' },
   words: { flex: 1, minWidth: 64 },
   option: { flex: 1.5, minWidth: 64 },

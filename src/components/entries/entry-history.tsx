@@ -27,7 +27,7 @@ interface EntryHistoryProps {
   header: ReactNode;
 }
 
-/** Its answer is the window's own state, so each window has a key of its own and nothing is cached. */
+/** The result is stored in the window's own state, so each window has its own key and nothing is cached. */
 const windowQuery = (id: string, entries: EntryWindow, view: EntryView): Query => ({
   key: ['entry window', id, view],
   args: view,

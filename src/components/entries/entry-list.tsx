@@ -24,7 +24,6 @@ interface EntryListProps {
   geometry: RowGeometry;
 }
 
-/** Entries newest first, a card for each day. */
 export function EntryList({ entries, listing, geometry }: EntryListProps): ReactNode {
   const { tracker, days } = listing;
   const format = useFormatContext();
@@ -71,7 +70,7 @@ export function EntryList({ entries, listing, geometry }: EntryListProps): React
 }
 
 const styles = StyleSheet.create({
-  // The first heading brings its own room above.
+  // Cancels the first heading's top padding.
   list: { marginTop: -SPACE.md },
   heading: { position: 'absolute', left: SPACE.xs, right: SPACE.xs, paddingTop: SPACE.md },
 });

@@ -11,7 +11,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
 import { isLoggable } from '@/lib/kinds';
 
-import { NO_FOCUS_RING, STICKY, UNLAYERED } from './browser-grid';
+import { NO_FOCUS_RING, NO_STACKING_CONTEXT, STICKY } from './browser-grid';
 import { CellEditor } from './cell-editor';
 import { columnsOf, roomIn } from './columns';
 import { rowAt, type EntryWindow } from './entry-window';
@@ -53,7 +53,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
   const columns = columnsOf(tracker, room);
   const context = { gridId, format, tracker, room, columns, today, height, dense, ...pointer };
 
-  // The cursor's row is drawn wherever the page is scrolled to, which keeps an edit and a screen reader's place.
+  // Always render the cursor's row, so that scrolling doesn't lose an edit or a screen reader's position.
   const indexes = [...new Set([...drawn, ...(cursor ? [cursor.index] : [])])];
 
   const drawRow = (index: number): ReactNode => {
@@ -92,7 +92,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
         }}
         onBlur={() => setFocused(false)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[NO_FOCUS_RING, UNLAYERED]}
+        style={[NO_FOCUS_RING, NO_STACKING_CONTEXT]}
       >
         <TableHeader
           listing={listing}
@@ -108,7 +108,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
             )
           }
         />
-        <View role="rowgroup" style={[styles.body, UNLAYERED, { height: total * height }]}>
+        <View role="rowgroup" style={[styles.body, NO_STACKING_CONTEXT, { height: total * height }]}>
           {indexes.sort((a, b) => a - b).map(drawRow)}
         </View>
       </View>
@@ -118,7 +118,7 @@ export function EntryTable({ entries, listing, onSort, onReveal }: EntryTablePro
 }
 
 const useStyles = themedStyles((theme) => ({
-  // The last row's line lies under the bar's.
+  // Tucks the last row's border under the bottom bar's.
   body: {
     marginBottom: -1,
     borderLeftWidth: 1,

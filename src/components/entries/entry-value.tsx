@@ -13,14 +13,13 @@ import { describeRepair } from '@/lib/entries/facts';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 
-/** Rows are many, so they are handed their wording and don't each subscribe to it. */
+/** The format context is passed as a prop so that each of the many rows doesn't subscribe to it. */
 export interface EntryProps {
   format: FormatContext;
   tracker: Tracker;
   entry: Entry;
 }
 
-/** What an entry says, with the mark of its kind. */
 export function EntryValue({ lines = 1, ...props }: EntryProps & { lines?: number }): ReactNode {
   const { Mark } = viewOf(props.tracker);
   const isText = props.entry.text !== null;

@@ -9,8 +9,8 @@ import type { QueryReader } from '@/queries/define';
 
 import { followSelection, NO_SELECTION, type Selection } from './selection';
 
-/** The row that was at `from` in an earlier listing is now at `to`. Scrolling by as much keeps it in its place. */
-export interface Slip {
+/** A row moved from index `from` to `to`. Scrolling by the difference keeps it still on screen. */
+export interface ScrollAnchor {
   earlier: Listing;
   from: number;
   to: number;
@@ -22,15 +22,15 @@ interface WindowState {
   rows: readonly ListedEntry[];
   visible: RowSpan;
   selection: Selection;
-  slip?: Slip;
+  slip?: ScrollAnchor;
 }
 
 const FIRST_SCREEN: RowSpan = { start: 0, end: 8 };
 
-/** Rows held on each side of the visible ones. No index serves the other orders, so their pages are fewer and longer. */
+/** Rows loaded on each side of the visible ones. Only date order has an index, so the others use larger pages. */
 const marginOf = ({ sort }: Listing): number => (sort.column === 'date' ? 60 : 250);
 
-/** The rest of the margin is read when scrolling begins. */
+/** The margin loaded at first. The full margin loads once scrolling begins. */
 const MARGIN_AT_REST = 16;
 
 const widened = ({ start, end }: RowSpan, margin: number, total: number): RowSpan => ({
@@ -41,8 +41,8 @@ const widened = ({ start, end }: RowSpan, margin: number, total: number): RowSpa
 export const rowAt = (rows: readonly ListedEntry[], index: number): ListedEntry | undefined =>
   rows[index - (rows[0]?.index ?? 0)];
 
-/** What has not changed keeps its identity, and so is not drawn again. */
-function reusing(held: readonly ListedEntry[], rows: ListedEntry[]): ListedEntry[] {
+/** Reuses unchanged objects, so that their rows don't re-render. */
+function reuseUnchangedRows(held: readonly ListedEntry[], rows: ListedEntry[]): ListedEntry[] {
   const known = new Map(held.map(({ entry, extras }) => [entry.id, { entry, extras }]));
   return rows.map((row) => {
     const { entry, extras } = row;
@@ -53,7 +53,7 @@ function reusing(held: readonly ListedEntry[], rows: ListedEntry[]): ListedEntry
 const sameOrder = (a: EntryView, b: EntryView): boolean =>
   dequal([a.tracker.id, a.range, a.sort], [b.tracker.id, b.range, b.sort]);
 
-/** The part of a list of entries that is in memory. It follows the scrolling, and keeps its place through changes. */
+/** The loaded part of an entry list. It follows scrolling, and keeps its position when the data changes. */
 export class EntryWindow {
   readonly state = createStore<WindowState>(() => ({
     rows: [],
@@ -62,14 +62,14 @@ export class EntryWindow {
   }));
   private slideIsWaiting = false;
 
-  /** `read` takes a turn at the database. */
+  /** `read` adds the work to the store's queue. */
   constructor(readonly read: (work: (reader: Reader) => Promise<void>) => void) {}
 
   scrolledTo(visible: RowSpan): void {
     const before = this.state.getState().visible;
     if (before.start === visible.start && before.end === visible.end) return;
     this.state.setState({ visible });
-    // One read serves every scroll made while it waited, so a fast drag loads only where it ends.
+    // Scroll events share one pending read, so a fast drag loads only the rows where it ends.
     if (this.slideIsWaiting) return;
     this.slideIsWaiting = true;
     this.read((reader) => {
@@ -95,7 +95,7 @@ export class EntryWindow {
     });
     const margin = listing.sort.column === 'date' ? MARGIN_AT_REST : marginOf(listing);
     const span = widened(moved(visible), margin, listing.total);
-    const rows = reusing(held, await loadRows(reader, listing, span));
+    const rows = reuseUnchangedRows(held, await loadRows(reader, listing, span));
 
     await reader.together();
     // The user may select something else while this is being read.

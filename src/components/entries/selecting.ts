@@ -12,8 +12,8 @@ function change({ state }: EntryWindow, patch: Partial<Selection>): void {
   state.setState(({ selection }) => ({ selection: { ...selection, ...patch, revision: selection.revision + 1 } }));
 }
 
-/** For what the rows in memory can't answer. The answer is dropped if the user has selected something else by then. */
-function afterReading<Answer>(
+/** Queries for rows that aren't in memory, and drops the result if the selection has changed meanwhile. */
+function queryIfSelectionUnchanged<Answer>(
   entries: EntryWindow,
   load: (reader: Reader, listing: Listing) => Promise<Answer>,
   apply: (answer: Answer) => void,
@@ -40,7 +40,7 @@ function extendTo(entries: EntryWindow, cursor: ListedEntry): void {
   const { start, end } = rangeOf(entries);
   const held = rows.filter(({ index }) => index >= start && index < end).map(({ entry }) => entry.id);
   if (held.length === end - start) return change(entries, { ids: held });
-  afterReading(
+  queryIfSelectionUnchanged(
     entries,
     (reader, listing) => loadIds(reader, listing, rangeOf(entries)),
     (ids) => change(entries, { ids }),
@@ -52,7 +52,7 @@ function toggle(entries: EntryWindow, row: ListedEntry): void {
   const others = before.filter((id) => id !== row.entry.id);
   const unordered = others.length < before.length ? others : [...before, row.entry.id];
   change(entries, { ids: unordered, cursor: row, pivot: row });
-  afterReading(
+  queryIfSelectionUnchanged(
     entries,
     (reader, listing) => listedIds(reader, listing, unordered),
     (ids) => change(entries, { ids }),
@@ -68,7 +68,7 @@ export function selectRow(entries: EntryWindow, row: ListedEntry, mode: SelectMo
 export function selectIndex(entries: EntryWindow, index: number, mode: SelectMode): void {
   const held = rowAt(entries.state.getState().rows, index);
   if (held) return selectRow(entries, held, mode);
-  afterReading(
+  queryIfSelectionUnchanged(
     entries,
     (reader, listing) => loadRows(reader, listing, { start: index, end: index + 1 }),
     ([row]) => row && selectRow(entries, row, mode),
@@ -76,7 +76,7 @@ export function selectIndex(entries: EntryWindow, index: number, mode: SelectMod
 }
 
 export function selectAll(entries: EntryWindow): void {
-  afterReading(
+  queryIfSelectionUnchanged(
     entries,
     (reader, listing) => loadIds(reader, listing, { start: 0, end: listing.total }),
     (ids) => change(entries, { ids }),

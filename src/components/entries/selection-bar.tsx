@@ -16,7 +16,7 @@ import { describeTotals, moveTargets } from '@/lib/entries/facts';
 import { isLoggable } from '@/lib/kinds';
 import { entryTotalsQuery } from '@/queries/entries';
 
-import { DOCKS, STICKY } from './browser-grid';
+import { STICKY, STICKY_MARKER } from './browser-grid';
 import type { EntryWindow } from './entry-window';
 import { MovePicker } from './move-picker';
 import { useRowHeights } from './use-row-heights';
@@ -41,7 +41,7 @@ export function SelectionBar({ entries, listing }: { entries: EntryWindow; listi
   const run = (command: string): void => runCommand(command, { trackerId: tracker.id, entryIds: ids });
 
   return (
-    <Box dataSet={DOCKS} style={[styles.dock, STICKY]}>
+    <Box dataSet={STICKY_MARKER} style={[styles.dock, STICKY]}>
       <Row style={[styles.bar, !STICKY && styles.apart, { height }]}>
         <Text role="status" variant="small" tone={count > 0 ? 'text' : 'faint'} numberOfLines={2} tabular fill>
           {count > 1 ? (

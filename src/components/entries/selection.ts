@@ -14,7 +14,7 @@ export interface Selection {
 
 export const NO_SELECTION: Selection = { ids: [], revision: 0 };
 
-/** The same entries in a later listing. Where the cursor's entry has gone, it moves to the row that took its place. */
+/** Carries the selection to a newer listing. If the cursor's entry is gone, it moves to the row that replaced it. */
 export async function followSelection(
   reader: Reader,
   listing: Listing,

@@ -24,7 +24,7 @@ export interface CellContentProps extends EntryProps, Pick<ListedEntry, 'rise' |
 function wordsOf({ format, tracker, column, entry, rise, note, today, room }: CellContentProps): string | undefined {
   switch (column) {
     case 'date':
-      // The date on the calendar, which is the one that is edited, wherever the user's day starts.
+      // Show the calendar date, ignoring the user's day start, because that is the date they edit.
       return capitalised(formatDayNear(dayOf(entry, 0), today, room === 'tight' ? 'short' : 'medium', format.locale));
     case 'time':
       return holdsWholeDays(format.catalog, tracker.id) ? format.t('table.allDay') : formatTime(entry, format.locale);

@@ -11,7 +11,7 @@ import type { EntrySort, SortColumn } from '@/db/repos/entries-order';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
-import { DOCKS, GRID_CELL, STICKY } from './browser-grid';
+import { GRID_CELL, STICKY, STICKY_MARKER } from './browser-grid';
 import { columnStyles, type TableColumn } from './columns';
 import { useRowHeights } from './use-row-heights';
 
@@ -33,7 +33,7 @@ export function TableHeader({ listing: { tracker, sort }, columns, tick, onSort 
     onSort({ column, descending: column === sort.column ? !sort.descending : numeric || column === 'date' });
 
   return (
-    <Box role="row" aria-rowindex={1} dataSet={DOCKS} style={[styles.header, STICKY, { height }]}>
+    <Box role="row" aria-rowindex={1} dataSet={STICKY_MARKER} style={[styles.header, STICKY, { height }]}>
       <Box style={styles.content} />
       {tick && (
         <Box role={GRID_CELL} style={columnStyles.tick}>

@@ -3,11 +3,11 @@ import type { KeyboardEvent } from 'react';
 import type { SelectMode } from './selecting';
 
 interface TableMoves {
-  /** Infinite steps go to an end. */
+  /** Pass ±Infinity to go to the first or last row. */
   stepRows(steps: number, mode: SelectMode): void;
   stepPages(steps: number, mode: SelectMode): void;
   stepColumns(steps: number): void;
-  /** From there, the left arrow is left to the window, which moves to the pane beside. */
+  /** In the first column, the left arrow bubbles up to the window, which moves focus to the adjacent pane. */
   inFirstColumn: boolean;
   /** Absent while nothing is selected, which leaves Escape to the window. */
   selectNone?(): void;

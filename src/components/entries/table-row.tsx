@@ -15,7 +15,6 @@ import type { EntryProps } from './entry-value';
 import { CellContent, type CellContentProps } from './table-cell';
 import { Tick } from './tick';
 
-/** What all rows of a table share. */
 export interface RowContext extends Omit<EntryProps, 'entry'> {
   gridId: string;
   room: Room;
@@ -46,7 +45,7 @@ type CellsProps = Omit<CellContentProps, 'column'> &
   Pick<RowContext, 'gridId'> &
   Pick<TableRowProps, 'cursor' | 'editor'>;
 
-/** A new entry moves every row below it, and changes none of their cells. */
+/** Memoized because a new entry shifts every row below it without changing their cells. */
 const Cells = memo(function Cells({ gridId, cursor, editor, ...content }: CellsProps): ReactNode {
   const styles = useStyles();
   return columnsOf(content.tracker, content.room).map(({ name, style }) => (
@@ -113,7 +112,7 @@ export function TableRow({ context, row, selected, cursor, editor }: TableRowPro
   );
 }
 
-/** Stands for a row that is still loading. */
+/** A placeholder for a row that is still loading. */
 export function WaitingRow({ index, height }: { index: number; height: number }): ReactNode {
   const styles = useStyles();
   return (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, THUMB } from '@/constants/tokens';
+import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Selects rows where there is no Shift or Ctrl to hold. */
@@ -21,5 +21,5 @@ export function Tick({ label, checked, onPress }: { label: string; checked: bool
 }
 
 const styles = StyleSheet.create({
-  tick: { height: THUMB, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  tick: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
 });

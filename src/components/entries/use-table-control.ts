@@ -24,9 +24,9 @@ interface TableControl {
   target: CommandTarget;
   pointer: Pick<RowContext, 'onCellDown' | 'onTap' | 'onTick' | 'onHold'>;
   onKeyDown(event: KeyboardEvent<HTMLElement>): void;
-  /** Puts the cursor on a row, if it is on none. */
+  /** Moves the cursor to a row if there is no cursor yet. */
   arrive(): void;
-  /** Gives the keyboard back to the grid, `columnSteps` along. Without them, focus stays where it went. */
+  /** If `columnSteps` is given, focus returns to the grid and moves by that many columns. */
   endEditing(columnSteps?: number): void;
 }
 
@@ -77,7 +77,7 @@ export function useTableControl(
       const mode = event.shiftKey ? 'extend' : event.ctrlKey || event.metaKey ? 'toggle' : 'only';
       const edits = editable && event.detail === 2 && event.button === 0 && mode === 'only';
       event.preventDefault();
-      // A right-click within the selection is about all of it.
+      // A right-click on a selected row keeps the whole selection.
       selectRow(entries, row, event.button !== 0 && isSelected(row) ? 'visit' : mode);
       focusInPlace(grid.current);
       setEditingId(edits && isEditable(name) ? row.entry.id : undefined);

@@ -50,7 +50,7 @@ export function ExportSheet(): ReactNode {
   const [failure, setFailure] = useState<Message>();
 
   const range = rangeOfDates(dates, today);
-  // A formula's results are never stored, so it has no rows.
+  // A formula's results are never stored, so a calculated tracker has no CSV rows.
   const offered = catalog.trackers.filter((tracker) => format !== 'csv' || !hasFormula(tracker));
   const askedIds = checkin ? idsOf(trackersOf(catalog, checkin)) : asked.tracker && [asked.tracker];
   const startsTicked = (tracker: Tracker): boolean => askedIds?.includes(tracker.id) ?? !isLocalOnly(tracker);

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 
-/** Beside a dialog's button, and above a sheet's. */
+/** Fine print shown beside a dialog's button or above a sheet's. */
 export function FooterNote({ children }: { children: string }): ReactNode {
   const { wide } = useLayout();
   return (

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
@@ -29,7 +29,7 @@ export function TrackerTicks({ trackers, chosen, counts, onTick }: TrackerTicksP
   const t = useT();
   const theme = useTheme();
   const { wide } = useLayout();
-  // A connected tracker leaves the device only by a tick of its own.
+  // Selecting all skips connected trackers, so their data is exported only if the user ticks each one.
   const own = trackers.filter((tracker) => !isLocalOnly(tracker));
   const hasAll = own.every((tracker) => chosen.includes(tracker));
 
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
   row: {
     width: '100%',
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md - 2,

@@ -56,7 +56,7 @@ export function FormulaField({
   const index = moved.text === text && moved.index < offers.length ? moved.index : 0;
   const active = completion.begun ? offers.at(index) : undefined;
 
-  // A formula is unfinished for most of the time that it is being typed.
+  // Hide parse errors while the field has focus, since a half-typed formula is usually invalid.
   const reading = readFormulaField(values, format, ownId);
   const error = errors.formula ?? (focused || text === '' ? undefined : reading.problem);
   const pieces = piecesOf(text);

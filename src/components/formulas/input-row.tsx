@@ -15,7 +15,6 @@ interface InputRowProps extends Pick<ListRowProps, 'detail' | 'style'> {
   onOpen?(trackerId: string): void;
 }
 
-/** One of a formula's inputs, with the number that was taken from it. */
 export function InputRow({ input, detail, style, onOpen }: InputRowProps): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();

@@ -18,12 +18,12 @@ interface OfferListProps {
   onTake(offer: Offer): void;
 }
 
-/** Trackers and functions as chips, which wrap under a mouse and scroll under a thumb. */
+/** Tracker and function suggestions as chips. They wrap on desktop and scroll on touch screens. */
 export function OfferList({ id, offers, active, onTake }: OfferListProps): ReactNode {
   const t = useT();
   const theme = useTheme();
   const { dense } = useLayout();
-  // It never shrinks, so the form stays still as typing narrows the chips down.
+  // The list never shrinks, so the form doesn't jump as typing filters the chips.
   const [minHeight, setMinHeight] = useState(0);
   const list = offers.length > 0 && { ...LISTBOX, id, 'aria-label': t('formulas.offers') };
   const chips = (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { LEAVE_FOCUS } from '@/components/capture/assist';
+import { KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Sign } from '@/lib/formulas/stored';
@@ -17,7 +17,7 @@ export function OperatorKeys({ onSign }: { onSign(sign: Sign): void }): ReactNod
   const t = useT();
   const styles = useStyles();
   return (
-    <Row {...LEAVE_FOCUS} gap="xs" role="group" aria-label={t('formulas.keys')}>
+    <Row {...KEEP_FIELD_FOCUS} gap="xs" role="group" aria-label={t('formulas.keys')}>
       {(Object.keys(KEYS) as (keyof typeof KEYS)[]).map((key) => (
         <Touchable
           key={key}
@@ -39,7 +39,7 @@ export function OperatorKeys({ onSign }: { onSign(sign: Sign): void }): ReactNod
 const useStyles = themedStyles((theme) => ({
   key: {
     flex: 1,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

@@ -5,7 +5,7 @@ import { Section } from '@/components/ui/section';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';
-import { wordedUse } from '@/lib/formulas/calculation';
+import { displayedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';
 import { hasFormula, measureOf } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
@@ -23,14 +23,14 @@ interface PeriodInputsProps {
   name: string;
 }
 
-/** Stands where other trackers list their entries, and leads to those of each input. */
+/** Replaces the entry list for a calculated tracker, with a link to each input's entries. */
 export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps): ReactNode {
   const { t, catalog } = useFormatContext();
   const inputs = useLiveQuery(periodInputsQuery(tracker, days ?? range)).last?.data ?? [];
   if (inputs.length === 0) return null;
   const takenAs = ({ reference, use }: InputReading): string => {
     const input = catalog.trackerById.get(reference.trackerId);
-    const worded = input ? wordedUse({ tracker: input, use }) : use;
+    const worded = input ? displayedUse({ tracker: input, use }) : use;
     if (worded !== 'value') return t(`formulas.takenAs.${worded}`);
     return t(!input || hasFormula(input) ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
   };

@@ -11,7 +11,7 @@ interface TypingControl {
   inputProps: TextInputProps;
 }
 
-/** Follows a field's cursor. It is set only for an insertion, since a phone's keyboard fights one that is always set. */
+/** Tracks a field's cursor. The selection is controlled only for insertions, or phone keyboards would misbehave. */
 export function useTyping(text: string, onChange: (text: string) => void): TypingControl {
   const [reported, setReported] = useState<Stretch>({ start: text.length, end: text.length });
   const [placed, setPlaced] = useState<Stretch>();
@@ -25,7 +25,7 @@ export function useTyping(text: string, onChange: (text: string) => void): Typin
     inputProps: {
       selection: placed,
       onChangeText(typed) {
-        // The cursor is reported a moment after the text. Typing leaves what follows it alone.
+        // The selection event arrives after the text, so infer the cursor from the unchanged text that follows it.
         const cursor = Math.max(0, typed.length - text.slice(selection.end).length);
         setReported({ start: cursor, end: cursor });
         setPlaced(undefined);

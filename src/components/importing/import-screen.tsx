@@ -77,7 +77,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
   const confirm = (): void => {
     if (!ready) return;
     if (count === 0) return goBack(BACK);
-    // History that has just come in may hold nothing of this week.
+    // Switch to all time, since the imported history may have nothing in the current period.
     setPreference(PERIOD, 'all');
     goToPage('/trackers');
     unfinished.set(keyOf(input), choices);

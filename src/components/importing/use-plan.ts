@@ -20,7 +20,7 @@ interface Planning {
   /** The last one made. It stays on show while the next is worked out. */
   plan?: Plan;
   failure?: Problem;
-  /** Whether the plan or the failure answers the present choices. */
+  /** Whether the plan or failure is up to date with the current choices. */
   settled: boolean;
   share: number;
 }
@@ -59,7 +59,7 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
       setShare(0);
     };
     const makePlan = async (): Promise<Plan> => {
-      // Rows that a failed import has yet to take back must not count as already here.
+      // Finish rolling back any failed import first, so that its rows don't count as duplicates.
       await jobs(app).import.settle();
       return planImport(app.store, importFile, choices, { t: translate, locale }, progress);
     };

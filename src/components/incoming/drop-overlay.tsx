@@ -16,7 +16,7 @@ const USES = [
   ['file', 'archive'],
 ] as const;
 const WIDTH = 420;
-/** It can't be scrolled during a drag, so a lower window gets the title alone. */
+/** The overlay can't scroll during a drag, so windows shorter than this show only the title. */
 const HEIGHT_WITH_USES = 580;
 
 export function DropOverlay(): ReactNode {

@@ -13,7 +13,7 @@ import { useInstallationState } from './use-installation';
 
 const INSTALL_DECLINED: Preference<boolean> = { name: 'installDeclined', initial: false };
 
-/** Runs the installed app: its offers, its launcher shortcuts, and giving way to another window. */
+/** Shows the install and update prompts, and handles launches and handing over to another window. */
 export function InstallHost({ installation }: { installation: Installation }): ReactNode {
   const t = useT();
   const { services, store } = useApp();
@@ -42,7 +42,7 @@ export function InstallHost({ installation }: { installation: Installation }): R
   useEffect(() => (hasDraft ? installation.askBeforeClosing() : undefined), [installation, hasDraft]);
 
   useEffect(() => {
-    // Waiting its turn at the store lets a save that is under way finish.
+    // Going through the store's queue lets a pending save finish before the update.
     if (update === 'accepted' && !hasDraft)
       void store.read(async () => installation.update(useCurrentPage.getState().path));
   }, [installation, store, update, hasDraft]);

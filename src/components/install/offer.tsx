@@ -22,7 +22,7 @@ interface OfferProps {
 
 const LEAST_WORDS_WIDTH = 150;
 
-/** A bar that waits for an answer without taking focus. It has its own room, away from a phone's tabs. */
+/** A prompt bar that doesn't take focus. On a phone it sits at the top, away from the tabs. */
 export function Offer({ title, text, acceptLabel, accepted, onAccept, onDecline }: OfferProps): ReactNode {
   const t = useT();
   const styles = useStyles();

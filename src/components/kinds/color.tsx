@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
 import { TextField } from '@/components/ui/text-field';
 import { NAMED_COLORS, type ColorName } from '@/constants/colors';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import { readColor } from '@/lib/capture/colors';
 import { colorName } from '@/lib/kinds/color';
@@ -49,7 +49,7 @@ export function ColorControl({ input, onInput, context, label, error, compact, o
   const [room, setRoom] = useState(Infinity);
   const color = readColor(input, t);
   // Shades of one colour stay in one column on any screen.
-  const size = Math.min(compact ? THUMB : WIDEST_SWATCH, Math.floor((room + SPACE.sm) / COLUMNS) - SPACE.sm);
+  const size = Math.min(compact ? TOUCH_TARGET : WIDEST_SWATCH, Math.floor((room + SPACE.sm) / COLUMNS) - SPACE.sm);
   return (
     <Column gap="lg" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
       <View style={[!compact && styles.centred, { maxWidth: COLUMNS * (size + SPACE.sm) - SPACE.sm }]}>

@@ -5,7 +5,7 @@ import { FieldError } from '@/components/ui/field';
 import { RadioGroup, radioProps, type Choice } from '@/components/ui/radio-group';
 import { Column } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import { typeAhead } from '@/lib/capture/type-ahead';
 
@@ -73,8 +73,8 @@ const useStyles = themedStyles((theme) => ({
   centred: { justifyContent: 'center' },
   tiles: { gap: SPACE.sm },
   pick: {
-    minWidth: THUMB,
-    minHeight: THUMB,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

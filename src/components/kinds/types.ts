@@ -12,7 +12,6 @@ import type { Accent } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
 import type { CheckedForm } from '@/lib/tracker-form/draft';
 
-/** What every capture style is given. */
 export interface ControlProps {
   tracker: Tracker;
   input: string;

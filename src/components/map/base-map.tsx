@@ -22,7 +22,7 @@ interface BaseMapProps {
   colors: MapColors;
 }
 
-/** Sea, land and borders, for inside an `Svg` of the view's size. Close up they give way to a grid. */
+/** Draws sea, land and borders inside an `Svg` of the view's size. At high zoom they fade to a grid. */
 export function BaseMap({ tiles, view, colors }: BaseMapProps): ReactNode {
   const fade = tileFade(view.zoom);
   const placed = fade < 1 ? tilesInView(tiles, view) : [];

@@ -37,7 +37,7 @@ import { useAtlas } from './use-atlas';
 
 const HEIGHT = 220;
 const SPOT_COLOR = '#64748b';
-const LIVED_IN = [
+const INHABITED_BOUNDS = [
   { lat: -40, lon: -120 },
   { lat: 60, lon: 140 },
 ];
@@ -45,7 +45,7 @@ const LIVED_IN = [
 interface CircleMapProps {
   centre: Coordinates | null;
   radiusM: number;
-  /** Shown for bearings, since the map has no streets. */
+  /** Shown as landmarks, since the map has no streets. */
   spots: readonly Spot[];
   onPick(centre: Coordinates): void;
 }
@@ -73,9 +73,9 @@ function Surface({
 }: CircleMapProps & { scene: Scene; width: number }): ReactNode {
   const t = useT();
   const size = { width, height: HEIGHT };
-  const home = centre ? aroundCircle(centre, radiusM, size) : fitted(spots.length > 0 ? spots : LIVED_IN, size);
+  const home = centre ? aroundCircle(centre, radiusM, size) : fitted(spots.length > 0 ? spots : INHABITED_BOUNDS, size);
 
-  // A circle set from outside brings the view to it. One set by a tap must stay under the finger.
+  // Recentre when the circle changes, unless a tap moved it, in which case it must stay under the finger.
   const circle = `${centre?.lat} ${centre?.lon} ${radiusM}`;
   const [camera, setCamera] = useState<{ circle: string; view?: Viewport; tapped?: boolean }>({ circle });
   if (camera.circle !== circle) setCamera({ circle, view: camera.tapped ? camera.view : undefined });

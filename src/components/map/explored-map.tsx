@@ -21,7 +21,7 @@ interface ExploredMapProps {
   label: string;
 }
 
-/** The map with its gestures and buttons. A tap opens up a cluster, or tells of a single place. */
+/** The map with gestures and buttons. A tap zooms into a cluster, or shows a single place's details. */
 export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNode {
   const format = useFormatContext();
   const { t } = format;
@@ -41,9 +41,9 @@ export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNod
 
   const tap = (point: Point): void => {
     const tapped = markerAt(markersInView(scene.index, view, scene.growth), point);
-    const partsAt = tapped?.partsAt;
-    setChosen(tapped && !partsAt ? { scene, marker: tapped } : undefined);
-    if (partsAt) move((from) => zoomed({ ...from, ...toWorld(tapped) }, partsAt - from.zoom));
+    const expansionZoom = tapped?.expansionZoom;
+    setChosen(tapped && !expansionZoom ? { scene, marker: tapped } : undefined);
+    if (expansionZoom) move((from) => zoomed({ ...from, ...toWorld(tapped) }, expansionZoom - from.zoom));
   };
 
   return (

@@ -29,7 +29,7 @@ export function MapButtons({ fitLabel, onZoom, onFit }: MapButtonsProps): ReactN
   );
 }
 
-/** Words on a plate in the map's corner. */
+/** A text box in the map's corner. */
 export function MapCallout({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (

@@ -23,7 +23,7 @@ function Drawing({ view, draw }: MovingCanvasProps): ReactNode {
   return draw({ ...view, width: view.width + 2 * MARGIN, height: view.height + 2 * MARGIN });
 }
 
-/** Draws a little more than shows. While the view moves it only slides and scales that drawing, which costs nothing. */
+/** Draws slightly beyond the viewport, then pans and zooms that drawing with a cheap transform while the view moves. */
 export function MovingCanvas({ view, draw }: MovingCanvasProps): ReactNode {
   const [drawn, setDrawn] = useState(view);
   if (isStale(drawn, view)) setDrawn(view);

@@ -21,7 +21,7 @@ import { SpotMap } from './spot-map';
 import { useAtlas } from './use-atlas';
 
 interface PlaceMapProps {
-  /** None stands for all that are on show. */
+  /** An empty list means all visible trackers. */
   trackers: readonly Tracker[];
   range: DayRange;
   periodName: string;
@@ -40,7 +40,7 @@ export function PlaceMap({ trackers, range, periodName, ...look }: PlaceMapProps
   const [width, measured] = useWidth();
   const mapped = trackers.length > 0 ? trackers : trackersOnShow(catalog, showHidden);
   const live = useLiveQuery(spotsQuery(mapped, range));
-  // A map that was asked for loads beside its query. A card waits to know that it has places.
+  // A full map loads the atlas in parallel with its query. A card first waits to see whether it has any places.
   const atlas = useAtlas(live.data ? live.data.length > 0 : !look.compact);
 
   const only = trackers.length === 1 ? trackers[0] : undefined;

@@ -70,7 +70,7 @@ interface SpotMapProps extends Omit<FittedMapProps, 'scene'> {
 /** Spots as a map or as a table, with the small print. */
 export function SpotMap({ atlas, color, spots, ...map }: SpotMapProps): ReactNode {
   const growth = useGrowth(map.width);
-  // Most saves add no place, and then the spots need no clustering again.
+  // Keep the array's identity to avoid reclustering, since most saves add no place.
   const same = useStable(spots);
   const index = atlas.index(same);
   return <FittedMap {...map} spots={same} scene={{ atlas, color, index, growth }} />;

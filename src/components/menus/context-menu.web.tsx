@@ -7,7 +7,7 @@ import { LongPressContext } from '@/context/long-press';
 import { useMenuOnHold } from './long-press';
 import type { ContextMenuProps } from './types';
 
-/** A row or card that commands can act on: it has a menu, the arrows stop on it, and focus makes it the subject. */
+/** A row or card with a context menu. Arrow keys can focus it, which makes it the command target. */
 export function ContextMenu({ kind, target, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {
   const open = useMenuOnHold(kind, target, longPress);
   const wasHeld = useRef(false);

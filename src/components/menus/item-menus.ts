@@ -43,7 +43,7 @@ export function listenForRightClicks(signal: AbortSignal): void {
     event.preventDefault();
     openAt(item, event.clientX, event.clientY);
   };
-  // A right-click leaves focus alone, or later keys would act on a row that nothing marks.
+  // A right-click must not move focus, or later shortcuts would act on a row that doesn't look focused.
   const holdFocus = (event: MouseEvent): void => {
     if (event.button === 2 && !isTextField(event.target) && itemAround(event.target as Element)) event.preventDefault();
   };

@@ -52,7 +52,7 @@ function HangingMenu({ menu, anchor }: { menu: OpenMenu; anchor: MenuAnchor }): 
   );
 }
 
-/** Shows the open menu: a sheet on a phone, and hanging from its anchor on a tablet. */
+/** Shows the open menu as a sheet on a phone, or as a popover at its anchor on a tablet. */
 export function MenuHost(): ReactNode {
   const { menu } = useOpenMenu();
   const { wide } = useLayout();

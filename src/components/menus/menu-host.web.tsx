@@ -59,7 +59,7 @@ export function MenuHost(): ReactNode {
   const { wide } = useLayout();
   const open = menu !== null && !isBarMenu(menu.kind);
   if (open && !wide && !hasMouse()) return <SheetMenu menu={menu} />;
-  // The root stays, because it must see the key that opens a menu in order to start on the first row.
+  // The root stays mounted, because it must see the opening key press in order to focus the first row.
   return (
     <Dropdown.Root open={open} modal={false} onOpenChange={closeMenu}>
       {open && <PointerMenu menu={menu} />}

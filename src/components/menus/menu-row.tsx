@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import type { MenuItem } from '@/commands/menu-items';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { ON_FILL, RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
+import { ON_FILL, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { grown } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -65,7 +65,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: THUMB + SPACE.xs,
+    minHeight: TOUCH_TARGET + SPACE.xs,
     paddingVertical: SPACE.sm - 2,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.sm,

@@ -60,7 +60,6 @@ function PointerRow({ kit: Kit, container, line, indented }: Parts & { line: Men
   return <Kit.CheckboxItem {...row} checked={line.checked} onSelect={choose} />;
 }
 
-/** The inside of a Radix menu. */
 export function PointerRows({ groups, ...parts }: Parts & { groups: MenuLine[][] }): ReactNode {
   const indented = groups.flat().some(({ checked }) => checked !== undefined);
   return (

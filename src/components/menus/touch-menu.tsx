@@ -11,7 +11,7 @@ import { useT } from '@/hooks/use-t';
 import { MenuRow, MenuRule, type MenuLine } from './menu-row';
 import { useMenu } from './use-menu';
 
-/** Rows for a finger. A submenu takes the menu's place. */
+/** Touch-sized menu rows. A submenu replaces its parent menu. */
 export function TouchRows({ groups }: { groups: MenuLine[][] }): ReactNode {
   const t = useT();
   const [choices, setChoices] = useState<MenuLine[]>();

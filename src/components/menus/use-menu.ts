@@ -9,7 +9,6 @@ import { findCheckin } from '@/lib/checkins/checkins';
 
 interface Menu {
   title: string;
-  /** The tracker or check-in that it is about. */
   owner: { name: string; icon: string; color?: string } | undefined;
   groups: MenuItem[][];
 }

@@ -37,13 +37,13 @@ export function PageKeeper(): ReactNode {
 
 function openedByLink(): boolean {
   if (Platform.OS !== 'web') return getLinkingURL() !== null;
-  // In a window that has shown the app before, the bare address is a link to the Dashboard.
+  // If this window has shown the app before, treat "/" as a link to the Dashboard.
   return location.pathname + location.search !== '/' || sessionStorage.getItem(WINDOW_USED) !== null;
 }
 
 /** Where a wide window was left, unless a link says where to start. Phones start on the Dashboard. */
 export function pageToResume(): string | undefined {
   if (useLayout.getState().wide && !openedByLink()) return readPreference(LAST_PAGE);
-  // Left to itself the router would restore the fragment that it saw as it loaded, and with it a link's secret.
+  // Pass the URL explicitly, or the router would restore the initial fragment, which may hold a link's secret.
   return Platform.OS === 'web' ? location.pathname + location.search : undefined;
 }

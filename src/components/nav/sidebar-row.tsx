@@ -5,7 +5,7 @@ import { Box } from '@/components/ui/primitives';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { textSize } from '@/constants/text-size';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { SIDEBAR_FOLDED, usePreference } from '@/context/preferences';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -13,7 +13,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 interface SidebarRowProps extends Omit<TouchableProps, 'label'> {
   title: string;
   label?: string;
-  /** Without one, `children` stand in its place. */
+  /** If there is no icon, `children` are shown instead. */
   icon?: IconName;
   /** Fine print at the right. */
   note?: string;
@@ -22,7 +22,7 @@ interface SidebarRowProps extends Omit<TouchableProps, 'label'> {
 
 export const ROW_ICON = 22;
 
-/** On the rail it is its icon alone, with a tooltip. */
+/** When the sidebar is collapsed, the row shows only its icon, with a tooltip. */
 export function SidebarRow({
   title,
   label = title,
@@ -73,8 +73,8 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: THUMB,
-    paddingHorizontal: (THUMB - ROW_ICON) / 2,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: (TOUCH_TARGET - ROW_ICON) / 2,
     borderRadius: RADIUS.control - 2,
     userSelect: 'none',
   },

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Reorderable } from '@/components/ui/reorderable';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
@@ -168,7 +168,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.md - 1,
     borderRadius: RADIUS.sm,
   },

@@ -11,7 +11,7 @@ import { SyncStatus } from '@/components/sync/sync-status';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, usePreference, type Preference } from '@/context/preferences';
@@ -28,7 +28,7 @@ const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;
 /** In a window shorter than this, all destinations but Settings scroll with the rest, and a button lists them. */
-const TALL = 640 + MENU_DESTINATIONS.length * THUMB;
+const TALL = 640 + MENU_DESTINATIONS.length * TOUCH_TARGET;
 const EDGE = SPACE.sm + 2;
 const SETTINGS = MENU_DESTINATIONS.at(-1)!;
 
@@ -82,7 +82,10 @@ export function Sidebar(): ReactNode {
   const overflows = fullHeight > shownHeight + 1;
   return (
     <View role="navigation" style={[styles.sidebar, folded && styles.rail]}>
-      <View dataSet={PANE} style={{ width: folded ? THUMB + 2 * EDGE : pane.width, paddingBottom: insets.bottom }}>
+      <View
+        dataSet={PANE}
+        style={{ width: folded ? TOUCH_TARGET + 2 * EDGE : pane.width, paddingBottom: insets.bottom }}
+      >
         <ScrollView
           onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_, full) => setFullHeight(full)}

@@ -40,5 +40,5 @@ export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
   );
 }
 
-// Takes back the header's gap, so that a button before these is as near as they are to each other.
+// Cancels the header's gap, so that a preceding button is evenly spaced with these.
 const styles = StyleSheet.create({ closeUp: { marginLeft: -SPACE.sm } });

@@ -9,7 +9,7 @@ import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles } from '@/hooks/use-theme';
 import { takesAmounts } from '@/lib/kinds';
 
-/** Teaches the box by example, with a tracker of the user's own where there is one. */
+/** Shows an example of what to type, using one of the user's trackers if possible. */
 export function PaletteFoot(): ReactNode {
   const styles = useStyles();
   const { t, catalog } = useFormatContext();

@@ -12,7 +12,7 @@ import { goBack } from '@/operations/navigation';
 
 const SHARE_ABOVE = 0.12;
 
-/** A panel that hangs from the top of the window, so that its field stays put while the answers come and go. */
+/** A panel anchored to the top of the window, so that its input stays still as the results change. */
 export function PaletteFrame({ children, ...layer }: Pick<LayerProps, 'label' | 'onKey' | 'children'>): ReactNode {
   const styles = useStyles();
   const { wide } = useLayout();

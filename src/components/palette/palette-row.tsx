@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { knownIcon } from '@/constants/icons';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -38,7 +38,7 @@ export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowPr
       aria-selected={active}
       tabIndex={-1}
       onPress={() => onChoose(item)}
-      // Rows that scroll under a resting mouse must not take the keyboard's place, and the field keeps the focus.
+      // Use mouse move so that scrolling under a still mouse doesn't change the active row. Clicks don't take focus.
       onMouseMove={() => onPoint(item.id)}
       onMouseDown={(event) => event.preventDefault()}
       style={({ pressed }) => [
@@ -92,7 +92,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md - 2,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingVertical: SPACE.sm - 2,
     paddingLeft: SPACE.sm,
     paddingRight: SPACE.md,

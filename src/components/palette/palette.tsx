@@ -40,7 +40,7 @@ export function Palette(): ReactNode {
   const items = groups.flatMap((group) => group.items);
   const active = items.find(({ id }) => id === pointedId) ?? (groups[0]?.asks ? undefined : items.at(0));
 
-  // An Enter that outruns the answers waits for them, so that it never takes what merely arrived first.
+  // If Enter is pressed before all results are in, wait for them so that it picks the best one.
   const entered = useRef(false);
   const submit = (): void => {
     entered.current = !settled;

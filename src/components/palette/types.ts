@@ -21,9 +21,8 @@ export interface PaletteItem {
   value?: ValueParts;
   shortcut?: string;
   checked?: boolean;
-  /** Why it can't be chosen. */
   problem?: string;
-  /** Runs while the palette is open. Unless it gives something, the palette stays, with what was typed. */
+  /** Runs before the palette closes. If it returns nothing, the palette stays open with its text. */
   save?(): Promise<unknown>;
   /** Runs once the palette has closed. */
   run?(): void;
@@ -36,7 +35,7 @@ export interface PaletteGroup {
   asks?: boolean;
 }
 
-/** A line and all that is known to answer it. */
+/** The typed query, and the data that providers use to answer it. */
 export interface Search {
   query: string;
   app: App;

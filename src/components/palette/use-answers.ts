@@ -40,7 +40,7 @@ export function useAnswers(line: string): Answers {
   const { dates, failure } = useDateReader();
 
   const query = line.trim();
-  // Reading dates takes a large library, which waits for the first letter so that the box opens at once.
+  // The date parser is large, so it loads on the first keystroke to keep the palette quick to open.
   const needsDates = query !== '' && !dates;
   useEffect(() => {
     if (!needsDates) return;
@@ -52,7 +52,7 @@ export function useAnswers(line: string): Answers {
 
   const trackers = trackersOnShow(format.catalog, showHidden);
   const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
-  // Only typing searches again: a save from here would otherwise wait for a search of every note.
+  // Don't rerun the search on commits, or a save from the palette would wait for a search of every note.
   const found = useLiveQuery(once(entrySearchQuery(query, trackerIds, MOST_ENTRIES)));
   const entries = found.last?.data ?? [];
   const noted = useLiveQuery(sessionSearchQuery(query, MOST_NOTES));

@@ -12,7 +12,7 @@ export function useChoosing(): (item: PaletteItem) => Promise<void> {
   const busy = useRef(false);
   const afterClosing = useRef<(() => void) | undefined>(undefined);
 
-  // A task later, the screen behind has its focus and its place in the history back.
+  // Wait one task, so that the screen behind has regained its focus and its history entry.
   useEffect(() => () => void setTimeout(() => afterClosing.current?.()), []);
 
   return async (item) => {

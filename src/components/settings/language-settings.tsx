@@ -9,7 +9,7 @@ import { LANGUAGE, setPreference, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
 import { LANGUAGES, type Language } from '@/lib/text/locale';
 
-/** Each in its own words, so that it can be found from the other. */
+/** Each language is named in itself, so that users can find theirs whatever the current language is. */
 const OWN_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
 
 export function LanguageSettings(): ReactNode {

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
-import { RADIUS, SPACE, THUMB, WIDTHS } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
@@ -18,7 +18,7 @@ import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 const TABS_WIDTH = 190;
 
-/** Settings around one of its tabs: they run down the side of a wide window and across the top of a phone. */
+/** The frame around a settings tab. Tabs run down the side of a wide window and across the top of a phone. */
 export function SettingsPage({ tab, children }: { tab: SettingsTab; children: ReactNode }): ReactNode {
   const t = useT();
   const styles = useStyles();
@@ -46,7 +46,7 @@ export function SettingsPage({ tab, children }: { tab: SettingsTab; children: Re
             haptic="tick"
             onPress={() => router.setParams({ tab: name })}
             onLayout={({ nativeEvent }) =>
-              name === tab && strip.current?.scrollTo({ x: nativeEvent.layout.x - 2 * THUMB, animated: false })
+              name === tab && strip.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH_TARGET, animated: false })
             }
             style={[styles.tab, dense && styles.dense, !wide && styles.filled, name === tab && styles.chosen]}
           >
@@ -107,7 +107,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },

@@ -53,7 +53,7 @@ export function DeviceForm({ config, saved }: { config: DeviceConfig; saved?: Tr
       .catch((error: unknown) => void setRefusal(asProblem(error)));
   };
   const submit = (): void => {
-    // The system is not asked for the sake of a save that will be refused.
+    // Don't prompt for permission if the save is going to be refused anyway.
     const doomed =
       accessTo(catalog, 'connected') === 'locked' || Object.values(sourceProblems(catalog, draft)).some(Boolean);
     if (saved || doomed) saving.save(draft);

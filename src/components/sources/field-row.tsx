@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -97,7 +97,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingRight: SPACE.sm,
     borderRadius: RADIUS.sm,
     outlineOffset: -2,

@@ -11,7 +11,6 @@ import { accessTo } from '@/lib/purchases';
 import type { SourceConfig } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
 
-/** Says what a source reads, ahead of its settings. */
 export function SourceIntro({
   measure,
   children,

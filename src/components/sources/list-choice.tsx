@@ -9,7 +9,7 @@ import type { SourceList } from '@/platform/device-sources/types';
 
 interface ListChoiceProps {
   label: string;
-  /** Undefined where the lists could not be had. */
+  /** Resolves to undefined if the lists couldn't be loaded. */
   load(): Promise<SourceList[] | undefined>;
   skippedIds: string[];
   onChange(skippedIds: string[]): void;

@@ -33,7 +33,7 @@ export interface WebFormState {
   values: WebValues;
   tree: unknown;
   loading: boolean;
-  /** A new address is read before it is saved. Other settings can change while the server is down. */
+  /** The address is new and must be fetched before saving. Other settings can be saved while the server is down. */
   isUntried: boolean;
   errors: FieldMessages;
   failure: Message | undefined;

@@ -66,7 +66,7 @@ function TrackerSettings({ values, errors, set, submit }: WebFormState): ReactNo
   );
 }
 
-/** Without grouping, "1,459" plainly shows which way it was read. */
+/** Shows the number without digit grouping, so the user can see how something like "1,459" was parsed. */
 function describePick({ t, locale }: FormatContext, path: string, value: unknown): string {
   const number = numberIn(value, locale.decimalMark);
   if (number === null) return t('sources.form.numberHint');

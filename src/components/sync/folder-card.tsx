@@ -51,7 +51,6 @@ function Waiting(): ReactNode {
   return known && <Fact icon="checkmark-circle-outline" text={t('sync.waiting.nothing')} />;
 }
 
-/** The connected folder: how sync stands, what waits, and what can be done about it. */
 export function FolderCard(): ReactNode {
   const t = useT();
   const app = useApp();

@@ -10,7 +10,7 @@ export interface Headline {
 
 const TASK_ICONS = { reading: 'cloud-download', writing: 'cloud-upload', media: 'images' } as const;
 
-/** The one thing to say about a connected folder. "Saved" comes last, once nothing else is true. */
+/** The most important status of a connected folder. "Saved" is shown only if nothing else applies. */
 export function headlineOf(state: SyncState): Headline {
   const { failure, progress } = state;
   if (failure) return { title: `sync.failure.${failure}.title`, icon: 'cloud-offline', tone: 'danger' };

@@ -11,7 +11,7 @@ import type { MessageKey } from '@/lib/text/problem';
 import { headlineOf } from './headline';
 import { openMerge, twinsIn } from './twins';
 
-/** Tells once of each twin that arrives, and of trouble where no sidebar shows it. Neither pushes an Undo away. */
+/** Announces duplicate trackers, and sync problems if there is no sidebar. It never replaces a visible notice. */
 export function SyncNotices(): null {
   const t = useT();
   const catalog = useCatalog();

@@ -43,7 +43,7 @@ function useSummary(): Summary {
   return { ...headline, detail: devices[0] ? `${devices[0].name} · ${ago(devices[0].changedAt)}` : folderName };
 }
 
-/** The foot of the sidebar. With no folder it suggests one, once there is something to lose. */
+/** The sync status at the bottom of the sidebar. With no folder, it suggests one once the user has data. */
 export function SyncStatus({ folded }: { folded?: boolean }): ReactNode {
   const t = useT();
   const theme = useTheme();

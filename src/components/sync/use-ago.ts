@@ -5,7 +5,7 @@ import { useMinute } from '@/hooks/use-minute';
 import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
 import { describeWhen } from '@/lib/time/describe';
 
-/** Words a past instant as "just now" or "2 min ago", and after an hour by its time or date. */
+/** Formats a past instant as "just now" or "2 min ago", and after an hour as a time or date. */
 export function useAgo(): (at: number) => string {
   const { clock } = useServices();
   const format = useFormatContext();

@@ -20,7 +20,6 @@ interface ColorChoiceProps {
   onChange(color: string): void;
 }
 
-/** Swatches, and a field for any other colour. */
 export function ColorChoice({ otherLabel, ...swatches }: ColorChoiceProps): ReactNode {
   const t = useT();
   const styles = useStyles();

@@ -20,14 +20,14 @@ const neverChanges = (): (() => void) => () => undefined;
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { appIcon } = useServices();
-  // There is none on the screen that says the database won't open.
+  // There is no store on the error screen shown when the database won't open.
   const store = use(AppContext)?.store;
   const look = useSyncExternalStore(store?.subscribe ?? neverChanges, () =>
     store ? currentLook(store.catalog) : DEFAULT_LOOK,
   );
   const icon = store && iconOf(look);
 
-  // A phone refuses while the app is in the background, and the next start tries again.
+  // Phones can't change the icon while the app is in the background. The next start tries again.
   useEffect(() => void (icon && appIcon.show(icon).catch(() => undefined)), [appIcon, icon]);
 
   return (

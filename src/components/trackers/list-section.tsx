@@ -64,9 +64,14 @@ export function TrackerSection({
   const rows = (
     <Reorderable
       items={props.section.trackers}
-      farOff={rowsReached === 0}
+      offscreen={rowsReached === 0}
       renderItem={(tracker, index) => (
-        <TrackerRow tracker={tracker} ruled={index > 0 && !split} farOff={index >= rowsReached} scrollRef={scrollRef} />
+        <TrackerRow
+          tracker={tracker}
+          ruled={index > 0 && !split}
+          offscreen={index >= rowsReached}
+          scrollRef={scrollRef}
+        />
       )}
       onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '@/components/ui/icon';
 import { Box } from '@/components/ui/primitives';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, THUMB } from '@/constants/tokens';
+import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -63,6 +63,12 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
 }
 
 const useStyles = themedStyles((theme) => ({
-  round: { width: THUMB, height: THUMB, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  round: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
   disc: { width: DISC, height: DISC, backgroundColor: theme.inset },
 }));

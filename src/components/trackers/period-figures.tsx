@@ -34,13 +34,13 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const format = useFormatContext();
   const { wide } = useLayout();
   const inPicture = useInPicture();
-  // The last figures stay until the next arrive, a frame later, so that nothing under them jumps.
+  // Keep the previous figures while the next ones load, so that the content below doesn't jump.
   const { last, error, retry } = useLiveQuery(seriesQuery(tracker, [range]));
   const shown = last?.args[0] ?? tracker;
   const latest = useOverview(shown)?.latest ?? null;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
-  // On screen the entries below say that the period is empty. In a picture, or for a formula, only the chart can.
+  // The entry list normally shows the empty state. Images and formulas have no list, so keep the chart for them.
   if (period?.totals.entries === 0 && period.value === null) return (inPicture || hasFormula(shown)) && children;
 
   const figures = period ? periodFigures(format, shown, period, latest) : [];

@@ -24,21 +24,21 @@ const SPARKLINE = { width: 56, height: 24 };
 const LETTER_WIDTH = 9.3;
 const DIGIT_WIDTH = 8.75;
 const LEAST_VALUE_WIDTH = 74;
-/** What a name and its value have to share. */
+/** The width that a row's name and value share. */
 const ROOM = { usual: 192, narrow: 152 };
 
 const countIn = (word: string, letters: RegExp): number => word.match(letters)?.length ?? 0;
 
-/** In letters, where a broad one counts for more and a thin one for less. */
+/** The longest word's length in letters, weighted for wide and narrow ones. */
 const longestWord = (text: string): number =>
   Math.max(
     ...text.split(' ').map((word) => word.length + countIn(word, /[mw]/gi) * 0.6 - countIn(word, /[ilt]/g) * 0.35),
   );
 
-/** About enough for its longest word, or half of it, so that it wraps between words and onto two lines. */
+/** Enough width for the longest word or half of the name, so that it wraps between words onto two lines. */
 const roomForName = (name: string): number => clamp(Math.max(name.length / 2, longestWord(name)), 8, 12) * LETTER_WIDTH;
 
-function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
+function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
   const styles = useStyles();
   const { narrow, cramped, textScale } = useLayout();
   const color = glance?.latest?.color;
@@ -92,7 +92,7 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
         </Row>
       </Column>
       {!stacked && glance?.buckets.some(({ value }) => value !== null) && (
-        <Box style={styles.sparklinePlace}>
+        <Box style={styles.sparklineSlot}>
           <Box style={styles.firstLine} />
           <Box style={styles.latestDays}>
             <Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} />
@@ -104,10 +104,9 @@ function Face({ tracker, glance }: { tracker: Tracker; glance: Glance | undefine
   );
 }
 
-/** Any change to the catalog reaches every row, and alters what few of them say. */
-const MemoizedContent = memo(Face, dequal);
+/** Props are compared deeply, because every catalog change reaches all rows but affects few of them. */
+const MemoizedContent = memo(RowBody, dequal);
 
-/** What a row shows: icon, name, when, sparkline and value. */
 export function TrackerRowContent({ tracker }: { tracker: Tracker }): ReactNode {
   return <MemoizedContent tracker={tracker} glance={useGlance(tracker)} />;
 }
@@ -125,9 +124,9 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   warning: { color: theme.warning.text, backgroundColor: theme.warning.wash },
-  // Short of room, a sparkline loses its oldest days, and then wraps out of sight. It gives up all of it, since a
-  // value that shrank by a hair would wrap or be cut.
-  sparklinePlace: { ...SPARKLINE, flexShrink: 100_000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  // When space is tight, the sparkline clips its oldest days and then disappears. It absorbs all the shrinking, so that
+  // the value doesn't wrap or get cut off.
+  sparklineSlot: { ...SPARKLINE, flexShrink: 100_000, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   firstLine: { height: SPARKLINE.height },
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { alignItems: 'flex-end' },

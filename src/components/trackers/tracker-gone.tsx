@@ -14,7 +14,7 @@ interface TrackerGoneProps extends Pick<ScreenProps, 'back' | 'maxWidth'> {
   tracker: Tracker | undefined;
 }
 
-/** The detail of a tracker that is deleted, or with none, of one that this device doesn't have. */
+/** The detail screen for a deleted tracker or, without `tracker`, for one that this device doesn't have. */
 export function TrackerGone({ tracker, back, maxWidth }: TrackerGoneProps): ReactNode {
   const t = useT();
   const app = useApp();

@@ -6,7 +6,7 @@ import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';
@@ -25,15 +25,15 @@ interface TrackerRowProps {
   tracker: Tracker;
   /** Draws a line above it. */
   ruled: boolean;
-  /** Further down than the list has been scrolled, where it only holds its place. */
-  farOff: boolean;
+  /** The list hasn't been scrolled this far yet, so the row is only a placeholder. */
+  offscreen: boolean;
   scrollRef: RefObject<ScrollView | null>;
 }
 
-// The screen's picture is of the list or of another tracker, and has no place in this row's menu.
+// Disables the screen's image commands in this row's menu, since they would capture something else.
 const NO_PICTURE = { 'image.offer': undefined, 'image.copy': undefined, 'image.save': undefined };
 
-export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProps): ReactNode {
+export function TrackerRow({ tracker, ruled, offscreen, scrollRef }: TrackerRowProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { split } = useLayout();
@@ -41,7 +41,7 @@ export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProp
   const selected = useIsSelected(tracker.id);
   const link = useRef<View>(null);
   useReveal(link, scrollRef, selected);
-  const near = selected || !farOff;
+  const near = selected || !offscreen;
 
   const target = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
@@ -75,7 +75,7 @@ export function TrackerRow({ tracker, ruled, farOff, scrollRef }: TrackerRowProp
         dataSet={{ skippable: near || undefined }}
         style={styles.link}
       >
-        {near ? <TrackerRowContent tracker={tracker} /> : <Text style={styles.farOff}>{tracker.name}</Text>}
+        {near ? <TrackerRowContent tracker={tracker} /> : <Text style={styles.offscreen}>{tracker.name}</Text>}
       </Touchable>
       {near && isLoggable(tracker) && (
         <OneTapButton tracker={tracker} progress={glance?.progress} style={styles.oneTap} />
@@ -90,7 +90,12 @@ const useStyles = themedStyles((theme) => ({
   onCard: { backgroundColor: theme.card },
   selected: { backgroundColor: theme.tint.wash },
   rule: { position: 'absolute', top: 0, left: 64, right: SPACE.md, height: 1, backgroundColor: theme.line },
-  link: { paddingLeft: SPACE.md, paddingRight: THUMB + SPACE.md, borderRadius: RADIUS.control, outlineOffset: -2 },
-  farOff: { minHeight: ROW_HEIGHT, opacity: 0 },
+  link: {
+    paddingLeft: SPACE.md,
+    paddingRight: TOUCH_TARGET + SPACE.md,
+    borderRadius: RADIUS.control,
+    outlineOffset: -2,
+  },
+  offscreen: { minHeight: ROW_HEIGHT, opacity: 0 },
   oneTap: { position: 'absolute', right: SPACE.sm - 2 },
 }));

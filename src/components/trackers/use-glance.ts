@@ -15,7 +15,7 @@ interface Standing {
 }
 
 /** "75% of goal", "Goal met" or "Over limit". */
-function standingOf(t: Translate, { goal, value, met, share }: Progress): Standing {
+function goalStatusOf(t: Translate, { goal, value, met, share }: Progress): Standing {
   if (exceedsGoal(goal, value)) return { text: t('trackers.goal.over'), tone: 'danger' };
   if (met && !isLimit(goal)) return { text: t('trackers.goal.met'), tone: 'good' };
   // Never rounds up to a hundred.
@@ -35,7 +35,6 @@ export interface Glance extends Overview {
   hasValue: boolean;
 }
 
-/** All that a row says about its tracker. */
 export function useGlance(tracker: Tracker): Glance | undefined {
   const format = useFormatContext();
   const calendar = useCalendar();
@@ -48,7 +47,7 @@ export function useGlance(tracker: Tracker): Glance | undefined {
   return {
     ...overview,
     ...describeOverview(format, tracker, overview, calendar),
-    standing: progress && progress.value !== null ? standingOf(t, progress) : undefined,
+    standing: progress && progress.value !== null ? goalStatusOf(t, progress) : undefined,
     badge: warning ?? (tracker.hidden ? t('trackers.hidden') : undefined),
     warns: warning !== undefined,
     hasValue: overview.latest !== null || overview.headline !== undefined,

@@ -1,7 +1,7 @@
 import { useEffect, type RefObject } from 'react';
 import { Dimensions, type ScrollView, type View } from 'react-native';
 
-import { DURATION, THUMB } from '@/constants/tokens';
+import { DURATION, TOUCH_TARGET } from '@/constants/tokens';
 
 // React Native's types leave this method out.
 type WithContent = ScrollView & { getInnerViewRef(): View };
@@ -9,7 +9,7 @@ type WithContent = ScrollView & { getInnerViewRef(): View };
 function reveal(row: View, scroll: WithContent): void {
   const screen = Dimensions.get('window').height;
   row.measureInWindow((_x, y, _width, height) => {
-    if (!height || (y + height > 2 * THUMB && y < screen - THUMB / 2)) return;
+    if (!height || (y + height > 2 * TOUCH_TARGET && y < screen - TOUCH_TARGET / 2)) return;
     row.measureLayout(scroll.getInnerViewRef(), (_left, top) => scroll.scrollTo({ y: Math.max(0, top - screen / 2) }));
   });
 }
@@ -18,7 +18,7 @@ function reveal(row: View, scroll: WithContent): void {
 export function useReveal(row: RefObject<View | null>, scroll: RefObject<ScrollView | null>, selected: boolean): void {
   useEffect(() => {
     if (!selected) return;
-    // A new row takes a moment to find its place.
+    // A new row takes a moment to be laid out.
     const timer = setTimeout(() => {
       if (row.current && scroll.current) reveal(row.current, scroll.current as WithContent);
     }, DURATION.quick);

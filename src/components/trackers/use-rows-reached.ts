@@ -3,7 +3,7 @@ import { useWindowDimensions, type ScrollViewProps } from 'react-native';
 
 import { ROW_HEIGHT } from './row-content';
 
-/** How many rows to draw in full: a screen of them at first, and then as far as the list was scrolled, and a little more. */
+/** How many rows to render in full: one screenful at first, then a little past the furthest scroll position. */
 export function useRowsReached(): [number, ScrollViewProps['onScroll']] {
   const { height } = useWindowDimensions();
   const [screens, setScreens] = useState(1);

@@ -12,7 +12,7 @@ import { watchTrackers } from './watch-trackers';
 
 const LAST_SELECTED: Preference<string | null> = { name: 'selectedTracker', initial: null };
 
-// Rows read the selection from here, so that a change draws two of them and not the list.
+// Rows subscribe to the selection here, so that a change re-renders two rows instead of the whole list.
 const useHighlight = create<{ id?: string }>(() => ({}));
 
 export const useIsSelected = (id: string): boolean => useHighlight((highlight) => highlight.id === id);

@@ -1,7 +1,7 @@
 import type { Store } from '@/db/store';
 import type { CatalogChange } from '@/lib/trackers/selection';
 
-/** Calls back after each commit that changes a tracker. Returns what stops it. */
+/** Calls back after each commit that changes a tracker, and returns an unsubscribe function. */
 export function watchTrackers(store: Store, onChange: (change: CatalogChange) => unknown): () => void {
   let before = store.catalog;
   return store.subscribe(() => {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ON_FILL, RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
+import { ON_FILL, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -21,7 +21,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'label' | 'children'> 
   busy?: boolean;
 }
 
-const HEIGHTS = { touch: { small: THUMB, medium: 48, large: 56 }, dense: { small: 32, medium: 38, large: 38 } };
+const HEIGHTS = { touch: { small: TOUCH_TARGET, medium: 48, large: 56 }, dense: { small: 32, medium: 38, large: 38 } };
 
 export function Button({
   label,

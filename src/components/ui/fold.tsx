@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DURATION, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { DURATION, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 
 import { Icon } from './icon';
@@ -51,5 +51,11 @@ export function Fold({ title, hint, open, onToggle, children }: FoldProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: THUMB, borderRadius: RADIUS.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: TOUCH_TARGET,
+    borderRadius: RADIUS.sm,
+  },
 });

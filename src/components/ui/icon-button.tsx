@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RADIUS, THUMB } from '@/constants/tokens';
+import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -31,7 +31,13 @@ export function IconButton({ icon, kind = 'bare', style, ...props }: IconButtonP
 }
 
 const useStyles = themedStyles((theme) => ({
-  button: { width: THUMB, height: THUMB, borderRadius: RADIUS.control, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   dense: { width: 36, height: 36 },
   bare: {},
   disc: { backgroundColor: theme.inset, borderRadius: RADIUS.round },

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, THUMB, WIDTHS } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useWindowTitle } from '@/hooks/use-window-title';
@@ -128,7 +128,7 @@ export function Screen({
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   page: { flexGrow: 1, gap: PAGE_GAP },
-  header: { minHeight: THUMB },
+  header: { minHeight: TOUCH_TARGET },
   underButtons: { marginTop: -PAGE_GAP },
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { RADIUS, SHADOW, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -63,7 +63,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.sm,
   },
   dense: { minHeight: 30 },
-  narrow: { minWidth: THUMB, maxWidth: '100%', paddingHorizontal: SPACE.xs },
+  narrow: { minWidth: TOUCH_TARGET, maxWidth: '100%', paddingHorizontal: SPACE.xs },
   // In the dark a card is dimmer than a hovered segment, which would then look chosen.
   chosen: theme.dark
     ? { backgroundColor: theme.tint.wash, boxShadow: `inset 0 0 0 1px ${theme.tint.graphic}80` }

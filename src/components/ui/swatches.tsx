@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';
@@ -31,7 +31,7 @@ export function Swatches({ label, choices, value, onChange, size }: SwatchesProp
   const colors =
     choices ?? COLOR_NAMES.map((name) => ({ value: NAMED_COLORS[name], label: t(`common.colors.${name}`) }));
   const chosen = colors.findIndex((color) => color.value === value);
-  const side = size ?? (dense ? 38 : THUMB);
+  const side = size ?? (dense ? 38 : TOUCH_TARGET);
   const swatches = colors.map(({ value: color, label: name }, index) => (
     <Touchable
       key={color}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DURATION, ON_FILL, RADIUS, SHADOW, THUMB } from '@/constants/tokens';
+import { DURATION, ON_FILL, RADIUS, SHADOW, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { ListRow } from './list-row';
@@ -59,7 +59,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchProps & { detail?
 }
 
 const useStyles = themedStyles((theme) => ({
-  target: { minHeight: THUMB, justifyContent: 'center', paddingHorizontal: 6, borderRadius: RADIUS.round },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 6, borderRadius: RADIUS.round },
   track: { width: 48, height: 28, padding: 3, borderRadius: RADIUS.round, backgroundColor: theme.fieldLine },
   trackOn: { backgroundColor: theme.tint.fill },
   thumb: { width: 22, height: 22, borderRadius: RADIUS.round, backgroundColor: ON_FILL, boxShadow: SHADOW.low },

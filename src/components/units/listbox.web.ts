@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { LEAVE_FOCUS } from '@/components/capture/assist';
+import { KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 
-export const LISTBOX = { role: 'listbox', ...LEAVE_FOCUS };
+export const LISTBOX = { role: 'listbox', ...KEEP_FIELD_FOCUS };
 
 /** While there is something to close, Escape closes that and not the dialog around it. */
 export function useEscape(close: (() => void) | null): void {
@@ -13,7 +13,7 @@ export function useEscape(close: (() => void) | null): void {
       event.stopPropagation();
       close();
     };
-    // The dialog listens on the document, and the window hears a key before that.
+    // Capture on the window, so that this runs before the dialog's listener on the document.
     window.addEventListener('keydown', onKey, true);
     return () => window.removeEventListener('keydown', onKey, true);
   }, [close]);

@@ -143,6 +143,6 @@ const useStyles = themedStyles((theme) => ({
     boxShadow: SHADOW.high,
   },
   below: { top: '100%', marginTop: SPACE.sm },
-  // Below the field, a keyboard would cover it.
+  // The on-screen keyboard would cover a list below the field.
   above: { bottom: '100%', marginBottom: SPACE.xs },
 }));

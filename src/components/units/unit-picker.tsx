@@ -22,7 +22,7 @@ import { useUnitMatches } from './use-unit-matches';
 interface UnitPickerProps {
   title: string;
   unitId: string | null;
-  /** False where only a unit that exists will do. */
+  /** Whether the user can create a new unit here. */
   invents: boolean;
   onPick(choice: UnitChoice): void;
   onClose(): void;

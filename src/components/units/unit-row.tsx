@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';
@@ -70,7 +70,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.sm,
   },

@@ -18,7 +18,7 @@ import { loadStreak } from './streaks';
 type Loader = (reader: Reader, request: ChartRequest, range: DayRange) => Promise<ChartData>;
 
 const YEAR_OF_WEEKS = 52 * 7;
-const BIN_A_STAR: Binning = { start: 0, step: 1, count: 100 };
+const ONE_BIN_PER_STAR: Binning = { start: 0, step: 1, count: 100 };
 
 const loadEachDay = (reader: Reader, tracker: Tracker, range: DayRange): Promise<Bucket[]> =>
   loadSeries(reader, tracker, splitRange(range, 'day', 0));
@@ -31,9 +31,9 @@ async function loadHistogram(
 ): Promise<Histogram | null> {
   if (hasFormula(tracker)) return histogramOf(days.flatMap(({ value }) => value ?? []));
   if (['count', 'yes'].includes(measureOf(tracker))) return null;
-  // Each day's least and greatest entries stand in for all of them, which stay in the database.
+  // Choose the bins from each day's min and max, to avoid loading every entry.
   const sample = days.flatMap(({ totals: { min, max } }) => (min === null || max === null ? [] : [min, max]));
-  const binning = scaleTopOf(tracker) ? BIN_A_STAR : binningFor(sample);
+  const binning = scaleTopOf(tracker) ? ONE_BIN_PER_STAR : binningFor(sample);
   return { binning, bins: await loadBins(reader, tracker, range, binning) };
 }
 

@@ -29,8 +29,8 @@ function totalsOf(catalog: Catalog, tracker: Tracker, row: Row): DayTotals {
 }
 
 /**
- * For each tracker id, totals in the tracker's unit that each lie within one of the ranges, oldest first.
- * SQLite adds up each range, since a row costs more to bring over than to add.
+ * Each tracker's totals within the ranges, in its unit and oldest first. SQLite does the summing, since that is cheaper
+ * than transferring the rows.
  */
 export async function loadTotals(
   reader: Reader,

@@ -14,10 +14,7 @@ export interface DeletedPage {
   next: DeletedCursor | null;
 }
 
-/**
- * The deleted entries of a deleted tracker wait with it, and are listed again once it is restored. Those that were
- * deleted with a past check-in are listed as that check-in.
- */
+/** Omits the entries of deleted trackers, and entries deleted with a session, since the session is listed instead. */
 const fromDeleted = ({ catalog }: Reader): Clause => ({
   sql: `FROM entries INDEXED BY entries_deleted
         WHERE deleted_at IS NOT NULL AND erasure IS NULL AND tracker_id ${IN_LIST} AND NOT EXISTS

@@ -22,7 +22,7 @@ async function amountsIn(reader: Reader, tracker: Tracker, range: DayRange): Pro
 
 export async function loadBins(reader: Reader, tracker: Tracker, range: DayRange, binning: Binning): Promise<Bin[]> {
   const amounts = await amountsIn(reader, tracker, range);
-  // A cast cuts toward zero, so places are moved above it first.
+  // CAST truncates toward zero, so add 1 first to keep the bin index from being negative.
   return reader.sql.all<Bin>(
     `SELECT CAST(max(-1, min(?, round((amount - ?) / ?, ${BIN_DECIMALS}))) + 1 AS INTEGER) - 1 AS "index",
        count(*) AS count, min(amount) AS min, max(amount) AS max

@@ -20,7 +20,7 @@ const ACCENTED = [...'áéíóúñÁÉÍÓÚÑ'];
 
 const plain = (sql: string): Clause => ({ sql, params: [] });
 
-/** SQLite lowers ASCII alone, and would put "Árbol" after "zumo". */
+/** Strips accents, since SQLite's lower() handles only ASCII and would sort "Árbol" after "zumo". */
 const alphabetical = (column: string): string =>
   ACCENTED.reduce(
     (sql, letter) => `replace(${sql}, '${letter}', '${fold(letter)}')`,

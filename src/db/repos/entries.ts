@@ -20,10 +20,10 @@ export interface EntryView {
   sort: EntrySort;
 }
 
-/** The shape of a sorted list of entries, without the entries. It holds until the next commit. */
+/** Describes a sorted list of entries without loading them. It is valid until the next commit. */
 export interface Listing extends EntryView {
   total: number;
-  /** In the list's order where it is sorted by date, which lets any row be reached through its day. */
+  /** When the list is sorted by date, these are in list order, so any row can be found through its day. */
   days: DayRun[];
   key: Clause;
 }
@@ -44,7 +44,7 @@ const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...day
 
 export async function openListing(reader: Reader, view: EntryView): Promise<Listing> {
   const { tracker, range, sort } = view;
-  // Years of days cross from SQLite far faster as one text than as rows.
+  // Returning years of days as JSON is much faster than returning a row for each.
   const [json] = await reader.sql.all<{ days: string; counts: string }>(
     `SELECT json_group_array(day) AS days, json_group_array(entries) AS counts FROM (
        SELECT day, sum(entries) AS entries FROM day_totals WHERE tracker_id ${IN_LIST} AND day BETWEEN ? AND ?
@@ -71,7 +71,7 @@ const past = ({ key, entry }: ListedEntry, descending: boolean): Clause => ({
   params: [key, entry.at, entry.id],
 });
 
-/** The fewest days that hold a span, and how many of their rows come before it. */
+/** The smallest day range that contains the span, and how many of its rows to skip. */
 function reach({ sort, range, days }: Listing, { start, end }: RowSpan): { range: DayRange; skip: number } {
   if (sort.column !== 'date') return { range, skip: start };
   const [first, last] = [days[runAt(days, start)], days[runAt(days, end - 1)]];
@@ -95,7 +95,7 @@ async function listed(reader: Reader, { tracker }: Listing, found: Found[], star
   }));
 }
 
-/** The rows of a span. Given the row just before or just after it, they are read on from that row's key. */
+/** Loads a span of rows. Given an adjacent row, it pages from that row's key instead of using an offset. */
 export async function loadRows(
   reader: Reader,
   listing: Listing,
@@ -117,7 +117,7 @@ export async function loadRows(
   return listed(reader, listing, backward ? found.reverse() : found, span.start);
 }
 
-/** How many rows now come before the place where `row` was. */
+/** How many rows now sort before `row`. */
 export async function countBefore(reader: Reader, listing: Listing, row: ListedEntry): Promise<number> {
   const { sort, days, total } = listing;
   let { range } = listing;
@@ -136,7 +136,7 @@ export async function countBefore(reader: Reader, listing: Listing, row: ListedE
   return earlierDays + count;
 }
 
-/** A row of an earlier listing as it stands in this one, or the row that took its place. */
+/** Finds a row from an earlier listing in this one. If it is gone, returns the row now at its position. */
 export async function followRow(reader: Reader, listing: Listing, row: ListedEntry): Promise<ListedEntry | undefined> {
   if (listing.total === 0) return undefined;
   const rows = select(reader, listing, VERSION_COLUMNS, listing.range);
@@ -169,7 +169,7 @@ export async function listedIds(reader: Reader, listing: Listing, ids: readonly 
   if (ids.length === 0) return [];
   const table = entryTableOf(listing.tracker);
   const rows = select(reader, listing, 'id', listing.range);
-  // Standing in for the table makes SQLite look the ids up, where it would walk the tracker's whole history.
+  // Shadowing the table with a CTE makes SQLite look up the ids instead of scanning the tracker's history.
   return idsOf(reader, {
     sql: `WITH ${table} AS MATERIALIZED (SELECT * FROM main.${table} WHERE id ${IN_LIST})
           ${rows.sql} ${orderBy(listing.sort.descending)} LIMIT -1`,

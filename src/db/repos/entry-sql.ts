@@ -6,7 +6,6 @@ import { RECORDS } from '@/lib/records';
 import { entryTypeOf } from '@/lib/sources/connected';
 import { ALL_DAYS, DAY, HOUR, MINUTE, type DayRange } from '@/lib/time/days';
 
-/** A piece of SQL with its parameters, in order. */
 export interface Clause {
   sql: string;
   params: SqlValue[];
@@ -17,7 +16,7 @@ const WIDEST_UTC_OFFSET = 16 * HOUR;
 /** What the wall clock showed at an entry, in milliseconds. */
 export const WALL_TIME = `(at + utc_offset * ${MINUTE})`;
 
-/** An entry's day. SQLite divides toward zero, so dates before 1970 are moved above it first. */
+/** SQL for an entry's day. SQLite's division truncates toward zero, so dates before 1970 are made positive first. */
 export const dayColumn = (dayStart: number): string =>
   `((${WALL_TIME} - ${dayStart * MINUTE} + ${-ALL_DAYS.from * DAY}) / ${DAY} + ${ALL_DAYS.from})`;
 
@@ -33,7 +32,7 @@ export const entryTableOf = (tracker: Tracker): string => RECORDS[entryTypeOf(tr
 export const AMOUNT_TOTALS =
   'count(*) AS entries, count(amount) AS count, total(amount) AS sum, min(amount) AS min, max(amount) AS max';
 
-/** `FROM … WHERE …` for a tracker's living entries, those of merged trackers included. */
+/** `FROM … WHERE …` for a tracker's non-deleted entries, including those of merged trackers. */
 export function fromEntries({ catalog }: Reader, tracker: Tracker, range: DayRange = ALL_DAYS): Clause {
   const days = range.from > ALL_DAYS.from || range.to < ALL_DAYS.to;
   return {

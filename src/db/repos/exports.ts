@@ -8,7 +8,6 @@ import type { DayRange } from '@/lib/time/days';
 import { fromEntries, withinDays } from './entry-sql';
 import { readManyVersions, readRecords, VERSION_COLUMNS } from './versions';
 
-/** What an export or a report is of. */
 export interface Scope {
   trackers: readonly Tracker[];
   range: DayRange;
@@ -48,7 +47,7 @@ export async function pageSessions(
   return versions.map((version) => toRecord('session', version));
 }
 
-/** The living records of one type that belong to these entries or sessions. */
+/** The non-deleted records of one type that belong to these entries or sessions. */
 export function readOwnedVersions(sql: Sql, type: RecordType, ownerIds: readonly string[]): Promise<Version[]> {
   return sql.all(
     `SELECT ${VERSION_COLUMNS} FROM ${RECORDS[type].table} WHERE deleted_at IS NULL AND owner_id ${IN_LIST}`,

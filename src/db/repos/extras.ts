@@ -7,7 +7,7 @@ import { idsOf, toRecord, type Version } from '@/lib/records/version';
 
 import { tableOf, VERSION_COLUMNS } from './versions';
 
-/** Rows of all four tables at once. */
+/** Reads these owners' non-deleted rows from all the extras tables in one query. */
 function readLiving<Row>(sql: Sql, columns: (type: ExtraType) => string, ownerIds: readonly string[]): Promise<Row[]> {
   const selects = EXTRA_TYPES.map(
     (type) => `SELECT ${columns(type)} FROM ${tableOf(type)} WHERE owner_id ${IN_LIST} AND deleted_at IS NULL`,

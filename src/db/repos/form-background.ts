@@ -1,11 +1,11 @@
 import type { Reader } from '@/db/reader';
-import type { Background } from '@/lib/checkins/answers';
+import type { SavedInputs } from '@/lib/checkins/answers';
 import { entryFor } from '@/lib/checkins/checkins';
 import { operandKey, type Operand } from '@/lib/formulas/calculation';
 import { daysSince, valueAt } from '@/lib/formulas/headline';
 import type { Entry } from '@/lib/records';
 
-import { loadSightings } from './formulas';
+import { loadLastEntries } from './formulas';
 import { loadReadingBefore } from './logging';
 
 /** What a formula on a check-in's form needs from the database. `own` are the entries that the form is correcting. */
@@ -14,9 +14,9 @@ export async function loadBackground(
   operands: readonly Operand[],
   at: number | undefined,
   own: readonly Entry[],
-): Promise<Background> {
+): Promise<SavedInputs> {
   const now = reader.clock.now();
-  const sightings = await loadSightings(reader, operands);
+  const sightings = await loadLastEntries(reader, operands);
   const readingsBefore = new Map<string, number | null>();
   for (const { tracker } of operands) {
     if (tracker.meter)

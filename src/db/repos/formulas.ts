@@ -1,22 +1,22 @@
 import type { Reader } from '@/db/reader';
 import { operandKey, type Operand } from '@/lib/formulas/calculation';
-import { headlineOf, termsOf, valueAt, type Headline, type Sighting } from '@/lib/formulas/headline';
+import { headlineOf, termsOf, valueAt, type Headline, type LastEntry } from '@/lib/formulas/headline';
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
 import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange } from '@/lib/time/days';
 
 import { loadLastSeen } from './last-seen';
 
-/** The latest entry of each source, by `sourceKey`. */
-export async function loadSightings(
+/** The latest entry of each operand, by `operandKey`. */
+export async function loadLastEntries(
   reader: Reader,
   operands: readonly Operand[],
-): Promise<Map<string, Sighting | null>> {
+): Promise<Map<string, LastEntry | null>> {
   const today = dayOf(momentNow(reader.clock), reader.catalog.dayStart);
-  const sightings = new Map<string, Sighting | null>();
+  const sightings = new Map<string, LastEntry | null>();
   for (const operand of operands) {
     if (sightings.has(operandKey(operand))) continue;
-    // No days have passed since something that is still to come.
+    // Counts of days since an entry ignore entries dated after today.
     const [last] = await loadLastSeen(reader, operand, [countsDays(operand.use) ? today : ALL_DAYS.to]);
     sightings.set(operandKey(operand), last);
   }
@@ -27,15 +27,15 @@ export async function loadSightings(
 export async function loadHeadlines(reader: Reader, trackers: readonly Calculated[]): Promise<Headline[]> {
   const { catalog, clock } = reader;
   const terms = trackers.flatMap((tracker) => termsOf(catalog, tracker));
-  const sightings = await loadSightings(
+  const sightings = await loadLastEntries(
     reader,
     terms.flatMap(({ own }) => own.operands),
   );
-  const lastOf = (operand: Operand): Sighting | null => sightings.get(operandKey(operand)) ?? null;
+  const lastOf = (operand: Operand): LastEntry | null => sightings.get(operandKey(operand)) ?? null;
   return trackers.map((tracker) => headlineOf(catalog, tracker, lastOf, clock.now()));
 }
 
-/** What `latest` or a count of days gives at the end of each range: now for the present one, and nothing for the future. */
+/** A `latest` or days-since value at each range's end. The current range ends now, and future ones are null. */
 export async function loadCarried(
   reader: Reader,
   operand: Operand,

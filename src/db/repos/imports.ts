@@ -59,7 +59,7 @@ interface Logged {
   importKey: string | null;
 }
 
-/** The living entries that each tracker, by id, has within these seconds since 1970. */
+/** The non-deleted entries logged in the given Unix seconds, which are keyed by tracker id. */
 export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, number[]>): Promise<Logged[]> {
   return sql.all(
     `SELECT e.id, tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value,
@@ -71,7 +71,7 @@ export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, nu
   );
 }
 
-/** The ids of the trackers, options and units that living entries name. */
+/** The ids of the trackers, options and units that non-deleted entries refer to. */
 export async function readIdsInUse({ sql }: Reader): Promise<Set<string>> {
   const rows = await sql.all<Record<string, string>>('SELECT DISTINCT tracker_id, unit_id, pick FROM day_totals');
   return new Set(rows.flatMap((row) => Object.values(row)));

@@ -32,7 +32,7 @@ export const removeJournal = (sql: Sql, job: JobName): Promise<void> => removeLo
 /** A version that an unfinished job has overwritten. */
 export interface Replaced {
   before: Version;
-  /** The stamp of the version that took its place. */
+  /** The timestamp of the version that replaced it. */
   replacedAt: number;
 }
 

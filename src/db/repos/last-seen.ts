@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
 import type { Operand } from '@/lib/formulas/calculation';
-import type { Sighting } from '@/lib/formulas/headline';
+import type { LastEntry } from '@/lib/formulas/headline';
 import { countsDays } from '@/lib/formulas/tree';
 import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
@@ -15,7 +15,7 @@ interface Row extends Pick<Entry, 'id' | 'trackerId' | 'at' | 'utcOffset' | 'val
   place: number;
 }
 
-/** What each entry counts for: its value, a meter's rise, or 1 where entries are counted. */
+/** Each entry's amount: its value, its rise for a meter, or 1 if the tracker counts entries. */
 async function loadAmounts(reader: Reader, tracker: Tracker, rows: readonly Row[]): Promise<(number | null)[]> {
   if (measureOf(tracker) === 'count') return rows.map(() => 1);
   if (!tracker.meter) return rows.map((row) => entryValue(reader.catalog, tracker, row));
@@ -23,13 +23,13 @@ async function loadAmounts(reader: Reader, tracker: Tracker, rows: readonly Row[
   return rows.map(({ id }) => rises.get(id) ?? null);
 }
 
-/** A source's last entry by the end of each of these days, which are in order. */
+/** An operand's last entry as of the end of each day. `days` must be in ascending order. */
 export async function loadLastSeen(
   reader: Reader,
   { tracker, use }: Operand,
   days: readonly Day[],
-): Promise<(Sighting | null)[]> {
-  // Each search stops at the day before it in the list, so no entry is passed over twice.
+): Promise<(LastEntry | null)[]> {
+  // Each search goes back only to the previous day in the list, so no entry is scanned twice.
   const stretches = days.map((day, index) => [(days[index - 1] ?? ALL_DAYS.from) + 1, day]);
   const table = entryTableOf(tracker);
   const rows = await reader.sql.all<Row>(
@@ -47,6 +47,6 @@ export async function loadLastSeen(
   const byPlace = new Map(
     rows.map(({ place, at, utcOffset }, index) => [place, { at, utcOffset, amount: amounts[index] ?? null }]),
   );
-  let last: Sighting | null = null;
+  let last: LastEntry | null = null;
   return days.map((_, place) => (last = byPlace.get(place) ?? last));
 }

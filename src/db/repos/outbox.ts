@@ -91,7 +91,7 @@ export async function releasePage(sql: Sql, job: string, afterSeq: number, limit
   return last;
 }
 
-/** Lets sync have these records. Returns the ids of those that were held. */
+/** Releases these records so that they can sync, and returns the ids of those that were held. */
 export async function releaseRecords(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<string[]> {
   return idsOf(
     await sql.all(

@@ -6,7 +6,7 @@ import type { DayRange } from '@/lib/time/days';
 
 import { loadManySeries } from './series';
 
-/** What each of a formula's inputs comes to over a range. A broken formula has none. */
+/** The value of each formula input over a range, or an empty list if the formula is broken. */
 export async function loadPeriodInputs(reader: Reader, tracker: Tracker, range: DayRange): Promise<InputReading[]> {
   if (calculationOf(reader.catalog, tracker).fault) return [];
   const terms = termsOf(reader.catalog, tracker);

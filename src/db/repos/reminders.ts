@@ -8,7 +8,7 @@ import { loadTotals } from './day-totals';
 import { loadLatest } from './latest';
 import { readRuleState } from './rule-state';
 
-/** Leaves out the reminders that are for days without an entry, where their day has one. */
+/** Drops `onlyIfUnlogged` reminders whose day already has an entry. */
 async function stillWanted(reader: Reader, occurrences: Occurrence[]): Promise<Occurrence[]> {
   const conditional = occurrences.filter(({ rule }) => rule.onlyIfUnlogged);
   if (conditional.length === 0) return occurrences;
@@ -35,7 +35,7 @@ export async function loadUpcoming(reader: Reader, rules: readonly ActiveRule[],
 export interface DueReminders {
   /** The latest occurrence of each rule that this device has not dealt with. */
   due: Occurrence[];
-  /** Those of them that no entry has answered. */
+  /** The due reminders that an entry hasn't made unnecessary. */
   wanted: Occurrence[];
 }
 

@@ -16,7 +16,7 @@ export const isEntryType = (type: RecordType): type is EntryType => ENTRY_TYPES.
 
 const BEFORE_ANY_RELABEL = Number.MIN_SAFE_INTEGER;
 
-/** The last relabel before an entry was written. Entries that share it are read in the same unit. */
+/** SQL for the time of the last relabel before an entry was written. Entries that share it are relabelled alike. */
 function writtenSince(catalog: Catalog): string {
   const latestFirst = catalog.relabels.map(({ before }) => `WHEN written_at >= ${before} THEN ${before}`).reverse();
   return `CASE ${latestFirst.join(' ')} WHEN 1 THEN ${BEFORE_ANY_RELABEL} END`;

@@ -42,7 +42,7 @@ export async function loadSessionEntries({ sql }: Reader, sessionIds: readonly s
   return rows.map((row) => toRecord('entry', row));
 }
 
-/** A living session has its living entries, and a deleted one those that were deleted with it. */
+/** Adds each session's current entries or, for a deleted session, the entries deleted with it. */
 async function withEntries(reader: Reader, sessions: readonly Session[]): Promise<Visit[]> {
   const bySession = groupBy(await loadSessionEntries(reader, idsOf(sessions)), ({ sessionId }) => sessionId);
   return sessions.map((session) => ({
@@ -57,7 +57,7 @@ export async function loadVisit(reader: Reader, id: string): Promise<Visit | nul
   return visit;
 }
 
-/** The deleted sessions of a deleted check-in wait with it. */
+/** Matches deleted sessions, except those whose check-in is deleted too. */
 const deleted = (reader: Reader): Clause => ({
   sql: `checkin_id ${IN_LIST} AND deleted_at IS NOT NULL`,
   params: [livingIds(reader)],

@@ -6,16 +6,16 @@ import { ALL_DAYS, type DayRange } from '@/lib/time/days';
 
 import { dayColumn, withinDays } from './entry-sql';
 
-// About ten meters, which is as well as a phone knows where it is.
+// A step is about ten meters, which is roughly a phone's location accuracy.
 const STEPS_PER_DEGREE = 10_000;
 
-// Whole steps, because SQLite is slow to round and print fractions.
+// Use integer steps, because SQLite is slow to round and print fractions.
 const inSteps = (field: 'lat' | 'lon'): string =>
   `CAST(round((places.body ->> '$.${field}') * ${STEPS_PER_DEGREE}) AS INTEGER) AS ${field}`;
 
-/** A row for each entry whose `owner` column names a place. */
+/** Selects each entry that has a place, joined on the `owner` column. */
 function placedBy(owner: 'id' | 'session_id', { from, to }: DayRange, dayStart: number): string {
-  // All time has fewer places than entries, so it starts from those. The plus keeps SQLite off the trackers' index.
+  // For all time, scan places first, as there are fewer. The unary plus stops SQLite using the tracker index.
   const [tables, chosen] =
     from === ALL_DAYS.from && to === ALL_DAYS.to
       ? ['places CROSS JOIN entries', `+tracker_id ${IN_LIST}`]
@@ -32,7 +32,7 @@ export async function loadSpots(
   range: DayRange,
 ): Promise<Spot[]> {
   const ids = JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds));
-  // One row of JSON crosses from SQLite many times faster than a row a spot.
+  // Returning one JSON row is many times faster than returning a row per spot.
   const [{ spots }] = await sql.all<{ spots: string }>(
     `SELECT json_group_array(json_array(lat, lon, entries, last_day)) AS spots FROM (
        SELECT lat, lon, count(*) AS entries, max(day) AS last_day FROM (

@@ -10,7 +10,7 @@ import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 import { loadHistoryRange } from './history-range';
 import { loadSeries } from './series';
 
-/** Asks once for each day and stops at its first tracker, so that more trackers cost no more. */
+/** Uses one EXISTS check per day, so the cost doesn't grow with the number of trackers. */
 async function loadLoggedDays({ sql }: Reader, trackers: readonly Tracker[], range: DayRange): Promise<Day[]> {
   const [{ days }] = await sql.all<{ days: string }>(
     `WITH RECURSIVE calendar (date) AS (SELECT ? UNION ALL SELECT date + 1 FROM calendar WHERE date < ?)
@@ -21,7 +21,7 @@ async function loadLoggedDays({ sql }: Reader, trackers: readonly Tracker[], ran
   return JSON.parse(days) as Day[];
 }
 
-/** Years of days cross from SQLite far faster as one list than as totals. */
+/** Returns the days as one JSON array, which is much faster than loading years of totals. */
 async function loadYesDays({ sql }: Reader, tracker: Tracker, before: Day): Promise<Day[]> {
   const [{ days }] = await sql.all<{ days: string }>(
     `SELECT json_group_array(day) AS days FROM (

@@ -10,19 +10,19 @@ import { DAY } from '@/lib/time/days';
 import { readLocal, writeLocal } from './local-state';
 import { selectReleased, SYNCED_STORED_TYPES, tableOf, type StoredType } from './versions';
 
-// A write can leave things behind outside the database: erased content in the folder, and media that nothing names.
-// They are noted in the same transaction, so that no crash lets them be forgotten.
+// Tracks cleanup needed outside the database: erased content in the sync folder, and unreferenced media. It is recorded
+// in the write's own transaction, so a crash can't lose it.
 
 /** Counts the writes that erased content. A file last checked at a lower count may still hold some. */
 export interface Erasures {
   count: number;
-  /** The count at the last one that this device made itself. */
+  /** The value of `count` at this device's own last erasure. */
   ownCount: number;
   lastAt: number;
 }
 
 const ERASURES = 'sync.erasures';
-/** An edit can be undone, or lose to one that still names the old media. */
+/** Replaced media is kept for a while, since the edit may be undone or lose a sync conflict. */
 const KEEP_REPLACED_MEDIA = 30 * DAY;
 
 export const MEDIA_TYPES = SYNCED_STORED_TYPES.filter(
@@ -69,7 +69,7 @@ export async function noteLeftovers(
   ]);
 }
 
-/** The media that records name, deleted ones included and held ones left out. */
+/** The hashes of media that records refer to, including deleted records but not held ones. */
 export async function readMediaToSync(sql: Sql): Promise<string[]> {
   const selects = MEDIA_TYPES.map(
     (storedType) => `SELECT body ->> '$.mediaHash' AS hash FROM (${selectReleased(storedType)})`,
@@ -78,7 +78,7 @@ export async function readMediaToSync(sql: Sql): Promise<string[]> {
   return rows.map(({ hash }) => hash).filter(isHash);
 }
 
-/** Media that a record once named and none names now. What no record ever named may be a draft's, and is not here. */
+/** Media that is no longer referenced. Media that was never referenced may belong to a draft, so it is left out. */
 export async function readUnwantedMedia({ sql, clock }: Reader, from: 'device' | 'folder'): Promise<string[]> {
   const rows = await sql.all<{ hash: string }>(
     `SELECT hash FROM released_media WHERE due_at <= ? AND removed_here = ? AND hash NOT IN (${NAMED_MEDIA})`,
@@ -87,7 +87,7 @@ export async function readUnwantedMedia({ sql, clock }: Reader, from: 'device' |
   return rows.map(({ hash }) => hash);
 }
 
-/** Media goes from the device first. It is remembered until there is a folder to remove it from as well. */
+/** Media is removed from the device first. Its row is kept until it is removed from the sync folder too. */
 export function noteMediaRemoved(sql: Sql, hashes: readonly string[], from: 'device' | 'folder'): Promise<void> {
   const change = from === 'device' ? 'UPDATE released_media SET removed_here = 1' : 'DELETE FROM released_media';
   return sql.run(`${change} WHERE hash ${IN_LIST}`, [JSON.stringify(hashes)]);

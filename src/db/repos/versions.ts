@@ -108,7 +108,7 @@ export async function readOrphans(sql: Sql, type: RecordType, limit: number): Pr
   );
 }
 
-/** Those of these records that still hold content and belong to an entry that does too. */
+/** Filters `ids` to the records whose parent is an entry that hasn't been erased. */
 export async function readIdsOnWholeEntries(sql: Sql, type: RecordType, ids: readonly string[]): Promise<Set<string>> {
   const { table, parent } = RECORDS[type];
   if (ids.length === 0 || !parent?.tables.includes(RECORDS.entry.table)) return new Set();

@@ -1,6 +1,5 @@
 export interface Emitter<Event> {
   emit(event: Event): void;
-  /** Returns what ends the subscription. */
   subscribe(listener: (event: Event) => void): () => void;
 }
 

@@ -8,7 +8,6 @@ export interface ShownExtras {
   calendarNote: StoredExtras['calendarNote'][number] | undefined;
 }
 
-/** The extras as they will be once the changes are saved. */
 export function withChanges(stored: StoredExtras, { added, removed, reworded, weather }: ExtraChanges): ShownExtras {
   const kept = <Type extends ExtraType>(type: Type): StoredExtras[Type][number][] =>
     stored[type].filter(({ id }) => !removed.some((gone) => gone.type === type && gone.id === id));

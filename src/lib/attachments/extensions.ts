@@ -1,4 +1,3 @@
-/** By MIME type. */
 export const SOUND_EXTENSIONS: ReadonlyMap<string, string> = new Map([
   ['audio/mp4', '.m4a'],
   ['audio/wav', '.wav'],

@@ -18,7 +18,7 @@ export interface ExtraChanges {
   /** Their ids last only as long as the form. */
   added: readonly Attachment[];
   removed: readonly { type: ExtraType; id: string }[];
-  /** New words for stored texts and links, by id. */
+  /** The edited text of saved text and link attachments, by id. */
   reworded: Readonly<Record<string, string>>;
   weather: Weather | null;
 }

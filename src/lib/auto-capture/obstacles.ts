@@ -14,7 +14,7 @@ export interface Readiness {
 
 export type Obstacle = 'locked' | 'address' | 'location' | 'calendar';
 
-/** The first thing that the user must mend for this to be captured here. */
+/** The first thing that the user must fix before this device can capture `what`. */
 export function obstacleTo(what: AutoCapture, catalog: Catalog, ready: Readiness): Obstacle | undefined {
   if (isLocked(catalog, what)) return 'locked';
   if (what === 'calendarNote') return ready.calendar && ready.calendar !== 'granted' ? 'calendar' : undefined;

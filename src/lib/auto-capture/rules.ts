@@ -8,7 +8,7 @@ import type { Position } from '@/platform/location/types';
 export const AUTO_CAPTURES = ['place', 'weather', 'calendarNote'] as const;
 export type AutoCapture = (typeof AUTO_CAPTURES)[number];
 
-/** The tracker setting that asks for each. */
+/** The tracker setting that enables each kind of auto-capture. */
 export const TOGGLES = {
   place: 'captureLocation',
   weather: 'captureWeather',
@@ -18,12 +18,12 @@ export type CaptureSettings = Pick<Tracker, (typeof TOGGLES)[AutoCapture]>;
 
 const PLACE_WINDOW = 2 * MINUTE;
 
-/** Whether where the device is now says where an entry was logged. */
+/** Whether the entry's time is close enough to now to use the device's current location. */
 export const isPlaceTimely = (at: number, now: number): boolean => Math.abs(now - at) <= PLACE_WINDOW;
 export const isWeatherTimely = (at: number, now: number): boolean => at - now <= PLACE_WINDOW && now - at <= HOUR;
 
 /** To about a kilometer, which is all that a weather address is told. */
-export const roughly = (degrees: number): number => Number(degrees.toFixed(2));
+export const coarsenCoordinate = (degrees: number): number => Number(degrees.toFixed(2));
 
 export const isLocked = (catalog: Catalog, what: AutoCapture): boolean =>
   what !== 'place' && accessTo(catalog, 'attachments') === 'locked';

@@ -29,7 +29,7 @@ const CODES: [Sky | null, number][] = [
   ['storm', 99],
 ];
 
-/** Reads conditions given in English or Spanish words, or as a WMO code. Anything else is no sky at all. */
+/** Parses weather conditions from English or Spanish words or a WMO code. Returns null for anything else. */
 export function readSky(given: unknown): Sky | null {
   if (typeof given !== 'string' && typeof given !== 'number') return null;
   const text = String(given).trim();

@@ -4,13 +4,13 @@ import { amountIn } from '@/lib/catalog/values';
 import { numberAt, valueAt, type FieldPath } from '@/lib/sources/fields';
 import { Problem } from '@/lib/text/problem';
 
-import { roughly } from './rules';
+import { coarsenCoordinate } from './rules';
 import { readSky } from './skies';
 
 export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit', 'kelvin'] as const;
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
 
-/** The user's own address, and how to read its answer. */
+/** The user's weather URL, and where to find the values in its response. */
 export interface WeatherConfig {
   address: string;
   temperature: FieldPath;
@@ -28,7 +28,9 @@ export const convertTemperature = (value: number, from: TemperatureUnit, to: Tem
 export const asksForPlace = (address: string): boolean => /\{(lat|lon)\}/i.test(address);
 
 export const addressAt = (address: string, lat: number, lon: number): string =>
-  address.replace(/\{lat\}/gi, roughly(lat).toFixed(2)).replace(/\{lon\}/gi, roughly(lon).toFixed(2));
+  address
+    .replace(/\{lat\}/gi, coarsenCoordinate(lat).toFixed(2))
+    .replace(/\{lon\}/gi, coarsenCoordinate(lon).toFixed(2));
 
 /** Throws where the answer holds no believable temperature: stations send numbers like -9999 for "no reading". */
 export function weatherIn(answer: unknown, config: Omit<WeatherConfig, 'address'>): Weather {

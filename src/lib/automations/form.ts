@@ -42,7 +42,7 @@ export function formOf({ catalog, locale }: FormatContext, rule: Partial<RuleFie
   };
 }
 
-/** The rule that a form describes, turned on, and what of it could not be read. */
+/** Converts the form to an enabled rule, with errors for the fields that couldn't be parsed. */
 export function readForm(
   { t, locale, catalog }: FormatContext,
   form: RuleForm,

@@ -8,7 +8,7 @@ import { RADII } from './places';
 import { allRules, openTrackerOf, ruleValue, type Place, type Rule, type RuleFields } from './rules';
 import { fromCron } from './schedule';
 
-/** The trackers along which these logging rules carry an entry from one tracker to another, if they do. */
+/** The chain of trackers through which these rules lead from `from` to `to`, if there is one. */
 function pathBetween(catalog: Catalog, rules: readonly Rule[], from: Tracker, to: Tracker): Tracker[] | undefined {
   const paths = new Map([[from, [from]]]);
   for (const [tracker, path] of paths) {
@@ -49,7 +49,6 @@ function triggerProblems(catalog: Catalog, fields: RuleFields, ownId: string | u
   return fromCron(fields.cron) ? {} : { days: { key: 'automations.problem.days' } };
 }
 
-/** Why a rule cannot be saved, by field. */
 export function ruleProblems(catalog: Catalog, fields: RuleFields, locale: Locale, ownId?: string): FieldMessages {
   const target = openTrackerOf(catalog, fields.targetTrackerId);
   const logs = target && fields.action === 'log';

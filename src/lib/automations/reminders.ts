@@ -13,7 +13,7 @@ export interface Occurrence extends ActiveRule {
 
 const GRACE = 2 * MINUTE;
 
-/** Its time passed while the app could not run. */
+/** Whether the time is past the grace period, which means that the app wasn't running when it came due. */
 export const isMissed = (moment: Moment, now: number): boolean => now - moment.at > GRACE;
 
 const reminderIdOf = ({ rule, moment }: Occurrence): string => `${rule.id} ${moment.at} ${moment.utcOffset}`;

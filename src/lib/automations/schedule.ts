@@ -49,7 +49,7 @@ export function fromCron(cron: string | null): Schedule | null {
   };
 }
 
-/** Croner walks wall times as if they were UTC, where no clock changes, so each comes exactly once. */
+/** Croner treats wall times as UTC here, so daylight saving never skips or repeats an occurrence. */
 function* occurrencesAfter(cron: string | null, wall: number, clock: Clock): Generator<Moment> {
   const lines = patternsIn(cron).map((line) => new Cron(line, { utcOffset: 0 }));
   const following = (from: number): number =>
@@ -60,7 +60,7 @@ function* occurrencesAfter(cron: string | null, wall: number, clock: Clock): Gen
 // A time that a clock change skips happens an hour later than it reads.
 const wallBefore = (at: number, clock: Clock): number => wallTime(momentAt(at, clock)) - HOUR;
 
-/** A mark further ahead than any zone can be was left by a wrong clock, and must not stall the rule. */
+/** Ignores a `through` more than a day ahead, which comes from a wrong clock and would stall the rule. */
 const trusted = (through: number | null | undefined, clock: Clock): number =>
   through && through < clock.now() + DAY ? through : -Infinity;
 

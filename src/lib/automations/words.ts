@@ -10,7 +10,7 @@ import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/
 import { ruleValue, type RuleFields } from './rules';
 import { fromCron, weekFrom, type Schedule } from './schedule';
 
-/** Stands for what the editor has not been told yet. */
+/** The placeholder for a field that isn't filled in yet. */
 const BLANK = '…';
 const LONGEST_QUOTE = 40;
 const NAMED_DAYS = { '0123456': 'daily', '12345': 'weekdays', '06': 'weekends' } as const;
@@ -32,7 +32,7 @@ function describeDays(format: FormatContext, { weekdays, monthDay }: Schedule): 
   return t('automations.words.every', { days: listed(format, names) });
 }
 
-/** Spanish says "a la 1:00" but "a las 2:00", so the hour that the first time shows is the count. */
+/** Spanish says "a la 1:00" but "a las 2:00", so the first time's hour selects the plural form. */
 function atTimes(format: FormatContext, days: string, moments: readonly Moment[]): string {
   const { t, locale } = format;
   const count = new Date(wallTime(moments[0])).getUTCHours() % (locale.hour12 ? 12 : 24);

@@ -25,7 +25,7 @@ export function amountInput(amount: Amount, context: AmountContext): string {
   const withUnit = `${editableNumber(amount.value, locale)} ${unitLabel(own, locale)}`;
   const reading = readAmount(withUnit, context);
   const converted = amountIn(context, amount, unit?.id ?? null);
-  // The name may mean another unit here, as "gallons" does across the Atlantic.
+  // Check that the text parses back to the same unit, since names like "gallons" vary by region.
   const readsBack = reading.status === 'read' && reading.amount.unitId === own.id;
   return readsBack || converted === null ? withUnit : numberInput(converted, context);
 }

@@ -51,7 +51,7 @@ export function startingDraft(tracker: Tracker, context: InputContext, last: num
 
 export type InputReading = { value: EntryValue; problem?: undefined } | { value?: undefined; problem: Message };
 
-/** Reads an input. Whether the tracker takes the value, a blank one included, is for `valueProblem` to say. */
+/** Only parses the input. `valueProblem` decides whether the value, even a blank one, is valid. */
 export function readInput(tracker: Tracker, input: string, context: ReadingContext): InputReading {
   if (input.trim() === '') return { value: NO_VALUE };
   const read = kindOf(tracker).read(input, parseContextOf(tracker, context), tracker);

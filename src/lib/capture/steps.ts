@@ -41,7 +41,7 @@ export function stepped(
   const min = amountIn(context, tracker.min, tracker.unitId) ?? (goesBelowZero ? -Infinity : 0);
   const max = amountIn(context, tracker.max, tracker.unitId) ?? Infinity;
   const sum = from + steps * stepSize(tracker, context);
-  // Sixtieths have no last decimal to round at.
+  // Sixtieths are repeating decimals, so clock units are multiplied by 60 before rounding.
   const moved = isClockUnit(context.unit)
     ? withoutCancellation(sum * 60, from * 60) / 60
     : withoutCancellation(sum, Math.abs(from));
@@ -64,7 +64,7 @@ export function tallied(tracker: Tracker, input: string, key: Amount, context: A
   const inKeyUnit = amountIn(context, sofar, key.unitId) ?? 0;
   const total = { value: inKeyUnit + key.value, unitId: key.unitId };
   if (compareValues(total.value, amountIn(context, tracker.max, key.unitId) ?? total.value) > 0) return null;
-  // A cup and 250 ml make no round number of either, so they stay a sum.
+  // If mixed units don't add up to a round number, keep them as a sum, such as "1 cup + 250 ml".
   const addsUp = sofar.unitId === key.unitId || isTidy(inKeyUnit, context);
   return addsUp ? amountInput(total, context) : `${input.trim()} + ${amountInput(key, context)}`;
 }

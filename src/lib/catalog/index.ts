@@ -26,7 +26,7 @@ function trackerLists(
   records: ResidentRecords,
   previous: Catalog,
 ): Pick<Catalog, 'trackers' | 'deletedTrackers' | 'trackerById'> {
-  // An unchanged tracker keeps its identity, so that what shows it need not run again.
+  // Reuse unchanged tracker objects, so that their consumers don't re-render.
   const all = resolveTrackers(records).map((tracker) => {
     const before = previous.trackerById.get(tracker.id);
     return before && dequal(before, tracker) ? before : tracker;

@@ -28,7 +28,7 @@ function joinOptions(options: Stored<'option'>[]): Option[] {
   });
 }
 
-/** Every device gives the suffix to the same twin: the later one. */
+/** Adds a number to duplicate names. The newer tracker always gets it, so that all devices agree. */
 function suffixTwins(trackers: Tracker[]): void {
   const byAge = [...trackers].sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id));
   const byName = groupBy(byAge, (tracker) => nameKey(tracker.name));

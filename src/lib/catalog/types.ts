@@ -9,7 +9,7 @@ export interface Option {
   label: string;
   /** Merged trackers can bring the same label twice: all its ids read as this option. */
   memberIds: string[];
-  /** No longer offered, but still named by history. */
+  /** The option can no longer be chosen, but old entries may still use it. */
   removed: boolean;
 }
 

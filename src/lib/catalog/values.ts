@@ -42,7 +42,6 @@ export function optionOf(tracker: Pick<Tracker, 'options'>, optionId: string | n
   return optionId === null ? undefined : tracker.options.find((option) => option.memberIds.includes(optionId));
 }
 
-/** Without those that only history still names. */
 export const offeredOptions = ({ options }: Pick<Tracker, 'options'>): Option[] =>
   options.filter(({ removed }) => !removed);
 

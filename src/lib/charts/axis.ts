@@ -17,8 +17,8 @@ export interface Axis {
 }
 
 export interface AxisRules {
-  /** Only averages may leave zero out. */
-  mayBeTight: boolean;
+  /** Allows an axis that doesn't include zero, which is only for averages. */
+  mayOmitZero: boolean;
   /** Counts have no ticks between whole numbers. */
   whole?: boolean;
   /** The end of a fixed scale, such as a rating's. */
@@ -26,7 +26,7 @@ export interface AxisRules {
 }
 
 const TICK_COUNT = 3;
-/** A tight axis still spans this share of its values, so that a wobble doesn't fill it. */
+/** An axis without zero spans at least this fraction of its values, so that small changes don't look huge. */
 const LEAST_SPAN = 0.02;
 const LEAST_TICK_PITCH = 18;
 const TICK_MARGIN = 8;
@@ -53,13 +53,13 @@ export function widened(low: number, high: number, share: number): [number, numb
   return [low - slack, high + slack];
 }
 
-function reach(values: readonly number[], { mayBeTight, top }: AxisRules): [number, number] {
+function reach(values: readonly number[], { mayOmitZero, top }: AxisRules): [number, number] {
   const [low = 0, high = 0] = extent(values, withoutNoise);
   if (top !== undefined) return [0, Math.max(top, high)];
-  // Equal values have no spread to look into, and values that come near zero gain little from hiding it.
+  // Keep zero on the axis if the values are all equal or come near it.
   const isFarFromZero = high > low && (low > high / 2 || high < low / 2);
 
-  if (mayBeTight && isFarFromZero) return nice(...widened(low, high, LEAST_SPAN), TICK_COUNT);
+  if (mayOmitZero && isFarFromZero) return nice(...widened(low, high, LEAST_SPAN), TICK_COUNT);
   return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
 }
 
@@ -74,7 +74,6 @@ export function valueAxis(values: readonly number[], rules: AxisRules, region: R
   return { low: low + 0, high: high + 0, ticks: round.map((value) => ({ value, text: write(value) })) };
 }
 
-/** The room that these axes' labels need at the left of a plot. */
 export const axisWidth = (axes: readonly Axis[]): number =>
   Math.ceil(
     max(

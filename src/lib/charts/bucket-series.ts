@@ -50,9 +50,9 @@ export const categoryLegend = ({ theme }: ChartContext, categories: readonly Cat
 
 export function axisRulesFor(tracker: Tracker): AxisRules {
   const top = scaleTopOf(tracker);
-  if (top) return { mayBeTight: false, whole: true, top };
+  if (top) return { mayOmitZero: false, whole: true, top };
   const measure = measureOf(tracker);
-  return { mayBeTight: measure === 'average', whole: measure === 'count' || measure === 'yes' };
+  return { mayOmitZero: measure === 'average', whole: measure === 'count' || measure === 'yes' };
 }
 
 /** Bars for totals and counts, and a line for averages. */
@@ -63,7 +63,7 @@ export function bucketSeries(
   buckets: readonly Bucket[],
 ): Series {
   const isAverage = measureOf(tracker) === 'average';
-  // A short week makes a smaller total, but no smaller an average.
+  // A short week lowers a total but not an average, so an average is partial only if it includes today.
   const isPartial = (bucket: Bucket): boolean =>
     isAverage ? inRange(context.calendar.today, bucket) : partialRemark(context, span, bucket) !== undefined;
   return {

@@ -75,7 +75,7 @@ function pageLayout(
   };
 }
 
-/** A month gives way to the next one, and to the year that opens its band. */
+/** Drops month labels that overflow, or that overlap the next label or the year label before them. */
 function monthsWithRoom(months: readonly Label[], width: number): Label[] {
   const endOf = ({ text, x, strong }: Label): number => x + textWidth(text, strong ? LABEL_SIZE.strong : undefined);
   const touch = (a?: Label, b?: Label): boolean => !!a && a.y === b?.y && endOf(a) + LEAST_MONTH_GAP > b.x;
@@ -85,7 +85,7 @@ function monthsWithRoom(months: readonly Label[], width: number): Label[] {
   });
 }
 
-/** Weeks as columns. One year folds into bands where its cells would be tiny, and several get a band each. */
+/** Lays weeks out as columns. One year wraps into bands if its cells would be tiny; several get a band each. */
 function stripLayout(
   { calendar, locale, compact }: ChartContext,
   cells: readonly Cell[],

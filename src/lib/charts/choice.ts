@@ -26,7 +26,7 @@ const FURTHEST_SHIFT = 1000;
 
 export const suitsAllTrackers = (type: ChartType): boolean => type === 'streak' || type === 'map';
 
-/** The nearest chart that can be shown to the one that was asked for. */
+/** Resolves the params to the closest chart that can be shown. */
 export function chooseChart(
   catalog: Catalog,
   params: ChartParams,

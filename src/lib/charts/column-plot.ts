@@ -21,7 +21,7 @@ interface ColumnPlot {
   /** Stacked, on one shared row of slots. */
   panels: Panel[];
   slots: number;
-  /** How many slots the cursor visits, where the rest are still to come. */
+  /** How many slots the cursor can visit, if the remaining ones are in the future. */
   stops?: number;
   ticks: Tick[];
   /** A histogram's bars touch, since its slots do. */

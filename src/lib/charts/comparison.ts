@@ -47,7 +47,7 @@ function convertedBuckets(tracker: Tracker, buckets: readonly Bucket[], { scale,
   });
 }
 
-/** One axis where the units convert, and otherwise a panel each. Twin axes could be made to show anything. */
+/** Uses one axis if the units convert, and otherwise two panels, because dual axes are misleading. */
 export function comparisonModel(context: ChartContext, { timeline, pair }: ComparisonData): ChartModel | null {
   if (pair.flat().every(({ value }) => value === null)) return null;
   const { t, theme, catalog, locale, calendar, trackers } = context;
@@ -65,7 +65,7 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
   const rules = trackers.map(axisRulesFor);
 
   const panels: Panel[] = conversion
-    ? [{ series, axis: valueAxis(valuesIn(...series), rules.find((rule) => !rule.mayBeTight) ?? rules[0], locale) }]
+    ? [{ series, axis: valueAxis(valuesIn(...series), rules.find((rule) => !rule.mayOmitZero) ?? rules[0], locale) }]
     : series.map((one, side) => ({
         series: [one],
         axis: valueAxis(valuesIn(one), rules[side], locale),

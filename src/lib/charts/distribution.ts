@@ -104,7 +104,7 @@ function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }:
   };
   const axis = valueAxis(
     shares.map(({ count }) => count),
-    { mayBeTight: false, whole: true },
+    { mayOmitZero: false, whole: true },
     locale,
   );
 

@@ -1,11 +1,10 @@
 import { clamp } from '@/lib/numbers/clamp';
-import { lettersOf } from '@/lib/text/letters';
+import { graphemesOf } from '@/lib/text/letters';
 
 import type { Label } from './model';
 
 export const LABEL_SIZE = { axis: 11, strong: 13 } as const;
 
-/** The height kept for a row of axis labels. */
 export const LABEL_ROW = 22;
 
 /** The least width in which every chart's labels stay apart. */
@@ -18,7 +17,7 @@ const LABEL_GAP = 8;
 export const textWidth = (text: string, size: number = LABEL_SIZE.axis): number => text.length * size * LETTER_WIDTH;
 
 export function shortened(text: string, width: number): string {
-  const letters = lettersOf(text);
+  const letters = graphemesOf(text);
   const room = Math.max(2, Math.floor(width / (LABEL_SIZE.strong * LETTER_WIDTH)));
   return letters.length <= room
     ? text

@@ -14,7 +14,6 @@ export interface Timeframe {
   shift: number;
 }
 
-/** Which chart to show. */
 export interface ChartRequest extends Timeframe {
   type: Exclude<ChartType, 'map'>;
   view: ChartView | undefined;
@@ -23,7 +22,6 @@ export interface ChartRequest extends Timeframe {
   compact: boolean;
 }
 
-/** What a chart needs besides its data. */
 export interface ChartContext extends ChartRequest, FormatContext {
   theme: Theme;
 }
@@ -76,7 +74,7 @@ export interface Drawing {
   labels: Label[];
   /** One for each reading, as far as they are drawn. */
   spots: Spot[];
-  /** The ends of an upright line that follows the cursor. With one, only a pointer's sideways position counts. */
+  /** The extent of a vertical line that follows the cursor. If set, only the pointer's x position matters. */
   rule?: { top: number; bottom: number };
   /** How many readings an arrow key moves. Up and down scroll the page unless they have a step. */
   keySteps?: { across: number; down: number };
@@ -97,7 +95,7 @@ export interface Reading {
 export interface LegendItem {
   label: string;
   paint: Paint;
-  /** Stands for a dot. */
+  /** Draws the swatch as a dot. */
   round?: boolean;
 }
 
@@ -113,7 +111,7 @@ export interface ChartModel {
   legend: LegendItem[];
   columns: string[];
   readingCount: number;
-  /** Worded on demand, since a calendar can hold thousands. */
+  /** Formatted on demand, since a calendar can have thousands of readings. */
   reading(index: number): Reading;
   /** Charts made of rows or cells may take another height. */
   draw(size: Size): Drawing;

@@ -3,7 +3,7 @@ import type { Catalog } from '@/lib/catalog';
 import type { ChartRequest } from './model';
 import { viewsFor } from './types';
 
-/** With its usual view, and only the trackers that it draws. Null where it has too few of them. */
+/** Fills in the default view and drops extra trackers. Returns null if there are too few trackers. */
 export function completeRequest(catalog: Catalog, request: ChartRequest): ChartRequest | null {
   const { type, trackers } = request;
   const needed = type === 'comparison' ? 2 : 1;

@@ -53,7 +53,7 @@ function rhythmModel(context: ChartContext, { slots, ticks, rules, columns, note
   };
 }
 
-/** Amounts go by the logged day, since a month's five Mondays would outweigh its four Tuesdays. */
+/** Averages over logged days, since a month's five Mondays would outweigh its four Tuesdays in a total. */
 function weekdayValue(context: ChartContext, tracker: Tracker, days: readonly Bucket[]): [number, string] {
   const measure = measureOf(tracker);
   if (measure === 'yes') {
@@ -88,7 +88,7 @@ export function weekdayModel(context: ChartContext, { days }: { days: Bucket[] }
       at: (place + 0.5) / 7,
       text: formatWeekday(weekday, 'weekdayShort', locale),
     })),
-    rules: measure === 'yes' ? { mayBeTight: false, top: 100 } : axisRulesFor(tracker),
+    rules: measure === 'yes' ? { mayOmitZero: false, top: 100 } : axisRulesFor(tracker),
     columns: [t('charts.views.weekday'), tracker.name, t('charts.days')],
     notes: [withUnit(context, tracker, t(`charts.rhythm.weekday.${measure}`)), ...leftOutNotes(context, days)],
   });

@@ -16,7 +16,7 @@ interface BarRow {
 export const ROW_HEIGHT = { least: 34, most: 48 } as const;
 const TEXT_ROW = 21;
 
-/** Bars from zero that lie under their names, so that a long name has room. A full track is `whole`. */
+/** Draws horizontal bars below their labels, so that long labels fit. `whole` is the value of a full bar. */
 export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], whole: number, area: Box): Drawing {
   const pitch = clamp(area.height / rows.length, ROW_HEIGHT.least, ROW_HEIGHT.most);
   const thickness = Math.round(pitch * 0.4) - 6;

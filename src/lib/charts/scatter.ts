@@ -3,7 +3,7 @@ import { scaleLinear } from 'd3-scale';
 import { groupBy } from '@/lib/collections';
 import { measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
-import { FEWEST_PAIRS, linkBetween, type Link } from '@/lib/stats/correlation';
+import { correlationOf, FEWEST_PAIRS, type Correlation } from '@/lib/stats/correlation';
 import type { Bucket } from '@/lib/stats/totals';
 
 import { axisWidth, drawAxis, uprightScale, valueAxis, type Axis } from './axis';
@@ -21,7 +21,7 @@ export interface ScatterData {
 const TITLE_ROW = 30;
 const DOT_RADIUS = { least: 2.5, single: 4.5, most: 13 };
 
-function linkInWords({ t, locale, view, trackers }: ChartContext, link: Link, count: number): string {
+function linkInWords({ t, locale, view, trackers }: ChartContext, link: Correlation, count: number): string {
   const names = { first: trackers[0].name, second: trackers[1].name };
   const days = t('charts.link.pairedDays', { count });
   if (link.strength === 'tooFew') return t('charts.link.tooFew', { days, fewest: FEWEST_PAIRS });
@@ -83,7 +83,7 @@ export function scatterModel(context: ChartContext, { pair }: ScatterData): Char
 
   const values = trackers.map((_, side) => days.map((both) => both[side].value!));
   const axes = trackers.map((tracker, side) => valueAxis(values[side], axisRulesFor(tracker), locale));
-  const link = linkBetween(values[0], values[1]);
+  const link = correlationOf(values[0], values[1]);
   const gist = linkInWords(context, link, days.length);
   const titles = trackers.map((tracker) => nameWithUnit(context, tracker));
   if (view === 'nextDay') titles[1] = t('charts.link.dayAfter', { name: titles[1] });

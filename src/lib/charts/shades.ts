@@ -28,7 +28,7 @@ export function colorApartFrom(color: string, wanted = color): string {
   return gapTo(NAMED_COLORS.orange) > gapTo(NAMED_COLORS.blue) ? NAMED_COLORS.orange : NAMED_COLORS.blue;
 }
 
-/** A logged colour can be the card's own, and then needs an edge to be seen. */
+/** Adds an outline if the colour is too close to the card's background to be seen. */
 export const solidPaint = (theme: Theme, fill: string): Paint =>
   colord(fill).contrast(theme.card) < LEAST_CONTRAST ? { fill, stroke: theme.fieldLine, strokeWidth: 1 } : { fill };
 
@@ -42,7 +42,7 @@ export const partialPaint = (theme: Theme, color: string): Paint => ({
 
 export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >= 4.5 ? ON_FILL : BLACK);
 
-/** Palest first. Each shade takes a like share of the values, so that one outlier doesn't wash out the rest. */
+/** Shades by quantile, palest first, so that one outlier doesn't wash out the rest. */
 function ramp(theme: Theme, color: string, values: readonly number[], steps: number): Shade[] {
   const byShare = scaleQuantile(values, [...Array(steps).keys()]);
   const isFew = new Set(values).size <= steps;
@@ -58,7 +58,7 @@ function ramp(theme: Theme, color: string, values: readonly number[], steps: num
   }));
 }
 
-/** Lowest first. They deepen away from zero, which has none, and values below it take another hue. */
+/** Shades in ascending order, deeper away from zero. Zero has no shade, and negative values use another hue. */
 export function shadesOf(theme: Theme, color: string, values: readonly number[]): Shade[] {
   const sorted = values.map(withoutNoise).sort((a, b) => a - b);
   const [below, above] = [sorted.filter((value) => value < 0).reverse(), sorted.filter((value) => value > 0)];

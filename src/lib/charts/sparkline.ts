@@ -14,7 +14,7 @@ import { across, bar, brokenLine, dot, joinMarks } from './shapes';
 
 const SMALLEST_DOT_PITCH = 8;
 const LINE_MARGIN = 3;
-/** A sparkline has no axis to say how tight it is, so its height spans at least this share of its values. */
+/** A sparkline has no axis, so it spans at least this fraction of its values to avoid exaggerating changes. */
 const LEAST_SPAN = 0.05;
 
 function dots(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], { width, height }: Size): Mark[] {

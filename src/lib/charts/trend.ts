@@ -41,7 +41,7 @@ export interface TrendData {
   compared: Bucket[];
 }
 
-/** The goal in each bucket. A total's goal adds up over whole days or months, but is never spread over fewer. */
+/** The goal for each bucket. A total's goal is multiplied for longer buckets, but never divided for shorter ones. */
 function goalsOver(tracker: Tracker, goal: Goal, { span, ranges }: Timeline): number[] | undefined {
   if (goal.per === span || measureOf(tracker) === 'average') return ranges.map(() => goal.value);
   if (goal.per === 'day') return ranges.map((range) => goal.value * daysIn(range));

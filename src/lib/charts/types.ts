@@ -15,7 +15,7 @@ export const CHART_ICONS = {
   map: 'map',
 } as const satisfies Record<ChartType, IconName>;
 
-/** The charts that a tracker can have, the one that suits it best first. A formula is logged in no place. */
+/** A tracker's chart types, best first. Calculated trackers have no locations, so they have no map. */
 export function chartTypesFor(tracker: Pick<Tracker, 'kind'>): ChartType[] {
   const best = kindOf(tracker).bestChart;
   return [best, ...CHART_TYPES.filter((type) => type !== best && (type !== 'map' || !hasFormula(tracker)))];

@@ -37,7 +37,7 @@ export function partialRemark({ t, calendar }: ChartContext, span: BucketSpan, r
   return span === 'week' && daysIn(range) < 7 ? t('charts.partOfWeek') : undefined;
 }
 
-/** What a gap is called. */
+/** The label for a bucket with no data. */
 export const blankOf = ({ t }: ChartContext, tracker: Tracker): string =>
   t(hasFormula(tracker) ? 'formulas.state.none' : 'charts.noEntry');
 
@@ -121,7 +121,7 @@ export function chartName(context: ChartContext): string {
   return t(`charts.spoken.${type}`, { name, other, period: describePeriod(context, calendar, period, shift) });
 }
 
-/** What a screen reader says of a chart: whose it is, its period, what it shows and its small print. */
+/** The chart's screen reader description: its name, period, summary and notes. */
 export const spokenSummary = (context: ChartContext, { gist, notes }: ChartModel): string =>
   `${[chartName(context), gist, ...notes.map(capitalised)].join('. ')}.`;
 

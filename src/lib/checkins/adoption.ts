@@ -8,7 +8,7 @@ import type { Message } from '@/lib/text/problem';
 import type { Blueprint, BlueprintTracker } from './blueprint';
 
 /** What the user changed about one of a blueprint's trackers. */
-export interface Wish {
+export interface TrackerOverride {
   leftOut?: boolean;
   reuse?: boolean;
   name?: string;
@@ -18,18 +18,18 @@ export interface Adoption {
   blueprint: Blueprint;
   /** Set for the Library, whose formulas are free and which reuses trackers unless told not to. */
   templateId?: string;
-  /** The check-in's. */
+  /** The check-in's name. */
   name?: string;
-  wishes?: ReadonlyMap<string, Wish>;
+  wishes?: ReadonlyMap<string, TrackerOverride>;
 }
 
 export interface PlannedTracker {
   tracker: BlueprintTracker;
   fate: 'create' | 'reuse' | 'leave';
   name: string;
-  /** The user's tracker of the same name, where it can stand in. */
+  /** An existing tracker with the same name that can be reused. */
   twin: Tracker | undefined;
-  /** The name of an input that was left out, which takes this formula with it. */
+  /** The name of an input that was left out, which leaves this formula out too. */
   lacks: string | undefined;
   problem: Message | undefined;
 }
@@ -63,7 +63,7 @@ export function planAdoption(catalog: Catalog, { blueprint, templateId, wishes }
     const inputIds = referencesOf(tracker.formula).map(({ trackerId }) => trackerId);
     const inputs = rows.filter((row) => inputIds.includes(row.tracker.id));
     const lacks = inputs.find(({ fate }) => fate === 'leave')?.name;
-    // The user's formula of that name would not read inputs that are made anew.
+    // Reuse a formula only if all its inputs are reused, since it wouldn't refer to newly created ones.
     const twin = inputs.every(({ fate }) => fate === 'reuse') ? twinOf(catalog, blueprint, tracker) : undefined;
     const fate = leftOut || lacks !== undefined ? 'leave' : reuse && twin ? 'reuse' : 'create';
     const row: PlannedTracker = { tracker, fate, twin, lacks, name: tracker.name, problem: undefined };

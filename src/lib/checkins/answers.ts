@@ -51,12 +51,12 @@ export function answerOf(
 }
 
 /** Whether the tracker's number comes from the form's own values alone. */
-export const restsOn = (catalog: Catalog, tracker: Tracker, onForm: readonly Tracker[]): boolean =>
+export const dependsOnlyOn = (catalog: Catalog, tracker: Tracker, onForm: readonly Tracker[]): boolean =>
   operandsOf(catalog, tracker).every((operand) => operand.use === 'value' && onForm.includes(operand.tracker));
 
 /** What the form knows beyond its answers. */
-export interface Background {
-  /** A source's number as it stands without this form. */
+export interface SavedInputs {
+  /** An operand's value from saved data, ignoring this form. */
   saved(operand: Operand): number | null;
   /** Each meter's reading before the form's time, by tracker id. */
   readingsBefore: ReadonlyMap<string, number | null>;
@@ -64,8 +64,8 @@ export interface Background {
   daysAgo: number;
 }
 
-/** A formula's source as it would be with these answers. A blank on the form gives nothing, never an older value. */
-export function valueWith(answers: readonly Answer[], background: Background, operand: Operand): number | null {
+/** An operand's value with these answers applied. A plain reference to a blank answer is null, not an older value. */
+export function valueWith(answers: readonly Answer[], background: SavedInputs, operand: Operand): number | null {
   const { tracker, use } = operand;
   const answer = answers.find((other) => other.tracker.id === tracker.id);
   const saved = background.saved(operand);

@@ -45,7 +45,7 @@ const blueprintUnit = v.object({
   symbol: maybe(oneLine),
 });
 
-// It drops every field that it doesn't name, so capture toggles, groups and flags never travel.
+// The schema strips unlisted fields, so capture toggles, groups and flags are never shared.
 const blueprintTracker = v.object({
   id: key,
   ...v.pick(v.object(trackerFields), SHARED_FIELDS).entries,
@@ -61,8 +61,8 @@ export const blueprintSchema = v.object({
 });
 
 /**
- * A check-in with all that it needs and no entries: what a shared file or a template holds. Its ids mean nothing
- * outside it. A formula's inputs, and the unit that another is sized in, come before what names them.
+ * A check-in with its trackers and units but no entries, as in a shared file or template. Its ids are local to it, and
+ * each tracker or unit comes before anything that refers to it.
  */
 export type Blueprint = v.InferOutput<typeof blueprintSchema>;
 export type BlueprintTracker = Blueprint['trackers'][number];
@@ -70,21 +70,23 @@ export type BlueprintInput = v.InferInput<typeof blueprintSchema>;
 
 type UnitMap = (unitId: string | null) => string | null;
 
-export const amountUnder = (unitFor: UnitMap, amount: Amount | null): { value: number; unitId: string | null } | null =>
-  amount && { value: amount.value, unitId: unitFor(amount.unitId) };
+export const mapAmountUnit = (
+  unitFor: UnitMap,
+  amount: Amount | null,
+): { value: number; unitId: string | null } | null => amount && { value: amount.value, unitId: unitFor(amount.unitId) };
 
-/** The tracker with other ids for its units. */
-export function trackerUnder(unitFor: UnitMap, tracker: BlueprintTracker): BlueprintTracker {
+/** A copy of the tracker with its unit ids mapped through `unitFor`. */
+export function mapTrackerUnits(unitFor: UnitMap, tracker: BlueprintTracker): BlueprintTracker {
   const { unitId, goal } = tracker;
   return {
     ...tracker,
     unitId: unitFor(unitId),
-    ...Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, amountUnder(unitFor, tracker[field])])),
-    goal: goal && { ...amountUnder(unitFor, goal)!, direction: goal.direction, per: goal.per },
+    ...Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, mapAmountUnit(unitFor, tracker[field])])),
+    goal: goal && { ...mapAmountUnit(unitFor, goal)!, direction: goal.direction, per: goal.per },
   };
 }
 
-/** Every unit that a tracker's settings and formula name. Null is a plain number. */
+/** The unit ids used by a tracker's settings and formula. Null means a plain number. */
 export const unitIdsOf = (tracker: BlueprintTracker): (string | null)[] =>
   [tracker, ...AMOUNT_FIELDS.map((field) => tracker[field]), ...referencesOf(tracker.formula)].map(
     (part) => part?.unitId ?? null,
@@ -114,7 +116,7 @@ export function catalogOf(blueprint: Pick<Blueprint, 'trackers' | 'units'>): Cat
   };
 }
 
-/** A formula that is broken, or that reads a connected tracker, stays behind. */
+/** A formula can't be shared if it is broken or reads a connected tracker. */
 export function isShareable(catalog: Catalog, tracker: Tracker): boolean {
   if (!hasFormula(tracker)) return true;
   const { fault, operands } = calculationOf(catalog, tracker);
@@ -130,7 +132,7 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
     const unit = catalog.records.unit.get(unitId ?? '');
     if (!unit || keys.has(unit.id)) return keys.get(unitId ?? '') ?? unitId;
     const id = newKey(unit.id, 'unit');
-    units.push(v.parse(blueprintUnit, { ...unit, id, size: amountUnder(addUnit, unit.size) }));
+    units.push(v.parse(blueprintUnit, { ...unit, id, size: mapAmountUnit(addUnit, unit.size) }));
     return id;
   };
 
@@ -149,7 +151,7 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
     const options = offeredOptions(tracker).map(({ label }) => label);
     const id = newKey(tracker.id, 'tracker');
     trackers.push(
-      trackerUnder(addUnit, v.parse(blueprintTracker, { ...tracker, id, options, formula: formula || null })),
+      mapTrackerUnits(addUnit, v.parse(blueprintTracker, { ...tracker, id, options, formula: formula || null })),
     );
     return id;
   };

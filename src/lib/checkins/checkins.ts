@@ -28,7 +28,7 @@ export const deletedCheckins = (catalog: Catalog): Checkin[] =>
     .filter(({ deletedAt }) => deletedAt !== null)
     .sort((a, b) => b.deletedAt! - a.deletedAt!);
 
-/** In order, merges followed. A tracker that is deleted or not here yet keeps its place, out of sight. */
+/** The check-in's trackers in order, following merges. Deleted and not yet synced trackers are skipped. */
 export function trackersOf(catalog: Catalog, { trackerIds }: Pick<Checkin, 'trackerIds'>): Tracker[] {
   return livingTrackers(catalog, trackerIds).filter((tracker) => !isLocalOnly(tracker));
 }

@@ -4,7 +4,7 @@ export function movedTo<Item>(list: readonly Item[], item: Item, index: number):
   return [...others.slice(0, index), item, ...others.slice(index)];
 }
 
-/** The list with some of its items in a new order. They trade places, and the others stay where they are. */
+/** Reorders the items in `part` among their own positions, and leaves the other items where they are. */
 export function withOrder<Item>(list: readonly Item[], part: readonly Item[]): Item[] {
   const waiting = part.filter((item) => list.includes(item));
   return list.map((item) => (part.includes(item) ? waiting.shift()! : item));

@@ -7,7 +7,7 @@ import type { ShownCard } from './cards';
 interface CardChart {
   type: ChartType;
   period: Period;
-  /** A card's heatmap has room for a year, so that is what its heading and total speak of. */
+  /** The range was cut to a year, which is the most that a card's heatmap can show. */
   isCut: boolean;
   range: DayRange;
 }

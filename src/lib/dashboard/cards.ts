@@ -8,7 +8,7 @@ import { PERIODS, type Span } from '@/lib/time/periods';
 
 export type CardDraft = NewFields<'card'>;
 
-/** The sizes that each variant can have, its usual one first, and the periods that it can be held to. */
+/** Each variant's allowed sizes, default first, and the fixed periods that it can be set to. */
 export const VARIANT_OPTIONS = {
   hero: { sizes: ['medium', 'large'], periods: [] },
   summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },
@@ -25,7 +25,7 @@ export type CardVariant = keyof typeof VARIANT_OPTIONS;
 export interface ShownCard {
   id: string;
   variant: CardVariant;
-  /** Empty where it is of all trackers together. */
+  /** An empty list means all trackers. */
   trackers: Tracker[];
   checkin: Checkin | undefined;
   chartType: ChartType | null;
@@ -47,8 +47,8 @@ function chartTypeOf({ chartType }: CardDraft, trackers: readonly Tracker[]): Ch
 }
 
 /**
- * A card follows merges. Without a tracker to show (deleted, hidden or not synced yet) it gives null and waits, and a
- * comparison that is left with one becomes that tracker's own chart.
+ * Resolves a card's trackers, following merges. Returns null if they are all deleted, hidden or not synced yet. A
+ * comparison with only one tracker left becomes that tracker's chart.
  */
 export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidden: boolean): ShownCard | null {
   const trackers = livingTrackers(catalog, card.trackerIds).filter(({ hidden }) => showHidden || !hidden);

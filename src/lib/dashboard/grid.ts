@@ -38,7 +38,7 @@ export function intoRows<Card extends { size: CardSize }>(cards: readonly Card[]
     if (row && taken(row) + cell.span <= columns) row.push(cell);
     else rows.push([cell]);
   }
-  // A last row that is mostly empty is the end of the page, and one number across a whole monitor would look absurd.
+  // Don't stretch a mostly empty last row, or one small card could span the whole monitor.
   for (const row of rows) if (row !== rows.at(-1) || taken(row) * 2 >= columns) widen(row, columns);
   return rows;
 }

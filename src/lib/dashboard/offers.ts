@@ -34,7 +34,7 @@ export function cardsFor(tracker: Tracker, versus: Tracker | undefined): CardDra
 
 const importance = ({ pinned, goal }: Tracker): number => Number(pinned) + Number(goal !== null);
 
-/** A good first dashboard: the logging streak, then a glance at and a chart of the leading trackers. */
+/** A starter dashboard: the logging streak, then a small card and a chart for each of the top two trackers. */
 export function suggestedCards(trackers: readonly Tracker[]): CardDraft[] {
   const leading = [...trackers].sort((a, b) => importance(b) - importance(a)).slice(0, 2);
   const isHabit = (tracker: Tracker): boolean => kindOf(tracker).bestChart === 'streak';

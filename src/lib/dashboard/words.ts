@@ -50,7 +50,7 @@ export function describeLack(t: Translate, span: Span, { totals }: Bucket): stri
   return t(span === 'all' ? 'trackers.noEntries' : 'charts.empty.period.title');
 }
 
-/** What a chart comes to: "196" and "cups total", or "73.1" and "kg average". */
+/** A chart's overall figure: "196" and "cups total", or "73.1" and "kg average". */
 export function measuredParts(format: FormatContext, tracker: Tracker, value: number): ValueParts {
   const { figure, unit } = aggregateParts(format, tracker, value);
   const measure = measureOf(tracker);

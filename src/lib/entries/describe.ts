@@ -20,7 +20,7 @@ export const numberParts: Kind['numberParts'] = (format, tracker, value, precisi
 
 type LoggedValue = EntryValue & Pick<Entry, 'trackerId' | 'writtenAt'>;
 
-/** A value that is not an entry yet. It comes after every relabel, so its unit means what it says. */
+/** Wraps a value that isn't saved yet. An infinite `writtenAt` keeps any relabel from applying to it. */
 export const unsaved = (tracker: Tracker, value: EntryValue): LoggedValue => ({
   ...value,
   trackerId: tracker.id,

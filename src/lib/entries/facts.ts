@@ -6,7 +6,7 @@ import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import { averageOf, sumOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
-import { inertText } from '@/lib/text/spreadsheet';
+import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 import { wallTime, type Day } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
 import { formatDayNear } from '@/lib/time/format';
@@ -98,6 +98,12 @@ export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry
   const value =
     typeof exported === 'number'
       ? editableNumber(inTrackerUnit ?? exported, locale)
-      : inertText(describeEntry(format, tracker, entry));
-  return [date, time.slice(0, 5), value, unit ? inertText(unitLabel(unit, locale)) : '', inertText(entry.note ?? '')];
+      : escapeSpreadsheetText(describeEntry(format, tracker, entry));
+  return [
+    date,
+    time.slice(0, 5),
+    value,
+    unit ? escapeSpreadsheetText(unitLabel(unit, locale)) : '',
+    escapeSpreadsheetText(entry.note ?? ''),
+  ];
 }

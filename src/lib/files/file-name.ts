@@ -1,4 +1,4 @@
-// Refused by some file system, misread in a file address, or able to make a name read backwards.
+// Characters that some file systems reject, that break file URIs, or that reverse the text direction.
 const UNSAFE = /[\u0000-\u001f\u007f-\u009f<>:"/\\|?*#%\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const RESERVED_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 // At four bytes a character, this leaves room for an extension within the usual 255 bytes.

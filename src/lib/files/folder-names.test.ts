@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { homeWithin } from './folder-names';
+import { syncSubfolderOf } from './folder-names';
 
 test.each([
   ['Sync', [], null],
@@ -11,5 +11,5 @@ test.each([
   ['Dropbox', ['notchbook/'], 'notchbook'],
 ])('picking %s, which holds %j, syncs through the subfolder %s', (picked, names, home) => {
   const children = names.map((name) => ({ name: name.replace('/', ''), isFolder: name.endsWith('/') }));
-  expect(homeWithin(picked, children)).toBe(home);
+  expect(syncSubfolderOf(picked, children)).toBe(home);
 });

@@ -17,18 +17,21 @@ export const isNamedAsRecords = (name: string): boolean => name.includes(RECORDS
 
 export const mediaHashIn = (name: string): string | undefined => MEDIA_NAME.exec(name)?.[1];
 
-/** The device that gave a file this very name. A renamed copy has none. */
-export const writerIn = (name: string): string | undefined =>
+/** The id of the device that wrote a file, taken from its name. Undefined for a renamed copy. */
+export const deviceIdInFileName = (name: string): string | undefined =>
   /^\w+-(\w+)-[0-9a-f]{16}\.nb(sync|media)$/.exec(name)?.[1];
 
 /** Backups, and what systems and drive clients keep for themselves: never read, reported or removed. */
-export const isLeftAlone = (name: string): boolean => BACKUP_NAME.test(name) || SYSTEM_NAME.test(name);
+export const isIgnoredFile = (name: string): boolean => BACKUP_NAME.test(name) || SYSTEM_NAME.test(name);
 
 /** The subfolder of a picked folder to sync through, which may have to be made, or null for the folder itself. */
-export function homeWithin(picked: string, children: readonly { name: string; isFolder: boolean }[]): string | null {
+export function syncSubfolderOf(
+  picked: string,
+  children: readonly { name: string; isFolder: boolean }[],
+): string | null {
   const isHome = (name: string): boolean => name.toLowerCase() === HOME_FOLDER.toLowerCase();
   const home = children.find(({ name, isFolder }) => isFolder && isHome(name));
   if (home) return home.name;
   const inUse = children.some(({ name }) => isNamedAsRecords(name) || mediaHashIn(name));
-  return inUse || isHome(picked) || children.every(({ name }) => isLeftAlone(name)) ? null : HOME_FOLDER;
+  return inUse || isHome(picked) || children.every(({ name }) => isIgnoredFile(name)) ? null : HOME_FOLDER;
 }

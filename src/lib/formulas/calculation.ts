@@ -16,7 +16,7 @@ export interface Operand {
 
 export const operandKey = ({ tracker, use }: Operand): string => `${use} ${tracker.id}`;
 
-/** A source's number in its tracker's own unit, or in days. Null where it has none. */
+/** An operand's value in its tracker's unit or in days, or null if it has none. */
 type ValueOf = (operand: Operand) => number | null;
 
 /** A number, or the reason that there is none. */
@@ -25,9 +25,9 @@ export type Result = number | Message;
 export const resultNumber = (result: Result): number | null => (typeof result === 'number' ? result : null);
 
 export interface Calculation {
-  /** Each once. None where there is a fault. */
+  /** The distinct operands. Empty if there is a fault. */
   operands: Operand[];
-  /** Set where nothing that is logged could give a result. */
+  /** Set if the formula is broken, so that no entries could give it a result. */
   fault: Message | undefined;
   run(valueOf: ValueOf): Result;
 }
@@ -35,7 +35,7 @@ export interface Calculation {
 /** From here on, numbers are written with an exponent. */
 const TOO_LARGE = 1e21;
 
-// Noise left by terms that cancel would be shown, or divided by.
+// Removes the float error left when terms cancel, which would otherwise be shown or used as a divisor.
 const add = (a: number, b: number): number =>
   a * b < 0 ? withoutCancellation(a + b, Math.max(Math.abs(a), Math.abs(b))) : a + b;
 
@@ -51,11 +51,11 @@ function bounded(result: Result): Result {
   return Math.abs(result) < TOO_LARGE ? result + 0 : { key: 'formulas.reason.tooLarge' };
 }
 
-/** What a use is called. For a number, a yes is a value above zero. */
-export const wordedUse = ({ tracker, use }: Operand): Use | 'daysSinceAboveZero' =>
+/** The use to show in text. For a number tracker, "yes" is described as "above zero". */
+export const displayedUse = ({ tracker, use }: Operand): Use | 'daysSinceAboveZero' =>
   use === 'daysSinceYes' && measureOf(tracker) !== 'yes' ? 'daysSinceAboveZero' : use;
 
-function lackOf({ tracker, use }: Operand): Message {
+function missingValueReason({ tracker, use }: Operand): Message {
   const ofValue = tracker.meter ? 'noRise' : 'noValue';
   const lacks = {
     value: ofValue,
@@ -64,14 +64,14 @@ function lackOf({ tracker, use }: Operand): Message {
     daysSinceYes: 'noYes',
     daysSinceAboveZero: 'noneAboveZero',
   } as const;
-  const lack = lacks[wordedUse({ tracker, use })];
+  const lack = lacks[displayedUse({ tracker, use })];
   return { key: `formulas.reason.${lack}`, params: { name: tracker.name } };
 }
 
-/** Works out one number from those of the steps before it. */
+/** Computes one number from the results of earlier instructions. */
 type Instruction = (valueOf: ValueOf, earlier: readonly Result[]) => Result;
 
-/** Lays a formula and those under it out as steps, so that each is worked out once however often it is named. */
+/** Compiles a formula and its nested formulas to instructions, so that each is evaluated only once. */
 class Plan {
   readonly instructions: Instruction[] = [];
   readonly operands: Operand[] = [];
@@ -80,7 +80,7 @@ class Plan {
 
   constructor(private readonly catalog: Catalog) {}
 
-  /** `plain` is what a bare `[name]` takes: inside `latest(…)`, it too is carried forward. */
+  /** `plain` is the use given to a bare `[name]`, so that `latest(…)` also applies inside a nested formula. */
   formula(tracker: Calculated, plain: Use): Instruction {
     const fault = (this.fault ??= formulaProblem(this.catalog, tracker));
     return fault ? () => fault : this.branch(treeOf(tracker.formula)!, plain);
@@ -119,7 +119,7 @@ class Plan {
   private instructionFor(operand: Operand): Instruction {
     if (hasFormula(operand.tracker)) return this.formula(operand.tracker, operand.use);
     this.operands.push(operand);
-    const lack = lackOf(operand);
+    const lack = missingValueReason(operand);
     return (valueOf) => valueOf(operand) ?? lack;
   }
 }
@@ -140,7 +140,7 @@ export function calculationOf(catalog: Catalog, tracker: Calculated): Calculatio
   };
 }
 
-/** Where a tracker's numbers come from: its own entries, or a formula's sources. */
+/** A formula's operands or, for any other tracker, the tracker itself. */
 export const operandsOf = (catalog: Catalog, tracker: Tracker): Operand[] =>
   hasFormula(tracker) ? calculationOf(catalog, tracker).operands : [{ tracker, use: 'value' }];
 
@@ -150,5 +150,5 @@ export const readsEntriesOf = (catalog: Catalog, reader: Tracker, trackerIds: Re
   operandsOf(catalog, reader).some(({ tracker }) => tracker.memberIds.some((id) => trackerIds.has(id)));
 
 /** Whether a tracker's numbers change with no entry being logged. */
-export const movesWithTime = (catalog: Catalog, tracker: Tracker): boolean =>
+export const isTimeDependent = (catalog: Catalog, tracker: Tracker): boolean =>
   operandsOf(catalog, tracker).some(({ use }) => countsDays(use));

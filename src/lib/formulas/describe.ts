@@ -6,12 +6,12 @@ import { describeWhen } from '@/lib/time/describe';
 import type { Calendar } from '@/lib/time/periods';
 import { amountParts, unitLabel, type ValueParts } from '@/lib/units/format';
 
-import { wordedUse } from './calculation';
+import { displayedUse } from './calculation';
 import type { Headline, InputReading } from './headline';
 import { unitReadBy } from './references';
 import { countsDays, inputsIn, treeOf } from './tree';
 
-/** Whether logging more cannot help. */
+/** Whether the formula itself is broken, as opposed to lacking data. */
 export const isFault = ({ key }: Message): boolean => key.startsWith('formulas.problem.');
 
 /** When a result is from, or in a few words why there is none. It names no input, since one may be hidden. */
@@ -36,7 +36,7 @@ export function describeInput(
     return { name, value: NO_NUMBER, when: t(tracker ? 'formulas.deletedInput' : 'formulas.notHere') };
 
   const logged = moment && describeWhen(format, moment, calendar);
-  const worded = wordedUse({ tracker, use });
+  const worded = displayedUse({ tracker, use });
   const when =
     worded === 'value' || worded === 'latest'
       ? (logged ?? t(hasFormula(tracker) ? 'formulas.state.none' : 'trackers.noEntries'))

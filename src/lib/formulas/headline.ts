@@ -6,16 +6,16 @@ import { unitReadBy, type Calculated } from './references';
 import { storeTokens } from './stored';
 import { countsDays, inputsIn, treeOf, type Input, type Use } from './tree';
 
-/** The entry that a source goes by, with what it counts for in its tracker's unit. */
-export interface Sighting extends Moment {
+/** An operand's latest entry: its time, and its amount in the tracker's unit. */
+export interface LastEntry extends Moment {
   amount: number | null;
 }
 
 /** Completed spans of 24 hours. */
 export const daysSince = (at: number, now: number): number => Math.max(0, Math.floor((now - at) / DAY));
 
-/** A source's number at an instant. */
-export function valueAt(instant: number, use: Use, last: Sighting | null): number | null {
+/** An operand's value at an instant. */
+export function valueAt(instant: number, use: Use, last: LastEntry | null): number | null {
   if (!last) return null;
   return countsDays(use) ? daysSince(last.at, instant) : last.amount;
 }
@@ -41,7 +41,7 @@ const formulaOf = ({ reference, use }: Input): string => {
   return use === 'value' ? named : `${use} ( ${named} )`;
 };
 
-/** One input as a formula of its own, which has a value even where another input spoils the whole. */
+/** One input wrapped as its own formula, so that it has a value even if the whole formula has none. */
 interface Term {
   input: Omit<InputReading, 'value' | 'moment'>;
   formula: string;
@@ -60,7 +60,7 @@ export function termsOf(catalog: Catalog, tracker: Calculated): Term[] {
 export function headlineOf(
   catalog: Catalog,
   tracker: Calculated,
-  lastOf: (operand: Operand) => Sighting | null,
+  lastOf: (operand: Operand) => LastEntry | null,
   now: number,
 ): Headline {
   const valueOf = (operand: Operand): number | null => valueAt(now, operand.use, lastOf(operand));

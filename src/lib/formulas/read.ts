@@ -9,7 +9,7 @@ import { inputProblem } from './rules';
 import { functionNamed, nameIn, piecesOf, signNamed, type Piece, type Stretch } from './scan';
 import { MOST_TOKENS, referencesOf, storeTokens, type Reference, type Token } from './stored';
 import { bracketed, type FormulaContext } from './text';
-import { inputsIn, parseTokens, Slip } from './tree';
+import { FormulaSyntaxError, inputsIn, parseTokens } from './tree';
 
 export type FormulaReading =
   { formula: string; problem?: undefined; at?: undefined } | { formula: null; problem: Message; at?: Stretch };
@@ -68,7 +68,7 @@ function referenceFinder(catalog: Catalog, owner: Calculated): Lexicon['referenc
   };
 }
 
-/** Reads what was typed for `owner`, whose formula is the one it had before. A refusal says where the fault is. */
+/** Parses typed text, and locates any error in it. `owner` still holds its previous formula. */
 export function readFormula(typed: string, { catalog, locale }: FormulaContext, owner: Calculated): FormulaReading {
   const pieces = piecesOf(typed);
   const refused = (problem: Message, place: number): FormulaReading => {
@@ -91,7 +91,7 @@ export function readFormula(typed: string, { catalog, locale }: FormulaContext, 
   }
 
   const tree = parseTokens(tokens);
-  if (tree instanceof Slip)
+  if (tree instanceof FormulaSyntaxError)
     return refused({ key: `formulas.problem.${tree.kind}`, params: { text: pieces[tree.place].text } }, tree.place);
   for (const input of inputsIn(tree)) {
     const path = cycleThrough(catalog, { ...owner, formula: storeTokens([tokens[input.place]]) });

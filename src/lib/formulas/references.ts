@@ -28,7 +28,7 @@ export const inputsOf = (catalog: Catalog, formula: string | null): Tracker[] =>
 /** The shortest way from a formula back to itself, as "A → B → A". */
 export function cycleThrough(catalog: Catalog, start: Calculated): string | undefined {
   const paths = new Map<Calculated, string>([[start, start.name]]);
-  // A map visits what is added while it is walked.
+  // This is a breadth-first search, since iterating a Map also visits entries added during the loop.
   for (const [{ formula }, path] of paths) {
     for (const input of inputsOf(catalog, formula)) {
       if (input.id === start.id) return `${path} → ${start.name}`;

@@ -19,7 +19,7 @@ export function inputProblem(
   return countsDays(use) && hasFormula(tracker) ? { key: 'formulas.problem.noDays', params } : undefined;
 }
 
-/** What keeps a formula from being saved, or one that sync or a deletion has broken from giving a result. */
+/** Why a formula can't be saved or evaluated. Sync or a deletion can break one that was valid. */
 export function formulaProblem(catalog: Catalog, tracker: Calculated): Message | undefined {
   if (!tracker.formula) return { key: 'formulas.problem.missing' };
   const tree = treeOf(tracker.formula);

@@ -30,7 +30,7 @@ function powersOf(catalog: Catalog, tree: Tree): Powers | null {
   return new Map([...left].filter(([, power]) => power !== 0));
 }
 
-/** A bare factor often changes the unit, as in minutes ÷ 60, and only its writer knows to what. */
+/** Whether the formula multiplies or divides by a constant. As in minutes ÷ 60, that makes its unit unknown. */
 function isScaled(tree: Tree): boolean {
   if (tree.type !== 'operation') return false;
   const sides = [tree.left, tree.right];
@@ -38,7 +38,7 @@ function isScaled(tree: Tree): boolean {
   return sides.some((side) => (multiplies && inputsIn(side).length === 0) || isScaled(side));
 }
 
-/** The unit that a formula's result comes out in, such as "$/gal", where its inputs tell. */
+/** Infers the result's unit, such as "$/gal", from the formula's inputs if possible. */
 export function suggestFormulaUnit({ catalog, locale }: FormulaContext, formula: string | null): UnitChoice {
   const tree = treeOf(formula);
   const powers = tree && powersOf(catalog, tree);

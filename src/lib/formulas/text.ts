@@ -45,6 +45,6 @@ export function formulaText(context: FormulaContext, formula: string | null, nam
     .join('');
 }
 
-/** The same for reading only, where a right-to-left name cannot change places with a number. */
+/** `formulaText` for display. Names are bidi-isolated so that right-to-left ones don't reorder the formula. */
 export const describeFormula = (context: FormulaContext, formula: string | null): string =>
   formulaText(context, formula, (name) => bracketed(isolated(name)));

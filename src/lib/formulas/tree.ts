@@ -21,8 +21,8 @@ export interface Input {
 export type Tree =
   Input | { type: 'number'; value: number } | { type: 'operation'; operator: Operator; left: Tree; right: Tree };
 
-/** A mistake of grammar, at the token of index `place`. */
-export class Slip extends Error {
+/** A syntax error, with the index of the token that caused it. */
+export class FormulaSyntaxError extends Error {
   constructor(
     readonly kind: 'valueMissing' | 'operatorMissing' | 'unclosed' | 'unopened' | 'needsTracker',
     readonly place: number,
@@ -49,9 +49,9 @@ function callTree({ callee, arguments: given }: jsep.CallExpression, tokens: rea
   const place = firstPlace(callee);
   const token = tokens[place];
   if (token.type !== 'function' || callee.type !== 'Identifier')
-    throw new Slip('operatorMissing', firstPlace(given[0] ?? callee));
+    throw new FormulaSyntaxError('operatorMissing', firstPlace(given[0] ?? callee));
   const input = given.length === 1 ? grown(given[0], tokens) : null;
-  if (input?.type !== 'input' || input.use !== 'value') throw new Slip('needsTracker', place);
+  if (input?.type !== 'input' || input.use !== 'value') throw new FormulaSyntaxError('needsTracker', place);
   return { ...input, use: token.name };
 }
 
@@ -63,7 +63,7 @@ function grown(expression: jsep.Expression, tokens: readonly Token[]): Tree {
       const token = tokens[place];
       if (token.type === 'number') return { type: 'number', value: token.value };
       if (token.type === 'reference') return { type: 'input', reference: token.reference, use: 'value', place };
-      throw new Slip('needsTracker', place);
+      throw new FormulaSyntaxError('needsTracker', place);
     }
     case 'UnaryExpression': {
       const right = grown(node.argument, tokens);
@@ -79,37 +79,39 @@ function grown(expression: jsep.Expression, tokens: readonly Token[]): Tree {
     default: {
       const [, second] =
         node.type === 'Compound' ? node.body : node.type === 'SequenceExpression' ? node.expressions : [];
-      throw second ? new Slip('operatorMissing', firstPlace(second)) : new Slip('valueMissing', 0);
+      throw second
+        ? new FormulaSyntaxError('operatorMissing', firstPlace(second))
+        : new FormulaSyntaxError('valueMissing', 0);
     }
   }
 }
 
 /** jsep reports where the text ends, but the user needs the parenthesis that lacks its partner. */
-function unpaired(tokens: readonly Token[]): Slip | undefined {
+function unpaired(tokens: readonly Token[]): FormulaSyntaxError | undefined {
   const open: number[] = [];
   for (const [place, token] of tokens.entries()) {
     if (token.type !== 'sign') continue;
     if (token.sign === '(') open.push(place);
-    if (token.sign === ')' && open.pop() === undefined) return new Slip('unopened', place);
+    if (token.sign === ')' && open.pop() === undefined) return new FormulaSyntaxError('unopened', place);
   }
-  return open.length > 0 ? new Slip('unclosed', open[open.length - 1]) : undefined;
+  return open.length > 0 ? new FormulaSyntaxError('unclosed', open[open.length - 1]) : undefined;
 }
 
-export function parseTokens(tokens: readonly Token[]): Tree | Slip {
+export function parseTokens(tokens: readonly Token[]): Tree | FormulaSyntaxError {
   try {
     return unpaired(tokens) ?? grown(jsep(tokens.map(masked).join('')), tokens);
   } catch (error) {
-    if (error instanceof Slip) return error;
+    if (error instanceof FormulaSyntaxError) return error;
     // jsep stops where a value should be, which is just past the sign that wants one.
     const { index = 0 } = error as { index?: number };
-    return new Slip('valueMissing', Math.max(0, Math.floor(index / WIDTH) - 1));
+    return new FormulaSyntaxError('valueMissing', Math.max(0, Math.floor(index / WIDTH) - 1));
   }
 }
 
 /** Null where a stored formula cannot be read. */
 export function treeOf(formula: string | null): Tree | null {
   const tree = parseTokens(storedTokens(formula));
-  return tree instanceof Slip ? null : tree;
+  return tree instanceof FormulaSyntaxError ? null : tree;
 }
 
 /** From left to right. */

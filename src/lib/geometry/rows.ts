@@ -21,7 +21,7 @@ export interface RowGeometry {
   indexAt(y: number): number;
 }
 
-/** The last position below `length` that passes a test which holds up to some point and no further. */
+/** Binary search for the last position below `length` that passes. All passing positions must come first. */
 function lastPassing(length: number, passes: (position: number) => boolean): number {
   let [low, high] = [0, length - 1];
   while (low < high) {

@@ -16,7 +16,7 @@ interface Shared {
 }
 
 interface LinkPlan {
-  /** What to log without asking. Only a link with the secret, a tracker and a value that it takes has one. */
+  /** The entry to log without asking. Set only if the link has the secret, a tracker and a valid value. */
   entry?: EntryValue & Shared & { trackerId: string };
   /** What Quick Log opens with otherwise. */
   prefill: Shared & { trackerId?: string; input?: string };
@@ -75,7 +75,7 @@ export function planLogLink(query: string, secret: string | null, format: Format
   if (refusal) return { prefill, problem: refusal };
   if (!fields.has('secret')) return { prefill };
   if (secret === null || field('secret') !== secret) return { prefill, problem: { key: 'incoming.problem.secret' } };
-  // An empty value is a script's variable that wasn't filled, and not a wish for the default.
+  // An empty `value` is probably an unset script variable, so don't log the default.
   if (!value || (given === null && fields.has('value'))) return { prefill };
   const problem = textProblem(field('note'));
   return problem ? { prefill, problem } : { prefill, entry: { ...value, ...aimed } };

@@ -7,7 +7,7 @@ export type Words = readonly [english: string, spanish: string];
 interface Settings extends Partial<Pick<Fields<'tracker'>, 'aggregation' | 'captureStyle' | 'meter' | 'decimals'>> {
   /** Unit names, and measures such as "distance" that the region decides. The first leads. */
   units?: string;
-  /** A preset whose name has a slash, which in `units` would part English from Spanish. */
+  /** For a preset whose name has a slash, since a slash in `units` separates English from Spanish. */
   unitId?: string;
   /** For a tracker that has one unit or none. */
   range?: [min: number, max: number];

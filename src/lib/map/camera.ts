@@ -29,7 +29,7 @@ const RADIANS = Math.PI / 180;
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** The side of the whole world, in points. */
+/** The width and height of the whole world map, in points. */
 export const worldSize = (zoom: number): number => WORLD_AT_ZOOM_0 * 2 ** zoom;
 const zoomFor = (size: number): number => Math.log2(size / WORLD_AT_ZOOM_0);
 
@@ -72,7 +72,6 @@ function keptOnWorld(view: Viewport): Viewport {
   return { ...view, zoom, x: kept(view.x, view.width), y: kept(view.y, view.height) };
 }
 
-/** The map dragged by `shift` points. */
 export function panned(view: Viewport, shift: Point): Viewport {
   const size = worldSize(view.zoom);
   return keptOnWorld({ ...view, x: view.x - shift.x / size, y: view.y - shift.y / size });
@@ -112,7 +111,7 @@ export function fitted(places: readonly Coordinates[], { width, height }: Size):
 
 const EQUATOR_METERS = 40_075_017;
 
-/** The ground that the world's whole width stands for, at the latitude of `point`. */
+/** The Earth's circumference at the latitude of `point`. */
 export const metersAcrossWorld = (point: Point): number =>
   EQUATOR_METERS * Math.cos(toCoordinates(point).lat * RADIANS);
 

@@ -20,7 +20,7 @@ export interface Disc extends Point {
 const LETTER_WIDTH = 6.6;
 const LINE_HEIGHT = 16;
 const LABEL_GAP = { x: 44, y: 52 };
-// Far out, this keeps the names to the great cities, where every islet's town would otherwise find room.
+// Limits labels to major cities when zoomed out. Otherwise every remote island town would get one.
 const MOST_CONSIDERED = 300;
 
 /** The largest cities in view whose names, centred on them and magnified by `growth`, clear each other and the discs. */
@@ -44,7 +44,7 @@ export function cityLabels(cities: readonly City[], view: Viewport, discs: reado
     if (city.x < from.x || city.x > to.x || city.y < from.y || city.y > to.y) continue;
     if (++considered > MOST_CONSIDERED) break;
     const label = { name: city.name, ...toScreen(view, city) };
-    // The city under a marker is the one most worth naming, so its name steps out on its own side.
+    // A city under a marker is the most useful one to label, so move its name just above or below the marker.
     const cover = discs.find((disc) => covers(disc, label));
     if (cover) label.y = cover.y + (label.y < cover.y ? -1 : 1) * (cover.radius + lineHeight - 2);
     if (hasRoom(label)) labels.push(label);

@@ -63,10 +63,10 @@ describe('markers', () => {
     const index = indexSpots(Supercluster, [spot(MADRID, 3, 10), spot(SEVILLE, 2, 20)]);
     const [cluster] = markersInView(index, viewOf(MADRID, 2));
     expect(cluster).toMatchObject({ entries: 5, lastDay: 20 });
-    const apart = markersInView(index, viewOf(MADRID, cluster.partsAt));
+    const apart = markersInView(index, viewOf(MADRID, cluster.expansionZoom));
     expect(apart).toMatchObject([
-      { entries: 3, partsAt: null },
-      { entries: 2, partsAt: null },
+      { entries: 3, expansionZoom: null },
+      { entries: 2, expansionZoom: null },
     ]);
     expect(markerAt(apart, { x: 330, y: 195 })).toBe(apart[0]);
     expect(markerAt(apart, { x: 20, y: 20 })).toBeUndefined();
@@ -74,7 +74,7 @@ describe('markers', () => {
 
   test('spots a few steps apart never come apart, so a tap tells of them', () => {
     const index = indexSpots(Supercluster, [spot(MADRID), spot({ ...MADRID, lat: MADRID.lat + 0.0001 })]);
-    expect(markersInView(index, viewOf(MADRID, 12))).toMatchObject([{ entries: 2, partsAt: null }]);
+    expect(markersInView(index, viewOf(MADRID, 12))).toMatchObject([{ entries: 2, expansionZoom: null }]);
   });
 });
 

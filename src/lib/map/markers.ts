@@ -25,14 +25,14 @@ export type Spot = Coordinates & Tally;
 export interface Marker extends Spot, Disc {
   key: string;
   /** The zoom at which it comes apart, or null where it never does. */
-  partsAt: number | null;
+  expansionZoom: number | null;
 }
 
 /** A tally with the bounds of its spots, in degrees. */
-type Gathered = Tally & Record<'west' | 'south' | 'east' | 'north', number>;
+type ClusterTotals = Tally & Record<'west' | 'south' | 'east' | 'north', number>;
 
 /** The clusters of a whole zoom level that lie within west, south, east and north. */
-export type SpotIndex = (level: number, bounds: [number, number, number, number]) => (Spot & Gathered)[];
+export type SpotIndex = (level: number, bounds: [number, number, number, number]) => (Spot & ClusterTotals)[];
 
 const CLUSTER_REACH = 50;
 
@@ -43,7 +43,7 @@ function addTally(sum: Tally, more: Tally): void {
 
 const byEntries = (a: Tally, b: Tally): number => b.entries - a.entries;
 
-function gather(sum: Gathered, more: Gathered): void {
+function gather(sum: ClusterTotals, more: ClusterTotals): void {
   addTally(sum, more);
   sum.west = Math.min(sum.west, more.west);
   sum.south = Math.min(sum.south, more.south);
@@ -51,10 +51,10 @@ function gather(sum: Gathered, more: Gathered): void {
   sum.north = Math.max(sum.north, more.north);
 }
 
-/** A level is clustered when it is first asked for. All at once would take ten times as long as the one that shows. */
+/** Clusters each zoom level lazily, since clustering them all would take about ten times as long. */
 export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): SpotIndex {
-  const levels: Supercluster<Spot, Gathered>[] = [];
-  const alone = ({ lat, lon, entries, lastDay }: Spot): Gathered => ({
+  const levels: Supercluster<Spot, ClusterTotals>[] = [];
+  const alone = ({ lat, lon, entries, lastDay }: Spot): ClusterTotals => ({
     entries,
     lastDay,
     west: lon,
@@ -84,19 +84,19 @@ export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): 
   };
 }
 
-/** The first level at which a cluster is wider than one can be. Null where it stays whole at the closest. */
-function partingLevel({ west, south, east, north }: Gathered, level: number): number | null {
+/** The zoom level at which a cluster splits, or null if it stays whole at maximum zoom. */
+function expansionZoomOf({ west, south, east, north }: ClusterTotals, level: number): number | null {
   const [from, to] = [toWorld({ lon: west, lat: north }), toWorld({ lon: east, lat: south })];
   const reaches = (Math.max(to.x - from.x, to.y - from.y) * worldSize(0)) / CLUSTER_REACH;
   const outOfReach = Math.floor(-Math.log2(reaches)) + 1;
   return outOfReach > MOST_ZOOM || level === MOST_ZOOM ? null : Math.min(outOfReach + 1, MOST_ZOOM);
 }
 
-/** Just room for its count. The number says how many, so that no area can overstate it. */
+/** Sized to fit the count's digits. Scaling the area by the count could exaggerate it. */
 const radiusFor = (entries: number, growth: number): number =>
   growth * (entries === 1 ? 7 : 9 + 3 * String(entries).length);
 
-/** A cluster sits at the middle of its spots, which can be under a neighbor. It then joins that one. */
+/** Merges overlapping markers into the busier one, since a cluster's centre can land under a neighbor. */
 function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number, growth: number): Marker[] {
   const apart: Marker[] = [];
   for (const marker of busiestFirst) {
@@ -107,16 +107,16 @@ function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number, growth: 
     }
     addTally(host, marker);
     host.radius = radiusFor(host.entries, growth);
-    host.partsAt ??= Math.min(zoom + 1, MOST_ZOOM);
+    host.expansionZoom ??= Math.min(zoom + 1, MOST_ZOOM);
   }
   return apart.sort(byEntries);
 }
 
-/** The busiest first. `growth` is that of their text. */
+/** The visible markers, busiest first. `growth` is the text scale. */
 export function markersInView(index: SpotIndex, view: Viewport, growth = 1): Marker[] {
   const [from, to] = corners(view);
   const [northWest, southEast] = [toCoordinates(from), toCoordinates(to)];
-  // The top and bottom edges stand for the poles too.
+  // Extend the map's top and bottom edges to the poles, which the projection cuts off.
   const [north, south] = [from.y === 0 ? 90 : northWest.lat, to.y === 1 ? -90 : southEast.lat];
   const level = Math.max(0, Math.floor(view.zoom));
   const markers = index(level, [northWest.lon, south, southEast.lon, north]).map((cluster): Marker => {
@@ -129,7 +129,7 @@ export function markersInView(index: SpotIndex, view: Viewport, growth = 1): Mar
       lastDay,
       ...toScreen(view, toWorld(cluster)),
       radius: radiusFor(entries, growth),
-      partsAt: partingLevel(cluster, level),
+      expansionZoom: expansionZoomOf(cluster, level),
     };
   });
   return withoutOverlaps(markers.sort(byEntries), view.zoom, growth);

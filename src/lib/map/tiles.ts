@@ -29,7 +29,7 @@ export function tilesInView(tiles: Atlas['tiles'], view: Viewport): PlacedTile[]
 const FADE_FROM_ZOOM = 11.5;
 const FADE_STEPS = 1.5;
 
-/** From 0 to 1. Coasts are good to about a kilometer, so close up they fade rather than put a street in the sea. */
+/** From 0 to 1. Coastlines are only accurate to about a kilometer, so they fade out at high zoom. */
 export const tileFade = (zoom: number): number => clamp((zoom - FADE_FROM_ZOOM) / FADE_STEPS, 0, 1);
 
 const SMALLEST_CELL = 48;

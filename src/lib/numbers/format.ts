@@ -17,7 +17,7 @@ function exactDecimals(value: number): number {
 }
 
 function roundTo(value: number, decimals: number): number {
-  // Shifting the exponent rounds 1.005 up, as written, where multiplying would round it down.
+  // Shifting the exponent in text rounds 1.005 up correctly. Multiplying would round it down.
   const [digits, exponent] = Math.abs(withoutNoise(value)).toExponential().split('e');
   return (Math.sign(value) * Math.round(Number(`${digits}e${Number(exponent) + decimals}`))) / 10 ** decimals;
 }

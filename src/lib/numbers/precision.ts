@@ -12,5 +12,5 @@ export function withoutCancellation(result: number, magnitude: number): number {
   return decimals >= 0 && decimals <= 100 ? Number(result.toFixed(decimals)) + 0 : result;
 }
 
-/** Far above any real amount, and the most that 12 significant digits show to the unit. */
+/** Far above any real amount. Larger integers wouldn't fit in 12 significant digits. */
 export const MAX_MAGNITUDE = 1e12;

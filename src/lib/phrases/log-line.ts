@@ -9,7 +9,7 @@ import type { Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
-import { findNamings, FIT, type Naming } from './log-names';
+import { findNameMatches, FIT, type NameMatch } from './log-names';
 import { readValues, strayAmountProblem } from './log-values';
 import { readWhen, type DateReader, type LogContext } from './log-when';
 
@@ -19,7 +19,6 @@ export interface LogReading {
   tracker: Tracker;
   /** Without a moment, it is logged at the time of saving. */
   entry: EntryValue & { trackerId: string; moment?: Moment; note: string | null };
-  /** Why it can't be logged. */
   problem?: Message;
 }
 
@@ -32,7 +31,7 @@ const LEADING_VERB = /^(?:log|add|anotar?|apuntar?)$/i;
 const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
 
 /** One way to divide the words around a name. */
-interface Division {
+interface LineSplit {
   values: EntryValue[];
   moment?: Moment;
   rest: string[];
@@ -42,7 +41,7 @@ interface Division {
 const longestFirst = (words: readonly string[]): number[] =>
   words.slice(0, LONGEST_PART).map((_, index, part) => part.length - index);
 
-function takeWhen(words: string[], context: LogContext): Pick<Division, 'moment' | 'rest'> {
+function takeWhen(words: string[], context: LogContext): Pick<LineSplit, 'moment' | 'rest'> {
   for (const length of longestFirst(words)) {
     const text = fold(words.slice(0, length).join(' '));
     // "Sun was out" and "sat down" are notes.
@@ -53,14 +52,14 @@ function takeWhen(words: string[], context: LogContext): Pick<Division, 'moment'
   return { rest: words };
 }
 
-/** A value and then perhaps a time, divided so as to leave the least over: "7h 2 hours ago" is not "7h 2". */
-function takeValue(tracker: Tracker, words: string[], context: LogContext, earlier: string[] = []): Division {
+/** Parses a value and an optional time, leaving the fewest words over, so "7h 2 hours ago" isn't read as "7h 2". */
+function takeValue(tracker: Tracker, words: string[], context: LogContext, earlier: string[] = []): LineSplit {
   const inInches = tracker.unitId === 'in' || /^\d+ ?(?:['’]|ft|feet|foot)/i.test(words.join(' '));
-  let best: Division = { values: [], rest: words, problem: strayAmountProblem(tracker, words, 0, context) };
+  let best: LineSplit = { values: [], rest: words, problem: strayAmountProblem(tracker, words, 0, context) };
   for (const length of longestFirst(words)) {
     const values = readValues(tracker, words.slice(0, length), context);
     if (values.length === 0) continue;
-    // A day before the value and a time after it are one moment.
+    // Combine a day typed before the value with a time typed after it.
     const { moment, rest } = takeWhen([...earlier, ...words.slice(length)], context);
     const noteFollows = rest.length > 0 && rest.length === words.length - length;
     // "5 in the park" is not five inches.
@@ -71,15 +70,15 @@ function takeValue(tracker: Tracker, words: string[], context: LogContext, earli
   return best;
 }
 
-/** All of a note tracker's words are its text, but for a time that a colon or comma sets apart. */
-function takeText(words: string[], context: LogContext): Division {
+/** For a note tracker, all the words are the text, except a leading time followed by a colon or comma. */
+function takeText(words: string[], context: LogContext): LineSplit {
   const when = takeWhen(words, context);
   const setApart = /[,:]$/.test(words[words.length - when.rest.length - 1] ?? '');
   const text = cleanText((setApart ? when.rest : words).join(' '));
   return { values: [{ ...NO_VALUE, text }], moment: setApart ? when.moment : undefined, rest: [] };
 }
 
-function divide(tracker: Tracker, words: string[], context: LogContext): Division {
+function divide(tracker: Tracker, words: string[], context: LogContext): LineSplit {
   if (holdsText(tracker)) return takeText(words, context);
   const valueFirst = takeValue(tracker, words, context);
   if (valueFirst.values.length > 0 && valueFirst.rest.length === 0) return valueFirst;
@@ -91,7 +90,7 @@ function divide(tracker: Tracker, words: string[], context: LogContext): Divisio
   return timeFirst.values.length > 0 && timeFirst.rest.length < valueFirst.rest.length ? timeFirst : valueFirst;
 }
 
-function readingsOf({ tracker, start, end, fit }: Naming, words: string[], context: LogContext): LogReading[] {
+function readingsOf({ tracker, start, end, fit }: NameMatch, words: string[], context: LogContext): LogReading[] {
   const first = LEADING_VERB.test(words[0]) ? 1 : 0;
   const before = words.slice(first, JOINING_WORD.test(words[start - 1] ?? '') ? start - 1 : start);
   const after = words.slice(end);
@@ -114,33 +113,33 @@ function readingsOf({ tracker, start, end, fit }: Naming, words: string[], conte
 const hasValue = ({ entry }: LogReading): boolean =>
   (entry.value ?? entry.text ?? entry.color ?? entry.optionId) !== null;
 
-const isWhole = ({ fit }: Naming): number => Number(fit === FIT.whole);
+const isWhole = ({ fit }: NameMatch): number => Number(fit === FIT.whole);
 
 /** Negative where `a` is plainly what was meant rather than `b`, and zero where the user has to choose. */
-const compareNamings = (a: Naming, b: Naming): number => a.start - b.start || b.end - a.end || isWhole(b) - isWhole(a);
+const compareNameMatches = (a: NameMatch, b: NameMatch): number =>
+  a.start - b.start || b.end - a.end || isWhole(b) - isWhole(a);
 
 /** The entries that a line such as "run 5 km yesterday 7am" may mean, best first. A name alone means none. */
 export function readLogLine(line: string, context: LogContext): LogReading[] {
   const words = line.split(/\s+/).filter(Boolean);
-  const namings = findNamings(words, context.catalog.trackers.filter(isLoggable))
+  const namings = findNameMatches(words, context.catalog.trackers.filter(isLoggable))
     .filter((naming) => isWhole(naming) || !naming.tracker.hidden)
-    .sort((a, b) => compareNamings(a, b) || b.fit - a.fit);
+    .sort((a, b) => compareNameMatches(a, b) || b.fit - a.fit);
 
   const readings: LogReading[] = [];
-  let first: Naming | undefined;
+  let first: NameMatch | undefined;
   for (const naming of namings) {
-    if (readings.length >= MOST_READINGS || (first && compareNamings(first, naming) < 0)) break;
+    if (readings.length >= MOST_READINGS || (first && compareNameMatches(first, naming) < 0)) break;
     const nameAlone = naming.end - naming.start === words.length;
     if (nameAlone && isWhole(naming)) break;
     if (!nameAlone) readings.push(...readingsOf(naming, words, context));
     if (readings.length > 0) first ??= naming;
   }
-  // "pain 7" can't mean the yes/no "Painkiller", so there is nothing to ask.
+  // If any reading is valid, drop those with no value, so "pain 7" doesn't offer the yes/no "Painkiller".
   const meant = readings.some(({ problem }) => !problem) ? readings.filter(hasValue) : readings;
   return meant.sort((a, b) => Number(Boolean(a.problem)) - Number(Boolean(b.problem))).slice(0, MOST_READINGS);
 }
 
-/** The entry as the tracker will show it. */
 export function describeLogReading(
   format: FormatContext,
   { tracker, entry }: LogReading,

@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { fold } from '@/lib/text/names';
 
-/** Words as names are compared: folded, and without the signs around them. One of signs alone, like ":)", stays. */
+/** Folds a word and trims its punctuation for matching. A word that is all punctuation, like ":)", is kept. */
 export const bareWord = (word: string): string => fold(word).replace(/^[¿¡("'“«]+|[?!)"'”».,:;]+$/g, '') || word;
 
 export const wordsOfName = (name: string): string[] => name.split(/\s+/).map(bareWord).filter(Boolean);
@@ -31,7 +31,7 @@ export function bestNamed<Item extends { label: string }>(words: string, items: 
   return items.filter((_, index) => fits[index] === best);
 }
 
-export interface Naming {
+export interface NameMatch {
   tracker: Tracker;
   /** The words from `start` up to `end` name it. */
   start: number;
@@ -43,7 +43,7 @@ const LATEST_START = 6;
 const SHORTEST_LATE_NAME = 3;
 
 /** Every run of words that could name a tracker. Past the first word, a letter or two is not enough. */
-export function findNamings(words: readonly string[], trackers: readonly Tracker[]): Naming[] {
+export function findNameMatches(words: readonly string[], trackers: readonly Tracker[]): NameMatch[] {
   const bare = words.map(bareWord);
   return trackers.flatMap((tracker) => {
     const name = wordsOfName(tracker.name);

@@ -29,7 +29,7 @@ export interface LogContext extends FormatContext {
 
 interface DayPart {
   pattern: RegExp;
-  /** The hour at which it starts, and the one that it stands for. */
+  /** The hour at which this part of the day starts. `usual` is its default hour. */
   from: number;
   usual: number;
 }
@@ -49,7 +49,7 @@ const DAY_PARTS = [
   dayPart('night|noche', 18, 22),
 ];
 
-/** Sayings that chrono misreads or lacks, in words that it knows. */
+/** Rewrites phrases that chrono misreads or doesn't know into ones that it understands. */
 const REWORDINGS: [RegExp, string][] = [
   [/@ ?/, 'at '],
   [/\b(?:around|about) (?=\d)/, 'at '],
@@ -69,7 +69,7 @@ const REWORDINGS: [RegExp, string][] = [
   [/(?<=[a-z]) pasado\b/, ''],
 ];
 
-// chrono is slow to start, so plain amounts and notes are kept from it.
+// chrono is slow to start, so call it only for text that looks like a date or time.
 const DATE_SIGN = /\d ?[ap]m?\b|\d[:/-]\d|\d\.\d+\.\d|\b(?:at|las?) \d|day\b|clock/;
 const DATE_WORD = new RegExp(
   `\\b(?:${[
@@ -104,7 +104,7 @@ function namedTimes(said: ParsedComponents, text: string, part: DayPart | undefi
   const time = hour * HOUR + (said.get('minute') ?? 0) * MINUTE - (QUARTER_TO.test(text) ? HOUR / 4 : 0);
   const exact = said.isCertain('meridiem') || hour > 12 || /\b0\d?:/.test(text);
   if (!part) return exact || (!hour12 && /\d ?[:h]/.test(text)) ? [time] : [time, (time + HALF_DAY) % DAY];
-  // The first such time from the part's start, so that "2 at night" falls after midnight.
+  // Take the first matching time after the day part starts, so that "2 at night" falls after midnight.
   const cycle = exact ? DAY : HALF_DAY;
   const start = exact ? Math.max(0, part.from * HOUR - HALF_DAY) : part.from * HOUR;
   return [start + ((time - start + DAY) % cycle)];
@@ -132,7 +132,7 @@ function resolve({ day, times, part }: Named, today: Day, clock: Clock): Moment 
   return start <= wallNow && wallNow < usual ? now : momentOfWallTime(usual, clock);
 }
 
-/** The moment that folded text names, where all of it is a date or time. What it leaves open is taken as past. */
+/** Parses folded text that is entirely a date or time. Ambiguous ones resolve to the past. */
 export function readWhen(typed: string, { clock, dates, locale, catalog }: LogContext): Moment | null {
   const now = momentNow(clock);
   if (/^(?:(?:just |right )?now|ahora(?: mismo)?)$/.test(typed)) return now;
@@ -150,7 +150,7 @@ export function readWhen(typed: string, { clock, dates, locale, catalog }: LogCo
   ).replace(/ +/g, ' ');
 
   const today = dayOf(now, catalog.dayStart);
-  // In the small hours last night is the evening just gone, whenever the user's day starts.
+  // "Last night" goes by the calendar date, so after midnight it is the evening just gone, whatever the day start.
   const lastNight = LAST_NIGHT.test(reworded) ? dayOf(now, 0) - 1 : undefined;
   if (!text) return part ? resolve({ day: lastNight, times: [], part }, today, clock) : null;
 
@@ -160,7 +160,7 @@ export function readWhen(typed: string, { clock, dates, locale, catalog }: LogCo
   if (!said) return null;
   const sinceReference = said.date().getTime() - reference;
   if (!(Math.abs(sinceReference) < FURTHEST)) return null;
-  // In "run 5 km in 25 min" that is how long it took.
+  // Reject future offsets, since "in 25 min" in "run 5 km in 25 min" is a duration.
   if (said.tags().has('result/relativeDate') && sinceReference > 0) return null;
   if (said.tags().has('result/relativeDateAndTime')) return momentAt(now.at + sinceReference, clock);
 

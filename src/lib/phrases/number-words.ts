@@ -1,7 +1,7 @@
 import type { Language, Locale } from '@/lib/text/locale';
 import { fold } from '@/lib/text/names';
 
-/** Words that count up from `first`. A bar parts the forms of one number. */
+/** Pairs each word with a number, counting up from `first`. A "|" separates forms of the same number. */
 export const counted = (words: string, first = 1, step = 1): [string, number][] =>
   words
     .split(/\s+/)
@@ -46,7 +46,7 @@ export const AND_A_PART = String.raw` (?:and a half|and a quarter|and three quar
 const WITH_A_PART = new RegExp(String.raw`^(?:(\d+) ?)?(\p{L}*)(${AND_A_PART})`, 'iu');
 const MULTIPLIED = /^([\d.,]+) ?(hundred|thousand|mil)(?!\p{L})/iu;
 
-/** "And a half" has two. */
+/** The number of quarters in a phrase, such as 2 for "and a half". */
 export function quartersIn(part: string): number {
   if (/half|medi/i.test(part)) return 2;
   if (/three|tres/i.test(part)) return 3;

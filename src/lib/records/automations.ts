@@ -15,7 +15,7 @@ export const automationFields = {
   sourceTrackerId: maybe(id),
   action: v.picklist(RULE_ACTIONS),
   targetTrackerId: id,
-  /** With the next three, what it logs: each kind of tracker uses one, as in an entry. */
+  /** This field and the next three hold the value to log. As in an entry, each kind of tracker uses one. */
   amount: maybe(amount),
   optionId: maybe(id),
   color: maybe(hexColor),

@@ -12,7 +12,7 @@ export const entryFields = {
   /** A number, a rating's stars, or 1 for yes and 0 for no. */
   value: maybe(finite),
   unitId: maybe(id),
-  /** When the value and its unit were last given. Relabels go by this, so editing a note cannot escape one. */
+  /** When the value and unit were last set. Relabels use this, so they still apply after a note is edited. */
   writtenAt: instant,
   optionId: maybe(id),
   color: maybe(hexColor),

@@ -77,7 +77,7 @@ export interface Stamp {
   erasure: 'self' | 'parent' | null;
 }
 
-/** Schemas let fields of later releases through; the types leave them out, so that a misspelt name is caught. */
+/** Removes the index signature that allows fields from later releases, so that a misspelt field is a type error. */
 type Known<T> = T extends readonly unknown[]
   ? T
   : T extends object

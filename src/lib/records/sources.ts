@@ -16,7 +16,7 @@ export type Interval = (typeof INTERVALS)[number];
 
 const deviceConfig = v.object({
   measure: v.picklist(DEVICE_MEASURES),
-  /** The calendars or reminder lists that don't count. One that is added later does. */
+  /** The calendars or reminder lists to exclude, so that new ones are included by default. */
   skippedListIds: v.array(v.string()),
 });
 export type DeviceConfig = v.InferOutput<typeof deviceConfig>;

@@ -61,8 +61,8 @@ const contentHash = (version: Version): string =>
   bytesToHex(sha256(utf8ToBytes(`${version.deletedAt ?? ''}\n${version.body}`)));
 
 /**
- * Positive where `a` beats `b`, zero where they are the same version. A record stripped with its parent keeps its
- * stamp, so it beats the version it was made from but not a later one that moved it elsewhere.
+ * Positive if `a` wins, and zero if they are the same version. A record erased with its parent keeps its timestamp, so
+ * it beats the version it came from but not a later one that moved it elsewhere.
  */
 export function compareVersions(a: Version, b: Version): number {
   return (

@@ -62,7 +62,7 @@ export function busyHoursByDay(stretches: readonly Stretch[], days: DayRange, cl
 
 const LONGEST_WAKING_IN_A_NIGHT = 2 * HOUR;
 
-/** What to ask a device for, so that the nights at both ends of `days` come whole. */
+/** Extends `days` by a day on each side, so that the first and last nights are read in full. */
 export const stretchOfNights = ({ from, to }: DayRange, clock: Clock): Stretch =>
   stretchOfDays({ from: from - 1, to: to + 1 }, clock);
 

@@ -28,7 +28,7 @@ export const SOURCE_MEASURES: Record<SourceConfig['measure'], MeasureFacts> = {
   web: { source: 'web', icon: 'globe', color: teal, aggregation: 'avg', unitIds: [] },
 };
 
-/** Sensors report more digits than mean anything. */
+/** Sensors report more decimals than are meaningful. */
 export const SHOWN_DECIMALS: Partial<Record<SourceConfig['measure'], number>> = {
   steps: 0,
   distance: 1,

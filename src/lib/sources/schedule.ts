@@ -8,7 +8,7 @@ import type { Clock } from '@/platform/clock/types';
 
 /** How reading one source has gone on this device. */
 export interface SourceState {
-  /** Of the settings that were last tried. */
+  /** A fingerprint of the settings used in the last attempt. */
   fingerprint: string;
   triedAt: number;
   /** The last read that worked. */
@@ -31,13 +31,13 @@ export function inSameInterval(a: Moment, b: Moment, every: Interval, dayStart: 
 
 const FIRST_RETRY = 2 * MINUTE;
 
-/** `waking` is the app opening or the network coming back, when waiting out a failure makes no sense. */
-export type Occasion = 'timer' | 'waking';
+/** `waking` means that the app opened or the network came back, which skips the retry delay after a failure. */
+export type RefreshTrigger = 'timer' | 'waking';
 
 export function isDue(
   config: SourceConfig,
   state: SourceState | undefined,
-  { clock, dayStart, occasion }: { clock: Clock; dayStart: number; occasion: Occasion },
+  { clock, dayStart, occasion }: { clock: Clock; dayStart: number; occasion: RefreshTrigger },
 ): boolean {
   if (state?.fingerprint !== fingerprintOf(config)) return true;
   const length = LENGTHS[config.measure === 'web' ? config.every : 'quarterHour'];

@@ -2,7 +2,6 @@ import { fold } from '@/lib/text/names';
 
 import { isBranch, type FieldPath } from './fields';
 
-/** One line of a tree as it is shown. */
 export interface TreeRow {
   path: FieldPath;
   value: unknown;

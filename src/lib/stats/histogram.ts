@@ -24,7 +24,7 @@ export interface Histogram {
   bins: Bin[];
 }
 
-/** A value is placed by its distance from the start rounded to this many decimals, so 0.3 is not just under 0.1 × 3. */
+/** Bin positions are rounded to this many decimals, so that float error doesn't put 0.3 just below 0.1 × 3. */
 export const BIN_DECIMALS = 6;
 
 const ABOUT_THIS_MANY = 12;
@@ -46,7 +46,7 @@ function binOf({ start, step, count }: Binning, value: number): number {
   return clamp(Math.floor(Number(((value - start) / step).toFixed(BIN_DECIMALS))), -1, count) + 0;
 }
 
-/** For values that are worked out and not stored. SQL bins the rest. */
+/** Bins calculated values in memory. Stored values are binned in SQL. */
 export function histogramOf(values: readonly number[]): Histogram {
   const binning = binningFor(values);
   const groups = groupBy(

@@ -16,7 +16,7 @@ export function chosenForCar(catalog: Catalog): Tracker[] {
   return livingTrackers(catalog, settingValue(catalog.records, CAR_BUTTONS)).slice(0, MAX_CAR_BUTTONS);
 }
 
-/** Why a tracker can't be a button, if it can't. A chosen one may come to this by a later edit. */
+/** Why a tracker can't be a car button, if it can't. A later edit can disqualify one that was already chosen. */
 export function carProblem(tracker: Tracker): Message | undefined {
   if (!takesAmounts(tracker)) return { key: 'incoming.car.notNumber' };
   if (tracker.hidden) return { key: 'incoming.car.hidden' };

@@ -27,7 +27,7 @@ export interface Dial {
   unit: string;
   /** The seconds in one unit, where it is read as a time. */
   seconds: number | null;
-  /** Said of a spoken number outside the range. */
+  /** The message for a spoken number that is out of range. */
   refusal: string;
 }
 
@@ -39,11 +39,11 @@ export interface Loggable {
   icon: string;
   /** Readable on black. */
   color: string;
-  /** A ground for white text. */
+  /** A background colour for white text. */
   fill: string;
   dial: Dial | null;
   offers: Offer[];
-  /** What a number or a text is added to. */
+  /** The base log, to which the entered number or text is added. */
   log: LogOffer;
 }
 

@@ -52,7 +52,7 @@ export const outline = (lines: readonly Position[][]): string =>
     .map((line) => `M${line.map(({ x, y }) => `${tenths(x)},${tenths(y)}`).join(' ')}`)
     .join('');
 
-/** Drops the points that change nothing inside the frame, so that a coast weighs only what shows of it. */
+/** Drops points that don't affect what is drawn inside the frame, to keep coastline paths small. */
 export function croppedTo(width: number, height: number, line: readonly Position[]): Position[] {
   const sidesPassed = ({ x, y }: Position): number =>
     +(x < 0) | (+(x > width) << 1) | (+(y < 0) << 2) | (+(y > height) << 3);

@@ -4,7 +4,7 @@ import type { WidgetLayout, WidgetSize } from './tree';
 
 export const SURFACE_WORDS = ['title', 'log', 'logged', 'waiting', 'empty', 'write', 'gone'] as const;
 
-/** All that is known outside the app. No hidden tracker is in it. */
+/** The data published to widgets, the watch and the voice assistant. It excludes hidden trackers. */
 export interface Snapshot {
   subjects: Record<WidgetKind, Subject[]>;
   loggables: Loggable[];
@@ -16,5 +16,5 @@ export interface Frame extends Record<WidgetSize, { light: WidgetLayout; dark: W
   from: number;
 }
 
-/** A widget's frames, the present one first. Null stands for a widget that hasn't been pointed at anything. */
+/** A widget's frames, current one first. A null id means that the widget hasn't been configured. */
 export type FramesOf = (kind: WidgetKind, subjectId: string | null) => Promise<Frame[]>;

@@ -12,7 +12,7 @@ export type WidgetKind = (typeof WIDGET_KINDS)[number];
 export interface Subject {
   id: string;
   name: string;
-  /** Every id that means it, since a widget outlives a merge of its tracker. */
+  /** Every id that refers to it, so that a widget keeps working after its tracker is merged. */
   aliases: string[];
 }
 
@@ -35,7 +35,7 @@ const alone = (tracker: Tracker): SubjectWithTrackers => ({
 const together = (id: string, name: string, trackers: Tracker[]): SubjectWithTrackers[] =>
   trackers.length > 0 ? [{ id, name, aliases: [id], trackers }] : [];
 
-/** A new widget starts with the first. */
+/** What a widget of this kind can show. The first is the default for a new widget. */
 export function subjectsOf({ t, catalog }: FormatContext, kind: WidgetKind): SubjectWithTrackers[] {
   const shown = shownTrackers(catalog);
   const loggable = shown.filter(isLoggable);
@@ -63,6 +63,6 @@ export function subjectsOf({ t, catalog }: FormatContext, kind: WidgetKind): Sub
   }
 }
 
-/** A widget whose subject has gone never moves on to another, whose buttons the user would press by habit. */
+/** An unknown id has no fallback, or the user might log to the wrong tracker out of habit. */
 export const findSubject = <Found extends Subject>(subjects: readonly Found[], id: string | null): Found | undefined =>
   id === null ? subjects[0] : subjects.find(({ aliases }) => aliases.includes(id));

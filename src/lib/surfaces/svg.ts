@@ -4,7 +4,6 @@ import { CAPTION_SIZE, type Drawing } from './tree';
 
 const escaped = (text: string): string => text.replace(/[<&]/g, (letter) => `&#${letter.charCodeAt(0)};`);
 
-/** The drawing as an SVG document that covers `size`. */
 export function svgOf({ width, height, shapes, captions }: Drawing, size: Size, fontFamily = 'sans-serif'): string {
   const paths = shapes.map(
     ({ d, fill = 'none', stroke = 'none', strokeWidth = 1 }) =>

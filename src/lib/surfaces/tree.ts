@@ -8,10 +8,10 @@ export interface Box {
   gap?: number;
   width?: number;
   height?: number;
-  /** Shares the room left in its parent. A column's children are as wide as it anyway. */
+  /** Takes a share of the parent's free space. A column's children always fill its width. */
   grow?: boolean;
   center?: boolean;
-  /** Lines a row's texts up by their feet, not their middles. */
+  /** Aligns a row's text on the baseline instead of the centre. */
   baseline?: boolean;
   fill?: string;
   radius?: number;
@@ -21,7 +21,7 @@ export interface Box {
   label?: string;
 }
 
-/** Stands in a text's place while presses wait in the inbox. `several` has "#" for their number. */
+/** Replaces a text while presses are pending in the inbox. In `several`, "#" stands for their count. */
 export interface Waiting {
   trackerId: string;
   one: string;
@@ -82,7 +82,7 @@ export interface WidgetLayout {
   /** Covers the whole widget, under the content. */
   backdrop?: Drawing;
   content: Box;
-  /** Opened by a tap on anything that is no link or button itself. */
+  /** Opened by a tap anywhere outside the widget's other links and buttons. */
   link: string;
   label: string;
 }

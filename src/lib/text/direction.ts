@@ -1,4 +1,4 @@
-// Left alone, a right-to-left name draws the numbers and marks beside it into its own order.
+// Without bidi isolation, a right-to-left name reorders the numbers and punctuation next to it.
 
 /** The right-to-left scripts, and the controls that turn other text around. */
 const RIGHT_TO_LEFT =

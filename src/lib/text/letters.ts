@@ -1,12 +1,12 @@
 /** A flag, or a character with its skin tone, its marks and whatever is joined to it. */
 const LETTER = /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\ufe0f|\u20e3|\u200d[^])*/gu;
 
-/** What the eye takes for letters, so that a cut between them breaks no emoji. Phones lack `Intl.Segmenter`. */
-export const lettersOf = (text: string): string[] => text.match(LETTER) ?? [];
+/** Splits text into graphemes, so that truncating it never breaks an emoji. Phones lack `Intl.Segmenter`. */
+export const graphemesOf = (text: string): string[] => text.match(LETTER) ?? [];
 
 /** A text on one line, cut to `most` letters. */
 export function clipped(text: string, most: number): string {
-  const characters = lettersOf(text.replace(/\s+/g, ' '));
+  const characters = graphemesOf(text.replace(/\s+/g, ' '));
   return characters.slice(0, most).join('') + (characters.length > most ? '…' : '');
 }
 

@@ -32,7 +32,7 @@ function dateOrderOf(tag: string): DateOrder {
 
 const WHOLE_WORLD = '001';
 
-/** Browsers often give a language alone, such as "de". Only they have `Intl.Locale` to say where it is spoken. */
+/** Browsers often give a tag with no region, such as "de". `Intl.Locale` can infer one, but phones lack it. */
 function regionCodeOf(languageTag: string): string {
   const named = /-([A-Z]{2}|\d{3})\b/.exec(languageTag)?.[1];
   // eslint-disable-next-line no-restricted-properties

@@ -35,7 +35,7 @@ export function excerptOf(text: string, query: string): Excerpt {
   };
 }
 
-/** Whether a text holds every word of a filter, as any text does of a blank one. */
+/** Whether the text contains every word of the filter. A blank filter matches everything. */
 export function passesFilter(text: string, filter: string): boolean {
   return searchWords(filter).every((word) => fold(text).includes(word));
 }

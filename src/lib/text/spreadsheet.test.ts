@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { inertText, tabSeparated } from './spreadsheet';
+import { escapeSpreadsheetText, tabSeparated } from './spreadsheet';
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '  =1', '\t1', '\r1', '＝1'])('%j is marked as text', (text) => {
-  expect(inertText(text)).toBe(`'${text}`);
+  expect(escapeSpreadsheetText(text)).toBe(`'${text}`);
 });
 
 test.each(['1+1=2', 'a@b.c', ''])('%j is left alone', (text) => {
-  expect(inertText(text)).toBe(text);
+  expect(escapeSpreadsheetText(text)).toBe(text);
 });
 
 test('no tab, line break or quote lets text out of its cell', () => {

@@ -2,7 +2,7 @@
 const STARTS_A_FORMULA = /^(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
 
 /** A user's text as a cell that no spreadsheet runs as a formula. Not for numbers, whose minus sign must stay. */
-export const inertText = (text: string): string => (STARTS_A_FORMULA.test(text) ? `'${text}` : text);
+export const escapeSpreadsheetText = (text: string): string => (STARTS_A_FORMULA.test(text) ? `'${text}` : text);
 
 function pastedCell(cell: string): string {
   // Not every spreadsheet keeps a quoted tab or line break inside its cell, and what followed one could be a formula.

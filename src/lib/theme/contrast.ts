@@ -15,7 +15,7 @@ export function mix(from: string, to: string, share: number): string {
   return colord({ r: channel('r'), g: channel('g'), b: channel('b') }).toHex();
 }
 
-/** The colour nearest to `color`, on the way to `toward`, that stands out enough on every ground. */
+/** Mixes `color` with `toward` just enough to reach `contrast` against every background. */
 export function readable(color: string, toward: string, grounds: string[], contrast: number): string {
   for (let share = 0; share < 1; share += 0.04) {
     const candidate = colord(mix(color, toward, share));

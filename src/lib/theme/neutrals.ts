@@ -54,7 +54,7 @@ const DARK: Neutrals = {
 export const TEXTURE_OPACITY = 0.07;
 export const PICTURE_OPACITY = 0.16;
 
-/** A colour with the backdrop's hue. Its lightness stays, which is what keeps any backdrop readable. */
+/** Gives a colour the backdrop's hue. Its lightness is kept, so that text stays readable with any backdrop. */
 function toned(color: string, backdrop: string, dark: boolean): string {
   const [own, { h, s }] = [colord(color).toHsl(), colord(backdrop).toHsl()];
   return colord({ ...own, h, s: Math.min(own.s, dark ? s * 0.4 : s) }).toHex();
@@ -65,12 +65,12 @@ function surfacesOf({ backdrop }: Look, dark: boolean): Neutrals {
   if (backdrop === DEFAULT_LOOK.backdrop) return base;
   const all = Object.fromEntries(Object.entries(base).map(([role, color]) => [role, toned(color, backdrop, dark)]));
   const { h, s, l } = colord(backdrop).toHsl();
-  // The page is the backdrop itself where that suits the mode.
+  // Use the backdrop itself as the page colour if it is dark or light enough for the mode.
   const page = dark ? (l <= 10 ? backdrop : all.page) : colord({ h, s, l: Math.max(l, 93) }).toHex();
   return { ...base, ...all, page, inset: dark ? all.inset : mix(page, all.strongLine, 0.2) };
 }
 
-/** The page at the most that its texture or picture can take it toward the text. */
+/** The page colour with the worst text contrast that its texture or picture can produce. */
 export function texturedPage(look: Look, page: string, dark: boolean): string {
   return mix(page, dark ? WHITE : BLACK, look.mediaHash ? PICTURE_OPACITY : look.texture ? TEXTURE_OPACITY : 0);
 }

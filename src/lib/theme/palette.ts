@@ -8,9 +8,9 @@ export interface Accent {
   graphic: string;
   /** For text on any surface or on `wash`. */
   text: string;
-  /** A pastel ground. */
+  /** A pastel background. */
   wash: string;
-  /** A ground for white text, and the darker end of its gradient. */
+  /** A background for white text. `fillDeep` is the darker end of its gradient. */
   fill: string;
   fillDeep: string;
 }
@@ -32,7 +32,7 @@ function accentOn(look: Look, neutrals: Neutrals, dark: boolean, color: string):
   const fill = readable(color, BLACK, [WHITE], TEXT_CONTRAST);
   return {
     graphic: readable(color, dark ? WHITE : BLACK, grounds, dark ? TEXT_CONTRAST : GRAPHIC_CONTRAST),
-    // With room for the hover shade.
+    // The extra contrast keeps the text readable under the hover overlay.
     text: readable(color, dark ? WHITE : BLACK, grounds, TEXT_CONTRAST * 1.16),
     wash,
     fill,

@@ -2,7 +2,7 @@ import type { Services } from '@/platform/types';
 
 import { MINUTE } from './days';
 
-/** Calls `check` on the minute, and on coming back to the app, whose timers sleep meanwhile. Gives what stops it. */
+/** Calls `check` each minute and on resume, since timers pause in the background. Returns a stop function. */
 export function watchTime({ clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>, check: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const awaitMinute = (): void => {

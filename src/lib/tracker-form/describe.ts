@@ -7,7 +7,7 @@ import { formatAmount } from '@/lib/units/format';
 
 import { previewOf, type CheckedForm } from './draft';
 
-/** Wording that knows the unit which the form would make. */
+/** A format context that includes the form's unsaved custom unit. */
 export const previewFormat = (format: FormatContext, { draft }: CheckedForm): FormatContext => ({
   ...format,
   catalog: { ...format.catalog, units: unitsWith(format.catalog, draft.newUnit) },

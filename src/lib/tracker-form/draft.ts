@@ -15,7 +15,6 @@ import { readAmount, type AmountContext } from '@/lib/units/read-amount';
 import { readFormulaField } from './formula';
 import { savedValues, type FormValues } from './values';
 
-/** How the form's number fields are read. */
 export function fieldContextOf(
   { kind, unit }: Pick<FormValues, 'kind' | 'unit'>,
   { catalog, locale }: LineContext,
@@ -72,11 +71,10 @@ function readValues(
 
 export interface CheckedForm {
   draft: TrackerDraft;
-  /** Only the fields at fault. */
   problems: FieldMessages;
 }
 
-/** What the form would save, and what stands in the way. Fields that its kind doesn't have are left out. */
+/** The form's draft and its validation errors. Fields that don't apply to the tracker's kind are left out. */
 export function checkForm(values: FormValues, context: LineContext, ownId?: string): CheckedForm {
   const { draft, unread } = readValues(values, context, ownId);
   const all = Object.entries({ ...trackerProblems(context.catalog, draft, ownId), ...unread });
@@ -99,7 +97,7 @@ export function editOf(
   };
   const edit = changedFields<TrackerDraft>(before, readValues(values, context, tracker.id).draft);
   if (!edit.goal || values.goal !== untouched.goal) return edit;
-  // Only its direction or period changed, and the amount on show may be a rounded conversion.
+  // Only the goal's direction or period changed, so keep the stored amount. The displayed one may be rounded.
   const { units, unit } = fieldContextOf(values, context);
   const { goal } = amountsAfter(units, tracker, unit?.id ?? null, change);
   return { ...edit, goal: goal && { ...goal, direction: edit.goal.direction, per: edit.goal.per } };

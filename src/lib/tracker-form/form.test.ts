@@ -15,7 +15,7 @@ import { translatorFor } from '../../../test/support/translator';
 import { describePart } from './describe';
 import { checkForm, editOf } from './draft';
 import { suggestUnits } from './suggest';
-import { newValues, partsInForce, partsRuledOut, savedValues } from './values';
+import { activeParts, newValues, partsRuledOut, savedValues } from './values';
 
 const contextFor = (tag = 'en-US', catalog = EMPTY_CATALOG) => ({ catalog, locale: localeFor(tag) });
 const valuesFor = (text, byHand = {}, context = contextFor()) =>
@@ -74,7 +74,7 @@ test('each word names one subject, and each preset that a subject lists exists',
 test('a choice made by hand beats the line and the suggestions, and loses its chip', () => {
   const byHand = { unit: { unitId: 'ml' }, captureStyle: 'dial', color: NAMED_COLORS.red } as const;
   expect(valuesFor('Water 8 cups a day', byHand)).toMatchObject({ ...byHand, name: 'Water', step: '250' });
-  expect(partsInForce(readTrackerLine('Water 8 cups a day', contextFor()), byHand)).toEqual(['goal']);
+  expect(activeParts(readTrackerLine('Water 8 cups a day', contextFor()), byHand)).toEqual(['goal']);
 });
 
 test.each([
@@ -107,7 +107,7 @@ test.each([
 ])('"%s" in %s shows the chips %j', (text, tag, chips) => {
   const format = { ...contextFor(tag), t: translatorFor(localeFor(tag)) };
   const checked = checkForm(valuesFor(text, {}, format), format);
-  expect(partsInForce(readTrackerLine(text, format), {}).map((part) => describePart(format, checked, part))).toEqual(
+  expect(activeParts(readTrackerLine(text, format), {}).map((part) => describePart(format, checked, part))).toEqual(
     chips,
   );
 });

@@ -8,7 +8,7 @@ import type { UnitChoice } from '@/lib/units/custom';
 import { recentUnits } from '@/lib/units/search';
 import type { Unit, UnitCategory } from '@/lib/units/types';
 
-/** An unknown subject gets the colour that the user's trackers have least of. */
+/** An unknown topic gets the colour that the user's trackers use least. */
 export function suggestLook(catalog: Catalog, topic: Topic, kind: TrackerKind): { icon: string; color: string } {
   const uses = COLOR_NAMES.map((name) => catalog.trackers.filter(({ color }) => color === NAMED_COLORS[name]).length);
   return {
@@ -19,9 +19,9 @@ export function suggestLook(catalog: Catalog, topic: Topic, kind: TrackerKind): 
 
 const LEVEL_CATEGORIES: UnitCategory[] = ['temperature', 'pressure', 'speed', 'percent', 'other'];
 const LEVEL_UNITS = ['bpm', 'brpm', 'mgdl', 'mmoll', 'lmin', 'mbps', 'ms', 'st'];
-/** With no known subject, these most likely measure a body. */
+/** With no known topic, these units most likely mean a body measurement. */
 const BODY_UNITS = ['kg', 'lb', 'cm', 'in'];
-/** These add up even where the subject is a level: "Pain pills", "Bench press reps", "Energy kWh". */
+/** These are summed even if the topic is usually averaged: "Pain pills", "Bench press reps", "Energy kWh". */
 const SUMMED_CATEGORIES: UnitCategory[] = ['count', 'health', 'energy'];
 
 export function suggestAggregation(topic: Topic, unit: Unit | null, { range, goal }: Understood): 'sum' | 'avg' {
@@ -67,7 +67,7 @@ export function suggestStep(topic: Topic, unit: Unit | null, range: Understood['
 const MOST_SUGGESTED_UNITS = 5;
 const COMMON_UNITS = 'times min money distance';
 
-/** One-tap units for a name: its subject's, or else the user's recent ones and a few common ones. */
+/** Suggests the usual units of the name's topic, or else the user's recent units and a few common ones. */
 export function suggestUnits(name: string, context: LineContext): UnitChoice[] {
   const usual = usualUnits(topicOf(name), context);
   if (usual.length > 0) return usual.slice(0, MOST_SUGGESTED_UNITS);

@@ -50,7 +50,7 @@ const FILLED_BY: Record<Part, (keyof FormValues)[]> = {
 const PARTS = Object.keys(FILLED_BY) as Part[];
 
 /** The understood parts that still decide their fields, in the order of their chips. */
-export const partsInForce = ({ understood }: TrackerLine, byHand: ByHand): Part[] =>
+export const activeParts = ({ understood }: TrackerLine, byHand: ByHand): Part[] =>
   PARTS.filter((part) => part in understood && !FILLED_BY[part].some((field) => field !== 'kind' && field in byHand));
 
 /** The parts that make no sense for a kind chosen by hand. Their words stay in the name. */
@@ -65,8 +65,8 @@ function fieldText(amount: Amount, field: AmountField, unit: UnitChoice, { catal
   return editableNumber(value, locale, value === amount.value ? 'exact' : 'typed');
 }
 
-/** A number of the line keeps the line's unit: "2 L a day" is 2000 once ml are chosen by hand. */
-function saidAmount(value: number, said: UnitChoice, chosen: UnitChoice, { catalog }: LineContext): Amount {
+/** A number in the typed line keeps the line's unit, so "2 L a day" becomes 2000 if the user picks ml. */
+function amountFromLine(value: number, said: UnitChoice, chosen: UnitChoice, { catalog }: LineContext): Amount {
   if (!said.newUnit || said === chosen) return { value, unitId: said.unitId };
   const { size } = said.newUnit;
   const converts = size && unitsWith(catalog, chosen.newUnit).conversion(size.unitId, chosen.unitId);
@@ -86,7 +86,7 @@ export function newValues({ name, understood }: TrackerLine, byHand: ByHand, con
   const text = (field: AmountField, value: number | undefined): string =>
     value === undefined
       ? ''
-      : fieldText(saidAmount(value, understood.unit ?? choice, choice, context), field, choice, context);
+      : fieldText(amountFromLine(value, understood.unit ?? choice, choice, context), field, choice, context);
   const meter = byHand.meter ?? understood.meter ?? false;
   const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(topic, unit, understood);
   return {

@@ -8,7 +8,7 @@ export interface Group {
   trackers: Tracker[];
 }
 
-/** A group exists while a tracker names it, and stands where its first tracker does. */
+/** Groups are derived from the trackers' `group` field, and ordered by their first tracker. */
 export function groupsOf(trackers: readonly Tracker[]): Group[] {
   const byKey = groupBy(trackers, ({ group }) => nameKey(group ?? ''));
   byKey.delete('');

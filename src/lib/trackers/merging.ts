@@ -2,7 +2,6 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { isLocalOnly, scaleTopOf } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
 
-/** Why two trackers cannot be merged, if they cannot. */
 export function mergeProblem(a: Tracker, b: Tracker): Message | undefined {
   if (a.id === b.id) return { key: 'trackers.merge.problem.same' };
   if (a.kind !== b.kind || isLocalOnly(a)) return { key: 'trackers.merge.problem.kinds' };

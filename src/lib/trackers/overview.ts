@@ -26,7 +26,6 @@ export interface Progress {
   met: boolean;
 }
 
-/** A tracker at a glance. */
 export interface Overview {
   latest: Entry | null;
   /** A calculated tracker has this in place of a latest entry. */

@@ -76,7 +76,6 @@ function starProblems(tracker: Fields<'tracker'>): FieldMessages {
   };
 }
 
-/** The field name under which the option at this place reports its problem. */
 export const optionField = (index: number): string => `option${index}`;
 
 function optionProblems(options: readonly OptionDraft[]): FieldMessages {

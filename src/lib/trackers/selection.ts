@@ -5,7 +5,7 @@ import { listOrder } from './groups';
 export interface CatalogChange {
   before: Catalog;
   after: Catalog;
-  /** This device's. */
+  /** This device's id. */
   deviceId: string;
 }
 
@@ -14,10 +14,7 @@ const isLiving = (catalog: Catalog, id: string): boolean => catalog.trackerById.
 export const wasDeletedHere = (id: string, { before, after, deviceId }: CatalogChange): boolean =>
   isLiving(before, id) && !isLiving(after, id) && after.trackerById.get(id)?.deviceId === deviceId;
 
-/**
- * The selection goes to a tracker that the user has just added, or off one that they have just deleted. What arrives
- * from another device moves nothing.
- */
+/** Selects a tracker that the user has just added, or the neighbour of one just deleted. Synced changes are ignored. */
 export function selectionAfter(id: string | undefined, change: CatalogChange, showHidden: boolean): string | undefined {
   const added = change.after.trackers.filter((tracker) => !isLiving(change.before, tracker.id));
   if (added.length === 1 && added[0].deviceId === change.deviceId) return added[0].id;

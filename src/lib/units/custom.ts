@@ -48,7 +48,7 @@ export function ownUnitNamed(catalog: Catalog, ...invention: Parameters<typeof i
   return saved ? { unitId: saved.id } : invented;
 }
 
-/** The unit's own id and those of the twins that sync has brought. They are managed as one. */
+/** The ids of this unit and of any duplicates that sync has brought, which are managed as one unit. */
 export function twinIdsOf({ records, units }: Catalog, id: string): string[] {
   const key = twinKey(units.get(id)!);
   return [...records.unit.keys()].filter((other) => twinKey(units.get(other)!) === key);
@@ -65,7 +65,7 @@ export const cleanUnit = ({ singular, plural, symbol, symbolBefore, size }: Unit
 function spellingProblem(text: string, max: number): Message | undefined {
   if (!text) return { key: 'common.name.missing' };
   if ([...text].length > max) return { key: 'common.name.tooLong', params: { max } };
-  // After a number it would read as more of the number.
+  // A name that starts with a digit or operator would be parsed as part of the amount before it.
   return /^[\d.,+\-*/(]/.test(text) ? { key: 'units.problem.startsLikeNumber' } : undefined;
 }
 

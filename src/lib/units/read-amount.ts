@@ -40,8 +40,8 @@ const tidy = (text: string): string =>
     .replace(HYPHENED_FRACTION, '$1 ')
     .replace(CENTS_AFTER_SIGN, '$1.$3$2');
 
-/** Besides feet, an apostrophe marks minutes, and decimals where those take a comma: "45'", "72'5". */
-function settleApostrophes(text: string, { unit, locale }: AmountContext): string {
+/** Resolves apostrophes, which can mean feet, minutes ("45'") or, in decimal-comma regions, decimals ("72'5"). */
+function normalizeApostrophes(text: string, { unit, locale }: AmountContext): string {
   const id = unit?.id ?? '';
   const marksUnit = ['ft', 'in', 'min', 's'].includes(id) || (id === 'cm' && /^[3-7]'/.test(text));
   const settled = locale.decimalMark === ',' && !marksUnit ? text.replace(/(\d)'(?=\d\d?(?![\d"']))/g, '$1,') : text;
@@ -53,7 +53,7 @@ function settleApostrophes(text: string, { unit, locale }: AmountContext): strin
     : settled;
 }
 
-/** "7-8" is seven or eight, and nobody's way to write minus one. */
+/** Detects ranges like "7-8", so that they aren't read as subtraction. */
 function isRange(text: string, { locale }: AmountContext): boolean {
   const [from, to] =
     RANGE.exec(text)
@@ -62,7 +62,7 @@ function isRange(text: string, { locale }: AmountContext): boolean {
   return from !== undefined && to !== undefined && from < to;
 }
 
-/** Swaps each quantity for its place in a list, leaving plain arithmetic for the parser. */
+/** Replaces each quantity with its index in a list, leaving plain arithmetic for the parser. */
 function separate(text: string, context: AmountContext): { arithmetic: string; quantities: Quantity[] } {
   const quantities: Quantity[] = [];
   let arithmetic = '';
@@ -120,7 +120,10 @@ export function readAmount(typed: string, context: AmountContext): AmountReading
   try {
     if (context.unit?.id === 'mmhg' && BLOOD_PRESSURE.test(text)) throw new Problem('amounts.twoReadings');
     if (isRange(text, context)) throw new Problem('amounts.range');
-    const { arithmetic, quantities } = separate(inFigures(settleApostrophes(text, context), context.locale), context);
+    const { arithmetic, quantities } = separate(
+      inFigures(normalizeApostrophes(text, context), context.locale),
+      context,
+    );
     const quantity = evaluate(jsep(arithmetic), quantities, context);
     const value = valueIn(quantity, context.unit, context);
     if (!(Math.max(Math.abs(value), Math.abs(quantity.value)) <= MAX_MAGNITUDE))
@@ -139,7 +142,7 @@ export function readAmount(typed: string, context: AmountContext): AmountReading
   }
 }
 
-/** "= 2.11 cups", for anything but a plain number. Without grouping, "1.459" plainly shows which way it was read. */
+/** Shows how the input was parsed, such as "= 2.11 cups". Digit grouping is left out, as it could be ambiguous. */
 export function describeReading(
   reading: AmountReading,
   { unit, locale }: AmountContext,

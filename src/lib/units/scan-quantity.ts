@@ -94,7 +94,7 @@ function withSmallerParts(larger: Required<Scanned>, context: AmountContext): Sc
     return larger;
 
   const smaller = withSmallerParts({ value: number.value, unit, rest: named?.rest ?? number.rest }, context);
-  // Whole numbers of the smaller unit stay exact, unless the larger is the one that the field wants.
+  // Sum in the smaller unit to keep whole numbers exact, unless the field uses the larger one.
   const sumUnit = larger.unit === context.unit ? larger.unit : (smaller.unit ?? unit);
   return {
     value: valueIn(larger, sumUnit, context) + valueIn(smaller, sumUnit, context),

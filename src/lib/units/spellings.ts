@@ -18,7 +18,7 @@ const ownSpellings = ({ symbol, names }: Unit): string[] => [
   ...Object.values(names).flatMap(({ singular, plural }) => [singular, plural]),
 ];
 
-// A unit that is being typed makes a new table at each keystroke, and every table shares the presets.
+// Cached per unit, since typing a custom unit builds a new table on each keystroke but reuses the presets.
 const spellingsByUnit = new WeakMap<Unit, string[]>();
 
 export function spellingsOf(unit: Unit): string[] {

@@ -23,7 +23,7 @@ function customUnit({ id, singular, plural, symbol, symbolBefore, size }: Custom
     variant: null,
     regions: [],
     size,
-    // Two devices can each invent "rows" before they sync. Going by the name makes those one unit.
+    // Two devices can each create "rows" before syncing. A dimension based on the name makes them equivalent.
     dimension: sized ? sizedIn.dimension : `custom ${nameKey(plural)}`,
     scale: sized ? size.value * sizedIn.scale : 1,
     offset: 0,
@@ -38,7 +38,7 @@ export function createUnitTable(customUnits: readonly CustomUnit[]): UnitTable {
   const units = new Map<string | null, Unit>(PRESET_UNITS.map((unit) => [unit.id, unit]));
   const unresolved = new Map<string | null, CustomUnit>(customUnits.map((custom) => [custom.id, custom]));
 
-  // A unit may be sized in another custom one. Taking each off the list first ends a cycle that sync has made.
+  // Custom units can be defined in terms of each other. Removing each before recursing breaks a cycle from sync.
   const resolve = (id: string | null): Unit | null => {
     const custom = unresolved.get(id);
     if (custom) {

@@ -26,7 +26,6 @@ export interface UnitNames {
   plural: string;
 }
 
-/** A preset or custom unit. */
 export interface Unit {
   id: string;
   custom: boolean;
@@ -39,7 +38,7 @@ export interface Unit {
   aliases: string[];
   /** Tells apart units of the same name. */
   variant: 'us' | 'uk' | 'metric' | null;
-  /** Where a spelling that several units share means this one. */
+  /** The regions in which a spelling shared by several units means this one. */
   regions: string[];
   /** A custom unit's size in another, as the user gave it. */
   size?: Amount | null;

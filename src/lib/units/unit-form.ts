@@ -9,7 +9,6 @@ import { readAmount, type AmountContext } from './read-amount';
 import { findUnit } from './spellings';
 import type { UnitNames } from './types';
 
-/** What the fields of a custom unit hold. */
 export interface UnitValues {
   singular: string;
   plural: string;
@@ -21,7 +20,7 @@ export interface UnitValues {
 
 type Context = Pick<FormatContext, 'catalog' | 'locale'>;
 
-/** One name fills in the other until that is typed too. A saved unit's plural doesn't: it may just be irregular. */
+/** Derives one form of the name from the other. Editing a saved plural keeps the singular, as it may be irregular. */
 function namesOf(saved: UnitDraft | undefined, byHand: Partial<UnitValues>, language: Language): UnitNames {
   const keepsName = saved && (byHand.singular ?? saved.singular) === saved.singular;
   return keepsName ? saved : inflect(byHand.singular ?? byHand.plural ?? '', language);

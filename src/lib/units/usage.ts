@@ -41,7 +41,7 @@ function unitIdsOf(catalog: Catalog, tracker: Tracker, logged: readonly LoggedUn
 export function usageOf(catalog: Catalog, logged: readonly LoggedUnit[], unitId: string): UnitUsage {
   const ids = new Set(twinIdsOf(catalog, unitId));
   const sizedInIt: string[] = [];
-  // A set visits what is added while it is walked, so this follows a crate of tubs of scoops.
+  // Iterating a Set also visits ids added during the loop, so this finds indirect dependents too.
   for (const id of ids) {
     for (const unit of living(catalog.records, 'unit').filter(({ size }) => size?.unitId === id)) {
       ids.add(unit.id);
@@ -58,7 +58,11 @@ export function usageOf(catalog: Catalog, logged: readonly LoggedUnit[], unitId:
 }
 
 /** A tracker with entries or settings that convert to its unit today, and would not under `units`. */
-export function strandedBy(catalog: Catalog, logged: readonly LoggedUnit[], units: UnitTable): Tracker | undefined {
+export function findUnconvertibleTracker(
+  catalog: Catalog,
+  logged: readonly LoggedUnit[],
+  units: UnitTable,
+): Tracker | undefined {
   return everyTracker(catalog).find((tracker) =>
     unitIdsOf(catalog, tracker, logged).some(
       (id) => catalog.units.conversion(id, tracker.unitId) && !units.conversion(id, tracker.unitId),
@@ -66,7 +70,7 @@ export function strandedBy(catalog: Catalog, logged: readonly LoggedUnit[], unit
   );
 }
 
-/** The user's own units by name, with any that another device deleted while a tracker here took it up. */
+/** The custom units sorted by name, including any that another device deleted but a tracker still uses. */
 export function managedUnits({ units, trackers }: Catalog): Unit[] {
   const own = [...units.offered, ...trackers.flatMap(({ unitId }) => units.get(unitId) ?? [])].filter(
     (unit) => unit.custom,

@@ -40,7 +40,7 @@ function openDisplay(): DrawCar {
   };
 }
 
-/** Calls `begin` at each connection to CarPlay or Android Auto, and what it gives when that connection ends. */
+/** Calls `begin` on each connection to CarPlay or Android Auto, and the cleanup it returns on disconnection. */
 export function onCarConnection(begin: (draw: DrawCar) => Promise<(() => void) | undefined>): void {
   setIconFont('Ionicons');
   let running: ReturnType<typeof begin> | undefined;

@@ -4,7 +4,7 @@ import { pause } from '@/lib/async/waiting';
 
 const DISMISSAL_MS = 250;
 
-/** Shown from a sheet that is about to close, iOS's picker or share sheet would close with it and never answer. */
+/** Waits for a closing sheet. On iOS, a picker or share sheet opened over it would close too and never resolve. */
 export async function afterDismissal(): Promise<void> {
   if (Platform.OS === 'ios') await pause(DISMISSAL_MS);
 }

@@ -38,7 +38,7 @@ function keptFiles(folderName: string): KeptFiles {
     return directory;
   }
   return {
-    // Written aside and then moved, so that a crash never leaves half a file in the list.
+    // Write to a temporary file and then move it, so that a crash never leaves a partial file in the list.
     write: async (name, produce) => (await writeOutgoing(name, produce)).move(folder(), { overwrite: true }),
     list: async () =>
       folder()

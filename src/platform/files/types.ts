@@ -22,7 +22,7 @@ export interface KeptFiles {
 export interface Files {
   /** Hands a file to the user: through the share sheet on phones, and as a download on desktop. */
   handOver(file: OutgoingFile): Promise<void>;
-  /** Writes a file that may be too large for memory. Returns what hands it over. */
+  /** Writes a file that may be too large for memory, and returns a function that shares or downloads it. */
   prepare(file: Omit<OutgoingFile, 'bytes'>, produce: Produce): Promise<() => Promise<void>>;
   safetyBackups: KeptFiles;
   /** Removes the temporary files that version 1.0's import may have left. Phones clear their own cache. */

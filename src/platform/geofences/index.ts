@@ -38,7 +38,7 @@ export const geofences: Geofences | null = {
     defineTask<Report>(TASK, async ({ data, error }) => {
       // iOS reports losing track of the device as an exit.
       if (error || data.region.state === Location.GeofencingRegionState.Unknown) return;
-      // A report carries only the fence's centre, so the fix that caused it is better where there is one.
+      // The event has only the geofence's centre, so prefer a recent location fix if there is one.
       const fix = await Location.getLastKnownPositionAsync({ maxAge: FRESH_FIX_MS }).catch(() => null);
       const { latitude: lat, longitude: lon } = fix?.coords ?? data.region;
       const isInside = data.eventType === Location.GeofencingEventType.Enter;

@@ -9,13 +9,13 @@ function parcelOf(carried: DataTransfer, pasted: boolean): Parcel {
   const files = [...carried.items].flatMap((item) =>
     item.webkitGetAsEntry()?.isDirectory ? [] : (item.getAsFile() ?? []),
   );
-  // Office apps copy a picture of the cells along with them. A dragged picture brings its address.
+  // Prefer text for pasted cells, which include an image, and the file for a dragged image, which includes a URL.
   const textIsMeant = files.length === 0 || (pasted && text !== '' && carried.types.includes('text/html'));
   if (textIsMeant) return { files: [], texts: text.trim() ? [text] : [] };
   return { files: files.map(incomingFromBrowserFile), texts: [] };
 }
 
-/** Takes what is dropped or pasted where no field or form wants it. */
+/** Handles drops and pastes that no field or form has handled. */
 export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: AbortSignal): void {
   let dragIsOurs = false;
   let hovered: EventTarget | null = null;

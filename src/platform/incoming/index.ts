@@ -18,7 +18,7 @@ export const incoming: Incoming = {
       if (link.kind === 'log') onLink(link.query);
       else (link.kind === 'file' ? takeOpenedFile(link.uri) : takeShared()).then(onParcel, onFailure);
     });
-    // No link tells of a share that made Android restore the app.
+    // Android sends no link when a share restores the app, so check for a pending share.
     if (!isShareTaken && isShareWaiting()) systemLinks.post({ kind: 'share' });
     return stop;
   },

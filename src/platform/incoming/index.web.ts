@@ -16,7 +16,7 @@ function takeLinkFromAddress(): void {
   links.post(query);
 }
 
-// Both come before the router reads the address, so a reload or Back finds no link to follow again.
+// Both run before the router reads the URL, so a reload or Back doesn't follow the link again.
 takeLinkFromAddress();
 window.addEventListener('popstate', takeLinkFromAddress);
 

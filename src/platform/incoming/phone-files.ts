@@ -11,7 +11,7 @@ let copies = 0;
 
 /** The sender's file may be gone, or closed to us, by the time that a form reads it. */
 async function keepCopy(uri: string, mimeType?: string): Promise<IncomingFile> {
-  // An Android app that hands over a path, and not its own content, can only mean one of our private files.
+  // A file path from another Android app could point at our private files, so accept only content URIs.
   if (Platform.OS === 'android' && !uri.startsWith('content:')) throw new Error('Only content can be opened');
   const folder = new Directory(Paths.cache, 'incoming');
   if (copies === 0 && folder.exists) folder.delete();
@@ -29,7 +29,7 @@ export async function takeOpenedFile(uri: string): Promise<Parcel> {
   return { files: [file], texts: [] };
 }
 
-// Android calls a CSV file text too, and gives its address as the words.
+// Android also reports a shared CSV file as text, with its content URI as the value.
 const isWords = ({ shareType, value }: SharePayload): boolean =>
   shareType === 'url' || (shareType === 'text' && !value.startsWith('content://'));
 

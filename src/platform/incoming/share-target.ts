@@ -8,7 +8,7 @@ const SHARES = 'notchbook.shares';
 function parcelOf(form: FormData): Parcel {
   const [title, text, url] = ['title', 'text', 'url'].map((name) => String(form.get(name) ?? ''));
   const files = form.getAll('files').filter((file): file is File => file instanceof File && file.size > 0);
-  // Beside a file, the title is only its name.
+  // When a file is shared, the title is just its name, so ignore it.
   return { files: files.map(incomingFromBrowserFile), texts: [text || (files.length > 0 ? '' : title), url] };
 }
 

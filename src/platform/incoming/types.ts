@@ -24,7 +24,7 @@ export interface LauncherShortcut {
 export interface Incoming {
   /** A log link on this device, up to its query. */
   linkStart: string;
-  /** Also hands over, once, whatever arrived before anyone listened. Returns what stops it. */
+  /** Also delivers, once, anything that arrived before there was a listener. Returns an unsubscribe function. */
   listen(receiver: Receiver): () => void;
   /** Null where the app's icon has no shortcuts that can change. */
   setShortcuts: ((shortcuts: readonly LauncherShortcut[]) => Promise<void>) | null;

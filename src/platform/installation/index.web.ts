@@ -45,7 +45,7 @@ window.addEventListener('appinstalled', () => {
 function startWorker(): Workbox {
   const started = new Workbox('/service-worker.js');
   started.addEventListener('waiting', () => state.setState({ updateReady: true }));
-  // With the server stopped both fail, and the installed version goes on as it is.
+  // Both calls fail if the server isn't running, and the installed version just keeps working.
   started.register().catch(() => undefined);
   window.addEventListener('focus', () => void started.update().catch(() => undefined));
   return started;
@@ -75,7 +75,7 @@ export const installation: Installation | null = {
   update(path) {
     const leave = (): void =>
       location.replace(`/restart.html#${path}${location.pathname === path ? location.search : ''}`);
-    // A form that has just closed may still be going back, which calls off any other navigation.
+    // A form that has just closed may still be navigating back, which would cancel this, so retry on popstate.
     window.addEventListener('popstate', leave);
     leave();
   },

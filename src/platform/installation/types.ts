@@ -14,7 +14,7 @@ export interface Launch {
   files: File[];
 }
 
-/** The desktop app's life as an installed web app. Phones have their stores for this. */
+/** Installs and updates the desktop web app. On phones, the app stores do this. */
 export interface Installation {
   /** Makes the app work offline, and starts looking for updates. */
   start(): void;
@@ -25,6 +25,6 @@ export interface Installation {
   update(path: string): void;
   restart(): void;
   onLaunch(listener: (launch: Launch) => void): () => void;
-  /** Has the browser ask before the window closes, until what it returns is called. */
+  /** Makes the browser confirm before closing the window, until the returned function is called. */
   askBeforeClosing(): () => void;
 }

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { onResume } from './resume';
 import type { Lifecycle } from './types';
 
-// Left on, NetInfo probes a third party's server.
+// Turn off the reachability check, which would contact a third party's server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const lifecycle: Lifecycle = {

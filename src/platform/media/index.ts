@@ -24,7 +24,7 @@ const playableCopy = (hash: string, extension: string): File => new File(Paths.c
 export const media: MediaStore = {
   async write(hash, bytes) {
     if (held(hash)) return;
-    // Written aside and then moved, so that a crash never leaves half a file under a good name.
+    // Write to a temporary file and then move it, so that a crash never leaves a partial file under the hash.
     const partial = new File(Paths.cache, hash);
     partial.create({ overwrite: true });
     partial.write(bytes);

@@ -8,6 +8,6 @@ export interface MediaStore {
   uri(hash: string, mimeType: string): Promise<string | null>;
   list(): Promise<string[]>;
   remove(hash: string): Promise<void>;
-  /** Tells of each write, so that what was "still arriving" can show. */
+  /** Fires after each write, so that media shown as "still arriving" can load. */
   onWrite(listener: (hash: string) => void): () => void;
 }

@@ -8,7 +8,7 @@ const READ_CALENDAR = 'android.permission.READ_CALENDAR';
 
 /** expo-calendar's own request includes writing, which its reads don't need. */
 function androidReadOnly(): Permission {
-  // Android tells of a refusal for good only in answer to a request.
+  // Android reports a permanent denial only in response to a request, so remember it.
   let refusal: PermissionStatus = 'askable';
   return {
     status: async () => ((await PermissionsAndroid.check(READ_CALENDAR)) ? 'granted' : refusal),

@@ -9,7 +9,6 @@ async function statusFrom(ask: Ask): Promise<PermissionStatus> {
   return granted ? 'granted' : canAskAgain ? 'askable' : 'blocked';
 }
 
-/** From an Expo module's pair of permission calls. */
 export const expoPermission = (get: Ask, request: Ask): Permission => ({
   status: () => statusFrom(get),
   request: () => statusFrom(request),

@@ -1,4 +1,4 @@
-/** `blocked` is refused for good: only the system's own settings can change it. */
+/** `blocked` means permanently denied, which only the system settings can change. */
 export type PermissionStatus = 'granted' | 'askable' | 'blocked';
 
 export interface Permission {

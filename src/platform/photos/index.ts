@@ -21,7 +21,7 @@ import type { Photos } from './types';
 const filesOf = ({ assets }: ImagePickerResult): IncomingFile[] =>
   assets?.map(({ uri, fileName, mimeType }) => incomingFromUri(uri, fileName ?? undefined, mimeType)) ?? [];
 
-// Only Android needs it.
+// This native module is needed only on Android.
 const opaqueJpeg = requireOptionalNativeModule<{
   encode(image: ImageRef, percent: number): Promise<Uint8Array>;
 }>('OpaqueJpeg');
@@ -48,7 +48,7 @@ export const photos: Photos = {
       const drawing = ImageManipulator.manipulate(original.uri);
       const whole = await drawing.renderAsync();
       const { width, height } = whole;
-      // At full size a photo takes 50 MB or more, and the next one may come before any collection.
+      // Release it now, since a full-size photo takes 50 MB or more and garbage collection may come too late.
       whole.release();
       if (Math.max(width, height) > longestSide)
         drawing.resize(width > height ? { width: longestSide } : { height: longestSide });

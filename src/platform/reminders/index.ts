@@ -20,7 +20,7 @@ const MOST_PLANNED = 60;
 /** A button's title belongs to a category, so each title gets its own. */
 async function categoryFor(buttonTitle: string): Promise<string> {
   const identifier = `log${bytesToHex(utf8ToBytes(buttonTitle))}`;
-  // iOS tells a closed app of a button only if that opens the app. Android runs a task.
+  // On iOS, a closed app gets a button press only if the button opens the app. Android runs a background task.
   const options = { opensAppToForeground: Platform.OS === 'ios' };
   await Notifications.setNotificationCategoryAsync(identifier, [{ identifier: LOG_ACTION, buttonTitle, options }]);
   return identifier;

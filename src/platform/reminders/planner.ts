@@ -12,7 +12,7 @@ interface Scheduler {
 
 const LATEST_ALARM_MS = 60 * 60_000;
 
-/** Hands the system only what changed. A run's first plan hands over all, since a forced stop drops Android's alarms. */
+/** Schedules only changed reminders. The first call schedules them all, since a force stop clears Android's alarms. */
 export function planner(system: Scheduler): WhileClosed['plan'] {
   let handed = new Map<string, Reminder>();
   return async (reminders) => {

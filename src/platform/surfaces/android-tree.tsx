@@ -40,7 +40,7 @@ function styleOf(box: Box, inRow: boolean): FlexWidgetStyle {
     width: box.width ?? (inRow ? (grow ? 0 : 'wrap_content') : 'match_parent'),
     height: box.height ?? (grow && !inRow ? 0 : 'wrap_content'),
     justifyContent: center ? 'center' : 'flex-start',
-    // A LinearLayout lines up the baselines of children that hang from its top.
+    // A LinearLayout aligns the baselines of top-aligned children.
     alignItems: center || (type === 'row' && !baseline) ? 'center' : 'flex-start',
     backgroundColor: box.fill as HexColor | undefined,
     borderRadius: box.radius,

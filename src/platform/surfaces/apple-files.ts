@@ -3,7 +3,7 @@ import { v5 } from 'uuid';
 import type { Frame, FramesOf, Snapshot } from '@/lib/surfaces/snapshot';
 import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
 
-/** No subject has this id, so its frames are those of a widget with nothing to show. */
+/** An id that matches nothing, used to get the frames of an empty widget. */
 const MISSING = '';
 
 /** Swift passes a log on as text, so that it needs to know none of its fields. */

@@ -7,7 +7,7 @@ export const inboxIn = (folder: () => Directory): Inbox => ({
   async read() {
     const files = folder().exists ? folder().list() : [];
     const whole = files.filter((file): file is File => file instanceof File && file.name.endsWith('.json'));
-    // Read without a pause, so that none can be removed between the listing and its turn.
+    // Read synchronously, so that no file can be removed between listing and reading.
     return whole.map((file) => ({ name: file.name, text: file.textSync() }));
   },
   async remove(name) {

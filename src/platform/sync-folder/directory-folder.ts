@@ -72,8 +72,7 @@ export function directoryFolder(directory: FileSystemDirectoryHandle): SyncFolde
     watch(listener) {
       if (typeof FileSystemObserver === 'undefined') return () => undefined;
       const observer = new FileSystemObserver(listener);
-      // Watching takes a moment to begin, and seconds in a browser that has just started. Until then, and once more
-      // when it has, the listener is told that anything may have changed.
+      // The observer can take seconds to start, so poll until it has, and then notify once more.
       const meanwhile = setInterval(listener, UNWATCHED_POLL_MS);
       const observing = observer
         .observe(directory)

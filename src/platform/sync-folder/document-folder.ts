@@ -1,22 +1,22 @@
 import type { Directory, File } from 'expo-file-system';
 
-import { homeWithin } from '@/lib/files/folder-names';
+import { syncSubfolderOf } from '@/lib/files/folder-names';
 
 import { FolderFailure, type FolderFile, type SyncFolder } from './types';
 
 /** With any other type, a provider adds that type's extension to the name. */
 const MIME_TYPE = 'application/octet-stream';
 const LISTING_ATTEMPTS = 3;
-/** Each question to a provider blocks the thread. */
-const FILES_A_SLICE = 8;
+/** Kept small because each call to a document provider blocks the thread. */
+const FILES_PER_SLICE = 8;
 
 type Child = Directory | File;
 
 const isFile = (child: Child): child is File => !child.uri.endsWith('/');
 
 /**
- * A provider's addresses can be opaque, and names come only in a listing of their own. The two are paired by place,
- * which holds if the addresses were the same before and after. Asking for names is slow, so `known` ones are reused.
+ * URIs can be opaque and names are listed separately, so the two are paired by position, which is safe if the URIs are
+ * the same before and after. Listing names is slow, so `known` ones are reused.
  */
 function childrenByName(directory: Directory, known: ReadonlyMap<string, Child> = new Map()): Map<string, Child> {
   const nameOf = new Map(Array.from(known, ([name, { uri }]) => [uri, name]));
@@ -40,7 +40,7 @@ const folderName = ({ uri }: Directory): string => decodeURIComponent(uri).split
 /** The folder to sync through, given the one that was picked. */
 export function homeOf(picked: Directory): Directory {
   const children = childrenByName(picked);
-  const inner = homeWithin(
+  const inner = syncSubfolderOf(
     folderName(picked),
     Array.from(children, ([name, child]) => ({ name, isFolder: !isFile(child) })),
   );
@@ -83,7 +83,7 @@ export function documentFolder(directory: Directory, pause: () => Promise<void>)
     for (const [name, child] of [...children]) {
       if (!isFile(child)) continue;
       files.push({ name, size: trusted?.get(name) ?? child.size });
-      if (!trusted?.has(name) && ++measured % FILES_A_SLICE === 0) await pause();
+      if (!trusted?.has(name) && ++measured % FILES_PER_SLICE === 0) await pause();
     }
     return files;
   }
@@ -111,7 +111,7 @@ export function documentFolder(directory: Directory, pause: () => Promise<void>)
       ),
     write: (name, bytes) => inFolder(() => write(name, bytes)),
     remove: (name) => inFolder(() => find(name)?.delete()),
-    // Providers tell of no changes, so the poll finds them.
+    // Document providers don't report changes, so sync relies on polling.
     watch: () => () => undefined,
   };
 }

@@ -34,7 +34,7 @@ export function iCloudFolder({ drive, query, withLocalCopy, freeBytes }: ICloud)
     try {
       return await work();
     } catch (error) {
-      // The library reports every failed write alike.
+      // The library gives the same error for every failed write, so check the free space to find the cause.
       throw new FolderFailure(freeBytes() < bytesNeeded ? 'full' : 'unreachable', error);
     }
   }

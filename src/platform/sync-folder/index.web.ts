@@ -1,4 +1,4 @@
-import { homeWithin } from '@/lib/files/folder-names';
+import { syncSubfolderOf } from '@/lib/files/folder-names';
 import { Problem } from '@/lib/text/problem';
 
 import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
@@ -27,7 +27,7 @@ async function chooseHome(): Promise<FileSystemDirectoryHandle> {
   const picked = await showDirectoryPicker({ id: 'sync', mode: 'readwrite' });
   const children = [];
   for await (const { name, kind } of picked.values()) children.push({ name, isFolder: kind === 'directory' });
-  const inner = homeWithin(picked.name, children);
+  const inner = syncSubfolderOf(picked.name, children);
   return inner === null ? picked : picked.getDirectoryHandle(inner, { create: true });
 }
 
@@ -50,7 +50,7 @@ export const syncFolders: SyncFolders = {
     return home ? directoryFolder(home) : null;
   },
   forget: () => withHandles((handles) => handles.delete(KEY)),
-  // A message and not a timer, which a hidden window runs only once a second.
+  // Use a MessageChannel, because a hidden window throttles timers to once a second.
   pause: () =>
     new Promise((resolve) => {
       const { port1, port2 } = new MessageChannel();

@@ -38,6 +38,6 @@ export interface SyncFolders {
   pick(): Promise<SyncFolder | null>;
   remembered(): Promise<SyncFolder | null>;
   forget(): Promise<void>;
-  /** Lets input and drawing through, between two slices of long work. */
+  /** Yields to input and rendering between slices of long work. */
   pause(): Promise<void>;
 }

@@ -15,7 +15,7 @@ function leftOf(text: Text, index: number): number {
   return range.getBoundingClientRect().left;
 }
 
-/** The brackets that the browser has turned around, as is told by the side on which their contents lie. */
+/** The indexes of brackets that the browser has mirrored, detected by which side their contents are on. */
 function mirroredBrackets(text: Text): number[] {
   return [...text.data.matchAll(BRACKET)].flatMap(({ 0: bracket, index }) => {
     const first = CLOSING.test(bracket) ? index - 1 : index;

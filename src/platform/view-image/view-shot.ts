@@ -1,2 +1,2 @@
-// A bundle of its own: in the browser this brings html2canvas.
+// This is a separate bundle because it pulls in html2canvas in the browser.
 export { captureRef } from 'react-native-view-shot';

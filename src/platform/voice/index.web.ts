@@ -19,7 +19,7 @@ export const voice: Voice = {
   async record() {
     const microphone = await openMicrophone();
     const recorder = new MediaRecorder(microphone);
-    // It also comes when the microphone is unplugged, so what was said until then is kept.
+    // This event also fires if the microphone is unplugged, so the recording up to then is kept.
     const recorded = new Promise<Blob>((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
     const audio = new AudioContext();
     const meter = audio.createAnalyser();

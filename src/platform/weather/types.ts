@@ -1,10 +1,10 @@
 import type { Weather } from '@/lib/attachments/extras';
 
-/** An address has yet to be set, or it asks where the device is, or it always reports on one place. */
+/** What the provider still needs: a URL to be set, the device's location, or nothing. */
 export type WeatherNeed = 'address' | 'place' | 'nothing';
 
 export interface WeatherProvider {
   needs(): WeatherNeed;
-  /** The place is null where none is needed. It rejects where it has no true answer. */
+  /** The coordinates are null if they aren't needed. Rejects if it can't get a valid reading. */
   getWeather(lat: number | null, lon: number | null, at: number): Promise<Weather>;
 }

@@ -10,10 +10,10 @@ const MOST_BYTES = MOST_MEGABYTES * 1_000_000;
 interface Transport {
   adapter: 'fetch' | 'xhr';
   seconds?: number;
-  /** For an adapter that would take any answer for UTF-8. */
+  /** A custom decoder, for an adapter that would otherwise treat every response as UTF-8. */
   decode?(bytes: ArrayBuffer): string;
   /** After a request that failed with no answer: whether the server is there, and only refuses browsers. */
-  refusesBrowsers?(address: string, signal: AbortSignal): Promise<boolean>;
+  isBlockedByCors?(address: string, signal: AbortSignal): Promise<boolean>;
 }
 
 /** axios refuses an answer that declares too great a length, but leaves its connection open. */
@@ -25,7 +25,7 @@ async function fetchWithinLimit(input: URL | Request | string, init?: RequestIni
 
 async function download(
   address: string,
-  { adapter, seconds = 10, decode, refusesBrowsers }: Transport,
+  { adapter, seconds = 10, decode, isBlockedByCors }: Transport,
 ): Promise<string> {
   const { default: axios } = await import('axios');
   const request = new AbortController();
@@ -57,7 +57,7 @@ async function download(
     if (!axios.isAxiosError(error)) throw error;
     if (error.message.includes('maxContentLength')) throw tooLarge;
     if (error.response) throw new Problem('sources.problem.status', { status: error.response.status });
-    const refused = await refusesBrowsers?.(address, request.signal);
+    const refused = await isBlockedByCors?.(address, request.signal);
     throw new Problem(refused ? 'sources.problem.cors' : 'sources.problem.unreachable');
   } finally {
     clearTimeout(deadline);

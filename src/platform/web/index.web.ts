@@ -3,8 +3,8 @@ import isUtf8 from 'isutf8';
 import { axiosWeb } from './axios-web';
 import type { Web } from './types';
 
-/** A browser hides why a request failed. One that asks for no access is answered by any server that is there. */
-function refusesBrowsers(address: string, signal: AbortSignal): Promise<boolean> {
+/** Browsers hide why a request failed. If a no-cors request succeeds, the server is up and CORS blocked it. */
+function isBlockedByCors(address: string, signal: AbortSignal): Promise<boolean> {
   const url = Object.assign(new URL(address), { username: '', password: '' });
   return fetch(url, { mode: 'no-cors', credentials: 'omit', cache: 'no-store', signal }).then(
     () => true,
@@ -16,4 +16,4 @@ function refusesBrowsers(address: string, signal: AbortSignal): Promise<boolean>
 const decode = (bytes: ArrayBuffer): string =>
   new TextDecoder(isUtf8(new Uint8Array(bytes)) ? 'utf-8' : 'latin1').decode(bytes);
 
-export const web: Web = axiosWeb({ adapter: 'fetch', decode, refusesBrowsers });
+export const web: Web = axiosWeb({ adapter: 'fetch', decode, isBlockedByCors });

@@ -10,7 +10,7 @@ import { answerNotification } from './answering';
 import { startAutomations } from './running';
 
 export function registerAutomations(services: Services): void {
-  // The system may suspend the app as soon as a task returns, so each waits for all that follows its work.
+  // The system may suspend the app as soon as a task returns, so wait for all follow-up work first.
   async function asTask(work?: (app: App) => Promise<void>): Promise<void> {
     try {
       const app = await openApp(services);

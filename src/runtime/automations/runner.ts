@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 
-import { crossFence, dropEchoes, forgetOtherFences } from '@/actions/automations/crossings';
+import { crossFence, dropDuplicateVisits, forgetOtherFences } from '@/actions/automations/crossings';
 import { noteReminded } from '@/actions/automations/reminders';
-import { arrears, logDue } from '@/actions/automations/schedules';
+import { logDue, overdueSchedules } from '@/actions/automations/schedules';
 import { loadDueReminders, loadUpcoming } from '@/db/repos/reminders';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
@@ -17,7 +17,7 @@ import type { Services } from '@/platform/types';
 interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
   store: Store;
   formatContext(): FormatContext;
-  /** Takes in what other devices did. It never rejects. */
+  /** Merges other devices' changes from the sync folder. It never rejects. */
   mergeFolder(): Promise<unknown>;
   /** Commits a write that counts the entries it logs, and tells the user of them. */
   log(write: (tx: Transaction) => Promise<number>, missed: boolean): Promise<unknown>;
@@ -32,18 +32,18 @@ interface RunnerDevice extends Pick<Services, 'reminders' | 'geofences'> {
 export class AutomationRunner {
   private watched: Fence[] | undefined;
   private hasBacklog = false;
-  /** The place rules whose trackers have had nothing from sync since they were searched for echoes. */
-  private readonly echoless = new Set<string>();
+  /** The place rules already checked for duplicate visits since sync last changed their trackers. */
+  private readonly deduplicatedRuleIds = new Set<string>();
 
   constructor(private readonly device: RunnerDevice) {
     device.store.subscribe(({ trackerIds, logged }) => {
-      if (logged.length > 0 || this.echoless.size === 0) return;
+      if (logged.length > 0 || this.deduplicatedRuleIds.size === 0) return;
       for (const { rule, target } of activeRules(device.store.catalog))
-        if (target.memberIds.some((id) => trackerIds.has(id))) this.echoless.delete(rule.id);
+        if (target.memberIds.some((id) => trackerIds.has(id))) this.deduplicatedRuleIds.delete(rule.id);
     });
   }
 
-  /** Calls made during a round become one more round. It never rejects. */
+  /** Calls made during a run are combined into one more run. It never rejects. */
   readonly run = oneAtATime(async () => {
     for (const step of [this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
       await step.call(this).catch(this.device.onFault);
@@ -69,20 +69,20 @@ export class AutomationRunner {
   private async settleVisits(): Promise<void> {
     const { store } = this.device;
     for (const { rule, target } of activeRules(store.catalog)) {
-      if (!rule.place || rule.action !== 'log' || this.echoless.has(rule.id)) continue;
-      this.echoless.add(rule.id);
-      await store.write((tx) => dropEchoes(tx, { rule, target }));
+      if (!rule.place || rule.action !== 'log' || this.deduplicatedRuleIds.has(rule.id)) continue;
+      this.deduplicatedRuleIds.add(rule.id);
+      await store.write((tx) => dropDuplicateVisits(tx, { rule, target }));
     }
   }
 
   private async catchUp(): Promise<void> {
     const { store, formatContext, mergeFolder, log, onBacklog } = this.device;
     const { locale } = formatContext();
-    // A backlog that waits for its answer needs no merge each round.
-    const fresh = arrears(store, locale).filter(({ mustAsk }) => !mustAsk || !this.hasBacklog);
+    // Don't sync on every run for a backlog that is already waiting for the user's answer.
+    const fresh = overdueSchedules(store, locale).filter(({ mustAsk }) => !mustAsk || !this.hasBacklog);
     const missed = fresh.some(({ since }) => isMissed(since, store.clock.now()));
     if (missed) await mergeFolder();
-    const behind = arrears(store, locale);
+    const behind = overdueSchedules(store, locale);
     if (behind.some(({ mustAsk }) => !mustAsk)) await log(logDue, missed);
     onBacklog((this.hasBacklog = behind.some(({ mustAsk }) => mustAsk)));
   }
@@ -100,7 +100,7 @@ export class AutomationRunner {
     }
     if (!bySystem) present(found.wanted);
     for (const reminder of isAllowed ? found.wanted : []) {
-      // A phone has shown the scheduled ones from its plan.
+      // On a phone, the system has already shown the scheduled reminders.
       const isNews = bySystem ? reminder.rule.trigger !== 'schedule' : !missed(reminder);
       if (isNews) await reminders.show(reminderFor(formatContext(), reminder)).catch(() => present([reminder]));
     }

@@ -14,7 +14,7 @@ const REFUSED = { icon: 'alert-circle', color: NAMED_COLORS.red };
 
 interface DriveParts {
   formatContext(): FormatContext;
-  /** Gives whether it was logged. */
+  /** Returns whether the entry was logged. */
   log(offer: LogOffer): Promise<boolean>;
   draw: DrawCar;
   onFault(error: unknown): void;
@@ -27,7 +27,7 @@ export interface Drive {
 
 /** Runs the buttons for as long as the car is connected. */
 export function startDrive({ formatContext, log, draw, onFault }: DriveParts): Drive {
-  // A tap is answered by the icon alone: Android Auto allows only five changes of a grid's words.
+  // Feedback for a tap changes only the icon, since Android Auto allows only five changes to a grid's text.
   const answers = new Map<string, { icon: string; color: string }>();
   let drawn: CarScreen | undefined;
   let ended = false;

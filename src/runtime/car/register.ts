@@ -16,7 +16,7 @@ const onFault = (error: unknown): undefined => void asProblem(error);
 async function connect(services: Services, draw: DrawCar): Promise<() => void> {
   const { clock, crypto } = services;
   const app = await openApp(services);
-  // The car may have started the app, and then no screen starts these.
+  // If the car launched the app, there is no screen to start these.
   startSync(app).catch(onFault);
   exchangeWithSurfaces(services).catch(onFault);
   const newId = idMaker(clock.now, crypto.randomBytes);
@@ -34,7 +34,7 @@ async function connect(services: Services, draw: DrawCar): Promise<() => void> {
 }
 
 export function registerCar(services: Services): void {
-  // The library looks for its native half as it loads, and a build without the car has none.
+  // The library requires its native module on import, and builds without car support don't have it.
   if (!HAS_CAR) return;
   import('@/platform/car/head-unit')
     .then(({ onCarConnection }) => onCarConnection((draw) => connect(services, draw).catch(onFault)))

@@ -19,7 +19,7 @@ import { loadWidget } from './load-widget';
 /** The user's language and region, and the icon font. */
 export type WidgetLocale = Pick<WidgetContext, 't' | 'locale' | 'glyph'>;
 
-/** The days on which words for today go out of date: it becomes yesterday, then a weekday, then a date. */
+/** The days on which today's label changes: to "Yesterday", then to a weekday, then to a date. */
 const DAYS_AHEAD = [0, 1, 2, 7];
 
 // A theme remembers the accents that it has worked out.
@@ -57,7 +57,7 @@ export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): 
   };
 }
 
-/** Each frame takes its own short turn at the database, and is laid out after it, so that no save waits for a widget. */
+/** Each frame queues its own short read and is laid out afterwards, so that widgets don't hold up saves. */
 export async function loadFrames(
   store: Store,
   widgetLocale: WidgetLocale,

@@ -26,7 +26,7 @@ interface LoadedWidget {
   layout(context: WidgetContext, atlas?: OpenAtlas): WidgetLayout;
 }
 
-/** Bounded, so that years of history cost the map no more. */
+/** Limited so that years of history don't slow the map down. */
 const MAPPED_DAYS = 90;
 
 type Loader = (reader: Reader, subject: SubjectWithTrackers, calendar: Calendar) => Promise<LoadedWidget>;

@@ -13,7 +13,7 @@ const DELAY_MS = 400;
 
 interface Publisher {
   publish(): Promise<void>;
-  /** Publishes if the day, the time zone or the language has changed, which no commit tells of. */
+  /** Publishes if the day, time zone or language has changed, since those changes cause no commit. */
   catchUp(): Promise<void>;
 }
 

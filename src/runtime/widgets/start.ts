@@ -6,7 +6,7 @@ import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { watchTime } from '@/lib/time/watch';
 import type { Services } from '@/platform/types';
 import { openApp } from '@/runtime/open-app';
-import { followLogs, refusals } from '@/runtime/outside-logs';
+import { refusals, startPostLogWork } from '@/runtime/outside-logs';
 import { syncBriefly } from '@/runtime/sync';
 
 import { drainInbox } from './inbox';
@@ -19,7 +19,7 @@ const startExchange = perApp((app): (() => Promise<void>) => {
   const { store, services } = app;
   const surfaces = services.surfaces!;
   const publisher = startPublisher(store, surfaces, currentLocale, asProblem);
-  const followed = followLogs(app);
+  const followed = startPostLogWork(app);
   let sent: Promise<unknown> | undefined;
   const drain = oneAtATime(async () => {
     const receipts = await drainInbox(store, surfaces.inbox);
@@ -31,7 +31,7 @@ const startExchange = perApp((app): (() => Promise<void>) => {
     surfaces.stayAwake(async () => {
       await drain().catch(notifyFailure);
       await publisher.publish();
-      // What follows a log can add its place, or another entry.
+      // Auto-capture or an automation may add a place or another entry, so publish again afterwards.
       await Promise.all([followed(), sent]);
       await publisher.publish();
     });
@@ -42,7 +42,7 @@ const startExchange = perApp((app): (() => Promise<void>) => {
   return exchange;
 });
 
-/** Takes in what waits in the inbox and publishes the snapshot. From the first call on, both go on by themselves. */
+/** Processes the inbox and publishes the snapshot. After the first call, both continue automatically. */
 export async function exchangeWithSurfaces(services: Services): Promise<void> {
   if (services.surfaces) await startExchange(await openApp(services))();
 }

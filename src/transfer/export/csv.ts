@@ -10,7 +10,7 @@ import { withoutNoise } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Region } from '@/lib/text/locale';
-import { inertText } from '@/lib/text/spreadsheet';
+import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 import { unitLabel } from '@/lib/units/format';
 import type { Unit } from '@/lib/units/types';
 import type { Write } from '@/platform/files/types';
@@ -41,9 +41,9 @@ const separatorIn = ({ decimalMark, region }: Region): string =>
   decimalMark === ',' || POINT_REGIONS_WITH_SEMICOLONS.includes(region) ? ';' : ',';
 
 function textCell(text: string): string {
-  // Text that looks guarded already is guarded again, so that importing can always take one apostrophe off.
+  // Escape text that already looks escaped too, so that importing can always strip one apostrophe.
   const bare = text.replace(/^'+/, '');
-  const inert = inertText(bare) === bare ? text : `'${text}`;
+  const inert = escapeSpreadsheetText(bare) === bare ? text : `'${text}`;
   return /[",;\t\r\n]|^\s|\s$/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
 }
 
@@ -53,7 +53,7 @@ function valueCell({ t, locale }: FormatContext, tracker: Tracker, entry: Entry)
   return typeof value === 'number' ? editableNumber(value, locale) : textCell(value ?? '');
 }
 
-/** A preset's id. A custom unit's would mean nothing elsewhere, so its size stands for it: "30 g scoops". */
+/** A preset's id. A custom unit's id means nothing elsewhere, so its size is written instead: "30 g scoops". */
 function unitIdCell({ catalog, locale }: FormatContext, unit: Unit): string {
   if (!unit.custom) return unit.id;
   const preset = [catalog.units.get(unit.size?.unitId ?? null), ...catalog.units.offered].find(

@@ -17,14 +17,14 @@ export interface ExportJob extends Scope {
   progress: Progress;
 }
 
-export const ENTRIES_A_PAGE = 2500;
+export const ENTRIES_PER_PAGE = 2500;
 
-/** Cuts a range into parts of about a page, so that no query sorts more than that. No day is left between them. */
+/** Splits a range into contiguous parts of about a page each, so that no query sorts more than that. */
 function inPageRanges(range: DayRange, days: readonly DayRun[]): DayRange[] {
   const ranges = [{ ...range }];
   let pageStart = 0;
   for (const { day, start, end } of days) {
-    if (start === pageStart || end - pageStart < ENTRIES_A_PAGE) continue;
+    if (start === pageStart || end - pageStart < ENTRIES_PER_PAGE) continue;
     ranges[ranges.length - 1].to = day - 1;
     ranges.push({ from: day, to: range.to });
     pageStart = start;
@@ -42,15 +42,15 @@ export async function visitEntries(
   let done = 0;
   for (const tracker of trackers) {
     const sort = { column: 'date', descending: false } as const;
-    const isLong = (counts.get(tracker.id) ?? 0) > ENTRIES_A_PAGE;
+    const isLong = (counts.get(tracker.id) ?? 0) > ENTRIES_PER_PAGE;
     const days = isLong ? (await store.read((reader) => openListing(reader, { tracker, range, sort }))).days : [];
     for (const pageRange of inPageRanges(range, days)) {
       let page: Entry[] = [];
       do {
-        page = await store.read((reader) => pageEntries(reader, tracker, pageRange, page.at(-1), ENTRIES_A_PAGE));
+        page = await store.read((reader) => pageEntries(reader, tracker, pageRange, page.at(-1), ENTRIES_PER_PAGE));
         if (page.length > 0) await visit(tracker, page);
         progress((done += page.length) / Math.max(1, total));
-      } while (page.length === ENTRIES_A_PAGE);
+      } while (page.length === ENTRIES_PER_PAGE);
     }
   }
 }

@@ -16,14 +16,14 @@ import { ALL_DAYS, isoDate, momentNow, type Moment } from '@/lib/time/days';
 import { unitLabel } from '@/lib/units/format';
 import type { Write } from '@/platform/files/types';
 
-import { ENTRIES_A_PAGE, isoOffset, isoWallTime, visitEntries, type ExportJob } from './entries';
+import { ENTRIES_PER_PAGE, isoOffset, isoWallTime, visitEntries, type ExportJob } from './entries';
 
 /** A field that is undefined is left out of the file. */
 type Item = Record<string, unknown>;
 
 const OWNED_TYPES = RECORD_TYPES.filter((type) => 'ownerId' in RECORDS[type].fields);
 
-/** Trackers and entries already show what these do, or they are not the user's own data. */
+/** These types are already reflected in the exported trackers and entries, or aren't the user's own data. */
 const UNLISTED: RecordType[] = ['tracker', 'option', 'merge', 'relabel', 'position', 'firing', 'ownership', 'freeTry'];
 const SETUP_TYPES = RESIDENT_TYPES.filter((type) => !UNLISTED.includes(type) && !RECORDS[type].localOnly);
 
@@ -126,7 +126,7 @@ export async function writeJson(job: ExportJob, write: Write): Promise<void> {
 
   await writeList('sessions', async (add) => {
     for (let afterId = ''; ;) {
-      const page = await store.read((reader) => pageSessions(reader, job, afterId, ENTRIES_A_PAGE));
+      const page = await store.read((reader) => pageSessions(reader, job, afterId, ENTRIES_PER_PAGE));
       if (page.length === 0) return;
       await add(await withOwned(store, page, (session) => sessionItem(formatContext, session)));
       afterId = page[page.length - 1].id;

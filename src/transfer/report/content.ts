@@ -29,7 +29,7 @@ export const MAX_REPORT_ROWS = 2000;
 const FEWEST_DAYS = 14;
 
 export interface ReportJob extends ExportJob {
-  /** Where the report is of a check-in. */
+  /** Set if the report is for a check-in. */
   checkin?: Checkin;
   calendar: Calendar;
   /** A light one, since it is for paper. */
@@ -101,7 +101,7 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
     return timelineOf(timeframe, [tracker], overlap(range, { from: Math.min(from, to + 1 - FEWEST_DAYS), to }));
   };
   const [own, shared] = [await timelineFor([tracker]), await timelineFor(job.trackers)];
-  // Charts share their dates so that they can be read against each other. Only a check-in's give up detail for it.
+  // Share one timeline so that charts can be compared. Only a check-in's report accepts coarser buckets for this.
   const { span, ranges: whole } = job.checkin || shared.span === own.span ? shared : own;
   // Nothing from outside the chosen dates may get into a bar.
   const ranges = whole.map((bucket) => overlap(bucket, range));
@@ -114,7 +114,7 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
   return model;
 }
 
-/** One section for each tracker. They share the rows equally, and what a small one leaves goes to the larger. */
+/** One section per tracker. The row limit is split evenly, and rows that small trackers don't use go to larger ones. */
 export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
   const { store, trackers, range, formatContext, progress } = job;
   const counts = await store.read((reader) => loadEntryCounts(reader, trackers, range));

@@ -29,7 +29,7 @@ export function columnWidth({ tracker, rows }: ReportSection): number {
   return Math.ceil(Math.max(widest(words), Math.min(widest(values), WIDEST_VALUE))) + CELL.across;
 }
 
-/** A diary for each check-in of which several trackers fit in `room`. No tracker is in two. */
+/** A diary for each check-in with at least two trackers that fit in `room`. No tracker appears in two diaries. */
 export function diariesOf(
   catalog: Catalog,
   sections: readonly ReportSection[],

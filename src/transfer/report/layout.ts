@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import { inBatches } from '@/lib/collections';
-import { movesWithTime } from '@/lib/formulas/calculation';
+import { isTimeDependent } from '@/lib/formulas/calculation';
 import { holdsText } from '@/lib/kinds';
 import type { PeriodFigure } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
@@ -45,7 +45,7 @@ export function addTitle(pages: Pages, title: string, subtitle: string): void {
   addParagraph(pages, subtitle);
 }
 
-/** It stays on one page with the next `keptWith` of height. */
+/** Keeps the heading on the same page as the next `keptWith` pixels of content. */
 function addHeading(pages: Pages, text: string, keptWith: number): void {
   const lines = wrap(text, pages.width, HEADING.size);
   pages.skip(GAP.large);
@@ -60,7 +60,7 @@ function addFigures(pages: Pages, figures: readonly PeriodFigure[]): void {
   const allRoom = pages.width + TILE.gap - figures.length * (TILE.gap + 2 * TILE.padding);
   const tiles = figures.map(({ label, parts: { figure, unit } }, index) => {
     const room = (allRoom * shares[index]) / sum(shares);
-    // The unit is smaller than the figure, so it is measured as a part of itself.
+    // The unit uses a smaller font, so shorten it in proportion before measuring at the figure's size.
     const measured = `${figure} ${unit.slice(0, Math.ceil((unit.length * TEXT.size) / FIGURE.size))}`;
     const lines = wrap(figure, room, FIGURE.size);
     const below = wrap(measured, room, FIGURE.size).length > lines.length ? wrap(unit, room, TEXT.size) : [];
@@ -113,7 +113,7 @@ function addRows(pages: Pages, job: ReportJob, { tracker, rows, count }: ReportS
   if (has('time')) columns.push({ field: 'time', title: t('exporting.report.time'), width: 84, look: 'when' });
   const isProse = holdsText(tracker);
   const width = has('note') ? room() * (isProse ? 0.6 : 0.33) : room();
-  // Its name heads the values, so that a page that continues a table says whose it is.
+  // Use the tracker's name as the column title, so that it also appears on continuation pages.
   columns.push({ field: 'value', title: tracker.name, width, look: isProse ? 'words' : 'value' });
   if (has('note')) columns.push({ field: 'note', title: t('exporting.report.note'), width: room(), look: 'words' });
 
@@ -191,7 +191,8 @@ export function addSections(pages: Pages, job: ReportJob, sections: readonly Rep
   }
   for (const section of filled) {
     // A count of days that goes up by one each day says nothing as a list.
-    if (movesWithTime(catalog, section.tracker) || diaries.some((diary) => diary.sections.includes(section))) continue;
+    if (isTimeDependent(catalog, section.tracker) || diaries.some((diary) => diary.sections.includes(section)))
+      continue;
     addHeading(pages, t('exporting.report.list', { name: section.tracker.name }), LIST_START);
     addRows(pages, job, section);
   }

@@ -18,7 +18,7 @@ const LINES_KEPT_TOGETHER = 6;
 /** What a table needs in order to start on a page. */
 export const TABLE_START = rowHeight(3) + rowHeight(LINES_KEPT_TOGETHER);
 
-/** Fills pages from blocks of known height. The report makes its own, since WebKit cannot number those that it makes. */
+/** Paginates blocks of known height, since WebKit can't number the pages that it breaks itself. */
 export class Pages {
   readonly all: Markup[][] = [[]];
   private used = 0;
@@ -28,9 +28,9 @@ export class Pages {
     private readonly height: number,
   ) {}
 
-  /** Turns the page unless this much fits on it. */
+  /** Starts a new page unless `height` fits on the current one. */
   need(height: number): void {
-    if (this.used > 0 && this.used + height > this.height) this.batch();
+    if (this.used > 0 && this.used + height > this.height) this.newPage();
   }
 
   add(height: number, content?: Markup): void {
@@ -71,7 +71,7 @@ export class Pages {
     }
   }
 
-  private batch(): void {
+  private newPage(): void {
     this.all.push([]);
     this.used = 0;
   }

@@ -15,14 +15,14 @@ export const pageOn = (paper: Paper): Paper => ({
   height: Math.floor((paper.height * 96) / 72) - 4,
 });
 
-/** Between two pages on screen. */
+/** The gap between pages in the on-screen preview. */
 export const PAGE_GAP = 12;
 export const MARGIN = { side: 56, top: 52, bottom: 76 };
 export const TEXT = { size: 12, line: 17 };
 export const TITLE = { size: 26, line: 32 };
 export const HEADING = { size: 18, line: 24 };
 export const FIGURE = { size: 19, line: 24 };
-/** A row's line is part of its padding. */
+/** Cell padding, which includes the row's border. */
 export const CELL = { across: 8, down: 4 };
 export const TILE = { padding: 12, gap: 10 };
 

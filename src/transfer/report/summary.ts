@@ -7,10 +7,9 @@ import { averageOf, type Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/trackers/period-figures';
 
-/** What stands at the top of a tracker's part of the report. */
 export interface Summary {
   count: number;
-  /** The count, then the average and range, or what takes their place where the entries are not numbers. */
+  /** The count, then the average and range, or their equivalents if the entries aren't numbers. */
   figures: PeriodFigure[];
 }
 
@@ -37,7 +36,7 @@ export function summaryOf(formatContext: FormatContext, tracker: Tracker, whole:
   return { count, figures: [{ label: formatContext.t('exporting.report.count'), parts }, ...rest] };
 }
 
-/** What the figures are of, where a reader could take them for something else. */
+/** A caption that says what the figures measure, if that could be misread. */
 export function captionOf(formatContext: FormatContext, tracker: Tracker): string | null {
   const { t } = formatContext;
   if (tracker.meter) return t('exporting.report.ofRises');

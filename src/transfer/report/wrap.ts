@@ -1,5 +1,5 @@
 import { factsInOrder } from '@/lib/text/direction';
-import { lettersOf } from '@/lib/text/letters';
+import { graphemesOf } from '@/lib/text/letters';
 
 // Text can't be measured before the page exists, so these are Inter's widths in ems, rounded up.
 const WIDTHS: [RegExp, number][] = [
@@ -25,7 +25,7 @@ function wrapParagraph(paragraph: string, room: number): string[] {
   const lines = [''];
   let used = 0;
   for (const word of paragraph.match(/\S+ ?/g) ?? []) {
-    for (const piece of widthOf(word) > room ? lettersOf(word) : [word]) {
+    for (const piece of widthOf(word) > room ? graphemesOf(word) : [word]) {
       if (used > 0 && used + widthOf(piece.trimEnd()) > room) {
         lines.push('');
         used = 0;

@@ -14,7 +14,7 @@ import type { Position } from '@/lib/charts/model';
 
 import { SCRUB_SLOP, type ScrubAreaProps } from './types';
 
-// The browser keeps upright drags for scrolling, and cancels the pointer when it takes one.
+// The browser handles vertical drags as scrolling, and cancels the pointer when it does.
 const AREA: CSSProperties = {
   position: 'absolute',
   inset: 0,
@@ -24,7 +24,7 @@ const AREA: CSSProperties = {
   outlineOffset: SPACE.xs,
 };
 
-// A mouse opens entries with a click anywhere, so it passes over the readout that a finger would press.
+// With a mouse, a click anywhere opens the entries, so this area covers the readout button.
 const HOVERED_AREA: CSSProperties = { ...AREA, zIndex: 1 };
 
 function positionOf({ currentTarget, clientX, clientY }: MouseEvent): Position {

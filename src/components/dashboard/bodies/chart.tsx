@@ -21,7 +21,7 @@ import type { DayRange } from '@/lib/time/days';
 import { chartQuery, seriesQuery } from '@/queries/charts';
 import type { Query } from '@/queries/define';
 
-import { CardHeader, Passive } from './parts';
+import { CardHeader, PassThrough } from './parts';
 import type { CardBodyProps, CardPage } from './types';
 
 const PLOT_HEIGHTS = { narrow: 150, wide: 184 };
@@ -35,12 +35,12 @@ function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRan
   const value = data?.[0].value ?? null;
   if (value === null) return null;
   return (
-    <Passive style={room >= WIDTH_FOR_TOTAL_IN_HEADER && styles.total}>
+    <PassThrough style={room >= WIDTH_FOR_TOTAL_IN_HEADER && styles.total}>
       <Figure
         parts={measuredParts(format, tracker, value)}
         variant={room >= WIDTH_FOR_LARGE_TOTAL ? 'title' : 'subheading'}
       />
-    </Passive>
+    </PassThrough>
   );
 }
 
@@ -59,7 +59,7 @@ export function ChartCardBody({ card, period: pagePeriod, width, still }: CardBo
   const { wide, textScale } = useLayout();
   const { type, period, isCut, range } = chartOf(card, pagePeriod, calendar);
   const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
-  // Placed sooner, a map would bring in the rest of the app ahead of the other cards' numbers.
+  // Mounting a map loads the deferred bundle, which would delay the other cards, so wait until it has loaded.
   const waits = !useDeferredLoaded() && type === 'map';
   const detail = isCut ? capitalised(format.t('charts.heatmap.lastYear')) : describePeriod(format, calendar, period);
   const room = width / textScale;

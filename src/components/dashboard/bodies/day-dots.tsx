@@ -15,7 +15,7 @@ import { isoDate, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 
-import { Passive } from './parts';
+import { PassThrough } from './parts';
 
 const IN_A_ROW = 7;
 const MOST_ROWS = 4;
@@ -52,7 +52,7 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
     of: t(`charts.streak.length.${streak.span}`, { count: total }),
   });
   return (
-    <Passive accessible role="img" aria-label={spoken} style={styles.rows}>
+    <PassThrough accessible role="img" aria-label={spoken} style={styles.rows}>
       {[...inBatches(starts, IN_A_ROW)].map((row) => (
         <Row key={row[0]} style={styles.spread}>
           {row.map((day) => (
@@ -75,7 +75,7 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
           </Text>
         ))}
       </Row>
-    </Passive>
+    </PassThrough>
   );
 }
 

@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { ValueParts } from '@/lib/units/format';
 
-import { Passive } from './parts';
+import { PassThrough } from './parts';
 
 const LETTER_WIDTHS = [
   { variant: 'figure', width: 20 },
@@ -25,14 +25,14 @@ export function Headline({ parts: { figure, unit }, width }: { parts: ValueParts
   const fitting =
     largestWithin(width - (unit.length + 1) * UNIT_LETTER_WIDTH * textScale, SIZES_BESIDE_UNIT) ?? largestWithin(width);
   return (
-    <Passive accessible style={styles.line}>
+    <PassThrough accessible style={styles.line}>
       <Text variant={fitting?.variant ?? 'label'}>{figure}</Text>
       {unit !== '' && (
         <Text variant="medium" tone="faint" numberOfLines={1}>
           {unit}
         </Text>
       )}
-    </Passive>
+    </PassThrough>
   );
 }
 

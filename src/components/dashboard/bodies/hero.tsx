@@ -16,7 +16,7 @@ import { capitalised } from '@/lib/text/letters';
 import { formatDay } from '@/lib/time/format';
 
 import { DayDots } from './day-dots';
-import { CardColumn, Passive } from './parts';
+import { CardColumn, PassThrough } from './parts';
 import { streakCardQuery } from './streak';
 import type { CardBodyProps } from './types';
 
@@ -46,14 +46,14 @@ export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode 
         ].filter((pane) => pane !== false);
         return (
           <CardColumn height={height}>
-            <Passive style={styles.words}>
+            <PassThrough style={styles.words}>
               <Text variant="label" tone="onFill">
                 {capitalised(formatDay(today, 'long', locale))}
               </Text>
               <Text variant={width >= WIDTH_FOR_LARGE_TYPE * textScale ? 'figure' : 'heading'} tone="onFill" level={2}>
                 {streak.current > 0 ? t('dashboard.hero.streak', { count: streak.current }) : t('dashboard.hero.start')}
               </Text>
-            </Passive>
+            </PassThrough>
             {height >= HEIGHT_FOR_DOTS && (
               <DayDots
                 streak={streak}
@@ -62,7 +62,7 @@ export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode 
                 colors={{ kept: ON_FILL, tick: theme.tint.fill, missed: SHADE, label: ON_FILL }}
               />
             )}
-            <Passive>
+            <PassThrough>
               <Row gap="sm" wrap style={styles.panes}>
                 {panes.slice(0, width >= WIDTH_FOR_THREE_PANES * textScale ? 3 : 2).map(({ label, value }) => (
                   <Column key={label} accessible style={[styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }]}>
@@ -75,7 +75,7 @@ export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode 
                   </Column>
                 ))}
               </Row>
-            </Passive>
+            </PassThrough>
           </CardColumn>
         );
       }}

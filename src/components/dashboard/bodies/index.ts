@@ -13,19 +13,19 @@ import type { CardBodyProps, CardPage } from './types';
 
 interface CardBody {
   Content: ComponentType<CardBodyProps>;
-  /** The query that `Content` waits for, which a start runs while the shell is still being drawn. */
+  /** The query that `Content` needs. It is prefetched at startup while the shell renders. */
   query(card: ShownCard, page: CardPage): Query | undefined;
   /** The least height of its card. */
   height: { narrow: number; wide: number };
-  /** On the tint's gradient, in place of a plain card. */
-  loud?: boolean;
+  /** Draws the card on the tint's gradient instead of the plain background. */
+  onGradient?: boolean;
 }
 
 const TILE = { narrow: 160, wide: 182 };
 const PANEL = { narrow: 270, wide: 316 };
 
 export const CARD_BODIES: Record<CardVariant, CardBody> = {
-  hero: { Content: HeroCardBody, query: streakCardQuery, height: { ...TILE, narrow: TILE.wide }, loud: true },
+  hero: { Content: HeroCardBody, query: streakCardQuery, height: { ...TILE, narrow: TILE.wide }, onGradient: true },
   summary: { Content: SummaryCardBody, query: summaryCardQuery, height: TILE },
   streak: { Content: StreakCardBody, query: streakCardQuery, height: TILE },
   checkin: { Content: CheckinCardBody, query: () => lastSessionsQuery(), height: { ...TILE, narrow: TILE.wide } },

@@ -12,23 +12,23 @@ import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardTitle } from '@/lib/dashboard/words';
 import { hasSource } from '@/lib/kinds';
 
-/** Spreads a face's parts over its height. Presses between them reach the card. */
+/** Spreads the parts of a card's body over its height. Presses between them reach the card. */
 export function CardColumn({ height, children }: { height: number; children: ReactNode }): ReactNode {
   return <View style={[styles.column, { minHeight: height }]}>{children}</View>;
 }
 
-/** A part of a face that lets presses through to the card. */
-export function Passive({ style, ...props }: ViewProps): ReactNode {
+/** A part of a card's body that lets presses through to the card. */
+export function PassThrough({ style, ...props }: ViewProps): ReactNode {
   return <View {...props} style={[styles.passive, style]} />;
 }
 
-/** Keeps to the header, so that the figures of neighboring cards stand on one line. */
+/** Sits directly below the header, so that the figures of neighboring cards line up. */
 export function UnderHeader({ children }: { children: ReactNode }): ReactNode {
   const { wide } = useLayout();
-  return <Passive style={[styles.underHeader, wide && styles.airy]}>{children}</Passive>;
+  return <PassThrough style={[styles.underHeader, wide && styles.airy]}>{children}</PassThrough>;
 }
 
-/** On a narrow screen only a card that has the row to itself can spare the room. */
+/** On a narrow screen, only a full-width card has room for the icon. */
 const NARROW_WIDTH_FOR_ICON = 200;
 
 interface CardHeaderProps {

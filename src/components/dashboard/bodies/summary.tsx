@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { Summary } from '@/db/repos/summary';
 import { useCalendar } from '@/hooks/use-calendar';
@@ -30,7 +30,7 @@ import { joinParts } from '@/lib/units/format';
 import { summaryQuery } from '@/queries/charts';
 
 import { Headline } from './headline';
-import { CardColumn, CardHeader, Passive, UnderHeader } from './parts';
+import { CardColumn, CardHeader, PassThrough, UnderHeader } from './parts';
 import type { CardBodyProps, CardPage } from './types';
 
 const WIDTH_FOR_BUTTON_IN_HEADER = 190;
@@ -43,7 +43,6 @@ interface ReadingProps extends Pick<CardBodyProps, 'width' | 'height'> {
   tracker: Tracker;
   span: Span;
   summary: Summary;
-  /** Of the sparkline or the progress bar. */
   graphWidth: number;
 }
 
@@ -90,7 +89,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
           ))}
         </Row>
       </UnderHeader>
-      <Passive style={[styles.graph, { width: graphWidth }]}>
+      <PassThrough style={[styles.graph, { width: graphWidth }]}>
         {(!progress || room >= least) && (
           <Sparkline tracker={tracker} buckets={parts} width={graphWidth} height={clamp(room, least, most)} />
         )}
@@ -101,7 +100,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
             color={progressColor(theme, tracker, progress)}
           />
         )}
-      </Passive>
+      </PassThrough>
     </>
   );
 }
@@ -121,7 +120,7 @@ export function SummaryCardBody({ card, period, width, height, still }: CardBody
   const button = !still && isLoggable(tracker) && (
     <OneTapButton tracker={tracker} progress={null} style={inHeader ? styles.inHeader : styles.inCorner} />
   );
-  const graphWidth = button && !inHeader ? width - THUMB : width;
+  const graphWidth = button && !inHeader ? width - TOUCH_TARGET : width;
   return (
     <CardColumn height={height}>
       <CardHeader card={card} width={width} detail={describeSpan(format, calendar, span)}>

@@ -31,7 +31,7 @@ function OptionsField({ values, errors, set, onSubmit, goTo }: FieldsProps & { g
     set({ options: [...options, { key: String(options.length), label: '' }] });
     goTo(optionField(options.length));
   };
-  // Enter goes down the list and lengthens it. On a last row that is empty, it saves.
+  // Enter moves to the next row or adds one. On an empty last row, it saves.
   const enter = (row: OptionRow, next: OptionRow | undefined): void => {
     if (next) goTo(optionField(options.indexOf(next)));
     else if (row.label.trim() && shown.length < OPTIONS.most) add();
@@ -95,7 +95,7 @@ function OptionsField({ values, errors, set, onSubmit, goTo }: FieldsProps & { g
   );
 }
 
-// Level with the box, which an error below it must not change.
+// Fixed padding keeps the buttons level with the input when an error appears below it.
 export const choice: KindView = {
   tile: { icon: 'list-outline', example: 'editor.nameExamples.choice' },
   Fields: OptionsField,

@@ -1,12 +1,12 @@
 import { useEffect, useId, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { announce, LEAVE_FOCUS } from '@/components/capture/assist';
+import { announce, KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import type { ControlProps } from '@/components/kinds/types';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import { formatAmount } from '@/lib/units/format';
@@ -37,7 +37,7 @@ function StepButton({ control, direction }: { control: ControlProps; direction: 
 
   return (
     <Touchable
-      {...LEAVE_FOCUS}
+      {...KEEP_FIELD_FOCUS}
       label={context.t(direction > 0 ? 'capture.add' : 'capture.subtract', { amount })}
       disabled={next === null}
       haptic={null}
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   full: { paddingTop: SPACE.md, marginBottom: -SPACE.sm },
   value: { flex: 1, minWidth: 0 },
   button: { width: 60, height: 60, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
-  compactButton: { width: THUMB, height: THUMB },
+  compactButton: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

@@ -1,13 +1,13 @@
 import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { announce, LEAVE_FOCUS } from '@/components/capture/assist';
+import { announce, KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import type { ControlProps } from '@/components/kinds/types';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { amountContextOf } from '@/lib/capture/draft';
 import { tallied, tallyKeys } from '@/lib/capture/steps';
 import type { Amount } from '@/lib/records/fields';
@@ -29,7 +29,7 @@ function TallyKey({ control, amount, onTap }: TallyKeyProps): ReactNode {
   const namesUnit = Boolean(unit?.symbol) || amount.unitId !== tracker.unitId;
   return (
     <Touchable
-      {...LEAVE_FOCUS}
+      {...KEEP_FIELD_FOCUS}
       label={context.t('capture.add', { amount: joinParts(parts) })}
       disabled={next === null}
       pressedScale={0.94}
@@ -47,7 +47,7 @@ export function TallyControl(control: ControlProps): ReactNode {
   const { tracker, input, onInput, context, compact } = control;
   const noteId = useId();
   const [trail, setTrail] = useState<string[]>([]);
-  // Each input that the taps led through. Typing starts a new trail.
+  // The history of inputs produced by taps. Typing starts a new history.
   const inputs = trail.at(-1) === input ? trail : [input];
 
   const follow = (next: string[]): void => {
@@ -62,7 +62,7 @@ export function TallyControl(control: ControlProps): ReactNode {
       <Row gap={compact ? 'sm' : 'md'}>
         {!compact && (
           <IconButton
-            {...LEAVE_FOCUS}
+            {...KEEP_FIELD_FOCUS}
             kind="disc"
             icon="backspace-outline"
             label={context.t('capture.clear')}
@@ -72,7 +72,7 @@ export function TallyControl(control: ControlProps): ReactNode {
         )}
         <ValueInput control={control} noteId={noteId} style={styles.value} />
         <IconButton
-          {...LEAVE_FOCUS}
+          {...KEEP_FIELD_FOCUS}
           kind="disc"
           icon="arrow-undo-outline"
           label={context.t('capture.takeBack')}
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   value: { flex: 1, minWidth: 0 },
   key: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: SPACE.xs },
   fullKey: { flexBasis: '40%', minHeight: 64, borderRadius: RADIUS.card },
-  compactKey: { minWidth: THUMB, minHeight: THUMB, borderRadius: RADIUS.control },
+  compactKey: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: RADIUS.control },
 });

@@ -50,7 +50,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
   const [width, setWidth] = useState(USUAL_WIDTH);
   const box = useFieldBox({ focused, invalid: error !== undefined });
   const caption = unitCaption(control);
-  // "160 lb" above "kg" would say two things.
+  // If the input has its own unit, such as "160 lb", a "kg" caption would contradict it.
   const namesItsUnit = /\p{L}|['"]/u.test(input);
   const growth = useLayout(({ textScale }) => (compact ? Math.min(textScale, COMPACT_GROWTH) : 1));
   const fitting = Math.floor(width / (growth * DIGIT_WIDTH * Math.max(1, input.length)));
@@ -100,7 +100,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
   );
 }
 
-/** How the field was read, or why it was refused. Outside a form it keeps its line, so that nothing jumps. */
+/** Shows how the input was parsed, or its error. Unless compact, it reserves a line to avoid a layout shift. */
 export function ValueReading({ control, noteId }: ValueProps): ReactNode {
   const { tracker, input, context, error, compact } = control;
   const styles = useStyles();

@@ -15,7 +15,6 @@ import { formatNumber } from '@/lib/numbers/format';
 import type { DayRange } from '@/lib/time/days';
 import { binsQuery } from '@/queries/charts';
 
-/** How often each number of stars was given. */
 export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
   const { t, locale } = useFormatContext();
   const styles = useStyles();

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { MapGesturesProps } from './types';
 
-// Less than a page needs to start scrolling, so that the map wins.
+// This is below the page's scroll threshold, so the map claims the gesture first.
 const PAN_START = 4;
 
 export function MapGestures({ label, onPan, onZoom, onTap, children }: MapGesturesProps): ReactNode {

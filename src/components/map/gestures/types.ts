@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { Point } from '@/lib/map/camera';
 
 export interface MapGesturesProps {
-  /** What a screen reader says of the map. */
   label: string;
   onPan(shift: Point): void;
   onZoom(steps: number, focus?: Point): void;

@@ -38,7 +38,7 @@ function settingsOf({ name, icon }: (typeof SETTINGS_TABS)[number]): PaletteItem
   }));
 }
 
-/** Every command that applies now, and the settings. Those about the subject lead, and name it. */
+/** The applicable commands and the settings. Commands for the current target come first and show its name. */
 export function gatherCommands(app: App): PaletteItem[] {
   const context = commandContext(app);
   const all = paletteItems(context);

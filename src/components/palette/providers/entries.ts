@@ -13,7 +13,7 @@ export const findEntries: PaletteProvider = ({ query, entries, format, calendar 
   items: entries.flatMap((entry) => {
     const tracker = format.catalog.trackerById.get(entry.trackerId);
     const words = [entry.text, entry.note].filter(Boolean).join(' · ');
-    // Until this query is answered, the entries are those of the one before. The ones that still fit stay.
+    // The entries may still be the previous query's results, so show only those that match this one.
     if (!tracker || !holdsWords(words, query)) return [];
     return {
       id: `entry-${entry.id}`,

@@ -16,7 +16,7 @@ function offers({ query, app, format, readings }: Search): PaletteItem[] {
   const line = readTrackerLine(query, format);
   const values = newValues(line, {}, format);
   const form = checkForm(values, format);
-  // "water 2" is a log, and no name for a tracker.
+  // A line like "water 2" is meant as a log, so don't offer it as a tracker name.
   const onlyLogs =
     line.highlights.length === 0 && readings.some(({ entry, problem }) => !problem || entry.value !== null);
   if (onlyLogs || form.problems.name) return [];

@@ -29,11 +29,11 @@ function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }:
  */
 export function Reorderable<Item extends { id: string }>({
   renderItem,
-  farOff,
+  offscreen,
   ...props
 }: ReorderableProps<Item>): ReactNode {
   const { Draggable } = useDragging();
-  const ready = Draggable !== undefined && !farOff;
+  const ready = Draggable !== undefined && !offscreen;
   const [elements] = useState(() => new KeptElements());
   const [draggable, setDraggable] = useState(ready);
   const [pressed, setPressed] = useState(false);

@@ -15,5 +15,5 @@ export interface ReorderableProps<Item extends { id: string }> {
   scrollRef?: RefObject<ScrollView | null>;
   disabled?: boolean;
   /** True while the list is far below the screen, so that dragging needn't be set up yet. */
-  farOff?: boolean;
+  offscreen?: boolean;
 }

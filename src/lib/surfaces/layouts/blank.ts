@@ -10,7 +10,7 @@ const BLANKS = {
   gone: { symbol: 'eye-off-outline', path: '/settings/widgets' },
 };
 
-/** A widget with nothing to show says what would fill it. */
+/** A widget's empty state, which says how to fill it. */
 export function blankLayout(context: WidgetContext, lack: keyof typeof BLANKS): WidgetLayout {
   const { t, theme } = context;
   const { symbol, path } = BLANKS[lack];

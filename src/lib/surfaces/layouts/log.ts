@@ -1,4 +1,4 @@
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import { roundedBox } from '@/lib/charts/shapes';
 import { sparklineMarks } from '@/lib/charts/sparkline';
@@ -29,7 +29,7 @@ const BAR_HEIGHT = 8;
 
 const widthFor = ({ title }: Offer): number => Math.max(LEAST_BUTTON_WIDTH, title.length * 7 + SPACE.md);
 
-/** As many offers as fit. Answers may take two rows, and lead on to Quick Log where some are left out. */
+/** As many buttons as fit. Non-numeric ones may use two rows, with a link to Quick Log if some are left out. */
 function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box[] {
   const { t, theme } = context;
   const accent = theme.accent(tracker.color);
@@ -50,7 +50,7 @@ function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box
   if (leadsOn) buttons.push(button(t('common.more'), accent, false, opening));
 
   const rows = Math.ceil(buttons.length / across);
-  const sized = buttons.map((one) => ({ ...one, height: rows > 1 ? STACKED_BUTTON_HEIGHT : THUMB }));
+  const sized = buttons.map((one) => ({ ...one, height: rows > 1 ? STACKED_BUTTON_HEIGHT : TOUCH_TARGET }));
   return [...inBatches(sized, Math.ceil(sized.length / rows))].map((some) => row({ gap: SPACE.xs }, ...some));
 }
 

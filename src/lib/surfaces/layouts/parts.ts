@@ -1,4 +1,4 @@
-import { ON_FILL, RADIUS, SPACE, THUMB } from '@/constants/tokens';
+import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import type { Mark, Size } from '@/lib/charts/model';
 import { clamp } from '@/lib/numbers/clamp';
@@ -14,7 +14,7 @@ import {
   type Words,
 } from '@/lib/surfaces/tree';
 import type { FormatContext } from '@/lib/text/format-context';
-import { lettersOf } from '@/lib/text/letters';
+import { graphemesOf } from '@/lib/text/letters';
 import type { Accent, Theme } from '@/lib/theme/palette';
 import type { Calendar } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
@@ -87,7 +87,7 @@ export function heading(
   return row({ gap: SPACE.sm }, leading, words, ...trailing);
 }
 
-/** A tracker's icon and name over `detail`, which gives way to word of presses that the app has yet to read. */
+/** A tracker's icon and name above `detail`. While presses are pending, their count replaces `detail`. */
 export function trackerHeading(context: WidgetContext, tracker: Tracker, detail: string, ...trailing: Children): Box {
   const { t, theme } = context;
   const waiting = {
@@ -108,7 +108,7 @@ const LEAST_FIGURE = 14;
 /** A large number with its small unit, shrunk to fit `room`. Words that still don't fit are cut. */
 export function figure({ theme }: WidgetContext, parts: ValueParts, largest: number, room: number): Box {
   const left = Math.max(room / 2, room - parts.unit.length * UNIT_SIZE * 0.55);
-  const letters = lettersOf(parts.figure.replace(/\s+/g, ' '));
+  const letters = graphemesOf(parts.figure.replace(/\s+/g, ' '));
   const size = clamp(Math.floor(left / letters.length / LETTER_WIDTH), LEAST_FIGURE, largest);
   const most = Math.floor(room / LEAST_FIGURE / 0.5);
   const text = letters.length > most ? `${letters.slice(0, most - 1).join('')}…` : letters.join('');
@@ -120,7 +120,7 @@ export function figure({ theme }: WidgetContext, parts: ValueParts, largest: num
 }
 
 export function button(title: string, accent: Accent, main: boolean, layout: Layout): Box {
-  const look = { height: THUMB, radius: RADIUS.control, center: true, fill: main ? accent.fill : accent.wash };
+  const look = { height: TOUCH_TARGET, radius: RADIUS.control, center: true, fill: main ? accent.fill : accent.wash };
   return row({ ...look, label: title, ...layout }, strong(title, main ? ON_FILL : accent.text));
 }
 

@@ -1,4 +1,4 @@
-import { SPACE, THUMB } from '@/constants/tokens';
+import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import { oneTapValue } from '@/lib/entries/rules';
 import { isLoggable } from '@/lib/kinds';
@@ -13,14 +13,14 @@ export const RECENT_ROWS = 3;
 
 function plusButton(context: WidgetContext, tracker: Tracker): Box {
   const { t, theme } = context;
-  if (!isLoggable(tracker)) return row({ width: THUMB });
+  if (!isLoggable(tracker)) return row({ width: TOUCH_TARGET });
   const usual = oneTapValue(tracker);
   const offer = usual && offerOf(context, tracker, usual);
   const press = offer
     ? { log: offer.log, label: t('widgets.logOffer', { value: offer.spoken, tracker: tracker.name }) }
     : { link: linkTo('/log/', tracker.id), label: t('widgets.open', { tracker: tracker.name }) };
   const disc = square(34, { radius: 17, fill: theme.inset }, icon(context, 'add', theme.tint.text, 20));
-  return row({ width: THUMB, height: 40, center: true, ...press }, disc);
+  return row({ width: TOUCH_TARGET, height: 40, center: true, ...press }, disc);
 }
 
 export function recentLayout(

@@ -32,7 +32,7 @@ const US_GALLON = millilitres('gallon');
 const UK_GALLON = millilitres('imperial gallon');
 const MM_OF_MERCURY = 133.322387415;
 
-// Where units share a name, the first is the one meant outside the others' regions.
+// If units share a name, the first is the default unless another one lists the user's region.
 export const MEASURES: Unit[] = [
   ...presets('time', [
     ['min', 'min', 'minute', 'minuto', seconds('min'), 'mins,m'],

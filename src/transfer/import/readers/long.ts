@@ -1,5 +1,5 @@
 import { cleanName, nameKey } from '@/lib/text/names';
-import { inertText } from '@/lib/text/spreadsheet';
+import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 
 import { bracketedIn, looseKey } from '../cells';
 import type { Row } from '../rows';
@@ -54,7 +54,7 @@ export const readTrackAndGraph: TableReader = (columns) => {
 /** Takes off the apostrophe that kept a text from running as a formula. */
 function asTyped(cell: string): string {
   const bare = cell[0] === "'" ? cell.replace(/^'+/, '') : '';
-  return inertText(bare) === bare ? cell : cell.slice(1);
+  return escapeSpreadsheetText(bare) === bare ? cell : cell.slice(1);
 }
 
 export const readOwnExport: TableReader = (columns) => {
