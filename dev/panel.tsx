@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
+import { Button, Icon, Touchable } from '@/components/ui';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { Sheet } from '@/components/ui/sheet';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';

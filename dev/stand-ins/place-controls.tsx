@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/stack';
+import { Button, Row } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useCatalog } from '@/hooks/use-catalog';
 import { fenceIdOf } from '@/lib/automations/places';

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { Button, Row } from '@/components/ui';
 import { Layer } from '@/components/ui/layer';
-import { Row } from '@/components/ui/stack';
 import { WidgetSetup } from '@/components/widgets/widget-setup';
 import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';

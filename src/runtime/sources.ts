@@ -30,7 +30,7 @@ export async function refreshSource(app: App, id: string, { whole = false } = {}
   if (config !== configOf(app.store.catalog, id)) await refreshDueSources(app, 'timer');
 }
 
-export async function refreshDueSources(app: App, occasion: RefreshTrigger): Promise<void> {
+async function refreshDueSources(app: App, occasion: RefreshTrigger): Promise<void> {
   const { clock, catalog } = app.store;
   const trackers = living(catalog.records, 'connectedTracker');
   if (trackers.length === 0) return;

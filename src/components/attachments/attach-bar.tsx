@@ -1,11 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, Column, FailureBanner, Icon, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';

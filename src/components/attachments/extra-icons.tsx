@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Icon, Row, Touchable, type IconName } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { ExtraKind } from '@/lib/attachments/extras';

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { Column, Icon, IconButton, Row, Text, Touchable, type IconName, type TouchableProps } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Icon, Row, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';

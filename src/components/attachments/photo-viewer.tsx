@@ -2,11 +2,8 @@ import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
 import { Layer } from '@/components/ui/layer';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { Attachment } from '@/lib/attachments/extras';

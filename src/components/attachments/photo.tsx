@@ -2,9 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Icon, Text } from '@/components/ui';
 import { textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
 import { useMediaUri } from '@/hooks/use-media-uri';

@@ -2,9 +2,7 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-au
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, IconButton, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { notifyFailure } from '@/context/notices';

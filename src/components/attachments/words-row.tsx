@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { IconButton } from '@/components/ui';
 import { notifyFailure } from '@/context/notices';
 import { useT } from '@/hooks/use-t';
 import { linkHost } from '@/lib/attachments/content';

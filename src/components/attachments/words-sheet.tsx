@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useHeldDraft } from '@/hooks/use-leave-guard';

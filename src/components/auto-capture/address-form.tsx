@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useWebTree } from '@/components/sources/use-web-tree';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/stack';
+import { Button, Column } from '@/components/ui';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { notifyFailure } from '@/context/notices';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
+import { Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
 
 import { AddressForm } from './address-form';

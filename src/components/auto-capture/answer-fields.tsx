@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { FieldPicker } from '@/components/sources/field-picker';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { Banner, Button } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { SwitchRow } from '@/components/ui/switch';

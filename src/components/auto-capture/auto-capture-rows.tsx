@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ExtraContent, ExtraRow } from '@/components/attachments/extra-row';
 import type { Extras } from '@/components/attachments/use-extras';
-import { Button } from '@/components/ui/button';
-import { Column } from '@/components/ui/stack';
+import { Button, Column } from '@/components/ui';
 import { useAutoCapture } from '@/context/auto-capture';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

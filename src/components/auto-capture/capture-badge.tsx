@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
+import { Banner, Column, Icon } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useAutoCapture } from '@/context/auto-capture';
 import { notifyFailure } from '@/context/notices';

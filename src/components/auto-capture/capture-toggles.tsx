@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { Column } from '@/components/ui';
 import { Field } from '@/components/ui/field';
-import { Column } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';

@@ -1,4 +1,4 @@
-import type { IconName } from '@/components/ui/icon';
+import type { IconName } from '@/constants/icons';
 import { usePreference, WEATHER_UNIT } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';
 import type { Weather } from '@/lib/attachments/extras';

@@ -1,12 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Button, Card, Row, Segmented, Text } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { notify } from '@/context/notices';
 import { setPreference, usePreference, WEATHER_CONFIG, WEATHER_UNIT } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';

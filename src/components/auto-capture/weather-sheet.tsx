@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Button, Chip, Row, Text } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { ListCard, PAST_ICON } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Fab } from '@/components/ui/fab';
-import { Screen } from '@/components/ui/screen';
+import { Button, EmptyState, Fab, ListCard, PAST_ICON, Screen } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

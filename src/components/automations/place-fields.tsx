@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { CircleMap } from '@/components/map/circle-map';
 import { useAtlas } from '@/components/map/use-atlas';
-import { Button } from '@/components/ui/button';
+import { Button, Column, Row } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
 import { Picker } from '@/components/ui/picker';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';

@@ -2,12 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, Card, Column, IconButton, IconTile, Row, Text } from '@/components/ui';
 import { SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { dropReminders } from '@/context/automations';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { NEEDS, useAccess, useAutomations } from '@/context/automations';
 import { asProblem } from '@/context/notices';

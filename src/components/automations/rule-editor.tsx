@@ -4,11 +4,8 @@ import { useState, type ReactNode } from 'react';
 
 import { createRule, editRule } from '@/actions/automations/save';
 import { NotFound } from '@/components/nav/not-found';
-import { Button } from '@/components/ui/button';
-import { Card, Divider } from '@/components/ui/card';
+import { Button, Card, Divider, Row, Text } from '@/components/ui';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { asProblem } from '@/context/notices';

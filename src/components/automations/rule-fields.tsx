@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { CaptureControl } from '@/components/capture/capture-control';
 import { Tiles } from '@/components/editor/tiles';
+import { Segmented } from '@/components/ui';
 import { Field, type FieldProps } from '@/components/ui/field';
 import { choiceOf } from '@/components/ui/picker';
-import { Segmented } from '@/components/ui/segmented';
 import { SelectField } from '@/components/ui/select-field';
 import { SwitchRow } from '@/components/ui/switch';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import type { RuleFields } from '@/lib/automations/rules';

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ContextMenu } from '@/components/menus/context-menu';
-import { Row } from '@/components/ui/stack';
+import { Row, Text, Touchable } from '@/components/ui';
 import { Switch } from '@/components/ui/switch';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLastFired } from '@/hooks/use-catalog';

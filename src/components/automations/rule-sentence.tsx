@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Icon, IconTile, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { Button, Column, IconButton, Row, Segmented, Text, Touchable } from '@/components/ui';
 import { Field } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon-button';
-import { Segmented } from '@/components/ui/segmented';
 import { SelectField } from '@/components/ui/select-field';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

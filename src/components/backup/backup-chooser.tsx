@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { Banner, Button, ListCard, Skeleton, Text } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { Skeleton } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { useApp } from '@/context/app';
 import { useSync } from '@/context/sync';
 import { useT } from '@/hooks/use-t';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { Button, FailureBanner } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
 import { Sheet } from '@/components/ui/sheet';
 import { useT } from '@/hooks/use-t';

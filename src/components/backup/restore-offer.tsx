@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { Banner, Button, Column, ListCard } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { Sheet } from '@/components/ui/sheet';
-import { Column } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
 import type { Offer } from '@/context/backups';
 import { useLayout } from '@/context/layout';

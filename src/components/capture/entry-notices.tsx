@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { restoreEntry } from '@/actions/deleted';
-import { Banner } from '@/components/ui/banner';
-import { Text } from '@/components/ui/text';
+import { Banner, Text } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/chip';
-import { Column, Row } from '@/components/ui/stack';
+import { Chip, Column, Row } from '@/components/ui';
 import { useServices } from '@/context/app';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner } from '@/components/ui';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import type { Tracker } from '@/lib/catalog';

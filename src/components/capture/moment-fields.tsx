@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { Column, Text } from '@/components/ui';
 import { FieldPair } from '@/components/ui/field-pair';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';

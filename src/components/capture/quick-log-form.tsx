@@ -2,11 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { AttachBar } from '@/components/attachments/attach-bar';
 import { useExtras } from '@/components/attachments/use-extras';
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { IconTile } from '@/components/ui/icon-tile';
+import { Button, FailureBanner, IconTile, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';

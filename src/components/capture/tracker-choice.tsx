@@ -1,13 +1,9 @@
 import { matchSorter } from 'match-sorter';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { Icon } from '@/components/ui/icon';
+import { Button, Chip, Column, Icon, Row, Text } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import type { LogPrefill } from '@/context/log-prefills';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';

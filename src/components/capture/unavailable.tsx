@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { Button, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useT } from '@/hooks/use-t';
 import { goBack } from '@/operations/navigation';
 

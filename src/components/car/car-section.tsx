@@ -1,14 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
 import { addCarButton, moveCarButton, removeCarButton } from '@/actions/car';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button, IconButton, ListCard, Row, Text } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Picker } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { HAS_CAR } from '@/constants/build';
 import { useApp } from '@/context/app';
 import { useFormatContext } from '@/hooks/use-format-context';

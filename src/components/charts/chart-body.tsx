@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Figure } from '@/components/ui/figure';
+import { Column, Figure, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import type { ChartContext, ChartModel, Reading, Size } from '@/lib/charts/model';
 import { chartName, spokenSummary } from '@/lib/charts/words';

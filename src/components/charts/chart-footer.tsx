@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { IconButton, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { LegendItem } from '@/lib/charts/model';

@@ -2,10 +2,7 @@ import { range } from 'd3-array';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

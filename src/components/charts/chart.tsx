@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred } from '@/components/startup/deferred';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Loaded } from '@/components/ui/loaded';
-import { Skeleton } from '@/components/ui/skeleton';
+import { EmptyState, Loaded, Skeleton } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
 import { useCalendar } from '@/hooks/use-calendar';

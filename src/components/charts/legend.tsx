@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { LegendItem } from '@/lib/charts/model';

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
-import { IconButton } from '@/components/ui/icon-button';
-import { Segmented } from '@/components/ui/segmented';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, IconButton, Row, Segmented, Text } from '@/components/ui';
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';

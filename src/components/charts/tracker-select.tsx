@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
+import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { choiceOf, Picker, type PickerChoice } from '@/components/ui/picker';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/icon';
-import { RadioGroup, radioProps } from '@/components/ui/radio-group';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Icon, RadioGroup, radioProps, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

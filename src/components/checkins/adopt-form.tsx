@@ -2,11 +2,9 @@ import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { adopt } from '@/actions/adopt';
-import { Banner } from '@/components/ui/banner';
-import { ListCard, PAST_ICON } from '@/components/ui/card';
+import { Banner, ListCard, PAST_ICON, Text } from '@/components/ui';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Figure } from '@/components/ui/figure';
+import { Column, Figure } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
-import { Column } from '@/components/ui/stack';
 import { TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -5,10 +5,9 @@ import { createCheckin, editCheckin, type CheckinDraft } from '@/actions/checkin
 import { runCommand } from '@/commands/run';
 import { IconPicker } from '@/components/editor/look-picker';
 import { NotFound } from '@/components/nav/not-found';
-import { Button } from '@/components/ui/button';
+import { Button, Row } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
-import { Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { useLayout } from '@/context/layout';
 import type { Transaction } from '@/db/transaction';

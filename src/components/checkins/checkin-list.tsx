@@ -4,11 +4,8 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { openMenu, runCommand } from '@/commands/run';
 import { TabScreen } from '@/components/nav/tab-screen';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Fab } from '@/components/ui/fab';
+import { Button, Card, Column, Fab } from '@/components/ui';
 import { Reorderable } from '@/components/ui/reorderable';
-import { Column } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';

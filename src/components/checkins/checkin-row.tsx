@@ -4,12 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
-import { Divider } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Column, Divider, IconButton, IconTile, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

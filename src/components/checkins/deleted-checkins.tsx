@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { eraseCheckin } from '@/actions/checkins';
 import { eraseSessions } from '@/actions/sessions';
 import { DeletedRow } from '@/components/trackers/deleted-row';
-import { ListCard, PAST_ICON } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { CaptureControl } from '@/components/capture/capture-control';
-import { Card } from '@/components/ui/card';
+import { Card } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { useT } from '@/hooks/use-t';

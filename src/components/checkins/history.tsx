@@ -3,13 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ContextMenu } from '@/components/menus/context-menu';
-import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Card, Chip, Column, EmptyState, Icon, Row, Text, Touchable } from '@/components/ui';
 import { knownIcon } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { CheckinItem } from '@/actions/checkins';
 import { matching } from '@/components/palette/providers/matching';
-import { Chip } from '@/components/ui/chip';
+import { Chip, Column, Row } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
 import { ListRow } from '@/components/ui/list-row';
-import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { knownIcon } from '@/constants/icons';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { CheckinItem } from '@/actions/checkins';
+import { Column, IconButton, Row } from '@/components/ui';
 import { Field } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon-button';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { Column, Row } from '@/components/ui/stack';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { movedTo } from '@/lib/collections/ordering';
 import type { FormatContext } from '@/lib/text/format-context';

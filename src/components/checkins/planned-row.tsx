@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { Column, Icon, Row } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { Column, Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';

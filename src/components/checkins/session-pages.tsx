@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ListCard } from '@/components/ui/card';
-import { Loaded } from '@/components/ui/loaded';
+import { ListCard, Loaded } from '@/components/ui';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
 import type { SessionCursor, SessionPage } from '@/db/repos/sessions';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { IconTile } from '@/components/ui/icon-tile';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { IconTile, Row, Text } from '@/components/ui';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 

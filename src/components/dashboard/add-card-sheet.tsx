@@ -2,10 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Chip } from '@/components/ui/chip';
+import { Chip, FailureBanner, RadioGroup, radioProps } from '@/components/ui';
 import { choiceOf } from '@/components/ui/picker';
-import { RadioGroup, radioProps } from '@/components/ui/radio-group';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { knownIcon } from '@/constants/icons';

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWidth } from '@/components/charts/use-width';
-import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Chip, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { PERIOD, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Boundary } from '@/components/ui/boundary';
-import { Card } from '@/components/ui/card';
+import { Boundary, Card } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
+import { Touchable } from '@/components/ui';
 import { PRESS_MOTION } from '@/components/ui/motion';
 import { Moving } from '@/components/ui/motion/moving';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { ALL_TRACKERS } from '@/lib/charts/choice';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Button, EmptyState, FailureBanner } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks/use-format-context';

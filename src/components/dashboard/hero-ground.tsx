@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Gradient } from '@/components/ui/gradient';
+import { Gradient } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import type { Period } from '@/lib/time/periods';
 

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Mark } from '@/components/ui/mark';
+import { Column, Mark, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import { goBack } from '@/operations/navigation';

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { SINGLE_KEYS } from '@/commands/key-preferences';
 import { runCommand } from '@/commands/run';
-import { ListCard } from '@/components/ui/card';
+import { ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch';

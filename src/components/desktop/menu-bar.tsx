@@ -3,10 +3,7 @@ import { View } from 'react-native';
 
 import { useRegistryLoaded } from '@/commands/run';
 import { deferred } from '@/components/startup/deferred';
-import { IconButton } from '@/components/ui/icon-button';
-import { Mark } from '@/components/ui/mark';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { IconButton, Mark, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { SIDEBAR_FOLDED, toggleSidebar, usePreference } from '@/context/preferences';

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 
 import { openMenu, useOpenMenu } from '@/commands/run';
 import { BAR_MENUS, type BarMenu } from '@/commands/types';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

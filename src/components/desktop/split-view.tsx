@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PANE } from '@/components/menus/marks';
-import { Column } from '@/components/ui/stack';
+import { Column } from '@/components/ui';
 import type { Preference } from '@/context/preferences';
 import { useT } from '@/hooks/use-t';
 

@@ -2,8 +2,7 @@ import { useEffect, useState, type CSSProperties, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
 import { findCommand, shortcutOf } from '@/commands/menu-items';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Row, Text } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { grown } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';

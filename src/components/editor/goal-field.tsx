@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Segmented } from '@/components/ui/segmented';
-import { Column, Row } from '@/components/ui/stack';
+import { Column, Row, Segmented } from '@/components/ui';
 import { useT } from '@/hooks/use-t';
 import { hasSetting } from '@/lib/kinds';
 import { GOAL_DIRECTIONS, GOAL_PERIODS } from '@/lib/records/trackers';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/chip';
-import { Column, Row } from '@/components/ui/stack';
+import { Chip, Column, Row } from '@/components/ui';
 import { TextField } from '@/components/ui/text-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { viewOf } from '@/components/kinds';
-import { Chip } from '@/components/ui/chip';
+import { Chip, Row, Segmented, Text } from '@/components/ui';
 import { Field } from '@/components/ui/field';
-import { Segmented } from '@/components/ui/segmented';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';
 import { KINDS, type TrackerKind } from '@/lib/records/trackers';

@@ -1,13 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { RadioGroup, radioProps } from '@/components/ui/radio-group';
+import { Button, Column, Icon, RadioGroup, radioProps, Row, Touchable } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { Column, Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { ICON_FAMILIES, type TrackerIcon } from '@/constants/tracker-icons';
 import { useLayout } from '@/context/layout';

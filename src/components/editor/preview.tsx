@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { CaptureControl } from '@/components/capture/capture-control';
 import { viewOf } from '@/components/kinds';
-import { Card, Divider } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Card, Column, Divider, Icon } from '@/components/ui';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Column } from '@/components/ui/stack';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';

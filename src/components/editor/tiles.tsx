@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/components/ui/radio-group';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import {
+  Icon,
+  RadioGroup,
+  radioProps,
+  Text,
+  Touchable,
+  type Choice,
+  type ChoiceProps,
+  type IconName,
+} from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';

@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { viewOf } from '@/components/kinds';
 import { NotFound } from '@/components/nav/not-found';
-import { Button } from '@/components/ui/button';
+import { Button, Column, Text } from '@/components/ui';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Later } from '@/components/ui/later';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLatest } from '@/hooks/use-latest';

@@ -2,8 +2,8 @@ import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EntryEdit } from '@/actions/entries';
+import { Text } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
-import { Text } from '@/components/ui/text';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { asProblem, notifyFailure } from '@/context/notices';

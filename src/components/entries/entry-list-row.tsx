@@ -3,9 +3,7 @@ import { View } from 'react-native';
 
 import { ExtraIcons, nameExtras } from '@/components/attachments/extra-icons';
 import { ContextMenu } from '@/components/menus/context-menu';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Column, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { ListedEntry } from '@/db/repos/entries';

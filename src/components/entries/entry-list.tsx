@@ -2,8 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import { useCalendar } from '@/hooks/use-calendar';

@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { runCommand } from '@/commands/run';
 import { viewOf } from '@/components/kinds';
-import { Chip } from '@/components/ui/chip';
-import { Figure } from '@/components/ui/figure';
-import { Row } from '@/components/ui/stack';
+import { Chip, Figure, Row } from '@/components/ui';
 import { useTheme } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/catalog';
 import { entryParts } from '@/lib/entries/describe';

@@ -2,10 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { runCommand } from '@/commands/run';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconButton, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import { useFormatContext } from '@/hooks/use-format-context';

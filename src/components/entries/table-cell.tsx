@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ExtraIcons } from '@/components/attachments/extra-icons';
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui';
 import type { ListedEntry } from '@/db/repos/entries';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entries/facts';
 import { isLoggable } from '@/lib/kinds';

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort, SortColumn } from '@/db/repos/entries-order';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { Icon, Touchable } from '@/components/ui';
 import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 

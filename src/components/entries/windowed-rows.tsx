@@ -12,13 +12,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { CLEAR_OF_FLOATING_BUTTON, FootRoom } from '@/components/ui/foot-room';
-import { Skeleton } from '@/components/ui/skeleton';
-import { Column } from '@/components/ui/stack';
+import {
+  Button,
+  Card,
+  CLEAR_OF_FLOATING_BUTTON,
+  Column,
+  EmptyState,
+  FailureBanner,
+  FootRoom,
+  Skeleton,
+} from '@/components/ui';
 import { DURATION, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { Column } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
 import { FieldPair } from '@/components/ui/field-pair';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { Column } from '@/components/ui/stack';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useT } from '@/hooks/use-t';
 import { ALL_DAYS, DAY, HOUR, type Day, type DayRange } from '@/lib/time/days';

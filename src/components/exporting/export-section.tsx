@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListCard } from '@/components/ui/card';
+import { ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useT } from '@/hooks/use-t';

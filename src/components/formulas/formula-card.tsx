@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { runCommand } from '@/commands/run';
-import { Banner } from '@/components/ui/banner';
-import { Card, Divider } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Banner, Card, Column, Divider, Figure, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';

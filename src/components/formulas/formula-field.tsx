@@ -2,8 +2,8 @@ import { useId, useState, type ReactNode } from 'react';
 
 import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
 import { HighlightedField } from '@/components/editor/highlighted-field';
+import { Column } from '@/components/ui';
 import { Field } from '@/components/ui/field';
-import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { completionAt, withSign, type Completion, type Typing } from '@/lib/formulas/editing';

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Divider } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Divider, Figure, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';

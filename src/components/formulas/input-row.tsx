@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Figure } from '@/components/ui/figure';
+import { Figure } from '@/components/ui';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/stack';
+import { Chip, Row } from '@/components/ui';
 import { LISTBOX } from '@/components/units/listbox';
 import { knownIcon } from '@/constants/icons';
 import { useLayout } from '@/context/layout';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { KEEP_FIELD_FOCUS } from '@/components/capture/assist';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';

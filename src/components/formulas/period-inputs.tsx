@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListCard, PAST_ICON } from '@/components/ui/card';
+import { ListCard, PAST_ICON } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { ListCard } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Picker } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';

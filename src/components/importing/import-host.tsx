@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, Card, Column, ProgressBar, Text } from '@/components/ui';
 import { SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useLongWork } from '@/context/long-work';

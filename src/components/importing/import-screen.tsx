@@ -1,9 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Button, EmptyState, ProgressBar, type ButtonProps } from '@/components/ui';
 import { FormScreen } from '@/components/ui/form-screen';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useLongWork } from '@/context/long-work';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/icon';
+import { Column, Icon, Row, Text } from '@/components/ui';
 import { RadioList } from '@/components/ui/radio-list';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { themedStyles, useTheme } from '@/hooks/use-theme';

@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { Button, ListCard, Row, Text } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';

@@ -1,12 +1,7 @@
 import { extent, sum } from 'd3-array';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
-import { Figure } from '@/components/ui/figure';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Card, Chip, Column, Figure, ProgressBar, Row, Text } from '@/components/ui';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';
 import { formatNumber } from '@/lib/numbers/format';

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
-import { ListCard } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Banner, EmptyState, ListCard } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useT } from '@/hooks/use-t';
 import { FREE_TRACKER_LIMIT } from '@/lib/purchases';

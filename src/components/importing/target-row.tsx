@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
+import { Column, Icon, IconTile, Row, Text, Touchable, type Tone } from '@/components/ui';
 import { Switch } from '@/components/ui/switch';
-import { Text, type Tone } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';

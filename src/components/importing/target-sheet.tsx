@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui';
 import { FieldButton } from '@/components/ui/field-button';
 import { choiceOf } from '@/components/ui/picker';
 import { SelectField } from '@/components/ui/select-field';

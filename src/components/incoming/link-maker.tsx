@@ -1,13 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Button, Card, EmptyState, Row, Text } from '@/components/ui';
 import { choiceOf } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ListCard } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconButton, ListCard, Row } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useServices } from '@/context/app';
 import { notify } from '@/context/notices';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
+import { Button, ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { NAMED_COLORS } from '@/constants/colors';

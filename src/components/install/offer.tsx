@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { Mark } from '@/components/ui/mark';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, IconButton, Mark, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

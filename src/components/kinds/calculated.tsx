@@ -7,7 +7,7 @@ import { FormulaCard } from '@/components/formulas/formula-card';
 import { FormulaField } from '@/components/formulas/formula-field';
 import { FormulaPreview } from '@/components/formulas/formula-preview';
 import { PeriodInputs } from '@/components/formulas/period-inputs';
-import { Banner } from '@/components/ui/banner';
+import { Banner } from '@/components/ui';
 import { UnitField } from '@/components/units/unit-field';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -2,10 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EntryProps } from '@/components/entries/entry-value';
-import { Button } from '@/components/ui/button';
+import { Button, Column, Row, type Choice } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import type { Choice } from '@/components/ui/radio-group';
-import { Column, Row } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
 import { TextField } from '@/components/ui/text-field';
 import { NAMED_COLORS, type ColorName } from '@/constants/colors';

@@ -1,10 +1,8 @@
 import { useRef, type KeyboardEvent, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Column, RadioGroup, radioProps, Touchable, type Choice } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
-import { RadioGroup, radioProps, type Choice } from '@/components/ui/radio-group';
-import { Column } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import { typeAhead } from '@/lib/capture/type-ahead';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EntryProps } from '@/components/entries/entry-value';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon, Text } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -4,15 +4,19 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useWidth } from '@/components/charts/use-width';
 import { WIDEST_PAGE } from '@/components/trackers/tracker-detail';
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
-import { RadioGroup, radioProps } from '@/components/ui/radio-group';
-import { Screen } from '@/components/ui/screen';
+import {
+  Button,
+  Chip,
+  Column,
+  EmptyState,
+  Icon,
+  IconButton,
+  RadioGroup,
+  radioProps,
+  Row,
+  Screen,
+} from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

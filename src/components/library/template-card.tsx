@@ -3,12 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TrackerTiles } from '@/components/checkins/tracker-tiles';
-import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Card, Chip, IconTile, Row, Text, Touchable } from '@/components/ui';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';

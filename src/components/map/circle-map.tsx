@@ -4,10 +4,7 @@ import { Circle } from 'react-native-svg';
 
 import { useGrowth } from '@/components/charts/use-growth';
 import { useWidth } from '@/components/charts/use-width';
-import { Loaded } from '@/components/ui/loaded';
-import { Skeleton } from '@/components/ui/skeleton';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Loaded, Skeleton, Text } from '@/components/ui';
 import { ON_FILL, RADIUS } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles, useTheme } from '@/hooks/use-theme';

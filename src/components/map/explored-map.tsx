@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { panned, toWorld, zoomed, type Point, type Viewport } from '@/lib/map/camera';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { Column } from '@/components/ui/stack';
+import { Column, Divider, IconButton } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 import { themedStyles } from '@/hooks/use-theme';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ChartFooter } from '@/components/charts/chart-footer';
 import { useGrowth } from '@/components/charts/use-growth';
-import { Column } from '@/components/ui/stack';
+import { Column } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useStable } from '@/hooks/use-stable';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { MenuItem } from '@/commands/menu-items';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon, Text } from '@/components/ui';
 import { ON_FILL, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { grown } from '@/context/layout';
 import { themedStyles, useTheme } from '@/hooks/use-theme';

@@ -2,9 +2,8 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { closeMenu, type OpenMenu } from '@/commands/run';
-import { IconTile } from '@/components/ui/icon-tile';
+import { IconTile, Touchable } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Column } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { Column } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { MENU_DESTINATIONS } from '@/constants/destinations';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen } from '@/components/ui/screen';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { useT } from '@/hooks/use-t';
 
 /** For an unknown address, or one whose record is gone. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NoticeBar } from '@/components/ui/notice-bar';
+import { NoticeBar } from '@/components/ui';
 import { FLOATING_BUTTON, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';

@@ -7,7 +7,7 @@ import { keepEarlyKeys } from '@/components/desktop/keys/early-keys';
 import { MenuBar } from '@/components/desktop/menu-bar';
 import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
-import { Column } from '@/components/ui/stack';
+import { Column } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import { Icon, Text, Touchable, type IconName, type TouchableProps } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Text } from '@/components/ui/text';
-import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

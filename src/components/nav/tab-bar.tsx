@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/icon';
+import { Icon, Text, Touchable } from '@/components/ui';
 import { transition } from '@/components/ui/motion';
 import { Moving } from '@/components/ui/motion/moving';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { SECTIONS } from '@/constants/destinations';
 import { textSize } from '@/constants/text-size';
 import { DURATION, RADIUS } from '@/constants/tokens';

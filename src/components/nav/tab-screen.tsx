@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Screen, type ScreenProps } from '@/components/ui/screen';
-import { Row } from '@/components/ui/stack';
+import { IconButton, Row, Screen, type ScreenProps } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

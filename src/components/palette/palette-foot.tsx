@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { keyLabel } from '@/commands/key-labels';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetFailure } from '@/components/ui';
 import { Layer } from '@/components/ui/layer';
 import type { LayerProps } from '@/components/ui/layer/types';
-import { SheetFailure } from '@/components/ui/notice-bar';
 import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Figure } from '@/components/ui/figure';
-import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Figure, Icon, IconTile, Text } from '@/components/ui';
 import { knownIcon } from '@/constants/icons';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

@@ -1,12 +1,8 @@
 import { useEffect, useEffectEvent, useId, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Platform, ScrollView, View, type Role } from 'react-native';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
+import { FailureBanner, Icon, IconButton, Row, Text } from '@/components/ui';
 import { Input } from '@/components/ui/input';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { textSize } from '@/constants/text-size';
 import { SPACE } from '@/constants/tokens';
 import { reportClosing, reportUnchanged } from '@/context/dialogs';

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import type { IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, Chip, Column, IconTile, Row, Text, type IconName } from '@/components/ui';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

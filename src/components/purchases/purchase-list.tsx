@@ -1,11 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Banner, FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Banner, Button, Column, FailureBanner, ListCard, Text } from '@/components/ui';
 import { useServices } from '@/context/app';
 import { useSync } from '@/context/sync';
 import { useCatalog } from '@/hooks/use-catalog';

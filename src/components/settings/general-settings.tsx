@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { changeSetting } from '@/actions/settings';
 import { DesktopSettings } from '@/components/desktop/desktop-settings';
 import { InstallSettings } from '@/components/install/install-settings';
-import { Card } from '@/components/ui/card';
+import { Card } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
 import { useApp } from '@/context/app';

@@ -3,12 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { STICKY } from '@/components/entries/browser-grid';
-import { Icon } from '@/components/ui/icon';
-import { chooseWithArrows } from '@/components/ui/radio-group';
-import { Screen } from '@/components/ui/screen';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { chooseWithArrows, Column, Icon, Row, Screen, Text, Touchable } from '@/components/ui';
 import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { useServices } from '@/context/app';

@@ -1,10 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Mark } from '@/components/ui/mark';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Card, Column, Mark, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/language';
 import type { Picture } from '@/context/pictures';

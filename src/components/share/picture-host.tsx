@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Image, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { RADIUS } from '@/constants/tokens';
 import { useServices } from '@/context/app';

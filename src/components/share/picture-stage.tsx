@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Boundary } from '@/components/ui/boundary';
+import { Boundary } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { PictureContext, type Picture } from '@/context/pictures';
 import type { Store } from '@/db/store';

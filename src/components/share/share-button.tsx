@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { IconButton } from '@/components/ui';
 import { orderPicture, usePictureOrder, type Picture } from '@/context/pictures';
 import { useT } from '@/hooks/use-t';
 

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { Icon, Text } from '@/components/ui';
 import { Field, type FieldProps } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';

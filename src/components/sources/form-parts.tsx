@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Banner, Column, IconTile, Row, Text } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { Column } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
-import { Column } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch';
 import { useT } from '@/hooks/use-t';
 import type { SourceList } from '@/platform/device-sources/types';

@@ -1,13 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/chip';
-import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
+import { Chip, Column, Icon, IconTile, Row, Text, Touchable } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

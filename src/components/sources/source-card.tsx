@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { runCommand } from '@/commands/run';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Banner, Button, Card, Column, ProgressBar, Row, Text } from '@/components/ui';
 import { useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { ListCard, PAST_ICON } from '@/components/ui/card';
+import { Banner, ListCard, PAST_ICON, Screen } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
 import { ListRow } from '@/components/ui/list-row';
-import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';

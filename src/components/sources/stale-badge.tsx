@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useIsStale } from '@/context/sources';
 import { useT } from '@/hooks/use-t';

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { AggregationField } from '@/components/editor/aggregation-field';
+import { Icon, Skeleton } from '@/components/ui';
 import { FieldButton } from '@/components/ui/field-button';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
-import { Icon } from '@/components/ui/icon';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { SelectField } from '@/components/ui/select-field';
-import { Skeleton } from '@/components/ui/skeleton';
 import { TextField } from '@/components/ui/text-field';
 import { UnitField } from '@/components/units/unit-field';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,9 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Backdrop } from '@/components/ui/backdrop';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Backdrop, Button, EmptyState } from '@/components/ui';
 import { useT } from '@/hooks/use-t';
 
 /** Stands in for the whole app when a part with no `Boundary` of its own fails. A retry starts on the Dashboard. */

@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Backdrop } from '@/components/ui/backdrop';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Backdrop, Banner, Button, EmptyState } from '@/components/ui';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import type { Problem } from '@/lib/text/problem';

@@ -4,8 +4,8 @@ import Svg from 'react-native-svg';
 
 import { CARD_BODIES } from '@/components/dashboard/bodies';
 import { pageToResume } from '@/components/nav/current-page';
+import { loadIcons } from '@/components/ui';
 import { loadFont } from '@/components/ui/font';
-import { loadIcons } from '@/components/ui/icon';
 import type { App } from '@/context/app';
 import { useLocale } from '@/context/language';
 import { PERIOD, readPreference, SHOW_HIDDEN } from '@/context/preferences';

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Card, ListCard } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Card, EmptyState, ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';

@@ -1,14 +1,8 @@
 import { useTransition, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Card, Divider } from '@/components/ui/card';
+import { Banner, Button, Card, Column, Divider, IconTile, ProgressBar, Row, Text } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';

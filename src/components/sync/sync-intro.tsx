@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Card, Divider, ListCard } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Button, Card, Divider, EmptyState, ListCard, type IconName } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
-import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { NAMED_COLORS } from '@/constants/colors';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Skeleton } from '@/components/ui/skeleton';
+import { Skeleton } from '@/components/ui';
 import { useSync } from '@/context/sync';
 
 import { OtherDevices, ThisDevice } from './devices';

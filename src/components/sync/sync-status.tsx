@@ -2,10 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Column, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { useSync } from '@/context/sync';

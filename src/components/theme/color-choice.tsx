@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SELECT_ON_FOCUS } from '@/components/capture/assist';
+import { Column, type Choice } from '@/components/ui';
 import { Field } from '@/components/ui/field';
-import type { Choice } from '@/components/ui/radio-group';
-import { Column } from '@/components/ui/stack';
 import { Swatches } from '@/components/ui/swatches';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS } from '@/constants/tokens';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RadioGroup, radioProps, type Choice, type ChoiceProps } from '@/components/ui/radio-group';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { RadioGroup, radioProps, Text, Touchable, type Choice, type ChoiceProps } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks/use-theme';

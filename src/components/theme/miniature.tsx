@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Backdrop } from '@/components/ui/backdrop';
-import { Row } from '@/components/ui/stack';
+import { Backdrop, Row } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles } from '@/hooks/use-theme';
 import type { Look } from '@/lib/theme/looks';

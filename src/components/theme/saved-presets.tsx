@@ -3,16 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { deletePreset, namePreset, savedPresets } from '@/actions/themes';
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button, Card, Column, FailureBanner, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useCatalog } from '@/hooks/use-catalog';

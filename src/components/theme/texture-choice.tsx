@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { Button, Card, TexturePattern, TexturePicture } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { TexturePattern, TexturePicture } from '@/components/ui/texture';
 import { useApp, type App } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
 import { useT } from '@/hooks/use-t';

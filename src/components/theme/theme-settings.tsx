@@ -1,10 +1,8 @@
 import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
-import { Mark } from '@/components/ui/mark';
+import { Card, Mark, Segmented } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

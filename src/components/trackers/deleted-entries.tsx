@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { eraseEntry, restoreEntry } from '@/actions/deleted';
-import { ListCard, PAST_ICON } from '@/components/ui/card';
-import { Loaded } from '@/components/ui/loaded';
+import { ListCard, Loaded, PAST_ICON } from '@/components/ui';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
 import type { DeletedCursor } from '@/db/repos/deleted';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button, IconButton, Row } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
-import { Row } from '@/components/ui/stack';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 
 import { eraseAllDeleted, eraseTrackers } from '@/actions/deleted';
 import { DeletedCheckins } from '@/components/checkins/deleted-checkins';
-import { Button } from '@/components/ui/button';
-import { ListCard, PAST_ICON } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
+import { Button, EmptyState, ListCard, Loaded, PAST_ICON, Screen } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';

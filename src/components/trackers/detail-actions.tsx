@@ -4,9 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openMenu, runCommand } from '@/commands/run';
 import { ShareButton } from '@/components/share/share-button';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/stack';
+import { Button, IconButton, Row } from '@/components/ui';
 import { FLOATING_BUTTON, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice } from '@/context/notices';

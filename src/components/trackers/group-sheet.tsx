@@ -2,12 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { renameGroup } from '@/actions/organize-trackers';
-import { Banner, FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { Banner, Button, FailureBanner, IconButton, Row, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { useCatalog } from '@/hooks/use-catalog';

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button, EmptyState, Icon, IconButton } from '@/components/ui';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
 import { useCatalog } from '@/hooks/use-catalog';

@@ -3,9 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { mergeTrackers } from '@/actions/combine-trackers';
-import { Banner, FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Banner, Button, EmptyState, FailureBanner } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { choiceOf } from '@/components/ui/picker';
 import { RadioList } from '@/components/ui/radio-list';

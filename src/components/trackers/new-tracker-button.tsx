@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Fab } from '@/components/ui/fab';
+import { Button, Fab } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';

@@ -2,12 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { Icon } from '@/components/ui/icon';
-import { Mark } from '@/components/ui/mark';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, Chip, Column, Icon, Mark, Row, Text } from '@/components/ui';
 import { NAMED_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Icon } from '@/components/ui/icon';
+import { Icon, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useFormatContext } from '@/hooks/use-format-context';

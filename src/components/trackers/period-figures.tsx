@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FailureBanner } from '@/components/ui/banner';
-import { Divider } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
+import { Divider, FailureBanner, Figure, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';

@@ -3,11 +3,8 @@ import { memo, type ReactNode } from 'react';
 
 import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { Sparkline } from '@/components/charts/sparkline';
-import { Figure } from '@/components/ui/figure';
-import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Figure, IconTile, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

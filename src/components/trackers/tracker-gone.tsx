@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Screen, type ScreenProps } from '@/components/ui/screen';
+import { Button, EmptyState, Screen, type ScreenProps } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';

@@ -3,9 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
 import { TabScreen } from '@/components/nav/tab-screen';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Loaded } from '@/components/ui/loaded';
+import { Button, EmptyState, Loaded } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { orderPicture, pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';

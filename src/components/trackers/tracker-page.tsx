@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Backdrop } from '@/components/ui/backdrop';
+import { Backdrop } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { wasDeletedHere } from '@/lib/trackers/selection';

@@ -4,8 +4,7 @@ import { View, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks/use-t';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SplitView } from '@/components/desktop/split-view';
 import { TabScreen } from '@/components/nav/tab-screen';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyState } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';

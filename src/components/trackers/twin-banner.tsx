@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { openMerge } from '@/components/sync/twins';
-import { Banner } from '@/components/ui/banner';
+import { Banner } from '@/components/ui';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';

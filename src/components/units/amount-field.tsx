@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
-import { Text } from '@/components/ui/text';
+import { Text } from '@/components/ui';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useT } from '@/hooks/use-t';
 import { unitLabel } from '@/lib/units/format';

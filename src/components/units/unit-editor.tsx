@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { createUnit, deleteUnit, editUnit } from '@/actions/units';
 import { NotFound } from '@/components/nav/not-found';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
+import { Banner, Button } from '@/components/ui';
 import { FormScreen } from '@/components/ui/form-screen';
 import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks/use-catalog';

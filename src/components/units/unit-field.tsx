@@ -3,11 +3,8 @@ import { useState, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { SELECT_ON_FOCUS } from '@/components/capture/assist';
-import { Chip } from '@/components/ui/chip';
-import { IconButton } from '@/components/ui/icon-button';
+import { Chip, Column, IconButton, Row, Text } from '@/components/ui';
 import { Later } from '@/components/ui/later';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';

@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { Chip } from '@/components/ui/chip';
+import { Chip, Column, Row, Text } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
 import { FieldPair } from '@/components/ui/field-pair';
 import { FormGroup } from '@/components/ui/form-screen';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useTheme } from '@/hooks/use-theme';

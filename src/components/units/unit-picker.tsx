@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column, Icon, Text } from '@/components/ui';
 import { Fold } from '@/components/ui/fold';
-import { Icon } from '@/components/ui/icon';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useT } from '@/hooks/use-t';

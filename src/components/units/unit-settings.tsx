@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Card, ListCard, PAST_ICON } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Button, Card, EmptyState, ListCard, Loaded, PAST_ICON } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
-import { Loaded } from '@/components/ui/loaded';
 import { Section } from '@/components/ui/section';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';

@@ -3,12 +3,8 @@ import { View } from 'react-native';
 
 import { useWidth } from '@/components/charts/use-width';
 import { useAtlas } from '@/components/map/use-atlas';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Loaded } from '@/components/ui/loaded';
+import { Button, Card, Column, Loaded, Text } from '@/components/ui';
 import { SelectField } from '@/components/ui/select-field';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { glyph } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';

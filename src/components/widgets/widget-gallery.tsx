@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Banner } from '@/components/ui/banner';
-import { ListCard } from '@/components/ui/card';
+import { Banner, ListCard, Row, Segmented } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
-import { Row } from '@/components/ui/stack';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks/use-t';
 import { WIDGET_KINDS } from '@/lib/surfaces/subjects';

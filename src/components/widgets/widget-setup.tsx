@@ -3,13 +3,8 @@ import { ScrollView } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppProvider } from '@/components/startup/app-provider';
-import { FailureBanner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { loadIcons } from '@/components/ui/icon';
+import { Button, EmptyState, FailureBanner, ListCard, loadIcons, Text } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';

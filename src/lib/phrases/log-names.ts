@@ -4,12 +4,12 @@ import { fold } from '@/lib/text/names';
 /** Folds a word and trims its punctuation for matching. A word that is all punctuation, like ":)", is kept. */
 export const bareWord = (word: string): string => fold(word).replace(/^[¿¡("'“«]+|[?!)"'”».,:;]+$/g, '') || word;
 
-export const wordsOfName = (name: string): string[] => name.split(/\s+/).map(bareWord).filter(Boolean);
+const wordsOfName = (name: string): string[] => name.split(/\s+/).map(bareWord).filter(Boolean);
 
 export const FIT = { none: 0, loose: 1, start: 2, whole: 3 } as const;
 
 /** How well typed words name something: in full, by its start, or by its later words or initials. */
-export function fitOf(typed: readonly string[], name: readonly string[]): number {
+function fitOf(typed: readonly string[], name: readonly string[]): number {
   if (typed.length === 0 || typed.includes('')) return FIT.none;
   const joined = (words: readonly string[]): string => words.join('').replace(/-/g, '');
   // A number is never short for a longer one: "room 1" doesn't name "Room 12".

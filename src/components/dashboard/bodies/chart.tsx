@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chart, requestFor } from '@/components/charts/chart';
 import { useDeferredLoaded } from '@/components/startup/deferred';
-import { Figure } from '@/components/ui/figure';
-import { Skeleton } from '@/components/ui/skeleton';
-import { Column } from '@/components/ui/stack';
+import { Column, Figure, Skeleton } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';
 import { useFormatContext } from '@/hooks/use-format-context';

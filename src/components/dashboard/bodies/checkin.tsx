@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 
 import { TrackerTiles } from '@/components/checkins/tracker-tiles';
 import { useLastDone } from '@/components/checkins/use-last-done';
-import { Button } from '@/components/ui/button';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Button, Column, IconTile, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks/use-format-context';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Loaded } from '@/components/ui/loaded';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Loaded, Row, Text } from '@/components/ui';
 import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';

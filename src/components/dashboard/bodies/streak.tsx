@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Loaded } from '@/components/ui/loaded';
-import { Skeleton } from '@/components/ui/skeleton';
+import { Loaded, Skeleton } from '@/components/ui';
 import { ON_FILL } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar } from '@/hooks/use-calendar';

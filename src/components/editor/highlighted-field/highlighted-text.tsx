@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { Text, type TextProps } from '@/components/ui/text';
+import { Text, type TextProps } from '@/components/ui';
 import { themedStyles } from '@/hooks/use-theme';
 
 import type { HighlightedFieldProps } from './types';

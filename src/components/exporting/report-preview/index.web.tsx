@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FooterNote } from '@/components/exporting/footer-note';
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { RADIUS, SHADOW } from '@/constants/tokens';
 import { useT } from '@/hooks/use-t';

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Picks } from '@/components/kinds/picks';
 import type { ControlProps } from '@/components/kinds/types';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Icon, Text } from '@/components/ui';
 
 export function OptionsControl(control: ControlProps): ReactNode {
   const { tracker, input, context, accent, compact } = control;

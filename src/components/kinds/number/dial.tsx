@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ControlProps } from '@/components/kinds/types';
-import { Column } from '@/components/ui/stack';
+import { Column } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { amountContextOf } from '@/lib/capture/draft';

@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { announce, KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import type { ControlProps } from '@/components/kinds/types';
-import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Column, Icon, Row, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';

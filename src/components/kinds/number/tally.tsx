@@ -3,10 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { announce, KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import type { ControlProps } from '@/components/kinds/types';
-import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { amountContextOf } from '@/lib/capture/draft';
 import { tallied, tallyKeys } from '@/lib/capture/steps';

@@ -3,9 +3,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SELECT_ON_FOCUS } from '@/components/capture/assist';
 import type { ControlProps } from '@/components/kinds/types';
+import { Text } from '@/components/ui';
 import { FieldError, useFieldBox } from '@/components/ui/field';
 import { Input } from '@/components/ui/input';
-import { Text } from '@/components/ui/text';
 import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE } from '@/constants/tokens';

@@ -3,9 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Picks } from '@/components/kinds/picks';
 import type { ControlProps } from '@/components/kinds/types';
-import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Column, Icon, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
 import { starsOf } from '@/lib/catalog/values';

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
+import { Icon, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks/use-format-context';
 import { useLiveQuery } from '@/hooks/use-live-query';

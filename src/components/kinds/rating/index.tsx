@@ -4,7 +4,7 @@ import type { FieldsProps } from '@/components/editor/fields';
 import type { EntryProps } from '@/components/entries/entry-value';
 import { PickedCell } from '@/components/kinds/cells';
 import type { KindView } from '@/components/kinds/types';
-import { Icon } from '@/components/ui/icon';
+import { Icon } from '@/components/ui';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { useT } from '@/hooks/use-t';
 import { useTheme } from '@/hooks/use-theme';

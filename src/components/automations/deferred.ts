@@ -1,2 +1,0 @@
-export { AutomationsScreen } from './automations-screen';
-export { EditAutomation, NewAutomation } from './rule-editor';

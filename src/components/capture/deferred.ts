@@ -1,2 +1,0 @@
-export { EntryEditor } from './entry-editor';
-export { QuickLog } from './quick-log';

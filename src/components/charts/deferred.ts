@@ -1,1 +1,0 @@
-export { ChartsScreen } from './charts-screen';

@@ -1,2 +1,0 @@
-export { AddCardSheet } from './add-card-sheet';
-export { FirstCard } from './first-card';

@@ -1,2 +1,0 @@
-export { LibraryScreen } from './library-screen';
-export { TemplatePreview } from './template-preview';

@@ -1,1 +1,0 @@
-export { PlaceMap } from './place-map';

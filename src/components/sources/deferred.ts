@@ -1,2 +1,0 @@
-export { EditSource, NewSource } from './source-routes';
-export { SourcesScreen } from './sources-screen';
