@@ -8,7 +8,7 @@ import { RADIUS } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
 import { setPreference, usePreference } from '@/context/preferences';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import { SWITCHES, type BehaviourSwitch } from './behaviours';
 import { loadSampleData } from './sample';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Row } from '@/components/ui';
 import { useApp } from '@/context/app';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import { fenceIdOf } from '@/lib/automations/places';
 import { allRules } from '@/lib/automations/rules';
 import type { Fence } from '@/platform/geofences/types';

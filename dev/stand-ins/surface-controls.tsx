@@ -5,7 +5,7 @@ import { Layer } from '@/components/ui/layer';
 import { WidgetSetup } from '@/components/widgets/widget-setup';
 import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import { MINUTE } from '@/lib/time/days';
 import { receiveLog } from '@/runtime/outside-logs';
 

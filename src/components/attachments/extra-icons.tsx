@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Touchable, type IconName } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { ExtraKind } from '@/lib/attachments/extras';
 import type { Translate } from '@/lib/text/problem';
 

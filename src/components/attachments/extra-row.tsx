@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Icon, IconButton, Row, Text, Touchable, type IconName, type TouchableProps } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 import type { ExtraKind } from '@/lib/attachments/extras';
 
 const MOST_LINES = 3;

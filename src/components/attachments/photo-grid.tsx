@@ -3,8 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, Row, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 import type { Attachment } from '@/lib/attachments/extras';
 
 import { Photo } from './photo';

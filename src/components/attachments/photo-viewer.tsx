@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
 import { Layer } from '@/components/ui/layer';
 import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Attachment } from '@/lib/attachments/extras';
 
 import { PhotoStage } from './photo-stage';

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Text } from '@/components/ui';
 import { textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
+import { useT } from '@/hooks';
 import { useMediaUri } from '@/hooks/use-media-uri';
-import { useT } from '@/hooks/use-t';
 import { PHOTO_TYPE } from '@/lib/attachments/content';
 
 const FITS_THUMBNAIL = { maxFontSizeMultiplier: 1.1, style: textSize(12, 16, 1.1) };

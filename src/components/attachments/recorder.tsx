@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Button, IconButton, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import { MAX_VOICE_MINUTES, playTime } from '@/lib/attachments/content';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Recording } from '@/platform/voice/types';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/context/app';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useLiveQuery } from '@/hooks';
 import { withChanges, type ShownExtras } from '@/lib/attachments/changes';
 import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
 import { NO_CHANGES, NO_EXTRAS, type StoredExtras } from '@/lib/attachments/extras';

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { notifyFailure } from '@/context/notices';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { linkHost } from '@/lib/attachments/content';
 
 import { ExtraContent, ExtraRow } from './extra-row';

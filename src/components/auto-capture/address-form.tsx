@@ -6,7 +6,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
 import { setPreference, usePreference, WEATHER_CONFIG } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { addressAt, asksForPlace } from '@/lib/auto-capture/weather';
 
 import { AnswerFields } from './answer-fields';

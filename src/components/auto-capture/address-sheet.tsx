@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { AddressForm } from './address-form';
 

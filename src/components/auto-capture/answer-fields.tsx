@@ -6,7 +6,7 @@ import { FieldError } from '@/components/ui/field';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { SwitchRow } from '@/components/ui/switch';
 import { asProblem } from '@/context/notices';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Weather } from '@/lib/attachments/extras';
 import { TEMPERATURE_UNITS, weatherIn, type WeatherConfig } from '@/lib/auto-capture/weather';
 import type { Message } from '@/lib/text/problem';

@@ -5,7 +5,7 @@ import type { Extras } from '@/components/attachments/use-extras';
 import { Button, Column } from '@/components/ui';
 import { useAutoCapture } from '@/context/auto-capture';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { withoutAny } from '@/lib/attachments/changes';
 import type { AutoCapture } from '@/lib/auto-capture/rules';
 import { describeCoordinates } from '@/lib/map/words';

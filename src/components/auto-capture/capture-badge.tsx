@@ -5,9 +5,7 @@ import { Banner, Column, Icon } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useAutoCapture } from '@/context/auto-capture';
 import { notifyFailure } from '@/context/notices';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useCatalog, useT, useTheme } from '@/hooks';
 import { obstaclesOf } from '@/lib/auto-capture/obstacles';
 import type { CaptureSettings } from '@/lib/auto-capture/rules';
 

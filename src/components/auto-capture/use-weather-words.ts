@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import { usePreference, WEATHER_UNIT } from '@/context/preferences';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Weather } from '@/lib/attachments/extras';
 import { knownSky, type Sky } from '@/lib/auto-capture/skies';
 import { convertTemperature, type TemperatureUnit } from '@/lib/auto-capture/weather';

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { notify } from '@/context/notices';
 import { setPreference, usePreference, WEATHER_CONFIG, WEATHER_UNIT } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { TemperatureUnit } from '@/lib/auto-capture/weather';
 import { hostOf } from '@/lib/sources/address';
 import { describePath } from '@/lib/sources/fields';

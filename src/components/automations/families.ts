@@ -1,5 +1,5 @@
 import { useServices } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Trigger } from '@/lib/records/automations';
 
 export const FAMILIES = ['schedule', 'place', 'onEntry'] as const;

@@ -7,9 +7,7 @@ import { SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { dropReminders } from '@/context/automations';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext, useT } from '@/hooks';
 import { reminderFor, type Occurrence } from '@/lib/automations/reminders';
 import { answerReminder } from '@/runtime/automations/answering';
 

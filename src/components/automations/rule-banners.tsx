@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { NEEDS, useAccess, useAutomations } from '@/context/automations';
 import { asProblem } from '@/context/notices';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { ActiveRule } from '@/lib/automations/rules';
 import { checkAccess, hasNeed, obtainAccess } from '@/operations/automation-access';
 import { askAboutBacklog } from '@/operations/automation-backlog';

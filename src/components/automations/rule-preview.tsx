@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { RuleFields } from '@/lib/automations/rules';
 import { nextOccurrences } from '@/lib/automations/schedule';
 import { capitalised } from '@/lib/text/letters';

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Column, Icon, IconTile, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext } from '@/hooks';
 import type { RuleFields } from '@/lib/automations/rules';
 import { describeRule } from '@/lib/automations/words';
 

@@ -1,5 +1,5 @@
 import { useServices } from '@/context/app';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { useMinute } from '@/hooks/use-minute';
 import { describeOccasion } from '@/lib/automations/words';
 import { momentAt, type Moment } from '@/lib/time/days';

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
 import { useApp } from '@/context/app';
 import { useSync } from '@/context/sync';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { closeRestoring, offerRestore, pickBackupFile } from '@/operations/restoring';
 import { DAILY_BACKUPS_KEPT } from '@/transfer/backup/daily';
 import { SAFETY_BACKUPS_KEPT } from '@/transfer/backup/safety';

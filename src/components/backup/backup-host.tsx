@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ProgressSheet } from '@/components/ui/progress-sheet';
 import { useRestoreStage } from '@/context/backups';
 import { useLongWork } from '@/context/long-work';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { BackupChooser } from './backup-chooser';
 import { RestoreFailure } from './restore-failure';

@@ -7,8 +7,7 @@ import { Section } from '@/components/ui/section';
 import { useApp } from '@/context/app';
 import { useBackupStatus } from '@/context/backups';
 import { useSync } from '@/context/sync';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import { backUp } from '@/operations/backups';
 import { chooseBackup } from '@/operations/restoring';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, FailureBanner } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
 import { Sheet } from '@/components/ui/sheet';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Message } from '@/lib/text/problem';
 import { chooseBackup, closeRestoring } from '@/operations/restoring';
 

@@ -8,7 +8,7 @@ import { useApp } from '@/context/app';
 import type { Offer } from '@/context/backups';
 import { useLayout } from '@/context/layout';
 import { useSync } from '@/context/sync';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { acceptOffer, closeRestoring } from '@/operations/restoring';
 import { OUTCOMES } from '@/transfer/backup/compare';
 

@@ -2,8 +2,7 @@ import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import { firstFew } from '@/lib/text/letters';
 import type { Translate } from '@/lib/text/problem';
 import type { Tally } from '@/transfer/backup/preview';

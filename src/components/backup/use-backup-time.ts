@@ -1,6 +1,5 @@
 import { useServices } from '@/context/app';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useCalendar, useFormatContext } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
 import { momentAt } from '@/lib/time/days';
 

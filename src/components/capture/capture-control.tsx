@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { STYLE_VIEWS } from '@/components/kinds/styles';
 import type { ControlProps } from '@/components/kinds/types';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import { startingDraft, touchedDraft, type CaptureDraft } from '@/lib/capture/draft';
 import { isLoggable, styleFor } from '@/lib/kinds';
 import type { UnitTable } from '@/lib/units/types';

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useFormatContext, useLiveQuery } from '@/hooks';
 import { describeEntry } from '@/lib/entries/describe';
 import { isLoggable } from '@/lib/kinds';
 import { entryQuery } from '@/queries/entries';

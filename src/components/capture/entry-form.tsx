@@ -9,7 +9,7 @@ import { Field } from '@/components/ui/field';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { TextField } from '@/components/ui/text-field';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { inputFor, readInput } from '@/lib/capture/draft';
 import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Tracker } from '@/lib/catalog';

@@ -3,10 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ProgressBar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { useTheme } from '@/hooks/use-theme';
+import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { exceedsGoal, isLimit, meetsGoal } from '@/lib/goals';
 import type { Goal } from '@/lib/records';

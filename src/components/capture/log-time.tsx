@@ -2,10 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Chip, Column, Row } from '@/components/ui';
 import { useServices } from '@/context/app';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useCalendar, useFormatContext, useT, useTheme } from '@/hooks';
 import { DAY, HOUR, momentAt, momentNow, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
 import { describeWhen } from '@/lib/time/describe';
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/entries/describe';
 import { withoutCancellation } from '@/lib/numbers/precision';

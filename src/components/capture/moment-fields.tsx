@@ -4,7 +4,7 @@ import { Column, Text } from '@/components/ui';
 import { FieldPair } from '@/components/ui/field-pair';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useServices } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { describeZone, isFromAnotherZone, withWallTime } from '@/lib/capture/moments';
 import { wallTime, type Moment } from '@/lib/time/days';
 

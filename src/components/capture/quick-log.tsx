@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { prefillOf, type LogPrefill } from '@/context/log-prefills';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useFormatContext, useLiveQuery } from '@/hooks';
 import { isLoggable } from '@/lib/kinds';
 import { ANY_TRACKER } from '@/operations/logging';
 import { once } from '@/queries/define';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useCatalog, useLiveQuery } from '@/hooks';
 import { findCheckin } from '@/lib/checkins/checkins';
 import { openSession } from '@/operations/open-checkin';
 import { visitQuery } from '@/queries/checkins';

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import type { LogPrefill } from '@/context/log-prefills';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { linkHost } from '@/lib/attachments/content';
 import { isLoggable } from '@/lib/kinds';
 import { trackersOnShow } from '@/lib/trackers/groups';

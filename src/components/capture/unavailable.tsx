@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { goBack } from '@/operations/navigation';
 
 /** Stands in for a form whose tracker or entry is gone or can't be written to. */

@@ -1,4 +1,4 @@
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { ReadingContext } from '@/lib/capture/draft';
 import type { UnitTable } from '@/lib/units/types';
 

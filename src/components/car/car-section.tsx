@@ -7,7 +7,7 @@ import { Picker } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
 import { HAS_CAR } from '@/constants/build';
 import { useApp } from '@/context/app';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { takesAmounts } from '@/lib/kinds';
 import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/surfaces/car';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { LegendItem } from '@/lib/charts/model';
 
 import { Legend } from './legend';

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import type { ChartModel, Reading } from '@/lib/charts/model';
 import { clamp } from '@/lib/numbers/clamp';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import type { ChartModel, Drawing, Position, Reading, Spot } from '@/lib/charts/model';
 import { readingAfterKey, readingAt } from '@/lib/charts/seek';
 import { readingText } from '@/lib/charts/words';

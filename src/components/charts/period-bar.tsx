@@ -5,9 +5,7 @@ import { useCommandTarget } from '@/commands/use-command-target';
 import { Column, IconButton, Row, Segmented, Text } from '@/components/ui';
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useT } from '@/hooks/use-t';
+import { useCalendar, useFormatContext, useT } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
 import { PERIODS, type Period } from '@/lib/time/periods';
 

@@ -3,7 +3,7 @@ import Svg, { Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILY } from '@/components/ui/font';
 import { TextBox } from '@/components/ui/primitives';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import { LABEL_ROW, LABEL_SIZE } from '@/lib/charts/labels';
 import type { Drawing, Label } from '@/lib/charts/model';
 

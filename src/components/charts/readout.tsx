@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 import type { Position } from '@/lib/charts/model';
 
 interface ReadoutProps {

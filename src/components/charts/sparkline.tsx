@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import type { Size } from '@/lib/charts/model';
 import { sparklineMarks } from '@/lib/charts/sparkline';

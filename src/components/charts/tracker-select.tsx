@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { choiceOf, Picker, type PickerChoice } from '@/components/ui/picker';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { ALL_TRACKERS } from '@/lib/charts/choice';
 

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon, RadioGroup, radioProps, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 import { CHART_ICONS, CHART_TYPES, type ChartType } from '@/lib/charts/types';
 
 const LONGEST_NAME = 87;

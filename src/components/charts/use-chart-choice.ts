@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { PERIOD, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import { useStable } from '@/hooks/use-stable';
 import { chooseChart, paramsOf, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
 

@@ -10,7 +10,7 @@ import { Banner, Button, IconButton, IconTile, ListCard, PAST_ICON, Row, Screen,
 import { Section } from '@/components/ui/section';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { isLoggable } from '@/lib/kinds';
 import { openCheckinEditor, startCheckin } from '@/operations/open-checkin';

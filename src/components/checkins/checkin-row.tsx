@@ -7,8 +7,7 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { Column, Divider, IconButton, IconTile, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatContext, useTheme } from '@/hooks';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { openCheckin, startCheckin } from '@/operations/open-checkin';
 

@@ -4,7 +4,7 @@ import { CaptureControl } from '@/components/capture/capture-control';
 import { Card } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { CaptureDraft } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/kinds';

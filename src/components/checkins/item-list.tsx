@@ -4,7 +4,7 @@ import type { CheckinItem } from '@/actions/checkins';
 import { Column, IconButton, Row } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { movedTo } from '@/lib/collections/ordering';
 import type { FormatContext } from '@/lib/text/format-context';
 import { previewFormat } from '@/lib/tracker-form/describe';

@@ -8,7 +8,7 @@ import { Switch } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Catalog } from '@/lib/catalog';
 import type { PlannedTracker, TrackerOverride } from '@/lib/checkins/adoption';
 import { describeFormula } from '@/lib/formulas/text';

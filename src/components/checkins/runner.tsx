@@ -2,9 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Unavailable } from '@/components/capture/unavailable';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useCatalog, useFormatContext, useLiveQuery } from '@/hooks';
 import { visitQuery } from '@/queries/checkins';
 
 import { RunnerForm } from './runner-form';

@@ -4,8 +4,7 @@ import { ListCard, Loaded } from '@/components/ui';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
 import type { SessionCursor, SessionPage } from '@/db/repos/sessions';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { useT } from '@/hooks/use-t';
+import { useLiveQuery, useT } from '@/hooks';
 import { sessionPageQuery } from '@/queries/checkins';
 
 export type ListedVisit = SessionPage['visits'][number];

@@ -6,7 +6,7 @@ import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
 import { useOpenedFile } from '@/context/opened-files';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { pickCheckinFile } from '@/operations/checkin-files';
 import { goBack } from '@/operations/navigation';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconTile, Row, Text } from '@/components/ui';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 
 interface TrackerTilesProps {

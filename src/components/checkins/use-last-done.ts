@@ -1,6 +1,4 @@
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describeLastDone, isDoneToday } from '@/lib/checkins/words';
 import { lastSessionsQuery } from '@/queries/checkins';
 

@@ -5,7 +5,7 @@ import { correctSession, logSession, type SessionDraft } from '@/actions/session
 import { useExtras } from '@/components/attachments/use-extras';
 import { useReadingContext } from '@/components/capture/use-reading-context';
 import { useApp } from '@/context/app';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { ExtraChanges } from '@/lib/attachments/extras';

@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { openMenu } from '@/commands/run';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { moveCardOperation } from '@/operations/cards';
 import { perform } from '@/operations/perform';
 

@@ -5,8 +5,7 @@ import { useWidth } from '@/components/charts/use-width';
 import { Chip, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { PERIOD, SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatContext, useTheme } from '@/hooks';
 import { showCard, shownCards, topicOf, type CardDraft } from '@/lib/dashboard/cards';
 import { cardName, describeVariant } from '@/lib/dashboard/words';
 

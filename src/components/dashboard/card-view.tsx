@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Boundary, Card } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import { CARD_BODIES } from './bodies';
 import type { CardBodyProps } from './bodies/types';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui';
 import { PRESS_MOTION } from '@/components/ui/motion';
 import { Moving } from '@/components/ui/motion/moving';
 import { RADIUS } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { ALL_TRACKERS } from '@/lib/charts/choice';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';

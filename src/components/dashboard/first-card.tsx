@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, EmptyState, FailureBanner } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { useSave } from '@/hooks/use-save';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';

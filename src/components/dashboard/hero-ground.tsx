@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Gradient } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { RADIUS } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import { BLACK, mix } from '@/lib/theme/contrast';
 
 /** The tint's gradient. The decorative discs stay on the darker side, so that the text keeps enough contrast. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column, Mark, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { goBack } from '@/operations/navigation';
 
 export function AboutSheet(): ReactNode {

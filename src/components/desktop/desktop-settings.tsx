@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch';
 import { setPreference, usePreference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 export function SingleKeysSwitch(): ReactNode {
   const t = useT();

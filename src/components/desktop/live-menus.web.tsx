@@ -6,7 +6,7 @@ import { BAR_MENUS, isBarMenu, type BarMenu } from '@/commands/types';
 import { BARE, PointerRows } from '@/components/menus/pointer-rows';
 import { useMenu } from '@/components/menus/use-menu';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { MenuTitle } from './menu-titles';
 

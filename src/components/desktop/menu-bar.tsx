@@ -7,8 +7,7 @@ import { IconButton, Mark, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { SIDEBAR_FOLDED, toggleSidebar, usePreference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 import { MenuTitles } from './menu-titles';
 

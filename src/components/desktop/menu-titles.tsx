@@ -6,8 +6,7 @@ import { BAR_MENUS, type BarMenu } from '@/commands/types';
 import { Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 export function MenuTitle({ name, hovered }: { name: BarMenu; hovered?: boolean }): ReactNode {
   const t = useT();

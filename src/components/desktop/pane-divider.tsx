@@ -3,7 +3,7 @@ import { Platform, View, type GestureResponderEvent } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import type { PaneWidth } from './use-pane-width';
 

@@ -9,8 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { usePreference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import { groupBy } from '@/lib/collections';
 import { goBack } from '@/operations/navigation';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PANE } from '@/components/menus/marks';
 import { Column } from '@/components/ui';
 import type { Preference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { PaneDivider } from './pane-divider';
 import { usePaneWidth } from './use-pane-width';

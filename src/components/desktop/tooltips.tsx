@@ -5,7 +5,7 @@ import { findCommand, shortcutOf } from '@/commands/menu-items';
 import { Row, Text } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { grown } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 const DELAY_MS = 500;
 

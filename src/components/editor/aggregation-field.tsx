@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 
 interface AggregationFieldProps {

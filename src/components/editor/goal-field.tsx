@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Segmented } from '@/components/ui';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { hasSetting } from '@/lib/kinds';
 import { GOAL_DIRECTIONS, GOAL_PERIODS } from '@/lib/records/trackers';
 

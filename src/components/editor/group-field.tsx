@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Chip, Column, Row } from '@/components/ui';
 import { TextField } from '@/components/ui/text-field';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatContext, useTheme } from '@/hooks';
 import { nameKey } from '@/lib/text/names';
 import { groupsOf } from '@/lib/trackers/groups';
 

@@ -4,7 +4,7 @@ import { viewOf } from '@/components/kinds';
 import { Chip, Row, Segmented, Text } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { KINDS, type TrackerKind } from '@/lib/records/trackers';
 import type { Message } from '@/lib/text/problem';
 

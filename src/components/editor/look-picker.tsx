@@ -7,8 +7,7 @@ import { Swatches } from '@/components/ui/swatches';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { ICON_FAMILIES, type TrackerIcon } from '@/constants/tracker-icons';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 
 interface Look {
   icon: string;

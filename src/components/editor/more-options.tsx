@@ -4,7 +4,7 @@ import { CaptureToggles } from '@/components/auto-capture/capture-toggles';
 import { viewOf } from '@/components/kinds';
 import { Fold } from '@/components/ui/fold';
 import { SwitchRow } from '@/components/ui/switch';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { hasSetting, isLoggable, takesAmounts } from '@/lib/kinds';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AmountField } from '@/components/units/amount-field';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { AmountField as Setting } from '@/lib/records/trackers';
 import { fieldContextOf } from '@/lib/tracker-form/draft';
 import { unitsFor } from '@/lib/units/change';

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> & {
   tight?: boolean;

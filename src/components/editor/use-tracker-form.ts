@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { useState } from 'react';
 
 import { useLocale } from '@/context/language';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/phrases/tracker-line';
 import type { FormatContext } from '@/lib/text/format-context';

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import { createTracker, editTracker } from '@/actions/trackers';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext, useLiveQuery } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useLiveQuery } from '@/hooks/use-live-query';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
 import type { FieldMessages, Message } from '@/lib/text/problem';

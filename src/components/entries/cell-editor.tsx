@@ -5,7 +5,7 @@ import { viewOf } from '@/components/kinds';
 import { WordsCell } from '@/components/kinds/cells';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useApp } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { withWallTime } from '@/lib/capture/moments';
 import { wallTime } from '@/lib/time/days';
 

@@ -5,7 +5,7 @@ import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
 import type { EntryView, Listing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useLiveQuery } from '@/hooks';
 import { EXTRA_TYPES } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { evenRows, headedRows, type RowGeometry } from '@/lib/geometry/rows';

@@ -7,7 +7,7 @@ import { Column, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { ListedEntry } from '@/db/repos/entries';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { describeEntry } from '@/lib/entries/describe';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entries/facts';
 import { isLoggable } from '@/lib/kinds';

@@ -6,9 +6,7 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { useLayout } from '@/context/layout';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort } from '@/db/repos/entries-order';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useCalendar, useFormatContext } from '@/hooks';
 import { isLoggable } from '@/lib/kinds';
 
 import { NO_FOCUS_RING, NO_STACKING_CONTEXT, STICKY } from './browser-grid';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { runCommand } from '@/commands/run';
 import { viewOf } from '@/components/kinds';
 import { Chip, Figure, Row } from '@/components/ui';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { entryParts } from '@/lib/entries/describe';
 import { describeRepair } from '@/lib/entries/facts';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Picker } from '@/components/ui/picker';
 import { useApp } from '@/context/app';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { moveTargets } from '@/lib/entries/facts';
 import { unitLabel } from '@/lib/units/format';

@@ -6,8 +6,7 @@ import { Box } from '@/components/ui/primitives';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort, SortColumn } from '@/db/repos/entries-order';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 
 import { GRID_CELL, STICKY, STICKY_MARKER } from './browser-grid';
 import { columnStyles, type TableColumn } from './columns';

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { ListedEntry } from '@/db/repos/entries';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { describeEntry } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
 import type { Day } from '@/lib/time/days';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Touchable } from '@/components/ui';
 import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 /** Selects rows where there is no Shift or Ctrl to hold. */
 export function Tick({ label, checked, onPress }: { label: string; checked: boolean; onPress(): void }): ReactNode {

@@ -5,7 +5,7 @@ import { FieldError } from '@/components/ui/field';
 import { FieldPair } from '@/components/ui/field-pair';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { WallTimeField } from '@/components/ui/wall-time-field';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { ALL_DAYS, DAY, HOUR, type Day, type DayRange } from '@/lib/time/days';
 
 const SPANS = ['all', 30, 90, 'custom'] as const;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { EXPORT_FORMATS, FORMAT_ICONS, openExport } from '@/operations/exporting';
 
 export function ExportSection(): ReactNode {

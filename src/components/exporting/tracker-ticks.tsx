@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Column, Icon, IconTile, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { hasFormula, isLocalOnly, isLoggable } from '@/lib/kinds';
 

@@ -6,8 +6,7 @@ import { Banner, Card, Column, Divider, Figure, Row, Text } from '@/components/u
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useOverview } from '@/hooks/use-overview';
+import { useFormatContext, useOverview } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts } from '@/lib/entries/describe';
 import { resultNumber } from '@/lib/formulas/calculation';

@@ -5,7 +5,7 @@ import { HighlightedField } from '@/components/editor/highlighted-field';
 import { Column } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { completionAt, withSign, type Completion, type Typing } from '@/lib/formulas/editing';
 import { piecesOf, type Piece } from '@/lib/formulas/scan';
 import { editableNumber } from '@/lib/numbers/format';

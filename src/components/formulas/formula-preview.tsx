@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Column, Divider, Figure, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext, useLiveQuery } from '@/hooks';
 import { aggregateParts } from '@/lib/entries/describe';
 import { resultNumber, type Result } from '@/lib/formulas/calculation';
 import { previewFormat } from '@/lib/tracker-form/describe';

@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Figure } from '@/components/ui';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useLayout } from '@/context/layout';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useCalendar, useFormatContext, useTheme } from '@/hooks';
 import { describeInput } from '@/lib/formulas/describe';
 import type { InputReading } from '@/lib/formulas/headline';
 

@@ -5,8 +5,7 @@ import { Chip, Row } from '@/components/ui';
 import { LISTBOX } from '@/components/units/listbox';
 import { knownIcon } from '@/constants/icons';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import type { Offer } from '@/lib/formulas/editing';
 
 interface OfferListProps {

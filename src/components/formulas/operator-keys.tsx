@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import { Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import type { Sign } from '@/lib/formulas/stored';
 import { SIGN_SPELLINGS } from '@/lib/formulas/text';
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListCard, PAST_ICON } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { displayedUse } from '@/lib/formulas/calculation';
 import type { InputReading } from '@/lib/formulas/headline';

@@ -1,6 +1,4 @@
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useOverview } from '@/hooks/use-overview';
+import { useCalendar, useFormatContext, useOverview } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
 import { describeState } from '@/lib/formulas/describe';

@@ -6,7 +6,7 @@ import { Button, Card, Column, ProgressBar, Text } from '@/components/ui';
 import { SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useLongWork } from '@/context/long-work';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 const CLEAR_OF_TABS = 76;
 const CLEAR_OF_BUTTON = 88;

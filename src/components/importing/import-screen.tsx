@@ -7,7 +7,7 @@ import { useLayout } from '@/context/layout';
 import { useLongWork } from '@/context/long-work';
 import { useImportInput } from '@/context/opened-files';
 import { PERIOD, setPreference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { chooseImportFile } from '@/operations/importing';
 import { goBack, goToPage } from '@/operations/navigation';
 import { startImport } from '@/operations/run-import';

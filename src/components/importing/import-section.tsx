@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useApp } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { chooseImportFile, pasteCells } from '@/operations/importing';
 
 export function ImportSection(): ReactNode {

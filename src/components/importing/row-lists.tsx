@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, ListCard, Row, Text } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useT } from '@/hooks/use-t';
+import { useFormatContext, useT } from '@/hooks';
 import { describeBadRow, describeCorrection } from '@/transfer/import/describe';
 import type { Plan } from '@/transfer/import/outcome';
 

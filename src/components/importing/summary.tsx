@@ -2,8 +2,7 @@ import { extent, sum } from 'd3-array';
 import type { ReactNode } from 'react';
 
 import { Card, Chip, Column, Figure, ProgressBar, Row, Text } from '@/components/ui';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatContext, useTheme } from '@/hooks';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Plan } from '@/transfer/import/outcome';
 import type { Format } from '@/transfer/import/types';

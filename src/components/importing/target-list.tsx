@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner, EmptyState, ListCard } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { FREE_TRACKER_LIMIT } from '@/lib/purchases';
 import { openPurchases } from '@/operations/refusals';
 import type { Plan } from '@/transfer/import/outcome';

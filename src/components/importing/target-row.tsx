@@ -5,7 +5,7 @@ import { Column, Icon, IconTile, Row, Text, Touchable, type Tone } from '@/compo
 import { Switch } from '@/components/ui/switch';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { FormatContext } from '@/lib/text/format-context';
 import { nameKey } from '@/lib/text/names';
 import { describeUnit } from '@/lib/units/describe';

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch';
 import { TextField } from '@/components/ui/text-field';
 import { UnitPicker } from '@/components/units/unit-picker';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { hasSetting, isLoggable } from '@/lib/kinds';
 import { nameProblem } from '@/lib/text/names';
 import { describeTracker } from '@/lib/trackers/describe';

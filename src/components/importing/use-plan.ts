@@ -4,7 +4,7 @@ import { useApp } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
 import { useLongWork } from '@/context/long-work';
 import { asProblem } from '@/context/notices';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import type { Catalog } from '@/lib/catalog';
 import type { Problem } from '@/lib/text/problem';
 import { jobs } from '@/operations/jobs';

@@ -4,8 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card, Column, IconTile, Row, Text } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 const USES = [
   ['entry', 'image'],

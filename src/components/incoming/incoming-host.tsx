@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
 import { asProblem, notifyFailure } from '@/context/notices';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { useStable } from '@/hooks/use-stable';
 import { launcherShortcuts } from '@/lib/incoming/shortcuts';
 import { Problem } from '@/lib/text/problem';

@@ -4,7 +4,7 @@ import { ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/app';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { isLoggable } from '@/lib/kinds';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 

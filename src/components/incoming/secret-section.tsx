@@ -8,7 +8,7 @@ import { useServices } from '@/context/app';
 import { notify } from '@/context/notices';
 import { setPreference, usePreference } from '@/context/preferences';
 import { ask } from '@/context/questions';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { copyAndSay } from '@/operations/copy';
 import { LINK_SECRET, makeLinkSecret } from '@/operations/log-links';
 

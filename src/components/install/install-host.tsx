@@ -5,7 +5,7 @@ import { useApp } from '@/context/app';
 import { useCurrentPage } from '@/context/current-page';
 import { useDrafts } from '@/context/drafts';
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Installation } from '@/platform/installation/types';
 
 import { Offer } from './offer';

@@ -4,7 +4,7 @@ import { Button, ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { NAMED_COLORS } from '@/constants/colors';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Installation } from '@/platform/installation/types';
 
 import { useInstallationState } from './use-installation';

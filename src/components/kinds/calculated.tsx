@@ -10,7 +10,7 @@ import { PeriodInputs } from '@/components/formulas/period-inputs';
 import { Banner } from '@/components/ui';
 import { UnitField } from '@/components/units/unit-field';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { rememberedUnitNotes } from '@/lib/formulas/describe';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { FORMULA_DECIMALS } from '@/lib/kinds/calculated';

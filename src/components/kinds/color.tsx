@@ -8,7 +8,7 @@ import { Swatches } from '@/components/ui/swatches';
 import { TextField } from '@/components/ui/text-field';
 import { NAMED_COLORS, type ColorName } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { readColor } from '@/lib/capture/colors';
 import { colorName } from '@/lib/kinds/color';
 import type { Translate } from '@/lib/text/problem';

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Column, RadioGroup, radioProps, Touchable, type Choice } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { typeAhead } from '@/lib/capture/type-ahead';
 
 import type { ControlProps } from './types';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { EntryProps } from '@/components/entries/entry-value';
 import { Icon, Text } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import { PickedCell } from './cells';
 import { Picks } from './picks';

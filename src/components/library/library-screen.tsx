@@ -20,8 +20,7 @@ import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatContext, useTheme } from '@/hooks';
 import { widthOfSpan } from '@/lib/dashboard/grid';
 import { CATEGORIES, inLanguage, searchLibrary, TEMPLATES, type Category } from '@/lib/library';
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Unavailable } from '@/components/capture/unavailable';
 import { AdoptForm } from '@/components/checkins/adopt-form';
 import { SelectField } from '@/components/ui/select-field';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { inLanguage, TEMPLATES } from '@/lib/library';
 import { blueprintFor, unitGroupOf, unitsOffered, type PickedUnits } from '@/lib/library/blueprints';
 import { describeUnit } from '@/lib/units/describe';

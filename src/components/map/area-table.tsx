@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ChartTable } from '@/components/charts/chart-table';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useCalendar, useFormatContext } from '@/hooks';
 import type { Reading } from '@/lib/charts/model';
 import { cityNear, type City } from '@/lib/map/cities';
 import type { Spot } from '@/lib/map/markers';

@@ -6,8 +6,7 @@ import { useGrowth } from '@/components/charts/use-growth';
 import { useWidth } from '@/components/charts/use-width';
 import { Column, Loaded, Skeleton, Text } from '@/components/ui';
 import { ON_FILL, RADIUS } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 import {
   aroundCircle,
   fitted,

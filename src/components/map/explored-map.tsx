@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Text } from '@/components/ui';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useCalendar, useFormatContext } from '@/hooks';
 import { panned, toWorld, zoomed, type Point, type Viewport } from '@/lib/map/camera';
 import { markerAt, markersInView, type Marker } from '@/lib/map/markers';
 import { nameOfPlace } from '@/lib/map/words';

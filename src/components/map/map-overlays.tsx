@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Column, Divider, IconButton } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 interface MapButtonsProps {
   fitLabel: string;

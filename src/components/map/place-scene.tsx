@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
 import { useLocale } from '@/context/language';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import type { Viewport } from '@/lib/map/camera';
 import { cityLabels } from '@/lib/map/cities';
 import { mapColors } from '@/lib/map/colors';

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext } from '@/hooks';
 import type { Camera } from '@/lib/map/camera';
 import { scaleAt } from '@/lib/map/scale';
 import { formatAmount } from '@/lib/units/format';

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { asProblem } from '@/context/notices';
 import { useHoldPicture } from '@/context/pictures';
-import type { Live } from '@/hooks/use-live-query';
+import type { Live } from '@/hooks';
 import { openAtlas, type OpenAtlas } from '@/lib/map/open-atlas';
 import type { Problem } from '@/lib/text/problem';
 

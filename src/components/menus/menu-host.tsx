@@ -6,7 +6,7 @@ import { closeMenu, useOpenMenu, type MenuAnchor, type OpenMenu } from '@/comman
 import { Layer } from '@/components/ui/layer';
 import { SPACE } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { MenuPanel } from './menu-row';
 import { SheetMenu, TouchRows } from './touch-menu';

@@ -7,7 +7,7 @@ import { closeMenu, useOpenMenu, type OpenMenu } from '@/commands/run';
 import { isBarMenu } from '@/commands/types';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { BARE, hasMouse, PointerRows } from './pointer-rows';
 import { SheetMenu } from './touch-menu';

@@ -5,7 +5,7 @@ import type { MenuItem } from '@/commands/menu-items';
 import { Icon, Text } from '@/components/ui';
 import { ON_FILL, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { grown } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 /** A command or one of its choices. */
 export type MenuLine = Pick<MenuItem, 'label' | 'run'> & Partial<MenuItem>;

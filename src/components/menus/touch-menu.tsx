@@ -5,7 +5,7 @@ import { closeMenu, type OpenMenu } from '@/commands/run';
 import { IconTile, Touchable } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { MenuRow, MenuRule, type MenuLine } from './menu-row';
 import { useMenu } from './use-menu';

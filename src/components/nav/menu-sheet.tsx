@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch';
 import { MENU_DESTINATIONS } from '@/constants/destinations';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { goBack } from '@/operations/navigation';
 
 export function MenuSheet(): ReactNode {

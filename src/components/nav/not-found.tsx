@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 /** For an unknown address, or one whose record is gone. */
 export function NotFound(): ReactNode {

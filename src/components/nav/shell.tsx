@@ -9,7 +9,7 @@ import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
 import { Column } from '@/components/ui';
 import { useLayout } from '@/context/layout';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import { PageKeeper } from './current-page';
 import { Notices } from './notices';

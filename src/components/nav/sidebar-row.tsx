@@ -6,7 +6,7 @@ import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { SIDEBAR_FOLDED, usePreference } from '@/context/preferences';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 interface SidebarRowProps extends Omit<TouchableProps, 'label'> {
   title: string;

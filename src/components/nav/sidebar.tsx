@@ -14,8 +14,7 @@ import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, usePreference, type Preference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import { clamp } from '@/lib/numbers/clamp';
 import { goToPage } from '@/operations/navigation';
 

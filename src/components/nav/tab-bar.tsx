@@ -9,8 +9,7 @@ import { Moving } from '@/components/ui/motion/moving';
 import { SECTIONS } from '@/constants/destinations';
 import { textSize } from '@/constants/text-size';
 import { DURATION, RADIUS } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 
 export const TAB_HEIGHT = 64;
 const SLIDE = transition('left', DURATION.slide);

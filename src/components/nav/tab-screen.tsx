@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton, Row, Screen, type ScreenProps } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 function HeaderButtons(): ReactNode {
   const t = useT();

@@ -4,8 +4,7 @@ import { keyLabel } from '@/commands/key-labels';
 import { Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext } from '@/hooks';
 import { takesAmounts } from '@/lib/kinds';
 
 /** Shows an example of what to type, using one of the user's trackers if possible. */

@@ -7,7 +7,7 @@ import { Layer } from '@/components/ui/layer';
 import type { LayerProps } from '@/components/ui/layer/types';
 import { RADIUS, SHADOW, SPACE, WIDTHS } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { goBack } from '@/operations/navigation';
 
 const SHARE_ABOVE = 0.12;

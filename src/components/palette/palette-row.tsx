@@ -5,7 +5,7 @@ import { Column, Figure, Icon, IconTile, Text } from '@/components/ui';
 import { knownIcon } from '@/constants/icons';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 import type { PaletteItem } from './types';
 

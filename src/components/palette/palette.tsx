@@ -7,8 +7,7 @@ import { textSize } from '@/constants/text-size';
 import { SPACE } from '@/constants/tokens';
 import { reportClosing, reportUnchanged } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 import { goBack } from '@/operations/navigation';
 
 import { PaletteFoot } from './palette-foot';

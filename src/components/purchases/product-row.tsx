@@ -4,9 +4,7 @@ import { Button, Chip, Column, IconTile, Row, Text, type IconName } from '@/comp
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useCatalog, useT, useTheme } from '@/hooks';
 import { accessTo, countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
 import type { ProductId } from '@/lib/records/purchases';
 

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner, Button, Column, FailureBanner, ListCard, Text } from '@/components/ui';
 import { useServices } from '@/context/app';
 import { useSync } from '@/context/sync';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 import { FREE_TRACKER_LIMIT, owns, type Locked } from '@/lib/purchases';
 import { PRODUCTS, type ProductId } from '@/lib/records/purchases';
 

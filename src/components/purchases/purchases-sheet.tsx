@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Sheet } from '@/components/ui/sheet';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { PRODUCTS } from '@/lib/records/purchases';
 import { goBack } from '@/operations/navigation';
 

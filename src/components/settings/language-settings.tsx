@@ -6,7 +6,7 @@ import { useServices } from '@/context/app';
 import { setLanguage } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
 import { LANGUAGE, setPreference, usePreference } from '@/context/preferences';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { LANGUAGES, type Language } from '@/lib/text/locale';
 
 /** Each language is named in itself, so that users can find theirs whatever the current language is. */

@@ -8,8 +8,7 @@ import { SETTINGS_TABS, type SettingsTab } from '@/constants/destinations';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 
 const TABS_WIDTH = 190;
 

@@ -5,8 +5,7 @@ import { Card, Column, Mark, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/language';
 import type { Picture } from '@/context/pictures';
-import { useCalendar } from '@/hooks/use-calendar';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useCalendar } from '@/hooks';
 import { formatDay } from '@/lib/time/format';
 
 const USUAL_WIDTH = 552;

@@ -7,9 +7,7 @@ import { RADIUS } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { notify, notifyFailure } from '@/context/notices';
 import { usePictureOrder, type PictureOrder } from '@/context/pictures';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useCalendar, useT } from '@/hooks';
 import { fileName } from '@/lib/files/file-name';
 import { isoDate } from '@/lib/time/days';
 

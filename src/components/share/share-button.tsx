@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui';
 import { orderPicture, usePictureOrder, type Picture } from '@/context/pictures';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 export function ShareButton({ picture }: { picture: Picture }): ReactNode {
   const t = useT();

@@ -8,7 +8,7 @@ import { SegmentedField } from '@/components/ui/segmented-field';
 import { TextField } from '@/components/ui/text-field';
 import { useServices } from '@/context/app';
 import { asProblem } from '@/context/notices';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 import type { DeviceConfig } from '@/lib/records/sources';

@@ -5,8 +5,7 @@ import { Icon, Text } from '@/components/ui';
 import { Field, type FieldProps } from '@/components/ui/field';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import { isBranch, numberIn, type FieldPath } from '@/lib/sources/fields';
 import { branchesOpenAtFirst, matchingRows, openRows, pathKey } from '@/lib/sources/tree-rows';
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner, Column, IconTile, Row, Text } from '@/components/ui';
 import { useLayout } from '@/context/layout';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 import { accessTo } from '@/lib/purchases';
 import type { SourceConfig } from '@/lib/records/sources';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';

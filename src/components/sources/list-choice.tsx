@@ -4,7 +4,7 @@ import { Column } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
 import { SwitchRow } from '@/components/ui/switch';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { SourceList } from '@/platform/device-sources/types';
 
 interface ListChoiceProps {

@@ -5,9 +5,7 @@ import { Chip, Column, Icon, IconTile, Row, Text, Touchable } from '@/components
 import { ListRow } from '@/components/ui/list-row';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext, useT, useTheme } from '@/hooks';
 import { living } from '@/lib/catalog';
 import { accessTo } from '@/lib/purchases';
 import type { Source, SourceConfig } from '@/lib/records/sources';

@@ -5,7 +5,7 @@ import { Banner, Button, Card, Column, ProgressBar, Row, Text } from '@/componen
 import { useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { askForAccess } from '@/operations/source-access';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { NotFound } from '@/components/nav/not-found';
 import { useServices } from '@/context/app';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import { DEVICE_MEASURES } from '@/lib/records/sources';
 import { configOf } from '@/lib/sources/connected';
 

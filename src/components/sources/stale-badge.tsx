@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useIsStale } from '@/context/sources';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 /** Shows only on a connected tracker whose source could not be read. */
 export function StaleBadge({ trackerId }: { trackerId: string }): ReactNode {

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { connectSource, editSource } from '@/actions/sources';
 import { useLayout } from '@/context/layout';
+import { useT } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
-import { useT } from '@/hooks/use-t';
 import type { Tracker } from '@/lib/catalog';
 import type { SourceDraft } from '@/lib/sources/draft';
 import type { UnitChange } from '@/lib/units/change';

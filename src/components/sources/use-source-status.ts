@@ -1,7 +1,7 @@
 import { useAgo } from '@/components/sync/use-ago';
 import { useServices } from '@/context/app';
 import { useSources } from '@/context/sources';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { SourceConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';
 import { configOf } from '@/lib/sources/connected';

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { useState } from 'react';
 
 import { ask } from '@/context/questions';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import type { Interval, WebConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';

@@ -8,7 +8,7 @@ import { SegmentedField } from '@/components/ui/segmented-field';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
 import { UnitField } from '@/components/units/unit-field';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { editableNumber } from '@/lib/numbers/format';
 import { INTERVALS, type WebConfig } from '@/lib/records/sources';

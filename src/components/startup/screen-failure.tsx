@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Backdrop, Button, EmptyState } from '@/components/ui';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 /** Stands in for the whole app when a part with no `Boundary` of its own fails. A retry starts on the Dashboard. */
 export function ScreenFailure({ retry }: ErrorBoundaryProps): ReactNode {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Backdrop, Banner, Button, EmptyState } from '@/components/ui';
 import { useServices } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Problem } from '@/lib/text/problem';
 import type { HandOver } from '@/platform/database/types';
 

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { setPreference } from '@/context/preferences';
 import { useSync } from '@/context/sync';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { cleanName, nameProblem } from '@/lib/text/names';
 import { DEVICE_NAME, deviceName, syncNow } from '@/operations/sync';
 

@@ -7,8 +7,7 @@ import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useSync } from '@/context/sync';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import { chooseFolder, disconnectFolder, reconnectFolder, syncNow } from '@/operations/sync';
 import type { SyncFailure } from '@/sync/status';
 

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { NAMED_COLORS } from '@/constants/colors';
 import { useSync } from '@/context/sync';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { MAX_FILE_MEGABYTES } from '@/sync/limits';
 
 const FILES_SHOWN = 20;

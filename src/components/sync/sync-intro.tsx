@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { NAMED_COLORS } from '@/constants/colors';
 import { useApp } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { MessageKey } from '@/lib/text/problem';
 import { chooseFolder } from '@/operations/sync';
 import type { Device } from '@/platform/device/types';

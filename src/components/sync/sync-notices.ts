@@ -4,8 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useLayout } from '@/context/layout';
 import { notify, useNotice } from '@/context/notices';
 import { useSync } from '@/context/sync';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 import type { MessageKey } from '@/lib/text/problem';
 
 import { headlineOf } from './headline';

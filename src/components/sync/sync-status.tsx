@@ -6,9 +6,7 @@ import { Column, Icon, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { useSync } from '@/context/sync';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useCatalog, useT, useTheme } from '@/hooks';
 
 import { headlineOf, type Headline } from './headline';
 import { useAgo } from './use-ago';

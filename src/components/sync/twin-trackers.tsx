@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 
 import { openMerge, twinsIn } from './twins';
 

@@ -1,6 +1,5 @@
 import { useServices } from '@/context/app';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useCalendar, useFormatContext } from '@/hooks';
 import { useMinute } from '@/hooks/use-minute';
 import { HOUR, MINUTE, momentAt } from '@/lib/time/days';
 import { describeWhen } from '@/lib/time/describe';

@@ -7,8 +7,7 @@ import { Field } from '@/components/ui/field';
 import { Swatches } from '@/components/ui/swatches';
 import { TextField } from '@/components/ui/text-field';
 import { RADIUS } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import { readColor } from '@/lib/capture/colors';
 
 interface ColorChoiceProps {

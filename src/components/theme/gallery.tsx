@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RadioGroup, radioProps, Text, Touchable, type Choice, type ChoiceProps } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 interface GalleryProps<Value> extends Omit<ChoiceProps<Value, Choice<Value> & { picture: ReactNode }>, 'value'> {
   value: Value | undefined;

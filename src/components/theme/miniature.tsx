@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Backdrop, Row } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import type { Look } from '@/lib/theme/looks';
 
 import { InLook } from './theme-provider';

@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 /** Gives the theme to what the system draws around the app. */
 export function SystemChrome(): ReactNode {

@@ -1,7 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 
 import { useLocale } from '@/context/language';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import type { Look } from '@/lib/theme/looks';
 import { neutralsOf } from '@/lib/theme/neutrals';
 

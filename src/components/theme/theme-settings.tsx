@@ -5,8 +5,7 @@ import { Card, Mark, Segmented } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import { BACKDROPS, ICON_COLORS, ICON_VARIANTS, iconOf, lookOf, MODES, PRESETS } from '@/lib/theme/looks';
 import { applyLook } from '@/operations/themes';
 

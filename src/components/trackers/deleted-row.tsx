@@ -4,7 +4,7 @@ import { Button, IconButton, Row } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { eraseIfSure, type Erasure } from '@/operations/erase';
 import { perform, type Operation } from '@/operations/perform';
 

@@ -6,9 +6,7 @@ import { Button, EmptyState, ListCard, Loaded, PAST_ICON, Screen } from '@/compo
 import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
 import { eraseIfSure } from '@/operations/erase';

@@ -9,7 +9,7 @@ import { FLOATING_BUTTON, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/kinds';
 import { openQuickLog } from '@/operations/logging';

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Figure, ProgressBar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useFormatContext, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { progressColor, progressParts } from '@/lib/trackers/overview';
 

@@ -6,10 +6,9 @@ import { Banner, Button, FailureBanner, IconButton, Row, Text } from '@/componen
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog, useT } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
-import { useT } from '@/hooks/use-t';
 import { findGroup, groupsOf } from '@/lib/trackers/groups';
 import { moveGroupOperation, ungroupOperation } from '@/operations/groups';
 import { goBack } from '@/operations/navigation';

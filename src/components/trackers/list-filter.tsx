@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, EmptyState, Icon, IconButton } from '@/components/ui';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/tokens';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 import { openNewTracker } from '@/operations/navigation';
 
 interface ListFilterProps {

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/section';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { ListSection } from '@/lib/trackers/groups';
 import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
 import { openGroupEditor } from '@/operations/groups';

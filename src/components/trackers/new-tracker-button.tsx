@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Fab } from '@/components/ui';
 import { useLayout } from '@/context/layout';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 import { openNewTracker } from '@/operations/navigation';
 
 /** It floats on a phone, and stands in the header of a wide window. */

@@ -6,9 +6,7 @@ import { Button, Chip, Column, Icon, Mark, Row, Text } from '@/components/ui';
 import { NAMED_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useCatalog, useT, useTheme } from '@/hooks';
 import { openNewTracker } from '@/operations/navigation';
 
 const EXAMPLES = [

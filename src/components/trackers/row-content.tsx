@@ -8,7 +8,7 @@ import { Box } from '@/components/ui/primitives';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { hasSetting, holdsText } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';

@@ -11,10 +11,7 @@ import { Banner, Card, Chip, Column, IconTile, Row, Screen } from '@/components/
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useTheme } from '@/hooks/use-theme';
+import { useCalendar, useCatalog, useFormatContext, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { chartTypesFor } from '@/lib/charts/types';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, EmptyState, Screen, type ScreenProps } from '@/components/ui';
 import { useApp } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { goToPage } from '@/operations/navigation';
 import { perform } from '@/operations/perform';

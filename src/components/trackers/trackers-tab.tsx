@@ -4,8 +4,7 @@ import { SplitView } from '@/components/desktop/split-view';
 import { TabScreen } from '@/components/nav/tab-screen';
 import { EmptyState } from '@/components/ui';
 import { useLayout } from '@/context/layout';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 
 import { NewTrackerButton } from './new-tracker-button';
 import { Onboarding } from './onboarding';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { openMerge } from '@/components/sync/twins';
 import { Banner } from '@/components/ui';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useT } from '@/hooks/use-t';
+import { useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { twinOf } from '@/lib/trackers/merging';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { PeriodBarProps } from '@/components/charts/period-bar';
 import { PERIOD, setPreference, usePreference } from '@/context/preferences';
-import { useCalendar } from '@/hooks/use-calendar';
+import { useCalendar } from '@/hooks';
 import type { DayRange } from '@/lib/time/days';
 import { rangeOf } from '@/lib/time/periods';
 import { shiftTo } from '@/lib/time/shift';

@@ -1,8 +1,6 @@
 import type { Tone } from '@/components/ui/text';
 import { useIsStale } from '@/context/sources';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useOverview } from '@/hooks/use-overview';
+import { useCalendar, useFormatContext, useOverview } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { exceedsGoal, isLimit } from '@/lib/goals';
 import type { Translate } from '@/lib/text/problem';

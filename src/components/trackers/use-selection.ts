@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { useApp } from '@/context/app';
 import { readPreference, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
-import { useCatalog } from '@/hooks/use-catalog';
+import { useCatalog } from '@/hooks';
 import { listOrder } from '@/lib/trackers/groups';
 import { selectionAfter } from '@/lib/trackers/selection';
 

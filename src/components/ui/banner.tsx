@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import type { Message } from '@/lib/text/problem';
 
 import { Button } from './button';

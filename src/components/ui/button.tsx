@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ON_FILL, RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 import { Gradient } from './gradient';
 import { Icon, type IconName } from './icon';

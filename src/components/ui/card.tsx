@@ -3,7 +3,7 @@ import type { ViewProps } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import { Box } from './primitives';
 

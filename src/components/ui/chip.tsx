@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import type { Accent } from '@/lib/theme/palette';
 
 import { Icon, type IconName } from './icon';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { grown } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FLOATING_BUTTON, ON_FILL, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import { Icon } from './icon';
 import { Touchable } from './touchable';

@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { reportOpen } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
 import { notify } from '@/context/notices';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Message } from '@/lib/text/problem';
 import { goBack } from '@/operations/navigation';
 

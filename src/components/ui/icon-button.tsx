@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { knownIcon } from '@/constants/icons';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import { Icon } from './icon';
 import { Box } from './primitives';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { glyph, type IconName } from '@/constants/icons';
 import { textSize } from '@/constants/text-size';
 import { grown } from '@/context/layout';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import { Box, TextBox } from './primitives';
 

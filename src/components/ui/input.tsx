@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { MOST_GROWTH, textSize } from '@/constants/text-size';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 import { FONT_FAMILY } from './font';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Live } from '@/hooks/use-live-query';
+import type { Live } from '@/hooks';
 
 import { FailureBanner } from './banner';
 import { Skeleton } from './skeleton';

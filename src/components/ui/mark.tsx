@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Image } from 'react-native';
 
 import mark from '@/assets/icons/mark.png';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 /** The app's logo: four rising notches struck through, white on the tint. */
 export function Mark({ size, color }: { size: number; color?: string }): ReactNode {

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
 import { notify, useNotice, type Notice } from '@/context/notices';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 
 import { Button } from './button';
 import { Icon } from './icon';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { Button } from './button';
 import { Row } from './stack';

@@ -2,8 +2,7 @@ import { matchSorter } from 'match-sorter';
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 
 import { SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useT, useTheme } from '@/hooks';
 
 import { Icon } from './icon';
 import { ListRow } from './list-row';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DURATION, RADIUS } from '@/constants/tokens';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useTheme } from '@/hooks';
 import { clamp } from '@/lib/numbers/clamp';
 
 import { transition } from './motion';

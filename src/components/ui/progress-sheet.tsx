@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { Button } from './button';
 import { ProgressBar } from './progress-bar';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SPACE } from '@/constants/tokens';
 import { useQuestions } from '@/context/questions';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 
 import { Button } from './button';
 import { Sheet } from './sheet';

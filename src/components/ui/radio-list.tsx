@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import { ListCard } from './card';
 import { Icon } from './icon';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { useWindowTitle } from '@/hooks/use-window-title';
 import { goBack } from '@/operations/navigation';
 

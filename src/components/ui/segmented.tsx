@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import { RadioGroup, radioProps, type ChoiceProps } from './radio-group';
 import { Text } from './text';

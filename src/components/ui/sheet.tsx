@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 import { IconButton } from './icon-button';
 import { Layer } from './layer';

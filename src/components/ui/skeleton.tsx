@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DURATION, RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 
 import { entrance, MotionView } from './motion';
 import { Column, Row } from './stack';

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 import { inBatches } from '@/lib/collections';
 import { mix } from '@/lib/theme/contrast';
 

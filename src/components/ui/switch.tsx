@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DURATION, ON_FILL, RADIUS, SHADOW, TOUCH_TARGET } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import { ListRow } from './list-row';
 import { transition } from './motion';

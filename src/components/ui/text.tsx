@@ -3,7 +3,7 @@ import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { MOST_GROWTH, textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { factsInOrder } from '@/lib/text/direction';
 
 import { FONT_FAMILY } from './font';

@@ -2,8 +2,8 @@ import { useId, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
+import { useTheme } from '@/hooks';
 import { useMediaUri } from '@/hooks/use-media-uri';
-import { useTheme } from '@/hooks/use-theme';
 import { PHOTO_TYPE } from '@/lib/attachments/content';
 import { TEXTURES, type Texture } from '@/lib/theme/looks';
 import { PICTURE_OPACITY, TEXTURE_OPACITY } from '@/lib/theme/neutrals';

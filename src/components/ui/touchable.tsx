@@ -3,7 +3,7 @@ import { Platform, type PressableProps, type StyleProp, type View, type ViewStyl
 
 import { useServices } from '@/context/app';
 import { LongPressContext } from '@/context/long-press';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import type { Haptic } from '@/platform/haptics/types';
 
 import { MotionPressable, PRESS_MOTION } from './motion';

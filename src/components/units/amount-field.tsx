@@ -3,7 +3,7 @@ import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { unitLabel } from '@/lib/units/format';
 import { describeReading, readAmount, type AmountContext } from '@/lib/units/read-amount';
 

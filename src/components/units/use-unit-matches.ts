@@ -1,7 +1,7 @@
 import { useId, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import { ownUnitNamed, type UnitChoice } from '@/lib/units/custom';
 import { searchUnits } from '@/lib/units/search';

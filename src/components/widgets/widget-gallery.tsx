@@ -4,7 +4,7 @@ import { Banner, ListCard, Row, Segmented } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/context/app';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
 import type { WidgetSize } from '@/lib/surfaces/tree';
 

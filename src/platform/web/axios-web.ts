@@ -61,7 +61,7 @@ async function download(
     throw new Problem(refused ? 'sources.problem.cors' : 'sources.problem.unreachable');
   } finally {
     clearTimeout(deadline);
-    // The answer to `refusesBrowsers` would otherwise go on arriving.
+    // The answer to `isBlockedByCors` would otherwise go on arriving.
     request.abort();
   }
   throw tooLarge;

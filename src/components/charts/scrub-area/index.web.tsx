@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { Position } from '@/lib/charts/model';
 
 import { SCRUB_SLOP, type ScrubAreaProps } from './types';

@@ -5,7 +5,7 @@ import { useLastDone } from '@/components/checkins/use-last-done';
 import { Button, Column, IconTile, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { trackersOf } from '@/lib/checkins/checkins';
 import { startCheckin } from '@/operations/open-checkin';
 

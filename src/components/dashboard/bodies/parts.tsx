@@ -5,7 +5,7 @@ import { StaleBadge } from '@/components/sources/stale-badge';
 import { Column, IconTile, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardTitle } from '@/lib/dashboard/words';
 import { hasSource } from '@/lib/kinds';

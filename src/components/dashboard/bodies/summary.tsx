@@ -8,10 +8,7 @@ import { Column, Figure, Loaded, ProgressBar, Row, Skeleton, Text } from '@/comp
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { Summary } from '@/db/repos/summary';
-import { useCalendar } from '@/hooks/use-calendar';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { useTheme } from '@/hooks/use-theme';
+import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { describeLack, describeSpan, leadingParts } from '@/lib/dashboard/words';

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { Text, type TextProps } from '@/components/ui';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 
 import type { HighlightedFieldProps } from './types';
 

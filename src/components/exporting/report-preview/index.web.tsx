@@ -5,8 +5,7 @@ import { FooterNote } from '@/components/exporting/footer-note';
 import { Button } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { RADIUS, SHADOW } from '@/constants/tokens';
-import { useT } from '@/hooks/use-t';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles, useT } from '@/hooks';
 import { PAGE_GAP, pageOn } from '@/transfer/report/style';
 
 import type { ReportPreviewProps } from './types';

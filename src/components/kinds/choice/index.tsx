@@ -7,7 +7,7 @@ import type { KindView } from '@/components/kinds/types';
 import { Button, Column, IconButton, Row } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import type { OptionRow } from '@/lib/tracker-form/values';
 import { optionField, OPTIONS } from '@/lib/trackers/rules';
 

@@ -4,7 +4,7 @@ import { SELECT_ON_FOCUS } from '@/components/capture/assist';
 import { CellForm, type EditedCell } from '@/components/entries/cell-form';
 import { TextField } from '@/components/ui/text-field';
 import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
-import { useFormatContext } from '@/hooks/use-format-context';
+import { useFormatContext } from '@/hooks';
 import { inputFor, readInput } from '@/lib/capture/draft';
 import { meantUnitId } from '@/lib/catalog/values';
 import { describeReading, readAmount } from '@/lib/units/read-amount';

@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { ControlProps } from '@/components/kinds/types';
 import { Column } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import { amountContextOf } from '@/lib/capture/draft';
 import { amountIn } from '@/lib/catalog/values';
 import { formatAmount } from '@/lib/units/format';

@@ -10,7 +10,7 @@ import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks';
 import { amountContextOf } from '@/lib/capture/draft';
 import { clamp } from '@/lib/numbers/clamp';
 import { describeReading, readAmount } from '@/lib/units/read-amount';

@@ -5,7 +5,7 @@ import { Picks } from '@/components/kinds/picks';
 import type { ControlProps } from '@/components/kinds/types';
 import { Column, Icon, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import { starsOf } from '@/lib/catalog/values';
 
 export function StarsControl(control: ControlProps): ReactNode {

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useFormatContext } from '@/hooks/use-format-context';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { themedStyles, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { NO_NUMBER } from '@/lib/entries/describe';

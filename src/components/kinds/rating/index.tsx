@@ -6,8 +6,7 @@ import { PickedCell } from '@/components/kinds/cells';
 import type { KindView } from '@/components/kinds/types';
 import { Icon } from '@/components/ui';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { useT } from '@/hooks/use-t';
-import { useTheme } from '@/hooks/use-theme';
+import { useT, useTheme } from '@/hooks';
 
 import { RatingCounts } from './counts';
 

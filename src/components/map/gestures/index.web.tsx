@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { useT } from '@/hooks/use-t';
+import { useT } from '@/hooks';
 import { distance, type Point } from '@/lib/map/camera';
 
 import type { MapGesturesProps } from './types';

@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
 import { Row } from '@/components/ui/stack';
 import { useLocale } from '@/context/language';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 import { DAY } from '@/lib/time/days';
 import { formatDay, formatTime } from '@/lib/time/format';
 

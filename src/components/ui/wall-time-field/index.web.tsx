@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Field, useFieldBox } from '@/components/ui/field';
 import { FONT_FAMILY } from '@/components/ui/font';
 import { textSize } from '@/constants/text-size';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks';
 
 import type { WallTimeFieldProps } from './types';
 
