@@ -5,7 +5,7 @@ import { amount, finite, flag, hexColor, id, instant, maybe } from './fields';
 export const KINDS = ['number', 'yesno', 'rating', 'choice', 'color', 'note', 'calculated', 'connected'] as const;
 export type TrackerKind = (typeof KINDS)[number];
 
-const CAPTURE_STYLES = ['stepper', 'tally', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
+export const CAPTURE_STYLES = ['stepper', 'tally', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
 export type CaptureStyle = (typeof CAPTURE_STYLES)[number];
 
 export const GOAL_DIRECTIONS = ['atLeast', 'atMost'] as const;
