@@ -1,9 +1,11 @@
-import type { Command, CommandContext } from './types';
+import type { Services } from '@/platform/types';
+
+import type { Command } from './types';
 import { viewCommand } from './view-command';
 
-const hasShareSheet = ({ app }: CommandContext): boolean => app.services.viewImage.copy === null;
+const hasShareSheet = ({ viewImage }: Services): boolean => viewImage.copy === null;
 
-const lacksShareSheet = (context: CommandContext): boolean => !hasShareSheet(context);
+const lacksShareSheet = (services: Services): boolean => !hasShareSheet(services);
 
 /** These commands apply to any target that has `pictureHandlers`. */
 export const IMAGE_COMMANDS: Command[] = [
@@ -11,8 +13,8 @@ export const IMAGE_COMMANDS: Command[] = [
     id: 'image.offer',
     title: 'dashboard.image.share',
     icon: 'share-outline',
-    menus: { onTracker: 800, onCard: 240 },
-    when: hasShareSheet,
+    menus: { file: 310, onTracker: 800, onCard: 240 },
+    supported: hasShareSheet,
   }),
   viewCommand({
     id: 'image.copy',
@@ -20,13 +22,13 @@ export const IMAGE_COMMANDS: Command[] = [
     icon: 'copy-outline',
     keys: ['Shift+C'],
     menus: { file: 310, onTracker: 810, onCard: 240 },
-    when: lacksShareSheet,
+    supported: lacksShareSheet,
   }),
   viewCommand({
     id: 'image.save',
     title: 'dashboard.image.saveCommand',
     icon: 'download-outline',
     menus: { file: 320, onTracker: 820, onCard: 250 },
-    when: lacksShareSheet,
+    supported: lacksShareSheet,
   }),
 ];

@@ -6,6 +6,7 @@ export const INSTALL_COMMANDS: Command[] = [
     title: 'install.command',
     icon: 'download-outline',
     menus: { file: 700 },
+    supported: ({ installation }) => installation !== null,
     when: ({ app }) => app.services.installation?.state().canInstall ?? false,
     run: ({ app }) => app.services.installation?.install(),
   },

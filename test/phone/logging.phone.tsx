@@ -45,6 +45,7 @@ atEachSize(() => {
     await tap('Create a tracker');
     await fill('Name', 'Knitting');
     await fill('Unit', 'rows');
+    expect(find('rows', 'button')).toBeSelected();
     await tap('Tally', 'radio');
     await tap('Save');
     await tap('Trackers');
@@ -72,6 +73,7 @@ atEachSize(() => {
 
     await restart();
     await tap('Trackers');
+    expect(find('Trackers', 'link')).toBeSelected();
     expect(names('link').flatMap((name) => /^(.*), \d+:\d+$/.exec(name)?.[1] ?? [])).toEqual([
       'Knitting, 15 rows',
       'Running, 5.5 km',

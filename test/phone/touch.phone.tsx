@@ -84,6 +84,8 @@ test('on a tablet a menu hangs from its title or from the finger, and stays insi
   await tap('File');
   await layOut(panelOf('Start a Check-in'), { width: 300, height: 500 });
   expect(styleOf(panelOf('Start a Check-in'))).toMatchObject({ left: 120, top: 68, opacity: 1 });
+  // It lists nothing that only a browser can do.
+  expect(names().filter((name) => /Install|image/i.test(name))).toEqual(['Share as image']);
   await tap('Start a Check-in');
   expect(names()).toEqual(['Close', 'Back', 'Morning']);
   await tap('Back');

@@ -75,8 +75,11 @@ export async function backToTabs() {
 
 /** Awaits work of the app's, which may itself be waiting on the fake clock. */
 async function finish<Result>(work: Promise<Result>) {
-  const [result] = await Promise.all([work, wait()]);
-  return result;
+  let isDone = false;
+  work.catch(() => {}).then(() => (isDone = true));
+  do await wait();
+  while (!isDone);
+  return work;
 }
 
 export const loadSampleData = () => finish(app.loadSampleData());

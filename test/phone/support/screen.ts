@@ -18,8 +18,14 @@ const plain = (text: string) =>
 const textIn = (node): string =>
   typeof node === 'string' ? node : (node.children ?? []).map(textIn).join(node.type === 'Text' ? '' : ' ');
 
+// React Native translates `aria-label` in these components. Other native views never hear of it.
+const READS_ARIA = ['View', 'Text', 'TextInput', 'Image'];
+
 /** What a screen reader calls a view. */
-export const nameOf = (view) => plain(view.props['aria-label'] ?? view.props.accessibilityLabel ?? textIn(view));
+export function nameOf(view) {
+  const { 'aria-label': ariaLabel, accessibilityLabel } = view.props;
+  return plain((READS_ARIA.includes(view.type) && ariaLabel) || accessibilityLabel || textIn(view));
+}
 
 /** What a screen reader gives as its value. */
 export const valueOf = (view) => plain(view.props['aria-valuetext'] ?? view.props.value ?? textIn(view));
