@@ -1,6 +1,10 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
 
+import { createEmitter } from '@/lib/async/emitter';
+
+import { perApp } from './app';
+
 /** The page on show, behind any dialog, and the record that it shows. */
 export interface Page {
   path: string;
@@ -29,3 +33,6 @@ export function showsLinkedScreen(): boolean {
 
 /** Tells whether the tab around a query is the one on show. */
 export const TabShownContext = createContext<() => boolean>(() => true);
+
+/** Emits when a card is added on this device. A card that arrives by sync must not scroll the page. */
+export const addedCards = perApp(() => createEmitter<void>());

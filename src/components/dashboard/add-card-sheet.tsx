@@ -8,6 +8,8 @@ import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { knownIcon } from '@/constants/icons';
 import { SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { addedCards } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext, useTheme } from '@/hooks';
@@ -20,11 +22,11 @@ import { addCardsOperation } from '@/operations/cards';
 import { goBack } from '@/operations/navigation';
 
 import { CardOffers } from './card-offers';
-import { addedCards } from './use-scroll-to-added';
 
 const MOST_WRAPPED_CHIPS = 24;
 
 export function AddCardSheet(): ReactNode {
+  const app = useApp();
   const theme = useTheme();
   const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
@@ -40,7 +42,7 @@ export function AddCardSheet(): ReactNode {
   const add = (draft: CardDraft): void =>
     save(addCardsOperation([draft]), () => {
       router.dismissTo('/');
-      addedCards.emit();
+      addedCards(app).emit();
     });
 
   const subjects = [undefined, ...trackers];

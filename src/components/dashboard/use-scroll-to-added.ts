@@ -3,19 +3,18 @@ import type { ScrollView } from 'react-native';
 
 import { useReducedMotion } from '@/components/ui/motion';
 import { DURATION } from '@/constants/tokens';
-import { createEmitter } from '@/lib/async/emitter';
-
-/** Emits when a card is added on this device. A card that arrives by sync must not scroll the page. */
-export const addedCards = createEmitter<void>();
+import { useApp } from '@/context/app';
+import { addedCards } from '@/context/current-page';
 
 /** For the dashboard's scroll view, which then brings each new card into sight. */
 export function useScrollToAdded(): RefObject<ScrollView | null> {
+  const app = useApp();
   const scroll = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
   useEffect(
     // The grid takes a few frames to measure the card and make room.
-    () => addedCards.subscribe(() => setTimeout(() => scroll.current?.scrollToEnd({ animated }), DURATION.arrive)),
-    [animated],
+    () => addedCards(app).subscribe(() => setTimeout(() => scroll.current?.scrollToEnd({ animated }), DURATION.arrive)),
+    [app, animated],
   );
   return scroll;
 }

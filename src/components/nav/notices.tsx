@@ -13,7 +13,7 @@ import { TAB_HEIGHT } from './tab-bar';
 const PAST_BUTTON = SPACE.lg + FLOATING_BUTTON + SPACE.sm;
 const PAST_TABLE_FOOT = 60;
 
-/** On a phone's lists a notice stands beside the floating button, where it covers no row that was just tapped. */
+/** On a phone's lists a notice stays clear of the right edge, where the rows' buttons are. */
 export function Notices(): ReactNode {
   const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
@@ -22,6 +22,8 @@ export function Notices(): ReactNode {
   const beside = !wide && !cramped && (route === '(tabs)' || route === 'trackers');
   const pageFoot = hasTabs ? insets.bottom + TAB_HEIGHT + 1 : 0;
   const lift = (hasTabs ? 0 : insets.bottom) + (beside ? SPACE.lg : wide ? PAST_TABLE_FOOT : PAST_BUTTON);
+  // A form that is a page shows notices above its Save button.
+  if (route === '(forms)' && !wide) return null;
   return (
     <NoticeBar
       style={[{ bottom: pageFoot + lift }, beside && styles.beside]}
@@ -32,4 +34,4 @@ export function Notices(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ beside: { right: PAST_BUTTON, minHeight: FLOATING_BUTTON, alignItems: 'stretch' } });
+const styles = StyleSheet.create({ beside: { right: PAST_BUTTON, alignItems: 'stretch' } });

@@ -8,6 +8,7 @@ import { MenuBar } from '@/components/desktop/menu-bar';
 import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
 import { Column } from '@/components/ui';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useLayout } from '@/context/layout';
 import { useTheme } from '@/hooks';
 
@@ -44,6 +45,7 @@ export function Shell(): ReactNode {
           </Column>
         </View>
       </View>
+      <DoubleTapGuard />
       <PageKeeper />
       <AfterFirstScreen />
     </ThemeProvider>

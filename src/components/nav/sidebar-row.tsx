@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon, Text, Touchable, type IconName, type TouchableProps } from '@/components/ui';
+import { Icon, Name, Text, Touchable, type IconName, type TouchableProps } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
@@ -47,15 +47,9 @@ export function SidebarRow({
     >
       <Box style={styles.icon}>{icon ? <Icon name={icon} size={19} color={color} /> : children}</Box>
       {!folded && (
-        <Text
-          variant={active ? 'strong' : 'medium'}
-          color={color}
-          numberOfLines={1}
-          fill
-          style={dense && styles.denseTitle}
-        >
+        <Name variant={active ? 'strong' : 'medium'} color={color} fill style={dense && styles.denseTitle}>
           {title}
-        </Text>
+        </Name>
       )}
       {!folded && note !== undefined && (
         <Text variant="fine" numberOfLines={1} style={styles.note}>

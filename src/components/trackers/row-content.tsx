@@ -11,7 +11,6 @@ import { useLayout } from '@/context/layout';
 import { themedStyles } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { hasSetting, holdsText } from '@/lib/kinds';
-import { clamp } from '@/lib/numbers/clamp';
 import { capturesAnything } from '@/lib/trackers/overview';
 
 import { useGlance, type Glance } from './use-glance';
@@ -33,7 +32,7 @@ const longestWord = (text: string): number =>
   );
 
 /** Enough width for the longest word or half of the name, so that it wraps between words onto two lines. */
-const roomForName = (name: string): number => clamp(Math.max(name.length / 2, longestWord(name)), 8, 12) * LETTER_WIDTH;
+const roomForName = (name: string): number => Math.max(name.length / 2, longestWord(name), 8) * LETTER_WIDTH;
 
 function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
   const styles = useStyles();
@@ -72,7 +71,7 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
     <Row gap="sm" style={styles.content}>
       <IconTile icon={tracker.icon} color={tracker.color} />
       <Column fill style={[styles.words, !stacked && { minWidth: nameWidth * textScale }]}>
-        <Text variant="strong" numberOfLines={2} style={styles.name}>
+        <Text variant="strong" style={styles.name}>
           {tracker.name}
         </Text>
         {stacked && value}

@@ -1,32 +1,26 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { FLOATING_BUTTON, ON_FILL, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
-import { themedStyles } from '@/hooks';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useNoticeReach } from '@/context/notices';
 
-import { Icon } from './icon';
-import { Touchable } from './touchable';
+import { Button } from './button';
+import { Row } from './stack';
 
-/** The floating "+" of a phone's tab. */
+/**
+ * The floating button of a phone's list. It is labelled and centred, so that it neither covers nor resembles the "+"
+ * that logs to a row, and it rises above a notice.
+ */
 export function Fab({ label, onPress }: { label: string; onPress(): void }): ReactNode {
-  const styles = useStyles();
+  const bottom = Math.max(SPACE.lg, useNoticeReach());
   return (
-    <Touchable label={label} onPress={onPress} pressedScale={0.92} style={styles.fab}>
-      <Icon name="add" size={30} color={ON_FILL} />
-    </Touchable>
+    <Row style={[styles.centred, { bottom }]}>
+      <Button kind="main" icon="add" label={label} onPress={onPress} style={styles.pill} />
+    </Row>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  fab: {
-    position: 'absolute',
-    right: SPACE.lg,
-    bottom: SPACE.lg,
-    width: FLOATING_BUTTON,
-    height: FLOATING_BUTTON,
-    borderRadius: RADIUS.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: theme.tint.fill,
-    boxShadow: SHADOW.high,
-  },
-}));
+const styles = StyleSheet.create({
+  centred: { position: 'absolute', left: 0, right: 0, justifyContent: 'center', pointerEvents: 'box-none' },
+  pill: { borderRadius: RADIUS.round, paddingHorizontal: SPACE.xl, overflow: 'hidden', boxShadow: SHADOW.high },
+});

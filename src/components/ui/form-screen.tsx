@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { reportOpen } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
-import { notify } from '@/context/notices';
+import { notify, useNotice } from '@/context/notices';
 import { useT } from '@/hooks';
 import type { Message } from '@/lib/text/problem';
 import { goBack } from '@/operations/navigation';
@@ -11,6 +11,7 @@ import { goBack } from '@/operations/navigation';
 import { FailureBanner } from './banner';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
+import { NoticeBar } from './notice-bar';
 import { Screen } from './screen';
 import { Sheet, type SheetProps } from './sheet';
 import { Column } from './stack';
@@ -43,15 +44,17 @@ export function FormScreen({
   const isPageOnShow = useIsFocused() && !wide;
   useLayoutEffect(() => (isPageOnShow ? reportOpen() : undefined), [isPageOnShow]);
 
+  const isFocused = useIsFocused();
   const refusal = failure?.key;
   useEffect(() => {
-    // On a phone an earlier notice would stand where the failure shows.
-    if (refusal && !wide) notify(null);
-  }, [refusal, wide]);
+    // A notice is about what was done before the form opened, or before it refused.
+    if (!useNotice.getState().notice?.failure || refusal) notify(null);
+  }, [refusal]);
 
   const banner = <FailureBanner failure={failure} />;
   const buttons = (
     <>
+      {!wide && isFocused && <NoticeBar inline />}
       {!wide && banner}
       {footer}
       <Button

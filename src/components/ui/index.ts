@@ -16,6 +16,7 @@ export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';
 export { Loaded } from './loaded';
 export { Mark } from './mark';
+export { Name } from './name';
 export { NoticeBar, SheetFailure } from './notice-bar';
 export { ProgressBar } from './progress-bar';
 export { chooseWithArrows, RadioGroup, radioProps, type Choice, type ChoiceProps } from './radio-group';

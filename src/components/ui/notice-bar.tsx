@@ -82,12 +82,17 @@ export function SheetFailure({ inline }: { inline?: boolean }): ReactNode {
   );
 }
 
-export function NoticeBar({ style, onLayout }: Pick<ViewProps, 'style' | 'onLayout'>): ReactNode {
+interface NoticeBarProps extends Pick<ViewProps, 'style' | 'onLayout'> {
+  /** It takes room of its own, and covers nothing. */
+  inline?: boolean;
+}
+
+export function NoticeBar({ inline, style, onLayout }: NoticeBarProps): ReactNode {
   const styles = useStyles();
   const { notice } = useNotice();
   const inSheet = useOpenSheets(({ ids }) => notice?.failure && ids.length > 0);
   return (
-    <Box role="status" aria-live="polite" onLayout={onLayout} style={[styles.place, style]}>
+    <Box role="status" aria-live="polite" onLayout={onLayout} style={[!(inline && notice) && styles.place, style]}>
       {notice && !inSheet && <Bar notice={notice} />}
     </Box>
   );

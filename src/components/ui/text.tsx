@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { MOST_GROWTH, textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
@@ -77,6 +77,8 @@ export function Text({
     <TextBox
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={GROWTH[variant] ?? MOST_GROWTH}
+      // On a phone only views understand `aria-live`.
+      {...(Platform.OS === 'android' && props['aria-live'] === 'polite' && { accessibilityLiveRegion: 'polite' })}
       {...props}
       style={[
         extras.font,

@@ -6,6 +6,7 @@ import { LongPressContext } from '@/context/long-press';
 import { themedStyles } from '@/hooks';
 import type { Haptic } from '@/platform/haptics/types';
 
+import { notePress } from './double-tap-guard';
 import { MotionPressable, PRESS_MOTION } from './motion';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -79,6 +80,7 @@ export function Touchable({
       }}
       onPressIn={(event) => {
         setPressed(true);
+        notePress(event);
         props.onPressIn?.(event);
       }}
       onPressOut={(event) => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { StaleBadge } from '@/components/sources/stale-badge';
-import { Column, IconTile, Row, Text } from '@/components/ui';
+import { Column, IconTile, Name, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
@@ -43,15 +43,16 @@ export function CardHeader({ card, width, detail, icon = 'grid', children }: Car
   const { narrow, textScale } = useLayout();
   const showsIcon = !narrow || width / textScale >= NARROW_WIDTH_FOR_ICON;
   const tracker = card.trackers.at(0);
+  const Title = card.checkin ? Text : Name;
   const hidden = card.trackers.some((shown) => shown.hidden);
   return (
     <Row gap="sm" style={styles.header}>
       <Row fill gap="sm" style={styles.passive}>
         {showsIcon && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
         <Column fill>
-          <Text variant="strong" level={2} numberOfLines={card.checkin ? 2 : 1}>
+          <Title variant="strong" level={2}>
             {cardTitle(t, card)}
-          </Text>
+          </Title>
           <Text variant="fine" numberOfLines={2}>
             {hidden ? `${t('dashboard.hidden')} · ${detail}` : detail}
           </Text>
