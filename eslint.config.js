@@ -145,16 +145,5 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*', '**/*.web.*', 'src/{actions,db}/**'],
     rules: { 'no-restricted-syntax': ['error', ...nameTests, iteratorHelper, recordWrite] },
   },
-  {
-    // These still test the names of kinds.
-    files: [
-      'src/transfer/import/**',
-      'src/lib/phrases/tracker/**',
-      'src/commands/tracker-commands.ts',
-      'src/lib/catalog/values.ts',
-    ],
-    ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-syntax': ['error', iteratorHelper, recordWrite] },
-  },
   ...layerRules,
 ]);

@@ -40,6 +40,3 @@ export function valueProblem(
   if (!isLoggable(tracker)) return { key: 'entries.problem.readOnly', params: { tracker: tracker.name } };
   return kindOf(tracker).check(logged, tracker, { catalog, locale });
 }
-
-export { MAX_MAGNITUDE } from '@/lib/numbers/precision';
-export { textProblem } from '@/lib/text/names';
