@@ -54,6 +54,3 @@ export function livingTrackers({ trackerById }: Catalog, ids: readonly string[])
   const named = new Set(ids.flatMap((id) => trackerById.get(id) ?? []));
   return [...named].filter(({ deletedAt }) => deletedAt === null);
 }
-
-/** @deprecated Import it from `@/lib/kinds`. */
-export const isLoggable = ({ kind }: Pick<Tracker, 'kind'>): boolean => kind !== 'calculated' && kind !== 'connected';
