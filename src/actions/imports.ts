@@ -6,7 +6,7 @@ import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
 import type { NewFields } from '@/lib/records';
-import { idsOf } from '@/lib/records/version';
+import { idsOf, toBody } from '@/lib/records/version';
 import { nameKey } from '@/lib/text/names';
 import { OPTIONS } from '@/lib/trackers/rules';
 
@@ -32,11 +32,14 @@ export async function addImportedOptions(
   return new Map(labels.map((label) => [label, ids.get(nameKey(label))!]));
 }
 
+/** The preview has already validated these entries, so the schema is not run again. */
 export async function addImportedEntries(
   tx: Transaction,
   entries: readonly { id: string; fields: NewFields<'entry'> }[],
 ): Promise<void> {
-  await tx.createOnce('entry', entries);
+  const stamp = { updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null };
+  const versions = entries.map(({ id, fields }) => ({ id, body: toBody('entry', fields), ...stamp }));
+  await tx.add('entry', versions);
 }
 
 export async function correctEntries(tx: Transaction, patches: ReadonlyMap<string, Patch<'entry'>>): Promise<void> {

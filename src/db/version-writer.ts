@@ -66,6 +66,12 @@ export class VersionWriter implements Reader {
     return { ...verdict, won, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
   }
 
+  /** Writes versions without any check, so it is only for valid records with new ids. */
+  add(type: RecordType, versions: readonly Version[]): Promise<void> {
+    const additions = versions.map((after) => ({ before: undefined, after }));
+    return this.replace(type, additions);
+  }
+
   /** Strips the content of records whose parent is erased, up to `limit` of them. Returns how many. */
   async stripOrphans(limit = Infinity): Promise<number> {
     let count = 0;
@@ -140,12 +146,12 @@ export class VersionWriter implements Reader {
     for (const batch of inBatches(replacements, ROWS_PER_STATEMENT)) {
       const versions = batch.map(({ after }) => after);
       const newIds = batch.filter(({ before }) => !before).map(({ after }) => after.id);
-      await writeVersions(sql, type, versions);
+      // SQLite runs on another thread, so the changes are noted while it writes.
+      await Promise.all([writeVersions(sql, type, versions), this.noteChanges(type, batch)]);
       if (isEntryType(type) && newIds.length > 0)
         await addToTotals({ sql, clock, catalog: this.countedWith }, type, newIds);
       if (isSynced && publish) await enqueue(sql, type, idsOf(versions), this.heldBy);
     }
-    this.noteChanges(type, replacements);
     if (isSynced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
   }
 

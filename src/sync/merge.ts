@@ -4,6 +4,7 @@ import { dequeue, isAnyHeld } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { prefetcher } from '@/lib/async/prefetch';
 import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
@@ -90,22 +91,17 @@ function groupSmallFiles(files: readonly FolderFile[]): FolderFile[][] {
 export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Promise<boolean> {
   const bytesIn = (files: readonly FolderFile[]): number => sum(files, ({ size }) => size);
   const groups = groupSmallFiles(listed.filter((file) => link.fileIndex.isDue(file)));
-  const read = (group: FolderFile[] = []) => Promise.all(group.map((file) => readRecordsFile(link, file)));
-  let reading = read(groups[0]);
+  const readNext = prefetcher(groups, (group) => Promise.all(group.map((file) => readRecordsFile(link, file))));
   const total = bytesIn(groups.flat());
   let done = 0;
   let merged = false;
-  for (const [position, group] of groups.entries()) {
-    const contents = await reading;
-    // The next files are read while the database writes these. A failure is thrown when they are awaited.
-    reading = read(groups[position + 1]);
-    reading.catch(() => undefined);
+  for (const group of groups) {
     const report = (share: number): void =>
       link.report(
         total < BYTES_WORTH_SHOWING ? null : { task: 'reading', share: (done + share * bytesIn(group)) / total },
       );
     const readable: Unpacked[] = [];
-    for (const [index, content] of contents.entries()) {
+    for (const [index, content] of (await readNext()).entries()) {
       if (typeof content === 'string') await link.fileIndex.refuse(group[index], content);
       else readable.push({ ...content, name: group[index].name });
     }

@@ -4,6 +4,7 @@ import { restoreVersions } from '@/actions/jobs';
 import { enqueue } from '@/db/repos/outbox';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { prefetcher } from '@/lib/async/prefetch';
 import { isResident } from '@/lib/records';
 import { idsOf, type Version } from '@/lib/records/version';
 import { Problem } from '@/lib/text/problem';
@@ -29,7 +30,8 @@ export class StalePreview extends Error {}
 
 interface RestoreContext extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds'> {
   mode: RestoreMode;
-  versionsIn(difference: Difference): Promise<Version[]>;
+  /** Gives the backup's versions for each difference in turn. */
+  nextVersions(): Promise<Version[]>;
   /** Reports this many records' worth of progress. */
   advance(records: number): void;
 }
@@ -42,7 +44,7 @@ const countChanges = (mode: RestoreMode, { changes, newer }: Difference): number
   changes + (mode === 'replace' ? newer : 0);
 
 /** Remembers the part that it read last, since consecutive differences often lie in the same one. */
-function versionReader(backup: Backup): RestoreContext['versionsIn'] {
+function versionReader(backup: Backup): (difference: Difference) => Promise<Version[]> {
   let last: { part?: Part; versions: Version[] } = { versions: [] };
   return async ({ part }) => {
     if (part !== last.part)
@@ -53,8 +55,8 @@ function versionReader(backup: Backup): RestoreContext['versionsIn'] {
 
 /** Compares a range again and writes the result, unless the number of changes differs from the preview's. */
 async function applyDifference(tx: Transaction, context: RestoreContext, difference: Difference): Promise<void> {
-  const { mode, trackerIds, versionsIn, advance } = context;
-  const theirs = await versionsIn(difference);
+  const { mode, trackerIds, nextVersions, advance } = context;
+  const theirs = await nextVersions();
   const plans = (await compareRange(tx, tx.deviceId, { ...difference, theirs, trackerIds })).filter(
     ({ outcome }) => mode === 'replace' || outcome !== 'newer',
   );
@@ -100,9 +102,10 @@ async function apply(
   const media = await missingMedia(device, backup);
   const total = media.length * RECORDS_PER_PHOTO + sum(differences, (difference) => countChanges(mode, difference));
   const advance = counting(progress, total);
-  const context: RestoreContext = { ...device, backup, trackerIds, mode, advance, versionsIn: versionReader(backup) };
   const history = differences.filter(({ type }) => !isResident(type));
   const catalog = differences.filter(({ type }) => isResident(type));
+  const nextVersions = prefetcher([...history, ...catalog], versionReader(backup));
+  const context: RestoreContext = { ...device, backup, trackerIds, mode, advance, nextVersions };
 
   await store.write((tx) => job.begin(tx, media));
   await addMedia(context, media);

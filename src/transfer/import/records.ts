@@ -49,10 +49,11 @@ export function entryFields(tx: Transaction, row: FileEntry, idsByTarget: IdsByT
     trackerId,
     at,
     utcOffset,
-    [field]: field === 'optionId' ? optionIds.get(String(value)) : value,
+    value: null,
     unitId: unitIds.get(unit) ?? unit.unitId,
     // This is later than every relabel, even one from a clock that runs ahead, so none applies to the file's units.
     writtenAt: Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before)),
+    [field]: field === 'optionId' ? optionIds.get(String(value)) : value,
     note: (note && cleanText(note)) || null,
     origin: 'import',
     importKey: importKey(row),

@@ -6,10 +6,10 @@ import { OPTIONS } from '@/lib/trackers/rules';
 import type { Progress } from '@/transfer/progress';
 
 import { DURATION, FRACTION, HEX_COLOR, IN_PARTS, isBlank, looseKey, readScore, splitNumber } from './cells';
-import { noteStep, type Climb } from './climb';
 import { readDate, type DayOrder } from './dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from './limits';
 import { pacer } from './pace';
+import { addToTrend, type Trend } from './trend';
 import type { Column, ImportFile, Item, Series } from './types';
 
 /** How many cells can be read in only one way, and the first cell that is ambiguous. */
@@ -34,7 +34,7 @@ export interface Profile {
   /** The unit that suits its durations, if it has any. */
   clockUnitId?: 'h' | 'min';
   marks: Evidence<DecimalMark>;
-  climb: Climb;
+  trend: Trend;
 }
 
 export interface Survey {
@@ -55,7 +55,7 @@ const newProfile = (series: Series): Profile => ({
   longestText: 0,
   units: new Map(),
   marks: { votes: { '.': 0, ',': 0 } },
-  climb: { steps: 0, ups: 0, downs: 0 },
+  trend: { steps: 0, ups: 0, downs: 0 },
 });
 
 function noteUnit({ units }: Profile, unit: string, unitId: string, beside: boolean): void {
@@ -80,7 +80,7 @@ function noteDigits(profile: Profile, digits: string): void {
 function shapeOf(profile: Profile, cell: string, date: string): keyof Profile['shapes'] {
   const number = splitNumber(cell);
   if (number) noteDigits(profile, number.digits);
-  if (number) noteStep(profile.climb, number.digits, date);
+  if (number) addToTrend(profile.trend, number.digits, date);
   const unit = number?.unit ?? IN_PARTS.exec(cell)?.[1];
   if (unit) noteUnit(profile, unit, '', true);
   if (unit !== undefined || FRACTION.test(cell)) return 'number';

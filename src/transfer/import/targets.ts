@@ -11,9 +11,9 @@ import { STARS, type TrackerDraft } from '@/lib/trackers/rules';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { bracketedIn, looseKey } from './cells';
-import { climbsLikeMeter } from './climb';
 import { commonestUnit, guessKind, NO_UNIT, unitInName, unitSpelt, type ImportContext } from './guess';
 import type { Profile } from './survey';
+import { risesLikeMeter } from './trend';
 import type { ImportKind } from './types';
 
 /** What the user changed about one of the file's trackers. */
@@ -74,8 +74,8 @@ function draftFor(profile: Profile, line: TrackerLine, choice: TargetChoice, con
   // Adding up an odometer's readings would be nonsense. A growing child or wage is no meter.
   const mayBeMeter =
     valuesFor(false).aggregation === 'sum' && context.catalog.units.get(unit.unitId)?.category !== 'money';
-  const climbs = !series.kind && mayBeMeter && climbsLikeMeter(profile.climb, context.locale);
-  const { draft } = checkForm(valuesFor(choice.meter ?? series.meter ?? understood.meter ?? climbs), context);
+  const rises = !series.kind && mayBeMeter && risesLikeMeter(profile.trend, context.locale);
+  const { draft } = checkForm(valuesFor(choice.meter ?? series.meter ?? understood.meter ?? rises), context);
   const goal = series.goal && kind === series.kind ? { ...series.goal, unitId: draft.unitId ?? null } : null;
   return { ...draft, goal, options: undefined };
 }

@@ -9,7 +9,7 @@ interface Cell {
 }
 
 /** Which way a column's numbers go from row to row. */
-export interface Climb {
+export interface Trend {
   steps: number;
   ups: number;
   downs: number;
@@ -28,20 +28,20 @@ const LOWEST_TOP = 1000;
 const numberOf = ({ digits }: Cell, mark: DecimalMark): number =>
   readNumberWith(digits, mark) ?? readNumberWith(digits, mark === '.' ? ',' : '.') ?? NaN;
 
-export function noteStep(climb: Climb, digits: string, date: string): void {
-  if (climb.steps >= MOST_STEPS) return;
-  const [before, cell] = [climb.last, { digits, date }];
-  climb.first ??= cell;
-  climb.last = cell;
+export function addToTrend(trend: Trend, digits: string, date: string): void {
+  if (trend.steps >= MOST_STEPS) return;
+  const [before, cell] = [trend.last, { digits, date }];
+  trend.first ??= cell;
+  trend.last = cell;
   if (!before) return;
   const step = numberOf(cell, '.') - numberOf(before, '.');
-  climb.steps++;
-  if (step > 0) climb.ups++;
-  if (step < 0) climb.downs++;
+  trend.steps++;
+  if (step > 0) trend.ups++;
+  if (step < 0) trend.downs++;
 }
 
 /** Whether the numbers rise as time goes on, as an odometer's do. The file may run in either order. */
-export function climbsLikeMeter({ steps, ups, downs, first, last }: Climb, region: Region): boolean {
+export function risesLikeMeter({ steps, ups, downs, first, last }: Trend, region: Region): boolean {
   if (!first || !last || steps < FEWEST_STEPS) return false;
   const dayIn = ({ date }: Cell): number => {
     const read = readDate(date);
