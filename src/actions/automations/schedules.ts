@@ -1,18 +1,16 @@
 import type { Reader } from '@/db/reader';
 import type { Transaction } from '@/db/transaction';
 import { allRules, ruleTrouble, type ActiveRule, type Rule } from '@/lib/automations/rules';
-import { dueOccurrences } from '@/lib/automations/schedule';
+import { dueOccurrences, isLongOverdue } from '@/lib/automations/schedule';
 import type { Locale } from '@/lib/text/locale';
-import { DAY, wallTime, type Moment } from '@/lib/time/days';
+import { wallTime, type Moment } from '@/lib/time/days';
 
 import { fire, noteFiring } from './fire';
 
 type Known = Pick<Reader, 'catalog' | 'clock'>;
 
-const ASK_AFTER = 7 * DAY;
-
-export const dueMomentsOf = ({ catalog, clock }: Known, rule: Rule): Generator<Moment> =>
-  dueOccurrences(rule, catalog.records.firing.get(rule.id)?.through, clock);
+export const dueMomentsOf = (known: Known, rule: Rule): Generator<Moment> =>
+  dueOccurrences(known, rule, known.catalog.records.firing.get(rule.id)?.through);
 
 interface OverdueSchedule extends ActiveRule {
   /** The oldest occurrence that is not logged yet. */
@@ -27,7 +25,7 @@ export function overdueSchedules(known: Known, locale: Locale): OverdueSchedule[
     const target = known.catalog.trackerById.get(rule.targetTrackerId);
     const [since] = rule.enabled && rule.action === 'log' ? dueMomentsOf(known, rule) : [];
     if (!since || !target) return [];
-    const mustAsk = known.clock.now() - since.at > ASK_AFTER && !ruleTrouble(known.catalog, rule, locale);
+    const mustAsk = isLongOverdue(since, known.clock) && !ruleTrouble(known.catalog, rule, locale);
     return { rule, target, since, mustAsk };
   });
 }

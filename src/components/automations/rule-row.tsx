@@ -13,6 +13,7 @@ import { describeRule } from '@/lib/automations/words';
 import type { Catalog } from '@/lib/catalog';
 import type { Message } from '@/lib/text/problem';
 import { momentAt, type Moment } from '@/lib/time/days';
+import { isFuture } from '@/lib/time/future';
 import { openRule, switchRuleOperation } from '@/operations/automations';
 import { perform } from '@/operations/perform';
 
@@ -33,6 +34,8 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
   const { geofences, clock } = app.services;
   const trouble = ruleTrouble(catalog, rule, locale) ?? fenceTrouble(catalog, rule, geofences?.limit);
   const lastAt = useLastFired(rule.id);
+  // A device with a fast clock may have been the last to fire it.
+  const isMisdated = isFuture(lastAt ?? 0, clock);
   const last = lastAt && t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) });
 
   return (
@@ -45,7 +48,7 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
                 {t('automations.list.next', { when: occasion(next) })}
               </Text>
             )}
-            <Text variant="fine">{last || t('automations.list.never')}</Text>
+            {!isMisdated && <Text variant="fine">{last || t('automations.list.never')}</Text>}
           </Row>
           {trouble && (
             <Text variant="fine" tone="warning">

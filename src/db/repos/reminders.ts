@@ -1,7 +1,8 @@
 import type { Reader } from '@/db/reader';
 import { isMissed, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules, type ActiveRule } from '@/lib/automations/rules';
-import { dueOccurrences, nextOccurrences } from '@/lib/automations/schedule';
+import { dueOccurrences, isLongOverdue, nextOccurrences } from '@/lib/automations/schedule';
+import { startedAt } from '@/lib/automations/start';
 import { dayOf, wallTime, type Moment } from '@/lib/time/days';
 
 import { loadTotals } from './day-totals';
@@ -26,6 +27,8 @@ export async function loadUpcoming(reader: Reader, rules: readonly ActiveRule[],
   const { reminded } = await readRuleState(sql);
   const upcoming = rules.flatMap(({ rule, target }) => {
     const through = rule.action === 'log' ? catalog.records.firing.get(rule.id)?.through : reminded[rule.id];
+    const [overdue] = rule.action === 'log' ? dueOccurrences(reader, rule, through) : [];
+    if (overdue && isLongOverdue(overdue, clock)) return [];
     return nextOccurrences(rule.cron, count, clock, through).map((moment) => ({ rule, target, moment }));
   });
   upcoming.sort((a, b) => a.moment.at - b.moment.at);
@@ -43,9 +46,10 @@ export async function loadDueReminders(reader: Reader): Promise<DueReminders> {
   const { catalog, clock, sql } = reader;
   const { reminded, prompted } = await readRuleState(sql);
   const latestOf = ({ rule }: ActiveRule): Moment | undefined => {
-    if (rule.trigger === 'schedule') return [...dueOccurrences(rule, reminded[rule.id], clock)].pop();
+    if (rule.trigger === 'schedule') return [...dueOccurrences(reader, rule, reminded[rule.id])].pop();
     const event = prompted[rule.id];
-    return event && event.at >= rule.updatedAt && wallTime(event) !== reminded[rule.id] ? event : undefined;
+    const start = startedAt(catalog, rule, clock.now()) ?? Infinity;
+    return event && event.at >= start && wallTime(event) !== reminded[rule.id] ? event : undefined;
   };
   const due = activeRules(catalog).flatMap((active) => {
     const moment = active.rule.action === 'remind' && latestOf(active);

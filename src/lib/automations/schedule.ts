@@ -1,9 +1,11 @@
 import { Cron, CronPattern } from 'croner';
 
+import type { Catalog } from '@/lib/catalog';
 import { DAY, HOUR, momentAt, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 
 import type { Rule } from './rules';
+import { startedAt } from './start';
 
 export const MOST_TIMES = 12;
 /** 0 is Sunday. */
@@ -60,16 +62,29 @@ function* occurrencesAfter(cron: string | null, wall: number, clock: Clock): Gen
 // A time that a clock change skips happens an hour later than it reads.
 const wallBefore = (at: number, clock: Clock): number => wallTime(momentAt(at, clock)) - HOUR;
 
-/** Ignores a `through` more than a day ahead, which comes from a wrong clock and would stall the rule. */
-const trusted = (through: number | null | undefined, clock: Clock): number =>
-  through && through < clock.now() + DAY ? through : -Infinity;
+/** A schedule that is further behind than this waits for the user to choose between logging and skipping. */
+export const isLongOverdue = ({ at }: Moment, clock: Clock): boolean => clock.now() - at > 7 * DAY;
 
-/** What has come due since the rule's last edit and the wall time `through`, oldest first. */
-export function* dueOccurrences(rule: Rule, through: number | null | undefined, clock: Clock): Generator<Moment> {
-  const from = Math.max(wallBefore(rule.updatedAt, clock), trusted(through, clock));
+/**
+ * A `through` more than a day ahead comes from a fast clock, and would stall the rule. The last few days are then gone
+ * over again, which logs nothing twice.
+ */
+function trusted(through: number | null | undefined, clock: Clock): number {
+  if (!through) return -Infinity;
+  return through < clock.now() + DAY ? through : clock.now() - 6 * DAY;
+}
+
+/** What has come due since the rule's start and the wall time `through`, oldest first. */
+export function* dueOccurrences(
+  { catalog, clock }: { catalog: Catalog; clock: Clock },
+  rule: Rule,
+  through: number | null | undefined,
+): Generator<Moment> {
+  const start = startedAt(catalog, rule, clock.now()) ?? clock.now();
+  const from = Math.max(wallBefore(start, clock), trusted(through, clock));
   for (const moment of occurrencesAfter(rule.cron, from, clock)) {
     if (moment.at > clock.now()) return;
-    if (moment.at > rule.updatedAt) yield moment;
+    if (moment.at > start) yield moment;
   }
 }
 

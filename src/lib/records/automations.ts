@@ -31,4 +31,6 @@ export const firingFields = {
   lon: maybe(finite),
   /** The wall time up to which its schedule has been logged or skipped. */
   through: maybe(instant),
+  /** When the rule got this `timing`. `resumedAt` stands in for an `at` that a fast clock put in the future. */
+  start: maybe(v.looseObject({ timing: v.string(), at: instant, resumedAt: v.optional(instant) })),
 };

@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 
 import { crossFence, dropDuplicateVisits, forgetOtherFences } from '@/actions/automations/crossings';
 import { noteReminded } from '@/actions/automations/reminders';
+import { noteMissingStarts } from '@/actions/automations/save';
 import { logDue, overdueSchedules } from '@/actions/automations/schedules';
 import { loadDueReminders, loadUpcoming } from '@/db/repos/reminders';
 import type { Store } from '@/db/store';
@@ -10,6 +11,7 @@ import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { fencesToWatch } from '@/lib/automations/places';
 import { isMissed, reminderFor, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules } from '@/lib/automations/rules';
+import { rulesWithoutStart } from '@/lib/automations/start';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Crossing, Fence } from '@/platform/geofences/types';
 import type { Services } from '@/platform/types';
@@ -45,7 +47,7 @@ export class AutomationRunner {
 
   /** Calls made during a run are combined into one more run. It never rejects. */
   readonly run = oneAtATime(async () => {
-    for (const step of [this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
+    for (const step of [this.noteStarts, this.watchFences, this.settleVisits, this.catchUp, this.remind, this.plan]) {
       await step.call(this).catch(this.device.onFault);
     }
   });
@@ -53,6 +55,11 @@ export class AutomationRunner {
   async cross(crossing: Crossing): Promise<void> {
     await this.device.log((tx) => crossFence(tx, crossing), false).catch(this.device.onFault);
     await this.run();
+  }
+
+  private async noteStarts(): Promise<void> {
+    const { store } = this.device;
+    if (rulesWithoutStart(store.catalog, store.clock.now()).length > 0) await store.write(noteMissingStarts);
   }
 
   private async watchFences(): Promise<void> {

@@ -1,16 +1,17 @@
 import { describe, expect, test } from 'vitest';
 
-import { editRule } from '@/actions/automations/save';
+import { deleteRule, editRule, switchRule } from '@/actions/automations/save';
 import { settleBacklog } from '@/actions/automations/schedules';
 import { deleteTracker, restoreTracker } from '@/actions/deleted';
 import { editEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
 import { revert } from '@/actions/undo';
-import { ruleTrouble } from '@/lib/automations/rules';
+import { loadUpcoming } from '@/db/repos/reminders';
+import { activeRules, ruleTrouble } from '@/lib/automations/rules';
 import { entryValue } from '@/lib/catalog/values';
 import { MINUTE } from '@/lib/time/days';
 
-import { automated, oneDevice } from '../../../test/support/automations';
+import { automated, oneDevice, ruleOf, wall } from '../../../test/support/automations';
 import { act } from '../../../test/support/store';
 import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 
@@ -18,6 +19,11 @@ import { syncEach, twoDevices } from '../../../test/support/sync-devices';
 async function daily(start?, cron = '0 9 * * *') {
   const device = await oneDevice(start);
   return { ...device, rule: await device.addRule({ cron, targetTrackerId: device.water }) };
+}
+
+async function nextTimes(store) {
+  const upcoming = await store.read((reader) => loadUpcoming(reader, activeRules(reader.catalog), 1));
+  return upcoming.map(({ moment }) => wall(moment));
 }
 
 describe('a schedule', () => {
@@ -88,6 +94,42 @@ describe('a schedule', () => {
     expect(await times(water)).toEqual(['10-29 09:00']);
   });
 
+  test('that 1.0 left with a stamp a year ahead fires again, when it says it will', async () => {
+    const { store, clock, runAt, times, water } = await oneDevice('2027-10-28T12:00:00-04:00');
+    await act(store, (tx) => tx.create('automation', ruleOf({ cron: '0 9 * * *', targetTrackerId: water })));
+    clock.set('2026-10-28T12:00:00-04:00');
+    expect(await nextTimes(store)).toEqual(['10-29 09:00']);
+    await runAt('2026-10-28T12:00:00-04:00', '2026-10-30T10:00:00-04:00');
+    expect(await times(water)).toEqual(['10-29 09:00', '10-30 09:00']);
+  });
+
+  test('from 1.0 catches up to its last edit', async () => {
+    const { store, runAt, times, water } = await oneDevice();
+    await act(store, (tx) => tx.create('automation', ruleOf({ cron: '0 9 * * *', targetTrackerId: water })));
+    await runAt('2026-10-30T10:00:00-04:00');
+    expect(await times(water)).toEqual(['10-29 09:00', '10-30 09:00']);
+  });
+
+  test.each([
+    ['switching off', (tx, id) => switchRule(tx, id, false)],
+    ['deleting', deleteRule],
+  ])('does not fill in the days before %s is undone', async (_, stop) => {
+    const { store, runAt, times, water, rule } = await daily();
+    const { changes } = await store.write((tx) => stop(tx, rule.id));
+    await runAt('2026-10-31T10:00:00-04:00');
+    await act(store, revert, changes);
+    await runAt('2026-10-31T10:00:00-04:00', '2026-11-01T10:00:00-05:00');
+    expect(await times(water)).toEqual(['11-01 09:00']);
+  });
+
+  test('keeps its backlog when only its value is edited, and names no next time while it waits', async () => {
+    const { store, runAt, system, rule } = await daily();
+    await runAt('2026-11-06T10:00:00-05:00');
+    await act(store, editRule, rule.id, { amount: { value: 2, unitId: null } });
+    await runAt('2026-11-06T10:01:00-05:00');
+    expect([system.backlog, await nextTimes(store)]).toEqual([true, []]);
+  });
+
   test('pauses while its target is deleted, and does not fill in those days', async () => {
     const { store, runAt, times, water, rule } = await daily();
     await act(store, deleteTracker, water);
@@ -156,6 +198,21 @@ describe('three synced devices', () => {
     await syncEach(...synced, ...synced);
     for (const one of devices)
       expect((await one.entries(water)).map(({ body }) => JSON.parse(body).value)).toEqual([7]);
+  });
+
+  test('keep firing a rule that was switched off and on under a clock a year fast', async () => {
+    const { clock, synced, devices, water, rule } = await three({ online: false });
+    clock.set('2027-10-28T12:00:00-04:00');
+    for (const enabled of [false, true]) await act(devices[0].store, switchRule, rule.id, enabled);
+    await devices[0].runAt('2027-10-29T09:00:00-04:00');
+    clock.set('2026-10-29T12:00:00-04:00');
+    await syncEach(...synced);
+    for (const one of devices) {
+      await one.runAt('2026-10-29T12:00:00-04:00');
+      expect(await nextTimes(one.store)).toEqual(['10-30 09:00']);
+      await one.runAt('2026-10-31T09:00:00-04:00');
+      expect((await one.times(water)).slice(0, -1)).toEqual(['10-30 09:00', '10-31 09:00']);
+    }
   });
 
   test('merge the folder before catching up', async () => {
