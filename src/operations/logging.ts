@@ -7,7 +7,7 @@ import { formatContextOf, translate } from '@/context/language';
 import { keepPrefill, type LogPrefill } from '@/context/log-prefills';
 import { notifyFailure } from '@/context/notices';
 import { ask } from '@/context/questions';
-import { loadReadingBefore } from '@/db/repos/logging';
+import { loadEntry, loadReadingBefore } from '@/db/repos/logging';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { describeEntry, numberParts } from '@/lib/entries/describe';
@@ -15,6 +15,9 @@ import { numberIn, oneTapValue, valueForKind, valueProblem } from '@/lib/entries
 import { holdsText } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
+import { dayOf, type Moment } from '@/lib/time/days';
+import { formatDay, formatTime } from '@/lib/time/format';
+import { isFuture } from '@/lib/time/future';
 import { joinParts } from '@/lib/units/format';
 
 import { perform, type Operation } from './perform';
@@ -104,9 +107,30 @@ export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?:
   return answer === 'reset';
 }
 
+/** Whether to go on saving. A time in the future is more often a slip than a plan, so it asks. */
+export async function confirmTime({ store }: App, moment: Moment | undefined): Promise<boolean> {
+  if (!moment || !isFuture(moment.at, store.clock)) return true;
+  const { locale } = formatContextOf(store.catalog);
+  const when = `${formatDay(dayOf(moment, 0), 'shortWithYear', locale)}, ${formatTime(moment, locale)}`;
+  const answer = await ask({
+    title: translate('common.future.question'),
+    message: translate('common.future.explanation', { when }),
+    answers: [{ value: 'save', label: translate('common.future.save') }],
+    cancelLabel: translate('common.future.correct'),
+  });
+  return answer === 'save';
+}
+
+/** Asks about whatever is doubtful in a new entry, or in an edit of the entry `entryId`. */
+export async function confirmEntry(app: App, draft: EntryDraft, entryId?: string): Promise<boolean> {
+  const saved = entryId ? await app.store.read((reader) => loadEntry(reader, entryId)) : null;
+  const keepsTime = draft.moment?.at === saved?.at;
+  return (keepsTime || (await confirmTime(app, draft.moment))) && confirmMeterReading(app, draft, entryId);
+}
+
 /** Logs from a button or command, with Undo in the notice bar. */
 export async function logNow(app: App, draft: EntryDraft): Promise<Entry | undefined> {
-  return (await confirmMeterReading(app, draft)) ? perform(app, logOperation(app, draft)) : undefined;
+  return (await confirmEntry(app, draft)) ? perform(app, logOperation(app, draft)) : undefined;
 }
 
 /** Logs the tracker's default value, or opens Quick Log where it has none. */

@@ -7,6 +7,7 @@ import { useServices } from '@/context/app';
 import { useT } from '@/hooks';
 import { describeZone, isFromAnotherZone, withWallTime } from '@/lib/capture/moments';
 import { wallTime, type Moment } from '@/lib/time/days';
+import { isFuture } from '@/lib/time/future';
 
 interface MomentFieldsProps {
   moment: Moment;
@@ -28,9 +29,9 @@ export function MomentFields({ moment, original, onChange }: MomentFieldsProps):
       {isFromAnotherZone(original, clock) && (
         <Text variant="fine">{t('capture.otherZone', { zone: describeZone(moment) })}</Text>
       )}
-      {moment.at > clock.now() && (
+      {isFuture(moment.at, clock) && (
         <Text variant="label" tone="warning" role="status">
-          {t('entries.problem.future')}
+          {t('common.future.warning')}
         </Text>
       )}
     </Column>

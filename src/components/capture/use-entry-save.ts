@@ -6,12 +6,12 @@ import { useLayout } from '@/context/layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
 import type { Message } from '@/lib/text/problem';
-import { confirmMeterReading } from '@/operations/logging';
+import { confirmEntry } from '@/operations/logging';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
 
 interface EntrySaving extends Pick<Saving, 'errors' | 'failure' | 'clear'> {
-  /** Commits the operation and closes the form. A meter `reading` is first compared with the previous one. */
+  /** Commits the operation and closes the form. A `reading` with a doubtful time or value asks first. */
   finish(operation: Operation<unknown>, reading?: EntryDraft): void;
   /** Says why the value couldn't be read. */
   refuse(problem: Message): void;
@@ -34,7 +34,7 @@ export function useEntrySave(edited: boolean, entryId?: string): EntrySaving {
     errors: unreadable ? { value: unreadable } : errors,
     failure,
     finish: (operation, reading) =>
-      save(async () => (!reading || (await confirmMeterReading(app, reading, entryId)) ? operation : undefined), leave),
+      save(async () => (!reading || (await confirmEntry(app, reading, entryId)) ? operation : undefined), leave),
     refuse(problem) {
       app.services.haptics('warning');
       setUnreadable(problem);

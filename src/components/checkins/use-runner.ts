@@ -15,7 +15,7 @@ import { entryFor, trackersOfVisit, type Checkin, type Visit } from '@/lib/check
 import { isLoggable } from '@/lib/kinds';
 import type { FieldMessages, Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
-import { confirmMeterReading } from '@/operations/logging';
+import { confirmMeterReading, confirmTime } from '@/operations/logging';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
 
@@ -102,7 +102,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     setTried(unreadable.length > 0);
     if (unreadable.length > 0) return app.services.haptics('warning');
     finish(async () => {
-      const attached = (await metersConfirmed()) && (await extras.settle());
+      const attached = (await confirmTime(app, edits.moment)) && (await metersConfirmed()) && (await extras.settle());
       return attached ? operationWith(attached) : undefined;
     });
   };

@@ -8,6 +8,7 @@ import { useApp } from '@/context/app';
 import { useT } from '@/hooks';
 import { withWallTime } from '@/lib/capture/moments';
 import { wallTime } from '@/lib/time/days';
+import { isFuture } from '@/lib/time/future';
 
 import { CellForm, type EditedCell } from './cell-form';
 import type { EditableColumn } from './columns';
@@ -16,10 +17,12 @@ function MomentCell({ part, ...cell }: EditedCell & { part: 'date' | 'time' }): 
   const t = useT();
   const { clock } = useApp().services;
   const [wall, setWall] = useState<number>();
+  const moment = wall === undefined ? undefined : withWallTime(cell.entry, wall, clock);
   return (
     <CellForm
       {...cell}
-      outcome={wall === undefined ? undefined : { edit: { moment: withWallTime(cell.entry, wall, clock) } }}
+      outcome={moment && { edit: { moment } }}
+      hint={moment && isFuture(moment.at, clock) ? t('common.future.warning') : undefined}
       unfinished={{ key: `table.unfinished.${part}` }}
     >
       <WallTimeField

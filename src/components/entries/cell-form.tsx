@@ -12,7 +12,7 @@ import { useHeldDraft } from '@/hooks/use-leave-guard';
 import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
 import { Problem, type Message } from '@/lib/text/problem';
-import { confirmMeterReading, editEntryOperation } from '@/operations/logging';
+import { confirmMeterReading, confirmTime, editEntryOperation } from '@/operations/logging';
 import { commit } from '@/operations/perform';
 
 import { isUnfinished, keepsFocus } from './browser-grid';
@@ -47,6 +47,7 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
     const problem = isUnfinished(field) ? unfinished : outcome && 'problem' in outcome ? outcome.problem : undefined;
     if (problem) throw new Problem(problem.key, problem.params);
     if (!outcome || 'problem' in outcome) return true;
+    if (!(await confirmTime(app, outcome.edit.moment))) return false;
     const reading = { trackerId: tracker.id, moment: entry, ...outcome.edit };
     if ('value' in outcome.edit && !(await confirmMeterReading(app, reading, entry.id))) return false;
     await commit(app, editEntryOperation(entry.id, outcome.edit));

@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { entryParts } from '@/lib/entries/describe';
 import { describeRepair } from '@/lib/entries/facts';
+import { isCountable } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 
@@ -38,6 +39,7 @@ export function EntryValue({ lines = 1, ...props }: EntryProps & { lines?: numbe
 /** Offers to give an entry whose unit doesn't convert the tracker's own. */
 export function RepairChip({ format, tracker, entry }: EntryProps): ReactNode {
   const theme = useTheme();
+  if (!isCountable(entry.value ?? 0)) return <Chip text={format.t('common.uncountable')} accent={theme.warning} />;
   const repair = describeRepair(format, tracker);
   return (
     <Chip

@@ -27,11 +27,12 @@ import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';
 import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
-import { useOverview, useT, type Live } from '@/hooks';
+import { useLiveQuery, useT, type Live } from '@/hooks';
 import type { RowGeometry, RowSpan } from '@/lib/geometry/rows';
 import { hasFormula, isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { ALL_DAYS } from '@/lib/time/days';
+import { entryCountsQuery } from '@/queries/entries';
 
 import type { EntryWindow } from './entry-window';
 
@@ -73,9 +74,9 @@ const NO_BARS = { top: 0, bottom: 0 };
 
 function NoEntries({ listing: { tracker, range } }: { listing: Listing }): ReactNode {
   const t = useT();
-  const latest = useOverview(tracker)?.latest;
-  if (hasFormula(tracker)) return null;
-  const span = range.from === ALL_DAYS.from || latest === null ? 'ever' : 'period';
+  const count = useLiveQuery(entryCountsQuery([tracker])).data?.get(tracker.id);
+  if (hasFormula(tracker) || count === undefined) return null;
+  const span = range.from === ALL_DAYS.from || count === 0 ? 'ever' : 'period';
   return (
     <Card>
       <EmptyState
@@ -84,7 +85,7 @@ function NoEntries({ listing: { tracker, range } }: { listing: Listing }): React
         title={t(`table.empty.${span}`)}
         text={isLoggable(tracker) ? t(`table.empty.${span}Hint`) : undefined}
       >
-        {latest && span === 'period' ? (
+        {span === 'period' ? (
           <Button label={t('table.empty.showAll')} onPress={() => setPreference(PERIOD, 'all')} />
         ) : undefined}
       </EmptyState>

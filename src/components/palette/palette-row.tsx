@@ -24,7 +24,7 @@ export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowPr
   const styles = useStyles();
   const theme = useTheme();
   const { dense, cramped } = useLayout();
-  const { icon, color, title, excerpt, detail, value, shortcut, checked, problem } = item;
+  const { icon, color, title, excerpt, detail, value, shortcut, checked, problem, warning } = item;
   // What is about to be saved, or why it can't be, is shown whole.
   const lines = item.save || problem ? undefined : cramped ? 2 : 1;
   return (
@@ -66,9 +66,9 @@ export function PaletteRow({ id, item, active, onPoint, onChoose }: PaletteRowPr
             {detail}
           </Text>
         )}
-        {problem !== undefined && (
-          <Text variant="label" tone="danger">
-            {problem}
+        {(problem ?? warning) !== undefined && (
+          <Text variant="label" tone={problem ? 'danger' : 'warning'}>
+            {problem ?? warning}
           </Text>
         )}
       </Column>

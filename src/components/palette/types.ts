@@ -22,6 +22,7 @@ export interface PaletteItem {
   shortcut?: string;
   checked?: boolean;
   problem?: string;
+  warning?: string;
   /** Runs before the palette closes. If it returns nothing, the palette stays open with its text. */
   save?(): Promise<unknown>;
   /** Runs once the palette has closed. */

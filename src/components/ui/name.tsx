@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { holdsRightToLeft } from '@/lib/text/direction';
 import { graphemesOf } from '@/lib/text/letters';
+import { shownName } from '@/lib/text/names';
 
 import { Text, type TextProps } from './text';
 
@@ -10,7 +11,8 @@ const SURE_TO_FIT = 12;
 const LETTERS_KEPT = 6;
 
 /** A name on one line. Short of room it loses its middle, because long names tend to differ at the end. */
-export function Name({ children: name, style, ...text }: TextProps & { children: string }): ReactNode {
+export function Name({ children, style, ...text }: TextProps & { children: string }): ReactNode {
+  const name = shownName(children);
   const letters = graphemesOf(name);
   if (Platform.OS !== 'web' || letters.length <= SURE_TO_FIT || holdsRightToLeft(name)) {
     return (

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { MOST_GROWTH, textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
 import { themedStyles } from '@/hooks';
 import { factsInOrder } from '@/lib/text/direction';
+import { capped, MAX_LABEL_LENGTH } from '@/lib/text/letters';
+import { MAX_TEXT_LENGTH } from '@/lib/text/names';
 
 import { FONT_FAMILY } from './font';
 import { TextBox } from './primitives';
@@ -60,6 +62,14 @@ export interface TextProps extends NativeTextProps {
   fill?: boolean;
 }
 
+/** Layout takes time for every character, even those that `numberOfLines` hides. */
+function shortened(children: ReactNode, length: number): ReactNode {
+  if (typeof children === 'string') return capped(children, length);
+  const isTooLong = (child: ReactNode): boolean => typeof child === 'string' && child.length > length;
+  if (!Array.isArray(children) || !children.some(isTooLong)) return children;
+  return Children.map(children, (child: ReactNode) => shortened(child, length));
+}
+
 export function Text({
   variant = 'body',
   tone,
@@ -73,6 +83,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const tones = useTones();
+  const content = shortened(children, props.numberOfLines ? MAX_LABEL_LENGTH : MAX_TEXT_LENGTH);
   return (
     <TextBox
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -91,7 +102,7 @@ export function Text({
         style,
       ]}
     >
-      {typeof children === 'string' ? factsInOrder(children) : children}
+      {typeof content === 'string' ? factsInOrder(content) : content}
     </TextBox>
   );
 }

@@ -4,6 +4,8 @@ import { Platform, type PressableProps, type StyleProp, type View, type ViewStyl
 import { useServices } from '@/context/app';
 import { LongPressContext } from '@/context/long-press';
 import { themedStyles } from '@/hooks';
+import { capped } from '@/lib/text/letters';
+import { MAX_TEXT_LENGTH } from '@/lib/text/names';
 import type { Haptic } from '@/platform/haptics/types';
 
 import { notePress } from './double-tap-guard';
@@ -63,7 +65,7 @@ export function Touchable({
     <MotionPressable
       {...props}
       role={role}
-      aria-label={label ?? undefined}
+      aria-label={label ? capped(label, MAX_TEXT_LENGTH) : undefined}
       // Phones know neither `aria-current` nor `aria-pressed`.
       accessibilityState={props['aria-current'] || props['aria-pressed'] ? { selected: true } : undefined}
       dataSet={tooltip || command ? { ...props.dataSet, tooltip: command ?? '' } : props.dataSet}

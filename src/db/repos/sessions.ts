@@ -4,6 +4,7 @@ import { checkinsOf, deletedCheckins, type Session, type Visit } from '@/lib/che
 import { groupBy } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
 import { idsOf, toRecord, type Version } from '@/lib/records/version';
+import { endOfPresent } from '@/lib/time/future';
 
 import type { Clause } from './entry-sql';
 import { holdingWords } from './search';
@@ -97,12 +98,12 @@ export async function loadSessionPage(
   };
 }
 
-/** Each check-in's latest session, by check-in id. */
+/** Each check-in's latest session that is not in the future, by check-in id. */
 export async function loadLastSessions(reader: Reader): Promise<Map<string, Session>> {
   const sessions = await readSessions(reader, {
     sql: `rowid IN (SELECT (SELECT rowid FROM sessions WHERE checkin_id = checkin.value AND deleted_at IS NULL
-                            ORDER BY at DESC LIMIT 1) FROM json_each(?) checkin)`,
-    params: [livingIds(reader)],
+                            AND at <= ? ORDER BY at DESC LIMIT 1) FROM json_each(?) checkin)`,
+    params: [endOfPresent(reader.clock), livingIds(reader)],
   });
   return new Map(sessions.map((session) => [session.checkinId, session]));
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '@/lib/collections';
 import type { Stored } from '@/lib/records';
-import { freeName, nameKey } from '@/lib/text/names';
+import { freeName, nameKey, shownName } from '@/lib/text/names';
 
 import { compareText, inOrder, living } from './order';
 import type { Option, ResidentRecords, Tracker } from './types';
@@ -24,7 +24,7 @@ function survivorFinder(records: ResidentRecords): (id: string) => string {
 function joinOptions(options: Stored<'option'>[]): Option[] {
   return [...groupBy(options, (option) => nameKey(option.label)).values()].map((same) => {
     const { id, label, deletedAt } = same.find((option) => option.deletedAt === null) ?? same[0];
-    return { id, label, memberIds: same.map((option) => option.id), removed: deletedAt !== null };
+    return { id, label: shownName(label), memberIds: same.map((option) => option.id), removed: deletedAt !== null };
   });
 }
 
@@ -51,7 +51,8 @@ export function resolveTrackers(records: ResidentRecords): Tracker[] {
   const trackers = all.flatMap((record): Tracker[] => {
     const memberIds = members.get(record.id)?.map((member) => member.id);
     if (!memberIds) return [];
-    return [{ ...record, memberIds, twinOfId: null, options: joinOptions(options.get(record.id) ?? []) }];
+    const names = { name: shownName(record.name), group: record.group && shownName(record.group) };
+    return [{ ...record, ...names, memberIds, twinOfId: null, options: joinOptions(options.get(record.id) ?? []) }];
   });
   suffixTwins(trackers.filter((tracker) => tracker.deletedAt === null));
   return trackers;

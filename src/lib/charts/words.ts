@@ -108,10 +108,10 @@ export function leftOutNotes({ t }: ChartContext, parts: readonly { totals: Tota
 export function extremesOf(context: ChartContext, tracker: Tracker, buckets: readonly Bucket[]): string {
   const values = buckets.flatMap(({ value }) => value ?? []);
   if (values.length === 0) return blankOf(context, tracker);
-  const [min, max, latest] = [Math.min(...values), Math.max(...values), values[values.length - 1]].map((value) =>
-    describeAggregate(context, tracker, value),
-  );
-  return context.t('charts.extremes', { min, max, latest });
+  const [min, max] = [Math.min(...values), Math.max(...values)].map((end) => describeAggregate(context, tracker, end));
+  const latest = buckets.filter(({ from, value }) => value !== null && from <= context.calendar.today).at(-1);
+  if (!latest) return context.t('charts.extremesAhead', { min, max });
+  return context.t('charts.extremes', { min, max, latest: describeAggregate(context, tracker, latest.value) });
 }
 
 /** "Trend of Weight, October 2026". */

@@ -14,3 +14,8 @@ export function withoutCancellation(result: number, magnitude: number): number {
 
 /** Far above any real amount. Larger integers wouldn't fit in 12 significant digits. */
 export const MAX_MAGNITUDE = 1e12;
+
+/** Sync can bring any number. Those beyond this are left out of all arithmetic, which they could overflow. */
+export const MAX_COUNTABLE = 1e100;
+
+export const isCountable = (value: number): boolean => Math.abs(value) <= MAX_COUNTABLE;

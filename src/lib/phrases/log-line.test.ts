@@ -166,9 +166,12 @@ describe('a line in English', () => {
     ['weight yesterday', 'Weight ! Enter a value.'],
     ['mood 6', 'Mood ! Choose a rating from 1 to 5.'],
     ['trigger cheese', 'Trigger ! Choose an option.'],
-    ['water 2 tomorrow', 'Water ! That time hasn’t come yet.'],
-    ['water 2 today 11pm', 'Water ! That time hasn’t come yet.'],
   ])('%s is refused', (line, expected) => expect(english.read(line)).toBe(expected));
+
+  test.each([
+    ['water 2 tomorrow', 'Water | 2 cups | 10-29 12:00'],
+    ['water 2 today 11pm', 'Water | 2 cups | 10-28 23:00'],
+  ])('%s is in the future', (line, expected) => expect(english.read(line)).toBe(expected));
 
   test.each([
     '',

@@ -101,12 +101,10 @@ function readingsOf({ tracker, start, end, fit }: NameMatch, words: string[], co
   if (!meantAsLog || rest.length > after.length) return [];
 
   const note = cleanText(rest.join(' ').replace(/^[-–—:,;] /, ''));
-  const ahead: Message | undefined =
-    moment && moment.at > context.clock.now() ? { key: 'entries.problem.future' } : undefined;
   return (values.length > 0 ? values : [NO_VALUE]).map((value) => ({
     tracker,
     entry: { trackerId: tracker.id, ...value, moment, note },
-    problem: problem ?? valueProblem(context.catalog, tracker, value, context.locale) ?? textProblem(note) ?? ahead,
+    problem: problem ?? valueProblem(context.catalog, tracker, value, context.locale) ?? textProblem(note),
   }));
 }
 

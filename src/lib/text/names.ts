@@ -1,6 +1,10 @@
+import { capped } from './letters';
 import type { Message } from './problem';
 
 export const MAX_NAME_LENGTH = 60;
+
+/** A synced name as it is shown. One that is cut is still over the limit, so no form can save it in that state. */
+export const shownName = (name: string): string => capped(name, 4 * MAX_NAME_LENGTH);
 
 export const cleanName = (name: string): string => name.normalize('NFC').trim();
 
@@ -41,7 +45,7 @@ export function freeName(name: string, isTaken: (key: string) => boolean): strin
 export const freeNameAmong = (name: string, others: readonly { name: string }[]): string =>
   freeName(name, (key) => others.some((other) => nameKey(other.name) === key));
 
-const MAX_TEXT_LENGTH = 10_000;
+export const MAX_TEXT_LENGTH = 10_000;
 
 export function textProblem(text: string | null): Message | undefined {
   const tooLong = text !== null && text.length > MAX_TEXT_LENGTH;

@@ -1,4 +1,4 @@
-import { fold } from './names';
+import { fold, MAX_TEXT_LENGTH } from './names';
 
 const LONGEST_QUERY = 200;
 const CHARACTERS_BEFORE_MATCH = 24;
@@ -14,14 +14,24 @@ export interface Excerpt {
   after: string;
 }
 
+/** The part of a very long text that holds a word of the query. Parts overlap, so that no word is cut in all of them. */
+function partHolding(text: string, words: readonly string[]): string {
+  const partAt = (start: number): string => text.slice(start, start + MAX_TEXT_LENGTH + LONGEST_QUERY);
+  for (let start = 0; start < text.length; start += MAX_TEXT_LENGTH) {
+    const folded = fold(partAt(start));
+    if (words.some((word) => folded.includes(word))) return partAt(start);
+  }
+  return partAt(0);
+}
+
 /** A text on one line, starting shortly before the first word of the query that it holds. */
 export function excerptOf(text: string, query: string): Excerpt {
-  const characters = [...text.replace(/\s+/g, ' ')];
+  const words = searchWords(query);
+  const characters = [...partHolding(text, words).replace(/\s+/g, ' ')];
   const folded = characters.map(fold);
   // Folding can change a character's length, so each folded position remembers its character.
   const sources = folded.flatMap((letters, position) => Array<number>(letters.length).fill(position));
   const haystack = folded.join('');
-  const words = searchWords(query);
   const word = [words.join(' '), ...words].find((candidate) => candidate && haystack.includes(candidate));
   if (!word) return { before: characters.join(''), match: '', after: '' };
 

@@ -35,6 +35,7 @@ export default {
     heatmap: 'Heatmap of {{name}}, {{period}}',
   },
   extremes: 'Minimum {{min}}, maximum {{max}}, latest {{latest}}',
+  extremesAhead: 'Minimum {{min}}, maximum {{max}}',
   mostOften: 'Most often: {{label}}',
   table: {
     show: 'Show as table',

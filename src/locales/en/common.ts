@@ -46,6 +46,7 @@ export default {
     choice: 'Choice',
     color: 'Color',
     note: 'Note',
+    time: 'Time of day',
     calculated: 'Formula',
     connected: 'Connected',
   },
@@ -60,6 +61,19 @@ export default {
     deleted: 'Recently Deleted',
     showHidden: 'Show Hidden',
     settings: 'Settings',
+  },
+  future: {
+    warning: 'That time hasn’t come yet.',
+    question: 'Save it in the future?',
+    explanation: '{{when}} hasn’t come yet. It won’t count as the latest until then.',
+    save: 'Save anyway',
+    correct: 'Change the time',
+  },
+  uncountable: 'Too large to count',
+  overlong: {
+    hint: 'This text has {{length, figure}} characters, too many to edit here. All of it is kept.',
+    copy: 'Copy the whole text',
+    clear: 'Clear the text',
   },
   name: {
     missing: 'Give it a name.',

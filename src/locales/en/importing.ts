@@ -37,6 +37,8 @@ export default {
     corrected_other: '{{count, figure}} corrections',
     known_one: '{{count, figure}} already here',
     known_other: '{{count, figure}} already here',
+    future_one: '{{count, figure}} in the future',
+    future_other: '{{count, figure}} in the future',
     skipped_one: '{{count, figure}} skipped',
     skipped_other: '{{count, figure}} skipped',
     allKnown: 'You already have these entries, so importing them again adds nothing.',
@@ -86,6 +88,10 @@ export default {
       offset: 'UTC offset',
       ignored: 'Left out',
     },
+  },
+  future: {
+    title: 'In the future',
+    hint: 'These times haven’t come yet. The rows are imported, but won’t count as the latest until then.',
   },
   corrected: {
     title: 'Changed since you imported them',

@@ -43,6 +43,7 @@ export default {
     heatmap: 'Mapa de calor de {{name}}, {{period}}',
   },
   extremes: 'Mínimo {{min}}, máximo {{max}}, último {{latest}}',
+  extremesAhead: 'Mínimo {{min}}, máximo {{max}}',
   mostOften: 'Lo más frecuente: {{label}}',
   table: {
     show: 'Ver como tabla',

@@ -48,6 +48,7 @@ export default {
     choice: 'Opción',
     color: 'Color',
     note: 'Nota',
+    time: 'Hora del día',
     calculated: 'Fórmula',
     connected: 'Conectado',
   },
@@ -62,6 +63,19 @@ export default {
     deleted: 'Eliminado hace poco',
     showHidden: 'Mostrar ocultos',
     settings: 'Ajustes',
+  },
+  future: {
+    warning: 'Ese momento aún no ha llegado.',
+    question: '¿Guardar con fecha futura?',
+    explanation: 'El {{when}} aún no ha llegado. Hasta entonces no contará como lo más reciente.',
+    save: 'Guardar de todos modos',
+    correct: 'Cambiar la fecha',
+  },
+  uncountable: 'Demasiado grande',
+  overlong: {
+    hint: 'Este texto tiene {{length, figure}} caracteres, demasiados para editarlo aquí. Se conserva entero.',
+    copy: 'Copiar todo el texto',
+    clear: 'Vaciar el texto',
   },
   name: {
     missing: 'Ponle un nombre.',

@@ -39,6 +39,8 @@ export default {
     corrected_other: '{{count, figure}} correcciones',
     known_one: '{{count, figure}} ya estaba',
     known_other: '{{count, figure}} ya estaban',
+    future_one: '{{count, figure}} con fecha futura',
+    future_other: '{{count, figure}} con fecha futura',
     skipped_one: '{{count, figure}} omitida',
     skipped_other: '{{count, figure}} omitidas',
     allKnown: 'Ya tienes estas entradas, así que importarlas de nuevo no añade nada.',
@@ -88,6 +90,10 @@ export default {
       offset: 'Desfase UTC',
       ignored: 'Se deja fuera',
     },
+  },
+  future: {
+    title: 'Con fecha futura',
+    hint: 'Estos momentos aún no han llegado. Las filas se importan, pero hasta entonces no contarán como lo más reciente.',
   },
   corrected: {
     title: 'Cambiaron desde que las importaste',

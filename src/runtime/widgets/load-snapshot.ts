@@ -13,6 +13,7 @@ import { buildTheme, type Theme } from '@/lib/theme/palette';
 import { calendarNow } from '@/lib/time/calendar';
 import { DAY, MINUTE, momentOfWallTime } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
+import type { Clock } from '@/platform/clock/types';
 
 import { loadWidget } from './load-widget';
 
@@ -70,13 +71,15 @@ export async function loadFrames(
     const format = { ...widgetLocale, catalog };
     const calendar = calendarOf(store, widgetLocale, daysAhead);
     const subject = findSubject(subjectsOf(format, kind), id);
-    const widget = await store.read((reader) => loadWidget(reader, kind, subject, calendar));
+    const from = momentOfWallTime(calendar.today * DAY + calendar.dayStart * MINUTE, clock).at;
+    // A later frame shows the entries whose time will have come by then.
+    const then: Clock = { now: () => Math.max(from, clock.now()), offsetAt: (at) => clock.offsetAt(at) };
+    const widget = await store.read((reader) => loadWidget({ ...reader, clock: then }, kind, subject, calendar));
     const atlas = widget.needsAtlas ? await openAtlas() : undefined;
     const layoutsIn = (size: WidgetSize): Frame[WidgetSize] =>
       recordOf(['light', 'dark'], (mode) =>
         widget.layout({ ...format, calendar, size, theme: themesOf(currentLook(catalog))[mode] }, atlas),
       );
-    const from = momentOfWallTime(calendar.today * DAY + calendar.dayStart * MINUTE, clock).at;
     frames.push({ from, small: layoutsIn('small'), medium: layoutsIn('medium') });
     if (!subject) break;
   }

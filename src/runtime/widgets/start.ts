@@ -5,6 +5,7 @@ import { asProblem, notifyFailure } from '@/context/notices';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { watchTime } from '@/lib/time/watch';
 import type { Services } from '@/platform/types';
+import { watchFutureEntries } from '@/runtime/future-entries';
 import { openApp } from '@/runtime/open-app';
 import { refusals, startPostLogWork } from '@/runtime/outside-logs';
 import { syncBriefly } from '@/runtime/sync';
@@ -19,6 +20,7 @@ const startExchange = perApp((app): (() => Promise<void>) => {
   const { store, services } = app;
   const surfaces = services.surfaces!;
   const publisher = startPublisher(store, surfaces, currentLocale, asProblem);
+  watchFutureEntries(app);
   const followed = startPostLogWork(app);
   let sent: Promise<unknown> | undefined;
   const drain = oneAtATime(async () => {

@@ -1,5 +1,6 @@
 import type { PaletteProvider } from '@/components/palette/types';
 import { describeLogReading } from '@/lib/phrases/log-line';
+import { isFuture } from '@/lib/time/future';
 import { logNow } from '@/operations/logging';
 
 export const offerLogs: PaletteProvider = ({ app, readings, format, calendar }) => {
@@ -17,6 +18,7 @@ export const offerLogs: PaletteProvider = ({ app, readings, format, calendar }) 
         ...look,
         title: t('palette.log', { value, tracker: tracker.name }),
         detail: entry.note ? `${when} · ${t('palette.withNote', { note: entry.note })}` : when,
+        warning: entry.moment && isFuture(entry.moment.at, app.store.clock) ? t('common.future.warning') : undefined,
         save: () => logNow(app, entry),
       };
     }),

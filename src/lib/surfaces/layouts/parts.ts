@@ -14,7 +14,7 @@ import {
   type Words,
 } from '@/lib/surfaces/tree';
 import type { FormatContext } from '@/lib/text/format-context';
-import { graphemesOf } from '@/lib/text/letters';
+import { capped, graphemesOf, MAX_LABEL_LENGTH } from '@/lib/text/letters';
 import type { Accent, Theme } from '@/lib/theme/palette';
 import type { Calendar } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
@@ -108,7 +108,7 @@ const LEAST_FIGURE = 14;
 /** A large number with its small unit, shrunk to fit `room`. Words that still don't fit are cut. */
 export function figure({ theme }: WidgetContext, parts: ValueParts, largest: number, room: number): Box {
   const left = Math.max(room / 2, room - parts.unit.length * UNIT_SIZE * 0.55);
-  const letters = graphemesOf(parts.figure.replace(/\s+/g, ' '));
+  const letters = graphemesOf(capped(parts.figure, MAX_LABEL_LENGTH).replace(/\s+/g, ' '));
   const size = clamp(Math.floor(left / letters.length / LETTER_WIDTH), LEAST_FIGURE, largest);
   const most = Math.floor(room / LEAST_FIGURE / 0.5);
   const text = letters.length > most ? `${letters.slice(0, most - 1).join('')}…` : letters.join('');
