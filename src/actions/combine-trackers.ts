@@ -6,6 +6,7 @@ import type { Fields } from '@/lib/records';
 import { freeNameAmong } from '@/lib/text/names';
 import { Problem } from '@/lib/text/problem';
 import { mergeProblem } from '@/lib/trackers/merging';
+import { formerUnitIdsOf } from '@/lib/units/shown';
 
 import { livingTracker } from './entries';
 import { keepGroupPosition, placeAfter } from './organize-trackers';
@@ -27,6 +28,9 @@ export async function duplicateTracker(tx: Transaction, sourceId: string): Promi
     ...storedFields(tx, source),
     name: nextInSeries === unnumbered ? freeNameAmong(source.name, tx.catalog.trackers) : nextInSeries,
     pinned: false,
+    kindHistory: null,
+    alsoReads: null,
+    relabelIds: null,
     createdAt: tx.now,
   });
   await tx.createMany(
@@ -49,8 +53,15 @@ export async function mergeTrackers(tx: Transaction, keptId: string, otherId: st
   const [intoId, fromId] = [kept.id, other.id].sort();
   await keepGroupPosition(tx, other);
   await placeAfter(tx, intoId, kept.id);
-  await tx.update('tracker', intoId, storedFields(tx, kept));
-  await tx.create('merge', { fromId, intoId });
+  await tx.update('tracker', intoId, {
+    ...storedFields(tx, kept),
+    // The other's entries are converted from here on, and each side's relabels stay with its own record.
+    formerUnitIds: [...new Set([...formerUnitIdsOf(kept), ...formerUnitIdsOf(other), other.unitId])].filter(
+      (id) => id !== null,
+    ),
+    relabelIds: undefined,
+  });
+  await tx.create('merge', { fromId, intoId, joint: true });
   const merged = livingTracker(tx, intoId);
   const path = cycleThrough(tx.catalog, merged);
   if (path !== undefined) throw new Problem('formulas.problem.cycle', { path });

@@ -38,7 +38,7 @@ test('the editor shows the logged unit, and saving a note keeps a value changed 
   const entry = await log({ value: 160.5, unitId: 'lb' });
   const synced = await act(store, editEntry, entry.id, { value: 161.5, unitId: 'lb', note: 'Theirs' });
 
-  expect(fieldsOf(synced).typed).toEqual({ input: '161,5', unitId: 'lb' });
+  expect(fieldsOf(synced).typed).toEqual({ input: '161,5 lb', unitId: 'kg' });
   expect(await act(store, editEntry, entry.id, { note: 'Mine' })).toMatchObject({ value: 161.5, note: 'Mine' });
 });
 

@@ -3,7 +3,8 @@ import { dequal } from 'dequal';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { meantUnitId } from '@/lib/catalog/values';
+import { lastRelabelled } from '@/lib/catalog/relabels';
+import { asMeant } from '@/lib/catalog/values';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Entry, NewFields } from '@/lib/records';
 import type { Origin } from '@/lib/records/entries';
@@ -27,13 +28,7 @@ export function livingTracker(tx: Transaction, trackerId: string): Tracker {
 }
 
 /** A `writtenAt` no earlier than the tracker's relabels, which may come from a device with a fast clock. */
-const writtenNow = (tx: Transaction, tracker: Tracker): number =>
-  Math.max(
-    tx.now,
-    ...tx.catalog.relabels
-      .filter(({ trackerIds }) => trackerIds.some((id) => tracker.memberIds.includes(id)))
-      .map(({ before }) => before),
-  );
+const writtenNow = (tx: Transaction, tracker: Tracker): number => Math.max(tx.now, lastRelabelled(tx.catalog, tracker));
 
 /** Checks a draft against its tracker and gives the entry's fields. */
 export function checkedEntry(tx: Transaction, draft: EntryDraft): NewFields<'entry'> {
@@ -71,7 +66,7 @@ export async function editEntry(tx: Transaction, id: string, { moment, note, ...
   const [entry] = await readRecords(tx.sql, 'entry', [id]);
   if (!entry) throw new Problem('storage.recordGone');
   const tracker = livingTracker(tx, entry.trackerId);
-  const was = valueForKind(tracker, { ...entry, unitId: meantUnitId(tx.catalog, entry) });
+  const was = valueForKind(tracker, asMeant(tx.catalog, entry));
   const value = Object.keys(given).length === 0 ? was : valueForKind(tracker, { ...was, unitId: undefined, ...given });
   const isNew = !dequal(value, was);
   refuseInvalid({

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { meantUnitId, optionOf } from '@/lib/catalog/values';
+import { asMeant, optionOf } from '@/lib/catalog/values';
 import { isUnconverted } from '@/lib/entries/facts';
 import { valueProblem } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
@@ -14,7 +14,7 @@ type Placing = Pick<Entry, 'trackerId' | 'unitId' | 'optionId'>;
 
 /** Checks an entry's value as if it were logged anew with this tracker, unit and option. */
 function placed(tx: Transaction, { value, color, text }: Entry, placing: Placing): Partial<Entry> {
-  return { ...placing, writtenAt: checkedEntry(tx, { value, color, text, ...placing }).writtenAt };
+  return { ...placing, value, writtenAt: checkedEntry(tx, { value, color, text, ...placing }).writtenAt };
 }
 
 function matchingOption(source: Tracker, target: Tracker, entry: Entry): string | null {
@@ -33,12 +33,13 @@ export function moveEntries(
   { keepNumbers = false } = {},
 ): Promise<Entry[]> {
   const target = livingTracker(tx, targetId);
-  return tx.updateMany('entry', ids, (entry) => {
+  return tx.updateMany('entry', ids, (stored) => {
+    const entry = asMeant(tx.catalog, stored);
     const source = livingTracker(tx, entry.trackerId);
     if (source.kind !== target.kind) throw new Problem('table.move.otherKind', { tracker: target.name });
     const relabelled = isUnconverted(tx.catalog, target, entry);
     if (relabelled && !keepNumbers) throw new Problem('table.move.otherUnit', { tracker: target.name });
-    const unitId = relabelled ? target.unitId : meantUnitId(tx.catalog, entry);
+    const unitId = relabelled ? target.unitId : entry.unitId;
     if (entry.value !== null && valueProblem(tx.catalog, target, { ...entry, unitId }, tx.locale)) {
       const value = formatAmount(entry.value, tx.catalog.units.get(unitId), tx.locale);
       throw new Problem('table.move.outOfRange', { tracker: target.name, value });
@@ -52,6 +53,10 @@ export async function repairEntry(tx: Transaction, id: string): Promise<void> {
   await tx.updateMany('entry', [id], (entry) => {
     const tracker = livingTracker(tx, entry.trackerId);
     if (!isUnconverted(tx.catalog, tracker, entry)) return {};
-    return placed(tx, entry, { trackerId: entry.trackerId, unitId: tracker.unitId, optionId: null });
+    return placed(tx, asMeant(tx.catalog, entry), {
+      trackerId: entry.trackerId,
+      unitId: tracker.unitId,
+      optionId: null,
+    });
   });
 }

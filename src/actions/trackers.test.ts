@@ -139,6 +139,6 @@ describe('changing the unit of a tracker that has 72 kg', () => {
     await act(store, logEntry, { trackerId: id, value: 100 });
     const tracker = await act(store, editTracker, id, inventedUnit('bricks', 'en'), 'keep');
     const series = await store.read((reader) => loadSeries(reader, tracker, [ALL_DAYS]));
-    expect(series).toMatchObject([{ totals: { sum: 172, unconverted: 1 } }]);
+    expect(series).toMatchObject([{ totals: { sum: expect.closeTo(72 + 110.23 + 100), unconverted: 0 } }]);
   });
 });

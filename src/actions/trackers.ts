@@ -1,22 +1,24 @@
-import { hasEntries, loadLastWritten } from '@/db/repos/unit-history';
+import { hasEntries, loadHighestValue } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { starsOf } from '@/lib/catalog/values';
 import { aggregationFor } from '@/lib/formulas/rules';
-import { hasFormula } from '@/lib/kinds';
+import { hasFormula, hasSetting } from '@/lib/kinds';
 import type { Fields } from '@/lib/records';
 import { trackerFields } from '@/lib/records/trackers';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { nameKey } from '@/lib/text/names';
 import { refuseInvalid } from '@/lib/text/problem';
 import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
-import { amountsAfter, withUnitSwapped, type UnitChange } from '@/lib/units/change';
-import { NEW_UNIT_ID, twinIdsOf, unitsWith } from '@/lib/units/custom';
+import { amountsAfter, unitsLeftBehind, withUnitsReplaced, type UnitChange } from '@/lib/units/change';
+import { NEW_UNIT_ID, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
+import { keepNumbers } from './keep-numbers';
 import { moveToGroup } from './organize-trackers';
 import { claimKind } from './purchases';
 import { saveOptions } from './tracker-options';
-import { ensureUnit, relabelAutomations } from './units';
+import { ensureUnit } from './units';
 
 export type { TrackerDraft };
 
@@ -29,7 +31,7 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
   );
   return {
     ...fields,
-    ...(draft.newUnit && withUnitSwapped(fields, [NEW_UNIT_ID], await ensureUnit(tx, draft.newUnit))),
+    ...(draft.newUnit && withUnitsReplaced(fields, new Map([[NEW_UNIT_ID, await ensureUnit(tx, draft.newUnit)]]))),
     ...(hasFormula(fields) ? { aggregation: aggregationFor(tx.catalog, fields.formula) } : { formula: null }),
     group: groupMate?.group ?? fields.group,
   };
@@ -37,24 +39,17 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
 
 /** A calculated tracker needs its purchase or free try, unless it comes `free` with a Library template. */
 export async function createTracker(tx: Transaction, draft: TrackerDraft, { free = false } = {}): Promise<Tracker> {
-  const { id } = await tx.create('tracker', await checkedTracker(tx, draft));
+  const { id } = await tx.create('tracker', { ...(await checkedTracker(tx, draft)), formerUnitIds: [] });
   if (!free) await claimKind(tx, draft);
   if (draft.options) await saveOptions(tx, id, draft.options);
   return livingTracker(tx, id);
 }
 
-async function keepNumbers(tx: Transaction, tracker: Tracker, toUnitId: string | null): Promise<void> {
-  const from = tx.catalog.units.get(tracker.unitId);
-  const fromIds = from?.custom ? twinIdsOf(tx.catalog, from.id) : [tracker.unitId];
-  await relabelAutomations(tx, tracker.memberIds, fromIds, toUnitId);
-  const lastWritten = await loadLastWritten(tx, tracker.memberIds);
-  if (lastWritten === null) return;
-  // The cutoff must be later than every entry and relabel so far, even those from a device with a fast clock.
-  const before = Math.max(tx.now, lastWritten, ...tx.catalog.relabels.map((relabel) => relabel.before)) + 1;
-  await tx.createMany(
-    'relabel',
-    fromIds.map((fromUnitId) => ({ trackerIds: tracker.memberIds, fromUnitId, toUnitId, before })),
-  );
+/** A rating of 4 has no place on a scale of 3, and scaling it down would change what the user said. */
+async function refuseFewerStars(tx: Transaction, tracker: Tracker, stars: number): Promise<void> {
+  if (stars >= starsOf(tracker)) return;
+  const highest = await loadHighestValue(tx, tracker.memberIds);
+  if (highest > stars) refuseInvalid({ max: { key: 'units.problem.fewerStars', params: { highest, stars } } });
 }
 
 const FIELD_NAMES = Object.keys(trackerFields) as (keyof Fields<'tracker'>)[];
@@ -66,6 +61,7 @@ export async function editTracker(
   edit: Partial<TrackerDraft>,
   change?: UnitChange,
 ): Promise<Tracker> {
+  const before = tx.catalog;
   const tracker = livingTracker(tx, id);
   const { kind = tracker.kind, unitId = tracker.unitId } = edit;
   const units = unitsWith(tx.catalog, edit.newUnit);
@@ -79,18 +75,20 @@ export async function editTracker(
     });
   }
 
+  const keeps = change === 'keep' || !converts;
   const draft: TrackerDraft = {
     ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, tracker[name]])) as Fields<'tracker'>),
     ...(unitChanges && amountsAfter(units, tracker, unitId, change ?? 'convert')),
+    ...(unitChanges && { formerUnitIds: keeps ? [] : unitsLeftBehind(tracker) }),
     ...edit,
   };
   const { name, ...fields } = await checkedTracker(tx, draft, tracker);
   if (kind !== tracker.kind) await claimKind(tx, { kind });
-  if ((change === 'keep' || !converts) && fields.unitId !== tracker.unitId)
-    await keepNumbers(tx, tracker, fields.unitId);
+  if (kind === tracker.kind && hasSetting(tracker, 'stars')) await refuseFewerStars(tx, tracker, starsOf(fields));
   if (fields.group !== tracker.group) await moveToGroup(tx, tracker.id, fields.group);
   // Write the name only if it was edited, so that a duplicate's displayed "(2)" isn't stored.
   await tx.update(trackerTypeOf(tracker), tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
+  if (keeps && fields.unitId !== tracker.unitId) await keepNumbers(tx, before, tracker);
   if (edit.options) await saveOptions(tx, tracker.id, edit.options);
   return livingTracker(tx, tracker.id);
 }

@@ -10,7 +10,7 @@ import type { AmountContext } from '@/lib/units/read-amount';
 export function askUnitChange(
   t: Translate,
   tracker: Tracker,
-  { example, otherUnitIds }: History,
+  { example, typedUnitIds }: History,
   { units, unit, locale }: AmountContext,
 ): Promise<UnitChange | null> {
   const before = formatAmount(example, units.get(tracker.unitId), locale);
@@ -20,11 +20,14 @@ export function askUnitChange(
     hint: t(`editor.unitChange.${value}Hint`, { before, after: formatAmount(reading, unit, locale) }),
   });
   const converted = amountIn({ units }, { value: example, unitId: tracker.unitId }, unit?.id ?? null);
-  const others = otherUnitIds.flatMap((id) => units.get(id) ?? []).map((other) => unitLabel(other, locale));
+  const others = typedUnitIds
+    .filter((id) => units.conversion(id, unit?.id ?? null))
+    .flatMap((id) => units.get(id) ?? [])
+    .map((other) => unitLabel(other, locale));
   const message = t(converted === null ? 'editor.unitChange.onlyKeep' : 'editor.unitChange.message');
   return ask({
     title: t('editor.unitChange.title', { name: tracker.name }),
-    message: others.length > 0 ? `${message} ${t('editor.unitChange.others', { units: others.join(', ') })}` : message,
+    message: others.length > 0 ? `${message} ${t('units.typedStay', { units: others.join(', ') })}` : message,
     answers: [...(converted === null ? [] : [answer('convert', converted)]), answer('keep', example)],
   });
 }

@@ -4,6 +4,7 @@ import { checkedEntry } from '@/actions/entries';
 import { changeRuleState } from '@/db/repos/rule-state';
 import type { Transaction } from '@/db/transaction';
 import { activeRules, ruleTrouble, ruleValue, type ActiveRule } from '@/lib/automations/rules';
+import { lastRelabelled } from '@/lib/catalog/relabels';
 import type { Entry, Fields } from '@/lib/records';
 import { momentAt, type Moment } from '@/lib/time/days';
 
@@ -33,10 +34,11 @@ export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes
     return [];
   }
   const draft = { trackerId: target.id, ...ruleValue(target, rule), origin: 'automation' } as const;
+  // The value dates from when it was saved or last relabelled, so a later relabel applies even if it hasn't synced yet.
+  const writtenAt = Math.max(rule.updatedAt, lastRelabelled(tx.catalog, target));
   const wanted = causes.map(({ key, moment }) => ({
     id: occurrenceId(rule.id, key),
-    // The value dates from when the rule was saved, so a later relabel applies even if it hasn't synced yet.
-    fields: { ...checkedEntry(tx, { ...draft, moment }), writtenAt: rule.updatedAt },
+    fields: { ...checkedEntry(tx, { ...draft, moment }), writtenAt },
   }));
   // An `updatedAt` of 0 lets a user's edit or deletion win over any device's automatic copy.
   const entries = await tx.createOnce('entry', wanted, 0);

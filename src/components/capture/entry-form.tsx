@@ -13,6 +13,7 @@ import { useFormatContext } from '@/hooks';
 import { inputFor, readInput } from '@/lib/capture/draft';
 import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Tracker } from '@/lib/catalog';
+import { describeLoggedAs } from '@/lib/entries/facts';
 import { numberIn } from '@/lib/entries/rules';
 import { holdsText, takesAmounts } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
@@ -28,7 +29,8 @@ import { saveOnEnter, useEntrySave } from './use-entry-save';
 import { useReadingContext } from './use-reading-context';
 
 export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }): ReactNode {
-  const { t, locale, catalog } = useFormatContext();
+  const format = useFormatContext();
+  const { t, locale, catalog } = format;
   const context = useReadingContext();
   const { wide, dense } = useLayout();
 
@@ -42,6 +44,9 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
   const { typed, moment, note } = { ...stored, ...edits };
   const asLogged: Tracker = { ...tracker, unitId: typed.unitId, captureStyle: 'stepper' };
   const { value, problem } = readInput(asLogged, typed.input, context);
+  // The field itself says so where it holds the unit that was typed.
+  const loggedAs =
+    edits.typed || value?.unitId === tracker.unitId ? describeLoggedAs(format, tracker, entry) : undefined;
 
   const edit = (change: Partial<EntryFields>): void => {
     setEdits(changedFields(stored, { ...stored, ...edits, ...change }));
@@ -106,6 +111,7 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
           {takesAmounts(tracker) && typed.unitId !== tracker.unitId && value && (
             <OtherUnitNotice tracker={tracker} logged={value} onKeepNumber={keepNumber} />
           )}
+          {loggedAs !== undefined && <Text variant="fine">{loggedAs}</Text>}
         </Field>
         {tracker.meter && (
           <MeterRise

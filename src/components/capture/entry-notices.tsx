@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { restoreEntry } from '@/actions/deleted';
-import { Banner, Text } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useFormatContext, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/entries/describe';
-import { numberIn, type EntryValue } from '@/lib/entries/rules';
+import type { EntryValue } from '@/lib/entries/rules';
 import { joinParts } from '@/lib/units/format';
 import { perform } from '@/operations/perform';
 
@@ -32,14 +32,12 @@ interface OtherUnitNoticeProps {
   onKeepNumber(): void;
 }
 
-/** How a value in a unit other than its tracker's counts, if it does. */
+/** For a value whose unit doesn't convert to its tracker's. */
 export function OtherUnitNotice({ tracker, logged, onKeepNumber }: OtherUnitNoticeProps): ReactNode {
   const format = useFormatContext();
-  const { t, catalog } = format;
+  const { t } = format;
   if (logged.value === null) return null;
-  const converted = numberIn(catalog, logged, tracker.unitId);
-  const value = joinParts(numberParts(format, tracker, converted ?? logged.value));
-  if (converted !== null) return <Text variant="fine">{t('entries.editor.showsAs', { value })}</Text>;
+  const value = joinParts(numberParts(format, tracker, logged.value));
   return (
     <Banner
       tone="warning"

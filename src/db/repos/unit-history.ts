@@ -1,12 +1,14 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { meantUnitId } from '@/lib/catalog/values';
+import { entryValue, meantUnitId } from '@/lib/catalog/values';
+import { labelsOf } from '@/lib/units/relabel';
+import { isFormerUnit } from '@/lib/units/shown';
 import type { LoggedUnit } from '@/lib/units/usage';
 
 import { loadLatest } from './latest';
 
-// Entries in Recently Deleted count throughout, since they can come back.
+// Entries in Recently Deleted count as history, since they can come back.
 
 export async function hasEntries({ sql }: Reader, trackerIds: readonly string[]): Promise<boolean> {
   const found = await sql.all(`SELECT 1 FROM entries WHERE tracker_id ${IN_LIST} LIMIT 1`, [
@@ -24,6 +26,15 @@ export async function loadLastWritten({ sql }: Reader, trackerIds: readonly stri
   return last;
 }
 
+/** The highest stored number of the entries that are not deleted, or 0 where there is none. */
+export async function loadHighestValue({ sql }: Reader, trackerIds: readonly string[]): Promise<number> {
+  const [{ highest }] = await sql.all<{ highest: number | null }>(
+    `SELECT max(max) AS highest FROM day_totals WHERE tracker_id ${IN_LIST}`,
+    [JSON.stringify(trackerIds)],
+  );
+  return highest ?? 0;
+}
+
 export function loadLoggedUnits(
   { sql, catalog }: Reader,
   trackerIds: readonly string[] = [...catalog.trackerById.keys()],
@@ -34,16 +45,19 @@ export function loadLoggedUnits(
      WHERE tracker_id ${IN_LIST}
      UNION
      SELECT tracker_id, unit_id, max(written_at) FROM entries
-     WHERE tracker_id ${IN_LIST} AND deleted_at IS NOT NULL GROUP BY tracker_id, unit_id`,
-    [ids, ids],
+     WHERE tracker_id ${IN_LIST} AND deleted_at IS NOT NULL
+     GROUP BY tracker_id, unit_id, (SELECT count(*) FROM json_each(?) cutoff WHERE cutoff.value <= written_at)`,
+    [ids, ids, JSON.stringify(catalog.relabels.map(({ before }) => before))],
   );
 }
 
 export interface History {
-  /** A value logged in the tracker's unit, to explain the choice with. */
+  /** The latest value as it reads in the tracker's unit, to explain the choice with. */
   example: number;
   /** The other units that entries were logged in. */
   otherUnitIds: (string | null)[];
+  /** Those of them that were never the tracker's own, as in "500 ml" typed among cups. */
+  typedUnitIds: (string | null)[];
 }
 
 /** Null where the tracker has no entries. */
@@ -52,8 +66,14 @@ export async function loadHistory(reader: Reader, tracker: Tracker | undefined):
   if (!tracker || logged.length === 0) return null;
   const latest = (await loadLatest(reader, [tracker])).get(tracker.id);
   const unitIds = new Set(logged.map((written) => meantUnitId(reader.catalog, written)));
+  const otherUnitIds = [...unitIds].filter((id) => id !== tracker.unitId);
+  const labels = labelsOf(reader.catalog, tracker);
+  const latestIn = latest ? meantUnitId(reader.catalog, latest) : null;
+  // A value that was typed with a unit of its own may not follow the choice.
+  const isTypical = latestIn === tracker.unitId || isFormerUnit(tracker, latestIn);
   return {
-    example: (latest && meantUnitId(reader.catalog, latest) === tracker.unitId && latest.value) || 1,
-    otherUnitIds: [...unitIds].filter((id) => id !== tracker.unitId),
+    example: (latest && isTypical && entryValue(reader.catalog, tracker, latest)) || 1,
+    otherUnitIds,
+    typedUnitIds: otherUnitIds.filter((id) => id !== null && !labels.includes(id)),
   };
 }

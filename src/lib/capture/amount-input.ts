@@ -22,7 +22,9 @@ export function amountInput(amount: Amount, context: AmountContext): string {
   const own = units.get(amount.unitId);
   if (!own || own.id === unit?.id) return numberInput(amount.value, context);
 
-  const withUnit = `${editableNumber(amount.value, locale)} ${unitLabel(own, locale)}`;
+  const label =
+    own.symbol === null && amount.value === 1 ? own.names[locale.language].singular : unitLabel(own, locale);
+  const withUnit = `${editableNumber(amount.value, locale)} ${label}`;
   const reading = readAmount(withUnit, context);
   const converted = amountIn(context, amount, unit?.id ?? null);
   // Check that the text parses back to the same unit, since names like "gallons" vary by region.

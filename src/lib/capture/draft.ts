@@ -5,9 +5,10 @@ import { kindOf, styleFor, takesAmounts } from '@/lib/kinds';
 import * as parsers from '@/lib/kinds/parsers';
 import { STYLES } from '@/lib/kinds/styles';
 import type { ParseContext } from '@/lib/kinds/types';
-import { plainNumber } from '@/lib/numbers/format';
+import { shownNumber } from '@/lib/numbers/format';
 import type { Message, Translate } from '@/lib/text/problem';
 import type { AmountContext } from '@/lib/units/read-amount';
+import { inPresentUnit } from '@/lib/units/shown';
 
 /** What a capture control holds until it is saved. */
 export interface CaptureDraft {
@@ -44,8 +45,9 @@ export function inputFor(tracker: Tracker, logged: EntryValue, context: InputCon
 /** The default value. Without one, a measurement starts at `last`, its latest value, since it moves little. */
 export function startingDraft(tracker: Tracker, context: InputContext, last: number | null = null): CaptureDraft {
   const resumes = last !== null && takesAmounts(tracker) && tracker.aggregation === 'avg';
-  const resumed = resumes && !STYLES[styleFor(tracker)].countsUp ? Number(plainNumber(last, 'typed')) : null;
-  const start = tracker.defaultValue ?? { value: resumed, unitId: tracker.unitId };
+  const resumed = resumes && !STYLES[styleFor(tracker)].countsUp ? shownNumber(last) : null;
+  const { defaultValue, unitId } = tracker;
+  const start = defaultValue ? inPresentUnit(context.units, tracker, defaultValue) : { value: resumed, unitId };
   return { input: tracker.meter ? '' : inputFor(tracker, valueForKind(tracker, start), context), touched: false };
 }
 

@@ -4,7 +4,7 @@ import { RESIDENT_TYPES, type ResidentType, type Stamp } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { createUnitTable } from '@/lib/units/table';
 
-import { living } from './order';
+import { relabelsInForce } from './relabels';
 import { DAY_START, settingValue } from './settings';
 import { resolveTrackers } from './trackers';
 import type { Catalog, ResidentRecords } from './types';
@@ -49,11 +49,12 @@ export function catalogWith(catalog: Catalog, written: ReadonlyMap<ResidentType,
     }
     records = { ...records, [type]: byId };
   }
+  const relabels = relabelsInForce(records);
   return {
     ...catalog,
     ...trackerLists(records, catalog),
     ...(written.has('unit') && { units: createUnitTable([...records.unit.values()]) }),
-    ...(written.has('relabel') && { relabels: living(records, 'relabel').sort((a, b) => a.before - b.before) }),
+    relabels: dequal(relabels, catalog.relabels) ? catalog.relabels : relabels,
     records,
     dayStart: settingValue(records, DAY_START),
   };

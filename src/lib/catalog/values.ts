@@ -1,25 +1,27 @@
 import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
+import { followedBy } from '@/lib/units/table';
 import type { Conversion } from '@/lib/units/types';
 
+import { meaningOf, type Written } from './relabels';
 import type { Catalog, Option, Tracker } from './types';
 
-type Written = Pick<Entry, 'trackerId' | 'unitId' | 'writtenAt'>;
-
 /** The unit that a stored value means, after any "Keep the numbers" changes since it was written. */
-export function meantUnitId(catalog: Catalog, written: Written): string | null {
-  let { unitId } = written;
-  for (const relabel of catalog.relabels) {
-    const applies = relabel.fromUnitId === unitId && written.writtenAt < relabel.before;
-    if (applies && relabel.trackerIds.includes(written.trackerId)) unitId = relabel.toUnitId;
-  }
-  return unitId;
+export const meantUnitId = (catalog: Catalog, written: Written): string | null => meaningOf(catalog, written).unitId;
+
+/** An entry with the value and unit that it means. Its infinite `writtenAt` keeps relabels from applying twice. */
+export function asMeant<Logged extends Written & Pick<Entry, 'value'>>(catalog: Catalog, entry: Logged): Logged {
+  const { unitId, conversion } = meaningOf(catalog, entry);
+  const value = entry.value === null ? null : converted(entry.value, conversion);
+  return { ...entry, value, unitId, writtenAt: Infinity };
 }
 
 /** From a stored value to the tracker's unit, or null where its unit doesn't convert. */
 export function conversionFor(catalog: Catalog, tracker: Tracker, written: Written): Conversion | null {
-  return catalog.units.conversion(meantUnitId(catalog, written), tracker.unitId);
+  const meaning = meaningOf(catalog, written);
+  const toTracker = catalog.units.conversion(meaning.unitId, tracker.unitId);
+  return toTracker && followedBy(meaning.conversion, toTracker);
 }
 
 export function converted(value: number, { scale, offset }: Conversion): number {
@@ -35,7 +37,8 @@ export function amountIn(catalog: Pick<Catalog, 'units'>, amount: Amount | null,
 /** An entry's value in its tracker's unit, or null where it has none or it doesn't convert. */
 export function entryValue(catalog: Catalog, tracker: Tracker, entry: Written & Pick<Entry, 'value'>): number | null {
   if (entry.value === null) return null;
-  return amountIn(catalog, { value: entry.value, unitId: meantUnitId(catalog, entry) }, tracker.unitId);
+  const conversion = conversionFor(catalog, tracker, entry);
+  return conversion && converted(entry.value, conversion);
 }
 
 export function optionOf(tracker: Pick<Tracker, 'options'>, optionId: string | null): Option | undefined {

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { entryValue, meantUnitId, optionOf } from '@/lib/catalog/values';
+import { asMeant, entryValue, optionOf } from '@/lib/catalog/values';
 import { kindOf, measureOf } from '@/lib/kinds';
 import { colorName } from '@/lib/kinds/color';
 import type { Kind } from '@/lib/kinds/types';
@@ -35,7 +35,8 @@ export function entryParts(format: FormatContext, tracker: Tracker, entry: Logge
   if (entry.value === null) return wordsAlone(entry.text ?? NO_NUMBER.figure);
   const value = entryValue(catalog, tracker, entry);
   if (value !== null) return (kindOf(tracker).entryParts ?? numberParts)(format, tracker, value);
-  return amountParts(entry.value, catalog.units.get(meantUnitId(catalog, entry)), locale);
+  const meant = asMeant(catalog, { ...entry, value: entry.value });
+  return amountParts(meant.value, catalog.units.get(meant.unitId), locale);
 }
 
 export const describeEntry = (format: FormatContext, tracker: Tracker, entry: LoggedValue): string =>

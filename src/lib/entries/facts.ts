@@ -1,5 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { entryValue, meantUnitId, optionOf } from '@/lib/catalog/values';
+import { asMeant, entryValue, meantUnitId, optionOf } from '@/lib/catalog/values';
 import { hasSetting, isLoggable, kindOf, measureOf } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { compareValues } from '@/lib/numbers/precision';
@@ -33,9 +33,10 @@ export function describeLoggedAs(format: FormatContext, tracker: Tracker, entry:
   if (entry.origin === 'source') return undefined;
   const { t, catalog, locale } = format;
   const value = entryValue(catalog, tracker, entry);
-  if (value === null || entry.value === null || compareValues(value, entry.value) === 0) return undefined;
-  const unit = catalog.units.get(meantUnitId(catalog, entry));
-  return t('table.loggedAs', { amount: withSize(format, unit, formatAmount(entry.value, unit, locale)) });
+  const logged = asMeant(catalog, entry);
+  if (value === null || logged.value === null || compareValues(value, logged.value) === 0) return undefined;
+  const unit = catalog.units.get(logged.unitId);
+  return t('table.loggedAs', { amount: withSize(format, unit, formatAmount(logged.value, unit, locale)) });
 }
 
 /** "+42 km", or "Baseline" for a meter's first or lower reading. */
@@ -94,7 +95,7 @@ export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry
   const [date, time] = new Date(wallTime(entry)).toISOString().split('T');
   const inTrackerUnit = entryValue(catalog, tracker, entry);
   const unit = catalog.units.get(inTrackerUnit === null ? meantUnitId(catalog, entry) : tracker.unitId);
-  const exported = exportedValue(tracker, entry);
+  const exported = exportedValue(tracker, asMeant(catalog, entry));
   const value =
     typeof exported === 'number'
       ? editableNumber(inTrackerUnit ?? exported, locale)

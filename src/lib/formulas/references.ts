@@ -1,4 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { lastRelabelled } from '@/lib/catalog/relabels';
 import { meantUnitId } from '@/lib/catalog/values';
 import { hasFormula, isLocalOnly } from '@/lib/kinds';
 
@@ -9,9 +10,12 @@ export type Calculated = Pick<Tracker, 'id' | 'name' | 'formula'>;
 
 /** A reference that reads the tracker in `unitId`, whatever it is converted to later. */
 export function referenceTo(catalog: Catalog, tracker: Tracker, unitId: string | null = tracker.unitId): Reference {
-  const relabels = catalog.relabels.filter(({ trackerIds }) => trackerIds.includes(tracker.id));
-  const writtenAt = Math.max(0, ...relabels.map(({ before }) => before));
-  return { trackerId: tracker.id, unitId, writtenAt, connected: isLocalOnly(tracker) };
+  return {
+    trackerId: tracker.id,
+    unitId,
+    writtenAt: lastRelabelled(catalog, tracker),
+    connected: isLocalOnly(tracker),
+  };
 }
 
 /** The unit in which a reference reads its tracker today. A formula's own unit is a label, and converts nothing. */

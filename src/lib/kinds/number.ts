@@ -4,6 +4,7 @@ import { spacedFigures, withoutScale } from '@/lib/numbers/read';
 import type { Locale } from '@/lib/text/locale';
 import type { Message } from '@/lib/text/problem';
 import { formatAmount } from '@/lib/units/format';
+import { limitsOf, shownLimits } from '@/lib/units/shown';
 import type { Unit } from '@/lib/units/types';
 
 import { DEFAULTS } from './defaults';
@@ -32,11 +33,13 @@ export const number: Kind = {
   check({ value: logged, unitId }, tracker, { catalog, locale }) {
     if (logged === null || Number.isNaN(logged)) return { key: 'entries.problem.numberMissing' };
     if (Math.abs(logged) > MAX_MAGNITUDE) return { key: 'entries.problem.tooLarge' };
-    const amounts = [{ value: logged, unitId }, tracker.min, tracker.max];
-    const [value, min, max] = amounts.map((amount) => amountIn(catalog, amount, tracker.unitId));
+    const value = amountIn(catalog, { value: logged, unitId }, tracker.unitId);
+    const { min, max } = limitsOf(catalog.units, tracker);
     if (value === null) return { key: 'entries.problem.wrongUnit', params: { tracker: tracker.name } };
     const fits = compareValues(value, min ?? value) >= 0 && compareValues(value, max ?? value) <= 0;
-    return fits ? undefined : outOfRange(min, max, catalog.units.get(tracker.unitId), locale);
+    if (fits) return undefined;
+    const shown = shownLimits(catalog.units, tracker);
+    return outOfRange(shown.min, shown.max, catalog.units.get(tracker.unitId), locale);
   },
   oneTap: ({ meter, defaultValue }) => (meter ? null : defaultValue),
 

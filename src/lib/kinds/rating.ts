@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 
 import { starsOf } from '@/lib/catalog/values';
 import { formatNumber } from '@/lib/numbers/format';
+import { compareValues } from '@/lib/numbers/precision';
 import { withoutScale } from '@/lib/numbers/read';
 import type { Message } from '@/lib/text/problem';
 
@@ -13,9 +14,10 @@ const STARS_WORD = / ?(?:stars?|estrellas?)$/i;
 
 const unrated = (max: number): Message => ({ key: 'entries.problem.ratingMissing', params: { max } });
 
+/** A merge or another device can bring a rating from a longer scale, which reads "4 stars" and not "4 of 3". */
 const outOfStars: Kind['numberParts'] = ({ t, locale }, tracker, value) => ({
   figure: formatNumber(value, locale, 'rounded'),
-  unit: t('common.ofMax', { max: starsOf(tracker) }),
+  unit: compareValues(value, starsOf(tracker)) > 0 ? t('units.stars') : t('common.ofMax', { max: starsOf(tracker) }),
 });
 
 export const rating: Kind = {

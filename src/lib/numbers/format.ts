@@ -37,6 +37,10 @@ export function plainNumber(value: number, precision: Precision = 'exact'): stri
   return (roundTo(value, decimals) + 0).toFixed(decimals);
 }
 
+/** The number that a reader sees. */
+export const shownNumber = (value: number, precision: Precision = 'typed'): number =>
+  Number(plainNumber(value, precision));
+
 /** As it is put in a field to be edited. */
 export function editableNumber(value: number, region: Region, precision: Precision = 'exact'): string {
   return plainNumber(value, precision).replace('.', region.decimalMark);

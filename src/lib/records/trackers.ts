@@ -21,6 +21,10 @@ const goal = v.looseObject({
 export const trackerFields = {
   name: v.string(),
   kind: v.picklist(KINDS),
+  /** Every kind that it has had, the first one first. Null while it has had only one. */
+  kindHistory: maybe(v.array(v.string())),
+  /** The earlier kinds whose entries the user chose to read as this one. */
+  alsoReads: maybe(v.array(v.string())),
   captureStyle: v.picklist(CAPTURE_STYLES),
   aggregation: v.picklist(['sum', 'avg']),
   /** An Ionicons name. */
@@ -28,6 +32,10 @@ export const trackerFields = {
   color: hexColor,
   createdAt: instant,
   unitId: maybe(id),
+  /** The units that it was converted from since it last kept its numbers. */
+  formerUnitIds: maybe(v.array(id)),
+  /** The relabels that led to `unitId`. */
+  relabelIds: maybe(v.array(id)),
   min: maybe(amount),
   /** For a rating, the number of stars. */
   max: maybe(amount),
@@ -62,8 +70,18 @@ export const unitFields = {
   replacedBy: maybe(id),
 };
 
-/** Joins two trackers, pointing from the greater id to the lesser. */
-export const mergeFields = { fromId: id, intoId: id };
+/**
+ * Joins two trackers, pointing from the greater id to the lesser. A `joint` pair is deleted only once both are. Release
+ * 1.0 deleted a merged tracker by deleting its survivor.
+ */
+export const mergeFields = { fromId: id, intoId: id, joint: flag };
 
 /** On these trackers, `fromUnitId` written before `before` means `toUnitId`. */
-export const relabelFields = { trackerIds: v.array(id), fromUnitId: maybe(id), toUnitId: maybe(id), before: instant };
+export const relabelFields = {
+  trackerIds: v.array(id),
+  fromUnitId: maybe(id),
+  toUnitId: maybe(id),
+  /** A value in one of these units is relabelled too, as the `value * scale + offset` that it read in `fromUnitId`. */
+  others: maybe(v.array(v.object({ unitId: id, scale: finite, offset: finite }))),
+  before: instant,
+};

@@ -9,6 +9,7 @@ import { MAX_MAGNITUDE } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { isClockUnit, unitLabel } from '@/lib/units/format';
+import { shownLimits } from '@/lib/units/shown';
 
 import type { WidgetContext } from './layouts/parts';
 import { offersOf, type Offer } from './offers';
@@ -58,9 +59,8 @@ function dialOf(format: FormatContext, tracker: Tracker, latest: Entry | undefin
   const { catalog, locale } = format;
   const reading = amountContextOf(tracker, { units: catalog.units, locale });
   const { unit } = reading;
-  const [least, max, usual] = [tracker.min, tracker.max, tracker.defaultValue].map((amount) =>
-    amountIn(catalog, amount, tracker.unitId),
-  );
+  const { min: least, max } = shownLimits(catalog.units, tracker);
+  const usual = amountIn(catalog, tracker.defaultValue, tracker.unitId);
   const last = latest ? entryValue(catalog, tracker, latest) : null;
   // Only the app can ask whether a meter was reset.
   const min = tracker.meter && last !== null ? Math.min(Math.max(last, least ?? last), max ?? Infinity) : least;

@@ -4,7 +4,7 @@ import { oneTapValue } from '@/lib/entries/rules';
 import { resultNumber } from '@/lib/formulas/calculation';
 import { describeState } from '@/lib/formulas/describe';
 import type { Headline } from '@/lib/formulas/headline';
-import { exceedsGoal, meetsGoal } from '@/lib/goals';
+import { compareToGoal, exceedsGoal, meetsGoal } from '@/lib/goals';
 import { measureOf, scaleTopOf } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Entry, Goal } from '@/lib/records';
@@ -39,8 +39,8 @@ export interface Overview {
 
 export function progressToward(goal: Goal, value: number | null): Progress {
   const met = meetsGoal(goal, value);
-  const reached = value !== null && value >= goal.value;
-  const share = goal.value > 0 ? clamp((value ?? 0) / goal.value, 0, 1) : Number(reached);
+  const reached = value !== null && compareToGoal(value, goal.value) >= 0;
+  const share = goal.value > 0 && !reached ? clamp((value ?? 0) / goal.value, 0, 1) : Number(reached);
   return { goal, value, share, met };
 }
 

@@ -11,6 +11,7 @@ import { checkFields } from '@/lib/records/version';
 import { cleanName, MAX_NAME_LENGTH, nameProblem } from '@/lib/text/names';
 import type { FieldMessages, Message } from '@/lib/text/problem';
 import { unitProblems, unitsWith, type UnitDraft } from '@/lib/units/custom';
+import { limitsOf } from '@/lib/units/shown';
 import type { UnitTable } from '@/lib/units/types';
 
 export const STARS = { fewest: 2, most: 10 };
@@ -55,14 +56,15 @@ function amountProblems(units: UnitTable, tracker: Fields<'tracker'>): FieldMess
   const stray = (amount: Amount | null): Message | undefined =>
     when(amount !== null && read(amount) === null, 'editor.problem.wrongUnit');
   const [min, max, usual] = [tracker.min, tracker.max, tracker.defaultValue].map(read);
+  const accepted = limitsOf(units, tracker);
   return {
     min: stray(tracker.min),
     max: stray(tracker.max) ?? when(min !== null && max !== null && !isBelow(min, max), 'editor.problem.maxNotAbove'),
     step: stray(tracker.step) ?? when((tracker.step?.value ?? 1) <= 0, 'editor.problem.stepNotPositive'),
     defaultValue:
       stray(tracker.defaultValue) ??
-      when(isBelow(usual, min), 'editor.problem.belowMin') ??
-      when(isBelow(max, usual), 'editor.problem.aboveMax'),
+      when(isBelow(usual, accepted.min), 'editor.problem.belowMin') ??
+      when(isBelow(accepted.max, usual), 'editor.problem.aboveMax'),
     goal: stray(tracker.goal),
   };
 }

@@ -1,8 +1,10 @@
 import type { Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
+import { shownNumber } from '@/lib/numbers/format';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 
+import { formerUnitIdsOf, settingUnitIds, stepIn, type MeasuredTracker } from './shown';
 import type { UnitTable } from './types';
 
 /** What a new unit means for a tracker's history: 72 kg reads 158.7 lb, or the label was wrong and it reads 72 lb. */
@@ -21,17 +23,27 @@ function mapAmounts(amounts: Amounts, change: (amount: Amount, field: AmountFiel
   };
 }
 
-/** The tracker with each mention of these units naming `unitId` instead. */
-export function withUnitSwapped(
+/** An amount with the same number of the unit that replaces its own, if one does. */
+export const inReplacement = (amount: Amount, replacements: ReadonlyMap<string | null, string>): Amount => ({
+  ...amount,
+  unitId: replacements.get(amount.unitId) ?? amount.unitId,
+});
+
+/** The tracker with each mention of a replaced unit naming its replacement. */
+export function withUnitsReplaced(
   tracker: Amounts & Pick<Tracker, 'unitId'>,
-  oldIds: readonly (string | null)[],
-  unitId: string,
+  replacements: ReadonlyMap<string | null, string>,
 ): Amounts & Pick<Tracker, 'unitId'> {
-  const swapped = (id: string | null): string | null => (oldIds.includes(id) ? unitId : id);
   return {
-    unitId: swapped(tracker.unitId),
-    ...mapAmounts(tracker, (amount) => ({ value: amount.value, unitId: swapped(amount.unitId) })),
+    unitId: replacements.get(tracker.unitId) ?? tracker.unitId,
+    ...mapAmounts(tracker, (amount) => inReplacement(amount, replacements)),
   };
+}
+
+/** A tracker's former units once it has been converted from its present one. */
+export function unitsLeftBehind(tracker: MeasuredTracker): string[] {
+  const unitIds = [...formerUnitIdsOf(tracker), ...settingUnitIds(tracker), tracker.unitId];
+  return [...new Set(unitIds)].filter((id) => id !== null);
 }
 
 /** How a setting converts. A step is a difference, so the offset between two temperature scales plays no part. */
@@ -48,7 +60,13 @@ export function unitsFor(field: AmountField, units: UnitTable): UnitTable {
 
 /** One of a tracker's amounts in a unit, or its bare number where it doesn't convert. */
 export function settingIn(units: UnitTable, amount: Amount, field: AmountField, unitId: string | null): number {
-  return amountIn({ units: unitsFor(field, units) }, amount, unitId) ?? amount.value;
+  return (field === 'step' ? stepIn(units, amount, unitId) : amountIn({ units }, amount, unitId)) ?? amount.value;
+}
+
+/** The number that a setting's field holds in a unit, which is rounded only where it was converted. */
+export function shownSetting(units: UnitTable, amount: Amount, field: AmountField, unitId: string | null): number {
+  const value = settingIn(units, amount, field, unitId);
+  return value === amount.value ? value : shownNumber(value);
 }
 
 /** Min, max, step, default and goal once the tracker is in `unitId`. Converting leaves them in the units they carry. */
@@ -60,6 +78,6 @@ export function amountsAfter(
 ): Amounts {
   const keep = change === 'keep' || !units.conversion(tracker.unitId, unitId);
   return mapAmounts(tracker, (amount, field) =>
-    keep ? { value: settingIn(units, amount, field, tracker.unitId), unitId } : amount,
+    keep ? { value: shownSetting(units, amount, field, tracker.unitId), unitId } : amount,
   );
 }

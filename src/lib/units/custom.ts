@@ -1,5 +1,6 @@
 import type { Catalog } from '@/lib/catalog';
-import type { Fields } from '@/lib/records';
+import type { Fields, Stored } from '@/lib/records';
+import { idsOf } from '@/lib/records/version';
 import type { Language } from '@/lib/text/locale';
 import { cleanName } from '@/lib/text/names';
 import type { FieldMessages, Message } from '@/lib/text/problem';
@@ -51,7 +52,24 @@ export function ownUnitNamed(catalog: Catalog, ...invention: Parameters<typeof i
 /** The ids of this unit and of any duplicates that sync has brought, which are managed as one unit. */
 export function twinIdsOf({ records, units }: Catalog, id: string): string[] {
   const key = twinKey(units.get(id)!);
-  return [...records.unit.keys()].filter((other) => twinKey(units.get(other)!) === key);
+  const replacedBy = records.unit.get(id)?.replacedBy;
+  const isTwin = (other: Stored<'unit'>): boolean =>
+    other.replacedBy === replacedBy && twinKey(units.get(other.id)!) === key;
+  return idsOf([...records.unit.values()].filter(isTwin));
+}
+
+/** Every id of what the user knows as one unit: its duplicates, and each size that it has had. */
+export function allSizesOf(catalog: Catalog, unitId: string): string[] {
+  const saved = catalog.records.unit;
+  const ids = new Set([unitId]);
+  // Iterating a Set also visits ids added during the loop.
+  for (const id of ids) {
+    const adjacent = [...saved.values()].filter(
+      (unit) => unit.replacedBy === id || unit.id === saved.get(id)?.replacedBy,
+    );
+    for (const other of [...twinIdsOf(catalog, id), ...idsOf(adjacent)]) ids.add(other);
+  }
+  return [...ids];
 }
 
 export const cleanUnit = ({ singular, plural, symbol, symbolBefore, size }: UnitDraft): UnitDraft => ({

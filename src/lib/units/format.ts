@@ -1,4 +1,4 @@
-import { decimalsFor, formatNumber, type Precision } from '@/lib/numbers/format';
+import { decimalsFor, formatNumber, shownNumber, type Precision } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { isolated } from '@/lib/text/direction';
 import type { Locale } from '@/lib/text/locale';
@@ -43,19 +43,33 @@ function withSymbolBefore(symbol: string, number: string): ValueParts {
   };
 }
 
-function moneyParts(value: number, unit: Unit, locale: Locale, precision: Precision): ValueParts {
+function moneyDecimals(value: number, unit: Unit, precision: Precision): number {
+  if (typeof precision === 'number') return precision;
   const cents = CURRENCIES_WITHOUT_CENTS.includes(unit.id) ? 0 : 2;
-  const wanted = precision === 'rounded' ? cents : decimalsFor(value, precision);
-  const number = formatNumber(value, locale, typeof precision === 'number' ? precision : Math.max(cents, wanted));
+  return precision === 'rounded' ? cents : Math.max(cents, decimalsFor(value, precision));
+}
+
+function moneyParts(value: number, unit: Unit, locale: Locale, precision: Precision): ValueParts {
+  const number = formatNumber(value, locale, moneyDecimals(value, unit, precision));
   const first = locale.decimalMark === '.' || COMMA_REGIONS_WITH_CURRENCY_FIRST.includes(locale.region);
   return first ? withSymbolBefore(unit.symbol ?? unit.id, number) : { figure: number, unit: unit.symbol ?? unit.id };
 }
 
-function durationParts(seconds: number, locale: Locale, precision: Precision): ValueParts {
+function isDuration(value: number, unit: Unit, precision: Precision): boolean {
+  const natural = precision === 'typed' || precision === 'rounded';
+  return natural && isClockUnit(unit) && value !== 0 && (unit.id !== 's' || Math.abs(value) >= 60);
+}
+
+/** The length of a duration as it is written, without its sign. */
+function shownSeconds(seconds: number, precision: Precision): number {
   const size = withoutNoise(Math.abs(seconds));
   const wholeMinutes = size >= 3600 && (precision === 'rounded' || !Number.isInteger(size));
   const hundredths = precision === 'typed' && decimalsFor(size, 'exact') <= 2;
-  const total = wholeMinutes ? Math.round(size / 60) * 60 : hundredths ? size : Math.round(size);
+  return wholeMinutes ? Math.round(size / 60) * 60 : hundredths ? size : Math.round(size);
+}
+
+function durationParts(seconds: number, locale: Locale, precision: Precision): ValueParts {
+  const total = shownSeconds(seconds, precision);
   const amounts = { h: Math.floor(total / 3600), min: Math.floor((total % 3600) / 60), s: total % 60 };
   const words = Object.entries(amounts).flatMap(([symbol, amount]) =>
     amount ? [formatNumber(amount, locale, 'rounded'), symbol] : [],
@@ -71,10 +85,7 @@ export function amountParts(
   precision: Precision = 'typed',
 ): ValueParts {
   if (unit?.category === 'money') return moneyParts(value, unit, locale, precision);
-  const natural = precision === 'typed' || precision === 'rounded';
-  if (unit && natural && isClockUnit(unit) && value !== 0 && (unit.id !== 's' || Math.abs(value) >= 60)) {
-    return durationParts(value * unit.scale, locale, precision);
-  }
+  if (unit && isDuration(value, unit, precision)) return durationParts(value * unit.scale, locale, precision);
   const number = formatNumber(value, locale, precision);
   if (!unit) return { figure: number, unit: '' };
   if (unit.symbol === '%' && locale.decimalMark === '.') return { figure: `${number}%`, unit: '' };
@@ -87,6 +98,13 @@ export function amountParts(
 /** "1 cup", "2 cups", "$4.50", "4,50 €", "7 h 15 min". */
 export function formatAmount(value: number, unit: Unit | null, locale: Locale, precision?: Precision): string {
   return joinParts(amountParts(value, unit, locale, precision));
+}
+
+/** The amount that `formatAmount` writes, as a number. */
+export function shownAmount(value: number, unit: Unit | null, precision: Precision = 'typed'): number {
+  if (unit && isDuration(value, unit, precision))
+    return (Math.sign(value) * shownSeconds(value * unit.scale, precision)) / unit.scale;
+  return shownNumber(value, unit?.category === 'money' ? moneyDecimals(value, unit, precision) : precision);
 }
 
 /** The shortest way to name a unit by itself: "kg" or "cups". */

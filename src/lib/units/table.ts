@@ -8,7 +8,12 @@ import type { Conversion, Unit, UnitTable } from './types';
 
 export type CustomUnit = Fields<'unit'> & Pick<Stamp, 'id' | 'deletedAt'>;
 
-const SAME: Conversion = { scale: 1, offset: 0 };
+export const SAME: Conversion = { scale: 1, offset: 0 };
+
+export const followedBy = (first: Conversion, next: Conversion): Conversion => ({
+  scale: first.scale * next.scale,
+  offset: first.offset * next.scale + next.offset,
+});
 
 function customUnit({ id, singular, plural, symbol, symbolBefore, size }: CustomUnit, sizedIn: Unit | null): Unit {
   const sized = size && size.value > 0 && sizedIn?.offset === 0;

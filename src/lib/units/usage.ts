@@ -4,9 +4,9 @@ import { groupBy } from '@/lib/collections';
 import { unitReadBy } from '@/lib/formulas/references';
 import { referencesOf, type Reference } from '@/lib/formulas/stored';
 import type { Entry } from '@/lib/records';
-import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 
-import { twinIdsOf } from './custom';
+import { allSizesOf } from './custom';
+import { settingUnitIds } from './shown';
 import { twinKey } from './table';
 import type { Unit, UnitTable } from './types';
 
@@ -19,7 +19,7 @@ export interface UnitUsage {
   hasHistory: boolean;
 }
 
-const everyTracker = (catalog: Catalog): Tracker[] => [...catalog.trackers, ...catalog.deletedTrackers];
+export const everyTracker = (catalog: Catalog): Tracker[] => [...catalog.trackers, ...catalog.deletedTrackers];
 
 const historyOf = (tracker: Tracker, logged: readonly LoggedUnit[]): LoggedUnit[] =>
   logged.filter(({ trackerId }) => tracker.memberIds.includes(trackerId));
@@ -29,17 +29,21 @@ const referencesTo = (catalog: Catalog, { memberIds }: Tracker): Reference[] =>
     .flatMap(({ formula }) => (formula ? referencesOf(formula) : []))
     .filter(({ trackerId }) => memberIds.includes(trackerId));
 
-function unitIdsOf(catalog: Catalog, tracker: Tracker, logged: readonly LoggedUnit[]): string[] {
+/** The units that a tracker's settings, entries, automations and readers are in. */
+export function unitIdsOf(catalog: Catalog, tracker: Tracker, logged: readonly LoggedUnit[]): string[] {
   return [
     tracker.unitId,
-    ...AMOUNT_FIELDS.map((field) => tracker[field]?.unitId),
+    ...settingUnitIds(tracker),
+    ...living(catalog.records, 'automation')
+      .filter(({ targetTrackerId }) => tracker.memberIds.includes(targetTrackerId))
+      .map(({ amount }) => amount?.unitId),
     ...referencesTo(catalog, tracker).map((reference) => unitReadBy(catalog, reference, tracker)),
     ...historyOf(tracker, logged).map((written) => meantUnitId(catalog, written)),
   ].filter((id) => typeof id === 'string');
 }
 
 export function usageOf(catalog: Catalog, logged: readonly LoggedUnit[], unitId: string): UnitUsage {
-  const ids = new Set(twinIdsOf(catalog, unitId));
+  const ids = new Set(allSizesOf(catalog, unitId));
   const sizedInIt: string[] = [];
   // Iterating a Set also visits ids added during the loop, so this finds indirect dependents too.
   for (const id of ids) {

@@ -16,7 +16,6 @@ export default {
     delete: 'Delete entry',
     isDeleted: 'This entry is in Recently Deleted.',
     restore: 'Restore entry',
-    showsAs: 'Counts as {{value}}',
     unconverted: 'This entry’s unit doesn’t convert to the one {{tracker}} uses, so it’s left out of totals.',
     keepNumber: 'Count it as {{value}}',
     readOnly: 'It’s a copy of what its source says, so it can’t be edited here.',

@@ -10,6 +10,7 @@ export default {
   choose: 'Choose a unit',
   all: 'All units',
   sized: '{{unit}} of {{size}}',
+  stars: 'stars',
   variants: { us: 'US', uk: 'UK', metric: 'metric' },
   categories: {
     custom: 'Your units',
@@ -61,6 +62,7 @@ export default {
     always: 'Change history too',
     alwaysHint: 'The size was wrong: {{one}} has always been {{after}}.',
   },
+  typedStay: 'Entries that you typed in {{units}} keep their amount either way.',
   saved: 'Saved {{name}}',
   deleted: 'Deleted {{name}}',
   operations: { create: 'Create Unit', edit: 'Edit Unit', delete: 'Delete Unit' },
@@ -72,6 +74,8 @@ export default {
     sizedInItself: 'A unit can’t be measured in itself.',
     otherMeasure: 'Past entries wouldn’t convert to this size.',
     strands: '{{tracker}} needs this unit to keep converting. Use a size of the same kind.',
+    fewerStars:
+      'A rating of {{highest}} doesn’t fit on {{stars}} stars. Lower the ratings above {{stars}} first, or start a new tracker.',
     inUse: 'It can’t be deleted while it’s used by {{names}}.',
   },
 };

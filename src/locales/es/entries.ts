@@ -18,7 +18,6 @@ export default {
     delete: 'Eliminar entrada',
     isDeleted: 'Esta entrada está en Eliminado hace poco.',
     restore: 'Recuperar entrada',
-    showsAs: 'Cuenta como {{value}}',
     unconverted:
       'La unidad de esta entrada no se convierte a la que usa {{tracker}}, así que no cuenta en los totales.',
     keepNumber: 'Contarla como {{value}}',

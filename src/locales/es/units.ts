@@ -12,6 +12,7 @@ export default {
   choose: 'Elige una unidad',
   all: 'Todas las unidades',
   sized: '{{unit}} de {{size}}',
+  stars: 'estrellas',
   variants: { us: 'EE. UU.', uk: 'R. U.', metric: 'sist. métrico' },
   categories: {
     custom: 'Tus unidades',
@@ -63,6 +64,7 @@ export default {
     always: 'Cambiar también el historial',
     alwaysHint: 'El tamaño estaba mal: {{one}} siempre fue {{after}}.',
   },
+  typedStay: 'Las entradas que escribiste en {{units}} conservan su cantidad en cualquier caso.',
   saved: 'Se guardó «{{name}}»',
   deleted: 'Se eliminó «{{name}}»',
   operations: { create: 'crear unidad', edit: 'editar unidad', delete: 'eliminar unidad' },
@@ -74,6 +76,8 @@ export default {
     sizedInItself: 'Una unidad no se puede medir en sí misma.',
     otherMeasure: 'Las entradas anteriores no se convertirían a este tamaño.',
     strands: '{{tracker}} necesita que esta unidad se siga convirtiendo. Usa un tamaño del mismo tipo.',
+    fewerStars:
+      'Una valoración de {{highest}} no cabe en {{stars}} estrellas. Baja antes las que pasen de {{stars}} o crea otro seguimiento.',
     inUse: 'No se puede eliminar mientras se use en {{names}}.',
   },
 } satisfies typeof en;

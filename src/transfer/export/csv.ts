@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { loadNotes } from '@/db/repos/exports';
 import type { Tracker } from '@/lib/catalog';
-import { amountIn, meantUnitId } from '@/lib/catalog/values';
+import { amountIn, asMeant } from '@/lib/catalog/values';
 import { exportedValue } from '@/lib/entries/facts';
 import { hasSetting, hasSource, scaleTopOf } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
@@ -65,14 +65,15 @@ function unitIdCell({ catalog, locale }: FormatContext, unit: Unit): string {
 
 function rowOf(formatContext: FormatContext, tracker: Tracker, entry: Entry, note: string): Row {
   const { catalog, locale } = formatContext;
-  const unit = catalog.units.get(meantUnitId(catalog, entry));
+  const meant = asMeant(catalog, entry);
+  const unit = catalog.units.get(meant.unitId);
   // Without its source, it is imported as plain numbers.
   const kind = hasSource(tracker) ? 'number' : tracker.kind;
   return {
     tracker: textCell(tracker.name),
     // With a "T", an offset or milliseconds, Excel would not show it as a date.
     timestamp: isoWallTime(entry).replace('T', ' ').slice(0, -'.000'.length),
-    value: valueCell(formatContext, tracker, entry),
+    value: valueCell(formatContext, tracker, meant),
     unit: unit ? textCell(unitLabel(unit, locale)) : '',
     note: textCell(note),
     utc_offset: `UTC${isoOffset(entry)}`,

@@ -4,7 +4,7 @@ import { pageSessions, readOwnedVersions } from '@/db/repos/exports';
 import { readTypesInUse } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { living, type Tracker } from '@/lib/catalog';
-import { meantUnitId } from '@/lib/catalog/values';
+import { asMeant } from '@/lib/catalog/values';
 import { exportedValue } from '@/lib/entries/facts';
 import { formulaText } from '@/lib/formulas/text';
 import { hasSetting, isLocalOnly } from '@/lib/kinds';
@@ -52,6 +52,8 @@ function trackerItem(formatContext: FormatContext, tracker: Tracker): Item {
   const formula = tracker.formula === null ? undefined : formulaText(formatContext, tracker.formula);
   return {
     ...itemOf('tracker', tracker),
+    formerUnitIds: undefined,
+    relabelIds: undefined,
     unit,
     formula,
     options: hasSetting(tracker, 'options') ? options : undefined,
@@ -59,13 +61,14 @@ function trackerItem(formatContext: FormatContext, tracker: Tracker): Item {
 }
 
 function entryItem(formatContext: FormatContext, tracker: Tracker, entry: Entry): Item {
-  const unitId = meantUnitId(formatContext.catalog, entry);
+  const meant = asMeant(formatContext.catalog, entry);
+  const { unitId } = meant;
   return {
     id: entry.id,
     trackerId: tracker.id,
     tracker: tracker.name,
     timestamp: timestampOf(entry),
-    value: exportedValue(tracker, entry),
+    value: exportedValue(tracker, meant),
     unit: unitName(formatContext, unitId),
     unitId: unitId ?? undefined,
     note: entry.note ?? undefined,

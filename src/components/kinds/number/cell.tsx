@@ -5,15 +5,15 @@ import { CellForm, type EditedCell } from '@/components/entries/cell-form';
 import { TextField } from '@/components/ui/text-field';
 import { AMOUNT_KEYBOARD } from '@/components/units/amount-field';
 import { useFormatContext } from '@/hooks';
-import { inputFor, readInput } from '@/lib/capture/draft';
-import { meantUnitId } from '@/lib/catalog/values';
+import { readInput } from '@/lib/capture/draft';
+import { entryFieldsOf } from '@/lib/capture/entry-fields';
 import { describeReading, readAmount } from '@/lib/units/read-amount';
 
 export function AmountCell(cell: EditedCell): ReactNode {
   const { tracker, entry } = cell;
   const { t, locale, catalog } = useFormatContext();
   const context = { t, locale, units: catalog.units, unit: catalog.units.get(tracker.unitId) };
-  const [initial] = useState(() => inputFor(tracker, { ...entry, unitId: meantUnitId(catalog, entry) }, context));
+  const [initial] = useState(() => entryFieldsOf(catalog, tracker, entry, locale).typed.input);
   const [text, setText] = useState(initial);
   const reading = readInput(tracker, text, context);
   return (

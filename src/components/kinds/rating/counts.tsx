@@ -9,18 +9,21 @@ import { starsOf } from '@/lib/catalog/values';
 import { NO_NUMBER } from '@/lib/entries/describe';
 import { formatNumber } from '@/lib/numbers/format';
 import type { DayRange } from '@/lib/time/days';
+import { STARS } from '@/lib/trackers/rules';
 import { binsQuery } from '@/queries/charts';
 
 export function RatingCounts({ tracker, range }: { tracker: Tracker; range: DayRange }): ReactNode {
   const { t, locale } = useFormatContext();
   const styles = useStyles();
   const theme = useTheme();
-  const binning = { start: 1, step: 1, count: starsOf(tracker) };
+  const binning = { start: 1, step: 1, count: STARS.most };
   const { last, error } = useLiveQuery(binsQuery(tracker, range, binning));
   const bins = error ? undefined : last?.data;
+  // Ratings from a longer scale are counted as what they are.
+  const stars = Math.max(starsOf(tracker), ...(bins ?? []).map(({ index }) => index + 1));
   return (
     <Row wrap gap="sm">
-      {Array.from({ length: binning.count }, (_, index) => {
+      {Array.from({ length: stars }, (_, index) => {
         const given = bins?.find((bin) => bin.index === index)?.count ?? 0;
         const times = bins ? formatNumber(given, locale) : NO_NUMBER.figure;
         const label = `${t('editor.facts.stars', { count: index + 1 })}: ${times}`;
