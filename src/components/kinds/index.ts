@@ -8,9 +8,20 @@ import { connected } from './connected';
 import { note } from './note';
 import { number } from './number';
 import { rating } from './rating';
+import { time } from './time';
 import type { KindView } from './types';
 import { yesno } from './yesno';
 
-const BY_NAME: Record<TrackerKind, KindView> = { number, yesno, rating, choice, color, note, calculated, connected };
+const BY_NAME: Record<TrackerKind | 'time', KindView> = {
+  number,
+  yesno,
+  rating,
+  choice,
+  time,
+  color,
+  note,
+  calculated,
+  connected,
+};
 
 export const viewOf = ({ kind }: Pick<Tracker, 'kind'>): KindView => BY_NAME[kind];

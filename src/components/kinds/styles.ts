@@ -10,6 +10,7 @@ import { DialControl } from './number/dial';
 import { StepperControl } from './number/stepper';
 import { TallyControl } from './number/tally';
 import { StarsControl } from './rating/control';
+import { ClockControl } from './time/control';
 import type { ControlProps } from './types';
 import { YesNoControl } from './yesno';
 
@@ -20,11 +21,14 @@ interface StyleView {
   Compact?: ComponentType<ControlProps>;
 }
 
-export const STYLE_VIEWS: Record<CaptureStyle, StyleView> = {
+export const STYLE_VIEWS: Record<CaptureStyle | 'timer' | 'clock', StyleView> = {
   stepper: { icon: 'add-circle-outline', Control: StepperControl },
   tally: { icon: 'keypad', Control: TallyControl },
   // In a form that scrolls, a dial would catch the finger.
   dial: { icon: 'speedometer-outline', Control: DialControl, Compact: StepperControl },
+  // The timer itself runs outside any form, which takes a typed amount.
+  timer: { icon: 'stopwatch-outline', Control: StepperControl },
+  clock: { icon: 'time-outline', Control: ClockControl },
   toggle: { icon: 'toggle-outline', Control: YesNoControl },
   stars: { icon: 'star-outline', Control: StarsControl },
   options: { icon: 'list-outline', Control: OptionsControl },

@@ -22,6 +22,7 @@ const EXAMPLES = {
   yesno: { said: 'Sí!', shown: 'Yes', exported: true },
   rating: { said: '★★★★☆', shown: '4 of 5', exported: 4 },
   choice: { draft: { options: [{ label: 'Walk' }, { label: 'Bus' }] }, said: 'bu', shown: 'Bus', exported: 'Bus' },
+  time: { said: '11:30pm', shown: '11:30 PM', exported: '23:30' },
   color: { said: 'coral', shown: '#FF7F50', exported: '#ff7f50' },
   note: { said: 'Sun was out', shown: 'Sun was out', exported: 'Sun was out' },
 };

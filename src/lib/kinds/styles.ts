@@ -7,12 +7,16 @@ interface Style {
   countsUp?: true;
   /** It has keys that each add an amount, which a widget can offer too. */
   hasKeys?: true;
+  /** One tap starts a timer, so it needs a unit of time. */
+  timed?: true;
 }
 
-export const STYLES: Record<CaptureStyle, Style> = {
+export const STYLES: Record<CaptureStyle | 'timer' | 'clock', Style> = {
   stepper: { name: 'editor.styles.stepper' },
   tally: { name: 'editor.styles.tally', countsUp: true, hasKeys: true },
   dial: { name: 'editor.styles.dial' },
+  timer: { name: 'timers.name', countsUp: true, timed: true },
+  clock: { name: 'capture.time' },
   toggle: { name: 'common.kinds.yesno' },
   stars: { name: 'editor.stars' },
   options: { name: 'editor.options.label' },

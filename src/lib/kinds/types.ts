@@ -8,8 +8,10 @@ import type { Feature } from '@/lib/records/purchases';
 import type { CaptureStyle } from '@/lib/records/trackers';
 import type { Measure } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
+import type { Locale } from '@/lib/text/locale';
 import type { Message, MessageKey, Translate } from '@/lib/text/problem';
 import type { Theme } from '@/lib/theme/palette';
+import type { Moment } from '@/lib/time/days';
 import type { FigureName } from '@/lib/trackers/period-figures';
 import type { ValueParts } from '@/lib/units/format';
 import type { AmountContext } from '@/lib/units/read-amount';
@@ -26,6 +28,15 @@ export type Parsed = Partial<EntryValue> | Message;
 export interface ParseContext extends AmountContext {
   parsers: typeof Parsers;
   t: Translate;
+  /** The tracker's latest number, where it is known. */
+  last?: number | null;
+}
+
+interface Placing {
+  tracker: Tracker;
+  /** The user picked the day, so it isn't for the value to decide. */
+  isDayChosen: boolean;
+  dayStart: number;
 }
 
 type NumberWriter = (format: FormatContext, tracker: Tracker, value: number, precision?: Precision) => ValueParts;
@@ -56,6 +67,8 @@ export interface Kind {
   choices?(tracker: Tracker): Partial<EntryValue>[];
   /** What can be logged without asking. */
   oneTap?(tracker: Tracker): Partial<EntryValue> | null;
+  /** For a value that says when its entry happened: gives the value and the entry's wall time. */
+  place?(given: number | null, logged: Moment, placing: Placing): { value: number; wall: number };
 
   // Reading
 
@@ -82,11 +95,17 @@ export interface Kind {
 
   /** How entries become one number. Without it, the tracker's aggregation decides. */
   measure?: Measure;
+  /** Its numbers are minutes that start again after 24 hours, so they average and subtract round the clock. */
+  circular?: true;
   /** What sums up a period, the leading figure first. */
   figures(tracker: Tracker): FigureName[];
   bestChart: ChartType;
   /** The end of its scale, where that runs in whole steps from 1. */
   scaleTop?(tracker: Tracker): number;
+  /** For a scale that has no zero and isn't decimal: the gaps that its ticks may have, smallest first, and their labels. */
+  axis?: { steps: readonly number[]; label(value: number, locale: Locale): string };
+  /** The i18next context of sentences that are worded differently for it, such as "later" for "higher". */
+  wording?: string;
   /** For a kind whose entries are counted by what was picked. A pick is what `field` holds. */
   picks?: {
     name(t: Translate, pick: string, tracker: Tracker): string | undefined;

@@ -41,6 +41,8 @@ export const yesno: Kind = {
     figure: formatNumber(count, locale, 'rounded'),
     unit: t('common.yesUnit', { count }),
   }),
+  // A count that became a yes/no can hold any number.
+  input: ({ value }) => (value > 0 ? '1' : '0'),
   exported: Boolean,
 
   measure: 'yes',

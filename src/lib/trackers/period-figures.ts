@@ -56,6 +56,8 @@ export function periodFigures(
     latest: last,
     reading: last,
     range: () => rangeParts(format, tracker, totals),
+    earliest: () => aggregateParts(format, tracker, totals.min),
+    latestTime: () => aggregateParts(format, tracker, totals.max),
     entries: counted(totals.entries),
     ratings: counted(totals.entries),
     yes: counted(totals.sum),

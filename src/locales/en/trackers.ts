@@ -52,6 +52,8 @@ export default {
     entries: 'Entries',
     yes: 'Yes',
     no: 'No',
+    earliest: 'Earliest',
+    latestTime: 'Latest',
     yesShare: 'Share of yes',
     ratings: 'Ratings',
     mostOften: 'Most often',

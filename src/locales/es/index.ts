@@ -6,6 +6,7 @@ import backup from './backup';
 import capture from './capture';
 import charts from './charts';
 import checkins from './checkins';
+import clock from './clock';
 import common from './common';
 import dashboard from './dashboard';
 import desktop from './desktop';
@@ -26,6 +27,7 @@ import storage from './storage';
 import sync from './sync';
 import table from './table';
 import themes from './themes';
+import timers from './timers';
 import trackers from './trackers';
 import units from './units';
 import widgets from './widgets';
@@ -38,6 +40,7 @@ export default {
   capture,
   charts,
   checkins,
+  clock,
   common,
   dashboard,
   desktop,
@@ -59,6 +62,7 @@ export default {
   sync,
   table,
   themes,
+  timers,
   trackers,
   units,
   widgets,

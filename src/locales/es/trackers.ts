@@ -54,6 +54,8 @@ export default {
     entries: 'Entradas',
     yes: 'Sí',
     no: 'No',
+    earliest: 'Más temprano',
+    latestTime: 'Más tarde',
     yesShare: 'Porcentaje de sí',
     ratings: 'Valoraciones',
     mostOften: 'Lo más frecuente',

@@ -63,7 +63,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
         {...SELECT_ON_FOCUS}
         label={label}
         value={input}
-        placeholder={compact ? '—' : '0'}
+        placeholder="—"
         enterKeyHint="done"
         maxFontSizeMultiplier={growth}
         aria-invalid={error !== undefined}

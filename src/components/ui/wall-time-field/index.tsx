@@ -1,4 +1,4 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -6,34 +6,21 @@ import { Field } from '@/components/ui/field';
 import { FieldButton } from '@/components/ui/field-button';
 import { Row } from '@/components/ui/stack';
 import { useLocale } from '@/context/language';
-import { useTheme } from '@/hooks';
 import { DAY } from '@/lib/time/days';
 import { formatDay, formatTime } from '@/lib/time/format';
 
 import type { WallTimeFieldProps } from './types';
+import { useSystemPicker } from './use-picker';
 
 export function WallTimeField({ part, value, onChange, ...field }: WallTimeFieldProps): ReactNode {
   const locale = useLocale();
-  const theme = useTheme();
-  const picker = {
-    mode: part,
-    // iOS treats the instant 0 as no value and shows the present time, so a schedule's midnight is passed as 1 ms.
-    value: new Date(value || 1),
-    timeZoneName: 'UTC',
-    onValueChange: (_: unknown, date: Date) => onChange(date.getTime() - date.getUTCMilliseconds()),
-  };
+  const picker = useSystemPicker({ part, value, onChange, label: field.label });
 
   if (Platform.OS === 'ios') {
     return (
       <Field {...field}>
         <Row>
-          <DateTimePicker
-            {...picker}
-            display="compact"
-            accessibilityLabel={field.label}
-            accentColor={theme.tint.text}
-            themeVariant={theme.dark ? 'dark' : 'light'}
-          />
+          <DateTimePicker {...picker.iosProps} display="compact" />
         </Row>
       </Field>
     );
@@ -47,7 +34,7 @@ export function WallTimeField({ part, value, onChange, ...field }: WallTimeField
           ? formatDay(Math.floor(value / DAY), 'shortWithYear', locale)
           : formatTime({ at: value, utcOffset: 0 }, locale)
       }
-      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: !locale.hour12 })}
+      onPress={picker.openOnAndroid}
     />
   );
 }
