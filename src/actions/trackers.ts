@@ -14,10 +14,10 @@ import { amountsAfter, unitsLeftBehind, withUnitsReplaced, type UnitChange } fro
 import { NEW_UNIT_ID, unitsWith } from '@/lib/units/custom';
 
 import { livingTracker } from './entries';
-import { keepNumbers } from './keep-numbers';
 import { moveToGroup } from './organize-trackers';
 import { claimKind } from './purchases';
 import { saveOptions } from './tracker-options';
+import { followConversion, keepNumbers } from './unit-change';
 import { ensureUnit } from './units';
 
 export type { TrackerDraft };
@@ -76,10 +76,12 @@ export async function editTracker(
   }
 
   const keeps = change === 'keep' || !converts;
+  // Keeping the numbers leaves nothing in the units that converted.
+  const formerUnitIds = unitsLeftBehind(tracker).filter((old) => !keeps || !units.conversion(old, tracker.unitId));
   const draft: TrackerDraft = {
     ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, tracker[name]])) as Fields<'tracker'>),
     ...(unitChanges && amountsAfter(units, tracker, unitId, change ?? 'convert')),
-    ...(unitChanges && { formerUnitIds: keeps ? [] : unitsLeftBehind(tracker) }),
+    ...(unitChanges && { formerUnitIds }),
     ...edit,
   };
   const { name, ...fields } = await checkedTracker(tx, draft, tracker);
@@ -88,7 +90,7 @@ export async function editTracker(
   if (fields.group !== tracker.group) await moveToGroup(tx, tracker.id, fields.group);
   // Write the name only if it was edited, so that a duplicate's displayed "(2)" isn't stored.
   await tx.update(trackerTypeOf(tracker), tracker.id, { ...fields, name: edit.name === undefined ? undefined : name });
-  if (keeps && fields.unitId !== tracker.unitId) await keepNumbers(tx, before, tracker);
+  if (fields.unitId !== tracker.unitId) await (keeps ? keepNumbers : followConversion)(tx, before, tracker);
   if (edit.options) await saveOptions(tx, tracker.id, edit.options);
   return livingTracker(tx, tracker.id);
 }

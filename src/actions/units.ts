@@ -9,7 +9,7 @@ import { allSizesOf, cleanUnit, savedTwinOf, twinIdsOf, unitProblems, type UnitD
 import { formerUnitIdsOf, isFormerUnit } from '@/lib/units/shown';
 import { everyTracker, findUnconvertibleTracker, usageOf } from '@/lib/units/usage';
 
-import { changeRuleAmounts } from './keep-numbers';
+import { changeRuleAmounts } from './unit-change';
 
 /** Whether a new size applies to what was already logged. */
 export type Resize = 'always' | 'fromNow';

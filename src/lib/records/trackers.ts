@@ -32,7 +32,7 @@ export const trackerFields = {
   color: hexColor,
   createdAt: instant,
   unitId: maybe(id),
-  /** The units that it was converted from since it last kept its numbers. */
+  /** The units that it had before, which its entries and settings may still be in. */
   formerUnitIds: maybe(v.array(id)),
   /** The relabels that led to `unitId`. */
   relabelIds: maybe(v.array(id)),

@@ -46,14 +46,19 @@ export function withSettingsConverted<Values extends TypedSettings>(
   return { ...earlier, ...texts, typedBefore, ...changes };
 }
 
-/** What to save for a field that was typed before the unit was chosen, if it was: its amount, or only its number. */
-export function settingTypedBefore(
+/** The draft's settings that were typed before its unit was chosen. Each keeps its amount, or only its number. */
+export function settingsTypedBefore(
   units: UnitTable,
-  values: TypedSettings & { unit: UnitChoice },
-  field: AmountField,
+  values: TypedSettings,
+  draft: Partial<Pick<Tracker, AmountField | 'unitId'>>,
   change: UnitChange,
-): Amount | undefined {
-  const amount = typedAmount(values, field);
-  const { unitId } = values.unit;
-  return amount && (change === 'convert' && units.conversion(amount.unitId, unitId) ? amount : { ...amount, unitId });
+): Partial<Pick<Tracker, AmountField>> {
+  const { unitId = null } = draft;
+  const settings = AMOUNT_FIELDS.flatMap((field) => {
+    const typed = typedAmount(values, field);
+    if (!typed || !draft[field]) return [];
+    const converts = change === 'convert' && units.conversion(typed.unitId, unitId);
+    return [[field, { ...draft[field], ...(converts ? typed : { value: typed.value, unitId }) }]];
+  });
+  return Object.fromEntries(settings);
 }

@@ -11,6 +11,7 @@ import { idsOf } from '@/lib/records/version';
 import { Problem } from '@/lib/text/problem';
 import { shownSetting } from '@/lib/units/change';
 import { relabelledUnits, type RelabelledUnit } from '@/lib/units/relabel';
+import { SAME } from '@/lib/units/table';
 
 import { livingTracker } from './entries';
 
@@ -39,22 +40,28 @@ async function relabelEntries(
   await tx.update('tracker', tracker.id, { relabelIds: [...(tracker.relabelIds ?? []), id] });
 }
 
-/** Most formulas follow the relabel. One that still read a unit from before a conversion has that conversion written in. */
-async function keepFormulaResults(tx: Transaction, before: Catalog, was: Tracker): Promise<void> {
-  const { catalog } = tx;
-  const tracker = livingTracker(tx, was.id);
-  const rescale = (reference: Reference): Rescaling | undefined => {
-    if (!was.memberIds.includes(reference.trackerId)) return undefined;
-    const readIn = unitReadBy(before, reference, was);
-    if (readIn === was.unitId && meantUnitId(catalog, reference) === tracker.unitId) return undefined;
-    return { reference: referenceTo(catalog, tracker), conversion: before.units.conversion(was.unitId, readIn)! };
-  };
-  const calculated = [...catalog.records.tracker.values()].filter(hasFormula);
+async function changeReferences(
+  tx: Transaction,
+  { memberIds }: Tracker,
+  rescale: (reference: Reference) => Rescaling | undefined,
+): Promise<void> {
+  const calculated = [...tx.catalog.records.tracker.values()].filter(hasFormula);
   await tx.updateMany('tracker', idsOf(calculated), ({ formula }) => {
-    const rescaled = formula && rescaleFormula(formula, rescale);
-    if (rescaled !== formula && storedTokens(rescaled).length === 0)
+    if (formula === null) return {};
+    const changed = rescaleFormula(formula, (one) => (memberIds.includes(one.trackerId) ? rescale(one) : undefined));
+    if (changed !== formula && storedTokens(changed).length === 0)
       throw new Problem('formulas.problem.tooLong', { most: MOST_TOKENS });
-    return { formula: rescaled };
+    return { formula: changed };
+  });
+}
+
+/** Values carry their units, so all that Convert has to move is a formula that had no usable unit to remember. */
+export function followConversion(tx: Transaction, before: Catalog, was: Tracker): Promise<void> {
+  const tracker = livingTracker(tx, was.id);
+  return changeReferences(tx, was, (reference) => {
+    const readIn = unitReadBy(before, reference, was);
+    if (hasFormula(was) || unitReadBy(tx.catalog, reference, tracker) === readIn) return undefined;
+    return { reference: referenceTo(tx.catalog, tracker, readIn), conversion: SAME };
   });
 }
 
@@ -71,5 +78,13 @@ export async function keepNumbers(tx: Transaction, before: Catalog, was: Tracker
       ? { value: shownSetting(before.units, amount, 'defaultValue', was.unitId), unitId }
       : amount,
   );
-  await keepFormulaResults(tx, before, was);
+  // Most formulas follow the relabel. One that still read a former unit has that conversion written into it.
+  await changeReferences(tx, was, (reference) => {
+    const readIn = unitReadBy(before, reference, was);
+    if (readIn === was.unitId && meantUnitId(tx.catalog, reference) === unitId) return undefined;
+    return {
+      reference: referenceTo(tx.catalog, was, unitId),
+      conversion: before.units.conversion(was.unitId, readIn)!,
+    };
+  });
 }
