@@ -22,7 +22,7 @@ export function outOfRange(min: number | null, max: number | null, unit: Unit | 
 export const number: Kind = {
   ...DEFAULTS,
   settings: ['unit', 'amounts', 'aggregation', 'meter'],
-  styles: ['stepper', 'tally', 'dial'],
+  styles: ['stepper', 'tally', 'dial', 'timer'],
   icon: 'analytics',
   facts(t, { meter, aggregation, goal, captureStyle }, { kind, unit }) {
     const measure = t(`editor.facts.${meter ? 'meter' : aggregation}`);

@@ -2,10 +2,31 @@ import * as v from 'valibot';
 
 import { amount, finite, flag, hexColor, id, instant, maybe } from './fields';
 
-export const KINDS = ['number', 'yesno', 'rating', 'choice', 'color', 'note', 'calculated', 'connected'] as const;
+export const KINDS = [
+  'number',
+  'yesno',
+  'rating',
+  'choice',
+  'time',
+  'color',
+  'note',
+  'calculated',
+  'connected',
+] as const;
 export type TrackerKind = (typeof KINDS)[number];
 
-export const CAPTURE_STYLES = ['stepper', 'tally', 'dial', 'toggle', 'stars', 'swatch', 'text', 'options'] as const;
+export const CAPTURE_STYLES = [
+  'stepper',
+  'tally',
+  'dial',
+  'timer',
+  'clock',
+  'toggle',
+  'stars',
+  'swatch',
+  'text',
+  'options',
+] as const;
 export type CaptureStyle = (typeof CAPTURE_STYLES)[number];
 
 export const GOAL_DIRECTIONS = ['atLeast', 'atMost'] as const;
@@ -45,6 +66,10 @@ export const trackerFields = {
   goal: maybe(goal),
   group: maybe(v.string()),
   formula: maybe(v.string()),
+  /** What a day with no entry means. Read it with `blankDaysOf`. */
+  blankDays: maybe(v.picklist(['unknown', 'none'])),
+  /** Whether it follows a night's sleep. Read it with `isOvernight`. */
+  overnight: maybe(v.boolean()),
   meter: flag,
   hidden: flag,
   pinned: flag,
