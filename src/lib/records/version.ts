@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import { recordOf } from '@/lib/collections';
 
+import { instant } from './fields';
 import { RECORD_TYPES, RECORDS, type Fields, type RecordType, type Stamp, type Stored } from './index';
 
 /** One version of a record as it is stored and passed on. `body` is its fields as JSON, unknown ones included. */
@@ -21,6 +22,9 @@ export const erasesContent = ({ before, after }: Replacement): boolean =>
 
 export const EMPTY_BODY = '{}';
 
+/** Where an edited record's body says who changed which of its parts. It is not one of the record's fields. */
+export const HISTORY_FIELD = '_edits';
+
 export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 
 export const FIELD_SCHEMAS = recordOf(RECORD_TYPES, (type) => v.looseObject(RECORDS[type].fields));
@@ -34,16 +38,29 @@ export function checkFields<T extends RecordType>(type: T, fields: unknown): Fie
   return v.parse(FIELD_SCHEMAS[type], fields) as Fields<T>;
 }
 
-/** Fields that hold their default are left out, which keeps an entry small. */
-export function toBody(type: RecordType, fields: object): string {
+/** Whether this release can read a version that came from elsewhere. */
+export function isReadable(
+  type: RecordType,
+  { deletedAt, body }: Version,
+  fields: unknown = JSON.parse(body),
+): boolean {
+  return v.is(FIELD_SCHEMAS[type], fields) && (deletedAt === null || v.is(instant, deletedAt));
+}
+
+export function withoutDefaults(type: RecordType, fields: object): Record<string, unknown> {
   const defaults = DEFAULTS[type];
   const kept: Record<string, unknown> = {};
   for (const [name, value] of Object.entries(fields)) if (value !== defaults[name]) kept[name] = value;
-  return JSON.stringify(kept);
+  return kept;
 }
 
-export function fieldsOf<T extends RecordType>(type: T, version: Version): Fields<T> {
-  return { ...DEFAULTS[type], ...JSON.parse(version.body) };
+/** Fields that hold their default are left out, which keeps an entry small. */
+export const toBody = (type: RecordType, fields: object): string => JSON.stringify(withoutDefaults(type, fields));
+
+export function fieldsOf<T extends RecordType>(type: T, version: Pick<Version, 'body'>): Fields<T> {
+  const fields = { ...DEFAULTS[type], ...JSON.parse(version.body) };
+  delete fields[HISTORY_FIELD];
+  return fields;
 }
 
 export function toRecord<T extends RecordType>(type: T, version: Version): Stored<T> {
@@ -56,7 +73,7 @@ export function nextStamp(now: number, replaced: Stamp | undefined): number {
   return replaced ? Math.min(Math.max(now, replaced.updatedAt + 1), Number.MAX_SAFE_INTEGER) : now;
 }
 
-const order = <Value>(a: Value, b: Value): number => (a === b ? 0 : a > b ? 1 : -1);
+export const order = <Value>(a: Value, b: Value): number => (a === b ? 0 : a > b ? 1 : -1);
 const contentHash = (version: Version): string =>
   bytesToHex(sha256(utf8ToBytes(`${version.deletedAt ?? ''}\n${version.body}`)));
 

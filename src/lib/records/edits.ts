@@ -1,0 +1,77 @@
+import { dequal } from 'dequal';
+
+import { partWithout, standingContent, type History, type Signature } from './history';
+import { readHistory, versionWith } from './history-format';
+import type { RecordType } from './index';
+import { membersOf, MERGE_RULES, partsOf, picked, valuesIn, type Values } from './merge-rules';
+import { mergeVersions } from './merging';
+import { checkFields, fieldsOf, nextStamp, toBody, withoutDefaults, type Version } from './version';
+
+export interface Author {
+  now: number;
+  deviceId: string;
+}
+
+/** The app stamps what it writes by itself 0, or 1 to withdraw it. Once a person edits such a record, it beats both. */
+export const ADOPTED = 2;
+
+export const differingFields = (a: Values, b: Values): string[] =>
+  Object.keys({ ...a, ...b }).filter((field) => !dequal(a[field], b[field]));
+
+/** The list only grows, even in an undo or a restore, because entries may have been logged for any kind in it. */
+function kindHistoryAfter(before: Values, kind: unknown): unknown {
+  if (kind === before.kind) return before.kindHistory;
+  return [...new Set([...membersOf(before.kindHistory), before.kind, kind])];
+}
+
+/** Records the edits that turn a history's content into `content`. Each replaces all that its part has seen. */
+function withEdits(history: History, content: Values, signature: Signature): History {
+  const { rules, base } = history;
+  const { settings, lists = [] } = rules;
+  const next = { rules, content, base: { ...base, at: Math.max(base.at, ADOPTED) }, parts: new Map(history.parts) };
+  const changedSince = (earlier: Values): string[] => {
+    const fields = differingFields(earlier, content);
+    const names = new Set([earlier, content].flatMap((values) => partsOf(rules, values, fields)));
+    return [...names].filter((name) => !dequal(valuesIn(rules, earlier, name), valuesIn(rules, content, name)));
+  };
+  const write = (name: string): void => {
+    const { edits, ...part } = partWithout(history, name, () => true);
+    const edit = {
+      ...signature,
+      values: valuesIn(rules, content, name),
+      needs: settings?.names.includes(name) ? settings.needs(content) : undefined,
+      settings: settings?.leader === name ? picked(content, settings.names) : undefined,
+    };
+    next.parts.set(name, { ...part, edits: [...edits.filter(({ by }) => by !== signature.by), edit] });
+  };
+
+  // A list's order is written only if its members alone don't give it, so that adding one never undoes a move.
+  for (const name of changedSince(history.content)) if (!lists.includes(name)) write(name);
+  if (settings || lists.length > 0) changedSince(standingContent(next)).forEach(write);
+  return next;
+}
+
+/** The version after a change to some of its fields, which are checked. It is the same one if they change nothing. */
+export function editedVersion(type: RecordType, version: Version, patch: Values, { now, deviceId }: Author): Version {
+  const before: Values = { ...fieldsOf(type, version), deletedAt: version.deletedAt };
+  const after = { ...before, ...patch };
+  if (type === 'tracker') after.kindHistory = kindHistoryAfter(before, after.kind);
+  if (differingFields(before, after).length === 0) return version;
+
+  const { deletedAt, ...unchecked } = after;
+  const fields = checkFields(type, unchecked);
+  const at = nextStamp(now, version);
+  const rules = MERGE_RULES[type];
+  if (!rules)
+    return { ...version, updatedAt: at, deviceId, deletedAt: deletedAt as number | null, body: toBody(type, fields) };
+  const content = withoutDefaults(type, { ...fields, deletedAt: deletedAt ?? undefined });
+  return versionWith(version.id, withEdits(readHistory(type, rules, version), content, { at, by: deviceId }));
+}
+
+/** Our record with a backup's content, as an edit that follows all that either has seen. */
+export function restoredVersion(type: RecordType, ours: Version, theirs: Version, author: Author): Version {
+  const merged = mergeVersions(type, ours, theirs);
+  const cleared = Object.keys(fieldsOf(type, merged)).map((field) => [field, undefined]);
+  const content = { ...Object.fromEntries(cleared), ...fieldsOf(type, theirs), deletedAt: theirs.deletedAt };
+  return editedVersion(type, merged, content, author);
+}
