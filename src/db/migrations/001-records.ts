@@ -1,5 +1,5 @@
 /** A record's fields live in `body` as JSON. Those that SQL filters or adds up are copied into columns too. */
-function recordTable(name: string, columns: string[] = []): string {
+export function recordTable(name: string, columns: string[] = []): string {
   return `
     CREATE TABLE ${name} (
       id TEXT PRIMARY KEY NOT NULL,

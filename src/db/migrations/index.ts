@@ -2,9 +2,10 @@ import { inTransaction, type Driver } from '@/db/driver';
 import { Problem } from '@/lib/text/problem';
 
 import { records } from './001-records';
+import { timers } from './002-timers';
 
 /** Only ever added to: a released script must not change. */
-export const MIGRATIONS: readonly string[] = [records];
+export const MIGRATIONS: readonly string[] = [records, timers];
 
 export async function migrate(driver: Driver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [{ user_version: applied }] = await driver.all<{ user_version: number }>('PRAGMA user_version');

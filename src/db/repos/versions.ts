@@ -87,7 +87,8 @@ export async function readRecords<T extends RecordType>(
 
 export async function readResident(sql: Sql): Promise<Map<ResidentType, Version[]>> {
   const selects = RESIDENT_TYPES.map(
-    (type) => `SELECT '${type}' AS type, ${VERSION_COLUMNS} FROM ${RECORDS[type].table} WHERE erasure IS NULL`,
+    (type) => `SELECT '${type}' AS type, ${VERSION_COLUMNS} FROM ${RECORDS[type].table}
+       WHERE ${RECORDS[type].fleeting ? 'deleted_at' : 'erasure'} IS NULL`,
   );
   return groupBy(await sql.all<Version & { type: ResidentType }>(selects.join(' UNION ALL ')), (row) => row.type);
 }

@@ -8,6 +8,7 @@ import { entryFields } from './entries';
 import { freeTryFields, ownershipFields } from './purchases';
 import { connectedTrackerFields } from './sources';
 import { themeFields } from './themes';
+import { timerFields } from './timers';
 import { mergeFields, optionFields, relabelFields, trackerFields, unitFields } from './trackers';
 
 interface Declaration {
@@ -17,6 +18,8 @@ interface Declaration {
   columns?: readonly string[];
   /** Few enough to be held in memory, in the catalog. */
   resident?: true;
+  /** Deleted ones pile up and nothing shows them, so start-up doesn't load them. */
+  fleeting?: true;
   /** Never synced, backed up or shared. */
   localOnly?: true;
   /** Erasing the record that `column` names, in one of `tables`, strips this one too. */
@@ -45,6 +48,14 @@ const DECLARATIONS = {
   automation: { table: 'automations', fields: automationFields, resident: true },
   firing: { table: 'firings', fields: firingFields, resident: true, parent: { column: 'id', tables: ['automations'] } },
   theme: { table: 'themes', fields: themeFields, resident: true },
+  timer: {
+    table: 'timers',
+    fields: timerFields,
+    columns: ['trackerId'],
+    resident: true,
+    fleeting: true,
+    parent: ofTracker,
+  },
   session: { table: 'sessions', fields: sessionFields, columns: ['checkinId', 'at'] },
   entry: { table: 'entries', ...entries, parent: ofTracker },
   attachment: { table: 'attachments', fields: attachmentFields, ...owned },
