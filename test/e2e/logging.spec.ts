@@ -98,8 +98,8 @@ test('a measured tally is logged, corrected, deleted and brought back @phone', a
   await expectAccessible(page);
   await button(page, 'Save').tap();
   await entry('500 ml').tap();
-  await expect(field(page, 'Value')).toHaveValue('0.5');
-  await expect(shown(page, 'Counts as 500 ml')).toBeVisible();
+  await expect(field(page, 'Value')).toHaveValue('0.5 L');
+  await expect(shown(page, '= 500 ml')).toBeVisible();
   await button(page, 'Delete entry').tap();
   await expect(shown(page, 'Entry deleted')).toBeVisible();
   await expect(entry('500 ml')).toBeHidden();

@@ -9,6 +9,7 @@ import type { Entry } from '@/lib/records';
 import { ALL_DAYS, type Day } from '@/lib/time/days';
 
 import { entryTableOf, withinDays } from './entry-sql';
+import { latestUpTo } from './latest';
 import { loadRises } from './meters';
 
 interface Row extends Pick<Entry, 'id' | 'trackerId' | 'at' | 'utcOffset' | 'value' | 'unitId' | 'writtenAt'> {
@@ -39,6 +40,7 @@ export async function loadLastSeen(
        SELECT rowid FROM ${table} found
        WHERE tracker_id = member.value AND deleted_at IS NULL ${use === 'daysSinceYes' ? 'AND found.value > 0' : ''}
          AND ${withinDays('(stretch.value ->> 0)', '(stretch.value ->> 1)', reader.catalog.dayStart)}
+         AND at <= ${latestUpTo(reader, tracker)}
        ORDER BY at DESC, id DESC LIMIT 1
      ) ORDER BY place, at, entry.id`,
     [JSON.stringify(stretches), JSON.stringify(tracker.memberIds)],

@@ -97,7 +97,6 @@ export default {
     title: 'Change the unit of {{name}}?',
     message: 'Choose how its entries read from now on. Its limits, default and goal follow.',
     onlyKeep: 'These units don’t convert, so its entries, limits, default and goal keep their numbers.',
-    others: 'Entries logged in {{units}} keep that unit, and count only where it converts.',
     convert: 'Convert',
     convertHint: '{{before}} reads {{after}}.',
     keep: 'Keep the numbers',

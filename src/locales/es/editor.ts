@@ -101,7 +101,6 @@ export default {
       'Elige cómo se leen sus entradas a partir de ahora. Vale también para los límites, el valor habitual y la meta.',
     onlyKeep:
       'Estas unidades no se convierten, así que las entradas, los límites, el valor habitual y la meta conservan sus números.',
-    others: 'Las entradas anotadas en {{units}} conservan esa unidad y solo cuentan si se puede convertir.',
     convert: 'Convertir',
     convertHint: '{{before}} pasa a ser {{after}}.',
     keep: 'Conservar los números',
