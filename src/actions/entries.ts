@@ -5,7 +5,9 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { lastRelabelled } from '@/lib/catalog/relabels';
 import { asMeant } from '@/lib/catalog/values';
+import { placeAnswer, placeEntry } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { setsOwnTime } from '@/lib/kinds';
 import type { Entry, NewFields } from '@/lib/records';
 import type { Origin } from '@/lib/records/entries';
 import { textProblem } from '@/lib/text/names';
@@ -36,13 +38,18 @@ export function checkedEntry(tx: Transaction, draft: EntryDraft): NewFields<'ent
   const value = valueForKind(tracker, draft);
   const note = cleanText(draft.note);
   refuseInvalid({ value: valueProblem(tx.catalog, tracker, value, tx.locale), note: textProblem(note) });
-  const { at, utcOffset } = draft.moment ?? momentAt(tx.now, tx.clock);
+  const logged = draft.moment ?? momentAt(tx.now, tx.clock);
+  const placed = draft.sessionId
+    ? placeAnswer(tx, tracker, value.value, logged)
+    : placeEntry(tx, tracker, value.value, logged, draft.moment !== undefined);
+  const { at, utcOffset } = placed.moment;
   const { sessionId, origin = 'app' } = draft;
   return {
     trackerId: tracker.id,
     at,
     utcOffset,
     ...value,
+    value: placed.value,
     writtenAt: writtenNow(tx, tracker),
     note,
     sessionId,
@@ -69,6 +76,8 @@ export async function editEntry(tx: Transaction, id: string, { moment, note, ...
   const was = valueForKind(tracker, asMeant(tx.catalog, entry));
   const value = Object.keys(given).length === 0 ? was : valueForKind(tracker, { ...was, unitId: undefined, ...given });
   const isNew = !dequal(value, was);
+  // A blank means "now" only for a new entry.
+  if (isNew && value.value === null && setsOwnTime(tracker)) refuseInvalid({ value: { key: 'clock.missing' } });
   refuseInvalid({
     value: isNew ? valueProblem(tx.catalog, tracker, value, tx.locale) : undefined,
     note: textProblem(cleanText(note)),

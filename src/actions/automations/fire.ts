@@ -34,8 +34,8 @@ export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes
     return [];
   }
   const draft = { trackerId: target.id, ...ruleValue(target, rule), origin: 'automation' } as const;
-  // The value dates from when it was saved or last relabelled, so a later relabel applies even if it hasn't synced yet.
-  const writtenAt = Math.max(rule.updatedAt, lastRelabelled(tx.catalog, target));
+  // The rule's value has been through the relabels known here. Any other applies, even if it hasn't synced yet.
+  const writtenAt = lastRelabelled(tx.catalog, target);
   const wanted = causes.map(({ key, moment }) => ({
     id: occurrenceId(rule.id, key),
     fields: { ...checkedEntry(tx, { ...draft, moment }), writtenAt },

@@ -1,4 +1,5 @@
-import { withoutCancellation } from '@/lib/numbers/precision';
+import { clamp } from '@/lib/numbers/clamp';
+import { isCountable, withoutCancellation } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import { followedBy } from '@/lib/units/table';
@@ -30,13 +31,14 @@ export function converted(value: number, { scale, offset }: Conversion): number 
 
 /** An amount in another unit, or null where there is none or it doesn't convert. */
 export function amountIn(catalog: Pick<Catalog, 'units'>, amount: Amount | null, unitId: string | null): number | null {
-  const conversion = amount && catalog.units.conversion(amount.unitId, unitId);
+  if (!amount || !isCountable(amount.value)) return null;
+  const conversion = catalog.units.conversion(amount.unitId, unitId);
   return conversion && converted(amount.value, conversion);
 }
 
 /** An entry's value in its tracker's unit, or null where it has none or it doesn't convert. */
 export function entryValue(catalog: Catalog, tracker: Tracker, entry: Written & Pick<Entry, 'value'>): number | null {
-  if (entry.value === null) return null;
+  if (entry.value === null || !isCountable(entry.value)) return null;
   const conversion = conversionFor(catalog, tracker, entry);
   return conversion && converted(entry.value, conversion);
 }
@@ -49,8 +51,11 @@ export const offeredOptions = ({ options }: Pick<Tracker, 'options'>): Option[] 
   options.filter(({ removed }) => !removed);
 
 const DEFAULT_STARS = 5;
+/** Sync can bring any number, and each star is drawn. */
+const MOST_STARS_DRAWN = 100;
 
-export const starsOf = (tracker: Pick<Tracker, 'max'>): number => tracker.max?.value ?? DEFAULT_STARS;
+export const starsOf = (tracker: Pick<Tracker, 'max'>): number =>
+  clamp(tracker.max?.value ?? DEFAULT_STARS, 1, MOST_STARS_DRAWN);
 
 /** The trackers of these ids, in order and each once, with merges followed. Deleted and missing ones are left out. */
 export function livingTrackers({ trackerById }: Catalog, ids: readonly string[]): Tracker[] {

@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { asMeant, entryValue, optionOf } from '@/lib/catalog/values';
-import { kindOf, measureOf } from '@/lib/kinds';
+import { kindOf, measureOf, setsOwnTime } from '@/lib/kinds';
 import { colorName } from '@/lib/kinds/color';
 import type { Kind } from '@/lib/kinds/types';
 import { formatNumber } from '@/lib/numbers/format';
@@ -32,6 +32,7 @@ export function entryParts(format: FormatContext, tracker: Tracker, entry: Logge
   const { t, locale, catalog } = format;
   if (entry.optionId !== null) return wordsAlone(optionOf(tracker, entry.optionId)?.label ?? NO_NUMBER.figure);
   if (entry.color !== null) return wordsAlone(colorName(t, entry.color));
+  if (entry.value === null && setsOwnTime(tracker)) return wordsAlone(entry.text ?? t('clock.current'));
   if (entry.value === null) return wordsAlone(entry.text ?? NO_NUMBER.figure);
   const value = entryValue(catalog, tracker, entry);
   if (value !== null) return (kindOf(tracker).entryParts ?? numberParts)(format, tracker, value);

@@ -10,6 +10,7 @@ export type Precision = number | 'typed' | 'rounded' | 'exact';
 
 const MOST_TYPED_DECIMALS = 3;
 const MOST_DECIMALS = 100;
+const LEAST_WITH_EXPONENT = 1e21;
 
 function exactDecimals(value: number): number {
   const [digits, exponent] = withoutNoise(value).toExponential().split('e');
@@ -33,6 +34,7 @@ export function decimalsFor(value: number, precision: Precision): number {
 
 /** The digits with a point and no grouping, as files hold them. */
 export function plainNumber(value: number, precision: Precision = 'exact'): string {
+  if (Math.abs(value) >= LEAST_WITH_EXPONENT) return String(withoutNoise(value));
   const decimals = decimalsFor(value, precision);
   return (roundTo(value, decimals) + 0).toFixed(decimals);
 }
@@ -47,6 +49,7 @@ export function editableNumber(value: number, region: Region, precision: Precisi
 }
 
 export function formatNumber(value: number, region: Region, precision: Precision = 'typed'): string {
+  if (!Number.isFinite(value)) return '—';
   const [whole, fraction] = plainNumber(value, precision).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, region.groupMark).replace('-', '−');
   return fraction === undefined ? grouped : grouped + region.decimalMark + fraction;

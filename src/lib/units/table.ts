@@ -1,7 +1,7 @@
 import { groupBy } from '@/lib/collections';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Fields, Stamp } from '@/lib/records';
-import { nameKey } from '@/lib/text/names';
+import { nameKey, shownName } from '@/lib/text/names';
 
 import { PRESET_UNITS } from './presets';
 import type { Conversion, Unit, UnitTable } from './types';
@@ -15,14 +15,17 @@ export const followedBy = (first: Conversion, next: Conversion): Conversion => (
   offset: first.offset * next.scale + next.offset,
 });
 
-function customUnit({ id, singular, plural, symbol, symbolBefore, size }: CustomUnit, sizedIn: Unit | null): Unit {
-  const sized = size && size.value > 0 && sizedIn?.offset === 0;
+function customUnit({ id, symbol, symbolBefore, size, ...names }: CustomUnit, sizedIn: Unit | null): Unit {
+  const [singular, plural] = [shownName(names.singular), shownName(names.plural)];
+  const scale = size && sizedIn?.offset === 0 ? size.value * sizedIn.scale : 0;
+  // A size that sync brought could overflow a conversion.
+  const sized = sizedIn && scale > 1e-50 && scale < 1e50;
   return {
     id,
     custom: true,
     category: 'custom',
     names: { en: { singular, plural }, es: { singular, plural } },
-    symbol,
+    symbol: symbol && shownName(symbol),
     symbolBefore,
     aliases: [],
     variant: null,
@@ -30,7 +33,7 @@ function customUnit({ id, singular, plural, symbol, symbolBefore, size }: Custom
     size,
     // Two devices can each create "rows" before syncing. A dimension based on the name makes them equivalent.
     dimension: sized ? sizedIn.dimension : `custom ${nameKey(plural)}`,
-    scale: sized ? size.value * sizedIn.scale : 1,
+    scale: sized ? scale : 1,
     offset: 0,
   };
 }

@@ -43,7 +43,6 @@ export default {
     optionMissing: 'Choose an option.',
     colorMissing: 'Choose a color.',
     colorUnknown: 'That isn’t a color. Try a code like #ff7f50.',
-    future: 'That time hasn’t come yet.',
     textMissing: 'Write something to log.',
     textTooLong: 'Use {{max, figure}} characters or fewer.',
     readOnly: '{{tracker}} fills itself in, so it takes no entries.',

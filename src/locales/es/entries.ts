@@ -46,7 +46,6 @@ export default {
     optionMissing: 'Elige una opción.',
     colorMissing: 'Elige un color.',
     colorUnknown: 'Eso no es un color. Prueba con un código como #ff7f50.',
-    future: 'Ese momento aún no ha llegado.',
     textMissing: 'Escribe algo para anotarlo.',
     textTooLong: 'Usa {{max, figure}} caracteres como máximo.',
     readOnly: '{{tracker}} se rellena solo y no admite entradas.',
