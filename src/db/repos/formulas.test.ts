@@ -117,6 +117,7 @@ test('days are completed spans of 24 hours, and go up with nothing logged', asyn
   book.clock.set('2026-10-28T12:30:00-04:00');
   await app.resume();
   expect(await shown()).toBe(4);
+  book.clock.set('2026-10-28T13:00:00-04:00');
   await book.log('Smoked', 1, '28T13:00');
   expect(await shown()).toBe(0);
 });
