@@ -14,6 +14,8 @@ export const entryFields = {
   unitId: maybe(id),
   /** When the value and unit were last set. Relabels use this, so they still apply after a note is edited. */
   writtenAt: instant,
+  /** The kind of tracker that it was logged for. Null is the first kind that its tracker had. */
+  kind: maybe(v.string()),
   optionId: maybe(id),
   color: maybe(hexColor),
   text: maybe(v.string()),

@@ -28,7 +28,10 @@ interface Declaration {
 
 const ofTracker = { column: 'tracker_id', tables: ['trackers'] };
 const owned = { columns: ['ownerId'], parent: { column: 'owner_id', tables: ['entries', 'sessions'] } };
-const entries = { fields: entryFields, columns: Object.keys(entryFields).filter((name) => name !== 'origin') };
+const entries = {
+  fields: entryFields,
+  columns: Object.keys(entryFields).filter((name) => !['origin', 'kind'].includes(name)),
+};
 
 /** Every record type, parents first. Types, sync, backup and export all derive from this. */
 const DECLARATIONS = {

@@ -3,6 +3,7 @@ import { addImportedOptions, correctEntries } from '@/actions/imports';
 import { createTracker } from '@/actions/trackers';
 import { ensureUnit } from '@/actions/units';
 import type { Patch, Transaction } from '@/db/transaction';
+import { kindToLog } from '@/lib/entries/logged-kind';
 import { cleanText } from '@/lib/entries/rules';
 import { kindOf } from '@/lib/kinds';
 import type { NewFields } from '@/lib/records';
@@ -53,6 +54,7 @@ export function entryFields(tx: Transaction, row: FileEntry, idsByTarget: IdsByT
     unitId: unitIds.get(unit) ?? unit.unitId,
     // This is later than every relabel, even one from a clock that runs ahead, so none applies to the file's units.
     writtenAt: Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before)),
+    kind: kindToLog(target.tracker),
     [field]: field === 'optionId' ? optionIds.get(String(value)) : value,
     note: (note && cleanText(note)) || null,
     origin: 'import',

@@ -1,0 +1,17 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { entryValue } from '@/lib/catalog/values';
+import { scaleTopOf } from '@/lib/kinds';
+import type { Entry } from '@/lib/records';
+
+/** What a new entry's `kind` holds. It is left out until the tracker has had more than one, which keeps entries small. */
+export const kindToLog = ({ kind, kindHistory }: Tracker): string | null => (kindHistory ? kind : null);
+
+export type LoggedAs = Pick<Entry, 'trackerId' | 'value' | 'unitId' | 'writtenAt'> & { kind: string };
+
+/** Whether the user chose to have the tracker read this other kind's entries, and it can read this one. */
+export function readsOtherKind(catalog: Catalog, tracker: Tracker, logged: LoggedAs): boolean {
+  const own = catalog.records.tracker.get(logged.trackerId);
+  if (![tracker, own].some((one) => one?.alsoReads?.includes(logged.kind))) return false;
+  const [value, top] = [entryValue(catalog, tracker, logged), scaleTopOf(tracker)];
+  return value !== null && (top === undefined || (Number.isInteger(value) && value >= 1 && value <= top));
+}
