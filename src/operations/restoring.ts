@@ -73,21 +73,21 @@ export async function pickBackupFile(app: App): Promise<void> {
   if (file) await offerRestore(app, async () => file);
 }
 
-async function offerUndo(app: App): Promise<void> {
-  const [latest] = await listSafetyBackups(backupDevice(app));
-  if (latest) await offerRestore(app, latest.open, 'replace');
+async function offerUndo(app: App, takenAt: number): Promise<void> {
+  const safety = (await listSafetyBackups(backupDevice(app))).find(({ createdAt }) => createdAt === takenAt);
+  if (safety) await offerRestore(app, safety.open, 'replace');
 }
 
 export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode): Promise<void> {
   show(null);
   try {
     await runLongWork('backup.restoring', async (phaseOf, rollbackOf) => {
-      await restore(jobs(app).restore, backupDevice(app), preview, mode, {
+      const takenAt = await restore(jobs(app).restore, backupDevice(app), preview, mode, {
         safety: phaseOf('backup.steps.safety', 0, 0.3),
         writing: phaseOf('backup.steps.writing', 0.3),
         rollingBack: rollbackOf('backup.steps.takingBack'),
       });
-      const undo = { label: translate('common.undo'), run: () => void offerUndo(app).catch(notifyFailure) };
+      const undo = { label: translate('common.undo'), run: () => void offerUndo(app, takenAt).catch(notifyFailure) };
       notify({ text: translate('backup.restored'), action: undo });
       useBackupStatus.setState(({ revision }) => ({ revision: revision + 1 }));
     });

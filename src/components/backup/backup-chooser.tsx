@@ -8,7 +8,7 @@ import { useApp } from '@/context/app';
 import { useSync } from '@/context/sync';
 import { useT } from '@/hooks';
 import { closeRestoring, offerRestore, pickBackupFile } from '@/operations/restoring';
-import { DAILY_BACKUPS_KEPT } from '@/transfer/backup/daily';
+import { DAYS_OF_BACKUPS_KEPT } from '@/transfer/backup/daily';
 import { SAFETY_BACKUPS_KEPT } from '@/transfer/backup/safety';
 
 import { useBackupTime } from './use-backup-time';
@@ -17,7 +17,7 @@ import { useKeptBackups, type KeptKind } from './use-kept-backups';
 // A safety backup replaces everything, since undoing a restore must remove what the restore added.
 const KINDS = {
   safety: { icon: 'arrow-undo', kept: SAFETY_BACKUPS_KEPT, mode: 'replace' },
-  daily: { icon: 'calendar', kept: DAILY_BACKUPS_KEPT, mode: 'keep' },
+  daily: { icon: 'calendar', kept: DAYS_OF_BACKUPS_KEPT, mode: 'keep' },
 } as const;
 
 function KeptList({ kind }: { kind: KeptKind }): ReactNode {

@@ -8,6 +8,7 @@ import { useApp } from '@/context/app';
 import { useBackupStatus } from '@/context/backups';
 import { useSync } from '@/context/sync';
 import { useT, useTheme } from '@/hooks';
+import { isFuture } from '@/lib/time/future';
 import { backUp } from '@/operations/backups';
 import { chooseBackup } from '@/operations/restoring';
 
@@ -17,13 +18,14 @@ import { useKeptBackups } from './use-kept-backups';
 function DailyStatus({ folder }: { folder: string }): ReactNode {
   const t = useT();
   const theme = useTheme();
+  const { clock } = useApp().services;
   const timeOf = useBackupTime();
   const backups = useKeptBackups('daily');
   const { dailyFailed } = useBackupStatus();
   const title = t('backup.daily.title');
   if (dailyFailed || backups === 'unreadable')
     return <ListRow icon="warning" color={theme.warning.graphic} title={title} detail={t('backup.daily.failed')} />;
-  const latest = backups?.at(0);
+  const latest = backups?.find(({ createdAt }) => !isFuture(createdAt, clock));
   const when = latest
     ? t('backup.daily.latest', { when: timeOf(latest.createdAt) })
     : backups && t('backup.daily.none');

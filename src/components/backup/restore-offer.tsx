@@ -4,6 +4,7 @@ import { Banner, Button, Column, ListCard } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { Sheet } from '@/components/ui/sheet';
+import { SwitchRow } from '@/components/ui/switch';
 import { useApp } from '@/context/app';
 import type { Offer } from '@/context/backups';
 import { useLayout } from '@/context/layout';
@@ -12,7 +13,7 @@ import { useT } from '@/hooks';
 import { acceptOffer, closeRestoring } from '@/operations/restoring';
 import { OUTCOMES } from '@/transfer/backup/compare';
 
-import { TallyRow } from './tally-row';
+import { describeTally, TallyRow } from './tally-row';
 import { useBackupTime } from './use-backup-time';
 
 const MODES = ['keep', 'replace'] as const;
@@ -25,7 +26,13 @@ export function RestoreOffer({ offer }: { offer: Offer }): ReactNode {
   const { wide } = useLayout();
   const hasFolder = useSync(({ folderName }) => folderName !== null);
   const [chosenMode, setMode] = useState(offer.mode);
-  const { preview, lostMedia, folderUnread, renewed } = offer;
+  const [bringsErased, setBringsErased] = useState(false);
+  const { lostMedia, folderUnread, renewed } = offer;
+  const {
+    withErased,
+    tallies: { erased },
+  } = offer.preview;
+  const preview = bringsErased && withErased ? withErased : offer.preview;
   const { tallies, backup } = preview;
 
   const mode = tallies.newer ? chosenMode : 'keep';
@@ -33,7 +40,7 @@ export function RestoreOffer({ offer }: { offer: Offer }): ReactNode {
   const changesAnything = replaces || Boolean(tallies.added ?? tallies.changed ?? tallies.deleted);
   const rows = OUTCOMES.flatMap((outcome) => {
     const tally = tallies[outcome];
-    return tally ? (
+    return tally && !(outcome === 'erased' && withErased) ? (
       <TallyRow key={outcome} kind={outcome === 'newer' && replaces ? 'replaced' : outcome} tally={tally} />
     ) : (
       []
@@ -42,7 +49,7 @@ export function RestoreOffer({ offer }: { offer: Offer }): ReactNode {
 
   return (
     <Sheet
-      title={t(changesAnything ? 'backup.offer.title' : 'backup.offer.nothingTitle')}
+      title={t(changesAnything || withErased ? 'backup.offer.title' : 'backup.offer.nothingTitle')}
       subtitle={t('backup.offer.made', { when: timeOf(backup.manifest.createdAt) })}
       width={520}
       onClose={closeRestoring}
@@ -73,6 +80,17 @@ export function RestoreOffer({ offer }: { offer: Offer }): ReactNode {
           value={mode}
           onChange={setMode}
         />
+      )}
+      {withErased && erased && (
+        <ListCard>
+          <SwitchRow
+            icon="refresh-circle"
+            label={t('backup.offer.bringErased')}
+            detail={describeTally(t, erased)}
+            value={bringsErased}
+            onChange={setBringsErased}
+          />
+        </ListCard>
       )}
       {!changesAnything && !tallies.erased && <Banner tone="good" text={t('backup.offer.nothing')} />}
       {rows.length > 0 && <ListCard>{rows}</ListCard>}

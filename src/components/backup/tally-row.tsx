@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/list-row';
 import { useT, useTheme } from '@/hooks';
 import { firstFew } from '@/lib/text/letters';
+import { shownName } from '@/lib/text/names';
 import type { Translate } from '@/lib/text/problem';
-import type { Tally } from '@/transfer/backup/preview';
+import type { Tally } from '@/transfer/backup/comparison';
 
 const LOOKS = {
   added: { icon: 'add-circle', tone: 'good' },
@@ -30,8 +31,8 @@ const NAMED_TYPES = [
 const NAMES_SHOWN = 6;
 
 /** "2 trackers (Water, Sleep) · 340 entries · 12 other details". */
-function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
-  const names = firstFew(trackerNames, NAMES_SHOWN);
+export function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
+  const names = firstFew(trackerNames.map(shownName), NAMES_SHOWN);
   const named = NAMED_TYPES.flatMap((type) => {
     const count = counts[type];
     return count ? [t(`backup.counts.${type}`, { count, names })] : [];

@@ -13,7 +13,7 @@ export type KeptKind = 'daily' | 'safety';
 async function list(app: App, kind: KeptKind): Promise<KeptBackup[]> {
   if (kind === 'safety') return listSafetyBackups(backupDevice(app));
   const { folder } = (await runningSync(app)).engine;
-  return folder ? (await listDailyBackups(folder)).filter(({ isEmpty }) => !isEmpty) : [];
+  return folder ? listDailyBackups(folder) : [];
 }
 
 /** Newest first, and undefined while they load. */

@@ -68,3 +68,13 @@ export async function readParentStates(
   );
   return new Map(rows.map(({ id, state }) => [id, state]));
 }
+
+/** The ids of erased records that came back under the same id with `mark` after it. */
+export async function readReturnedIds(sql: Sql, type: RecordType, mark: string): Promise<string[]> {
+  const [{ ids }] = await sql.all<{ ids: string }>(
+    `SELECT json_group_array(erased.id) AS ids FROM ${tableOf(type)} erased
+     WHERE erasure IS NOT NULL AND EXISTS (SELECT 1 FROM ${tableOf(type)} WHERE id = erased.id || ?)`,
+    [mark],
+  );
+  return JSON.parse(ids);
+}

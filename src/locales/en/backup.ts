@@ -37,12 +37,12 @@ export default {
     none: 'None yet',
     failed: 'The sync folder can’t take one right now. Notchbook will try again.',
     unreadable: 'The sync folder can’t be read, so its daily backups aren’t listed. Check it in Settings, under Sync.',
-    note: 'Your sync folder keeps the last {{kept}}.',
+    note: 'Your sync folder keeps {{kept}} days of them.',
   },
   safety: {
     title: 'Safety backups',
     unreadable: 'This device’s safety backups couldn’t be read.',
-    note: 'Your data just before each restore. This device keeps the last {{kept}}.',
+    note: 'Your data just before each restore, and before merging with a folder. This device keeps the last {{kept}}.',
   },
   offer: {
     title: 'Restore this backup?',
@@ -55,6 +55,7 @@ export default {
       hint: 'Trackers and entries that aren’t in the backup move to Recently Deleted.',
       action: 'Replace and restore',
     },
+    bringErased: 'Bring back what was erased since',
     nothing: 'Everything in this backup is already here.',
     safety: 'A safety backup is taken first, so you can go back.',
     syncs: 'These changes also reach your other devices.',
@@ -70,7 +71,7 @@ export default {
     deleted: 'Deleted, as it is in the backup',
     newer: 'Not in the backup: kept',
     replaced: 'Not in the backup: deleted',
-    erased: 'Erased since: can’t come back',
+    erased: 'Belongs to something erased',
   },
   counts: {
     tracker_one: '{{count, figure}} tracker ({{names}})',
@@ -107,6 +108,6 @@ export default {
       'The backup is too large. One can hold {{records, figure}} records ({{textGigabytes}} GB of text) and {{files, figure}} files of up to {{megabytes}} MB each, {{gigabytes}} GB in all.',
     unreadable: 'The file couldn’t be read. It may have been moved, or still be downloading. Try again in a moment.',
     restoring: 'A restore is still being tidied up. Try again in a moment.',
-    noRoom: 'This device couldn’t store the files that a restore needs. Free some space and try again.',
+    noRoom: 'This device couldn’t store the files that this needs. Free some space and try again.',
   },
 };

@@ -40,12 +40,12 @@ export default {
     failed: 'Ahora no se pueden guardar en la carpeta de sincronización. Notchbook volverá a intentarlo.',
     unreadable:
       'No se puede leer la carpeta, así que no aparecen sus copias diarias. Revísala en Ajustes, en Sincronización.',
-    note: 'Tu carpeta de sincronización guarda las últimas {{kept}}.',
+    note: 'Tu carpeta de sincronización guarda las de {{kept}} días.',
   },
   safety: {
     title: 'Copias preventivas',
     unreadable: 'No se pudieron leer las copias preventivas de este dispositivo.',
-    note: 'Tus datos justo antes de cada restauración. Este dispositivo guarda las últimas {{kept}}.',
+    note: 'Tus datos justo antes de cada restauración y de combinarlos con una carpeta. Este dispositivo guarda las últimas {{kept}}.',
   },
   offer: {
     title: '¿Restaurar esta copia?',
@@ -58,6 +58,7 @@ export default {
       hint: 'Los seguimientos y las entradas que no están en la copia pasan a Eliminado hace poco.',
       action: 'Reemplazar y restaurar',
     },
+    bringErased: 'Recuperar lo que se borró después',
     nothing: 'Todo lo que hay en esta copia ya está aquí.',
     safety: 'Antes se guarda una copia preventiva, para que puedas volver atrás.',
     syncs: 'Estos cambios también llegan a tus otros dispositivos.',
@@ -74,7 +75,7 @@ export default {
     deleted: 'Se elimina, como en la copia',
     newer: 'No está en la copia: se conserva',
     replaced: 'No está en la copia: se elimina',
-    erased: 'Borrado para siempre: no se recupera',
+    erased: 'Pertenece a algo borrado',
   },
   counts: {
     tracker_one: '{{count, figure}} seguimiento ({{names}})',

@@ -10,9 +10,10 @@ import {
 } from '@/db/repos/backup';
 import type { Catalog } from '@/lib/catalog';
 import type { RecordType } from '@/lib/records';
-import { compareVersions, fieldsOf, nextStamp, type Version } from '@/lib/records/version';
+import { editedVersion, restoredVersion } from '@/lib/records/edits';
+import { fieldsOf, type Version } from '@/lib/records/version';
 
-/** `newer` records are not in the backup, and only "Replace everything" deletes them. `erased` ones stay erased. */
+/** `newer` records are not in the backup, and only "Replace everything" deletes them. `erased` ones need new ids. */
 export const OUTCOMES = ['added', 'changed', 'deleted', 'newer', 'erased'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
@@ -27,6 +28,8 @@ export interface RecordPlan {
   ours?: Version;
   /** The record is already in Recently Deleted with its parent, so the preview leaves it out. */
   unlisted?: boolean;
+  /** The tracker, entry or session that the record belongs to. */
+  parentId?: string;
 }
 
 /** A range of one type's ids. `theirs` includes every version that the backup has in that range. */
@@ -35,18 +38,22 @@ export interface BackupRange extends IdRange {
   theirs: readonly Version[];
   /** The backup's trackers that are not deleted. "Replace everything" deletes all others. */
   trackerIds: readonly string[];
+  /** Records that the backup has deleted, but that hold newer ones. They count as newer themselves. */
+  inUseIds: ReadonlySet<string>;
 }
 
 type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
 
-interface CompareContext {
-  type: RecordType;
+interface CompareContext extends Pick<BackupRange, 'type' | 'trackerIds' | 'inUseIds'> {
   catalog: Catalog;
   now: number;
   deviceId: string;
 }
 
 const isLiving = (version: Version): boolean => version.deletedAt === null;
+
+/** A tracker's `kindHistory` only grows, even in a restore. */
+const contentOf = (type: RecordType, version: Version): object => ({ ...fieldsOf(type, version), kindHistory: null });
 
 function differs(type: RecordType, { ours, theirs }: Pair): boolean {
   if (!ours) return true;
@@ -55,22 +62,38 @@ function differs(type: RecordType, { ours, theirs }: Pair): boolean {
   if (!theirs) return isLiving(ours) && type !== 'position';
   if (ours.erasure) return !theirs.erasure;
   if (!isLiving(ours) || !isLiving(theirs)) return isLiving(ours) !== isLiving(theirs);
-  return ours.body !== theirs.body && !dequal(fieldsOf(type, ours), fieldsOf(type, theirs));
+  return ours.body !== theirs.body && !dequal(contentOf(type, ours), contentOf(type, theirs));
 }
 
-const editOf = ({ now, deviceId }: CompareContext, ours: Version, content: Version): Version => ({
-  ...content,
-  updatedAt: nextStamp(now, ours),
-  deviceId,
-});
-
 const deletionOf = (context: CompareContext, ours: Version): Version =>
-  editOf(context, ours, { ...ours, deletedAt: context.now });
+  editedVersion(context.type, ours, { deletedAt: context.now }, context);
 
-/** Whether a connected or deleted tracker needs this record for its numbers to keep their meaning. */
+function mergedIds(merge: Version): string[] {
+  const { fromId, intoId } = fieldsOf('merge', merge);
+  return [fromId, intoId];
+}
+
+/** Whether a connected, deleted or erased tracker's entries need this record to keep their meaning or their home. */
 function isStillNeeded({ type, catalog }: CompareContext, ours: Version): boolean {
   if (type === 'unit') return [...catalog.records.connectedTracker.values()].some(({ unitId }) => unitId === ours.id);
+  if (type === 'merge') return mergedIds(ours).some((id) => !catalog.records.tracker.has(id));
   return type === 'relabel' && fieldsOf(type, ours).trackerIds.every((id) => catalog.trackerById.get(id)?.deletedAt);
+}
+
+/** A merge or relabel that the backup lacks is undone along with the name and unit that it gave the backup's trackers. */
+function undoneWithTrackers(context: CompareContext, ours: Version): Version | undefined {
+  const { type } = context;
+  const isRestored = (id: string): boolean =>
+    context.trackerIds.includes(id) && context.catalog.records.tracker.has(id);
+  if (type === 'merge' && mergedIds(ours).some(isRestored) && !isStillNeeded(context, ours))
+    return deletionOf(context, ours);
+  if (type !== 'relabel') return undefined;
+  const { trackerIds, others } = fieldsOf(type, ours);
+  // Only 1.0's relabels, which have no `others`, apply without their tracker listing them.
+  if (others !== null || !trackerIds.some(isRestored)) return undefined;
+  const rest = trackerIds.filter((id) => !isRestored(id));
+  const [survivorId] = [...trackerIds].sort();
+  return isRestored(survivorId) ? deletionOf(context, ours) : editedVersion(type, ours, { trackerIds: rest }, context);
 }
 
 function planFor(context: CompareContext, { ours, theirs }: Pair, parent: ParentState | undefined): RecordPlan {
@@ -81,15 +104,22 @@ function planFor(context: CompareContext, { ours, theirs }: Pair, parent: Parent
     return { outcome: parent === 'erased' ? 'erased' : outcome, shownAs: theirs, write: theirs };
   }
   if (!theirs) {
+    const undone = undoneWithTrackers(context, ours);
+    if (undone) return { outcome: 'changed', shownAs: ours, write: undone };
     const stays = parent !== undefined || isStillNeeded(context, ours);
     const write = stays ? undefined : deletionOf(context, ours);
     return { outcome: 'newer', shownAs: ours, write, unlisted: parent === 'deleted' };
   }
   if (ours.erasure) return { outcome: 'erased', shownAs: theirs };
   // A restore must be reversible, so it deletes where the backup erased, and moves nothing under an erased parent.
-  if (!isLiving(theirs)) return { outcome: 'deleted', shownAs: ours, write: deletionOf(context, ours) };
+  if (!isLiving(theirs))
+    return {
+      outcome: context.inUseIds.has(ours.id) ? 'newer' : 'deleted',
+      shownAs: ours,
+      write: deletionOf(context, ours),
+    };
   if (parent === 'erased') return { outcome: null, shownAs: ours };
-  const write = compareVersions(theirs, ours) > 0 ? theirs : editOf(context, ours, theirs);
+  const write = restoredVersion(context.type, ours, theirs, context);
   return { outcome: isLiving(ours) ? 'changed' : 'added', shownAs: theirs, write };
 }
 
@@ -104,7 +134,7 @@ const versionsWithin = (versions: readonly Version[], { afterId, lastId }: IdRan
 /** Compares a range of the backup with this device's records, and returns a plan for each record that differs. */
 export async function compareRange(reader: Reader, deviceId: string, range: BackupRange): Promise<RecordPlan[]> {
   const { sql, catalog, clock } = reader;
-  const { type, trackerIds } = range;
+  const { type, trackerIds, inUseIds } = range;
   const byId = new Map<string, Pair>();
   for (const ours of await readVersionsWithin(sql, type, range)) byId.set(ours.id, { ours });
   for (const theirs of versionsWithin(range.theirs, range))
@@ -114,6 +144,13 @@ export async function compareRange(reader: Reader, deviceId: string, range: Back
   const parentsMatter = pairs.some(({ theirs }) => !theirs) || (await isAnyParentErased(sql, type));
   const parentIds = parentsMatter ? pairs.map(parentIdOf) : [];
   const parents = await readParentStates(sql, type, [...new Set(parentIds)], trackerIds);
-  const context = { type, catalog, now: clock.now(), deviceId };
-  return pairs.map((pair, index) => ({ ours: pair.ours, ...planFor(context, pair, parents.get(parentIds[index])) }));
+  // A merged tracker lives on while any of its members does.
+  for (const [id, state] of parents)
+    if (state !== 'leaving' && catalog.trackerById.get(id)?.deletedAt === null) parents.delete(id);
+  const context = { type, trackerIds, inUseIds, catalog, now: clock.now(), deviceId };
+  return pairs.map((pair, index) => ({
+    ours: pair.ours,
+    parentId: parentIds[index],
+    ...planFor(context, pair, parents.get(parentIds[index])),
+  }));
 }

@@ -2,34 +2,52 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
 import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
+import { groupBy } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
 import { dayOf, momentAt } from '@/lib/time/days';
 import type { IncomingFile } from '@/platform/file-picker/types';
+import type { Write } from '@/platform/files/types';
 import type { SyncFolder } from '@/platform/sync-folder/types';
+import { hasPassed, OTHERS_FIRST_TIME } from '@/sync/limits';
 import { unwatched } from '@/transfer/progress';
 
 import { refusal, type BackupDevice } from './format';
-import { newestFirst, surplusOf, withoutErased, type KeptBackup } from './kept';
+import { holdsErased, isDamaged, newestFirst, surplusOf, writeWithoutErased, type KeptBackup } from './kept';
 import { openBackup } from './read';
 import { writeBackup } from './write';
 
-export const DAILY_BACKUPS_KEPT = 14;
+export const DAYS_OF_BACKUPS_KEPT = 14;
 
-interface DailyBackup extends KeptBackup {
+interface DailyFile extends KeptBackup {
+  /** Stays the same when the backup is rewritten. Two devices that do so at once leave two files with one id. */
+  id: string;
   writer: string;
   /** The file is still being written or downloaded, or a crash left it empty. */
   isEmpty: boolean;
 }
 
-/** The key of the erasure count when the folder's backups were last checked for erased content. */
-const CLEAN_AT = 'backup.cleanAt';
+/** By file name, the erasure count when the file was last found free of erased content. */
+type CleanFiles = Partial<Record<string, number>>;
+const CLEAN_FILES = 'backup.cleanFiles';
 
 // The end is left open for the " (1)" that a drive gives a copy.
-const NAME = /^notchbook-backup-daily-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)Z-(\w+)-.*\.zip$/;
+const NAME = /^notchbook-backup-daily-(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d)Z-(\w+)-(\w+).*\.zip$/;
 
-function newName({ store, crypto }: BackupDevice): string {
-  const time = new Date(store.clock.now()).toISOString().replace(/:|\.\d+/g, '');
-  return `notchbook-backup-daily-${time}-${store.deviceId}-${bytesToHex(crypto.randomBytes(4))}.zip`;
+const randomWord = ({ crypto }: BackupDevice): string => bytesToHex(crypto.randomBytes(4));
+
+/** Returns the new file's name. */
+async function writeFile(
+  device: BackupDevice,
+  folder: SyncFolder,
+  { id, createdAt }: Pick<DailyFile, 'id' | 'createdAt'>,
+  fill: (write: Write) => Promise<unknown>,
+): Promise<string> {
+  const time = new Date(createdAt).toISOString().replace(/:|\.\d+/g, '');
+  const name = `notchbook-backup-daily-${time}-${device.store.deviceId}-${id}-${randomWord(device)}.zip`;
+  const pieces: Uint8Array[] = [];
+  await fill(async (bytes) => void pieces.push(bytes));
+  await folder.write(name, concatBytes(...pieces));
+  return name;
 }
 
 async function fileIn(folder: SyncFolder, name: string): Promise<IncomingFile> {
@@ -38,66 +56,82 @@ async function fileIn(folder: SyncFolder, name: string): Promise<IncomingFile> {
   return { name, mimeType: 'application/zip', size: bytes.length, read: async (start, end) => bytes.slice(start, end) };
 }
 
-export async function listDailyBackups(folder: SyncFolder): Promise<DailyBackup[]> {
-  return (await folder.list())
-    .flatMap(({ name, size }) => {
-      const [, hour, minute, second, writer] = NAME.exec(name) ?? [];
-      const createdAt = writer ? Date.parse(`${hour}:${minute}:${second}Z`) : NaN;
-      return createdAt ? [{ name, createdAt, writer, isEmpty: size === 0, open: () => fileIn(folder, name) }] : [];
-    })
-    .sort(newestFirst);
+async function listFiles(folder: SyncFolder): Promise<DailyFile[]> {
+  return (await folder.list()).flatMap(({ name, size }) => {
+    const [, hour, minute, second, writer, id] = NAME.exec(name) ?? [];
+    const createdAt = writer ? Date.parse(`${hour}:${minute}:${second}Z`) : NaN;
+    return createdAt ? [{ name, id, createdAt, writer, isEmpty: size === 0, open: () => fileIn(folder, name) }] : [];
+  });
 }
 
-async function mayHoldErased(device: BackupDevice, daily: DailyBackup): Promise<boolean> {
+/** Newest first, and each one once. */
+export async function listDailyBackups(folder: SyncFolder): Promise<KeptBackup[]> {
+  const whole = (await listFiles(folder)).filter(({ isEmpty }) => !isEmpty);
+  return [...new Map(whole.map((file) => [file.id, file])).values()].sort(newestFirst);
+}
+
+/** Rewrites a file if it holds erased content. Returns the name of the clean file, or null if it can't be read here. */
+async function scrubFile(device: BackupDevice, folder: SyncFolder, file: DailyFile): Promise<string | null> {
   try {
-    const { manifest, readPart } = await openBackup(device, await daily.open());
-    for (const part of manifest.parts) {
-      const records = await readPart(part);
-      if ((await withoutErased(device.store, records)).length < records.length) return true;
-    }
-    return false;
+    const backup = await openBackup(device, await file.open());
+    if (!(await holdsErased(device.store, backup))) return file.name;
+    return await writeFile(device, folder, file, (write) => writeWithoutErased(device, backup, write));
   } catch (error) {
     if (!(error instanceof Problem) || !error.key.startsWith('backup.')) throw error;
-    // What cannot be read here is left to the device that wrote it.
-    return daily.writer === device.store.deviceId;
+    // Another device's file may only look damaged because it is still arriving.
+    if (isDamaged(error) && file.writer === device.store.deviceId) await folder.remove(file.name);
+    return null;
   }
+}
+
+/** Takes erased content out of each backup in the folder. Returns false if some must be looked at again later. */
+async function scrubFiles(device: BackupDevice, folder: SyncFolder): Promise<boolean> {
+  const { store } = device;
+  const { count, ownCount, lastAt } = await store.read(({ sql }) => readErasures(sql));
+  if (count === 0) return true;
+  // The device that erased goes first, so that the others need not all rewrite the same files.
+  const due = hasPassed(OTHERS_FIRST_TIME, lastAt, store.clock.now()) ? count : ownCount;
+  const known = await store.read(({ sql }) => readLocal<CleanFiles>(sql, CLEAN_FILES));
+  const files = await listFiles(folder);
+  const clean: CleanFiles = Object.fromEntries(files.map(({ name }) => [name, known?.[name]]));
+  let isDone = due === count;
+
+  for (const copies of groupBy(files, ({ id }) => id).values()) {
+    for (const file of copies.filter(({ name }) => (clean[name] ?? 0) < due)) {
+      const cleanName = await scrubFile(device, folder, file);
+      isDone &&= cleanName !== null;
+      if (cleanName === null) continue;
+      clean[cleanName] = count;
+      await store.write(({ sql }) => writeLocal(sql, CLEAN_FILES, clean));
+      if (cleanName === file.name) continue;
+      for (const { name } of copies) await folder.remove(name);
+      break;
+    }
+  }
+  return isDone;
 }
 
 /**
- * Removes backups after an erasure, and returns the rest. The device that erased removes them all. Other devices, and
- * one that erased before it had a folder, remove only those that hold the erased content.
+ * Writes today's backup unless some device has, removes those of days too long ago, and takes erased content out of the
+ * rest. Returns false if some of that has to wait.
  */
-async function removeErased(device: BackupDevice, folder: SyncFolder): Promise<DailyBackup[]> {
-  const { store } = device;
-  const { count, ownCount } = await store.read(({ sql }) => readErasures(sql));
-  const cleanAt = await store.read(({ sql }) => readLocal<number>(sql, CLEAN_AT));
-  const backups = await listDailyBackups(folder);
-  if (count === cleanAt) return backups;
-
-  const erasedHere = cleanAt !== undefined && ownCount > cleanAt;
-  const rest: DailyBackup[] = [];
-  for (const backup of backups) {
-    if (erasedHere || (count > 0 && (await mayHoldErased(device, backup)))) await folder.remove(backup.name);
-    else rest.push(backup);
-  }
-  await store.write(({ sql }) => writeLocal(sql, CLEAN_AT, count));
-  return rest;
-}
-
-/** Writes today's backup unless some device has, and removes those that are too old or hold erased content. */
-export async function keepDailyBackups(device: BackupDevice, folder: SyncFolder): Promise<void> {
+export async function keepDailyBackups(device: BackupDevice, folder: SyncFolder): Promise<boolean> {
   const { clock, deviceId, catalog } = device.store;
-  const listed = await removeErased(device, folder);
-  const backups = listed.filter(({ isEmpty }) => !isEmpty);
+  const files = await listFiles(folder);
   const dayAt = (at: number): number => dayOf(momentAt(at, clock), 0);
-  const isDue =
-    catalog.records.tracker.size > 0 && !backups.some(({ createdAt }) => dayAt(createdAt) === dayAt(clock.now()));
-  if (isDue) {
-    const pieces: Uint8Array[] = [];
-    await writeBackup(device, async (bytes) => void pieces.push(bytes), { holdsMedia: false, progress: unwatched });
-    await folder.write(newName(device), concatBytes(...pieces));
+  const today = dayAt(clock.now());
+  const byDay = groupBy(
+    files.filter(({ isEmpty }) => !isEmpty),
+    ({ createdAt }) => dayAt(createdAt),
+  );
+  if (catalog.records.tracker.size > 0 && !byDay.has(today)) {
+    await writeFile(device, folder, { id: randomWord(device), createdAt: clock.now() }, (write) =>
+      writeBackup(device, write, { holdsMedia: false, progress: unwatched }),
+    );
+    byDay.set(today, []);
   }
-  const abandoned = listed.filter(({ isEmpty, writer }) => isEmpty && writer === deviceId);
-  const surplus = surplusOf(backups, DAILY_BACKUPS_KEPT - Number(isDue), clock.now());
-  for (const { name } of [...abandoned, ...surplus]) await folder.remove(name);
+  const abandoned = files.filter(({ isEmpty, writer }) => isEmpty && writer === deviceId);
+  const old = surplusOf(byDay, DAYS_OF_BACKUPS_KEPT, ([day]) => today - day).flatMap(([, ofDay]) => ofDay);
+  for (const { name } of [...abandoned, ...old]) await folder.remove(name);
+  return scrubFiles(device, folder);
 }

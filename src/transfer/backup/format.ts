@@ -11,6 +11,7 @@ import type { MediaStore } from '@/platform/media/types';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@/sync/limits';
 import { identify, type TypedVersion } from '@/sync/record-line';
 import type { CodecTools } from '@/sync/records-file';
+import { Cancelled } from '@/transfer/progress';
 
 /** What backups need of a device. */
 export interface BackupDevice extends CodecTools {
@@ -75,6 +76,10 @@ type Cause =
 
 export const refusal = (cause: Cause, params?: MessageParams): Problem =>
   new Problem(`backup.problem.${cause}`, params);
+
+export function explainStorage(error: unknown): never {
+  throw error instanceof Problem || error instanceof Cancelled ? error : refusal('noRoom');
+}
 
 const GIGABYTE = 1024 ** 3;
 const LIMITS = { records: 5_000_000, files: 200_000, gigabytes: 16, textGigabytes: 2, megabytes: MAX_FILE_MEGABYTES };

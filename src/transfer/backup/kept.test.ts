@@ -46,19 +46,60 @@ test('the devices make one backup a day between them, keep 14, and leave the use
   expect([tallies.added.counts.entry, unavailableMedia.length]).toEqual([2, 1]);
 });
 
-test('erasing replaces them with a fresh one, and a device that had not heard removes its own', async () => {
-  const { phone, laptop, clock, texts, erase } = await sharing();
-  for (let day = 0; day < 3; day++) await keep(phone).then(() => clock.advance(DAY));
+test('14 days are kept when two devices each write one a day', async () => {
+  const { phone, laptop, clock } = await sharing();
+  for (let day = 0; day < 16; day++) {
+    clock.advance(DAY);
+    await keep(phone);
+    await keepDailyBackups(laptop, { ...laptop.folder, list: async () => [] });
+  }
+  const ages = (await listDailyBackups(phone.folder)).map(({ createdAt }) => (clock.now() - createdAt) / DAY);
+  expect(ages).toEqual([...Array(14).keys()].flatMap((age) => [age, age]));
+});
+
+test('erasing takes only its content out of each, and a device that had not heard follows', async () => {
+  const { phone, laptop, clock, texts, erase, water } = await sharing();
+  for (let day = 0; day < 3; day++) {
+    clock.advance(DAY);
+    await keep(phone);
+    await phone.log(water, 5);
+  }
+  const timesIn = (backups) => backups.map(({ createdAt }) => createdAt);
+  const before = await listDailyBackups(phone.folder);
   await erase();
-  await keep(phone);
-  expect(texts().map((text) => text.includes('a secret'))).toEqual([false]);
+  expect(await keep(phone)).toBe(true);
+  expect(texts().map((text) => text.includes('a secret'))).toEqual([false, false, false]);
+  const after = await listDailyBackups(phone.folder);
+  expect(timesIn(after)).toEqual(timesIn(before));
+  const previews = await Promise.all(after.map(async (one) => (await emptyDevice()).preview(await bytesOf(one))));
+  expect(previews.map(({ tallies }) => tallies.added.counts.entry)).toEqual([3, 2, 1]);
 
   clock.advance(DAY);
   await keep(laptop);
   expect(texts().join()).toContain('a secret');
   await syncEach(phone, laptop);
-  await keep(laptop);
-  expect(texts().map((text) => text.includes('a secret'))).toEqual([false, false]);
+  expect(await keep(laptop)).toBe(false);
+  clock.advance(MINUTE);
+  expect(await keep(laptop)).toBe(true);
+  expect(texts().map((text) => text.includes('a secret'))).toEqual([false, false, false, false]);
+});
+
+test('one that can’t be read or rewritten yet stays, and is scrubbed later', async () => {
+  const { phone, texts, erase } = await sharing();
+  await keep(phone);
+  await phone.restore(await phone.backUp());
+  await erase();
+  vi.spyOn(phone.folder, 'read').mockResolvedValueOnce(null);
+  expect(await keep(phone)).toBe(false);
+  vi.spyOn(phone.folder, 'write').mockRejectedValueOnce(new FolderFailure('full'));
+  await expect(keep(phone)).rejects.toBeInstanceOf(FolderFailure);
+  vi.spyOn(phone.safetyBackups, 'write').mockRejectedValueOnce(new Error('ENOSPC'));
+  await scrubSafetyBackups(phone);
+
+  await keep(phone);
+  await scrubSafetyBackups(phone);
+  const safety = await Promise.all((await listSafetyBackups(phone)).map(bytesOf));
+  expect([...texts(), ...safety.map(textIn)].map((text) => text.includes('a secret'))).toEqual([false, false]);
 });
 
 test('a device that erased something before it joined removes none', async () => {

@@ -7,15 +7,16 @@ import type { Transaction } from '@/db/transaction';
 import { prefetcher } from '@/lib/async/prefetch';
 import { isResident } from '@/lib/records';
 import { idsOf, type Version } from '@/lib/records/version';
-import { Problem } from '@/lib/text/problem';
 import { versionBatches } from '@/sync/batches';
 import { mergeForeign } from '@/sync/foreign';
 import { Job } from '@/transfer/job';
-import { Cancelled, counting, type Progress } from '@/transfer/progress';
+import { counting, type Progress } from '@/transfer/progress';
 
 import { compareRange } from './compare';
-import { refusal, type BackupDevice, type Part } from './format';
-import type { Difference, Preview } from './preview';
+import type { Difference } from './comparison';
+import { explainStorage, type BackupDevice, type Part } from './format';
+import { followNewIds } from './new-ids';
+import type { Preview } from './preview';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
 import { RECORDS_PER_PHOTO } from './write';
@@ -28,16 +29,12 @@ export type RestoreMode = 'keep' | 'replace';
 /** The data changed after the preview was made, so that it no longer tells what would happen. */
 export class StalePreview extends Error {}
 
-interface RestoreContext extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds'> {
+interface RestoreContext extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds' | 'inUseIds'> {
   mode: RestoreMode;
   /** Gives the backup's versions for each difference in turn. */
   nextVersions(): Promise<Version[]>;
   /** Reports this many records' worth of progress. */
   advance(records: number): void;
-}
-
-function explainStorage(error: unknown): never {
-  throw error instanceof Problem || error instanceof Cancelled ? error : refusal('noRoom');
 }
 
 const countChanges = (mode: RestoreMode, { changes, newer }: Difference): number =>
@@ -55,9 +52,9 @@ function versionReader(backup: Backup): (difference: Difference) => Promise<Vers
 
 /** Compares a range again and writes the result, unless the number of changes differs from the preview's. */
 async function applyDifference(tx: Transaction, context: RestoreContext, difference: Difference): Promise<void> {
-  const { mode, trackerIds, nextVersions, advance } = context;
+  const { mode, trackerIds, inUseIds, nextVersions, advance } = context;
   const theirs = await nextVersions();
-  const plans = (await compareRange(tx, tx.deviceId, { ...difference, theirs, trackerIds })).filter(
+  const plans = (await compareRange(tx, tx.deviceId, { ...difference, theirs, trackerIds, inUseIds })).filter(
     ({ outcome }) => mode === 'replace' || outcome !== 'newer',
   );
   if (plans.length !== countChanges(mode, difference)) throw new StalePreview();
@@ -97,7 +94,7 @@ async function apply(
   progress: Progress,
 ): Promise<void> {
   const { store } = device;
-  const { backup, trackerIds } = preview;
+  const { backup, trackerIds, inUseIds, returning } = preview;
   const differences = preview.differences.filter((difference) => countChanges(mode, difference) > 0);
   const media = await missingMedia(device, backup);
   const total = media.length * RECORDS_PER_PHOTO + sum(differences, (difference) => countChanges(mode, difference));
@@ -105,7 +102,7 @@ async function apply(
   const history = differences.filter(({ type }) => !isResident(type));
   const catalog = differences.filter(({ type }) => isResident(type));
   const nextVersions = prefetcher([...history, ...catalog], versionReader(backup));
-  const context: RestoreContext = { ...device, backup, trackerIds, mode, advance, nextVersions };
+  const context: RestoreContext = { ...device, backup, trackerIds, inUseIds, mode, advance, nextVersions };
 
   await store.write((tx) => job.begin(tx, media));
   await addMedia(context, media);
@@ -118,6 +115,7 @@ async function apply(
   await store.writeBatches(batches, options);
   await store.write(async (tx) => {
     for (const difference of catalog) await applyDifference(tx, context, difference);
+    if (returning) await followNewIds(tx, returning);
     await mergeForeignParts(tx, backup);
     // Sync may have removed some of the media again while no record named it.
     const removed = await missingMedia(device, backup);
@@ -129,23 +127,24 @@ async function apply(
   }, options);
 }
 
-/** Takes a safety backup, then does either all of what the preview says or none of it. */
+/** Takes a safety backup, then does either all of what the preview says or none of it. Returns the safety backup's time. */
 export function restore(
   job: Job,
   device: BackupDevice,
   preview: Preview,
   mode: RestoreMode,
   progress: { safety: Progress; writing: Progress; rollingBack: Progress },
-): Promise<void> {
+): Promise<number> {
   return job.run(async () => {
-    const safetyName = await takeSafetyBackup(device, progress.safety).catch(explainStorage);
+    const safety = await takeSafetyBackup(device, progress.safety);
     try {
       await apply(job, device, preview, mode, progress.writing);
     } catch (error) {
-      await device.safetyBackups.remove(safetyName).catch(() => undefined);
+      await device.safetyBackups.remove(safety.name).catch(() => undefined);
       throw error;
     }
     // The restore has happened by now, so it must not be reported as failed.
     await pruneSafetyBackups(device).catch(() => undefined);
+    return safety.createdAt;
   }, progress.rollingBack);
 }

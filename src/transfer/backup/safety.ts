@@ -1,10 +1,10 @@
 import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Progress } from '@/transfer/progress';
 
-import type { BackupDevice } from './format';
-import { newestFirst, surplusOf, withoutErased, type KeptBackup } from './kept';
+import { explainStorage, type BackupDevice } from './format';
+import { isDamaged, newestFirst, surplusOf, writeWithoutErased, type KeptBackup } from './kept';
 import { openBackup } from './read';
-import { BackupWriter, writeBackup } from './write';
+import { writeBackup } from './write';
 
 export const SAFETY_BACKUPS_KEPT = 5;
 
@@ -30,15 +30,18 @@ export async function listSafetyBackups({ safetyBackups }: BackupDevice): Promis
     .sort(newestFirst);
 }
 
-/** Returns its name. */
-export async function takeSafetyBackup(device: BackupDevice, progress: Progress): Promise<string> {
-  const name = nameFor(device.store.clock.now(), await countErasures(device));
-  await device.safetyBackups.write(name, (write) => writeBackup(device, write, { holdsMedia: false, progress }));
-  return name;
+export async function takeSafetyBackup(device: BackupDevice, progress: Progress): Promise<Omit<KeptBackup, 'open'>> {
+  const createdAt = device.store.clock.now();
+  const name = nameFor(createdAt, await countErasures(device));
+  await device.safetyBackups
+    .write(name, (write) => writeBackup(device, write, { holdsMedia: false, progress }))
+    .catch(explainStorage);
+  return { name, createdAt };
 }
 
 export async function pruneSafetyBackups(device: BackupDevice): Promise<void> {
-  const surplus = surplusOf(await listSafetyBackups(device), SAFETY_BACKUPS_KEPT, device.store.clock.now());
+  const now = device.store.clock.now();
+  const surplus = surplusOf(await listSafetyBackups(device), SAFETY_BACKUPS_KEPT, ({ createdAt }) => now - createdAt);
   for (const { name } of surplus) await device.safetyBackups.remove(name);
 }
 
@@ -48,21 +51,17 @@ export async function dropUnfinishedBackups(device: BackupDevice): Promise<void>
     if (size === 0 || !NAME.test(name)) await device.safetyBackups.remove(name);
 }
 
-async function rewrite(device: BackupDevice, old: SafetyBackup, cleanAt: number): Promise<void> {
-  const { manifest, readPart } = await openBackup(device, await old.open());
-  await device.safetyBackups.write(nameFor(old.createdAt, cleanAt), async (write) => {
-    const writer = new BackupWriter(device, write);
-    for (const part of manifest.parts)
-      await writer.addRecords(part.type, await withoutErased(device.store, await readPart(part)));
-    await writer.finish({ createdAt: manifest.createdAt, holdsMedia: false, absentMedia: [] });
-  });
-}
-
-/** Rewrites the safety backups without what was erased. One that cannot be rewritten is still removed. */
+/** Rewrites the safety backups without what was erased. One that there is no room for waits for the next call. */
 export async function scrubSafetyBackups(device: BackupDevice): Promise<void> {
+  const { safetyBackups } = device;
   const erasures = await countErasures(device);
   for (const old of (await listSafetyBackups(device)).filter(({ cleanAt }) => cleanAt < erasures)) {
-    await rewrite(device, old, erasures).catch(() => undefined);
-    await device.safetyBackups.remove(old.name);
+    try {
+      const backup = await openBackup(device, await old.open());
+      await safetyBackups.write(nameFor(old.createdAt, erasures), (write) => writeWithoutErased(device, backup, write));
+    } catch (error) {
+      if (!isDamaged(error)) continue;
+    }
+    await safetyBackups.remove(old.name);
   }
 }

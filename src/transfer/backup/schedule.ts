@@ -34,8 +34,8 @@ export function scheduleBackups(
 ): void {
   const { store } = device;
   let scrubbedAt = 0;
-  let last: { folder: SyncFolder; occasion: string; failedAt: number | null } | undefined;
-  const report = (): void => onKept(last !== undefined && last.failedAt !== null);
+  let last: { folder: SyncFolder; occasion: string; at: number; outcome: 'done' | 'unfinished' | 'failed' } | undefined;
+  const report = (): void => onKept(last?.outcome === 'failed');
 
   async function check(): Promise<void> {
     const { count: erasures } = await store.read(({ sql }) => readErasures(sql));
@@ -46,12 +46,11 @@ export function scheduleBackups(
     const { folder, state } = engine;
     const now = momentNow(store.clock);
     const occasion = [dayOf(now, 0), erasures, store.catalog.records.tracker.size > 0].join();
-    const isRetryDue = last?.failedAt && hasPassed(RETRY_MS, last.failedAt, now.at);
+    const isRetryDue = last && last.outcome !== 'done' && hasPassed(RETRY_MS, last.at, now.at);
     if (!folder || !isSettled(state) || (last?.folder === folder && last.occasion === occasion && !isRetryDue)) return;
-    last = { folder, occasion, failedAt: now.at };
+    last = { folder, occasion, at: now.at, outcome: 'failed' };
     try {
-      await keepDailyBackups(device, folder);
-      last.failedAt = null;
+      last.outcome = (await keepDailyBackups(device, folder)) ? 'done' : 'unfinished';
     } catch (error) {
       // It is tried again after the restore, whose end starts a round of sync.
       if (error instanceof Problem && error.key === 'backup.problem.restoring') last = undefined;

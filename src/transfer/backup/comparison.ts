@@ -1,0 +1,108 @@
+import type { Reader } from '@/db/reader';
+import { splitIdRange, type IdRange } from '@/db/repos/backup';
+import { readRecords } from '@/db/repos/versions';
+import type { Store } from '@/db/store';
+import type { RecordType } from '@/lib/records';
+import { fieldsOf } from '@/lib/records/version';
+import { RECORDS_PER_BATCH } from '@/sync/limits';
+
+import { compareRange, type Outcome, type RecordPlan } from './compare';
+import { BACKED_UP_TYPES, refusal, type Part } from './format';
+import { idKey, type Renamed } from './new-ids';
+import type { Backup } from './read';
+
+export interface Tally {
+  counts: Partial<Record<RecordType, number>>;
+  trackerNames: string[];
+}
+
+/** A range of ids in which the backup and this device differ. It is small enough to be written as one batch. */
+export interface Difference extends IdRange {
+  type: RecordType;
+  part: Part | undefined;
+  changes: number;
+  newer: number;
+}
+
+/** How a whole backup differs from this device. */
+export interface Comparison {
+  backup: Backup;
+  tallies: Partial<Record<Outcome, Tally>>;
+  differences: Difference[];
+  /** The backup's trackers that are not deleted. */
+  trackerIds: string[];
+  /** Records that the backup has deleted, but that hold newer ones. */
+  inUseIds: ReadonlySet<string>;
+  /** The backup's records that this device has erased. */
+  erased: Renamed;
+}
+
+export function addToTally({ tallies }: Comparison, outcome: Outcome, type: RecordType): Tally {
+  const tally = (tallies[outcome] ??= { counts: {}, trackerNames: [] });
+  tally.counts[type] = (tally.counts[type] ?? 0) + 1;
+  return tally;
+}
+
+function addDifference(comparison: Comparison, difference: Difference, plans: readonly RecordPlan[]): void {
+  const { type } = difference;
+  comparison.differences.push(difference);
+  for (const { outcome, shownAs, unlisted, ours } of plans) {
+    difference[outcome === 'newer' ? 'newer' : 'changes']++;
+    const tally = outcome && !unlisted ? addToTally(comparison, outcome, type) : undefined;
+    if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, shownAs).name);
+    if (ours?.erasure) comparison.erased.add(idKey(type, ours.id));
+  }
+}
+
+/** These parents' ids, with those of the trackers that they belong to or were merged with. */
+async function withTrackers({ sql, catalog }: Reader, parentIds: readonly string[]): Promise<string[]> {
+  const entries = await readRecords(sql, 'entry', parentIds);
+  const ids = [...parentIds, ...entries.map(({ trackerId }) => trackerId)];
+  return ids.flatMap((id) => catalog.trackerById.get(id)?.memberIds ?? id);
+}
+
+/** Reads every part of a backup and compares it with this device. `advance` hears how many records were read. */
+export async function compareBackup(
+  store: Store,
+  backup: Backup,
+  advance: (records: number) => void,
+  inUseIds: ReadonlySet<string> = new Set(),
+): Promise<Comparison> {
+  const trackerIds: string[] = [];
+  const comparison: Comparison = { backup, tallies: {}, differences: [], trackerIds, inUseIds, erased: new Set() };
+  const deletedIds = new Set<string>();
+  const parentsOfNewer = new Set<string>();
+
+  for (const type of BACKED_UP_TYPES) {
+    const parts = backup.manifest.parts.filter((part) => part.type === type);
+    let afterId = '';
+    for (const part of parts.length > 0 ? parts : [undefined]) {
+      const theirs = part ? (await backup.readPart(part)).map(({ version }) => version) : [];
+      advance(part?.records ?? 0);
+      if (type === 'foreign') continue;
+      const ids: IdRange = { afterId, lastId: null };
+      for (const { id, deletedAt } of theirs) {
+        if (id <= afterId) throw refusal('corrupt');
+        afterId = id;
+        if (type === 'tracker' && deletedAt === null) trackerIds.push(id);
+      }
+      if (part !== parts.at(-1)) ids.lastId = afterId;
+      for (const range of await store.read(({ sql }) => splitIdRange(sql, type, ids, RECORDS_PER_BATCH))) {
+        const inBackup = { ...range, type, theirs, trackerIds, inUseIds };
+        const plans = await store.read((reader) => compareRange(reader, store.deviceId, inBackup));
+        if (plans.length > 0) addDifference(comparison, { ...range, type, part, changes: 0, newer: 0 }, plans);
+        for (const { outcome, ours, parentId, unlisted } of plans) {
+          if (outcome === 'deleted' && ours) deletedIds.add(ours.id);
+          if (outcome === 'newer' && parentId && !unlisted) parentsOfNewer.add(parentId);
+        }
+        advance(0);
+      }
+    }
+  }
+
+  if (deletedIds.size === 0) return comparison;
+  // Deleting a tracker would take its newer entries along. That is rare, and only shows once they have been compared.
+  const needed = await store.read((reader) => withTrackers(reader, [...parentsOfNewer]));
+  const spared = needed.filter((id) => deletedIds.has(id));
+  return spared.length === 0 ? comparison : compareBackup(store, backup, advance, new Set([...inUseIds, ...spared]));
+}
