@@ -1,13 +1,19 @@
 import { Platform } from 'react-native';
 
 import type { App } from '@/context/app';
+import { useFolderOffer } from '@/context/folder-offer';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
 import { readPreference, type Preference } from '@/context/preferences';
 import { ask } from '@/context/questions';
 import { runningSync } from '@/context/sync';
-import { FolderFailure } from '@/platform/sync-folder/types';
+import { FolderFailure, type PickedFolder } from '@/platform/sync-folder/types';
+import { inspectFolder } from '@/sync/inspect';
 import type { SyncState } from '@/sync/status';
+import { pruneSafetyBackups, takeSafetyBackup } from '@/transfer/backup/safety';
+
+import { backupDevice } from './backups';
+import { runLongWork } from './long-work';
 
 /** Null uses a default name based on the kind of device. */
 export const DEVICE_NAME: Preference<string | null> = { name: 'deviceName', initial: null };
@@ -25,12 +31,39 @@ function showFailure(error: unknown): void {
   });
 }
 
+async function joinFolder(app: App, { folder, remember }: PickedFolder): Promise<void> {
+  await remember();
+  await (await runningSync(app)).engine.switchTo(folder);
+  await syncNow(app);
+}
+
+/** Joins the folder that the user picks. If that would mix two histories, it shows the folder's first. */
 export async function chooseFolder(app: App): Promise<void> {
   try {
-    const folder = await app.services.syncFolders.pick();
-    if (!folder) return;
-    await (await runningSync(app)).engine.switchTo(folder);
-    await syncNow(app);
+    const picked = await app.services.syncFolders.pick();
+    if (!picked) return;
+    const contents = await runLongWork('sync.join.reading', (phaseOf) =>
+      inspectFolder(backupDevice(app), picked.folder, phaseOf('sync.join.looking')),
+    );
+    if (contents) useFolderOffer.setState({ offer: { ...picked, contents } });
+    else if (contents === null) await joinFolder(app, picked);
+  } catch (error) {
+    showFailure(error);
+  }
+}
+
+export const closeFolderOffer = (): void => useFolderOffer.setState({ offer: null });
+
+export async function acceptFolderOffer(app: App, picked: PickedFolder): Promise<void> {
+  closeFolderOffer();
+  const device = backupDevice(app);
+  try {
+    const safety = await runLongWork('backup.making', (phaseOf) =>
+      takeSafetyBackup(device, phaseOf('backup.steps.safety')),
+    );
+    if (!safety) return;
+    await pruneSafetyBackups(device);
+    await joinFolder(app, picked);
   } catch (error) {
     showFailure(error);
   }

@@ -6,7 +6,8 @@ import { isNamedAsRecords, recordsFileName } from '@/lib/files/folder-names';
 import type { MediaStore } from '@/platform/media/types';
 import type { FolderFile, SyncFolder } from '@/platform/sync-folder/types';
 
-import type { FileIndex, IntactFile } from './file-index';
+import { clockFacts } from './devices';
+import { isIntact, type FileIndex, type IntactFile } from './file-index';
 import { MAX_FILE_BYTES } from './limits';
 import {
   fullnessOf,
@@ -40,12 +41,14 @@ export const BEING_WRITTEN = 'sync.beingWritten';
 
 export const newFileId = ({ crypto }: Link): string => bytesToHex(crypto.randomBytes(8));
 
-export async function readBytes({ folder }: Link, { name, size }: FolderFile): Promise<Uint8Array | Refusal> {
+type FolderReader = CodecTools & Pick<Link, 'folder'>;
+
+export async function readBytes({ folder }: FolderReader, { name, size }: FolderFile): Promise<Uint8Array | Refusal> {
   if (size !== null && size > MAX_FILE_BYTES) return 'oversized';
   return (size === 0 ? null : await folder.read(name)) ?? 'incomplete';
 }
 
-export async function readRecordsFile(link: Link, file: FolderFile): Promise<RecordsFile | Refusal> {
+export async function readRecordsFile(link: FolderReader, file: FolderFile): Promise<RecordsFile | Refusal> {
   const bytes = await readBytes(link, file);
   if (bytes === 'incomplete' && file.size !== 0) return bytes;
   const content = typeof bytes === 'string' ? bytes : await unpackFile(link, bytes);
@@ -63,7 +66,16 @@ export async function writeRecordsFile(
   const { store, platform } = link;
   const now = store.clock.now();
   const id = newFileId(link);
-  const header = { id, device: store.deviceId, deviceName: link.name(), platform, writtenAt: now, ...history };
+  const clocks = clockFacts(link.fileIndex.all().filter(isIntact), store);
+  const header = {
+    id,
+    device: store.deviceId,
+    deviceName: link.name(),
+    platform,
+    writtenAt: now,
+    ...history,
+    ...clocks,
+  };
   const name = recordsFileName(store.deviceId, now, id);
   const bytes = await packFile(link, header, lines);
   await store.write(({ sql }) => writeLocal(sql, BEING_WRITTEN, name));

@@ -6,6 +6,8 @@ import { readVersionsById } from '@/db/repos/versions';
 import { groupBy, inBatches } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
 
+import { hasClockNews } from './devices';
+import { isIntact } from './file-index';
 import { RECORDS_PER_BATCH } from './limits';
 import { writeRecordsFile, type Link } from './link';
 import { encodeLine } from './record-line';
@@ -61,7 +63,7 @@ async function publishFile(link: Link): Promise<number> {
   return seqs.length;
 }
 
-/** Writes the `waiting` changes to the folder. With none, a device that is new or renamed writes a file to say so. */
+/** Writes the `waiting` changes to the folder. With none, it still tells of a new device, name or clock. */
 export async function publish(link: Link, waiting: number): Promise<void> {
   const { store, fileIndex } = link;
   const name = link.name();
@@ -69,7 +71,7 @@ export async function publish(link: Link, waiting: number): Promise<void> {
   const present = [...fileIndex.intact('merged'), ...fileIndex.intact('missing')].some(
     ({ header }) => header.device === store.deviceId,
   );
-  if (waiting === 0 && present && !renamed) return;
+  if (waiting === 0 && present && !renamed && !hasClockNews(fileIndex.all().filter(isIntact), store)) return;
 
   let done = 0;
   let published: number;

@@ -3,7 +3,7 @@ import { Gunzip, Gzip, strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 
 import { inBatches } from '@/lib/collections';
-import { id, instant } from '@/lib/records/fields';
+import { finite, id, instant } from '@/lib/records/fields';
 import type { Crypto } from '@/platform/crypto/types';
 
 import { inflateUpTo } from './inflate';
@@ -30,6 +30,10 @@ const HEADER = v.object({
   /** When the device last published a change of its own. Compacting old files does not count. */
   changedAt: instant,
   replaces: v.array(id),
+  /** Counts the device's files, which a wrong clock would put in the wrong order. */
+  sequence: v.optional(finite),
+  /** By device id, how many milliseconds the writer has found that device's clock to be ahead of its own. */
+  clocksAhead: v.optional(v.record(id, finite)),
 });
 export type Header = v.InferOutput<typeof HEADER>;
 

@@ -12,8 +12,10 @@ export interface OtherDevice {
   id: string;
   name: string;
   platform: string;
-  /** This is measured by that device's clock. */
+  /** By that device's clock, but no later than when the change arrived here. */
   changedAt: number;
+  /** How many milliseconds its clock is ahead of this device's, or behind if negative. Zero unless it is plainly off. */
+  clockOffset: number;
 }
 
 export interface SetAsideFile {

@@ -1,12 +1,12 @@
 import { compareText } from '@/lib/catalog/order';
-import { groupBy } from '@/lib/collections';
 import { isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
+import { devicesIn } from './devices';
 import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './file-index';
 import { ARRIVAL_TIME } from './limits';
 import type { Link } from './link';
-import type { OtherDevice, SyncState } from './status';
+import type { SyncState } from './status';
 
 /**
  * How much a round checks. `quick` reads the sizes of new files only and skips housekeeping. `poll` reads the size of
@@ -54,23 +54,6 @@ export async function surveyFolder({ folder, fileIndex, store }: Link, depth: De
   };
 }
 
-function otherDevices({ fileIndex, store }: Link): OtherDevice[] {
-  const headers = fileIndex
-    .intact('merged')
-    .map(({ header }) => header)
-    .filter(({ device }) => device !== store.deviceId)
-    .sort((a, b) => b.writtenAt - a.writtenAt);
-  return Array.from(
-    groupBy(headers, ({ device }) => device),
-    ([id, written]) => ({
-      id,
-      name: written[0].deviceName,
-      platform: written[0].platform,
-      changedAt: Math.max(...written.map(({ changedAt }) => changedAt)),
-    }),
-  ).sort((a, b) => b.changedAt - a.changedAt);
-}
-
 /** What the file index has to tell the user. */
 export function describeFolder(link: Link): Partial<SyncState> {
   const { fileIndex } = link;
@@ -81,7 +64,7 @@ export function describeFolder(link: Link): Partial<SyncState> {
     ...refused.filter(({ state, size }) => state === 'incomplete' && size === null),
   ]);
   return {
-    devices: otherDevices(link),
+    devices: devicesIn(fileIndex.intact('merged'), link.store),
     arrivingFiles: [...arriving].filter(({ name }) => !mediaHashIn(name)).length,
     missingFiles: fileIndex.intact('missing').length,
     newerFiles: refused.filter(({ state }) => state === 'newer').length,

@@ -46,7 +46,7 @@ async function syncedDevice(name, path, clock) {
 /** A phone and a laptop that share a real directory and a clock. */
 export async function twoDevices() {
   const [path, clock] = [temporaryDirectory(), new FakeClock()];
-  const another = (name = 'Tablet') => syncedDevice(name, path, clock);
+  const another = (name = 'Tablet', ownClock = clock) => syncedDevice(name, path, ownClock);
   const names = (ending = '') => readdirSync(path).filter((name) => name.endsWith(ending));
   const records = () => names('.nbsync').flatMap((name) => readSyncFile(readFileSync(join(path, name)))?.records ?? []);
   return { path, clock, names, records, another, phone: await another('Phone'), laptop: await another('Laptop') };

@@ -8,6 +8,8 @@ import { ImportHost } from '@/components/importing/import-host';
 import { IncomingHost } from '@/components/incoming/incoming-host';
 import { InstallHost } from '@/components/install/install-host';
 import { PictureHost } from '@/components/share/picture-host';
+import { ClockNotice } from '@/components/sync/clock-warnings';
+import { FolderOfferSheet } from '@/components/sync/folder-offer';
 import { SyncNotices } from '@/components/sync/sync-notices';
 import { QuestionDialog } from '@/components/ui/question-dialog';
 import { Draggable } from '@/components/ui/reorderable/draggable';
@@ -29,6 +31,8 @@ export function Hosts(): ReactNode {
       {installation && <InstallHost installation={installation} />}
       <PictureHost />
       <SyncNotices />
+      <ClockNotice />
+      <FolderOfferSheet />
       <AddressSheet />
       <AutomationsHost />
       <ImportHost />

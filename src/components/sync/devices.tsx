@@ -10,7 +10,9 @@ import { useSync } from '@/context/sync';
 import { useT } from '@/hooks';
 import { cleanName, nameProblem } from '@/lib/text/names';
 import { DEVICE_NAME, deviceName, syncNow } from '@/operations/sync';
+import type { OtherDevice } from '@/sync/status';
 
+import { ClockWarnings } from './clock-warnings';
 import { useAgo } from './use-ago';
 
 export function ThisDevice(): ReactNode {
@@ -41,21 +43,28 @@ export function ThisDevice(): ReactNode {
   );
 }
 
-export function OtherDevices(): ReactNode {
+export function DeviceRow({ device: { name, platform, changedAt } }: { device: OtherDevice }): ReactNode {
   const t = useT();
   const ago = useAgo();
+  return (
+    <ListRow
+      icon={platform === 'web' ? 'desktop' : 'phone-portrait'}
+      title={name}
+      detail={t('sync.device.lastChange', { when: ago(changedAt) })}
+    />
+  );
+}
+
+export function OtherDevices(): ReactNode {
+  const t = useT();
   const { devices, checkedAt } = useSync();
   if (devices.length === 0 && checkedAt === null) return null;
   return (
     <Section title={t('sync.device.others')}>
+      <ClockWarnings />
       <ListCard>
-        {devices.map(({ id, name, platform, changedAt }) => (
-          <ListRow
-            key={id}
-            icon={platform === 'web' ? 'desktop' : 'phone-portrait'}
-            title={name}
-            detail={t('sync.device.lastChange', { when: ago(changedAt) })}
-          />
+        {devices.map((device) => (
+          <DeviceRow key={device.id} device={device} />
         ))}
         {devices.length === 0 && (
           <EmptyState

@@ -126,6 +126,47 @@ export default {
     noneTitle: 'Aún no hay otros dispositivos',
     noneText: 'Activa la sincronización con la misma carpeta en otro dispositivo y aparecerá aquí.',
   },
+  clock: {
+    theirs: {
+      ahead: 'El reloj de {{name}} va cerca de {{span}} por delante del de este dispositivo',
+      behind: 'El reloj de {{name}} va cerca de {{span}} por detrás del de este dispositivo',
+      advice: 'Revisa la fecha y la hora en los dos. Con un reloj equivocado, las entradas nuevas quedan mal fechadas.',
+    },
+    ours: {
+      ahead: 'El reloj de este dispositivo va cerca de {{span}} por delante de los demás',
+      behind: 'El reloj de este dispositivo va cerca de {{span}} por detrás de los demás',
+      advice: 'Revisa su fecha y su hora. Con un reloj equivocado, las entradas nuevas quedan mal fechadas.',
+    },
+    spans: {
+      minute_one: '{{count, figure}} minuto',
+      minute_other: '{{count, figure}} minutos',
+      hour_one: '{{count, figure}} hora',
+      hour_other: '{{count, figure}} horas',
+      day_one: '{{count, figure}} día',
+      day_other: '{{count, figure}} días',
+      month_one: '{{count, figure}} mes',
+      month_other: '{{count, figure}} meses',
+      year_one: '{{count, figure}} año',
+      year_other: '{{count, figure}} años',
+    },
+  },
+  join: {
+    reading: 'Leyendo la carpeta',
+    looking: 'Viendo qué contiene. Aún no se combina nada.',
+    title: '¿Combinar con esta carpeta?',
+    subtitle: '«{{folder}}» ya tiene datos, y este dispositivo también',
+    holds: 'En la carpeta',
+    onlyDeleted: 'Ningún seguimiento en uso',
+    writers: 'Escrita por',
+    unread_one:
+      'Aún no se puede leer {{count, figure}} archivo, así que la carpeta puede tener más de lo que ves aquí.',
+    unread_other:
+      'Aún no se pueden leer {{count, figure}} archivos, así que la carpeta puede tener más de lo que ves aquí.',
+    mixes:
+      'Sus datos llegan aquí, y los tuyos a todos los dispositivos que la usan. Si es de otra persona, elige otra carpeta.',
+    safety: 'Antes se guarda una copia preventiva de este dispositivo.',
+    action: 'Combinar y sincronizar',
+  },
   twins: {
     title: 'Seguimientos con el mismo nombre',
     note: 'Cada uno se creó en un dispositivo distinto. Combínalos en uno, o cambia un nombre para conservar los dos.',

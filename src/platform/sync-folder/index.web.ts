@@ -2,7 +2,7 @@ import { syncSubfolderOf } from '@/lib/files/folder-names';
 import { Problem } from '@/lib/text/problem';
 
 import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
-import type { SyncFolder, SyncFolders } from './types';
+import type { PickedFolder, SyncFolders } from './types';
 
 const HANDLES = 'handles';
 const KEY = 'folder';
@@ -31,15 +31,17 @@ async function chooseHome(): Promise<FileSystemDirectoryHandle> {
   return inner === null ? picked : picked.getDirectoryHandle(inner, { create: true });
 }
 
-async function pick(): Promise<SyncFolder | null> {
-  const home = await chooseHome().catch((error: unknown) =>
-    errorName(error) === 'AbortError' ? null : throwAsFailure(error),
-  );
-  if (!home) return null;
+async function remember(home: FileSystemDirectoryHandle): Promise<void> {
   await withHandles((handles) => handles.put(home, KEY)).catch((cause: unknown) => {
     throw new Problem('storage.full', undefined, { cause });
   });
-  return directoryFolder(home);
+}
+
+async function pick(): Promise<PickedFolder | null> {
+  const home = await chooseHome().catch((error: unknown) =>
+    errorName(error) === 'AbortError' ? null : throwAsFailure(error),
+  );
+  return home && { folder: directoryFolder(home), remember: () => remember(home) };
 }
 
 export const syncFolders: SyncFolders = {

@@ -13,8 +13,7 @@ export function phoneFolders(choose: () => Promise<string | null>, open: (addres
     async pick() {
       const address = await choose();
       if (address === null) return null;
-      await AsyncStorage.setItem(KEY, address);
-      return open(address);
+      return { folder: open(address), remember: () => AsyncStorage.setItem(KEY, address) };
     },
     async remembered() {
       const address = await AsyncStorage.getItem(KEY);

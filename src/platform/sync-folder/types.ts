@@ -31,11 +31,17 @@ export interface SyncFolder {
   requestAccess?(): Promise<void>;
 }
 
+export interface PickedFolder {
+  folder: SyncFolder;
+  /** Makes it the folder that later starts use. Until then, the choice has changed nothing. */
+  remember(): Promise<void>;
+}
+
 export interface SyncFolders {
   /** False in a browser that gives pages no folders. */
   supported: boolean;
-  /** Lets the user choose, and remembers the choice. Null where they cancel. */
-  pick(): Promise<SyncFolder | null>;
+  /** Lets the user choose. Null where they cancel. */
+  pick(): Promise<PickedFolder | null>;
   remembered(): Promise<SyncFolder | null>;
   forget(): Promise<void>;
   /** Yields to input and rendering between slices of long work. */
