@@ -15,9 +15,8 @@ import { numberIn, oneTapValue, valueForKind, valueProblem } from '@/lib/entries
 import { holdsText } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
-import { dayOf, type Moment } from '@/lib/time/days';
-import { formatDay, formatTime } from '@/lib/time/format';
-import { isFuture } from '@/lib/time/future';
+import type { Moment } from '@/lib/time/days';
+import { formatDateAndTime, isFuture } from '@/lib/time/future';
 import { joinParts } from '@/lib/units/format';
 
 import { perform, type Operation } from './perform';
@@ -110,8 +109,7 @@ export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?:
 /** Whether to go on saving. A time in the future is more often a slip than a plan, so it asks. */
 export async function confirmTime({ store }: App, moment: Moment | undefined): Promise<boolean> {
   if (!moment || !isFuture(moment.at, store.clock)) return true;
-  const { locale } = formatContextOf(store.catalog);
-  const when = `${formatDay(dayOf(moment, 0), 'shortWithYear', locale)}, ${formatTime(moment, locale)}`;
+  const when = formatDateAndTime(moment, formatContextOf(store.catalog).locale);
   const answer = await ask({
     title: translate('common.future.question'),
     message: translate('common.future.explanation', { when }),

@@ -8,6 +8,7 @@ import { reviewRefusals } from '@/operations/review-refusals';
 import { startCapture } from './auto-capture';
 import { startAutomations } from './automations/running';
 import { startBackups } from './backups';
+import { watchFutureEntries } from './future-entries';
 import { refusals } from './outside-logs';
 import { startSources } from './sources';
 import { startSync } from './sync';
@@ -48,5 +49,6 @@ export const startRuntime = perApp((app): void => {
   void recoverFromCrash(app);
   void startBackups(app);
   watchRefusals(app);
+  watchFutureEntries(app);
   exchangeWithSurfaces(app.services).catch(asProblem);
 });

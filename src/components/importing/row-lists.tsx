@@ -5,14 +5,18 @@ import { Button, ListCard, Row, Text } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext, useT } from '@/hooks';
+import { formatDateAndTime } from '@/lib/time/future';
 import { describeBadRow, describeCorrection } from '@/transfer/import/describe';
+import { MAX_LISTED_ROWS } from '@/transfer/import/limits';
 import type { Plan } from '@/transfer/import/outcome';
+
+import { useFutureRows } from './use-future-rows';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_A_PRESS = 50;
 
 interface RowListProps {
-  kind: 'skipped' | 'corrected';
+  kind: 'skipped' | 'future' | 'corrected';
   count: number;
   listed: { line: number; text: string }[];
 }
@@ -27,7 +31,7 @@ function RowList({ kind, count, listed }: RowListProps): ReactNode {
       <ListCard>
         {shown.map(({ line, text }, place) => (
           <Row key={place} gap="md" top style={styles.row}>
-            <Text variant="label" tone={kind === 'skipped' ? 'warning' : 'tint'} tabular style={styles.line}>
+            <Text variant="label" tone={kind === 'corrected' ? 'tint' : 'warning'} tabular style={styles.line}>
               {t('importing.skipped.line', { line })}
             </Text>
             <Text variant="small" fill selectable>
@@ -50,14 +54,21 @@ function RowList({ kind, count, listed }: RowListProps): ReactNode {
   );
 }
 
-/** The rows that correct an entry, then those that can't be imported. */
-export function RowLists({ plan: { corrections, badRows } }: { plan: Plan }): ReactNode {
+/** The rows that correct an entry, those in the future, and those that can't be imported. */
+export function RowLists({ plan }: { plan: Plan }): ReactNode {
   const format = useFormatContext();
+  const { corrections, badRows } = plan;
+  const futureRows = useFutureRows(plan);
+  const future = futureRows.slice(0, MAX_LISTED_ROWS).map((row) => ({
+    line: row.line,
+    text: `${row.target.tracker.name} · ${formatDateAndTime(row, format.locale)}`,
+  }));
   const corrected = corrections.map((one) => ({ line: one.row.line, text: describeCorrection(one, format) }));
   const skipped = badRows.listed.map((row) => ({ line: row.line, text: describeBadRow(row, format.t) }));
   return (
     <>
       <RowList kind="corrected" count={corrected.length} listed={corrected} />
+      <RowList kind="future" count={futureRows.length} listed={future} />
       <RowList kind="skipped" count={badRows.count} listed={skipped} />
     </>
   );

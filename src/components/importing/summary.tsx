@@ -8,6 +8,7 @@ import type { Plan } from '@/transfer/import/outcome';
 import type { Format } from '@/transfer/import/types';
 
 import { describeDays } from './days';
+import { useFutureRows } from './use-future-rows';
 
 interface SummaryProps {
   plan: Plan;
@@ -19,6 +20,7 @@ interface SummaryProps {
 export function Summary({ plan, format, share }: SummaryProps): ReactNode {
   const { t, locale } = useFormatContext();
   const theme = useTheme();
+  const future = useFutureRows(plan);
   const outcomes = [...plan.outcomes];
   const count = plan.additions.length;
   const [from, to] = extent(outcomes.flatMap(([, { days, added }]) => (days && added ? [days.from, days.to] : [])));
@@ -29,6 +31,7 @@ export function Summary({ plan, format, share }: SummaryProps): ReactNode {
       { key: 'made', count: made, accent: theme.tint },
       { key: 'corrected', count: plan.corrections.length, accent: theme.tint },
       { key: 'known', count: known, accent: undefined },
+      { key: 'future', count: future.length, accent: theme.warning },
       { key: 'skipped', count: plan.badRows.count, accent: theme.warning },
     ] as const
   ).filter((fact) => fact.count > 0);

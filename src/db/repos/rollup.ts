@@ -1,6 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Catalog } from '@/lib/catalog';
+import { MAX_COUNTABLE } from '@/lib/numbers/precision';
 import { RECORDS, type RecordType } from '@/lib/records';
 import type { Day } from '@/lib/time/days';
 
@@ -15,6 +16,7 @@ export type EntryType = (typeof ENTRY_TYPES)[number];
 export const isEntryType = (type: RecordType): type is EntryType => ENTRY_TYPES.includes(type as EntryType);
 
 const BEFORE_ANY_RELABEL = Number.MIN_SAFE_INTEGER;
+const VALUE = `iif(abs(e.value) <= ${MAX_COUNTABLE}, e.value, NULL)`;
 
 /** SQL for the time of the last relabel before an entry was written. Entries that share it are relabelled alike. */
 function writtenSince(catalog: Catalog): string {
@@ -26,7 +28,7 @@ function insertTotals({ sql, catalog }: Reader, entries: Clause): Promise<void> 
   return sql.run(
     `INSERT INTO day_totals
      SELECT tracker_id, ${dayColumn(catalog.dayStart)}, coalesce(unit_id, ''), coalesce(option_id, color, ''),
-       ${writtenSince(catalog)}, count(*), count(e.value), total(e.value), min(e.value), max(e.value)
+       ${writtenSince(catalog)}, count(*), count(${VALUE}), total(${VALUE}), min(${VALUE}), max(${VALUE})
      ${entries.sql} AND deleted_at IS NULL GROUP BY 1, 2, 3, 4, 5
      ON CONFLICT DO UPDATE SET entries = entries + excluded.entries, count = count + excluded.count,
        sum = sum + excluded.sum, min = coalesce(min(min, excluded.min), min, excluded.min),

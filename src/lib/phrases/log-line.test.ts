@@ -208,7 +208,7 @@ describe('a line in Spanish', () => {
     ['animo una estrella', 'Ánimo | 1 de 5'],
     ['animo 4 de 5', 'Ánimo | 4 de 5'],
     ['ropa marron', 'Ropa | Marrón'],
-    ['agua 250 mañana', 'Agua ! Ese momento aún no ha llegado.'],
+    ['agua 250 mañana', 'Agua | 250 ml | 10-29 12:00'],
   ])('%s', (line, expected) => expect(spanish.read(line)).toBe(expected));
 });
 
