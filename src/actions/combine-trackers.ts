@@ -1,8 +1,10 @@
+import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { cycleThrough } from '@/lib/formulas/references';
 import type { Fields } from '@/lib/records';
+import { keyOfEdit, latestEditsIn } from '@/lib/records/conflicts';
 import { freeNameAmong } from '@/lib/text/names';
 import { Problem } from '@/lib/text/problem';
 import { mergeProblem } from '@/lib/trackers/merging';
@@ -60,8 +62,11 @@ export async function mergeTrackers(tx: Transaction, keptId: string, otherId: st
       (id) => id !== null,
     ),
     relabelIds: undefined,
+    alsoReads: undefined,
+    kindHistory: undefined,
   });
-  await tx.create('merge', { fromId, intoId, joint: true });
+  const seenEdits = (await readVersions(tx.sql, 'tracker', [fromId])).flatMap(latestEditsIn).map(keyOfEdit);
+  await tx.create('merge', { fromId, intoId, joint: true, seenEdits });
   const merged = livingTracker(tx, intoId);
   const path = cycleThrough(tx.catalog, merged);
   if (path !== undefined) throw new Problem('formulas.problem.cycle', { path });

@@ -5,6 +5,7 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { lastRelabelled } from '@/lib/catalog/relabels';
 import { asMeant } from '@/lib/catalog/values';
+import { kindToLog } from '@/lib/entries/logged-kind';
 import { placeAnswer, placeEntry } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import { setsOwnTime } from '@/lib/kinds';
@@ -51,6 +52,7 @@ export function checkedEntry(tx: Transaction, draft: EntryDraft): NewFields<'ent
     ...value,
     value: placed.value,
     writtenAt: writtenNow(tx, tracker),
+    kind: kindToLog(tracker),
     note,
     sessionId,
     origin,
@@ -83,7 +85,7 @@ export async function editEntry(tx: Transaction, id: string, { moment, note, ...
     note: textProblem(cleanText(note)),
   });
   return tx.update('entry', id, {
-    ...(isNew && { ...value, writtenAt: writtenNow(tx, tracker) }),
+    ...(isNew && { ...value, writtenAt: writtenNow(tx, tracker), kind: kindToLog(tracker) }),
     at: moment?.at,
     utcOffset: moment?.utcOffset,
     note: note === undefined ? undefined : cleanText(note),

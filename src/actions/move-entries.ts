@@ -14,7 +14,8 @@ type Placing = Pick<Entry, 'trackerId' | 'unitId' | 'optionId'>;
 
 /** Checks an entry's value as if it were logged anew with this tracker, unit and option. */
 function placed(tx: Transaction, { value, color, text }: Entry, placing: Placing): Partial<Entry> {
-  return { ...placing, value, writtenAt: checkedEntry(tx, { value, color, text, ...placing }).writtenAt };
+  const { writtenAt, kind } = checkedEntry(tx, { value, color, text, ...placing });
+  return { ...placing, value, writtenAt, kind };
 }
 
 function matchingOption(source: Tracker, target: Tracker, entry: Entry): string | null {

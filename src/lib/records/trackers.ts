@@ -99,7 +99,13 @@ export const unitFields = {
  * Joins two trackers, pointing from the greater id to the lesser. A `joint` pair is deleted only once both are. Release
  * 1.0 deleted a merged tracker by deleting its survivor.
  */
-export const mergeFields = { fromId: id, intoId: id, joint: flag };
+export const mergeFields = {
+  fromId: id,
+  intoId: id,
+  joint: flag,
+  /** The edits of `fromId` that the user has seen set aside. Any other is offered for review. */
+  seenEdits: maybe(v.array(v.string())),
+};
 
 /** On these trackers, `fromUnitId` written before `before` means `toUnitId`. */
 export const relabelFields = {

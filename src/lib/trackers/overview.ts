@@ -5,7 +5,7 @@ import { resultNumber } from '@/lib/formulas/calculation';
 import { describeState } from '@/lib/formulas/describe';
 import type { Headline } from '@/lib/formulas/headline';
 import { compareToGoal, exceedsGoal, meetsGoal } from '@/lib/goals';
-import { measureOf, scaleTopOf } from '@/lib/kinds';
+import { measureOf, scaleTopOf, setsOwnTime } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Entry, Goal } from '@/lib/records';
 import { holdsWholeDays } from '@/lib/sources/connected';
@@ -59,7 +59,7 @@ export function describeOverview(
     return { value, when: describeState(format, headline, calendar) };
   }
   if (!latest) return { value: NO_NUMBER, when: format.t('trackers.noEntries') };
-  const isWholeDay = dayTotal !== null || holdsWholeDays(format.catalog, tracker.id);
+  const isWholeDay = dayTotal !== null || setsOwnTime(tracker) || holdsWholeDays(format.catalog, tracker.id);
   return {
     value: dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal),
     when: isWholeDay

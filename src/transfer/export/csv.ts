@@ -4,7 +4,7 @@ import { loadNotes } from '@/db/repos/exports';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, asMeant } from '@/lib/catalog/values';
 import { exportedValue } from '@/lib/entries/facts';
-import { hasSetting, hasSource, scaleTopOf } from '@/lib/kinds';
+import { hasSetting, hasSource, scaleTopOf, stylesFor } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
@@ -28,6 +28,9 @@ const COLUMNS = [
   'aggregation',
   'unit_id',
   'stars',
+  'style',
+  'blank_days',
+  'overnight',
 ] as const;
 
 type Row = Record<(typeof COLUMNS)[number], string>;
@@ -81,6 +84,9 @@ function rowOf(formatContext: FormatContext, tracker: Tracker, entry: Entry, not
     aggregation: !hasSetting({ kind }, 'aggregation') ? '' : tracker.meter ? 'meter' : tracker.aggregation,
     unit_id: unit ? unitIdCell(formatContext, unit) : '',
     stars: String(scaleTopOf(tracker) ?? ''),
+    style: stylesFor(tracker).length > 1 ? tracker.captureStyle : '',
+    blank_days: tracker.blankDays ?? '',
+    overnight: String(tracker.overnight ?? ''),
   };
 }
 

@@ -24,7 +24,17 @@ type Item = Record<string, unknown>;
 const OWNED_TYPES = RECORD_TYPES.filter((type) => 'ownerId' in RECORDS[type].fields);
 
 /** These types are already reflected in the exported trackers and entries, or aren't the user's own data. */
-const UNLISTED: RecordType[] = ['tracker', 'option', 'merge', 'relabel', 'position', 'firing', 'ownership', 'freeTry'];
+const UNLISTED: RecordType[] = [
+  'tracker',
+  'option',
+  'merge',
+  'relabel',
+  'position',
+  'firing',
+  'timer',
+  'ownership',
+  'freeTry',
+];
 const SETUP_TYPES = RESIDENT_TYPES.filter((type) => !UNLISTED.includes(type) && !RECORDS[type].localOnly);
 
 const WITHHELD: Partial<Record<RecordType, string[]>> = { weather: ['lat', 'lon'] };

@@ -22,7 +22,8 @@ function TallyKey({ control, amount, onTap }: TallyKeyProps): ReactNode {
   const { tracker, input, context, accent, compact } = control;
   const unit = context.units.get(amount.unitId);
   const parts = amountParts(amount.value, unit, context.locale);
-  const next = tallied(tracker, input, amount, amountContextOf(tracker, context));
+  // The first tap replaces the default, so that +1 logs 1.
+  const next = tallied(tracker, control.touched ? input : '', amount, amountContextOf(tracker, context));
   const namesUnit = Boolean(unit?.symbol) || amount.unitId !== tracker.unitId;
   return (
     <Touchable
