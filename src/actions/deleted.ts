@@ -15,11 +15,11 @@ import { keepGroupPosition } from './organize-trackers';
 
 const ERASED_AT_ONCE = 5000;
 
-/** Only the tracker gets a tombstone. Its entries are untouched, so they return if it is restored. */
+/** Only the tracker gets a tombstone, with those merged into it. Its entries are untouched, so they return if it is restored. */
 export async function deleteTracker(tx: Transaction, id: string): Promise<void> {
   const tracker = livingTracker(tx, id);
   await keepGroupPosition(tx, tracker);
-  await tx.remove(trackerTypeOf(tracker), [tracker.id]);
+  await tx.remove(trackerTypeOf(tracker), tracker.memberIds);
 }
 
 /** Restores the options and unit that were deleted when the tracker's creation was undone. */
