@@ -36,6 +36,7 @@ export function guessKind(profile: Profile, understood: Understood): ImportKind 
   // A third answer that keeps coming up, like "maybe", makes it a choice.
   if (shapes.yesno > 0 && shapes.yesno + zeros + ones >= 0.75 * filled) return 'yesno';
   if (shapes.rating > 0 && most(shapes.rating)) return 'rating';
+  if (shapes.time > 0 && most(shapes.time)) return 'time';
   // Numbers count extra, because a few words in a column of numbers are usually mistakes.
   if (shapes.number * 3 >= filled) return said?.scaleTop ? 'rating' : 'number';
   if (most(shapes.color)) return 'color';

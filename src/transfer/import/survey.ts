@@ -2,6 +2,7 @@ import { takesAmounts } from '@/lib/kinds';
 import { readAnswer } from '@/lib/kinds/yesno';
 import { readNumberWith, type DecimalMark } from '@/lib/numbers/read';
 import { Problem } from '@/lib/text/problem';
+import { readTimes } from '@/lib/time/read-time';
 import { OPTIONS } from '@/lib/trackers/rules';
 import type { Progress } from '@/transfer/progress';
 
@@ -22,7 +23,7 @@ export interface Evidence<Way extends string> {
 export interface Profile {
   series: Series;
   cells: number;
-  shapes: Record<'number' | 'yesno' | 'rating' | 'color' | 'text', number>;
+  shapes: Record<'number' | 'yesno' | 'rating' | 'time' | 'color' | 'text', number>;
   zeros: number;
   ones: number;
   stars: number;
@@ -43,11 +44,12 @@ export interface Survey {
 }
 
 const MOST_UNITS = 50;
+const HALF_OF_DAY = /^\d[\d:.\s]*[ap]\.?\s?m\.?$/i;
 
 const newProfile = (series: Series): Profile => ({
   series,
   cells: 0,
-  shapes: { number: 0, yesno: 0, rating: 0, color: 0, text: 0 },
+  shapes: { number: 0, yesno: 0, rating: 0, time: 0, color: 0, text: 0 },
   zeros: 0,
   ones: 0,
   stars: 0,
@@ -78,6 +80,7 @@ function noteDigits(profile: Profile, digits: string): void {
 }
 
 function shapeOf(profile: Profile, cell: string, date: string): keyof Profile['shapes'] {
+  if (HALF_OF_DAY.test(cell) && readTimes(cell).length > 0) return 'time';
   const number = splitNumber(cell);
   if (number) noteDigits(profile, number.digits);
   if (number) addToTrend(profile.trend, number.digits, date);

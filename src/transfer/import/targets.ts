@@ -77,7 +77,8 @@ function draftFor(profile: Profile, line: TrackerLine, choice: TargetChoice, con
   const rises = !series.kind && mayBeMeter && risesLikeMeter(profile.trend, context.locale);
   const { draft } = checkForm(valuesFor(choice.meter ?? series.meter ?? understood.meter ?? rises), context);
   const goal = series.goal && kind === series.kind ? { ...series.goal, unitId: draft.unitId ?? null } : null;
-  return { ...draft, goal, options: undefined };
+  const captureStyle = series.settings?.captureStyle ?? draft.captureStyle;
+  return { ...draft, ...series.settings, captureStyle, goal, options: undefined };
 }
 
 /** A tracker of the same name, unless the file's app says that its entries are of another sort. */

@@ -1,8 +1,9 @@
+import type { Tracker } from '@/lib/catalog/types';
 import type { DecimalMark } from '@/lib/numbers/read';
 import type { Goal } from '@/lib/records';
 import type { Message } from '@/lib/text/problem';
 
-export const IMPORT_KINDS = ['number', 'yesno', 'rating', 'choice', 'color', 'note'] as const;
+export const IMPORT_KINDS = ['number', 'yesno', 'rating', 'choice', 'time', 'color', 'note'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export type Format = 'long' | 'wide' | 'notchbook' | 'trackAndGraph' | 'loop' | 'daylio';
@@ -34,6 +35,8 @@ export interface Series {
   stars?: number;
   goal?: Omit<Goal, 'unitId'>;
   hidden?: boolean;
+  /** Settings that only our own export has. */
+  settings?: Partial<Pick<Tracker, 'captureStyle' | 'blankDays' | 'overnight'>>;
 }
 
 /** One entry as the file spells it. Whatever the file lacks is empty. */

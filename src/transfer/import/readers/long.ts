@@ -1,3 +1,4 @@
+import { CAPTURE_STYLES } from '@/lib/records/trackers';
 import { cleanName, nameKey } from '@/lib/text/names';
 import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 
@@ -61,6 +62,7 @@ export const readOwnExport: TableReader = (columns) => {
   const [kind, aggregation, unitId, stars] = ['kind', 'aggregation', 'unitid', 'stars'].map((key) =>
     cellNamed(columns, key),
   );
+  const [style, blankDays, overnight] = ['style', 'blankdays', 'overnight'].map((key) => cellNamed(columns, key));
   return entryRows(
     columns,
     (name, row) => ({
@@ -70,6 +72,11 @@ export const readOwnExport: TableReader = (columns) => {
       aggregation: aggregation(row) === 'avg' ? 'avg' : 'sum',
       meter: aggregation(row) === 'meter',
       stars: Number(stars(row)) || undefined,
+      settings: {
+        captureStyle: CAPTURE_STYLES.find((known) => known === style(row)),
+        blankDays: (['unknown', 'none'] as const).find((known) => known === blankDays(row)) ?? null,
+        overnight: [true, false].find((known) => String(known) === overnight(row).toLowerCase()) ?? null,
+      },
     }),
     ({ value, unit, note }, row) => ({
       value: asTyped(value),
