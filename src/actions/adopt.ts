@@ -58,7 +58,11 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
       referenceTo(tx.catalog, own.get(trackerId)!, unitFor(unitId)),
     );
     const draft = { ...draftOf(mapTrackerUnits(unitFor, row.tracker)), name: row.name, formula: formula || null };
-    own.set(row.tracker.id, await createTracker(tx, draft, { free: templateId !== undefined }));
+    // A blueprint doesn't list the units that a tracker was converted from, so its settings have to tell.
+    own.set(
+      row.tracker.id,
+      await createTracker(tx, { ...draft, formerUnitIds: null }, { free: templateId !== undefined }),
+    );
   }
   const items = checkin.trackerIds.flatMap((key) => own.get(key)?.id ?? []);
   return createCheckin(tx, { name, icon: checkin.icon, items, fromTemplate: templateId });

@@ -1,6 +1,8 @@
 import { loadEntry } from '@/db/repos/logging';
 import { loadRefusedLogs, saveRefusedLogs, type RefusedLog } from '@/db/repos/refused-logs';
 import type { Transaction } from '@/db/transaction';
+import { lastRelabelled } from '@/lib/catalog/relabels';
+import { asMeant } from '@/lib/catalog/values';
 import type { Entry, NewFields } from '@/lib/records';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
 import { Problem } from '@/lib/text/problem';
@@ -22,9 +24,20 @@ export async function forgetRefusals(tx: Transaction, ids: readonly string[]): P
   await saveRefusedLogs(tx, await otherRefusals(tx, ids));
 }
 
+/** A tap that waited on the watch or a widget while "Keep the numbers" was chosen follows it, as the entries did. */
+function relabelled({ catalog, now }: Transaction, log: OutsideLog): OutsideLog {
+  const { trackerId, value = null, unitId, origin, at } = log;
+  const tracker = catalog.trackerById.get(trackerId);
+  if (!tracker || unitId === undefined || (origin !== 'watch' && origin !== 'widget')) return log;
+  // A cutoff from a clock that runs ahead doesn't tell which came first.
+  if (lastRelabelled(catalog, tracker) > now) return log;
+  const meant = asMeant(catalog, { trackerId, value, unitId, writtenAt: at });
+  return { ...log, value: meant.value, unitId: meant.unitId };
+}
+
 /** Logs at most once per id. A log that fails validation is kept so that the user can review it. */
 export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<Receipt> {
-  const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, ...draft } = log;
+  const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, ...draft } = relabelled(tx, log);
   let fields: NewFields<'entry'>;
   try {
     fields = checkedEntry(tx, { ...draft, moment: { at, utcOffset } });

@@ -39,7 +39,7 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
 
 /** A calculated tracker needs its purchase or free try, unless it comes `free` with a Library template. */
 export async function createTracker(tx: Transaction, draft: TrackerDraft, { free = false } = {}): Promise<Tracker> {
-  const { id } = await tx.create('tracker', { ...(await checkedTracker(tx, draft)), formerUnitIds: [] });
+  const { id } = await tx.create('tracker', await checkedTracker(tx, { formerUnitIds: [], ...draft }));
   if (!free) await claimKind(tx, draft);
   if (draft.options) await saveOptions(tx, id, draft.options);
   return livingTracker(tx, id);

@@ -23,6 +23,7 @@ import { act } from '../../test/support/store';
 import { mergeTrackers } from './combine-trackers';
 import { editEntry, logEntry } from './entries';
 import { moveEntries } from './move-entries';
+import { logFromOutside } from './outside-logs';
 import { editTracker } from './trackers';
 import { createUnit, editUnit } from './units';
 
@@ -94,6 +95,22 @@ describe('Keep the numbers', () => {
     const entries = [await it.type('158'), await it.type('160 lb')];
     await it.change('lb', 'keep');
     expect(entries.map((entry) => it.reads(entry))).toEqual(['158 lb', '160 lb']);
+  });
+
+  test('reaches a tap that was still waiting on the watch', async () => {
+    const it = await openTracker('kg');
+    await it.type('158');
+    const tap = {
+      id: 'tap',
+      trackerId: it.tracker().id,
+      at: it.clock.now(),
+      value: 159,
+      unitId: 'kg',
+      origin: 'watch',
+    } as const;
+    await it.change('lb', 'keep');
+    it.clock.advance(60_000);
+    expect(await act(it.store, logFromOutside, tap)).toMatchObject({ entry: { value: 159, unitId: 'lb' } });
   });
 
   test('from version 1.0 reads as it always did', async () => {
@@ -216,6 +233,14 @@ describe('after a scoop of 30 g becomes 20 g from now on', () => {
     expect(describeUnit(it.context(), { unitId: oldId }).short).toBe('spoons of 30 g');
     await it.resize(25, 'always');
     expect([it.reads(entry), it.reads(tub)]).toEqual(['2 spoons', '10 spoons']);
+  });
+
+  test('the same size in another unit, which asks nothing, changes no history', async () => {
+    const { it, entry } = await protein();
+    const resize = (size) => act(it.store, editUnit, it.tracker().unitId, { size });
+    await resize({ value: 0.02, unitId: 'kg' });
+    await expect(resize({ value: 20, unitId: 'ml' })).rejects.toMatchObject({ key: 'units.problem.strands' });
+    expect(it.reads(entry)).toBe('3 scoops');
   });
 
   test('an old entry is edited in today’s scoops', async () => {

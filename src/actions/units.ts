@@ -5,8 +5,17 @@ import type { Transaction } from '@/db/transaction';
 import { isLocalOnly } from '@/lib/kinds';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { inReplacement, withUnitsReplaced } from '@/lib/units/change';
-import { allSizesOf, cleanUnit, savedTwinOf, twinIdsOf, unitProblems, type UnitDraft } from '@/lib/units/custom';
+import {
+  allSizesOf,
+  cleanUnit,
+  isResized,
+  savedTwinOf,
+  twinIdsOf,
+  unitProblems,
+  type UnitDraft,
+} from '@/lib/units/custom';
 import { formerUnitIdsOf, isFormerUnit } from '@/lib/units/shown';
+import { twinKey } from '@/lib/units/table';
 import { everyTracker, findUnconvertibleTracker, usageOf } from '@/lib/units/usage';
 
 import { changeRuleAmounts } from './unit-change';
@@ -88,7 +97,9 @@ export async function editUnit(
   if (dequal(size, saved.size)) return;
   if (resize === 'fromNow') return replaceUnit(tx, id, { ...format, size });
 
-  await tx.updateMany('unit', ids, () => ({ size }));
+  // Only a real resize was asked about, so 30 g written as 0.03 kg leaves the other sizes that it has had alone.
+  const isAlike = (other: string): boolean => twinKey(before.units.get(other)!) === twinKey(before.units.get(id)!);
+  await tx.updateMany('unit', isResized(before, saved.size, size) ? ids : ids.filter(isAlike), () => ({ size }));
   const stranded = findUnconvertibleTracker(before, await loadLoggedUnits(tx), tx.catalog.units);
   if (stranded) refuseInvalid({ size: { key: 'units.problem.strands', params: { tracker: stranded.name } } });
 }

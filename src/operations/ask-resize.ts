@@ -1,9 +1,8 @@
 import type { Resize } from '@/actions/units';
 import { ask } from '@/context/questions';
 import { amountIn } from '@/lib/catalog/values';
-import { compareValues } from '@/lib/numbers/precision';
 import type { FormatContext } from '@/lib/text/format-context';
-import { NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
+import { isResized, NEW_UNIT_ID, unitsWith, type UnitDraft } from '@/lib/units/custom';
 import { formatAmount } from '@/lib/units/format';
 
 /** Asks whether a unit's new size also applies to past entries, unless only one answer is possible. */
@@ -14,7 +13,7 @@ export async function askResize(
 ): Promise<Resize | null> {
   const { size } = draft;
   const oldSize = size && amountIn(catalog, saved.size, size.unitId);
-  if (!oldSize || size.value <= 0 || compareValues(oldSize, size.value) === 0) return 'always';
+  if (!oldSize || !isResized(catalog, saved.size, size)) return 'always';
   const unit = unitsWith(catalog, draft).get(NEW_UNIT_ID);
   const measure = catalog.units.get(size.unitId);
   const words = {

@@ -1,4 +1,6 @@
 import type { Catalog } from '@/lib/catalog';
+import { amountIn } from '@/lib/catalog/values';
+import { compareValues } from '@/lib/numbers/precision';
 import type { Fields, Stored } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
 import type { Language } from '@/lib/text/locale';
@@ -70,6 +72,13 @@ export function allSizesOf(catalog: Catalog, unitId: string): string[] {
     for (const other of [...twinIdsOf(catalog, id), ...idsOf(adjacent)]) ids.add(other);
   }
   return [...ids];
+}
+
+/** Whether a size is more or less than it was, rather than the same amount in another unit or of another measure. */
+export function isResized(catalog: Catalog, was: UnitDraft['size'], size: UnitDraft['size']): boolean {
+  if (!size || size.value <= 0) return false;
+  const before = amountIn(catalog, was, size.unitId);
+  return before !== null && compareValues(before, size.value) !== 0;
 }
 
 export const cleanUnit = ({ singular, plural, symbol, symbolBefore, size }: UnitDraft): UnitDraft => ({
