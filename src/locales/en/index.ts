@@ -8,6 +8,7 @@ import charts from './charts';
 import checkins from './checkins';
 import clock from './clock';
 import common from './common';
+import conflicts from './conflicts';
 import dashboard from './dashboard';
 import desktop from './desktop';
 import editor from './editor';
@@ -42,6 +43,7 @@ export default {
   checkins,
   clock,
   common,
+  conflicts,
   dashboard,
   desktop,
   editor,
