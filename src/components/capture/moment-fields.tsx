@@ -13,10 +13,12 @@ interface MomentFieldsProps {
   moment: Moment;
   /** The moment before any edit, which decides the time zone. */
   original: Moment;
+  /** For an entry whose value is its time. */
+  dateOnly?: boolean;
   onChange(moment: Moment): void;
 }
 
-export function MomentFields({ moment, original, onChange }: MomentFieldsProps): ReactNode {
+export function MomentFields({ moment, original, dateOnly, onChange }: MomentFieldsProps): ReactNode {
   const t = useT();
   const { clock } = useServices();
   const shared = { value: wallTime(moment), onChange: (wall: number) => onChange(withWallTime(original, wall, clock)) };
@@ -24,7 +26,7 @@ export function MomentFields({ moment, original, onChange }: MomentFieldsProps):
     <Column gap="xs">
       <FieldPair>
         <WallTimeField {...shared} fill part="date" label={t('capture.date')} />
-        <WallTimeField {...shared} fill part="time" label={t('capture.time')} />
+        {!dateOnly && <WallTimeField {...shared} fill part="time" label={t('capture.time')} />}
       </FieldPair>
       {isFromAnotherZone(original, clock) && (
         <Text variant="fine">{t('capture.otherZone', { zone: describeZone(moment) })}</Text>

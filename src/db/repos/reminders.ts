@@ -3,6 +3,8 @@ import { isMissed, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules, type ActiveRule } from '@/lib/automations/rules';
 import { dueOccurrences, isLongOverdue, nextOccurrences } from '@/lib/automations/schedule';
 import { startedAt } from '@/lib/automations/start';
+import { setsOwnTime } from '@/lib/kinds';
+import { dayStartOf } from '@/lib/kinds/time';
 import { dayOf, wallTime, type Moment } from '@/lib/time/days';
 
 import { loadTotals } from './day-totals';
@@ -13,9 +15,11 @@ import { readRuleState } from './rule-state';
 async function stillWanted(reader: Reader, occurrences: Occurrence[]): Promise<Occurrence[]> {
   const conditional = occurrences.filter(({ rule }) => rule.onlyIfUnlogged);
   if (conditional.length === 0) return occurrences;
-  const dayFor = ({ moment }: Occurrence): number => dayOf(moment, reader.catalog.dayStart);
+  const { dayStart } = reader.catalog;
+  const dayFor = ({ moment, target }: Occurrence): number =>
+    dayOf(moment, setsOwnTime(target) ? dayStartOf(target, dayStart) : dayStart);
   const targets = [...new Set(conditional.map(({ target }) => target))];
-  const days = [...new Set(conditional.map(dayFor))].map((day) => ({ from: day, to: day }));
+  const days = [...new Set(conditional.map(dayFor))].sort((a, b) => a - b).map((day) => ({ from: day, to: day }));
   const logged = await loadTotals(reader, targets, days);
   const isLogged = (one: Occurrence): boolean => logged.get(one.target.id)!.some(({ day }) => day === dayFor(one));
   return occurrences.filter((one) => !one.rule.onlyIfUnlogged || !isLogged(one));
@@ -66,5 +70,9 @@ export async function loadDueReminders(reader: Reader): Promise<DueReminders> {
 export async function loadAnswered(reader: Reader, reminders: readonly Occurrence[]): Promise<Occurrence[]> {
   const targets = reminders.map(({ target }) => target);
   const latest = await loadLatest(reader, targets);
-  return reminders.filter(({ target, moment }) => (latest.get(target.id)?.at ?? -Infinity) >= moment.at);
+  // A time of day is dated before it is logged.
+  return reminders.filter(
+    ({ target, moment }) =>
+      (latest.get(target.id)?.[setsOwnTime(target) ? 'writtenAt' : 'at'] ?? -Infinity) >= moment.at,
+  );
 }

@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
-import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
+import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
 import type { Bucket, Totals } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
 import { capitalised, firstFew } from '@/lib/text/letters';
@@ -93,7 +93,7 @@ export function measureNote(context: ChartContext, tracker: Tracker, span: Bucke
 
 /** An axis that leaves zero out says so. */
 export function axisNotes(context: ChartContext, tracker: Tracker, { low, high }: Axis, named = false): string[] {
-  if (low <= 0 && high >= 0) return [];
+  if ((low <= 0 && high >= 0) || kindOf(tracker).axis) return [];
   const end = low > 0 ? 'starts' : 'ends';
   const value = formatAmount(low > 0 ? low : high, context.catalog.units.get(tracker.unitId), context.locale);
   return [context.t(`charts.${named ? 'namedAxis' : 'axis'}.${end}`, { value, name: tracker.name })];
@@ -110,8 +110,9 @@ export function extremesOf(context: ChartContext, tracker: Tracker, buckets: rea
   if (values.length === 0) return blankOf(context, tracker);
   const [min, max] = [Math.min(...values), Math.max(...values)].map((end) => describeAggregate(context, tracker, end));
   const latest = buckets.filter(({ from, value }) => value !== null && from <= context.calendar.today).at(-1);
-  if (!latest) return context.t('charts.extremesAhead', { min, max });
-  return context.t('charts.extremes', { min, max, latest: describeAggregate(context, tracker, latest.value) });
+  const params = { min, max, context: kindOf(tracker).wording ?? '' };
+  if (!latest) return context.t('charts.extremesAhead', params);
+  return context.t('charts.extremes', { ...params, latest: describeAggregate(context, tracker, latest.value) });
 }
 
 /** "Trend of Weight, October 2026". */

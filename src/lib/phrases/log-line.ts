@@ -2,7 +2,7 @@ import { describeMoment } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
 import { describeEntry, unsaved } from '@/lib/entries/describe';
 import { cleanText, NO_VALUE, oneTapValue, valueProblem, type EntryValue } from '@/lib/entries/rules';
-import { holdsText, isLoggable } from '@/lib/kinds';
+import { holdsText, isLoggable, setsOwnTime } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import { fold, textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
@@ -28,6 +28,7 @@ const MOST_READINGS = 6;
 /** The most words that a value, or a date and time, is looked for in. */
 const LONGEST_PART = 10;
 const LEADING_VERB = /^(?:log|add|anotar?|apuntar?)$/i;
+const NAMES_A_TIME = /\d|\b(?:ago|hace|noon|mid|medi)/i;
 const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
 
 /** One way to divide the words around a name. */
@@ -84,7 +85,8 @@ function divide(tracker: Tracker, words: string[], context: LogContext): LineSpl
   if (valueFirst.values.length > 0 && valueFirst.rest.length === 0) return valueFirst;
   const { moment, rest } = takeWhen(words, context);
   if (!moment) return valueFirst;
-  const usual = oneTapValue(tracker);
+  // A day by itself gives no time of day.
+  const usual = setsOwnTime(tracker) && !NAMES_A_TIME.test(words.join(' ')) ? null : oneTapValue(tracker);
   if (rest.length === 0) return { values: usual ? [usual] : [], moment, rest };
   const timeFirst = takeValue(tracker, rest, context, words.slice(0, -rest.length));
   return timeFirst.values.length > 0 && timeFirst.rest.length < valueFirst.rest.length ? timeFirst : valueFirst;
@@ -101,10 +103,12 @@ function readingsOf({ tracker, start, end, fit }: NameMatch, words: string[], co
   if (!meantAsLog || rest.length > after.length) return [];
 
   const note = cleanText(rest.join(' ').replace(/^[-–—:,;] /, ''));
+  const unread: Message | undefined =
+    values.length === 0 && setsOwnTime(tracker) ? { key: 'clock.notATime' } : undefined;
   return (values.length > 0 ? values : [NO_VALUE]).map((value) => ({
     tracker,
     entry: { trackerId: tracker.id, ...value, moment, note },
-    problem: problem ?? valueProblem(context.catalog, tracker, value, context.locale) ?? textProblem(note),
+    problem: problem ?? unread ?? valueProblem(context.catalog, tracker, value, context.locale) ?? textProblem(note),
   }));
 }
 
@@ -134,7 +138,9 @@ export function readLogLine(line: string, context: LogContext): LogReading[] {
     if (readings.length > 0) first ??= naming;
   }
   // If any reading is valid, drop those with no value, so "pain 7" doesn't offer the yes/no "Painkiller".
-  const meant = readings.some(({ problem }) => !problem) ? readings.filter(hasValue) : readings;
+  const meant = readings.some(({ problem }) => !problem)
+    ? readings.filter((reading) => !reading.problem || hasValue(reading))
+    : readings;
   return meant.sort((a, b) => Number(Boolean(a.problem)) - Number(Boolean(b.problem))).slice(0, MOST_READINGS);
 }
 

@@ -35,7 +35,9 @@ export default {
     heatmap: 'Heatmap of {{name}}, {{period}}',
   },
   extremes: 'Minimum {{min}}, maximum {{max}}, latest {{latest}}',
+  extremes_clock: 'Earliest {{min}}, latest {{max}}, most recent {{latest}}',
   extremesAhead: 'Minimum {{min}}, maximum {{max}}',
+  extremesAhead_clock: 'Earliest {{min}}, latest {{max}}',
   mostOften: 'Most often: {{label}}',
   table: {
     show: 'Show as table',
@@ -81,7 +83,9 @@ export default {
   goal: { line: 'goal {{goal}}', met: 'Goal met', wasMet: 'goal met' },
   change: {
     up: '{{now}}, up from {{was}} {{before}}.',
+    up_clock: '{{now}}, later than {{was}} {{before}}.',
     down: '{{now}}, down from {{was}} {{before}}.',
+    down_clock: '{{now}}, earlier than {{was}} {{before}}.',
     same: '{{now}}, the same as {{before}}.',
     onAverage: '{{value}} on average',
     before: { week: 'the week before', month: 'the month before', year: 'the year before' },
@@ -89,6 +93,7 @@ export default {
     firstDays_other: 'First {{count, figure}} days: {{change}}',
   },
   link: {
+    higherIsLater: 'for {{name}}, higher means later',
     pairedDays_one: '{{count, figure}} paired day',
     pairedDays_other: '{{count, figure}} paired days',
     tooFew: 'Only {{days}}, too few to tell. It takes at least {{fewest}}',
@@ -113,8 +118,11 @@ export default {
     byValue: '{{what}} by value',
     share: 'Share',
     between: '{{from}} to under {{to}}',
+    between_clock: '{{from}} to before {{to}}',
     under: 'Under {{to}}',
+    under_clock: 'Before {{to}}',
     over: '{{from}} or more',
+    over_clock: '{{from}} or later',
     firstBar: 'the first bar reaches down to {{value}}',
     lastBar: 'the last bar reaches up to {{value}}',
     stars_one: '{{count, figure}} star',
@@ -123,6 +131,7 @@ export default {
   },
   rhythm: {
     gist: 'Highest: {{highest}}. Lowest: {{lowest}}',
+    gist_clock: 'Latest: {{highest}}. Earliest: {{lowest}}',
     weekday: {
       sum: 'Average of a logged day',
       average: 'Average by weekday',

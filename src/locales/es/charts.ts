@@ -43,7 +43,9 @@ export default {
     heatmap: 'Mapa de calor de {{name}}, {{period}}',
   },
   extremes: 'Mínimo {{min}}, máximo {{max}}, último {{latest}}',
+  extremes_clock: 'Más temprano {{min}}, más tarde {{max}}, último {{latest}}',
   extremesAhead: 'Mínimo {{min}}, máximo {{max}}',
+  extremesAhead_clock: 'Más temprano {{min}}, más tarde {{max}}',
   mostOften: 'Lo más frecuente: {{label}}',
   table: {
     show: 'Ver como tabla',
@@ -92,7 +94,9 @@ export default {
   goal: { line: 'meta: {{goal}}', met: 'Meta cumplida', wasMet: 'meta cumplida' },
   change: {
     up: '{{now}}, más que {{before}} ({{was}}).',
+    up_clock: '{{now}}, más tarde que {{before}} ({{was}}).',
     down: '{{now}}, menos que {{before}} ({{was}}).',
+    down_clock: '{{now}}, más temprano que {{before}} ({{was}}).',
     same: '{{now}}, igual que {{before}}.',
     onAverage: '{{value}} de promedio',
     before: { week: 'la semana anterior', month: 'el mes anterior', year: 'el año anterior' },
@@ -100,6 +104,7 @@ export default {
     firstDays_other: 'Primeros {{count, figure}} días: {{change}}',
   },
   link: {
+    higherIsLater: 'en {{name}}, subir es ir más tarde',
     pairedDays_one: '{{count, figure}} día emparejado',
     pairedDays_other: '{{count, figure}} días emparejados',
     tooFew: 'Solo {{days}}: no basta para saberlo. Hacen falta al menos {{fewest}}',
@@ -124,8 +129,11 @@ export default {
     byValue: '{{what}} por valor',
     share: 'Proporción',
     between: 'De {{from}} a menos de {{to}}',
+    between_clock: 'De {{from}} hasta antes de {{to}}',
     under: 'Menos de {{to}}',
+    under_clock: 'Antes de {{to}}',
     over: '{{from}} o más',
+    over_clock: '{{from}} o más tarde',
     firstBar: 'la primera barra baja hasta {{value}}',
     lastBar: 'la última barra llega hasta {{value}}',
     stars_one: '{{count, figure}} estrella',
@@ -134,6 +142,7 @@ export default {
   },
   rhythm: {
     gist: 'Lo más alto: {{highest}}. Lo más bajo: {{lowest}}',
+    gist_clock: 'Lo más tarde: {{highest}}. Lo más temprano: {{lowest}}',
     weekday: {
       sum: 'Promedio de un día anotado',
       average: 'Promedio por día de la semana',

@@ -57,8 +57,8 @@ const contentOf = (type: RecordType, version: Version): object => ({ ...fieldsOf
 
 function differs(type: RecordType, { ours, theirs }: Pair): boolean {
   if (!ours) return true;
-  // Setting back when a rule last fired would make it fire again.
-  if (type === 'firing') return false;
+  // Setting back when a rule last fired would make it fire again, and a stopped timer would run again.
+  if (type === 'firing' || type === 'timer') return false;
   if (!theirs) return isLiving(ours) && type !== 'position';
   if (ours.erasure) return !theirs.erasure;
   if (!isLiving(ours) || !isLiving(theirs)) return isLiving(ours) !== isLiving(theirs);

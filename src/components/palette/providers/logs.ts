@@ -1,5 +1,9 @@
 import type { PaletteProvider } from '@/components/palette/types';
+import { placeEntry } from '@/lib/entries/place';
+import { setsOwnTime } from '@/lib/kinds';
 import { describeLogReading } from '@/lib/phrases/log-line';
+import { dayOf, momentNow } from '@/lib/time/days';
+import { describeDay } from '@/lib/time/describe';
 import { isFuture } from '@/lib/time/future';
 import { logNow } from '@/operations/logging';
 
@@ -13,7 +17,17 @@ export const offerLogs: PaletteProvider = ({ app, readings, format, calendar }) 
       const { tracker, entry, problem } = reading;
       const look = { id: `log-${index}`, icon: tracker.icon, color: tracker.color };
       if (problem) return { ...look, title: tracker.name, problem: t(problem.key, problem.params) };
-      const { value, when } = describeLogReading(format, reading, calendar);
+      const { value, when: moment } = describeLogReading(format, reading, calendar);
+      const placed = placeEntry(
+        app.store,
+        tracker,
+        entry.value,
+        entry.moment ?? momentNow(app.store.clock),
+        !!entry.moment,
+      );
+      const when = setsOwnTime(tracker)
+        ? describeDay(format, dayOf(placed.moment, calendar.dayStart), calendar.today)
+        : moment;
       return {
         ...look,
         title: t('palette.log', { value, tracker: tracker.name }),
