@@ -134,6 +134,7 @@ test('joining offers to merge twins and reports odd files, and disconnecting kee
   await expect(laptop.getByText('as private as the folder')).toBeVisible();
   await expectAccessible(laptop);
   await connectFolder(laptop, drive);
+  await button(laptop, 'Merge and sync').click();
   await expect(laptop.getByRole('heading', { name: 'Update Notchbook' })).toBeVisible();
   for (const text of ['Tablet', 'notes.txt', 'Not a Notchbook file'])
     await expect(laptop.getByRole('tabpanel').getByText(text, { exact: true })).toBeVisible();
@@ -177,6 +178,7 @@ test('a tracker that another device deletes and brings back keeps its keys and i
   await createTracker(laptop, 'Tea');
   await status(laptop, 'Only on this device').click();
   await connectFolder(laptop, drive);
+  await button(laptop, 'Merge and sync').click();
   await expect(savedToFolder(laptop)).toBeVisible();
   await laptop.goBack();
   await openTracker(laptop, 'Water');

@@ -24,8 +24,9 @@ export function withBackups({ store, media = memoryMedia(), ...rest }) {
     appVersion: '1.2.0',
     backUp: () => collect((write) => writeBackup(device, write, { holdsMedia: true, progress: unwatched })),
     preview: async (bytes) => previewRestore(device, await openBackup(device, incoming(bytes)), unwatched),
-    apply: (preview, mode = 'keep', writing = unwatched) =>
-      restore(device.job, device, preview, mode, { safety: unwatched, writing, rollingBack: unwatched }),
+    async apply(preview, mode = 'keep', writing = unwatched) {
+      await restore(device.job, device, preview, mode, { safety: unwatched, writing, rollingBack: unwatched });
+    },
     restore: async (bytes, mode) => device.apply(await device.preview(bytes), mode),
     /** Every version on the device, by type. */
     async versions(types = [...RECORD_TYPES, 'foreign']) {
