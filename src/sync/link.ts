@@ -13,6 +13,7 @@ import {
   fullnessOf,
   packFile,
   unpackFile,
+  VERSION,
   type CodecTools,
   type Header,
   type RecordsFile,
@@ -68,6 +69,7 @@ export async function writeRecordsFile(
   const id = newFileId(link);
   const clocks = clockFacts(link.fileIndex.all().filter(isIntact), store);
   const header = {
+    version: VERSION,
     id,
     device: store.deviceId,
     deviceName: link.name(),

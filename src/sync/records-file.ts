@@ -11,7 +11,8 @@ import { CHARACTERS_PER_FILE, MAX_FILE_BYTES, RECORDS_PER_FILE } from './limits'
 import { decodeLine, parseJson, type TypedVersion } from './record-line';
 
 const FORMAT = 'notchbook-sync';
-const VERSION = 1;
+/** Release 1.0 wrote version 1, and leaves later files unread. It would let their records win or lose whole. */
+export const VERSION = 2;
 const NEWLINE = 0x0a;
 const GZIP_MAGIC = [0x1f, 0x8b];
 
@@ -22,6 +23,8 @@ const TEXT_SLICE = 64 * 1024;
 const MARKER = v.object({ format: v.literal(FORMAT), version: v.number() });
 
 const HEADER = v.object({
+  /** Missing where release 1.0 indexed the file. */
+  version: v.optional(v.number()),
   id,
   device: id,
   deviceName: v.pipe(v.string(), v.maxLength(200)),
@@ -37,7 +40,7 @@ const HEADER = v.object({
 });
 export type Header = v.InferOutput<typeof HEADER>;
 
-const CHECKSUM = v.object({ version: v.literal(VERSION), sha256: v.string() });
+const CHECKSUM = v.object({ version: v.picklist([1, VERSION]), sha256: v.string() });
 
 export interface RecordsFile {
   header: Header;

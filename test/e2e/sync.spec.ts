@@ -125,7 +125,7 @@ test('joining offers to merge twins and reports odd files, and disconnecting kee
   const { drive, folder } = await makeDrive();
   await mkdir(folder);
   await writeFile(join(folder, 'tablet.nbsync'), makeSyncFile([['tracker', 'w', 1, 'other', null, null, WATER]]));
-  await writeFile(join(folder, 'later.nbsync'), makeSyncFile([], { version: 2 }));
+  await writeFile(join(folder, 'later.nbsync'), makeSyncFile([], { version: 3 }));
   await writeFile(join(folder, 'notes.txt'), 'milk');
 
   const laptop = await start('laptop', '/trackers');
