@@ -10,9 +10,9 @@ import { act, openStore } from './store';
 import { formatContextFor } from './translator';
 
 /** A store in which trackers are made, logged and read by name. Its clock stands at noon on 28 October 2026. */
-export async function openNotebook({ owned = true } = {}) {
+export async function openNotebook({ owned = true, driver = undefined } = {}) {
   const clock = new FakeClock();
-  const store = await openStore({ clock });
+  const store = await openStore({ clock, driver });
   if (owned) await act(store, recordOwnership, 'test', ['pro']);
   const format = (tag?) => formatContextFor(store, tag);
   const named = (name) => [...store.catalog.trackerById.values()].find((tracker) => tracker.name === name);

@@ -26,7 +26,7 @@ export class Model {
   /** Custom units as `{ name, size, next }`, where `next` is the unit that it became when resized from now on. */
   units: Record<string, any> = {};
   trackers: Record<string, any> = {};
-  /** Each has its present `amount`, the one it was `logged` as, and whether that was `typed` with a unit of its own. */
+  /** Each has its present `amount` and the one that it was `logged` as. */
   entries: Record<string, any> = {};
   rules: Record<string, any> = {};
   /** Its result is `scale` times its input in `unitId`, plus `offset`. */
@@ -69,6 +69,7 @@ export class Model {
 
   convert(tracker, unitId) {
     if (this.trackerOf(this.formula) === tracker) this.formula.unitId = this.formulaUnit();
+    tracker.hadUnits.push(tracker.unitId);
     tracker.unitId = unitId;
   }
 
@@ -78,11 +79,15 @@ export class Model {
       const isSame = Math.abs(value - amount.value) <= 1e-14 * Math.abs(value);
       return value === null ? amount : { value: isSame ? value : tidy(value), unitId };
     };
+    const nameOf = (id) => this.units[id]?.name ?? id;
+    const labels = [tracker.unitId, ...tracker.hadUnits].map(nameOf);
     for (const entry of this.within(tracker, this.entries)) {
-      const isCounted = (id) => this.numberIn(id, entry.amount) !== null;
-      if (isCounted(tracker.unitId) && !(entry.typed && isCounted(unitId)))
-        Object.assign(entry, { amount: kept(entry.amount, Number), typed: false });
+      const hasOwnUnit = !labels.includes(nameOf(entry.amount.unitId));
+      if (!hasOwnUnit || this.numberIn(unitId, entry.amount) === null) entry.amount = kept(entry.amount, Number);
     }
+    tracker.hadUnits = tracker.hadUnits.filter(
+      (id) => this.numberIn(tracker.unitId, { value: 1, unitId: id }) === null,
+    );
     for (const rule of this.within(tracker, this.rules)) rule.amount = kept(rule.amount, rounded);
     for (const field of SETTINGS) tracker[field] = kept(tracker[field], rounded);
     if (this.trackerOf(this.formula) === tracker) {
@@ -119,18 +124,20 @@ export class Model {
     for (const tracker of Object.values(this.trackers).filter((one) => replaced.includes(one.unitId))) {
       for (const field of [...SETTINGS, 'step']) tracker[field] = moved(tracker[field]);
       for (const rule of this.within(tracker, this.rules)) rule.amount = moved(rule.amount);
+      tracker.hadUnits.push(tracker.unitId);
       tracker.unitId = idAfter(tracker.unitId);
     }
   }
 
   merge(kept, other) {
     const [first, second] = [kept.id, other.id].sort();
-    this.trackers = { [first]: { ...kept, id: first }, [second]: { mergedInto: first } };
+    const hadUnits = [...kept.hadUnits, ...other.hadUnits, other.unitId];
+    this.trackers = { [first]: { ...kept, id: first, hadUnits }, [second]: { mergedInto: first } };
   }
 
   /** Goes back to a snapshot. Entries made since can stay, as what they were logged as. */
   goBack({ units, trackers, entries, rules, formula }, { keepsNewer = false } = {}) {
-    const asLogged = Object.values(this.entries).map((entry) => [entry.id, { ...entry, ...entry.logged }]);
+    const asLogged = Object.values(this.entries).map((entry) => [entry.id, { ...entry, amount: entry.logged }]);
     const newer = keepsNewer ? { units: this.units, entries: Object.fromEntries(asLogged) } : {};
     const all = {
       trackers,

@@ -1,4 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { idsOf } from '@/lib/records/version';
+import { nameKey } from '@/lib/text/names';
 
 import { unitsLeftBehind } from './change';
 import { allSizesOf } from './custom';
@@ -11,8 +13,16 @@ export interface RelabelledUnit extends Conversion {
 }
 
 /** Every unit that the tracker or its settings have had, in each of its sizes. */
-export const labelsOf = (catalog: Catalog, tracker: Tracker): string[] =>
-  unitsLeftBehind(tracker).flatMap((id) => (catalog.records.unit.has(id) ? allSizesOf(catalog, id) : id));
+export function labelsOf(catalog: Catalog, tracker: Tracker): string[] {
+  const customUnits = [...catalog.records.unit.values()];
+  return unitsLeftBehind(tracker).flatMap((id) => {
+    const custom = catalog.records.unit.get(id);
+    if (!custom) return id;
+    // Restoring a backup from before a resize leaves a scoop's sizes with only their name in common.
+    const namesakes = customUnits.filter(({ plural }) => nameKey(plural) === nameKey(custom.plural));
+    return [...allSizesOf(catalog, id), ...idsOf(namesakes)];
+  });
+}
 
 /**
  * The units, besides the tracker's own, whose values keep the number that they now show when it takes `toUnitId` with
