@@ -15,7 +15,7 @@ import { entryFieldsOf, type EntryFields } from '@/lib/capture/entry-fields';
 import type { Tracker } from '@/lib/catalog';
 import { describeLoggedAs } from '@/lib/entries/facts';
 import { numberIn } from '@/lib/entries/rules';
-import { holdsText, takesAmounts } from '@/lib/kinds';
+import { holdsText, setsOwnTime, takesAmounts } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { changedFields } from '@/lib/records/changed-fields';
 import { deleteEntriesOperation, editEntryOperation, withExtras } from '@/operations/logging';
@@ -121,7 +121,12 @@ export function EntryForm({ entry, tracker }: { entry: Entry; tracker: Tracker }
             entryId={entry.id}
           />
         )}
-        <MomentFields moment={moment} original={stored.moment} onChange={(changed) => edit({ moment: changed })} />
+        <MomentFields
+          dateOnly={setsOwnTime(tracker)}
+          moment={moment}
+          original={stored.moment}
+          onChange={(changed) => edit({ moment: changed })}
+        />
         {(!holdsText(tracker) || entry.note !== null) && (
           <TextField
             multiline
