@@ -53,7 +53,7 @@ const recordWrite = {
 };
 
 // These also name other things, so they are refused only beside the field that holds a kind or a style.
-const EVERYDAY_WORDS = ['number', 'note', 'color', 'text', 'toggle'];
+const EVERYDAY_WORDS = ['number', 'note', 'color', 'time', 'text', 'toggle', 'timer', 'clock'];
 
 const anyOf = (words) => `/^(${words.join('|')})$/`;
 const comparedWith = (names) => `BinaryExpression:matches([left.value=${names}], [right.value=${names}])`;

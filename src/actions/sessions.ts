@@ -2,6 +2,7 @@ import { loadSessionEntries, loadVisit } from '@/db/repos/sessions';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { entryFor, findCheckin, type Session, type Visit } from '@/lib/checkins/checkins';
+import { placeAnswer } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
@@ -67,13 +68,19 @@ export async function correctSession(tx: Transaction, id: string, draft: Session
   const time = { at: draft.moment?.at, utcOffset: draft.moment?.utcOffset };
   const note = draft.note === undefined ? undefined : cleanText(draft.note);
   const session = await tx.update('session', id, { ...time, note });
-  await tx.updateMany('entry', idsOf(entries), () => time);
 
   for (const [trackerId, value] of Object.entries(draft.values)) {
     const entry = entryFor(entries, livingTracker(tx, trackerId));
     if (entry && value) await editEntry(tx, entry.id, value);
     else if (entry) await tx.remove('entry', [entry.id]);
     else if (value) await addEntries(tx, session, [[trackerId, value]]);
+  }
+  if (draft.moment) {
+    await tx.updateMany('entry', idsOf(entries), ({ trackerId, value }) => {
+      const tracker = tx.catalog.trackerById.get(trackerId);
+      const { at, utcOffset } = tracker ? placeAnswer(tx, tracker, value, session).moment : session;
+      return { at, utcOffset };
+    });
   }
   const corrected = await visitOf(tx, id);
   if (entries.length > 0 && corrected.entries.length === 0) throw new Problem('checkins.problem.nothingFilled');

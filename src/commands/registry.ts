@@ -10,6 +10,7 @@ import { INSTALL_COMMANDS } from './install-commands';
 import { SOURCE_COMMANDS } from './source-commands';
 import { SYNC_COMMANDS } from './sync-commands';
 import { THEME_COMMANDS } from './theme-commands';
+import { TIMER_COMMANDS } from './timer-commands';
 import { TRACKER_COMMANDS } from './tracker-commands';
 import type { Command } from './types';
 
@@ -17,6 +18,7 @@ import type { Command } from './types';
 export const COMMANDS: readonly Command[] = [
   ...APP_COMMANDS,
   ...TRACKER_COMMANDS,
+  ...TIMER_COMMANDS,
   ...GROUP_COMMANDS,
   ...ENTRY_COMMANDS,
   ...CARD_COMMANDS,

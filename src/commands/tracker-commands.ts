@@ -5,9 +5,9 @@ import { formatContextOf, translate } from '@/context/language';
 import { useLayout } from '@/context/layout';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Tracker } from '@/lib/catalog';
-import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import { movedTo } from '@/lib/collections/ordering';
 import { oneTapValue } from '@/lib/entries/rules';
+import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import { groupsOf, listSections } from '@/lib/trackers/groups';
 import { mergeCandidates } from '@/lib/trackers/merging';
 import { describeOneTap } from '@/lib/trackers/overview';
@@ -38,7 +38,7 @@ interface TrackerCommand extends Omit<Command, 'titleFor' | 'when' | 'checked' |
 const hasTracker = (context: CommandContext): context is OnTracker => context.tracker !== undefined;
 
 /** A command that needs a tracker. It has the same position in the Tracker menu and the context menu. */
-function onTracker(place: number, { titleFor, when, choices, run, ...command }: TrackerCommand): Command {
+export function onTracker(place: number, { titleFor, when, choices, run, ...command }: TrackerCommand): Command {
   return {
     ...command,
     menus: { tracker: place, onTracker: place, ...command.menus },

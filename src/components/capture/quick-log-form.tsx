@@ -9,17 +9,23 @@ import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import type { LogPrefill } from '@/context/log-prefills';
 import { useCalendar, useFormatContext } from '@/hooks';
+import { useMinute } from '@/hooks/use-minute';
+import { useIsTiming } from '@/hooks/use-timers';
 import { MAX_ATTACHMENTS } from '@/lib/attachments/content';
 import { isFilled, readInput, startingDraft, touchedDraft } from '@/lib/capture/draft';
 import { describeLatest } from '@/lib/capture/moments';
 import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
+import { placeEntry } from '@/lib/entries/place';
 import { numberIn } from '@/lib/entries/rules';
 import { goalOf } from '@/lib/goals';
-import { holdsText, isRunningTotal } from '@/lib/kinds';
+import { holdsText, isRunningTotal, setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
+import { isTimed } from '@/lib/timers';
+import { momentAt } from '@/lib/time/days';
 import { logOperation, withExtras } from '@/operations/logging';
 import { goBack } from '@/operations/navigation';
+import { startTimerOperation } from '@/operations/timers';
 
 import { CaptureControl } from './capture-control';
 import { GoalPreview } from './goal-preview';
@@ -66,6 +72,10 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   const number = value ? numberIn(catalog, value, tracker.unitId) : null;
   const goal = isRunningTotal(tracker) ? goalOf(catalog, tracker) : null;
 
+  const isTiming = useIsTiming(tracker.id);
+  const now = momentAt(useMinute(), app.store.clock);
+  const day = setsOwnTime(tracker) ? placeEntry(app.store, tracker, number, moment ?? now, !!moment).moment : undefined;
+
   const save = (): void => {
     if (problem) return refuse(problem);
     const entry = { trackerId: tracker.id, ...value, moment, note, origin: prefill.origin };
@@ -79,7 +89,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
       title={tracker.name}
       subtitle={latest ? describeLatest(format, tracker, latest, calendar) : t('capture.first')}
       leading={<IconTile icon={tracker.icon} color={tracker.color} />}
-      trailing={<LogTimeChip moment={moment} open={timeOpen} onPress={() => setTimeOpen(!timeOpen)} />}
+      trailing={<LogTimeChip moment={moment} day={day} open={timeOpen} onPress={() => setTimeOpen(!timeOpen)} />}
       pinned={<FailureBanner failure={tracker.deletedAt === null ? failure : { key: 'entries.problem.trackerGone' }} />}
       onClose={() => goBack('/trackers')}
       onSubmit={save}
@@ -95,7 +105,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
         </>
       }
     >
-      {timeOpen && <LogTimeFields moment={moment} onChange={setMoment} />}
+      {timeOpen && <LogTimeFields moment={moment} day={day} onChange={setMoment} />}
       <CaptureControl
         tracker={asOpened}
         draft={draft}
@@ -108,6 +118,14 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
           clear();
         }}
       />
+      {isTimed(catalog, tracker) && !isTiming && (
+        <Button
+          icon="play"
+          label={t('timers.startTimer')}
+          disabled={edited}
+          onPress={() => finish(startTimerOperation(tracker))}
+        />
+      )}
       {tracker.meter && <MeterRise tracker={tracker} reading={number} at={moment?.at} />}
       {goal && <GoalPreview tracker={tracker} goal={goal} adding={number} moment={moment} />}
       {(!holdsText(tracker) || !!prefill.note) && (

@@ -4,7 +4,7 @@ import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { SortColumn } from '@/db/repos/entries-order';
 import type { Tracker } from '@/lib/catalog';
-import { hasSetting, isLoggable, kindOf } from '@/lib/kinds';
+import { hasSetting, isLoggable, kindOf, setsOwnTime } from '@/lib/kinds';
 
 export const EDITABLE_COLUMNS = ['date', 'time', 'value', 'note'] as const;
 export type EditableColumn = (typeof EDITABLE_COLUMNS)[number];
@@ -42,7 +42,7 @@ export function columnsOf(tracker: Tracker, room: Room): TableColumn[] {
   const logged = isLoggable(tracker);
   const columns: (TableColumn | false)[] = [
     { name: 'date', style: [cell, sized(room === 'tight' ? 'shortDate' : 'date')] },
-    { name: 'time', style: [cell, logged ? sized('time') : words] },
+    !setsOwnTime(tracker) && { name: 'time', style: [cell, logged ? sized('time') : words] },
     { name: 'value', style: [cell, ...value], numeric },
     tracker.meter && room !== 'tight' && { name: 'rise', style: [cell, sized('rise'), number], numeric },
     logged && { name: 'note', style: [cell, words] },

@@ -10,7 +10,7 @@ import type { ListedEntry } from '@/db/repos/entries';
 import { themedStyles } from '@/hooks';
 import { describeEntry } from '@/lib/entries/describe';
 import { describeLoggedAs, describeRise, isUnconverted } from '@/lib/entries/facts';
-import { isLoggable } from '@/lib/kinds';
+import { isLoggable, setsOwnTime } from '@/lib/kinds';
 import { holdsWholeDays } from '@/lib/sources/connected';
 import { formatTime } from '@/lib/time/format';
 import { openEntry } from '@/operations/logging';
@@ -35,7 +35,8 @@ export function EntryListRow({ format, tracker, row, top, height, opensDay, clos
   const { entry, rise, extras, notes } = row;
   const unconverted = isUnconverted(format.catalog, tracker, entry);
   const repairable = unconverted && isLoggable(tracker);
-  const time = holdsWholeDays(format.catalog, tracker.id) ? '' : formatTime(entry, format.locale);
+  const time =
+    setsOwnTime(tracker) || holdsWholeDays(format.catalog, tracker.id) ? '' : formatTime(entry, format.locale);
   const details = [
     unconverted && format.t('table.notCounted'),
     describeRise(format, tracker, entry, rise),

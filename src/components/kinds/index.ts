@@ -12,7 +12,7 @@ import { time } from './time';
 import type { KindView } from './types';
 import { yesno } from './yesno';
 
-const BY_NAME: Record<TrackerKind | 'time', KindView> = {
+const BY_NAME: Record<TrackerKind, KindView> = {
   number,
   yesno,
   rating,

@@ -21,7 +21,7 @@ interface StyleView {
   Compact?: ComponentType<ControlProps>;
 }
 
-export const STYLE_VIEWS: Record<CaptureStyle | 'timer' | 'clock', StyleView> = {
+export const STYLE_VIEWS: Record<CaptureStyle, StyleView> = {
   stepper: { icon: 'add-circle-outline', Control: StepperControl },
   tally: { icon: 'keypad', Control: TallyControl },
   // In a form that scrolls, a dial would catch the finger.

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDockHeight } from '@/components/timers/timer-dock';
 import { NoticeBar } from '@/components/ui';
 import { FLOATING_BUTTON, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
@@ -18,9 +19,10 @@ export function Notices(): ReactNode {
   const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
   const [route]: string[] = useSegments();
+  const dockHeight = useDockHeight();
   const hasTabs = route === '(tabs)' && !wide;
   const beside = !wide && !cramped && (route === '(tabs)' || route === 'trackers');
-  const pageFoot = hasTabs ? insets.bottom + TAB_HEIGHT + 1 : 0;
+  const pageFoot = hasTabs ? insets.bottom + TAB_HEIGHT + 1 + dockHeight : 0;
   const lift = (hasTabs ? 0 : insets.bottom) + (beside ? SPACE.lg : wide ? PAST_TABLE_FOOT : PAST_BUTTON);
   // A form that is a page shows notices above its Save button.
   if (route === '(forms)' && !wide) return null;

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { TimerDock } from '@/components/timers/timer-dock';
 import { TabShownContext } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 
@@ -40,7 +41,14 @@ export function Sections(): ReactNode {
           {children}
         </Tab>
       )}
-      tabBar={({ state }) => !wide && <TabBar routeName={state.routes[state.index].name} />}
+      tabBar={({ state }) =>
+        !wide && (
+          <>
+            <TimerDock />
+            <TabBar routeName={state.routes[state.index].name} />
+          </>
+        )
+      }
     />
   );
 }

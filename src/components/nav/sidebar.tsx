@@ -8,6 +8,7 @@ import { PaneDivider } from '@/components/desktop/pane-divider';
 import { usePaneWidth } from '@/components/desktop/use-pane-width';
 import { PANE, STOP } from '@/components/menus/marks';
 import { SyncStatus } from '@/components/sync/sync-status';
+import { SidebarTimers } from '@/components/timers/timer-dock';
 import { Column, IconButton, Row } from '@/components/ui';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
@@ -113,6 +114,7 @@ export function Sidebar(): ReactNode {
           )}
         </ScrollView>
         <Column gap="sm" style={styles.foot}>
+          <SidebarTimers folded={folded} />
           <View style={[styles.fixed, overflows && styles.overScrolled]}>
             {tall && <Destinations />}
             <Row gap="xs">

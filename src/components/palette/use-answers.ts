@@ -6,6 +6,7 @@ import { asProblem } from '@/context/notices';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews } from '@/hooks';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
+import type { ValueContext } from '@/lib/phrases/log-values';
 import type { Problem } from '@/lib/text/problem';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { sessionSearchQuery } from '@/queries/checkins';
@@ -54,7 +55,8 @@ export function useAnswers(line: string): Answers {
   const entries = found.last?.data ?? [];
   const noted = useLiveQuery(sessionSearchQuery(query, MOST_NOTES));
   const sessions = noted.last?.data ?? [];
-  const readings = dates ? readLogLine(query, { ...format, clock: app.services.clock, dates }) : [];
+  const lastOf: ValueContext['lastOf'] = ({ id }) => overviews?.get(id)?.latest?.value;
+  const readings = dates ? readLogLine(query, { ...format, clock: app.services.clock, dates, lastOf }) : [];
 
   return {
     groups: answer({ query, app, format, calendar, trackers, overviews, commands, readings, entries, sessions }),

@@ -13,8 +13,8 @@ import type { Clock } from '@/platform/clock/types';
 
 import { Translated } from './translated';
 
-// Firings are left out, because otherwise each entry that triggers an automation would redraw every screen.
-const DRAWN_TYPES = RESIDENT_TYPES.filter((type) => type !== 'firing');
+// Firings and timers are left out, because otherwise each automation or pause would redraw every screen.
+const DRAWN_TYPES = RESIDENT_TYPES.filter((type) => type !== 'firing' && type !== 'timer');
 const onShow = new WeakMap<Store, Catalog>();
 
 function catalogToShow(store: Store): Catalog {

@@ -28,6 +28,8 @@ export { PurchasesSheet } from '@/components/purchases/purchases-sheet';
 export { SettingsScreen } from '@/components/settings/settings-screen';
 export { EditSource, NewSource } from '@/components/sources/source-routes';
 export { SourcesScreen } from '@/components/sources/sources-screen';
+export { TimerCards } from '@/components/timers/timer-cards';
+export { TimerSheet } from '@/components/timers/timer-sheet';
 export { DeletedScreen } from '@/components/trackers/deleted-screen';
 export { GroupSheet } from '@/components/trackers/group-sheet';
 export { MergeSheet } from '@/components/trackers/merge-sheet';

@@ -4,14 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openMenu, runCommand } from '@/commands/run';
 import { ShareButton } from '@/components/share/share-button';
+import { TimerButton } from '@/components/timers/timer-button';
 import { Button, IconButton, Row } from '@/components/ui';
 import { FLOATING_BUTTON, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { useT } from '@/hooks';
+import { useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { isLoggable } from '@/lib/kinds';
+import { isTimed } from '@/lib/timers';
 import { openQuickLog } from '@/operations/logging';
 
 export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: boolean }): ReactNode {
@@ -35,6 +37,7 @@ export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: 
 
 export function DetailActions({ tracker, picture }: { tracker: Tracker; picture: Picture }): ReactNode {
   const t = useT();
+  const timed = isTimed(useCatalog(), tracker);
   const { wide, split, dense } = useLayout();
   // Beside a tablet's list, four buttons would leave no room for the name.
   const tight = split && !dense;
@@ -58,6 +61,7 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
       {!tight && <ShareButton picture={picture} />}
       {more}
       <Button {...edit} iconOnly={tight} />
+      {timed && <TimerButton tracker={tracker} iconOnly={split} />}
       <LogButton tracker={tracker} />
     </>
   ) : (

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { runCommand } from '@/commands/run';
 import { Icon, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
-import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
+import { ON_FILL, RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { themedStyles, useFormatContext, useTheme } from '@/hooks';
+import { useIsTiming } from '@/hooks/use-timers';
 import type { Tracker } from '@/lib/catalog';
+import { isTimed } from '@/lib/timers';
 import { describeOneTap, progressColor, type Progress } from '@/lib/trackers/overview';
 import { logInOneTap } from '@/operations/logging';
 
@@ -30,16 +33,27 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
   const format = useFormatContext();
   const { name } = tracker;
   const amount = describeOneTap(format, tracker);
+  const running = useIsTiming(tracker.id);
+  const timed = running || isTimed(format.catalog, tracker);
+  const action = timed
+    ? {
+        label: format.t(running ? 'timers.stopFor' : 'timers.startFor', { name }),
+        command: 'timer.toggle',
+        onPress: () => runCommand('timer.toggle', { trackerId: tracker.id }),
+      }
+    : {
+        label: amount ? format.t('trackers.logAmountTo', { amount, name }) : format.t('trackers.logTo', { name }),
+        command: amount ? 'tracker.logDefault' : 'tracker.log',
+        onPress: () => logInOneTap(app, tracker),
+      };
   return (
-    <Touchable
-      label={amount ? format.t('trackers.logAmountTo', { amount, name }) : format.t('trackers.logTo', { name })}
-      command={amount ? 'tracker.logDefault' : 'tracker.log'}
-      pressedScale={0.9}
-      onPress={() => void logInOneTap(app, tracker)}
-      style={[styles.round, style]}
-    >
-      <Box style={[styles.round, styles.disc]}>
-        <Icon name="add" size={20} color={theme.tint.text} />
+    <Touchable {...action} pressedScale={0.9} style={[styles.round, style]}>
+      <Box style={[styles.round, styles.disc, running && { backgroundColor: theme.accent(tracker.color).fill }]}>
+        <Icon
+          name={running ? 'stop' : timed ? 'play' : 'add'}
+          size={timed ? 16 : 20}
+          color={running ? ON_FILL : theme.tint.text}
+        />
         {progress && progress.share > 0 && (
           <Svg width={DISC} height={DISC} aria-hidden style={StyleSheet.absoluteFill}>
             <Circle

@@ -7,6 +7,7 @@ import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
 import { EntryHistory } from '@/components/entries/entry-history';
 import { viewOf } from '@/components/kinds';
+import { TrackerTimer } from '@/components/timers/timer-cards';
 import { Banner, Card, Chip, Column, IconTile, Row, Screen } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
@@ -77,6 +78,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       {!split && <TwinBanner tracker={tracker} />}
       {Status && <Status tracker={tracker} />}
       {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
+      {!wide && <TrackerTimer tracker={tracker} />}
       <GoalProgress tracker={tracker} />
       <Card>
         <PeriodBar {...choice} />

@@ -3,7 +3,7 @@ import type { Tracker } from '@/lib/catalog';
 import type { ChartData } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { comparableSpans, daysIn, timelineOf } from '@/lib/charts/timeline';
-import { hasFormula, isLoggable, measureOf, scaleTopOf } from '@/lib/kinds';
+import { hasFormula, isLoggable, kindOf, measureOf, scaleTopOf } from '@/lib/kinds';
 import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/stats/histogram';
 import { streakBasesFor } from '@/lib/stats/streaks';
 import type { Bucket } from '@/lib/stats/totals';
@@ -33,7 +33,7 @@ async function loadHistogram(
   if (['count', 'yes'].includes(measureOf(tracker))) return null;
   // Choose the bins from each day's min and max, to avoid loading every entry.
   const sample = days.flatMap(({ totals: { min, max } }) => (min === null || max === null ? [] : [min, max]));
-  const binning = scaleTopOf(tracker) ? ONE_BIN_PER_STAR : binningFor(sample);
+  const binning = scaleTopOf(tracker) ? ONE_BIN_PER_STAR : binningFor(sample, kindOf(tracker).axis?.steps);
   return { binning, bins: await loadBins(reader, tracker, range, binning) };
 }
 

@@ -2,10 +2,12 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { conversionFor, converted, optionOf } from '@/lib/catalog/values';
+import { kindOf } from '@/lib/kinds';
 import { noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
 import type { Day, DayRange } from '@/lib/time/days';
 
 import { loadMeterDays } from './meters';
+import { loadTimeTotals } from './times';
 
 interface Row extends Pick<Totals, 'entries' | 'count' | 'sum' | 'min' | 'max'> {
   trackerId: string;
@@ -41,9 +43,13 @@ export async function loadTotals(
   const daysById = new Map<string, DayTotals[]>();
   const byMemberId = new Map<string, { tracker: Tracker; days: DayTotals[] }>();
   for (const tracker of trackers) {
-    const days = tracker.meter ? await loadMeterDays(reader, tracker, range) : [];
-    daysById.set(tracker.id, days);
-    if (!tracker.meter) for (const id of tracker.memberIds) byMemberId.set(id, { tracker, days });
+    const days: DayTotals[] = [];
+    if (tracker.meter) daysById.set(tracker.id, await loadMeterDays(reader, tracker, range));
+    else if (kindOf(tracker).circular) daysById.set(tracker.id, await loadTimeTotals(reader, tracker, ranges));
+    else {
+      daysById.set(tracker.id, days);
+      for (const id of tracker.memberIds) byMemberId.set(id, { tracker, days });
+    }
   }
   const rows = await reader.sql.all<Row>(
     `SELECT tracker_id AS trackerId, min(day) AS day, nullif(unit_id, '') AS unitId, pick, written_since AS writtenAt,

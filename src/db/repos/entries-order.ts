@@ -2,9 +2,10 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { kindOf } from '@/lib/kinds';
 import { fold } from '@/lib/text/names';
-import { DAY } from '@/lib/time/days';
+import { ALL_DAYS, DAY } from '@/lib/time/days';
 
-import { convertedValue, dayColumn, WALL_TIME, type Clause } from './entry-sql';
+import { dayColumn, WALL_TIME, type Clause } from './entry-sql';
+import { valueOnScale } from './times';
 
 export type SortColumn = 'date' | 'time' | 'value' | 'note' | 'origin';
 
@@ -45,6 +46,6 @@ export async function sortKey(reader: Reader, tracker: Tracker, { column, descen
   const { field } = kindOf(tracker);
   if (field !== 'value')
     return words({ text: plain(alphabetical('text')), color: plain('color'), optionId: optionLabel(tracker) }[field]);
-  const value = await convertedValue(reader, tracker);
+  const value = await valueOnScale(reader, tracker, ALL_DAYS);
   return { sql: `coalesce(${value.sql}, ${descending ? '-' : ''}${Number.MAX_SAFE_INTEGER})`, params: value.params };
 }

@@ -1,6 +1,8 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { kindOf } from '@/lib/kinds';
+import { circularTotals, type TimeCount } from '@/lib/stats/circular';
 import type { Totals } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 
@@ -33,6 +35,10 @@ async function chosenAmounts(reader: Reader, tracker: Tracker, ids: string): Pro
 /** What some of a tracker's entries add up to, in its unit. A meter's readings count by their rises. */
 export async function loadEntryTotals(reader: Reader, tracker: Tracker, ids: readonly string[]): Promise<Totals> {
   const amounts = await chosenAmounts(reader, tracker, JSON.stringify(ids));
+  if (kindOf(tracker).circular) {
+    const counted = `SELECT amount AS value, count(*) AS count FROM (${amounts.sql}) WHERE amount IS NOT NULL GROUP BY 1`;
+    return circularTotals(await reader.sql.all<TimeCount>(counted, amounts.params));
+  }
   const [totals] = await reader.sql.all<Omit<Totals, 'picks'>>(
     `SELECT ${AMOUNT_TOTALS},
        total(unconverted) AS unconverted

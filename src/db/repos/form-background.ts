@@ -16,14 +16,16 @@ export async function loadBackground(
   own: readonly Entry[],
 ): Promise<SavedInputs> {
   const now = reader.clock.now();
-  const sightings = await loadLastEntries(reader, operands);
+  // The form's own time will be the latest, so the one before it is simply the last that was saved.
+  const latest = ({ tracker, use }: Operand): Operand => ({ tracker, use });
+  const sightings = await loadLastEntries(reader, operands.map(latest));
   const readingsBefore = new Map<string, number | null>();
   for (const { tracker } of operands) {
     if (tracker.meter)
       readingsBefore.set(tracker.id, await loadReadingBefore(reader, tracker, at, entryFor(own, tracker)?.id));
   }
   return {
-    saved: (operand) => valueAt(now, operand.use, sightings.get(operandKey(operand)) ?? null),
+    saved: (operand) => valueAt(now, operand.use, sightings.get(operandKey(latest(operand))) ?? null),
     readingsBefore,
     daysAgo: daysSince(at ?? now, now),
   };

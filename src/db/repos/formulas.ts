@@ -1,11 +1,24 @@
 import type { Reader } from '@/db/reader';
-import { operandKey, type Operand } from '@/lib/formulas/calculation';
+import { calculationOf, operandKey, type Operand } from '@/lib/formulas/calculation';
 import { headlineOf, termsOf, valueAt, type Headline, type LastEntry } from '@/lib/formulas/headline';
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
 import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange } from '@/lib/time/days';
 
 import { loadLastSeen } from './last-seen';
+import { loadTimePairs } from './times';
+
+/** The time that led up to the latest one of `before`, so that tonight's bedtime doesn't change last night's sleep. */
+async function loadLastStart(reader: Reader, { tracker, use, before }: Operand): Promise<LastEntry | undefined> {
+  if (!before) return undefined;
+  const [last] = await loadLastSeen(reader, { tracker: before, use }, [ALL_DAYS.to]);
+  if (!last) return undefined;
+  const day = dayOf(last, reader.catalog.dayStart);
+  const start = (await loadTimePairs(reader, tracker, before, { from: day, to: day })).find(
+    ({ end }) => end.at === last.at,
+  )?.start;
+  return start && { at: start.at, utcOffset: start.utcOffset, amount: start.value };
+}
 
 /** The latest entry of each operand, by `operandKey`. */
 export async function loadLastEntries(
@@ -18,7 +31,7 @@ export async function loadLastEntries(
     if (sightings.has(operandKey(operand))) continue;
     // Counts of days since an entry ignore entries dated after today.
     const [last] = await loadLastSeen(reader, operand, [countsDays(operand.use) ? today : ALL_DAYS.to]);
-    sightings.set(operandKey(operand), last);
+    sightings.set(operandKey(operand), (await loadLastStart(reader, operand)) ?? last);
   }
   return sightings;
 }
@@ -27,9 +40,10 @@ export async function loadLastEntries(
 export async function loadHeadlines(reader: Reader, trackers: readonly Calculated[]): Promise<Headline[]> {
   const { catalog, clock } = reader;
   const terms = trackers.flatMap((tracker) => termsOf(catalog, tracker));
+  const calculations = [...terms.map(({ own }) => own), ...trackers.map((tracker) => calculationOf(catalog, tracker))];
   const sightings = await loadLastEntries(
     reader,
-    terms.flatMap(({ own }) => own.operands),
+    calculations.flatMap(({ operands }) => operands),
   );
   const lastOf = (operand: Operand): LastEntry | null => sightings.get(operandKey(operand)) ?? null;
   return trackers.map((tracker) => headlineOf(catalog, tracker, lastOf, clock.now()));

@@ -1,5 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeEntry } from '@/lib/entries/describe';
+import { setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
@@ -31,10 +32,17 @@ export function describeMoment(format: FormatContext, moment: Moment, { today, d
   return `${describeDay(format, dayOf(moment, dayStart), today)}, ${formatTime(moment, format.locale)}`;
 }
 
+/** When an entry is from. Beside a value that is itself a time, that is just its day. */
+export function describeEntryTime(format: FormatContext, tracker: Tracker, moment: Moment, calendar: Calendar): string {
+  return setsOwnTime(tracker)
+    ? describeDay(format, dayOf(moment, calendar.dayStart), calendar.today)
+    : describeWhen(format, moment, calendar);
+}
+
 const LONGEST_LAST_VALUE = 32;
 
 /** "Last: 72.6 kg, yesterday" */
 export function describeLatest(format: FormatContext, tracker: Tracker, latest: Entry, calendar: Calendar): string {
   const value = clipped(describeEntry(format, tracker, latest), LONGEST_LAST_VALUE);
-  return format.t('capture.last', { value, when: describeWhen(format, latest, calendar) });
+  return format.t('capture.last', { value, when: describeEntryTime(format, tracker, latest, calendar) });
 }

@@ -1,9 +1,11 @@
-import { extent, max, nice, ticks } from 'd3-array';
+import { extent, max, nice, range, ticks } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
+import type { Kind } from '@/lib/kinds/types';
 import { formatNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
-import type { Region } from '@/lib/text/locale';
+import { stepAmong } from '@/lib/stats/histogram';
+import type { Locale, Region } from '@/lib/text/locale';
 import type { Theme } from '@/lib/theme/palette';
 
 import { textWidth } from './labels';
@@ -23,6 +25,8 @@ export interface AxisRules {
   whole?: boolean;
   /** The end of a fixed scale, such as a rating's. */
   top?: number;
+  /** The ticks of a scale that has no zero, such as a clock. */
+  own?: Kind['axis'];
 }
 
 const TICK_COUNT = 3;
@@ -63,14 +67,23 @@ function reach(values: readonly number[], { mayOmitZero, top }: AxisRules): [num
   return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
 }
 
+function ownAxis(values: readonly number[], { steps, label }: NonNullable<AxisRules['own']>, locale: Locale): Axis {
+  const [least = 0, most = 0] = extent(values);
+  const [from, to] = widened(least, most, LEAST_SPAN);
+  const step = stepAmong(steps, (to - from) / (TICK_COUNT + 1));
+  const [low, high] = [Math.floor(from / step) * step, Math.ceil(to / step) * step];
+  return { low, high, ticks: range(low, high + 1, step).map((value) => ({ value, text: label(value, locale) })) };
+}
+
 /** An axis that holds every value: nothing is clipped, however far out it lies. */
-export function valueAxis(values: readonly number[], rules: AxisRules, region: Region): Axis {
+export function valueAxis(values: readonly number[], rules: AxisRules, locale: Locale): Axis {
+  if (rules.own) return ownAxis(values, rules.own, locale);
   const [low, high] = reach(values, rules);
   const whole = rules.whole || values.every((value) => value === 0);
   const round = ticks(low, high, rules.top ? TICK_COUNT + 1 : TICK_COUNT).filter(
     (value) => !whole || Number.isInteger(value),
   );
-  const write = tickWriter(round, region);
+  const write = tickWriter(round, locale);
   return { low: low + 0, high: high + 0, ticks: round.map((value) => ({ value, text: write(value) })) };
 }
 

@@ -1,7 +1,8 @@
 import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { hasPicks, measureOf, scaleTopOf } from '@/lib/kinds';
+import { hasPicks, kindOf, measureOf, scaleTopOf } from '@/lib/kinds';
+import { formatNumber } from '@/lib/numbers/format';
 import { addTotals, noTotals, type Bucket, type Totals } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
 import { inRange, type Day } from '@/lib/time/days';
@@ -52,7 +53,11 @@ export function axisRulesFor(tracker: Tracker): AxisRules {
   const top = scaleTopOf(tracker);
   if (top) return { mayOmitZero: false, whole: true, top };
   const measure = measureOf(tracker);
-  return { mayOmitZero: measure === 'average', whole: measure === 'count' || measure === 'yes' };
+  return {
+    mayOmitZero: measure === 'average',
+    whole: measure === 'count' || measure === 'yes',
+    own: kindOf(tracker).axis,
+  };
 }
 
 /** Bars for totals and counts, and a line for averages. */
@@ -116,3 +121,8 @@ export function stopsOf(today: Day, series: readonly (readonly Bucket[])[]): num
   );
   return reached.lastIndexOf(true) + 1;
 }
+
+/** A number as short as it can be written on a chart, with no unit. */
+export const bareFigure = ({ locale }: ChartContext, tracker: Tracker, value: number): string =>
+  kindOf(tracker).axis?.label(value, locale) ??
+  formatNumber(value, locale, measureOf(tracker) === 'yes' ? 0 : 'rounded');

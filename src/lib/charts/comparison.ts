@@ -1,6 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
-import { hasSetting, measureOf, scaleTopOf } from '@/lib/kinds';
+import { hasSetting, kindOf, measureOf, scaleTopOf } from '@/lib/kinds';
 import type { Bucket } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
 import type { Conversion } from '@/lib/units/types';
@@ -30,8 +30,8 @@ export interface ComparisonData {
 }
 
 /** What a tracker's numbers count, apart from any unit. */
-const scaleOf = (tracker: Tracker): string | number =>
-  hasSetting(tracker, 'unit') ? 'amount' : (scaleTopOf(tracker) ?? measureOf(tracker));
+const scaleOf = (tracker: Tracker): unknown =>
+  hasSetting(tracker, 'unit') ? 'amount' : (kindOf(tracker).axis ?? scaleTopOf(tracker) ?? measureOf(tracker));
 
 /** From the second tracker's numbers to the first's, or null where they can't share an axis. */
 const sharedScale = (catalog: Catalog, first: Tracker, second: Tracker): Conversion | null =>

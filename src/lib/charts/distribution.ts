@@ -2,7 +2,7 @@ import { greatest, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/entries/describe';
-import { isLoggable, scaleTopOf } from '@/lib/kinds';
+import { isLoggable, kindOf, scaleTopOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { compareValues, withoutCancellation } from '@/lib/numbers/precision';
 import type { Histogram } from '@/lib/stats/histogram';
@@ -78,7 +78,7 @@ function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }:
   const edgeText = (index: number): string => amountText(context, tracker, edge(index));
   const isOutlying = (index: number): boolean => index < 0 || index === binning.count;
   const nameOf = (index: number): string => {
-    const ends = { from: edgeText(index), to: edgeText(index + 1) };
+    const ends = { from: edgeText(index), to: edgeText(index + 1), context: kindOf(tracker).wording };
     const bin = bins.find((held) => held.index === index);
     if (bin && compareValues(bin.min, bin.max) === 0) return amountText(context, tracker, bin.min);
     return t(`charts.distribution.${index < 0 ? 'under' : isOutlying(index) ? 'over' : 'between'}`, ends);
@@ -95,7 +95,7 @@ function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }:
   const isExact = bins.every(({ index, max }) => isOutlying(index) || compareValues(max, edge(index)) === 0);
   const ticks = (isExact ? edges.slice(0, -1) : edges).map((index) => ({
     at: (index - indexes[0] + (isExact ? 0.5 : 0)) / indexes.length,
-    text: write(edge(index)),
+    text: kindOf(tracker).axis?.label(edge(index), locale) ?? write(edge(index)),
   }));
   const series: Series = {
     shape: 'bars',

@@ -1,10 +1,9 @@
 import type { Tracker } from '@/lib/catalog';
 import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
-import { formatNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Bucket } from '@/lib/stats/totals';
 
-import { categoriesOf, categoryLegend, stopsOf } from './bucket-series';
+import { bareFigure, categoriesOf, categoryLegend, stopsOf } from './bucket-series';
 import { drawCalendar, type Cell } from './calendar-plot';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
 import { pickColor, topPick } from './picks';
@@ -32,7 +31,7 @@ interface Colouring {
 }
 
 function colouringOf(context: ChartContext, tracker: Tracker, days: readonly Bucket[]): Colouring {
-  const { t, theme, locale } = context;
+  const { t, theme } = context;
   if (hasPicks(tracker)) {
     const colorOf = ({ totals }: Bucket): string => pickColor(theme, tracker, topPick(totals));
     const painted = new Set(days.filter(({ value }) => value !== null).map(colorOf));
@@ -44,7 +43,7 @@ function colouringOf(context: ChartContext, tracker: Tracker, days: readonly Buc
   const shades = shadesOf(theme, tracker.color, isYesNo ? values.map(Math.sign) : values);
   const zero = { fill: theme.card, stroke: theme.accent(tracker.color).graphic, strokeWidth: 1.25 };
   const legend = shades.map(({ low, high, fill }): LegendItem => {
-    const ends = new Set([low, high].map((end) => formatNumber(end, locale, 'rounded')));
+    const ends = new Set([low, high].map((end) => bareFigure(context, tracker, end)));
     return { label: isYesNo ? t('common.yes') : [...ends].join(low < 0 ? ' … ' : '–'), paint: { fill } };
   });
   if (values.includes(0)) {

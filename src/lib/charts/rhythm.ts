@@ -2,15 +2,15 @@ import { greatest, least, mean, range, sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
-import { measureOf } from '@/lib/kinds';
-import { formatNumber } from '@/lib/numbers/format';
+import { kindOf, measureOf } from '@/lib/kinds';
 import { aggregateOf, averageOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
-import { HOUR, weekdayOf } from '@/lib/time/days';
-import { formatTime, formatWeekday } from '@/lib/time/format';
+import { weekdayOf } from '@/lib/time/days';
+import { formatWeekday } from '@/lib/time/format';
+import { formatTimeOfDay, shortTimeOfDay } from '@/lib/time/time-of-day';
 
 import { valueAxis, type AxisRules } from './axis';
-import { axisRulesFor, totalsOver, valuesIn } from './bucket-series';
+import { axisRulesFor, bareFigure, totalsOver, valuesIn } from './bucket-series';
 import { drawColumns } from './column-plot';
 import type { Tick } from './labels';
 import type { ChartContext, ChartModel, Reading } from './model';
@@ -38,12 +38,12 @@ function rhythmModel(context: ChartContext, { slots, ticks, rules, columns, note
     shape: measureOf(tracker) === 'average' ? 'dots' : 'bars',
     color: theme.accent(tracker.color).graphic,
     columns: slots.map(({ value, partial }) => (value === null ? null : { value, partial })),
-    write: (value) => formatNumber(value, locale, measureOf(tracker) === 'yes' ? 0 : 'rounded'),
+    write: (value) => bareFigure(context, tracker, value),
   };
   const axis = valueAxis(valuesIn(series), rules, locale);
   const named = ({ label, values }: Slot): string => `${label}, ${values[0]}`;
   return {
-    gist: t('charts.rhythm.gist', { highest: named(highest), lowest: named(lowest) }),
+    gist: t('charts.rhythm.gist', { highest: named(highest), lowest: named(lowest), context: kindOf(tracker).wording }),
     notes: [...notes, ...axisNotes(context, tracker, axis)],
     legend: [],
     columns,
@@ -98,7 +98,7 @@ export function weekdayModel(context: ChartContext, { days }: { days: Bucket[] }
 export function hourModel(context: ChartContext, { hours }: { hours: Totals[] }): ChartModel | null {
   const { t, locale } = context;
   const [tracker] = context.trackers;
-  const clockAt = (hour: number): string => formatTime({ at: hour * HOUR, utcOffset: 0 }, locale);
+  const clockAt = (hour: number): string => formatTimeOfDay(hour * 60, locale);
   const slots = hours.map((totals, hour): Slot => {
     const value = aggregateOf(tracker, totals);
     const text =
@@ -112,7 +112,7 @@ export function hourModel(context: ChartContext, { hours }: { hours: Totals[] })
     slots,
     ticks: range(0, 24, 3).map((hour) => ({
       at: (hour + 0.5) / 24,
-      text: locale.hour12 ? clockAt(hour).replace(':00', '') : clockAt(hour),
+      text: shortTimeOfDay(hour * 60, locale),
     })),
     rules: axisRulesFor(tracker),
     columns: [t('charts.views.hour'), tracker.name],

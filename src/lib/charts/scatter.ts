@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
 import { groupBy } from '@/lib/collections';
-import { measureOf } from '@/lib/kinds';
+import { kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { correlationOf, FEWEST_PAIRS, type Correlation } from '@/lib/stats/correlation';
 import type { Bucket } from '@/lib/stats/totals';
@@ -94,6 +94,9 @@ export function scatterModel(context: ChartContext, { pair }: ScatterData): Char
     notes: [
       t('charts.link.dots'),
       ...trackers.flatMap((tracker, side) => axisNotes(context, tracker, axes[side], true)),
+      ...trackers.flatMap((tracker) =>
+        kindOf(tracker).circular ? t('charts.link.higherIsLater', { name: tracker.name }) : [],
+      ),
       ...('correlation' in link && link.strength !== 'none' ? [t('charts.link.notCause')] : []),
       ...leftOutNotes(context, pair.flat()),
     ],

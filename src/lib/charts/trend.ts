@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
 import { goalOf, meetsGoal } from '@/lib/goals';
-import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
+import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Goal } from '@/lib/records';
 import type { Bucket } from '@/lib/stats/totals';
@@ -56,6 +56,7 @@ function changeFinding(context: ChartContext, tracker: Tracker, [before, present
   const change = t(`charts.change.${was === now ? 'same' : present.value > before.value ? 'up' : 'down'}`, {
     now: isAverage ? t('charts.change.onAverage', { value: now }) : now,
     was,
+    context: kindOf(tracker).wording,
     before: t(`charts.change.before.${period}`),
   });
   return shift === 0 ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;

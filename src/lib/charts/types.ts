@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { hasFormula, holdsText, isLoggable, kindOf } from '@/lib/kinds';
+import { hasFormula, holdsText, isLoggable, kindOf, setsOwnTime } from '@/lib/kinds';
 import { streakBasesFor, type StreakBasis } from '@/lib/stats/streaks';
 
 export const CHART_TYPES = ['trend', 'streak', 'comparison', 'distribution', 'heatmap', 'map'] as const;
@@ -33,5 +33,5 @@ export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | u
   if (type === 'comparison') return ['time', 'sameDay', 'nextDay'];
   if (type !== 'distribution' || !tracker) return [];
   if (holdsText(tracker)) return ['weekday', 'hour'];
-  return isLoggable(tracker) ? ['values', 'weekday', 'hour'] : ['values', 'weekday'];
+  return isLoggable(tracker) && !setsOwnTime(tracker) ? ['values', 'weekday', 'hour'] : ['values', 'weekday'];
 }

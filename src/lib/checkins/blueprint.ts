@@ -35,6 +35,8 @@ const SHARED_FIELDS = [
   'decimals',
   'meter',
   'formula',
+  'blankDays',
+  'overnight',
 ] as const;
 
 const blueprintUnit = v.object({

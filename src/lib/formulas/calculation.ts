@@ -1,20 +1,23 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
-import { hasFormula, measureOf } from '@/lib/kinds';
+import { hasFormula, kindOf, measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
 import type { Message } from '@/lib/text/problem';
 
 import { unitReadBy, type Calculated } from './references';
 import { formulaProblem } from './rules';
+import { hoursBetween, hoursOf } from './times';
 import { countsDays, treeOf, type Input, type Operator, type Tree, type Use } from './tree';
 
 /** Something that a formula takes from entries, itself or through other formulas. */
 export interface Operand {
   tracker: Tracker;
   use: Use;
+  /** For a time of day that is subtracted from another: that one's tracker. The time that led up to it is meant. */
+  before?: Tracker;
 }
 
-export const operandKey = ({ tracker, use }: Operand): string => `${use} ${tracker.id}`;
+export const operandKey = ({ tracker, use, before }: Operand): string => `${use} ${tracker.id} ${before?.id}`;
 
 /** An operand's value in its tracker's unit or in days, or null if it has none. */
 type ValueOf = (operand: Operand) => number | null;
@@ -71,6 +74,14 @@ function missingValueReason({ tracker, use }: Operand): Message {
 /** Computes one number from the results of earlier instructions. */
 type Instruction = (valueOf: ValueOf, earlier: readonly Result[]) => Result;
 
+function combined(left: Instruction, right: Instruction, operate: (a: number, b: number) => Result): Instruction {
+  return (...given) => {
+    const [a, b] = [left(...given), right(...given)];
+    if (typeof a !== 'number') return a;
+    return typeof b === 'number' ? bounded(operate(a, b)) : b;
+  };
+}
+
 /** Compiles a formula and its nested formulas to instructions, so that each is evaluated only once. */
 class Plan {
   readonly instructions: Instruction[] = [];
@@ -89,12 +100,23 @@ class Plan {
   private branch(tree: Tree, plain: Use): Instruction {
     if (tree.type === 'number') return () => tree.value;
     if (tree.type === 'input') return this.input(tree, plain);
-    const [left, right] = [this.branch(tree.left, plain), this.branch(tree.right, plain)];
-    return (...given) => {
-      const [a, b] = [left(...given), right(...given)];
-      if (typeof a !== 'number') return a;
-      return typeof b === 'number' ? bounded(OPERATIONS[tree.operator](a, b)) : b;
-    };
+    const [end, start] = [this.timeIn(tree.left, plain), this.timeIn(tree.right, plain)];
+    if (tree.operator !== '-' || !end || !start)
+      return combined(this.branch(tree.left, plain), this.branch(tree.right, plain), OPERATIONS[tree.operator]);
+    const before = end.use === 'value' && start.use === 'value' ? end.tracker : undefined;
+    const [last, first] = [end, { ...start, before }].map((operand) => this.placeOf(operand));
+    return combined(
+      (_, earlier) => earlier[last],
+      (_, earlier) => earlier[first],
+      hoursBetween,
+    );
+  }
+
+  /** The operand of a branch that is just a time of day. */
+  private timeIn(tree: Tree, plain: Use): Operand | undefined {
+    if (tree.type !== 'input' || countsDays(tree.use)) return undefined;
+    const tracker = this.catalog.trackerById.get(tree.reference.trackerId)!;
+    return kindOf(tracker).circular && { tracker, use: tree.use === 'value' ? plain : tree.use };
   }
 
   private input({ reference, use }: Input, plain: Use): Instruction {
@@ -120,7 +142,11 @@ class Plan {
     if (hasFormula(operand.tracker)) return this.formula(operand.tracker, operand.use);
     this.operands.push(operand);
     const lack = missingValueReason(operand);
-    return (valueOf) => valueOf(operand) ?? lack;
+    const isTime = kindOf(operand.tracker).circular && !countsDays(operand.use);
+    return (valueOf) => {
+      const value = valueOf(operand);
+      return value === null ? lack : isTime ? hoursOf(operand.tracker, value) : value;
+    };
   }
 }
 

@@ -1,5 +1,6 @@
+import { describeEntryTime } from '@/lib/capture/moments';
 import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
-import { hasFormula, takesAmounts } from '@/lib/kinds';
+import { hasFormula, kindOf, takesAmounts } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Message } from '@/lib/text/problem';
 import { describeWhen } from '@/lib/time/describe';
@@ -35,7 +36,7 @@ export function describeInput(
   if (tracker?.deletedAt !== null)
     return { name, value: NO_NUMBER, when: t(tracker ? 'formulas.deletedInput' : 'formulas.notHere') };
 
-  const logged = moment && describeWhen(format, moment, calendar);
+  const logged = moment && describeEntryTime(format, tracker, moment, calendar);
   const worded = displayedUse({ tracker, use });
   const when =
     worded === 'value' || worded === 'latest'
@@ -44,7 +45,7 @@ export function describeInput(
   if (value === null) return { name, value: NO_NUMBER, when };
   if (countsDays(use)) return { name, value: amountParts(value, catalog.units.get(unitId), locale), when };
   const parts = takesAmounts(tracker) ? numberParts : aggregateParts;
-  return { name, value: parts(format, { ...tracker, unitId }, value), when };
+  return { name, value: parts(format, { ...tracker, unitId }, kindOf(tracker).circular ? value * 60 : value), when };
 }
 
 /** A sentence for each input that has been converted to another unit since the formula was written. */

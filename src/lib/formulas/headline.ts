@@ -60,13 +60,18 @@ export function termsOf(catalog: Catalog, tracker: Calculated): Term[] {
 export function headlineOf(
   catalog: Catalog,
   tracker: Calculated,
-  lastOf: (operand: Operand) => LastEntry | null,
+  lastEntryOf: (operand: Operand) => LastEntry | null,
   now: number,
 ): Headline {
+  const whole = calculationOf(catalog, tracker);
+  // An input shows the entry that the formula used, which for a subtracted time need not be its latest.
+  const asUsed = ({ tracker: input, use }: Operand): Operand | undefined =>
+    whole.operands.find((used) => used.tracker === input && used.use === use);
+  const lastOf = (operand: Operand): LastEntry | null =>
+    lastEntryOf(whole.operands.includes(operand) ? operand : (asUsed(operand) ?? operand));
   const valueOf = (operand: Operand): number | null => valueAt(now, operand.use, lastOf(operand));
   const newest = ({ operands }: Calculation): Moment | null =>
     operands.flatMap((operand) => lastOf(operand) ?? []).sort((a, b) => b.at - a.at)[0] ?? null;
-  const whole = calculationOf(catalog, tracker);
   const ticks = whole.operands.map((operand) => {
     const last = countsDays(operand.use) && lastOf(operand);
     return last ? last.at + ((valueOf(operand) ?? 0) + 1) * DAY : Infinity;

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { Catalog } from '@/lib/catalog';
+import { kindOf } from '@/lib/kinds';
 import { NEW_UNIT_ID, savedTwinOf, unitProblems, type UnitChoice } from '@/lib/units/custom';
 import { findUnit } from '@/lib/units/spellings';
 
@@ -19,7 +20,8 @@ function powersOf(catalog: Catalog, tree: Tree): Powers | null {
   if (tree.type === 'number') return new Map();
   if (tree.type === 'input') {
     const tracker = catalog.trackerById.get(tree.reference.trackerId);
-    const unitId = countsDays(tree.use) ? 'day' : tracker && unitReadBy(catalog, tree.reference, tracker);
+    const ownUnitId = tracker && (kindOf(tracker).circular ? 'h' : unitReadBy(catalog, tree.reference, tracker));
+    const unitId = countsDays(tree.use) ? 'day' : ownUnitId;
     return new Map(unitId ? [[unitId, 1]] : []);
   }
   const [left, right] = [powersOf(catalog, tree.left), powersOf(catalog, tree.right)];

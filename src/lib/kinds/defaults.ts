@@ -13,4 +13,5 @@ export const DEFAULTS = {
   input: ({ value }) => String(value),
   exported: (value) => value,
   bestChart: 'trend',
+  wording: '',
 } satisfies Partial<Kind>;

@@ -15,7 +15,7 @@ import { time } from './time';
 import type { Kind, KindSetting } from './types';
 import { yesno } from './yesno';
 
-const BY_NAME: Record<TrackerKind | 'time', Kind> = {
+const BY_NAME: Record<TrackerKind, Kind> = {
   number,
   yesno,
   rating,
@@ -59,7 +59,7 @@ export const measureOf = (tracker: Pick<Tracker, 'kind' | 'aggregation'>): Measu
 export const scaleTopOf = (tracker: Tracker): number | undefined => kindOf(tracker).scaleTop?.(tracker);
 
 /** What a day with no entry means. Unless the user has said, what is done or spent is "none", and the rest "unknown". */
-export const blankDaysOf = (tracker: Totalled & { blankDays?: 'unknown' | 'none' | null }): 'unknown' | 'none' =>
+export const blankDaysOf = (tracker: Totalled & Pick<Tracker, 'blankDays'>): NonNullable<Tracker['blankDays']> =>
   tracker.blankDays ?? (isRunningTotal(tracker) || measureOf(tracker) === 'yes' ? 'none' : 'unknown');
 
 type Styled = OfKind & Partial<Pick<Tracker, 'meter' | 'captureStyle'>>;

@@ -11,7 +11,7 @@ interface Style {
   timed?: true;
 }
 
-export const STYLES: Record<CaptureStyle | 'timer' | 'clock', Style> = {
+export const STYLES: Record<CaptureStyle, Style> = {
   stepper: { name: 'editor.styles.stepper' },
   tally: { name: 'editor.styles.tally', countsUp: true, hasKeys: true },
   dial: { name: 'editor.styles.dial' },

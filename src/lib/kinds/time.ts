@@ -35,7 +35,7 @@ export function usualTime(
 
 export const time: Kind = {
   ...DEFAULTS,
-  styles: ['clock' as never],
+  styles: ['clock'],
   icon: 'time',
 
   // With no value, the time of logging is meant.

@@ -105,7 +105,7 @@ export interface Kind {
   /** For a scale that has no zero and isn't decimal: the gaps that its ticks may have, smallest first, and their labels. */
   axis?: { steps: readonly number[]; label(value: number, locale: Locale): string };
   /** The i18next context of sentences that are worded differently for it, such as "later" for "higher". */
-  wording?: string;
+  wording: string;
   /** For a kind whose entries are counted by what was picked. A pick is what `field` holds. */
   picks?: {
     name(t: Translate, pick: string, tracker: Tracker): string | undefined;

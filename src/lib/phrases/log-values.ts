@@ -6,15 +6,20 @@ import type { Parsed } from '@/lib/kinds/types';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Message } from '@/lib/text/problem';
 
-function readWords(tracker: Tracker, words: readonly string[], { t, locale, catalog }: FormatContext): Parsed[] {
+export interface ValueContext extends FormatContext {
+  /** A tracker's latest number, where it is known. */
+  lastOf?(tracker: Tracker): number | null | undefined;
+}
+
+function readWords(tracker: Tracker, words: readonly string[], { t, locale, catalog, lastOf }: ValueContext): Parsed[] {
   const kind = kindOf(tracker);
   const text = words.join(' ').replace(/(?<=.)[,;:]$/, '');
-  const context = parseContextOf(tracker, { t, locale, units: catalog.units });
+  const context = { ...parseContextOf(tracker, { t, locale, units: catalog.units }), last: lastOf?.(tracker) };
   return kind.readWords?.(text, context, tracker) ?? [kind.read(text, context, tracker)];
 }
 
 /** The values that all of these words together may mean: several only where they start more than one option. */
-export function readValues(tracker: Tracker, words: readonly string[], format: FormatContext): EntryValue[] {
+export function readValues(tracker: Tracker, words: readonly string[], format: ValueContext): EntryValue[] {
   return readWords(tracker, words, format).flatMap((read) => ('key' in read ? [] : valueForKind(tracker, read)));
 }
 

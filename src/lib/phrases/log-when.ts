@@ -1,6 +1,5 @@
 import type { ParsedComponents } from 'chrono-node';
 
-import type { FormatContext } from '@/lib/text/format-context';
 import {
   DAY,
   dayFromDate,
@@ -19,10 +18,11 @@ import {
 import type { Clock } from '@/platform/clock/types';
 
 import type { readDate } from './log-dates';
+import type { ValueContext } from './log-values';
 
 export type DateReader = typeof readDate;
 
-export interface LogContext extends FormatContext {
+export interface LogContext extends ValueContext {
   clock: Clock;
   dates: DateReader;
 }

@@ -30,13 +30,21 @@ export const BIN_DECIMALS = 6;
 const ABOUT_THIS_MANY = 12;
 const SPREADS_TO_AN_OUTLIER = 3;
 
+/** The smallest of these rising steps that is at least `least`, or else the largest. */
+export const stepAmong = (steps: readonly number[], least: number): number =>
+  steps.find((step) => step >= least) ?? steps[steps.length - 1];
+
 /** Round bins over the bulk of a sample, so that one wild value doesn't squeeze all the others into a single bar. */
-export function binningFor(sample: readonly number[]): Binning {
+export function binningFor(sample: readonly number[], steps?: readonly number[]): Binning {
   const values = sample.map(withoutNoise);
   const [lower, upper] = [0.1, 0.9].map((share) => quantile(values, share) ?? 0);
   const margin = (upper - lower) * SPREADS_TO_AN_OUTLIER || Infinity;
   const [low = 0, high = 0] = extent(values.filter((value) => value >= lower - margin && value <= upper + margin));
-  const fine = high > low ? tickStep(low, high, ABOUT_THIS_MANY) : 1;
+  const fine = steps
+    ? stepAmong(steps, (high - low) / ABOUT_THIS_MANY)
+    : high > low
+      ? tickStep(low, high, ABOUT_THIS_MANY)
+      : 1;
   const step = values.every(Number.isInteger) ? Math.max(fine, 1) : fine;
   const start = withoutNoise(Math.floor(withoutNoise(low / step)) * step);
   return { start, step, count: binOf({ start, step, count: Infinity }, high) + 1 };

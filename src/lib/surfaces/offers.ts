@@ -3,7 +3,7 @@ import { tallyKeys } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { entryParts, unsaved } from '@/lib/entries/describe';
 import { oneTapValue, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
-import { isRunningTotal, kindOf, scaleTopOf } from '@/lib/kinds';
+import { isRunningTotal, kindOf, scaleTopOf, setsOwnTime } from '@/lib/kinds';
 import { STYLES } from '@/lib/kinds/styles';
 import type { FormatContext } from '@/lib/text/format-context';
 import { joinParts } from '@/lib/units/format';
@@ -34,7 +34,7 @@ export function offerOf(format: FormatContext, tracker: Tracker, given: EntryVal
   const sign = isRunningTotal(tracker) && given.value! > 0 ? '+' : '';
   const { value, unitId, optionId } = given;
   return {
-    title: scaleTopOf(tracker) ? parts.figure : sign + spoken,
+    title: setsOwnTime(tracker) ? format.t('capture.now') : scaleTopOf(tracker) ? parts.figure : sign + spoken,
     spoken,
     log: { trackerId: tracker.id, value, unitId, optionId },
   };

@@ -2,17 +2,25 @@ import type { Services } from '@/platform/types';
 
 import { MINUTE } from './days';
 
-/** Calls `check` each minute and on resume, since timers pause in the background. Returns a stop function. */
-export function watchTime({ clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>, check: () => void): () => void {
+/**
+ * Calls `check` on the minute, or at each multiple of `every` after `since`, and on coming back to the app, whose timers
+ * sleep meanwhile. Returns the function that stops it.
+ */
+export function watchTime(
+  { clock, lifecycle }: Pick<Services, 'clock' | 'lifecycle'>,
+  check: () => void,
+  every: number = MINUTE,
+  since = 0,
+): () => void {
   let timer: ReturnType<typeof setTimeout>;
-  const awaitMinute = (): void => {
-    timer = setTimeout(onTheMinute, MINUTE - (clock.now() % MINUTE));
+  const awaitTick = (): void => {
+    timer = setTimeout(onTick, every - ((clock.now() - since) % every));
   };
-  const onTheMinute = (): void => {
-    awaitMinute();
+  const onTick = (): void => {
+    awaitTick();
     check();
   };
-  awaitMinute();
+  awaitTick();
   const stopResume = lifecycle.onResume(check);
   return () => {
     clearTimeout(timer);

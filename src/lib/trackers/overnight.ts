@@ -5,5 +5,5 @@ const SLEEPING = /\b(?:bed|bedtime|a?sleep(?:ing)?|slept|lights out|ac(?:o|ue)st
 const RISING = /\b(?:out of|wak\w+|woke|ends?|levant\w+|desp(?:ie|e)rt\w+|sali\w*)\b/;
 
 /** Whether it follows a night's sleep, which midnight doesn't end. Unless the user has said, its name decides. */
-export const isOvernight = ({ overnight, name }: Pick<Tracker, 'name'> & { overnight?: boolean | null }): boolean =>
+export const isOvernight = ({ overnight, name }: Pick<Tracker, 'name' | 'overnight'>): boolean =>
   overnight ?? (SLEEPING.test(fold(name)) && !RISING.test(fold(name)));

@@ -20,9 +20,10 @@ export function rangeParts(format: FormatContext, tracker: Tracker, { min, max }
   if (min === null || max === null) return NO_NUMBER;
   const [low, high] = [numberParts(format, tracker, min), numberParts(format, tracker, max)];
   if (joinParts(low) === joinParts(high)) return high;
-  const isDuration = isClockUnit(format.catalog.units.get(tracker.unitId));
-  const dash = isDuration || min < 0 ? ' – ' : '–';
-  return { figure: (isDuration ? joinParts(low) : low.figure) + dash + high.figure, unit: high.unit };
+  // "45 min – 2 h" and "11 PM – 1 AM" need the words at both ends.
+  const keepsUnit = kindOf(tracker).axis || isClockUnit(format.catalog.units.get(tracker.unitId));
+  const dash = keepsUnit || min < 0 ? ' – ' : '–';
+  return { figure: (keepsUnit ? joinParts(low) : low.figure) + dash + high.figure, unit: high.unit };
 }
 
 /** Every pick that ties for first place is named. */

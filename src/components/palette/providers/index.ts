@@ -5,12 +5,14 @@ import { findCommands } from './commands';
 import { findEntries } from './entries';
 import { offerLogs } from './logs';
 import { offerNewTracker } from './new-tracker';
+import { offerTimers } from './timers';
 import { findTrackers } from './trackers';
 
 /** In the order that the palette shows them. */
 const PROVIDERS: PaletteProvider[] = [
   offerLogs,
   findTrackers,
+  offerTimers,
   findCheckins,
   findCommands,
   findEntries,
