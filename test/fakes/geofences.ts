@@ -6,6 +6,7 @@ export function fakeGeofences(onWatch: (fences: readonly Fence[]) => void): Geof
   return {
     permission: { status, request: status },
     limit: 20,
+    isLocationOn: async () => true,
     watch: async (fences) => onWatch(fences),
     onCrossing: () => undefined,
   };

@@ -112,6 +112,19 @@ test.each(Object.keys(en.kinds))('the %s widget is private, configurable and nam
   }
 });
 
+test('a change of time zone reaches the receiver that moves reminders, and the library has what that calls', () => {
+  const receiver = components('receiver').find((one) => nameOf(one) === '.ZoneChangeReceiver');
+  expect(receiver['intent-filter'][0].action.map(nameOf)).toEqual(['android.intent.action.TIMEZONE_CHANGED']);
+  const library = (path) =>
+    textOf(`node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/${path}`);
+  expect(library('service/delegates/ExpoSchedulingDelegate.kt')).toMatch(
+    /\nclass ExpoSchedulingDelegate[^]+fun getAllScheduledNotifications\(\)[^]+fun scheduleNotification\(request/,
+  );
+  expect(library('notifications/triggers/NotificationTriggers.kt')).toContain(
+    'class DateTrigger(override val channelId: String?, val timestamp: Long)',
+  );
+});
+
 test('widgets have the icon font', () => {
   expect(existsSync(prebuilt('android/app/src/main/assets/fonts/Ionicons.ttf'))).toBe(true);
 });

@@ -4,6 +4,7 @@ import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { fenceIdOf } from '@/lib/automations/places';
 import { activeRules, allRules, type ActiveRule } from '@/lib/automations/rules';
+import { recordOf } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
 import { MINUTE, momentAt } from '@/lib/time/days';
 import type { Crossing, Fence } from '@/platform/geofences/types';
@@ -13,16 +14,21 @@ import { fire, noteFiring, occurrenceId } from './fire';
 /** Crossings this close together count as one visit, since GPS can jitter and a user may carry two devices. */
 const SAME_VISIT = 5 * MINUTE;
 
+/** How long a system may take to say which side of a new fence the device is on. */
+const FIRST_REPORT = 6 * MINUTE;
+
 const visitKey = (at: number): string => `place ${Math.floor(at / SAME_VISIT)}`;
 
 /** Fires a geofence's rules if the device has entered or left it, and returns the number of entries logged. */
 export async function crossFence(tx: Transaction, { fenceId, isInside, lat, lon }: Crossing): Promise<number> {
   const rules = activeRules(tx.catalog).filter(({ rule }) => rule.place && fenceIdOf(rule.place) === fenceId);
-  const wasInside = (await readRuleState(tx.sql)).inside[fenceId];
+  const state = await readRuleState(tx.sql);
+  const wasInside = state.inside[fenceId];
   if (rules.length === 0 || wasInside === isInside) return 0;
   await changeRuleState(tx.sql, ({ inside }) => ({ inside: { ...inside, [fenceId]: isInside } }));
-  // A fence's first report only says where the device already was.
-  if (wasInside === undefined) return 0;
+  // A first report says where the device already was. With no fix none is sent, so a late "inside" is an arrival.
+  const isLateArrival = isInside && tx.now - (state.watchedSince[fenceId] ?? tx.now) > FIRST_REPORT;
+  if (wasInside === undefined && !isLateArrival) return 0;
 
   let count = 0;
   const cause = { key: visitKey(tx.now), moment: momentAt(tx.now, tx.clock) };
@@ -57,9 +63,10 @@ export async function dropDuplicateVisits(tx: Transaction, { rule, target }: Act
   await withdraw(tx, idsOf(echoes));
 }
 
-/** Drops the inside/outside state of unwatched geofences, since it may be stale when they are watched again. */
-export function forgetOtherFences(tx: Transaction, watched: readonly Fence[]): Promise<void> {
-  return changeRuleState(tx.sql, ({ inside }) => ({
-    inside: Object.fromEntries(watched.map(({ id }) => [id, inside[id]])),
+/** Notes which geofences are watched, and forgets the others' sides, which may be stale when they are watched again. */
+export function noteWatched(tx: Transaction, watched: readonly Fence[]): Promise<void> {
+  return changeRuleState(tx.sql, ({ inside, watchedSince }) => ({
+    inside: recordOf(idsOf(watched), (id) => inside[id]),
+    watchedSince: recordOf(idsOf(watched), (id) => watchedSince[id] ?? tx.now),
   }));
 }

@@ -1,7 +1,15 @@
 import type { Reader } from '@/db/reader';
+import type { Outlook } from '@/lib/automations/reminder-plan';
 import { isMissed, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules, type ActiveRule } from '@/lib/automations/rules';
-import { dueOccurrences, isLongOverdue, nextOccurrences } from '@/lib/automations/schedule';
+import {
+  cycleOf,
+  dueOccurrences,
+  isLongOverdue,
+  nextOccurrences,
+  patternsIn,
+  trusted,
+} from '@/lib/automations/schedule';
 import { startedAt } from '@/lib/automations/start';
 import { setsOwnTime } from '@/lib/kinds';
 import { dayStartOf } from '@/lib/kinds/time';
@@ -37,6 +45,26 @@ export async function loadUpcoming(reader: Reader, rules: readonly ActiveRule[],
   });
   upcoming.sort((a, b) => a.moment.at - b.moment.at);
   return stillWanted(reader, upcoming);
+}
+
+/** How many occurrences of each time of day are searched for exceptions. */
+const LOOK_AHEAD = 60;
+
+/** When these scheduled reminders come round, and which of those times should ring. */
+export async function loadOutlook(reader: Reader, rules: readonly ActiveRule[]): Promise<Outlook> {
+  const { clock, sql } = reader;
+  const { reminded } = await readRuleState(sql);
+  const series = rules.flatMap(({ rule, target }) =>
+    patternsIn(rule.cron).map((pattern) => ({
+      cycle: cycleOf(pattern),
+      occurrences: nextOccurrences(pattern, LOOK_AHEAD, clock).map((moment) => ({ rule, target, moment })),
+    })),
+  );
+  // After a flight west, a time that has already rung comes round again.
+  const fresh = series
+    .flatMap(({ occurrences }) => occurrences)
+    .filter(({ rule, moment }) => wallTime(moment) > trusted(reminded[rule.id], clock));
+  return { series, wanted: new Set(await stillWanted(reader, fresh)) };
 }
 
 export interface DueReminders {

@@ -13,10 +13,12 @@ interface RuleState {
   prompted: Partial<Record<string, Moment>>;
   /** By fence: which side of it the device was last on. */
   inside: Partial<Record<string, boolean>>;
+  /** By fence: when the system was first asked to watch it. */
+  watchedSince: Partial<Record<string, number>>;
 }
 
 export async function readRuleState(sql: Sql): Promise<RuleState> {
-  return (await readLocal<RuleState>(sql, KEY)) ?? { reminded: {}, prompted: {}, inside: {} };
+  return { reminded: {}, prompted: {}, inside: {}, watchedSince: {}, ...(await readLocal<RuleState>(sql, KEY)) };
 }
 
 export async function changeRuleState(sql: Sql, change: (state: RuleState) => Partial<RuleState>): Promise<void> {

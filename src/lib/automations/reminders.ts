@@ -1,7 +1,8 @@
 import { oneTapValue } from '@/lib/entries/rules';
 import type { FormatContext } from '@/lib/text/format-context';
-import { MINUTE, type Moment } from '@/lib/time/days';
-import type { Reminder } from '@/platform/reminders/types';
+import { DAY, MINUTE, momentAt, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
+import type { Clock } from '@/platform/clock/types';
+import type { Reminder, ReminderAnswer, Repeating } from '@/platform/reminders/types';
 
 import type { ActiveRule, Rule } from './rules';
 import { describeValue } from './words';
@@ -18,9 +19,19 @@ export const isMissed = (moment: Moment, now: number): boolean => now - moment.a
 
 const reminderIdOf = ({ rule, moment }: Occurrence): string => `${rule.id} ${moment.at} ${moment.utcOffset}`;
 
-export function readReminderId(id: string): { ruleId: string; moment: Moment } {
-  const [ruleId, at, utcOffset] = id.split(' ');
-  return { ruleId, moment: { at: Number(at), utcOffset: Number(utcOffset) } };
+const REPEATING = 'repeats';
+
+export const repeatingIdOf = (rule: Rule, { minute, ...days }: Repeating): string =>
+  [rule.id, REPEATING, minute, ...Object.values(days)].join(' ');
+
+/** Which occurrence a notification was for. One that repeats stands for its time nearest to when it was shown. */
+export function readAnswer({ reminderId, shownAt }: ReminderAnswer, clock: Clock): { ruleId: string; moment: Moment } {
+  const [ruleId, ...parts] = reminderId.split(' ');
+  if (parts[0] !== REPEATING) return { ruleId, moment: { at: Number(parts[0]), utcOffset: Number(parts[1]) } };
+  // The alarm may have been late, or shown in another time zone.
+  const time = Number(parts[1]) * MINUTE;
+  const day = Math.round((wallTime(momentAt(shownAt, clock)) - time) / DAY);
+  return { ruleId, moment: momentOfWallTime(day * DAY + time, clock) };
 }
 
 function causeOf({ t, catalog }: FormatContext, { trigger, place, sourceTrackerId }: Rule): string {
@@ -32,11 +43,10 @@ function causeOf({ t, catalog }: FormatContext, { trigger, place, sourceTrackerI
 /** Notifications reach lock screens and watches, so they name no hidden tracker. */
 export function reminderFor(format: FormatContext, occurrence: Occurrence): Reminder {
   const { t } = format;
-  const { rule, target, moment } = occurrence;
+  const { rule, target } = occurrence;
   const usual = target.hidden ? null : oneTapValue(target);
   return {
     id: reminderIdOf(occurrence),
-    at: moment.at,
     title: target.hidden ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
     body: causeOf(format, rule),
     logLabel: usual && t('automations.reminder.log', { value: describeValue(format, target, usual) }),

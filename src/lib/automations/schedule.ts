@@ -35,8 +35,16 @@ export function toCron({ weekdays, monthDay, times }: Schedule): string | null {
 }
 
 /** A synced or restored rule can hold any text. */
-const patternsIn = (cron: string | null): string[] =>
+export const patternsIn = (cron: string | null): string[] =>
   (cron ?? '').split('\n').filter((line) => line.split(' ').length === 5 && Cron.validate(line).valid);
+
+export type Cycle = 'week' | 'month';
+
+/** What a pattern repeats with, if it names one time on days that every week or every month has. */
+export function cycleOf(pattern: string): Cycle | null {
+  if (/^\d+ \d+ \* \* [*\d,-]+$/.test(pattern)) return 'week';
+  return /^\d+ \d+ (1?\d|2[0-8]) \* \*$/.test(pattern) ? 'month' : null;
+}
 
 const setIn = (flags: readonly number[]): number[] => flags.flatMap((flag, index) => (flag ? index : []));
 
@@ -69,7 +77,7 @@ export const isLongOverdue = ({ at }: Moment, clock: Clock): boolean => clock.no
  * A `through` more than a day ahead comes from a fast clock, and would stall the rule. The last few days are then gone
  * over again, which logs nothing twice.
  */
-function trusted(through: number | null | undefined, clock: Clock): number {
+export function trusted(through: number | null | undefined, clock: Clock): number {
   if (!through) return -Infinity;
   return through < clock.now() + DAY ? through : clock.now() - 6 * DAY;
 }

@@ -23,6 +23,7 @@ async function requestAlways(): Promise<Location.PermissionResponse> {
 export const geofences: Geofences | null = {
   permission: expoPermission(Location.getBackgroundPermissionsAsync, requestAlways),
   limit: Platform.OS === 'ios' ? 20 : 100,
+  isLocationOn: () => Location.hasServicesEnabledAsync(),
   async watch(fences) {
     const regions = fences.map(({ id, lat, lon, radiusM }) => ({
       identifier: id,

@@ -17,6 +17,8 @@ export interface Geofences {
   permission: Permission;
   /** How many fences the system watches for one app. */
   limit: number;
+  /** While the system's Location switch is off, Android accepts fences and watches none. */
+  isLocationOn(): Promise<boolean>;
   /** Replaces the fences that are watched. */
   watch(fences: readonly Fence[]): Promise<void>;
   /** Call it once, as the entry file loads. */

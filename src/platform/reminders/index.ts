@@ -1,83 +1,71 @@
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
+import { momentNow, wallTime } from '@/lib/time/days';
+import { clock } from '@/platform/clock';
+import { categoryFor, onPress, TIMER_PREFIX } from '@/platform/notifications';
 import { expoPermission } from '@/platform/permissions/expo-permission';
 
 import { planner } from './planner';
-import type { Reminder, ReminderAnswer, Reminders } from './types';
+import { triggerFor } from './trigger';
+import type { PlannedReminder, Reminder, Reminders } from './types';
 
 const CHANNEL = 'reminders';
-const LOG_ACTION = 'log';
 const ANSWER_TASK = 'reminder-answered';
 const WAKE_TASK = 'automations-wake';
 const WAKE_MINUTES = 30;
-// iOS keeps 64 pending notifications, and one shown at once needs room among them.
-const MOST_PLANNED = 60;
+// iOS keeps 64 pending notifications, and one shown at once needs room among them. Android allows 500 alarms.
+const MOST_PLANNED = Platform.OS === 'ios' ? 60 : 200;
 
-/** A button's title belongs to a category, so each title gets its own. */
-async function categoryFor(buttonTitle: string): Promise<string> {
-  const identifier = `log${bytesToHex(utf8ToBytes(buttonTitle))}`;
-  // On iOS, a closed app gets a button press only if the button opens the app. Android runs a background task.
-  const options = { opensAppToForeground: Platform.OS === 'ios' };
-  await Notifications.setNotificationCategoryAsync(identifier, [{ identifier: LOG_ACTION, buttonTitle, options }]);
-  return identifier;
-}
-
-async function post({ id, at, title, body, logLabel, group }: Reminder, when: 'now' | 'onTime'): Promise<void> {
+async function contentOf({ title, body, logLabel, group }: Reminder): Promise<Notifications.NotificationContentInput> {
   if (Platform.OS === 'android') {
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(CHANNEL, { name: group, importance });
   }
-  const button = logLabel === null ? {} : { categoryIdentifier: await categoryFor(logLabel) };
-  const timed = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL } as const;
+  const buttons = logLabel === null ? {} : { categoryIdentifier: await categoryFor({ log: logLabel }) };
+  return { title, body, sound: true, ...buttons };
+}
+
+async function schedule(reminder: PlannedReminder, fingerprint: string): Promise<void> {
   await Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: { title, body, sound: true, data: { at }, ...button },
-    trigger: when === 'now' ? { channelId: CHANNEL } : timed,
+    identifier: reminder.id,
+    // ZoneChangeReceiver.kt reads the timing's `wall`.
+    content: { ...(await contentOf(reminder)), data: { ...reminder.timing, fingerprint } },
+    trigger: { ...triggerFor(reminder.timing, clock), channelId: CHANNEL },
   });
 }
 
-const answerOf = ({ actionIdentifier, notification }: Notifications.NotificationResponse): ReminderAnswer => ({
-  reminderId: notification.request.identifier,
-  choice: actionIdentifier === LOG_ACTION ? 'log' : 'open',
-});
-
 export const reminders: Reminders = {
   permission: expoPermission(Notifications.getPermissionsAsync, () => Notifications.requestPermissionsAsync()),
-  show: (reminder) => post(reminder, 'now'),
-  onAnswer(listener) {
-    // One press can arrive by the task, by the listener and as the response that launched the app.
-    const heard = new Map<string, Promise<void>>();
-    const hear = async (response: Notifications.NotificationResponse): Promise<void> => {
-      const answer = answerOf(response);
-      if (!heard.has(answer.reminderId)) heard.set(answer.reminderId, listener(answer));
-      await heard.get(answer.reminderId);
-      Notifications.clearLastNotificationResponse();
-      await Notifications.dismissNotificationAsync(answer.reminderId);
-    };
-    const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
-    Notifications.setNotificationHandler({ handleNotification: async () => shown });
-    Notifications.addNotificationResponseReceivedListener(hear);
-    const launching = Notifications.getLastNotificationResponse();
-    if (launching) void hear(launching);
-    if (Platform.OS !== 'android') return;
-    defineTask<Notifications.NotificationTaskPayload>(ANSWER_TASK, async ({ data }) => {
-      if ('actionIdentifier' in data) await hear(data);
+  async show(reminder) {
+    const content = await contentOf(reminder);
+    await Notifications.scheduleNotificationAsync({
+      identifier: reminder.id,
+      content,
+      trigger: { channelId: CHANNEL },
     });
-    void Notifications.registerTaskAsync(ANSWER_TASK);
   },
+  onAnswer: (listener) =>
+    onPress(
+      ANSWER_TASK,
+      (id) => !id.startsWith(TIMER_PREFIX),
+      ({ id, button, shownAt }) => listener({ reminderId: id, shownAt, choice: button === 'log' ? 'log' : 'open' }),
+    ),
   whileClosed: {
     limit: MOST_PLANNED,
     plan: planner({
-      now: Date.now,
+      wallNow: () => wallTime(momentNow(clock)),
       async pending() {
         const requests = await Notifications.getAllScheduledNotificationsAsync();
-        return requests.map(({ identifier, content }) => ({ id: identifier, at: Number(content.data?.at) }));
+        return requests.map(({ identifier, content: { data } }) => ({
+          id: identifier,
+          fingerprint: data?.fingerprint,
+          wall: Number(data?.wall),
+        }));
       },
-      schedule: (reminder) => post(reminder, 'onTime'),
+      schedule,
       cancel: Notifications.cancelScheduledNotificationAsync,
     }),
     keepWaking: (wanted) =>

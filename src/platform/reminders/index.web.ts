@@ -14,11 +14,12 @@ export const reminders: Reminders = {
   async show({ id, title, body }) {
     // The window shows its own reminder, which is enough for someone looking at it.
     if (document.hasFocus()) return;
+    const shownAt = Date.now();
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       window.focus();
       notification.close();
-      answers.emit({ reminderId: id, choice: 'open' });
+      answers.emit({ reminderId: id, shownAt, choice: 'open' });
     };
   },
   onAnswer: answers.subscribe,

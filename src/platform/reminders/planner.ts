@@ -1,30 +1,44 @@
-import { dequal } from 'dequal';
+import { DAY, HOUR, MINUTE } from '@/lib/time/days';
 
-import type { Reminder, WhileClosed } from './types';
+import type { PlannedReminder, Timing, WhileClosed } from './types';
+
+interface Pending {
+  id: string;
+  fingerprint: unknown;
+  /** The wall time of one that doesn't repeat, and otherwise NaN. */
+  wall: number;
+}
 
 interface Scheduler {
-  now(): number;
-  pending(): Promise<Pick<Reminder, 'id' | 'at'>[]>;
+  wallNow(): number;
+  pending(): Promise<Pending[]>;
   /** Replaces a pending one of the same id. */
-  schedule(reminder: Reminder): Promise<void>;
+  schedule(reminder: PlannedReminder, fingerprint: string): Promise<void>;
   cancel(id: string): Promise<void>;
 }
 
-const LATEST_ALARM_MS = 60 * 60_000;
+/** An inexact alarm can be an hour late, and would never ring if it were cancelled or set again meanwhile. */
+function mayStillRing(timing: Timing, wallNow: number): boolean {
+  const since = timing.repeat === 'never' ? wallNow - timing.wall : (wallNow - timing.minute * MINUTE) % DAY;
+  return since >= 0 && since < HOUR;
+}
 
-/** Schedules only changed reminders. The first call schedules them all, since a force stop clears Android's alarms. */
+/** Schedules what changed. It also sets each one again after a start, since a force stop clears Android's alarms. */
 export function planner(system: Scheduler): WhileClosed['plan'] {
-  let handed = new Map<string, Reminder>();
+  const setSinceStart = new Set<string>();
   return async (reminders) => {
-    const wanted = new Map(reminders.map((reminder) => [reminder.id, reminder]));
-    const before = handed;
-    handed = new Map();
-    for (const { id, at } of await system.pending()) {
-      // An inexact alarm may still be about to ring.
-      const isRinging = at <= system.now() && at > system.now() - LATEST_ALARM_MS;
-      if (!wanted.has(id) && !isRinging) await system.cancel(id);
+    const wanted = new Set(reminders.map(({ id }) => id));
+    const held = new Map<string, unknown>();
+    for (const { id, fingerprint, wall } of await system.pending()) {
+      if (wanted.has(id)) held.set(id, fingerprint);
+      else if (!mayStillRing({ repeat: 'never', wall }, system.wallNow())) await system.cancel(id);
     }
-    for (const reminder of reminders) if (!dequal(reminder, before.get(reminder.id))) await system.schedule(reminder);
-    handed = wanted;
+    for (const reminder of reminders) {
+      const fingerprint = JSON.stringify(reminder);
+      const isSet = setSinceStart.has(reminder.id) || mayStillRing(reminder.timing, system.wallNow());
+      if (isSet && held.get(reminder.id) === fingerprint) continue;
+      await system.schedule(reminder, fingerprint);
+      setSinceStart.add(reminder.id);
+    }
   };
 }

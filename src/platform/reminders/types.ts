@@ -2,7 +2,6 @@ import type { Permission } from '@/platform/permissions/types';
 
 export interface Reminder {
   id: string;
-  at: number;
   title: string;
   body: string;
   /** The button that logs the tracker's default, where it has one. */
@@ -11,17 +10,30 @@ export interface Reminder {
   group: string;
 }
 
+/** A time on the wall clock, wherever the phone is. `minute` counts from midnight, and weekday 0 is Sunday. */
+export type Timing = { repeat: 'never'; wall: number } | Repeating;
+
+export type Repeating =
+  | { repeat: 'daily'; minute: number }
+  | { repeat: 'weekly'; weekday: number; minute: number }
+  | { repeat: 'monthly'; date: number; minute: number };
+
+export interface PlannedReminder extends Reminder {
+  timing: Timing;
+}
+
 export interface ReminderAnswer {
   reminderId: string;
+  shownAt: number;
   choice: 'open' | 'log';
 }
 
 /** What a phone does for the app while it is closed. */
 export interface WhileClosed {
-  /** How many reminders can be planned. */
+  /** How many reminders can be planned. One that repeats counts once. */
   limit: number;
   /** Replaces the reminders that the system will show at their times. */
-  plan(reminders: readonly Reminder[]): Promise<void>;
+  plan(reminders: readonly PlannedReminder[]): Promise<void>;
   /** Asks to be woken now and then. The system decides when. */
   keepWaking(wanted: boolean): Promise<void>;
   /** Call it as the entry file loads. */

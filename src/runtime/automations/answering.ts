@@ -5,7 +5,7 @@ import type { App } from '@/context/app';
 import { dropReminders, useAutomations, type AnsweredReminder } from '@/context/automations';
 import { translate, useLocale } from '@/context/language';
 import { ask } from '@/context/questions';
-import { readReminderId, type Occurrence } from '@/lib/automations/reminders';
+import { readAnswer, type Occurrence } from '@/lib/automations/reminders';
 import { openTrackerOf } from '@/lib/automations/rules';
 import { oneTapValue } from '@/lib/entries/rules';
 import { dayOf, momentNow, type Moment } from '@/lib/time/days';
@@ -45,7 +45,7 @@ export async function answerReminder(app: App, { reminder, choice }: AnsweredRem
 }
 
 export async function answerNotification(app: App, answer: ReminderAnswer): Promise<void> {
-  const { ruleId, moment } = readReminderId(answer.reminderId);
+  const { ruleId, moment } = readAnswer(answer, app.store.clock);
   const rule = app.store.catalog.records.automation.get(ruleId);
   const target = openTrackerOf(app.store.catalog, rule?.targetTrackerId);
   if (!rule || !target) return;

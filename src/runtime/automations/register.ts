@@ -11,11 +11,11 @@ import { startAutomations } from './running';
 
 export function registerAutomations(services: Services): void {
   // The system may suspend the app as soon as a task returns, so wait for all follow-up work first.
-  async function asTask(work?: (app: App) => Promise<void>): Promise<void> {
+  async function asTask(work: (app: App) => Promise<void>): Promise<void> {
     try {
       const app = await openApp(services);
       const runner = startAutomations(app);
-      await work?.(app);
+      await work(app);
       await runner.run();
       await Promise.all([startCapture(app).settled(), syncBriefly(app).then(runner.run)]);
       await exchangeWithSurfaces(services);
@@ -25,6 +25,6 @@ export function registerAutomations(services: Services): void {
   }
 
   services.reminders.onAnswer((answer) => asTask((app) => answerNotification(app, answer)));
-  services.reminders.whileClosed?.onWake(asTask);
+  services.reminders.whileClosed?.onWake(() => asTask((app) => startAutomations(app).resume()));
   services.geofences?.onCrossing((crossing) => asTask((app) => startAutomations(app).cross(crossing)));
 }

@@ -4,7 +4,7 @@ import { logDefault } from '@/actions/automations/reminders';
 import { deleteTracker } from '@/actions/deleted';
 import { logEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
-import { readReminderId } from '@/lib/automations/reminders';
+import { readAnswer } from '@/lib/automations/reminders';
 
 import { oneDevice, wall } from '../../../test/support/automations';
 import { act } from '../../../test/support/store';
@@ -23,23 +23,58 @@ async function evening(phone, more?) {
 }
 
 describe('on a phone', () => {
-  test('the system gets as many reminders as it keeps, and none is shown twice', async () => {
+  const timings = ({ planned }) => planned.map(({ timing }) => timing);
+  const dates = (system) =>
+    timings(system).flatMap((timing) => (timing.wall ? wall({ at: timing.wall, utcOffset: 0 }) : []));
+  const minute = 21 * 60;
+
+  test('the system gets one alarm that repeats, and no reminder is shown twice', async () => {
     const { system, runAt, presented } = await evening(true);
-    expect([system.planned.length, system.waking]).toEqual([60, true]);
-    expect(system.planned[0]).toMatchObject({
-      title: 'Time to log Tea',
-      logLabel: expect.stringMatching(/^Log 250.ml$/i),
-    });
-    expect(system.planned[4].at).toBe(Date.parse('2026-11-01T21:00:00-05:00'));
+    expect([timings(system), system.waking]).toEqual([[{ repeat: 'daily', minute }], true]);
+    const [planned] = system.planned;
+    expect(planned).toMatchObject({ title: 'Time to log Tea', logLabel: expect.stringMatching(/^Log 250.ml$/i) });
     await runAt('2026-10-28T21:00:00-04:00');
-    expect([system.shown, presented()]).toEqual([[], []]);
+    expect([system.shown, presented(), system.planned]).toEqual([[], [], [planned]]);
   });
 
-  test('an entry withdraws that day’s "only if not logged yet"', async () => {
-    const { system, drink } = await evening(true, { onlyIfUnlogged: true });
-    await drink();
-    expect(wall(readReminderId(system.planned[0].id).moment)).toBe('10-29 21:00');
+  test.each([
+    ['0 21 * * 1,5', [5, 1].map((weekday) => ({ repeat: 'weekly', weekday, minute }))],
+    ['0 21 28 * *', [{ repeat: 'monthly', date: 28, minute }]],
+    ['30 2 * * *\n0 21 * * *', [minute, 150].map((at) => ({ repeat: 'daily', minute: at }))],
+  ])('%j repeats by itself', async (cron, expected) => {
+    expect(timings((await evening(true, { cron })).system)).toEqual(expected);
   });
+
+  test('the last day of the month is planned date by date, as far as the system keeps', async () => {
+    const planned = dates((await evening(true, { cron: '0 9 L * *\n0 21 L * *' })).system);
+    expect([planned.length, ...planned.slice(0, 3)]).toEqual([60, '10-31 09:00', '10-31 21:00', '11-30 09:00']);
+  });
+
+  test('an entry withdraws that day’s "only if not logged yet", and the other weekdays go on repeating', async () => {
+    const { system, drink, runAt } = await evening(true, { onlyIfUnlogged: true });
+    await drink();
+    expect(timings(system).flatMap(({ weekday }) => weekday ?? [])).toEqual([4, 5, 6, 0, 1, 2]);
+    expect(dates(system).slice(0, 2)).toEqual(['11-04 21:00', '11-11 21:00']);
+    await runAt('2026-10-28T21:01:00-04:00');
+    expect(timings(system)).toEqual([{ repeat: 'daily', minute }]);
+  });
+
+  test('a time that has rung is left out when a flight west brings it round again', async () => {
+    const { system, clock, runAt } = await evening(true);
+    await runAt('2026-10-28T21:00:00-04:00');
+    clock.zone = 'America/Los_Angeles';
+    await runAt('2026-10-28T20:00:00-07:00');
+    expect(timings(system)[0]).toEqual({ repeat: 'weekly', weekday: 4, minute });
+  });
+
+  test.each(['2026-11-03T20:59:59-05:00', '2026-11-04T00:10:00-05:00'])(
+    'a repeating reminder shown at %s is that evening’s',
+    async (time) => {
+      const { system, clock } = await evening(true);
+      const { moment } = readAnswer({ reminderId: system.planned[0].id, shownAt: Date.parse(time) }, clock);
+      expect(moment).toEqual({ at: Date.parse('2026-11-03T21:00:00-05:00'), utcOffset: -300 });
+    },
+  );
 
   test('a hidden tracker is not named, and a deleted one has no reminders', async () => {
     const { system, change, tea } = await evening(true);

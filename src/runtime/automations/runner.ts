@@ -1,14 +1,15 @@
 import { dequal } from 'dequal';
 
-import { crossFence, dropDuplicateVisits, forgetOtherFences } from '@/actions/automations/crossings';
+import { crossFence, dropDuplicateVisits, noteWatched } from '@/actions/automations/crossings';
 import { noteReminded } from '@/actions/automations/reminders';
 import { noteMissingStarts } from '@/actions/automations/save';
 import { logDue, overdueSchedules } from '@/actions/automations/schedules';
-import { loadDueReminders, loadUpcoming } from '@/db/repos/reminders';
+import { loadDueReminders, loadOutlook } from '@/db/repos/reminders';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { fencesToWatch } from '@/lib/automations/places';
+import { planReminders } from '@/lib/automations/reminder-plan';
 import { isMissed, reminderFor, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules } from '@/lib/automations/rules';
 import { rulesWithoutStart } from '@/lib/automations/start';
@@ -57,6 +58,12 @@ export class AutomationRunner {
     await this.run();
   }
 
+  /** Also registers the fences again, since Android drops them without a word whenever Location is off. */
+  readonly resume = (): Promise<void> => {
+    this.watched = undefined;
+    return this.run();
+  };
+
   private async noteStarts(): Promise<void> {
     const { store } = this.device;
     if (rulesWithoutStart(store.catalog, store.clock.now()).length > 0) await store.write(noteMissingStarts);
@@ -67,8 +74,12 @@ export class AutomationRunner {
     if (!geofences) return;
     const wanted = fencesToWatch(store.catalog, geofences.limit);
     const fences = wanted.length > 0 && (await geofences.permission.status()) === 'granted' ? wanted : [];
+    if (fences.length > 0 && !(await geofences.isLocationOn())) {
+      this.watched = undefined;
+      return;
+    }
     if (dequal(fences, this.watched)) return;
-    await store.write((tx) => forgetOtherFences(tx, fences));
+    await store.write((tx) => noteWatched(tx, fences));
     await geofences.watch(fences);
     this.watched = fences;
   }
@@ -118,11 +129,11 @@ export class AutomationRunner {
     const { store, reminders, formatContext } = this.device;
     const { whileClosed, permission } = reminders;
     if (!whileClosed) return;
-    const scheduled = activeRules(store.catalog).filter(({ rule }) => rule.trigger === 'schedule');
+    const active = activeRules(store.catalog);
     const isAllowed = (await permission.status()) === 'granted';
-    const reminding = scheduled.filter(({ rule }) => isAllowed && rule.action === 'remind');
-    const upcoming = await store.read((reader) => loadUpcoming(reader, reminding, whileClosed.limit));
-    await whileClosed.plan(upcoming.slice(0, whileClosed.limit).map((next) => reminderFor(formatContext(), next)));
-    await whileClosed.keepWaking(scheduled.length > 0);
+    const reminding = active.filter(({ rule }) => isAllowed && rule.trigger === 'schedule' && rule.action === 'remind');
+    const outlook = await store.read((reader) => loadOutlook(reader, reminding));
+    await whileClosed.plan(planReminders(formatContext(), outlook, whileClosed.limit));
+    await whileClosed.keepWaking(active.some(({ rule }) => rule.trigger !== 'onEntry'));
   }
 }

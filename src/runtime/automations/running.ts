@@ -45,15 +45,16 @@ export const startAutomations = perApp((app): AutomationRunner => {
     }
     if (active.length > 0 || types.has('automation') || types.has('tracker')) void runner.run();
   });
-  lifecycle.onResume(runner.run);
+  lifecycle.onResume(runner.resume);
   useLocale.subscribe(runner.run);
   useAccess.subscribe(runner.run);
   // A phone listens from its entry file instead, since an answer can be what starts the app.
   if (!reminders.whileClosed) reminders.onAnswer((answer) => answerNotification(app, answer));
 
   // A timer set for the next occurrence would go wrong when the device sleeps or changes zone.
+  // Place rules are checked too, since nothing says when Location comes back on.
   watchTime(services, () => {
-    if (allRules(store.catalog).some((rule) => rule.enabled && rule.trigger === 'schedule')) void runner.run();
+    if (allRules(store.catalog).some((rule) => rule.enabled && rule.trigger !== 'onEntry')) void runner.run();
   });
   void runner.run();
   return runner;

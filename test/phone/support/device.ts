@@ -25,8 +25,6 @@ const factoryState = () => ({
 
   /** What the app has handed to the share sheet. */
   shared: [] as { name: string; content: Buffer }[],
-  /** The notifications that are scheduled, by identifier. */
-  notifications: new Map(),
   /** Android's date or time dialog, while one is open. */
   picker: null as { options: { value: number; timeZoneName: string }; choose(timestamp: number): void } | null,
 
@@ -40,6 +38,13 @@ const factoryState = () => ({
 
 /** What lies outside the app, and so outlasts a restart. Tests set and read it, and each test gets a new one. */
 export const device = factoryState();
+
+/** The state of one of the system's services. Like `device`, it outlasts a restart and each test gets a new one. */
+export function systemState<State extends object>(factory: () => State): State {
+  const state = factory();
+  beforeEach(() => void Object.assign(state, factory()));
+  return state;
+}
 
 const newFolder = () => mkdtempSync(join(tmpdir(), 'notchbook-phone-'));
 

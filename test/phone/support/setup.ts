@@ -3,13 +3,17 @@
 import '@testing-library/react-native/build/helpers/timers';
 
 import './faults';
-// These stand for other people's native modules, where jest-expo has no double or an empty one. Our own get none: the
-// services that need them are handed in, by app.tsx.
+// These stand for native modules, where jest-expo has no double or an empty one. A service whose module has none is
+// handed in, by app.tsx.
+import './doubles/location';
 import './doubles/media';
 import './doubles/network';
+import './doubles/notifications';
 import './doubles/sqlite';
 import './doubles/storage';
 import './doubles/system';
+import './doubles/tasks';
+import './doubles/time-zone';
 // This comes last, since SQLite needs WebAssembly to load.
 import './hermes';
 

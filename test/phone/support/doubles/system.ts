@@ -4,8 +4,6 @@ import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 import { device } from '../device';
 
-const done = async () => {};
-
 export const permission = async () => ({ granted: device.grantsPermissions, canAskAgain: false });
 
 // jest-expo poses as Expo Go, where some modules refuse to work.
@@ -52,31 +50,6 @@ for (const [module, action] of [
       }).finally(() => (device.picker = null)),
   }));
 }
-
-jest.doMock('expo-notifications', () => ({
-  AndroidImportance: {},
-  SchedulableTriggerInputTypes: {},
-  getPermissionsAsync: permission,
-  requestPermissionsAsync: permission,
-  setNotificationHandler() {},
-  addNotificationResponseReceivedListener() {},
-  getLastNotificationResponse: () => null,
-  registerTaskAsync: done,
-  setNotificationChannelAsync: done,
-  setNotificationCategoryAsync: done,
-  getAllScheduledNotificationsAsync: async () => [...device.notifications.values()],
-  scheduleNotificationAsync: async (request) => void device.notifications.set(request.identifier, request),
-  cancelScheduledNotificationAsync: async (identifier) => void device.notifications.delete(identifier),
-}));
-
-jest.doMock('expo-location', () => ({
-  getForegroundPermissionsAsync: permission,
-  requestForegroundPermissionsAsync: permission,
-  getBackgroundPermissionsAsync: permission,
-  requestBackgroundPermissionsAsync: permission,
-  getLastKnownPositionAsync: async () => ({ coords: device.position }),
-  startGeofencingAsync: done,
-}));
 
 jest.doMock('expo-calendar', () => ({
   EntityTypes: {},

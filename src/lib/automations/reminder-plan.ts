@@ -1,0 +1,60 @@
+import { groupBy } from '@/lib/collections';
+import type { FormatContext } from '@/lib/text/format-context';
+import { DAY, dayOf, MINUTE, wallTime, weekdayOf } from '@/lib/time/days';
+import type { PlannedReminder, Timing } from '@/platform/reminders/types';
+
+import { reminderFor, repeatingIdOf, type Occurrence } from './reminders';
+import { EVERY_DAY, type Cycle } from './schedule';
+
+/** The next occurrences of one of a rule's times of day. */
+export interface Series {
+  /** Null where a phone can't repeat it. */
+  cycle: Cycle | null;
+  occurrences: Occurrence[];
+}
+
+export interface Outlook {
+  series: Series[];
+  /** The occurrences that should ring. All others are exceptions. */
+  wanted: ReadonlySet<Occurrence>;
+}
+
+interface Alarm {
+  first: Occurrence;
+  timing: Timing;
+}
+
+/**
+ * Neither system can leave one occurrence out of a repeating alarm. So a daily time with an exception splits into its
+ * weekdays, and only the weekday that has the exception is planned date by date.
+ */
+function alarmsFor({ cycle, occurrences }: Series, wanted: Outlook['wanted']): Alarm[] {
+  const isWanted = (one: Occurrence): boolean => wanted.has(one);
+  const byDate = (run: Occurrence[]): Alarm[] =>
+    run.filter(isWanted).map((first) => ({ first, timing: { repeat: 'never', wall: wallTime(first.moment) } }));
+  const repeating = (run: Occurrence[], timing: Timing): Alarm[] =>
+    run.every(isWanted) ? [{ first: run[0], timing }] : byDate(run);
+
+  if (cycle === null || occurrences.length === 0) return byDate(occurrences);
+  const wall = wallTime(occurrences[0].moment);
+  const minute = (wall % DAY) / MINUTE;
+  if (cycle === 'month')
+    return repeating(occurrences, { repeat: 'monthly', date: new Date(wall).getUTCDate(), minute });
+  const weekdays = groupBy(occurrences, ({ moment }) => weekdayOf(dayOf(moment, 0)));
+  if (weekdays.size === EVERY_DAY.length && occurrences.every(isWanted))
+    return repeating(occurrences, { repeat: 'daily', minute });
+  return [...weekdays].flatMap(([weekday, run]) => repeating(run, { repeat: 'weekly', weekday, minute }));
+}
+
+/** What to hand to a phone that holds `limit` alarms. Past that, the ones that ring soonest are kept. */
+export function planReminders(format: FormatContext, { series, wanted }: Outlook, limit: number): PlannedReminder[] {
+  return series
+    .flatMap((one) => alarmsFor(one, wanted))
+    .sort((a, b) => a.first.moment.at - b.first.moment.at)
+    .slice(0, limit)
+    .map(({ first, timing }) => ({
+      ...reminderFor(format, first),
+      ...(timing.repeat !== 'never' && { id: repeatingIdOf(first.rule, timing) }),
+      timing,
+    }));
+}
