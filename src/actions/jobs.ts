@@ -13,6 +13,12 @@ export async function restoreVersions(tx: Transaction, type: RecordType, all: re
   if (replaced.length > 0) await keepReplaced(tx.sql, 'restore', { type, replaced });
 }
 
+/** Points the formulas, check-ins, cards and rules that are newer than a backup at what it brought back. */
+export async function redirectReferences(tx: Transaction, patchFor: (record: object) => object): Promise<void> {
+  for (const type of ['tracker', 'checkin', 'card', 'automation'] as const)
+    await tx.updateMany(type, [...tx.catalog.records[type].keys()], patchFor);
+}
+
 /** Puts back one page of the versions that a job replaced, and returns its size. */
 export async function putBackReplaced(tx: Transaction, job: JobName): Promise<number> {
   const page = await takeReplaced(tx.sql, job);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { oddHistory } from '../support/odd-history';
 import { connectFolder, launchDevice, savedToFolder } from './support/devices';
 import { chooseFile, download } from './support/files';
+import { barMenu } from './support/menus';
 import { runInPalette } from './support/palette';
 import { button, cell, dialog, expect, expectAccessible, field, test, watchErrors } from './support/test';
 import { trackerRow } from './support/tracker-list';
@@ -69,7 +70,7 @@ test('a backup brings back an erased tracker when asked to @desktop', async ({ p
   await page.goto('/settings/data');
   const backup = await download(page.getByRole('button', { name: /^Back up now/ }));
   await page.goto('/trackers');
-  await trackerRow(page, 'Widgets').click({ button: 'right' });
+  await barMenu(page, 'Tracker').click();
   await page.getByRole('menuitem', { name: /^Delete/ }).click();
   await expect(trackerRow(page, 'Widgets')).toBeHidden();
   await page.goto('/deleted');

@@ -29,7 +29,13 @@ function DeletedTrackers(): ReactNode {
         {latestFirst.map((tracker) => {
           const { id, name, deletedAt } = tracker;
           const count = counts?.get(id);
-          const day = formatDayNear(dayOf(momentAt(deletedAt!, clock), 0), today, 'short', locale);
+          // The clock of the device that deleted it may be fast.
+          const day = formatDayNear(
+            dayOf(momentAt(Math.min(deletedAt!, clock.now()), clock), 0),
+            today,
+            'short',
+            locale,
+          );
           const deleted = t('trackers.deleted.on', { day });
           return (
             <DeletedRow

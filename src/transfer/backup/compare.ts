@@ -50,6 +50,9 @@ interface CompareContext extends Pick<BackupRange, 'type' | 'trackerIds' | 'inUs
   deviceId: string;
 }
 
+/** Setting these back would make a rule fire again, or a stopped timer run again. */
+const NEVER_SET_BACK: readonly RecordType[] = ['firing', 'timer'];
+
 const isLiving = (version: Version): boolean => version.deletedAt === null;
 
 /** A tracker's `kindHistory` only grows, even in a restore. */
@@ -57,8 +60,7 @@ const contentOf = (type: RecordType, version: Version): object => ({ ...fieldsOf
 
 function differs(type: RecordType, { ours, theirs }: Pair): boolean {
   if (!ours) return true;
-  // Setting back when a rule last fired would make it fire again, and a stopped timer would run again.
-  if (type === 'firing' || type === 'timer') return false;
+  if (NEVER_SET_BACK.includes(type)) return false;
   if (!theirs) return isLiving(ours) && type !== 'position';
   if (ours.erasure) return !theirs.erasure;
   if (!isLiving(ours) || !isLiving(theirs)) return isLiving(ours) !== isLiving(theirs);

@@ -1,6 +1,5 @@
 import { readReturnedIds } from '@/db/repos/backup';
 import type { Store } from '@/db/store';
-import type { Transaction } from '@/db/transaction';
 import { mapReferences, referencesOf } from '@/lib/formulas/stored';
 import { isRecordType, RECORDS, SYNCED_TYPES, type RecordType } from '@/lib/records';
 import { changedFields } from '@/lib/records/changed-fields';
@@ -34,7 +33,7 @@ function followField(renamed: Renamed, name: string, value: unknown): unknown {
 }
 
 /** The fields that name a renamed record, with its new id. */
-function followedFields(renamed: Renamed, fields: object): Record<string, unknown> {
+export function followedFields(renamed: Renamed, fields: object): Record<string, unknown> {
   const followed = Object.entries(fields).map(([name, value]) => [name, followField(renamed, name, value)]);
   return changedFields({ ...fields }, Object.fromEntries(followed));
 }
@@ -76,10 +75,4 @@ export async function readRenamed(store: Store): Promise<Renamed> {
   for (const type of SYNCED_TYPES)
     for (const id of await store.read(({ sql }) => readReturnedIds(sql, type, MARK))) renamed.add(idKey(type, id));
   return renamed;
-}
-
-/** Points the formulas, check-ins, cards and rules that are newer than the backup at what came back. */
-export async function followNewIds(tx: Transaction, renamed: Renamed): Promise<void> {
-  for (const type of ['tracker', 'checkin', 'card', 'automation'] as const)
-    await tx.updateMany(type, [...tx.catalog.records[type].keys()], (record) => followedFields(renamed, record));
 }

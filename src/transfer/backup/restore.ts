@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { restoreVersions } from '@/actions/jobs';
+import { redirectReferences, restoreVersions } from '@/actions/jobs';
 import { enqueue } from '@/db/repos/outbox';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
@@ -15,7 +15,7 @@ import { counting, type Progress } from '@/transfer/progress';
 import { compareRange } from './compare';
 import type { Difference } from './comparison';
 import { explainStorage, type BackupDevice, type Part } from './format';
-import { followNewIds } from './new-ids';
+import { followedFields } from './new-ids';
 import type { Preview } from './preview';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
@@ -115,7 +115,7 @@ async function apply(
   await store.writeBatches(batches, options);
   await store.write(async (tx) => {
     for (const difference of catalog) await applyDifference(tx, context, difference);
-    if (returning) await followNewIds(tx, returning);
+    if (returning) await redirectReferences(tx, (record) => followedFields(returning, record));
     await mergeForeignParts(tx, backup);
     // Sync may have removed some of the media again while no record named it.
     const removed = await missingMedia(device, backup);
