@@ -12,6 +12,7 @@ import { livingTracker } from './entries';
 import { eraseConnected } from './erase-connected';
 import { restoreExtras } from './extras';
 import { keepGroupPosition } from './organize-trackers';
+import { withRescue } from './rescue';
 
 const ERASED_AT_ONCE = 5000;
 
@@ -40,13 +41,14 @@ export async function restoreTracker(tx: Transaction, id: string): Promise<Track
       name: freeNameAmong(tracker.name, tx.catalog.trackers),
     });
     await restoreParts(tx, tracker);
+    await withRescue(tx, () => tx.restore('tracker', tracker.memberIds));
   }
   return livingTracker(tx, id);
 }
 
 export async function restoreEntry(tx: Transaction, id: string): Promise<void> {
   for (const entry of await readRecords(tx.sql, 'entry', [id])) await restoreExtras(tx, entry);
-  await tx.restore('entry', [id]);
+  await withRescue(tx, () => tx.restore('entry', [id]));
 }
 
 // Sync can restore a record while the user is confirming, so these functions erase only what is still deleted.

@@ -1,15 +1,14 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
-import { movedTo, withOrder } from '@/lib/collections/ordering';
+import { movedTo } from '@/lib/collections/ordering';
+import { idsOf } from '@/lib/records/version';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { cleanName, nameKey, nameProblem } from '@/lib/text/names';
 import { refuseInvalid } from '@/lib/text/problem';
-import { findGroup, groupsOf, listOrder, pinIdOf, pinnedTrackers, type ListSection } from '@/lib/trackers/groups';
+import { findGroup, groupsOf, pinIdOf, pinnedTrackers, type ListSection } from '@/lib/trackers/groups';
 
 import { livingTracker } from './entries';
 import { reorder } from './reorder';
-
-const trackerIds = (tx: Transaction): string[] => listOrder(tx.catalog, true).map(({ id }) => id);
 
 export async function flagTracker(
   tx: Transaction,
@@ -26,15 +25,31 @@ export interface Arrangement extends Pick<ListSection, 'kind'> {
   movedId: string;
 }
 
-export async function arrangeTrackers(tx: Transaction, { kind, ids, movedId }: Arrangement): Promise<void> {
-  const all = kind === 'pinned' ? pinnedTrackers(tx.catalog).map(({ id }) => id) : trackerIds(tx);
-  const positionId = (id: string): string => (kind === 'pinned' ? pinIdOf(id) : id);
-  if (all.includes(movedId)) await reorder(tx, withOrder(all, ids).map(positionId), positionId(movedId));
+/** Moves one id of a list to just before a neighbour, or just after it. */
+async function placeBeside(
+  tx: Transaction,
+  all: readonly string[],
+  id: string,
+  neighbourId: string,
+  side: 'before' | 'after',
+): Promise<void> {
+  const index = all.filter((other) => other !== id).indexOf(neighbourId);
+  if (index >= 0) await reorder(tx, movedTo(all, id, side === 'after' ? index + 1 : index), id);
 }
 
-export async function placeAfter(tx: Transaction, id: string, neighbourId: string): Promise<void> {
-  const others = trackerIds(tx).filter((other) => other !== id);
-  if (id !== neighbourId) await reorder(tx, movedTo(others, id, others.indexOf(neighbourId) + 1), id);
+export const placeAfter = (tx: Transaction, id: string, neighbourId: string): Promise<void> =>
+  placeBeside(tx, idsOf(tx.catalog.trackers), id, neighbourId, 'after');
+
+export async function arrangeTrackers(tx: Transaction, { kind, ids, movedId }: Arrangement): Promise<void> {
+  const listed = (): Tracker[] => (kind === 'pinned' ? pinnedTrackers(tx.catalog) : tx.catalog.trackers);
+  const positionId = (id: string): string => (kind === 'pinned' ? pinIdOf(id) : id);
+  const moved = listed().find(({ id }) => id === movedId);
+  const section = ids.filter((id) => idsOf(listed()).includes(id)).map(positionId);
+  if (!moved) return;
+  const follows = section[section.indexOf(positionId(movedId)) - 1];
+  if (follows && kind !== 'pinned') await keepGroupPosition(tx, moved);
+  const all = idsOf(listed()).map(positionId);
+  await placeBeside(tx, all, positionId(movedId), follows ?? section[1], follows ? 'after' : 'before');
 }
 
 /** A group sorts by its first tracker, so move the second one up before the first leaves. */
@@ -51,7 +66,8 @@ export async function moveToGroup(tx: Transaction, trackerId: string, name: stri
   if (name !== null) refuseInvalid({ name: nameProblem(name, []) });
   const group = findGroup(tx.catalog.trackers, name ?? '');
   if (nameKey(tracker.group ?? '') === nameKey(name ?? '')) return;
-  await placeAfter(tx, tracker.id, group?.trackers.at(-1)?.id ?? trackerIds(tx).at(-1)!);
+  await keepGroupPosition(tx, tracker);
+  await placeAfter(tx, tracker.id, (group ?? tx.catalog).trackers.at(-1)!.id);
   await tx.update(trackerTypeOf(tracker), tracker.id, { group: group?.name ?? (name && cleanName(name)) });
 }
 
@@ -69,6 +85,6 @@ export async function moveGroup(tx: Transaction, name: string, step: -1 | 1): Pr
   const groups = groupsOf(tx.catalog.trackers);
   const index = groups.findIndex((group) => group.name === name);
   if (index < 0 || !groups[index + step]) return;
-  const ids = movedTo(groups, groups[index], index + step).flatMap(({ trackers }) => trackers.map(({ id }) => id));
-  await arrangeTrackers(tx, { kind: 'group', ids, movedId: groups[index].trackers[0].id });
+  const [upper, lower] = groups.slice(Math.min(index, index + step)).map(({ trackers }) => trackers[0].id);
+  await placeBeside(tx, idsOf(tx.catalog.trackers), lower, upper, 'before');
 }

@@ -3,13 +3,14 @@ import { living, type Catalog } from '@/lib/catalog';
 import type { Stored } from '@/lib/records';
 import { cleanName, nameProblem } from '@/lib/text/names';
 import { refuseInvalid } from '@/lib/text/problem';
-import { CURRENT_THEME_ID, currentLook, lookOf, type Look } from '@/lib/theme/looks';
+import { CURRENT_THEME_ID, currentLook, DEFAULT_LOOK, lookOf, type Look } from '@/lib/theme/looks';
 
 export const savedPresets = ({ records }: Catalog): Stored<'theme'>[] =>
   living(records, 'theme').filter(({ id }) => id !== CURRENT_THEME_ID);
 
 export async function changeLook(tx: Transaction, change: Partial<Look>): Promise<void> {
-  await tx.put('theme', CURRENT_THEME_ID, { name: '', ...lookOf({ ...currentLook(tx.catalog), ...change }) });
+  const look = lookOf({ ...currentLook(tx.catalog), ...change });
+  await tx.putOver('theme', CURRENT_THEME_ID, { name: '', ...DEFAULT_LOOK }, { name: '', ...look });
 }
 
 /** Renames the preset with this id, or with no id saves the look in use as a new one. */

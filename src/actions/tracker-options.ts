@@ -1,12 +1,10 @@
-import { dequal } from 'dequal';
-
 import type { Transaction } from '@/db/transaction';
 import { optionOf } from '@/lib/catalog/values';
 import { cleanName } from '@/lib/text/names';
 import type { OptionDraft } from '@/lib/trackers/rules';
 
 import { livingTracker } from './entries';
-import { placeAll } from './reorder';
+import { reorder } from './reorder';
 
 /** Entries name an option by id, so a rename keeps its history. Options that the drafts don't mention are left alone. */
 export async function saveOptions(tx: Transaction, trackerId: string, drafts: readonly OptionDraft[]): Promise<void> {
@@ -21,11 +19,5 @@ export async function saveOptions(tx: Transaction, trackerId: string, drafts: re
       wanted.push(...ids);
     } else if (label) wanted.push((await tx.create('option', { trackerId: tracker.id, label })).id);
   }
-
-  const present = livingTracker(tx, trackerId).options.flatMap(({ memberIds }) => memberIds);
-  const inPlace = dequal(
-    present.filter((id) => wanted.includes(id)),
-    wanted,
-  );
-  if (!inPlace) await placeAll(tx, wanted);
+  await reorder(tx, wanted);
 }

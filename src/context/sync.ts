@@ -13,7 +13,11 @@ export interface RunningSync {
 }
 
 /** Sync starts just after the first screen. Until it has `started`, nothing is known about a folder. */
-export const useSync = create<SyncState & { started: boolean }>(() => ({ ...NO_FOLDER, started: false }));
+export const useSync = create<SyncState & { started: boolean; toReview: number }>(() => ({
+  ...NO_FOLDER,
+  started: false,
+  toReview: 0,
+}));
 
 export const syncStart = perApp(() => withResolvers<RunningSync>());
 

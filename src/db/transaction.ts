@@ -2,6 +2,8 @@ import { dequal } from 'dequal';
 
 import type { Catalog } from '@/lib/catalog';
 import type { Entry, Fields, NewFields, RecordType, Stored } from '@/lib/records';
+import { editedVersion } from '@/lib/records/edits';
+import type { Values } from '@/lib/records/merge-rules';
 import {
   checkFields,
   EMPTY_BODY,
@@ -49,6 +51,8 @@ export class Transaction extends VersionWriter {
   readonly locale: Locale;
   readonly deviceId: string;
   readonly newId: () => string;
+  /** The trackers that it has edited: what each was before, every change since, and the result. */
+  private readonly trackerEdits = new Map<string, { origin: Version; patch: Values; edited: Version }>();
 
   constructor(sql: Sql, catalog: Catalog, context: WriteContext, heldBy: string | null) {
     super(sql, catalog, context.clock, heldBy);
@@ -94,6 +98,12 @@ export class Transaction extends VersionWriter {
     return created ?? this.update(type, id, { ...checkFields(type, fields), deletedAt: null } as Patch<T>);
   }
 
+  /** `put` for a record that reads as `initial` until it exists. Its first change is then an edit, and merges as one. */
+  async putOver<T extends RecordType>(type: T, id: string, initial: NewFields<T>, fields: NewFields<T>): Promise<void> {
+    await this.beyondUndo(() => this.createOnce(type, [{ id, fields: initial }], 0));
+    await this.put(type, id, fields);
+  }
+
   async update<T extends RecordType>(type: T, id: string, patch: Patch<T>): Promise<Stored<T>> {
     const [record] = await this.updateMany(type, [id], () => patch);
     if (!record) throw new Problem('storage.recordGone');
@@ -126,13 +136,21 @@ export class Transaction extends VersionWriter {
     await this.updateMany(type, ids, () => ({ deletedAt: null }));
   }
 
-  /** Leaves bare tombstones of these records and all their children. It cannot be undone. */
+  /** Leaves bare tombstones of these records and all their children that this device has. It cannot be undone. */
   async erase(type: RecordType, ids: readonly string[]): Promise<void> {
     const erased = [...(await this.versionsById(type, ids)).values()].map((before): Replacement => ({
       before,
-      after: { ...this.restamped(before), deletedAt: this.now, erasure: 'self', body: EMPTY_BODY },
+      after: {
+        id: before.id,
+        updatedAt: nextStamp(this.now, before),
+        deviceId: this.deviceId,
+        deletedAt: this.now,
+        erasure: 'self',
+        body: EMPTY_BODY,
+      },
     }));
     await this.replace(type, erased);
+    await this.stripChildrenOf(ids);
     await this.stripOrphans();
   }
 
@@ -162,8 +180,15 @@ export class Transaction extends VersionWriter {
     return records;
   }
 
-  private restamped(version: Version): Version {
-    return { ...version, updatedAt: nextStamp(this.now, version), deviceId: this.deviceId };
+  /** A unit, its relabel and its settings are written one after another, and must win or lose as one edit. */
+  private asOneEdit(version: Version, change: Values): Version {
+    const earlier = this.trackerEdits.get(version.id);
+    const { origin, patch: soFar } =
+      earlier && dequal(earlier.edited, version) ? earlier : { origin: version, patch: {} };
+    const patch = { ...soFar, ...change };
+    const edited = editedVersion('tracker', origin, patch, this);
+    this.trackerEdits.set(version.id, { origin, patch, edited });
+    return edited;
   }
 
   private patched(type: RecordType, version: Version, patch: object): Version {
@@ -175,9 +200,8 @@ export class Transaction extends VersionWriter {
 
     const before = Object.fromEntries(changed.map(([name]) => [name, current[name]]));
     const after = Object.fromEntries(changed);
-    this.changes.push({ type, id: version.id, before, after });
-    const { deletedAt, ...fields } = { ...current, ...after };
-    const body = toBody(type, checkFields(type, fields));
-    return { ...this.restamped(version), deletedAt: deletedAt as number | null, body };
+    const edited = type === 'tracker' ? this.asOneEdit(version, after) : editedVersion(type, version, after, this);
+    if (edited !== version) this.changes.push({ type, id: version.id, before, after });
+    return edited;
   }
 }

@@ -1,16 +1,8 @@
 import { catalogWith, type Catalog } from '@/lib/catalog';
-import { inBatches } from '@/lib/collections';
+import { groupBy, inBatches } from '@/lib/collections';
 import { isResident, RECORD_TYPES, RECORDS, type Entry, type RecordType } from '@/lib/records';
-import {
-  EMPTY_BODY,
-  erasesContent,
-  idsOf,
-  judgeVersions,
-  nextStamp,
-  type Replacement,
-  type Verdict,
-  type Version,
-} from '@/lib/records/version';
+import { judgeVersions, type Verdict } from '@/lib/records/merging';
+import { EMPTY_BODY, erasesContent, idsOf, nextStamp, type Replacement, type Version } from '@/lib/records/version';
 import { dayOf, type Day } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 
@@ -20,10 +12,21 @@ import type { Replaced } from './repos/jobs';
 import { dequeue, enqueue, releaseRecords } from './repos/outbox';
 import { addToTotals, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
 import { noteLeftovers } from './repos/sync-leftovers';
-import { dropVersions, readIdsOnWholeEntries, readOrphans, readVersions, readVersionsById } from './repos/versions';
+import {
+  dropVersions,
+  readIdsOnWholeEntries,
+  readOrphans,
+  readVersions,
+  readVersionsById,
+  type OrphanFilter,
+} from './repos/versions';
 import { writeVersions } from './repos/write-versions';
 
 const ROWS_PER_STATEMENT = 5000;
+
+export interface Merged extends Verdict {
+  replacements: Replacement[];
+}
 
 /** Puts versions into their tables within one transaction, keeping the outbox, day totals and catalog in step. */
 export class VersionWriter implements Reader {
@@ -46,10 +49,10 @@ export class VersionWriter implements Reader {
     this.countedWith = catalog;
   }
 
-  /** Writes those of the incoming versions that are newer than ours. */
-  async merge(type: RecordType, versions: readonly Version[], { publish = false } = {}): Promise<Verdict> {
+  /** Writes whatever the incoming versions add to ours. */
+  async merge(type: RecordType, versions: readonly Version[], { publish = false } = {}): Promise<Merged> {
     const ours = await this.versionsById(type, idsOf(versions));
-    const verdict = judgeVersions(ours, versions);
+    const verdict = judgeVersions(type, ours, versions);
     const replacing = (after: Version): Replacement => ({ before: ours.get(after.id), after });
 
     // A device that erases a tracker also strips its entries' attachments, and may not know that an entry was moved to
@@ -62,8 +65,15 @@ export class VersionWriter implements Reader {
     await this.replace(type, answers.map(replacing));
 
     const won = verdict.won.filter(({ id }) => !kept.has(id));
-    await this.replace(type, won.map(replacing), publish);
-    return { ...verdict, won, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
+    const replacements = won.map(replacing);
+    // No file holds a version that combines edits, so it is published like an edit of ours.
+    for (const [isOurs, some] of groupBy(replacements, ({ after }) => publish || verdict.combinedIds.has(after.id)))
+      await this.replace(type, some, isOurs);
+
+    // A tombstone shows that the erasing device had the record, so an edit that left it under that parent is erased too.
+    const seenIds = idsOf([...ours.values(), ...versions].filter(({ erasure }) => erasure === 'parent'));
+    const rewritten = new Set([...kept, ...(await this.strip(type, Infinity, { by: 'id', ids: seenIds }))]);
+    return { ...verdict, won, replacements, matchedIds: verdict.matchedIds.filter((id) => !rewritten.has(id)) };
   }
 
   /** Writes versions without any check, so it is only for valid records with new ids. */
@@ -72,22 +82,18 @@ export class VersionWriter implements Reader {
     return this.replace(type, additions);
   }
 
-  /** Strips the content of records whose parent is erased, up to `limit` of them. Returns how many. */
+  /** Strips up to `limit` records whose parent is erased, of the types that never outlive one. Returns how many. */
   async stripOrphans(limit = Infinity): Promise<number> {
     let count = 0;
-    for (const type of RECORD_TYPES) {
-      while (count < limit) {
-        const orphans = await readOrphans(this.sql, type, Math.min(ROWS_PER_STATEMENT, limit - count));
-        if (orphans.length === 0) break;
-        const stripped = orphans.map((before): Replacement => ({
-          before,
-          after: { ...before, deletedAt: before.updatedAt, erasure: 'parent', body: EMPTY_BODY },
-        }));
-        await this.replace(type, stripped);
-        count += orphans.length;
-      }
-    }
+    for (const type of RECORD_TYPES)
+      if (!RECORDS[type].parent?.onlyIfSeen) count += (await this.strip(type, limit - count)).length;
     return count;
+  }
+
+  /** Strips the records that `stripOrphans` spares, where their parent is one of these. */
+  async stripChildrenOf(ids: readonly string[]): Promise<void> {
+    for (const type of RECORD_TYPES)
+      if (RECORDS[type].parent?.onlyIfSeen) await this.strip(type, Infinity, { by: 'parent', ids });
   }
 
   /** Removes records without a tombstone. Only for those that never left this device. */
@@ -153,6 +159,21 @@ export class VersionWriter implements Reader {
       if (isSynced && publish) await enqueue(sql, type, idsOf(versions), this.heldBy);
     }
     if (isSynced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
+  }
+
+  private async strip(type: RecordType, limit: number, only?: OrphanFilter): Promise<string[]> {
+    let ids: string[] = [];
+    while (ids.length < limit) {
+      const orphans = await readOrphans(this.sql, type, Math.min(ROWS_PER_STATEMENT, limit - ids.length), only);
+      if (orphans.length === 0) break;
+      const stripped = orphans.map((before): Replacement => ({
+        before,
+        after: { ...before, deletedAt: before.updatedAt, erasure: 'parent', body: EMPTY_BODY },
+      }));
+      await this.replace(type, stripped);
+      ids = ids.concat(idsOf(orphans));
+    }
+    return ids;
   }
 
   private noteChanges(type: RecordType, replacements: readonly Replacement[]): void {

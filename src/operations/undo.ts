@@ -11,10 +11,11 @@ export function offerUndo(app: App, item: UndoItem, text: string): void {
   notify({ text, action: { label: translate('common.undo'), run: () => void undoOrRedo(app, 'undo', item) } });
 }
 
-async function reversed({ store }: App, item: UndoItem): Promise<UndoItem> {
+/** Null if all that the step wrote has been changed or erased since. */
+async function reversed({ store }: App, item: UndoItem): Promise<UndoItem | null> {
   if ('reverse' in item) return { name: item.name, reverse: await item.reverse() };
   const { changes } = await store.write((tx) => revert(tx, item.changes));
-  return { name: item.name, changes };
+  return changes.length > 0 ? { name: item.name, changes } : null;
 }
 
 /** Undoes or redoes a step, by default the latest. */
@@ -28,8 +29,10 @@ export async function undoOrRedo(app: App, way: 'undo' | 'redo', chosen?: UndoIt
   // Remove the item before awaiting, so that a second press moves on to the next one.
   useHistory.setState({ [way]: stack.filter((other) => other !== item) });
   try {
-    push(way === 'undo' ? 'redo' : 'undo', await reversed(app, item));
-    notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step: say(item.name) }) });
+    const [opposite, step] = [await reversed(app, item), say(item.name)];
+    if (!opposite) return notify({ text: translate(`conflicts.overtaken.${way}`, { step }), failure: true });
+    push(way === 'undo' ? 'redo' : 'undo', opposite);
+    notify({ text: translate(way === 'undo' ? 'common.undone' : 'common.redone', { step }) });
   } catch (error) {
     push(way, item);
     showRefusal(error);

@@ -1,6 +1,7 @@
 import type { Reader } from '@/db/reader';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { readReleasedVersions } from '@/db/repos/versions';
+import { mergeVersions } from '@/lib/records/merging';
 import { compareVersions, idsOf } from '@/lib/records/version';
 
 import { versionBatches, type VersionBatch } from './batches';
@@ -42,7 +43,10 @@ function keepLatest(latest: LatestVersions, records: Iterable<TypedVersion>): La
   for (const record of records) {
     const key = `${record.storedType}/${record.version.id}`;
     const rival = latest.get(key);
-    if (!rival || compareVersions(record.version, rival.version) > 0) latest.set(key, record);
+    latest.set(
+      key,
+      rival ? { ...record, version: mergeVersions(record.storedType, rival.version, record.version) } : record,
+    );
   }
   return latest;
 }
@@ -67,7 +71,7 @@ function writeCompacted(
 }
 
 /**
- * Writes files that replace these, with the newest known version of each record. A source is never split between new
+ * Writes files that replace these, with all known versions of each record merged. A source is never split between new
  * files, so each new file fully replaces its sources even if another is lost.
  */
 export async function compactFiles(link: Link, files: readonly IntactFile[]): Promise<void> {

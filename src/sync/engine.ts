@@ -13,7 +13,7 @@ import { compactSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from
 import { RECORDS_PER_BATCH } from './limits';
 import type { Link, SyncDevice } from './link';
 import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
-import { mergeFiles, stripLateChildren } from './merge';
+import { mergeFiles, settleOrphans } from './merge';
 import { publish } from './publish';
 import { hasJoined, hasLostFiles, leaveFolder, queueEverything } from './repair';
 import { NO_FOLDER, type SyncFailure, type SyncState } from './status';
@@ -33,7 +33,7 @@ export class SyncEngine {
   private readonly enqueue = serialQueue();
   private fileIndex: FileIndex | undefined;
   private hasFolderToForget = false;
-  /** True at the start, since the last run may have ended between merging and stripping. */
+  /** True at the start, since the last run may have ended between merging and settling them. */
   private mayHaveOrphans = true;
   /** The listing of media when there was last nothing to copy, or null if there may be something now. */
   private settledMedia: FolderFile[] | null = null;
@@ -132,7 +132,7 @@ export class SyncEngine {
       await queueEverything(link);
       await mergeFiles(link, files);
     }
-    if (hadOrphans || merged || lost) await stripLateChildren(link.store);
+    if (hadOrphans || merged || lost) await settleOrphans(link.store);
     this.mayHaveOrphans = false;
   }
 

@@ -6,20 +6,14 @@ import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { groupBy } from '@/lib/collections';
 import { isRecordType } from '@/lib/records';
-import {
-  compareVersions,
-  erasesContent,
-  idsOf,
-  judgeVersions,
-  type Verdict,
-  type Version,
-} from '@/lib/records/version';
+import { judgeVersions, type Verdict } from '@/lib/records/merging';
+import { compareVersions, erasesContent, idsOf, type Version } from '@/lib/records/version';
 
 import { versionBatches } from './batches';
 import { RECORDS_PER_BATCH } from './limits';
 import { decodeLine, encodeLine, identify, type TypedVersion } from './record-line';
 
-// Versions that this release cannot read are kept apart, merged among themselves by the usual rule, and passed on.
+// Versions that this release cannot read are kept apart, where the latest wins whole, and passed on.
 
 /** For each foreign version of a record that was erased in its own table, that tombstone, by the foreign id. */
 export async function tombstonesOver(sql: Sql, foreign: readonly Version[]): Promise<Map<string, TypedVersion>> {
@@ -44,6 +38,7 @@ export async function mergeForeign(tx: Transaction, versions: readonly Version[]
   const erased = await tombstonesOver(tx.sql, versions);
   const ours = await readVersionsById(tx.sql, 'foreign', idsOf(versions));
   const verdict = judgeVersions(
+    'foreign',
     ours,
     versions.filter(({ id }) => !erased.has(id)),
   );

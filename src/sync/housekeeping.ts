@@ -12,6 +12,7 @@ import type { IntactFile, KnownFile } from './file-index';
 import { reviewForeign, tombstonesOver } from './foreign';
 import { hasPassed, OTHERS_FIRST_TIME, REPLACED_TIME } from './limits';
 import { BEING_WRITTEN, type Link } from './link';
+import { VERSION } from './records-file';
 
 /** Files are compacted with others of a similar size, so that each record is rewritten only a few times. */
 const TIERS = [
@@ -103,7 +104,10 @@ export async function sweepErased(link: Link): Promise<void> {
   const { fileIndex, store } = link;
   const { count, ownCount, lastAt } = await store.read(({ sql }) => readErasures(sql));
   const due = hasPassed(OTHERS_FIRST_TIME, lastAt, store.clock.now()) ? count : ownCount;
-  const suspects = fileIndex.intact('merged').filter(({ cleanAt }) => cleanAt < due);
+  // A device still on 1.0 cannot read the erasure, and writes back whatever is removed. Its files are swept once a day.
+  const isWrittenBack = ({ header, cleanAt, since }: IntactFile): boolean =>
+    cleanAt < 0 && header.version !== VERSION && !hasPassed(DAY, since, store.clock.now());
+  const suspects = fileIndex.intact('merged').filter((file) => file.cleanAt < due && !isWrittenBack(file));
   if (suspects.length === 0) return;
 
   await reviewForeign(store);

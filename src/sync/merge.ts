@@ -1,14 +1,19 @@
 import { sum } from 'd3-array';
 
+import { keepFormerRecords, rescueEntries } from '@/actions/rescue';
 import { dequeue, isAnyHeld } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { prefetcher } from '@/lib/async/prefetch';
 import { inBatches } from '@/lib/collections';
+import type { RecordType } from '@/lib/records';
+import type { Verdict } from '@/lib/records/merging';
+import type { Version } from '@/lib/records/version';
 import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
 
+import { alertOfRecords, alertOfTrackers } from './alerts';
 import { versionBatches, type VersionBatch } from './batches';
 import type { IntactFile } from './file-index';
 import { mergeForeign } from './foreign';
@@ -26,14 +31,25 @@ interface MergeResult {
   lostToHeld: boolean;
 }
 
+async function mergeRecords(tx: Transaction, type: RecordType, versions: readonly Version[]): Promise<Verdict> {
+  const merged = await tx.merge(type, versions);
+  await alertOfRecords(tx, type, merged);
+  return merged;
+}
+
 async function mergeBatch(tx: Transaction, batch: VersionBatch, result: MergeResult): Promise<void> {
+  const before = tx.catalog;
   for (const [storedType, versions] of batch) {
-    const verdict = await (storedType === 'foreign' ? mergeForeign(tx, versions) : tx.merge(storedType, versions));
+    const verdict = await (storedType === 'foreign'
+      ? mergeForeign(tx, versions)
+      : mergeRecords(tx, storedType, versions));
     // The folder has the same or newer versions of these records, so they need not be published.
     if (verdict.matchedIds.length > 0) await dequeue(tx.sql, storedType, verdict.matchedIds);
     result.holdsErased ||= verdict.holdsErased;
     result.lostToHeld ||= verdict.keptIds.length > 0 && (await isAnyHeld(tx.sql, storedType, verdict.keptIds));
   }
+  await keepFormerRecords(tx, before);
+  await alertOfTrackers(tx, before);
 }
 
 interface Unpacked extends RecordsFile {
@@ -112,8 +128,9 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
   return merged;
 }
 
-/** Strips records whose parent is erased. It runs after the last file, since any file may move one elsewhere. */
-export async function stripLateChildren(store: Store): Promise<void> {
+/** Rescues or strips records whose parent is erased. It runs after the last file, since any may move or erase one. */
+export async function settleOrphans(store: Store): Promise<void> {
+  await store.write(rescueEntries, { beyondLimit: true });
   for (let stripped = RECORDS_PER_BATCH; stripped === RECORDS_PER_BATCH;)
     stripped = (await store.write((tx) => tx.stripOrphans(RECORDS_PER_BATCH), { beyondLimit: true })).result;
 }

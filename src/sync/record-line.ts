@@ -1,9 +1,6 @@
-import { is } from 'valibot';
-
 import type { StoredType } from '@/db/repos/versions';
 import { isRecordType, RECORDS } from '@/lib/records';
-import { instant } from '@/lib/records/fields';
-import { EMPTY_BODY, FIELD_SCHEMAS, type Version } from '@/lib/records/version';
+import { EMPTY_BODY, isReadable, type Version } from '@/lib/records/version';
 
 /** A version and the type it is stored under. The id of a foreign version is "type/id". */
 export interface TypedVersion {
@@ -67,8 +64,7 @@ export function decodeLine(line: string): TypedVersion | 'localOnly' | 'malforme
 
   if (isRecordType(type)) {
     if (RECORDS[type].localOnly) return 'localOnly';
-    const readable = bare || (is(FIELD_SCHEMAS[type], fields) && (deletedAt === null || is(instant, deletedAt)));
-    if (readable) return { storedType: type, version };
+    if (bare || isReadable(type, version, fields)) return { storedType: type, version };
   }
   return { storedType: 'foreign', version: { ...version, id: `${type}/${id}` } };
 }

@@ -24,12 +24,12 @@ test('bad files are reported, block nothing, are never removed, and are not read
     'a-bomb.nbsync': gzipSync(Buffer.alloc(MAX_FILE_BYTES + 1, ' ')),
     'a-garbled.nbsync': 'not what it says',
     'a-line.nbsync': makeSyncFile([entry('first', { value: 9 }), ['entry']]),
-    'a-newer.nbsync': makeSyncFile([entry('second', { value: 8 })], { version: 2 }),
+    'a-newer.nbsync': makeSyncFile([entry('second', { value: 8 })], { version: 3 }),
     'archive.gz': gzipSync('something else\n'),
     'notes.txt': 'milk',
     '.DS_Store': 'system',
     'notchbook-backup-2026-10-28.zip': 'PK',
-    'z-good.nbsync': makeSyncFile([entry('good')]),
+    'z-good.nbsync': makeSyncFile([entry('good')], { writtenAt: clock.now() }),
   };
   for (const [name, content] of Object.entries(files)) writeFileSync(join(path, name), content);
   await phone.sync();

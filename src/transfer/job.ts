@@ -9,7 +9,7 @@ import { serialQueue } from '@/lib/async/serial-queue';
 import { isResident } from '@/lib/records';
 import type { MediaStore } from '@/platform/media/types';
 import { RECORDS_PER_BATCH } from '@/sync/limits';
-import { stripLateChildren } from '@/sync/merge';
+import { settleOrphans } from '@/sync/merge';
 
 import { undoImport } from './import/undo';
 import { counting, unwatched, type Progress } from './progress';
@@ -61,7 +61,7 @@ export class Job {
     // This comes first as well as last, because on a full disk it makes room for the rest.
     await this.removeUnusedMedia(journal.media);
     if (journal.stage === 'writing') await this.rollBack(progress);
-    else await stripLateChildren(this.store);
+    else await settleOrphans(this.store);
     await this.release();
     await this.removeUnusedMedia(journal.media);
     await this.store.write(({ sql }) => removeJournal(sql, this.name));

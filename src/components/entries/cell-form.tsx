@@ -16,6 +16,7 @@ import { confirmMeterReading, confirmTime, editEntryOperation } from '@/operatio
 import { commit } from '@/operations/perform';
 
 import { isUnfinished, keepsFocus } from './browser-grid';
+import { useDeletionNotice } from './use-deletion-notice';
 
 export interface EditedCell {
   tracker: Tracker;
@@ -42,6 +43,7 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
   const ending = useRef(false);
   const edited = outcome !== undefined;
   useHeldDraft(edited);
+  useDeletionNotice(entry.id, outcome && 'edit' in outcome ? outcome.edit : undefined);
 
   const save = async (field: unknown): Promise<boolean> => {
     const problem = isUnfinished(field) ? unfinished : outcome && 'problem' in outcome ? outcome.problem : undefined;

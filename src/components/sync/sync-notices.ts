@@ -8,9 +8,10 @@ import { useCatalog, useT } from '@/hooks';
 import type { MessageKey } from '@/lib/text/problem';
 
 import { headlineOf } from './headline';
+import { useReviewNotices } from './review-notices';
 import { openMerge, twinsIn } from './twins';
 
-/** Announces duplicate trackers, and sync problems if there is no sidebar. It never replaces a visible notice. */
+/** Announces twins and conflicts, and sync problems if there is no sidebar. It never replaces a visible notice. */
 export function SyncNotices(): null {
   const t = useT();
   const catalog = useCatalog();
@@ -18,6 +19,7 @@ export function SyncNotices(): null {
   const inSettings = usePathname() === '/settings/sync';
   const barIsFree = useNotice(({ notice }) => notice === null);
   const trouble = useSync((state) => (state.failure || state.newerFiles > 0 ? headlineOf(state).title : null));
+  useReviewNotices(inSettings);
 
   const toldTrouble = useRef<MessageKey | null>(null);
   useEffect(() => {

@@ -5,6 +5,7 @@ import { useSync } from '@/context/sync';
 
 import { OtherDevices, ThisDevice } from './devices';
 import { FolderCard } from './folder-card';
+import { ReviewList } from './review-list';
 import { SetAsideFiles } from './set-aside-files';
 import { SyncIntro } from './sync-intro';
 import { TwinTrackers } from './twin-trackers';
@@ -13,10 +14,17 @@ export function SyncSettings(): ReactNode {
   const started = useSync((state) => state.started);
   const connected = useSync((state) => state.folderName !== null);
   if (!started) return <Skeleton />;
-  if (!connected) return <SyncIntro />;
+  if (!connected)
+    return (
+      <>
+        <ReviewList />
+        <SyncIntro />
+      </>
+    );
   return (
     <>
       <FolderCard />
+      <ReviewList />
       <TwinTrackers />
       <ThisDevice />
       <OtherDevices />

@@ -22,7 +22,7 @@ function useSummary(): Summary {
   const state = useSync();
   const { supported } = useServices().syncFolders;
   const hasData = useCatalog().trackers.length > 0;
-  const { folderName, failure, progress, setAside, devices } = state;
+  const { folderName, failure, progress, setAside, devices, toReview } = state;
 
   if (folderName === null) {
     if (!supported) return { title: 'sync.status.atRisk', icon: 'cloud-offline-outline', detail: null };
@@ -34,6 +34,7 @@ function useSummary(): Summary {
   const headline = headlineOf(state);
   if (progress) return { ...headline, detail: t('sync.status.percent', { percent: Math.floor(progress.share * 100) }) };
   if (failure) return { ...headline, detail: folderName };
+  if (toReview > 0) return { ...headline, detail: t('conflicts.count', { count: toReview }) };
   if (setAside.length > 0) return { ...headline, detail: t('sync.setAside.count', { count: setAside.length }) };
   return { ...headline, detail: devices[0] ? `${devices[0].name} · ${ago(devices[0].changedAt)}` : folderName };
 }

@@ -97,15 +97,19 @@ export function dropVersions(sql: Sql, storedType: StoredType, ids: readonly str
   return sql.run(`DELETE FROM ${tableOf(storedType)} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
+/** Narrows a search for orphans to those with these ids, or with these parents. */
+export type OrphanFilter = { by: 'id' | 'parent'; ids: readonly string[] };
+
 /** Versions that still hold content although their parent was erased. */
-export async function readOrphans(sql: Sql, type: RecordType, limit: number): Promise<Version[]> {
+export async function readOrphans(sql: Sql, type: RecordType, limit: number, only?: OrphanFilter): Promise<Version[]> {
   const { table, parent } = RECORDS[type];
-  if (!parent) return [];
+  if (!parent || only?.ids.length === 0) return [];
   const erased = parent.tables.map((parents) => `SELECT id FROM ${parents} WHERE erasure IS NOT NULL`);
+  const chosen = only ? `AND ${only.by === 'id' ? 'id' : parent.column} ${IN_LIST}` : '';
   return sql.all(
     `SELECT ${VERSION_COLUMNS} FROM ${table}
-     WHERE erasure IS NULL AND ${parent.column} IN (${erased.join(' UNION ALL ')}) LIMIT ?`,
-    [limit],
+     WHERE erasure IS NULL AND ${parent.column} IN (${erased.join(' UNION ALL ')}) ${chosen} LIMIT ?`,
+    only ? [JSON.stringify(only.ids), limit] : [limit],
   );
 }
 

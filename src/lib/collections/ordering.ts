@@ -3,9 +3,3 @@ export function movedTo<Item>(list: readonly Item[], item: Item, index: number):
   const others = list.filter((other) => other !== item);
   return [...others.slice(0, index), item, ...others.slice(index)];
 }
-
-/** Reorders the items in `part` among their own positions, and leaves the other items where they are. */
-export function withOrder<Item>(list: readonly Item[], part: readonly Item[]): Item[] {
-  const waiting = part.filter((item) => list.includes(item));
-  return list.map((item) => (part.includes(item) ? waiting.shift()! : item));
-}

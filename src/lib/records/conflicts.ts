@@ -82,3 +82,8 @@ export function conflictsWithMerge(absorbed: Version, kept: Stored<'tracker'>, s
     return [{ type: 'tracker', id: absorbed.id, kept, lost: { ...kept, ...values }, edits: [edit] }];
   });
 }
+
+/** False for a setting that was chosen for another kind of tracker, such as a maximum of 200 for what is now a rating. */
+export function canBeTaken({ lost, edits: [{ needs }] }: Conflict): boolean {
+  return !needs || needs.includes((lost as Stored<'tracker'>).kind);
+}

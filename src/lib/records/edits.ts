@@ -1,6 +1,13 @@
 import { dequal } from 'dequal';
 
-import { partWithout, standingContent, type History, type Signature } from './history';
+import {
+  candidatesFor,
+  compareSignatures,
+  partWithout,
+  standingContent,
+  type History,
+  type Signature,
+} from './history';
 import { readHistory, versionWith } from './history-format';
 import type { RecordType } from './index';
 import { membersOf, MERGE_RULES, partsOf, picked, valuesIn, type Values } from './merge-rules';
@@ -24,8 +31,8 @@ function kindHistoryAfter(before: Values, kind: unknown): unknown {
   return [...new Set([...membersOf(before.kindHistory), before.kind, kind])];
 }
 
-/** Records the edits that turn a history's content into `content`. Each replaces all that its part has seen. */
-function withEdits(history: History, content: Values, signature: Signature): History {
+/** Records the edits that turn a history's content into `content`. Each replaces all that its part has seen, or `only` one. */
+function withEdits(history: History, content: Values, signature: Signature, only?: Signature): History {
   const { rules, base } = history;
   const { settings, lists = [] } = rules;
   const next = { rules, content, base: { ...base, at: Math.max(base.at, ADOPTED) }, parts: new Map(history.parts) };
@@ -35,7 +42,7 @@ function withEdits(history: History, content: Values, signature: Signature): His
     return [...names].filter((name) => !dequal(valuesIn(rules, earlier, name), valuesIn(rules, content, name)));
   };
   const write = (name: string): void => {
-    const { edits, ...part } = partWithout(history, name, () => true);
+    const { edits, ...part } = partWithout(history, name, (other) => !only || compareSignatures(other, only) === 0);
     const edit = {
       ...signature,
       values: valuesIn(rules, content, name),
@@ -66,6 +73,17 @@ export function editedVersion(type: RecordType, version: Version, patch: Values,
     return { ...version, updatedAt: at, deviceId, deletedAt: deletedAt as number | null, body: toBody(type, fields) };
   const content = withoutDefaults(type, { ...fields, deletedAt: deletedAt ?? undefined });
   return versionWith(version.id, withEdits(readHistory(type, rules, version), content, { at, by: deviceId }));
+}
+
+/**
+ * Rewords the standing edit of one part on the app's own account. It is signed just after that edit, so every device
+ * writes the same, and it replaces no other.
+ */
+export function amendedVersion(type: RecordType, version: Version, part: string, patch: Values): Version {
+  const history = readHistory(type, MERGE_RULES[type]!, version);
+  const [standing] = candidatesFor(history, part);
+  const content = withoutDefaults(type, { ...history.content, ...patch });
+  return versionWith(version.id, withEdits(history, content, { at: standing.at + 1, by: `${standing.by}+` }, standing));
 }
 
 /** Our record with a backup's content, as an edit that follows all that either has seen. */

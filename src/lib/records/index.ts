@@ -22,11 +22,14 @@ interface Declaration {
   fleeting?: true;
   /** Never synced, backed up or shared. */
   localOnly?: true;
-  /** Erasing the record that `column` names, in one of `tables`, strips this one too. */
-  parent?: { column: string; tables: readonly string[] };
+  /**
+   * Erasing the record that `column` names, in one of `tables`, strips this one too. With `onlyIfSeen`, one that the
+   * erasing device never had is spared.
+   */
+  parent?: { column: string; tables: readonly string[]; onlyIfSeen?: boolean };
 }
 
-const ofTracker = { column: 'tracker_id', tables: ['trackers'] };
+const ofTracker = { column: 'tracker_id', tables: ['trackers'], onlyIfSeen: true };
 const owned = { columns: ['ownerId'], parent: { column: 'owner_id', tables: ['entries', 'sessions'] } };
 const entries = {
   fields: entryFields,

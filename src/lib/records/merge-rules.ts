@@ -43,6 +43,12 @@ export const MERGE_RULES: Partial<Record<RecordType, MergeRules>> = {
     ],
   },
   theme: { together: [['texture', 'mediaHash']] },
+  timer: {
+    together: [
+      ['at', 'utcOffset'],
+      ['pausedAt', 'pausedFor'],
+    ],
+  },
   session: { together: [['at', 'utcOffset']] },
   entry: {
     together: [

@@ -78,8 +78,8 @@ const contentHash = (version: Version): string =>
   bytesToHex(sha256(utf8ToBytes(`${version.deletedAt ?? ''}\n${version.body}`)));
 
 /**
- * Positive if `a` wins, and zero if they are the same version. A record erased with its parent keeps its timestamp, so
- * it beats the version it came from but not a later one that moved it elsewhere.
+ * For versions that win or lose whole: positive if `a` wins, and zero if they are the same. A record erased with its
+ * parent keeps its timestamp, so it beats the version it came from but not a later one that moved it elsewhere.
  */
 export function compareVersions(a: Version, b: Version): number {
   return (
@@ -89,31 +89,4 @@ export function compareVersions(a: Version, b: Version): number {
     order(a.erasure !== null, b.erasure !== null) ||
     (a.body === b.body && a.deletedAt === b.deletedAt ? 0 : order(contentHash(a), contentHash(b)))
   );
-}
-
-export interface Verdict {
-  /** The best incoming version of each record, where it beats ours. */
-  won: Version[];
-  /** Records of ours that an incoming version equals or beats. */
-  matchedIds: string[];
-  /** Records of ours that beat an incoming version. */
-  keptIds: string[];
-  /** Whether an incoming version holds content that was erased here. */
-  holdsErased: boolean;
-}
-
-export function judgeVersions(ours: ReadonlyMap<string, Version>, incoming: readonly Version[]): Verdict {
-  const winners = new Map<string, Version>();
-  const matchedIds: string[] = [];
-  const keptIds: string[] = [];
-  let holdsErased = false;
-  for (const version of incoming) {
-    const held = ours.get(version.id);
-    const lead = held ? compareVersions(version, held) : 1;
-    if (held) (lead >= 0 ? matchedIds : keptIds).push(version.id);
-    if (held?.erasure && lead < 0 && !version.erasure) holdsErased = true;
-    const rival = winners.get(version.id);
-    if (lead > 0 && (!rival || compareVersions(version, rival) > 0)) winners.set(version.id, version);
-  }
-  return { won: [...winners.values()], matchedIds, keptIds, holdsErased };
 }

@@ -1,6 +1,8 @@
 export default {
   title: 'Changes to review',
   note: 'When two devices change the same thing before they have synced, the later change stands.',
+  count_one: '{{count, figure}} change to review',
+  count_other: '{{count, figure}} changes to review',
   arrived_one: '{{count, figure}} change was replaced by one made on another device',
   arrived_other: '{{count, figure}} changes were replaced by ones made on another device',
   review: 'Review',
@@ -68,7 +70,7 @@ export default {
     symbol: 'Symbol',
     size: 'Size',
     period: 'Period',
-    trackerIds: 'Order',
+    trackerIds: 'Trackers',
     enabled: 'Switched on',
     carButtons: 'Car buttons',
   },

@@ -1,8 +1,10 @@
-import type en from '../en/conflicts';
+import type en from '@/locales/en/conflicts';
 
 export default {
   title: 'Cambios por revisar',
   note: 'Si dos dispositivos cambian lo mismo antes de sincronizarse, se queda el cambio más reciente.',
+  count_one: '{{count, figure}} cambio por revisar',
+  count_other: '{{count, figure}} cambios por revisar',
   arrived_one: '{{count, figure}} cambio se sustituyó por uno hecho en otro dispositivo',
   arrived_other: '{{count, figure}} cambios se sustituyeron por otros hechos en otro dispositivo',
   review: 'Revisar',
@@ -70,9 +72,9 @@ export default {
     symbol: 'Símbolo',
     size: 'Tamaño',
     period: 'Periodo',
-    trackerIds: 'Orden',
+    trackerIds: 'Seguimientos',
     enabled: 'Activada',
-    carButtons: 'Botones del auto',
+    carButtons: 'Botones del coche',
   },
   values: {
     none: 'Nada',

@@ -68,7 +68,7 @@ export async function writeCorrections(tx: Transaction, plan: Plan, idsByTarget:
     const fields = entryFields(tx, row, idsByTarget);
     const { at, utcOffset, writtenAt, unitId } = fields;
     const { field } = kindOf(row.target.tracker);
-    if (of === 'time') return { importKey: fields.importKey, at, utcOffset };
+    if (of !== 'value') return { importKey: fields.importKey, at, utcOffset };
     return { importKey: fields.importKey, [field]: fields[field], ...(!isBare(row) && { unitId, writtenAt }) };
   };
   await correctEntries(tx, new Map(plan.corrections.map((one) => [one.entry.id, patchFor(one)])));
