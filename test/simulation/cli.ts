@@ -2,20 +2,20 @@ import { parseArgs } from 'node:util';
 
 import { simulate } from './simulate';
 
-const { values } = parseArgs({
-  options: { schedules: { type: 'string', default: '10000' }, seed: { type: 'string', default: '1' } },
-});
+const { values } = parseArgs({ options: { seeds: { type: 'string', default: '1-10000' } } });
 
-async function main(firstSeed: number, schedules: number) {
+async function main(seeds: string) {
+  const [first, last = first] = seeds.split('-').map(Number);
+  if (!/^\d+(-\d+)?$/.test(seeds) || last < first) throw new Error('Give one seed or a range, as in --seeds 1-2500');
   let failed = 0;
-  for (let done = 1; done <= schedules; done++) {
-    await simulate(firstSeed + done - 1).catch((error: Error) => {
+  for (let seed = first; seed <= last; seed++) {
+    await simulate(seed).catch((error: Error) => {
       failed++;
-      console.error(schedules === 1 ? error : error.message);
+      console.error(first === last ? error : error.message);
     });
-    if (done % 500 === 0 || done === schedules) console.log(`${done} schedules, ${failed} failed`);
+    if (seed % 500 === 0 || seed === last) console.log(`Seeds ${first} to ${seed}: ${failed} failed`);
   }
   process.exitCode = failed > 0 ? 1 : 0;
 }
 
-void main(Number(values.seed), Number(values.schedules));
+void main(values.seeds);

@@ -1,5 +1,6 @@
 import type { Driver } from '@/db/driver';
 import { Store } from '@/db/store';
+import type { Change } from '@/db/transaction';
 import { idMaker } from '@/lib/records/ids';
 import { localeFor } from '@/lib/text/locale';
 import { FolderFailure } from '@/platform/sync-folder/types';
@@ -12,10 +13,11 @@ import { sqliteDriver } from '../support/sqlite-driver';
 import { nodeCrypto } from '../support/store';
 import type { Cloud, Replica } from './cloud';
 import type { Dice } from './dice';
-import type { Row } from './model';
+import type { Row } from './model/rows';
 
 const LOCALE = localeFor('en-US');
-const ALL_ROWS = ['settings', 'trackers', 'entries', 'attachments', 'foreign_records']
+const ALL_ROWS = 'settings trackers merges relabels positions checkins cards entries attachments foreign_records'
+  .split(' ')
   .map((table) => `SELECT '${table}' AS "table", id, updated_at, device_id, deleted_at, erasure, body FROM ${table}`)
   .join(' UNION ALL ');
 
@@ -26,13 +28,18 @@ export interface World {
   dice: Dice;
   cloud: Cloud;
   time: number;
+  /** How many actions have been drawn. */
+  actions: number;
+  unusedUnits: string[];
 }
 
 /** The real store and engine on real SQLite, with a wrong clock and a power cord that can be pulled. */
 export class Device {
-  readonly database = spareDatabases.pop() ?? sqliteDriver();
+  readonly database = spareDatabases.pop() ?? sqliteDriver(':memory:');
   readonly media = new Map<string, Uint8Array>();
   readonly replica: Replica = new Map();
+  readonly undoStack: (readonly Change[])[] = [];
+  backup: Uint8Array | undefined;
   store!: Store;
   engine!: SyncEngine;
   clockError = 0;
