@@ -26,10 +26,10 @@ import { perform, type Operation } from './perform';
 
 export const openTimer = (id: string): void => router.push({ pathname: '/timer/[id]', params: { id } });
 
-export const startTimerOperation = ({ id, name }: Tracker): Operation<Timer> => ({
+export const startTimerOperation = ({ id }: Tracker): Operation<Timer> => ({
   name: { key: 'timers.commands.start' },
   write: (tx) => startTimer(tx, id),
-  notice: () => translate('timers.started', { name }),
+  notice: () => translate('timers.started'),
 });
 
 export const pauseOrResumeOperation = ({ id, pausedAt }: Timer): Operation<Timer> => ({
@@ -62,14 +62,29 @@ export const stopTimerOperation = (
   },
 });
 
+/** Why a run shouldn't be logged as it stands: its tracker refuses the amount, or it was most likely forgotten. */
+export async function doubtAbout(
+  { store }: App,
+  { timer, tracker }: RunningTimer,
+): Promise<'refused' | 'tooLong' | null> {
+  const { catalog, locale } = formatContextOf(store.catalog);
+  const elapsed = elapsedOf(timer, store.clock.now());
+  const value = valueForKind(tracker, { value: timedAmount(catalog, tracker, elapsed) });
+  if (valueProblem(catalog, tracker, value, locale)) return 'refused';
+  if (!ranTooLong(catalog, tracker, elapsed, null)) return null;
+  const [{ totals }] = await store.read((reader) => loadSeries(reader, tracker, [ALL_DAYS]));
+  return ranTooLong(catalog, tracker, elapsed, totals.max) ? 'tooLong' : null;
+}
+
 /** What to do with a run that is being stopped. One that is far too long asks, and null leaves it running. */
-export async function judgeRun(app: App, { timer, tracker }: RunningTimer): Promise<'log' | 'type' | 'discard' | null> {
+export async function judgeRun(
+  app: App,
+  { timer, tracker }: RunningTimer,
+): Promise<'log' | 'refused' | 'type' | 'discard' | null> {
+  const doubt = await doubtAbout(app, { timer, tracker });
+  if (doubt !== 'tooLong') return doubt ?? 'log';
   const { catalog, clock } = app.store;
-  const elapsed = elapsedOf(timer, clock.now());
-  if (!ranTooLong(catalog, tracker, elapsed, null)) return 'log';
-  const [{ totals }] = await app.store.read((reader) => loadSeries(reader, tracker, [ALL_DAYS]));
-  if (!ranTooLong(catalog, tracker, elapsed, totals.max)) return 'log';
-  const length = describeElapsed(formatContextOf(catalog), elapsed);
+  const length = describeElapsed(formatContextOf(catalog), elapsedOf(timer, clock.now()));
   return ask({
     title: translate('timers.long.title'),
     message: translate('timers.long.message', { name: tracker.name, length }),
@@ -84,16 +99,11 @@ export async function judgeRun(app: App, { timer, tracker }: RunningTimer): Prom
 
 /** Stops a timer from a button or command. A run that its tracker would refuse is opened, to be put right. */
 export async function finishTimer(app: App, running: RunningTimer): Promise<void> {
-  const { timer, tracker } = running;
-  const { catalog, locale } = formatContextOf(app.store.catalog);
-  const now = app.store.clock.now();
+  const { timer } = running;
   // The second tap of a double tap on Start lands on Stop.
-  if (Math.abs(now - timer.at) < SECOND) return;
-  const value = valueForKind(tracker, { value: timedAmount(catalog, tracker, elapsedOf(timer, now)) });
-  const verdict = valueProblem(catalog, tracker, value, locale)
-    ? 'type'
-    : await judgeRun(app, running).catch(notifyFailure);
-  if (verdict === 'type') openTimer(timer.id);
+  if (Math.abs(app.store.clock.now() - timer.at) < SECOND) return;
+  const verdict = await judgeRun(app, running).catch(notifyFailure);
+  if (verdict === 'type' || verdict === 'refused') openTimer(timer.id);
   else if (verdict === 'log') await perform(app, stopTimerOperation(app, timer));
   else if (verdict === 'discard') await perform(app, discardTimerOperation(timer));
 }

@@ -52,6 +52,7 @@ const ROUTES = {
   '(sheets)/purchases': { '/purchases?for=unlimited': 'All five unlocks together' },
   '(sheets)/search': { '/search': 'Recent trackers' },
   '(sheets)/shortcuts': { '/shortcuts': 'Keyboard shortcuts' },
+  '(sheets)/timer/[id]': { '/timer/:timer': 'Stop and log' },
 
   '(forms)/connect/[measure]': { '/connect/web': 'Read address', '/connect/events': 'From Calendar' },
   '(forms)/edit-automation/[id]': {
@@ -83,8 +84,9 @@ async function idsByName() {
   await add('connectedTracker', { name: 'Meetings', captureStyle, aggregation, icon, color, createdAt, ...source });
   const named = [...(await stored('tracker')), ...(await stored('connectedTracker'))];
   const ids = Object.fromEntries(named.map(({ name, id }) => [name, id]));
+  await add('timer', { trackerId: ids.Sleep, at: Date.now(), utcOffset: -240 });
   for (const { trigger, id } of await stored('automation')) ids[trigger] = id;
-  for (const type of ['checkin', 'session', 'unit']) ids[type] = (await stored(type))[0].id;
+  for (const type of ['checkin', 'session', 'timer', 'unit']) ids[type] = (await stored(type))[0].id;
   // This entry has photos, a voice note, text, a place and weather.
   ids.entry = (await stored('attachment'))[0].ownerId;
   return ids;

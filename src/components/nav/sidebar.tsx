@@ -114,7 +114,6 @@ export function Sidebar(): ReactNode {
           )}
         </ScrollView>
         <Column gap="sm" style={styles.foot}>
-          <SidebarTimers folded={folded} />
           <View style={[styles.fixed, overflows && styles.overScrolled]}>
             {tall && <Destinations />}
             <Row gap="xs">
@@ -126,6 +125,7 @@ export function Sidebar(): ReactNode {
               )}
             </Row>
           </View>
+          <SidebarTimers folded={folded} />
           <View style={styles.status}>
             <SyncStatus folded={folded} />
           </View>

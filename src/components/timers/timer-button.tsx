@@ -12,6 +12,7 @@ export function TimerButton({ tracker, ...button }: Partial<ButtonProps> & { tra
   const running = useIsTiming(tracker.id);
   return (
     <Button
+      kind="outlined"
       icon={running ? 'stop' : 'play'}
       label={t(running ? 'timers.stopTimer' : 'timers.startTimer')}
       command="timer.toggle"

@@ -51,4 +51,4 @@ export function TrackerTimer({ tracker }: { tracker: Tracker }): ReactNode {
   return own.map((running) => <TimerCard key={running.timer.id} {...running} />);
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACE.sm, paddingTop: SPACE.sm }, docked: { padding: SPACE.sm } });
+const styles = StyleSheet.create({ list: { gap: SPACE.sm }, docked: { padding: SPACE.sm } });

@@ -10,6 +10,7 @@ import { Field, FieldError } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
@@ -37,6 +38,7 @@ function TimerForm({ timer, tracker }: RunningTimer): ReactNode {
   const app = useApp();
   const context = useReadingContext();
   const { t } = context;
+  const { dense } = useLayout();
   const [start, setStart] = useState<Moment>();
   const [input, setInput] = useState('');
   const [note, setNote] = useState('');
@@ -66,7 +68,8 @@ function TimerForm({ timer, tracker }: RunningTimer): ReactNode {
       const { value, problem } = readInput(tracker, input, context);
       refuseInvalid({ value: problem });
       const verdict = isTyped ? 'log' : await judgeRun(app, { timer: shown, tracker });
-      if (verdict === 'log')
+      // The write says why an amount is refused, beside its field.
+      if (verdict === 'log' || verdict === 'refused')
         return stopTimerOperation(app, timer, { ...(isTyped && value), note: note || undefined }, start);
       return verdict === 'discard' ? discardTimerOperation(timer) : undefined;
     }, leave);
@@ -121,6 +124,7 @@ function TimerForm({ timer, tracker }: RunningTimer): ReactNode {
           tracker={tracker}
           draft={touchedDraft(input)}
           error={errors.value}
+          focusFirst={dense}
           onSubmit={stop}
           onChange={(draft) => {
             setInput(draft.input);

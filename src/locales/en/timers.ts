@@ -12,7 +12,7 @@ export default {
   resume: 'Resume',
   paused: 'paused',
   since: 'since {{when}}',
-  started: 'Timer started · {{name}}',
+  started: 'Timer started',
   discarded: 'Timer discarded',
   start: 'Started',
   earlier: '{{minutes}} min earlier',
@@ -38,6 +38,14 @@ export default {
     message: 'The timer for {{name}} has run for {{length}}.',
     type: 'Type how long it took',
     log: 'Log {{length}}',
+  },
+  notification: {
+    group: 'Running timers',
+    running: 'Running since {{when}}',
+    paused: 'Paused at {{length}}',
+    doubtful: 'Paused at {{length}}. Open it to check the time before it’s logged.',
+    allow: 'Show running timers?',
+    reason: 'A notification lets you see and stop a timer from your lock screen.',
   },
   problem: {
     gone: 'This timer has already been stopped or discarded.',

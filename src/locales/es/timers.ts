@@ -14,7 +14,7 @@ export default {
   resume: 'Reanudar',
   paused: 'en pausa',
   since: 'inicio: {{when}}',
-  started: 'Cronómetro en marcha · {{name}}',
+  started: 'Cronómetro en marcha',
   discarded: 'Cronómetro descartado',
   start: 'Inicio',
   earlier: '{{minutes}} min antes',
@@ -40,6 +40,14 @@ export default {
     message: 'El cronómetro de {{name}} lleva {{length}}.',
     type: 'Escribir cuánto duró',
     log: 'Anotar {{length}}',
+  },
+  notification: {
+    group: 'Cronómetros en marcha',
+    running: 'En marcha · inicio: {{when}}',
+    paused: 'En pausa tras {{length}}',
+    doubtful: 'En pausa tras {{length}}. Ábrelo para revisar el tiempo antes de anotarlo.',
+    allow: '¿Mostrar los cronómetros en marcha?',
+    reason: 'Con una notificación puedes ver y parar un cronómetro desde la pantalla de bloqueo.',
   },
   problem: {
     gone: 'Este cronómetro ya se paró o se descartó.',
