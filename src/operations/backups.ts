@@ -1,6 +1,7 @@
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
+import { pacer } from '@/lib/async/pacer';
 import { dayOf, isoDate, momentNow } from '@/lib/time/days';
 import type { BackupDevice } from '@/transfer/backup/format';
 import { writeBackup } from '@/transfer/backup/write';
@@ -11,7 +12,7 @@ export const backupDevice = ({ store, services }: App): BackupDevice => ({
   store,
   crypto: services.crypto,
   media: services.media,
-  pause: services.syncFolders.pause,
+  pause: pacer(),
   safetyBackups: services.files.safetyBackups,
   appVersion: services.device.appVersion,
 });

@@ -1,6 +1,7 @@
 import { perApp, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { syncStart, useSync } from '@/context/sync';
+import { pacer } from '@/lib/async/pacer';
 import { atMost } from '@/lib/async/waiting';
 import { deviceName, syncNow } from '@/operations/sync';
 import { SyncEngine } from '@/sync/engine';
@@ -13,7 +14,7 @@ export const startSync = perApp(async (app): Promise<void> => {
   // If the saved folder can't be read, act as if there is none. Choosing it again loses nothing.
   const folder = await syncFolders.remembered().catch(() => null);
   const engine = new SyncEngine(
-    { store, crypto, media, platform: device.platform, name: () => deviceName(app), pause: syncFolders.pause },
+    { store, crypto, media, platform: device.platform, name: () => deviceName(app), pause: pacer() },
     folder,
   );
   const schedule = keepInSync(engine, { store, lifecycle, onFault: asProblem });

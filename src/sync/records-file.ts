@@ -2,10 +2,12 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { Gunzip, Gzip, strFromU8, strToU8 } from 'fflate';
 import * as v from 'valibot';
 
+import type { Pace } from '@/lib/async/pacer';
 import { inBatches } from '@/lib/collections';
 import { finite, id, instant } from '@/lib/records/fields';
 import type { Crypto } from '@/platform/crypto/types';
 
+import { pushInSlices } from './deflate';
 import { inflateUpTo } from './inflate';
 import { CHARACTERS_PER_FILE, MAX_FILE_BYTES, RECORDS_PER_FILE } from './limits';
 import { decodeLine, parseJson, type TypedVersion } from './record-line';
@@ -55,7 +57,7 @@ export type Refusal = 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'newe
 
 export interface CodecTools {
   crypto: Crypto;
-  pause(): Promise<void>;
+  pause: Pace;
 }
 
 /** How full a file with this content is, where 1 is the most that we write. */
@@ -63,16 +65,17 @@ export const fullnessOf = (records: number, characters: number): number =>
   Math.max(records / RECORDS_PER_FILE, characters / CHARACTERS_PER_FILE);
 
 export async function packFile(tools: CodecTools, header: Header, lines: readonly string[]): Promise<Uint8Array> {
-  const slices = Array.from(inBatches(lines, LINES_A_SLICE), (slice) => strToU8(`${slice.join('\n')}\n`));
-  const sha256 = await tools.crypto.sha256(concatBytes(...slices));
+  const slices: Uint8Array[] = [];
+  for (const slice of inBatches(lines, LINES_A_SLICE)) {
+    if (slices.length > 0) await tools.pause();
+    slices.push(strToU8(`${slice.join('\n')}\n`));
+  }
+  const text = concatBytes(...slices.splice(0));
+  const sha256 = await tools.crypto.sha256(text);
   const packed: Uint8Array[] = [];
   const gzip = new Gzip({ level: 4, mem: 4, mtime: 0 }, (chunk) => packed.push(chunk));
   gzip.push(strToU8(`${JSON.stringify({ format: FORMAT, version: VERSION, ...header, sha256 })}\n`));
-  for (const slice of slices) {
-    gzip.push(slice);
-    await tools.pause();
-  }
-  gzip.push(new Uint8Array(), true);
+  await pushInSlices(gzip, text, tools.pause);
   return concatBytes(...packed);
 }
 

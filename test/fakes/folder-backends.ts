@@ -45,39 +45,36 @@ function onDirectoryHandle(disk: Disk) {
   });
 }
 
-/** An opaque provider: addresses say nothing of names, and a folder that is away lists as empty. */
-function onDocumentProvider(disk: Disk) {
+/** modules/document-folder over an opaque provider, whose addresses say nothing of names. */
+export function documentProvider(disk: Disk) {
   const address = (name) => `content://provider/tree/7/document/${Buffer.from(name).toString('hex')}`;
-  const file = (name) => ({
-    uri: address(name),
-    get exists() {
-      return disk.files.has(name);
-    },
-    get size() {
-      return disk.files.get(name)?.length ?? 0;
-    },
-    bytes: async () => disk.files.get(name) ?? refuse(new Error('java.io.FileNotFoundException')),
-    write: (bytes) => (disk.full ? refuse(new Error('write failed: ENOSPC')) : disk.files.set(name, bytes)),
-    delete: () => void (disk.files.delete(name) || refuse(new Error('does not exist'))),
-  });
-  const directory = {
-    uri: 'content://provider/tree/primary%3ANotchbook/',
-    get exists() {
-      return !disk.away;
-    },
-    list: () =>
+  const nameAt = (uri) => Buffer.from(uri.split('/').at(-1), 'hex').toString();
+  const notFound = () => refuse(new Error('java.io.FileNotFoundException'));
+  const child = (name, size) => ({ uri: address(name), name, isFolder: size === null, size });
+  return {
+    list: async () =>
       disk.away
-        ? []
-        : [...disk.subfolders.map((name) => ({ uri: `${address(name)}/` })), ...[...disk.files.keys()].map(file)],
-    info: () => ({ files: [...disk.subfolders, ...disk.files.keys()] }),
-    createFile(name, mimeType) {
+        ? null
+        : [
+            ...disk.subfolders.map((name) => child(name, null)),
+            ...Array.from(disk.files, ([name, { length }]) => child(name, length)),
+          ],
+    async create(_folder, name, mimeType) {
+      if (disk.away) notFound();
+      if (mimeType === 'vnd.android.document/directory') return (disk.subfolders.push(name), address(name));
       const given = mimeType === 'application/octet-stream' ? name : `${name}.txt`;
       disk.files.set(given, new Uint8Array());
-      return file(given);
+      return address(given);
     },
+    read: async (uri) => disk.files.get(nameAt(uri)) ?? notFound(),
+    write: async (uri, bytes) =>
+      void (disk.full ? refuse(new Error('write failed: ENOSPC')) : disk.files.set(nameAt(uri), bytes)),
+    remove: async (uri) => disk.files.delete(nameAt(uri)) || notFound(),
   };
-  return documentFolder(directory, async () => undefined);
 }
+
+const onDocumentProvider = (disk: Disk) =>
+  documentFolder(documentProvider(disk), 'content://provider/tree/primary%3ANotchbook/');
 
 function onICloud(disk: Disk) {
   const local = new Map<string, Uint8Array>();

@@ -1,11 +1,12 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
-import { Disk, FOLDER_BACKENDS } from '../../../test/fakes/folder-backends';
+import { Disk, documentProvider, FOLDER_BACKENDS } from '../../../test/fakes/folder-backends';
 import { nodeEngine, nodeFolder } from '../../../test/support/node-folder';
 import { openStore } from '../../../test/support/store';
 import { temporaryDirectory } from '../../../test/support/sync-devices';
+import { documentFolder, homeOf } from './document-folder';
 
 const EVERY_BYTE = Uint8Array.from({ length: 256 }, (_, byte) => byte);
 
@@ -64,4 +65,16 @@ describe.each(backends)('the %s folder in trouble', (name, open) => {
     await expect(folder.write('a', EVERY_BYTE)).rejects.toMatchObject({ reason: 'full' });
     expect(await folder.list()).toEqual([]);
   });
+});
+
+test('on Android, picking a large folder and listing one each take a single query', async () => {
+  const disk = new Disk();
+  for (let index = 0; index < 500; index++) disk.files.set(`${index}.pdf`, EVERY_BYTE);
+  const documents = documentProvider(disk);
+  const list = vi.spyOn(documents, 'list');
+  const home = await homeOf(documents, 'content://provider/tree/primary%3ASync/');
+  expect(await documentFolder(documents, home).list()).toHaveLength(500);
+  expect(list).toHaveBeenCalledTimes(2);
+  expect(await homeOf(documents, 'content://provider/tree/primary%3ASync/')).toBe(home);
+  expect(disk.subfolders).toEqual(['Photos', 'Notchbook']);
 });

@@ -1,116 +1,99 @@
-import type { Directory, File } from 'expo-file-system';
-
 import { syncSubfolderOf } from '@/lib/files/folder-names';
 
-import { FolderFailure, type FolderFile, type SyncFolder } from './types';
+import { FolderFailure, type SyncFolder } from './types';
 
-/** With any other type, a provider adds that type's extension to the name. */
-const MIME_TYPE = 'application/octet-stream';
-const LISTING_ATTEMPTS = 3;
-/** Kept small because each call to a document provider blocks the thread. */
-const FILES_PER_SLICE = 8;
-
-type Child = Directory | File;
-
-const isFile = (child: Child): child is File => !child.uri.endsWith('/');
-
-/**
- * URIs can be opaque and names are listed separately, so the two are paired by position, which is safe if the URIs are
- * the same before and after. Listing names is slow, so `known` ones are reused.
- */
-function childrenByName(directory: Directory, known: ReadonlyMap<string, Child> = new Map()): Map<string, Child> {
-  const nameOf = new Map(Array.from(known, ([name, { uri }]) => [uri, name]));
-  let children = directory.list();
-  if (children.every(({ uri }) => nameOf.has(uri)))
-    return new Map(children.map((child) => [nameOf.get(child.uri)!, child]));
-  for (let attempt = 0; attempt < LISTING_ATTEMPTS; attempt++) {
-    const before = children;
-    const names = directory.info().files ?? [];
-    children = directory.list();
-    const steady = before.length === children.length && before.every(({ uri }, index) => uri === children[index].uri);
-    if (steady && names.length === children.length)
-      return new Map(children.map((child, index) => [names[index], child]));
-  }
-  throw new FolderFailure('unreachable');
+interface Child {
+  uri: string;
+  name: string;
+  isFolder: boolean;
+  size: number | null;
 }
 
+/** modules/document-folder, over Android's Storage Access Framework. Folders and files go by their addresses. */
+export interface Documents {
+  /** Null where the folder is gone or no longer granted. */
+  list(folder: string): Promise<Child[] | null>;
+  create(folder: string, name: string, mimeType: string): Promise<string>;
+  read(file: string): Promise<Uint8Array>;
+  write(file: string, bytes: Uint8Array): Promise<void>;
+  remove(file: string): Promise<unknown>;
+}
+
+/** With any other type, a provider adds that type's extension to the name. */
+const FILE_TYPE = 'application/octet-stream';
+const FOLDER_TYPE = 'vnd.android.document/directory';
+
 /** An address ends in a document id, such as "primary:Sync/Notchbook". */
-const folderName = ({ uri }: Directory): string => decodeURIComponent(uri).split(/[/:]/).filter(Boolean).at(-1) ?? '';
+const folderName = (uri: string): string => decodeURIComponent(uri).split(/[/:]/).filter(Boolean).at(-1) ?? '';
+
+async function childrenOf(documents: Documents, folder: string): Promise<Child[]> {
+  const children = await documents.list(folder);
+  if (!children) throw new FolderFailure('gone');
+  return children;
+}
 
 /** The folder to sync through, given the one that was picked. */
-export function homeOf(picked: Directory): Directory {
-  const children = childrenByName(picked);
-  const inner = syncSubfolderOf(
-    folderName(picked),
-    Array.from(children, ([name, child]) => ({ name, isFolder: !isFile(child) })),
-  );
+export async function homeOf(documents: Documents, picked: string): Promise<string> {
+  const children = await childrenOf(documents, picked);
+  const inner = syncSubfolderOf(folderName(picked), children);
   if (inner === null) return picked;
-  const existing = children.get(inner);
-  return existing && !isFile(existing) ? existing : picked.createDirectory(inner);
+  const existing = children.find(({ name, isFolder }) => isFolder && name === inner);
+  return existing?.uri ?? documents.create(picked, inner, FOLDER_TYPE);
 }
 
 // Java's exceptions reach us only as text.
-function asFailure(error: unknown): FolderFailure {
-  if (error instanceof FolderFailure) return error;
-  if (String(error).includes('ENOSPC')) return new FolderFailure('full', error);
-  return new FolderFailure(/SecurityException|permission/i.test(String(error)) ? 'permission' : 'unreachable', error);
+function throwAsFailure(error: unknown): never {
+  if (error instanceof FolderFailure) throw error;
+  if (String(error).includes('ENOSPC')) throw new FolderFailure('full', error);
+  throw new FolderFailure(/SecurityException|permission/i.test(String(error)) ? 'permission' : 'unreachable', error);
 }
 
-/** A folder of Android's Storage Access Framework. */
-export function documentFolder(directory: Directory, pause: () => Promise<void>): SyncFolder {
-  let children = new Map<string, Child>();
+export function documentFolder(documents: Documents, folder: string): SyncFolder {
+  let files = new Map<string, Child>();
 
-  async function inFolder<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+  async function refresh(): Promise<Map<string, Child>> {
+    const children = await childrenOf(documents, folder);
+    return (files = new Map(children.flatMap((child) => (child.isFolder ? [] : [[child.name, child]]))));
+  }
+
+  const find = async (name: string): Promise<Child | undefined> => files.get(name) ?? (await refresh()).get(name);
+
+  async function read(name: string): Promise<Uint8Array | null> {
+    const file = await find(name);
+    return file ? documents.read(file.uri).catch(() => null) : null;
+  }
+
+  async function write(name: string, bytes: Uint8Array): Promise<void> {
+    let uri: string | undefined;
     try {
-      // A folder that is gone, or no longer granted, would list as empty.
-      if (!directory.exists) throw new FolderFailure('gone');
-      return await work();
+      uri = await documents.create(folder, name, FILE_TYPE);
+      await documents.write(uri, bytes);
+      files.set(name, { uri, name, isFolder: false, size: bytes.length });
     } catch (error) {
-      throw asFailure(error);
-    }
-  }
-
-  function find(name: string): File | undefined {
-    if (!children.has(name)) children = childrenByName(directory, children);
-    const child = children.get(name);
-    return child && isFile(child) && child.exists ? child : undefined;
-  }
-
-  async function list(trusted?: ReadonlyMap<string, number>): Promise<FolderFile[]> {
-    children = childrenByName(directory, children);
-    const files: FolderFile[] = [];
-    let measured = 0;
-    for (const [name, child] of [...children]) {
-      if (!isFile(child)) continue;
-      files.push({ name, size: trusted?.get(name) ?? child.size });
-      if (!trusted?.has(name) && ++measured % FILES_PER_SLICE === 0) await pause();
-    }
-    return files;
-  }
-
-  function write(name: string, bytes: Uint8Array): void {
-    const file = directory.createFile(name, MIME_TYPE);
-    try {
-      file.write(bytes);
-    } catch (error) {
-      file.delete();
+      if (uri) await documents.remove(uri).catch(() => undefined);
+      // This throws the better reason if the folder has gone.
+      await refresh();
       throw error;
     }
-    children.set(name, file);
+  }
+
+  async function remove(name: string): Promise<void> {
+    const file = await find(name);
+    try {
+      if (file) await documents.remove(file.uri);
+      files.delete(name);
+    } catch (error) {
+      if ((await refresh()).has(name)) throw error;
+    }
   }
 
   return {
-    name: folderName(directory),
-    list: (trusted) => inFolder(() => list(trusted)),
-    read: (name) =>
-      inFolder(
-        () =>
-          find(name)
-            ?.bytes()
-            .catch(() => null) ?? null,
-      ),
-    write: (name, bytes) => inFolder(() => write(name, bytes)),
-    remove: (name) => inFolder(() => find(name)?.delete()),
+    name: folderName(folder),
+    list: () =>
+      refresh().then((listed) => Array.from(listed.values(), ({ name, size }) => ({ name, size })), throwAsFailure),
+    read: (name) => read(name).catch(throwAsFailure),
+    write: (name, bytes) => write(name, bytes).catch(throwAsFailure),
+    remove: (name) => remove(name).catch(throwAsFailure),
     // Document providers don't report changes, so sync relies on polling.
     watch: () => () => undefined,
   };

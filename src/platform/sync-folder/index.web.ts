@@ -52,14 +52,4 @@ export const syncFolders: SyncFolders = {
     return home ? directoryFolder(home) : null;
   },
   forget: () => withHandles((handles) => handles.delete(KEY)),
-  // Use a MessageChannel, because a hidden window throttles timers to once a second.
-  pause: () =>
-    new Promise((resolve) => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = () => {
-        port1.close();
-        resolve();
-      };
-      port2.postMessage(null);
-    }),
 };

@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { pause } from '@/lib/async/waiting';
-
 import type { SyncFolder, SyncFolders } from './types';
 
 const KEY = 'notchbook.syncFolder';
@@ -20,6 +18,5 @@ export function phoneFolders(choose: () => Promise<string | null>, open: (addres
       return address === null ? null : open(address);
     },
     forget: () => AsyncStorage.removeItem(KEY),
-    pause,
   };
 }

@@ -44,6 +44,4 @@ export interface SyncFolders {
   pick(): Promise<PickedFolder | null>;
   remembered(): Promise<SyncFolder | null>;
   forget(): Promise<void>;
-  /** Yields to input and rendering between slices of long work. */
-  pause(): Promise<void>;
 }

@@ -45,7 +45,7 @@ async function closedApp() {
     calendar: { permission },
     weather: { needs: () => 'address' },
     reminders: { permission, onAnswer: (listener) => (system.answer ??= listener) },
-    syncFolders: { remembered: async () => FOLDER_BACKENDS.iCloud(disk), pause: async () => undefined },
+    syncFolders: { remembered: async () => FOLDER_BACKENDS.iCloud(disk) },
     surfaces: {
       inbox: { ...inbox, watch: (listener) => (system.tellOfInbox = listener) },
       publish: async (_, framesOf) => (system.widget = (await framesOf('recent', null))[0].medium.light.label),

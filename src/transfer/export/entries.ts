@@ -4,7 +4,9 @@ import { openListing } from '@/db/repos/entries';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { pageEntries, type Scope } from '@/db/repos/exports';
 import type { Store } from '@/db/store';
+import { pacer } from '@/lib/async/pacer';
 import type { Tracker } from '@/lib/catalog';
+import { inBatches } from '@/lib/collections';
 import type { DayRun } from '@/lib/geometry/rows';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -18,6 +20,8 @@ export interface ExportJob extends Scope {
 }
 
 export const ENTRIES_PER_PAGE = 2500;
+/** Writing out a whole page at once would hold a phone's thread too long. */
+const ENTRIES_PER_STEP = 500;
 
 /** Splits a range into contiguous parts of about a page each, so that no query sorts more than that. */
 function inPageRanges(range: DayRange, days: readonly DayRun[]): DayRange[] {
@@ -39,6 +43,7 @@ export async function visitEntries(
 ): Promise<void> {
   const counts = await store.read((reader) => loadEntryCounts(reader, trackers, range));
   const total = sum(counts.values());
+  const pace = pacer();
   let done = 0;
   for (const tracker of trackers) {
     const sort = { column: 'date', descending: false } as const;
@@ -48,7 +53,10 @@ export async function visitEntries(
       let page: Entry[] = [];
       do {
         page = await store.read((reader) => pageEntries(reader, tracker, pageRange, page.at(-1), ENTRIES_PER_PAGE));
-        if (page.length > 0) await visit(tracker, page);
+        for (const step of inBatches(page, ENTRIES_PER_STEP)) {
+          await pace();
+          await visit(tracker, step);
+        }
         progress((done += page.length) / Math.max(1, total));
       } while (page.length === ENTRIES_PER_PAGE);
     }
