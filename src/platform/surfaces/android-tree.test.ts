@@ -2,10 +2,11 @@ import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widge
 import { expect, test, vi } from 'vitest';
 
 import { WIDGET_KINDS } from '@/lib/surfaces/subjects';
+import { WIDGET_SIZES } from '@/lib/surfaces/tree';
 import { drainInbox } from '@/runtime/widgets/inbox';
 
 import { nodesOf, setUpSurfaces, textsOf, WATER } from '../../../test/support/surfaces';
-import { androidViews } from './android-tree';
+import { androidViews, widgetView } from './android-tree';
 
 // The library's own views and tree builder run here. Its entry file also loads React Native, which Node can't.
 vi.mock('react-native', () => ({}));
@@ -17,12 +18,14 @@ vi.mock('react-native-android-widget', async () => ({
 }));
 
 const SIZES = { small: { width: 170, height: 200 }, medium: { width: 360, height: 200 } };
-const propsIn = (view) => nodesOf(buildWidgetTree(view)).map(({ props }) => props);
+const propsIn = (view) => nodesOf(view).map(({ props }) => props);
 
-test.each(WIDGET_KINDS)('the library builds the %s widget in both sizes and looks', async (kind) => {
+test.each(WIDGET_KINDS)('the %s widget is built as the library would, in both sizes and looks', async (kind) => {
   const { create, log, framesOf } = await setUpSurfaces();
   await log(await create(WATER), { value: 2 });
   const [frame] = await framesOf(kind);
+  const { medium } = WIDGET_SIZES;
+  expect(androidViews(frame, medium).light).toEqual(buildWidgetTree(widgetView(frame.medium.light, medium, 1)));
   for (const [size, sides] of Object.entries(SIZES)) {
     for (const [mode, view] of Object.entries(androidViews(frame, sides))) {
       const layout = frame[size][mode];

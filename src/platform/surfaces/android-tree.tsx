@@ -1,6 +1,6 @@
 'use no memo';
 
-import type { JSX } from 'react';
+import { Children, type JSX } from 'react';
 import {
   FlexWidget,
   OverlapWidget,
@@ -79,7 +79,7 @@ function viewOf(node: WidgetNode, scale: number, inRow = false, key = 0): JSX.El
   }
 }
 
-function widgetView(layout: WidgetLayout, size: Size, scale: number): JSX.Element {
+export function widgetView(layout: WidgetLayout, size: Size, scale: number): JSX.Element {
   const ground = {
     backgroundColor: layout.ground as HexColor,
     borderRadius: WIDGET_RADIUS,
@@ -93,12 +93,25 @@ function widgetView(layout: WidgetLayout, size: Size, scale: number): JSX.Elemen
   );
 }
 
+export interface ViewTree {
+  type: string;
+  props: unknown;
+  children: ViewTree[];
+}
+
+/** Each of the library's components says which native view it is, and converts its own props for that. */
+function treeOf({ type, props: { children, ...props } }: JSX.Element): ViewTree {
+  const listed = Children.toArray(children);
+  const spaced: JSX.Element[] = type.processChildren?.(props, listed) ?? listed;
+  return { type: type.__name__, props: type.convertProps(props), children: spaced.flat().filter(Boolean).map(treeOf) };
+}
+
 /** A frame as Android's widget views, for a widget that the user has sized freely. */
-export function androidViews(frame: Frame, size: Size): Record<'light' | 'dark', JSX.Element> {
+export function androidViews(frame: Frame, size: Size): Record<'light' | 'dark', ViewTree> {
   const fitting = size.width >= LEAST_MEDIUM_WIDTH ? 'medium' : 'small';
   const share = (side: keyof Size): number =>
     (size[side] - 2 * WIDGET_PADDING) / (WIDGET_SIZES[fitting][side] - 2 * WIDGET_PADDING);
   const scale = Math.max(0, Math.min(share('width'), share('height')));
   const { light, dark } = frame[fitting];
-  return { light: widgetView(light, size, scale), dark: widgetView(dark, size, scale) };
+  return { light: treeOf(widgetView(light, size, scale)), dark: treeOf(widgetView(dark, size, scale)) };
 }
