@@ -41,6 +41,7 @@ module.exports = {
     supportsTablet: true,
     infoPlist: { UIApplicationSceneManifest, ...usageIn('en'), ...merged('infoPlist') },
     entitlements: merged('entitlements'),
+    privacyManifests: require('./config/privacy-manifest'),
   },
   android: {
     package: ID,

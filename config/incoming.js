@@ -40,7 +40,13 @@ const documentType = (CFBundleTypeName, LSHandlerRank, LSItemContentTypes) => ({
 
 /** @type {import('./types').FeatureConfig} */
 module.exports = {
-  plugins: [['expo-sharing', sharing], './plugins/with-android-shortcuts', './plugins/with-fresh-intents'],
+  plugins: [
+    './plugins/with-share-extension-details',
+    ['expo-sharing', sharing],
+    './plugins/with-android-shortcuts',
+    './plugins/with-readable-intents',
+    './plugins/with-fresh-intents',
+  ],
   infoPlist: {
     // iOS then hands over a copy, which can be read with no security scope.
     LSSupportsOpeningDocumentsInPlace: false,

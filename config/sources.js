@@ -1,3 +1,5 @@
+const hasPhotoCount = require('./has-photo-count');
+
 const calendar = {
   en: 'Notchbook reads your calendar to count events, or to note the one you’re in, on the trackers you choose. It never changes it.',
   es: 'Notchbook lee tu calendario para contar eventos, o anotar en cuál estás, en los seguimientos que elijas. Nunca lo modifica.',
@@ -33,6 +35,8 @@ const HEALTH_READS = [
   'HEALTH_DATA_HISTORY',
 ];
 
+const PHOTO_READS = ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_MEDIA_VISUAL_USER_SELECTED'];
+
 /** @type {import('./types').FeatureConfig} */
 module.exports = {
   plugins: [
@@ -60,5 +64,5 @@ module.exports = {
   // The user types the addresses, so no list of exceptions could cover the http ones.
   infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
   permissions: HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
-  blockedPermissions: ['android.permission.WRITE_CALENDAR'],
+  blockedPermissions: ['android.permission.WRITE_CALENDAR', ...(hasPhotoCount ? [] : PHOTO_READS)],
 };

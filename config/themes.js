@@ -9,5 +9,10 @@ const icons = Object.entries(alternates).map(([name, backgroundColor]) => ({
 
 /** @type {import('./types').FeatureConfig} */
 module.exports = {
-  plugins: ['./plugins/with-launcher-aliases', './plugins/with-icons-on-app-only', ['expo-alternate-app-icons', icons]],
+  plugins: [
+    './plugins/with-launcher-aliases',
+    './plugins/with-icons-on-app-only',
+    ['expo-alternate-app-icons', icons],
+    ['./plugins/with-opaque-icons', icons],
+  ],
 };

@@ -1,4 +1,6 @@
-const { CodeGenerator, withMainActivity } = require('expo/config-plugins');
+const { withMainActivity } = require('expo/config-plugins');
+
+const putBefore = require('./put-before');
 
 const FORGET_OLD_INTENT = `    val fromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
     if (fromRecents || savedInstanceState != null) {
@@ -9,9 +11,6 @@ const KEEP_NEW_INTENT = `  override fun onNewIntent(intent: android.content.Inte
     setIntent(intent)
     super.onNewIntent(intent)
   }`;
-
-const putBefore = (anchor, tag, newSrc, src) =>
-  CodeGenerator.mergeContents({ tag, src, newSrc, anchor, offset: 0, comment: '//' }).contents;
 
 /**
  * Android restores an activity with the intent that first started it, so a link would log a second time. The link that

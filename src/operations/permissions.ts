@@ -11,6 +11,8 @@ export async function obtainPermission(
 ): Promise<boolean> {
   const status = await permission.status();
   if (status === 'granted') return true;
+  // Apple allows no way to back out before its own prompt, which gives the reason from the app's usage text.
+  if (status === 'askable' && Platform.OS === 'ios') return (await permission.request()) === 'granted';
   const cancelLabel = translate('common.permission.decline');
   if (status === 'askable') {
     const answers = [{ value: 'continue', label: translate('common.permission.continue') }];

@@ -9,7 +9,7 @@ import { capitalised } from '@/lib/text/letters';
 import en from '@/locales/en/widgets';
 import es from '@/locales/es/widgets';
 
-import { prebuilt, textOf } from './files';
+import { configWith, firstGroups, MAIN_ACTIVITY, prebuilt, textOf } from './files';
 
 const MODULE = 'modules/surfaces/android/src/main';
 
@@ -28,6 +28,8 @@ const manifests = await Promise.all(
   ),
 );
 const [app] = manifests;
+
+const activity = textOf(MAIN_ACTIVITY);
 
 const nameOf = ({ $ }) => $['android:name'];
 
@@ -125,12 +127,51 @@ test('a change of time zone reaches the receiver that moves reminders, and the l
   );
 });
 
+test('a widget’s press areas never cancel each other, and use only what the library has', () => {
+  const ours = textOf(`${MODULE}/java/app/notchbook/surfaces/WidgetDrawingModule.kt`);
+  expect(ours).toMatch(/setData\(.+clickActionData/);
+  expect(ours).not.toMatch(/FLAG_CANCEL_CURRENT|currentTimeMillis/);
+
+  const main = 'node_modules/react-native-android-widget/android/src/main';
+  const java = (name) => textOf(`${main}/java/com/reactnativeandroidwidget/${name}.java`);
+  const layouts = firstGroups(ours, /LibraryR\.layout\.(\w+)/g).map((name) => textOf(`${main}/res/layout/${name}.xml`));
+  for (const id of firstGroups(ours, /LibraryR\.id\.(\w+)/g)) expect(layouts.join()).toContain(`"@+id/${id}"`);
+  for (const extra of firstGroups(ours, /putExtra\((".+?")/g))
+    expect(java('RNWidgetProvider')).toContain(`Extra(${extra}`);
+  const classes = ['RNWidget', 'RNWidgetUtil', 'builder/WidgetFactory'].map(java).join();
+  for (const method of firstGroups(ours, /(?:RNWidget\(.+\)|RNWidgetUtil|WidgetFactory)\.(\w+)\(/g))
+    expect(classes).toMatch(new RegExp(`public .+ ${method}\\(`));
+});
+
+test('both of Health Connect’s requests for the privacy policy reach the activity, which makes them a link', () => {
+  const main = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest: app });
+  const alias = components('activity-alias').find((one) => nameOf(one) === 'ViewPermissionUsageActivity');
+  expect(alias.$['android:targetActivity']).toBe(nameOf(main));
+  const actions = [main, alias].flatMap((one) => one['intent-filter'].flatMap(({ action }) => action.map(nameOf)));
+  const asking = actions.filter((action) => action.includes('PERMISSION'));
+  expect(asking).toHaveLength(2);
+  for (const action of asking) expect(activity).toContain(`intent.action == "${action}"`);
+  expect(activity.match(/makeReadable\(intent\)[^}]+super\.on(Create|NewIntent)/g)).toHaveLength(2);
+});
+
+test('a file shared as plain text gets a type for which the library reads files', () => {
+  const parser =
+    'node_modules/expo-sharing/android/src/main/java/expo/modules/sharing/dataParsers/SimpleShareIntentDataParser.kt';
+  expect(textOf(parser)).toContain('if (type == "text/plain")');
+  expect(activity).toMatch(/intent\.type == "text\/plain"[^]+intent\.setType\("text\/\*"\)/);
+});
+
+test('a build without the photo count can’t read the photo library', () => {
+  const { manifest } = configWith({ EXPO_PUBLIC_PHOTO_COUNT: 'off' })._internal.modResults.android.manifest;
+  const reads = manifest['uses-permission'].filter((permission) => nameOf(permission).includes('READ_MEDIA'));
+  expect(reads.map(({ $ }) => $['tools:node'])).toEqual(['remove', 'remove']);
+});
+
 test('widgets have the icon font', () => {
   expect(existsSync(prebuilt('android/app/src/main/assets/fonts/Ionicons.ttf'))).toBe(true);
 });
 
 test('a restored activity drops its old link and keeps the new one', () => {
-  const activity = textOf(prebuilt('android/app/src/main/java/app/notchbook/MainActivity.kt'));
   expect(activity).toMatch(/savedInstanceState != null[^]+ACTION_MAIN[^]+super\.onCreate/);
   expect(activity).toMatch(/setIntent\(intent\)\s+super\.onNewIntent/);
 });

@@ -1,12 +1,11 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { IOSConfig } from 'expo/config-plugins.js';
-import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import en from '@/locales/en/widgets';
 import es from '@/locales/es/widgets';
 
-import { firstGroups, plistOf, prebuilt, sourcesEndingIn, textOf } from './files';
+import { configWith, firstGroups, plistOf, prebuilt, sourcesEndingIn, textOf } from './files';
 
 const GROUPS = 'com.apple.security.application-groups';
 
@@ -18,9 +17,9 @@ const info = plistOf(prebuilt('ios/Notchbook/Info.plist'));
 const entitlements = plistOf(prebuilt('ios/Notchbook/Notchbook.entitlements'));
 
 const objectWith = (id) => Object.values(project.hash.project.objects).find((section) => section[id])[id];
-const builtIntoApp = targets.Notchbook.buildPhases.flatMap(({ value }) =>
-  objectWith(value).files.map(({ comment }) => comment),
-);
+const builtInto = (target) =>
+  targets[target].buildPhases.flatMap(({ value }) => objectWith(value).files.map(({ comment }) => comment));
+const builtIntoApp = builtInto('Notchbook');
 
 function stringsOf(language, table) {
   const text = textOf(prebuilt(`ios/Notchbook/Supporting/${language}.lproj/${table}.strings`));
@@ -56,6 +55,37 @@ test('only the app names the alternate icons, so that the watch inherits none', 
     .map(({ buildSettings }) => buildSettings)
     .filter((settings) => settings?.ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES);
   expect(naming.map((settings) => settings.PRODUCT_BUNDLE_IDENTIFIER)).toEqual(['app.notchbook', 'app.notchbook']);
+});
+
+test('no icon has an alpha channel', () => {
+  const icons = ['ios', 'targets'].flatMap((folder) =>
+    readdirSync(prebuilt(folder), { recursive: true })
+      .filter((path) => /appiconset.+png$/.test(path))
+      .map((path) => prebuilt(folder, path)),
+  );
+  // A PNG's 26th byte is its color type, where 2 is RGB.
+  expect(icons.filter((path) => readFileSync(path)[25] !== 2)).toEqual([]);
+  expect(icons).toHaveLength(7);
+});
+
+test.each(['Notchbook', 'expo-sharing-extension'])(
+  '%s goes by the app’s name and has one privacy manifest',
+  (target) => {
+    expect(plistOf(prebuilt('ios', target, 'Info.plist')).CFBundleDisplayName).toBe('Notchbook');
+    expect(builtInto(target).filter((name) => name === 'PrivacyInfo.xcprivacy in Resources')).toHaveLength(1);
+    const manifest = plistOf(prebuilt('ios', target, 'PrivacyInfo.xcprivacy'));
+    expect(manifest).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
+    expect(manifest.NSPrivacyAccessedAPITypes.flatMap((api) => api.NSPrivacyAccessedAPITypeReasons)).toEqual([
+      '1C8F.1',
+      'C617.1',
+    ]);
+  },
+);
+
+test('the widgets and the watch call nothing that would need a privacy manifest', () => {
+  const needsReason = /UserDefaults|AppStorage|(creation|modification)Date|systemUptime|volume\w+Capacity/i;
+  const sources = sourcesEndingIn('.swift').filter((path) => path.startsWith('targets'));
+  expect(sources.filter((path) => needsReason.test(textOf(path)))).toEqual([]);
 });
 
 test.each(['widgets', 'watch'])('the %s target has the icon font', (target) => {
@@ -106,10 +136,7 @@ test.each([
   ['on', ['Phone', 'Car']],
   ['off', ['Phone']],
 ])('with the car %s, the scenes are %s', (EXPO_PUBLIC_CAR, scenes) => {
-  const output = execFileSync('npm', ['run', '-s', 'expo', '--', 'config', '--type', 'introspect', '--json'], {
-    env: { ...process.env, EXPO_PUBLIC_CAR, APPLE_TEAM_ID: 'ABCDE12345' },
-  });
-  const { UISceneConfigurations } = JSON.parse(output).ios.infoPlist.UIApplicationSceneManifest;
+  const { UISceneConfigurations } = configWith({ EXPO_PUBLIC_CAR }).ios.infoPlist.UIApplicationSceneManifest;
   expect(Object.values(UISceneConfigurations).map(([scene]) => scene.UISceneConfigurationName)).toEqual(scenes);
 });
 

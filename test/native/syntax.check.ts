@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import Parser from 'web-tree-sitter';
 
-import { sourcesEndingIn, textOf } from './files';
+import { MAIN_ACTIVITY, sourcesEndingIn, textOf } from './files';
 
 await Parser.init();
 
@@ -26,4 +26,8 @@ describe.each([
   test.each(sourcesEndingIn(ending))('%s parses', (path) => {
     expect(faultsIn(parser.parse(textOf(path)).rootNode)).toEqual([]);
   });
+});
+
+test('the main activity parses, with all that the plugins add to it', async () => {
+  expect(faultsIn((await parserFor('kotlin')).parse(textOf(MAIN_ACTIVITY)).rootNode)).toEqual([]);
 });
