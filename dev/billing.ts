@@ -23,7 +23,7 @@ function askStore(): ProductId[] {
 
 export const billing: Billing = {
   store: 'dev',
-  getProducts: async () => ({ prices, owned: askStore() }),
+  getProducts: async () => ({ prices, owned: askStore(), refunded: [] }),
   restore: async () => askStore(),
   async purchase(productId) {
     const owned = askStore();

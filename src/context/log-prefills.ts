@@ -22,3 +22,7 @@ export function keepPrefill(prefill: LogPrefill): string {
   usePrefills.setState({ kept });
   return String(kept.length);
 }
+
+/** For a tracker whose value is text: shared words are the entry itself, and not attachments to it. */
+export const withTextsAsInput = ({ texts = [], ...prefill }: LogPrefill): LogPrefill =>
+  texts.length > 0 ? { ...prefill, input: texts.join('\n') } : prefill;

@@ -24,6 +24,9 @@ export function openNewTracker(catalog: Catalog, line?: string): void {
 export const openTrackerEditor = ({ id }: { id: string }): void =>
   router.push({ pathname: '/edit-tracker/[id]', params: { id } });
 
+export const openDefaultValue = ({ id }: { id: string }): void =>
+  router.push({ pathname: '/edit-tracker/[id]', params: { id, field: 'defaultValue' } });
+
 /** Goes somewhere from the sidebar, a menu or the palette, leaving no screens piled up behind. */
 export function goToPage(href: Href): void {
   // After a start from a link, the router doesn't see its stack until the first navigation.

@@ -1,4 +1,4 @@
-import { recordOwnership } from '@/actions/purchases';
+import { recordOwnership, recordRefunds } from '@/actions/purchases';
 import type { App } from '@/context/app';
 import { living } from '@/lib/catalog';
 import type { ProductId } from '@/lib/records/purchases';
@@ -9,12 +9,15 @@ import { syncNow } from './sync';
 export type Outcome =
   PurchaseResult['outcome'] | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed' | 'folderFailed';
 
-const cache = (app: App, billing: Billing, owned: ProductId[]): Promise<unknown> =>
-  app.store.write((tx) => recordOwnership(tx, billing.store, owned));
+const cache = (app: App, billing: Billing, owned: ProductId[], refunded: ProductId[] = []): Promise<unknown> =>
+  app.store.write(async (tx) => {
+    await recordOwnership(tx, billing.store, owned);
+    await recordRefunds(tx, billing.store, refunded);
+  });
 
 export async function fetchProducts(app: App, billing: Billing): Promise<Products['prices']> {
-  const { prices, owned } = await billing.getProducts();
-  await cache(app, billing, owned);
+  const { prices, owned, refunded } = await billing.getProducts();
+  await cache(app, billing, owned, refunded);
   return prices;
 }
 

@@ -49,6 +49,7 @@ async function readDevice(
   for (const [index, days] of batches.entries()) {
     if (whole) onProgress?.(index / batches.length);
     const values = await source.read(days, store.clock, config.skippedListIds);
+    if (values === null) break;
     unwritten.push([days, values]);
     believed ||= values.size > 0;
     if (!believed) continue;

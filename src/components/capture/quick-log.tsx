@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
-import { prefillOf, type LogPrefill } from '@/context/log-prefills';
+import { prefillOf, withTextsAsInput, type LogPrefill } from '@/context/log-prefills';
 import { useFormatContext, useLiveQuery } from '@/hooks';
-import { isLoggable } from '@/lib/kinds';
+import { holdsText, isLoggable } from '@/lib/kinds';
 import { ANY_TRACKER } from '@/operations/logging';
 import { once } from '@/queries/define';
 import { latestQuery } from '@/queries/entries';
@@ -27,6 +27,7 @@ function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): React
   const tracker = catalog.trackerById.get(id);
   // Read afresh, since the list's copy can lag behind a save that was just made.
   const { last, error } = useLiveQuery(once(latestQuery(tracker ? [tracker] : [])));
+  const forText = useMemo(() => withTextsAsInput(prefill), [prefill]);
 
   if (!tracker) return <Unavailable />;
   if (!isLoggable(tracker)) {
@@ -34,5 +35,6 @@ function TrackerLog({ id, prefill }: { id: string; prefill: LogPrefill }): React
   }
   // Wait for the latest value, since it may prefill the form and must not arrive while the user is typing.
   if (!last && !error) return null;
-  return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} prefill={prefill} />;
+  const start = holdsText(tracker) ? forText : prefill;
+  return <QuickLogForm key={id} tracker={tracker} latest={last?.data.get(tracker.id)} prefill={start} />;
 }

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 
 import { addCarButton, moveCarButton, removeCarButton } from '@/actions/car';
 import { Button, IconButton, ListCard, Row, Text } from '@/components/ui';
@@ -6,20 +7,32 @@ import { ListRow } from '@/components/ui/list-row';
 import { Picker } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
 import { HAS_CAR } from '@/constants/build';
-import { useApp } from '@/context/app';
+import { useApp, type App } from '@/context/app';
 import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { takesAmounts } from '@/lib/kinds';
 import { carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/surfaces/car';
 import { shownTrackers } from '@/lib/surfaces/subjects';
 import { describeOneTap } from '@/lib/trackers/overview';
-import { openNewTracker, openTrackerEditor } from '@/operations/navigation';
+import { openNewTracker, openDefaultValue } from '@/operations/navigation';
 import { perform, type Operation } from '@/operations/perform';
+
+const changeButtons = (app: App, write: Operation<void>['write']): void =>
+  void perform(app, { name: { key: 'incoming.car.operation' }, write });
 
 export function CarSection(): ReactNode {
   const app = useApp();
   const format = useFormatContext();
   const [picking, setPicking] = useState(false);
+  const awaitingDefault = useRef<string>(undefined);
+  // A tracker that was picked without a default becomes a button on coming back from the editor with one.
+  useFocusEffect(
+    useCallback(() => {
+      const tracker = app.store.catalog.trackerById.get(awaitingDefault.current ?? '');
+      awaitingDefault.current = undefined;
+      if (tracker && !carProblem(tracker)) changeButtons(app, (tx) => addCarButton(tx, tracker.id));
+    }, [app]),
+  );
   if (!HAS_CAR) return null;
 
   const { t, catalog } = format;
@@ -28,8 +41,11 @@ export function CarSection(): ReactNode {
   const unready = offered.filter(carProblem);
   const full = chosen.length === MAX_CAR_BUTTONS;
 
-  const change = (write: Operation<void>['write']): void =>
-    void perform(app, { name: { key: 'incoming.car.operation' }, write });
+  const add = (tracker: Tracker): void => {
+    if (!carProblem(tracker)) return changeButtons(app, (tx) => addCarButton(tx, tracker.id));
+    awaitingDefault.current = tracker.id;
+    openDefaultValue(tracker);
+  };
   const detailOf = (tracker: Tracker): string =>
     t(carProblem(tracker)?.key ?? 'incoming.car.logs', { value: describeOneTap(format, tracker) ?? '' });
   const advice = offered.length > 0 ? 'incoming.car.advice' : 'incoming.car.noneLeft';
@@ -55,20 +71,20 @@ export function CarSection(): ReactNode {
                   <IconButton
                     icon="pencil"
                     label={t('incoming.car.edit', { name: tracker.name })}
-                    onPress={() => openTrackerEditor(tracker)}
+                    onPress={() => openDefaultValue(tracker)}
                   />
                 )}
                 {slot > 0 && (
                   <IconButton
                     icon="arrow-up"
                     label={t('incoming.car.moveUp', { name: tracker.name })}
-                    onPress={() => change((tx) => moveCarButton(tx, tracker.id, slot - 1))}
+                    onPress={() => changeButtons(app, (tx) => moveCarButton(tx, tracker.id, slot - 1))}
                   />
                 )}
                 <IconButton
                   icon="close"
                   label={t('incoming.car.remove', { name: tracker.name })}
-                  onPress={() => change((tx) => removeCarButton(tx, tracker.id))}
+                  onPress={() => changeButtons(app, (tx) => removeCarButton(tx, tracker.id))}
                 />
               </Row>
             }
@@ -101,9 +117,7 @@ export function CarSection(): ReactNode {
             icon: tracker.icon,
             color: tracker.color,
           }))}
-          onPick={(tracker) =>
-            unready.includes(tracker) ? openTrackerEditor(tracker) : change((tx) => addCarButton(tx, tracker.id))
-          }
+          onPick={add}
           onClose={() => setPicking(false)}
         />
       )}

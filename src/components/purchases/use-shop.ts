@@ -30,7 +30,10 @@ export function useShop(): Shop {
   const run = async (task: Task, work: Promise<Outcome>, failure: Outcome): Promise<void> => {
     setBusy(task);
     setEnded(null);
-    setEnded({ task, outcome: await work.catch(() => failure) });
+    const outcome = await work.catch(() => failure);
+    // The store has just answered, so it may have prices now.
+    if (outcome !== failure) setPrices((known) => (known === 'unreachable' ? 'loading' : known));
+    setEnded({ task, outcome });
     setBusy(null);
   };
 

@@ -11,7 +11,7 @@ const client = (outcome) => ({
 test('prices are the store’s own words, and only Restore may ask the user to sign in', async () => {
   const store = client();
   const billing = storeBilling('apple', store);
-  expect(await billing.getProducts()).toEqual({ prices: { pro: '9,99 €' }, owned: ['unlimited'] });
+  expect(await billing.getProducts()).toEqual({ prices: { pro: '9,99 €' }, owned: ['unlimited'], refunded: [] });
   expect(await billing.restore()).toEqual(['unlimited']);
   expect(store.owned.mock.calls).toEqual([[false], [true]]);
 });

@@ -4,6 +4,8 @@ export interface Products {
   /** As the store writes them. */
   prices: Partial<Record<ProductId, string>>;
   owned: ProductId[];
+  /** What the store says it has taken back. A product that it merely leaves out is in neither list. */
+  refunded: ProductId[];
 }
 
 export interface PurchaseResult {

@@ -7,15 +7,13 @@ import { calendarPermission } from '@/platform/permissions/calendar';
 
 import type { DeviceCalendar } from './types';
 
-/** Android lists only the events that lie wholly inside the span asked for, and a trip can last weeks. */
-const REACH = 31 * DAY;
-
 export const calendar: DeviceCalendar = {
   permission: calendarPermission,
   async titlesAt(at) {
     const calendars = await getCalendars(EntityTypes.EVENT);
     if (calendars.length === 0) return [];
-    const events = await listEvents(calendars, new Date(at - REACH), new Date(at + REACH));
+    // Both systems list whatever overlaps the span. A day on each side covers Android's all-day events in any zone.
+    const events = await listEvents(calendars, new Date(at - DAY), new Date(at + DAY));
     return events
       .filter(({ allDay, startDate, endDate }) => {
         // Android keeps all-day events from midnight to midnight in UTC.

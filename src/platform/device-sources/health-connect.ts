@@ -14,9 +14,18 @@ import {
   type RecordType,
 } from 'react-native-health-connect';
 
-import { sleepHoursByDay, stretchBetween, stretchOfDays, stretchOfNights, type Stretch } from '@/lib/sources/daily';
+import {
+  dateAt,
+  sleepHoursByDay,
+  stretchBetween,
+  stretchOfDays,
+  stretchOfNights,
+  type DailyValues,
+  type Stretch,
+} from '@/lib/sources/daily';
 import { Problem } from '@/lib/text/problem';
 import { DAY } from '@/lib/time/days';
+import type { Clock } from '@/platform/clock/types';
 import type { Permission } from '@/platform/permissions/types';
 
 import type { DeviceSource, DeviceSources } from './types';
@@ -47,6 +56,30 @@ const during = ({ start, end }: Stretch): ReadRecordsOptions['timeRangeFilter'] 
   endTime: new Date(end).toISOString(),
 });
 
+const ALWAYS_READABLE_DAYS = 30;
+const REFUSALS: unknown[] = ['PERMISSION_ERROR', 'ARGUMENT_VALIDATION_ERROR'];
+
+/**
+ * Without the history permission, a read that reaches past 30 days can be refused whole. The library never says whether
+ * that permission was given, so this tries, and then reads the part that needs none. Null if there is no such part.
+ */
+function asFarAsAllowed(
+  stretchOf: typeof stretchOfDays,
+  read: (stretch: Stretch, clock: Clock) => Promise<DailyValues>,
+): DeviceSource['read'] {
+  return async (days, clock) => {
+    const wanted = stretchOf(days, clock);
+    const from = dateAt(clock.now(), clock) - ALWAYS_READABLE_DAYS + 1;
+    const { start } = stretchOfDays({ from, to: from }, clock);
+    try {
+      return await read(wanted, clock);
+    } catch (error) {
+      if (wanted.start >= start || !REFUSALS.includes((error as { code?: string }).code)) throw error;
+      return days.to < from ? null : read({ ...wanted, start }, clock);
+    }
+  };
+}
+
 /** Aggregating counts overlapping activity once, by the user's own order of apps. */
 function daily<Type extends AggregateResultRecordType & RecordType>(
   recordType: Type,
@@ -54,17 +87,17 @@ function daily<Type extends AggregateResultRecordType & RecordType>(
 ): DeviceSource {
   return {
     permission: permissionToRead(recordType),
-    async read(days, clock) {
+    read: asFarAsAllowed(stretchOfDays, async (stretch) => {
       const groups = await aggregateGroupByPeriod({
         recordType,
-        timeRangeFilter: during(stretchOfDays(days, clock)),
+        timeRangeFilter: during(stretch),
         timeRangeSlicer: { period: 'DAYS', length: 1 },
       });
       // A group starts at a local time with no zone: "2026-10-28T00:00".
       return new Map(
         groups.map(({ startTime, result }) => [Date.parse(startTime.slice(0, 10)) / DAY, valueOf(result)]),
       );
-    },
+    }),
   };
 }
 
@@ -78,8 +111,8 @@ function timeAsleep(session: RecordResult<'SleepSession'>): Stretch[] {
 
 const sleep: DeviceSource = {
   permission: permissionToRead('SleepSession'),
-  async read(days, clock) {
-    const timeRangeFilter = during(stretchOfNights(days, clock));
+  read: asFarAsAllowed(stretchOfNights, async (stretch, clock) => {
+    const timeRangeFilter = during(stretch);
     const asleep: Stretch[][] = [];
     let pageToken: string | undefined;
     do {
@@ -88,7 +121,7 @@ const sleep: DeviceSource = {
       pageToken = page.pageToken;
     } while (pageToken);
     return sleepHoursByDay(asleep.flat(), clock);
-  },
+  }),
 };
 
 export const healthConnectSources: DeviceSources = {

@@ -16,8 +16,11 @@ export interface DeviceSource {
   hidesRefusal?: boolean;
   /** The parts that can be left out. */
   lists?(): Promise<SourceList[]>;
-  /** In the first unit of its measure, by the device's own dates. Days beyond `days` are ignored. */
-  read(days: DayRange, clock: Clock, skippedListIds: readonly string[]): Promise<DailyValues>;
+  /**
+   * In the first unit of its measure, by the device's own dates. Days beyond `days` are ignored. Null where the system
+   * doesn't let the app read that far back.
+   */
+  read(days: DayRange, clock: Clock, skippedListIds: readonly string[]): Promise<DailyValues | null>;
 }
 
 /** The measures that this device has. */

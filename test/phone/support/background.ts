@@ -1,4 +1,4 @@
-// The app as the system starts it for a task: with no screen, and so quick to load.
+// For tests that draw no screen, and so load quickly: one adapter alone, or the app as the system starts it for a task.
 
 import { device, discardDevice, newDevice } from './device';
 import { connectReactNative } from './doubles/react-native';
@@ -9,6 +9,9 @@ export async function settle(milliseconds = 100) {
   await jest.advanceTimersByTimeAsync(milliseconds);
   throwFaults();
 }
+
+/** Awaits work that may itself be waiting on the fake clock. */
+export const finished = async (work) => (await Promise.all([work, settle(1000)]))[0];
 
 /** A module of the app's, as the running copy has it. */
 export const appModule = (path: string) => jest.requireActual(`@/${path}`);
@@ -52,7 +55,10 @@ export async function startInBackground() {
   };
 }
 
-beforeEach(newDevice);
+beforeEach(() => {
+  newDevice();
+  connectReactNative();
+});
 
 afterEach(async () => {
   await close();

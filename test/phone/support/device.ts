@@ -22,6 +22,8 @@ const factoryState = () => ({
   serve: null as ((address: string) => string) | null,
   /** What the user picks when the file or photo picker opens. With null, they cancel. */
   fileToPick: null as DeviceFile | null,
+  /** What another app has shared, as expo-sharing gives it. */
+  sharedIn: [] as { shareType: string; mimeType: string; value: string }[],
 
   /** What the app has handed to the share sheet. */
   shared: [] as { name: string; content: Buffer }[],

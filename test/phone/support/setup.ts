@@ -5,10 +5,14 @@ import '@testing-library/react-native/build/helpers/timers';
 import './faults';
 // These stand for native modules, where jest-expo has no double or an empty one. A service whose module has none is
 // handed in, by app.tsx.
+import './doubles/billing';
+import './doubles/calendar';
+import './doubles/health';
 import './doubles/location';
 import './doubles/media';
 import './doubles/network';
 import './doubles/notifications';
+import './doubles/photo-library';
 import './doubles/sqlite';
 import './doubles/storage';
 import './doubles/system';

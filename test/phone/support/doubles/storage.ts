@@ -27,6 +27,12 @@ export const received = (file: DeviceFile) => put(RECEIVED[device.platform], fil
 
 export const contentAt = (uri: string) => Buffer.from(new (fileSystem().File)(uri).bytesSync());
 
+/** The names of what lies in the app's cache. */
+export const inCache = (): string[] =>
+  fileSystem()
+    .Paths.cache.list()
+    .map(({ name }) => name);
+
 /** What the file picker and the photo picker answer. */
 export async function pick() {
   const file = device.fileToPick;
@@ -36,7 +42,14 @@ export async function pick() {
 jest.doMock('expo-document-picker', () => ({ getDocumentAsync: pick }));
 
 jest.doMock('expo-sharing', () => ({
-  shareAsync: async (uri) =>
-    void device.shared.push({ name: fileSystem().Paths.basename(uri), content: contentAt(uri) }),
-  getSharedPayloads: () => [],
+  async shareAsync(uri) {
+    if (!uri.startsWith('file:')) throw new Error('Only local file URLs are supported');
+    device.shared.push({ name: fileSystem().Paths.basename(uri), content: contentAt(uri) });
+  },
+  getSharedPayloads: () => device.sharedIn,
+  // The library deletes its copies too.
+  clearSharedPayloads() {
+    for (const { value } of device.sharedIn) if (value.startsWith('file:')) new (fileSystem().File)(value).delete();
+    device.sharedIn = [];
+  },
 }));

@@ -51,22 +51,6 @@ for (const [module, action] of [
   }));
 }
 
-jest.doMock('expo-calendar', () => ({
-  EntityTypes: {},
-  getCalendars: async () => [],
-  getCalendarPermissions: permission,
-  requestCalendarPermissions: permission,
-  getRemindersPermissions: permission,
-  requestRemindersPermissions: permission,
-}));
-
-jest.doMock('expo-media-library', () => ({ getPermissionsAsync: permission, requestPermissionsAsync: permission }));
-
-jest.doMock('@kingstinct/react-native-healthkit', () => ({
-  isHealthDataAvailable: () => true,
-  CategoryValueSleepAnalysis: {},
-}));
-
 jest.doMock('@iternio/react-native-auto-play', () => ({ setIconFont() {}, HybridAutoPlay: { addListener() {} } }));
 
 jest.doMock('react-native-android-widget', () => ({
