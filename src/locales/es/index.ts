@@ -21,6 +21,7 @@ import install from './install';
 import library from './library';
 import map from './map';
 import palette from './palette';
+import privacyPolicy from './privacy-policy';
 import purchases from './purchases';
 import settings from './settings';
 import sources from './sources';
@@ -56,6 +57,7 @@ export default {
   library,
   map,
   palette,
+  privacyPolicy,
   purchases,
   settings,
   sources,
