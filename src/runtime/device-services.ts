@@ -23,6 +23,7 @@ import { printer } from '@/platform/printer';
 import { reminders } from '@/platform/reminders';
 import { surfaces } from '@/platform/surfaces';
 import { syncFolders } from '@/platform/sync-folder';
+import { timerNotices } from '@/platform/timer-notices';
 import type { Services } from '@/platform/types';
 import { viewImage } from '@/platform/view-image';
 import { voice } from '@/platform/voice';
@@ -54,6 +55,7 @@ export const deviceServices: Services = {
   reminders,
   surfaces,
   syncFolders,
+  timerNotices,
   viewImage,
   voice,
   weather: weatherFromAddress(web, () => readPreference(WEATHER_CONFIG)),

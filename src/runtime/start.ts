@@ -12,6 +12,7 @@ import { watchFutureEntries } from './future-entries';
 import { refusals } from './outside-logs';
 import { startSources } from './sources';
 import { startSync } from './sync';
+import { startTimerNotices } from './timer-notices';
 import { exchangeWithSurfaces } from './widgets/start';
 
 /** Picks up a purchase that was approved, or made on another phone, while the app was away. */
@@ -45,6 +46,7 @@ export const startRuntime = perApp((app): void => {
   startCapture(app).retry();
   sweepDraftMedia(app).catch(asProblem);
   startAutomations(app);
+  startTimerNotices(app);
   startSources(app);
   void recoverFromCrash(app);
   void startBackups(app);

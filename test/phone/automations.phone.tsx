@@ -2,7 +2,7 @@ import { appModule, close, settle, startInBackground } from './support/backgroun
 import { device } from './support/device';
 import { location, switchLocation, walkTo } from './support/doubles/location';
 import { flyTo, notifications, pressNotification, sleepUntil } from './support/doubles/notifications';
-import { runTasks, tasks } from './support/doubles/tasks';
+import { runTasks } from './support/doubles/tasks';
 
 async function withRule(fields) {
   const phone = await startInBackground();
@@ -48,8 +48,6 @@ describe('a daily reminder', () => {
   test('logs once for each day’s press, the first of which starts the app', async () => {
     await withRule(DAILY);
     await close();
-    notifications.listeners = [];
-    tasks.registered.clear();
     sleepUntil('2026-10-29T15:10:00-04:00');
     await pressNotification('Time to log Water', /^Log/);
     const { entries } = await startInBackground();

@@ -1,7 +1,8 @@
 // Where a screen meets the system: links, shares, permissions, the store and the car.
 
-import { add, device, fill, launch, names, open, restart, setOnline, shown, stored, tap } from './support';
+import { add, device, fill, launch, names, open, restart, setOnline, shown, stored, tap, wait } from './support';
 import { appStore } from './support/doubles/billing';
+import { pressNotification, shownNotifications } from './support/doubles/notifications';
 
 test('text shared to a Note tracker is the entry, and on any other it is attached', async () => {
   await launch();
@@ -55,4 +56,13 @@ test('iOS goes straight on to its own permission prompt, and Android explains fi
   await tap(/voice/i);
   const isIos = device.platform === 'ios';
   expect([permission.request.mock.calls.length, names().includes('Not now')]).toEqual(isIos ? [1, false] : [0, true]);
+});
+
+test('a timer’s notification opens that timer, and stays', async () => {
+  await launch();
+  const [reading] = await add('tracker', { name: 'Reading', unitId: 'min' });
+  await add('timer', { trackerId: reading.id, at: Date.now(), utcOffset: -240 });
+  await Promise.all([pressNotification('Reading'), wait()]);
+  expect(names()).toContain('Discard timer');
+  expect(shownNotifications()).toMatchObject([{ title: 'Reading', sound: false }]);
 });

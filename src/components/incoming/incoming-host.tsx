@@ -2,12 +2,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
 import { asProblem, notifyFailure } from '@/context/notices';
+import { useTimerPress } from '@/context/timer-press';
 import { useFormatContext } from '@/hooks';
 import { useStable } from '@/hooks/use-stable';
 import { launcherShortcuts } from '@/lib/incoming/shortcuts';
 import { Problem } from '@/lib/text/problem';
 import { followLogLink } from '@/operations/log-links';
 import { openParcel } from '@/operations/open-parcel';
+import { followTimerPress } from '@/runtime/timer-notices';
 
 import { DropOverlay } from './drop-overlay';
 
@@ -17,6 +19,7 @@ const onFailure = (cause: unknown): void =>
 export function IncomingHost(): ReactNode {
   const app = useApp();
   const [hovering, setHovering] = useState(false);
+  const { press } = useTimerPress();
   const shortcuts = useStable(launcherShortcuts(useFormatContext()));
 
   useEffect(
@@ -31,6 +34,10 @@ export function IncomingHost(): ReactNode {
   );
 
   useEffect(() => void app.services.incoming.setShortcuts?.(shortcuts).catch(asProblem), [app, shortcuts]);
+
+  useEffect(() => {
+    if (press) void followTimerPress(app, press);
+  }, [app, press]);
 
   return hovering && <DropOverlay />;
 }

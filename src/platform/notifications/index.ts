@@ -8,6 +8,9 @@ import { Platform } from 'react-native';
 /** Starts the id of a timer's notification. Any other is a reminder's. */
 export const TIMER_PREFIX = 'timer ';
 
+/** On iOS, a closed app gets a button press only if the button opens the app. Android runs a background task. */
+export const BUTTONS_OPEN_APP = Platform.OS === 'ios';
+
 export interface Press {
   id: string;
   /** The name of the button, or null for the notification itself. */
@@ -18,8 +21,7 @@ export interface Press {
 /** Buttons belong to a category, so each set of labels gets its own. `labels` is keyed by the button's name. */
 export async function categoryFor(labels: Record<string, string>): Promise<string> {
   const category = bytesToHex(utf8ToBytes(JSON.stringify(labels)));
-  // On iOS, a closed app gets a button press only if the button opens the app. Android runs a background task.
-  const options = { opensAppToForeground: Platform.OS === 'ios' };
+  const options = { opensAppToForeground: BUTTONS_OPEN_APP };
   const buttons = Object.entries(labels).map(([identifier, buttonTitle]) => ({ identifier, buttonTitle, options }));
   await Notifications.setNotificationCategoryAsync(category, buttons);
   return category;

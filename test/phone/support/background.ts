@@ -1,6 +1,7 @@
 // For tests that draw no screen, and so load quickly: one adapter alone, or the app as the system starts it for a task.
 
 import { device, discardDevice, newDevice } from './device';
+import { notifications } from './doubles/notifications';
 import { connectReactNative } from './doubles/react-native';
 import { throwFaults } from './faults';
 
@@ -24,6 +25,7 @@ export async function close() {
   jest.setSystemTime(now);
   await device.closeDatabase();
   device.closeDatabase = async () => {};
+  notifications.listeners = [];
   jest.resetModules();
 }
 

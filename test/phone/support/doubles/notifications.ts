@@ -87,6 +87,8 @@ export async function pressNotification(title: string, label?: string | RegExp) 
   const button = label && buttonsOf(notification.request).find(({ buttonTitle }) => buttonTitle.match(label));
   const response = { notification, actionIdentifier: label ? button.identifier : DEFAULT_ACTION_IDENTIFIER };
   notifications.lastResponse = response;
+  // A closed app finds it there when the test starts it.
+  if (notifications.listeners.length === 0) return;
   const byTask = label && !isIos && runTasks('notification', response);
   await Promise.all([byTask, ...notifications.listeners.map((listener) => listener(response))]);
 }
