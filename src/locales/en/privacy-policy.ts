@@ -1,6 +1,5 @@
 export default {
   title: 'Privacy policy',
-  command: 'Privacy Policy',
   summary:
     'Notchbook collects nothing. It has no account, server, analytics or advertising, so we never see your data.',
   sections: {

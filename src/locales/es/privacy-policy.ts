@@ -2,7 +2,6 @@ import type en from '@/locales/en/privacy-policy';
 
 export default {
   title: 'Política de privacidad',
-  command: 'Política de privacidad',
   summary:
     'Notchbook no recopila nada. No tiene cuenta, servidor, analíticas ni publicidad, así que nunca vemos tus datos.',
   sections: {
