@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { makeSyncFile } from '../support/sync-files';
+import { editedLine, makeSyncFile } from '../support/sync-files';
 import { connectFolder, launchDevice, savedToFolder } from './support/devices';
 import { runInPalette } from './support/palette';
 import { button, cell, dialog, expect, expectAccessible, field, test as base, watchErrors } from './support/test';
@@ -40,6 +41,13 @@ async function makeDrive() {
   const drive = test.info().outputPath('Drive');
   await mkdir(join(drive, 'Photos'), { recursive: true });
   return { drive, folder: join(drive, 'Notchbook') };
+}
+
+/** Another device's file arrives whole. */
+async function deliver(drive, folder, lines) {
+  const name = `tablet-${randomUUID()}.nbsync`;
+  await writeFile(join(drive, name), makeSyncFile(lines));
+  await rename(join(drive, name), join(folder, name));
 }
 
 const status = (page, words) => page.getByRole('link', { name: `Sync: ${words}` });
@@ -164,14 +172,8 @@ test('a tracker that another device deletes and brings back keeps its keys and i
 }) => {
   const { drive, folder } = await makeDrive();
   let stamp = 0;
-  const send = async (deleted) => {
-    const name = `tablet-${++stamp}.nbsync`;
-    await writeFile(
-      join(drive, name),
-      makeSyncFile([['tracker', 'w', stamp, 'other', deleted ? stamp : null, null, WATER]]),
-    );
-    await rename(join(drive, name), join(folder, name));
-  };
+  const send = (deleted) =>
+    deliver(drive, folder, [['tracker', 'w', ++stamp, 'other', deleted ? stamp : null, null, WATER]]);
   await mkdir(folder);
   await send(false);
   const laptop = await start('laptop', '/trackers');
@@ -198,6 +200,66 @@ test('a tracker that another device deletes and brings back keeps its keys and i
   await laptop.keyboard.press('Enter');
   await send(false);
   await arrives(refusal).toBeHidden();
+});
+
+test('a value that lost can be taken instead, and what is deleted elsewhere can be restored @desktop', async ({
+  start,
+}) => {
+  const { drive, folder } = await makeDrive();
+  await mkdir(folder);
+  const at = Date.now() - 60_000;
+  const line = (type, id, fields) => [type, id, at, 'other', null, null, fields];
+  const weight = line('tracker', 'w', { ...WATER, name: 'Weight', unitId: 'kg' });
+  const entry = line('entry', 'e', {
+    trackerId: 'w',
+    at,
+    utcOffset: 0,
+    value: 70,
+    unitId: 'kg',
+    writtenAt: at,
+    origin: 'app',
+  });
+  const send = (...lines) => deliver(drive, folder, lines);
+  await send(weight, entry);
+  const laptop = await start('laptop', '/trackers');
+  await status(laptop, 'Sync is off').click();
+  await connectFolder(laptop, drive);
+  await expect(savedToFolder(laptop)).toBeVisible();
+  await laptop.goBack();
+  await openTracker(laptop, 'Weight');
+
+  await test.step('both correct one entry', async () => {
+    await cell(laptop, '70 kg').dblclick();
+    await field(laptop, 'Value').fill('71');
+    await laptop.keyboard.press('Enter');
+    await expect(cell(laptop, '71 kg')).toBeVisible();
+    await send(editedLine(entry, 'other', at + 1, { value: 72 }));
+    await status(laptop, 'Saved to folder, 1 change to review').click();
+    for (const text of ['Now: 71 kg', 'Not used: 72 kg', 'Changed on Tablet'])
+      await expect(laptop.getByText(text)).toBeVisible();
+    await expectAccessible(laptop);
+    await button(laptop, 'Use this instead: 72 kg').click();
+    await expect(laptop.getByRole('heading', { name: 'Changes to review' })).toBeHidden();
+    await laptop.goBack();
+  });
+
+  await test.step('the row being edited is deleted, and Restore keeps what was typed', async () => {
+    await cell(laptop, '72 kg').dblclick();
+    await field(laptop, 'Value').fill('73');
+    await send(editedLine(entry, 'other', at + 2, { deletedAt: at }));
+    await expect(laptop.getByText('The entry you were editing was deleted')).toBeVisible();
+    await button(laptop, 'Restore entry').click();
+    await expect(cell(laptop, '73 kg')).toBeVisible();
+  });
+
+  await test.step('its tracker is deleted', async () => {
+    await status(laptop, 'Saved to folder').click();
+    await send(editedLine(weight, 'other', at + 3, { deletedAt: at }));
+    await expect(laptop.getByText('with entries that you just logged here')).toBeVisible();
+    await button(laptop, 'Restore Weight').click();
+    await laptop.goBack();
+    await expect(cell(laptop, '73 kg')).toBeVisible();
+  });
 });
 
 test('a browser without folder access says where sync works @phone', async ({ page }) => {

@@ -40,3 +40,19 @@ export function makeSyncFile(records: unknown[], header: object = {}) {
   };
   return gzipSync(`${JSON.stringify({ ...usual, ...writer, ...header })}\n${text}`);
 }
+
+/** A line after one device's edit of some parts, each of which is given by its first field. */
+export function editedLine(line: unknown[], by: string, at: number, changes: Record<string, unknown>) {
+  const [type, id, updatedAt, deviceId, , , fields] = line;
+  const parts = Object.fromEntries(Object.keys(changes).map((name) => [name, { over: [], edits: [{ at, by }] }]));
+  const { deletedAt = null, ...changed } = changes;
+  return [
+    type,
+    id,
+    at,
+    by,
+    deletedAt,
+    null,
+    { ...(fields as object), ...changed, _edits: { at: updatedAt, by: deviceId, parts } },
+  ];
+}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useApp, type App } from '@/context/app';
 import { translate } from '@/context/language';
@@ -9,7 +9,6 @@ import { useSync } from '@/context/sync';
 import { loadReview } from '@/db/repos/review';
 import { useFormatContext } from '@/hooks';
 import { reviewItems, type AlertItem, type ReviewItem } from '@/lib/review/items';
-import type { Review } from '@/lib/review/types';
 import { openTracker } from '@/operations/open-tracker';
 import { perform } from '@/operations/perform';
 import { restoreAlertedOperation } from '@/operations/review';
@@ -39,28 +38,28 @@ function noticeOf(app: App, [first, ...others]: readonly ReviewItem[]): Notice {
   return { text: translate('conflicts.arrived', { count: 1 + others.length }), action };
 }
 
+function announce(app: App, items: readonly ReviewItem[], isListShown: boolean): void {
+  if (items.length !== useSync.getState().toReview) useSync.setState({ toReview: items.length });
+  const unannounced = items.filter(({ key }) => !readPreference(ANNOUNCED).includes(key));
+  if (unannounced.length === 0 || (!isListShown && useNotice.getState().notice)) return;
+  setPreference(
+    ANNOUNCED,
+    items.map(({ key }) => key),
+  );
+  if (!isListShown) notify(noticeOf(app, unannounced));
+}
+
 /** Tells once of each thing to review. It looks after a round of sync, since a live query would add to every save. */
 export function useReviewNotices(isListShown: boolean): void {
   const app = useApp();
-  const format = useFormatContext();
+  const { t, locale } = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const checkedAt = useSync((state) => state.checkedAt);
   const barIsFree = useNotice(({ notice }) => notice === null);
-  const [review, setReview] = useState<Review>();
   useEffect(() => {
-    if (checkedAt !== null) app.store.read(loadReview).then(setReview, asProblem);
-  }, [app, checkedAt]);
-
-  useEffect(() => {
-    if (!review) return;
-    const items = reviewItems(format, review, showHidden);
-    if (items.length !== useSync.getState().toReview) useSync.setState({ toReview: items.length });
-    const unannounced = items.filter(({ key }) => !readPreference(ANNOUNCED).includes(key));
-    if (unannounced.length === 0 || !barIsFree) return;
-    setPreference(
-      ANNOUNCED,
-      items.map(({ key }) => key),
-    );
-    if (!isListShown) notify(noticeOf(app, unannounced));
-  }, [app, format, review, showHidden, barIsFree, isListShown]);
+    if (checkedAt === null) return;
+    app.store
+      .read(async (reader) => reviewItems({ t, locale, catalog: reader.catalog }, await loadReview(reader), showHidden))
+      .then((items) => announce(app, items, isListShown), asProblem);
+  }, [app, t, locale, showHidden, checkedAt, barIsFree, isListShown]);
 }

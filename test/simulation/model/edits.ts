@@ -55,7 +55,9 @@ export class EditModel {
 
   acknowledge(step: Step) {
     for (const [was, row] of changesIn(step)) {
-      const { table, id, device_id: deviceId } = row;
+      const { table, id } = row;
+      // The app signs its own move of an entry with a mark after the device's id.
+      const deviceId = row.device_id.replaceAll('+', '');
       if (row.erasure || (step.only && step.only !== id)) continue;
       if (!was && !['positions', 'settings', 'foreign_records'].includes(table)) {
         append(this.created, keyOf(row), row);
@@ -146,7 +148,10 @@ export class EditModel {
           (wasMoved &&
             (firstOf(other) === firstOf(value) || !writes.some((write) => firstOf(write.value) === firstOf(other)))),
       );
-      assert.ok(settled || lostToClone || isShown, `an edit of the ${thing} of ${keyOf(row)} vanished in silence`);
+      assert.ok(
+        settled || lostToClone || isShown,
+        `an edit of the ${thing} of ${keyOf(row)} vanished in silence: ${value} is not in ${row.body}`,
+      );
     }
   }
 }
