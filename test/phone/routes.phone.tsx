@@ -49,6 +49,7 @@ const ROUTES = {
   '(sheets)/log/[id]': { '/log/:Water': 'Today, with this entry' },
   '(sheets)/menu': { '/menu': 'Show Hidden' },
   '(sheets)/merge': { '/merge?a=:Water&b=:Tea': 'Together they have 3,249 entries' },
+  '(sheets)/privacy': { '/privacy': 'Privacy policy' },
   '(sheets)/purchases': { '/purchases?for=unlimited': 'All five unlocks together' },
   '(sheets)/search': { '/search': 'Recent trackers' },
   '(sheets)/shortcuts': { '/shortcuts': 'Keyboard shortcuts' },

@@ -24,6 +24,7 @@ export { TemplatePreview } from '@/components/library/template-preview';
 export { PlaceMap } from '@/components/map/place-map';
 export { MenuSheet } from '@/components/nav/menu-sheet';
 export { Palette } from '@/components/palette/palette';
+export { PolicySheet } from '@/components/privacy/policy-sheet';
 export { PurchasesSheet } from '@/components/purchases/purchases-sheet';
 export { SettingsScreen } from '@/components/settings/settings-screen';
 export { EditSource, NewSource } from '@/components/sources/source-routes';
