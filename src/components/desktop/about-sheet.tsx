@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Column, Mark, Text } from '@/components/ui';
+import { Button, Column, Mark, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/context/app';
 import { useT } from '@/hooks';
@@ -22,6 +23,11 @@ export function AboutSheet(): ReactNode {
         <Text variant="strong">{t('desktop.about.promise')}</Text>
         <Text tone="supporting">{t('desktop.about.privacy')}</Text>
       </Column>
+      <Button
+        icon="shield-checkmark-outline"
+        label={t('privacyPolicy.title')}
+        onPress={() => router.replace('/privacy')}
+      />
       <Text variant="fine">{t('desktop.about.credits')}</Text>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import { countVersions } from '@/db/repos/backup';
 import { isAnyReplaced } from '@/db/repos/jobs';
@@ -8,7 +8,7 @@ import { pageVersions } from '@/db/repos/versions';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
-import { pushInSlices } from '@/sync/deflate';
+import { DeflatedMember, pushInSlices } from '@/sync/deflate';
 import { CHARACTERS_PER_FILE, RECORDS_PER_BATCH } from '@/sync/limits';
 import { encodeLine, type TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
@@ -31,8 +31,6 @@ import {
 export const RECORDS_PER_PHOTO = 500;
 
 const EXTENSIONS = new Map<unknown, string>([['image/jpeg', '.jpg'], ...SOUND_EXTENSIONS]);
-
-const deflated = (name: string): ZipDeflate => new ZipDeflate(name, { level: 2, mem: 4 });
 
 /** Writes a backup one zip member at a time, so that only that member is in memory. */
 export class BackupWriter {
@@ -61,7 +59,7 @@ export class BackupWriter {
     const bytes = strToU8(text);
     const name = `records/${String(this.parts.length + 1).padStart(6, '0')}.jsonl`;
     this.parts.push({ name, type, records: records.length, sha256: await this.device.crypto.sha256(bytes) });
-    await this.add(deflated(name), bytes);
+    await this.add(new DeflatedMember(name), bytes);
   }
 
   addMedia(name: string, bytes: Uint8Array): Promise<void> {
@@ -71,13 +69,13 @@ export class BackupWriter {
   async finish(facts: Pick<Manifest, 'createdAt' | 'holdsMedia' | 'absentMedia'>): Promise<void> {
     const { parts, device } = this;
     const manifest: Manifest = { format: FORMAT, version: VERSION, appVersion: device.appVersion, ...facts, parts };
-    await this.add(deflated(MANIFEST_NAME), strToU8(JSON.stringify(manifest, null, 2)));
+    await this.add(new DeflatedMember(MANIFEST_NAME), strToU8(JSON.stringify(manifest, null, 2)));
     refusePastLimits(this.members, parts);
     this.zip.end();
     await this.flush();
   }
 
-  private async add(member: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Promise<void> {
+  private async add(member: ZipPassThrough, bytes: Uint8Array): Promise<void> {
     this.members.push({ name: member.filename, size: bytes.length });
     this.zip.add(member);
     await pushInSlices(member, bytes, this.device.pause);
