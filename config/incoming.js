@@ -7,6 +7,7 @@ const FILE_TYPES = [
   'application/octet-stream',
   'application/json',
   'application/zip',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   'text/csv',
   'text/comma-separated-values',
   'text/tab-separated-values',
@@ -55,6 +56,7 @@ module.exports = {
       documentType('Spreadsheet', 'Alternate', [
         'public.comma-separated-values-text',
         'public.tab-separated-values-text',
+        'org.openxmlformats.spreadsheetml.sheet',
       ]),
       documentType('Backup', 'Alternate', ['public.zip-archive']),
     ],
