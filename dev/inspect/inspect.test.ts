@@ -18,6 +18,21 @@ test('tracker gives the fields that a line would save', () => {
     min: null,
     max: null,
     options: [],
+    captureStyle: 'tally',
+    defaultValue: 1,
+    meter: false,
+    goal: null,
+    schedule: null,
+    blankDays: 'unknown',
+    otherReadings: [],
+  });
+});
+
+test('tracker gives the goal and the other readings', () => {
+  expect(tracker.run('10k steps', { locale: localeFor('en-US') })).toMatchObject({
+    name: 'Steps',
+    goal: { value: 10000, direction: 'atLeast', per: 'day' },
+    otherReadings: [{ name: '10k steps', kind: 'yesno', goal: null }],
   });
 });
 

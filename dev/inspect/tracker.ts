@@ -1,26 +1,38 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { readTrackerLine } from '@/lib/phrases/tracker-line';
-import { fieldContextOf, checkForm } from '@/lib/tracker-form/draft';
-import { newValues } from '@/lib/tracker-form/values';
+import type { Locale } from '@/lib/text/locale';
+import type { CheckedForm } from '@/lib/tracker-form/draft';
+import { formsFor } from '@/lib/tracker-form/offers';
+import { unitsWith } from '@/lib/units/custom';
 
 import type { Subcommand } from './types';
 
-/** The tracker that a new user would get by typing a line into the editor and pressing Enter. */
+function fieldsOf({ draft }: CheckedForm, { language }: Locale): object {
+  const unit = unitsWith(EMPTY_CATALOG, draft.newUnit).get(draft.unitId ?? null);
+  const { goal } = draft;
+  return {
+    name: draft.name,
+    kind: draft.kind,
+    unit: unit && { ...unit.names[language], symbol: unit.symbol, custom: unit.custom },
+    aggregation: draft.aggregation,
+    min: draft.min?.value ?? null,
+    max: draft.max?.value ?? null,
+    options: draft.options?.map(({ label }) => label).filter(Boolean) ?? [],
+    captureStyle: draft.captureStyle,
+    defaultValue: draft.defaultValue?.value ?? null,
+    meter: draft.meter,
+    goal: goal ? { value: goal.value, direction: goal.direction, per: goal.per } : null,
+    schedule: null,
+    blankDays: draft.blankDays,
+  };
+}
+
+/** The tracker that a new user would get by typing a line into the editor and pressing Enter, and the others on offer. */
 export const tracker: Subcommand = {
   usage: '"<line>"',
   run(line, { locale }) {
-    const context = { catalog: EMPTY_CATALOG, locale };
-    const values = newValues(readTrackerLine(line, context), {}, context);
-    const { draft } = checkForm(values, context);
-    const { unit } = fieldContextOf(values, context);
-    return {
-      name: draft.name,
-      kind: draft.kind,
-      unit: unit && { ...unit.names[locale.language], symbol: unit.symbol, custom: unit.custom },
-      aggregation: draft.aggregation,
-      min: draft.min?.value ?? null,
-      max: draft.max?.value ?? null,
-      options: draft.options?.map(({ label }) => label) ?? [],
-    };
+    const [best, ...otherReadings] = formsFor(line, { catalog: EMPTY_CATALOG, locale }).map((form) =>
+      fieldsOf(form, locale),
+    );
+    return { ...best, otherReadings };
   },
 };

@@ -73,4 +73,10 @@ test('Acceptance check 6: Weather free try @phone', async ({ page }) => {
   await button(dialog(page, 'Purchases'), 'Close').click();
   await expect(field(page, 'Name')).toHaveValue('Swim km');
   await expect(toggle(page, 'Weather')).not.toBeChecked();
+
+  await toggle(page, 'Weather').click();
+  await page.getByRole('button', { name: /^Buy Attachments/ }).click();
+  await expect(page.getByRole('group', { name: 'Attachments' })).toContainText('Owned');
+  await button(dialog(page, 'Purchases'), 'Close').click();
+  await expect(toggle(page, 'Weather')).toBeChecked();
 });

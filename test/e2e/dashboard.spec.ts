@@ -2,7 +2,7 @@ import { openWithSampleData } from './support/dev-panel';
 import { fingerOn, untilLifted } from './support/dragging';
 import { download } from './support/files';
 import { chooseFromMenu } from './support/menus';
-import { button, dialog, expect, expectAccessible, field, goToSection, group, test } from './support/test';
+import { button, dialog, expect, expectAccessible, goToSection, group, test } from './support/test';
 import { createTracker } from './support/trackers';
 
 const insideCard = (page, name) => group(page, name).locator('> *');
@@ -35,7 +35,7 @@ const pressUntilGone = (locator) =>
   });
 
 test('a first card is added from its preview, logs in place and opens its tracker', async ({ page }) => {
-  await page.goto('/');
+  await page.goto('/trackers');
   await createTracker(page, 'Water 8 cups a day');
   await goToSection(page, 'Dashboard');
   await expect(page.getByRole('heading', { name: 'Add your first card.' })).toBeVisible();
@@ -49,11 +49,10 @@ test('a first card is added from its preview, logs in place and opens its tracke
   await expectAccessible(page);
   await pressUntilGone(button(page, 'Add Water, Summary'));
 
-  await group(page, 'Water, Summary')
-    .getByRole('button', { name: /^Log .*Water$/ })
-    .click();
-  await field(dialog(page, 'Water'), 'Value').fill('2');
-  await button(page, 'Save').click();
+  const logCup = group(page, 'Water, Summary').getByRole('button', { name: /^Log .*Water$/ });
+  await logCup.click();
+  await expect(group(page, 'Water, Summary')).toContainText('1of 8 cups');
+  await logCup.click();
   await expect(group(page, 'Water, Summary')).toContainText('2of 8 cups');
   await expect(group(page, 'Logging streak')).toContainText('1-day streak');
   expect(await order(page)).toEqual(['Logging streak', 'Water, Summary']);

@@ -1,8 +1,9 @@
+import { option, typeInPalette } from './support/palette';
 import { log } from './support/quick-log';
 import { button, dialog, expect, expectAccessible, field, radio, test } from './support/test';
-import { createTracker } from './support/trackers';
+import { beginTracker, createTracker, trackAs, typeUnit, unitField } from './support/trackers';
 
-const unitField = (page) => page.getByRole('combobox', { name: 'Unit', exact: true });
+const reading = (page, title) => page.getByRole('radio', { name: new RegExp(`^${title},`) });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 async function openTracker(page, name) {
@@ -30,11 +31,56 @@ test('"Knitting in rows" and Enter make a tracker with its own unit', async ({ p
   await expect(shown(page, 'Rows · total · tally')).toBeVisible();
 });
 
+test('arrow keys choose among a name’s readings in the editor, the palette and a check-in @desktop', async ({
+  page,
+}) => {
+  await page.goto('/trackers');
+  await beginTracker(page, 'Guitar');
+  await expect(reading(page, 'Time spent')).toBeChecked();
+  await page.keyboard.press('ArrowDown');
+  await expect(reading(page, 'Done or not')).toBeChecked();
+  await reading(page, 'A count').click();
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'Yes/no')).toBeVisible();
+
+  await typeInPalette(page, 'Piano');
+  await expect(option(page, 'Create “Piano”')).toContainText('Time spent · Minutes, with a timer');
+  await option(page, 'As: A count').click();
+  await expect(shown(page, 'Sessions · total · tally')).toBeVisible();
+
+  await page.goto('/checkins');
+  await button(page, 'New check-in').click();
+  await field(page, 'Name').fill('Evening');
+  await field(page, 'Add a tracker').fill('Mood');
+  await page.keyboard.press('ArrowDown');
+  await expect(reading(page, 'A scale')).toBeChecked();
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expect(shown(page, /Number · average · dial/)).toBeVisible();
+});
+
+test('a count with entries becomes a yes/no after a preview, and Undo brings it back @phone', async ({ page }) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Floss times');
+  await openTracker(page, 'Floss');
+  await log(page, '2');
+  await edit(page);
+  await trackAs(page, 'Done or not');
+  await expect(shown(page, '2 times reads Yes (1 entry)')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Yes/no')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(shown(page, '2 times')).toBeVisible();
+});
+
 test('the form keeps choices made by hand, shows errors at their fields and guards what was typed @desktop', async ({
   page,
 }) => {
   await page.goto('/trackers');
   await button(page, 'New tracker').first().click();
+  await button(page, 'More options').click();
   await radio(page, 'Dial').click();
   await field(page, 'Name').fill('Reading pages');
   await expect(unitField(page)).toHaveValue('pages');
@@ -54,7 +100,6 @@ test('the form keeps choices made by hand, shows errors at their fields and guar
   await expect(button(page, 'poems')).toBeVisible();
 
   await field(page, 'Name').fill('Pain 0-10');
-  await button(page, 'More options').click();
   await field(page, 'Step').fill('0');
   await button(page, 'More options').click();
   await button(page, 'Save').click();
@@ -79,8 +124,8 @@ test('changing the unit of a tracker with entries converts them or keeps their n
   await log(page, '72');
 
   await edit(page);
-  await expect(shown(page, 'The kind is fixed once a tracker has entries.')).toBeVisible();
   await field(page, 'Name').fill('Weight in boots');
+  await button(page, 'Other unit').click();
   await button(page, 'Browse all').click();
   await page.getByRole('combobox', { name: 'Search units' }).fill('libras');
   await expectAccessible(page);
@@ -97,7 +142,7 @@ test('changing the unit of a tracker with entries converts them or keeps their n
   await openTracker(page, 'Sewing');
   await log(page, '12');
   await edit(page);
-  await unitField(page).fill('seams');
+  await typeUnit(page, 'seams');
   await button(page, 'Save').click();
   await expect(button(page, 'Keep the numbers')).toBeVisible();
   await expect(button(page, 'Convert')).toHaveCount(0);

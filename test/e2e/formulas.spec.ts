@@ -1,11 +1,11 @@
 import { runInPalette } from './support/palette';
 import { button, dialog, expect, expectAccessible, group, test } from './support/test';
 import { openTracker, trackerRow } from './support/tracker-list';
-import { beginTracker, createTracker } from './support/trackers';
+import { beginTracker, createTracker, trackAs } from './support/trackers';
 
 const formulaBox = (page) => page.getByRole('combobox', { name: 'Formula' });
 const offer = (page, name) => page.getByRole('option', { name, exact: true });
-const chooseFormula = (page) => page.getByRole('radio', { name: 'Formula' }).click();
+const chooseFormula = (page) => trackAs(page, 'A formula');
 
 async function beginFormula(page, name) {
   await beginTracker(page, name);
@@ -57,7 +57,6 @@ test('Acceptance check 4: Circular formula @desktop', async ({ page }) => {
   await button(page, 'Buy Calculated fields for $2.99').click();
   await expect(group(page, 'Calculated fields')).toContainText('Owned');
   await button(dialog(page, 'Purchases'), 'Close').click();
-  await chooseFormula(page);
   await formulaBox(page).fill('[A]');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('A formula can’t depend on itself: B → A → B.');

@@ -5,7 +5,7 @@ import { log, openQuickLog } from './support/quick-log';
 import { startAtNoon } from './support/same-day';
 import { button, dialog, expect, expectAccessible, field, goToSection, radio, test, watchErrors } from './support/test';
 import { openTracker } from './support/tracker-list';
-import { beginTracker, createTracker } from './support/trackers';
+import { beginTracker, createTracker, trackAs, typeUnit } from './support/trackers';
 
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
@@ -42,7 +42,7 @@ test('a new user counts rows of knitting, and finds them after restarting the br
   await visit(async (page) => {
     await button(page, 'Create a tracker').click();
     await field(page, 'Name').fill('Knitting');
-    await page.getByRole('combobox', { name: 'Unit', exact: true }).fill('rows');
+    await typeUnit(page, 'rows');
     await button(page, 'Save').click();
     await openKnitting(page);
     await log(page, '12');
@@ -99,7 +99,7 @@ test('a measured tally is logged, corrected, deleted and brought back @phone', a
   await button(page, 'Save').tap();
   await entry('500 ml').tap();
   await expect(field(page, 'Value')).toHaveValue('0.5 L');
-  await expect(shown(page, '= 500 ml')).toBeVisible();
+  await expect(shown(page, 'Read as 500 ml')).toBeVisible();
   await button(page, 'Delete entry').tap();
   await expect(shown(page, 'Entry deleted')).toBeVisible();
   await expect(entry('500 ml')).toBeHidden();
@@ -162,15 +162,15 @@ test('a meter shows its rise, and a lower reading asks whether it was reset @des
 test('every other kind of tracker is logged from the keyboard @desktop', async ({ page }) => {
   await startWith(page);
   for (const [line, kind, keys, notice] of [
-    ['Took meds?', 'Yes/no', ['n'], /^Logged No/],
-    ['Mood 5 stars', 'Rating', ['3', 'ArrowRight'], /^Logged 4 of 5/],
-    ['Trigger: stress, wine, light', 'Choice', ['w'], /^Logged wine/i],
-    ['Outfit', 'Color', [...'teal', 'Shift+Tab', 'ArrowLeft'], /^Logged Green/],
-    ['Wall', 'Color', [...'#f80'], /^Logged #FF8800/],
-    ['Diary', 'Note', [...'Hi'], /^Logged a note/],
+    ['Took meds?', 'Done or not', ['n'], /^Logged No/],
+    ['Mood 5 stars', 'A rating', ['3', 'ArrowRight'], /^Logged 4 of 5/],
+    ['Trigger: stress, wine, light', 'A choice', ['w'], /^Logged wine/i],
+    ['Outfit', 'A color', [...'teal', 'Shift+Tab', 'ArrowLeft'], /^Logged Green/],
+    ['Wall', 'A color', [...'#f80'], /^Logged #FF8800/],
+    ['Diary', 'A note', [...'Hi'], /^Logged a note/],
   ] as const) {
     await beginTracker(page, line);
-    await radio(page, kind).first().click();
+    await trackAs(page, kind);
     await button(page, 'Save').click();
     await expect(page.getByRole('main').getByRole('heading', { name: line.slice(0, 4) })).toBeVisible();
     await openQuickLog(page);

@@ -2,7 +2,7 @@ import { download } from './support/files';
 import { barMenu, chooseFromMenu } from './support/menus';
 import { option, runInPalette, typeInPalette } from './support/palette';
 import { button, expect, field, test } from './support/test';
-import { createTracker } from './support/trackers';
+import { createTracker, trackAs, typeUnit } from './support/trackers';
 
 const NAME = `<b>"Tea"</b> {{value}} $t(common.yes) 🍵`;
 const NOTE = `=1+1 50%_ '); DROP TABLE entries;-- <img src=x>`;
@@ -28,7 +28,8 @@ test('markup, SQL, formulas and right-to-left words stay text @desktop', async (
 
   await button(page, 'New tracker').click();
   await field(page, 'Name').fill(WATER);
-  await page.getByRole('combobox', { name: 'Unit', exact: true }).fill(CUPS);
+  await trackAs(page, 'A count');
+  await typeUnit(page, CUPS);
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { level: 1, name: WATER })).toBeVisible();
   await runInPalette(page, `${WATER} 3 with 500 ml`);

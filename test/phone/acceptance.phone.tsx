@@ -31,7 +31,8 @@ async function beginTracker(name) {
 }
 
 async function saveFormula(formula) {
-  await tap('Formula', 'radio');
+  await tap('Something else…');
+  await tap(/^A formula/, 'button');
   await fill('Formula', formula);
   await tap('Save');
 }

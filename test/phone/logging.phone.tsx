@@ -39,36 +39,36 @@ async function log(name, capture) {
   await tap('Save');
 }
 
-atEachSize(() => {
+atEachSize(({ wide }) => {
   test('a tracker with a custom unit and a log in every capture style are all there after a restart', async () => {
     await launch();
     await tap('Create a tracker');
     await fill('Name', 'Knitting');
+    if (!wide) await tap('Other unit');
     await fill('Unit', 'rows');
     expect(find('rows', 'button')).toBeSelected();
-    await tap('Tally', 'radio');
     await tap('Save');
     await tap('Trackers');
     await log('Knitting', async () => {
       for (const key of ['Add 10 rows', 'Add 5 rows', 'Add 1 row', 'Take back the last tap']) await tap(key);
     });
-    await makeTracker('Running in km', 'Stepper');
+    await makeTracker('Running in km');
     await log('Running', async () => {
       await fill('Value', '5');
       await tap(/^Add .* km$/);
       await fill('Note (optional)', 'River loop');
     });
-    await makeTracker('Weight in kg', 'Dial');
+    await makeTracker('Weight in kg');
     await log('Weight', () => fill('Value', '72.4'));
-    await makeTracker('Vitamins', 'Yes/no');
+    await makeTracker('Vitamins');
     await log('Vitamins', () => tap('Yes'));
-    await makeTracker('Mood', 'Rating');
+    await makeTracker('Mood');
     await log('Mood', () => tap('4 stars'));
-    await makeTracker('Trigger: stress, wine, light', 'Choice');
+    await makeTracker('Trigger: stress, wine, light');
     await log('Trigger', () => tap(/^wine$/i));
-    await makeTracker('Outfit', 'Color');
+    await makeTracker('Outfit', /^A color/);
     await log('Outfit', () => tap('Teal'));
-    await makeTracker('Diary', 'Note');
+    await makeTracker('Diary');
     await log('Diary', () => fill(/^(Value|Note)$/, 'First frost'));
 
     await restart();

@@ -8,7 +8,7 @@ test('a tracker converted to pounds is logged and corrected in pounds, up to the
   const [weight] = await add('tracker', { name: 'Weight', unitId: 'kg', aggregation: 'avg', ...settings });
   const [old] = await add('entry', { trackerId: weight.id, value: 70 });
   await open(`/edit-tracker/${weight.id}`);
-  await fill('Unit', 'lb');
+  await tap('lb');
   await tap('Save');
   await tap(/^Convert/);
 

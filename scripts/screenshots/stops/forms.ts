@@ -1,5 +1,6 @@
 import { CHECKIN_IN_DOLLARS, PHOTOS } from '../data/files';
 import { allowOnly } from '../steps/device';
+import { showUnitField, trackAs } from '../steps/editor';
 import { choose, dragFileIn, fileOf, fill, fillNamed, key, press, pressNamed, submit } from '../steps/input';
 import { aboveTabs, inMotion, look } from '../steps/looking';
 import type { Stops } from '../types';
@@ -13,6 +14,7 @@ export const FORMS: Stops = {
     look('icons', 'common.done'),
     press('common.done'),
     fill('editor.name', 'Water'),
+    ...showUnitField,
     fill('units.unit', 'gal'),
     look('unit-matches', 'units.variants.uk'),
     fill('units.unit', 'ladles'),
@@ -27,16 +29,26 @@ export const FORMS: Stops = {
     key('Escape'),
     look('discard', 'common.discard.message'),
   ],
-  'new-rating': ['/new-tracker', press('common.kinds.rating'), press('editor.more')],
+  'new-rating': ['/new-tracker', ...trackAs('rating'), press('editor.more')],
+  readings: [
+    '/new-tracker?line=Guitar',
+    look('offered', 'editor.readings.facts.timer'),
+    press('editor.readings.blankDays.label'),
+    look('blank-days', 'editor.readings.blankDays.noneHint'),
+    press('editor.readings.other'),
+    look('all', 'editor.readings.hints.money'),
+  ],
+  'kind-change': ['/edit-tracker/:mood', ...trackAs('scale'), look('preview', 'editor.readings.change.title')],
   'unit-change': [
     '/edit-tracker/:weight',
+    ...showUnitField,
     fill('units.unit', 'lb'),
     submit,
     look('question', 'editor.unitChange.message'),
   ],
   formula: [
     '/new-tracker',
-    press('common.kinds.calculated'),
+    ...trackAs('calculated'),
     fill('editor.name', 'Ratio'),
     fill('formulas.label', 'd'),
     look('offers', 'formulas.previewHint'),

@@ -4,6 +4,7 @@ import { CHART_TYPES } from '@/lib/charts/types';
 import { LONG_NAME } from '../data/awkward';
 import { BACKUP, csv, FUEL, SHARED_CHECKIN } from '../data/files';
 import { prefer } from '../steps/device';
+import { showUnitField, trackAs } from '../steps/editor';
 import {
   choose,
   fill,
@@ -37,7 +38,7 @@ export const EMPTY: Stops = {
   'empty-shared-checkin': ['/shared-checkin'],
   'empty-links': ['/settings/links'],
   'empty-purchases': ['/purchases'],
-  'empty-formula': ['/new-tracker', press('common.kinds.calculated'), until('formulas.noTrackers')],
+  'empty-formula': ['/new-tracker', ...trackAs('calculated'), until('formulas.noTrackers')],
   'empty-paste': ['/trackers', paste('Ran by the river'), until('attachments.noTrackers')],
   'not-found': ['/nowhere'],
 };
@@ -56,9 +57,9 @@ export const USUAL: Stops = {
   'detail-logged': ['/trackers/:water', key('l'), fill('capture.value', '3'), submit],
   'new-tracker': ['/new-tracker?line=Sewing 20 stitches a day'],
   'new-tracker-error': ['/new-tracker', submit],
-  'new-choice': ['/new-tracker', press('common.kinds.choice')],
-  'new-formula': ['/new-tracker', press('common.kinds.calculated')],
-  'unit-picker': ['/new-tracker', press('units.showAll')],
+  'new-choice': ['/new-tracker', ...trackAs('choice')],
+  'new-formula': ['/new-tracker', ...trackAs('calculated')],
+  'unit-picker': ['/new-tracker', ...showUnitField, press('units.showAll')],
   'edit-tracker': ['/edit-tracker/:water'],
   'new-unit': ['/new-unit', submit],
   'edit-unit': ['/edit-unit/:unit'],

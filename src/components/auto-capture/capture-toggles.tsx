@@ -6,6 +6,7 @@ import { SwitchRow } from '@/components/ui/switch';
 import { useApp } from '@/context/app';
 import { notifyFailure } from '@/context/notices';
 import { useCatalog, useT } from '@/hooks';
+import { useUnlock } from '@/hooks/use-unlock';
 import { obstacleTo } from '@/lib/auto-capture/obstacles';
 import { AUTO_CAPTURES, TOGGLES, type AutoCapture, type CaptureSettings } from '@/lib/auto-capture/rules';
 import { accessTo } from '@/lib/purchases';
@@ -25,12 +26,13 @@ export function CaptureToggles({ value, onChange }: CaptureTogglesProps): ReactN
   const t = useT();
   const app = useApp();
   const catalog = useCatalog();
+  const whenUnlocked = useUnlock();
   const access = accessTo(catalog, 'attachments');
 
   const turnOn = async (what: AutoCapture): Promise<void> => {
-    let obstacle = obstacleTo(what, catalog, await checkReadiness(app.services));
-    if (obstacle === 'locked' || obstacle === 'address')
-      obstacle = obstacleTo(what, catalog, await clearObstacle(app, obstacle));
+    let obstacle = obstacleTo(what, app.store.catalog, await checkReadiness(app.services));
+    if (obstacle === 'locked') return whenUnlocked('attachments', () => void turnOn(what).catch(notifyFailure));
+    if (obstacle === 'address') obstacle = obstacleTo(what, app.store.catalog, await clearObstacle(app, obstacle));
     if (obstacle === 'locked' || obstacle === 'address') return;
     // A refused permission leaves it on: the tracker syncs, and another device may allow it.
     onChange({ [TOGGLES[what]]: true });

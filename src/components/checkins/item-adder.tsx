@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { CheckinItem } from '@/actions/checkins';
+import { chooseFromField, ReadingList, type ReadingListProps } from '@/components/editor/reading-list';
 import { matching } from '@/components/palette/providers/matching';
 import { Chip, Column, Row } from '@/components/ui';
 import { FieldError } from '@/components/ui/field';
@@ -10,11 +11,9 @@ import { knownIcon } from '@/constants/icons';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext, useTheme } from '@/hooks';
 import { isLocalOnly } from '@/lib/kinds';
-import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { nameProblem } from '@/lib/text/names';
-import { checkForm } from '@/lib/tracker-form/draft';
-import { newValues } from '@/lib/tracker-form/values';
+import { describeOffer, formsFor } from '@/lib/tracker-form/offers';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openPurchases } from '@/operations/refusals';
 
@@ -35,9 +34,20 @@ export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): Reac
   const format = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const { t, catalog } = format;
+  const [picked, setPicked] = useState<{ line: string; index: number }>();
   const line = typed.trim();
 
-  const { draft, problems } = checkForm(newValues(readTrackerLine(line, format), {}, format), format);
+  // There is nowhere to mend a reading here, so one that can't be saved is offered only to say why none can.
+  const all = formsFor(line, format);
+  const whole = all.filter((form) => Object.keys(form.problems).length === 0);
+  const forms = whole.length === 0 || all[0].problems.name ? all.slice(0, 1) : whole;
+  const chosen = picked?.line === line && picked.index < forms.length ? picked.index : 0;
+  const { draft, problems } = forms[chosen];
+  const offered: ReadingListProps = {
+    readings: forms.map((form) => describeOffer(format, form)),
+    chosen,
+    onChoose: (index) => setPicked({ line, index }),
+  };
   const unused = trackersOnShow(catalog, showHidden || line !== '').filter(
     (tracker) => !isLocalOnly(tracker) && !items.includes(tracker.id),
   );
@@ -48,11 +58,13 @@ export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): Reac
 
   const add = (item: CheckinItem): void => {
     onType('');
+    setPicked(undefined);
     onAdd(item);
   };
   const create = (): void => (freeTrackerSlots(catalog) > newNames.length ? add(draft) : openPurchases('unlimited'));
   const takeFirst = (): void => {
-    if (line && found[0]) add(found[0].id);
+    // Choosing a reading means the new tracker, whatever else the name finds.
+    if (line && found[0] && picked?.line !== line) add(found[0].id);
     else if (offer) create();
   };
 
@@ -65,6 +77,7 @@ export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): Reac
         value={typed}
         enterKeyHint="done"
         onChangeText={onType}
+        onKeyPress={offer && chooseFromField(offered)}
         onSubmitEditing={takeFirst}
       />
       {found.length === 0 ? (
@@ -93,6 +106,7 @@ export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): Reac
           onPress={create}
         />
       )}
+      {offer && forms.length > 1 && <ReadingList {...offered} />}
     </Column>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { CaptureControl } from '@/components/capture/capture-control';
 import { viewOf } from '@/components/kinds';
-import { Card, Column, Divider, Icon } from '@/components/ui';
-import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { Card, Column, Divider } from '@/components/ui';
+import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext, useT } from '@/hooks';
@@ -19,12 +19,11 @@ import { unitsWith } from '@/lib/units/custom';
 import { LookPicker } from './look-picker';
 import type { TrackerForm } from './use-tracker-form';
 
-function Summary({ checked, ...row }: Partial<ListRowProps> & { checked: CheckedForm }): ReactNode {
+function Summary({ checked }: { checked: CheckedForm }): ReactNode {
   const format = useFormatContext();
   const tracker = previewOf(checked);
   return (
     <ListRow
-      {...row}
       icon={tracker.icon}
       color={tracker.color}
       title={tracker.name || format.t('editor.unnamed')}
@@ -78,27 +77,16 @@ export function PreviewPane({ form: { checked, values, set } }: { form: TrackerF
   );
 }
 
-/** Above the form on a phone, where it opens to show the control, icon and colour. */
+/** Under the name on a phone, once its icon is pressed. */
 export function PreviewCard({ form: { checked, values, set } }: { form: TrackerForm }): ReactNode {
-  const t = useT();
-  const [open, setOpen] = useState(false);
   return (
     <Card style={styles.card}>
-      <Summary
-        checked={checked}
-        label={t('editor.previewAndLook')}
-        aria-expanded={open}
-        haptic="tick"
-        onPress={() => setOpen(!open)}
-        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />}
-      />
-      {open && (
-        <Column gap="lg" style={styles.body}>
-          {isLoggable(values) && <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />}
-          <Divider />
-          <LookPicker icon={values.icon} color={values.color} onChange={set} />
-        </Column>
-      )}
+      <Summary checked={checked} />
+      <Column gap="lg" style={styles.body}>
+        {isLoggable(values) && <TrialControl key={`${values.kind} ${values.unit.unitId}`} checked={checked} />}
+        <Divider />
+        <LookPicker icon={values.icon} color={values.color} onChange={set} />
+      </Column>
     </Card>
   );
 }

@@ -5,45 +5,50 @@ import { StyleSheet } from 'react-native';
 import { viewOf } from '@/components/kinds';
 import { NotFound } from '@/components/nav/not-found';
 import { Button, Column, Text } from '@/components/ui';
-import { FormGroup, FormScreen } from '@/components/ui/form-screen';
+import { FormScreen } from '@/components/ui/form-screen';
 import { Later } from '@/components/ui/later';
 import { useLayout } from '@/context/layout';
 import { useCatalog, useT } from '@/hooks';
 import { useLatest } from '@/hooks/use-latest';
 import type { Tracker } from '@/lib/catalog';
-import { kindOf } from '@/lib/kinds';
-import { accessTo, freeTrackerSlots } from '@/lib/purchases';
-import { openPurchases } from '@/operations/refusals';
+import { freeTrackerSlots } from '@/lib/purchases';
+import { optionField } from '@/lib/trackers/rules';
 
 import { FocusRequestContext, type FieldsProps } from './fields';
-import { KindField } from './kind-field';
-import { FOLDED_FIELDS, MoreOptions } from './more-options';
 import { NameField } from './name-field';
-import { PreviewCard, PreviewPane } from './preview';
+import { PreviewPane } from './preview';
+import { rowHolding, Settings, type SettingsRow } from './settings';
+import { TrackAsField } from './track-as-field';
 import { useTrackerForm } from './use-tracker-form';
 import { useTrackerSave } from './use-tracker-save';
 
-function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string }): ReactNode {
+function TrackerEditor({
+  saved,
+  line = '',
+  firstField,
+}: {
+  saved?: Tracker;
+  line?: string;
+  firstField?: string;
+}): ReactNode {
   const t = useT();
   const catalog = useCatalog();
   const { wide, dense } = useLayout();
   const form = useTrackerForm(saved, line);
-  const [moreOpen, setMoreOpen] = useState(saved !== undefined);
-  const [wanted, setWanted] = useState<string>();
-  const { errors, failure, kindIsFixed, justAdded, submit } = useTrackerSave(form, (field) => {
-    if (FOLDED_FIELDS.includes(field)) setMoreOpen(true);
-    setWanted(field);
+  const [openRows, setOpenRows] = useState<SettingsRow[]>(saved ? [rowHolding(firstField ?? '') ?? 'more'] : []);
+  const [wanted, setWanted] = useState(firstField);
+  const toggleRow = (row: SettingsRow): void =>
+    setOpenRows((rows) => (rows.includes(row) ? rows.filter((other) => other !== row) : [...rows, row]));
+  const { errors, failure, hasEntries, justAdded, submit } = useTrackerSave(form, (field) => {
+    const row = rowHolding(field);
+    if (row && !openRows.includes(row)) toggleRow(row);
+    setWanted({ options: optionField(0) }[field] ?? field);
   });
 
   const { values, set } = form;
   const onSubmit = useLatest(() => submit('leave'));
   const fields: FieldsProps = { values, errors, set, onSubmit };
   const { Fields, tile } = viewOf(values);
-  const chooseKind = (kind: Tracker['kind']): void => {
-    const { feature } = kindOf({ kind });
-    if (feature && kind !== saved?.kind && accessTo(catalog, feature) === 'locked') openPurchases(feature);
-    else set({ kind });
-  };
   const addAnother = !saved && freeTrackerSlots(catalog) > 1 && (
     <Button kind={wide ? 'quiet' : 'plain'} label={t('editor.saveAndAdd')} onPress={() => submit('addAnother')} />
   );
@@ -72,14 +77,11 @@ function TrackerEditor({ saved, line = '' }: { saved?: Tracker; line?: string })
           )
         }
       >
-        <Column gap={wide ? 'lg' : 'md'} style={wide && styles.steady}>
-          {!wide && <PreviewCard form={form} />}
-          {tile && <KindField kind={values.kind} fixed={kindIsFixed} error={errors.kind} onChange={chooseKind} />}
-          <FormGroup>
-            <NameField form={form} error={errors.name} onSubmit={onSubmit} />
-            {Fields && <Fields {...fields} form={form} goTo={setWanted} />}
-            <MoreOptions {...fields} open={moreOpen} onToggle={setMoreOpen} />
-          </FormGroup>
+        <Column gap={dense ? 'sm' : 'md'} style={wide && styles.steady}>
+          <NameField form={form} error={errors.name} onSubmit={onSubmit} />
+          {tile && <TrackAsField form={form} hasEntries={hasEntries} error={errors.kind} />}
+          {Fields && <Fields {...fields} form={form} goTo={setWanted} />}
+          <Settings {...fields} checked={form.checked} open={openRows} onToggle={toggleRow} />
           {!wide && addAnother}
         </Column>
       </FormScreen>
@@ -93,11 +95,11 @@ export function NewTracker(): ReactNode {
 }
 
 export function EditTracker(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, field } = useLocalSearchParams<{ id: string; field?: string }>();
   // Include deleted trackers, so that an open editor keeps its input if the tracker is deleted.
   const tracker = useCatalog().trackerById.get(id);
-  return tracker ? <TrackerEditor key={id} saved={tracker} /> : <NotFound />;
+  return tracker ? <TrackerEditor key={id} saved={tracker} firstField={field} /> : <NotFound />;
 }
 
 // A centred dialog that changed height with the kind would move the field being typed in.
-const styles = StyleSheet.create({ steady: { minHeight: 540 } });
+const styles = StyleSheet.create({ steady: { minHeight: 560 } });

@@ -1,80 +1,71 @@
-import { dequal } from 'dequal';
 import { useState } from 'react';
 
-import { useLocale } from '@/context/language';
-import { useCatalog } from '@/hooks';
-import type { Tracker } from '@/lib/catalog';
-import { plainLine, readTrackerLine, type Part, type TrackerLine } from '@/lib/phrases/tracker-line';
-import type { FormatContext } from '@/lib/text/format-context';
-import { checkForm, type CheckedForm } from '@/lib/tracker-form/draft';
-import {
-  activeParts,
-  newValues,
-  partsRuledOut,
-  savedValues,
-  type ByHand,
-  type FormValues,
-} from '@/lib/tracker-form/values';
+import { useFormatContext } from '@/hooks';
+import type { Tracker } from '@/lib/catalog/types';
+import type { Part } from '@/lib/phrases/tracker-line';
+import type { Metric } from '@/lib/topics/metrics';
+import { describeOffer } from '@/lib/tracker-form/offers';
+import { newTrackerState, savedTrackerState, withPick, type FormInput, type FormState } from '@/lib/tracker-form/state';
+import type { ByHand } from '@/lib/tracker-form/values';
+import { withSettingsConverted } from '@/lib/units/typed-settings';
 
-export interface TrackerForm {
+import type { ReadingListProps } from './reading-list';
+
+export interface TrackerForm extends Pick<FormState, 'line' | 'chips' | 'values' | 'checked'> {
   /** The tracker being edited. */
   saved: Tracker | undefined;
   /** What the Name field holds. */
   text: string;
-  line: TrackerLine;
-  chips: Part[];
-  values: FormValues;
-  checked: CheckedForm;
+  offered: ReadingListProps;
   edited: boolean;
   type(text: string): void;
   dismiss(part: Part): void;
+  trackAs(metric: Metric): void;
   set(values: ByHand): void;
   reset(): void;
 }
 
-function readForm(
-  saved: Tracker | undefined,
-  { text, dismissed, byHand }: { text: string; dismissed: Part[]; byHand: ByHand },
-  context: Pick<FormatContext, 'catalog' | 'locale'>,
-): Pick<TrackerForm, 'line' | 'chips' | 'values' | 'checked'> & { changed: boolean } {
-  const whole = saved ? plainLine(text) : readTrackerLine(text, context, dismissed);
-  const ruledOut = saved ? [] : partsRuledOut(whole, byHand);
-  const line = ruledOut.length > 0 ? readTrackerLine(text, context, [...dismissed, ...ruledOut]) : whole;
-  const savedUnit = { unitId: saved?.unitId ?? null };
-  const values = saved
-    ? { ...savedValues(saved, byHand.unit ?? savedUnit, context), name: line.name, ...byHand }
-    : newValues(line, byHand, context);
-  const untouched = saved ? savedValues(saved, savedUnit, context) : newValues(plainLine(''), {}, context);
-  const checked = checkForm(values, context, saved?.id);
-  return { line, chips: activeParts(line, byHand), values, checked, changed: !dequal(values, untouched) };
-}
+const UNTOUCHED = { dismissed: [], byHand: {} };
 
-/** Stores only the user's edits. The rest derives from the typed line or the saved tracker, which sync may change. */
+/** Holds only what the user did. The rest follows from the line, or from the saved tracker as sync changes it. */
 export function useTrackerForm(saved: Tracker | undefined, firstLine: string): TrackerForm {
-  const catalog = useCatalog();
-  const locale = useLocale();
+  const format = useFormatContext();
   const [typed, setTyped] = useState<string>();
-  const [dismissed, setDismissed] = useState<Part[]>([]);
-  const [byHand, setByHand] = useState<ByHand>({});
+  const [choices, setChoices] = useState<Omit<FormInput, 'text'>>(UNTOUCHED);
 
   const text = typed ?? saved?.name ?? firstLine;
-  const { changed, ...read } = readForm(saved, { text, dismissed, byHand }, { catalog, locale });
+  const input = { ...choices, text };
+  const { changed, offers, chosen, ...state } = saved
+    ? savedTrackerState(saved, input, format)
+    : newTrackerState(input, format);
+  const trackAs = (metric: Metric): void => setChoices((earlier) => withPick(earlier, metric));
 
   return {
-    ...read,
+    ...state,
     saved,
     text,
-    edited: (typed !== undefined || Object.keys(byHand).length > 0) && changed,
+    offered: {
+      readings: offers.map(({ checked }) => describeOffer(format, checked)),
+      chosen,
+      onChoose: (index) => index !== chosen && trackAs(offers[index].metric),
+    },
+    edited: (typed !== undefined || choices !== UNTOUCHED) && changed,
     type: (next) => {
       setTyped(next);
-      if (!next) setDismissed([]);
+      if (!next) setChoices((earlier) => ({ ...earlier, dismissed: [] }));
     },
-    dismiss: (part) => setDismissed((parts) => [...parts, part]),
-    set: (changes) => setByHand((earlier) => ({ ...earlier, ...changes })),
+    dismiss: (part) => setChoices(({ dismissed, byHand }) => ({ dismissed: [...dismissed, part], byHand })),
+    trackAs,
+    set: (changes) =>
+      setChoices((earlier) => ({
+        ...earlier,
+        byHand: saved
+          ? withSettingsConverted(saved, earlier.byHand, changes, format)
+          : { ...earlier.byHand, ...changes },
+      })),
     reset: () => {
       setTyped('');
-      setDismissed([]);
-      setByHand({});
+      setChoices(UNTOUCHED);
     },
   };
 }

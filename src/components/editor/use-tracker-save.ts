@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
-import { createTracker, editTracker } from '@/actions/trackers';
+import { changeKind } from '@/actions/change-kind';
+import { editTracker } from '@/actions/trackers';
+import { useApp } from '@/context/app';
 import { useFormatContext, useLiveQuery } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
@@ -9,6 +11,7 @@ import type { FieldMessages, Message } from '@/lib/text/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
 import type { UnitChange } from '@/lib/units/change';
 import { askUnitChange } from '@/operations/ask-unit-change';
+import { createTrackerOperation } from '@/operations/create-tracker';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
 import { unitHistoryQuery } from '@/queries/entries';
@@ -19,7 +22,7 @@ interface TrackerSave {
   /** Empty until the first save attempt. After that, each error clears as soon as it is fixed. */
   errors: FieldMessages;
   failure: Message | undefined;
-  kindIsFixed: boolean;
+  hasEntries: boolean;
   /** The name of the tracker that was added, until the next is begun. */
   justAdded: string | undefined;
   submit(then: 'leave' | 'addAnother'): void;
@@ -28,6 +31,7 @@ interface TrackerSave {
 /** `goTo` focuses a field: the first invalid one, or the name when adding another tracker. */
 export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void): TrackerSave {
   const { saved, values, checked } = form;
+  const app = useApp();
   const format = useFormatContext();
   const saving = useSave();
   const release = useLeaveGuard(form.edited);
@@ -46,19 +50,21 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
     goTo('name');
   };
 
-  const operationWith = (change?: UnitChange): Operation<Tracker> => ({
-    name: { key: saved ? 'editor.operations.edit' : 'editor.operations.create' },
-    write: (tx) =>
-      saved
-        ? editTracker(tx, saved.id, editOf(saved, values, format, change), change)
-        : createTracker(tx, checked.draft),
-    notice: ({ name }) => format.t(saved ? 'editor.saved' : 'editor.created', { name }),
+  const editWith = (tracker: Tracker, change?: UnitChange): Operation<Tracker> => ({
+    name: { key: 'editor.operations.edit' },
+    write(tx) {
+      const edit = editOf(tracker, values, format, change);
+      return edit.kind ? changeKind(tx, tracker.id, edit) : editTracker(tx, tracker.id, edit, change);
+    },
+    notice: ({ name }) => format.t('editor.saved', { name }),
   });
 
   const intent: Intent<Tracker> = async () => {
-    if (!saved || !history || checked.draft.unitId === saved.unitId) return operationWith();
+    if (!saved) return createTrackerOperation(app, checked.draft);
+    if (!history || checked.draft.unitId === saved.unitId) return editWith(saved);
+    if (values.kind !== saved.kind) return editWith(saved, 'keep');
     const change = await askUnitChange(format.t, saved, history, fieldContextOf(values, format));
-    return change ? operationWith(change) : undefined;
+    return change ? editWith(saved, change) : undefined;
   };
 
   const submit: TrackerSave['submit'] = (then) => {
@@ -72,7 +78,7 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   return {
     errors: tried ? checked.problems : saving.errors,
     failure: saving.failure,
-    kindIsFixed: saved !== undefined && history !== null && values.kind === saved.kind,
+    hasEntries: saved !== undefined && history !== null,
     justAdded: form.edited ? undefined : added,
     submit,
   };

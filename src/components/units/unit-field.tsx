@@ -24,6 +24,7 @@ interface UnitFieldProps {
   value: UnitChoice;
   suggestions: UnitChoice[];
   error: Message | undefined;
+  hideLabel?: boolean;
   onChange(choice: UnitChoice): void;
   onSubmit(): void;
   ref: Ref<TextInput>;
@@ -36,6 +37,7 @@ function Suggestions({
 }: Pick<UnitFieldProps, 'suggestions' | 'onChange'> & { chosen: number }): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();
+  if (suggestions.length === 0) return null;
   return (
     <Row gap="sm" wrap>
       {suggestions.map((choice, index) => (
@@ -52,7 +54,15 @@ function Suggestions({
 }
 
 /** A combobox in which whatever is typed is the unit, known or new, with no need to pick a row. */
-export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }: UnitFieldProps): ReactNode {
+export function UnitField({
+  value,
+  suggestions,
+  error,
+  hideLabel,
+  onChange,
+  onSubmit,
+  ref,
+}: UnitFieldProps): ReactNode {
   const format = useFormatContext();
   const { t, catalog, locale } = format;
   const styles = useStyles();
@@ -76,6 +86,7 @@ export function UnitField({ value, suggestions, error, onChange, onSubmit, ref }
           {...matches.inputProps}
           ref={ref}
           label={t('units.unit')}
+          hideLabel={hideLabel}
           placeholder={t('units.placeholder')}
           value={typed ?? words?.name ?? ''}
           error={error}

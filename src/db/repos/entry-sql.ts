@@ -3,6 +3,7 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { conversionFor } from '@/lib/catalog/values';
 import { MAX_COUNTABLE } from '@/lib/numbers/precision';
+import { measureOf } from '@/lib/kinds';
 import { RECORDS } from '@/lib/records';
 import { entryTypeOf } from '@/lib/sources/connected';
 import { ALL_DAYS, DAY, HOUR, MINUTE, type DayRange } from '@/lib/time/days';
@@ -51,9 +52,11 @@ export async function convertedValue({ sql, catalog }: Reader, tracker: Tracker)
     tracker.memberIds,
   );
   if (ways.length === 0) return { sql: 'NULL', params: [] };
+  // As in `readAs`, a count that became a yes/no is one yes.
+  const value = measureOf(tracker) === 'yes' ? '(value > 0)' : 'value';
   return {
     sql: `CASE WHEN abs(value) > ${MAX_COUNTABLE} THEN NULL
-      ${'WHEN tracker_id = ? AND unit_id IS ? AND written_at >= ? THEN value * ? + ? '.repeat(ways.length)}END`,
+      ${`WHEN tracker_id = ? AND unit_id IS ? AND written_at >= ? THEN ${value} * ? + ? `.repeat(ways.length)}END`,
     params: ways.flatMap((way) => {
       const conversion = conversionFor(catalog, tracker, way);
       return [way.trackerId, way.unitId, way.writtenAt, conversion?.scale ?? null, conversion?.offset ?? null];

@@ -7,6 +7,7 @@ import { countsDays } from '@/lib/formulas/tree';
 import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { ALL_DAYS, type Day } from '@/lib/time/days';
+import { readAs } from '@/lib/trackers/kind-change';
 
 import { entryTableOf, withinDays } from './entry-sql';
 import { latestUpTo } from './latest';
@@ -19,7 +20,8 @@ interface Row extends Pick<Entry, 'id' | 'trackerId' | 'at' | 'utcOffset' | 'val
 /** Each entry's amount: its value, its rise for a meter, or 1 if the tracker counts entries. */
 async function loadAmounts(reader: Reader, tracker: Tracker, rows: readonly Row[]): Promise<(number | null)[]> {
   if (measureOf(tracker) === 'count') return rows.map(() => 1);
-  if (!tracker.meter) return rows.map((row) => entryValue(reader.catalog, tracker, row));
+  if (!tracker.meter)
+    return rows.map((row) => entryValue(reader.catalog, tracker, row)).map((value) => value && readAs(tracker, value));
   const rises = await loadRises(reader, tracker, rows);
   return rows.map(({ id }) => rises.get(id) ?? null);
 }

@@ -6,8 +6,8 @@ import { blueprintSchema, catalogOf, type Blueprint, type BlueprintInput } from 
 import { buildFormula } from '@/lib/formulas/read';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { styleFor, takesAmounts } from '@/lib/kinds';
-import { usualUnits } from '@/lib/phrases/tracker/topics';
 import type { Locale } from '@/lib/text/locale';
+import { unitsNamed } from '@/lib/topics/metrics';
 import { suggestStep } from '@/lib/tracker-form/suggest';
 import type { UnitChoice } from '@/lib/units/custom';
 import { CURRENCIES } from '@/lib/units/presets/currencies';
@@ -25,7 +25,7 @@ export const unitGroupOf = ({ trackers }: Template, key: string): string =>
   trackers[key].units === 'money' ? 'money' : key;
 
 const regionalUnits = ({ unitId, units = '' }: TemplateTracker, locale: Locale): UnitChoice[] =>
-  unitId ? [{ unitId }] : usualUnits({ units }, { catalog: EMPTY_CATALOG, locale });
+  unitId ? [{ unitId }] : unitsNamed(units, { catalog: EMPTY_CATALOG, locale });
 
 /** The presets that suit a tracker, the region's own first. */
 export function unitsOffered(tracker: TemplateTracker, locale: Locale): string[] {
@@ -62,7 +62,7 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
     const unitId = usual.newUnit ? `unit-${id}` : (picked[unitGroupOf(template, id)] ?? usual.unitId);
     if (usual.newUnit) units.push({ ...usual.newUnit, id: `unit-${id}`, size: null });
 
-    const step = tracker.step ?? suggestStep({ units: tracker.units ?? '' }, PRESETS.get(unitId), undefined);
+    const step = tracker.step ?? suggestStep(PRESETS.get(unitId), tracker.units === 'drink');
     const [min, max] = range?.map((value) => ({ value, unitId })) ?? [];
     trackers.push({
       ...tracker,

@@ -3,8 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { localeFor } from '@/lib/text/locale';
-import { checkForm, previewOf } from '@/lib/tracker-form/draft';
-import { newValues } from '@/lib/tracker-form/values';
+import { previewOf } from '@/lib/tracker-form/draft';
+import { formsFor } from '@/lib/tracker-form/offers';
 
 import { readTrackerLine } from './tracker-line';
 
@@ -130,7 +130,7 @@ test.each(
     Tylenol every 6 hours → Tylenol every 6 hours
     Oil change every 5,000 miles → Oil change every 5,000 miles
     Ibuprofen 400 mg every 8 hours → Ibuprofen every 8 hours | mg | usually 400
-    10k steps → 10k steps | step
+    10k steps → Steps | step | ≥10000 a day
     Coffee $20 a week → Coffee | USD | ≤20 a week
     Car fund $200 a month → Car fund | USD | ≥200 a month
     Donations $50 a month → Donations | USD | ≥50 a month
@@ -333,7 +333,7 @@ describe('any line', () => {
         const line = readTrackerLine(text, context);
         const edges = line.highlights.flatMap(({ start, end }) => [start, end]);
         expect([0, ...edges, text.length]).toEqual([0, ...edges, text.length].sort((a, b) => a - b));
-        expect(previewOf(checkForm(newValues(line, {}, context), context)).name === '').toBe(text.trim() === '');
+        for (const form of formsFor(text, context)) expect(previewOf(form).name === '').toBe(text.trim() === '');
       }),
       { seed: 3, numRuns: 3000 },
     );

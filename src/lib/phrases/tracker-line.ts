@@ -1,6 +1,7 @@
 import { capitalised } from '@/lib/text/letters';
 
-import { readGoal, readRangeAsGoal, readUsualAmount, readYearlyUnit } from './tracker/goal';
+import { readDailyAmount, readUsualAmount } from './tracker/amount';
+import { readGoal, readRangeAsGoal, readYearlyUnit } from './tracker/goal';
 import { readKind, readKindNoun } from './tracker/kinds';
 import { closing, Line, type LineContext, type Part, type Span, type Understood } from './tracker/line';
 import { readRange } from './tracker/range';
@@ -25,7 +26,8 @@ const HOW_OFTEN = closing(INTERVAL);
 function readNumberPhrases(line: Line): void {
   const { understood } = line;
   readRange(line);
-  if (!understood.unit && !understood.goal && !findAnnouncedUnit(line)) readUsualAmount(line);
+  for (const readAmount of [readDailyAmount, readUsualAmount])
+    if (!understood.unit && !understood.goal && !understood.range && !findAnnouncedUnit(line)) readAmount(line);
   if (!understood.unit) readClosingUnit(line);
   if (!understood.range) readRange(line);
 }
@@ -58,11 +60,12 @@ function readPhrases(line: Line): void {
   if (understood.kind) return line.handOver('unit', 'goal');
   const interval = line.find(HOW_OFTEN);
   if (interval) return readBeforeAside(line, interval);
+  readYearlyUnit(line);
+  if (understood.unit && !understood.goal) return;
   readAggregation(line);
   readNumberPhrases(line);
   readRangeAsGoal(line);
   if (line.spans.length === 0) readBeforeAside(line, line.find(ASIDE));
-  if (!understood.unit) readYearlyUnit(line);
   if (!understood.unit) readLeadingUnit(line);
   if (line.find(METER)) line.take('meter', true);
   if (Object.keys(understood).length === 0) readKindNoun(line);
@@ -89,5 +92,7 @@ export function readTrackerLine(text: string, context: LineContext, dismissed: r
   for (const part of dismissed) delete line.understood[part];
   const highlights = line.spans.filter(({ part }) => !dismissed.includes(part)).sort((a, b) => a.start - b.start);
   const name = nameWithout(text, highlights);
-  return name ? { name, understood: line.understood, highlights } : plainLine(text);
+  if (name) return { name, understood: line.understood, highlights };
+  // "5 a day" is both a name and a goal.
+  return { ...plainLine(text), ...(line.guess().isIdiom && { understood: line.understood }) };
 }

@@ -1,5 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
-import { hasFormula, hasSetting, isLoggable, kindOf, styleFor } from '@/lib/kinds';
+import { hasFormula, hasSetting, isLoggable, kindOf, styleFor, takesGoal } from '@/lib/kinds';
 import type { KindSetting } from '@/lib/kinds/types';
 import type { LineContext } from '@/lib/phrases/tracker-line';
 import { changedFields } from '@/lib/records/changed-fields';
@@ -11,6 +11,7 @@ import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/track
 import { amountsAfter, type UnitChange } from '@/lib/units/change';
 import { unitsWith } from '@/lib/units/custom';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';
+import { settingsTypedBefore } from '@/lib/units/typed-settings';
 
 import { readFormulaField } from './formula';
 import { savedValues, type FormValues } from './values';
@@ -37,7 +38,7 @@ function readValues(
     if (reading.status === 'refused') unread[field] = reading.problem;
     return reading.status === 'read' ? reading.amount : null;
   };
-  const goal = read('goal');
+  const goal = takesGoal(values) ? read('goal') : null;
   const meter = has('meter') && values.meter;
   const reading = hasFormula(values) ? readFormulaField(values, context, ownId) : null;
   if (reading?.problem) unread.formula = reading.problem;
@@ -50,12 +51,14 @@ function readValues(
     group,
     hidden,
     meter,
+    overnight: values.overnight,
+    blankDays: captures ? values.blankDays : null,
     ...(has('unit') ? values.unit : { unitId: null }),
     formula: reading?.formula ?? null,
     captureLocation: captures && values.captureLocation,
     captureWeather: captures && values.captureWeather,
     captureCalendar: captures && values.captureCalendar,
-    captureStyle: styleFor(values),
+    captureStyle: styleFor(values, amounts.unit),
     aggregation:
       has('aggregation') && !meter ? values.aggregation : kindOf(values).measure === 'average' ? 'avg' : 'sum',
     decimals: has('unit') ? values.decimals : null,
@@ -95,10 +98,11 @@ export function editOf(
     newUnit: undefined,
     formula: tracker.formula,
   };
-  const edit = changedFields<TrackerDraft>(before, readValues(values, context, tracker.id).draft);
+  const { draft } = readValues(values, context, tracker.id);
+  const { units, unit } = fieldContextOf(values, context);
+  const edit = { ...changedFields<TrackerDraft>(before, draft), ...settingsTypedBefore(units, values, draft, change) };
   if (!edit.goal || values.goal !== untouched.goal) return edit;
   // Only the goal's direction or period changed, so keep the stored amount. The displayed one may be rounded.
-  const { units, unit } = fieldContextOf(values, context);
   const { goal } = amountsAfter(units, tracker, unit?.id ?? null, change);
   return { ...edit, goal: goal && { ...goal, direction: edit.goal.direction, per: edit.goal.per } };
 }

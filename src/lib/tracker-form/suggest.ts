@@ -1,42 +1,37 @@
+import { dequal } from 'dequal';
+
 import { COLOR_NAMES, NAMED_COLORS } from '@/constants/colors';
 import type { Catalog } from '@/lib/catalog';
-import { kindOf } from '@/lib/kinds';
-import type { LineContext, Understood } from '@/lib/phrases/tracker-line';
-import { topicOf, usualUnits, type Topic } from '@/lib/phrases/tracker/topics';
+import { kindOf, takesAmounts } from '@/lib/kinds';
+import type { LineContext } from '@/lib/phrases/tracker-line';
+import type { TrackerReading } from '@/lib/phrases/tracker-readings';
 import type { CaptureStyle, TrackerKind } from '@/lib/records/trackers';
+import { guessFrom, type Guess } from '@/lib/topics/guess';
+import { isYesNo, typeOfMetric, unitsNamed, type Metric } from '@/lib/topics/metrics';
 import type { UnitChoice } from '@/lib/units/custom';
+import { isClockUnit } from '@/lib/units/format';
 import { recentUnits } from '@/lib/units/search';
 import type { Unit, UnitCategory } from '@/lib/units/types';
 
+import { metricsOfType } from './metric-types';
+
 /** An unknown topic gets the colour that the user's trackers use least. */
-export function suggestLook(catalog: Catalog, topic: Topic, kind: TrackerKind): { icon: string; color: string } {
+export function suggestLook(catalog: Catalog, { look }: Guess, kind: TrackerKind): { icon: string; color: string } {
   const uses = COLOR_NAMES.map((name) => catalog.trackers.filter(({ color }) => color === NAMED_COLORS[name]).length);
   return {
-    icon: topic.icon ?? kindOf({ kind }).icon,
-    color: NAMED_COLORS[topic.color ?? COLOR_NAMES[uses.indexOf(Math.min(...uses))]],
+    icon: look?.[0] ?? kindOf({ kind }).icon,
+    color: NAMED_COLORS[look?.[1] ?? COLOR_NAMES[uses.indexOf(Math.min(...uses))]],
   };
-}
-
-const LEVEL_CATEGORIES: UnitCategory[] = ['temperature', 'pressure', 'speed', 'percent', 'other'];
-const LEVEL_UNITS = ['bpm', 'brpm', 'mgdl', 'mmoll', 'lmin', 'mbps', 'ms', 'st'];
-/** With no known topic, these units most likely mean a body measurement. */
-const BODY_UNITS = ['kg', 'lb', 'cm', 'in'];
-/** These are summed even if the topic is usually averaged: "Pain pills", "Bench press reps", "Energy kWh". */
-const SUMMED_CATEGORIES: UnitCategory[] = ['count', 'health', 'energy'];
-
-export function suggestAggregation(topic: Topic, unit: Unit | null, { range, goal }: Understood): 'sum' | 'avg' {
-  if (range) return 'avg';
-  if (!unit) return topic.level ? 'avg' : 'sum';
-  const isRate = unit.custom && /\/| (?:per|por) /.test(unit.names.en.plural);
-  if (isRate || LEVEL_CATEGORIES.includes(unit.category) || LEVEL_UNITS.includes(unit.id)) return 'avg';
-  if ((goal && goal.per !== 'day') || (SUMMED_CATEGORIES.includes(unit.category) && unit.id !== 'point')) return 'sum';
-  return topic.level || (!topic.icon && BODY_UNITS.includes(unit.id)) ? 'avg' : 'sum';
 }
 
 const TALLIED: UnitCategory[] = ['custom', 'count', 'volume', 'health'];
 
-export function suggestStyle(topic: Topic, unit: Unit | null, aggregation: 'sum' | 'avg'): CaptureStyle {
-  if (topic.typed || unit?.id === 'h') return 'stepper';
+export function suggestStyle({ traits }: Guess, { aggregation, meter }: Metric, unit: Unit | null): CaptureStyle {
+  if (meter) return 'stepper';
+  // A day's screen time is read off the phone, and hours of television are rarely timed.
+  const isReadOff = traits.has('typed') && (unit?.id === 'h' || traits.has('curbed'));
+  if (isClockUnit(unit) && aggregation === 'sum' && !isReadOff) return 'timer';
+  if (traits.has('typed') || unit?.id === 'h') return 'stepper';
   if (aggregation === 'avg') return 'dial';
   return !unit || TALLIED.includes(unit.category) || ['min', 'g', 'kcal'].includes(unit.id) ? 'tally' : 'stepper';
 }
@@ -52,10 +47,10 @@ const STEPS: [step: number, unitIds: string][] = [
   [500, 'step'],
 ];
 
-const GLASS: Record<string, number | undefined> = { ml: 250, cl: 25, floz_us: 8, floz_uk: 10 };
+const GLASS: Record<string, number | undefined> = { ml: 250, cl: 25, l: 0.25, floz_us: 8, floz_uk: 10 };
 
-export function suggestStep(topic: Topic, unit: Unit | null, range: Understood['range']): number {
-  const glass = topic.units === 'drink' && GLASS[unit?.id ?? ''];
+export function suggestStep(unit: Unit | null, isDrink: boolean, range?: Metric['range']): number {
+  const glass = isDrink && GLASS[unit?.id ?? ''];
   if (glass && !range) return glass;
   const usual = STEPS.find(([, ids]) => unit && ids.split(' ').includes(unit.id))?.[0] ?? 1;
   if (!range) return usual;
@@ -64,14 +59,45 @@ export function suggestStep(topic: Topic, unit: Unit | null, range: Understood['
   return Math.min(usual, Math.max(whole ? 1 : 0, 10 ** (Math.floor(Math.log10(span)) - 1)));
 }
 
+/** These come many at a time, whatever is counted in them. */
+const BATCHED_UNITS = ['step', 'rep', 'page', 'word', 'point', 'lap', 'floor'];
+
+/** What one tap adds: a glass of a drink, or one of what is counted. */
+export function suggestOneTap({ traits }: Guess, metric: Metric, catalog: Catalog): number | undefined {
+  const unitId = metric.unit.unitId ?? '';
+  const type = typeOfMetric(metric, catalog);
+  if (type === 'amount' && traits.has('drink')) return GLASS[unitId];
+  return type === 'count' && !traits.has('batched') && !BATCHED_UNITS.includes(unitId) ? 1 : undefined;
+}
+
+/** Something done or spent didn't happen on a day with no entry. A measurement only went untaken. */
+export function suggestBlankDays({ traits }: Guess, metric: Metric, catalog: Catalog): 'unknown' | 'none' {
+  if (isYesNo(metric)) return 'none';
+  if (!takesAmounts(metric) || metric.meter || metric.aggregation === 'avg') return 'unknown';
+  return traits.has('daily') && typeOfMetric(metric, catalog) !== 'money' ? 'unknown' : 'none';
+}
+
 const MOST_SUGGESTED_UNITS = 5;
 const COMMON_UNITS = 'times min money distance';
 
-/** Suggests the usual units of the name's topic, or else the user's recent units and a few common ones. */
-export function suggestUnits(name: string, context: LineContext): UnitChoice[] {
-  const usual = usualUnits(topicOf(name), context);
-  if (usual.length > 0) return usual.slice(0, MOST_SUGGESTED_UNITS);
-  const recent = recentUnits(context.catalog).map(({ id }) => id);
-  const common = usualUnits({ units: COMMON_UNITS }, context).map(({ unitId }) => unitId);
-  return [...new Set([...recent.slice(0, 2), ...common])].slice(0, MOST_SUGGESTED_UNITS).map((unitId) => ({ unitId }));
+function distinctUnits(units: UnitChoice[]): UnitChoice[] {
+  const isFirst = (unit: UnitChoice, index: number): boolean =>
+    units.findIndex((other) => dequal(other, unit)) === index;
+  return units.filter((unit, index) => unit.unitId !== null && isFirst(unit, index)).slice(0, MOST_SUGGESTED_UNITS);
+}
+
+/** The units of a name's topic, or else the user's recent ones and a few common ones. */
+function unitsOfGuess({ look, metrics }: Guess, context: LineContext): UnitChoice[] {
+  if (look) return metrics.map(({ unit }) => unit);
+  const recent = recentUnits(context.catalog).map(({ id }) => ({ unitId: id }));
+  return [...recent.slice(0, 2), ...unitsNamed(COMMON_UNITS, context)];
+}
+
+export const suggestUnits = (name: string, context: LineContext): UnitChoice[] =>
+  distinctUnits(unitsOfGuess(guessFrom(name, context), context));
+
+/** One-tap units for a reading: its own, then those of the same type, then the rest of its name's. */
+export function likelyUnits({ metric, guess }: TrackerReading, context: LineContext): UnitChoice[] {
+  const alike = metricsOfType(typeOfMetric(metric, context.catalog), guess, context);
+  return distinctUnits([...[metric, ...alike].map(({ unit }) => unit), ...unitsOfGuess(guess, context)]);
 }

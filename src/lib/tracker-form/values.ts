@@ -2,20 +2,25 @@ import type { Tracker } from '@/lib/catalog';
 import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { formulaText } from '@/lib/formulas/text';
-import { hasFormula, hasSetting, takesAmounts } from '@/lib/kinds';
+import { hasFormula, hasSetting } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
-import { topicOf } from '@/lib/phrases/tracker/topics';
+import { metricFor, type TrackerReading } from '@/lib/phrases/tracker-readings';
 import type { Goal } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
+import { guessFrom } from '@/lib/topics/guess';
+import { PLAIN_NUMBER, type Metric } from '@/lib/topics/metrics';
 import type { OptionDraft } from '@/lib/trackers/rules';
-import { settingIn } from '@/lib/units/change';
+import { shownSetting } from '@/lib/units/change';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
+import { readAmount } from '@/lib/units/read-amount';
+import type { AmountContext } from '@/lib/units/scan-quantity';
+import type { TypedBefore } from '@/lib/units/typed-settings';
 
 import { readFormulaField, type FormulaValues } from './formula';
-import { suggestAggregation, suggestLook, suggestStep, suggestStyle } from './suggest';
+import { suggestBlankDays, suggestLook, suggestOneTap, suggestStep, suggestStyle } from './suggest';
 
 export interface OptionRow extends OptionDraft {
   /** Stays with the row as it moves. */
@@ -23,7 +28,18 @@ export interface OptionRow extends OptionDraft {
 }
 
 type Captured = 'captureLocation' | 'captureWeather' | 'captureCalendar';
-type AsSaved = 'name' | 'kind' | 'captureStyle' | 'aggregation' | 'icon' | 'color' | 'decimals' | 'meter' | 'hidden';
+type AsSaved =
+  | 'name'
+  | 'kind'
+  | 'captureStyle'
+  | 'aggregation'
+  | 'icon'
+  | 'color'
+  | 'decimals'
+  | 'meter'
+  | 'hidden'
+  | 'blankDays'
+  | 'overnight';
 
 /** What the Tracker Editor's fields hold. Numbers stay text until they are saved. */
 export interface FormValues extends Pick<Tracker, AsSaved | Captured>, FormulaValues, Record<AmountField, string> {
@@ -33,6 +49,7 @@ export interface FormValues extends Pick<Tracker, AsSaved | Captured>, FormulaVa
   goalDirection: Goal['direction'];
   goalPer: Goal['per'];
   group: string;
+  typedBefore?: TypedBefore;
 }
 
 /** The values that the user set by hand. Nothing that is read or suggested overwrites them. */
@@ -53,16 +70,9 @@ const PARTS = Object.keys(FILLED_BY) as Part[];
 export const activeParts = ({ understood }: TrackerLine, byHand: ByHand): Part[] =>
   PARTS.filter((part) => part in understood && !FILLED_BY[part].some((field) => field !== 'kind' && field in byHand));
 
-/** The parts that make no sense for a kind chosen by hand. Their words stay in the name. */
-export function partsRuledOut({ understood }: TrackerLine, { kind }: ByHand): Part[] {
-  if (kind === undefined || kind === (understood.kind?.kind ?? 'number')) return [];
-  return takesAmounts({ kind }) ? ['kind'] : PARTS;
-}
-
 /** An amount as its field holds it: in the form's unit, and rounded only where it was converted. */
 function fieldText(amount: Amount, field: AmountField, unit: UnitChoice, { catalog, locale }: LineContext): string {
-  const value = settingIn(unitsWith(catalog, unit.newUnit), amount, field, unit.unitId);
-  return editableNumber(value, locale, value === amount.value ? 'exact' : 'typed');
+  return editableNumber(shownSetting(unitsWith(catalog, unit.newUnit), amount, field, unit.unitId), locale);
 }
 
 /** A number in the typed line keeps the line's unit, so "2 L a day" becomes 2000 if the user picks ml. */
@@ -73,39 +83,66 @@ function amountFromLine(value: number, said: UnitChoice, chosen: UnitChoice, { c
   return converts ? { value: withoutNoise(value * size.value), unitId: size.unitId } : { value, unitId: null };
 }
 
-/** A new tracker's fields: what was set by hand, then what the line says, then what its name and unit suggest. */
-export function newValues({ name, understood }: TrackerLine, byHand: ByHand, context: LineContext): FormValues {
+/** A line's metric once the fields that were set by hand are in it. */
+function metricWith({ understood, metric, guess }: TrackerReading, byHand: ByHand, context: LineContext): Metric {
+  const { kind = metric.kind, unit = metric.unit } = byHand;
+  const isRemeasured = byHand.unit?.unitId && !understood.range && !understood.meter;
+  const usual = isRemeasured ? metricFor(unit, guess, context) : metric;
+  const { aggregation = understood.aggregation ?? usual.aggregation, meter = usual.meter } = byHand;
+  return { ...usual, kind, unit, aggregation, meter };
+}
+
+/** Whether the limits that were typed by hand, if any, leave room for a value. */
+function isAllowed(value: number, { min = '', max = '' }: ByHand, context: AmountContext): boolean {
+  const [least, most] = [min, max].map((text) => readAmount(text, context));
+  return (least.status !== 'read' || least.value <= value) && (most.status !== 'read' || value <= most.value);
+}
+
+/**
+ * A new tracker's fields: what was set by hand, then what the line says, then what its reading suggests. A bare line,
+ * such as a file's header, is given no kind, unit or default that it doesn't state.
+ */
+export function newValues(line: TrackerLine | TrackerReading, byHand: ByHand, context: LineContext): FormValues {
   const { catalog, locale } = context;
-  const { range, goal } = understood;
-  const topic = topicOf(name);
-  const kind = byHand.kind ?? understood.kind?.kind ?? 'number';
+  const { name, understood } = line;
+  const { goal } = understood;
+  const isReading = 'metric' in line;
+  const guess = isReading ? line.guess : guessFrom(name, context);
+  const read = isReading ? line.metric : metricFor(understood.unit ?? PLAIN_NUMBER.unit, guess, context);
+  const metric = metricWith({ ...line, guess, metric: read }, byHand, context);
+  const { kind, aggregation, meter, range } = metric;
+
   const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
   const stored = hasFormula({ kind }) ? readFormulaField(formula, context).formula : null;
-  const choice = byHand.unit ?? understood.unit ?? (stored ? suggestFormulaUnit(context, stored) : { unitId: null });
-  const unit = unitsWith(catalog, choice.newUnit).get(choice.unitId);
-  const text = (field: AmountField, value: number | undefined): string =>
-    value === undefined
-      ? ''
-      : fieldText(amountFromLine(value, understood.unit ?? choice, choice, context), field, choice, context);
-  const meter = byHand.meter ?? understood.meter ?? false;
-  const aggregation = byHand.aggregation ?? understood.aggregation ?? suggestAggregation(topic, unit, understood);
+  const choice = stored && !byHand.unit ? suggestFormulaUnit(context, stored) : metric.unit;
+  const units = unitsWith(catalog, choice.newUnit);
+  const unit = units.get(choice.unitId);
+  const text = (field: AmountField, value: number | undefined, said = understood.unit ?? choice): string =>
+    value === undefined ? '' : fieldText(amountFromLine(value, said, choice, context), field, choice, context);
+  const oneTap = isReading ? suggestOneTap(guess, metric, catalog) : undefined;
+  const allowedTap = oneTap && isAllowed(oneTap, byHand, { units, locale, unit }) ? oneTap : undefined;
   return {
     ...formula,
     kind,
     unit: choice,
     meter,
     aggregation,
-    captureStyle: meter ? 'stepper' : suggestStyle(topic, unit, aggregation),
-    ...suggestLook(catalog, topic, kind),
+    captureStyle: suggestStyle(guess, metric, unit),
+    blankDays: suggestBlankDays(guess, metric, catalog),
+    ...suggestLook(catalog, guess, kind),
     min: text('min', range?.min),
     max: text('max', range?.max),
-    step: editableNumber(meter ? 1 : suggestStep(topic, unit, range), locale),
-    defaultValue: text('defaultValue', understood.usual),
+    step: editableNumber(meter ? 1 : suggestStep(unit, guess.traits.has('drink'), range), locale),
+    defaultValue: text('defaultValue', understood.usual) || text('defaultValue', allowedTap, choice),
     goal: text('goal', goal?.value),
     goalDirection: goal?.direction ?? 'atLeast',
     goalPer: goal?.per ?? 'day',
     stars: understood.kind?.stars ?? starsOf({ max: null }),
-    options: (understood.kind?.options ?? ['', '']).map((label, index) => ({ key: String(index), label })),
+    options: (understood.kind?.options ?? guess.options ?? ['', '']).map((label, index) => ({
+      key: String(index),
+      label,
+    })),
+    overnight: null,
     decimals: null,
     group: '',
     hidden: false,
@@ -133,6 +170,8 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, context: LineCon
     decimals,
     meter,
     hidden,
+    blankDays: tracker.blankDays,
+    overnight: tracker.overnight,
     unit,
     formula: formulaText(context, tracker.formula),
     earlierFormula: tracker.formula,

@@ -12,6 +12,11 @@ const REGIONAL: Record<string, { elsewhere: string; [regions: string]: string } 
   fuel: { 'US CO EC PE GT DO': 'gal l', elsewhere: 'l' },
   bottle: { 'US PR': 'floz ml', elsewhere: 'ml' },
   piped: { 'US PR': 'ft3 m3', elsewhere: 'm3' },
+  pool: { 'US PR': 'yd m', elsewhere: 'm' },
+  pace: { 'US PR GB': 'min/mi min/km', elsewhere: 'min/km min/mi' },
+  economy: { 'US PR GB': 'mpg l100km', 'MX CL BR IN JP': 'km/L l100km', elsewhere: 'l100km km/L' },
+  tire: { 'US PR CA GB IE AU NZ MX': 'psi bar', elsewhere: 'bar psi' },
+  air: { 'US PR': 'inhg hpa', elsewhere: 'hpa' },
   rain: { 'US PR': 'in mm', elsewhere: 'mm' },
   glucose: { 'GB IE CA AU NZ ZA NL SE NO DK FI CH CN': 'mmol mgdl', elsewhere: 'mgdl mmol' },
 };

@@ -1,10 +1,11 @@
 import icons from './icon-names';
+import readings from './readings';
 
 export default {
   editTitle: 'Edit tracker',
   name: 'Name',
   nameExamples: {
-    number: 'Water 8 cups a day',
+    number: 'What do you want to track?',
     yesno: 'Took meds?',
     rating: 'Mood',
     choice: 'How I got to work',
@@ -12,19 +13,17 @@ export default {
     note: 'One good thing',
     calculated: 'Price per gallon',
   },
-  nameHint: 'Try “Weight in kg”, “Pain 0-10” or “Took meds?”',
+  nameHint: 'Try “Floss”, “Weight in kg” or “8 glasses of water”',
   unnamed: 'Your tracker',
   kind: 'Kind',
-  kindFixed: 'The kind is fixed once a tracker has entries.',
+  kindFixed: 'Its entries can’t be read as another kind.',
+  readings,
   style: 'Log it with',
   styles: { stepper: 'Stepper', tally: 'Tally', dial: 'Dial' },
   aggregation: 'Over a period, show the',
   aggregations: { sum: 'Total', avg: 'Average' },
   stars: 'Stars',
   more: 'More options',
-  moreForNumbers: 'Goal, limits, default, capture',
-  moreForOthers: 'Goal, group, hidden',
-  moreForLogged: 'Goal, group, capture',
   min: 'Minimum',
   max: 'Maximum',
   step: 'Step',

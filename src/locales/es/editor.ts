@@ -1,12 +1,13 @@
 import type en from '@/locales/en/editor';
 
 import icons from './icon-names';
+import readings from './readings';
 
 export default {
   editTitle: 'Editar seguimiento',
   name: 'Nombre',
   nameExamples: {
-    number: 'Agua 8 vasos al día',
+    number: '¿Qué quieres seguir?',
     yesno: '¿Tomé la medicina?',
     rating: 'Ánimo',
     choice: 'Cómo fui al trabajo',
@@ -14,19 +15,17 @@ export default {
     note: 'Algo bueno de hoy',
     calculated: 'Precio por litro',
   },
-  nameHint: 'Prueba «Peso en kg», «Dolor del 0 al 10» o «¿Medité?»',
+  nameHint: 'Prueba «Meditar», «Peso en kg» u «8 vasos de agua»',
   unnamed: 'Tu seguimiento',
   kind: 'Tipo',
-  kindFixed: 'El tipo no se puede cambiar cuando ya hay entradas.',
+  kindFixed: 'Sus entradas no se pueden leer como otro tipo.',
+  readings,
   style: 'Anotar con',
   styles: { stepper: 'Más y menos', tally: 'Conteo', dial: 'Rueda' },
   aggregation: 'En cada periodo, mostrar el',
   aggregations: { sum: 'Total', avg: 'Promedio' },
   stars: 'Estrellas',
   more: 'Más opciones',
-  moreForNumbers: 'Meta, límites, paso, captura',
-  moreForLogged: 'Meta, grupo, captura',
-  moreForOthers: 'Meta, grupo, oculto',
   min: 'Mínimo',
   max: 'Máximo',
   step: 'Incremento',

@@ -17,7 +17,7 @@ export function HighlightedText({ value, highlights, style, emphasis }: Highligh
       {highlights.map(({ start, end, faulty }, index) => (
         <Fragment key={index}>
           {value.slice(highlights[index - 1]?.end ?? 0, start)}
-          <Text tone={faulty ? 'danger' : 'tint'} style={[emphasis, faulty && styles.faulty]}>
+          <Text tone={faulty ? 'danger' : 'tint'} style={[emphasis, faulty ? styles.faulty : styles.understood]}>
             {/* A bare string could gain direction marks, and on a phone this is the input's own value. */}
             <>{value.slice(start, end)}</>
           </Text>
@@ -29,5 +29,6 @@ export function HighlightedText({ value, highlights, style, emphasis }: Highligh
 }
 
 const useStyles = themedStyles((theme) => ({
+  understood: { backgroundColor: theme.tint.wash },
   faulty: { backgroundColor: theme.danger.wash, textDecorationLine: 'underline' },
 }));

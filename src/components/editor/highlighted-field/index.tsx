@@ -7,14 +7,20 @@ import { HighlightedText } from './highlighted-text';
 import type { HighlightedFieldProps } from './types';
 
 /** A phone's text input takes styled text as its children, in place of a value. */
-export function HighlightedField({ value, highlights, ...field }: HighlightedFieldProps): ReactNode {
+export function HighlightedField({
+  value,
+  highlights,
+  textStyle,
+  leadingWidth,
+  ...field
+}: HighlightedFieldProps): ReactNode {
   return (
-    <TextField {...field}>
+    <TextField {...field} style={[textStyle, field.style]}>
       <HighlightedText
         value={value}
         highlights={highlights}
-        style={styles.line}
-        emphasis={[styles.line, styles.emphasis]}
+        style={[textStyle, styles.line]}
+        emphasis={[textStyle, styles.line, styles.emphasis]}
       />
     </TextField>
   );

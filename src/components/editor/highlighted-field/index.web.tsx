@@ -8,22 +8,22 @@ import { HighlightedText } from './highlighted-text';
 import type { HighlightedFieldProps } from './types';
 
 /** A browser's input has one colour, so its text is made clear and a coloured copy is laid exactly over it. */
-export function HighlightedField({ highlights, ...field }: HighlightedFieldProps): ReactNode {
+export function HighlightedField({ highlights, textStyle, leadingWidth, ...field }: HighlightedFieldProps): ReactNode {
   const [scrolled, setScrolled] = useState(0);
   const lit = highlights.length > 0;
   return (
     <TextField
       {...field}
       onScroll={({ target }) => setScrolled((target as unknown as HTMLInputElement).scrollLeft)}
-      style={[styles.leftToRight, lit && styles.clear]}
+      style={[textStyle, styles.leftToRight, lit && styles.clear, field.style]}
       trailing={
         lit && (
-          <View aria-hidden style={styles.copy}>
+          <View aria-hidden style={[styles.copy, leadingWidth !== undefined && { left: leadingWidth + SPACE.sm }]}>
             <HighlightedText
               value={field.value}
               highlights={highlights}
-              style={[styles.leftToRight, styles.line, { marginLeft: -scrolled }]}
-              emphasis={[styles.leftToRight, styles.emphasis]}
+              style={[textStyle, styles.leftToRight, styles.line, { marginLeft: -scrolled }]}
+              emphasis={[textStyle, styles.leftToRight, styles.emphasis]}
             />
           </View>
         )

@@ -2,64 +2,48 @@ import type { ReactNode } from 'react';
 
 import { AggregationField } from '@/components/editor/aggregation-field';
 import { DecimalsField } from '@/components/editor/decimals-field';
-import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
+import type { FieldsProps } from '@/components/editor/fields';
 import { SettingField } from '@/components/editor/setting-field';
 import { Tiles } from '@/components/editor/tiles';
+import { UnitChips } from '@/components/editor/unit-chips';
 import type { EntryProps } from '@/components/entries/entry-value';
+import { OvernightField } from '@/components/kinds/overnight-field';
 import { STYLE_VIEWS } from '@/components/kinds/styles';
 import type { KindView } from '@/components/kinds/types';
 import { Icon } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { FieldPair } from '@/components/ui/field-pair';
-import { UnitField } from '@/components/units/unit-field';
-import { useFormatContext, useT, useTheme } from '@/hooks';
-import { useStable } from '@/hooks/use-stable';
+import { useFormatContext, useTheme } from '@/hooks';
 import { isUnconverted } from '@/lib/entries/facts';
 import { styleFor, stylesFor } from '@/lib/kinds';
 import { STYLES } from '@/lib/kinds/styles';
 import type { CaptureStyle } from '@/lib/records/trackers';
-import { suggestUnits } from '@/lib/tracker-form/suggest';
+import { fieldContextOf } from '@/lib/tracker-form/draft';
 
 import { AmountCell } from './cell';
 
-function NumberFields({ values, errors, set, onSubmit }: FieldsProps): ReactNode {
+function NumberOptions(fields: FieldsProps): ReactNode {
   const format = useFormatContext();
   const { t } = format;
+  const { values, set } = fields;
+  const { unit } = fieldContextOf(values, format);
   const { meter, aggregation } = values;
-  const unitInput = useFieldRef('unit');
-  const unit = useStable(values.unit);
-  const suggestions = useStable(suggestUnits(values.name, format));
   return (
     <>
-      <UnitField
-        ref={unitInput}
-        value={unit}
-        suggestions={suggestions}
-        error={errors.unit}
-        onChange={(choice) => set({ unit: choice })}
-        onSubmit={onSubmit}
-      />
       <Field label={t('editor.style')}>
         <Tiles<CaptureStyle>
           label={t('editor.style')}
-          choices={stylesFor(values).map((value) => ({
+          choices={stylesFor(values, unit).map((value) => ({
             value,
             label: t(STYLES[value].name),
             icon: STYLE_VIEWS[value].icon,
           }))}
-          value={styleFor(values)}
+          value={styleFor(values, unit)}
           onChange={(style) => set({ captureStyle: style })}
         />
       </Field>
+      {STYLES[styleFor(values, unit)].timed && <OvernightField of="timers" values={values} set={set} />}
       {!meter && <AggregationField value={aggregation} onChange={(chosen) => set({ aggregation: chosen })} />}
-    </>
-  );
-}
-
-function NumberOptions(fields: FieldsProps): ReactNode {
-  const t = useT();
-  return (
-    <>
       <FieldPair>
         <SettingField {...fields} field="min" label={t('editor.min')} />
         <SettingField {...fields} field="max" label={t('editor.max')} />
@@ -80,7 +64,7 @@ function UnconvertedMark({ format, tracker, entry }: EntryProps): ReactNode {
 
 export const number: KindView = {
   tile: { icon: 'calculator-outline', example: 'editor.nameExamples.number' },
-  Fields: NumberFields,
+  Fields: UnitChips,
   MoreFields: NumberOptions,
   Cell: AmountCell,
   Mark: UnconvertedMark,

@@ -1,55 +1,57 @@
-import { createTracker } from '@/actions/trackers';
 import type { PaletteItem, PaletteProvider, Search } from '@/components/palette/types';
 import type { Tracker } from '@/lib/catalog';
-import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
-import { previewFormat } from '@/lib/tracker-form/describe';
-import { checkForm, previewOf } from '@/lib/tracker-form/draft';
-import { newValues } from '@/lib/tracker-form/values';
-import { describeTracker } from '@/lib/trackers/describe';
+import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { describeOffer, formsFor } from '@/lib/tracker-form/offers';
+import { createTrackerOperation } from '@/operations/create-tracker';
 import { openNewTracker } from '@/operations/navigation';
 import { openTracker } from '@/operations/open-tracker';
 import { perform } from '@/operations/perform';
 
-function offers({ query, app, format, readings }: Search): PaletteItem[] {
-  const { t, catalog } = format;
-  const line = readTrackerLine(query, format);
-  const values = newValues(line, {}, format);
-  const form = checkForm(values, format);
-  // A line like "water 2" is meant as a log, so don't offer it as a tracker name.
-  const onlyLogs =
-    line.highlights.length === 0 && readings.some(({ entry, problem }) => !problem || entry.value !== null);
-  if (onlyLogs || form.problems.name) return [];
-
-  const preview = previewOf(form);
-  const offer = {
-    id: 'create',
-    icon: preview.icon,
-    color: preview.color,
-    title: t('palette.create', { name: preview.name }),
-  };
-  const openEditor = (): void => openNewTracker(catalog, query);
-  if (freeTrackerSlots(catalog) === 0) return [{ ...offer, detail: t('palette.atLimit'), run: openEditor }];
-
-  const setUp = { id: 'set-up', icon: 'options-outline', title: t('palette.setUp'), run: openEditor };
-  const [problem] = Object.values(form.problems);
-  if (problem) return [{ ...offer, problem: t(problem.key, problem.params) }, setUp];
-
+/** Makes the tracker on Enter, or opens the editor where it needs more: a choice may lack its options. */
+function creation({ query, app, format }: Search, form: CheckedForm): Pick<PaletteItem, 'save' | 'run'> {
+  if (Object.keys(form.problems).length > 0) return { run: () => openNewTracker(format.catalog, query) };
   let created: Tracker | undefined;
-  const create: PaletteItem = {
-    ...offer,
-    detail: describeTracker(previewFormat(format, form), preview),
+  return {
     async save() {
-      created = await perform(app, {
-        name: { key: 'editor.operations.create' },
-        write: (tx) => createTracker(tx, form.draft),
-        notice: ({ name }) => t('editor.created', { name }),
-      });
+      created = await perform(app, createTrackerOperation(app, form.draft));
       return created;
     },
     run: () => created && openTracker(created.id),
   };
-  return [create, setUp];
+}
+
+function offers(search: Search): PaletteItem[] {
+  const { query, format, readings } = search;
+  const { t, catalog } = format;
+  const [best, ...others] = formsFor(query, format);
+  // "water 2" is a log, and no name for a tracker.
+  const onlyLogs =
+    best.draft.name === query.trim() && readings.some(({ entry, problem }) => !problem || entry.value !== null);
+  if (onlyLogs || best.problems.name) return [];
+
+  const { icon, color, name } = previewOf(best);
+  const offer = { id: 'create', icon, color, title: t('palette.create', { name }) };
+  const openEditor = (): void => openNewTracker(catalog, query);
+  if (freeTrackerSlots(catalog) === 0) return [{ ...offer, detail: t('palette.atLimit'), run: openEditor }];
+
+  const words = describeOffer(format, best);
+  const alternatives = others
+    .filter(({ problems }) => Object.keys(problems).length === 0)
+    .map((form, index): PaletteItem => {
+      const { title, ...reading } = describeOffer(format, form);
+      return {
+        ...reading,
+        ...creation(search, form),
+        id: `create-${index}`,
+        title: t('editor.readings.as', { reading: title }),
+      };
+    });
+  return [
+    { ...offer, ...creation(search, best), detail: `${words.title} · ${words.detail}` },
+    ...alternatives,
+    { id: 'set-up', icon: 'options-outline', title: t('palette.setUp'), run: openEditor },
+  ];
 }
 
 export const offerNewTracker: PaletteProvider = (search) => ({

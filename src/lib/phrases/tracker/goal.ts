@@ -2,12 +2,11 @@ import { amountIn } from '@/lib/catalog/values';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { GOAL_PERIODS } from '@/lib/records/trackers';
 import type { Language } from '@/lib/text/locale';
-import { unitsWith } from '@/lib/units/custom';
+import { categoryOf } from '@/lib/topics/metrics';
+import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
 import { closing, OPENING, type Line } from './line';
 import { findQuantity, type Quantity } from './quantity';
-import { topicOf } from './topics';
-import { measureWordLanguage } from './unit-words';
 import { findAnnouncedUnit, isWeakName } from './units';
 import {
   A_YEAR,
@@ -15,11 +14,9 @@ import {
   AT_LEAST_AFTER,
   AT_MOST,
   AT_MOST_AFTER,
-  CURBED,
-  FUNCTION_WORDS,
+  CURBING,
   GOAL_WORDS,
   GOING_WITHOUT,
-  GROWN,
   LABELLED,
   PERIODS,
   SPELT_NUMBER,
@@ -34,7 +31,7 @@ const BOUND = new RegExp(
   `${OPENING}(?!^(?:budget|presupuesto))(?:(?:${AT_MOST}|${AT_LEAST}|${GOAL_WORDS})(?: of| de|:)? ?)+$`,
   'u',
 );
-const LINK = /\b(?:for|durante|to) $/;
+export const LINK = /\b(?:for|durante|to) $/;
 const CEILING = new RegExp(`(?:^| )(?<!al |lo )(?:${AT_MOST}|${AT_MOST_AFTER})`);
 const FLOOR = new RegExp(`${AT_LEAST}|${AT_LEAST_AFTER}`);
 const COUNT = String.raw`(?:\d+ ?|(?:${SPELT_NUMBER}) )`;
@@ -47,7 +44,7 @@ const DAILY = new Set('count custom volume energy h min km mi g'.split(' '));
 const SPANISH = /\b(?:dias?|ano|anual|noche|diari|semana|mes|mensual|meta|objetivo|m..imo|menos|mas)/;
 
 /** "Eat 3 apples a day" is named "Eat apples", and "10000 steps a day" is named "Steps". */
-function takeUnit(line: Line, { unit, end }: Quantity): void {
+export function takeUnit(line: Line, { unit, end }: Quantity): void {
   if (!unit) return;
   const before = line.wordsBefore(unit.span.start);
   const isThing = ['count', 'health', 'custom', 'energy', undefined].includes(
@@ -69,13 +66,14 @@ function preferAnnouncedUnit(line: Line): void {
   line.take('goal', { ...goal, value: withoutNoise(value) });
 }
 
-const isCurbed = (line: Line): boolean => CURBED.test(line.rest) && !GOING_WITHOUT.test(line.rest);
-
-/** Money for something that is bought: "Coffee $20 a week". */
-function isBudget(line: Line, { unit }: Quantity): boolean {
-  if (line.context.catalog.units.get(unit?.choice.unitId ?? null)?.category !== 'money') return false;
-  const { units, level, earned } = topicOf(line.text);
-  return units.includes('money') && !level && !earned && !GROWN.test(line.rest);
+/** Whether an amount with no "at least" or "at most" is a limit: of what people cut down on, or of money spent. */
+export function isCurbed(line: Line, unit?: UnitChoice): boolean {
+  const { catalog } = line.context;
+  const { traits, metrics } = line.guess();
+  if (CURBING.test(line.rest)) return true;
+  if (traits.has('wanted') || GOING_WITHOUT.test(line.rest)) return false;
+  const isMoney = (choice: UnitChoice): boolean => categoryOf(choice, catalog) === 'money';
+  return traits.has('curbed') || (!!unit && isMoney(unit) && metrics.some((metric) => isMoney(metric.unit)));
 }
 
 /** "5 km 3 times": an amount, and how often it is meant. */
@@ -103,7 +101,7 @@ export function readGoal(line: Line): void {
   const boundWords = [bound, repeats?.number, ending]
     .map((span) => span && line.rest.slice(span.start, span.end))
     .join(' ');
-  const atMost = CEILING.test(boundWords) || (!FLOOR.test(boundWords) && (isCurbed(line) || isBudget(line, quantity)));
+  const atMost = CEILING.test(boundWords) || (!FLOOR.test(boundWords) && isCurbed(line, quantity.unit?.choice));
   const per = GOAL_PERIODS.find((_, index) => ending?.groups[index]) ?? 'day';
   if (repeats) line.take('usual', quantity.value, quantity.number);
   line.take(
@@ -132,18 +130,4 @@ export function readYearlyUnit(line: Line): void {
   const unit =
     ending && findQuantity(line, ending.start, SPANISH.test(line.rest.slice(ending.start)) ? 'es' : 'en')?.unit;
   if (unit) line.take('unit', unit.choice);
-}
-
-/** "Aspirin 100 mg": an amount with no period is the usual one. "Couch to 5 km" and "Top 10 movies" are names. */
-export function readUsualAmount(line: Line): void {
-  const quantity = findQuantity(line, line.rest.length, line.context.locale.language);
-  if (!quantity?.unit || /[\p{L}\p{N}]/u.test(line.rest.slice(quantity.end))) return;
-  const { choice, span } = quantity.unit;
-  const before = line.wordsBefore(Math.min(quantity.number.start, span.start));
-  const dangles = FUNCTION_WORDS.has(before.at(-1) ?? 'the') && !LABELLED.has(before.at(-2) ?? '');
-  const isFigure = /^[\d½¼¾.,/ k]+$/.test(line.rest.slice(quantity.number.start, quantity.number.end));
-  const { newUnit } = choice;
-  if (dangles || !isFigure || (newUnit && !newUnit.size && !measureWordLanguage(newUnit.plural))) return;
-  line.take('usual', quantity.value, quantity.number);
-  line.take('unit', choice, span);
 }

@@ -1,4 +1,5 @@
 import { kindOf } from '@/lib/kinds';
+import { capitalised } from '@/lib/text/letters';
 import { nameKey } from '@/lib/text/names';
 import { OPTIONS, STARS } from '@/lib/trackers/rules';
 
@@ -16,17 +17,14 @@ const STARS_PHRASE = closing(
     String.raw`(?:stars|estrellas|(?<=\d[ -]?|five[ -])star)(?: rating)?|(?:(\d+) ?)?((?:[★☆⭐]\ufe0f?)+)`,
 );
 
-const LISTS = [
-  /:(?!\d\d)(.+)$/,
-  /\(([^()]+)\)? *$/,
-  /\[([^[\]]+)\]? *$/,
-  / [-–—] (.+)$/,
-  / (\p{L}+(?:\/\p{L}+){2,}) *$/u,
-];
+const LISTS = [/:(?!\d\d)(.+)$/, /\(([^()]+)\)? *$/, /\[([^[\]]+)\]? *$/, / [-–—] (.+)$/, / (\p{L}+(?:\/\p{L}+)+) *$/u];
 // A comma between two digits is a decimal mark, unless the list is nothing but numbers.
 const STRONG_SEPARATOR = /[;|]|,(?!\d)|(?<!\d),|,(?=\d+,)|(?<=,\d+),/;
 const WEAK_SEPARATOR = /\/| (?:or|o|u) /i;
 const LAST_SEPARATOR = /(?:^| )(?:or|o|u|y) |^ *and /i;
+
+const ALTERNATIVES =
+  /^[ ¿]*(?:\p{L}+(?: \p{L}+)?, )*\p{L}+,? (?:or|o|u) \p{L}+(?: \p{L}+)?[ ?]*(?<! (?:not|no)[ ?]*)$/u;
 
 function splitOptions(list: string): string[] {
   const items = list.split(STRONG_SEPARATOR);
@@ -51,6 +49,13 @@ function readOptions(line: Line): void {
     if (options.length < OPTIONS.fewest || isRate || isScale || knownUnit(line, list)) continue;
     return line.take('kind', { kind: 'choice', options }, { ...found, end: line.rest.trimEnd().length });
   }
+}
+
+/** "Office or home" is a choice between its own words, which stay the name. */
+function readAlternatives(line: Line): void {
+  const options = line.find(ALTERNATIVES) ? splitOptions(line.text.replace(/[¿?]/g, '')) : [];
+  if (options.length >= OPTIONS.fewest && !line.guess().isAction)
+    line.take('kind', { kind: 'choice', options: options.map(capitalised) });
 }
 
 function readMarker(line: Line): void {
@@ -84,11 +89,12 @@ function readQuestion(line: Line): void {
 
 /** Phrases that make the tracker something other than a number. */
 export function readKind(line: Line): void {
-  for (const rule of [readMarker, readStars, readOptions, readQuestion]) if (!line.understood.kind) rule(line);
+  for (const rule of [readMarker, readStars, readOptions, readAlternatives, readQuestion])
+    if (!line.understood.kind) rule(line);
 }
 
-/** "Dream journal", "Urine color". */
+/** "Dream journal", "Urine color", but not "Chess rating" or "Write in my journal". */
 export function readKindNoun(line: Line): void {
   const [kind] = KIND_NOUNS.find(([, pattern]) => pattern.test(line.rest.trim())) ?? [];
-  if (kind) line.take('kind', { kind });
+  if (kind === line.guess().metrics[0].kind) line.take('kind', { kind });
 }

@@ -1,14 +1,11 @@
-import type { Catalog } from '@/lib/catalog';
 import type { Fields, Goal } from '@/lib/records';
 import type { TrackerKind } from '@/lib/records/trackers';
-import type { Locale } from '@/lib/text/locale';
 import { fold } from '@/lib/text/names';
+import { guessFrom, type Guess } from '@/lib/topics/guess';
+import type { NameContext } from '@/lib/topics/metrics';
 import type { UnitChoice } from '@/lib/units/custom';
 
-export interface LineContext {
-  catalog: Catalog;
-  locale: Locale;
-}
+export type LineContext = NameContext;
 
 /** All that a line can say. Each key is shown as one chip. */
 export interface Understood {
@@ -46,6 +43,7 @@ export class Line {
   readonly spans: (Span & { part: Part })[] = [];
   /** The folded text with the taken words blanked. Its offsets are those of `text`. */
   rest: string;
+  private readonly guesses = new Map<number, Guess>();
 
   constructor(
     readonly text: string,
@@ -57,6 +55,13 @@ export class Line {
   find(pattern: RegExp, end: number = this.rest.length): Match | null {
     const found = pattern.exec(this.rest.slice(0, end));
     return found && { start: found.index, end: found.index + found[0].length, groups: found.slice(1) };
+  }
+
+  /** What the words before a place suggest. */
+  guess(end: number = this.text.length): Guess {
+    const guess = this.guesses.get(end) ?? guessFrom(this.text.slice(0, end), this.context);
+    this.guesses.set(end, guess);
+    return guess;
   }
 
   /** The folded words that are left before a place. */

@@ -1,11 +1,11 @@
 import { LANGUAGES, type Language } from '@/lib/text/locale';
+import { TIMES, typeOfMetric, type Metric } from '@/lib/topics/metrics';
 import type { UnitChoice } from '@/lib/units/custom';
 import { readAmount } from '@/lib/units/read-amount';
 import type { Unit } from '@/lib/units/types';
 
 import { AND_A_PART, quartersIn } from '../number-words';
 import type { Line, Span } from './line';
-import { topicOf } from './topics';
 import { couldBeUnit, knownUnit, looksPlural, ownUnit, sizedUnit } from './unit-words';
 import { FUNCTION_WORDS, LABELLED, SPELT_NUMBER, TIMES_WORDS } from './words';
 
@@ -20,7 +20,7 @@ export interface Quantity {
 
 const SPELT = [SPELT_NUMBER, ...TIMES_WORDS.keys()].join('|');
 // "An hour" and "litro y medio" leave their one unsaid.
-const UNSAID_ONE = String.raw`an\b|(?:a )?(?=\p{L}+${AND_A_PART})`;
+const UNSAID_ONE = String.raw`an\b|a(?= (?:gallon|lit(?:er|re)|mile)\b)|(?:a )?(?=\p{L}+${AND_A_PART})`;
 const PART_AFTER = new RegExp(`^${AND_A_PART}`, 'i');
 const FIGURES = String.raw`(?:\d+[ -])?\d/\d|\d*[½¼¾]|\d+(?::\d\d)|\.\d+|\d+(?: 000|[.,]\d+)*`;
 // "7-9 hours a night" is a goal of 7, and no reason to refuse a night of 6.
@@ -30,7 +30,6 @@ const NUMBERS = new RegExp(
   'gu',
 );
 const MOST_NUMBERS = 4;
-const TIMES: UnitChoice = { unitId: 'time' };
 
 const sizeOf = (part: string | undefined): number => (part ? quartersIn(part) / 4 : 0);
 
@@ -63,6 +62,9 @@ function unitAfter(line: Line, tail: string, value: number, language: Language):
   return name ? [ownUnit(line, name, language), name.length] : null;
 }
 
+/** How the words before a line's first figure are tracked: "Run 5k" is a distance, and "Wake up 6:30" a time. */
+export const metricBeforeFigures = (line: Line): Metric => line.guess(line.rest.search(/\d|$/)).metrics[0];
+
 function quantityAt(line: Line, match: RegExpExecArray, limit: number, language: Language): Quantity | null {
   const [written, symbol, figures, thousands, spelt, part] = match;
   const number = { start: match.index + (symbol?.length ?? 0), end: match.index + written.length };
@@ -81,7 +83,7 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
   const plain = valueOf(line, figures ?? spelt ?? '1', isClock ? line.context.catalog.units.get('h') : null);
   // In English a "mil" is a millilitre.
   if (plain === undefined || (thousands === ' mil' && language === 'en')) return null;
-  if (thousands === 'k' && !tail && topicOf(line.text).units.startsWith('distance'))
+  if (thousands === 'k' && !tail && typeOfMetric(metricBeforeFigures(line), line.context.catalog) === 'distance')
     return withUnit(plain, { unitId: 'km' }, nowhere, limit);
   const value = (thousands ? plain * 1000 : plain) + sizeOf(part);
 

@@ -1,9 +1,10 @@
+import { dequal } from 'dequal';
+
 import type { Language } from '@/lib/text/locale';
 import { fold } from '@/lib/text/names';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { closing, type Line, type Span } from './line';
-import { topicOf, usualUnits } from './topics';
 import { couldBeUnit, knownUnit, likelyUnit, looksPlural, measureWordLanguage, ownUnit, sizedUnit } from './unit-words';
 import {
   COMPOUNDS,
@@ -19,6 +20,9 @@ import {
 const MOST_UNIT_WORDS = 6;
 const ANY_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');
 const WORD_STARTS = /(?<=^|[\s([:,])[^\s([:,]|(?<=\p{L}{3}|\d)[%°º$€£]/gu;
+const COUNTED = /(?<=^[\s¿]*(?:how many|cuant[oa]s|(?:number|#) of|(?:numero|cantidad) de) )\p{L}+/u;
+/** The opening of a question that is a name without it: "How many cups of tea?". */
+const HOW_MANY = /(?<=^ *)¿?(?:how many|cuant[oa]s)(?= \p{L}+(?: (?:of|de) \p{L}+)?[ ?]*$)/u;
 const RATE = /^[\p{L}$€£]+\/\p{L}+$/u;
 const ANNOUNCEMENT = /(?:[([] ?)?(?:\b(?:measured |medid[oa] )?(in|en) +)$|[([] ?$/;
 
@@ -35,14 +39,14 @@ function endings(line: Line, end: number): (Span & { phrase: string })[] {
     .map(({ index }) => ({ start: index, end: line.rest.trimEnd().length, phrase: line.text.slice(index, end) }));
 }
 
-/** The unit that a name starts with: "Cups of coffee", "Pages read". */
+/** The unit that a name starts with: "Cups of coffee", "Pages read", "How many cups of tea?". */
 function leadingUnit(line: Line): UnitChoice | null {
-  const first = line.find(/\S+/);
+  const first = line.find(COUNTED) ?? line.find(/\S+/);
   const word = first ? line.text.slice(first.start, first.end) : '';
   const unit = likelyUnit(line, word, false);
-  // At the start, a single letter or a singular is just a word: "L theanine", "Step class".
-  const isSymbol = fold(word) === fold(unit?.symbol ?? '') && !/^\p{L}$|^(?:in|min|bar)$/iu.test(word);
-  return unit && (isSymbol || looksPlural(word)) ? { unitId: unit.id } : null;
+  // At the start, a single letter or a singular is just a word: "L theanine", "Step class", "Mi peso".
+  const isSymbol = fold(word) === fold(unit?.symbol ?? '') && !/^\p{L}$|^(?:in|min?|bar|ha|st)$/iu.test(word);
+  return unit && (isSymbol || looksPlural(word) || unit.id === 'percent') ? { unitId: unit.id } : null;
 }
 
 /** Whether the "in" is part of a verb, as in "Check in calls", or of what is timed, as in "Sit in silence minutes". */
@@ -53,9 +57,10 @@ function belongsToName(line: Line, phrase: string, start: number): boolean {
 
 /** A custom unit that the words before it are usually measured in: "rows" after "Knitting". */
 const usualOwnUnit = (line: Line, phrase: string, start: number): UnitChoice | undefined =>
-  usualUnits(topicOf(line.text.slice(0, start)), line.context).find(
-    ({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase),
-  );
+  line
+    .guess(start)
+    .metrics.map(({ unit }) => unit)
+    .find(({ newUnit }) => newUnit && fold(newUnit.plural) === fold(phrase));
 
 function announcedUnit(line: Line, phrase: string, start: number, language: Language): UnitChoice | null {
   const sized = sizedUnit(line, phrase, language);
@@ -71,7 +76,7 @@ function announcedUnit(line: Line, phrase: string, start: number, language: Lang
   if (belongsToName(line, phrase, start)) return null;
   // "Time in meetings" and "Gasto en libros" say where it went, and "Lunch in Athens" names a place.
   const before = line.text.slice(0, start);
-  const spent = topicOf(before).spent || leadingUnit(line) !== null;
+  const spent = line.guess(start).traits.has('spent') || leadingUnit(line) !== null;
   const isProperName = /^\p{Lu}/u.test(phrase) && / (?:in|en) +$/.test(before) && !usualOwnUnit(line, phrase, start);
   return couldBeUnit(phrase) && !isSetting && !spent && !isProperName ? ownUnit(line, phrase, language) : null;
 }
@@ -106,7 +111,13 @@ function bareUnit(line: Line, phrase: string, start: number): UnitChoice | null 
 export const isWeakName = (words: string[]): boolean =>
   words.every((word) => WEAK_NAMES.has(word) || /^\d+k?$/.test(word));
 
-/** "Water cups", "Coffee $". In "Daily steps" and "Number of pages" the unit stays in the name. */
+/** Whether a counting word is only what a verb acts on: "Mop floors" and "Wash bottles", but not "Read pages". */
+function isObject(line: Line, unit: UnitChoice, start: number): boolean {
+  if (!line.guess().isAction || line.context.catalog.units.get(unit.unitId)?.symbol) return false;
+  return !line.guess(start).metrics.some((usual) => dequal(usual.unit, unit));
+}
+
+/** "Water cups", "Coffee $". In "Daily steps", "Mum's tablets" and "Number of pages" the unit stays in the name. */
 function readBareUnit(line: Line): void {
   for (const { phrase, ...span } of endings(line, unitEnd(line))) {
     const before = line.wordsBefore(span.start);
@@ -116,7 +127,11 @@ function readBareUnit(line: Line): void {
     const isLabel = LABELLED.has(last) && phrase.length === 1;
     const unit = !last || dangles || isLabel ? null : bareUnit(line, phrase, span.start);
     if (!unit) continue;
-    const stays = counted || isWeakName(before) || COMPOUNDS.has(`${last} ${fold(phrase)}`);
+    if (isObject(line, unit, span.start)) return;
+    const isOwned =
+      !line.context.catalog.units.get(unit.unitId)?.symbol &&
+      (last === 's' || line.guess(span.start).traits.has('owner'));
+    const stays = counted || isOwned || isWeakName(before) || COMPOUNDS.has(`${last} ${fold(phrase)}`);
     return line.take('unit', unit, ...(stays ? [] : [span]));
   }
 }
@@ -124,10 +139,11 @@ function readBareUnit(line: Line): void {
 export function readClosingUnit(line: Line): void {
   const announced = findAnnouncedUnit(line);
   if (announced) line.take('unit', announced.unit, announced.span);
-  else readBareUnit(line);
+  else if (!line.guess().isIdiom) readBareUnit(line);
 }
 
 export function readLeadingUnit(line: Line): void {
   const unit = leadingUnit(line);
-  if (unit) line.take('unit', unit);
+  const [asking, mark] = [line.find(HOW_MANY), line.find(/\?+ *$/)];
+  if (unit) line.take('unit', unit, ...(asking ? [asking, ...(mark ? [mark] : [])] : []));
 }

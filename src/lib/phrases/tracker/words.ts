@@ -2,10 +2,9 @@
 
 import type { Goal } from '@/lib/records';
 import type { TrackerKind } from '@/lib/records/trackers';
+import { wordSet } from '@/lib/text/word-set';
 
 import { CARDINALS, counted } from '../number-words';
-
-const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s*,\s*/));
 
 export const PERIODS: Record<Goal['per'], string> = {
   day: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:day|night|dia|noche)|/d|daily|nightly|everyday|(?:a )?diari[oa]s?|todos los dias',
@@ -19,12 +18,8 @@ export const AT_MOST =
   'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
   '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';
 export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|>=?|≥';
-/** What people cut down on, so that a bare amount is the most they want. */
-export const CURBED =
-  /^\s*(?:limit|(?:weight|peso) (?:goal|target|meta|objetivo))|\b(?:budget|spending|expenses|groceries|shopping|cigarettes?|alcohol|beers?|wine|caffeine|screen time|social media|presupuesto|gastos?|compras?|cigarr(?:ill)?os?|cervezas?|vino|cafeina|tiempo (?:en|de) pantalla|redes sociales)\b/;
-/** Money that people want more of, whatever it is for. */
-export const GROWN =
-  /\b(?:sav(?:e|ing)|fund|earn|make|overpay|income|sales?\b|sell|tips|invest|debt|ahorr|fondo|hucha|gana|ingreso|ven[dt]|inver|deuda)/;
+/** These make an amount the most that is wanted, whatever it is of. */
+export const CURBING = /^\s*(?:limit|(?:weight|peso) (?:goal|target|meta|objetivo))/;
 /** "Alcohol-free days" are wanted, not curbed. */
 export const GOING_WITHOUT = /\b(?:free|no|without|sin)\b/;
 export const GOAL_WORDS = 'goal|target|meta|objetivo';
@@ -68,12 +63,12 @@ export const FUNCTION_WORDS = wordSet(`
   the, a, an, my, our, your, his, her, its, their, this, that, these, those, all, some, both, other, of, to, in, on, at,
   by, for, from, with, without, and, or, per, as, is, was, vs, since, before, after, el, la, los, las, un, una, unos, unas,
   mi, mis, tu, tus, su, sus, este, esta, estos, estas, esos, esas, todos, todas, otros, otras, de, del, al, en, con, sin,
-  por, para, y, o, mas, menos, antes, despues, tras`);
+  por, para, y, o, mas, menos, antes, despues, tras, entre, durante, between, during`);
 
 /** Not enough for a name by themselves: "Daily steps" and "Do pushups" keep their last word. */
 export const WEAK_NAMES = wordSet(`
   daily, weekly, monthly, total, average, my, new, active, net, extra, sick, rest, free, billable, morning, evening, do,
-  take, eat, have, get, make, burn, mis, hacer, tomar, comer, dar, quemar`);
+  mindful, take, eat, have, get, make, burn, mis, hacer, tomar, comer, dar, quemar`);
 
 /** Things whose last word happens to be their unit. */
 export const COMPOUNDS = wordSet(`
@@ -101,8 +96,6 @@ export const MEASURE_WORDS = {
   es: wordSet(`raciones, porciones, rebanadas, cacitos, piezas, botellas, latas, copas, punados, comprimidos, capsulas,
     unidades, capitulos, episodios, ovillos, largos, rondas, cajetillas, sobres, hileras`),
 };
-
-export const IRREGULAR_PLURALS = wordSet('people, children, men, women, mice, geese, sheep, fish');
 
 export const VERBS_WITH_IN = wordSet('check, sign, drop, lie, call, clock, phone, dial, hand, turn, trade');
 

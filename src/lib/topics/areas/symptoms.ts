@@ -1,0 +1,66 @@
+import type { Topic } from '../types';
+
+/** What hurts or flares up: by how bad it is, or by how often it comes. */
+export const SYMPTOMS: Topic[] = [
+  {
+    look: ['bandage', 'red'],
+    metrics: 'scale done count',
+    en: `pain, pains, ache, aches, soreness, sore, stiffness, nausea, itch, itching, itchiness, bloating, bloat,
+      cramps, cramping, dizziness, vertigo, tinnitus, congestion, swelling, inflammation, numbness, tingling,
+      heartburn, reflux, acid reflux, gerd, indigestion, constipation, eczema, psoriasis, rosacea, acne, rash, hives,
+      allergy, allergies, hay fever, hayfever, arthritis, sciatica, fibro, fibromyalgia, ibs, pms, endo, neuropathy,
+      tremor, tremors, wheezing, breathlessness, shortness of breath, sore throat, runny nose, stuffy nose, cough,
+      coughing, doms, discomfort, redness, dry eyes, dry eye, eye strain, dandruff, hair loss, restless legs, gout,
+      tmj, morning sickness, hangover, digestion, backache, toothache, stomachache, earache, muscle tension,
+      neck tension, jaw tension, snoring, chills, pollen, sinus pressure, plantar fasciitis, tendonitis, hurts,
+      shedding`,
+    es: `dolor, dolores, molestia, molestias, picor, picores, picazon, comezon, nauseas, hinchazon, inflamacion,
+      rigidez, agujetas, colicos, colico, mareo, acufenos, acufeno, zumbido, congestion nasal, mocos, hormigueo,
+      acidez, ardor, ardores, agruras, reflujo, estrenimiento, eccema, dermatitis, sarpullido, urticaria, ronchas,
+      alergia, alergias, rinitis, sinusitis, artritis, artrosis, ciatica, lumbago, lumbalgia, fibromialgia, colitis,
+      gastritis, temblor, temblores, ahogo, falta de aire, tos, malestar, rojez, caspa, caida del pelo,
+      caida de cabello, resaca, cruda, contractura, gases, pesadez, ronquidos, polen, retencion de liquidos,
+      tension muscular, escozor, spm, duele`,
+  },
+  {
+    look: ['bandage', 'red'],
+    metrics: 'scale done count h',
+    en: 'headache, migraine, 🤕',
+    es: 'dolor de cabeza, migrana, jaqueca, cefalea',
+  },
+  {
+    look: ['bandage', 'red'],
+    metrics: 'count done scale',
+    en: `seizure, attack, panic attack, episode, hot flash, hot flush, nosebleed, palpitation, vomit, vomiting, sneeze,
+      sneezing, spasm, cramp, tic, fall, faint, pimple, breakout, hypo, hiccup, diarrhea, diarrhoea, accident, leak,
+      injury, aura, compulsion, intrusive thought, intrusive thoughts, negative thoughts, flashback, outburst`,
+    es: `convulsion, ataque, crisis, episodio, sofoco, bochorno, sangrado nasal, palpitacion, taquicardia, vomito,
+      estornudo, espasmo, calambre, caida, desmayo, grano, hipoglucemia, bajon, diarrea, accidente, escape, lesion,
+      compulsion, pensamientos intrusivos, pensamientos negativos, arritmia, extrasistole`,
+  },
+  {
+    look: ['bandage', 'red'],
+    metrics: 'done scale count',
+    en: `flare, flare up, flareup, sick, ill, cold, flu, cold sore, night sweats, insomnia, bruxism, teeth grinding,
+      relapse, cried, cry, crying, sick day, infection, uti`,
+    es: `brote, enfermo, enferma, resfriado, gripe, gripa, catarro, herpes, insomnio, bruxismo, recaida, llorar,
+      llanto, sudores, infeccion`,
+  },
+  {
+    look: ['bandage', 'red'],
+    metrics: 'choice note',
+    options: { en: 'Stress, Sleep, Food, Weather, Other', es: 'Estrés, Sueño, Comida, Clima, Otro' },
+    en: 'trigger, triggers',
+    es: 'desencadenante, desencadenantes, detonante, detonantes',
+  },
+  {
+    look: ['bandage', 'red'],
+    metrics: 'note choice scale',
+    options: {
+      en: 'Headache, Nausea, Fatigue, Dizziness, Other',
+      es: 'Dolor de cabeza, Náuseas, Cansancio, Mareo, Otro',
+    },
+    en: 'symptom, symptoms, side effects, reaction',
+    es: 'sintoma, sintomas, efectos secundarios, reaccion',
+  },
+];
