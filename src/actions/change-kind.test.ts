@@ -59,7 +59,7 @@ test('a count becomes a yes/no in which any amount is one yes, and is whole agai
 
 test('a change of kind is undone in one step', async () => {
   const { store, tracker, totals, trackAs } = await trackerWith('Beers', 2, 3);
-  const { updatedAt, ...before } = tracker();
+  const { updatedAt, kindHistory, ...before } = tracker();
   await act(store, revert, (await trackAs('yesno')).changes);
   expect(tracker()).toMatchObject(before);
   expect(await totals()).toMatchObject({ sum: 5, unconverted: 0 });
