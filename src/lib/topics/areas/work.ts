@@ -76,8 +76,9 @@ export const WORK: Topic[] = [
     metrics: 'number count',
     traits: ['typed'],
     en: `followers, follower count, subscribers, subscriber count, subs, members, inbox, unread, unread emails,
-      backlog, open tickets, inventory, stock, credit score, fico, karma, nps`,
-    es: 'seguidores, suscriptores, miembros, socios, inventario, existencias, correos sin leer, bandeja de entrada',
+      backlog, open tickets, inventory, stock, credit score, fico, karma, nps, listeners, patrons, fans`,
+    es: `seguidores, suscriptores, miembros, socios, inventario, existencias, correos sin leer, bandeja de entrada,
+      oyentes, fans, mecenas`,
   },
   {
     look: ['trending-up', 'blue'],
