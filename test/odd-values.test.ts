@@ -9,6 +9,7 @@ import { loadHeadlines } from '@/db/repos/formulas';
 import { loadLatest } from '@/db/repos/latest';
 import { loadSeries } from '@/db/repos/series';
 import { loadLastSessions } from '@/db/repos/sessions';
+import { CHART_TYPES } from '@/lib/charts/types';
 import { describeEntry } from '@/lib/entries/describe';
 import { idsOf } from '@/lib/records/version';
 import { excerptOf } from '@/lib/text/search';
@@ -16,7 +17,6 @@ import { ALL_DAYS, HOUR, MINUTE, momentAt } from '@/lib/time/days';
 import { watchFutureEntries } from '@/runtime/future-entries';
 
 import { charting } from './support/charts';
-import { CHART_TYPES } from '@/lib/charts/types';
 import { act, appWith, openStore } from './support/store';
 import { formatContextFor } from './support/translator';
 
@@ -102,8 +102,9 @@ describe('an entry in the future', () => {
     const double = await act(store, createTracker, { name: 'Double', kind: 'calculated', formula });
     const checkin = await act(store, (tx) => tx.create('checkin', { name: 'Gym', icon: 'sunny', trackerIds: [] }));
     await logIn(-HOUR, 70);
-    const { at, utcOffset } = await logIn(HOUR, 99);
-    await act(store, (tx) => tx.create('session', { checkinId: checkin.id, at, utcOffset }));
+    const { id, at, utcOffset } = await logIn(HOUR, 99);
+    const session = await act(store, (tx) => tx.create('session', { checkinId: checkin.id, at, utcOffset }));
+    await act(store, (tx) => tx.update('entry', id, { sessionId: session.id }));
     const latest = () =>
       store.read(async (reader) => [
         (await loadLatest(reader, [tracker])).get(tracker.id).value,

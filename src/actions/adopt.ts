@@ -9,7 +9,7 @@ import {
   type Blueprint,
   type BlueprintTracker,
 } from '@/lib/checkins/blueprint';
-import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
+import { checkinNameProblem, type Checkin } from '@/lib/checkins/checkins';
 import { referenceTo } from '@/lib/formulas/references';
 import { mapReferences } from '@/lib/formulas/stored';
 import { refuseInvalid } from '@/lib/text/problem';
@@ -40,10 +40,9 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
   const {
     blueprint: { checkin, units },
     templateId,
-    name = freeCheckinName(tx.catalog, checkin.name),
   } = adoption;
-  const { rows } = planAdoption(tx.catalog, adoption);
-  refuseInvalid({ items: rows.find(({ problem }) => problem)?.problem });
+  const { name, rows } = planAdoption(tx.catalog, adoption);
+  refuseInvalid({ name: checkinNameProblem(tx.catalog, name), items: rows.find(({ problem }) => problem)?.problem });
   const unitFor = await adoptUnits(
     tx,
     units,
@@ -61,9 +60,20 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
     // A blueprint doesn't list the units that a tracker was converted from, so its settings have to tell.
     own.set(
       row.tracker.id,
-      await createTracker(tx, { ...draft, formerUnitIds: null }, { free: templateId !== undefined }),
+      await createTracker(
+        tx,
+        { ...draft, group: templateId && name, formerUnitIds: null },
+        { free: templateId !== undefined },
+      ),
     );
   }
-  const items = checkin.trackerIds.flatMap((key) => own.get(key)?.id ?? []);
-  return createCheckin(tx, { name, icon: checkin.icon, items, fromTemplate: templateId });
+  const idsFor = (keys: readonly string[]): string[] => keys.flatMap((key) => own.get(key)?.id ?? []);
+  const pair = checkin.pair && { ...checkin.pair, trackerIds: idsFor(checkin.pair.trackerIds) };
+  return createCheckin(tx, {
+    name,
+    icon: checkin.icon,
+    items: idsFor(checkin.trackerIds),
+    pair,
+    fromTemplate: templateId,
+  });
 }

@@ -22,6 +22,7 @@ export interface CheckinDraft {
   name: string;
   icon: string;
   items: readonly CheckinItem[];
+  pair?: Checkin['pair'];
   fromTemplate?: string;
 }
 
@@ -39,13 +40,13 @@ export async function createCheckin(tx: Transaction, { items, name, ...fields }:
 
 /** Changes only what `edit` names. Trackers that are deleted or not here yet stay in the check-in. */
 export async function editCheckin(tx: Transaction, id: string, edit: Partial<CheckinDraft>): Promise<Checkin> {
-  const { name, icon, items } = edit;
+  const { name, icon, items, pair } = edit;
   const saved = findCheckin(tx.catalog, id);
   if (!saved) throw new Problem('checkins.problem.gone');
   if (name !== undefined) refuseInvalid({ name: checkinNameProblem(tx.catalog, name, id) });
   const waiting = saved.trackerIds.filter((trackerId) => tx.catalog.trackerById.get(trackerId)?.deletedAt !== null);
   const trackerIds = items && (await trackerIdsFor(tx, [...new Set([...items, ...waiting])]));
-  return tx.update('checkin', id, { name: name && cleanName(name), icon, trackerIds });
+  return tx.update('checkin', id, { name: name && cleanName(name), icon, trackerIds, pair });
 }
 
 /** If another check-in has taken the name, the restored one gets a numeric suffix. */

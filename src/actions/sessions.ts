@@ -5,6 +5,7 @@ import { entryFor, findCheckin, type Session, type Visit } from '@/lib/checkins/
 import { placeAnswer } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
+import type { Origin } from '@/lib/records/entries';
 import { idsOf } from '@/lib/records/version';
 import { textProblem } from '@/lib/text/names';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
@@ -20,6 +21,7 @@ export interface SessionDraft {
   values: Record<string, Partial<EntryValue> | null>;
   moment?: Moment;
   note?: string | null;
+  origin?: Origin;
 }
 
 const answersOf = ({ values }: SessionDraft): Answer[] =>
@@ -34,11 +36,11 @@ function validateSession(tx: Transaction, draft: SessionDraft): void {
   refuseInvalid({ ...Object.fromEntries(problems), note: textProblem(cleanText(draft.note)) });
 }
 
-const addEntries = (tx: Transaction, session: Session, answers: readonly Answer[]): Promise<Entry[]> =>
+const addEntries = (tx: Transaction, session: Session, answers: readonly Answer[], origin?: Origin): Promise<Entry[]> =>
   tx.createMany(
     'entry',
     answers.map(([trackerId, value]) =>
-      checkedEntry(tx, { ...value, trackerId, moment: session, sessionId: session.id }),
+      checkedEntry(tx, { ...value, trackerId, moment: session, sessionId: session.id, origin }),
     ),
   );
 
@@ -55,7 +57,7 @@ export async function logSession(tx: Transaction, checkinId: string, draft: Sess
   validateSession(tx, draft);
   const { at, utcOffset } = draft.moment ?? momentAt(tx.now, tx.clock);
   const session = await tx.create('session', { checkinId, at, utcOffset, note: cleanText(draft.note) });
-  const entries = await addEntries(tx, session, answersOf(draft));
+  const entries = await addEntries(tx, session, answersOf(draft), draft.origin);
   tx.logged.push(...entries);
   return { session, entries };
 }
@@ -65,9 +67,9 @@ export async function correctSession(tx: Transaction, id: string, draft: Session
   const { entries, session: before } = await visitOf(tx, id);
   if (before.deletedAt !== null) throw new Problem('checkins.past.isDeleted');
   validateSession(tx, draft);
-  const time = { at: draft.moment?.at, utcOffset: draft.moment?.utcOffset };
+  const time = draft.moment ?? before;
   const note = draft.note === undefined ? undefined : cleanText(draft.note);
-  const session = await tx.update('session', id, { ...time, note });
+  const session = await tx.update('session', id, { at: time.at, utcOffset: time.utcOffset, note });
 
   for (const [trackerId, value] of Object.entries(draft.values)) {
     const entry = entryFor(entries, livingTracker(tx, trackerId));

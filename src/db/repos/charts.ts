@@ -29,7 +29,7 @@ async function loadHistogram(
   range: DayRange,
   days: Bucket[],
 ): Promise<Histogram | null> {
-  if (hasFormula(tracker)) return histogramOf(days.flatMap(({ value }) => value ?? []));
+  if (hasFormula(tracker) || tracker.meter) return histogramOf(days.flatMap(({ value }) => value ?? []));
   if (['count', 'yes'].includes(measureOf(tracker))) return null;
   // Choose the bins from each day's min and max, to avoid loading every entry.
   const sample = days.flatMap(({ totals: { min, max } }) => (min === null || max === null ? [] : [min, max]));

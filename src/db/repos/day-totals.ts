@@ -2,11 +2,13 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { conversionFor, converted, optionOf } from '@/lib/catalog/values';
-import { kindOf } from '@/lib/kinds';
+import { kindOf, measureOf } from '@/lib/kinds';
+import { spanning } from '@/lib/stats/spread';
 import { noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
 import type { Day, DayRange } from '@/lib/time/days';
 
-import { loadMeterDays } from './meters';
+import { AMOUNT_TOTALS, convertedValue, dayColumn, fromEntries } from './entry-sql';
+import { loadMeterTotals } from './meters';
 import { loadTimeTotals } from './times';
 
 interface Row extends Pick<Totals, 'entries' | 'count' | 'sum' | 'min' | 'max'> {
@@ -30,6 +32,18 @@ function totalsOf(catalog: Catalog, tracker: Tracker, row: Row): DayTotals {
   return totals;
 }
 
+/** The stored sums of a count that became a yes/no don't say how many entries were a yes, so the entries are asked. */
+async function loadAnswerDays(reader: Reader, tracker: Tracker, range: DayRange): Promise<DayTotals[]> {
+  const [answer, entries] = [await convertedValue(reader, tracker), fromEntries(reader, tracker, range)];
+  const days = await reader.sql.all<Omit<DayTotals, 'picks'>>(
+    `SELECT day, ${AMOUNT_TOTALS}, total(amount IS NULL) AS unconverted
+     FROM (SELECT ${dayColumn(reader.catalog.dayStart)} AS day, ${answer.sql} AS amount ${entries.sql})
+     GROUP BY day ORDER BY day`,
+    [...answer.params, ...entries.params],
+  );
+  return days.map((day) => ({ ...day, picks: {} }));
+}
+
 /**
  * Each tracker's totals within the ranges, in its unit and oldest first. SQLite does the summing, since that is cheaper
  * than transferring the rows.
@@ -39,12 +53,11 @@ export async function loadTotals(
   trackers: readonly Tracker[],
   ranges: readonly DayRange[],
 ): Promise<Map<string, DayTotals[]>> {
-  const range = { from: ranges[0].from, to: ranges[ranges.length - 1].to };
   const daysById = new Map<string, DayTotals[]>();
   const byMemberId = new Map<string, { tracker: Tracker; days: DayTotals[] }>();
   for (const tracker of trackers) {
     const days: DayTotals[] = [];
-    if (tracker.meter) daysById.set(tracker.id, await loadMeterDays(reader, tracker, range));
+    if (tracker.meter) daysById.set(tracker.id, await loadMeterTotals(reader, tracker, ranges));
     else if (kindOf(tracker).circular) daysById.set(tracker.id, await loadTimeTotals(reader, tracker, ranges));
     else {
       daysById.set(tracker.id, days);
@@ -62,6 +75,10 @@ export async function loadTotals(
   for (const row of rows) {
     const { tracker, days } = byMemberId.get(row.trackerId)!;
     days.push(totalsOf(reader.catalog, tracker, row));
+  }
+  for (const tracker of trackers) {
+    const wasCounted = measureOf(tracker) === 'yes' && daysById.get(tracker.id)!.some(({ max }) => (max ?? 0) > 1);
+    if (wasCounted) daysById.set(tracker.id, await loadAnswerDays(reader, tracker, spanning(ranges)));
   }
   return daysById;
 }

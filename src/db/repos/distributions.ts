@@ -9,14 +9,14 @@ import { AMOUNT_TOTALS, fromEntries, WALL_TIME, type Clause } from './entry-sql'
 import { meterAmounts } from './meters';
 import { valueOnScale } from './times';
 
-/** Selects each entry's time, its `reading` in the tracker's unit, and the `amount` that it counts for. */
-async function amountsIn(reader: Reader, tracker: Tracker, range: DayRange): Promise<Clause> {
+/** Selects each entry's time and session, its `reading` in the tracker's unit, and the `amount` that it counts for. */
+export async function amountsIn(reader: Reader, tracker: Tracker, range: DayRange): Promise<Clause> {
   if (tracker.meter) return meterAmounts(reader, tracker, range);
   const entries = fromEntries(reader, tracker, range);
   const value = measureOf(tracker) === 'count' ? { sql: '1', params: [] } : await valueOnScale(reader, tracker, range);
   // LIMIT -1 keeps the conversion from being repeated for each use of its result.
   return {
-    sql: `SELECT *, reading AS amount FROM (SELECT at, utc_offset, ${value.sql} AS reading ${entries.sql} LIMIT -1)`,
+    sql: `SELECT *, reading AS amount FROM (SELECT at, utc_offset, session_id, ${value.sql} AS reading ${entries.sql} LIMIT -1)`,
     params: [...value.params, ...entries.params],
   };
 }

@@ -1,12 +1,16 @@
 import type { Reader } from '@/db/reader';
 import type { SavedInputs } from '@/lib/checkins/answers';
 import { entryFor } from '@/lib/checkins/checkins';
+import type { LoggedAmount } from '@/lib/checkins/occasions';
 import { operandKey, type Operand } from '@/lib/formulas/calculation';
 import { daysSince, valueAt } from '@/lib/formulas/headline';
+import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
+import { ALL_DAYS } from '@/lib/time/days';
 
 import { loadLastEntries } from './formulas';
 import { loadReadingBefore } from './logging';
+import { loadOccasions } from './occasions';
 
 /** What a formula on a check-in's form needs from the database. `own` are the entries that the form is correcting. */
 export async function loadBackground(
@@ -24,7 +28,17 @@ export async function loadBackground(
     if (tracker.meter)
       readingsBefore.set(tracker.id, await loadReadingBefore(reader, tracker, at, entryFor(own, tracker)?.id));
   }
+  const pending = new Map<string, number>();
+  const isEarlier = (logged: LoggedAmount): boolean =>
+    logged.at <= (at ?? now) && !own.some(({ sessionId }) => sessionId === logged.sessionId);
+  for (const group of new Set(operands.map(({ together }) => together))) {
+    if (!group?.some(({ meter }) => meter)) continue;
+    const occasions = await loadOccasions(reader, group, ALL_DAYS, isEarlier);
+    for (const [place, tracker] of group.entries())
+      if (measureOf(tracker) === 'sum') pending.set(tracker.id, occasions.pending[place].sum);
+  }
   return {
+    pending,
     saved: (operand) => valueAt(now, operand.use, sightings.get(operandKey(latest(operand))) ?? null),
     readingsBefore,
     daysAgo: daysSince(at ?? now, now),

@@ -1,11 +1,14 @@
 import type { Reader } from '@/db/reader';
+import type { Tracker } from '@/lib/catalog/types';
 import { calculationOf, operandKey, type Operand } from '@/lib/formulas/calculation';
 import { headlineOf, termsOf, valueAt, type Headline, type LastEntry } from '@/lib/formulas/headline';
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
-import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange } from '@/lib/time/days';
+import { aggregateOf } from '@/lib/stats/totals';
+import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange, type Moment } from '@/lib/time/days';
 
 import { loadLastSeen } from './last-seen';
+import { loadLastOccasion } from './occasions';
 import { loadTimePairs } from './times';
 
 /** The time that led up to the latest one of `before`, so that tonight's bedtime doesn't change last night's sleep. */
@@ -20,6 +23,17 @@ async function loadLastStart(reader: Reader, { tracker, use, before }: Operand):
   return start && { at: start.at, utcOffset: start.utcOffset, amount: start.value };
 }
 
+/** The amounts of trackers that are read together, all from one occasion. */
+async function loadLastTogether(reader: Reader, together: Tracker[], newest: Moment): Promise<[string, LastEntry][]> {
+  const occasion = await loadLastOccasion(reader, together, newest);
+  if (!occasion) return [];
+  const { at, utcOffset, totals } = occasion;
+  return together.map((tracker, place) => [
+    operandKey({ tracker, use: 'value', together }),
+    { at, utcOffset, amount: aggregateOf(tracker, totals[place]) },
+  ]);
+}
+
 /** The latest entry of each operand, by `operandKey`. */
 export async function loadLastEntries(
   reader: Reader,
@@ -32,6 +46,8 @@ export async function loadLastEntries(
     // Counts of days since an entry ignore entries dated after today.
     const [last] = await loadLastSeen(reader, operand, [countsDays(operand.use) ? today : ALL_DAYS.to]);
     sightings.set(operandKey(operand), (await loadLastStart(reader, operand)) ?? last);
+    const joint = last && operand.together ? await loadLastTogether(reader, operand.together, last) : [];
+    for (const [key, entry] of joint) sightings.set(key, entry);
   }
   return sightings;
 }

@@ -2,13 +2,15 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { idsOf } from '@/lib/records/version';
+import { spanning, spreadRises, type MeterReading } from '@/lib/stats/spread';
 import type { DayTotals } from '@/lib/stats/totals';
 import { DAY, dayOf, type DayRange, type Moment } from '@/lib/time/days';
 
-import { AMOUNT_TOTALS, convertedValue, dayColumn, fromEntries, type Clause } from './entry-sql';
+import { convertedValue, dayColumn, fromEntries, type Clause } from './entry-sql';
+import { loadReadingAfter } from './logging';
 
 /**
- * Selects each reading in the range (id, at, utc_offset, day, reading) with its `amount`: the rise over the one before.
+ * Selects each reading in the range (id, session_id, at, utc_offset, day, reading) with its `amount`: the rise over the one before.
  * A first or lower reading is a baseline and has none. Rounding to 12 digits of the reading drops subtraction noise.
  */
 export async function meterAmounts(reader: Reader, tracker: Tracker, range: DayRange): Promise<Clause> {
@@ -17,14 +19,14 @@ export async function meterAmounts(reader: Reader, tracker: Tracker, range: DayR
   const [start, end] = [(range.from - 1) * DAY, (range.to + 2) * DAY];
   return {
     sql: `
-      SELECT id, at, utc_offset, day, reading, iif(rise >= 0, abs(rise), NULL) AS amount FROM (
-        SELECT *, round(reading - lag(reading) OVER (PARTITION BY reading IS NULL ORDER BY at, id),
-          12 - length(CAST(abs(reading) AS INTEGER))) AS rise
+      SELECT *, iif(rise >= 0, abs(rise), NULL) AS amount FROM (
+        SELECT *, round(reading - lag(reading) OVER in_order, 12 - length(CAST(abs(reading) AS INTEGER))) AS rise,
+          lag(at) OVER in_order AS since_at, lag(utc_offset) OVER in_order AS since_offset
         FROM (
-          SELECT id, at, utc_offset, ${dayColumn(reader.catalog.dayStart)} AS day, ${reading.sql} AS reading
+          SELECT id, session_id, at, utc_offset, ${dayColumn(reader.catalog.dayStart)} AS day, ${reading.sql} AS reading
           ${entries.sql} AND at < ${end} AND at >= coalesce(
             (SELECT at ${entries.sql} AND at < ${start} AND ${reading.sql} IS NOT NULL ORDER BY at DESC LIMIT 1), ${start})
-        )
+        ) WINDOW in_order AS (PARTITION BY reading IS NULL ORDER BY at, id)
       ) WHERE day BETWEEN ${range.from} AND ${range.to}`,
     params: [...reading.params, ...entries.params, ...entries.params, ...reading.params],
   };
@@ -46,12 +48,23 @@ export async function loadRises(
   return new Map(rises.map(({ id, amount }) => [id, amount]));
 }
 
-export async function loadMeterDays(reader: Reader, tracker: Tracker, range: DayRange): Promise<DayTotals[]> {
-  const amounts = await meterAmounts(reader, tracker, range);
-  const days = await reader.sql.all<Omit<DayTotals, 'picks'>>(
-    `SELECT day, ${AMOUNT_TOTALS}, count(*) - count(reading) AS unconverted
-     FROM (${amounts.sql}) GROUP BY day ORDER BY day`,
+/** The totals of each range, with every rise spread over the days between its two readings. */
+export async function loadMeterTotals(
+  reader: Reader,
+  tracker: Tracker,
+  ranges: readonly DayRange[],
+): Promise<DayTotals[]> {
+  const { dayStart } = reader.catalog;
+  const { from, to } = spanning(ranges);
+  const next = await loadReadingAfter(reader, tracker, (to + 2) * DAY);
+  const amounts = await meterAmounts(reader, tracker, {
+    from,
+    to: Math.max(to + 2, next ? dayOf(next, dayStart) : to),
+  });
+  const readings = await reader.sql.all<MeterReading>(
+    `SELECT at, utc_offset AS utcOffset, reading, amount, since_at AS sinceAt, since_offset AS sinceOffset
+     FROM (${amounts.sql}) ORDER BY at, id`,
     amounts.params,
   );
-  return days.map((day) => ({ ...day, picks: {} }));
+  return spreadRises(readings, ranges, dayStart);
 }

@@ -121,15 +121,15 @@ describe('units', () => {
   });
 });
 
-test('a meter adds up rises: the first and any lower reading are baselines', async () => {
+test('a meter shares each rise among its days: the first and any lower reading are baselines', async () => {
   const { log, values } = await tracking({ unitId: 'km', meter: true });
   await log('2025-01-03T12:00', 120_450.1);
   await log('2025-01-17T12:00', 121_102.3);
-  await log('2025-02-20T12:00', 121_760_300, { unitId: 'm' });
+  await log('2025-02-20T12:00', 121_782_300, { unitId: 'm' });
   await log('2025-03-01T12:00', 10);
-  await log('2025-04-05T12:00', 25);
-  expect(await values('2025-01-01', '2025-04-30', 'month')).toEqual([652.2, 658, null, 15]);
-  expect(await values('2025-02-01', '2025-02-28', 'month')).toEqual([658]);
+  await log('2025-04-05T12:00', 45);
+  expect(await values('2025-01-01', '2025-04-30', 'month')).toEqual([952.2, 380, 31, 4]);
+  expect(await values('2025-02-01', '2025-02-28', 'month')).toEqual([380]);
 });
 
 test('twins from sync are told apart, and a merge joins their entries', async () => {

@@ -1,14 +1,19 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
+import { optionOf } from '@/lib/catalog/values';
 import { checkinsOf, deletedCheckins, type Session, type Visit } from '@/lib/checkins/checkins';
+import { UNANSWERED, type Split } from '@/lib/checkins/splits';
 import { groupBy } from '@/lib/collections';
+import { setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { idsOf, toRecord, type Version } from '@/lib/records/version';
+import type { DayRange, Moment } from '@/lib/time/days';
 import { endOfPresent } from '@/lib/time/future';
 
-import type { Clause } from './entry-sql';
+import { withinDays, type Clause } from './entry-sql';
 import { holdingWords } from './search';
-import { readRecords, VERSION_COLUMNS } from './versions';
+import { PICK } from './splits';
+import { VERSION_COLUMNS } from './versions';
 
 /** The last session of the page before. */
 export type SessionCursor = [at: number, id: string];
@@ -21,15 +26,38 @@ export interface SessionPage {
 
 const livingIds = ({ catalog }: Reader): string => JSON.stringify(idsOf(checkinsOf(catalog)));
 
-async function readSessions({ sql }: Reader, where: Clause): Promise<Session[]> {
-  const rows = await sql.all<Version>(`SELECT ${VERSION_COLUMNS} FROM sessions WHERE ${where.sql}`, where.params);
-  return rows.map((row) => toRecord('session', row));
+const OWN_ENTRIES = 'FROM entries WHERE session_id = sessions.id AND entries.deleted_at IS NULL';
+
+/** Once its entries are all deleted, a session is listed only for the sake of its note or attachments. */
+const HAS_CONTENT = `(EXISTS (SELECT 1 ${OWN_ENTRIES}) OR body ->> '$.note' IS NOT NULL
+  OR EXISTS (SELECT 1 FROM attachments WHERE owner_id = sessions.id AND attachments.deleted_at IS NULL))`;
+
+/** Sessions at the time of their latest entry, since entries can be moved one by one. A bedtime has a time of its own. */
+function timedSessions({ catalog }: Reader): Clause {
+  return {
+    sql: `(SELECT sessions.id, sessions.updated_at, sessions.device_id, sessions.deleted_at, sessions.erasure, sessions.body,
+        checkin_id, coalesce(latest.at, sessions.at) AS at,
+        coalesce(latest.utc_offset, sessions.body ->> '$.utcOffset') AS utc_offset
+      FROM sessions LEFT JOIN entries latest
+        ON latest.rowid = (SELECT rowid ${OWN_ENTRIES} AND tracker_id NOT ${IN_LIST} ORDER BY at DESC LIMIT 1)) sessions`,
+    params: [JSON.stringify(catalog.trackers.filter(setsOwnTime).flatMap(({ memberIds }) => memberIds))],
+  };
 }
 
-async function countSessions({ sql }: Reader, where: Clause): Promise<number> {
-  const [{ count }] = await sql.all<{ count: number }>(
-    `SELECT count(*) AS count FROM sessions WHERE ${where.sql}`,
-    where.params,
+async function readSessions(reader: Reader, where: Clause): Promise<Session[]> {
+  const from = timedSessions(reader);
+  const rows = await reader.sql.all<Version & Moment>(
+    `SELECT ${VERSION_COLUMNS}, at, utc_offset AS utcOffset FROM ${from.sql} WHERE ${where.sql}`,
+    [...from.params, ...where.params],
+  );
+  return rows.map(({ at, utcOffset, ...version }) => ({ ...toRecord('session', version), at, utcOffset }));
+}
+
+async function countSessions(reader: Reader, where: Clause): Promise<number> {
+  const from = timedSessions(reader);
+  const [{ count }] = await reader.sql.all<{ count: number }>(
+    `SELECT count(*) AS count FROM ${from.sql} WHERE ${where.sql}`,
+    [...from.params, ...where.params],
   );
   return count;
 }
@@ -54,7 +82,10 @@ async function withEntries(reader: Reader, sessions: readonly Session[]): Promis
 
 /** Null once it is erased. */
 export async function loadVisit(reader: Reader, id: string): Promise<Visit | null> {
-  const [visit = null] = await withEntries(reader, await readRecords(reader.sql, 'session', [id]));
+  const [visit = null] = await withEntries(
+    reader,
+    await readSessions(reader, { sql: 'id = ? AND erasure IS NULL', params: [id] }),
+  );
   return visit;
 }
 
@@ -64,14 +95,39 @@ const deleted = (reader: Reader): Clause => ({
   params: [livingIds(reader)],
 });
 
+/** Keeps the sessions of some days, or those with one pick. */
+export interface SessionFilter {
+  days?: DayRange;
+  split?: Split;
+}
+
+function withPick({ by, only }: Split): Clause {
+  const choices = `SELECT 1 FROM entries choice
+    WHERE session_id = sessions.id AND choice.deleted_at IS NULL AND +tracker_id ${IN_LIST}`;
+  const params = [JSON.stringify(by.memberIds)];
+  if (only === UNANSWERED) return { sql: `NOT EXISTS (${choices})`, params };
+  const picks = optionOf(by, only ?? null)?.memberIds ?? [only];
+  return { sql: `EXISTS (${choices} AND ${PICK} ${IN_LIST})`, params: [...params, JSON.stringify(picks)] };
+}
+
+function listed({ catalog }: Reader, checkinId: string, { days, split }: SessionFilter): Clause {
+  const pick = split?.only === undefined ? { sql: '1', params: [] } : withPick(split);
+  return {
+    sql: `checkin_id = ? AND deleted_at IS NULL AND ${HAS_CONTENT} AND ${pick.sql}
+      ${days ? `AND ${withinDays(days.from, days.to, catalog.dayStart)}` : ''}`,
+    params: [checkinId, ...pick.params],
+  };
+}
+
 /** A check-in's sessions, newest first. With no check-in, the deleted sessions of all of them. */
 export async function loadSessionPage(
   reader: Reader,
   checkinId: string | null,
   size: number,
   after?: SessionCursor,
+  filter: SessionFilter = {},
 ): Promise<SessionPage> {
-  const all = checkinId ? { sql: 'checkin_id = ? AND deleted_at IS NULL', params: [checkinId] } : deleted(reader);
+  const all = checkinId ? listed(reader, checkinId, filter) : deleted(reader);
   const [total, found] = await Promise.all([
     countSessions(reader, all),
     readSessions(reader, {
@@ -98,14 +154,25 @@ export async function loadSessionPage(
   };
 }
 
-/** Each check-in's latest session that is not in the future, by check-in id. */
+/** How many of a check-in's last saved sessions are searched for the latest, to keep start-up quick. */
+const LAST_SAVED = 20;
+
+/** Each check-in's latest session that has an entry and is not in the future, by check-in id. */
 export async function loadLastSessions(reader: Reader): Promise<Map<string, Session>> {
-  const sessions = await readSessions(reader, {
-    sql: `rowid IN (SELECT (SELECT rowid FROM sessions WHERE checkin_id = checkin.value AND deleted_at IS NULL
-                            AND at <= ? ORDER BY at DESC LIMIT 1) FROM json_each(?) checkin)`,
-    params: [endOfPresent(reader.clock), livingIds(reader)],
+  const now = endOfPresent(reader.clock);
+  const oldestFirst = await readSessions(reader, {
+    sql: `id IN (SELECT recent.id FROM json_each(?) checkin CROSS JOIN sessions recent WHERE recent.rowid IN (
+        SELECT rowid FROM sessions WHERE checkin_id = checkin.value AND deleted_at IS NULL
+          AND EXISTS (SELECT 1 ${OWN_ENTRIES} AND at <= ?) ORDER BY at DESC LIMIT ${LAST_SAVED}
+      )) AND at <= ? ORDER BY at, id`,
+    params: [livingIds(reader), now, now],
   });
-  return new Map(sessions.map((session) => [session.checkinId, session]));
+  return new Map(oldestFirst.map((session) => [session.checkinId, session]));
+}
+
+export async function loadLastVisit(reader: Reader, checkinId: string): Promise<Visit | null> {
+  const session = (await loadLastSessions(reader)).get(checkinId);
+  return session ? (await withEntries(reader, [session]))[0] : null;
 }
 
 export async function searchSessions(reader: Reader, query: string, limit: number): Promise<Session[]> {

@@ -6,6 +6,7 @@ import { groupBy } from '@/lib/collections';
 import { pairTimes, type LoggedTime, type LoggedTimes, type TimePair } from '@/lib/formulas/times';
 import { kindOf } from '@/lib/kinds';
 import { centreOf, circularTotals, type TimeCount } from '@/lib/stats/circular';
+import { spanning } from '@/lib/stats/spread';
 import type { Bucket, DayTotals } from '@/lib/stats/totals';
 import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { DAY_MINUTES, onDial } from '@/lib/time/time-of-day';
@@ -26,11 +27,6 @@ async function loadTimeCounts(
     entries.params,
   );
 }
-
-const spanning = (ranges: readonly DayRange[]): DayRange => ({
-  from: ranges[0].from,
-  to: ranges[ranges.length - 1].to,
-});
 
 /** The items whose day is in each of the ranges, which are in order. */
 function byRange<Item>(items: readonly Item[], dayFor: (item: Item) => Day, ranges: readonly DayRange[]): Item[][] {

@@ -4,13 +4,15 @@ import { RESIDENT_TYPES, type ResidentType, type Stamp } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { createUnitTable } from '@/lib/units/table';
 
+import { living } from './order';
+import { resolvePairs } from './pairs';
 import { relabelsInForce } from './relabels';
 import { DAY_START, settingValue } from './settings';
 import { resolveTrackers } from './trackers';
 import type { Catalog, ResidentRecords } from './types';
 
 export { inOrder, living } from './order';
-export type { Catalog, Option, ResidentRecords, Tracker } from './types';
+export type { Catalog, Option, Pair, ResidentRecords, Tracker } from './types';
 
 export const EMPTY_CATALOG: Catalog = {
   records: Object.fromEntries(RESIDENT_TYPES.map((type) => [type, new Map()])) as unknown as ResidentRecords,
@@ -18,6 +20,8 @@ export const EMPTY_CATALOG: Catalog = {
   trackers: [],
   deletedTrackers: [],
   trackerById: new Map(),
+  checkins: [],
+  pairs: [],
   relabels: [],
   dayStart: 0,
 };
@@ -38,6 +42,8 @@ function trackerLists(
   return { trackers, deletedTrackers, trackerById };
 }
 
+const unlessSame = <Value>(next: Value, previous: Value): Value => (dequal(next, previous) ? previous : next);
+
 /** The catalog after these versions were written. */
 export function catalogWith(catalog: Catalog, written: ReadonlyMap<ResidentType, readonly Version[]>): Catalog {
   let records = catalog.records;
@@ -49,13 +55,14 @@ export function catalogWith(catalog: Catalog, written: ReadonlyMap<ResidentType,
     }
     records = { ...records, [type]: byId };
   }
-  const relabels = relabelsInForce(records);
-  return {
+  const next: Catalog = {
     ...catalog,
     ...trackerLists(records, catalog),
     ...(written.has('unit') && { units: createUnitTable([...records.unit.values()]) }),
-    relabels: dequal(relabels, catalog.relabels) ? catalog.relabels : relabels,
+    checkins: unlessSame(living(records, 'checkin'), catalog.checkins),
+    relabels: unlessSame(relabelsInForce(records), catalog.relabels),
     records,
     dayStart: settingValue(records, DAY_START),
   };
+  return { ...next, pairs: unlessSame(resolvePairs(next), catalog.pairs) };
 }

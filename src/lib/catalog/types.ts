@@ -22,6 +22,15 @@ export interface Tracker extends Stored<'tracker'> {
   options: Option[];
 }
 
+/** Two trackers of a check-in that read as one: "128/82" is `over`, and "60 kg × 8" is `times`. */
+export interface Pair {
+  checkinId: string;
+  name: string;
+  notation: NonNullable<Stored<'checkin'>['pair']>['notation'];
+  first: Tracker;
+  second: Tracker;
+}
+
 /** All that defines the user's data, without the entries. It is immutable: each commit makes the next one. */
 export interface Catalog {
   records: ResidentRecords;
@@ -31,6 +40,9 @@ export interface Catalog {
   deletedTrackers: Tracker[];
   /** By its own id or that of a tracker merged into it. Deleted ones are here too. */
   trackerById: ReadonlyMap<string, Tracker>;
+  /** In the user's order, without the deleted ones. */
+  checkins: Stored<'checkin'>[];
+  pairs: Pair[];
   /** Oldest first. */
   relabels: Stored<'relabel'>[];
   dayStart: number;

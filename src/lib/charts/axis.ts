@@ -21,6 +21,8 @@ export interface Axis {
 export interface AxisRules {
   /** Allows an axis that doesn't include zero, which is only for averages. */
   mayOmitZero: boolean;
+  /** No mark starts from zero, as in a chart of pairs, so the axis needn't reach it. */
+  floats?: boolean;
   /** Counts have no ticks between whole numbers. */
   whole?: boolean;
   /** The end of a fixed scale, such as a rating's. */
@@ -57,11 +59,11 @@ export function widened(low: number, high: number, share: number): [number, numb
   return [low - slack, high + slack];
 }
 
-function reach(values: readonly number[], { mayOmitZero, top }: AxisRules): [number, number] {
+function reach(values: readonly number[], { mayOmitZero, floats, top }: AxisRules): [number, number] {
   const [low = 0, high = 0] = extent(values, withoutNoise);
   if (top !== undefined) return [0, Math.max(top, high)];
   // Keep zero on the axis if the values are all equal or come near it.
-  const isFarFromZero = high > low && (low > high / 2 || high < low / 2);
+  const isFarFromZero = high > low && (floats || low > high / 2 || high < low / 2);
 
   if (mayOmitZero && isFarFromZero) return nice(...widened(low, high, LEAST_SPAN), TICK_COUNT);
   return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);

@@ -73,6 +73,7 @@ export function bucketSeries(
     isAverage ? inRange(context.calendar.today, bucket) : partialRemark(context, span, bucket) !== undefined;
   return {
     shape: isAverage ? 'line' : 'bars',
+    unbroken: tracker.meter && span === 'day',
     color: context.theme.accent(tracker.color).graphic,
     columns: buckets.map((bucket) =>
       bucket.value === null ? null : { value: bucket.value, partial: isPartial(bucket) },

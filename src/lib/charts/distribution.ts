@@ -12,9 +12,8 @@ import { joinParts } from '@/lib/units/format';
 import { tickWriter, valueAxis } from './axis';
 import { categoriesOf, totalsOver } from './bucket-series';
 import { drawColumns } from './column-plot';
-import { LABEL_ROW } from './labels';
 import type { ChartContext, ChartModel, Drawing, Size } from './model';
-import { drawRows, ROW_HEIGHT } from './row-plot';
+import { drawRowList } from './row-plot';
 import type { Series } from './series-marks';
 import { leftOutNotes, percentOf, withUnit } from './words';
 
@@ -37,14 +36,13 @@ interface Spread {
   draw(size: Size): Drawing;
 }
 
-const MOST_ROWS = 24;
 const MOST_EXACT_VALUES = 6;
 
 const amountText = (context: ChartContext, tracker: Tracker, value: number): string =>
   joinParts(numberParts(context, tracker, value));
 
 function asRows(context: ChartContext, shares: Share[]): Spread {
-  const { t, locale, compact, theme } = context;
+  const { locale } = context;
   const total = sum(shares, ({ count }) => count);
   const rows = shares.map(({ label, count, color }) => ({
     label,
@@ -52,23 +50,7 @@ function asRows(context: ChartContext, shares: Share[]): Spread {
     value: count,
     text: `${formatNumber(count, locale)} · ${percentOf(context, count / total)}`,
   }));
-  const draw = ({ width, height }: Size): Drawing => {
-    const room = compact ? height : MOST_ROWS * ROW_HEIGHT.least;
-    if (rows.length * ROW_HEIGHT.least <= room) return drawRows(context, rows, total, { x: 0, y: 0, width, height });
-    const shown = rows.slice(0, Math.floor((room - LABEL_ROW) / ROW_HEIGHT.least));
-    const drawing = drawRows(context, shown, total, { x: 0, y: 0, width, height: height - LABEL_ROW });
-    const text = t('charts.distribution.moreInTable', { count: rows.length - shown.length });
-    drawing.labels.push({
-      text,
-      x: 0,
-      y: drawing.height + LABEL_ROW / 2,
-      anchor: 'start',
-      strong: true,
-      color: theme.faint,
-    });
-    return { ...drawing, height: drawing.height + LABEL_ROW };
-  };
-  return { shares, notes: [], draw };
+  return { shares, notes: [], draw: (size) => drawRowList(context, rows, total, size) };
 }
 
 function asHistogram(context: ChartContext, tracker: Tracker, { binning, bins }: Histogram, color: string): Spread {
@@ -164,9 +146,10 @@ export function distributionModel(context: ChartContext, data: DistributionData)
   const commonest = greatest(shares, ({ count }) => count);
   if (!commonest) return null;
   const total = sum(shares, ({ count }) => count);
-  const what = t(isLoggable(tracker) ? 'charts.entries' : 'charts.days');
+  const countsEntries = isLoggable(tracker) && !tracker.meter;
+  const what = t(countsEntries ? 'charts.entries' : 'charts.days');
   const counted = (count: number): string =>
-    t(isLoggable(tracker) ? 'common.entries' : 'charts.streak.length.day', { count });
+    t(countsEntries ? 'common.entries' : 'charts.streak.length.day', { count });
 
   return {
     gist: `${t('charts.mostOften', { label: commonest.label })}, ${percentOf(context, commonest.count / total)}`,

@@ -1,16 +1,20 @@
+import { pairLedBy } from '@/lib/checkins/pairs';
 import type { Bucket, Totals } from '@/lib/stats/totals';
 
 import { comparisonModel, type ComparisonData } from './comparison';
 import { distributionModel, type DistributionData } from './distribution';
 import { heatmapModel, type HeatmapData } from './heatmap';
 import type { ChartContext, ChartModel } from './model';
+import { pairModel } from './pair';
 import { hourModel, weekdayModel } from './rhythm';
 import { scatterModel, type ScatterData } from './scatter';
+import { splitModel, splitTrendModel, type SplitData } from './split';
 import { streakModel, type StreakData } from './streak';
 import { trendModel, type TrendData } from './trend';
 
 export type ChartData =
   | ({ form: 'trend' } & TrendData)
+  | ({ form: 'split' } & SplitData)
   | ({ form: 'streak' } & StreakData)
   | ({ form: 'comparison' } & ComparisonData)
   | ({ form: 'scatter' } & ScatterData)
@@ -22,8 +26,12 @@ export type ChartData =
 /** Null where there is nothing to draw. */
 export function chartModel(context: ChartContext, data: ChartData): ChartModel | null {
   switch (data.form) {
-    case 'trend':
-      return trendModel(context, data);
+    case 'trend': {
+      const pair = pairLedBy(context.catalog, context.trackers[0]);
+      return pair && data.buckets[0]?.partner ? pairModel(context, pair, data) : trendModel(context, data);
+    }
+    case 'split':
+      return (context.type === 'trend' ? splitTrendModel : splitModel)(context, data);
     case 'streak':
       return streakModel(context, data);
     case 'comparison':

@@ -1,7 +1,7 @@
 import { clamp } from '@/lib/numbers/clamp';
 
-import { LABEL_SIZE, shortened, textWidth } from './labels';
-import type { Box, ChartContext, Drawing, Label, Paint } from './model';
+import { LABEL_ROW, LABEL_SIZE, shortened, textWidth } from './labels';
+import type { Box, ChartContext, Drawing, Label, Paint, Size } from './model';
 import { solidPaint } from './shades';
 import { joinMarks, roundedBox } from './shapes';
 
@@ -15,6 +15,7 @@ interface BarRow {
 
 export const ROW_HEIGHT = { least: 34, most: 48 } as const;
 const TEXT_ROW = 21;
+const MOST_ROWS = 24;
 
 /** Draws horizontal bars below their labels, so that long labels fit. `whole` is the value of a full bar. */
 export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], whole: number, area: Box): Drawing {
@@ -44,4 +45,28 @@ export function drawRows({ theme }: ChartContext, rows: readonly BarRow[], whole
     spots: tracks.map((track) => ({ x: track.x + track.width / 2, y: track.y, boxes: [track] })),
     keySteps: { across: 1, down: 1 },
   };
+}
+
+/** As many rows as fit, and then how many more the table has. */
+export function drawRowList(
+  context: ChartContext,
+  rows: readonly BarRow[],
+  whole: number,
+  { width, height }: Size,
+): Drawing {
+  const { t, compact, theme } = context;
+  const room = compact ? height : MOST_ROWS * ROW_HEIGHT.least;
+  if (rows.length * ROW_HEIGHT.least <= room) return drawRows(context, rows, whole, { x: 0, y: 0, width, height });
+  const shown = rows.slice(0, Math.floor((room - LABEL_ROW) / ROW_HEIGHT.least));
+  const drawing = drawRows(context, shown, whole, { x: 0, y: 0, width, height: height - LABEL_ROW });
+  const text = t('charts.distribution.moreInTable', { count: rows.length - shown.length });
+  drawing.labels.push({
+    text,
+    x: 0,
+    y: drawing.height + LABEL_ROW / 2,
+    anchor: 'start',
+    strong: true,
+    color: theme.faint,
+  });
+  return { ...drawing, height: drawing.height + LABEL_ROW };
 }

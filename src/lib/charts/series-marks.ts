@@ -1,6 +1,7 @@
 import type { Theme } from '@/lib/theme/palette';
 
 import type { Mark, Paint } from './model';
+import { rangeMarks } from './range-marks';
 import { fadedPaint, partialPaint, solidPaint } from './shades';
 import { bar, brokenLine, dot, joinMarks } from './shapes';
 
@@ -8,6 +9,8 @@ export interface Column {
   value: number;
   /** The parts of a stacked bar, from the bottom up. They add up to `value`. */
   segments?: { value: number; color: string }[];
+  /** The other number of a pair, which a pale bar reaches to. */
+  other?: number;
   /** Short of its goal. */
   faded?: boolean;
   /** Covers less time than its neighbours. */
@@ -15,7 +18,9 @@ export interface Column {
 }
 
 export interface Series {
-  shape: 'bars' | 'line' | 'dots';
+  shape: 'bars' | 'line' | 'dots' | 'ranges';
+  /** Its bars join into a band. */
+  unbroken?: boolean;
   color: string;
   /** Null is a gap. */
   columns: (Column | null)[];
@@ -32,8 +37,9 @@ interface Placement {
 
 const LEAST_DOT_PITCH = 7;
 
-function barMarks(theme: Theme, { color, columns }: Series, { x, y, barWidth }: Placement): Mark[] {
-  const radius = Math.min(barWidth / 3, 5);
+function barMarks(theme: Theme, { color, columns, unbroken }: Series, { x, y, ...widths }: Placement): Mark[] {
+  const barWidth = unbroken ? widths.pitch : widths.barWidth;
+  const radius = unbroken ? 0 : Math.min(barWidth / 3, 5);
   return joinMarks(
     columns.flatMap((column, index) => {
       if (!column) return [];
@@ -75,5 +81,14 @@ function pointMarks(theme: Theme, { shape, color, columns }: Series, { x, y, pit
   return joinMarks([[{ stroke: color, strokeWidth: 2.25 }, shape === 'line' ? brokenLine(points) : ''], ...dots]);
 }
 
+function pairMarks(_: Theme, { color, columns }: Series, { x, y, pitch }: Placement): Mark[] {
+  const points = columns.flatMap((column, index) =>
+    column ? { x: x(index), y: y(column.value), otherY: y(column.other ?? column.value) } : [],
+  );
+  return rangeMarks(points, color, Math.min(5, pitch * 0.34));
+}
+
+const SHAPES = { bars: barMarks, line: pointMarks, dots: pointMarks, ranges: pairMarks };
+
 export const seriesMarks = (theme: Theme, series: Series, placement: Placement): Mark[] =>
-  (series.shape === 'bars' ? barMarks : pointMarks)(theme, series, placement);
+  SHAPES[series.shape](theme, series, placement);

@@ -9,6 +9,7 @@ import type { Theme } from '@/lib/theme/palette';
 import { widened } from './axis';
 import type { Mark, Paint, Size } from './model';
 import { pickColor, topPick } from './picks';
+import { rangeMarks } from './range-marks';
 import { solidPaint } from './shades';
 import { across, bar, brokenLine, dot, joinMarks } from './shapes';
 
@@ -31,6 +32,26 @@ function dots(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], { widt
   );
 }
 
+/** A bar between the two numbers of each day. */
+function ranges(color: string, buckets: readonly Bucket[], { width, height }: Size): Mark[] {
+  const pitch = width / buckets.length;
+  const radius = Math.min(pitch * 0.34, 3.5);
+  const [low = 0, high = 0] = extent(
+    buckets.flatMap(({ value, partner }) => [value, partner?.value]),
+    (value) => value,
+  );
+  const y = scaleLinear([low, high], [height - radius, radius]);
+  const ends = buckets.flatMap(({ value, partner }, index) => {
+    if (value === null) return [];
+    const [x, otherY] = [(index + 0.5) * pitch, y(partner?.value ?? value)];
+    return [
+      { x, y: y(value), otherY },
+      { x, y: otherY },
+    ];
+  });
+  return rangeMarks(ends, color, radius);
+}
+
 /** Dots for yes/no, options and colours, bars from zero for sums and counts, and a line with gaps for averages. */
 export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly Bucket[], size: Size): Mark[] {
   if (measureOf(tracker) === 'yes' || hasPicks(tracker)) return dots(theme, tracker, buckets, size);
@@ -38,6 +59,7 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
   const [low, high] = extent(buckets, ({ value }) => value);
   if (low === undefined) return [{ d: across(1, width, height / 2), stroke: theme.strongLine, strokeDasharray: '1 4' }];
   const color = theme.accent(tracker.color).graphic;
+  if (buckets[0].partner?.sharesAxis) return ranges(color, buckets, size);
 
   if (measureOf(tracker) !== 'average') {
     const pitch = width / buckets.length;

@@ -1,15 +1,17 @@
 import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
+import { listedName } from '@/lib/checkins/pairs';
 import { describeAggregate } from '@/lib/entries/describe';
 import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
+import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Bucket, Totals } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { inRange, type DayRange } from '@/lib/time/days';
 import { formatDayNear, formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
-import { formatAmount, unitLabel } from '@/lib/units/format';
+import { formatAmount, joinParts, unitLabel } from '@/lib/units/format';
 
 import type { Axis } from './axis';
 import type { ChartContext, ChartModel, Reading } from './model';
@@ -45,15 +47,16 @@ export const blankOf = ({ t }: ChartContext, tracker: Tracker): string =>
 export function bucketValue(
   context: ChartContext,
   tracker: Tracker,
-  { value, totals }: Pick<Bucket, 'value' | 'totals'>,
+  bucket: Pick<Bucket, 'value' | 'totals' | 'partner'>,
 ): string {
+  const { value, totals } = bucket;
   const { t } = context;
   if (value === null) return totals.entries > 0 ? t('charts.noAmount') : blankOf(context, tracker);
   if (measureOf(tracker) === 'yes') {
     if (totals.count === 1) return t(value ? 'common.yes' : 'common.no');
     return t('charts.yesAndNo', { yes: value, no: totals.count - value });
   }
-  if (!hasPicks(tracker)) return describeAggregate(context, tracker, value);
+  if (!hasPicks(tracker)) return joinParts(bucketParts(context, tracker, bucket));
   const named = rankedPicks(totals).map(([pick, count]) => {
     const name = pickName(t, tracker, pick);
     return count === 1 ? name : t('charts.times', { name, times: count });
@@ -118,7 +121,9 @@ export function extremesOf(context: ChartContext, tracker: Tracker, buckets: rea
 /** "Trend of Weight, October 2026". */
 export function chartName(context: ChartContext): string {
   const { t, trackers, type, calendar, period, shift } = context;
-  const [name = t('charts.allTrackers'), other = ''] = trackers.map((tracker) => tracker.name);
+  const names = trackers.map((tracker) => (type === 'trend' ? listedName(context.catalog, tracker) : tracker.name));
+  const [first = t('charts.allTrackers'), other = ''] = names;
+  const name = other && type !== 'comparison' ? t('sets.split.name', { amount: trackers[0].name, by: other }) : first;
   return t(`charts.spoken.${type}`, { name, other, period: describePeriod(context, calendar, period, shift) });
 }
 

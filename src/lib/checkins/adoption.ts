@@ -6,6 +6,7 @@ import { freeName, nameKey, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
 import type { Blueprint, BlueprintTracker } from './blueprint';
+import { freeCheckinName, trackersOf } from './checkins';
 
 /** What the user changed about one of a blueprint's trackers. */
 export interface TrackerOverride {
@@ -16,8 +17,10 @@ export interface TrackerOverride {
 
 export interface Adoption {
   blueprint: Blueprint;
-  /** Set for the Library, whose formulas are free and which reuses trackers unless told not to. */
+  /** Set for a Library template, whose formulas are free and whose trackers arrive as a group. */
   templateId?: string;
+  /** Whether the user's own trackers of the same names are used unless they say no. For a template they are. */
+  reuses?: boolean;
   /** The check-in's name. */
   name?: string;
   wishes?: ReadonlyMap<string, TrackerOverride>;
@@ -35,6 +38,10 @@ export interface PlannedTracker {
 }
 
 export interface Plan {
+  /** The check-in's name. */
+  name: string;
+  /** The template is in use already, as for another child, so this use gets trackers of its own. */
+  isSecondUse: boolean;
   rows: PlannedTracker[];
   added: number;
   /** How many more than the free version has room for. */
@@ -54,12 +61,28 @@ function twinOf(catalog: Catalog, { trackers }: Blueprint, wanted: BlueprintTrac
   return twin.meter === wanted.meter && catalog.units.conversion(twin.unitId, wanted.unitId) ? twin : undefined;
 }
 
+/** "Nursing (Leo)" for a check-in named "Leo" or "Baby care: Leo". */
+function nameWithin(checkinName: string, usualName: string, trackerName: string): string {
+  const own = checkinName.replace(usualName, '').replace(/^[\s\p{P}]+|[\s\p{P}]+$/gu, '');
+  return own ? `${trackerName} (${own})` : trackerName;
+}
+
 /** What adding a blueprint would do. The preview shows this, and the write follows it. */
-export function planAdoption(catalog: Catalog, { blueprint, templateId, wishes }: Adoption): Plan {
+export function planAdoption(catalog: Catalog, adoption: Adoption): Plan {
+  const {
+    blueprint,
+    templateId,
+    reuses = templateId !== undefined,
+    wishes,
+    name: checkinName = freeCheckinName(catalog, blueprint.checkin.name),
+  } = adoption;
+  const isSecondUse = catalog.checkins.some(
+    (checkin) => checkin.fromTemplate === templateId && trackersOf(catalog, checkin).length > 0,
+  );
   const rows: PlannedTracker[] = [];
   const takenNames = catalog.trackers.map(({ name }) => name);
   for (const tracker of blueprint.trackers) {
-    const { leftOut, reuse = templateId !== undefined, name: wished } = wishes?.get(tracker.id) ?? {};
+    const { leftOut, reuse = reuses && !isSecondUse, name: wished } = wishes?.get(tracker.id) ?? {};
     const inputIds = referencesOf(tracker.formula).map(({ trackerId }) => trackerId);
     const inputs = rows.filter((row) => inputIds.includes(row.tracker.id));
     const lacks = inputs.find(({ fate }) => fate === 'leave')?.name;
@@ -68,7 +91,8 @@ export function planAdoption(catalog: Catalog, { blueprint, templateId, wishes }
     const fate = leftOut || lacks !== undefined ? 'leave' : reuse && twin ? 'reuse' : 'create';
     const row: PlannedTracker = { tracker, fate, twin, lacks, name: tracker.name, problem: undefined };
     if (fate === 'create') {
-      row.name = wished ?? freeName(tracker.name, (key) => takenNames.some((name) => nameKey(name) === key));
+      const wanted = isSecondUse ? nameWithin(checkinName, blueprint.checkin.name, tracker.name) : tracker.name;
+      row.name = wished ?? freeName(wanted, (key) => takenNames.some((name) => nameKey(name) === key));
       row.problem = nameProblem(row.name, takenNames);
       takenNames.push(row.name);
     }
@@ -77,6 +101,8 @@ export function planAdoption(catalog: Catalog, { blueprint, templateId, wishes }
   const added = rows.filter(({ fate }) => fate === 'create');
   const formulas = added.filter(({ tracker }) => hasFormula(tracker) && templateId === undefined);
   return {
+    name: checkinName,
+    isSecondUse,
     rows,
     added: added.length,
     excess: Math.max(0, added.length - freeTrackerSlots(catalog)),

@@ -60,6 +60,8 @@ export interface SavedInputs {
   saved(operand: Operand): number | null;
   /** Each meter's reading before the form's time, by tracker id. */
   readingsBefore: ReadonlyMap<string, number | null>;
+  /** What was logged since that reading and belongs to the next rise, such as a top-up of fuel, by tracker id. */
+  pending: ReadonlyMap<string, number>;
   /** Whole days from the form's time until now. */
   daysAgo: number;
 }
@@ -74,9 +76,10 @@ export function valueWith(answers: readonly Answer[], background: SavedInputs, o
   if (use === 'daysSince' || use === 'daysSinceYes') return Math.min(saved ?? Infinity, background.daysAgo);
   // A choice, colour or note counts as one entry.
   if (answer.number === null) return measureOf(tracker) === 'count' ? 1 : null;
-  if (!tracker.meter) return answer.number;
+  const pending = (operand.together && background.pending.get(tracker.id)) ?? 0;
+  if (!tracker.meter) return answer.number + pending;
   const before = background.readingsBefore.get(tracker.id) ?? null;
   return before === null || answer.number < before
     ? null
-    : withoutCancellation(answer.number - before, Math.abs(before));
+    : withoutCancellation(answer.number - before, Math.abs(before)) + pending;
 }

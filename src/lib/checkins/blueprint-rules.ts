@@ -1,6 +1,6 @@
 import { formulaProblem } from '@/lib/formulas/rules';
 import { referencesOf } from '@/lib/formulas/stored';
-import { hasFormula, hasSetting, isLocalOnly } from '@/lib/kinds';
+import { hasFormula, hasSetting, isLocalOnly, takesAmounts } from '@/lib/kinds';
 import { nameProblem } from '@/lib/text/names';
 import { trackerProblems } from '@/lib/trackers/rules';
 import { unitProblems } from '@/lib/units/custom';
@@ -45,5 +45,9 @@ export function faultIn(blueprint: Blueprint): string | undefined {
   const { checkin } = blueprint;
   const items = trackersOf(catalog, checkin);
   if (items.length !== checkin.trackerIds.length || itemsProblem(items)) return 'checkin.trackerIds';
+  const paired = trackersOf(catalog, checkin.pair ?? { trackerIds: [] }).filter(
+    (one) => items.includes(one) && takesAmounts(one),
+  );
+  if (checkin.pair && paired.length !== 2) return 'checkin.pair';
   return nameProblem(checkin.name, []) && 'checkin.name';
 }

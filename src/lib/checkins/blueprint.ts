@@ -6,6 +6,7 @@ import { calculationOf } from '@/lib/formulas/calculation';
 import { unitReadBy } from '@/lib/formulas/references';
 import { mapReferences, referencesOf } from '@/lib/formulas/stored';
 import { hasFormula, hasSetting, isLocalOnly } from '@/lib/kinds';
+import { pairFields } from '@/lib/records/checkins';
 import { maybe, type Amount } from '@/lib/records/fields';
 import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
 import { previewOf } from '@/lib/tracker-form/draft';
@@ -13,6 +14,7 @@ import { OPTIONS, type TrackerDraft } from '@/lib/trackers/rules';
 import { createUnitTable } from '@/lib/units/table';
 
 import { MOST_ITEMS, trackersOf, type Checkin } from './checkins';
+import { pairIn } from './pairs';
 
 /** A check-in's own trackers, and the inputs of its formulas. */
 const MOST_TRACKERS = 4 * MOST_ITEMS;
@@ -57,7 +59,12 @@ const blueprintTracker = v.object({
 });
 
 export const blueprintSchema = v.object({
-  checkin: v.object({ name: oneLine, icon: key, trackerIds: v.pipe(v.array(key), v.maxLength(MOST_ITEMS)) }),
+  checkin: v.object({
+    name: oneLine,
+    icon: key,
+    trackerIds: v.pipe(v.array(key), v.maxLength(MOST_ITEMS)),
+    pair: v.optional(v.object(pairFields)),
+  }),
   trackers: v.pipe(v.array(blueprintTracker), v.maxLength(MOST_TRACKERS)),
   units: v.optional(v.pipe(v.array(blueprintUnit), v.maxLength(MOST_TRACKERS)), []),
 });
@@ -159,5 +166,8 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
   };
 
   const shared = trackersOf(catalog, checkin).filter((tracker) => isShareable(catalog, tracker));
-  return { checkin: { name: checkin.name, icon: checkin.icon, trackerIds: shared.map(addTracker) }, trackers, units };
+  const trackerIds = shared.map(addTracker);
+  const own = pairIn(catalog, checkin.id);
+  const pair = own && { notation: own.notation, trackerIds: [own.first, own.second].map(addTracker) };
+  return { checkin: { name: checkin.name, icon: checkin.icon, trackerIds, pair }, trackers, units };
 }

@@ -1,4 +1,4 @@
-import { living, type Catalog, type Tracker } from '@/lib/catalog';
+import type { Catalog, Tracker } from '@/lib/catalog';
 import { livingTrackers } from '@/lib/catalog/values';
 import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import type { Entry, Stored } from '@/lib/records';
@@ -16,7 +16,7 @@ export interface Visit {
 
 export const MOST_ITEMS = 50;
 
-export const checkinsOf = (catalog: Catalog): Checkin[] => living(catalog.records, 'checkin');
+export const checkinsOf = (catalog: Catalog): Checkin[] => catalog.checkins;
 
 export function findCheckin(catalog: Catalog, id: string | null | undefined): Checkin | undefined {
   const checkin = catalog.records.checkin.get(id ?? '');

@@ -18,7 +18,7 @@ export const NO_NUMBER = wordsAlone('—');
 export const numberParts: Kind['numberParts'] = (format, tracker, value, precision) =>
   kindOf(tracker).numberParts(format, tracker, value, precision);
 
-type LoggedValue = EntryValue & Pick<Entry, 'trackerId' | 'writtenAt'>;
+export type LoggedValue = EntryValue & Pick<Entry, 'trackerId' | 'writtenAt'>;
 
 /** Wraps a value that isn't saved yet. An infinite `writtenAt` keeps any relabel from applying to it. */
 export const unsaved = (tracker: Tracker, value: EntryValue): LoggedValue => ({

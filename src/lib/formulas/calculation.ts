@@ -1,13 +1,16 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
+import { loggedTogether } from '@/lib/checkins/occasions';
+import { withPartner } from '@/lib/checkins/pairs';
 import { hasFormula, kindOf, measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
+import { idsOf } from '@/lib/records/version';
 import type { Message } from '@/lib/text/problem';
 
 import { unitReadBy, type Calculated } from './references';
-import { formulaProblem } from './rules';
+import { formulaProblem, inputProblem } from './rules';
 import { hoursBetween, hoursOf } from './times';
-import { countsDays, treeOf, type Input, type Operator, type Tree, type Use } from './tree';
+import { countsDays, inputsIn, treeOf, type Input, type Operator, type Tree, type Use } from './tree';
 
 /** Something that a formula takes from entries, itself or through other formulas. */
 export interface Operand {
@@ -15,9 +18,12 @@ export interface Operand {
   use: Use;
   /** For a time of day that is subtracted from another: that one's tracker. The time that led up to it is meant. */
   before?: Tracker;
+  /** The formula's inputs that share a check-in with this one, itself included. They are read together. */
+  together?: Tracker[];
 }
 
-export const operandKey = ({ tracker, use, before }: Operand): string => `${use} ${tracker.id} ${before?.id}`;
+export const operandKey = ({ tracker, use, before, together = [] }: Operand): string =>
+  [use, tracker.id, before?.id, ...idsOf(together)].join(' ');
 
 /** An operand's value in its tracker's unit or in days, or null if it has none. */
 type ValueOf = (operand: Operand) => number | null;
@@ -82,6 +88,14 @@ function combined(left: Instruction, right: Instruction, operate: (a: number, b:
   };
 }
 
+const trees = new WeakMap<Calculated, Tree | null>();
+
+/** In a chain, each formula is compiled again for every one that builds on it. */
+function parsedFormula(tracker: Calculated): Tree | null {
+  if (!trees.has(tracker)) trees.set(tracker, treeOf(tracker.formula));
+  return trees.get(tracker)!;
+}
+
 /** Compiles a formula and its nested formulas to instructions, so that each is evaluated only once. */
 class Plan {
   readonly instructions: Instruction[] = [];
@@ -89,12 +103,28 @@ class Plan {
   fault: Message | undefined;
   private readonly places = new Map<string, number>();
 
+  /** The formulas that are being compiled, by id. Meeting one of them again is a cycle. */
+  private readonly open = new Map<string, Calculated>();
+
   constructor(private readonly catalog: Catalog) {}
 
   /** `plain` is the use given to a bare `[name]`, so that `latest(…)` also applies inside a nested formula. */
   formula(tracker: Calculated, plain: Use): Instruction {
-    const fault = (this.fault ??= formulaProblem(this.catalog, tracker));
-    return fault ? () => fault : this.branch(treeOf(tracker.formula)!, plain);
+    const { catalog, open } = this;
+    const tree = parsedFormula(tracker);
+    const inputs = inputsIn(tree);
+    const repeated = inputs.flatMap(
+      ({ reference }) => open.get(catalog.trackerById.get(reference.trackerId)?.id ?? reference.trackerId) ?? [],
+    );
+    // Searching for a cycle walks every formula below this one, so it waits until something is known to be wrong.
+    if (repeated.length > 0 || inputs.length === 0 || inputs.some((input) => inputProblem(catalog, input)))
+      this.fault ??= formulaProblem(catalog, repeated.at(0) ?? tracker);
+    const { fault } = this;
+    if (fault) return () => fault;
+    open.set(tracker.id, tracker);
+    const instruction = this.branch(tree!, plain);
+    open.delete(tracker.id);
+    return instruction;
   }
 
   private branch(tree: Tree, plain: Use): Instruction {
@@ -155,6 +185,13 @@ export function calculationOf(catalog: Catalog, tracker: Calculated): Calculatio
   const last = plan.formula(tracker, 'value');
   const { fault, instructions, operands } = plan;
   if (fault) return { fault, operands: [], run: () => fault };
+  // Times of day have their own way of pairing up.
+  const amounts = operands.filter((operand) => operand.use === 'value' && !kindOf(operand.tracker).circular);
+  for (const group of loggedTogether(
+    catalog,
+    amounts.map((operand) => operand.tracker),
+  ))
+    for (const operand of amounts) if (group.includes(operand.tracker)) operand.together = group;
   return {
     fault,
     operands,
@@ -173,7 +210,9 @@ export const operandsOf = (catalog: Catalog, tracker: Tracker): Operand[] =>
 /** Whether entries under any of these ids count in a tracker's numbers. */
 export const readsEntriesOf = (catalog: Catalog, reader: Tracker, trackerIds: ReadonlySet<string>): boolean =>
   trackerIds.size > 0 &&
-  operandsOf(catalog, reader).some(({ tracker }) => tracker.memberIds.some((id) => trackerIds.has(id)));
+  operandsOf(catalog, reader)
+    .flatMap(({ tracker }) => withPartner(catalog, tracker))
+    .some(({ memberIds }) => memberIds.some((id) => trackerIds.has(id)));
 
 /** Whether a tracker's numbers change with no entry being logged. */
 export const isTimeDependent = (catalog: Catalog, tracker: Tracker): boolean =>

@@ -3,12 +3,26 @@ import type { Kind } from './types';
 
 export const FORMULA_DECIMALS = 2;
 
+/** Minutes for each unit of distance, which runners read as "9:30". */
+const PACE = /^min\/(?:km|mi|\d+ ?(?:m|yd))$/;
+
+function minutesAndSeconds(minutes: number): string {
+  const seconds = Math.round(minutes * 60);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
 export const calculated: Kind = {
   ...number,
   filledBy: 'formula',
   feature: 'calculated',
   settings: ['unit'],
   facts: (_t, _tracker, { kind, unit }) => [kind, unit],
-  numberParts: (format, tracker, value) => number.numberParts(format, tracker, value, FORMULA_DECIMALS),
+  numberParts(format, tracker, value) {
+    const isCountOfDays = Number.isInteger(value) && /^daysSince\w* \( \S+ \)$/.test(tracker.formula ?? '');
+    const isWhole = isCountOfDays || (Number.isInteger(value) && tracker.unitId === 'day');
+    const parts = number.numberParts(format, tracker, value, isWhole ? 0 : FORMULA_DECIMALS);
+    const isPace = PACE.test(parts.unit) && tracker.decimals === null && value >= 0;
+    return isPace ? { ...parts, figure: minutesAndSeconds(value) } : parts;
+  },
   figures: () => ['result'],
 };

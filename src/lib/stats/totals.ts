@@ -15,6 +15,8 @@ export interface Totals {
   unconverted: number;
   /** Entries by option id or by colour. */
   picks: Record<string, number>;
+  /** It holds a share of a meter's rise that reaches beyond it. */
+  estimated?: boolean;
 }
 
 export interface DayTotals extends Totals {
@@ -36,6 +38,7 @@ export function addTotals(into: Totals, more: Totals): void {
   into.count += more.count;
   into.sum += more.sum;
   into.unconverted += more.unconverted;
+  if (more.estimated) into.estimated = true;
   if (more.min !== null) into.min = Math.min(into.min ?? more.min, more.min);
   if (more.max !== null) into.max = Math.max(into.max ?? more.max, more.max);
   for (const pick in more.picks) into.picks[pick] = (into.picks[pick] ?? 0) + more.picks[pick];
@@ -67,6 +70,8 @@ export interface Bucket extends DayRange {
   totals: Totals;
   /** The tracker's aggregate, or null for a gap. */
   value: number | null;
+  /** For the first tracker of a pair, the second one's bucket. */
+  partner?: Bucket & { sharesAxis: boolean };
 }
 
 /** Both lists are in order of time, and the ranges don't overlap. */

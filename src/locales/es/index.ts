@@ -15,6 +15,7 @@ import editor from './editor';
 import entries from './entries';
 import exporting from './exporting';
 import formulas from './formulas';
+import goals from './goals';
 import importing from './importing';
 import incoming from './incoming';
 import install from './install';
@@ -23,6 +24,7 @@ import map from './map';
 import palette from './palette';
 import privacyPolicy from './privacy-policy';
 import purchases from './purchases';
+import sets from './sets';
 import settings from './settings';
 import sources from './sources';
 import storage from './storage';
@@ -30,6 +32,7 @@ import sync from './sync';
 import table from './table';
 import themes from './themes';
 import timers from './timers';
+import today from './today';
 import trackers from './trackers';
 import units from './units';
 import widgets from './widgets';
@@ -51,6 +54,7 @@ export default {
   entries,
   exporting,
   formulas,
+  goals,
   importing,
   incoming,
   install,
@@ -59,6 +63,7 @@ export default {
   palette,
   privacyPolicy,
   purchases,
+  sets,
   settings,
   sources,
   storage,
@@ -67,6 +72,7 @@ export default {
   table,
   themes,
   timers,
+  today,
   trackers,
   units,
   widgets,

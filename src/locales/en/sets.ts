@@ -1,0 +1,58 @@
+export default {
+  about: 'about {{figure}}',
+  secondUse: 'You already use this one. Give it a name, such as a child’s or a car’s, and it gets trackers of its own.',
+  split: {
+    view: 'Split',
+    show: 'Show',
+    by: 'Split by',
+    nothing: 'Nothing',
+    only: 'Show only',
+    all: 'All',
+    unanswered: 'Not given',
+    name: '{{amount}}, split by {{by}}',
+    total: 'Total of {{amount}}, split by {{by}}',
+    average: 'Average of {{amount}}, split by {{by}}',
+    highest: 'Highest: {{label}}, {{value}}',
+    card: { distribution: 'Split by {{by}}', trend: 'Trend, split by {{by}}' },
+  },
+  pair: {
+    label: 'Read as one',
+    none: 'Keep them apart',
+    hint: 'A pair is one row in lists and one chart.',
+  },
+  create: {
+    fromLibrary: '{{name}}, from the Library',
+    bothNumbers: 'Both numbers',
+    weightAndReps: 'Weight × reps',
+    reps: '{{name}} reps',
+    weight: '{{name}} weight',
+    exercise: 'Exercise',
+    exercises: 'Squat, Bench press, Deadlift, Overhead press, Row, Other',
+    places_one: 'Takes {{taken}} of your {{count}} free place',
+    places_other: 'Takes {{taken}} of your {{count}} free places',
+    tooMany: 'Needs {{taken}} free places, and you have {{room}}',
+    together: 'Logged together',
+    customize: 'Change units or leave some out',
+  },
+  log: {
+    sets_one: '{{value}}',
+    sets_other: '{{count}} sets of {{value}}',
+    named: '{{name}} {{value}}',
+    repeat: 'Repeat {{value}}',
+    unplaced: '“{{text}}” doesn’t fit anything in {{name}}.',
+    both: 'Log “{{text}}” as two numbers',
+    adds: 'Adds {{names}}',
+    twoReadings:
+      'That’s two readings, and this tracker holds one. A tracker named Blood pressure holds both. To divide, start with =.',
+    weightAndReps:
+      'That’s a weight and reps, and this tracker holds one number. One named like “Bench kg x reps” holds both. To multiply, use *.',
+  },
+  table: { when: 'When', edit: 'Edit {{name}}, {{when}}: {{value}}', blank: 'blank' },
+  meter: {
+    question: 'Is this reading right?',
+    explanation:
+      '{{reading}} is higher than the reading after it, {{after}} on {{day}}. That one would count as a reset.',
+    keep: 'Yes, save it',
+  },
+  commands: { repeat: 'Repeat Last Set' },
+};
