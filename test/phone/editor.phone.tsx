@@ -19,6 +19,17 @@ atEachSize(() => {
     ]);
   });
 
+  test('a fresh install reaches its first entry with a name and one tap', async () => {
+    await launch();
+    await tap('Create a tracker');
+    await fill('Name', 'Beers');
+    await tap('Save');
+    await tap(names('button').find((name) => name.startsWith('Log 1 beer')));
+    expect(await stored('entry')).toMatchObject([{ value: 1 }]);
+    await open('/new-tracker');
+    expect(names('button')).not.toContain('Undo');
+  });
+
   test('a count with entries becomes a yes/no after a preview', async () => {
     await launch('/trackers');
     const [{ id }] = await add('tracker', { name: 'Floss' });

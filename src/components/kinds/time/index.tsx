@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { SELECT_ON_FOCUS } from '@/components/capture/assist';
 import { useReadingContext } from '@/components/capture/use-reading-context';
 import { CellForm, type EditedCell } from '@/components/entries/cell-form';
+import { OvernightField } from '@/components/kinds/overnight-field';
 import type { KindView } from '@/components/kinds/types';
 import { TextField } from '@/components/ui/text-field';
 import { inputFor, readInput } from '@/lib/capture/draft';
@@ -34,4 +35,8 @@ function TimeCell(cell: EditedCell): ReactNode {
   );
 }
 
-export const time: KindView = { tile: { icon: 'time-outline', example: 'clock.example' }, Cell: TimeCell };
+export const time: KindView = {
+  tile: { icon: 'time-outline', example: 'clock.example' },
+  Fields: ({ values, set }) => <OvernightField of="clock" values={values} set={set} />,
+  Cell: TimeCell,
+};
