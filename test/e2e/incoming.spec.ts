@@ -132,3 +132,15 @@ released('the share target brings a photo and a link to Quick Log, once @desktop
   await expect(dialog(page, 'Log to which tracker?')).toContainText(/1 photo.*example\.org/);
   expect(await page.evaluate(async () => (await (await caches.open('notchbook.shares')).keys()).length)).toBe(0);
 });
+
+test('a tracker picked for the car asks for its default, and then becomes a button @phone', async ({ page }) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Tolls');
+  await page.goto('/settings/data');
+  await button(page, 'Add a car button').click();
+  await dialog(page, 'Add a car button').getByText('Tolls', { exact: true }).click();
+  await expect(field(page, 'Default value')).toBeFocused();
+  await expect(field(page, 'Default value')).toBeInViewport();
+  await page.keyboard.type('2\n');
+  await expect(button(page, 'Remove Tolls from the car')).toBeVisible();
+});
