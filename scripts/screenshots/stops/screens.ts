@@ -119,6 +119,7 @@ export const USUAL: Stops = {
   'search-notes': ['/search', type('river')],
   shortcuts: ['/shortcuts'],
   about: ['/about'],
+  'privacy-policy': ['/privacy'],
   purchases: ['/purchases?for=unlimited'],
   ...Object.fromEntries(SETTINGS_TABS.map(({ name }) => [`settings-${name}`, [`/settings/${name}`]])),
 };
