@@ -1,17 +1,18 @@
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { basename, resolve } from 'node:path';
 
 import { recordOwnership } from '@/actions/purchases';
 import type { Reader } from '@/db/reader';
 import { loadExtent } from '@/db/repos/day-totals';
 import { loadSeries } from '@/db/repos/series';
 import type { Tracker } from '@/lib/catalog';
+import { checkinsOf, trackersOf } from '@/lib/checkins/checkins';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { sumOf } from '@/lib/stats/totals';
 import { Problem } from '@/lib/text/problem';
 import { ALL_DAYS, isoDate } from '@/lib/time/days';
 import { clock } from '@/platform/clock';
-import { describeBadRow, questionsOf } from '@/transfer/import/describe';
+import { describeBadRow, describeLeftOut } from '@/transfer/import/describe';
 
 import { importInto } from '../../test/support/importing';
 import { act, openStore } from '../../test/support/store';
@@ -36,17 +37,24 @@ export const importFile: Subcommand = {
     const store = await openStore({ clock });
     await act(store, recordOwnership, 'inspect', ['unlimited']);
     try {
-      const { plan } = await importInto(store, bytes, { locale });
+      const { plan } = await importInto(store, bytes, { locale, name: basename(path) });
+      const leftOut = describeLeftOut(plan, t);
+      const checkins = checkinsOf(store.catalog).map((checkin) => ({
+        name: checkin.name,
+        trackers: trackersOf(store.catalog, checkin).map(({ name }) => name),
+      }));
       return {
         trackers: await Promise.all(
           store.catalog.trackers.map((one) => store.read((reader) => summarise(reader, one))),
         ),
         errors: plan.badRows.listed.map((row) => ({ line: row.line, reason: describeBadRow(row, t) })),
-        questions: questionsOf(plan, { t, locale }).map(({ text, answers }) => ({
+        questions: plan.questions.map(({ text, answers, assumed }) => ({
           question: text,
           answers: answers.map(({ label }) => label),
-          assumed: answers.find(({ assumed }) => assumed)?.label,
+          assumed: answers.find(({ value }) => value === assumed)?.label,
         })),
+        ...(leftOut.length > 0 && { leftOut }),
+        ...(checkins.length > 0 && { checkins }),
       };
     } catch (error) {
       if (!(error instanceof Problem)) throw error;

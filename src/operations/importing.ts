@@ -6,7 +6,7 @@ import { notify, notifyFailure } from '@/context/notices';
 import { useImportInput } from '@/context/opened-files';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-const IMPORT_EXTENSIONS = ['.csv', '.tsv', '.txt', '.zip'] as const;
+const IMPORT_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.zip'] as const;
 
 export function previewImport(input: IncomingFile | string): void {
   const { revision, previewOpen } = useImportInput.getState();

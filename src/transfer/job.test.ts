@@ -40,11 +40,18 @@ test.each([
   expect(await rows(store, 'SELECT key FROM local_state')).toEqual([{ key: 'deviceId' }]);
 });
 
-test('an import stores its entries as 1.0 did', async () => {
+test('an import stores its entries as 1.0 did, apart from their keys', async () => {
   const store = await openStore();
   await runImport(importJob(store), await planFor(store, SHEET));
-  const bodies = "SELECT json_remove(body, '$.trackerId', '$.unitId') FROM entries WHERE note = 'hi' ORDER BY value";
+  const bodies =
+    "SELECT json_remove(body, '$.trackerId', '$.unitId', '$.importKey') FROM entries WHERE note = 'hi' ORDER BY value";
   expect(await rows(store, bodies)).toEqual(await rows(await openInterrupted('import', 'releasing'), bodies));
+});
+
+test('what 1.0 imported is known again', async () => {
+  const store = await openInterrupted('import', 'releasing');
+  await importJob(store).settle();
+  expect(await planFor(store, SHEET)).toMatchObject({ additions: [], corrections: [], questions: [] });
 });
 
 test('settling waits for a running job, and does not roll it back', async () => {

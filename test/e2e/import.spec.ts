@@ -1,3 +1,4 @@
+import { dateCell, workbookOf } from '../support/workbooks';
 import { chooseFile } from './support/files';
 import { barMenu, menuRow } from './support/menus';
 import { button, dialog, expect, expectAccessible, field, test } from './support/test';
@@ -68,4 +69,39 @@ test('a long import leaves the app in use, and Cancel takes it all back @desktop
   await button(page.getByRole('region', { name: 'Import' }), 'Cancel').click();
   await expect(page.getByText('Import canceled. Nothing was added.')).toBeVisible({ timeout: 60_000 });
   await expect(trackerRow(page, 'Steps')).toBeHidden();
+});
+
+test('a workbook’s sheet is chosen, a guess is corrected, and its rows become a check-in', async ({ page }) => {
+  const workbook = workbookOf({
+    // Large enough that it would be inflated in a worker, which the page's policy forbids.
+    Steps: [
+      ['Date', 'Steps'],
+      ...Array.from({ length: 8000 }, (_, day) => [{ days: 10_000 + day, style: 1 }, day % 7]),
+    ],
+    Training: [
+      ['Date', 'Day', 'Exercise', 'Duration'],
+      [dateCell('2026-10-05'), 'Monday', 'Plank', '1:30'],
+      [dateCell('2026-10-06'), 'Tuesday', 'Wall sit', '2:15'],
+    ],
+  });
+  await page.goto('/import');
+  await chooseFile(button(page, 'Choose a file'), {
+    name: 'fitness.xlsx',
+    mimeType: '',
+    buffer: Buffer.from(workbook),
+  });
+  await expect(page.getByText('The sheet Training is left out.')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Training' }).click();
+  await expect(page.getByText('The sheet Steps is left out. The column Day is left out.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Duration New/ })).toContainText('1 h 30 min');
+  await page.getByRole('radio', { name: /^Minutes and seconds/ }).click();
+  await expect(page.getByRole('button', { name: /^Duration New/ })).toContainText('1 min 30 s');
+  await expect(page.getByRole('switch', { name: 'As a new check-in, “Training”' })).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Import 4 entries').click();
+  await expect(page.getByText('Imported 4 entries')).toBeVisible();
+
+  await page.goto('/checkins');
+  await expect(page.getByText('Training').first()).toBeVisible();
 });

@@ -1,11 +1,16 @@
+import { loadSessionPage } from '@/db/repos/sessions';
 import type { Store } from '@/db/store';
 import { optionOf } from '@/lib/catalog/values';
+import { checkinsOf, trackersOf } from '@/lib/checkins/checkins';
+import { exportedValue } from '@/lib/entries/facts';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { checkFields } from '@/lib/records/version';
 import { localeFor, type Locale } from '@/lib/text/locale';
 import { wallTime } from '@/lib/time/days';
+import { describeLeftOut } from '@/transfer/import/describe';
 import { openImportFile } from '@/transfer/import/open';
 import { planImport, type Choices } from '@/transfer/import/plan';
+import { ONCE } from '@/transfer/import/questions';
 import { runImport } from '@/transfer/import/run';
 import { Job } from '@/transfer/job';
 
@@ -16,17 +21,21 @@ import { translatorFor } from './translator';
 
 interface Options extends Choices {
   locale?: string | Locale;
+  /** Makes text a file of this name. */
+  name?: string;
 }
 
 /** The preview of pasted text or of a file's bytes. */
 export async function planFor(
   store: Store,
   content: string | Uint8Array,
-  { locale: given = 'en-US', ...choices }: Options = {},
+  { locale: given = 'en-US', name, ...choices }: Options = {},
 ) {
   const locale = typeof given === 'string' ? localeFor(given) : given;
   const t = translatorFor(locale);
-  const importFile = await openImportFile(typeof content === 'string' ? content : incoming(content, 'history.csv'), t);
+  const importFile = await openImportFile(
+    typeof content === 'string' && !name ? content : incoming(Buffer.from(content), name ?? 'history.csv'),
+  );
   return planImport(store, importFile, choices, { t, locale });
 }
 
@@ -59,10 +68,28 @@ export function entryLines(store: Store) {
   });
 }
 
+/** Each living run of a check-in as "Check-in | its values | note", oldest first. */
+export function visitLines(store: Store) {
+  return store.read(async (reader) => {
+    const lines = [];
+    for (const checkin of checkinsOf(reader.catalog)) {
+      for (const { session, entries } of (await loadSessionPage(reader, checkin.id, 100)).visits.reverse()) {
+        const values = trackersOf(reader.catalog, checkin).flatMap((tracker) =>
+          entries.filter(({ trackerId }) => trackerId === tracker.id).map((entry) => exportedValue(tracker, entry)),
+        );
+        lines.push([checkin.name, values.join(', '), session.note].filter(Boolean).join(' | '));
+      }
+    }
+    return lines;
+  });
+}
+
 /** What importing into an empty database gives. */
 export async function importAfresh(content: string | Uint8Array, options?: Options) {
   const store = await openStore();
   const { plan } = await importInto(store, content, options);
   const errors = plan.badRows.listed.map(({ line, reason }) => `${line} ${reason.key.split('.').pop()}`);
-  return { store, plan, errors, entries: await entryLines(store), trackers: store.catalog.trackers };
+  const leftOut = describeLeftOut(plan, translatorFor(localeFor('en-US')));
+  const asked = plan.questions.map(({ id, assumed }) => `${id.split(' ')[0].replace(ONCE, '')} ${assumed}`);
+  return { store, plan, errors, leftOut, asked, entries: await entryLines(store), trackers: store.catalog.trackers };
 }

@@ -78,7 +78,13 @@ export function ExportSheet(): ReactNode {
     );
   }
 
-  const facts = [t('common.trackers', { count: trackers.length }), counts && t('common.entries', { count: entries })];
+  // A CSV has only rows of entries, so a tracker without any isn't in it.
+  const empty = format === 'csv' && counts ? trackers.filter(({ id }) => !counts.get(id)).length : 0;
+  const facts = [
+    t('common.trackers', { count: trackers.length - empty }),
+    counts && t('common.entries', { count: entries }),
+    empty > 0 && t('exporting.trackers.empty', { count: empty }),
+  ];
   const isPreviewed = format === 'pdf' && !app.services.printer.toPdf;
   return (
     <Sheet

@@ -5,36 +5,36 @@ import { ListRow } from '@/components/ui/list-row';
 import { Picker } from '@/components/ui/picker';
 import { Section } from '@/components/ui/section';
 import { useT, useTheme } from '@/hooks';
-import { shortened } from '@/transfer/import/cells';
-import { withRole } from '@/transfer/import/columns';
+import { shortened } from '@/transfer/import/cells/cells';
+import type { Answers } from '@/transfer/import/questions';
+import { columnName } from '@/transfer/import/readers/table';
+import { roleAnswers } from '@/transfer/import/tables/roles';
 import { ROLES, type Column } from '@/transfer/import/types';
 
-export function ColumnRoles({
-  columns,
-  onChange,
-}: {
+interface ColumnRolesProps {
+  title: string;
   columns: Column[];
-  onChange(columns: Column[]): void;
-}): ReactNode {
+  onAnswer(answers: Answers): void;
+}
+
+export function ColumnRoles({ title, columns, onAnswer }: ColumnRolesProps): ReactNode {
   const t = useT();
   const theme = useTheme();
-  const [edited, setEdited] = useState<Column | null>(null);
-  const nameOf = (column: Column): string =>
-    shortened(column.header.replaceAll('_', ' ')) ||
-    t('importing.columns.unnamed', { number: columns.indexOf(column) + 1 });
+  const [editedPlace, setEditedPlace] = useState(-1);
+  const edited = columns[editedPlace];
 
   return (
-    <Section title={t('importing.columns.title')}>
+    <Section title={title}>
       <ListCard>
         {columns.map(
           (column, place) =>
-            column.header + column.example !== '' && (
+            (column.header !== '' || column.samples.length > 0) && (
               <ListRow
                 key={place}
-                title={nameOf(column)}
-                detail={shortened(column.example) || undefined}
+                title={columnName(column, place, t)}
+                detail={shortened(column.samples.at(0) ?? '') || undefined}
                 aria-haspopup="dialog"
-                onPress={() => setEdited(column)}
+                onPress={() => setEditedPlace(place)}
                 stacks
                 trailing={
                   <Chip
@@ -49,11 +49,11 @@ export function ColumnRoles({
       </ListCard>
       {edited && (
         <Picker
-          title={t('importing.columns.pick', { name: nameOf(edited) })}
+          title={t('importing.columns.pick', { name: columnName(edited, editedPlace, t) })}
           choices={ROLES.map((value) => ({ value, label: t(`importing.columns.roles.${value}`) }))}
           value={edited.role}
-          onPick={(role) => onChange(withRole(columns, edited, role))}
-          onClose={() => setEdited(null)}
+          onPick={(role) => onAnswer(roleAnswers(columns, edited, role))}
+          onClose={() => setEditedPlace(-1)}
         />
       )}
     </Section>

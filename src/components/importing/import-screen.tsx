@@ -14,8 +14,11 @@ import { startImport } from '@/operations/run-import';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { countWritten } from '@/transfer/import/outcome';
 import type { Choices } from '@/transfer/import/plan';
+import type { Answers } from '@/transfer/import/questions';
 
+import { CheckinList } from './checkin-list';
 import { ColumnRoles } from './column-roles';
+import { LeftOut } from './left-out';
 import { Questions } from './questions';
 import { RowLists } from './row-lists';
 import { Summary } from './summary';
@@ -35,8 +38,8 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
   const { wide } = useLayout();
   const waiting = useLongWork(({ background }) => background?.shown);
   const [choices, setChoices] = useState(() => unfinished.get(keyOf(input)) ?? {});
-  const { importFile, plan, failure, settled, share } = usePlan(input, choices);
-  const choose = (more: Choices): void => setChoices({ ...choices, ...more });
+  const { plan, failure, settled, share } = usePlan(input, choices);
+  const answer = (more: Answers): void => setChoices({ ...choices, answers: { ...choices.answers, ...more } });
   const chooseFile = (): void => void chooseImportFile(app);
   const heading = {
     title: t('importing.title'),
@@ -44,7 +47,7 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     back: BACK,
   } as const;
 
-  if (!plan || !importFile) {
+  if (!plan) {
     return (
       <FormScreen
         {...heading}
@@ -82,10 +85,15 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
     void startImport(app, plan).then((done) => done && unfinished.delete(keyOf(input)));
   };
   const button: Partial<ButtonProps> = { disabled: !ready, ...(count > 0 && { icon: 'download-outline' }) };
-  const summary = <Summary plan={plan} format={importFile.format} share={settled ? 0 : share} />;
-  const columns = importFile.columns.length > 0 && (
-    <ColumnRoles columns={choices.columns ?? importFile.columns} onChange={(changed) => choose({ columns: changed })} />
-  );
+  const summary = <Summary plan={plan} share={settled ? 0 : share} />;
+  const columns = plan.contents.tables.map((table, _, { length }) => (
+    <ColumnRoles
+      key={table.columns[0].id}
+      title={length === 1 ? t('importing.columns.title') : t('importing.columns.ofTable', { name: table.title })}
+      columns={table.columns}
+      onAnswer={answer}
+    />
+  ));
   return (
     <FormScreen
       {...heading}
@@ -102,9 +110,11 @@ function Preview({ input }: { input: IncomingFile | string | null }): ReactNode 
         </>
       }
     >
+      <LeftOut plan={plan} />
       {!wide && summary}
-      <Questions plan={plan} onAnswer={choose} />
-      <TargetList plan={plan} choices={choices.targets} onChange={(targets) => choose({ targets })} />
+      <Questions questions={plan.questions} given={choices.answers} onAnswer={answer} />
+      <TargetList plan={plan} choices={choices.targets} onChange={(targets) => setChoices({ ...choices, targets })} />
+      <CheckinList checkins={plan.checkins} given={choices.answers} onAnswer={answer} />
       <RowLists plan={plan} />
       {!wide && columns}
     </FormScreen>

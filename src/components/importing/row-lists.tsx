@@ -63,11 +63,13 @@ export function RowLists({ plan }: { plan: Plan }): ReactNode {
     line: row.line,
     text: `${row.target.tracker.name} · ${formatDateAndTime(row, format.locale)}`,
   }));
-  const corrected = corrections.map((one) => ({ line: one.row.line, text: describeCorrection(one, format) }));
+  const corrected = corrections
+    .slice(0, MAX_LISTED_ROWS)
+    .map((one) => ({ line: one.row.line, text: describeCorrection(one, format) }));
   const skipped = badRows.listed.map((row) => ({ line: row.line, text: describeBadRow(row, format.t) }));
   return (
     <>
-      <RowList kind="corrected" count={corrected.length} listed={corrected} />
+      <RowList kind="corrected" count={corrections.length} listed={corrected} />
       <RowList kind="future" count={futureRows.length} listed={future} />
       <RowList kind="skipped" count={badRows.count} listed={skipped} />
     </>

@@ -5,19 +5,17 @@ import { Card, Chip, Column, Figure, ProgressBar, Row, Text } from '@/components
 import { useFormatContext, useTheme } from '@/hooks';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Plan } from '@/transfer/import/outcome';
-import type { Format } from '@/transfer/import/types';
 
 import { describeDays } from './days';
 import { useFutureRows } from './use-future-rows';
 
 interface SummaryProps {
   plan: Plan;
-  format: Format;
   /** How far a large file has been read again after a change, or 0. */
   share: number;
 }
 
-export function Summary({ plan, format, share }: SummaryProps): ReactNode {
+export function Summary({ plan, share }: SummaryProps): ReactNode {
   const { t, locale } = useFormatContext();
   const theme = useTheme();
   const future = useFutureRows(plan);
@@ -39,7 +37,7 @@ export function Summary({ plan, format, share }: SummaryProps): ReactNode {
   return (
     <Card>
       <Column aria-live="polite">
-        <Text variant="fine">{t(`importing.formats.${format}`)}</Text>
+        <Text variant="fine">{t(`importing.formats.${plan.contents.format}`)}</Text>
         <Figure
           variant="figure"
           numberOfLines={2}

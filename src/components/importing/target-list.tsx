@@ -7,7 +7,7 @@ import { FREE_TRACKER_LIMIT } from '@/lib/purchases';
 import { openPurchases } from '@/operations/refusals';
 import type { Plan } from '@/transfer/import/outcome';
 import type { Choices } from '@/transfer/import/plan';
-import type { Target, TargetChoice } from '@/transfer/import/targets';
+import type { Target, TargetChoice } from '@/transfer/import/trackers/targets';
 
 import { TargetRow } from './target-row';
 import { TargetSheet } from './target-sheet';

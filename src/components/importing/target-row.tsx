@@ -6,11 +6,13 @@ import { Switch } from '@/components/ui/switch';
 import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks';
+import { hasSetting } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import { nameKey } from '@/lib/text/names';
 import { describeUnit } from '@/lib/units/describe';
+import { describeValue } from '@/transfer/import/describe';
 import type { Outcome } from '@/transfer/import/outcome';
-import { unitOfTarget, type Target } from '@/transfer/import/targets';
+import { unitOfTarget, type Target } from '@/transfer/import/trackers/targets';
 
 import { describeDays } from './days';
 
@@ -31,6 +33,7 @@ function kindFacts(format: FormatContext, target: Target): string[] {
   return [
     t(tracker.meter ? 'importing.target.meter' : `common.kinds.${tracker.kind}`),
     describeUnit(format, unitOfTarget(target))?.short ?? '',
+    hasSetting(tracker, 'aggregation') && !tracker.meter ? t(`editor.facts.${tracker.aggregation}`) : '',
     nameKey(name).includes(nameKey(tracker.name)) ? '' : t('importing.target.from', { name }),
   ];
 }
@@ -38,11 +41,12 @@ function kindFacts(format: FormatContext, target: Target): string[] {
 function countFacts(
   { t, locale }: FormatContext,
   { profile }: Target,
-  { added, known, refused, days }: Outcome,
+  { added, corrected, known, refused, days }: Outcome,
 ): string[] {
   if (!days) return [t('importing.target.values', { count: profile.cells })];
   return [
     added + refused > 0 ? t('common.entries', { count: added + refused }) : '',
+    corrected > 0 ? t('importing.summary.corrected', { count: corrected }) : '',
     known > 0 ? t('importing.summary.known', { count: known }) : '',
     describeDays(days, locale),
   ];
@@ -73,6 +77,11 @@ export function TargetRow({ target, outcome, included, onInclude, onEdit }: Targ
             {` · ${joined(kindFacts(format, target))}`}
           </Text>
           <Text variant="fine">{joined(countFacts(format, target, outcome))}</Text>
+          {outcome.samples.length > 0 && (
+            <Text variant="small" numberOfLines={2}>
+              {joined(outcome.samples.map((row) => describeValue(row, format)))}
+            </Text>
+          )}
         </Column>
       </Touchable>
       <Switch

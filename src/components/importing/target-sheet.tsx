@@ -13,7 +13,7 @@ import { hasSetting, isLoggable } from '@/lib/kinds';
 import { nameProblem } from '@/lib/text/names';
 import { describeTracker } from '@/lib/trackers/describe';
 import { describeUnit } from '@/lib/units/describe';
-import { unitOfDraft, type Target, type TargetChoice } from '@/transfer/import/targets';
+import { unitOfDraft, type Target, type TargetChoice } from '@/transfer/import/trackers/targets';
 import { IMPORT_KINDS } from '@/transfer/import/types';
 
 interface TargetSheetProps {

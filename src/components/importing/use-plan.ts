@@ -16,7 +16,6 @@ import type { ImportFile } from '@/transfer/import/types';
 import { Cancelled, type Progress } from '@/transfer/progress';
 
 interface Planning {
-  importFile?: ImportFile;
   /** The last one made. It stays on show while the next is worked out. */
   plan?: Plan;
   failure?: Problem;
@@ -40,8 +39,7 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
   const [share, setShare] = useState(0);
 
   useEffect(() => {
-    if (input !== null)
-      openImportFile(input, translate).then(setImportFile, (error) => setResult({ failure: asProblem(error) }));
+    if (input !== null) openImportFile(input).then(setImportFile, (error) => setResult({ failure: asProblem(error) }));
   }, [input]);
 
   useEffect(() => {
@@ -73,5 +71,5 @@ export function usePlan(input: IncomingFile | string | null, choices: Choices): 
   }, [app, importFile, choices, locale, catalog, busy]);
 
   const settled = madeFor?.choices === choices && madeFor.catalog === catalog && !madeFor.busy && !busy;
-  return { ...result, importFile, settled, share };
+  return { ...result, settled, share };
 }

@@ -1,78 +1,102 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
-import type { Tracker } from '@/lib/catalog';
-import { meantUnitId } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
+import { HISTORY_FIELD } from '@/lib/records/version';
+
+import type { IdRange } from './jobs';
 
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
 export const UNDONE_MARK = '~';
 
-interface KeyHolder {
-  id: string;
-  keyIndex: number;
-  trackerId: string;
+/** What a file's row is compared with. `note` is the entry's own followed by its check-in's, as an export has it. */
+export interface Saved extends Pick<Entry, 'id' | 'trackerId' | 'unitId' | 'writtenAt' | 'sessionId'> {
+  note: string;
 }
 
-/** The entries that have these keys. A deleted entry counts, unless its whole tracker was deleted. */
-export async function readKeyHolders({ sql, catalog }: Reader, keys: readonly string[]): Promise<KeyHolder[]> {
-  if (catalog.trackers.length === 0) return [];
-  const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(json_object('id', entries.id, 'keyIndex', wanted.key, 'trackerId', tracker_id)) AS found
-     FROM json_each(?) wanted CROSS JOIN entries INDEXED BY entries_by_import_key
-     WHERE import_key = wanted.value AND tracker_id ${IN_LIST}`,
-    [JSON.stringify(keys), JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
+const WITH_SESSION = 'LEFT JOIN sessions s ON s.id = e.session_id AND s.deleted_at IS NULL';
+const BOTH_NOTES = `trim(coalesce(e.note, '') || char(10) || coalesce(s.body ->> '$.note', ''), char(10))`;
+
+const livingIds = ({ catalog }: Reader): string =>
+  JSON.stringify(catalog.trackers.flatMap(({ memberIds }) => memberIds));
+
+export interface Imported extends Saved, Pick<Entry, 'text'> {
+  key: string;
+  /** Orders the entries that have one key. */
+  place: number;
+  deleted: 0 | 1;
+  /** It or its check-in has been changed since it was written. */
+  edited: 0 | 1;
+}
+
+/** The imported entries whose keys have a time from `from` on. A deleted entry counts, unless its whole tracker was deleted. */
+export async function pageImported(
+  reader: Reader,
+  from: number,
+  after: Imported | undefined,
+  limit: number,
+): Promise<Imported[]> {
+  const [{ found }] = await reader.sql.all<{ found: string }>(
+    `SELECT '[' || coalesce(group_concat(entry), '') || ']' AS found FROM (
+       SELECT json_object('id', e.id, 'trackerId', tracker_id, 'unitId', unit_id, 'writtenAt', written_at,
+         'sessionId', session_id, 'note', ${BOTH_NOTES}, 'text', text, 'key', import_key, 'place', e.rowid,
+         'deleted', e.deleted_at IS NOT NULL,
+         'edited', max(e.updated_at, coalesce(s.updated_at, 0)) > written_at OR instr(e.body, '"${HISTORY_FIELD}":') > 0) AS entry
+       FROM entries e INDEXED BY entries_by_import_key ${WITH_SESSION}
+       WHERE import_key >= ?1 AND import_key < '${UNDONE_MARK}' AND (import_key > ?1 OR e.rowid > ?2)
+         AND CAST(import_key AS INTEGER) >= ?3 AND tracker_id IN (SELECT value FROM json_each(?4))
+       ORDER BY import_key, e.rowid LIMIT ?5)`,
+    [after?.key ?? '', after?.place ?? 0, from, livingIds(reader), limit],
   );
   return JSON.parse(found);
 }
 
-/** The keys of a tracker's living entries that came from a file. */
-export async function readImportKeys({ sql }: Reader, { memberIds }: Tracker): Promise<{ id: string; key: string }[]> {
-  const [{ found }] = await sql.all<{ found: string }>(
-    `SELECT json_group_array(json_object('id', id, 'key', import_key)) AS found FROM entries
-     WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL AND import_key IS NOT NULL`,
-    [JSON.stringify(memberIds)],
+/** The import keys that start with these times. */
+export async function readKeysAt(reader: Reader, times: readonly number[]): Promise<string[]> {
+  const rows = await reader.sql.all<{ importKey: string }>(
+    `SELECT DISTINCT import_key AS importKey FROM json_each(?) time CROSS JOIN entries INDEXED BY entries_by_import_key
+     WHERE import_key > time.value || ':' AND import_key < time.value || ';' AND tracker_id ${IN_LIST}`,
+    [JSON.stringify(times), livingIds(reader)],
   );
-  return JSON.parse(found);
+  return rows.map(({ importKey }) => importKey);
 }
 
-/** The unit that the entry with this key is meant in, if the tracker has such an entry. */
-export async function readImportedUnit(
-  { sql, catalog }: Reader,
-  { memberIds }: Tracker,
-  key: string,
-): Promise<string | null | undefined> {
-  const [entry] = await sql.all<Pick<Entry, 'trackerId' | 'unitId' | 'writtenAt'>>(
-    `SELECT tracker_id AS trackerId, unit_id AS unitId, written_at AS writtenAt FROM entries
-     WHERE import_key = ? AND +tracker_id ${IN_LIST}`,
-    [key, JSON.stringify(memberIds)],
-  );
-  return entry && meantUnitId(catalog, entry);
-}
-
-interface Logged {
-  id: string;
-  trackerId: string;
-  at: number;
+interface Logged extends Saved, Pick<Entry, 'at' | 'optionId' | 'importKey'> {
   /** Its number, colour or text. */
   value: number | string | null;
-  optionId: string | null;
-  importKey: string | null;
 }
 
 /** The non-deleted entries logged in the given Unix seconds, which are keyed by tracker id. */
 export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, number[]>): Promise<Logged[]> {
   return sql.all(
-    `SELECT e.id, tracker_id AS trackerId, at, coalesce(e.value, color, text) AS value,
-       option_id AS optionId, import_key AS importKey
-     FROM json_each(?) tracker CROSS JOIN json_each(tracker.value) second CROSS JOIN entries e
-     WHERE tracker_id = tracker.key AND deleted_at IS NULL
-       AND at BETWEEN second.value * 1000 AND second.value * 1000 + 999`,
+    `SELECT e.id, tracker_id AS trackerId, e.at, coalesce(e.value, color, text) AS value, option_id AS optionId,
+       import_key AS importKey, unit_id AS unitId, written_at AS writtenAt, session_id AS sessionId, ${BOTH_NOTES} AS note
+     FROM json_each(?) tracker CROSS JOIN json_each(tracker.value) second CROSS JOIN entries e ${WITH_SESSION}
+     WHERE tracker_id = tracker.key AND e.deleted_at IS NULL
+       AND e.at BETWEEN second.value * 1000 AND second.value * 1000 + 999`,
     [JSON.stringify(seconds)],
   );
 }
 
-/** The ids of the trackers, options and units that non-deleted entries refer to. */
-export async function readIdsInUse({ sql }: Reader): Promise<Set<string>> {
-  const rows = await sql.all<Record<string, string>>('SELECT DISTINCT tracker_id, unit_id, pick FROM day_totals');
+/** Whether a tracker has a non-deleted entry, or a check-in a non-deleted run, whose id is not in `range`. */
+export async function hasOthersThan(
+  { sql }: Reader,
+  type: 'tracker' | 'checkin',
+  id: string,
+  range?: IdRange,
+): Promise<boolean> {
+  const found = await sql.all(
+    `SELECT 1 FROM ${type === 'tracker' ? 'entries' : 'sessions'}
+     WHERE ${type}_id = ? AND deleted_at IS NULL AND id NOT GLOB ? LIMIT 1`,
+    [id, range ? `${range.idStem}*` : ''],
+  );
+  return found.length > 0;
+}
+
+/** The ids of the trackers, options and units that the non-deleted entries of living trackers refer to. */
+export async function readIdsInUse(reader: Reader): Promise<Set<string>> {
+  const rows = await reader.sql.all<Record<string, string>>(
+    `SELECT DISTINCT tracker_id, unit_id, pick FROM day_totals WHERE tracker_id ${IN_LIST}`,
+    [livingIds(reader)],
+  );
   return new Set(rows.flatMap((row) => Object.values(row)));
 }

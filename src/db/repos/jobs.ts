@@ -8,13 +8,19 @@ import { readLocal, removeLocal, writeLocal } from './local-state';
 export const JOB_NAMES = ['import', 'restore'] as const;
 export type JobName = (typeof JOB_NAMES)[number];
 
-/** What Undo needs to know about an import. Its entries' ids count up from `idStem`, so they are not listed. */
-export interface ImportReceipt {
+/** Ids that count up from a stem, so that they needn't be listed. */
+export interface IdRange {
   idStem: string;
   count: number;
-  /** The trackers, options and units that it created. */
+}
+
+/** What Undo needs to know about an import. Its own range of ids is that of its entries. */
+export interface ImportReceipt extends IdRange {
+  /** Missing where release 1.0 left an undo unfinished. */
+  sessions?: IdRange;
+  /** The trackers, check-ins, options and units that it created. */
   made: readonly Pick<Change, 'type' | 'id'>[];
-  /** What it changed in existing entries. */
+  /** What it changed in existing records. */
   corrected: readonly Change[];
 }
 

@@ -20,7 +20,8 @@ export default {
       name: 'CSV',
       action: 'Export CSV',
       use: 'For Excel, Numbers or Google Sheets',
-      holds: 'A row for each entry, with its unit and note. Notchbook can import it again.',
+      holds:
+        'A row for each entry, with its unit and note. Notchbook can import it again. Attached text and links, photos, recordings, places and weather stay out.',
       step: 'Writing a row for each entry…',
     },
     json: {
@@ -51,6 +52,8 @@ export default {
     all: 'Select all',
     none: 'Select none',
     hidden: 'Hidden',
+    empty_one: '{{count, figure}} with no entries is left out',
+    empty_other: '{{count, figure}} with no entries are left out',
     needed: 'Select at least one tracker.',
     connected: 'A connected tracker is left out unless you select it. Its web address is never exported.',
   },
@@ -73,7 +76,8 @@ export default {
     note: 'Note',
     list: '{{name}} in detail',
     ofEntries: 'The average and range are of single entries, not of daily totals.',
-    ofRises: 'These are meter readings. The figures and chart are of each reading’s rise over the one before.',
+    ofRises:
+      'These are meter readings. Each rise is spread over the days between its readings, and the figures are per day.',
     ofResults: 'Calculated as {{formula}}. The figures are of its result for each day.',
     cutEnds: 'The first and last periods count only the report’s dates',
     latestOnly:

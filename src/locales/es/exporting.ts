@@ -22,7 +22,8 @@ export default {
       name: 'CSV',
       action: 'Exportar CSV',
       use: 'Para Excel, Numbers u Hojas de cálculo de Google',
-      holds: 'Una fila por entrada, con su unidad y su nota. Notchbook puede volver a importarlo.',
+      holds:
+        'Una fila por entrada, con su unidad y su nota. Notchbook puede volver a importarlo. Quedan fuera los textos y enlaces adjuntos, las fotos, las grabaciones, los lugares y el clima.',
       step: 'Escribiendo una fila por entrada…',
     },
     json: {
@@ -53,6 +54,8 @@ export default {
     all: 'Marcar todos',
     none: 'Desmarcar todos',
     hidden: 'Oculto',
+    empty_one: '{{count, figure}} sin entradas se deja fuera',
+    empty_other: '{{count, figure}} sin entradas se dejan fuera',
     needed: 'Marca al menos un seguimiento.',
     connected: 'Un seguimiento conectado solo se incluye si lo marcas. Su dirección web nunca se exporta.',
   },
@@ -75,7 +78,8 @@ export default {
     note: 'Nota',
     list: '{{name}} en detalle',
     ofEntries: 'El promedio y el rango son por entrada, no por total diario.',
-    ofRises: 'Son lecturas de un contador. Las cifras y el gráfico reflejan el aumento de cada una sobre la anterior.',
+    ofRises:
+      'Son lecturas de un contador. Cada aumento se reparte entre los días que separan sus lecturas, y las cifras son por día.',
     ofResults: 'Se calcula como {{formula}}. Las cifras reflejan su resultado de cada día.',
     cutEnds: 'El primer y el último periodo solo cuentan las fechas del informe',
     latestOnly:

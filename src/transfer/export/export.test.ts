@@ -13,16 +13,19 @@ import { openStore } from '../../../test/support/store';
 const rowsOf = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 
 test.each([
-  ['en-US', 'Weight,2026-10-28 12:00:00,-1234.3,kg,"a; ""b"", c",UTC-04:00,number,avg,kg,,stepper,,'],
-  ['es-MX', 'Weight,2026-10-28 12:00:00,-1234.3,kg,"a; ""b"", c",UTC-04:00,number,avg,kg,,stepper,,'],
-  ['es-ES', 'Weight;2026-10-28 12:00:00;-1234,3;kg;"a; ""b"", c";UTC-04:00;number;avg;kg;;stepper;;'],
-  ['de-CH', 'Weight;2026-10-28 12:00:00;-1234.3;kg;"a; ""b"", c";UTC-04:00;number;avg;kg;;stepper;;'],
+  ['en-US', 'Weight,2026-10-28 12:00:00,-1234.3,kg,"a; ""b"", c",UTC-04:00,number,avg,kg,,stepper,,,,,'],
+  ['es-MX', 'Weight,2026-10-28 12:00:00,-1234.3,kg,"a; ""b"", c",UTC-04:00,number,avg,kg,,stepper,,,,,'],
+  ['es-ES', 'Weight;2026-10-28 12:00:00;-1234,3;kg;"a; ""b"", c";UTC-04:00;number;avg;kg;;stepper;;;;;'],
+  ['de-CH', 'Weight;2026-10-28 12:00:00;-1234.3;kg;"a; ""b"", c";UTC-04:00;number;avg;kg;;stepper;;;;;'],
 ])('a CSV for Excel in %s', async (tag, row) => {
   const { store, track } = await charting();
   await track({ name: 'Weight', unitId: 'kg', aggregation: 'avg' }, [{ value: -1234.1 - 0.2, note: 'a; "b", c' }]);
   const header =
-    'tracker,timestamp,value,unit,note,utc_offset,kind,aggregation,unit_id,stars,style,blank_days,overnight';
-  expect(await csvOf(store, { tag })).toBe(`\ufeff${header.replaceAll(',', row['Weight'.length])}\r\n${row}\r\n`);
+    'tracker,timestamp,value,unit,note,utc_offset,kind,aggregation,unit_id,stars,style,blank_days,overnight,checkin,checkin_run,settings';
+  const settings = '"{""unit"":""kg"",""unitId"":""kg"",""icon"":""analytics"",""color"":""#2563eb""}"';
+  expect(await csvOf(store, { tag })).toBe(
+    `\ufeff${header.replaceAll(',', row['Weight'.length])}\r\n${row}${settings}\r\n`,
+  );
 });
 
 test('no text in a CSV can run as a formula', async () => {

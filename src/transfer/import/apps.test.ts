@@ -1,18 +1,25 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
-import { importAfresh, importInto } from '../../../test/support/importing';
+import { createTracker } from '@/actions/trackers';
 
-const zipOf = (files) => zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
+import { importAfresh, importInto, visitLines } from '../../../test/support/importing';
+import { act, openStore } from '../../../test/support/store';
+
+const zipOf = (files) =>
+  zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
 
 test('Track & Graph: durations, labels old and new, and twin rows', async () => {
-  const { entries, errors, trackers } = await importAfresh(`FeatureName,Timestamp,Value,Label,Note
+  const { entries, errors, trackers } = await importAfresh(
+    `FeatureName,Timestamp,Value,Label,Note
 Juice,2024-06-02T09:10:11.500+02:00,1.250,,
 Juice,2024-06-03T22:15+02:00,2.0,apple,"cold, sweet"
 Juice,2024-06-04T07:00+02:00,1.0:pear,,
 Piano,2024-06-05T18:00:00Z,25:30:00,,
 Piano,2024-06-05T18:00:00Z,25:30:00,,
-Piano,2024-06-06T18:00:00Z,-1:-6:00,,`);
+Piano,2024-06-06T18:00:00Z,-1:-6:00,,`,
+    { targets: new Map([['juice', { unit: { unitId: null } }]]) },
+  );
   expect(errors).toEqual([]);
   expect(entries).toEqual([
     'Juice | 2024-06-02 09:10 | 1.25',
@@ -25,15 +32,15 @@ Piano,2024-06-06T18:00:00Z,-1:-6:00,,`);
   expect(trackers[1].unitId).toBe('min');
 });
 
-test('Daylio: one choice for moods and one for all activities, known again in another language', async () => {
+test('Daylio: a rating for moods and one choice for all activities, known again in another language', async () => {
   const file = Buffer.from(`\ufefffull_date,date,weekday,time,mood,activities,scales,note_title,note
 2024-02-10,10 February,Saturday,12:05 am,genial,leer | café,,Noche,Una<br>dos
 2024-02-09,9 February,Friday,14:30,meh,leer,,,`);
   const { entries, trackers, store } = await importAfresh(file);
-  expect(trackers.map(({ kind }) => kind)).toEqual(['choice', 'choice']);
+  expect(trackers.map(({ kind }) => kind)).toEqual(['rating', 'choice']);
   expect(entries).toEqual([
-    'Mood | 2024-02-09 14:30 | meh',
-    'Mood | 2024-02-10 00:05 | genial | Noche · Una\ndos',
+    'Mood | 2024-02-09 14:30 | 3',
+    'Mood | 2024-02-10 00:05 | 5 | Noche · Una\ndos',
     'Activities | 2024-02-09 14:30 | leer',
     'Activities | 2024-02-10 00:05 | leer',
     'Activities | 2024-02-10 00:05 | café',
@@ -43,7 +50,9 @@ test('Daylio: one choice for moods and one for all activities, known again in an
 
 test('Daylio: activities past the most that a choice offers keep their history', async () => {
   const activities = Array.from({ length: 60 }, (_, place) => `hobby ${place}`).join(' | ');
-  const { entries, trackers } = await importAfresh(`full_date,time,mood,activities\n2024-02-10,9:00,good,${activities}`);
+  const { entries, trackers } = await importAfresh(
+    `full_date,time,mood,activities\n2024-02-10,9:00,good,${activities}`,
+  );
   expect(entries.at(-1)).toBe('Activities | 2024-02-10 09:00 | hobby 59');
   expect(trackers[1].options.filter(({ removed }) => !removed)).toHaveLength(50);
 });
@@ -80,13 +89,96 @@ test('Loop before 2.3.1: numbers for words, and no header', async () => {
       '002 Swim/Checkmarks.csv': '2021-04-02,-1\n2021-04-01,2000',
     }),
   );
-  expect(entries).toEqual(['Floss | 2021-04-01 12:00 | 1', 'Floss | 2021-04-02 12:00 | 0', 'Swim | 2021-04-01 12:00 | 2']);
+  expect(entries).toEqual([
+    'Floss | 2021-04-01 12:00 | 1',
+    'Floss | 2021-04-02 12:00 | 0',
+    'Swim | 2021-04-01 12:00 | 2',
+  ]);
 });
 
 test.each([
-  ['workbook', zipOf({ 'xl/workbook.xml': '' })],
+  ['otherWorkbook', zipOf({ 'content.xml': '' })],
   ['otherZip', zipOf({ 'photo.jpg': '' })],
   ['damagedZip', zipOf({ 'Habits.csv': 'Position,Name' }).subarray(0, 60)],
 ])('a zip is refused as %s', async (problem, zip) => {
   await expect(importAfresh(zip)).rejects.toThrow(`importing.problem.${problem}`);
+});
+
+test('Daylio: each scale is a number, and a mood of the user’s own is asked about', async () => {
+  const file = `full_date,date,weekday,time,mood,activities,scales,note_title,note
+2024-02-10,10 February,Saturday,21:00,worn out,,"Stress:\u00a0High 4/5 | Sleep:\u00a07.5 h",,Long day`;
+  const { plan } = await importAfresh(file);
+  const { entries, store } = await importAfresh(file, { answers: { [plan.questions[0].id]: '2' } });
+  expect(entries).toEqual([
+    'Mood | 2024-02-10 21:00 | 2 | worn out · Long day',
+    'Stress | 2024-02-10 21:00 | 4',
+    'Sleep | 2024-02-10 21:00 | 7.5 h',
+  ]);
+  expect(await importInto(store, file)).toMatchObject({ added: 0, plan: { corrections: [] } });
+});
+
+test.each([
+  '2024-02-10,10 February,Saturday,9:00 pm,good,walk,,Fine',
+  '2024-02-10,February 10,Saturday,21:00,good,"walk","","","Fine"',
+  'year,date,weekday,time,mood,activities,note\n2024,10 February,Saturday,9:00 pm,good,walk,Fine',
+])('Daylio without its header, or from before it wrote whole dates: %j', async (file) => {
+  const { entries, leftOut } = await importAfresh(file);
+  expect([entries, leftOut]).toEqual([
+    ['Mood | 2024-02-10 21:00 | 4 | Fine', 'Activities | 2024-02-10 21:00 | walk'],
+    [],
+  ]);
+});
+
+test.each([
+  ['Checkmarks.csv', '2021-04-04,1,-1,\n2021-04-03,-1,-1,\n2021-04-02,0,2500,\n2021-04-01,2,-1,', []],
+  ['habits.csv', '2021-04-04,1,-1,\n2021-04-03,-1,-1,\n2021-04-02,0,2500,\n2021-04-01,2,-1,', ['loop codes']],
+  ['habits.csv', '2021-04-03,YES_AUTO,UNKNOWN,\n2021-04-02,NO,2500,\n2021-04-01,YES_MANUAL,UNKNOWN,', []],
+])('Loop’s list of all habits, out of its zip as %s', async (name, rows, asked) => {
+  expect(await importAfresh(`Date,Floss,Swim,\n${rows}`, { name })).toMatchObject({
+    entries: ['Floss | 2021-04-01 12:00 | 1', 'Floss | 2021-04-02 12:00 | 0', 'Swim | 2021-04-02 12:00 | 2.5'],
+    trackers: [{ kind: 'yesno' }, { kind: 'number' }],
+    asked,
+  });
+});
+
+test('HabitBull: a tracker for each habit', async () => {
+  const { entries, trackers, leftOut } =
+    await importAfresh(`HabitName,HabitDescription,HabitCategory,CalendarDate,Value,CommentText
+Feed the fish,Before work,Home,2025-03-18,1,flakes
+Feed the fish,Before work,Home,2025-03-19,0,
+Pages,,Mind,2025-03-18,25,`);
+  expect(entries).toEqual([
+    'Feed the fish | 2025-03-18 12:00 | 1 | flakes',
+    'Feed the fish | 2025-03-19 12:00 | 0',
+    'Pages | 2025-03-18 12:00 | 25 page',
+  ]);
+  expect([trackers[0].kind, leftOut]).toEqual([
+    'yesno',
+    ['These columns are left out: HabitDescription, HabitCategory'],
+  ]);
+});
+
+test('Strong: a row for each set, a workout’s length once, and nothing on the user’s own weight', async () => {
+  const workout = (day) =>
+    [
+      'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,Notes,Workout Notes,RPE',
+      ...[
+        'Squat,1,80.0,5,0,0,deep,,',
+        'Squat,Rest Timer,0,0,0,90,,,',
+        'Squat,2,85.0,3,0,0,,,',
+        'Dip,1,0,12,0,0,,,',
+      ].map((set) => `2025-03-${day} 18:00:00,Monday,45m,${set}`),
+    ].join('\n');
+  const store = await openStore();
+  await act(store, createTracker, { name: 'Weight', kind: 'number', unitId: 'kg', aggregation: 'avg' });
+  for (const day of [10, 17]) await importInto(store, workout(day));
+  const sets = ['Workout | 45, Squat, 80, 5 | deep', 'Workout | Squat, 85, 3', 'Workout | Dip, 12'];
+  expect(await visitLines(store)).toEqual([...sets, ...sets]);
+  expect(store.catalog.trackers.map(({ name }) => name)).toEqual([
+    'Weight',
+    'Duration',
+    'Exercise Name',
+    'Weight (2)',
+    'Reps',
+  ]);
 });

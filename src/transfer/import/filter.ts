@@ -1,73 +1,64 @@
-import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
-import { inBatches } from '@/lib/collections';
 import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
 import { hasSetting, scaleTopOf } from '@/lib/kinds';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
 import type { Message } from '@/lib/text/problem';
 import { dayOf } from '@/lib/time/days';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
-import type { Progress } from '@/transfer/progress';
 
-import { findCorrections } from './corrections';
-import { importKey, type FileEntry } from './entries';
-import type { ImportContext } from './guess';
-import { findKnown } from './known';
+import type { FileEntry } from './cells/entries';
+import type { Matching } from './matching/match';
 import type { Outcome, Plan } from './outcome';
-import { pacer } from './pace';
-import { isBare } from './targets';
+import { eachPaced } from './pace';
+import type { ImportContext } from './types';
+
+const SAMPLES = 3;
 
 function rangeProblem({ target, value, unit }: FileEntry, { catalog, locale }: ImportContext): Message | undefined {
   const { tracker } = target;
-  if (typeof value !== 'number' || !(tracker.min || tracker.max || scaleTopOf(tracker))) return undefined;
+  // Limits that come with the file may be newer than its entries, and bind only new values.
+  const hasLimits = !target.isNew && (tracker.min || tracker.max);
+  if (typeof value !== 'number' || !(hasLimits || scaleTopOf(tracker))) return undefined;
   return valueProblem(catalog, tracker, { ...NO_VALUE, value, unitId: unit.unitId }, locale);
 }
 
-function noteKnown(outcome: Outcome, row: FileEntry, trackerId: string): void {
-  outcome.known++;
-  outcome.knownOn = trackerId;
-  if (isBare(row)) outcome.knownBare ??= importKey(row);
+function noteRow(outcome: Outcome, row: FileEntry, { dayStart }: Catalog): void {
+  const day = dayOf(row, dayStart);
+  const { days, samples } = outcome;
+  outcome.days = { from: Math.min(days?.from ?? day, day), to: Math.max(days?.to ?? day, day) };
+  if (samples.length < SAMPLES && !samples.some(({ token }) => token === row.token)) samples.push(row);
 }
 
-function noteNew(plan: Plan, outcome: Outcome, row: FileEntry): void {
-  const { target, value, unit } = row;
-  plan.additions.push(row);
-  outcome.added++;
-  if (hasSetting(target.tracker, 'options'))
-    outcome.labels.set(String(value), (outcome.labels.get(String(value)) ?? 0) + 1);
-  if (unit.newUnit) outcome.newUnits.add(unit);
+/** Notes the option or unit that has to exist before a row is written. */
+function noteNeeds({ labels, newUnits }: Outcome, { target, value, unit }: FileEntry): void {
+  if (hasSetting(target.tracker, 'options')) labels.set(String(value), (labels.get(String(value)) ?? 0) + 1);
+  if (unit.newUnit) newUnits.add(unit);
 }
 
-/** Adds to the plan the entries that the user doesn't have yet and that are within their tracker's range. */
+/** Adds to the plan the entries and corrections that the user doesn't have yet and that are within their tracker's range. */
 export async function keepNew(
   plan: Plan,
   entries: readonly FileEntry[],
-  store: Store,
+  { matches, corrections, agreements }: Matching,
   context: ImportContext,
-  progress: Progress,
 ): Promise<void> {
-  const pace = pacer(progress);
-  const matchedIds = new Set<string>();
-  let done = 0;
-  for (const rows of inBatches(entries, RECORDS_PER_BATCH)) {
-    const known = await store.read((reader) => findKnown(reader, rows, context.format, matchedIds));
-    for (const row of rows) {
-      const outcome = plan.outcomes.get(row.target)!;
-      const knownOn = known.get(row);
-      const reason = knownOn ? undefined : rangeProblem(row, context);
-      outcome.oldestRow ??= row;
-      if (reason) {
-        plan.badRows.add({ line: row.line, reason, tracker: row.target.profile.series.name });
-        continue;
-      }
-      const day = dayOf(row, context.catalog.dayStart);
-      outcome.days = { from: Math.min(outcome.days?.from ?? day, day), to: Math.max(outcome.days?.to ?? day, day) };
-      if (knownOn) noteKnown(outcome, row, knownOn);
-      else noteNew(plan, outcome, row);
-    }
-    await pace((done += rows.length) / entries.length);
-  }
-  await findCorrections({ store, plan, matchedIds });
+  for (const [target, outcome] of plan.outcomes) outcome.agreements = agreements.get(target) ?? [];
+  const correctionOf = new Map(corrections.map((correction) => [correction.row, correction]));
+  await eachPaced(entries, (row) => {
+    const outcome = plan.outcomes.get(row.target)!;
+    const [match, correction] = [matches.get(row), correctionOf.get(row)];
+    const isNewValue = !match || correction?.of.some((part) => part === 'value' || part === 'unit');
+    const reason = isNewValue ? rangeProblem(row, context) : undefined;
+    if (match && row.visit) row.visit.sessionId ??= match.sessionId;
+    if (reason) return plan.badRows.add({ line: row.line, reason, tracker: row.target.profile.series.name });
+
+    noteRow(outcome, row, context.catalog);
+    if (isNewValue) noteNeeds(outcome, row);
+    if (match && row.bare) outcome.firstBare ??= [row, match];
+    outcome[correction ? 'corrected' : match ? 'known' : 'added']++;
+    if (correction) plan.corrections.push(correction);
+    else if (!match) plan.additions.push(row);
+  });
+  plan.corrections.sort((a, b) => a.row.line - b.row.line);
 }
 
 /** Refuses the rows of new trackers past the free limit, counting in the file's order those that add entries. */

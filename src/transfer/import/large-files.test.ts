@@ -5,9 +5,9 @@ import { HOUR } from '@/lib/time/days';
 
 import { importInto } from '../../../test/support/importing';
 import { openStore } from '../../../test/support/store';
-import { Papa } from './libraries';
-import { readRows } from './rows';
-import { decodeText } from './text';
+import { Papa } from './files/libraries';
+import { readRows } from './files/rows';
+import { decodeText } from './files/text';
 
 test.each([
   ['UTF-8', 'é€😀', (text) => Buffer.from(text)],

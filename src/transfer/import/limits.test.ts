@@ -27,6 +27,7 @@ const FILES = [
   'tracker,timestamp,value,unit,note\nWater,2025-01-20 08:00,2,cups,"a, b"\nMeds,2025-01-21,yes,,\nWater,2025-01-22,1.5,ml,',
   'Fecha;Hora;Peso (kg);Gasto;Ánimo;Sueño;Nota\n13/01/2025;8:00;72,4;1.200 €;bien;7:15;x\n14/01/2025;9 pm;;3 €;mal;4/5;',
   'FeatureName,Timestamp,Value,Label,Note\nPiano,2024-06-05T18:00:00Z,25:30:00,a,\nJuice,2024-06-04T07:00+02:00,1.0:pear,,',
+  'Habit,1 Mar,2 Mar,3 Mar\nFloss,x,,no\nRun (mm:ss),25:30,,\n\nPressure\nDate,BP,Arm\n14/12,120/80,left\n15/12,118/76,right',
   'full_date,time,mood,activities,note_title,note\n2024-02-10,12:05 am,good,read | walk,a,b',
   'tracker,timestamp,value,unit,note,utc_offset,kind,aggregation,unit_id,stars\n' +
     'A,2025-01-20 08:00:00,2,rows,,UTC-05:00,number,meter,,\nB,2025-01-20 08:00:00,3,,,UTC+01:00,rating,,,7\n' +
@@ -36,7 +37,7 @@ const FILES = [
 test('a file past the size limit is refused without being read', async () => {
   const read = async (_, end) => (end ? new Uint8Array(end) : expect.unreachable());
   const file = { name: 'huge.csv', mimeType: '', size: MAX_FILE_MEGABYTES * MEGABYTE + 1, read };
-  await expect(openImportFile(file, String)).rejects.toThrow('importing.problem.tooLarge');
+  await expect(openImportFile(file)).rejects.toThrow('importing.problem.tooLarge');
 });
 
 test('too many rows, characters in a line, trackers or unpacked bytes are refused', async () => {

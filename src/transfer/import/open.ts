@@ -1,82 +1,54 @@
 import { strToU8 } from 'fflate';
 
-import type { DecimalMark } from '@/lib/numbers/read';
-import { Problem, type Translate } from '@/lib/text/problem';
+import { Problem } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-import { headerKey } from './columns';
-import { findLayout } from './layout';
-import { MAX_ENTRIES, MAX_FILE_MEGABYTES, MAX_ZIP_MEGABYTES, MEGABYTE } from './limits';
-import { readDaylio } from './readers/daylio';
-import { readLong, readOwnExport, readTrackAndGraph } from './readers/long';
-import { openLoop } from './readers/loop';
-import { onlyData, type TableReader } from './readers/table';
-import { readWide } from './readers/wide';
-import { countOf, readRows, type Parser } from './rows';
-import { decodeText } from './text';
-import type { Column, Format, ImportFile, Role } from './types';
+import { textSheet } from './files/delimited';
+import { decodeText } from './files/text';
+import { isWorkbookPart, workbookSheets } from './files/workbook';
+import { unpack } from './files/zip';
+import { MAX_FILE_MEGABYTES, MAX_WORKBOOK_MEGABYTES, MAX_ZIP_MEGABYTES, MEGABYTE } from './limits';
+import { isLoopPart, openLoop } from './readers/loop';
+import { openSheets } from './tables/contents';
+import type { ImportFile } from './types';
 
-/** Each app is known by headers that only it writes. */
-const APPS: { format: Format; headers: string[]; reader: TableReader }[] = [
-  { format: 'notchbook', headers: ['tracker', 'value', 'kind', 'unitid'], reader: readOwnExport },
-  { format: 'trackAndGraph', headers: ['featurename', 'timestamp', 'value'], reader: readTrackAndGraph },
-  { format: 'daylio', headers: ['fulldate', 'mood', 'activities'], reader: readDaylio },
-];
+const startsWith = (bytes: Uint8Array, signature: string): boolean =>
+  String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
 
-const LIKELY_MARKS: Record<string, DecimalMark | undefined> = { ',': '.', ';': ',' };
+const ZIP = 'PK\x03\x04';
+/** An .xls file, or an .xlsx with a password. */
+const OLD_OFFICE = '\xd0\xcf\x11\xe0';
 
-const has = (columns: readonly Column[], role: Role): boolean => columns.some((column) => column.role === role);
-
-/** A sheet whose rows name their tracker can have columns that are trackers too. */
-const readSheet: TableReader = (columns, t) => {
-  if (!has(columns, 'tracker')) return readWide(columns, t);
-  const long = readLong(columns, t);
-  if (!has(columns, 'series')) return long;
-  const ofTheRow: Role[] = ['value', 'unit', 'note'];
-  const wide = readWide(
-    columns.map((column) => (ofTheRow.includes(column.role) ? { ...column, role: 'ignored' } : column)),
-    t,
-  );
-  return (row) => [...long(row), ...wide(row)];
-};
-
-function openTable(parser: Parser, text: string, t: Translate): ImportFile {
-  if (!/\S/.test(text)) throw new Problem('importing.problem.empty');
-  const lines = countOf('\n', text) + 1;
-  // Doubling allows for blank lines and notes of several lines. Entries are counted exactly as they are read.
-  if (lines > 2 * MAX_ENTRIES) throw new Problem('importing.problem.tooManyRows', { max: MAX_ENTRIES });
-  const layout = findLayout(parser, text);
-  if (has(layout.columns, 'tracker') && !has(layout.columns, 'value')) throw new Problem('importing.problem.noValues');
-  if (!layout.columns.some(({ example }) => example)) throw new Problem('importing.problem.noRows');
-  const keys = layout.columns.map(({ header }) => headerKey(header));
-  const app = APPS.find(({ headers }) => headers.every((header) => keys.includes(header)));
-  return {
-    format: app?.format ?? (has(layout.columns, 'tracker') ? 'long' : 'wide'),
-    columns: app ? [] : layout.columns,
-    likelyMark: LIKELY_MARKS[layout.delimiter],
-    *read(chosen) {
-      const columns = app ? layout.columns : chosen;
-      const readRow = onlyData(layout, columns, (app?.reader ?? readSheet)(columns, t));
-      for (const rows of readRows(parser, text, layout.delimiter))
-        yield { items: rows.flatMap(readRow), share: rows[0].line / lines };
-    },
-  };
+function refuseLarger(size: number, max: number): void {
+  if (size > max * MEGABYTE) throw new Problem('importing.problem.tooLarge', { max });
 }
-
-const isZip = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
 
 async function readWithinLimit(file: IncomingFile): Promise<Uint8Array> {
   const unreadable = (cause: unknown): never => {
     throw new Problem('importing.problem.unreadable', undefined, { cause });
   };
-  const max = isZip(await file.read(0, 4).catch(unreadable)) ? MAX_ZIP_MEGABYTES : MAX_FILE_MEGABYTES;
-  if (file.size > max * MEGABYTE) throw new Problem('importing.problem.tooLarge', { max });
+  const head = await file.read(0, 4).catch(unreadable);
+  if (startsWith(head, OLD_OFFICE)) throw new Problem('importing.problem.otherWorkbook');
+  if (/\.xls[xm]$/i.test(file.name)) refuseLarger(file.size, MAX_WORKBOOK_MEGABYTES);
+  refuseLarger(file.size, startsWith(head, ZIP) ? MAX_ZIP_MEGABYTES : MAX_FILE_MEGABYTES);
   return file.read().catch(unreadable);
 }
 
+async function openZip(bytes: Uint8Array, fileName: string): Promise<ImportFile> {
+  const parts = unpack(bytes, (name) => {
+    if (/^(?:content\.xml$|Index\/|xl\/workbook\.bin$)/.test(name))
+      throw new Problem('importing.problem.otherWorkbook');
+    if (isWorkbookPart(name)) refuseLarger(bytes.length, MAX_WORKBOOK_MEGABYTES);
+    return isWorkbookPart(name) || isLoopPart(name);
+  });
+  if (!Object.keys(parts).some(isWorkbookPart)) return openLoop(parts);
+  return openSheets(await workbookSheets(parts, fileName), { likely: '.', certain: true });
+}
+
 /** Opens a file, or cells pasted from a spreadsheet. It throws a `Problem` if nothing in it can be imported. */
-export async function openImportFile(input: IncomingFile | string, t: Translate): Promise<ImportFile> {
-  const { Papa } = await import('./libraries');
-  const bytes = typeof input === 'string' ? strToU8(input) : await readWithinLimit(input);
-  return isZip(bytes) ? openLoop(bytes, Papa) : openTable(Papa, await decodeText(bytes), t);
+export async function openImportFile(input: IncomingFile | string): Promise<ImportFile> {
+  const [bytes, name] = typeof input === 'string' ? [strToU8(input), ''] : [await readWithinLimit(input), input.name];
+  if (startsWith(bytes, ZIP)) return openZip(bytes, name);
+  const { sheet, likelyMark } = await textSheet(await decodeText(bytes), name);
+  return openSheets([sheet], likelyMark && { likely: likelyMark });
 }

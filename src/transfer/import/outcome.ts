@@ -1,30 +1,33 @@
-import type { DecimalMark } from '@/lib/numbers/read';
 import type { DayRange } from '@/lib/time/days';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import type { Convention } from './conventions';
-import type { Correction } from './corrections';
-import type { DayOrder } from './dates';
-import type { FileEntry } from './entries';
+import type { FileEntry } from './cells/entries';
 import { MAX_LISTED_ROWS } from './limits';
-import type { Target } from './targets';
-import type { BadRow } from './types';
+import type { Correction } from './matching/corrections';
+import type { Match } from './matching/differences';
+import type { Agreement } from './matching/earlier';
+import type { Answers, Question } from './questions';
+import { IS_TOTAL } from './readers/table';
+import type { CheckinTarget } from './trackers/checkins';
+import type { Target } from './trackers/targets';
+import type { BadRow, Contents } from './types';
 
 /** What becomes of the rows of one of the file's trackers. */
 export class Outcome {
   added = 0;
   known = 0;
+  corrected = 0;
   /** Rows of a new tracker that the free version has no room for. */
   refused = 0;
   days: DayRange | null = null;
-  oldestRow?: FileEntry;
-  /** The tracker that holds the latest of the known rows. */
-  knownOn?: string;
-  /** The key of the oldest known row whose number names no unit. */
-  knownBare?: string;
-  /** How many of the new rows name each option. */
+  /** Its first few different values, for the preview. */
+  readonly samples: FileEntry[] = [];
+  /** The oldest row that names no unit and is already here, with its entry. */
+  firstBare?: [FileEntry, Match];
+  agreements: readonly Agreement[] = [];
+  /** How many of the rows to be written name each option. */
   readonly labels = new Map<string, number>();
-  /** The units of the new rows that are yet to be made. */
+  /** The units of those rows that are yet to be made. */
   readonly newUnits = new Set<UnitChoice>();
 }
 
@@ -32,21 +35,27 @@ export class BadRows {
   count = 0;
   /** Only the first are listed. */
   readonly listed: BadRow[] = [];
+  /** The lines of the rows of totals, which are passed over with no fault in them. */
+  readonly totals: number[] = [];
 
   add(row: BadRow): void {
-    if (this.count++ < MAX_LISTED_ROWS) this.listed.push(row);
+    if (row.reason === IS_TOTAL) this.totals.push(row.line);
+    else if (this.count++ < MAX_LISTED_ROWS) this.listed.push(row);
   }
 }
 
 /** All that an import would do. Making one changes nothing of the user's. */
 export interface Plan {
+  contents: Contents;
+  questions: Question[];
   outcomes: Map<Target, Outcome>;
+  checkins: CheckinTarget[];
   /** The entries to add, oldest first. */
   additions: FileEntry[];
   corrections: Correction[];
   badRows: BadRows;
-  dayOrder: Convention<DayOrder>;
-  decimalMark: Convention<DecimalMark>;
+  /** The answers to keep for the next file of this shape. */
+  lasting: { shape: string; answers: Answers };
 }
 
 /** How many entries a plan adds or corrects. */

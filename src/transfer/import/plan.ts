@@ -1,88 +1,103 @@
-import type { Reader } from '@/db/reader';
-import { readImportedUnit } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
-import type { Catalog } from '@/lib/catalog';
-import { takesAmounts } from '@/lib/kinds';
-import type { DecimalMark } from '@/lib/numbers/read';
+import { settingValue } from '@/lib/catalog/settings';
 import type { FormatContext } from '@/lib/text/format-context';
+import { dayOf, momentNow } from '@/lib/time/days';
 import { between, unwatched, type Progress } from '@/transfer/progress';
 
-import { settleDayOrder, settleMark } from './conventions';
-import type { DayOrder } from './dates';
-import { readEntries, type CellReaders } from './entries';
+import { settleConventions } from './cells/conventions';
+import { readEntries, type Setup } from './cells/entries';
 import { applyTrackerLimit, keepNew } from './filter';
-import type { ImportContext } from './guess';
-import { momentReader } from './moments';
-import { BadRows, Outcome, type Plan } from './outcome';
-import { surveyFile } from './survey';
-import { chooseTargets, type TargetChoice } from './targets';
-import type { Column, ImportFile } from './types';
-import { valueReaders } from './values';
+import { followTrackers, followUnits } from './matching/follow';
+import { matchRows } from './matching/match';
+import { answersFor, recallAnswers } from './matching/recall';
+import { Outcome, type Plan } from './outcome';
+import { ONCE, Questions, type Answers } from './questions';
+import { chooseCheckins } from './trackers/checkins';
+import { surveyFile, type Survey } from './trackers/survey';
+import { chooseTargets, type TargetChoice } from './trackers/targets';
+import type { Contents, ImportContext, ImportFile } from './types';
 
 /** What the user changed in the preview. */
 export interface Choices {
-  columns?: Column[];
-  dayOrder?: DayOrder;
-  decimalMark?: DecimalMark;
+  answers?: Answers;
   /** By the id of the file's tracker. */
   targets?: ReadonlyMap<string, TargetChoice>;
 }
 
-/** Sends new rows to the tracker that has the file's earlier rows, even if it has been renamed since. */
-function followEarlierRows({ outcomes }: Plan, { targets }: Choices, catalog: Catalog): [string, TargetChoice][] {
-  return [...outcomes].flatMap(([{ isNew, profile }, { knownOn }]) => {
-    const choice = targets?.get(profile.series.id);
-    const holder = isNew && knownOn && choice?.trackerId === undefined && catalog.trackerById.get(knownOn);
-    return holder ? [[profile.series.id, { ...choice, trackerId: holder.id }]] : [];
+/** A file that has been read through once. */
+interface Surveyed {
+  store: Store;
+  contents: Contents;
+  survey: Survey;
+  format: FormatContext;
+}
+
+const contextWith = ({ contents, format }: Surveyed, answers: Answers): ImportContext => ({
+  ...format,
+  format: contents.format,
+  questions: new Questions(answers),
+});
+
+const conventionsOf = ({ store, survey, contents }: Surveyed, context: ImportContext): Setup['conventions'] =>
+  settleConventions(survey, contents, dayOf(momentNow(store.clock), 0), context);
+
+function setUp(file: Surveyed, { answers = {}, targets: choices }: Choices): Setup {
+  const context = contextWith(file, answers);
+  const conventions = conventionsOf(file, context);
+  const targets = chooseTargets(file.survey.profiles, choices, conventions, context);
+  return { context, conventions, targets, checkins: chooseCheckins(targets, context), clock: file.store.clock };
+}
+
+/** How the file's dates and numbers were read when it was imported before, as far as the user hasn't said now. */
+function recallConventions(file: Surveyed, choices: Required<Choices>, given: Answers): Promise<Answers> {
+  const context = contextWith(file, choices.answers);
+  conventionsOf(file, context);
+  const open = context.questions.asked.filter(({ id }) => !given[id]);
+  let setup: Setup | undefined;
+  return recallAnswers(file.store, open, async (way) => {
+    setup ??= setUp(file, choices);
+    const conventions = conventionsOf(file, contextWith(file, { ...choices.answers, ...way }));
+    return (await readEntries([{ rows: file.survey.ends, share: 0 }], { ...setup, conventions }, unwatched)).entries;
   });
 }
 
-/** A column stays in the unit that its earlier rows were read in, though its tracker has been converted since. */
-async function followEarlierUnits(reader: Reader, plan: Plan, { targets }: Choices): Promise<[string, TargetChoice][]> {
-  const followed: [string, TargetChoice][] = [];
-  for (const [{ tracker, profile, bareUnit }, { knownBare, known, added }] of plan.outcomes) {
-    const choice = targets?.get(profile.series.id);
-    if (knownBare === undefined || added === 0 || added > known || choice?.bareUnit) continue;
-    const unitId = await readImportedUnit(reader, tracker, knownBare);
-    if (unitId && unitId !== bareUnit.unitId) followed.push([profile.series.id, { ...choice, bareUnit: { unitId } }]);
-  }
-  return followed;
+async function planWith(file: Surveyed, choices: Choices, lasting: Plan['lasting'], progress: Progress): Promise<Plan> {
+  const { store, contents } = file;
+  const setup = setUp(file, choices);
+  const { context, targets, checkins } = setup;
+  const { entries, badRows } = await readEntries(contents.read(), setup, between(progress, 0.3, 0.85));
+  const matching = await matchRows(store, entries, targets, context);
+  const outcomes = new Map(targets.map((target) => [target, new Outcome()]));
+  const { asked: questions } = context.questions;
+  const plan: Plan = { contents, questions, outcomes, checkins, additions: [], corrections: [], badRows, lasting };
+  await keepNew(plan, entries, matching, context);
+  return plan;
 }
 
 export async function planImport(
   store: Store,
-  importFile: ImportFile,
-  choices: Choices,
+  { shape, contents: contentsFor }: ImportFile,
+  { answers: given = {}, targets: chosen }: Choices,
   { t, locale }: Omit<FormatContext, 'catalog'>,
   progress: Progress = unwatched,
 ): Promise<Plan> {
-  const columns = choices.columns ?? importFile.columns;
-  const survey = await surveyFile(importFile, columns, between(progress, 0, 0.3));
-  const context: ImportContext = { catalog: store.catalog, locale, format: importFile.format };
-  const targets = chooseTargets(survey.profiles, choices.targets, context);
-  const numbers = targets.filter(({ tracker }) => takesAmounts(tracker)).map(({ profile }) => profile);
-  const dayOrder = settleDayOrder(survey.dayOrder, locale, choices.dayOrder);
-  const decimalMark = settleMark(numbers, importFile, locale, choices.decimalMark);
+  const format = { t, locale, catalog: store.catalog };
+  const known = { ...settingValue(store.catalog.records, answersFor(shape)), ...given };
+  const lasting = { shape, answers: Object.fromEntries(Object.entries(known).filter(([id]) => !id.startsWith(ONCE))) };
+  const questions = new Questions(known);
+  const contents = contentsFor({ ...format, questions });
+  const file = { store, contents, format, survey: await surveyFile(contents, between(progress, 0, 0.3)) };
 
-  const included = targets.filter((target) => target.included);
-  const readers: CellReaders = {
-    moment: momentReader(dayOrder.way, store.clock),
-    values: valueReaders(included, decimalMark.way, context, t),
-  };
-  const badRows = new BadRows();
-  const entries = await readEntries(importFile.read(columns), readers, badRows, between(progress, 0.3, 0.75));
-
-  const outcomes = new Map(targets.map((target) => [target, new Outcome()]));
-  const plan: Plan = { outcomes, additions: [], corrections: [], badRows, dayOrder, decimalMark };
-  await keepNew(plan, entries, store, context, between(progress, 0.75, 1));
-  const followed = followEarlierRows(plan, choices, context.catalog);
-  followed.push(...(await store.read((reader) => followEarlierUnits(reader, plan, choices))));
-  if (followed.length > 0) {
-    const redirected = { ...choices, targets: new Map([...(choices.targets ?? []), ...followed]) };
-    return planImport(store, importFile, redirected, { t, locale }, progress);
+  const targets = new Map(chosen);
+  const answers = { ...known, ...(await recallConventions(file, { answers: known, targets }, given)) };
+  let plan = await planWith(file, { answers, targets }, lasting, progress);
+  for (const follow of [followTrackers, followUnits]) {
+    const changes = follow(plan, targets, { ...format, format: contents.format, questions });
+    for (const [id, change] of changes) targets.set(id, { ...targets.get(id), ...change });
+    if (changes.length > 0) plan = await planWith(file, { answers, targets }, lasting, progress);
   }
   // Faults in the file come first, or the limit's many rows would bury them.
   plan.badRows.listed.sort((a, b) => a.line - b.line);
-  applyTrackerLimit(plan, context.catalog);
-  return plan;
+  applyTrackerLimit(plan, store.catalog);
+  return { ...plan, questions: [...questions.asked, ...plan.questions] };
 }

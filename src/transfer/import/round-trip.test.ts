@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
 
+import { createCheckin } from '@/actions/checkins';
 import { logEntry } from '@/actions/entries';
-import { createTracker } from '@/actions/trackers';
+import { logSession } from '@/actions/sessions';
+import { createTracker, editTracker } from '@/actions/trackers';
 import { editUnit } from '@/actions/units';
 import { localeFor } from '@/lib/text/locale';
 import { ALL_DAYS, DAY } from '@/lib/time/days';
 import { inventedUnit } from '@/lib/units/custom';
 import { writeCsv } from '@/transfer/export/csv';
 
-import { entryLines, importAfresh, importInto } from '../../../test/support/importing';
+import { entryLines, importAfresh, importInto, visitLines } from '../../../test/support/importing';
 import { act, openStore } from '../../../test/support/store';
 import { translatorFor } from '../../../test/support/translator';
 
@@ -82,7 +84,7 @@ test.each([
   const imported = await importAfresh(file, { locale: to });
   expect(imported.errors).toEqual([]);
   expect(await contentOf(imported.store)).toEqual(await contentOf(store));
-  expect((await importInto(store, file)).added).toEqual(0);
+  expect(await importInto(store, file)).toMatchObject({ added: 0, plan: { corrections: [], questions: [] } });
 });
 
 test('entries from before and after a unit was resized come back with their own sizes', async () => {
@@ -94,4 +96,61 @@ test('entries from before and after a unit was resized come back with their own 
   const imported = await importAfresh(await csvOf(store, 'en-US'));
   const sizes = [...imported.store.catalog.records.unit.values()].map(({ size }) => `${size.value} ${size.unitId}`);
   expect(sizes.sort()).toEqual(['1 oz', '2.5 g']);
+});
+
+test('a tracker comes back with its own unit, look, limits and options, and a check-in with its runs', async () => {
+  const store = await openStore();
+  const look = { icon: 'paw', color: '#123456', group: 'Rex', hidden: true };
+  const weight = await act(store, createTracker, { name: 'Weight', kind: 'number', unitId: 'kg', ...look });
+  const labels = ['Home', 'Vet; "new"', 'Kennel'];
+  const place = await act(store, createTracker, {
+    name: 'Place',
+    kind: 'choice',
+    options: labels.map((label) => ({ label })),
+  });
+  const checkin = await act(store, createCheckin, { name: 'Weigh-in', icon: 'paw', items: [weight.id, place.id] });
+  for (const value of [12, 13])
+    await act(store, logSession, checkin.id, {
+      values: { [weight.id]: { value }, [place.id]: { optionId: place.options[2].id } },
+      note: 'wet',
+    });
+  await act(store, editTracker, weight.id, { unitId: 'lb' }, 'convert');
+  const limits = {
+    max: { value: 20, unitId: 'lb' },
+    goal: { value: 18, unitId: 'lb', direction: 'atMost', per: 'week' },
+  };
+  await act(store, editTracker, weight.id, limits);
+  await store.write((tx) => tx.remove('option', [place.options[2].id]));
+
+  const file = await csvOf(store, 'es-ES');
+  const imported = await importAfresh(file);
+  expect(imported.trackers).toMatchObject([
+    { unitId: 'lb', step: null, ...look, ...limits },
+    { options: labels.map((label) => ({ label, removed: label === 'Kennel' })) },
+  ]);
+  expect(await visitLines(imported.store)).toEqual(['Weigh-in | 12, Kennel | wet', 'Weigh-in | 13, Kennel | wet']);
+  expect(imported.entries).toEqual(await entryLines(store));
+  for (const either of [store, imported.store])
+    expect(await importInto(either, file)).toMatchObject({ added: 0, plan: { corrections: [], questions: [] } });
+});
+
+test('a CSV that 1.0 exported still imports', async () => {
+  const { entries, trackers, leftOut } =
+    await importAfresh(`\ufefftracker,timestamp,value,unit,note,utc_offset,kind,aggregation,unit_id,stars\r
+Weight,2026-10-28 07:15:00,72.4,kg,After a run,UTC-04:00,number,avg,kg,\r
+Sleep,2026-10-28 07:15:00,7,,,UTC-04:00,number,sum,,\r
+Commute,2026-10-28 08:00:00,Bike,,,UTC-04:00,choice,,,\r\n`);
+  expect([entries, leftOut]).toEqual([
+    [
+      'Weight | 2026-10-28 07:15 | 72.4 kg | After a run',
+      'Sleep | 2026-10-28 07:15 | 7',
+      'Commute | 2026-10-28 08:00 | Bike',
+    ],
+    [],
+  ]);
+  expect(trackers).toMatchObject([
+    { unitId: 'kg' },
+    { unitId: null },
+    { options: [{ label: 'Bike' }, { label: 'Other' }] },
+  ]);
 });

@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
 
-import { deleteTracker } from '@/actions/deleted';
+import { restoreCheckin } from '@/actions/checkins';
+import { deleteTracker, restoreTracker } from '@/actions/deleted';
 import { editEntry, logEntry } from '@/actions/entries';
 import { createTracker, editTracker } from '@/actions/trackers';
+import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { countOutbox } from '@/db/repos/outbox';
 import { Cancelled } from '@/transfer/progress';
 
 import { FakeClock } from '../../../test/fakes/clock';
-import { entryLines, importInto, importJob, planFor } from '../../../test/support/importing';
+import { entryLines, importInto, importJob, planFor, visitLines } from '../../../test/support/importing';
 import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
 import { runImport } from './run';
@@ -24,14 +26,15 @@ const LARGE = [
 
 const rowsIn = (store, ...tables) =>
   store.read(({ sql }) => Promise.all(tables.map(async (table) => (await sql.all(`SELECT * FROM ${table}`)).length)));
-const everyRow = (store) => rowsIn(store, 'entries', 'trackers', 'options', 'units', 'day_totals', 'outbox');
+const everyRow = (store) =>
+  rowsIn(store, 'entries', 'trackers', 'options', 'units', 'day_totals', 'outbox', 'sessions', 'checkins');
 const localKeys = (store) => store.read(({ sql }) => sql.all('SELECT key FROM local_state'));
 const waitingToSync = (store) => store.read(({ sql }) => countOutbox(sql));
 
 test('importing again adds nothing, after corrections, a rename and a journey', async () => {
   const clock = new FakeClock();
   const store = await openStore({ clock });
-  expect((await importInto(store, SMALL)).added).toBe(3);
+  expect((await importInto(store, SMALL, { targets: new Map([['water', { unit: { unitId: null } }]]) })).added).toBe(3);
   const [first, second] = await store.read(({ sql }) => sql.all('SELECT id FROM entries ORDER BY id'));
   await act(store, editEntry, first.id, { value: 9 });
   await store.write((tx) => tx.remove('entry', [second.id]));
@@ -106,8 +109,8 @@ test('sync sees nothing of an import until it is complete', async () => {
   const store = await openStore();
   const seen = [];
   await runImport(importJob(store), await planFor(store, LARGE), () => seen.push(waitingToSync(store)));
-  expect(await Promise.all(seen)).toEqual([0, 0, 0]);
-  expect([await waitingToSync(store), await localKeys(store)]).toEqual([5005, [{ key: 'deviceId' }]]);
+  expect(await Promise.all(seen)).toEqual([0, 0, 0, 0, 0]);
+  expect([await waitingToSync(store), await localKeys(store)]).toEqual([7506, [{ key: 'deviceId' }]]);
 });
 
 test('a cancel leaves no trace', async () => {
@@ -116,7 +119,7 @@ test('a cancel leaves no trace', async () => {
     throw new Cancelled();
   });
   await expect(running).rejects.toThrow(Cancelled);
-  expect(await everyRow(store)).toEqual([0, 0, 0, 0, 0, 0]);
+  expect(await everyRow(store)).toEqual([0, 0, 0, 0, 0, 0, 0, 0]);
   expect(await localKeys(store)).toEqual([{ key: 'deviceId' }]);
 });
 
@@ -125,7 +128,9 @@ test('the start after a crash takes the import back, but keeps what was logged m
   const crashing = await openStore({ driver });
   const plan = await planFor(crashing, LARGE);
   await new Promise((crashed) => {
-    const logAndCrash = () => {
+    const logAndCrash = (share) => {
+      // The first third of the work is the check-in's runs.
+      if (share < 0.5) return;
       void act(crashing, logEntry, { trackerId: crashing.catalog.trackers[0].id, value: 7 });
       crashed(crashing.close());
     };
@@ -136,7 +141,7 @@ test('the start after a crash takes the import back, but keeps what was logged m
   expect(await rowsIn(store, 'entries')).toEqual([2001]);
   expect(await importJob(store).settle()).toBe(true);
   expect(await entryLines(store)).toEqual(['Knitting | 2026-10-28 12:00 | 7 rows']);
-  expect(await everyRow(store)).toEqual([1, 1, 0, 1, 1, 3]);
+  expect(await everyRow(store)).toEqual([1, 1, 0, 1, 1, 3, 0, 0]);
   expect(await waitingToSync(store)).toBe(3);
   expect(await importJob(store).settle()).toBe(false);
 });
@@ -157,4 +162,19 @@ test('undo spares what was logged since, redo brings the rest back, and an undon
 
   await undoImport(store, receipt);
   expect((await importInto(store, LARGE)).added).toBe(5000);
+});
+
+test('after an undo, its trackers and check-in wait in Recently Deleted with all that they held', async () => {
+  const store = await openStore();
+  const { receipt } = await importInto(store, 'date,Knitting (rows),Yarn\n2025-01-20,12,wool\n2025-01-21,30,silk');
+  const before = [await entryLines(store), await visitLines(store)];
+  await undoImport(store, receipt);
+  const { trackers, deletedTrackers, records } = store.catalog;
+  const counts = await store.read((reader) => loadEntryCounts(reader, deletedTrackers));
+  expect([trackers, [...counts.values()], await visitLines(store)]).toEqual([[], [2, 2], []]);
+
+  for (const { id } of deletedTrackers) await act(store, restoreTracker, id);
+  await act(store, restoreCheckin, [...records.checkin.keys()][0]);
+  expect([await entryLines(store), await visitLines(store)]).toEqual(before);
+  expect(store.catalog.trackers[1].options).toMatchObject([{ removed: false }, { removed: false }]);
 });

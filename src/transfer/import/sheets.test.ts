@@ -1,12 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
-import { importAfresh } from '../../../test/support/importing';
+import { importAfresh, visitLines } from '../../../test/support/importing';
 
 const CLEAN = `tracker,timestamp,value,note
 Café,2025-05-13 08:00,1250.5,€2 a cup
 Weight,2025-05-14 19:10,72.4,
 `;
 const ENTRIES = ['Café | 2025-05-13 08:00 | 1250.5 | €2 a cup', 'Weight | 2025-05-14 19:10 | 72.4'];
+/** Keeps the region from suggesting units. */
+const IN_NO_UNIT = new Map(
+  ['café', 'weight', 'water', 'walk', 'peso', 'diesel'].map((id) => [id, { unit: { unitId: null } }]),
+);
 const SEMICOLONS = CLEAN.replaceAll(',', ';');
 
 const oneValue = async (cell) => {
@@ -33,9 +37,9 @@ describe.each(['en-US', 'es-ES'])('in %s, a file reads like the clean one', (loc
         'NOTAS;Valor;Hora;Fecha;Seguimiento\n€2 a cup;1250,5;8:00;13/05/25;Café\n;72,4;7:10 p. m.;14/05/25;Weight',
     }),
   )('%s', async (_, content) => {
-    const { entries, errors, plan } = await importAfresh(content, { locale });
+    const { entries, errors, asked } = await importAfresh(content, { locale, targets: IN_NO_UNIT });
     expect({ entries, errors }).toEqual({ entries: ENTRIES, errors: [] });
-    expect([plan.dayOrder.ambiguous, plan.decimalMark.ambiguous]).toEqual([undefined, undefined]);
+    expect(asked).toEqual([]);
   });
 });
 
@@ -60,7 +64,8 @@ test.each([
   ['2025-02-29', '2 noSuchDay'],
   ['30 February 2025', '2 noSuchDay'],
   ['2025-03-14 25:00', '2 notADate'],
-  ['14 March', '2 notADate'],
+  ['14 March', '2026-03-14 12:00'],
+  ['2025-03-14 evening', '2025-03-14 19:00'],
   ['', '2 noDate'],
 ])('the timestamp "%s" gives %s', async (cell, expected) => {
   const { entries, errors } = await importAfresh(`tracker,timestamp,value\nWater,"${cell}",1`);
@@ -95,7 +100,8 @@ test.each([
 });
 
 test('bad rows are listed by the file’s own line, and the rest import', async () => {
-  const { entries, errors } = await importAfresh(`My log
+  const { entries, errors } = await importAfresh(
+    `My log
 
 tracker,timestamp,value,note
 Water,2025-01-20,1,"two
@@ -107,7 +113,9 @@ Water,2025-01-23,4,"Big" day
 Water,2025-01-25,,
 Water,2025-01-26,1,5,
 Total cholesterol,,180,
-Water,2025-01-27,7,"fine, again"`);
+Water,2025-01-27,7,"fine, again"`,
+    { targets: IN_NO_UNIT },
+  );
   expect(errors).toEqual(['6 noSuchDay', '7 openQuote', '9 noTracker', '10 noValue', '11 extraCells', '12 noDate']);
   expect(entries).toEqual([
     'Water | 2025-01-20 12:00 | 1 | two\nlines',
@@ -118,13 +126,10 @@ Water,2025-01-27,7,"fine, again"`);
 
 test('what the file can’t settle is asked, and the answer goes for every row', async () => {
   const sheet = 'Date;Walk\n03/04/2025;1.250\n05/04/2025;980';
-  const assumed = await importAfresh(sheet);
-  expect([assumed.plan.dayOrder, assumed.plan.decimalMark]).toEqual([
-    { way: 'mdy', ambiguous: '03/04/2025' },
-    { way: ',', ambiguous: '1.250' },
-  ]);
+  const assumed = await importAfresh(sheet, { targets: IN_NO_UNIT });
+  expect(assumed.asked).toEqual(['dayOrder mdy', 'decimalMark ,']);
   expect(assumed.entries).toEqual(['Walk | 2025-03-04 12:00 | 1250', 'Walk | 2025-05-04 12:00 | 980']);
-  const answered = await importAfresh(sheet, { dayOrder: 'dmy', decimalMark: '.' });
+  const answered = await importAfresh(sheet, { answers: { dayOrder: 'dmy', decimalMark: '.' }, targets: IN_NO_UNIT });
   expect(answered.entries).toEqual(['Walk | 2025-04-03 12:00 | 1.25', 'Walk | 2025-04-05 12:00 | 980']);
 });
 
@@ -134,7 +139,7 @@ test('a date in the other order is an error, not another day', async () => {
 });
 
 test('a wide sheet makes a tracker of each column, with its kind and unit', async () => {
-  const { trackers, entries, errors } =
+  const { store, trackers, entries, errors, leftOut } =
     await importAfresh(`Coche;Fecha;Añadido;Cuentakilómetros (km);Litros;Importe (€);Lleno;Marca;Trato;Notas
 Seat;03/01/2025;2025-03-01;120.450;41,20;63,45;sí;Norte;4/5;Año nuevo
 Seat;17/01/2025;2025-03-01;121.102;-;61,37;NO;Sur;;
@@ -153,7 +158,8 @@ Seat;02/02/2025;2025-03-01;121.760;;58,10;;norte;;
     'Importe | 2025-02-02 12:00 | 58.1 EUR',
     'Marca | 2025-02-02 12:00 | Norte',
   ]);
-  expect(entries).toContain('Litros | 2025-01-03 12:00 | 41.2 l | Año nuevo');
+  expect((await visitLines(store))[0]).toContain('120450, 41.2, 63.45, true, Norte, 4 | Año nuevo');
+  expect(leftOut.slice(0, 2)).toEqual(['The column Añadido is left out.', 'The tracker Coche is left out.']);
   expect([entries.length, errors]).toEqual([13, ['5 onlyNote']]);
 });
 
@@ -173,7 +179,7 @@ test.each([
   ['Date,Type,Amount,Litres', '2025-01-20,Diesel,50,40', ['Type Diesel', 'Amount 50', 'Litres 40 l']],
   ['Tracker,Date,Value (kg)', 'Rex,2025-01-20,12', ['Rex 12 kg']],
 ])('under "%s", the row "%s" gives %j', async (header, row, expected) => {
-  const { entries } = await importAfresh(`${header}\n${row}`);
+  const { entries } = await importAfresh(`${header}\n${row}`, { targets: IN_NO_UNIT });
   expect(entries.map((entry) => entry.replace(' | 2025-01-20 12:00 |', ''))).toEqual(expected);
 });
 
@@ -181,7 +187,7 @@ test.each([
   ['2025-01-20\t08:15\t72.4', 'Column 3 | 2025-01-20 08:15 | 72.4'],
   ['Weight\t2025-01-20\t72.4', 'Weight | 2025-01-20 12:00 | 72.4'],
 ])('cells pasted without a header lose no row: %j', async (cells, entry) => {
-  expect((await importAfresh(cells)).entries).toEqual([entry]);
+  expect((await importAfresh(cells, { targets: IN_NO_UNIT })).entries).toEqual([entry]);
 });
 
 test.each([

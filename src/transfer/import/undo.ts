@@ -1,44 +1,67 @@
 import { range } from 'd3-array';
 
-import { removeUnused, setUndone } from '@/actions/imports';
+import { removeUntouched, removeUnused, setSessionsUndone, setUndone } from '@/actions/imports';
 import { revert } from '@/actions/undo';
-import { removeJournal, writeJournal, type ImportReceipt } from '@/db/repos/jobs';
+import { readJournal, removeJournal, writeJournal, type IdRange, type ImportReceipt } from '@/db/repos/jobs';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
 import { RECORDS_PER_BATCH } from '@/sync/limits';
 import { unwatched, type Progress } from '@/transfer/progress';
 
-/** An imported entry's id is its import's stem, followed by its index in this many hex digits. */
+/** An imported record's id is a stem, followed by its index in this many hex digits. */
 export const INDEX_DIGITS = 6;
 
-/** Splits an import's entries into batches. `work` gets the ids of each batch and the index of its first entry. */
-export function entryBatches(
-  { idStem, count }: Pick<ImportReceipt, 'idStem' | 'count'>,
+export const idAt = ({ idStem }: IdRange, index: number): string =>
+  idStem + index.toString(16).padStart(INDEX_DIGITS, '0');
+
+/** Splits an import's records into batches. `work` gets the ids of each batch and the index of its first record. */
+export function batchesOf(
+  ids: IdRange | undefined,
   progress: Progress,
-  work: (tx: Transaction, ids: string[], start: number) => Promise<void>,
+  work: (tx: Transaction, some: string[], start: number) => Promise<void>,
 ): Batch[] {
-  return range(0, count, RECORDS_PER_BATCH).map((start) => async (tx) => {
-    const end = Math.min(count, start + RECORDS_PER_BATCH);
-    const ids = range(start, end).map((index) => idStem + index.toString(16).padStart(INDEX_DIGITS, '0'));
-    await work(tx, ids, start);
-    progress(end / count);
+  if (!ids) return [];
+  return range(0, ids.count, RECORDS_PER_BATCH).map((start) => async (tx) => {
+    const end = Math.min(ids.count, start + RECORDS_PER_BATCH);
+    await work(
+      tx,
+      range(start, end).map((index) => idAt(ids, index)),
+      start,
+    );
+    progress(end / ids.count);
   });
 }
 
-/** Deletes an import's entries, and whatever it made that nothing else uses. Returns what `redoImport` needs. */
+/** Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back. */
+function setAllUndone(store: Store, receipt: ImportReceipt, at: number | null, progress: Progress): Promise<void> {
+  return store.writeBatches([
+    ...batchesOf(receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
+    ...batchesOf(receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
+  ]);
+}
+
+/**
+ * Takes an import back, and returns what `redoImport` needs. A tracker that has only the import's entries is deleted as
+ * a whole, so that it waits in Recently Deleted with all of them.
+ */
 export async function undoImport(
   store: Store,
   receipt: ImportReceipt,
   progress = unwatched,
 ): Promise<readonly Change[]> {
-  await store.write(({ sql }) => writeJournal(sql, 'import', { ...receipt, stage: 'undoing' }));
-  await store.writeBatches(entryBatches(receipt, progress, (tx, ids) => setUndone(tx, ids, true)));
-  const { changes } = await store.write(async (tx) => {
+  const first = await store.write(async (tx) => {
+    // An undo that was cut short has already taken this step.
+    if ((await readJournal(tx.sql, 'import'))?.stage === 'undoing') return;
+    await writeJournal(tx.sql, 'import', { ...receipt, stage: 'undoing' });
+    await removeUntouched(tx, receipt);
+  });
+  await setAllUndone(store, receipt, store.clock.now(), progress);
+  const last = await store.write(async (tx) => {
     await revert(tx, receipt.corrected);
     await removeUnused(tx, receipt.made);
     await removeJournal(tx.sql, 'import');
   });
-  return changes;
+  return [...first.changes, ...last.changes];
 }
 
 export async function redoImport(
@@ -52,6 +75,6 @@ export async function redoImport(
     // If the redo is cut short, the next start undoes it again.
     await writeJournal(tx.sql, 'import', { ...receipt, stage: 'undoing' });
   });
-  await store.writeBatches(entryBatches(receipt, progress, (tx, ids) => setUndone(tx, ids, false)));
+  await setAllUndone(store, receipt, null, progress);
   await store.write(({ sql }) => removeJournal(sql, 'import'));
 }

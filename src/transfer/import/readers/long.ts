@@ -1,88 +1,87 @@
-import { CAPTURE_STYLES } from '@/lib/records/trackers';
-import { cleanName, nameKey } from '@/lib/text/names';
-import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
+import { cleanName } from '@/lib/text/names';
+import type { Translate } from '@/lib/text/problem';
 
-import { bracketedIn, looseKey } from '../cells';
-import type { Row } from '../rows';
-import { IMPORT_KINDS, type Column, type Item, type Series } from '../types';
-import { cellFor, cellNamed, itemMaker, joinNotes, type RowReader, type TableReader } from './table';
+import { bracketedIn, looseKey } from '../cells/cells';
+import type { Row } from '../files/sheet';
+import { plainHeader, typedName } from '../tables/names';
+import type { Column, FileRow, Series } from '../types';
+import { asPressure, isPlainPressure, isPressureReading, partNamed, pressureSet, pressureSplitter } from './pressure';
+import { cellFor, cellNamed, itemOf, joinNotes, rowMaker, type RowReader, type TableReader } from './table';
 
-/** A row for each entry, which names its tracker. `amend` adds what is particular to a format. */
-function entryRows(
+/** Works something out once for each text, since a file repeats a few names very many times. */
+export function oncePerText<Result>(workOut: (text: string) => Result): (text: string) => Result {
+  const known = new Map<string, Result>();
+  return (text) => known.get(text) ?? known.set(text, workOut(text)).get(text)!;
+}
+
+/** A row for each entry, which names its tracker. `amend` changes what is particular to a format. */
+export function entryRows(
   columns: readonly Column[],
-  seriesOf: (name: string, row: Row) => Series,
-  amend?: (item: Item, row: Row) => Partial<Item>,
+  seriesOf: (name: string) => Series,
+  amend: (read: FileRow, row: Row) => void,
 ): RowReader {
-  const [tracker, value] = [cellFor(columns, 'tracker'), cellFor(columns, 'value')];
-  const makeItem = itemMaker(columns);
-  const bySpelling = new Map<string, Series>();
+  const [tracker, value, unit] = (['tracker', 'value', 'unit'] as const).map((role) => cellFor(columns, role));
+  const values = columns.find(({ role }) => role === 'value');
+  const columnUnit = values?.unit || bracketedIn(plainHeader(values?.header ?? ''));
+  const makeRow = rowMaker(columns);
+  const named = oncePerText((name) => seriesOf(cleanName(name)));
   return (row) => {
     const name = tracker(row);
     if (!name) return [{ line: row.line, reason: { key: 'importing.row.noTracker' } }];
-    if (!bySpelling.has(name)) bySpelling.set(name, seriesOf(cleanName(name), row));
-    const item = makeItem(row, bySpelling.get(name)!, value(row));
-    return [amend ? Object.assign(item, amend(item, row)) : item];
+    const read = makeRow(row, [itemOf(named(name), value(row), unit(row) || columnUnit)]);
+    amend(read, row);
+    return [read];
   };
 }
 
-const typedSeries = (name: string): Series => ({ id: looseKey(name), name: name.replace(/\s+/g, ' ') });
+/** A tracker whose name stands in a cell. */
+export function typedSeries(text: string): Series {
+  const typed = typedName(text);
+  return { ...typed, id: looseKey(text), describes: bracketedIn(typed.name) !== undefined };
+}
 
-export const readLong: TableReader = (columns) => {
-  const values = columns.find(({ role }) => role === 'value');
-  const columnUnit = values?.unit || bracketedIn(values?.header ?? '');
-  return entryRows(
-    columns,
-    (name) => ({ ...typedSeries(name), describes: bracketedIn(name) !== undefined }),
-    columnUnit ? ({ unit }) => ({ unit: unit || columnUnit }) : undefined,
-  );
+/** Joins the rows of a blood pressure's two halves, and splits a row that has both. */
+function pressureAmender(t: Translate): (read: FileRow) => void {
+  const splitters = new Map<Series, ReturnType<typeof pressureSplitter>>();
+  const counts = new Map<string, number>();
+  const halves = pressureSet(t);
+  return (read) => {
+    const [item] = read.items;
+    const { series, value } = item;
+    if (series.pressure) {
+      const moment = `${read.date} ${read.time}`;
+      const count = counts.get(moment + series.id) ?? 0;
+      counts.set(moment + series.id, count + 1);
+      [item.set, read.visitId] = [halves, `${moment} ${count}`];
+    } else if (value.includes('/') && isPressureReading(value)) {
+      const label = isPlainPressure(series.name) ? undefined : series.name;
+      if (!splitters.has(series))
+        splitters.set(series, pressureSplitter(series, pressureSet(t, series.id, label), t, label));
+      read.items = splitters.get(series)!(value);
+    }
+  };
+}
+
+export const readLong: TableReader = ({ columns }, { t }) => {
+  const names = columns.find(({ role }) => role === 'tracker')!;
+  const isHabit = /h[aá]bit/i.test(names.header);
+  const seriesOf = (name: string): Series => {
+    const part = /stol|stól/i.test(name) ? partNamed(name) : undefined;
+    return part ? asPressure(typedSeries(name), part, t) : { ...typedSeries(name), isHabit };
+  };
+  return entryRows(columns, seriesOf, pressureAmender(t));
 };
 
 /** A duration, which signs each of its parts, or a number. Old files put the label after it. */
 const VALUE_AND_LABEL = /^(?:(-?\d+:-?\d+:-?\d+)|([^:]+))(?::(.*))?$/s;
 
-export const readTrackAndGraph: TableReader = (columns) => {
+export const readTrackAndGraph: TableReader = ({ columns }) => {
   const label = cellNamed(columns, 'label');
-  return entryRows(columns, typedSeries, (item, row) => {
+  return entryRows(columns, typedSeries, (read, row) => {
+    const [item] = read.items;
     const [, duration, number = item.value, oldLabel = ''] = VALUE_AND_LABEL.exec(item.value) ?? [];
     const unsigned = duration?.replaceAll('-', '').replace(/:(?=\d\b)/g, ':0');
-    return {
-      value: duration ? `${duration.includes('-') ? '-' : ''}${unsigned}` : number,
-      note: joinNotes([label(row) || oldLabel, item.note]),
-    };
+    item.value = duration ? `${duration.includes('-') ? '-' : ''}${unsigned}` : number;
+    read.note = joinNotes([label(row) || oldLabel, read.note]);
   });
-};
-
-/** Takes off the apostrophe that kept a text from running as a formula. */
-function asTyped(cell: string): string {
-  const bare = cell[0] === "'" ? cell.replace(/^'+/, '') : '';
-  return escapeSpreadsheetText(bare) === bare ? cell : cell.slice(1);
-}
-
-export const readOwnExport: TableReader = (columns) => {
-  const [kind, aggregation, unitId, stars] = ['kind', 'aggregation', 'unitid', 'stars'].map((key) =>
-    cellNamed(columns, key),
-  );
-  const [style, blankDays, overnight] = ['style', 'blankdays', 'overnight'].map((key) => cellNamed(columns, key));
-  return entryRows(
-    columns,
-    (name, row) => ({
-      id: nameKey(asTyped(name)),
-      name: asTyped(name),
-      kind: IMPORT_KINDS.find((known) => known === kind(row)),
-      aggregation: aggregation(row) === 'avg' ? 'avg' : 'sum',
-      meter: aggregation(row) === 'meter',
-      stars: Number(stars(row)) || undefined,
-      settings: {
-        captureStyle: CAPTURE_STYLES.find((known) => known === style(row)),
-        blankDays: (['unknown', 'none'] as const).find((known) => known === blankDays(row)) ?? null,
-        overnight: [true, false].find((known) => String(known) === overnight(row).toLowerCase()) ?? null,
-      },
-    }),
-    ({ value, unit, note }, row) => ({
-      value: asTyped(value),
-      unit: asTyped(unit),
-      note: asTyped(note),
-      unitId: unitId(row),
-    }),
-  );
 };

@@ -1,0 +1,90 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+
+import { importAfresh, importInto } from '../../../../test/support/importing';
+import { dateCell, timeCell, workbookOf } from '../../../../test/support/workbooks';
+import { MAX_WORKBOOK_MEGABYTES, MEGABYTE } from '../limits';
+import { SHEET_QUESTION } from '../tables/contents';
+
+const RUNS = [
+  ['My runs'],
+  [],
+  ['Date', 'Distance (km)', 'Duration', 'Bedtime', 'Raced', 'Notes'],
+  [dateCell('2025-03-04'), 5.125, timeCell(0, 25, 30), timeCell(23, 10), true, 'cuesta, ñ'],
+  [dateCell('2025-03-05T07:10'), 0.1 + 0.2, timeCell(26, 5), null, false],
+  ['soon', 4],
+];
+
+test.each([false, true])(
+  'dates, durations, times and numbers are read as stored (days from 1904: %s)',
+  async (from1904) => {
+    const { entries, errors, asked } = await importAfresh(workbookOf({ Runs: RUNS }, { from1904 }), {
+      locale: 'es-ES',
+    });
+    expect(entries).toEqual([
+      'Distance | 2025-03-04 12:00 | 5.125 km | cuesta, ñ',
+      'Distance | 2025-03-05 07:10 | 0.3 km',
+      'Duration | 2025-03-04 12:00 | 0.425 h | cuesta, ñ',
+      'Duration | 2025-03-05 07:10 | 26.0833333333 h',
+      'Bedtime | 2025-03-04 12:00 | 1390 | cuesta, ñ',
+      'Raced | 2025-03-04 12:00 | 1 | cuesta, ñ',
+      'Raced | 2025-03-05 07:10 | 0',
+    ]);
+    expect([errors, asked]).toEqual([['6 notADate'], []]);
+  },
+);
+
+test('the first sheet with a table is read, and the user can choose another or all', async () => {
+  const month = (day, steps) => [
+    ['Date', 'Steps'],
+    [dateCell(day), steps],
+  ];
+  const file = workbookOf({
+    About: [['Goal', 9000]],
+    January: month('2025-01-20', 800),
+    February: month('2025-02-20', 900),
+  });
+  const first = await importAfresh(file);
+  expect([first.entries, first.leftOut]).toEqual([
+    ['Steps | 2025-01-20 12:00 | 800 step'],
+    ['These sheets are left out: February, About'],
+  ]);
+  expect((await importAfresh(file, { answers: { [SHEET_QUESTION]: '1' } })).entries).toEqual([
+    'Steps | 2025-02-20 12:00 | 900 step',
+  ]);
+  expect((await importInto(first.store, file, { answers: { [SHEET_QUESTION]: 'all' } })).added).toBe(1);
+  expect(first.store.catalog.trackers).toHaveLength(1);
+});
+
+test('a sheet that was imported as CSV is known as a workbook', async () => {
+  const { store } = await importAfresh('Date,Weight (kg)\n2025-01-20,72.4');
+  expect(
+    (
+      await importInto(
+        store,
+        workbookOf({
+          Sheet1: [
+            ['Date', 'Weight (kg)'],
+            [dateCell('2025-01-20'), 72.4],
+          ],
+        }),
+      )
+    ).added,
+  ).toBe(0);
+});
+
+function withSheetXml(change) {
+  const parts = unzipSync(workbookOf({ Runs: RUNS }));
+  const name = 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]))) }, { level: 0 });
+}
+
+test.each([
+  ['damagedWorkbook', () => withSheetXml((xml) => xml.replace('<v>0</v>', '<v>999</v>'))],
+  ['tooManyCells', () => withSheetXml((xml) => xml.replace('r="B6"', 'r="XFD1048576"'))],
+  ['tooLarge', () => withSheetXml((xml) => xml + ' '.repeat(MAX_WORKBOOK_MEGABYTES * MEGABYTE))],
+  ['otherWorkbook', () => Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1)],
+  ['noTable', () => workbookOf({ Empty: [] })],
+])('a workbook is refused as %s', async (problem, file) => {
+  await expect(importAfresh(file())).rejects.toThrow(`importing.problem.${problem}`);
+});

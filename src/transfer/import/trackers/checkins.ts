@@ -1,0 +1,68 @@
+import { greatest } from 'd3-array';
+
+import { checkinsOf, MOST_ITEMS, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { hasSetting, kindOf, takesAmounts } from '@/lib/kinds';
+import { firstFew } from '@/lib/text/letters';
+import { freeNameAmong, nameKey } from '@/lib/text/names';
+
+import { digest } from '../digest';
+import type { ImportContext, SeriesSet } from '../types';
+import type { Target } from './targets';
+
+/** Trackers whose rows can each be saved as one run of a check-in. */
+export interface CheckinTarget {
+  /** The id of the answer that switches it on or off. */
+  id: string;
+  set: SeriesSet;
+  name: string;
+  included: boolean;
+  targets: Target[];
+  /** The user's check-in that has these trackers. */
+  existing?: Checkin;
+}
+
+/** An amount is split by the choice beside it, and fuel is read with its odometer. Other columns only share a date. */
+function belongTogether(targets: readonly Target[]): boolean {
+  const trackers = targets.map(({ tracker }) => tracker);
+  const isMeasured = trackers.some((one) => !one.meter && (takesAmounts(one) || kindOf(one).scaleTop));
+  return isMeasured && trackers.some((one) => one.meter || hasSetting(one, 'options'));
+}
+
+function existingFor(
+  set: SeriesSet,
+  targets: readonly Target[],
+  { catalog, format }: ImportContext,
+): Checkin | undefined {
+  const checkins = checkinsOf(catalog).filter(
+    ({ name }) => format !== 'notchbook' || nameKey(name) === nameKey(set.name),
+  );
+  const shared = (checkin: Checkin): number =>
+    trackersOf(catalog, checkin).filter((tracker) => targets.some((target) => target.tracker === tracker)).length;
+  const best = greatest(checkins, shared);
+  return best && shared(best) >= Math.max(Math.min(2, targets.length), targets.length / 2) ? best : undefined;
+}
+
+export function chooseCheckins(all: readonly Target[], context: ImportContext): CheckinTarget[] {
+  const sets = new Map(all.flatMap(({ profile }) => [...profile.sets]));
+  const named: { name: string }[] = checkinsOf(context.catalog);
+  return [...sets.values()].flatMap((set) => {
+    const targets = all.filter(({ included, profile }) => included && profile.sets.has(set.id));
+    if (targets.length < (context.format === 'notchbook' ? 1 : 2) || targets.length > MOST_ITEMS) return [];
+    const id = `checkin ${digest(set.id)}`;
+    const existing = existingFor(set, targets, context);
+    const answer = context.questions.answers[id];
+    const included = answer ? answer === 'on' : Boolean(set.certain || existing) || belongTogether(targets);
+    const name =
+      existing?.name ??
+      freeNameAmong(
+        set.name ||
+          firstFew(
+            targets.map(({ tracker }) => tracker.name),
+            3,
+          ),
+        named,
+      );
+    named.push({ name });
+    return { id, set, name, included, targets, existing };
+  });
+}

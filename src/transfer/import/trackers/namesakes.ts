@@ -1,0 +1,81 @@
+import type { Tracker } from '@/lib/catalog';
+import { checkinsOf } from '@/lib/checkins/checkins';
+import { hasSetting, isLoggable, kindOf, measureOf } from '@/lib/kinds';
+import type { TrackerKind } from '@/lib/records/trackers';
+import { freeName, nameKey } from '@/lib/text/names';
+import type { UnitChoice } from '@/lib/units/custom';
+
+import { bracketedIn, looseKey } from '../cells/cells';
+import type { ImportContext } from '../types';
+import { namesACategory, type Named } from './guess';
+import { unitInName, unitSpelt } from './units';
+
+/** A tracker of the same name, unless the file's app says that its entries are of another sort. */
+function namesakeAmong(
+  { profile: { series }, line }: Named,
+  trackers: readonly Tracker[],
+  refused?: Tracker,
+): Tracker | undefined {
+  const holdsWords = (kind: TrackerKind): boolean => kindOf({ kind }).field !== 'value';
+  const isOfItsSort = (tracker: Tracker): boolean =>
+    series.levels
+      ? hasSetting(tracker, 'stars') || hasSetting(tracker, 'options')
+      : !series.kind || holdsWords(series.kind) === holdsWords(tracker.kind);
+  const fitting = trackers.filter((tracker) => tracker !== refused && isLoggable(tracker) && isOfItsSort(tracker));
+  // An earlier import numbered its tracker where the name was that of one that didn't fit.
+  const unfit = new Set(trackers.filter((tracker) => !fitting.includes(tracker)).map(({ name }) => nameKey(name)));
+  const names = [series.name, line.name].map((name) => freeName(name, (key) => unfit.has(key)));
+  return [nameKey, looseKey]
+    .flatMap((keyOf) => names.map((name) => fitting.find((tracker) => keyOf(tracker.name) === keyOf(name))))
+    .find(Boolean);
+}
+
+/** The user's tracker of the same name. It asks where that is one level and the file has many, as a workout's "Weight" has. */
+export function findNamesake(
+  named: Named,
+  all: readonly Named[],
+  { t, catalog, questions }: ImportContext,
+): Tracker | undefined {
+  const { profile } = named;
+  const tracker = namesakeAmong(named, catalog.trackers);
+  const category = all.find((other) => other !== named && namesACategory(other));
+  const variesAtOnce =
+    profile.series.place !== undefined && !profile.series.kind && profile.changes * 4 > profile.cells;
+  if (!tracker || !category || !variesAtOnce || measureOf(tracker) !== 'average') return tracker;
+  const categoryId = namesakeAmong(category, catalog.trackers)?.id ?? '';
+  if (checkinsOf(catalog).some(({ trackerIds }) => trackerIds.includes(tracker.id) && trackerIds.includes(categoryId)))
+    return tracker;
+
+  const answer = questions.ask({
+    id: `namesake ${named.id}`,
+    text: t('importing.ask.namesake.text', { name: tracker.name }),
+    hint: t('importing.ask.namesake.hint', { name: category.line.name }),
+    answers: [
+      { value: 'apart', label: t('importing.ask.same.apart') },
+      { value: 'same', label: t('importing.ask.same.same', { name: tracker.name }) },
+    ],
+    assumed: 'apart',
+  });
+  return answer === 'same' ? tracker : namesakeAmong(named, catalog.trackers, tracker);
+}
+
+/** The unit that a header gives the numbers that go to one of the user's trackers. */
+export function unitInHeader(
+  tracker: Tracker,
+  { profile: { series }, line }: Named,
+  context: ImportContext,
+): UnitChoice | undefined {
+  const { units } = context.catalog;
+  const stated = line.understood.unit;
+  const converts = (unit: UnitChoice | null): unit is UnitChoice =>
+    unit !== null && units.conversion(unit.unitId, tracker.unitId) !== null;
+  if (stated) {
+    // The tracker settles which "cups", "oz" or "$" the header means.
+    const spelling = bracketedIn(series.name) ?? series.name.slice(line.highlights[0]?.start);
+    const meant = unitSpelt({ unit: spelling, unitId: '' }, context, units.get(tracker.unitId));
+    return converts(meant) ? meant : stated;
+  }
+  const isOwnName = context.format === 'notchbook' || nameKey(line.name) === nameKey(tracker.name);
+  const implied = isOwnName ? null : unitInName(line.name, context);
+  return converts(implied) ? implied : undefined;
+}
