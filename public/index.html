@@ -9,9 +9,10 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="referrer" content="no-referrer" />
     <!-- Connections stay open because web sources and weather read addresses that the user types. -->
+    <!-- Where a host isolates the page with COOP and COEP, Expo starts SQLite's worker from a blob. -->
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; font-src 'self' data:; media-src blob:; connect-src 'self' http: https: blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'"
+      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; worker-src 'self' blob:; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; font-src 'self' data:; media-src blob:; connect-src 'self' http: https: blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'"
     />
     <title>Notchbook</title>
     <link rel="icon" href="/icons/classic/favicon.png" />

@@ -8,6 +8,7 @@ import { useMenu } from '@/components/menus/use-menu';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks';
 
+import { BackupOffer } from './backup-offer';
 import { MenuTitle } from './menu-titles';
 
 const BAR: CSSProperties = { display: 'flex' };
@@ -71,6 +72,7 @@ export function LiveMenus(): ReactNode {
         ))}
       </Menubar.Root>
       <div ref={setContainer} />
+      <BackupOffer />
     </>
   );
 }

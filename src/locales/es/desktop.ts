@@ -7,6 +7,7 @@ export default {
     onTracker: 'Seguimiento',
     onGroup: 'Grupo',
     onEntry: 'Entrada',
+    onCell: 'Celdas',
     onCard: 'Tarjeta',
     onCheckin: 'Rutina',
     onAutomation: 'Automatización',
@@ -56,6 +57,19 @@ export default {
     title: 'Teclado',
     singleKeys: 'Atajos de una sola tecla',
     singleKeysHint: 'Teclas como N, L y /. Se pausan mientras escribes y en los diálogos.',
+  },
+  backupOffer: {
+    title: 'Sin copia automática',
+    accept: 'Proteger mis datos…',
+    later: 'Preguntar más adelante',
+    question: 'Guarda una copia de tus datos',
+    risk: 'Todo lo que has anotado está solo en este navegador. Si borras sus datos de sitios, se perderá.',
+    noFolders:
+      'Este navegador no puede abrir carpetas, así que no sincroniza ni hace copias solo. Todo lo demás funciona.',
+    folder: 'Elegir una carpeta para copias diarias',
+    folderHint: 'Sirve cualquier carpeta. Si está en la nube, además sincroniza tus otros dispositivos.',
+    once: 'Guardar una copia ahora',
+    onceHint: 'Volveremos a preguntar en dos semanas.',
   },
   about: {
     version: 'Versión {{version}}',
