@@ -2,12 +2,12 @@ import { repairEntry } from '@/actions/move-entries';
 import { formatContextOf, translate } from '@/context/language';
 import { notify } from '@/context/notices';
 import { readRecords } from '@/db/repos/versions';
-import { isLoggable } from '@/lib/kinds';
 import { inBatches } from '@/lib/collections';
-import { entryCells, moveTargets } from '@/lib/entries/facts';
+import { entryCells, entryHeadings, moveTargets } from '@/lib/entries/facts';
+import { isLoggable } from '@/lib/kinds';
 import { entryTypeOf } from '@/lib/sources/connected';
 import type { MessageKey } from '@/lib/text/problem';
-import { tabSeparated } from '@/lib/text/spreadsheet';
+import { escapeSpreadsheetText, tabSeparated } from '@/lib/text/spreadsheet';
 import { deleteEntriesOperation, openEntry } from '@/operations/logging';
 import { moveEntriesTo } from '@/operations/move-entries';
 import { perform } from '@/operations/perform';
@@ -29,10 +29,12 @@ async function copyEntries({ app, catalog, tracker, entryIds = [] }: CommandCont
   if (!tracker) return;
   const format = formatContextOf(catalog);
 
-  const blocks: string[] = [];
+  const blocks = [tabSeparated([entryHeadings(format.t)])];
   for (const ids of inBatches(entryIds, ENTRIES_A_READ)) {
     const entries = await app.store.read(({ sql }) => readRecords(sql, entryTypeOf(tracker), ids));
-    const cellsById = new Map(entries.map((entry) => [entry.id, entryCells(format, tracker, entry)]));
+    const cellsById = new Map(
+      entries.map((entry) => [entry.id, [...entryCells(format, tracker, entry), escapeSpreadsheetText(tracker.name)]]),
+    );
     blocks.push(tabSeparated(ids.map((id) => cellsById.get(id)).filter((cells) => cells !== undefined)));
   }
   await app.services.clipboard.copyText(blocks.join('\n'));

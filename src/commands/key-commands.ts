@@ -9,7 +9,6 @@ import type { Command, CommandContext, CommandTarget, ContextMenuKind } from './
 type KeyScope = 'field' | 'item' | 'page';
 
 const FIELD_KEYS = /^([acvxyz]|Backspace|Delete|Enter|Home|End|Arrow\w+)$/i;
-const ITEM_KEYS = /^(Backspace|Delete|Enter)$/;
 
 /** The ways a binding arrives: "/" is Shift+7 in Spain, "1" is shifted in France, and a Mac's Delete is Backspace. */
 export function spellings(binding: string): string[] {
@@ -30,14 +29,23 @@ function menuOf({ entryIds, cardId, checkinId, automationId }: CommandTarget): C
   return checkinId ? 'onCheckin' : 'onTracker';
 }
 
-/** The one command that a key press means, if any. */
-export function commandForKey(event: KeyboardEvent, scope: KeyScope, context: CommandContext): Command | undefined {
+/** Space and Enter belong to whatever button has focus. Delete also works on selected entries, wherever focus is. */
+const needsFocusedItem = (key: string, { entryIds }: CommandTarget): boolean =>
+  key === ' ' || key === 'Enter' || (!entryIds && (key === 'Delete' || key === 'Backspace'));
+
+/** The one command that a key press means, if any. `menu` is that of the focused item. */
+export function commandForKey(
+  event: KeyboardEvent,
+  scope: KeyScope,
+  context: CommandContext,
+  menu = menuOf(context),
+): Command | undefined {
   if (scope === 'field' && (!(event.ctrlKey || event.metaKey) || FIELD_KEYS.test(event.key))) return undefined;
-  if (scope === 'page' && ITEM_KEYS.test(event.key)) return undefined;
+  if (scope === 'page' && needsFocusedItem(event.key, context)) return undefined;
   const bound = COMMANDS.filter((command) => presses(event, command));
   const listedIn = (menu: ContextMenuKind): Command | undefined => bound.find(({ menus = {} }) => menu in menus);
   // If the target's menu doesn't use the key, fall back to another command unless it is destructive.
   const beyond = bound.length > 1 ? listedIn('onTracker') : bound.at(0);
-  const meant = listedIn(menuOf(context)) ?? (beyond?.destructive ? undefined : beyond);
+  const meant = listedIn(menu) ?? (beyond?.destructive ? undefined : beyond);
   return meant && applies(meant, context) ? meant : undefined;
 }

@@ -13,6 +13,8 @@ export interface Layout {
   split: boolean;
   /** A wide window with a mouse, where controls may be smaller than a thumb. */
   dense: boolean;
+  /** A dense window no taller than a laptop's, where a page closes up to show more rows. */
+  short: boolean;
   /** A small phone, or larger text on any: fields and buttons that usually share a row are stacked. */
   narrow: boolean;
   /** The largest text on a phone, where icons too give way to words. */
@@ -21,6 +23,8 @@ export interface Layout {
   textScale: number;
   gutter: number;
 }
+
+const TALL_WINDOW = 1000;
 
 function measure(): Layout {
   const frame = Dimensions.get('window');
@@ -33,6 +37,7 @@ function measure(): Layout {
     wide,
     split: width >= WIDTHS.split,
     dense: wide && !touch,
+    short: wide && !touch && frame.height / textScale < TALL_WINDOW,
     narrow: width < WIDTHS.narrow,
     cramped: width < WIDTHS.cramped,
     textScale,

@@ -12,6 +12,8 @@ declare module 'react-native' {
     'aria-invalid'?: boolean;
     'aria-rowcount'?: number;
     'aria-rowindex'?: number;
+    'aria-colcount'?: number;
+    'aria-colspan'?: number;
     'aria-multiselectable'?: boolean;
     'aria-readonly'?: boolean;
     'aria-sort'?: 'ascending' | 'descending';
@@ -24,6 +26,7 @@ declare module 'react-native' {
     onKeyDown?(event: KeyboardEvent<HTMLElement>): void;
     onKeyDownCapture?(event: KeyboardEvent<HTMLElement>): void;
     onMouseDown?(event: MouseEvent<HTMLElement>): void;
+    onMouseEnter?(event: MouseEvent<HTMLElement>): void;
     onMouseMove?(event: MouseEvent<HTMLElement>): void;
     onContextMenu?(event: MouseEvent<HTMLElement>): void;
     dataSet?: Record<string, string | number | boolean | undefined>;

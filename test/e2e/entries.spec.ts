@@ -56,7 +56,7 @@ test('a selection is added up, copied, deleted and moved, each as one step @desk
   await press(page, 'ControlOrMeta+c');
   await expect(page.getByText('Copied 2 entries')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /^[\d-]{10}\t08:00\t74\tkg\t'=1\+1\n[\d-]{10}\t07:00\t70\tkg\t$/,
+    /^Date\tTime\tValue\tUnit\tNote\tTracker\n[\d-]{10}\t08:00\t74\tkg\t'=1\+1\tWeight\n[\d-]{10}\t07:00\t70\tkg\t\tWeight$/,
   );
 
   await press(page, 'ControlOrMeta+a');

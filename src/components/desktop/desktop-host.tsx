@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { commandContext, execute, findCommand } from '@/commands/menu-items';
 import { runCommandsWith } from '@/commands/run';
 import { MenuHost } from '@/components/menus/menu-host';
+import { TrackerPictures } from '@/components/trackers/tracker-picture';
 import { useApp } from '@/context/app';
 
 import { KeysAndMouse } from './keys-and-mouse';
@@ -21,6 +22,7 @@ export function DesktopHost(): ReactNode {
     <>
       <KeysAndMouse />
       <MenuHost />
+      <TrackerPictures />
     </>
   );
 }

@@ -10,10 +10,11 @@ interface RowHeights {
 const LIST: RowHeights = { row: 58, heading: 42, footer: 0 };
 const TOUCH_TABLE: RowHeights = { row: 48, heading: 48, footer: 56 };
 const DENSE_TABLE: RowHeights = { row: 38, heading: 42, footer: 46 };
+const LAPTOP_TABLE: RowHeights = { row: 30, heading: 34, footer: 40 };
 
 /** Rows have fixed heights, so that any of them can be placed without measuring. They grow with the system's text. */
 export function useRowHeights(): RowHeights {
-  const { wide, dense, textScale: scale } = useLayout();
-  const { row, heading, footer } = dense ? DENSE_TABLE : wide ? TOUCH_TABLE : LIST;
+  const { wide, dense, short, textScale: scale } = useLayout();
+  const { row, heading, footer } = short ? LAPTOP_TABLE : dense ? DENSE_TABLE : wide ? TOUCH_TABLE : LIST;
   return { row: Math.round(row * scale), heading: Math.round(heading * scale), footer: Math.round(footer * scale) };
 }

@@ -1,10 +1,12 @@
-import { useState, type KeyboardEvent, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useState, type KeyboardEvent, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { openMenu } from '@/commands/run';
 import type { CommandTarget } from '@/commands/types';
+import { useCommandTarget } from '@/commands/use-command-target';
 import { useLayout } from '@/context/layout';
+import { useNoticeReach } from '@/context/notices';
 import type { ListedEntry, Listing } from '@/db/repos/entries';
 import { isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
@@ -44,6 +46,12 @@ export function useTableControl(
   if (editingId !== undefined && editingId !== cursor?.entry.id) setEditingId(undefined);
   const editable = isLoggable(tracker);
   const isSelected = (row: ListedEntry): boolean => entries.state.getState().selection.ids.includes(row.entry.id);
+
+  const noticeReach = useNoticeReach((reach) => (editingId === undefined ? 0 : reach));
+  const uncoverEditor = useEffectEvent(() => cursor && reveal(cursor.index));
+  useEffect(() => {
+    if (noticeReach > 0) uncoverEditor();
+  }, [noticeReach, editingId]);
 
   const stepRows = (steps: number, mode: SelectMode): void => {
     const { selection, visible } = entries.state.getState();
@@ -95,13 +103,21 @@ export function useTableControl(
     },
   };
 
+  const fromAnywhere: CommandTarget['handlers'] = {
+    'entry.selectAll'() {
+      focusInPlace(grid.current);
+      selectAll(entries);
+    },
+    'entry.edit': dense ? editCursor : undefined,
+  };
+  useCommandTarget({ trackerId: tracker.id, entryIds: ids.length > 0 ? ids : undefined, handlers: fromAnywhere });
+
   const handlers: CommandTarget['handlers'] = {
+    ...fromAnywhere,
     'go.next': () => stepRows(1, 'only'),
     'go.previous': () => stepRows(-1, 'only'),
     'entry.selectNext': () => stepRows(1, 'extend'),
     'entry.selectPrevious': () => stepRows(-1, 'extend'),
-    'entry.selectAll': () => selectAll(entries),
-    'entry.edit': dense ? editCursor : undefined,
   };
 
   return {

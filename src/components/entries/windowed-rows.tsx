@@ -52,7 +52,7 @@ export function useDrawnIndexes(visible: RowSpan, { tracker, total }: Listing): 
 }
 
 export interface Scroller {
-  /** Scrolls as little as it takes to show a row. */
+  /** Scrolls as little as it takes to show a row clear of the bars and of any notice. */
   reveal(index: number): void;
 }
 
@@ -131,7 +131,8 @@ export function WindowedRows({
       const { topOf, rowHeight } = geometryOf(listing);
       const { offset, height, headerHeight } = frame.current;
       const atTop = headerHeight + topOf(index);
-      scrollTo(clamp(offset, atTop + bars.top + rowHeight + bars.bottom - height, atTop));
+      const covered = Math.max(bars.bottom, useNoticeReach.getState());
+      scrollTo(clamp(offset, atTop + bars.top + rowHeight + covered - height, atTop));
     },
   }));
 

@@ -8,6 +8,7 @@ import { useApp } from '@/context/app';
 import { noteShown, useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
+import { noteVisit } from '@/operations/page-trail';
 
 const LAST_PAGE: Preference<string> = { name: 'lastPlace', initial: '/' };
 const NOT_PAGES = ['(sheets)', '(forms)'];
@@ -17,7 +18,12 @@ export function PageKeeper(): ReactNode {
   const app = useApp();
   const path = usePathname();
   const [group]: string[] = useSegments();
-  const { id } = useGlobalSearchParams<{ id?: string }>();
+  const params = useGlobalSearchParams<{ id?: string }>();
+  const { id } = params;
+
+  useEffect(() => {
+    if (!NOT_PAGES.includes(group)) noteVisit(app, { path, id, params });
+  }, [app, path, group, id, params]);
 
   useEffect(() => {
     noteShown(path, group === '(tabs)');

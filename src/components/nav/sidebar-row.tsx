@@ -33,7 +33,7 @@ export function SidebarRow({
 }: SidebarRowProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { dense } = useLayout();
+  const { dense, short } = useLayout();
   const folded = usePreference(SIDEBAR_FOLDED);
   const color = active ? theme.tint.text : theme.supporting;
   return (
@@ -43,7 +43,7 @@ export function SidebarRow({
       tooltip={folded}
       haptic="tick"
       pressedScale={0.985}
-      style={[styles.row, dense && styles.dense, active && styles.active, style]}
+      style={[styles.row, dense && styles.dense, short && styles.short, active && styles.active, style]}
     >
       <Box style={styles.icon}>{icon ? <Icon name={icon} size={19} color={color} /> : children}</Box>
       {!folded && (
@@ -71,6 +71,7 @@ const useStyles = themedStyles((theme) => ({
     userSelect: 'none',
   },
   dense: { minHeight: 36 },
+  short: { minHeight: 32 },
   denseTitle: textSize(14),
   active: { backgroundColor: theme.tint.wash },
   icon: { width: ROW_ICON, alignItems: 'center' },

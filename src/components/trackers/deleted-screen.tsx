@@ -7,8 +7,10 @@ import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
+import { idsOf } from '@/lib/records/version';
 import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
+import { sortDeletedTrackers, type DeletedTrackerLists } from '@/lib/trackers/deleted';
 import { eraseIfSure } from '@/operations/erase';
 import { restoreTrackerOperation } from '@/operations/trackers';
 import { deletedCheckinCountQuery, deletedEntryCountQuery } from '@/queries/deleted';
@@ -17,16 +19,18 @@ import { entryCountsQuery } from '@/queries/entries';
 import { DeletedEntries } from './deleted-entries';
 import { DeletedRow } from './deleted-row';
 
-function DeletedTrackers(): ReactNode {
-  const { t, locale, catalog } = useFormatContext();
+interface DeletedTrackersProps extends DeletedTrackerLists {
+  counts: ReadonlyMap<string, number> | undefined;
+}
+
+function DeletedTrackers({ listed, undone, counts }: DeletedTrackersProps): ReactNode {
+  const { t, locale } = useFormatContext();
   const { clock } = useServices();
   const { today } = useCalendar();
-  const latestFirst = [...catalog.deletedTrackers].sort((a, b) => b.deletedAt! - a.deletedAt!);
-  const counts = useLiveQuery(entryCountsQuery(latestFirst)).last?.data;
   return (
     <Section title={t('common.pages.trackers')}>
       <ListCard inset={PAST_ICON}>
-        {latestFirst.map((tracker) => {
+        {listed.map((tracker) => {
           const { id, name, deletedAt } = tracker;
           const count = counts?.get(id);
           // The clock of the device that deleted it may be fast.
@@ -47,7 +51,8 @@ function DeletedTrackers(): ReactNode {
               erasure={{
                 title: t('trackers.deleted.askTracker', { name }),
                 message: t('trackers.deleted.askTrackerText'),
-                write: (tx) => eraseTrackers(tx, [id]),
+                // An undone copy still holds the name of what it copied.
+                write: (tx) => eraseTrackers(tx, [id, ...idsOf(undone)]),
               }}
             />
           );
@@ -63,7 +68,9 @@ export function DeletedScreen(): ReactNode {
   const { wide } = useLayout();
   const checkinCount = useLiveQuery(deletedCheckinCountQuery());
   const entryCount = useLiveQuery(deletedEntryCountQuery());
-  const hasTrackers = catalog.deletedTrackers.length > 0;
+  const counts = useLiveQuery(entryCountsQuery(catalog.deletedTrackers)).last?.data;
+  const trackers = sortDeletedTrackers(catalog.deletedTrackers, counts);
+  const hasTrackers = trackers.listed.length > 0;
   const hasAny = hasTrackers || Boolean(checkinCount.data) || Boolean(entryCount.data);
 
   const eraseAll = (): void =>
@@ -79,7 +86,7 @@ export function DeletedScreen(): ReactNode {
       summary={t('trackers.deleted.summary')}
       back={wide ? undefined : '/trackers'}
     >
-      {hasTrackers && <DeletedTrackers />}
+      {hasTrackers && <DeletedTrackers {...trackers} counts={counts} />}
       {Boolean(checkinCount.data) && <DeletedCheckins />}
       <Loaded live={entryCount}>
         {(total) =>

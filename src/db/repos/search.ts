@@ -4,7 +4,7 @@ import { groupBy } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { fold } from '@/lib/text/names';
-import { searchWords } from '@/lib/text/search';
+import { searchWords, type Found } from '@/lib/text/search';
 
 import type { Clause } from './entry-sql';
 import { VERSION_COLUMNS } from './versions';
@@ -46,21 +46,45 @@ export function holdingWords(text: string, query: string): Clause | null {
   return { sql: words.map(() => holdsWord).join(' AND '), params: words.flatMap((word) => [word, anySpelling(word)]) };
 }
 
-/** The newest entries of these trackers whose note or text holds every word of the query. */
+/** The text attachments and links that hold every word of the query, by the id of their entry or check-in. */
+export async function attachedWords({ sql }: Reader, query: string): Promise<Map<string, string>> {
+  const holding = holdingWords('words', query);
+  if (!holding) return new Map();
+  const rows = await sql.all<{ ownerId: string; words: string }>(
+    `SELECT owner_id AS ownerId, body ->> '$.text' AS words FROM attachments
+     WHERE deleted_at IS NULL AND words IS NOT NULL AND ${holding.sql}`,
+    holding.params,
+  );
+  return new Map(rows.map(({ ownerId, words }) => [ownerId, words]));
+}
+
+/** The newest entries of these trackers whose note, text or attachment holds every word of the query. */
 export async function searchEntries(
-  { sql }: Reader,
+  reader: Reader,
   query: string,
   trackerIds: readonly string[],
   limit: number,
-): Promise<Entry[]> {
+): Promise<Found<Entry>[]> {
   const holding = holdingWords("coalesce(note || ' ' || text, note, text)", query);
   if (!holding) return [];
-  const found = await sql.all<Version>(
-    `SELECT ${VERSION_COLUMNS} FROM entries INDEXED BY entries_with_words
-     WHERE deleted_at IS NULL AND (note IS NOT NULL OR text IS NOT NULL)
-       AND ${holding.sql} AND tracker_id ${IN_LIST}
+  const attached = await attachedWords(reader, query);
+  const found = await reader.sql.all<Version>(
+    `SELECT ${VERSION_COLUMNS} FROM entries WHERE deleted_at IS NULL AND +tracker_id ${IN_LIST} AND rowid IN (
+       SELECT rowid FROM entries WHERE id ${IN_LIST}
+       UNION ALL SELECT * FROM (
+         SELECT rowid FROM entries INDEXED BY entries_with_words
+         WHERE deleted_at IS NULL AND (note IS NOT NULL OR text IS NOT NULL)
+           AND ${holding.sql} AND tracker_id ${IN_LIST}
+         ORDER BY at DESC LIMIT ?))
      ORDER BY at DESC LIMIT ?`,
-    [...holding.params, JSON.stringify(trackerIds), limit],
+    [
+      JSON.stringify(trackerIds),
+      JSON.stringify([...attached.keys()]),
+      ...holding.params,
+      JSON.stringify(trackerIds),
+      limit,
+      limit,
+    ],
   );
-  return found.map((version) => toRecord('entry', version));
+  return found.map((version) => ({ ...toRecord('entry', version), attached: attached.get(version.id) }));
 }

@@ -6,6 +6,7 @@ import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import { averageOf, sumOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
+import type { Translate } from '@/lib/text/problem';
 import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 import { wallTime, type Day } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
@@ -88,6 +89,10 @@ export function exportedValue(tracker: Tracker, entry: Entry): number | boolean 
   if (entry.value !== null) return kindOf(tracker).exported(entry.value);
   return optionOf(tracker, entry.optionId)?.label ?? entry.color ?? entry.text;
 }
+
+/** The headings of `entryCells` and of the tracker's name after them, by which an import knows copied entries. */
+export const entryHeadings = (t: Translate): string[] =>
+  (['date', 'time', 'value', 'unit', 'note', 'tracker'] as const).map((column) => t(`table.columns.${column}`));
 
 /** Date, time, value, unit and note, written so that a spreadsheet of this region reads each as what it is. */
 export function entryCells(format: FormatContext, tracker: Tracker, entry: Entry): string[] {

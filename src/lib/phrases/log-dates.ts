@@ -37,11 +37,13 @@ function readersFor(dayFirst: boolean): en.Chrono[] {
 }
 
 const READERS = { dayFirst: readersFor(true), monthFirst: readersFor(false) };
+/** A day-first reader would take "mar 27" for March 2027. */
+const MONTH_THEN_DAY = /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d\d?(?![\d/.-])/;
 const LEAD_IN = /^(?:(?:on|at|the|el|al|a) )*$/;
 
 /** Reads folded text that is one date or time, in English or Spanish, and nothing else. All times are in UTC. */
 export function readDate(text: string, reference: number, dayFirst: boolean): ParsedResult | null {
-  for (const reader of dayFirst ? READERS.dayFirst : READERS.monthFirst) {
+  for (const reader of dayFirst && !MONTH_THEN_DAY.test(text) ? READERS.dayFirst : READERS.monthFirst) {
     const [found] = reader.parse(text, { instant: new Date(reference), timezone: 0 });
     const whole = found && found.index + found.text.length === text.length && LEAD_IN.test(text.slice(0, found.index));
     if (whole && !found.end) return found;

@@ -8,6 +8,9 @@ export const searchWords = (query: string): string[] => [
   ...new Set(fold(query.slice(0, LONGEST_QUERY)).match(/[^\s\0]+/g)),
 ];
 
+/** A record that a search found, with the text of its attachment if the words are in that. */
+export type Found<Owner> = Owner & { attached?: string };
+
 export interface Excerpt {
   before: string;
   match: string;

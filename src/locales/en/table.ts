@@ -6,7 +6,9 @@ export default {
     value: 'Value',
     reading: 'Reading',
     rise: 'Rise',
+    unit: 'Unit',
     note: 'Note',
+    tracker: 'Tracker',
     origin: 'From',
   },
   origins: {

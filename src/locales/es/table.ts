@@ -8,7 +8,9 @@ export default {
     value: 'Valor',
     reading: 'Lectura',
     rise: 'Aumento',
+    unit: 'Unidad',
     note: 'Nota',
+    tracker: 'Seguimiento',
     origin: 'Origen',
   },
   origins: {

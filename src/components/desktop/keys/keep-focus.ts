@@ -11,16 +11,14 @@ import {
   successors,
   type PageItem,
 } from '@/commands/page-items';
+import { isSameSubject } from '@/commands/targets';
 import { useCurrentPage, type Page } from '@/context/current-page';
 
 function replacementFor({ element, kind, target, onArrive }: PageItem): () => HTMLElement | undefined {
   const pane = paneOf(element);
   const peers = (): HTMLElement[] => (pane ? itemsIn(pane).filter((peer) => itemAround(peer)?.kind === kind) : []);
   const index = peers().indexOf(element);
-  const showsTheSame = (peer: HTMLElement): boolean =>
-    (['trackerId', 'groupName', 'cardId', 'checkinId'] as const).every(
-      (id) => itemAround(peer)?.target[id] === target[id],
-    );
+  const showsTheSame = (peer: HTMLElement): boolean => isSameSubject(itemAround(peer)!.target, target);
   return () => {
     const left = peers();
     const successor = left[index] ?? left.at(-1);

@@ -1,7 +1,7 @@
 import { focusedTarget, moveFocus } from '@/commands/focus';
 import { commandForKey } from '@/commands/key-commands';
 import { commandContext, execute } from '@/commands/menu-items';
-import { firstShown, OVERLAY, returnFocus } from '@/commands/page-items';
+import { firstShown, focusedItem, OVERLAY, returnFocus } from '@/commands/page-items';
 import { closeMenu } from '@/commands/run';
 import { openFocusedMenu } from '@/components/menus/item-menus';
 import type { App } from '@/context/app';
@@ -46,6 +46,10 @@ function answerForm(save: HTMLElement, { key, ctrlKey, metaKey }: KeyboardEvent)
   return true;
 }
 
+/** The browser copies selected text itself, and its paste event needs no permission to read the clipboard. */
+const isLeftToBrowser = ({ key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
+  (ctrlKey || metaKey) && (key === 'v' || (key === 'c' && !focusedTarget() && getSelection()?.isCollapsed === false));
+
 function answer(app: App, event: KeyboardEvent): boolean {
   const inField = isTextField(event.target) && event.target.isConnected;
   const inDialog = useDialogs.getState().count > 0;
@@ -59,9 +63,13 @@ function answer(app: App, event: KeyboardEvent): boolean {
   if (!event.ctrlKey && !event.metaKey && (covered || inField || inDialog)) return false;
   if (answerFocusKey(event)) return true;
 
+  if (isLeftToBrowser(event)) return false;
+
   const context = commandContext(app);
-  const command = commandForKey(event, inField || inDialog ? 'field' : focusedTarget() ? 'item' : 'page', context);
-  if (!command) return false;
+  const scope = inField || inDialog ? 'field' : focusedTarget() ? 'item' : 'page';
+  const command = commandForKey(event, scope, context, scope === 'item' ? focusedItem()?.kind : undefined);
+  // With the page's text selected, Delete would seem to mean that text and not the focused item.
+  if (!command) return scope === 'item' && event.key === 'a' && (event.ctrlKey || event.metaKey);
   // The key counts as used although nothing runs, so that the browser doesn't open a window or change tabs.
   if (inDialog || (event.repeat && !command.repeats)) return true;
   if (covered) {

@@ -1,6 +1,6 @@
 import type { PaletteProvider } from '@/components/palette/types';
-import { checkinsOf, findCheckin, trackersOf } from '@/lib/checkins/checkins';
-import { excerptOf, holdsWords } from '@/lib/text/search';
+import { checkinsOf, findCheckin, trackersOf, type Session } from '@/lib/checkins/checkins';
+import { excerptOf, holdsWords, type Found } from '@/lib/text/search';
 import { describeWhen } from '@/lib/time/describe';
 import { openSession, startCheckin } from '@/operations/open-checkin';
 
@@ -24,14 +24,15 @@ export const findCheckins: PaletteProvider = ({ query, format: { t, catalog } })
 
 export const findCheckinNotes: PaletteProvider = ({ query, sessions, format, calendar }) => ({
   title: format.t('palette.groups.checkinNotes'),
-  items: sessions.flatMap((session) => {
+  items: sessions.flatMap((session: Found<Session>) => {
     const checkin = findCheckin(format.catalog, session.checkinId);
-    if (!checkin || !session.note || !holdsWords(session.note, query)) return [];
+    const words = [session.note, session.attached].filter(Boolean).join(' · ');
+    if (!checkin || !holdsWords(words, query)) return [];
     return {
       id: `session-${session.id}`,
       icon: checkin.icon,
-      title: session.note,
-      excerpt: excerptOf(session.note, query),
+      title: words,
+      excerpt: excerptOf(words, query),
       detail: `${checkin.name} · ${describeWhen(format, session, calendar)}`,
       run: () => openSession(session.id),
     };

@@ -1,6 +1,7 @@
 import type { PaletteProvider } from '@/components/palette/types';
 import { entryParts } from '@/lib/entries/describe';
-import { excerptOf, holdsWords } from '@/lib/text/search';
+import type { Entry } from '@/lib/records';
+import { excerptOf, holdsWords, type Found } from '@/lib/text/search';
 import { describeWhen } from '@/lib/time/describe';
 import { openEntry } from '@/operations/logging';
 
@@ -10,9 +11,9 @@ export const findEntries: PaletteProvider = ({ query, entries, format, calendar 
   title: format.t(entries.length < MOST_ENTRIES ? 'palette.groups.entries' : 'palette.groups.newestEntries', {
     most: MOST_ENTRIES,
   }),
-  items: entries.flatMap((entry) => {
+  items: entries.flatMap((entry: Found<Entry>) => {
     const tracker = format.catalog.trackerById.get(entry.trackerId);
-    const words = [entry.text, entry.note].filter(Boolean).join(' · ');
+    const words = [entry.text, entry.note, entry.attached].filter(Boolean).join(' · ');
     // The entries may still be the previous query's results, so show only those that match this one.
     if (!tracker || !holdsWords(words, query)) return [];
     return {
