@@ -2,7 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const tsx = require('tsx/cjs/api');
 
-const { CAPTURE_STYLES, GOAL_DIRECTIONS, KINDS } = tsx.require('./src/lib/records/trackers.ts', __filename);
+const { GOAL_DIRECTIONS } = tsx.require('./src/lib/records/goals.ts', __filename);
+const { CAPTURE_STYLES, KINDS } = tsx.require('./src/lib/records/trackers.ts', __filename);
 
 // Imports run one way, down this list.
 const LAYERS = [
@@ -53,7 +54,7 @@ const recordWrite = {
 };
 
 // These also name other things, so they are refused only beside the field that holds a kind or a style.
-const EVERYDAY_WORDS = ['number', 'note', 'color', 'time', 'text', 'toggle', 'timer', 'clock'];
+const EVERYDAY_WORDS = ['number', 'note', 'color', 'time', 'text', 'toggle', 'timer', 'clock', 'target', 'between'];
 
 const anyOf = (words) => `/^(${words.join('|')})$/`;
 const comparedWith = (names) => `BinaryExpression:matches([left.value=${names}], [right.value=${names}])`;

@@ -2,6 +2,7 @@ import type { Patch, Transaction } from '@/db/transaction';
 import { living } from '@/lib/catalog';
 import { movedTo } from '@/lib/collections/ordering';
 import type { CardDraft } from '@/lib/dashboard/cards';
+import { TODAY_CARD } from '@/lib/dashboard/offers';
 import type { Stored } from '@/lib/records';
 
 import { reorder } from './reorder';
@@ -20,3 +21,9 @@ export const changeCard = (tx: Transaction, id: string, patch: Patch<'card'>): P
   tx.update('card', id, patch);
 
 export const removeCard = (tx: Transaction, id: string): Promise<void> => tx.remove('card', [id]);
+
+/** Call it before making a tracker. A new user's first one brings the Today card. */
+export async function addFirstCard(tx: Transaction): Promise<void> {
+  const { trackers, records } = tx.catalog;
+  if (trackers.length === 0 && living(records, 'card').length === 0) await addCards(tx, [TODAY_CARD]);
+}

@@ -30,10 +30,12 @@ export async function duplicateTracker(tx: Transaction, sourceId: string): Promi
     ...storedFields(tx, source),
     name: nextInSeries === unnumbered ? freeNameAmong(source.name, tx.catalog.trackers) : nextInSeries,
     pinned: false,
+    pastPlans: null,
     kindHistory: null,
     alsoReads: null,
     relabelIds: null,
     createdAt: tx.now,
+    createdOffset: tx.clock.offsetAt(tx.now),
   });
   await tx.createMany(
     'option',

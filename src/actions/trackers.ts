@@ -1,14 +1,17 @@
+import { loadStarts } from '@/db/repos/day-history';
 import { hasEntries, loadHighestValue } from '@/db/repos/unit-history';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { aggregationFor } from '@/lib/formulas/rules';
+import { isSamePlan, usuallyApplies, withPlanEnded, type PlanApplies } from '@/lib/goals/plans';
 import { hasFormula, hasSetting } from '@/lib/kinds';
 import type { Fields } from '@/lib/records';
 import { trackerFields } from '@/lib/records/trackers';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { nameKey } from '@/lib/text/names';
 import { refuseInvalid } from '@/lib/text/problem';
+import { dayOf, momentAt } from '@/lib/time/days';
 import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
 import { amountsAfter, unitsLeftBehind, withUnitsReplaced, type UnitChange } from '@/lib/units/change';
 import { NEW_UNIT_ID, unitsWith } from '@/lib/units/custom';
@@ -39,7 +42,10 @@ async function checkedTracker(tx: Transaction, draft: TrackerDraft, saved?: Trac
 
 /** A calculated tracker needs its purchase or free try, unless it comes `free` with a Library template. */
 export async function createTracker(tx: Transaction, draft: TrackerDraft, { free = false } = {}): Promise<Tracker> {
-  const { id } = await tx.create('tracker', await checkedTracker(tx, { formerUnitIds: [], ...draft }));
+  const { id } = await tx.create(
+    'tracker',
+    await checkedTracker(tx, { formerUnitIds: [], ...draft, createdOffset: tx.clock.offsetAt(tx.now) }),
+  );
   if (!free) await claimKind(tx, draft);
   if (draft.options) await saveOptions(tx, id, draft.options);
   return livingTracker(tx, id);
@@ -50,6 +56,17 @@ async function refuseFewerStars(tx: Transaction, tracker: Tracker, stars: number
   if (stars >= starsOf(tracker)) return;
   const highest = await loadHighestValue(tx, tracker.memberIds);
   if (highest > stars) refuseInvalid({ max: { key: 'units.problem.fewerStars', params: { highest, stars } } });
+}
+
+/** Past days keep the goal and schedule that they had, unless there are no such days or the user says otherwise. */
+async function pastPlansAfterChange(
+  tx: Transaction,
+  tracker: Tracker,
+  applies: PlanApplies = usuallyApplies(tracker),
+): Promise<Tracker['pastPlans']> {
+  const today = dayOf(momentAt(tx.now, tx.clock), tx.catalog.dayStart);
+  const [start] = await loadStarts(tx, [tracker]);
+  return applies === 'always' || start >= today ? null : withPlanEnded(tracker, today);
 }
 
 const FIELD_NAMES = Object.keys(trackerFields) as (keyof Fields<'tracker'>)[];
@@ -78,12 +95,14 @@ export async function editTracker(
   const keeps = change === 'keep' || !converts;
   // Keeping the numbers leaves nothing in the units that converted.
   const formerUnitIds = unitsLeftBehind(tracker).filter((old) => !keeps || !units.conversion(old, tracker.unitId));
-  const draft: TrackerDraft = {
+  const unedited = {
     ...(Object.fromEntries(FIELD_NAMES.map((name) => [name, tracker[name]])) as Fields<'tracker'>),
     ...(unitChanges && amountsAfter(units, tracker, unitId, change ?? 'convert')),
     ...(unitChanges && { formerUnitIds }),
-    ...edit,
   };
+  const draft: TrackerDraft = { ...unedited, ...edit };
+  if (edit.pastPlans === undefined && !isSamePlan(unedited, { ...unedited, ...edit }))
+    draft.pastPlans = await pastPlansAfterChange(tx, { ...tracker, ...unedited }, edit.planApplies);
   const { name, ...fields } = await checkedTracker(tx, draft, tracker);
   if (kind !== tracker.kind) await claimKind(tx, { kind });
   if (kind === tracker.kind && hasSetting(tracker, 'stars')) await refuseFewerStars(tx, tracker, starsOf(fields));

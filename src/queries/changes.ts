@@ -9,8 +9,9 @@ import type { Reads } from './define';
 /** A commit of this many records is taken for one batch of a long job. */
 const BATCH = { records: 500, gapMs: 150, shownEveryMs: 5000 };
 
-/** A query that reads the catalog's raw records names their types. Everything else in it describes trackers. */
-const readsEntriesAlike = (a: Catalog, b: Catalog): boolean => shallow({ ...a, records: b.records }, b);
+/** A query that reads the catalog's raw records names their types. Pauses and all else in it describe trackers. */
+const readsEntriesAlike = (a: Catalog, b: Catalog): boolean =>
+  a.records.pause === b.records.pause && shallow({ ...a, records: b.records }, b);
 
 function affectedBy(commits: readonly Commit[], before: Catalog, after: Catalog): (reads: Reads) => boolean {
   const trackerIds = new Set(commits.flatMap((commit) => [...commit.trackerIds]));

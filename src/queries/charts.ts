@@ -2,7 +2,7 @@ import { loadChart } from '@/db/repos/charts';
 import { loadBins } from '@/db/repos/distributions';
 import { loadSeries } from '@/db/repos/series';
 import { loadSpots } from '@/db/repos/spots';
-import { loadStreak } from '@/db/repos/streaks';
+import { loadKeptDays, loadStreak } from '@/db/repos/streaks';
 import { loadSummary } from '@/db/repos/summary';
 
 import { defineQuery, ofTracker } from './define';
@@ -17,5 +17,7 @@ export const chartQuery = defineQuery('chart', loadChart, ({ trackers }) => ({
 
 /** A tracker's usual streak, or with null the streak of logging anything at all. */
 export const streakQuery = defineQuery('streak', loadStreak, (tracker) => ({ trackers: tracker ? [tracker] : 'all' }));
+
+export const keptDaysQuery = defineQuery('keptDays', loadKeptDays, ofTracker);
 
 export const spotsQuery = defineQuery('spots', loadSpots, (trackers) => ({ trackers, types: ['place'] }));

@@ -54,6 +54,8 @@ export async function addEveryRecord(store, media) {
     await tx.put('calendarNote', session.id, { ownerId: session.id, titles: ['Dentist'] });
     await tx.create('card', { kind: 'summary', trackerIds: [weight] });
     await tx.create('theme', { ...DEFAULT_LOOK, name: 'Linen', mediaHash: texture });
+    await tx.create('pause', { trackerId: weight, reason: 'skipped', from: 20_750, to: 20_751 });
+    await tx.create('marker', { trackerId: weight, day: 20_750, label: 'New scale' });
     await tx.create('timer', { trackerId: weight, at: tx.now, utcOffset: -240 });
     const reminder = { trigger: 'schedule', cron: '0 8 * * *', action: 'remind', targetTrackerId: weight };
     await tx.put('firing', (await tx.create('automation', reminder)).id, { at: tx.now });

@@ -11,9 +11,9 @@ import { amountIn, entryValue } from '@/lib/catalog/values';
 import { valueForKind, valueProblem } from '@/lib/entries/rules';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { goalOf, meetsGoal } from '@/lib/goals';
+import { describeGoal } from '@/lib/goals/words';
 import { plainNumber } from '@/lib/numbers/format';
 import { ALL_DAYS } from '@/lib/time/days';
-import { describeGoal } from '@/lib/trackers/describe';
 
 import { sqliteDriver } from '../support/sqlite-driver';
 import { ACTIONS, figureOf, openWorld, pick } from './world';

@@ -9,7 +9,7 @@ import { amountContextOf, readInput, startingDraft } from '@/lib/capture/draft';
 import { entryFieldsOf } from '@/lib/capture/entry-fields';
 import { stepped, stepSize } from '@/lib/capture/steps';
 import { oneTapValue } from '@/lib/entries/rules';
-import { describeGoal } from '@/lib/trackers/describe';
+import { describeGoal } from '@/lib/goals/words';
 import { inventedUnit } from '@/lib/units/custom';
 
 import { withBackups } from '../support/backups';

@@ -5,9 +5,11 @@ import { records } from './001-records';
 import { timers } from './002-timers';
 import { conflicts } from './003-conflicts';
 import { uncountableTotals } from './004-uncountable-totals';
+import { pauses } from './005-pauses';
+import { markers } from './006-markers';
 
 /** Only ever added to: a released script must not change. */
-export const MIGRATIONS: readonly string[] = [records, timers, conflicts, uncountableTotals];
+export const MIGRATIONS: readonly string[] = [records, timers, conflicts, uncountableTotals, pauses, markers];
 
 export async function migrate(driver: Driver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [{ user_version: applied }] = await driver.all<{ user_version: number }>('PRAGMA user_version');

@@ -1,13 +1,13 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
-import { goalOf } from '@/lib/goals';
 import { hasFormula, measureOf } from '@/lib/kinds';
 import type { Bucket } from '@/lib/stats/totals';
 import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
-import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
-import { progressToward, type Overview } from '@/lib/trackers/overview';
+import { splitRange, type Calendar } from '@/lib/time/periods';
+import type { Overview } from '@/lib/trackers/overview';
 
+import { loadJudgements } from './day-history';
 import { loadHeadlines } from './formulas';
 import { loadLatest } from './latest';
 import { loadManySeries } from './series';
@@ -39,11 +39,11 @@ export async function loadOverviews(
 ): Promise<Overview[]> {
   const recent = { from: today - RECENT_DAYS + 1, to: today };
   const formulas = trackers.filter(hasFormula);
-  const [latest, headlines, series, goalPeriods] = await Promise.all([
+  const [latest, headlines, series, judgements] = await Promise.all([
     loadLatest(reader, trackers),
     loadHeadlines(reader, formulas),
     loadManySeries(reader, trackers, splitRange(recent, 'day', weekStart)),
-    loadOwnBuckets(reader, trackers, ({ goal }) => goal && rangeOf(goal.per, today, weekStart)),
+    loadJudgements(reader, trackers, today, { today, weekStart }),
   ]);
   const totalledDay = (tracker: Tracker): Day | null => {
     const entry = latest.get(tracker.id);
@@ -59,13 +59,12 @@ export async function loadOverviews(
     const buckets = series[index];
     const day = totalledDay(tracker);
     const lastDay = earlierDays.get(tracker) ?? buckets.find(({ from }) => from === day);
-    const goal = goalOf(reader.catalog, tracker);
     return {
       latest: latest.get(tracker.id) ?? null,
       headline: headlines[formulas.indexOf(tracker)],
       dayTotal: lastDay && lastDay.totals.count > 1 ? lastDay.value : null,
       buckets,
-      progress: goal && progressToward(goal, goalPeriods.get(tracker)?.value ?? null),
+      today: judgements[index],
     };
   });
 }

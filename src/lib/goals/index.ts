@@ -1,43 +1,38 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
-import { shownNumber } from '@/lib/numbers/format';
-import { compareValues } from '@/lib/numbers/precision';
 import type { Goal } from '@/lib/records';
 import { shownAmount } from '@/lib/units/format';
 
-import { GOAL_KINDS } from './kinds';
+import { mapGoal } from './amounts';
+import { goalKindOf, isLimit } from './kinds';
+import { progressWithin } from './kinds/recurring';
+import type { Progress } from './kinds/types';
 
-export const isLimit = (goal: Goal): boolean => GOAL_KINDS[goal.direction].isLimit;
+export { goalKindOf, hasGoalField, isLimit, isQuitting, periodOf } from './kinds';
+export type { Progress };
 
 /**
- * The tracker's goal in its present unit. It applies to the tracker's aggregate over each `per`. A converted goal is
- * met both by its exact amount and by the number that is shown for it: 8 cups by 1,892.7 ml.
+ * The tracker's goal in its present unit. A converted goal is met both by its exact amount and by the number that is
+ * shown for it: 8 cups by 1,892.7 ml.
  */
 export function goalOf(
   { units }: Pick<Catalog, 'units'>,
   { goal, unitId, decimals, aggregation }: Pick<Tracker, 'goal' | 'unitId' | 'decimals' | 'aggregation'>,
 ): Goal | null {
-  const exact = amountIn({ units }, goal, unitId);
-  if (!goal || exact === null) return null;
+  if (!goal || amountIn({ units }, goal, unitId) === null) return null;
+  const exact = mapGoal(goal, (amount) => ({ value: amountIn({ units }, amount, unitId) ?? amount.value, unitId }));
+  if (exact.value === goal.value) return exact;
   const precision = decimals ?? (aggregation === 'sum' ? 'typed' : 'rounded');
-  const shown = exact === goal.value ? exact : shownAmount(exact, units.get(unitId), precision) || exact;
-  return { ...goal, value: isLimit(goal) ? Math.max(exact, shown) : Math.min(exact, shown), unitId };
+  const both = (value: number): number[] => [value, shownAmount(value, units.get(unitId), precision) || value];
+  return {
+    ...exact,
+    value: (isLimit(goal) ? Math.max : Math.min)(...both(exact.value)),
+    ...(exact.upTo !== undefined && { upTo: Math.max(...both(exact.upTo)) }),
+  };
 }
 
-/** The most that showing a number rounds off. */
-const MOST_ROUNDING = 0.05;
+/** How a goal that is set for a period would stand at some aggregate. */
+export const progressToward = (goal: Goal, aggregate: number | null): Progress =>
+  progressWithin(goalKindOf(goal).bounds!(goal), goal, aggregate);
 
-/** Like `compareValues`, but a sum of converted entries that reads the same as the goal is equal to it. */
-export function compareToGoal(aggregate: number, target: number): number {
-  const readsAlike = Math.abs(aggregate - target) <= MOST_ROUNDING && shownNumber(aggregate) === shownNumber(target);
-  return readsAlike ? 0 : compareValues(aggregate, target);
-}
-
-export const exceedsGoal = (goal: Goal, aggregate: number | null): boolean =>
-  aggregate !== null && compareToGoal(aggregate, GOAL_KINDS[goal.direction].range(goal).most) > 0;
-
-/** A blank is never zero, so a period with no entry meets no goal, not even an "at most". */
-export function meetsGoal(goal: Goal, aggregate: number | null): boolean {
-  if (aggregate === null || exceedsGoal(goal, aggregate)) return false;
-  return compareToGoal(aggregate, GOAL_KINDS[goal.direction].range(goal).least) >= 0;
-}
+export const meetsGoal = (goal: Goal, aggregate: number | null): boolean => progressToward(goal, aggregate).met;

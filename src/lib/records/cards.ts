@@ -9,7 +9,7 @@ export const CARD_SIZES = ['small', 'medium', 'large'] as const;
 export type CardSize = (typeof CARD_SIZES)[number];
 
 export const cardFields = {
-  kind: v.picklist(['summary', 'chart', 'streak', 'checkin']),
+  kind: v.picklist(['summary', 'chart', 'streak', 'checkin', 'today']),
   /** A streak or a map with none is of all trackers together. */
   trackerIds: v.array(id),
   checkinId: maybe(id),

@@ -5,6 +5,8 @@ import { automationFields, firingFields } from './automations';
 import { cardFields } from './cards';
 import { checkinFields, sessionFields } from './checkins';
 import { entryFields } from './entries';
+import { pauseFields } from './goals';
+import { markerFields } from './markers';
 import { freeTryFields, ownershipFields } from './purchases';
 import { connectedTrackerFields } from './sources';
 import { themeFields } from './themes';
@@ -62,6 +64,8 @@ const DECLARATIONS = {
     fleeting: true,
     parent: ofTracker,
   },
+  pause: { table: 'pauses', fields: pauseFields, columns: ['trackerId'], resident: true, parent: ofTracker },
+  marker: { table: 'markers', fields: markerFields, columns: ['trackerId'], resident: true, parent: ofTracker },
   session: { table: 'sessions', fields: sessionFields, columns: ['checkinId', 'at'] },
   entry: { table: 'entries', ...entries, parent: ofTracker },
   attachment: { table: 'attachments', fields: attachmentFields, ...owned },
@@ -113,3 +117,4 @@ export type Stored<T extends RecordType> = Stamp & Fields<T>;
 
 export type Entry = Stored<'entry'>;
 export type Goal = NonNullable<Fields<'tracker'>['goal']>;
+export type TrackerSchedule = NonNullable<Fields<'tracker'>['schedule']>;

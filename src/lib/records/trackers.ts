@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { amount, finite, flag, hexColor, id, instant, maybe } from './fields';
+import { amount, finite, flag, hexColor, id, instant, maybe, utcOffset } from './fields';
+import { goal, pastPlan, schedule } from './goals';
 
 export const KINDS = [
   'number',
@@ -29,16 +30,6 @@ export const CAPTURE_STYLES = [
 ] as const;
 export type CaptureStyle = (typeof CAPTURE_STYLES)[number];
 
-export const GOAL_DIRECTIONS = ['atLeast', 'atMost'] as const;
-export const GOAL_PERIODS = ['day', 'week', 'month'] as const;
-
-const goal = v.looseObject({
-  value: finite,
-  unitId: v.nullable(id),
-  direction: v.picklist(GOAL_DIRECTIONS),
-  per: v.picklist(GOAL_PERIODS),
-});
-
 export const trackerFields = {
   name: v.string(),
   kind: v.picklist(KINDS),
@@ -52,6 +43,8 @@ export const trackerFields = {
   icon: v.string(),
   color: hexColor,
   createdAt: instant,
+  /** Keeps its first day in place after travel. Release 1.0 recorded none. */
+  createdOffset: maybe(utcOffset),
   unitId: maybe(id),
   /** The units that it had before, which its entries and settings may still be in. */
   formerUnitIds: maybe(v.array(id)),
@@ -64,6 +57,10 @@ export const trackerFields = {
   defaultValue: maybe(amount),
   decimals: maybe(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(8))),
   goal: maybe(goal),
+  /** The days that it is due. Read it with `scheduleOf`. */
+  schedule: maybe(schedule),
+  /** Oldest first. */
+  pastPlans: maybe(v.array(pastPlan)),
   group: maybe(v.string()),
   formula: maybe(v.string()),
   /** What a day with no entry means. Read it with `blankDaysOf`. */

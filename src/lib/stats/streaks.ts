@@ -1,67 +1,124 @@
+import { sum } from 'd3-array';
+
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { exceedsGoal, goalOf, meetsGoal } from '@/lib/goals';
+import { goalKindOf, goalOf, isQuitting, periodOf } from '@/lib/goals';
+import { planOn, type DayHistory } from '@/lib/goals/history';
+import { isNeutral, judgeDay } from '@/lib/goals/judge';
+import { DAILY, isAsNeeded, isDaily, scheduleOf } from '@/lib/goals/schedule';
 import { measureOf } from '@/lib/kinds';
 import type { Goal } from '@/lib/records';
 import { inRange, type Day, type DayRange } from '@/lib/time/days';
+import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 
-import type { Bucket } from './totals';
-
-/** What keeps a streak going: a yes, a goal met, or any entry. */
-export type StreakBasis = 'yes' | 'goal' | 'logged';
+/** What keeps a streak going: a goal met, a yes, or any entry. */
+export type StreakBasis = 'goal' | 'yes' | 'logged';
 
 export interface Run extends DayRange {
-  /** In days, weeks or months. */
+  /** How many of the streak's spans counted. Days off in between add nothing. */
   length: number;
 }
 
 export interface Streak {
   basis: StreakBasis;
   span: Goal['per'];
+  /** What its length is told in: its span, the times that something was due, or days free. */
+  unit: Goal['per'] | 'time' | 'free';
   current: number;
   best: number;
-  /** Oldest first. */
+  /** Oldest first, as are the next two. */
   runs: Run[];
-}
-
-interface StreakRule extends Pick<Streak, 'basis' | 'span'> {
-  isKept(value: number | null): boolean;
-  /** Whether the unfinished day, week or month is already lost. */
-  isLost(value: number | null): boolean;
+  /** The days that counted. */
+  kept: DayRange[];
+  /** The days that were missed or are still open. Nothing was asked of a day that is in neither list. */
+  unkept: DayRange[];
 }
 
 /** The streaks that a tracker has, its usual one first. Null stands for all trackers together. */
 export function streakBasesFor(catalog: Catalog, tracker: Tracker | null): StreakBasis[] {
-  const bases: StreakBasis[] = [];
-  if (tracker && goalOf(catalog, tracker)) bases.push('goal');
-  if (tracker && measureOf(tracker) === 'yes') bases.unshift('yes');
+  const goal = tracker && goalOf(catalog, tracker);
+  if (isQuitting({ goal })) return ['goal'];
+  const bases: StreakBasis[] = goal && goalKindOf(goal).bounds ? ['goal'] : [];
+  if (tracker && measureOf(tracker) === 'yes') bases.push('yes');
   return [...bases, 'logged'];
 }
 
-export function streakRule(catalog: Catalog, tracker: Tracker | null, basis: StreakBasis): StreakRule {
-  const goal = basis === 'goal' && tracker && goalOf(catalog, tracker);
-  if (goal) {
-    // An average can come back down.
-    const isLost: StreakRule['isLost'] = (value) => measureOf(tracker) !== 'average' && exceedsGoal(goal, value);
-    return { basis, span: goal.per, isKept: (value) => meetsGoal(goal, value), isLost };
-  }
-  if (basis === 'yes') return { basis, span: 'day', isKept: Boolean, isLost: (value) => value === 0 };
-  return { basis: 'logged', span: 'day', isKept: (value) => value !== null, isLost: () => false };
+/** Without its goals, a history asks only for a yes or an entry on each scheduled day. */
+function onBasis(history: DayHistory, basis: StreakBasis): DayHistory {
+  if (basis === 'goal') return history;
+  const plans = history.plans.map(({ schedule, ...plan }) => ({
+    ...plan,
+    goal: null,
+    schedule: schedule && !isAsNeeded(schedule) ? schedule : DAILY,
+  }));
+  return { ...history, plans, measure: basis === 'yes' ? 'yes' : 'count' };
 }
 
-/** The buckets are in order, blank ones may be left out, and none is after `present`, the one that holds today. */
-export function streakOf(rule: StreakRule, buckets: readonly Omit<Bucket, 'totals'>[], present: DayRange): Streak {
-  const runs: Run[] = [];
-  for (const { from, to, value } of buckets) {
-    if (!rule.isKept(value)) continue;
-    const run = runs.at(-1);
-    if (run?.to === from - 1) Object.assign(run, { to, length: run.length + 1 });
-    else runs.push({ from, to, length: 1 });
-  }
-  const [lastRun, lastBucket] = [runs.at(-1), buckets.at(-1)];
-  const lost = lastBucket?.from === present.from && rule.isLost(lastBucket.value);
-  const current = lastRun && lastRun.to >= present.from - 1 && !lost ? lastRun.length : 0;
-  const best = runs.reduce((longest, { length }) => Math.max(longest, length), 0);
-  return { basis: rule.basis, span: rule.span, current, best, runs };
+/** Adds days to a list that is being built from the latest back. */
+function addEarlier(ranges: DayRange[], { from, to }: DayRange): void {
+  const earliest = ranges.at(-1);
+  if (earliest?.from === to + 1) earliest.from = from;
+  else ranges.push({ from, to });
 }
 
-export const isInRun = ({ runs }: Streak, day: Day): boolean => runs.some((run) => inRange(day, run));
+/** How many days, weeks, months or years some ranges touch. */
+function spansIn(ranges: readonly DayRange[], span: Goal['per'], weekStart: number): number {
+  if (span === 'day') return sum(ranges, ({ from, to }) => Math.max(0, to - from + 1));
+  const parts = ranges.flatMap((days) => splitRange(days, span, weekStart));
+  return new Set(parts.map(({ from }) => rangeOf(span, from, weekStart).from)).size;
+}
+
+/** Judges every period from today back. A streak that began under a goal with another period is told in today's. */
+export function streakOf(given: DayHistory, basis: StreakBasis, calendar: Calendar): Streak {
+  const history = onBasis(given, basis);
+  const plan = planOn(history, calendar.today);
+  const span = periodOf(plan.goal) ?? 'day';
+  const [kept, unkept]: DayRange[][] = [[], []];
+  const stretches: DayRange[][] = [[]];
+  // What counted before quitting, such as a yes, is no day free.
+  const first = isQuitting(plan) ? (plan.goal?.since ?? Math.max(plan.from, history.start)) : history.start;
+  for (let day = calendar.today; day >= first;) {
+    const { period, verdict, counts } = judgeDay(history, day, calendar);
+    const days = { from: period.from, to: day };
+    if (counts) for (const list of [kept, stretches[stretches.length - 1]]) addEarlier(list, days);
+    else if (!isNeutral(verdict) && (verdict === 'missed' || !isQuitting(plan))) addEarlier(unkept, days);
+    if (verdict === 'missed') stretches.push([]);
+    day = period.from - 1;
+  }
+
+  const runs = stretches
+    .filter((ranges) => ranges.length > 0)
+    .map((ranges) => ({
+      from: ranges[ranges.length - 1].from,
+      to: ranges[0].to,
+      length: spansIn(ranges, span, calendar.weekStart),
+    }));
+  const isEveryDay = span !== 'day' || isDaily(scheduleOf(plan, history.measure));
+  return {
+    basis,
+    span,
+    unit: isQuitting(plan) ? 'free' : isEveryDay ? span : 'time',
+    current: stretches[0].length > 0 ? runs[0].length : 0,
+    best: runs.reduce((longest, { length }) => Math.max(longest, length), 0),
+    runs: runs.reverse(),
+    kept: kept.reverse(),
+    unkept: unkept.reverse(),
+  };
+}
+
+export function markOn({ kept, unkept }: Streak, day: Day): 'kept' | 'unkept' | 'off' {
+  const holds = (days: DayRange): boolean => inRange(day, days);
+  return kept.some(holds) ? 'kept' : unkept.some(holds) ? 'unkept' : 'off';
+}
+
+export interface Tally {
+  kept: number;
+  /** The spans of which something was asked. */
+  of: number;
+}
+
+/** "4 of 8": how many of a streak's spans were kept within some days. */
+export function tallyOf({ kept, unkept, span }: Streak, within: DayRange, weekStart: number): Tally {
+  const inside = (ranges: DayRange[]): DayRange[] =>
+    ranges.map(({ from, to }) => ({ from: Math.max(from, within.from), to: Math.min(to, within.to) }));
+  return { kept: spansIn(inside(kept), span, weekStart), of: spansIn(inside([...kept, ...unkept]), span, weekStart) };
+}

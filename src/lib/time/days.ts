@@ -54,3 +54,9 @@ export const isoDate = (day: Day): string => new Date(day * DAY).toISOString().s
 export const weekdayOf = (day: Day): number => (((day + 4) % 7) + 7) % 7;
 
 export const inRange = (day: Day, range: DayRange): boolean => day >= range.from && day <= range.to;
+
+/** The day that "2026-10-28" names, if the text is such a date. */
+export function dayFromIso(text: string | undefined): Day | undefined {
+  const day = Date.parse(`${text}T00:00Z`) / DAY;
+  return Number.isInteger(day) && isoDate(day) === text ? day : undefined;
+}

@@ -1,7 +1,7 @@
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised } from '@/lib/text/letters';
 
-import { dayOf, type Day, type Moment } from './days';
+import { dayOf, HOUR, MINUTE, type Day, type Moment } from './days';
 import { formatDay, formatDayNear, formatTime } from './format';
 import type { Calendar } from './periods';
 
@@ -22,4 +22,11 @@ export function describeWhen(
 ): string {
   const day = dayOf(moment, dayStart);
   return day === today ? formatTime(moment, format.locale) : describeDay(format, day, today);
+}
+
+/** "9 h 50 min ago". */
+export function describeTimeAgo(t: FormatContext['t'], elapsed: number): string {
+  const [hours, minutes] = [Math.floor(elapsed / HOUR), Math.floor((elapsed % HOUR) / MINUTE)];
+  if (elapsed < MINUTE) return t('goals.ago.now');
+  return t(`goals.ago.${hours === 0 ? 'minutes' : minutes === 0 ? 'hours' : 'both'}`, { hours, minutes });
 }

@@ -32,6 +32,13 @@ export function rangeOf(span: Span, day: Day, weekStart: number, shift = 0): Day
   return { from: start.valueOf() / DAY, to: start.add(1, span).valueOf() / DAY - 1 };
 }
 
+/** The day so many days, weeks, months or years on. A month after 31 January is the last of February. */
+export const dayAfter = (day: Day, count: number, span: Exclude<Span, 'all'>): Day =>
+  dayjs
+    .utc(day * DAY)
+    .add(count, span)
+    .valueOf() / DAY;
+
 /** The 52 weeks up to today. */
 export const lastYearOfWeeks = ({ today, weekStart }: Calendar): DayRange => ({
   from: rangeOf('week', today, weekStart, -51).from,

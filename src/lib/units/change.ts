@@ -1,6 +1,8 @@
 import type { Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
+import { mapGoal } from '@/lib/goals/amounts';
 import { shownNumber } from '@/lib/numbers/format';
+import type { Goal } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 
@@ -10,16 +12,18 @@ import type { UnitTable } from './types';
 /** What a new unit means for a tracker's history: 72 kg reads 158.7 lb, or the label was wrong and it reads 72 lb. */
 export type UnitChange = 'convert' | 'keep';
 
-type Amounts = Pick<Tracker, AmountField>;
+type Amounts = Pick<Tracker, AmountField | 'pastPlans'>;
 
 function mapAmounts(amounts: Amounts, change: (amount: Amount, field: AmountField) => Amount): Amounts {
-  const { min, max, step, defaultValue, goal } = amounts;
+  const { min, max, step, defaultValue, goal, pastPlans } = amounts;
+  const changeGoal = (one: Goal | null): Goal | null => one && mapGoal(one, (amount) => change(amount, 'goal'));
   return {
     min: min && change(min, 'min'),
     max: max && change(max, 'max'),
     step: step && change(step, 'step'),
     defaultValue: defaultValue && change(defaultValue, 'defaultValue'),
-    goal: goal && { ...goal, ...change(goal, 'goal') },
+    goal: changeGoal(goal),
+    pastPlans: pastPlans && pastPlans.map((plan) => ({ ...plan, goal: changeGoal(plan.goal) })),
   };
 }
 

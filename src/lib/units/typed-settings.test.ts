@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import { editTracker } from '@/actions/trackers';
 import { editOf } from '@/lib/tracker-form/draft';
 import { savedValues, type ByHand } from '@/lib/tracker-form/values';
-import { describeGoal } from '@/lib/trackers/describe';
 
 import { openNotebook } from '../../../test/support/formulas';
 import { act } from '../../../test/support/store';

@@ -1,0 +1,64 @@
+import { aggregateParts, entryParts } from '@/lib/entries/describe';
+import { isLoggable, isRunningTotal, kindOf, measureOf } from '@/lib/kinds';
+import type { Entry } from '@/lib/records';
+import type { FormatContext } from '@/lib/text/format-context';
+import { clipped } from '@/lib/text/letters';
+import type { Day } from '@/lib/time/days';
+import { joinParts, type ValueParts } from '@/lib/units/format';
+
+import { periodOf } from '.';
+import type { AgendaItem } from './agenda';
+import { isLimit } from './kinds';
+import { progressInPlay, statusOf, type Status } from './status';
+import { progressParts } from './words';
+
+const LONGEST_VALUE = 40;
+
+interface Described extends Omit<AgendaItem, 'section'> {
+  /** The day's last entry. */
+  entry: Entry | undefined;
+  /** "9 h 50 min ago". */
+  lastTime: string | undefined;
+}
+
+interface AgendaWords {
+  status: Status | undefined;
+  /** What follows the status under the name. */
+  facts: string[];
+  /** Stands in place of the button, where another tap would add nothing. */
+  figure?: ValueParts;
+}
+
+function dayValueOf(format: FormatContext, { tracker, judgement, entry }: Described): ValueParts | undefined {
+  if (measureOf(tracker) === 'yes' && judgement.isDone) return undefined;
+  if (entry && isLoggable(tracker) && !isRunningTotal(tracker)) return entryParts(format, tracker, entry);
+  return judgement.value === null ? undefined : aggregateParts(format, tracker, judgement.value);
+}
+
+/** What a tracker's row says of a day: "1 of 2 doses · Last: 9 h 50 min ago". */
+export function describeAgendaItem(format: FormatContext, item: Described, today: Day): AgendaWords {
+  const { tracker, judgement, lastTime } = item;
+  const { isDone, isLeft, dayOff } = judgement;
+  const progress = progressInPlay(judgement);
+  const status = statusOf(format, tracker, judgement, today);
+  if (progress?.free) {
+    if (judgement.verdict === 'off') return { status: undefined, facts: [] };
+    const figure = progressParts(format, tracker, progress);
+    return { status: progress.over ? status : undefined, facts: status?.note ? [status.note] : [], figure };
+  }
+
+  const value = dayValueOf(format, item);
+  const per = periodOf(progress?.goal);
+  const isReading = isDone && !isLeft && kindOf(tracker).field === 'value' && !isRunningTotal(tracker);
+  const figure = isReading && !(per === 'day' && !progress?.over && !isLimit(progress!.goal)) ? value : undefined;
+  const isInStatus = per === 'day' && status !== undefined && measureOf(tracker) !== 'yes';
+  const isRecent = isDone && !isLeft;
+  const facts = [
+    // Within a week, "2 of 3" says enough of the pace.
+    per !== 'week' && status?.note,
+    value && !figure && !isInStatus && clipped(joinParts(value), LONGEST_VALUE),
+    lastTime &&
+      (isRecent ? lastTime : !dayOff && (isLeft || !status) && format.t('goals.status.last', { when: lastTime })),
+  ];
+  return { status, facts: facts.filter((fact): fact is string => Boolean(fact)), figure };
+}

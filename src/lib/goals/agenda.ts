@@ -1,0 +1,60 @@
+import type { Tracker } from '@/lib/catalog';
+import { isLoggable } from '@/lib/kinds';
+import type { Translate } from '@/lib/text/problem';
+import type { Day } from '@/lib/time/days';
+
+import { isLimit, periodOf } from '.';
+import { isNeutral, type Judgement } from './judge';
+
+/** In the order that a day lists them. `rest` holds what asks for nothing but can still be logged. */
+export const AGENDA_SECTIONS = ['overdue', 'todo', 'holding', 'missed', 'done', 'off', 'rest'] as const;
+export type AgendaSection = (typeof AGENDA_SECTIONS)[number];
+
+export interface AgendaItem {
+  tracker: Tracker;
+  judgement: Judgement;
+  section: AgendaSection;
+}
+
+function sectionOf({ day, verdict, progress, isLeft, isDone, dayOff }: Judgement, today: Day): AgendaSection {
+  if (isLeft) return verdict === 'overdue' ? 'overdue' : 'todo';
+  if (dayOff && !progress?.free) return isDone ? 'done' : 'off';
+  if (progress && !isNeutral(verdict)) {
+    // A week's limit that was passed on one day doesn't spoil the days that are over.
+    const isDaily = (periodOf(progress.goal) ?? 'day') === 'day';
+    if (progress.over) return isDaily || isDone || day === today ? 'missed' : 'rest';
+    if (isLimit(progress.goal)) return progress.met ? 'holding' : 'rest';
+    if (isDone && isDaily && !progress.met) return 'missed';
+  }
+  if (isDone) return 'done';
+  const isLongTerm = progress && !progress.free && periodOf(progress.goal) !== 'day';
+  return isLongTerm && day === today ? 'holding' : 'rest';
+}
+
+/** A formula or a source has a place in the day only for its goal. */
+export const hasPlaceInDay = (tracker: Tracker): boolean => isLoggable(tracker) || tracker.goal !== null;
+
+export const agendaItem = (tracker: Tracker, judgement: Judgement, today: Day): AgendaItem => ({
+  tracker,
+  judgement,
+  section: sectionOf(judgement, today),
+});
+
+export interface DayTally {
+  done: number;
+  left: number;
+  total: number;
+}
+
+export function tallyAgenda(items: readonly AgendaItem[]): DayTally {
+  const done = items.filter(({ section }) => section === 'done').length;
+  const left = items.filter(({ judgement }) => judgement.isLeft).length;
+  return { done, left, total: done + left };
+}
+
+export const bySection = (a: AgendaItem, b: AgendaItem): number =>
+  AGENDA_SECTIONS.indexOf(a.section) - AGENDA_SECTIONS.indexOf(b.section);
+
+/** "3 of 7 done". */
+export const describeDayTally = (t: Translate, { done, left, total }: DayTally): string =>
+  t(total === 0 ? 'today.nothingDue' : left === 0 ? 'today.allDone' : 'today.tally', { done, total });

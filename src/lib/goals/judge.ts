@@ -1,0 +1,157 @@
+import type { Goal, TrackerSchedule } from '@/lib/records';
+import { ALL_DAYS, inRange, weekdayOf, type Day, type DayRange } from '@/lib/time/days';
+import { dayAfter, rangeOf, type Calendar } from '@/lib/time/periods';
+
+import { isWithin } from './compare';
+import {
+  aggregateDays,
+  dayOffOn,
+  daysWithin,
+  lastBefore,
+  oneDay,
+  planOn,
+  type DayHistory,
+  type DayOff,
+  type LoggedDay,
+} from './history';
+import { goalKindOf, isLimit, periodOf } from './kinds';
+import { activeDays, isExcused } from './kinds/recurring';
+import type { GoalQuery, Progress } from './kinds/types';
+import { isAsNeeded, isDaily, scheduleOf } from './schedule';
+
+export type Verdict =
+  | 'met'
+  | 'missed'
+  /** It can still be met. */
+  | 'due'
+  | 'overdue'
+  /** A limit that has been kept so far. */
+  | 'holding'
+  | DayOff
+  /** Nothing was asked: the day is not scheduled, before the start or still to come. */
+  | 'off';
+
+/** Whether nothing was asked of the period. */
+export const isNeutral = (verdict: Verdict): boolean =>
+  verdict === 'off' || verdict === 'paused' || verdict === 'skipped';
+
+export interface Judgement {
+  day: Day;
+  /** The day, week, month or year that the verdict is about. */
+  period: DayRange;
+  verdict: Verdict;
+  /** Whether the period adds one to a streak. Only `missed` ends one. */
+  counts: boolean;
+  /** How the goal that held on that day stood. */
+  progress: Progress | null;
+  schedule: TrackerSchedule;
+  /** The day's own aggregate. Null where nothing was logged, whatever a blank means. */
+  value: number | null;
+  entries: number;
+  /** Something was logged that day, and not just a no. */
+  isDone: boolean;
+  /** The schedule names the day. */
+  isScheduled: boolean;
+  /** There is, or was, something left to do on the day itself. */
+  isLeft: boolean;
+  dayOff: DayOff | null;
+  /** When it is due: the day itself, an earlier one if it is overdue, or the next. Null if it never is. */
+  dueOn: Day | null;
+}
+
+const isDoneOn = ({ measure }: DayHistory, logged: LoggedDay): boolean => measure !== 'yes' || logged.sum > 0;
+
+/** Whether a day was "the last time" for an interval: it met the daily goal, or had an entry where there is none. */
+function resetsInterval(history: DayHistory, logged: LoggedDay): boolean {
+  const { goal } = planOn(history, logged.day);
+  if (!goal || periodOf(goal) !== 'day' || isLimit(goal)) return isDoneOn(history, logged);
+  return isWithin(goalKindOf(goal).bounds!(goal), aggregateDays(history, [logged]));
+}
+
+/** The due day as seen from the start of `day`. One that falls on a day off moves to the first day after it. */
+function dueFrom(history: DayHistory, schedule: TrackerSchedule, day: Day): Day | null {
+  if (isAsNeeded(schedule)) return null;
+  let due = day;
+  if ('every' in schedule) {
+    const last = lastBefore(history, day, (logged) => resetsInterval(history, logged));
+    if (last) due = dayAfter(last.day, schedule.every, schedule.unit);
+  }
+  while (due <= ALL_DAYS.to) {
+    const pause = history.pauses.find((days) => inRange(due, days));
+    if (pause) due = pause.to + 1;
+    else if ('weekdays' in schedule && !schedule.weekdays.includes(weekdayOf(due))) due++;
+    else return due;
+  }
+  return null;
+}
+
+/** The verdict on a period that has to keep within a goal's bounds. */
+function periodVerdict(query: GoalQuery, { met, over, value }: Progress): Verdict {
+  const { history, goal, period, today } = query;
+  // An average can come back down.
+  const isDecided = period.to < today || (over && history.measure !== 'average');
+  if (period.from < period.to) {
+    const pause = history.pauses.find(({ from, to }) => from <= period.to && to >= period.from);
+    if (pause && activeDays(history, period).length === 0) return pause.reason;
+    if (!met && isDecided && isExcused(query, goalKindOf(goal).bounds!(goal), value)) return pause?.reason ?? 'off';
+  }
+  if (met) return isLimit(goal) && !isDecided ? 'holding' : 'met';
+  return isDecided ? 'missed' : 'due';
+}
+
+/** Whether a goal for a week or longer calls for something on a day. A monthly or yearly one would never let up. */
+const isPressing = (goal: Goal, schedule: TrackerSchedule, isToday: boolean): boolean =>
+  !isLimit(goal) && (!isDaily(schedule) || (goal.per === 'week' && isToday));
+
+/** Judges one day of a tracker by the goal and schedule that held on it. Every screen, widget and reminder asks this. */
+export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar, 'today' | 'weekStart'>): Judgement {
+  const { today, weekStart } = calendar;
+  const plan = planOn(history, day);
+  const { goal } = plan;
+  const kind = goal && goalKindOf(goal);
+  const schedule = scheduleOf(plan, history.measure);
+  const period = rangeOf(periodOf(goal) ?? 'day', day, weekStart);
+  const isOneDay = period.from === period.to;
+  const from = goal?.since ?? Math.max(plan.from, history.start);
+  const query = goal && { history, goal, day, period, from, today };
+  const progress = query && kind!.progress(query);
+
+  const logged = daysWithin(history, oneDay(day)).at(0);
+  const isDone = logged !== undefined && isDoneOn(history, logged);
+  const dayOff = dayOffOn(history, day);
+  const dueOn = dueFrom(history, schedule, day);
+  const isScheduled = dueOn !== null && dueOn <= day;
+  // Doing it early counts where the next time is reckoned from the last, and so does doing what is never due.
+  const resets = 'every' in schedule && logged !== undefined && resetsInterval(history, logged);
+  const isAsked = isScheduled || resets || (isDone && isAsNeeded(schedule));
+
+  const verdictOf = (): Verdict => {
+    if (kind?.countsDaysFree) return day < from || day > today ? 'off' : periodVerdict(query!, progress!);
+    if (period.to < history.start || period.from > today) return dayOff ?? 'off';
+    if (isOneDay && (dayOff || !isAsked)) return dayOff ?? 'off';
+    if (kind?.bounds) return periodVerdict(query!, progress!);
+    return isDone ? 'met' : logged || day < today ? 'missed' : 'due';
+  };
+  const plain = verdictOf();
+  const verdict = plain === 'due' && isOneDay && dueOn !== null && dueOn < day ? 'overdue' : plain;
+
+  const isUnmet = (plain === 'due' || plain === 'missed') && !progress?.over && day >= history.start && day <= today;
+  // More of a total can follow, but a measurement or a no is the day's answer.
+  const isAnswered = logged !== undefined && (!isOneDay || !isDone || history.measure === 'average');
+  const isWanted = isScheduled && !dayOff && (isOneDay || isPressing(goal!, schedule, day === today));
+  return {
+    day,
+    period,
+    verdict,
+    counts: kind?.countsDaysFree ? day > from && day <= today && verdict !== 'missed' : verdict === 'met',
+    progress,
+    schedule,
+    value: logged ? aggregateDays({ ...history, blank: 'unknown' }, [logged]) : null,
+    entries: logged?.entries ?? 0,
+    isDone,
+    isScheduled,
+    isLeft: isUnmet && isWanted && !isAnswered,
+    dayOff,
+    dueOn: resets ? dueFrom(history, schedule, day + 1) : dueOn,
+  };
+}

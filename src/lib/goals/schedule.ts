@@ -1,0 +1,25 @@
+import type { TrackerSchedule } from '@/lib/records';
+import type { Measure } from '@/lib/stats/totals';
+
+import type { Plan } from './history';
+import { goalKindOf } from './kinds';
+
+/** 0 is Sunday. */
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
+export const DAILY: TrackerSchedule = { weekdays: EVERY_DAY };
+export const AS_NEEDED: TrackerSchedule = { weekdays: [] };
+
+export const weekFrom = (weekStart: number): number[] => EVERY_DAY.map((step) => (weekStart + step) % 7);
+
+const weekdayCount = (schedule: TrackerSchedule): number | undefined =>
+  'weekdays' in schedule ? new Set(schedule.weekdays).size : undefined;
+
+export const isAsNeeded = (schedule: TrackerSchedule): boolean => weekdayCount(schedule) === 0;
+export const isDaily = (schedule: TrackerSchedule): boolean => weekdayCount(schedule) === EVERY_DAY.length;
+
+/** Unless the user has chosen days, a yes/no or a recurring goal is for every day, and anything else is never due. */
+export function scheduleOf({ goal, schedule }: Plan, measure: Measure): TrackerSchedule {
+  const isHabit = goal ? goalKindOf(goal).bounds !== undefined : measure === 'yes';
+  return schedule ?? (isHabit ? DAILY : AS_NEEDED);
+}
