@@ -1,10 +1,14 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import type { Locale } from '@/lib/text/locale';
+import { dayOf, isoDate, momentNow, type Day } from '@/lib/time/days';
 import type { CheckedForm } from '@/lib/tracker-form/draft';
 import { formsFor } from '@/lib/tracker-form/offers';
 import { unitsWith } from '@/lib/units/custom';
+import { clock } from '@/platform/clock';
 
 import type { Subcommand } from './types';
+
+const dateOf = (day: Day | undefined): string | undefined => (day === undefined ? undefined : isoDate(day));
 
 function fieldsOf({ draft }: CheckedForm, { language }: Locale): object {
   const unit = unitsWith(EMPTY_CATALOG, draft.newUnit).get(draft.unitId ?? null);
@@ -20,8 +24,8 @@ function fieldsOf({ draft }: CheckedForm, { language }: Locale): object {
     captureStyle: draft.captureStyle,
     defaultValue: draft.defaultValue?.value ?? null,
     meter: draft.meter,
-    goal: goal ? { value: goal.value, direction: goal.direction, per: goal.per } : null,
-    schedule: null,
+    goal: goal ? { ...goal, unitId: undefined, since: dateOf(goal.since), by: dateOf(goal.by) } : null,
+    schedule: draft.schedule ?? null,
     blankDays: draft.blankDays,
   };
 }
@@ -30,7 +34,8 @@ function fieldsOf({ draft }: CheckedForm, { language }: Locale): object {
 export const tracker: Subcommand = {
   usage: '"<line>"',
   run(line, { locale }) {
-    const [best, ...otherReadings] = formsFor(line, { catalog: EMPTY_CATALOG, locale }).map((form) =>
+    const today = dayOf(momentNow(clock), 0);
+    const [best, ...otherReadings] = formsFor(line, { catalog: EMPTY_CATALOG, locale, today }).map((form) =>
       fieldsOf(form, locale),
     );
     return { ...best, otherReadings };

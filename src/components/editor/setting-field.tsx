@@ -9,7 +9,7 @@ import { unitsFor } from '@/lib/units/change';
 import { useFieldRef, type FieldsProps } from './fields';
 
 interface SettingFieldProps extends FieldsProps {
-  field: Setting;
+  field: Setting | 'goalUpTo';
   label: string;
   placeholder?: string;
 }
@@ -34,7 +34,7 @@ export function SettingField({
       label={label}
       placeholder={placeholder ?? format.t('editor.none')}
       value={values[field]}
-      context={{ ...context, units: unitsFor(field, context.units) }}
+      context={{ ...context, units: unitsFor(field === 'goalUpTo' ? 'goal' : field, context.units) }}
       error={errors[field]}
       onChangeText={(text) => set({ [field]: text })}
       onSubmitEditing={onSubmit}

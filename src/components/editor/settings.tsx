@@ -1,41 +1,54 @@
 import type { ReactNode } from 'react';
 
-import { ListCard } from '@/components/ui';
+import { Column, ListCard } from '@/components/ui';
 import { SegmentedField } from '@/components/ui/segmented-field';
+import { SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks';
-import { blankDaysOf, isLoggable, takesGoal } from '@/lib/kinds';
+import type { Tracker } from '@/lib/catalog/types';
+import { isQuitting } from '@/lib/goals/kinds';
+import { usuallyApplies } from '@/lib/goals/plans';
+import { scheduleOf } from '@/lib/goals/schedule';
+import { describeGoal, describeSchedule } from '@/lib/goals/words';
+import { blankDaysOf, isLoggable, measureOf, takesGoal } from '@/lib/kinds';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 import { capitalised } from '@/lib/text/letters';
 import { previewFormat } from '@/lib/tracker-form/describe';
-import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
-import { describeGoal } from '@/lib/trackers/describe';
+import { editOf, previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
 
+import { DaysField } from './days-field';
 import type { FieldsProps } from './fields';
 import { GoalField } from './goal-field';
 import { MoreOptions } from './more-options';
 import { SettingRow, type SettingRowProps } from './setting-row';
 
-export type SettingsRow = 'goal' | 'blankDays' | 'more';
+export type SettingsRow = 'goal' | 'days' | 'blankDays' | 'more';
 
 /** The row that has to be open for a field to be seen. */
 export function rowHolding(field: string): SettingsRow | undefined {
-  if (field === 'goal') return 'goal';
+  if (field.startsWith('goal')) return 'goal';
+  if (field === 'every') return 'days';
   return [...AMOUNT_FIELDS, 'group'].includes(field) ? 'more' : undefined;
 }
 
 interface SettingsProps extends FieldsProps {
   checked: CheckedForm;
+  /** The tracker being edited, where it has a past for a new goal to judge. */
+  saved: Tracker | undefined;
   open: readonly SettingsRow[];
   onToggle(row: SettingsRow): void;
 }
 
-/** The goal, what a blank day means, and all the rest, a row each. */
-export function Settings({ checked, open, onToggle, ...fields }: SettingsProps): ReactNode {
+/** The goal, the days, what a blank day means, and all the rest, a row each. */
+export function Settings({ checked, saved, open, onToggle, ...fields }: SettingsProps): ReactNode {
   const format = useFormatContext();
   const { t } = format;
   const tracker = previewOf(checked);
   const goal = describeGoal(previewFormat(format, checked), tracker);
   const blankDays = blankDaysOf(tracker);
+  const schedule = scheduleOf(tracker, measureOf(tracker));
+  const edit = saved && editOf(saved, fields.values, format);
+  const applies =
+    saved && edit && ('goal' in edit || 'schedule' in edit) && (fields.values.planApplies ?? usuallyApplies(saved));
   const row = (name: SettingsRow): Pick<SettingRowProps, 'open' | 'onToggle'> => ({
     open: open.includes(name),
     onToggle: () => onToggle(name),
@@ -44,8 +57,28 @@ export function Settings({ checked, open, onToggle, ...fields }: SettingsProps):
     <ListCard>
       {takesGoal(tracker) && (
         <SettingRow {...row('goal')} title={t('editor.goal.label')} value={capitalised(goal ?? t('editor.none'))}>
-          <GoalField {...fields} />
+          <GoalField {...fields} tracker={tracker} />
         </SettingRow>
+      )}
+      {isLoggable(tracker) && !isQuitting(tracker) && (
+        <SettingRow
+          {...row('days')}
+          title={t('goals.form.days')}
+          value={capitalised(describeSchedule(format, schedule))}
+        >
+          <DaysField {...fields} schedule={schedule} />
+        </SettingRow>
+      )}
+      {applies && (
+        <Column style={{ paddingVertical: SPACE.md }}>
+          <SegmentedField
+            label={t('goals.form.applies')}
+            hint={t(`goals.form.${applies}Hint`)}
+            choices={(['fromToday', 'always'] as const).map((value) => ({ value, label: t(`goals.form.${value}`) }))}
+            value={applies}
+            onChange={(planApplies) => fields.set({ planApplies })}
+          />
+        </Column>
       )}
       {isLoggable(tracker) && (
         <SettingRow

@@ -81,7 +81,13 @@ function TrackerEditor({
           <NameField form={form} error={errors.name} onSubmit={onSubmit} />
           {tile && <TrackAsField form={form} hasEntries={hasEntries} error={errors.kind} />}
           {Fields && <Fields {...fields} form={form} goTo={setWanted} />}
-          <Settings {...fields} checked={form.checked} open={openRows} onToggle={toggleRow} />
+          <Settings
+            {...fields}
+            checked={form.checked}
+            saved={hasEntries ? saved : undefined}
+            open={openRows}
+            onToggle={toggleRow}
+          />
           {!wide && addAnother}
         </Column>
       </FormScreen>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useFormatContext } from '@/hooks';
+import { useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog/types';
 import type { Part } from '@/lib/phrases/tracker-line';
 import type { Metric } from '@/lib/topics/metrics';
@@ -30,6 +30,7 @@ const UNTOUCHED = { dismissed: [], byHand: {} };
 /** Holds only what the user did. The rest follows from the line, or from the saved tracker as sync changes it. */
 export function useTrackerForm(saved: Tracker | undefined, firstLine: string): TrackerForm {
   const format = useFormatContext();
+  const { today } = useCalendar();
   const [typed, setTyped] = useState<string>();
   const [choices, setChoices] = useState<Omit<FormInput, 'text'>>(UNTOUCHED);
 
@@ -37,7 +38,7 @@ export function useTrackerForm(saved: Tracker | undefined, firstLine: string): T
   const input = { ...choices, text };
   const { changed, offers, chosen, ...state } = saved
     ? savedTrackerState(saved, input, format)
-    : newTrackerState(input, format);
+    : newTrackerState(input, { ...format, today });
   const trackAs = (metric: Metric): void => setChoices((earlier) => withPick(earlier, metric));
 
   return {

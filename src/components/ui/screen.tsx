@@ -27,6 +27,8 @@ export interface ScreenProps {
   embedded?: boolean;
   leading?: ReactNode;
   actions?: ReactNode;
+  /** They take as much room from the title as a back button and actions together. */
+  manyActions?: boolean;
   /** The column's greatest width at the usual text size. It grows with the text. */
   maxWidth?: number;
   /** False where the content is a list that scrolls by itself. */
@@ -56,6 +58,7 @@ export function Screen({
   embedded,
   leading,
   actions,
+  manyActions,
   maxWidth = WIDTHS.column,
   scrolls = true,
   scrollRef,
@@ -70,8 +73,9 @@ export function Screen({
 
   const column = [styles.column, { maxWidth: maxWidth * textScale + 2 * gutter, paddingHorizontal: gutter }];
   const page = [column, styles.page, { paddingTop: wide ? SPACE.xl - SPACE.xs : SPACE.md }];
-  const isCrowded = title.length > SHORT_TITLE[wide || !back || !actions ? 'roomy' : narrow ? 'narrow' : 'usual'];
-  const titleBelow = cramped && isCrowded;
+  const isRoomy = wide || !(manyActions || (back && actions));
+  const isCrowded = title.length > SHORT_TITLE[isRoomy ? 'roomy' : narrow ? 'narrow' : 'usual'];
+  const titleBelow = (cramped && isCrowded) || (narrow && manyActions);
 
   const heading = (
     <>

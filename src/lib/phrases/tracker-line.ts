@@ -1,10 +1,13 @@
 import { capitalised } from '@/lib/text/letters';
 
 import { readDailyAmount, readUsualAmount } from './tracker/amount';
-import { readGoal, readRangeAsGoal, readYearlyUnit } from './tracker/goal';
+import { readGoal, readRangeAsGoal } from './tracker/goal';
 import { readKind, readKindNoun } from './tracker/kinds';
 import { closing, Line, type LineContext, type Part, type Span, type Understood } from './tracker/line';
+import { readQuit } from './tracker/quit';
 import { readRange } from './tracker/range';
+import { readEveryPeriod, readSchedule } from './tracker/schedule';
+import { readTarget } from './tracker/target';
 import { findAnnouncedUnit, readClosingUnit, readLeadingUnit } from './tracker/units';
 import { INTERVAL, METER } from './tracker/words';
 
@@ -15,7 +18,7 @@ export interface TrackerLine {
   name: string;
   understood: Understood;
   /** Where the understood words are, in order. */
-  highlights: Span[];
+  highlights: (Span & { part: Part })[];
 }
 
 const LONGEST_LINE = 600;
@@ -54,21 +57,22 @@ function readAggregation(line: Line): void {
 
 function readPhrases(line: Line): void {
   const { understood } = line;
-  readGoal(line);
+  readQuit(line);
+  if (understood.goal) return;
+  readSchedule(line);
+  for (const rule of [readTarget, readGoal, readEveryPeriod]) if (!understood.goal) rule(line);
   readKind(line);
   // In "Gym? 3 times a week", the times belong to the goal.
   if (understood.kind) return line.handOver('unit', 'goal');
   const interval = line.find(HOW_OFTEN);
   if (interval) return readBeforeAside(line, interval);
-  readYearlyUnit(line);
-  if (understood.unit && !understood.goal) return;
   readAggregation(line);
   readNumberPhrases(line);
   readRangeAsGoal(line);
   if (line.spans.length === 0) readBeforeAside(line, line.find(ASIDE));
   if (!understood.unit) readLeadingUnit(line);
   if (line.find(METER)) line.take('meter', true);
-  if (Object.keys(understood).length === 0) readKindNoun(line);
+  if (Object.keys(understood).every((part) => part === 'schedule')) readKindNoun(line);
 }
 
 function nameWithout(text: string, spans: Span[]): string {
@@ -84,6 +88,12 @@ function nameWithout(text: string, spans: Span[]): string {
 
 export const plainLine = (text: string): TrackerLine => ({ name: text.trim(), understood: {}, highlights: [] });
 
+/** A line with nothing read from it but its schedule, which suits any way of tracking. */
+export function scheduleAlone(text: string, { understood: { schedule }, highlights }: TrackerLine): TrackerLine {
+  const kept = highlights.filter(({ part }) => part === 'schedule');
+  return schedule ? { name: nameWithout(text, kept), understood: { schedule }, highlights: kept } : plainLine(text);
+}
+
 /** Reads a new tracker out of a few English or Spanish words. A dismissed part leaves its words in the name. */
 export function readTrackerLine(text: string, context: LineContext, dismissed: readonly Part[] = []): TrackerLine {
   if (text.length > LONGEST_LINE) return plainLine(text);
@@ -91,7 +101,7 @@ export function readTrackerLine(text: string, context: LineContext, dismissed: r
   readPhrases(line);
   for (const part of dismissed) delete line.understood[part];
   const highlights = line.spans.filter(({ part }) => !dismissed.includes(part)).sort((a, b) => a.start - b.start);
-  const name = nameWithout(text, highlights);
+  const name = nameWithout(text, highlights) || line.impliedName;
   if (name) return { name, understood: line.understood, highlights };
   // "5 a day" is both a name and a goal.
   return { ...plainLine(text), ...(line.guess().isIdiom && { understood: line.understood }) };

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 
 import { groupBy } from '@/lib/collections';
+import { isQuitting, periodOf } from '@/lib/goals/kinds';
 import { takesAmounts } from '@/lib/kinds';
 import { guessFrom, type Guess } from '@/lib/topics/guess';
 import {
@@ -17,8 +18,8 @@ import {
 import type { UnitChoice } from '@/lib/units/custom';
 
 import {
-  plainLine,
   readTrackerLine,
+  scheduleAlone,
   type LineContext,
   type Part,
   type TrackerLine,
@@ -56,6 +57,7 @@ function statedMetrics(understood: Understood, guess: Guess, context: LineContex
   if (kind) return [{ ...PLAIN_NUMBER, kind: kind.kind }];
   if (range) return [{ ...PLAIN_NUMBER, ...(unit && { unit }), range, aggregation: aggregation ?? 'avg' }];
   const numbers = guess.metrics.filter((metric) => takesAmounts(metric) && !metric.range);
+  if (isQuitting({ goal })) return [{ ...PLAIN_NUMBER, kind: 'yesno' }];
   if (meter) return [{ ...PLAIN_NUMBER, unit: unit ?? (numbers.find((one) => one.meter) ?? PLAIN_NUMBER).unit, meter }];
   if (!unit) return goal ? [...numbers, PLAIN_NUMBER].slice(0, 1) : [];
 
@@ -63,7 +65,13 @@ function statedMetrics(understood: Understood, guess: Guess, context: LineContex
   const isLevel = isLevelUnit(unit, context.catalog);
   if (aggregation || goal || isLevel) {
     const addsUp = goal && goal.per !== 'day' && !isLevel;
-    return [{ ...usual, meter: false, aggregation: aggregation ?? (addsUp ? 'sum' : usual.aggregation) }];
+    return [
+      {
+        ...usual,
+        meter: false,
+        aggregation: aggregation ?? (goal?.relative ? 'avg' : addsUp ? 'sum' : usual.aggregation),
+      },
+    ];
   }
   const other: Metric = {
     ...usual,
@@ -75,20 +83,24 @@ function statedMetrics(understood: Understood, guess: Guess, context: LineContex
 
 /** The readings beyond what the line says. The words that they have no use for go back to the name. */
 function otherReadings(text: string, line: TrackerLine, guess: Guess): TrackerReading[] {
-  const { kind, unit, goal, usual } = line.understood;
+  const { kind, unit, goal, usual, schedule } = line.understood;
+  if (goal && !periodOf(goal)) return [];
   const done: Metric = { ...PLAIN_NUMBER, kind: 'yesno' };
   // "Gym 3 times a week" keeps its goal as a yes/no.
-  if (goal && unit?.unitId === TIMES.unitId) return [{ ...line, understood: { goal }, metric: done, guess }];
-  if (goal || usual !== undefined) return [{ ...plainLine(text), metric: done, guess }];
+  if (goal && unit?.unitId === TIMES.unitId)
+    return [{ ...line, understood: { goal, ...(schedule && { schedule }) }, metric: done, guess }];
+  if (goal || usual !== undefined) return [{ ...scheduleAlone(text, line), metric: done, guess }];
   // A question mark may be only a manner of speaking. Anything else that was typed is meant.
-  const isDeliberate = line.highlights.length > 0 && !(kind && isYesNo(kind));
-  return isDeliberate ? [] : guess.metrics.map((metric) => ({ ...plainLine(text), metric, guess }));
+  const isDeliberate = line.highlights.some(({ part }) => part !== 'schedule') && !(kind && isYesNo(kind));
+  return isDeliberate ? [] : guess.metrics.map((metric) => ({ ...scheduleAlone(text, line), metric, guess }));
 }
 
 /** "Morning pills" and "Days sober" hold a word to count in, and are still ticked off. */
 function isTickedOff({ name, highlights }: TrackerLine, stated: Metric, guess: Guess, context: LineContext): boolean {
   const isCount = typeOfMetric(stated, context.catalog) === 'count';
-  return isCount && highlights.length === 0 && !/\d/.test(name) && isYesNo(guess.metrics[0]);
+  return (
+    isCount && highlights.every(({ part }) => part === 'schedule') && !/\d/.test(name) && isYesNo(guess.metrics[0])
+  );
 }
 
 /** Up to three whole trackers that a line could mean, best first. A dismissed part is not guessed again. */
@@ -102,7 +114,7 @@ export function readingsOf(text: string, context: LineContext, dismissed: readon
   const ticked = stated.length > 0 && !refused.unit && isTickedOff(line, stated[0], guess, context);
 
   const readings = [
-    ...(ticked ? [{ ...plainLine(text), metric: guess.metrics[0], guess }] : []),
+    ...(ticked ? [{ ...scheduleAlone(text, line), metric: guess.metrics[0], guess }] : []),
     ...stated.map((metric) => ({ ...line, metric, guess })),
     ...otherReadings(text, line, guess),
   ].filter(({ metric }) => metric.kind !== refused.kind?.kind && !(metric.meter && refused.meter));
@@ -127,5 +139,5 @@ export function readingAs(
     !aggregation &&
     !meter &&
     metricKey(metric, catalog) === metricKey(picked, catalog);
-  return fits ? { ...best, metric } : { ...plainLine(text), guess: best.guess, metric: picked };
+  return fits ? { ...best, metric } : { ...scheduleAlone(text, best), guess: best.guess, metric: picked };
 }

@@ -1,5 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
-import { hasFormula, hasSetting, isLoggable, kindOf, styleFor, takesGoal } from '@/lib/kinds';
+import { amountIn } from '@/lib/catalog/values';
+import { hasGoalField, isQuitting } from '@/lib/goals/kinds';
+import { hasFormula, hasSetting, isLoggable, kindOf, styleFor } from '@/lib/kinds';
 import type { KindSetting } from '@/lib/kinds/types';
 import type { LineContext } from '@/lib/phrases/tracker-line';
 import { changedFields } from '@/lib/records/changed-fields';
@@ -14,6 +16,7 @@ import { readAmount, type AmountContext } from '@/lib/units/read-amount';
 import { settingsTypedBefore } from '@/lib/units/typed-settings';
 
 import { readFormulaField } from './formula';
+import { goalFrom, scheduleFrom } from './plan';
 import { savedValues, type FormValues } from './values';
 
 export function fieldContextOf(
@@ -33,13 +36,21 @@ function readValues(
   const has = (setting: KindSetting): boolean => hasSetting(values, setting);
   const amounts = fieldContextOf(values, context);
   const unread: FieldMessages = {};
-  const read = (field: AmountField): Amount | null => {
-    const reading = readAmount(has('amounts') || field === 'goal' ? values[field] : '', amounts);
+  const read = (field: AmountField | 'goalUpTo'): Amount | null => {
+    const reading = readAmount(has('amounts') || field.startsWith('goal') ? values[field] : '', amounts);
     if (reading.status === 'refused') unread[field] = reading.problem;
     return reading.status === 'read' ? reading.amount : null;
   };
-  const goal = takesGoal(values) ? read('goal') : null;
+  const { goalDirection: direction } = values;
+  const amount = hasGoalField({ direction }, 'value') ? read('goal') : null;
+  const upTo =
+    amount && hasGoalField({ direction }, 'upTo') ? amountIn(amounts, read('goalUpTo'), amount.unitId) : null;
   const meter = has('meter') && values.meter;
+  const aggregation =
+    has('aggregation') && !meter ? values.aggregation : kindOf(values).measure === 'average' ? 'avg' : 'sum';
+  const goal = goalFrom(values, { kind, aggregation, unitId: amounts.unit?.id ?? null }, amount, upTo);
+  const { schedule, problem } = isQuitting({ goal }) ? { schedule: null } : scheduleFrom(values);
+  if (problem) unread.every = problem;
   const reading = hasFormula(values) ? readFormulaField(values, context, ownId) : null;
   if (reading?.problem) unread.formula = reading.problem;
   const captures = isLoggable(values);
@@ -59,14 +70,15 @@ function readValues(
     captureWeather: captures && values.captureWeather,
     captureCalendar: captures && values.captureCalendar,
     captureStyle: styleFor(values, amounts.unit),
-    aggregation:
-      has('aggregation') && !meter ? values.aggregation : kindOf(values).measure === 'average' ? 'avg' : 'sum',
+    aggregation,
     decimals: has('unit') ? values.decimals : null,
     min: read('min'),
     max: has('stars') ? { value: values.stars, unitId: null } : read('max'),
     step: read('step'),
     defaultValue: read('defaultValue'),
-    goal: goal && { ...goal, direction: values.goalDirection, per: values.goalPer },
+    goal,
+    schedule,
+    ...(values.planApplies && { planApplies: values.planApplies }),
     options: has('options') ? values.options : undefined,
   };
   return { draft, unread };
@@ -100,11 +112,17 @@ export function editOf(
   };
   const { draft } = readValues(values, context, tracker.id);
   const { units, unit } = fieldContextOf(values, context);
-  const edit = { ...changedFields<TrackerDraft>(before, draft), ...settingsTypedBefore(units, values, draft, change) };
-  if (!edit.goal || values.goal !== untouched.goal) return edit;
-  // Only the goal's direction or period changed, so keep the stored amount. The displayed one may be rounded.
-  const { goal } = amountsAfter(units, tracker, unit?.id ?? null, change);
-  return { ...edit, goal: goal && { ...goal, direction: edit.goal.direction, per: edit.goal.per } };
+  const { goal: typedGoal, ...typedBefore } = settingsTypedBefore(units, values, draft, change);
+  const edit = { ...changedFields<TrackerDraft>(before, draft), ...typedBefore };
+  // A range or a change is saved as its fields show it.
+  if (typedGoal && typedGoal.upTo === undefined && !typedGoal.relative) edit.goal = typedGoal;
+  const { goal: stored } = amountsAfter(units, tracker, unit?.id ?? null, change);
+  const isRetyped = (['goal', 'goalUpTo', 'goalChange'] as const).some((field) => values[field] !== untouched[field]);
+  if (!edit.goal || !stored || isRetyped || !hasGoalField(edit.goal, 'value') || edit.goal.relative !== stored.relative)
+    return edit;
+  // The goal's amounts were not touched, so keep the stored ones. Those on display may be rounded.
+  const { value, unitId, upTo } = stored;
+  return { ...edit, goal: { ...edit.goal, value, unitId, ...(edit.goal.upTo !== undefined && { upTo }) } };
 }
 
 const PREVIEW_ID = 'preview';

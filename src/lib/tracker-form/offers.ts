@@ -1,6 +1,8 @@
 import type { IconName } from '@/constants/icons';
 import type { Tracker } from '@/lib/catalog/types';
 import { amountIn, starsOf } from '@/lib/catalog/values';
+import { isQuitting } from '@/lib/goals/kinds';
+import { describeGoal, describeSchedule } from '@/lib/goals/words';
 import { hasSetting, takesAmounts } from '@/lib/kinds';
 import { STYLES } from '@/lib/kinds/styles';
 import { readingsOf } from '@/lib/phrases/tracker-readings';
@@ -9,7 +11,6 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { typeOfMetric } from '@/lib/topics/metrics';
 import type { MetricType } from '@/lib/topics/types';
-import { describeGoal } from '@/lib/trackers/describe';
 import { withSize } from '@/lib/units/describe';
 import { formatAmount } from '@/lib/units/format';
 
@@ -52,10 +53,15 @@ export function describeOffer(format: FormatContext, form: CheckedForm): Reading
   const [tracker, withUnit] = [previewOf(form), previewFormat(format, form)];
   const type = typeOfMetric(metricOfDraft(form.draft), catalog);
   const goal = describeGoal(withUnit, tracker);
+  if (isQuitting(tracker) && !takesAmounts(tracker))
+    return { icon: 'ban', title: t('goals.quit.reading'), detail: t('goals.form.quitHint') };
+  const days = tracker.schedule && describeSchedule(format, tracker.schedule);
   return {
     icon: METRIC_TYPES[type].icon,
     title: t(`editor.readings.types.${type === 'money' && tracker.aggregation === 'avg' ? 'balance' : type}`),
-    detail: [facts(withUnit, tracker, type), goal && t('editor.facts.goal', { goal })].filter(Boolean).join(' · '),
+    detail: [facts(withUnit, tracker, type), goal && t('editor.facts.goal', { goal }), days]
+      .filter(Boolean)
+      .join(' · '),
   };
 }
 

@@ -7,7 +7,6 @@ import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
 import { metricFor, type TrackerReading } from '@/lib/phrases/tracker-readings';
-import type { Goal } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 import { guessFrom } from '@/lib/topics/guess';
@@ -20,6 +19,7 @@ import type { AmountContext } from '@/lib/units/scan-quantity';
 import type { TypedBefore } from '@/lib/units/typed-settings';
 
 import { readFormulaField, type FormulaValues } from './formula';
+import { planValuesOf, type PlanValues } from './plan';
 import { suggestBlankDays, suggestLook, suggestOneTap, suggestStep, suggestStyle } from './suggest';
 
 export interface OptionRow extends OptionDraft {
@@ -42,12 +42,11 @@ type AsSaved =
   | 'overnight';
 
 /** What the Tracker Editor's fields hold. Numbers stay text until they are saved. */
-export interface FormValues extends Pick<Tracker, AsSaved | Captured>, FormulaValues, Record<AmountField, string> {
+export interface FormValues
+  extends Pick<Tracker, AsSaved | Captured>, FormulaValues, PlanValues, Record<AmountField, string> {
   unit: UnitChoice;
   stars: number;
   options: OptionRow[];
-  goalDirection: Goal['direction'];
-  goalPer: Goal['per'];
   group: string;
   typedBefore?: TypedBefore;
 }
@@ -60,6 +59,7 @@ const FILLED_BY: Record<Part, (keyof FormValues)[]> = {
   unit: ['unit'],
   range: ['min', 'max'],
   goal: ['goal'],
+  schedule: ['schedule', 'every'],
   usual: ['defaultValue'],
   aggregation: ['aggregation'],
   meter: ['meter'],
@@ -134,9 +134,7 @@ export function newValues(line: TrackerLine | TrackerReading, byHand: ByHand, co
     max: text('max', range?.max),
     step: editableNumber(meter ? 1 : suggestStep(unit, guess.traits.has('drink'), range), locale),
     defaultValue: text('defaultValue', understood.usual) || text('defaultValue', allowedTap, choice),
-    goal: text('goal', goal?.value),
-    goalDirection: goal?.direction ?? 'atLeast',
-    goalPer: goal?.per ?? 'day',
+    ...planValuesOf(goal, understood.schedule, (value) => text('goal', value)),
     stars: understood.kind?.stars ?? starsOf({ max: null }),
     options: (understood.kind?.options ?? guess.options ?? ['', '']).map((label, index) => ({
       key: String(index),
@@ -182,9 +180,9 @@ export function savedValues(tracker: Tracker, unit: UnitChoice, context: LineCon
     max: hasSetting(tracker, 'stars') ? '' : text('max'),
     step: text('step'),
     defaultValue: text('defaultValue'),
-    goal: text('goal'),
-    goalDirection: goal?.direction ?? 'atLeast',
-    goalPer: goal?.per ?? 'day',
+    ...planValuesOf(goal, tracker.schedule, (value) =>
+      fieldText({ value, unitId: goal!.unitId }, 'goal', unit, context),
+    ),
     stars: starsOf(hasSetting(tracker, 'stars') ? tracker : { max: null }),
     options: offeredOptions(tracker).map(({ id, label }) => ({ key: id, label, saved: { id, label } })),
     group: tracker.group ?? '',

@@ -1,15 +1,16 @@
-import { amountIn } from '@/lib/catalog/values';
+import { converted } from '@/lib/catalog/values';
+import { mapGoal } from '@/lib/goals/amounts';
 import { withoutNoise } from '@/lib/numbers/precision';
-import { GOAL_PERIODS } from '@/lib/records/trackers';
+import type { Goal } from '@/lib/records';
+import { GOAL_PERIODS } from '@/lib/records/goals';
 import type { Language } from '@/lib/text/locale';
 import { categoryOf } from '@/lib/topics/metrics';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
-import { closing, OPENING, type Line } from './line';
+import { closing, OPENING, type Line, type Understood } from './line';
 import { findQuantity, type Quantity } from './quantity';
 import { findAnnouncedUnit, isWeakName } from './units';
 import {
-  A_YEAR,
   AT_LEAST,
   AT_LEAST_AFTER,
   AT_MOST,
@@ -38,7 +39,8 @@ const COUNT = String.raw`(?:\d+ ?|(?:${SPELT_NUMBER}) )`;
 const REPEATS = closing(
   `(?:(?:${AT_MOST}|${AT_LEAST}) )?(?:${COUNT}(?:times|veces|vez|x)|${[...TIMES_WORDS.keys()].join('|')})`,
 );
-const YEARLY = closing(A_YEAR, '(?:(?<= )|(?=/))');
+const LOWER_END = /\b(?:between|entre) (\d+(?:[.,]\d)?) (?:and|y) $/;
+const UPPER_END = /\d(?: ?[-–] ?| to | a )(\d+)$/;
 /** The categories and units that people aim at a day's worth of. */
 const DAILY = new Set('count custom volume energy h min km mi g'.split(' '));
 const SPANISH = /\b(?:dias?|ano|anual|noche|diari|semana|mes|mensual|meta|objetivo|m..imo|menos|mas)/;
@@ -60,10 +62,14 @@ function preferAnnouncedUnit(line: Line): void {
   const announced = findAnnouncedUnit(line);
   if (!goal || !unit || !announced) return;
   const units = unitsWith(line.context.catalog, announced.unit.newUnit);
-  const value = amountIn({ units }, { value: goal.value, unitId: unit.unitId }, announced.unit.unitId);
-  if (value === null) return;
+  const conversion = units.conversion(unit.unitId, announced.unit.unitId);
+  if (!conversion) return;
+  const { unitId, ...inAnnounced } = mapGoal({ ...goal, unitId: null }, ({ value }) => ({
+    value: withoutNoise(converted(value, conversion)),
+    unitId: null,
+  }));
   line.take('unit', announced.unit, announced.span);
-  line.take('goal', { ...goal, value: withoutNoise(value) });
+  line.take('goal', inAnnounced);
 }
 
 /** Whether an amount with no "at least" or "at most" is a limit: of what people cut down on, or of money spent. */
@@ -75,6 +81,14 @@ export function isCurbed(line: Line, unit?: UnitChoice): boolean {
   const isMoney = (choice: UnitChoice): boolean => categoryOf(choice, catalog) === 'money';
   return traits.has('curbed') || (!!unit && isMoney(unit) && metrics.some((metric) => isMoney(metric.unit)));
 }
+
+/** Of something that people cut down on, less than the range is no failure. */
+const rangeGoal = (
+  { min, max }: { min: number; max: number },
+  per: Goal['per'],
+  curbed: boolean,
+): Understood['goal'] =>
+  curbed ? { value: max, direction: 'atMost', per } : { value: min, upTo: max, direction: 'between', per };
 
 /** "5 km 3 times": an amount, and how often it is meant. */
 function findRepeated(line: Line, end: number, language: Language): [amount: Quantity, repeats: Quantity] | null {
@@ -97,16 +111,22 @@ export function readGoal(line: Line): void {
   const start = Math.min(quantity.number.start, quantity.unit?.span.start ?? Infinity);
   const bound = line.find(BOUND, start);
   if (!ending && (!bound || LABELLED.has(line.wordsBefore(bound.start).at(-1) ?? ''))) return;
-  const link = line.find(LINK, bound?.start ?? start);
+  const lowerEnd = line.find(LOWER_END, start);
+  const upperEnd = UPPER_END.exec(line.rest.slice(quantity.number.start, quantity.number.end));
+  const link = lowerEnd ?? line.find(upperEnd ? /\b(?:for|from|de) $/ : LINK, bound?.start ?? start);
   const boundWords = [bound, repeats?.number, ending]
     .map((span) => span && line.rest.slice(span.start, span.end))
     .join(' ');
   const atMost = CEILING.test(boundWords) || (!FLOOR.test(boundWords) && isCurbed(line, quantity.unit?.choice));
   const per = GOAL_PERIODS.find((_, index) => ending?.groups[index]) ?? 'day';
+  const ends = [Number((lowerEnd?.groups[0] ?? upperEnd?.[1])?.replace(',', '.')), quantity.value];
+  const [min, max] = lowerEnd ? ends : ends.reverse();
   if (repeats) line.take('usual', quantity.value, quantity.number);
   line.take(
     'goal',
-    { value: withoutNoise(quantity.value * (repeats?.value ?? 1)), direction: atMost ? 'atMost' : 'atLeast', per },
+    min < max && !repeats && !FLOOR.test(boundWords)
+      ? rangeGoal({ min, max }, per, atMost && !lowerEnd)
+      : { value: withoutNoise(quantity.value * (repeats?.value ?? 1)), direction: atMost ? 'atMost' : 'atLeast', per },
     ...[link, bound, (repeats ?? quantity).number, ending].filter((span) => span !== null),
   );
   takeUnit(line, quantity);
@@ -119,15 +139,6 @@ export function readRangeAsGoal(line: Line): void {
   const unit = choice && unitsWith(line.context.catalog, choice.newUnit).get(choice.unitId);
   const isDaily = unit && unit.id !== 'point' && (DAILY.has(unit.category) || DAILY.has(unit.id));
   if (goal || !range || range.min <= 1 || !isDaily) return;
-  if (isCurbed(line)) line.take('goal', { value: range.max, direction: 'atMost', per: 'day' });
-  else line.take('goal', { value: range.min, direction: 'atLeast', per: 'day' });
+  line.take('goal', rangeGoal(range, 'day', isCurbed(line)));
   line.handOver('range', 'goal');
-}
-
-/** No goal runs for a year, so "Read 12 books a year" stays the name and gives only its unit. */
-export function readYearlyUnit(line: Line): void {
-  const ending = line.find(YEARLY);
-  const unit =
-    ending && findQuantity(line, ending.start, SPANISH.test(line.rest.slice(ending.start)) ? 'es' : 'en')?.unit;
-  if (unit) line.take('unit', unit.choice);
 }

@@ -1,11 +1,15 @@
-import type { Fields, Goal } from '@/lib/records';
+import type { Fields, Goal, TrackerSchedule } from '@/lib/records';
 import type { TrackerKind } from '@/lib/records/trackers';
 import { fold } from '@/lib/text/names';
+import type { Day } from '@/lib/time/days';
 import { guessFrom, type Guess } from '@/lib/topics/guess';
 import type { NameContext } from '@/lib/topics/metrics';
 import type { UnitChoice } from '@/lib/units/custom';
 
-export type LineContext = NameContext;
+export interface LineContext extends NameContext {
+  /** Without it, dates stay in the name. */
+  today?: Day;
+}
 
 /** All that a line can say. Each key is shown as one chip. */
 export interface Understood {
@@ -13,6 +17,7 @@ export interface Understood {
   unit?: UnitChoice;
   range?: { min: number; max: number };
   goal?: Omit<Goal, 'unitId'>;
+  schedule?: TrackerSchedule;
   /** The default value. */
   usual?: number;
   aggregation?: Fields<'tracker'>['aggregation'];
@@ -43,6 +48,8 @@ export class Line {
   readonly spans: (Span & { part: Part })[] = [];
   /** The folded text with the taken words blanked. Its offsets are those of `text`. */
   rest: string;
+  /** The name of a line whose words are all taken: "Lose 10 lbs" is about weight. */
+  impliedName = '';
   private readonly guesses = new Map<number, Guess>();
 
   constructor(

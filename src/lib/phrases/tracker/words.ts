@@ -10,16 +10,22 @@ export const PERIODS: Record<Goal['per'], string> = {
   day: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:day|night|dia|noche)|/d|daily|nightly|everyday|(?:a )?diari[oa]s?|todos los dias',
   week: '(?:(?:a|per|each|every|a la|por|cada) |/ ?)(?:week|wk|semana|sem)|weekly|semanal(?:es)?',
   month: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:month|mo|mes)|monthly|mensual(?:es)?',
+  year: '(?:(?:a|per|each|every|this|al|por|cada|este) |/ ?)(?:year|yr|ano)|yearly|annually|anual(?:es)?',
 };
 
-export const A_YEAR = '(?:(?:a|per|each|every|this|al|por|cada|este) |/ ?)(?:year|yr|ano)|yearly|annually|anual(?:es)?';
+export const SPAN_WORDS: Record<Goal['per'], string> = {
+  day: 'days?|dias?',
+  week: 'weeks?|wks?|semanas?',
+  month: 'months?|mos?|mes(?:es)?',
+  year: 'years?|yrs?|anos?',
+};
 
 export const AT_MOST =
   'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
   '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';
 export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|>=?|≥';
 /** These make an amount the most that is wanted, whatever it is of. */
-export const CURBING = /^\s*(?:limit|(?:weight|peso) (?:goal|target|meta|objetivo))/;
+export const CURBING = /^\s*limit/;
 /** "Alcohol-free days" are wanted, not curbed. */
 export const GOING_WITHOUT = /\b(?:free|no|without|sin)\b/;
 export const GOAL_WORDS = 'goal|target|meta|objetivo';
@@ -37,7 +43,7 @@ export const SPELT_NUMBER = [
   `${CARDINAL}(?:(?:[ -]| y | and )${CARDINAL})*`,
 ].join('|');
 
-/** How often something is due, which is no amount: "every 6 hours". */
+/** How often, where that is neither a schedule nor an amount: "every 6 hours". */
 export const INTERVAL = String.raw`(?:(?:once|una vez) )?(?:every|cada) (?:\d[\d.,-]*k? ?|(?:${SPELT_NUMBER}) )\p{L}+`;
 
 /** Said outright, as in "Outfit (color)" or "Dreams as text". */

@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+
+import { EMPTY_CATALOG } from '@/lib/catalog';
+import { describePlan } from '@/lib/goals/words';
+import { localeFor } from '@/lib/text/locale';
+import { dayFromDate } from '@/lib/time/days';
+import { previewFormat } from '@/lib/tracker-form/describe';
+import { previewOf } from '@/lib/tracker-form/draft';
+import { formsFor } from '@/lib/tracker-form/offers';
+
+import { translatorFor } from '../../../../test/support/translator';
+
+const english = localeFor('en-US');
+const format = { t: translatorFor(english), locale: english, catalog: EMPTY_CATALOG };
+const today = dayFromDate(2026, 10, 28);
+
+function made(line, tag) {
+  const [form] = formsFor(line, { catalog: EMPTY_CATALOG, locale: localeFor(tag), today });
+  const facts = [
+    form.draft.name,
+    describePlan(previewFormat(format, form), previewOf(form)),
+    ...Object.keys(form.problems),
+  ];
+  return `${line} → ${facts.filter(Boolean).join(' | ')}`.replace(/\s/g, ' ');
+}
+
+test.each([
+  [
+    'en-US',
+    `Gym Mon Wed Fri → Gym | Mon, Wed, Fri
+    Gym on Mondays, Wednesdays and Fridays → Gym | Mon, Wed, Fri
+    Swim Tue/Thu → Swim | Tue, Thu
+    Guitar on weekdays → Guitar | Mon to Fri
+    Guitar 20 min Mon-Fri → Guitar | 20 min a day · Mon to Fri
+    Run 5 km on weekends → Run | 5 km a day · Sun, Sat
+    Vitamin D on Sundays → Vitamin D | Every Sunday
+    Call mom every Sunday → Call mom | Every Sunday
+    Flea treatment every 3 months → Flea treatment | Every 3 months
+    Water plants every other day → Water plants | Every 2 days
+    Change sheets every two weeks → Change sheets | Every 2 weeks
+    Vacuum every week → Vacuum | Every week
+    Meditate every day → Meditate | Every day
+    Meatless Monday → Meatless Monday
+    Sunday roast → Sunday roast
+    Time in the sun → Time in the sun
+    Tylenol every 6 hours → Tylenol every 6 hours
+    12 books a year → Books | 12 books a year
+    Read 12 books a year → Read | 12 books a year
+    Sleep 7-9 hours → Sleep | 7 h to 9 h a day
+    Water between 6 and 8 glasses a day → Water | 6 to 8 glasses a day
+    No smoking → No smoking | Quitting
+    No alcohol → No alcohol | Quitting
+    Quit vaping → Quit vaping | Quitting
+    Stop biting nails → Stop biting nails | Quitting
+    Days sober → Days sober | Quitting
+    Smoke-free since March 3 → Smoke-free | Quitting from Mar 3, 2026
+    Sober since December → Sober | Quitting from Dec 1, 2025
+    No meetings → No meetings
+    Alcohol-free days → Alcohol-free days
+    Lose 10 lbs → Weight | Lose 10 lb
+    Gain 3 kg in 6 months → Weight | Gain 3 kg by Apr 28, 2027
+    Weight goal 75 kg → Weight | Reach 75 kg
+    Target weight 160 lb by June 1 → Weight | Reach 160 lb by Jun 1, 2027
+    Save $5000 by December → Save | Reach $5,000.00 by Dec 31, 2026
+    Run 500 km by the end of the year → Run | Reach 500 km by Dec 31, 2026
+    Save $200 a month → Save | $200.00 a month
+    Steps goal 10000 → Steps | 10,000 steps a day`,
+  ],
+  [
+    'es-ES',
+    `Regar las plantas cada 3 días → Regar las plantas | Every 3 days
+    Gimnasio lunes, miércoles y viernes → Gimnasio | Mon, Wed, Fri
+    Guitarra de lunes a viernes → Guitarra | Mon to Fri
+    Piano entre semana → Piano | Mon to Fri
+    Vitamina D los domingos → Vitamina D | Every Sunday
+    Yoga los martes → Yoga | Every Tuesday
+    Pipeta cada tres meses → Pipeta | Every 3 months
+    Agua de mar → Agua de mar
+    Leer 12 libros al año → Leer | 12 libros a year
+    Dormir entre 7 y 9 horas al día → Dormir | 7 h to 9 h a day
+    Dejar de fumar → Dejar de fumar | Quitting
+    Días sin alcohol desde el 1 de enero → Días sin alcohol | Quitting from Jan 1, 2026
+    Sin azúcar → Sin azúcar | Quitting
+    Perder 5 kilos → Peso | Lose 5 kg
+    Peso objetivo 75 kg → Peso | Reach 75 kg
+    Ahorrar 3000 € para diciembre → Ahorrar | Reach €3,000.00 by Dec 31, 2026`,
+  ],
+])('goals and schedules are read from a tracker’s line in %s', (tag, table) => {
+  const rows = table.split(/\n\s*/);
+  expect(rows.map((row) => made(row.split(' → ')[0], tag))).toEqual(rows);
+});
