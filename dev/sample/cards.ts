@@ -1,16 +1,16 @@
 import type { Transaction } from '@/db/transaction';
 import { checkinsOf } from '@/lib/checkins/checkins';
-import { shownCards } from '@/lib/dashboard/cards';
-import { chartCard, checkinCard, HERO_CARD, streakCard, summaryCard } from '@/lib/dashboard/offers';
+import { shownCards, type CardVariant } from '@/lib/dashboard/cards';
+import { chartCard, checkinCard, HERO_CARD, streakCard, summaryCard, TODAY_CARD } from '@/lib/dashboard/offers';
 
 import type { Sample } from './trackers';
 
 export async function addSampleCards(tx: Transaction, { trackers }: Sample): Promise<void> {
   const { water, weight, sleep, running, vitamins, mood, knitting } = trackers;
-  const hasHero = shownCards(tx.catalog, true).some(({ variant }) => variant === 'hero');
+  const has = (wanted: CardVariant): boolean => shownCards(tx.catalog, true).some(({ variant }) => variant === wanted);
   const checkins = checkinsOf(tx.catalog).filter(({ trackerIds }) => trackerIds.includes(mood.id));
   await tx.createMany('card', [
-    ...(hasHero ? [] : [HERO_CARD]),
+    ...(has('hero') ? [] : [HERO_CARD]),
     summaryCard(water),
     summaryCard(knitting),
     chartCard('trend', water),
@@ -20,5 +20,6 @@ export async function addSampleCards(tx: Transaction, { trackers }: Sample): Pro
     ...checkins.map(checkinCard),
     chartCard('comparison', sleep, mood),
     { ...chartCard('map', running), period: 'all' },
+    ...(has('today') ? [] : [TODAY_CARD]),
   ]);
 }

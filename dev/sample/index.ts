@@ -19,6 +19,6 @@ export async function loadSampleData({ store, services }: App): Promise<void> {
     await addSampleAttachments(tx, sample, media);
     await addSampleAutomations(tx, sample);
   };
-  // With the trackers that are already there, its eight may pass the free limit.
+  // With the trackers that are already there, its nine may pass the free limit.
   await store.write(addAll, { beyondLimit: true });
 }

@@ -6,14 +6,17 @@ import { ensureUnit } from '@/actions/units';
 import { NAMED_COLORS } from '@/constants/colors';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { DAILY } from '@/lib/goals/schedule';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Entry, Goal } from '@/lib/records';
 import { freeNameAmong } from '@/lib/text/names';
-import { DAY, dayOf, HOUR, MINUTE, momentNow, momentOfWallTime, weekdayOf } from '@/lib/time/days';
+import { DAY, dayOf, HOUR, MINUTE, momentNow, momentOfWallTime, noonOf, weekdayOf } from '@/lib/time/days';
 
 const DAYS = 730;
+const RUNNING_DAYS = [0, 2, 4];
+const DAYS_SINCE_SLIPS = [47, 41, 32, 20];
 
-type Name = 'water' | 'weight' | 'sleep' | 'running' | 'vitamins' | 'mood' | 'knitting' | 'coffee';
+type Name = 'water' | 'weight' | 'sleep' | 'running' | 'vitamins' | 'mood' | 'knitting' | 'coffee' | 'smoking';
 
 export interface Sample {
   trackers: Record<Name, Tracker>;
@@ -51,6 +54,7 @@ function drafts(rowsId: string): Record<Name, TrackerDraft> {
       color: violet,
       ...health,
       ...measured('kg', 0.1),
+      goal: { direction: 'target', value: 70, unitId: 'kg', per: 'day' },
       captureStyle: 'dial',
       aggregation: 'avg',
       pinned: true,
@@ -62,20 +66,30 @@ function drafts(rowsId: string): Record<Name, TrackerDraft> {
       color: orange,
       ...health,
       ...measured('km', 0.5, undefined, { value: 15, per: 'week' }),
+      schedule: { weekdays: RUNNING_DAYS },
       pinned: true,
     },
     vitamins: { name: 'Vitamins', icon: 'medkit', color: green, ...health, kind: 'yesno' },
-    mood: { name: 'Mood', icon: 'happy', color: teal, ...health, kind: 'rating', aggregation: 'avg' },
+    mood: { name: 'Mood', icon: 'happy', color: teal, ...health, kind: 'rating', aggregation: 'avg', schedule: DAILY },
     knitting: {
       name: 'Knitting',
       icon: 'color-wand',
       color: pink,
       ...everyday,
       ...measured(rowsId, 1),
+      schedule: { every: 3, unit: 'day' },
       captureStyle: 'tally',
       pinned: true,
     },
     coffee: { name: 'Coffee', icon: 'cafe', color: brown, ...everyday, ...measured('USD', 0.25, 4.5) },
+    smoking: {
+      name: 'No smoking',
+      icon: 'ban',
+      color: teal,
+      ...everyday,
+      kind: 'yesno',
+      goal: { direction: 'quit', value: 0, unitId: null, per: 'day' },
+    },
   };
 }
 
@@ -105,7 +119,7 @@ function history(tx: Transaction, trackers: Sample['trackers']): EntryDraft[] {
     for (const hour of [8, 11, 14, 17, 20]) if (random() < 0.92) log('water', hour, random() < 0.6 ? 2 : 1);
     if (!weekend && random() < 0.7)
       log('coffee', 9, random() < 0.7 ? 4.5 : 7.25, ['With a croissant', 'New place by the station']);
-    if ([0, 2, 4].includes(weekdayOf(day)) && random() < 0.88) {
+    if (RUNNING_DAYS.includes(weekdayOf(day)) && random() < 0.88) {
       log('running', weekend ? 9 : 18, Math.round((weekend ? 70 : 35) + random() * 30) / 10, [
         'River loop',
         'Windy',
@@ -115,7 +129,12 @@ function history(tx: Transaction, trackers: Sample['trackers']): EntryDraft[] {
     if (random() < 0.55) log('knitting', 20, 8 + Math.floor(random() * 30), ['Second sleeve', 'Scarf, moss stitch']);
     log('mood', 21, clamp(Math.round(sleep * 0.8 - 3.3 + random() * 2.4), 1, 5), ['Long day', 'Dinner with friends']);
   }
-  return entries;
+  const slips = DAYS_SINCE_SLIPS.map((age) => ({
+    trackerId: trackers.smoking.id,
+    moment: noonOf(today - age, tx.clock),
+    value: 1,
+  }));
+  return [...slips, ...entries];
 }
 
 export async function addSampleTrackers(tx: Transaction): Promise<Sample> {

@@ -2,6 +2,7 @@ import { addAwkward } from './data/awkward';
 import { addOdd } from './data/odd';
 import { addUsual } from './data/usual';
 import { bringIn } from './steps/folder';
+import { DAYS } from './stops/days';
 import { FILES } from './stops/files';
 import { FIRST_DAY, FIRST_TRACKER } from './stops/first-day';
 import { FORMS } from './stops/forms';
@@ -15,7 +16,7 @@ import type { Leg } from './types';
 /** The longest come first, so that the browsers finish together. */
 export const LEGS: Record<string, Leg> = {
   usual: { start: bringIn(addUsual), stops: USUAL, wideStops: WIDE },
-  states: { start: bringIn(addUsual), stops: { ...VIEWS, ...FORMS } },
+  states: { start: bringIn(addUsual), stops: { ...VIEWS, ...FORMS, ...DAYS } },
   'phone-services': { standIns: true, start: SAMPLE_DATA, stops: PHONE_SERVICES },
   awkward: { start: bringIn(addUsual, addAwkward), stops: AWKWARD },
   odd: { start: bringIn(addOdd), stops: ODD, wideStops: ODD_AND_WIDE },

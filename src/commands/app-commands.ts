@@ -132,7 +132,7 @@ const GO: Command[] = [
     title,
     icon,
     keys: [`$mod+${index + 1}`],
-    menus: { go: 200 + index },
+    menus: { go: 210 + index },
     run: () => goToPage(href),
   })),
   {

@@ -2,6 +2,7 @@ import { APP_COMMANDS } from './app-commands';
 import { AUTOMATION_COMMANDS } from './automation-commands';
 import { CARD_COMMANDS } from './card-commands';
 import { CHECKIN_COMMANDS } from './checkin-commands';
+import { DAY_COMMANDS } from './day-commands';
 import { ENTRY_COMMANDS } from './entry-commands';
 import { EXPORT_COMMANDS } from './export-commands';
 import { GROUP_COMMANDS } from './group-commands';
@@ -17,6 +18,7 @@ import type { Command } from './types';
 /** The menu bar, palette, right-click and long-press menus, tooltips and shortcut sheet all read this list. */
 export const COMMANDS: readonly Command[] = [
   ...APP_COMMANDS,
+  ...DAY_COMMANDS,
   ...TRACKER_COMMANDS,
   ...TIMER_COMMANDS,
   ...GROUP_COMMANDS,

@@ -7,13 +7,14 @@ import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Tracker } from '@/lib/catalog';
 import { movedTo } from '@/lib/collections/ordering';
 import { oneTapValue } from '@/lib/entries/rules';
+import { isQuitting } from '@/lib/goals/kinds';
 import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import { groupsOf, listSections } from '@/lib/trackers/groups';
 import { mergeCandidates } from '@/lib/trackers/merging';
 import { describeOneTap } from '@/lib/trackers/overview';
 import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
-import { logInOneTap, openQuickLog } from '@/operations/logging';
 import { openTrackerEditor } from '@/operations/navigation';
+import { logInOneTap, openLogOn } from '@/operations/one-tap';
 import { openTracker } from '@/operations/open-tracker';
 import { perform } from '@/operations/perform';
 import {
@@ -61,7 +62,7 @@ function orderAfterStep({ catalog, tracker, amongPins }: OnTracker, step: -1 | 1
 }
 
 const stepping = (step: -1 | 1): Pick<TrackerCommand, 'when' | 'run'> => ({
-  when: (context) => !context.cardId && orderAfterStep(context, step) !== null,
+  when: (context) => !context.cardId && !context.inAgenda && orderAfterStep(context, step) !== null,
   run(context) {
     const arrangement = orderAfterStep(context, step);
     return arrangement && perform(context.app, arrangeTrackersOperation(arrangement));
@@ -88,12 +89,13 @@ export const TRACKER_COMMANDS: Command[] = [
   onTracker(100, {
     id: 'tracker.log',
     title: 'trackers.commands.log',
+    titleFor: ({ tracker }) => (isQuitting(tracker) ? translate('goals.quit.logSlipCommand') : undefined),
     icon: 'add-circle-outline',
     keys: ['l'],
     opensDialog: true,
     menus: { onCard: 100 },
     when: ({ tracker }) => isLoggable(tracker),
-    run: ({ tracker }) => openQuickLog(tracker.id),
+    run: ({ app, tracker, day }) => openLogOn(app, tracker, day),
   }),
   onTracker(110, {
     id: 'tracker.logDefault',
@@ -105,7 +107,7 @@ export const TRACKER_COMMANDS: Command[] = [
     icon: 'flash-outline',
     keys: ['Shift+l'],
     when: ({ tracker }) => oneTapValue(tracker) !== null,
-    run: ({ app, tracker }) => logInOneTap(app, tracker),
+    run: ({ app, tracker, day }) => logInOneTap(app, tracker, day),
   }),
   onTracker(120, {
     id: 'tracker.open',

@@ -2,6 +2,7 @@ import type { IconName } from '@/constants/icons';
 import type { App } from '@/context/app';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import type { MessageKey } from '@/lib/text/problem';
+import type { Day } from '@/lib/time/days';
 import type { Services } from '@/platform/types';
 
 /** What a command acts on: whatever was right-clicked, else what has focus, else what the screen shows. */
@@ -9,6 +10,10 @@ export interface CommandTarget {
   trackerId?: string;
   /** The tracker is among the sidebar's pins, which have an order of their own. */
   amongPins?: boolean;
+  /** The earlier day that the tracker is shown on. */
+  day?: Day;
+  /** The tracker is in a day's list, whose order is not the user's. */
+  inAgenda?: boolean;
   groupName?: string;
   entryIds?: readonly string[];
   cardId?: string;

@@ -1,4 +1,4 @@
-import { addCards } from '@/actions/cards';
+import { addCards, addFirstCard } from '@/actions/cards';
 import { createTracker } from '@/actions/trackers';
 import type { App } from '@/context/app';
 import { addedCards, useCurrentPage } from '@/context/current-page';
@@ -15,6 +15,7 @@ export function createTrackerOperation(app: App, draft: TrackerDraft): Operation
   return {
     name: { key: 'editor.operations.create' },
     async write(tx) {
+      await addFirstCard(tx);
       const tracker = await createTracker(tx, draft);
       if (isOnDashboard) {
         await addCards(tx, [summaryCard(tracker)]);

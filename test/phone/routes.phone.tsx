@@ -6,7 +6,7 @@ import { add, atEachSize, backToTabs, launch, loadSampleData, open, shown, store
 /** For each file of src/app, its addresses and something that each shows. `:Water` is that record's id. */
 const ROUTES = {
   '(tabs)/index': { '/': '17-day streak' },
-  '(tabs)/trackers': { '/trackers': '25% of goal' },
+  '(tabs)/trackers': { '/trackers': '2 of 8 cups' },
   '(tabs)/checkins': { '/checkins': 'Last done yesterday' },
   '(tabs)/charts': {
     '/charts?type=trend&period=year&tracker=:Running': 'Kilometers a week',
@@ -19,7 +19,7 @@ const ROUTES = {
   'trackers/[id]': {
     '/trackers/:Water': 'First 4 days: 28 cups',
     '/trackers/:Weight': '71.87 kg on average',
-    '/trackers/:Vitamins': 'Share of yes',
+    '/trackers/:Vitamins': 'Yes on',
     '/trackers/:Mood': '3.33 of 5 on average',
     '/trackers/:Meetings': 'Last read: just now',
   },
@@ -40,6 +40,7 @@ const ROUTES = {
   deleted: { '/deleted': 'Nothing deleted' },
   library: { '/library': 'Migraine diary' },
   sources: { '/sources': 'Your sources' },
+  today: { '/today': '20 days free', '/today?day=2026-10-10': 'Not done' },
   '+not-found': { '/nowhere': 'There’s nothing here' },
 
   '(sheets)/about': { '/about': 'About Notchbook' },
@@ -50,6 +51,7 @@ const ROUTES = {
   '(sheets)/menu': { '/menu': 'Show Hidden' },
   '(sheets)/merge': { '/merge?a=:Water&b=:Tea': 'Together they have 3,249 entries' },
   '(sheets)/privacy': { '/privacy': 'Privacy policy' },
+  '(sheets)/pause': { '/pause?tracker=:Water': 'Until I resume' },
   '(sheets)/purchases': { '/purchases?for=unlimited': 'All five unlocks together' },
   '(sheets)/search': { '/search': 'Recent trackers' },
   '(sheets)/shortcuts': { '/shortcuts': 'Keyboard shortcuts' },

@@ -15,7 +15,7 @@ const CROSS = 26;
 interface PhotoGridProps {
   photos: readonly Attachment[];
   preparing: number;
-  onRemove(id: string): void;
+  onRemove?(id: string): void;
 }
 
 export function PhotoGrid({ photos, preparing, onRemove }: PhotoGridProps): ReactNode {
@@ -34,16 +34,18 @@ export function PhotoGrid({ photos, preparing, onRemove }: PhotoGridProps): Reac
           >
             <Photo hash={mediaHash} />
           </Touchable>
-          <Touchable
-            tooltip
-            label={t('attachments.remove.photo', { number: index + 1 })}
-            hitSlop={SPACE.md}
-            pressedScale={0.9}
-            onPress={() => onRemove(id)}
-            style={styles.cross}
-          >
-            <Icon name="close" size={14} color={theme.card} />
-          </Touchable>
+          {onRemove && (
+            <Touchable
+              tooltip
+              label={t('attachments.remove.photo', { number: index + 1 })}
+              hitSlop={SPACE.md}
+              pressedScale={0.9}
+              onPress={() => onRemove(id)}
+              style={styles.cross}
+            >
+              <Icon name="close" size={14} color={theme.card} />
+            </Touchable>
+          )}
         </View>
       ))}
       {Array.from({ length: preparing }, (_, index) => (

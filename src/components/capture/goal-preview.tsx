@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ProgressBar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
+import { useCalendar, useFormatContext, useOverview, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
-import { exceedsGoal, isLimit, meetsGoal } from '@/lib/goals';
+import { isLimit, progressToward } from '@/lib/goals';
+import { periodOf } from '@/lib/goals/kinds';
+import { progressParts } from '@/lib/goals/words';
 import type { Goal } from '@/lib/records';
 import { dayOf, inRange, type Moment } from '@/lib/time/days';
-import { rangeOf } from '@/lib/time/periods';
-import { progressParts } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
-import { seriesQuery } from '@/queries/charts';
 
 interface GoalPreviewProps {
   tracker: Tracker;
@@ -26,15 +25,13 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
   const theme = useTheme();
   const format = useFormatContext();
   const { t } = format;
-  const { today, weekStart, dayStart } = useCalendar();
-  const range = rangeOf(goal.per, today, weekStart);
-  const bucket = useLiveQuery(seriesQuery(tracker, [range])).data?.[0];
+  const { dayStart } = useCalendar();
+  const { progress: before, period: range } = useOverview(tracker)?.today ?? {};
+  if (!periodOf(goal)) return null;
 
-  const counts = adding !== null && (!moment || inRange(dayOf(moment, dayStart), range));
-  const total = (bucket?.value ?? 0) + (counts ? adding : 0);
-  const met = meetsGoal(goal, total);
-  const outcome = exceedsGoal(goal, total) ? theme.warning : met && !isLimit(goal) && theme.good;
-  const share = bucket ? total / goal.value || 0 : 0;
+  const counts = adding !== null && (!moment || (range !== undefined && inRange(dayOf(moment, dayStart), range)));
+  const after = progressToward(goal, (before?.value ?? 0) + (counts ? adding : 0));
+  const outcome = after.over ? theme.warning : after.met && !isLimit(goal) && theme.good;
   const period = t(`capture.goal.${goal.per}`);
 
   return (
@@ -44,12 +41,12 @@ export function GoalPreview({ tracker, goal, adding, moment }: GoalPreviewProps)
           {counts ? t('capture.goal.withEntry', { period }) : period}
         </Text>
         <Text variant="label" tabular color={outcome ? outcome.text : undefined} style={styles.total}>
-          {bucket && joinParts(progressParts(format, tracker, { goal, value: total, share, met }))}
+          {before && joinParts(progressParts(format, tracker, after))}
         </Text>
       </Row>
       <ProgressBar
         label={t('capture.goal.label')}
-        share={share}
+        share={before ? after.share : 0}
         color={(outcome || theme.accent(tracker.color)).graphic}
       />
     </Column>

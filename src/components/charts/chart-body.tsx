@@ -6,6 +6,7 @@ import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import type { ChartContext, ChartModel, Reading, Size } from '@/lib/charts/model';
 import { chartName, spokenSummary } from '@/lib/charts/words';
+import { openDay } from '@/operations/open-day';
 import { openTracker } from '@/operations/open-tracker';
 
 import { ChartFooter, type TableSwitch } from './chart-footer';
@@ -43,6 +44,7 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
   const name = chartName(context);
 
   const open = (reading?: Reading): void => {
+    if (reading?.opensDay) return openDay(reading.range?.from);
     const id = reading?.trackerId ?? trackers[0]?.id;
     if (id && (reading?.range || compact)) openTracker(id, reading?.range);
   };

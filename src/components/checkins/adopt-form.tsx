@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { adopt } from '@/actions/adopt';
+import { addFirstCard } from '@/actions/cards';
 import { Banner, ListCard, PAST_ICON, Text } from '@/components/ui';
 import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { Section } from '@/components/ui/section';
@@ -12,7 +13,7 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { planAdoption, type Adoption, type Plan, type TrackerOverride } from '@/lib/checkins/adoption';
 import { catalogOf } from '@/lib/checkins/blueprint';
-import { freeCheckinName, trackersOf } from '@/lib/checkins/checkins';
+import { trackersOf } from '@/lib/checkins/checkins';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots, type Locked } from '@/lib/purchases';
 import { addCheckinOperation } from '@/operations/checkins';
 import { showNewCheckin } from '@/operations/open-checkin';
@@ -21,7 +22,7 @@ import { openPurchases } from '@/operations/refusals';
 import { FormPreview } from './form-preview';
 import { PlannedRow } from './planned-row';
 
-interface AdoptFormProps extends Pick<Adoption, 'blueprint' | 'templateId'> {
+interface AdoptFormProps extends Pick<Adoption, 'blueprint' | 'templateId' | 'reuses'> {
   about: string;
   saveLabel: string;
   back: Href;
@@ -53,7 +54,8 @@ function PurchaseWarnings({ plan: { excess, gated } }: { plan: Plan }): ReactNod
 }
 
 /** Shows what a template or a shared file would add, and lets the user change that before anything is written. */
-export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitField }: AdoptFormProps): ReactNode {
+export function AdoptForm({ about, saveLabel, back, unitField, ...source }: AdoptFormProps): ReactNode {
+  const { blueprint } = source;
   const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const { save, errors, failure, clear } = useSave();
@@ -61,7 +63,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
   const [wishes, setWishes] = useState<ReadonlyMap<string, TrackerOverride>>(new Map());
   const allowLeaving = useLeaveGuard([{ name }, ...wishes.values()].some((wish) => wish.name !== undefined));
 
-  const adoption = { blueprint, templateId, name, wishes };
+  const adoption = { ...source, name, wishes };
   const plan = planAdoption(catalog, adoption);
   const planned = catalogOf({
     units: blueprint.units,
@@ -77,7 +79,7 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
 
   const submit = (): void =>
     save(
-      addCheckinOperation((tx) => adopt(tx, adoption)),
+      addCheckinOperation((tx) => addFirstCard(tx).then(() => adopt(tx, adoption))),
       ({ id }) => {
         allowLeaving();
         showNewCheckin(id);
@@ -104,7 +106,8 @@ export function AdoptForm({ blueprint, templateId, about, saveLabel, back, unitF
       <FormGroup>
         <TextField
           label={t('checkins.adopt.name')}
-          value={name ?? freeCheckinName(catalog, blueprint.checkin.name)}
+          value={plan.name}
+          hint={plan.isSecondUse ? t('sets.secondUse') : undefined}
           error={errors.name}
           onChangeText={(typed) => {
             setName(typed);

@@ -16,7 +16,7 @@ import { useFormatContext, useTheme } from '@/hooks';
 import { useSave } from '@/hooks/use-save';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
-import { cardsFor, checkinCard, PLACES_CARD, suggestedCards } from '@/lib/dashboard/offers';
+import { cardsFor, checkinCard, PLACES_CARD, suggestedCards, TODAY_CARD } from '@/lib/dashboard/offers';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { addCardsOperation } from '@/operations/cards';
 import { goBack } from '@/operations/navigation';
@@ -87,7 +87,7 @@ export function AddCardSheet(): ReactNode {
         drafts={
           tracker
             ? cardsFor(tracker, versus)
-            : [...suggestedCards(trackers), ...checkinsOf(catalog).map(checkinCard), PLACES_CARD]
+            : [TODAY_CARD, ...suggestedCards(trackers), ...checkinsOf(catalog).map(checkinCard), PLACES_CARD]
         }
         onAdd={add}
       />

@@ -14,6 +14,7 @@ import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';
 import type { Period } from '@/lib/time/periods';
 import { openCheckin } from '@/operations/open-checkin';
+import { openDay } from '@/operations/open-day';
 import { openTracker } from '@/operations/open-tracker';
 
 import { CARD_BODIES } from './bodies';
@@ -24,6 +25,7 @@ import type { Slot } from './use-grid';
 /** A card of all trackers together has no detail to open, and leads to its chart. */
 function openCard({ trackers: [tracker], checkin, variant, period }: ShownCard): void {
   if (checkin) return openCheckin(checkin.id);
+  if (variant === 'today') return openDay();
   if (tracker) return openTracker(tracker.id);
   const params = { type: variant === 'places' ? 'map' : 'streak', tracker: ALL_TRACKERS, ...(period && { period }) };
   router.navigate({ pathname: '/charts', params });

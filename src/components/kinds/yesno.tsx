@@ -5,23 +5,25 @@ import type { EntryProps } from '@/components/entries/entry-value';
 import { Icon, Text } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
 import { useTheme } from '@/hooks';
+import { isQuitting } from '@/lib/goals/kinds';
+import { answerName } from '@/lib/kinds/yesno';
 
 import { PickedCell } from './cells';
 import { Picks } from './picks';
 import type { ControlProps, KindView } from './types';
 
 export function YesNoControl(control: ControlProps): ReactNode {
-  const { context, accent, compact } = control;
+  const { tracker, context, accent, compact } = control;
   const choices = [
-    { value: '1', label: context.t('common.yes') },
-    { value: '0', label: context.t('common.no') },
+    { value: '1', label: context.t(answerName(tracker, true)) },
+    { value: '0', label: context.t(answerName(tracker, false)) },
   ];
   return (
     <Picks control={control} choices={choices} pickStyle={[styles.answer, !compact && styles.full]}>
       {({ value, label }, chosen) => (
         <>
           <Icon
-            name={`${value === '1' ? 'checkmark' : 'close'}-circle${chosen ? '' : '-outline'}`}
+            name={`${(value === '1') !== isQuitting(tracker) ? 'checkmark' : 'close'}-circle${chosen ? '' : '-outline'}`}
             size={compact ? 20 : 44}
             color={chosen ? accent.graphic : undefined}
           />
@@ -36,7 +38,8 @@ export function YesNoControl(control: ControlProps): ReactNode {
 
 function AnswerMark({ tracker, entry }: EntryProps): ReactNode {
   const theme = useTheme();
-  if (!entry.value) return <Icon name="close-circle-outline" size={18} color={theme.faint} />;
+  if (Boolean(entry.value) === isQuitting(tracker))
+    return <Icon name="close-circle-outline" size={18} color={theme.faint} />;
   return <Icon name="checkmark-circle" size={18} color={theme.accent(tracker.color).graphic} />;
 }
 

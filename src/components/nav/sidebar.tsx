@@ -16,8 +16,11 @@ import { useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, usePreference, type Preference } from '@/context/preferences';
 import { themedStyles, useT } from '@/hooks';
+import { useTodaysAgenda } from '@/hooks/use-agenda';
+import { tallyAgenda } from '@/lib/goals/agenda';
 import { clamp } from '@/lib/numbers/clamp';
 import { goToPage } from '@/operations/navigation';
+import { openDay } from '@/operations/open-day';
 
 import { SidebarRow } from './sidebar-row';
 import { SidebarTrackers } from './sidebar-trackers';
@@ -44,6 +47,27 @@ function PageLink({ href, title, icon }: Destination): ReactNode {
       aria-current={active && 'page'}
       dataSet={STOP}
       onPress={() => goToPage(href)}
+    />
+  );
+}
+
+function TodayLink(): ReactNode {
+  const t = useT();
+  const active = useCurrentPage(({ path }) => path === '/today');
+  const { left } = tallyAgenda(useTodaysAgenda() ?? []);
+  const note = left > 0 ? t('today.left', { count: left }) : undefined;
+  return (
+    <SidebarRow
+      role="link"
+      title={t('common.today')}
+      label={[t('common.today'), note].filter(Boolean).join(', ')}
+      note={note}
+      icon="today"
+      command="go./today"
+      active={active}
+      aria-current={active && 'page'}
+      dataSet={STOP}
+      onPress={() => openDay()}
     />
   );
 }
@@ -102,6 +126,7 @@ export function Sidebar(): ReactNode {
             style={styles.find}
           />
           <Column gap="xs">
+            <TodayLink />
             {SECTIONS.map((section) => (
               <PageLink key={section.href} {...section} />
             ))}

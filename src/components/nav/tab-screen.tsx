@@ -6,11 +6,13 @@ import { IconButton, Row, Screen, type ScreenProps } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
+import { openDay } from '@/operations/open-day';
 
 function HeaderButtons(): ReactNode {
   const t = useT();
   return (
     <Row style={styles.closeUp}>
+      <IconButton icon="today-outline" label={t('common.today')} command="go./today" onPress={() => openDay()} />
       <IconButton
         icon="search"
         label={t('common.search')}
@@ -22,12 +24,13 @@ function HeaderButtons(): ReactNode {
   );
 }
 
-/** One of the four tabs, whose header has the search and menu buttons on a phone. */
+/** One of the four tabs, whose header has the Today, search and menu buttons on a phone. */
 export function TabScreen({ actions, ...props }: ScreenProps): ReactNode {
   const { wide } = useLayout();
   return (
     <Screen
       {...props}
+      manyActions={!wide}
       actions={
         <>
           {actions}

@@ -2,6 +2,7 @@ import type { App } from '@/context/app';
 import type { Tracker } from '@/lib/catalog';
 import type { Session } from '@/lib/checkins/checkins';
 import type { LogReading } from '@/lib/phrases/log-line';
+import type { LogContext } from '@/lib/phrases/log-when';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Excerpt } from '@/lib/text/search';
@@ -47,6 +48,8 @@ export interface Search {
   overviews: ReadonlyMap<string, Overview> | undefined;
   /** As they stood when the palette opened. */
   commands: readonly PaletteItem[];
+  /** Undefined until the date parser has loaded. */
+  logContext?: LogContext;
   readings: readonly LogReading[];
   entries: readonly Entry[];
   sessions: readonly Session[];

@@ -5,6 +5,7 @@ import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews } from '@/hooks';
+import { readLogDays } from '@/lib/phrases/log-days';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
 import type { ValueContext } from '@/lib/phrases/log-values';
 import type { Problem } from '@/lib/text/problem';
@@ -56,10 +57,24 @@ export function useAnswers(line: string): Answers {
   const noted = useLiveQuery(sessionSearchQuery(query, MOST_NOTES));
   const sessions = noted.last?.data ?? [];
   const lastOf: ValueContext['lastOf'] = ({ id }) => overviews?.get(id)?.latest?.value;
-  const readings = dates ? readLogLine(query, { ...format, clock: app.services.clock, dates, lastOf }) : [];
+  const logContext = dates && { ...format, clock: app.services.clock, dates, lastOf };
+  // In a line for several days, "last 3 days" is no note.
+  const readings = logContext && !readLogDays(query, logContext)?.readings.length ? readLogLine(query, logContext) : [];
 
   return {
-    groups: answer({ query, app, format, calendar, trackers, overviews, commands, readings, entries, sessions }),
+    groups: answer({
+      query,
+      app,
+      format,
+      calendar,
+      trackers,
+      overviews,
+      commands,
+      logContext,
+      readings,
+      entries,
+      sessions,
+    }),
     settled: (!needsDates || failure !== undefined) && [found, noted].every(({ data, error }) => data ?? error),
     failure: failure ?? found.error ?? noted.error,
   };

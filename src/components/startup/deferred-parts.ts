@@ -31,6 +31,8 @@ export { EditSource, NewSource } from '@/components/sources/source-routes';
 export { SourcesScreen } from '@/components/sources/sources-screen';
 export { TimerCards } from '@/components/timers/timer-cards';
 export { TimerSheet } from '@/components/timers/timer-sheet';
+export { PauseSheet } from '@/components/today/pause-sheet';
+export { TodayScreen } from '@/components/today/today-screen';
 export { DeletedScreen } from '@/components/trackers/deleted-screen';
 export { GroupSheet } from '@/components/trackers/group-sheet';
 export { MergeSheet } from '@/components/trackers/merge-sheet';

@@ -12,6 +12,7 @@ import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { isQuitting } from '@/lib/goals/kinds';
 import { isLoggable } from '@/lib/kinds';
 import { isTimed } from '@/lib/timers';
 import { openQuickLog } from '@/operations/logging';
@@ -23,11 +24,11 @@ export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: 
   if (!isLoggable(tracker)) return null;
   return (
     <Button
-      kind="main"
+      kind={isQuitting(tracker) && !floating ? 'quiet' : 'main'}
       size={floating ? 'large' : 'medium'}
       icon="add"
       iconOnly={besideNotice}
-      label={t('common.log')}
+      label={t(isQuitting(tracker) ? 'goals.quit.logSlip' : 'common.log')}
       command="tracker.log"
       onPress={() => openQuickLog(tracker.id)}
       style={floating && [styles.floating, !besideNotice && styles.labelled, { bottom: SPACE.lg + insets.bottom }]}

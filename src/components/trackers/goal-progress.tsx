@@ -1,43 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Figure, ProgressBar, Row, Text } from '@/components/ui';
+import { Card, ProgressBar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useFormatContext, useTheme } from '@/hooks';
+import { useCalendar, useFormatContext, useOverview, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
-import { progressColor, progressParts } from '@/lib/trackers/overview';
+import { progressInPlay, statusOf } from '@/lib/goals/status';
+import { progressColor } from '@/lib/trackers/overview';
 
-import { useGlance } from './use-glance';
-
-/** How the goal stands now, whatever period is on show. */
+/** Where the tracker stands today, whatever period is on show. */
 export function GoalProgress({ tracker }: { tracker: Tracker }): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();
-  const glance = useGlance(tracker);
-  if (!glance?.progress) return null;
-  const { progress, standing } = glance;
-  const label = format.t(`trackers.goal.${progress.goal.direction}.${progress.goal.per}`);
+  const { today } = useCalendar();
+  const judgement = useOverview(tracker)?.today;
+  const status = judgement && statusOf(format, tracker, judgement, today);
+  if (!status) return null;
+  const progress = progressInPlay(judgement);
+  const label = format.t('capture.goal.label');
   return (
-    <Card style={styles.card}>
-      <Row gap="sm" wrap>
-        <Text variant="label" tone="supporting">
-          {label}
+    <Card role="group" aria-label={label} style={styles.card}>
+      <Row gap="sm" wrap style={styles.words}>
+        <Text variant="subheading" tone={status.tone === 'faint' ? 'text' : status.tone} style={styles.shrinks}>
+          {status.text}
         </Text>
-        <Column style={styles.standing}>
-          {standing && standing.tone !== 'faint' && (
-            <Text variant="label" tone={standing.tone}>
-              {standing.text}
-            </Text>
-          )}
-        </Column>
-        <Figure parts={progressParts(format, tracker, progress)} />
+        {status.note !== undefined && (
+          <Text variant="label" tone="faint" style={styles.shrinks}>
+            {status.note}
+          </Text>
+        )}
       </Row>
-      <ProgressBar label={label} share={progress.share} color={progressColor(theme, tracker, progress)} />
+      {progress && !progress.free && (
+        <ProgressBar label={label} share={progress.share} color={progressColor(theme, tracker, progress)} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingTop: SPACE.md },
-  standing: { flexGrow: 1, flexShrink: 1 },
+  card: { gap: SPACE.sm, paddingVertical: SPACE.md + 2 },
+  words: { justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
 });

@@ -1,40 +1,49 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { runCommand } from '@/commands/run';
 import { Icon, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
+import { ProgressRing } from '@/components/ui/progress-ring';
 import { ON_FILL, RADIUS, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { themedStyles, useFormatContext, useTheme } from '@/hooks';
+import { themedStyles, useCalendar, useFormatContext, useTheme } from '@/hooks';
 import { useIsTiming } from '@/hooks/use-timers';
 import type { Tracker } from '@/lib/catalog';
+import type { Judgement } from '@/lib/goals/judge';
+import { isQuitting } from '@/lib/goals/kinds';
+import { isTicked, progressInPlay } from '@/lib/goals/status';
+import { measureOf } from '@/lib/kinds';
 import { isTimed } from '@/lib/timers';
-import { describeOneTap, progressColor, type Progress } from '@/lib/trackers/overview';
-import { logInOneTap } from '@/operations/logging';
+import { describeOneTap, progressColor } from '@/lib/trackers/overview';
+import { logInOneTap, oneTapValueOn } from '@/operations/one-tap';
 
 const DISC = 36;
-const RING_WIDTH = 3;
-const RING_RADIUS = (DISC - RING_WIDTH) / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 interface OneTapButtonProps {
   tracker: Tracker;
-  /** Drawn as a ring that closes as the goal is reached. */
-  progress: Progress | null | undefined;
-  style: StyleProp<ViewStyle>;
+  /** How the day that it logs to stands. Without one, it logs to today. */
+  judgement: Judgement | undefined;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): ReactNode {
+/** A ring closes round it as the goal is reached. Something that the user is quitting has no such button. */
+export function OneTapButton({ tracker, judgement, style }: OneTapButtonProps): ReactNode {
   const app = useApp();
   const styles = useStyles();
   const theme = useTheme();
   const format = useFormatContext();
   const { name } = tracker;
-  const amount = describeOneTap(format, tracker);
-  const running = useIsTiming(tracker.id);
-  const timed = running || isTimed(format.catalog, tracker);
+  const { today } = useCalendar();
+  const day = judgement?.day ?? today;
+  const running = useIsTiming(tracker.id) && day === today;
+  if (isQuitting(tracker)) return null;
+  const amount = oneTapValueOn(tracker, day, today) && describeOneTap(format, tracker);
+  const timed = running || (day === today && isTimed(format.catalog, tracker));
+  const ticked = judgement !== undefined && isTicked(tracker, judgement);
+  const progress = judgement && !ticked && progressInPlay(judgement);
+  const idleIcon = timed ? 'play' : measureOf(tracker) === 'yes' ? 'checkmark' : 'add';
+  const logLabel = amount ? format.t('trackers.logAmountTo', { amount, name }) : format.t('trackers.logTo', { name });
   const action = timed
     ? {
         label: format.t(running ? 'timers.stopFor' : 'timers.startFor', { name }),
@@ -42,32 +51,26 @@ export function OneTapButton({ tracker, progress, style }: OneTapButtonProps): R
         onPress: () => runCommand('timer.toggle', { trackerId: tracker.id }),
       }
     : {
-        label: amount ? format.t('trackers.logAmountTo', { amount, name }) : format.t('trackers.logTo', { name }),
+        label: ticked ? format.t('today.ticked', { name }) : logLabel,
         command: amount ? 'tracker.logDefault' : 'tracker.log',
-        onPress: () => logInOneTap(app, tracker),
+        onPress: () => void logInOneTap(app, tracker, day === today ? undefined : day),
       };
   return (
     <Touchable {...action} pressedScale={0.9} style={[styles.round, style]}>
-      <Box style={[styles.round, styles.disc, running && { backgroundColor: theme.accent(tracker.color).fill }]}>
+      <Box
+        style={[
+          styles.round,
+          styles.disc,
+          (running || ticked) && { backgroundColor: theme.accent(tracker.color).fill },
+        ]}
+      >
         <Icon
-          name={running ? 'stop' : timed ? 'play' : 'add'}
+          name={running ? 'stop' : idleIcon}
           size={timed ? 16 : 20}
-          color={running ? ON_FILL : theme.tint.text}
+          color={running || ticked ? ON_FILL : theme.tint.text}
         />
-        {progress && progress.share > 0 && (
-          <Svg width={DISC} height={DISC} aria-hidden style={StyleSheet.absoluteFill}>
-            <Circle
-              cx={DISC / 2}
-              cy={DISC / 2}
-              r={RING_RADIUS}
-              fill="none"
-              stroke={progressColor(theme, tracker, progress)}
-              strokeWidth={RING_WIDTH}
-              strokeLinecap="round"
-              strokeDasharray={[progress.share * RING_LENGTH, RING_LENGTH]}
-              transform={`rotate(-90 ${DISC / 2} ${DISC / 2})`}
-            />
-          </Svg>
+        {progress && (
+          <ProgressRing size={DISC} share={progress.share} color={progressColor(theme, tracker, progress)} />
         )}
       </Box>
     </Touchable>

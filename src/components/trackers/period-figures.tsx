@@ -6,12 +6,12 @@ import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
-import { useFormatContext, useLiveQuery, useOverview } from '@/hooks';
+import { useCalendar, useFormatContext, useLiveQuery, useOverview } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { hasFormula, hasPicks } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { periodFigures } from '@/lib/trackers/period-figures';
-import { seriesQuery } from '@/queries/charts';
+import { keptDaysQuery, seriesQuery } from '@/queries/charts';
 
 const MOST_ON_A_PHONE_LINE = 3;
 
@@ -32,12 +32,13 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const { last, error, retry } = useLiveQuery(seriesQuery(tracker, [range]));
   const shown = last?.args[0] ?? tracker;
   const latest = useOverview(shown)?.latest ?? null;
+  const days = useLiveQuery(keptDaysQuery(tracker, range, useCalendar())).last?.data;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
   // The entry list normally shows the empty state. Images and formulas have no list, so keep the chart for them.
   if (period?.totals.entries === 0 && period.value === null) return (inPicture || hasFormula(shown)) && children;
 
-  const figures = period ? periodFigures(format, shown, period, latest) : [];
+  const figures = period ? periodFigures(format, shown, period, latest, days) : [];
   const leadsAlone = !wide && (hasPicks(shown) || figures.length > MOST_ON_A_PHONE_LINE);
   return (
     <>

@@ -55,7 +55,8 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
         {color ? <Box style={[styles.swatch, { backgroundColor: color }]} /> : null}
         <Figure
           parts={glance.value}
-          variant={holdsText(tracker) ? 'small' : 'strong'}
+          variant={holdsText(tracker) ? 'small' : glance.isBlank ? 'medium' : 'strong'}
+          tone={glance.isBlank ? 'faint' : undefined}
           numberOfLines={2}
           style={[styles.shrinks, !stacked && !isWords && styles.toEnd]}
         />
@@ -82,7 +83,7 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
               {glance.badge}
             </Text>
           )}
-          <Text variant="fine" numberOfLines={1}>
+          <Text variant="fine" numberOfLines={2}>
             {glance?.when ?? ' '}
           </Text>
         </Row>

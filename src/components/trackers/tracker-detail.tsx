@@ -12,14 +12,16 @@ import { Banner, Card, Chip, Column, IconTile, Row, Screen } from '@/components/
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { useCalendar, useCatalog, useFormatContext, useTheme } from '@/hooks';
+import { useCalendar, useCatalog, useFormatContext, useOverview, useTheme } from '@/hooks';
+import { useMinute } from '@/hooks/use-minute';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { chartTypesFor } from '@/lib/charts/types';
+import { describePlan } from '@/lib/goals/words';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
 import { describeTracker } from '@/lib/trackers/describe';
-import { capturesAnything } from '@/lib/trackers/overview';
+import { capturesAnything, describeLastTime } from '@/lib/trackers/overview';
 import { perform } from '@/operations/perform';
 import { hideTrackerOperation } from '@/operations/trackers';
 
@@ -47,6 +49,9 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const { range, showAllDays, ...choice } = useDetailPeriod(days);
   const { t, locale } = format;
   const { Status, Breakdown, History } = viewOf(tracker);
+  const overview = useOverview(tracker);
+  const now = useMinute();
+  const lastTime = overview && describeLastTime(format, tracker, overview, calendar, now);
 
   const summary = (
     <PeriodFigures tracker={tracker} range={range}>
@@ -103,7 +108,10 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   return (
     <Screen
       title={tracker.name}
-      summary={describeTracker(format, tracker)}
+      summary={
+        describePlan(format, tracker) ??
+        (lastTime ? t('goals.status.last', { when: lastTime }) : describeTracker(format, tracker))
+      }
       back={back}
       leading={<IconTile icon={tracker.icon} color={tracker.color} size={wide ? 46 : 40} />}
       actions={<DetailActions tracker={tracker} picture={picture} />}

@@ -76,7 +76,7 @@ export function TrackerRow({ tracker, ruled, offscreen, scrollRef }: TrackerRowP
         {near ? <TrackerRowContent tracker={tracker} /> : <Text style={styles.offscreen}>{tracker.name}</Text>}
       </Touchable>
       {near && isLoggable(tracker) && (
-        <OneTapButton tracker={tracker} progress={glance?.progress} style={styles.oneTap} />
+        <OneTapButton tracker={tracker} judgement={glance?.today} style={styles.oneTap} />
       )}
     </ContextMenu>
   );

@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { dequal } from 'dequal';
 
 import type { Theme } from '@/lib/theme/palette';
 
@@ -13,8 +14,8 @@ export interface Panel {
   axis: Axis;
   series: Series[];
   title?: string;
-  /** The goal in each slot. */
-  goals?: number[];
+  /** The goal's values in each slot. A range has two. */
+  goals?: number[][];
 }
 
 interface ColumnPlot {
@@ -36,11 +37,13 @@ const MOST_WRITTEN = 12;
 export const goalPaint = (theme: Theme): Paint => ({ stroke: theme.supporting, strokeDasharray: '3 4' });
 
 /** One dashed stretch for each run of slots with the same goal. */
-function goalLine(goals: readonly number[], plot: Box, y: (value: number) => number): string {
+function goalLine(goals: readonly number[][], plot: Box, y: (value: number) => number): string {
   const edge = (slot: number): number => plot.x + (slot * plot.width) / goals.length;
-  const starts = range(goals.length).filter((slot) => goals[slot] !== goals[slot - 1]);
+  const starts = range(goals.length).filter((slot) => !dequal(goals[slot], goals[slot - 1]));
   return starts
-    .map((slot, place) => across(edge(slot), edge(starts[place + 1] ?? goals.length), y(goals[slot])))
+    .flatMap((slot, place) =>
+      goals[slot].map((value) => across(edge(slot), edge(starts[place + 1] ?? goals.length), y(value))),
+    )
     .join('');
 }
 

@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { oneDay } from '@/lib/goals/history';
 import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Bucket } from '@/lib/stats/totals';
@@ -101,7 +102,8 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
       label: bucketName(context, 'day', days[index]),
       values: [bucketValue(context, tracker, days[index])],
       remark: partialRemark(context, 'day', days[index]),
-      range: entriesOf(days[index]),
+      range: days[index].from <= calendar.today ? oneDay(days[index].from) : entriesOf(days[index]),
+      opensDay: days[index].from <= calendar.today,
     }),
     draw: (size) => drawCalendar(context, cells, stops, size),
   };

@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import type { Split } from '@/lib/checkins/splits';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Theme } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
@@ -18,6 +19,8 @@ export interface ChartRequest extends Timeframe {
   type: Exclude<ChartType, 'map'>;
   view: ChartView | undefined;
   trackers: readonly Tracker[];
+  /** Divides a trend or a distribution by a choice. */
+  split?: Split;
   /** For a card, whose chart must keep to the height that it is given. */
   compact: boolean;
 }
@@ -88,6 +91,8 @@ export interface Reading {
   remark?: string;
   /** The days whose entries it opens. */
   range?: DayRange;
+  /** It opens that day's page instead, with or without entries. */
+  opensDay?: boolean;
   /** Whose entries, where they are not those of the chart's first tracker. */
   trackerId?: string;
 }

@@ -1,11 +1,10 @@
-import { range as countTo, sum } from 'd3-array';
+import { range as countTo } from 'd3-array';
 
 import { hasFormula } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { formatNumber } from '@/lib/numbers/format';
-import type { Run, Streak } from '@/lib/stats/streaks';
-import { inRange, type DayRange } from '@/lib/time/days';
-import { splitRange } from '@/lib/time/periods';
+import { markOn, tallyOf, type Run, type Streak } from '@/lib/stats/streaks';
+import type { DayRange } from '@/lib/time/days';
 
 import { LABEL_ROW, tickLabels } from './labels';
 import type { Box, ChartContext, ChartModel, Drawing, Paint, Position, Size } from './model';
@@ -59,7 +58,8 @@ function drawStrip(
   const days = countTo(range.from, range.to + 1).flatMap((day): [Paint, string][] => {
     const middle = { x: (day - range.from + 0.5) * pitch, y: STRIP_HEIGHT / 2 };
     if (day > calendar.today) return [[{ stroke: theme.line }, dot(middle, radius - 0.5)]];
-    if (!runs.some((run) => inRange(day, run))) return [[{ fill: theme.line }, dot(middle, radius)]];
+    const mark = markOn(streak, day);
+    if (mark !== 'kept') return [[{ fill: theme.line }, dot(middle, mark === 'off' ? radius / 3 : radius)]];
     return [
       [{ fill: color }, dot(middle, radius)],
       [{ stroke: theme.card, strokeWidth: 2 }, radius >= LEAST_TICKED_RADIUS ? tick(middle, radius * 0.38) : ''],
@@ -81,7 +81,7 @@ function drawRuns(context: ChartContext, data: StreakData, runs: readonly Run[],
     longest.map((run) => ({
       label: daysName(context, run),
       value: run.length,
-      text: t(`charts.streak.length.${data.streak.span}`, { count: run.length }),
+      text: t(`charts.streak.length.${data.streak.unit}`, { count: run.length }),
       color,
     })),
     data.streak.best,
@@ -106,15 +106,14 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
   const { streak, range } = data;
   if (streak.runs.length === 0) return null;
   const { t, locale, calendar } = context;
-  const { span, basis, current, best } = streak;
+  const { span, unit: told, basis, current, best } = streak;
   const elapsed = { from: range.from, to: Math.min(range.to, calendar.today) };
   const runs = streak.runs
     .filter(({ from, to }) => to >= elapsed.from && from <= elapsed.to)
     .map((run) => ({ ...run, to: Math.min(run.to, calendar.today) }));
-  const spansIn = ({ from, to }: DayRange): number =>
-    splitRange({ from: Math.max(from, elapsed.from), to: Math.min(to, elapsed.to) }, span, calendar.weekStart).length;
-  const length = (count: number): string => t(`charts.streak.length.${span}`, { count });
-  const figure = (label: string, count: number, unit = t(`charts.streak.unit.${span}`, { count })) => ({
+  const tally = tallyOf(streak, elapsed, calendar.weekStart);
+  const length = (count: number): string => t(`charts.streak.length.${told}`, { count });
+  const figure = (label: string, count: number, unit = t(`charts.streak.unit.${told}`, { count })) => ({
     label,
     parts: { figure: formatNumber(count, locale), unit },
   });
@@ -128,8 +127,8 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
       figure(t('charts.streak.best'), best),
       figure(
         t(byResult ? 'formulas.chart.kept' : `charts.streak.kept.${basis}`),
-        sum(runs, spansIn),
-        t('charts.streak.outOf', { length: length(spansIn(elapsed)) }),
+        tally.kept,
+        t('charts.streak.outOf', { length: t(`charts.streak.length.${span}`, { count: tally.of }) }),
       ),
     ],
     notes: [

@@ -1,12 +1,11 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeAggregate } from '@/lib/entries/describe';
-import { goalOf, meetsGoal } from '@/lib/goals';
+import type { Verdict } from '@/lib/goals/judge';
+import { describeGoal } from '@/lib/goals/words';
 import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
-import type { Goal } from '@/lib/records';
 import type { Bucket } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
-import { describeGoal } from '@/lib/trackers/describe';
 
 import { valueAxis } from './axis';
 import {
@@ -20,6 +19,7 @@ import {
   valuesIn,
 } from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
+import { goalLines } from './goal-lines';
 import type { ChartContext, ChartModel, LegendItem } from './model';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
 import {
@@ -39,13 +39,8 @@ export interface TrendData {
   buckets: Bucket[];
   /** The period before and this one, over comparable spans. Empty for all time and for cards. */
   compared: Bucket[];
-}
-
-/** The goal for each bucket. A total's goal is multiplied for longer buckets, but never divided for shorter ones. */
-function goalsOver(tracker: Tracker, goal: Goal, { span, ranges }: Timeline): number[] | undefined {
-  if (goal.per === span || measureOf(tracker) === 'average') return ranges.map(() => goal.value);
-  if (goal.per === 'day') return ranges.map((range) => goal.value * daysIn(range));
-  return goal.per === 'month' && span === 'year' ? ranges.map(() => goal.value * 12) : undefined;
+  /** One for each bucket, where the buckets are the goal's periods. */
+  verdicts?: Verdict[];
 }
 
 function changeFinding(context: ChartContext, tracker: Tracker, [before, present]: Bucket[]): string | undefined {
@@ -74,23 +69,26 @@ function gapNotes(context: ChartContext, span: BucketSpan, buckets: readonly Buc
   return [t(`${words}.gap`, { days: daysName(context, { from: gaps[0].from, to: gaps[gaps.length - 1].to }) })];
 }
 
-export function trendModel(context: ChartContext, { timeline, buckets, compared }: TrendData): ChartModel | null {
+export function trendModel(
+  context: ChartContext,
+  { timeline, buckets, compared, verdicts }: TrendData,
+): ChartModel | null {
   if (buckets.every(({ value }) => value === null)) return null;
   const { t, theme, catalog, locale, calendar } = context;
   const [tracker] = context.trackers;
   const { span, ranges } = timeline;
 
-  const goal = goalOf(catalog, tracker);
-  const goals = goal ? goalsOver(tracker, goal, timeline) : undefined;
-  const goalText = goal && t('charts.goal.line', { goal: describeGoal(context, tracker) ?? '' });
-  const met = goal?.per === span ? buckets.map(({ value }) => meetsGoal(goal, value)) : undefined;
+  const goal = describeGoal(context, tracker);
+  const goals = goal ? goalLines(catalog, tracker, timeline) : undefined;
+  const goalText = goal && t('charts.goal.line', { goal });
+  const met = verdicts?.map((verdict) => verdict === 'met' || verdict === 'holding');
 
   const categories = hasPicks(tracker) ? categoriesOf(context, tracker, buckets) : [];
   const series = stacked(bucketSeries(context, tracker, timeline, buckets), buckets, categories);
   const showsMet = met !== undefined && series.shape === 'bars' && categories.length === 0;
   if (showsMet) series.columns = series.columns.map((column, index) => column && { ...column, faded: !met[index] });
   if (series.shape === 'bars' && !goals) series.write = (value) => formatNumber(value, locale, 'rounded');
-  const axis = valueAxis([...valuesIn(series), ...(goals ?? [])], axisRulesFor(tracker), locale);
+  const axis = valueAxis([...valuesIn(series), ...(goals?.flat() ?? [])], axisRulesFor(tracker), locale);
   const stops = stopsOf(calendar.today, [buckets]);
 
   const legend: LegendItem[] = categoryLegend(context, categories);

@@ -11,6 +11,7 @@ export type CardDraft = NewFields<'card'>;
 /** Each variant's allowed sizes, default first, and the fixed periods that it can be set to. */
 export const VARIANT_OPTIONS = {
   hero: { sizes: ['medium', 'large'], periods: [] },
+  today: { sizes: ['medium', 'large'], periods: [] },
   summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },
   streak: { sizes: ['small', 'medium'], periods: [] },
   checkin: { sizes: ['small', 'medium'], periods: [] },
@@ -36,6 +37,7 @@ export interface ShownCard {
 
 function variantOf({ kind, trackerIds, chartType }: CardDraft, trackers: readonly Tracker[]): CardVariant | null {
   if (kind === 'checkin') return null;
+  if (kind === 'today') return kind;
   if (trackerIds.length > 0) return trackers.length > 0 ? kind : null;
   if (kind === 'streak') return 'hero';
   return chartType === 'map' ? 'places' : null;

@@ -1,5 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
+import { isQuitting } from '@/lib/goals/kinds';
 import { hasSetting, isLoggable, kindOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import type { Locale } from '@/lib/text/locale';
@@ -20,9 +21,9 @@ export function valueForKind(tracker: Tracker, given: Partial<EntryValue>): Entr
   return { ...NO_VALUE, [field]: tidied[field], unitId: hasSetting(tracker, 'unit') ? unitId : null };
 }
 
-/** What one tap logs, such as the default value. Null where the user has to say. */
+/** What one tap logs, such as the default value. Null where the user has to say, as for a slip. */
 export function oneTapValue(tracker: Tracker): EntryValue | null {
-  const given = isLoggable(tracker) && kindOf(tracker).oneTap?.(tracker);
+  const given = isLoggable(tracker) && !isQuitting(tracker) && kindOf(tracker).oneTap?.(tracker);
   return given ? valueForKind(tracker, given) : null;
 }
 

@@ -8,7 +8,6 @@ import { limitsOf, shownLimits } from '@/lib/units/shown';
 import type { Unit } from '@/lib/units/types';
 
 import { DEFAULTS } from './defaults';
-import { STYLES } from './styles';
 import type { Kind } from './types';
 
 /** Names the range that a value has to be in. */
@@ -24,11 +23,8 @@ export const number: Kind = {
   settings: ['unit', 'amounts', 'aggregation', 'meter'],
   styles: ['stepper', 'tally', 'dial', 'timer'],
   icon: 'analytics',
-  facts(t, { meter, aggregation, goal, captureStyle }, { kind, unit }) {
-    const measure = t(`editor.facts.${meter ? 'meter' : aggregation}`);
-    // A goal names the unit itself.
-    return goal ? [measure] : [unit ?? kind, measure, t(STYLES[captureStyle].name).toLowerCase()];
-  },
+  // A goal names the unit itself.
+  facts: (t, { meter, goal }, { kind, unit }) => [goal ? null : (unit ?? kind), meter ? t('editor.facts.meter') : null],
 
   check({ value: logged, unitId }, tracker, { catalog, locale }) {
     if (logged === null || Number.isNaN(logged)) return { key: 'entries.problem.numberMissing' };

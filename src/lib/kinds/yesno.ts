@@ -1,6 +1,8 @@
+import type { Tracker } from '@/lib/catalog/types';
+import { isQuitting } from '@/lib/goals/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { fold } from '@/lib/text/names';
-import type { Message } from '@/lib/text/problem';
+import type { Message, MessageKey } from '@/lib/text/problem';
 
 import { DEFAULTS } from './defaults';
 import type { Kind } from './types';
@@ -15,6 +17,12 @@ const UNANSWERED: Message = { key: 'entries.problem.answerMissing' };
 export function readAnswer(text: string): number | null {
   const word = fold(text).replace(/\ufe0f|(?<=\d)[.,]0+$|\.$/g, '');
   return YES.includes(word) ? 1 : NO.includes(word) ? 0 : null;
+}
+
+/** Under a name like "No smoking", a yes could mean either thing, so its answers say which. */
+export function answerName(tracker: Pick<Tracker, 'goal'>, isYes: boolean): MessageKey {
+  if (isQuitting(tracker)) return isYes ? 'goals.quit.slipped' : 'goals.quit.noSlip';
+  return isYes ? 'common.yes' : 'common.no';
 }
 
 export const yesno: Kind = {
@@ -36,16 +44,16 @@ export const yesno: Kind = {
   },
   badCell: 'importing.row.notAnAnswer',
 
-  entryParts: ({ t }, _, value) => ({ figure: t(value ? 'common.yes' : 'common.no'), unit: '' }),
-  aggregateParts: ({ t, locale }, _, count) => ({
+  entryParts: ({ t }, tracker, value) => ({ figure: t(answerName(tracker, value > 0)), unit: '' }),
+  aggregateParts: ({ t, locale }, tracker, count) => ({
     figure: formatNumber(count, locale, 'rounded'),
-    unit: t('common.yesUnit', { count }),
+    unit: t(isQuitting(tracker) ? 'goals.quit.slipUnit' : 'common.yesUnit', { count }),
   }),
   // A count that became a yes/no can hold any number.
   input: ({ value }) => (value > 0 ? '1' : '0'),
   exported: Boolean,
 
   measure: 'yes',
-  figures: () => ['yes', 'no', 'yesShare'],
+  figures: (tracker) => (isQuitting(tracker) ? ['slips', 'freeDays'] : ['yes', 'no', 'yesDays']),
   bestChart: 'streak',
 };

@@ -75,6 +75,7 @@ export function blueprintFor(template: Template, locale: Locale, picked: PickedU
       color: NAMED_COLORS[color],
       captureStyle: styleFor(tracker),
       step: takesAmounts(tracker) ? { value: step, unitId } : null,
+      defaultValue: tracker.usual === undefined ? null : { value: tracker.usual, unitId },
       options: options && inLanguage(options, locale.language).split(', '),
       formula: formula || null,
     });

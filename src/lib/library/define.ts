@@ -1,10 +1,13 @@
 import type { ColorName } from '@/constants/colors';
 import type { TrackerIcon } from '@/constants/tracker-icons';
+import { AS_NEEDED } from '@/lib/goals/schedule';
 import type { Fields } from '@/lib/records';
 
 export type Words = readonly [english: string, spanish: string];
 
-interface Settings extends Partial<Pick<Fields<'tracker'>, 'aggregation' | 'captureStyle' | 'meter' | 'decimals'>> {
+interface Settings extends Partial<
+  Pick<Fields<'tracker'>, 'aggregation' | 'captureStyle' | 'meter' | 'decimals' | 'goal' | 'schedule'>
+> {
   /** Unit names, and measures such as "distance" that the region decides. The first leads. */
   units?: string;
   /** For a preset whose name has a slash, since a slash in `units` separates English from Spanish. */
@@ -12,6 +15,8 @@ interface Settings extends Partial<Pick<Fields<'tracker'>, 'aggregation' | 'capt
   /** For a tracker that has one unit or none. */
   range?: [min: number, max: number];
   step?: number;
+  /** What one tap logs. */
+  usual?: number;
   /** Each list is joined by commas. */
   options?: Words;
   /** Names trackers that come before it, by their keys. */
@@ -54,7 +59,8 @@ export const meter = ofKind('number', { meter: true, step: 1 });
 export const money = ofKind('number', { units: 'money' });
 export const minutes = ofKind('number', { units: 'min h' });
 export const rating = ofKind('rating', { aggregation: 'avg' });
-export const yesNo = ofKind('yesno');
+// It is answered with its check-in, and is no habit that falls due each day.
+export const yesNo = ofKind('yesno', { schedule: AS_NEEDED });
 export const choice = ofKind('choice');
 export const color = ofKind('color');
 export const note = ofKind('note');

@@ -1,19 +1,20 @@
 import { ICON_FAMILIES } from '@/constants/tracker-icons';
 import type { Tracker } from '@/lib/catalog';
 import { describeFormula } from '@/lib/formulas/text';
+import { describeGoal, describeSchedule } from '@/lib/goals/words';
 import { colorName } from '@/lib/kinds/color';
 import { STYLES } from '@/lib/kinds/styles';
 import type { Amount } from '@/lib/records/fields';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Translate } from '@/lib/text/problem';
-import { describeGoal, describeTracker } from '@/lib/trackers/describe';
+import { describeTracker } from '@/lib/trackers/describe';
 import { describeUnit } from '@/lib/units/describe';
 import { formatAmount } from '@/lib/units/format';
 
 const LABELLED_FIELDS = [
   ['name', 'icon', 'color', 'group', 'hidden', 'pinned'],
-  ['kind', 'unitId', ...AMOUNT_FIELDS, 'decimals', 'formula', 'aggregation', 'blankDays', 'meter'],
+  ['kind', 'unitId', ...AMOUNT_FIELDS, 'schedule', 'decimals', 'formula', 'aggregation', 'blankDays', 'meter'],
   ['captureStyle', 'captureLocation', 'captureWeather', 'captureCalendar'],
   ['value', 'at', 'note', 'symbol', 'size', 'period', 'trackerIds', 'enabled'],
 ] as const;
@@ -46,6 +47,7 @@ export const TRACKER_WORDS: Partial<Record<string, Writer>> = {
   step: (format, { step }) => describeAmount(format, step),
   defaultValue: (format, { defaultValue }) => describeAmount(format, defaultValue),
   goal: (format, tracker) => describeGoal(format, { ...tracker, unitId: tracker.goal?.unitId ?? null }),
+  schedule: (format, { schedule }) => schedule && describeSchedule(format, schedule),
   formula: (format, { formula }) => describeFormula(format, formula),
   icon: describeIcon,
   color: ({ t }, { color }) => colorName(t, color),

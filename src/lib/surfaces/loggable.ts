@@ -2,6 +2,8 @@ import { amountContextOf } from '@/lib/capture/draft';
 import { stepSize } from '@/lib/capture/steps';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn, entryValue } from '@/lib/catalog/values';
+import type { Judgement } from '@/lib/goals/judge';
+import { statusOf } from '@/lib/goals/status';
 import { holdsText, kindOf, takesAmounts } from '@/lib/kinds';
 import { outOfRange } from '@/lib/kinds/number';
 import { decimalsFor } from '@/lib/numbers/format';
@@ -42,6 +44,8 @@ export interface Loggable {
   color: string;
   /** A background colour for white text. */
   fill: string;
+  /** What Today says of it, such as "6 of 8 cups". */
+  status: string | null;
   dial: Dial | null;
   offers: Offer[];
   /** The base log, to which the entered number or text is added. */
@@ -97,6 +101,7 @@ export function loggableOf(
   context: Omit<WidgetContext, 'size'>,
   tracker: Tracker,
   latest: Entry | undefined,
+  today: Judgement,
 ): Loggable {
   const { id, memberIds, name, unitId } = tracker;
   const accent = context.theme.accent(tracker.color);
@@ -107,6 +112,9 @@ export function loggableOf(
     icon: context.glyph(tracker.icon),
     color: accent.text,
     fill: accent.fill,
+    status:
+      statusOf(context, tracker, today, today.day)?.text ??
+      (today.isLeft || today.isDone ? context.t(`today.sections.${today.isLeft ? 'todo' : 'done'}`) : null),
     dial: takesAmounts(tracker) ? dialOf(context, tracker, latest) : null,
     offers: takesAmounts(tracker) ? [] : offersOf(context, tracker),
     log: { trackerId: id, unitId },

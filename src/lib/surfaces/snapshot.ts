@@ -8,6 +8,8 @@ export const SURFACE_WORDS = ['title', 'log', 'logged', 'waiting', 'empty', 'wri
 export interface Snapshot {
   subjects: Record<WidgetKind, Subject[]>;
   loggables: Loggable[];
+  /** When each loggable's status goes out of date. */
+  dayEndsAt: number;
   words: Record<(typeof SURFACE_WORDS)[number], string>;
 }
 

@@ -21,6 +21,7 @@ export interface SubjectWithTrackers extends Subject {
 }
 
 export const EVERYTHING = 'all';
+export const WHAT_IS_LEFT = 'today';
 
 /** The trackers that may be named outside the app. */
 export const shownTrackers = (catalog: Catalog): Tracker[] => trackersOnShow(catalog, false);
@@ -55,7 +56,10 @@ export function subjectsOf({ t, catalog }: FormatContext, kind: WidgetKind): Sub
       ];
     }
     case 'checkin':
-      return checkinsOf(catalog).map(({ id, name }) => ({ id, name, aliases: [id], trackers: [] }));
+      return [
+        ...checkinsOf(catalog).map(({ id, name }) => ({ id, name, aliases: [id], trackers: [] })),
+        ...together(WHAT_IS_LEFT, t('common.today'), shown),
+      ];
     case 'streak':
       return [...everything(loggable), ...loggable.map(alone)];
     case 'map':

@@ -4,6 +4,8 @@ import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
 import { loadOverviews } from '@/db/repos/overview';
 import { loadSeries } from '@/db/repos/series';
+import { loadKeptDays } from '@/db/repos/streaks';
+import { progressParts } from '@/lib/goals/words';
 import { localeFor } from '@/lib/text/locale';
 import { dayFromDate, noonOf } from '@/lib/time/days';
 import { PERIODS, rangeOf } from '@/lib/time/periods';
@@ -12,7 +14,7 @@ import { joinParts } from '@/lib/units/format';
 
 import { act, openStore } from '../../../test/support/store';
 import { translatorFor } from '../../../test/support/translator';
-import { describeOverview, progressParts } from './overview';
+import { describeOverview } from './overview';
 import { periodFigures } from './period-figures';
 
 const locale = localeFor('en-US');
@@ -44,7 +46,7 @@ test.each([
   ['7 km · Sep 28', { unitId: 'km' }, { 30: [3, 4] }],
   ['71 kg · Monday', { unitId: 'kg', aggregation: 'avg' }, { 2: [73, 71] }],
   ['1,250 km · Yesterday', { unitId: 'km', meter: true }, { 1: [1200, 1250], 5: [1000] }],
-  ['No · Yesterday', { kind: 'yesno' }, { 1: [1, 0] }],
+  ['Not yet · No · Yesterday', { kind: 'yesno' }, { 1: [1, 0] }],
 ])('the current value reads “%s”', async (words, draft, entries) => {
   const { format, tracker, overview } = await tracked(draft, entries);
   const { value, when } = describeOverview(format, tracker, overview, calendar);
@@ -55,12 +57,12 @@ test.each([
   ['6 of 8 km', 0.75, false, goal(8, 'day'), { 0: [6], 1: [9] }],
   ['15 of 10 km', 1, true, goal(10, 'week'), { 0: [6], 3: [9], 4: [50] }],
   ['65 of 60 km', 1, false, goal(60, 'month', 'atMost'), { 0: [15], 27: [50], 28: [1] }],
-  ['0 of 8 km', 0, false, goal(8, 'day', 'atMost'), { 1: [2] }],
+  ['0 of 8 km', 0, true, goal(8, 'day', 'atMost'), { 1: [2] }],
   ['30 min of 2 h', 0.25, false, goal(2, 'day', 'atLeast', 'h'), { 0: [0.5] }],
 ])('goal progress reads “%s”', async (words, share, met, draft, entries) => {
   const { format, tracker, overview } = await tracked(draft, entries);
-  expect(joinParts(progressParts(format, tracker, overview.progress))).toBe(words);
-  expect(overview.progress).toMatchObject({ share, met });
+  expect(joinParts(progressParts(format, tracker, overview.today.progress))).toBe(words);
+  expect(overview.today.progress).toMatchObject({ share, met });
 });
 
 const choice = { kind: 'choice', options: [{ label: 'Wine' }, { label: 'Stress' }] };
@@ -74,13 +76,14 @@ test.each([
     { unitId: 'km', meter: true },
     { 1: [1200, 1250], 9: [1000] },
   ],
-  ['Yes 2 · No 1 · Share of yes 67%', { kind: 'yesno' }, { 0: [1], 1: [0], 2: [1] }],
+  ['Yes 2 · No 1 · Yes on 2 of 3 days', { kind: 'yesno' }, { 0: [1], 1: [0], 2: [1] }],
   ['Ratings 2 · Average 4.5 of 5 · Latest 4 of 5', { kind: 'rating' }, { 0: [4], 1: [5] }],
   ['Entries 3 · Most often Stress · Latest Wine', choice, { 0: [0], 1: [1, 1] }],
 ])('a week sums up as “%s”', async (words, draft, entries) => {
   const { store, format, tracker, overview } = await tracked(draft, entries);
   const [week] = await store.read((reader) => loadSeries(reader, tracker, [rangeOf('week', calendar.today, 0)]));
-  const figures = periodFigures(format, tracker, week, overview.latest);
+  const days = await store.read((reader) => loadKeptDays(reader, tracker, week, calendar));
+  const figures = periodFigures(format, tracker, week, overview.latest, days);
   expect(figures.map(({ label, parts }) => `${label} ${joinParts(parts)}`).join(' · ')).toBe(words);
 });
 

@@ -4,27 +4,19 @@ import { oneTapValue } from '@/lib/entries/rules';
 import { resultNumber } from '@/lib/formulas/calculation';
 import { describeState } from '@/lib/formulas/describe';
 import type { Headline } from '@/lib/formulas/headline';
-import { compareToGoal, exceedsGoal, meetsGoal } from '@/lib/goals';
-import { measureOf, scaleTopOf, setsOwnTime } from '@/lib/kinds';
-import { clamp } from '@/lib/numbers/clamp';
-import type { Entry, Goal } from '@/lib/records';
+import { periodOf, type Progress } from '@/lib/goals';
+import type { Judgement } from '@/lib/goals/judge';
+import { standingOf } from '@/lib/goals/words';
+import { isRunningTotal, measureOf, setsOwnTime } from '@/lib/kinds';
+import type { Entry } from '@/lib/records';
 import { holdsWholeDays } from '@/lib/sources/connected';
 import type { Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Theme } from '@/lib/theme/palette';
-import { dayOf } from '@/lib/time/days';
-import { describeDay, describeWhen } from '@/lib/time/describe';
+import { DAY, dayOf, MINUTE } from '@/lib/time/days';
+import { describeDay, describeTimeAgo, describeWhen } from '@/lib/time/describe';
 import type { Calendar } from '@/lib/time/periods';
-import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
-
-/** How a goal stands in the present day, week or month. */
-export interface Progress {
-  goal: Goal;
-  value: number | null;
-  /** From 0 to 1. */
-  share: number;
-  met: boolean;
-}
+import { joinParts, type ValueParts } from '@/lib/units/format';
 
 export interface Overview {
   latest: Entry | null;
@@ -34,49 +26,62 @@ export interface Overview {
   dayTotal: number | null;
   /** One for each recent day, ending today. */
   buckets: Bucket[];
-  progress: Progress | null;
+  today: Judgement;
 }
 
-export function progressToward(goal: Goal, value: number | null): Progress {
-  const met = meetsGoal(goal, value);
-  const reached = value !== null && compareToGoal(value, goal.value) >= 0;
-  const share = goal.value > 0 && !reached ? clamp((value ?? 0) / goal.value, 0, 1) : Number(reached);
-  return { goal, value, share, met };
+export const progressColor = (theme: Theme, tracker: Tracker, { over }: Progress): string =>
+  (over ? theme.danger : theme.accent(tracker.color)).graphic;
+
+/** "9 h 50 min ago" for anything in the last day. Without `now`, as in a widget that is drawn once, it is a time or day. */
+export function describeLastTime(
+  format: FormatContext,
+  tracker: Tracker,
+  { latest, dayTotal }: Overview,
+  calendar: Calendar,
+  now?: number,
+): string | undefined {
+  if (!latest) return undefined;
+  const day = describeDay(format, dayOf(latest, calendar.dayStart), calendar.today);
+  if (setsOwnTime(tracker) || holdsWholeDays(format.catalog, tracker.id)) return day;
+  const elapsed = (now ?? Infinity) - Math.floor(latest.at / MINUTE) * MINUTE;
+  if (elapsed < DAY) return describeTimeAgo(format.t, elapsed);
+  return dayTotal === null ? describeWhen(format, latest, calendar) : day;
 }
 
-export const progressColor = (theme: Theme, tracker: Tracker, { goal, value }: Progress): string =>
-  (exceedsGoal(goal, value) ? theme.danger : theme.accent(tracker.color)).graphic;
-
-/** A tracker's current value and when it is from: "6 cups" and "Today", or "72.4 kg" and "7:10 AM". */
+/** A tracker's current value and when it is from: "6 cups" and "2 h ago", or "Not yet" and "Last: Monday". */
 export function describeOverview(
   format: FormatContext,
   tracker: Tracker,
-  { latest, headline, dayTotal }: Overview,
+  overview: Overview,
   calendar: Calendar,
-): { value: ValueParts; when: string } {
+  now?: number,
+): { value: ValueParts; when: string; isBlank?: boolean } {
+  const { t } = format;
+  const { latest, headline, dayTotal, today } = overview;
+  const { progress } = today;
   if (headline) {
     const value = aggregateParts(format, tracker, resultNumber(headline.result));
     return { value, when: describeState(format, headline, calendar) };
   }
-  if (!latest) return { value: NO_NUMBER, when: format.t('trackers.noEntries') };
-  const isWholeDay = dayTotal !== null || setsOwnTime(tracker) || holdsWholeDays(format.catalog, tracker.id);
-  return {
-    value: dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal),
-    when: isWholeDay
-      ? describeDay(format, dayOf(latest, calendar.dayStart), calendar.today)
-      : describeWhen(format, latest, calendar),
-  };
-}
+  if (progress?.free) {
+    const standing = standingOf(format, tracker, { ...today, progress }, calendar.today);
+    return { value: standing.headline, when: standing.note ?? '' };
+  }
+  const when = describeLastTime(format, tracker, overview, calendar, now);
+  if (!latest || !when) return { value: NO_NUMBER, when: t('trackers.noEntries'), isBlank: true };
+  const value = dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal);
 
-/** "6" and "of 8 cups". */
-export function progressParts(format: FormatContext, tracker: Tracker, { goal, value }: Progress): ValueParts {
-  const done = aggregateParts(format, tracker, value ?? (measureOf(tracker) === 'average' ? null : 0));
-  const target = aggregateParts(format, tracker, goal.value);
-  // "45 min of 2 h" needs both units, where "1 cup of 8 cups" needs one.
-  const keepsUnit = isClockUnit(format.catalog.units.get(tracker.unitId));
+  // What starts afresh each day must not look done because of an earlier day.
+  const isYesNo = measureOf(tracker) === 'yes';
+  const startsAfresh = isYesNo || (periodOf(progress?.goal) === 'day' && isRunningTotal(tracker));
+  if (!startsAfresh || dayOf(latest, calendar.dayStart) >= calendar.today) return { value, when };
   return {
-    figure: keepsUnit ? joinParts(done) : done.figure,
-    unit: format.t('common.ofMax', { max: scaleTopOf(tracker) ? target.figure : joinParts(target) }),
+    value: today.isLeft ? { figure: t('goals.status.notYet'), unit: '' } : NO_NUMBER,
+    when:
+      isYesNo && latest.value
+        ? t('goals.status.last', { when })
+        : t('goals.status.answered', { answer: joinParts(value), when }),
+    isBlank: true,
   };
 }
 

@@ -3,10 +3,11 @@ import { aggregateParts, entryParts, NO_NUMBER, numberParts } from '@/lib/entrie
 import { kindOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
+import type { Tally } from '@/lib/stats/streaks';
 import { averageOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { dayOf, inRange } from '@/lib/time/days';
-import { amountParts, isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
+import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
 import type strings from '@/locales/en/trackers';
 
 export type FigureName = keyof (typeof strings)['figures'];
@@ -35,12 +36,13 @@ function commonestParts({ t }: FormatContext, tracker: Tracker, { picks }: Total
   return names.length > 0 ? { figure: names.join(', '), unit: '' } : NO_NUMBER;
 }
 
-/** What sums up a period for this kind of tracker, the leading figure first. */
+/** What sums up a period for this kind of tracker, the leading figure first. A yes/no also tells its `days`. */
 export function periodFigures(
   format: FormatContext,
   tracker: Tracker,
   period: Bucket,
   latest: Entry | null,
+  days?: Tally | null,
 ): PeriodFigure[] {
   const { t, locale, catalog } = format;
   const { totals, value } = period;
@@ -49,6 +51,13 @@ export function periodFigures(
   const aggregate = (): ValueParts => aggregateParts(format, tracker, value);
   const last = (): ValueParts | null =>
     latest && inRange(dayOf(latest, catalog.dayStart), period) ? entryParts(format, tracker, latest) : null;
+  const keptDays = (): ValueParts | null =>
+    days && days.of > 0
+      ? {
+          figure: formatNumber(days.kept, locale),
+          unit: t('charts.streak.outOf', { length: t('charts.streak.length.day', { count: days.of }) }),
+        }
+      : null;
   const figures: Record<FigureName, () => ValueParts | null> = {
     result: aggregate,
     total: aggregate,
@@ -63,7 +72,9 @@ export function periodFigures(
     ratings: counted(totals.entries),
     yes: counted(totals.sum),
     no: counted(totals.count - totals.sum),
-    yesShare: () => (mean === null ? NO_NUMBER : amountParts(mean * 100, catalog.units.get('percent'), locale, 0)),
+    slips: counted(totals.sum),
+    yesDays: keptDays,
+    freeDays: keptDays,
     mostOften: () => commonestParts(format, tracker, totals),
   };
   const names = kindOf(tracker).figures(tracker);

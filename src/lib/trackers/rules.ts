@@ -2,6 +2,8 @@ import { NAMED_COLORS } from '@/constants/colors';
 import type { Catalog } from '@/lib/catalog';
 import { amountIn, starsOf } from '@/lib/catalog/values';
 import { formulaProblem } from '@/lib/formulas/rules';
+import { goalKindOf } from '@/lib/goals/kinds';
+import type { PlanApplies } from '@/lib/goals/plans';
 import { hasFormula, hasSetting, styleFor, takesAmounts } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Fields } from '@/lib/records';
@@ -30,10 +32,15 @@ export interface TrackerDraft extends Partial<Omit<Fields<'tracker'>, 'createdAt
   options?: OptionDraft[];
   /** The unit that `NEW_UNIT_ID` stands for. */
   newUnit?: UnitDraft;
+  /** For an edit of the goal or schedule. */
+  planApplies?: PlanApplies;
 }
 
 /** The record that a draft makes, with whatever it leaves out filled in. */
-export function trackerFieldsOf({ options, newUnit, ...draft }: TrackerDraft, createdAt: number): Fields<'tracker'> {
+export function trackerFieldsOf(
+  { options, newUnit, planApplies, ...draft }: TrackerDraft,
+  createdAt: number,
+): Fields<'tracker'> {
   return checkFields('tracker', {
     aggregation: 'sum',
     icon: 'analytics',
@@ -71,10 +78,11 @@ function amountProblems(units: UnitTable, tracker: Fields<'tracker'>): FieldMess
 
 function starProblems(tracker: Fields<'tracker'>): FieldMessages {
   const stars = starsOf(tracker);
-  const goal = tracker.goal?.value ?? 1;
+  const { value: goal = 1, upTo = 1 } = tracker.goal ?? {};
   return {
     max: when(!Number.isInteger(stars) || stars < STARS.fewest || stars > STARS.most, 'editor.problem.stars', STARS),
     goal: when(goal < 1 || goal > stars, 'entries.problem.ratingMissing', { max: stars }),
+    goalUpTo: when(upTo > stars, 'entries.problem.ratingMissing', { max: stars }),
   };
 }
 
@@ -106,6 +114,7 @@ export function trackerProblems(catalog: Catalog, draft: TrackerDraft, ownId?: s
     goal: when(counted && (tracker.goal?.value ?? 0) < 0, 'editor.problem.goalNegative'),
     ...(takesAmounts(tracker) && amountProblems(unitsWith(catalog, draft.newUnit), tracker)),
     ...(hasSetting(tracker, 'stars') && starProblems(tracker)),
+    ...(tracker.goal && goalKindOf(tracker.goal).problems?.(tracker.goal)),
     ...(hasSetting(tracker, 'options') && draft.options && optionProblems(draft.options)),
     group: when([...(tracker.group ?? '')].length > MAX_NAME_LENGTH, 'common.name.tooLong', { max: MAX_NAME_LENGTH }),
   };

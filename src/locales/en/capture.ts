@@ -31,6 +31,7 @@ export default {
     day: 'Today',
     week: 'This week',
     month: 'This month',
+    year: 'This year',
     withEntry: '{{period}}, with this entry',
   },
   meter: {

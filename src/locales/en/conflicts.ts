@@ -51,6 +51,7 @@ export default {
     defaultValue: 'Default value',
     decimals: 'Decimals',
     goal: 'Goal',
+    schedule: 'Days',
     group: 'Group',
     formula: 'Formula',
     icon: 'Icon',

@@ -26,6 +26,7 @@ export default {
   },
   variants: {
     hero: 'Logging streak',
+    today: 'Today',
     summary: 'Summary',
     streak: 'Current streak',
     places: 'Places',

@@ -32,6 +32,7 @@ export default {
   },
   quit: {
     name: 'Quit',
+    reading: 'Days free',
     phrase: 'quitting',
     phraseSince: 'quitting from {{date}}',
     unit_one: 'day free',
@@ -95,7 +96,7 @@ export default {
     clear: 'Remove {{field}}',
     quitHint: 'It counts the days by itself. You log only a slip.',
     days: 'Days',
-    modes: { asNeeded: 'As needed', weekdays: 'Days of the week', interval: 'Every so often' },
+    modes: { asNeeded: 'As needed', weekdays: 'Set days', interval: 'Every so often' },
     asNeededHint: 'It’s never listed as due.',
     intervalHint: 'Counted from the last time you did it.',
     weekdays: 'Days of the week',

@@ -33,6 +33,7 @@ export default {
     day: 'Hoy',
     week: 'Esta semana',
     month: 'Este mes',
+    year: 'Este año',
     withEntry: '{{period}}, con esta entrada',
   },
   meter: {

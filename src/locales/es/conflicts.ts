@@ -53,6 +53,7 @@ export default {
     defaultValue: 'Valor habitual',
     decimals: 'Decimales',
     goal: 'Meta',
+    schedule: 'Días',
     group: 'Grupo',
     formula: 'Fórmula',
     icon: 'Icono',

@@ -28,6 +28,7 @@ export default {
   },
   variants: {
     hero: 'Racha de anotaciones',
+    today: 'Hoy',
     summary: 'Resumen',
     streak: 'Racha actual',
     places: 'Lugares',

@@ -34,6 +34,7 @@ export default {
   },
   quit: {
     name: 'Dejarlo',
+    reading: 'Días sin recaer',
     phrase: 'dejarlo',
     phraseSince: 'dejarlo desde el {{date}}',
     unit_one: 'día sin recaer',

@@ -1,4 +1,5 @@
 import type { Reader } from '@/db/reader';
+import { loadJudgements } from '@/db/repos/day-history';
 import { loadLatest } from '@/db/repos/latest';
 import type { Store } from '@/db/store';
 import { recordOf } from '@/lib/collections';
@@ -48,12 +49,19 @@ export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): 
   const trackers = shownTrackers(catalog)
     .filter(isLoggableOutside)
     .sort((a, b) => Number(b.pinned) - Number(a.pinned));
-  const latest = await loadLatest(reader, trackers);
+  const { today, dayStart } = context.calendar;
+  const [latest, judgements] = await Promise.all([
+    loadLatest(reader, trackers),
+    loadJudgements(reader, trackers, today, context.calendar),
+  ]);
   return {
     subjects: recordOf(WIDGET_KINDS, (kind) =>
       subjectsOf(context, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
     ),
-    loggables: trackers.map((tracker) => loggableOf(context, tracker, latest.get(tracker.id))),
+    loggables: trackers.map((tracker, index) =>
+      loggableOf(context, tracker, latest.get(tracker.id), judgements[index]),
+    ),
+    dayEndsAt: momentOfWallTime((today + 1) * DAY + dayStart * MINUTE, reader.clock).at,
     words: recordOf(SURFACE_WORDS, (word) => widgetLocale.t(`widgets.outside.${word}`)),
   };
 }

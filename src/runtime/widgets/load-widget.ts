@@ -1,10 +1,12 @@
 import type { Reader } from '@/db/reader';
+import { loadAgendas } from '@/db/repos/agenda';
 import { loadLatest } from '@/db/repos/latest';
 import { loadOverviews } from '@/db/repos/overview';
 import { loadLastSessions } from '@/db/repos/sessions';
 import { loadSpots } from '@/db/repos/spots';
 import { loadStreak } from '@/db/repos/streaks';
 import { findCheckin } from '@/lib/checkins/checkins';
+import { oneDay } from '@/lib/goals/history';
 import { mapColors } from '@/lib/map/colors';
 import type { OpenAtlas } from '@/lib/map/open-atlas';
 import { blankLayout } from '@/lib/surfaces/layouts/blank';
@@ -14,8 +16,15 @@ import { mapLayout, mapScene, type MapScene } from '@/lib/surfaces/layouts/map';
 import type { WidgetContext } from '@/lib/surfaces/layouts/parts';
 import { RECENT_ROWS, recentLayout } from '@/lib/surfaces/layouts/recent';
 import { streakLayout } from '@/lib/surfaces/layouts/streak';
+import { todayLayout } from '@/lib/surfaces/layouts/today';
 import { trendLayout } from '@/lib/surfaces/layouts/trend';
-import { EVERYTHING, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
+import {
+  EVERYTHING,
+  subjectsOf,
+  WHAT_IS_LEFT,
+  type SubjectWithTrackers,
+  type WidgetKind,
+} from '@/lib/surfaces/subjects';
 import type { WidgetLayout, WidgetSize } from '@/lib/surfaces/tree';
 import type { Calendar } from '@/lib/time/periods';
 import { defineQuery } from '@/queries/define';
@@ -50,7 +59,11 @@ const LOADERS: Record<WidgetKind, Loader> = {
     return { layout: (context) => recentLayout(context, recent, overviews) };
   },
 
-  async checkin(reader, { id }) {
+  async checkin(reader, { id }, calendar) {
+    if (id === WHAT_IS_LEFT) {
+      const [items] = await loadAgendas(reader, oneDay(calendar.today), calendar, false);
+      return { layout: (context) => todayLayout(context, items) };
+    }
     const checkin = findCheckin(reader.catalog, id);
     const last = (await loadLastSessions(reader)).get(id);
     return { layout: (context) => (checkin ? checkinLayout(context, checkin, last) : blankLayout(context, 'gone')) };

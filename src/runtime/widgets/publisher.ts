@@ -1,6 +1,6 @@
 import type { Commit, Store } from '@/db/store';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
-import { hasFormula } from '@/lib/kinds';
+import { readsEntriesOf } from '@/lib/formulas/calculation';
 import type { RecordType } from '@/lib/records';
 import type { Frame, FramesOf } from '@/lib/surfaces/snapshot';
 import type { WidgetKind } from '@/lib/surfaces/subjects';
@@ -43,11 +43,10 @@ export function startPublisher(
 
   function isOutdated({ kind, id }: Kept, { types, trackerIds }: Commit): boolean {
     const changed = (type: RecordType): boolean => types.has(type);
-    if (kind === 'checkin') return changed('session');
+    if (kind === 'checkin') return changed('session') || trackerIds.size > 0;
     if (kind === 'map' && changed('place')) return true;
     const tracker = store.catalog.trackerById.get(id ?? '');
-    if (!tracker || hasFormula(tracker)) return trackerIds.size > 0;
-    return tracker.memberIds.some((member) => trackerIds.has(member));
+    return tracker ? readsEntriesOf(store.catalog, tracker, trackerIds) : trackerIds.size > 0;
   }
 
   const framesOf: FramesOf = (kind, id) => {

@@ -1,11 +1,13 @@
 import { extent, mean } from 'd3-array';
 
 import type { Reader } from '@/db/reader';
+import { loadVerdicts } from '@/db/repos/day-history';
 import { loadRows, openListing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { loadHistoryRange } from '@/db/repos/history-range';
 import { loadSeries } from '@/db/repos/series';
+import { loadKeptDays } from '@/db/repos/streaks';
 import type { Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartModel } from '@/lib/charts/model';
@@ -107,7 +109,13 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
   const ranges = whole.map((bucket) => overlap(bucket, range));
   const model = chartModel(
     { ...formatContext, ...timeframe, theme, type: 'trend', view: undefined, trackers: [tracker], compact: false },
-    { form: 'trend', timeline: { span, ranges }, buckets: await loadSeries(reader, tracker, ranges), compared: [] },
+    {
+      form: 'trend',
+      timeline: { span, ranges },
+      buckets: await loadSeries(reader, tracker, ranges),
+      compared: [],
+      verdicts: await loadVerdicts(reader, tracker, { span, ranges }, calendar),
+    },
   );
   const isCut = whole[0].from < range.from || (whole[whole.length - 1].to > range.to && range.to < calendar.today);
   if (isCut && span !== 'week') model?.notes.push(formatContext.t('exporting.report.cutEnds'));
@@ -127,7 +135,8 @@ export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
     await store.read(async (reader) => {
       const { rows, whole } = await list(reader, job, tracker, room);
       const chart = whole.totals.entries > 0 ? await loadTrend(reader, job, tracker) : null;
-      sections.set(tracker, { tracker, rows, chart, ...summaryOf(formatContext, tracker, whole) });
+      const days = await loadKeptDays(reader, tracker, range, job.calendar);
+      sections.set(tracker, { tracker, rows, chart, ...summaryOf(formatContext, tracker, whole, days) });
       rowsLeft -= rows.length;
     });
     progress(sections.size / trackers.length);

@@ -3,6 +3,7 @@ import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { describeFormula } from '@/lib/formulas/text';
 import { hasFormula, measureOf, takesAmounts } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
+import type { Tally } from '@/lib/stats/streaks';
 import { averageOf, type Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/trackers/period-figures';
@@ -13,9 +14,14 @@ export interface Summary {
   figures: PeriodFigure[];
 }
 
-function figuresAfterCount(formatContext: FormatContext, tracker: Tracker, whole: Bucket): PeriodFigure[] {
+function figuresAfterCount(
+  formatContext: FormatContext,
+  tracker: Tracker,
+  whole: Bucket,
+  days: Tally | null,
+): PeriodFigure[] {
   const { t } = formatContext;
-  if (measureOf(tracker) === 'yes') return periodFigures(formatContext, tracker, whole, null);
+  if (measureOf(tracker) === 'yes') return periodFigures(formatContext, tracker, whole, null, days);
   if (measureOf(tracker) === 'count') return periodFigures(formatContext, tracker, whole, null).slice(1);
 
   const mean = averageOf(whole.totals);
@@ -29,10 +35,10 @@ function figuresAfterCount(formatContext: FormatContext, tracker: Tracker, whole
   ];
 }
 
-export function summaryOf(formatContext: FormatContext, tracker: Tracker, whole: Bucket): Summary {
+export function summaryOf(formatContext: FormatContext, tracker: Tracker, whole: Bucket, days: Tally | null): Summary {
   const count = whole.totals.entries;
   const parts = { figure: formatNumber(count, formatContext.locale), unit: '' };
-  const rest = count > 0 ? figuresAfterCount(formatContext, tracker, whole) : [];
+  const rest = count > 0 ? figuresAfterCount(formatContext, tracker, whole, days) : [];
   return { count, figures: [{ label: formatContext.t('exporting.report.count'), parts }, ...rest] };
 }
 

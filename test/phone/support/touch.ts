@@ -75,10 +75,27 @@ export async function holdAndDrag(view, distance = 0) {
   await touch(onTouchesUp, distance);
 }
 
-/** Drags down from a view with React Native's own touch events, which is how a sheet follows a finger. */
-export async function dragDown(view, distance: number, milliseconds: number) {
-  const target = around(view, ({ props }) => props.onStartShouldSetResponder?.());
-  const touch = (y: number, time: number) => ({
+/** Drags down from a view, which is how a sheet follows a finger. */
+export const dragDown = (view, distance: number, milliseconds: number) =>
+  drag(
+    around(view, ({ props }) => props.onStartShouldSetResponder?.()),
+    0,
+    distance,
+    milliseconds,
+  );
+
+/** Swipes to the right, or to the left with a negative distance. */
+export const swipe = (view, distance: number) =>
+  drag(
+    around(view, ({ props }) => props.onMoveShouldSetResponderCapture),
+    distance,
+    0,
+    200,
+  );
+
+/** Moves a finger with React Native's own touch events. */
+async function drag(target, across: number, down: number, milliseconds: number) {
+  const touch = (x: number, y: number, time: number) => ({
     nativeEvent: { touches: [{}] },
     touchHistory: {
       numberActiveTouches: 1,
@@ -88,7 +105,7 @@ export async function dragDown(view, distance: number, milliseconds: number) {
         {
           touchActive: true,
           currentTimeStamp: time,
-          currentPageX: 0,
+          currentPageX: x,
           currentPageY: y,
           previousPageX: 0,
           previousPageY: 0,
@@ -96,9 +113,9 @@ export async function dragDown(view, distance: number, milliseconds: number) {
       ],
     },
   });
-  target.props.onResponderGrant(touch(0, 0));
-  target.props.onResponderMove(touch(distance, milliseconds));
-  target.props.onResponderRelease(touch(distance, milliseconds));
+  target.props.onResponderGrant(touch(0, 0, 0));
+  target.props.onResponderMove(touch(across, down, milliseconds));
+  target.props.onResponderRelease(touch(across, down, milliseconds));
   await wait();
 }
 

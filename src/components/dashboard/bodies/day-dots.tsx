@@ -7,7 +7,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useCalendar, useFormatContext } from '@/hooks';
 import { inBatches } from '@/lib/collections';
 import { clamp } from '@/lib/numbers/clamp';
-import { isInRun, type Streak } from '@/lib/stats/streaks';
+import { markOn, type Streak } from '@/lib/stats/streaks';
 import { isoDate, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
@@ -37,10 +37,11 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
     { length: total },
     (_, index) => rangeOf(streak.span, today, weekStart, index + 1 - total).from,
   );
-  const kept = starts.filter((day) => isInRun(streak, day));
+  const kept = starts.filter((day) => markOn(streak, day) === 'kept');
 
   const labelOf = (day: Day): string => {
     if (streak.span === 'week') return String(Number(isoDate(day).slice(-2)));
+    if (streak.span === 'year') return isoDate(day).slice(2, 4);
     return formatDay(day, streak.span === 'day' ? 'weekdayLetter' : 'monthShort', locale)[0].toUpperCase();
   };
 
@@ -58,6 +59,7 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
               style={[
                 styles.dot,
                 { width: size, height: size, backgroundColor: kept.includes(day) ? colors.kept : colors.missed },
+                markOn(streak, day) === 'off' && styles.off,
               ]}
             >
               {kept.includes(day) && <Icon name="checkmark" size={Math.round(size * 0.62)} color={colors.tick} />}
@@ -79,5 +81,6 @@ export function DayDots({ streak, width, height, colors }: DayDotsProps): ReactN
 const styles = StyleSheet.create({
   rows: { gap: SPACE.xs },
   spread: { justifyContent: 'space-between' },
+  off: { transform: [{ scale: 0.4 }] },
   dot: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 });

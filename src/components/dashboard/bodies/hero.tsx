@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Loaded, Row, Text } from '@/components/ui';
+import { Loaded, Text, Touchable } from '@/components/ui';
 import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews, useTheme } from '@/hooks';
 import { tallyToday } from '@/lib/dashboard/today';
 import { capitalised } from '@/lib/text/letters';
 import { formatDay } from '@/lib/time/format';
+import { openDay } from '@/operations/open-day';
 
 import { DayDots } from './day-dots';
 import { CardColumn, PassThrough } from './parts';
@@ -20,7 +21,31 @@ const WIDTH_FOR_LARGE_TYPE = 300;
 const LEAST_PANE_WIDTH = 104;
 const HEIGHT_FOR_DOTS = 200;
 
-export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode {
+function Pane({ label, value, opensToday }: { label: string; value: string; opensToday?: boolean }): ReactNode {
+  const { textScale } = useLayout();
+  const style = [styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }];
+  const words = (
+    <>
+      <Text variant="fine" tone="onFill">
+        {label}
+      </Text>
+      <Text variant="subheading" tone="onFill">
+        {value}
+      </Text>
+    </>
+  );
+  return opensToday ? (
+    <Touchable role="link" label={`${label} ${value}`} pressedScale={0.97} onPress={() => openDay()} style={style}>
+      {words}
+    </Touchable>
+  ) : (
+    <PassThrough accessible style={style}>
+      {words}
+    </PassThrough>
+  );
+}
+
+export function HeroCardBody({ card, width, height, still }: CardBodyProps): ReactNode {
   const theme = useTheme();
   const { t, locale, catalog } = useFormatContext();
   const { today } = useCalendar();
@@ -34,8 +59,12 @@ export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode 
     <Loaded live={{ ...(streaks.error ? streaks : overviews), data }} loading={false}>
       {({ streak, entries, goals, goalsMet }) => {
         const panes = [
-          { label: t('dashboard.hero.today'), value: t('common.entries', { count: entries }) },
-          goals > 0 && { label: t('dashboard.hero.goals'), value: t('dashboard.hero.met', { met: goalsMet, goals }) },
+          { label: t('dashboard.hero.today'), value: t('common.entries', { count: entries }), opensToday: true },
+          goals > 0 && {
+            label: t('dashboard.hero.goals'),
+            value: t('dashboard.hero.met', { met: goalsMet, goals }),
+            opensToday: true,
+          },
           { label: t('dashboard.hero.best'), value: t('charts.streak.length.day', { count: streak.best }) },
         ].filter((pane) => pane !== false);
         return (
@@ -56,20 +85,11 @@ export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode 
                 colors={{ kept: ON_FILL, tick: theme.tint.fill, missed: SHADE, label: ON_FILL }}
               />
             )}
-            <PassThrough>
-              <Row gap="sm" wrap style={styles.panes}>
-                {panes.slice(0, width >= WIDTH_FOR_THREE_PANES * textScale ? 3 : 2).map(({ label, value }) => (
-                  <Column key={label} accessible style={[styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }]}>
-                    <Text variant="fine" tone="onFill">
-                      {label}
-                    </Text>
-                    <Text variant="subheading" tone="onFill">
-                      {value}
-                    </Text>
-                  </Column>
-                ))}
-              </Row>
-            </PassThrough>
+            <View style={styles.panes}>
+              {panes.slice(0, width >= WIDTH_FOR_THREE_PANES * textScale ? 3 : 2).map((pane) => (
+                <Pane key={pane.label} {...pane} opensToday={pane.opensToday && !still} />
+              ))}
+            </View>
           </CardColumn>
         );
       }}
@@ -79,7 +99,7 @@ export function HeroCardBody({ card, width, height }: CardBodyProps): ReactNode 
 
 const styles = StyleSheet.create({
   words: { gap: SPACE.xs, marginBottom: SPACE.xs },
-  panes: { alignItems: 'stretch' },
+  panes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, pointerEvents: 'box-none' },
   pane: {
     flexGrow: 1,
     flexShrink: 1,

@@ -9,6 +9,7 @@ import { CheckinCardBody } from './checkin';
 import { HeroCardBody } from './hero';
 import { StreakCardBody, streakCardQuery } from './streak';
 import { SummaryCardBody, summaryCardQuery } from './summary';
+import { TodayCardBody } from './today';
 import type { CardBodyProps, CardPage } from './types';
 
 interface CardBody {
@@ -26,6 +27,7 @@ const PANEL = { narrow: 270, wide: 316 };
 
 export const CARD_BODIES: Record<CardVariant, CardBody> = {
   hero: { Content: HeroCardBody, query: streakCardQuery, height: { ...TILE, narrow: TILE.wide }, onGradient: true },
+  today: { Content: TodayCardBody, query: () => undefined, height: { ...TILE, narrow: 0 } },
   summary: { Content: SummaryCardBody, query: summaryCardQuery, height: TILE },
   streak: { Content: StreakCardBody, query: streakCardQuery, height: TILE },
   checkin: { Content: CheckinCardBody, query: () => lastSessionsQuery(), height: { ...TILE, narrow: TILE.wide } },

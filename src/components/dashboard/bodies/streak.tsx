@@ -5,7 +5,7 @@ import { ON_FILL } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
 import type { ShownCard } from '@/lib/dashboard/cards';
-import { formatNumber } from '@/lib/numbers/format';
+import { streakParts } from '@/lib/goals/words';
 import type { Streak } from '@/lib/stats/streaks';
 import { streakQuery } from '@/queries/charts';
 import type { Query } from '@/queries/define';
@@ -22,11 +22,12 @@ export const streakCardQuery = ({ trackers }: ShownCard, { calendar }: Pick<Card
 
 export function StreakCardBody({ card, width, height }: CardBodyProps): ReactNode {
   const theme = useTheme();
-  const { t, locale } = useFormatContext();
+  const format = useFormatContext();
+  const { t } = format;
   const { textScale } = useLayout();
   const [tracker] = card.trackers;
   const live = useLiveQuery(streakCardQuery(card, { calendar: useCalendar() }));
-  const best = live.data?.best ? t(`charts.streak.length.${live.data.span}`, { count: live.data.best }) : undefined;
+  const best = live.data?.best ? t(`charts.streak.length.${live.data.unit}`, { count: live.data.best }) : undefined;
   const colors = { kept: theme.accent(tracker.color).fill, tick: ON_FILL, missed: theme.line, label: theme.faint };
   return (
     <CardColumn height={height}>
@@ -35,13 +36,7 @@ export function StreakCardBody({ card, width, height }: CardBodyProps): ReactNod
         {(streak) => (
           <>
             <UnderHeader>
-              <Headline
-                parts={{
-                  figure: formatNumber(streak.current, locale),
-                  unit: t(`charts.streak.inARow.${streak.span}`, { count: streak.current }),
-                }}
-                width={width}
-              />
+              <Headline parts={streakParts(format, streak)} width={width} />
             </UnderHeader>
             <DayDots streak={streak} width={width} height={height - HEIGHT_OF_WORDS * textScale} colors={colors} />
           </>

@@ -8,15 +8,16 @@ import { Column, Figure, Loaded, ProgressBar, Row, Skeleton, Text } from '@/comp
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import type { Summary } from '@/db/repos/summary';
-import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
+import { useCalendar, useFormatContext, useLiveQuery, useOverview, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { describeLack, describeSpan, leadingParts } from '@/lib/dashboard/words';
-import { goalOf } from '@/lib/goals';
+import { progressInPlay, statusOf } from '@/lib/goals/status';
+import { progressParts } from '@/lib/goals/words';
 import { isLoggable, measureOf, takesAmounts } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Span } from '@/lib/time/periods';
-import { progressColor, progressParts, progressToward } from '@/lib/trackers/overview';
+import { progressColor } from '@/lib/trackers/overview';
 import { periodFigures } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
 import { summaryQuery } from '@/queries/charts';
@@ -44,12 +45,17 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   const { textScale } = useLayout();
   const { t } = format;
   const figureWidth = FIGURE_WIDTH * textScale;
-  const goal = goalOf(format.catalog, tracker);
-  const progress = goal?.per === span ? progressToward(goal, whole.value) : null;
+  const { today } = useCalendar();
+  const judgement = useOverview(tracker)?.today;
+  const isGoalsPeriod = judgement !== undefined && judgement.progress?.goal.per === span;
+  const progress = isGoalsPeriod ? progressInPlay(judgement) : null;
+  const status = isGoalsPeriod ? statusOf(format, tracker, judgement, today) : undefined;
 
   const [leading, ...others] = whole.value === null ? [] : periodFigures(format, tracker, whole, null);
   const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH * textScale) / figureWidth)));
   const noteFor = (): string | undefined => {
+    if (status && (!progress || progress.course)) return status.text;
+    if (status?.note) return status.note;
     if (!leading) return progress ? undefined : describeLack(t, span, whole);
     if (takesAmounts(tracker)) return measureOf(tracker) === 'average' ? leading.label : undefined;
     return beside.length === 0 && others[0] ? `${others[0].label}: ${joinParts(others[0].parts)}` : undefined;
@@ -85,7 +91,7 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
         {(!progress || room >= least) && (
           <Sparkline tracker={tracker} buckets={parts} width={graphWidth} height={clamp(room, least, most)} />
         )}
-        {progress && (
+        {progress && !progress.free && (
           <ProgressBar
             label={t('dashboard.goalOf', { name: tracker.name })}
             share={progress.share}
@@ -108,9 +114,14 @@ export function SummaryCardBody({ card, period, width, height, still }: CardBody
   // The last numbers stay, under their own period's name, until the next arrive.
   const span = live.last?.args[1] ?? card.period ?? period;
 
+  const judgement = useOverview(tracker)?.today;
   const inHeader = width >= WIDTH_FOR_BUTTON_IN_HEADER;
   const button = !still && isLoggable(tracker) && (
-    <OneTapButton tracker={tracker} progress={null} style={inHeader ? styles.inHeader : styles.inCorner} />
+    <OneTapButton
+      tracker={tracker}
+      judgement={judgement && { ...judgement, progress: measureOf(tracker) === 'yes' ? judgement.progress : null }}
+      style={inHeader ? styles.inHeader : styles.inCorner}
+    />
   );
   const graphWidth = button && !inHeader ? width - TOUCH_TARGET : width;
   return (

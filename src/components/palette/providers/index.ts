@@ -2,6 +2,7 @@ import type { PaletteGroup, PaletteProvider, Search } from '@/components/palette
 
 import { findCheckinNotes, findCheckins } from './checkins';
 import { findCommands } from './commands';
+import { offerDay, offerLogDays } from './days';
 import { findEntries } from './entries';
 import { offerLogs } from './logs';
 import { offerNewTracker } from './new-tracker';
@@ -10,10 +11,12 @@ import { findTrackers } from './trackers';
 
 /** In the order that the palette shows them. */
 const PROVIDERS: PaletteProvider[] = [
+  offerLogDays,
   offerLogs,
   findTrackers,
   offerTimers,
   findCheckins,
+  offerDay,
   findCommands,
   findEntries,
   findCheckinNotes,

@@ -24,7 +24,7 @@ function creation({ query, app, format }: Search, form: CheckedForm): Pick<Palet
 function offers(search: Search): PaletteItem[] {
   const { query, format, readings } = search;
   const { t, catalog } = format;
-  const [best, ...others] = formsFor(query, format);
+  const [best, ...others] = formsFor(query, { ...format, today: search.calendar.today });
   // "water 2" is a log, and no name for a tracker.
   const onlyLogs =
     best.draft.name === query.trim() && readings.some(({ entry, problem }) => !problem || entry.value !== null);

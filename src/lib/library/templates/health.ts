@@ -1,5 +1,5 @@
 import { calculated, choice, level, outOfTen, rating, tally, total, yesNo, type Template } from '../define';
-import { energy, medication, mood, pulse, sleep } from './shared';
+import { energy, mood, pulse, sleep } from './shared';
 
 export const HEALTH: Template[] = [
   {
@@ -106,7 +106,7 @@ export const HEALTH: Template[] = [
           'Tos, Dolor de garganta, Congestión, Dolores, Náuseas, Cansancio',
         ],
       }),
-      medication,
+      doses: tally(['Medicine', 'Medicina'], 'medkit', 'green', { units: 'doses/dosis', usual: 1 }),
       energy,
     },
   },

@@ -1,4 +1,6 @@
-import { calculated, choice, color, minutes, money, note, outOfTen, rating, yesNo, type Template } from '../define';
+import { DAILY } from '@/lib/goals/schedule';
+
+import { choice, color, minutes, money, note, outOfTen, rating, yesNo, type Template } from '../define';
 import { energy, mood, stress } from './shared';
 
 export const MIND: Template[] = [
@@ -62,14 +64,12 @@ export const MIND: Template[] = [
     ],
     keywords: ['smoking vaping alcohol drinking sober', 'fumar tabaco alcohol beber adicción'],
     trackers: {
-      slipped: yesNo(['Slipped', 'Recaída'], 'ban', 'red'),
-      craving: outOfTen(['Craving', 'Ganas'], 'flame', 'orange'),
-      kept: money(['Money not spent', 'Dinero no gastado'], 'wallet', 'green'),
-      clean: calculated(['Days since a slip', 'Días sin recaer'], 'trophy', 'teal', {
-        formula: 'daysSinceYes([slipped])',
-        units: 'days',
-        decimals: 0,
+      slipped: yesNo(['Staying free', 'Sin recaer'], 'ban', 'teal', {
+        goal: { direction: 'quit', value: 0, unitId: null, per: 'day' },
+        schedule: null,
       }),
+      craving: outOfTen(['Craving', 'Ganas'], 'flame', 'orange'),
+      kept: money(['Money not spent', 'Dinero no gastado'], 'wallet', 'green', { schedule: DAILY }),
     },
   },
 ];

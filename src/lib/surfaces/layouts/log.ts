@@ -4,15 +4,19 @@ import { roundedBox } from '@/lib/charts/shapes';
 import { sparklineMarks } from '@/lib/charts/sparkline';
 import { inBatches } from '@/lib/collections';
 import { describeSpan } from '@/lib/dashboard/words';
+import { isQuitting, periodOf } from '@/lib/goals/kinds';
+import { progressInPlay } from '@/lib/goals/status';
+import { progressParts } from '@/lib/goals/words';
 import { measureOf, takesAmounts } from '@/lib/kinds';
 import { offersOf, type Offer } from '@/lib/surfaces/offers';
 import type { Box, Drawing, WidgetLayout } from '@/lib/surfaces/tree';
-import { describeOverview, progressColor, progressParts, type Overview } from '@/lib/trackers/overview';
+import { progressColor, type Overview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
 import {
   button,
   column,
+  describeStanding,
   drawing,
   figure,
   innerWidth,
@@ -35,6 +39,7 @@ function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box
   const accent = theme.accent(tracker.color);
   const offers = offersOf(context, tracker);
   const opening = { link, label: t('widgets.open', { tracker: tracker.name }), grow: true };
+  if (isQuitting(tracker)) return [row({}, button(t('goals.quit.logSlip'), accent, false, opening))];
   if (offers.length === 0) return [row({}, button(t('widgets.logValue'), accent, true, opening))];
 
   const isAmount = takesAmounts(tracker);
@@ -54,8 +59,9 @@ function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box
   return [...inBatches(sized, Math.ceil(sized.length / rows))].map((some) => row({ gap: SPACE.xs }, ...some));
 }
 
-function standing(context: WidgetContext, tracker: Tracker, { progress, buckets }: Overview): Drawing {
+function standing(context: WidgetContext, tracker: Tracker, { today, buckets }: Overview): Drawing {
   const { theme } = context;
+  const progress = isQuitting(tracker) ? null : progressInPlay(today);
   const size = { width: innerWidth(context), height: progress ? BAR_HEIGHT : 26 };
   if (!progress) return drawing(size, sparklineMarks(theme, tracker, buckets, size));
   const bar = (width: number): string => roundedBox({ x: 0, y: 0, width, height: BAR_HEIGHT }, BAR_HEIGHT / 2);
@@ -68,10 +74,12 @@ function standing(context: WidgetContext, tracker: Tracker, { progress, buckets 
 
 export function logLayout(context: WidgetContext, tracker: Tracker, overview: Overview): WidgetLayout {
   const { theme, calendar, size } = context;
-  const { progress } = overview;
-  const { value, when } = progress
-    ? { value: progressParts(context, tracker, progress), when: describeSpan(context, calendar, progress.goal.per) }
-    : describeOverview(context, tracker, overview, calendar);
+  const progress = overview.today.dayOff ? null : progressInPlay(overview.today);
+  const per = periodOf(progress?.goal);
+  const { value, when } =
+    progress && per
+      ? { value: progressParts(context, tracker, progress), when: describeSpan(context, calendar, per) }
+      : describeStanding(context, tracker, overview);
   const link = linkTo('/log/', tracker.id);
   const buttons = buttonRows(context, tracker, link);
   const isWide = size === 'medium';

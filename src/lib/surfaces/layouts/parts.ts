@@ -1,6 +1,8 @@
 import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import type { Mark, Size } from '@/lib/charts/model';
+import { isQuitting } from '@/lib/goals/kinds';
+import { statusOf } from '@/lib/goals/status';
 import { clamp } from '@/lib/numbers/clamp';
 import { outline, polylinesOf } from '@/lib/surfaces/outline';
 import {
@@ -17,6 +19,7 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { capped, graphemesOf, MAX_LABEL_LENGTH } from '@/lib/text/letters';
 import type { Accent, Theme } from '@/lib/theme/palette';
 import type { Calendar } from '@/lib/time/periods';
+import { describeOverview, type Overview } from '@/lib/trackers/overview';
 import type { ValueParts } from '@/lib/units/format';
 
 /** All that it takes to lay a widget out, besides its data. */
@@ -98,6 +101,17 @@ export function trackerHeading(context: WidgetContext, tracker: Tracker, detail:
   };
   const leading = tile(context, tracker.icon, theme.accent(tracker.color));
   return heading(context, leading, tracker.name, { ...fine(detail, theme.faint), waiting }, ...trailing);
+}
+
+/** A tracker's value, and under it what Today would say, or else when the value is from. */
+export function describeStanding(
+  context: Omit<WidgetContext, 'size'>,
+  tracker: Tracker,
+  overview: Overview,
+): { value: ValueParts; when: string } {
+  const { value, when } = describeOverview(context, tracker, overview, context.calendar);
+  const status = isQuitting(tracker) ? undefined : statusOf(context, tracker, overview.today, context.calendar.today);
+  return { value, when: status?.text ?? when };
 }
 
 /** A bold letter's usual width, as a share of its size. */

@@ -2,7 +2,7 @@ import { ON_FILL, SPACE } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import { dot } from '@/lib/charts/shapes';
 import { formatNumber } from '@/lib/numbers/format';
-import { isInRun, type Streak } from '@/lib/stats/streaks';
+import { markOn, type Streak } from '@/lib/stats/streaks';
 import { WIDGET_SIZES, type Box, type WidgetLayout, type Words } from '@/lib/surfaces/tree';
 import { mix } from '@/lib/theme/contrast';
 import type { Accent } from '@/lib/theme/palette';
@@ -18,7 +18,7 @@ function latestDots(context: WidgetContext, streak: Streak, accent: Accent): Box
   const side = size === 'medium' ? 28 : 15;
   const dots = Array.from({ length: DOTS }, (_, index) => {
     const day = rangeOf(streak.span, calendar.today, calendar.weekStart, index + 1 - DOTS).from;
-    const kept = isInRun(streak, day);
+    const kept = markOn(streak, day) === 'kept';
     const look = { radius: side / 2, fill: kept ? ON_FILL : mix(accent.fill, ON_FILL, 0.25) };
     return column(
       { width: side, center: true, gap: 2 },
@@ -41,8 +41,8 @@ export function streakLayout(context: WidgetContext, tracker: Tracker | null, st
     weight: 700,
     color: ON_FILL,
   };
-  const unit = t(`charts.streak.inARow.${streak.span}`, { count: streak.current });
-  const best = t('dashboard.best', { best: t(`charts.streak.length.${streak.span}`, { count: streak.best }) });
+  const unit = t(`charts.streak.inARow.${streak.unit}`, { count: streak.current });
+  const best = t('dashboard.best', { best: t(`charts.streak.length.${streak.unit}`, { count: streak.best }) });
   const isWide = size === 'medium';
   const disc = { d: dot({ x: WIDGET_SIZES[size].width - 14, y: 6 }, isWide ? 96 : 72), fill: accent.fill };
   return {

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Column } from '@/components/ui';
+import { Section } from '@/components/ui/section';
+import type { LogItem } from '@/db/repos/day-log';
+import { useCalendar, useT } from '@/hooks';
+import { useSettledSections } from '@/hooks/use-agenda';
+import { groupBy } from '@/lib/collections';
+import { AGENDA_SECTIONS, type AgendaItem, type AgendaSection } from '@/lib/goals/agenda';
+import type { Day } from '@/lib/time/days';
+
+import { AgendaRow } from './agenda-row';
+import { ShortList } from './short-list';
+
+interface AgendaProps {
+  day: Day;
+  items: readonly AgendaItem[];
+  log: readonly LogItem[];
+}
+
+/** A day's trackers in their sections. Give it the day as its key, so that another day's rows don't settle slowly. */
+export function Agenda({ day, items, log }: AgendaProps): ReactNode {
+  const t = useT();
+  const { today } = useCalendar();
+  const sections = groupBy(useSettledSections(items), ({ section }) => section);
+  const entries = log.flatMap((item) => item.entries);
+
+  const titleOf = (section: AgendaSection): string => {
+    if (section === 'rest' && sections.size === 1) return t('today.onlyRest');
+    return day < today && (section === 'todo' || section === 'holding')
+      ? t(`today.pastSections.${section}`)
+      : t(`today.sections.${section}`);
+  };
+
+  return AGENDA_SECTIONS.map((section) => {
+    const listed = sections.get(section);
+    return (
+      listed && (
+        <Column key={section} role="group" aria-label={titleOf(section)}>
+          <Section title={titleOf(section)}>
+            <ShortList items={listed} most={section === 'rest' ? 6 : 12}>
+              {({ tracker, judgement }) => (
+                <AgendaRow
+                  key={tracker.id}
+                  tracker={tracker}
+                  judgement={judgement}
+                  entry={entries.find(({ trackerId }) => tracker.memberIds.includes(trackerId))}
+                />
+              )}
+            </ShortList>
+          </Section>
+        </Column>
+      )
+    );
+  });
+}

@@ -1,0 +1,47 @@
+import { isAlreadyTicked, untick } from '@/actions/ticks';
+import type { App } from '@/context/app';
+import { translate } from '@/context/language';
+import { notify } from '@/context/notices';
+import type { Tracker } from '@/lib/catalog';
+import { oneTapValue, type EntryValue } from '@/lib/entries/rules';
+import { setsOwnTime } from '@/lib/kinds';
+import type { Entry } from '@/lib/records';
+import { dayOf, momentNow, noonOf, type Day } from '@/lib/time/days';
+
+import { logOperation, openPrefilledLog, openQuickLog } from './logging';
+import { perform } from './perform';
+
+/** One tap on a time of day logs the present time, which says nothing of another day. */
+export const oneTapValueOn = (tracker: Tracker, day: Day | undefined, today?: Day): EntryValue | null =>
+  day !== today && setsOwnTime(tracker) ? null : oneTapValue(tracker);
+
+/** Opens Quick Log for an earlier day, or without one for the present. */
+export function openLogOn({ store }: App, { id }: Tracker, day?: Day): void {
+  if (day === undefined) openQuickLog(id);
+  else openPrefilledLog({ trackerId: id, moment: noonOf(day, store.clock) });
+}
+
+function offerToUntick(app: App, { id, name }: Tracker, day: Day): void {
+  const run = (): void =>
+    void perform(app, {
+      name: { key: 'entries.operation.delete', params: { count: 1 } },
+      write: (tx) => untick(tx, id, day),
+      notice: () => translate('entries.deleted', { count: 1 }),
+    });
+  notify({ text: translate('today.ticked', { name }), action: { label: translate('today.untick'), run } });
+}
+
+/** Logs the tracker's default value, now or to an earlier day, or opens Quick Log where it has none. */
+export async function logInOneTap(app: App, tracker: Tracker, day?: Day): Promise<void> {
+  const value = oneTapValueOn(tracker, day);
+  if (!value) return openLogOn(app, tracker, day);
+  const { clock, catalog } = app.store;
+  const draft = { trackerId: tracker.id, ...value, moment: day === undefined ? undefined : noonOf(day, clock) };
+  const logging = logOperation(app, draft);
+  const outcome = await perform<Entry | 'ticked'>(app, {
+    name: logging.name,
+    write: async (tx) => ((await isAlreadyTicked(tx, draft)) ? 'ticked' : logging.write(tx)),
+    notice: (entry) => (entry === 'ticked' ? '' : logging.notice!(entry)),
+  });
+  if (outcome === 'ticked') offerToUntick(app, tracker, day ?? dayOf(momentNow(clock), catalog.dayStart));
+}
