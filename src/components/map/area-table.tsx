@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ChartTable } from '@/components/charts/chart-table';
 import { useCalendar, useFormatContext } from '@/hooks';
 import type { Reading } from '@/lib/charts/model';
-import { cityNear, type City } from '@/lib/map/cities';
+import { cityName, cityNear, type City } from '@/lib/map/cities';
 import type { Spot } from '@/lib/map/markers';
 import { describeCoordinates } from '@/lib/map/words';
 import { formatNumber } from '@/lib/numbers/format';
@@ -25,7 +25,7 @@ export function AreaTable({ areas, cities, label, compact }: AreaTableProps): Re
     const area = areas[index];
     const [city, coordinates] = [cityNear(cities, area), describeCoordinates(format, area)];
     return {
-      label: city?.name ?? coordinates,
+      label: city ? cityName(city, locale.language) : coordinates,
       remark: city && coordinates,
       values: [formatNumber(area.entries, locale), describeDay(format, area.lastDay, today)],
     };

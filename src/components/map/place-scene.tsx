@@ -37,7 +37,11 @@ export function PlaceScene({ scene, view, children }: PlaceSceneProps): ReactNod
   return (
     <Svg width={view.width} height={view.height}>
       <BaseMap tiles={atlas.tiles} view={view} colors={colors} />
-      <CityNames labels={cityLabels(atlas.cities, view, markers, growth)} colors={colors} growth={growth} />
+      <CityNames
+        labels={cityLabels(atlas.cities, view, markers, growth, locale.language)}
+        colors={colors}
+        growth={growth}
+      />
       <MarkerLayer markers={markers} color={color} region={locale} growth={growth} />
       {children}
     </Svg>

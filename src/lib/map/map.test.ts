@@ -4,13 +4,14 @@ import { describe, expect, test } from 'vitest';
 import { localeFor } from '@/lib/text/locale';
 
 import { translatorFor } from '../../../test/support/translator';
-import { fitted, fromScreen, MOST_ZOOM, panned, toCoordinates, toScreen, toWorld, zoomed } from './camera';
+import { distance, fitted, fromScreen, MOST_ZOOM, panned, toCoordinates, toScreen, toWorld, zoomed } from './camera';
 import { cityLabels, cityNear, readCities } from './cities';
 import { atlas, Supercluster } from './heavy-parts';
-import { indexSpots, markerAt, markersInView } from './markers';
+import { indexSpots, markerAt, markersInView, placesIn } from './markers';
 import { scaleAt } from './scale';
+import { spanishNames } from './spanish-names';
 import { tilesInView } from './tiles';
-import { countEntries, describeCoordinates, describeMap } from './words';
+import { countEntries, describeCoordinates, describeMap, nameOfPlace } from './words';
 
 const SIZE = { width: 640, height: 400 };
 const MADRID = { lat: 40.4165, lon: -3.7026 };
@@ -111,4 +112,45 @@ test('the spoken summary names the busiest areas', () => {
     'Map of Running, 2026: 1,201 entries in 2 areas. 1,200 entries near Madrid. 1 entry near 40.000° S, 130.000° W.',
   );
   expect(describeCoordinates(wordsFor('es-ES'), MADRID)).toBe('40,417° N, 3,703° O');
+});
+
+describe('places keep their true names', () => {
+  const [LONDON, PARIS, LISBON] = [
+    { lat: 51.509, lon: -0.126 },
+    { lat: 48.853, lon: 2.349 },
+    { lat: 38.717, lon: -9.133 },
+  ];
+  const [WASHINGTON, SYDNEY] = [
+    { lat: 38.895, lon: -77.036 },
+    { lat: -33.868, lon: 151.207 },
+  ];
+  const manhattan = Array.from({ length: 8 }, (_, step) => spot({ lat: 40.783 + step / 2000, lon: -73.966 }));
+  const spots = [spot(WASHINGTON), ...manhattan, spot(PARIS, 2), spot(LONDON, 3), spot(LISBON), spot(SYDNEY)];
+  const index = indexSpots(Supercluster, spots);
+  const world = fitted(spots, SIZE);
+
+  test('a cluster lies on its busiest spot, and is named after it', () => {
+    expect(describeMap(wordsFor('en-US'), cities, 'Walks', markersInView(index, world))).toBe(
+      'Map of Walks: 16 entries in 3 areas. 9 entries in several places, most often near Manhattan. ' +
+        '6 entries in several places, most often near London. 1 entry near Sydney.',
+    );
+  });
+
+  test('the table reaches each town, by its Spanish name in Spanish', () => {
+    const rows = placesIn(index, world).map(
+      (place) => `${nameOfPlace(wordsFor('es-ES'), cities, place)} ${place.entries}`,
+    );
+    expect(rows.slice(0, 3)).toEqual(['Manhattan 8', 'Londres 3', 'París 2']);
+    expect(rows.slice(3).sort()).toEqual(['Lisboa 1', 'Sídney 1', 'Washington, D.C. 1']);
+    expect(nameOfPlace(wordsFor('es-ES'), cities, { lat: 42.983, lon: -81.233 })).toBe('London');
+    expect(cities.filter(({ names }) => names)).toHaveLength(spanishNames().size);
+  });
+
+  test.each([280, 324, 480, 900])('the name nearest a lone dot in Sydney is Sydney, on a map %i wide', (width) => {
+    const view = fitted(spots, { width, height: 250 });
+    const markers = markersInView(index, view);
+    const dot = markers.find(({ lat }) => lat === SYDNEY.lat);
+    const labels = cityLabels(cities, view, markers).sort((a, b) => distance(a, dot) - distance(b, dot));
+    expect(labels[0].name).toBe('Sydney');
+  });
 });

@@ -21,20 +21,27 @@ type Tally = { entries: number; lastDay: Day };
 /** The entries logged within about ten meters of one place. */
 export type Spot = Coordinates & Tally;
 
-/** One spot, or several that are too close to draw apart. */
+/** One spot, or several that are too close to draw apart. It lies on the busiest, since their middle may be at sea. */
 export interface Marker extends Spot, Disc {
   key: string;
   /** The zoom at which it comes apart, or null where it never does. */
   expansionZoom: number | null;
+  middle: Coordinates;
+  /** Its spots lie in more than one town. */
+  isScattered: boolean;
 }
 
+/** A spot with the number of entries in the town around it. */
+type RankedSpot = Spot & { around: number };
+
 /** A tally with the bounds of its spots, in degrees. */
-type ClusterTotals = Tally & Record<'west' | 'south' | 'east' | 'north', number>;
+type ClusterTotals = Tally & Record<'west' | 'south' | 'east' | 'north', number> & { busiest: RankedSpot };
 
 /** The clusters of a whole zoom level that lie within west, south, east and north. */
 export type SpotIndex = (level: number, bounds: [number, number, number, number]) => (Spot & ClusterTotals)[];
 
 const CLUSTER_REACH = 50;
+const TOWN = { degrees: 0.5, zoom: 9 };
 
 function addTally(sum: Tally, more: Tally): void {
   sum.entries += more.entries;
@@ -49,19 +56,26 @@ function gather(sum: ClusterTotals, more: ClusterTotals): void {
   sum.south = Math.min(sum.south, more.south);
   sum.east = Math.max(sum.east, more.east);
   sum.north = Math.max(sum.north, more.north);
+  if ((more.busiest.around - sum.busiest.around || more.busiest.entries - sum.busiest.entries) > 0)
+    sum.busiest = more.busiest;
+}
+
+/** Eight entries around one town are eight spots of one entry each, and must still outweigh a lone one elsewhere. */
+function ranked(spots: readonly Spot[]): RankedSpot[] {
+  const townOf = ({ lat, lon }: Spot): number => Math.round(lat / TOWN.degrees) * 1000 + Math.round(lon / TOWN.degrees);
+  const towns = new Map<number, number>();
+  for (const spot of spots) towns.set(townOf(spot), (towns.get(townOf(spot)) ?? 0) + spot.entries);
+  return spots.map((spot) => ({ ...spot, around: towns.get(townOf(spot))! }));
 }
 
 /** Clusters each zoom level lazily, since clustering them all would take about ten times as long. */
 export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): SpotIndex {
-  const levels: Supercluster<Spot, ClusterTotals>[] = [];
-  const alone = ({ lat, lon, entries, lastDay }: Spot): ClusterTotals => ({
-    entries,
-    lastDay,
-    west: lon,
-    south: lat,
-    east: lon,
-    north: lat,
-  });
+  const levels: Supercluster<RankedSpot, ClusterTotals>[] = [];
+  const all = ranked(spots);
+  const alone = (busiest: RankedSpot): ClusterTotals => {
+    const { lat, lon, entries, lastDay } = busiest;
+    return { entries, lastDay, busiest, west: lon, south: lat, east: lon, north: lat };
+  };
   return (level, bounds) => {
     levels[level] ??= new Index({
       radius: CLUSTER_REACH,
@@ -71,7 +85,7 @@ export function indexSpots(Index: typeof Supercluster, spots: readonly Spot[]): 
       map: alone,
       reduce: gather,
     }).load(
-      spots.map((spot) => ({
+      all.map((spot) => ({
         type: 'Feature',
         properties: spot,
         geometry: { type: 'Point', coordinates: [spot.lon, spot.lat] },
@@ -106,6 +120,7 @@ function withoutOverlaps(busiestFirst: readonly Marker[], zoom: number, growth: 
       continue;
     }
     addTally(host, marker);
+    host.isScattered ||= marker.isScattered || Math.hypot(host.lat - marker.lat, host.lon - marker.lon) > TOWN.degrees;
     host.radius = radiusFor(host.entries, growth);
     host.expansionZoom ??= Math.min(zoom + 1, MOST_ZOOM);
   }
@@ -120,19 +135,29 @@ export function markersInView(index: SpotIndex, view: Viewport, growth = 1): Mar
   const [north, south] = [from.y === 0 ? 90 : northWest.lat, to.y === 1 ? -90 : southEast.lat];
   const level = Math.max(0, Math.floor(view.zoom));
   const markers = index(level, [northWest.lon, south, southEast.lon, north]).map((cluster): Marker => {
-    const { lat, lon, entries, lastDay } = cluster;
+    const { entries, lastDay, busiest, west, south, east, north } = cluster;
+    const { lat, lon } = busiest;
     return {
       key: `${lat} ${lon}`,
       lat,
       lon,
       entries,
       lastDay,
-      ...toScreen(view, toWorld(cluster)),
+      middle: { lat: (south + north) / 2, lon: (west + east) / 2 },
+      isScattered: Math.hypot(north - south, east - west) > TOWN.degrees,
+      ...toScreen(view, toWorld(busiest)),
       radius: radiusFor(entries, growth),
       expansionZoom: expansionZoomOf(cluster, level),
     };
   });
   return withoutOverlaps(markers.sort(byEntries), view.zoom, growth);
+}
+
+/** Every place, told apart at least as finely as towns are, however far out the map is. The busiest comes first. */
+export function placesIn(index: SpotIndex, { zoom }: Viewport): Spot[] {
+  return index(Math.max(TOWN.zoom, Math.floor(zoom)), [-180, -90, 180, 90])
+    .map(({ entries, lastDay, busiest: { lat, lon } }) => ({ entries, lastDay, lat, lon }))
+    .sort(byEntries);
 }
 
 const TAP_REACH = 26;

@@ -3,6 +3,7 @@ export default {
   summary_one: 'Map of {{subject}}: {{entries}} in one area.',
   summary_other: 'Map of {{subject}}: {{entries}} in {{count, figure}} areas.',
   summaryArea: '{{entries}} near {{place}}.',
+  summaryScattered: '{{entries}} in several places, most often near {{place}}.',
   caption_one: '{{count, figure}} entry with a place',
   caption_other: '{{count, figure}} entries with a place',
   keys: 'Arrow keys move the map, plus and minus zoom, and 0 shows all places.',

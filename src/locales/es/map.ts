@@ -5,6 +5,7 @@ export default {
   summary_one: 'Mapa de {{subject}}: {{entries}} en una zona.',
   summary_other: 'Mapa de {{subject}}: {{entries}} en {{count, figure}} zonas.',
   summaryArea: '{{entries}} cerca de {{place}}.',
+  summaryScattered: '{{entries}} en varios lugares, sobre todo cerca de {{place}}.',
   caption_one: '{{count, figure}} entrada con lugar',
   caption_other: '{{count, figure}} entradas con lugar',
   keys: 'Las flechas mueven el mapa, más y menos acercan y alejan, y 0 muestra todos los lugares.',

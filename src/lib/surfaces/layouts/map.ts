@@ -21,7 +21,7 @@ const CLOSEST_ZOOM = 10;
 export interface MapScene {
   outlines: Record<'land' | 'lakes' | 'borders', string[]>;
   markers: Marker[];
-  labels: City[];
+  view: Viewport;
   cities: readonly City[];
 }
 
@@ -40,13 +40,13 @@ export function mapScene(atlas: OpenAtlas, spots: readonly Spot[], size: WidgetS
   const markers = markersInView(atlas.index(spots), view);
   const [land, lakes, borders] = (['land', 'lakes', 'borders'] as const).map((layer) => outlinesOf(atlas, view, layer));
   const { cities } = atlas;
-  return { outlines: { land, lakes, borders }, markers, cities, labels: cityLabels(cities, view, markers) };
+  return { outlines: { land, lakes, borders }, markers, cities, view };
 }
 
 export function mapLayout(
   context: WidgetContext,
   subject: SubjectWithTrackers,
-  { outlines, markers, labels, cities }: MapScene,
+  { outlines, markers, view, cities }: MapScene,
   colors: Record<'land' | 'water' | 'border' | 'label', string>,
 ): WidgetLayout {
   const { theme, locale, size } = context;
@@ -56,6 +56,7 @@ export function mapLayout(
     WIDGET_SIZES[size],
     markers.map((marker) => ({ d: dot(marker, marker.radius), fill: accent.fill, stroke: ON_FILL, strokeWidth: 1.5 })),
   );
+  const labels = cityLabels(cities, view, markers, 1, locale.language);
   const counts = markers
     .filter(({ entries }) => entries > 1)
     .map(({ x, y, entries }) => ({ x, y, text: formatNumber(entries, locale), color: ON_FILL }));
