@@ -12,6 +12,7 @@ import conflicts from './conflicts';
 import dashboard from './dashboard';
 import desktop from './desktop';
 import editor from './editor';
+import encryption from './encryption';
 import entries from './entries';
 import exporting from './exporting';
 import formulas from './formulas';
@@ -20,6 +21,7 @@ import importing from './importing';
 import incoming from './incoming';
 import install from './install';
 import library from './library';
+import lock from './lock';
 import map from './map';
 import palette from './palette';
 import privacyPolicy from './privacy-policy';
@@ -35,6 +37,7 @@ import timers from './timers';
 import today from './today';
 import trackers from './trackers';
 import units from './units';
+import week from './week';
 import widgets from './widgets';
 
 export default {
@@ -51,6 +54,7 @@ export default {
   dashboard,
   desktop,
   editor,
+  encryption,
   entries,
   exporting,
   formulas,
@@ -59,6 +63,7 @@ export default {
   incoming,
   install,
   library,
+  lock,
   map,
   palette,
   privacyPolicy,
@@ -75,5 +80,6 @@ export default {
   today,
   trackers,
   units,
+  week,
   widgets,
 };
