@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { pairFields } from '@/lib/records/checkins';
 import { AMOUNT_FIELDS, trackerFields } from '@/lib/records/trackers';
 import { nameProblem } from '@/lib/text/names';
 
@@ -39,6 +40,7 @@ const settings = v.partial(
     unit: v.string(),
     unitId: v.string(),
     options: v.array(name),
+    half: v.object({ notation: pairFields.notation, place: v.picklist([0, 1]) }),
   }),
 );
 

@@ -63,12 +63,14 @@ function settingsCell(formatContext: FormatContext, tracker: Tracker): string {
     ...(tracker.unitId && withUnitsReplaced(tracker, new Map([[tracker.unitId, OWN_UNIT]]))),
   };
   const unit = formatContext.catalog.units.get(tracker.unitId);
+  const pair = formatContext.catalog.pairs.find(({ first, second }) => [first.id, second.id].includes(tracker.id));
   const settings: CsvSettings = {
     ...(hasSetting(tracker, 'unit') && {
       unit: unit ? unitLabel(unit, formatContext.locale) : '',
       unitId: unit ? portableUnitId(formatContext, unit) : '',
     }),
     ...(hasSetting(tracker, 'options') && { options: offeredOptions(tracker).map(({ label }) => label) }),
+    ...(pair && { half: { notation: pair.notation, place: pair.first.id === tracker.id ? 0 : 1 } }),
     ...picked(withoutDefaults('tracker', portable), CARRIED_FIELDS),
   };
   return textCell(JSON.stringify(settings));

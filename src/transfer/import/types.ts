@@ -2,7 +2,7 @@ import type { Tracker } from '@/lib/catalog/types';
 import type { DecimalMark } from '@/lib/numbers/read';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Message } from '@/lib/text/problem';
-import type { CARRIED_FIELDS } from '@/transfer/export/csv-format';
+import type { CARRIED_FIELDS, CsvSettings } from '@/transfer/export/csv-format';
 
 import type { Questions } from './questions';
 
@@ -67,7 +67,8 @@ export interface Series {
   clock?: ClockUnitId;
   /** It comes from a list of habits, where 1 and 0 mean done and not done. */
   isHabit?: boolean;
-  pressure?: 'systolic' | 'diastolic';
+  /** It is one of two numbers that read as one, like those of a blood pressure. */
+  half?: CsvSettings['half'];
   kind?: ImportKind;
   aggregation?: 'sum' | 'avg';
   meter?: boolean;

@@ -53,7 +53,7 @@ export async function createTargets(tx: Transaction, { outcomes }: Plan): Promis
   return ids;
 }
 
-const trackerIdsOf = ({ targets }: CheckinTarget, ids: Ids['targets']): string[] => [
+const trackerIdsOf = ({ targets }: Pick<CheckinTarget, 'targets'>, ids: Ids['targets']): string[] => [
   ...new Set(targets.flatMap((target) => (target.isNew ? (ids.get(target)?.trackerId ?? []) : target.tracker.id))),
 ];
 
@@ -64,21 +64,24 @@ export async function createCheckins(
 ): Promise<Ids['checkins']> {
   const checkinIds: Ids['checkins'] = new Map();
   for (const checkin of new Set(visits.map((visit) => visit.checkin))) {
-    const trackers = checkin.targets.map(({ tracker }) => tracker);
+    const { targets, pair } = checkin;
+    const trackers = targets.map(({ tracker }) => tracker);
     const { id } =
       findCheckin(tx.catalog, checkin.existing?.id) ??
       (await createCheckin(tx, {
         name: freeCheckinName(tx.catalog, checkin.name),
         icon: (trackers.find(takesAmounts) ?? trackers[0]).icon,
         items: trackerIdsOf(checkin, ids),
+        pair: pair && { notation: pair.notation, trackerIds: trackerIdsOf(pair, ids) },
       }));
     checkinIds.set(checkin, id);
   }
   return checkinIds;
 }
 
-/** A row's note is kept once, on its check-in. */
-const sharesNote = ({ entries }: FileVisit): boolean => entries.every(({ note }) => note === entries[0].note);
+/** A row's note is kept once, on its check-in, unless entries that were already here have it. */
+const sharesNote = ({ entries, looseIds }: FileVisit): boolean =>
+  !looseIds && entries.every(({ note }) => note === entries[0].note);
 
 export function sessionFields(visit: FileVisit, { checkins }: Ids): NewFields<'session'> {
   const [{ at, utcOffset, note }] = visit.entries;
@@ -121,11 +124,16 @@ function patchFor(tx: Transaction, { row, entry, of }: Correction, ids: Ids): Pa
   };
 }
 
-/** Makes the changes to what the user already had: corrections, and new trackers in their check-ins. */
+/** Makes the changes to what the user already had: corrections, new trackers in their check-ins, and entries that join one. */
 export async function writeChanges(tx: Transaction, { corrections, checkins }: Plan, ids: Ids): Promise<void> {
   for (const checkin of checkins)
     if (checkin.included && checkin.existing)
       await extendCheckin(tx, checkin.existing.id, trackerIdsOf(checkin, ids.targets));
+
+  const joining = [...ids.sessions].flatMap(([{ looseIds = [] }, sessionId]) =>
+    looseIds.map((id) => [id, { sessionId }] as const),
+  );
+  for (const some of inBatches(joining, RECORDS_PER_BATCH)) await correctRecords(tx, 'entry', new Map(some));
 
   for (const some of inBatches(corrections, RECORDS_PER_BATCH)) {
     await correctRecords(tx, 'entry', new Map(some.map((one) => [one.entry.id, patchFor(tx, one, ids)])));

@@ -2,6 +2,7 @@ import { NUMBER_PATTERN } from '@/lib/numbers/read';
 import { clipped } from '@/lib/text/letters';
 import { nameKey } from '@/lib/text/names';
 import type { Message, MessageKey } from '@/lib/text/problem';
+import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 
 const LONGEST_QUOTE = 40;
 export const LONGEST_NUMBER = 60;
@@ -15,6 +16,12 @@ export const looseKey = (name: string): string =>
   nameKey(name.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/(.)\.$/, '$1');
+
+/** Takes off the apostrophe that kept a text from running as a formula. */
+export function asTyped(cell: string): string {
+  const bare = cell[0] === "'" ? cell.replace(/^'+/, '') : '';
+  return escapeSpreadsheetText(bare) === bare ? cell : cell.slice(1);
+}
 
 /** The "kg" of "Weight (kg)". */
 export const bracketedIn = (header: string): string | undefined => /[([]([^([]+)[)\]]$/.exec(header)?.[1];

@@ -26,8 +26,10 @@ export interface FileEntry extends Moment, Reading {
 export interface FileVisit {
   checkin: CheckinTarget;
   entries: FileEntry[];
-  /** Set where some of them are already here: their session, or null if they were saved without one. */
-  sessionId?: string | null;
+  /** The session of those of them that are already here. */
+  sessionId?: string;
+  /** Those that are here without one. They join the session that the others get. */
+  looseIds?: string[];
 }
 
 /** All that has been decided about how to read a file's rows. */

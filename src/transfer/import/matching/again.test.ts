@@ -193,3 +193,11 @@ test('the rows of a check-in are matched whole, whatever is edited, filled in or
   await undoImport(store, receipt);
   expect(await visitLines(store)).toEqual(before);
 });
+
+test('a column that was left out before joins the entries of its rows', async () => {
+  const file = column('SYS,DIA,Note', '120,80,seated');
+  const { store } = await importAfresh(file, { targets: new Map([['dia', { included: false }]]) });
+  expect((await importInto(store, file)).added).toBe(1);
+  expect(await visitLines(store)).toEqual(['Blood pressure | 120, 80']);
+  expect(await importInto(store, file)).toMatchObject({ added: 0, plan: { corrections: [], questions: [] } });
+});

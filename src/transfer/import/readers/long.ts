@@ -1,7 +1,7 @@
 import { cleanName } from '@/lib/text/names';
 import type { Translate } from '@/lib/text/problem';
 
-import { bracketedIn, looseKey } from '../cells/cells';
+import { asTyped, bracketedIn, looseKey } from '../cells/cells';
 import type { Row } from '../files/sheet';
 import { plainHeader, typedName } from '../tables/names';
 import type { Column, FileRow, Series } from '../types';
@@ -28,7 +28,8 @@ export function entryRows(
   return (row) => {
     const name = tracker(row);
     if (!name) return [{ line: row.line, reason: { key: 'importing.row.noTracker' } }];
-    const read = makeRow(row, [itemOf(named(name), value(row), unit(row) || columnUnit)]);
+    const read = makeRow(row, [itemOf(named(name), asTyped(value(row)), unit(row) || columnUnit)]);
+    read.note = asTyped(read.note);
     amend(read, row);
     return [read];
   };
@@ -48,7 +49,7 @@ function pressureAmender(t: Translate): (read: FileRow) => void {
   return (read) => {
     const [item] = read.items;
     const { series, value } = item;
-    if (series.pressure) {
+    if (series.half) {
       const moment = `${read.date} ${read.time}`;
       const count = counts.get(moment + series.id) ?? 0;
       counts.set(moment + series.id, count + 1);

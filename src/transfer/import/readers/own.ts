@@ -1,20 +1,14 @@
 import { recordOf } from '@/lib/collections';
 import { AMOUNT_FIELDS, CAPTURE_STYLES } from '@/lib/records/trackers';
 import { nameKey } from '@/lib/text/names';
-import { escapeSpreadsheetText } from '@/lib/text/spreadsheet';
 import { CSV_COLUMNS, readCsvSettings } from '@/transfer/export/csv-format';
 
+import { asTyped } from '../cells/cells';
 import type { Row } from '../files/sheet';
 import { headerKey } from '../tables/headers';
 import { IMPORT_KINDS, type Series } from '../types';
 import { entryRows, oncePerText } from './long';
 import { cellNamed, type TableReader } from './table';
-
-/** Takes off the apostrophe that kept a text from running as a formula. */
-function asTyped(cell: string): string {
-  const bare = cell[0] === "'" ? cell.replace(/^'+/, '') : '';
-  return escapeSpreadsheetText(bare) === bare ? cell : cell.slice(1);
-}
 
 export const readOwnExport: TableReader = ({ columns }) => {
   const readers = new Map(CSV_COLUMNS.map((name) => [name, cellNamed(columns, headerKey(name))]));
@@ -23,7 +17,7 @@ export const readOwnExport: TableReader = ({ columns }) => {
   const described = new Set<Series>();
 
   function describe(series: Series, row: Row): void {
-    const { unit, unitId, options, ...settings } = readCsvSettings(cell(row, 'settings'));
+    const { unit, unitId, options, half, ...settings } = readCsvSettings(cell(row, 'settings'));
     Object.assign(series, {
       kind: IMPORT_KINDS.find((known) => known === cell(row, 'kind')),
       aggregation: cell(row, 'aggregation') === 'avg' ? 'avg' : 'sum',
@@ -31,6 +25,7 @@ export const readOwnExport: TableReader = ({ columns }) => {
       stars: Number(cell(row, 'stars')) || undefined,
       unit: unit === undefined ? undefined : { unit, unitId: unitId ?? '' },
       options,
+      half,
       settings: {
         // What the settings leave out was not set, so the name suggests nothing in its place.
         ...(settings.icon && recordOf(AMOUNT_FIELDS, () => null)),

@@ -5,7 +5,7 @@ import { mostly } from '../cells/cells';
 import { plainHeader } from '../tables/names';
 import type { Column, Item, Series, SeriesSet } from '../types';
 
-type Part = NonNullable<Series['pressure']>;
+type Part = 'systolic' | 'diastolic';
 
 const PARTS: Record<Part, { spelt: RegExp; short: RegExp; vague: RegExp; least: number }> = {
   systolic: {
@@ -69,7 +69,14 @@ export function asPressure(series: Series, part: Part, t: Translate): Series {
   const isOneWord = /^\w+\.?(?: ?\(.*\))?$/.test(wordsOf(series.name));
   const name =
     isOneWord && !PARTS[part].spelt.test(wordsOf(series.name)) ? t(`importing.pressure.${part}`) : series.name;
-  return { ...series, name, pressure: part, kind: 'number', aggregation: 'avg', unit: { unit: '', unitId: 'mmhg' } };
+  return {
+    ...series,
+    name,
+    half: { notation: 'over', place: part === 'systolic' ? 0 : 1 },
+    kind: 'number',
+    aggregation: 'avg',
+    unit: { unit: '', unitId: 'mmhg' },
+  };
 }
 
 /** Returns what makes an item for each number of a cell like "120/80". `label` tells its trackers from others'. */

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { csvOf } from '../../../../test/support/exports';
 import { importAfresh, visitLines } from '../../../../test/support/importing';
 import { YEAR_QUESTION } from '../cells/years';
 
@@ -181,6 +182,7 @@ describe('rows as check-ins', () => {
   ])('%s is a blood pressure', async (text) => {
     const { store, trackers, errors } = await importAfresh(sheet(text));
     expect([await visitLines(store), errors]).toEqual([['Blood pressure | 120, 80, 66'], []]);
+    expect(store.catalog.pairs).toMatchObject([{ name: 'Blood pressure', notation: 'over', first: trackers[0] }]);
     expect(trackers.slice(0, 2)).toMatchObject(
       ['Systolic', 'Diastolic'].map((name) => ({ name, unitId: 'mmhg', aggregation: 'avg' })),
     );
@@ -215,6 +217,13 @@ describe('rows as check-ins', () => {
     expect(await visits(`Date,Exercise Name,kg,Reps / ${set} / ${set} / ${set}`, { name: 'gym.csv' })).toEqual(
       Array(3).fill('Gym | Bench Press (Barbell), 60, 8'),
     );
+  });
+
+  test('a weight and its reps read as one, also after a round trip', async () => {
+    const { store } = await importAfresh(sheet('Date,kg,Reps / 2025-12-14,60,8'));
+    const again = await importAfresh(await csvOf(store));
+    for (const { catalog } of [store, again.store])
+      expect(catalog.pairs).toMatchObject([{ notation: 'times', first: { name: 'Kg' }, second: { name: 'Reps' } }]);
   });
 
   test('columns that only share a date make none', async () => {

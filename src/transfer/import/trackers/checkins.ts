@@ -19,6 +19,8 @@ export interface CheckinTarget {
   targets: Target[];
   /** The user's check-in that has these trackers. */
   existing?: Checkin;
+  /** The two of them that read as one. */
+  pair?: { notation: NonNullable<Checkin['pair']>['notation']; targets: Target[] };
 }
 
 /** An amount is split by the choice beside it, and fuel is read with its odometer. Other columns only share a date. */
@@ -26,6 +28,16 @@ function belongTogether(targets: readonly Target[]): boolean {
   const trackers = targets.map(({ tracker }) => tracker);
   const isMeasured = trackers.some((one) => !one.meter && (takesAmounts(one) || kindOf(one).scaleTop));
   return isMeasured && trackers.some((one) => one.meter || hasSetting(one, 'options'));
+}
+
+/** The pair that the file names, or else a weight with its reps. */
+function pairAmong(targets: readonly Target[], { catalog, format }: ImportContext): CheckinTarget['pair'] {
+  const halves = [0, 1].flatMap((place) => targets.find(({ profile }) => profile.series.half?.place === place) ?? []);
+  if (halves.length === 2) return { notation: halves[0].profile.series.half!.notation, targets: halves };
+  const weights = targets.filter(({ tracker }) => catalog.units.get(tracker.unitId)?.category === 'mass');
+  const reps = targets.filter(({ tracker }) => tracker.unitId === 'rep' && /^rep/i.test(tracker.name));
+  const isLift = format !== 'notchbook' && weights.length === 1 && reps.length === 1;
+  return isLift ? { notation: 'times', targets: [...weights, ...reps] } : undefined;
 }
 
 function existingFor(
@@ -50,8 +62,12 @@ export function chooseCheckins(all: readonly Target[], context: ImportContext): 
     if (targets.length < (context.format === 'notchbook' ? 1 : 2) || targets.length > MOST_ITEMS) return [];
     const id = `checkin ${digest(set.id)}`;
     const existing = existingFor(set, targets, context);
+    const pair = pairAmong(
+      targets.filter(({ tracker }) => takesAmounts(tracker)),
+      context,
+    );
     const answer = context.questions.answers[id];
-    const included = answer ? answer === 'on' : Boolean(set.certain || existing) || belongTogether(targets);
+    const included = answer ? answer === 'on' : Boolean(set.certain || existing || pair) || belongTogether(targets);
     const name =
       existing?.name ??
       freeNameAmong(
@@ -63,6 +79,6 @@ export function chooseCheckins(all: readonly Target[], context: ImportContext): 
         named,
       );
     named.push({ name });
-    return { id, set, name, included, targets, existing };
+    return { id, set, name, included, targets, existing, pair };
   });
 }
