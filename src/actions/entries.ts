@@ -1,16 +1,19 @@
 import { dequal } from 'dequal';
 
+import { loadSessionEntries } from '@/db/repos/sessions';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { lastRelabelled } from '@/lib/catalog/relabels';
 import { asMeant } from '@/lib/catalog/values';
+import { pairOf, withPartner } from '@/lib/checkins/pairs';
 import { kindToLog } from '@/lib/entries/logged-kind';
 import { placeAnswer, placeEntry } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
 import { setsOwnTime } from '@/lib/kinds';
 import type { Entry, NewFields } from '@/lib/records';
 import type { Origin } from '@/lib/records/entries';
+import { idsOf } from '@/lib/records/version';
 import { textProblem } from '@/lib/text/names';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 import { momentAt, type Moment } from '@/lib/time/days';
@@ -70,6 +73,21 @@ export interface EntryEdit extends Partial<EntryValue> {
   note?: string | null;
 }
 
+/** The two numbers of a pair are one reading, so they move in time together. */
+async function movePartner(
+  tx: Transaction,
+  tracker: Tracker,
+  { id, sessionId }: Entry,
+  { at, utcOffset }: Moment,
+): Promise<void> {
+  if (sessionId === null || !pairOf(tx.catalog, tracker)) return;
+  const paired = withPartner(tx.catalog, tracker).flatMap(({ memberIds }) => memberIds);
+  const others = (await loadSessionEntries(tx, [sessionId])).filter(
+    (other) => other.id !== id && paired.includes(other.trackerId),
+  );
+  await tx.updateMany('entry', idsOf(others), () => ({ at, utcOffset }));
+}
+
 /** Updates only the given fields. Min and max are checked only if the value changes. */
 export async function editEntry(tx: Transaction, id: string, { moment, note, ...given }: EntryEdit): Promise<Entry> {
   const [entry] = await readRecords(tx.sql, 'entry', [id]);
@@ -84,6 +102,7 @@ export async function editEntry(tx: Transaction, id: string, { moment, note, ...
     value: isNew ? valueProblem(tx.catalog, tracker, value, tx.locale) : undefined,
     note: textProblem(cleanText(note)),
   });
+  if (moment) await movePartner(tx, tracker, entry, moment);
   return tx.update('entry', id, {
     ...(isNew && { ...value, writtenAt: writtenNow(tx, tracker), kind: kindToLog(tracker) }),
     at: moment?.at,

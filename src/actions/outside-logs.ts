@@ -1,14 +1,22 @@
+import i18next from 'i18next';
+
 import { loadEntry } from '@/db/repos/logging';
 import { loadRefusedLogs, saveRefusedLogs, type RefusedLog } from '@/db/repos/refused-logs';
+import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { lastRelabelled } from '@/lib/catalog/relabels';
 import { asMeant } from '@/lib/catalog/values';
+import { findCheckin, type Checkin } from '@/lib/checkins/checkins';
+import { cleanText } from '@/lib/entries/rules';
+import { readWholeSet } from '@/lib/phrases/set-values';
 import type { Entry, NewFields } from '@/lib/records';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
+import { textProblem } from '@/lib/text/names';
 import { Problem } from '@/lib/text/problem';
 import { momentAt } from '@/lib/time/days';
 
 import { checkedEntry } from './entries';
+import { logSet } from './sessions';
 
 export type Receipt = { status: 'logged'; entry: Entry } | { status: 'known' } | ({ status: 'refused' } & RefusedLog);
 
@@ -35,8 +43,22 @@ function relabelled({ catalog, now }: Transaction, log: OutsideLog): OutsideLog 
   return { ...log, value: meant.value, unitId: meant.unitId };
 }
 
+/** The watch and the voice assistant take a check-in's values as one dictated line. */
+async function logDictated(tx: Transaction, checkin: Checkin, log: OutsideLog): Promise<Receipt> {
+  const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, text, origin } = log;
+  if ((await readVersions(tx.sql, 'session', [id])).length > 0) return { status: 'known' };
+  const note = cleanText(log.note);
+  const set = readWholeSet(checkin, text ?? '', { catalog: tx.catalog, locale: tx.locale, t: i18next.t });
+  const reason = set.problem ?? textProblem(note);
+  if (reason) return keepRefusal(tx, { id, log, reason });
+  const { entries } = await logSet(tx, { ...set, note, moment: { at, utcOffset } }, origin, id);
+  return { status: 'logged', entry: entries[0] };
+}
+
 /** Logs at most once per id. A log that fails validation is kept so that the user can review it. */
 export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<Receipt> {
+  const checkin = findCheckin(tx.catalog, log.trackerId);
+  if (checkin) return logDictated(tx, checkin, log);
   const { id, at, utcOffset = momentAt(at, tx.clock).utcOffset, ...draft } = relabelled(tx, log);
   let fields: NewFields<'entry'>;
   try {

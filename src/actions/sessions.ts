@@ -4,6 +4,7 @@ import type { Transaction } from '@/db/transaction';
 import { entryFor, findCheckin, type Session, type Visit } from '@/lib/checkins/checkins';
 import { placeAnswer } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
+import type { SetReading } from '@/lib/phrases/set-values';
 import type { Entry } from '@/lib/records';
 import type { Origin } from '@/lib/records/entries';
 import { idsOf } from '@/lib/records/version';
@@ -17,6 +18,8 @@ import { restoreExtras } from './extras';
 type Answer = [trackerId: string, value: Partial<EntryValue>];
 
 export interface SessionDraft {
+  /** For a new session whose id was decided elsewhere. */
+  id?: string;
   /** By tracker id. Null leaves the tracker blank. */
   values: Record<string, Partial<EntryValue> | null>;
   moment?: Moment;
@@ -56,10 +59,27 @@ export async function logSession(tx: Transaction, checkinId: string, draft: Sess
   if (answersOf(draft).length === 0) throw new Problem('checkins.problem.nothingFilled');
   validateSession(tx, draft);
   const { at, utcOffset } = draft.moment ?? momentAt(tx.now, tx.clock);
-  const session = await tx.create('session', { checkinId, at, utcOffset, note: cleanText(draft.note) });
+  const session = await tx.put('session', draft.id ?? tx.newId(), {
+    checkinId,
+    at,
+    utcOffset,
+    note: cleanText(draft.note),
+  });
   const entries = await addEntries(tx, session, answersOf(draft), draft.origin);
   tx.logged.push(...entries);
   return { session, entries };
+}
+
+/** Logs a line's values as many times as it says. Only the first session gets its note. */
+export async function logSet(
+  tx: Transaction,
+  { checkin, values, count, moment, note }: SetReading,
+  origin?: Origin,
+  firstId?: string,
+): Promise<Visit> {
+  const first = await logSession(tx, checkin.id, { id: firstId, values, moment, note, origin });
+  for (let done = 1; done < count; done++) await logSession(tx, checkin.id, { values, moment, origin });
+  return first;
 }
 
 /** Changes only what the draft names. A new time moves every entry. Like any edit, it sets off no automation. */

@@ -7,6 +7,8 @@ import type { IncomingFile } from '@/platform/file-picker/types';
 export interface LogPrefill extends Partial<Pick<EntryDraft, 'trackerId' | 'note' | 'moment' | 'origin'>> {
   /** As a capture control holds it. */
   input?: string;
+  /** For a check-in's form, by tracker id. */
+  inputs?: Record<string, string>;
   photos?: readonly IncomingFile[];
   texts?: readonly string[];
 }

@@ -13,8 +13,10 @@ export const addCheckinOperation = (write: (tx: Transaction) => Promise<Checkin>
   notice: ({ name }) => translate('checkins.notices.added', { name }),
 });
 
-export const duplicateCheckinOperation = ({ name, icon, trackerIds }: Checkin): Operation<Checkin> =>
-  addCheckinOperation((tx) => createCheckin(tx, { name: freeCheckinName(tx.catalog, name), icon, items: trackerIds }));
+export const duplicateCheckinOperation = ({ name, icon, trackerIds, pair }: Checkin): Operation<Checkin> =>
+  addCheckinOperation((tx) =>
+    createCheckin(tx, { name: freeCheckinName(tx.catalog, name), icon, pair, items: trackerIds }),
+  );
 
 export const moveCheckinOperation = (ids: readonly string[], movedId: string): Operation<void> => ({
   name: { key: 'checkins.operations.move' },

@@ -5,10 +5,13 @@ import { formatContextOf, say, translate } from '@/context/language';
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
 import { ask } from '@/context/questions';
 import { planLogLink } from '@/lib/incoming/log-link';
+import { planSetLink, type SetLinkPlan } from '@/lib/incoming/set-link';
 import type { Message } from '@/lib/text/problem';
 import type { Crypto } from '@/platform/crypto/types';
 
 import { logNow, openPrefilledLog } from './logging';
+import { startPrefilledCheckin } from './open-checkin';
+import { logSetNow } from './sets';
 
 const SECRET_BYTES = 16;
 
@@ -27,9 +30,16 @@ async function goesOnDespite(problem: Message): Promise<boolean> {
   return answer === 'open';
 }
 
+async function followSetLink(app: App, { checkin, set, inputs, note, problem }: SetLinkPlan): Promise<void> {
+  if (set && (await logSetNow(app, set, 'voice'))) return;
+  if (!problem || (await goesOnDespite(problem))) startPrefilledCheckin(checkin.id, { inputs, note, origin: 'voice' });
+}
+
 export async function followLogLink(app: App, query: string): Promise<void> {
   const format = formatContextOf(app.store.catalog);
   const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), format);
+  const forSet = planSetLink(query, readPreference(LINK_SECRET), format, prefill.trackerId !== undefined);
+  if (forSet) return followSetLink(app, forSet);
   if (entry && (await logNow(app, entry))) return;
   if (!problem || (await goesOnDespite(problem))) openPrefilledLog(prefill);
 }

@@ -7,15 +7,16 @@ import { formatContextOf, translate } from '@/context/language';
 import { keepPrefill, type LogPrefill } from '@/context/log-prefills';
 import { notifyFailure } from '@/context/notices';
 import { ask } from '@/context/questions';
-import { loadEntry, loadReadingBefore } from '@/db/repos/logging';
+import { loadEntry, loadReadingAfter, loadReadingBefore } from '@/db/repos/logging';
 import type { ExtraChanges } from '@/lib/attachments/extras';
-import type { Tracker } from '@/lib/catalog';
 import { describeEntry, numberParts } from '@/lib/entries/describe';
-import { numberIn, oneTapValue, valueForKind, valueProblem } from '@/lib/entries/rules';
+import { numberIn, valueForKind, valueProblem } from '@/lib/entries/rules';
 import { holdsText } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
-import type { Moment } from '@/lib/time/days';
+import type { MessageKey } from '@/lib/text/problem';
+import { dayOf, type Moment } from '@/lib/time/days';
+import { formatDay } from '@/lib/time/format';
 import { formatDateAndTime, isFuture } from '@/lib/time/future';
 import { joinParts } from '@/lib/units/format';
 
@@ -81,7 +82,7 @@ export function deleteEntriesOperation(ids: readonly string[]): Operation<void> 
   };
 }
 
-/** Whether to go on saving. A meter reading below the one before it asks if the meter was reset. */
+/** Whether to go on saving. A meter reading that is below the one before it, or above a later one, asks first. */
 export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?: string): Promise<boolean> {
   const format = formatContextOf(app.store.catalog);
   const tracker = format.catalog.trackerById.get(draft.trackerId);
@@ -90,20 +91,33 @@ export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?:
   // The save itself refuses these, with the reason.
   if (valueProblem(format.catalog, tracker, given, format.locale)) return true;
   const reading = numberIn(format.catalog, given, tracker.unitId);
-  const before = await app.store
-    .read((reader) => loadReadingBefore(reader, tracker, draft.moment?.at, entryId))
+  const at = draft.moment?.at ?? app.store.clock.now();
+  const neighbours = await app.store
+    .read((reader) =>
+      Promise.all([loadReadingBefore(reader, tracker, at, entryId), loadReadingAfter(reader, tracker, at, entryId)]),
+    )
     .catch(notifyFailure);
-  if (before === undefined) return false;
-  if (reading === null || before === null || compareValues(reading, before) >= 0) return true;
+  if (!neighbours) return false;
+  if (reading === null) return true;
 
+  const [before, after] = neighbours;
   const shown = (value: number): string => joinParts(numberParts(format, tracker, value));
-  const answer = await ask({
-    title: translate('capture.meter.question'),
-    message: translate('capture.meter.explanation', { reading: shown(reading), before: shown(before) }),
-    answers: [{ value: 'reset', label: translate('capture.meter.wasReset') }],
-    cancelLabel: translate('capture.meter.correct'),
-  });
-  return answer === 'reset';
+  const agrees = async (title: MessageKey, message: string, answer: MessageKey): Promise<boolean> => {
+    const answers = [{ value: 'save', label: translate(answer) }];
+    return (
+      (await ask({ title: translate(title), message, answers, cancelLabel: translate('capture.meter.correct') })) ===
+      'save'
+    );
+  };
+  if (before !== null && compareValues(reading, before) < 0) {
+    const message = translate('capture.meter.explanation', { reading: shown(reading), before: shown(before) });
+    return agrees('capture.meter.question', message, 'capture.meter.wasReset');
+  }
+  // A later reading that is below the earlier one too was a reset already.
+  if (!after || compareValues(reading, after.reading) <= 0 || after.reading < (before ?? -Infinity)) return true;
+  const day = formatDay(dayOf(after, 0), 'short', format.locale);
+  const message = translate('sets.meter.explanation', { reading: shown(reading), after: shown(after.reading), day });
+  return agrees('sets.meter.question', message, 'sets.meter.keep');
 }
 
 /** Whether to go on saving. A time in the future is more often a slip than a plan, so it asks. */
@@ -129,11 +143,4 @@ export async function confirmEntry(app: App, draft: EntryDraft, entryId?: string
 /** Logs from a button or command, with Undo in the notice bar. */
 export async function logNow(app: App, draft: EntryDraft): Promise<Entry | undefined> {
   return (await confirmEntry(app, draft)) ? perform(app, logOperation(app, draft)) : undefined;
-}
-
-/** Logs the tracker's default value, or opens Quick Log where it has none. */
-export function logInOneTap(app: App, tracker: Tracker): void {
-  const value = oneTapValue(tracker);
-  if (value) void logNow(app, { trackerId: tracker.id, ...value });
-  else openQuickLog(tracker.id);
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
 import { useLayout } from '@/context/layout';
+import { keepPrefill, type LogPrefill } from '@/context/log-prefills';
+import type { Day } from '@/lib/time/days';
 
 import { goToPage } from './navigation';
 
@@ -10,7 +12,11 @@ export function openCheckin(id: string): void {
   (wide ? goToPage : router.navigate)({ pathname: split ? '/checkins' : '/checkins/[id]', params: { id } });
 }
 
-export const startCheckin = (id: string): void => router.push({ pathname: '/run/[id]', params: { id } });
+/** With a `day`, the form starts at noon on it. */
+export const startCheckin = (id: string, day?: Day): void =>
+  router.push({ pathname: '/run/[id]', params: { id, ...(day !== undefined && { day }) } });
+export const startPrefilledCheckin = (id: string, prefill: LogPrefill): void =>
+  router.push({ pathname: '/run/[id]', params: { id, prefill: keepPrefill(prefill) } });
 export const openSession = (id: string): void => router.push({ pathname: '/sessions/[id]', params: { id } });
 export const openCheckinEditor = (id: string): void => router.push({ pathname: '/edit-checkin/[id]', params: { id } });
 

@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 
 import { useLayout } from '@/context/layout';
-import type { DayRange } from '@/lib/time/days';
+import type { Day, DayRange } from '@/lib/time/days';
 
 import { goToPage } from './navigation';
 
 /** Shows a tracker's detail: beside the list where there is room, and otherwise as a pushed page. */
-export function openTracker(id: string, days?: DayRange): void {
-  const params = { id, ...(days && { from: days.from, to: days.to }) };
+function showDetail(params: { id: string; from?: Day; to?: Day; alone?: string }): void {
   const { wide, split } = useLayout.getState();
   if (split) goToPage({ pathname: '/trackers', params });
   else (wide ? goToPage : router.navigate)({ pathname: '/trackers/[id]', params });
 }
+
+export const openTracker = (id: string, days?: DayRange): void =>
+  showDetail({ id, ...(days && { from: days.from, to: days.to }) });
+
+/** The own page of a tracker that would otherwise open as part of its pair. */
+export const openTrackerAlone = (id: string): void => showDetail({ id, alone: id });

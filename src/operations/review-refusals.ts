@@ -1,12 +1,29 @@
 import { forgetRefusals } from '@/actions/outside-logs';
 import type { App } from '@/context/app';
 import { formatContextOf, say, translate as t } from '@/context/language';
+import type { LogPrefill } from '@/context/log-prefills';
 import { ask } from '@/context/questions';
 import { loadRefusedLogs } from '@/db/repos/refused-logs';
+import type { Catalog } from '@/lib/catalog/types';
+import { findCheckin } from '@/lib/checkins/checkins';
+import { formInputsOf } from '@/lib/incoming/set-link';
+import { readWholeSet } from '@/lib/phrases/set-values';
 import { idsOf } from '@/lib/records/version';
+import type { OutsideLog } from '@/lib/surfaces/outside-log';
 import { describeRefused } from '@/lib/surfaces/refused';
 
 import { openPrefilledLog } from './logging';
+import { startPrefilledCheckin } from './open-checkin';
+
+function correct(catalog: Catalog, { trackerId, text }: OutsideLog, prefill: LogPrefill): void {
+  const checkin = findCheckin(catalog, trackerId);
+  if (!checkin) return openPrefilledLog(prefill);
+  const format = formatContextOf(catalog);
+  startPrefilledCheckin(checkin.id, {
+    ...prefill,
+    inputs: formInputsOf(format, readWholeSet(checkin, text ?? '', format)),
+  });
+}
 
 /** Shows each outside log that couldn't be accepted. One that is put off comes back the next time. */
 export async function reviewRefusals({ store }: App): Promise<void> {
@@ -28,7 +45,7 @@ export async function reviewRefusals({ store }: App): Promise<void> {
     });
     if (!answer) return;
     await store.write((tx) => forgetRefusals(tx, answer === 'discardAll' ? idsOf(left) : [id]));
-    if (told && answer === 'correct') openPrefilledLog(told.prefill);
+    if (log && told && answer === 'correct') correct(store.catalog, log, told.prefill);
     if (answer !== 'discard') return;
   }
 }

@@ -2,9 +2,18 @@ import { duplicateTracker } from '@/actions/combine-trackers';
 import { deleteTracker, restoreTracker } from '@/actions/deleted';
 import { flagTracker, moveToGroup } from '@/actions/organize-trackers';
 import { translate } from '@/context/language';
+import { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { pairOf, withPartner } from '@/lib/checkins/pairs';
 
 import type { Operation } from './perform';
+
+/** A pair is one row, so what is done to that row is done to both trackers. Gives the row's name. */
+async function withBoth(tx: Transaction, tracker: Tracker, act: (id: string) => Promise<void>): Promise<string> {
+  const { name } = pairOf(tx.catalog, tracker) ?? tracker;
+  for (const { id } of withPartner(tx.catalog, tracker)) await act(id);
+  return name;
+}
 
 export const pinTrackerOperation = ({ id, name }: Tracker, pinned: boolean): Operation<void> => ({
   name: { key: pinned ? 'trackers.operations.pin' : 'trackers.operations.unpin', params: { name } },
@@ -12,16 +21,16 @@ export const pinTrackerOperation = ({ id, name }: Tracker, pinned: boolean): Ope
   notice: () => translate(pinned ? 'trackers.notices.pinned' : 'trackers.notices.unpinned', { name }),
 });
 
-export const hideTrackerOperation = ({ id, name }: Tracker, hidden: boolean): Operation<void> => ({
-  name: { key: hidden ? 'trackers.operations.hide' : 'trackers.operations.unhide', params: { name } },
-  write: (tx) => flagTracker(tx, id, { hidden }),
-  notice: () => translate(hidden ? 'trackers.notices.hidden' : 'trackers.notices.unhidden', { name }),
+export const hideTrackerOperation = (tracker: Tracker, hidden: boolean): Operation<string> => ({
+  name: { key: hidden ? 'trackers.operations.hide' : 'trackers.operations.unhide', params: { name: tracker.name } },
+  write: (tx) => withBoth(tx, tracker, (id) => flagTracker(tx, id, { hidden })),
+  notice: (name) => translate(hidden ? 'trackers.notices.hidden' : 'trackers.notices.unhidden', { name }),
 });
 
-export const groupTrackerOperation = ({ id, name }: Tracker, group: string | null): Operation<void> => ({
+export const groupTrackerOperation = (tracker: Tracker, group: string | null): Operation<string> => ({
   name: { key: 'trackers.operations.move' },
-  write: (tx) => moveToGroup(tx, id, group),
-  notice: () =>
+  write: (tx) => withBoth(tx, tracker, (id) => moveToGroup(tx, id, group)),
+  notice: (name) =>
     group === null
       ? translate('trackers.notices.ungrouped', { name })
       : translate('trackers.notices.grouped', { name, group: group.trim() }),
@@ -33,10 +42,10 @@ export const duplicateTrackerOperation = ({ id, name }: Tracker): Operation<Trac
   notice: (copy) => translate('trackers.notices.duplicated', { name: copy.name }),
 });
 
-export const deleteTrackerOperation = ({ id, name }: Tracker): Operation<void> => ({
-  name: { key: 'trackers.operations.delete', params: { name } },
-  write: (tx) => deleteTracker(tx, id),
-  notice: () => translate('trackers.notices.deleted', { name }),
+export const deleteTrackerOperation = (tracker: Tracker): Operation<string> => ({
+  name: { key: 'trackers.operations.delete', params: { name: tracker.name } },
+  write: (tx) => withBoth(tx, tracker, (id) => deleteTracker(tx, id)),
+  notice: (name) => translate('trackers.notices.deleted', { name }),
 });
 
 export const restoreTrackerOperation = ({ id, name }: Tracker): Operation<Tracker> => ({

@@ -1,4 +1,6 @@
+import { loadSessionResults } from '@/db/repos/session-results';
 import { loadLastSessions, loadLastVisit, loadSessionPage, loadVisit, searchSessions } from '@/db/repos/sessions';
+import { loadSplit } from '@/db/repos/splits';
 
 import { defineQuery } from './define';
 
@@ -12,3 +14,6 @@ export const sessionSearchQuery = defineQuery('session search', searchSessions, 
 export const sessionPageQuery = defineQuery('session page', loadSessionPage, {
   types: ['checkin', 'session', 'entry', 'attachment'],
 });
+
+export const splitQuery = defineQuery('split', loadSplit, ({ amount, by }) => ({ trackers: [amount, by] }));
+export const sessionResultsQuery = defineQuery('session results', loadSessionResults, (trackers) => ({ trackers }));

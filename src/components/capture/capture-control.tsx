@@ -11,7 +11,7 @@ import { useReadingContext } from './use-reading-context';
 
 interface CaptureControlProps extends Pick<
   ControlProps,
-  'tracker' | 'error' | 'last' | 'compact' | 'focusFirst' | 'onSubmit'
+  'tracker' | 'error' | 'last' | 'compact' | 'focusFirst' | 'autoFocus' | 'onSubmit'
 > {
   /** Undefined shows the tracker's default, untouched. */
   draft: CaptureDraft | undefined;

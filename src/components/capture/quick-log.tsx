@@ -1,8 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { prefillOf, withTextsAsInput, type LogPrefill } from '@/context/log-prefills';
-import { useFormatContext, useLiveQuery } from '@/hooks';
+import { useCatalog, useFormatContext, useLiveQuery } from '@/hooks';
+import { pairOf } from '@/lib/checkins/pairs';
 import { holdsText, isLoggable } from '@/lib/kinds';
 import { ANY_TRACKER } from '@/operations/logging';
 import { once } from '@/queries/define';
@@ -19,6 +20,10 @@ export function QuickLog(): ReactNode {
   const [picked, setPicked] = useState<string>();
   const id = params.id === ANY_TRACKER ? picked : params.id;
   const prefill = prefillOf(params.prefill) ?? BLANK;
+  const pair = pairOf(useCatalog(), { id: id ?? '' });
+  // One number of a pair is logged with the other, unless a link or another app has brought something for it alone.
+  if (pair && prefill.input === undefined && !prefill.photos && !prefill.texts)
+    return <Redirect href={{ pathname: '/run/[id]', params: { id: pair.checkinId, prefill: params.prefill } }} />;
   return id ? <TrackerLog id={id} prefill={prefill} /> : <TrackerChoice prefill={prefill} onPick={setPicked} />;
 }
 

@@ -13,6 +13,7 @@ import type { ChartRequest } from '@/lib/charts/model';
 import { describePeriod } from '@/lib/charts/period-words';
 import { completeRequest } from '@/lib/charts/request';
 import { CHART_ICONS, type ChartType, type ChartView } from '@/lib/charts/types';
+import type { Split } from '@/lib/checkins/splits';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { hasFormula } from '@/lib/kinds';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
@@ -30,6 +31,7 @@ interface ChartProps {
   period: Period;
   shift?: number;
   view?: ChartView;
+  split?: Split;
   /** For a card. */
   compact?: boolean;
   /** The plot's height, excluding the legend. */
@@ -114,8 +116,10 @@ function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): R
 
 /** What a chart with these props reads. A map has no request, and nor has a chart that lacks a tracker. */
 export function requestFor(catalog: Catalog, calendar: Calendar, props: ChartProps): ChartRequest | null {
-  const { type, view, trackers, period, shift = 0, compact = false } = props;
-  return type === 'map' ? null : completeRequest(catalog, { type, view, trackers, period, shift, calendar, compact });
+  const { type, view, split, trackers, period, shift = 0, compact = false } = props;
+  return type === 'map'
+    ? null
+    : completeRequest(catalog, { type, view, split, trackers, period, shift, calendar, compact });
 }
 
 /** Any of the six charts, live, without a card or a title. */

@@ -81,7 +81,10 @@ function ChartHeader({ choice, onChange }: { choice: ChartChoice; onChange(chang
       {views.length > 1 && (
         <Segmented
           label={t('charts.choose.view')}
-          choices={views.map((value) => ({ value, label: t(`charts.views.${value}`) }))}
+          choices={views.map((value) => ({
+            value,
+            label: t(value === 'split' ? 'sets.split.view' : `charts.views.${value}`),
+          }))}
           value={view}
           onChange={(next) => onChange({ view: next })}
           style={!wide && styles.wholeRow}

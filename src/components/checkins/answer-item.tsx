@@ -25,10 +25,19 @@ interface AnswerItemProps {
   at: number | undefined;
   error: Message | undefined;
   focusFirst: boolean;
+  focusRequests: number;
   onChange(typed: Typed): void;
 }
 
-export function AnswerItem({ answer, latest, at, error, focusFirst, onChange }: AnswerItemProps): ReactNode {
+export function AnswerItem({
+  answer,
+  latest,
+  at,
+  error,
+  focusFirst,
+  focusRequests,
+  onChange,
+}: AnswerItemProps): ReactNode {
   const theme = useTheme();
   const format = useFormatContext();
   const calendar = useCalendar();
@@ -66,6 +75,8 @@ export function AnswerItem({ answer, latest, at, error, focusFirst, onChange }: 
       />
       <Column fill={wide} gap="sm">
         <CaptureControl
+          key={focusRequests}
+          autoFocus={focusRequests > 0}
           compact
           label={tracker.name}
           tracker={{ ...tracker, unitId: typed.unitId }}

@@ -1,34 +1,52 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { useCommandTarget } from '@/commands/use-command-target';
-import { ContextMenu } from '@/components/menus/context-menu';
-import { TrackerRowContent } from '@/components/trackers/row-content';
-import { Banner, Button, IconButton, IconTile, ListCard, PAST_ICON, Row, Screen, Touchable } from '@/components/ui';
-import { Section } from '@/components/ui/section';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { useDetailPeriod } from '@/components/trackers/use-detail-period';
+import { Banner, Button, Chip, IconButton, IconTile, Row, Screen } from '@/components/ui';
 import { useLayout } from '@/context/layout';
-import { useFormatContext } from '@/hooks';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useCalendar, useFormatContext, useTheme } from '@/hooks';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { pairIn, pairLedBy } from '@/lib/checkins/pairs';
+import { splitsAmong, type Split } from '@/lib/checkins/splits';
 import { isLoggable } from '@/lib/kinds';
+import type { DayRange } from '@/lib/time/days';
+import { formatRange } from '@/lib/time/format';
 import { openCheckinEditor, startCheckin } from '@/operations/open-checkin';
-import { openTracker } from '@/operations/open-tracker';
 
+import { CheckinChart } from './checkin-chart';
 import { History } from './history';
+import { MemberList } from './member-list';
+import { RepeatButton } from './repeat-button';
 import { useLastDone } from './use-last-done';
 
 const WIDEST = 900;
 
-export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href }): ReactNode {
-  const { t, catalog } = useFormatContext();
+interface CheckinDetailProps {
+  checkin: Checkin;
+  /** Narrows the past check-ins to these days, as when a chart's bar is opened. */
+  days?: DayRange;
+  back?: Href;
+}
+
+export function CheckinDetail({ checkin, days, back }: CheckinDetailProps): ReactNode {
+  const { t, catalog, locale } = useFormatContext();
+  const theme = useTheme();
+  const { today } = useCalendar();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const { showAllDays, ...shown } = useDetailPeriod(days);
   const { wide, dense } = useLayout();
   const lastDone = useLastDone();
   const { id, name, icon } = checkin;
   useCommandTarget({ checkinId: id });
 
   const trackers = trackersOf(catalog, checkin);
+  const visible = trackers.filter(({ hidden }) => showHidden || !hidden);
+  const pair = pairIn(catalog, id);
+  const hasChart =
+    splitsAmong(visible).length > 0 || (pair !== undefined && visible.some((one) => pairLedBy(catalog, one)));
   const runs = trackers.some(isLoggable);
   const editing = { label: t('common.edit'), onPress: () => openCheckinEditor(id) };
   const EditButton = dense ? Button : IconButton;
@@ -37,8 +55,8 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
     <Button
       kind="main"
       size="large"
-      icon="play"
-      label={t(wide && !dense ? 'checkins.startShort' : 'checkins.start')}
+      icon={pair ? 'add' : 'play'}
+      label={t(pair ? 'common.log' : wide && !dense ? 'checkins.startShort' : 'checkins.start')}
       command="checkin.start"
       onPress={() => startCheckin(id)}
     />
@@ -57,42 +75,48 @@ export function CheckinDetail({ checkin, back }: { checkin: Checkin; back?: Href
     </Row>
   );
 
+  const members = runs ? (
+    <MemberList trackers={trackers} />
+  ) : (
+    <Banner tone="warning" text={t('checkins.nothingToLog')} action={editing} />
+  );
+  const dates = days && formatRange('day', days, today, locale);
+  const history = (split?: Split): ReactNode => (
+    <>
+      {dates !== undefined && (
+        <Row>
+          <Chip
+            text={t('trackers.detail.only', { days: dates })}
+            label={t('trackers.detail.showAll', { days: dates })}
+            trailingIcon="close"
+            accent={theme.tint}
+            onPress={showAllDays}
+          />
+        </Row>
+      )}
+      <History checkin={checkin} filter={{ days, split }} />
+    </>
+  );
+
   return (
     <Screen
       title={name}
       summary={lastDone(id).text}
       back={back}
-      leading={wide && <IconTile icon={icon} size={46} />}
+      leading={(wide || pair) && <IconTile icon={icon} color={pair?.first.color} size={wide ? 46 : 40} />}
       actions={actions}
       footer={wide ? undefined : start}
       maxWidth={wide ? WIDEST : undefined}
     >
-      {runs ? (
-        <Section title={t('common.pages.trackers')}>
-          <ListCard inset={PAST_ICON}>
-            {trackers.map((tracker) => (
-              <ContextMenu key={tracker.id} kind="onTracker" target={{ trackerId: tracker.id }}>
-                <Touchable
-                  role="link"
-                  label={null}
-                  pressedScale={0.985}
-                  onPress={() => openTracker(tracker.id)}
-                  style={styles.tracker}
-                >
-                  <TrackerRowContent tracker={tracker} />
-                </Touchable>
-              </ContextMenu>
-            ))}
-          </ListCard>
-        </Section>
+      <RepeatButton checkin={checkin} />
+      {hasChart ? (
+        <CheckinChart checkin={checkin} trackers={visible} shown={shown}>
+          {history}
+        </CheckinChart>
       ) : (
-        <Banner tone="warning" text={t('checkins.nothingToLog')} action={editing} />
+        members
       )}
-      <History checkin={checkin} />
+      {hasChart ? members : history()}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tracker: { paddingHorizontal: SPACE.md, marginHorizontal: -SPACE.md, borderRadius: RADIUS.control },
-});

@@ -15,6 +15,7 @@ import { useCatalog, useFormatContext, useTheme } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { pairIn } from '@/lib/checkins/pairs';
 import { changedFields } from '@/lib/records/changed-fields';
 import { idsOf } from '@/lib/records/version';
 import { Problem } from '@/lib/text/problem';
@@ -25,6 +26,7 @@ import type { Operation } from '@/operations/perform';
 
 import { ItemAdder } from './item-adder';
 import { ItemList } from './item-list';
+import { PairField } from './pair-field';
 
 const BLANK: CheckinDraft = { name: '', icon: 'checkmark-circle', items: [] };
 
@@ -109,6 +111,7 @@ function CheckinEditor({ saved }: { saved?: Checkin }): ReactNode {
           onType={setLine}
           onAdd={(item) => edit({ items: [...draft.items, item] })}
         />
+        <PairField draft={draft} saved={saved && pairIn(catalog, saved.id)} onChange={(pair) => edit({ pair })} />
       </FormGroup>
       {!wide && shareButton}
     </FormScreen>

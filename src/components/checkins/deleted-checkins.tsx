@@ -58,8 +58,14 @@ export function DeletedCheckins(): ReactNode {
           </ListCard>
         </Section>
       )}
-      <SessionPages checkinId={null} inset={PAST_ICON}>
-        {(visit) => <DeletedVisit key={visit.session.id} {...visit} />}
+      <SessionPages checkinId={null}>
+        {(visits) => (
+          <ListCard inset={PAST_ICON}>
+            {visits.map((visit) => (
+              <DeletedVisit key={visit.session.id} {...visit} />
+            ))}
+          </ListCard>
+        )}
       </SessionPages>
     </>
   );

@@ -3,72 +3,53 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ContextMenu } from '@/components/menus/context-menu';
-import { Card, Chip, Column, EmptyState, Icon, Row, Text, Touchable } from '@/components/ui';
-import { knownIcon } from '@/constants/icons';
+import { Card, Column, EmptyState, Icon, ListCard, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { useApp } from '@/context/app';
-import { grown, useLayout } from '@/context/layout';
+import { useLayout } from '@/context/layout';
+import type { SessionFilter } from '@/db/repos/sessions';
 import { useCalendar, useFormatContext, useT, useTheme } from '@/hooks';
-import { describeMoment } from '@/lib/capture/moments';
-import { entryFor, trackersOfVisit, type Checkin } from '@/lib/checkins/checkins';
-import { describeEntry } from '@/lib/entries/describe';
-import { deleteSessionOperation } from '@/operations/checkins';
-import { openSession } from '@/operations/open-checkin';
-import { perform } from '@/operations/perform';
+import type { Checkin } from '@/lib/checkins/checkins';
+import { describeLogged } from '@/lib/checkins/logged';
+import { dayOf } from '@/lib/time/days';
+import { describeDay } from '@/lib/time/describe';
+import { formatTime } from '@/lib/time/format';
 
 import { SessionPages, type ListedVisit } from './session-pages';
+import { useVisit } from './use-visit';
+import { VisitTable } from './visit-table';
 
 function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }): ReactNode {
-  const app = useApp();
   const theme = useTheme();
   const format = useFormatContext();
-  const { wide } = useLayout();
-  const { session, entries, attachments } = visit;
-  const when = describeMoment(format, session, useCalendar());
-  const logged = trackersOfVisit(format.catalog, checkin, entries).flatMap((tracker) => {
-    const entry = entryFor(entries, tracker);
-    return entry ? { tracker, value: describeEntry(format, tracker, entry) } : [];
-  });
-  const attached = attachments > 0 && format.t('checkins.past.attachments', { count: attachments });
-  const facts = [when, ...logged.map(({ tracker, value }) => `${tracker.name}: ${value}`), attached, session.note];
-  const handlers = {
-    'session.open': () => openSession(session.id),
-    'session.delete': () => void perform(app, deleteSessionOperation(session.id)),
-  };
+  const calendar = useCalendar();
+  const { session, attachments } = visit;
+  const { logged, label, handlers } = useVisit(checkin, visit);
+  const [first, ...others] = logged.map((one) => describeLogged(format, one));
   return (
     <ContextMenu kind="onCheckin" target={{ handlers }}>
-      <Touchable
-        role="link"
-        label={facts.filter(Boolean).join(', ')}
-        pressedScale={0.985}
-        onPress={handlers['session.open']}
-        style={styles.row}
-      >
-        <Column fill gap="sm" style={wide && styles.sideBySide}>
-          <Text variant="strong" style={wide && styles.when}>
-            {when}
+      <Touchable role="link" label={label} pressedScale={0.985} onPress={handlers['session.open']} style={styles.row}>
+        <Column fill>
+          <Text variant="strong" tone={first ? 'text' : 'faint'} numberOfLines={3}>
+            {first ?? format.t(visit.entries.length > 0 ? 'trackers.hidden' : 'checkins.past.noEntries')}
           </Text>
-          <Column fill={wide} gap="sm">
-            <Row wrap gap="xs">
-              {logged.map(({ tracker, value }) => (
-                <Chip
-                  key={tracker.id}
-                  text={value}
-                  icon={knownIcon(tracker.icon)}
-                  accent={theme.accent(tracker.color)}
-                />
-              ))}
-              {attached && <Chip icon="attach" text={attached} />}
-              {logged.length === 0 && <Chip text={format.t('checkins.past.noEntries')} />}
-            </Row>
-            {session.note !== null && (
-              <Text variant="small" tone="supporting" numberOfLines={2}>
-                {session.note}
-              </Text>
-            )}
-          </Column>
+          {others.length > 0 && (
+            <Text variant="small" tone="supporting" numberOfLines={4}>
+              {others.join(' · ')}
+            </Text>
+          )}
+          {session.note !== null && (
+            <Text variant="fine" numberOfLines={2}>
+              {session.note}
+            </Text>
+          )}
         </Column>
-        <Icon name="chevron-forward" size={18} color={theme.faint} />
+        {attachments > 0 && <Icon name="attach" size={18} color={theme.faint} />}
+        <Column style={styles.when}>
+          <Text variant="label" tone="supporting">
+            {describeDay(format, dayOf(session, calendar.dayStart), calendar.today)}
+          </Text>
+          <Text variant="fine">{formatTime(session, format.locale)}</Text>
+        </Column>
       </Touchable>
     </ContextMenu>
   );
@@ -77,16 +58,38 @@ function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }):
 /** Rows are compared deeply, because each commit reloads the whole page but changes few of them. */
 const MemoizedVisitRow = memo(VisitRow, dequal);
 
-export function History({ checkin }: { checkin: Checkin }): ReactNode {
+export function History({ checkin, filter }: { checkin: Checkin; filter: SessionFilter }): ReactNode {
   const t = useT();
+  const { wide } = useLayout();
+  const isFiltered = filter.days !== undefined || filter.split?.only !== undefined;
   const empty = (
     <Card>
-      <EmptyState compact icon="time-outline" title={t('checkins.past.none')} text={t('checkins.past.noneText')} />
+      <EmptyState
+        compact
+        icon="time-outline"
+        title={t(isFiltered ? 'sets.table.noMatch' : 'checkins.past.none')}
+        text={t(isFiltered ? 'sets.table.noMatchText' : 'checkins.past.noneText')}
+      />
     </Card>
   );
   return (
-    <SessionPages checkinId={checkin.id} empty={empty}>
-      {(visit) => <MemoizedVisitRow key={visit.session.id} checkin={checkin} visit={visit} />}
+    <SessionPages
+      key={[filter.days?.from, filter.split?.only].join()}
+      checkinId={checkin.id}
+      filter={filter}
+      empty={empty}
+    >
+      {(visits) =>
+        wide ? (
+          <VisitTable checkin={checkin} visits={visits} />
+        ) : (
+          <ListCard>
+            {visits.map((visit) => (
+              <MemoizedVisitRow key={visit.session.id} checkin={checkin} visit={visit} />
+            ))}
+          </ListCard>
+        )
+      }
     </SessionPages>
   );
 }
@@ -100,6 +103,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACE.md,
     borderRadius: RADIUS.control,
   },
-  sideBySide: { flexDirection: 'row' },
-  when: { width: grown(200) },
+  when: { alignItems: 'flex-end', maxWidth: '45%' },
 });

@@ -25,7 +25,7 @@ interface PlannedRowProps {
   onWish(wish: TrackerOverride): void;
 }
 
-function describeRow(
+export function describeRow(
   format: FormatContext,
   { row, planned, onForm }: Pick<PlannedRowProps, 'row' | 'planned' | 'onForm'>,
 ): string {

@@ -10,10 +10,13 @@ import { FormGroup, FormScreen } from '@/components/ui/form-screen';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
+import type { LogPrefill } from '@/context/log-prefills';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
 import type { Checkin, Visit } from '@/lib/checkins/checkins';
 import { deleteSessionOperation, restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
+import { goBack } from '@/operations/navigation';
 import { openCheckinEditor } from '@/operations/open-checkin';
 import { perform } from '@/operations/perform';
 import { once } from '@/queries/define';
@@ -22,12 +25,14 @@ import { latestQuery } from '@/queries/entries';
 import { AnswerItem } from './answer-item';
 import { moveThroughAnswers } from './answer-keys';
 import { CalculatedItem } from './calculated-item';
+import { RepeatButton } from './repeat-button';
 import { useRunner, type Runner } from './use-runner';
 
 interface RunnerFormProps {
   checkin: Checkin;
   /** A past check-in, to correct. */
   visit?: Visit;
+  prefill?: LogPrefill;
 }
 
 function DeletedNotice({ checkin, visit }: RunnerFormProps): ReactNode {
@@ -61,12 +66,14 @@ function StartTime({ moment, edit }: Pick<Runner, 'moment' | 'edit'>): ReactNode
   );
 }
 
-export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
+export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const { wide, dense } = useLayout();
-  const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = useRunner(checkin, visit);
-  const hinted = visit ? [] : answers.map(({ tracker }) => tracker);
+  const runner = useRunner(checkin, visit, prefill);
+  const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = runner;
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const hinted = visit ? [] : answers.map(({ tracker }) => tracker).filter(({ hidden }) => showHidden || !hidden);
   const latest = useLiveQuery(once(latestQuery(hinted))).last?.data;
   const { t } = format;
 
@@ -97,6 +104,7 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
     >
       <DeletedNotice checkin={checkin} visit={visit} />
       {!visit && <StartTime moment={moment} edit={edit} />}
+      {!visit && !moment && <RepeatButton checkin={checkin} onLogged={() => goBack('/checkins')} />}
       <FormGroup>
         {answers.length === 0 && (
           <Banner
@@ -117,7 +125,8 @@ export function RunnerForm({ checkin, visit }: RunnerFormProps): ReactNode {
                   at={moment?.at}
                   error={errors[tracker.id]}
                   focusFirst={dense && answer === answers[0]}
-                  onChange={(typed) => edit({ typed: { [tracker.id]: typed } })}
+                  focusRequests={runner.focusRequests(tracker)}
+                  onChange={(typed) => runner.answer(tracker, typed)}
                 />
               ) : (
                 <CalculatedItem tracker={tracker} answers={answers} at={moment?.at} />

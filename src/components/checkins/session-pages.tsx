@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { ListCard, Loaded } from '@/components/ui';
+import { Loaded } from '@/components/ui';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
-import type { SessionCursor, SessionPage } from '@/db/repos/sessions';
+import type { SessionCursor, SessionFilter, SessionPage } from '@/db/repos/sessions';
 import { useLiveQuery, useT } from '@/hooks';
 import { sessionPageQuery } from '@/queries/checkins';
 
@@ -13,16 +13,16 @@ interface SessionPagesProps {
   /** Null lists the deleted sessions of every check-in. */
   checkinId: string | null;
   empty?: ReactNode;
-  inset?: number;
-  children(visit: ListedVisit): ReactNode;
+  filter?: SessionFilter;
+  children(visits: ListedVisit[]): ReactNode;
 }
 
 const PAGE_SIZE = 20;
 
-export function SessionPages({ checkinId, empty, inset, children }: SessionPagesProps): ReactNode {
+export function SessionPages({ checkinId, empty, filter, children }: SessionPagesProps): ReactNode {
   const t = useT();
   const [passed, setPassed] = useState<SessionCursor[]>([]);
-  const live = useLiveQuery(sessionPageQuery(checkinId, PAGE_SIZE, passed.at(-1)));
+  const live = useLiveQuery(sessionPageQuery(checkinId, PAGE_SIZE, passed.at(-1), filter));
   if (live.data?.visits.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
   return (
     <Loaded live={{ ...live, data: live.last?.data }}>
@@ -31,7 +31,7 @@ export function SessionPages({ checkinId, empty, inset, children }: SessionPages
           empty
         ) : (
           <Section title={t('checkins.past.title')}>
-            <ListCard inset={inset}>{visits.map(children)}</ListCard>
+            {children(visits)}
             <Pager passed={passed} next={live.data?.next} size={PAGE_SIZE} total={total} onChange={setPassed} />
           </Section>
         )

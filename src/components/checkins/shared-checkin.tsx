@@ -7,6 +7,7 @@ import { useLayout } from '@/context/layout';
 import { notifyFailure } from '@/context/notices';
 import { useOpenedFile } from '@/context/opened-files';
 import { useT } from '@/hooks';
+import { templateOf } from '@/lib/library/recognise';
 import { pickCheckinFile } from '@/operations/checkin-files';
 import { goBack } from '@/operations/navigation';
 
@@ -22,6 +23,8 @@ export function SharedCheckin(): ReactNode {
       <AdoptForm
         key={revision}
         blueprint={blueprint}
+        templateId={templateOf(blueprint)?.id}
+        reuses={false}
         about={t('checkins.file.about')}
         saveLabel={t('checkins.file.add')}
         back="/checkins"

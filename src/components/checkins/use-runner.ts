@@ -5,13 +5,19 @@ import { correctSession, logSession, type SessionDraft } from '@/actions/session
 import { useExtras } from '@/components/attachments/use-extras';
 import { useReadingContext } from '@/components/capture/use-reading-context';
 import { useApp } from '@/context/app';
+import type { LogPrefill } from '@/context/log-prefills';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useFormatContext } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
+import type { Catalog } from '@/lib/catalog/types';
 import { answerOf, dependsOnlyOn, type Answer, type Typed } from '@/lib/checkins/answers';
 import { entryFor, trackersOfVisit, type Checkin, type Visit } from '@/lib/checkins/checkins';
+import { typedAcross } from '@/lib/checkins/pair-typing';
+import { pairIn } from '@/lib/checkins/pairs';
+import { recordOf } from '@/lib/collections';
 import { isLoggable } from '@/lib/kinds';
 import type { FieldMessages, Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
@@ -24,6 +30,8 @@ interface Edits {
   typed: Record<string, Typed | undefined>;
   note?: string;
   moment?: Moment;
+  /** Goes up each time that typing runs on into a pair's second field. */
+  handovers?: number;
 }
 
 export interface Runner {
@@ -37,23 +45,39 @@ export interface Runner {
   errors: FieldMessages;
   failure: Message | undefined;
   edit(change: Partial<Edits>): void;
+  answer(tracker: Tracker, typed: Typed): void;
+  /** A number that changes whenever this tracker's field should take the focus. Zero until then. */
+  focusRequests(tracker: Tracker): number;
   submit(): void;
   /** Commits an operation and leaves the form. */
   finish(operation: Operation<unknown>): void;
 }
 
+const startingEdits = (catalog: Catalog, { inputs = {}, note, moment }: LogPrefill): Edits => ({
+  typed: recordOf(Object.keys(inputs), (id) => ({
+    input: inputs[id],
+    unitId: catalog.trackerById.get(id)?.unitId ?? null,
+  })),
+  note: note ?? undefined,
+  moment,
+});
+
 /** A check-in's form, new or past. Only edits are held, so the rest follows what is stored. */
-export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
+export function useRunner(checkin: Checkin, visit: Visit | undefined, prefill: LogPrefill = {}): Runner {
   const app = useApp();
-  const { t, catalog } = useFormatContext();
+  const format = useFormatContext();
+  const { t, catalog } = format;
+  const showHidden = usePreference(SHOW_HIDDEN);
   const context = useReadingContext();
   const saving = useSave();
   const extras = useExtras(visit?.session.id);
-  const [edits, setEdits] = useState<Edits>({ typed: {} });
+  const [opened] = useState(() => startingEdits(catalog, prefill));
+  const [edits, setEdits] = useState(opened);
   const [tried, setTried] = useState(false);
 
   const entries = visit?.entries ?? [];
-  const all = trackersOfVisit(catalog, checkin, entries);
+  const pair = pairIn(catalog, checkin.id);
+  const all = trackersOfVisit(catalog, checkin, entries).filter(({ hidden }) => !visit || showHidden || !hidden);
   // A past check-in omits formulas that need data from outside the form, since they would show today's values.
   const trackers = visit ? all.filter((tracker) => dependsOnlyOn(catalog, tracker, all)) : all;
   const answers = trackers
@@ -65,14 +89,14 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
   const note = edits.note ?? storedNote;
   const moment = edits.moment ?? visit?.session;
   const allowLeaving = useLeaveGuard(
-    changed.length > 0 || note.trim() !== storedNote || edits.moment !== undefined || extras.edited,
+    changed.length > 0 || note.trim() !== storedNote || edits.moment !== opened.moment || extras.edited,
   );
 
   const operationWith = (attached: ExtraChanges): Operation<Visit> => ({
     name: { key: visit ? 'checkins.operations.correct' : 'checkins.operations.log' },
     async write(tx) {
       const values = Object.fromEntries(changed.map(({ tracker, value }) => [tracker.id, value]));
-      const draft: SessionDraft = { values, note: edits.note, moment: edits.moment };
+      const draft: SessionDraft = { values, note: edits.note, moment: edits.moment, origin: prefill.origin };
       const written = await (visit ? correctSession(tx, visit.session.id, draft) : logSession(tx, checkin.id, draft));
       await saveExtras(tx, written.session.id, attached);
       return written;
@@ -107,6 +131,13 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     });
   };
 
+  const edit: Runner['edit'] = (change) => {
+    setEdits((held) => ({ ...held, ...change, typed: { ...held.typed, ...change.typed } }));
+    setTried(false);
+    saving.clear();
+  };
+
+  const { handovers = 0 } = edits;
   const unread = Object.fromEntries(unreadable.map((answer) => [answer.tracker.id, answer.unreadable]));
   const errors: FieldMessages = { ...saving.errors, ...(tried && unread) };
   const names = trackers.flatMap(({ id, name }) => (errors[id] ? name : [])).join(', ');
@@ -121,10 +152,11 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined): Runner {
     // The tracker at fault may be scrolled out of sight.
     failure: names ? { key: 'checkins.problem.mend', params: { names } } : (saving.failure ?? errors.note),
     submit,
-    edit(change) {
-      setEdits((held) => ({ ...held, ...change, typed: { ...held.typed, ...change.typed } }));
-      setTried(false);
-      saving.clear();
+    edit,
+    answer(tracker, typed) {
+      const both = pair?.first.id === tracker.id && typedAcross(pair, typed, format);
+      edit(both ? { typed: both, handovers: handovers + 1 } : { typed: { [tracker.id]: typed } });
     },
+    focusRequests: ({ id }) => (id === pair?.second.id ? handovers : 0),
   };
 }

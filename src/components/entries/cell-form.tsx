@@ -1,21 +1,16 @@
-import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { EntryEdit } from '@/actions/entries';
-import { Text } from '@/components/ui';
-import { FieldError } from '@/components/ui/field';
-import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
-import { asProblem, notifyFailure } from '@/context/notices';
-import { themedStyles } from '@/hooks';
-import { useHeldDraft } from '@/hooks/use-leave-guard';
 import type { Tracker } from '@/lib/catalog';
+import { asMeant } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
 import { Problem, type Message } from '@/lib/text/problem';
 import { confirmMeterReading, confirmTime, editEntryOperation } from '@/operations/logging';
 import { commit } from '@/operations/perform';
 
-import { isUnfinished, keepsFocus } from './browser-grid';
+import { isUnfinished } from './browser-grid';
+import { InPlaceForm } from './in-place-form';
 import { useDeletionNotice } from './use-deletion-notice';
 
 export interface EditedCell {
@@ -34,15 +29,9 @@ interface CellFormProps extends EditedCell {
   children: ReactNode;
 }
 
-/** A field over a cell. Enter, Tab or leaving it saves, and Escape doesn't. */
+/** Edits an entry in its cell. */
 export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, children }: CellFormProps): ReactNode {
   const app = useApp();
-  const styles = useStyles();
-  const [refusal, setRefusal] = useState<Message>();
-  // Closing the editor blurs the field, which must not trigger a second save.
-  const ending = useRef(false);
-  const edited = outcome !== undefined;
-  useHeldDraft(edited);
   useDeletionNotice(entry.id, outcome && 'edit' in outcome ? outcome.edit : undefined);
 
   const save = async (field: unknown): Promise<boolean> => {
@@ -50,67 +39,27 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
     if (problem) throw new Problem(problem.key, problem.params);
     if (!outcome || 'problem' in outcome) return true;
     if (!(await confirmTime(app, outcome.edit.moment))) return false;
-    const reading = { trackerId: tracker.id, moment: entry, ...outcome.edit };
-    if ('value' in outcome.edit && !(await confirmMeterReading(app, reading, entry.id))) return false;
+    const reading = {
+      ...asMeant(app.store.catalog, entry),
+      sessionId: undefined,
+      trackerId: tracker.id,
+      moment: entry,
+      ...outcome.edit,
+    };
+    if (!('note' in outcome.edit) && !(await confirmMeterReading(app, reading, entry.id))) return false;
     await commit(app, editEntryOperation(entry.id, outcome.edit));
     return true;
   };
 
-  const finish = async (field: unknown, onRefused: (error: unknown) => void, columnSteps?: number): Promise<void> => {
-    if (ending.current) return;
-    ending.current = true;
-    if (await save(field).catch(onRefused)) onEnd(columnSteps);
-    else ending.current = false;
-  };
-
-  const handleKey = (event: KeyboardEvent<HTMLElement>): void => {
-    const { key, shiftKey, target } = event;
-    // Tab goes from part to part of a date or time.
-    const saves = (key === 'Enter' && !shiftKey) || (key === 'Tab' && !unfinished);
-    if (event.nativeEvent.isComposing || (!saves && key !== 'Escape')) return setRefusal(undefined);
-    event.preventDefault();
-    event.stopPropagation();
-    if (saves)
-      return void finish(target, (error) => setRefusal(asProblem(error)), key === 'Enter' ? 0 : shiftKey ? -1 : 1);
-    ending.current = true;
-    onEnd(0);
-  };
-
   return (
-    <View
-      onKeyDownCapture={handleKey}
-      onBlur={({ target }) => keepsFocus(target) || void finish(target, notifyFailure)}
-      style={styles.form}
+    <InPlaceForm
+      edited={outcome !== undefined}
+      save={save}
+      onEnd={onEnd}
+      keepsTab={unfinished !== undefined}
+      hint={hint}
     >
       {children}
-      {(refusal ?? hint) !== undefined && (
-        <View style={styles.above}>
-          <View style={styles.bubble}>
-            {refusal ? (
-              <FieldError error={refusal} />
-            ) : (
-              <Text variant="label" aria-live="polite">
-                {hint}
-              </Text>
-            )}
-          </View>
-        </View>
-      )}
-    </View>
+    </InPlaceForm>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  form: { minWidth: 140, marginTop: -2, marginHorizontal: -2 },
-  above: { position: 'absolute', bottom: '100%', width: 260, alignItems: 'flex-start', paddingBottom: SPACE.sm },
-  bubble: {
-    maxWidth: '100%',
-    paddingVertical: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.sm,
-    borderWidth: 1,
-    borderColor: theme.strongLine,
-    backgroundColor: theme.card,
-    boxShadow: SHADOW.high,
-  },
-}));

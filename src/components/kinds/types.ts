@@ -27,6 +27,8 @@ export interface ControlProps {
   compact?: boolean;
   /** Takes the focus when its dialog opens. */
   focusFirst?: boolean;
+  /** Takes the focus as soon as it is drawn. */
+  autoFocus?: boolean;
   /** The keyboard's return key was pressed in its field. */
   onSubmit?(): void;
 }

@@ -58,12 +58,12 @@ export function GroupSheet(): ReactNode {
   const tracker = trackers.find(({ id }) => id === trackerId);
   const group = findGroup(trackers, oldName);
 
-  const finish = (operation: Operation<void>): void =>
+  const finish = (operation: Operation<unknown>): void =>
     save(operation, () => {
       markSaved();
       close();
     });
-  const renaming: Operation<void> = {
+  const renaming: Operation<unknown> = {
     name: { key: 'trackers.operations.renameGroup' },
     write: (tx) => renameGroup(tx, oldName, name),
   };

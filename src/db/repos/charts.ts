@@ -10,9 +10,11 @@ import type { Bucket } from '@/lib/stats/totals';
 import type { DayRange } from '@/lib/time/days';
 import { lastYearOfWeeks, rangeOf, splitRange } from '@/lib/time/periods';
 
+import { loadVerdicts } from './day-history';
 import { loadBins, loadHours } from './distributions';
 import { loadHistoryRange } from './history-range';
 import { loadManySeries, loadSeries } from './series';
+import { loadSplit } from './splits';
 import { loadStreak } from './streaks';
 
 type Loader = (reader: Reader, request: ChartRequest, range: DayRange) => Promise<ChartData>;
@@ -41,11 +43,12 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   async trend(reader, request, range) {
     const [tracker] = request.trackers;
     const timeline = timelineOf(request, [tracker], range);
-    const [buckets, compared] = await Promise.all([
+    const [buckets, compared, verdicts] = await Promise.all([
       loadSeries(reader, tracker, timeline.ranges),
       loadSeries(reader, tracker, request.compact ? [] : comparableSpans(request)),
+      loadVerdicts(reader, tracker, timeline, request.calendar),
     ]);
-    return { form: 'trend', timeline, buckets, compared };
+    return { form: 'trend', timeline, buckets, compared, verdicts };
   },
 
   async streak(reader, { trackers: [tracker = null], calendar, view }, range) {
@@ -89,15 +92,21 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   },
 };
 
+const loadSplitChart: Loader = async (reader, request, range) => {
+  const split = request.split!;
+  const timeline = timelineOf(request, [split.amount], range);
+  return { form: 'split', split, timeline, parts: await loadSplit(reader, split, timeline.ranges) };
+};
+
 /** All the numbers of one chart. All time runs from the first entry, and is at least a week. */
 export async function loadChart(reader: Reader, request: ChartRequest): Promise<ChartData> {
   const { type, trackers, period, shift, calendar } = request;
-  if (period !== 'all')
-    return LOADERS[type](reader, request, rangeOf(period, calendar.today, calendar.weekStart, shift));
+  const load = request.split ? loadSplitChart : LOADERS[type];
+  if (period !== 'all') return load(reader, request, rangeOf(period, calendar.today, calendar.weekStart, shift));
   const { from, to } = await loadHistoryRange(
     reader,
     trackers.length > 0 ? trackers : reader.catalog.trackers.filter(isLoggable),
     calendar.today,
   );
-  return LOADERS[type](reader, request, { from: Math.min(from, to - 6), to });
+  return load(reader, request, { from: Math.min(from, to - 6), to });
 }

@@ -7,11 +7,12 @@ import { groupBy } from '@/lib/collections';
 import { setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { idsOf, toRecord, type Version } from '@/lib/records/version';
+import type { Found } from '@/lib/text/search';
 import type { DayRange, Moment } from '@/lib/time/days';
 import { endOfPresent } from '@/lib/time/future';
 
 import { withinDays, type Clause } from './entry-sql';
-import { holdingWords } from './search';
+import { attachedWords, holdingWords } from './search';
 import { PICK } from './splits';
 import { VERSION_COLUMNS } from './versions';
 
@@ -175,13 +176,15 @@ export async function loadLastVisit(reader: Reader, checkinId: string): Promise<
   return session ? (await withEntries(reader, [session]))[0] : null;
 }
 
-export async function searchSessions(reader: Reader, query: string, limit: number): Promise<Session[]> {
+export async function searchSessions(reader: Reader, query: string, limit: number): Promise<Found<Session>[]> {
   const holding = holdingWords("(body ->> '$.note')", query);
   if (!holding) return [];
-  return readSessions(reader, {
-    sql: `checkin_id ${IN_LIST} AND deleted_at IS NULL AND ${holding.sql} ORDER BY at DESC LIMIT ?`,
-    params: [livingIds(reader), ...holding.params, limit],
+  const attached = await attachedWords(reader, query);
+  const sessions = await readSessions(reader, {
+    sql: `checkin_id ${IN_LIST} AND deleted_at IS NULL AND (id ${IN_LIST} OR ${holding.sql}) ORDER BY at DESC LIMIT ?`,
+    params: [livingIds(reader), JSON.stringify([...attached.keys()]), ...holding.params, limit],
   });
+  return sessions.map((session) => ({ ...session, attached: attached.get(session.id) }));
 }
 
 /** Deleted check-ins and deleted past ones together. */

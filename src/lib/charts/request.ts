@@ -1,4 +1,5 @@
 import type { Catalog } from '@/lib/catalog';
+import { moneySplitBy, splitsOf } from '@/lib/checkins/splits';
 
 import type { ChartRequest } from './model';
 import { viewsFor } from './types';
@@ -9,5 +10,8 @@ export function completeRequest(catalog: Catalog, request: ChartRequest): ChartR
   const needed = type === 'comparison' ? 2 : 1;
   if (type !== 'streak' && trackers.length < needed) return null;
   const view = request.view ?? viewsFor(catalog, type, trackers[0]).at(0);
-  return { ...request, view, trackers: trackers.slice(0, needed) };
+  const own =
+    view === 'split' ? (moneySplitBy(catalog, trackers[0]) ?? splitsOf(catalog, trackers[0]).at(0)) : undefined;
+  const split = request.split ?? own;
+  return { ...request, view, split, trackers: split ? [split.amount, split.by] : trackers.slice(0, needed) };
 }

@@ -1,5 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { moneySplitBy, splitsOf } from '@/lib/checkins/splits';
 import { hasFormula, holdsText, isLoggable, kindOf, setsOwnTime } from '@/lib/kinds';
 import { streakBasesFor, type StreakBasis } from '@/lib/stats/streaks';
 
@@ -25,7 +26,7 @@ export function chartTypesFor(tracker: Pick<Tracker, 'kind'>): ChartType[] {
 export const showsFigures = (type: ChartType): boolean =>
   type === 'trend' || type === 'distribution' || type === 'heatmap';
 
-export type ChartView = 'time' | 'sameDay' | 'nextDay' | 'values' | 'weekday' | 'hour' | StreakBasis;
+export type ChartView = 'time' | 'sameDay' | 'nextDay' | 'split' | 'values' | 'weekday' | 'hour' | StreakBasis;
 
 /** The ways to look at one type of chart, the usual one first. */
 export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | undefined): ChartView[] {
@@ -33,5 +34,8 @@ export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | u
   if (type === 'comparison') return ['time', 'sameDay', 'nextDay'];
   if (type !== 'distribution' || !tracker) return [];
   if (holdsText(tracker)) return ['weekday', 'hour'];
-  return isLoggable(tracker) && !setsOwnTime(tracker) ? ['values', 'weekday', 'hour'] : ['values', 'weekday'];
+  const hasHours = isLoggable(tracker) && !setsOwnTime(tracker) && !tracker.meter;
+  const views: ChartView[] = hasHours ? ['values', 'weekday', 'hour'] : ['values', 'weekday'];
+  if (moneySplitBy(catalog, tracker)) return ['split', ...views];
+  return splitsOf(catalog, tracker).length > 0 ? [...views, 'split'] : views;
 }

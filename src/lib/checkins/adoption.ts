@@ -5,7 +5,7 @@ import { accessTo, freeTrackerSlots, type Access } from '@/lib/purchases';
 import { freeName, nameKey, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
-import type { Blueprint, BlueprintTracker } from './blueprint';
+import { catalogOf, type Blueprint, type BlueprintTracker } from './blueprint';
 import { freeCheckinName, trackersOf } from './checkins';
 
 /** What the user changed about one of a blueprint's trackers. */
@@ -50,14 +50,14 @@ export interface Plan {
   gated: { count: number; access: Access };
 }
 
-function twinOf(catalog: Catalog, { trackers }: Blueprint, wanted: BlueprintTracker): Tracker | undefined {
+function twinOf(catalog: Catalog, { trackers, checkin }: Blueprint, wanted: BlueprintTracker): Tracker | undefined {
   const twin = catalog.trackers.find(
     ({ name, kind }) => kind === wanted.kind && nameKey(name) === nameKey(wanted.name),
   );
   const feedsFormula = trackers.some(({ formula }) =>
     referencesOf(formula).some(({ trackerId }) => trackerId === wanted.id),
   );
-  if (!twin || !feedsFormula) return twin;
+  if (!twin || !(feedsFormula || checkin.pair?.trackerIds.includes(wanted.id))) return twin;
   return twin.meter === wanted.meter && catalog.units.conversion(twin.unitId, wanted.unitId) ? twin : undefined;
 }
 
@@ -109,3 +109,7 @@ export function planAdoption(catalog: Catalog, adoption: Adoption): Plan {
     gated: { count: formulas.length, access: accessTo(catalog, 'calculated') },
   };
 }
+
+/** The blueprint's trackers and units, under the names that they would get. */
+export const plannedCatalog = ({ units }: Blueprint, { rows }: Plan): Catalog =>
+  catalogOf({ units, trackers: rows.map(({ tracker, name }) => ({ ...tracker, name: name || tracker.name })) });

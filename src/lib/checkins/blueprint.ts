@@ -8,6 +8,7 @@ import { mapReferences, referencesOf } from '@/lib/formulas/stored';
 import { hasFormula, hasSetting, isLocalOnly } from '@/lib/kinds';
 import { pairFields } from '@/lib/records/checkins';
 import { maybe, type Amount } from '@/lib/records/fields';
+import { goal as goalSchema } from '@/lib/records/goals';
 import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
 import { previewOf } from '@/lib/tracker-form/draft';
 import { OPTIONS, type TrackerDraft } from '@/lib/trackers/rules';
@@ -37,9 +38,12 @@ const SHARED_FIELDS = [
   'decimals',
   'meter',
   'formula',
+  'schedule',
   'blankDays',
   'overnight',
 ] as const;
+
+const sharedGoal = v.pick(v.object(goalSchema.entries), ['direction', 'per', 'upTo', 'relative']);
 
 const blueprintUnit = v.object({
   id: key,
@@ -91,7 +95,8 @@ export function mapTrackerUnits(unitFor: UnitMap, tracker: BlueprintTracker): Bl
     ...tracker,
     unitId: unitFor(unitId),
     ...Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, mapAmountUnit(unitFor, tracker[field])])),
-    goal: goal && { ...mapAmountUnit(unitFor, goal)!, direction: goal.direction, per: goal.per },
+    // A goal's dates are its owner's own.
+    goal: goal && { ...mapAmountUnit(unitFor, goal)!, ...v.parse(sharedGoal, goal) },
   };
 }
 

@@ -53,6 +53,9 @@ export const moneySplitBy = (catalog: Catalog, tracker: Tracker): Split | undefi
     ? splitsOf(catalog, tracker).find(({ amount }) => catalog.units.get(amount.unitId)?.category === 'money')
     : undefined;
 
+/** How many past check-ins `usualSplit` is given. */
+export const RECENT_VISITS = 20;
+
 /** The first split by options whose two sides are mostly filled in together, as a feed and a diaper are not. */
 export function usualSplit(splits: readonly Split[], visits: readonly Visit[]): Split | undefined {
   return splits.find(({ amount, by }) => {

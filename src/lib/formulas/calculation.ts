@@ -207,6 +207,12 @@ export function calculationOf(catalog: Catalog, tracker: Calculated): Calculatio
 export const operandsOf = (catalog: Catalog, tracker: Tracker): Operand[] =>
   hasFormula(tracker) ? calculationOf(catalog, tracker).operands : [{ tracker, use: 'value' }];
 
+/** A formula's inputs, where it takes nothing but values that one check-in holds. */
+export function inputsLoggedTogether(catalog: Catalog, tracker: Tracker): Tracker[] | undefined {
+  const operands = operandsOf(catalog, tracker);
+  return operands.find(({ together }) => together?.length === operands.length)?.together;
+}
+
 /** Whether entries under any of these ids count in a tracker's numbers. */
 export const readsEntriesOf = (catalog: Catalog, reader: Tracker, trackerIds: ReadonlySet<string>): boolean =>
   trackerIds.size > 0 &&

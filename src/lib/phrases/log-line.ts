@@ -9,8 +9,8 @@ import type { Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
-import { findNameMatches, FIT, type NameMatch } from './log-names';
-import { readValues, strayAmountProblem } from './log-values';
+import { findNameMatches, FIT, LEADING_VERB, type NameMatch } from './log-names';
+import { readValues, strayAmountProblem, twoValuesProblem } from './log-values';
 import { readWhen, type DateReader, type LogContext } from './log-when';
 
 export type { DateReader };
@@ -27,7 +27,6 @@ export const loadDateReader = (): Promise<DateReader> => import('./log-dates').t
 const MOST_READINGS = 6;
 /** The most words that a value, or a date and time, is looked for in. */
 const LONGEST_PART = 10;
-const LEADING_VERB = /^(?:log|add|anotar?|apuntar?)$/i;
 const NAMES_A_TIME = /\d|\b(?:ago|hace|noon|mid|medi)/i;
 const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
 
@@ -42,7 +41,7 @@ interface LineSplit {
 const longestFirst = (words: readonly string[]): number[] =>
   words.slice(0, LONGEST_PART).map((_, index, part) => part.length - index);
 
-function takeWhen(words: string[], context: LogContext): Pick<LineSplit, 'moment' | 'rest'> {
+export function takeWhen(words: string[], context: LogContext): Pick<LineSplit, 'moment' | 'rest'> {
   for (const length of longestFirst(words)) {
     const text = fold(words.slice(0, length).join(' '));
     // "Sun was out" and "sat down" are notes.
@@ -55,6 +54,8 @@ function takeWhen(words: string[], context: LogContext): Pick<LineSplit, 'moment
 
 /** Parses a value and an optional time, leaving the fewest words over, so "7h 2 hours ago" isn't read as "7h 2". */
 function takeValue(tracker: Tracker, words: string[], context: LogContext, earlier: string[] = []): LineSplit {
+  const twoValues = twoValuesProblem(tracker, words, context);
+  if (twoValues) return { values: [], rest: [], problem: twoValues };
   const inInches = tracker.unitId === 'in' || /^\d+ ?(?:['’]|ft|feet|foot)/i.test(words.join(' '));
   let best: LineSplit = { values: [], rest: words, problem: strayAmountProblem(tracker, words, 0, context) };
   for (const length of longestFirst(words)) {

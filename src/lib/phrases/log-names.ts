@@ -31,6 +31,22 @@ export function bestNamed<Item extends { label: string }>(words: string, items: 
   return items.filter((_, index) => fits[index] === best);
 }
 
+/** How many of a line's first words name something, and how well. The longest run that fits is taken. */
+export function leadingName(words: readonly string[], name: string): { length: number; fit: number } {
+  const own = wordsOfName(name);
+  const bare = words.slice(0, own.length + 1).map(bareWord);
+  const runs = bare.map((_, last) => ({ length: last + 1, fit: fitOf(bare.slice(0, last + 1), own) }));
+  return runs.filter(({ fit }) => fit !== FIT.none).at(-1) ?? { length: 0, fit: FIT.none };
+}
+
+const SHORTEST_PART_OF_NAME = 4;
+
+/** The same among a line's values, where "on" mustn't pass for "On my mind". Zero if the words don't name it. */
+export function wordsNaming(words: readonly string[], name: string): number {
+  const { length, fit } = leadingName(words, name);
+  return fit === FIT.whole || words.slice(0, length).some((word) => word.length >= SHORTEST_PART_OF_NAME) ? length : 0;
+}
+
 export interface NameMatch {
   tracker: Tracker;
   /** The words from `start` up to `end` name it. */
@@ -61,3 +77,5 @@ export function findNameMatches(words: readonly string[], trackers: readonly Tra
     });
   });
 }
+
+export const LEADING_VERB = /^(?:log|add|anotar?|apuntar?)$/i;

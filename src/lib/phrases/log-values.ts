@@ -5,6 +5,7 @@ import { kindOf, takesAmounts } from '@/lib/kinds';
 import type { Parsed } from '@/lib/kinds/types';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Message } from '@/lib/text/problem';
+import { twoValuesIn } from '@/lib/units/two-values';
 
 export interface ValueContext extends FormatContext {
   /** A tracker's latest number, where it is known. */
@@ -22,6 +23,14 @@ function readWords(tracker: Tracker, words: readonly string[], { t, locale, cata
 export function readValues(tracker: Tracker, words: readonly string[], format: ValueContext): EntryValue[] {
   return readWords(tracker, words, format).flatMap((read) => ('key' in read ? [] : valueForKind(tracker, read)));
 }
+
+/** Set where the words start with two numbers that one entry can't hold, such as "120/80" or "60kg x 8". */
+export const twoValuesProblem = (
+  tracker: Tracker,
+  words: readonly string[],
+  { catalog }: FormatContext,
+): Message | undefined =>
+  takesAmounts(tracker) ? twoValuesIn(words.join(' '), catalog.units.get(tracker.unitId)) : undefined;
 
 /**
  * Why the words after an amount can't be its note, where they are plainly more of the amount: "5 miles" is not

@@ -9,12 +9,12 @@ import { Problem, type Message, type Translate } from '@/lib/text/problem';
 import { formatAmount } from './format';
 import { scanQuantity, valueIn, type AmountContext, type Quantity } from './scan-quantity';
 import { spellingKey } from './spellings';
+import { twoValuesIn } from './two-values';
 
 export type { AmountContext } from './scan-quantity';
 
 const LONGEST_AMOUNT = 200;
 const OPERATOR = /^(?:[-+*/()]|x(?!\p{L}))/u;
-const BLOOD_PRESSURE = /^\d{2,3} ?\/ ?\d{2,3}\b/;
 const RANGE = /^([\d.,]+)-([\d.,]+)[\p{L} ]*$/u;
 const HYPHENED_FRACTION = /^(\d+)-(?=[1-7]\/[2348](?![\d.,]))/;
 const CENTS_AFTER_SIGN = /^(\d+)(\p{Sc})(\d\d)$/u;
@@ -115,10 +115,11 @@ function evaluate(expression: jsep.Expression, quantities: Quantity[], context: 
 /** Reads what was typed in a number field: arithmetic, fractions, clock times and any unit that converts. */
 export function readAmount(typed: string, context: AmountContext): AmountReading {
   if (typed.length > LONGEST_AMOUNT) return { status: 'refused', problem: { key: 'amounts.tooLong' } };
-  const text = tidy(typed);
+  const twoValues = twoValuesIn(typed, context.unit);
+  if (twoValues) return { status: 'refused', problem: twoValues };
+  const text = tidy(typed.replace(/^\s*=(?=\s*[\d(])/, ''));
   if (!text) return { status: 'empty' };
   try {
-    if (context.unit?.id === 'mmhg' && BLOOD_PRESSURE.test(text)) throw new Problem('amounts.twoReadings');
     if (isRange(text, context)) throw new Problem('amounts.range');
     const { arithmetic, quantities } = separate(
       inFigures(normalizeApostrophes(text, context), context.locale),

@@ -2,7 +2,10 @@ export default {
   readAs: 'Read as {{amount}}',
   notANumber: '“{{text}}” isn’t a number.',
   oneOrTwo: '“{{first}} {{second}}” could be one number or two. Write {{first}}{{second}}, or {{first}} × {{second}}.',
-  twoReadings: 'That’s two readings. Use a tracker for each, as the Library’s Blood pressure does.',
+  twoReadings:
+    'That’s two readings, and this tracker holds one. A tracker named Blood pressure holds both. To divide, start with =.',
+  weightAndReps:
+    'That’s a weight and reps, and this tracker holds one number. One named like “Bench kg x reps” holds both. To multiply, use *.',
   range: 'That’s a range. Type one number, or put spaces around the minus to subtract.',
   unknownUnit: '“{{text}}” isn’t a unit that Notchbook knows.',
   wontConvert: 'Can’t convert {{from}} to {{to}}.',

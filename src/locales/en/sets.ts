@@ -17,6 +17,7 @@ export default {
   },
   pair: {
     label: 'Read as one',
+    own: 'Its own entries and settings',
     none: 'Keep them apart',
     hint: 'A pair is one row in lists and one chart.',
   },
@@ -32,7 +33,6 @@ export default {
     places_other: 'Takes {{taken}} of your {{count}} free places',
     tooMany: 'Needs {{taken}} free places, and you have {{room}}',
     together: 'Logged together',
-    customize: 'Change units or leave some out',
   },
   log: {
     sets_one: '{{value}}',
@@ -41,18 +41,20 @@ export default {
     repeat: 'Repeat {{value}}',
     unplaced: '“{{text}}” doesn’t fit anything in {{name}}.',
     both: 'Log “{{text}}” as two numbers',
-    adds: 'Adds {{names}}',
-    twoReadings:
-      'That’s two readings, and this tracker holds one. A tracker named Blood pressure holds both. To divide, start with =.',
-    weightAndReps:
-      'That’s a weight and reps, and this tracker holds one number. One named like “Bench kg x reps” holds both. To multiply, use *.',
+    refused: '{{name}}: {{reason}}',
   },
-  table: { when: 'When', edit: 'Edit {{name}}, {{when}}: {{value}}', blank: 'blank' },
+  table: {
+    noMatch: 'No check-ins match',
+    noMatchText: 'Choose other days, or show them all.',
+    when: 'When',
+    edit: 'Edit {{name}}, {{when}}: {{value}}',
+    blank: 'blank',
+  },
   meter: {
     question: 'Is this reading right?',
     explanation:
       '{{reading}} is higher than the reading after it, {{after}} on {{day}}. That one would count as a reset.',
     keep: 'Yes, save it',
   },
-  commands: { repeat: 'Repeat Last Set' },
+  lift: { heaviest: 'Heaviest', sets: 'Sets' },
 };

@@ -4,7 +4,10 @@ export default {
   readAs: 'Se lee como {{amount}}',
   notANumber: '«{{text}}» no es un número.',
   oneOrTwo: '«{{first}} {{second}}» puede ser un número o dos. Escribe {{first}}{{second}} o {{first}} × {{second}}.',
-  twoReadings: 'Son dos lecturas. Usa un seguimiento para cada una, como en Presión arterial, en la Biblioteca.',
+  twoReadings:
+    'Son dos lecturas, y aquí cabe una. Un seguimiento llamado Tensión arterial guarda las dos. Para dividir, empieza con =.',
+  weightAndReps:
+    'Es un peso con repeticiones, y aquí cabe una cifra. Uno llamado «Banca kg x reps» guarda las dos. Para multiplicar, usa *.',
   range: 'Eso es un intervalo. Escribe un solo número o, para restar, deja espacios junto al signo.',
   unknownUnit: '«{{text}}» no es una unidad que Notchbook conozca.',
   wontConvert: 'No se puede convertir de {{from}} a {{to}}.',

@@ -20,6 +20,7 @@ export default {
   },
   pair: {
     label: 'Leer como una sola cifra',
+    own: 'Sus propios registros y ajustes',
     none: 'Por separado',
     hint: 'Un par ocupa una sola fila en las listas y un solo gráfico.',
   },
@@ -35,7 +36,6 @@ export default {
     places_other: 'Ocupa {{taken}} de tus {{count}} plazas gratis',
     tooMany: 'Necesita {{taken}} plazas gratis y tienes {{room}}',
     together: 'Se anotan juntos',
-    customize: 'Cambiar unidades o quitar alguno',
   },
   log: {
     sets_one: '{{value}}',
@@ -44,17 +44,19 @@ export default {
     repeat: 'Repetir {{value}}',
     unplaced: '«{{text}}» no encaja en nada de {{name}}.',
     both: 'Anotar «{{text}}» como dos cifras',
-    adds: 'Añade {{names}}',
-    twoReadings:
-      'Son dos lecturas, y aquí cabe una. Un seguimiento llamado Tensión arterial guarda las dos. Para dividir, empieza con =.',
-    weightAndReps:
-      'Es un peso con repeticiones, y aquí cabe una cifra. Uno llamado «Banca kg x reps» guarda las dos. Para multiplicar, usa *.',
+    refused: '{{name}}: {{reason}}',
   },
-  table: { when: 'Cuándo', edit: 'Editar {{name}}, {{when}}: {{value}}', blank: 'en blanco' },
+  table: {
+    noMatch: 'Ninguna rutina coincide',
+    noMatchText: 'Elige otros días o muéstralas todas.',
+    when: 'Cuándo',
+    edit: 'Editar {{name}}, {{when}}: {{value}}',
+    blank: 'en blanco',
+  },
   meter: {
     question: '¿Es correcta esta lectura?',
     explanation: '{{reading}} supera la lectura siguiente, {{after}} del {{day}}. Esa contaría como un reinicio.',
     keep: 'Sí, guardarla',
   },
-  commands: { repeat: 'Repetir la última serie' },
+  lift: { heaviest: 'Peso máximo', sets: 'Series' },
 } satisfies typeof en;

@@ -7,6 +7,7 @@ import { loadSections, type ReportJob } from './content';
 import { addSections, addTitle } from './layout';
 import { markup } from './markup';
 import { Pages } from './pages';
+import { loadSplitSections } from './splits';
 import { MARGIN, pageOn, paperIn, styleSheet } from './style';
 
 export interface Report {
@@ -34,7 +35,7 @@ export async function makeReport(job: ReportJob, name: string, font: string): Pr
 
   const title = sections.length === 1 ? sections[0].tracker.name : (job.checkin?.name ?? t('exporting.report.title'));
   addTitle(pages, title, await describeDates(job));
-  addSections(pages, job, sections);
+  addSections(pages, job, sections, await loadSplitSections(job));
 
   const pageCount = pages.all.length;
   const date = formatDay(dayOf(momentNow(job.store.clock), 0), 'shortWithYear', locale);

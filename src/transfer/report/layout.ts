@@ -1,5 +1,6 @@
 import { sum } from 'd3-array';
 
+import type { ChartModel } from '@/lib/charts/model';
 import { inBatches } from '@/lib/collections';
 import { isTimeDependent } from '@/lib/formulas/calculation';
 import { holdsText } from '@/lib/kinds';
@@ -11,6 +12,7 @@ import { MAX_REPORT_ROWS, type ReportJob, type ReportSection } from './content';
 import { columnWidth, diariesOf, diaryRows, type Diary } from './diary';
 import { markup, type Markup } from './markup';
 import { TABLE_START, type Column, type Pages } from './pages';
+import type { SplitSection } from './splits';
 import { FIGURE, HEADING, TEXT, TILE, TITLE } from './style';
 import { captionOf } from './summary';
 import { wrap } from './wrap';
@@ -153,6 +155,14 @@ function addDiary(pages: Pages, job: ReportJob, diary: Diary): void {
   );
 }
 
+function addChart(pages: Pages, job: ReportJob, chart: ChartModel, height: number = CHART_HEIGHT): void {
+  pages.skip(GAP.medium);
+  pages.add(height + GAP.small, chartPicture(chart, job.theme, { width: pages.width, height }));
+  for (const keys of inBatches(chart.legend, KEYS_A_LINE))
+    pages.add(TEXT.line, markup`<div class="legend">${keys.map(legendKey)}</div>`);
+  addParagraph(pages, chart.notes.join(' · '));
+}
+
 function addSummary(pages: Pages, job: ReportJob, section: ReportSection): void {
   const { t } = job.formatContext;
   const { tracker, count, figures, chart } = section;
@@ -160,17 +170,16 @@ function addSummary(pages: Pages, job: ReportJob, section: ReportSection): void 
   const caption = captionOf(job.formatContext, tracker);
   if (caption) addParagraph(pages, caption);
   addFigures(pages, figures);
-  if (chart) {
-    pages.skip(GAP.medium);
-    pages.add(CHART_HEIGHT + GAP.small, chartPicture(chart, job.theme, { width: pages.width, height: CHART_HEIGHT }));
-    for (const keys of inBatches(chart.legend, KEYS_A_LINE))
-      pages.add(TEXT.line, markup`<div class="legend">${keys.map(legendKey)}</div>`);
-    addParagraph(pages, chart.notes.join(' · '));
-  }
+  if (chart) addChart(pages, job, chart);
 }
 
 /** With several trackers, all the figures and charts come before the first list of entries. */
-export function addSections(pages: Pages, job: ReportJob, sections: readonly ReportSection[]): void {
+export function addSections(
+  pages: Pages,
+  job: ReportJob,
+  sections: readonly ReportSection[],
+  splits: readonly SplitSection[],
+): void {
   const { t, catalog } = job.formatContext;
   const filled = sections.filter(({ count }) => count > 0);
   if (sections.length === 1) {
@@ -180,6 +189,11 @@ export function addSections(pages: Pages, job: ReportJob, sections: readonly Rep
   }
 
   addOverview(pages, job, sections);
+  for (const { title, rows, rowsHeight, trend } of splits) {
+    addHeading(pages, title, rowsHeight + GAP.large);
+    addChart(pages, job, rows, rowsHeight);
+    if (trend) addChart(pages, job, trend);
+  }
   for (const section of filled) {
     addHeading(pages, section.tracker.name, SUMMARY_HEIGHT);
     addSummary(pages, job, section);

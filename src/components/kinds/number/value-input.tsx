@@ -64,6 +64,7 @@ export function ValueInput({ control, noteId, onSteps, style }: ValueInputProps)
         label={label}
         value={input}
         placeholder="—"
+        autoFocus={control.autoFocus}
         enterKeyHint="done"
         maxFontSizeMultiplier={growth}
         aria-invalid={error !== undefined}

@@ -1,0 +1,145 @@
+import type { Tracker } from '@/lib/catalog';
+import { planAdoption, type Adoption, type Plan } from '@/lib/checkins/adoption';
+import type { Blueprint } from '@/lib/checkins/blueprint';
+import { readTrackerLine } from '@/lib/phrases/tracker-line';
+import { freeTrackerSlots } from '@/lib/purchases';
+import type { FormatContext } from '@/lib/text/format-context';
+import { capitalised, firstFew } from '@/lib/text/letters';
+import { fold } from '@/lib/text/names';
+import { findUnit } from '@/lib/units/spellings';
+
+import { blueprintFor } from './blueprints';
+import { choice, level, total, type Template, type Words } from './define';
+import { inLanguage, TEMPLATES } from './index';
+
+/** A check-in with its trackers, as one reading of a new tracker's name. */
+export interface SetOffer {
+  adoption: Adoption;
+  plan: Plan;
+  title: string;
+  icon: string;
+  /** Enter takes it, since no single tracker could hold what the name means. */
+  leads: boolean;
+}
+
+const BLOOD_PRESSURE =
+  /^(?:(?:\S+ ){0,2}(?:b\.?p\.?|blood[ -]?pressure)|(?:mi |la )?(?:tension|presion (?:arterial|sanguinea))(?: arterial)?)(?: readings?| log| diary| mm ?hg| \(.*\)| (?:for|of|de|del) (?:\S+ )?\S+)?$/;
+const NOT_A_READING =
+  /s[iy]stol|diastol|\b(?:pills?|meds?|medicines?|tablets?|bateria|red|cuello|hombros|cuerdas?)\b|\?/;
+const WEIGHT = '(kgs?|kilos?|lbs?|pounds|libras|weight|peso)';
+const REPS = '(?:reps?|repetitions|repeticiones)';
+const BY = ' ?(?:[x×*&/]|and|by|y|por) ?';
+const LIFT = new RegExp(
+  `^(.+?)[ ,:(]+(?:in |en )?(?:(?:sets|series)${BY})?(?:${WEIGHT}${BY}${REPS}|${REPS}${BY}${WEIGHT})\\)?$`,
+  'i',
+);
+const WHOLE_WORKOUT = /^(?:workouts?|gym|lift(?:s|ing)|weights|strength|entrenamiento|entreno|gimnasio|pesas|fuerza)$/;
+const SMALL_WORDS = ['and', 'del', 'una', 'one', 'day', 'dia', 'last', 'well', 'bien', 'check', 'care'];
+const MOST_TEMPLATES = 2;
+const LONGEST_LINE = 120;
+
+function offerOf({ catalog }: FormatContext, adoption: Adoption, title: string, leads: boolean): SetOffer {
+  return { adoption, plan: planAdoption(catalog, adoption), title, icon: adoption.blueprint.checkin.icon, leads };
+}
+
+const withPair = (blueprint: Blueprint, pair: Blueprint['checkin']['pair']): Blueprint => ({
+  ...blueprint,
+  checkin: { ...blueprint.checkin, pair },
+});
+
+function bloodPressure(format: FormatContext, name: string): SetOffer {
+  const template = TEMPLATES.find(({ id }) => id === 'blood-pressure')!;
+  const { systolic, diastolic, pulse } = template.trackers;
+  const offerWith = (trackers: Template['trackers']): SetOffer => {
+    const pair = { notation: 'over' as const, trackerIds: ['systolic', 'diastolic'] };
+    const blueprint = withPair(blueprintFor({ ...template, trackers }, format.locale), pair);
+    return offerOf(format, { blueprint, templateId: template.id, name }, format.t('sets.create.bothNumbers'), true);
+  };
+  const whole = offerWith({ systolic, diastolic, pulse });
+  return whole.plan.excess > 0 ? offerWith({ systolic, diastolic }) : whole;
+}
+
+function lift(format: FormatContext, name: string, unitId: string | undefined): SetOffer {
+  const { t, locale } = format;
+  const same = (words: string): Words => [words, words];
+  const isWorkout = WHOLE_WORKOUT.test(fold(name));
+  const weightName = isWorkout ? t('sets.create.weight', { name }) : name;
+  const trackers = {
+    ...(isWorkout && {
+      exercise: choice(same(t('sets.create.exercise')), 'list', 'violet', {
+        options: same(t('sets.create.exercises')),
+      }),
+    }),
+    weight: level(same(weightName), 'barbell', 'orange', {
+      units: 'weight',
+      unitId,
+      step: 2.5,
+      captureStyle: 'stepper',
+    }),
+    reps: total(same(t('sets.create.reps', { name })), 'barbell', 'blue', { unitId: 'rep', step: 1 }),
+  };
+  const template: Template = {
+    id: '',
+    icon: 'barbell',
+    name: same(name),
+    about: same(''),
+    keywords: same(''),
+    trackers,
+  };
+  const blueprint = withPair(blueprintFor(template, locale), { notation: 'times', trackerIds: ['weight', 'reps'] });
+  return offerOf(format, { blueprint, name, reuses: true }, t('sets.create.weightAndReps'), true);
+}
+
+function templatesNamed(format: FormatContext, typed: string): SetOffer[] {
+  const { t, locale } = format;
+  const wanted = fold(typed);
+  if (wanted.length < 3 || SMALL_WORDS.includes(wanted)) return [];
+  const named = TEMPLATES.filter(({ name }) => name.some((words) => ` ${fold(words)} `.includes(` ${wanted} `)));
+  return named.slice(0, MOST_TEMPLATES).map((template) => {
+    const title = t('sets.create.fromLibrary', { name: inLanguage(template.name, locale.language) });
+    return offerOf(format, { blueprint: blueprintFor(template, locale), templateId: template.id }, title, false);
+  });
+}
+
+/** The sets that a new tracker's line may mean: a blood pressure, a lift with its reps, or templates of that name. */
+export function setOffersFor(line: string, format: FormatContext): SetOffer[] {
+  if (line.length > LONGEST_LINE) return [];
+  const [, lifted, unit = '', unitAfterReps = unit] = LIFT.exec(line.trim()) ?? [];
+  if (lifted) {
+    const { units } = format.catalog;
+    const named = findUnit(unitAfterReps, { units, region: format.locale.region, toward: units.get('kg') });
+    return [lift(format, capitalised(lifted), units.conversion(named?.id ?? null, 'kg') ? named?.id : undefined)];
+  }
+  const { name } = readTrackerLine(line, format);
+  const isPressure = BLOOD_PRESSURE.test(fold(name)) && !NOT_A_READING.test(fold(line));
+  // In English, "Tension" is a feeling.
+  const isFeeling = /^tension$/i.test(name) && format.locale.language === 'en';
+  return isPressure && !isFeeling
+    ? [bloodPressure(format, /^bp$/i.test(name) ? 'BP' : capitalised(name))]
+    : templatesNamed(format, name);
+}
+
+/** The set that a single tracker grows into when it is given two numbers. */
+export function setOfferFor(tracker: Tracker, format: FormatContext): SetOffer | undefined {
+  const isWeight = tracker.unitId !== null && format.catalog.units.conversion(tracker.unitId, 'kg') !== null;
+  return isWeight
+    ? lift(format, tracker.name, tracker.unitId === 'lb' ? 'lb' : 'kg')
+    : setOffersFor(tracker.name, format).find(({ leads }) => leads);
+}
+
+/** "Takes 3 of your 10 free places". */
+export function describePlaces({ t, catalog }: FormatContext, { added, excess }: Plan): string {
+  const room = freeTrackerSlots(catalog);
+  if (added === 0) return t('checkins.adopt.addsNone');
+  if (room === Infinity) return t('checkins.adopt.adds', { count: added });
+  return excess > 0
+    ? t('sets.create.tooMany', { taken: added, room })
+    : t('sets.create.places', { taken: added, count: room });
+}
+
+/** "Systolic, Diastolic, Pulse · Takes 3 of your 10 free places". */
+export const describeSetOffer = (format: FormatContext, { plan }: SetOffer): string =>
+  `${firstFew(
+    plan.rows.map(({ name }) => name),
+    3,
+  )} · ${describePlaces(format, plan)}`;

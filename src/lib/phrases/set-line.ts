@@ -1,0 +1,29 @@
+import { takeWhen, type LogReading } from './log-line';
+import { FIT, LEADING_VERB } from './log-names';
+import type { LogContext } from './log-when';
+import { findSetNames } from './set-names';
+import { readSetValues, type SetReading } from './set-values';
+
+/**
+ * The check-ins that a line logs to, in place of its `readings` as one entry. It must have several values for one, or
+ * a value that no single tracker takes.
+ */
+export function readSetLine(line: string, context: LogContext, readings: readonly LogReading[]): SetReading[] {
+  const valid = readings.filter(({ problem }) => !problem);
+  const words = line.split(/\s+/).filter((word, place) => word && !(place === 0 && LEADING_VERB.test(word)));
+  const withDates = { ...context, takeWhen: (rest: string[]) => takeWhen(rest, context) };
+
+  const meant = findSetNames(context.catalog, words).flatMap((name) => {
+    const { checkin, length, fit, lead } = name;
+    const set = readSetValues(checkin, words.slice(length).join(' '), withDates, lead);
+    // Unless the check-in was named in full, an option may be the start of a note, as in "mood 4 work was hard".
+    const countsOptions = set.note === null || fit === FIT.whole || valid.length === 0;
+    const size = Object.values(set.values).filter(({ value }) => countsOptions || value !== null).length;
+    const isMeant = lead
+      ? size > 1 && set.note === null && !set.problem && valid.every(({ entry }) => entry.note !== null)
+      : size > 1 || (size === 1 && fit === FIT.whole && valid.length === 0);
+    return isMeant ? { name, set } : [];
+  });
+  const [best] = meant;
+  return meant.flatMap(({ name, set }) => (name.length === best.name.length && name.fit === best.name.fit ? set : []));
+}

@@ -1,0 +1,47 @@
+import type { Catalog, Tracker } from '@/lib/catalog';
+import { offeredOptions } from '@/lib/catalog/values';
+import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { pairIn } from '@/lib/checkins/pairs';
+import { holdsText, isLoggable } from '@/lib/kinds';
+
+import { FIT, leadingName } from './log-names';
+
+export interface SetName {
+  checkin: Checkin;
+  /** How many words the name takes. */
+  length: number;
+  fit: number;
+  /** Set where the words name one of its trackers, and not the check-in. */
+  lead?: Tracker;
+}
+
+const BLOOD_PRESSURE = ['bp', 'blood pressure', 'tensión', 'tensión arterial', 'presión', 'presión arterial'];
+
+function namesOf(catalog: Catalog, checkin: Checkin, words: readonly string[]): SetName[] {
+  const pair = pairIn(catalog, checkin.id);
+  const trackers = trackersOf(catalog, checkin).filter((tracker) => isLoggable(tracker) && !holdsText(tracker));
+  const named = (name: string, more?: Partial<SetName>): SetName => ({ checkin, ...leadingName(words, name), ...more });
+  const isWhole = ({ fit }: SetName): boolean => fit === FIT.whole;
+  const own = named(checkin.name);
+  if (trackers.every(({ hidden }) => hidden)) return [own].filter(isWhole);
+
+  const aliases = pair?.first.unitId === 'mmhg' ? BLOOD_PRESSURE.map((name) => named(name)).filter(isWhole) : [];
+  // "squat 100kg x 5" names an exercise, which is also one of the values.
+  const exercises = pair?.notation === 'times' ? trackers.flatMap(offeredOptions).map(({ label }) => named(label)) : [];
+  return [
+    own,
+    ...aliases.map((alias) => ({ ...alias, fit: FIT.start })),
+    ...exercises.filter(({ fit }) => fit >= FIT.start).map(() => ({ checkin, length: 0, fit: FIT.loose })),
+    ...trackers.map((lead) => named(lead.name, { lead })).filter(isWhole),
+  ];
+}
+
+/** The check-ins that the first words of a line name, each once, best first. */
+export function findSetNames(catalog: Catalog, words: readonly string[]): SetName[] {
+  const isLed = ({ lead }: SetName): number => Number(lead !== undefined);
+  return catalog.checkins
+    .flatMap((checkin) => namesOf(catalog, checkin, words))
+    .filter(({ fit }) => fit !== FIT.none)
+    .sort((a, b) => b.length - a.length || isLed(a) - isLed(b) || b.fit - a.fit)
+    .filter(({ checkin }, place, all) => all.findIndex((other) => other.checkin === checkin) === place);
+}
