@@ -1,14 +1,13 @@
-import { dequal } from 'dequal';
-
 import { keepReading, mirrorDays } from '@/actions/source-entries';
 import { loadSourceStates, saveSourceState } from '@/db/repos/sources';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import type { DecimalMark } from '@/lib/numbers/read';
-import type { DeviceConfig } from '@/lib/records/sources';
+import type { DeviceConfig, WebConfig } from '@/lib/records/sources';
 import { configOf } from '@/lib/sources/connected';
 import type { DailyValues } from '@/lib/sources/daily';
 import { numberAt } from '@/lib/sources/fields';
+import { followNames, namesAlong } from '@/lib/sources/item-names';
 import { fingerprintOf, historyBatches, needsWholeRead, type SourceState } from '@/lib/sources/schedule';
 import { Problem } from '@/lib/text/problem';
 import { dayOf, momentNow, type DayRange } from '@/lib/time/days';
@@ -30,6 +29,24 @@ interface ReadOptions {
 
 /** Commits unless the tracker has been deleted or reconfigured, and returns whether it did. */
 type Write = (work: (tx: Transaction) => Promise<void>) => Promise<boolean>;
+
+async function readWeb(
+  { services }: SourceHost,
+  id: string,
+  config: WebConfig,
+  write: Write,
+  { decimalMark }: ReadOptions,
+): Promise<void> {
+  const tree = await services.web.read(config.address);
+  const { names = namesAlong(tree, config.path) } = config;
+  const path = followNames(tree, config.path, names);
+  if (!path) throw new Problem('sources.problem.fieldGone');
+  const value = numberAt(tree, path, decimalMark);
+  await write(async (tx) => {
+    await keepReading(tx, id, config, value);
+    if (names.some(Boolean)) await tx.update('connectedTracker', id, { sourceConfig: { ...config, names } });
+  });
+}
 
 /** Returns whether the whole history was read. */
 async function readDevice(
@@ -64,12 +81,13 @@ async function readDevice(
 
 /** Brings a connected tracker up to date and notes how that went. A failure leaves its entries as they were. */
 export async function readSource(host: SourceHost, id: string, options: ReadOptions = {}): Promise<void> {
-  const { store, services } = host;
+  const { store } = host;
   const config = configOf(store.catalog, id);
   if (!config) return;
   const write: Write = async (work) => {
     const { result } = await store.write(async (tx) => {
-      const stands = dequal(configOf(tx.catalog, id), config);
+      const present = configOf(tx.catalog, id);
+      const stands = Boolean(present) && fingerprintOf(present!) === fingerprintOf(config);
       if (stands) await work(tx);
       return stands;
     });
@@ -81,8 +99,7 @@ export async function readSource(host: SourceHost, id: string, options: ReadOpti
   const state: SourceState = { fingerprint: fingerprintOf(config), triedAt: now.at, read: before?.read };
   try {
     if (config.measure === 'web') {
-      const value = numberAt(await services.web.read(config.address), config.path, options.decimalMark);
-      await write((tx) => keepReading(tx, id, config, value));
+      await readWeb(host, id, config, write, options);
     } else {
       // A full read that fails partway is retried until one finishes.
       if (!options.whole && before?.fingerprint === state.fingerprint) state.readWhole = before.readWhole;

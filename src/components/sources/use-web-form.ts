@@ -8,6 +8,7 @@ import type { Interval, WebConfig } from '@/lib/records/sources';
 import { hostOf } from '@/lib/sources/address';
 import { nameOfField } from '@/lib/sources/draft';
 import { numberIn, valueAt, type FieldPath } from '@/lib/sources/fields';
+import { followNames, namesAlong, type ItemNames } from '@/lib/sources/item-names';
 import { SOURCE_MEASURES } from '@/lib/sources/measures';
 import type { FormatContext } from '@/lib/text/format-context';
 import { freeNameAmong } from '@/lib/text/names';
@@ -22,6 +23,7 @@ import { useWebTree } from './use-web-tree';
 interface WebValues {
   address: string;
   path: FieldPath | null;
+  names: ItemNames | undefined;
   name: string;
   unit: UnitChoice;
   shownUnitId: string | null;
@@ -62,6 +64,7 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   const [untouched] = useState<WebValues>({
     address: config.address,
     path: saved ? config.path : null,
+    names: config.names,
     name: saved?.name ?? '',
     unit: { unitId: config.unitId },
     shownUnitId: saved?.unitId ?? null,
@@ -71,8 +74,9 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   const [values, setValues] = useState(untouched);
   const [unpicked, setUnpicked] = useState<Message>();
   const saving = useSourceSave(saved, !dequal(values, untouched));
-  const { address, path, name, unit, shownUnitId, every, aggregation } = values;
+  const { address, names, name, unit, shownUnitId, every, aggregation } = values;
   const { tree, loading = false } = answer;
+  const path = values.path && tree !== undefined ? followNames(tree, values.path, names) : values.path;
 
   const set: WebFormState['set'] = (change) => {
     if (change.address !== undefined) answer.clear();
@@ -96,7 +100,7 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
       aggregation,
       unitId: shownUnitId,
       newUnit: unit.newUnit,
-      config: { ...config, address, path, every, unitId: unit.unitId },
+      config: { ...config, address, path, names, every, unitId: unit.unitId },
     };
     const couldConvert = unit.unitId !== config.unitId && format.catalog.units.conversion(config.unitId, unit.unitId);
     if (!couldConvert) return saving.save(draft);
@@ -104,7 +108,7 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
   };
 
   return {
-    values,
+    values: { ...values, path },
     tree,
     loading,
     isUntried,
@@ -115,7 +119,7 @@ export function useWebForm(config: WebConfig, saved: Tracker | undefined): WebFo
     failure: saving.failure,
     pick(field) {
       const isOwnName = name !== '' && (!path || name !== nameFor(path));
-      set({ path: field, name: isOwnName ? name : nameFor(field) });
+      set({ path: field, names: namesAlong(tree, field), name: isOwnName ? name : nameFor(field) });
     },
   };
 }

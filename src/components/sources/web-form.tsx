@@ -77,7 +77,9 @@ export function WebForm({ config, saved }: { config: WebConfig; saved?: Tracker 
   const { t } = format;
   const form = useWebForm(config, saved);
   const { values, tree, errors } = form;
-  const chosen = values.path && (describePath(values.path) || t('sources.tree.value'));
+  const chosen =
+    values.path &&
+    (describePath(values.path.map((step, depth) => values.names?.[depth]?.value ?? step)) || t('sources.tree.value'));
 
   return (
     <FormScreen

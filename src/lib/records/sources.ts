@@ -25,6 +25,8 @@ const webConfig = v.object({
   measure: v.literal('web'),
   address: v.string(),
   path: v.array(v.union([v.string(), v.number()])),
+  /** The name of each list item on the path. Absent until the first reading has shown them. */
+  names: v.optional(v.array(v.nullable(v.object({ key: v.string(), value: v.string() })))),
   every: v.picklist(INTERVALS),
   /** The unit that the address gives its number in. The tracker may show another. */
   unitId: v.nullable(id),

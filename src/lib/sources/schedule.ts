@@ -19,7 +19,8 @@ export interface SourceState {
   failure?: Message & { inARow: number };
 }
 
-export const fingerprintOf = (config: SourceConfig): string => bytesToHex(sha256(utf8ToBytes(JSON.stringify(config))));
+export const fingerprintOf = (config: SourceConfig): string =>
+  bytesToHex(sha256(utf8ToBytes(JSON.stringify({ ...config, names: undefined }))));
 
 const LENGTHS: Record<Interval, number> = { quarterHour: 15 * MINUTE, hour: HOUR, sixHours: 6 * HOUR, day: DAY };
 
