@@ -12,6 +12,8 @@ export interface Driver extends Sql {
   exec(script: string): Promise<void>;
   isFull(error: unknown): boolean | Promise<boolean>;
   close(): Promise<void>;
+  /** On a device that backs the database up by itself, the path of a second file that it leaves out. */
+  excludedFile?: string;
 }
 
 export async function inTransaction<Result>(driver: Driver, work: () => Promise<Result>): Promise<Result> {

@@ -7,6 +7,7 @@ import { Problem } from '@/lib/text/problem';
 import type { Clock } from '@/platform/clock/types';
 
 import { inTransaction, type Driver } from './driver';
+import { attachExcludedFile, catchUpExcludedFile, markCommit, moveExcludedTables } from './excluded-file';
 import { Journal } from './journal';
 import { migrate } from './migrations';
 import type { Reader } from './reader';
@@ -82,14 +83,18 @@ export class Store {
 
   static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
     const driver = withProblems(connection);
+    if (driver.excludedFile) await attachExcludedFile(driver, driver.excludedFile);
     await migrate(driver);
+    if (driver.excludedFile) await moveExcludedTables(driver);
     let deviceId = await readLocal<string>(driver, 'deviceId');
     if (!deviceId) {
       // Every version carries it, so it is short: the random end of an id.
       deviceId = context.newId().slice(-DEVICE_ID_LENGTH);
       await writeLocal(driver, 'deviceId', deviceId);
     }
-    return new Store(driver, { ...context, deviceId }, catalogWith(EMPTY_CATALOG, await readResident(driver)));
+    const catalog = catalogWith(EMPTY_CATALOG, await readResident(driver));
+    if (driver.excludedFile) await catchUpExcludedFile(driver, { sql: driver, catalog, clock: context.clock });
+    return new Store(driver, { ...context, deviceId }, catalog);
   }
 
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
@@ -107,6 +112,7 @@ export class Store {
         await this.context.followLogged?.(tx);
         if (!options.beyondLimit) refusePastTrackerLimit(this.catalog, tx.catalog);
         await tx.recount();
+        if (this.driver.excludedFile && tx.changedCount > 0) await markCommit(this.driver);
         return value;
       });
       this.catalog = tx.catalog;

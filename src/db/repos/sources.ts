@@ -3,7 +3,7 @@ import type { Reader } from '@/db/reader';
 import { idsOf } from '@/lib/records/version';
 import type { SourceState } from '@/lib/sources/schedule';
 
-import { readLocal, writeLocal } from './local-state';
+import { readLocal, removeLocal, writeLocal } from './local-state';
 
 /** By tracker id. */
 export type SourceStates = Partial<Record<string, SourceState>>;
@@ -17,6 +17,8 @@ export const loadSourceStates = async ({ sql }: Reader): Promise<SourceStates> =
 export async function saveSourceState(reader: Reader, id: string, state: SourceState | undefined): Promise<void> {
   await writeLocal(reader.sql, STATES, { ...(await loadSourceStates(reader)), [id]: state });
 }
+
+export const forgetSourceStates = (sql: Sql): Promise<void> => removeLocal(sql, STATES);
 
 const IDS_A_PAGE = 5000;
 

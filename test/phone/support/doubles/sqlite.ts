@@ -32,3 +32,5 @@ jest.doMock('expo-sqlite', () => ({
     return device.platform === 'ios' ? asOnIos(connection) : connection;
   },
 }));
+
+globalThis.expo.modules.BackupExclusion = { excludedFolderPath: async () => device.databaseFolder };
