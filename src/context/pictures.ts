@@ -15,7 +15,7 @@ export interface Picture {
   width?: number;
 }
 
-/** `offer` opens the share sheet on phones, and a preview with Copy and Save on desktop. */
+/** `offer` shows a preview, with Share on phones, and Copy and Save on desktop. */
 export type PictureUse = 'offer' | 'copy' | 'save';
 
 export interface PictureOrder {

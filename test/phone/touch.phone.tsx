@@ -124,6 +124,8 @@ atEachSize(() => {
     expect(valueOf(chart())).toBe('Mon, Oct 26 · 74 kg');
 
     await tap('Share as image');
+    expect(device.shared).toEqual([]);
+    await tap('Share as image');
     expect(device.shared).toMatchObject([{ name: 'Weight 2026-10-28.png' }]);
     await tap(/^Open entries/);
     expect(shown()).toContain('Only Oct 26');

@@ -6,6 +6,7 @@ import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTHS } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
 import { themedStyles, useT } from '@/hooks';
+import { useAsShown } from '@/hooks/use-as-shown';
 import type { ChartModel, Reading } from '@/lib/charts/model';
 import { clamp } from '@/lib/numbers/clamp';
 
@@ -62,7 +63,7 @@ export function ChartTable({ model, label, pageSize, onOpen }: ChartTableProps):
   const styles = useStyles();
   const [wantedPage, setPage] = useState(0);
   const pages = Math.ceil(model.readingCount / pageSize);
-  const page = clamp(wantedPage, 0, pages - 1);
+  const page = clamp(useAsShown(`table page ${label} ${pageSize}`, wantedPage), 0, pages - 1);
   const [start, end] = [page * pageSize, Math.min((page + 1) * pageSize, model.readingCount)];
   return (
     <Column style={styles.table}>

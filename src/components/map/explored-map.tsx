@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 
 import { Text } from '@/components/ui';
 import { useCalendar, useFormatContext } from '@/hooks';
@@ -17,17 +17,18 @@ interface ExploredMapProps {
   scene: Scene;
   /** The view that holds every place, which shows until the user moves it. */
   whole: Viewport;
+  moved: Viewport | undefined;
+  setMoved: Dispatch<SetStateAction<Viewport | undefined>>;
   label: string;
 }
 
 /** The map with gestures and buttons. A tap zooms into a cluster, or shows a single place's details. */
-export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNode {
+export function ExploredMap({ scene, whole, moved, setMoved, label }: ExploredMapProps): ReactNode {
   const format = useFormatContext();
   const { t } = format;
   const { today } = useCalendar();
   const [chosen, setChosen] = useState<{ scene: Scene; marker: Marker }>();
   const marker = chosen?.scene === scene ? chosen.marker : undefined;
-  const [moved, setMoved] = useState<Viewport>();
 
   const { width, height } = whole;
   const view = { ...(moved ?? whole), width, height };
@@ -42,7 +43,7 @@ export function ExploredMap({ scene, whole, label }: ExploredMapProps): ReactNod
     const tapped = markerAt(markersInView(scene.index, view, scene.growth), point);
     const expansionZoom = tapped?.expansionZoom;
     setChosen(tapped && !expansionZoom ? { scene, marker: tapped } : undefined);
-    if (expansionZoom) move((from) => zoomed({ ...from, ...toWorld(tapped) }, expansionZoom - from.zoom));
+    if (expansionZoom) move((from) => zoomed({ ...from, ...toWorld(tapped.middle) }, expansionZoom - from.zoom));
   };
 
   return (

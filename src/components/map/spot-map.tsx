@@ -6,9 +6,10 @@ import { useGrowth } from '@/components/charts/use-growth';
 import { Column } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles, useFormatContext } from '@/hooks';
+import { useAsShown } from '@/hooks/use-as-shown';
 import { useStable } from '@/hooks/use-stable';
-import { fitted, type Size } from '@/lib/map/camera';
-import { markersInView, type Spot } from '@/lib/map/markers';
+import { fitted, scaledToWidth, type Size, type Viewport } from '@/lib/map/camera';
+import { markersInView, placesIn, type Spot } from '@/lib/map/markers';
 import { countEntries, describeMap } from '@/lib/map/words';
 
 import { AreaTable } from './area-table';
@@ -30,24 +31,29 @@ function FittedMap({ scene, spots, target, width, height, compact, still }: Fitt
   const styles = useStyles();
   const format = useFormatContext();
   const { t } = format;
-  const [asTable, setAsTable] = useState(false);
+  const [wantsTable, setAsTable] = useState(false);
+  const [moved, setMoved] = useState<Viewport>();
+  const asTable = useAsShown(`map table ${target} ${compact}`, wantsTable);
+  const camera = useAsShown(`map camera ${target} ${compact}`, moved && { ...moved, width, height });
   const whole = fitted(spots, { width, height });
-  const areas = markersInView(scene.index, whole, scene.growth);
+  // An image has another size, and must show no more of the world than the screen does.
+  const view = still && camera && !asTable ? scaledToWidth(camera, width) : whole;
+  const areas = markersInView(scene.index, view, scene.growth);
   const summary = describeMap(format, scene.atlas.cities, target, areas);
 
   return (
     <Column gap={compact ? 'sm' : 'md'} style={styles.clear}>
       {asTable ? (
-        <AreaTable areas={areas} cities={scene.atlas.cities} label={target} compact={compact} />
+        <AreaTable areas={placesIn(scene.index, whole)} cities={scene.atlas.cities} label={target} compact={compact} />
       ) : (
-        <View style={[styles.frame, styles.clear, { height }]}>
+        <View style={[styles.frame, styles.clear, { height: view.height }]}>
           {compact || still ? (
             <View accessible role="img" aria-label={summary} style={styles.picture}>
-              <PlaceScene scene={scene} view={whole} />
-              <ScaleBar camera={whole} />
+              <PlaceScene scene={scene} view={view} />
+              <ScaleBar camera={view} />
             </View>
           ) : (
-            <ExploredMap scene={scene} whole={whole} label={summary} />
+            <ExploredMap scene={scene} whole={whole} moved={moved} setMoved={setMoved} label={summary} />
           )}
         </View>
       )}

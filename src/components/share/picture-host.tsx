@@ -42,7 +42,7 @@ export function PictureHost(): ReactNode {
   };
 
   const deliver = ({ picture, use }: PictureOrder, shot: Promise<Shot>): void => {
-    const handOver = { copy, save, offer: viewImage.copy ? setPreview : save }[use];
+    const handOver = { copy, save, offer: setPreview }[use];
     void shot
       .finally(() => usePictureOrder.setState({ order: null }))
       .then((made) => handOver({ ...made, title: picture.title }), notifyFailure);
@@ -59,11 +59,13 @@ export function PictureHost(): ReactNode {
           onSubmit={() => save(preview)}
           footer={
             <>
-              <Button icon="copy-outline" label={t('dashboard.image.copy')} onPress={() => copy(preview)} />
+              {viewImage.copy && (
+                <Button icon="copy-outline" label={t('dashboard.image.copy')} onPress={() => copy(preview)} />
+              )}
               <Button
                 kind="main"
-                icon="download-outline"
-                label={t('dashboard.image.save')}
+                icon={viewImage.copy ? 'download-outline' : 'share-outline'}
+                label={t(viewImage.copy ? 'dashboard.image.save' : 'dashboard.image.share')}
                 dataSet={{ autofocus: true }}
                 onPress={() => save(preview)}
               />

@@ -112,6 +112,12 @@ export function fitted(places: readonly Coordinates[], { width, height }: Size):
 const EQUATOR_METERS = 40_075_017;
 
 /** The Earth's circumference at the latitude of `point`. */
+/** The same part of the world, drawn at another width. */
+export function scaledToWidth(view: Viewport, width: number): Viewport {
+  const scale = width / view.width;
+  return { ...view, width, height: view.height * scale, zoom: view.zoom + Math.log2(scale) };
+}
+
 export const metersAcrossWorld = (point: Point): number =>
   EQUATOR_METERS * Math.cos(toCoordinates(point).lat * RADIANS);
 
