@@ -1,3 +1,4 @@
+import { bookmarkedFolder } from '@/platform/sync-folder/bookmarked-folder';
 import { directoryFolder } from '@/platform/sync-folder/directory-folder';
 import { documentFolder } from '@/platform/sync-folder/document-folder';
 import { iCloudFolder } from '@/platform/sync-folder/icloud-folder';
@@ -98,4 +99,27 @@ function onICloud(disk: Disk) {
   });
 }
 
-export const FOLDER_BACKENDS = { desktop: onDirectoryHandle, Android: onDocumentProvider, iCloud: onICloud };
+/** Our iOS module for folders picked in Files. Expo makes each error's code from the name of its Swift class. */
+export function pickedFolders(disk: Disk) {
+  const fail = (code) => refuse(Object.assign(new Error(code), { code }));
+  const files = () => (disk.away ? fail('ERR_FOLDER_GONE') : disk.files);
+  return {
+    pick: async () => ({ id: 'bookmark', name: 'Sync' }),
+    subfolders: async () => disk.subfolders,
+    makeSubfolder: async (_id, name) => void (disk.subfolders = [...new Set([...disk.subfolders, name])]),
+    list: async () => Array.from(files(), ([name, { length }]) => ({ name, size: length })),
+    read: async (_id, _subfolder, name) => files().get(name) ?? null,
+    write: async (_id, _subfolder, name, bytes) =>
+      void (disk.full ? fail('ERR_FOLDER_FULL') : files().set(name, bytes)),
+    remove: async (_id, _subfolder, name) => void files().delete(name),
+  };
+}
+
+const inFiles = (disk: Disk) => bookmarkedFolder(pickedFolders(disk), { id: 'bookmark', subfolder: '', name: 'Sync' });
+
+export const FOLDER_BACKENDS = {
+  Files: inFiles,
+  desktop: onDirectoryHandle,
+  Android: onDocumentProvider,
+  iCloud: onICloud,
+};

@@ -3,9 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { CloudStorage, CloudStorageProvider, CloudStorageScope } from 'react-native-cloud-storage';
 
+import { bookmarkedFolder, pickPlace, type PickedFolders } from './bookmarked-folder';
 import { iCloudFolder, type ICloudQuery } from './icloud-folder';
 import { phoneFolders } from './phone-folders';
-import type { SyncFolder, SyncFolders } from './types';
+import type { FolderSource, SyncFolder, SyncFolders } from './types';
 
 // The library writes only text itself, and takes anything else as a file to copy.
 async function withLocalCopy(bytes: Uint8Array, send: (path: string) => Promise<void>): Promise<void> {
@@ -19,7 +20,7 @@ async function withLocalCopy(bytes: Uint8Array, send: (path: string) => Promise<
   }
 }
 
-const open = (): SyncFolder =>
+const openICloud = (): SyncFolder =>
   iCloudFolder({
     drive: new CloudStorage(CloudStorageProvider.ICloud, { scope: CloudStorageScope.Documents }),
     query: requireNativeModule<ICloudQuery>('ICloudQuery'),
@@ -27,10 +28,18 @@ const open = (): SyncFolder =>
     freeBytes: () => Paths.availableDiskSpace,
   });
 
-/** There is one folder to choose. Listing it fails with the reason where it cannot be used. */
-async function choose(): Promise<string> {
-  await open().list();
-  return CloudStorageScope.Documents;
+const ICLOUD_ADDRESS = CloudStorageScope.Documents;
+
+const pickedFolders = (): PickedFolders => requireNativeModule('PickedFolder');
+
+const open = (address: string): SyncFolder =>
+  address === ICLOUD_ADDRESS ? openICloud() : bookmarkedFolder(pickedFolders(), JSON.parse(address));
+
+async function choose(source: FolderSource): Promise<string | null> {
+  if (source === 'picker') return pickPlace(pickedFolders()).then((place) => place && JSON.stringify(place));
+  // Listing it fails with the reason where it cannot be used.
+  await openICloud().list();
+  return ICLOUD_ADDRESS;
 }
 
 export const syncFolders: SyncFolders = phoneFolders(choose, open);

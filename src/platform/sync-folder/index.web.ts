@@ -1,27 +1,14 @@
 import { syncSubfolderOf } from '@/lib/files/folder-names';
 import { Problem } from '@/lib/text/problem';
+import { objectStore } from '@/platform/indexed-db';
 
 import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
 import type { PickedFolder, SyncFolders } from './types';
 
-const HANDLES = 'handles';
 const KEY = 'folder';
 
 /** IndexedDB is the only storage that can keep a directory handle. */
-function withHandles<Result>(request: (handles: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const opening = indexedDB.open('notchbook-sync');
-    opening.onupgradeneeded = () => opening.result.createObjectStore(HANDLES);
-    opening.onerror = () => reject(opening.error);
-    opening.onsuccess = () => {
-      const transaction = opening.result.transaction(HANDLES, 'readwrite', { durability: 'strict' });
-      const made = request(transaction.objectStore(HANDLES));
-      transaction.oncomplete = () => resolve(made.result);
-      transaction.onabort = () => reject(transaction.error);
-      opening.result.close();
-    };
-  });
-}
+const withHandles = objectStore('notchbook-sync', 'handles');
 
 async function chooseHome(): Promise<FileSystemDirectoryHandle> {
   const picked = await showDirectoryPicker({ id: 'sync', mode: 'readwrite' });

@@ -37,11 +37,13 @@ export interface PickedFolder {
   remember(): Promise<void>;
 }
 
+export type FolderSource = 'picker' | 'iCloud';
+
 export interface SyncFolders {
   /** False in a browser that gives pages no folders. */
   supported: boolean;
-  /** Lets the user choose. Null where they cancel. */
-  pick(): Promise<PickedFolder | null>;
+  /** Lets the user choose, or on iOS takes the app's own folder in iCloud Drive. Null where they cancel. */
+  pick(source: FolderSource): Promise<PickedFolder | null>;
   remembered(): Promise<SyncFolder | null>;
   forget(): Promise<void>;
 }
