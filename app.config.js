@@ -20,6 +20,7 @@ const features = [
   require('./config/widgets'),
   require('./config/incoming'),
   require('./config/car'),
+  require('./config/lock'),
 ];
 const listed = (name) => features.flatMap((feature) => feature[name] ?? []);
 const merged = (name) => Object.assign({}, ...features.map((feature) => feature[name]));

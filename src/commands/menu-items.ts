@@ -1,5 +1,6 @@
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
+import { isAppLocked } from '@/context/lock';
 import { groupBy } from '@/lib/collections';
 import { showRefusal } from '@/operations/refusals';
 
@@ -42,7 +43,7 @@ export const applies = (command: Command, context: CommandContext): boolean =>
 
 export async function execute(command: Command, context: CommandContext): Promise<void> {
   try {
-    if (applies(command, context)) await command.run?.(context);
+    if (!isAppLocked() && applies(command, context)) await command.run?.(context);
   } catch (error) {
     showRefusal(error);
   }

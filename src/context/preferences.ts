@@ -9,6 +9,7 @@ import type { Preferences } from '@/platform/preferences/types';
 export interface Preference<Value> {
   name: string;
   initial: Value;
+  allows?(value: Value): boolean;
 }
 
 /** Null follows the system. */
@@ -28,7 +29,13 @@ export const readPreference = <Value>(preference: Preference<Value>): Value =>
   valueIn(useValues.getState(), preference);
 
 export function setPreference<Value>(preference: Preference<Value>, value: Value): void {
-  if (readPreference(preference) !== value) useValues.setState({ [preference.name]: value });
+  if (readPreference(preference) === value || preference.allows?.(value) === false) return;
+  useValues.setState({ [preference.name]: value });
+}
+
+/** Has every change approved first, whichever screen or command makes it. */
+export function guardPreference<Value>(preference: Preference<Value>, allows: (value: Value) => boolean): void {
+  preference.allows = allows;
 }
 
 export function watchPreference<Value>(preference: Preference<Value>, onChange: () => void): void {

@@ -2,8 +2,9 @@ import { AppState } from 'react-native';
 
 import { perApp, type App } from '@/context/app';
 import { formatContextOf, translate, useLocale } from '@/context/language';
+import { HIDE_VALUES_OUTSIDE } from '@/context/lock';
 import { asProblem } from '@/context/notices';
-import { readPreference, setPreference, type Preference } from '@/context/preferences';
+import { readPreference, setPreference, watchPreference, type Preference } from '@/context/preferences';
 import { useTimerPress } from '@/context/timer-press';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { elapsedOf, runningTimers, type RunningTimer } from '@/lib/timers';
@@ -24,7 +25,7 @@ async function noticeFor(app: App, running: RunningTimer): Promise<TimerNotice> 
   const { t, locale } = format;
   const notice = {
     timerId: timer.id,
-    title: tracker.hidden ? t('timers.name') : tracker.name,
+    title: tracker.hidden || readPreference(HIDE_VALUES_OUTSIDE) ? t('timers.name') : tracker.name,
     stopLabel: t('timers.stopAndLog'),
     group: t('timers.notification.group'),
   };
@@ -68,6 +69,7 @@ export const startTimerNotices = perApp((app): (() => Promise<void>) => {
   });
   lifecycle.onResume(refresh);
   useLocale.subscribe(refresh);
+  watchPreference(HIDE_VALUES_OUTSIDE, refresh);
   void refresh();
   return refresh;
 });

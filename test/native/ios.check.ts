@@ -113,6 +113,7 @@ test('each prompt is in the app’s own words and in both languages', () => {
     'Calendars',
     'CalendarsFullAccess',
     'Camera',
+    'FaceID',
     'HealthShare',
     'HealthUpdate',
     'LocalNetwork',

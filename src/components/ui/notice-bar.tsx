@@ -5,6 +5,7 @@ import { create } from 'zustand';
 
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { grown, useLayout } from '@/context/layout';
+import { isAppLocked } from '@/context/lock';
 import { notify, useNotice, type Notice } from '@/context/notices';
 import { themedStyles, useTheme } from '@/hooks';
 
@@ -27,7 +28,7 @@ function Bar({ notice }: { notice: Notice }): ReactNode {
 
   useEffect(() => {
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.text);
+    if (Platform.OS === 'ios' && !isAppLocked()) AccessibilityInfo.announceForAccessibility(notice.text);
   }, [notice]);
 
   useEffect(() => {

@@ -40,15 +40,16 @@ function causeOf({ t, catalog }: FormatContext, { trigger, place, sourceTrackerI
   return t(`automations.reminder.${cause}`, { place: place?.name ?? '', tracker: source?.name ?? '' });
 }
 
-/** Notifications reach lock screens and watches, so they name no hidden tracker. */
-export function reminderFor(format: FormatContext, occurrence: Occurrence): Reminder {
-  const { t } = format;
+/** Notifications reach lock screens and watches, so they name no hidden tracker, and with `hidesValues` none at all. */
+export function reminderFor(format: FormatContext & { hidesValues?: boolean }, occurrence: Occurrence): Reminder {
+  const { t, hidesValues } = format;
   const { rule, target } = occurrence;
-  const usual = target.hidden ? null : oneTapValue(target);
+  const isUnnamed = hidesValues || target.hidden;
+  const usual = isUnnamed ? null : oneTapValue(target);
   return {
     id: reminderIdOf(occurrence),
-    title: target.hidden ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
-    body: causeOf(format, rule),
+    title: isUnnamed ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
+    body: hidesValues ? t('automations.reminder.schedule') : causeOf(format, rule),
     logLabel: usual && t('automations.reminder.log', { value: describeValue(format, target, usual) }),
     group: t('automations.reminder.group'),
   };

@@ -7,4 +7,8 @@ export const lifecycle: Lifecycle = {
     window.addEventListener('online', listener);
     return () => window.removeEventListener('online', listener);
   },
+  onInput(listener) {
+    for (const type of ['keydown', 'pointerdown', 'pointermove', 'wheel'])
+      window.addEventListener(type, listener, { capture: true, passive: true });
+  },
 };

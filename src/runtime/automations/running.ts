@@ -1,7 +1,9 @@
 import { perApp } from '@/context/app';
 import { dropReminders, useAccess, useAutomations } from '@/context/automations';
 import { formatContextOf, useLocale } from '@/context/language';
+import { HIDE_VALUES_OUTSIDE } from '@/context/lock';
 import { asProblem } from '@/context/notices';
+import { readPreference, watchPreference } from '@/context/preferences';
 import { loadAnswered } from '@/db/repos/reminders';
 import { activeRules, allRules } from '@/lib/automations/rules';
 import { watchTime } from '@/lib/time/watch';
@@ -22,7 +24,7 @@ export const startAutomations = perApp((app): AutomationRunner => {
     store,
     reminders,
     geofences,
-    formatContext: () => formatContextOf(store.catalog),
+    formatContext: () => ({ ...formatContextOf(store.catalog), hidesValues: readPreference(HIDE_VALUES_OUTSIDE) }),
     mergeFolder: () => syncBriefly(app),
     log: (write, missed) => commit(app, firingOperation(write, missed)),
     present(due) {
@@ -48,6 +50,7 @@ export const startAutomations = perApp((app): AutomationRunner => {
   lifecycle.onResume(runner.resume);
   useLocale.subscribe(runner.run);
   useAccess.subscribe(runner.run);
+  watchPreference(HIDE_VALUES_OUTSIDE, runner.run);
   // A phone listens from its entry file instead, since an answer can be what starts the app.
   if (!reminders.whileClosed) reminders.onAnswer((answer) => answerNotification(app, answer));
 

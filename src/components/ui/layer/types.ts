@@ -9,3 +9,10 @@ export interface LayerProps {
   onKey?(event: KeyboardEvent<HTMLElement>): void;
   children: ReactNode;
 }
+
+export interface WindowLayerProps extends LayerProps {
+  /** It lies under the lock. */
+  concealed?: boolean;
+  /** It is the lock's own, and stays in sight while all else is concealed. */
+  overLock?: boolean;
+}

@@ -8,7 +8,7 @@ import { returnFocus } from '@/commands/page-items';
 import { reportOpen } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
 
-import type { LayerProps } from './types';
+import type { WindowLayerProps } from './types';
 
 const COVER: CSSProperties = { position: 'fixed', inset: 0, display: 'flex', flexDirection: 'column', outline: 'none' };
 
@@ -16,7 +16,7 @@ const COVER: CSSProperties = { position: 'fixed', inset: 0, display: 'flex', fle
  * Covers the window, traps focus, and gives it back on closing. Radix's whole Dialog would also turn off the page's
  * pointer events, which restyles every element on it at each opening and closing.
  */
-export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNode {
+export function WindowLayer({ label, onClose, onKey, overLock, children }: WindowLayerProps): ReactNode {
   const { dense } = useLayout();
   const [opener] = useState(() => document.activeElement as HTMLElement | null);
   const cover = useRef<HTMLDivElement>(null);
@@ -46,6 +46,7 @@ export function Layer({ label, onClose, onKey, children }: LayerProps): ReactNod
         role="dialog"
         aria-modal
         aria-label={label}
+        data-over-lock={overLock}
         onDismiss={onClose}
         onInteractOutside={(event) => event.preventDefault()}
         onKeyDownCapture={(event) => event.currentTarget.contains(event.target as Node) && onKey?.(event)}
