@@ -5,7 +5,7 @@ import { asProblem, notify, notifyFailure } from '@/context/notices';
 import { runningSync, useSync } from '@/context/sync';
 import { readJournal } from '@/db/repos/jobs';
 import { atMost } from '@/lib/async/waiting';
-import { mediaHashIn } from '@/lib/files/folder-names';
+import { ENCRYPTED_BACKUP_EXTENSION, mediaHashIn } from '@/lib/files/folder-names';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { previewRestore, type Preview } from '@/transfer/backup/preview';
 import { openBackup, type Backup } from '@/transfer/backup/read';
@@ -13,8 +13,10 @@ import { restore, StalePreview, type RestoreMode } from '@/transfer/backup/resto
 import { listSafetyBackups } from '@/transfer/backup/safety';
 import type { Progress } from '@/transfer/progress';
 
+import { decryptedBackup } from './backup-keys';
 import { backupDevice } from './backups';
 import { jobs, recoverFromCrash, settleAndSync } from './jobs';
+import { unlockFirst } from './lock';
 import { runLongWork } from './long-work';
 import { syncNow } from './sync';
 
@@ -49,6 +51,7 @@ async function countLost(app: App, hashes: readonly string[]): Promise<number> {
 }
 
 async function makeOffer(app: App, open: () => Promise<Backup>, terms: Pick<Offer, 'mode' | 'renewed'>): Promise<void> {
+  if (!(await unlockFirst(app))) return;
   show(null);
   const offer = await runLongWork('backup.reading', async (phaseOf): Promise<Offer> => {
     const checking = phaseOf('backup.steps.checking', 0.1);
@@ -69,8 +72,8 @@ export const offerRestore = (app: App, open: () => Promise<IncomingFile>, mode: 
 export async function pickBackupFile(app: App): Promise<void> {
   // On iOS the sheet would cover the system's picker.
   if (app.services.device.platform === 'ios') show(null);
-  const file = await app.services.filePicker.pick(['.zip']).catch(notifyFailure);
-  if (file) await offerRestore(app, async () => file);
+  const file = await app.services.filePicker.pick(['.zip', ENCRYPTED_BACKUP_EXTENSION]).catch(notifyFailure);
+  if (file) await openBackupFile(app, file);
 }
 
 async function offerUndo(app: App, takenAt: number): Promise<void> {
@@ -99,4 +102,7 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
 }
 
 /** Shows what restoring the file would change, or why it can't be restored. It never rejects. */
-export const openBackupFile = (app: App, file: IncomingFile): Promise<void> => offerRestore(app, async () => file);
+export async function openBackupFile(app: App, file: IncomingFile): Promise<void> {
+  const zip = await decryptedBackup(app, file).catch((error: unknown) => showFailure(app, error));
+  if (zip) await offerRestore(app, async () => zip);
+}

@@ -2,17 +2,20 @@ import { Platform } from 'react-native';
 
 import type { App } from '@/context/app';
 import { useFolderOffer } from '@/context/folder-offer';
+import { openKeyDialog } from '@/context/key-dialog';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
 import { readPreference, type Preference } from '@/context/preferences';
 import { ask } from '@/context/questions';
-import { runningSync } from '@/context/sync';
-import { FolderFailure, type PickedFolder } from '@/platform/sync-folder/types';
+import { runningSync, useSync } from '@/context/sync';
+import { FolderFailure, type FolderSource, type PickedFolder, type SyncFolder } from '@/platform/sync-folder/types';
+import { AwaitingUser, EncryptingFolder } from '@/sync/encryption/encrypting-folder';
 import { inspectFolder } from '@/sync/inspect';
 import type { SyncState } from '@/sync/status';
 import { pruneSafetyBackups, takeSafetyBackup } from '@/transfer/backup/safety';
 
 import { backupDevice } from './backups';
+import { unlockFirst } from './lock';
 import { runLongWork } from './long-work';
 
 /** Null uses a default name based on the kind of device. */
@@ -37,15 +40,41 @@ async function joinFolder(app: App, { folder, remember }: PickedFolder): Promise
   await syncNow(app);
 }
 
-/** Joins the folder that the user picks. If that would mix two histories, it shows the folder's first. */
-export async function chooseFolder(app: App): Promise<void> {
+/** A picked folder's files, readable. Null if that takes a key which the user doesn't give. */
+async function lookInto(app: App, picked: SyncFolder): Promise<EncryptingFolder | null> {
+  const folder = new EncryptingFolder(picked, app.services);
   try {
-    const picked = await app.services.syncFolders.pick();
-    if (!picked) return;
+    await folder.list();
+  } catch (error) {
+    if (!(error instanceof AwaitingUser)) throw error;
+    if (!(await openKeyDialog({ step: 'ask', purpose: 'folder', accept: (key) => folder.enterKey(key) }))) return null;
+  }
+  return folder;
+}
+
+async function askForSource({ services }: App): Promise<FolderSource | null> {
+  if (services.device.platform !== 'ios') return 'picker';
+  return ask({
+    title: translate('sync.providers.title'),
+    answers: [
+      { value: 'picker', label: translate('sync.chooseInFiles') },
+      { value: 'iCloud', label: translate('sync.useICloud') },
+    ],
+  });
+}
+
+/** Joins the folder that the user picks. If that would mix two histories, it shows the folder's first. */
+export async function chooseFolder(app: App, from?: FolderSource): Promise<void> {
+  try {
+    const source = (await unlockFirst(app)) && (from ?? (await askForSource(app)));
+    const picked = source && (await app.services.syncFolders.pick(source));
+    const folder = picked && (await lookInto(app, picked.folder));
+    if (!folder) return;
     const contents = await runLongWork('sync.join.reading', (phaseOf) =>
-      inspectFolder(backupDevice(app), picked.folder, phaseOf('sync.join.looking')),
+      inspectFolder(backupDevice(app), folder, phaseOf('sync.join.looking')),
     );
-    if (contents) useFolderOffer.setState({ offer: { ...picked, contents } });
+    const endsEncryption = useSync.getState().encrypted && folder.setting.keyId === null;
+    if (contents) useFolderOffer.setState({ offer: { ...picked, contents, endsEncryption } });
     else if (contents === null) await joinFolder(app, picked);
   } catch (error) {
     showFailure(error);
@@ -54,15 +83,22 @@ export async function chooseFolder(app: App): Promise<void> {
 
 export const closeFolderOffer = (): void => useFolderOffer.setState({ offer: null });
 
+/** Returns false if the user cancels it. */
+export async function backUpBeforeMerging(app: App): Promise<boolean> {
+  const device = backupDevice(app);
+  const safety = await runLongWork('backup.making', (phaseOf) =>
+    takeSafetyBackup(device, phaseOf('backup.steps.safety')),
+  );
+  if (safety) await pruneSafetyBackups(device);
+  return !!safety;
+}
+
 export async function acceptFolderOffer(app: App, picked: PickedFolder): Promise<void> {
   closeFolderOffer();
-  const device = backupDevice(app);
   try {
-    const safety = await runLongWork('backup.making', (phaseOf) =>
-      takeSafetyBackup(device, phaseOf('backup.steps.safety')),
-    );
-    if (!safety) return;
-    await pruneSafetyBackups(device);
+    if (!(await backUpBeforeMerging(app))) return;
+    // It has a history of its own, so the last folder's encryption doesn't carry over.
+    await (await runningSync(app)).engine.switchTo(null);
     await joinFolder(app, picked);
   } catch (error) {
     showFailure(error);
@@ -77,6 +113,7 @@ export async function reconnectFolder(app: App): Promise<void> {
 }
 
 export async function disconnectFolder(app: App): Promise<void> {
+  if (!(await unlockFirst(app))) return;
   const { engine } = await runningSync(app);
   const { waiting } = engine.state;
   const unsent = waiting > 0 ? ` ${translate('sync.disconnect.unsent', { count: waiting })}` : '';

@@ -7,6 +7,7 @@ import { clock } from '@/platform/clock';
 import { crypto } from '@/platform/crypto';
 import { database } from '@/platform/database';
 import { device } from '@/platform/device';
+import { deviceLock } from '@/platform/device-lock';
 import { deviceSources } from '@/platform/device-sources';
 import { filePicker } from '@/platform/file-picker';
 import { files } from '@/platform/files';
@@ -21,6 +22,7 @@ import { photos } from '@/platform/photos';
 import { preferences } from '@/platform/preferences';
 import { printer } from '@/platform/printer';
 import { reminders } from '@/platform/reminders';
+import { secrets } from '@/platform/secrets';
 import { surfaces } from '@/platform/surfaces';
 import { syncFolders } from '@/platform/sync-folder';
 import { timerNotices } from '@/platform/timer-notices';
@@ -39,6 +41,7 @@ export const deviceServices: Services = {
   crypto,
   database,
   device,
+  deviceLock,
   deviceSources,
   filePicker,
   files,
@@ -53,6 +56,7 @@ export const deviceServices: Services = {
   preferences,
   printer,
   reminders,
+  secrets,
   surfaces,
   syncFolders,
   timerNotices,

@@ -10,11 +10,11 @@ import { keepInSync } from '@/sync/schedule';
 /** Starts sync, which then runs for as long as the app does. */
 export const startSync = perApp(async (app): Promise<void> => {
   const { store, services } = app;
-  const { crypto, media, lifecycle, device, syncFolders } = services;
+  const { crypto, secrets, media, lifecycle, device, syncFolders } = services;
   // If the saved folder can't be read, act as if there is none. Choosing it again loses nothing.
   const folder = await syncFolders.remembered().catch(() => null);
   const engine = new SyncEngine(
-    { store, crypto, media, platform: device.platform, name: () => deviceName(app), pause: pacer() },
+    { store, crypto, secrets, media, platform: device.platform, name: () => deviceName(app), pause: pacer() },
     folder,
   );
   const schedule = keepInSync(engine, { store, lifecycle, onFault: asProblem });

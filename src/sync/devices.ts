@@ -7,7 +7,7 @@ import { DAY, MINUTE } from '@/lib/time/days';
 
 import type { IntactFile } from './file-index';
 import { ARRIVAL_TIME, hasPassed } from './limits';
-import type { Header } from './records-file';
+import { VERSION, type Header } from './records-file';
 import type { OtherDevice } from './status';
 
 // A file dated in the future proves that its writer's clock is ahead. An old date proves nothing, since a file can take
@@ -43,6 +43,12 @@ export function devicesIn(files: readonly SeenFile[], here: Here): OtherDevice[]
     const { deviceName: name, platform, changedAt } = last.header;
     return { id, name, platform, changedAt: Math.min(changedAt, last.since), clockOffset: clockOffsetOf(last, here) };
   }).sort((a, b) => b.changedAt - a.changedAt);
+}
+
+export function outdatedDevices(files: readonly SeenFile[], here: Here): string[] {
+  return Array.from(groupBy(files, ({ header }) => header.device).values(), (written) => lastWritten(written)!.header)
+    .filter(({ device, version }) => device !== here.deviceId && version !== VERSION)
+    .map(({ deviceName }) => deviceName);
 }
 
 const ownFiles = (files: readonly SeenFile[], { deviceId }: Here): SeenFile[] =>

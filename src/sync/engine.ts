@@ -7,6 +7,8 @@ import { serialQueue } from '@/lib/async/serial-queue';
 import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
+import { clearOldFiles, type OldFileChoice } from './encryption/clear-old-files';
+import { AwaitingUser, EncryptingFolder, forgetEncryption } from './encryption/encrypting-folder';
 import { FileIndex } from './file-index';
 import { reviewForeign } from './foreign';
 import { compactSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './housekeeping';
@@ -20,6 +22,7 @@ import { NO_FOLDER, type SyncFailure, type SyncState } from './status';
 import { describeFolder, surveyFolder, type Depth } from './survey';
 
 function failureOf(error: unknown): SyncFailure {
+  if (error instanceof AwaitingUser) return error.need;
   if (error instanceof FolderFailure) return error.reason;
   return error instanceof Problem && error.key === 'storage.full' ? 'deviceFull' : 'unexpected';
 }
@@ -27,6 +30,7 @@ function failureOf(error: unknown): SyncFailure {
 /** Keeps one device and one folder in step, a round at a time. It sets no timers: see `keepInSync`. */
 export class SyncEngine {
   state: SyncState;
+  folder: EncryptingFolder | null;
   private readonly states = createEmitter<SyncState>();
   readonly subscribe = this.states.subscribe;
 
@@ -42,21 +46,26 @@ export class SyncEngine {
   /** `folder` is the one that this device was using when it last ran. */
   constructor(
     private readonly device: SyncDevice,
-    public folder: SyncFolder | null,
+    folder: SyncFolder | null,
   ) {
+    this.folder = folder && new EncryptingFolder(folder, device, device.store);
     this.state = { ...NO_FOLDER, folderName: folder?.name ?? null };
     device.store.subscribe(({ types }) => {
       if ([...types].some((type) => MEDIA_TYPES.includes(type))) this.settledMedia = null;
     });
   }
 
-  /** Changes to another folder, which the next round joins, or to none. No record is touched on either side. */
+  /**
+   * Changes to another folder, which the next round joins, or to none. No record is touched on either side. A folder
+   * that directly replaces an encrypted one is encrypted too, since it may be the same one, emptied.
+   */
   switchTo(folder: SyncFolder | null): Promise<void> {
-    this.folder = folder;
+    this.folder = folder && new EncryptingFolder(folder, this.device, this.device.store);
     this.update({ ...NO_FOLDER, folderName: folder?.name ?? null });
     return this.enqueue(async () => {
       this.settledMedia = null;
       this.hasFolderToForget = true;
+      if (!folder) await forgetEncryption(this.device.store).catch(() => undefined);
       // If that fails, the next round tries again and shows why.
       await this.openFileIndex().catch(() => undefined);
     });
@@ -76,7 +85,7 @@ export class SyncEngine {
   }
 
   /** Merges, publishes and tidies. A failure is both thrown and shown in the state, and loses nothing. */
-  round(depth: Depth): Promise<void> {
+  round(depth: Depth, oldFileChoice?: OldFileChoice): Promise<void> {
     return this.enqueue(async () => {
       const { folder } = this;
       let link: Link | undefined;
@@ -85,6 +94,7 @@ export class SyncEngine {
         if (!folder) return await this.dropLocalMedia();
         link = this.linkTo(folder, fileIndex);
         await this.exchange(link, depth);
+        await this.clearOldFiles(link, depth, oldFileChoice);
         await this.show(link, { failure: null, checkedAt: link.store.clock.now() });
       } catch (error) {
         if (this.folder !== folder) return;
@@ -106,6 +116,7 @@ export class SyncEngine {
     const listing = await surveyFolder(link, depth);
     await this.mergeFolder(link, listing.records);
     await removeUnfinished(link);
+    await link.folder.announce();
 
     const waiting = await this.countWaiting();
     // Files that are still downloading probably contain most of a long outbox, so publishing waits for them.
@@ -123,7 +134,10 @@ export class SyncEngine {
   }
 
   private async mergeFolder(link: Link, files: readonly FolderFile[]): Promise<void> {
-    if (!(await hasJoined(link))) await queueEverything(link);
+    if (!(await hasJoined(link))) {
+      this.settledMedia = null;
+      await queueEverything(link);
+    }
     const hadOrphans = this.mayHaveOrphans;
     this.mayHaveOrphans = true;
     const merged = await mergeFiles(link, files);
@@ -151,6 +165,14 @@ export class SyncEngine {
     this.update({ arrivingMedia: arriving });
   }
 
+  /** Files from before a change of encryption stay until the folder has everything without them. */
+  private async clearOldFiles(link: Link, depth: Depth, choice?: OldFileChoice): Promise<void> {
+    if (link.folder.leftOut.length === 0) return this.update({ oldFiles: NO_FOLDER.oldFiles });
+    const isBehind = this.state.progress || link.fileIndex.intact('missing').length > 0;
+    if (isBehind || (await this.countWaiting()) > 0 || !(await hasJoined(link))) return;
+    this.update({ oldFiles: await clearOldFiles(link, depth, choice) });
+  }
+
   private countWaiting(): Promise<number> {
     return this.device.store.read(({ sql }) => countOutbox(sql));
   }
@@ -167,7 +189,7 @@ export class SyncEngine {
     return this.fileIndex;
   }
 
-  private linkTo(folder: SyncFolder, fileIndex: FileIndex): Link {
+  private linkTo(folder: EncryptingFolder, fileIndex: FileIndex): Link {
     const report: Link['report'] = (progress) => {
       if (this.folder !== folder) throw new FolderFailure('gone');
       this.update(progress ? { progress, failure: null } : { progress });

@@ -89,7 +89,7 @@ export class FileIndex {
     const known = this.get(name);
     if (!known || !isRefused(known)) return !known || known.state === 'merging';
     if (known.size !== size) return true;
-    if (known.state === 'newer' || known.state === 'malformed') return !this.tried.has(name);
+    if (['newer', 'malformed', 'altered'].includes(known.state)) return !this.tried.has(name);
     const wait = Math.min(DAY, Math.max(FIRST_RETRY, known.triedAt - known.since));
     return (
       known.state === 'incomplete' && (!this.tried.has(name) || hasPassed(wait, known.triedAt, this.store.clock.now()))

@@ -7,6 +7,9 @@ import type { MediaStore } from '@/platform/media/types';
 import type { FolderFile, SyncFolder } from '@/platform/sync-folder/types';
 
 import { clockFacts } from './devices';
+import type { EncryptingFolder } from './encryption/encrypting-folder';
+import type { KeyTools } from './encryption/keyring';
+import { BrokenSeal } from './encryption/sealed-file';
 import { isIntact, type FileIndex, type IntactFile } from './file-index';
 import { MAX_FILE_BYTES } from './limits';
 import {
@@ -22,7 +25,7 @@ import {
 import type { Progress } from './status';
 
 /** What sync needs of a device. */
-export interface SyncDevice extends CodecTools {
+export interface SyncDevice extends CodecTools, KeyTools {
   store: Store;
   media: MediaStore;
   platform: string;
@@ -31,7 +34,7 @@ export interface SyncDevice extends CodecTools {
 
 /** A device joined to a folder: what every step of a round works with. */
 export interface Link extends SyncDevice {
-  folder: SyncFolder;
+  folder: EncryptingFolder;
   fileIndex: FileIndex;
   /** Called between batches. It throws once the folder has been disconnected, which ends the round. */
   report(progress: Progress | null): void;
@@ -42,11 +45,16 @@ export const BEING_WRITTEN = 'sync.beingWritten';
 
 export const newFileId = ({ crypto }: Link): string => bytesToHex(crypto.randomBytes(8));
 
-type FolderReader = CodecTools & Pick<Link, 'folder'>;
+export type FolderReader = CodecTools & { folder: Pick<SyncFolder, 'read'> };
+
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof BrokenSeal) return error.reason;
+  throw error;
+}
 
 export async function readBytes({ folder }: FolderReader, { name, size }: FolderFile): Promise<Uint8Array | Refusal> {
   if (size !== null && size > MAX_FILE_BYTES) return 'oversized';
-  return (size === 0 ? null : await folder.read(name)) ?? 'incomplete';
+  return (size === 0 ? null : await folder.read(name).catch(asRefusal)) ?? 'incomplete';
 }
 
 export async function readRecordsFile(link: FolderReader, file: FolderFile): Promise<RecordsFile | Refusal> {

@@ -53,7 +53,7 @@ export interface RecordsFile {
 }
 
 /** Why a file cannot be merged. Only an incomplete file can become readable without changing its size. */
-export type Refusal = 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'newer';
+export type Refusal = 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'newer' | 'altered';
 
 export interface CodecTools {
   crypto: Crypto;

@@ -22,11 +22,14 @@ export function leaveFolder(fileIndex: FileIndex): Promise<void> {
   });
 }
 
-export async function hasJoined({ store }: Link): Promise<boolean> {
-  return (await store.read(({ sql }) => readLocal(sql, JOINED))) === true;
+/** Under another key the folder shows none of its files, so it is joined again. */
+const joinMark = ({ setting }: Link['folder']): string | true => setting.keyId ?? true;
+
+export async function hasJoined({ store, folder }: Link): Promise<boolean> {
+  return (await store.read(({ sql }) => readLocal(sql, JOINED))) === joinMark(folder);
 }
 
-export async function queueEverything({ store, fileIndex }: Link): Promise<void> {
+export async function queueEverything({ store, fileIndex, folder }: Link): Promise<void> {
   const storedTypes = [...SYNCED_STORED_TYPES];
   let afterId: string | null = null;
   while (storedTypes.length > 0) {
@@ -39,7 +42,7 @@ export async function queueEverything({ store, fileIndex }: Link): Promise<void>
     });
   }
   await fileIndex.saveWith(async ({ sql }) => {
-    await writeLocal(sql, JOINED, true);
+    await writeLocal(sql, JOINED, joinMark(folder));
     return { drop: fileIndex.all().filter(isIntact) };
   });
 }

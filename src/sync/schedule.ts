@@ -4,6 +4,7 @@ import { MINUTE } from '@/lib/time/days';
 import type { Lifecycle } from '@/platform/lifecycle/types';
 
 import type { SyncEngine } from './engine';
+import type { SyncState } from './status';
 import { DEPTHS, type Depth } from './survey';
 
 /** This delay lets several quick saves be published as one file. */
@@ -15,6 +16,9 @@ const WHILE_UNSETTLED_MS = 2500;
 const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 5 * MINUTE;
+
+/** Backing off from these failures stops at the polling interval. */
+const CHEAP_TO_CHECK: SyncState['failure'][] = ['gone', 'needsKey', 'turnedOff'];
 
 export interface Schedule {
   /** Runs a full round without waiting. It never rejects: the engine's state tells how it went. */
@@ -69,8 +73,7 @@ export function keepInSync(engine: SyncEngine, { store, lifecycle, onFault }: Tr
     } catch (error) {
       if (engine.state.failure === 'unexpected') onFault(error);
       if (wanted === 'quick') wanted = null;
-      // Checking for a missing folder is cheap, so its backoff stops at the polling interval.
-      const longest = engine.state.failure === 'gone' ? POLL_MS : LAST_RETRY_MS;
+      const longest = CHEAP_TO_CHECK.includes(engine.state.failure) ? POLL_MS : LAST_RETRY_MS;
       return pollIn(Math.min(longest, FIRST_RETRY_MS * 2 ** failures++));
     }
     // A watcher stops silently if its folder is moved, and fails to start if the folder is missing. It is therefore

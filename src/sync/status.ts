@@ -1,9 +1,9 @@
 import type { FolderFailure } from '@/platform/sync-folder/types';
 
-export type SyncFailure = FolderFailure['reason'] | 'deviceFull' | 'unexpected';
+export type SyncFailure = FolderFailure['reason'] | 'needsKey' | 'turnedOff' | 'deviceFull' | 'unexpected';
 
 export interface Progress {
-  task: 'reading' | 'writing' | 'media';
+  task: 'reading' | 'writing' | 'media' | 'clearing';
   /** From 0 to 1. */
   share: number;
 }
@@ -20,7 +20,15 @@ export interface OtherDevice {
 
 export interface SetAsideFile {
   name: string;
-  reason: 'incomplete' | 'stray' | 'malformed' | 'oversized';
+  reason: 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'altered';
+}
+
+/** How many files from before a change of encryption are still in the folder, unmerged. */
+export interface OldFiles {
+  plain: number;
+  /** With an earlier key that this device has. */
+  encrypted: number;
+  withoutKey: number;
 }
 
 export interface SyncState {
@@ -42,6 +50,10 @@ export interface SyncState {
   setAside: SetAsideFile[];
   /** The one with the latest change comes first. */
   devices: OtherDevice[];
+  /** The names of those that last wrote with release 1.0, which cannot use an encrypted folder. */
+  outdatedDevices: string[];
+  encrypted: boolean;
+  oldFiles: OldFiles;
 }
 
 export const NO_FOLDER: SyncState = {
@@ -56,4 +68,7 @@ export const NO_FOLDER: SyncState = {
   newerFiles: 0,
   setAside: [],
   devices: [],
+  outdatedDevices: [],
+  encrypted: false,
+  oldFiles: { plain: 0, encrypted: 0, withoutKey: 0 },
 };

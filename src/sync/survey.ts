@@ -2,7 +2,7 @@ import { compareText } from '@/lib/catalog/order';
 import { isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
-import { devicesIn } from './devices';
+import { devicesIn, outdatedDevices } from './devices';
 import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './file-index';
 import { ARRIVAL_TIME } from './limits';
 import type { Link } from './link';
@@ -65,6 +65,8 @@ export function describeFolder(link: Link): Partial<SyncState> {
   ]);
   return {
     devices: devicesIn(fileIndex.intact('merged'), link.store),
+    outdatedDevices: outdatedDevices(fileIndex.intact('merged'), link.store),
+    encrypted: link.folder.setting.keyId !== null,
     arrivingFiles: [...arriving].filter(({ name }) => !mediaHashIn(name)).length,
     missingFiles: fileIndex.intact('missing').length,
     newerFiles: refused.filter(({ state }) => state === 'newer').length,

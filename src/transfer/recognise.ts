@@ -1,4 +1,5 @@
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { keyIdIn } from '@/sync/encryption/sealed-file';
 
 import { listMembers } from './backup/zip-reader';
 import { CHECKIN_EXTENSION } from './checkin-file';
@@ -18,6 +19,7 @@ export async function recogniseFile(file: IncomingFile): Promise<FileKind> {
     const members = await listMembers(file).catch(() => []);
     return members.some(({ name }) => IMPORT_MEMBER.test(name)) ? 'import' : 'backup';
   }
+  if (await keyIdIn(file)) return 'backup';
   const named = file.name.toLowerCase().endsWith(`.${CHECKIN_EXTENSION}`);
   return named || /"format"\s*:\s*"notchbook-checkin"/.test(head) ? 'checkin' : 'import';
 }

@@ -8,6 +8,7 @@ import type { SyncEngine } from '@/sync/engine';
 import type { Depth } from '@/sync/survey';
 
 import { memoryMedia } from '../fakes/media';
+import { memorySecrets } from '../fakes/secrets';
 import { nodeEngine } from '../support/node-folder';
 import { sqliteDriver } from '../support/sqlite-driver';
 import { nodeCrypto } from '../support/store';
@@ -37,6 +38,7 @@ export interface World {
 export class Device {
   readonly database = spareDatabases.pop() ?? sqliteDriver(':memory:');
   readonly media = new Map<string, Uint8Array>();
+  readonly secrets = new Map<string, string>();
   readonly replica: Replica = new Map();
   readonly undoStack: (readonly Change[])[] = [];
   backup: Uint8Array | undefined;
@@ -71,6 +73,7 @@ export class Device {
       {
         crypto: { ...nodeCrypto, randomBytes: dice.bytes },
         media: memoryMedia(this.media),
+        secrets: memorySecrets(this.secrets),
       },
     );
     return this;

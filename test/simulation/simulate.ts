@@ -8,11 +8,13 @@ import { DEPTHS } from '@/sync/survey';
 
 import { memoryMedia } from '../fakes/media';
 import { withBackups } from '../support/backups';
+import { readEncryptedFile } from '../support/encrypted-files';
 import { readSyncFile } from '../support/sync-files';
 import { actAtRandom, FIRST_UNIT } from './actions';
 import { Cloud } from './cloud';
 import { Device, type World } from './device';
 import { diceFor } from './dice';
+import { KeyHolder } from './key-holder';
 import { EditModel } from './model/edits';
 import { ErasureModel } from './model/erasures';
 import { MeaningModel } from './model/meanings';
@@ -33,13 +35,18 @@ class Simulation implements World {
   readonly devices: Device[] = [];
   actions = 0;
   readonly unusedUnits = [...VOLUMES];
+  private readonly user;
   private readonly edits = new EditModel(offersFor);
   private readonly erasures = new ErasureModel();
   private readonly meanings = new MeaningModel((unitId) => units.get(unitId)?.scale ?? 1);
 
-  constructor(seed: number) {
+  constructor(
+    seed: number,
+    private readonly isEncrypted: boolean,
+  ) {
     this.dice = diceFor(seed);
     this.cloud = new Cloud(this.dice);
+    this.user = new KeyHolder(this.dice);
   }
 
   async run() {
@@ -71,7 +78,8 @@ class Simulation implements World {
       [1, () => [...cloud.files.keys()].forEach((name) => name === USERS_FILE || cloud.files.delete(name))],
       [2, (device) => this.setClockWrong(device)],
       [1, (device) => this.pileUpFilesToFold(device)],
-      [1, (device) => device.engine.switchTo(device.engine.folder)],
+      [1, (device) => device.engine.switchTo(device.engine.folder.inner)],
+      [this.isEncrypted ? dice.pick([6, 16]) : 0, (device) => this.changeEncryption(device)],
       [1, async (device) => devices.length < MOST_DEVICES && devices.push(await device.clone())],
     ];
   }
@@ -122,9 +130,15 @@ class Simulation implements World {
     this.acknowledge({ returns: true, writer: device, before, after: await device.rows() });
   }
 
-  private sync(device: Device) {
+  private async sync(device: Device) {
+    if (this.isEncrypted && this.dice.chance(0.7)) await this.user.answer(device);
     this.cloud.deliverSome(device.replica);
-    return device.sync(this.dice.pick(DEPTHS));
+    await device.sync(this.dice.pick(DEPTHS));
+  }
+
+  private async changeEncryption(device: Device) {
+    const change = () => this.user.changeSetting(device).then(() => this.sync(device));
+    await (this.dice.chance(0.5) ? change() : device.crashDuring(change, this.dice.below(250)));
   }
 
   private async syncWhileEditing(device: Device) {
@@ -153,7 +167,7 @@ class Simulation implements World {
       this.time += 8 * DAY;
       for (const device of this.devices) {
         this.cloud.deliverAll(device.replica);
-        await device.sync('poll');
+        await this.user.syncAndAnswer(device, 'poll');
       }
       quietPasses = names() === before ? quietPasses + 1 : 0;
     }
@@ -170,7 +184,11 @@ class Simulation implements World {
     const newcomer = await new Device(this).start();
     this.devices.push(newcomer);
     this.cloud.deliverAll(newcomer.replica);
-    await newcomer.sync('full');
+    await this.user.syncAndAnswer(newcomer, 'full');
+    this.user.check(
+      this.devices,
+      [...this.cloud.files].filter(([name]) => name !== USERS_FILE),
+    );
 
     const living = rows.filter((row) => row.table === 'entries' && row.deleted_at === null);
     const total = living.reduce((sum, row) => sum + fieldsIn(row).value, 0);
@@ -191,7 +209,9 @@ class Simulation implements World {
   private checkFolder(rows: Row[]) {
     assert.ok(this.cloud.files.has(USERS_FILE), 'a file that is not ours was removed');
     const erased = new Set(rows.filter((row) => row.erasure).map(keyOf));
-    const inFolder = [...this.cloud.files.values()].flatMap((bytes) => readSyncFile(bytes)?.records ?? []);
+    const inFolder = [...this.cloud.files.values()].flatMap(
+      (bytes) => readSyncFile(readEncryptedFile(bytes, this.user.keys) ?? bytes)?.records ?? [],
+    );
     assert.ok(
       !inFolder.some(({ type, id, erasure }) => erased.has(`${RECORDS[type]?.table}/${id}`) && !erasure),
       'erased content is still in the folder',
@@ -199,9 +219,9 @@ class Simulation implements World {
   }
 }
 
-/** Plays the schedule of one seed, and throws if it ends wrong. */
-export async function simulate(seed: number) {
-  const simulation = new Simulation(seed);
+/** Plays the schedule of one seed, and throws if it ends wrong. `encrypted` adds turning that on, off and new keys. */
+export async function simulate(seed: number, { encrypted = false } = {}) {
+  const simulation = new Simulation(seed, encrypted);
   try {
     await simulation.run();
   } catch (cause) {

@@ -8,6 +8,7 @@ import { SyncEngine } from '@/sync/engine';
 import type { SyncDevice } from '@/sync/link';
 
 import { memoryMedia } from '../fakes/media';
+import { memorySecrets } from '../fakes/secrets';
 import { nodeCrypto } from './store';
 
 const REASONS: Record<string, FolderFailure['reason']> = { ENOENT: 'gone', EACCES: 'permission', ENOSPC: 'full' };
@@ -37,7 +38,7 @@ export function nodeFolder(path: string): SyncFolder {
 
 export function nodeEngine(store: Store, folder: SyncFolder | null, device: Partial<SyncDevice> = {}): SyncEngine {
   const usual = { crypto: nodeCrypto, media: memoryMedia(), platform: 'android', name: () => 'Phone' };
-  return new SyncEngine({ store, ...usual, pause: async () => undefined, ...device }, folder);
+  return new SyncEngine({ store, ...usual, secrets: memorySecrets(), pause: async () => undefined, ...device }, folder);
 }
 
 /** Syncs a store with an existing directory once, as a phone would. Call it again to send later changes. */

@@ -10,6 +10,7 @@ import { localeFor } from '@/lib/text/locale';
 import type { Clock } from '@/platform/clock/types';
 import type { Crypto } from '@/platform/crypto/types';
 
+import { nodeCipher } from '../fakes/cipher';
 import { FakeClock } from '../fakes/clock';
 import { sqliteDriver } from './sqlite-driver';
 
@@ -20,6 +21,7 @@ const randomBytes = (outputLength: number) => createHash('shake128', { outputLen
 export const nodeCrypto: Crypto = {
   randomBytes,
   sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
+  cipher: nodeCipher,
 };
 
 export function openStore({

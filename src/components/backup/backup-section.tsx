@@ -9,6 +9,7 @@ import { useBackupStatus } from '@/context/backups';
 import { useSync } from '@/context/sync';
 import { useT, useTheme } from '@/hooks';
 import { isFuture } from '@/lib/time/future';
+import { backUpEncrypted } from '@/operations/backup-keys';
 import { backUp } from '@/operations/backups';
 import { chooseBackup } from '@/operations/restoring';
 
@@ -45,6 +46,12 @@ export function BackupSection(): ReactNode {
           title={t('backup.make')}
           detail={t('backup.makeDetail')}
           onPress={() => void backUp(app)}
+        />
+        <ListRow
+          icon="lock-closed"
+          title={t('encryption.backup.title')}
+          detail={t('encryption.backup.detail')}
+          onPress={() => void backUpEncrypted(app)}
         />
         <ListRow icon="time" title={t('backup.restore')} detail={t('backup.restoreDetail')} onPress={chooseBackup} />
         {folderName !== null && <DailyStatus folder={folderName} />}

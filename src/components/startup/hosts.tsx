@@ -4,6 +4,7 @@ import { AddressSheet } from '@/components/auto-capture/address-sheet';
 import { AutomationsHost } from '@/components/automations/automations-host';
 import { BackupHost } from '@/components/backup/backup-host';
 import { DesktopHost } from '@/components/desktop/desktop-host';
+import { KeyDialog } from '@/components/encryption/key-dialog';
 import { ImportHost } from '@/components/importing/import-host';
 import { IncomingHost } from '@/components/incoming/incoming-host';
 import { InstallHost } from '@/components/install/install-host';
@@ -33,6 +34,7 @@ export function Hosts(): ReactNode {
       <SyncNotices />
       <ClockNotice />
       <FolderOfferSheet />
+      <KeyDialog />
       <AddressSheet />
       <AutomationsHost />
       <ImportHost />

@@ -1,6 +1,7 @@
 import { useTransition, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { KeyNeeded, TurnedOffElsewhere } from '@/components/encryption/paused-sync';
 import { Banner, Button, Card, Column, Divider, IconTile, ProgressBar, Row, Text } from '@/components/ui';
 import { Fact } from '@/components/ui/fact';
 import { SPACE } from '@/constants/tokens';
@@ -24,6 +25,8 @@ const WAITING = [
 function WayOut({ failure }: { failure: SyncFailure }): ReactNode {
   const t = useT();
   const app = useApp();
+  if (failure === 'needsKey') return <KeyNeeded />;
+  if (failure === 'turnedOff') return <TurnedOffElsewhere />;
   const special: Partial<Record<SyncFailure, { label: string; onPress(): void }>> = {
     permission: { label: t('sync.reconnect'), onPress: () => void reconnectFolder(app) },
     gone: { label: t('sync.choose'), onPress: () => void chooseFolder(app) },
@@ -98,7 +101,7 @@ export function FolderCard(): ReactNode {
           />
         </Row>
       </Card>
-      <Text variant="fine">{`${t('sync.status.uploads')} ${t('sync.intro.privacy')}`}</Text>
+      <Text variant="fine">{t('sync.status.uploads')}</Text>
     </Column>
   );
 }

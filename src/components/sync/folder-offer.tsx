@@ -42,6 +42,7 @@ export function FolderOfferSheet(): ReactNode {
         </>
       }
     >
+      {offer.endsEncryption && <Banner tone="warning" text={t('sync.join.plain')} />}
       {unreadFiles > 0 && <Banner tone="warning" text={t('sync.join.unread', { count: unreadFiles })} />}
       {devices.length > 0 && (
         <>

@@ -29,19 +29,27 @@ const PROVIDERS: Provider[] = [
     name: 'sync.providers.own.name',
     icon: 'git-network',
     color: NAMED_COLORS.teal,
-    guidance: { web: 'sync.providers.own.web', android: 'sync.providers.own.android' },
+    guidance: { web: 'sync.providers.own.web', android: 'sync.providers.own.android', ios: 'sync.providers.own.ios' },
   },
   {
     name: 'sync.providers.google.name',
     icon: 'logo-google',
     color: NAMED_COLORS.orange,
-    guidance: { web: 'sync.providers.google.web', android: 'sync.providers.google.android' },
+    guidance: {
+      web: 'sync.providers.google.web',
+      android: 'sync.providers.google.android',
+      ios: 'sync.providers.google.ios',
+    },
   },
   {
     name: 'sync.providers.others.name',
     icon: 'logo-dropbox',
     color: NAMED_COLORS.indigo,
-    guidance: { web: 'sync.providers.others.web', android: 'sync.providers.others.android' },
+    guidance: {
+      web: 'sync.providers.others.web',
+      android: 'sync.providers.others.android',
+      ios: 'sync.providers.others.ios',
+    },
   },
 ];
 
@@ -78,8 +86,15 @@ export function SyncIntro(): ReactNode {
             kind="main"
             icon={iCloud ? 'cloud' : 'folder-open'}
             label={t(iCloud ? 'sync.useICloud' : 'sync.choose')}
-            onPress={() => void chooseFolder(app)}
+            onPress={() => void chooseFolder(app, iCloud ? 'iCloud' : 'picker')}
           />
+          {iCloud && (
+            <Button
+              icon="folder-open"
+              label={t('sync.chooseInFiles')}
+              onPress={() => void chooseFolder(app, 'picker')}
+            />
+          )}
         </EmptyState>
         <Divider />
         <Fact icon="git-merge-outline" text={t('sync.intro.merges')} />

@@ -18,7 +18,9 @@ export function SyncNotices(): null {
   const { wide } = useLayout();
   const inSettings = usePathname() === '/settings/sync';
   const barIsFree = useNotice(({ notice }) => notice === null);
-  const trouble = useSync((state) => (state.failure || state.newerFiles > 0 ? headlineOf(state).title : null));
+  const trouble = useSync((state) =>
+    state.failure || state.newerFiles + state.oldFiles.plain > 0 ? headlineOf(state).title : null,
+  );
   useReviewNotices(inSettings);
 
   const toldTrouble = useRef<MessageKey | null>(null);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { EncryptionSection } from '@/components/encryption/encryption-section';
 import { Skeleton } from '@/components/ui';
 import { useSync } from '@/context/sync';
 
@@ -26,6 +27,7 @@ export function SyncSettings(): ReactNode {
       <FolderCard />
       <ReviewList />
       <TwinTrackers />
+      <EncryptionSection />
       <ThisDevice />
       <OtherDevices />
       <SetAsideFiles />

@@ -25,7 +25,8 @@ function useSummary(): Summary {
   const { folderName, failure, progress, setAside, devices, toReview } = state;
 
   if (folderName === null) {
-    if (!supported) return { title: 'sync.status.atRisk', icon: 'cloud-offline-outline', detail: null };
+    if (!supported)
+      return { title: 'sync.status.atRisk', icon: 'cloud-offline-outline', detail: t('sync.status.unsupportedDetail') };
     return hasData
       ? { title: 'sync.status.atRisk', icon: 'folder-open', tone: 'warning', detail: t('sync.status.atRiskDetail') }
       : { title: 'sync.status.off', icon: 'cloud-outline', detail: t('sync.status.offDetail') };

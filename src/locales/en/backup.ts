@@ -1,7 +1,7 @@
 export default {
   title: 'Backup',
   privacy:
-    'Backups aren’t encrypted: they’re as private as the place you keep them. Connected trackers are never in them.',
+    'A backup without encryption is as private as the place you keep it. Daily backups are encrypted if their folder is. Connected trackers are never in a backup.',
   make: 'Back up now',
   makeDetail: 'One file with every entry, photo, voice note and theme',
   making: 'Backing up',
@@ -97,6 +97,7 @@ export default {
   },
   problem: {
     notBackup: 'This isn’t a Notchbook backup. Look for a zip file whose name starts with “notchbook-backup”.',
+    altered: 'The file was altered after it was encrypted, so it can’t be trusted. Try another copy.',
     cutShort: 'The file is corrupt: it was cut short, as when a copy or download doesn’t finish. Copy it again.',
     corrupt: 'The file is corrupt: part of it is damaged or was changed. Try another copy, or an earlier backup.',
     newer: 'It was made by a newer version of Notchbook. Update the app, then try again.',

@@ -26,6 +26,7 @@ export default {
   key: {
     sync: 'Sync key',
     backup: 'Backup key',
+    either: 'Backup key or sync key',
     copy: 'Copy',
     copied: 'Copied',
     save: 'Save as a file',

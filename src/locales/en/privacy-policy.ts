@@ -5,7 +5,7 @@ export default {
   sections: {
     stored: {
       title: 'Where your data is',
-      text: 'Your trackers, entries, attachments and settings are stored on this device. If you turn on sync, they are also copied to the folder you choose, where your cloud provider’s terms apply. Backups and exports go where you send them. An iPhone’s own backup includes the app’s data.',
+      text: 'Your trackers, entries, attachments and settings are stored on this device. The app lock guards the screen, and never sees your face or fingerprint. If you turn on sync, they are also copied to the folder you choose, where your cloud provider’s terms apply. You can encrypt that folder with a key that only you hold. Backups and exports go where you send them. An iPhone’s own backup includes the app’s data, except what comes from Health and other connected sources.',
     },
     health: {
       title: 'Health data',

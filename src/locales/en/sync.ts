@@ -1,6 +1,7 @@
 export default {
   now: 'Sync now',
   choose: 'Choose folder',
+  chooseInFiles: 'Choose a folder in Files',
   useICloud: 'Use iCloud Drive',
   reconnect: 'Reconnect',
   details: 'Details',
@@ -10,18 +11,18 @@ export default {
     title: 'Your data, on all your devices',
     text: 'Pick a folder that your cloud drive keeps in step, and pick the same one on your other devices. There’s no account and no server.',
     textICloud:
-      'Notchbook keeps a folder in your iCloud Drive, where your other devices find it. There’s no account and no server.',
+      'Use iCloud Drive, or any folder in Files that your other devices share. There’s no account and no server.',
     merges: 'Already use Notchbook? What’s here and what’s there are merged. Nothing is replaced.',
-    privacy: 'The files aren’t encrypted: they’re as private as the folder that holds them.',
+    privacy:
+      'The files are as private as the folder that holds them, until you encrypt it. You can once it is connected.',
   },
   unsupported: {
     title: 'This browser can’t open folders',
-    text: 'Sync works in Chrome and Edge on a computer, and in the phone app. What you log here stays in this browser.',
+    text: 'Everything but sync works here. Sync works in Chrome and Edge on a computer, and in the phone app. What you log here stays in this browser.',
   },
   providers: {
     title: 'Where to keep it',
-    pairs:
-      'An iPhone or iPad syncs with whatever reaches iCloud Drive, and Android with whatever reaches its folder. An iPhone and an Android phone can’t sync with each other.',
+    pairs: 'Devices sync when they share a folder. An iPhone and an Android phone can share one through Syncthing.',
     icloud: {
       name: 'iCloud Drive',
       web: 'For an iPhone or iPad. Turn sync on there first, then pick the Notchbook folder inside iCloud Drive.',
@@ -30,16 +31,19 @@ export default {
     own: {
       name: 'Syncthing or Nextcloud',
       web: 'For an Android phone or other computers. Pick a folder that they all share.',
+      ios: 'For an Android phone. Pick the folder that a Syncthing app, such as Möbius Sync, shows in Files, and open that app to carry changes. Nextcloud works only if Files lets you pick it.',
       android: 'Pick the folder that Syncthing shares, or open the picker’s menu to find Nextcloud.',
     },
     google: {
       name: 'Google Drive',
       web: 'For other computers. Pick a folder in My Drive and make it available offline.',
+      ios: 'Files doesn’t usually let apps pick its folders.',
       android: 'It works only where the picker lists Drive, and can be slow to bring changes.',
     },
     others: {
       name: 'Dropbox or OneDrive',
       web: 'For other computers only. Pick a folder inside it and keep that on this device.',
+      ios: 'Only where Files lets you pick its folders, and not with an Android phone.',
       android: 'Their Android apps don’t share folders with other apps, so they can’t be used here.',
     },
   },
@@ -49,6 +53,8 @@ export default {
     offDetail: 'Set up a folder',
     atRisk: 'Only on this device',
     atRiskDetail: 'Keep a copy in a folder',
+    unsupportedDetail: 'No sync in this browser',
+    clearing: 'Removing the old files',
     checking: 'Checking the folder',
     reading: 'Bringing in your data',
     writing: 'Saving to folder',
@@ -82,6 +88,14 @@ export default {
     unreachable: {
       title: 'The folder isn’t answering',
       text: 'Check that its drive or app is running. Notchbook keeps trying, and your changes are safe on this device.',
+    },
+    needsKey: {
+      title: 'Sync needs your key',
+      text: 'The folder is encrypted with a key that this device doesn’t have. A device that still syncs shows it in Settings → Sync. You can keep logging meanwhile.',
+    },
+    turnedOff: {
+      title: 'Encryption was turned off',
+      text: 'The folder says so, but not with your key, so this device has stopped syncing. If it wasn’t you, keep it encrypted. Your changes are safe on this device.',
     },
     deviceFull: {
       title: 'This device is full',
@@ -152,6 +166,7 @@ export default {
     writers: 'Written by',
     unread_one: '{{count, figure}} file can’t be read yet, so the folder may hold more than is shown here.',
     unread_other: '{{count, figure}} files can’t be read yet, so the folder may hold more than is shown here.',
+    plain: 'Unlike your last folder, this one isn’t encrypted.',
     mixes:
       'Its data comes here, and yours goes to every device that uses it. If it’s someone else’s, choose another folder.',
     safety: 'A safety backup of this device is taken first.',
@@ -175,6 +190,7 @@ export default {
     stray: 'Not a Notchbook file',
     malformed: 'Damaged, so none of it was used',
     incomplete: 'Cut short or unreadable. It will be tried again.',
+    altered: 'Altered since it was encrypted, so none of it was used',
     oversized: 'Over the limit of {{limit}} MB once unpacked',
   },
   disconnect: {

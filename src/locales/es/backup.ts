@@ -3,7 +3,7 @@ import type en from '@/locales/en/backup';
 export default {
   title: 'Copia de seguridad',
   privacy:
-    'Las copias no están cifradas: son tan privadas como el lugar donde las guardes. Nunca incluyen los seguimientos conectados.',
+    'Una copia sin cifrar es tan privada como el lugar donde la guardes. Las copias diarias se cifran si su carpeta está cifrada. Ninguna copia incluye los seguimientos conectados.',
   make: 'Hacer una copia ahora',
   makeDetail: 'Un archivo con todas tus entradas, fotos, notas de voz y temas',
   making: 'Haciendo la copia',
@@ -101,6 +101,7 @@ export default {
   },
   problem: {
     notBackup: 'Esto no es una copia de Notchbook. Busca un archivo zip cuyo nombre empiece por «notchbook-backup».',
+    altered: 'El archivo se alteró después de cifrarse, así que no es de fiar. Prueba con otra copia.',
     cutShort: 'El archivo está dañado: quedó incompleto, como cuando una descarga no termina. Cópialo de nuevo.',
     corrupt: 'El archivo está dañado: una parte se estropeó o se modificó. Prueba con otra copia o con una anterior.',
     newer: 'Se hizo con una versión más reciente de Notchbook. Actualiza la app y vuelve a intentarlo.',

@@ -28,6 +28,7 @@ export default {
   key: {
     sync: 'Clave de sincronización',
     backup: 'Clave de la copia',
+    either: 'Clave de la copia o de sincronización',
     copy: 'Copiar',
     copied: 'Copiada',
     save: 'Guardar en un archivo',

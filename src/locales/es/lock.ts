@@ -15,7 +15,7 @@ export default {
     label: 'Qué bloquear',
     app: 'Toda la app',
     hidden: 'Solo los seguimientos ocultos',
-    appHint: 'Puedes seguir anotando desde los widgets, el reloj y el auto.',
+    appHint: 'Puedes seguir anotando desde los widgets, el reloj y el coche.',
     hiddenHint: 'Se pide al mostrar los ocultos, y también para las copias y la carpeta de sincronización.',
   },
   after: {

@@ -7,7 +7,7 @@ export default {
   sections: {
     stored: {
       title: 'Dónde están tus datos',
-      text: 'Tus seguimientos, entradas, adjuntos y ajustes se guardan en este dispositivo. Si activas la sincronización, también se copian en la carpeta que elijas, donde rigen las condiciones de tu proveedor de nube. Las copias de seguridad y las exportaciones van adonde tú las envíes. La copia del propio iPhone incluye los datos de la app.',
+      text: 'Tus seguimientos, entradas, adjuntos y ajustes se guardan en este dispositivo. El bloqueo de la app protege la pantalla y nunca ve tu cara ni tu huella. Si activas la sincronización, también se copian en la carpeta que elijas, donde rigen las condiciones de tu proveedor de nube. Puedes cifrar esa carpeta con una clave que solo tú tienes. Las copias de seguridad y las exportaciones van adonde tú las envíes. La copia del propio iPhone incluye los datos de la app, salvo los que vienen de Salud y de otras fuentes conectadas.',
     },
     health: {
       title: 'Datos de salud',

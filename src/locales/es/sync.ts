@@ -3,6 +3,7 @@ import type en from '@/locales/en/sync';
 export default {
   now: 'Sincronizar ahora',
   choose: 'Elegir carpeta',
+  chooseInFiles: 'Elegir una carpeta en Archivos',
   useICloud: 'Usar iCloud Drive',
   reconnect: 'Volver a conectar',
   details: 'Detalles',
@@ -16,18 +17,19 @@ export default {
     title: 'Tus datos, en todos tus dispositivos',
     text: 'Elige una carpeta que tu nube mantenga al día, y elige la misma en tus otros dispositivos. No hay cuenta ni servidor.',
     textICloud:
-      'Notchbook guarda una carpeta en tu iCloud Drive, donde la encuentran tus otros dispositivos. No hay cuenta ni servidor.',
+      'Usa iCloud Drive o cualquier carpeta de Archivos que compartan tus otros dispositivos. No hay cuenta ni servidor.',
     merges: '¿Ya usas Notchbook? Lo de aquí y lo de allí se combinan. No se reemplaza nada.',
-    privacy: 'Los archivos no están cifrados: son tan privados como la carpeta que los guarda.',
+    privacy:
+      'Los archivos son tan privados como la carpeta que los guarda, hasta que la cifres. Podrás hacerlo al conectarla.',
   },
   unsupported: {
     title: 'Este navegador no puede abrir carpetas',
-    text: 'La sincronización funciona en Chrome y Edge de escritorio, y en la app del teléfono. Lo que anotes aquí se queda en este navegador.',
+    text: 'Aquí funciona todo menos la sincronización. La sincronización funciona en Chrome y Edge de escritorio, y en la app del teléfono. Lo que anotes aquí se queda en este navegador.',
   },
   providers: {
     title: 'Dónde guardarla',
     pairs:
-      'Un iPhone o iPad se sincroniza con lo que tenga acceso a iCloud Drive, y Android con lo que tenga acceso a su carpeta. Un iPhone y un teléfono Android no pueden sincronizarse entre sí.',
+      'Los dispositivos se sincronizan si comparten una carpeta. Un iPhone y un teléfono Android pueden compartirla con Syncthing.',
     icloud: {
       name: 'iCloud Drive',
       web: 'Para un iPhone o iPad. Activa allí la sincronización y luego elige la carpeta Notchbook dentro de iCloud Drive.',
@@ -36,16 +38,19 @@ export default {
     own: {
       name: 'Syncthing o Nextcloud',
       web: 'Para un teléfono Android u otros equipos. Elige una carpeta que todos compartan.',
+      ios: 'Para un teléfono Android. Elige la carpeta que una app de Syncthing, como Möbius Sync, muestra en Archivos, y abre esa app para llevar los cambios. Nextcloud solo sirve si Archivos deja elegirlo.',
       android: 'Elige la carpeta que comparte Syncthing, o abre el menú del selector para buscar Nextcloud.',
     },
     google: {
       name: 'Google Drive',
       web: 'Para otros equipos. Elige una carpeta de Mi unidad y haz que esté disponible sin conexión.',
+      ios: 'Archivos no suele dejar que las apps elijan sus carpetas.',
       android: 'Solo funciona si el selector muestra Drive, y los cambios pueden tardar en llegar.',
     },
     others: {
       name: 'Dropbox o OneDrive',
       web: 'Solo para otros equipos. Elige una de sus carpetas y mantenla en este dispositivo.',
+      ios: 'Solo si Archivos deja elegir sus carpetas, y no con un teléfono Android.',
       android: 'Sus apps de Android no comparten carpetas con otras apps, así que aquí no se pueden usar.',
     },
   },
@@ -55,6 +60,8 @@ export default {
     offDetail: 'Configura una carpeta',
     atRisk: 'Solo en este dispositivo',
     atRiskDetail: 'Guarda una copia',
+    unsupportedDetail: 'Este navegador no sincroniza',
+    clearing: 'Quitando los archivos antiguos',
     checking: 'Revisando la carpeta',
     reading: 'Trayendo tus datos',
     writing: 'Guardando en la carpeta',
@@ -88,6 +95,14 @@ export default {
     unreachable: {
       title: 'La carpeta no responde',
       text: 'Comprueba que su unidad o su app está en marcha. Notchbook sigue intentándolo y tus cambios están a salvo en este dispositivo.',
+    },
+    needsKey: {
+      title: 'Falta tu clave',
+      text: 'La carpeta está cifrada con una clave que este dispositivo no tiene. Uno que siga sincronizando la muestra en Ajustes → Sincronización. Mientras tanto puedes seguir anotando.',
+    },
+    turnedOff: {
+      title: 'Se desactivó el cifrado',
+      text: 'La carpeta lo indica, pero sin tu clave, así que este dispositivo dejó de sincronizar. Si no fuiste tú, mantenla cifrada. Tus cambios están a salvo en este dispositivo.',
     },
     deviceFull: {
       title: 'Este dispositivo está lleno',
@@ -162,6 +177,7 @@ export default {
       'Aún no se puede leer {{count, figure}} archivo, así que la carpeta puede tener más de lo que ves aquí.',
     unread_other:
       'Aún no se pueden leer {{count, figure}} archivos, así que la carpeta puede tener más de lo que ves aquí.',
+    plain: 'A diferencia de tu carpeta anterior, esta no está cifrada.',
     mixes:
       'Sus datos llegan aquí, y los tuyos a todos los dispositivos que la usan. Si es de otra persona, elige otra carpeta.',
     safety: 'Antes se guarda una copia preventiva de este dispositivo.',
@@ -185,6 +201,7 @@ export default {
     stray: 'No es un archivo de Notchbook',
     malformed: 'Está dañado, así que no se usó',
     incomplete: 'Incompleto o ilegible. Se volverá a intentar.',
+    altered: 'Se alteró después de cifrarse, así que no se usó nada de él',
     oversized: 'Supera el límite de {{limit}} MB al descomprimirse',
   },
   disconnect: {

@@ -11,7 +11,7 @@ import type { SyncFolder } from '@/platform/sync-folder/types';
 import { hasPassed, OTHERS_FIRST_TIME } from '@/sync/limits';
 import { unwatched } from '@/transfer/progress';
 
-import { refusal, type BackupDevice } from './format';
+import { explainReading, refusal, type BackupDevice } from './format';
 import { holdsErased, isDamaged, newestFirst, surplusOf, writeWithoutErased, type KeptBackup } from './kept';
 import { openBackup } from './read';
 import { writeBackup } from './write';
@@ -51,7 +51,7 @@ async function writeFile(
 }
 
 async function fileIn(folder: SyncFolder, name: string): Promise<IncomingFile> {
-  const bytes = await folder.read(name).catch(() => null);
+  const bytes = await folder.read(name).catch(explainReading);
   if (!bytes) throw refusal('unreadable');
   return { name, mimeType: 'application/zip', size: bytes.length, read: async (start, end) => bytes.slice(start, end) };
 }

@@ -8,6 +8,7 @@ import { instant, mediaHash } from '@/lib/records/fields';
 import { Problem, type MessageParams } from '@/lib/text/problem';
 import type { KeptFiles } from '@/platform/files/types';
 import type { MediaStore } from '@/platform/media/types';
+import { BrokenSeal } from '@/sync/encryption/sealed-file';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@/sync/limits';
 import { identify, type TypedVersion } from '@/sync/record-line';
 import type { CodecTools } from '@/sync/records-file';
@@ -65,6 +66,7 @@ type Cause =
   | 'notBackup'
   | 'cutShort'
   | 'corrupt'
+  | 'altered'
   | 'newer'
   | 'missingTexture'
   | 'missingPresetTexture'
@@ -76,6 +78,11 @@ type Cause =
 
 export const refusal = (cause: Cause, params?: MessageParams): Problem =>
   new Problem(`backup.problem.${cause}`, params);
+
+export function explainReading(error: unknown): never {
+  if (!(error instanceof BrokenSeal)) throw refusal('unreadable');
+  throw refusal(error.reason === 'incomplete' ? 'cutShort' : error.reason);
+}
 
 export function explainStorage(error: unknown): never {
   throw error instanceof Problem || error instanceof Cancelled ? error : refusal('noRoom');

@@ -27,7 +27,7 @@ export const surplusOf = <Item>(items: Iterable<Item>, count: number, ageOf: (it
 
 /** Whether an error says that a backup can never be restored, as opposed to not being readable yet. */
 export const isDamaged = (error: unknown): boolean =>
-  error instanceof Problem && /^backup\.problem\.(notBackup|cutShort|corrupt)$/.test(error.key);
+  error instanceof Problem && /^backup\.problem\.(notBackup|cutShort|corrupt|altered)$/.test(error.key);
 
 /** These records of a backup, less those whose content has been erased since. */
 async function withoutErased(store: Store, records: readonly TypedVersion[]): Promise<TypedVersion[]> {

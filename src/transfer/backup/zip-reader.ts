@@ -4,7 +4,7 @@ import type { IncomingFile } from '@/platform/file-picker/types';
 import { inflateUpTo } from '@/sync/inflate';
 import { MAX_FILE_BYTES } from '@/sync/limits';
 
-import { MAX_BACKUP_BYTES, MAX_MEMBERS, refusal, tooLarge } from './format';
+import { explainReading, MAX_BACKUP_BYTES, MAX_MEMBERS, refusal, tooLarge } from './format';
 
 // fflate reads a zip either whole in memory, or as a stream in which it looks for the next signature, which a photo
 // can hold by chance. So members are found here through the zip's own index, and fflate only inflates them.
@@ -38,7 +38,7 @@ function numberAt(bytes: Uint8Array, at: number, length: 2 | 4 | 8): number {
 
 async function bytesAt(file: IncomingFile, start: number, length: number): Promise<Uint8Array> {
   if (start + length > file.size) throw refusal('corrupt');
-  return file.read(start, start + length).catch(() => Promise.reject(refusal('unreadable')));
+  return file.read(start, start + length).catch(explainReading);
 }
 
 async function findIndex(file: IncomingFile): Promise<{ count: number; length: number; start: number }> {

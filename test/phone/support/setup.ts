@@ -13,6 +13,7 @@ import './doubles/media';
 import './doubles/network';
 import './doubles/notifications';
 import './doubles/photo-library';
+import './doubles/security';
 import './doubles/sqlite';
 import './doubles/storage';
 import './doubles/system';

@@ -1,7 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { createHash, randomFillSync, randomUUID } from 'node:crypto';
-
 import { device } from '../device';
 
 export const permission = async () => ({ granted: device.grantsPermissions, canAskAgain: false });
@@ -29,13 +27,6 @@ jest.doMock('expo-constants', () => ({
 }));
 
 jest.doMock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: () => device.launchUrl }));
-
-jest.doMock('expo-crypto', () => ({
-  CryptoDigestAlgorithm: { SHA256: 'sha256' },
-  digest: async (algorithm, bytes) => createHash(algorithm).update(bytes).digest(),
-  getRandomValues: randomFillSync,
-  randomUUID,
-}));
 
 for (const [module, action] of [
   ['NativeModuleDatePicker', 'dateSetAction'],
