@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { agendaItem, hasPlaceInDay, type AgendaItem } from '@/lib/goals/agenda';
-import { listOrder } from '@/lib/trackers/groups';
+import { agendaItem, agendaTrackers, type AgendaItem } from '@/lib/goals/agenda';
 
 import { useCalendar } from './use-calendar';
 import { useCatalog } from './use-catalog';
@@ -14,7 +13,7 @@ const SETTLE_MS = 1200;
 /** Today's items, from the overviews that the app keeps anyway. Undefined until they have loaded. */
 export function useTodaysAgenda(): AgendaItem[] | undefined {
   const { today } = useCalendar();
-  const trackers = listOrder(useCatalog(), usePreference(SHOW_HIDDEN)).filter(hasPlaceInDay);
+  const trackers = agendaTrackers(useCatalog(), usePreference(SHOW_HIDDEN));
   const overviews = useOverviews().data;
   return (
     overviews &&

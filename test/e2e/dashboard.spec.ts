@@ -38,6 +38,8 @@ test('a first card is added from its preview, logs in place and opens its tracke
   await page.goto('/trackers');
   await createTracker(page, 'Water 8 cups a day');
   await goToSection(page, 'Dashboard');
+  await expect(group(page, 'Today')).toContainText('0 of 8 cups');
+  await opener(page, 'Today').press('Delete');
   await expect(page.getByRole('heading', { name: 'Add your first card.' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Add Logging streak').click();
@@ -71,7 +73,7 @@ test('cards are arranged by mouse, keyboard and right-click, and stay that way @
   await page.mouse.move(to.x, to.y, { steps: 12 });
   await expect.poll(async () => (await group(page, 'Water, Summary').boundingBox()).x).toBeGreaterThan(to.x);
   await page.mouse.up();
-  await expect(page.getByText('Card moved to place 2 of 10')).toBeVisible();
+  await expect(page.getByText('Card moved to place 2 of 11')).toBeVisible();
 
   await opener(page, 'Knitting, Summary').press('Alt+ArrowUp');
   await expectFirst(page, 'Knitting, Summary', 'Logging streak', 'Water, Summary');
@@ -99,7 +101,7 @@ test('a held card can be dragged, or let go for its menu @phone', async ({ page 
   for (let x = from.x; x > to.x; x -= 15) await touch('touchMove', { x, y: from.y });
   await expect.poll(async () => (await group(page, 'Water, Summary').boundingBox()).x).toBeGreaterThan(to.x);
   await touch('touchEnd');
-  await expect(page.getByText('Card moved to place 2 of 10')).toBeVisible();
+  await expect(page.getByText('Card moved to place 2 of 11')).toBeVisible();
 
   const water = await headerOf(page, 'Water, Summary');
   await untilLifted(insideCard(page, 'Water, Summary'), () => touch('touchStart', water));

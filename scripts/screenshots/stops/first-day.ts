@@ -11,6 +11,14 @@ const announce = (event: string): boolean => dispatchEvent(new Event(event));
 /** One tracker with no entries, no folder, and what the browser and the disk can do to the app. */
 export const FIRST_DAY: Stops = {
   'first-dashboard': ['/'],
+  'first-today': ['/today'],
+  'no-cards': [
+    '/',
+    openMenuOf('(Today|Hoy)'),
+    press('dashboard.commands.remove'),
+    look('offers', 'dashboard.empty.text'),
+    press('common.undo'),
+  ],
   'first-trackers': ['/trackers'],
   'first-log': ['/trackers', openMenuOf('Water'), press('trackers.commands.log')],
   hidden: [

@@ -10,6 +10,7 @@ import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery, useOverview } from '@/hooks';
 import { useMinute } from '@/hooks/use-minute';
 import type { Tracker } from '@/lib/catalog/types';
+import { listedName } from '@/lib/checkins/pairs';
 import type { AgendaItem } from '@/lib/goals/agenda';
 import { describeAgendaItem } from '@/lib/goals/agenda-words';
 import { oneDay } from '@/lib/goals/history';
@@ -33,11 +34,11 @@ function StreakFact({ tracker }: { tracker: Tracker }): ReactNode {
 }
 
 interface AgendaRowProps extends Omit<AgendaItem, 'section'> {
-  /** The day's last entry. */
-  entry: Entry | undefined;
+  /** All of the day's entries, latest first. */
+  entries: readonly Entry[];
 }
 
-export function AgendaRow({ tracker, judgement, entry }: AgendaRowProps): ReactNode {
+export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const { cramped } = useLayout();
@@ -46,7 +47,11 @@ export function AgendaRow({ tracker, judgement, entry }: AgendaRowProps): ReactN
   const { day } = judgement;
   const isToday = day === calendar.today;
   const lastTime = isToday ? overview && describeLastTime(format, tracker, overview, calendar, now) : undefined;
-  const { status, facts, figure } = describeAgendaItem(format, { tracker, judgement, entry, lastTime }, calendar.today);
+  const { status, facts, figure } = describeAgendaItem(
+    format,
+    { tracker, judgement, entries, lastTime },
+    calendar.today,
+  );
   const target = { trackerId: tracker.id, inAgenda: true, day: isToday ? undefined : day };
   const showsStreak = isToday && judgement.verdict === 'met' && !isAsNeeded(judgement.schedule);
 
@@ -63,7 +68,7 @@ export function AgendaRow({ tracker, judgement, entry }: AgendaRowProps): ReactN
       >
         {!cramped && <IconTile icon={tracker.icon} color={tracker.color} />}
         <Column fill>
-          <Text variant="strong">{tracker.name}</Text>
+          <Text variant="strong">{listedName(format.catalog, tracker)}</Text>
           {(status || facts.length > 0) && (
             <Text variant="fine">
               {status && (

@@ -40,12 +40,7 @@ export function Agenda({ day, items, log }: AgendaProps): ReactNode {
           <Section title={titleOf(section)}>
             <ShortList items={listed} most={section === 'rest' ? 6 : 12}>
               {({ tracker, judgement }) => (
-                <AgendaRow
-                  key={tracker.id}
-                  tracker={tracker}
-                  judgement={judgement}
-                  entry={entries.find(({ trackerId }) => tracker.memberIds.includes(trackerId))}
-                />
+                <AgendaRow key={tracker.id} tracker={tracker} judgement={judgement} entries={entries} />
               )}
             </ShortList>
           </Section>

@@ -23,6 +23,7 @@ import { agendasQuery, dayLogQuery } from '@/queries/days';
 import { Agenda } from './agenda';
 import { CalendarSheet } from './calendar-sheet';
 import { DayButton } from './day-button';
+import { DayCheckins } from './day-checkins';
 import { DayLog } from './day-log';
 import { DayNotices } from './day-notices';
 import { useSwipe } from './use-swipe';
@@ -126,6 +127,7 @@ export function TodayScreen(): ReactNode {
           </Column>
           {shown && (
             <Column gap="lg" style={split && styles.log}>
+              <DayCheckins day={shown.day} log={shown.log} />
               {(split || shown.log.length > 0) && (
                 <DayLog key={shown.day} log={shown.log} isToday={shown.day === today} />
               )}

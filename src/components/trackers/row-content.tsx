@@ -37,7 +37,7 @@ const roomForName = (name: string): number => Math.max(name.length / 2, longestW
 function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
   const styles = useStyles();
   const { narrow, cramped, textScale } = useLayout();
-  const color = glance?.latest?.color;
+  const color = !glance?.isBlank && glance?.latest?.color;
   const isWords = holdsText(tracker) || hasSetting(tracker, 'options');
   const nameWidth = roomForName(tracker.name);
   const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * DIGIT_WIDTH;
@@ -61,20 +61,26 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
           style={[styles.shrinks, !stacked && !isWords && styles.toEnd]}
         />
       </Row>
-      {glance.standing && (
-        <Text variant="fine" tone={glance.standing.tone} numberOfLines={2} style={!stacked && styles.toEnd}>
-          {glance.standing.text}
-        </Text>
-      )}
     </Column>
   );
   return (
     <Row gap="sm" style={styles.content}>
       <IconTile icon={tracker.icon} color={tracker.color} />
-      <Column fill style={[styles.words, !stacked && { minWidth: nameWidth * textScale }]}>
-        <Text variant="strong" style={styles.name}>
-          {tracker.name}
-        </Text>
+      <Column fill style={styles.words}>
+        <Row gap="sm">
+          <Text variant="strong" fill style={[styles.name, !stacked && { minWidth: nameWidth * textScale }]}>
+            {tracker.name}
+          </Text>
+          {!stacked && glance?.buckets.some(({ value }) => value !== null) && (
+            <Box style={styles.sparklineSlot}>
+              <Box style={styles.firstLine} />
+              <Box style={styles.latestDays}>
+                <Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} />
+              </Box>
+            </Box>
+          )}
+          {!stacked && value}
+        </Row>
         {stacked && value}
         <Row wrap style={styles.facts}>
           {capturesAnything(tracker) && <CaptureBadge tracker={tracker} compact />}
@@ -83,20 +89,20 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
               {glance.badge}
             </Text>
           )}
-          <Text variant="fine" numberOfLines={2}>
+          {glance?.standing && (
+            <Text
+              variant="fine"
+              tone={glance.standing.tone === 'faint' ? 'supporting' : glance.standing.tone}
+              style={styles.fact}
+            >
+              {`${glance.standing.text} ·`}
+            </Text>
+          )}
+          <Text variant="fine" numberOfLines={2} style={styles.fact}>
             {glance?.when ?? ' '}
           </Text>
         </Row>
       </Column>
-      {!stacked && glance?.buckets.some(({ value }) => value !== null) && (
-        <Box style={styles.sparklineSlot}>
-          <Box style={styles.firstLine} />
-          <Box style={styles.latestDays}>
-            <Sparkline tracker={tracker} buckets={glance.buckets} {...SPARKLINE} />
-          </Box>
-        </Box>
-      )}
-      {!stacked && value}
     </Row>
   );
 }
@@ -113,6 +119,7 @@ const useStyles = themedStyles((theme) => ({
   words: { marginLeft: SPACE.xs, gap: 2 },
   name: textSize(15, 19),
   facts: { columnGap: SPACE.xs },
+  fact: { flexShrink: 1 },
   badge: {
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.xs,
@@ -127,8 +134,8 @@ const useStyles = themedStyles((theme) => ({
   firstLine: { height: SPARKLINE.height },
   latestDays: { flexGrow: 1, width: SPARKLINE.width / 3, alignItems: 'flex-end', overflow: 'hidden' },
   value: { alignItems: 'flex-end' },
-  usualValue: { flexShrink: 1, minWidth: LEAST_VALUE_WIDTH, maxWidth: '40%' },
-  largeValue: { maxWidth: '50%' },
+  usualValue: { flexShrink: 1, minWidth: LEAST_VALUE_WIDTH, maxWidth: '50%' },
+  largeValue: { maxWidth: '60%' },
   figure: { maxWidth: '100%' },
   shrinks: { flexShrink: 1, lineHeight: textSize(15, 19).lineHeight },
   toEnd: { textAlign: 'right' },

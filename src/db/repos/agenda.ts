@@ -1,11 +1,10 @@
 import { range } from 'd3-array';
 
 import type { Reader } from '@/db/reader';
-import { agendaItem, hasPlaceInDay, type AgendaItem } from '@/lib/goals/agenda';
+import { agendaItem, agendaTrackers, type AgendaItem } from '@/lib/goals/agenda';
 import { judgeDay } from '@/lib/goals/judge';
 import type { DayRange } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
-import { listOrder } from '@/lib/trackers/groups';
 
 import { loadHistories } from './day-history';
 
@@ -16,7 +15,7 @@ export async function loadAgendas(
   calendar: Calendar,
   showHidden: boolean,
 ): Promise<AgendaItem[][]> {
-  const trackers = listOrder(reader.catalog, showHidden).filter(hasPlaceInDay);
+  const trackers = agendaTrackers(reader.catalog, showHidden);
   const histories = await loadHistories(reader, trackers, days, calendar.weekStart);
   return range(days.from, days.to + 1).map((day) =>
     trackers.map((tracker, index) => agendaItem(tracker, judgeDay(histories[index], day, calendar), calendar.today)),

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
-import { isNeutral } from '@/lib/goals/judge';
+import { isJudgedByGoal } from '@/lib/goals/agenda';
 import { isLoggable } from '@/lib/kinds';
 import type { Overview } from '@/lib/trackers/overview';
 
@@ -15,8 +15,8 @@ interface Today {
 export function tallyToday(trackers: readonly Tracker[], overviews: ReadonlyMap<string, Overview>): Today {
   const entriesOf = ({ id }: Tracker): number => overviews.get(id)?.buckets.at(-1)?.totals.entries ?? 0;
   const goals = trackers.flatMap(({ id, hidden }) => {
-    const { progress, verdict = 'off' } = overviews.get(id)?.today ?? {};
-    return hidden || !progress || isNeutral(verdict) ? [] : progress;
+    const today = overviews.get(id)?.today;
+    return !hidden && today?.progress && isJudgedByGoal(today) ? today.progress : [];
   });
   return {
     entries: sum(trackers.filter(isLoggable), entriesOf),

@@ -1,3 +1,5 @@
+import type { Tracker } from '@/lib/catalog/types';
+import { pairLedBy, pairParts } from '@/lib/checkins/pairs';
 import { aggregateParts, entryParts } from '@/lib/entries/describe';
 import { isLoggable, isRunningTotal, kindOf, measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
@@ -15,8 +17,8 @@ import { progressParts } from './words';
 const LONGEST_VALUE = 40;
 
 interface Described extends Omit<AgendaItem, 'section'> {
-  /** The day's last entry. */
-  entry: Entry | undefined;
+  /** All of the day's entries, latest first. */
+  entries: readonly Entry[];
   /** "9 h 50 min ago". */
   lastTime: string | undefined;
 }
@@ -29,7 +31,17 @@ interface AgendaWords {
   figure?: ValueParts;
 }
 
-function dayValueOf(format: FormatContext, { tracker, judgement, entry }: Described): ValueParts | undefined {
+function dayValueOf(format: FormatContext, { tracker, judgement, entries }: Described): ValueParts | undefined {
+  const entriesOf = ({ memberIds }: Tracker): Entry[] =>
+    entries.filter(({ trackerId }) => memberIds.includes(trackerId));
+  const [entry, pair] = [entriesOf(tracker).at(0), pairLedBy(format.catalog, tracker)];
+  if (entry && pair)
+    return pairParts(
+      format,
+      pair,
+      entry,
+      entriesOf(pair.second).find(({ sessionId }) => sessionId && sessionId === entry.sessionId),
+    );
   if (measureOf(tracker) === 'yes' && judgement.isDone) return undefined;
   if (entry && isLoggable(tracker) && !isRunningTotal(tracker)) return entryParts(format, tracker, entry);
   return judgement.value === null ? undefined : aggregateParts(format, tracker, judgement.value);

@@ -1,10 +1,14 @@
 import type { Tracker } from '@/lib/catalog';
+import type { Catalog } from '@/lib/catalog/types';
+import { hasOwnRow } from '@/lib/checkins/pairs';
 import { isLoggable } from '@/lib/kinds';
 import type { Translate } from '@/lib/text/problem';
 import type { Day } from '@/lib/time/days';
+import { listOrder } from '@/lib/trackers/groups';
 
 import { isLimit, periodOf } from '.';
 import { isNeutral, type Judgement } from './judge';
+import { goalKindOf } from './kinds';
 
 /** In the order that a day lists them. `rest` holds what asks for nothing but can still be logged. */
 export const AGENDA_SECTIONS = ['overdue', 'todo', 'holding', 'missed', 'done', 'off', 'rest'] as const;
@@ -16,23 +20,31 @@ export interface AgendaItem {
   section: AgendaSection;
 }
 
-function sectionOf({ day, verdict, progress, isLeft, isDone, dayOff }: Judgement, today: Day): AgendaSection {
+/** A target is worked toward, and no single day meets or misses it. */
+export const isJudgedByGoal = ({ progress, verdict }: Judgement): boolean =>
+  progress !== null && goalKindOf(progress.goal).bounds !== undefined && !isNeutral(verdict);
+
+function sectionOf(judgement: Judgement, today: Day): AgendaSection {
+  const { day, verdict, progress, isLeft, isDone, isScheduled, dayOff } = judgement;
   if (isLeft) return verdict === 'overdue' ? 'overdue' : 'todo';
   if (dayOff && !progress?.free) return isDone ? 'done' : 'off';
-  if (progress && !isNeutral(verdict)) {
+  if (progress && isJudgedByGoal(judgement)) {
     // A week's limit that was passed on one day doesn't spoil the days that are over.
     const isDaily = (periodOf(progress.goal) ?? 'day') === 'day';
     if (progress.over) return isDaily || isDone || day === today ? 'missed' : 'rest';
     if (isLimit(progress.goal)) return progress.met ? 'holding' : 'rest';
-    if (isDone && isDaily && !progress.met) return 'missed';
+    if (isDone && isDaily && isScheduled && !progress.met) return 'missed';
   }
   if (isDone) return 'done';
   const isLongTerm = progress && !progress.free && periodOf(progress.goal) !== 'day';
   return isLongTerm && day === today ? 'holding' : 'rest';
 }
 
-/** A formula or a source has a place in the day only for its goal. */
-export const hasPlaceInDay = (tracker: Tracker): boolean => isLoggable(tracker) || tracker.goal !== null;
+/** The trackers that a day lists, in order. A formula or a source is there only for its goal. */
+export const agendaTrackers = (catalog: Catalog, showHidden: boolean): Tracker[] =>
+  listOrder(catalog, showHidden).filter(
+    (tracker) => (isLoggable(tracker) || tracker.goal) && hasOwnRow(catalog, tracker),
+  );
 
 export const agendaItem = (tracker: Tracker, judgement: Judgement, today: Day): AgendaItem => ({
   tracker,

@@ -261,7 +261,7 @@ test('a day sorts its trackers into sections, and shows nothing of a hidden one'
   await track({ name: 'Smoking', ...QUIT });
   await track({ name: 'Books', ...goal('atLeast', 12, 'year') });
   await track({ name: 'Coffee', ...goal('atMost', 2) }, [3]);
-  await track({ name: 'Weight', aggregation: 'avg' }, [80]);
+  await track({ name: 'Weight', aggregation: 'avg', ...goal('target', 75) }, [80]);
   await act(store, skipDays, (await track({ name: 'Piano', ...YES_NO })).id, [today]);
   await track({ name: 'Vitamin', ...YES_NO, schedule: { weekdays: [0] } });
   const secret = await track({ name: 'Secret', ...YES_NO, hidden: true }, [{ value: 0, note: 'Private' }]);

@@ -20,7 +20,10 @@ function summary(text, tag = 'en-US', dismissed = []) {
     kind && [kind.kind, kind.stars, kind.options?.join('+')].filter(Boolean).join(' '),
     own ? `${own.singular}/${own.plural}${own.size ? ` of ${own.size.value} ${own.size.unitId}` : ''}` : unit?.unitId,
     range && `${range.min}..${range.max}`,
-    goal && `${goal.direction === 'atMost' ? '≤' : '≥'}${goal.value} a ${goal.per}`,
+    goal?.direction === 'target'
+      ? `reach ${goal.value}`
+      : goal &&
+        `${goal.direction === 'atMost' ? '≤' : '≥'}${goal.value}${goal.upTo ? ` ≤${goal.upTo}` : ''} a ${goal.per}`,
     usual && `usually ${usual}`,
     aggregation,
     meter && 'meter',
@@ -155,17 +158,17 @@ test.each(
     Water in cups, goal 8 → Water | cup_us | ≥8 a day
     Omega 3 2 pills a day → Omega 3 | pill | ≥2 a day
     Protein 2 scoops of 30 g a day → Protein | scoop/scoops of 30 g | ≥2 a day
-    Sleep 7-9 hours a night → Sleep | h | ≥7 a day
-    Sleep 7-9 hours → Sleep | h | ≥7 a day
+    Sleep 7-9 hours a night → Sleep | h | ≥7 ≤9 a day
+    Sleep 7-9 hours → Sleep | h | ≥7 ≤9 a day
     Wine 2 to 3 glasses → Wine | glass | ≤3 a day
     SAT 400-1600 points → SAT | point | 400..1600
     Spending goal $400 a month → Spending | USD | ≤400 a month
-    Weight goal 70 kg → Weight | kg | ≤70 a day
+    Weight goal 70 kg → Weight | kg | reach 70
     Run 5 km 3 times a week → Run | km | ≥15 a week | usually 5
     Aspirin 100 mg twice a day → Aspirin | mg | ≥200 a day | usually 100
     Ibuprofen 400 mg up to 3 times a day → Ibuprofen | mg | ≤1200 a day | usually 400
     Couch to 5k 3 times a week → Couch to 5k | time | ≥3 a week
-    Read 12 books a year → Read 12 books a year | book/books
+    Read 12 books a year → Read | book/books | ≥12 a year
     Swim 2 to 3 times a week → Swim | time | ≥2 a week
     Weight in kg (morning) → Weight (morning) | kg
     Height in feet and inches → Height | in
@@ -244,8 +247,8 @@ test.each(
     Correr 20 km por semana → Correr | km | ≥20 a week
     Correr 5 km tres veces por semana → Correr | km | ≥15 a week | usually 5
     Ibuprofeno 400 mg como mucho 3 veces al día → Ibuprofeno | mg | ≤1200 a day | usually 400
-    Dormir de 7 a 9 horas → Dormir | h | ≥7 a day
-    Leer 12 libros al año → Leer 12 libros al año | libro/libros
+    Dormir de 7 a 9 horas → Dormir | h | ≥7 ≤9 a day
+    Leer 12 libros al año → Leer | libro/libros | ≥12 a year
     Agua: 1,5 litros al día → Agua | l | ≥1.5 a day
     Caminar 10.000 pasos diarios → Caminar | step | ≥10000 a day
     Beber dos litros de agua al día → Beber agua | l | ≥2 a day

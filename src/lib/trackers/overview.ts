@@ -73,7 +73,8 @@ export function describeOverview(
 
   // What starts afresh each day must not look done because of an earlier day.
   const isYesNo = measureOf(tracker) === 'yes';
-  const startsAfresh = isYesNo || (periodOf(progress?.goal) === 'day' && isRunningTotal(tracker));
+  const startsAfresh =
+    isYesNo || (progress ? periodOf(progress.goal) === 'day' && isRunningTotal(tracker) : today.isLeft);
   if (!startsAfresh || dayOf(latest, calendar.dayStart) >= calendar.today) return { value, when };
   return {
     value: today.isLeft ? { figure: t('goals.status.notYet'), unit: '' } : NO_NUMBER,

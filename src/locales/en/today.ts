@@ -44,6 +44,6 @@ export default {
     snooze: 'Snooze 1 h',
     snoozed: 'You’ll be reminded again in an hour',
     interval: 'Every few days',
-    everyDays: 'Days between',
+    everyDays: 'How often',
   },
 };

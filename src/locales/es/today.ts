@@ -49,6 +49,6 @@ export default {
     snooze: 'Posponer 1 h',
     snoozed: 'Te lo recordaremos en una hora',
     interval: 'Cada varios días',
-    everyDays: 'Días entre una vez y otra',
+    everyDays: 'Frecuencia',
   },
 } satisfies typeof en;

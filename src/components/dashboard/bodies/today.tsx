@@ -6,8 +6,9 @@ import { useGlance } from '@/components/trackers/use-glance';
 import { Column, Icon, IconTile, Name, Skeleton, Text } from '@/components/ui';
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useCalendar, useFormatContext, useT } from '@/hooks';
+import { useCalendar, useCatalog, useFormatContext, useT } from '@/hooks';
 import { useSettledSections, useTodaysAgenda } from '@/hooks/use-agenda';
+import { listedName } from '@/lib/checkins/pairs';
 import { bySection, describeDayTally, tallyAgenda, type AgendaItem } from '@/lib/goals/agenda';
 import { isLoggable } from '@/lib/kinds';
 import { capitalised } from '@/lib/text/letters';
@@ -26,6 +27,7 @@ function TodayRow({
   still,
   width,
 }: AgendaItem & Pick<CardBodyProps, 'still' | 'width'>): ReactNode {
+  const catalog = useCatalog();
   const glance = useGlance(tracker);
   const value = glance && !glance.isBlank && joinParts(glance.value);
   return (
@@ -33,7 +35,7 @@ function TodayRow({
       <PassThrough style={styles.words}>
         <IconTile icon={tracker.icon} color={tracker.color} size={36} />
         <Column fill>
-          <Name variant="medium">{tracker.name}</Name>
+          <Name variant="medium">{listedName(catalog, tracker)}</Name>
           <Text variant="fine" tone={glance?.standing?.tone} numberOfLines={2}>
             {glance?.standing?.text ?? [value, glance?.when].filter(Boolean).join(' · ')}
           </Text>
@@ -48,18 +50,14 @@ function TodayRows({ items, card, width, still }: CardBodyProps & { items: Agend
   const t = useT();
   const { textScale } = useLayout();
   const ordered = useSettledSections(items).sort(bySection);
-  const shown = ordered.slice(0, card.size === 'large' ? ROWS.large : ROWS.medium);
-  const count = tallyAgenda(ordered.slice(shown.length)).left;
   const half = Math.floor((width - SPACE.xl) / 2);
+  const inTwoColumns = half >= LEAST_COLUMN_WIDTH * textScale;
+  const shown = ordered.slice(0, card.size === 'large' || inTwoColumns ? ROWS.large : ROWS.medium);
+  const count = tallyAgenda(ordered.slice(shown.length)).left;
   return (
     <View style={styles.rows}>
       {shown.map((item) => (
-        <TodayRow
-          key={item.tracker.id}
-          {...item}
-          still={still}
-          width={half >= LEAST_COLUMN_WIDTH * textScale ? half : width}
-        />
+        <TodayRow key={item.tracker.id} {...item} still={still} width={inTwoColumns ? half : width} />
       ))}
       {count > 0 && (
         <PassThrough>

@@ -4,7 +4,7 @@ import { withoutNoise } from '@/lib/numbers/precision';
 import type { Goal } from '@/lib/records';
 import { GOAL_PERIODS } from '@/lib/records/goals';
 import type { Language } from '@/lib/text/locale';
-import { categoryOf } from '@/lib/topics/metrics';
+import { categoryOf, TIMES } from '@/lib/topics/metrics';
 import { unitsWith, type UnitChoice } from '@/lib/units/custom';
 
 import { closing, OPENING, type Line, type Understood } from './line';
@@ -121,10 +121,12 @@ export function readGoal(line: Line): void {
   const per = GOAL_PERIODS.find((_, index) => ending?.groups[index]) ?? 'day';
   const ends = [Number((lowerEnd?.groups[0] ?? upperEnd?.[1])?.replace(',', '.')), quantity.value];
   const [min, max] = lowerEnd ? ends : ends.reverse();
+  // A fourth swim doesn't spoil "2 to 3 times a week".
+  const isFloor = FLOOR.test(boundWords) || (!lowerEnd && !atMost && quantity.unit?.choice.unitId === TIMES.unitId);
   if (repeats) line.take('usual', quantity.value, quantity.number);
   line.take(
     'goal',
-    min < max && !repeats && !FLOOR.test(boundWords)
+    min < max && !repeats && !isFloor
       ? rangeGoal({ min, max }, per, atMost && !lowerEnd)
       : { value: withoutNoise(quantity.value * (repeats?.value ?? 1)), direction: atMost ? 'atMost' : 'atLeast', per },
     ...[link, bound, (repeats ?? quantity).number, ending].filter((span) => span !== null),
