@@ -6,6 +6,7 @@ import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { deletedCheckins, MOST_ITEMS, trackersOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
+import { pausesOf } from '@/lib/goals/plans';
 import type { NewFields } from '@/lib/records';
 import { idsOf, toBody } from '@/lib/records/version';
 import { nameKey } from '@/lib/text/names';
@@ -115,15 +116,9 @@ async function unused(tx: Transaction, made: Made, alsoKept: readonly string[]):
 }
 
 export async function removeUnused(tx: Transaction, made: Made): Promise<void> {
-  // A deleted tracker keeps its options, for when it is restored.
-  await removeAll(
-    tx,
-    await unused(
-      tx,
-      made,
-      tx.catalog.deletedTrackers.flatMap(({ options }) => idsOf(options)),
-    ),
-  );
+  // A deleted tracker keeps its options and skipped days, for when it is restored.
+  const kept = tx.catalog.deletedTrackers.flatMap((tracker) => [...tracker.options, ...pausesOf(tx.catalog, tracker)]);
+  await removeAll(tx, await unused(tx, made, idsOf(kept)));
 }
 
 export async function discardUnused(tx: Transaction, made: Made): Promise<void> {

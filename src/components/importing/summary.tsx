@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Card, Chip, Column, Figure, ProgressBar, Row, Text } from '@/components/ui';
 import { useFormatContext, useTheme } from '@/hooks';
 import { formatNumber } from '@/lib/numbers/format';
-import type { Plan } from '@/transfer/import/outcome';
+import { countSkippedDays, countWritten, type Plan } from '@/transfer/import/outcome';
 
 import { describeDays } from './days';
 import { useFutureRows } from './use-future-rows';
@@ -28,6 +28,7 @@ export function Summary({ plan, share }: SummaryProps): ReactNode {
     [
       { key: 'made', count: made, accent: theme.tint },
       { key: 'corrected', count: plan.corrections.length, accent: theme.tint },
+      { key: 'daysOff', count: countSkippedDays(plan), accent: theme.tint },
       { key: 'known', count: known, accent: undefined },
       { key: 'future', count: future.length, accent: theme.warning },
       { key: 'skipped', count: plan.badRows.count, accent: theme.warning },
@@ -48,7 +49,7 @@ export function Summary({ plan, share }: SummaryProps): ReactNode {
             {describeDays({ from, to }, locale)}
           </Text>
         )}
-        {count + plan.corrections.length === 0 && known > 0 && (
+        {countWritten(plan) === 0 && known > 0 && (
           <Text variant="small" tone="supporting">
             {t('importing.summary.allKnown')}
           </Text>

@@ -18,7 +18,7 @@ export interface IdRange {
 export interface ImportReceipt extends IdRange {
   /** Missing where release 1.0 left an undo unfinished. */
   sessions?: IdRange;
-  /** The trackers, check-ins, options and units that it created. */
+  /** The trackers, check-ins, options, units and skipped days that it created. */
   made: readonly Pick<Change, 'type' | 'id'>[];
   /** What it changed in existing records. */
   corrected: readonly Change[];

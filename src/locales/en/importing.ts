@@ -37,6 +37,8 @@ export default {
     made_other: '{{count, figure}} new trackers',
     corrected_one: '{{count, figure}} correction',
     corrected_other: '{{count, figure}} corrections',
+    daysOff_one: '{{count, figure}} day off',
+    daysOff_other: '{{count, figure}} days off',
     known_one: '{{count, figure}} already here',
     known_other: '{{count, figure}} already here',
     future_one: '{{count, figure}} in the future',

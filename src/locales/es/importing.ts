@@ -39,6 +39,8 @@ export default {
     made_other: '{{count, figure}} seguimientos nuevos',
     corrected_one: '{{count, figure}} corrección',
     corrected_other: '{{count, figure}} correcciones',
+    daysOff_one: '{{count, figure}} día libre',
+    daysOff_other: '{{count, figure}} días libres',
     known_one: '{{count, figure}} ya estaba',
     known_other: '{{count, figure}} ya estaban',
     future_one: '{{count, figure}} con fecha futura',

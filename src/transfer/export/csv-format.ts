@@ -29,7 +29,7 @@ const name = v.pipe(
 );
 
 /** The fields of a tracker that are written as they are stored. */
-export const CARRIED_FIELDS = ['icon', 'color', 'group', 'hidden', 'decimals', ...AMOUNT_FIELDS] as const;
+export const CARRIED_FIELDS = ['icon', 'color', 'group', 'hidden', 'decimals', 'schedule', ...AMOUNT_FIELDS] as const;
 
 /** Stands for the tracker's own unit in its limits and goal, since a custom unit's id means nothing elsewhere. */
 export const OWN_UNIT = 'own';

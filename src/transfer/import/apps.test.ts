@@ -2,9 +2,12 @@ import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { createTracker } from '@/actions/trackers';
+import { pausesOf } from '@/lib/goals/plans';
+import { isoDate } from '@/lib/time/days';
 
 import { importAfresh, importInto, visitLines } from '../../../test/support/importing';
 import { act, openStore } from '../../../test/support/store';
+import { undoImport } from './undo';
 
 const zipOf = (files) =>
   zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)])));
@@ -181,4 +184,27 @@ test('Strong: a row for each set, a workout’s length once, and nothing on the 
     'Weight (2)',
     'Reps',
   ]);
+});
+
+test('Loop: frequencies become schedules, and skipped days stay skipped', async () => {
+  const zipWith = (days) =>
+    zipOf({
+      'Habits.csv':
+        'Position,Name,Type,FrequencyNumerator,FrequencyDenominator\n001,Plants,YES_NO,1,3\n002,Floss,YES_NO,1,1',
+      '001 Plants/Checkmarks.csv': `Date,Value,Notes\n${days}2025-04-01,YES_MANUAL,`,
+      '002 Floss/Checkmarks.csv': 'Date,Value,Notes\n2025-04-01,YES_MANUAL,',
+    });
+  const { store, trackers, errors } = await importAfresh(zipWith('2025-04-03,SKIP,away\n2025-04-02,SKIP,\n'));
+  const skips = () =>
+    pausesOf(store.catalog, trackers[0]).map(({ reason, from, to }) => `${reason} ${isoDate(from)} ${isoDate(to)}`);
+  expect(trackers).toMatchObject([
+    { schedule: { every: 3, unit: 'day' }, goal: null },
+    { schedule: null, goal: null },
+  ]);
+  expect([skips(), errors]).toEqual([['skipped 2025-04-02 2025-04-03'], ['2 onlyNote']]);
+
+  const { receipt } = await importInto(store, zipWith('2025-04-09,SKIP,\n2025-04-02,SKIP,\n'));
+  expect(skips().sort()).toEqual(['skipped 2025-04-02 2025-04-03', 'skipped 2025-04-09 2025-04-09']);
+  await undoImport(store, receipt);
+  expect(skips()).toHaveLength(1);
 });

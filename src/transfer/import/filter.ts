@@ -1,9 +1,11 @@
 import type { Catalog } from '@/lib/catalog';
 import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
+import { dayOffOn } from '@/lib/goals/history';
+import { daysOfPause, pausesOf } from '@/lib/goals/plans';
 import { hasSetting, scaleTopOf } from '@/lib/kinds';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
 import type { Message } from '@/lib/text/problem';
-import { dayOf } from '@/lib/time/days';
+import { dayOf, type Day } from '@/lib/time/days';
 
 import type { FileEntry } from './cells/entries';
 import type { Matching } from './matching/match';
@@ -62,12 +64,21 @@ export async function keepNew(
   plan.corrections.sort((a, b) => a.row.line - b.row.line);
 }
 
+/** Adds to the plan the days that aren't off yet. A new tracker without entries isn't made, so it gets none. */
+export function keepNewSkips({ outcomes }: Plan, skips: ReadonlyMap<string, Day[]>, catalog: Catalog): void {
+  for (const [{ profile, tracker, isNew }, outcome] of outcomes) {
+    const pauses = pausesOf(catalog, tracker).map(daysOfPause);
+    const days = isNew && outcome.added === 0 ? [] : (skips.get(profile.series.id) ?? []);
+    outcome.skippedDays = days.filter((day) => !dayOffOn({ pauses }, day));
+  }
+}
+
 /** Refuses the rows of new trackers past the free limit, counting in the file's order those that add entries. */
 export function applyTrackerLimit(plan: Plan, catalog: Catalog): void {
   const made = [...plan.outcomes].filter(([{ isNew }, { added }]) => isNew && added > 0);
   const refused = new Map(made.slice(freeTrackerSlots(catalog)));
   if (refused.size === 0) return;
-  for (const outcome of refused.values()) Object.assign(outcome, { added: 0, refused: outcome.added });
+  for (const outcome of refused.values()) Object.assign(outcome, { added: 0, skippedDays: [], refused: outcome.added });
 
   const reason: Message = { key: 'importing.row.pastLimit', params: { limit: FREE_TRACKER_LIMIT } };
   for (const { line, target } of plan.additions)

@@ -1,4 +1,6 @@
-import type { DayRange } from '@/lib/time/days';
+import { sum } from 'd3-array';
+
+import type { Day, DayRange } from '@/lib/time/days';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import type { FileEntry } from './cells/entries';
@@ -20,6 +22,8 @@ export class Outcome {
   /** Rows of a new tracker that the free version has no room for. */
   refused = 0;
   days: DayRange | null = null;
+  /** The days that the file skips and that aren't skipped here yet. */
+  skippedDays: Day[] = [];
   /** Its first few different values, for the preview. */
   readonly samples: FileEntry[] = [];
   /** The oldest row that names no unit and is already here, with its entry. */
@@ -58,5 +62,9 @@ export interface Plan {
   lasting: { shape: string; answers: Answers };
 }
 
-/** How many entries a plan adds or corrects. */
-export const countWritten = (plan: Plan): number => plan.additions.length + plan.corrections.length;
+export const countSkippedDays = ({ outcomes }: Plan): number =>
+  sum(outcomes.values(), ({ skippedDays }) => skippedDays.length);
+
+/** How many entries a plan adds or corrects. One that only skips days counts those, so that it can be confirmed. */
+export const countWritten = (plan: Plan): number =>
+  plan.additions.length + plan.corrections.length || countSkippedDays(plan);

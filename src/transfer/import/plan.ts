@@ -6,7 +6,7 @@ import { between, unwatched, type Progress } from '@/transfer/progress';
 
 import { settleConventions } from './cells/conventions';
 import { readEntries, type Setup } from './cells/entries';
-import { applyTrackerLimit, keepNew } from './filter';
+import { applyTrackerLimit, keepNew, keepNewSkips } from './filter';
 import { followTrackers, followUnits } from './matching/follow';
 import { matchRows } from './matching/match';
 import { answersFor, recallAnswers } from './matching/recall';
@@ -65,12 +65,13 @@ async function planWith(file: Surveyed, choices: Choices, lasting: Plan['lasting
   const { store, contents } = file;
   const setup = setUp(file, choices);
   const { context, targets, checkins } = setup;
-  const { entries, badRows } = await readEntries(contents.read(), setup, between(progress, 0.3, 0.85));
+  const { entries, skips, badRows } = await readEntries(contents.read(), setup, between(progress, 0.3, 0.85));
   const matching = await matchRows(store, entries, targets, context);
   const outcomes = new Map(targets.map((target) => [target, new Outcome()]));
   const { asked: questions } = context.questions;
   const plan: Plan = { contents, questions, outcomes, checkins, additions: [], corrections: [], badRows, lasting };
   await keepNew(plan, entries, matching, context);
+  keepNewSkips(plan, skips, context.catalog);
   return plan;
 }
 

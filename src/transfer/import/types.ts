@@ -96,6 +96,8 @@ export interface Item extends WrittenUnit {
   series: Series;
   value: string;
   set?: SeriesSet;
+  /** It is no entry, but a day that the user took off. */
+  isSkip?: boolean;
 }
 
 /** What a file says about one moment. Whatever it lacks is empty. */

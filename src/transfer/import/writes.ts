@@ -1,6 +1,7 @@
 import { createCheckin } from '@/actions/checkins';
 import { livingTracker } from '@/actions/entries';
 import { addImportedOptions, correctRecords, extendCheckin } from '@/actions/imports';
+import { skipDays } from '@/actions/pauses';
 import { createTracker } from '@/actions/trackers';
 import { ensureUnit } from '@/actions/units';
 import type { Patch, Transaction } from '@/db/transaction';
@@ -35,13 +36,14 @@ export interface Ids {
   sessions: Map<FileVisit, string>;
 }
 
-/** Makes the trackers, options and units that a plan's entries need. */
+/** Makes the trackers, options and units that a plan's entries need, and skips its days. */
 export async function createTargets(tx: Transaction, { outcomes }: Plan): Promise<Ids['targets']> {
   const ids: Ids['targets'] = new Map();
-  for (const [target, { added, corrected, labels, newUnits }] of outcomes) {
-    if (added + corrected === 0) continue;
+  for (const [target, { added, corrected, skippedDays, labels, newUnits }] of outcomes) {
+    if (added + corrected + skippedDays.length === 0) continue;
     const tracker = target.isNew ? await createTracker(tx, target.draft) : livingTracker(tx, target.tracker.id);
     if (tracker.kind !== target.tracker.kind) throw new Problem('entries.problem.trackerGone');
+    await skipDays(tx, tracker.id, skippedDays);
     const unitIds: TargetIds['unitIds'] = new Map();
     for (const unit of newUnits) unitIds.set(unit, await ensureUnit(tx, unit.newUnit!));
     const mostUsedFirst = [...labels].sort(([, a], [, b]) => b - a).map(([label]) => label);

@@ -1,5 +1,5 @@
 import { textProblem } from '@/lib/text/names';
-import { wallTime, type Moment } from '@/lib/time/days';
+import { dayOf, wallTime, type Day, type Moment } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 import type { Progress } from '@/transfer/progress';
 
@@ -41,12 +41,12 @@ export interface Setup {
   context: ImportContext;
 }
 
-/** Returns the entries of the included trackers, oldest first, and the rows that cannot be read. */
+/** Returns the entries of the included trackers, oldest first, their skipped days, and the rows that cannot be read. */
 export async function readEntries(
   chunks: Iterable<Chunk>,
   { conventions, targets, checkins, clock, context }: Setup,
   progress: Progress,
-): Promise<{ entries: FileEntry[]; badRows: BadRows }> {
+): Promise<{ entries: FileEntry[]; skips: Map<string, Day[]>; badRows: BadRows }> {
   const pace = pacer(progress);
   const readMoment = momentReader(conventions, clock);
   const readers = valueReaders(
@@ -56,6 +56,7 @@ export async function readEntries(
   );
   const checkinById = new Map(checkins.filter(({ included }) => included).map((one) => [one.set.id, one]));
   const visits = new Map<string, FileVisit>();
+  const skips = new Map([...readers.keys()].map((id): [string, Day[]] => [id, []]));
   const lastCounted = new Map<Target, number>();
   const [entries, badRows] = [[] as FileEntry[], new BadRows()];
 
@@ -72,7 +73,8 @@ export async function readEntries(
       const { at, utcOffset } = moment;
       const keyTime = moment.zoned ? at : wallTime(moment);
       for (const item of row.items) {
-        const reading = readers.get(item.series.id)?.(item);
+        if (item.isSkip) skips.get(item.series.id)?.push(dayOf(moment, 0));
+        const reading = item.isSkip ? undefined : readers.get(item.series.id)?.(item);
         if (reading && 'key' in reading) badRows.add({ line, sheet, reason: reading, tracker: item.series.name });
         if (!reading || 'key' in reading || lastCounted.get(reading.target) === at) continue;
         if (reading.target.countsOnce) lastCounted.set(reading.target, at);
@@ -89,5 +91,5 @@ export async function readEntries(
     }
     await pace(share);
   }
-  return { entries: entries.sort((a, b) => a.at - b.at), badRows };
+  return { entries: entries.sort((a, b) => a.at - b.at), skips, badRows };
 }

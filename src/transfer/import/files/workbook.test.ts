@@ -73,6 +73,13 @@ test('a sheet that was imported as CSV is known as a workbook', async () => {
   ).toBe(0);
 });
 
+test('a sheet that is only a chart is passed over', async () => {
+  const parts = unzipSync(workbookOf({ Chart: [], Runs: RUNS }));
+  const name = 'xl/_rels/workbook.xml.rels';
+  const file = zipSync({ ...parts, [name]: strToU8(strFromU8(parts[name]).replace('/worksheet"', '/chartsheet"')) });
+  expect((await importAfresh(file)).entries).toHaveLength(7);
+});
+
 function withSheetXml(change) {
   const parts = unzipSync(workbookOf({ Runs: RUNS }));
   const name = 'xl/worksheets/sheet1.xml';

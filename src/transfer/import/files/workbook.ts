@@ -53,7 +53,8 @@ export async function workbookSheets(parts: Unzipped, fileName: string): Promise
   const sheets = await readWorkbook(zipSync(parts, { level: 0 })).catch((cause: unknown) => {
     throw new Problem('importing.problem.damagedWorkbook', undefined, { cause });
   });
-  return sheets.map(({ sheet, data }) => ({
+  // A sheet that is one chart has no data.
+  return sheets.map(({ sheet, data = [] }) => ({
     name: sheet,
     fileName,
     lineCount: data.length,

@@ -1,24 +1,21 @@
 import { ONCE } from '../questions';
 import type { Table } from '../tables/find';
-import type { AskingContext, Series } from '../types';
-import { placesFor, type TableReader } from './table';
+import type { AskingContext, Item, Series } from '../types';
+import { itemOf, placesFor, type TableReader } from './table';
 import { readWide } from './wide';
 
 // Before version 2.3.1 these words were written as numbers.
 const CODES: Record<string, string | undefined> = { UNKNOWN: '-1', NO: '0', YES_AUTO: '1', YES_MANUAL: '2', SKIP: '3' };
-const NOT_LOGGED = ['-1', '1', '3'];
 
 const codeOf = (cell: string): string => (Object.hasOwn(CODES, cell) ? CODES[cell]! : cell.replace('\u2212', '-'));
 
-/** A habit that measures something has its numbers multiplied by 1000. */
-export const holdsMeasures = (cells: readonly string[]): boolean => cells.some((cell) => Number(cell) > 3);
-
-/** The value that a cell of Loop's stands for. Unknown, automatic and skipped days have none. */
-export function loggedValue(cell: string, isMeasured: boolean): string | undefined {
+/** What a cell of Loop's stands for. Unknown and automatic days are nothing, and measures are multiplied by 1000. */
+export function loopItem(series: Series, cell: string, isMeasured: boolean, unit = ''): Item | undefined {
   const code = codeOf(cell);
-  if (NOT_LOGGED.includes(code)) return undefined;
-  if (isMeasured) return /^\d+$/.test(code) ? String(Number(code) / 1000) : code;
-  return code === '2' ? 'yes' : code;
+  if (code === CODES.UNKNOWN || code === CODES.YES_AUTO) return undefined;
+  if (code === CODES.SKIP) return { ...itemOf(series, ''), isSkip: true };
+  if (isMeasured) return itemOf(series, /^\d+$/.test(code) ? String(Number(code) / 1000) : code, unit);
+  return itemOf(series, code === CODES.YES_MANUAL ? 'yes' : code);
 }
 
 /** Whether a table is a Checkmarks.csv that was taken out of its zip. Without that name, only the user can tell. */
@@ -56,10 +53,9 @@ export const readCheckmarks: TableReader = (table, context) => {
   return (row) =>
     read(row).flatMap((one): (typeof one)[] => {
       if ('reason' in one) return [one];
-      const items = one.items.flatMap(({ series, value: cell, unit, unitId }) => {
-        const value = loggedValue(cell, holdsMeasures([cell]));
-        return value === undefined ? [] : { series: withoutUnit(series), value, unit, unitId };
-      });
+      const items = one.items.flatMap(
+        ({ series, value }) => loopItem(withoutUnit(series), value, Number(value) > Number(CODES.SKIP)) ?? [],
+      );
       return items.length > 0 ? [{ ...one, items }] : [];
     });
 };

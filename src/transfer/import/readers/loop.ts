@@ -1,6 +1,7 @@
 import type { Unzipped } from 'fflate';
 
 import type { Goal } from '@/lib/records';
+import { LONGEST_INTERVAL } from '@/lib/records/goals';
 import { freeName, nameKey } from '@/lib/text/names';
 import { Problem } from '@/lib/text/problem';
 import { OWN_UNIT } from '@/transfer/export/csv-format';
@@ -9,8 +10,8 @@ import { readRows } from '../files/rows';
 import { decodeText } from '../files/text';
 import { headerKey } from '../tables/headers';
 import type { Chunk, ImportFile, Series } from '../types';
-import { loggedValue } from './loop-codes';
-import { itemOf, rowOf } from './table';
+import { loopItem } from './loop-codes';
+import { rowOf } from './table';
 
 const HABITS = /(?:^|\/)Habits\.csv$/;
 /** A folder's name loses whatever isn't ASCII, so only its number tells the habit. */
@@ -23,13 +24,20 @@ const GOAL_PERIODS = new Map<number, Goal['per']>([
   [7, 'week'],
   [30, 'month'],
   [31, 'month'],
+  [365, 'year'],
 ]);
 
-function goalOf(field: (key: string) => string, measured: boolean): Goal | null {
-  const per = GOAL_PERIODS.get(Number(field('frequencydenominator') || field('interval')));
-  const value = Number(measured ? field('targetvalue') : field('frequencynumerator') || field('numrepetitions'));
+/** Loop has a habit done so many times in so many days. Where those make no calendar period, they are spaced evenly. */
+function planOf(field: (key: string) => string, measured: boolean): Series['settings'] {
+  const times = Number(field('frequencynumerator') || field('numrepetitions'));
+  const days = Number(field('frequencydenominator') || field('interval'));
+  const [per, every] = [GOAL_PERIODS.get(days), Math.round(days / times)];
+  if (!per) return every > 1 && every <= LONGEST_INTERVAL ? { schedule: { every, unit: 'day' } } : {};
+  const value = measured ? Number(field('targetvalue')) : times;
   const direction = field('targettype') === 'AT_MOST' ? 'atMost' : 'atLeast';
-  return per && value > 0 && Number.isFinite(value) ? { value, unitId: OWN_UNIT, direction, per } : null;
+  // A yes/no is due every day as it is.
+  const hasGoal = value > 0 && Number.isFinite(value) && (measured || days > times);
+  return hasGoal ? { goal: { value, unitId: OWN_UNIT, direction, per } } : {};
 }
 
 export async function openLoop(parts: Unzipped): Promise<ImportFile> {
@@ -59,7 +67,7 @@ export async function openLoop(parts: Unzipped): Promise<ImportFile> {
       name,
       kind: measured ? 'number' : 'yesno',
       aggregation: 'sum',
-      settings: { goal: goalOf(field, measured), hidden: field('archived') === 'true' },
+      settings: { ...planOf(field, measured), hidden: field('archived') === 'true' },
     };
     return { series, text, measured, unit: field('unit') };
   });
@@ -67,9 +75,14 @@ export async function openLoop(parts: Unzipped): Promise<ImportFile> {
   function* read(): Generator<Chunk> {
     for (const [place, { series, text, measured, unit }] of habits.entries()) {
       for (const some of readRows(Papa, text, ',')) {
-        const rows = some.flatMap(({ line, cells: [date, cell = '', ...note] }) => {
-          const value = date === 'Date' ? undefined : loggedValue(cell, measured);
-          return value === undefined ? [] : rowOf(line, date, [itemOf(series, value, unit)], note.join(', '));
+        const rows = some.flatMap(({ line, cells: [date, cell = '', ...words] }): Chunk['rows'] => {
+          if (date === 'Date') return [];
+          const [item, note] = [loopItem(series, cell, measured, unit), words.join(', ')];
+          const losesNote = note !== '' && (!item || item.isSkip);
+          return [
+            ...(item ? [rowOf(line, date, [item], note)] : []),
+            ...(losesNote ? [{ line, tracker: series.name, reason: { key: 'importing.row.onlyNote' } } as const] : []),
+          ];
         });
         yield { rows, share: (place + 1) / habits.length };
       }

@@ -171,7 +171,8 @@ function shapeOf(profile: Profile, cell: string, date: string): keyof Profile['s
   return cell.length > MAX_NAME_LENGTH || readAnswer(cell) === null ? 'text' : 'yesno';
 }
 
-export function addToProfile(profile: Profile, { series, set, value, unit, unitId }: Item, row: FileRow): void {
+export function addToProfile(profile: Profile, { series, set, value, unit, unitId, isSkip }: Item, row: FileRow): void {
+  if (isSkip) return;
   if (series !== profile.series && isBetterSpelling(series.name, profile.series.name)) profile.series = series;
   if (set) profile.sets.set(set.id, set);
   profile.cells++;
