@@ -5,14 +5,24 @@ import type { Transaction } from '@/db/transaction';
 import type { Occurrence } from '@/lib/automations/reminders';
 import { oneTapValue } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';
-import { wallTime, type Moment } from '@/lib/time/days';
+import { HOUR, MINUTE, momentAt, wallTime, type Moment } from '@/lib/time/days';
 
 import { noteFiring, occurrenceId } from './fire';
 
 /** Keeps these reminders from coming up again on this device. */
 export async function noteReminded(tx: Transaction, { due, wanted }: DueReminders): Promise<void> {
-  const marks = Object.fromEntries(due.map(({ rule, moment }) => [rule.id, wallTime(moment)]));
-  await changeRuleState(tx.sql, ({ reminded }) => ({ reminded: { ...reminded, ...marks } }));
+  const fresh = due.filter(({ snoozedUntil }) => !snoozedUntil);
+  const marks = Object.fromEntries(fresh.map(({ rule, moment }) => [rule.id, wallTime(moment)]));
+  await changeRuleState(tx.sql, ({ reminded, snoozed }) => {
+    // A snooze ends when it rings, or when a later reminder of its rule does.
+    const ended = due.filter(
+      ({ rule, moment, snoozedUntil }) => snoozedUntil ?? moment.at > (snoozed[rule.id]?.moment.at ?? Infinity),
+    );
+    return {
+      reminded: { ...reminded, ...marks },
+      snoozed: { ...snoozed, ...Object.fromEntries(ended.map(({ rule }) => [rule.id, undefined])) },
+    };
+  });
   for (const { rule, moment } of wanted) await noteFiring(tx, rule.id, { at: moment.at });
 }
 
@@ -24,4 +34,13 @@ export async function logDefault(tx: Transaction, reminder: Occurrence, moment?:
   const entries = await tx.createOnce('entry', [{ id, fields }], 0);
   tx.logged.push(...entries);
   return entries;
+}
+
+/** Has a reminder ring again in an hour, on this device. */
+export function snoozeReminder(tx: Transaction, { rule, moment: { at, utcOffset } }: Occurrence): Promise<void> {
+  const snooze = {
+    moment: { at, utcOffset },
+    snoozedUntil: momentAt(Math.floor(tx.now / MINUTE) * MINUTE + HOUR, tx.clock),
+  };
+  return changeRuleState(tx.sql, ({ snoozed }) => ({ snoozed: { ...snoozed, [rule.id]: snooze } }));
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button, EmptyState, Fab, ListCard, PAST_ICON, Screen } from '@/components/ui';
 import { Section } from '@/components/ui/section';
+import { useLocale } from '@/context/language';
 import { useLayout } from '@/context/layout';
 import { useFormatContext, useLiveQuery } from '@/hooks';
 import { activeRules, allRules, type Rule } from '@/lib/automations/rules';
@@ -21,7 +22,7 @@ function RuleList({ rules }: { rules: readonly Rule[] }): ReactNode {
   const whereItRuns = useWhereItRuns();
   const active = activeRules(catalog);
   // Look far enough ahead to skip every reminder of a day that is already logged.
-  const upcoming = useLiveQuery(upcomingQuery(active, MOST_TIMES + 1)).last?.data;
+  const upcoming = useLiveQuery(upcomingQuery(active, MOST_TIMES + 1, useLocale())).last?.data;
   return (
     <>
       <RuleBanners active={active} />

@@ -7,14 +7,16 @@ import { SHADOW, SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { dropReminders } from '@/context/automations';
 import { useLayout } from '@/context/layout';
+import { notify, notifyFailure } from '@/context/notices';
 import { themedStyles, useFormatContext, useT } from '@/hooks';
 import { reminderFor, type Occurrence } from '@/lib/automations/reminders';
-import { answerReminder } from '@/runtime/automations/answering';
+import { answerReminder, snooze } from '@/runtime/automations/answering';
 
 import { useOccasion } from './use-occasion';
 
 const MOST_SHOWN = { wide: 3, narrow: 1 };
-const BELOW_HEADER = 112;
+/** Clear of a page's title and its buttons. */
+const BELOW_HEADER = { wide: 112, narrow: 72 };
 
 function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
   const app = useApp();
@@ -23,7 +25,7 @@ function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
   const occasion = useOccasion();
   const { t } = format;
   const { target, moment } = reminder;
-  const { title, logLabel } = reminderFor(format, reminder);
+  const { title, logLabel, snoozeLabel } = reminderFor(format, reminder);
   const answer = (choice: 'open' | 'log'): void => void answerReminder(app, { reminder, choice });
   return (
     <Card role="alert" style={styles.card}>
@@ -52,6 +54,15 @@ function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
           onPress={() => answer('open')}
           style={styles.answer}
         />
+        <Button
+          kind="quiet"
+          size="small"
+          label={snoozeLabel}
+          onPress={() =>
+            void snooze(app, reminder).then(() => notify({ text: t('today.reminder.snoozed') }), notifyFailure)
+          }
+          style={styles.answer}
+        />
       </Row>
     </Card>
   );
@@ -61,14 +72,14 @@ function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
 export function ReminderTray({ reminders }: { reminders: readonly Occurrence[] }): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const insets = useSafeAreaInsets();
   const shown = reminders.slice(0, MOST_SHOWN[wide ? 'wide' : 'narrow']);
   return (
     <View
       role="region"
       aria-label={t('automations.reminder.group')}
-      style={[styles.tray, { top: insets.top + (wide ? BELOW_HEADER : SPACE.sm) }]}
+      style={[styles.tray, { top: insets.top + BELOW_HEADER[wide ? 'wide' : 'narrow'] * textScale }]}
     >
       {shown.map((reminder) => (
         <ReminderCard key={reminder.rule.id} reminder={reminder} />

@@ -1,21 +1,32 @@
+import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 
-import { Button, Column, IconButton, Row, Segmented, Text, Touchable } from '@/components/ui';
+import { Button, Column, IconButton, Row, Segmented } from '@/components/ui';
+import { DayField } from '@/components/ui/day-field';
 import { Field } from '@/components/ui/field';
+import { FieldPair } from '@/components/ui/field-pair';
 import { SelectField } from '@/components/ui/select-field';
 import { WallTimeField } from '@/components/ui/wall-time-field';
-import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
+import { WeekdayPicker } from '@/components/ui/weekday-picker';
 import { useLayout } from '@/context/layout';
-import { themedStyles, useCalendar, useFormatContext, useT } from '@/hooks';
-import { MOST_TIMES, weekFrom, type MonthDay, type Schedule } from '@/lib/automations/schedule';
+import { useCalendar, useT } from '@/hooks';
+import { MOST_TIMES, type MonthDay, type Schedule } from '@/lib/automations/schedule';
 import { capitalised } from '@/lib/text/letters';
 import { DAY, HOUR, MINUTE } from '@/lib/time/days';
-import { formatWeekday } from '@/lib/time/format';
 
 import type { FormPartProps } from './types';
 
 // Days 29 to 31 aren't offered, so that a monthly schedule never skips a month.
 const MONTH_DAYS: MonthDay[] = [...Array.from({ length: 28 }, (_, index) => index + 1), 'last'];
+
+const REPEATS = {
+  weekly: 'automations.form.weekly',
+  interval: 'today.reminder.interval',
+  monthly: 'automations.form.monthly',
+} as const;
+type Repeat = keyof typeof REPEATS;
+
+const INTERVALS = [...range(2, 31), 45, 60, 90];
 
 const TIME_WIDTH = 180;
 
@@ -24,36 +35,6 @@ const minutesOf = (wall: number): number => Math.floor((((wall % DAY) + DAY) % D
 interface ListProps {
   value: readonly number[];
   onChange(value: number[]): void;
-}
-
-function Weekdays({ value, onChange }: ListProps): ReactNode {
-  const styles = useStyles();
-  const { t, locale } = useFormatContext();
-  const { weekStart } = useCalendar();
-  const { narrow } = useLayout();
-  return (
-    <Row gap="xs" wrap={narrow} role="group" aria-label={t('automations.form.days')}>
-      {weekFrom(weekStart).map((day) => {
-        const isOn = value.includes(day);
-        return (
-          <Touchable
-            key={day}
-            role="checkbox"
-            aria-checked={isOn}
-            label={formatWeekday(day, 'weekday', locale)}
-            haptic="tick"
-            hitSlop={2}
-            onPress={() => onChange(isOn ? value.filter((other) => other !== day) : [...value, day])}
-            style={[styles.day, narrow && styles.roomyDay, isOn && styles.chosen]}
-          >
-            <Text variant="label" tone={isOn ? 'onFill' : 'supporting'} numberOfLines={1} adjustsFontSizeToFit>
-              {capitalised(formatWeekday(day, 'weekdayShort', locale))}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
 }
 
 function Times({ value, onChange }: ListProps): ReactNode {
@@ -96,6 +77,9 @@ function Times({ value, onChange }: ListProps): ReactNode {
 export function ScheduleFields({ form: { schedule }, errors, set }: FormPartProps): ReactNode {
   const t = useT();
   const change = (part: Partial<Schedule>): void => set({ schedule: { ...schedule, ...part } });
+  const { today } = useCalendar();
+  const { interval, monthDay } = schedule;
+  const repeat: Repeat = interval ? 'interval' : monthDay === null ? 'weekly' : 'monthly';
   const monthDays = MONTH_DAYS.map((day) => ({
     value: day,
     label: day === 'last' ? t('automations.form.lastDay') : t('automations.form.nthDay', { day }),
@@ -106,22 +90,49 @@ export function ScheduleFields({ form: { schedule }, errors, set }: FormPartProp
         <Column gap="sm">
           <Segmented
             label={t('automations.form.repeat')}
-            choices={[
-              { value: false, label: t('automations.form.weekly') },
-              { value: true, label: t('automations.form.monthly') },
-            ]}
-            value={schedule.monthDay !== null}
-            onChange={(monthly) => change({ monthDay: monthly ? (schedule.monthDay ?? 1) : null })}
+            choices={(Object.keys(REPEATS) as Repeat[]).map((value) => ({ value, label: t(REPEATS[value]) }))}
+            value={repeat}
+            onChange={(next) =>
+              change({
+                monthDay: next === 'monthly' ? (monthDay ?? 1) : null,
+                interval: next === 'interval' ? (interval ?? { days: INTERVALS[0], from: today }) : undefined,
+              })
+            }
           />
-          {schedule.monthDay === null ? (
-            <Weekdays value={schedule.weekdays} onChange={(weekdays) => change({ weekdays })} />
-          ) : (
+          {repeat === 'weekly' && (
+            <WeekdayPicker
+              label={t('automations.form.days')}
+              value={schedule.weekdays}
+              onChange={(weekdays) => change({ weekdays })}
+            />
+          )}
+          {interval && (
+            <FieldPair>
+              <SelectField
+                fill
+                label={t('today.reminder.everyDays')}
+                choices={INTERVALS.map((count) => ({
+                  value: count,
+                  label: capitalised(t('goals.schedule.every.day', { count })),
+                }))}
+                value={interval.days}
+                onChange={(days) => change({ interval: { ...interval, days } })}
+              />
+              <DayField
+                fill
+                label={t('goals.form.since')}
+                value={interval.from}
+                onChange={(from) => change({ interval: { ...interval, from } })}
+              />
+            </FieldPair>
+          )}
+          {monthDay !== null && (
             <SelectField
               hideLabel
               label={t('automations.form.monthDay')}
               choices={monthDays}
-              value={schedule.monthDay}
-              onChange={(monthDay) => change({ monthDay })}
+              value={monthDay}
+              onChange={(day) => change({ monthDay: day })}
             />
           )}
         </Column>
@@ -132,16 +143,3 @@ export function ScheduleFields({ form: { schedule }, errors, set }: FormPartProp
     </>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  day: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    backgroundColor: theme.inset,
-  },
-  roomyDay: { minWidth: '23%', maxWidth: '24%' },
-  chosen: { backgroundColor: theme.tint.fill },
-}));

@@ -6,11 +6,13 @@ import { readLocal, writeLocal } from './local-state';
 const KEY = 'automations';
 
 /** What this device alone knows of its automations. */
-interface RuleState {
+export interface RuleState {
   /** By rule: the wall time of the last reminder that was shown or passed over here. */
   reminded: Partial<Record<string, number>>;
   /** By rule: the last entry or place event that called for a reminder. */
   prompted: Partial<Record<string, Moment>>;
+  /** By rule: the reminder that was put off, and when it rings again. */
+  snoozed: Partial<Record<string, { moment: Moment; snoozedUntil: Moment }>>;
   /** By fence: which side of it the device was last on. */
   inside: Partial<Record<string, boolean>>;
   /** By fence: when the system was first asked to watch it. */
@@ -18,7 +20,14 @@ interface RuleState {
 }
 
 export async function readRuleState(sql: Sql): Promise<RuleState> {
-  return { reminded: {}, prompted: {}, inside: {}, watchedSince: {}, ...(await readLocal<RuleState>(sql, KEY)) };
+  return {
+    reminded: {},
+    prompted: {},
+    snoozed: {},
+    inside: {},
+    watchedSince: {},
+    ...(await readLocal<RuleState>(sql, KEY)),
+  };
 }
 
 export async function changeRuleState(sql: Sql, change: (state: RuleState) => Partial<RuleState>): Promise<void> {

@@ -1,12 +1,13 @@
 import { inputFor, readInput, startingDraft, touchedDraft, type CaptureDraft } from '@/lib/capture/draft';
 import { NO_VALUE } from '@/lib/entries/rules';
+import { EVERY_DAY } from '@/lib/goals/schedule';
 import type { FormatContext } from '@/lib/text/format-context';
 import { cleanName } from '@/lib/text/names';
 import type { FieldMessages } from '@/lib/text/problem';
 
 import { coordinatesText, readCoordinates } from './places';
 import { openTrackerOf, ruleValue, type RuleFields } from './rules';
-import { EVERY_DAY, fromCron, toCron, type Schedule } from './schedule';
+import { fromCron, toCron, type Schedule } from './schedule';
 
 /** What the editor holds. It keeps every trigger's fields, so that trying another loses nothing. */
 export interface RuleForm extends Pick<

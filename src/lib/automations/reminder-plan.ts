@@ -1,10 +1,11 @@
 import { groupBy } from '@/lib/collections';
+import { EVERY_DAY } from '@/lib/goals/schedule';
 import type { FormatContext } from '@/lib/text/format-context';
 import { DAY, dayOf, MINUTE, wallTime, weekdayOf } from '@/lib/time/days';
 import type { PlannedReminder, Timing } from '@/platform/reminders/types';
 
-import { reminderFor, repeatingIdOf, type Occurrence } from './reminders';
-import { EVERY_DAY, type Cycle } from './schedule';
+import { reminderFor, repeatingIdOf, ringsAt, type Occurrence } from './reminders';
+import type { Cycle } from './schedule';
 
 /** The next occurrences of one of a rule's times of day. */
 export interface Series {
@@ -31,7 +32,7 @@ interface Alarm {
 function alarmsFor({ cycle, occurrences }: Series, wanted: Outlook['wanted']): Alarm[] {
   const isWanted = (one: Occurrence): boolean => wanted.has(one);
   const byDate = (run: Occurrence[]): Alarm[] =>
-    run.filter(isWanted).map((first) => ({ first, timing: { repeat: 'never', wall: wallTime(first.moment) } }));
+    run.filter(isWanted).map((first) => ({ first, timing: { repeat: 'never', wall: wallTime(ringsAt(first)) } }));
   const repeating = (run: Occurrence[], timing: Timing): Alarm[] =>
     run.every(isWanted) ? [{ first: run[0], timing }] : byDate(run);
 
@@ -50,7 +51,7 @@ function alarmsFor({ cycle, occurrences }: Series, wanted: Outlook['wanted']): A
 export function planReminders(format: FormatContext, { series, wanted }: Outlook, limit: number): PlannedReminder[] {
   return series
     .flatMap((one) => alarmsFor(one, wanted))
-    .sort((a, b) => a.first.moment.at - b.first.moment.at)
+    .sort((a, b) => ringsAt(a.first).at - ringsAt(b.first).at)
     .slice(0, limit)
     .map(({ first, timing }) => ({
       ...reminderFor(format, first),

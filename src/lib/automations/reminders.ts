@@ -10,14 +10,18 @@ import { describeValue } from './words';
 /** One firing of a rule. */
 export interface Occurrence extends ActiveRule {
   moment: Moment;
+  snoozedUntil?: Moment;
 }
+
+export const ringsAt = ({ moment, snoozedUntil }: Occurrence): Moment => snoozedUntil ?? moment;
 
 const GRACE = 2 * MINUTE;
 
 /** Whether the time is past the grace period, which means that the app wasn't running when it came due. */
 export const isMissed = (moment: Moment, now: number): boolean => now - moment.at > GRACE;
 
-const reminderIdOf = ({ rule, moment }: Occurrence): string => `${rule.id} ${moment.at} ${moment.utcOffset}`;
+const reminderIdOf = ({ rule, moment, snoozedUntil }: Occurrence): string =>
+  [rule.id, moment.at, moment.utcOffset, ...(snoozedUntil ? [snoozedUntil.at] : [])].join(' ');
 
 const REPEATING = 'repeats';
 
@@ -51,6 +55,7 @@ export function reminderFor(format: FormatContext & { hidesValues?: boolean }, o
     title: isUnnamed ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
     body: hidesValues ? t('automations.reminder.schedule') : causeOf(format, rule),
     logLabel: usual && t('automations.reminder.log', { value: describeValue(format, target, usual) }),
+    snoozeLabel: t('today.reminder.snooze'),
     group: t('automations.reminder.group'),
   };
 }

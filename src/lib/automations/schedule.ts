@@ -1,15 +1,23 @@
 import { Cron, CronPattern } from 'croner';
 
 import type { Catalog } from '@/lib/catalog';
-import { DAY, HOUR, momentAt, momentOfWallTime, wallTime, type Moment } from '@/lib/time/days';
+import {
+  DAY,
+  dayFromIso,
+  HOUR,
+  isoDate,
+  momentAt,
+  momentOfWallTime,
+  wallTime,
+  type Day,
+  type Moment,
+} from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 
 import type { Rule } from './rules';
 import { startedAt } from './start';
 
 export const MOST_TIMES = 12;
-/** 0 is Sunday. */
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 export type MonthDay = number | 'last';
 
@@ -17,18 +25,30 @@ export interface Schedule {
   weekdays: number[];
   /** Makes it monthly, in place of the weekdays. */
   monthDay: MonthDay | null;
+  /** Makes it come round every so many days, in place of both. */
+  interval?: { days: number; from: Day };
   /** Minutes after midnight. */
   times: number[];
 }
 
-export const weekFrom = (weekStart: number): number[] => EVERY_DAY.map((step) => (weekStart + step) % 7);
+/** Cron can't say "every third day", so such a line is a daily pattern that ends like "every 3 from 2026-10-28". */
+const INTERVAL = / every ([1-9]\d{0,2}) from (\S+)$/;
+
+const cronPart = (line: string): string => line.replace(INTERVAL, '');
+
+function intervalOf(line: string): Schedule['interval'] {
+  const [, days, date] = INTERVAL.exec(line) ?? [];
+  const from = dayFromIso(date);
+  return from === undefined ? undefined : { days: Number(days), from };
+}
 
 const rising = (numbers: readonly number[]): number[] => [...new Set(numbers)].sort((a, b) => a - b);
 
 /** Null where it names no day or no time. */
-export function toCron({ weekdays, monthDay, times }: Schedule): string | null {
-  if (times.length === 0 || (monthDay === null && weekdays.length === 0)) return null;
-  const days = monthDay === null ? `* * ${rising(weekdays).join()}` : `${monthDay === 'last' ? 'L' : monthDay} * *`;
+export function toCron({ weekdays, monthDay, interval, times }: Schedule): string | null {
+  if (times.length === 0 || (!interval && monthDay === null && weekdays.length === 0)) return null;
+  const named = monthDay === null ? `* * ${rising(weekdays).join()}` : `${monthDay === 'last' ? 'L' : monthDay} * *`;
+  const days = interval ? `* * * every ${interval.days} from ${isoDate(interval.from)}` : named;
   return rising(times)
     .map((time) => `${time % 60} ${Math.floor(time / 60)} ${days}`)
     .join('\n');
@@ -36,7 +56,9 @@ export function toCron({ weekdays, monthDay, times }: Schedule): string | null {
 
 /** A synced or restored rule can hold any text. */
 export const patternsIn = (cron: string | null): string[] =>
-  (cron ?? '').split('\n').filter((line) => line.split(' ').length === 5 && Cron.validate(line).valid);
+  (cron ?? '')
+    .split('\n')
+    .filter((line) => cronPart(line).split(' ').length === 5 && Cron.validate(cronPart(line)).valid);
 
 export type Cycle = 'week' | 'month';
 
@@ -49,21 +71,32 @@ export function cycleOf(pattern: string): Cycle | null {
 const setIn = (flags: readonly number[]): number[] => flags.flatMap((flag, index) => (flag ? index : []));
 
 export function fromCron(cron: string | null): Schedule | null {
-  const patterns = patternsIn(cron).map((line) => new CronPattern(line));
-  if (patterns.length === 0) return null;
+  const lines = patternsIn(cron);
+  if (lines.length === 0) return null;
+  const patterns = lines.map((line) => new CronPattern(cronPart(line)));
   const [{ starDOM, lastDayOfMonth, day, dayOfWeek }] = patterns;
   return {
     weekdays: setIn(dayOfWeek),
     monthDay: starDOM ? null : lastDayOfMonth ? 'last' : setIn(day)[0] + 1,
+    interval: intervalOf(lines[0]),
     times: patterns.map(({ hour, minute }) => setIn(hour)[0] * 60 + setIn(minute)[0]),
   };
 }
 
 /** Croner treats wall times as UTC here, so daylight saving never skips or repeats an occurrence. */
+function nextRunFinder(line: string): (wall: number) => number {
+  const [cron, interval] = [new Cron(cronPart(line), { utcOffset: 0 }), intervalOf(line)];
+  return (wall) => {
+    const next = cron.nextRun(new Date(wall))?.getTime() ?? Infinity;
+    if (!interval || next === Infinity) return next;
+    const rounds = Math.max(0, Math.ceil((Math.floor(next / DAY) - interval.from) / interval.days));
+    return (interval.from + rounds * interval.days) * DAY + (next % DAY);
+  };
+}
+
 function* occurrencesAfter(cron: string | null, wall: number, clock: Clock): Generator<Moment> {
-  const lines = patternsIn(cron).map((line) => new Cron(line, { utcOffset: 0 }));
-  const following = (from: number): number =>
-    Math.min(...lines.map((line) => line.nextRun(new Date(from))?.getTime() ?? Infinity));
+  const finders = patternsIn(cron).map(nextRunFinder);
+  const following = (from: number): number => Math.min(...finders.map((nextRun) => nextRun(from)));
   for (let next = following(wall); next < Infinity; next = following(next)) yield momentOfWallTime(next, clock);
 }
 

@@ -2,13 +2,14 @@ import type { Tracker } from '@/lib/catalog';
 import { weekStartOf } from '@/lib/catalog/settings';
 import { describeEntry, NO_NUMBER, unsaved } from '@/lib/entries/describe';
 import type { EntryValue } from '@/lib/entries/rules';
+import { weekFrom } from '@/lib/goals/schedule';
 import type { FormatContext } from '@/lib/text/format-context';
-import { clipped } from '@/lib/text/letters';
+import { capitalised, clipped } from '@/lib/text/letters';
 import { dayOf, MINUTE, wallTime, type Moment } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/format';
 
 import { ruleValue, type RuleFields } from './rules';
-import { fromCron, weekFrom, type Schedule } from './schedule';
+import { fromCron, type Schedule } from './schedule';
 
 /** The placeholder for a field that isn't filled in yet. */
 const BLANK = '…';
@@ -20,8 +21,9 @@ function listed({ t }: FormatContext, items: readonly string[]): string {
   return first ? t('automations.words.and', { first, last }) : last;
 }
 
-function describeDays(format: FormatContext, { weekdays, monthDay }: Schedule): string {
+function describeDays(format: FormatContext, { weekdays, monthDay, interval }: Schedule): string {
   const { t, locale, catalog } = format;
+  if (interval) return capitalised(t('goals.schedule.every.day', { count: interval.days }));
   if (monthDay === 'last') return t('automations.words.lastOfMonth');
   if (monthDay !== null) return t('automations.words.dayOfMonth', { day: monthDay });
   const named = Object.entries(NAMED_DAYS).find(([days]) => days === weekdays.join(''));

@@ -1,25 +1,30 @@
 import { describe, expect, test } from 'vitest';
 
 import { adopt } from '@/actions/adopt';
+import { logEntry } from '@/actions/entries';
 import { recordOwnership } from '@/actions/purchases';
 import { logSession } from '@/actions/sessions';
 import { createTracker } from '@/actions/trackers';
 import { loadBackground } from '@/db/repos/form-background';
+import { loadOverviews } from '@/db/repos/overview';
 import { planAdoption } from '@/lib/checkins/adoption';
 import { answerOf, valueWith } from '@/lib/checkins/answers';
 import { catalogOf } from '@/lib/checkins/blueprint';
 import { faultIn } from '@/lib/checkins/blueprint-rules';
+import { oneTapValue } from '@/lib/entries/rules';
 import { calculationOf, resultNumber } from '@/lib/formulas/calculation';
 import { isLoggable } from '@/lib/kinds';
 import { accessTo } from '@/lib/purchases';
 import { LANGUAGES, localeFor } from '@/lib/text/locale';
+import { calendarNow } from '@/lib/time/calendar';
 import { DAY } from '@/lib/time/days';
-import { unitLabel } from '@/lib/units/format';
+import { describeOverview } from '@/lib/trackers/overview';
+import { joinParts, unitLabel } from '@/lib/units/format';
 import { CURRENCIES } from '@/lib/units/presets/currencies';
 
 import { FakeClock } from '../../../test/fakes/clock';
 import { act, openStore } from '../../../test/support/store';
-import { translatorFor } from '../../../test/support/translator';
+import { formatContextFor, translatorFor } from '../../../test/support/translator';
 import { blueprintFor, unitGroupOf, unitsOffered } from './blueprints';
 import { CATEGORIES, searchLibrary, TEMPLATES } from './index';
 
@@ -153,12 +158,43 @@ describe('calculated fields follow what is typed', () => {
     expect(await results(store, '36', '0', '1300')).toEqual([null, 0.12, null]);
   });
 
-  test('days since a slip run on through a No and restart at a Yes', async () => {
+  test('days since a period run on through a No and restart at a Yes', async () => {
     const clock = new FakeClock();
     const store = await openStore({ clock });
-    const { id, trackerIds } = await act(store, adopt, using('quitting'));
+    const { id, trackerIds } = await act(store, adopt, using('cycle'));
     await act(store, logSession, id, { values: { [trackerIds[0]]: { value: 1 } } });
     clock.advance(3.5 * DAY);
     expect(await Promise.all(['', '0', '1'].map((input) => results(store, input)))).toEqual([[3], [3], [0]]);
+  });
+});
+
+describe('a template keeps its promise', () => {
+  async function rowOf(store, name) {
+    const format = formatContextFor(store);
+    const calendar = calendarNow(store.catalog, store.clock, format.locale);
+    const tracker = store.catalog.trackers.find((one) => one.name === name);
+    const [overview] = await store.read((reader) => loadOverviews(reader, [tracker], calendar));
+    const { value, when } = describeOverview(format, tracker, overview, calendar, store.clock.now());
+    return `${joinParts(value)} | ${when}`.replace(/\s/g, ' ');
+  }
+
+  test('quitting counts clean days with no slip ever logged, and asks each day for the money kept', async () => {
+    const clock = new FakeClock();
+    const store = await openStore({ clock });
+    const { trackerIds } = await act(store, adopt, using('quitting'));
+    await act(store, logEntry, { trackerId: trackerIds[2], value: 8 });
+    clock.advance(30 * DAY);
+    expect(await rowOf(store, 'Staying free')).toBe('30 days free | From Oct 28');
+    expect(await rowOf(store, 'Money not spent')).toBe('Not yet | $8.00 · Oct 28');
+  });
+
+  test('a sick day says how long ago the last dose was, also after midnight', async () => {
+    const clock = new FakeClock('2026-10-28T22:00:00-04:00');
+    const store = await openStore({ clock });
+    const { trackerIds } = await act(store, adopt, using('sick-day'));
+    const medicine = store.catalog.trackerById.get(trackerIds[2]);
+    await act(store, logEntry, { trackerId: medicine.id, ...oneTapValue(medicine) });
+    clock.set('2026-10-29T03:40:00-04:00');
+    expect(await rowOf(store, 'Medicine')).toBe('1 dose | 5 h 40 min ago');
   });
 });

@@ -69,7 +69,7 @@ export default {
     target: 'Tracker',
     choose: 'Choose a tracker',
     onlyIfUnlogged: 'Only if not logged yet',
-    onlyIfUnloggedHint: 'Stays quiet on a day that already has an entry.',
+    onlyIfUnloggedHint: 'Stays quiet once the day’s goal is met. With no goal, one entry is enough.',
     preview: 'Preview',
     comingUp: 'Coming up',
     whereItRuns: 'Where it runs',

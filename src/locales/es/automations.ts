@@ -73,7 +73,7 @@ export default {
     target: 'Seguimiento',
     choose: 'Elige un seguimiento',
     onlyIfUnlogged: 'Solo si aún no está anotado',
-    onlyIfUnloggedHint: 'No avisa los días que ya tienen una entrada.',
+    onlyIfUnloggedHint: 'No avisa si ya se cumplió la meta del día. Sin meta, basta con una entrada.',
     preview: 'Vista previa',
     comingUp: 'Próximas veces',
     whereItRuns: 'Dónde funciona',

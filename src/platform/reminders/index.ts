@@ -19,13 +19,19 @@ const WAKE_MINUTES = 30;
 // iOS keeps 64 pending notifications, and one shown at once needs room among them. Android allows 500 alarms.
 const MOST_PLANNED = Platform.OS === 'ios' ? 60 : 200;
 
-async function contentOf({ title, body, logLabel, group }: Reminder): Promise<Notifications.NotificationContentInput> {
+async function contentOf({
+  title,
+  body,
+  logLabel,
+  snoozeLabel,
+  group,
+}: Reminder): Promise<Notifications.NotificationContentInput> {
   if (Platform.OS === 'android') {
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(CHANNEL, { name: group, importance });
   }
-  const buttons = logLabel === null ? {} : { categoryIdentifier: await categoryFor({ log: logLabel }) };
-  return { title, body, sound: true, ...buttons };
+  const categoryIdentifier = await categoryFor({ ...(logLabel !== null && { log: logLabel }), snooze: snoozeLabel });
+  return { title, body, sound: true, categoryIdentifier };
 }
 
 async function schedule(reminder: PlannedReminder, fingerprint: string): Promise<void> {
@@ -51,7 +57,8 @@ export const reminders: Reminders = {
     onPress(
       ANSWER_TASK,
       (id) => !id.startsWith(TIMER_PREFIX),
-      ({ id, button, shownAt }) => listener({ reminderId: id, shownAt, choice: button === 'log' ? 'log' : 'open' }),
+      ({ id, button, shownAt }) =>
+        listener({ reminderId: id, shownAt, choice: button === 'log' || button === 'snooze' ? button : 'open' }),
     ),
   whileClosed: {
     limit: MOST_PLANNED,

@@ -6,6 +6,7 @@ export interface Reminder {
   body: string;
   /** The button that logs the tracker's default, where it has one. */
   logLabel: string | null;
+  snoozeLabel: string;
   /** What the system's settings call these notifications. */
   group: string;
 }
@@ -25,7 +26,7 @@ export interface PlannedReminder extends Reminder {
 export interface ReminderAnswer {
   reminderId: string;
   shownAt: number;
-  choice: 'open' | 'log';
+  choice: 'open' | 'log' | 'snooze';
 }
 
 /** What a phone does for the app while it is closed. */

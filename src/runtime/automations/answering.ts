@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { logDefault } from '@/actions/automations/reminders';
+import { logDefault, snoozeReminder } from '@/actions/automations/reminders';
 import type { App } from '@/context/app';
 import { dropReminders, useAutomations, type AnsweredReminder } from '@/context/automations';
 import { translate, useLocale } from '@/context/language';
@@ -22,6 +22,11 @@ function daysOf({ store }: App, { moment }: Occurrence): { day: number; today: n
 async function logFor(app: App, reminder: Occurrence, moment: Moment | undefined): Promise<void> {
   const operation = logOperation(app, { trackerId: reminder.target.id });
   await perform(app, { ...operation, write: async (tx) => (await logDefault(tx, reminder, moment))[0] });
+}
+
+export async function snooze(app: App, reminder: Occurrence): Promise<void> {
+  await app.store.write((tx) => snoozeReminder(tx, reminder));
+  dropReminders(({ rule }) => rule.id === reminder.rule.id);
 }
 
 /** Logs the default or opens Quick Log. Once the reminder's day is over, it first asks which day is meant. */
@@ -50,6 +55,7 @@ export async function answerNotification(app: App, answer: ReminderAnswer): Prom
   const target = openTrackerOf(app.store.catalog, rule?.targetTrackerId);
   if (!rule || !target) return;
   const reminder = { rule, target, moment };
+  if (answer.choice === 'snooze') return snooze(app, reminder);
   // The default may have been removed since the notification was made.
   const choice = oneTapValue(target) ? answer.choice : 'open';
   if (choice === 'open' || AppState.currentState === 'active') {

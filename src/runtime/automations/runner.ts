@@ -4,13 +4,13 @@ import { crossFence, dropDuplicateVisits, noteWatched } from '@/actions/automati
 import { noteReminded } from '@/actions/automations/reminders';
 import { noteMissingStarts } from '@/actions/automations/save';
 import { logDue, overdueSchedules } from '@/actions/automations/schedules';
-import { loadDueReminders, loadOutlook } from '@/db/repos/reminders';
+import { loadDueReminders, loadOutlook, type DueReminders } from '@/db/repos/reminders';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { fencesToWatch } from '@/lib/automations/places';
 import { planReminders } from '@/lib/automations/reminder-plan';
-import { isMissed, reminderFor, type Occurrence } from '@/lib/automations/reminders';
+import { isMissed, reminderFor, ringsAt, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules } from '@/lib/automations/rules';
 import { rulesWithoutStart } from '@/lib/automations/start';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -107,19 +107,21 @@ export class AutomationRunner {
 
   private async remind(): Promise<void> {
     const { store, reminders, formatContext, mergeFolder, present } = this.device;
-    let found = await store.read(loadDueReminders);
+    const findDue = (): Promise<DueReminders> =>
+      store.read((reader) => loadDueReminders(reader, formatContext().locale));
+    let found = await findDue();
     if (found.due.length === 0) return;
     const isAllowed = (await reminders.permission.status()) === 'granted';
     const bySystem = isAllowed && reminders.whileClosed !== null;
-    const missed = ({ moment }: Occurrence): boolean => isMissed(moment, store.clock.now());
+    const missed = (reminder: Occurrence): boolean => isMissed(ringsAt(reminder), store.clock.now());
     if (!bySystem && found.wanted.some(missed)) {
       await mergeFolder();
-      found = await store.read(loadDueReminders);
+      found = await findDue();
     }
     if (!bySystem) present(found.wanted);
     for (const reminder of isAllowed ? found.wanted : []) {
-      // On a phone, the system has already shown the scheduled reminders.
-      const isNews = bySystem ? reminder.rule.trigger !== 'schedule' : !missed(reminder);
+      // On a phone, the system has already shown the scheduled and snoozed reminders.
+      const isNews = bySystem ? reminder.rule.trigger !== 'schedule' && !reminder.snoozedUntil : !missed(reminder);
       if (isNews) await reminders.show(reminderFor(formatContext(), reminder)).catch(() => present([reminder]));
     }
     await store.write((tx) => noteReminded(tx, found));
@@ -131,8 +133,8 @@ export class AutomationRunner {
     if (!whileClosed) return;
     const active = activeRules(store.catalog);
     const isAllowed = (await permission.status()) === 'granted';
-    const reminding = active.filter(({ rule }) => isAllowed && rule.trigger === 'schedule' && rule.action === 'remind');
-    const outlook = await store.read((reader) => loadOutlook(reader, reminding));
+    const reminding = active.filter(({ rule }) => isAllowed && rule.action === 'remind');
+    const outlook = await store.read((reader) => loadOutlook(reader, reminding, formatContext().locale));
     await whileClosed.plan(planReminders(formatContext(), outlook, whileClosed.limit));
     await whileClosed.keepWaking(active.some(({ rule }) => rule.trigger !== 'onEntry'));
   }

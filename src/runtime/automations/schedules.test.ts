@@ -22,7 +22,9 @@ async function daily(start?, cron = '0 9 * * *') {
 }
 
 async function nextTimes(store) {
-  const upcoming = await store.read((reader) => loadUpcoming(reader, activeRules(reader.catalog), 1));
+  const upcoming = await store.read((reader) =>
+    loadUpcoming(reader, activeRules(reader.catalog), 1, { firstWeekday: 0 }),
+  );
   return upcoming.map(({ moment }) => wall(moment));
 }
 
