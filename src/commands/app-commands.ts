@@ -16,6 +16,7 @@ import { PERIODS } from '@/lib/time/periods';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { goToPage, openNewTracker } from '@/operations/navigation';
 import { openTracker } from '@/operations/open-tracker';
+import { goToEarlierPage, hasEarlierPage } from '@/operations/page-trail';
 import { undoOrRedo } from '@/operations/undo';
 
 import { moveFocus } from './focus';
@@ -78,8 +79,10 @@ const VIEW: Command[] = [
     icon: 'calendar-outline',
     keys: [period[0]],
     menus: { view: 100 + index },
-    checked: () => readPreference(PERIOD) === period,
-    run: () => setPreference(PERIOD, period),
+    // A period bar has a handler for every period but the one that it shows.
+    checked: ({ handlers = {} }) =>
+      `view.${period}` in handlers ? !handlers[`view.${period}`] : readPreference(PERIOD) === period,
+    run: ({ handlers }) => (handlers?.[`view.${period}`] ?? (() => setPreference(PERIOD, period)))(),
   })),
   periodStep('earlier', { icon: 'chevron-back', keys: ['<', ','], menus: { view: 200 } }),
   periodStep('later', { icon: 'chevron-forward', keys: ['>', '.'], menus: { view: 210 } }),
@@ -122,10 +125,11 @@ const GO: Command[] = [
     id: 'go.back',
     title: 'common.back',
     icon: 'arrow-back',
+    keys: ['Alt+ArrowLeft'],
     menus: { go: 100 },
     inPalette: false,
-    when: () => router.canGoBack(),
-    run: () => router.back(),
+    when: ({ app }) => hasEarlierPage(app),
+    run: ({ app }) => goToEarlierPage(app),
   },
   ...SECTIONS.map(({ href, title, icon }, index): Command => ({
     id: `go.${href}`,

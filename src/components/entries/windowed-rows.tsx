@@ -12,6 +12,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { runCommand } from '@/commands/run';
 import {
   Button,
   Card,
@@ -25,7 +26,6 @@ import {
 import { DURATION, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';
-import { PERIOD, setPreference } from '@/context/preferences';
 import type { Listing } from '@/db/repos/entries';
 import { useLiveQuery, useT, type Live } from '@/hooks';
 import type { RowGeometry, RowSpan } from '@/lib/geometry/rows';
@@ -86,7 +86,7 @@ function NoEntries({ listing: { tracker, range } }: { listing: Listing }): React
         text={isLoggable(tracker) ? t(`table.empty.${span}Hint`) : undefined}
       >
         {span === 'period' ? (
-          <Button label={t('table.empty.showAll')} onPress={() => setPreference(PERIOD, 'all')} />
+          <Button label={t('table.empty.showAll')} onPress={() => runCommand('view.all')} />
         ) : undefined}
       </EmptyState>
     </Card>
@@ -104,7 +104,7 @@ export function WindowedRows({
   children,
   below,
 }: WindowedRowsProps): ReactNode {
-  const { wide, gutter } = useLayout();
+  const { wide, short, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const listing = useStore(entries.state, (state) => state.listing);
   const slip = useStore(entries.state, (state) => state.slip);
@@ -173,7 +173,7 @@ export function WindowedRows({
         <Column
           gap="lg"
           onLayout={({ nativeEvent }) => measured({ headerHeight: nativeEvent.layout.height })}
-          style={styles.header}
+          style={{ paddingBottom: short ? SPACE.md : SPACE.lg }}
         >
           {header}
           {live.error && <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={live.retry} />}
@@ -197,5 +197,4 @@ export function WindowedRows({
 const styles = StyleSheet.create({
   scroller: { flex: 1 },
   clearOfBar: { marginBottom: SPACE.lg },
-  header: { paddingBottom: SPACE.lg },
 });

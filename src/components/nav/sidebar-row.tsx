@@ -20,6 +20,9 @@ interface SidebarRowProps extends Omit<TouchableProps, 'label'> {
 
 export const ROW_ICON = 22;
 
+export const useSidebarRowHeight = (): number =>
+  useLayout(({ short, dense }) => (short ? 32 : dense ? 36 : TOUCH_TARGET));
+
 /** When the sidebar is collapsed, the row shows only its icon, with a tooltip. */
 export function SidebarRow({
   title,
@@ -33,7 +36,8 @@ export function SidebarRow({
 }: SidebarRowProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { dense, short } = useLayout();
+  const { dense } = useLayout();
+  const minHeight = useSidebarRowHeight();
   const folded = usePreference(SIDEBAR_FOLDED);
   const color = active ? theme.tint.text : theme.supporting;
   return (
@@ -43,7 +47,7 @@ export function SidebarRow({
       tooltip={folded}
       haptic="tick"
       pressedScale={0.985}
-      style={[styles.row, dense && styles.dense, short && styles.short, active && styles.active, style]}
+      style={[styles.row, { minHeight }, active && styles.active, style]}
     >
       <Box style={styles.icon}>{icon ? <Icon name={icon} size={19} color={color} /> : children}</Box>
       {!folded && (
@@ -65,13 +69,10 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: TOUCH_TARGET,
     paddingHorizontal: (TOUCH_TARGET - ROW_ICON) / 2,
     borderRadius: RADIUS.control - 2,
     userSelect: 'none',
   },
-  dense: { minHeight: 36 },
-  short: { minHeight: 32 },
   denseTitle: textSize(14),
   active: { backgroundColor: theme.tint.wash },
   icon: { width: ROW_ICON, alignItems: 'center' },

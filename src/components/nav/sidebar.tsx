@@ -22,15 +22,18 @@ import { clamp } from '@/lib/numbers/clamp';
 import { goToPage } from '@/operations/navigation';
 import { openDay } from '@/operations/open-day';
 
-import { SidebarRow } from './sidebar-row';
+import { SidebarRow, useSidebarRowHeight } from './sidebar-row';
 import { SidebarTrackers } from './sidebar-trackers';
 
 const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: 236 };
 const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;
-/** In a window shorter than this, all destinations but Settings scroll with the rest, and a button lists them. */
+/** A window this tall lists every destination. A shorter one does if they fit, and otherwise has a button for them. */
 const TALL = 640 + MENU_DESTINATIONS.length * TOUCH_TARGET;
+/** From this height, the main destinations are listed whether or not the pins and groups then have to scroll. */
+const MIDDLING = 720;
+const MAIN_DESTINATIONS = MENU_DESTINATIONS.filter(({ href }) => href === '/library' || href === '/automations');
 const EDGE = SPACE.sm + 2;
 const SETTINGS = MENU_DESTINATIONS.at(-1)!;
 
@@ -53,7 +56,7 @@ function PageLink({ href, title, icon }: Destination): ReactNode {
 
 function TodayLink(): ReactNode {
   const t = useT();
-  const active = useCurrentPage(({ path }) => path === '/today');
+  const active = useCurrentPage(({ path }) => path === '/today' || path === '/week');
   const { left } = tallyAgenda(useTodaysAgenda() ?? []);
   const note = left > 0 ? t('today.left', { count: left }) : undefined;
   return (
@@ -99,57 +102,56 @@ export function Sidebar(): ReactNode {
   const { width, height } = useWindowDimensions();
   const folded = usePreference(SIDEBAR_FOLDED);
   const pane = usePaneWidth(WIDTH, MIN_WIDTH, clamp(width - ROOM_FOR_PANES, WIDTH.initial, MAX_WIDTH));
-  const [shownHeight, setShownHeight] = useState(0);
-  const [fullHeight, setFullHeight] = useState(0);
-  const tall = height >= TALL;
-  const overflows = fullHeight > shownHeight + 1;
+  const rowHeight = useSidebarRowHeight();
+  const [room, setRoom] = useState(Infinity);
+  const [listHeight, setListHeight] = useState(0);
+  const spareRows = (room - listHeight) / rowHeight;
+  const listsAll = height >= TALL || spareRows >= MENU_DESTINATIONS.length;
+  const main = height >= MIDDLING || spareRows >= MAIN_DESTINATIONS.length ? MAIN_DESTINATIONS : [];
+  const overflows = spareRows < (listsAll ? MENU_DESTINATIONS : main).length;
   return (
     <View role="navigation" style={[styles.sidebar, folded && styles.rail]}>
       <View
         dataSet={PANE}
         style={{ width: folded ? TOUCH_TARGET + 2 * EDGE : pane.width, paddingBottom: insets.bottom }}
       >
-        <ScrollView
-          onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
-          onContentSizeChange={(_, full) => setFullHeight(full)}
-          showsVerticalScrollIndicator={!folded}
-          contentContainerStyle={styles.scrolled}
-        >
-          <SidebarRow
-            title={t('desktop.findOrLog')}
-            icon="search"
-            note={dense ? keyLabel(PALETTE_KEY, t) : undefined}
-            command={folded ? 'app.palette' : undefined}
-            aria-haspopup="dialog"
-            dataSet={STOP}
-            onPress={() => router.navigate('/search')}
-            style={styles.find}
-          />
-          <Column gap="xs">
-            <TodayLink />
-            {SECTIONS.map((section) => (
-              <PageLink key={section.href} {...section} />
-            ))}
-          </Column>
-          <SidebarTrackers folded={folded} />
-          {!tall && (
-            <View style={styles.last}>
-              <Destinations />
-            </View>
-          )}
-        </ScrollView>
-        <Column gap="sm" style={styles.foot}>
-          <View style={[styles.fixed, overflows && styles.overScrolled]}>
-            {tall && <Destinations />}
-            <Row gap="xs">
-              <Column fill>
-                <PageLink {...SETTINGS} />
-              </Column>
-              {overflows && !tall && !folded && (
-                <IconButton icon="menu" label={t('common.menu')} dataSet={STOP} onPress={() => router.push('/menu')} />
-              )}
-            </Row>
+        <Column fill onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)} style={styles.shrinks}>
+          <ScrollView
+            onContentSizeChange={(_, full) => setListHeight(full)}
+            showsVerticalScrollIndicator={!folded}
+            contentContainerStyle={styles.scrolled}
+          >
+            <SidebarRow
+              title={t('desktop.findOrLog')}
+              icon="search"
+              note={dense ? keyLabel(PALETTE_KEY, t) : undefined}
+              command={folded ? 'app.palette' : undefined}
+              aria-haspopup="dialog"
+              dataSet={STOP}
+              onPress={() => router.navigate('/search')}
+              style={styles.find}
+            />
+            <Column gap="xs">
+              <TodayLink />
+              {SECTIONS.map((section) => (
+                <PageLink key={section.href} {...section} />
+              ))}
+            </Column>
+            <SidebarTrackers folded={folded} />
+          </ScrollView>
+          <View style={[styles.foot, overflows && styles.overScrolled]}>
+            {listsAll ? <Destinations /> : main.map((page) => <PageLink key={page.href} {...page} />)}
           </View>
+        </Column>
+        <Column gap="sm" style={styles.foot}>
+          <Row gap="xs" wrap>
+            <Column style={styles.grows}>
+              <PageLink {...SETTINGS} />
+            </Column>
+            {!listsAll && (
+              <IconButton icon="menu" label={t('common.menu')} dataSet={STOP} onPress={() => router.push('/menu')} />
+            )}
+          </Row>
           <SidebarTimers folded={folded} />
           <View style={styles.status}>
             <SyncStatus folded={folded} />
@@ -165,11 +167,11 @@ const useStyles = themedStyles((theme) => ({
   // The divider's grip reaches over the page beside it.
   sidebar: { zIndex: 1, flexDirection: 'row' },
   rail: { borderRightWidth: 1, borderColor: theme.line },
-  scrolled: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.md + 2, paddingHorizontal: EDGE },
+  shrinks: { minHeight: 0 },
+  grows: { flex: 1, minWidth: TOUCH_TARGET },
+  scrolled: { gap: SPACE.md, paddingTop: SPACE.md + 2, paddingHorizontal: EDGE },
   find: { backgroundColor: theme.inset },
-  last: { marginTop: 'auto' },
-  fixed: { borderTopWidth: 1, borderColor: 'transparent' },
-  overScrolled: { paddingTop: SPACE.sm, borderColor: theme.line },
+  overScrolled: { paddingTop: SPACE.sm, borderTopWidth: 1, borderColor: theme.line },
   foot: { paddingHorizontal: EDGE },
   status: { paddingVertical: SPACE.xs, borderTopWidth: 1, borderColor: theme.line },
 }));

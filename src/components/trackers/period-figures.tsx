@@ -26,7 +26,7 @@ interface PeriodFiguresProps {
 
 export function PeriodFigures({ tracker, range, children, divided }: PeriodFiguresProps): ReactNode {
   const format = useFormatContext();
-  const { wide } = useLayout();
+  const { wide, short } = useLayout();
   const inPicture = useInPicture();
   // Keep the previous figures while the next ones load, so that the content below doesn't jump.
   const { last, error, retry } = useLiveQuery(seriesQuery(tracker, [range]));
@@ -43,7 +43,7 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   return (
     <>
       {divided && <Divider />}
-      <Row wrap style={[styles.figures, wide && styles.spread]}>
+      <Row wrap style={[styles.figures, wide && styles.spread, short && styles.low]}>
         {figures.map(({ label, parts }, index) => (
           <Box
             key={label}
@@ -54,8 +54,8 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
             <Text variant="fine">{label}</Text>
             <Figure
               parts={parts}
-              variant={index === 0 ? 'figure' : leadsAlone ? 'subheading' : 'title'}
-              style={index > 0 && !leadsAlone && styles.level}
+              variant={index === 0 ? (short ? 'heading' : 'figure') : leadsAlone || short ? 'subheading' : 'title'}
+              style={index > 0 && !leadsAlone && (short ? styles.lowLevel : styles.level)}
             />
           </Box>
         ))}
@@ -72,4 +72,6 @@ const styles = StyleSheet.create({
   ownLine: { width: '100%' },
   // Puts the smaller figures on the leading one's baseline.
   level: { marginTop: 10 },
+  lowLevel: { marginTop: 7 },
+  low: { minHeight: 48 },
 });

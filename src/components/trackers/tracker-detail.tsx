@@ -1,22 +1,25 @@
-import type { Href } from 'expo-router';
+import { useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
 import { CaptureBadge } from '@/components/auto-capture/capture-badge';
-import { Chart } from '@/components/charts/chart';
 import { PeriodBar } from '@/components/charts/period-bar';
+import { CheckinDetail } from '@/components/checkins/checkin-detail';
 import { EntryHistory } from '@/components/entries/entry-history';
 import { viewOf } from '@/components/kinds';
 import { TrackerTimer } from '@/components/timers/timer-cards';
 import { Banner, Card, Chip, Column, IconTile, Row, Screen } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { pictureHandlers, type Picture } from '@/context/pictures';
+import { pictureHandlers } from '@/context/pictures';
 import { useCalendar, useCatalog, useFormatContext, useOverview, useTheme } from '@/hooks';
 import { useMinute } from '@/hooks/use-minute';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
-import { chartTypesFor } from '@/lib/charts/types';
+import { findCheckin } from '@/lib/checkins/checkins';
+import { pairLedBy } from '@/lib/checkins/pairs';
 import { describePlan } from '@/lib/goals/words';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
@@ -27,8 +30,8 @@ import { hideTrackerOperation } from '@/operations/trackers';
 
 import { DetailActions, LogButton } from './detail-actions';
 import { GoalProgress } from './goal-progress';
-import { PeriodFigures } from './period-figures';
 import { TrackerGone } from './tracker-gone';
+import { trackerPicture, TrackerSummary } from './tracker-picture';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
 
@@ -45,26 +48,17 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const theme = useTheme();
   const format = useFormatContext();
   const calendar = useCalendar();
-  const { wide, split } = useLayout();
+  const { wide, split, short } = useLayout();
   const { range, showAllDays, ...choice } = useDetailPeriod(days);
   const { t, locale } = format;
-  const { Status, Breakdown, History } = viewOf(tracker);
+  const { Status, History } = viewOf(tracker);
   const overview = useOverview(tracker);
   const now = useMinute();
   const lastTime = overview && describeLastTime(format, tracker, overview, calendar, now);
 
-  const summary = (
-    <PeriodFigures tracker={tracker} range={range}>
-      {Breakdown && <Breakdown tracker={tracker} range={range} />}
-      <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={choice.period} shift={choice.shift} />
-    </PeriodFigures>
-  );
   const periodName = describePeriod(format, calendar, choice.period, choice.shift);
-  const picture: Picture = {
-    title: tracker.name,
-    subtitle: periodName,
-    content: summary,
-  };
+  const shown = { tracker, period: choice.period, shift: choice.shift };
+  const picture = trackerPicture(format, calendar, shown);
   useCommandTarget({ trackerId: tracker.id, handlers: pictureHandlers(picture) });
 
   const dates = days && formatRange('day', days, calendar.today, locale);
@@ -84,10 +78,11 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       {Status && <Status tracker={tracker} />}
       {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
       {!wide && <TrackerTimer tracker={tracker} />}
-      <GoalProgress tracker={tracker} />
-      <Card>
+      {!short && <GoalProgress tracker={tracker} />}
+      <Card style={short && styles.closeUp}>
+        {short && <GoalProgress tracker={tracker} inline />}
         <PeriodBar {...choice} />
-        {summary}
+        <TrackerSummary {...shown} />
       </Card>
       {dates !== undefined && (
         <Row>
@@ -125,8 +120,15 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
 }
 
 export function TrackerDetail({ id, ...props }: DetailProps & { id: string }): ReactNode {
-  const tracker = useCatalog().trackerById.get(id);
+  const catalog = useCatalog();
   const { wide } = useLayout();
+  const { alone } = useLocalSearchParams<{ alone?: string }>();
+  const tracker = catalog.trackerById.get(id);
+  // A pair's page is that of its check-in.
+  const checkin = tracker && alone !== id && findCheckin(catalog, pairLedBy(catalog, tracker)?.checkinId);
+  if (checkin) return <CheckinDetail key={checkin.id} checkin={checkin} {...props} />;
   if (tracker?.deletedAt === null) return <LivingDetail tracker={tracker} {...props} />;
   return <TrackerGone tracker={tracker} back={props.back} maxWidth={wide ? WIDEST_PAGE : undefined} />;
 }
+
+const styles = StyleSheet.create({ closeUp: { gap: SPACE.sm, paddingVertical: SPACE.md } });

@@ -1,17 +1,55 @@
 import { useEffect, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { trackerPictureOrders } from '@/commands/image-commands';
 import { Chart } from '@/components/charts/chart';
 import { viewOf } from '@/components/kinds';
 import { useApp } from '@/context/app';
-import { orderPicture } from '@/context/pictures';
+import { useLayout } from '@/context/layout';
+import { orderPicture, useInPicture, type Picture } from '@/context/pictures';
 import { PERIOD, readPreference } from '@/context/preferences';
 import { useCalendar, useFormatContext } from '@/hooks';
+import type { Tracker } from '@/lib/catalog/types';
 import { describePeriod } from '@/lib/charts/period-words';
 import { chartTypesFor } from '@/lib/charts/types';
-import { rangeOf } from '@/lib/time/periods';
+import { listedName } from '@/lib/checkins/pairs';
+import { clamp } from '@/lib/numbers/clamp';
+import type { FormatContext } from '@/lib/text/format-context';
+import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 
 import { PeriodFigures } from './period-figures';
+
+/** On a laptop the plot takes what the window has left after the rest of the page and eight rows of the table. */
+const LAPTOP_PLOT = { rest: 668, breakdown: 36, least: 96, most: 240 };
+
+interface SummaryProps {
+  tracker: Tracker;
+  period: Period;
+  shift: number;
+}
+
+/** A tracker's figures and chart for one period. */
+export function TrackerSummary({ tracker, period, shift }: SummaryProps): ReactNode {
+  const { today, weekStart } = useCalendar();
+  const { short, textScale } = useLayout();
+  const inPicture = useInPicture();
+  const { Breakdown } = viewOf(tracker);
+  const room = useWindowDimensions().height / textScale - LAPTOP_PLOT.rest - (Breakdown ? LAPTOP_PLOT.breakdown : 0);
+  const height = short && !inPicture ? clamp(room, LAPTOP_PLOT.least, LAPTOP_PLOT.most) : undefined;
+  const range = rangeOf(period, today, weekStart, shift);
+  return (
+    <PeriodFigures tracker={tracker} range={range}>
+      {Breakdown && <Breakdown tracker={tracker} range={range} />}
+      <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={period} shift={shift} height={height} />
+    </PeriodFigures>
+  );
+}
+
+export const trackerPicture = (format: FormatContext, calendar: Calendar, shown: SummaryProps): Picture => ({
+  title: listedName(format.catalog, shown.tracker),
+  subtitle: describePeriod(format, calendar, shown.period, shown.shift),
+  content: <TrackerSummary {...shown} />,
+});
 
 /** Makes the image of a tracker whose page isn't open, for the period that its page would open on. */
 export function TrackerPictures(): ReactNode {
@@ -20,18 +58,9 @@ export function TrackerPictures(): ReactNode {
   const calendar = useCalendar();
   useEffect(
     () =>
-      trackerPictureOrders(app).subscribe(({ tracker, use }) => {
-        const period = readPreference(PERIOD);
-        const range = rangeOf(period, calendar.today, calendar.weekStart);
-        const { Breakdown } = viewOf(tracker);
-        const content = (
-          <PeriodFigures tracker={tracker} range={range}>
-            {Breakdown && <Breakdown tracker={tracker} range={range} />}
-            <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={period} />
-          </PeriodFigures>
-        );
-        orderPicture({ title: tracker.name, subtitle: describePeriod(format, calendar, period), content }, use);
-      }),
+      trackerPictureOrders(app).subscribe(({ tracker, use }) =>
+        orderPicture(trackerPicture(format, calendar, { tracker, period: readPreference(PERIOD), shift: 0 }), use),
+      ),
     [app, format, calendar],
   );
   return null;

@@ -7,8 +7,9 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles, useT } from '@/hooks';
+import { themedStyles, useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { listedName } from '@/lib/checkins/pairs';
 import { isLoggable } from '@/lib/kinds';
 import { joinParts } from '@/lib/units/format';
 import { openTracker } from '@/operations/open-tracker';
@@ -28,23 +29,21 @@ interface TrackerRowProps {
   scrollRef: RefObject<ScrollView | null>;
 }
 
-// Disables the screen's image commands in this row's menu, since they would capture something else.
-const NO_PICTURE = { 'image.offer': undefined, 'image.copy': undefined, 'image.save': undefined };
-
 export function TrackerRow({ tracker, ruled, offscreen, scrollRef }: TrackerRowProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const { split } = useLayout();
+  const name = listedName(useCatalog(), tracker);
   const glance = useGlance(tracker);
   const selected = useIsSelected(tracker.id);
   const link = useRef<View>(null);
   useReveal(link, scrollRef, selected);
   const near = selected || !offscreen;
 
-  const target = { trackerId: tracker.id, handlers: selected ? undefined : NO_PICTURE };
+  const target = { trackerId: tracker.id };
   const select = (): void => router.setParams({ id: tracker.id, from: undefined, to: undefined });
   const facts = [
-    tracker.name,
+    name,
     glance?.hasValue && joinParts(glance.value),
     glance?.when,
     glance?.standing?.text,
@@ -73,7 +72,7 @@ export function TrackerRow({ tracker, ruled, offscreen, scrollRef }: TrackerRowP
         dataSet={{ skippable: near || undefined }}
         style={styles.link}
       >
-        {near ? <TrackerRowContent tracker={tracker} /> : <Text style={styles.offscreen}>{tracker.name}</Text>}
+        {near ? <TrackerRowContent tracker={tracker} /> : <Text style={styles.offscreen}>{name}</Text>}
       </Touchable>
       {near && isLoggable(tracker) && (
         <OneTapButton tracker={tracker} judgement={glance?.today} style={styles.oneTap} />
