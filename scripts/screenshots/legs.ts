@@ -11,12 +11,13 @@ import { PHONE_SERVICES, SAMPLE_DATA } from './stops/phone-services';
 import { AWKWARD, EMPTY, USUAL, WIDE } from './stops/screens';
 import { SYNC } from './stops/sync';
 import { VIEWS } from './stops/views';
+import { WEEK, WIDE_WEEK } from './stops/week';
 import type { Leg } from './types';
 
 /** The longest come first, so that the browsers finish together. */
 export const LEGS: Record<string, Leg> = {
   usual: { start: bringIn(addUsual), stops: USUAL, wideStops: WIDE },
-  states: { start: bringIn(addUsual), stops: { ...VIEWS, ...FORMS, ...DAYS } },
+  states: { start: bringIn(addUsual), stops: { ...VIEWS, ...FORMS, ...DAYS, ...WEEK }, wideStops: WIDE_WEEK },
   'phone-services': { standIns: true, start: SAMPLE_DATA, stops: PHONE_SERVICES },
   awkward: { start: bringIn(addUsual, addAwkward), stops: AWKWARD },
   odd: { start: bringIn(addOdd), stops: ODD, wideStops: ODD_AND_WIDE },

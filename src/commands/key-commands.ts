@@ -22,7 +22,8 @@ const presses = (event: KeyboardEvent, command: Command): boolean =>
     .flatMap(spellings)
     .some((binding) => matchKeyBindingPress(event, parseKeybinding(binding)[0]));
 
-function menuOf({ entryIds, cardId, checkinId, automationId }: CommandTarget): ContextMenuKind {
+export function menuOf({ entryIds, cardId, checkinId, automationId, handlers }: CommandTarget): ContextMenuKind {
+  if (handlers?.['cell.selectAll']) return 'onCell';
   if (entryIds) return 'onEntry';
   if (cardId) return 'onCard';
   if (automationId) return 'onAutomation';

@@ -25,6 +25,8 @@ const WORDS: Record<string, MessageKey> = {
   Delete: 'desktop.keys.delete',
   Backspace: 'desktop.keys.backspace',
   Space: 'desktop.keys.space',
+  PageUp: 'desktop.keys.pageUp',
+  PageDown: 'desktop.keys.pageDown',
 };
 
 /** "Shift+$mod+z" as it is printed: "Ctrl Shift Z", or "⇧⌘Z" on a Mac. */

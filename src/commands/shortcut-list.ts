@@ -13,6 +13,7 @@ export interface ShortcutTopic {
 const BY_MENU: [title: MessageKey, ...menus: MenuName[]][] = [
   ['common.pages.trackers', 'onTracker', 'tracker'],
   ['desktop.shortcuts.entries', 'onEntry'],
+  ['week.title', 'onCell'],
   ['desktop.shortcuts.cards', 'onCard'],
   ['common.pages.checkins', 'onCheckin'],
   ['common.pages.automations', 'onAutomation'],

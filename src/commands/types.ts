@@ -32,7 +32,7 @@ export interface CommandContext extends CommandTarget {
 
 export const BAR_MENUS = ['file', 'edit', 'view', 'tracker', 'go', 'help'] as const;
 export type BarMenu = (typeof BAR_MENUS)[number];
-export type ContextMenuKind = 'onTracker' | 'onGroup' | 'onEntry' | 'onCard' | 'onCheckin' | 'onAutomation';
+export type ContextMenuKind = 'onTracker' | 'onGroup' | 'onEntry' | 'onCell' | 'onCard' | 'onCheckin' | 'onAutomation';
 export type MenuName = BarMenu | ContextMenuKind;
 
 export const isBarMenu = (name: string): name is BarMenu => BAR_MENUS.some((menu) => menu === name);

@@ -27,6 +27,7 @@ declare module 'react-native' {
     onKeyDownCapture?(event: KeyboardEvent<HTMLElement>): void;
     onMouseDown?(event: MouseEvent<HTMLElement>): void;
     onMouseEnter?(event: MouseEvent<HTMLElement>): void;
+    onMouseUp?(event: MouseEvent<HTMLElement>): void;
     onMouseMove?(event: MouseEvent<HTMLElement>): void;
     onContextMenu?(event: MouseEvent<HTMLElement>): void;
     dataSet?: Record<string, string | number | boolean | undefined>;

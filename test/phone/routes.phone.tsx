@@ -41,6 +41,7 @@ const ROUTES = {
   library: { '/library': 'Migraine diary' },
   sources: { '/sources': 'Your sources' },
   today: { '/today': '20 days free', '/today?day=2026-10-10': 'Not done' },
+  week: { '/week': 'No smoking', '/week?day=2026-10-10': 'Oct 10' },
   '+not-found': { '/nowhere': 'There’s nothing here' },
 
   '(sheets)/about': { '/about': 'About Notchbook' },

@@ -23,12 +23,15 @@ export function Notices(): ReactNode {
   const hasTabs = route === '(tabs)' && !wide;
   const beside = !wide && !cramped && (route === '(tabs)' || route === 'trackers');
   const pageFoot = hasTabs ? insets.bottom + TAB_HEIGHT + 1 + dockHeight : 0;
-  const lift = (hasTabs ? 0 : insets.bottom) + (beside ? SPACE.lg : wide ? PAST_TABLE_FOOT : PAST_BUTTON);
+  // The week sheet leaves a strip free below its cells.
+  const underSheet = route === 'week';
+  const clearance = underSheet ? SPACE.xs : beside ? SPACE.lg : wide ? PAST_TABLE_FOOT : PAST_BUTTON;
+  const lift = (hasTabs ? 0 : insets.bottom) + clearance;
   // A form that is a page shows notices above its Save button.
   if (route === '(forms)' && !wide) return null;
   return (
     <NoticeBar
-      style={[{ bottom: pageFoot + lift }, beside && styles.beside]}
+      style={[{ bottom: pageFoot + lift }, beside && styles.beside, underSheet && wide && styles.atEnd]}
       onLayout={({ nativeEvent: { layout } }) =>
         useNoticeReach.setState(useNotice.getState().notice ? lift + layout.height + SPACE.sm : 0)
       }
@@ -36,4 +39,7 @@ export function Notices(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ beside: { right: PAST_BUTTON, alignItems: 'stretch' } });
+const styles = StyleSheet.create({
+  beside: { right: PAST_BUTTON, alignItems: 'stretch' },
+  atEnd: { right: SPACE.xl, alignItems: 'flex-end' },
+});

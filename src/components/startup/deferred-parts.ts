@@ -21,6 +21,7 @@ export { ExportSheet } from '@/components/exporting/export-sheet';
 export { ImportScreen } from '@/components/importing/import-screen';
 export { LibraryScreen } from '@/components/library/library-screen';
 export { TemplatePreview } from '@/components/library/template-preview';
+export { LockHost } from '@/components/lock/lock-host';
 export { PlaceMap } from '@/components/map/place-map';
 export { MenuSheet } from '@/components/nav/menu-sheet';
 export { Palette } from '@/components/palette/palette';
@@ -38,5 +39,6 @@ export { GroupSheet } from '@/components/trackers/group-sheet';
 export { MergeSheet } from '@/components/trackers/merge-sheet';
 export { TrackerPage } from '@/components/trackers/tracker-page';
 export { TrackersTab } from '@/components/trackers/trackers-tab';
+export { WeekScreen } from '@/components/week/week-screen';
 
 export { Hosts } from './hosts';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
 import { Button, Column, EmptyState, IconButton, Loaded, Row, Screen, Text } from '@/components/ui';
+import { DayOrWeek } from '@/components/week/day-or-week';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
@@ -90,6 +91,7 @@ export function TodayScreen(): ReactNode {
         aria-haspopup="dialog"
         onPress={() => setChoosing(true)}
       />
+      <DayOrWeek view="day" day={day} />
     </>
   );
 

@@ -13,3 +13,16 @@ function pastedCell(cell: string): string {
 /** Rows of cells, as spreadsheets take them from the clipboard. */
 export const tabSeparated = (rows: readonly (readonly string[])[]): string =>
   rows.map((cells) => cells.map(pastedCell).join('\t')).join('\n');
+
+const CELL = /(?:"((?:[^"]|"")*)"(?=[\t\n])|([^\t\n]*))([\t\n])/g;
+
+/** The rows of cells that a spreadsheet put on the clipboard, trimmed, and without the escape of `escapeSpreadsheetText`. */
+export function readTabSeparated(text: string): string[][] {
+  const rows: string[][] = [[]];
+  for (const [, quoted, bare, end] of text.replace(/\r\n?/g, '\n').replace(/\n?$/, '\n').matchAll(CELL)) {
+    const cell = (bare ?? quoted.replaceAll('""', '"')).trim();
+    rows[rows.length - 1].push(cell.startsWith("'") && STARTS_A_FORMULA.test(cell.slice(1)) ? cell.slice(1) : cell);
+    if (end === '\n') rows.push([]);
+  }
+  return rows.slice(0, -1);
+}

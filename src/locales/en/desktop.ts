@@ -38,7 +38,15 @@ export default {
     shortcuts: 'Keyboard Shortcuts',
     about: 'About Notchbook',
   },
-  keys: { shift: 'Shift', enter: 'Enter', delete: 'Del', backspace: 'Backspace', space: 'Space' },
+  keys: {
+    shift: 'Shift',
+    enter: 'Enter',
+    delete: 'Del',
+    backspace: 'Backspace',
+    space: 'Space',
+    pageUp: 'PgUp',
+    pageDown: 'PgDn',
+  },
   shortcuts: {
     title: 'Keyboard shortcuts',
     general: 'General',

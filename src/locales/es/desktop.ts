@@ -40,7 +40,15 @@ export default {
     shortcuts: 'Atajos de teclado',
     about: 'Acerca de Notchbook',
   },
-  keys: { shift: 'Mayús', enter: 'Intro', delete: 'Supr', backspace: 'Retroceso', space: 'Espacio' },
+  keys: {
+    shift: 'Mayús',
+    enter: 'Intro',
+    delete: 'Supr',
+    backspace: 'Retroceso',
+    space: 'Espacio',
+    pageUp: 'RePág',
+    pageDown: 'AvPág',
+  },
   shortcuts: {
     title: 'Atajos de teclado',
     general: 'General',

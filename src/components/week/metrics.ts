@@ -1,0 +1,59 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+import { useLayout } from '@/context/layout';
+import { clamp } from '@/lib/numbers/clamp';
+import type { SheetRow } from '@/lib/week/rows';
+
+const SIDEBAR = 236;
+const LEAST_ROOM = { week: 600, roomy: 900 };
+const COMPACT = { name: 124, day: 46, leastDays: 2 };
+const HEIGHTS = { header: 44, denseHeader: 36, heading: 28, row: 52, laptopRow: 46 };
+
+export interface SheetMetrics {
+  /** A phone's grid: the last few days, with no figure for the week. */
+  compact: boolean;
+  /** There is room for full-size text and icons. */
+  roomy: boolean;
+  /** Cells are buttons. */
+  touch: boolean;
+  dayCount: number;
+  header: number;
+  heading: number;
+  row: number;
+  /** Rows this far below the top of the view are drawn. */
+  reach: number;
+  widths: Record<'name' | 'day' | 'figure', ViewStyle>;
+}
+
+const share = (flexGrow: number): ViewStyle => ({ flexGrow, flexBasis: 0, minWidth: 0 });
+const WEEK_WIDTHS = { name: share(2.3), day: share(1), figure: share(1.8) };
+
+/** In a picture the sheet is always the whole week, drawn in full. */
+export function useSheetMetrics(inPicture = false): SheetMetrics {
+  const { width, height } = useWindowDimensions();
+  const { wide, dense, short, gutter, textScale } = useLayout();
+  const room = inPicture ? Infinity : (width - 2 * gutter - (wide ? SIDEBAR : 0)) / textScale;
+  const compact = room < LEAST_ROOM.week;
+  const grown = (length: number): number => Math.round(length * textScale);
+  return {
+    compact,
+    roomy: room >= LEAST_ROOM.roomy,
+    touch: !dense && !inPicture,
+    dayCount: clamp(Math.floor((room - COMPACT.name) / COMPACT.day), COMPACT.leastDays, 7),
+    header: grown(dense && room >= LEAST_ROOM.roomy ? HEIGHTS.denseHeader : HEIGHTS.header),
+    heading: grown(HEIGHTS.heading),
+    row: grown(short ? HEIGHTS.laptopRow : HEIGHTS.row),
+    reach: inPicture ? Infinity : height,
+    widths: compact ? { ...WEEK_WIDTHS, day: { width: grown(COMPACT.day) } } : WEEK_WIDTHS,
+  };
+}
+
+/** Where each row starts, with its group's heading if it has one, and then where the last one ends. */
+export function rowTops(rows: readonly SheetRow[], metrics: SheetMetrics): number[] {
+  const tops = [0];
+  for (const { heading } of rows)
+    tops.push(tops[tops.length - 1] + metrics.row + (heading === undefined ? 0 : metrics.heading));
+  return tops;
+}
+
+export const columnCount = ({ compact, dayCount }: SheetMetrics): number => dayCount + (compact ? 1 : 2);

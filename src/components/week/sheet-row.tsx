@@ -1,0 +1,173 @@
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import { Text } from '@/components/ui';
+import { Box } from '@/components/ui/primitives';
+import { SPACE } from '@/constants/tokens';
+import { themedStyles, useCalendar, useFormatContext, useT } from '@/hooks';
+import { useIsTiming } from '@/hooks/use-timers';
+import { cellName, describeCell } from '@/lib/week/cells';
+import { entryCount, takesEntries, type WeekRow } from '@/lib/week/rows';
+import { cellCount, rangeOfSelection, type Place } from '@/lib/week/selection';
+
+import { columnCount, rowTops, type SheetMetrics } from './metrics';
+import { RowFigure, RowName } from './row-ends';
+import { SheetCell } from './sheet-cell';
+import type { SheetControl, SheetState } from './sheet-control';
+
+/** Rows are drawn this far beyond the view, which is also how often scrolling draws more. */
+export const SCROLL_STEP = 240;
+
+export const sheetCellId = (gridId: string, { row, column }: Place): string => `${gridId}-${row}-${column}`;
+
+interface SheetRowsProps {
+  control: SheetControl;
+  metrics: SheetMetrics;
+  gridId: string;
+  rows: readonly WeekRow[];
+}
+
+interface RowProps extends Omit<SheetRowsProps, 'rows'> {
+  row: WeekRow;
+  index: number;
+  /** Its place among all the grid's rows, counting from 1. */
+  line: number;
+  top: number;
+}
+
+/** The part of the sheet's state that one row shows. */
+function useRowState({ control, metrics, row, index, top }: RowProps) {
+  const select = ({ selection, showsCursor, focused, draft, scrolledTo }: SheetState) => {
+    const range = rangeOfSelection(selection);
+    const hasCursor = selection.cursor.row === index;
+    const isSelected = showsCursor && cellCount(range) > 1 && index >= range.top && index <= range.bottom;
+    const editedDay = draft?.row.tracker.id === row.tracker.id ? draft.day : undefined;
+    return {
+      isNear:
+        hasCursor ||
+        editedDay !== undefined ||
+        (top > scrolledTo - SCROLL_STEP && top < scrolledTo + metrics.reach + SCROLL_STEP),
+      cursorColumn: showsCursor && hasCursor ? selection.cursor.column : -1,
+      focused: hasCursor && (focused || metrics.touch),
+      left: isSelected ? range.left : Infinity,
+      right: isSelected ? range.right : -1,
+      editedDay,
+    };
+  };
+  return useStore(control.state, useShallow(select));
+}
+
+function Cells({
+  control,
+  metrics,
+  gridId,
+  row,
+  index,
+  state,
+}: RowProps & { state: ReturnType<typeof useRowState> }): ReactNode {
+  const format = useFormatContext();
+  const { today } = useCalendar();
+  const { tracker } = row;
+  const isTiming = useIsTiming(tracker.id);
+  const cells = row.cells.map((cell) => {
+    const { day, dayOff } = cell.judgement;
+    const look = describeCell(format, row, cell, today);
+    return {
+      look,
+      label: `${cellName(format, { row, day }, today)}: ${look.facts.join(', ')}`,
+      entries: entryCount(cell.bucket),
+      isToday: day === today,
+      isSkipped: dayOff === 'skipped',
+      readOnly: !takesEntries({ row, day }, today),
+    };
+  });
+  return cells.map((cell, column) => (
+    <SheetCell
+      key={column}
+      {...cell}
+      control={control}
+      metrics={metrics}
+      id={sheetCellId(gridId, { row: index, column })}
+      place={{ row: index, column }}
+      color={tracker.color}
+      timedId={isTiming && cell.isToday ? tracker.id : undefined}
+      inRange={column >= state.left && column <= state.right}
+      cursor={column === state.cursorColumn ? (state.focused ? 'focused' : 'resting') : undefined}
+      editing={row.cells[column].judgement.day === state.editedDay}
+    />
+  ));
+}
+
+function TrackerRow(props: RowProps): ReactNode {
+  const t = useT();
+  const styles = useStyles();
+  const state = useRowState(props);
+  const { row, metrics, line } = props;
+  return (
+    <>
+      {row.heading !== undefined && (
+        <Box role="row" aria-rowindex={line - 1} style={[styles.row, styles.heading, { height: metrics.heading }]}>
+          <Text
+            role="rowheader"
+            aria-colspan={columnCount(metrics)}
+            variant="caps"
+            tone="supporting"
+            numberOfLines={1}
+            fill
+            style={metrics.roomy ? styles.inset : styles.snug}
+          >
+            {row.heading || t('week.ungrouped')}
+          </Text>
+        </Box>
+      )}
+      <Box
+        role="row"
+        aria-rowindex={line}
+        style={[styles.row, { height: metrics.row }, state.editedDay !== undefined && styles.raised]}
+      >
+        {state.isNear ? (
+          <>
+            <RowName row={row} metrics={metrics} />
+            <Cells {...props} state={state} />
+            {!metrics.compact && <RowFigure row={row} metrics={metrics} />}
+          </>
+        ) : (
+          <Text role="rowheader" variant="label" numberOfLines={1} style={styles.inset}>
+            {row.name}
+          </Text>
+        )}
+      </Box>
+    </>
+  );
+}
+
+/** Every save loads the whole week again, so a row is compared by what it holds. */
+const SheetRow = memo(TrackerRow, dequal);
+
+/** How many of the grid's rows these take, with their groups' headings. */
+export const lineCount = (rows: readonly WeekRow[]): number =>
+  rows.length + rows.filter(({ heading }) => heading !== undefined).length;
+
+export function SheetRows({ rows, ...shared }: SheetRowsProps): ReactNode {
+  const tops = rowTops(rows, shared.metrics);
+  return rows.map((row, index) => (
+    <SheetRow
+      key={row.tracker.id}
+      {...shared}
+      row={row}
+      index={index}
+      line={1 + lineCount(rows.slice(0, index + 1))}
+      top={tops[index]}
+    />
+  ));
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: theme.line },
+  heading: { backgroundColor: theme.page },
+  raised: { zIndex: 1 },
+  inset: { alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  snug: { alignSelf: 'center', paddingHorizontal: SPACE.sm + 2 },
+}));
