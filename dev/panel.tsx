@@ -12,6 +12,7 @@ import { themedStyles } from '@/hooks';
 
 import { SWITCHES, type BehaviourSwitch } from './behaviours';
 import { loadSampleData } from './sample';
+import { addSampleSets } from './sample/sets';
 import { PlaceControls } from './stand-ins/place-controls';
 import { SurfaceControls } from './stand-ins/surface-controls';
 
@@ -34,9 +35,9 @@ export function DevPanel(): ReactNode {
   const [open, setOpen] = useState(false);
   const [loading, setLoading] = useState(false);
 
-  const load = async (): Promise<void> => {
+  const load = async (adding: Promise<unknown>): Promise<void> => {
     setLoading(true);
-    await loadSampleData(app).catch(notifyFailure);
+    await adding.catch(notifyFailure);
     setLoading(false);
     setOpen(false);
   };
@@ -48,7 +49,19 @@ export function DevPanel(): ReactNode {
       </Touchable>
       {open && (
         <Sheet title="Dev tools" onClose={() => setOpen(false)}>
-          <Button kind="main" icon="flask" label="Load sample data" busy={loading} onPress={load} />
+          <Button
+            kind="main"
+            icon="flask"
+            label="Load sample data"
+            busy={loading}
+            onPress={() => load(loadSampleData(app))}
+          />
+          <Button
+            icon="heart"
+            label="Add a blood pressure and spending"
+            busy={loading}
+            onPress={() => load(app.store.write(addSampleSets, { beyondLimit: true }))}
+          />
           {SWITCHES.map((behaviourSwitch) => (
             <BehaviourField key={behaviourSwitch.label} {...behaviourSwitch} />
           ))}

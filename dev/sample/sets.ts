@@ -23,7 +23,7 @@ const PURCHASES = [
 ];
 
 /** A blood pressure that is coming down, and spending by category. */
-export async function addSampleSets(tx: Transaction): Promise<void> {
+export async function addSampleSets(tx: Transaction): Promise<Record<'pressure' | 'spending', string>> {
   const random = randomLcg(0.18);
   const today = dayOf(momentNow(tx.clock), 0);
   const use = (templateId: string, leftOut: string): Promise<Checkin> => {
@@ -58,4 +58,5 @@ export async function addSampleSets(tx: Transaction): Promise<void> {
       if (random() < chance) await log(spending, day, 10 + place * 2, { value }, { optionId: options[place].id });
     }
   }
+  return { pressure: pressure.id, spending: spending.id };
 }

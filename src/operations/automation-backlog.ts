@@ -39,3 +39,11 @@ export async function askAboutBacklog(app: App): Promise<void> {
     firingOperation((tx) => settleBacklog(tx, choice), true),
   );
 }
+
+/** Whether a rule may be edited. A new timing would drop its backlog, so the user settles that first. */
+export async function settlesBacklogOf(app: App, ruleId: string): Promise<boolean> {
+  const isWaiting = (): boolean =>
+    overdueSchedules(app.store, useLocale.getState()).some(({ rule, mustAsk }) => mustAsk && rule.id === ruleId);
+  if (isWaiting()) await askAboutBacklog(app);
+  return !isWaiting();
+}

@@ -3,6 +3,7 @@ import { v5 } from 'uuid';
 import { checkedEntry } from '@/actions/entries';
 import { changeRuleState } from '@/db/repos/rule-state';
 import type { Transaction } from '@/db/transaction';
+import { meetsCondition } from '@/lib/automations/conditions';
 import { activeRules, ruleTrouble, ruleValue, type ActiveRule } from '@/lib/automations/rules';
 import { lastRelabelled } from '@/lib/catalog/relabels';
 import type { Entry, Fields } from '@/lib/records';
@@ -48,6 +49,16 @@ export async function fire(tx: Transaction, { rule, target }: ActiveRule, causes
   return entries;
 }
 
+/** A check-in that has filled the rule's target itself leaves the rule nothing to do. */
+function setsOff({ catalog, logged }: Transaction, { rule, target }: ActiveRule, entry: Entry): boolean {
+  const source = catalog.trackerById.get(rule.sourceTrackerId ?? '');
+  if (entry.trackerId !== source?.id || !meetsCondition(catalog, rule, source, entry)) return false;
+  return (
+    !entry.sessionId ||
+    !logged.some(({ sessionId, trackerId }) => sessionId === entry.sessionId && trackerId === target.id)
+  );
+}
+
 /** Fires the rules that follow this transaction's entries. The store runs it before each commit, so no chain is lost. */
 export async function runChains(tx: Transaction): Promise<void> {
   if (tx.logged.length === 0) return;
@@ -57,9 +68,8 @@ export async function runChains(tx: Transaction): Promise<void> {
   while (links.length > 0) {
     const next: typeof links = [];
     for (const follower of followers) {
-      const { id, sourceTrackerId } = follower.rule;
-      const source = tx.catalog.trackerById.get(sourceTrackerId ?? '');
-      const due = links.filter(({ entry, fired }) => entry.trackerId === source?.id && !fired.has(id) && fired.add(id));
+      const { id } = follower.rule;
+      const due = links.filter(({ entry, fired }) => setsOff(tx, follower, entry) && !fired.has(id) && fired.add(id));
       const chainOf = new Map(due.map(({ entry, fired }) => [occurrenceId(id, entry.id), fired]));
       const causes = due.map(({ entry }) => ({ key: entry.id, moment: entry }));
       for (const entry of await fire(tx, follower, causes)) next.push({ entry, fired: chainOf.get(entry.id)! });

@@ -19,8 +19,10 @@ import { isLoggable } from '@/lib/kinds';
 import { changedFields } from '@/lib/records/changed-fields';
 import { refuseInvalid } from '@/lib/text/problem';
 import { obtainAccessFor } from '@/operations/automation-access';
+import { settlesBacklogOf } from '@/operations/automation-backlog';
 import { deleteRuleOperation } from '@/operations/automations';
 import { goBack } from '@/operations/navigation';
+import type { Operation } from '@/operations/perform';
 
 import { familyOf, useWhereItRuns } from './families';
 import { ActionFields, TriggerFields } from './rule-fields';
@@ -53,17 +55,19 @@ function RuleEditor({ saved, targetTrackerId }: { saved?: Rule; targetTrackerId?
     goBack(LIST);
   };
 
+  const operation: Operation<Rule> = {
+    name: { key: saved ? 'automations.operations.edit' : 'automations.operations.create' },
+    async write(tx) {
+      refuseInvalid({ ...ruleProblems(tx.catalog, fields, tx.locale, saved?.id), ...unread });
+      if (!saved) return createRule(tx, fields);
+      return editRule(tx, saved.id, changedFields(readForm(format, opened).fields, fields));
+    },
+    notice: () => t('automations.notices.saved'),
+  };
+
   const submit = (): void =>
     save(
-      {
-        name: { key: saved ? 'automations.operations.edit' : 'automations.operations.create' },
-        async write(tx) {
-          refuseInvalid({ ...ruleProblems(tx.catalog, fields, tx.locale, saved?.id), ...unread });
-          if (!saved) return createRule(tx, fields);
-          return editRule(tx, saved.id, changedFields(readForm(format, opened).fields, fields));
-        },
-        notice: () => t('automations.notices.saved'),
-      },
+      async () => (!saved || (await settlesBacklogOf(app, saved.id)) ? operation : undefined),
       (rule) => {
         leave();
         obtainAccessFor(app, rule).catch(asProblem);

@@ -8,7 +8,7 @@ import type { FieldsProps } from './fields';
 /** Without a `usual` number of decimals, it offers "Auto". */
 export function DecimalsField({ values, set, usual = null }: FieldsProps & { usual?: number | null }): ReactNode {
   const t = useT();
-  const choices = usual === null ? [null, 0, 1, 2, 3] : [0, 1, 2, 3, 4];
+  const choices = usual === null ? [null, 0, 1, 2, 3, 4] : [0, 1, 2, 3, 4];
   return (
     <SegmentedField
       label={t('editor.decimals')}

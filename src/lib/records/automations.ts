@@ -7,12 +7,23 @@ export type Trigger = (typeof TRIGGERS)[number];
 
 export const RULE_ACTIONS = ['remind', 'log'] as const;
 
+/** Its value is held as an entry's is, so that it follows the source through changes of unit. */
+const condition = v.looseObject({
+  test: v.picklist(['any', 'is', 'orMore', 'orLess']),
+  value: maybe(finite),
+  unitId: maybe(id),
+  optionId: maybe(id),
+  writtenAt: instant,
+});
+
 export const automationFields = {
   trigger: v.picklist(TRIGGERS),
   /** One pattern a line, for each time of day. They are read in local time. */
   cron: maybe(v.string()),
   place: maybe(v.looseObject({ name: v.string(), lat: finite, lon: finite, radiusM: finite })),
   sourceTrackerId: maybe(id),
+  /** Which of the source's entries set it off. Null is a yes for a yes/no, and any entry for the rest. */
+  condition: v.nullish(condition),
   action: v.picklist(RULE_ACTIONS),
   targetTrackerId: id,
   /** This field and the next three hold the value to log. As in an entry, each kind of tracker uses one. */

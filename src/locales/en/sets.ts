@@ -56,5 +56,18 @@ export default {
       '{{reading}} is higher than the reading after it, {{after}} on {{day}}. That one would count as a reset.',
     keep: 'Yes, save it',
   },
+  rules: {
+    only: 'Only when it is',
+    limit: 'Compared with',
+    tests: { any: 'Anything', orMore: 'At least', orLess: 'At most' },
+    when: {
+      is: 'When {{tracker}} is {{value}}',
+      orMore: 'When {{tracker}} is {{value}} or more',
+      orLess: 'When {{tracker}} is {{value}} or less',
+    },
+    logged: '{{notice}}. A rule also logged {{entries}}.',
+    entry: '{{value}} to {{tracker}}',
+    hiddenEntry: 'to a hidden tracker',
+  },
   lift: { heaviest: 'Heaviest', sets: 'Sets' },
 };

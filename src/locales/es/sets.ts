@@ -20,7 +20,7 @@ export default {
   },
   pair: {
     label: 'Leer como una sola cifra',
-    own: 'Sus propios registros y ajustes',
+    own: 'Sus propias entradas y ajustes',
     none: 'Por separado',
     hint: 'Un par ocupa una sola fila en las listas y un solo gráfico.',
   },
@@ -57,6 +57,19 @@ export default {
     question: '¿Es correcta esta lectura?',
     explanation: '{{reading}} supera la lectura siguiente, {{after}} del {{day}}. Esa contaría como un reinicio.',
     keep: 'Sí, guardarla',
+  },
+  rules: {
+    only: 'Solo cuando sea',
+    limit: 'Comparado con',
+    tests: { any: 'Cualquiera', orMore: 'Al menos', orLess: 'Como mucho' },
+    when: {
+      is: 'Cuando {{tracker}} sea {{value}}',
+      orMore: 'Cuando {{tracker}} sea {{value}} o más',
+      orLess: 'Cuando {{tracker}} sea {{value}} o menos',
+    },
+    logged: '{{notice}}. Una regla anotó además {{entries}}.',
+    entry: '{{value}} en {{tracker}}',
+    hiddenEntry: 'en un seguimiento oculto',
   },
   lift: { heaviest: 'Peso máximo', sets: 'Series' },
 } satisfies typeof en;

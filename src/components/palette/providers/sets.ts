@@ -56,8 +56,10 @@ export function growIntoSet(search: Search, { tracker, problem }: LogReading): P
   };
 }
 
-/** The sets that the line may name. Those that `lead` come before a single tracker. */
-export function setCreations(search: Search): (PaletteItem & Pick<SetOffer, 'leads'>)[] {
+/** Whether the line names something that no single tracker could hold. */
+export const namesASet = ({ query, format }: Search): boolean => setOffersFor(query, format).some(({ leads }) => leads);
+
+export function setCreations(search: Search): PaletteItem[] {
   const { app, format, query } = search;
   const offers = setOffersFor(query, format).filter(
     (offer) => isNameFree(search, offer) && (offer.leads || !offer.plan.isSecondUse),
@@ -67,7 +69,6 @@ export function setCreations(search: Search): (PaletteItem & Pick<SetOffer, 'lea
     const item = {
       id: `create-set-${index}`,
       icon,
-      leads,
       color: plan.rows[0].tracker.color,
       title: leads ? format.t('palette.create', { name: plan.name }) : title,
       detail: describeSetOffer(format, offer),
