@@ -178,3 +178,9 @@ test('after an undo, its trackers and check-in wait in Recently Deleted with all
   expect([await entryLines(store), await visitLines(store)]).toEqual(before);
   expect(store.catalog.trackers[1].options).toMatchObject([{ removed: false }, { removed: false }]);
 });
+
+test('a preview makes no check-in', async () => {
+  const store = await openStore();
+  const { checkins } = await planFor(store, 'Date,SYS,DIA\n2025-01-20,120,80');
+  expect([checkins.length, store.catalog.checkins]).toEqual([1, []]);
+});

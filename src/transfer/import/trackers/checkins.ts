@@ -56,7 +56,7 @@ function existingFor(
 
 export function chooseCheckins(all: readonly Target[], context: ImportContext): CheckinTarget[] {
   const sets = new Map(all.flatMap(({ profile }) => [...profile.sets]));
-  const named: { name: string }[] = checkinsOf(context.catalog);
+  const named: { name: string }[] = [...checkinsOf(context.catalog)];
   return [...sets.values()].flatMap((set) => {
     const targets = all.filter(({ included, profile }) => included && profile.sets.has(set.id));
     if (targets.length < (context.format === 'notchbook' ? 1 : 2) || targets.length > MOST_ITEMS) return [];
