@@ -1,4 +1,7 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
+import { plannedCatalog } from '@/lib/checkins/adoption';
+import { draftOf } from '@/lib/checkins/blueprint';
+import { setOffersFor } from '@/lib/library/set-offers';
 import type { Locale } from '@/lib/text/locale';
 import { dayOf, isoDate, momentNow, type Day } from '@/lib/time/days';
 import type { CheckedForm } from '@/lib/tracker-form/draft';
@@ -6,12 +9,13 @@ import { formsFor } from '@/lib/tracker-form/offers';
 import { unitsWith } from '@/lib/units/custom';
 import { clock } from '@/platform/clock';
 
+import { translatorFor } from '../../test/support/translator';
 import type { Subcommand } from './types';
 
 const dateOf = (day: Day | undefined): string | undefined => (day === undefined ? undefined : isoDate(day));
 
-function fieldsOf({ draft }: CheckedForm, { language }: Locale): object {
-  const unit = unitsWith(EMPTY_CATALOG, draft.newUnit).get(draft.unitId ?? null);
+function fieldsOf({ draft }: Pick<CheckedForm, 'draft'>, { language }: Locale, catalog = EMPTY_CATALOG): object {
+  const unit = unitsWith(catalog, draft.newUnit).get(draft.unitId ?? null);
   const { goal } = draft;
   return {
     name: draft.name,
@@ -38,6 +42,19 @@ export const tracker: Subcommand = {
     const [best, ...otherReadings] = formsFor(line, { catalog: EMPTY_CATALOG, locale, today }).map((form) =>
       fieldsOf(form, locale),
     );
-    return { ...best, otherReadings };
+    const sets = setOffersFor(line, { catalog: EMPTY_CATALOG, locale, t: translatorFor(locale) });
+    const readings = [best, ...otherReadings];
+    const checkins = sets.map(({ adoption, plan }) => ({
+      name: plan.name,
+      kind: 'checkin',
+      template: adoption.templateId ?? null,
+      pair: adoption.blueprint.checkin.pair?.notation ?? null,
+      places: plan.added,
+      trackers: plan.rows.map((row) =>
+        fieldsOf({ draft: draftOf(row.tracker) }, locale, plannedCatalog(adoption.blueprint, plan)),
+      ),
+    }));
+    const [first, ...others] = sets[0]?.leads ? [...checkins, ...readings] : [...readings, ...checkins];
+    return { ...first, otherReadings: others };
   },
 };

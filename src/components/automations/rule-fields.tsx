@@ -13,6 +13,7 @@ import { openTrackerOf } from '@/lib/automations/rules';
 import { isLoggable } from '@/lib/kinds';
 import { RULE_ACTIONS, TRIGGERS } from '@/lib/records/automations';
 
+import { ConditionFields } from './condition-fields';
 import { familyOf } from './families';
 import { PlaceFields } from './place-fields';
 import { ScheduleFields } from './schedule-fields';
@@ -57,7 +58,15 @@ export function TriggerFields(props: FormPartProps): ReactNode {
           label={t('automations.form.source')}
           value={form.sourceTrackerId}
           error={errors.source}
-          onChange={(sourceTrackerId) => set({ sourceTrackerId })}
+          onChange={(sourceTrackerId) => set({ sourceTrackerId, condition: undefined })}
+        />
+      )}
+      {family === 'onEntry' && (
+        <ConditionFields
+          sourceId={form.sourceTrackerId}
+          value={form.condition}
+          error={errors.condition}
+          onChange={(condition) => set({ condition })}
         />
       )}
     </>

@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SetPreview, SetTrackers } from '@/components/checkins/set-preview';
+import { useSetOffers } from '@/components/checkins/use-set-offers';
 import { viewOf } from '@/components/kinds';
 import { NotFound } from '@/components/nav/not-found';
 import { Button, Column, Text } from '@/components/ui';
@@ -34,12 +36,12 @@ function TrackerEditor({
   const t = useT();
   const catalog = useCatalog();
   const { wide, dense } = useLayout();
-  const form = useTrackerForm(saved, line);
+  const [form, setOffer] = useSetOffers(useTrackerForm(saved, line));
   const [openRows, setOpenRows] = useState<SettingsRow[]>(saved ? [rowHolding(firstField ?? '') ?? 'more'] : []);
   const [wanted, setWanted] = useState(firstField);
   const toggleRow = (row: SettingsRow): void =>
     setOpenRows((rows) => (rows.includes(row) ? rows.filter((other) => other !== row) : [...rows, row]));
-  const { errors, failure, hasEntries, justAdded, submit } = useTrackerSave(form, (field) => {
+  const { errors, failure, hasEntries, justAdded, submit } = useTrackerSave(form, setOffer, (field) => {
     const row = rowHolding(field);
     if (row && !openRows.includes(row)) toggleRow(row);
     setWanted({ options: optionField(0) }[field] ?? field);
@@ -61,11 +63,7 @@ function TrackerEditor({
         width={860}
         onSave={onSubmit}
         failure={failure}
-        aside={
-          <Later>
-            <PreviewPane form={form} />
-          </Later>
-        }
+        aside={<Later>{setOffer ? <SetPreview offer={setOffer} /> : <PreviewPane form={form} />}</Later>}
         footer={
           wide && (
             <>
@@ -80,14 +78,18 @@ function TrackerEditor({
         <Column gap={dense ? 'sm' : 'md'} style={wide && styles.steady}>
           <NameField form={form} error={errors.name} onSubmit={onSubmit} />
           {tile && <TrackAsField form={form} hasEntries={hasEntries} error={errors.kind} />}
-          {Fields && <Fields {...fields} form={form} goTo={setWanted} />}
-          <Settings
-            {...fields}
-            checked={form.checked}
-            saved={hasEntries ? saved : undefined}
-            open={openRows}
-            onToggle={toggleRow}
-          />
+          {Fields && !setOffer && <Fields {...fields} form={form} goTo={setWanted} />}
+          {setOffer ? (
+            <SetTrackers offer={setOffer} />
+          ) : (
+            <Settings
+              {...fields}
+              checked={form.checked}
+              saved={hasEntries ? saved : undefined}
+              open={openRows}
+              onToggle={toggleRow}
+            />
+          )}
           {!wide && addAnother}
         </Column>
       </FormScreen>

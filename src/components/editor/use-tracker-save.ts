@@ -7,6 +7,7 @@ import { useFormatContext, useLiveQuery } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Intent } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
+import type { SetOffer } from '@/lib/library/set-offers';
 import type { FieldMessages, Message } from '@/lib/text/problem';
 import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
 import type { UnitChange } from '@/lib/units/change';
@@ -14,6 +15,7 @@ import { askUnitChange } from '@/operations/ask-unit-change';
 import { createTrackerOperation } from '@/operations/create-tracker';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
+import { createSetOperation } from '@/operations/sets';
 import { unitHistoryQuery } from '@/queries/entries';
 
 import type { TrackerForm } from './use-tracker-form';
@@ -29,7 +31,11 @@ interface TrackerSave {
 }
 
 /** `goTo` focuses a field: the first invalid one, or the name when adding another tracker. */
-export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void): TrackerSave {
+export function useTrackerSave(
+  form: TrackerForm,
+  setOffer: SetOffer | undefined,
+  goTo: (field: string) => void,
+): TrackerSave {
   const { saved, values, checked } = form;
   const app = useApp();
   const format = useFormatContext();
@@ -60,6 +66,7 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   });
 
   const intent: Intent<Tracker> = async () => {
+    if (setOffer) return createSetOperation(app, setOffer);
     if (!saved) return createTrackerOperation(app, checked.draft);
     if (!history || checked.draft.unitId === saved.unitId) return editWith(saved);
     if (values.kind !== saved.kind) return editWith(saved, 'keep');
@@ -68,7 +75,7 @@ export function useTrackerSave(form: TrackerForm, goTo: (field: string) => void)
   };
 
   const submit: TrackerSave['submit'] = (then) => {
-    const [faulty] = Object.keys(checked.problems);
+    const [faulty] = setOffer ? [] : Object.keys(checked.problems);
     setTried(faulty !== undefined);
     if (faulty) return goTo(faulty);
     if (then === 'leave') saving.save(intent, leave);

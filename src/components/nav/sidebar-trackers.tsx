@@ -13,6 +13,7 @@ import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
 import { themedStyles, useCalendar, useCatalog, useFormatContext, useOverview, useT, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { listedName } from '@/lib/checkins/pairs';
 import { nameKey } from '@/lib/text/names';
 import { listSections, pinnedTrackers } from '@/lib/trackers/groups';
 import { describeOverview } from '@/lib/trackers/overview';
@@ -37,6 +38,7 @@ function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): React
   const format = useFormatContext();
   const calendar = useCalendar();
   const overview = useOverview(tracker);
+  const name = listedName(format.catalog, tracker);
   const shown = useCurrentPage(({ id }) => id === tracker.id);
   const value = overview && joinParts(describeOverview(format, tracker, overview, calendar).value);
   return (
@@ -48,8 +50,8 @@ function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): React
     >
       <SidebarRow
         role="link"
-        title={tracker.name}
-        label={overview?.latest || overview?.headline ? `${tracker.name}: ${value}` : tracker.name}
+        title={name}
+        label={overview?.latest || overview?.headline ? `${name}: ${value}` : name}
         note={value}
         aria-current={shown}
         onPress={() => openTracker(tracker.id)}

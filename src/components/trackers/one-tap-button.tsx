@@ -10,6 +10,7 @@ import { useApp } from '@/context/app';
 import { themedStyles, useCalendar, useFormatContext, useTheme } from '@/hooks';
 import { useIsTiming } from '@/hooks/use-timers';
 import type { Tracker } from '@/lib/catalog';
+import { listedName } from '@/lib/checkins/pairs';
 import type { Judgement } from '@/lib/goals/judge';
 import { isQuitting } from '@/lib/goals/kinds';
 import { isTicked, progressInPlay } from '@/lib/goals/status';
@@ -33,7 +34,7 @@ export function OneTapButton({ tracker, judgement, style }: OneTapButtonProps): 
   const styles = useStyles();
   const theme = useTheme();
   const format = useFormatContext();
-  const { name } = tracker;
+  const name = listedName(format.catalog, tracker);
   const { today } = useCalendar();
   const day = judgement?.day ?? today;
   const running = useIsTiming(tracker.id) && day === today;

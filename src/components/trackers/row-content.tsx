@@ -8,8 +8,9 @@ import { Box } from '@/components/ui/primitives';
 import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { themedStyles } from '@/hooks';
+import { themedStyles, useCatalog } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { listedName } from '@/lib/checkins/pairs';
 import { hasSetting, holdsText } from '@/lib/kinds';
 import { capturesAnything } from '@/lib/trackers/overview';
 
@@ -34,12 +35,12 @@ const longestWord = (text: string): number =>
 /** Enough width for the longest word or half of the name, so that it wraps between words onto two lines. */
 const roomForName = (name: string): number => Math.max(name.length / 2, longestWord(name), 8) * LETTER_WIDTH;
 
-function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undefined }): ReactNode {
+function RowBody({ tracker, name, glance }: { tracker: Tracker; name: string; glance: Glance | undefined }): ReactNode {
   const styles = useStyles();
   const { narrow, cramped, textScale } = useLayout();
   const color = !glance?.isBlank && glance?.latest?.color;
   const isWords = holdsText(tracker) || hasSetting(tracker, 'options');
-  const nameWidth = roomForName(tracker.name);
+  const nameWidth = roomForName(name);
   const numberWidth = isWords ? 0 : longestWord(glance?.value.figure ?? '') * DIGIT_WIDTH;
   const stacked = cramped || nameWidth + Math.max(numberWidth, LEAST_VALUE_WIDTH) > (narrow ? ROOM.narrow : ROOM.usual);
   const beside =
@@ -69,7 +70,7 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
       <Column fill style={styles.words}>
         <Row gap="sm">
           <Text variant="strong" fill style={[styles.name, !stacked && { minWidth: nameWidth * textScale }]}>
-            {tracker.name}
+            {name}
           </Text>
           {!stacked && glance?.buckets.some(({ value }) => value !== null) && (
             <Box style={styles.sparklineSlot}>
@@ -111,7 +112,7 @@ function RowBody({ tracker, glance }: { tracker: Tracker; glance: Glance | undef
 const MemoizedContent = memo(RowBody, dequal);
 
 export function TrackerRowContent({ tracker }: { tracker: Tracker }): ReactNode {
-  return <MemoizedContent tracker={tracker} glance={useGlance(tracker)} />;
+  return <MemoizedContent tracker={tracker} name={listedName(useCatalog(), tracker)} glance={useGlance(tracker)} />;
 }
 
 const useStyles = themedStyles((theme) => ({

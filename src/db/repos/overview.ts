@@ -10,6 +10,7 @@ import type { Overview } from '@/lib/trackers/overview';
 import { loadJudgements } from './day-history';
 import { loadHeadlines } from './formulas';
 import { loadLatest } from './latest';
+import { loadPartners } from './partners';
 import { loadManySeries } from './series';
 
 const RECENT_DAYS = 14;
@@ -45,6 +46,7 @@ export async function loadOverviews(
     loadManySeries(reader, trackers, splitRange(recent, 'day', weekStart)),
     loadJudgements(reader, trackers, today, { today, weekStart }),
   ]);
+  const partners = await loadPartners(reader, latest);
   const totalledDay = (tracker: Tracker): Day | null => {
     const entry = latest.get(tracker.id);
     return entry && addsUpByDay(tracker) ? dayOf(entry, reader.catalog.dayStart) : null;
@@ -61,6 +63,7 @@ export async function loadOverviews(
     const lastDay = earlierDays.get(tracker) ?? buckets.find(({ from }) => from === day);
     return {
       latest: latest.get(tracker.id) ?? null,
+      partner: partners.get(tracker.id),
       headline: headlines[formulas.indexOf(tracker)],
       dayTotal: lastDay && lastDay.totals.count > 1 ? lastDay.value : null,
       buckets,

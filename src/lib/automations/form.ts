@@ -5,6 +5,7 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { cleanName } from '@/lib/text/names';
 import type { FieldMessages } from '@/lib/text/problem';
 
+import { conditionFormOf, readCondition, type ConditionForm } from './conditions';
 import { coordinatesText, readCoordinates } from './places';
 import { openTrackerOf, ruleValue, type RuleFields } from './rules';
 import { fromCron, toCron, type Schedule } from './schedule';
@@ -14,6 +15,8 @@ export interface RuleForm extends Pick<
   RuleFields,
   'trigger' | 'sourceTrackerId' | 'action' | 'targetTrackerId' | 'onlyIfUnlogged'
 > {
+  /** Undefined stands for the source's usual one. */
+  condition: ConditionForm | undefined;
   schedule: Schedule;
   placeName: string;
   coordinates: string;
@@ -36,6 +39,7 @@ export function formOf({ catalog, locale }: FormatContext, rule: Partial<RuleFie
     coordinates: rule.place ? coordinatesText(rule.place, locale) : '',
     radiusM: rule.place?.radiusM ?? USUAL_RADIUS,
     sourceTrackerId: rule.sourceTrackerId ?? null,
+    condition: conditionFormOf({ catalog, locale }, rule),
     action: rule.action ?? 'remind',
     targetTrackerId: rule.targetTrackerId ?? '',
     value: input ? touchedDraft(input) : undefined,
@@ -54,6 +58,11 @@ export function readForm(
   const reading = target && readInput(target, (form.value ?? startingDraft(target, context)).input, context);
   const { value, unitId, ...picked } = reading?.value ?? NO_VALUE;
   const typed = trigger === 'arrive' || trigger === 'leave' ? form.coordinates.trim() : '';
+  const { condition, problem } = readCondition(
+    { t, locale, catalog },
+    trigger === 'onEntry' ? form.sourceTrackerId : null,
+    form.condition,
+  );
   const point = readCoordinates(typed);
   return {
     fields: {
@@ -61,6 +70,7 @@ export function readForm(
       cron: trigger === 'schedule' ? toCron(form.schedule) : null,
       place: point && { name: cleanName(form.placeName), ...point, radiusM },
       sourceTrackerId: trigger === 'onEntry' ? form.sourceTrackerId : null,
+      condition,
       action,
       targetTrackerId,
       amount: value === null ? null : { value, unitId },
@@ -69,6 +79,7 @@ export function readForm(
       enabled: true,
     },
     unread: {
+      ...(problem && { condition: problem }),
       ...(reading?.problem && { value: reading.problem }),
       ...(typed !== '' && !point && { place: { key: 'automations.problem.coordinates' } }),
     },

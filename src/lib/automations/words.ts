@@ -8,6 +8,7 @@ import { capitalised, clipped } from '@/lib/text/letters';
 import { dayOf, MINUTE, wallTime, type Moment } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/format';
 
+import { describeCondition } from './conditions';
 import { ruleValue, type RuleFields } from './rules';
 import { fromCron, type Schedule } from './schedule';
 
@@ -64,9 +65,13 @@ function nameOf({ t, catalog }: FormatContext, id: string | null): string {
   return id ? (catalog.trackerById.get(id)?.name ?? t('automations.words.missingTracker')) : BLANK;
 }
 
-function describeTrigger(format: FormatContext, { trigger, cron, place, sourceTrackerId }: RuleFields): string {
+function describeTrigger(format: FormatContext, rule: RuleFields): string {
+  const { trigger, cron, place, sourceTrackerId } = rule;
   const { t } = format;
-  if (trigger === 'onEntry') return t('automations.words.onEntry', { tracker: nameOf(format, sourceTrackerId) });
+  if (trigger === 'onEntry')
+    return (
+      describeCondition(format, rule) ?? t('automations.words.onEntry', { tracker: nameOf(format, sourceTrackerId) })
+    );
   if (trigger !== 'schedule') return t(`automations.words.${trigger}`, { place: place?.name || BLANK });
   const schedule = fromCron(cron);
   if (!schedule) return BLANK;

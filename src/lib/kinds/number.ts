@@ -52,7 +52,10 @@ export const number: Kind = {
   input: (amount, context) => context.parsers.amountInput(amount, context),
 
   figures({ meter, aggregation }) {
-    if (aggregation === 'sum') return ['total', 'perEntry', meter ? 'reading' : 'latest', 'entries'];
-    return meter ? ['perEntry', 'reading', 'entries'] : ['average', 'latest', 'range', 'entries'];
+    if (meter)
+      return aggregation === 'sum' ? ['total', 'perDay', 'reading', 'entries'] : ['perDay', 'reading', 'entries'];
+    return aggregation === 'sum'
+      ? ['total', 'perEntry', 'latest', 'entries']
+      : ['average', 'latest', 'range', 'entries'];
   },
 };

@@ -39,7 +39,7 @@ export const MERGE_RULES: Partial<Record<RecordType, MergeRules>> = {
   card: { together: [['kind', 'trackerIds', 'checkinId', 'chartType']] },
   automation: {
     together: [
-      ['trigger', 'cron', 'place', 'sourceTrackerId'],
+      ['trigger', 'cron', 'place', 'sourceTrackerId', 'condition'],
       ['action', 'targetTrackerId', 'amount', 'optionId', 'color', 'text'],
     ],
   },

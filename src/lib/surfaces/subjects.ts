@@ -1,5 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { checkinsOf } from '@/lib/checkins/checkins';
+import { hasOwnRow, listedName, withPartner } from '@/lib/checkins/pairs';
 import { groupBy } from '@/lib/collections';
 import { isLoggable } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -26,10 +27,10 @@ export const WHAT_IS_LEFT = 'today';
 /** The trackers that may be named outside the app. */
 export const shownTrackers = (catalog: Catalog): Tracker[] => trackersOnShow(catalog, false);
 
-const alone = (tracker: Tracker): SubjectWithTrackers => ({
+const subjectFor = (catalog: Catalog, tracker: Tracker): SubjectWithTrackers => ({
   id: tracker.id,
-  name: tracker.name,
-  aliases: tracker.memberIds,
+  name: listedName(catalog, tracker),
+  aliases: withPartner(catalog, tracker).flatMap(({ memberIds }) => memberIds),
   trackers: [tracker],
 });
 
@@ -38,7 +39,8 @@ const together = (id: string, name: string, trackers: Tracker[]): SubjectWithTra
 
 /** What a widget of this kind can show. The first is the default for a new widget. */
 export function subjectsOf({ t, catalog }: FormatContext, kind: WidgetKind): SubjectWithTrackers[] {
-  const shown = shownTrackers(catalog);
+  const shown = shownTrackers(catalog).filter((tracker) => hasOwnRow(catalog, tracker));
+  const alone = (tracker: Tracker): SubjectWithTrackers => subjectFor(catalog, tracker);
   const loggable = shown.filter(isLoggable);
   const everything = (trackers: Tracker[]): SubjectWithTrackers[] => together(EVERYTHING, t('widgets.all'), trackers);
   switch (kind) {

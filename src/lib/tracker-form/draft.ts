@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
 import { hasGoalField, isQuitting } from '@/lib/goals/kinds';
-import { hasFormula, hasSetting, isLoggable, kindOf, styleFor } from '@/lib/kinds';
+import { hasFormula, hasSetting, hasSource, isLoggable, kindOf, styleFor } from '@/lib/kinds';
 import type { KindSetting } from '@/lib/kinds/types';
 import type { LineContext } from '@/lib/phrases/tracker-line';
 import { changedFields } from '@/lib/records/changed-fields';
@@ -47,7 +47,11 @@ function readValues(
     amount && hasGoalField({ direction }, 'upTo') ? amountIn(amounts, read('goalUpTo'), amount.unitId) : null;
   const meter = has('meter') && values.meter;
   const aggregation =
-    has('aggregation') && !meter ? values.aggregation : kindOf(values).measure === 'average' ? 'avg' : 'sum';
+    (has('aggregation') || hasSource(values)) && !meter
+      ? values.aggregation
+      : kindOf(values).measure === 'average'
+        ? 'avg'
+        : 'sum';
   const goal = goalFrom(values, { kind, aggregation, unitId: amounts.unit?.id ?? null }, amount, upTo);
   const { schedule, problem } = isQuitting({ goal }) ? { schedule: null } : scheduleFrom(values);
   if (problem) unread.every = problem;

@@ -1,4 +1,5 @@
 import { inOrder, type Catalog, type Tracker } from '@/lib/catalog';
+import { hasOwnRow, listedName, withPartner } from '@/lib/checkins/pairs';
 import { groupBy } from '@/lib/collections';
 import { nameKey } from '@/lib/text/names';
 import { passesFilter } from '@/lib/text/search';
@@ -21,7 +22,9 @@ export const findGroup = (trackers: readonly Tracker[], name: string): Group | u
 /** Pins have positions of their own, so that arranging them leaves the groups alone. */
 export const pinIdOf = (trackerId: string): string => `pin:${trackerId}`;
 
-export function pinnedTrackers({ records, trackers }: Catalog): Tracker[] {
+export function pinnedTrackers(catalog: Catalog): Tracker[] {
+  const { records } = catalog;
+  const trackers = catalog.trackers.filter((tracker) => hasOwnRow(catalog, tracker));
   const pins = trackers.flatMap((tracker) => (tracker.pinned ? [{ id: pinIdOf(tracker.id), tracker }] : []));
   return inOrder(records, pins).map(({ tracker }) => tracker);
 }
@@ -41,8 +44,10 @@ interface ListView {
 }
 
 export function listSections(catalog: Catalog, { showHidden, pinsFirst, search = '' }: ListView): ListSection[] {
-  const isShown = ({ name, group, hidden }: Tracker): boolean =>
-    (showHidden || !hidden) && passesFilter(`${name} ${group ?? ''}`, search);
+  const wordsOf = (tracker: Tracker): string =>
+    [listedName(catalog, tracker), ...withPartner(catalog, tracker).map(({ name }) => name), tracker.group].join(' ');
+  const isShown = (tracker: Tracker): boolean =>
+    (showHidden || !tracker.hidden) && hasOwnRow(catalog, tracker) && passesFilter(wordsOf(tracker), search);
   const isOnTop = (tracker: Tracker): boolean => pinsFirst && tracker.pinned;
   const sections: ListSection[] = [
     { kind: 'pinned', name: '', trackers: pinnedTrackers(catalog) },

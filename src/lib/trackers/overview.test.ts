@@ -72,7 +72,7 @@ test.each([
   ['Total — · Average entry — · Entries 0', { unitId: 'km' }, { 9: [5] }],
   ['Average 72 kg · Latest 71 kg · Range 71–73 kg · Entries 2', { unitId: 'kg', aggregation: 'avg' }, { 2: [73, 71] }],
   [
-    'Total 250 km · Average entry 125 km · Latest reading 1,250 km · Entries 2',
+    'Total about 100 km · A day 33.33 km · Latest reading 1,250 km · Entries 2',
     { unitId: 'km', meter: true },
     { 1: [1200, 1250], 9: [1000] },
   ],

@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { pairLedBy, pairParts } from '@/lib/checkins/pairs';
 import { aggregateParts, describeEntry, entryParts, NO_NUMBER, unsaved } from '@/lib/entries/describe';
 import { oneTapValue } from '@/lib/entries/rules';
 import { resultNumber } from '@/lib/formulas/calculation';
@@ -20,6 +21,8 @@ import { joinParts, type ValueParts } from '@/lib/units/format';
 
 export interface Overview {
   latest: Entry | null;
+  /** For the first tracker of a pair, the entry that was logged with the latest. */
+  partner?: Entry;
   /** A calculated tracker has this in place of a latest entry. */
   headline?: Headline;
   /** Where entries add up and the latest shares its day with others, that day's total. */
@@ -69,6 +72,8 @@ export function describeOverview(
   }
   const when = describeLastTime(format, tracker, overview, calendar, now);
   if (!latest || !when) return { value: NO_NUMBER, when: t('trackers.noEntries'), isBlank: true };
+  const pair = pairLedBy(format.catalog, tracker);
+  if (pair) return { value: pairParts(format, pair, latest, overview.partner), when };
   const value = dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal);
 
   // What starts afresh each day must not look done because of an earlier day.

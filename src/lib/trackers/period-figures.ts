@@ -3,6 +3,7 @@ import { aggregateParts, entryParts, NO_NUMBER, numberParts } from '@/lib/entrie
 import { kindOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
+import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Tally } from '@/lib/stats/streaks';
 import { averageOf, type Bucket, type Totals } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -45,10 +46,11 @@ export function periodFigures(
   days?: Tally | null,
 ): PeriodFigure[] {
   const { t, locale, catalog } = format;
-  const { totals, value } = period;
+  const { totals } = period;
   const mean = averageOf(totals);
   const counted = (count: number) => (): ValueParts => ({ figure: formatNumber(count, locale), unit: '' });
-  const aggregate = (): ValueParts => aggregateParts(format, tracker, value);
+  const aggregate = (): ValueParts => bucketParts(format, tracker, period);
+  const average = (): ValueParts => (mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded'));
   const last = (): ValueParts | null =>
     latest && inRange(dayOf(latest, catalog.dayStart), period) ? entryParts(format, tracker, latest) : null;
   const keptDays = (): ValueParts | null =>
@@ -62,7 +64,8 @@ export function periodFigures(
     result: aggregate,
     total: aggregate,
     average: aggregate,
-    perEntry: () => (mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded')),
+    perEntry: average,
+    perDay: average,
     latest: last,
     reading: last,
     range: () => rangeParts(format, tracker, totals),

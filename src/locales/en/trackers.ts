@@ -38,6 +38,7 @@ export default {
     total: 'Total',
     average: 'Average',
     perEntry: 'Average entry',
+    perDay: 'A day',
     latest: 'Latest',
     reading: 'Latest reading',
     range: 'Range',

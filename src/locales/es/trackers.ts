@@ -40,6 +40,7 @@ export default {
     total: 'Total',
     average: 'Promedio',
     perEntry: 'Promedio por entrada',
+    perDay: 'Al día',
     latest: 'Última',
     reading: 'Última lectura',
     range: 'Rango',

@@ -3,10 +3,13 @@ import type { Tracker } from '@/lib/catalog';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
 import { describeOffer, formsFor } from '@/lib/tracker-form/offers';
+import { isTwoValues } from '@/lib/units/two-values';
 import { createTrackerOperation } from '@/operations/create-tracker';
 import { openNewTracker } from '@/operations/navigation';
 import { openTracker } from '@/operations/open-tracker';
 import { perform } from '@/operations/perform';
+
+import { namesASet, setCreations, setsIn } from './sets';
 
 /** Makes the tracker on Enter, or opens the editor where it needs more: a choice may lack its options. */
 function creation({ query, app, format }: Search, form: CheckedForm): Pick<PaletteItem, 'save' | 'run'> {
@@ -54,7 +57,16 @@ function offers(search: Search): PaletteItem[] {
   ];
 }
 
+function withSets(search: Search): PaletteItem[] {
+  if (setsIn(search).length > 0 || search.readings.some(({ problem }) => problem && isTwoValues(problem))) return [];
+  const [single, sets] = [offers(search), setCreations(search)];
+  const setUp = single.filter(({ id }) => id === 'set-up');
+  return namesASet(search)
+    ? [...sets, ...setUp]
+    : [...single.filter((item) => !setUp.includes(item)), ...sets, ...setUp];
+}
+
 export const offerNewTracker: PaletteProvider = (search) => ({
   title: search.format.t('common.newTracker'),
-  items: search.query ? offers(search) : [],
+  items: search.query ? withSets(search) : [],
 });

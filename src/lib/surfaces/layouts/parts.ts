@@ -1,6 +1,7 @@
 import { ON_FILL, RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import type { Mark, Size } from '@/lib/charts/model';
+import { listedName } from '@/lib/checkins/pairs';
 import { isQuitting } from '@/lib/goals/kinds';
 import { statusOf } from '@/lib/goals/status';
 import { clamp } from '@/lib/numbers/clamp';
@@ -100,7 +101,13 @@ export function trackerHeading(context: WidgetContext, tracker: Tracker, detail:
     color: theme.good.text,
   };
   const leading = tile(context, tracker.icon, theme.accent(tracker.color));
-  return heading(context, leading, tracker.name, { ...fine(detail, theme.faint), waiting }, ...trailing);
+  return heading(
+    context,
+    leading,
+    listedName(context.catalog, tracker),
+    { ...fine(detail, theme.faint), waiting },
+    ...trailing,
+  );
 }
 
 /** A tracker's value, and under it what Today would say, or else when the value is from. */

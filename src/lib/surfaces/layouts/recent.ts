@@ -1,5 +1,6 @@
 import { ON_FILL, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
+import { listedName } from '@/lib/checkins/pairs';
 import { oneTapValue } from '@/lib/entries/rules';
 import type { Judgement } from '@/lib/goals/judge';
 import { isQuitting } from '@/lib/goals/kinds';
@@ -34,8 +35,14 @@ export function plusButton(context: WidgetContext, tracker: Tracker, today: Judg
   const usual = oneTapValue(tracker);
   const offer = usual && offerOf(context, tracker, usual);
   const press = offer
-    ? { log: offer.log, label: t('widgets.logOffer', { value: offer.spoken, tracker: tracker.name }) }
-    : { link: linkTo('/log/', tracker.id), label: t('widgets.open', { tracker: tracker.name }) };
+    ? {
+        log: offer.log,
+        label: t('widgets.logOffer', { value: offer.spoken, tracker: listedName(context.catalog, tracker) }),
+      }
+    : {
+        link: linkTo('/log/', tracker.id),
+        label: t('widgets.open', { tracker: listedName(context.catalog, tracker) }),
+      };
   return row({ ...place, ...press }, disc('add', theme.tint.text, theme.inset));
 }
 
@@ -49,7 +56,7 @@ export function recentLayout(
     tracker,
     ...describeStanding(context, tracker, overviews[index]),
   }));
-  const labels = readings.map(({ tracker, value }) => `${tracker.name}, ${joinParts(value)}`);
+  const labels = readings.map(({ tracker, value }) => `${listedName(context.catalog, tracker)}, ${joinParts(value)}`);
   const rows = readings.map(({ tracker, value, when }, index) => {
     if (size === 'small') return { ...trackerHeading(context, tracker, joinParts(value)), grow: true };
     const line = trackerHeading(context, tracker, when, figure(context, value, 17, 120));

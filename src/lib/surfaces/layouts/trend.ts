@@ -1,5 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { sparklineMarks } from '@/lib/charts/sparkline';
+import { listedName } from '@/lib/checkins/pairs';
 import type { WidgetLayout } from '@/lib/surfaces/tree';
 import { formatDayNear } from '@/lib/time/format';
 import { describeOverview, type Overview } from '@/lib/trackers/overview';
@@ -29,7 +30,7 @@ export function trendLayout(context: WidgetContext, tracker: Tracker, overview: 
   return {
     ground: theme.card,
     link: linkTo('/trackers/', tracker.id),
-    label: `${tracker.name}, ${joinParts(value)}, ${when}`,
+    label: `${listedName(context.catalog, tracker)}, ${joinParts(value)}, ${when}`,
     content: column(
       { grow: true },
       trackerHeading(context, tracker, when, isWide && figure(context, value, 26, plot.width / 2)),
