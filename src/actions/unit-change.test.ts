@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { loadJudgements } from '@/db/repos/day-history';
 import { loadSeries } from '@/db/repos/series';
 import { amountContextOf, readInput, startingDraft } from '@/lib/capture/draft';
 import { entryFieldsOf } from '@/lib/capture/entry-fields';
@@ -145,7 +146,10 @@ describe('after Convert', () => {
     expect([input, ...turned]).toEqual(['158.7', '158.9', '88.18', '330.7']);
     expect(startingDraft(it.tracker(), it.context('es-ES')).input).toBe('158,7');
     const watch: any = { ...it.context(), theme: { accent: () => ({}) }, glyph: String };
-    expect(loggableOf(watch, it.tracker(), undefined).dial).toMatchObject({
+    const [today] = await it.store.read((reader) =>
+      loadJudgements(reader, [it.tracker()], 0, { today: 0, weekStart: 0 }),
+    );
+    expect(loggableOf(watch, it.tracker(), undefined, today).dial).toMatchObject({
       start: 158.7,
       step: 0.2,
       min: 88.18,

@@ -44,7 +44,7 @@ test('a save reads only its own tracker again', async () => {
   const queries = vi.spyOn(driver, 'all');
   await act(store, logEntry, { trackerId: water.id, value: 1 });
 
-  expect((await ofWater()).progress.share).toBe(0.5);
+  expect((await ofWater()).today.progress.share).toBe(0.5);
   expect(await ofTea()).toBe(before);
   expect(JSON.stringify(queries.mock.calls)).toContain(water.id);
   expect(JSON.stringify(queries.mock.calls)).not.toContain(tea.id);
@@ -64,8 +64,10 @@ test('it follows edits and the turn of the day', async () => {
   await act(store, logEntry, { trackerId: water.id, value: 1 });
   await act(store, editTracker, water.id, { unitId: 'ml' }, 'convert');
   const edited = store.catalog.trackerById.get(water.id)!;
-  expect((await show(overviewQuery(edited, calendar))()).progress.value).toBeCloseTo(1000, 9);
-  expect((await show(overviewQuery(edited, { ...calendar, today: calendar.today + 1 }))()).progress.value).toBeNull();
+  expect((await show(overviewQuery(edited, calendar))()).today.progress.value).toBeCloseTo(1000, 9);
+  expect(
+    (await show(overviewQuery(edited, { ...calendar, today: calendar.today + 1 }))()).today.progress.value,
+  ).toBeNull();
 });
 
 test('a change to how entries are read runs a query again that never named it', async () => {
@@ -74,9 +76,9 @@ test('a change to how entries are read runs a query again that never named it', 
   const oneAtNight = { ...now, at: (calendar.today * 24 + 1) * HOUR - now.utcOffset * 60_000 };
   await act(store, logEntry, { trackerId: water.id, value: 1, moment: oneAtNight });
   const overview = show(overviewQuery(water, calendar));
-  expect((await overview()).progress.value).toBe(1);
+  expect((await overview()).today.progress.value).toBe(1);
   await act(store, changeSetting, DAY_START, 4 * 60);
-  expect((await overview()).progress.value).toBeNull();
+  expect((await overview()).today.progress.value).toBeNull();
 });
 
 test('a hidden tab catches up later, and what was read once stays as it was', async () => {

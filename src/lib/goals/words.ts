@@ -20,10 +20,10 @@ import { isAsNeeded, isDaily, weekFrom } from './schedule';
 const TIMES_UNIT_ID = 'time';
 
 /** Dates name their year unless it is known to be this one. */
-function writerFor(format: FormatContext, tracker: Tracker, today?: Day): GoalWriter {
+function writerFor(format: FormatContext, tracker: Tracker, today?: Day, namesPeriod = false): GoalWriter {
   const { t, locale, catalog } = format;
   const measure = measureOf(tracker);
-  const isTimes = measure === 'yes' || tracker.unitId === TIMES_UNIT_ID;
+  const isTimes = measure === 'yes' || (namesPeriod && tracker.unitId === TIMES_UNIT_ID);
   const whole = (value: number | null): ValueParts => aggregateParts(format, tracker, value && withoutNoise(value));
   // "45 min of 2 h" needs both units, where "1 cup of 8 cups" needs one.
   const isDuration = isClockUnit(catalog.units.get(tracker.unitId));
@@ -54,7 +54,10 @@ export function standingOf(
   const per = periodOf(progress.goal) ?? 'day';
   const inPeriod = (text: string): string =>
     per === 'day' ? text : format.t(`goals.${inRange(today, period) ? 'present' : 'past'}.${per}`, { text });
-  return goalKindOf(progress.goal).standing({ ...writerFor(format, tracker, today), inPeriod }, progress);
+  return goalKindOf(progress.goal).standing(
+    { ...writerFor(format, tracker, today, per !== 'day'), inPeriod },
+    progress,
+  );
 }
 
 /** "6" and "of 8 cups". */

@@ -51,15 +51,21 @@ export function describeLastTime(
   return dayTotal === null ? describeWhen(format, latest, calendar) : day;
 }
 
-/** A tracker's current value and when it is from: "6 cups" and "2 h ago", or "Not yet" and "Last: Monday". */
-export function describeOverview(
+interface OverviewWords {
+  value: ValueParts;
+  when: string;
+  /** The value only says that there is none. */
+  isBlank?: boolean;
+}
+
+/** A tracker's latest value and when it is from: "6 cups" and "Today", or "72.4 kg" and "7:10 AM". */
+export function describeLatestValue(
   format: FormatContext,
   tracker: Tracker,
   overview: Overview,
   calendar: Calendar,
   now?: number,
-): { value: ValueParts; when: string; isBlank?: boolean } {
-  const { t } = format;
+): OverviewWords {
   const { latest, headline, dayTotal, today } = overview;
   const { progress } = today;
   if (headline) {
@@ -71,10 +77,29 @@ export function describeOverview(
     return { value: standing.headline, when: standing.note ?? '' };
   }
   const when = describeLastTime(format, tracker, overview, calendar, now);
-  if (!latest || !when) return { value: NO_NUMBER, when: t('trackers.noEntries'), isBlank: true };
+  if (!latest || !when) return { value: NO_NUMBER, when: format.t('trackers.noEntries'), isBlank: true };
   const pair = pairLedBy(format.catalog, tracker);
   if (pair) return { value: pairParts(format, pair, latest, overview.partner), when };
-  const value = dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal);
+  return {
+    value: dayTotal === null ? entryParts(format, tracker, latest) : aggregateParts(format, tracker, dayTotal),
+    when,
+  };
+}
+
+/** What a row shows: the latest value, or "Not yet" and "Last: Monday". */
+export function describeOverview(
+  format: FormatContext,
+  tracker: Tracker,
+  overview: Overview,
+  calendar: Calendar,
+  now?: number,
+): OverviewWords {
+  const { t } = format;
+  const { latest, today } = overview;
+  const { progress } = today;
+  const words = describeLatestValue(format, tracker, overview, calendar, now);
+  if (!latest || progress?.free) return words;
+  const { value, when } = words;
 
   // What starts afresh each day must not look done because of an earlier day.
   const isYesNo = measureOf(tracker) === 'yes';

@@ -54,7 +54,7 @@ test('a reminder keeps quiet on days that are skipped, paused or not due', async
 test('a phone is told only of the days on which something is due', async () => {
   const weekly = await reminded({ schedule: { weekdays: [1, 5] } }, {});
   expect(weekly.timings().map(({ weekday }) => weekday)).toEqual([5, 1]);
-  const { take, dates, timings } = await reminded({ schedule: { every: 10, unit: 'day' } }, {});
+  const { take, dates, timings } = await reminded({ schedule: { every: 10, unit: 'day' } }, { onlyIfUnlogged: true });
   await take();
   expect([dates()[0], timings().length]).toEqual(['11-07 21:00', dates().length]);
 });

@@ -9,7 +9,7 @@ import { matching } from './matching';
 const MOST_RECENT = 4;
 const MOST_FOUND = 8;
 
-export const findTrackers: PaletteProvider = ({ query, trackers, overviews, format, calendar }) => {
+export const findTrackers: PaletteProvider = ({ app, query, trackers, overviews, format, calendar }) => {
   const loggedAt = ({ id, createdAt }: Tracker): number => overviews?.get(id)?.latest?.at ?? createdAt;
   const nameOf = (tracker: Tracker): string => listedName(format.catalog, tracker);
   const found = query
@@ -23,7 +23,7 @@ export const findTrackers: PaletteProvider = ({ query, trackers, overviews, form
     items: found.map((tracker) => {
       const { id, icon, color } = tracker;
       const overview = overviews?.get(id);
-      const now = overview && describeOverview(format, tracker, overview, calendar);
+      const now = overview && describeOverview(format, tracker, overview, calendar, app.store.clock.now());
       return {
         id: `tracker-${id}`,
         icon,

@@ -3,7 +3,7 @@ import { sparklineMarks } from '@/lib/charts/sparkline';
 import { listedName } from '@/lib/checkins/pairs';
 import type { WidgetLayout } from '@/lib/surfaces/tree';
 import { formatDayNear } from '@/lib/time/format';
-import { describeOverview, type Overview } from '@/lib/trackers/overview';
+import { describeLatestValue, type Overview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
 import {
@@ -21,7 +21,7 @@ import {
 
 export function trendLayout(context: WidgetContext, tracker: Tracker, overview: Overview): WidgetLayout {
   const { theme, calendar, locale, size } = context;
-  const { value, when } = describeOverview(context, tracker, overview, calendar);
+  const { value, when } = describeLatestValue(context, tracker, overview, calendar);
   const isWide = size === 'medium';
   const plot = { width: innerWidth(context), height: isWide ? 66 : 42 };
   const [first, last] = [overview.buckets[0].from, calendar.today].map((day) =>
