@@ -41,8 +41,12 @@ export function describeEntryTime(format: FormatContext, tracker: Tracker, momen
 
 const LONGEST_LAST_VALUE = 32;
 
-/** "Last: 72.6 kg, yesterday" */
+/** "Last: 1 dose · Yesterday, 10:00 PM". Yesterday keeps its time, since the next dose depends on it. */
 export function describeLatest(format: FormatContext, tracker: Tracker, latest: Entry, calendar: Calendar): string {
   const value = clipped(describeEntry(format, tracker, latest), LONGEST_LAST_VALUE);
-  return format.t('capture.last', { value, when: describeEntryTime(format, tracker, latest, calendar) });
+  const isYesterday = dayOf(latest, calendar.dayStart) === calendar.today - 1 && !setsOwnTime(tracker);
+  const when = isYesterday
+    ? describeMoment(format, latest, calendar)
+    : describeEntryTime(format, tracker, latest, calendar);
+  return format.t('capture.last', { value, when });
 }

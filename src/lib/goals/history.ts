@@ -47,6 +47,11 @@ const byDay = bisector(({ day }: LoggedDay) => day);
 export const daysWithin = ({ days }: DayHistory, { from, to }: DayRange): LoggedDay[] =>
   days.slice(byDay.left(days, from), byDay.right(days, to));
 
+export function loggedOn({ days }: DayHistory, day: Day): LoggedDay | undefined {
+  const found = days.at(byDay.left(days, day));
+  return found?.day === day ? found : undefined;
+}
+
 /** The latest logged day before `day` that passes a test. */
 export function lastBefore({ days }: DayHistory, day: Day, test: (one: LoggedDay) => boolean): LoggedDay | undefined {
   for (let index = byDay.left(days, day) - 1; index >= 0; index--) if (test(days[index])) return days[index];

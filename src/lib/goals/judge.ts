@@ -6,9 +6,8 @@ import { isWithin } from './compare';
 import {
   aggregateDays,
   dayOffOn,
-  daysWithin,
   lastBefore,
-  oneDay,
+  loggedOn,
   planOn,
   type DayHistory,
   type DayOff,
@@ -116,7 +115,7 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   const query = goal && { history, goal, day, period, from, today };
   const progress = query && kind!.progress(query);
 
-  const logged = daysWithin(history, oneDay(day)).at(0);
+  const logged = loggedOn(history, day);
   const isDone = logged !== undefined && isDoneOn(history, logged);
   const dayOff = dayOffOn(history, day);
   const dueOn = dueFrom(history, schedule, day);
@@ -146,7 +145,7 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
     counts: kind?.countsDaysFree ? day > from && day <= today && verdict !== 'missed' : verdict === 'met',
     progress,
     schedule,
-    value: logged ? aggregateDays({ ...history, blank: 'unknown' }, [logged]) : null,
+    value: logged && (logged.count > 0 || history.measure === 'count') ? aggregateDays(history, [logged]) : null,
     entries: logged?.entries ?? 0,
     isDone,
     isScheduled,

@@ -3,7 +3,7 @@ export default {
     log: { name: 'One-tap log', text: 'Log a value without opening the app.' },
     trend: { name: 'Latest and trend', text: 'A tracker’s latest value and its last two weeks.' },
     recent: { name: 'Recent trackers', text: 'The three you logged last.' },
-    checkin: { name: 'Check-in', text: 'Start a check-in, and see if it’s done today.' },
+    checkin: { name: 'Check-in', text: 'Start a check-in, or see what’s left to do today.' },
     streak: { name: 'Streak', text: 'How long you’ve kept it going.' },
     map: { name: 'Map', text: 'Where you logged in the last 90 days.' },
   },

@@ -5,7 +5,7 @@ export default {
     log: { name: 'Anotar con un toque', text: 'Anota un valor sin abrir la app.' },
     trend: { name: 'Valor y tendencia', text: 'El último valor de un seguimiento y sus dos últimas semanas.' },
     recent: { name: 'Seguimientos recientes', text: 'Los tres últimos en los que anotaste.' },
-    checkin: { name: 'Rutina', text: 'Empieza una rutina y mira si ya la hiciste hoy.' },
+    checkin: { name: 'Rutina', text: 'Empieza una rutina o mira lo que queda por hacer hoy.' },
     streak: { name: 'Racha', text: 'Cuánto tiempo llevas sin fallar.' },
     map: { name: 'Mapa', text: 'Dónde anotaste en los últimos 90 días.' },
   },
