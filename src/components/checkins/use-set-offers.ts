@@ -35,5 +35,7 @@ export function useSetOffers(form: TrackerForm): [TrackerForm, SetOffer | undefi
     setPicked(null);
     form.trackAs(metric);
   };
-  return [{ ...form, offered, trackAs }, chosen];
+  // What the line would set on a single tracker doesn't apply to a set.
+  const unmarked = chosen && { chips: [], line: { ...form.line, highlights: [] } };
+  return [{ ...form, ...unmarked, offered, trackAs }, chosen];
 }

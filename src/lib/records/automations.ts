@@ -23,7 +23,7 @@ export const automationFields = {
   place: maybe(v.looseObject({ name: v.string(), lat: finite, lon: finite, radiusM: finite })),
   sourceTrackerId: maybe(id),
   /** Which of the source's entries set it off. Null is a yes for a yes/no, and any entry for the rest. */
-  condition: v.nullish(condition),
+  condition: maybe(condition),
   action: v.picklist(RULE_ACTIONS),
   targetTrackerId: id,
   /** This field and the next three hold the value to log. As in an entry, each kind of tracker uses one. */

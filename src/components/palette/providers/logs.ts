@@ -13,7 +13,7 @@ export const offerLogs: PaletteProvider = (search) => {
   const { app, readings, format, calendar } = search;
   const sets = setsIn(search);
   const { t } = format;
-  const asks = readings.length + sets.length > 1;
+  const asks = (sets.length || readings.length) > 1;
   return {
     title: t(asks ? 'palette.groups.whichTracker' : 'common.log'),
     asks,
