@@ -67,7 +67,7 @@ test('it follows edits and the turn of the day', async () => {
   expect((await show(overviewQuery(edited, calendar))()).today.progress.value).toBeCloseTo(1000, 9);
   expect(
     (await show(overviewQuery(edited, { ...calendar, today: calendar.today + 1 }))()).today.progress.value,
-  ).toBeNull();
+  ).toBe(0);
 });
 
 test('a change to how entries are read runs a query again that never named it', async () => {
@@ -78,7 +78,7 @@ test('a change to how entries are read runs a query again that never named it', 
   const overview = show(overviewQuery(water, calendar));
   expect((await overview()).today.progress.value).toBe(1);
   await act(store, changeSetting, DAY_START, 4 * 60);
-  expect((await overview()).today.progress.value).toBeNull();
+  expect((await overview()).today.progress.value).toBe(0);
 });
 
 test('a hidden tab catches up later, and what was read once stays as it was', async () => {
