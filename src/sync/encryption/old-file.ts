@@ -1,8 +1,8 @@
 import type { Reader } from '@/db/reader';
-import { readReleasedVersions } from '@/db/repos/versions';
+import { isAnyErased, readReleasedVersions } from '@/db/repos/versions';
 import { dailyBackupIn, isNamedAsRecords, mediaFileName, recordsFileName } from '@/lib/files/folder-names';
 import { judgeVersions } from '@/lib/records/merging';
-import { idsOf } from '@/lib/records/version';
+import { fieldsOf, idsOf } from '@/lib/records/version';
 import type { FolderFile } from '@/platform/sync-folder/types';
 import { versionBatches, type VersionBatch } from '@/sync/batches';
 import { tombstonesOver } from '@/sync/foreign';
@@ -44,10 +44,14 @@ async function carryOver(
 
 async function holdsNews({ sql }: Reader, batch: VersionBatch): Promise<boolean> {
   for (const [storedType, versions] of batch) {
-    const ours = await readReleasedVersions(sql, storedType, idsOf(versions));
+    const ours = new Map((await readReleasedVersions(sql, storedType, idsOf(versions))).map((one) => [one.id, one]));
     const erased = storedType === 'foreign' ? await tombstonesOver(sql, versions) : undefined;
-    const { won } = judgeVersions(storedType, new Map(ours.map((version) => [version.id, version])), versions);
-    if (won.some(({ id }) => !erased?.has(id))) return true;
+    const changed = new Set(idsOf(judgeVersions(storedType, ours, versions).won));
+    for (const version of versions.filter(({ id }) => changed.has(id) && !erased?.has(id))) {
+      // An edit that was made in a tracker went with that tracker, even if the entry was moved out of it elsewhere.
+      const trackerId = storedType === 'entry' && ours.has(version.id) && fieldsOf('entry', version).trackerId;
+      if (!trackerId || !(await isAnyErased(sql, 'tracker', [trackerId]))) return true;
+    }
   }
   return false;
 }
