@@ -4,7 +4,9 @@ import { loadLatest } from '@/db/repos/latest';
 import type { Store } from '@/db/store';
 import { recordOf } from '@/lib/collections';
 import { openAtlas } from '@/lib/map/open-atlas';
+import { dictatedCheckins } from '@/lib/surfaces/dictation';
 import type { WidgetContext } from '@/lib/surfaces/layouts/parts';
+import { layoutWithoutValues } from '@/lib/surfaces/layouts/without-values';
 import { isLoggableOutside, loggableOf } from '@/lib/surfaces/loggable';
 import { SURFACE_WORDS, type Frame, type Snapshot } from '@/lib/surfaces/snapshot';
 import { findSubject, shownTrackers, subjectsOf, WIDGET_KINDS, type WidgetKind } from '@/lib/surfaces/subjects';
@@ -18,8 +20,8 @@ import type { Clock } from '@/platform/clock/types';
 
 import { loadWidget } from './load-widget';
 
-/** The user's language and region, and the icon font. */
-export type WidgetLocale = Pick<WidgetContext, 't' | 'locale' | 'glyph'>;
+/** The user's language and region, the icon font, and whether they want values kept off widgets. */
+export type WidgetLocale = Pick<WidgetContext, 't' | 'locale' | 'glyph'> & { hidesValues?: boolean };
 
 /** The days on which today's label changes: to "Yesterday", then to a weekday, then to a date. */
 const DAYS_AHEAD = [0, 1, 2, 7];
@@ -54,13 +56,16 @@ export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): 
     loadLatest(reader, trackers),
     loadJudgements(reader, trackers, today, context.calendar),
   ]);
+  const loggables = trackers.map((tracker, index) =>
+    widgetLocale.hidesValues
+      ? { ...loggableOf(context, tracker, undefined, judgements[index]), status: null }
+      : loggableOf(context, tracker, latest.get(tracker.id), judgements[index]),
+  );
   return {
     subjects: recordOf(WIDGET_KINDS, (kind) =>
       subjectsOf(context, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
     ),
-    loggables: trackers.map((tracker, index) =>
-      loggableOf(context, tracker, latest.get(tracker.id), judgements[index]),
-    ),
+    loggables: [...loggables, ...dictatedCheckins(context)],
     dayEndsAt: momentOfWallTime((today + 1) * DAY + dayStart * MINUTE, reader.clock).at,
     words: recordOf(SURFACE_WORDS, (word) => widgetLocale.t(`widgets.outside.${word}`)),
   };
@@ -82,7 +87,10 @@ export async function loadFrames(
     const from = momentOfWallTime(calendar.today * DAY + calendar.dayStart * MINUTE, clock).at;
     // A later frame shows the entries whose time will have come by then.
     const then: Clock = { now: () => Math.max(from, clock.now()), offsetAt: (at) => clock.offsetAt(at) };
-    const widget = await store.read((reader) => loadWidget({ ...reader, clock: then }, kind, subject, calendar));
+    const widget: Awaited<ReturnType<typeof loadWidget>> =
+      subject && widgetLocale.hidesValues
+        ? { layout: (context) => layoutWithoutValues(context, kind, subject) }
+        : await store.read((reader) => loadWidget({ ...reader, clock: then }, kind, subject, calendar));
     const atlas = widget.needsAtlas ? await openAtlas() : undefined;
     const layoutsIn = (size: WidgetSize): Frame[WidgetSize] =>
       recordOf(['light', 'dark'], (mode) =>

@@ -37,6 +37,7 @@ export function startPublisher(
   const settingNow = (): string =>
     JSON.stringify([
       currentLocale().locale,
+      currentLocale().hidesValues,
       calendarOf(store, currentLocale()),
       store.clock.offsetAt(store.clock.now()),
     ]);

@@ -1,7 +1,9 @@
 import { glyph } from '@/constants/icons';
 import { perApp } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
+import { HIDE_VALUES_OUTSIDE } from '@/context/lock';
 import { asProblem, notifyFailure } from '@/context/notices';
+import { readPreference, watchPreference } from '@/context/preferences';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { watchTime } from '@/lib/time/watch';
 import type { Services } from '@/platform/types';
@@ -14,7 +16,12 @@ import { drainInbox } from './inbox';
 import type { WidgetLocale } from './load-snapshot';
 import { startPublisher } from './publisher';
 
-const currentLocale = (): WidgetLocale => ({ t: translate, locale: useLocale.getState(), glyph });
+const currentLocale = (): WidgetLocale => ({
+  t: translate,
+  locale: useLocale.getState(),
+  glyph,
+  hidesValues: readPreference(HIDE_VALUES_OUTSIDE),
+});
 
 const startExchange = perApp((app): (() => Promise<void>) => {
   const { store, services } = app;
@@ -41,6 +48,7 @@ const startExchange = perApp((app): (() => Promise<void>) => {
   services.lifecycle.onResume(() => void exchange().catch(asProblem));
   watchTime(services, () => void publisher.catchUp().catch(asProblem));
   useLocale.subscribe(() => void publisher.catchUp().catch(asProblem));
+  watchPreference(HIDE_VALUES_OUTSIDE, () => void publisher.catchUp().catch(asProblem));
   return exchange;
 });
 

@@ -8,13 +8,15 @@ const BLANKS = {
   checkins: { symbol: 'checkbox-outline', path: '/checkins' },
   places: { symbol: 'location-outline', path: '/trackers' },
   gone: { symbol: 'eye-off-outline', path: '/settings/widgets' },
+  values: { symbol: 'lock-closed-outline', path: '/' },
 };
 
 /** A widget's empty state, which says how to fill it. */
 export function blankLayout(context: WidgetContext, lack: keyof typeof BLANKS): WidgetLayout {
   const { t, theme } = context;
   const { symbol, path } = BLANKS[lack];
-  const [title, text] = [t(`widgets.blank.${lack}.title`), t(`widgets.blank.${lack}.text`)];
+  const words = lack === 'values' ? 'lock.outside.widget' : (`widgets.blank.${lack}` as const);
+  const [title, text] = [t(`${words}.title`), t(`${words}.text`)];
   return {
     ground: theme.card,
     link: linkTo(path),

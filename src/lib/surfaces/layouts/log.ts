@@ -2,6 +2,7 @@ import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import { roundedBox } from '@/lib/charts/shapes';
 import { sparklineMarks } from '@/lib/charts/sparkline';
+import { listedName } from '@/lib/checkins/pairs';
 import { inBatches } from '@/lib/collections';
 import { describeSpan } from '@/lib/dashboard/words';
 import { isQuitting, periodOf } from '@/lib/goals/kinds';
@@ -34,11 +35,11 @@ const BAR_HEIGHT = 8;
 const widthFor = ({ title }: Offer): number => Math.max(LEAST_BUTTON_WIDTH, title.length * 7 + SPACE.md);
 
 /** As many buttons as fit. Non-numeric ones may use two rows, with a link to Quick Log if some are left out. */
-function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box[] {
+export function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box[] {
   const { t, theme } = context;
   const accent = theme.accent(tracker.color);
   const offers = offersOf(context, tracker);
-  const opening = { link, label: t('widgets.open', { tracker: tracker.name }), grow: true };
+  const opening = { link, label: t('widgets.open', { tracker: listedName(context.catalog, tracker) }), grow: true };
   if (isQuitting(tracker)) return [row({}, button(t('goals.quit.logSlip'), accent, false, opening))];
   if (offers.length === 0) return [row({}, button(t('widgets.logValue'), accent, true, opening))];
 
@@ -49,7 +50,7 @@ function buttonRows(context: WidgetContext, tracker: Tracker, link: string): Box
   const room = isAmount ? across : 2 * across;
   const leadsOn = !isAmount && offers.length > room;
   const buttons = offers.slice(0, leadsOn ? room - 1 : room).map(({ title, spoken, log }, index) => {
-    const label = t('widgets.logOffer', { value: spoken, tracker: tracker.name });
+    const label = t('widgets.logOffer', { value: spoken, tracker: listedName(context.catalog, tracker) });
     return button(title, accent, index === 0 && (isAmount || measureOf(tracker) === 'yes'), { log, label, grow: true });
   });
   if (leadsOn) buttons.push(button(t('common.more'), accent, false, opening));
@@ -87,7 +88,7 @@ export function logLayout(context: WidgetContext, tracker: Tracker, overview: Ov
   return {
     ground: theme.card,
     link,
-    label: `${tracker.name}, ${joinParts(value)}, ${when}`,
+    label: `${listedName(context.catalog, tracker)}, ${joinParts(value)}, ${when}`,
     content: column(
       { grow: true },
       trackerHeading(context, tracker, when, isWide && figure(context, value, 26, innerWidth(context) / 2)),
