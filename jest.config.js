@@ -17,7 +17,11 @@ function project(platform) {
     testEnvironment: expo.testEnvironment,
     haste: expo.haste,
     moduleFileExtensions: expo.moduleFileExtensions,
-    moduleNameMapper: expo.moduleNameMapper,
+    moduleNameMapper: {
+      ...expo.moduleNameMapper,
+      // Jest doesn't resolve this package's export patterns, which Metro does.
+      '^chrono-node/(en|es)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1/index.js',
+    },
     resolver: `${SUPPORT}/resolver.js`,
     transform: {
       '\\.(png|jpg|ttf|woff2|xml)$': 'jest-expo/src/preset/assetFileTransformer.js',

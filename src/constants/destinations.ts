@@ -33,6 +33,7 @@ export const SETTINGS_TABS = [
   { name: 'theme', icon: 'color-palette-outline' },
   { name: 'units', icon: 'scale-outline' },
   { name: 'sync', icon: 'cloud-outline' },
+  { name: 'privacy', icon: 'lock-closed-outline' },
   { name: 'data', icon: 'swap-vertical-outline' },
   { name: 'weather', icon: 'partly-sunny-outline' },
   { name: 'widgets', icon: 'apps-outline' },

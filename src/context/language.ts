@@ -24,8 +24,22 @@ export async function setLanguage(language: Language | null, system: Locale): Pr
   useLocale.setState({ ...system, language: chosen }, true);
 }
 
+/** Gives a hidden tracker's alias for its name, while Show Hidden is off. */
+export const useAliases = create<{ aliasOf(name: string): string | undefined }>(() => ({ aliasOf: () => undefined }));
+
+/** Notices and refusals are worded from the stored catalog, so a hidden tracker's name is swapped as they are said. */
+export const withAliases =
+  (t: Translate): Translate =>
+  (key, params) => {
+    const blank = params?.tracker === undefined ? 'name' : 'tracker';
+    // The user has only just hidden it, and should see which.
+    const alias =
+      params?.[blank] && key !== 'trackers.notices.hidden' && useAliases.getState().aliasOf(String(params[blank]));
+    return t(key, alias ? { ...params, [blank]: alias } : params);
+  };
+
 /** For code outside components, which use `useT` so that they follow a change of language. */
-export const translate = i18next.t.bind(i18next) as Translate;
+export const translate = withAliases(i18next.t.bind(i18next) as Translate);
 /** `useFormatContext` for code outside components. */
 export const formatContextOf = (catalog: Catalog): FormatContext => ({
   t: translate,

@@ -1,9 +1,11 @@
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 
 import { perApp, type App } from '@/context/app';
+import { translate, useAliases } from '@/context/language';
 import { isAppLocked, isLocked, LOCK, useLock } from '@/context/lock';
 import { notify } from '@/context/notices';
 import { guardPreference, readPreference, setPreference, SHOW_HIDDEN, watchPreference } from '@/context/preferences';
+import { aliasesOf } from '@/lib/catalog/concealment';
 import { MINUTE } from '@/lib/time/days';
 import { confirmOwner, lockNow, unlockWithSystem } from '@/operations/lock';
 
@@ -63,9 +65,7 @@ function coverInSwitcher({ services: { deviceLock, lifecycle } }: App): void {
   renew();
 }
 
-/** Runs before the first screen is drawn. */
-export const startLock = perApp((app): void => {
-  lockNow();
+function guardHiddenTrackers(app: App): void {
   guardPreference(SHOW_HIDDEN, (show) => {
     if (!show || !isLocked()) return true;
     void confirmOwner(app).then((passed) => setPreference(SHOW_HIDDEN, passed));
@@ -73,6 +73,18 @@ export const startLock = perApp((app): void => {
   });
   // A notice may be about one of them.
   watchPreference(SHOW_HIDDEN, () => !readPreference(SHOW_HIDDEN) && notify(null));
+  useAliases.setState({
+    aliasOf: (name) =>
+      readPreference(SHOW_HIDDEN)
+        ? undefined
+        : aliasesOf(app.store.catalog, translate).find(([one]) => one.name === name)?.[1],
+  });
+}
+
+/** Runs before the first screen is drawn. */
+export const startLock = perApp((app): void => {
+  lockNow();
+  guardHiddenTrackers(app);
   lockOnLeaving(app);
   lockWhenIdle(app);
   coverInSwitcher(app);

@@ -58,13 +58,15 @@ test('a double tap starts a timer and logs nothing', async () => {
   expect([await minutesLogged(), names('timer').length]).toEqual([[], 1]);
 });
 
-test('a hidden tracker’s timer shows nowhere but on its own page', async () => {
+test('a hidden tracker’s timer shows nowhere while Show Hidden is off', async () => {
   await launch('/trackers');
   const [{ id }] = await add('tracker', { ...GUITAR, hidden: true });
   await open(`/trackers/${id}`);
+  await tap('Show Hidden');
   await tap('Start timer');
   expect(names('timer')).toHaveLength(1);
   await restart('/trackers');
+  await tap('Stop showing hidden trackers');
   expect(names('timer')).toEqual([]);
   await open('/search');
   expect(shown().join()).not.toContain('Guitar');

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { HiddenScreen } from '@/components/nav/hidden-gate';
 import { useFormatContext, useLiveQuery } from '@/hooks';
+import { isConcealed } from '@/lib/catalog/concealment';
 import { describeEntry } from '@/lib/entries/describe';
 import { isLoggable } from '@/lib/kinds';
 import { entryQuery } from '@/queries/entries';
@@ -19,6 +21,7 @@ export function EntryEditor(): ReactNode {
 
   const tracker = entry && catalog.trackerById.get(entry.trackerId);
   if (!tracker) return <Unavailable />;
+  if (isConcealed(tracker)) return <HiddenScreen />;
   if (isLoggable(tracker)) return <EntryForm key={id} entry={entry} tracker={tracker} />;
   return (
     <Unavailable

@@ -13,6 +13,7 @@ import { useLayout } from '@/context/layout';
 import { useTheme } from '@/hooks';
 
 import { PageKeeper } from './current-page';
+import { HiddenGate } from './hidden-gate';
 import { Notices } from './notices';
 import { Sidebar } from './sidebar';
 
@@ -40,7 +41,10 @@ export function Shell(): ReactNode {
         <View style={styles.panes}>
           {wide && <Sidebar />}
           <Column fill role="main" dataSet={PANE}>
-            <Stack screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)} />
+            <Stack
+              screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)}
+              screenLayout={({ route, children }) => <HiddenGate params={route.params}>{children}</HiddenGate>}
+            />
             <Notices />
           </Column>
         </View>

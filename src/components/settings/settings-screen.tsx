@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { WeatherSettings } from '@/components/auto-capture/weather-settings';
 import { LinkSettings } from '@/components/incoming/link-settings';
 import { NotFound } from '@/components/nav/not-found';
+import { PrivacySettings } from '@/components/privacy/privacy-settings';
 import { PurchaseList } from '@/components/purchases/purchase-list';
 import { SyncSettings } from '@/components/sync/sync-settings';
 import { ThemeSettings } from '@/components/theme/theme-settings';
@@ -21,6 +22,7 @@ const PANELS: Record<SettingsTab, ComponentType> = {
   theme: ThemeSettings,
   units: UnitSettings,
   sync: SyncSettings,
+  privacy: PrivacySettings,
   data: DataSettings,
   weather: WeatherSettings,
   widgets: WidgetGallery,

@@ -1,12 +1,16 @@
-import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ThemeProvider } from '@/components/theme/theme-provider';
 import { AppContext, CalendarContext, CatalogContext, type App } from '@/context/app';
 import { useLocale } from '@/context/language';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
+import { concealHidden } from '@/lib/catalog/concealment';
 import { RESIDENT_TYPES } from '@/lib/records';
+import type { Translate } from '@/lib/text/problem';
 import { calendarNow } from '@/lib/time/calendar';
 import { watchTime } from '@/lib/time/watch';
 import type { Clock } from '@/platform/clock/types';
@@ -24,9 +28,20 @@ function catalogToShow(store: Store): Catalog {
   return store.catalog;
 }
 
+function useConcealed(catalog: Catalog): Catalog {
+  const { t } = useTranslation();
+  const showHidden = usePreference(SHOW_HIDDEN);
+  const { trackers, deletedTrackers, trackerById, pairs } = catalog;
+  const lists = useMemo(
+    () => (showHidden ? null : concealHidden({ trackers, deletedTrackers, trackerById, pairs }, t as Translate)),
+    [showHidden, trackers, deletedTrackers, trackerById, pairs, t],
+  );
+  return useMemo(() => (lists ? { ...catalog, ...lists } : catalog), [catalog, lists]);
+}
+
 /** Subscribes to the store and the clock once, so that a screen's hundreds of components don't each have to. */
 function Current({ app: { store, services }, children }: { app: App; children: ReactNode }): ReactNode {
-  const catalog = useSyncExternalStore(store.subscribe, () => catalogToShow(store));
+  const catalog = useConcealed(useSyncExternalStore(store.subscribe, () => catalogToShow(store)));
   const locale = useLocale();
   const eachMinute = useCallback((check: () => void) => watchTime(services, check), [services]);
   const currentCalendar = useShallow((clock: Clock) => calendarNow(catalog, clock, locale));

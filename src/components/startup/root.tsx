@@ -15,6 +15,7 @@ import { AppProvider } from './app-provider';
 import { routes } from './routes';
 import { start } from './start';
 import { StartFailure } from './start-failure';
+import { UnderLock } from './under-lock';
 
 const START_TIMEOUT_MS = 15_000;
 
@@ -50,10 +51,10 @@ export function Root({ services, children }: { services: Services; children?: Re
               {started instanceof Problem ? (
                 <StartFailure problem={started} onRetry={() => setAttempt(attempt + 1)} />
               ) : (
-                <>
+                <UnderLock>
                   <ExpoRoot context={routes} location={pageToResume()} />
                   {children}
-                </>
+                </UnderLock>
               )}
             </InputRoot>
           </AppProvider>

@@ -10,6 +10,7 @@ import { calendarNow } from '@/lib/time/calendar';
 import type { Services } from '@/platform/types';
 import { queryCache } from '@/queries/cache';
 import { overviewQuery } from '@/queries/overview';
+import { startLock } from '@/runtime/lock';
 import { loadWords, openApp } from '@/runtime/open-app';
 
 import { loadParts } from './deferred';
@@ -36,6 +37,7 @@ async function prepareToDraw(services: Services): Promise<void> {
 export async function start(services: Services): Promise<App> {
   await services.database.reserve?.();
   const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
+  startLock(app);
   prefetchFirstScreen(app);
   return app;
 }

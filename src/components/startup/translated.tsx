@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TranslateContext } from '@/context/language';
+import { TranslateContext, withAliases } from '@/context/language';
 import type { Translate } from '@/lib/text/problem';
 
 function remembering(t: Translate): Translate {
@@ -16,6 +16,6 @@ function remembering(t: Translate): Translate {
 /** One `useTranslation` serves the whole app: it is too costly for each of a screen's hundreds of components. */
 export function Translated({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const translate = useMemo(() => remembering(t as Translate), [t]);
+  const translate = useMemo(() => remembering(withAliases(t as Translate)), [t]);
   return <TranslateContext value={translate}>{children}</TranslateContext>;
 }

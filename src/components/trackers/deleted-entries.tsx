@@ -6,6 +6,7 @@ import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
 import type { DeletedCursor } from '@/db/repos/deleted';
 import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
+import { isConcealed } from '@/lib/catalog/concealment';
 import { describeEntry } from '@/lib/entries/describe';
 import type { Entry } from '@/lib/records';
 import { clipped } from '@/lib/text/letters';
@@ -30,8 +31,10 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
   return (
     <DeletedRow
       look={tracker}
-      title={`${tracker.name} · ${excerpt(describeEntry(format, tracker, entry))}`}
-      detail={entry.note ? `${when} · ${excerpt(entry.note)}` : when}
+      title={
+        isConcealed(tracker) ? tracker.name : `${tracker.name} · ${excerpt(describeEntry(format, tracker, entry))}`
+      }
+      detail={entry.note && !isConcealed(tracker) ? `${when} · ${excerpt(entry.note)}` : when}
       restoring={{
         name: { key: 'trackers.operations.restoreEntry' },
         write: (tx) => restoreEntry(tx, entry.id),

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { useApp } from '@/context/app';
 import { readPreference, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
 import { useCatalog } from '@/hooks';
+import { isConcealed } from '@/lib/catalog/concealment';
 import { listOrder } from '@/lib/trackers/groups';
 import { selectionAfter } from '@/lib/trackers/selection';
 
@@ -24,7 +25,8 @@ export function useSelection(askedId: string | undefined): string | undefined {
   const navigation = useNavigation<{ setParams(params: Record<string, string | undefined>): void }>();
   const lastId = usePreference(LAST_SELECTED);
   const listed = listOrder(catalog, usePreference(SHOW_HIDDEN));
-  const wantedId = askedId ?? (listed.find((tracker) => tracker.id === lastId) ?? listed.at(0))?.id;
+  const allowedId = isConcealed(catalog.trackerById.get(askedId ?? '')) ? undefined : askedId;
+  const wantedId = allowedId ?? (listed.find((tracker) => tracker.id === lastId) ?? listed.at(0))?.id;
   const id = wantedId && (catalog.trackerById.get(wantedId)?.id ?? wantedId);
 
   useLayoutEffect(() => {

@@ -1,4 +1,5 @@
 import { describeEntryTime } from '@/lib/capture/moments';
+import { CONCEALED_VALUE, isConcealed } from '@/lib/catalog/concealment';
 import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { hasFormula, kindOf, takesAmounts } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -35,6 +36,7 @@ export function describeInput(
   const name = tracker?.name ?? t(`formulas.unknownInput.${reference.connected ? 'connected' : 'other'}`);
   if (tracker?.deletedAt !== null)
     return { name, value: NO_NUMBER, when: t(tracker ? 'formulas.deletedInput' : 'formulas.notHere') };
+  if (isConcealed(tracker)) return { name, value: CONCEALED_VALUE, when: t('lock.hidden.text') };
 
   const logged = moment && describeEntryTime(format, tracker, moment, calendar);
   const worded = displayedUse({ tracker, use });

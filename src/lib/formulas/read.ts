@@ -1,4 +1,5 @@
 import type { Catalog } from '@/lib/catalog';
+import { ownNameOf } from '@/lib/catalog/concealment';
 import { readNumber } from '@/lib/numbers/read';
 import { clipped } from '@/lib/text/letters';
 import { nameKey } from '@/lib/text/names';
@@ -53,7 +54,8 @@ function referenceFinder(catalog: Catalog, owner: Calculated): Lexicon['referenc
   const kept = referencesOf(owner.formula);
   const used = new Set<Reference>();
   return (name): Reference | Message => {
-    const isNamed = (tracker: Calculated): boolean => nameKey(tracker.name) === nameKey(name);
+    const isNamed = (tracker: Calculated): boolean =>
+      [tracker.name, ownNameOf(tracker)].map(nameKey).includes(nameKey(name));
     const tracker = catalog.trackers.find(isNamed) ?? catalog.deletedTrackers.find(isNamed);
     if (!tracker && owner.name && isNamed(owner))
       return { key: 'formulas.problem.cycle', params: { path: `${owner.name} → ${owner.name}` } };

@@ -4,6 +4,7 @@ export default {
     theme: 'Theme',
     units: 'Units',
     sync: 'Sync',
+    privacy: 'Privacy',
     data: 'Data',
     weather: 'Weather',
     widgets: 'Widgets',

@@ -6,6 +6,7 @@ export default {
     theme: 'Tema',
     units: 'Unidades',
     sync: 'Sincronización',
+    privacy: 'Privacidad',
     data: 'Datos',
     weather: 'Clima',
     widgets: 'Widgets',
