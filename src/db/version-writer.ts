@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import { catalogWith, type Catalog } from '@/lib/catalog';
 import { groupBy, inBatches } from '@/lib/collections';
 import { isResident, RECORD_TYPES, RECORDS, type Entry, type RecordType } from '@/lib/records';
@@ -8,6 +10,7 @@ import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';
 import type { Reader } from './reader';
+import { addEscaped, readEscaped } from './repos/escaped-records';
 import type { Replaced } from './repos/jobs';
 import { dequeue, enqueue, releaseRecords } from './repos/outbox';
 import { addToTotals, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
@@ -26,6 +29,14 @@ const ROWS_PER_STATEMENT = 5000;
 
 export interface Merged extends Verdict {
   replacements: Replacement[];
+}
+
+/** The records that hold content after a merge in which either side had erased them with their parent. */
+function escapedIds(ours: ReadonlyMap<string, Version>, theirs: readonly Version[], won: readonly Version[]): string[] {
+  const ids = idsOf([...ours.values(), ...theirs].filter(({ erasure }) => erasure === 'parent'));
+  if (ids.length === 0) return ids;
+  const winners = new Map(won.map((version) => [version.id, version]));
+  return ids.filter((id) => !(winners.get(id) ?? ours.get(id))!.erasure);
 }
 
 /** Puts versions into their tables within one transaction, keeping the outbox, day totals and catalog in step. */
@@ -70,10 +81,8 @@ export class VersionWriter implements Reader {
     for (const [isOurs, some] of groupBy(replacements, ({ after }) => publish || verdict.combinedIds.has(after.id)))
       await this.replace(type, some, isOurs);
 
-    // A tombstone shows that the erasing device had the record, so an edit that left it under that parent is erased too.
-    const seenIds = idsOf([...ours.values(), ...versions].filter(({ erasure }) => erasure === 'parent'));
-    const rewritten = new Set([...kept, ...(await this.strip(type, Infinity, { by: 'id', ids: seenIds }))]);
-    return { ...verdict, won, replacements, matchedIds: verdict.matchedIds.filter((id) => !rewritten.has(id)) };
+    if (RECORDS[type].parent?.onlyIfSeen) await addEscaped(this.sql, type, escapedIds(ours, versions, won));
+    return { ...verdict, won, replacements, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
   }
 
   /** Writes versions without any check, so it is only for valid records with new ids. */
@@ -94,6 +103,12 @@ export class VersionWriter implements Reader {
   async stripChildrenOf(ids: readonly string[]): Promise<void> {
     for (const type of RECORD_TYPES)
       if (RECORDS[type].parent?.onlyIfSeen) await this.strip(type, Infinity, { by: 'parent', ids });
+  }
+
+  /** Strips the records that an erasing device had, unless an edit has moved them to a parent that is not erased. */
+  async stripEscaped(): Promise<void> {
+    const escaped = await readEscaped(this.sql);
+    for (const type of RECORD_TYPES) await this.strip(type, Infinity, { by: 'id', ids: escaped[type] ?? [] });
   }
 
   /** Removes records without a tombstone. Only for those that never left this device. */
@@ -126,7 +141,7 @@ export class VersionWriter implements Reader {
   async recount(): Promise<void> {
     const [before, after] = [this.countedWith, this.catalog];
     const relabelled = [...before.relabels, ...after.relabels].filter(
-      (relabel) => !before.relabels.includes(relabel) || !after.relabels.includes(relabel),
+      (relabel) => ![before, after].every(({ relabels }) => relabels.some((other) => dequal(other, relabel))),
     );
     for (const type of ENTRY_TYPES) {
       const stale = [...this.staleDays[type]].flatMap(([id, days]) => [...days].map((day): [string, Day] => [id, day]));

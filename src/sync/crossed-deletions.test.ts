@@ -3,16 +3,17 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 
 import { mergeTrackers } from '@/actions/combine-trackers';
-import { deleteTracker, eraseAllDeleted, eraseTrackers } from '@/actions/deleted';
+import { deleteTracker, eraseAllDeleted } from '@/actions/deleted';
 import { checkedEntry, deleteEntries, editEntry } from '@/actions/entries';
+import { moveEntries } from '@/actions/move-entries';
 import { dismissAlert, restoreAlerted } from '@/actions/review';
 import { editTracker } from '@/actions/trackers';
 import { DAY, MINUTE } from '@/lib/time/days';
 
 import { devicesApart, SYNC_ORDERS } from '../../test/support/apart';
+import { act } from '../../test/support/store';
 import { makeSyncFile } from '../../test/support/sync-files';
 
-const erase = ({ act }, id) => act(deleteTracker, id).then(() => act(eraseTrackers, [id]));
 const restoreFirst = async (device) => device.act(restoreAlerted, (await device.items())[0].alert);
 
 describe.each(SYNC_ORDERS)('when %s', (order) => {
@@ -53,7 +54,7 @@ describe.each(SYNC_ORDERS)('when %s', (order) => {
     const { phone, laptop, apart, together, clock } = await devicesApart(order);
     const weight = await phone.create('Weight', { unitId: 'kg' });
     const devices = await apart(
-      () => erase(phone, weight),
+      () => phone.erase(weight),
       async () => {
         await laptop.act((tx) =>
           tx.createMany('entry', Array(90).fill(checkedEntry(tx, { trackerId: weight, value: 150 }))),
@@ -78,7 +79,7 @@ describe.each(SYNC_ORDERS)('when %s', (order) => {
     const [wine, stress] = phone.tracker(id).options;
     const seen = await phone.enter(id, { optionId: wine.id });
     await apart(
-      () => erase(phone, id),
+      () => phone.erase(id),
       () => laptop.act(editEntry, seen, { note: 'later' }).then(() => laptop.enter(id, { optionId: stress.id })),
     );
     await restoreFirst(phone);
@@ -100,7 +101,7 @@ describe.each(SYNC_ORDERS)('when %s', (order) => {
 
   test.each([
     ['deleting', (device, id) => device.act(deleteTracker, id)],
-    ['erasing', erase],
+    ['erasing', (device, id) => device.erase(id)],
   ])('%s either twin never deletes the tracker that they were merged into', async (_, remove) => {
     for (const emptyOne of [0, 1]) {
       const { phone, laptop, apart, clock } = await devicesApart(order);
@@ -123,7 +124,7 @@ test('entries whose device never syncs again wait under a tracker that is made u
   await together();
   await laptop.log(run, 5);
   await laptop.sync();
-  await erase(phone, run);
+  await phone.erase(run);
   await phone.sync();
   await restoreFirst(phone);
   expect(await phone.history()).toEqual(['Recovered entries: 5 km']);
@@ -143,6 +144,24 @@ test('entries whose own tombstones are only late are erased after all, and so is
   await phone.sync();
   expect([phone.store.catalog.deletedTrackers, await phone.values(), await phone.review()]).toEqual([[], [], []]);
   expect(JSON.stringify(records())).not.toContain('Secret');
+});
+
+test('an entry that was moved out of an erased tracker lives, although a later edit in there is read first', async () => {
+  const { phone, laptop, another, together, clock } = await devicesApart();
+  const [water, tea] = [await phone.create('Water'), await phone.create('Tea')];
+  const entry = await phone.log(water, 1);
+  await together();
+  const tablet = await another();
+  await tablet.sync();
+  await phone.erase(water);
+  await laptop.act(moveEntries, [entry], tea);
+  clock.advance(MINUTE);
+  await act(tablet.store, editEntry, entry, { note: 'hot' });
+  await tablet.sync();
+  clock.advance(MINUTE);
+  await laptop.sync();
+  await together();
+  for (const { history } of [phone, laptop]) expect(await history()).toEqual(['Tea: 1, hot']);
 });
 
 test('an old tracker that is deleted elsewhere goes quietly, and an alert can be dismissed', async () => {

@@ -1,9 +1,10 @@
 import { expect } from 'vitest';
 
+import { deleteTracker, eraseTrackers } from '@/actions/deleted';
 import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
 import { loadReview } from '@/db/repos/review';
-import { readRecords } from '@/db/repos/versions';
+import { readRecords, readVersions } from '@/db/repos/versions';
 import { describeEntry } from '@/lib/entries/describe';
 import { idsOf } from '@/lib/records/version';
 import { reviewItems } from '@/lib/review/items';
@@ -26,6 +27,12 @@ function withUser(device) {
     act: (action, ...args) => act(store, action, ...args),
     create: async (name, more) => (await act(store, createTracker, { name, kind: 'number', ...more })).id,
     enter: async (trackerId, value) => (await act(store, logEntry, { trackerId, ...value })).id,
+    erase: (id) => act(store, deleteTracker, id).then(() => act(store, eraseTrackers, [id])),
+    /** One record arrives ahead of those that were written with it, as it can when files are compacted. */
+    async receiveOnly(sender, type, id) {
+      const versions = await sender.store.read(({ sql }) => readVersions(sql, type, [id]));
+      await store.write((tx) => tx.merge(type, versions));
+    },
     tracker: (id) => store.catalog.trackerById.get(id),
     names: () => store.catalog.trackers.map(({ name }) => name),
     /** Each row of the review list. */

@@ -8,7 +8,7 @@ import { hasHistory } from '@/lib/records/history-format';
 import { idsOf, nextStamp } from '@/lib/records/version';
 import { RECOVERED_NAME, recoveredId, trackerToShow } from '@/lib/trackers/stand-ins';
 
-import { writeCopy } from './copy';
+import { writeCopy, writeStandIn } from './copy';
 
 /**
  * Makes a deleted stand-in and merges the erased id into it. No entry is rewritten, so one whose own tombstone is only
@@ -22,11 +22,10 @@ async function addStandIn(
 ): Promise<void> {
   const name = RECOVERED_NAME[tx.locale.language];
   const tracker = former ?? trackerToShow(await loadEntriesNaming(tx, erased.id), { name }, erased.erasedAt);
-  await writeCopy(tx, 'tracker', { ...tracker, id, deletedAt: erased.erasedAt });
-  await tx.updateMany('relabel', tracker.relabelIds ?? [], ({ trackerIds }) => ({
-    trackerIds: [...new Set([...trackerIds, id])],
-  }));
-  await tx.put('merge', id, { fromId: id, intoId: erased.id, joint: true });
+  await writeStandIn(tx, { ...tracker, id, deletedAt: erased.erasedAt });
+  // A stand-in may have been erased in its turn. Each is joined to the one before, so every device writes the same.
+  for (let intoId = erased.id; intoId !== id; intoId = recoveredId(intoId))
+    await tx.put('merge', recoveredId(intoId), { fromId: recoveredId(intoId), intoId, joint: true });
   await addAlerts(tx.sql, [{ reason: 'erased', type: 'tracker', id: erased.id, deletedAt: erased.erasedAt }]);
 }
 
@@ -59,7 +58,7 @@ export async function rescueFromErasure(
   }
 
   const neededIds = idsOf([...options.values()].filter(({ trackerId }) => isNeeded(trackerId)));
-  for (const tombstone of neededIds.length > 0 ? await readVersions(tx.sql, 'option', neededIds) : []) {
+  for (const tombstone of await readVersions(tx.sql, 'option', neededIds)) {
     const option = options.get(tombstone.id)!;
     const trackerId = tx.catalog.trackerById.get(option.trackerId)!.id;
     if (tombstone.erasure) await writeCopy(tx, 'option', { ...option, trackerId, updatedAt: nextStamp(0, tombstone) });

@@ -3,7 +3,7 @@ import type { Transaction } from '@/db/transaction';
 import type { Catalog } from '@/lib/catalog';
 
 import { rescueFromErasure } from './from-erasure';
-import { rescueFromKindChange } from './from-kind-change';
+import { improveGuess, rescueFromKindChange } from './from-kind-change';
 
 /** Keeps, for `rescueEntries`, the trackers and options that were erased or changed kind since `before`. */
 export async function keepFormerRecords({ sql, catalog }: Transaction, before: Catalog): Promise<void> {
@@ -16,9 +16,13 @@ export async function keepFormerRecords({ sql, catalog }: Transaction, before: C
 /** Finds a home for the entries whose tracker was erased, or changed its kind, on a device that had never seen them. */
 export function rescueEntries(tx: Transaction): Promise<void> {
   return tx.beyondUndo(async () => {
+    const before = tx.catalog;
+    await tx.stripEscaped();
+    await keepFormerRecords(tx, before);
     const [trackers, options] = [await takeFormer(tx.sql, 'tracker'), await takeFormer(tx.sql, 'option')];
     tx.hasErased ||= trackers.size + options.size > 0;
     await rescueFromErasure(tx, trackers, options);
+    for (const former of trackers.values()) await improveGuess(tx, former);
     for (const tracker of tx.catalog.trackers) await rescueFromKindChange(tx, tracker, trackers.get(tracker.id));
   });
 }

@@ -2,21 +2,40 @@ import type { Entry, Stored } from '@/lib/records';
 import { followedBy, SAME } from '@/lib/units/table';
 import type { Conversion } from '@/lib/units/types';
 
-import { living } from './order';
+import { compareText } from './order';
 import type { Catalog, ResidentRecords, Tracker } from './types';
 
 export type Written = Pick<Entry, 'trackerId' | 'unitId' | 'writtenAt'>;
 
+/** The relabels that a tracker lists. A recovered one, whose id begins with the erased id, keeps those of its original. */
+function listedBy(records: ResidentRecords, { id, relabelIds }: Stored<'tracker'>): Stored<'relabel'>[] {
+  const listed = (relabelIds ?? []).flatMap((relabelId) => records.relabel.get(relabelId) ?? []);
+  return listed.filter(({ trackerIds }) => trackerIds.some((trackerId) => id.startsWith(trackerId)));
+}
+
+/** The cutoff of each listed relabel, raised to follow its list, since a device can add one before the last has reached it. */
+function cutoffsOfListed(records: ResidentRecords): Map<string, number> {
+  const cutoffs = new Map<string, number>();
+  for (const tracker of records.tracker.values()) {
+    let cutoff = -Infinity;
+    for (const { id, before } of listedBy(records, tracker)) {
+      cutoff = Math.max(before, cutoff + 1);
+      cutoffs.set(id, cutoff);
+    }
+  }
+  return cutoffs;
+}
+
 /**
- * The relabels that apply, oldest first. One applies only while its tracker lists it, so that it goes wherever the
- * tracker's unit goes in sync, restore and undo. Those of version 1.0, which have no `others`, were never listed.
+ * The relabels that apply, oldest first. One applies exactly while its tracker lists it, even if deleted, so that it goes
+ * wherever the unit goes in sync, restore and undo. Those of version 1.0, which have no `others`, were never listed.
  */
 export function relabelsInForce(records: ResidentRecords): Stored<'relabel'>[] {
-  const isListed = ({ id, trackerIds }: Stored<'relabel'>): boolean =>
-    trackerIds.some((trackerId) => records.tracker.get(trackerId)?.relabelIds?.includes(id));
-  return living(records, 'relabel')
-    .filter((relabel) => relabel.others === null || isListed(relabel))
-    .sort((a, b) => a.before - b.before);
+  const cutoffs = cutoffsOfListed(records);
+  return [...records.relabel.values()]
+    .filter(({ id, others, deletedAt }) => (others === null ? deletedAt === null : cutoffs.has(id)))
+    .map((relabel) => ({ ...relabel, before: cutoffs.get(relabel.id) ?? relabel.before }))
+    .sort((a, b) => a.before - b.before || compareText(a.id, b.id));
 }
 
 /** The earliest `writtenAt` to which none of a tracker's relabels applies. */

@@ -3,8 +3,12 @@ import { entryValue } from '@/lib/catalog/values';
 import { scaleTopOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 
-/** What a new entry's `kind` holds. It is left out until the tracker has had more than one, which keeps entries small. */
-export const kindToLog = ({ kind, kindHistory }: Tracker): string | null => (kindHistory ? kind : null);
+/**
+ * What a new entry's `kind` holds. It is left out until the tracker has had more than one, which keeps entries small.
+ * The members of a merged or recovered tracker may each have begun as another kind.
+ */
+export const kindToLog = ({ kind, kindHistory, memberIds }: Tracker): string | null =>
+  kindHistory || memberIds.length > 1 ? kind : null;
 
 export type LoggedAs = Pick<Entry, 'trackerId' | 'value' | 'unitId' | 'writtenAt'> & { kind: string };
 

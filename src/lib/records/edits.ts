@@ -76,14 +76,14 @@ export function editedVersion(type: RecordType, version: Version, patch: Values,
 }
 
 /**
- * Rewords the standing edit of one part on the app's own account. It is signed just after that edit, so every device
- * writes the same, and it replaces no other.
+ * Rewords the standing edit of one part on the app's own account. Its signature comes next after that edit's, so every
+ * device writes the same, and it beats no edit that the other would have lost to.
  */
 export function amendedVersion(type: RecordType, version: Version, part: string, patch: Values): Version {
   const history = readHistory(type, MERGE_RULES[type]!, version);
   const [standing] = candidatesFor(history, part);
   const content = withoutDefaults(type, { ...history.content, ...patch });
-  return versionWith(version.id, withEdits(history, content, { at: standing.at + 1, by: `${standing.by}+` }, standing));
+  return versionWith(version.id, withEdits(history, content, { at: standing.at, by: `${standing.by}+` }, standing));
 }
 
 /** Our record with a backup's content, as an edit that follows all that either has seen. */

@@ -29,7 +29,7 @@ export const MERGE_RULES: Partial<Record<RecordType, MergeRules>> = {
     settings: {
       leader: 'kind',
       names: [...AMOUNT_FIELDS, 'pastPlans', 'captureStyle', 'aggregation', 'meter', 'formula'],
-      needs: ({ kind, relabelIds }) => [String(kind), ...membersOf(relabelIds).slice(-1)],
+      needs: ({ kind, relabelIds }) => [String(kind), ...membersOf(relabelIds)],
     },
   },
   option: {},

@@ -12,6 +12,7 @@ import type { Catalog } from '@/lib/catalog';
 import type { RecordType } from '@/lib/records';
 import { editedVersion, restoredVersion } from '@/lib/records/edits';
 import { fieldsOf, type Version } from '@/lib/records/version';
+import { recoveredId } from '@/lib/trackers/stand-ins';
 
 /** `newer` records are not in the backup, and only "Replace everything" deletes them. `erased` ones need new ids. */
 export const OUTCOMES = ['added', 'changed', 'deleted', 'newer', 'erased'] as const;
@@ -78,7 +79,11 @@ function mergedIds(merge: Version): string[] {
 /** Whether a connected, deleted or erased tracker's entries need this record to keep their meaning or their home. */
 function isStillNeeded({ type, catalog }: CompareContext, ours: Version): boolean {
   if (type === 'unit') return [...catalog.records.connectedTracker.values()].some(({ unitId }) => unitId === ours.id);
-  if (type === 'merge') return mergedIds(ours).some((id) => !catalog.records.tracker.has(id));
+  if (type === 'merge') {
+    const [fromId, intoId] = mergedIds(ours);
+    // A stand-in can arrive before the erasure that it was made for.
+    return fromId === recoveredId(intoId) || [fromId, intoId].some((id) => !catalog.records.tracker.has(id));
+  }
   return type === 'relabel' && fieldsOf(type, ours).trackerIds.every((id) => catalog.trackerById.get(id)?.deletedAt);
 }
 
