@@ -64,6 +64,20 @@ describe.each(SYNC_ORDERS)('where both changed one thing and %s', (order) => {
     expect(await phone.review()).toEqual([]);
   });
 
+  test('a tracker that was added to a check-in is offered where the other device added and removed it', async () => {
+    const { phone, laptop, apart, weight } = await withWeight(order);
+    const tea = await phone.create('Tea');
+    const { id } = await phone.act(createCheckin, { name: 'Morning', icon: 'sunny', items: [weight] });
+    const list = ({ act }, ...items) => act(editCheckin, id, { items });
+    await apart(
+      () => list(phone, weight, tea),
+      () => list(laptop, weight, tea).then(() => list(laptop, weight)),
+    );
+    expect(await phone.review()).toEqual([expect.stringMatching(/^Morning · Trackers: Weight, not Weight.+Tea$/)]);
+    await takeFirst(phone);
+    expect([phone.store.catalog.records.checkin.get(id).trackerIds, await phone.review()]).toEqual([[weight, tea], []]);
+  });
+
   test('a limit for a number never becomes a rating’s stars', async () => {
     const { phone, laptop, apart } = await devicesApart(order);
     const pain = await phone.create('Pain');

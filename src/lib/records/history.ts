@@ -98,10 +98,10 @@ function standingValues(history: History, part: string, preferred?: Candidate): 
 }
 
 /** A list's members in the given order. Those that the order doesn't know follow, as they were added. */
-function standingMembers(history: History, list: string, ordered: readonly string[]): string[] {
+function standingMembers(history: History, list: string, ordered: readonly string[], preferred?: Candidate): string[] {
   const listed = [...history.parts.keys()]
     .filter((part) => memberIn(history.rules, part)?.list === list)
-    .flatMap((part) => candidatesFor(history, part).slice(0, 1))
+    .flatMap((part) => candidatesFor(history, part, preferred).slice(0, 1))
     .filter(({ values }) => values.listed)
     .sort((a, b) => compareSignatures(a, b) || order(a.part, b.part))
     .map(({ part }) => memberIn(history.rules, part)!.member);
@@ -124,7 +124,7 @@ export function standingContent(history: History, preferred?: Candidate): Values
       else
         content.set(
           field,
-          rules.lists?.includes(field) && isList(value) ? standingMembers(history, field, value) : value,
+          rules.lists?.includes(field) && isList(value) ? standingMembers(history, field, value, preferred) : value,
         );
     }
   }
