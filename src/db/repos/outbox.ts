@@ -45,11 +45,12 @@ export async function enqueuePage(
   limit: number,
 ): Promise<string | null> {
   const page = `(SELECT id FROM ${tableOf(storedType)} WHERE id > ? ORDER BY id LIMIT ?)`;
-  await sql.run(`INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM ${page}`, [storedType, afterId, limit]);
   const [{ lastId, size }] = await sql.all<{ lastId: string; size: number }>(
     `SELECT max(id) AS lastId, count(*) AS size FROM ${page}`,
     [afterId, limit],
   );
+  if (size > 0)
+    await sql.run(`INSERT OR IGNORE INTO outbox (type, id) SELECT ?, id FROM ${page}`, [storedType, afterId, limit]);
   return size === limit ? lastId : null;
 }
 

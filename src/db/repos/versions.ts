@@ -33,7 +33,8 @@ export async function readManyVersions(sql: Sql, select: string, params: readonl
   }));
 }
 
-export function readVersions(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<Version[]> {
+export async function readVersions(sql: Sql, storedType: StoredType, ids: readonly string[]): Promise<Version[]> {
+  if (ids.length === 0) return [];
   return readManyVersions(sql, `SELECT ${VERSION_COLUMNS} FROM ${tableOf(storedType)} WHERE id ${IN_LIST}`, [
     JSON.stringify(ids),
   ]);
