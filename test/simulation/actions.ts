@@ -165,6 +165,7 @@ function otherChoices({ tx, device, rows, dice, serial, intent }: Scene): Choice
   async function review() {
     const conflict = dice.pick((await loadReview(tx)).conflicts);
     if (!conflict) return;
+    intent.reviews = true;
     intent.returns = conflict.id === conflict.kept.id;
     await dice.pick([takeLostValue, dismissConflict])(tx, conflict);
   }

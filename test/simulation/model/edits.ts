@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 
-import { append, changesIn, fieldsIn, isMadeByApp, keyOf, type Row, type Step } from './rows';
+import { append, changesIn, fieldsIn, isMadeByApp, isRecovered, keyOf, type Row, type Step } from './rows';
 
 /** The versions of a record that the review list offers in its place. */
 export type Offers = (row: Row) => object[];
 
 interface Write {
   value: string;
+  /** The whole record, as the user left it. */
+  fields: object;
   stamp: string;
   deviceId: string;
   writer: object;
   returns: boolean;
-  /** A user changed the record while looking at this value, so it may go. */
+  /** A user changed the field, or used the review list, while this value was on show. So it may go. */
   settled: boolean;
 }
 
@@ -44,12 +46,27 @@ const valueOf = (table: string, fields: object, thing: string) =>
   JSON.stringify(thingsIn(table, fields)[thing] || null);
 const firstOf = (value: string) => JSON.stringify(JSON.parse(value)[0]);
 
+/** The app moves an entry's value as it reads, so the number can change with the unit. When it was written stays. */
+const isMovedFrom = (written, { trackerId, writtenAt, value, unitId = null }: any) =>
+  isMadeByApp(trackerId) &&
+  writtenAt === written.writtenAt &&
+  (value === written.value || unitId !== (written.unitId ?? null));
+
+/** Whether a tracker still has the kind, and each "Keep the numbers", that it had. */
+const keepsKindOf = ({ kind, relabelIds = [] }: any, now) =>
+  kind === now.kind && relabelIds.every((id) => now.relabelIds?.includes(id));
+
+const isEntryValue = (table: string, thing: string) => table === 'entries' && thing === 'value';
+
+/** Whether a record's fields hold the thing as it was written. */
+const holds = (table: string, fields: object, thing: string, written: object) =>
+  valueOf(table, fields, thing) === valueOf(table, written, thing) ||
+  (isEntryValue(table, thing) && isMovedFrom(written, fields));
+
 /** Every field holds its latest edit, so one that nobody else touched survives. Any other that nobody saw go is offered. */
 export class EditModel {
   private readonly writes = new Map<string, Map<string, Write[]>>();
   private readonly created = new Map<string, Row[]>();
-  /** The app has moved these entries, which is an edit that no user made. */
-  private readonly moved = new Set<string>();
 
   constructor(private readonly offers: Offers) {}
 
@@ -64,7 +81,6 @@ export class EditModel {
         continue;
       }
       const [before, after] = [was ? fieldsIn(was) : {}, fieldsIn(row)];
-      if (table === 'entries' && [before, after].some(({ trackerId }) => isMadeByApp(trackerId))) this.moved.add(id);
       const byThing = this.writes.get(keyOf(row)) ?? new Map<string, Write[]>();
       this.writes.set(keyOf(row), byThing);
       const offered = was ? this.offers(was) : [];
@@ -74,18 +90,23 @@ export class EditModel {
         ...byThing.keys(),
       ])) {
         const [old, value] = [before, after].map((fields) => valueOf(table, fields, thing));
+        const isAppsMove = isEntryValue(table, thing) && !step.typed && isMovedFrom(before, after);
         const isTouched =
-          old !== value ||
-          BEHIND[thing]?.some((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
-        const shown = [
-          ...offered.map((fields) => valueOf(table, fields, thing)).filter((other) => other !== old),
-          isTouched && old,
-        ];
-        for (const write of byThing.get(thing) ?? []) write.settled ||= shown.includes(write.value);
+          !isAppsMove &&
+          (old !== value ||
+            BEHIND[thing]?.some((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field])));
+        const others = offered.filter((fields) => valueOf(table, fields, thing) !== old);
+        // The editor that changes a kind or a unit shows the goal that goes with it.
+        const isChosen =
+          step.reviews || (thing === 'goal' && valueOf(table, before, 'unit') !== valueOf(table, after, 'unit'));
+        const shown = isTouched ? [before, ...others] : isChosen ? others : [];
+        for (const write of byThing.get(thing) ?? [])
+          write.settled ||= shown.some((fields) => holds(table, fields, thing, write.fields));
         const stamp = `${String(row.updated_at).padStart(16, '0')} ${deviceId}`;
         if (isTouched)
           append(byThing, thing, {
             value,
+            fields: after,
             stamp,
             deviceId,
             writer: step.writer,
@@ -103,51 +124,39 @@ export class EditModel {
       const byThing = this.writes.get(keyOf(row)) ?? new Map<string, Write[]>();
       const made = this.created.get(keyOf(row));
       for (const thing of new Set([...Object.keys(thingsIn(row.table, fieldsIn(row))), ...byThing.keys()])) {
-        const isAsMade = (first: Row) =>
-          valueOf(row.table, fieldsIn(first), thing) === valueOf(row.table, fieldsIn(row), thing);
+        const isAsMade = (first: Row) => holds(row.table, fieldsIn(row), thing, fieldsIn(first));
         if (byThing.has(thing)) this.checkEdited(row, thing, byThing);
-        else if (made && !this.wasMoved(row, thing) && !isMadeByApp(row.id))
+        else if (made && !isMadeByApp(row.id) && !isRecovered(row.id))
           assert.ok(made.some(isAsMade), `the ${thing} of ${keyOf(row)} changed by itself`);
       }
     }
   }
 
-  private wasMoved(row: Row, thing: string) {
-    return (
-      row.table === 'entries' && thing === 'value' && (this.moved.has(row.id) || isMadeByApp(fieldsIn(row).trackerId))
-    );
-  }
-
   private checkEdited(row: Row, thing: string, byThing: Map<string, Write[]>) {
     const writes = byThing.get(thing)!;
-    const shown = [fieldsIn(row), ...this.offers(row)].map((fields) => valueOf(row.table, fields, thing));
-    const wasMoved = this.wasMoved(row, thing);
+    const shown = [fieldsIn(row), ...this.offers(row)];
+    const latest = writes.filter(({ stamp }) => writes.every((other) => other.stamp <= stamp));
     // A goal loses with the kind or unit that it was set for.
     const units = byThing.get('unit') ?? [];
+    const isContested = (unit: Write) =>
+      unit.returns || unit.writer !== units[0].writer || firstOf(unit.value) !== '"number"';
     const mayFollow =
-      thing === 'goal' &&
-      units.some((unit) => unit.returns || unit.writer !== units[0].writer || firstOf(unit.value) !== '"number"');
+      thing === 'goal' && (units.some(isContested) || latest.some(({ fields }) => !keepsKindOf(fields, shown[0])));
 
-    const latest = writes.filter(({ stamp }) => writes.every((other) => other.stamp <= stamp));
-    if (!wasMoved && !mayFollow)
+    if (!mayFollow)
       assert.ok(
-        latest.some(({ value }) => value === shown[0]),
+        latest.some((write) => holds(row.table, shown[0], thing, write.fields)),
         `the latest edit of the ${thing} of ${keyOf(row)} was lost`,
       );
     if (UNREVIEWED.includes(row.table)) return;
 
-    for (const { value, stamp, deviceId, writer, settled } of writes) {
+    for (const write of writes) {
+      const { value, stamp, deviceId, writer, settled } = write;
       // A device cannot tell its clone's edits from its own.
       const lostToClone = writes.some(
         (other) => other.deviceId === deviceId && other.writer !== writer && other.stamp >= stamp,
       );
-      // Moving writes a value as it reads, which may be another number than was typed.
-      const isShown = shown.some(
-        (other) =>
-          other === value ||
-          (wasMoved &&
-            (firstOf(other) === firstOf(value) || !writes.some((write) => firstOf(write.value) === firstOf(other)))),
-      );
+      const isShown = shown.some((fields) => holds(row.table, fields, thing, write.fields));
       assert.ok(
         settled || lostToClone || isShown,
         `an edit of the ${thing} of ${keyOf(row)} vanished in silence: ${value} is not in ${row.body}`,

@@ -14,7 +14,7 @@ interface Keep {
 }
 
 const numberIn = (row: Row) =>
-  JSON.stringify([row.id, ...['value', 'unitId', 'writtenAt'].map((name) => fieldsIn(row)[name])]);
+  JSON.stringify([row.id, ...['trackerId', 'value', 'unitId', 'writtenAt'].map((name) => fieldsIn(row)[name])]);
 
 /**
  * Every entry shows a number that some user meant: as it was typed, or as changed by each "Keep the numbers" that led to

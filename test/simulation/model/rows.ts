@@ -19,6 +19,8 @@ export interface Intent {
   kept?: string[];
   /** An earlier state was brought back, by an undo, a restore or the review list. */
   returns?: boolean;
+  /** A value in the review list was taken or dismissed. */
+  reviews?: boolean;
   /** Only this record was meant to change. */
   only?: string;
 }
@@ -48,3 +50,6 @@ export function append<Value>(lists: Map<string, Value[]>, key: string, ...value
 
 /** A tracker that the app made for entries of another kind has a version 5 UUID. */
 export const isMadeByApp = (trackerId: string) => trackerId[14] === '5';
+
+/** The app makes this for the entries of an erased tracker, from whatever a device still knows of that. */
+export const isRecovered = (trackerId: string) => trackerId.endsWith('-r');
