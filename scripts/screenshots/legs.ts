@@ -1,3 +1,4 @@
+import { addSampleSets } from '../../dev/sample/sets';
 import { addAwkward } from './data/awkward';
 import { addOdd } from './data/odd';
 import { addUsual } from './data/usual';
@@ -9,6 +10,7 @@ import { FORMS } from './stops/forms';
 import { ODD, ODD_AND_WIDE } from './stops/odd-data';
 import { PHONE_SERVICES, SAMPLE_DATA } from './stops/phone-services';
 import { AWKWARD, EMPTY, USUAL, WIDE } from './stops/screens';
+import { SETS } from './stops/sets';
 import { SYNC } from './stops/sync';
 import { VIEWS } from './stops/views';
 import { WEEK, WIDE_WEEK } from './stops/week';
@@ -21,6 +23,7 @@ export const LEGS: Record<string, Leg> = {
   'phone-services': { standIns: true, start: SAMPLE_DATA, stops: PHONE_SERVICES },
   awkward: { start: bringIn(addUsual, addAwkward), stops: AWKWARD },
   odd: { start: bringIn(addOdd), stops: ODD, wideStops: ODD_AND_WIDE },
+  sets: { start: bringIn(addSampleSets), stops: SETS },
   'first-day': { start: FIRST_TRACKER, stops: FIRST_DAY },
   files: { start: FIRST_TRACKER, stops: FILES },
   sync: { start: [...FIRST_TRACKER, ...bringIn()], stops: SYNC },

@@ -1,4 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { ownNameOf } from '@/lib/catalog/concealment';
 import { referencesOf } from '@/lib/formulas/stored';
 import { hasFormula } from '@/lib/kinds';
 import { accessTo, freeTrackerSlots, type Access } from '@/lib/purchases';
@@ -52,7 +53,7 @@ export interface Plan {
 
 function twinOf(catalog: Catalog, { trackers, checkin }: Blueprint, wanted: BlueprintTracker): Tracker | undefined {
   const twin = catalog.trackers.find(
-    ({ name, kind }) => kind === wanted.kind && nameKey(name) === nameKey(wanted.name),
+    (one) => one.kind === wanted.kind && nameKey(ownNameOf(one)) === nameKey(wanted.name),
   );
   const feedsFormula = trackers.some(({ formula }) =>
     referencesOf(formula).some(({ trackerId }) => trackerId === wanted.id),
@@ -80,7 +81,7 @@ export function planAdoption(catalog: Catalog, adoption: Adoption): Plan {
     (checkin) => checkin.fromTemplate === templateId && trackersOf(catalog, checkin).length > 0,
   );
   const rows: PlannedTracker[] = [];
-  const takenNames = catalog.trackers.map(({ name }) => name);
+  const takenNames = catalog.trackers.map(ownNameOf);
   for (const tracker of blueprint.trackers) {
     const { leftOut, reuse = reuses && !isSecondUse, name: wished } = wishes?.get(tracker.id) ?? {};
     const inputIds = referencesOf(tracker.formula).map(({ trackerId }) => trackerId);

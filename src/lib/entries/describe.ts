@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { CONCEALED_VALUE, isConcealed } from '@/lib/catalog/concealment';
 import { asMeant, entryValue, optionOf } from '@/lib/catalog/values';
 import { kindOf, measureOf, setsOwnTime } from '@/lib/kinds';
 import { colorName } from '@/lib/kinds/color';
@@ -45,6 +46,7 @@ export const describeEntry = (format: FormatContext, tracker: Tracker, entry: Lo
 
 /** A bucket's value: "42 rows", "3.8 of 5", "12 yes" or "9 entries". */
 export function aggregateParts(format: FormatContext, tracker: Tracker, value: number | null): ValueParts {
+  if (isConcealed(tracker)) return CONCEALED_VALUE;
   if (value === null) return NO_NUMBER;
   const { t, locale } = format;
   const measure = measureOf(tracker);

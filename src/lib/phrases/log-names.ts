@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { ownNameOf } from '@/lib/catalog/concealment';
 import { fold } from '@/lib/text/names';
 
 /** Folds a word and trims its punctuation for matching. A word that is all punctuation, like ":)", is kept. */
@@ -62,7 +63,7 @@ const SHORTEST_LATE_NAME = 3;
 export function findNameMatches(words: readonly string[], trackers: readonly Tracker[]): NameMatch[] {
   const bare = words.map(bareWord);
   return trackers.flatMap((tracker) => {
-    const name = wordsOfName(tracker.name);
+    const name = wordsOfName(ownNameOf(tracker));
     return bare.slice(0, LATEST_START + 1).flatMap((first, start) => {
       if (start > 0 && first.length < SHORTEST_LATE_NAME && first !== name[0]) return [];
       return bare

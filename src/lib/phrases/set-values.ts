@@ -1,4 +1,5 @@
 import type { Pair, Tracker } from '@/lib/catalog';
+import { ownNameOf } from '@/lib/catalog/concealment';
 import { offeredOptions } from '@/lib/catalog/values';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { readPair } from '@/lib/checkins/pair-text';
@@ -72,7 +73,7 @@ function valueSteps(tracker: Tracker, words: string[], context: SetContext): Ste
 
 /** "pulse 64", or "aura" alone for a yes. */
 function namedSteps(tracker: Tracker, words: string[], context: SetContext): Step[] {
-  const length = wordsNaming(words, tracker.name);
+  const length = wordsNaming(words, ownNameOf(tracker));
   if (length === 0) return [];
   const [given] = valueSteps(tracker, words.slice(length), context);
   if (given) return [{ ...given, length: length + given.length }];
@@ -84,7 +85,7 @@ function namedSteps(tracker: Tracker, words: string[], context: SetContext): Ste
 function evidentSteps(tracker: Tracker, words: string[], context: SetContext): Step[] {
   if (measureOf(tracker) === 'yes') {
     const answers = ANSWER.test(bareWord(words[0])) ? valueSteps(tracker, words.slice(0, 1), context) : [];
-    const named = wordsNaming(words.slice(1), tracker.name);
+    const named = wordsNaming(words.slice(1), ownNameOf(tracker));
     const standsAlone = words.length === 1 || ANSWER.test(bareWord(words[1])) || /\d/.test(words[1]);
     return named > 0 || standsAlone ? answers.map((step) => ({ ...step, length: 1 + named })) : [];
   }

@@ -1,4 +1,5 @@
 import type { Catalog } from '@/lib/catalog';
+import { hasOwnRow } from '@/lib/checkins/pairs';
 
 import { listOrder } from './groups';
 
@@ -16,7 +17,9 @@ export const wasDeletedHere = (id: string, { before, after, deviceId }: CatalogC
 
 /** Selects a tracker that the user has just added, or the neighbour of one just deleted. Synced changes are ignored. */
 export function selectionAfter(id: string | undefined, change: CatalogChange, showHidden: boolean): string | undefined {
-  const added = change.after.trackers.filter((tracker) => !isLiving(change.before, tracker.id));
+  const added = change.after.trackers.filter(
+    (tracker) => !isLiving(change.before, tracker.id) && hasOwnRow(change.after, tracker),
+  );
   if (added.length === 1 && added[0].deviceId === change.deviceId) return added[0].id;
   if (!id || !wasDeletedHere(id, change)) return id;
   const rows = listOrder(change.before, showHidden);
