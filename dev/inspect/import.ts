@@ -5,10 +5,12 @@ import { recordOwnership } from '@/actions/purchases';
 import type { Reader } from '@/db/reader';
 import { loadExtent } from '@/db/repos/day-totals';
 import { loadSeries } from '@/db/repos/series';
+import { Store } from '@/db/store';
 import type { Tracker } from '@/lib/catalog';
 import { checkinsOf, trackersOf } from '@/lib/checkins/checkins';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { sumOf } from '@/lib/stats/totals';
+import type { Locale } from '@/lib/text/locale';
 import { Problem } from '@/lib/text/problem';
 import { ALL_DAYS, isoDate } from '@/lib/time/days';
 import { clock } from '@/platform/clock';
@@ -28,16 +30,23 @@ async function summarise(reader: Reader, tracker: Tracker): Promise<object> {
 }
 
 /** Imports a file into an empty database with no tracker limit, as the preview would with nothing changed. */
+export async function importFresh(
+  path: string,
+  locale: Locale,
+): Promise<{ store: Store } & Awaited<ReturnType<typeof importInto>>> {
+  // npm runs scripts from the project's root, wherever it was called.
+  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
+  const store = await openStore({ clock });
+  await act(store, recordOwnership, 'inspect', ['unlimited']);
+  return { ...(await importInto(store, bytes, { locale, name: basename(path) })), store };
+}
+
 export const importFile: Subcommand = {
   usage: '<file>',
   async run(path, { locale }) {
     const t = translatorFor(locale);
-    // npm runs scripts from the project's root, wherever it was called.
-    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
-    const store = await openStore({ clock });
-    await act(store, recordOwnership, 'inspect', ['unlimited']);
     try {
-      const { plan } = await importInto(store, bytes, { locale, name: basename(path) });
+      const { plan, store } = await importFresh(path, locale);
       const leftOut = describeLeftOut(plan, t);
       const checkins = checkinsOf(store.catalog).map((checkin) => ({
         name: checkin.name,

@@ -26,7 +26,8 @@ const othersThan = (tracker: Tracker, catalog: Catalog): Tracker[] =>
 interface Alternative {
   label: string;
   checked: boolean;
-  patch: Patch<'card'>;
+  /** Without one, the choice asks for the card's dates. */
+  patch?: Patch<'card'>;
 }
 
 /** A submenu of changes to the card, available only if it has any choices. */
@@ -36,7 +37,10 @@ function submenu(list: (card: ShownCard, catalog: Catalog) => Alternative[]): Pi
     if (!card) return [];
     return list(card, context.catalog).map(({ patch, ...choice }) => ({
       ...choice,
-      run: () => void perform(context.app, changeCardOperation(card.id, patch)),
+      run: () =>
+        patch
+          ? void perform(context.app, changeCardOperation(card.id, patch))
+          : router.push({ pathname: '/card-dates', params: { card: card.id } }),
     }));
   };
   return { choices, when: (context) => choices(context).length > 0 };
@@ -62,11 +66,13 @@ function comparisons({ chartType, trackers: [tracker, versus] }: ShownCard, cata
 
 function periods(card: ShownCard): Alternative[] {
   const own = VARIANT_OPTIONS[card.variant].periods;
-  return (own.length === 0 ? [] : [null, ...own]).map((period) => ({
+  if (own.length === 0) return [];
+  const named = [null, ...own].map((period) => ({
     label: translate(`dashboard.periods.${period ?? 'page'}`),
     checked: period === card.period,
     patch: { period },
   }));
+  return [...named, { label: translate('dashboard.periods.dates'), checked: !named.some(({ checked }) => checked) }];
 }
 
 const sizes = (card: ShownCard): Alternative[] =>

@@ -1,6 +1,7 @@
 import { APP_COMMANDS } from './app-commands';
 import { AUTOMATION_COMMANDS } from './automation-commands';
 import { CARD_COMMANDS } from './card-commands';
+import { CHART_COMMANDS } from './chart-commands';
 import { CHECKIN_COMMANDS } from './checkin-commands';
 import { DAY_COMMANDS } from './day-commands';
 import { ENTRY_COMMANDS } from './entry-commands';
@@ -27,6 +28,7 @@ export const COMMANDS: readonly Command[] = [
   ...ENTRY_COMMANDS,
   ...WEEK_COMMANDS,
   ...CARD_COMMANDS,
+  ...CHART_COMMANDS,
   ...SYNC_COMMANDS,
   ...LOCK_COMMANDS,
   ...INSTALL_COMMANDS,

@@ -19,7 +19,7 @@ const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'applicatio
 export async function runExport(
   { store, services: { files, printer } }: App,
   format: ExportFormat,
-  order: Pick<ReportJob, 'trackers' | 'checkin' | 'range' | 'formatContext' | 'calendar'>,
+  order: Pick<ReportJob, 'trackers' | 'checkin' | 'range' | 'formatContext' | 'calendar' | 'person' | 'withAppendix'>,
 ): Promise<Report | 'handedOver' | undefined> {
   const { trackers, checkin, calendar, formatContext } = order;
   const title = `${trackers.length === 1 ? trackers[0].name : (checkin?.name ?? 'Notchbook')} ${isoDate(calendar.today)}`;

@@ -4,6 +4,7 @@ import { loadSeries } from '@/db/repos/series';
 import { loadSpots } from '@/db/repos/spots';
 import { loadKeptDays, loadStreak } from '@/db/repos/streaks';
 import { loadSummary } from '@/db/repos/summary';
+import { showsLink } from '@/lib/charts/types';
 
 import { defineQuery, ofTracker } from './define';
 
@@ -11,8 +12,9 @@ export const seriesQuery = defineQuery('series', loadSeries, ofTracker);
 export const summaryQuery = defineQuery('summary', loadSummary, ofTracker);
 export const binsQuery = defineQuery('bins', loadBins, ofTracker);
 
-export const chartQuery = defineQuery('chart', loadChart, ({ trackers }) => ({
-  trackers: trackers.length > 0 ? trackers : 'all',
+// A link counts a blank day only if anything at all was logged on it.
+export const chartQuery = defineQuery('chart', loadChart, ({ trackers, view }) => ({
+  trackers: trackers.length > 0 && !showsLink(view) ? trackers : 'all',
 }));
 
 /** A tracker's usual streak, or with null the streak of logging anything at all. */

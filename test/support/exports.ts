@@ -26,3 +26,9 @@ function jobFor(store, { tag = 'en-US', ...scope } = {}) {
 export const csvOf = async (store, scope) => String(await collect((write) => writeCsv(jobFor(store, scope), write)));
 export const jsonOf = async (store, scope) => String(await collect((write) => writeJson(jobFor(store, scope), write)));
 export const reportOf = (store, scope, font = 'data:,') => makeReport(jobFor(store, scope), 'Report', font);
+
+export const textOf = ({ html }) =>
+  html
+    .replace(/<(style|svg)[^]*?<\/\1>|<[^>]+>/g, ' ')
+    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/\s+/g, ' ');

@@ -1,6 +1,6 @@
 import { prefer } from '../steps/device';
 import { dragFileIn, fill, openMenuOf, paste, press, pressNamed, type } from '../steps/input';
-import { look } from '../steps/looking';
+import { look, until } from '../steps/looking';
 import type { Stops } from '../types';
 
 /** Other views of the usual data: menus, pickers, searches and links. */
@@ -11,6 +11,24 @@ export const VIEWS: Stops = {
   'chart-week': ['/charts?type=trend&period=week&tracker=:water'],
   'chart-answers': ['/charts?type=heatmap&period=all&tracker=:vitamins'],
   'chart-picker': ['/charts?type=trend&period=month&tracker=:water', pressNamed('\\w+: Water')],
+  'chart-two-bars': ['/charts?type=comparison&view=sameDay&period=year&tracker=:vitamins&versus=:mood'],
+  'chart-dates': ['/charts?type=trend&period=last30&tracker=:water', pressNamed('(Choose dates|Elegir fechas): .*')],
+  'chart-smoothed': ['/charts?type=trend&period=last90&tracker=:weight', press('charts.movingAverage.toggle')],
+  'what-goes-with': ['/links?tracker=:mood', until('links.strength.clear')],
+  'what-goes-with-early': ['/links?tracker=:mood&period=last7', until('links.empty.allTime')],
+  'one-link': ['/links?tracker=:mood&with=:sleep'],
+  marker: [
+    '/trackers/:weight',
+    press('markers.add'),
+    fill('markers.label', 'New scale'),
+    look('form', 'markers.day'),
+    press('common.save'),
+    look('saved', 'markers.since'),
+    press('common.undo'),
+  ],
+  'review-week': ['/review?period=week'],
+  'review-year': ['/review?period=year&shift=-1'],
+  'review-empty': ['/review?period=year&shift=-9'],
   'card-periods': ['/', openMenuOf('Water'), press('dashboard.commands.period')],
   'checkin-menu': ['/checkins/:checkin', press('common.more')],
   'entry-menu': ['/trackers/:running', openMenuOf('5.8.km'), look('of-one', 'table.commands.open')],

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Icon, Text } from '@/components/ui';
 import { textSize } from '@/constants/text-size';
 import { ON_FILL } from '@/constants/tokens';
+import { useHoldPicture } from '@/context/pictures';
 import { useT } from '@/hooks';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { PHOTO_TYPE } from '@/lib/attachments/content';
@@ -16,6 +17,8 @@ export function Photo({ hash, whole }: { hash: string | null; whole?: boolean })
   const t = useT();
   const uri = useMediaUri(hash ?? '', PHOTO_TYPE);
   const [damaged, setDamaged] = useState(false);
+  const [loaded, setLoaded] = useState(false);
+  useHoldPicture(uri === undefined || (uri !== null && !loaded && !damaged));
   if (uri === undefined) return null;
   if (uri && !damaged) {
     return (
@@ -26,6 +29,8 @@ export function Photo({ hash, whole }: { hash: string | null; whole?: boolean })
         allowDownscaling={!whole}
         // A copy in the disk cache would outlive Erase.
         cachePolicy="memory"
+        loading="eager"
+        onLoad={() => setLoaded(true)}
         onError={() => setDamaged(true)}
         style={StyleSheet.absoluteFill}
       />

@@ -5,9 +5,12 @@ import { Column, Figure, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import type { ChartContext, ChartModel, Reading, Size } from '@/lib/charts/model';
+import { daysName } from '@/lib/charts/period-words';
 import { chartName, spokenSummary } from '@/lib/charts/words';
+import type { DayRange } from '@/lib/time/days';
+import { withoutShift } from '@/lib/time/shift';
 import { openDay } from '@/operations/open-day';
-import { openTracker } from '@/operations/open-tracker';
+import { openTracker, openTrackerOn } from '@/operations/open-tracker';
 
 import { ChartFooter, type TableSwitch } from './chart-footer';
 import { ChartTable } from './chart-table';
@@ -18,13 +21,16 @@ import { useGrowth } from './use-growth';
 interface ChartBodyProps extends Size, TableSwitch {
   context: ChartContext;
   model: ChartModel;
+  onZoom?(days: DayRange): void;
+  /** Buttons for the footer. */
+  children?: ReactNode;
 }
 
 const TABLE_ROWS = { card: 4, page: 12 };
 
 function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & { compact: boolean }): ReactNode {
   return (
-    <Row wrap style={styles.figures}>
+    <Row wrap style={[styles.figures, compact && styles.passive]}>
       {figures.map(({ label, parts }) => (
         <Column key={label} accessible>
           <Text variant="fine">{label}</Text>
@@ -36,7 +42,17 @@ function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & {
 }
 
 /** Any chart model, as a plot or as a table, with its legend and small print. */
-export function ChartBody({ context, model, width, height, still, asTable, onToggleTable }: ChartBodyProps): ReactNode {
+export function ChartBody({
+  context,
+  model,
+  width,
+  height,
+  still,
+  asTable,
+  onToggleTable,
+  onZoom,
+  children,
+}: ChartBodyProps): ReactNode {
   const { trackers, compact, view } = context;
   // For large text, draw the chart narrower and scale it up, so it has fewer, larger labels.
   const growth = useGrowth(width);
@@ -46,11 +62,12 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
   const open = (reading?: Reading): void => {
     if (reading?.opensDay) return openDay(reading.range?.from);
     const id = reading?.trackerId ?? trackers[0]?.id;
-    if (id && (reading?.range || compact)) openTracker(id, reading?.range);
+    if (id && reading?.range) openTracker(id, reading.range);
+    else if (id && compact) openTrackerOn(id, withoutShift(context, context.calendar));
   };
 
   return (
-    <Column gap={compact ? 'sm' : 'md'}>
+    <Column gap={compact ? 'sm' : 'md'} style={styles.clear}>
       {model.figures && <Figures figures={model.figures} compact={compact} />}
 
       {asTable ? (
@@ -77,6 +94,7 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
               growth={growth}
               opensOnTap={compact}
               onOpen={open}
+              zoom={onZoom && { onZoom, nameOf: (days) => daysName(context, days) }}
             />
           )}
         </Box>
@@ -88,11 +106,16 @@ export function ChartBody({ context, model, width, height, still, asTable, onTog
         still={still}
         asTable={asTable}
         onToggleTable={onToggleTable}
-      />
+      >
+        {children}
+      </ChartFooter>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  // Presses pass through to the card that holds the chart.
+  clear: { pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
   figures: { columnGap: SPACE.xl, rowGap: SPACE.sm },
 });

@@ -18,12 +18,21 @@ export interface TableSwitch {
 interface ChartFooterProps extends TableSwitch {
   notes: readonly string[];
   legend?: readonly LegendItem[];
+  /** More buttons. */
+  children?: ReactNode;
 }
 
-export function ChartFooter({ notes, legend = [], still, asTable, onToggleTable }: ChartFooterProps): ReactNode {
+export function ChartFooter({
+  notes,
+  legend = [],
+  still,
+  asTable,
+  onToggleTable,
+  children,
+}: ChartFooterProps): ReactNode {
   const t = useT();
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.footer}>
       <Row fill wrap style={styles.print}>
         {legend.length > 0 && !asTable && <Legend items={legend} />}
         <Text variant="fine" style={styles.notes}>
@@ -31,19 +40,23 @@ export function ChartFooter({ notes, legend = [], still, asTable, onToggleTable 
         </Text>
       </Row>
       {!still && (
-        <IconButton
-          icon={asTable ? 'stats-chart-outline' : 'list-outline'}
-          label={t(asTable ? 'charts.table.hide' : 'charts.table.show')}
-          onPress={onToggleTable}
-          style={styles.toggle}
-        />
+        <Row style={styles.buttons}>
+          {children}
+          <IconButton
+            icon={asTable ? 'stats-chart-outline' : 'list-outline'}
+            label={t(asTable ? 'charts.table.hide' : 'charts.table.show')}
+            onPress={onToggleTable}
+          />
+        </Row>
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  print: { columnGap: SPACE.lg, rowGap: SPACE.xs },
+  // Presses pass through to the card that holds the chart.
+  footer: { pointerEvents: 'box-none' },
+  print: { columnGap: SPACE.lg, rowGap: SPACE.xs, pointerEvents: 'none' },
   notes: { maxWidth: '100%' },
-  toggle: { margin: -SPACE.sm, marginLeft: 0 },
+  buttons: { margin: -SPACE.sm, marginLeft: 0 },
 });

@@ -2,25 +2,31 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred } from '@/components/startup/deferred';
-import { EmptyState, Loaded, Skeleton } from '@/components/ui';
+import { Button, EmptyState, IconButton, Loaded, Skeleton } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
+import { readPreference, setPreference, usePreference, type Preference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
+import { useAsShown } from '@/hooks/use-as-shown';
 import type { Tracker } from '@/lib/catalog';
 import type { Catalog } from '@/lib/catalog/types';
 import { chartModel } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
+import { canSmooth } from '@/lib/charts/moving-average';
 import { describePeriod } from '@/lib/charts/period-words';
 import { completeRequest } from '@/lib/charts/request';
-import { CHART_ICONS, type ChartType, type ChartView } from '@/lib/charts/types';
+import { CHART_ICONS, showsLink, type ChartType, type ChartView } from '@/lib/charts/types';
 import type { Split } from '@/lib/checkins/splits';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { hasFormula } from '@/lib/kinds';
+import { idsOf } from '@/lib/records/version';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 import { chartQuery } from '@/queries/charts';
 
 import { ChartBody } from './chart-body';
+import type { PeriodBarProps } from './period-bar';
 import { useWidth } from './use-width';
+import { useZoom } from './use-zoom';
 
 const PlaceMap = deferred('PlaceMap');
 
@@ -40,11 +46,21 @@ interface ChartProps {
   expectedWidth?: number;
   /** A picture, with no controls. */
   still?: boolean;
+  /** Changes the period. With it, dragging a mouse across the chart zooms. */
+  onChange?: PeriodBarProps['onChange'];
 }
 
 const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
 /** Dragging on a map pans it, so the map must leave part of the page free for scrolling. */
 const MOST_MAP_GROWTH = 1.5;
+
+/** The trackers whose trends have a moving average. */
+const SMOOTHED: Preference<string[]> = { name: 'smoothed', initial: [] };
+
+function toggleSmoothed({ id }: Tracker): void {
+  const ids = readPreference(SMOOTHED);
+  setPreference(SMOOTHED, ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+}
 
 type Lack = 'ever' | 'period' | 'streak' | 'pairs' | 'second';
 
@@ -71,28 +87,33 @@ function NothingToChart({ type, trackers, lack, height }: NothingProps): ReactNo
 
 function lackOf({ type, view, period }: ChartRequest): Lack {
   if (type === 'streak') return 'streak';
-  if (view === 'sameDay' || view === 'nextDay') return 'pairs';
+  if (showsLink(view)) return 'pairs';
   return period === 'all' ? 'ever' : 'period';
 }
 
-interface LiveChartProps extends Pick<ChartProps, 'expectedWidth'> {
+interface LiveChartProps extends Pick<ChartProps, 'expectedWidth' | 'onChange'> {
   request: ChartRequest;
   height: number;
   still: boolean;
 }
 
-function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): ReactNode {
+function LiveChart({ request, height, still, expectedWidth, onChange }: LiveChartProps): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();
   const [width, measured] = useWidth(expectedWidth);
-  const [asTable, setAsTable] = useState(false);
+  const [wantsTable, setAsTable] = useState(false);
+  const asTable = useAsShown(
+    `chart table ${JSON.stringify({ ...request, trackers: idsOf(request.trackers) })}`,
+    wantsTable,
+  );
+  const { zoomIn, zoomOut } = useZoom(request, onChange);
   const live = useLiveQuery(chartQuery(request));
   // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
   const context = { ...(live.last?.args[0] ?? request), ...format, theme };
   const model = live.last && chartModel(context, live.last.data);
 
   return (
-    <View {...measured}>
+    <View {...measured} style={styles.clear}>
       <Loaded live={{ ...live, data: width > 0 ? model : undefined }} loading={<Skeleton height={height} />}>
         {(drawable) =>
           drawable ? (
@@ -104,7 +125,21 @@ function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): R
               still={still}
               asTable={asTable}
               onToggleTable={() => setAsTable(!asTable)}
-            />
+              onZoom={zoomIn}
+            >
+              {zoomOut && (
+                <Button kind="plain" size="small" label={format.t('charts.dates.zoomOut')} onPress={zoomOut} />
+              )}
+              {!request.compact && canSmooth(format.catalog, request) && (
+                <IconButton
+                  icon="analytics-outline"
+                  kind={request.smoothed ? 'tint' : 'bare'}
+                  label={format.t('charts.movingAverage.toggle')}
+                  aria-pressed={request.smoothed === true}
+                  onPress={() => toggleSmoothed(request.trackers[0])}
+                />
+              )}
+            </ChartBody>
           ) : (
             <NothingToChart type={context.type} trackers={context.trackers} lack={lackOf(context)} height={height} />
           )
@@ -115,11 +150,18 @@ function LiveChart({ request, height, still, expectedWidth }: LiveChartProps): R
 }
 
 /** What a chart with these props reads. A map has no request, and nor has a chart that lacks a tracker. */
-export function requestFor(catalog: Catalog, calendar: Calendar, props: ChartProps): ChartRequest | null {
+export function requestFor(
+  catalog: Catalog,
+  calendar: Calendar,
+  props: ChartProps,
+  smoothedIds = readPreference(SMOOTHED),
+): ChartRequest | null {
   const { type, view, split, trackers, period, shift = 0, compact = false } = props;
-  return type === 'map'
-    ? null
-    : completeRequest(catalog, { type, view, split, trackers, period, shift, calendar, compact });
+  const request =
+    type === 'map' ? null : completeRequest(catalog, { type, view, split, trackers, period, shift, calendar, compact });
+  return request && canSmooth(catalog, request) && smoothedIds.includes(trackers[0].id)
+    ? { ...request, smoothed: true }
+    : request;
 }
 
 /** Any of the six charts, live, without a card or a title. */
@@ -129,6 +171,7 @@ export function Chart(props: ChartProps): ReactNode {
   const format = useFormatContext();
   const { wide, textScale } = useLayout();
   const inPicture = useInPicture();
+  const smoothedIds = usePreference(SMOOTHED);
   const plotHeight = height ?? (compact ? HEIGHTS.card : wide ? HEIGHTS.wide : HEIGHTS.narrow);
 
   if (type === 'map') {
@@ -143,12 +186,24 @@ export function Chart(props: ChartProps): ReactNode {
       />
     );
   }
-  const request = requestFor(format.catalog, calendar, props);
+  const request = requestFor(format.catalog, calendar, props, smoothedIds);
   if (!request) {
     const lack = type === 'comparison' ? 'second' : 'ever';
     return <NothingToChart type={type} trackers={trackers} lack={lack} height={plotHeight} />;
   }
-  return <LiveChart request={request} height={plotHeight} expectedWidth={expectedWidth} still={still || inPicture} />;
+  return (
+    <LiveChart
+      request={request}
+      height={plotHeight}
+      expectedWidth={expectedWidth}
+      still={still || inPicture}
+      onChange={props.onChange}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ nothing: { justifyContent: 'center' } });
+// Presses pass through to the card that holds the chart.
+const styles = StyleSheet.create({
+  clear: { pointerEvents: 'box-none' },
+  nothing: { justifyContent: 'center', pointerEvents: 'none' },
+});

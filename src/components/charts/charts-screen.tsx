@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
+import { MarkerSections } from '@/components/markers/marker-sections';
 import { TabScreen } from '@/components/nav/tab-screen';
 import { ShareButton } from '@/components/share/share-button';
 import { PeriodFigures } from '@/components/trackers/period-figures';
@@ -18,9 +19,11 @@ import { showsFigures, type ChartType } from '@/lib/charts/types';
 import { clamp } from '@/lib/numbers/clamp';
 import { rangeOf } from '@/lib/time/periods';
 import { openNewTracker } from '@/operations/navigation';
+import { openRecap } from '@/operations/open-charts';
 
 import { Chart } from './chart';
-import { PeriodBar } from './period-bar';
+import { PeriodBar, type PeriodBarProps } from './period-bar';
+import { QuestionButtons } from './question-buttons';
 import { TrackerSelect } from './tracker-select';
 import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
@@ -28,6 +31,8 @@ import { useChartChoice } from './use-chart-choice';
 const PAGE_WIDTH = 1400;
 /** The plot's height is the window's height minus `around`, kept between `least` and `most`. */
 const PLOT = { least: 250, most: 620, inPicture: 320, around: { wide: 480, narrow: 600 } };
+/** In a phone's window lower than this, the pickers take one row each and the plot is lower too. */
+const LOW = { window: 720, plot: 190 };
 
 function NoTrackers(): ReactNode {
   const { t, catalog } = useFormatContext();
@@ -99,7 +104,15 @@ function chartedTrackers({ type, tracker, versus, offered }: ChartChoice): Track
   return type === 'comparison' && versus ? [tracker, versus] : [tracker];
 }
 
-function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }): ReactNode {
+function ChosenChart({
+  choice,
+  height,
+  onChange,
+}: {
+  choice: ChartChoice;
+  height: number;
+  onChange?: PeriodBarProps['onChange'];
+}): ReactNode {
   const { today, weekStart } = useCalendar();
   const { wide } = useLayout();
   const { type, view, tracker, period, shift } = choice;
@@ -110,7 +123,15 @@ function ChosenChart({ choice, height }: { choice: ChartChoice; height: number }
   return (
     <>
       {wide && figures}
-      <Chart type={type} view={view} trackers={chartedTrackers(choice)} period={period} shift={shift} height={height} />
+      <Chart
+        type={type}
+        view={view}
+        trackers={chartedTrackers(choice)}
+        period={period}
+        shift={shift}
+        height={height}
+        onChange={onChange}
+      />
       {!wide && figures}
     </>
   );
@@ -126,7 +147,10 @@ export function ChartsScreen(): ReactNode {
   const { type, tracker, period, shift } = choice;
 
   const isEmpty = choice.offered.length === 0 && type !== 'map';
-  const height = clamp(window.height / textScale - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
+  const isLow = !wide && window.height < LOW.window;
+  const height = isLow
+    ? LOW.plot
+    : clamp(window.height / textScale - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
   const picture: Picture = {
     title: tracker
       ? chartedTrackers(choice)
@@ -139,28 +163,50 @@ export function ChartsScreen(): ReactNode {
   // The map of a tracker that captures no location would open empty.
   const changeType = (next: ChartType): void =>
     change({ type: next, ...(next === 'map' && !tracker?.captureLocation && { tracker: ALL_TRACKERS }) });
-  useCommandTarget(isEmpty ? {} : { trackerId: tracker?.id, handlers: pictureHandlers(picture) });
+  const changePeriod: PeriodBarProps['onChange'] = (next, by) => change({ period: next, shift: String(by) });
+  useCommandTarget({ trackerId: tracker?.id });
+  useCommandTarget(isEmpty ? {} : { handlers: pictureHandlers(picture) });
+  // In a comparison the second tracker is the one that is being explained.
+  const asked = type === 'comparison' ? (choice.versus ?? tracker) : tracker;
 
   return (
     <TabScreen
       title={t('common.pages.charts')}
       maxWidth={PAGE_WIDTH}
-      actions={!isEmpty && <ShareButton picture={picture} />}
+      summary={isLow && !isEmpty ? t(`charts.types.${type}`) : undefined}
+      actions={
+        !isEmpty && (
+          <>
+            <ShareButton picture={picture} />
+            {wide && <QuestionButtons tracker={asked} look="short" />}
+            {wide && <Button icon="ribbon-outline" label={t('recap.title')} onPress={() => openRecap(choice)} />}
+          </>
+        )
+      }
     >
       {isEmpty ? (
         <NoTrackers />
       ) : (
         <>
-          <TypePicker value={type} onChange={changeType} />
-          <Card style={!wide && styles.snug}>
+          <TypePicker brief={isLow} value={type} onChange={changeType} />
+          <Card style={[!wide && styles.snug, isLow && styles.low]}>
             <ChartHeader choice={choice} onChange={change} />
-            <PeriodBar
-              period={period}
-              shift={shift}
-              onChange={(next, by) => change({ period: next, shift: String(by) })}
-            />
-            <ChosenChart choice={choice} height={height} />
+            <PeriodBar period={period} shift={shift} look={isLow ? 'brief' : undefined} onChange={changePeriod} />
+            <ChosenChart choice={choice} height={height} onChange={changePeriod} />
           </Card>
+          {tracker && type !== 'comparison' && type !== 'map' && (
+            <MarkerSections tracker={tracker} range={rangeOf(period, calendar.today, calendar.weekStart, shift)} />
+          )}
+          {!wide && (
+            <QuestionButtons tracker={asked}>
+              <Button
+                icon="ribbon-outline"
+                label={t('recap.title')}
+                onPress={() => openRecap(choice)}
+                style={styles.grows}
+              />
+            </QuestionButtons>
+          )}
         </>
       )}
     </TabScreen>
@@ -170,6 +216,8 @@ export function ChartsScreen(): ReactNode {
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },
   trackers: { flexShrink: 1, maxWidth: '100%', marginHorizontal: -SPACE.xs },
+  grows: { flexGrow: 1 },
   wholeRow: { width: '100%' },
+  low: { gap: SPACE.xs, paddingTop: SPACE.xs },
   snug: { gap: SPACE.sm, paddingTop: SPACE.md },
 });

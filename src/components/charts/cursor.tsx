@@ -7,6 +7,8 @@ import { themedStyles } from '@/hooks';
 import type { ChartModel, Drawing, Position, Reading, Spot } from '@/lib/charts/model';
 import { readingAfterKey, readingAt } from '@/lib/charts/seek';
 import { readingText } from '@/lib/charts/words';
+import { clamp } from '@/lib/numbers/clamp';
+import type { DayRange } from '@/lib/time/days';
 
 import { Readout } from './readout';
 import { ScrubArea } from './scrub-area';
@@ -21,6 +23,8 @@ interface CursorProps {
   /** On a card a tap opens the tracker. Elsewhere it places the cursor. */
   opensOnTap: boolean;
   onOpen(reading?: Reading): void;
+  /** For a chart that a drag can zoom. */
+  zoom?: { nameOf(days: DayRange): string; onZoom(days: DayRange): void };
 }
 
 const DOT = 13;
@@ -54,9 +58,11 @@ function Highlight({ spot, rule, growth }: { spot: Spot; rule: Drawing['rule']; 
 }
 
 /** Lies over a plot and holds the only state that scrubbing changes, so the plot is never drawn again for it. */
-export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onOpen }: CursorProps): ReactNode {
+export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onOpen, zoom }: CursorProps): ReactNode {
+  const styles = useStyles();
   const { haptics } = useServices();
   const [place, setPlace] = useState<number | null>(null);
+  const [swept, setSwept] = useState<{ days: DayRange; left: number; width: number }>();
   const index = place !== null && place < drawing.spots.length ? place : null;
   const spot = index === null ? undefined : drawing.spots[index];
   const reading = index === null ? undefined : model.reading(index);
@@ -82,10 +88,33 @@ export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onO
     onOpen(opensOnTap || chosen === null ? undefined : model.reading(chosen));
   };
 
+  const { slots } = model;
+  const { timeAxis } = drawing;
+  const sweep = (from: Position, to: Position, isDone: boolean): void => {
+    if (!zoom || !slots || !timeAxis) return;
+    const pitch = timeAxis.width / slots.length;
+    const ends = [from, to].map(({ x }) => clamp(Math.floor((x / growth - timeAxis.x) / pitch), 0, slots.length - 1));
+    const [first, last] = [Math.min(...ends), Math.max(...ends)];
+    const days = { from: slots[first].from, to: slots[last].to };
+    setSwept(
+      isDone
+        ? undefined
+        : { days, left: (timeAxis.x + first * pitch) * growth, width: (last - first + 1) * pitch * growth },
+    );
+    // A hand that slips during a click stays within one day.
+    if (isDone) return days.from < days.to ? zoom.onZoom(days) : open(to);
+  };
+
+  const leave = (): void => {
+    setPlace(null);
+    setSwept(undefined);
+  };
+
   const takeKey = (key: string): boolean => {
     const next = readingAfterKey(drawing, index, key);
     const dismisses = key === 'Escape' && index !== null;
-    if (next !== null || dismisses) setPlace(next);
+    if (dismisses) leave();
+    else if (next !== null) setPlace(next);
     if (key === 'Enter') onOpen(reading);
     return next !== null || dismisses || key === 'Enter';
   };
@@ -100,9 +129,22 @@ export function Cursor({ model, drawing, summary, width, growth, opensOnTap, onO
         onTap={tap}
         onKey={takeKey}
         onOpen={open}
-        onLeave={() => setPlace(null)}
+        onLeave={leave}
+        onSweep={zoom && slots && sweep}
       />
-      {spot && (
+      {swept && zoom && (
+        <>
+          <View
+            style={[styles.swept, { left: swept.left, width: swept.width, height: (timeAxis?.height ?? 0) * growth }]}
+          />
+          <Readout
+            text={zoom.nameOf(swept.days)}
+            above={{ x: swept.left + swept.width / 2, y: SPACE.lg }}
+            plotWidth={width}
+          />
+        </>
+      )}
+      {spot && !swept && (
         <>
           <Highlight spot={spot} rule={drawing.rule} growth={growth} />
           <Readout
@@ -121,6 +163,14 @@ const useStyles = themedStyles((theme) => ({
   // This view has no size, so it scales from the plot's top left corner.
   highlight: { position: 'absolute', left: 0, top: 0 },
   rule: { position: 'absolute', pointerEvents: 'none', width: 1, backgroundColor: theme.fieldLine },
+  swept: {
+    position: 'absolute',
+    top: 0,
+    pointerEvents: 'none',
+    borderRadius: RADIUS.xs,
+    opacity: 0.18,
+    backgroundColor: theme.tint.graphic,
+  },
   ring: { position: 'absolute', pointerEvents: 'none', margin: -RING_GAP, borderWidth: 1.5, borderColor: theme.text },
   dot: {
     position: 'absolute',

@@ -19,10 +19,10 @@ export function Legend({ items }: { items: readonly LegendItem[] }): ReactNode {
   const side = SIDE * useLayout().textScale;
   return (
     <Row wrap style={styles.legend}>
-      {items.map(({ label, paint, round }, index) => (
+      {items.map(({ label, paint, round, line }, index) => (
         <Row key={index} gap="xs" style={styles.item}>
           <Svg width={side} height={side} viewBox={`0 0 ${SIDE} ${SIDE}`} aria-hidden style={styles.swatch}>
-            <Marks marks={[{ ...paint, d: paint.strokeDasharray ? DASHES : round ? DOT : SQUARE }]} />
+            <Marks marks={[{ ...paint, d: paint.strokeDasharray || line ? DASHES : round ? DOT : SQUARE }]} />
           </Svg>
           <Text variant="fine" tone="supporting" numberOfLines={2} style={styles.label}>
             {label}

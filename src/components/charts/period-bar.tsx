@@ -1,53 +1,70 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
-import { Column, IconButton, Row, Segmented, Text } from '@/components/ui';
-import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { deferred } from '@/components/startup/deferred';
+import { Column, Icon, IconButton, Row, Segmented, Text, Touchable } from '@/components/ui';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useCalendar, useFormatContext, useT } from '@/hooks';
+import { useCalendar, useFormatContext } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
-import { PERIODS, type Period } from '@/lib/time/periods';
+import {
+  datesOf,
+  isCalendarPeriod,
+  PERIODS,
+  rangeOf,
+  type CalendarPeriod,
+  type Period,
+  type ShiftedPeriod,
+} from '@/lib/time/periods';
+import { withoutShift } from '@/lib/time/shift';
 
-export interface PeriodBarProps {
-  period: Period;
-  /** How many periods from the present one: −1 is the one before. */
-  shift: number;
+const PeriodSheet = deferred('PeriodSheet');
+
+export interface PeriodBarProps extends ShiftedPeriod {
   onChange(period: Period, shift?: number): void;
 }
 
-interface PeriodPickerProps {
-  period: Period;
-  onChange(period: Period): void;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function PeriodPicker({ period, onChange, style }: PeriodPickerProps): ReactNode {
-  const t = useT();
-  const choices = PERIODS.map((value) => ({ value, label: t(`common.periods.${value}`) }));
-  return <Segmented label={t('common.period')} choices={choices} value={period} onChange={onChange} style={style} />;
-}
+/** The last 7, 30 and 365 days are a kind of week, month and year. */
+const SEGMENTS: Partial<Record<Period, Period>> = { last7: 'week', last30: 'month', last365: 'year' };
 
 const STEPS = {
   previous: { command: 'view.earlier', icon: 'chevron-back' },
   next: { command: 'view.later', icon: 'chevron-forward' },
 } as const;
 
-export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNode {
+interface Look {
+  /** `inline` is one row without the period's name, `brief` one without the segments, and `button` just opens the sheet. */
+  look?: 'inline' | 'brief' | 'button';
+  /** Limits the choice to these, with no other dates. */
+  only?: readonly CalendarPeriod[];
+  /** Buttons that follow it in a wide window. */
+  children?: ReactNode;
+}
+
+export function PeriodBar({ period, shift, onChange, look, only, children }: PeriodBarProps & Look): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const { wide } = useLayout();
+  const [choosing, setChoosing] = useState(false);
+  const { t } = format;
+  const range = rangeOf(period, calendar.today, calendar.weekStart, shift);
+  const name = describePeriod(format, calendar, period, shift);
 
+  const move = (by: number) => (): void =>
+    datesOf(period) ? onChange(withoutShift({ period, shift: shift + by }, calendar), 0) : onChange(period, shift + by);
   const handlers = {
-    'view.earlier': period === 'all' ? undefined : () => onChange(period, shift - 1),
-    'view.later': period === 'all' || shift >= 0 ? undefined : () => onChange(period, shift + 1),
+    'view.earlier': period === 'all' ? undefined : move(-1),
+    'view.later': range.to >= calendar.today ? undefined : move(1),
   };
-  useCommandTarget({ handlers });
+  // The View menu ticks the one that has no handler.
+  const views = PERIODS.map((one) => [`view.${one}`, one === period ? undefined : () => onChange(one, 0)]);
+  useCommandTarget({ handlers: { ...handlers, ...Object.fromEntries(views) } });
 
   const step = (direction: keyof typeof STEPS): ReactNode => {
     const { command, icon } = STEPS[direction];
-    if (period === 'all') return null;
-    const label = format.t(`charts.${direction}.${period}`);
+    if (period === 'all' && look !== 'inline') return null;
+    const label = t(`charts.${direction}.${isCalendarPeriod(period) && period !== 'all' ? period : 'days'}`);
     return (
       <IconButton
         icon={icon}
@@ -58,26 +75,78 @@ export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNod
       />
     );
   };
+  const chooser = {
+    label: t('charts.dates.open', { period: name }),
+    'aria-haspopup': 'dialog',
+    onPress: () => setChoosing(true),
+  } as const;
+  const title = (
+    <Text variant="strong" center aria-live="polite" style={styles.shrinks}>
+      {name}
+    </Text>
+  );
+  const nameStyle = [styles.name, period !== 'all' && styles.steady, !wide && styles.grows];
   const stepper = (
-    <Row style={[period !== 'all' && styles.flush, !wide && styles.tall]}>
+    <Row style={styles.flush}>
       {step('previous')}
-      <Text variant="strong" center fill={!wide} aria-live="polite" style={period !== 'all' && styles.name}>
-        {describePeriod(format, calendar, period, shift)}
-      </Text>
+      {only ? (
+        <Row style={nameStyle}>{title}</Row>
+      ) : (
+        <Touchable {...chooser} style={nameStyle}>
+          {title}
+          <Icon name="chevron-down" size={14} />
+        </Touchable>
+      )}
       {step('next')}
     </Row>
   );
-  const picker = <PeriodPicker period={period} onChange={(next) => onChange(next, 0)} />;
+  const picker = (
+    <Segmented<Period>
+      label={t('common.period')}
+      choices={(only ?? PERIODS).map((value) => ({ value, label: t(`common.periods.${value}`) }))}
+      value={SEGMENTS[period] ?? period}
+      onChange={(next) => onChange(next, 0)}
+      style={look === 'inline' && !wide && styles.grows}
+    />
+  );
+  const sheet = choosing && (
+    <PeriodSheet
+      period={shift === 0 ? period : undefined}
+      range={range}
+      onPick={onChange}
+      onClose={() => setChoosing(false)}
+    />
+  );
 
+  if (look === 'inline' || look === 'button') {
+    return (
+      <Row style={look === 'inline' && !wide && styles.flush}>
+        {look === 'inline' && (
+          <>
+            {step('previous')}
+            {picker}
+            {step('next')}
+          </>
+        )}
+        <IconButton icon="calendar-outline" {...chooser} />
+        {sheet}
+      </Row>
+    );
+  }
   return wide ? (
     <Row wrap gap="sm" style={styles.spread}>
       {stepper}
-      {picker}
+      <Row gap="xs">
+        {look !== 'brief' && picker}
+        {children}
+      </Row>
+      {sheet}
     </Row>
   ) : (
     <Column gap="xs">
-      {picker}
+      {look !== 'brief' && picker}
       {stepper}
+      {sheet}
     </Column>
   );
 }
@@ -85,7 +154,18 @@ export function PeriodBar({ period, shift, onChange }: PeriodBarProps): ReactNod
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   flush: { marginHorizontal: -SPACE.sm },
-  tall: { minHeight: TOUCH_TARGET },
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: SPACE.xxl,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sm,
+  },
   // Keeps the arrows under the pointer while the name changes.
-  name: { minWidth: 132 },
+  steady: { minWidth: 156 },
+  grows: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET },
+  shrinks: { flexShrink: 1 },
 });

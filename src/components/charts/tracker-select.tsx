@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { choiceOf, Picker, type PickerChoice } from '@/components/ui/picker';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { ALL_TRACKERS } from '@/lib/charts/choice';
@@ -20,6 +21,7 @@ interface TrackerSelectProps {
 /** A chart's title, which opens the list of trackers. */
 export function TrackerSelect({ label, trackers, offersAll, value, onChange }: TrackerSelectProps): ReactNode {
   const t = useT();
+  const { narrow } = useLayout();
   const [open, setOpen] = useState(false);
   const all: PickerChoice<string> = { value: ALL_TRACKERS, label: t('charts.allTrackers'), icon: 'apps' };
   const each = trackers.map(choiceOf);
@@ -32,7 +34,7 @@ export function TrackerSelect({ label, trackers, offersAll, value, onChange }: T
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <IconTile icon={chosen.icon!} color={chosen.color} size={34} />
+        {!narrow && <IconTile icon={chosen.icon!} color={chosen.color} size={34} />}
         <Text variant="subheading" numberOfLines={2} style={styles.name}>
           {chosen.label}
         </Text>

@@ -8,13 +8,20 @@ import { CHART_ICONS, CHART_TYPES, type ChartType } from '@/lib/charts/types';
 
 const LONGEST_NAME = 87;
 
-export function TypePicker({ value, onChange }: { value: ChartType; onChange(type: ChartType): void }): ReactNode {
+interface TypePickerProps {
+  value: ChartType;
+  /** One row of icons, where two rows of names would push the chart off the screen. */
+  brief: boolean;
+  onChange(type: ChartType): void;
+}
+
+export function TypePicker({ value, brief, onChange }: TypePickerProps): ReactNode {
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
   const { wide, split, textScale } = useLayout();
   return (
-    <RadioGroup label={t('charts.choose.type')} style={styles.tiles}>
+    <RadioGroup label={t('charts.choose.type')} style={[styles.tiles, brief && styles.tight]}>
       {CHART_TYPES.map((type, index) => (
         <Touchable
           key={type}
@@ -24,14 +31,16 @@ export function TypePicker({ value, onChange }: { value: ChartType; onChange(typ
           style={[
             styles.tile,
             split && styles.besideIcon,
-            !wide && [styles.inRows, { minWidth: LONGEST_NAME * textScale }],
+            !wide && !brief && [styles.inRows, { minWidth: LONGEST_NAME * textScale }],
             type === value && styles.chosen,
           ]}
         >
           <Icon name={CHART_ICONS[type]} size={18} color={type === value ? theme.tint.text : theme.faint} />
-          <Text variant="label" tone={type === value ? 'tint' : 'supporting'} center>
-            {t(`charts.types.${type}`)}
-          </Text>
+          {!brief && (
+            <Text variant="label" tone={type === value ? 'tint' : 'supporting'} center>
+              {t(`charts.types.${type}`)}
+            </Text>
+          )}
         </Touchable>
       ))}
     </RadioGroup>
@@ -40,6 +49,7 @@ export function TypePicker({ value, onChange }: { value: ChartType; onChange(typ
 
 const useStyles = themedStyles((theme) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tight: { gap: SPACE.xs, marginVertical: -SPACE.sm },
   tile: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,

@@ -2,9 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { PERIOD, setPreference, SHOW_HIDDEN, usePreference, type Preference } from '@/context/preferences';
-import { useCatalog } from '@/hooks';
+import { useCalendar, useCatalog, useOverviews } from '@/hooks';
 import { useStable } from '@/hooks/use-stable';
-import { chooseChart, paramsOf, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
+import type { Tracker } from '@/lib/catalog/types';
+import { chooseChart, openingParams, paramsOf, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
+import { dayOf, type Day } from '@/lib/time/days';
 
 const LAST_CHART: Preference<ChartParams> = { name: 'lastChart', initial: {} };
 
@@ -22,7 +24,16 @@ export function useChartChoice(): [ChartChoice, (change: ChartParams) => void] {
     if (isLinked) setPreference(LAST_CHART, linked);
   }, [isLinked, linked]);
 
+  const calendar = useCalendar();
+  const overviews = useOverviews().data;
+  const lastDayOf = ({ id }: Tracker): Day | undefined => {
+    const latest = overviews?.get(id)?.latest;
+    return latest ? dayOf(latest, calendar.dayStart) : undefined;
+  };
+
   const choose = (params: ChartParams): ChartChoice => chooseChart(catalog, params, { showHidden, usualPeriod });
-  const choice = choose({ ...(isLinked ? linked : remembered), shift });
+  const asked = isLinked ? linked : remembered;
+  const opening = asked.tracker ? {} : openingParams(choose(asked), lastDayOf, calendar, !linked.period);
+  const choice = choose({ ...asked, ...opening, ...(shift && { shift }) });
   return [choice, (change) => router.setParams(paramsOf(choose({ ...paramsOf(choice), ...change })))];
 }

@@ -3,10 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { Chart } from '@/components/charts/chart';
 import { PeriodBar, type PeriodBarProps } from '@/components/charts/period-bar';
+import { QuestionButtons } from '@/components/charts/question-buttons';
+import { MarkerSections } from '@/components/markers/marker-sections';
+import { ShareButton } from '@/components/share/share-button';
 import { Card, Column, Divider, Figure, Row, Skeleton, Text, type Choice } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
-import { useFormatContext, useLiveQuery, useT } from '@/hooks';
+import { useLayout } from '@/context/layout';
+import type { Picture } from '@/context/pictures';
+import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { describePeriod } from '@/lib/charts/period-words';
 import type { Checkin } from '@/lib/checkins/checkins';
 import { pairLedBy } from '@/lib/checkins/pairs';
 import {
@@ -45,16 +51,18 @@ function PeriodFigure({ tracker, bucket }: { tracker: Tracker; bucket: Bucket | 
   const { t, locale, catalog } = format;
   if (!bucket || bucket.value === null) return null;
   const { max, count } = bucket.totals;
-  const figures = [
-    {
-      label: t(`trackers.figures.${measureOf(tracker) === 'sum' ? 'total' : 'average'}`),
-      parts: bucketParts(format, tracker, bucket),
-    },
-  ];
-  if (pairLedBy(catalog, tracker)?.notation === 'times') {
-    figures.push({ label: t('sets.lift.heaviest'), parts: numberParts(format, tracker, max!) });
-    figures.push({ label: t('sets.lift.sets'), parts: { figure: formatNumber(count, locale), unit: '' } });
-  }
+  const figures =
+    pairLedBy(catalog, tracker)?.notation === 'times'
+      ? [
+          { label: t('sets.lift.heaviest'), parts: numberParts(format, tracker, max!) },
+          { label: t('sets.lift.sets'), parts: { figure: formatNumber(count, locale), unit: '' } },
+        ]
+      : [
+          {
+            label: t(`trackers.figures.${measureOf(tracker) === 'sum' ? 'total' : 'average'}`),
+            parts: bucketParts(format, tracker, bucket),
+          },
+        ];
   return (
     <Row wrap style={styles.figures}>
       {figures.map(({ label, parts }, index) => (
@@ -128,7 +136,10 @@ export function CheckinChart({
   shown,
   children,
 }: CheckinChartProps & { children(split?: Split): ReactNode }): ReactNode {
-  const { t, catalog } = useFormatContext();
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const { t, catalog } = format;
+  const { wide } = useLayout();
   const [choices, setChoices] = useState<Choices>({});
   const live = useLiveQuery(sessionPageQuery(checkin.id, RECENT_VISITS));
   const recent = live.last?.data.visits;
@@ -142,20 +153,31 @@ export function CheckinChart({
   const by = choices.byId === undefined ? usual?.by : splitters.find(({ id }) => id === choices.byId);
   const split = by && { amount, by, only: choices.only };
   const choiceOf = ({ id, name }: Tracker): Choice<string> => ({ value: id, label: name });
+  const charts = split ? (
+    <SplitCharts split={split} shown={shown} onFilter={(only) => setChoices({ ...choices, byId: split.by.id, only })} />
+  ) : (
+    <WholeChart tracker={amount} shown={shown} />
+  );
+  const markers = <MarkerSections tracker={amount} range={shown.range} />;
+  const picture: Picture = {
+    title: checkin.name,
+    subtitle: describePeriod(format, calendar, shown.period, shown.shift),
+    content: (
+      <>
+        {charts}
+        {markers}
+      </>
+    ),
+  };
 
   return (
     <>
       <Card>
-        <PeriodBar {...shown} />
-        {split ? (
-          <SplitCharts
-            split={split}
-            shown={shown}
-            onFilter={(only) => setChoices({ ...choices, byId: split.by.id, only })}
-          />
-        ) : (
-          <WholeChart tracker={amount} shown={shown} />
-        )}
+        <PeriodBar {...shown}>
+          <QuestionButtons tracker={amount} look="icons" />
+          <ShareButton picture={picture} />
+        </PeriodBar>
+        {charts}
         {splitters.length > 0 && (
           <>
             <Divider />
@@ -176,6 +198,12 @@ export function CheckinChart({
           </>
         )}
       </Card>
+      {markers}
+      {!wide && (
+        <QuestionButtons tracker={amount}>
+          <ShareButton picture={picture} />
+        </QuestionButtons>
+      )}
       {children(split)}
     </>
   );

@@ -17,6 +17,7 @@ import { useSave } from '@/hooks/use-save';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
 import { cardsFor, checkinCard, PLACES_CARD, suggestedCards, TODAY_CARD } from '@/lib/dashboard/offers';
+import { spendingCards, splitCardsFor } from '@/lib/dashboard/split-offers';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { addCardsOperation } from '@/operations/cards';
 import { goBack } from '@/operations/navigation';
@@ -86,8 +87,14 @@ export function AddCardSheet(): ReactNode {
         key={tracker?.id}
         drafts={
           tracker
-            ? cardsFor(tracker, versus)
-            : [TODAY_CARD, ...suggestedCards(trackers), ...checkinsOf(catalog).map(checkinCard), PLACES_CARD]
+            ? [...splitCardsFor(catalog, tracker), ...cardsFor(tracker, versus)]
+            : [
+                TODAY_CARD,
+                ...suggestedCards(trackers),
+                ...spendingCards(catalog, trackers),
+                ...checkinsOf(catalog).map(checkinCard),
+                PLACES_CARD,
+              ]
         }
         onAdd={add}
       />

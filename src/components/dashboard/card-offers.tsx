@@ -11,7 +11,7 @@ import { cardName, describeVariant } from '@/lib/dashboard/words';
 
 import { PassThrough } from './bodies/parts';
 import { CardView } from './card-view';
-import { useGrid } from './use-grid';
+import { useGrid, type Slot } from './use-grid';
 
 const WIDTH_FOR_CAPTION = 170;
 
@@ -31,13 +31,15 @@ export function CardOffers({
   const offered = drafts.flatMap((draft, index) => showCard(catalog, String(index), draft, showHidden) ?? []);
   const { slots, gap } = useGrid(offered, width);
   const present = new Set(shownCards(catalog, showHidden).map(topicOf));
+  const isPresent = ({ card }: Slot): boolean => present.has(topicOf(card));
 
   return (
     <Row {...measured} wrap top style={{ gap }}>
       {slots.map((slot) => (
         <Touchable
           key={topicOf(slot.card)}
-          label={t('dashboard.addNamed', { name: cardName(t, slot.card) })}
+          label={t(isPresent(slot) ? 'dashboard.presentNamed' : 'dashboard.addNamed', { name: cardName(t, slot.card) })}
+          disabled={isPresent(slot)}
           pressedScale={0.985}
           onPress={() => onAdd(drafts[Number(slot.card.id)])}
           style={[styles.offer, { width: slot.width }]}
@@ -46,7 +48,7 @@ export function CardOffers({
             <Text variant="label" tone="supporting" fill numberOfLines={1}>
               {slot.width >= WIDTH_FOR_CAPTION && describeVariant(t, slot.card)}
             </Text>
-            {present.has(topicOf(slot.card)) ? (
+            {isPresent(slot) ? (
               <Chip icon="checkmark" text={t('dashboard.present')} />
             ) : (
               <Chip icon="add" text={t('dashboard.add')} accent={theme.tint} />

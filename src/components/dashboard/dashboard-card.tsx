@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,12 +9,14 @@ import { Moving } from '@/components/ui/motion/moving';
 import { RADIUS } from '@/constants/tokens';
 import { useT } from '@/hooks';
 import { ALL_TRACKERS } from '@/lib/charts/choice';
+import { periodOfCard } from '@/lib/dashboard/card-chart';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { cardName } from '@/lib/dashboard/words';
 import type { Period } from '@/lib/time/periods';
+import { openChart } from '@/operations/open-charts';
 import { openCheckin } from '@/operations/open-checkin';
 import { openDay } from '@/operations/open-day';
-import { openTracker } from '@/operations/open-tracker';
+import { openTrackerOn } from '@/operations/open-tracker';
 
 import { CARD_BODIES } from './bodies';
 import { cardTarget } from './card-target';
@@ -23,12 +24,11 @@ import { CardView } from './card-view';
 import type { Slot } from './use-grid';
 
 /** A card of all trackers together has no detail to open, and leads to its chart. */
-function openCard({ trackers: [tracker], checkin, variant, period }: ShownCard): void {
+function openCard({ trackers: [tracker], checkin, variant }: ShownCard, period: Period): void {
   if (checkin) return openCheckin(checkin.id);
   if (variant === 'today') return openDay();
-  if (tracker) return openTracker(tracker.id);
-  const params = { type: variant === 'places' ? 'map' : 'streak', tracker: ALL_TRACKERS, ...(period && { period }) };
-  router.navigate({ pathname: '/charts', params });
+  if (tracker) return openTrackerOn(tracker.id, period);
+  openChart({ type: variant === 'places' ? 'map' : 'streak', tracker: ALL_TRACKERS, period });
 }
 
 export function DashboardCard({ slot, period }: { slot: Slot; period: Period }): ReactNode {
@@ -46,7 +46,7 @@ export function DashboardCard({ slot, period }: { slot: Slot; period: Period }):
             label={t('dashboard.open', { name })}
             dataSet={{ lifts: '' }}
             pressedScale={1}
-            onPress={() => openCard(card)}
+            onPress={() => openCard(card, periodOfCard(card, period))}
             onPressIn={() => setPressed(true)}
             onPressOut={() => setPressed(false)}
             accessibilityActions={[{ name: 'longpress', label: t('common.menu') }]}

@@ -3,21 +3,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
-import { PeriodPicker } from '@/components/charts/period-bar';
+import { PeriodBar } from '@/components/charts/period-bar';
 import { useWidth } from '@/components/charts/use-width';
 import { TabScreen } from '@/components/nav/tab-screen';
 import { ShareButton } from '@/components/share/share-button';
 import { deferred } from '@/components/startup/deferred';
 import { Onboarding } from '@/components/trackers/onboarding';
+import { useDetailPeriod } from '@/components/trackers/use-detail-period';
 import { Button, Column, Fab, Text } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { PERIOD, setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useCatalog, useFormatContext, useT } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
 import { shownCards } from '@/lib/dashboard/cards';
+import { recapPeriodOf } from '@/lib/recap/period';
+import { withoutShift } from '@/lib/time/shift';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openNewTracker } from '@/operations/navigation';
+import { openRecap } from '@/operations/open-charts';
 
 import { CardGrid } from './card-grid';
 import { StillGrid } from './still-grid';
@@ -34,8 +38,9 @@ function Cards(): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
   const calendar = useCalendar();
-  const { wide, dense } = useLayout();
-  const period = usePreference(PERIOD);
+  const { wide, narrow, dense } = useLayout();
+  const choice = useDetailPeriod(undefined);
+  const period = withoutShift(choice, calendar);
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
   const scrollRef = useScrollToAdded();
@@ -53,13 +58,7 @@ function Cards(): ReactNode {
 
   const addCard = { label: t('dashboard.addCard'), onPress: () => router.push('/add-card') };
   const periodsInHeader = width >= WIDTH_FOR_PERIODS_IN_HEADER;
-  const periods = hasCards && (
-    <PeriodPicker
-      period={period}
-      onChange={(next) => setPreference(PERIOD, next)}
-      style={periodsInHeader && styles.periods}
-    />
-  );
+  const periods = hasCards && <PeriodBar {...choice} look={narrow ? undefined : 'inline'} />;
   const actions = (
     <>
       {hasCards && <ShareButton picture={picture} />}
@@ -91,6 +90,13 @@ function Cards(): ReactNode {
         {hasCards ? (
           <>
             <CardGrid cards={cards} period={period} width={width} scrollRef={scrollRef} />
+            <Button
+              kind="plain"
+              icon="ribbon-outline"
+              label={t(`recap.open.${recapPeriodOf(choice).period}`)}
+              onPress={() => openRecap(choice)}
+              style={styles.recap}
+            />
             <Text variant="fine" center>
               {t(dense ? 'dashboard.hintForMouse' : 'dashboard.hintForFinger')}
             </Text>
@@ -114,4 +120,4 @@ export function DashboardTab(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ periods: { minWidth: 248 } });
+const styles = StyleSheet.create({ recap: { alignSelf: 'center' } });

@@ -3,16 +3,23 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Tiles } from '@/components/editor/tiles';
-import { Button, EmptyState, FailureBanner } from '@/components/ui';
+import { Banner, Button, EmptyState, FailureBanner } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
+import { SwitchRow } from '@/components/ui/switch';
+import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
+import { readPreference, setPreference, SHOW_HIDDEN, type Preference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { isConcealed } from '@/lib/catalog/concealment';
+import { livingTrackers } from '@/lib/catalog/values';
 import { findCheckin, trackersOf } from '@/lib/checkins/checkins';
+import { withPartner } from '@/lib/checkins/pairs';
 import { hasFormula, isLocalOnly } from '@/lib/kinds';
 import { idsOf } from '@/lib/records/version';
+import { MAX_NAME_LENGTH } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 import { EXPORT_FORMATS, FORMAT_ICONS } from '@/operations/exporting';
 import { goBack } from '@/operations/navigation';
@@ -28,6 +35,8 @@ import { TrackerTicks, type Ticks } from './tracker-ticks';
 
 const DAYS_A_YEAR = 365;
 
+const REPORT_NAME: Preference<string> = { name: 'reportName', initial: '' };
+
 const close = (): void => goBack('/settings/data');
 
 export function ExportSheet(): ReactNode {
@@ -42,13 +51,23 @@ export function ExportSheet(): ReactNode {
   const [format, setFormat] = useState(EXPORT_FORMATS.find((known) => known === asked.format) ?? 'csv');
   const [dates, setDates] = useState<Dates>({ span: 'all', custom: { from: today - DAYS_A_YEAR + 1, to: today } });
   const [ticks, setTicks] = useState<Ticks>({});
+  const [person, setPerson] = useState(readPreference(REPORT_NAME));
+  const [withAppendix, setWithAppendix] = useState(false);
   const [report, setReport] = useState<Report>();
   const [failure, setFailure] = useState<Message>();
 
   const range = rangeOfDates(dates, today);
   // A formula's results are never stored, so a calculated tracker has no CSV rows.
-  const offered = catalog.trackers.filter((tracker) => format !== 'csv' || !hasFormula(tracker));
-  const askedIds = checkin ? idsOf(trackersOf(catalog, checkin)) : asked.tracker && [asked.tracker];
+  const offered = catalog.trackers.filter(
+    (tracker) => !isConcealed(tracker) && (format !== 'csv' || !hasFormula(tracker)),
+  );
+  const hidden = catalog.trackers.filter(isConcealed).length;
+  const askedIds = checkin
+    ? idsOf(trackersOf(catalog, checkin))
+    : asked.tracker &&
+      idsOf(
+        livingTrackers(catalog, [asked.tracker]).flatMap((one) => (format === 'pdf' ? withPartner(catalog, one) : one)),
+      );
   const startsTicked = (tracker: Tracker): boolean => askedIds?.includes(tracker.id) ?? !isLocalOnly(tracker);
   const trackers = offered.filter((tracker) => ticks[tracker.id] ?? startsTicked(tracker));
   const counted = useLiveQuery(entryCountsQuery(catalog.trackers, range));
@@ -59,7 +78,8 @@ export function ExportSheet(): ReactNode {
   function submit(): void {
     if (!isReady) return;
     setFailure(undefined);
-    runExport(app, format, { trackers, checkin, range, formatContext, calendar }).then(
+    setPreference(REPORT_NAME, person);
+    runExport(app, format, { trackers, checkin, range, formatContext, calendar, person, withAppendix }).then(
       (outcome) => (outcome === 'handedOver' ? close() : setReport(outcome)),
       (error: unknown) => setFailure(asProblem(error)),
     );
@@ -127,6 +147,25 @@ export function ExportSheet(): ReactNode {
         />
       </Field>
       <DateChoice value={dates} onChange={setDates} />
+      {format === 'pdf' && (
+        <>
+          <TextField
+            label={t('exporting.report.person')}
+            autoComplete="name"
+            maxLength={MAX_NAME_LENGTH}
+            value={person}
+            onChangeText={setPerson}
+          />
+          <SwitchRow label={t('exporting.report.withAppendix')} value={withAppendix} onChange={setWithAppendix} />
+        </>
+      )}
+      {hidden > 0 && (
+        <Banner
+          icon="eye-off"
+          text={t('lock.hidden.leftOut', { count: hidden })}
+          action={{ label: t('common.pages.showHidden'), onPress: () => setPreference(SHOW_HIDDEN, true) }}
+        />
+      )}
       <TrackerTicks
         trackers={offered}
         chosen={trackers}

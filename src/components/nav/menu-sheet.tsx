@@ -16,6 +16,7 @@ export function MenuSheet(): ReactNode {
   return (
     <Sheet isRoute title={t('common.menu')} onClose={() => goBack()}>
       <Column>
+        <ListRow icon="ribbon-outline" title={t('recap.title')} onPress={() => router.replace('/review')} />
         {MENU_DESTINATIONS.map(({ href, title, icon }) => (
           <ListRow key={href} icon={icon} title={t(title)} onPress={() => router.replace(href)} />
         ))}

@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useCommandTarget } from '@/commands/use-command-target';
 import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { PeriodBar } from '@/components/charts/period-bar';
+import { QuestionButtons } from '@/components/charts/question-buttons';
 import { CheckinDetail } from '@/components/checkins/checkin-detail';
 import { EntryHistory } from '@/components/entries/entry-history';
 import { viewOf } from '@/components/kinds';
+import { MarkerLine, MarkerSections } from '@/components/markers/marker-sections';
 import { TrackerTimer } from '@/components/timers/timer-cards';
 import { Banner, Card, Chip, Column, IconTile, Row, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
@@ -81,9 +83,14 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       {!short && <GoalProgress tracker={tracker} />}
       <Card style={short && styles.closeUp}>
         {short && <GoalProgress tracker={tracker} inline />}
-        <PeriodBar {...choice} />
-        <TrackerSummary {...shown} />
+        <PeriodBar {...choice}>
+          <QuestionButtons tracker={tracker} look="icons" />
+        </PeriodBar>
+        <TrackerSummary {...shown} onChange={choice.onChange} />
+        {short && <MarkerLine tracker={tracker} range={range} />}
       </Card>
+      {!short && <MarkerSections tracker={tracker} range={range} />}
+      {!wide && <QuestionButtons tracker={tracker} />}
       {dates !== undefined && (
         <Row>
           <Chip

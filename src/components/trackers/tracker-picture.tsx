@@ -3,7 +3,9 @@ import { useWindowDimensions } from 'react-native';
 
 import { trackerPictureOrders } from '@/commands/image-commands';
 import { Chart } from '@/components/charts/chart';
+import type { PeriodBarProps } from '@/components/charts/period-bar';
 import { viewOf } from '@/components/kinds';
+import { MarkerSections } from '@/components/markers/marker-sections';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { orderPicture, useInPicture, type Picture } from '@/context/pictures';
@@ -26,10 +28,11 @@ interface SummaryProps {
   tracker: Tracker;
   period: Period;
   shift: number;
+  onChange?: PeriodBarProps['onChange'];
 }
 
 /** A tracker's figures and chart for one period. */
-export function TrackerSummary({ tracker, period, shift }: SummaryProps): ReactNode {
+export function TrackerSummary({ tracker, period, shift, onChange }: SummaryProps): ReactNode {
   const { today, weekStart } = useCalendar();
   const { short, textScale } = useLayout();
   const inPicture = useInPicture();
@@ -40,7 +43,15 @@ export function TrackerSummary({ tracker, period, shift }: SummaryProps): ReactN
   return (
     <PeriodFigures tracker={tracker} range={range}>
       {Breakdown && <Breakdown tracker={tracker} range={range} />}
-      <Chart type={chartTypesFor(tracker)[0]} trackers={[tracker]} period={period} shift={shift} height={height} />
+      <Chart
+        type={chartTypesFor(tracker)[0]}
+        trackers={[tracker]}
+        period={period}
+        shift={shift}
+        height={height}
+        onChange={onChange}
+      />
+      {inPicture && <MarkerSections tracker={tracker} range={range} />}
     </PeriodFigures>
   );
 }

@@ -1,29 +1,35 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import type { PeriodBarProps } from '@/components/charts/period-bar';
-import { PERIOD, setPreference, usePreference } from '@/context/preferences';
+import { PERIOD, readPreference, setPreference, usePreference } from '@/context/preferences';
 import { useCalendar } from '@/hooks';
 import type { DayRange } from '@/lib/time/days';
-import { rangeOf } from '@/lib/time/periods';
-import { shiftTo } from '@/lib/time/shift';
+import { datesOf, isPeriod, rangeOf } from '@/lib/time/periods';
+import { asShifted, shiftTo } from '@/lib/time/shift';
 
 interface DetailPeriod extends PeriodBarProps {
   range: DayRange;
   showAllDays(): void;
 }
 
-/** The period on show. While the entries are narrowed to some days it is the one that holds them. */
+/**
+ * The period on show: the one in the address, as when a card opened the page, or else the usual one. While the entries
+ * are narrowed to some days it is the one that holds them.
+ */
 export function useDetailPeriod(days: DayRange | undefined): DetailPeriod {
   const calendar = useCalendar();
-  const period = usePreference(PERIOD);
-  const [stepped, setStepped] = useState({ period, shift: 0 });
-  const steppedShift = stepped.period === period ? stepped.shift : 0;
-  const shift = days ? shiftTo(period, days.from, calendar) : steppedShift;
+  const usual = usePreference(PERIOD);
+  const linked = useLocalSearchParams<{ period?: string }>().period;
+  const [chosen, setChosen] = useState({ usual, period: usual, shift: 0 });
+  const own = chosen.usual === usual ? chosen : { period: usual, shift: 0 };
+  const { period, shift: stepped } = isPeriod(linked) ? asShifted(linked, calendar) : own;
+  const shift = days ? shiftTo(period, days.from, calendar) : stepped;
+
   const onChange: DetailPeriod['onChange'] = (next, nextShift = 0) => {
-    setPreference(PERIOD, next);
-    setStepped({ period: next, shift: nextShift });
-    if (days) router.setParams({ from: undefined, to: undefined });
+    if (next !== period && !datesOf(next) && nextShift === 0) setPreference(PERIOD, next);
+    setChosen({ usual: readPreference(PERIOD), period: next, shift: nextShift });
+    if (days || linked) router.setParams({ from: undefined, to: undefined, period: undefined });
   };
   return {
     period,

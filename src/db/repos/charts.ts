@@ -2,7 +2,9 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import type { ChartData } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
+import { leadInOf } from '@/lib/charts/moving-average';
 import { comparableSpans, daysIn, timelineOf } from '@/lib/charts/timeline';
+import { showsLink } from '@/lib/charts/types';
 import { hasFormula, isLoggable, kindOf, measureOf, scaleTopOf } from '@/lib/kinds';
 import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/stats/histogram';
 import { streakBasesFor } from '@/lib/stats/streaks';
@@ -13,6 +15,8 @@ import { lastYearOfWeeks, rangeOf, splitRange } from '@/lib/time/periods';
 import { loadVerdicts } from './day-history';
 import { loadBins, loadHours } from './distributions';
 import { loadHistoryRange } from './history-range';
+import { withLatest } from './latest';
+import { loadLinksBetween } from './links';
 import { loadManySeries, loadSeries } from './series';
 import { loadSplit } from './splits';
 import { loadStreak } from './streaks';
@@ -20,6 +24,7 @@ import { loadStreak } from './streaks';
 type Loader = (reader: Reader, request: ChartRequest, range: DayRange) => Promise<ChartData>;
 
 const YEAR_OF_WEEKS = 52 * 7;
+const LEAP_YEAR = 366;
 const ONE_BIN_PER_STAR: Binning = { start: 0, step: 1, count: 100 };
 
 const loadEachDay = (reader: Reader, tracker: Tracker, range: DayRange): Promise<Bucket[]> =>
@@ -43,12 +48,14 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   async trend(reader, request, range) {
     const [tracker] = request.trackers;
     const timeline = timelineOf(request, [tracker], range);
+    const before = request.smoothed ? leadInOf(timeline, request.calendar.weekStart) : [];
     const [buckets, compared, verdicts] = await Promise.all([
-      loadSeries(reader, tracker, timeline.ranges),
+      loadSeries(reader, tracker, [...before, ...timeline.ranges]),
       loadSeries(reader, tracker, request.compact ? [] : comparableSpans(request)),
       loadVerdicts(reader, tracker, timeline, request.calendar),
     ]);
-    return { form: 'trend', timeline, buckets, compared, verdicts };
+    const leadIn = request.smoothed ? buckets.splice(0, before.length) : undefined;
+    return { form: 'trend', timeline, buckets: await withLatest(reader, tracker, buckets), compared, verdicts, leadIn };
   },
 
   async streak(reader, { trackers: [tracker = null], calendar, view }, range) {
@@ -58,14 +65,14 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
 
   async comparison(reader, request, range) {
     const { trackers, view } = request;
-    if (view === 'sameDay' || view === 'nextDay') {
-      const lag = view === 'nextDay' ? 1 : 0;
-      const days = splitRange({ from: range.from, to: range.to + lag }, 'day', 0);
-      const [first, second] = await loadManySeries(reader, trackers, days);
-      return { form: 'scatter', pair: [first.slice(0, days.length - lag), second.slice(lag)] };
+    if (showsLink(view)) {
+      const links = await loadLinksBetween(reader, trackers[0], trackers[1], range, request.calendar);
+      return { form: 'link', links: links.filter(({ lag }) => lag === Number(view === 'nextDay')) };
     }
     const timeline = timelineOf(request, trackers, range);
-    return { form: 'comparison', timeline, pair: await loadManySeries(reader, trackers, timeline.ranges) };
+    const series = await loadManySeries(reader, trackers, timeline.ranges);
+    const pair = await Promise.all(trackers.map((tracker, side) => withLatest(reader, tracker, series[side])));
+    return { form: 'comparison', timeline, pair };
   },
 
   async distribution(reader, { trackers: [tracker], view }, range) {
@@ -76,19 +83,16 @@ const LOADERS: Record<ChartRequest['type'], Loader> = {
   },
 
   async heatmap(reader, { trackers: [tracker], period, calendar, compact }, range) {
-    const isLong = period === 'all' && daysIn(range) > YEAR_OF_WEEKS;
-    if (!isLong || compact) {
-      const shown = isLong ? lastYearOfWeeks(calendar) : range;
-      return { form: 'heatmap', isCut: isLong, days: await loadEachDay(reader, tracker, shown) };
-    }
-    const [{ from }, { to }] = [range.from, range.to].map((day) => rangeOf('year', day, 0));
-    const days = await loadEachDay(reader, tracker, { from, to });
-    const years = splitRange({ from, to }, 'year', 0).map((year) => days.slice(year.from - from, year.to - from + 1));
-    return {
-      form: 'heatmap',
-      isCut: false,
-      days: years.filter((year) => year.some(({ value }) => value !== null)).flat(),
-    };
+    const isLong = daysIn(range) > (period === 'all' ? YEAR_OF_WEEKS : LEAP_YEAR);
+    const isCut = isLong && compact;
+    const wholeYears = { from: rangeOf('year', range.from, 0).from, to: rangeOf('year', range.to, 0).to };
+    const shown = isCut ? lastYearOfWeeks(range, calendar) : isLong && period === 'all' ? wholeYears : range;
+    const days = await withLatest(reader, tracker, await loadEachDay(reader, tracker, shown));
+    if (!isLong || compact) return { form: 'heatmap', isCut, days };
+    const years = splitRange(shown, 'year', 0).map(({ from, to }) =>
+      days.slice(from - shown.from, to - shown.from + 1),
+    );
+    return { form: 'heatmap', isCut, days: years.filter((year) => year.some(({ value }) => value !== null)).flat() };
   },
 };
 

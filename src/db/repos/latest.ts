@@ -1,13 +1,16 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { pairLedBy } from '@/lib/checkins/pairs';
 import { groupBy } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { holdsWholeDays } from '@/lib/sources/connected';
-import { DAY } from '@/lib/time/days';
+import { spanning } from '@/lib/stats/spread';
+import type { Bucket } from '@/lib/stats/totals';
+import { DAY, dayOf, inRange, type DayRange } from '@/lib/time/days';
 import { endOfPresent } from '@/lib/time/future';
 
-import { entryTableOf } from './entry-sql';
+import { entryTableOf, fromEntries } from './entry-sql';
 import { VERSION_COLUMNS } from './versions';
 
 /** Entries after this are in the future. A source's figure for a whole day is stored at noon, but counts from midnight. */
@@ -44,4 +47,28 @@ export async function loadNextEntryTime({ sql, catalog }: Reader, after: number)
     [after, JSON.stringify([...catalog.trackerById.keys()])],
   );
   return next ?? Infinity;
+}
+
+async function loadLatestIn(reader: Reader, tracker: Tracker, range: DayRange): Promise<Entry | undefined> {
+  const { sql, params } = fromEntries(reader, tracker, range);
+  const [found] = await reader.sql.all<Version>(
+    `SELECT ${VERSION_COLUMNS} ${sql} AND at <= ? ORDER BY at DESC, id DESC LIMIT 1`,
+    [...params, latestUpTo(reader, tracker)],
+  );
+  return found && toRecord('entry', found);
+}
+
+/** Puts the last entry of some buckets on the one that holds it, and likewise for the second tracker of a pair. */
+export async function withLatest(reader: Reader, tracker: Tracker, buckets: Bucket[]): Promise<Bucket[]> {
+  const latest = await loadLatestIn(reader, tracker, spanning(buckets));
+  const holder = latest && buckets.find((bucket) => inRange(dayOf(latest, reader.catalog.dayStart), bucket));
+  if (holder) holder.latest = latest;
+  const pair = pairLedBy(reader.catalog, tracker);
+  if (pair && buckets[0].partner)
+    await withLatest(
+      reader,
+      pair.second,
+      buckets.map(({ partner }) => partner!),
+    );
+  return buckets;
 }

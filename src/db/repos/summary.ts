@@ -1,8 +1,10 @@
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { timelineOf } from '@/lib/charts/timeline';
+import type { CardPeriod } from '@/lib/records/cards';
 import type { Bucket } from '@/lib/stats/totals';
-import { rangeOf, splitRange, type Calendar, type Span } from '@/lib/time/periods';
+import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
+import { asShifted } from '@/lib/time/shift';
 
 import { loadHistoryRange } from './history-range';
 import { loadSeries } from './series';
@@ -15,7 +17,12 @@ export interface Summary {
 
 const DAYS_LEADING_UP = 13;
 
-export async function loadSummary(reader: Reader, tracker: Tracker, span: Span, calendar: Calendar): Promise<Summary> {
+export async function loadSummary(
+  reader: Reader,
+  tracker: Tracker,
+  span: CardPeriod,
+  calendar: Calendar,
+): Promise<Summary> {
   const { today, weekStart } = calendar;
   if (span === 'day') {
     const days = splitRange({ from: today - DAYS_LEADING_UP, to: today }, 'day', weekStart);
@@ -24,6 +31,6 @@ export async function loadSummary(reader: Reader, tracker: Tracker, span: Span, 
   }
   const range = span === 'all' ? await loadHistoryRange(reader, [tracker], today) : rangeOf(span, today, weekStart);
   const [whole] = await loadSeries(reader, tracker, [range]);
-  const { ranges } = timelineOf({ period: span, shift: 0, calendar }, [tracker], range);
+  const { ranges } = timelineOf({ ...asShifted(span, calendar), calendar }, [tracker], range);
   return { whole, parts: await loadSeries(reader, tracker, ranges) };
 }

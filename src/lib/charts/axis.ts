@@ -32,6 +32,8 @@ export interface AxisRules {
 }
 
 const TICK_COUNT = 3;
+/** With three, pressures of 80 to 142 would get an axis from 50 to 200. */
+const FLOATING_TICK_COUNT = 4;
 /** An axis without zero spans at least this fraction of its values, so that small changes don't look huge. */
 const LEAST_SPAN = 0.02;
 const LEAST_TICK_PITCH = 18;
@@ -65,7 +67,8 @@ function reach(values: readonly number[], { mayOmitZero, floats, top }: AxisRule
   // Keep zero on the axis if the values are all equal or come near it.
   const isFarFromZero = high > low && (floats || low > high / 2 || high < low / 2);
 
-  if (mayOmitZero && isFarFromZero) return nice(...widened(low, high, LEAST_SPAN), TICK_COUNT);
+  if (mayOmitZero && isFarFromZero)
+    return nice(...widened(low, high, LEAST_SPAN), floats ? FLOATING_TICK_COUNT : TICK_COUNT);
   return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
 }
 
@@ -82,7 +85,7 @@ export function valueAxis(values: readonly number[], rules: AxisRules, locale: L
   if (rules.own) return ownAxis(values, rules.own, locale);
   const [low, high] = reach(values, rules);
   const whole = rules.whole || values.every((value) => value === 0);
-  const round = ticks(low, high, rules.top ? TICK_COUNT + 1 : TICK_COUNT).filter(
+  const round = ticks(low, high, rules.floats ? FLOATING_TICK_COUNT : rules.top ? TICK_COUNT + 1 : TICK_COUNT).filter(
     (value) => !whole || Number.isInteger(value),
   );
   const write = tickWriter(round, locale);

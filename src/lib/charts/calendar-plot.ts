@@ -117,7 +117,7 @@ function stripLayout(
   const months: Label[] = [];
   const boxes = [...bands.values()].flatMap((band, place) => {
     const top = place * bandHeight + LABEL_ROW;
-    const start = rangeOf('week', band[0].day, calendar.weekStart).from;
+    const start = rangeOf('week', byYear ? rangeOf('year', band[0].day, 0).from : band[0].day, calendar.weekStart).from;
     for (const row of down >= STRIP.roomyPitch ? [1, 3, 5] : []) {
       const text = formatWeekday(calendar.weekStart + row, 'weekdayLetter', locale);
       weekdays.push({ text, x: 5.5, y: top + row * down + (down - seam) / 2, anchor: 'middle' });
@@ -126,10 +126,16 @@ function stripLayout(
     return band.map(({ day }, index) => {
       const x = STRIP.gutter + Math.floor((day - start) / 7) * pitch;
       const opensMonth = dateOfMonth(day) <= (index === 0 && place > 0 ? 7 : 1);
-      if (opensMonth && new Date(day * DAY).getUTCMonth() % monthStride === 0) {
-        const namesYear = byYear && index === 0;
+      const namesYear = byYear && index === 0;
+      if (namesYear || (opensMonth && new Date(day * DAY).getUTCMonth() % monthStride === 0)) {
         const text = formatDay(day, namesYear ? 'year' : 'monthShort', locale);
-        months.push({ text, x, y: top - LABEL_ROW / 2, anchor: 'start', strong: namesYear });
+        months.push({
+          text,
+          x: namesYear ? STRIP.gutter : x,
+          y: top - LABEL_ROW / 2,
+          anchor: 'start',
+          strong: namesYear,
+        });
       }
       return { x, y: top + ((day - start) % 7) * down, width: pitch - seam, height: down - seam };
     });

@@ -60,10 +60,10 @@ describe('trend', () => {
     expect([24, 25].map((index) => reading(index).range !== undefined)).toEqual([true, false]);
   });
 
-  test('an unfinished period is compared with the same days of the one before, and a finished one whole', async () => {
+  test('an unfinished period is compared on its finished days, and a finished one whole', async () => {
     const days = [...times(7, () => 5), ...times(7, () => 10), 11, 11, 11];
     const finding = async (shift) => (await chartOf('trend', {}, days, { period: 'week', shift })).finding;
-    expect(await finding(0)).toBe('First 3 days: 33, up from 30 the week before.');
+    expect(await finding(0)).toBe('First 2 days: 22, up from 20 the week before.');
     expect(await finding(-1)).toBe('70, up from 35 the week before.');
     expect(await finding(-2)).toBeUndefined();
   });
@@ -110,41 +110,42 @@ describe('comparison', () => {
     expect(axis.filter((tick) => tick === '0')).toHaveLength(2);
   });
 
-  const wavy = [3, 9, 4, 1, 7, 8, 2, 5, 12, 6, 10, 11];
+  const wavy = times(60, (index) => ((index * index * 37 + index * 11) % 61) + 1);
   test.each([
     [
       'sameDay',
       [...wavy, 1],
       [...wavy, 99],
-      'On days when A is higher, B tends to be higher. A strong link over 12 paired days (correlation 1.00).',
+      'On days when A is higher, B tends to be higher. A clear link over 60 paired days (correlation 1.00).',
     ],
     [
       'nextDay',
       [...wavy, null, null],
       [...wavy.map((value) => -value), null],
-      'The day after A is higher, B tends to be lower. A strong link over 12 paired days (correlation −1.00).',
+      'The day after A is higher, B tends to be lower. A clear link over 60 paired days (correlation −1.00).',
     ],
     [
       'sameDay',
       [1, 2, null, 4, null],
       [1, 2, 3, 4, null],
-      'Only 3 paired days, too few to tell. It takes at least 10.',
+      'Too early to tell, with 3 paired days. Needs 18 more days with both.',
     ],
     [
       'sameDay',
       [...wavy, null],
-      times(13, () => 5),
-      'One of the two never changed over 12 paired days, so there is no link to measure.',
+      times(61, () => 5),
+      'Too early to tell, with 60 paired days. Needs 5 more days when B isn’t as usual.',
     ],
   ])('the %s view puts the link in words (%#)', async (view, first, second, finding) => {
-    expect((await compare([{}, first], [{}, second], { view })).finding).toBe(finding);
+    const measured = { blankDays: 'unknown' };
+    expect((await compare([measured, first], [measured, second], { view, period: 'all' })).finding).toBe(finding);
   });
 
   test('one wild day makes no link', async () => {
-    const first = [...times(12, (index) => index), 1e6, null];
-    const second = [...times(12, (index) => Math.abs(index - 5.5)), 1e6, null];
-    expect((await compare([{}, first], [{}, second], { view: 'sameDay' })).finding).toMatch(
-      /^No clear link over 13 paired days/,
+    const second = times(60, (index) => (index * index * 17 + index * 5) % 53);
+    const [a, b] = [wavy, second].map((values) => [{}, [...values, 1e6, null]]);
+    expect((await compare(a, b, { view: 'sameDay', period: 'all' })).finding).toBe(
+      'No clear link over 61 paired days.',
     );
   });
 });

@@ -1,6 +1,9 @@
+import { greatest } from 'd3-array';
+
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { clamp } from '@/lib/numbers/clamp';
-import { PERIODS, type Period } from '@/lib/time/periods';
+import type { Day } from '@/lib/time/days';
+import { datesOf, isPeriod, type Calendar, type Period } from '@/lib/time/periods';
+import { readShift, shiftTo } from '@/lib/time/shift';
 
 import { CHART_TYPES, chartTypesFor, viewsFor, type ChartType, type ChartView } from './types';
 
@@ -22,8 +25,6 @@ export interface ChartChoice {
 
 export const ALL_TRACKERS = 'all';
 
-const FURTHEST_SHIFT = 1000;
-
 export const suitsAllTrackers = (type: ChartType): boolean => type === 'streak' || type === 'map';
 
 /** Resolves the params to the closest chart that can be shown. */
@@ -38,8 +39,8 @@ export function chooseChart(
   const tracker =
     params.tracker === ALL_TRACKERS && suitsAllTrackers(type) ? undefined : (named(params.tracker) ?? offered.at(0));
   const views = viewsFor(catalog, type, tracker);
-  const period = PERIODS.find((known) => known === params.period) ?? usualPeriod;
-  const shift = clamp(Math.trunc(Number(params.shift)) || 0, -FURTHEST_SHIFT, 0);
+  const period = isPeriod(params.period) ? params.period : usualPeriod;
+  const shift = readShift(params.shift);
   return {
     type,
     view: views.find((known) => known === params.view) ?? views.at(0),
@@ -48,7 +49,7 @@ export function chooseChart(
     tracker,
     versus: [named(params.versus), ...offered].find((other) => other && other !== tracker),
     period,
-    shift: period === 'all' ? 0 : shift,
+    shift: period === 'all' || datesOf(period) ? 0 : shift,
   };
 }
 
@@ -60,3 +61,18 @@ export const paramsOf = ({ type, view, tracker, versus, period, shift }: ChartCh
   period,
   shift: shift ? String(shift) : undefined,
 });
+
+/** Where no tracker is asked for: the first with an entry in the period, or else the one that was logged last. */
+export function openingParams(
+  { offered, period }: ChartChoice,
+  lastDayOf: (tracker: Tracker) => Day | undefined,
+  calendar: Calendar,
+  mayStepBack: boolean,
+): ChartParams {
+  const shiftOf = (tracker: Tracker): number => Math.min(0, shiftTo(period, lastDayOf(tracker)!, calendar));
+  const tracker = greatest(
+    offered.filter((one) => lastDayOf(one) !== undefined),
+    shiftOf,
+  );
+  return tracker ? { tracker: tracker.id, ...(mayStepBack && { shift: String(shiftOf(tracker)) }) } : {};
+}

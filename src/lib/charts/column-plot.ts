@@ -5,7 +5,7 @@ import type { Theme } from '@/lib/theme/palette';
 
 import { axisWidth, drawAxis, uprightScale, type Axis } from './axis';
 import { LABEL_ROW, shortened, textWidth, tickLabels, type Tick } from './labels';
-import type { Box, Drawing, Paint, Size, Spot } from './model';
+import type { Box, Drawing, Frame, Paint, Spot } from './model';
 import { seriesMarks, type Series } from './series-marks';
 import { across } from './shapes';
 
@@ -33,6 +33,8 @@ const HEADROOM = 8;
 const TITLE_ROW = 28;
 const WIDEST_BAR = 44;
 const MOST_WRITTEN = 12;
+/** Stacked panels take more height than they were given before they get too flat to read. */
+const LEAST_STACKED_PANEL = 116;
 
 export const goalPaint = (theme: Theme): Paint => ({ stroke: theme.supporting, strokeDasharray: '3 4' });
 
@@ -56,20 +58,25 @@ function valueTexts({ columns, write }: Series, pitch: number): { slot: number; 
 }
 
 /** Bars, lines or dots over evenly spaced slots. */
-export function drawColumns(theme: Theme, layout: ColumnPlot, { width, height }: Size): Drawing {
+export function drawColumns(theme: Theme, layout: ColumnPlot, { width, headroom = 0, ...frame }: Frame): Drawing {
   const { panels, slots, stops = slots, ticks, touching } = layout;
   const left = axisWidth(panels.map(({ axis }) => axis));
+  const height = Math.max(
+    frame.height,
+    panels.length > 1 ? headroom + panels.length * LEAST_STACKED_PANEL + LABEL_ROW : 0,
+  );
   const bottom = height - LABEL_ROW;
+  const edge = (place: number): number => headroom + (place * (bottom - headroom)) / panels.length;
   const pitch = (width - left) / slots;
   const middle = (slot: number): number => left + (slot + 0.5) * pitch;
   const spots = range(stops).map((slot): Spot => ({ x: middle(slot), y: bottom, dots: [] }));
   const labels = tickLabels(ticks, left, width, bottom + LABEL_ROW / 2 + 3);
 
   const marks = panels.flatMap(({ axis, series, title, goals }, place) => {
-    const top = (place * bottom) / panels.length + (place > 0 ? HEADROOM : 0);
+    const top = edge(place) + (place > 0 ? HEADROOM : 0);
     const texts = valueTexts(series[0], pitch);
     const plotTop = top + (title ? TITLE_ROW : texts.length > 0 ? LABEL_ROW : HEADROOM);
-    const plotBottom = ((place + 1) * bottom) / panels.length - (place < panels.length - 1 ? HEADROOM : 0);
+    const plotBottom = edge(place + 1) - (place < panels.length - 1 ? HEADROOM : 0);
     const plot = { x: left, y: plotTop, width: width - left, height: plotBottom - plotTop };
     const y = uprightScale(axis, plot);
     const grid = drawAxis(theme, axis, plot);
@@ -98,5 +105,12 @@ export function drawColumns(theme: Theme, layout: ColumnPlot, { width, height }:
     return [...grid.marks, ...drawn, ...(goals ? [{ ...goalPaint(theme), d: goalLine(goals, plot, y) }] : [])];
   });
 
-  return { height, marks, labels, spots, rule: { top: HEADROOM, bottom } };
+  return {
+    height,
+    marks,
+    labels,
+    spots,
+    rule: { top: HEADROOM, bottom },
+    timeAxis: { x: left, y: 0, width: width - left, height: bottom },
+  };
 }

@@ -8,6 +8,7 @@ import type { Conversion } from '@/lib/units/types';
 import { valueAxis } from './axis';
 import { axisRulesFor, bucketSeries, partialLegend, stopsOf, valuesIn } from './bucket-series';
 import { drawColumns, type Panel } from './column-plot';
+import { gistOf } from './gist';
 import type { ChartContext, ChartModel } from './model';
 import { colorApartFrom } from './shades';
 import { timeTicks, type Timeline } from './timeline';
@@ -16,7 +17,6 @@ import {
   bucketName,
   bucketValue,
   entriesOf,
-  extremesOf,
   leftOutNotes,
   measureNote,
   nameWithUnit,
@@ -74,7 +74,7 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
   const stops = stopsOf(calendar.today, pair);
 
   return {
-    gist: trackers.map((tracker, side) => `${tracker.name}: ${extremesOf(context, tracker, pair[side])}`).join('. '),
+    gist: trackers.map((tracker, side) => `${tracker.name}: ${gistOf(context, tracker, pair[side], span)}`).join('. '),
     notes: [
       ...(measures[0] === measures[1]
         ? [measures[0]]

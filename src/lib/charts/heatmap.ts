@@ -6,19 +6,11 @@ import type { Bucket } from '@/lib/stats/totals';
 
 import { bareFigure, categoriesOf, categoryLegend, stopsOf } from './bucket-series';
 import { drawCalendar, type Cell } from './calendar-plot';
+import { gistOf } from './gist';
 import type { ChartContext, ChartModel, LegendItem, Paint } from './model';
 import { pickColor, topPick } from './picks';
 import { shadesOf, solidPaint } from './shades';
-import {
-  blankOf,
-  bucketName,
-  bucketValue,
-  entriesOf,
-  extremesOf,
-  leftOutNotes,
-  measureNote,
-  partialRemark,
-} from './words';
+import { blankOf, bucketName, bucketValue, entriesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface HeatmapData {
   days: Bucket[];
@@ -78,7 +70,7 @@ export function heatmapModel(context: ChartContext, { days, isCut }: HeatmapData
     ? t('charts.mostOften', { label: legend[0]?.label ?? '' })
     : measureOf(tracker) === 'yes'
       ? t('charts.heatmap.withYes', { days: days.filter(({ value }) => value).length })
-      : extremesOf(context, tracker, days);
+      : gistOf(context, tracker, days, 'day');
 
   return {
     gist: `${t(hasFormula(tracker) ? 'formulas.chart.days' : 'charts.heatmap.loggedOn', { logged, count: stops })}. ${contents}`,

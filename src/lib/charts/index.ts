@@ -1,13 +1,15 @@
 import { pairLedBy } from '@/lib/checkins/pairs';
 import type { Bucket, Totals } from '@/lib/stats/totals';
+import { splitRange } from '@/lib/time/periods';
 
 import { comparisonModel, type ComparisonData } from './comparison';
 import { distributionModel, type DistributionData } from './distribution';
 import { heatmapModel, type HeatmapData } from './heatmap';
+import { linkModel, type LinkData } from './link';
+import { withMarkers } from './markers';
 import type { ChartContext, ChartModel } from './model';
 import { pairModel } from './pair';
 import { hourModel, weekdayModel } from './rhythm';
-import { scatterModel, type ScatterData } from './scatter';
 import { splitModel, splitTrendModel, type SplitData } from './split';
 import { streakModel, type StreakData } from './streak';
 import { trendModel, type TrendData } from './trend';
@@ -17,14 +19,13 @@ export type ChartData =
   | ({ form: 'split' } & SplitData)
   | ({ form: 'streak' } & StreakData)
   | ({ form: 'comparison' } & ComparisonData)
-  | ({ form: 'scatter' } & ScatterData)
+  | ({ form: 'link' } & LinkData)
   | ({ form: 'values' } & DistributionData)
   | { form: 'weekday'; days: Bucket[] }
   | { form: 'hour'; hours: Totals[] }
   | ({ form: 'heatmap' } & HeatmapData);
 
-/** Null where there is nothing to draw. */
-export function chartModel(context: ChartContext, data: ChartData): ChartModel | null {
+function plainModel(context: ChartContext, data: ChartData): ChartModel | null {
   switch (data.form) {
     case 'trend': {
       const pair = pairLedBy(context.catalog, context.trackers[0]);
@@ -36,8 +37,8 @@ export function chartModel(context: ChartContext, data: ChartData): ChartModel |
       return streakModel(context, data);
     case 'comparison':
       return comparisonModel(context, data);
-    case 'scatter':
-      return scatterModel(context, data);
+    case 'link':
+      return linkModel(context, data);
     case 'values':
       return distributionModel(context, data);
     case 'weekday':
@@ -47,4 +48,14 @@ export function chartModel(context: ChartContext, data: ChartData): ChartModel |
     case 'heatmap':
       return heatmapModel(context, data);
   }
+}
+
+/** Null where there is nothing to draw. */
+export function chartModel(context: ChartContext, data: ChartData): ChartModel | null {
+  const model = plainModel(context, data);
+  if (!model || context.type === 'distribution') return model;
+  if ('timeline' in data) return withMarkers(context, { ...model, slots: data.timeline.ranges }, data.timeline.ranges);
+  if (data.form === 'streak')
+    return withMarkers(context, { ...model, slots: splitRange(data.range, 'day', 0) }, [data.range]);
+  return data.form === 'heatmap' ? withMarkers(context, model, data.days) : model;
 }

@@ -1,18 +1,16 @@
 import type { Tracker } from '@/lib/catalog';
 import type { Split } from '@/lib/checkins/splits';
+import type { DayMarker } from '@/lib/markers';
 import type { FormatContext } from '@/lib/text/format-context';
 import type { Theme } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
-import type { Calendar, Period } from '@/lib/time/periods';
+import type { Calendar, ShiftedPeriod } from '@/lib/time/periods';
 import type { ValueParts } from '@/lib/units/format';
 
 import type { ChartType, ChartView } from './types';
 
-/** A calendar period, counted from the present one. */
-export interface Timeframe {
+export interface Timeframe extends ShiftedPeriod {
   calendar: Calendar;
-  period: Period;
-  shift: number;
 }
 
 export interface ChartRequest extends Timeframe {
@@ -23,15 +21,24 @@ export interface ChartRequest extends Timeframe {
   split?: Split;
   /** For a card, whose chart must keep to the height that it is given. */
   compact: boolean;
+  /** Adds a moving average to a measurement's trend. */
+  smoothed?: boolean;
 }
 
 export interface ChartContext extends ChartRequest, FormatContext {
   theme: Theme;
+  /** In place of the trackers' own. */
+  markers?: readonly DayMarker[];
 }
 
 export interface Size {
   width: number;
   height: number;
+}
+
+export interface Frame extends Size {
+  /** Room to leave above columns. */
+  headroom?: number;
 }
 
 export interface Position {
@@ -79,6 +86,8 @@ export interface Drawing {
   spots: Spot[];
   /** The extent of a vertical line that follows the cursor. If set, only the pointer's x position matters. */
   rule?: { top: number; bottom: number };
+  /** The area across which time runs evenly from the first slot to the last. */
+  timeAxis?: Box;
   /** How many readings an arrow key moves. Up and down scroll the page unless they have a step. */
   keySteps?: { across: number; down: number };
 }
@@ -102,6 +111,7 @@ export interface LegendItem {
   paint: Paint;
   /** Draws the swatch as a dot. */
   round?: boolean;
+  line?: boolean;
 }
 
 /** All that a chart shows and says. One renderer draws, scrubs, speaks and tabulates any of them. */
@@ -116,8 +126,10 @@ export interface ChartModel {
   legend: LegendItem[];
   columns: string[];
   readingCount: number;
+  /** The days of each equal part of the time axis, if it has one. */
+  slots?: readonly DayRange[];
   /** Formatted on demand, since a calendar can have thousands of readings. */
   reading(index: number): Reading;
   /** Charts made of rows or cells may take another height. */
-  draw(size: Size): Drawing;
+  draw(frame: Frame): Drawing;
 }

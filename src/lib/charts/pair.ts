@@ -4,15 +4,18 @@ import { valueAxis } from './axis';
 import { stopsOf, valuesIn } from './bucket-series';
 import { drawColumns } from './column-plot';
 import { comparisonModel } from './comparison';
+import { gistOf } from './gist';
 import type { ChartContext, ChartModel } from './model';
+import { smoothingOf } from './moving-average';
 import type { Series } from './series-marks';
 import { colorApartFrom } from './shades';
 import { timeTicks } from './timeline';
 import type { TrendData } from './trend';
-import { axisNotes, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote } from './words';
+import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes } from './words';
 
 /** Both numbers of a pair in one chart: a bar between two pressures, or weights above their reps. */
-export function pairModel(context: ChartContext, pair: Pair, { timeline, buckets }: TrendData): ChartModel | null {
+export function pairModel(context: ChartContext, pair: Pair, data: TrendData): ChartModel | null {
+  const { timeline, buckets } = data;
   const trackers = [pair.first, pair.second];
   const sides = [buckets, buckets.map(({ partner }) => partner!)];
   if (!buckets[0].partner?.sharesAxis) return comparisonModel({ ...context, trackers }, { timeline, pair: sides });
@@ -25,30 +28,35 @@ export function pairModel(context: ChartContext, pair: Pair, { timeline, buckets
     color: theme.accent(colors[place]).graphic,
     columns: side.map(({ value, partner }) => (value === null ? null : { value, other: partner?.value ?? undefined })),
   }));
-  const values = valuesIn(...series);
+  const smoothing = smoothingOf(context, data);
+  const drawn = [...series, ...smoothing.series];
+  const values = valuesIn(...drawn);
   if (values.length === 0) return null;
   const axis = valueAxis(values, { mayOmitZero: true, floats: true }, locale);
   const stops = stopsOf(calendar.today, sides);
 
   return {
-    gist: trackers.map((tracker, side) => `${tracker.name}: ${extremesOf(context, tracker, sides[side])}`).join('. '),
+    gist: trackers.map((tracker, side) => `${tracker.name}: ${gistOf(context, tracker, sides[side], span)}`).join('. '),
     notes: [
-      measureNote(context, pair.first, span),
+      t(`charts.average.${span}`),
       ...axisNotes(context, pair.first, axis),
       ...leftOutNotes(context, sides.flat()),
     ],
-    legend: series.map(({ color }, side) => ({ label: trackers[side].name, paint: { fill: color }, round: true })),
-    columns: [t(`charts.spans.${span}`), pair.name],
+    legend: [
+      ...series.map(({ color }, side) => ({ label: trackers[side].name, paint: { fill: color }, round: true })),
+      ...smoothing.legend,
+    ],
+    columns: [t(`charts.spans.${span}`), pair.name, ...smoothing.columns],
     readingCount: stops,
     reading: (index) => ({
       label: bucketName(context, span, ranges[index]),
-      values: [bucketValue(context, pair.first, buckets[index])],
+      values: [bucketValue(context, pair.first, buckets[index]), ...smoothing.valuesAt(index)],
       range: entriesOf(buckets[index]),
     }),
     draw: (size) =>
       drawColumns(
         theme,
-        { panels: [{ axis, series }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
+        { panels: [{ axis, series: drawn }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
         size,
       ),
   };

@@ -21,6 +21,8 @@ export interface Series {
   shape: 'bars' | 'line' | 'dots' | 'ranges';
   /** Its bars join into a band. */
   unbroken?: boolean;
+  /** A line that has a dot only where it has no neighbour. */
+  plain?: boolean;
   color: string;
   /** Null is a gap. */
   columns: (Column | null)[];
@@ -64,7 +66,7 @@ function barMarks(theme: Theme, { color, columns, unbroken }: Series, { x, y, ..
   );
 }
 
-function pointMarks(theme: Theme, { shape, color, columns }: Series, { x, y, pitch }: Placement): Mark[] {
+function pointMarks(theme: Theme, { shape, color, columns, plain }: Series, { x, y, pitch }: Placement): Mark[] {
   const points = columns.map((column, index) => column && { x: x(index), y: y(column.value) });
   const isCrowded = pitch < 2 * LEAST_DOT_PITCH;
   const radius = shape === 'dots' ? Math.min(7, pitch / 2) : isCrowded ? 3.5 : 4.25;
@@ -73,7 +75,7 @@ function pointMarks(theme: Theme, { shape, color, columns }: Series, { x, y, pit
     if (columns[index]?.partial)
       return [[{ ...partialPaint(theme, color), strokeWidth: 1.75 }, dot(point, radius - 0.5)]];
     const isOnLine = shape === 'line' && (points[index - 1] || points[index + 1]);
-    if (isOnLine && pitch < LEAST_DOT_PITCH) return [];
+    if (isOnLine && (plain || pitch < LEAST_DOT_PITCH)) return [];
     // Rings round crowded dots would make the line look dashed.
     if (isCrowded) return [[{ fill: color }, dot(point, radius - 1)]];
     return [[{ fill: color, stroke: theme.card, strokeWidth: 1.5 }, dot(point, radius)]];

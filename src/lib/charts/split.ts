@@ -10,12 +10,13 @@ import { formatAmount } from '@/lib/units/format';
 import { valueAxis } from './axis';
 import { axisRulesFor, stopsOf, totalsOver, valuesIn } from './bucket-series';
 import { drawColumns } from './column-plot';
+import { gistOf } from './gist';
 import type { ChartContext, ChartModel } from './model';
 import { drawRowList } from './row-plot';
 import type { Series } from './series-marks';
 import { solidPaint } from './shades';
 import { timeTicks, type Timeline } from './timeline';
-import { axisNotes, bucketName, bucketValue, entriesOf, extremesOf, leftOutNotes, measureNote } from './words';
+import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes, measureNote } from './words';
 
 export interface SplitData {
   split: Split;
@@ -119,7 +120,7 @@ export function splitTrendModel(context: ChartContext, data: SplitData): ChartMo
   }
 
   return {
-    gist: extremesOf(context, amount, whole),
+    gist: gistOf(context, amount, whole, span),
     notes: [measureNote(context, amount, span), ...axisNotes(context, amount, axis)],
     legend: parts.map(({ label, color }) => ({ label, paint: solidPaint(theme, color) })),
     columns: [t(`charts.spans.${span}`), amount.name],

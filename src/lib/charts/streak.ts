@@ -8,11 +8,11 @@ import type { DayRange } from '@/lib/time/days';
 
 import { LABEL_ROW, tickLabels } from './labels';
 import type { Box, ChartContext, ChartModel, Drawing, Paint, Position, Size } from './model';
+import { daysName } from './period-words';
 import { drawRows, ROW_HEIGHT } from './row-plot';
 import { fadedPaint } from './shades';
 import { brokenLine, dot, joinMarks, roundedBox } from './shapes';
 import { daysIn, timeTicks } from './timeline';
-import { daysName } from './words';
 
 export interface StreakData {
   streak: Streak;
@@ -89,6 +89,7 @@ function drawRuns(context: ChartContext, data: StreakData, runs: readonly Run[],
   );
   return {
     height: rows.height,
+    timeAxis: { x: 0, y: -2, width, height: STRIP_HEIGHT + 4 },
     marks: [...strip.marks, ...rows.marks],
     labels: [
       ...tickLabels(timeTicks([data.range], locale), 0, width, STRIP_HEIGHT + LABEL_ROW / 2 + 2),
@@ -126,13 +127,19 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
       figure(t('charts.streak.current'), current),
       figure(t('charts.streak.best'), best),
       figure(
-        t(byResult ? 'formulas.chart.kept' : `charts.streak.kept.${basis}`),
+        t(
+          told === 'free'
+            ? 'trackers.figures.freeDays'
+            : byResult
+              ? 'formulas.chart.kept'
+              : `charts.streak.kept.${basis}`,
+        ),
         tally.kept,
         t('charts.streak.outOf', { length: t(`charts.streak.length.${span}`, { count: tally.of }) }),
       ),
     ],
     notes: [
-      t(byResult ? 'formulas.chart.streak' : `charts.streak.basis.${basis}`),
+      ...(told === 'free' ? [] : [t(byResult ? 'formulas.chart.streak' : `charts.streak.basis.${basis}`)]),
       t('charts.streak.runs', { count: runs.length }),
     ],
     legend: [],

@@ -22,6 +22,9 @@ const MOST_DAYS: [BucketSpan, number][] = [
   ['month', 12 * 366],
 ];
 
+/** Chosen dates are drawn day by day for a little longer, so that the last 90 days are. */
+export const MOST_CHOSEN_DAYS = 92;
+
 export const daysIn = ({ from, to }: DayRange): number => to - from + 1;
 
 export const dateOfMonth = (day: Day): number => new Date(day * DAY).getUTCDate();
@@ -38,17 +41,19 @@ export function timelineOf({ period, calendar }: Timeframe, trackers: readonly T
     return cut(byWeek ? 'week' : 'month', range);
   }
   const span = MOST_DAYS.find(([, most]) => daysIn(range) <= most)?.[0] ?? 'year';
+  if (period !== 'all') return cut(daysIn(range) <= MOST_CHOSEN_DAYS ? 'day' : span, range);
   const { from } = rangeOf(span, range.from, calendar.weekStart);
   return cut(span, { from, to: rangeOf(span, range.to, calendar.weekStart).to });
 }
 
-/** The period before and this one. While this one is unfinished, both are cut to the same number of days. */
+/** The period before and this one. While this one is unfinished, both are cut to the number of its finished days. */
 export function comparableSpans({ period, shift, calendar }: Timeframe): DayRange[] {
   if (period === 'all') return [];
   const { today, weekStart } = calendar;
   const [before, present] = [shift - 1, shift].map((by) => rangeOf(period, today, weekStart, by));
-  if (!inRange(today, present)) return [before, present];
-  const elapsed = Math.min(today - present.from, before.to - before.from);
+  if (present.to < today) return [before, present];
+  if (present.from >= today) return [];
+  const elapsed = Math.min(today - 1 - present.from, before.to - before.from);
   return [
     { from: before.from, to: before.from + elapsed },
     { from: present.from, to: present.from + elapsed },

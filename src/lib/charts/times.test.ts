@@ -56,5 +56,5 @@ test('the other charts are labelled and spoken by the clock', async () => {
   const weekdays = await chart('distribution', [tracker], { view: 'weekday' });
   expect(weekdays.gist).toBe('Latest: Wednesday, 00:00. Earliest: Monday, 23:00');
   const week = await chart('trend', [tracker], { period: 'week' });
-  expect(week.finding).toBe('First 3 days: 00:30 on average, later than 22:20 the week before.');
+  expect(week.finding).toBe('First 2 days: 00:08 on average, later than 22:08 the week before.');
 });

@@ -6,6 +6,7 @@ import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Bucket } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
+import { isCalendarPeriod, rangeOf } from '@/lib/time/periods';
 
 import { valueAxis } from './axis';
 import {
@@ -19,20 +20,14 @@ import {
   valuesIn,
 } from './bucket-series';
 import { drawColumns, goalPaint } from './column-plot';
+import { gistOf } from './gist';
 import { goalLines } from './goal-lines';
 import type { ChartContext, ChartModel, LegendItem } from './model';
+import { smoothingOf } from './moving-average';
+import { daysName } from './period-words';
+import { fadedPaint } from './shades';
 import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
-import {
-  axisNotes,
-  bucketName,
-  bucketValue,
-  daysName,
-  entriesOf,
-  extremesOf,
-  leftOutNotes,
-  measureNote,
-  partialRemark,
-} from './words';
+import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface TrendData {
   timeline: Timeline;
@@ -41,10 +36,12 @@ export interface TrendData {
   compared: Bucket[];
   /** One for each bucket, where the buckets are the goal's periods. */
   verdicts?: Verdict[];
+  /** The buckets before the first, where a moving average is wanted. */
+  leadIn?: Bucket[];
 }
 
 function changeFinding(context: ChartContext, tracker: Tracker, [before, present]: Bucket[]): string | undefined {
-  const { t, period, shift } = context;
+  const { t, period, shift, calendar } = context;
   if (period === 'all' || !before || before.value === null || present.value === null) return undefined;
   const [was, now] = [before, present].map(({ value }) => describeAggregate(context, tracker, value));
   const isAverage = measureOf(tracker) === 'average' && !hasFormula(tracker);
@@ -52,9 +49,10 @@ function changeFinding(context: ChartContext, tracker: Tracker, [before, present
     now: isAverage ? t('charts.change.onAverage', { value: now }) : now,
     was,
     context: kindOf(tracker).wording,
-    before: t(`charts.change.before.${period}`),
+    before: t(`charts.change.before.${isCalendarPeriod(period) ? period : 'days'}`),
   });
-  return shift === 0 ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;
+  const isUnfinished = rangeOf(period, calendar.today, calendar.weekStart, shift).to >= calendar.today;
+  return isUnfinished ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;
 }
 
 /** Says why a line is broken. */
@@ -69,10 +67,8 @@ function gapNotes(context: ChartContext, span: BucketSpan, buckets: readonly Buc
   return [t(`${words}.gap`, { days: daysName(context, { from: gaps[0].from, to: gaps[gaps.length - 1].to }) })];
 }
 
-export function trendModel(
-  context: ChartContext,
-  { timeline, buckets, compared, verdicts }: TrendData,
-): ChartModel | null {
+export function trendModel(context: ChartContext, data: TrendData): ChartModel | null {
+  const { timeline, buckets, compared, verdicts, leadIn } = data;
   if (buckets.every(({ value }) => value === null)) return null;
   const { t, theme, catalog, locale, calendar } = context;
   const [tracker] = context.trackers;
@@ -88,15 +84,26 @@ export function trendModel(
   const showsMet = met !== undefined && series.shape === 'bars' && categories.length === 0;
   if (showsMet) series.columns = series.columns.map((column, index) => column && { ...column, faded: !met[index] });
   if (series.shape === 'bars' && !goals) series.write = (value) => formatNumber(value, locale, 'rounded');
-  const axis = valueAxis([...valuesIn(series), ...(goals?.flat() ?? [])], axisRulesFor(tracker), locale);
+  const smoothing = smoothingOf(context, data);
+  const drawn = [leadIn ? { ...series, color: fadedPaint(theme, series.color).fill! } : series, ...smoothing.series];
+  const axis = valueAxis([...valuesIn(...drawn), ...(goals?.flat() ?? [])], axisRulesFor(tracker), locale);
   const stops = stopsOf(calendar.today, [buckets]);
 
   const legend: LegendItem[] = categoryLegend(context, categories);
   if (goalText && goals) legend.push({ label: capitalised(goalText), paint: goalPaint(theme) });
   if (showsMet) legend.push({ label: t('charts.goal.met'), paint: { fill: series.color } });
 
+  legend.push(...smoothing.legend);
+
+  function remarkOn(index: number): string | undefined {
+    const partial = partialRemark(context, span, ranges[index]);
+    // A limit that holds so far may still be passed.
+    const isMet = verdicts?.[index] === 'met';
+    return [isMet && t('charts.goal.wasMet'), partial].filter(Boolean).join(' · ') || undefined;
+  }
+
   return {
-    gist: extremesOf(context, tracker, buckets),
+    gist: gistOf(context, tracker, buckets, span),
     finding: changeFinding(context, tracker, compared),
     notes: [
       measureNote(context, tracker, span),
@@ -105,19 +112,19 @@ export function trendModel(
       ...(series.shape === 'line' ? gapNotes(context, span, buckets) : []),
       ...leftOutNotes(context, buckets),
     ],
-    legend: [...legend, ...partialLegend(context, timeline, [series], series.color)],
-    columns: [t(`charts.spans.${span}`), tracker.name],
+    legend: [...legend, ...partialLegend(context, timeline, [series], drawn[0].color)],
+    columns: [t(`charts.spans.${span}`), tracker.name, ...smoothing.columns],
     readingCount: stops,
     reading: (index) => ({
       label: bucketName(context, span, ranges[index]),
-      values: [bucketValue(context, tracker, buckets[index])],
-      remark: partialRemark(context, span, ranges[index]) ?? (met?.[index] ? t('charts.goal.wasMet') : undefined),
+      values: [bucketValue(context, tracker, buckets[index]), ...smoothing.valuesAt(index)],
+      remark: remarkOn(index),
       range: entriesOf(buckets[index]),
     }),
     draw: (size) =>
       drawColumns(
         theme,
-        { panels: [{ axis, series: [series], goals }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
+        { panels: [{ axis, series: drawn, goals }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
         size,
       ),
   };

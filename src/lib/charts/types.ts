@@ -28,6 +28,8 @@ export const showsFigures = (type: ChartType): boolean =>
 
 export type ChartView = 'time' | 'sameDay' | 'nextDay' | 'split' | 'values' | 'weekday' | 'hour' | StreakBasis;
 
+export const showsLink = (view: ChartView | undefined): boolean => view === 'sameDay' || view === 'nextDay';
+
 /** The ways to look at one type of chart, the usual one first. */
 export function viewsFor(catalog: Catalog, type: ChartType, tracker: Tracker | undefined): ChartView[] {
   if (type === 'streak') return streakBasesFor(catalog, tracker ?? null);

@@ -2,11 +2,11 @@ import { sum } from 'd3-array';
 
 import type { Tracker } from '@/lib/catalog';
 import { listedName } from '@/lib/checkins/pairs';
-import { describeAggregate } from '@/lib/entries/describe';
 import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
 import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Bucket, Totals } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
+import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { inRange, type DayRange } from '@/lib/time/days';
 import { formatDayNear, formatRange } from '@/lib/time/format';
@@ -15,17 +15,11 @@ import { formatAmount, joinParts, unitLabel } from '@/lib/units/format';
 
 import type { Axis } from './axis';
 import type { ChartContext, ChartModel, Reading } from './model';
-import { describePeriod } from './period-words';
+import { daysName, describePeriod } from './period-words';
 import { pickName, rankedPicks } from './picks';
 import { daysIn, type BucketSpan } from './timeline';
 
 const MOST_PICKS_NAMED = 3;
-
-/** "Oct 12" or "Oct 12 – Oct 14", with both years where they differ. */
-export function daysName({ calendar, locale }: ChartContext, range: DayRange): string {
-  if (inRange(range.to, rangeOf('year', range.from, 0))) return formatRange('day', range, calendar.today, locale);
-  return `${formatDayNear(range.from, range.to, 'short', locale)} – ${formatDayNear(range.to, calendar.today, 'short', locale)}`;
-}
 
 export function bucketName(context: ChartContext, span: BucketSpan, range: DayRange): string {
   const { calendar, locale } = context;
@@ -36,7 +30,8 @@ export function bucketName(context: ChartContext, span: BucketSpan, range: DayRa
 /** Why a bucket covers less time than its neighbours, if it does. */
 export function partialRemark({ t, calendar }: ChartContext, span: BucketSpan, range: DayRange): string | undefined {
   if (inRange(calendar.today, range)) return t('charts.soFar');
-  return span === 'week' && daysIn(range) < 7 ? t('charts.partOfWeek') : undefined;
+  const isCut = daysIn(range) < daysIn(rangeOf(span, range.from, calendar.weekStart));
+  return span !== 'day' && isCut ? t(`charts.partOf.${span}`) : undefined;
 }
 
 /** The label for a bucket with no data. */
@@ -68,7 +63,7 @@ export function bucketValue(
 export const entriesOf = ({ from, to, value, totals }: Bucket): DayRange | undefined =>
   value !== null || totals.entries > 0 ? { from, to } : undefined;
 
-export const percentOf = ({ catalog, locale }: ChartContext, share: number): string =>
+export const percentOf = ({ catalog, locale }: FormatContext, share: number): string =>
   formatAmount(share * 100, catalog.units.get('percent'), locale, share < 0.01 || share > 0.99 ? 'rounded' : 0);
 
 /** "Daily average in hours". */
@@ -107,23 +102,12 @@ export function leftOutNotes({ t }: ChartContext, parts: readonly { totals: Tota
   return count > 0 ? [t('charts.leftOut', { count })] : [];
 }
 
-/** "Minimum 72.3 kg, maximum 73.9 kg, latest 72.4 kg". */
-export function extremesOf(context: ChartContext, tracker: Tracker, buckets: readonly Bucket[]): string {
-  const values = buckets.flatMap(({ value }) => value ?? []);
-  if (values.length === 0) return blankOf(context, tracker);
-  const [min, max] = [Math.min(...values), Math.max(...values)].map((end) => describeAggregate(context, tracker, end));
-  const latest = buckets.filter(({ from, value }) => value !== null && from <= context.calendar.today).at(-1);
-  const params = { min, max, context: kindOf(tracker).wording ?? '' };
-  if (!latest) return context.t('charts.extremesAhead', params);
-  return context.t('charts.extremes', { ...params, latest: describeAggregate(context, tracker, latest.value) });
-}
-
 /** "Trend of Weight, October 2026". */
 export function chartName(context: ChartContext): string {
   const { t, trackers, type, calendar, period, shift } = context;
   const names = trackers.map((tracker) => (type === 'trend' ? listedName(context.catalog, tracker) : tracker.name));
   const [first = t('charts.allTrackers'), other = ''] = names;
-  const name = other && type !== 'comparison' ? t('sets.split.name', { amount: trackers[0].name, by: other }) : first;
+  const name = context.split ? t('sets.split.name', { amount: trackers[0].name, by: other }) : first;
   return t(`charts.spoken.${type}`, { name, other, period: describePeriod(context, calendar, period, shift) });
 }
 

@@ -1,21 +1,24 @@
 import type { ChartType } from '@/lib/charts/types';
 import type { DayRange } from '@/lib/time/days';
-import { lastYearOfWeeks, rangeOf, type Calendar, type Period } from '@/lib/time/periods';
+import { rangeOf, type Calendar, type Period, type ShiftedPeriod } from '@/lib/time/periods';
+import { asShifted } from '@/lib/time/shift';
 
 import type { ShownCard } from './cards';
 
-interface CardChart {
+interface CardChart extends ShiftedPeriod {
   type: ChartType;
-  period: Period;
-  /** The range was cut to a year, which is the most that a card's heatmap can show. */
-  isCut: boolean;
   range: DayRange;
 }
 
+/** The period that a card shows, and that a press on it opens. A single day opens its week. */
+export const periodOfCard = ({ period }: ShownCard, pagePeriod: Period): Period =>
+  period === 'day' ? 'week' : (period ?? pagePeriod);
+
 export function chartOf(card: ShownCard, pagePeriod: Period, calendar: Calendar): CardChart {
-  const type = card.chartType ?? 'map';
-  const period = card.period === null || card.period === 'day' ? pagePeriod : card.period;
-  const isCut = type === 'heatmap' && period === 'all';
-  const range = isCut ? lastYearOfWeeks(calendar) : rangeOf(period, calendar.today, calendar.weekStart);
-  return { type, period, isCut, range };
+  const period = periodOfCard(card, pagePeriod);
+  return {
+    type: card.chartType ?? 'map',
+    ...asShifted(period, calendar),
+    range: rangeOf(period, calendar.today, calendar.weekStart),
+  };
 }

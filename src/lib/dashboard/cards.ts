@@ -1,23 +1,27 @@
-import { living, type Catalog, type Tracker } from '@/lib/catalog';
+import { living, type Catalog, type Pair, type Tracker } from '@/lib/catalog';
 import { livingTrackers } from '@/lib/catalog/values';
 import { chartTypesFor, type ChartType } from '@/lib/charts/types';
 import { findCheckin, type Checkin } from '@/lib/checkins/checkins';
+import { pairLedBy } from '@/lib/checkins/pairs';
+import { canBeSplit, canSplit, type Split } from '@/lib/checkins/splits';
 import type { NewFields } from '@/lib/records';
-import { CARD_SIZES, type CardSize } from '@/lib/records/cards';
-import { PERIODS, type Span } from '@/lib/time/periods';
+import { CARD_SIZES, type CardPeriod, type CardSize } from '@/lib/records/cards';
+import { datesOf, PERIODS, RECENT_PERIODS } from '@/lib/time/periods';
 
 export type CardDraft = NewFields<'card'>;
 
-/** Each variant's allowed sizes, default first, and the fixed periods that it can be set to. */
+const NAMED_PERIODS = [...PERIODS, ...RECENT_PERIODS];
+
+/** Each variant's allowed sizes, default first, and the periods that it can be held to, besides any two dates. */
 export const VARIANT_OPTIONS = {
   hero: { sizes: ['medium', 'large'], periods: [] },
   today: { sizes: ['medium', 'large'], periods: [] },
-  summary: { sizes: CARD_SIZES, periods: ['day', ...PERIODS] },
+  summary: { sizes: CARD_SIZES, periods: ['day', ...NAMED_PERIODS] },
   streak: { sizes: ['small', 'medium'], periods: [] },
   checkin: { sizes: ['small', 'medium'], periods: [] },
-  chart: { sizes: ['medium', 'large'], periods: PERIODS },
-  places: { sizes: ['medium', 'large'], periods: PERIODS },
-} as const satisfies Record<string, { sizes: readonly CardSize[]; periods: readonly Span[] }>;
+  chart: { sizes: ['medium', 'large'], periods: NAMED_PERIODS },
+  places: { sizes: ['medium', 'large'], periods: NAMED_PERIODS },
+} as const satisfies Record<string, { sizes: readonly CardSize[]; periods: readonly CardPeriod[] }>;
 
 /** What a card draws. */
 export type CardVariant = keyof typeof VARIANT_OPTIONS;
@@ -29,10 +33,13 @@ export interface ShownCard {
   /** An empty list means all trackers. */
   trackers: Tracker[];
   checkin: Checkin | undefined;
+  /** Set where the card shows both numbers of a pair. */
+  pair?: Pair;
+  split?: Split;
   chartType: ChartType | null;
   size: CardSize;
   /** Null follows the page. */
-  period: Span | null;
+  period: CardPeriod | null;
 }
 
 function variantOf({ kind, trackerIds, chartType }: CardDraft, trackers: readonly Tracker[]): CardVariant | null {
@@ -48,6 +55,12 @@ function chartTypeOf({ chartType }: CardDraft, trackers: readonly Tracker[]): Ch
   return types.find((type) => type === chartType) ?? types[0];
 }
 
+/** A trend or distribution card that names a second tracker is split by it. */
+const splitOf = (chartType: ChartType | null, [amount, by]: readonly Tracker[]): Split | undefined =>
+  (chartType === 'trend' || chartType === 'distribution') && by && canBeSplit(amount) && canSplit(by)
+    ? { amount, by }
+    : undefined;
+
 /**
  * Resolves a card's trackers, following merges. Returns null if they are all deleted, hidden or not synced yet. A
  * comparison with only one tracker left becomes that tracker's chart.
@@ -58,15 +71,19 @@ export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidd
   const variant = checkin ? 'checkin' : variantOf(card, trackers);
   if (!variant) return null;
   const { sizes, periods } = VARIANT_OPTIONS[variant];
+  const { period = null } = card;
+  const suits = periods.some((named) => named === period || datesOf(period ?? ''));
   const chartType = variant === 'chart' ? chartTypeOf(card, trackers) : null;
   return {
     id,
     variant,
     trackers: trackers.slice(0, chartType === 'comparison' ? 2 : 1),
     checkin,
+    pair: variant === 'summary' || chartType === 'trend' ? pairLedBy(catalog, trackers[0]) : undefined,
+    split: splitOf(chartType, trackers),
     chartType,
     size: sizes.find((size) => size === card.size) ?? sizes[0],
-    period: periods.find((period) => period === card.period) ?? null,
+    period: suits ? period : null,
   };
 }
 
@@ -75,5 +92,5 @@ export function shownCards(catalog: Catalog, showHidden: boolean): ShownCard[] {
 }
 
 /** Equal for cards that show the same thing, whatever their size and period. */
-export const topicOf = ({ variant, chartType, checkin, trackers }: ShownCard): string =>
-  [variant, chartType, checkin?.id, ...trackers.map(({ id }) => id)].join(' ');
+export const topicOf = ({ variant, chartType, checkin, split, trackers }: ShownCard): string =>
+  [variant, chartType, checkin?.id, split?.by.id, ...trackers.map(({ id }) => id)].join(' ');

@@ -33,7 +33,7 @@ function conflictItem(format: FormatContext, conflict: Conflict, showHidden: boo
   const { type, id, kept, edits } = conflict;
   const subject = subjectOf(format, type, kept);
   // A hidden tracker's past values appear nowhere, so these wait until it is shown.
-  if (!subject || (type === 'entry' && subject.hidden && !showHidden)) return [];
+  if (!subject || ((type === 'entry' || type === 'marker') && subject.hidden && !showHidden)) return [];
   const words = describeConflict(format, conflict);
   const title = words.label ? `${subject.name} · ${words.label}` : subject.name;
   return [{ key: `${id} ${keyOfEdit(edits[0])}`, subject, title, conflict, words }];

@@ -3,7 +3,7 @@ import type { Tracker } from '@/lib/catalog';
 import { DAY_START, settingValue, WEEK_START, weekStartOf } from '@/lib/catalog/settings';
 import { livingTrackers } from '@/lib/catalog/values';
 import { showCard } from '@/lib/dashboard/cards';
-import { cardName } from '@/lib/dashboard/words';
+import { cardName, describeCardPeriod } from '@/lib/dashboard/words';
 import { describeEntry } from '@/lib/entries/describe';
 import { colorName } from '@/lib/kinds/color';
 import type { RecordType, Stored } from '@/lib/records';
@@ -12,9 +12,10 @@ import { memberIn, MERGE_RULES } from '@/lib/records/merge-rules';
 import { CAR_BUTTONS } from '@/lib/surfaces/car';
 import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
+import { shownName } from '@/lib/text/names';
 import type { MessageKey } from '@/lib/text/problem';
 import { iconOf, TEXTURES } from '@/lib/theme/looks';
-import { formatWeekday } from '@/lib/time/format';
+import { formatDay, formatWeekday } from '@/lib/time/format';
 import { formatDateAndTime } from '@/lib/time/future';
 import { formatTimeOfDay } from '@/lib/time/time-of-day';
 import { formatAmount } from '@/lib/units/format';
@@ -103,15 +104,24 @@ const WORDINGS: { [T in RecordType]?: Wording<T> } = {
       const shown = showCard(catalog, card.id, card, true);
       return shown && { name: cardName(t, shown), icon: 'grid' };
     },
-    value({ t, catalog }, field, card) {
+    value({ t, catalog, locale }, field, card) {
       const shown = showCard(catalog, card.id, card, true);
       if (!shown) return null;
       const choices = {
         size: t(`dashboard.sizes.${shown.size}`),
-        period: t(`dashboard.periods.${shown.period ?? 'page'}`),
+        period: describeCardPeriod({ t, locale }, shown.period),
       };
       return { ...choices }[field] ?? cardName(t, shown);
     },
+  },
+  marker: {
+    subject: (format, { trackerId, label }) =>
+      trackerId ? partOfTracker(format, trackerId, shownName(label)) : { name: shownName(label), icon: 'flag' },
+    value: (format, field, { day, trackerId }) =>
+      ({
+        day: formatDay(day, 'shortWithYear', format.locale),
+        trackerId: trackerId ? namesOf(format, [trackerId]) : format.t('charts.allTrackers'),
+      })[field],
   },
   automation: {
     subject: (format, rule) => ({ name: describeRule(format, rule), icon: 'flash' }),

@@ -1,6 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
+import type { Entry } from '@/lib/records';
 import type { Day, DayRange } from '@/lib/time/days';
 
 /** What some entries add up to, in the tracker's unit. */
@@ -70,6 +71,8 @@ export interface Bucket extends DayRange {
   totals: Totals;
   /** The tracker's aggregate, or null for a gap. */
   value: number | null;
+  /** The last entry of a chart, on the bucket that holds it. */
+  latest?: Entry;
   /** For the first tracker of a pair, the second one's bucket. */
   partner?: Bucket & { sharesAxis: boolean };
 }

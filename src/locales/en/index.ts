@@ -21,11 +21,14 @@ import importing from './importing';
 import incoming from './incoming';
 import install from './install';
 import library from './library';
+import links from './links';
 import lock from './lock';
 import map from './map';
+import markers from './markers';
 import palette from './palette';
 import privacyPolicy from './privacy-policy';
 import purchases from './purchases';
+import recap from './recap';
 import sets from './sets';
 import settings from './settings';
 import sources from './sources';
@@ -64,10 +67,13 @@ export default {
   install,
   library,
   lock,
+  links,
   map,
+  markers,
   palette,
   privacyPolicy,
   purchases,
+  recap,
   sets,
   settings,
   sources,

@@ -1,5 +1,5 @@
 import { LABEL_SIZE } from '@/lib/charts/labels';
-import type { ChartModel, Label, LegendItem, Mark, Size } from '@/lib/charts/model';
+import type { Drawing, Label, LegendItem, Mark } from '@/lib/charts/model';
 import { across, roundedBox } from '@/lib/charts/shapes';
 import { isolated } from '@/lib/text/direction';
 import type { Theme } from '@/lib/theme/palette';
@@ -16,9 +16,8 @@ const textOf = (theme: Theme, { text, x, y, anchor, color, strong }: Label): Mar
   markup`<text x="${x}" y="${y}" text-anchor="${anchor}" font-size="${LABEL_SIZE[strong ? 'strong' : 'axis']}"
     fill="${color ?? (strong ? theme.text : theme.faint)}">${isolated(text)}</text>`;
 
-export function chartPicture(model: ChartModel, theme: Theme, size: Size): Markup {
-  const { marks, labels } = model.draw(size);
-  return markup`<svg class="chart" role="img" aria-label="${model.gist}" width="${size.width}" height="${size.height}">
+export function chartPicture({ marks, labels, height }: Drawing, gist: string, theme: Theme, width: number): Markup {
+  return markup`<svg class="chart" role="img" aria-label="${gist}" width="${width}" height="${height}">
     ${marks.map(pathOf)}${labels.map((label) => textOf(theme, label))}</svg>`;
 }
 

@@ -6,23 +6,28 @@ import { loadRows, openListing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { loadHistoryRange } from '@/db/repos/history-range';
+import { loadAttachedTexts } from '@/db/repos/report';
 import { loadSeries } from '@/db/repos/series';
 import { loadKeptDays } from '@/db/repos/streaks';
-import type { Tracker } from '@/lib/catalog';
+import type { Pair, Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
 import type { ChartModel } from '@/lib/charts/model';
-import { timelineOf, type Timeline } from '@/lib/charts/timeline';
+import { daysIn, MOST_CHOSEN_DAYS, timelineOf, type Timeline } from '@/lib/charts/timeline';
 import type { Checkin } from '@/lib/checkins/checkins';
+import { pairOf } from '@/lib/checkins/pairs';
 import { describeAggregate, describeEntry, numberParts } from '@/lib/entries/describe';
 import { hasFormula } from '@/lib/kinds';
+import { markersOf } from '@/lib/markers';
+import { idsOf } from '@/lib/records/version';
 import { noTotals, type Bucket } from '@/lib/stats/totals';
 import type { Theme } from '@/lib/theme/palette';
-import { DAY, dayOf, type DayRange } from '@/lib/time/days';
+import { DAY, dayOf } from '@/lib/time/days';
 import { formatDay, formatTime } from '@/lib/time/format';
-import { splitRange, type Calendar } from '@/lib/time/periods';
+import { overlap, periodBetween, splitRange, type Calendar } from '@/lib/time/periods';
 import { joinParts } from '@/lib/units/format';
 import type { ExportJob } from '@/transfer/export/entries';
 
+import { loadMedicineFigures } from './medicine';
 import { summaryOf, type Summary } from './summary';
 
 /** The most entries that a report lists. Its figures and charts cover all of them. */
@@ -36,6 +41,10 @@ export interface ReportJob extends ExportJob {
   calendar: Calendar;
   /** A light one, since it is for paper. */
   theme: Theme;
+  /** Whose report it is. */
+  person?: string;
+  /** Adds the list of entries. */
+  withAppendix?: boolean;
 }
 
 export interface ReportRow {
@@ -48,6 +57,10 @@ export interface ReportRow {
 
 export interface ReportSection extends Summary {
   tracker: Tracker;
+  /** That of its pair, where it stands for both. */
+  name: string;
+  /** The second of a pair, which the first one's figures and chart already show. */
+  isPartner: boolean;
   chart: ChartModel | null;
   /** The latest entries, or a formula's latest daily results. */
   rows: ReportRow[];
@@ -55,22 +68,36 @@ export interface ReportSection extends Summary {
 
 type Listed = Pick<ReportSection, 'rows'> & { whole: Bucket };
 
-const overlap = (a: DayRange, b: DayRange): DayRange => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) });
+const includes = ({ trackers }: ReportJob, { id }: Tracker): boolean => idsOf(trackers).includes(id);
+
+/** A tracker's pair, if both of its numbers were chosen. */
+export function chosenPair(job: ReportJob, tracker: Tracker): Pair | undefined {
+  const pair = pairOf(job.formatContext.catalog, tracker);
+  return pair && includes(job, pair.first) && includes(job, pair.second) ? pair : undefined;
+}
+
+/** Leaves out the second number of a pair unless it was chosen too. */
+export const asChosen = <Part extends Bucket>(job: ReportJob, tracker: Tracker, buckets: Part[]): Part[] =>
+  chosenPair(job, tracker) ? buckets : buckets.map((bucket) => ({ ...bucket, partner: undefined }));
 
 async function listEntries(reader: Reader, job: ReportJob, tracker: Tracker, room: number): Promise<Listed> {
   const { formatContext, range } = job;
   const listing = await openListing(reader, { tracker, range, sort: NEWEST_FIRST });
   const listed = await loadRows(reader, listing, { start: 0, end: Math.min(room, listing.total) });
-  const rows = listed.map(({ entry, rise, notes }) => ({
+  const texts = await loadAttachedTexts(
+    reader,
+    listed.map(({ entry }) => entry),
+  );
+  const rows = listed.map(({ entry, rise, notes }, index) => ({
     at: entry.at,
     date: formatDay(dayOf(entry, 0), 'mediumWithYear', formatContext.locale),
     time: formatTime(entry, formatContext.locale),
     value:
       describeEntry(formatContext, tracker, entry) +
       (rise === null ? '' : ` (+${joinParts(numberParts(formatContext, tracker, rise))})`),
-    notes,
+    notes: [...notes, ...texts[index]],
   }));
-  return { rows, whole: (await loadSeries(reader, tracker, [range]))[0] };
+  return { rows, whole: asChosen(job, tracker, await loadSeries(reader, tracker, [range]))[0] };
 }
 
 /** A formula has no entries, so its result for each day stands in for them. */
@@ -100,7 +127,12 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
   const timeframe = { calendar, period: 'all', shift: 0 } as const;
   const timelineFor = async (trackers: readonly Tracker[]): Promise<Timeline> => {
     const { from, to } = await loadHistoryRange(reader, trackers, calendar.today);
-    return timelineOf(timeframe, [tracker], overlap(range, { from: Math.min(from, to + 1 - FEWEST_DAYS), to }));
+    const days = overlap(range, { from: Math.min(from, to + 1 - FEWEST_DAYS), to });
+    return timelineOf(
+      daysIn(days) <= MOST_CHOSEN_DAYS ? { ...timeframe, period: periodBetween(days) } : timeframe,
+      [tracker],
+      days,
+    );
   };
   const [own, shared] = [await timelineFor([tracker]), await timelineFor(job.trackers)];
   // Share one timeline so that charts can be compared. Only a check-in's report accepts coarser buckets for this.
@@ -108,11 +140,20 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
   // Nothing from outside the chosen dates may get into a bar.
   const ranges = whole.map((bucket) => overlap(bucket, range));
   const model = chartModel(
-    { ...formatContext, ...timeframe, theme, type: 'trend', view: undefined, trackers: [tracker], compact: false },
+    {
+      ...formatContext,
+      ...timeframe,
+      theme,
+      type: 'trend',
+      view: undefined,
+      trackers: [tracker],
+      compact: false,
+      markers: markersOf(reader.catalog, job.trackers),
+    },
     {
       form: 'trend',
       timeline: { span, ranges },
-      buckets: await loadSeries(reader, tracker, ranges),
+      buckets: asChosen(job, tracker, await loadSeries(reader, tracker, ranges)),
       compared: [],
       verdicts: await loadVerdicts(reader, tracker, { span, ranges }, calendar),
     },
@@ -128,15 +169,18 @@ export async function loadSections(job: ReportJob): Promise<ReportSection[]> {
   const counts = await store.read((reader) => loadEntryCounts(reader, trackers, range));
   const smallestFirst = [...trackers].sort((a, b) => counts.get(a.id)! - counts.get(b.id)!);
   const sections = new Map<Tracker, ReportSection>();
-  let rowsLeft = MAX_REPORT_ROWS;
+  let rowsLeft = job.withAppendix ? MAX_REPORT_ROWS : 0;
   for (const tracker of smallestFirst) {
     const room = Math.floor(rowsLeft / (trackers.length - sections.size));
     const list = hasFormula(tracker) ? listResults : listEntries;
     await store.read(async (reader) => {
       const { rows, whole } = await list(reader, job, tracker, room);
-      const chart = whole.totals.entries > 0 ? await loadTrend(reader, job, tracker) : null;
+      const pair = chosenPair(job, tracker);
+      const isPartner = pair?.second.id === tracker.id;
+      const chart = whole.totals.entries > 0 && !isPartner ? await loadTrend(reader, job, tracker) : null;
       const days = await loadKeptDays(reader, tracker, range, job.calendar);
-      sections.set(tracker, { tracker, rows, chart, ...summaryOf(formatContext, tracker, whole, days) });
+      const summary = summaryOf(formatContext, tracker, whole, days, await loadMedicineFigures(reader, job, tracker));
+      sections.set(tracker, { tracker, name: (pair ?? tracker).name, isPartner, rows, chart, ...summary });
       rowsLeft -= rows.length;
     });
     progress(sections.size / trackers.length);

@@ -3,8 +3,10 @@ import { ALL_DAYS, dayOf, momentNow } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import type { Paper } from '@/platform/printer/types';
 
+import { addTitle } from './blocks';
 import { loadSections, type ReportJob } from './content';
-import { addSections, addTitle } from './layout';
+import { loadFindings } from './findings';
+import { addSections } from './layout';
 import { markup } from './markup';
 import { Pages } from './pages';
 import { loadSplitSections } from './splits';
@@ -33,9 +35,10 @@ export async function makeReport(job: ReportJob, name: string, font: string): Pr
   const { width, height } = pageOn(paper);
   const pages = new Pages(width - 2 * MARGIN.side, height - MARGIN.top - MARGIN.bottom);
 
-  const title = sections.length === 1 ? sections[0].tracker.name : (job.checkin?.name ?? t('exporting.report.title'));
-  addTitle(pages, title, await describeDates(job));
-  addSections(pages, job, sections, await loadSplitSections(job));
+  const named = sections.filter(({ isPartner }) => !isPartner);
+  const title = named.length === 1 ? named[0].name : (job.checkin?.name ?? t('exporting.report.title'));
+  addTitle(pages, title, [job.person?.trim(), await describeDates(job)].filter(Boolean).join(' · '));
+  addSections(pages, job, sections, await loadFindings(job, sections), await loadSplitSections(job));
 
   const pageCount = pages.all.length;
   const date = formatDay(dayOf(momentNow(job.store.clock), 0), 'shortWithYear', locale);

@@ -56,7 +56,12 @@ export class Pages {
       markup`<td class="${columns[index].look}">${stacked(lines)}</td>`;
 
     while (waiting.length > 0) {
-      this.need(headHeight + rowHeight(LINES_KEPT_TOGETHER));
+      this.need(
+        headHeight +
+          rowHeight(
+            Math.min(LINES_KEPT_TOGETHER, waiting.length * Math.max(...waiting[0].map(({ length }) => length))),
+          ),
+      );
       const body: Markup[] = [];
       let height = headHeight;
       while (waiting.length > 0) {

@@ -4,16 +4,12 @@ import { expect, test } from 'vitest';
 import { momentNow } from '@/lib/time/days';
 
 import { charting } from '../../../test/support/charts';
-import { reportOf } from '../../../test/support/exports';
+import { reportOf as briefReportOf, textOf } from '../../../test/support/exports';
 import { openNotebook } from '../../../test/support/formulas';
 import { act } from '../../../test/support/store';
 import { wrap } from './wrap';
 
-const textOf = ({ html }) =>
-  html
-    .replace(/<(style|svg)[^]*?<\/\1>|<[^>]+>/g, ' ')
-    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
-    .replace(/\s+/g, ' ');
+const reportOf = (store, scope) => briefReportOf(store, { withAppendix: true, ...scope });
 
 const picks = ({ options }) => [0, 1, 1].map((index) => ({ optionId: options[index].id }));
 
@@ -123,7 +119,7 @@ test('a note longer than a page runs on, whole', async () => {
   const lines = Array.from({ length: 150 }, (_, index) => `line${index}`);
   await track({}, [{ value: 1, note: lines.join('\n') }]);
   const report = await reportOf(store);
-  expect([textOf(report).match(/line\d+/g), report.pageCount]).toEqual([lines, 4]);
+  expect([textOf(report).match(/line\d+/g), report.pageCount]).toEqual([lines, 5]);
 });
 
 test('wrapping loses nothing but spaces', () => {

@@ -1,8 +1,10 @@
 import type { Tracker } from '@/lib/catalog';
-import { aggregateParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
+import { joinPair, pairLedBy } from '@/lib/checkins/pairs';
+import { NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { describeFormula } from '@/lib/formulas/text';
 import { hasFormula, measureOf, takesAmounts } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
+import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Tally } from '@/lib/stats/streaks';
 import { averageOf, type Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -10,6 +12,8 @@ import { periodFigures, rangeParts, type PeriodFigure } from '@/lib/trackers/per
 
 export interface Summary {
   count: number;
+  /** Which table it belongs in. */
+  group: 'measured' | 'medicine' | 'yes' | 'counted';
   /** The count, then the average and range, or their equivalents if the entries aren't numbers. */
   figures: PeriodFigure[];
 }
@@ -26,20 +30,32 @@ function figuresAfterCount(
 
   const mean = averageOf(whole.totals);
   const average = mean === null ? NO_NUMBER : numberParts(formatContext, tracker, mean, 'rounded');
-  const aggregate = aggregateParts(formatContext, tracker, whole.value);
+  const aggregate = bucketParts(formatContext, tracker, whole);
+  const pair = whole.partner && pairLedBy(formatContext.catalog, tracker);
+  const own = rangeParts(formatContext, tracker, whole.totals);
+  const range = pair ? joinPair(pair, own, rangeParts(formatContext, pair.second, whole.partner!.totals)) : own;
   const addsUp = measureOf(tracker) === 'sum' && !hasFormula(tracker);
   return [
     { label: t('trackers.figures.average'), parts: addsUp ? average : aggregate },
-    { label: t('trackers.figures.range'), parts: rangeParts(formatContext, tracker, whole.totals) },
+    { label: t('trackers.figures.range'), parts: range },
     ...(addsUp ? [{ label: t('trackers.figures.total'), parts: aggregate }] : []),
   ];
 }
 
-export function summaryOf(formatContext: FormatContext, tracker: Tracker, whole: Bucket, days: Tally | null): Summary {
+const GROUPS = { sum: 'measured', average: 'measured', yes: 'yes', count: 'counted' } as const;
+
+export function summaryOf(
+  formatContext: FormatContext,
+  tracker: Tracker,
+  whole: Bucket,
+  days: Tally | null,
+  medicine?: PeriodFigure[],
+): Summary {
   const count = whole.totals.entries;
   const parts = { figure: formatNumber(count, formatContext.locale), unit: '' };
-  const rest = count > 0 ? figuresAfterCount(formatContext, tracker, whole, days) : [];
-  return { count, figures: [{ label: formatContext.t('exporting.report.count'), parts }, ...rest] };
+  const rest = medicine ?? (count > 0 ? figuresAfterCount(formatContext, tracker, whole, days) : []);
+  const group = medicine ? 'medicine' : GROUPS[measureOf(tracker)];
+  return { count, group, figures: [{ label: formatContext.t('exporting.report.count'), parts }, ...rest] };
 }
 
 /** A caption that says what the figures measure, if that could be misread. */

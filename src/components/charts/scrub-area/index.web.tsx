@@ -41,16 +41,27 @@ export function ScrubArea({
   onKey,
   onOpen,
   onLeave,
+  onSweep,
 }: ScrubAreaProps): ReactNode {
   const t = useT();
   const [isHovered, setHovered] = useState(false);
   const finger = useRef<{ startX: number; isScrubbing: boolean } | null>(null);
 
-  const press = ({ pointerType, clientX }: PointerEvent): void => {
-    finger.current = pointerType === 'mouse' ? null : { startX: clientX, isScrubbing: false };
+  const sweep = useRef<{ from: Position; state: 'pressed' | 'moved' | 'cancelled' } | null>(null);
+
+  const press = (event: PointerEvent): void => {
+    const isMouse = event.pointerType === 'mouse';
+    finger.current = isMouse ? null : { startX: event.clientX, isScrubbing: false };
+    sweep.current = isMouse && onSweep ? { from: positionOf(event), state: 'pressed' } : null;
   };
 
   const move = (event: PointerEvent<HTMLElement>): void => {
+    const swept = event.buttons === 1 ? sweep.current : null;
+    if (swept?.state === 'pressed' && Math.abs(positionOf(event).x - swept.from.x) >= SCRUB_SLOP) {
+      swept.state = 'moved';
+      event.currentTarget.setPointerCapture(event.pointerId);
+    }
+    if (swept?.state === 'moved') return onSweep?.(swept.from, positionOf(event), false);
     const touch = event.pointerType === 'mouse' ? null : finger.current;
     if (touch && !touch.isScrubbing) {
       if (Math.abs(event.clientX - touch.startX) < SCRUB_SLOP) return;
@@ -68,11 +79,16 @@ export function ScrubArea({
 
   const click = (event: MouseEvent): void => {
     event.stopPropagation();
-    if (!finger.current) onOpen(positionOf(event));
+    const swept = sweep.current;
+    sweep.current = null;
+    if (swept?.state === 'cancelled') return;
+    if (swept?.state === 'moved') onSweep?.(swept.from, positionOf(event), true);
+    else if (!finger.current) onOpen(positionOf(event));
     else if (!finger.current.isScrubbing) onTap(positionOf(event));
   };
 
   const key = (event: KeyboardEvent): void => {
+    if (event.key === 'Escape' && sweep.current) sweep.current.state = 'cancelled';
     if (event.altKey || event.ctrlKey || event.metaKey || !onKey(event.key)) return;
     event.preventDefault();
     event.stopPropagation();

@@ -13,6 +13,8 @@ export interface ScrubAreaProps {
   onKey(key: string): boolean;
   onOpen(at?: Position): void;
   onLeave(): void;
+  /** The mouse is being dragged across, or has just been let go. Without it, a drag only scrubs. */
+  onSweep?(from: Position, to: Position, isDone: boolean): void;
 }
 
 /** How far a finger moves sideways before it is scrubbing. */

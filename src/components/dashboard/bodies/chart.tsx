@@ -7,11 +7,13 @@ import { Column, Figure, Skeleton } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
-import { describePeriod } from '@/lib/charts/period-words';
+import type { ChartData } from '@/lib/charts';
+import { daysName, describePeriod } from '@/lib/charts/period-words';
 import { showsFigures } from '@/lib/charts/types';
 import { chartOf } from '@/lib/dashboard/card-chart';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { measuredParts } from '@/lib/dashboard/words';
+import { spanning } from '@/lib/stats/spread';
 import { capitalised } from '@/lib/text/letters';
 import type { DayRange } from '@/lib/time/days';
 import { chartQuery, seriesQuery } from '@/queries/charts';
@@ -28,45 +30,75 @@ const WIDTH_FOR_LARGE_TOTAL = 400;
 function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRange; room: number }): ReactNode {
   const format = useFormatContext();
   const { data } = useLiveQuery(seriesQuery(tracker, [range]));
-  const value = data?.[0].value ?? null;
-  if (value === null) return null;
+  if (!data || data[0].value === null) return null;
   return (
     <PassThrough style={room >= WIDTH_FOR_TOTAL_IN_HEADER && styles.total}>
       <Figure
-        parts={measuredParts(format, tracker, value)}
+        parts={measuredParts(format, tracker, data[0])}
         variant={room >= WIDTH_FOR_LARGE_TOTAL ? 'title' : 'subheading'}
       />
     </PassThrough>
   );
 }
 
-export function chartCardQuery(card: ShownCard, { catalog, calendar, period }: CardPage): Query | undefined {
+export function chartCardQuery(card: ShownCard, { catalog, calendar, period }: CardPage): Query<ChartData> | undefined {
   const request = requestFor(catalog, calendar, {
     ...chartOf(card, period, calendar),
     trackers: card.trackers,
+    split: card.split,
     compact: true,
   });
   return request ? chartQuery(request) : undefined;
 }
 
-export function ChartCardBody({ card, period: pagePeriod, width, still }: CardBodyProps): ReactNode {
-  const format = useFormatContext();
-  const calendar = useCalendar();
-  const { wide, textScale } = useLayout();
-  const { type, period, isCut, range } = chartOf(card, pagePeriod, calendar);
-  const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
-  // Mounting a map loads the deferred bundle, which would delay the other cards, so wait until it has loaded.
-  const waits = !useDeferredLoaded() && type === 'map';
-  const detail = isCut ? capitalised(format.t('charts.heatmap.lastYear')) : describePeriod(format, calendar, period);
-  const room = width / textScale;
-  const total = showsFigures(type) && <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />;
+interface HeadingProps extends Pick<CardBodyProps, 'card' | 'width'> {
+  detail: string;
+  range: DayRange;
+}
 
+function Heading({ card, width, detail, range }: HeadingProps): ReactNode {
+  const room = width / useLayout().textScale;
+  const total = card.chartType && showsFigures(card.chartType) && (
+    <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />
+  );
   return (
-    <Column gap="md" style={styles.clear}>
+    <>
       <CardHeader card={card} width={width} icon="map" detail={detail}>
         {room >= WIDTH_FOR_TOTAL_IN_HEADER && total}
       </CardHeader>
       {room < WIDTH_FOR_TOTAL_IN_HEADER && total}
+    </>
+  );
+}
+
+/** A card's heatmap holds a year at most. Where more was left out, the heading names and totals what is drawn. */
+function HeatmapHeading({ query, ...heading }: HeadingProps & { query: Query<ChartData> }): ReactNode {
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const data = useLiveQuery(query).last?.data;
+  if (data?.form !== 'heatmap' || !data.isCut) return <Heading {...heading} />;
+  const range = spanning(data.days);
+  const detail =
+    range.to === calendar.today
+      ? capitalised(format.t('charts.heatmap.lastYear'))
+      : daysName({ ...format, calendar }, range);
+  return <Heading {...heading} detail={detail} range={range} />;
+}
+
+export function ChartCardBody({ card, period: pagePeriod, width, still }: CardBodyProps): ReactNode {
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const { wide } = useLayout();
+  const { type, period, shift, range } = chartOf(card, pagePeriod, calendar);
+  const height = (type === 'map' ? MAP_HEIGHTS : PLOT_HEIGHTS)[wide ? 'wide' : 'narrow'];
+  // Mounting a map loads the deferred bundle, which would delay the other cards, so wait until it has loaded.
+  const waits = !useDeferredLoaded() && type === 'map';
+  const heading = { card, width, range, detail: describePeriod(format, calendar, period, shift) };
+  const query = type === 'heatmap' && chartCardQuery(card, { catalog: format.catalog, calendar, period: pagePeriod });
+
+  return (
+    <Column gap="md" style={styles.clear}>
+      {query ? <HeatmapHeading {...heading} query={query} /> : <Heading {...heading} />}
       {waits ? (
         <Skeleton height={height} />
       ) : (
@@ -74,7 +106,9 @@ export function ChartCardBody({ card, period: pagePeriod, width, still }: CardBo
           compact
           type={type}
           trackers={card.trackers}
+          split={card.split}
           period={period}
+          shift={shift}
           height={height}
           expectedWidth={width}
           still={still}

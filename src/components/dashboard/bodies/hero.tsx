@@ -21,7 +21,7 @@ const WIDTH_FOR_LARGE_TYPE = 300;
 const LEAST_PANE_WIDTH = 104;
 const HEIGHT_FOR_DOTS = 200;
 
-function Pane({ label, value, opensToday }: { label: string; value: string; opensToday?: boolean }): ReactNode {
+export function Pane({ label, value, opensToday }: { label: string; value: string; opensToday?: boolean }): ReactNode {
   const { textScale } = useLayout();
   const style = [styles.pane, { flexBasis: LEAST_PANE_WIDTH * textScale }];
   const words = (

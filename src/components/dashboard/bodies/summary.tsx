@@ -16,7 +16,7 @@ import { progressInPlay, statusOf } from '@/lib/goals/status';
 import { progressParts } from '@/lib/goals/words';
 import { isLoggable, measureOf, takesAmounts } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
-import type { Span } from '@/lib/time/periods';
+import type { CardPeriod } from '@/lib/records/cards';
 import { progressColor } from '@/lib/trackers/overview';
 import { periodFigures } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
@@ -34,7 +34,7 @@ const SPARKLINE_HEIGHTS = { least: 24, most: 150 };
 
 interface ReadingProps extends Pick<CardBodyProps, 'width' | 'height'> {
   tracker: Tracker;
-  span: Span;
+  span: CardPeriod;
   summary: Summary;
   graphWidth: number;
 }

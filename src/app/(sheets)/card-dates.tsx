@@ -1,0 +1,3 @@
+import { deferred } from '@/components/startup/deferred';
+
+export default deferred('CardDatesSheet');

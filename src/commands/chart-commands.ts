@@ -1,0 +1,33 @@
+import { openMarker } from '@/operations/markers';
+import { openLinks, openRecap } from '@/operations/open-charts';
+
+import { onTracker } from './tracker-commands';
+import type { Command } from './types';
+
+const hasTrackers: Command['when'] = ({ catalog }) => catalog.trackers.length > 0;
+
+export const CHART_COMMANDS: Command[] = [
+  {
+    id: 'go./review',
+    title: 'recap.title',
+    icon: 'ribbon-outline',
+    menus: { go: 220 },
+    when: hasTrackers,
+    run: () => openRecap(),
+  },
+  onTracker(180, {
+    id: 'tracker.links',
+    title: 'links.command',
+    icon: 'git-network-outline',
+    run: ({ tracker }) => openLinks(tracker.id),
+  }),
+  {
+    id: 'tracker.marker',
+    title: 'markers.command',
+    icon: 'flag-outline',
+    opensDialog: true,
+    menus: { tracker: 190 },
+    when: hasTrackers,
+    run: ({ tracker }) => openMarker({ tracker: tracker?.id }),
+  },
+];

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, IconButton, Row } from '@/components/ui';
+import { useT } from '@/hooks';
+import type { Tracker } from '@/lib/catalog';
+import { openMarker } from '@/operations/markers';
+import { openLinks } from '@/operations/open-charts';
+
+interface QuestionButtonsProps {
+  /** Undefined for all trackers together. */
+  tracker: Tracker | undefined;
+  /** For a header or a toolbar. Without it they take rows of their own. */
+  look?: 'short' | 'icons';
+  children?: ReactNode;
+}
+
+/** The ways from a chart to what goes with its tracker, and to a marker. */
+export function QuestionButtons({ tracker, look, children }: QuestionButtonsProps): ReactNode {
+  const t = useT();
+  const Control = look === 'icons' ? IconButton : Button;
+  const style = !look && styles.button;
+  const buttons = (
+    <>
+      {tracker && (
+        <Control
+          icon="git-network-outline"
+          label={look === 'icons' ? t('links.title', { name: tracker.name }) : t('links.open')}
+          onPress={() => openLinks(tracker.id)}
+          style={style}
+        />
+      )}
+      <Control
+        icon="flag-outline"
+        label={t('markers.add')}
+        onPress={() => openMarker({ tracker: tracker?.id })}
+        style={style}
+      />
+    </>
+  );
+  if (look) return buttons;
+  return (
+    <Row wrap gap="sm">
+      {buttons}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,48 @@
+import { sum } from 'd3-array';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Pane } from '@/components/dashboard/bodies/hero';
+import { HeroGround } from '@/components/dashboard/hero-ground';
+import { Column, Row, Text } from '@/components/ui';
+import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
+import { useFormatContext, useTheme } from '@/hooks';
+import { daysIn } from '@/lib/charts/timeline';
+import { percentOf } from '@/lib/charts/words';
+import { formatNumber } from '@/lib/numbers/format';
+import { isGoal, type Recap } from '@/lib/recap';
+
+export function RecapHero({ recap, name }: { recap: Recap; name: string }): ReactNode {
+  const format = useFormatContext();
+  const theme = useTheme();
+  const { wide } = useLayout();
+  const { t, locale } = format;
+  const goals = recap.habits.filter(isGoal);
+  const [kept, due] = [sum(goals, (goal) => goal.kept), sum(goals, (goal) => goal.of)];
+  return (
+    <Column gap="lg" style={[styles.hero, { backgroundColor: theme.tint.fill }]}>
+      <HeroGround />
+      <Column gap="xs">
+        <Text variant="label" tone="onFill">
+          {name}
+        </Text>
+        <Text variant={wide ? 'figure' : 'heading'} tone="onFill" level={2}>
+          {t('recap.daysLogged', { logged: recap.daysLogged, count: daysIn(recap.range) })}
+        </Text>
+      </Column>
+      <Row wrap gap="sm" style={styles.panes}>
+        <Pane label={t('charts.entries')} value={formatNumber(recap.entries, locale)} />
+        {due > 0 && <Pane label={t('recap.goals')} value={percentOf(format, kept / due)} />}
+        {(wide || due === 0) && (
+          <Pane label={t('recap.longest')} value={t('charts.streak.length.day', { count: recap.longestLogged })} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { padding: SPACE.xl - 2, borderRadius: RADIUS.sheet, boxShadow: SHADOW.high },
+  panes: { alignItems: 'stretch' },
+});

@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest';
+
+import { logEntry } from '@/actions/entries';
+import { loadRecap } from '@/db/repos/recap';
+
+import { charting } from '../../../test/support/charts';
+import { act } from '../../../test/support/store';
+
+const goal = (value, per, direction = 'atLeast') => ({ goal: { value, per, direction, unitId: null } });
+
+async function reviewing() {
+  const book = await charting();
+  async function review(period, shift, showHidden = false) {
+    const recap = await book.store.read((reader) => loadRecap(reader, { period, shift }, book.calendar, showHidden));
+    return {
+      ...recap,
+      comparisons: recap.comparisons.map(({ tracker, present, before }) => [
+        tracker.name,
+        present.value,
+        before?.value,
+      ]),
+      habits: recap.habits.map(({ tracker, kept, of, longest }) => [tracker.name, kept, of, longest?.length]),
+      bests: recap.bests.map(({ tracker, kind, value, previous, day }) => [
+        tracker.name,
+        kind,
+        value,
+        previous,
+        book.calendar.today - day,
+      ]),
+    };
+  }
+  return { ...book, review };
+}
+
+test('last week stands beside the week before, with its goals, streaks and records', async () => {
+  const { track, review } = await reviewing();
+  await track({ name: 'Water', ...goal(8, 'day') }, [...Array(7).fill(8), 8, 8, 3, 8, 12, 8, null, 9, 9, 2]);
+  await track({ name: 'Weight', aggregation: 'avg' }, [
+    ...Array(7).fill(80),
+    79,
+    78,
+    80,
+    79,
+    null,
+    null,
+    null,
+    70,
+    null,
+    null,
+  ]);
+  await track({ name: 'Sweets', ...goal(1, 'day', 'atMost') }, [5, ...Array(9).fill(null)]);
+
+  expect(await review('week', -1)).toMatchObject({
+    entries: 11,
+    daysLogged: 6,
+    longestLogged: 6,
+    comparedDays: undefined,
+    comparisons: [
+      ['Water', 47, 56],
+      ['Weight', 79, 80],
+      ['Sweets', 5, undefined],
+    ],
+    habits: [
+      ['Water', 5, 7, 3],
+      ['Sweets', 6, 7, 6],
+    ],
+    bests: [
+      ['Water', 'most', 12, 8, 5],
+      ['Weight', 'lowest', 78, 80, 8],
+    ],
+  });
+});
+
+test('this week is compared on its finished days, and an open goal is not yet missed', async () => {
+  const { track, review } = await reviewing();
+  await track({ name: 'Water', ...goal(8, 'day') }, [...Array(7).fill(8), 9, 9, 2]);
+  await track({ name: 'Running', ...goal(20, 'week') }, [5, null]);
+  expect(await review('week', 0)).toMatchObject({
+    comparedDays: 2,
+    comparisons: [
+      ['Water', 18, 16],
+      ['Running', 5, undefined],
+    ],
+    habits: [['Water', 2, 2, 2]],
+  });
+});
+
+test('a hidden tracker gives a review no figure, count or photo', async () => {
+  const { store, track, review } = await reviewing();
+  for (const hidden of [false, true]) {
+    const { id } = await track({ name: hidden ? 'Secret' : 'Walk', hidden });
+    await act(store, async (tx) => {
+      const entry = await logEntry(tx, { trackerId: id, value: 1 });
+      await tx.create('attachment', { ownerId: entry.id, kind: 'photo', mediaHash: (hidden ? 'b' : 'a').repeat(64) });
+    });
+  }
+  expect(await review('year', 0)).toMatchObject({
+    entries: 1,
+    comparisons: [['Walk', 1, undefined]],
+    photos: [{ mediaHash: 'a'.repeat(64) }],
+  });
+  expect((await review('year', 0, true)).photos).toHaveLength(2);
+  expect(await review('year', -1, true)).toMatchObject({ entries: 0, comparisons: [], photos: [] });
+});

@@ -1,0 +1,43 @@
+import {
+  accessibilityAction,
+  fill,
+  find,
+  launch,
+  loadSampleData,
+  nameOf,
+  names,
+  open,
+  pick,
+  shown,
+  stored,
+  tap,
+  valueOf,
+} from './support';
+
+test('a marker, two dates and what goes with Mood, by touch and by ear', async () => {
+  await launch();
+  await loadSampleData();
+  const mood = (await stored('tracker')).find(({ name }) => name === 'Mood');
+  await open(`/trackers/${mood.id}`);
+
+  await tap(/^Choose dates/);
+  await pick(/^From/, '2026-10-10');
+  await tap('Show these dates');
+  await tap('Add marker');
+  await fill('What changed', 'New job');
+  await pick(/^Date/, '2026-10-27');
+  await tap('Save');
+  expect(await stored('marker')).toMatchObject([{ trackerId: mood.id, day: 20_753, label: 'New job' }]);
+  expect(shown()).toEqual(expect.arrayContaining(['Since “New job”', 'Before, 27 days', 'After, 1 day']));
+
+  const trend = () => find(/^Trend of Mood, Oct 10 – Oct 28/, 'adjustable');
+  expect(nameOf(trend())).toContain('Marker: New job on Oct 27');
+  for (const action of ['decrement', 'decrement']) await accessibilityAction(trend(), action);
+  expect(valueOf(trend())).toMatch(/^Tue, Oct 27 · \d of 5 · New job$/);
+
+  await tap('What goes with it');
+  await tap(/^Higher with more Sleep\. A clear link/, 'link');
+  expect(names('adjustable')).toEqual([
+    expect.stringContaining('On days when Sleep is higher, Mood tends to be higher'),
+  ]);
+});
