@@ -26,7 +26,7 @@ const PURCHASES = [
 export async function addSampleSets(tx: Transaction): Promise<Record<'pressure' | 'spending', string>> {
   const random = randomLcg(0.18);
   const today = dayOf(momentNow(tx.clock), 0);
-  const use = (templateId: string, leftOut: string): Promise<Checkin> => {
+  const adoptWithout = (templateId: string, leftOut: string): Promise<Checkin> => {
     const blueprint = blueprintFor(
       TEMPLATES.find(({ id }) => id === templateId)!,
       localeFor('en-US'),
@@ -47,7 +47,7 @@ export async function addSampleSets(tx: Transaction): Promise<Record<'pressure' 
     value: Math.round(middle + (random() - 0.5) * spread),
   });
 
-  const [pressure, spending] = [await use('blood-pressure', 'gap'), await use('spending', 'planned')];
+  const [pressure, spending] = [await adoptWithout('blood-pressure', 'gap'), await adoptWithout('spending', 'planned')];
   const { options } = trackersOf(tx.catalog, spending)[1];
   for (let day = today - DAYS; day <= today; day++) {
     if (AWAY.includes(today - day)) continue;

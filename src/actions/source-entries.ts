@@ -60,3 +60,8 @@ export async function keepReading(tx: Transaction, trackerId: string, config: We
   const id = latest && inSameInterval(latest, now, config.every, tx.catalog.dayStart) ? latest.id : tx.newId();
   await tx.put('connectedEntry', id, entryOf(tx, trackerId, config, { ...now, value }));
 }
+
+/** A source that was set up by position learns its items' names from its first reading. */
+export async function keepItemNames(tx: Transaction, id: string, sourceConfig: WebConfig): Promise<void> {
+  if (sourceConfig.names?.some(Boolean)) await tx.update('connectedTracker', id, { sourceConfig });
+}

@@ -1,4 +1,4 @@
-import { keepReading, mirrorDays } from '@/actions/source-entries';
+import { keepItemNames, keepReading, mirrorDays } from '@/actions/source-entries';
 import { loadSourceStates, saveSourceState } from '@/db/repos/sources';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
@@ -44,7 +44,7 @@ async function readWeb(
   const value = numberAt(tree, path, decimalMark);
   await write(async (tx) => {
     await keepReading(tx, id, config, value);
-    if (names.some(Boolean)) await tx.update('connectedTracker', id, { sourceConfig: { ...config, names } });
+    await keepItemNames(tx, id, { ...config, names });
   });
 }
 

@@ -6,13 +6,17 @@ import { deleteEntries, editEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
 import { loadBackground } from '@/db/repos/form-background';
 import { loadLastSessions, loadLastVisit, loadSessionPage } from '@/db/repos/sessions';
+import { showCard } from '@/lib/dashboard/cards';
+import { spendingCards } from '@/lib/dashboard/split-offers';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { templateOf } from '@/lib/library/recognise';
 import { describeSetOffer, setOffersFor } from '@/lib/library/set-offers';
 import { accessTo } from '@/lib/purchases';
 import { idsOf } from '@/lib/records/version';
-import { noonOf } from '@/lib/time/days';
+import { ALL_DAYS, noonOf } from '@/lib/time/days';
+import { makeReport } from '@/transfer/report';
 
+import { theme } from '../../../test/support/charts';
 import { openSets } from '../../../test/support/sets';
 import { act } from '../../../test/support/store';
 import { answerOf, valueWith } from './answers';
@@ -119,6 +123,23 @@ describe('split by', () => {
     expect((await book.chart('distribution', ['Spent on'])).rows).toEqual(shares);
     await act(book.store, editTracker, book.named('Spent').id, { hidden: true });
     expect((await book.chart('distribution', ['Spent on'])).rows[0]).toBe('Eating out · 3 entries · 75%');
+  });
+
+  test('is a section of the report, and a card', async () => {
+    const { store, format, calendar } = await spending();
+    const { trackers } = store.catalog;
+    const job = {
+      store,
+      trackers,
+      range: ALL_DAYS,
+      formatContext: format(),
+      calendar: calendar(),
+      theme,
+      progress() {},
+    };
+    expect((await makeReport(job, 'Report', '')).html).toMatch(/Spent, split by Spent on[^]*\$185.00 · 92.5%/);
+    const card = showCard(store.catalog, 'card', spendingCards(store.catalog, trackers)[0], false);
+    expect(card.split).toEqual({ amount: trackers[0], by: trackers[1] });
   });
 
   test('stacks a trend, filters it and the past check-ins, and loses no amount', async () => {
