@@ -1,6 +1,8 @@
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { isAppLocked } from '@/context/lock';
+import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
+import { concealHidden } from '@/lib/catalog/concealment';
 import { groupBy } from '@/lib/collections';
 import { showRefusal } from '@/operations/refusals';
 
@@ -29,7 +31,9 @@ export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
 
 export function commandContext(app: App, chosen?: CommandTarget): CommandContext {
   const target = currentTarget(app, chosen);
-  const { catalog } = app.store;
+  const stored = app.store.catalog;
+  const concealed = !readPreference(SHOW_HIDDEN) && concealHidden(stored, translate);
+  const catalog = concealed ? { ...stored, ...concealed } : stored;
   const tracker = catalog.trackerById.get(target.trackerId ?? '');
   return { ...target, app, catalog, tracker: tracker?.deletedAt === null ? tracker : undefined };
 }

@@ -32,7 +32,9 @@ export const isLocked = (): boolean => readPreference(LOCK) !== null && !useLock
 
 export const isAppLocked = (): boolean => isLocked() && readPreference(LOCK)?.scope === 'app';
 
-export function useAppLocked(): boolean {
-  const locksApp = usePreference(LOCK)?.scope === 'app';
-  return useLock(({ unlocked }) => locksApp && !unlocked);
+export function useLocked(scope: LockSetting['scope']): boolean {
+  const applies = usePreference(LOCK)?.scope === scope;
+  return useLock(({ unlocked }) => applies && !unlocked);
 }
+
+export const useAppLocked = (): boolean => useLocked('app');

@@ -4,10 +4,13 @@ import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { asProblem, notify } from '@/context/notices';
 import { useOpenedFile } from '@/context/opened-files';
-import { isShareable } from '@/lib/checkins/blueprint';
+import { ask } from '@/context/questions';
+import { blueprintOf, isShareable } from '@/lib/checkins/blueprint';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { CHECKIN_EXTENSION, checkinFileOf, readCheckinFile } from '@/transfer/checkin-file';
+
+import { unlockFirst } from './lock';
 
 /** Shows what a shared check-in would add, or what is wrong with the file. It writes nothing. */
 export async function openCheckinFile(file: IncomingFile): Promise<void> {
@@ -24,8 +27,22 @@ export async function pickCheckinFile({ services }: App): Promise<void> {
   if (file) await openCheckinFile(file);
 }
 
-export async function shareCheckin({ services, store: { catalog } }: App, checkin: Checkin): Promise<void> {
-  await services.files.handOver(checkinFileOf(catalog, checkin));
+async function agreesToShareHidden(app: App): Promise<boolean> {
+  const answer = await ask({
+    title: translate('lock.hidden.share.title'),
+    message: translate('lock.hidden.share.message'),
+    answers: [{ value: 'share', label: translate('lock.hidden.share.action') }],
+  });
+  return answer !== null && unlockFirst(app);
+}
+
+export async function shareCheckin(app: App, checkin: Checkin): Promise<void> {
+  const { catalog } = app.store;
+  const holdsHidden = blueprintOf(catalog, checkin).trackers.some(({ name }) =>
+    catalog.trackers.some((one) => one.hidden && one.name === name),
+  );
+  if (holdsHidden && !(await agreesToShareHidden(app))) return;
+  await app.services.files.handOver(checkinFileOf(catalog, checkin));
   const names = trackersOf(catalog, checkin).flatMap((tracker) => (isShareable(catalog, tracker) ? [] : tracker.name));
   if (names.length > 0) notify({ text: translate('checkins.file.leftBehind', { names: names.join(', ') }) });
 }

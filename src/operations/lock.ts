@@ -2,6 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { Platform } from 'react-native';
 
 import type { App } from '@/context/app';
+import { useHistory } from '@/context/history';
 import { translate } from '@/context/language';
 import { isLocked, LOCK, LOCK_ATTEMPTS, useLock } from '@/context/lock';
 import { notify, notifyFailure } from '@/context/notices';
@@ -16,7 +17,10 @@ export function lockNow(): void {
   if (!setting) return;
   useLock.setState({ unlocked: false });
   useLock.getState().answerPrompt?.(false);
-  if (setting.scope === 'hidden') setPreference(SHOW_HIDDEN, false);
+  if (setting.scope !== 'hidden') return;
+  setPreference(SHOW_HIDDEN, false);
+  // Undo could otherwise unhide one.
+  useHistory.setState({ undo: [], redo: [] });
 }
 
 function unlock(): void {

@@ -103,6 +103,7 @@ export async function acceptOffer(app: App, preview: Preview, mode: RestoreMode)
 
 /** Shows what restoring the file would change, or why it can't be restored. It never rejects. */
 export async function openBackupFile(app: App, file: IncomingFile): Promise<void> {
+  show(null);
   const zip = await decryptedBackup(app, file).catch((error: unknown) => showFailure(app, error));
   if (zip) await offerRestore(app, async () => zip);
 }

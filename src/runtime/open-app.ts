@@ -26,6 +26,8 @@ export function openApp(services: Services): Promise<App> {
     if (words.status === 'rejected') throw words.reason;
     if (store.status === 'fulfilled') return { services, store: store.value, parts: new Map() };
     opening = undefined;
+    // The window that has the database may change preferences before the next try, such as by turning on the lock.
+    loadingWords = undefined;
     throw store.reason;
   })();
   return opening;

@@ -1,4 +1,5 @@
 import type { Store } from '@/db/store';
+import { nameUnlessHidden } from '@/lib/catalog/concealment';
 import { deviceIdInFileName, isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
 import { compareVersions, EMPTY_BODY, fieldsOf, type Version } from '@/lib/records/version';
 import type { SyncFolder } from '@/platform/sync-folder/types';
@@ -10,7 +11,7 @@ import type { OtherDevice } from './status';
 
 /** What a folder holds, for the user to see before it is merged. */
 export interface FolderContents {
-  trackerNames: string[];
+  trackerNames: (string | null)[];
   entries: number;
   devices: OtherDevice[];
   /** Files that are not downloaded yet or need a later release, so the folder may hold more. */
@@ -59,7 +60,7 @@ export async function inspectFolder(
   }
   if (unreadFiles === 0 && [...trackers.values(), ...entries.values()].every(({ erasure }) => erasure)) return null;
   return {
-    trackerNames: livingIn(trackers).map((version) => fieldsOf('tracker', version).name),
+    trackerNames: livingIn(trackers).map((version) => nameUnlessHidden(fieldsOf('tracker', version))),
     entries: livingIn(entries).length,
     devices: devicesIn(read, device.store),
     unreadFiles,

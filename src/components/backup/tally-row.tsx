@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
+import { useAliases } from '@/context/language';
 import { useT, useTheme } from '@/hooks';
 import { firstFew } from '@/lib/text/letters';
 import { shownName } from '@/lib/text/names';
@@ -32,7 +33,11 @@ const NAMES_SHOWN = 6;
 
 /** "2 trackers (Water, Sleep) · 340 entries · 12 other details". */
 export function describeTally(t: Translate, { counts, trackerNames }: Tally): string {
-  const names = firstFew(trackerNames.map(shownName), NAMES_SHOWN);
+  const { aliasOf } = useAliases.getState();
+  const shown = trackerNames.map((name) =>
+    name === null ? t('lock.hidden.name') : (aliasOf(name) ?? shownName(name)),
+  );
+  const names = firstFew(shown, NAMES_SHOWN);
   const named = NAMED_TYPES.flatMap((type) => {
     const count = counts[type];
     return count ? [t(`backup.counts.${type}`, { count, names })] : [];

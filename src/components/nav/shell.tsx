@@ -43,7 +43,7 @@ export function Shell(): ReactNode {
           <Column fill role="main" dataSet={PANE}>
             <Stack
               screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)}
-              screenLayout={({ route, children }) => <HiddenGate params={route.params}>{children}</HiddenGate>}
+              screenLayout={({ route, children }) => <HiddenGate route={route}>{children}</HiddenGate>}
             />
             <Notices />
           </Column>

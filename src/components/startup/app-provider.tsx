@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { ThemeProvider } from '@/components/theme/theme-provider';
 import { AppContext, CalendarContext, CatalogContext, type App } from '@/context/app';
 import { useLocale } from '@/context/language';
+import { useLocked } from '@/context/lock';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import type { Store } from '@/db/store';
 import type { Catalog } from '@/lib/catalog';
@@ -31,10 +32,12 @@ function catalogToShow(store: Store): Catalog {
 function useConcealed(catalog: Catalog): Catalog {
   const { t } = useTranslation();
   const showHidden = usePreference(SHOW_HIDDEN);
+  const locked = useLocked('hidden');
   const { trackers, deletedTrackers, trackerById, pairs } = catalog;
   const lists = useMemo(
-    () => (showHidden ? null : concealHidden({ trackers, deletedTrackers, trackerById, pairs }, t as Translate)),
-    [showHidden, trackers, deletedTrackers, trackerById, pairs, t],
+    () =>
+      showHidden ? null : concealHidden({ trackers, deletedTrackers, trackerById, pairs }, t as Translate, locked),
+    [showHidden, locked, trackers, deletedTrackers, trackerById, pairs, t],
   );
   return useMemo(() => (lists ? { ...catalog, ...lists } : catalog), [catalog, lists]);
 }

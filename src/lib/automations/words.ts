@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { CONCEALED_VALUE, isConcealed } from '@/lib/catalog/concealment';
 import { weekStartOf } from '@/lib/catalog/settings';
 import { describeEntry, NO_NUMBER, unsaved } from '@/lib/entries/describe';
 import type { EntryValue } from '@/lib/entries/rules';
@@ -56,6 +57,7 @@ export function describeOccasion(format: FormatContext, moment: Moment, now: Mom
 
 /** A value that is not an entry yet, in the tracker's present unit. */
 export function describeValue(format: FormatContext, tracker: Tracker, value: EntryValue): string {
+  if (isConcealed(tracker)) return CONCEALED_VALUE.figure;
   const said = describeEntry(format, tracker, unsaved(tracker, value));
   if (value.text === null) return said === NO_NUMBER.figure ? BLANK : said;
   return format.t('automations.words.quoted', { text: clipped(said, LONGEST_QUOTE) });

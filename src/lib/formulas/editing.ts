@@ -1,4 +1,5 @@
 import type { Tracker } from '@/lib/catalog';
+import { isConcealed } from '@/lib/catalog/concealment';
 import { fold } from '@/lib/text/names';
 
 import { cycleThrough, referenceTo } from './references';
@@ -83,7 +84,10 @@ export function completionAt({ catalog, locale }: FormulaContext, typing: Typing
   const typed = fold(begun.name ?? '').trim();
   const foundAt = ({ name }: Offer): number => fold(name).indexOf(typed);
   // A hidden tracker is offered only to someone who asks for it.
-  const offers = [...trackers.filter(({ tracker }) => typed || !tracker.hidden), ...functions]
+  const offers = [
+    ...trackers.filter(({ tracker }) => !isConcealed(tracker) && (typed || !tracker.hidden)),
+    ...functions,
+  ]
     .filter((offer) => foundAt(offer) >= 0)
     .sort((a, b) => (typed ? foundAt(a) - foundAt(b) || a.name.length - b.name.length : 0));
   return { begun: begun.name !== null, within, offers };

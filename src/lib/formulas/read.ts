@@ -1,5 +1,5 @@
 import type { Catalog } from '@/lib/catalog';
-import { ownNameOf } from '@/lib/catalog/concealment';
+import { isLockedAway, ownNameOf } from '@/lib/catalog/concealment';
 import { readNumber } from '@/lib/numbers/read';
 import { clipped } from '@/lib/text/letters';
 import { nameKey } from '@/lib/text/names';
@@ -55,7 +55,7 @@ function referenceFinder(catalog: Catalog, owner: Calculated): Lexicon['referenc
   const used = new Set<Reference>();
   return (name): Reference | Message => {
     const isNamed = (tracker: Calculated): boolean =>
-      [tracker.name, ownNameOf(tracker)].map(nameKey).includes(nameKey(name));
+      !isLockedAway(tracker) && [tracker.name, ownNameOf(tracker)].map(nameKey).includes(nameKey(name));
     const tracker = catalog.trackers.find(isNamed) ?? catalog.deletedTrackers.find(isNamed);
     if (!tracker && owner.name && isNamed(owner))
       return { key: 'formulas.problem.cycle', params: { path: `${owner.name} → ${owner.name}` } };

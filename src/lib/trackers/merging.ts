@@ -1,4 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { isConcealed } from '@/lib/catalog/concealment';
 import { isLocalOnly, scaleTopOf } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
 
@@ -9,7 +10,7 @@ export function mergeProblem(a: Tracker, b: Tracker): Message | undefined {
 }
 
 export const mergeCandidates = (catalog: Catalog, tracker: Tracker): Tracker[] =>
-  catalog.trackers.filter((other) => !mergeProblem(tracker, other));
+  catalog.trackers.filter((other) => !isConcealed(other) && !mergeProblem(tracker, other));
 
 /** The other tracker of the same name, from either side, where the two can be merged. */
 export const twinOf = (catalog: Catalog, tracker: Tracker): Tracker | undefined =>

@@ -1,5 +1,6 @@
 import { NAMED_COLORS } from '@/constants/colors';
 import type { Catalog } from '@/lib/catalog';
+import { ownNameOf } from '@/lib/catalog/concealment';
 import { amountIn, starsOf } from '@/lib/catalog/values';
 import { formulaProblem } from '@/lib/formulas/rules';
 import { goalKindOf } from '@/lib/goals/kinds';
@@ -103,7 +104,7 @@ function optionProblems(options: readonly OptionDraft[]): FieldMessages {
 /** Every rule of a tracker, for the form and the write path alike. `ownId` is its id where it is already saved. */
 export function trackerProblems(catalog: Catalog, draft: TrackerDraft, ownId?: string): FieldMessages {
   const tracker = trackerFieldsOf(draft, 0);
-  const otherNames = catalog.trackers.filter(({ id }) => id !== ownId).map(({ name }) => name);
+  const otherNames = catalog.trackers.filter(({ id }) => id !== ownId).map(ownNameOf);
   const counted = !hasSetting(tracker, 'unit');
   // A formula that sync or a deletion has broken doesn't stand in the way of other changes.
   const keepsFormula = tracker.formula !== null && tracker.formula === catalog.trackerById.get(ownId ?? '')?.formula;

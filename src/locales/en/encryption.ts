@@ -59,7 +59,7 @@ export default {
     backup: { title: 'This backup is encrypted', text: 'Enter the key that you saved when you made it.' },
   },
   oldFiles: {
-    headline: 'Unencrypted files in the folder',
+    headline: 'Unencrypted files',
     plain_one: '{{count, figure}} file in the folder isn’t encrypted, and wasn’t merged.',
     plain_other: '{{count, figure}} files in the folder aren’t encrypted, and weren’t merged.',
     encrypted_one: '{{count, figure}} file in the folder uses another key, and wasn’t merged.',

@@ -54,7 +54,7 @@ export default {
   outside: {
     title: 'Outside the app',
     label: 'Hide values in widgets and notifications',
-    detail: 'Widgets keep their buttons, and notifications name no tracker',
+    detail: 'One-tap widgets keep their buttons, and notifications name no tracker',
     note: 'Hidden trackers never appear outside the app.',
     widget: { title: 'Values are hidden', text: 'Open Notchbook to see them.' },
   },
@@ -63,8 +63,12 @@ export default {
     name: 'Hidden tracker',
     title: 'This tracker is hidden',
     text: 'Turn on Show Hidden to see it.',
+    share: {
+      title: 'This check-in uses a hidden tracker',
+      message: 'The file will have its name and settings, but no entries.',
+      action: 'Share anyway',
+    },
     leftOut_one: '{{count, figure}} hidden tracker is left out.',
     leftOut_other: '{{count, figure}} hidden trackers are left out.',
-    some: 'What belongs to hidden trackers is left out.',
   },
 };

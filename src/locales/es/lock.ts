@@ -57,7 +57,7 @@ export default {
   outside: {
     title: 'Fuera de la app',
     label: 'Ocultar valores en widgets y notificaciones',
-    detail: 'Los widgets conservan sus botones y las notificaciones no nombran ningún seguimiento',
+    detail: 'Los widgets de un toque conservan sus botones y las notificaciones no nombran ningún seguimiento',
     note: 'Los seguimientos ocultos nunca aparecen fuera de la app.',
     widget: { title: 'Valores ocultos', text: 'Abre Notchbook para verlos.' },
   },
@@ -72,8 +72,12 @@ export default {
     name: 'Seguimiento oculto',
     title: 'Este seguimiento está oculto',
     text: 'Activa Mostrar ocultos para verlo.',
+    share: {
+      title: 'Incluye un seguimiento oculto',
+      message: 'El archivo tendrá su nombre y sus ajustes, pero ninguna entrada.',
+      action: 'Compartir de todos modos',
+    },
     leftOut_one: 'No se incluye {{count, figure}} seguimiento oculto.',
     leftOut_other: 'No se incluyen {{count, figure}} seguimientos ocultos.',
-    some: 'No se incluye lo que pertenece a seguimientos ocultos.',
   },
 } satisfies typeof en;

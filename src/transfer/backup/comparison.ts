@@ -2,6 +2,7 @@ import type { Reader } from '@/db/reader';
 import { splitIdRange, type IdRange } from '@/db/repos/backup';
 import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
+import { nameUnlessHidden } from '@/lib/catalog/concealment';
 import type { RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
 import { RECORDS_PER_BATCH } from '@/sync/limits';
@@ -13,7 +14,7 @@ import type { Backup } from './read';
 
 export interface Tally {
   counts: Partial<Record<RecordType, number>>;
-  trackerNames: string[];
+  trackerNames: (string | null)[];
 }
 
 /** A range of ids in which the backup and this device differ. It is small enough to be written as one batch. */
@@ -49,7 +50,7 @@ function addDifference(comparison: Comparison, difference: Difference, plans: re
   for (const { outcome, shownAs, unlisted, ours } of plans) {
     difference[outcome === 'newer' ? 'newer' : 'changes']++;
     const tally = outcome && !unlisted ? addToTally(comparison, outcome, type) : undefined;
-    if (type === 'tracker') tally?.trackerNames.push(fieldsOf(type, shownAs).name);
+    if (type === 'tracker') tally?.trackerNames.push(nameUnlessHidden(fieldsOf(type, shownAs)));
     if (ours?.erasure) comparison.erased.add(idKey(type, ours.id));
   }
 }
