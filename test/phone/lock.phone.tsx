@@ -1,6 +1,21 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 
-import { add, device, field, fill, launch, names, open, restart, shown, stored, tap, valueOf, wait } from './support';
+import {
+  add,
+  backToTabs,
+  device,
+  field,
+  fill,
+  launch,
+  names,
+  open,
+  restart,
+  shown,
+  stored,
+  tap,
+  valueOf,
+  wait,
+} from './support';
 import { emit } from './support/doubles/react-native';
 import { security } from './support/doubles/security';
 
@@ -71,6 +86,10 @@ test('a lock on hidden trackers leaves the rest open, and asks before Show Hidde
   await tap('Lock now');
   await open('/settings/data');
   await tap(/^Back up now/);
+  await open('/search');
+  await fill('Find or log', 'relapses 2');
+  expect(names().join()).not.toContain('Hidden tracker');
+  await backToTabs();
   await open('/trackers');
   await tap('Show 1 hidden tracker');
   expect([canSee(/Water/), canSee(/Relapses/), device.shared]).toEqual([true, false, []]);
