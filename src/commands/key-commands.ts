@@ -46,7 +46,7 @@ export function commandForKey(
   const bound = COMMANDS.filter((command) => presses(event, command));
   const listedIn = (menu: ContextMenuKind): Command | undefined => bound.find(({ menus = {} }) => menu in menus);
   // If the target's menu doesn't use the key, fall back to another command unless it is destructive.
-  const beyond = bound.length > 1 ? listedIn('onTracker') : bound.at(0);
+  const beyond = listedIn('onTracker') ?? bound.find((command) => applies(command, context));
   const meant = listedIn(menu) ?? (beyond?.destructive ? undefined : beyond);
   return meant && applies(meant, context) ? meant : undefined;
 }

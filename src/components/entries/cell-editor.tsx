@@ -5,6 +5,7 @@ import { viewOf } from '@/components/kinds';
 import { WordsCell } from '@/components/kinds/cells';
 import { WallTimeField } from '@/components/ui/wall-time-field';
 import { useApp } from '@/context/app';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 import { withWallTime } from '@/lib/capture/moments';
 import { wallTime } from '@/lib/time/days';
@@ -45,9 +46,10 @@ function editorFor({ column, ...cell }: EditedCell & { column: EditableColumn })
 }
 
 export function CellEditor(props: EditedCell & { column: EditableColumn }): ReactNode {
+  const { short } = useLayout();
   return (
     // Keep clicks in the editor or its pickers from reaching the row.
-    <View onMouseDown={(event) => event.stopPropagation()} style={styles.overCell}>
+    <View onMouseDown={(event) => event.stopPropagation()} style={[styles.overCell, short && styles.overLowRow]}>
       {editorFor(props)}
     </View>
   );
@@ -55,4 +57,5 @@ export function CellEditor(props: EditedCell & { column: EditableColumn }): Reac
 
 const styles = StyleSheet.create({
   overCell: { position: 'absolute', top: 0, left: 0, right: 0, minHeight: '100%', justifyContent: 'center' },
+  overLowRow: { top: -5 },
 });

@@ -10,7 +10,7 @@ interface RowHeights {
 const LIST: RowHeights = { row: 58, heading: 42, footer: 0 };
 const TOUCH_TABLE: RowHeights = { row: 48, heading: 48, footer: 56 };
 const DENSE_TABLE: RowHeights = { row: 38, heading: 42, footer: 46 };
-const LAPTOP_TABLE: RowHeights = { row: 30, heading: 34, footer: 40 };
+const LAPTOP_TABLE: RowHeights = { row: 28, heading: 32, footer: 38 };
 
 /** Rows have fixed heights, so that any of them can be placed without measuring. They grow with the system's text. */
 export function useRowHeights(): RowHeights {

@@ -131,7 +131,7 @@ export function WindowedRows({
       const { topOf, rowHeight } = geometryOf(listing);
       const { offset, height, headerHeight } = frame.current;
       const atTop = headerHeight + topOf(index);
-      const covered = Math.max(bars.bottom, useNoticeReach.getState());
+      const covered = Math.max(bars.bottom, useNoticeReach.getState() + SPACE.sm);
       scrollTo(clamp(offset, atTop + bars.top + rowHeight + covered - height, atTop));
     },
   }));

@@ -3,7 +3,7 @@ import type { CellCommand } from '@/commands/week-commands';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
 import { holdsText, isLoggable } from '@/lib/kinds';
-import { cellText, copiedText, filledTexts } from '@/lib/week/copy';
+import { copiedText, editedText, filledTexts } from '@/lib/week/copy';
 import { placePaste, type PlacedPaste } from '@/lib/week/paste';
 import { canSkip, canTick } from '@/lib/week/plans';
 import { entryCount, takesEntries } from '@/lib/week/rows';
@@ -53,7 +53,7 @@ export function openCell(control: SheetControl): void {
   const cell = control.cursorCell;
   const { tracker } = cell.row;
   if (entryCount(cell.bucket) > (holdsText(tracker) || !isLoggable(tracker) ? 0 : 1)) return showEntries(control);
-  const text = entryCount(cell.bucket) > 0 ? cellText(control.format, cell.row, cell) : '';
+  const text = entryCount(cell.bucket) > 0 ? editedText(control.format, cell.row, cell) : '';
   if (isLoggable(tracker)) control.startDraft(text, text);
 }
 

@@ -34,15 +34,16 @@ export function useSheetMetrics(inPicture = false): SheetMetrics {
   const { wide, dense, short, gutter, textScale } = useLayout();
   const room = inPicture ? Infinity : (width - 2 * gutter - (wide ? SIDEBAR : 0)) / textScale;
   const compact = room < LEAST_ROOM.week;
+  const roomy = room >= LEAST_ROOM.roomy;
   const grown = (length: number): number => Math.round(length * textScale);
   return {
     compact,
-    roomy: room >= LEAST_ROOM.roomy,
+    roomy,
     touch: !dense && !inPicture,
     dayCount: clamp(Math.floor((room - COMPACT.name) / COMPACT.day), COMPACT.leastDays, 7),
-    header: grown(dense && room >= LEAST_ROOM.roomy ? HEIGHTS.denseHeader : HEIGHTS.header),
+    header: grown(dense && roomy ? HEIGHTS.denseHeader : HEIGHTS.header),
     heading: grown(HEIGHTS.heading),
-    row: grown(short ? HEIGHTS.laptopRow : HEIGHTS.row),
+    row: grown(short && roomy ? HEIGHTS.laptopRow : HEIGHTS.row),
     reach: inPicture ? Infinity : height,
     widths: compact ? { ...WEEK_WIDTHS, day: { width: grown(COMPACT.day) } } : WEEK_WIDTHS,
   };

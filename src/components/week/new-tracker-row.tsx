@@ -6,26 +6,60 @@ import { Input } from '@/components/ui/input';
 import { Box } from '@/components/ui/primitives';
 import { textSize } from '@/constants/text-size';
 import { SPACE } from '@/constants/tokens';
-import { useApp } from '@/context/app';
-import { themedStyles, useFormatContext } from '@/hooks';
+import { useApp, type App } from '@/context/app';
+import { themedStyles, useCalendar, useFormatContext } from '@/hooks';
+import type { Tracker } from '@/lib/catalog/types';
+import { checkinNameProblem } from '@/lib/checkins/checkins';
+import { describeSetOffer, setOffersFor } from '@/lib/library/set-offers';
+import type { Message } from '@/lib/text/problem';
 import { previewOf } from '@/lib/tracker-form/draft';
 import { describeOffer, formsFor } from '@/lib/tracker-form/offers';
+import type { SheetFormat } from '@/lib/week/typing';
 import { createTrackerOperation } from '@/operations/create-tracker';
 import { openNewTracker } from '@/operations/navigation';
-import { perform } from '@/operations/perform';
+import { perform, type Operation } from '@/operations/perform';
+import { createSetOperation } from '@/operations/sets';
 
 import { columnCount, type SheetMetrics } from './metrics';
 
-/** The sheet's last row, which makes a tracker from one line and says first how it reads that line. */
-export function NewTrackerRow({
-  metrics,
-  rowIndex,
-  onMade,
-}: {
+interface LineOffer {
+  icon: string;
+  color: string;
+  /** How the line is read. */
+  reading: string;
+  problem: Message | undefined;
+  /** Absent where the line leaves something out, as a choice may its options. */
+  operation?: Operation<Tracker>;
+}
+
+/** What a line would make: a set where it names one, such as a blood pressure, and otherwise a tracker. */
+function offerFor(app: App, format: SheetFormat, line: string): LineOffer {
+  const set = setOffersFor(line, format).find(({ leads }) => leads);
+  if (set) {
+    const { name, rows } = set.plan;
+    return {
+      icon: set.icon,
+      color: rows[0].tracker.color,
+      reading: `${name} · ${describeSetOffer(format, set)}`,
+      problem: checkinNameProblem(format.catalog, name),
+      operation: createSetOperation(app, set),
+    };
+  }
+  const [form] = formsFor(line, format);
+  const { icon, color, name } = previewOf(form);
+  const { title, detail } = describeOffer(format, form);
+  const operation = Object.keys(form.problems).length === 0 ? createTrackerOperation(app, form.draft) : undefined;
+  return { icon, color, reading: [name, title, detail].join(' · '), problem: form.problems.name, operation };
+}
+
+interface NewTrackerRowProps {
   metrics: SheetMetrics;
   rowIndex: number;
   onMade(): void;
-}): ReactNode {
+}
+
+/** The sheet's last row, which makes a tracker from one line and says first how it reads that line. */
+export function NewTrackerRow({ metrics, rowIndex, onMade }: NewTrackerRowProps): ReactNode {
   const app = useApp();
   const styles = useStyles();
   const format = useFormatContext();
@@ -33,16 +67,15 @@ export function NewTrackerRow({
   const [focused, setFocused] = useState(false);
   const saving = useRef(false);
   const { t, catalog } = format;
-  const form = line.trim() ? formsFor(line, format)[0] : undefined;
-  const [preview, words] = [form && previewOf(form), form && describeOffer(format, form)];
-  const problem = form?.problems.name;
+  const { today } = useCalendar();
+  const offer = line.trim() ? offerFor(app, { ...format, today }, line) : undefined;
+  const problem = offer?.problem;
 
   const create = async (): Promise<void> => {
-    if (!form || problem || saving.current) return;
-    // A choice may still lack its options.
-    if (Object.keys(form.problems).length > 0) return openNewTracker(catalog, line);
+    if (!offer || problem || saving.current) return;
+    if (!offer.operation) return openNewTracker(catalog, line);
     saving.current = true;
-    const made = await perform(app, createTrackerOperation(app, form.draft));
+    const made = await perform(app, offer.operation);
     saving.current = false;
     if (!made) return;
     setLine((typed) => (typed.startsWith(line) ? typed.slice(line.length) : typed));
@@ -56,7 +89,7 @@ export function NewTrackerRow({
         aria-colspan={columnCount(metrics)}
         style={[styles.cell, !metrics.roomy && styles.snug, focused && styles.focused]}
       >
-        <IconTile icon={preview?.icon ?? 'add'} color={preview?.color} size={metrics.roomy ? 30 : 22} />
+        <IconTile icon={offer?.icon ?? 'add'} color={offer?.color} size={metrics.roomy ? 30 : 22} />
         <Column fill style={{ minHeight: metrics.row + SPACE.xs }}>
           <Input
             label={t('week.add.label')}
@@ -69,13 +102,13 @@ export function NewTrackerRow({
             onBlur={() => setFocused(false)}
             style={styles.input}
           />
-          {preview && words && (
+          {offer && (
             <Text variant="fine" tone={problem ? 'danger' : 'supporting'} aria-live="polite" style={styles.reading}>
-              {problem ? t(problem.key, problem.params) : [preview.name, words.title, words.detail].join(' · ')}
+              {problem ? t(problem.key, problem.params) : offer.reading}
             </Text>
           )}
         </Column>
-        {form && !problem && <Button size="small" kind="main" label={t('week.add.accept')} onPress={create} />}
+        {offer && !problem && <Button size="small" kind="main" label={t('week.add.accept')} onPress={create} />}
       </Row>
     </Box>
   );

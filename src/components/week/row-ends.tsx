@@ -57,7 +57,7 @@ export function RowName({ row, metrics }: { row: SheetRow; metrics: SheetMetrics
             </Text>
           )}
           {facts !== '' && (
-            <Text variant="fine" numberOfLines={1}>
+            <Text variant="fine" numberOfLines={roomy ? 1 : 2} style={!roomy && styles.close}>
               {facts}
             </Text>
           )}
@@ -67,16 +67,20 @@ export function RowName({ row, metrics }: { row: SheetRow; metrics: SheetMetrics
   );
 }
 
+function Note({ roomy, children }: { roomy: boolean; children: string }): ReactNode {
+  return (
+    <Text variant="fine" numberOfLines={roomy ? 1 : 2} style={[styles.atEnd, !roomy && styles.close]}>
+      {children}
+    </Text>
+  );
+}
+
 /** It reads all of a tracker's history, so it follows a moment after its row. */
-function StreakNote({ tracker }: { tracker: Tracker }): ReactNode {
+function StreakNote({ tracker, roomy }: { tracker: Tracker; roomy: boolean }): ReactNode {
   const format = useFormatContext();
   const streak = useLiveQuery(streakQuery(tracker, useCalendar())).data;
   if (!streak || streak.current < SHORTEST_STREAK) return null;
-  return (
-    <Text variant="fine" numberOfLines={1} style={styles.atEnd}>
-      {joinParts(streakParts(format, streak))}
-    </Text>
-  );
+  return <Note roomy={roomy}>{joinParts(streakParts(format, streak))}</Note>;
 }
 
 export function RowFigure({ row, metrics }: { row: WeekRow; metrics: SheetMetrics }): ReactNode {
@@ -89,12 +93,8 @@ export function RowFigure({ row, metrics }: { row: WeekRow; metrics: SheetMetric
       <Text variant="label" numberOfLines={1} style={[styles.atEnd, metrics.roomy && styles.large]}>
         {figure}
       </Text>
-      {note !== undefined && (
-        <Text variant="fine" numberOfLines={1} style={styles.atEnd}>
-          {note}
-        </Text>
-      )}
-      {hasStreak && <StreakNote tracker={row.tracker} />}
+      {note !== undefined && <Note roomy={metrics.roomy}>{note}</Note>}
+      {hasStreak && <StreakNote tracker={row.tracker} roomy={metrics.roomy} />}
     </Box>
   );
 }
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   },
   snug: { gap: SPACE.sm - 2, paddingLeft: SPACE.sm + 2, paddingRight: 0 },
   large: textSize(14, 19),
+  close: textSize(12, 14),
   figure: { justifyContent: 'center' },
   atEnd: { textAlign: 'right', paddingRight: SPACE.lg },
 });

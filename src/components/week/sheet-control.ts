@@ -133,12 +133,13 @@ export class SheetControl {
   /** Opens the cursor's cell with a first key, or with `initial` for editing. */
   startDraft(text: string, initial?: string): void {
     const { row, day, bucket } = this.cursorCell;
+    const seen = bucket.from === day ? entryCount(bucket) : 0;
     const draft = {
       row,
       day,
       text,
       initial: initial ?? '',
-      seen: entryCount(bucket),
+      seen,
       keepsArrows: initial !== undefined,
     };
     this.state.setState({ draft, showsCursor: true });

@@ -37,36 +37,39 @@ interface RowProps extends Omit<SheetRowsProps, 'rows'> {
   top: number;
 }
 
-/** The part of the sheet's state that one row shows. */
-function useRowState({ control, metrics, row, index, top }: RowProps) {
-  const select = ({ selection, showsCursor, focused, draft, scrolledTo }: SheetState) => {
+/** The part of the sheet's state that one row shows. A column of −1 is none. */
+interface RowState {
+  isNear: boolean;
+  cursorColumn: number;
+  editedColumn: number;
+  focused: boolean;
+  /** The ends of its part of a selected range. */
+  left: number;
+  right: number;
+}
+
+function useRowState({ control, metrics, row, index, top }: RowProps): RowState {
+  const select = ({ sheet, selection, showsCursor, focused, draft, scrolledTo }: SheetState): RowState => {
     const range = rangeOfSelection(selection);
     const hasCursor = selection.cursor.row === index;
     const isSelected = showsCursor && cellCount(range) > 1 && index >= range.top && index <= range.bottom;
-    const editedDay = draft?.row.tracker.id === row.tracker.id ? draft.day : undefined;
+    const editedColumn = draft?.row.tracker.id === row.tracker.id ? sheet.days.indexOf(draft.day) : -1;
     return {
       isNear:
         hasCursor ||
-        editedDay !== undefined ||
+        editedColumn >= 0 ||
         (top > scrolledTo - SCROLL_STEP && top < scrolledTo + metrics.reach + SCROLL_STEP),
       cursorColumn: showsCursor && hasCursor ? selection.cursor.column : -1,
       focused: hasCursor && (focused || metrics.touch),
       left: isSelected ? range.left : Infinity,
       right: isSelected ? range.right : -1,
-      editedDay,
+      editedColumn,
     };
   };
   return useStore(control.state, useShallow(select));
 }
 
-function Cells({
-  control,
-  metrics,
-  gridId,
-  row,
-  index,
-  state,
-}: RowProps & { state: ReturnType<typeof useRowState> }): ReactNode {
+function Cells({ control, metrics, gridId, row, index, state }: RowProps & { state: RowState }): ReactNode {
   const format = useFormatContext();
   const { today } = useCalendar();
   const { tracker } = row;
@@ -95,7 +98,7 @@ function Cells({
       timedId={isTiming && cell.isToday ? tracker.id : undefined}
       inRange={column >= state.left && column <= state.right}
       cursor={column === state.cursorColumn ? (state.focused ? 'focused' : 'resting') : undefined}
-      editing={row.cells[column].judgement.day === state.editedDay}
+      editing={column === state.editedColumn}
     />
   ));
 }
@@ -125,7 +128,7 @@ function TrackerRow(props: RowProps): ReactNode {
       <Box
         role="row"
         aria-rowindex={line}
-        style={[styles.row, { height: metrics.row }, state.editedDay !== undefined && styles.raised]}
+        style={[styles.row, { height: metrics.row }, state.editedColumn >= 0 && styles.raised]}
       >
         {state.isNear ? (
           <>

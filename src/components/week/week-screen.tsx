@@ -15,6 +15,7 @@ import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
+import { useStable } from '@/hooks/use-stable';
 import { dayFromIso, isoDate, type Day, type DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
@@ -54,9 +55,10 @@ export function WeekScreen(): ReactNode {
   const day = Math.min(dayFromIso(useLocalSearchParams<{ day?: string }>().day) ?? today, today);
   const week = rangeOf('week', day, weekStart);
   const shown = compact ? { from: day - dayCount + 1, to: day } : week;
-  const live = useLiveQuery(weekQuery(daysOf(shown), calendar, usePreference(SHOW_HIDDEN)));
-  // The last week stays on screen until the next has arrived.
-  const sheet = live.last && { rows: live.last.data, days: live.last.args[0], today };
+  const days = useStable(daysOf(shown));
+  const live = useLiveQuery(weekQuery(days, calendar, usePreference(SHOW_HIDDEN)));
+  // The last week's cells stay on screen until the next have arrived, but typing already goes to the new days.
+  const sheet = live.last && { rows: live.last.data, days, today };
 
   useFocusEffect(
     useCallback(

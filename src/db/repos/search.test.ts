@@ -55,3 +55,21 @@ test('an excerpt starts near the match and keeps its accents', () => {
     after: ' solo',
   });
 });
+
+test('a text attachment finds its entry once, unless it was removed or its tracker is not searched', async () => {
+  const store = await openStore();
+  const { id: trackerId } = await act(store, createTracker, { name: 'Run', kind: 'number' });
+  const attach = async (note, text) => {
+    const { id: ownerId } = await act(store, logEntry, { trackerId, value: 1, note });
+    store.clock.advance(1000);
+    return (await store.write((tx) => tx.create('attachment', { ownerId, kind: 'text', text }))).result;
+  };
+  await attach(null, 'Saw a Héron');
+  await attach('heron again', 'The heron was back');
+  const { id } = await attach(null, 'No heron');
+  await store.write((tx) => tx.remove('attachment', [id]));
+
+  const search = (ids) => store.read((reader) => searchEntries(reader, 'heron', ids, 10));
+  expect((await search([trackerId])).map(({ attached }) => attached)).toEqual(['The heron was back', 'Saw a Héron']);
+  expect(await search([])).toEqual([]);
+});

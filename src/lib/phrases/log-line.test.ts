@@ -318,3 +318,13 @@ test('no line makes the reader throw, and the write path takes whatever it offer
     ),
   );
 });
+
+describe('a line in English with a German region', async () => {
+  const { read } = await setUp('en-DE');
+  test.each([
+    ['run 1,5 mar 27 21:15', 'Running | 1,5 km | 03-27 21:15'],
+    ['run 1,5 oct 23', 'Running | 1,5 km | 10-23 12:00'],
+    ['run 2 27 mar 21:15', 'Running | 2 km | 03-27 21:15'],
+    ['run 2 km 3/10 21:15', 'Running | 2 km | 10-03 21:15'],
+  ])('%s', (line, reading) => expect(read(line)).toBe(reading));
+});

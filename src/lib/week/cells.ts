@@ -5,6 +5,7 @@ import type { Judgement } from '@/lib/goals/judge';
 import { isAsNeeded } from '@/lib/goals/schedule';
 import { isTicked } from '@/lib/goals/status';
 import { hasPicks, kindOf, measureOf, setsOwnTime } from '@/lib/kinds';
+import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Bucket } from '@/lib/stats/totals';
 import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
@@ -15,8 +16,6 @@ import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
 import { entryCount, type CellRef, type DayCell, type SheetRow } from './rows';
 
 const LONGEST_VALUE = 120;
-/** From here up, a pair's averages are whole numbers, as a blood pressure is. */
-const LEAST_ROUNDED = 30;
 
 /** A yes, a yes still to give, a day without a slip, a no or a slip, and a day on which nothing is asked. */
 export type CellMark = 'tick' | 'open' | 'free' | 'cross' | 'dot';
@@ -36,14 +35,15 @@ export function pickNames({ t }: FormatContext, { tracker }: SheetRow, { totals 
 }
 
 /** What some days of a row come to. Sets of different weights have no one figure, so they are counted. */
-export function bucketParts(format: FormatContext, { tracker, pair }: SheetRow, bucket: Bucket): ValueParts {
-  if (!pair) return aggregateParts(format, tracker, bucket.value);
+export function rowParts(format: FormatContext, { tracker, pair }: SheetRow, bucket: Bucket): ValueParts {
   const count = entryCount(bucket);
-  if (count > 1 && pair.notation === 'times') return { figure: format.t('common.entries', { count }), unit: '' };
-  const [first, second] = [bucket.value, bucket.partner?.value ?? null].map((value) =>
-    count > 1 && value !== null && value >= LEAST_ROUNDED ? Math.round(value) : value,
+  if (!pair || (count > 1 && pair.notation === 'over')) return bucketParts(format, tracker, bucket);
+  if (count > 1) return { figure: format.t('common.entries', { count }), unit: '' };
+  return joinPair(
+    pair,
+    aggregateParts(format, pair.first, bucket.value),
+    aggregateParts(format, pair.second, bucket.partner?.value ?? null),
   );
-  return joinPair(pair, aggregateParts(format, pair.first, first), aggregateParts(format, pair.second, second));
 }
 
 /** What a cell holds, or null if it is empty. */
@@ -55,7 +55,7 @@ export function cellParts(format: FormatContext, row: SheetRow, { bucket, last }
   if (hasPicks(tracker)) return { figure: pickNames(format, row, bucket).join(', '), unit: '' };
   if (measureOf(tracker) === 'yes' && (bucket.value ?? 0) <= 1)
     return { figure: format.t(bucket.value ? 'common.yes' : 'common.no'), unit: '' };
-  return bucketParts(format, row, bucket);
+  return rowParts(format, row, bucket);
 }
 
 export function describeCellValue(format: FormatContext, row: SheetRow, cell: DayCell): string {

@@ -1,10 +1,12 @@
+import { inputFor } from '@/lib/capture/draft';
 import { entryValue } from '@/lib/catalog/values';
-import { kindOf, measureOf, setsOwnTime } from '@/lib/kinds';
+import { valueForKind } from '@/lib/entries/rules';
+import { kindOf, measureOf, setsOwnTime, takesAmounts } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import type { FormatContext } from '@/lib/text/format-context';
 import { escapeSpreadsheetText, tabSeparated } from '@/lib/text/spreadsheet';
 import { isoDate } from '@/lib/time/days';
-import { joinParts } from '@/lib/units/format';
+import { joinParts, shownAmount } from '@/lib/units/format';
 
 import { cellParts } from './cells';
 import { unitOfRow, type CellRef, type DayCell, type Sheet, type SheetRow } from './rows';
@@ -28,6 +30,18 @@ export function cellText(format: FormatContext, row: SheetRow, cell: DayCell): s
   // A bare "07:15" could be read back as the evening, and a number in a stray unit as one in the row's.
   if (amount === null || setsOwnTime(tracker)) return joinParts(parts);
   return editableNumber(amount, format.locale, 'typed');
+}
+
+/** What a cell opens with for editing. A duration is "6:15", where a spreadsheet gets 6.25. */
+export function editedText(format: FormatContext, row: SheetRow, cell: DayCell): string {
+  const {
+    catalog: { units },
+    locale,
+  } = format;
+  const { tracker, pair } = row;
+  if (pair || cell.last || !takesAmounts(tracker) || cell.bucket.value === null) return cellText(format, row, cell);
+  const value = shownAmount(cell.bucket.value, units.get(tracker.unitId));
+  return inputFor(tracker, valueForKind(tracker, { value }), { units, locale });
 }
 
 /** "Weight (kg)". */

@@ -11,7 +11,7 @@ import type { FormatContext } from '@/lib/text/format-context';
 import type { Day } from '@/lib/time/days';
 import { joinParts } from '@/lib/units/format';
 
-import { bucketParts, pickNames } from './cells';
+import { pickNames, rowParts } from './cells';
 import { entryCount, type Sheet, type WeekRow } from './rows';
 import { cellCount, type CellRange } from './selection';
 
@@ -54,8 +54,7 @@ export function weekFigure(format: FormatContext, row: WeekRow, today: Day): Wee
   if (isYes && standing && per === 'week') return { figure: joinParts(standing.headline) };
   if (isYes) return { figure: yesFigure(format, row), note: per === 'day' ? undefined : standing?.text };
 
-  const amount = whole.value === null ? '' : joinParts(bucketParts(format, row, whole));
-  const figure = whole.totals.estimated ? `≈ ${amount}` : amount;
+  const figure = whole.value === null ? '' : joinParts(rowParts(format, row, whole));
   if (per !== 'day') return { figure, note: standing?.text ?? measureNote(format, row) };
   const count = days.filter((day) => day.verdict === 'met').length;
   return { figure, note: count > 0 ? format.t('week.figure.met', { count }) : measureNote(format, row) };
@@ -90,7 +89,7 @@ export function describeRange(format: FormatContext, { rows }: Sheet, cells: Cel
   const ownFigure = ({ buckets, ...row }: (typeof filled)[number]): string => {
     const partners = buckets.flatMap(({ partner }) => partner ?? []);
     const partner = row.pair && { ...partners[0], ...joinBuckets(row.pair.second, partners) };
-    const amount = joinParts(bucketParts(format, row, { ...joinBuckets(row.tracker, buckets), partner }));
+    const amount = joinParts(rowParts(format, row, { ...joinBuckets(row.tracker, buckets), partner }));
     const isAverage = measureOf(row.tracker) === 'average' && buckets.length > 1 && row.pair?.notation !== 'times';
     const figure = isAverage ? format.t('table.average', { amount }) : amount;
     return filled.length > 1 ? `${isolated(row.name)} ${figure}` : figure;

@@ -1,0 +1,87 @@
+import { openWithSampleData } from './support/dev-panel';
+import { barMenu, chooseFromMenu, menuRow } from './support/menus';
+import { expect, field, goToSection, heading, press, test } from './support/test';
+import { trackerRow } from './support/tracker-list';
+
+test.use({ viewport: { width: 1280, height: 800 } });
+
+const bottomOf = async (locator) => {
+  const { y, height } = await locator.boundingBox();
+  return y + height;
+};
+
+async function chooseInBar(page, menu, command) {
+  await barMenu(page, menu).click();
+  await chooseFromMenu(page, command);
+}
+
+test('a laptop shows the whole sidebar, and a chart above eight rows that no notice covers @desktop', async ({
+  page,
+}) => {
+  await openWithSampleData(page, '/trackers');
+  const sidebar = page.getByRole('navigation');
+  await expect(sidebar.getByRole('link', { name: /^Knitting/ })).toBeVisible();
+  for (const item of await sidebar.locator('[role=link], button').all())
+    await expect(item).toBeInViewport({ ratio: 1 });
+
+  await press(page, 'm');
+  const eighth = page.locator('[role=row][aria-rowindex="9"]');
+  for (const name of ['Water', 'Mood', 'Vitamins', 'Weight']) {
+    await trackerRow(page, name).click();
+    await expect(page.getByRole('grid', { name: `${name} entries` })).toBeVisible();
+    await expect(page.getByRole('main').getByRole('slider')).toBeInViewport({ ratio: 1 });
+    const foot = await page
+      .getByRole('status')
+      .filter({ hasText: /entries$/ })
+      .locator('..')
+      .boundingBox();
+    expect.soft(await bottomOf(eighth), name).toBeLessThanOrEqual(foot.y + 1);
+  }
+
+  await eighth.getByText('kg').dblclick();
+  await field(page, 'Value').fill('70.1');
+  await press(page, 'Enter');
+  await expect(field(page, 'Value')).toBeHidden();
+  await press(page, 'F2');
+  const notice = await page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox();
+  await expect.poll(() => bottomOf(field(page, 'Value'))).toBeLessThanOrEqual(notice.y);
+});
+
+test('commands follow the pointer, the selection and the pages that were seen @desktop', async ({ page }) => {
+  await openWithSampleData(page, '/trackers');
+  await trackerRow(page, 'Weight').click();
+  await expect(page.getByRole('grid', { name: 'Weight entries' })).toBeVisible();
+  await press(page, 'ControlOrMeta+a');
+  await expect(page.getByText(/^3 selected/)).toBeVisible();
+  await heading(page, 'Weight').click();
+  await barMenu(page, 'Edit').click();
+  await expect(menuRow(page, 'Delete 3 Entries')).toBeEnabled();
+  await press(page, 'Escape');
+  await trackerRow(page, 'Weight').click();
+  await press(page, 'ControlOrMeta+a', 'Delete');
+  await expect(page.getByText('Deleted 3 entries')).toBeVisible();
+
+  await page
+    .getByRole('navigation')
+    .getByRole('link', { name: /^Running/ })
+    .click({ button: 'right' });
+  const [image] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('menuitem', { name: /^Save as Image/ }).click(),
+  ]);
+  expect(image.suggestedFilename()).toMatch(/^Running/);
+
+  await chooseInBar(page, 'Tracker', 'Duplicate');
+  await expect(page.getByRole('link', { name: /^Weight \(2\)/ })).toBeVisible();
+  await press(page, 'ControlOrMeta+z');
+  for (const name of ['Recently Deleted', 'Check-ins', 'Library', 'Connect a Source']) {
+    await goToSection(page, name);
+    await expect(heading(page, name)).toBeVisible();
+    if (name === 'Recently Deleted')
+      await expect(page.getByRole('main').getByRole('heading', { level: 2 })).toHaveText([/^Entries/]);
+  }
+  for (const name of ['Library', 'Check-ins', 'Recently Deleted', 'Weight']) {
+    await chooseInBar(page, 'Go', 'Back');
+    await expect(heading(page, name)).toBeVisible();
+  }
+});
