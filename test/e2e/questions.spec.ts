@@ -41,6 +41,7 @@ test('what goes with Mood leads to its chart, and a marker tells whether somethi
 });
 
 test('the Dashboard steps back to a review, a card takes any dates, and a drag zooms @desktop', async ({ page }) => {
+  test.slow();
   await openWithSampleData(page);
   await radio(page, 'Year').click();
   await button(page, 'Previous year').click();

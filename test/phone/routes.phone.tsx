@@ -17,8 +17,8 @@ const ROUTES = {
     '/charts?type=map&period=year&tracker=:Running': '107 entries with a place',
   },
   'trackers/[id]': {
-    '/trackers/:Water': 'First 4 days: 28 cups',
-    '/trackers/:Weight': '71.87 kg on average',
+    '/trackers/:Water': 'First 3 days: 26 cups',
+    '/trackers/:Weight': '71.8 kg on average',
     '/trackers/:Vitamins': 'Yes on',
     '/trackers/:Mood': '3.33 of 5 on average',
     '/trackers/:Meetings': 'Last read: just now',

@@ -5,7 +5,7 @@ import { deferred } from '@/components/startup/deferred';
 import { Button, EmptyState, IconButton, Loaded, Skeleton } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
-import { readPreference, setPreference, usePreference, type Preference } from '@/context/preferences';
+import { readPreference, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
 import { useAsShown } from '@/hooks/use-as-shown';
 import type { Tracker } from '@/lib/catalog';
@@ -25,6 +25,7 @@ import { chartQuery } from '@/queries/charts';
 
 import { ChartBody } from './chart-body';
 import type { PeriodBarProps } from './period-bar';
+import { SMOOTHED, toggleSmoothed } from './smoothed';
 import { useWidth } from './use-width';
 import { useZoom } from './use-zoom';
 
@@ -53,14 +54,6 @@ interface ChartProps {
 const HEIGHTS = { card: 170, narrow: 210, wide: 240 };
 /** Dragging on a map pans it, so the map must leave part of the page free for scrolling. */
 const MOST_MAP_GROWTH = 1.5;
-
-/** The trackers whose trends have a moving average. */
-const SMOOTHED: Preference<string[]> = { name: 'smoothed', initial: [] };
-
-function toggleSmoothed({ id }: Tracker): void {
-  const ids = readPreference(SMOOTHED);
-  setPreference(SMOOTHED, ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
-}
 
 type Lack = 'ever' | 'period' | 'streak' | 'pairs' | 'second';
 

@@ -6,14 +6,14 @@ import { MarkerSections } from '@/components/markers/marker-sections';
 import { TabScreen } from '@/components/nav/tab-screen';
 import { ShareButton } from '@/components/share/share-button';
 import { PeriodFigures } from '@/components/trackers/period-figures';
-import { Button, Card, EmptyState, IconButton, Row, Segmented } from '@/components/ui';
+import { Button, Card, EmptyState } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN } from '@/context/preferences';
-import { useCalendar, useFormatContext, useT } from '@/hooks';
+import { useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
-import { ALL_TRACKERS, suitsAllTrackers, type ChartChoice, type ChartParams } from '@/lib/charts/choice';
+import { ALL_TRACKERS, type ChartChoice } from '@/lib/charts/choice';
 import { describePeriod } from '@/lib/charts/period-words';
 import { showsFigures, type ChartType } from '@/lib/charts/types';
 import { clamp } from '@/lib/numbers/clamp';
@@ -22,9 +22,9 @@ import { openNewTracker } from '@/operations/navigation';
 import { openRecap } from '@/operations/open-charts';
 
 import { Chart } from './chart';
+import { ChartHeader } from './chart-header';
 import { PeriodBar, type PeriodBarProps } from './period-bar';
 import { QuestionButtons } from './question-buttons';
-import { TrackerSelect } from './tracker-select';
 import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
 
@@ -49,53 +49,6 @@ function NoTrackers(): ReactNode {
         <Button kind="main" icon="add" label={t('common.newTracker')} onPress={() => openNewTracker(catalog)} />
       )}
     </EmptyState>
-  );
-}
-
-function ChartHeader({ choice, onChange }: { choice: ChartChoice; onChange(change: ChartParams): void }): ReactNode {
-  const t = useT();
-  const { wide } = useLayout();
-  const { type, view, views, offered, tracker, versus } = choice;
-  return (
-    <Row wrap gap="sm" style={styles.header}>
-      <Row wrap style={styles.trackers}>
-        <TrackerSelect
-          label={t('charts.choose.tracker')}
-          trackers={offered}
-          offersAll={suitsAllTrackers(type)}
-          value={tracker}
-          // Reset the streak view, since each tracker has its own default.
-          onChange={(id) => onChange({ tracker: id, ...(type === 'streak' && { view: undefined }) })}
-        />
-        {type === 'comparison' && versus && (
-          <>
-            <IconButton
-              icon="swap-horizontal"
-              label={t('charts.choose.swap')}
-              onPress={() => onChange({ tracker: versus.id, versus: tracker?.id })}
-            />
-            <TrackerSelect
-              label={t('charts.choose.versus')}
-              trackers={offered.filter((other) => other !== tracker)}
-              value={versus}
-              onChange={(id) => onChange({ versus: id })}
-            />
-          </>
-        )}
-      </Row>
-      {views.length > 1 && (
-        <Segmented
-          label={t('charts.choose.view')}
-          choices={views.map((value) => ({
-            value,
-            label: t(value === 'split' ? 'sets.split.view' : `charts.views.${value}`),
-          }))}
-          value={view}
-          onChange={(next) => onChange({ view: next })}
-          style={!wide && styles.wholeRow}
-        />
-      )}
-    </Row>
   );
 }
 
@@ -214,10 +167,7 @@ export function ChartsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between' },
-  trackers: { flexShrink: 1, maxWidth: '100%', marginHorizontal: -SPACE.xs },
   grows: { flexGrow: 1 },
-  wholeRow: { width: '100%' },
   low: { gap: SPACE.xs, paddingTop: SPACE.xs },
   snug: { gap: SPACE.sm, paddingTop: SPACE.md },
 });

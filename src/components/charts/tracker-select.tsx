@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ScreenOnly } from '@/components/share/screen-only';
 import { Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { choiceOf, Picker, type PickerChoice } from '@/components/ui/picker';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
@@ -38,7 +39,9 @@ export function TrackerSelect({ label, trackers, offersAll, value, onChange }: T
         <Text variant="subheading" numberOfLines={2} style={styles.name}>
           {chosen.label}
         </Text>
-        <Icon name="chevron-down" size={16} />
+        <ScreenOnly>
+          <Icon name="chevron-down" size={16} />
+        </ScreenOnly>
       </Touchable>
       {open && (
         <Picker

@@ -6,10 +6,10 @@ import { PeriodBar, type PeriodBarProps } from '@/components/charts/period-bar';
 import { QuestionButtons } from '@/components/charts/question-buttons';
 import { MarkerSections } from '@/components/markers/marker-sections';
 import { ShareButton } from '@/components/share/share-button';
-import { Card, Column, Divider, Figure, Row, Skeleton, Text, type Choice } from '@/components/ui';
+import { Button, Card, Column, Divider, Figure, Row, Skeleton, Text, type Choice } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import type { Picture } from '@/context/pictures';
+import { orderPicture, type Picture } from '@/context/pictures';
 import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
@@ -201,7 +201,12 @@ export function CheckinChart({
       {markers}
       {!wide && (
         <QuestionButtons tracker={amount}>
-          <ShareButton picture={picture} />
+          <Button
+            icon="share-outline"
+            label={t('dashboard.image.share')}
+            onPress={() => orderPicture(picture, 'offer')}
+            style={styles.grows}
+          />
         </QuestionButtons>
       )}
       {children(split)}
@@ -209,4 +214,7 @@ export function CheckinChart({
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', columnGap: SPACE.xl, rowGap: SPACE.sm } });
+const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
+  figures: { alignItems: 'flex-end', columnGap: SPACE.xl, rowGap: SPACE.sm },
+});

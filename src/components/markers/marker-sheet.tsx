@@ -14,7 +14,6 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
-import { livingTrackers } from '@/lib/catalog/values';
 import { hasOwnRow, listedName } from '@/lib/checkins/pairs';
 import { markersOf } from '@/lib/markers';
 import { formatDayNear } from '@/lib/time/format';
@@ -34,8 +33,8 @@ function MarkerForm(params: Params): ReactNode {
   const { today } = useCalendar();
   const showHidden = usePreference(SHOW_HIDDEN);
   const { save, errors, failure, clear } = useSave();
-  const origin = livingTrackers(catalog, [params.tracker ?? '']).at(0);
-  const offered = catalog.trackers.filter((one) => one === origin || showHidden || !one.hidden);
+  const offered = catalog.trackers.filter(({ hidden }) => showHidden || !hidden);
+  const origin = offered.find(({ memberIds }) => memberIds.includes(params.tracker ?? ''));
   const markers = markersOf(catalog, origin ? [origin] : offered);
   const [marker] = useState(markers.find(({ id }) => id === params.marker));
   const initial = {

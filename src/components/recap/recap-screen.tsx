@@ -12,6 +12,7 @@ import { pictureHandlers, type Picture } from '@/context/pictures';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
+import { listedName } from '@/lib/checkins/pairs';
 import { RECAP_PERIODS, recapPeriodOf } from '@/lib/recap/period';
 import { recapQuery } from '@/queries/recap';
 
@@ -38,7 +39,12 @@ export function RecapScreen(): ReactNode {
   const chart = charted && (
     <Card>
       <Row>
-        <TrackerSelect label={t('charts.choose.tracker')} trackers={trackers} value={charted} onChange={setChartedId} />
+        <TrackerSelect
+          label={t('charts.choose.tracker')}
+          trackers={trackers.map((tracker) => ({ ...tracker, name: listedName(format.catalog, tracker) }))}
+          value={charted}
+          onChange={setChartedId}
+        />
       </Row>
       <Chart {...of} type="trend" trackers={[charted]} height={180} />
     </Card>

@@ -2,6 +2,7 @@ import { greatest, max } from 'd3-array';
 
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { isLimit } from '@/lib/goals';
+import { looksLikeMedicine } from '@/lib/goals/doses';
 import { daysWithin, type DayHistory } from '@/lib/goals/history';
 import { isAsNeeded } from '@/lib/goals/schedule';
 import { hasFormula, hasSetting, measureOf } from '@/lib/kinds';
@@ -103,11 +104,12 @@ export function habitOf(
   return tally.of > 0 ? [{ tracker, span, unit, basis, longest, ...tally }] : [];
 }
 
-/** A rating soon reaches its top, and nobody is after the record for something that they limit. */
+/** A rating soon reaches its top, and nobody is after the record for a medicine or for something that they limit. */
 export const hasRecords = (tracker: Tracker): boolean =>
   hasSetting(tracker, 'unit') &&
   !hasFormula(tracker) &&
   !tracker.meter &&
+  !looksLikeMedicine(tracker) &&
   !(tracker.goal && isLimit(tracker.goal) && measureOf(tracker) === 'sum');
 
 /** A reading's record comes without its day, which its totals don't tell. */

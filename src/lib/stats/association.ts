@@ -3,13 +3,13 @@ import { weekdayOf, type Day } from '@/lib/time/days';
 
 import { dotProduct, residualsOf, usualGap } from './residuals';
 
-type Values = readonly number[];
+type Values = Float64Array;
 
 /** Two values for each of some days, which are in order. */
-export interface Pairs {
+export interface Pairs<List = number[]> {
   days: Day[];
-  xs: number[];
-  ys: number[];
+  xs: List;
+  ys: List;
 }
 
 export interface Association {
@@ -32,26 +32,27 @@ function correlationOf(a: Values, b: Values): number {
   return spread > 0 ? dotProduct(a, b) / spread : 0;
 }
 
-const carryOverOf = (values: Values): number => correlationOf(values.slice(1), values.slice(0, -1));
+const carryOverOf = (values: Values): number => correlationOf(values.subarray(1), values.subarray(0, -1));
 
 /** Takes from each value the part that carries over from the reading before, which fades across a longer gap. */
-function whitened(days: readonly Day[], values: Values, carryOver: number, gap: number): number[] {
-  return values.map((value, index) => {
-    if (index === 0) return value;
+function whitened(days: readonly Day[], values: Values, carryOver: number, gap: number): Values {
+  const fresh = values.slice();
+  for (let index = 1; index < values.length; index++) {
     const steps = (days[index] - days[index - 1]) / gap;
     const kept = steps > 1 ? carryOver ** steps : carryOver;
-    return (value - kept * values[index - 1]) / Math.sqrt(1 - kept * kept);
-  });
+    fresh[index] = (values[index] - kept * values[index - 1]) / Math.sqrt(1 - kept * kept);
+  }
+  return fresh;
 }
 
-function without(values: Values, other: Values): number[] {
+function without(values: Values, other: Values): Values {
   const slope = dotProduct(values, other) / (dotProduct(other, other) || 1);
   const left = values.map((value, index) => value - slope * other[index]);
   return Math.abs(correlationOf(values, other)) > 0.9999 ? left.fill(0) : left;
 }
 
 /** Bartlett's factor: how much the variance of a correlation grows because both series echo their own past. */
-function echoFactor({ days, xs, ys }: Pairs, gap: number): number {
+function echoFactor({ days, xs, ys }: Pairs<Values>, gap: number): number {
   const longest = Math.max(2 * gap, Math.min(LONGEST_ECHO_DAYS, days.length >> 2));
   const [ofX, ofY, counts] = [0, 1, 2].map(() => new Float64Array(longest + 1));
   for (let from = 0; from < days.length; from++) {
@@ -67,7 +68,7 @@ function echoFactor({ days, xs, ys }: Pairs, gap: number): number {
 }
 
 /** How much that variance grows because both series vary most in the same groups of days, such as weekends. */
-function spreadFactor({ days, xs, ys }: Pairs, groupOf: (day: Day, index: number) => number): number {
+function spreadFactor({ days, xs, ys }: Pairs<Values>, groupOf: (day: Day, index: number) => number): number {
   const groups: { x: number; y: number; count: number }[] = [];
   days.forEach((day, index) => {
     const group = (groups[groupOf(day, index)] ??= { x: 0, y: 0, count: 0 });
@@ -81,7 +82,7 @@ function spreadFactor({ days, xs, ys }: Pairs, groupOf: (day: Day, index: number
 const moment = (values: Values, power: number): number =>
   values.reduce((total, value) => total + value ** power, 0) / values.length;
 
-function standardised(values: Values): number[] {
+function standardised(values: Values): Values {
   const deviation = Math.sqrt(moment(values, 2));
   return values.map((value) => value / deviation);
 }
@@ -90,7 +91,7 @@ function standardised(values: Values): number[] {
  * Two rare events that coincide a few times give a score that is far from normal. This matches a gamma tail to the
  * score's skewness or kurtosis, whichever is worse, and brings it back to a normal score as Wilson and Hilferty do.
  */
-function withNormalTail(score: number, sign: number, { days, xs, ys }: Pairs): number {
+function withNormalTail(score: number, sign: number, { days, xs, ys }: Pairs<Values>): number {
   const skewness = (sign * moment(xs, 3) * moment(ys, 3)) / Math.sqrt(days.length);
   const kurtosis = (Math.max(0, moment(xs, 4) - 3) * Math.max(0, moment(ys, 4) - 3)) / days.length;
   const skew = Math.max(skewness, Math.sqrt(kurtosis / 1.5), 1e-6);
@@ -105,7 +106,7 @@ const twoSidedP = (score: number): number =>
 const FITTED_TERMS = 8;
 
 /** Tests whether two daily series move together. `control` is a third series whose part in both is taken out first. */
-export function associationOf({ days, xs, ys }: Pairs, control?: Values): Association {
+export function associationOf({ days, xs, ys }: Pairs, control?: number[]): Association {
   const gap = usualGap(days);
   const residuals = (control ? [xs, ys, control] : [xs, ys]).map((values) => residualsOf(days, values, gap));
   // One filter for all, so that it can't move a link to another day.

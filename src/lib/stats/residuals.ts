@@ -1,7 +1,8 @@
 import { clamp } from '@/lib/numbers/clamp';
 import { weekdayOf, type Day } from '@/lib/time/days';
 
-type Values = readonly number[];
+// These loops run hundreds of times for one list of links, so they work in place on typed arrays.
+type Values = Float64Array;
 
 /** The drift at a day is fitted to this many days on each side, or to this many readings where they are sparse. */
 const REACH = { days: 14, readings: 4 };
@@ -24,58 +25,59 @@ export function usualGap(days: readonly Day[]): number {
 }
 
 /** Centres values on their median and pulls in far outliers. Each side has its own fence, so a rare yes stays a yes. */
-function withoutOutliers(values: Values): number[] {
-  const sorted = new Float64Array(values).sort();
+function withoutOutliers(given: readonly number[]): Values {
+  const values = new Float64Array(given);
+  const sorted = values.slice().sort();
   const middle = sorted[sorted.length >> 1];
   const fence = (side: Float64Array): number =>
     side.length === 0 ? 0 : FENCE.beyond * (side[Math.floor((side.length - 1) * FENCE.quantile)] - middle);
   const high = fence(sorted.subarray(sorted.lastIndexOf(middle) + 1));
   const low = fence(sorted.subarray(0, sorted.indexOf(middle)).reverse());
-  return values.map((value) => clamp(value - middle, low, high));
+  for (let index = 0; index < values.length; index++) values[index] = clamp(values[index] - middle, low, high);
+  return values;
 }
 
-/** At each day, the height of the straight line that best fits the values within `reach` days. */
-function driftOf(days: readonly Day[], values: Values, reach: number): number[] {
-  const sums = { count: 0, x: 0, xx: 0, y: 0, xy: 0 };
-  const add = (index: number, sign: number): void => {
-    const x = days[index] - days[0];
-    sums.count += sign;
-    sums.x += sign * x;
-    sums.xx += sign * x * x;
-    sums.y += sign * values[index];
-    sums.xy += sign * x * values[index];
-  };
-  let [first, next] = [0, 0];
-  return days.map((day) => {
-    while (next < days.length && days[next] <= day + reach) add(next++, 1);
-    while (days[first] < day - reach) add(first++, -1);
-    const { count, x, xx, y, xy } = sums;
+/** Sets `drift`, at each day, to the height of the straight line that best fits the values within `reach` days. */
+function fitDrift(days: readonly Day[], values: Values, reach: number, drift: Values): void {
+  // The window holds the readings from `first` up to `next`, and these are their sums.
+  let [first, next, x, xx, y, xy] = [0, 0, 0, 0, 0, 0];
+  for (let index = 0; index < days.length; index++) {
+    while (days[first] < days[index] - reach || (next < days.length && days[next] <= days[index] + reach)) {
+      const sign = days[first] < days[index] - reach ? -1 : 1;
+      const moved = sign < 0 ? first++ : next++;
+      const offset = days[moved] - days[0];
+      x += sign * offset;
+      xx += sign * offset * offset;
+      y += sign * values[moved];
+      xy += sign * offset * values[moved];
+    }
+    const count = next - first;
     const slope = count > 1 ? (xy - (x * y) / count) / (xx - (x * x) / count) : 0;
-    return y / count + slope * (day - days[0] - x / count);
-  });
+    drift[index] = y / count + slope * (days[index] - days[0] - x / count);
+  }
 }
 
-/** At each day, the average by which its weekday stands above the drift. */
-function rhythmOf(weekdays: Values, values: Values, drift: Values): number[] {
+/** Sets `level` to the values without the average by which each weekday stands above the drift. */
+function fitRhythm(weekdays: readonly number[], values: Values, drift: Values, level: Values): void {
   const [sums, counts] = [new Float64Array(7), new Float64Array(7)];
-  weekdays.forEach((weekday, index) => {
-    sums[weekday] += values[index] - drift[index];
-    counts[weekday]++;
-  });
-  return weekdays.map((weekday) => sums[weekday] / counts[weekday]);
+  for (let index = 0; index < values.length; index++) {
+    sums[weekdays[index]] += values[index] - drift[index];
+    counts[weekdays[index]]++;
+  }
+  for (let index = 0; index < values.length; index++)
+    level[index] = values[index] - sums[weekdays[index]] / counts[weekdays[index]];
 }
 
 /** How far each day's value lies from what its weekday and the surrounding weeks lead one to expect. */
-export function residualsOf(days: readonly Day[], given: Values, gap = usualGap(days)): number[] {
+export function residualsOf(days: readonly Day[], given: readonly number[], gap: number): Values {
   const values = withoutOutliers(given);
   const weekdays = days.map(weekdayOf);
-  const reach = Math.max(REACH.days, REACH.readings * gap);
-  let [drift, level] = [values.map(() => 0), values];
+  const [drift, level] = [new Float64Array(days.length), new Float64Array(days.length)];
   for (let round = 0; round < FITTING_ROUNDS; round++) {
-    level = rhythmOf(weekdays, values, drift).map((rhythm, index) => values[index] - rhythm);
-    drift = driftOf(days, level, reach);
+    fitRhythm(weekdays, values, drift, level);
+    fitDrift(days, level, Math.max(REACH.days, REACH.readings * gap), drift);
   }
-  const residuals = level.map((value, index) => value - drift[index]);
-  const isExplained = dotProduct(residuals, residuals) <= LEAST_SHARE_LEFT * dotProduct(values, values);
-  return isExplained ? residuals.fill(0) : residuals;
+  for (let index = 0; index < level.length; index++) level[index] -= drift[index];
+  const isExplained = dotProduct(level, level) <= LEAST_SHARE_LEFT * dotProduct(values, values);
+  return isExplained ? level.fill(0) : level;
 }

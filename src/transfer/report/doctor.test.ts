@@ -88,9 +88,15 @@ test.each([
     'Taken 3 of 6 doses due (50%)',
   ],
 ])('a medicine that is %s', async (_, draft, days, taken) => {
-  const { store, track } = await charting();
+  const { store, track, calendar } = await charting();
   await track(draft, days);
-  expect(textOf(await reportOf(store))).toContain(taken);
+  expect(textOf(await reportOf(store, { range: { from: calendar.today - 29, to: calendar.today } }))).toContain(taken);
+});
+
+test('no dose is due after the last date of a report on all time', async () => {
+  const { store, track } = await charting();
+  await track({ kind: 'yesno', icon: 'medkit' }, [1, null, 1, 1, ...Array(200).fill(null)]);
+  expect(textOf(await reportOf(store))).toContain('Apr 8, 2026 – Apr 11, 2026 Count 3 Taken 3 of 4 doses due (75%)');
 });
 
 test('yes and no are never under Average and Range', async () => {

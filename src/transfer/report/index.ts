@@ -1,5 +1,6 @@
 import { loadExtent } from '@/db/repos/day-totals';
-import { ALL_DAYS, dayOf, momentNow } from '@/lib/time/days';
+import { operandsOf } from '@/lib/formulas/calculation';
+import { ALL_DAYS, dayOf, momentNow, type DayRange } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import type { Paper } from '@/platform/printer/types';
 
@@ -19,8 +20,13 @@ export interface Report {
   pageCount: number;
 }
 
-async function describeDates({ store, trackers, range, formatContext }: ReportJob): Promise<string> {
-  const days = range.from === ALL_DAYS.from ? await store.read((reader) => loadExtent(reader, trackers)) : range;
+/** All time is from the first entry to the last, or null where there is none. */
+async function loadDates({ store, trackers, range, formatContext }: ReportJob): Promise<DayRange | null> {
+  const sources = trackers.flatMap((one) => operandsOf(formatContext.catalog, one)).map(({ tracker }) => tracker);
+  return range.from === ALL_DAYS.from ? store.read((reader) => loadExtent(reader, sources)) : range;
+}
+
+function describeDates({ formatContext }: ReportJob, days: DayRange | null): string {
   if (!days) return formatContext.t('charts.allTime');
   return [...new Set([days.from, days.to])]
     .map((day) => formatDay(day, 'shortWithYear', formatContext.locale))
@@ -28,7 +34,10 @@ async function describeDates({ store, trackers, range, formatContext }: ReportJo
 }
 
 /** `name` is what a print dialog calls the file, and `font` is Inter as a `data:` address. */
-export async function makeReport(job: ReportJob, name: string, font: string): Promise<Report> {
+export async function makeReport(asked: ReportJob, name: string, font: string): Promise<Report> {
+  const dates = await loadDates(asked);
+  // No dose is due after the last date that the report names.
+  const job = { ...asked, range: { ...asked.range, to: dates?.to ?? asked.range.to } };
   const { t, locale } = job.formatContext;
   const sections = await loadSections(job);
   const paper = paperIn(locale);
@@ -37,7 +46,7 @@ export async function makeReport(job: ReportJob, name: string, font: string): Pr
 
   const named = sections.filter(({ isPartner }) => !isPartner);
   const title = named.length === 1 ? named[0].name : (job.checkin?.name ?? t('exporting.report.title'));
-  addTitle(pages, title, [job.person?.trim(), await describeDates(job)].filter(Boolean).join(' · '));
+  addTitle(pages, title, [job.person?.trim(), describeDates(job, dates)].filter(Boolean).join(' · '));
   addSections(pages, job, sections, await loadFindings(job, sections), await loadSplitSections(job));
 
   const pageCount = pages.all.length;
