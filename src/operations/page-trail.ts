@@ -5,6 +5,7 @@ import type { Href } from 'expo-router';
 import { perApp, type App } from '@/context/app';
 import type { Page } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
+import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 
 import { goToPage } from './navigation';
 
@@ -28,12 +29,21 @@ export function noteVisit(app: App, visit: Visit): void {
   if (visits.push(visit) > PAGES_KEPT) visits.shift();
 }
 
-export const hasEarlierPage = (app: App): boolean => visitsOf(app).length > 1;
+/** The pages before this one, without those of trackers that have been deleted or hidden since. */
+function earlierVisits(app: App): Visit[] {
+  const isStillThere = ({ id = '' }: Visit): boolean => {
+    const tracker = app.store.catalog.trackerById.get(id);
+    return !tracker || (tracker.deletedAt === null && (!tracker.hidden || readPreference(SHOW_HIDDEN)));
+  };
+  return visitsOf(app).slice(0, -1).filter(isStillThere);
+}
+
+export const hasEarlierPage = (app: App): boolean => earlierVisits(app).length > 0;
 
 /** Shows the page before this one, as it was left. */
 export function goToEarlierPage(app: App): void {
-  const visits = visitsOf(app);
-  visits.pop();
+  const visits = earlierVisits(app);
+  visitsOf(app).splice(0, Infinity, ...visits);
   const { path, params } = visits[visits.length - 1];
   const query = Object.entries(params).filter(([, value]) => typeof value === 'string' && !path.endsWith(`/${value}`));
   goToPage({ pathname: path, params: Object.fromEntries(query) } as Href);

@@ -59,7 +59,7 @@ test('commands follow the pointer, the selection and the pages that were seen @d
   await press(page, 'Escape');
   await trackerRow(page, 'Weight').click();
   await press(page, 'ControlOrMeta+a', 'Delete');
-  await expect(page.getByText('Deleted 3 entries')).toBeVisible();
+  await expect(page.getByText('3 entries deleted')).toBeVisible();
 
   await page
     .getByRole('navigation')
@@ -80,8 +80,10 @@ test('commands follow the pointer, the selection and the pages that were seen @d
     if (name === 'Recently Deleted')
       await expect(page.getByRole('main').getByRole('heading', { level: 2 })).toHaveText([/^Entries/]);
   }
-  for (const name of ['Library', 'Check-ins', 'Recently Deleted', 'Weight']) {
+  for (const name of ['Library', 'Check-ins', 'Recently Deleted', 'Trackers']) {
     await chooseInBar(page, 'Go', 'Back');
     await expect(heading(page, name)).toBeVisible();
   }
+  // The undone copy's page is passed over.
+  await expect(page.getByRole('heading', { level: 1, name: /^(Weight|Sleep)$/ })).toBeVisible();
 });

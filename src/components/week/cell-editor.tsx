@@ -24,7 +24,7 @@ import type { CellDraft, SheetControl } from './sheet-control';
 
 const BUBBLE_WIDTH = 260;
 /** A text longer than this gets a field that reaches over the neighbouring cells. */
-const FITS_A_CELL = { roomy: 9, tight: 5 };
+const FITS_A_CELL = { roomy: 9, tight: 4 };
 
 interface EditorProps {
   control: SheetControl;

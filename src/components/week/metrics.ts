@@ -7,7 +7,7 @@ import type { SheetRow } from '@/lib/week/rows';
 const SIDEBAR = 236;
 const LEAST_ROOM = { week: 600, roomy: 900 };
 const COMPACT = { name: 124, day: 46, leastDays: 2 };
-const HEIGHTS = { header: 44, denseHeader: 36, heading: 28, row: 52, laptopRow: 46 };
+const HEIGHTS = { header: 44, denseHeader: 36, heading: 28, row: 52, laptopRow: 49 };
 
 export interface SheetMetrics {
   /** A phone's grid: the last few days, with no figure for the week. */

@@ -23,6 +23,7 @@ import { streakQuery } from '@/queries/charts';
 import type { SheetMetrics } from './metrics';
 
 const SHORTEST_STREAK = 2;
+const LONGEST_NARROW_FIGURE = 12;
 
 export function RowName({ row, metrics }: { row: SheetRow; metrics: SheetMetrics }): ReactNode {
   const format = useFormatContext();
@@ -57,7 +58,7 @@ export function RowName({ row, metrics }: { row: SheetRow; metrics: SheetMetrics
             </Text>
           )}
           {facts !== '' && (
-            <Text variant="fine" numberOfLines={roomy ? 1 : 2} style={!roomy && styles.close}>
+            <Text variant="fine" numberOfLines={2} style={styles.close}>
               {facts}
             </Text>
           )}
@@ -67,20 +68,20 @@ export function RowName({ row, metrics }: { row: SheetRow; metrics: SheetMetrics
   );
 }
 
-function Note({ roomy, children }: { roomy: boolean; children: string }): ReactNode {
+function Note({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="fine" numberOfLines={roomy ? 1 : 2} style={[styles.atEnd, !roomy && styles.close]}>
+    <Text variant="fine" numberOfLines={2} style={[styles.atEnd, styles.close]}>
       {children}
     </Text>
   );
 }
 
 /** It reads all of a tracker's history, so it follows a moment after its row. */
-function StreakNote({ tracker, roomy }: { tracker: Tracker; roomy: boolean }): ReactNode {
+function StreakNote({ tracker }: { tracker: Tracker }): ReactNode {
   const format = useFormatContext();
   const streak = useLiveQuery(streakQuery(tracker, useCalendar())).data;
   if (!streak || streak.current < SHORTEST_STREAK) return null;
-  return <Note roomy={roomy}>{joinParts(streakParts(format, streak))}</Note>;
+  return <Note>{joinParts(streakParts(format, streak))}</Note>;
 }
 
 export function RowFigure({ row, metrics }: { row: WeekRow; metrics: SheetMetrics }): ReactNode {
@@ -88,13 +89,15 @@ export function RowFigure({ row, metrics }: { row: WeekRow; metrics: SheetMetric
   const { figure, note } = weekFigure(useFormatContext(), row, today);
   const hasStreak =
     note === undefined && measureOf(row.tracker) === 'yes' && !isQuitting(row.tracker) && inRange(today, row.whole);
+  // In a narrow column a long figure takes the note's lines.
+  const isAlone = !metrics.roomy && figure.length > LONGEST_NARROW_FIGURE;
   return (
     <Box role={GRID_CELL} aria-readonly style={[styles.figure, metrics.widths.figure]}>
-      <Text variant="label" numberOfLines={1} style={[styles.atEnd, metrics.roomy && styles.large]}>
+      <Text variant="label" numberOfLines={isAlone ? 2 : 1} style={[styles.atEnd, metrics.roomy && styles.large]}>
         {figure}
       </Text>
-      {note !== undefined && <Note roomy={metrics.roomy}>{note}</Note>}
-      {hasStreak && <StreakNote tracker={row.tracker} roomy={metrics.roomy} />}
+      {note !== undefined && !isAlone && <Note>{note}</Note>}
+      {hasStreak && <StreakNote tracker={row.tracker} />}
     </Box>
   );
 }
@@ -109,8 +112,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
   },
   snug: { gap: SPACE.sm - 2, paddingLeft: SPACE.sm + 2, paddingRight: 0 },
-  large: textSize(14, 19),
+  large: textSize(14, 18),
   close: textSize(12, 14),
   figure: { justifyContent: 'center' },
-  atEnd: { textAlign: 'right', paddingRight: SPACE.lg },
+  atEnd: { textAlign: 'right', marginRight: SPACE.lg },
 });

@@ -30,7 +30,7 @@ import { SheetFoot } from './sheet-foot';
 import { SheetGrid, StillSheet } from './sheet-grid';
 
 const WIDEST_PAGE = 1400;
-const PICTURE_WIDTH = 1000;
+const PICTURE_WIDTH = 1100;
 
 const daysOf = ({ from, to }: DayRange): Day[] => range(from, to + 1);
 
