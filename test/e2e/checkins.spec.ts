@@ -95,6 +95,7 @@ test('a first check-in comes from the Library, customized, and starts from the d
   await expect(link(page, 'Fuel stop, Not done yet')).toBeVisible();
 
   await goToSection(page, 'Dashboard');
+  await button(page, 'Add card').click();
   await button(page, 'Add Fuel stop, Check-in').click();
   await button(page, 'Start check-in: Fuel stop').click();
   await field(page, 'Fuel cost').fill('60');

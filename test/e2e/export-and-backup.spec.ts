@@ -31,9 +31,9 @@ test('Acceptance check 12: Export @desktop', async ({ page }, info) => {
   await button(page, 'Preview report').click();
 
   const report = page.getByTitle('PDF report').contentFrame();
-  await expect(report.getByRole('definition')).toHaveText(['3', '4', '2–6', '12']);
+  await expect(report.getByRole('definition')).toHaveText(['3', '4 widgets', '2–6 widgets', '12 widgets']);
   expect(await printReport(page, info.outputPath('report.pdf'))).toEqual([
-    expect.stringMatching(/^Widgets\s[^]*?Count\s3\sAverage\s4\sRange\s2–6\sTotal\s12[^]*Page 1 of 1/),
+    expect.stringMatching(/^Widgets\s[^]*?Count\s3\sAverage\s4 widgets\sRange\s2–6 widgets\sTotal\s12[^]*Page 1 of 1/),
   ]);
   const fonts = () => [...document.fonts].map(({ family, status }) => `${family} ${status}`);
   await expect.poll(() => report.getByRole('main').evaluate(fonts)).toEqual(['Inter loaded']);
@@ -101,7 +101,7 @@ test('everything is exported, backed up, replaced and brought back @desktop', as
   await page.getByRole('radio', { name: '30 days' }).click();
   await button(page, 'Preview report').click();
   const pages = await printReport(page, info.outputPath('report.pdf'));
-  expect(pages[0]).toMatch(/Widgets +1 +7 +7/);
+  expect(pages[0]).toMatch(/Widgets +1 +7 widgets +7 widgets/);
   expect(pages.map((text) => text.match(/Page \d+ of \d+/g))).toEqual(
     pages.map((_, index) => [`Page ${index + 1} of ${pages.length}`]),
   );
