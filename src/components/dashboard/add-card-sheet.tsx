@@ -46,14 +46,14 @@ export function AddCardSheet(): ReactNode {
       addedCards(app).emit();
     });
 
-  const subjects = [undefined, ...trackers];
-  const wraps = wide && subjects.length <= MOST_WRAPPED_CHIPS;
+  const targets = [undefined, ...trackers];
+  const wraps = wide && targets.length <= MOST_WRAPPED_CHIPS;
   const chips = (
     <RadioGroup label={t('dashboard.cardOf')} style={[styles.chips, wraps && styles.wrapped]}>
-      {subjects.map((target, index) => (
+      {targets.map((target, index) => (
         <Chip
           key={target?.id ?? ''}
-          {...radioProps(index, subjects.indexOf(tracker))}
+          {...radioProps(index, targets.indexOf(tracker))}
           text={target?.name ?? t('dashboard.suggested')}
           icon={target ? knownIcon(target.icon) : 'sparkles'}
           accent={target !== tracker ? undefined : target ? theme.accent(target.color) : theme.tint}
