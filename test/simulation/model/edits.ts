@@ -58,10 +58,12 @@ const keepsKindOf = ({ kind, relabelIds = [] }: any, now) =>
 
 const isEntryValue = (table: string, thing: string) => table === 'entries' && thing === 'value';
 
-/** Whether a record's fields hold the thing as it was written. */
-const holds = (table: string, fields: object, thing: string, written: object) =>
-  valueOf(table, fields, thing) === valueOf(table, written, thing) ||
-  (isEntryValue(table, thing) && isMovedFrom(written, fields));
+/** Whether a record's fields hold the thing as it was written. Two users may have written the same number. */
+function holds(table: string, fields, thing: string, written): boolean {
+  if (valueOf(table, fields, thing) === valueOf(table, written, thing)) return true;
+  const isInStandIn = isEntryValue(table, thing) && isMadeByApp(fields.trackerId);
+  return isInStandIn && (fields.value === written.value || isMovedFrom(written, fields));
+}
 
 /** Every field holds its latest edit, so one that nobody else touched survives. Any other that nobody saw go is offered. */
 export class EditModel {
