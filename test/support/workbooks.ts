@@ -6,6 +6,7 @@ const SERIAL_OF_1970 = 25_569;
 const DAYS_TO_1904 = 1462;
 /** Excel's own formats for a plain number, a date, a date with its time, a time, and hours past 24. */
 const FORMATS = [0, 14, 22, 20, 46];
+const FIRST_CUSTOM_FORMAT = 164;
 
 export const dateCell = (iso) => ({
   days: Date.parse(iso.includes('T') ? `${iso}Z` : iso) / 86_400_000,
@@ -16,9 +17,19 @@ export const timeCell = (hours, minutes, seconds = 0) => ({
   style: hours < 24 ? 3 : 4,
 });
 
-/** An .xlsx file with these rows in each named sheet. */
-export function workbookOf(sheets, { from1904 = false } = {}) {
+/** A number in one of the `formats` that its workbook is given. */
+export const formattedCell = (serial, format) => ({ serial, style: FORMATS.length + format });
+
+/** An .xlsx file with these rows in each named sheet. A format is the id of one of Excel's own, or a code. */
+export function workbookOf(sheets, { from1904 = false, formats = [] } = {}) {
   const strings = [];
+  const formatIds = formats.map((format, index) => (typeof format === 'number' ? format : FIRST_CUSTOM_FORMAT + index));
+  const codes = formats.map((code, index) =>
+    typeof code === 'number'
+      ? ''
+      : `<numFmt numFmtId="${formatIds[index]}" formatCode="${code.replaceAll('"', '&quot;')}"/>`,
+  );
+  const styles = [...FORMATS, ...formatIds].map((id) => `<xf numFmtId="${id}"/>`);
   function cellXml(cell, column, line) {
     const start = `<c r="${String.fromCharCode(65 + column)}${line}"`;
     if (cell === null) return `${start}/>`;
@@ -50,7 +61,7 @@ export function workbookOf(sheets, { from1904 = false } = {}) {
         (id) => `<Relationship Id="rId${id}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${id}.xml"/>`,
       ),
     ),
-    'xl/styles.xml': part('styleSheet', `<cellXfs>${FORMATS.map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs>`),
+    'xl/styles.xml': part('styleSheet', `<numFmts>${codes.join('')}</numFmts><cellXfs>${styles.join('')}</cellXfs>`),
     'xl/sharedStrings.xml': part('sst', strings.map((text) => `<si><t>${text}</t></si>`).join('')),
     ...Object.fromEntries(worksheets),
   });

@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { importAfresh, importInto } from '../../../../test/support/importing';
-import { dateCell, timeCell, workbookOf } from '../../../../test/support/workbooks';
+import { dateCell, formattedCell, timeCell, workbookOf } from '../../../../test/support/workbooks';
 import { MAX_WORKBOOK_MEGABYTES, MEGABYTE } from '../limits';
 import { SHEET_QUESTION } from '../tables/contents';
 
@@ -80,8 +80,8 @@ test('a sheet that is only a chart is passed over', async () => {
   expect((await importAfresh(file)).entries).toHaveLength(7);
 });
 
-function withSheetXml(change) {
-  const parts = unzipSync(workbookOf({ Runs: RUNS }));
+function withSheetXml(change, file = workbookOf({ Runs: RUNS })) {
+  const parts = unzipSync(file);
   const name = 'xl/worksheets/sheet1.xml';
   return zipSync({ ...parts, [name]: strToU8(change(strFromU8(parts[name]))) }, { level: 0 });
 }
@@ -94,4 +94,18 @@ test.each([
   ['noTable', () => workbookOf({ Empty: [] })],
 ])('a workbook is refused as %s', async (problem, file) => {
   await expect(importAfresh(file())).rejects.toThrow(`importing.problem.${problem}`);
+});
+
+test.each(['en-US', 'es-ES'])('in %s, percentages give what the sheet saved as CSV gives', async (locale) => {
+  const cells = [0.25, 0.07, 0.12345, 30].map(formattedCell);
+  const rows = cells.map((cell, index) => [dateCell(`2025-01-2${index}`), cell, 0.5, 'año']);
+  const file = withSheetXml(
+    (xml) => xml.replace('><v>0.07<', ' t="n"><f>7/100</f><v>0.07<'),
+    workbookOf({ Sheet1: [['Date', 'Body fat', 'Run (km)', 'Note'], ...rows] }, { formats: [9, 10, '0.000%', '0"%"'] }),
+  );
+  const lines = ['25%', '7.00%', '12.345%', '30%'].map((cell, index) => `2025-01-2${index},${cell},0.5,año`);
+  const csv = await importAfresh(['Date,Body fat,Run (km),Note', ...lines].join('\n'), { locale });
+  const { entries, errors } = await importAfresh(file, { locale });
+  expect([entries, errors]).toEqual([csv.entries, []]);
+  expect(entries.slice(0, 5).map((line) => parseFloat(line.split(' | ')[2]))).toEqual([25, 7, 12.345, 30, 0.5]);
 });

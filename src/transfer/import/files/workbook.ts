@@ -6,6 +6,7 @@ import { Problem } from '@/lib/text/problem';
 import { DAY, HOUR } from '@/lib/time/days';
 
 import { MAX_WORKBOOK_CELLS } from '../limits';
+import { withPercentagesAsText } from './percentages';
 import { filledIn, type Sheet } from './sheet';
 import { withoutControls } from './text';
 
@@ -50,7 +51,7 @@ export async function workbookSheets(parts: Unzipped, fileName: string): Promise
 
   const { default: readWorkbook } = await import('read-excel-file/universal');
   // The library inflates large parts in a worker, which phones don't have. It copies parts that aren't compressed.
-  const sheets = await readWorkbook(zipSync(parts, { level: 0 })).catch((cause: unknown) => {
+  const sheets = await readWorkbook(zipSync(withPercentagesAsText(parts), { level: 0 })).catch((cause: unknown) => {
     throw new Problem('importing.problem.damagedWorkbook', undefined, { cause });
   });
   // A sheet that is one chart has no data.
