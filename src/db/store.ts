@@ -40,8 +40,8 @@ export interface WriteOptions {
   heldBy?: string;
 }
 
-/** A part of a long job, short enough for a save to wait for. */
-export type Batch = (tx: Transaction) => Promise<void>;
+/** A part of a long job. Each call is short enough for a save to wait for, and an unfinished one is called again. */
+export type Batch = (tx: Transaction) => Promise<'unfinished' | void>;
 
 const DEVICE_ID_LENGTH = 10;
 const BATCHES_PER_COMMIT = 10;
@@ -138,8 +138,9 @@ export class Store {
     let next = 0;
     const writeSome = async (tx: Transaction): Promise<void> => {
       const end = Math.min(batches.length, next + BATCHES_PER_COMMIT);
-      do await batches[next](tx);
-      while (++next < end && this.waiting === 0);
+      do {
+        if ((await batches[next](tx)) !== 'unfinished') next++;
+      } while (next < end && this.waiting === 0);
     };
     this.longWrites++;
     try {

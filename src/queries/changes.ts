@@ -1,13 +1,14 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Commit, Store } from '@/db/store';
+import { BATCH_SIZES } from '@/lib/async/batch-sizer';
 import type { Catalog } from '@/lib/catalog';
 import { readsEntriesOf } from '@/lib/formulas/calculation';
 
 import type { Reads } from './define';
 
 /** A commit of this many records is taken for one batch of a long job. */
-const BATCH = { records: 500, gapMs: 150, shownEveryMs: 5000 };
+const BATCH = { records: BATCH_SIZES.least, gapMs: 150, shownEveryMs: 5000 };
 
 /** A query that reads the catalog's raw records names their types. Pauses and all else in it describe trackers. */
 const readsEntriesAlike = (a: Catalog, b: Catalog): boolean =>

@@ -8,14 +8,16 @@ import type { TypedVersion } from './record-line';
 /** Up to `RECORDS_PER_BATCH` versions, grouped by type. */
 export type VersionBatch = [StoredType, Version[]][];
 
-/** Parents come first. A small file is one batch, so records that were saved together appear together. */
-export function versionBatches(records: readonly TypedVersion[]): VersionBatch[] {
+export function parentsFirst(records: readonly TypedVersion[]): TypedVersion[] {
   const byType = groupBy(records, ({ storedType }) => storedType);
-  const ordered = SYNCED_STORED_TYPES.flatMap((storedType) => byType.get(storedType) ?? []);
-  return Array.from(inBatches(ordered, RECORDS_PER_BATCH), (batch) =>
-    Array.from(
-      groupBy(batch, ({ storedType }) => storedType),
-      ([storedType, typed]): VersionBatch[number] => [storedType, typed.map(({ version }) => version)],
-    ),
-  );
+  return SYNCED_STORED_TYPES.flatMap((storedType) => byType.get(storedType) ?? []);
 }
+
+export const versionBatch = (records: readonly TypedVersion[]): VersionBatch =>
+  Array.from(
+    groupBy(records, ({ storedType }) => storedType),
+    ([storedType, typed]) => [storedType, typed.map(({ version }) => version)],
+  );
+
+export const versionBatches = (records: readonly TypedVersion[]): VersionBatch[] =>
+  Array.from(inBatches(parentsFirst(records), RECORDS_PER_BATCH), versionBatch);

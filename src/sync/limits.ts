@@ -1,3 +1,4 @@
+import { BATCH_SIZES } from '@/lib/async/batch-sizer';
 import { DAY, MINUTE } from '@/lib/time/days';
 
 /** The most that a file may hold: records after decompression, or media. */
@@ -9,7 +10,7 @@ export const RECORDS_PER_FILE = 20_000;
 export const CHARACTERS_PER_FILE = 8_000_000;
 
 /** A save waits for at most one batch of a long job, so batches are kept small. */
-export const RECORDS_PER_BATCH = 2000;
+export const RECORDS_PER_BATCH = BATCH_SIZES.most;
 
 /** How long an unreadable file counts as still arriving, before it is reported. */
 export const ARRIVAL_TIME = 5 * MINUTE;

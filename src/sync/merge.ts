@@ -1,10 +1,12 @@
 import { sum } from 'd3-array';
 
 import { keepFormerRecords, rescueEntries } from '@/actions/rescue';
+import { inSteps } from '@/db/batches';
 import { dequeue, isAnyHeld } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { allAtOnce, batchSizer, type SizedBatch } from '@/lib/async/batch-sizer';
 import { prefetcher } from '@/lib/async/prefetch';
 import { inBatches } from '@/lib/collections';
 import type { RecordType } from '@/lib/records';
@@ -14,7 +16,7 @@ import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
 
 import { alertOfRecords, alertOfTrackers } from './alerts';
-import { versionBatches, type VersionBatch } from './batches';
+import { parentsFirst, versionBatch, type VersionBatch } from './batches';
 import type { IntactFile } from './file-index';
 import { mergeForeign } from './foreign';
 import { RECORDS_PER_BATCH } from './limits';
@@ -60,26 +62,36 @@ function batchesOf(
   { fileIndex }: Link,
   { name, header, records, fullness, size }: Unpacked,
   erasures: number,
+  sized: SizedBatch,
 ): Batch[] {
-  const batches = records.length > 0 ? versionBatches(records) : [[]];
+  const batches = records.length > 0 ? [...inBatches(parentsFirst(records), RECORDS_PER_BATCH)] : [[]];
   const result: MergeResult = { holdsErased: false, lostToHeld: false };
-  return batches.map((batch, index) => async (tx) => {
-    await mergeBatch(tx, batch, result);
-    const cleanAt = result.holdsErased ? -1 : erasures;
-    // The file is indexed with its first batch, so that its loss is noticed even if it vanishes half merged.
-    const state = index === batches.length - 1 && !result.lostToHeld ? 'merged' : 'merging';
-    const file: IntactFile = { name, size, state, since: tx.now, header, fullness, cleanAt };
-    if (index === 0 || state === 'merged') await fileIndex.saveIn(tx, { put: [file] });
-  });
+  // A small file is one step, so records that were saved together appear together.
+  return batches.map((batch, index) =>
+    inSteps(batches.length > 1 ? sized : allAtOnce, batch.length, async (tx, start, end) => {
+      await mergeBatch(tx, versionBatch(batch.slice(start, end)), result);
+      const cleanAt = result.holdsErased ? -1 : erasures;
+      const isLast = index === batches.length - 1 && end === batch.length;
+      // The file is indexed with its first step, so that its loss is noticed even if it vanishes half merged.
+      const state = isLast && !result.lostToHeld ? 'merged' : 'merging';
+      const file: IntactFile = { name, size, state, since: tx.now, header, fullness, cleanAt };
+      if ((index === 0 && start === 0) || state === 'merged') await fileIndex.saveIn(tx, { put: [file] });
+    }),
+  );
 }
 
-async function mergeGroup(link: Link, files: readonly Unpacked[], onShare: (share: number) => void): Promise<void> {
+async function mergeGroup(
+  link: Link,
+  files: readonly Unpacked[],
+  sized: SizedBatch,
+  onShare: (share: number) => void,
+): Promise<void> {
   const { count } = await link.store.read(({ sql }) => readErasures(sql));
-  const writes = files.flatMap((file) => batchesOf(link, file, count));
+  const writes = files.flatMap((file) => batchesOf(link, file, count, sized));
   const steps = [...inBatches(writes, files.length)];
-  const reported = steps.map((step, index): Batch => async (tx) => {
+  const reported = steps.map((left, index): Batch => async (tx) => {
     onShare(index / steps.length);
-    for (const write of step) await write(tx);
+    for (; left.length > 0; left.shift()) if ((await left[0](tx)) === 'unfinished') return 'unfinished';
   });
   try {
     await link.store.writeBatches(reported, { beyondLimit: true });
@@ -87,7 +99,7 @@ async function mergeGroup(link: Link, files: readonly Unpacked[], onShare: (shar
     // Any other error was caused by one file's records, so the files are retried singly to find it.
     if (error instanceof Problem || error instanceof FolderFailure) throw error;
     if (files.length === 1) return link.fileIndex.refuse(files[0], 'malformed');
-    for (const file of files) await mergeGroup(link, [file], onShare);
+    for (const file of files) await mergeGroup(link, [file], sized, onShare);
   }
 }
 
@@ -109,6 +121,7 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
   const groups = groupSmallFiles(listed.filter((file) => link.fileIndex.isDue(file)));
   const readNext = prefetcher(groups, (group) => Promise.all(group.map((file) => readRecordsFile(link, file))));
   const total = bytesIn(groups.flat());
+  const sized = batchSizer(link.store.clock);
   let done = 0;
   let merged = false;
   for (const group of groups) {
@@ -121,7 +134,7 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
       if (typeof content === 'string') await link.fileIndex.refuse(group[index], content);
       else readable.push({ ...content, name: group[index].name });
     }
-    if (readable.length > 0) await mergeGroup(link, readable, report);
+    if (readable.length > 0) await mergeGroup(link, readable, sized, report);
     merged ||= readable.length > 0;
     done += bytesIn(group);
   }

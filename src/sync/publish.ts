@@ -1,3 +1,4 @@
+import { pageReader } from '@/db/batches';
 import type { Reader } from '@/db/reader';
 import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { dequeueBySeq, pageOutbox } from '@/db/repos/outbox';
@@ -21,12 +22,9 @@ interface Outgoing {
   line: string | undefined;
 }
 
-async function readOutgoing({ sql }: Reader, afterSeq: number): Promise<Outgoing[]> {
+async function readOutgoing({ sql }: Reader, last: Outgoing | undefined, size: number): Promise<Outgoing[]> {
   const outgoing: Outgoing[] = [];
-  for (const [storedType, queued] of groupBy(
-    await pageOutbox(sql, afterSeq, RECORDS_PER_BATCH),
-    (row) => row.storedType,
-  )) {
+  for (const [storedType, queued] of groupBy(await pageOutbox(sql, last?.seq ?? 0, size), (row) => row.storedType)) {
     const versions = await readVersionsById(sql, storedType, idsOf(queued));
     for (const { seq, id } of queued) {
       const version = versions.get(id);
@@ -40,15 +38,15 @@ async function readOutgoing({ sql }: Reader, afterSeq: number): Promise<Outgoing
 async function readOutboxHead({ store }: Link): Promise<Outgoing[]> {
   const head: Outgoing[] = [];
   let characters = 0;
-  for (;;) {
-    const page = await store.read((reader) => readOutgoing(reader, head.at(-1)?.seq ?? 0));
+  const nextPage = pageReader(store, readOutgoing);
+  for (let page = await nextPage(); page.length > 0; page = await nextPage()) {
     for (const outgoing of page) {
       characters += outgoing.line?.length ?? 0;
       if (head.length > 0 && fullnessOf(head.length + 1, characters) > 1) return head;
       head.push(outgoing);
     }
-    if (page.length < RECORDS_PER_BATCH) return head;
   }
+  return head;
 }
 
 /** Returns how many rows it removed from the outbox. */

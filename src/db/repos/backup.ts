@@ -25,15 +25,14 @@ export function readVersionsWithin(sql: Sql, type: RecordType, range: IdRange): 
   return readManyVersions(sql, `${selectReleased(type)} AND ${within.sql} ORDER BY id`, within.params);
 }
 
-/** Splits a range of ids into ranges that each hold at most `size` of this device's records. */
-export async function splitIdRange(sql: Sql, type: RecordType, range: IdRange, size: number): Promise<IdRange[]> {
+/** As much of a range of ids as holds at most `size` of this device's records. */
+export async function firstIdRange(sql: Sql, type: RecordType, range: IdRange, size: number): Promise<IdRange> {
   const within = idsWithin(range);
   const [last] = await sql.all<{ id: string }>(
     `SELECT id FROM ${tableOf(type)} WHERE ${within.sql} ORDER BY id LIMIT 1 OFFSET ${size - 1}`,
     within.params,
   );
-  if (!last || last.id === range.lastId) return [range];
-  return [{ ...range, lastId: last.id }, ...(await splitIdRange(sql, type, { ...range, afterId: last.id }, size))];
+  return last ? { ...range, lastId: last.id } : range;
 }
 
 /** `leaving` means that the record exists now, but is deleted if the restore replaces everything. */

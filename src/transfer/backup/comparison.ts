@@ -1,15 +1,16 @@
 import type { Reader } from '@/db/reader';
-import { splitIdRange, type IdRange } from '@/db/repos/backup';
+import type { IdRange } from '@/db/repos/backup';
 import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
+import { BATCH_SIZES, batchSizer } from '@/lib/async/batch-sizer';
 import { nameUnlessHidden } from '@/lib/catalog/concealment';
-import type { RecordType } from '@/lib/records';
+import { isResident, type RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
 
-import { compareRange, type Outcome, type RecordPlan } from './compare';
+import type { BackupRange, Outcome, RecordPlan } from './compare';
 import { BACKED_UP_TYPES, refusal, type Part } from './format';
 import { idKey, type Renamed } from './new-ids';
+import { compareSome } from './ranges';
 import type { Backup } from './read';
 
 export interface Tally {
@@ -73,6 +74,7 @@ export async function compareBackup(
   const comparison: Comparison = { backup, tallies: {}, differences: [], trackerIds, inUseIds, erased: new Set() };
   const deletedIds = new Set<string>();
   const parentsOfNewer = new Set<string>();
+  const sized = batchSizer(store.clock);
 
   for (const type of BACKED_UP_TYPES) {
     const parts = backup.manifest.parts.filter((part) => part.type === type);
@@ -88,9 +90,13 @@ export async function compareBackup(
         if (type === 'tracker' && deletedAt === null) trackerIds.push(id);
       }
       if (part !== parts.at(-1)) ids.lastId = afterId;
-      for (const range of await store.read(({ sql }) => splitIdRange(sql, type, ids, RECORDS_PER_BATCH))) {
-        const inBackup = { ...range, type, theirs, trackerIds, inUseIds };
-        const plans = await store.read((reader) => compareRange(reader, store.deviceId, inBackup));
+      for (let left: IdRange | null = ids; left;) {
+        const inBackup: BackupRange = { ...left, type, theirs, trackerIds, inUseIds };
+        const { range, plans, rest } = await store.read((reader) =>
+          // Trackers' plans depend on each other, so the catalog is cut alike on every device.
+          sized((size) => compareSome(reader, store.deviceId, inBackup, isResident(type) ? BATCH_SIZES.most : size)),
+        );
+        left = rest;
         if (plans.length > 0) addDifference(comparison, { ...range, type, part, changes: 0, newer: 0 }, plans);
         for (const { outcome, ours, parentId, unlisted } of plans) {
           if (outcome === 'deleted' && ours) deletedIds.add(ours.id);

@@ -4,6 +4,7 @@ import { redirectReferences, restoreVersions } from '@/actions/jobs';
 import { enqueue } from '@/db/repos/outbox';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
+import { allAtOnce, batchSizer, type SizedBatch } from '@/lib/async/batch-sizer';
 import { prefetcher } from '@/lib/async/prefetch';
 import { isResident } from '@/lib/records';
 import { idsOf, type Version } from '@/lib/records/version';
@@ -12,11 +13,11 @@ import { mergeForeign } from '@/sync/foreign';
 import { Job } from '@/transfer/job';
 import { counting, type Progress } from '@/transfer/progress';
 
-import { compareRange } from './compare';
 import type { Difference } from './comparison';
 import { explainStorage, type BackupDevice, type Part } from './format';
 import { followedFields } from './new-ids';
 import type { Preview } from './preview';
+import { compareSome } from './ranges';
 import type { Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
 import { RECORDS_PER_PHOTO } from './write';
@@ -31,6 +32,7 @@ export class StalePreview extends Error {}
 
 interface RestoreContext extends BackupDevice, Pick<Preview, 'backup' | 'trackerIds' | 'inUseIds'> {
   mode: RestoreMode;
+  sized: SizedBatch;
   /** Gives the backup's versions for each difference in turn. */
   nextVersions(): Promise<Version[]>;
   /** Reports this many records' worth of progress. */
@@ -51,16 +53,29 @@ function versionReader(backup: Backup): (difference: Difference) => Promise<Vers
 }
 
 /** Compares a range again and writes the result, unless the number of changes differs from the preview's. */
-async function applyDifference(tx: Transaction, context: RestoreContext, difference: Difference): Promise<void> {
-  const { mode, trackerIds, inUseIds, nextVersions, advance } = context;
-  const theirs = await nextVersions();
-  const plans = (await compareRange(tx, tx.deviceId, { ...difference, theirs, trackerIds, inUseIds })).filter(
-    ({ outcome }) => mode === 'replace' || outcome !== 'newer',
-  );
-  if (plans.length !== countChanges(mode, difference)) throw new StalePreview();
-  const replacements = plans.flatMap(({ ours, write }) => (write ? { before: ours, after: write } : []));
-  await restoreVersions(tx, difference.type, replacements);
-  advance(plans.length);
+function applying(context: RestoreContext, difference: Difference): Batch {
+  const { mode, trackerIds, inUseIds, nextVersions, advance, sized } = context;
+  let { afterId } = difference;
+  let expected = countChanges(mode, difference);
+  let theirs: Version[] | undefined;
+  const step = async (tx: Transaction, size: number): Promise<'unfinished' | void> => {
+    const left = { ...difference, afterId, theirs: theirs!, trackerIds, inUseIds };
+    const { plans: all, rest } = await compareSome(tx, tx.deviceId, left, size);
+    const plans = all.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer');
+    expected -= plans.length;
+    if (rest ? expected < 0 : expected !== 0) throw new StalePreview();
+    const replacements = plans.flatMap(({ ours, write }) => (write ? { before: ours, after: write } : []));
+    await restoreVersions(tx, difference.type, replacements);
+    advance(plans.length);
+    // A finished batch lets go of its part, or the whole backup would end up in memory.
+    if (rest) afterId = rest.afterId;
+    else theirs = undefined;
+    return rest ? 'unfinished' : undefined;
+  };
+  return async (tx) => {
+    theirs ??= await nextVersions();
+    return sized((size) => step(tx, size));
+  };
 }
 
 async function addMedia({ media, backup, advance }: RestoreContext, hashes: readonly string[]): Promise<void> {
@@ -102,19 +117,16 @@ async function apply(
   const history = differences.filter(({ type }) => !isResident(type));
   const catalog = differences.filter(({ type }) => isResident(type));
   const nextVersions = prefetcher([...history, ...catalog], versionReader(backup));
-  const context: RestoreContext = { ...device, backup, trackerIds, inUseIds, mode, advance, nextVersions };
+  const sized = batchSizer(store.clock);
+  const context: RestoreContext = { ...device, backup, trackerIds, inUseIds, mode, sized, advance, nextVersions };
 
   await store.write((tx) => job.begin(tx, media));
   await addMedia(context, media);
   const options = { beyondLimit: true, heldBy: job.name };
-  const batches = history.map(
-    (difference): Batch =>
-      (tx) =>
-        applyDifference(tx, context, difference),
-  );
+  const batches = history.map((difference) => applying(context, difference));
   await store.writeBatches(batches, options);
   await store.write(async (tx) => {
-    for (const difference of catalog) await applyDifference(tx, context, difference);
+    for (const difference of catalog) await applying({ ...context, sized: allAtOnce }, difference)(tx);
     if (returning) await redirectReferences(tx, (record) => followedFields(returning, record));
     await mergeForeignParts(tx, backup);
     // Sync may have removed some of the media again while no record named it.

@@ -1,10 +1,13 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
+import { pageReader } from '@/db/batches';
 import { countVersions } from '@/db/repos/backup';
 import { isAnyReplaced } from '@/db/repos/jobs';
 import { readMediaToSync } from '@/db/repos/sync-leftovers';
-import { pageVersions } from '@/db/repos/versions';
+import { pageVersions, type StoredType } from '@/db/repos/versions';
+import type { Store } from '@/db/store';
+import { BATCH_SIZES } from '@/lib/async/batch-sizer';
 import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
@@ -51,7 +54,11 @@ export class BackupWriter {
   /** The records of a type must come in order of id. */
   async addRecords(type: string, records: readonly TypedVersion[]): Promise<void> {
     if (records.length === 0) return;
-    const text = `${records.map(encodeLine).join('\n')}\n`;
+    let text = '';
+    for (const some of inBatches(records, BATCH_SIZES.least)) {
+      if (text) await this.device.pause();
+      text += `${some.map(encodeLine).join('\n')}\n`;
+    }
     if (text.length > CHARACTERS_PER_FILE && records.length > 1) {
       for (const half of inBatches(records, Math.ceil(records.length / 2))) await this.addRecords(type, half);
       return;
@@ -89,6 +96,25 @@ export class BackupWriter {
   }
 }
 
+/** Returns a function that reads the next part's records. Parts are the same size however small a device's pages are. */
+function partReader(store: Store, storedType: StoredType): () => Promise<TypedVersion[]> {
+  const nextPage = pageReader<TypedVersion>(store, async ({ sql }, last, size) => {
+    // What a restore has changed so far is held, and would be missing from the backup.
+    if (await isAnyReplaced(sql, 'restore')) throw refusal('restoring');
+    const versions = await pageVersions(sql, storedType, last?.version.id ?? '', size);
+    return versions.map((version) => ({ storedType, version }));
+  });
+  return async () => {
+    const part: TypedVersion[] = [];
+    while (part.length < RECORDS_PER_BATCH) {
+      const page = await nextPage(RECORDS_PER_BATCH - part.length);
+      if (page.length === 0) break;
+      part.push(...page);
+    }
+    return part;
+  };
+}
+
 /** Writes every record except purchases and connected trackers, and with `holdsMedia` their media too. */
 export async function writeBackup(
   device: BackupDevice,
@@ -108,20 +134,15 @@ export async function writeBackup(
   const mediaNames = new Map<string, string>();
   // Children go first, so that whatever is saved meanwhile, none is in the backup without its parent.
   for (const storedType of [...BACKED_UP_TYPES].reverse()) {
-    const pageAfter = (id: string): Promise<TypedVersion[]> =>
-      store.read(async ({ sql }) => {
-        // What a restore has changed so far is held, and would be missing from the backup.
-        if (await isAnyReplaced(sql, 'restore')) throw refusal('restoring');
-        return (await pageVersions(sql, storedType, id, RECORDS_PER_BATCH)).map((version) => ({ storedType, version }));
-      });
-    for (let page = await pageAfter(''); page.length > 0;) {
+    const nextPart = partReader(store, storedType);
+    for (let page = await nextPart(); page.length > 0;) {
       advance(page.length);
       for (const fields of holdsMedia ? page.map(mediaFields) : []) {
         const extension = storedType === 'theme' ? '.jpg' : (EXTENSIONS.get(fields?.mimeType) ?? '');
         if (fields) mediaNames.set(fields.mediaHash, fields.mediaHash + extension);
       }
       const kept = page.filter((record) => !isPurchase(record));
-      [page] = await Promise.all([pageAfter(page[page.length - 1].version.id), writer.addRecords(storedType, kept)]);
+      [page] = await Promise.all([nextPart(), writer.addRecords(storedType, kept)]);
     }
   }
 

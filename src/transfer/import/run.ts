@@ -1,6 +1,7 @@
 import { addImported } from '@/actions/imports';
 import { changeSetting } from '@/actions/settings';
 import type { ImportReceipt } from '@/db/repos/jobs';
+import { batchSizer } from '@/lib/async/batch-sizer';
 import type { Job } from '@/transfer/job';
 import { between, unwatched, type Progress } from '@/transfer/progress';
 
@@ -27,15 +28,16 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
   const ids: Ids = { ...result, sessions: new Map(visits.map((visit, index) => [visit, idAt(sessions, index)])) };
 
   const split = sessions.count / (sessions.count + entries.count);
+  const sized = batchSizer(store.clock);
   const batches = [
-    ...batchesOf(sessions, between(progress, 0, split), (tx, some, start) =>
+    ...batchesOf(sized, sessions, between(progress, 0, split), (tx, some, start) =>
       addImported(
         tx,
         'session',
         some.map((id, index) => ({ id, fields: sessionFields(visits[start + index], ids) })),
       ),
     ),
-    ...batchesOf(entries, between(progress, split, 1), (tx, some, start) =>
+    ...batchesOf(sized, entries, between(progress, split, 1), (tx, some, start) =>
       addImported(
         tx,
         'entry',

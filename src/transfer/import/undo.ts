@@ -2,9 +2,11 @@ import { range } from 'd3-array';
 
 import { removeUntouched, removeUnused, setSessionsUndone, setUndone } from '@/actions/imports';
 import { revert } from '@/actions/undo';
+import { inSteps } from '@/db/batches';
 import { readJournal, removeJournal, writeJournal, type IdRange, type ImportReceipt } from '@/db/repos/jobs';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
+import { batchSizer, type SizedBatch } from '@/lib/async/batch-sizer';
 import { RECORDS_PER_BATCH } from '@/sync/limits';
 import { unwatched, type Progress } from '@/transfer/progress';
 
@@ -16,27 +18,27 @@ export const idAt = ({ idStem }: IdRange, index: number): string =>
 
 /** Splits an import's records into batches. `work` gets the ids of each batch and the index of its first record. */
 export function batchesOf(
+  sized: SizedBatch,
   ids: IdRange | undefined,
   progress: Progress,
   work: (tx: Transaction, some: string[], start: number) => Promise<void>,
 ): Batch[] {
   if (!ids) return [];
-  return range(0, ids.count, RECORDS_PER_BATCH).map((start) => async (tx) => {
-    const end = Math.min(ids.count, start + RECORDS_PER_BATCH);
-    await work(
-      tx,
-      range(start, end).map((index) => idAt(ids, index)),
-      start,
-    );
-    progress(end / ids.count);
-  });
+  return range(0, ids.count, RECORDS_PER_BATCH).map((first) =>
+    inSteps(sized, Math.min(RECORDS_PER_BATCH, ids.count - first), async (tx, start, end) => {
+      const some = range(first + start, first + end).map((index) => idAt(ids, index));
+      await work(tx, some, first + start);
+      progress((first + end) / ids.count);
+    }),
+  );
 }
 
 /** Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back. */
 function setAllUndone(store: Store, receipt: ImportReceipt, at: number | null, progress: Progress): Promise<void> {
+  const sized = batchSizer(store.clock);
   return store.writeBatches([
-    ...batchesOf(receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
-    ...batchesOf(receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
+    ...batchesOf(sized, receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
+    ...batchesOf(sized, receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
   ]);
 }
 

@@ -1,11 +1,11 @@
 import { min } from 'd3-array';
 
+import { pageReader } from '@/db/batches';
 import { pageImported, type Imported } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import type { Tracker } from '@/lib/catalog';
 import { kindOf } from '@/lib/kinds';
 import { DAY } from '@/lib/time/days';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
 
 import type { FileEntry } from '../cells/entries';
 import { eachPaced } from '../pace';
@@ -40,9 +40,8 @@ export async function loadHistories(store: Store, entries: readonly FileEntry[])
   if (entries.length === 0 || store.catalog.trackers.length === 0) return [];
   const from = min(entries, ({ keyTime }) => keyTime)! - DAY;
   const histories = new Map<string, History>();
-  let page: Imported[] = [];
-  do {
-    page = await store.read((reader) => pageImported(reader, from, page.at(-1), RECORDS_PER_BATCH));
+  const nextPage = pageReader<Imported>(store, (reader, last, size) => pageImported(reader, from, last, size));
+  for (let page = await nextPage(); page.length > 0; page = await nextPage()) {
     for (const imported of page) {
       const key = parseImportKey(imported.key);
       const tracker = store.catalog.trackerById.get(imported.trackerId);
@@ -51,7 +50,7 @@ export async function loadHistories(store: Store, entries: readonly FileEntry[])
       if (!histories.has(id)) histories.set(id, { tracker, source: key.source, entries: [] });
       histories.get(id)!.entries.push(Object.assign(imported, key, { token: imported.text ?? key.keyValue }));
     }
-  } while (page.length === RECORDS_PER_BATCH);
+  }
   return [...histories.values()];
 }
 
