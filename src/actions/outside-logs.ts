@@ -17,6 +17,7 @@ import { momentAt } from '@/lib/time/days';
 
 import { checkedEntry } from './entries';
 import { logSet } from './sessions';
+import { isRepeatedYes } from './ticks';
 
 export type Receipt = { status: 'logged'; entry: Entry } | { status: 'known' } | ({ status: 'refused' } & RefusedLog);
 
@@ -55,7 +56,7 @@ async function logDictated(tx: Transaction, checkin: Checkin, log: OutsideLog): 
   return { status: 'logged', entry: entries[0] };
 }
 
-/** Logs at most once per id. A log that fails validation is kept so that the user can review it. */
+/** Logs at most once per id, and one yes a day. A log that fails validation is kept so that the user can review it. */
 export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<Receipt> {
   const checkin = findCheckin(tx.catalog, log.trackerId);
   if (checkin) return logDictated(tx, checkin, log);
@@ -69,6 +70,7 @@ export async function logFromOutside(tx: Transaction, log: OutsideLog): Promise<
     if (await loadEntry(tx, id)) return { status: 'known' };
     return keepRefusal(tx, { id, log, reason: { key: error.key, params: error.params } });
   }
+  if (await isRepeatedYes(tx, { ...draft, moment: { at, utcOffset } })) return { status: 'known' };
   const [entry] = await tx.createOnce('entry', [{ id, fields }]);
   if (!entry) return { status: 'known' };
   tx.logged.push(entry);

@@ -20,6 +20,10 @@ export async function isAlreadyTicked(tx: Transaction, draft: EntryDraft): Promi
   return isTicked(tracker, judgement);
 }
 
+/** Whether a button's or a link's yes would add nothing. One that brings a note does. */
+export const isRepeatedYes = async (tx: Transaction, draft: EntryDraft): Promise<boolean> =>
+  !draft.note && isAlreadyTicked(tx, draft);
+
 /** Logs the same value on each of some days. Today's is logged now, and a day that has its yes is passed over. */
 export async function logOnDays(tx: Transaction, draft: EntryDraft, { from, to }: DayRange): Promise<Entry[]> {
   const { today } = calendarNow(tx.catalog, tx.clock, tx.locale);

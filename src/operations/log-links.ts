@@ -9,7 +9,8 @@ import { planSetLink, type SetLinkPlan } from '@/lib/incoming/set-link';
 import type { Message } from '@/lib/text/problem';
 import type { Crypto } from '@/platform/crypto/types';
 
-import { logNow, openPrefilledLog } from './logging';
+import { confirmEntry, openPrefilledLog } from './logging';
+import { logUnlessTicked } from './one-tap';
 import { startPrefilledCheckin } from './open-checkin';
 import { logSetNow } from './sets';
 
@@ -40,6 +41,6 @@ export async function followLogLink(app: App, query: string): Promise<void> {
   const { entry, prefill, problem } = planLogLink(query, readPreference(LINK_SECRET), format);
   const forSet = planSetLink(query, readPreference(LINK_SECRET), format, prefill.trackerId !== undefined);
   if (forSet) return followSetLink(app, forSet);
-  if (entry && (await logNow(app, entry))) return;
+  if (entry && (await confirmEntry(app, entry)) && (await logUnlessTicked(app, entry))) return;
   if (!problem || (await goesOnDespite(problem))) openPrefilledLog(prefill);
 }

@@ -1,4 +1,5 @@
-import { isAlreadyTicked, untick } from '@/actions/ticks';
+import type { EntryDraft } from '@/actions/entries';
+import { isRepeatedYes, untick } from '@/actions/ticks';
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notify } from '@/context/notices';
@@ -31,17 +32,24 @@ function offerToUntick(app: App, { id, name }: Tracker, day: Day): void {
   notify({ text: translate('today.ticked', { name }), action: { label: translate('today.untick'), run } });
 }
 
+/** Logs a draft, or says that its day has its yes already. Gives false if it was refused. */
+export async function logUnlessTicked(app: App, draft: EntryDraft): Promise<boolean> {
+  const { clock, catalog } = app.store;
+  const logging = logOperation(app, draft);
+  const outcome = await perform<Entry | 'ticked'>(app, {
+    name: logging.name,
+    write: async (tx) => ((await isRepeatedYes(tx, draft)) ? 'ticked' : logging.write(tx)),
+    notice: (entry) => (entry === 'ticked' ? '' : logging.notice!(entry)),
+  });
+  const day = dayOf(draft.moment ?? momentNow(clock), catalog.dayStart);
+  if (outcome === 'ticked') offerToUntick(app, catalog.trackerById.get(draft.trackerId)!, day);
+  return outcome !== undefined;
+}
+
 /** Logs the tracker's default value, now or to an earlier day, or opens Quick Log where it has none. */
 export async function logInOneTap(app: App, tracker: Tracker, day?: Day): Promise<void> {
   const value = oneTapValueOn(tracker, day);
   if (!value) return openLogOn(app, tracker, day);
-  const { clock, catalog } = app.store;
-  const draft = { trackerId: tracker.id, ...value, moment: day === undefined ? undefined : noonOf(day, clock) };
-  const logging = logOperation(app, draft);
-  const outcome = await perform<Entry | 'ticked'>(app, {
-    name: logging.name,
-    write: async (tx) => ((await isAlreadyTicked(tx, draft)) ? 'ticked' : logging.write(tx)),
-    notice: (entry) => (entry === 'ticked' ? '' : logging.notice!(entry)),
-  });
-  if (outcome === 'ticked') offerToUntick(app, tracker, day ?? dayOf(momentNow(clock), catalog.dayStart));
+  const moment = day === undefined ? undefined : noonOf(day, app.store.clock);
+  await logUnlessTicked(app, { trackerId: tracker.id, ...value, moment });
 }

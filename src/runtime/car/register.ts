@@ -24,7 +24,7 @@ async function connect(services: Services, draw: DrawCar): Promise<() => void> {
     formatContext: () => formatContextOf(app.store.catalog),
     async log(offer) {
       const { status } = await receiveLog(app, { ...offer, id: newId(), at: clock.now(), origin: 'car' });
-      return status === 'logged';
+      return status !== 'refused';
     },
     draw,
     onFault,

@@ -110,3 +110,14 @@ test('runs never overlap, and a call made during one is answered by a later one'
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled', 'fulfilled']);
   expect(steps).toEqual(['begin', 'end', 'begin', 'end']);
 });
+
+test('two taps on Yes are one entry, and another day’s is its own', async () => {
+  const { clock, create, files, press, drain, countEntries } = await setUp();
+  const yes = { trackerId: (await create({ name: 'Floss', kind: 'yesno' })).id, value: 1 };
+  press(yes);
+  press(yes, { origin: 'watch' });
+  clock.advance(DAY);
+  press(yes);
+  clock.advance(DAY);
+  expect([await drain(), await countEntries(), files.size]).toEqual([['logged', 'known', 'logged'], 2, 0]);
+});
