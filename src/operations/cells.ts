@@ -5,8 +5,10 @@ import { perApp, type App } from '@/context/app';
 import { formatContextOf, translate } from '@/context/language';
 import { useLayout } from '@/context/layout';
 import { ask } from '@/context/questions';
+import { loadReadingsAround } from '@/db/repos/meters';
 import { loadStoredCells } from '@/db/repos/week';
 import { serialQueue } from '@/lib/async/serial-queue';
+import { groupBy } from '@/lib/collections';
 import { holdsText } from '@/lib/kinds';
 import { clipped } from '@/lib/text/letters';
 import { Problem } from '@/lib/text/problem';
@@ -24,6 +26,7 @@ import {
   type CellChange,
   type PlannedCell,
 } from '@/lib/week/plans';
+import { readingWarnings } from '@/lib/week/readings';
 import { entryCount, type CellRef, type StoredCell } from '@/lib/week/rows';
 import { describeTyped, readCell, splitPlus, type SheetFormat, type TypedLog } from '@/lib/week/typing';
 
@@ -159,8 +162,20 @@ export const typeInCell = (app: App, ref: CellRef, typedText: string, seen: numb
     );
   });
 
+async function withMeterWarnings({ store }: App, format: SheetFormat, plan: PlannedCell[]): Promise<PlannedCell[]> {
+  const readings = plan.filter(({ cell, change }) => change && cell.row.tracker.meter);
+  const warnings = new Map<PlannedCell, string>();
+  for (const [meter, planned] of groupBy(readings, ({ cell }) => cell.row.tracker)) {
+    const days = planned.map(({ cell }) => cell.day);
+    const span = { from: Math.min(...days), to: Math.max(...days) };
+    const stored = await store.read((reader) => loadReadingsAround(reader, meter, span));
+    for (const [one, warning] of readingWarnings(format, meter, planned, stored)) warnings.set(one, warning);
+  }
+  return plan.map((one) => ({ ...one, warning: warnings.get(one) }));
+}
+
 export const planCells = (app: App, texts: readonly CellText[]): Promise<PlannedCell[] | undefined> =>
-  withStoredCells(app, texts, (cells, format) => planTexts(format, texts, cells));
+  withStoredCells(app, texts, (cells, format) => withMeterWarnings(app, format, planTexts(format, texts, cells)));
 
 export const applyPlan = (app: App, step: 'fill' | 'paste', plan: readonly PlannedCell[]): Promise<void> =>
   withStoredCells(app, [], () =>

@@ -12,12 +12,12 @@ import { applyPlan, clearCells, planCells, skipCells, tickCells } from '@/operat
 
 import type { Preview, SheetControl, SheetState } from './sheet-control';
 
-/** A paste is always previewed, and a fill only if it would replace something or leave something out. */
+/** A paste is always previewed, and a fill only if it would replace something, leave something out or reset a meter. */
 async function offer(control: SheetControl, step: Preview['step'], { texts, outside }: PlacedPaste): Promise<void> {
   const plan = await planCells(control.app, texts);
   if (!plan) return;
   const has = (outcome: string): boolean => plan.some((planned) => planned.outcome === outcome);
-  if (step === 'paste' || has('replaced') || has('refused'))
+  if (step === 'paste' || has('replaced') || has('refused') || plan.some(({ warning }) => warning))
     control.state.setState({ preview: { step, plan, outside } });
   else if (has('added')) await applyPlan(control.app, step, plan);
   else notify({ text: translate('week.preview.nothing') });

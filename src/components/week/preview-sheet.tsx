@@ -23,7 +23,7 @@ import type { Preview } from './sheet-control';
 const LONGEST_VALUE = 60;
 const ROWS_AT_FIRST = 5;
 
-function PlannedRow({ cell, text, typed, outcome }: PlannedCell): ReactNode {
+function PlannedRow({ cell, text, typed, outcome, warning }: PlannedCell): ReactNode {
   const format = useFormatContext();
   const { today } = useCalendar();
   const { t } = format;
@@ -45,7 +45,7 @@ function PlannedRow({ cell, text, typed, outcome }: PlannedCell): ReactNode {
   return (
     <ListRow
       title={cellName(format, cell, today)}
-      detail={detail}
+      detail={[warning, detail].filter(Boolean).join(' · ') || undefined}
       trailing={
         <Text variant="medium" tone={outcome === 'refused' ? 'danger' : 'text'} numberOfLines={2} style={styles.value}>
           {clipped(after, LONGEST_VALUE)}
@@ -63,6 +63,7 @@ export function PreviewSheet({ step, plan, outside, onClose }: Preview & { onClo
   const { wide } = useLayout();
   const groups = groupBy(plan, ({ outcome }) => outcome);
   const [added = [], same] = [groups.get('added'), groups.get('same')];
+  const lists = groupBy(plan, ({ outcome, warning }) => (warning ? 'doubtful' : outcome));
   const count = plan.filter(({ change }) => change).length;
   const facts = [
     count > 0 ? t('week.preview.changes', { count }) : t('week.preview.nothing'),
@@ -100,8 +101,8 @@ export function PreviewSheet({ step, plan, outside, onClose }: Preview & { onClo
     >
       <View tabIndex={0} style={styles.lists}>
         {outside > 0 && <Banner tone="warning" text={t('week.preview.outside', { count: outside })} />}
-        {(['replaced', 'refused', 'added'] as const).map((outcome) => {
-          const cells = groups.get(outcome);
+        {(['doubtful', 'replaced', 'refused', 'added'] as const).map((outcome) => {
+          const cells = lists.get(outcome);
           return (
             cells && (
               <Section key={outcome} title={`${t(`week.preview.${outcome}`)} · ${cells.length}`}>

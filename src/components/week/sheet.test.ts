@@ -319,3 +319,26 @@ describe('filling, copying and pasting', () => {
     expect(outcomes(await sheet.paste('Water\tBeer'))).toEqual(['Drink -3 added', 'Drink -2 added']);
   });
 });
+
+test('a pasted or filled meter reading that is out of order is pointed out', async () => {
+  const sheet = await openSheet([number('Trip', 'km'), number('Odometer', 'km', { meter: true })]);
+  const warnings = ({ plan }) => plan.map(({ warning }) => warning && plain(warning));
+  await sheet.log('Odometer', SUN, 1000);
+  await sheet.log('Odometer', WED, 1200);
+  sheet.select('Odometer', MON);
+  expect(warnings(await sheet.paste('900\t1300'))).toEqual([
+    'Lower than the reading before, 1,000 km',
+    'Higher than the reading after, 1,200 km on Oct 28',
+  ]);
+  expect(warnings(await sheet.paste('1500\t1300\t1400'))).toEqual([
+    undefined,
+    'Lower than the reading before, 1,500 km',
+    undefined,
+  ]);
+
+  sheet.control.state.setState({ preview: undefined });
+  await sheet.log('Trip', MON, 30);
+  sheet.select('Trip', MON, 'Odometer', MON);
+  await sheet.run('fillDown');
+  expect(warnings(sheet.control.state.getState().preview)).toContain('Lower than the reading before, 1,000 km');
+});

@@ -5,8 +5,9 @@ import { idsOf } from '@/lib/records/version';
 import { spanning, spreadRises, type MeterReading } from '@/lib/stats/spread';
 import type { DayTotals } from '@/lib/stats/totals';
 import { DAY, dayOf, type DayRange, type Moment } from '@/lib/time/days';
+import type { DayReading } from '@/lib/week/readings';
 
-import { convertedValue, dayColumn, fromEntries, type Clause } from './entry-sql';
+import { convertedValue, dayColumn, fromEntries, withinDays, type Clause } from './entry-sql';
 import { loadReadingAfter } from './logging';
 
 /**
@@ -67,4 +68,25 @@ export async function loadMeterTotals(
     amounts.params,
   );
   return spreadRises(readings, ranges, dayStart);
+}
+
+/** The readings of some days in order, with the last one before them and the first one after. */
+export async function loadReadingsAround(
+  reader: Reader,
+  tracker: Tracker,
+  { from, to }: DayRange,
+): Promise<DayReading[]> {
+  const { dayStart } = reader.catalog;
+  const entries = fromEntries(reader, tracker);
+  const reading = await convertedValue(reader, tracker);
+  const select = (where: string): Promise<DayReading[]> =>
+    reader.sql.all(
+      `SELECT ${dayColumn(dayStart)} AS day, ${reading.sql} AS reading ${entries.sql} AND reading IS NOT NULL AND ${where}`,
+      [...reading.params, ...entries.params],
+    );
+  return [
+    ...(await select(`day < ${from} ORDER BY at DESC, id DESC LIMIT 1`)),
+    ...(await select(`${withinDays(from, to, dayStart)} ORDER BY at, id`)),
+    ...(await select(`day > ${to} ORDER BY at, id LIMIT 1`)),
+  ];
 }

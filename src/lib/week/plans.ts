@@ -79,6 +79,8 @@ export interface PlannedCell {
   typed: Typed;
   outcome: 'added' | 'replaced' | 'same' | 'refused';
   change?: CellChange;
+  /** Why the value is doubtful, although it can be saved. */
+  warning?: string;
 }
 
 /** A total that comes back from a spreadsheet as it went there must not replace the entries behind it. */

@@ -72,6 +72,8 @@ export default {
     same_other: '{{count, figure}} are the same already',
     outside_one: '{{count, figure}} cell has no place in the sheet, and is left out.',
     outside_other: '{{count, figure}} cells have no place in the sheet, and are left out.',
+    doubtful: 'Would count as a meter reset',
+    higher: 'Higher than the reading after, {{after}} on {{day}}',
     refused: 'Left out',
     replaced: 'Replaced',
     added: 'New',

@@ -74,6 +74,8 @@ export default {
     same_other: '{{count, figure}} ya son iguales',
     outside_one: '{{count, figure}} celda no tiene sitio en la hoja y queda fuera.',
     outside_other: '{{count, figure}} celdas no tienen sitio en la hoja y quedan fuera.',
+    doubtful: 'Contaría como un reinicio del contador',
+    higher: 'Mayor que la lectura siguiente, {{after}} del {{day}}',
     refused: 'Quedan fuera',
     replaced: 'Se sustituyen',
     added: 'Nuevas',
