@@ -1,5 +1,5 @@
 import { countDeletedEntries, loadDeletedPage } from '@/db/repos/deleted';
-import { countDeletedCheckins } from '@/db/repos/sessions';
+import { countDeletedCheckins, loadDeletedCheckins } from '@/db/repos/sessions';
 
 import { defineQuery, type Reads } from './define';
 
@@ -9,6 +9,7 @@ const ENTRIES: Reads = { trackers: 'all', types: ['session'] };
 export const deletedPageQuery = defineQuery('deleted page', loadDeletedPage, ENTRIES);
 export const deletedEntryCountQuery = defineQuery('deleted entries', countDeletedEntries, ENTRIES);
 
-export const deletedCheckinCountQuery = defineQuery('deleted check-ins', countDeletedCheckins, {
-  types: ['checkin', 'session'],
-});
+const CHECKINS: Reads = { types: ['checkin', 'session'] };
+
+export const deletedCheckinsQuery = defineQuery('deleted check-ins', loadDeletedCheckins, CHECKINS);
+export const deletedCheckinCountQuery = defineQuery('deleted check-in count', countDeletedCheckins, CHECKINS);

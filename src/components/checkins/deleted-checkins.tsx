@@ -5,10 +5,11 @@ import { eraseSessions } from '@/actions/sessions';
 import { DeletedRow } from '@/components/trackers/deleted-row';
 import { ListCard, PAST_ICON } from '@/components/ui';
 import { Section } from '@/components/ui/section';
-import { useCalendar, useFormatContext } from '@/hooks';
+import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
-import { deletedCheckins, trackersOf, type Visit } from '@/lib/checkins/checkins';
+import { trackersOf, type Visit } from '@/lib/checkins/checkins';
 import { restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
+import { deletedCheckinsQuery } from '@/queries/deleted';
 
 import { SessionPages } from './session-pages';
 
@@ -35,7 +36,7 @@ function DeletedVisit({ session, entries }: Visit): ReactNode {
 
 export function DeletedCheckins(): ReactNode {
   const { t, catalog } = useFormatContext();
-  const checkins = deletedCheckins(catalog);
+  const { listed: checkins = [], undone = [] } = useLiveQuery(deletedCheckinsQuery()).data ?? {};
   return (
     <>
       {checkins.length > 0 && (
@@ -51,7 +52,10 @@ export function DeletedCheckins(): ReactNode {
                 erasure={{
                   title: t('trackers.deleted.askTracker', { name: checkin.name }),
                   message: t('checkins.erase.text'),
-                  write: (tx) => eraseCheckin(tx, checkin.id),
+                  async write(tx) {
+                    // An undone copy still holds the name of what it copied.
+                    for (const { id } of [checkin, ...undone]) await eraseCheckin(tx, id);
+                  },
                 }}
               />
             ))}

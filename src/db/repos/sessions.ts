@@ -1,7 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { optionOf } from '@/lib/catalog/values';
-import { checkinsOf, deletedCheckins, type Session, type Visit } from '@/lib/checkins/checkins';
+import { checkinsOf, deletedCheckins, isUndone, type Checkin, type Session, type Visit } from '@/lib/checkins/checkins';
 import { UNANSWERED, type Split } from '@/lib/checkins/splits';
 import { groupBy } from '@/lib/collections';
 import { setsOwnTime } from '@/lib/kinds';
@@ -187,9 +187,20 @@ export async function searchSessions(reader: Reader, query: string, limit: numbe
   return sessions.map((session) => ({ ...session, attached: attached.get(session.id) }));
 }
 
+/** `undone` are those whose creation was undone before they were ever used, which leaves nothing to bring back. */
+export async function loadDeletedCheckins(reader: Reader): Promise<Record<'listed' | 'undone', Checkin[]>> {
+  const all = deletedCheckins(reader.catalog);
+  const unused = await reader.sql.all<{ id: string }>(
+    'SELECT value AS id FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE checkin_id = value)',
+    [JSON.stringify(idsOf(all.filter(isUndone)))],
+  );
+  const undone = all.filter(({ id }) => idsOf(unused).includes(id));
+  return { listed: all.filter((checkin) => !undone.includes(checkin)), undone };
+}
+
 /** Deleted check-ins and deleted past ones together. */
 export async function countDeletedCheckins(reader: Reader): Promise<number> {
-  return deletedCheckins(reader.catalog).length + (await countSessions(reader, deleted(reader)));
+  return (await loadDeletedCheckins(reader)).listed.length + (await countSessions(reader, deleted(reader)));
 }
 
 /** All of a check-in's sessions, deleted or not. With no check-in, the deleted sessions of all of them. */
