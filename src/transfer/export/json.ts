@@ -7,12 +7,14 @@ import { living, type Tracker } from '@/lib/catalog';
 import { asMeant } from '@/lib/catalog/values';
 import { exportedValue } from '@/lib/entries/facts';
 import { formulaText } from '@/lib/formulas/text';
+import { pausesOf } from '@/lib/goals/plans';
 import { hasSetting, isLocalOnly } from '@/lib/kinds';
+import { markersOf } from '@/lib/markers';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { RECORD_TYPES, RECORDS, RESIDENT_TYPES, type Entry, type RecordType, type Stored } from '@/lib/records';
 import { idsOf, toRecord } from '@/lib/records/version';
 import type { FormatContext } from '@/lib/text/format-context';
-import { ALL_DAYS, isoDate, momentNow, type Moment } from '@/lib/time/days';
+import { ALL_DAYS, inRange, isoDate, momentNow, type Moment } from '@/lib/time/days';
 import { unitLabel } from '@/lib/units/format';
 import type { Write } from '@/platform/files/types';
 
@@ -111,6 +113,18 @@ async function withOwned<Owner extends { id: string }>(
   return [...items.values()];
 }
 
+type Listed = [RecordType, { id: string }[]];
+
+/** The pauses and markers that belong to the history of the exported trackers and days. */
+function datedRecords({ formatContext: { catalog }, trackers, range }: ExportJob): Listed[] {
+  const pauses = [...new Set(trackers.flatMap((tracker) => pausesOf(catalog, tracker)))];
+  const lists: Listed[] = [
+    ['pause', pauses.filter(({ from, to }) => from <= range.to && (to ?? range.to) >= range.from)],
+    ['marker', markersOf(catalog, trackers).filter(({ day }) => inRange(day, range))],
+  ];
+  return lists.filter(([, records]) => records.length > 0);
+}
+
 /** One JSON object, with a line for each item. An export of everything also has check-ins, cards, rules and themes. */
 export async function writeJson(job: ExportJob, write: Write): Promise<void> {
   const { store, formatContext, trackers, range } = job;
@@ -134,8 +148,10 @@ export async function writeJson(job: ExportJob, write: Write): Promise<void> {
 
   await writeList('trackers', (add) => add(trackers.map((tracker) => trackerItem(formatContext, tracker))));
   const hasAll = catalog.trackers.every((tracker) => isLocalOnly(tracker) || idsOf(trackers).includes(tracker.id));
-  for (const type of isAllTime && hasAll ? SETUP_TYPES : [])
-    await writeList(listName(type), (add) => add(living(catalog.records, type).map((record) => itemOf(type, record))));
+  const setup: Listed[] =
+    isAllTime && hasAll ? SETUP_TYPES.map((type) => [type, living(catalog.records, type)]) : datedRecords(job);
+  for (const [type, records] of setup)
+    await writeList(listName(type), (add) => add(records.map((record) => itemOf(type, record))));
 
   await writeList('sessions', async (add) => {
     for (let afterId = ''; ;) {
