@@ -11,6 +11,8 @@ export interface Layout {
   wide: boolean;
   /** A list beside its detail. */
   split: boolean;
+  /** Fingers, not a mouse. */
+  touch: boolean;
   /** A wide window with a mouse, where controls may be smaller than a thumb. */
   dense: boolean;
   /** A dense window no taller than a laptop's, where a page closes up to show more rows. */
@@ -36,6 +38,7 @@ function measure(): Layout {
   return {
     wide,
     split: width >= WIDTHS.split,
+    touch,
     dense: wide && !touch,
     short: wide && !touch && frame.height / textScale < TALL_WINDOW,
     narrow: width < WIDTHS.narrow,

@@ -23,6 +23,9 @@ test('the release works behind COOP and COEP in a browser with no folders, and o
   await expect(offer).toBeHidden();
   await runInPalette(page, 'tea 2 oct 22');
   await page.reload();
+  await expect(page.getByRole('banner').filter({ has: offer })).toBeVisible();
+  await page.setViewportSize({ width: 700, height: 800 });
+  await expect(page.getByRole('main').filter({ has: offer })).toBeVisible();
 
   await button(offer, 'Protect my data…').click();
   await expect(dialog(page, 'Keep a copy of your data')).toContainText('Everything else works.');

@@ -4,6 +4,7 @@ import { Button, Icon, IconButton, Row, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useApp, type App } from '@/context/app';
 import { translate } from '@/context/language';
+import { useLayout } from '@/context/layout';
 import { setPreference, usePreference, type Preference } from '@/context/preferences';
 import { ask } from '@/context/questions';
 import { useSync } from '@/context/sync';
@@ -37,11 +38,12 @@ function OpenOffer({ putOff }: { putOff(): void }): ReactNode {
   const app = useApp();
   const theme = useTheme();
   const styles = useStyles();
+  const { wide } = useLayout();
   if (!isWorthBackingUp(useLiveQuery(loggedDaysQuery()).data)) return null;
   const title = t('desktop.backupOffer.title');
   return (
-    <Row fill style={styles.room}>
-      <Row role="group" aria-label={title} style={styles.offer}>
+    <Row fill={wide} style={wide && styles.room}>
+      <Row fill={!wide} role="group" aria-label={title} style={styles.offer}>
         <Icon name="shield-outline" size={15} color={theme.warning.text} />
         <Text variant="label" numberOfLines={1} style={styles.title}>
           {title}
@@ -58,7 +60,7 @@ function OpenOffer({ putOff }: { putOff(): void }): ReactNode {
   );
 }
 
-/** Without a folder nothing backs a computer up, so the menu bar offers to, now and then. */
+/** Without a folder nothing backs a computer up, so the menu bar offers to, now and then. In a narrow window, Trackers does. */
 export function BackupOffer(): ReactNode {
   const { today } = useCalendar();
   const hasNoFolder = useSync(({ started, folderName }) => started && folderName === null);
@@ -74,7 +76,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.control - 2,
     backgroundColor: theme.warning.wash,
   },
-  title: { flexShrink: 1, marginLeft: SPACE.sm - 2, marginRight: SPACE.md - 2 },
+  title: { flexGrow: 1, flexShrink: 1, marginLeft: SPACE.sm - 2, marginRight: SPACE.md - 2 },
   accept: {
     minHeight: 24,
     paddingVertical: 0,

@@ -2,6 +2,7 @@ import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
+import { BackupOffer } from '@/components/desktop/backup-offer';
 import { TabScreen } from '@/components/nav/tab-screen';
 import { Button, EmptyState, Loaded } from '@/components/ui';
 import { useLayout } from '@/context/layout';
@@ -37,7 +38,7 @@ export function TrackerList(): ReactNode {
   const format = useFormatContext();
   const { t, locale, catalog } = format;
   const { today } = useCalendar();
-  const { wide, split } = useLayout();
+  const { wide, split, touch } = useLayout();
   const showHidden = usePreference(SHOW_HIDDEN);
   const overviews = useOverviewsLoaded();
   const scrollRef = useRef<ScrollView>(null);
@@ -80,6 +81,7 @@ export function TrackerList(): ReactNode {
           onSubmit={() => listed[0] && openTracker(listed[0].id)}
         />
       )}
+      {!wide && !touch && <BackupOffer />}
       {twin && <TwinBanner tracker={twin} />}
       <Loaded live={overviews}>
         {() =>
