@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, Row, Touchable } from '@/components/ui';
@@ -7,7 +7,7 @@ import { themedStyles, useT, useTheme } from '@/hooks';
 import type { Attachment } from '@/lib/attachments/extras';
 
 import { Photo } from './photo';
-import { PhotoViewer } from './photo-viewer';
+import { usePhotoViewer } from './photo-viewer';
 
 const SIDE = 72;
 const CROSS = 26;
@@ -22,14 +22,14 @@ export function PhotoGrid({ photos, preparing, onRemove }: PhotoGridProps): Reac
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
-  const [viewed, setViewed] = useState<number>();
+  const [viewer, view] = usePhotoViewer(photos);
   return (
     <Row gap="md" wrap style={styles.grid}>
       {photos.map(({ id, mediaHash }, index) => (
         <View key={id}>
           <Touchable
             label={t('attachments.viewPhoto', { number: index + 1 })}
-            onPress={() => setViewed(index)}
+            onPress={() => view(index)}
             style={styles.thumbnail}
           >
             <Photo hash={mediaHash} />
@@ -56,14 +56,7 @@ export function PhotoGrid({ photos, preparing, onRemove }: PhotoGridProps): Reac
           style={styles.thumbnail}
         />
       ))}
-      {viewed !== undefined && photos.length > 0 && (
-        <PhotoViewer
-          photos={photos}
-          index={Math.min(viewed, photos.length - 1)}
-          onShow={setViewed}
-          onClose={() => setViewed(undefined)}
-        />
-      )}
+      {viewer}
     </Row>
   );
 }

@@ -30,7 +30,7 @@ function RoundButton({ icon, ...press }: { icon: IconName; label: string; onPres
 }
 
 /** One photo across the whole window. Swipes, arrow keys and buttons lead to the others. */
-export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps): ReactNode {
+function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps): ReactNode {
   const t = useT();
   const insets = useSafeAreaInsets();
   const [zoomed, setZoomed] = useState(false);
@@ -71,6 +71,20 @@ export function PhotoViewer({ photos, index, onShow, onClose }: PhotoViewerProps
       </View>
     </Layer>
   );
+}
+
+/** Gives the viewer to draw, and a function that opens it on one of the photos. */
+export function usePhotoViewer(photos: readonly Attachment[]): [viewer: ReactNode, view: (index: number) => void] {
+  const [viewed, setViewed] = useState<number>();
+  const viewer = viewed !== undefined && photos.length > 0 && (
+    <PhotoViewer
+      photos={photos}
+      index={Math.min(viewed, photos.length - 1)}
+      onShow={setViewed}
+      onClose={() => setViewed(undefined)}
+    />
+  );
+  return [viewer, setViewed];
 }
 
 const styles = StyleSheet.create({

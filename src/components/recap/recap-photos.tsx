@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Photo } from '@/components/attachments/photo';
-import { PhotoViewer } from '@/components/attachments/photo-viewer';
+import { usePhotoViewer } from '@/components/attachments/photo-viewer';
 import { Row, Touchable } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
 import { themedStyles, useT } from '@/hooks';
@@ -10,27 +10,20 @@ import type { Recap } from '@/lib/recap';
 export function RecapPhotos({ photos }: Pick<Recap, 'photos'>): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const [viewed, setViewed] = useState<number>();
+  const [viewer, view] = usePhotoViewer(photos);
   return (
     <Row wrap gap="sm">
       {photos.map(({ id, mediaHash }, index) => (
         <Touchable
           key={id}
           label={t('attachments.viewPhoto', { number: index + 1 })}
-          onPress={() => setViewed(index)}
+          onPress={() => view(index)}
           style={styles.photo}
         >
           <Photo hash={mediaHash} />
         </Touchable>
       ))}
-      {viewed !== undefined && (
-        <PhotoViewer
-          photos={photos}
-          index={Math.min(viewed, photos.length - 1)}
-          onShow={setViewed}
-          onClose={() => setViewed(undefined)}
-        />
-      )}
+      {viewer}
     </Row>
   );
 }
