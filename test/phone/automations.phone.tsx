@@ -1,7 +1,13 @@
 import { appModule, close, settle, startInBackground } from './support/background';
 import { device } from './support/device';
 import { location, switchLocation, walkTo } from './support/doubles/location';
-import { flyTo, notifications, pressNotification, sleepUntil } from './support/doubles/notifications';
+import {
+  flyTo,
+  notifications,
+  pressNotification,
+  shownNotifications,
+  sleepUntil,
+} from './support/doubles/notifications';
 import { runTasks } from './support/doubles/tasks';
 
 async function withRule(fields) {
@@ -34,6 +40,16 @@ describe('a daily reminder', () => {
     flyTo('Europe/Madrid');
     const rang = sleepUntil('2027-10-29T00:00:00+02:00');
     expect([rang.length, rang.filter((time) => !time.endsWith('T15:00'))]).toEqual([365, []]);
+  });
+
+  test('that is already planned names no tracker or value once told to hide them', async () => {
+    await withRule(DAILY);
+    appModule('context/preferences').setPreference(appModule('context/lock').HIDE_VALUES_OUTSIDE, true);
+    await settle();
+    await close();
+    sleepUntil('2026-10-28T16:00:00-04:00');
+    const words = shownNotifications().map(({ title, body, buttons }) => [title, body, ...buttons].join(' '));
+    expect(words).toEqual([expect.not.stringMatching(/Water|Log\W+1/i)]);
   });
 
   test('that is quiet today rings on every other day, at local time too', async () => {

@@ -1,4 +1,4 @@
-import { appModule, close, finished, startInBackground } from './support/background';
+import { appModule, close, finished, settle, startInBackground } from './support/background';
 import { device } from './support/device';
 import { pressNotification, shownNotifications, sleepUntil } from './support/doubles/notifications';
 
@@ -53,4 +53,11 @@ test('a forgotten timer is not logged unasked: iOS opens to ask, and Android pau
   if (device.platform === 'ios')
     expect(appModule('context/timer-press').useTimerPress.getState().press.choice).toBe('stop');
   else expect(onShow()).toEqual(['Reading | Paused at 9 h. Open it to check the time before it’s logged.']);
+});
+
+test('told to hide values, the notification stops naming its tracker', async () => {
+  await timing();
+  appModule('context/preferences').setPreference(appModule('context/lock').HIDE_VALUES_OUTSIDE, true);
+  await settle();
+  expect(onShow()).toEqual(['Timer | Running since Oct 28, 12:00 | Stop and log']);
 });
