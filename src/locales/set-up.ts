@@ -15,4 +15,5 @@ export function setUpTranslation(instance: i18n, region: () => Region): void {
   });
   // "{{count, figure}}" writes a number by region, where i18next's own format would go by language.
   instance.services.formatter?.add('figure', (value: number) => formatNumber(value, region()));
+  instance.services.formatter?.add('lower', (words: string) => words.toLowerCase());
 }

@@ -26,7 +26,7 @@ test('three habits are caught up over three days in 13 taps', async ({ page }) =
   await button(page, 'Log Yes to Meditate').dblclick();
   await expect(row(page, 'Done', 'Meditate')).toContainText('4 days in a row');
   await expect(group(page, 'Logged').getByRole('button', { name: /^Meditate/ })).toHaveCount(1);
-  await expect(page.getByText('Wednesday, October 28 · 1 of 3 done')).toBeVisible();
+  await expect(page.getByText(/^(Wednesday, October|Wed, Oct) 28 · 1 of 3 done$/)).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Pause for a while').click();

@@ -44,7 +44,7 @@ function AllLinks({ tracker, choice }: PageProps): ReactNode {
     ),
   );
   const title = t('links.title', { name: tracker.name });
-  const days = live.data ? [t('charts.streak.length.day', { count: live.data.days })] : [];
+  const days = live.data ? [t('links.daysLogged', { count: live.data.days })] : [];
   const subtitle = [describePeriod(format, calendar, period, shift), ...days].join(' · ');
   const content = (
     <Loaded live={live} loading={<Skeleton height={CHART.height} />}>

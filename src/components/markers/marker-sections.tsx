@@ -20,7 +20,7 @@ interface MarkersProps {
   range: DayRange;
 }
 
-const useMarkersIn = ({ tracker, range }: MarkersProps): DayMarker[] =>
+export const useMarkersIn = ({ tracker, range }: MarkersProps): DayMarker[] =>
   markersOf(useCatalog(), [tracker]).filter(({ day }) => inRange(day, range));
 
 /** The latest marker on one line, for a laptop's window, where the entries need the room. */

@@ -12,7 +12,7 @@ function HeaderButtons(): ReactNode {
   const t = useT();
   return (
     <Row style={styles.closeUp}>
-      <IconButton icon="today-outline" label={t('common.today')} command="go./today" onPress={() => openDay()} />
+      <IconButton icon="today" label={t('common.today')} command="go./today" onPress={() => openDay()} />
       <IconButton
         icon="search"
         label={t('common.search')}

@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import type { LogItem } from '@/db/repos/day-log';
 import { useFormatContext, useT } from '@/hooks';
+import { describeVisit } from '@/lib/checkins/logged';
 import { describeEntry } from '@/lib/entries/describe';
 import { isLoggable, setsOwnTime } from '@/lib/kinds';
 import { holdsWholeDays } from '@/lib/sources/connected';
@@ -30,13 +31,11 @@ function LogRow({ owner, entries, attachments }: LogItem): ReactNode {
   const subject = checkin ?? tracker;
   if (!subject) return null;
 
-  const values = entries.flatMap((entry) => {
-    const own = catalog.trackerById.get(entry.trackerId);
-    const value = own && clipped(describeEntry(format, own, entry), LONGEST_TEXT);
-    return !own || !value ? [] : checkin ? `${isolated(own.name)}: ${value}` : value;
-  });
+  const values = checkin
+    ? describeVisit(format, checkin, entries)
+    : entries.flatMap((entry) => (tracker ? describeEntry(format, tracker, entry) : []));
   const texts = [owner.note, ...attachments.map(({ kind, text }) => kind === 'text' && text)];
-  const lines = [values.join(' · '), ...texts.map((text) => text && clipped(text, LONGEST_TEXT))];
+  const lines = [values.map((value) => isolated(clipped(value, LONGEST_TEXT))).join(' · '), ...texts.map((text) => text && clipped(text, LONGEST_TEXT))];
   const photos = attachments.filter(({ kind }) => kind === 'photo');
   const open = checkin ? openSession : tracker && isLoggable(tracker) ? openEntry : undefined;
   const hasTime = !tracker || !(setsOwnTime(tracker) || holdsWholeDays(catalog, tracker.id));

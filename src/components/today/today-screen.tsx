@@ -64,7 +64,7 @@ export function TodayScreen(): ReactNode {
   const swipe = useSwipe((step) => goTo(day + step));
 
   const tally = tallyAgenda(items ?? []);
-  const date = capitalised(formatDay(day, 'long', locale));
+  const date = capitalised(formatDay(day, wide ? 'long' : 'medium', locale));
   const actions = (
     <>
       {wide && day < today && <Button size="small" label={t('today.backToToday')} onPress={() => goTo(today)} />}

@@ -5,7 +5,7 @@ import { trackerPictureOrders } from '@/commands/image-commands';
 import { Chart } from '@/components/charts/chart';
 import type { PeriodBarProps } from '@/components/charts/period-bar';
 import { viewOf } from '@/components/kinds';
-import { MarkerSections } from '@/components/markers/marker-sections';
+import { MarkerSections, useMarkersIn } from '@/components/markers/marker-sections';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { orderPicture, useInPicture, type Picture } from '@/context/pictures';
@@ -22,7 +22,7 @@ import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
 import { PeriodFigures } from './period-figures';
 
 /** On a laptop the plot takes what the window has left after the rest of the page and eight rows of the table. */
-const LAPTOP_PLOT = { rest: 668, breakdown: 36, least: 96, most: 240 };
+const LAPTOP_PLOT = { rest: 668, breakdown: 36, marker: 30, least: 96, most: 240 };
 
 interface SummaryProps {
   tracker: Tracker;
@@ -37,9 +37,11 @@ export function TrackerSummary({ tracker, period, shift, onChange }: SummaryProp
   const { short, textScale } = useLayout();
   const inPicture = useInPicture();
   const { Breakdown } = viewOf(tracker);
-  const room = useWindowDimensions().height / textScale - LAPTOP_PLOT.rest - (Breakdown ? LAPTOP_PLOT.breakdown : 0);
-  const height = short && !inPicture ? clamp(room, LAPTOP_PLOT.least, LAPTOP_PLOT.most) : undefined;
   const range = rangeOf(period, today, weekStart, shift);
+  const hasMarker = useMarkersIn({ tracker, range }).length > 0;
+  const taken = LAPTOP_PLOT.rest + (Breakdown ? LAPTOP_PLOT.breakdown : 0) + (hasMarker ? LAPTOP_PLOT.marker : 0);
+  const room = useWindowDimensions().height / textScale - taken;
+  const height = short && !inPicture ? clamp(room, LAPTOP_PLOT.least, LAPTOP_PLOT.most) : undefined;
   return (
     <PeriodFigures tracker={tracker} range={range}>
       {Breakdown && <Breakdown tracker={tracker} range={range} />}

@@ -2,32 +2,31 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { holdsRightToLeft } from '@/lib/text/direction';
-import { graphemesOf } from '@/lib/text/letters';
 import { shownName } from '@/lib/text/names';
 
 import { Text, type TextProps } from './text';
 
-const SURE_TO_FIT = 12;
-const LETTERS_KEPT = 6;
+/** A long name's start, and a last word that is short enough to keep whole. */
+const START_AND_END = /^(.{8,})( \S{1,9})$/u;
+const LEAST_START = '3.5em';
+const CUT = { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'pre' } as const;
 
 /** A name on one line. Short of room it loses its middle, because long names tend to differ at the end. */
 export function Name({ children, style, ...text }: TextProps & { children: string }): ReactNode {
   const name = shownName(children);
-  const letters = graphemesOf(name);
-  if (Platform.OS !== 'web' || letters.length <= SURE_TO_FIT || holdsRightToLeft(name)) {
+  const [, start, end] = START_AND_END.exec(name) ?? [];
+  if (Platform.OS !== 'web' || !end || holdsRightToLeft(name)) {
     return (
       <Text {...text} numberOfLines={1} {...(Platform.OS !== 'web' && { ellipsizeMode: 'middle' })} style={style}>
         {name}
       </Text>
     );
   }
-  // CSS can only cut the end of a text, so the last letters are a second one that never shrinks.
+  // CSS can only cut the end of a text, so the last word is a second one that gives way last.
   return (
     <Text {...text} aria-label={text.level ? name : undefined} style={[style, styles.inTwo]}>
-      <span style={{ overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'pre' }}>
-        {letters.slice(0, -LETTERS_KEPT).join('')}
-      </span>
-      <span style={{ whiteSpace: 'pre' }}>{letters.slice(-LETTERS_KEPT).join('')}</span>
+      <span style={CUT}>{start}</span>
+      <span style={{ ...CUT, flexShrink: 0, maxWidth: `calc(100% - ${LEAST_START})` }}>{end}</span>
     </Text>
   );
 }

@@ -56,7 +56,7 @@ describe('trend', () => {
       'Tue, Oct 27 · 9 · goal met',
       'Wed, Oct 28 · 3 · so far',
     ]);
-    expect(keys).toEqual(['Goal 8 a day', 'Goal met', 'So far']);
+    expect(keys).toEqual(['Goal: 8 a day', 'Goal met', 'So far']);
     expect([24, 25].map((index) => reading(index).range !== undefined)).toEqual([true, false]);
   });
 

@@ -4,10 +4,11 @@ import { entryParts, unsaved, type LoggedValue } from '@/lib/entries/describe';
 import { valueForKind } from '@/lib/entries/rules';
 import { kindOf } from '@/lib/kinds';
 import type { SetReading } from '@/lib/phrases/set-values';
+import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { joinParts, type ValueParts } from '@/lib/units/format';
 
-import { entryFor, trackersOf, type Checkin, type Visit } from './checkins';
+import { entryFor, trackersOf, trackersOfVisit, type Checkin, type Visit } from './checkins';
 import { pairIn, pairParts } from './pairs';
 
 /** One value of a check-in, or both of its pair. */
@@ -40,6 +41,13 @@ export function loggedIn(
 export function describeLogged({ t }: FormatContext, { tracker, name, parts }: Logged): string {
   const value = joinParts(parts);
   return kindOf(tracker).field === 'value' && tracker.unitId === null ? t('sets.log.named', { name, value }) : value;
+}
+
+/** The values of one check-in: "128/82 mmHg" and "64 bpm". */
+export function describeVisit(format: FormatContext, checkin: Checkin, entries: readonly Entry[]): string[] {
+  const valueOf = (tracker: Tracker): Entry | undefined => entryFor(entries, tracker);
+  const trackers = trackersOfVisit(format.catalog, checkin, entries).filter(valueOf);
+  return loggedIn(format, checkin, trackers, valueOf).map((one) => describeLogged(format, one));
 }
 
 /** "128/82 mmHg · 64 bpm" or "3 sets of 60 kg × 8". */

@@ -80,7 +80,7 @@ describe('quitting', () => {
     await act(store, addPause, { trackerId: null, from: today - 5, to: null });
     expect([await row(sober), await streak(sober)]).toEqual(['12 days free | From Oct 16', '12 days free']);
     await act(store, logEntry, { trackerId: sober.id, value: 1 });
-    expect([await status(sober), await streak(sober)]).toEqual(['Slipped · Best before: 11 days', '0 days free']);
+    expect([await status(sober), await streak(sober)]).toEqual(['Slipped · Previous best: 11 days', '0 days free']);
   });
 });
 

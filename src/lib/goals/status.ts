@@ -11,7 +11,7 @@ import { standingOf } from './words';
 
 export interface Status {
   text: string;
-  /** "On pace", "Best before: 11 days". */
+  /** "On pace", "Previous best: 11 days". */
   note?: string;
   tone: 'faint' | 'good' | 'warning' | 'danger';
 }

@@ -69,6 +69,14 @@ test('what goes with Mood: the same day, the next day, an option, no link and to
   expect([unlinked, tooEarly]).toEqual([['Weight'], ['Meditate: Needs 9 more days with both']]);
 });
 
+test('someone who is quitting is not asked for more slips', async () => {
+  const { track, linksOf, normal } = await linking();
+  const mood = await track({ name: 'Mood', ...MEASURED }, DAYS.map(() => 5 + normal()));
+  const goal = { direction: 'quit', value: 0, unitId: null, per: 'day' };
+  await track({ name: 'No smoking', kind: 'yesno', goal }, DAYS.map((day) => (day % 100 === 0 ? 1 : null)));
+  expect((await linksOf(mood)).tooEarly).toEqual(['No smoking: Too few slips to tell']);
+});
+
 test.each([
   ['en-US', 'Lower on days with Gym', ['With, 60 days: 120.0 mmHg', 'Without, 110 days: 130.0 mmHg']],
   ['es-ES', 'Baja los días con Gym', ['Con, 60 días: 120,0 mmHg', 'Sin, 110 días: 130,0 mmHg']],

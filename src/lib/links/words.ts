@@ -68,6 +68,8 @@ export function describeLacking(t: Translate, link: Link): string {
   const { days: count, unusual, usual } = link.lacks!;
   if (!unusual) return t('links.needs.days', { count });
   const lack = usual === 0 ? 'any' : isAllOrNothing(link[unusual].tracker) ? 'none' : 'unusual';
+  // Nobody should be told that they need another slip.
+  if (lack === 'any' && isQuitting(link[unusual].tracker)) return t('links.fewSlips');
   return t(`links.needs.${lack}`, { count, name: thingName(t, link[unusual]) });
 }
 

@@ -116,7 +116,7 @@ export default {
   leftOut_other: '{{count, figure}} entries in another unit are left out',
   axis: { starts: 'axis starts at {{value}}', ends: 'axis ends at {{value}}' },
   namedAxis: { starts: '{{name}} axis starts at {{value}}', ends: '{{name}} axis ends at {{value}}' },
-  goal: { line: 'goal {{goal}}', met: 'Goal met', wasMet: 'goal met' },
+  goal: { line: 'goal: {{goal}}', met: 'Goal met', wasMet: 'goal met' },
   change: {
     up: '{{now}}, up from {{was}} {{before}}.',
     up_clock: '{{now}}, later than {{was}} {{before}}.',

@@ -63,6 +63,9 @@ export default {
     less_clock: 'Earlier',
     all: 'All',
   },
+  daysLogged_one: '{{count, figure}} day logged',
+  daysLogged_other: '{{count, figure}} days logged',
+  fewSlips: 'Too few slips to tell',
   needs: {
     days_one: 'Needs {{count, figure}} more day with both',
     days_other: 'Needs {{count, figure}} more days with both',

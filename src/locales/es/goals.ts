@@ -7,9 +7,9 @@ export default {
   present: { week: '{{text}} esta semana', month: '{{text}} este mes', year: '{{text}} este año' },
   past: { week: '{{text}} esa semana', month: '{{text}} ese mes', year: '{{text}} ese año' },
   pace: { on: 'A buen ritmo', behind: '{{amount}} por debajo del ritmo' },
-  atLeast: { name: 'Al menos', phrase: '{{amount}} {{per}}' },
+  atLeast: { name: 'Mínimo', phrase: '{{amount}} {{per}}' },
   atMost: {
-    name: 'Como máximo',
+    name: 'Límite',
     phrase: 'como máximo {{amount}} {{per}}',
     left: '{{amount}} de margen',
     over: '{{amount}} de más',
@@ -41,8 +41,8 @@ export default {
     unit_other: 'días sin recaer',
     free_one: '{{count, figure}} día sin recaer',
     free_other: '{{count, figure}} días sin recaer',
-    bestBefore_one: 'Mejor marca anterior: {{count, figure}} día',
-    bestBefore_other: 'Mejor marca anterior: {{count, figure}} días',
+    bestBefore_one: 'Récord previo: {{count, figure}} día',
+    bestBefore_other: 'Récord previo: {{count, figure}} días',
     since: 'Desde el {{date}}',
     lastSlip: 'Última recaída: {{date}}',
     slipped: 'Recaída',
@@ -53,7 +53,7 @@ export default {
     logSlipCommand: 'Anotar una recaída…',
   },
   schedule: {
-    asNeeded: 'cuando haga falta',
+    asNeeded: 'si hace falta',
     oneDay: 'cada {{day}}',
     run: 'de {{first}} a {{last}}',
     every: {
@@ -76,7 +76,7 @@ export default {
     dueOn: 'Toca el {{day}}',
     overdue_one: '{{count, figure}} día de retraso',
     overdue_other: '{{count, figure}} días de retraso',
-    last: 'Última vez: {{when}}',
+    last: 'Última: {{when, lower}}',
     answered: '{{answer}} · {{when}}',
   },
   ago: {

@@ -70,6 +70,9 @@ export default {
     less_clock: 'Antes',
     all: 'Todos',
   },
+  daysLogged_one: '{{count, figure}} día anotado',
+  daysLogged_other: '{{count, figure}} días anotados',
+  fewSlips: 'Muy pocas recaídas para saberlo',
   needs: {
     days_one: 'Falta {{count, figure}} día con ambos',
     days_other: 'Faltan {{count, figure}} días con ambos',

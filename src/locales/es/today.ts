@@ -9,7 +9,7 @@ export default {
   sections: {
     overdue: 'Con retraso',
     todo: 'Por hacer',
-    holding: 'En marcha',
+    holding: 'En curso',
     missed: 'Fuera de la meta',
     done: 'Hecho',
     off: 'De descanso',

@@ -6,13 +6,15 @@ import { useGlance } from '@/components/trackers/use-glance';
 import { Column, Icon, IconTile, Name, Skeleton, Text } from '@/components/ui';
 import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useCalendar, useCatalog, useFormatContext, useT } from '@/hooks';
+import { useCalendar, useFormatContext, useT } from '@/hooks';
 import { useSettledSections, useTodaysAgenda } from '@/hooks/use-agenda';
+import { useMinute } from '@/hooks/use-minute';
 import { listedName } from '@/lib/checkins/pairs';
 import { bySection, describeDayTally, tallyAgenda, type AgendaItem } from '@/lib/goals/agenda';
 import { isLoggable } from '@/lib/kinds';
 import { capitalised } from '@/lib/text/letters';
 import { formatDay } from '@/lib/time/format';
+import { describeLastTime } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 
 import { CardHeader, PassThrough } from './parts';
@@ -27,8 +29,14 @@ function TodayRow({
   still,
   width,
 }: AgendaItem & Pick<CardBodyProps, 'still' | 'width'>): ReactNode {
-  const catalog = useCatalog();
+  const format = useFormatContext();
+  const { t, catalog } = format;
+  const calendar = useCalendar();
+  const now = useMinute();
   const glance = useGlance(tracker);
+  // Yesterday's "4 of 5" would read as today's progress.
+  const lastTime = glance?.isBlank && describeLastTime(format, tracker, glance, calendar, now);
+  const when = lastTime ? t('goals.status.last', { when: lastTime }) : glance?.when;
   const value = glance && !glance.isBlank && joinParts(glance.value);
   return (
     <View style={[styles.row, { width }]}>
@@ -37,7 +45,7 @@ function TodayRow({
         <Column fill>
           <Name variant="medium">{listedName(catalog, tracker)}</Name>
           <Text variant="fine" tone={glance?.standing?.tone} numberOfLines={2}>
-            {glance?.standing?.text ?? [value, glance?.when].filter(Boolean).join(' · ')}
+            {glance?.standing?.text ?? [value, when].filter(Boolean).join(' · ')}
           </Text>
         </Column>
       </PassThrough>

@@ -59,7 +59,7 @@ export interface Standing {
   headline: ValueParts;
   /** "2 of 3 this week". Absent where there is nothing to say yet. */
   text?: string;
-  /** "On pace", "Best before: 11 days". */
+  /** "On pace", "Previous best: 11 days". */
   note?: string;
 }
 
