@@ -17,7 +17,7 @@ const syncNow = press('sync.now');
 export const SYNC: Stops = {
   'sync-alone': ['/settings/sync'],
   'sync-odd-files': [
-    addToFolder({ 'later.nbsync': fromTablet([], 3), 'half.nbsync': NEW_UNIT.subarray(0, 60), 'Shopping.txt': 'milk' }),
+    addToFolder({ 'later.nbsync': fromTablet([], 9), 'half.nbsync': NEW_UNIT.subarray(0, 60), 'Shopping.txt': 'milk' }),
     '/settings/sync',
     look('newer', 'sync.newer.text'),
     look('set-aside', 'sync.setAside.stray'),

@@ -31,7 +31,9 @@ export function useChartChoice(): [ChartChoice, (change: ChartParams) => void] {
     return latest ? dayOf(latest, calendar.dayStart) : undefined;
   };
 
-  const choose = (params: ChartParams): ChartChoice => chooseChart(catalog, params, { showHidden, usualPeriod });
+  const hasEntries = (one: Tracker): boolean => lastDayOf(one) !== undefined;
+  const choose = (params: ChartParams): ChartChoice =>
+    chooseChart(catalog, params, { showHidden, usualPeriod, hasEntries });
   const asked = isLinked ? linked : remembered;
   const opening = asked.tracker ? {} : openingParams(choose(asked), lastDayOf, calendar, !linked.period);
   const choice = choose({ ...asked, ...opening, ...(shift && { shift }) });

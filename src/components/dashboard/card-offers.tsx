@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWidth } from '@/components/charts/use-width';
@@ -29,8 +29,14 @@ export function CardOffers({
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
   const offered = drafts.flatMap((draft, index) => showCard(catalog, String(index), draft, showHidden) ?? []);
-  const { slots, gap } = useGrid(offered, width);
   const present = new Set(shownCards(catalog, showHidden).map(topicOf));
+  // What can still be added comes first, and nothing moves under the finger when one is.
+  const [presentAtFirst] = useState(present);
+  const rank = (card: Slot['card']): number => Number(presentAtFirst.has(topicOf(card)));
+  const { slots, gap } = useGrid(
+    offered.sort((a, b) => rank(a) - rank(b)),
+    width,
+  );
   const isPresent = ({ card }: Slot): boolean => present.has(topicOf(card));
 
   return (

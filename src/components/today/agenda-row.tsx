@@ -11,6 +11,7 @@ import { useCalendar, useFormatContext, useLiveQuery, useOverview } from '@/hook
 import { useMinute } from '@/hooks/use-minute';
 import type { Tracker } from '@/lib/catalog/types';
 import { listedName } from '@/lib/checkins/pairs';
+import { isQuitting } from '@/lib/goals';
 import type { AgendaItem } from '@/lib/goals/agenda';
 import { describeAgendaItem } from '@/lib/goals/agenda-words';
 import { oneDay } from '@/lib/goals/history';
@@ -41,7 +42,7 @@ interface AgendaRowProps extends Omit<AgendaItem, 'section'> {
 export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
-  const { cramped } = useLayout();
+  const { cramped, narrow } = useLayout();
   const overview = useOverview(tracker);
   const now = useMinute();
   const { day } = judgement;
@@ -53,6 +54,7 @@ export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): Reac
     calendar.today,
   );
   const target = { trackerId: tracker.id, inAgenda: true, day: isToday ? undefined : day };
+  const stacks = cramped || (narrow && isQuitting(tracker));
   const showsStreak = isToday && judgement.verdict === 'met' && !isAsNeeded(judgement.schedule);
 
   return (
@@ -80,9 +82,9 @@ export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): Reac
               {showsStreak && <StreakFact tracker={tracker} />}
             </Text>
           )}
-          {cramped && figure && <Figure parts={figure} numberOfLines={2} />}
+          {stacks && figure && <Figure parts={figure} numberOfLines={2} />}
         </Column>
-        {!cramped && figure && <Figure parts={figure} variant="subheading" numberOfLines={2} style={styles.figure} />}
+        {!stacks && figure && <Figure parts={figure} variant="subheading" numberOfLines={2} style={styles.figure} />}
       </Touchable>
       {!figure && isLoggable(tracker) && <OneTapButton tracker={tracker} judgement={judgement} style={styles.button} />}
     </ContextMenu>

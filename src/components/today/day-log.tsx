@@ -35,7 +35,10 @@ function LogRow({ owner, entries, attachments }: LogItem): ReactNode {
     ? describeVisit(format, checkin, entries)
     : entries.flatMap((entry) => (tracker ? describeEntry(format, tracker, entry) : []));
   const texts = [owner.note, ...attachments.map(({ kind, text }) => kind === 'text' && text)];
-  const lines = [values.map((value) => isolated(clipped(value, LONGEST_TEXT))).join(' · '), ...texts.map((text) => text && clipped(text, LONGEST_TEXT))];
+  const lines = [
+    values.map((value) => isolated(clipped(value, LONGEST_TEXT))).join(' · '),
+    ...texts.map((text) => text && clipped(text, LONGEST_TEXT)),
+  ];
   const photos = attachments.filter(({ kind }) => kind === 'photo');
   const open = checkin ? openSession : tracker && isLoggable(tracker) ? openEntry : undefined;
   const hasTime = !tracker || !(setsOwnTime(tracker) || holdsWholeDays(catalog, tracker.id));

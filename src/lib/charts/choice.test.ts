@@ -28,3 +28,12 @@ test('an address that is mistyped or stale gives the nearest chart, and never a 
   expect([false, true].map((shown) => choose({ tracker: hidden.id }, shown).tracker.name)).toEqual(['A', 'Secret']);
   expect(['3', '-2.5', '-1e99'].map((shift) => choose({ shift }).shift)).toEqual([0, -2, -1000]);
 });
+
+test('a comparison passes over an empty tracker unless it is asked for', async () => {
+  const { store, track } = await charting();
+  const [first, empty] = [await track({ name: 'A' }), await track({ name: 'Empty' }), await track({ name: 'B' })];
+  const given = { showHidden: false, usualPeriod: 'week', hasEntries: ({ id }) => id !== empty.id };
+  const versusOf = (versus) =>
+    chooseChart(store.catalog, { type: 'comparison', tracker: first.id, versus }, given).versus.name;
+  expect([undefined, empty.id].map(versusOf)).toEqual(['B', 'Empty']);
+});

@@ -27,11 +27,17 @@ export const ALL_TRACKERS = 'all';
 
 export const suitsAllTrackers = (type: ChartType): boolean => type === 'streak' || type === 'map';
 
+interface Circumstances {
+  showHidden: boolean;
+  usualPeriod: Period;
+  hasEntries?(tracker: Tracker): boolean;
+}
+
 /** Resolves the params to the closest chart that can be shown. */
 export function chooseChart(
   catalog: Catalog,
   params: ChartParams,
-  { showHidden, usualPeriod }: { showHidden: boolean; usualPeriod: Period },
+  { showHidden, usualPeriod, hasEntries = () => true }: Circumstances,
 ): ChartChoice {
   const type = CHART_TYPES.find((known) => known === params.type) ?? 'trend';
   const offered = catalog.trackers.filter((one) => (showHidden || !one.hidden) && chartTypesFor(one).includes(type));
@@ -47,7 +53,9 @@ export function chooseChart(
     views,
     offered,
     tracker,
-    versus: [named(params.versus), ...offered].find((other) => other && other !== tracker),
+    versus: [named(params.versus), ...offered.filter(hasEntries), ...offered].find(
+      (other) => other && other !== tracker,
+    ),
     period,
     shift: period === 'all' || datesOf(period) ? 0 : shift,
   };

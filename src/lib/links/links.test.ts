@@ -71,9 +71,15 @@ test('what goes with Mood: the same day, the next day, an option, no link and to
 
 test('someone who is quitting is not asked for more slips', async () => {
   const { track, linksOf, normal } = await linking();
-  const mood = await track({ name: 'Mood', ...MEASURED }, DAYS.map(() => 5 + normal()));
+  const mood = await track(
+    { name: 'Mood', ...MEASURED },
+    DAYS.map(() => 5 + normal()),
+  );
   const goal = { direction: 'quit', value: 0, unitId: null, per: 'day' };
-  await track({ name: 'No smoking', kind: 'yesno', goal }, DAYS.map((day) => (day % 100 === 0 ? 1 : null)));
+  await track(
+    { name: 'No smoking', kind: 'yesno', goal },
+    DAYS.map((day) => (day % 100 === 0 ? 1 : null)),
+  );
   expect((await linksOf(mood)).tooEarly).toEqual(['No smoking: Too few slips to tell']);
 });
 

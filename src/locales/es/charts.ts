@@ -52,9 +52,9 @@ export default {
     swap: 'Intercambiar los seguimientos',
   },
   views: {
-    time: 'En el tiempo',
-    sameDay: 'Mismo día',
-    nextDay: 'Día siguiente',
+    time: 'Evolución',
+    sameDay: 'Ese día',
+    nextDay: 'Al otro día',
     values: 'Valores',
     weekday: 'Día de la semana',
     hour: 'Hora',
