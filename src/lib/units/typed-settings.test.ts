@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { editTracker } from '@/actions/trackers';
+import { describeGoal } from '@/lib/goals/words';
 import { editOf } from '@/lib/tracker-form/draft';
 import { savedValues, type ByHand } from '@/lib/tracker-form/values';
 

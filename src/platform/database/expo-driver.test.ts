@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import { expect, test, vi } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
@@ -10,9 +11,12 @@ import { act, openStore } from '../../../test/support/store';
 import { temporaryDirectory } from '../../../test/support/sync-devices';
 import { database } from './index';
 
+vi.mock('expo', () => ({ requireNativeModule: () => ({ excludedFolderPath: async () => '/excluded' }) }));
 vi.mock('expo-sqlite', () => ({ openDatabaseAsync: vi.fn() }));
+vi.mock('react-native', () => ({ Platform: {} }));
 
-async function openOnPhone() {
+async function openOnPhone(OS = 'android') {
+  Object.assign(Platform, { OS });
   const folder = temporaryDirectory();
   const sqlite = expoSqlite(() => folder);
   vi.mocked(openDatabaseAsync).mockImplementation(sqlite.openDatabaseAsync);
@@ -36,6 +40,11 @@ test('what a store wrote is there when the database is opened again', async () =
   await store.close();
   const reopened = await database.open();
   expect(await reopened.all('SELECT value, note FROM entries')).toEqual([{ value: 2.5, note: 'café ☕' }]);
+});
+
+test('only an iPhone has a second file, in the folder that its backup leaves out', async () => {
+  expect((await openOnPhone('ios')).driver.excludedFile).toBe('/excluded/excluded.db');
+  expect((await openOnPhone('android')).driver.excludedFile).toBeUndefined();
 });
 
 test('a statement is prepared once, and again only for a read that overlaps another', async () => {
