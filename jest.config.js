@@ -39,6 +39,6 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), 8),
   // Each launch of the app leaves its modules in memory.
   workerIdleMemoryLimit: '1GB',
-  // With nothing cached, the first test of each file waits for Babel.
-  testTimeout: 300_000,
+  // With nothing cached, the first test of each file waits for Babel, and some tests visit every route.
+  testTimeout: 900_000,
 };

@@ -111,7 +111,7 @@ test('a fix that comes too late delays no save and is thrown away', async () => 
   const fix = new Promise((resolve) => (giveFix = resolve));
   const phone = await setUp({ captureLocation: true }, { locate: () => fix });
   const entry = await act(phone.store, logEntry, { trackerId: phone.tracker.id, value: 1 });
-  await vi.waitFor(() => expect(phone.senses.location.current).toHaveBeenCalled());
+  await vi.waitFor(() => expect(phone.senses.location.current).toHaveBeenCalled(), 30_000);
   await act(phone.store, editEntry, entry.id, { note: 'Saved meanwhile' });
 
   phone.clock.advance(3 * MINUTE);

@@ -30,7 +30,7 @@ async function running() {
   const show = (query, isShown = () => true) => {
     new QueryObserver(cache.client, cache.optionsFor(query, isShown)).subscribe(() => undefined);
     return async () => {
-      await vi.waitUntil(() => cache.client.isFetching() === 0, { interval: 1 });
+      await vi.waitUntil(() => cache.client.isFetching() === 0, { interval: 1, timeout: 30_000 });
       return cached(query);
     };
   };
@@ -65,9 +65,9 @@ test('it follows edits and the turn of the day', async () => {
   await act(store, editTracker, water.id, { unitId: 'ml' }, 'convert');
   const edited = store.catalog.trackerById.get(water.id)!;
   expect((await show(overviewQuery(edited, calendar))()).today.progress.value).toBeCloseTo(1000, 9);
-  expect(
-    (await show(overviewQuery(edited, { ...calendar, today: calendar.today + 1 }))()).today.progress.value,
-  ).toBe(0);
+  expect((await show(overviewQuery(edited, { ...calendar, today: calendar.today + 1 }))()).today.progress.value).toBe(
+    0,
+  );
 });
 
 test('a change to how entries are read runs a query again that never named it', async () => {

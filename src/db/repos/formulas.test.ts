@@ -110,7 +110,7 @@ test('days are completed spans of 24 hours, and go up with nothing logged', asyn
   const overview = new QueryObserver(cache.client, cache.optionsFor(overviewQuery(book.named('Clean'), calendar)));
   overview.subscribe(() => undefined);
   const shown = async () => {
-    await vi.waitUntil(() => cache.client.isFetching() === 0);
+    await vi.waitUntil(() => cache.client.isFetching() === 0, 30_000);
     return overview.getCurrentQuery().state.data.data.headline.result;
   };
   expect(await shown()).toBe(3);

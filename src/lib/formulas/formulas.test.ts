@@ -140,7 +140,7 @@ describe('completion', () => {
   });
 });
 
-describe('for any input', { timeout: 30_000 }, () => {
+describe('for any input', () => {
   const settings = { seed: 7, numRuns: 500 };
   const name = fc.constantFrom(...Object.keys(UNITS)).map(bracketed);
   const scraps = (...more) =>

@@ -116,14 +116,18 @@ test('what is too large is refused before it is unpacked, whatever size it claim
   expect(watched.pause).not.toHaveBeenCalled();
 });
 
-/** Restores onto a new device. A refusal must name a cause and leave it empty. */
+let untouched = await emptyDevice();
+
+/** Restores onto an empty device. A refusal must name a cause and leave it empty, so that it can serve again. */
 async function restoredOrRefused(bytes) {
-  const fresh = await emptyDevice();
-  const failure = await fresh.restore(bytes).catch((error) => error);
-  if (!failure) return fresh.versions(BACKED_UP_TYPES);
+  const target = untouched;
+  const failure = await target.restore(bytes).catch((error) => error);
+  const held = [...Object.values(await target.versions()).flat(), ...(await target.media.list())];
+  if (!failure || held.length > 0) untouched = await emptyDevice();
+  if (!failure) return target.versions(BACKED_UP_TYPES);
   expect(failure).toBeInstanceOf(Problem);
   expect(failure.key).toMatch(/^backup\.problem\./);
-  expect([Object.values(await fresh.versions()).flat(), await fresh.media.list()]).toEqual([[], []]);
+  expect(held).toEqual([]);
 }
 
 test('a damaged backup is restored exactly, or not at all', async () => {

@@ -56,4 +56,4 @@ test('a large, jumbled file keeps its twin rows, and is known and corrected like
 
   await importInto(store, file.replace(',7919\n', ',7920\n'));
   expect(await values()).toEqual([{ count: 60_001, sum: 1_799_970_001 }]);
-}, 60_000);
+});

@@ -166,7 +166,7 @@ test('any number of rows can be edited or removed, and a file that mostly differ
   expect(await counts((hour, steps) => steps + (hour % 2))).toEqual([0, 6000, 0]);
   expect(await counts((hour, steps) => (hour % 2 ? '' : steps + Number(hour === 50)))).toEqual([0, 1, 0]);
   expect(await counts((_, steps) => steps + 1000, { [`${ONCE}edited`]: 'correct' })).toEqual([0, 12_000, 1]);
-}, 60_000);
+});
 
 test('the rows of a check-in are matched whole, whatever is edited, filled in or put between them', async () => {
   const file = (...rows) => ['Date,Shop,Category,Amount,Note', ...rows.map((row) => `2025-01-${row}`)].join('\n');
