@@ -8,7 +8,7 @@ import { Text, type TextProps } from './text';
 
 /** A long name's start, and a last word that is short enough to keep whole. */
 const START_AND_END = /^(.{8,})( \S{1,9})$/u;
-const LEAST_START = '3.5em';
+const LEAST_START = '2.5em';
 const CUT = { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'pre' } as const;
 
 /** A name on one line. Short of room it loses its middle, because long names tend to differ at the end. */

@@ -126,9 +126,15 @@ const LETTER_WIDTH = 0.6;
 const UNIT_SIZE = 13;
 const LEAST_FIGURE = 14;
 
+/** "mmHg" is half as wide again as four usual letters. */
+function unitWidth(unit: string): number {
+  const wideLetters = unit.match(/[mw%\p{Lu}]/gu)?.length ?? 0;
+  return unit === '' ? 0 : SPACE.xs + UNIT_SIZE * (0.55 * unit.length + 0.35 * wideLetters);
+}
+
 /** A large number with its small unit, shrunk to fit `room`. Words that still don't fit are cut. */
 export function figure({ theme }: WidgetContext, parts: ValueParts, largest: number, room: number): Box {
-  const left = Math.max(room / 2, room - parts.unit.length * UNIT_SIZE * 0.55);
+  const left = Math.max(room / 2, room - unitWidth(parts.unit));
   const letters = graphemesOf(capped(parts.figure, MAX_LABEL_LENGTH).replace(/\s+/g, ' '));
   const size = clamp(Math.floor(left / letters.length / LETTER_WIDTH), LEAST_FIGURE, largest);
   const most = Math.floor(room / LEAST_FIGURE / 0.5);
