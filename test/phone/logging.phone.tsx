@@ -74,7 +74,7 @@ atEachSize(({ wide }) => {
     await restart();
     await tap('Trackers');
     expect(find('Trackers', 'link')).toBeSelected();
-    expect(names('link').flatMap((name) => /^(.*), \d+:\d+$/.exec(name)?.[1] ?? [])).toEqual([
+    expect(names('link').flatMap((name) => /^(.*), (Just now|\d min ago)$/.exec(name)?.[1] ?? [])).toEqual([
       'Knitting, 15 rows',
       'Running, 5.5 km',
       'Weight, 72.4 kg',
