@@ -35,7 +35,12 @@ export const FIRST_DAY: Stops = {
   'no-folders': [beforeStart(() => Reflect.deleteProperty(window, 'showDirectoryPicker')), '/settings/sync'],
   loading: ['/trackers', stall, '/deleted'],
   unreadable: ['/trackers', ...breakDatabase, '/deleted', look('page', 'common.loadFailed')],
-  'storage-full': ['/add-card', fillStorage, press('dashboard.addNamed'), look('above-sheet', 'storage.full')],
+  'storage-full': [
+    '/add-card',
+    fillStorage,
+    press('dashboard.addNamed', { name: 'Water' }),
+    look('above-sheet', 'storage.full'),
+  ],
   'storage-full-form': ['/new-tracker?line=Sleep in hours', fillStorage, submit, look('kept', 'storage.full')],
   'start-broken': [...withBrokenDatabase, '/', look('database', 'storage.unreadable')],
   'start-newer': [withNewerDatabase, '/', look('database', 'storage.newerVersion')],
