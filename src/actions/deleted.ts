@@ -2,6 +2,8 @@ import { loadDeletedPage } from '@/db/repos/deleted';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { resolvePairs } from '@/lib/catalog/pairs';
+import { withPartner } from '@/lib/checkins/pairs';
 import { idsOf } from '@/lib/records/version';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { freeNameAmong } from '@/lib/text/names';
@@ -78,4 +80,16 @@ export async function eraseAllDeleted(tx: Transaction): Promise<void> {
     await tx.erase('entry', idsOf(entries));
     more = next !== null;
   }
+}
+
+/** A pair is deleted as one row, so both of its trackers come back together. */
+export async function restoreWithPartner(tx: Transaction, id: string): Promise<Tracker> {
+  const deletedAt = tx.catalog.trackerById.get(id)?.deletedAt;
+  const tracker = await restoreTracker(tx, id);
+  const trackerById = new Map(tx.catalog.trackerById);
+  for (const other of tx.catalog.deletedTrackers)
+    if (other.deletedAt === deletedAt) trackerById.set(other.id, { ...other, deletedAt: null });
+  const pairs = resolvePairs({ ...tx.catalog, trackerById });
+  for (const half of withPartner({ ...tx.catalog, pairs }, tracker)) await restoreTracker(tx, half.id);
+  return tracker;
 }

@@ -5,6 +5,7 @@ import { formatContextOf, translate } from '@/context/language';
 import { useLayout } from '@/context/layout';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Tracker } from '@/lib/catalog';
+import { pairOf } from '@/lib/checkins/pairs';
 import { movedTo } from '@/lib/collections/ordering';
 import { oneTapValue } from '@/lib/entries/rules';
 import { isQuitting } from '@/lib/goals/kinds';
@@ -167,7 +168,8 @@ export const TRACKER_COMMANDS: Command[] = [
     id: 'tracker.duplicate',
     title: 'trackers.commands.duplicate',
     icon: 'duplicate-outline',
-    when: ({ tracker }) => !isLocalOnly(tracker),
+    // A copy of half a pair would be of no use. Typing its name again makes a second one.
+    when: ({ catalog, tracker }) => !isLocalOnly(tracker) && !pairOf(catalog, tracker),
     run: ({ app, tracker }) => perform(app, duplicateTrackerOperation(tracker)),
   }),
   onTracker(310, {

@@ -1,5 +1,5 @@
 import { duplicateTracker } from '@/actions/combine-trackers';
-import { deleteTracker, restoreTracker } from '@/actions/deleted';
+import { deleteTracker, restoreWithPartner } from '@/actions/deleted';
 import { flagTracker, moveToGroup } from '@/actions/organize-trackers';
 import { translate } from '@/context/language';
 import { Transaction } from '@/db/transaction';
@@ -50,6 +50,6 @@ export const deleteTrackerOperation = (tracker: Tracker): Operation<string> => (
 
 export const restoreTrackerOperation = ({ id, name }: Tracker): Operation<Tracker> => ({
   name: { key: 'trackers.operations.restore', params: { name } },
-  write: (tx) => restoreTracker(tx, id),
+  write: (tx) => restoreWithPartner(tx, id),
   notice: (tracker) => translate('trackers.notices.restored', { name: tracker.name }),
 });

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { adopt } from '@/actions/adopt';
 import { createCheckin, editCheckin } from '@/actions/checkins';
+import { deleteTracker, restoreWithPartner } from '@/actions/deleted';
 import { deleteEntries, editEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
 import { loadBackground } from '@/db/repos/form-background';
@@ -257,4 +258,13 @@ describe('templates', () => {
     });
     expect(templateOf(blueprintOf(sender.store.catalog, checkin))).toBeUndefined();
   });
+});
+
+test('a deleted blood pressure comes back whole, and brings nothing else with it', async () => {
+  const { store, use } = await openSets();
+  await use('blood-pressure');
+  const ids = idsOf(store.catalog.trackers);
+  for (const id of ids) await act(store, deleteTracker, id);
+  await act(store, restoreWithPartner, ids[0]);
+  expect(store.catalog.trackers.map(({ name }) => name)).toEqual(['Systolic', 'Diastolic']);
 });
