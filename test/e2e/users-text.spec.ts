@@ -35,7 +35,7 @@ test('markup, SQL, formulas and right-to-left words stay text @desktop', async (
   await runInPalette(page, `${WATER} 3 with 500 ml`);
   await button(page, 'Log').click();
   const words = ['Last', '3', CUPS, '·', 'PM'];
-  expect(await fromTheLeft(page.getByText('Last: '), words)).toEqual(words);
+  expect(await fromTheLeft(page.getByRole('dialog').getByText('Last: '), words)).toEqual(words);
   await field(page, 'Value').press('Escape');
 
   await typeInPalette(page, '50%_');

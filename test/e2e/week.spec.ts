@@ -14,6 +14,7 @@ async function addRows(page, ...lines) {
     await field(page, 'Add a tracker').fill(line);
     await press(page, 'Enter');
     await expect(field(page, 'Add a tracker')).toHaveValue('');
+    await expect(page.getByRole('row', { name: new RegExp(`^${line.match(/\w+/)[0]}`) }).last()).toBeVisible();
   }
 }
 
