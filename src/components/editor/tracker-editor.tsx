@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SetPreview, SetTrackers } from '@/components/checkins/set-preview';
@@ -23,6 +23,12 @@ import { rowHolding, Settings, type SettingsRow } from './settings';
 import { TrackAsField } from './track-as-field';
 import { useTrackerForm } from './use-tracker-form';
 import { useTrackerSave } from './use-tracker-save';
+
+/** Lets a key typed in the Name field show first. Any other change is drawn at once, as the fields inside need. */
+function AfterKeystroke({ text, children }: { text: string; children: ReactNode }): ReactNode {
+  const earlier = useDeferredValue(children);
+  return useDeferredValue(text) === text ? children : earlier;
+}
 
 function TrackerEditor({
   saved,
@@ -77,19 +83,21 @@ function TrackerEditor({
       >
         <Column gap={dense ? 'sm' : 'md'} style={wide && styles.steady}>
           <NameField form={form} error={errors.name} onSubmit={onSubmit} />
-          {tile && <TrackAsField form={form} hasEntries={hasEntries} error={errors.kind} />}
-          {Fields && !setOffer && <Fields {...fields} form={form} goTo={setWanted} />}
-          {setOffer ? (
-            <SetTrackers offer={setOffer} />
-          ) : (
-            <Settings
-              {...fields}
-              checked={form.checked}
-              saved={hasEntries ? saved : undefined}
-              open={openRows}
-              onToggle={toggleRow}
-            />
-          )}
+          <AfterKeystroke text={form.text}>
+            {tile && <TrackAsField form={form} hasEntries={hasEntries} error={errors.kind} />}
+            {Fields && !setOffer && <Fields {...fields} form={form} goTo={setWanted} />}
+            {setOffer ? (
+              <SetTrackers offer={setOffer} />
+            ) : (
+              <Settings
+                {...fields}
+                checked={form.checked}
+                saved={hasEntries ? saved : undefined}
+                open={openRows}
+                onToggle={toggleRow}
+              />
+            )}
+          </AfterKeystroke>
           {!wide && addAnother}
         </Column>
       </FormScreen>
