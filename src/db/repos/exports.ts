@@ -72,6 +72,3 @@ export const notesOf = ({ note }: Entry, session: Stored<'session'> | undefined)
 
 export const loadNoteParts = async (reader: Reader, entries: readonly Entry[]): Promise<string[][]> =>
   (await loadSessionsOf(reader, entries)).map((session, index) => notesOf(entries[index], session));
-
-export const loadNotes = async (reader: Reader, entries: readonly Entry[]): Promise<string[]> =>
-  (await loadNoteParts(reader, entries)).map((parts) => parts.join('\n'));
