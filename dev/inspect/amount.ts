@@ -1,7 +1,7 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Message } from '@/lib/text/problem';
-import { fieldContextOf } from '@/lib/tracker-form/draft';
+import { fieldContextOf } from '@/lib/trackers/form/draft';
 import { readAmount } from '@/lib/units/read-amount';
 import { unitNamed } from '@/lib/units/search';
 

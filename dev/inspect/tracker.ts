@@ -4,8 +4,8 @@ import { draftOf } from '@/lib/checkins/blueprint';
 import { setOffersFor } from '@/lib/library/set-offers';
 import type { Locale } from '@/lib/text/locale';
 import { dayOf, isoDate, momentNow, type Day } from '@/lib/time/days';
-import type { CheckedForm } from '@/lib/tracker-form/draft';
-import { formsFor } from '@/lib/tracker-form/offers';
+import type { CheckedForm } from '@/lib/trackers/form/draft';
+import { formsFor } from '@/lib/trackers/form/offers';
 import { unitsWith } from '@/lib/units/custom';
 import { clock } from '@/platform/clock';
 

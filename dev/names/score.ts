@@ -1,7 +1,7 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { localeFor } from '@/lib/text/locale';
-import type { CheckedForm } from '@/lib/tracker-form/draft';
-import { formsFor } from '@/lib/tracker-form/offers';
+import type { CheckedForm } from '@/lib/trackers/form/draft';
+import { formsFor } from '@/lib/trackers/form/offers';
 
 export interface ScoredName {
   locale: string;

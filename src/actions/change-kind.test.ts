@@ -5,10 +5,10 @@ import { loadSeries } from '@/db/repos/series';
 import { localeFor } from '@/lib/text/locale';
 import { ALL_DAYS } from '@/lib/time/days';
 import { guessFrom } from '@/lib/topics/guess';
-import { editOf } from '@/lib/tracker-form/draft';
-import { metricsOfType } from '@/lib/tracker-form/metric-types';
-import { formsFor } from '@/lib/tracker-form/offers';
-import { savedTrackerState } from '@/lib/tracker-form/state';
+import { editOf } from '@/lib/trackers/form/draft';
+import { metricsOfType } from '@/lib/trackers/form/metric-types';
+import { formsFor } from '@/lib/trackers/form/offers';
+import { savedTrackerState } from '@/lib/trackers/form/state';
 
 import { act, openStore } from '../../test/support/store';
 import { changeKind } from './change-kind';

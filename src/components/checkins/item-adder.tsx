@@ -13,7 +13,7 @@ import { useFormatContext, useTheme } from '@/hooks';
 import { isLocalOnly } from '@/lib/kinds';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { nameProblem } from '@/lib/text/names';
-import { describeOffer, formsFor } from '@/lib/tracker-form/offers';
+import { describeOffer, formsFor } from '@/lib/trackers/form/offers';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openPurchases } from '@/operations/refusals';
 

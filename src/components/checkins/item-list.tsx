@@ -7,8 +7,8 @@ import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { useFormatContext } from '@/hooks';
 import { movedTo } from '@/lib/collections/ordering';
 import type { FormatContext } from '@/lib/text/format-context';
-import { previewFormat } from '@/lib/tracker-form/describe';
-import { previewOf } from '@/lib/tracker-form/draft';
+import { previewFormat } from '@/lib/trackers/form/describe';
+import { previewOf } from '@/lib/trackers/form/draft';
 import { describeTracker } from '@/lib/trackers/describe';
 
 /** The list row for a check-in item, or undefined if its tracker has been erased. */

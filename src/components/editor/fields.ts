@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import type { FieldMessages } from '@/lib/text/problem';
-import type { ByHand, FormValues } from '@/lib/tracker-form/values';
+import type { ByHand, FormValues } from '@/lib/trackers/form/values';
 
 export interface FieldsProps {
   values: FormValues;

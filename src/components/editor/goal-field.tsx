@@ -12,7 +12,7 @@ import type { GoalField as GoalPart } from '@/lib/goals/kinds/types';
 import { hasSetting } from '@/lib/kinds';
 import { GOAL_PERIODS } from '@/lib/records/goals';
 import { dayAfter } from '@/lib/time/periods';
-import { goalDirectionsFor, takesRelativeGoal, TARGET_CHANGES } from '@/lib/tracker-form/plan';
+import { goalDirectionsFor, takesRelativeGoal, TARGET_CHANGES } from '@/lib/trackers/form/plan';
 
 import type { FieldsProps } from './fields';
 import { SettingField } from './setting-field';

@@ -10,7 +10,7 @@ import { useFormatContext, useTheme } from '@/hooks';
 import type { Span } from '@/lib/phrases/tracker-line';
 import { hasFormula } from '@/lib/kinds';
 import type { Message } from '@/lib/text/problem';
-import { describePart } from '@/lib/tracker-form/describe';
+import { describePart } from '@/lib/trackers/form/describe';
 
 import { useFieldRef } from './fields';
 import { HighlightedField } from './highlighted-field';

@@ -11,8 +11,8 @@ import { useFormatContext, useT } from '@/hooks';
 import { useStable } from '@/hooks/use-stable';
 import type { CaptureDraft } from '@/lib/capture/draft';
 import { isLoggable } from '@/lib/kinds';
-import { previewFormat } from '@/lib/tracker-form/describe';
-import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { previewFormat } from '@/lib/trackers/form/describe';
+import { previewOf, type CheckedForm } from '@/lib/trackers/form/draft';
 import { describeTracker } from '@/lib/trackers/describe';
 import { unitsWith } from '@/lib/units/custom';
 

@@ -7,7 +7,7 @@ import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useT, useTheme } from '@/hooks';
-import type { ReadingWords } from '@/lib/tracker-form/offers';
+import type { ReadingWords } from '@/lib/trackers/form/offers';
 
 export interface ReadingListProps {
   readings: readonly ReadingWords[];

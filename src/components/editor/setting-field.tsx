@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AmountField } from '@/components/units/amount-field';
 import { useFormatContext } from '@/hooks';
 import type { AmountField as Setting } from '@/lib/records/trackers';
-import { fieldContextOf } from '@/lib/tracker-form/draft';
+import { fieldContextOf } from '@/lib/trackers/form/draft';
 import { unitsFor } from '@/lib/units/change';
 
 import { useFieldRef, type FieldsProps } from './fields';

@@ -12,8 +12,8 @@ import { describeGoal, describeSchedule } from '@/lib/goals/words';
 import { blankDaysOf, isLoggable, measureOf, takesGoal } from '@/lib/kinds';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 import { capitalised } from '@/lib/text/letters';
-import { previewFormat } from '@/lib/tracker-form/describe';
-import { editOf, previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { previewFormat } from '@/lib/trackers/form/describe';
+import { editOf, previewOf, type CheckedForm } from '@/lib/trackers/form/draft';
 
 import { DaysField } from './days-field';
 import type { FieldsProps } from './fields';

@@ -11,7 +11,7 @@ import { KINDS } from '@/lib/records/trackers';
 import type { Message } from '@/lib/text/problem';
 import { typeOfMetric, type Metric } from '@/lib/topics/metrics';
 import type { MetricType } from '@/lib/topics/types';
-import { METRIC_TYPES, metricOfDraft, metricsOfType } from '@/lib/tracker-form/metric-types';
+import { METRIC_TYPES, metricOfDraft, metricsOfType } from '@/lib/trackers/form/metric-types';
 import { mayBecome } from '@/lib/trackers/kind-change';
 
 import { KindChangePreview } from './kind-change-preview';

@@ -10,7 +10,7 @@ import { UnitField } from '@/components/units/unit-field';
 import { useLayout } from '@/context/layout';
 import { useFormatContext, useTheme } from '@/hooks';
 import { useStable } from '@/hooks/use-stable';
-import { likelyUnits } from '@/lib/tracker-form/suggest';
+import { likelyUnits } from '@/lib/trackers/form/suggest';
 import type { UnitChoice } from '@/lib/units/custom';
 import { describeUnit } from '@/lib/units/describe';
 import { isClockUnit } from '@/lib/units/format';

@@ -4,9 +4,15 @@ import { useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog/types';
 import type { Part } from '@/lib/phrases/tracker-line';
 import type { Metric } from '@/lib/topics/metrics';
-import { describeOffer } from '@/lib/tracker-form/offers';
-import { newTrackerState, savedTrackerState, withPick, type FormInput, type FormState } from '@/lib/tracker-form/state';
-import type { ByHand } from '@/lib/tracker-form/values';
+import { describeOffer } from '@/lib/trackers/form/offers';
+import {
+  newTrackerState,
+  savedTrackerState,
+  withPick,
+  type FormInput,
+  type FormState,
+} from '@/lib/trackers/form/state';
+import type { ByHand } from '@/lib/trackers/form/values';
 import { withSettingsConverted } from '@/lib/units/typed-settings';
 
 import type { ReadingListProps } from './reading-list';

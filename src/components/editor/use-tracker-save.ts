@@ -9,7 +9,7 @@ import { useSave, type Intent } from '@/hooks/use-save';
 import type { Tracker } from '@/lib/catalog';
 import type { SetOffer } from '@/lib/library/set-offers';
 import type { FieldMessages, Message } from '@/lib/text/problem';
-import { editOf, fieldContextOf } from '@/lib/tracker-form/draft';
+import { editOf, fieldContextOf } from '@/lib/trackers/form/draft';
 import type { UnitChange } from '@/lib/units/change';
 import { askUnitChange } from '@/operations/ask-unit-change';
 import { createTrackerOperation } from '@/operations/create-tracker';

@@ -11,7 +11,7 @@ import { piecesOf, type Piece } from '@/lib/formulas/scan';
 import { editableNumber } from '@/lib/numbers/format';
 import { readNumber } from '@/lib/numbers/read';
 import type { FormatContext } from '@/lib/text/format-context';
-import { readFormulaField } from '@/lib/tracker-form/formula';
+import { readFormulaField } from '@/lib/trackers/form/formula';
 
 import { OfferList } from './offer-list';
 import { OperatorKeys } from './operator-keys';

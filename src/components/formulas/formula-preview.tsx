@@ -5,8 +5,8 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles, useFormatContext, useLiveQuery } from '@/hooks';
 import { aggregateParts } from '@/lib/entries/describe';
 import { resultNumber, type Result } from '@/lib/formulas/calculation';
-import { previewFormat } from '@/lib/tracker-form/describe';
-import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
+import { previewFormat } from '@/lib/trackers/form/describe';
+import { previewOf, type CheckedForm } from '@/lib/trackers/form/draft';
 import { headlinesQuery } from '@/queries/formulas';
 
 import { InputRow } from './input-row';

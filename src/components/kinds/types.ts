@@ -10,7 +10,7 @@ import type { Tracker } from '@/lib/catalog';
 import type { Message, MessageKey } from '@/lib/text/problem';
 import type { Accent } from '@/lib/theme/palette';
 import type { DayRange } from '@/lib/time/days';
-import type { CheckedForm } from '@/lib/tracker-form/draft';
+import type { CheckedForm } from '@/lib/trackers/form/draft';
 
 export interface ControlProps {
   tracker: Tracker;

@@ -14,7 +14,7 @@ import { editableNumber } from '@/lib/numbers/format';
 import { INTERVALS, type WebConfig } from '@/lib/records/sources';
 import { describePath, numberIn, valueAt } from '@/lib/sources/fields';
 import type { FormatContext } from '@/lib/text/format-context';
-import { suggestUnits } from '@/lib/tracker-form/suggest';
+import { suggestUnits } from '@/lib/trackers/form/suggest';
 import { describeUnit } from '@/lib/units/describe';
 
 import { FieldPicker } from './field-picker';

@@ -11,8 +11,8 @@ import { referenceTo } from '@/lib/formulas/references';
 import { formulaText } from '@/lib/formulas/text';
 import { accessTo, Locked } from '@/lib/purchases';
 import { ALL_DAYS, dayFromDate } from '@/lib/time/days';
-import { checkForm, editOf } from '@/lib/tracker-form/draft';
-import { savedValues } from '@/lib/tracker-form/values';
+import { checkForm, editOf } from '@/lib/trackers/form/draft';
+import { savedValues } from '@/lib/trackers/form/values';
 import { queryCache } from '@/queries/cache';
 import { overviewQuery } from '@/queries/overview';
 

@@ -10,7 +10,7 @@ import { pairFields } from '@/lib/records/checkins';
 import { maybe, type Amount } from '@/lib/records/fields';
 import { goal as goalSchema } from '@/lib/records/goals';
 import { AMOUNT_FIELDS, trackerFields, unitFields } from '@/lib/records/trackers';
-import { previewOf } from '@/lib/tracker-form/draft';
+import { previewOf } from '@/lib/trackers/form/draft';
 import { OPTIONS, type TrackerDraft } from '@/lib/trackers/rules';
 import { createUnitTable } from '@/lib/units/table';
 

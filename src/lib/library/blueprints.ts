@@ -8,7 +8,7 @@ import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { styleFor, takesAmounts } from '@/lib/kinds';
 import type { Locale } from '@/lib/text/locale';
 import { unitsNamed } from '@/lib/topics/metrics';
-import { suggestStep } from '@/lib/tracker-form/suggest';
+import { suggestStep } from '@/lib/trackers/form/suggest';
 import type { UnitChoice } from '@/lib/units/custom';
 import { CURRENCIES } from '@/lib/units/presets/currencies';
 

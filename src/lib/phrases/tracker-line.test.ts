@@ -3,8 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { localeFor } from '@/lib/text/locale';
-import { previewOf } from '@/lib/tracker-form/draft';
-import { formsFor } from '@/lib/tracker-form/offers';
+import { previewOf } from '@/lib/trackers/form/draft';
+import { formsFor } from '@/lib/trackers/form/offers';
 
 import { readTrackerLine } from './tracker-line';
 

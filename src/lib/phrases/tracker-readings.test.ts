@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { localeFor } from '@/lib/text/locale';
 import { typeOfMetric } from '@/lib/topics/metrics';
-import { formsFor } from '@/lib/tracker-form/offers';
+import { formsFor } from '@/lib/trackers/form/offers';
 
 import { readingsOf } from './tracker-readings';
 

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 
 import { editTracker } from '@/actions/trackers';
 import { describeGoal } from '@/lib/goals/words';
-import { editOf } from '@/lib/tracker-form/draft';
-import { savedValues, type ByHand } from '@/lib/tracker-form/values';
+import { editOf } from '@/lib/trackers/form/draft';
+import { savedValues, type ByHand } from '@/lib/trackers/form/values';
 
 import { openNotebook } from '../../../test/support/formulas';
 import { act } from '../../../test/support/store';

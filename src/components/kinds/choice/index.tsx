@@ -8,7 +8,7 @@ import { Button, Column, IconButton, Row } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useT } from '@/hooks';
-import type { OptionRow } from '@/lib/tracker-form/values';
+import type { OptionRow } from '@/lib/trackers/form/values';
 import { optionField, OPTIONS } from '@/lib/trackers/rules';
 
 function OptionInput({ index, ...field }: TextFieldProps & { index: number }): ReactNode {

@@ -18,7 +18,7 @@ import { isUnconverted } from '@/lib/entries/facts';
 import { styleFor, stylesFor } from '@/lib/kinds';
 import { STYLES } from '@/lib/kinds/styles';
 import type { CaptureStyle } from '@/lib/records/trackers';
-import { fieldContextOf } from '@/lib/tracker-form/draft';
+import { fieldContextOf } from '@/lib/trackers/form/draft';
 
 import { AmountCell } from './cell';
 

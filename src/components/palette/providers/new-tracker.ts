@@ -1,8 +1,8 @@
 import type { PaletteItem, PaletteProvider, Search } from '@/components/palette/types';
 import type { Tracker } from '@/lib/catalog';
 import { freeTrackerSlots } from '@/lib/purchases';
-import { previewOf, type CheckedForm } from '@/lib/tracker-form/draft';
-import { describeOffer, formsFor } from '@/lib/tracker-form/offers';
+import { previewOf, type CheckedForm } from '@/lib/trackers/form/draft';
+import { describeOffer, formsFor } from '@/lib/trackers/form/offers';
 import { isTwoValues } from '@/lib/units/two-values';
 import { createTrackerOperation } from '@/operations/create-tracker';
 import { openNewTracker } from '@/operations/navigation';

@@ -4,9 +4,9 @@ import { EMPTY_CATALOG } from '@/lib/catalog';
 import { describePlan } from '@/lib/goals/words';
 import { localeFor } from '@/lib/text/locale';
 import { dayFromDate } from '@/lib/time/days';
-import { previewFormat } from '@/lib/tracker-form/describe';
-import { previewOf } from '@/lib/tracker-form/draft';
-import { formsFor } from '@/lib/tracker-form/offers';
+import { previewFormat } from '@/lib/trackers/form/describe';
+import { previewOf } from '@/lib/trackers/form/draft';
+import { formsFor } from '@/lib/trackers/form/offers';
 
 import { translatorFor } from '../../../../test/support/translator';
 

@@ -5,7 +5,7 @@ import { starsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
 import { hasSetting, isRunningTotal, takesAmounts } from '@/lib/kinds';
 import { nameKey } from '@/lib/text/names';
-import { previewOf } from '@/lib/tracker-form/draft';
+import { previewOf } from '@/lib/trackers/form/draft';
 import type { TrackerDraft } from '@/lib/trackers/rules';
 import type { UnitChoice } from '@/lib/units/custom';
 

@@ -10,8 +10,8 @@ import { localeFor } from '@/lib/text/locale';
 import { guessFrom } from '@/lib/topics/guess';
 import { searchUnits } from '@/lib/units/search';
 
-import { act, openStore } from '../../../test/support/store';
-import { translatorFor } from '../../../test/support/translator';
+import { act, openStore } from '../../../../test/support/store';
+import { translatorFor } from '../../../../test/support/translator';
 import { describePart } from './describe';
 import { checkForm, editOf } from './draft';
 import { metricsOfType } from './metric-types';
