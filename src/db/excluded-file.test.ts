@@ -3,11 +3,16 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
+import { mirrorDays } from '@/actions/source-entries';
+import { connectSource } from '@/actions/sources';
 import { createTracker } from '@/actions/trackers';
+import { ALL_DAYS } from '@/lib/time/days';
 
 import { sqliteDriver } from '../../test/support/sqlite-driver';
 import { act, openStore } from '../../test/support/store';
 import { temporaryDatabase } from '../../test/support/temporary-databases';
+import { listedIds, openListing } from './repos/entries';
+import { NEWEST_FIRST } from './repos/entries-order';
 import { loadSourceStates } from './repos/sources';
 
 const rows = (store, query) => store.read(({ sql }) => sql.all(query));
@@ -91,4 +96,18 @@ test('a commit that reached only the main file is counted at the next start, and
   await store.close();
   copyFileSync(`${excludedFile}.before`, excludedFile);
   expect(await rows(await open(), `SELECT sum FROM day_totals WHERE tracker_id = '${id}'`)).toEqual([{ sum: 3 }]);
+});
+
+test('a connected tracker’s entries can be selected, although they are in the second file', async () => {
+  const store = await openStore({
+    driver: { ...sqliteDriver(temporaryDatabase()), excludedFile: temporaryDatabase() },
+  });
+  const config = { measure: 'steps', skippedListIds: [] };
+  const tracker = await act(store, connectSource, { name: 'Paces', aggregation: 'sum', unitId: 'step', config });
+  await act(store, mirrorDays, tracker.id, config, { from: 1, to: 3 }, new Map([1, 2, 3].map((day) => [day, 500])));
+  const [first, last] = [1, 3].map((day) => `${tracker.id}:${day}`);
+  const selected = await store.read(async (reader) =>
+    listedIds(reader, await openListing(reader, { tracker, range: ALL_DAYS, sort: NEWEST_FIRST }), [first, last]),
+  );
+  expect(selected).toEqual([last, first]);
 });

@@ -58,8 +58,8 @@ export async function openListing(reader: Reader, view: EntryView): Promise<List
 }
 
 /** Selects `columns` and `sort_key` from the listing's entries in `range`. More conditions may follow. */
-function select(reader: Reader, { tracker, key }: Listing, columns: string, range: DayRange): Clause {
-  const from = fromEntries(reader, tracker, range);
+function select(reader: Reader, { tracker, key }: Listing, columns: string, range: DayRange, table?: string): Clause {
+  const from = fromEntries(reader, tracker, range, table);
   return { sql: `SELECT ${columns}, ${key.sql} AS sort_key ${from.sql}`, params: [...key.params, ...from.params] };
 }
 
@@ -167,11 +167,10 @@ export function loadIds(reader: Reader, listing: Listing, span: RowSpan): Promis
 /** Those of `ids` that are in the listing, in its order. */
 export async function listedIds(reader: Reader, listing: Listing, ids: readonly string[]): Promise<string[]> {
   if (ids.length === 0) return [];
-  const table = entryTableOf(listing.tracker);
-  const rows = select(reader, listing, 'id', listing.range);
-  // Shadowing the table with a CTE makes SQLite look up the ids instead of scanning the tracker's history.
+  const rows = select(reader, listing, 'id', listing.range, 'chosen');
+  // MATERIALIZED makes SQLite look up the ids instead of scanning the tracker's history.
   return idsOf(reader, {
-    sql: `WITH ${table} AS MATERIALIZED (SELECT * FROM main.${table} WHERE id ${IN_LIST})
+    sql: `WITH chosen AS MATERIALIZED (SELECT * FROM ${entryTableOf(listing.tracker)} WHERE id ${IN_LIST})
           ${rows.sql} ${orderBy(listing.sort.descending)} LIMIT -1`,
     params: [JSON.stringify(ids), ...rows.params],
   });

@@ -35,10 +35,15 @@ export const AMOUNT_TOTALS =
   'count(*) AS entries, count(amount) AS count, total(amount) AS sum, min(amount) AS min, max(amount) AS max';
 
 /** `FROM … WHERE …` for a tracker's non-deleted entries, including those of merged trackers. */
-export function fromEntries({ catalog }: Reader, tracker: Tracker, range: DayRange = ALL_DAYS): Clause {
+export function fromEntries(
+  { catalog }: Reader,
+  tracker: Tracker,
+  range: DayRange = ALL_DAYS,
+  table: string = entryTableOf(tracker),
+): Clause {
   const days = range.from > ALL_DAYS.from || range.to < ALL_DAYS.to;
   return {
-    sql: `FROM ${entryTableOf(tracker)} WHERE tracker_id IN (${placeholders(tracker.memberIds)}) AND deleted_at IS NULL
+    sql: `FROM ${table} WHERE tracker_id IN (${placeholders(tracker.memberIds)}) AND deleted_at IS NULL
           ${days ? `AND ${withinDays(range.from, range.to, catalog.dayStart)}` : ''}`,
     params: tracker.memberIds,
   };
