@@ -10,11 +10,11 @@ import { UNIT_CATEGORIES, type Unit, type UnitTable } from './types';
 
 const MOST_RECENT = 5;
 
-/** The units of the trackers that were last made or changed. */
+/** The units of the newest trackers. */
 export function recentUnits({ trackers, units }: Catalog): Unit[] {
   const own = new Map(units.offered.filter(({ custom }) => custom).map((unit) => [twinKey(unit), unit]));
   const used = [...trackers]
-    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .sort((a, b) => b.createdAt - a.createdAt)
     .flatMap(({ unitId }) => units.get(unitId) ?? [])
     .flatMap((unit) => (unit.custom ? (own.get(twinKey(unit)) ?? []) : unit));
   return [...new Set(used)].slice(0, MOST_RECENT);
