@@ -5,7 +5,7 @@ import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { lastRelabelled } from '@/lib/catalog/relabels';
-import { asMeant } from '@/lib/catalog/values';
+import { asMeant, memberIdsOf } from '@/lib/catalog/values';
 import { pairOf, withPartner } from '@/lib/checkins/pairs';
 import { kindToLog } from '@/lib/entries/logged-kind';
 import { placeAnswer, placeEntry } from '@/lib/entries/place';
@@ -81,7 +81,7 @@ async function movePartner(
   { at, utcOffset }: Moment,
 ): Promise<void> {
   if (sessionId === null || !pairOf(tx.catalog, tracker)) return;
-  const paired = withPartner(tx.catalog, tracker).flatMap(({ memberIds }) => memberIds);
+  const paired = memberIdsOf(withPartner(tx.catalog, tracker));
   const others = (await loadSessionEntries(tx, [sessionId])).filter(
     (other) => other.id !== id && paired.includes(other.trackerId),
   );

@@ -1,7 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { conversionFor, converted } from '@/lib/catalog/values';
+import { conversionFor, converted, memberIdsOf } from '@/lib/catalog/values';
 import type { Timeline } from '@/lib/charts/timeline';
 import { groupBy } from '@/lib/collections';
 import { goalKindOf, periodOf } from '@/lib/goals';
@@ -23,7 +23,7 @@ export async function loadStarts(reader: Reader, trackers: readonly Tracker[]): 
   const [{ firsts }] = await reader.sql.all<{ firsts: string }>(
     `SELECT json_group_object(value, (SELECT min(day) FROM day_totals WHERE tracker_id = value)) AS firsts
      FROM json_each(?)`,
-    [JSON.stringify(trackers.flatMap(({ memberIds }) => memberIds))],
+    [JSON.stringify(memberIdsOf(trackers))],
   );
   const firstDays = JSON.parse(firsts) as Record<string, Day | null>;
   const starts: Day[] = [];

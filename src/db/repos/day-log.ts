@@ -1,6 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
 import type { Entry, Stored } from '@/lib/records';
@@ -29,7 +30,7 @@ export async function loadDayEntries(
     sql.all<Version>(
       `SELECT ${VERSION_COLUMNS} FROM ${table} WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL
          AND ${withinDays(day, day, catalog.dayStart)} ORDER BY at, id`,
-      [JSON.stringify(sharing.flatMap(({ memberIds }) => memberIds))],
+      [JSON.stringify(memberIdsOf(sharing))],
     ),
   );
   return (await Promise.all(tables)).flat().map((row) => toRecord('entry', row));
@@ -46,7 +47,7 @@ async function loadDaySessions({ sql, catalog }: Reader, day: Day): Promise<Stor
 /** Everything that was logged on a day, latest first. A check-in of only hidden trackers is hidden with them. */
 export async function loadDayLog(reader: Reader, day: Day, showHidden: boolean): Promise<LogItem[]> {
   const trackers = trackersOnShow(reader.catalog, showHidden);
-  const shownIds = new Set(trackers.flatMap(({ memberIds }) => memberIds));
+  const shownIds = new Set(memberIdsOf(trackers));
   const [entries, sessions] = await Promise.all([loadDayEntries(reader, trackers, day), loadDaySessions(reader, day)]);
   const [answers, attached] = await Promise.all([
     loadSessionEntries(reader, idsOf(sessions)),

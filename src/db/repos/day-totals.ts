@@ -1,7 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { conversionFor, converted, optionOf } from '@/lib/catalog/values';
+import { conversionFor, converted, memberIdsOf, optionOf } from '@/lib/catalog/values';
 import { kindOf, measureOf } from '@/lib/kinds';
 import { spanning } from '@/lib/stats/spread';
 import { noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
@@ -89,7 +89,7 @@ export async function loadExtent({ sql }: Reader, trackers: readonly Tracker[]):
     `SELECT min((SELECT min(day) FROM day_totals WHERE tracker_id = value)) AS first,
        max((SELECT max(day) FROM day_totals WHERE tracker_id = value)) AS last
      FROM json_each(?)`,
-    [JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds))],
+    [JSON.stringify(memberIdsOf(trackers))],
   );
   return first === null || last === null ? null : { from: first, to: last };
 }

@@ -1,6 +1,7 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { RECORDS, type Entry, type RecordType, type Stored } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import type { DayRange } from '@/lib/time/days';
@@ -42,7 +43,7 @@ export async function pageSessions(
        SELECT 1 FROM entries WHERE session_id = sessions.id AND deleted_at IS NULL AND +tracker_id ${IN_LIST}
          AND ${withinDays(range.from, range.to, catalog.dayStart)})
      ORDER BY id LIMIT ?`,
-    [afterId, JSON.stringify(trackers.flatMap(({ memberIds }) => memberIds)), limit],
+    [afterId, JSON.stringify(memberIdsOf(trackers)), limit],
   );
   return versions.map((version) => toRecord('session', version));
 }

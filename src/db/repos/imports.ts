@@ -1,5 +1,6 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
+import { memberIdsOf } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
 import { HISTORY_FIELD } from '@/lib/records/version';
 
@@ -16,8 +17,7 @@ export interface Saved extends Pick<Entry, 'id' | 'trackerId' | 'unitId' | 'writ
 const WITH_SESSION = 'LEFT JOIN sessions s ON s.id = e.session_id AND s.deleted_at IS NULL';
 const BOTH_NOTES = `trim(coalesce(e.note, '') || char(10) || coalesce(s.body ->> '$.note', ''), char(10))`;
 
-const livingIds = ({ catalog }: Reader): string =>
-  JSON.stringify(catalog.trackers.flatMap(({ memberIds }) => memberIds));
+const livingIds = ({ catalog }: Reader): string => JSON.stringify(memberIdsOf(catalog.trackers));
 
 export interface Imported extends Saved, Pick<Entry, 'text'> {
   key: string;

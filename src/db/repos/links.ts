@@ -4,6 +4,7 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { pacer } from '@/lib/async/pacer';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { isLoggable } from '@/lib/kinds';
 import { judgeAll, listLinks, type JudgedLink, type LinkList } from '@/lib/links';
 import type { Activity } from '@/lib/links/judge';
@@ -33,7 +34,7 @@ export async function loadActivity(
     `SELECT json_group_object(day, logged) AS counts FROM (
        SELECT day, count(DISTINCT tracker_id) AS logged FROM day_totals
        WHERE tracker_id ${IN_LIST} AND day BETWEEN ? AND ? GROUP BY day)`,
-    [JSON.stringify(trackers.filter(isLoggable).flatMap(({ memberIds }) => memberIds)), from, to],
+    [JSON.stringify(memberIdsOf(trackers.filter(isLoggable))), from, to],
   );
   const byDay = JSON.parse(counts) as Record<number, number | undefined>;
   return { from, trackersLogged: countTo(from, to + 1).map((day) => byDay[day] ?? 0) };

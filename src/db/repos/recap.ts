@@ -4,6 +4,7 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { pacer } from '@/lib/async/pacer';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { comparableSpans, daysIn } from '@/lib/charts/timeline';
 import { hasOwnRow } from '@/lib/checkins/pairs';
 import { isTimeDependent } from '@/lib/formulas/calculation';
@@ -41,7 +42,7 @@ async function loadPhotos(
   trackers: readonly Tracker[],
   { from, to }: DayRange,
 ): Promise<Stored<'attachment'>[]> {
-  const shown = JSON.stringify(trackers.flatMap(({ memberIds }) => memberIds));
+  const shown = JSON.stringify(memberIdsOf(trackers));
   const ownedBy = (column: 'id' | 'session_id'): string =>
     `SELECT photo.id, at, photo.body ->> '$.mediaHash' AS hash FROM attachments photo CROSS JOIN entries ON entries.${column} = photo.owner_id
      WHERE photo.deleted_at IS NULL AND photo.body ->> '$.kind' = 'photo' AND entries.deleted_at IS NULL

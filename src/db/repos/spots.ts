@@ -1,6 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import type { Spot } from '@/lib/map/markers';
 import { ALL_DAYS, type DayRange } from '@/lib/time/days';
 
@@ -31,7 +32,7 @@ export async function loadSpots(
   trackers: readonly Tracker[],
   range: DayRange,
 ): Promise<Spot[]> {
-  const ids = JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds));
+  const ids = JSON.stringify(memberIdsOf(trackers));
   // Returning one JSON row is many times faster than returning a row per spot.
   const [{ spots }] = await sql.all<{ spots: string }>(
     `SELECT json_group_array(json_array(lat, lon, entries, last_day)) AS spots FROM (

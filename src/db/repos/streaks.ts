@@ -1,6 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import type { DayHistory } from '@/lib/goals/history';
 import { isQuitting } from '@/lib/goals/kinds';
 import { daysOfPause, pausesOf } from '@/lib/goals/plans';
@@ -20,7 +21,7 @@ async function loadJointHistory(reader: Reader, today: Day): Promise<DayHistory>
     `WITH RECURSIVE calendar (date) AS (SELECT ? UNION ALL SELECT date + 1 FROM calendar WHERE date < ?)
      SELECT json_group_array(date) AS days FROM calendar
      WHERE EXISTS (SELECT 1 FROM day_totals WHERE tracker_id ${IN_LIST} AND day = date)`,
-    [start, today, JSON.stringify(trackers.flatMap((tracker) => tracker.memberIds))],
+    [start, today, JSON.stringify(memberIdsOf(trackers))],
   );
   return {
     measure: 'count',

@@ -3,6 +3,7 @@ import { sort } from 'd3-array';
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
 import { oneDay } from '@/lib/goals/history';
 import { judgeDay } from '@/lib/goals/judge';
@@ -33,7 +34,7 @@ async function loadEntriesByDay(
   const rows = await sql.all<Version>(
     `SELECT ${VERSION_COLUMNS} FROM entries WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL
        AND ${withinDays(from, to, catalog.dayStart)} AND ${dayColumn(catalog.dayStart)} ${IN_LIST} ORDER BY at, id`,
-    [JSON.stringify(trackers.flatMap(({ memberIds }) => memberIds)), JSON.stringify(days)],
+    [JSON.stringify(memberIdsOf(trackers)), JSON.stringify(days)],
   );
   const found = groupBy(
     rows.map((row) => toRecord('entry', row)),

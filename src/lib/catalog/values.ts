@@ -62,3 +62,6 @@ export function livingTrackers({ trackerById }: Catalog, ids: readonly string[])
   const named = new Set(ids.flatMap((id) => trackerById.get(id) ?? []));
   return [...named].filter(({ deletedAt }) => deletedAt === null);
 }
+
+/** Every id that these trackers' entries can name: their own, and those of the trackers merged into them. */
+export const memberIdsOf = (trackers: readonly Tracker[]): string[] => trackers.flatMap(({ memberIds }) => memberIds);

@@ -1,4 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import { hasOwnRow, listedName, withPartner } from '@/lib/checkins/pairs';
 import { groupBy } from '@/lib/collections';
@@ -30,7 +31,7 @@ export const shownTrackers = (catalog: Catalog): Tracker[] => trackersOnShow(cat
 const subjectFor = (catalog: Catalog, tracker: Tracker): SubjectWithTrackers => ({
   id: tracker.id,
   name: listedName(catalog, tracker),
-  aliases: withPartner(catalog, tracker).flatMap(({ memberIds }) => memberIds),
+  aliases: memberIdsOf(withPartner(catalog, tracker)),
   trackers: [tracker],
 });
 
