@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { loadReadingBefore } from '@/db/repos/logging';
+import { loadReadingBefore } from '@/db/repos/meters';
 import { entryFieldsOf } from '@/lib/capture/entry-fields';
 import { localeFor } from '@/lib/text/locale';
 

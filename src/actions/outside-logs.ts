@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { loadEntry } from '@/db/repos/logging';
+import { loadEntry } from '@/db/repos/entry';
 import { loadRefusedLogs, saveRefusedLogs, type RefusedLog } from '@/db/repos/refused-logs';
 import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';

@@ -1,4 +1,4 @@
-import { loadEntry } from '@/db/repos/logging';
+import { loadEntry } from '@/db/repos/entry';
 import type { Transaction } from '@/db/transaction';
 import { numberIn, valueForKind } from '@/lib/entries/rules';
 import type { Entry } from '@/lib/records';

@@ -1,5 +1,5 @@
 import { ask, type Question } from '@/context/questions';
-import type { History } from '@/db/repos/unit-history';
+import type { UnitHistory } from '@/db/repos/unit-history';
 import type { Tracker } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
 import type { Translate } from '@/lib/text/problem';
@@ -10,7 +10,7 @@ import type { AmountContext } from '@/lib/units/read-amount';
 export function askUnitChange(
   t: Translate,
   tracker: Tracker,
-  { example, typedUnitIds }: History,
+  { example, typedUnitIds }: UnitHistory,
   { units, unit, locale }: AmountContext,
 ): Promise<UnitChange | null> {
   const before = formatAmount(example, units.get(tracker.unitId), locale);

@@ -1,10 +1,11 @@
 import { loadEntryTotals } from '@/db/repos/entries-totals';
+import { loadEntry } from '@/db/repos/entry';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { loadExtras } from '@/db/repos/extras';
 import { loadLatest } from '@/db/repos/latest';
-import { loadEntry, loadReadingBefore } from '@/db/repos/logging';
+import { loadReadingBefore } from '@/db/repos/meters';
 import { searchEntries } from '@/db/repos/search';
-import { loadHistory, loadLoggedUnits } from '@/db/repos/unit-history';
+import { loadLoggedUnits, loadUnitHistory } from '@/db/repos/unit-history';
 import { EXTRA_TYPES } from '@/lib/attachments/extras';
 
 import { defineQuery, ofTracker } from './define';
@@ -17,6 +18,6 @@ export const entryCountsQuery = defineQuery('entry counts', loadEntryCounts, (tr
 export const loggedUnitsQuery = defineQuery('logged units', loadLoggedUnits, { trackers: 'all' });
 export const extrasQuery = defineQuery('extras', loadExtras, (ownerId) => ({ types: ownerId ? EXTRA_TYPES : [] }));
 export const entrySearchQuery = defineQuery('entry search', searchEntries, { trackers: 'all' });
-export const unitHistoryQuery = defineQuery('unit history', loadHistory, (tracker) => ({
+export const unitHistoryQuery = defineQuery('unit history', loadUnitHistory, (tracker) => ({
   trackers: tracker && [tracker],
 }));

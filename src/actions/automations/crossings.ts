@@ -1,4 +1,4 @@
-import { loadCloseFollowers } from '@/db/repos/echoes';
+import { loadCloseFollowers } from '@/db/repos/close-entries';
 import { changeRuleState, readRuleState } from '@/db/repos/rule-state';
 import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
@@ -59,8 +59,8 @@ async function withdraw(tx: Transaction, ids: readonly string[]): Promise<void> 
 export async function dropDuplicateVisits(tx: Transaction, { rule, target }: ActiveRule): Promise<void> {
   const idAt = (at: number): string => occurrenceId(rule.id, visitKey(at));
   const followers = await loadCloseFollowers(tx, target, SAME_VISIT);
-  const echoes = followers.filter(({ id, at, earlierId }) => id === idAt(at) && earlierId === idAt(at - SAME_VISIT));
-  await withdraw(tx, idsOf(echoes));
+  const repeats = followers.filter(({ id, at, earlierId }) => id === idAt(at) && earlierId === idAt(at - SAME_VISIT));
+  await withdraw(tx, idsOf(repeats));
 }
 
 /** Notes which geofences are watched, and forgets the others' sides, which may be stale when they are watched again. */

@@ -3,9 +3,9 @@ import type { Tracker } from '@/lib/catalog';
 import { measureOf } from '@/lib/kinds';
 import { BIN_DECIMALS, type Bin, type Binning } from '@/lib/stats/histogram';
 import { noTotals, type Totals } from '@/lib/stats/totals';
-import { DAY, HOUR, type DayRange } from '@/lib/time/days';
+import { HOUR, type DayRange } from '@/lib/time/days';
 
-import { AMOUNT_TOTALS, fromEntries, WALL_TIME, type Clause } from './entry-sql';
+import { AMOUNT_TOTALS, fromEntries, TIME_OF_DAY, type Clause } from './entry-sql';
 import { meterAmounts } from './meters';
 import { valueOnScale } from './times';
 
@@ -36,7 +36,7 @@ export async function loadBins(reader: Reader, tracker: Tracker, range: DayRange
 export async function loadHours(reader: Reader, tracker: Tracker, range: DayRange): Promise<Totals[]> {
   const amounts = await amountsIn(reader, tracker, range);
   const rows = await reader.sql.all<Omit<Totals, 'picks'> & { hour: number }>(
-    `SELECT (${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY} / ${HOUR} AS hour, ${AMOUNT_TOTALS}, count(*) - count(reading) AS unconverted
+    `SELECT ${TIME_OF_DAY} / ${HOUR} AS hour, ${AMOUNT_TOTALS}, count(*) - count(reading) AS unconverted
      FROM (${amounts.sql}) GROUP BY 1`,
     amounts.params,
   );

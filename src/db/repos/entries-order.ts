@@ -2,9 +2,9 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { kindOf } from '@/lib/kinds';
 import { fold } from '@/lib/text/names';
-import { ALL_DAYS, DAY } from '@/lib/time/days';
+import { ALL_DAYS } from '@/lib/time/days';
 
-import { dayColumn, WALL_TIME, type Clause } from './entry-sql';
+import { dayColumn, TIME_OF_DAY, type Clause } from './entry-sql';
 import { valueOnScale } from './times';
 
 export type SortColumn = 'date' | 'time' | 'value' | 'note' | 'origin';
@@ -40,7 +40,7 @@ export async function sortKey(reader: Reader, tracker: Tracker, { column, descen
     params,
   });
   if (column === 'date') return plain(dayColumn(reader.catalog.dayStart));
-  if (column === 'time') return plain(`((${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY})`);
+  if (column === 'time') return plain(TIME_OF_DAY);
   if (column === 'origin') return plain("(body ->> '$.origin')");
   if (column === 'note') return words(plain(alphabetical('note')));
   const { field } = kindOf(tracker);

@@ -147,7 +147,7 @@ export async function followRow(reader: Reader, listing: Listing, row: ListedEnt
   return (await loadRows(reader, listing, { start, end: start + 1 }))[0];
 }
 
-async function idsOf({ sql }: Reader, rows: Clause): Promise<string[]> {
+async function selectIds({ sql }: Reader, rows: Clause): Promise<string[]> {
   const [{ json }] = await sql.all<{ json: string }>(
     `SELECT json_group_array(id) AS json FROM (${rows.sql})`,
     rows.params,
@@ -158,7 +158,7 @@ async function idsOf({ sql }: Reader, rows: Clause): Promise<string[]> {
 export function loadIds(reader: Reader, listing: Listing, span: RowSpan): Promise<string[]> {
   const { range, skip } = reach(listing, span);
   const rows = select(reader, listing, 'id', range);
-  return idsOf(reader, {
+  return selectIds(reader, {
     sql: `${rows.sql} ${orderBy(listing.sort.descending)} LIMIT ? OFFSET ?`,
     params: [...rows.params, span.end - span.start, skip],
   });
@@ -169,7 +169,7 @@ export async function listedIds(reader: Reader, listing: Listing, ids: readonly 
   if (ids.length === 0) return [];
   const rows = select(reader, listing, 'id', listing.range, 'chosen');
   // MATERIALIZED makes SQLite look up the ids instead of scanning the tracker's history.
-  return idsOf(reader, {
+  return selectIds(reader, {
     sql: `WITH chosen AS MATERIALIZED (SELECT * FROM ${entryTableOf(listing.tracker)} WHERE id ${IN_LIST})
           ${rows.sql} ${orderBy(listing.sort.descending)} LIMIT -1`,
     params: [JSON.stringify(ids), ...rows.params],

@@ -16,7 +16,10 @@ export interface Clause {
 const WIDEST_UTC_OFFSET = 16 * HOUR;
 
 /** What the wall clock showed at an entry, in milliseconds. */
-export const WALL_TIME = `(at + utc_offset * ${MINUTE})`;
+const WALL_TIME = `(at + utc_offset * ${MINUTE})`;
+
+/** Milliseconds since midnight on that clock. The remainder is negative before 1970, so it is taken twice. */
+export const TIME_OF_DAY = `((${WALL_TIME} % ${DAY} + ${DAY}) % ${DAY})`;
 
 /** SQL for an entry's day. SQLite's division truncates toward zero, so dates before 1970 are made positive first. */
 export const dayColumn = (dayStart: number): string =>

@@ -30,7 +30,8 @@ export async function loadExtras({ sql }: Reader, ownerId: string | undefined): 
   ) as StoredExtras;
 }
 
-const ownersOf = ({ id, sessionId }: Entry): string[] => (sessionId ? [id, sessionId] : [id]);
+/** An entry shows its own extras and those of its check-in. */
+export const ownersOf = ({ id, sessionId }: Entry): string[] => (sessionId ? [id, sessionId] : [id]);
 
 /** For each entry, the kinds of extras that it or its check-in holds. */
 export async function loadExtraKinds({ sql }: Reader, entries: readonly Entry[]): Promise<ExtraKind[][]> {

@@ -9,7 +9,7 @@ import type { Entry } from '@/lib/records';
 import { ALL_DAYS } from '@/lib/time/days';
 
 import { loadLastEntries } from './formulas';
-import { loadReadingBefore } from './logging';
+import { loadReadingBefore } from './meters';
 import { loadOccasions } from './occasions';
 
 /** What a formula on a check-in's form needs from the database. `own` are the entries that the form is correcting. */

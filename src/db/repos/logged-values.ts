@@ -4,14 +4,14 @@ import type { Tracker } from '@/lib/catalog/types';
 import type { LoggedValue, LoggedValues } from '@/lib/trackers/kind-change';
 import { STARS } from '@/lib/trackers/rules';
 
-import { loadHistory } from './unit-history';
+import { loadUnitHistory } from './unit-history';
 
 /** Fractions and negatives are listed first. Beyond those, one more than there can be stars finds any that is none. */
 const MOST_VALUES = STARS.most + 1;
 
 /** Null where the tracker has no entries. */
 export async function loadLoggedValues(reader: Reader, tracker: Tracker): Promise<LoggedValues | null> {
-  const history = await loadHistory(reader, tracker);
+  const history = await loadUnitHistory(reader, tracker);
   if (!history) return null;
   const values = await reader.sql.all<LoggedValue>(
     `SELECT e.value, count(*) FILTER (WHERE deleted_at IS NULL) AS entries FROM entries e

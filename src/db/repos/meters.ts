@@ -8,7 +8,40 @@ import { DAY, dayOf, type DayRange, type Moment } from '@/lib/time/days';
 import type { DayReading } from '@/lib/week/readings';
 
 import { convertedValue, dayColumn, fromEntries, withinDays, type Clause } from './entry-sql';
-import { loadReadingAfter } from './logging';
+
+/** A meter's last reading up to an instant, in the tracker's unit. `exceptId` leaves out the one being edited. */
+export async function loadReadingBefore(
+  reader: Reader,
+  tracker: Tracker,
+  at: number = reader.clock.now(),
+  exceptId = '',
+): Promise<number | null> {
+  const entries = fromEntries(reader, tracker);
+  const value = await convertedValue(reader, tracker);
+  const [found] = await reader.sql.all<{ reading: number }>(
+    `SELECT ${value.sql} AS reading ${entries.sql} AND at <= ? AND id != ? AND reading IS NOT NULL
+     ORDER BY at DESC, id DESC LIMIT 1`,
+    [...value.params, ...entries.params, at, exceptId],
+  );
+  return found?.reading ?? null;
+}
+
+/** A meter's first reading after an instant. */
+export async function loadReadingAfter(
+  reader: Reader,
+  tracker: Tracker,
+  at: number,
+  exceptId = '',
+): Promise<(Moment & { reading: number }) | undefined> {
+  const entries = fromEntries(reader, tracker);
+  const value = await convertedValue(reader, tracker);
+  const found = await reader.sql.all<Moment & { reading: number }>(
+    `SELECT at, utc_offset AS utcOffset, ${value.sql} AS reading ${entries.sql}
+     AND at > ? AND id != ? AND reading IS NOT NULL ORDER BY at, id LIMIT 1`,
+    [...value.params, ...entries.params, at, exceptId],
+  );
+  return found.at(0);
+}
 
 /**
  * Selects each reading in the range (id, session_id, at, utc_offset, day, reading) with its `amount`: the rise over the one before.

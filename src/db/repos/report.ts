@@ -6,6 +6,7 @@ import type { Entry } from '@/lib/records';
 import type { DayRange } from '@/lib/time/days';
 
 import { convertedValue, fromEntries } from './entry-sql';
+import { ownersOf } from './extras';
 
 /** The first few different amounts above zero, in the order that they came into use. */
 export async function loadAmountCounts(
@@ -23,7 +24,6 @@ export async function loadAmountCounts(
 
 /** For each entry, the texts attached to it and then those attached to its check-in. */
 export async function loadAttachedTexts({ sql }: Reader, entries: readonly Entry[]): Promise<string[][]> {
-  const ownersOf = ({ id, sessionId }: Entry): string[] => (sessionId ? [id, sessionId] : [id]);
   const rows = await sql.all<{ owner: string; text: string | null }>(
     `SELECT owner_id AS owner, body ->> '$.text' AS text FROM attachments
      WHERE owner_id ${IN_LIST} AND deleted_at IS NULL AND body ->> '$.kind' = 'text' ORDER BY id`,

@@ -51,7 +51,7 @@ export function loadLoggedUnits(
   );
 }
 
-export interface History {
+export interface UnitHistory {
   /** The latest value as it reads in the tracker's unit, to explain the choice with. */
   example: number;
   /** The other units that entries were logged in. */
@@ -61,7 +61,7 @@ export interface History {
 }
 
 /** Null where the tracker has no entries. */
-export async function loadHistory(reader: Reader, tracker: Tracker | undefined): Promise<History | null> {
+export async function loadUnitHistory(reader: Reader, tracker: Tracker | undefined): Promise<UnitHistory | null> {
   const logged = tracker ? await loadLoggedUnits(reader, tracker.memberIds) : [];
   if (!tracker || logged.length === 0) return null;
   const latest = (await loadLatest(reader, [tracker])).get(tracker.id);

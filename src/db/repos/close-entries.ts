@@ -2,7 +2,7 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 
-export interface Follower {
+interface Follower {
   id: string;
   at: number;
   earlierId: string;
