@@ -5,7 +5,7 @@ import { isTicked } from '@/lib/goals/status';
 import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { idsOf } from '@/lib/records/version';
-import { calendarNow } from '@/lib/time/calendar';
+import { calendarNow, todayOf } from '@/lib/time/calendar';
 import { dayOf, noonOf, type Day, type DayRange } from '@/lib/time/days';
 
 import { deleteEntries, livingTracker, logEntry, type EntryDraft } from './entries';
@@ -26,7 +26,7 @@ export const isRepeatedYes = async (tx: Transaction, draft: EntryDraft): Promise
 
 /** Logs the same value on each of some days. Today's is logged now, and a day that has its yes is passed over. */
 export async function logOnDays(tx: Transaction, draft: EntryDraft, { from, to }: DayRange): Promise<Entry[]> {
-  const { today } = calendarNow(tx.catalog, tx.clock, tx.locale);
+  const today = todayOf(tx);
   const entries: Entry[] = [];
   for (let day = from; day <= to; day++) {
     const dated = { ...draft, moment: day === today ? undefined : noonOf(day, tx.clock) };

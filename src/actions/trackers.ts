@@ -11,7 +11,7 @@ import { trackerFields } from '@/lib/records/trackers';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { nameKey } from '@/lib/text/names';
 import { refuseInvalid } from '@/lib/text/problem';
-import { dayOf, momentAt } from '@/lib/time/days';
+import { todayOf } from '@/lib/time/calendar';
 import { trackerFieldsOf, trackerProblems, type TrackerDraft } from '@/lib/trackers/rules';
 import { amountsAfter, unitsLeftBehind, withUnitsReplaced, type UnitChange } from '@/lib/units/change';
 import { NEW_UNIT_ID, unitsWith } from '@/lib/units/custom';
@@ -64,7 +64,7 @@ async function pastPlansAfterChange(
   tracker: Tracker,
   applies: PlanApplies = usuallyApplies(tracker),
 ): Promise<Tracker['pastPlans']> {
-  const today = dayOf(momentAt(tx.now, tx.clock), tx.catalog.dayStart);
+  const today = todayOf(tx);
   const [start] = await loadStarts(tx, [tracker]);
   return applies === 'always' || start >= today ? null : withPlanEnded(tracker, today);
 }

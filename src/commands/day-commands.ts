@@ -2,7 +2,8 @@ import { translate } from '@/context/language';
 import { isQuitting } from '@/lib/goals';
 import { dayOffOn, type DayOff } from '@/lib/goals/history';
 import { daysOfPause, pausesOf } from '@/lib/goals/plans';
-import { dayOf, momentNow, type Day } from '@/lib/time/days';
+import { todayOf } from '@/lib/time/calendar';
+import type { Day } from '@/lib/time/days';
 import { openDay } from '@/operations/open-day';
 import { openPauses, skipOperation } from '@/operations/pauses';
 import { perform } from '@/operations/perform';
@@ -10,8 +11,7 @@ import { perform } from '@/operations/perform';
 import { onTracker } from './tracker-commands';
 import type { Command, CommandContext } from './types';
 
-const dayMeant = ({ day, app, catalog }: CommandContext): Day =>
-  day ?? dayOf(momentNow(app.store.clock), catalog.dayStart);
+const dayMeant = ({ day, app }: CommandContext): Day => day ?? todayOf(app.store);
 
 const dayOffIn = (context: CommandContext): DayOff | null =>
   dayOffOn({ pauses: pausesOf(context.catalog, context.tracker ?? null).map(daysOfPause) }, dayMeant(context));

@@ -4,7 +4,7 @@ import { dueMomentsOf, overdueSchedules, settleBacklog } from '@/actions/automat
 import type { App } from '@/context/app';
 import { translate, useLocale } from '@/context/language';
 import { ask } from '@/context/questions';
-import { dayOf, momentNow } from '@/lib/time/days';
+import { dateAt, dayOf } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
 
 import { firingOperation } from './automations';
@@ -13,7 +13,8 @@ import { perform } from './perform';
 /** Asks whether to log what schedules missed over more than a week. */
 export async function askAboutBacklog(app: App): Promise<void> {
   const locale = useLocale.getState();
-  const today = dayOf(momentNow(app.store.clock), 0);
+  const { clock } = app.store;
+  const today = dateAt(clock.now(), clock);
   const waiting = overdueSchedules(app.store, locale)
     .filter(({ mustAsk }) => mustAsk)
     .map(({ rule, target, since }) => ({

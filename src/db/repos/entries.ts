@@ -5,7 +5,7 @@ import type { Tracker } from '@/lib/catalog';
 import { runAt, type DayRun, type RowSpan } from '@/lib/geometry/rows';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
-import { inRange, type Day, type DayRange } from '@/lib/time/days';
+import { inRange, rangeOfDays, type Day, type DayRange } from '@/lib/time/days';
 
 import { sortKey, type EntrySort } from './entries-order';
 import { entryTableOf, fromEntries, type Clause } from './entry-sql';
@@ -40,8 +40,6 @@ export interface ListedEntry {
   extras: ExtraKind[];
 }
 
-const daysBetween = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
-
 export async function openListing(reader: Reader, view: EntryView): Promise<Listing> {
   const { tracker, range, sort } = view;
   // Returning years of days as JSON is much faster than returning a row for each.
@@ -75,7 +73,7 @@ const past = ({ key, entry }: ListedEntry, descending: boolean): Clause => ({
 function reach({ sort, range, days }: Listing, { start, end }: RowSpan): { range: DayRange; skip: number } {
   if (sort.column !== 'date') return { range, skip: start };
   const [first, last] = [days[runAt(days, start)], days[runAt(days, end - 1)]];
-  return { range: daysBetween([first.day, last.day]), skip: start - first.start };
+  return { range: rangeOfDays([first.day, last.day]), skip: start - first.start };
 }
 
 type Found = Version & { sort_key: SqlValue };

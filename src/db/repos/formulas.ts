@@ -5,7 +5,8 @@ import { headlineOf, termsOf, valueAt, type Headline, type LastEntry } from '@/l
 import type { Calculated } from '@/lib/formulas/references';
 import { countsDays } from '@/lib/formulas/tree';
 import { aggregateOf } from '@/lib/stats/totals';
-import { ALL_DAYS, DAY, dayOf, MINUTE, momentNow, type DayRange, type Moment } from '@/lib/time/days';
+import { todayOf } from '@/lib/time/calendar';
+import { ALL_DAYS, DAY, dayOf, MINUTE, type DayRange, type Moment } from '@/lib/time/days';
 
 import { loadLastSeen } from './last-seen';
 import { loadLastOccasion } from './occasions';
@@ -39,7 +40,7 @@ export async function loadLastEntries(
   reader: Reader,
   operands: readonly Operand[],
 ): Promise<Map<string, LastEntry | null>> {
-  const today = dayOf(momentNow(reader.clock), reader.catalog.dayStart);
+  const today = todayOf(reader);
   const sightings = new Map<string, LastEntry | null>();
   for (const operand of operands) {
     if (sightings.has(operandKey(operand))) continue;
@@ -72,7 +73,7 @@ export async function loadCarried(
   ranges: readonly DayRange[],
 ): Promise<(number | null)[]> {
   const { catalog, clock } = reader;
-  const today = dayOf(momentNow(clock), catalog.dayStart);
+  const today = todayOf(reader);
   const lastDays = ranges.filter(({ from }) => from <= today).map(({ to }) => Math.min(to, today));
   const sightings = await loadLastSeen(reader, operand, lastDays);
   return ranges.map(({ to }, index) => {

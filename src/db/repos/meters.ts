@@ -4,7 +4,7 @@ import type { Tracker } from '@/lib/catalog';
 import { idsOf } from '@/lib/records/version';
 import { spanning, spreadRises, type MeterReading } from '@/lib/stats/spread';
 import type { DayTotals } from '@/lib/stats/totals';
-import { DAY, dayOf, type DayRange, type Moment } from '@/lib/time/days';
+import { DAY, dayOf, rangeOfDays, type DayRange, type Moment } from '@/lib/time/days';
 import type { DayReading } from '@/lib/week/readings';
 
 import { convertedValue, dayColumn, fromEntries, withinDays, type Clause } from './entry-sql';
@@ -74,7 +74,7 @@ export async function loadRises(
 ): Promise<Map<string, number | null>> {
   if (!tracker.meter || readings.length === 0) return new Map();
   const days = readings.map((reading) => dayOf(reading, reader.catalog.dayStart));
-  const amounts = await meterAmounts(reader, tracker, { from: Math.min(...days), to: Math.max(...days) });
+  const amounts = await meterAmounts(reader, tracker, rangeOfDays(days));
   const rises = await reader.sql.all<{ id: string; amount: number | null }>(
     `SELECT id, amount FROM (${amounts.sql}) WHERE id ${IN_LIST}`,
     [...amounts.params, JSON.stringify(idsOf(readings))],

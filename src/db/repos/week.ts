@@ -11,7 +11,7 @@ import { holdsText, isLoggable, setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import type { Bucket } from '@/lib/stats/totals';
-import { dayOf, type Day, type DayRange } from '@/lib/time/days';
+import { dayOf, rangeOfDays, type Day } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 import { sheetRows, trackersOfRow, type CellRef, type DayCell, type StoredCell, type WeekRow } from '@/lib/week/rows';
 
@@ -21,8 +21,6 @@ import { loadLatest } from './latest';
 import { loadManySeries } from './series';
 import { VERSION_COLUMNS } from './versions';
 
-const spanOf = (days: readonly Day[]): DayRange => ({ from: days[0], to: days[days.length - 1] });
-
 /** Gives a function that finds a tracker's entries on one of the days, oldest first. */
 async function loadEntriesByDay(
   { sql, catalog }: Reader,
@@ -30,7 +28,7 @@ async function loadEntriesByDay(
   days: readonly Day[],
 ): Promise<(tracker: Tracker, day: Day) => Entry[]> {
   if (trackers.length === 0) return () => [];
-  const { from, to } = spanOf(days);
+  const { from, to } = rangeOfDays(days);
   const rows = await sql.all<Version>(
     `SELECT ${VERSION_COLUMNS} FROM entries WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL
        AND ${withinDays(from, to, catalog.dayStart)} AND ${dayColumn(catalog.dayStart)} ${IN_LIST} ORDER BY at, id`,
@@ -54,7 +52,7 @@ async function loadCells(
   calendar: Calendar,
 ): Promise<DayCell[][]> {
   const [histories, series] = await Promise.all([
-    loadHistories(reader, trackers, spanOf(days), calendar.weekStart),
+    loadHistories(reader, trackers, rangeOfDays(days), calendar.weekStart),
     loadManySeries(reader, trackers, days.map(oneDay)),
   ]);
   const inFull = trackers.filter((tracker, index) => series[index].some((bucket) => needsEntry(tracker, bucket)));
@@ -78,7 +76,7 @@ export async function loadWeek(
   const trackers = rows.map(({ tracker }) => tracker);
   const [cells, wholes] = await Promise.all([
     loadCells(reader, trackers, days, calendar),
-    loadManySeries(reader, trackers, [spanOf(days)]),
+    loadManySeries(reader, trackers, [rangeOfDays(days)]),
   ]);
   return rows.map((row, index) => ({ ...row, cells: cells[index], whole: wholes[index][0] }));
 }

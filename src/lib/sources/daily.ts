@@ -1,4 +1,4 @@
-import { DAY, dayOf, HOUR, MINUTE, momentAt, momentOfWallTime, type Day, type DayRange } from '@/lib/time/days';
+import { dateAt, HOUR, MINUTE, startOfDay, type Day, type DayRange } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 
 /** A number for each day that has one. */
@@ -15,9 +15,7 @@ export const stretchBetween = (start: string | Date, end: string | Date): Stretc
   end: new Date(end).getTime(),
 });
 
-const midnightOf = (day: Day, clock: Clock): number => momentOfWallTime(day * DAY, clock).at;
-
-export const dateAt = (at: number, clock: Clock): Day => dayOf(momentAt(at, clock), 0);
+const midnightOf = (day: Day, clock: Clock): number => startOfDay(day, 0, clock);
 
 export const stretchOfDays = ({ from, to }: DayRange, clock: Clock): Stretch => ({
   start: midnightOf(from, clock),

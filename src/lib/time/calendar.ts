@@ -3,11 +3,14 @@ import { weekStartOf } from '@/lib/catalog/settings';
 import type { Region } from '@/lib/text/locale';
 import type { Clock } from '@/platform/clock/types';
 
-import { dayOf, momentNow } from './days';
+import { dayOf, momentNow, type Day } from './days';
 import type { Calendar } from './periods';
 
-export const calendarNow = ({ dayStart, records }: Catalog, clock: Clock, region: Region): Calendar => ({
-  today: dayOf(momentNow(clock), dayStart),
-  dayStart,
-  weekStart: weekStartOf(records, region),
+export const todayOf = ({ catalog, clock }: { catalog: Catalog; clock: Clock }): Day =>
+  dayOf(momentNow(clock), catalog.dayStart);
+
+export const calendarNow = (catalog: Catalog, clock: Clock, region: Region): Calendar => ({
+  today: todayOf({ catalog, clock }),
+  dayStart: catalog.dayStart,
+  weekStart: weekStartOf(catalog.records, region),
 });

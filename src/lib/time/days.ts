@@ -41,6 +41,13 @@ export function momentOfWallTime(wall: number, clock: Clock): Moment {
   return { at: wall - utcOffset * MINUTE, utcOffset };
 }
 
+/** The date on this device's calendar at an instant, whatever the user's day start. */
+export const dateAt = (at: number, clock: Clock): Day => dayOf(momentAt(at, clock), 0);
+
+/** The instant at which a day begins on this device. */
+export const startOfDay = (day: Day, dayStart: number, clock: Clock): number =>
+  momentOfWallTime(day * DAY + dayStart * MINUTE, clock).at;
+
 /** An entry given only a date is stored at noon, which keeps its date under any day start. */
 export const noonOf = (day: Day, clock: Clock): Moment => momentOfWallTime(day * DAY + 12 * HOUR, clock);
 
@@ -52,6 +59,9 @@ export const isoDate = (day: Day): string => new Date(day * DAY).toISOString().s
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => (((day + 4) % 7) + 7) % 7;
+
+/** From the earliest of these days to the latest. */
+export const rangeOfDays = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
 
 export const inRange = (day: Day, range: DayRange): boolean => day >= range.from && day <= range.to;
 

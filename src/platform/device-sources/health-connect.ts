@@ -15,7 +15,6 @@ import {
 } from 'react-native-health-connect';
 
 import {
-  dateAt,
   sleepHoursByDay,
   stretchBetween,
   stretchOfDays,
@@ -24,7 +23,7 @@ import {
   type Stretch,
 } from '@/lib/sources/daily';
 import { Problem } from '@/lib/text/problem';
-import { DAY } from '@/lib/time/days';
+import { dateAt, DAY } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 import type { Permission } from '@/platform/permissions/types';
 

@@ -12,14 +12,8 @@ import {
   type UnitForIdentifier,
 } from '@kingstinct/react-native-healthkit';
 
-import {
-  dateAt,
-  sleepHoursByDay,
-  stretchBetween,
-  stretchOfDays,
-  stretchOfNights,
-  type Stretch,
-} from '@/lib/sources/daily';
+import { sleepHoursByDay, stretchBetween, stretchOfDays, stretchOfNights, type Stretch } from '@/lib/sources/daily';
+import { dateAt } from '@/lib/time/days';
 import type { Permission } from '@/platform/permissions/types';
 
 import type { DeviceSource, DeviceSources } from './types';

@@ -8,15 +8,15 @@ import { ask } from '@/context/questions';
 import { readAnswer, type Occurrence } from '@/lib/automations/reminders';
 import { openTrackerOf } from '@/lib/automations/rules';
 import { oneTapValue } from '@/lib/entries/rules';
-import { dayOf, momentNow, type Moment } from '@/lib/time/days';
+import { todayOf } from '@/lib/time/calendar';
+import { dayOf, type Moment } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
 import { logOperation, openPrefilledLog } from '@/operations/logging';
 import { perform } from '@/operations/perform';
 import type { ReminderAnswer } from '@/platform/reminders/types';
 
 function daysOf({ store }: App, { moment }: Occurrence): { day: number; today: number } {
-  const { dayStart } = store.catalog;
-  return { day: dayOf(moment, dayStart), today: dayOf(momentNow(store.clock), dayStart) };
+  return { day: dayOf(moment, store.catalog.dayStart), today: todayOf(store) };
 }
 
 async function logFor(app: App, reminder: Occurrence, moment: Moment | undefined): Promise<void> {

@@ -14,7 +14,7 @@ import type { WidgetSize } from '@/lib/surfaces/tree';
 import { currentLook, type Look } from '@/lib/theme/looks';
 import { buildTheme, type Theme } from '@/lib/theme/palette';
 import { calendarNow } from '@/lib/time/calendar';
-import { DAY, MINUTE, momentOfWallTime } from '@/lib/time/days';
+import { startOfDay } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 import type { Clock } from '@/platform/clock/types';
 
@@ -66,7 +66,7 @@ export async function loadSnapshot(reader: Reader, widgetLocale: WidgetLocale): 
       subjectsOf(context, kind).map(({ id, name, aliases }) => ({ id, name, aliases })),
     ),
     loggables: [...loggables, ...dictatedCheckins(context)],
-    dayEndsAt: momentOfWallTime((today + 1) * DAY + dayStart * MINUTE, reader.clock).at,
+    dayEndsAt: startOfDay(today + 1, dayStart, reader.clock),
     words: recordOf(SURFACE_WORDS, (word) => widgetLocale.t(`widgets.outside.${word}`)),
   };
 }
@@ -84,7 +84,7 @@ export async function loadFrames(
     const format = { ...widgetLocale, catalog };
     const calendar = calendarOf(store, widgetLocale, daysAhead);
     const subject = findSubject(subjectsOf(format, kind), id);
-    const from = momentOfWallTime(calendar.today * DAY + calendar.dayStart * MINUTE, clock).at;
+    const from = startOfDay(calendar.today, calendar.dayStart, clock);
     // A later frame shows the entries whose time will have come by then.
     const then: Clock = { now: () => Math.max(from, clock.now()), offsetAt: (at) => clock.offsetAt(at) };
     const widget: Awaited<ReturnType<typeof loadWidget>> =
