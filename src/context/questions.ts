@@ -27,3 +27,13 @@ export function ask<const Answer extends string>(question: Question<Answer>): Pr
     useQuestions.setState(({ open }) => ({ open: [...open, asked] }));
   });
 }
+
+interface Confirmation extends Omit<Question, 'answers'> {
+  /** On the button that goes ahead. */
+  label: string;
+  destructive?: boolean;
+}
+
+/** Asks a question that has one answer beside Cancel, and gives whether the user went ahead. */
+export const confirmed = async ({ label, destructive, ...question }: Confirmation): Promise<boolean> =>
+  (await ask({ ...question, answers: [{ value: 'yes', label, destructive }] })) !== null;

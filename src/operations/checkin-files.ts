@@ -4,7 +4,7 @@ import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { asProblem, notify } from '@/context/notices';
 import { useOpenedFile } from '@/context/opened-files';
-import { ask } from '@/context/questions';
+import { confirmed } from '@/context/questions';
 import { blueprintOf, isShareable } from '@/lib/checkins/blueprint';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import type { IncomingFile } from '@/platform/file-picker/types';
@@ -28,12 +28,12 @@ export async function pickCheckinFile({ services }: App): Promise<void> {
 }
 
 async function agreesToShareHidden(app: App): Promise<boolean> {
-  const answer = await ask({
+  const agrees = await confirmed({
     title: translate('lock.hidden.share.title'),
     message: translate('lock.hidden.share.message'),
-    answers: [{ value: 'share', label: translate('lock.hidden.share.action') }],
+    label: translate('lock.hidden.share.action'),
   });
-  return answer !== null && unlockFirst(app);
+  return agrees && unlockFirst(app);
 }
 
 export async function shareCheckin(app: App, checkin: Checkin): Promise<void> {

@@ -2,7 +2,7 @@ import type { App } from '@/context/app';
 import { openKeyDialog } from '@/context/key-dialog';
 import { translate } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
-import { ask, type Question } from '@/context/questions';
+import { ask, confirmed, type Question } from '@/context/questions';
 import { runningSync } from '@/context/sync';
 import type { OldFileChoice } from '@/sync/encryption/clear-old-files';
 import type { EncryptingFolder } from '@/sync/encryption/encrypting-folder';
@@ -47,12 +47,13 @@ export const showSyncKey = (app: App): Promise<void> =>
 
 export const turnOffEncryption = (app: App): Promise<void> =>
   withFolder(app, async (folder) => {
-    const answer = await ask({
+    const agrees = await confirmed({
       title: translate('encryption.turnOff.question'),
       message: translate('encryption.turnOff.message'),
-      answers: [{ value: 'off', label: translate('encryption.turnOff.title'), destructive: true }],
+      label: translate('encryption.turnOff.title'),
+      destructive: true,
     });
-    if (answer) await changeKey(app, folder, null);
+    if (agrees) await changeKey(app, folder, null);
   });
 
 export async function enterSyncKey(app: App, key: Uint8Array): Promise<void> {

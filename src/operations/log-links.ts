@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type { App } from '@/context/app';
 import { formatContextOf, say, translate } from '@/context/language';
 import { readPreference, setPreference, type Preference } from '@/context/preferences';
-import { ask } from '@/context/questions';
+import { confirmed } from '@/context/questions';
 import { planLogLink } from '@/lib/incoming/log-link';
 import { planSetLink, type SetLinkPlan } from '@/lib/incoming/set-link';
 import type { Message } from '@/lib/text/problem';
@@ -22,13 +22,12 @@ export const LINK_SECRET: Preference<string | null> = { name: 'linkSecret', init
 export const makeLinkSecret = (crypto: Crypto): void =>
   setPreference(LINK_SECRET, bytesToHex(crypto.randomBytes(SECRET_BYTES)));
 
-async function goesOnDespite(problem: Message): Promise<boolean> {
-  const answer = await ask({
+function goesOnDespite(problem: Message): Promise<boolean> {
+  return confirmed({
     title: translate('incoming.problem.notLogged'),
     message: say(problem),
-    answers: [{ value: 'open', label: translate('incoming.problem.review') }],
+    label: translate('incoming.problem.review'),
   });
-  return answer === 'open';
 }
 
 async function followSetLink(app: App, { checkin, set, inputs, note, problem }: SetLinkPlan): Promise<void> {

@@ -6,7 +6,7 @@ import type { App } from '@/context/app';
 import { formatContextOf, translate } from '@/context/language';
 import { keepPrefill, type LogPrefill } from '@/context/log-prefills';
 import { notifyFailure } from '@/context/notices';
-import { ask } from '@/context/questions';
+import { confirmed } from '@/context/questions';
 import { loadEntry } from '@/db/repos/entry';
 import { loadReadingAfter, loadReadingBefore } from '@/db/repos/meters';
 import type { ExtraChanges } from '@/lib/attachments/extras';
@@ -103,13 +103,13 @@ export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?:
 
   const [before, after] = neighbours;
   const shown = (value: number): string => joinParts(numberParts(format, tracker, value));
-  const agrees = async (title: MessageKey, message: string, answer: MessageKey): Promise<boolean> => {
-    const answers = [{ value: 'save', label: translate(answer) }];
-    return (
-      (await ask({ title: translate(title), message, answers, cancelLabel: translate('capture.meter.correct') })) ===
-      'save'
-    );
-  };
+  const agrees = (title: MessageKey, message: string, answer: MessageKey): Promise<boolean> =>
+    confirmed({
+      title: translate(title),
+      message,
+      label: translate(answer),
+      cancelLabel: translate('capture.meter.correct'),
+    });
   if (before !== null && compareValues(reading, before) < 0) {
     const message = translate('capture.meter.explanation', { reading: shown(reading), before: shown(before) });
     return agrees('capture.meter.question', message, 'capture.meter.wasReset');
@@ -125,13 +125,12 @@ export async function confirmMeterReading(app: App, draft: EntryDraft, entryId?:
 export async function confirmTime({ store }: App, moment: Moment | undefined): Promise<boolean> {
   if (!moment || !isFuture(moment.at, store.clock)) return true;
   const when = formatDateAndTime(moment, formatContextOf(store.catalog).locale);
-  const answer = await ask({
+  return confirmed({
     title: translate('common.future.question'),
     message: translate('common.future.explanation', { when }),
-    answers: [{ value: 'save', label: translate('common.future.save') }],
+    label: translate('common.future.save'),
     cancelLabel: translate('common.future.correct'),
   });
-  return answer === 'save';
 }
 
 /** Asks about whatever is doubtful in a new entry, or in an edit of the entry `entryId`. */

@@ -1,7 +1,7 @@
 import { moveEntries } from '@/actions/move-entries';
 import type { App } from '@/context/app';
 import { say, translate } from '@/context/language';
-import { ask } from '@/context/questions';
+import { confirmed } from '@/context/questions';
 import type { Tracker } from '@/lib/catalog';
 import type { Entry } from '@/lib/records';
 import { Problem } from '@/lib/text/problem';
@@ -21,11 +21,11 @@ export async function moveEntriesTo(app: App, ids: readonly string[], target: Tr
     await commit(app, moveOperation(ids, target, false));
   } catch (error) {
     if (!(error instanceof Problem && error.key === 'table.move.otherUnit')) return showRefusal(error);
-    const answer = await ask({
+    const keepsNumbers = await confirmed({
       title: translate('table.move.keepTitle'),
       message: say(error),
-      answers: [{ value: 'keep', label: translate('table.move.keep') }],
+      label: translate('table.move.keep'),
     });
-    if (answer) await perform(app, moveOperation(ids, target, true));
+    if (keepsNumbers) await perform(app, moveOperation(ids, target, true));
   }
 }

@@ -1,7 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
 import { translate } from '@/context/language';
-import { ask } from '@/context/questions';
+import { ask, confirmed } from '@/context/questions';
 import type { Permission } from '@/platform/permissions/types';
 
 /** Explains a permission before the system prompt. If it is blocked, tells the user where to enable it. */
@@ -15,10 +15,9 @@ export async function obtainPermission(
   if (status === 'askable' && Platform.OS === 'ios') return (await permission.request()) === 'granted';
   const cancelLabel = translate('common.permission.decline');
   if (status === 'askable') {
-    const answers = [{ value: 'continue', label: translate('common.permission.continue') }];
+    const label = translate('common.permission.continue');
     return (
-      (await ask({ title, message: reason, answers, cancelLabel })) !== null &&
-      (await permission.request()) === 'granted'
+      (await confirmed({ title, message: reason, label, cancelLabel })) && (await permission.request()) === 'granted'
     );
   }
   const inBrowser = Platform.OS === 'web';

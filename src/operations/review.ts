@@ -2,7 +2,7 @@ import { dismissAlert, dismissConflict, restoreAlerted, takeLostValue } from '@/
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notifyFailure } from '@/context/notices';
-import { ask } from '@/context/questions';
+import { confirmed } from '@/context/questions';
 import type { Transaction } from '@/db/transaction';
 import type { AlertItem, ConflictItem, ReviewItem } from '@/lib/review/items';
 import { clipped } from '@/lib/text/letters';
@@ -27,9 +27,10 @@ export async function dismissItems({ store }: App, items: readonly ReviewItem[])
   const question = {
     title: translate('conflicts.askDismissAll'),
     message: translate('conflicts.askDismissAllText'),
-    answers: [{ value: 'dismiss', label: translate('conflicts.dismissAll'), destructive: true }],
+    label: translate('conflicts.dismissAll'),
+    destructive: true,
   };
-  if (items.length > 1 && !(await ask(question))) return;
+  if (items.length > 1 && !(await confirmed(question))) return;
   const dismiss = async (tx: Transaction): Promise<void> => {
     for (const item of items)
       await ('alert' in item ? dismissAlert(tx, item.alert) : dismissConflict(tx, item.conflict));

@@ -6,7 +6,7 @@ import { openKeyDialog } from '@/context/key-dialog';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
 import { readPreference, type Preference } from '@/context/preferences';
-import { ask } from '@/context/questions';
+import { ask, confirmed } from '@/context/questions';
 import { runningSync, useSync } from '@/context/sync';
 import { FolderFailure, type FolderSource, type PickedFolder, type SyncFolder } from '@/platform/sync-folder/types';
 import { AwaitingUser, EncryptingFolder } from '@/sync/encryption/encrypting-folder';
@@ -117,12 +117,12 @@ export async function disconnectFolder(app: App): Promise<void> {
   const { engine } = await runningSync(app);
   const { waiting } = engine.state;
   const unsent = waiting > 0 ? ` ${translate('sync.disconnect.unsent', { count: waiting })}` : '';
-  const answer = await ask({
+  const agrees = await confirmed({
     title: translate('sync.disconnect.title'),
     message: translate('sync.disconnect.message') + unsent,
-    answers: [{ value: 'disconnect', label: translate('sync.disconnect.action') }],
+    label: translate('sync.disconnect.action'),
   });
-  if (!answer) return;
+  if (!agrees) return;
   await app.services.syncFolders
     .forget()
     .then(() => engine.switchTo(null))
