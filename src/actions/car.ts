@@ -1,7 +1,7 @@
 import type { Transaction } from '@/db/transaction';
 import { movedTo } from '@/lib/collections/ordering';
 import { CAR_BUTTONS, carProblem, chosenForCar, MAX_CAR_BUTTONS } from '@/lib/surfaces/car';
-import { Problem } from '@/lib/text/problem';
+import { Problem, refuse } from '@/lib/text/problem';
 
 import { livingTracker } from './entries';
 import { changeSetting } from './settings';
@@ -10,8 +10,7 @@ const idsBeside = (tx: Transaction, trackerId: string): string[] =>
   chosenForCar(tx.catalog).flatMap(({ id }) => (id === trackerId ? [] : id));
 
 export async function addCarButton(tx: Transaction, trackerId: string): Promise<void> {
-  const problem = carProblem(livingTracker(tx, trackerId));
-  if (problem) throw new Problem(problem.key);
+  refuse(carProblem(livingTracker(tx, trackerId)));
   const others = idsBeside(tx, trackerId);
   if (others.length >= MAX_CAR_BUTTONS) throw new Problem('incoming.car.full', { max: MAX_CAR_BUTTONS });
   await changeSetting(tx, CAR_BUTTONS, [...others, trackerId]);

@@ -6,7 +6,7 @@ import { cycleThrough } from '@/lib/formulas/references';
 import type { Fields } from '@/lib/records';
 import { keyOfEdit, latestEditsIn } from '@/lib/records/conflicts';
 import { freeNameAmong } from '@/lib/text/names';
-import { Problem } from '@/lib/text/problem';
+import { Problem, refuse } from '@/lib/text/problem';
 import { mergeProblem } from '@/lib/trackers/merging';
 import { formerUnitIdsOf } from '@/lib/units/shown';
 
@@ -51,8 +51,7 @@ export async function duplicateTracker(tx: Transaction, sourceId: string): Promi
  */
 export async function mergeTrackers(tx: Transaction, keptId: string, otherId: string): Promise<Tracker> {
   const [kept, other] = [livingTracker(tx, keptId), livingTracker(tx, otherId)];
-  const problem = mergeProblem(kept, other);
-  if (problem) throw new Problem(problem.key, problem.params);
+  refuse(mergeProblem(kept, other));
 
   const [intoId, fromId] = [kept.id, other.id].sort();
   await keepGroupPosition(tx, other);

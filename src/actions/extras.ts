@@ -4,7 +4,7 @@ import { MAX_ATTACHMENTS, writtenContent } from '@/lib/attachments/content';
 import { EXTRA_TYPES, type ExtraChanges } from '@/lib/attachments/extras';
 import type { Stamp } from '@/lib/records';
 import { textProblem } from '@/lib/text/names';
-import { Problem } from '@/lib/text/problem';
+import { Problem, refuse } from '@/lib/text/problem';
 
 import { claimFeature } from './purchases';
 
@@ -21,8 +21,7 @@ export async function restoreExtras(tx: Transaction, owner: Stamp): Promise<void
 /** Writes what a form changed on an entry or a check-in session. */
 export async function saveExtras(tx: Transaction, ownerId: string, changes: ExtraChanges): Promise<void> {
   const { added, removed, reworded, weather } = changes;
-  const tooLong = [...added.map(({ text }) => text), ...Object.values(reworded)].map(textProblem).find(Boolean);
-  if (tooLong) throw new Problem(tooLong.key, tooLong.params);
+  refuse([...added.map(({ text }) => text), ...Object.values(reworded)].map(textProblem).find(Boolean));
 
   for (const [id, text] of Object.entries(reworded)) await tx.update('attachment', id, writtenContent(text));
   for (const { type, id } of removed) {

@@ -8,7 +8,7 @@ import type { Stored } from '@/lib/records';
 import { canBeTaken, dismissedVersion, keyOfEdit, lostFields, type Conflict } from '@/lib/records/conflicts';
 import { idsOf } from '@/lib/records/version';
 import type { Alert } from '@/lib/review/types';
-import { Problem, type Message } from '@/lib/text/problem';
+import { Problem, refuse, type Message } from '@/lib/text/problem';
 import { trackerProblems } from '@/lib/trackers/rules';
 
 import { restoreCheckin } from './checkins';
@@ -53,8 +53,7 @@ export async function takeLostValue(tx: Transaction, { type, id, edits }: Confli
     .find((current) => current.edits.some((edit) => keyOfEdit(edit) === keyOfEdit(edits[0])));
   if (!conflict) throw new Problem('conflicts.settled');
   if (!canBeTaken(conflict)) throw new Problem('conflicts.otherKind');
-  const problem = problemWith(tx, conflict);
-  if (problem) throw new Problem(problem.key, problem.params);
+  refuse(problemWith(tx, conflict));
   await withRescue(tx, () => tx.update(type, conflict.kept.id, lostFields(conflict)));
   await dismissConflict(tx, conflict);
 }

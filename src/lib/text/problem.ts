@@ -38,3 +38,8 @@ export function refuseInvalid(fields: FieldMessages): void {
   const first = Object.values(fields).find(Boolean);
   if (first) throw new InvalidInput(fields, first);
 }
+
+/** Throws the problem, if there is one. It is for a refusal that belongs to no field. */
+export function refuse(problem: Message | null | undefined): void {
+  if (problem) throw new Problem(problem.key, problem.params);
+}

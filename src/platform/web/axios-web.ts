@@ -1,6 +1,6 @@
 import { addressProblem } from '@/lib/sources/address';
 import { readDocument } from '@/lib/sources/document';
-import { Problem } from '@/lib/text/problem';
+import { Problem, refuse } from '@/lib/text/problem';
 
 import type { Web } from './types';
 
@@ -69,8 +69,7 @@ async function download(
 
 export const axiosWeb = (transport: Transport): Web => ({
   async read(address) {
-    const problem = addressProblem(address);
-    if (problem) throw new Problem(problem.key);
+    refuse(addressProblem(address));
     return readDocument(await download(address.trim(), transport));
   },
 });
