@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 
 import { showsLinkedScreen, useShownRoute } from '@/context/current-page';
+import { useLayout } from '@/context/layout';
 import type { Catalog } from '@/lib/catalog';
 import { freeTrackerSlots } from '@/lib/purchases';
 
@@ -33,3 +34,6 @@ export function goToPage(href: Href): void {
   if (router.canDismiss() || showsLinkedScreen()) router.dismissTo(href);
   else router.navigate(href);
 }
+
+/** In a wide window it takes the present page's place. In a narrow one it opens on top, so that Back returns. */
+export const openPage = (href: Href): void => (useLayout.getState().wide ? goToPage(href) : router.navigate(href));

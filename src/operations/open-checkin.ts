@@ -4,12 +4,11 @@ import { useLayout } from '@/context/layout';
 import { keepPrefill, type LogPrefill } from '@/context/log-prefills';
 import type { Day } from '@/lib/time/days';
 
-import { goToPage } from './navigation';
+import { goToPage, openPage } from './navigation';
 
 /** Shows a check-in's detail: beside the list where there is room, and otherwise as a pushed page. */
 export function openCheckin(id: string): void {
-  const { wide, split } = useLayout.getState();
-  (wide ? goToPage : router.navigate)({ pathname: split ? '/checkins' : '/checkins/[id]', params: { id } });
+  openPage({ pathname: useLayout.getState().split ? '/checkins' : '/checkins/[id]', params: { id } });
 }
 
 /** With a `day`, the form starts at noon on it. */

@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
-
 import { useLayout } from '@/context/layout';
 import type { Day, DayRange } from '@/lib/time/days';
 import type { Period } from '@/lib/time/periods';
 
-import { goToPage } from './navigation';
+import { openPage } from './navigation';
 
 /** Shows a tracker's detail: beside the list where there is room, and otherwise as a pushed page. */
 function showDetail(params: { id: string; from?: Day; to?: Day; alone?: string; period?: Period }): void {
-  const { wide, split } = useLayout.getState();
-  if (split) goToPage({ pathname: '/trackers', params });
-  else (wide ? goToPage : router.navigate)({ pathname: '/trackers/[id]', params });
+  openPage({ pathname: useLayout.getState().split ? '/trackers' : '/trackers/[id]', params });
 }
 
 export const openTracker = (id: string, days?: DayRange): void =>
