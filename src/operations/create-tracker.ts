@@ -3,26 +3,36 @@ import { createTracker } from '@/actions/trackers';
 import type { App } from '@/context/app';
 import { addedCards, useCurrentPage } from '@/context/current-page';
 import { translate } from '@/context/language';
+import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog/types';
+import type { CardDraft } from '@/lib/dashboard/cards';
 import { summaryCard } from '@/lib/dashboard/offers';
 import type { TrackerDraft } from '@/lib/trackers/rules';
 
 import type { Operation } from './perform';
 
-/** A tracker that is made from the Dashboard gets its card there, so that there is something to log to. */
-export function createTrackerOperation(app: App, draft: TrackerDraft): Operation<Tracker> {
+/** What is made from the Dashboard gets its card there, so that there is something to log to. */
+export function withCard(
+  app: App,
+  make: (tx: Transaction) => Promise<{ tracker: Tracker; card: CardDraft }>,
+): Operation<Tracker>['write'] {
   const isOnDashboard = useCurrentPage.getState().path === '/';
-  return {
-    name: { key: 'editor.operations.create' },
-    async write(tx) {
-      await addFirstCard(tx);
-      const tracker = await createTracker(tx, draft);
-      if (isOnDashboard) {
-        await addCards(tx, [summaryCard(tracker)]);
-        tx.afterCommit.push(addedCards(app).emit);
-      }
-      return tracker;
-    },
-    notice: ({ name }) => translate('editor.created', { name }),
+  return async (tx) => {
+    await addFirstCard(tx);
+    const { tracker, card } = await make(tx);
+    if (isOnDashboard) {
+      await addCards(tx, [card]);
+      tx.afterCommit.push(addedCards(app).emit);
+    }
+    return tracker;
   };
 }
+
+export const createTrackerOperation = (app: App, draft: TrackerDraft): Operation<Tracker> => ({
+  name: { key: 'editor.operations.create' },
+  write: withCard(app, async (tx) => {
+    const tracker = await createTracker(tx, draft);
+    return { tracker, card: summaryCard(tracker) };
+  }),
+  notice: ({ name }) => translate('editor.created', { name }),
+});

@@ -1,8 +1,6 @@
 import { adopt } from '@/actions/adopt';
-import { addCards, addFirstCard } from '@/actions/cards';
 import { logSet } from '@/actions/sessions';
 import type { App } from '@/context/app';
-import { addedCards, useCurrentPage } from '@/context/current-page';
 import { formatContextOf, translate } from '@/context/language';
 import type { Tracker } from '@/lib/catalog';
 import type { Catalog } from '@/lib/catalog/types';
@@ -15,27 +13,23 @@ import type { SetReading } from '@/lib/phrases/set-values';
 import type { Origin } from '@/lib/records/entries';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 
+import { withCard } from './create-tracker';
 import { confirmMeterReading, confirmTime } from './logging';
 import { perform, type Operation } from './perform';
 
-/** Gives the set's first tracker. A set that is made from the Dashboard gets its card there, as a tracker does. */
-export function createSetOperation(app: App, { adoption, plan }: SetOffer): Operation<Tracker> {
-  const isOnDashboard = useCurrentPage.getState().path === '/';
-  return {
-    name: { key: 'checkins.operations.add' },
-    async write(tx) {
-      await addFirstCard(tx);
-      const checkin = await adopt(tx, adoption);
-      const pair = pairIn(tx.catalog, checkin.id);
-      if (isOnDashboard) {
-        await addCards(tx, [pair?.notation === 'over' ? summaryCard(pair.first) : checkinCard(checkin)]);
-        tx.afterCommit.push(addedCards(app).emit);
-      }
-      return pair?.first ?? trackersOf(tx.catalog, checkin)[0];
-    },
-    notice: () => translate('editor.created', { name: plan.name }),
-  };
-}
+/** Gives the set's first tracker. */
+export const createSetOperation = (app: App, { adoption, plan }: SetOffer): Operation<Tracker> => ({
+  name: { key: 'checkins.operations.add' },
+  write: withCard(app, async (tx) => {
+    const checkin = await adopt(tx, adoption);
+    const pair = pairIn(tx.catalog, checkin.id);
+    return {
+      tracker: pair?.first ?? trackersOf(tx.catalog, checkin)[0],
+      card: pair?.notation === 'over' ? summaryCard(pair.first) : checkinCard(checkin),
+    };
+  }),
+  notice: () => translate('editor.created', { name: plan.name }),
+});
 
 const noticeOf = ({ store }: App, set: SetReading): string =>
   translate('entries.logged', { tracker: set.checkin.name, value: describeSet(formatContextOf(store.catalog), set) });
