@@ -1,5 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
+import { ignoreRefusal } from '@/platform/browser-errors';
+
 import type { DeviceLock } from './types';
 
 const IP_ADDRESS = /^[\d.]+$|^\[/;
@@ -8,12 +10,6 @@ const FLAGS_AT = 32;
 const USER_VERIFIED = 0b100;
 
 const randomBytes = (): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(32));
-
-/** A browser reports a cancel, a failed check and a missing passkey as the same error. */
-function ignoreRefusal(error: unknown): null {
-  if (error instanceof DOMException && error.name === 'NotAllowedError') return null;
-  throw error;
-}
 
 // There is no server to check a signature. The passkey only makes the browser ask the system who is there.
 export const deviceLock: DeviceLock = {

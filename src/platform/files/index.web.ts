@@ -1,7 +1,8 @@
 import { MINUTE } from '@/lib/time/days';
+import { ignoreMissing } from '@/platform/browser-errors';
 import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-file';
 
-import { findFolder, ignoreMissing, makeFolder } from './private-folders';
+import { findFolder, makeFolder } from './private-folders';
 import type { Files, KeptFiles } from './types';
 
 const removeFrom = async (folder: string, name: string): Promise<void> =>

@@ -1,8 +1,4 @@
-import { errorName } from '@/platform/sync-folder/directory-folder';
-
-export function ignoreMissing(error: unknown): undefined {
-  if (errorName(error) !== 'NotFoundError') throw error;
-}
+import { ignoreMissing } from '@/platform/browser-errors';
 
 /** A folder in the browser's private storage. Reading never makes one, so that it works on a full device. */
 export const findFolder = async (name: string): Promise<FileSystemDirectoryHandle | undefined> =>

@@ -1,5 +1,6 @@
 import { createEmitter } from '@/lib/async/emitter';
-import { findFolder, ignoreMissing, makeFolder } from '@/platform/files/private-folders';
+import { ignoreMissing } from '@/platform/browser-errors';
+import { findFolder, makeFolder } from '@/platform/files/private-folders';
 
 import type { MediaStore } from './types';
 

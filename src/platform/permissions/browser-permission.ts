@@ -1,3 +1,5 @@
+import { ignoreRefusal } from '@/platform/browser-errors';
+
 import type { Permission, PermissionStatus } from './types';
 
 const STATUSES: Record<PermissionState, PermissionStatus> = {
@@ -9,8 +11,5 @@ const STATUSES: Record<PermissionState, PermissionStatus> = {
 /** A browser shows its prompt when the thing is first used, which `attempt` does. */
 export function browserPermission(name: PermissionName, attempt: () => Promise<unknown>): Permission {
   const status = async (): Promise<PermissionStatus> => STATUSES[(await navigator.permissions.query({ name })).state];
-  const passOverRefusal = (error: unknown): void => {
-    if (!(error instanceof DOMException && error.name === 'NotAllowedError')) throw error;
-  };
-  return { status, request: () => attempt().catch(passOverRefusal).then(status) };
+  return { status, request: () => attempt().catch(ignoreRefusal).then(status) };
 }

@@ -1,4 +1,5 @@
 import { inBatches } from '@/lib/collections';
+import { errorName } from '@/platform/browser-errors';
 
 import { FolderFailure, type FolderFile, type SyncFolder } from './types';
 
@@ -11,8 +12,6 @@ const REASONS: Record<string, FolderFailure['reason']> = {
   NotFoundError: 'gone',
   QuotaExceededError: 'full',
 };
-
-export const errorName = (error: unknown): string => (error instanceof DOMException ? error.name : '');
 
 export function throwAsFailure(error: unknown): never {
   throw new FolderFailure(REASONS[errorName(error)] ?? 'unreachable', error);

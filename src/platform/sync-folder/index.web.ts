@@ -1,8 +1,9 @@
 import { syncSubfolderOf } from '@/lib/files/folder-names';
 import { Problem } from '@/lib/text/problem';
+import { errorName } from '@/platform/browser-errors';
 import { objectStore } from '@/platform/indexed-db';
 
-import { directoryFolder, errorName, throwAsFailure } from './directory-folder';
+import { directoryFolder, throwAsFailure } from './directory-folder';
 import type { PickedFolder, SyncFolders } from './types';
 
 const KEY = 'folder';
