@@ -5,7 +5,7 @@ import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import {
   coarsenCoordinate,
-  isLocked,
+  needsPurchase,
   isPlaceTimely,
   isWeatherTimely,
   type AutoCapture,
@@ -62,7 +62,7 @@ async function captureWeather(
   { weather }: CaptureServices,
   { owner, near }: CaptureJob,
 ): Promise<boolean> {
-  if (isLocked(store.catalog, 'weather') && !(await store.read(({ sql }) => hasHeldPaidExtra(sql, owner.id))))
+  if (needsPurchase(store.catalog, 'weather') && !(await store.read(({ sql }) => hasHeldPaidExtra(sql, owner.id))))
     return true;
   const { lat = null, lon = null } = near ?? {};
   const logged = await store.read((reader) => readOwner(reader, owner));
@@ -74,9 +74,9 @@ async function captureWeather(
 }
 
 /** Captures what it can now, and leaves in the queue what is worth another try. Returns whether anything is left. */
-export async function runCaptureJob(store: Store, senses: CaptureServices, queued: CaptureJob): Promise<boolean> {
+export async function runCaptureJob(store: Store, services: CaptureServices, queued: CaptureJob): Promise<boolean> {
   const { owner } = queued;
-  const { location, weather } = senses;
+  const { location, weather } = services;
   let job = queued;
   const wants = (what: AutoCapture): boolean => job.wanted.includes(what);
   const finish = async (ended: readonly AutoCapture[], near = job.near): Promise<void> => {
@@ -95,7 +95,7 @@ export async function runCaptureJob(store: Store, senses: CaptureServices, queue
     return isRecent;
   }
 
-  if (wants('calendarNote')) await captureCalendar(store, senses, owner, logged.at);
+  if (wants('calendarNote')) await captureCalendar(store, services, owner, logged.at);
   const skipsWeather = !isRecent || held.weather.length > 0 || weather.needs() === 'address';
   await finish(skipsWeather ? ['calendarNote', 'weather'] : ['calendarNote']);
 
@@ -116,6 +116,7 @@ export async function runCaptureJob(store: Store, senses: CaptureServices, queue
     } else if (!(await mayLocate())) await finish(weatherLacksPlace() ? ['place', 'weather'] : ['place']);
   }
 
-  if (wants('weather') && !weatherLacksPlace() && (await captureWeather(store, senses, job))) await finish(['weather']);
+  if (wants('weather') && !weatherLacksPlace() && (await captureWeather(store, services, job)))
+    await finish(['weather']);
   return job.wanted.length > 0;
 }

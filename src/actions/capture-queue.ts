@@ -24,7 +24,7 @@ export class CaptureQueue {
 
   constructor(
     private readonly store: Store,
-    private readonly senses: CaptureServices,
+    private readonly services: CaptureServices,
     private readonly listener: Listener,
   ) {
     store.subscribe(({ logged }) => {
@@ -79,7 +79,7 @@ export class CaptureQueue {
     const isRunning = this.running.has(id);
     this.running.set(id, isRunning);
     if (isRunning) return;
-    const unfinished = await runCaptureJob(this.store, this.senses, job).catch(this.listener.onFault);
+    const unfinished = await runCaptureJob(this.store, this.services, job).catch(this.listener.onFault);
     const askedAgain = this.running.get(id);
     this.running.delete(id);
     if (!unfinished || !askedAgain) return;

@@ -7,6 +7,7 @@ import type { TrackerDraft } from '@/lib/trackers/rules';
 
 import { livingTracker } from './entries';
 import { editTracker } from './trackers';
+import { changeRuleAmounts } from './unit-change';
 
 /**
  * An edit that gives a tracker another kind, where its entries can still be read. It rewrites none of them: they keep
@@ -23,10 +24,6 @@ export async function changeKind(tx: Transaction, id: string, edit: Partial<Trac
     kind,
     alsoReads: [...new Set([...(tracker.alsoReads ?? []), tracker.kind])],
   });
-  await tx.updateMany('automation', [...tx.catalog.records.automation.keys()], ({ targetTrackerId, amount }) =>
-    amount && tracker.memberIds.includes(targetTrackerId)
-      ? { amount: { ...amount, value: readAs({ kind }, amount.value) } }
-      : {},
-  );
+  await changeRuleAmounts(tx, tracker, (amount) => ({ ...amount, value: readAs({ kind }, amount.value) }));
   return editTracker(tx, id, edit, 'keep');
 }

@@ -76,7 +76,7 @@ export async function renameGroup(tx: Transaction, name: string, newName: string
   const group = findGroup(tx.catalog.trackers, name);
   const otherNames = groupsOf(tx.catalog.trackers).flatMap((other) => (other.name === group?.name ? [] : other.name));
   if (newName !== null) refuseInvalid({ name: nameProblem(newName, otherNames) });
-  const ids = group?.trackers.map(({ id }) => id) ?? [];
+  const ids = idsOf(group?.trackers ?? []);
   for (const type of new Set(group?.trackers.map(trackerTypeOf)))
     await tx.updateMany(type, ids, () => ({ group: newName && cleanName(newName) }));
 }

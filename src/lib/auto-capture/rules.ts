@@ -25,7 +25,7 @@ export const isWeatherTimely = (at: number, now: number): boolean => at - now <=
 /** To about a kilometer, which is all that a weather address is told. */
 export const coarsenCoordinate = (degrees: number): number => Number(degrees.toFixed(2));
 
-export const isLocked = (catalog: Catalog, what: AutoCapture): boolean =>
+export const needsPurchase = (catalog: Catalog, what: AutoCapture): boolean =>
   what !== 'place' && accessTo(catalog, 'attachments') === 'locked';
 
 export interface Owner {
@@ -47,7 +47,7 @@ export function jobsFor(catalog: Catalog, logged: readonly Entry[]): CaptureJob[
     const trackers = entries.map(({ trackerId }) => catalog.trackerById.get(trackerId));
     const wanted = AUTO_CAPTURES.filter(
       (what) =>
-        trackers.some((tracker) => tracker?.[TOGGLES[what]]) && !(what === 'weather' && isLocked(catalog, what)),
+        trackers.some((tracker) => tracker?.[TOGGLES[what]]) && !(what === 'weather' && needsPurchase(catalog, what)),
     );
     return wanted.length > 0 ? [{ owner: { type: entries[0].sessionId ? 'session' : 'entry', id }, wanted }] : [];
   });
