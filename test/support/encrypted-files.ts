@@ -1,7 +1,7 @@
 import { createDecipheriv, createHash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 
-// A reader of encrypted files made from docs/sync-format.md alone, with none of the app's code.
+// A reader of encrypted files made from docs/dev/sync-format.md alone, with none of the app's code.
 
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const FULL_MESSAGE = 65_028;

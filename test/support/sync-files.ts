@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-// A reader and a writer made from docs/sync-format.md alone, with none of the app's code.
+// A reader and a writer made from docs/dev/sync-format.md alone, with none of the app's code.
 
 const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
 
