@@ -8,6 +8,8 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { fold, MAX_NAME_LENGTH, nameKey, textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
+import { readLink, WRONG_SECRET } from './read-link';
+
 const LONGEST_VALUE = 200;
 
 interface Shared {
@@ -49,9 +51,8 @@ function readValue(tracker: Tracker, given: string | null, format: FormatContext
 /** Decides what a link from outside may do. `secret` is this device's, or null where it has none. */
 export function planLogLink(query: string, secret: string | null, format: FormatContext): LinkPlan {
   const { catalog, locale } = format;
-  const fields = new URLSearchParams(query);
-  const field = (name: string): string | null => cleanText(fields.get(name));
-  const said = field('said');
+  const link = readLink(query, secret, format);
+  const { field, said } = link;
   const [named, given] = said ? splitSpeech(said, format) : [field('tracker'), field('value')];
   const shared: Shared = { note: field('note') ?? undefined, origin: 'voice' };
 
@@ -64,8 +65,7 @@ export function planLogLink(query: string, secret: string | null, format: Format
   const aimed = { ...shared, trackerId: tracker.id };
   if (!isLoggable(tracker)) return { prefill: aimed };
 
-  // A script writes 1.459 with a decimal point, whatever the region.
-  const value = readValue(tracker, given, said ? format : { ...format, locale: { ...locale, decimalMark: '.' } });
+  const value = readValue(tracker, given, link.valueFormat);
   const refusal = value && valueProblem(catalog, tracker, value, locale);
   const typed = !kindOf(tracker).choices;
   const shown = value && (typed || !refusal) ? inputFor(tracker, value, { units: catalog.units, locale }) : undefined;
@@ -73,10 +73,10 @@ export function planLogLink(query: string, secret: string | null, format: Format
 
   if (!value && given !== null) return { prefill, problem: { key: 'incoming.problem.value' } };
   if (refusal) return { prefill, problem: refusal };
-  if (!fields.has('secret')) return { prefill };
-  if (secret === null || field('secret') !== secret) return { prefill, problem: { key: 'incoming.problem.secret' } };
+  if (link.secret === 'none') return { prefill };
+  if (link.secret === 'wrong') return { prefill, problem: WRONG_SECRET };
   // An empty `value` is probably an unset script variable, so don't log the default.
-  if (!value || (given === null && fields.has('value'))) return { prefill };
+  if (!value || (given === null && link.has('value'))) return { prefill };
   const problem = textProblem(field('note'));
   return problem ? { prefill, problem } : { prefill, entry: { ...value, ...aimed } };
 }

@@ -1,12 +1,13 @@
 import { inputFor } from '@/lib/capture/draft';
 import { findCheckin, trackersOf, type Checkin } from '@/lib/checkins/checkins';
-import { cleanText } from '@/lib/entries/rules';
 import { FIT } from '@/lib/phrases/log-names';
 import { findSetNames } from '@/lib/phrases/set-names';
 import { readWholeSet, type SetReading } from '@/lib/phrases/set-values';
 import type { FormatContext } from '@/lib/text/format-context';
 import { textProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
+
+import { readLink, WRONG_SECRET } from './read-link';
 
 const LONGEST_LINE = 300;
 
@@ -38,9 +39,8 @@ export function planSetLink(
   format: FormatContext,
   namesTracker: boolean,
 ): SetLinkPlan | undefined {
-  const fields = new URLSearchParams(query);
-  const field = (name: string): string | null => cleanText(fields.get(name));
-  const said = field('said');
+  const link = readLink(query, secret, format);
+  const { field, said } = link;
   const words = (said ?? field('tracker') ?? '').slice(0, LONGEST_LINE).split(/\s+/);
   const byId = findCheckin(format.catalog, field('tracker'));
   const [name, rival] = byId
@@ -50,18 +50,13 @@ export function planSetLink(
 
   const { checkin } = name;
   const given = said ? words.slice(name.length).join(' ') : (field('value') ?? '').slice(0, LONGEST_LINE);
-  // A script writes 1.459 with a decimal point, whatever the region.
-  const reading = readWholeSet(
-    checkin,
-    given,
-    said ? format : { ...format, locale: { ...format.locale, decimalMark: '.' } },
-  );
+  const reading = readWholeSet(checkin, given, link.valueFormat);
   if (Object.keys(reading.values).length < 2 && (namesTracker || name.fit !== FIT.whole)) return undefined;
 
   const note = field('note');
   const plan = { checkin, inputs: formInputsOf(format, reading), note: note ?? reading.note ?? undefined };
   const problem = given ? (reading.problem ?? textProblem(note)) : undefined;
-  if (problem || !given || !fields.has('secret')) return { ...plan, problem };
-  if (secret === null || field('secret') !== secret) return { ...plan, problem: { key: 'incoming.problem.secret' } };
+  if (problem || !given || link.secret === 'none') return { ...plan, problem };
+  if (link.secret === 'wrong') return { ...plan, problem: WRONG_SECRET };
   return { ...plan, set: { ...reading, note } };
 }
