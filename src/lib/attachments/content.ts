@@ -1,4 +1,5 @@
 import { cleanText } from '@/lib/entries/rules';
+import { formatSixtieths } from '@/lib/numbers/sixtieths';
 
 import type { AttachmentContent } from './extras';
 
@@ -33,7 +34,4 @@ export function voiceContent(mediaHash: string, mimeType: string, durationSec: n
 }
 
 /** "1:07" */
-export function playTime(seconds: number): string {
-  const whole = Math.max(0, Math.round(seconds));
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
-}
+export const playTime = (seconds: number): string => formatSixtieths(Math.max(0, Math.round(seconds)));

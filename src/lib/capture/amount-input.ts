@@ -1,6 +1,7 @@
 import { amountIn } from '@/lib/catalog/values';
 import { decimalsFor, editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
+import { formatSixtieths } from '@/lib/numbers/sixtieths';
 import type { Amount } from '@/lib/records/fields';
 import { unitLabel } from '@/lib/units/format';
 import { readAmount, type AmountContext } from '@/lib/units/read-amount';
@@ -11,7 +12,7 @@ function numberInput(value: number, { unit, locale }: AmountContext): string {
   const decimals = decimalsFor(value, 'exact');
   const sixtieths = withoutNoise(value * 60);
   if ((unit?.id === 'h' || unit?.id === 'min') && decimals > 0 && value > 0 && Number.isInteger(sixtieths)) {
-    return `${Math.floor(sixtieths / 60)}:${String(sixtieths % 60).padStart(2, '0')}`;
+    return formatSixtieths(sixtieths);
   }
   return editableNumber(value, locale, unit?.category === 'money' && decimals === 1 ? CENTS : 'exact');
 }

@@ -1,3 +1,5 @@
+import { formatSixtieths } from '@/lib/numbers/sixtieths';
+
 import { number } from './number';
 import type { Kind } from './types';
 
@@ -5,11 +7,6 @@ export const FORMULA_DECIMALS = 2;
 
 /** Minutes for each unit of distance, which runners read as "9:30". */
 const PACE = /^min\/(?:km|mi|\d+ ?(?:m|yd))$/;
-
-function minutesAndSeconds(minutes: number): string {
-  const seconds = Math.round(minutes * 60);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export const calculated: Kind = {
   ...number,
@@ -22,7 +19,7 @@ export const calculated: Kind = {
     const isWhole = isCountOfDays || (Number.isInteger(value) && tracker.unitId === 'day');
     const parts = number.numberParts(format, tracker, value, isWhole ? 0 : FORMULA_DECIMALS);
     const isPace = PACE.test(parts.unit) && tracker.decimals === null && value >= 0;
-    return isPace ? { ...parts, figure: minutesAndSeconds(value) } : parts;
+    return isPace ? { ...parts, figure: formatSixtieths(Math.round(value * 60)) } : parts;
   },
   figures: () => ['result'],
 };
