@@ -6,6 +6,7 @@ import type { Catalog } from '@/lib/catalog/types';
 import { groupBy } from '@/lib/collections';
 import { movedTo } from '@/lib/collections/ordering';
 import { isList, MERGE_RULES, partOf, picked, type Values } from '@/lib/records/merge-rules';
+import { idsOf, UNDONE } from '@/lib/records/version';
 
 import { withRescue } from './rescue';
 
@@ -20,6 +21,8 @@ function joined(changes: readonly Change[]): Change[] {
     })),
   );
 }
+
+const isCreation = ({ before }: Change): boolean => before.deletedAt === UNDONE;
 
 const fieldsByPart = ({ type, after }: Change): Map<string, string[]> =>
   groupBy(Object.keys(after), (field) => partOf(MERGE_RULES[type] ?? {}, field));
@@ -55,13 +58,25 @@ async function isOvertaken(tx: Transaction, change: Change): Promise<boolean> {
   return (await readRecords(tx.sql, change.type, [change.id])).some((record) => !stillHolds(record, change, fields));
 }
 
+/** Whether another device has since changed a record that these changes created. */
+async function isTakenUp(tx: Transaction, changes: readonly Change[]): Promise<boolean> {
+  for (const [type, created] of groupBy(changes.filter(isCreation), (change) => change.type)) {
+    const records = await readRecords(tx.sql, type, idsOf(created));
+    if (records.some(({ deviceId }) => deviceId !== tx.deviceId)) return true;
+  }
+  return false;
+}
+
 /**
  * Undoes a write with a new one, so that it syncs. Only parts that still hold the values it wrote are reset, and none if
  * it set a kind or unit that has changed again, since the rest went with that. Reverting a revert's changes is a redo.
  */
 export async function revert(tx: Transaction, written: readonly Change[]): Promise<void> {
-  const changes = joined(written);
+  let changes = joined(written);
   for (const change of changes) if (await isOvertaken(tx, change)) return;
+  // What holds another device's work is deleted in the usual way, so that it can be found again.
+  if (await isTakenUp(tx, changes))
+    changes = changes.map((one) => (isCreation(one) ? { ...one, before: { ...one.before, deletedAt: tx.now } } : one));
   await withRescue(tx, async () => {
     for (const [type, ofType] of groupBy(changes, (change) => change.type)) {
       const byId = new Map(ofType.map((change) => [change.id, change]));

@@ -11,6 +11,7 @@ import {
   nextStamp,
   toBody,
   toRecord,
+  UNDONE,
   type Replacement,
   type Version,
 } from '@/lib/records/version';
@@ -167,7 +168,7 @@ export class Transaction extends VersionWriter {
     all: readonly { id: string; fields: NewFields<T> }[],
     updatedAt: number,
   ): Promise<Stored<T>[]> {
-    const [before, after] = [{ deletedAt: this.now }, { deletedAt: null }];
+    const [before, after] = [{ deletedAt: UNDONE }, { deletedAt: null }];
     const replacements: Replacement[] = [];
     const records = all.map(({ id, fields }) => {
       const checked = checkFields(type, fields);

@@ -1,3 +1,4 @@
+import { eraseUndone } from '@/actions/erase-undone';
 import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
@@ -12,5 +13,9 @@ export interface Erasure extends Pick<Question, 'title' | 'message'> {
 export async function eraseIfSure({ store }: App, { write, ...question }: Erasure): Promise<void> {
   const erase = { value: 'erase', label: translate('trackers.deleted.erase'), destructive: true };
   if (!(await ask({ ...question, answers: [erase] }))) return;
-  await store.write(write).then(() => notify({ text: translate('trackers.notices.erased') }), notifyFailure);
+  const erasing = store.write(async (tx) => {
+    await eraseUndone(tx);
+    await write(tx);
+  });
+  await erasing.then(() => notify({ text: translate('trackers.notices.erased') }), notifyFailure);
 }

@@ -36,7 +36,7 @@ function DeletedVisit({ session, entries }: Visit): ReactNode {
 
 export function DeletedCheckins(): ReactNode {
   const { t, catalog } = useFormatContext();
-  const { listed: checkins = [], undone = [] } = useLiveQuery(deletedCheckinsQuery()).data ?? {};
+  const checkins = useLiveQuery(deletedCheckinsQuery()).data?.listed ?? [];
   return (
     <>
       {checkins.length > 0 && (
@@ -52,10 +52,7 @@ export function DeletedCheckins(): ReactNode {
                 erasure={{
                   title: t('trackers.deleted.askTracker', { name: checkin.name }),
                   message: t('checkins.erase.text'),
-                  async write(tx) {
-                    // An undone copy still holds the name of what it copied.
-                    for (const { id } of [checkin, ...undone]) await eraseCheckin(tx, id);
-                  },
+                  write: (tx) => eraseCheckin(tx, checkin.id),
                 }}
               />
             ))}

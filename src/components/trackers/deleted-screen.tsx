@@ -7,10 +7,10 @@ import { Section } from '@/components/ui/section';
 import { useApp, useServices } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
-import { idsOf } from '@/lib/records/version';
+import type { Tracker } from '@/lib/catalog';
 import { dayOf, momentAt } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
-import { sortDeletedTrackers, type DeletedTrackerLists } from '@/lib/trackers/deleted';
+import { deletionTime, sortDeletedTrackers } from '@/lib/trackers/deleted';
 import { eraseIfSure } from '@/operations/erase';
 import { restoreTrackerOperation } from '@/operations/trackers';
 import { deletedCheckinCountQuery, deletedEntryCountQuery } from '@/queries/deleted';
@@ -19,11 +19,12 @@ import { entryCountsQuery } from '@/queries/entries';
 import { DeletedEntries } from './deleted-entries';
 import { DeletedRow } from './deleted-row';
 
-interface DeletedTrackersProps extends DeletedTrackerLists {
+interface DeletedTrackersProps {
+  listed: Tracker[];
   counts: ReadonlyMap<string, number> | undefined;
 }
 
-function DeletedTrackers({ listed, undone, counts }: DeletedTrackersProps): ReactNode {
+function DeletedTrackers({ listed, counts }: DeletedTrackersProps): ReactNode {
   const { t, locale } = useFormatContext();
   const { clock } = useServices();
   const { today } = useCalendar();
@@ -31,11 +32,11 @@ function DeletedTrackers({ listed, undone, counts }: DeletedTrackersProps): Reac
     <Section title={t('common.pages.trackers')}>
       <ListCard inset={PAST_ICON}>
         {listed.map((tracker) => {
-          const { id, name, deletedAt } = tracker;
+          const { id, name } = tracker;
           const count = counts?.get(id);
           // The clock of the device that deleted it may be fast.
           const day = formatDayNear(
-            dayOf(momentAt(Math.min(deletedAt!, clock.now()), clock), 0),
+            dayOf(momentAt(Math.min(deletionTime(tracker), clock.now()), clock), 0),
             today,
             'short',
             locale,
@@ -51,8 +52,7 @@ function DeletedTrackers({ listed, undone, counts }: DeletedTrackersProps): Reac
               erasure={{
                 title: t('trackers.deleted.askTracker', { name }),
                 message: t('trackers.deleted.askTrackerText'),
-                // An undone copy still holds the name of what it copied.
-                write: (tx) => eraseTrackers(tx, [id, ...idsOf(undone)]),
+                write: (tx) => eraseTrackers(tx, [id]),
               }}
             />
           );
@@ -69,8 +69,8 @@ export function DeletedScreen(): ReactNode {
   const checkinCount = useLiveQuery(deletedCheckinCountQuery());
   const entryCount = useLiveQuery(deletedEntryCountQuery());
   const counts = useLiveQuery(entryCountsQuery(catalog.deletedTrackers)).last?.data;
-  const trackers = sortDeletedTrackers(catalog.deletedTrackers, counts);
-  const hasTrackers = trackers.listed.length > 0;
+  const { listed } = sortDeletedTrackers(catalog.deletedTrackers, counts);
+  const hasTrackers = listed.length > 0;
   const hasAny = hasTrackers || Boolean(checkinCount.data) || Boolean(entryCount.data);
 
   const eraseAll = (): void =>
@@ -86,7 +86,7 @@ export function DeletedScreen(): ReactNode {
       summary={t('trackers.deleted.summary')}
       back={wide ? undefined : '/trackers'}
     >
-      {hasTrackers && <DeletedTrackers {...trackers} counts={counts} />}
+      {hasTrackers && <DeletedTrackers listed={listed} counts={counts} />}
       {Boolean(checkinCount.data) && <DeletedCheckins />}
       <Loaded live={entryCount}>
         {(total) =>

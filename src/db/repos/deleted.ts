@@ -1,10 +1,10 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Entry } from '@/lib/records';
-import { toRecord, type Version } from '@/lib/records/version';
+import { idsOf, toRecord, UNDONE, type Version } from '@/lib/records/version';
 
 import type { Clause } from './entry-sql';
-import { VERSION_COLUMNS } from './versions';
+import { tableOf, VERSION_COLUMNS } from './versions';
 
 /** Where a page of deleted entries ends: the time of its last deletion, and that row. */
 export type DeletedCursor = [deletedAt: number, row: number];
@@ -14,10 +14,10 @@ export interface DeletedPage {
   next: DeletedCursor | null;
 }
 
-/** Omits the entries of deleted trackers, and entries deleted with a session, since the session is listed instead. */
+/** Omits undone entries, those of deleted trackers, and those deleted with a session, which is listed instead. */
 const fromDeleted = ({ catalog }: Reader): Clause => ({
   sql: `FROM entries INDEXED BY entries_deleted
-        WHERE deleted_at IS NOT NULL AND erasure IS NULL AND tracker_id ${IN_LIST} AND NOT EXISTS
+        WHERE deleted_at <> ${UNDONE} AND erasure IS NULL AND tracker_id ${IN_LIST} AND NOT EXISTS
           (SELECT 1 FROM sessions WHERE sessions.id = session_id AND sessions.deleted_at = entries.deleted_at)`,
   params: [JSON.stringify(catalog.trackers.flatMap((tracker) => tracker.memberIds))],
 });
@@ -44,4 +44,9 @@ export async function countDeletedEntries(reader: Reader): Promise<number> {
     deleted.params,
   );
   return count;
+}
+
+export async function loadUndoneIds({ sql }: Reader, type: 'entry' | 'session'): Promise<string[]> {
+  const select = `SELECT id FROM ${tableOf(type)} WHERE deleted_at = ${UNDONE} AND erasure IS NULL`;
+  return idsOf(await sql.all<{ id: string }>(select));
 }

@@ -1,12 +1,12 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { optionOf } from '@/lib/catalog/values';
-import { checkinsOf, deletedCheckins, isUndone, type Checkin, type Session, type Visit } from '@/lib/checkins/checkins';
+import { checkinsOf, deletedCheckins, type Checkin, type Session, type Visit } from '@/lib/checkins/checkins';
 import { UNANSWERED, type Split } from '@/lib/checkins/splits';
 import { groupBy } from '@/lib/collections';
 import { setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
-import { idsOf, toRecord, type Version } from '@/lib/records/version';
+import { idsOf, isUndone, toRecord, UNDONE, type Version } from '@/lib/records/version';
 import type { Found } from '@/lib/text/search';
 import type { DayRange, Moment } from '@/lib/time/days';
 import { endOfPresent } from '@/lib/time/future';
@@ -90,9 +90,9 @@ export async function loadVisit(reader: Reader, id: string): Promise<Visit | nul
   return visit;
 }
 
-/** Matches deleted sessions, except those whose check-in is deleted too. */
+/** Matches deleted sessions, except those that were undone and those whose check-in is deleted too. */
 const deleted = (reader: Reader): Clause => ({
-  sql: `checkin_id ${IN_LIST} AND deleted_at IS NOT NULL`,
+  sql: `checkin_id ${IN_LIST} AND deleted_at <> ${UNDONE}`,
   params: [livingIds(reader)],
 });
 
@@ -191,8 +191,8 @@ export async function searchSessions(reader: Reader, query: string, limit: numbe
 export async function loadDeletedCheckins(reader: Reader): Promise<Record<'listed' | 'undone', Checkin[]>> {
   const all = deletedCheckins(reader.catalog);
   const unused = await reader.sql.all<{ id: string }>(
-    'SELECT value AS id FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE checkin_id = value)',
-    [JSON.stringify(idsOf(all.filter(isUndone)))],
+    'SELECT value AS id FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM sessions WHERE checkin_id = value AND deleted_at IS NOT ?)',
+    [JSON.stringify(idsOf(all.filter(isUndone))), UNDONE],
   );
   const undone = all.filter(({ id }) => idsOf(unused).includes(id));
   return { listed: all.filter((checkin) => !undone.includes(checkin)), undone };

@@ -2,10 +2,8 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { livingTrackers } from '@/lib/catalog/values';
 import { isLocalOnly, isLoggable } from '@/lib/kinds';
 import type { Entry, Stored } from '@/lib/records';
-import { timeOfId } from '@/lib/records/ids';
 import { freeNameAmong, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
-import { MINUTE } from '@/lib/time/days';
 
 export type Checkin = Stored<'checkin'>;
 export type Session = Stored<'session'>;
@@ -29,12 +27,6 @@ export const deletedCheckins = (catalog: Catalog): Checkin[] =>
   [...catalog.records.checkin.values()]
     .filter(({ deletedAt }) => deletedAt !== null)
     .sort((a, b) => b.deletedAt! - a.deletedAt!);
-
-/** Undo dates a deletion back to the start of the write that made the check-in, which is just before it got its id. */
-export function isUndone({ id, deletedAt }: Checkin): boolean {
-  const madeAt = timeOfId(id);
-  return deletedAt !== null && deletedAt <= madeAt && deletedAt > madeAt - MINUTE;
-}
 
 /** The check-in's trackers in order, following merges. Deleted and not yet synced trackers are skipped. */
 export function trackersOf(catalog: Catalog, { trackerIds }: Pick<Checkin, 'trackerIds'>): Tracker[] {

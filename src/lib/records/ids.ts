@@ -14,6 +14,3 @@ export function idMaker(now: () => number, randomBytes: (count: number) => Uint8
     return v7({ msecs: now(), seq: sequence++, random });
   };
 }
-
-/** When an id was made. */
-export const timeOfId = (id: string): number => parseInt(id.slice(0, 8) + id.slice(9, 13), 16);

@@ -20,6 +20,11 @@ export interface Replacement {
 export const erasesContent = ({ before, after }: Replacement): boolean =>
   after.erasure !== null && before?.erasure === null;
 
+/** The `deletedAt` of a record whose creation was undone. Redo can bring it back, but Recently Deleted doesn't list it. */
+export const UNDONE = 1;
+
+export const isUndone = ({ deletedAt }: Pick<Stamp, 'deletedAt'>): boolean => deletedAt === UNDONE;
+
 export const EMPTY_BODY = '{}';
 
 /** Where an edited record's body says who changed which of its parts. It is not one of the record's fields. */

@@ -1,6 +1,9 @@
 import type { Tracker } from '@/lib/catalog';
+import { isUndone } from '@/lib/records/version';
 
-export interface DeletedTrackerLists {
+export const deletionTime = (tracker: Tracker): number => (isUndone(tracker) ? tracker.updatedAt : tracker.deletedAt!);
+
+interface DeletedTrackerLists {
   /** Latest first. */
   listed: Tracker[];
   /** Those whose creation was undone before anything was logged to them, which leaves nothing to bring back. */
@@ -12,8 +15,7 @@ export function sortDeletedTrackers(
   deleted: readonly Tracker[],
   counts: ReadonlyMap<string, number> | undefined,
 ): DeletedTrackerLists {
-  // Undo dates the deletion back to the moment of creation.
-  const undone = deleted.filter(({ id, createdAt, deletedAt }) => deletedAt === createdAt && !counts?.get(id));
+  const undone = deleted.filter((tracker) => isUndone(tracker) && !counts?.get(tracker.id));
   const listed = deleted.filter((tracker) => !undone.includes(tracker));
-  return { listed: listed.sort((a, b) => b.deletedAt! - a.deletedAt!), undone };
+  return { listed: listed.sort((a, b) => deletionTime(b) - deletionTime(a)), undone };
 }
