@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { listenForRightClicks } from '@/components/menus/item-menus';
 import { useApp } from '@/context/app';
 import { useCurrentPage } from '@/context/current-page';
 
@@ -14,7 +13,6 @@ export function KeysAndMouse(): ReactNode {
   useEffect(() => {
     const listening = new AbortController();
     listenForKeys(app, listening.signal);
-    listenForRightClicks(listening.signal);
     keepFocusInLists(listening.signal);
     return () => listening.abort();
   }, [app]);

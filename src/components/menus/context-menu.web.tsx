@@ -4,8 +4,12 @@ import { View } from 'react-native';
 import { describeItem } from '@/commands/page-items';
 import { LongPressContext } from '@/context/long-press';
 
+import { listenForRightClicks } from './item-menus';
 import { useMenuOnHold } from './long-press';
 import type { ContextMenuProps } from './types';
+
+// From the first screen on. A menu that is asked for before menus have loaded shows once they have.
+listenForRightClicks();
 
 /** A row or card with a context menu. Arrow keys can focus it, which makes it the command target. */
 export function ContextMenu({ kind, target, longPress = true, onArrive, ...view }: ContextMenuProps): ReactNode {

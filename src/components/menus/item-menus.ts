@@ -33,7 +33,7 @@ export function openFocusedMenu(): boolean {
   return true;
 }
 
-export function listenForRightClicks(signal: AbortSignal): void {
+export function listenForRightClicks(): void {
   const open = (event: MouseEvent): void => {
     if (event.defaultPrevented || isTextField(event.target)) return;
     // The menu key sends this after the press that has already opened the menu.
@@ -47,6 +47,6 @@ export function listenForRightClicks(signal: AbortSignal): void {
   const holdFocus = (event: MouseEvent): void => {
     if (event.button === 2 && !isTextField(event.target) && itemAround(event.target as Element)) event.preventDefault();
   };
-  window.addEventListener('mousedown', holdFocus, { signal });
-  window.addEventListener('contextmenu', open, { signal });
+  window.addEventListener('mousedown', holdFocus);
+  window.addEventListener('contextmenu', open);
 }

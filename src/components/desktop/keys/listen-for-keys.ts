@@ -10,7 +10,7 @@ import { notify } from '@/context/notices';
 import type { Direction } from '@/lib/geometry/neighbours';
 import { goBack } from '@/operations/navigation';
 
-import { isTextField, stopKeepingEarlyKeys } from './early-keys';
+import { hearKeys, isTextField, stopKeepingEarlyKeys } from './early-keys';
 import { holdIfWaiting, releaseHeldKeys } from './type-ahead';
 
 const ARROWS: Record<string, Direction | undefined> = {
@@ -81,22 +81,8 @@ function answer(app: App, event: KeyboardEvent): boolean {
   return true;
 }
 
-/** Commands wait for a key to bubble, so that views get it first. Fields stop every key, and buttons stop Enter. */
-const neverBubbles = ({ target, key, ctrlKey, metaKey }: KeyboardEvent): boolean =>
-  isTextField(target) || (key === 'Enter' && (ctrlKey || metaKey));
-
 export function listenForKeys(app: App, signal: AbortSignal): void {
-  const hear = (event: KeyboardEvent): void => {
-    // Autofill sends key events that have no key.
-    if (!event.key || event.isComposing || event.defaultPrevented) return;
-    const capturing = event.eventPhase === Event.CAPTURING_PHASE;
-    if (capturing && holdIfWaiting(event)) {
-      event.preventDefault();
-      event.stopImmediatePropagation();
-    } else if (capturing === neverBubbles(event) && answer(app, event)) event.preventDefault();
-  };
-  window.addEventListener('keydown', hear, { capture: true, signal });
-  window.addEventListener('keydown', hear, { signal });
+  hearKeys(signal, (event) => answer(app, event) && event.preventDefault(), holdIfWaiting);
 
   // A replayed key may open a dialog, and the keys after it are then held again.
   const replay = (): void => takeHeldKeys().forEach((event) => holdIfWaiting(event) || answer(app, event));
