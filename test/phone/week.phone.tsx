@@ -122,3 +122,16 @@ test('with 80 trackers, a keystroke draws one cell again, and a save one row', a
   expect(await redrawnBy('blur', { target: {} })).toHaveLength(1);
   expect(names()).toContain('Habit 3, Mon, Oct 26: 12');
 });
+
+test('on a phone a duration keeps to one line, and an undone entry is not in Recently Deleted', async () => {
+  await launch('/week');
+  const [run] = await add('tracker', { name: 'Run', unitId: 'min' }, TRACKERS[0]);
+  await add('entry', { trackerId: run.id, value: 65 });
+  expect(shown()).toContain('1 h 05');
+  expect(names()).toContain('Run, Wed, Oct 28: 1 h 5 min');
+
+  await tap('Meditate, Mon, Oct 26: empty');
+  await tap('Undo');
+  await open('/deleted');
+  expect(shown()).toContain('Nothing deleted');
+});

@@ -44,7 +44,9 @@ function Mark({ look: { mark, tone }, color }: Omit<FaceProps, 'roomy'>): ReactN
 export function CellFace({ look, color, roomy }: FaceProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { mark, text, tone } = look;
+  const { mark, tone } = look;
+  const short = roomy ? undefined : look.short;
+  const text = short ?? look.text;
   if (mark) return <Mark look={look} color={color} />;
   if (text === undefined) return null;
   const accent = tone === 'met' ? theme.accent(color) : tone === 'over' ? theme.danger : undefined;
@@ -53,7 +55,7 @@ export function CellFace({ look, color, roomy }: FaceProps): ReactNode {
     <Text
       variant={accent ? 'label' : 'small'}
       tone={tone === 'faint' ? 'supporting' : tone === 'over' ? 'danger' : 'text'}
-      numberOfLines={/\s/.test(text) ? 2 : 1}
+      numberOfLines={!short && /\s/.test(text) ? 2 : 1}
       center
       style={[
         styles.value,

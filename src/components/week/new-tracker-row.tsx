@@ -55,11 +55,12 @@ function offerFor(app: App, format: SheetFormat, line: string): LineOffer {
 interface NewTrackerRowProps {
   metrics: SheetMetrics;
   rowIndex: number;
-  onMade(): void;
+  /** Scrolls the row into view. */
+  reveal(): void;
 }
 
 /** The sheet's last row, which makes a tracker from one line and says first how it reads that line. */
-export function NewTrackerRow({ metrics, rowIndex, onMade }: NewTrackerRowProps): ReactNode {
+export function NewTrackerRow({ metrics, rowIndex, reveal }: NewTrackerRowProps): ReactNode {
   const app = useApp();
   const styles = useStyles();
   const format = useFormatContext();
@@ -79,11 +80,11 @@ export function NewTrackerRow({ metrics, rowIndex, onMade }: NewTrackerRowProps)
     saving.current = false;
     if (!made) return;
     setLine((typed) => (typed.startsWith(line) ? typed.slice(line.length) : typed));
-    onMade();
+    reveal();
   };
 
   return (
-    <Box role="row" aria-rowindex={rowIndex}>
+    <Box role="row" aria-rowindex={rowIndex} onLayout={() => offer && reveal()}>
       <Row
         role={GRID_CELL}
         aria-colspan={columnCount(metrics)}

@@ -154,7 +154,7 @@ export function SheetGrid(props: SheetGridProps): ReactNode {
           <NewTrackerRow
             metrics={metrics}
             rowIndex={lineCount(sheet.rows) + 2}
-            onMade={() => requestAnimationFrame(() => scroller.current?.scrollToEnd())}
+            reveal={() => requestAnimationFrame(() => scroller.current?.scrollToEnd())}
           />
         </Box>
       </PageScroll>

@@ -78,6 +78,17 @@ function durationParts(seconds: number, locale: Locale, precision: Precision): V
   return { figure: words.length === 0 ? '0' : (seconds < 0 ? '−' : '') + words.join(' '), unit };
 }
 
+/** A duration where only about six characters fit: "7 h 05", "25 min", "1:30" or "45 s". */
+export function shortDuration(value: number, unit: Unit, locale: Locale): string {
+  const seconds = Math.round(Math.abs(value * unit.scale));
+  const minutes = Math.round(seconds / 60);
+  const pair = (count: number, mark: string): string =>
+    `${value < 0 ? '−' : ''}${Math.floor(count / 60)}${mark}${String(count % 60).padStart(2, '0')}`;
+  if (minutes > 60 && minutes % 60 > 0) return pair(minutes, minutes < 600 ? ' h ' : 'h');
+  if (seconds > 60 && seconds < 600 && seconds % 60 > 0) return pair(seconds, ':');
+  return joinParts(durationParts(Math.sign(value) * (seconds < 60 ? seconds : minutes * 60), locale, 'rounded'));
+}
+
 export function amountParts(
   value: number,
   unit: Unit | null,

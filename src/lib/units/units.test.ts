@@ -5,7 +5,7 @@ import { converted } from '@/lib/catalog/values';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { localeFor } from '@/lib/text/locale';
 
-import { formatAmount } from './format';
+import { formatAmount, shortDuration } from './format';
 import { PRESET_UNITS } from './presets';
 import { readAmount } from './read-amount';
 import { findUnit } from './spellings';
@@ -229,4 +229,16 @@ describe('for any input', () => {
       SEEDED,
     );
   });
+});
+
+test.each([
+  [45, '45 s'],
+  [90, '1:30'],
+  [1500, '25 min'],
+  [3340, '56 min'],
+  [3590, '1 h'],
+  [25500, '7 h 05'],
+  [45900, '12h45'],
+])('%d seconds are "%s" in a narrow cell', (seconds, text) => {
+  expect(shortDuration(seconds, createUnitTable([]).get('s')!, localeFor('en-US'))).toBe(text);
 });

@@ -11,7 +11,7 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
 import type { Day } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
-import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
+import { isClockUnit, joinParts, shortDuration, type ValueParts } from '@/lib/units/format';
 
 import { entryCount, type CellRef, type DayCell, type SheetRow } from './rows';
 
@@ -23,6 +23,8 @@ export type CellMark = 'tick' | 'open' | 'free' | 'cross' | 'dot';
 export interface CellLook {
   mark?: CellMark;
   text?: string;
+  /** Stands for `text` in a narrow cell, on one line. */
+  short?: string;
   tone: 'plain' | 'met' | 'over' | 'faint';
   /** All of it in words: "8 cups", "3 entries", "goal met". */
   facts: string[];
@@ -106,8 +108,15 @@ export function describeCell(format: FormatContext, row: SheetRow, cell: DayCell
     if (!judgement.isDone) return { mark: 'cross', tone: 'faint', facts };
     return isTicked(tracker, judgement) ? { mark: 'tick', tone, facts } : { text: String(bucket.value), tone, facts };
   }
+  const unit = catalog.units.get(tracker.unitId);
+  if (setsOwnTime(tracker) || bucket.totals.unconverted > 0) return { text: facts[0], tone, facts };
   // The row says what unit its numbers are in.
-  const needsUnit =
-    setsOwnTime(tracker) || isClockUnit(catalog.units.get(tracker.unitId)) || bucket.totals.unconverted > 0;
-  return { text: needsUnit ? facts[0] : clipped(parts.figure, LONGEST_VALUE), tone, facts };
+  if (!unit || !isClockUnit(unit)) return { text: clipped(parts.figure, LONGEST_VALUE), tone, facts };
+  const length = row.pair || cell.last ? null : bucket.value;
+  return {
+    text: facts[0],
+    short: length === null ? undefined : shortDuration(length, unit, format.locale),
+    tone,
+    facts,
+  };
 }
