@@ -1,7 +1,18 @@
 import { openWithSampleData } from './support/dev-panel';
 import { fingerOn } from './support/dragging';
 import { barMenu, chooseFromMenu, menuRow } from './support/menus';
-import { button, cell, dialog, expect, expectAccessible, field, heading, press, test } from './support/test';
+import {
+  button,
+  cell,
+  dialog,
+  expect,
+  expectAccessible,
+  field,
+  goToSection,
+  heading,
+  press,
+  test,
+} from './support/test';
 import { trackerRow } from './support/tracker-list';
 import { createTracker } from './support/trackers';
 
@@ -228,7 +239,7 @@ test('panes and place survive a restart, a link wins, and screens never pile up 
   await page.setViewportSize({ width: 1000, height: 800 });
   const mounted = [];
   for (const name of ['Water', 'Weight', 'Settings', 'Running', 'Recently Deleted', 'Weight']) {
-    await sidebarLink(page, name).click();
+    await (name === 'Recently Deleted' ? goToSection(page, name) : sidebarLink(page, name).click());
     await expect(heading(page, name)).toBeVisible();
     mounted.push(await page.locator('h1').count());
   }

@@ -1,7 +1,11 @@
+import type { Route } from '@playwright/test';
+
 import { openWithSampleData } from './support/dev-panel';
 import { barMenu, chooseFromMenu, menuRow } from './support/menus';
+import { runInPalette } from './support/palette';
 import { expect, field, goToSection, heading, press, test } from './support/test';
 import { trackerRow } from './support/tracker-list';
+import { createTracker } from './support/trackers';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -21,6 +25,9 @@ test('a laptop shows the whole sidebar, and a chart above eight rows that no not
   await openWithSampleData(page, '/trackers');
   const sidebar = page.getByRole('navigation');
   await expect(sidebar.getByRole('link', { name: /^Knitting/ })).toBeVisible();
+  await createTracker(page, 'Guitar practice');
+  await runInPalette(page, 'start guitar');
+  await expect(sidebar.getByRole('button', { name: /^Stop/ })).toBeVisible();
   for (const item of await sidebar.locator('[role=link], button').all())
     await expect(item).toBeInViewport({ ratio: 1 });
 
@@ -86,4 +93,22 @@ test('commands follow the pointer, the selection and the pages that were seen @d
   }
   // The undone copy's page is passed over.
   await expect(page.getByRole('heading', { level: 1, name: /^(Weight|Sleep)$/ })).toBeVisible();
+});
+
+test('a right-click or keys that come before the menus have loaded are not lost @desktop', async ({ page }) => {
+  await openWithSampleData(page);
+  async function beforeMenus(act) {
+    const request = new Promise<Route>((resolve) => void page.route('**/deferred-parts-*', resolve, { times: 1 }));
+    await page.goto('/');
+    const held = await request;
+    await act();
+    await held.continue();
+  }
+
+  const running = page.getByRole('navigation').getByRole('link', { name: /^Running/ });
+  await beforeMenus(() => running.click({ button: 'right' }));
+  await expect(page.getByRole('menu', { name: 'Running' })).toBeVisible();
+
+  await beforeMenus(() => press(page, 'n', 'T', 'x', 'Backspace', 'e', 'a'));
+  await expect(field(page, 'Name')).toHaveValue('Tea');
 });

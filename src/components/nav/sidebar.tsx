@@ -29,10 +29,7 @@ const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: 236 };
 const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;
-/** A window this tall lists every destination. A shorter one does if they fit, and otherwise has a button for them. */
-const TALL = 640 + MENU_DESTINATIONS.length * TOUCH_TARGET;
-/** From this height, the main destinations are listed whether or not the pins and groups then have to scroll. */
-const MIDDLING = 720;
+/** These are listed where there is room. The menu button has them all. */
 const MAIN_DESTINATIONS = MENU_DESTINATIONS.filter(({ href }) => href === '/library' || href === '/automations');
 const EDGE = SPACE.sm + 2;
 const SETTINGS = MENU_DESTINATIONS.at(-1)!;
@@ -75,22 +72,19 @@ function TodayLink(): ReactNode {
   );
 }
 
-function Destinations(): ReactNode {
+/** A reminder that hidden trackers are on show, which puts them away again. */
+function HiddenShown(): ReactNode {
   const t = useT();
-  const showHidden = usePreference(SHOW_HIDDEN);
   return (
-    <View>
-      {MENU_DESTINATIONS.map((page) => page !== SETTINGS && <PageLink key={page.href} {...page} />)}
-      <SidebarRow
-        role="switch"
-        aria-checked={showHidden}
-        title={t('common.pages.showHidden')}
-        icon={showHidden ? 'eye' : 'eye-off-outline'}
-        note={t(showHidden ? 'desktop.on' : 'desktop.off')}
-        dataSet={STOP}
-        onPress={() => setPreference(SHOW_HIDDEN, !showHidden)}
-      />
-    </View>
+    <SidebarRow
+      role="switch"
+      aria-checked
+      title={t('common.pages.showHidden')}
+      icon="eye"
+      note={t('desktop.on')}
+      dataSet={STOP}
+      onPress={() => setPreference(SHOW_HIDDEN, false)}
+    />
   );
 }
 
@@ -99,16 +93,15 @@ export function Sidebar(): ReactNode {
   const styles = useStyles();
   const { dense } = useLayout();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const folded = usePreference(SIDEBAR_FOLDED);
+  const showHidden = usePreference(SHOW_HIDDEN);
   const pane = usePaneWidth(WIDTH, MIN_WIDTH, clamp(width - ROOM_FOR_PANES, WIDTH.initial, MAX_WIDTH));
   const rowHeight = useSidebarRowHeight();
   const [room, setRoom] = useState(Infinity);
   const [listHeight, setListHeight] = useState(0);
   const spareRows = (room - listHeight) / rowHeight;
-  const listsAll = height >= TALL || spareRows >= MENU_DESTINATIONS.length;
-  const main = height >= MIDDLING || spareRows >= MAIN_DESTINATIONS.length ? MAIN_DESTINATIONS : [];
-  const overflows = spareRows < (listsAll ? MENU_DESTINATIONS : main).length;
+  const main = spareRows >= MAIN_DESTINATIONS.length ? MAIN_DESTINATIONS : [];
   return (
     <View role="navigation" style={[styles.sidebar, folded && styles.rail]}>
       <View
@@ -139,18 +132,19 @@ export function Sidebar(): ReactNode {
             </Column>
             <SidebarTrackers folded={folded} />
           </ScrollView>
-          <View style={[styles.foot, overflows && styles.overScrolled]}>
-            {listsAll ? <Destinations /> : main.map((page) => <PageLink key={page.href} {...page} />)}
+          <View style={[styles.foot, spareRows < 0 && styles.overScrolled]}>
+            {main.map((page) => (
+              <PageLink key={page.href} {...page} />
+            ))}
           </View>
         </Column>
         <Column gap="sm" style={styles.foot}>
+          {showHidden && <HiddenShown />}
           <Row gap="xs" wrap>
             <Column style={styles.grows}>
               <PageLink {...SETTINGS} />
             </Column>
-            {!listsAll && (
-              <IconButton icon="menu" label={t('common.menu')} dataSet={STOP} onPress={() => router.push('/menu')} />
-            )}
+            <IconButton icon="menu" label={t('common.menu')} dataSet={STOP} onPress={() => router.push('/menu')} />
           </Row>
           <SidebarTimers folded={folded} />
           <View style={styles.status}>

@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
 import { useServices } from '@/context/app';
+import { useCloseThen } from '@/components/nav/use-close-then';
 import { reportUnchanged } from '@/context/dialogs';
-import { goBack } from '@/operations/navigation';
 
 import type { PaletteItem } from './types';
 
@@ -10,10 +10,7 @@ import type { PaletteItem } from './types';
 export function useChoosing(): (item: PaletteItem) => Promise<void> {
   const { haptics } = useServices();
   const busy = useRef(false);
-  const afterClosing = useRef<(() => void) | undefined>(undefined);
-
-  // Wait one task, so that the screen behind has regained its focus and its history entry.
-  useEffect(() => () => void setTimeout(() => afterClosing.current?.()), []);
+  const closeThen = useCloseThen();
 
   return async (item) => {
     if (item.problem !== undefined) return haptics('warning');
@@ -23,7 +20,6 @@ export function useChoosing(): (item: PaletteItem) => Promise<void> {
       busy.current = false;
       return reportUnchanged();
     }
-    afterClosing.current = item.run;
-    goBack();
+    closeThen(item.run);
   };
 }

@@ -13,7 +13,6 @@ export default {
   findOrLog: 'Find or log',
   pinned: 'Pinned',
   on: 'On',
-  off: 'Off',
   foldSidebar: 'Fold sidebar',
   unfoldSidebar: 'Unfold sidebar',
   sidebarWidth: 'Sidebar width',

@@ -15,7 +15,6 @@ export default {
   findOrLog: 'Buscar o anotar',
   pinned: 'Fijados',
   on: 'Sí',
-  off: 'No',
   foldSidebar: 'Plegar la barra lateral',
   unfoldSidebar: 'Desplegar la barra lateral',
   sidebarWidth: 'Ancho de la barra lateral',

@@ -46,6 +46,11 @@ export async function expectAccessible(page) {
   expect(violations.map(({ id, nodes }) => ({ id, at: nodes.map((node) => node.html.slice(0, 200)) }))).toEqual([]);
 }
 
+const UNDER_MENU = ['Connect a Source', 'Recently Deleted'];
+
 export async function goToSection(page, name) {
-  await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+  const navigation = page.getByRole('navigation');
+  if (!UNDER_MENU.includes(name)) return navigation.getByRole('link', { name, exact: true }).click();
+  await button(navigation, 'Menu').click();
+  await button(dialog(page, 'Menu'), name).click();
 }
