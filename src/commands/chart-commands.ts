@@ -21,6 +21,15 @@ export const CHART_COMMANDS: Command[] = [
     icon: 'git-network-outline',
     run: ({ tracker }) => openLinks(tracker.id),
   }),
+  onTracker(190, {
+    id: 'tracker.ownMarker',
+    title: 'markers.command',
+    icon: 'flag-outline',
+    // The menu bar and the palette have the next one, which needs no tracker.
+    menus: { tracker: undefined },
+    inPalette: false,
+    run: ({ tracker }) => openMarker({ tracker: tracker.id }),
+  }),
   {
     id: 'tracker.marker',
     title: 'markers.command',

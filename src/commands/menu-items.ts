@@ -19,7 +19,7 @@ import {
   type MenuName,
 } from './types';
 
-export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive'> {
+export interface MenuItem extends Pick<Command, 'id' | 'icon' | 'destructive' | 'organizes'> {
   label: string;
   /** Its key, as it is printed. */
   shortcut: string | undefined;
@@ -59,13 +59,14 @@ export function shortcutOf(command: Command): string | undefined {
 }
 
 function itemFor(command: Command, context: CommandContext): MenuItem {
-  const { id, icon, destructive } = command;
+  const { id, icon, destructive, organizes } = command;
   const enabled = applies(command, context);
   const choices = command.choices && (enabled ? command.choices(context) : []);
   return {
     id,
     icon,
     destructive,
+    organizes,
     label: (enabled && command.titleFor?.(context)) || translate(command.title),
     shortcut: shortcutOf(command),
     disabled: !enabled || choices?.length === 0,

@@ -61,6 +61,8 @@ export interface Command {
   /** If this returns false, the menu bar disables the command and everything else hides it. */
   when?(context: CommandContext): boolean;
   checked?(context: CommandContext): boolean;
+  /** A sheet, whose rows are tall, keeps it under Organize. */
+  organizes?: boolean;
   /** Drawn in red. */
   destructive?: boolean;
   /** False for what makes no sense there, such as moving focus. */

@@ -1,6 +1,17 @@
 import { openWithSampleData } from './support/dev-panel';
 import { option, runInPalette, typeInPalette } from './support/palette';
-import { button, dialog, expect, expectAccessible, field, group, heading, radio, test } from './support/test';
+import {
+  button,
+  dialog,
+  expect,
+  expectAccessible,
+  field,
+  goToSection,
+  group,
+  heading,
+  radio,
+  test,
+} from './support/test';
 import { createTracker } from './support/trackers';
 
 const HABITS = ['Meditate', 'Floss', 'Stretch'];
@@ -12,9 +23,11 @@ test('three habits are caught up over three days in 13 taps', async ({ page }) =
   await page.goto('/trackers');
   for (const habit of HABITS) await createTracker(page, `${habit}?`);
 
+  await goToSection(page, 'Dashboard');
+
   let taps = 0;
-  const tap = (control) => control.click().then(() => taps++);
-  await tap(button(page, 'Today').or(page.getByRole('navigation').getByRole('link', { name: 'Today, 3 left' })));
+  const tap = (control, options = {}) => control.click(options).then(() => taps++);
+  await tap(page.getByRole('link', { name: 'Open Today', exact: true }), { position: { x: 70, y: 30 } });
   for (const date of [27, 26, 25]) {
     await tap(day(page, date));
     for (const habit of HABITS) await tap(button(page, `Log Yes to ${habit}`));

@@ -1,5 +1,6 @@
 import {
   accessibilityAction,
+  add,
   fill,
   find,
   launch,
@@ -40,4 +41,25 @@ test('a marker, two dates and what goes with Mood, by touch and by ear', async (
   expect(names('adjustable')).toEqual([
     expect.stringContaining('On days when Sleep is higher, Mood tends to be higher'),
   ]);
+});
+
+test('a new user sees no period, marker or moving average until they have something to show', async () => {
+  await launch();
+  const [{ id: trackerId }] = await add('tracker', { name: 'Weight', unitId: 'kg', aggregation: 'avg' });
+  const logOn = (date) =>
+    add('entry', { trackerId, value: 72, moment: { at: Date.parse(`${date}T08:00-04:00`), utcOffset: -240 } });
+  await logOn('2026-10-27');
+  expect(names('button')).toContain('Today');
+  await add('card', { kind: 'today', trackerIds: [] });
+  expect(names('radio')).toEqual([]);
+  expect(names('button')).toEqual(['Search', 'Menu', 'Log to Weight', 'Add card']);
+
+  const tools = () => names().filter((name) => /^(Add marker|What goes with it|Moving average)$/.test(name));
+  await open(`/trackers/${trackerId}`);
+  expect(tools()).toEqual([]);
+  await tap('More');
+  expect(names()).toEqual(expect.arrayContaining(['Add Marker…', 'What Goes With It']));
+  await tap('Close');
+  await logOn('2026-10-19');
+  expect(tools()).toEqual(['Moving average', 'What goes with it', 'Add marker']);
 });

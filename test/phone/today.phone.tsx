@@ -12,7 +12,7 @@ test('a schedule is read from the line, and an earlier day is reached by a swipe
     goal: { direction: 'quit', value: 0, unitId: null, per: 'day', since: 20_734 },
   });
 
-  await tap('Today', 'button');
+  await tap('Open Today', 'link');
   expect(shown()).toEqual(expect.arrayContaining(['To do', 'Due today', 'Holding', '20 days free']));
   expect(names('button').filter((name) => name.includes('No smoking'))).toEqual([]);
 

@@ -64,8 +64,10 @@ test('on a phone a menu is a sheet, from a button or from holding a row', async 
   await open(`/trackers/${trackerId}`);
   await tap('More');
   await dragDown(find('Weight', 'heading'), 200, 900);
-  expect(names()).not.toContain('Pin');
+  expect(names()).not.toContain('Organize');
   await tap('More');
+  expect(names()).not.toContain('Pin');
+  await tap('Organize');
   await tap('Pin');
   expect(await stored('tracker')).toMatchObject([{ pinned: true }]);
 
@@ -108,6 +110,7 @@ atEachSize(() => {
     await holdAndDrag(find(/^Tea, /, 'link'), 1.5 * device.window.height);
     expect(listed()).toEqual(['Water', 'Tea']);
     await holdAndDrag(find(/^Tea, /, 'link'));
+    await tap('Organize');
     await tap('Hide');
     expect(listed()).toEqual(['Water']);
   });

@@ -6,8 +6,9 @@ import { Button, EmptyState, IconButton, Loaded, Skeleton } from '@/components/u
 import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
 import { readPreference, usePreference } from '@/context/preferences';
-import { useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
+import { useCalendar, useFormatContext, useLiveQuery, useT, useTheme } from '@/hooks';
 import { useAsShown } from '@/hooks/use-as-shown';
+import { useHasPast } from '@/hooks/use-has-past';
 import type { Tracker } from '@/lib/catalog';
 import type { Catalog } from '@/lib/catalog/types';
 import { chartModel } from '@/lib/charts';
@@ -84,6 +85,20 @@ function lackOf({ type, view, period }: ChartRequest): Lack {
   return period === 'all' ? 'ever' : 'period';
 }
 
+function SmoothButton({ request: { trackers, smoothed = false } }: { request: ChartRequest }): ReactNode {
+  const t = useT();
+  if (!useHasPast(trackers[0]) && !smoothed) return null;
+  return (
+    <IconButton
+      icon="analytics-outline"
+      kind={smoothed ? 'tint' : 'bare'}
+      label={t('charts.movingAverage.toggle')}
+      aria-pressed={smoothed}
+      onPress={() => toggleSmoothed(trackers[0])}
+    />
+  );
+}
+
 interface LiveChartProps extends Pick<ChartProps, 'expectedWidth' | 'onChange'> {
   request: ChartRequest;
   height: number;
@@ -123,15 +138,7 @@ function LiveChart({ request, height, still, expectedWidth, onChange }: LiveChar
               {zoomOut && (
                 <Button kind="plain" size="small" label={format.t('charts.dates.zoomOut')} onPress={zoomOut} />
               )}
-              {!request.compact && canSmooth(format.catalog, request) && (
-                <IconButton
-                  icon="analytics-outline"
-                  kind={request.smoothed ? 'tint' : 'bare'}
-                  label={format.t('charts.movingAverage.toggle')}
-                  aria-pressed={request.smoothed === true}
-                  onPress={() => toggleSmoothed(request.trackers[0])}
-                />
-              )}
+              {!request.compact && canSmooth(format.catalog, request) && <SmoothButton request={request} />}
             </ChartBody>
           ) : (
             <NothingToChart type={context.type} trackers={context.trackers} lack={lackOf(context)} height={height} />

@@ -24,7 +24,7 @@ import { openRecap } from '@/operations/open-charts';
 import { Chart } from './chart';
 import { ChartHeader } from './chart-header';
 import { PeriodBar, type PeriodBarProps } from './period-bar';
-import { QuestionButtons } from './question-buttons';
+import { LaterQuestionButtons, QuestionButtons } from './question-buttons';
 import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
 
@@ -150,16 +150,7 @@ export function ChartsScreen(): ReactNode {
           {tracker && type !== 'comparison' && type !== 'map' && (
             <MarkerSections tracker={tracker} range={rangeOf(period, calendar.today, calendar.weekStart, shift)} />
           )}
-          {!wide && (
-            <QuestionButtons tracker={asked}>
-              <Button
-                icon="ribbon-outline"
-                label={t('recap.title')}
-                onPress={() => openRecap(choice)}
-                style={styles.grows}
-              />
-            </QuestionButtons>
-          )}
+          {!wide && asked && <LaterQuestionButtons tracker={asked} />}
         </>
       )}
     </TabScreen>
@@ -167,7 +158,6 @@ export function ChartsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grows: { flexGrow: 1 },
   low: { gap: SPACE.xs, paddingTop: SPACE.xs },
   snug: { gap: SPACE.sm, paddingTop: SPACE.md },
 });

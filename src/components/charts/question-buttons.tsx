@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Row } from '@/components/ui';
 import { useT } from '@/hooks';
+import { useHasPast } from '@/hooks/use-has-past';
 import type { Tracker } from '@/lib/catalog';
 import { openMarker } from '@/operations/markers';
 import { openLinks } from '@/operations/open-charts';
@@ -45,6 +46,11 @@ export function QuestionButtons({ tracker, look, children }: QuestionButtonsProp
       {children}
     </Row>
   );
+}
+
+/** The same, once there is something to look back on. A tracker's menu has both from the start. */
+export function LaterQuestionButtons({ tracker }: { tracker: Tracker }): ReactNode {
+  return useHasPast(tracker) && <QuestionButtons tracker={tracker} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -10,18 +10,21 @@ import { ShareButton } from '@/components/share/share-button';
 import { deferred } from '@/components/startup/deferred';
 import { Onboarding } from '@/components/trackers/onboarding';
 import { useDetailPeriod } from '@/components/trackers/use-detail-period';
-import { Button, Column, Fab, Text } from '@/components/ui';
+import { Button, Column, Fab, IconButton, Text } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useCatalog, useFormatContext, useT } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
-import { shownCards } from '@/lib/dashboard/cards';
+import { shownCards, takesPeriod } from '@/lib/dashboard/cards';
 import { recapPeriodOf } from '@/lib/recap/period';
+import { capitalised } from '@/lib/text/letters';
+import { formatDay } from '@/lib/time/format';
 import { withoutShift } from '@/lib/time/shift';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { openNewTracker } from '@/operations/navigation';
 import { openRecap } from '@/operations/open-charts';
+import { openDay } from '@/operations/open-day';
 
 import { CardGrid } from './card-grid';
 import { StillGrid } from './still-grid';
@@ -36,7 +39,7 @@ const LEAST_PICTURE_WIDTH = 760;
 
 function Cards(): ReactNode {
   const format = useFormatContext();
-  const { t, catalog } = format;
+  const { t, catalog, locale } = format;
   const calendar = useCalendar();
   const { wide, narrow, dense } = useLayout();
   const choice = useDetailPeriod(undefined);
@@ -48,7 +51,12 @@ function Cards(): ReactNode {
   const cards = shownCards(catalog, showHidden);
   const hasCards = cards.length > 0;
   const title = t('common.pages.dashboard');
-  const periodName = describePeriod(format, calendar, period);
+  // Today's list alone has no period to choose, and its own menu shares it.
+  const hasPeriod = cards.some(takesPeriod);
+  const hasSeveral = cards.length > 1;
+  const periodName = hasPeriod
+    ? describePeriod(format, calendar, period)
+    : capitalised(formatDay(calendar.today, 'long', locale));
   const trackerCount = t('common.trackers', { count: trackersOnShow(catalog, showHidden).length });
 
   const pictureWidth = Math.max(width, LEAST_PICTURE_WIDTH);
@@ -58,10 +66,13 @@ function Cards(): ReactNode {
 
   const addCard = { label: t('dashboard.addCard'), onPress: () => router.push('/add-card') };
   const periodsInHeader = width >= WIDTH_FOR_PERIODS_IN_HEADER;
-  const periods = hasCards && <PeriodBar {...choice} look={narrow ? undefined : 'inline'} />;
+  const periods = hasPeriod && <PeriodBar {...choice} look={narrow ? undefined : 'inline'} />;
   const actions = (
     <>
-      {hasCards && <ShareButton picture={picture} />}
+      {(hasPeriod || hasSeveral) && <ShareButton picture={picture} />}
+      {!wide && !cards.some(({ variant }) => variant === 'today') && (
+        <IconButton icon="today-outline" label={t('common.today')} command="go./today" onPress={() => openDay()} />
+      )}
       {periodsInHeader && periods}
       {wide && <Button icon="add" command="card.add" {...addCard} />}
       {wide && (
@@ -79,7 +90,7 @@ function Cards(): ReactNode {
   return (
     <TabScreen
       title={title}
-      summary={wide ? `${periodName} · ${trackerCount}` : periodName}
+      summary={wide ? `${periodName} · ${trackerCount}` : narrow && hasPeriod ? undefined : periodName}
       maxWidth={WIDEST_GRID}
       actions={actions}
       scrollRef={scrollRef}
@@ -90,16 +101,20 @@ function Cards(): ReactNode {
         {hasCards ? (
           <>
             <CardGrid cards={cards} period={period} width={width} scrollRef={scrollRef} />
-            <Button
-              kind="plain"
-              icon="ribbon-outline"
-              label={t(`recap.open.${recapPeriodOf(choice).period}`)}
-              onPress={() => openRecap(choice)}
-              style={styles.recap}
-            />
-            <Text variant="fine" center>
-              {t(dense ? 'dashboard.hintForMouse' : 'dashboard.hintForFinger')}
-            </Text>
+            {hasPeriod && (
+              <Button
+                kind="plain"
+                icon="ribbon-outline"
+                label={t(`recap.open.${recapPeriodOf(choice).period}`)}
+                onPress={() => openRecap(choice)}
+                style={styles.recap}
+              />
+            )}
+            {hasSeveral && (
+              <Text variant="fine" center>
+                {t(dense ? 'dashboard.hintForMouse' : 'dashboard.hintForFinger')}
+              </Text>
+            )}
           </>
         ) : (
           <FirstCard addCard={addCard.onPress} />

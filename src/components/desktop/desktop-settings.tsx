@@ -7,6 +7,7 @@ import { ListCard } from '@/components/ui';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch';
+import { useLayout } from '@/context/layout';
 import { setPreference, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks';
 
@@ -25,7 +26,8 @@ export function SingleKeysSwitch(): ReactNode {
 
 export function DesktopSettings(): ReactNode {
   const t = useT();
-  if (Platform.OS !== 'web') return null;
+  const { wide, touch } = useLayout();
+  if (Platform.OS !== 'web' || (touch && !wide)) return null;
   return (
     <Section title={t('desktop.settings.title')}>
       <ListCard>

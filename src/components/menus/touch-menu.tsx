@@ -43,7 +43,17 @@ export function TouchRows({ groups }: { groups: MenuLine[][] }): ReactNode {
   ));
 }
 
+/** Puts the lines that organize into one submenu, in the place of the first. */
+function folded(groups: MenuLine[][], label: string): MenuLine[][] {
+  const choices = groups.flat().filter(({ organizes }) => organizes);
+  const submenu: MenuLine = { label, icon: 'albums-outline', choices, run: () => undefined };
+  return groups
+    .map((group) => group.flatMap((line) => (line === choices[0] ? submenu : line.organizes ? [] : line)))
+    .filter((group) => group.length > 0);
+}
+
 export function SheetMenu({ menu }: { menu: OpenMenu }): ReactNode {
+  const t = useT();
   const { title, owner, groups } = useMenu(menu);
   return (
     <Sheet
@@ -53,7 +63,7 @@ export function SheetMenu({ menu }: { menu: OpenMenu }): ReactNode {
       onClose={closeMenu}
     >
       <View style={styles.rows}>
-        <TouchRows groups={groups} />
+        <TouchRows groups={folded(groups, t('trackers.commands.organize'))} />
       </View>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Column } from '@/components/ui';
@@ -6,19 +6,26 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch';
 import { MENU_DESTINATIONS } from '@/constants/destinations';
+import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks';
-import { goBack } from '@/operations/navigation';
+import { goBack, goToPage } from '@/operations/navigation';
+
+import { useCloseThen } from './use-close-then';
 
 export function MenuSheet(): ReactNode {
   const t = useT();
   const showHidden = usePreference(SHOW_HIDDEN);
+  const { wide } = useLayout();
+  const closeThen = useCloseThen();
+  // Beside a sidebar, pages replace each other. On a phone they lie over the tabs.
+  const open = (href: Href): void => (wide ? closeThen(() => goToPage(href)) : router.replace(href));
   return (
     <Sheet isRoute title={t('common.menu')} onClose={() => goBack()}>
       <Column>
-        <ListRow icon="ribbon-outline" title={t('recap.title')} onPress={() => router.replace('/review')} />
+        <ListRow icon="ribbon-outline" title={t('recap.title')} onPress={() => open('/review')} />
         {MENU_DESTINATIONS.map(({ href, title, icon }) => (
-          <ListRow key={href} icon={icon} title={t(title)} onPress={() => router.replace(href)} />
+          <ListRow key={href} icon={icon} title={t(title)} onPress={() => open(href)} />
         ))}
         <SwitchRow
           icon="eye-outline"

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { changeSetting } from '@/actions/settings';
 import { DesktopSettings } from '@/components/desktop/desktop-settings';
 import { InstallSettings } from '@/components/install/install-settings';
-import { Card, ListCard } from '@/components/ui';
-import { ListRow } from '@/components/ui/list-row';
+import { Card } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SelectField } from '@/components/ui/select-field';
 import { useApp } from '@/context/app';
@@ -61,14 +59,6 @@ export function GeneralSettings(): ReactNode {
       </Section>
       <DesktopSettings />
       {app.services.installation && <InstallSettings installation={app.services.installation} />}
-      <ListCard>
-        <ListRow
-          role="link"
-          icon="shield-checkmark"
-          title={t('privacyPolicy.title')}
-          onPress={() => router.push('/privacy')}
-        />
-      </ListCard>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCommandTarget } from '@/commands/use-command-target';
 import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { PeriodBar } from '@/components/charts/period-bar';
-import { QuestionButtons } from '@/components/charts/question-buttons';
+import { LaterQuestionButtons, QuestionButtons } from '@/components/charts/question-buttons';
 import { CheckinDetail } from '@/components/checkins/checkin-detail';
 import { EntryHistory } from '@/components/entries/entry-history';
 import { viewOf } from '@/components/kinds';
@@ -90,7 +90,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
         {short && <MarkerLine tracker={tracker} range={range} />}
       </Card>
       {!short && <MarkerSections tracker={tracker} range={range} />}
-      {!wide && <QuestionButtons tracker={tracker} />}
+      {!wide && <LaterQuestionButtons tracker={tracker} />}
       {dates !== undefined && (
         <Row>
           <Chip

@@ -91,6 +91,8 @@ export function shownCards(catalog: Catalog, showHidden: boolean): ShownCard[] {
   return living(catalog.records, 'card').flatMap((card) => showCard(catalog, card.id, card, showHidden) ?? []);
 }
 
+export const takesPeriod = ({ variant }: ShownCard): boolean => VARIANT_OPTIONS[variant].periods.length > 0;
+
 /** Equal for cards that show the same thing, whatever their size and period. */
 export const topicOf = ({ variant, chartType, checkin, split, trackers }: ShownCard): string =>
   [variant, chartType, checkin?.id, split?.by.id, ...trackers.map(({ id }) => id)].join(' ');

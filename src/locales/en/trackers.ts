@@ -70,6 +70,7 @@ export default {
     logAmount: 'Log {{amount}}',
     open: 'Open Tracker',
     edit: 'Edit Tracker…',
+    organize: 'Organize',
     pin: 'Pin',
     unpin: 'Unpin',
     hide: 'Hide',

@@ -72,6 +72,7 @@ export default {
     logAmount: 'Anotar {{amount}}',
     open: 'Abrir seguimiento',
     edit: 'Editar seguimiento…',
+    organize: 'Organizar',
     pin: 'Fijar',
     unpin: 'Dejar de fijar',
     hide: 'Ocultar',

@@ -11,6 +11,10 @@ export const menuRow = (page, name) =>
 
 /** Follows submenus: `chooseFromMenu(page, 'Size', 'Wide')`. */
 export async function chooseFromMenu(page, ...names) {
+  // A phone's sheet keeps some of a tracker's commands a level down.
+  const [first, organize] = [menuRow(page, names[0]), menuRow(page, 'Organize')];
+  await first.or(organize).first().waitFor();
+  if (!(await first.isVisible())) await organize.click();
   for (const name of names) await menuRow(page, name).click();
 }
 
