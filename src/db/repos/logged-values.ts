@@ -1,6 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog/types';
+import { UNDONE } from '@/lib/records/version';
 import type { LoggedValue, LoggedValues } from '@/lib/trackers/kind-change';
 import { STARS } from '@/lib/trackers/rules';
 
@@ -15,7 +16,7 @@ export async function loadLoggedValues(reader: Reader, tracker: Tracker): Promis
   if (!history) return null;
   const values = await reader.sql.all<LoggedValue>(
     `SELECT e.value, count(*) FILTER (WHERE deleted_at IS NULL) AS entries FROM entries e
-     WHERE tracker_id ${IN_LIST} AND e.value IS NOT NULL
+     WHERE tracker_id ${IN_LIST} AND e.value IS NOT NULL AND deleted_at IS NOT ${UNDONE}
      GROUP BY e.value ORDER BY e.value <> abs(round(e.value)) DESC, entries DESC, e.value LIMIT ${MOST_VALUES}`,
     [JSON.stringify(tracker.memberIds)],
   );
