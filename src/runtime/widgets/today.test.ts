@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 
+import { createCheckin } from '@/actions/checkins';
+import { DAILY } from '@/lib/goals/schedule';
+
+import { act } from '../../../test/support/store';
 import { buttonsOf, cups, setUpSurfaces, textsOf, WATER } from '../../../test/support/surfaces';
+import { loadFrames } from './load-snapshot';
 
 test('widgets and the watch say what Today says, offer no slip and name nothing hidden', async () => {
   const { create, log, framesOf, snapshot } = await setUpSurfaces();
@@ -20,4 +25,24 @@ test('widgets and the watch say what Today says, offer no slip and name nothing 
 
   const { light } = (await framesOf('log', quit.id))[2].small;
   expect([light.label, buttonsOf(light)]).toEqual(['No smoking, 2 days free, From Oct 28', []]);
+});
+
+test('every widget calls a blood pressure by that name, and not by its first number’s', async () => {
+  const { store, widgetLocale, create } = await setUpSurfaces();
+  const first = await create({ name: 'Systolic', kind: 'number', unitId: 'mmhg', schedule: DAILY });
+  const second = await create({ name: 'Diastolic', kind: 'number', unitId: 'mmhg' });
+  await act(store, createCheckin, { name: 'Blood pressure', icon: 'heart', items: [first.id, second.id] });
+  const widgets = [
+    ['log', first.id],
+    ['trend', first.id],
+    ['streak', first.id],
+    ['recent', 'all'],
+    ['checkin', 'today'],
+  ];
+  const drawn = async (hidesValues, [kind, id]) =>
+    JSON.stringify(await loadFrames(store, { ...widgetLocale, hidesValues }, kind, id));
+  for (const widget of widgets) {
+    expect(await drawn(false, widget)).toContain('Blood pressure');
+    for (const hidesValues of [false, true]) expect(await drawn(hidesValues, widget)).not.toContain('Systolic');
+  }
 });

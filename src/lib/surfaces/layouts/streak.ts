@@ -1,6 +1,7 @@
 import { ON_FILL, SPACE } from '@/constants/tokens';
 import type { Tracker } from '@/lib/catalog';
 import { dot } from '@/lib/charts/shapes';
+import { listedName } from '@/lib/checkins/pairs';
 import { formatNumber } from '@/lib/numbers/format';
 import { markOn, type Streak } from '@/lib/stats/streaks';
 import { WIDGET_SIZES, type Box, type WidgetLayout, type Words } from '@/lib/surfaces/tree';
@@ -33,7 +34,7 @@ function latestDots(context: WidgetContext, streak: Streak, accent: Accent): Box
 export function streakLayout(context: WidgetContext, tracker: Tracker | null, streak: Streak): WidgetLayout {
   const { t, theme, locale, size } = context;
   const accent = tracker ? theme.accent(tracker.color) : theme.tint;
-  const title = tracker?.name ?? t('widgets.kinds.streak.name');
+  const title = tracker ? listedName(context.catalog, tracker) : t('widgets.kinds.streak.name');
   const count: Words = {
     type: 'text',
     text: formatNumber(streak.current, locale),

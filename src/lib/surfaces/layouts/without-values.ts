@@ -1,4 +1,5 @@
 import { SPACE } from '@/constants/tokens';
+import { listedName } from '@/lib/checkins/pairs';
 import type { SubjectWithTrackers, WidgetKind } from '@/lib/surfaces/subjects';
 import type { WidgetLayout } from '@/lib/surfaces/tree';
 
@@ -20,5 +21,10 @@ export function layoutWithoutValues(
   const link = linkTo('/log/', tracker.id);
   const buttons = column({ gap: SPACE.xs }, ...buttonRows(context, tracker, link));
   const heading = trackerHeading(context, tracker, t('lock.outside.widget.title'));
-  return { ground: theme.card, link, label: tracker.name, content: column({ grow: true }, heading, SPACER, buttons) };
+  return {
+    ground: theme.card,
+    link,
+    label: listedName(catalog, tracker),
+    content: column({ grow: true }, heading, SPACER, buttons),
+  };
 }
