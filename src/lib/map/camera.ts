@@ -109,15 +109,15 @@ export function fitted(places: readonly Coordinates[], { width, height }: Size):
   return keptOnWorld({ width, height, zoom, x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
 }
 
-const EQUATOR_METERS = 40_075_017;
-
-/** The Earth's circumference at the latitude of `point`. */
 /** The same part of the world, drawn at another width. */
 export function scaledToWidth(view: Viewport, width: number): Viewport {
   const scale = width / view.width;
   return { ...view, width, height: view.height * scale, zoom: view.zoom + Math.log2(scale) };
 }
 
+const EQUATOR_METERS = 40_075_017;
+
+/** The Earth's circumference at the latitude of `point`. */
 export const metersAcrossWorld = (point: Point): number =>
   EQUATOR_METERS * Math.cos(toCoordinates(point).lat * RADIANS);
 
