@@ -5,9 +5,10 @@ import type { Theme } from '@/lib/theme/palette';
 
 import { axisWidth, drawAxis, uprightScale, type Axis } from './axis';
 import { LABEL_ROW, shortened, textWidth, tickLabels, type Tick } from './labels';
-import type { Box, Drawing, Frame, Paint, Spot } from './model';
+import type { Box, ChartContext, Drawing, Frame, Paint, Spot } from './model';
 import { seriesMarks, type Series } from './series-marks';
 import { across } from './shapes';
+import { timeTicks, type Timeline } from './timeline';
 
 /** Series that share one axis. */
 export interface Panel {
@@ -114,3 +115,11 @@ export function drawColumns(theme: Theme, layout: ColumnPlot, { width, headroom 
     timeAxis: { x: left, y: 0, width: width - left, height: bottom },
   };
 }
+
+/** Columns with a slot for each bucket of a timeline. */
+export const drawTimeline = (
+  { theme, locale }: ChartContext,
+  { ranges }: Timeline,
+  plot: Pick<ColumnPlot, 'panels' | 'stops'>,
+  frame: Frame,
+): Drawing => drawColumns(theme, { ...plot, slots: ranges.length, ticks: timeTicks(ranges, locale) }, frame);

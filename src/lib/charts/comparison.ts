@@ -7,11 +7,11 @@ import type { Conversion } from '@/lib/units/types';
 
 import { valueAxis } from './axis';
 import { axisRulesFor, bucketSeries, partialLegend, stopsOf, valuesIn } from './bucket-series';
-import { drawColumns, type Panel } from './column-plot';
-import { gistOf } from './gist';
+import { drawTimeline, type Panel } from './column-plot';
+import { gistOfEach } from './gist';
 import type { ChartContext, ChartModel } from './model';
 import { colorApartFrom } from './shades';
-import { timeTicks, type Timeline } from './timeline';
+import type { Timeline } from './timeline';
 import {
   axisNotes,
   bucketName,
@@ -74,7 +74,7 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
   const stops = stopsOf(calendar.today, pair);
 
   return {
-    gist: trackers.map((tracker, side) => `${tracker.name}: ${gistOf(context, tracker, pair[side], span)}`).join('. '),
+    gist: gistOfEach(context, trackers, pair, span),
     notes: [
       ...(measures[0] === measures[1]
         ? [measures[0]]
@@ -101,6 +101,6 @@ export function comparisonModel(context: ChartContext, { timeline, pair }: Compa
         trackerId: trackers[opened].id,
       };
     },
-    draw: (size) => drawColumns(theme, { panels, slots: ranges.length, stops, ticks: timeTicks(ranges, locale) }, size),
+    draw: (size) => drawTimeline(context, timeline, { panels, stops }, size),
   };
 }

@@ -50,3 +50,12 @@ export function gistOf(context: ChartContext, tracker: Tracker, buckets: readonl
   const wording = measureOf(tracker) === 'sum' && !result ? 'entry' : kindOf(tracker).wording;
   return context.t('charts.gist.latest', { overall, latest, context: wording });
 }
+
+/** One gist after another, each with its tracker's name. `sides` has the buckets of each. */
+export const gistOfEach = (
+  context: ChartContext,
+  trackers: readonly Tracker[],
+  sides: readonly Bucket[][],
+  span: BucketSpan,
+): string =>
+  trackers.map((tracker, side) => `${tracker.name}: ${gistOf(context, tracker, sides[side], span)}`).join('. ');

@@ -2,14 +2,13 @@ import type { Pair } from '@/lib/catalog';
 
 import { valueAxis } from './axis';
 import { stopsOf, valuesIn } from './bucket-series';
-import { drawColumns } from './column-plot';
+import { drawTimeline } from './column-plot';
 import { comparisonModel } from './comparison';
-import { gistOf } from './gist';
+import { gistOfEach } from './gist';
 import type { ChartContext, ChartModel } from './model';
 import { smoothingOf } from './moving-average';
 import type { Series } from './series-marks';
 import { colorApartFrom } from './shades';
-import { timeTicks } from './timeline';
 import type { TrendData } from './trend';
 import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes } from './words';
 
@@ -36,7 +35,7 @@ export function pairModel(context: ChartContext, pair: Pair, data: TrendData): C
   const stops = stopsOf(calendar.today, sides);
 
   return {
-    gist: trackers.map((tracker, side) => `${tracker.name}: ${gistOf(context, tracker, sides[side], span)}`).join('. '),
+    gist: gistOfEach(context, trackers, sides, span),
     notes: [
       t(`charts.average.${span}`),
       ...axisNotes(context, pair.first, axis),
@@ -53,11 +52,6 @@ export function pairModel(context: ChartContext, pair: Pair, data: TrendData): C
       values: [bucketValue(context, pair.first, buckets[index]), ...smoothing.valuesAt(index)],
       range: entriesOf(buckets[index]),
     }),
-    draw: (size) =>
-      drawColumns(
-        theme,
-        { panels: [{ axis, series: drawn }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
-        size,
-      ),
+    draw: (size) => drawTimeline(context, timeline, { panels: [{ axis, series: drawn }], stops }, size),
   };
 }

@@ -9,13 +9,13 @@ import { formatAmount } from '@/lib/units/format';
 
 import { valueAxis } from './axis';
 import { axisRulesFor, stopsOf, totalsOver, valuesIn } from './bucket-series';
-import { drawColumns } from './column-plot';
+import { drawTimeline } from './column-plot';
 import { gistOf } from './gist';
 import type { ChartContext, ChartModel } from './model';
 import { drawRowList } from './row-plot';
 import type { Series } from './series-marks';
 import { solidPaint } from './shades';
-import { timeTicks, type Timeline } from './timeline';
+import type { Timeline } from './timeline';
 import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes, measureNote } from './words';
 
 export interface SplitData {
@@ -131,11 +131,6 @@ export function splitTrendModel(context: ChartContext, data: SplitData): ChartMo
       remark: partsAt(index),
       range: entriesOf(whole[index]),
     }),
-    draw: (size) =>
-      drawColumns(
-        theme,
-        { panels: [{ axis, series }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
-        size,
-      ),
+    draw: (size) => drawTimeline(context, data.timeline, { panels: [{ axis, series }], stops }, size),
   };
 }

@@ -19,14 +19,14 @@ import {
   stopsOf,
   valuesIn,
 } from './bucket-series';
-import { drawColumns, goalPaint } from './column-plot';
+import { drawTimeline, goalPaint } from './column-plot';
 import { gistOf } from './gist';
 import { goalLines } from './goal-lines';
 import type { ChartContext, ChartModel, LegendItem } from './model';
 import { smoothingOf } from './moving-average';
 import { daysName } from './period-words';
 import { fadedPaint } from './shades';
-import { daysIn, timeTicks, type BucketSpan, type Timeline } from './timeline';
+import { daysIn, type BucketSpan, type Timeline } from './timeline';
 import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface TrendData {
@@ -121,11 +121,6 @@ export function trendModel(context: ChartContext, data: TrendData): ChartModel |
       remark: remarkOn(index),
       range: entriesOf(buckets[index]),
     }),
-    draw: (size) =>
-      drawColumns(
-        theme,
-        { panels: [{ axis, series: drawn, goals }], slots: ranges.length, stops, ticks: timeTicks(ranges, locale) },
-        size,
-      ),
+    draw: (size) => drawTimeline(context, timeline, { panels: [{ axis, series: drawn, goals }], stops }, size),
   };
 }
