@@ -46,8 +46,7 @@ test('a marker, two dates and what goes with Mood, by touch and by ear', async (
 test('a new user sees no period, marker or moving average until they have something to show', async () => {
   await launch();
   const [{ id: trackerId }] = await add('tracker', { name: 'Weight', unitId: 'kg', aggregation: 'avg' });
-  const logOn = (date) =>
-    add('entry', { trackerId, value: 72, moment: { at: Date.parse(`${date}T08:00-04:00`), utcOffset: -240 } });
+  const logOn = (date) => add('entry', { trackerId, value: 72, at: `${date}T08:00-04:00` });
   await logOn('2026-10-27');
   expect(names('button')).toContain('Today');
   await add('card', { kind: 'today', trackerIds: [] });

@@ -93,7 +93,7 @@ function ChosenChart({
 export function ChartsScreen(): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
-  const { wide, textScale } = useLayout();
+  const { wide, cramped, textScale } = useLayout();
   const window = useWindowDimensions();
   const [choice, change] = useChartChoice();
   const { t } = format;
@@ -101,6 +101,7 @@ export function ChartsScreen(): ReactNode {
 
   const isEmpty = choice.offered.length === 0 && type !== 'map';
   const isLow = !wide && window.height < LOW.window;
+  const hasBriefTypes = isLow || (!wide && cramped);
   const height = isLow
     ? LOW.plot
     : clamp(window.height / textScale - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
@@ -126,7 +127,7 @@ export function ChartsScreen(): ReactNode {
     <TabScreen
       title={t('common.pages.charts')}
       maxWidth={PAGE_WIDTH}
-      summary={isLow && !isEmpty ? t(`charts.types.${type}`) : undefined}
+      summary={hasBriefTypes && !isEmpty ? t(`charts.types.${type}`) : undefined}
       actions={
         !isEmpty && (
           <>
@@ -141,7 +142,7 @@ export function ChartsScreen(): ReactNode {
         <NoTrackers />
       ) : (
         <>
-          <TypePicker brief={isLow} value={type} onChange={changeType} />
+          <TypePicker brief={hasBriefTypes} value={type} onChange={changeType} />
           <Card style={[!wide && styles.snug, isLow && styles.low]}>
             <ChartHeader choice={choice} onChange={change} />
             <PeriodBar period={period} shift={shift} look={isLow ? 'brief' : undefined} onChange={changePeriod} />

@@ -1,11 +1,14 @@
+import { range } from 'd3-array';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Segmented, Text } from '@/components/ui';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { TextField } from '@/components/ui/text-field';
 import { WeekdayPicker } from '@/components/ui/weekday-picker';
 import { useT } from '@/hooks';
-import { AS_NEEDED, DAILY, isAsNeeded } from '@/lib/goals/schedule';
+import { AS_NEEDED, DAILY, isAsNeeded, takesTimes, timesADay } from '@/lib/goals/schedule';
+import { measureOf } from '@/lib/kinds';
 import type { TrackerSchedule } from '@/lib/records';
 import { GOAL_PERIODS } from '@/lib/records/goals';
 
@@ -13,6 +16,7 @@ import { useFieldRef, type FieldsProps } from './fields';
 
 const MODES = { asNeeded: AS_NEEDED, weekdays: DAILY, interval: { every: 2, unit: 'day' } } as const;
 type Mode = keyof typeof MODES;
+const USUAL_TIMES = 4;
 
 /** `schedule` is the one in force, which a goal implies until the user chooses. */
 export function DaysField({
@@ -61,7 +65,18 @@ export function DaysField({
         <WeekdayPicker
           label={t('goals.form.weekdays')}
           value={schedule.weekdays}
-          onChange={(weekdays) => set({ schedule: { weekdays } })}
+          onChange={(weekdays) => set({ schedule: { ...schedule, weekdays } })}
+        />
+      )}
+      {mode === 'weekdays' && 'weekdays' in schedule && takesTimes(measureOf(values)) && (
+        <SegmentedField
+          label={t('goals.form.times')}
+          choices={range(1, Math.max(USUAL_TIMES, timesADay(schedule)) + 1).map((value) => ({
+            value,
+            label: String(value),
+          }))}
+          value={timesADay(schedule)}
+          onChange={(times) => set({ schedule: { weekdays: schedule.weekdays, ...(times > 1 && { times }) } })}
         />
       )}
       {mode !== 'weekdays' && <Text variant="fine">{t(`goals.form.${mode}Hint`)}</Text>}

@@ -10,7 +10,7 @@ import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery, useOverview } from '@/hooks';
 import { useMinute } from '@/hooks/use-minute';
 import type { Tracker } from '@/lib/catalog/types';
-import { listedName } from '@/lib/checkins/pairs';
+import { listedName, pairLedBy } from '@/lib/checkins/pairs';
 import { isQuitting } from '@/lib/goals';
 import type { AgendaItem } from '@/lib/goals/agenda';
 import { describeAgendaItem } from '@/lib/goals/agenda-words';
@@ -55,6 +55,8 @@ export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): Reac
   );
   const target = { trackerId: tracker.id, inAgenda: true, day: isToday ? undefined : day };
   const stacks = cramped || (narrow && isQuitting(tracker));
+  // A pair is often logged again the same day.
+  const hasButton = isLoggable(tracker) && (!figure || pairLedBy(format.catalog, tracker) !== undefined);
   const showsStreak = isToday && judgement.verdict === 'met' && !isAsNeeded(judgement.schedule);
 
   return (
@@ -86,7 +88,7 @@ export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): Reac
         </Column>
         {!stacks && figure && <Figure parts={figure} variant="subheading" numberOfLines={2} style={styles.figure} />}
       </Touchable>
-      {!figure && isLoggable(tracker) && <OneTapButton tracker={tracker} judgement={judgement} style={styles.button} />}
+      {hasButton && <OneTapButton tracker={tracker} judgement={judgement} style={styles.button} />}
     </ContextMenu>
   );
 }

@@ -5,6 +5,7 @@ import { Section } from '@/components/ui/section';
 import { knownIcon } from '@/constants/icons';
 import type { LogItem } from '@/db/repos/day-log';
 import { useCalendar, useFormatContext, useTheme } from '@/hooks';
+import { pairIn } from '@/lib/checkins/pairs';
 import type { Day } from '@/lib/time/days';
 import { startCheckin } from '@/operations/open-checkin';
 
@@ -14,7 +15,8 @@ export function DayCheckins({ day, log }: { day: Day; log: readonly LogItem[] })
   const { t, catalog } = useFormatContext();
   const { today } = useCalendar();
   const doneIds = log.flatMap(({ owner }) => ('checkinId' in owner ? owner.checkinId : []));
-  const waiting = catalog.checkins.filter(({ id }) => !doneIds.includes(id));
+  // A pair has its own row above.
+  const waiting = catalog.checkins.filter(({ id }) => !doneIds.includes(id) && !pairIn(catalog, id));
   if (waiting.length === 0) return null;
   return (
     <Section title={t('common.pages.checkins')}>

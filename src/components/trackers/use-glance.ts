@@ -15,7 +15,7 @@ export interface Glance extends Overview {
   badge: string | undefined;
   /** Whether the badge asks for attention. */
   warns: boolean;
-  /** False until there is an entry, a formula or a goal to take one from. */
+  /** False until there is an entry, a formula or days free to take one from. */
   hasValue: boolean;
 }
 
@@ -37,6 +37,6 @@ export function useGlance(tracker: Tracker): Glance | undefined {
     standing: progress?.free && !progress.over ? undefined : status,
     badge: warning ?? (tracker.hidden ? t('trackers.hidden') : undefined),
     warns: warning !== undefined,
-    hasValue: overview.latest !== null || overview.headline !== undefined || status !== undefined,
+    hasValue: overview.latest !== null || overview.headline !== undefined || Boolean(progress?.free),
   };
 }

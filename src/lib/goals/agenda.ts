@@ -1,7 +1,9 @@
 import type { Tracker } from '@/lib/catalog';
 import type { Catalog } from '@/lib/catalog/types';
-import { hasOwnRow } from '@/lib/checkins/pairs';
-import { isLoggable } from '@/lib/kinds';
+import { trackersOf } from '@/lib/checkins/checkins';
+import { hasOwnRow, pairOf } from '@/lib/checkins/pairs';
+import { canSplit } from '@/lib/checkins/splits';
+import { isLoggable, measureOf, takesAmounts } from '@/lib/kinds';
 import type { Translate } from '@/lib/text/problem';
 import type { Day } from '@/lib/time/days';
 import { listOrder } from '@/lib/trackers/groups';
@@ -9,6 +11,7 @@ import { listOrder } from '@/lib/trackers/groups';
 import { isLimit, periodOf } from '.';
 import { isNeutral, type Judgement } from './judge';
 import { goalKindOf } from './kinds';
+import { isAsNeeded, scheduleOf } from './schedule';
 
 /** In the order that a day lists them. `rest` holds what asks for nothing but can still be logged. */
 export const AGENDA_SECTIONS = ['overdue', 'todo', 'holding', 'missed', 'done', 'off', 'rest'] as const;
@@ -40,10 +43,22 @@ function sectionOf(judgement: Judgement, today: Day): AgendaSection {
   return isLongTerm && day === today ? 'holding' : 'rest';
 }
 
+/** Whether it only says more about another's entry and is never due itself, as a pulse or what money was spent on. */
+function isDetail(catalog: Catalog, tracker: Tracker): boolean {
+  if (tracker.goal || !isAsNeeded(scheduleOf(tracker, measureOf(tracker))) || pairOf(catalog, tracker)) return false;
+  return catalog.checkins.some((checkin) => {
+    const members = trackersOf(catalog, checkin);
+    const earlier = members.slice(0, Math.max(0, members.indexOf(tracker))).filter(({ hidden }) => !hidden);
+    return earlier.some(
+      (one) => pairOf(catalog, one)?.checkinId === checkin.id || (canSplit(tracker) && takesAmounts(one)),
+    );
+  });
+}
+
 /** The trackers that a day lists, in order. A formula or a source is there only for its goal. */
 export const agendaTrackers = (catalog: Catalog, showHidden: boolean): Tracker[] =>
   listOrder(catalog, showHidden).filter(
-    (tracker) => (isLoggable(tracker) || tracker.goal) && hasOwnRow(catalog, tracker),
+    (tracker) => (isLoggable(tracker) || tracker.goal) && hasOwnRow(catalog, tracker) && !isDetail(catalog, tracker),
   );
 
 export const agendaItem = (tracker: Tracker, judgement: Judgement, today: Day): AgendaItem => ({

@@ -16,7 +16,7 @@ import {
 import { goalKindOf, isLimit, periodOf } from './kinds';
 import { activeDays, isExcused } from './kinds/recurring';
 import type { GoalQuery, Progress } from './kinds/types';
-import { isAsNeeded, isDaily, scheduleOf } from './schedule';
+import { isAsNeeded, isDaily, scheduleOf, timesADay } from './schedule';
 
 export type Verdict =
   | 'met'
@@ -138,6 +138,8 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   // More of a total can follow, but a measurement or a no is the day's answer.
   const isAnswered = logged !== undefined && (!isOneDay || !isDone || history.measure === 'average');
   const isWanted = isScheduled && !dayOff && (isOneDay || isPressing(goal!, schedule, day === today));
+  // One reading keeps the streak, and the others are asked for only while they can still be taken.
+  const wantsMore = day === today && logged !== undefined && logged.entries < timesADay(schedule);
   return {
     day,
     period,
@@ -149,7 +151,7 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
     entries: logged?.entries ?? 0,
     isDone,
     isScheduled,
-    isLeft: isUnmet && isWanted && !isAnswered,
+    isLeft: (isUnmet && isWanted && !isAnswered) || (wantsMore && isScheduled && !dayOff),
     dayOff,
     dueOn: resets ? dueFrom(history, schedule, day + 1) : dueOn,
   };

@@ -23,3 +23,9 @@ export function scheduleOf({ goal, schedule }: Plan, measure: Measure): TrackerS
   const isHabit = goal ? goalKindOf(goal).bounds !== undefined : measure === 'yes';
   return schedule ?? (isHabit ? DAILY : AS_NEEDED);
 }
+
+/** How many readings a due day asks for. */
+export const timesADay = (schedule: TrackerSchedule): number => ('weekdays' in schedule && schedule.times) || 1;
+
+/** What adds up, or is ticked off, says how often with a goal instead. */
+export const takesTimes = (measure: Measure): boolean => measure === 'average' || measure === 'count';

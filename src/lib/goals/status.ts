@@ -6,7 +6,7 @@ import { formatDay, formatDayNear } from '@/lib/time/format';
 
 import { isLimit, periodOf, type Progress } from '.';
 import type { Judgement } from './judge';
-import { isDaily } from './schedule';
+import { isDaily, timesADay } from './schedule';
 import { standingOf } from './words';
 
 export interface Status {
@@ -45,6 +45,10 @@ export function statusOf(
   const progress = progressInPlay(judgement);
   if (dayOff && !progress?.free) return { text: t(`goals.status.${dayOff}`), tone: 'faint' };
   if (verdict === 'overdue') return { text: t('goals.status.overdue', { count: day - dueOn! }), tone: 'warning' };
+
+  const times = timesADay(schedule);
+  if (times > 1 && judgement.isScheduled && judgement.entries < times && (isLeft || judgement.isDone))
+    return { text: t('goals.status.readings', { taken: judgement.entries, count: times }), tone: 'faint' };
 
   // "0 of 1" says nothing that the tick doesn't.
   const isOneTick = measureOf(tracker) === 'yes' && periodOf(progress?.goal) === 'day' && progress?.goal.value === 1;

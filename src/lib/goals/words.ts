@@ -15,7 +15,7 @@ import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
 import { goalKindOf, goalOf, periodOf, type Progress } from '.';
 import type { GoalWriter, Standing } from './kinds/types';
 import type { Pause } from './plans';
-import { isAsNeeded, isDaily, weekFrom } from './schedule';
+import { isAsNeeded, isDaily, timesADay, weekFrom } from './schedule';
 
 const TIMES_UNIT_ID = 'time';
 
@@ -64,8 +64,7 @@ export function standingOf(
 export const progressParts = (format: FormatContext, tracker: Tracker, progress: Progress): ValueParts =>
   goalKindOf(progress.goal).standing({ ...writerFor(format, tracker), inPeriod: String }, progress).headline;
 
-/** "every 3 days", "Mon to Fri" or "Mon, Wed, Fri", to stand inside a line. */
-export function describeSchedule({ t, locale, catalog }: FormatContext, schedule: TrackerSchedule): string {
+function describeDays({ t, locale, catalog }: FormatContext, schedule: TrackerSchedule): string {
   if ('every' in schedule) return t(`goals.schedule.every.${schedule.unit}`, { count: schedule.every });
   if (isAsNeeded(schedule)) return t('goals.schedule.asNeeded');
   if (isDaily(schedule)) return t('goals.schedule.every.day', { count: 1 });
@@ -77,11 +76,19 @@ export function describeSchedule({ t, locale, catalog }: FormatContext, schedule
   return isRun ? t('goals.schedule.run', { first: names[0], last: names[names.length - 1] }) : names.join(', ');
 }
 
+/** "every 3 days", "Mon to Fri" or "twice a day", to stand inside a line. */
+export function describeSchedule(format: FormatContext, schedule: TrackerSchedule): string {
+  const [days, count] = [describeDays(format, schedule), timesADay(schedule)];
+  if (count === 1) return days;
+  const often = format.t(count === 2 ? 'goals.schedule.twice' : 'goals.schedule.times', { count });
+  return isDaily(schedule) ? often : `${days}, ${often}`;
+}
+
 /** "20 min a day" and "Mon to Fri", as far as the user has set them. */
 export function planFacts(format: FormatContext, tracker: Tracker): string[] {
   const { schedule } = tracker;
   const goal = describeGoal(format, tracker);
-  const isTelling = schedule && !(goal ? isDaily(schedule) : isAsNeeded(schedule));
+  const isTelling = schedule && !(goal ? isDaily(schedule) && timesADay(schedule) === 1 : isAsNeeded(schedule));
   return [...(goal ? [goal] : []), ...(isTelling ? [describeSchedule(format, schedule)] : [])];
 }
 

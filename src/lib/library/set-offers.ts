@@ -1,8 +1,11 @@
 import type { Tracker } from '@/lib/catalog';
 import { planAdoption, type Adoption, type Plan } from '@/lib/checkins/adoption';
 import type { Blueprint } from '@/lib/checkins/blueprint';
+import { isAsNeeded } from '@/lib/goals/schedule';
+import { describeSchedule } from '@/lib/goals/words';
 import { readTrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
+import type { TrackerSchedule } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { fold } from '@/lib/text/names';
@@ -23,7 +26,7 @@ export interface SetOffer {
 }
 
 const BLOOD_PRESSURE =
-  /^(?:(?:\S+ ){0,2}(?:b\.?p\.?|blood[ -]?pressure)|(?:mi |la )?(?:tension|presion (?:arterial|sanguinea))(?: arterial)?)(?: readings?| log| diary| mm ?hg| \(.*\)| (?:for|of|de|del) (?:\S+ )?\S+)?$/;
+  /^(?:(?:\S+ ){0,2}(?:b\.?p\.?|blood[ -]?pressure)|(?:mi |la )?(?:tension|presion (?:arterial|sanguinea))(?: arterial)?)(?: readings?| log| diary| mm ?hg| (?:\D+ )?\d+ ?\/ ?\d+| \(.*\)| (?:for|of|de|del) (?:\S+ )?\S+)?$/;
 const NOT_A_READING =
   /s[iy]stol|diastol|\b(?:pills?|meds?|medicines?|tablets?|bateria|red|cuello|hombros|cuerdas?)\b|\?/;
 const WEIGHT = '(kgs?|kilos?|lbs?|pounds|libras|weight|peso)';
@@ -47,9 +50,11 @@ const withPair = (blueprint: Blueprint, pair: Blueprint['checkin']['pair']): Blu
   checkin: { ...blueprint.checkin, pair },
 });
 
-function bloodPressure(format: FormatContext, name: string): SetOffer {
+function bloodPressure(format: FormatContext, name: string, schedule?: TrackerSchedule): SetOffer {
   const template = TEMPLATES.find(({ id }) => id === 'blood-pressure')!;
-  const { systolic, diastolic, pulse } = template.trackers;
+  const { diastolic, pulse } = template.trackers;
+  // The first of a pair stands for both on Today.
+  const systolic = { ...template.trackers.systolic, schedule };
   const offerWith = (trackers: Template['trackers']): SetOffer => {
     const pair = { notation: 'over' as const, trackerIds: ['systolic', 'diastolic'] };
     const blueprint = withPair(blueprintFor({ ...template, trackers }, format.locale), pair);
@@ -110,12 +115,12 @@ export function setOffersFor(line: string, format: FormatContext): SetOffer[] {
     const named = findUnit(unitAfterReps, { units, region: format.locale.region, toward: units.get('kg') });
     return [lift(format, capitalised(lifted), units.conversion(named?.id ?? null, 'kg') ? named?.id : undefined)];
   }
-  const { name } = readTrackerLine(line, format);
+  const { name, understood } = readTrackerLine(line, format);
   const isPressure = BLOOD_PRESSURE.test(fold(name)) && !NOT_A_READING.test(fold(line));
   // In English, "Tension" is a feeling.
   const isFeeling = /^tension$/i.test(name) && format.locale.language === 'en';
   return isPressure && !isFeeling
-    ? [bloodPressure(format, /^bp$/i.test(name) ? 'BP' : capitalised(name))]
+    ? [bloodPressure(format, /^bp$/i.test(name) ? 'BP' : capitalised(name), understood.schedule)]
     : templatesNamed(format, name);
 }
 
@@ -137,9 +142,10 @@ export function describePlaces({ t, catalog }: FormatContext, { added, excess }:
     : t('sets.create.places', { taken: added, count: room });
 }
 
-/** "Systolic, Diastolic, Pulse · Takes 3 of your 10 free places". */
-export const describeSetOffer = (format: FormatContext, { plan }: SetOffer): string =>
-  `${firstFew(
-    plan.rows.map(({ name }) => name),
-    3,
-  )} · ${describePlaces(format, plan)}`;
+/** "Systolic, Diastolic, Pulse · twice a day · Takes 3 of your 10 free places". */
+export function describeSetOffer(format: FormatContext, { plan }: SetOffer): string {
+  const names = plan.rows.map(({ name }) => name);
+  const schedule = plan.rows.at(0)?.tracker.schedule;
+  const days = schedule && !isAsNeeded(schedule) && describeSchedule(format, schedule);
+  return [firstFew(names, 3), days, describePlaces(format, plan)].filter(Boolean).join(' · ');
+}

@@ -8,6 +8,7 @@ import { readQuit } from './tracker/quit';
 import { readRange } from './tracker/range';
 import { readEveryPeriod, readSchedule } from './tracker/schedule';
 import { readTarget } from './tracker/target';
+import { readTimesADay } from './tracker/times-a-day';
 import { findAnnouncedUnit, readClosingUnit, readLeadingUnit } from './tracker/units';
 import { INTERVAL, METER } from './tracker/words';
 
@@ -60,7 +61,7 @@ function readPhrases(line: Line): void {
   readQuit(line);
   if (understood.goal) return;
   readSchedule(line);
-  for (const rule of [readTarget, readGoal, readEveryPeriod]) if (!understood.goal) rule(line);
+  for (const rule of [readTimesADay, readTarget, readGoal, readEveryPeriod]) if (!understood.goal) rule(line);
   readKind(line);
   // In "Gym? 3 times a week", the times belong to the goal.
   if (understood.kind) return line.handOver('unit', 'goal');

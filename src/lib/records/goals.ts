@@ -4,6 +4,7 @@ import { finite, id, maybe } from './fields';
 
 export const GOAL_DIRECTIONS = ['atLeast', 'atMost', 'between', 'target', 'quit'] as const;
 export const GOAL_PERIODS = ['day', 'week', 'month', 'year'] as const;
+export const MOST_TIMES_A_DAY = 8;
 export const LONGEST_INTERVAL = 999;
 
 const wholeNumber = (min: number, max: number): v.GenericSchema<number> =>
@@ -27,8 +28,12 @@ export const goal = v.looseObject({
 });
 
 export const schedule = v.union([
-  /** 0 is Sunday. With none, it is done as needed and is never due. */
-  v.object({ weekdays: v.array(wholeNumber(0, 6)) }),
+  v.object({
+    /** 0 is Sunday. With none, it is done as needed and is never due. */
+    weekdays: v.array(wholeNumber(0, 6)),
+    /** How many readings of a measurement each of those days asks for. What adds up has a goal for that. */
+    times: v.optional(wholeNumber(2, MOST_TIMES_A_DAY)),
+  }),
   /** Counted from the last time. */
   v.object({ every: wholeNumber(1, LONGEST_INTERVAL), unit: v.picklist(GOAL_PERIODS) }),
 ]);

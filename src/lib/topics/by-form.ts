@@ -19,7 +19,7 @@ const DEADLINE =
 const OCCASION =
   /. (?:before|after|out of|to (?:work|school|the)|antes|despues|fuera de|al (?:trabajo|cole|despertar))/;
 const COMPANY = /. (?:with|at|from|con|en) ./;
-const OF_THE_DAY = /. (?:of the (?:day|week)|del dia|de la semana|de hoy)$/;
+const OF_THE_DAY = /. (?:of the (?:day|week)|del dia|de la semana|de hoy)$|^today.?s /;
 const FIRST_OR_LAST = /^(?:first|last|primera?|ultim[oa]) (?!night|noche)/;
 
 /** Money and measurements stay what they are in the plural: "Bills", "Temperatures". */

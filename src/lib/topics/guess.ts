@@ -31,6 +31,9 @@ function fallbackFor(name: string): string {
   return name ? 'done count scale' : 'count done min';
 }
 
+/** "Amoxicillin every 8 hours" is not tracked in hours. */
+const SO_MANY_HOURS = / (?:every|cada) \S+ ?(?:hours|hrs|horas|h)\b/i;
+
 const COUNTING_CATEGORIES = wordSet('custom, count, health, volume, time');
 
 /** The word for what a name counts: "eggs" in "Eggs collected", and "egg" in "Egg count". */
@@ -66,7 +69,7 @@ function byMeaning({ head, subject }: Roles, resolve: Resolve, { catalog }: Name
 
 /** Weighs a name's wording, then the form of its words, then their meaning. */
 export function guessFrom(name: string, context: NameContext): Guess {
-  const parsed = parseName(name, context.locale.language);
+  const parsed = parseName(name.replace(SO_MANY_HOURS, ''), context.locale.language);
   const { terms, language } = parsed;
   const roles = rolesIn(parsed);
   const { head, subject, verb } = roles;

@@ -22,6 +22,13 @@ const TOPIC_BY_KEY = recordOf(LANGUAGES, (language) => {
 
 export const topicNamed = (key: string, language: Language): Topic | undefined => TOPIC_BY_KEY[language].get(key);
 
+/** Generic medicines are too many to list, and are named by their class. */
+const DRUG_ENDING =
+  /^\w{3,}(?:pril|olol|ilol|sartan|dipin[aeo]|statina?|th?iazid[ae]|semid[ae]|lidon[ae]|zosina?|osina|prazole?|cill?ina?|m[iy]cina?|floxacin[ao]?|gliptina?|gliflozina?|xaban|grel|oxetin[ae]|lopram|purinol|fibrat[eo])$/;
+
+export const topicOfDrug = (key: string): Topic | undefined =>
+  DRUG_ENDING.test(key) ? topicNamed('medicine', 'en') : undefined;
+
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 /** A shorter word is one slip away from too many others. */
 const SLIPPED_LENGTHS = { shortest: 5, longest: 20 };

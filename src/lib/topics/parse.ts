@@ -4,7 +4,7 @@ import { fold } from '@/lib/text/names';
 import { ENGLISH } from './languages/english';
 import { SPANISH } from './languages/spanish';
 import type { Morphology, Word, WordForm } from './languages/types';
-import { OPTIONAL_LINKS, topicMisspelt, topicNamed } from './lookup';
+import { OPTIONAL_LINKS, topicMisspelt, topicNamed, topicOfDrug } from './lookup';
 import type { Topic } from './types';
 
 export const MORPHOLOGY: Record<Language, Morphology> = { en: ENGLISH, es: SPANISH };
@@ -82,7 +82,8 @@ function firstTerm(words: Word[], language: Language, other: Language): [found: 
     const found = findTopic(phrase, language) ?? (isOwnWord ? undefined : findTopic(phrase, other));
     if (found) return [found, length];
   }
-  return [{ listed: false, form: formOf(words[0]), language }, 1];
+  const topic = topicOfDrug(words[0].key);
+  return [{ topic, listed: topic !== undefined, form: formOf(words[0]), language }, 1];
 }
 
 function respelt(term: Term): Term {

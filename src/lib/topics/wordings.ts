@@ -1,6 +1,6 @@
 /** Turns of phrase that say how a thing is tracked, whatever it is. They are tried in order on the folded name. */
 export const WORDINGS: [wording: RegExp, metrics: string][] = [
-  [/^(?:(?:at )?what time|when |time (?:i|we|of|that) |a que hora|hora |horario |cuando )|. (?:at|a las)$/, 'clock'],
+  [/^(?:(?:at )?what time|when |time (?:i|we|of|that) |a que hora|hora |horario |cuando )|. (?:at|by|a las)$/, 'clock'],
   [/^(?:how long|how much time|cuanto tiempo|cuanto (?:tard|dur))/, 'min h'],
   [
     /^(?:how (?:many|often)|(?:number|no\.?|num|#) of |#|times |cuant[oa]s |(?:numero|num\.?|n[º°o]\.?) de |veces )/,

@@ -108,10 +108,9 @@ export function describeOverview(
   if (!startsAfresh || dayOf(latest, calendar.dayStart) >= calendar.today) return { value, when };
   return {
     value: today.isLeft ? { figure: t('goals.status.notYet'), unit: '' } : NO_NUMBER,
-    when:
-      isYesNo && latest.value
-        ? t('goals.status.last', { when })
-        : t('goals.status.answered', { answer: joinParts(value), when }),
+    when: (isYesNo ? latest.value : progress)
+      ? t('goals.status.last', { when })
+      : t('goals.status.answered', { answer: joinParts(value), when }),
     isBlank: true,
   };
 }

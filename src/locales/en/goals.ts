@@ -53,6 +53,8 @@ export default {
   schedule: {
     asNeeded: 'as needed',
     oneDay: 'every {{day}}',
+    twice: 'twice a day',
+    times: '{{count, figure}} times a day',
     run: '{{first}} to {{last}}',
     every: {
       day_one: 'every day',
@@ -69,6 +71,7 @@ export default {
     skipped: 'Skipped',
     paused: 'Paused',
     notYet: 'Not yet',
+    readings: '{{taken, figure}} of {{count, figure}} readings',
     dueToday: 'Due today',
     dueTomorrow: 'Due tomorrow',
     dueOn: 'Due {{day}}',
@@ -100,6 +103,7 @@ export default {
     asNeededHint: 'It’s never listed as due.',
     intervalHint: 'Counted from the last time you did it.',
     weekdays: 'Days of the week',
+    times: 'Readings a day',
     every: 'Every',
     interval: 'Length of the interval',
     units: { day: 'Days', week: 'Weeks', month: 'Months', year: 'Years' },

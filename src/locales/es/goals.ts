@@ -55,6 +55,8 @@ export default {
   schedule: {
     asNeeded: 'si hace falta',
     oneDay: 'cada {{day}}',
+    twice: 'dos veces al día',
+    times: '{{count, figure}} veces al día',
     run: 'de {{first}} a {{last}}',
     every: {
       day_one: 'cada día',
@@ -71,6 +73,7 @@ export default {
     skipped: 'Día saltado',
     paused: 'En pausa',
     notYet: 'Aún no',
+    readings: '{{taken, figure}} de {{count, figure}} mediciones',
     dueToday: 'Toca hoy',
     dueTomorrow: 'Toca mañana',
     dueOn: 'Toca el {{day}}',
@@ -102,6 +105,7 @@ export default {
     asNeededHint: 'Nunca aparece como pendiente.',
     intervalHint: 'Se cuenta desde la última vez que lo hiciste.',
     weekdays: 'Días de la semana',
+    times: 'Mediciones al día',
     every: 'Cada',
     interval: 'Duración del intervalo',
     units: { day: 'Días', week: 'Semanas', month: 'Meses', year: 'Años' },

@@ -1,7 +1,7 @@
 import type en from '@/locales/en/today';
 
 export default {
-  tally: '{{done}} de {{total}} hechos',
+  tally: 'Hecho: {{done}} de {{total}}',
   left_one: 'Falta {{count, figure}}',
   left_other: 'Faltan {{count, figure}}',
   allDone: 'Todo hecho',

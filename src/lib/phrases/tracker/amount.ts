@@ -1,11 +1,12 @@
 // An amount with no period: a day's goal in "8 glasses of water", and the usual dose in "Aspirin 100 mg".
 
+import { DAILY } from '@/lib/goals/schedule';
 import { kindOf } from '@/lib/kinds';
-import { categoryOf, isLevelUnit } from '@/lib/topics/metrics';
+import { categoryOf, isLevelUnit, isYesNo } from '@/lib/topics/metrics';
 import { parseName } from '@/lib/topics/parse';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import { isCurbed, LINK, takeUnit } from './goal';
+import { isCurbed, isMeasured, LINK, takeUnit } from './goal';
 import type { Line } from './line';
 import { findQuantity, metricBeforeFigures, type Quantity } from './quantity';
 import { measureWordLanguage } from './unit-words';
@@ -50,12 +51,24 @@ function isDaysWorth(line: Line, value: number, unit: UnitChoice | undefined): b
   return isAction || line.find(/^ *\d/) !== null || value >= (DAYS_WORTH[unit.unitId ?? ''] ?? 0);
 }
 
+/** "5 fruit and veg" names what is counted, and no unit. */
+function readCountOfThings(line: Line): void {
+  const number = line.find(/^[2-9](?= \p{L}+ (?:and|&|y) \p{L}+ *$)/u);
+  if (number && line.guess().traits.has('daily'))
+    line.take(
+      'goal',
+      { value: Number(line.rest[0]), direction: isCurbed(line) ? 'atMost' : 'atLeast', per: 'day' },
+      number,
+    );
+}
+
 /** "10k steps", "Drink 2 L of water", "Leer 20 páginas". "7 minute workout" is a name. */
 export function readDailyAmount(line: Line): void {
-  const { catalog, locale } = line.context;
+  const { locale } = line.context;
   if (line.find(NO_GOAL) || kindOf(metricBeforeFigures(line)).circular) return;
   const quantity = findQuantity(line, line.rest.length, parseName(line.text, locale.language).language);
-  if (!quantity || quantity.value <= 0) return;
+  if (!quantity) return readCountOfThings(line);
+  if (quantity.value <= 0) return;
   const isObject = isInName(line, quantity);
   if (isObject && !(line.guess().isAction && quantity.unit?.choice.newUnit)) return;
   const { value, number, unit } = quantity;
@@ -63,15 +76,14 @@ export function readDailyAmount(line: Line): void {
   const isAdjective = value > 1 && /^\S+[ -](?:second|minute|hour|mile|step|page|word|time)$/.test(written);
   const isRange = /\d ?(?:[-–]|to|a) ?\d/.test(written);
   const { traits } = line.guess();
-  const isMeasured = Boolean(catalog.units.get(unit?.choice.unitId ?? null)?.symbol);
   // "Call one friend" is a thing to do, with no amount to add up.
-  const isOneThing = value === 1 && !isMeasured;
+  const isOneThing = value === 1 && !isMeasured(line, quantity);
   if (isAdjective || isRange || isOneThing || !isDaysWorth(line, value, unit?.choice)) return;
 
   const isLimit = isCurbed(line, unit?.choice);
   const link = !isObject && line.find(LINK, startOf(quantity));
   // A run or a sitting is done in one go, so one tap logs all of it.
-  const isOneGo = !traits.has('daily') && (isMeasured || traits.has('batched'));
+  const isOneGo = !traits.has('daily') && (isMeasured(line, quantity) || traits.has('batched'));
   if (!isLimit && isOneGo && line.wordsBefore(number.start).length > 0) line.take('usual', value);
   line.take(
     'goal',
@@ -94,4 +106,7 @@ export function readUsualAmount(line: Line): void {
     return;
   line.take('usual', quantity.value, quantity.number);
   line.take('unit', choice, span);
+  // A medicine that would be ticked off each day is as much due with its dose.
+  const { traits, metrics } = line.guess(quantity.number.start);
+  if (traits.has('dose') && isYesNo(metrics[0]) && !line.understood.schedule) line.take('schedule', DAILY);
 }

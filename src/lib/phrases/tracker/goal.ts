@@ -77,7 +77,7 @@ export function isCurbed(line: Line, unit?: UnitChoice): boolean {
   const { catalog } = line.context;
   const { traits, metrics } = line.guess();
   if (CURBING.test(line.rest)) return true;
-  if (traits.has('wanted') || GOING_WITHOUT.test(line.rest)) return false;
+  if (traits.has('wanted') || traits.has('dose') || GOING_WITHOUT.test(line.rest)) return false;
   const isMoney = (choice: UnitChoice): boolean => categoryOf(choice, catalog) === 'money';
   return traits.has('curbed') || (!!unit && isMoney(unit) && metrics.some((metric) => isMoney(metric.unit)));
 }
@@ -89,6 +89,10 @@ const rangeGoal = (
   curbed: boolean,
 ): Understood['goal'] =>
   curbed ? { value: max, direction: 'atMost', per } : { value: min, upTo: max, direction: 'between', per };
+
+/** Whether its unit is one of measure, as "mg" is and "pills" is not. */
+export const isMeasured = ({ context }: Line, { unit }: Quantity): boolean =>
+  Boolean(context.catalog.units.get(unit?.choice.unitId ?? null)?.symbol);
 
 /** "5 km 3 times": an amount, and how often it is meant. */
 function findRepeated(line: Line, end: number, language: Language): [amount: Quantity, repeats: Quantity] | null {
@@ -123,7 +127,11 @@ export function readGoal(line: Line): void {
   const [min, max] = lowerEnd ? ends : ends.reverse();
   // A fourth swim doesn't spoil "2 to 3 times a week".
   const isFloor = FLOOR.test(boundWords) || (!lowerEnd && !atMost && quantity.unit?.choice.unitId === TIMES.unitId);
-  if (repeats) line.take('usual', quantity.value, quantity.number);
+  const { traits } = line.guess();
+  // "Amlodipine 5 mg daily" is one pill, so one tap logs it.
+  const isOneDose =
+    traits.has('dose') && !traits.has('batched') && !atMost && !(min < max) && isMeasured(line, quantity);
+  if (repeats || isOneDose) line.take('usual', quantity.value, quantity.number);
   line.take(
     'goal',
     min < max && !repeats && !isFloor

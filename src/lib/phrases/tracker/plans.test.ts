@@ -44,6 +44,19 @@ test.each([
     Sunday roast → Sunday roast
     Time in the sun → Time in the sun
     Tylenol every 6 hours → Tylenol every 6 hours
+    Glucose 4 times a day → Glucose | 4 times a day
+    Weight morning and night on weekdays → Weight | Mon to Fri, twice a day
+    Weight daily → Weight | Every day
+    Metoprolol 25mg morning and evening → Metoprolol | 50 mg a day
+    Brush teeth morning and night → Brush teeth | 2 times a day
+    Lisinopril 10mg every morning → Lisinopril | Every day
+    Amlodipine 5mg → Amlodipine | Every day
+    Ibuprofen 400mg → Ibuprofen
+    Aspirin 100 mg as needed → Aspirin
+    Bisoprolol 1 tablet a day → Bisoprolol | 1 tablet a day
+    Methotrexate weekly → Methotrexate | Every week
+    Shift: morning and night → Shift: morning and night
+    5 fruit and veg → Fruit and veg | 5 servings a day
     12 books a year → Books | 12 books a year
     Read 12 books a year → Read | 12 books a year
     Sleep 7-9 hours → Sleep | 7 h to 9 h a day
@@ -75,6 +88,8 @@ test.each([
     Vitamina D los domingos → Vitamina D | Every Sunday
     Yoga los martes → Yoga | Every Tuesday
     Pipeta cada tres meses → Pipeta | Every 3 months
+    Glucosa mañana y noche → Glucosa | Twice a day
+    Estirar por las mañanas → Estirar | Every day
     Agua de mar → Agua de mar
     Leer 12 libros al año → Leer | 12 libros a year
     Dormir entre 7 y 9 horas al día → Dormir | 7 h to 9 h a day
@@ -88,4 +103,16 @@ test.each([
 ])('goals and schedules are read from a tracker’s line in %s', (tag, table) => {
   const rows = table.split(/\n\s*/);
   expect(rows.map((row) => made(row.split(' → ')[0], tag))).toEqual(rows);
+});
+
+test.each([
+  ['Amlodipine 5 mg daily', { unitId: 'mg', icon: 'medkit', defaultValue: { value: 5 } }],
+  ['Hydrochlorothiazide', { kind: 'yesno', icon: 'medkit' }],
+  ['Amoxicillin every 8 hours', { kind: 'yesno', icon: 'medkit' }],
+  ['Amoxicilina cada 8 horas', { kind: 'yesno', icon: 'medkit' }],
+  ['today’s win', { kind: 'note' }],
+  ['kids asleep by', { kind: 'time' }],
+  ['bizums', { unitId: 'USD' }],
+])('“%s” is tracked as it is meant', (line, draft) => {
+  expect(formsFor(line, { catalog: EMPTY_CATALOG, locale: english })[0].draft).toMatchObject(draft);
 });

@@ -7,7 +7,7 @@ import { GOAL_PERIODS, LONGEST_INTERVAL } from '@/lib/records/goals';
 import { LANGUAGES } from '@/lib/text/locale';
 
 import { closing, OPENING, type Line } from './line';
-import { SPAN_WORDS, SPELT_NUMBER } from './words';
+import { DAY_PART, SPAN_WORDS, SPELT_NUMBER } from './words';
 
 /** From Sunday on. */
 const WEEKDAYS = [
@@ -42,6 +42,7 @@ const NAMED_DAYS: [RegExp, number[]][] = [
     [0, 6],
   ],
   [named('m[/ -]?w[/ -]?f|l[/ -]?x[/ -]?v'), [1, 3, 5]],
+  [named('(?:as|when|if) needed|prn|si hace falta|a demanda'), []],
 ];
 
 const SPAN = GOAL_PERIODS.map((span) => `(${SPAN_WORDS[span]})`).join('|');
@@ -58,6 +59,7 @@ const NAMED_INTERVALS: [RegExp, TrackerSchedule][] = [
   [named('fortnightly|every fortnight'), { every: 2, unit: 'week' }],
 ];
 const EVERY_ONE = closing(`(?:every ?|each |cada |tod[oa]s l[oa]s )(?:${SPAN})`);
+const EVERY_PART = closing(`(?<=\\S +)(?:every|each|cada|todas las|por las) (${DAY_PART})`);
 const ADVERB = closing(
   '(daily|a diario|diariamente)|(weekly|semanalmente)|(monthly|mensualmente)|(yearly|annually|anualmente)',
 );
@@ -103,7 +105,10 @@ export function readSchedule(line: Line): void {
 
 /** "Water the plants every week". After an amount, those words were a goal's period. */
 export function readEveryPeriod(line: Line): void {
-  const found = line.find(EVERY_ONE) ?? (line.guess().isAction ? line.find(ADVERB) : null);
+  const { isAction, traits, metrics } = line.guess();
+  // "Rent monthly" says what the amount is for, and not when to log it.
+  const isRoutine = isAction || traits.has('dose') || metrics[0].aggregation === 'avg';
+  const found = line.find(EVERY_ONE) ?? line.find(EVERY_PART) ?? (isRoutine ? line.find(ADVERB) : null);
   if (!found || line.understood.schedule) return;
   const unit = GOAL_PERIODS[found.groups.findIndex(Boolean)];
   line.take('schedule', unit === 'day' ? { weekdays: EVERY_DAY } : { every: 1, unit }, found);

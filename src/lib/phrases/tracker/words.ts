@@ -20,6 +20,8 @@ export const SPAN_WORDS: Record<Goal['per'], string> = {
   year: 'years?|yrs?|anos?',
 };
 
+export const DAY_PART = 'mornings?|noon|midday|afternoons?|evenings?|nights?|bedtime|mananas?|mediodia|tardes?|noches?';
+
 export const AT_MOST =
   'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
   '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';

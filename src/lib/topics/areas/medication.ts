@@ -11,11 +11,11 @@ export const MEDICATION: Topic[] = [
       levothyroxine, synthroid, thyroxine, sertraline, zoloft, lexapro, prozac, wellbutrin, bupropion, adderall,
       vyvanse, ritalin, concerta, elvanse, lithium, lamictal, gabapentin, prednisone, warfarin, eliquis, lipitor,
       zyrtec, claritin, allegra, flonase, accutane, spironolactone, methotrexate, estrogen, progesterone, aspirin,
-      melatonin, blood thinner, beta blocker, nasal spray, ointment, patch, minoxidil, finasteride, 💊, pills, tablets`,
+      melatonin, blood thinner, beta blocker, water pill, diuretic, nasal spray, ointment, patch, minoxidil, finasteride, 💊, pills, tablets`,
     es: `medicacion, medicina, medicinas, medicamento, medicamentos, pastilla, pasti, pildora, anticonceptivo,
       anticonceptiva, anticonceptivos, antibiotico, antidepresivo, antihistaminico, tiroides, metformina, levotiroxina,
       eutirox, sertralina, sintrom, adiro, litio, prednisona, aspirina, melatonina, jarabe, pomada, parche, colirio,
-      ebastina, progesterona, pastillas`,
+      ebastina, progesterona, diuretico, pastillas`,
   },
   {
     look: ['medkit', 'green'],

@@ -28,7 +28,7 @@ export const MONEY: Topic[] = [
       purchases, buys, outgoings, dues, premium, fine, tax, cash, splurge, copay, copays, deductible, surcharge, levy`,
     es: `dinero, gasto, gastar, gastado, gaste, gastito, coste, costo, presupuesto, factura, recibo, pago, cuota,
       mensualidad, impuesto, multa, efectivo, plata, lana, importe, abono mensual, copago, copagos, deducible,
-      recargo`,
+      recargo, bizum, bizums`,
   },
   {
     look: ['cash', 'green'],

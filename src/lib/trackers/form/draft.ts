@@ -53,7 +53,7 @@ function readValues(
         ? 'avg'
         : 'sum';
   const goal = goalFrom(values, { kind, aggregation, unitId: amounts.unit?.id ?? null }, amount, upTo);
-  const { schedule, problem } = isQuitting({ goal }) ? { schedule: null } : scheduleFrom(values);
+  const { schedule, problem } = isQuitting({ goal }) ? { schedule: null } : scheduleFrom(values, { kind, aggregation });
   if (problem) unread.every = problem;
   const reading = hasFormula(values) ? readFormulaField(values, context, ownId) : null;
   if (reading?.problem) unread.formula = reading.problem;

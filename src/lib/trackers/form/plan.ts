@@ -2,6 +2,7 @@ import type { Tracker } from '@/lib/catalog/types';
 import { goalKindOf, hasGoalField } from '@/lib/goals/kinds';
 import type { GoalField } from '@/lib/goals/kinds/types';
 import type { PlanApplies } from '@/lib/goals/plans';
+import { takesTimes } from '@/lib/goals/schedule';
 import { hasSetting, measureOf, takesGoal } from '@/lib/kinds';
 import type { Goal, TrackerSchedule } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
@@ -78,11 +79,16 @@ export function goalFrom(
   };
 }
 
-export function scheduleFrom({ schedule, every: typed }: PlanValues): {
+export function scheduleFrom(
+  { schedule, every: typed }: PlanValues,
+  tracker: Measured,
+): {
   schedule: TrackerSchedule | null;
   problem?: Message;
 } {
-  if (!schedule || 'weekdays' in schedule) return { schedule };
+  if (!schedule) return { schedule };
+  if ('weekdays' in schedule)
+    return { schedule: takesTimes(measureOf(tracker)) ? schedule : { weekdays: schedule.weekdays } };
   const every = Number(typed);
   return /^\d+$/.test(typed.trim()) && every >= 1 && every <= LONGEST_INTERVAL
     ? { schedule: { ...schedule, every } }
