@@ -8,7 +8,7 @@ const csv = (text) => ({ name: 'history.csv', mimeType: 'text/csv', buffer: Buff
 
 async function importFromMenu(page, text) {
   await barMenu(page, 'File').click();
-  await chooseFile(menuRow(page, 'Import CSV…'), csv(text));
+  await chooseFile(menuRow(page, 'Import CSV or Excel…'), csv(text));
 }
 
 test('Acceptance check 7: CSV import', async ({ page }) => {

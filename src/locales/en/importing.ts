@@ -1,6 +1,6 @@
 export default {
   title: 'Import',
-  commands: { file: 'Import CSV…', cells: 'Import Copied Cells…' },
+  commands: { file: 'Import CSV or Excel…', cells: 'Import Copied Cells…' },
   section: {
     file: 'Import CSV or Excel',
     fileDetail: 'A spreadsheet, or an export of Track & Graph, Loop or Daylio',

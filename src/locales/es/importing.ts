@@ -2,7 +2,7 @@ import type en from '@/locales/en/importing';
 
 export default {
   title: 'Importar',
-  commands: { file: 'Importar CSV…', cells: 'Importar celdas copiadas…' },
+  commands: { file: 'Importar CSV o Excel…', cells: 'Importar celdas copiadas…' },
   section: {
     file: 'Importar CSV o Excel',
     fileDetail: 'Una hoja de cálculo o una exportación de Track & Graph, Loop o Daylio',

@@ -34,26 +34,34 @@ test.each([false, true])(
   },
 );
 
-test('the first sheet with a table is read, and the user can choose another or all', async () => {
-  const month = (day, steps) => [
-    ['Date', 'Steps'],
-    [dateCell(day), steps],
-  ];
+const month = (day, steps, header = 'Steps') => [
+  ['Date', header],
+  [dateCell(day), steps],
+];
+
+test('sheets that continue each other are all read, and the user can choose one', async () => {
   const file = workbookOf({
     About: [['Goal', 9000]],
     January: month('2025-01-20', 800),
     February: month('2025-02-20', 900),
   });
-  const first = await importAfresh(file);
-  expect([first.entries, first.leftOut]).toEqual([
-    ['Steps | 2025-01-20 12:00 | 800 step'],
-    ['These sheets are left out: February, About'],
+  const all = await importAfresh(file);
+  expect([all.entries, all.leftOut]).toEqual([
+    ['Steps | 2025-01-20 12:00 | 800 step', 'Steps | 2025-02-20 12:00 | 900 step'],
+    ['The sheet About is left out.'],
   ]);
-  expect((await importAfresh(file, { answers: { [SHEET_QUESTION]: '1' } })).entries).toEqual([
-    'Steps | 2025-02-20 12:00 | 900 step',
-  ]);
-  expect((await importInto(first.store, file, { answers: { [SHEET_QUESTION]: 'all' } })).added).toBe(1);
-  expect(first.store.catalog.trackers).toHaveLength(1);
+  const one = await importAfresh(file, { answers: { [SHEET_QUESTION]: '1' } });
+  expect(one.entries).toEqual(['Steps | 2025-02-20 12:00 | 900 step']);
+  expect((await importInto(one.store, file, { answers: { [SHEET_QUESTION]: 'all' } })).added).toBe(1);
+  expect(one.store.catalog.trackers).toHaveLength(1);
+});
+
+test.each([
+  ['other columns', month('2025-01-31', 800, 'Total')],
+  ['the same days', month('2025-01-20', 900)],
+])('a sheet with %s is left out until it is asked for', async (_, Other) => {
+  const { entries, leftOut } = await importAfresh(workbookOf({ January: month('2025-01-20', 800), Other }));
+  expect([entries, leftOut]).toEqual([['Steps | 2025-01-20 12:00 | 800 step'], ['The sheet Other is left out.']]);
 });
 
 test('a sheet that was imported as CSV is known as a workbook', async () => {

@@ -5,13 +5,13 @@ import { isBlank, shortened } from '../cells/cells';
 import type { Row } from '../files/sheet';
 import type { Table } from '../tables/find';
 import { headerKey } from '../tables/headers';
-import { clockUnitIn } from '../tables/names';
+import { clockUnitIn, type Subject } from '../tables/names';
 import type { BadRow, Column, FileRow, Item, Role, Series } from '../types';
 
 /** A table with the roles that the user's answers give its columns. */
 export interface ReadableTable extends Table {
   /** What its title or file says that it is about. */
-  subject: { name: string; isKnown: boolean };
+  subject: Subject;
   /** Tells it from the file's other tables. */
   label: string;
   isOnly: boolean;

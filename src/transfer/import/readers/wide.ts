@@ -30,7 +30,10 @@ function nameFromSubject(name: string, { subject }: ReadableTable, context: Form
 function trackedIn(table: ReadableTable, context: FormatContext): Tracked[] {
   const { columns, label, takenHeaders } = table;
   const places = placesFor(columns, 'series', 'value');
-  const isAlone = places.filter((place) => columns[place].samples.length > 0).length === 1;
+  // The words beside a ledger's one amount only describe it.
+  const measured = places
+    .map((place) => columns[place])
+    .filter(({ samples }) => (table.subject.isMoney ? mostly(samples, splitNumber) : samples.length > 0));
   const inWords = wordSplitter(columns.map(({ header }) => header));
   const set = { id: takenHeaders.size > 0 ? `${table.shape} ${label}` : table.shape, name: table.subject.name };
   const ids = new Set<string>();
@@ -40,7 +43,8 @@ function trackedIn(table: ReadableTable, context: FormatContext): Tracked[] {
     const id = key && !ids.has(key) ? key : `${key}\n${place}`;
     ids.add(id);
     const typed = typedName(inWords(column.header));
-    const given = isAlone && column.samples.length > 0 ? nameFromSubject(typed.name, table, context) : undefined;
+    const isAlone = measured.length === 1 && measured[0] === column;
+    const given = isAlone ? nameFromSubject(typed.name, table, context) : undefined;
     const isTaken = takenHeaders.has(headerKey(column.header) || column.header);
     const own = typed.name || context.t('importing.columns.unnamed', { number: place + 1 });
     const name = given ?? (isTaken ? `${label}: ${own}` : own);

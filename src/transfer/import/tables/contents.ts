@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent, pairs } from 'd3-array';
 
 import { groupBy } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
@@ -19,7 +19,11 @@ export const SHEET_QUESTION = `${ONCE}sheet`;
 /** Each table is compared with this many before and after it. */
 const TABLES_COMPARED = 12;
 
-/** A workbook's other sheets are often sums of the first, so they are read only if the user asks. */
+/** A sheet for each month, say: the same columns, and no day twice. */
+const continueEachOther = (tables: readonly Table[]): boolean =>
+  pairs(tables, (a, b) => a.shape === b.shape && !coverSameDays(a, b)).every(Boolean);
+
+/** A workbook's other sheets are often sums of the first, so unless they continue it they are read only if the user asks. */
 function askSheets(tables: readonly Table[], { t, questions }: AskingContext): Sheet[] {
   const sheets = [...new Set(tables.map(({ sheet }) => sheet))];
   if (sheets.length === 1) return sheets;
@@ -30,7 +34,7 @@ function askSheets(tables: readonly Table[], { t, questions }: AskingContext): S
       ...sheets.map(({ name }, place) => ({ value: String(place), label: name })),
       { value: 'all', label: t('importing.ask.allSheets') },
     ],
-    assumed: '0',
+    assumed: continueEachOther(tables) ? 'all' : '0',
   });
   return answer === 'all' ? sheets : [sheets[Number(answer)]];
 }

@@ -32,7 +32,7 @@ export const NAMES = {
   month: /^(?:month|mes)$/,
   year: /^(?:year|ano)$/,
   offset: /^(?:utcoffset|offset|timezone|zonahoraria)$/,
-  note: /notes?$|^(?:notas?|(?:note|comment)text|comments?|comentarios?|remarks|observaciones|memo)$/,
+  note: /notes?$|^(?:notas?|(?:note|comment)text|comments?|comentarios?|remarks|observaciones|memo|descrip(?:t|c)ion|concepto)$/,
   dayCount: /^(?:day|dia)$/,
   calendar: /^(?:weekday|dayofweek|diadelasemana|week|weeknumber|semana|month|mes|year|ano)$/,
   coordinate: /^(?:lat|lon|lng|long|latitude|longitude|latitud|longitud)$/,

@@ -1,7 +1,7 @@
 import { capitalised } from '@/lib/text/letters';
 import { cleanName, fold } from '@/lib/text/names';
 import { guessFrom } from '@/lib/topics/guess';
-import type { NameContext } from '@/lib/topics/metrics';
+import { categoryOf, type NameContext } from '@/lib/topics/metrics';
 
 import { isMonth } from '../cells/dates';
 import type { ClockUnitId, Series } from '../types';
@@ -62,9 +62,17 @@ function subjectIn(caption: string): string {
   return telling.length === 0 || kept.length > MOST_WORDS ? '' : inSentenceCase(cleanName(kept.join(' ')));
 }
 
+export interface Subject {
+  name: string;
+  isKnown: boolean;
+  isMoney?: boolean;
+}
+
 /** What a table is about, from the first of its captions that names something people track, or else anything. */
-export function subjectOf(captions: readonly string[], context: NameContext): { name: string; isKnown: boolean } {
+export function subjectOf(captions: readonly string[], context: NameContext): Subject {
   const names = captions.map(subjectIn).filter(Boolean);
   const known = names.find((name) => guessFrom(name, context).look);
-  return { name: known ?? names.at(0) ?? '', isKnown: known !== undefined };
+  const isMoney =
+    known !== undefined && categoryOf(guessFrom(known, context).metrics[0].unit, context.catalog) === 'money';
+  return { name: known ?? names.at(0) ?? '', isKnown: known !== undefined, isMoney };
 }

@@ -207,8 +207,18 @@ describe('rows as check-ins', () => {
       { name: 'card.csv' },
     );
     expect([await visitLines(store), trackers.at(-1).unitId]).toEqual([
-      ['Card | CORNER COFFEE 12, Food, Sale, -5.75'],
+      ['Card | Food, Sale, -5.75 | CORNER COFFEE 12'],
       'USD',
+    ]);
+  });
+
+  test('a ledger’s amount is named after what the file is about', async () => {
+    const { trackers } = await importAfresh(sheet('Date,Category,Amount / 12/14/2025,Food,5.75'), {
+      name: 'Household spending 2025.csv',
+    });
+    expect(trackers.map(({ name, unitId }) => [name, unitId])).toEqual([
+      ['Category', null],
+      ['Household spending', 'USD'],
     ]);
   });
 
