@@ -9,6 +9,8 @@ import { explainReading, MAX_BACKUP_BYTES, MAX_MEMBERS, refusal, tooLarge } from
 // fflate reads a zip either whole in memory, or as a stream in which it looks for the next signature, which a photo
 // can hold by chance. So members are found here through the zip's own index, and fflate only inflates them.
 
+export type ZipFile = Pick<IncomingFile, 'size' | 'read'>;
+
 export interface Member {
   name: string;
   /** The unpacked size, according to the zip's index. */
@@ -36,12 +38,12 @@ function numberAt(bytes: Uint8Array, at: number, length: 2 | 4 | 8): number {
   return value;
 }
 
-async function bytesAt(file: IncomingFile, start: number, length: number): Promise<Uint8Array> {
+async function bytesAt(file: ZipFile, start: number, length: number): Promise<Uint8Array> {
   if (start + length > file.size) throw refusal('corrupt');
   return file.read(start, start + length).catch(explainReading);
 }
 
-async function findIndex(file: IncomingFile): Promise<{ count: number; length: number; start: number }> {
+async function findIndex(file: ZipFile): Promise<{ count: number; length: number; start: number }> {
   const tailLength = Math.min(file.size, ZIP64_LOCATOR.length + END.length + LONGEST_COMMENT);
   const tail = await bytesAt(file, file.size - tailLength, tailLength);
   let end = tail.length - END.length;
@@ -69,7 +71,7 @@ function widened(numbers: number[], extra: Uint8Array): number[] {
   return numbers.map((number) => (number === SEE_ZIP64 ? numberAt(extra, field + 4 + 8 * taken++, 8) : number));
 }
 
-export async function listMembers(file: IncomingFile): Promise<Member[]> {
+export async function listMembers(file: ZipFile): Promise<Member[]> {
   if (file.size > MAX_BACKUP_BYTES) throw tooLarge();
   if (file.size < 4) throw refusal('cutShort');
   if (numberAt(await bytesAt(file, 0, 4), 0, 4) !== MEMBER_HEADER.signature) throw refusal('notBackup');
@@ -95,8 +97,14 @@ export async function listMembers(file: IncomingFile): Promise<Member[]> {
 }
 
 /** Stops as soon as a member unpacks to more than it claimed. */
-export async function readMember(file: IncomingFile, member: Member, pause: () => Promise<void>): Promise<Uint8Array> {
-  if (Math.max(member.size, member.packedSize) > MAX_FILE_BYTES) throw tooLarge();
+export async function readMember(
+  file: ZipFile,
+  member: Member,
+  pause: () => Promise<void>,
+  maxBytes = MAX_FILE_BYTES,
+): Promise<Uint8Array> {
+  if (Math.max(member.size, member.packedSize) > maxBytes) throw tooLarge();
+  if (member.size === 0) return new Uint8Array();
   // The length of the header is unknown, and reading too much once is quicker than reading twice.
   const length = Math.min(LONGEST_HEADER + member.packedSize, Math.max(1, file.size - member.offset));
   const whole = await bytesAt(file, member.offset, length);

@@ -35,7 +35,7 @@ async function readWithinLimit(file: IncomingFile): Promise<Uint8Array> {
 }
 
 async function openZip(bytes: Uint8Array, fileName: string): Promise<ImportFile> {
-  const parts = unpack(bytes, (name) => {
+  const parts = await unpack(bytes, (name) => {
     if (/^(?:content\.xml$|Index\/|xl\/workbook\.bin$)/.test(name))
       throw new Problem('importing.problem.otherWorkbook');
     if (isWorkbookPart(name)) refuseLarger(bytes.length, MAX_WORKBOOK_MEGABYTES);

@@ -1,16 +1,17 @@
-import { strFromU8, zipSync, type Unzipped } from 'fflate';
-
+import { max, sum } from 'd3-array';
+import { pacer } from '@/lib/async/pacer';
 import { inBatches } from '@/lib/collections';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { Problem } from '@/lib/text/problem';
 import { DAY, HOUR } from '@/lib/time/days';
 
 import { MAX_WORKBOOK_CELLS } from '../limits';
-import { withPercentagesAsText } from './percentages';
-import { filledIn, type Sheet } from './sheet';
+import { filledIn, type Row, type Sheet } from './sheet';
 import { withoutControls } from './text';
+import { visitPieces } from './workbook-pieces';
+import type { ZipParts } from './zip';
 
-const ROWS_AT_ONCE = 200;
+const ROWS_AT_ONCE = 100;
 /** Day 0 in each of Excel's two date systems. A time or a duration arrives as a date soon after it. */
 const EPOCHS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
 const LONGEST_DURATION = 366 * DAY;
@@ -33,39 +34,53 @@ function cellText(cell: unknown): string {
   return withoutControls(String(cell ?? '')).trim();
 }
 
-/** The size of the rectangle that holds a sheet's values. One stray cell far away can make it billions. */
-function cellsSpanned(xml: string): number {
-  let [width, height] = [0, 0];
-  for (const [, letters, row] of xml.matchAll(/\br="([A-Z]+)(\d+)"[^>/]*>(?!<\/)/g)) {
+/** The rectangle that holds a sheet's values. One stray cell far away can make it billions of cells. */
+interface Span {
+  width: number;
+  height: number;
+}
+
+function widened({ width, height }: Span, rows: string): Span {
+  for (const [, letters, row] of rows.matchAll(/\br="([A-Z]+)(\d+)"[^>/]*>(?!<\/)/g)) {
     const column = [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
     [width, height] = [Math.max(width, column), Math.max(height, Number(row))];
   }
-  return width * height;
+  return { width, height };
 }
 
-export async function workbookSheets(parts: Unzipped, fileName: string): Promise<Sheet[]> {
-  let cells = 0;
-  for (const [name, xml] of Object.entries(parts))
-    if (name.includes('sheets/')) cells += cellsSpanned(strFromU8(xml, true));
-  if (cells > MAX_WORKBOOK_CELLS) throw new Problem('importing.problem.tooManyCells', { max: MAX_WORKBOOK_CELLS });
-
+/** The rows that aren't blank, by the name of their sheet. A sheet that is one chart has none. */
+async function readSheets(parts: ZipParts): Promise<Map<string, Row[]>> {
   const { default: readWorkbook } = await import('read-excel-file/universal');
-  // The library inflates large parts in a worker, which phones don't have. It copies parts that aren't compressed.
-  const sheets = await readWorkbook(zipSync(withPercentagesAsText(parts), { level: 0 })).catch((cause: unknown) => {
-    throw new Problem('importing.problem.damagedWorkbook', undefined, { cause });
-  });
-  // A sheet that is one chart has no data.
-  return sheets.map(({ sheet, data = [] }) => ({
-    name: sheet,
-    fileName,
-    lineCount: data.length,
-    *rows() {
-      let line = 0;
-      for (const some of inBatches(data, ROWS_AT_ONCE)) {
-        const rows = some.map((row) => ({ line: ++line, cells: row.map(cellText) }));
-        const filled = rows.filter((row) => filledIn(row).length > 0);
-        if (filled.length > 0) yield filled;
+  const [sheets, spans] = [new Map<string, Row[]>(), new Map<string, Span>()];
+  await visitPieces(parts, pacer(), async ({ part, rows, rowsBefore, workbook }) => {
+    spans.set(part, widened(spans.get(part) ?? { width: 0, height: 0 }, rows));
+    if (sum(spans.values(), ({ width, height }) => width * height) > MAX_WORKBOOK_CELLS)
+      throw new Problem('importing.problem.tooManyCells', { max: MAX_WORKBOOK_CELLS });
+    for (const { sheet, data = [] } of await readWorkbook(workbook())) {
+      if (!sheets.has(sheet)) sheets.set(sheet, []);
+      for (const [index, cells] of data.entries()) {
+        const row = { line: rowsBefore + index + 1, cells: cells.map(cellText) };
+        if (filledIn(row).length > 0) sheets.get(sheet)!.push(row);
       }
-    },
-  }));
+    }
+  });
+  return sheets;
+}
+
+export async function workbookSheets(parts: ZipParts, fileName: string): Promise<Sheet[]> {
+  const sheets = await readSheets(parts).catch((cause: unknown) => {
+    throw cause instanceof Problem ? cause : new Problem('importing.problem.damagedWorkbook', undefined, { cause });
+  });
+  return Array.from(sheets, ([name, rows]) => {
+    const width = max(rows, ({ cells }) => cells.length) ?? 0;
+    const padded = ({ line, cells }: Row): Row => ({ line, cells: cells.concat(Array(width - cells.length).fill('')) });
+    return {
+      name,
+      fileName,
+      lineCount: rows.at(-1)?.line ?? 0,
+      *rows() {
+        for (const some of inBatches(rows, ROWS_AT_ONCE)) yield some.map(padded);
+      },
+    };
+  });
 }

@@ -1,22 +1,29 @@
-import { unzipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
-
+import { pacer } from '@/lib/async/pacer';
 import { Problem } from '@/lib/text/problem';
+import { listMembers, readMember, type ZipFile } from '@/transfer/backup/zip-reader';
 
 import { MAX_UNPACKED_MEGABYTES, MEGABYTE } from '../limits';
 
-/** The members of a zip that are wanted, by name. */
-export function unpack(bytes: Uint8Array, isWanted: (name: string) => boolean): Unzipped {
-  let unpacked = 0;
-  const filter = ({ name, size, originalSize }: UnzipFileInfo): boolean => {
-    if (!isWanted(name)) return false;
-    unpacked += Math.max(size, originalSize);
-    if (unpacked > MAX_UNPACKED_MEGABYTES * MEGABYTE)
-      throw new Problem('importing.problem.unpacksTooLarge', { max: MAX_UNPACKED_MEGABYTES });
-    return true;
-  };
-  try {
-    return unzipSync(bytes, { filter });
-  } catch (cause) {
-    throw cause instanceof Problem ? cause : new Problem('importing.problem.damagedZip', undefined, { cause });
+/** A zip's members by name. */
+export type ZipParts = Record<string, Uint8Array>;
+
+const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * MEGABYTE;
+
+function damaged(cause: unknown): never {
+  throw new Problem('importing.problem.damagedZip', undefined, { cause });
+}
+
+/** The members of a zip that are wanted. */
+export async function unpack(bytes: Uint8Array, isWanted: (name: string) => boolean): Promise<ZipParts> {
+  const file: ZipFile = { size: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
+  const wanted = (await listMembers(file).catch(damaged)).filter(({ name }) => isWanted(name));
+  if (wanted.reduce((total, { size, packedSize }) => total + Math.max(size, packedSize), 0) > MAX_UNPACKED_BYTES)
+    throw new Problem('importing.problem.unpacksTooLarge', { max: MAX_UNPACKED_MEGABYTES });
+
+  const [parts, pace] = [{} as ZipParts, pacer()];
+  for (const member of wanted) {
+    parts[member.name] = await readMember(file, member, pace, MAX_UNPACKED_BYTES).catch(damaged);
+    await pace();
   }
+  return parts;
 }

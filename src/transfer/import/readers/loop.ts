@@ -1,5 +1,3 @@
-import type { Unzipped } from 'fflate';
-
 import type { Goal } from '@/lib/records';
 import { LONGEST_INTERVAL } from '@/lib/records/goals';
 import { freeName, nameKey } from '@/lib/text/names';
@@ -8,6 +6,7 @@ import { OWN_UNIT } from '@/transfer/export/csv-format';
 
 import { readRows } from '../files/rows';
 import { decodeText } from '../files/text';
+import type { ZipParts } from '../files/zip';
 import { headerKey } from '../tables/headers';
 import type { Chunk, ImportFile, Series } from '../types';
 import { loopItem } from './loop-codes';
@@ -40,7 +39,7 @@ function planOf(field: (key: string) => string, measured: boolean): Series['sett
   return hasGoal ? { goal: { value, unitId: OWN_UNIT, direction, per } } : {};
 }
 
-export async function openLoop(parts: Unzipped): Promise<ImportFile> {
+export async function openLoop(parts: ZipParts): Promise<ImportFile> {
   const { Papa } = await import('../files/libraries');
   const files = await Promise.all(
     Object.entries(parts).map(async ([name, content]) => [name, await decodeText(content)]),
