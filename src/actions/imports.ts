@@ -1,7 +1,7 @@
 import { hasOthersThan, readIdsInUse, UNDONE_MARK } from '@/db/repos/imports';
 import type { ImportReceipt } from '@/db/repos/jobs';
 import { hasEntries } from '@/db/repos/unit-history';
-import type { Patch, Transaction } from '@/db/transaction';
+import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { deletedCheckins, MOST_ITEMS, trackersOf } from '@/lib/checkins/checkins';
@@ -48,14 +48,6 @@ export async function addImported<T extends HistoryType>(
     type,
     records.map(({ id, fields }) => ({ id, body: toBody(type, fields), ...stamp })),
   );
-}
-
-export async function correctRecords<T extends HistoryType>(
-  tx: Transaction,
-  type: T,
-  patches: ReadonlyMap<string, Patch<T>>,
-): Promise<void> {
-  await tx.updateMany(type, [...patches.keys()], ({ id }) => patches.get(id)!);
 }
 
 /** Adds those of the trackers that a check-in lacks, as far as it has room. */

@@ -1,8 +1,9 @@
 import { keepReplaced, takeReplaced, type JobName } from '@/db/repos/jobs';
 import type { Held } from '@/db/repos/outbox';
-import type { Transaction } from '@/db/transaction';
+import { readVersionsById } from '@/db/repos/versions';
+import type { Patch, Transaction } from '@/db/transaction';
 import { groupBy } from '@/lib/collections';
-import type { RecordType } from '@/lib/records';
+import type { RecordType, Stored } from '@/lib/records';
 import { idsOf, type Replacement } from '@/lib/records/version';
 
 /** Writes a backup's versions, and keeps those that they replace in case the restore is rolled back. */
@@ -10,7 +11,21 @@ export async function restoreVersions(tx: Transaction, type: RecordType, all: re
   const versions = all.map(({ after }) => after);
   await tx.merge(type, versions, { publish: true });
   const replaced = all.flatMap(({ before, after }) => (before ? { before, replacedAt: after.updatedAt } : []));
-  if (replaced.length > 0) await keepReplaced(tx.sql, 'restore', { type, replaced });
+  await keepReplaced(tx.sql, 'restore', { type, replaced });
+}
+
+/** Edits records for a job, and keeps their versions in case it is rolled back. */
+export async function editHeld<T extends RecordType>(
+  tx: Transaction,
+  job: JobName,
+  type: T,
+  ids: readonly string[],
+  patchFor: (record: Stored<T>) => Patch<T>,
+): Promise<void> {
+  const earlier = await readVersionsById(tx.sql, type, ids);
+  const edited = await tx.updateMany(type, ids, patchFor);
+  const replaced = edited.map(({ id, updatedAt }) => ({ before: earlier.get(id)!, replacedAt: updatedAt }));
+  await keepReplaced(tx.sql, job, { type, replaced });
 }
 
 /** Points the formulas, check-ins, cards and rules that are newer than a backup at what it brought back. */

@@ -36,14 +36,18 @@ test('the log is set aside for a long job, and is copied into the database a mom
   onTestFinished(() => void vi.useRealTimers());
   const home = temporaryDirectory();
   const store = await storeWithLog(home);
-  const modes = new Set();
-  const save = (value) => async (tx) => {
-    modes.add((await tx.sql.all('PRAGMA journal_mode'))[0].journal_mode);
-    await tx.create('setting', { value });
+  const modes = [];
+  const save = (note, count) => async (tx) => {
+    modes.push((await tx.sql.all('PRAGMA journal_mode'))[0].journal_mode);
+    await tx.createMany(
+      'entry',
+      Array(count).fill({ trackerId: 't', at: 0, utcOffset: 0, writtenAt: 0, origin: 'app', note }),
+    );
+    store.clock.advance(1000);
   };
-  await store.writeBatches(Array(10).fill(save('a batch')));
-  await store.write(save('a save'));
-  expect([...modes]).toEqual(['truncate', 'wal']);
+  await store.writeBatches([save('a batch', 2000), save('a batch', 1)]);
+  await store.write(save('a save', 10));
+  expect(modes).toEqual(['wal', 'truncate', 'wal']);
 
   const isCopied = () => readFileSync(join(home, 'notchbook.db')).includes('a save');
   expect(isCopied()).toBe(false);

@@ -8,7 +8,7 @@ export type Writes = keyof typeof MODES;
 const CHECKPOINT_DELAY_MS = 1000;
 /** This is about eight saves. The log is kept short because SQLite reads all of it at each start. */
 const ROWS_PER_CHECKPOINT = 50;
-const LARGE_COMMIT_RECORDS = 1000;
+const MOST_RECORDS_IN_LOG = 1000;
 
 /**
  * Switches the journal mode and runs the checkpoints. Its failures are ignored, because they lose no data and the next
@@ -18,6 +18,7 @@ export class Journal {
   private writes: Writes = 'saves';
   /** This starts low enough to force a checkpoint, because the last run may have left a long log. */
   private rowsAtCheckpoint = -Infinity;
+  private recordsInLog = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -36,7 +37,11 @@ export class Journal {
     if (hasErased) return this.pragma('wal_checkpoint(TRUNCATE)');
     if (this.writes === 'bulk') return;
     // A checkpoint lets SQLite reuse the log, so rolling back a job on a full disk needs room for only one batch.
-    if (changedCount >= LARGE_COMMIT_RECORDS) return this.pragma('wal_checkpoint');
+    this.recordsInLog += changedCount;
+    if (this.recordsInLog >= MOST_RECORDS_IN_LOG) {
+      this.recordsInLog = 0;
+      return this.pragma('wal_checkpoint');
+    }
     this.timer ??= setTimeout(() => this.enqueue(() => this.checkpoint()).catch(() => undefined), CHECKPOINT_DELAY_MS);
   }
 
@@ -45,7 +50,7 @@ export class Journal {
     const [{ rows }] = await this.driver.all<{ rows: number }>('SELECT total_changes() AS rows');
     if (rows - this.rowsAtCheckpoint < ROWS_PER_CHECKPOINT) return;
     await this.driver.exec('PRAGMA wal_checkpoint');
-    this.rowsAtCheckpoint = rows;
+    [this.rowsAtCheckpoint, this.recordsInLog] = [rows, 0];
   }
 
   private pragma(text: string): Promise<void> {

@@ -40,11 +40,19 @@ export interface WriteOptions {
   heldBy?: string;
 }
 
+export interface JobOptions extends WriteOptions {
+  /** Gives each batch a commit of its own, which needs the least free space. */
+  sparingSpace?: boolean;
+}
+
 /** A part of a long job. Each call is short enough for a save to wait for, and an unfinished one is called again. */
 export type Batch = (tx: Transaction) => Promise<'unfinished' | void>;
 
 const DEVICE_ID_LENGTH = 10;
-const BATCHES_PER_COMMIT = 10;
+/** A commit takes about a tenth as long as the work that it saves, and a save has to wait for it. */
+const WORK_PER_COMMIT_MS = 250;
+/** A job that writes fewer records would not repay a change of the journal's mode. */
+const BULK_RECORDS = 2000;
 
 /** Turns SQLite's errors into problems that can be shown to the user. */
 function withProblems(driver: Driver): Driver {
@@ -134,18 +142,23 @@ export class Store {
    * Writes a long job. Commits are slow, so several batches share one unless other work is waiting in the queue. If a
    * batch fails, earlier commits are kept.
    */
-  async writeBatches(batches: readonly Batch[], options: WriteOptions = {}): Promise<void> {
-    let next = 0;
+  async writeBatches(batches: readonly Batch[], options: JobOptions = {}): Promise<void> {
+    let [next, written] = [0, 0];
     const writeSome = async (tx: Transaction): Promise<void> => {
-      const end = Math.min(batches.length, next + BATCHES_PER_COMMIT);
+      const start = this.clock.now();
+      const isCommitDue = (): boolean =>
+        options.sparingSpace || this.waiting > 0 || Math.abs(this.clock.now() - start) >= WORK_PER_COMMIT_MS;
       do {
         if ((await batches[next](tx)) !== 'unfinished') next++;
-      } while (next < end && this.waiting === 0);
+      } while (next < batches.length && !isCommitDue());
+      written += tx.changedCount;
     };
     this.longWrites++;
     try {
-      if (batches.length >= BATCHES_PER_COMMIT) await this.enqueue(() => this.journal.setModeFor('bulk'));
-      while (next < batches.length) await this.write(writeSome, options);
+      while (next < batches.length) {
+        if (written >= BULK_RECORDS && !options.sparingSpace) await this.enqueue(() => this.journal.setModeFor('bulk'));
+        await this.write(writeSome, options);
+      }
     } finally {
       this.longWrites--;
     }

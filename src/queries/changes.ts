@@ -7,7 +7,7 @@ import { readsEntriesOf } from '@/lib/formulas/calculation';
 
 import type { Reads } from './define';
 
-/** A commit of this many records is taken for one batch of a long job. */
+/** During a long job, a commit of this many records is taken for one of its batches. */
 const BATCH = { records: BATCH_SIZES.least, gapMs: 150, shownEveryMs: 5000 };
 
 /** A query that reads the catalog's raw records names their types. Pauses and all else in it describe trackers. */
@@ -41,7 +41,8 @@ export function watchChanges(store: Store, onChange: (isAffected: (reads: Reads)
   store.subscribe((commit) => {
     clearTimeout(quiet);
     if (gathered.push(commit) === 1) since = store.clock.now();
-    if (commit.count < BATCH.records || store.clock.now() - since > BATCH.shownEveryMs) tell();
+    const isBatch = store.isWritingBatches && commit.count >= BATCH.records;
+    if (!isBatch || store.clock.now() - since > BATCH.shownEveryMs) tell();
     else tellOnceQuiet();
   });
 }

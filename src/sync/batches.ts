@@ -1,11 +1,13 @@
+import { readInSteps } from '@/db/batches';
+import type { Reader } from '@/db/reader';
 import { SYNCED_STORED_TYPES, type StoredType } from '@/db/repos/versions';
-import { groupBy, inBatches } from '@/lib/collections';
+import type { Store } from '@/db/store';
+import { groupBy } from '@/lib/collections';
 import type { Version } from '@/lib/records/version';
 
-import { RECORDS_PER_BATCH } from './limits';
 import type { TypedVersion } from './record-line';
 
-/** Up to `RECORDS_PER_BATCH` versions, grouped by type. */
+/** Versions, grouped by type. */
 export type VersionBatch = [StoredType, Version[]][];
 
 export function parentsFirst(records: readonly TypedVersion[]): TypedVersion[] {
@@ -19,5 +21,9 @@ export const versionBatch = (records: readonly TypedVersion[]): VersionBatch =>
     ([storedType, typed]) => [storedType, typed.map(({ version }) => version)],
   );
 
-export const versionBatches = (records: readonly TypedVersion[]): VersionBatch[] =>
-  Array.from(inBatches(parentsFirst(records), RECORDS_PER_BATCH), versionBatch);
+/** Goes through a file's records in steps. It stops early, and returns true, as soon as `read` does. */
+export const readInBatches = (
+  store: Store,
+  records: readonly TypedVersion[],
+  read: (reader: Reader, batch: VersionBatch) => Promise<boolean | void>,
+): Promise<boolean> => readInSteps(store, records, (reader, some) => read(reader, versionBatch(some)));

@@ -1,10 +1,11 @@
 import type { Reader } from '@/db/reader';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { readReleasedVersions } from '@/db/repos/versions';
+import { eachPaced } from '@/lib/async/pacer';
 import { mergeVersions } from '@/lib/records/merging';
 import { compareVersions, idsOf } from '@/lib/records/version';
 
-import { versionBatches, type VersionBatch } from './batches';
+import { readInBatches, type VersionBatch } from './batches';
 import type { IntactFile } from './file-index';
 import { tombstonesOver } from './foreign';
 import { readRecordsFile, writeRecordsFile, type Link } from './link';
@@ -39,16 +40,13 @@ async function withCurrentVersions({ sql }: Reader, batch: VersionBatch): Promis
   return records;
 }
 
-function keepLatest(latest: LatestVersions, records: Iterable<TypedVersion>): LatestVersions {
-  for (const record of records) {
-    const key = `${record.storedType}/${record.version.id}`;
-    const rival = latest.get(key);
-    latest.set(
-      key,
-      rival ? { ...record, version: mergeVersions(record.storedType, rival.version, record.version) } : record,
-    );
-  }
-  return latest;
+function keepLatest(latest: LatestVersions, record: TypedVersion): void {
+  const key = `${record.storedType}/${record.version.id}`;
+  const rival = latest.get(key);
+  latest.set(
+    key,
+    rival ? { ...record, version: mergeVersions(record.storedType, rival.version, record.version) } : record,
+  );
 }
 
 function fitsOneFile(latest: LatestVersions): boolean {
@@ -57,7 +55,7 @@ function fitsOneFile(latest: LatestVersions): boolean {
   return fullnessOf(latest.size, characters) <= 1;
 }
 
-function writeCompacted(
+async function writeCompacted(
   link: Link,
   latest: LatestVersions,
   sources: readonly Header[],
@@ -67,7 +65,9 @@ function writeCompacted(
   const replaces = [...new Set([...idsOf(sources), ...inherited.slice(0, INHERITED_IDS)])];
   const own = link.fileIndex.intact('merged').filter(({ header }) => header.device === link.store.deviceId);
   const changedAt = Math.max(0, ...own.map(({ header }) => header.changedAt));
-  return writeRecordsFile(link, Array.from(latest.values(), encodeLine), { replaces, changedAt, cleanAt });
+  const lines: string[] = [];
+  await eachPaced(latest.values(), (record) => lines.push(encodeLine(record)), link.pause);
+  await writeRecordsFile(link, lines, { replaces, changedAt, cleanAt });
 }
 
 /**
@@ -82,9 +82,11 @@ export async function compactFiles(link: Link, files: readonly IntactFile[]): Pr
     const records = await reread(link, file);
     if (!records) continue;
     const latest: LatestVersions = new Map();
-    for (const batch of versionBatches(records))
-      keepLatest(latest, await link.store.read((reader) => withCurrentVersions(reader, batch)));
-    const joined = keepLatest(new Map(compacted), latest.values());
+    await readInBatches(link.store, records, async (reader, batch) => {
+      for (const record of await withCurrentVersions(reader, batch)) keepLatest(latest, record);
+    });
+    const joined = new Map(compacted);
+    await eachPaced(latest.values(), (record) => keepLatest(joined, record), link.pause);
     if (sources.length === 0 || fitsOneFile(joined)) {
       [compacted, sources] = [joined, [...sources, file.header]];
     } else {

@@ -12,7 +12,7 @@ import { AwaitingUser, EncryptingFolder, forgetEncryption } from './encryption/e
 import { FileIndex } from './file-index';
 import { reviewForeign } from './foreign';
 import { compactSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './housekeeping';
-import { RECORDS_PER_BATCH } from './limits';
+import { LONG_OUTBOX } from './limits';
 import type { Link, SyncDevice } from './link';
 import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
 import { mergeFiles, settleOrphans } from './merge';
@@ -121,7 +121,7 @@ export class SyncEngine {
     const waiting = await this.countWaiting();
     // Files that are still downloading probably contain most of a long outbox, so publishing waits for them.
     const downloading = link.fileIndex.arriving().some(({ size }) => size === null);
-    if (!downloading || waiting <= RECORDS_PER_BATCH) await publish(link, waiting);
+    if (!downloading || waiting <= LONG_OUTBOX) await publish(link, waiting);
 
     await sweepErased(link);
     await this.dropLocalMedia();

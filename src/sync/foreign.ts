@@ -1,3 +1,4 @@
+import { writeRepeatedly, type Step } from '@/db/batches';
 import type { Sql } from '@/db/driver';
 import { noteLeftovers } from '@/db/repos/sync-leftovers';
 import { dropVersions, pageVersions, readVersionsById } from '@/db/repos/versions';
@@ -9,8 +10,7 @@ import { isRecordType } from '@/lib/records';
 import { judgeVersions, type Verdict } from '@/lib/records/merging';
 import { compareVersions, erasesContent, idsOf, type Version } from '@/lib/records/version';
 
-import { versionBatches } from './batches';
-import { RECORDS_PER_BATCH } from './limits';
+import { parentsFirst, versionBatch } from './batches';
 import { decodeLine, encodeLine, identify, type TypedVersion } from './record-line';
 
 // Versions that this release cannot read are kept apart, where the latest wins whole, and passed on.
@@ -49,26 +49,28 @@ export async function mergeForeign(tx: Transaction, versions: readonly Version[]
   return { ...verdict, holdsErased: verdict.holdsErased || erased.size > 0 };
 }
 
+async function reviewPage(tx: Transaction, page: readonly Version[]): Promise<void> {
+  const readable = new Map<string, TypedVersion>();
+  for (const version of page) {
+    const record = decodeLine(encodeLine({ storedType: 'foreign', version }));
+    if (typeof record !== 'string' && record.storedType !== 'foreign') readable.set(version.id, record);
+  }
+  const erased = await tombstonesOver(tx.sql, page);
+  for (const [storedType, versions] of versionBatch(parentsFirst([...readable.values()])))
+    if (storedType !== 'foreign') await tx.merge(storedType, versions, { publish: true });
+  await dropVersions(tx.sql, 'foreign', [...readable.keys(), ...erased.keys()]);
+  tx.hasErased ||= erased.size > 0;
+}
+
 /** Takes in the foreign versions that an update has made readable, and drops those whose record was erased. */
 export async function reviewForeign(store: Store): Promise<void> {
-  for (let afterId = ''; ;) {
-    const page = await store.read(({ sql }) => pageVersions(sql, 'foreign', afterId, RECORDS_PER_BATCH));
-    if (page.length === 0) return;
-    afterId = page[page.length - 1].id;
-    const readable = new Map<string, TypedVersion>();
-    for (const version of page) {
-      const record = decodeLine(encodeLine({ storedType: 'foreign', version }));
-      if (typeof record !== 'string' && record.storedType !== 'foreign') readable.set(version.id, record);
-    }
-    await store.write(
-      async (tx) => {
-        const erased = await tombstonesOver(tx.sql, page);
-        for (const [storedType, versions] of versionBatches([...readable.values()]).flat())
-          if (storedType !== 'foreign') await tx.merge(storedType, versions, { publish: true });
-        await dropVersions(tx.sql, 'foreign', [...readable.keys(), ...erased.keys()]);
-        tx.hasErased ||= erased.size > 0;
-      },
-      { beyondLimit: true },
-    );
-  }
+  if ((await store.read(({ sql }) => pageVersions(sql, 'foreign', '', 1))).length === 0) return;
+  let afterId = '';
+  const step: Step = async (tx, size) => {
+    const page = await pageVersions(tx.sql, 'foreign', afterId, size);
+    await reviewPage(tx, page);
+    afterId = page.at(-1)?.id ?? afterId;
+    return page.length === size;
+  };
+  await writeRepeatedly(store, step, { beyondLimit: true });
 }

@@ -6,7 +6,7 @@ import { deviceIdInFileName } from '@/lib/files/folder-names';
 import { idsOf } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 
-import { versionBatches, type VersionBatch } from './batches';
+import { readInBatches, type VersionBatch } from './batches';
 import { compactFiles, reread } from './compact';
 import type { IntactFile, KnownFile } from './file-index';
 import { reviewForeign, tombstonesOver } from './foreign';
@@ -91,9 +91,8 @@ async function isAnyErasedIn({ sql }: Reader, batch: VersionBatch): Promise<bool
 async function holdsErased(link: Link, file: IntactFile): Promise<boolean | null> {
   const records = await reread(link, file);
   if (!records) return null;
-  for (const batch of versionBatches(records.filter(({ version }) => !version.erasure)))
-    if (await link.store.read((reader) => isAnyErasedIn(reader, batch))) return true;
-  return false;
+  const withContent = records.filter(({ version }) => !version.erasure);
+  return readInBatches(link.store, withContent, isAnyErasedIn);
 }
 
 /**

@@ -1,4 +1,3 @@
-import { BATCH_SIZES } from '@/lib/async/batch-sizer';
 import { DAY, MINUTE } from '@/lib/time/days';
 
 /** The most that a file may hold: records after decompression, or media. */
@@ -9,8 +8,11 @@ export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const RECORDS_PER_FILE = 20_000;
 export const CHARACTERS_PER_FILE = 8_000_000;
 
-/** A save waits for at most one batch of a long job, so batches are kept small. */
-export const RECORDS_PER_BATCH = BATCH_SIZES.most;
+/** Up to this many records are merged in one transaction, so that those saved together appear together. */
+export const FEW_RECORDS = 200;
+
+/** More waiting changes than this come from an import, a restore or joining a folder. */
+export const LONG_OUTBOX = 2000;
 
 /** How long an unreadable file counts as still arriving, before it is reported. */
 export const ARRIVAL_TIME = 5 * MINUTE;

@@ -1,14 +1,13 @@
 import { sum } from 'd3-array';
 
 import { keepFormerRecords, rescueEntries } from '@/actions/rescue';
-import { inSteps } from '@/db/batches';
+import { inSteps, writeRepeatedly } from '@/db/batches';
 import { dequeue, isAnyHeld } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { allAtOnce, batchSizer, type SizedBatch } from '@/lib/async/batch-sizer';
 import { prefetcher } from '@/lib/async/prefetch';
-import { inBatches } from '@/lib/collections';
 import type { RecordType } from '@/lib/records';
 import type { Verdict } from '@/lib/records/merging';
 import type { Version } from '@/lib/records/version';
@@ -19,7 +18,7 @@ import { alertOfRecords, alertOfTrackers } from './alerts';
 import { parentsFirst, versionBatch, type VersionBatch } from './batches';
 import type { IntactFile } from './file-index';
 import { mergeForeign } from './foreign';
-import { RECORDS_PER_BATCH } from './limits';
+import { FEW_RECORDS } from './limits';
 import { readRecordsFile, type Link } from './link';
 import type { RecordsFile } from './records-file';
 
@@ -58,26 +57,24 @@ interface Unpacked extends RecordsFile {
   name: string;
 }
 
-function batchesOf(
+function batchOf(
   { fileIndex }: Link,
-  { name, header, records, fullness, size }: Unpacked,
+  { name, header, records: unordered, fullness, size }: Unpacked,
   erasures: number,
   sized: SizedBatch,
-): Batch[] {
-  const batches = records.length > 0 ? [...inBatches(parentsFirst(records), RECORDS_PER_BATCH)] : [[]];
+  advance: (records: number) => void,
+): Batch {
+  const records = parentsFirst(unordered);
   const result: MergeResult = { holdsErased: false, lostToHeld: false };
-  // A small file is one step, so records that were saved together appear together.
-  return batches.map((batch, index) =>
-    inSteps(batches.length > 1 ? sized : allAtOnce, batch.length, async (tx, start, end) => {
-      await mergeBatch(tx, versionBatch(batch.slice(start, end)), result);
-      const cleanAt = result.holdsErased ? -1 : erasures;
-      const isLast = index === batches.length - 1 && end === batch.length;
-      // The file is indexed with its first step, so that its loss is noticed even if it vanishes half merged.
-      const state = isLast && !result.lostToHeld ? 'merged' : 'merging';
-      const file: IntactFile = { name, size, state, since: tx.now, header, fullness, cleanAt };
-      if ((index === 0 && start === 0) || state === 'merged') await fileIndex.saveIn(tx, { put: [file] });
-    }),
-  );
+  return inSteps(records.length > FEW_RECORDS ? sized : allAtOnce, records.length, async (tx, start, end) => {
+    advance(end - start);
+    await mergeBatch(tx, versionBatch(records.slice(start, end)), result);
+    const cleanAt = result.holdsErased ? -1 : erasures;
+    // The file is indexed with its first step, so that its loss is noticed even if it vanishes half merged.
+    const state = end === records.length && !result.lostToHeld ? 'merged' : 'merging';
+    const file: IntactFile = { name, size, state, since: tx.now, header, fullness, cleanAt };
+    if (start === 0 || state === 'merged') await fileIndex.saveIn(tx, { put: [file] });
+  });
 }
 
 async function mergeGroup(
@@ -87,14 +84,15 @@ async function mergeGroup(
   onShare: (share: number) => void,
 ): Promise<void> {
   const { count } = await link.store.read(({ sql }) => readErasures(sql));
-  const writes = files.flatMap((file) => batchesOf(link, file, count, sized));
-  const steps = [...inBatches(writes, files.length)];
-  const reported = steps.map((left, index): Batch => async (tx) => {
-    onShare(index / steps.length);
-    for (; left.length > 0; left.shift()) if ((await left[0](tx)) === 'unfinished') return 'unfinished';
-  });
+  const total = sum(files, ({ records }) => records.length);
+  let done = 0;
+  const advance = (records: number): void => {
+    onShare(done / Math.max(1, total));
+    done += records;
+  };
   try {
-    await link.store.writeBatches(reported, { beyondLimit: true });
+    const batches = files.map((file) => batchOf(link, file, count, sized, advance));
+    await link.store.writeBatches(batches, { beyondLimit: true });
   } catch (error) {
     // Any other error was caused by one file's records, so the files are retried singly to find it.
     if (error instanceof Problem || error instanceof FolderFailure) throw error;
@@ -144,6 +142,5 @@ export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Pro
 /** Rescues or strips records whose parent is erased. It runs after the last file, since any may move or erase one. */
 export async function settleOrphans(store: Store): Promise<void> {
   await store.write(rescueEntries, { beyondLimit: true });
-  for (let stripped = RECORDS_PER_BATCH; stripped === RECORDS_PER_BATCH;)
-    stripped = (await store.write((tx) => tx.stripOrphans(RECORDS_PER_BATCH), { beyondLimit: true })).result;
+  await writeRepeatedly(store, async (tx, size) => (await tx.stripOrphans(size)) === size, { beyondLimit: true });
 }

@@ -1,15 +1,15 @@
-import { pageReader } from '@/db/batches';
+import { pageReader, writeInSteps } from '@/db/batches';
 import type { Reader } from '@/db/reader';
 import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { dequeueBySeq, pageOutbox } from '@/db/repos/outbox';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { readVersionsById } from '@/db/repos/versions';
-import { groupBy, inBatches } from '@/lib/collections';
+import { groupBy } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
 
 import { hasClockNews } from './devices';
 import { isIntact } from './file-index';
-import { RECORDS_PER_BATCH } from './limits';
+import { LONG_OUTBOX } from './limits';
 import { writeRecordsFile, type Link } from './link';
 import { encodeLine } from './record-line';
 import { fullnessOf } from './records-file';
@@ -57,7 +57,7 @@ async function publishFile(link: Link): Promise<number> {
   const lines = head.flatMap(({ line }) => line ?? []);
   await writeRecordsFile(link, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
   const seqs = head.map(({ seq }) => seq);
-  for (const batch of inBatches(seqs, RECORDS_PER_BATCH)) await store.write(({ sql }) => dequeueBySeq(sql, batch));
+  await writeInSteps(store, seqs, ({ sql }, some) => dequeueBySeq(sql, some));
   return seqs.length;
 }
 
@@ -74,7 +74,7 @@ export async function publish(link: Link, waiting: number): Promise<void> {
   let done = 0;
   let published: number;
   do {
-    link.report(waiting > RECORDS_PER_BATCH ? { task: 'writing', share: done / waiting } : null);
+    link.report(waiting > LONG_OUTBOX ? { task: 'writing', share: done / waiting } : null);
     published = await publishFile(link);
     done += published;
   } while (published > 0 && done < waiting);

@@ -1,9 +1,10 @@
+import { writeRepeatedly } from '@/db/batches';
 import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import { enqueuePage } from '@/db/repos/outbox';
 import { SYNCED_STORED_TYPES } from '@/db/repos/versions';
 
 import { isIntact, type FileIndex, type IntactFile } from './file-index';
-import { hasPassed, OTHERS_FIRST_TIME, RECORDS_PER_BATCH } from './limits';
+import { hasPassed, OTHERS_FIRST_TIME } from './limits';
 import type { Link } from './link';
 
 // Every version on this device is either in the outbox or matched by the same or a newer one in an indexed file.
@@ -32,15 +33,14 @@ export async function hasJoined({ store, folder }: Link): Promise<boolean> {
 export async function queueEverything({ store, fileIndex, folder }: Link): Promise<void> {
   const storedTypes = [...SYNCED_STORED_TYPES];
   let afterId: string | null = null;
-  while (storedTypes.length > 0) {
-    // A transaction ends only at a full page, so that the many small tables share one commit.
-    await store.write(async ({ sql }) => {
-      do {
-        afterId = await enqueuePage(sql, storedTypes[0], afterId ?? '', RECORDS_PER_BATCH);
-        if (afterId === null) storedTypes.shift();
-      } while (afterId === null && storedTypes.length > 0);
-    });
-  }
+  // A step ends only at a full page, or the many small tables would pass for quick pages.
+  await writeRepeatedly(store, async ({ sql }, size) => {
+    do {
+      afterId = await enqueuePage(sql, storedTypes[0], afterId ?? '', size);
+      if (afterId === null) storedTypes.shift();
+    } while (afterId === null && storedTypes.length > 0);
+    return storedTypes.length > 0;
+  });
   await fileIndex.saveWith(async ({ sql }) => {
     await writeLocal(sql, JOINED, joinMark(folder));
     return { drop: fileIndex.all().filter(isIntact) };

@@ -1,6 +1,7 @@
 import { discardUnused } from '@/actions/imports';
 import { discardHeld, putBackReplaced } from '@/actions/jobs';
-import { isAnyReplaced, readJournal, removeJournal, takeReplaced, writeJournal, type JobName } from '@/db/repos/jobs';
+import { writeRepeatedly, type Step } from '@/db/batches';
+import { readJournal, removeJournal, takeReplaced, writeJournal, type JobName } from '@/db/repos/jobs';
 import { countHeld, pageHeld, releasePage, type Held } from '@/db/repos/outbox';
 import { isMediaNamed } from '@/db/repos/sync-leftovers';
 import type { Store } from '@/db/store';
@@ -8,13 +9,10 @@ import type { Transaction } from '@/db/transaction';
 import { serialQueue } from '@/lib/async/serial-queue';
 import { isResident } from '@/lib/records';
 import type { MediaStore } from '@/platform/media/types';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
 import { settleOrphans } from '@/sync/merge';
 
 import { undoImport } from './import/undo';
 import { counting, unwatched, type Progress } from './progress';
-
-const RELEASED_PER_COMMIT = 20_000;
 
 /**
  * Makes an import or a restore all-or-nothing, although it takes many transactions. The job writes with `heldBy` set to
@@ -68,36 +66,44 @@ export class Job {
     return journal.stage === 'writing';
   }
 
-  /** Each page has a commit of its own, which needs the least free space. */
   private async rollBack(progress: Progress): Promise<void> {
     const { store, name } = this;
     const advance = counting(progress, await store.read(({ sql }) => countHeld(sql, name)));
     advance(0);
-    while (await this.hasReplaced()) advance((await store.write((tx) => putBackReplaced(tx, name))).result);
+    // These pages were sized when they were written.
+    const putBackPage: Step = async (tx) => {
+      const count = await putBackReplaced(tx, name);
+      advance(count);
+      return count > 0;
+    };
+    await writeRepeatedly(store, putBackPage, { sparingSpace: true });
 
     // Trackers, options and units go last, because the user may have logged to them meanwhile.
     const made: Held[] = [];
-    const pageAfter = (seq: number): Promise<Held[]> =>
-      store.read(({ sql }) => pageHeld(sql, name, seq, RECORDS_PER_BATCH));
-    for (let page = await pageAfter(0); page.length > 0; page = await pageAfter(page.at(-1)!.seq)) {
-      const history = page.filter(({ type }) => !isResident(type));
+    let seq = 0;
+    const discardPage: Step = async (tx, size) => {
+      const page = await pageHeld(tx.sql, name, seq, size);
       made.push(...page.filter(({ type }) => isResident(type)));
-      await store.write((tx) => discardHeld(tx, history));
+      await discardHeld(
+        tx,
+        page.filter(({ type }) => !isResident(type)),
+      );
+      seq = page.at(-1)?.seq ?? seq;
       advance(page.length);
-    }
+      return page.length === size;
+    };
+    await writeRepeatedly(store, discardPage, { sparingSpace: true });
     await store.write((tx) => discardUnused(tx, made));
   }
 
   /** Hands the records that are still held over to sync. */
   private async release(): Promise<void> {
     const { store, name } = this;
-    for (let seq: number | null = 0; seq !== null;)
-      seq = (await store.write(({ sql }) => releasePage(sql, name, seq!, RELEASED_PER_COMMIT))).result;
-    while (await this.hasReplaced()) await store.write(({ sql }) => takeReplaced(sql, name));
-  }
-
-  private hasReplaced(): Promise<boolean> {
-    return this.store.read(({ sql }) => isAnyReplaced(sql, this.name));
+    let seq: number | null = 0;
+    await writeRepeatedly(store, async ({ sql }, size) => (seq = await releasePage(sql, name, seq!, size)) !== null);
+    await writeRepeatedly(store, async ({ sql }) => (await takeReplaced(sql, name)) !== undefined, {
+      sparingSpace: true,
+    });
   }
 
   private async removeUnusedMedia(hashes: readonly string[] = []): Promise<void> {

@@ -49,11 +49,13 @@ interface ReplacedPage {
 
 const anyPage = (job: JobName): string => `SELECT key FROM local_state WHERE key GLOB '${job}.replaced.*' LIMIT 1`;
 
-export const keepReplaced = (sql: Sql, job: JobName, page: ReplacedPage): Promise<void> =>
-  writeLocal(sql, `${job}.replaced.${page.type}.${page.replaced[0].before.id}`, page);
+export async function keepReplaced(sql: Sql, job: JobName, page: ReplacedPage): Promise<void> {
+  const [first] = page.replaced;
+  if (first) await writeLocal(sql, `${job}.replaced.${page.type}.${first.before.id}`, page);
+}
 
-export const isAnyReplaced = async (sql: Sql, job: JobName): Promise<boolean> =>
-  (await sql.all(anyPage(job))).length > 0;
+export const isAnyReplaced = async (sql: Sql): Promise<boolean> =>
+  (await sql.all(JOB_NAMES.map((job) => `SELECT * FROM (${anyPage(job)})`).join(' UNION ALL '))).length > 0;
 
 /** Removes one page of replaced versions and returns it. */
 export async function takeReplaced(sql: Sql, job: JobName): Promise<ReplacedPage | undefined> {

@@ -18,3 +18,30 @@ export function pacer(): Pace {
     sliceEnd = performance.now() + SLICE_MS;
   };
 }
+
+const ITEMS_A_STEP = 50;
+/** Loops share a slice, or many short ones in a row would never pause. */
+const loopPace = pacer();
+
+/** `forEach` that lets presses through. */
+export async function eachPaced<Item>(
+  items: Iterable<Item>,
+  visit: (item: Item) => void,
+  pace: Pace = loopPace,
+): Promise<void> {
+  let count = 0;
+  for (const item of items) {
+    visit(item);
+    if (++count % ITEMS_A_STEP === 0) await pace();
+  }
+}
+
+/** `map` for items that each take a while. */
+export async function mapPaced<Item, Result>(items: Iterable<Item>, map: (item: Item) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(map(item));
+    await loopPace();
+  }
+  return results;
+}

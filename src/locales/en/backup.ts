@@ -108,7 +108,7 @@ export default {
     tooLarge:
       'The backup is too large. One can hold {{records, figure}} records ({{textGigabytes}} GB of text) and {{files, figure}} files of up to {{megabytes}} MB each, {{gigabytes}} GB in all.',
     unreadable: 'The file couldn’t be read. It may have been moved, or still be downloading. Try again in a moment.',
-    restoring: 'A restore is still being tidied up. Try again in a moment.',
+    restoring: 'An import or a restore is still finishing. Try again in a moment.',
     noRoom: 'This device couldn’t store the files that this needs. Free some space and try again.',
   },
 };

@@ -113,7 +113,7 @@ export default {
       'La copia es demasiado grande. Puede tener {{records, figure}} registros ({{textGigabytes}} GB de texto) y {{files, figure}} archivos de hasta {{megabytes}} MB, con {{gigabytes}} GB en total.',
     unreadable:
       'No se pudo leer el archivo. Puede que se haya movido o que siga descargándose. Inténtalo en un momento.',
-    restoring: 'Aún se está cerrando una restauración. Inténtalo en un momento.',
+    restoring: 'Aún no ha terminado una importación o una restauración. Inténtalo en un momento.',
     noRoom: 'Este dispositivo no pudo guardar los archivos necesarios. Libera espacio y vuelve a intentarlo.',
   },
 } satisfies typeof en;

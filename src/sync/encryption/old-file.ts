@@ -4,7 +4,7 @@ import { dailyBackupIn, isNamedAsRecords, mediaFileName, recordsFileName } from 
 import { judgeVersions } from '@/lib/records/merging';
 import { fieldsOf, idsOf } from '@/lib/records/version';
 import type { FolderFile } from '@/platform/sync-folder/types';
-import { versionBatches, type VersionBatch } from '@/sync/batches';
+import { readInBatches, type VersionBatch } from '@/sync/batches';
 import { tombstonesOver } from '@/sync/foreign';
 import { newFileId, readBytes, readRecordsFile, type FolderReader, type Link } from '@/sync/link';
 import { VERSION } from '@/sync/records-file';
@@ -69,12 +69,9 @@ export async function examineRecords(link: Link, file: OldFile, { isLate, isWant
   if (content === 'newer') return 'unmerged';
   if (typeof content === 'string') return isNamedAsRecords(file.name) ? 'unreadable' : 'stray';
   if (isLate && !isWanted && content.header.version !== VERSION) return 'writtenBack';
-  for (const batch of versionBatches(content.records)) {
-    if (!(await store.read((reader) => holdsNews(reader, batch)))) continue;
-    if (!isWanted) return 'unmerged';
-    return carryOver(link, file, recordsFileName(store.deviceId, store.clock.now(), newFileId(link)));
-  }
-  return 'spare';
+  if (!(await readInBatches(store, content.records, holdsNews))) return 'spare';
+  if (!isWanted) return 'unmerged';
+  return carryOver(link, file, recordsFileName(store.deviceId, store.clock.now(), newFileId(link)));
 }
 
 export function carryMedia(link: Link, file: OldFile, hash: string): Promise<Finding> {

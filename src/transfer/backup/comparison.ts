@@ -94,7 +94,10 @@ export async function compareBackup(
         const inBackup: BackupRange = { ...left, type, theirs, trackerIds, inUseIds };
         const { range, plans, rest } = await store.read((reader) =>
           // Trackers' plans depend on each other, so the catalog is cut alike on every device.
-          sized((size) => compareSome(reader, store.deviceId, inBackup, isResident(type) ? BATCH_SIZES.most : size)),
+          sized(
+            (size) => compareSome(reader, store.deviceId, inBackup, isResident(type) ? BATCH_SIZES.most : size),
+            (compared) => compared.rest !== null,
+          ),
         );
         left = rest;
         if (plans.length > 0) addDifference(comparison, { ...range, type, part, changes: 0, newer: 0 }, plans);

@@ -4,7 +4,7 @@ import { idsOf } from '@/lib/records/version';
 import { Problem } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Write } from '@/platform/files/types';
-import { versionBatches } from '@/sync/batches';
+import { readInBatches } from '@/sync/batches';
 import { tombstonesOver } from '@/sync/foreign';
 import type { TypedVersion } from '@/sync/record-line';
 
@@ -32,13 +32,13 @@ export const isDamaged = (error: unknown): boolean =>
 /** These records of a backup, less those whose content has been erased since. */
 async function withoutErased(store: Store, records: readonly TypedVersion[]): Promise<TypedVersion[]> {
   const erased = new Set<string>();
-  for (const [storedType, versions] of versionBatches(records).flat()) {
-    await store.read(async ({ sql }) => {
+  await readInBatches(store, records, async ({ sql }, batch) => {
+    for (const [storedType, versions] of batch) {
       const here = (await readVersions(sql, storedType, idsOf(versions))).filter(({ erasure }) => erasure);
       const inOwnTable = storedType === 'foreign' ? (await tombstonesOver(sql, versions)).keys() : [];
       for (const id of [...idsOf(here), ...inOwnTable]) erased.add(`${storedType}/${id}`);
-    });
-  }
+    }
+  });
   return records.filter(({ storedType, version }) => version.erasure || !erased.has(`${storedType}/${version.id}`));
 }
 

@@ -51,7 +51,7 @@ test('a save goes in while entries are changed back, and is all that sync gets u
   await phone.apply(await phone.preview(backup), 'keep', () => {
     meanwhile ??= Promise.all([phone.log(water, 9), totalOn(phone), waitingOn(phone)]);
   });
-  expect((await meanwhile).slice(1)).toEqual([3009, 1]);
+  expect((await meanwhile).slice(1)).toEqual([4984, 1]);
   await syncEach(phone, laptop);
   expect([await totalOn(phone), await totalOn(laptop), await leftoversOn(phone)]).toEqual([2509, 2509, []]);
 });
@@ -65,7 +65,7 @@ test('newer entries are deleted in turns too', async () => {
   await logMany(phone, water, 1);
   const totals = [];
   await phone.apply(await phone.preview(backup), 'replace', () => totals.push(totalOn(phone)));
-  expect([...new Set(await Promise.all(totals))]).toEqual([500, 0]);
+  expect([...new Set(await Promise.all(totals))]).toEqual([2475, 2450, 2375, 2275, 1975, 1575, 375, 0]);
 });
 
 test('a cancel puts every entry back as it was, and no backup is made of the state between', async () => {

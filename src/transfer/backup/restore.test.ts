@@ -141,7 +141,7 @@ test('a save goes in between the turns of a restore, which sync gets only once i
     meanwhile ??= Promise.all([laptop.log(water, 9), laptop.values(), waiting()]);
   });
   const [, values, waitingMeanwhile] = await meanwhile;
-  expect([values.length, waitingMeanwhile, await waiting()]).toEqual([2001, 1, 5001]);
+  expect([values.length, waitingMeanwhile, await waiting()]).toEqual([26, 1, 5001]);
   expect(await laptop.rows('SELECT total(sum) AS sum FROM day_totals')).toEqual([{ sum: 5015 }]);
 });
 

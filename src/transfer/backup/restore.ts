@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import { redirectReferences, restoreVersions } from '@/actions/jobs';
+import { repeating, type Step } from '@/db/batches';
 import { enqueue } from '@/db/repos/outbox';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
@@ -8,7 +9,7 @@ import { allAtOnce, batchSizer, type SizedBatch } from '@/lib/async/batch-sizer'
 import { prefetcher } from '@/lib/async/prefetch';
 import { isResident } from '@/lib/records';
 import { idsOf, type Version } from '@/lib/records/version';
-import { versionBatches } from '@/sync/batches';
+import { parentsFirst, versionBatch } from '@/sync/batches';
 import { mergeForeign } from '@/sync/foreign';
 import { Job } from '@/transfer/job';
 import { counting, type Progress } from '@/transfer/progress';
@@ -58,7 +59,7 @@ function applying(context: RestoreContext, difference: Difference): Batch {
   let { afterId } = difference;
   let expected = countChanges(mode, difference);
   let theirs: Version[] | undefined;
-  const step = async (tx: Transaction, size: number): Promise<'unfinished' | void> => {
+  const step: Step = async (tx, size) => {
     const left = { ...difference, afterId, theirs: theirs!, trackerIds, inUseIds };
     const { plans: all, rest } = await compareSome(tx, tx.deviceId, left, size);
     const plans = all.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer');
@@ -70,11 +71,12 @@ function applying(context: RestoreContext, difference: Difference): Batch {
     // A finished batch lets go of its part, or the whole backup would end up in memory.
     if (rest) afterId = rest.afterId;
     else theirs = undefined;
-    return rest ? 'unfinished' : undefined;
+    return rest !== null;
   };
+  const batch = repeating(sized, step);
   return async (tx) => {
     theirs ??= await nextVersions();
-    return sized((size) => step(tx, size));
+    return batch(tx);
   };
 }
 
@@ -93,7 +95,7 @@ async function missingMedia({ media }: BackupDevice, { mediaHashes }: Backup): P
 /** Merges the records that the backup's device could not read, in the same way as sync would. */
 async function mergeForeignParts(tx: Transaction, backup: Backup): Promise<void> {
   for (const part of backup.manifest.parts.filter(({ type }) => type === 'foreign')) {
-    for (const [storedType, versions] of versionBatches(await backup.readPart(part)).flat()) {
+    for (const [storedType, versions] of versionBatch(parentsFirst(await backup.readPart(part)))) {
       if (storedType === 'foreign')
         await enqueue(tx.sql, storedType, idsOf((await mergeForeign(tx, versions)).won), null);
       else await tx.merge(storedType, versions, { publish: true });

@@ -12,7 +12,7 @@ import { SOUND_EXTENSIONS } from '@/lib/attachments/extensions';
 import { inBatches } from '@/lib/collections';
 import type { Write } from '@/platform/files/types';
 import { DeflatedMember, pushInSlices } from '@/sync/deflate';
-import { CHARACTERS_PER_FILE, RECORDS_PER_BATCH } from '@/sync/limits';
+import { CHARACTERS_PER_FILE } from '@/sync/limits';
 import { encodeLine, type TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';
 
@@ -32,6 +32,8 @@ import {
 
 /** For progress: a photo takes about as long as this many records. */
 export const RECORDS_PER_PHOTO = 500;
+
+const RECORDS_PER_PART = 2000;
 
 const EXTENSIONS = new Map<unknown, string>([['image/jpeg', '.jpg'], ...SOUND_EXTENSIONS]);
 
@@ -99,15 +101,15 @@ export class BackupWriter {
 /** Returns a function that reads the next part's records. Parts are the same size however small a device's pages are. */
 function partReader(store: Store, storedType: StoredType): () => Promise<TypedVersion[]> {
   const nextPage = pageReader<TypedVersion>(store, async ({ sql }, last, size) => {
-    // What a restore has changed so far is held, and would be missing from the backup.
-    if (await isAnyReplaced(sql, 'restore')) throw refusal('restoring');
+    // What a job has changed so far is held, and would be missing from the backup.
+    if (await isAnyReplaced(sql)) throw refusal('restoring');
     const versions = await pageVersions(sql, storedType, last?.version.id ?? '', size);
     return versions.map((version) => ({ storedType, version }));
   });
   return async () => {
     const part: TypedVersion[] = [];
-    while (part.length < RECORDS_PER_BATCH) {
-      const page = await nextPage(RECORDS_PER_BATCH - part.length);
+    while (part.length < RECORDS_PER_PART) {
+      const page = await nextPage(RECORDS_PER_PART - part.length);
       if (page.length === 0) break;
       part.push(...page);
     }

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { pageReader } from '@/db/batches';
 import { pageSessions, readOwnedVersions } from '@/db/repos/exports';
 import { readTypesInUse } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
@@ -18,7 +19,7 @@ import { ALL_DAYS, inRange, isoDate, momentNow, type Moment } from '@/lib/time/d
 import { unitLabel } from '@/lib/units/format';
 import type { Write } from '@/platform/files/types';
 
-import { ENTRIES_PER_PAGE, isoOffset, isoWallTime, visitEntries, type ExportJob } from './entries';
+import { isoOffset, isoWallTime, pageVisitor, visitEntries, type ExportJob } from './entries';
 
 /** A field that is undefined is left out of the file. */
 type Item = Record<string, unknown>;
@@ -153,14 +154,14 @@ export async function writeJson(job: ExportJob, write: Write): Promise<void> {
   for (const [type, records] of setup)
     await writeList(listName(type), (add) => add(records.map((record) => itemOf(type, record))));
 
-  await writeList('sessions', async (add) => {
-    for (let afterId = ''; ;) {
-      const page = await store.read((reader) => pageSessions(reader, job, afterId, ENTRIES_PER_PAGE));
-      if (page.length === 0) return;
-      await add(await withOwned(store, page, (session) => sessionItem(formatContext, session)));
-      afterId = page[page.length - 1].id;
-    }
-  });
+  const nextSessions = pageReader<Stored<'session'>>(store, (reader, last, size) =>
+    pageSessions(reader, job, last?.id ?? '', size),
+  );
+  await writeList('sessions', (add) =>
+    pageVisitor(store)(nextSessions, async (some) =>
+      add(await withOwned(store, some, (session) => sessionItem(formatContext, session))),
+    ),
+  );
   await writeList('entries', (add) =>
     visitEntries(job, async (tracker, page) =>
       add(await withOwned(store, page, (entry) => entryItem(formatContext, tracker, entry))),

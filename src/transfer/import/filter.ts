@@ -1,3 +1,4 @@
+import { eachPaced } from '@/lib/async/pacer';
 import type { Catalog } from '@/lib/catalog';
 import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
 import { dayOffOn } from '@/lib/goals/history';
@@ -10,7 +11,6 @@ import { dayOf, type Day } from '@/lib/time/days';
 import type { FileEntry } from './cells/entries';
 import type { Matching } from './matching/match';
 import type { Outcome, Plan } from './outcome';
-import { eachPaced } from './pace';
 import type { ImportContext } from './types';
 
 const SAMPLES = 3;

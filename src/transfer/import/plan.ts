@@ -41,10 +41,10 @@ const contextWith = ({ contents, format }: Surveyed, answers: Answers): ImportCo
 const conventionsOf = ({ store, survey, contents }: Surveyed, context: ImportContext): Setup['conventions'] =>
   settleConventions(survey, contents, dayOf(momentNow(store.clock), 0), context);
 
-function setUp(file: Surveyed, { answers = {}, targets: choices }: Choices): Setup {
+async function setUp(file: Surveyed, { answers = {}, targets: choices }: Choices): Promise<Setup> {
   const context = contextWith(file, answers);
   const conventions = conventionsOf(file, context);
-  const targets = chooseTargets(file.survey.profiles, choices, conventions, context);
+  const targets = await chooseTargets(file.survey.profiles, choices, conventions, context);
   return { context, conventions, targets, checkins: chooseCheckins(targets, context), clock: file.store.clock };
 }
 
@@ -55,7 +55,7 @@ function recallConventions(file: Surveyed, choices: Required<Choices>, given: An
   const open = context.questions.asked.filter(({ id }) => !given[id]);
   let setup: Setup | undefined;
   return recallAnswers(file.store, open, async (way) => {
-    setup ??= setUp(file, choices);
+    setup ??= await setUp(file, choices);
     const conventions = conventionsOf(file, contextWith(file, { ...choices.answers, ...way }));
     return (await readEntries([{ rows: file.survey.ends, share: 0 }], { ...setup, conventions }, unwatched)).entries;
   });
@@ -63,7 +63,7 @@ function recallConventions(file: Surveyed, choices: Required<Choices>, given: An
 
 async function planWith(file: Surveyed, choices: Choices, lasting: Plan['lasting'], progress: Progress): Promise<Plan> {
   const { store, contents } = file;
-  const setup = setUp(file, choices);
+  const setup = await setUp(file, choices);
   const { context, targets, checkins } = setup;
   const { entries, skips, badRows } = await readEntries(contents.read(), setup, between(progress, 0.3, 0.85));
   const matching = await matchRows(store, entries, targets, context);

@@ -109,7 +109,7 @@ test('sync sees nothing of an import until it is complete', async () => {
   const store = await openStore();
   const seen = [];
   await runImport(importJob(store), await planFor(store, LARGE), () => seen.push(waitingToSync(store)));
-  expect(await Promise.all(seen)).toEqual([0, 0, 0, 0, 0]);
+  expect(await Promise.all(seen)).toEqual(Array(11).fill(0));
   expect([await waitingToSync(store), await localKeys(store)]).toEqual([7506, [{ key: 'deviceId' }]]);
 });
 
@@ -138,7 +138,7 @@ test('the start after a crash takes the import back, but keeps what was logged m
   });
 
   const store = await openStore({ driver });
-  expect(await rowsIn(store, 'entries')).toEqual([2001]);
+  expect(await rowsIn(store, 'entries')).toEqual([2126]);
   expect(await importJob(store).settle()).toBe(true);
   expect(await entryLines(store)).toEqual(['Knitting | 2026-10-28 12:00 | 7 rows']);
   expect(await everyRow(store)).toEqual([1, 1, 0, 1, 1, 3, 0, 0]);

@@ -1,14 +1,14 @@
 import { addImported } from '@/actions/imports';
 import { changeSetting } from '@/actions/settings';
 import type { ImportReceipt } from '@/db/repos/jobs';
-import { batchSizer } from '@/lib/async/batch-sizer';
 import type { Job } from '@/transfer/job';
 import { between, unwatched, type Progress } from '@/transfer/progress';
 
+import { writeCorrections } from './correct';
 import { answersFor } from './matching/recall';
 import type { Plan } from './outcome';
 import { batchesOf, idAt, INDEX_DIGITS } from './undo';
-import { createCheckins, createTargets, entryFields, sessionFields, writeChanges, type Ids } from './writes';
+import { createCheckins, createTargets, entryFields, extendCheckins, sessionFields, type Ids } from './writes';
 
 async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<ImportReceipt> {
   const { store } = job;
@@ -27,17 +27,17 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
   const { entries, sessions } = result;
   const ids: Ids = { ...result, sessions: new Map(visits.map((visit, index) => [visit, idAt(sessions, index)])) };
 
-  const split = sessions.count / (sessions.count + entries.count);
-  const sized = batchSizer(store.clock);
+  const total = sessions.count + entries.count + plan.corrections.length;
+  const [split, added] = [sessions.count / total, (sessions.count + entries.count) / total];
   const batches = [
-    ...batchesOf(sized, sessions, between(progress, 0, split), (tx, some, start) =>
+    ...batchesOf(store, sessions, between(progress, 0, split), (tx, some, start) =>
       addImported(
         tx,
         'session',
         some.map((id, index) => ({ id, fields: sessionFields(visits[start + index], ids) })),
       ),
     ),
-    ...batchesOf(sized, entries, between(progress, split, 1), (tx, some, start) =>
+    ...batchesOf(store, entries, between(progress, split, added), (tx, some, start) =>
       addImported(
         tx,
         'entry',
@@ -47,13 +47,20 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
   ];
   await store.writeBatches(batches, held);
 
-  const { changes: corrected } = await store.write(async (tx) => {
-    await writeChanges(tx, plan, ids);
+  const corrected = await writeCorrections(job, plan.corrections, ids, between(progress, added, 1));
+
+  const { changes: extended } = await store.write(async (tx) => {
+    await extendCheckins(tx, plan, ids);
     if (Object.keys(lasting.answers).length > 0)
       await tx.beyondUndo(() => changeSetting(tx, answersFor(lasting.shape), lasting.answers));
     await job.complete(tx);
   });
-  return { ...entries, sessions, corrected, made: changes.map(({ type, id }) => ({ type, id })) };
+  return {
+    ...entries,
+    sessions,
+    corrected: [...corrected, ...extended],
+    made: changes.map(({ type, id }) => ({ type, id })),
+  };
 }
 
 /** Writes all of a plan. If that is cancelled or fails, it is rolled back before the error is thrown. */

@@ -2,12 +2,12 @@ import { range } from 'd3-array';
 
 import { removeUntouched, removeUnused, setSessionsUndone, setUndone } from '@/actions/imports';
 import { revert } from '@/actions/undo';
-import { inSteps } from '@/db/batches';
+import { inSteps, writeInSteps } from '@/db/batches';
 import { readJournal, removeJournal, writeJournal, type IdRange, type ImportReceipt } from '@/db/repos/jobs';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
-import { batchSizer, type SizedBatch } from '@/lib/async/batch-sizer';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
+import { batchSizer } from '@/lib/async/batch-sizer';
+import { isResident } from '@/lib/records';
 import { unwatched, type Progress } from '@/transfer/progress';
 
 /** An imported record's id is a stem, followed by its index in this many hex digits. */
@@ -16,29 +16,41 @@ export const INDEX_DIGITS = 6;
 export const idAt = ({ idStem }: IdRange, index: number): string =>
   idStem + index.toString(16).padStart(INDEX_DIGITS, '0');
 
-/** Splits an import's records into batches. `work` gets the ids of each batch and the index of its first record. */
+/** A batch for some of an import's records. `work` gets the ids of each step and the index of its first record. */
 export function batchesOf(
-  sized: SizedBatch,
+  { clock }: Store,
   ids: IdRange | undefined,
   progress: Progress,
   work: (tx: Transaction, some: string[], start: number) => Promise<void>,
 ): Batch[] {
-  if (!ids) return [];
-  return range(0, ids.count, RECORDS_PER_BATCH).map((first) =>
-    inSteps(sized, Math.min(RECORDS_PER_BATCH, ids.count - first), async (tx, start, end) => {
-      const some = range(first + start, first + end).map((index) => idAt(ids, index));
-      await work(tx, some, first + start);
-      progress((first + end) / ids.count);
-    }),
-  );
+  if (!ids?.count) return [];
+  const batch = inSteps(batchSizer(clock), ids.count, async (tx, start, end) => {
+    const some = range(start, end).map((index) => idAt(ids, index));
+    await work(tx, some, start);
+    progress(end / ids.count);
+  });
+  return [batch];
+}
+
+const isHistory = ({ type }: Change): boolean => !isResident(type);
+const inCatalog = ({ type }: Change): boolean => isResident(type);
+
+/** Reverts the changes to entries and check-in runs, and returns what would revert that. */
+async function revertHistory(store: Store, changes: readonly Change[]): Promise<Change[]> {
+  const reverted: Change[][] = [];
+  // The last change to a record has to be reverted first.
+  await writeInSteps(store, changes.filter(isHistory).reverse(), async (tx, some) => {
+    await revert(tx, some.reverse());
+    reverted.push(tx.changes.splice(0));
+  });
+  return reverted.flat();
 }
 
 /** Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back. */
 function setAllUndone(store: Store, receipt: ImportReceipt, at: number | null, progress: Progress): Promise<void> {
-  const sized = batchSizer(store.clock);
   return store.writeBatches([
-    ...batchesOf(sized, receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
-    ...batchesOf(sized, receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
+    ...batchesOf(store, receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
+    ...batchesOf(store, receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
   ]);
 }
 
@@ -58,12 +70,13 @@ export async function undoImport(
     await removeUntouched(tx, receipt);
   });
   await setAllUndone(store, receipt, store.clock.now(), progress);
+  const uncorrected = await revertHistory(store, receipt.corrected);
   const last = await store.write(async (tx) => {
-    await revert(tx, receipt.corrected);
+    await revert(tx, receipt.corrected.filter(inCatalog));
     await removeUnused(tx, receipt.made);
     await removeJournal(tx.sql, 'import');
   });
-  return [...first.changes, ...last.changes];
+  return [...first.changes, ...uncorrected, ...last.changes];
 }
 
 export async function redoImport(
@@ -73,10 +86,11 @@ export async function redoImport(
   progress = unwatched,
 ): Promise<void> {
   await store.write(async (tx) => {
-    await revert(tx, undone);
+    await revert(tx, undone.filter(inCatalog));
     // If the redo is cut short, the next start undoes it again.
     await writeJournal(tx.sql, 'import', { ...receipt, stage: 'undoing' });
   });
+  await revertHistory(store, undone);
   await setAllUndone(store, receipt, null, progress);
   await store.write(({ sql }) => removeJournal(sql, 'import'));
 }

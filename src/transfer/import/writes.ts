@@ -1,22 +1,19 @@
 import { createCheckin } from '@/actions/checkins';
 import { livingTracker } from '@/actions/entries';
-import { addImportedOptions, correctRecords, extendCheckin } from '@/actions/imports';
+import { addImportedOptions, extendCheckin } from '@/actions/imports';
 import { skipDays } from '@/actions/pauses';
 import { createTracker } from '@/actions/trackers';
 import { ensureUnit } from '@/actions/units';
-import type { Patch, Transaction } from '@/db/transaction';
+import type { Transaction } from '@/db/transaction';
 import { findCheckin, freeCheckinName } from '@/lib/checkins/checkins';
-import { inBatches } from '@/lib/collections';
 import { kindToLog } from '@/lib/entries/logged-kind';
 import { cleanText } from '@/lib/entries/rules';
 import { kindOf, takesAmounts } from '@/lib/kinds';
 import type { NewFields } from '@/lib/records';
 import { Problem } from '@/lib/text/problem';
 import type { UnitChoice } from '@/lib/units/custom';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
 
 import type { FileEntry, FileVisit } from './cells/entries';
-import type { Correction } from './matching/corrections';
 import { importKey } from './matching/keys';
 import type { Plan } from './outcome';
 import type { CheckinTarget } from './trackers/checkins';
@@ -112,46 +109,9 @@ export function entryFields(tx: Transaction, row: FileEntry, { targets, sessions
   };
 }
 
-/** Only what changed in the file is written, so that the user's other edits stay. */
-function patchFor(tx: Transaction, { row, entry, of }: Correction, ids: Ids): Patch<'entry'> {
-  const fields = entryFields(tx, row, ids);
-  const { at, utcOffset, writtenAt, unitId } = fields;
-  const { field } = kindOf(row.target.tracker);
-  return {
-    importKey: fields.importKey,
-    ...(of.includes('time') && { at, utcOffset }),
-    ...(of.includes('value') && { [field]: fields[field] }),
-    ...((of.includes('unit') || (of.includes('value') && !row.bare)) && { unitId, writtenAt }),
-    ...(of.includes('note') && { note: entry.sessionId && !entry.note ? null : cleanText(row.note) }),
-  };
-}
-
-/** Makes the changes to what the user already had: corrections, new trackers in their check-ins, and entries that join one. */
-export async function writeChanges(tx: Transaction, { corrections, checkins }: Plan, ids: Ids): Promise<void> {
+/** Adds the new trackers to the check-ins that the user already had. */
+export async function extendCheckins(tx: Transaction, { checkins }: Plan, ids: Ids): Promise<void> {
   for (const checkin of checkins)
     if (checkin.included && checkin.existing)
       await extendCheckin(tx, checkin.existing.id, trackerIdsOf(checkin, ids.targets));
-
-  const joining = [...ids.sessions].flatMap(([{ looseIds = [] }, sessionId]) =>
-    looseIds.map((id) => [id, { sessionId }] as const),
-  );
-  for (const some of inBatches(joining, RECORDS_PER_BATCH)) await correctRecords(tx, 'entry', new Map(some));
-
-  for (const some of inBatches(corrections, RECORDS_PER_BATCH)) {
-    await correctRecords(tx, 'entry', new Map(some.map((one) => [one.entry.id, patchFor(tx, one, ids)])));
-    const sessions = new Map<string, Patch<'session'>>();
-    for (const {
-      row: { at, utcOffset, note },
-      entry,
-      of,
-    } of some) {
-      if (!entry.sessionId) continue;
-      sessions.set(entry.sessionId, {
-        ...sessions.get(entry.sessionId),
-        ...(of.includes('time') && { at, utcOffset }),
-        ...(of.includes('note') && !entry.note && { note: cleanText(note) }),
-      });
-    }
-    await correctRecords(tx, 'session', sessions);
-  }
 }

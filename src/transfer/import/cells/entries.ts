@@ -4,7 +4,7 @@ import type { Clock } from '@/platform/clock/types';
 import type { Progress } from '@/transfer/progress';
 
 import { BadRows } from '../outcome';
-import { pacer } from '../pace';
+import { progressPacer } from '../pace';
 import { joinNotes } from '../readers/table';
 import type { CheckinTarget } from '../trackers/checkins';
 import type { Target } from '../trackers/targets';
@@ -47,7 +47,7 @@ export async function readEntries(
   { conventions, targets, checkins, clock, context }: Setup,
   progress: Progress,
 ): Promise<{ entries: FileEntry[]; skips: Map<string, Day[]>; badRows: BadRows }> {
-  const pace = pacer(progress);
+  const pace = progressPacer(progress);
   const readMoment = momentReader(conventions, clock);
   const readers = valueReaders(
     targets.filter(({ included }) => included),

@@ -1,13 +1,13 @@
+import { readInSteps } from '@/db/batches';
 import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
+import { eachPaced } from '@/lib/async/pacer';
 import { optionOf } from '@/lib/catalog/values';
-import { inBatches } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
+import { idsOf } from '@/lib/records/version';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';
-import { eachPaced } from '../pace';
 import { ONCE } from '../questions';
 import type { AskingContext } from '../types';
 import { noteEditor, unitEditor, valueEditor, type Editor, type Match } from './differences';
@@ -47,31 +47,24 @@ async function correctionsBy(
 ): Promise<Correction[]> {
   const partsOf = (one: Difference): Part[] => PARTS.filter((part) => editors.includes(one.editors[part]));
   const corrections: Correction[] = [];
-  for (const some of inBatches(
-    differences.filter((one) => partsOf(one).length > 0),
-    RECORDS_PER_BATCH,
-  )) {
-    const entries = await store.read(({ sql }) =>
-      readRecords(
-        sql,
-        'entry',
-        some.map(({ match }) => match.id),
-      ),
-    );
+  const wanted: Difference[] = [];
+  await eachPaced(differences, (one) => partsOf(one).length > 0 && wanted.push(one));
+  await readInSteps(store, wanted, async ({ sql }, some) => {
+    const entries = await readRecords(sql, 'entry', idsOf(some.map(({ match }) => match)));
     const byId = new Map(entries.map((entry) => [entry.id, entry]));
     for (const one of some) {
       const entry = byId.get(one.match.id);
       const of = entry ? partsOf(one).filter((part) => stillDiffers(part, one.row, entry)) : [];
       if (entry && of.length > 0) corrections.push({ row: one.row, entry, of, oldNote: one.match.note });
     }
-  }
+  });
   return corrections.sort((a, b) => a.row.line - b.row.line);
 }
 
 async function findDifferences(store: Store, matches: Iterable<[FileEntry, Match]>): Promise<Difference[]> {
   const differences: Difference[] = [];
   const notedSessions = new Set<string | null>();
-  await eachPaced([...matches], ([row, match]) => {
+  await eachPaced(matches, ([row, match]) => {
     if (hasKey(match) && match.deleted) return;
     const editors: Difference['editors'] = {
       value: hasKey(match) ? valueEditor(row, match) : 'nobody',

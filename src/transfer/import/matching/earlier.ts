@@ -3,12 +3,12 @@ import { min } from 'd3-array';
 import { pageReader } from '@/db/batches';
 import { pageImported, type Imported } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
+import { eachPaced } from '@/lib/async/pacer';
 import type { Tracker } from '@/lib/catalog';
 import { kindOf } from '@/lib/kinds';
 import { DAY } from '@/lib/time/days';
 
 import type { FileEntry } from '../cells/entries';
-import { eachPaced } from '../pace';
 import type { Target } from '../trackers/targets';
 import { parseImportKey, type ImportKey } from './keys';
 

@@ -1,9 +1,9 @@
+import { readInSteps } from '@/db/batches';
 import { readEntriesInSeconds, UNDONE_MARK } from '@/db/repos/imports';
 import type { Store } from '@/db/store';
 import { optionOf } from '@/lib/catalog/values';
-import { groupBy, inBatches } from '@/lib/collections';
+import { groupBy } from '@/lib/collections';
 import { withoutNoise } from '@/lib/numbers/precision';
-import { RECORDS_PER_BATCH } from '@/sync/limits';
 
 import type { FileEntry } from '../cells/entries';
 import type { Format } from '../types';
@@ -23,11 +23,11 @@ export async function matchLogged(
 ): Promise<void> {
   const unsure = entries.filter((row) => !row.target.isNew && !matches.has(row));
   const matchedIds = new Set(unsure.length > 0 ? [...matches.values()].map(({ id }) => id) : []);
-  for (const rows of inBatches(unsure, RECORDS_PER_BATCH)) {
+  await readInSteps(store, unsure, async (reader, rows) => {
     const seconds = [...groupBy(rows, ({ target }) => target.tracker)].flatMap(([tracker, ofTracker]) =>
       tracker.memberIds.map((id): [string, number[]] => [id, [...new Set(ofTracker.map(secondOf))]]),
     );
-    const logged = await store.read((reader) => readEntriesInSeconds(reader, Object.fromEntries(seconds)));
+    const logged = await readEntriesInSeconds(reader, Object.fromEntries(seconds));
     const alike = groupBy(logged.length > 0 ? rows : [], (row) =>
       matchKey(row.target.tracker.id, secondOf(row), row.value),
     );
@@ -49,5 +49,5 @@ export async function matchLogged(
       matches.set(row, entry);
       matchedIds.add(entry.id);
     }
-  }
+  });
 }

@@ -1,9 +1,9 @@
 import type { Store } from '@/db/store';
+import { eachPaced } from '@/lib/async/pacer';
 import { groupBy } from '@/lib/collections';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';
-import { eachPaced } from '../pace';
 import { ONCE } from '../questions';
 import type { Target } from '../trackers/targets';
 import type { ImportContext } from '../types';
@@ -22,15 +22,21 @@ export interface Matching {
 }
 
 /** The earlier entries of each of the file's trackers: those of its name, and those of the name that it had before. */
-function oldsOf(targets: readonly Target[], histories: readonly History[], agreements: Matching['agreements']): Old[] {
+async function oldsOf(
+  targets: readonly Target[],
+  histories: readonly History[],
+  agreements: Matching['agreements'],
+): Promise<Old[]> {
   const wasReworded = (target: Target, history: History): boolean =>
     target.tracker.id === history.tracker.id &&
     !targets.some(({ source }) => source === history.source) &&
     (agreements.get(target) ?? []).some((agreement) => agreement.history === history);
-  return histories.flatMap((history) => {
+  const olds: Old[] = [];
+  for (const history of histories) {
     const target = targets.find((one) => one.included && (isOwnHistory(one, history) || wasReworded(one, history)));
-    return target ? history.entries.map((entry) => Object.assign(entry, { target })) : [];
-  });
+    if (target) await eachPaced(history.entries, (entry) => olds.push(Object.assign(entry, { target })));
+  }
+  return olds;
 }
 
 const matchedCells = (pair: Pair): [FileEntry, Old][] =>
@@ -70,7 +76,7 @@ export async function matchRows(
   const histories = await loadHistories(store, entries);
   const rowsByTarget = groupBy(histories.length > 0 ? entries : [], ({ target }) => target);
   const agreements = await compareHistories(rowsByTarget, histories);
-  const olds = oldsOf(targets, histories, agreements);
+  const olds = await oldsOf(targets, histories, agreements);
 
   const groups: { unpaired: Unpaired; unchanged: Pair[] }[] = [];
   async function pairGroup(unpaired: Unpaired): Promise<void> {

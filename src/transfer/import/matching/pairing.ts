@@ -1,10 +1,10 @@
 import { greatest } from 'd3-array';
 
+import { eachPaced } from '@/lib/async/pacer';
 import { groupBy } from '@/lib/collections';
 import { DAY, HOUR } from '@/lib/time/days';
 
 import type { FileEntry } from '../cells/entries';
-import { eachPaced } from '../pace';
 import type { Target } from '../trackers/targets';
 import { INDEX_DIGITS } from '../undo';
 import { valueEditor } from './differences';

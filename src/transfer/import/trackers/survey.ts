@@ -3,7 +3,7 @@ import type { Progress } from '@/transfer/progress';
 
 import { readDate, type DayOrder } from '../cells/dates';
 import { MAX_ENTRIES, MAX_TRACKERS } from '../limits';
-import { pacer } from '../pace';
+import { progressPacer } from '../pace';
 import type { Contents, FileRow } from '../types';
 import { addToProfile, newProfile, type Evidence, type Profile } from './profile';
 
@@ -28,7 +28,7 @@ function noteDate({ dayOrder, yearless }: Survey, row: FileRow): void {
 
 /** Reads the whole file to detect kinds, units, and how numbers and dates are written. */
 export async function surveyFile(contents: Contents, progress: Progress): Promise<Survey> {
-  const pace = pacer(progress);
+  const pace = progressPacer(progress);
   const profiles = new Map<string, Profile>();
   const survey: Survey = { profiles: [], dayOrder: { votes: { dmy: 0, mdy: 0 } }, yearless: [], ends: [] };
   let count = 0;

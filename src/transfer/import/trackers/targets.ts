@@ -1,5 +1,6 @@
 import { range } from 'd3-array';
 
+import { mapPaced } from '@/lib/async/pacer';
 import type { Tracker } from '@/lib/catalog';
 import { starsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
@@ -128,14 +129,14 @@ function readingOn(
   return { clock, bareUnit: unit ?? { unitId: tracker.unitId }, statesUnit: Boolean(stated || clock?.isStated) };
 }
 
-export function chooseTargets(
+export async function chooseTargets(
   profiles: readonly Profile[],
   choices: ReadonlyMap<string, TargetChoice> | undefined,
   conventions: Conventions,
   context: ImportContext,
-): Target[] {
+): Promise<Target[]> {
   const { catalog } = context;
-  const all = profiles.map((profile) => readName(profile, context));
+  const all = await mapPaced(profiles, (profile) => readName(profile, context));
   // "Run (km)" and "Run (min)" keep their whole headers.
   for (const alike of groupBy(all, ({ line }) => nameKey(line.name)).values())
     if (alike.length > 1) for (const named of alike) named.line = { ...named.line, name: named.profile.series.name };
@@ -143,7 +144,7 @@ export function chooseTargets(
   const trackers = [...catalog.trackers];
   const unasked = { ...context, questions: new Questions(context.questions.answers) };
 
-  return all.map((named) => {
+  return mapPaced(all, (named) => {
     const { profile } = named;
     const choice = choices?.get(profile.series.id) ?? {};
     const matched =
