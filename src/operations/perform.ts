@@ -18,7 +18,7 @@ export interface Operation<Result> {
   name: Message;
   write(tx: Transaction): Promise<Result>;
   /** Shown in the notice bar, beside Undo. */
-  notice?(result: Result): string;
+  notice?(result: Result): string | undefined;
 }
 
 /** Adds to a notice what automations logged in its wake, so that nothing is logged unseen. */
@@ -49,7 +49,8 @@ export async function commit<Result>(app: App, operation: Operation<Result>): Pr
   const item = { name: operation.name, changes };
   remember(item);
   await queryCache(app).commitShown();
-  if (operation.notice) offerUndo(app, item, withRuleEntries(app, operation.notice(result), logged.slice(ownCount)));
+  const notice = operation.notice?.(result);
+  if (notice !== undefined) offerUndo(app, item, withRuleEntries(app, notice, logged.slice(ownCount)));
   // Clear an earlier attempt's error, or it would look as if this one had failed.
   else if (earlier?.failure && useNotice.getState().notice === earlier) notify(null);
   return result;

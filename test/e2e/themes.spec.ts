@@ -28,6 +28,7 @@ test('a theme applies at once, is kept as a preset, and is there before the app 
   await expectAccessible(page);
 
   await choose(page, 'Presets', 'Notchbook');
+  await choose(page, 'Appearance', 'System');
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'light');
   await button(page, 'Use Late').click();
   await expect(field(page, 'Other tint')).toHaveValue('#ffff00');
@@ -40,4 +41,20 @@ test('a theme applies at once, is kept as a preset, and is there before the app 
   expect(await page.evaluate(() => window.firstColor)).toBe(midnight);
   await button(page, 'Delete Late').click();
   await expect(button(page, 'Use Late')).toHaveCount(0);
+});
+
+test('a preset keeps Dark, and one that changes the appearance says so @desktop', async ({ page }) => {
+  await page.goto('/settings/theme');
+  await choose(page, 'Appearance', 'Dark');
+  for (const name of ['Meadow', 'Ledger', 'Notchbook']) {
+    await choose(page, 'Presets', name);
+    await expect(page.getByRole('radio', { name, exact: true })).toBeChecked();
+    await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+  }
+
+  await choose(page, 'Appearance', 'Light');
+  await choose(page, 'Presets', 'Ember');
+  await expect(page.getByText('This preset also sets Appearance to Dark')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'light');
 });

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Backdrop, Row } from '@/components/ui';
-import { RADIUS } from '@/constants/tokens';
-import { themedStyles } from '@/hooks';
-import type { Look } from '@/lib/theme/looks';
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { themedStyles, useTheme } from '@/hooks';
+import { withPreset, type Look } from '@/lib/theme/looks';
 
 import { InLook } from './theme-provider';
 
@@ -24,8 +24,10 @@ function Page(): ReactNode {
   );
 }
 
-/** A tiny dashboard in a look. It fills its parent. */
-export function Miniature({ look }: { look: Look }): ReactNode {
+/** A tiny dashboard as a preset would make it. It fills its parent. */
+export function Miniature({ preset }: { preset: Look }): ReactNode {
+  const { look: inUse } = useTheme();
+  const look = useMemo(() => withPreset(inUse, preset), [inUse, preset]);
   return (
     <InLook look={look}>
       <Page />
@@ -34,13 +36,13 @@ export function Miniature({ look }: { look: Look }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  page: { padding: '12%', gap: 3 },
+  page: { paddingHorizontal: '12%', paddingVertical: SPACE.sm, gap: 3 },
   hero: { flex: 2, borderRadius: RADIUS.xs - 2, backgroundColor: theme.tint.fill },
   card: {
     flex: 3,
     alignItems: 'flex-end',
     justifyContent: 'space-evenly',
-    paddingVertical: '5%',
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.xs - 2,
     borderWidth: 1,
     borderColor: theme.line,

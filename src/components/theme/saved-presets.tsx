@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,9 +11,9 @@ import { useApp } from '@/context/app';
 import { themedStyles, useCatalog, useT, useTheme } from '@/hooks';
 import { useSave } from '@/hooks/use-save';
 import type { Stored } from '@/lib/records';
-import { lookOf } from '@/lib/theme/looks';
+import { usesPreset } from '@/lib/theme/looks';
 import { perform } from '@/operations/perform';
-import { applyLook } from '@/operations/themes';
+import { applyPreset } from '@/operations/themes';
 
 import { Miniature } from './miniature';
 
@@ -52,7 +51,7 @@ function PresetRow({ preset, onRename }: { preset: Preset; onRename(): void }): 
   const t = useT();
   const app = useApp();
   const styles = useStyles();
-  const inUse = dequal(lookOf(useTheme().look), lookOf(preset));
+  const inUse = usesPreset(useTheme().look, preset);
   const { id, name } = preset;
   const remove = (): void =>
     void perform(app, {
@@ -66,11 +65,11 @@ function PresetRow({ preset, onRename }: { preset: Preset; onRename(): void }): 
         label={t('themes.preset.use', { name })}
         aria-pressed={inUse}
         pressedScale={0.985}
-        onPress={() => applyLook(app, preset)}
+        onPress={() => applyPreset(app, preset)}
         style={styles.use}
       >
         <View style={styles.miniature}>
-          <Miniature look={preset} />
+          <Miniature preset={preset} />
         </View>
         <Column fill>
           <Text variant="strong">{name}</Text>

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 
 import { Card, Mark, Segmented } from '@/components/ui';
@@ -6,8 +5,8 @@ import { Section } from '@/components/ui/section';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { useT, useTheme } from '@/hooks';
-import { BACKDROPS, ICON_COLORS, ICON_VARIANTS, iconOf, lookOf, MODES, PRESETS } from '@/lib/theme/looks';
-import { applyLook } from '@/operations/themes';
+import { BACKDROPS, ICON_COLORS, ICON_VARIANTS, iconOf, MODES, PRESETS, usesPreset } from '@/lib/theme/looks';
+import { applyLook, applyPreset } from '@/operations/themes';
 
 import { ColorChoice } from './color-choice';
 import { Gallery } from './gallery';
@@ -43,10 +42,10 @@ export function ThemeSettings(): ReactNode {
             choices={PRESET_NAMES.map((value) => ({
               value,
               label: t(`themes.presetNames.${value}`),
-              picture: <Miniature look={PRESETS[value]} />,
+              picture: <Miniature preset={PRESETS[value]} />,
             }))}
-            value={PRESET_NAMES.find((name) => dequal(PRESETS[name], lookOf(look)))}
-            onChange={(name) => applyLook(app, PRESETS[name])}
+            value={PRESET_NAMES.find((name) => usesPreset(look, PRESETS[name]))}
+            onChange={(name) => applyPreset(app, PRESETS[name])}
           />
         </Card>
       </Section>

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import ICON_COLORS from '@/assets/icon-variants.json';
 import type { Catalog } from '@/lib/catalog';
 import type { Fields } from '@/lib/records';
@@ -40,7 +42,7 @@ export const BACKDROPS = {
 
 export const PRESETS = {
   notchbook: preset('#2563eb', BACKDROPS.slate, null, 'classic'),
-  fileIndex: preset('#b45309', BACKDROPS.sand, 'grid', 'graphite', 'light'),
+  fileIndex: preset('#b45309', BACKDROPS.sand, 'grid', 'graphite'),
   meadow: preset('#16a34a', BACKDROPS.sage, 'crosses', 'forest'),
   lagoon: preset('#0d9488', BACKDROPS.mist, 'waves', 'classic'),
   blossom: preset('#db2777', BACKDROPS.rose, 'dots', 'blossom'),
@@ -57,6 +59,13 @@ export const CURRENT_THEME_ID = 'current';
 export function lookOf({ tint, backdrop, texture, mediaHash, mode, iconVariant }: Look): Look {
   return { tint, backdrop, texture, mediaHash, mode, iconVariant };
 }
+
+/** The look that choosing a preset leads to. One that isn't made for light or dark keeps the appearance in use. */
+export function withPreset(look: Look, preset: Look): Look {
+  return { ...lookOf(preset), mode: preset.mode === 'system' ? look.mode : preset.mode };
+}
+
+export const usesPreset = (look: Look, preset: Look): boolean => dequal(withPreset(look, preset), lookOf(look));
 
 export function currentLook({ records }: Catalog): Look {
   const current = records.theme.get(CURRENT_THEME_ID);

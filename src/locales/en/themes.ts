@@ -73,6 +73,7 @@ export default {
     example: 'Sunday morning',
     none: 'Keep a look you like and come back to it. Presets sync and back up with their pictures.',
     use: 'Use {{name}}',
+    changedMode: 'This preset also sets Appearance to {{mode}}',
     inUse: 'In use',
   },
 };

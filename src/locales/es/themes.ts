@@ -75,6 +75,7 @@ export default {
     example: 'Mañana de domingo',
     none: 'Guarda un aspecto que te guste y vuelve a él. Los temas se sincronizan y se copian con sus imágenes.',
     use: 'Usar {{name}}',
+    changedMode: 'Este tema también cambia la apariencia a «{{mode}}»',
     inUse: 'En uso',
   },
 } satisfies typeof en;
