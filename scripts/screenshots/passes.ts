@@ -28,6 +28,7 @@ export const PASSES: Record<string, Pass> = {
   tablet: { width: 820, height: 1180, touch: true, locale: 'en-GB', scheme: 'dark', restarts: true },
   'tablet-wide': { ...TABLET_ON_ITS_SIDE, locale: 'es-ES', scheme: 'light' },
   'tablet-large-text': { ...TABLET_ON_ITS_SIDE, locale: 'es-ES', scheme: 'dark', textScale: 1.25 },
+  laptop: { width: 1280, height: 800, locale: 'en-US', scheme: 'light' },
   desktop: { ...DESKTOP, locale: 'en-US', scheme: 'light' },
   'desktop-dark': { ...DESKTOP, locale: 'es-ES', scheme: 'dark' },
   'desktop-small': { width: 900, height: 640, locale: 'es-ES', scheme: 'light', restarts: true },

@@ -84,4 +84,7 @@ export const restart: Step = (visit) => {
   visit.navigation.restartNextTime();
 };
 
+/** As on a device that was never given the folder's key. */
+export const forgetKeys = inPage(() => void indexedDB.deleteDatabase('notchbook-secrets'));
+
 export const followLink = (fragment: string): Step => inPage((hash) => (location.hash = hash), fragment);

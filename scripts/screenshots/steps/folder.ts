@@ -1,5 +1,5 @@
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { answerPickerWith } from '../../../test/e2e/support/devices';
 import { publish, type AddData } from '../data/notebook';
@@ -16,6 +16,9 @@ export const offerFolder =
     if (data.length > 0) Object.assign(ids, await publish(folder, data));
     await answerPickerWith(page, folder);
   };
+
+/** From here on the stop has a folder that this device has never used. */
+export const anotherFolder: Step = (visit) => (visit.folder = join(dirname(visit.folder), 'Family'));
 
 export const bringIn = (...data: AddData[]): Stop => [
   '/settings/sync',

@@ -5,6 +5,7 @@ import type { MessageKey } from '@/lib/text/problem';
 import { settle } from '../picture';
 import type { Params } from '../strings';
 import type { Step, Visit } from '../types';
+import { aboveTabs } from './looking';
 
 export type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 
@@ -115,6 +116,9 @@ export const openMenuOf =
     await page.evaluate((ms) => new Promise((resume) => setTimeout(resume, ms)), LONG_PRESS_MS);
     await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   };
+
+/** A menu that is a sheet keeps these commands one step further in. */
+export const organize = aboveTabs(press('trackers.commands.organize'));
 
 export const pointAt =
   (key: MessageKey): Step =>

@@ -1,4 +1,4 @@
-import { BACKUP, csv, FUEL, HOURLY_STEPS } from '../data/files';
+import { BACKUP, csv, DOUBTFUL, FUEL, HOURLY_STEPS } from '../data/files';
 import { fillStorage, resume, stall, stallAt } from '../steps/database';
 import { restart } from '../steps/device';
 import { choose, fileOf, paste, press, pressNamed } from '../steps/input';
@@ -60,6 +60,22 @@ export const FILES: Stops = {
     '/import',
     choose('importing.choose', csv('Date,Water', '2026-10-01,6', '2026-10-02,8')),
     look('corrections', 'importing.corrected.hint'),
+  ],
+  ...Object.fromEntries(
+    Object.entries(DOUBTFUL).map(([name, [file, question]]) => [
+      `import-asks-${name}`,
+      ['/import', choose('importing.choose', file), look('question', question)],
+    ]),
+  ),
+  'backup-offer': [
+    '/import',
+    choose('importing.choose', csv('Date,Water', '2026-09-01,6', '2026-09-30,7')),
+    press('importing.confirm'),
+    until('importing.job.done'),
+    '/trackers',
+    look('shown', 'desktop.backupOffer.title'),
+    press('desktop.backupOffer.accept'),
+    look('question', 'desktop.backupOffer.once'),
   ],
   backup: [
     '/settings/data',

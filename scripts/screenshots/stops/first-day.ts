@@ -1,6 +1,6 @@
 import { breakDatabase, fillStorage, stall, withBrokenDatabase, withNewerDatabase } from '../steps/database';
 import { beforeStart, inPage, nextRelease, prefer, secondWindow } from '../steps/device';
-import { fill, openMenuOf, press, submit } from '../steps/input';
+import { fill, openMenuOf, organize, press, submit } from '../steps/input';
 import { aboveTabs, keepWaiting, look } from '../steps/looking';
 import type { Stop, Stops } from '../types';
 
@@ -24,6 +24,7 @@ export const FIRST_DAY: Stops = {
   hidden: [
     '/trackers',
     openMenuOf('Water'),
+    ...organize,
     press('trackers.commands.hide'),
     look('all', 'trackers.allHiddenText'),
     press('common.undo'),

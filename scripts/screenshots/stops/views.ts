@@ -1,5 +1,5 @@
 import { prefer } from '../steps/device';
-import { dragFileIn, fill, openMenuOf, paste, press, pressNamed, type } from '../steps/input';
+import { dragFileIn, fill, openMenuOf, organize, paste, press, pressNamed, type } from '../steps/input';
 import { look, until } from '../steps/looking';
 import type { Stops } from '../types';
 
@@ -41,6 +41,7 @@ export const VIEWS: Stops = {
   grouping: [
     '/trackers/:water',
     press('common.more'),
+    ...organize,
     press('trackers.commands.group'),
     look('menu', 'trackers.commands.noGroup'),
     press('trackers.commands.newGroup'),

@@ -23,7 +23,3 @@ export const WEEK: Stops = {
   'week-new-tracker': ['/week', fill('week.add.label', 'Tea in cups, 3 a day')],
   'week-image': ['/week', press('dashboard.image.share'), until('dashboard.image.save')],
 };
-
-export const WIDE_WEEK: Stops = {
-  'backup-offer': ['/week', press('desktop.backupOffer.accept'), until('desktop.backupOffer.once')],
-};
