@@ -1,4 +1,5 @@
 import { openWithSampleData } from './support/dev-panel';
+import { runInPalette } from './support/palette';
 import { button, dialog, expect, expectAccessible, field, test } from './support/test';
 import { createTracker } from './support/trackers';
 
@@ -20,6 +21,16 @@ test('the gallery draws each widget from the user’s own data, and says where w
   await expect(preview).toHaveCSS('width', '158px');
   await page.getByRole('radio', { name: 'Wide' }).click();
   await expect(preview).toHaveCSS('width', '338px');
+});
+
+test('a preview opens on a tracker that has entries @desktop', async ({ page }) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Apples');
+  await createTracker(page, 'Tea in cups');
+  await runInPalette(page, 'tea 2');
+  await page.goto('/settings/widgets');
+  const card = page.getByRole('group', { name: 'Latest and trend' });
+  await expect(card.getByRole('img', { name: /^Tea, 2 cups/ })).toBeVisible();
 });
 
 test('a watch’s log above the maximum outlasts a restart, and can be corrected @phone', async ({ page }) => {

@@ -9,7 +9,7 @@ import { glyph } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useServices } from '@/context/app';
 import { notify, notifyFailure } from '@/context/notices';
-import { themedStyles, useCalendar, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
+import { themedStyles, useCalendar, useFormatContext, useLiveQuery, useOverviews, useTheme } from '@/hooks';
 import { findSubject, subjectsOf, type SubjectWithTrackers, type WidgetKind } from '@/lib/surfaces/subjects';
 import { WIDGET_RADIUS, WIDGET_SIZES, type WidgetSize } from '@/lib/surfaces/tree';
 import { mix } from '@/lib/theme/contrast';
@@ -54,7 +54,10 @@ export function WidgetCard({ kind, size }: WidgetProps): ReactNode {
   const offerWidget = useServices().surfaces?.offerWidget;
   const [subjectId, setSubjectId] = useState<string | null>(null);
   const subjects = subjectsOf(format, kind);
-  const subject = findSubject(subjects, subjectId) ?? subjects.at(0);
+  const overviews = useOverviews().data;
+  const hasEntries = ({ trackers }: SubjectWithTrackers): boolean =>
+    trackers.length === 0 || trackers.some(({ id }) => overviews?.get(id)?.latest);
+  const subject = (subjectId === null ? subjects.find(hasEntries) : findSubject(subjects, subjectId)) ?? subjects.at(0);
   const name = t(`widgets.kinds.${kind}.name`);
   const add = (): void =>
     void offerWidget?.(kind, subject?.id).then(
