@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { localeFor } from '@/lib/text/locale';
+
+import { translatorFor } from '../../test/support/translator';
 import en from './en';
 import es from './es';
 
@@ -18,6 +21,10 @@ const placeholdersByKey = (strings) =>
 
 test('English and Spanish have the same keys and placeholders', () => {
   expect(placeholdersByKey(es)).toEqual(placeholdersByKey(en));
+});
+
+test.each(['7:30 p.m.', '7:30\u202fa.\u00a0m.'])('a sentence that ends with %s has one full stop', (when) => {
+  expect(translatorFor(localeFor('es-MX'))('lock.reset.waiting', { when })).toContain(`${when} Desbloquear`);
 });
 
 test('no string is empty, and every singular has its plural', () => {
