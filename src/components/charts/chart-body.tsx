@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Figure, Row, Text } from '@/components/ui';
@@ -15,6 +15,7 @@ import { openTracker, openTrackerOn } from '@/operations/open-tracker';
 import { ChartFooter, type TableSwitch } from './chart-footer';
 import { ChartTable } from './chart-table';
 import { Cursor } from './cursor';
+import { FiguresAbove } from './figures-above';
 import { Plot } from './plot';
 import { useGrowth } from './use-growth';
 
@@ -29,14 +30,17 @@ interface ChartBodyProps extends Size, TableSwitch {
 const TABLE_ROWS = { card: 4, page: 12 };
 
 function Figures({ figures, compact }: Required<Pick<ChartModel, 'figures'>> & { compact: boolean }): ReactNode {
+  const above = use(FiguresAbove);
   return (
     <Row wrap style={[styles.figures, compact && styles.passive]}>
-      {figures.map(({ label, parts }) => (
-        <Column key={label} accessible>
-          <Text variant="fine">{label}</Text>
-          <Figure parts={parts} variant={compact ? 'subheading' : 'title'} />
-        </Column>
-      ))}
+      {figures
+        .filter(({ label }) => !above.includes(label))
+        .map(({ label, parts }) => (
+          <Column key={label} accessible>
+            <Text variant="fine">{label}</Text>
+            <Figure parts={parts} variant={compact ? 'subheading' : 'title'} />
+          </Column>
+        ))}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FiguresAbove } from '@/components/charts/figures-above';
 import { Divider, FailureBanner, Figure, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
@@ -42,7 +43,11 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const leadsAlone = !wide && (hasPicks(shown) || figures.length > MOST_ON_A_PHONE_LINE);
   return (
     <>
-      {divided && <Divider />}
+      {divided && (
+        <Box style={styles.divider}>
+          <Divider />
+        </Box>
+      )}
       <Row wrap style={[styles.figures, wide && styles.spread, short && styles.low]}>
         {figures.map(({ label, parts }, index) => (
           <Box
@@ -60,7 +65,7 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
           </Box>
         ))}
       </Row>
-      {children}
+      <FiguresAbove value={figures.map(({ label }) => label)}>{children}</FiguresAbove>
     </>
   );
 }
@@ -68,6 +73,7 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start', minHeight: 56, columnGap: SPACE.xl, rowGap: SPACE.sm },
   spread: { columnGap: SPACE.xxl + SPACE.sm, rowGap: SPACE.lg },
+  divider: { paddingVertical: SPACE.xs },
   figure: { maxWidth: '100%' },
   ownLine: { width: '100%' },
   // Puts the smaller figures on the leading one's baseline.

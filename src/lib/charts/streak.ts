@@ -132,7 +132,9 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
             ? 'trackers.figures.freeDays'
             : byResult
               ? 'formulas.chart.kept'
-              : `charts.streak.kept.${basis}`,
+              : basis === 'yes'
+                ? 'trackers.figures.yesDays'
+                : `charts.streak.kept.${basis}`,
         ),
         tally.kept,
         t('charts.streak.outOf', { length: t(`charts.streak.length.${span}`, { count: tally.of }) }),

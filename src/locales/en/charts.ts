@@ -180,7 +180,7 @@ export default {
   streak: {
     current: 'Current streak',
     best: 'Best ever',
-    kept: { yes: 'With a yes', goal: 'Goal met', logged: 'Logged' },
+    kept: { goal: 'Goal met', logged: 'Logged' },
     basis: { yes: 'Days in a row with a yes', goal: 'Goals met in a row', logged: 'Days in a row with an entry' },
     outOf: 'of {{length}}',
     gist: 'Current streak {{current}}, best {{best}}',

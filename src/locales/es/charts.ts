@@ -196,7 +196,7 @@ export default {
   streak: {
     current: 'Racha actual',
     best: 'La mejor',
-    kept: { yes: 'Con un sí', goal: 'Meta cumplida', logged: 'Anotado' },
+    kept: { goal: 'Meta cumplida', logged: 'Anotado' },
     basis: {
       yes: 'Días seguidos con un sí',
       goal: 'Metas cumplidas seguidas',
