@@ -34,6 +34,12 @@ export function UnitChips({ form: { line }, values, errors, set, goTo, onSubmit 
   const idle = !wide && { backgroundColor: theme.card };
   const nameOf = (choice: UnitChoice): string =>
     describeUnit(format, choice)?.[isClockUnit(format.catalog.units.get(choice.unitId)) ? 'name' : 'short'] ?? '';
+  const offered = [...(isListed ? [] : [unit]), ...likely];
+  // A US cup and a metric one would be two chips of one name.
+  const chips = offered.filter((choice) => {
+    const namesakes = offered.filter((other) => nameOf(other) === nameOf(choice));
+    return choice === (namesakes.find((other) => dequal(other, unit)) ?? namesakes[0]);
+  });
   return (
     <Column style={styles.raised}>
       <Section title={t('units.unit')}>
@@ -49,7 +55,7 @@ export function UnitChips({ form: { line }, values, errors, set, goTo, onSubmit 
           />
         )}
         <Row gap="sm" wrap>
-          {[...(isListed ? [] : [unit]), ...likely].map((choice, index) => {
+          {chips.map((choice, index) => {
             const isChosen = dequal(choice, unit);
             return (
               <Chip
