@@ -1,5 +1,6 @@
 import { openWithSampleData } from './support/dev-panel';
-import { expect, test } from './support/test';
+import { expect, goToSection, group, heading, test } from './support/test';
+import { openTracker } from './support/tracker-list';
 
 test('the offer to install covers nothing, and a tablet on its side shows Settings @phone', async ({ page }) => {
   await openWithSampleData(page);
@@ -12,4 +13,18 @@ test('the offer to install covers nothing, and a tablet on its side shows Settin
   await expect(page.getByRole('navigation').getByRole('button', { name: 'Menu' })).toBeInViewport();
   const { y, height } = await main.boundingBox();
   expect((await offer.boundingBox()).y).toBe(y + height);
+});
+
+test('on the smallest phone a title shares its row, and a page says each figure once @phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWithSampleData(page);
+  await goToSection(page, 'Trackers');
+  const title = await heading(page, 'Trackers').boundingBox();
+  const menu = await page.getByRole('button', { name: 'Menu' }).boundingBox();
+  expect(title.y).toBeLessThan(menu.y + menu.height / 2);
+
+  await openTracker(page, 'Vitamins');
+  await expect(page.getByText('Current streak')).toBeVisible();
+  await expect(group(page, 'Yes on')).toBeVisible();
+  await expect(page.getByText(/^\d+\sof \d+ days$/).filter({ visible: true })).toHaveCount(1);
 });

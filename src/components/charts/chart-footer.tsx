@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 import type { LegendItem } from '@/lib/charts/model';
 
@@ -31,13 +32,20 @@ export function ChartFooter({
   children,
 }: ChartFooterProps): ReactNode {
   const t = useT();
+  const { narrow } = useLayout();
+  const hasLegend = legend.length > 0 && !asTable;
+  // Beside the buttons, a narrow phone has room for only one of the two.
+  const printBelow = narrow && hasLegend;
+  const print = (
+    <Text variant="fine" style={styles.notes}>
+      {notes.join(' · ')}
+    </Text>
+  );
   return (
-    <Row gap="sm" style={styles.footer}>
+    <Row wrap style={styles.footer}>
       <Row fill wrap style={styles.print}>
-        {legend.length > 0 && !asTable && <Legend items={legend} />}
-        <Text variant="fine" style={styles.notes}>
-          {notes.join(' · ')}
-        </Text>
+        {hasLegend && <Legend items={legend} />}
+        {!printBelow && print}
       </Row>
       {!still && (
         <Row style={styles.buttons}>
@@ -49,14 +57,16 @@ export function ChartFooter({
           />
         </Row>
       )}
+      {printBelow && <Row style={styles.below}>{print}</Row>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   // Presses pass through to the card that holds the chart.
-  footer: { pointerEvents: 'box-none' },
+  footer: { columnGap: SPACE.sm, rowGap: SPACE.xs, pointerEvents: 'box-none' },
   print: { columnGap: SPACE.lg, rowGap: SPACE.xs, pointerEvents: 'none' },
+  below: { width: '100%', pointerEvents: 'none' },
   notes: { maxWidth: '100%' },
   buttons: { margin: -SPACE.sm, marginLeft: 0 },
 });

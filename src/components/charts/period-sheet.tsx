@@ -6,7 +6,8 @@ import { DayField } from '@/components/ui/day-field';
 import { FieldPair } from '@/components/ui/field-pair';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
-import { RADIUS, TOUCH_TARGET } from '@/constants/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useCalendar, useT, useTheme } from '@/hooks';
 import type { Message } from '@/lib/text/problem';
 import { ALL_DAYS, type DayRange } from '@/lib/time/days';
@@ -41,6 +42,7 @@ function problemWith(dates: DayRange): Message | undefined {
 export function PeriodSheet({ period, range, isRoute, onPick, onClose }: PeriodSheetProps): ReactNode {
   const t = useT();
   const theme = useTheme();
+  const { cramped } = useLayout();
   const calendar = useCalendar();
   const { today } = calendar;
   const [dates, setDates] = useState(
@@ -83,7 +85,7 @@ export function PeriodSheet({ period, range, isRoute, onPick, onClose }: PeriodS
             accent={one === period ? theme.tint : undefined}
             icon={one === period ? 'checkmark' : undefined}
             onPress={() => pick(one)}
-            style={styles.preset}
+            style={[styles.preset, cramped && styles.alone]}
           />
         ))}
       </Row>
@@ -109,5 +111,6 @@ export function PeriodSheet({ period, range, isRoute, onPick, onClose }: PeriodS
 }
 
 const styles = StyleSheet.create({
+  alone: { minWidth: '100%', paddingVertical: SPACE.xs },
   preset: { flexGrow: 1, flexBasis: '45%', paddingVertical: (TOUCH_TARGET - 18) / 2, borderRadius: RADIUS.control },
 });

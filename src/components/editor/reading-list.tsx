@@ -7,6 +7,7 @@ import { NAMED_COLORS } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useT, useTheme } from '@/hooks';
+import { mix } from '@/lib/theme/contrast';
 import type { ReadingWords } from '@/lib/trackers/form/offers';
 
 export interface ReadingListProps {
@@ -81,7 +82,8 @@ const useStyles = themedStyles((theme) => ({
   denseCard: { minHeight: 48, paddingVertical: SPACE.xs, paddingLeft: SPACE.sm, borderRadius: RADIUS.control },
   chosen: {
     borderColor: theme.tint.graphic,
-    backgroundColor: theme.tint.wash,
+    // Paler than its icon's tile, which would otherwise vanish.
+    backgroundColor: mix(theme.card, theme.tint.wash, 0.4),
     boxShadow: `inset 0 0 0 1px ${theme.tint.graphic}`,
   },
 }));

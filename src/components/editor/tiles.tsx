@@ -20,12 +20,16 @@ type TilesProps<Value> = ChoiceProps<Value, Choice<Value> & { icon: IconName }> 
   focusFirst?: boolean;
 };
 
+const SHORT_NAME = 9;
+
 /** Choices side by side, each an icon with its name. */
 export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirst }: TilesProps<Value>): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const { narrow, cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
+  // Four long names would leave the last alone on its row.
+  const inPairs = narrow && choices.length === 4 && choices.some((choice) => choice.label.length > SHORT_NAME);
   return (
     <RadioGroup label={label} style={[styles.group, tight && styles.tight]}>
       {choices.map((choice, index) => {
@@ -40,6 +44,7 @@ export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirs
               styles.tile,
               narrow && styles.snug,
               (tight || cramped) && styles.fitted,
+              inPairs && styles.half,
               index === chosen && styles.chosen,
             ]}
             onPress={() => onChange(choice.value)}
@@ -80,5 +85,6 @@ const useStyles = themedStyles((theme) => ({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
+  half: { minWidth: '40%' },
   chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
 }));

@@ -27,7 +27,7 @@ export function YesNoControl(control: ControlProps): ReactNode {
             size={compact ? 20 : 44}
             color={chosen ? accent.graphic : undefined}
           />
-          <Text variant={compact ? 'strong' : 'title'} color={chosen ? accent.text : undefined}>
+          <Text variant={compact ? 'strong' : 'title'} color={chosen ? accent.text : undefined} center>
             {label}
           </Text>
         </>

@@ -21,7 +21,7 @@ export function LinkCard({ link, onPress }: { link: ListedLink; onPress(): void 
   const format = useFormatContext();
   const theme = useTheme();
   const styles = useStyles();
-  const { cramped, textScale } = useLayout();
+  const { narrow, cramped, textScale } = useLayout();
   const { t } = format;
   const { factor, outcome, contrast } = link;
   const headline = linkHeadline(format, link, contrast);
@@ -58,8 +58,8 @@ export function LinkCard({ link, onPress }: { link: ListedLink; onPress(): void 
           </ScreenOnly>
         </Row>
         {rows.map(({ label, share }, side) => (
-          <Row key={side} gap="sm">
-            <Text variant="fine" tone="supporting" style={styles.label}>
+          <Row key={side} wrap={narrow} style={styles.side}>
+            <Text variant="fine" tone="supporting" style={narrow ? styles.labelAbove : styles.label}>
               {label}
             </Text>
             <Box style={[styles.track, share === null && styles.unseen]}>
@@ -78,6 +78,8 @@ export function LinkCard({ link, onPress }: { link: ListedLink; onPress(): void 
 const useStyles = themedStyles((theme) => ({
   touchable: { borderRadius: RADIUS.card },
   card: { gap: SPACE.sm + 2 },
+  side: { columnGap: SPACE.sm },
+  labelAbove: { width: '100%' },
   label: { width: '42%', maxWidth: grown(190) },
   track: { flex: 1, height: 10, borderRadius: RADIUS.round, backgroundColor: theme.inset },
   unseen: { opacity: 0 },

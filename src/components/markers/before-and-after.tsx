@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Figure, Icon, Loaded, Row, Skeleton, Text } from '@/components/ui';
+import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { daysName } from '@/lib/charts/period-words';
@@ -27,7 +28,8 @@ interface SideFigureProps extends Pick<BeforeAndAfterProps, 'tracker' | 'inline'
 function SideFigure({ tracker, side, name, inline }: SideFigureProps): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
-  const align = name === 'after' && styles.right;
+  const { cramped } = useLayout();
+  const align = name === 'after' && !cramped && styles.right;
   const label = format.t(`markers.${name}`, { count: side.days });
   const parts = sideParts(format, tracker, side);
   if (inline) {
@@ -39,7 +41,7 @@ function SideFigure({ tracker, side, name, inline }: SideFigureProps): ReactNode
     );
   }
   return (
-    <Column fill accessible>
+    <Column fill={!cramped} accessible>
       <Text variant="fine" tone="supporting" style={align}>
         {label}
       </Text>
@@ -55,13 +57,14 @@ function SideFigure({ tracker, side, name, inline }: SideFigureProps): ReactNode
 export function BeforeAndAfter({ tracker, marker, inline }: BeforeAndAfterProps): ReactNode {
   const { catalog } = useFormatContext();
   const calendar = useCalendar();
+  const stacks = useLayout().cramped && !inline;
   const live = useLiveQuery(sidesQuery(tracker, sidesOf(catalog, tracker, marker, calendar.today), calendar));
   return (
     <Loaded live={{ ...live, data: live.last }} loading={<Skeleton height={HEIGHT[inline ? 'inline' : 'stacked']} />}>
       {({ data: [before, after], args: [shown] }) => (
-        <Row gap="sm" wrap={inline} style={styles.within}>
+        <Row gap="sm" wrap={inline} style={[styles.within, stacks && styles.stacked]}>
           <SideFigure tracker={shown} side={before} name="before" inline={inline} />
-          <Icon name="arrow-forward" size={18} />
+          {!stacks && <Icon name="arrow-forward" size={18} />}
           <SideFigure tracker={shown} side={after} name="after" inline={inline} />
         </Row>
       )}
@@ -69,4 +72,8 @@ export function BeforeAndAfter({ tracker, marker, inline }: BeforeAndAfterProps)
   );
 }
 
-const styles = StyleSheet.create({ within: { maxWidth: '100%' }, right: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  within: { maxWidth: '100%' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  right: { textAlign: 'right' },
+});

@@ -11,6 +11,7 @@ import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch';
 import { useApp } from '@/context/app';
+import { useLayout } from '@/context/layout';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext } from '@/hooks';
 import { useSave } from '@/hooks/use-save';
@@ -29,12 +30,14 @@ function PauseRow({ pause }: { pause: Pause }): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
   const { today } = useCalendar();
+  const { cramped } = useLayout();
   const name = catalog.trackerById.get(pause.trackerId ?? '')?.name ?? t('goals.pause.all');
   const days = describePause(format, pause, today);
   return (
     <ListRow
       title={days}
       detail={name}
+      stacks={cramped}
       trailing={
         <Row gap="xs">
           {inRange(today, daysOfPause(pause)) && (

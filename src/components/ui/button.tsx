@@ -36,7 +36,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { wide, dense } = useLayout();
+  const { wide, dense, cramped } = useLayout();
   const [hovered, setHovered] = useState(false);
 
   const filled = kind === 'main' ? theme.tint : kind === 'destructive' ? theme.danger : null;
@@ -65,7 +65,7 @@ export function Button({
       {filled && (
         <Gradient from={hovered ? filled.fillDeep : filled.fill} to={filled.fillDeep} radius={RADIUS.control} />
       )}
-      {icon && !busy && <Icon name={icon} size={iconOnly ? 22 : 18} color={color} />}
+      {icon && !busy && (iconOnly || !cramped) && <Icon name={icon} size={iconOnly ? 22 : 18} color={color} />}
       {!iconOnly && (
         <Text variant={size === 'small' ? 'label' : 'strong'} color={color} center style={styles.label}>
           {busy ? `${label}…` : label}
@@ -77,6 +77,7 @@ export function Button({
 
 const useStyles = themedStyles((theme) => ({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -21,6 +21,12 @@ export function Fab({ label, onPress }: { label: string; onPress(): void }): Rea
 }
 
 const styles = StyleSheet.create({
-  centred: { position: 'absolute', left: 0, right: 0, justifyContent: 'center', pointerEvents: 'box-none' },
+  centred: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   pill: { borderRadius: RADIUS.round, paddingHorizontal: SPACE.xl, overflow: 'hidden', boxShadow: SHADOW.high },
 });

@@ -39,7 +39,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const theme = useTheme();
   const { wide, narrow, cramped } = useLayout();
-  const stacked = stacks && (narrow || (!wide && title.length > LONG_TITLE));
+  const stacked = stacks && Boolean(trailing) && (narrow || (!wide && title.length > LONG_TITLE));
   const look = [styles.row, stacked && styles.stacked, style];
   const content = (
     <>
@@ -47,7 +47,7 @@ export function ListRow({
       <Column fill>
         <Text variant="strong">{title}</Text>
         {detail !== undefined && <Text variant="fine">{detail}</Text>}
-        {stacked && trailing && <Row style={styles.under}>{trailing}</Row>}
+        {stacked && <Row style={styles.under}>{trailing}</Row>}
       </Column>
       {trailing === undefined && press.onPress ? (
         <Icon name="chevron-forward" size={18} color={theme.faint} />

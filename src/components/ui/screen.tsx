@@ -27,7 +27,7 @@ export interface ScreenProps {
   embedded?: boolean;
   leading?: ReactNode;
   actions?: ReactNode;
-  /** They take as much room from the title as a back button and actions together. */
+  /** They take as much room as a back button and actions together, and go above a title that doesn't fit beside them. */
   manyActions?: boolean;
   /** The column's greatest width at the usual text size. It grows with the text. */
   maxWidth?: number;
@@ -42,7 +42,7 @@ export interface ScreenProps {
 }
 
 /** How many letters of a title fit at full size. A phone's header with a back button and actions has the least room. */
-const SHORT_TITLE = { usual: 10, narrow: 8, roomy: 28 };
+const SHORT_TITLE = { tight: { usual: 10, narrow: 8 }, roomy: { usual: 28, narrow: 17 } };
 const PAGE_GAP = SPACE.lg;
 
 function WindowTitle({ title }: { title: string }): ReactNode {
@@ -74,12 +74,13 @@ export function Screen({
   const column = [styles.column, { maxWidth: maxWidth * textScale + 2 * gutter, paddingHorizontal: gutter }];
   const page = [column, styles.page, { paddingTop: wide ? SPACE.xl - SPACE.xs : SPACE.md }];
   const isRoomy = wide || !(manyActions || (back && actions));
-  const isCrowded = title.length > SHORT_TITLE[isRoomy ? 'roomy' : narrow ? 'narrow' : 'usual'];
-  const titleBelow = (cramped && isCrowded) || (narrow && manyActions);
+  const isCrowded = title.length > SHORT_TITLE[isRoomy ? 'roomy' : 'tight'][narrow ? 'narrow' : 'usual'];
+  const wraps = narrow && manyActions;
+  const titleBelow = cramped && isCrowded && !isRoomy && !wraps;
 
   const heading = (
     <>
-      <Text variant={isCrowded ? 'title' : 'heading'} level={1} numberOfLines={2}>
+      <Text variant={isCrowded || wraps ? 'title' : 'heading'} level={1} numberOfLines={2}>
         {title}
       </Text>
       {summary !== undefined && (
@@ -91,13 +92,15 @@ export function Screen({
   );
   const content = (
     <>
-      <Row gap="sm" style={styles.header}>
+      <Row gap="sm" style={[styles.header, wraps && styles.wrapping]}>
         {back && (
           <IconButton icon="chevron-back" label={t('common.back')} onPress={() => goBack(back)} style={styles.back} />
         )}
         {!narrow && leading}
-        <Column fill>{!titleBelow && heading}</Column>
-        {actions}
+        <Column fill={!wraps} style={wraps && styles.whole}>
+          {!titleBelow && heading}
+        </Column>
+        {wide || !actions ? actions : <Row style={styles.icons}>{actions}</Row>}
       </Row>
       {titleBelow && <Column style={styles.underButtons}>{heading}</Column>}
       <Boundary>{children}</Boundary>
@@ -133,6 +136,10 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   page: { flexGrow: 1, gap: PAGE_GAP },
   header: { minHeight: TOUCH_TARGET },
+  wrapping: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end', columnGap: 0, rowGap: 0 },
+  whole: { flexGrow: 1, maxWidth: '100%' },
+  // A phone's actions are bare icons, and the last lines up with the edge of the cards.
+  icons: { marginRight: -SPACE.sm },
   underButtons: { marginTop: -PAGE_GAP },
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },

@@ -54,7 +54,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const t = useT();
   const styles = useStyles();
-  const { wide, dense, cramped, textScale } = useLayout();
+  const { wide, dense, narrow, cramped, textScale } = useLayout();
   const insets = useSafeAreaInsets();
   const drag = useDragToClose(layer.onClose);
   const [scrolled, setScrolled] = useState(false);
@@ -95,7 +95,7 @@ export function Sheet({
               <View {...(!wide && drag.handlers)} style={[styles.header, sides, wide && styles.dialogHeader]}>
                 {!wide && <View style={styles.handle} />}
                 <Row gap="md">
-                  {!cramped && leading}
+                  {!cramped && !(narrow && trailing) && leading}
                   <Column fill>
                     <Text variant={leading ? 'subheading' : 'title'} level={2} numberOfLines={3}>
                       {title}

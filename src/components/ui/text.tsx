@@ -70,6 +70,9 @@ function shortened(children: ReactNode, length: number): ReactNode {
   return Children.map(children, (child: ReactNode) => shortened(child, length));
 }
 
+/** Keeps "4,50 €" on one line. */
+const withMoneyWhole = (text: string): string => text.replace(/(\d) (?=[$\u20ac£])/g, '$1\u00a0');
+
 export function Text({
   variant = 'body',
   tone,
@@ -102,7 +105,7 @@ export function Text({
         style,
       ]}
     >
-      {typeof content === 'string' ? factsInOrder(content) : content}
+      {typeof content === 'string' ? factsInOrder(withMoneyWhole(content)) : content}
     </TextBox>
   );
 }

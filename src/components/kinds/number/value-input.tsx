@@ -133,7 +133,7 @@ const useStyles = themedStyles((theme) => ({
   fullInput: { height: 58, width: '100%', textAlign: 'center', letterSpacing: -0.7 },
   compactInput: { flex: 1 },
   fullUnit: { marginTop: -SPACE.xs, maxWidth: '80%' },
-  compactUnit: { maxWidth: '45%' },
+  compactUnit: { maxWidth: '55%' },
   unseen: { opacity: 0 },
   reading: { minHeight: 18, alignItems: 'center' },
 }));
