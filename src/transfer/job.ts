@@ -1,7 +1,7 @@
 import { discardUnused } from '@/actions/imports';
 import { discardHeld, putBackReplaced } from '@/actions/jobs';
 import { writeRepeatedly, type Step } from '@/db/batches';
-import { readJournal, removeJournal, takeReplaced, writeJournal, type JobName } from '@/db/repos/jobs';
+import { dropReplaced, readJournal, removeJournal, writeJournal, type JobName } from '@/db/repos/jobs';
 import { countHeld, pageHeld, releasePage, type Held } from '@/db/repos/outbox';
 import { isMediaNamed } from '@/db/repos/sync-leftovers';
 import type { Store } from '@/db/store';
@@ -101,9 +101,7 @@ export class Job {
     const { store, name } = this;
     let seq: number | null = 0;
     await writeRepeatedly(store, async ({ sql }, size) => (seq = await releasePage(sql, name, seq!, size)) !== null);
-    await writeRepeatedly(store, async ({ sql }) => (await takeReplaced(sql, name)) !== undefined, {
-      sparingSpace: true,
-    });
+    await writeRepeatedly(store, ({ sql }) => dropReplaced(sql, name));
   }
 
   private async removeUnusedMedia(hashes: readonly string[] = []): Promise<void> {

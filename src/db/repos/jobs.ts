@@ -64,3 +64,10 @@ export async function takeReplaced(sql: Sql, job: JobName): Promise<ReplacedPage
   );
   return row && JSON.parse(row.value);
 }
+
+/** Removes one page of replaced versions, and returns whether there was one. */
+export async function dropReplaced(sql: Sql, job: JobName): Promise<boolean> {
+  const [page] = await sql.all<{ key: string }>(anyPage(job));
+  if (page) await removeLocal(sql, page.key);
+  return page !== undefined;
+}

@@ -24,7 +24,8 @@ export interface RecordPlan {
   outcome: Outcome | null;
   /** The version that the preview names. */
   shownAs: Version;
-  write?: Version;
+  /** Gives the version to write. A preview never needs it, and an edit is slow to work out. */
+  write?(): Version;
   /** Missing where this device has no version of the record. */
   ours?: Version;
   /** The record is already in Recently Deleted with its parent, so the preview leaves it out. */
@@ -108,13 +109,13 @@ function planFor(context: CompareContext, { ours, theirs }: Pair, parent: Parent
     const waitsInView = !theirs.erasure && (context.type === 'tracker' || context.type === 'entry');
     const outcome = isLiving(theirs) ? 'added' : waitsInView ? 'deleted' : null;
     // The child of an erased parent is written only to be stripped, which strips its own children too.
-    return { outcome: parent === 'erased' ? 'erased' : outcome, shownAs: theirs, write: theirs };
+    return { outcome: parent === 'erased' ? 'erased' : outcome, shownAs: theirs, write: () => theirs };
   }
   if (!theirs) {
     const undone = undoneWithTrackers(context, ours);
-    if (undone) return { outcome: 'changed', shownAs: ours, write: undone };
+    if (undone) return { outcome: 'changed', shownAs: ours, write: () => undone };
     const stays = parent !== undefined || isStillNeeded(context, ours);
-    const write = stays ? undefined : deletionOf(context, ours);
+    const write = stays ? undefined : (): Version => deletionOf(context, ours);
     return { outcome: 'newer', shownAs: ours, write, unlisted: parent === 'deleted' };
   }
   if (ours.erasure) return { outcome: 'erased', shownAs: theirs };
@@ -123,10 +124,10 @@ function planFor(context: CompareContext, { ours, theirs }: Pair, parent: Parent
     return {
       outcome: context.inUseIds.has(ours.id) ? 'newer' : 'deleted',
       shownAs: ours,
-      write: deletionOf(context, ours),
+      write: () => deletionOf(context, ours),
     };
   if (parent === 'erased') return { outcome: null, shownAs: ours };
-  const write = restoredVersion(context.type, ours, theirs, context);
+  const write = (): Version => restoredVersion(context.type, ours, theirs, context);
   return { outcome: isLiving(ours) ? 'changed' : 'added', shownAs: theirs, write };
 }
 

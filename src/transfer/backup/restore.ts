@@ -65,7 +65,7 @@ function applying(context: RestoreContext, difference: Difference): Batch {
     const plans = all.filter(({ outcome }) => mode === 'replace' || outcome !== 'newer');
     expected -= plans.length;
     if (rest ? expected < 0 : expected !== 0) throw new StalePreview();
-    const replacements = plans.flatMap(({ ours, write }) => (write ? { before: ours, after: write } : []));
+    const replacements = plans.flatMap(({ ours, write }) => (write ? { before: ours, after: write() } : []));
     await restoreVersions(tx, difference.type, replacements);
     advance(plans.length);
     // A finished batch lets go of its part, or the whole backup would end up in memory.
