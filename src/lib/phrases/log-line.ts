@@ -9,7 +9,7 @@ import type { Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
-import { findNameMatches, FIT, LEADING_VERB, type NameMatch } from './log-names';
+import { findNameMatches, FIT, LEADING_VERB, leadingName, type NameMatch } from './log-names';
 import { readValues, strayAmountProblem, twoValuesProblem } from './log-values';
 import { readWhen, type DateReader, type LogContext } from './log-when';
 
@@ -122,6 +122,13 @@ const isWhole = ({ fit }: NameMatch): number => Number(fit === FIT.whole);
 const compareNameMatches = (a: NameMatch, b: NameMatch): number =>
   a.start - b.start || b.end - a.end || isWhole(b) - isWhole(a);
 
+/** "fuel stop" and "fuel eco" look for something else than Fuel. */
+const startsAName = (words: readonly string[], { catalog }: LogContext): boolean =>
+  [...catalog.checkins, ...catalog.trackers].some(({ name }) => {
+    const { length, fit } = leadingName(words, name);
+    return length === words.length && fit >= FIT.start;
+  });
+
 /** The entries that a line such as "run 5 km yesterday 7am" may mean, best first. A name alone means none. */
 export function readLogLine(line: string, context: LogContext): LogReading[] {
   const words = line.split(/\s+/).filter(Boolean);
@@ -139,9 +146,10 @@ export function readLogLine(line: string, context: LogContext): LogReading[] {
     if (readings.length > 0) first ??= naming;
   }
   // If any reading is valid, drop those with no value, so "pain 7" doesn't offer the yes/no "Painkiller".
-  const meant = readings.some(({ problem }) => !problem)
-    ? readings.filter((reading) => !reading.problem || hasValue(reading))
-    : readings;
+  const meant =
+    readings.some(({ problem }) => !problem) || startsAName(words, context)
+      ? readings.filter((reading) => !reading.problem || hasValue(reading))
+      : readings;
   return meant.sort((a, b) => Number(Boolean(a.problem)) - Number(Boolean(b.problem))).slice(0, MOST_READINGS);
 }
 

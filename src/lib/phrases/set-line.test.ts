@@ -13,6 +13,7 @@ beforeAll(async () => {
   for (const id of ['spending', 'fuel', 'run', 'mood', 'migraine', 'workout']) await book.use(id);
   await book.add('Curl', { unitId: 'kg' });
   await book.add('Score');
+  await book.add('Home office');
   await book.add('Water', { unitId: 'ml' });
 });
 
@@ -39,6 +40,11 @@ test.each([
   ['spending 12.50 groceries', 'Spending: $12.50 · Groceries'],
   ['spent $8 on eating out', 'Spending: $8.00 · Eating out'],
   ['spending 12.50 fun birthday present', 'Spending: $12.50 · Fun | birthday present'],
+  ['spent 12.50 groceries corner shop', 'Spending: $12.50 · Groceries | corner shop'],
+  ['spend 12.50 groceries corner shop', 'Spending: $12.50 · Groceries | corner shop'],
+  ['groceries 12.50', 'Spending: $12.50 · Groceries'],
+  ['$8 eating out pizza', 'Spending: $8.00 · Eating out | pizza'],
+  ['home 3', 'Home office: 3'],
   ['spending 4.50*2', 'Spending: $9.00'],
   ['fuel 10 gal $40 50300', 'Fuel stop: $40.00 · 10 gal · 50,300 mi'],
   ['fuel 50300 10 gal $40', 'Fuel stop: $40.00 · 10 gal · 50,300 mi'],
@@ -65,6 +71,10 @@ test.each([
   ['bp 1280/82', /^Systolic: .*300/],
   ['bp 128/82 64 70', /“70” doesn’t fit/],
 ])('%s is refused', (line, reason) => expect(book.preview(line)).toMatch(reason));
+
+test.each(['fuel stop', 'fuel eco', 'groceries'])('%s is a search', (line) =>
+  expect(book.preview(line)).toBeUndefined(),
+);
 
 test('Spanish lines make and log a set', async () => {
   const libro = await openSets({ tag: 'es-ES' });

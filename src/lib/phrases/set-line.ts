@@ -1,7 +1,7 @@
 import { takeWhen, type LogReading } from './log-line';
 import { FIT, LEADING_VERB } from './log-names';
 import type { LogContext } from './log-when';
-import { findSetNames } from './set-names';
+import { findSetNames, holdsMoney } from './set-names';
 import { readSetValues, type SetReading } from './set-values';
 
 /**
@@ -15,12 +15,15 @@ export function readSetLine(line: string, context: LogContext, readings: readonl
 
   const meant = findSetNames(context.catalog, words).flatMap((name) => {
     const { checkin, length, fit, lead } = name;
+    if (length === 0 && valid.length > 0) return [];
     const set = readSetValues(checkin, words.slice(length).join(' '), withDates, lead);
-    // Unless the check-in was named in full, an option may be the start of a note, as in "mood 4 work was hard".
-    const countsOptions = set.note === null || fit === FIT.whole || valid.length === 0;
+    // An option may be the start of a note, as in "mood 4 work was hard", but after a price it is what that went on.
+    const hasOption = Object.values(set.values).some(({ optionId }) => optionId !== null);
+    const isPlain = set.note === null || (hasOption && holdsMoney(context.catalog, checkin));
+    const countsOptions = isPlain || fit === FIT.whole || valid.length === 0;
     const size = Object.values(set.values).filter(({ value }) => countsOptions || value !== null).length;
     const isMeant = lead
-      ? size > 1 && set.note === null && !set.problem && valid.every(({ entry }) => entry.note !== null)
+      ? size > 1 && isPlain && !set.problem && valid.every(({ entry }) => entry.note !== null)
       : size > 1 || (size === 1 && fit === FIT.whole && valid.length === 0);
     return isMeant ? { name, set } : [];
   });

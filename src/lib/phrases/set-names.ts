@@ -17,6 +17,10 @@ export interface SetName {
 
 const BLOOD_PRESSURE = ['bp', 'blood pressure', 'tensión', 'tensión arterial', 'presión', 'presión arterial'];
 
+/** Amounts of money are kept beside what they went on. */
+export const holdsMoney = (catalog: Catalog, checkin: Checkin): boolean =>
+  trackersOf(catalog, checkin).some((one) => isLoggable(one) && catalog.units.get(one.unitId)?.category === 'money');
+
 function namesOf(catalog: Catalog, checkin: Checkin, words: readonly string[]): SetName[] {
   const pair = pairIn(catalog, checkin.id);
   const trackers = trackersOf(catalog, checkin).filter((tracker) => isLoggable(tracker) && !holdsText(tracker));
@@ -26,12 +30,14 @@ function namesOf(catalog: Catalog, checkin: Checkin, words: readonly string[]): 
   if (trackers.every(({ hidden }) => hidden)) return [own].filter(isWhole);
 
   const aliases = pair?.first.unitId === 'mmhg' ? BLOOD_PRESSURE.map((name) => named(name)).filter(isWhole) : [];
-  // "squat 100kg x 5" names an exercise, which is also one of the values.
-  const exercises = pair?.notation === 'times' ? trackers.flatMap(offeredOptions).map(({ label }) => named(label)) : [];
+  // "squat 100kg x 5" and "12.50 groceries" name only an option, which is also one of the values.
+  const options = pair?.notation === 'times' || holdsMoney(catalog, checkin) ? trackers.flatMap(offeredOptions) : [];
+  const afterAmount = words.slice(/\d/.test(words[0] ?? '') ? 1 : 0);
+  const namesOption = options.some(({ label }) => leadingName(afterAmount, label).fit >= FIT.start);
   return [
     own,
     ...aliases.map((alias) => ({ ...alias, fit: FIT.start })),
-    ...exercises.filter(({ fit }) => fit >= FIT.start).map(() => ({ checkin, length: 0, fit: FIT.loose })),
+    ...(namesOption ? [{ checkin, length: 0, fit: FIT.loose }] : []),
     ...trackers.map((lead) => named(lead.name, { lead })).filter(isWhole),
   ];
 }
