@@ -3,7 +3,7 @@ import type { Catalog } from '@/lib/catalog';
 import { NO_VALUE, valueProblem } from '@/lib/entries/rules';
 import { dayOffOn } from '@/lib/goals/history';
 import { daysOfPause, pausesOf } from '@/lib/goals/plans';
-import { hasSetting, scaleTopOf } from '@/lib/kinds';
+import { hasSetting, scaleTopOf, takesAmounts } from '@/lib/kinds';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots } from '@/lib/purchases';
 import type { Message } from '@/lib/text/problem';
 import { dayOf, type Day } from '@/lib/time/days';
@@ -73,9 +73,10 @@ export function keepNewSkips({ outcomes }: Plan, skips: ReadonlyMap<string, Day[
   }
 }
 
-/** Refuses the rows of new trackers past the free limit, counting in the file's order those that add entries. */
+/** Refuses the rows of new trackers past the free limit, counting those that add entries. Amounts go before words. */
 export function applyTrackerLimit(plan: Plan, catalog: Catalog): void {
   const made = [...plan.outcomes].filter(([{ isNew }, { added }]) => isNew && added > 0);
+  made.sort(([a], [b]) => Number(takesAmounts(b.tracker)) - Number(takesAmounts(a.tracker)));
   const refused = new Map(made.slice(freeTrackerSlots(catalog)));
   if (refused.size === 0) return;
   for (const outcome of refused.values()) Object.assign(outcome, { added: 0, skippedDays: [], refused: outcome.added });

@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import type { Pace } from '@/lib/async/pacer';
 
-import { percentagesAsText } from './percentages';
+import { unitsAsText } from './number-formats';
 import { attribute, CELL, piecesEndingWith, textOf } from './xml';
 import type { ZipParts } from './zip';
 
@@ -64,12 +64,12 @@ export async function visitPieces(parts: ZipParts, pace: Pace, visit: (piece: Pi
   const [stringsPart = 'xl/sharedStrings.xml'] = partsOfKind(parts, 'sharedStrings');
   const common = ['xl/workbook.xml', RELATIONS, stylesPart].filter((name) => name in parts);
   const strings = await sharedStrings(parts[stringsPart], pace);
-  const withPercentages = percentagesAsText(textOf(parts[stylesPart]));
+  const withUnits = unitsAsText(textOf(parts[stylesPart]));
   const sheetOf = (rows: string): Uint8Array => strToU8(`<worksheet><sheetData>${rows}</sheetData></worksheet>`, true);
 
   function workbookOf(part: string, rows: string, rowsBefore: number): Uint8Array {
     const used: string[] = [];
-    const own = withPercentages(rows)
+    const own = withUnits(rows)
       .replace(ADDRESS, (_, start, letters, row) => start + letters + (row - rowsBefore))
       .replace(CELL, (cell, tag, attributes, formula, value) =>
         attribute(attributes, 't') === 's'

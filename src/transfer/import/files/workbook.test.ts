@@ -117,3 +117,21 @@ test.each(['en-US', 'es-ES'])('in %s, percentages give what the sheet saved as C
   expect([entries, errors]).toEqual([csv.entries, []]);
   expect(entries.slice(0, 5).map((line) => parseFloat(line.split(' | ')[2]))).toEqual([25, 7, 12.345, 30, 0.5]);
 });
+
+test.each([
+  ['_("$"* #,##0.00_);_("$"* \\(#,##0.00\\);_(@_)', 'en-US', ' USD'],
+  ['"$"#,##0.00', 'es-MX', ' MXN'],
+  ['#,##0.00\\ [$€-407];[Red]\\-#,##0.00', 'en-US', ' EUR'],
+  ['#,##0.00\\ "€"', 'es-ES', ' EUR'],
+  ['£#,##0.00', 'en-US', ' GBP'],
+  ['[$CHF-807]\\ #,##0.00', 'en-US', ' CHF'],
+  ['0.0" kg"', 'en-US', ' kg'],
+  ['"Week "0', 'en-US', ''],
+  ['0.0,"k"', 'en-US', ''],
+  ['#,##0.00', 'en-US', ''],
+])('the format %s in %s gives its unit to the numbers', async (format, locale, unit) => {
+  const rows = [1234.567, -4].map((value, index) => [dateCell(`2025-01-2${index}`), formattedCell(value, 0)]);
+  const file = workbookOf({ Sheet1: [['Date', 'Zed'], ...rows] }, { formats: [format] });
+  const { entries, errors } = await importAfresh(file, { locale });
+  expect([entries.map((line) => line.split(' | ')[2]), errors]).toEqual([[`1234.567${unit}`, `-4${unit}`], []]);
+});

@@ -1,7 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
+import { createTracker } from '@/actions/trackers';
+
 import { csvOf } from '../../../../test/support/exports';
-import { importAfresh, visitLines } from '../../../../test/support/importing';
+import { importAfresh, planFor, visitLines } from '../../../../test/support/importing';
+import { act, openStore } from '../../../../test/support/store';
 import { YEAR_QUESTION } from '../cells/years';
 
 const sheet = (text) => text.split(' / ').join('\n');
@@ -192,8 +195,8 @@ describe('rows as check-ins', () => {
     const text =
       'Date,Shop,Category,Amount,Memo / 2025-12-14,Corner shop,Groceries,185,weekly / 2025-12-14,Luigi’s,Eating out,5,';
     expect(await visits(text, { name: 'spending 2025.csv' })).toEqual([
-      'Spending | Corner shop, Groceries, 185 | weekly',
-      'Spending | Luigi’s, Eating out, 5',
+      'Spending | 185, Groceries, Corner shop | weekly',
+      'Spending | 5, Eating out, Luigi’s',
     ]);
     const [{ id }] = (await importAfresh(sheet(text))).plan.checkins;
     expect(await visits(text, { answers: { [id]: 'off' } })).toEqual([]);
@@ -207,9 +210,16 @@ describe('rows as check-ins', () => {
       { name: 'card.csv' },
     );
     expect([await visitLines(store), trackers.at(-1).unitId]).toEqual([
-      ['Card | Food, Sale, -5.75 | CORNER COFFEE 12'],
+      ['Card | -5.75, Food, Sale | CORNER COFFEE 12'],
       'USD',
     ]);
+  });
+
+  test('the last free place goes to an amount before a column of words', async () => {
+    const store = await openStore();
+    for (let place = 0; place < 9; place++) await act(store, createTracker, { name: `Old ${place}`, kind: 'number' });
+    const { badRows } = await planFor(store, 'date,Category,Cost\n2025-01-20,Food,2.50');
+    expect(badRows.listed).toMatchObject([{ tracker: 'Category' }]);
   });
 
   test('a ledger’s amount is named after what the file is about', async () => {

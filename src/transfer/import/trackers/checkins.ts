@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 
 import { checkinsOf, MOST_ITEMS, trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import { countsMoney } from '@/lib/checkins/splits';
 import { hasSetting, kindOf, takesAmounts } from '@/lib/kinds';
 import { firstFew } from '@/lib/text/letters';
 import { freeNameAmong, nameKey } from '@/lib/text/names';
@@ -54,12 +55,20 @@ function existingFor(
   return best && shared(best) >= Math.max(Math.min(2, targets.length), targets.length / 2) ? best : undefined;
 }
 
+/** A purchase is logged as its price and then its category, whatever the order of the columns. */
+function putPriceFirst(targets: Target[], { catalog }: ImportContext): void {
+  const rank = ({ tracker }: Target): number =>
+    countsMoney(catalog, tracker) ? 2 : Number(/categor/i.test(tracker.name));
+  if (targets.some(({ tracker }) => countsMoney(catalog, tracker))) targets.sort((a, b) => rank(b) - rank(a));
+}
+
 export function chooseCheckins(all: readonly Target[], context: ImportContext): CheckinTarget[] {
   const sets = new Map(all.flatMap(({ profile }) => [...profile.sets]));
   const named: { name: string }[] = [...checkinsOf(context.catalog)];
   return [...sets.values()].flatMap((set) => {
     const targets = all.filter(({ included, profile }) => included && profile.sets.has(set.id));
     if (targets.length < (context.format === 'notchbook' ? 1 : 2) || targets.length > MOST_ITEMS) return [];
+    if (context.format !== 'notchbook') putPriceFirst(targets, context);
     const id = `checkin ${digest(set.id)}`;
     const existing = existingFor(set, targets, context);
     const pair = pairAmong(
