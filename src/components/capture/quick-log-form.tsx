@@ -18,16 +18,19 @@ import type { Tracker } from '@/lib/catalog';
 import { entryValue } from '@/lib/catalog/values';
 import { placeEntry } from '@/lib/entries/place';
 import { numberIn } from '@/lib/entries/rules';
+import type { PickedCategory } from '@/lib/checkins/splits';
 import { goalOf } from '@/lib/goals';
 import { holdsText, isRunningTotal, setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { isTimed } from '@/lib/timers';
 import { momentAt } from '@/lib/time/days';
+import { logInCategoryOperation } from '@/operations/log-in-category';
 import { logOperation, withExtras } from '@/operations/logging';
 import { goBack } from '@/operations/navigation';
 import { startTimerOperation } from '@/operations/timers';
 
 import { CaptureControl } from './capture-control';
+import { CategoryChoice } from './category-choice';
 import { GoalPreview } from './goal-preview';
 import { LogTimeChip, LogTimeFields } from './log-time';
 import { MeterRise } from './meter-rise';
@@ -56,6 +59,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   );
   const [note, setNote] = useState(prefill.note ?? '');
   const [moment, setMoment] = useState(prefill.moment);
+  const [category, setCategory] = useState<PickedCategory>();
   const [timeOpen, setTimeOpen] = useState(false);
   const extras = useExtras();
   const attached = extras.draft;
@@ -79,7 +83,9 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   const save = (): void => {
     if (problem) return refuse(problem);
     const entry = { trackerId: tracker.id, ...value, moment, note, origin: prefill.origin };
-    void extras.settle().then((changes) => changes && finish(withExtras(logOperation(app, entry), changes), entry));
+    const logging = category ? logInCategoryOperation(app, entry, category) : logOperation(app, entry);
+    const owner = category ? 'sessionId' : 'id';
+    void extras.settle().then((changes) => changes && finish(withExtras(logging, changes, owner), entry));
   };
 
   return (
@@ -126,6 +132,7 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
           onPress={() => finish(startTimerOperation(tracker))}
         />
       )}
+      <CategoryChoice tracker={tracker} picked={category} onChange={setCategory} />
       {tracker.meter && <MeterRise tracker={tracker} reading={number} at={moment?.at} />}
       {goal && <GoalPreview tracker={tracker} goal={goal} adding={number} moment={moment} />}
       {(!holdsText(tracker) || !!prefill.note) && (

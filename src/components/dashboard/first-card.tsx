@@ -8,6 +8,7 @@ import { useSave } from '@/hooks/use-save';
 import { checkinsOf } from '@/lib/checkins/checkins';
 import type { CardDraft } from '@/lib/dashboard/cards';
 import { checkinCard, suggestedCards } from '@/lib/dashboard/offers';
+import { spendingCards } from '@/lib/dashboard/split-offers';
 import { trackersOnShow } from '@/lib/trackers/groups';
 import { addCardsOperation } from '@/operations/cards';
 
@@ -17,7 +18,11 @@ export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
   const { t, catalog } = useFormatContext();
   const { saveAndStay, failure } = useSave();
   const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
-  const suggested = [...suggestedCards(trackers), ...checkinsOf(catalog).slice(0, 2).map(checkinCard)];
+  const suggested = [
+    ...suggestedCards(trackers),
+    ...spendingCards(catalog, trackers).slice(0, 1),
+    ...checkinsOf(catalog).slice(0, 2).map(checkinCard),
+  ];
   const add = (drafts: readonly CardDraft[]): void => saveAndStay(addCardsOperation(drafts), () => undefined);
   return (
     <>

@@ -1,6 +1,6 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { pickColor, pickName } from '@/lib/charts/picks';
-import { hasSetting, measureOf, scaleTopOf, takesAmounts } from '@/lib/kinds';
+import { hasSetting, isLoggable, measureOf, scaleTopOf, takesAmounts } from '@/lib/kinds';
 import type { Bucket } from '@/lib/stats/totals';
 import type { Translate } from '@/lib/text/problem';
 import type { Theme } from '@/lib/theme/palette';
@@ -47,11 +47,30 @@ export function splitsOf(catalog: Catalog, { id }: Pick<Tracker, 'id'>): Split[]
     .filter(({ amount, by }, place, all) => all.findIndex((one) => one.amount === amount && one.by === by) === place);
 }
 
+export const countsMoney = ({ units }: Catalog, tracker: Tracker): boolean =>
+  isLoggable(tracker) && units.get(tracker.unitId)?.category === 'money';
+
 /** For a category of spending, the split of that spending. How often each category came up would mislead. */
 export const moneySplitBy = (catalog: Catalog, tracker: Tracker): Split | undefined =>
-  offersOptions(tracker)
-    ? splitsOf(catalog, tracker).find(({ amount }) => catalog.units.get(amount.unitId)?.category === 'money')
-    : undefined;
+  offersOptions(tracker) ? splitsOf(catalog, tracker).find(({ amount }) => countsMoney(catalog, amount)) : undefined;
+
+/** An option that is logged with an amount, as one run of a check-in. */
+export interface PickedCategory {
+  checkinId: string;
+  trackerId: string;
+  optionId: string;
+}
+
+/** For an amount of money that is its check-in's only one, the choice that says what it went on. */
+export function categoryFor(catalog: Catalog, tracker: Tracker): { checkinId: string; by: Tracker } | undefined {
+  for (const checkin of countsMoney(catalog, tracker) ? catalog.checkins : []) {
+    const members = trackersOf(catalog, checkin).filter(isLoggable);
+    const [amount, another] = members.filter(takesAmounts);
+    const by = members.find((one) => offersOptions(one) && !one.hidden);
+    if (by && amount?.id === tracker.id && !another) return { checkinId: checkin.id, by };
+  }
+  return undefined;
+}
 
 /** How many past check-ins `usualSplit` is given. */
 export const RECENT_VISITS = 20;

@@ -2,6 +2,7 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { pairIn } from '@/lib/checkins/pairs';
+import { countsMoney } from '@/lib/checkins/splits';
 import { holdsText, isLoggable } from '@/lib/kinds';
 
 import { FIT, leadingName } from './log-names';
@@ -19,7 +20,7 @@ const BLOOD_PRESSURE = ['bp', 'blood pressure', 'tensión', 'tensión arterial',
 
 /** Amounts of money are kept beside what they went on. */
 export const holdsMoney = (catalog: Catalog, checkin: Checkin): boolean =>
-  trackersOf(catalog, checkin).some((one) => isLoggable(one) && catalog.units.get(one.unitId)?.category === 'money');
+  trackersOf(catalog, checkin).some((one) => countsMoney(catalog, one));
 
 function namesOf(catalog: Catalog, checkin: Checkin, words: readonly string[]): SetName[] {
   const pair = pairIn(catalog, checkin.id);
