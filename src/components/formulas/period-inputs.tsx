@@ -33,7 +33,9 @@ export function PeriodInputs({ tracker, range, days, name }: PeriodInputsProps):
     if (worded !== 'value') return t(`formulas.takenAs.${worded}`);
     return t(!input || hasFormula(input) ? 'formulas.result' : `formulas.takenAs.${measureOf(input)}`);
   };
-  const note = inputs.some(({ use }) => use === 'value') ? t('formulas.periodNote') : undefined;
+  const added = inputs.filter(({ use }) => use === 'value');
+  const hasMeter = added.some(({ reference }) => catalog.trackerById.get(reference.trackerId)?.meter);
+  const note = added.length > 0 ? t(hasMeter ? 'formulas.meterNote' : 'formulas.periodNote') : undefined;
   return (
     <Section title={`${t('formulas.inputs')} · ${name}`} note={note}>
       <ListCard inset={PAST_ICON}>

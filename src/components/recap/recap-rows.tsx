@@ -60,7 +60,13 @@ function FigureRow({ tracker, name = tracker.name, detail, parts, note, arrow, o
 }
 
 /** Neither direction is coloured, since up is good for one tracker and bad for the next. */
-export function ComparisonRow({ tracker, present, before, period }: Comparison & { period: Period }): ReactNode {
+export function ComparisonRow({
+  tracker,
+  present,
+  before,
+  isDaily,
+  period,
+}: Comparison & { period: Period }): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
   const parts = bucketParts(format, tracker, present);
@@ -74,7 +80,11 @@ export function ComparisonRow({ tracker, present, before, period }: Comparison &
     <FigureRow
       tracker={tracker}
       name={listedName(catalog, tracker)}
-      detail={pick ? t('charts.mostOften', { label: pickName(t, tracker, pick) }) : t(`trackers.figures.${measure}`)}
+      detail={
+        pick
+          ? t('charts.mostOften', { label: pickName(t, tracker, pick) })
+          : t(`trackers.figures.${isDaily ? 'perDay' : measure}`)
+      }
       parts={parts}
       arrow={arrow}
       note={was && t(change, { was, context: kindOf(tracker).wording })}

@@ -36,6 +36,7 @@ const TICK_COUNT = 3;
 const FLOATING_TICK_COUNT = 4;
 /** An axis without zero spans at least this fraction of its values, so that small changes don't look huge. */
 const LEAST_SPAN = 0.02;
+const SLIGHT_DIP = 0.2;
 const LEAST_TICK_PITCH = 18;
 const TICK_MARGIN = 8;
 
@@ -69,7 +70,10 @@ function reach(values: readonly number[], { mayOmitZero, floats, top }: AxisRule
 
   if (mayOmitZero && isFarFromZero)
     return nice(...widened(low, high, LEAST_SPAN), floats ? FLOATING_TICK_COUNT : TICK_COUNT);
-  return low === 0 && high === 0 ? [0, 1] : nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
+  if (low === 0 && high === 0) return [0, 1];
+  const [bottom, peak] = nice(Math.min(low, 0), Math.max(high, 0), TICK_COUNT);
+  // One small refund among large payments doesn't get a whole step below zero.
+  return [low < 0 && low > bottom * SLIGHT_DIP && high > 0 ? bottom * SLIGHT_DIP : bottom, peak];
 }
 
 function ownAxis(values: readonly number[], { steps, label }: NonNullable<AxisRules['own']>, locale: Locale): Axis {

@@ -4,6 +4,7 @@ import type { Verdict } from '@/lib/goals/judge';
 import { describeGoal } from '@/lib/goals/words';
 import { hasFormula, hasPicks, kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
+import { asDailyRates } from '@/lib/stats/spread';
 import type { Bucket } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
 import { isCalendarPeriod, rangeOf } from '@/lib/time/periods';
@@ -40,19 +41,21 @@ export interface TrendData {
   leadIn?: Bucket[];
 }
 
-function changeFinding(context: ChartContext, tracker: Tracker, [before, present]: Bucket[]): string | undefined {
+function changeFinding(context: ChartContext, tracker: Tracker, compared: Bucket[]): string | undefined {
+  const rates = asDailyRates(tracker, compared);
+  const [before, present] = rates ?? compared;
   const { t, period, shift, calendar } = context;
   if (period === 'all' || !before || before.value === null || present.value === null) return undefined;
   const [was, now] = [before, present].map(({ value }) => describeAggregate(context, tracker, value));
   const isAverage = measureOf(tracker) === 'average' && !hasFormula(tracker);
   const change = t(`charts.change.${was === now ? 'same' : present.value > before.value ? 'up' : 'down'}`, {
-    now: isAverage ? t('charts.change.onAverage', { value: now }) : now,
+    now: rates ? t('charts.per.day', { what: now }) : isAverage ? t('charts.change.onAverage', { value: now }) : now,
     was,
     context: kindOf(tracker).wording,
     before: t(`charts.change.before.${isCalendarPeriod(period) ? period : 'days'}`),
   });
   const isUnfinished = rangeOf(period, calendar.today, calendar.weekStart, shift).to >= calendar.today;
-  return isUnfinished ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;
+  return isUnfinished && !rates ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;
 }
 
 /** Says why a line is broken. */

@@ -10,6 +10,7 @@ import { compareValues } from '@/lib/numbers/precision';
 import type { Stored } from '@/lib/records';
 import { GOAL_PERIODS } from '@/lib/records/goals';
 import { markOn, streakBasesFor, streakOf, tallyOf, type Run, type Streak, type Tally } from '@/lib/stats/streaks';
+import { asDailyRates } from '@/lib/stats/spread';
 import type { Bucket } from '@/lib/stats/totals';
 import { ALL_DAYS, type Day, type DayRange } from '@/lib/time/days';
 import { overlap, rangeOf, type Calendar } from '@/lib/time/periods';
@@ -21,6 +22,8 @@ export interface Comparison {
   tracker: Tracker;
   present: Bucket;
   before?: Bucket;
+  /** Both are a meter's amounts a day. */
+  isDaily?: boolean;
 }
 
 /** How a goal or a habit went. */
@@ -60,6 +63,8 @@ const LATEST_START = 0.1;
 const FEWEST_FOR_RECORD = 10;
 
 export function comparisonOf(tracker: Tracker, history: DayHistory, present: Bucket, before?: Bucket): Comparison[] {
+  const rates = before && before.value !== null && asDailyRates(tracker, [before, present]);
+  if (rates) return [{ tracker, before: rates[0], present: rates[1], isDaily: true }];
   const isAverage = history.measure === 'average';
   const filled = (bucket: Bucket): Bucket =>
     history.blank === 'none' && !isAverage ? { ...bucket, value: bucket.value ?? 0 } : bucket;

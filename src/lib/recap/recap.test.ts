@@ -102,3 +102,18 @@ test('a hidden tracker gives a review no figure, count or photo', async () => {
   expect((await review('year', 0, true)).photos).toHaveLength(2);
   expect(await review('year', -1, true)).toMatchObject({ entries: 0, comparisons: [], photos: [] });
 });
+
+test('a meter that was last read days ago is compared by the day, here and under its chart', async () => {
+  const { track, review, chart } = await reviewing();
+  // Ten a day from 29 August to 1 October, and then twelve a day until 11 October.
+  const meter = await track({ name: 'Power', meter: true }, [
+    0,
+    ...Array(32).fill(null),
+    330,
+    ...Array(9).fill(null),
+    450,
+    ...Array(17).fill(null),
+  ]);
+  expect((await review('month', 0)).comparisons).toEqual([['Power', 12, 10]]);
+  expect((await chart('trend', [meter]))?.finding).toBe('12 a day, up from 10 the month before.');
+});

@@ -2,7 +2,7 @@ import { bisector } from 'd3-array';
 
 import { DAY, dayOf, inRange, wallTime, type DayRange, type Moment } from '@/lib/time/days';
 
-import { addTotals, noTotals, type DayTotals } from './totals';
+import { addTotals, averageOf, noTotals, type Bucket, type DayTotals } from './totals';
 
 /**
  * The whole days that lie between two readings of a meter. A reading up to noon opens its day and a later one closes
@@ -80,3 +80,16 @@ export const spanning = (ranges: readonly DayRange[]): DayRange => ({
   from: ranges[0].from,
   to: ranges[ranges.length - 1].to,
 });
+
+/**
+ * Two periods of a meter as amounts a day, where its readings leave part of either uncovered, so that their totals
+ * can't be compared. Otherwise undefined.
+ */
+export function asDailyRates({ meter }: { meter: boolean }, periods: readonly Bucket[]): Bucket[] | undefined {
+  if (!meter || periods.every(({ from, to, totals }) => totals.count > to - from)) return undefined;
+  return periods.map((period) => ({
+    ...period,
+    value: averageOf(period.totals),
+    totals: { ...period.totals, estimated: false },
+  }));
+}

@@ -39,6 +39,7 @@ export default {
   },
   previewHint: 'The result shows here as you type.',
   inputs: 'Inputs',
+  meterNote: 'What lies between two readings is shared over the days between them, so these are estimates.',
   periodNote: 'A period’s result comes from each input’s total or average for that period.',
   emptyPeriod: {
     title: 'No result in this period',

@@ -45,6 +45,7 @@ export default {
   },
   previewHint: 'El resultado aparece aquí mientras escribes.',
   inputs: 'Datos',
+  meterNote: 'Lo que hay entre dos lecturas se reparte entre los días que las separan, así que son estimaciones.',
   periodNote: 'El resultado de un periodo sale del total o del promedio de cada dato en ese periodo.',
   emptyPeriod: {
     title: 'Sin resultado en este periodo',
