@@ -22,7 +22,7 @@ const presses = (event: KeyboardEvent, command: Command): boolean =>
     .flatMap(spellings)
     .some((binding) => matchKeyBindingPress(event, parseKeybinding(binding)[0]));
 
-export function menuOf({ entryIds, cardId, checkinId, automationId, handlers }: CommandTarget): ContextMenuKind {
+function menuOf({ entryIds, cardId, checkinId, automationId, handlers }: CommandTarget): ContextMenuKind {
   if (handlers?.['cell.selectAll']) return 'onCell';
   if (entryIds) return 'onEntry';
   if (cardId) return 'onCard';

@@ -111,6 +111,7 @@ test('menus act on what was right-clicked, else on what has focus, and give focu
   await expect(heading(page, 'Settings')).toBeFocused();
   await barMenu(page, 'Tracker').click();
   await expect(menuRow(page, 'Log…')).toBeDisabled();
+  await expect(page.getByRole('menu').locator('[aria-disabled=true]')).toHaveCount(3);
   await barMenu(page, 'View').hover();
   await expect(menuRow(page, 'By Week')).toBeChecked();
   await expectAccessible(page);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { menuOf } from '@/commands/key-commands';
 import { commandContext, menuGroups, type MenuItem } from '@/commands/menu-items';
 import type { OpenMenu } from '@/commands/run';
 import { isBarMenu, type CommandContext, type MenuName } from '@/commands/types';
@@ -19,11 +18,12 @@ function titleOf(kind: MenuName, owner: Menu['owner']): string {
   return owner && kind !== 'onEntry' ? owner.name : translate(`desktop.contextMenus.${kind}`);
 }
 
-/** The week sheet's commands stand in for the entry table's while it is open, and are in no menu otherwise. */
+/** People look for these, so the menu bar shows them dimmed where they don't apply. It leaves out any other. */
+const STAPLES = ['edit.undo', 'edit.redo', 'go.back', 'tracker.log', 'tracker.edit', 'tracker.delete'];
+
 function groupsFor(kind: MenuName, context: CommandContext): MenuItem[][] {
-  const absent = menuOf(context) === 'onCell' ? /^entry\./ : /^(?:cell\.|view\.\w+Week$)/;
   const groups = menuGroups(kind, context).map((group) =>
-    group.filter(({ id, disabled }) => !disabled || !absent.test(id)),
+    group.filter(({ id, disabled }) => !disabled || STAPLES.includes(id)),
   );
   return groups.filter((group) => group.length > 0);
 }
