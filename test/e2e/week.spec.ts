@@ -75,6 +75,16 @@ test('a week is typed, corrected, copied and pasted into the week before @deskto
   await expect(heading(page, 'Oct 14')).toBeVisible();
 });
 
+test('a right-click leaves a refused draft, and acts on the cell under it @desktop', async ({ page }) => {
+  await page.goto('/week');
+  await addRows(page, 'Water in cups');
+  await day(page, 'Water', 'Sun').click();
+  await press(page, '4', 'Tab', 'x', 'Enter');
+  await day(page, 'Water', 'Sun').click({ button: 'right' });
+  await page.getByRole('menuitem', { name: /^Clear/ }).click();
+  await expectDay(page, 'Water', 'Sun', 'empty');
+});
+
 test('the last days are ticked one tap each @phone', async ({ page }) => {
   await page.goto('/week');
   await addRows(page, 'Meditate?');

@@ -41,6 +41,7 @@ test('on a phone the last days are a grid, where one tap is a tick', async () =>
   await longPress('Meditate, Tue, Oct 27: empty');
   await tap('Skip or Unskip');
   expect(names()).toEqual(expect.arrayContaining(['Meditate, Mon, Oct 26: Yes', 'Meditate, Tue, Oct 27: skipped']));
+  expect(shown()).toContain('skip');
 
   await tap('Water, Wed, Oct 28: 3 cups, 2 entries');
   expect(shown()).toEqual(expect.arrayContaining(['1 cup', '2 cups']));

@@ -26,6 +26,8 @@ function selectForMenu(control: SheetControl, place: Place): void {
 
 export function pressCell(control: SheetControl, place: Place, event: MouseEvent<HTMLElement>): void {
   event.preventDefault();
+  // A menu opens whatever the draft holds, and must be for the cell under the pointer.
+  if (event.button === 2) control.leaveDraft();
   if (!control.finishDraft()) return;
   control.focus();
   if (event.button !== 0) return selectForMenu(control, place);

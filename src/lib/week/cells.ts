@@ -79,7 +79,13 @@ function toneOf({ verdict, progress, period, dayOff }: Judgement): CellLook['ton
 function emptyLook({ t }: FormatContext, { tracker }: SheetRow, judgement: Judgement, today: Day): CellLook {
   const { day, dayOff, verdict, period, schedule, isScheduled, progress } = judgement;
   if (progress?.free && verdict !== 'off') return { mark: 'free', tone: 'met', facts: [t('goals.quit.noSlip')] };
-  if (dayOff) return { text: t(`week.cell.${dayOff}`), tone: 'faint', facts: [t(`week.cell.${dayOff}`)] };
+  if (dayOff)
+    return {
+      text: t(`week.cell.${dayOff}`),
+      short: t(`week.cell.short.${dayOff}`),
+      tone: 'faint',
+      facts: [t(`week.cell.${dayOff}`)],
+    };
   if (!isScheduled && !isAsNeeded(schedule)) return { mark: 'dot', tone: 'faint', facts: [t('week.cell.notDue')] };
   const facts = [t('week.cell.empty')];
   if (measureOf(tracker) !== 'yes' || isQuitting(tracker) || day > today) return { tone: 'faint', facts };

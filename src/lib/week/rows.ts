@@ -93,6 +93,6 @@ export function describeRow(format: FormatContext, row: SheetRow): string {
       ? unit
       : unitOfRow(format, row);
   const line = [...planFacts(format, tracker), !tracker.goal && scale].filter(Boolean).join(' · ');
-  // A symbol such as "mmHg" keeps its case.
-  return line === scale && scale !== unit ? line : capitalised(line);
+  // A symbol such as "mmHg" or "mi/gal" keeps its case.
+  return line === scale && !top && (scale !== unit || line.includes('/')) ? line : capitalised(line);
 }

@@ -18,6 +18,7 @@ export default {
     skipped: 'skipped',
     skip: 'skip',
     paused: 'paused',
+    short: { skipped: 'skip', paused: 'pause' },
     notDue: 'not due',
     met: 'goal met',
     over: 'over the limit',

@@ -20,6 +20,7 @@ export default {
     skipped: 'saltado',
     skip: 'saltar',
     paused: 'en pausa',
+    short: { skipped: 'libre', paused: 'pausa' },
     notDue: 'no toca',
     met: 'meta cumplida',
     over: 'por encima del límite',
