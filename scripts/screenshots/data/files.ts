@@ -24,7 +24,7 @@ export const DOUBTFUL: Record<string, [ChosenFile, MessageKey]> = {
   year: [csv('Date,Tea', 'Mar 3,2', 'Mar 14,3'), 'importing.ask.year'],
   clock: [csv('Date,Practice', '2026-10-01,1:30', '2026-10-02,2:15'), 'importing.ask.clock.text'],
   meter: [
-    csv('Date,Garage', ...[1200, 1235, 1281, 1304, 1350, 1392].map((rise, day) => `2026-10-0${day + 1},${rise}`)),
+    csv('Date,Van (km)', ...range(1, 10).map((day) => `2026-10-0${day},${1200 + day * 35}`)),
     'importing.ask.meter.text',
   ],
 };

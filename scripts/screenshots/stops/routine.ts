@@ -31,7 +31,7 @@ export const ROUTINE: Stops = {
   'log-time-typed': ['/log/:bedtime', fill('capture.value', '1230')],
   'log-time-refused': ['/log/:bedtime', fill('capture.value', 'late'), submit, until('clock.notATime')],
   'log-slip': ['/log/:smoking'],
-  'edit-time-of-day': ['/edit-tracker/:bedtime', press('editor.more')],
+  'edit-time-of-day': ['/edit-tracker/:bedtime'],
   'edit-timed': ['/edit-tracker/:guitar'],
   'goal-change': ['/edit-tracker/:guitar', openGoal, fill('editor.goal.label', '30')],
   'goal-target': ['/edit-tracker/:savings', openGoal],
@@ -43,7 +43,7 @@ export const ROUTINE: Stops = {
     look('done', 'goals.skip.done'),
     press('common.undo'),
   ],
-  'marker-editor': ['/trackers/:bedtime', pressNamed('(Before|Antes), .*')],
+  'marker-editor': ['/trackers/:bedtime', pressNamed('.*(Before|Antes), .*')],
   'search-timer': ['/search', type('guitar')],
 };
 

@@ -23,7 +23,7 @@ export const VIEWS: Stops = {
     fill('markers.label', 'New scale'),
     look('form', 'markers.day'),
     press('common.save'),
-    look('saved', 'markers.since'),
+    look('saved', 'markers.before'),
     press('common.undo'),
   ],
   'review-week': ['/review?period=week'],
