@@ -9,9 +9,8 @@ import { offerNewTracker } from './new-tracker';
 import { offerTimers } from './timers';
 import { findTrackers } from './trackers';
 
-/** In the order that the palette shows them. */
+/** In the order that the palette shows them, after logs for several days and before a new tracker. */
 const PROVIDERS: PaletteProvider[] = [
-  offerLogDays,
   offerLogs,
   findTrackers,
   offerTimers,
@@ -20,8 +19,11 @@ const PROVIDERS: PaletteProvider[] = [
   findCommands,
   findEntries,
   findCheckinNotes,
-  offerNewTracker,
 ];
 
-export const answer = (search: Search): PaletteGroup[] =>
-  PROVIDERS.map((provider) => provider(search)).filter(({ items }) => items.length > 0);
+export function answer(search: Search): PaletteGroup[] {
+  const days = offerLogDays(search);
+  // "vitamins last 3 days" is a log, and no name for a tracker.
+  const others = days.items.length > 0 ? PROVIDERS : [...PROVIDERS, offerNewTracker];
+  return [days, ...others.map((provider) => provider(search))].filter(({ items }) => items.length > 0);
+}
