@@ -39,14 +39,14 @@ function RoundButton({ icon, color, ...press }: RoundButtonProps): ReactNode {
 }
 
 /** A running timer in its tracker's colour. Pressing it opens its start and length for correction. */
-export function TimerCard({ timer, tracker }: RunningTimer): ReactNode {
+export function TimerCard({ timer, tracker, inSidebar }: RunningTimer & { inSidebar?: boolean }): ReactNode {
   const app = useApp();
   const format = useFormatContext();
   const calendar = useCalendar();
   const { fill } = useTheme().accent(tracker.color);
-  const { wide, narrow } = useLayout();
+  const { narrow } = useLayout();
   const { t } = format;
-  const roomy = !wide && !narrow;
+  const roomy = !inSidebar && !narrow;
   const paused = timer.pausedAt !== null;
   const named = { name: tracker.name };
   const state = paused ? t('timers.paused') : t('timers.since', { when: describeWhen(format, timer, calendar) });
@@ -68,7 +68,7 @@ export function TimerCard({ timer, tracker }: RunningTimer): ReactNode {
             </Text>
             {roomy && <Text variant="fine" tone="onFill" style={styles.state}>{`· ${state}`}</Text>}
           </Row>
-          <Elapsed timer={timer} variant={wide ? 'subheading' : 'title'} tone="onFill" />
+          <Elapsed timer={timer} variant={inSidebar ? 'subheading' : 'title'} tone="onFill" />
         </Column>
       </Touchable>
       <RoundButton

@@ -36,7 +36,7 @@ export function TimerCards({ timers, folded }: { timers: RunningTimer[]; folded?
             onPress={() => openTimer(timer.id)}
           />
         ) : (
-          <TimerCard key={timer.id} timer={timer} tracker={tracker} />
+          <TimerCard key={timer.id} timer={timer} tracker={tracker} inSidebar={wide} />
         ),
       )}
     </ScrollView>
