@@ -79,7 +79,7 @@ export default {
     sum: 'total',
     avg: 'average',
     meter: 'meter reading',
-    goal: 'goal {{goal}}',
+    goal: 'goal: {{goal}}',
     times_one: 'once',
     times_other: '{{count, figure}} times',
     stars_one: '{{count, figure}} star',

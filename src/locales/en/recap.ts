@@ -23,5 +23,5 @@ export default {
   bests: { most: 'Most in a day', highest: 'Highest yet', lowest: 'Lowest yet' },
   previous: 'was {{was}}',
   photos: 'Photos',
-  empty: { title: 'Nothing to review', text: 'Nothing was logged in these days. Step back to an earlier period.' },
+  empty: { title: 'Nothing to review', text: 'Nothing was logged in these days. Try another period.' },
 };

@@ -25,5 +25,5 @@ export default {
   bests: { most: 'Lo máximo en un día', highest: 'Lo más alto hasta entonces', lowest: 'Lo más bajo hasta entonces' },
   previous: 'antes, {{was}}',
   photos: 'Fotos',
-  empty: { title: 'Nada que repasar', text: 'No se anotó nada en estos días. Retrocede a un periodo anterior.' },
+  empty: { title: 'Nada que repasar', text: 'No se anotó nada en estos días. Prueba con otro periodo.' },
 } satisfies typeof en;

@@ -52,7 +52,7 @@ export function ClockControl(control: ControlProps): ReactNode {
               onPress={() => control.onInput(other)}
             />
           )}
-          {!compact && text !== '' && <NowButton {...control} />}
+          {!compact && text !== '' && <NowButton {...control} asChip />}
         </Row>
       )}
     </Column>
