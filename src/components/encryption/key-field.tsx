@@ -8,7 +8,7 @@ import { useLayout } from '@/context/layout';
 const THREE_LINES = 100;
 
 export function KeyField(props: TextFieldProps): ReactNode {
-  const { textScale } = useLayout();
+  const { wide, textScale } = useLayout();
   return (
     <TextField
       multiline
@@ -16,8 +16,8 @@ export function KeyField(props: TextFieldProps): ReactNode {
       autoCorrect={false}
       spellCheck={false}
       {...props}
-      // Larger text makes each line both taller and shorter.
-      style={[styles.key, { minHeight: THREE_LINES * textScale ** 2 }]}
+      // Larger text makes each line taller, and on a phone shorter too.
+      style={[styles.key, { minHeight: THREE_LINES * textScale ** (wide ? 1 : 2) }]}
     />
   );
 }

@@ -20,7 +20,8 @@ const LABELLED_FIELDS = [
 ] as const;
 
 export function labelOf(t: Translate, field: string): string | undefined {
-  const labelled = LABELLED_FIELDS.flat().find((name) => name === field);
+  // A unit's name is its singular and plural.
+  const labelled = LABELLED_FIELDS.flat().find((name) => name === (field === 'singular' ? 'name' : field));
   return labelled && t(`conflicts.fields.${labelled}`);
 }
 

@@ -59,7 +59,7 @@ function TodayRows({ items, card, width, still }: CardBodyProps & { items: Agend
   const { textScale } = useLayout();
   const ordered = useSettledSections(items).sort(bySection);
   const half = Math.floor((width - SPACE.xl) / 2);
-  const inTwoColumns = half >= LEAST_COLUMN_WIDTH * textScale;
+  const inTwoColumns = ordered.length > ROWS.medium && half >= LEAST_COLUMN_WIDTH * textScale;
   const shown = ordered.slice(0, card.size === 'large' || inTwoColumns ? ROWS.large : ROWS.medium);
   const count = tallyAgenda(ordered.slice(shown.length)).left;
   return (
