@@ -9,6 +9,7 @@ import { useLayout } from '@/context/layout';
 import { useInPicture } from '@/context/pictures';
 import { useCalendar, useFormatContext, useLiveQuery, useOverview } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { isQuitting } from '@/lib/goals';
 import { hasFormula, hasPicks } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { periodFigures } from '@/lib/trackers/period-figures';
@@ -37,7 +38,8 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
   // The entry list normally shows the empty state. Images and formulas have no list, so keep the chart for them.
-  if (period?.totals.entries === 0 && period.value === null) return (inPicture || hasFormula(shown)) && children;
+  const isEmpty = period?.totals.entries === 0 && period.value === null && !isQuitting(shown);
+  if (isEmpty) return (inPicture || hasFormula(shown)) && children;
 
   const figures = period ? periodFigures(format, shown, period, latest, days) : [];
   const leadsAlone = !wide && (hasPicks(shown) || figures.length > MOST_ON_A_PHONE_LINE);

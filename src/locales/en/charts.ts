@@ -100,7 +100,7 @@ export default {
   result: { day: 'Daily result', week: 'Weekly result', month: 'Monthly result', year: 'Yearly result' },
   inUnit: '{{measure}} in {{unit}}',
   total: 'Total',
-  yeses: 'Yeses',
+  yeses: 'Times',
   noneFor: 'no entries for {{name}}',
   entries: 'Entries',
   days: 'Days',
@@ -167,7 +167,7 @@ export default {
       count: 'Entries by weekday',
       yes: 'Percent of logged days with a yes',
     },
-    hour: { sum: 'Total by hour', average: 'Average by hour', count: 'Entries by hour', yes: 'Yeses by hour' },
+    hour: { sum: 'Total by hour', average: 'Average by hour', count: 'Entries by hour', yes: 'Times by hour' },
   },
   heatmap: {
     loggedOn_one: 'Logged on {{logged, figure}} of {{count, figure}} day',

@@ -111,7 +111,7 @@ export default {
   result: { day: 'Resultado diario', week: 'Resultado semanal', month: 'Resultado mensual', year: 'Resultado anual' },
   inUnit: '{{measure}} en {{unit}}',
   total: 'Total',
-  yeses: 'Síes',
+  yeses: 'Veces',
   noneFor: 'sin entradas de {{name}}',
   entries: 'Entradas',
   days: 'Días',
@@ -183,7 +183,7 @@ export default {
       count: 'Entradas por día de la semana',
       yes: 'Porcentaje de días anotados con un sí',
     },
-    hour: { sum: 'Total por hora', average: 'Promedio por hora', count: 'Entradas por hora', yes: 'Síes por hora' },
+    hour: { sum: 'Total por hora', average: 'Promedio por hora', count: 'Entradas por hora', yes: 'Veces por hora' },
   },
   heatmap: {
     loggedOn_one: 'Anotado {{logged, figure}} de {{count, figure}} día',
