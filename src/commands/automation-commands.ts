@@ -1,4 +1,6 @@
 import { translate } from '@/context/language';
+import type { Tracker } from '@/lib/catalog';
+import { pairIn } from '@/lib/checkins/pairs';
 import { isLoggable } from '@/lib/kinds';
 import { deleteRuleOperation, openNewRule, openRule, switchRuleOperation } from '@/operations/automations';
 import { perform } from '@/operations/perform';
@@ -9,6 +11,10 @@ const hasRule = ({ automationId }: CommandContext): boolean => automationId !== 
 
 const isOn = ({ catalog, automationId = '' }: CommandContext): boolean =>
   catalog.records.automation.get(automationId)?.enabled ?? false;
+
+/** The target's tracker. On a pair's page that is the first of the two. */
+const toRemindOf = ({ catalog, tracker, checkinId = '' }: CommandContext): Tracker[] =>
+  [tracker ?? pairIn(catalog, checkinId)?.first ?? []].flat();
 
 export const AUTOMATION_COMMANDS: Command[] = [
   {
@@ -23,9 +29,9 @@ export const AUTOMATION_COMMANDS: Command[] = [
     id: 'automation.remind',
     title: 'automations.commands.remind',
     icon: 'notifications-outline',
-    menus: { tracker: 140, onTracker: 140 },
-    when: ({ tracker }) => tracker !== undefined && isLoggable(tracker),
-    run: ({ catalog, tracker }) => openNewRule(catalog, tracker?.id),
+    menus: { tracker: 140, onTracker: 140, onCheckin: 130 },
+    when: (context) => toRemindOf(context).some(isLoggable),
+    run: (context) => openNewRule(context.catalog, toRemindOf(context)[0].id),
   },
   {
     id: 'automation.edit',

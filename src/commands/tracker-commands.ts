@@ -5,6 +5,7 @@ import { formatContextOf, translate } from '@/context/language';
 import { useLayout } from '@/context/layout';
 import { readPreference, SHOW_HIDDEN } from '@/context/preferences';
 import type { Tracker } from '@/lib/catalog';
+import { findCheckin } from '@/lib/checkins/checkins';
 import { pairOf } from '@/lib/checkins/pairs';
 import { movedTo } from '@/lib/collections/ordering';
 import { oneTapValue } from '@/lib/entries/rules';
@@ -14,6 +15,7 @@ import { groupsOf, listSections } from '@/lib/trackers/groups';
 import { mergeCandidates } from '@/lib/trackers/merging';
 import { describeOneTap } from '@/lib/trackers/overview';
 import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
+import { duplicateSetOperation } from '@/operations/checkins';
 import { openTrackerEditor } from '@/operations/navigation';
 import { logInOneTap, openLogOn } from '@/operations/one-tap';
 import { openTracker } from '@/operations/open-tracker';
@@ -174,9 +176,12 @@ export const TRACKER_COMMANDS: Command[] = [
     title: 'trackers.commands.duplicate',
     icon: 'duplicate-outline',
     organizes: true,
-    // A copy of half a pair would be of no use. Typing its name again makes a second one.
-    when: ({ catalog, tracker }) => !isLocalOnly(tracker) && !pairOf(catalog, tracker),
-    run: ({ app, tracker }) => perform(app, duplicateTrackerOperation(tracker)),
+    when: ({ tracker }) => !isLocalOnly(tracker),
+    run({ app, catalog, tracker }) {
+      // A copy of half a pair would be of no use.
+      const checkin = findCheckin(catalog, pairOf(catalog, tracker)?.checkinId);
+      return checkin ? perform(app, duplicateSetOperation(checkin)) : perform(app, duplicateTrackerOperation(tracker));
+    },
   }),
   onTracker(310, {
     id: 'tracker.merge',

@@ -1,8 +1,10 @@
+import { adopt } from '@/actions/adopt';
 import { createCheckin, deleteCheckin, restoreCheckin } from '@/actions/checkins';
 import { reorder } from '@/actions/reorder';
 import { deleteSession, restoreSession } from '@/actions/sessions';
 import { translate } from '@/context/language';
 import type { Transaction } from '@/db/transaction';
+import { blueprintOf } from '@/lib/checkins/blueprint';
 import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
 
 import type { Operation } from './perform';
@@ -17,6 +19,10 @@ export const duplicateCheckinOperation = ({ name, icon, trackerIds, pair }: Chec
   addCheckinOperation((tx) =>
     createCheckin(tx, { name: freeCheckinName(tx.catalog, name), icon, pair, items: trackerIds }),
   );
+
+/** Copies the trackers too, as for a second person's blood pressure. */
+export const duplicateSetOperation = (checkin: Checkin): Operation<Checkin> =>
+  addCheckinOperation((tx) => adopt(tx, { blueprint: blueprintOf(tx.catalog, checkin) }));
 
 export const moveCheckinOperation = (ids: readonly string[], movedId: string): Operation<void> => ({
   name: { key: 'checkins.operations.move' },

@@ -36,3 +36,30 @@ test('a schedule is read from the line, and an earlier day is reached by a swipe
     { reason: 'paused', trackerId: null, from: 20_756, to: 20_762 },
   ]);
 });
+
+test('a changed dose takes its daily goal along, and its marker is for every tracker', async () => {
+  await launch('/new-tracker');
+  await fill('Name', 'Metoprolol 25 mg morning and night');
+  await tap('Save');
+  const [{ id }] = await stored('tracker');
+  await open(`/edit-tracker/${id}`);
+  await fill('Dose', '50');
+  await tap('Save');
+  expect(await stored('tracker')).toMatchObject([{ defaultValue: { value: 50 }, goal: { value: 100 } }]);
+
+  await open(`/marker?tracker=${id}`);
+  await fill('What changed', 'Dose raised');
+  await tap('Save');
+  expect(await stored('marker')).toMatchObject([{ trackerId: null }]);
+});
+
+test('something that is being quit shows its days free before any slip, and a slip takes one Save', async () => {
+  await launch();
+  const goal = { direction: 'quit', value: 0, unitId: null, per: 'day', since: 20_734 };
+  const [{ id }] = await add('tracker', { name: 'No smoking', kind: 'yesno', goal });
+  await open(`/trackers/${id}`);
+  expect(shown()).toEqual(expect.arrayContaining(['Slips', 'Free on', 'No slips']));
+  await tap('Log a slip');
+  await tap('Save');
+  expect(await stored('entry')).toMatchObject([{ value: 1 }]);
+});

@@ -24,7 +24,7 @@ import { openRecap } from '@/operations/open-charts';
 import { Chart } from './chart';
 import { ChartHeader } from './chart-header';
 import { PeriodBar, type PeriodBarProps } from './period-bar';
-import { LaterQuestionButtons, QuestionButtons } from './question-buttons';
+import { LaterQuestionButtons } from './question-buttons';
 import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
 
@@ -132,7 +132,7 @@ export function ChartsScreen(): ReactNode {
         !isEmpty && (
           <>
             <ShareButton picture={picture} />
-            {wide && <QuestionButtons tracker={asked} look="short" />}
+            {wide && asked && <LaterQuestionButtons tracker={asked} look="short" />}
             {wide && <Button icon="ribbon-outline" label={t('recap.title')} onPress={() => openRecap(choice)} />}
           </>
         )

@@ -9,8 +9,7 @@ import { openMarker } from '@/operations/markers';
 import { openLinks } from '@/operations/open-charts';
 
 interface QuestionButtonsProps {
-  /** Undefined for all trackers together. */
-  tracker: Tracker | undefined;
+  tracker: Tracker;
   /** For a header or a toolbar. Without it they take rows of their own. */
   look?: 'short' | 'icons';
   children?: ReactNode;
@@ -23,18 +22,16 @@ export function QuestionButtons({ tracker, look, children }: QuestionButtonsProp
   const style = !look && styles.button;
   const buttons = (
     <>
-      {tracker && (
-        <Control
-          icon="git-network-outline"
-          label={look === 'icons' ? t('links.title', { name: tracker.name }) : t('links.open')}
-          onPress={() => openLinks(tracker.id)}
-          style={style}
-        />
-      )}
+      <Control
+        icon="git-network-outline"
+        label={look === 'icons' ? t('links.title', { name: tracker.name }) : t('links.open')}
+        onPress={() => openLinks(tracker.id)}
+        style={style}
+      />
       <Control
         icon="flag-outline"
         label={t('markers.add')}
-        onPress={() => openMarker({ tracker: tracker?.id })}
+        onPress={() => openMarker({ tracker: tracker.id })}
         style={style}
       />
     </>
@@ -49,8 +46,8 @@ export function QuestionButtons({ tracker, look, children }: QuestionButtonsProp
 }
 
 /** The same, once there is something to look back on. A tracker's menu has both from the start. */
-export function LaterQuestionButtons({ tracker }: { tracker: Tracker }): ReactNode {
-  return useHasPast(tracker) && <QuestionButtons tracker={tracker} />;
+export function LaterQuestionButtons({ tracker, look }: QuestionButtonsProps): ReactNode {
+  return useHasPast(tracker) && <QuestionButtons tracker={tracker} look={look} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Column, ListCard } from '@/components/ui';
+import { Column, ListCard, Row } from '@/components/ui';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog/types';
+import { periodOf } from '@/lib/goals';
 import { isQuitting } from '@/lib/goals/kinds';
 import { usuallyApplies } from '@/lib/goals/plans';
 import { scheduleOf } from '@/lib/goals/schedule';
@@ -13,12 +14,14 @@ import { blankDaysOf, isLoggable, measureOf, takesGoal } from '@/lib/kinds';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 import { capitalised } from '@/lib/text/letters';
 import { previewFormat } from '@/lib/trackers/form/describe';
+import { hasDose } from '@/lib/trackers/form/dose';
 import { editOf, previewOf, type CheckedForm } from '@/lib/trackers/form/draft';
 
 import { DaysField } from './days-field';
 import type { FieldsProps } from './fields';
 import { GoalField } from './goal-field';
 import { MoreOptions } from './more-options';
+import { SettingField } from './setting-field';
 import { SettingRow, type SettingRowProps } from './setting-row';
 
 export type SettingsRow = 'goal' | 'days' | 'blankDays' | 'more';
@@ -46,6 +49,8 @@ export function Settings({ checked, saved, open, onToggle, ...fields }: Settings
   const goal = describeGoal(previewFormat(format, checked), tracker);
   const blankDays = blankDaysOf(tracker);
   const schedule = scheduleOf(tracker, measureOf(tracker));
+  // "Every day" would contradict a goal of three times a week.
+  const isAnyDay = !tracker.schedule && (periodOf(tracker.goal) ?? 'day') !== 'day';
   const edit = saved && editOf(saved, fields.values, format);
   const applies =
     saved && edit && ('goal' in edit || 'schedule' in edit) && (fields.values.planApplies ?? usuallyApplies(saved));
@@ -55,6 +60,11 @@ export function Settings({ checked, saved, open, onToggle, ...fields }: Settings
   });
   return (
     <ListCard>
+      {hasDose(fields.values) && (
+        <Row style={{ paddingVertical: SPACE.md }}>
+          <SettingField {...fields} field="defaultValue" label={t('goals.form.dose')} />
+        </Row>
+      )}
       {takesGoal(tracker) && (
         <SettingRow {...row('goal')} title={t('editor.goal.label')} value={capitalised(goal ?? t('editor.none'))}>
           <GoalField {...fields} tracker={tracker} />
@@ -64,7 +74,7 @@ export function Settings({ checked, saved, open, onToggle, ...fields }: Settings
         <SettingRow
           {...row('days')}
           title={t('goals.form.days')}
-          value={capitalised(describeSchedule(format, schedule))}
+          value={isAnyDay ? t('goals.form.anyDay') : capitalised(describeSchedule(format, schedule))}
         >
           <DaysField {...fields} schedule={schedule} />
         </SettingRow>
@@ -80,7 +90,7 @@ export function Settings({ checked, saved, open, onToggle, ...fields }: Settings
           />
         </Column>
       )}
-      {isLoggable(tracker) && (
+      {isLoggable(tracker) && !isQuitting(tracker) && (
         <SettingRow
           {...row('blankDays')}
           title={t('editor.readings.blankDays.label')}

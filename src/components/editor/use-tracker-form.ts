@@ -4,6 +4,7 @@ import { useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog/types';
 import type { Part } from '@/lib/phrases/tracker-line';
 import type { Metric } from '@/lib/topics/metrics';
+import { withGoalOfDose } from '@/lib/trackers/form/dose';
 import { describeOffer } from '@/lib/trackers/form/offers';
 import {
   newTrackerState,
@@ -67,7 +68,7 @@ export function useTrackerForm(saved: Tracker | undefined, firstLine: string): T
       setChoices((earlier) => ({
         ...earlier,
         byHand: saved
-          ? withSettingsConverted(saved, earlier.byHand, changes, format)
+          ? withSettingsConverted(saved, earlier.byHand, withGoalOfDose(saved, changes, format), format)
           : { ...earlier.byHand, ...changes },
       })),
     reset: () => {

@@ -29,6 +29,7 @@ import { useNotice, useNoticeReach } from '@/context/notices';
 import type { Listing } from '@/db/repos/entries';
 import { useLiveQuery, useT, type Live } from '@/hooks';
 import type { RowGeometry, RowSpan } from '@/lib/geometry/rows';
+import { isQuitting } from '@/lib/goals';
 import { hasFormula, isLoggable } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { ALL_DAYS } from '@/lib/time/days';
@@ -82,8 +83,8 @@ function NoEntries({ listing: { tracker, range } }: { listing: Listing }): React
       <EmptyState
         compact
         icon="list-outline"
-        title={t(`table.empty.${span}`)}
-        text={isLoggable(tracker) ? t(`table.empty.${span}Hint`) : undefined}
+        title={t(isQuitting(tracker) ? 'goals.quit.noSlips' : `table.empty.${span}`)}
+        text={isLoggable(tracker) && !isQuitting(tracker) ? t(`table.empty.${span}Hint`) : undefined}
       >
         {span === 'period' ? (
           <Button label={t('table.empty.showAll')} onPress={() => runCommand('view.all')} />

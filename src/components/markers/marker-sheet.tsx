@@ -15,6 +15,7 @@ import { useCalendar, useFormatContext } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { hasOwnRow, listedName } from '@/lib/checkins/pairs';
+import { looksLikeMedicine } from '@/lib/goals/doses';
 import { markersOf } from '@/lib/markers';
 import { formatDayNear } from '@/lib/time/format';
 import { confirmDiscard } from '@/operations/confirm-discard';
@@ -40,7 +41,8 @@ function MarkerForm(params: Params): ReactNode {
   const initial = {
     label: marker?.label ?? '',
     day: marker?.day ?? today,
-    trackerId: marker ? marker.trackerId : (origin?.id ?? null),
+    // What a new dose does shows in the other trackers.
+    trackerId: marker ? marker.trackerId : origin && !looksLikeMedicine(origin) ? origin.id : null,
   };
   const [draft, setDraft] = useState(initial);
   const isEdited = draft.label !== initial.label;

@@ -8,7 +8,6 @@ import { Column, Row, Text } from '@/components/ui';
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useFormatContext, useTheme } from '@/hooks';
-import { daysIn } from '@/lib/charts/timeline';
 import { percentOf } from '@/lib/charts/words';
 import { formatNumber } from '@/lib/numbers/format';
 import { isGoal, type Recap } from '@/lib/recap';
@@ -28,8 +27,9 @@ export function RecapHero({ recap, name }: { recap: Recap; name: string }): Reac
           {name}
         </Text>
         <Text variant={wide ? 'figure' : 'heading'} tone="onFill" level={2}>
-          {t('recap.daysLogged', { logged: recap.daysLogged, count: daysIn(recap.range) })}
+          {t('recap.daysLogged', { logged: recap.daysLogged, count: Math.max(1, recap.daysOpen) })}
         </Text>
+        {recap.daysPaused > 0 && <Text tone="onFill">{t('recap.paused', { count: recap.daysPaused })}</Text>}
       </Column>
       <Row wrap gap="sm" style={styles.panes}>
         <Pane label={t('charts.entries')} value={formatNumber(recap.entries, locale)} />

@@ -9,8 +9,9 @@ import { useCalendar, useFormatContext } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
 import { daysIn } from '@/lib/charts/timeline';
 import { listedName } from '@/lib/checkins/pairs';
+import { looksLikeMedicine } from '@/lib/goals/doses';
 import { markersOf } from '@/lib/markers';
-import { isGoal, type Recap } from '@/lib/recap';
+import { isGoal, type Comparison, type Habit, type Recap } from '@/lib/recap';
 import type { RecapPeriod } from '@/lib/recap/period';
 import { inRange } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
@@ -59,6 +60,12 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
   const streaks = habits
     .flatMap(({ longest, ...habit }) => (longest ? { ...habit, longest } : []))
     .sort((a, b) => daysIn(b.longest) - daysIn(a.longest));
+  const habitOf = ({ tracker }: Comparison): Habit | undefined => habits.find((habit) => habit.tracker === tracker);
+  const goals = habits.filter(isGoal);
+  // A month's milligrams answer nothing that the days on which it was taken don't.
+  const totals = comparisons.filter(
+    ({ tracker }) => !looksLikeMedicine(tracker) || !goals.some((goal) => goal.tracker === tracker),
+  );
   const Halves = inColumns ? Row : Column;
 
   return (
@@ -71,20 +78,23 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
         <Column gap="xl" fill={inColumns}>
           <Rows
             title={t('recap.figures')}
-            action={
-              comparisons.some(({ before }) => before) && <Text variant="fine">{t(`recap.beside.${of.period}`)}</Text>
-            }
+            action={totals.some(({ before }) => before) && <Text variant="fine">{t(`recap.beside.${of.period}`)}</Text>}
             note={comparedDays ? t('recap.compared', { count: comparedDays }) : undefined}
           >
-            {comparisons.map((comparison) => (
-              <ComparisonRow key={comparison.tracker.id} {...comparison} period={withoutShift(of, calendar)} />
+            {totals.map((comparison) => (
+              <ComparisonRow
+                key={comparison.tracker.id}
+                {...comparison}
+                habit={habitOf(comparison)}
+                period={withoutShift(of, calendar)}
+              />
             ))}
           </Rows>
           {chart}
         </Column>
         <Column gap="xl" fill={inColumns}>
           <Rows title={t('recap.goals')}>
-            {habits.filter(isGoal).map((habit) => (
+            {goals.map((habit) => (
               <GoalRow key={habit.tracker.id} {...habit} />
             ))}
           </Rows>

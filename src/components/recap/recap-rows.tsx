@@ -16,6 +16,7 @@ import { formatNumber } from '@/lib/numbers/format';
 import type { Best, Comparison, Habit } from '@/lib/recap';
 import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Run } from '@/lib/stats/streaks';
+import type { Translate } from '@/lib/text/problem';
 import { formatDay, formatRange } from '@/lib/time/format';
 import { periodBetween, type Period } from '@/lib/time/periods';
 import { joinParts, type ValueParts } from '@/lib/units/format';
@@ -59,14 +60,23 @@ function FigureRow({ tracker, name = tracker.name, detail, parts, note, arrow, o
   );
 }
 
+function describeKept(t: Translate, { basis, span, kept, of }: Habit): string {
+  // Without a goal, "29 of 30 days" beside a blood pressure would read as days on target.
+  return t(basis === 'logged' ? 'recap.loggedOn' : 'recap.kept', {
+    kept,
+    of: t(`charts.streak.length.${span}`, { count: of }),
+  });
+}
+
 /** Neither direction is coloured, since up is good for one tracker and bad for the next. */
 export function ComparisonRow({
   tracker,
   present,
   before,
   isDaily,
+  habit,
   period,
-}: Comparison & { period: Period }): ReactNode {
+}: Comparison & { habit?: Habit; period: Period }): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
   const parts = bucketParts(format, tracker, present);
@@ -76,15 +86,13 @@ export function ComparisonRow({
   const change = present.value === null ? 'recap.previous' : (`recap.change.${arrow ?? 'same'}` as const);
   const pick = topPick(present.totals);
   const measure = hasFormula(tracker) ? 'result' : measureOf(tracker) === 'average' ? 'average' : 'total';
+  const summary =
+    habit?.basis === 'yes' ? describeKept(t, habit) : t(`trackers.figures.${isDaily ? 'perDay' : measure}`);
   return (
     <FigureRow
       tracker={tracker}
       name={listedName(catalog, tracker)}
-      detail={
-        pick
-          ? t('charts.mostOften', { label: pickName(t, tracker, pick) })
-          : t(`trackers.figures.${isDaily ? 'perDay' : measure}`)
-      }
+      detail={pick ? t('charts.mostOften', { label: pickName(t, tracker, pick) }) : summary}
       parts={parts}
       arrow={arrow}
       note={was && t(change, { was, context: kindOf(tracker).wording })}
@@ -110,11 +118,12 @@ export function BestRow({ tracker, kind, value, previous, day }: Best): ReactNod
 }
 
 export function StreakRow({ tracker, unit, longest }: Habit & { longest: Run }): ReactNode {
-  const { t, locale } = useFormatContext();
+  const { t, locale, catalog } = useFormatContext();
   const { length: count } = longest;
   return (
     <FigureRow
       tracker={tracker}
+      name={listedName(catalog, tracker)}
       detail={formatRange('day', longest, longest.to, locale)}
       parts={{ figure: formatNumber(count, locale), unit: t(`charts.streak.unit.${unit}`, { count }) }}
       onPress={() => openTrackerOn(tracker.id, periodBetween(longest))}
@@ -122,7 +131,8 @@ export function StreakRow({ tracker, unit, longest }: Habit & { longest: Run }):
   );
 }
 
-export function GoalRow({ tracker, span, kept, of }: Habit): ReactNode {
+export function GoalRow(habit: Habit): ReactNode {
+  const { tracker, kept, of } = habit;
   const { t, catalog } = useFormatContext();
   const theme = useTheme();
   const name = listedName(catalog, tracker);
@@ -135,7 +145,7 @@ export function GoalRow({ tracker, span, kept, of }: Habit): ReactNode {
             {name}
           </Text>
           <Text variant="label" tone="supporting" style={styles.within}>
-            {t('recap.kept', { kept, of: t(`charts.streak.length.${span}`, { count: of }) })}
+            {describeKept(t, habit)}
           </Text>
         </Row>
         <ProgressBar

@@ -13,6 +13,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
 import { listedName } from '@/lib/checkins/pairs';
+import { usualRecap } from '@/lib/recap';
 import { RECAP_PERIODS, recapPeriodOf } from '@/lib/recap/period';
 import { recapQuery } from '@/queries/recap';
 
@@ -26,7 +27,8 @@ export function RecapScreen(): ReactNode {
   const calendar = useCalendar();
   const { wide, split } = useLayout();
   const { t } = format;
-  const asked = recapPeriodOf(useLocalSearchParams<{ period?: string; shift?: string }>());
+  const params = useLocalSearchParams<{ period?: string; shift?: string }>();
+  const asked = params.period ? recapPeriodOf(params) : usualRecap(format.catalog, calendar);
   const showHidden = usePreference(SHOW_HIDDEN);
   const live = useLiveQuery(recapQuery(asked, calendar, showHidden));
   const [chartedId, setChartedId] = useState<string>();

@@ -55,9 +55,10 @@ export function AgendaRow({ tracker, judgement, entries }: AgendaRowProps): Reac
   );
   const target = { trackerId: tracker.id, inAgenda: true, day: isToday ? undefined : day };
   const stacks = cramped || (narrow && isQuitting(tracker));
-  // A pair is often logged again the same day.
-  const hasButton = isLoggable(tracker) && (!figure || pairLedBy(format.catalog, tracker) !== undefined);
-  const showsStreak = isToday && judgement.verdict === 'met' && !isAsNeeded(judgement.schedule);
+  // A pair with no set days may be logged again at any time.
+  const isOpenPair = pairLedBy(format.catalog, tracker) !== undefined && isAsNeeded(judgement.schedule);
+  const hasButton = isLoggable(tracker) && (!figure || isOpenPair);
+  const showsStreak = isToday && judgement.verdict === 'met' && !judgement.isLeft && !isAsNeeded(judgement.schedule);
 
   return (
     <ContextMenu kind="onTracker" target={target} style={styles.row}>

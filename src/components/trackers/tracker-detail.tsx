@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCommandTarget } from '@/commands/use-command-target';
 import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { PeriodBar } from '@/components/charts/period-bar';
-import { LaterQuestionButtons, QuestionButtons } from '@/components/charts/question-buttons';
+import { LaterQuestionButtons } from '@/components/charts/question-buttons';
 import { CheckinDetail } from '@/components/checkins/checkin-detail';
 import { EntryHistory } from '@/components/entries/entry-history';
 import { viewOf } from '@/components/kinds';
@@ -22,7 +22,9 @@ import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { findCheckin } from '@/lib/checkins/checkins';
 import { pairLedBy } from '@/lib/checkins/pairs';
+import { isQuitting } from '@/lib/goals';
 import { describePlan } from '@/lib/goals/words';
+import { isLoggable } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
 import { describeTracker } from '@/lib/trackers/describe';
@@ -63,6 +65,8 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const picture = trackerPicture(format, calendar, shown);
   useCommandTarget({ trackerId: tracker.id, handlers: pictureHandlers(picture) });
 
+  // Before the first entry there is no period to choose. Days free count without one.
+  const isBlank = overview?.latest === null && isLoggable(tracker) && !isQuitting(tracker);
   const dates = days && formatRange('day', days, calendar.today, locale);
   const header = (
     <Column gap="lg">
@@ -80,17 +84,19 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       {Status && <Status tracker={tracker} />}
       {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
       {!wide && <TrackerTimer tracker={tracker} />}
-      {!short && <GoalProgress tracker={tracker} />}
-      <Card style={short && styles.closeUp}>
-        {short && <GoalProgress tracker={tracker} inline />}
-        <PeriodBar {...choice}>
-          <QuestionButtons tracker={tracker} look="icons" />
-        </PeriodBar>
-        <TrackerSummary {...shown} onChange={choice.onChange} />
-        {short && <MarkerLine tracker={tracker} range={range} />}
-      </Card>
+      {(!short || isBlank) && <GoalProgress tracker={tracker} />}
+      {!isBlank && (
+        <Card style={short && styles.closeUp}>
+          {short && <GoalProgress tracker={tracker} inline />}
+          <PeriodBar {...choice}>
+            <LaterQuestionButtons tracker={tracker} look="icons" />
+          </PeriodBar>
+          <TrackerSummary {...shown} onChange={choice.onChange} />
+          {short && <MarkerLine tracker={tracker} range={range} />}
+        </Card>
+      )}
       {!short && <MarkerSections tracker={tracker} range={range} />}
-      {!wide && <LaterQuestionButtons tracker={tracker} />}
+      {!wide && !isBlank && <LaterQuestionButtons tracker={tracker} />}
       {dates !== undefined && (
         <Row>
           <Chip

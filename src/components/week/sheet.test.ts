@@ -239,7 +239,9 @@ describe('what rows and ranges come to', () => {
       return plain(describeRange(sheet.control.format, sheet.control.sheet, sheet.control.range));
     };
     expect(totalTo('Tea')).toBe('6 cells · sum 9 cups · average 3 cups');
-    expect(totalTo('Meditate')).toBe('12 cells · Water 7 cups · Tea 2 cups · Weight average 80.5 kg · Meditate 2 yes');
+    expect(totalTo('Meditate')).toBe(
+      '12 cells · Water 7 cups · Tea 2 cups · Weight average 80.5 kg · Meditate 2 times',
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { min, sum } from 'd3-array';
 
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
@@ -8,6 +8,8 @@ import { memberIdsOf } from '@/lib/catalog/values';
 import { comparableSpans, daysIn } from '@/lib/charts/timeline';
 import { hasOwnRow } from '@/lib/checkins/pairs';
 import { isTimeDependent } from '@/lib/formulas/calculation';
+import { dayOffOn } from '@/lib/goals/history';
+import { daysOfPause, pausesOf } from '@/lib/goals/plans';
 import { isLoggable } from '@/lib/kinds';
 import {
   bestsOf,
@@ -99,14 +101,23 @@ export async function loadRecap(
     )
     .sort((a, b) => Number(a.previous === null) - Number(b.previous === null))
     .slice(0, MOST.bests);
-  // Until a day of the period is over, today is all there is to show.
-  const isCompared = compared.some(([, present]) => present && present.value !== null);
+  // Today is left out only for the sake of a comparison, which needs something in both periods.
+  const isCompared = [0, 1].every((side) => compared.some((both) => (both.at(side)?.value ?? null) !== null));
+  const start = min(histories, (history) => history.start) ?? today;
+  const pauses = pausesOf(catalog, null).map(daysOfPause);
+  const blank = trackersLogged
+    .flatMap((count, index) => (count ? [] : range.from + index))
+    .filter((day) => day >= start && day < today);
+  const paused = blank.filter((day) => dayOffOn({ pauses }, day));
+  const daysLogged = trackersLogged.filter(Boolean).length;
 
   return {
     range,
     entries: sum(counts.values()),
-    daysLogged: trackersLogged.filter(Boolean).length,
-    longestLogged: longestRun(trackersLogged.map(Boolean)),
+    daysLogged,
+    daysOpen: daysLogged + blank.length - paused.length,
+    daysPaused: paused.length,
+    longestLogged: longestRun(trackersLogged.filter((_, index) => !paused.includes(range.from + index)).map(Boolean)),
     comparedDays: isCompared && range.to === today ? daysIn(spans[1]) : undefined,
     comparisons: trackers.flatMap((tracker, index) =>
       isCompared

@@ -2,6 +2,7 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { memberIdsOf } from '@/lib/catalog/values';
+import { dosesOf, looksLikeMedicine } from '@/lib/goals/doses';
 import type { DayHistory } from '@/lib/goals/history';
 import { isQuitting } from '@/lib/goals/kinds';
 import { daysOfPause, pausesOf } from '@/lib/goals/plans';
@@ -47,13 +48,19 @@ export async function loadStreak(
   return streakOf(history, basis, calendar);
 }
 
-/** On how many of a range's due days a yes/no had a yes, or was free of slips. Null for any other tracker. */
+/** A yes/no's due days with a yes or with no slip, or a medicine's due doses that were taken. Otherwise null. */
 export async function loadKeptDays(
   reader: Reader,
   tracker: Tracker,
   range: DayRange,
   calendar: Calendar,
 ): Promise<Tally | null> {
+  if (measureOf(tracker) === 'sum' && looksLikeMedicine(tracker)) {
+    const days = { from: range.from, to: Math.min(range.to, calendar.today) };
+    const [history] = await loadHistories(reader, [tracker], days, calendar.weekStart);
+    const { taken, due } = dosesOf(history, range, calendar.today);
+    return due ? { kept: taken, of: due } : null;
+  }
   if (measureOf(tracker) !== 'yes') return null;
   const streak = await loadStreak(reader, tracker, calendar, isQuitting(tracker) ? 'goal' : 'yes');
   return tallyOf(streak, range, calendar.weekStart);

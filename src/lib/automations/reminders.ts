@@ -5,7 +5,7 @@ import type { Clock } from '@/platform/clock/types';
 import type { Reminder, ReminderAnswer, Repeating } from '@/platform/reminders/types';
 
 import type { ActiveRule, Rule } from './rules';
-import { describeValue } from './words';
+import { askedName, describeValue } from './words';
 
 /** One firing of a rule. */
 export interface Occurrence extends ActiveRule {
@@ -52,7 +52,9 @@ export function reminderFor(format: FormatContext & { hidesValues?: boolean }, o
   const usual = isUnnamed ? null : oneTapValue(target);
   return {
     id: reminderIdOf(occurrence),
-    title: isUnnamed ? t('automations.reminder.hidden') : t('automations.reminder.title', { tracker: target.name }),
+    title: isUnnamed
+      ? t('automations.reminder.hidden')
+      : t('automations.reminder.title', { tracker: askedName(format.catalog, target) }),
     body: hidesValues ? t('automations.reminder.schedule') : causeOf(format, rule),
     logLabel: usual && t('automations.reminder.log', { value: describeValue(format, target, usual) }),
     snoozeLabel: t('today.reminder.snooze'),

@@ -1,6 +1,7 @@
-import type { Tracker } from '@/lib/catalog';
+import type { Catalog, Tracker } from '@/lib/catalog';
 import { CONCEALED_VALUE, isConcealed } from '@/lib/catalog/concealment';
 import { weekStartOf } from '@/lib/catalog/settings';
+import { listedName } from '@/lib/checkins/pairs';
 import { describeEntry, NO_NUMBER, unsaved } from '@/lib/entries/describe';
 import type { EntryValue } from '@/lib/entries/rules';
 import { weekFrom } from '@/lib/goals/schedule';
@@ -63,6 +64,10 @@ export function describeValue(format: FormatContext, tracker: Tracker, value: En
   return format.t('automations.words.quoted', { text: clipped(said, LONGEST_QUOTE) });
 }
 
+/** What a reminder asks for: a whole pair, since that is the form that it opens. */
+export const askedName = (catalog: Catalog, target: Tracker): string =>
+  target.hidden ? target.name : listedName(catalog, target);
+
 function nameOf({ t, catalog }: FormatContext, id: string | null): string {
   return id ? (catalog.trackerById.get(id)?.name ?? t('automations.words.missingTracker')) : BLANK;
 }
@@ -84,9 +89,11 @@ function describeTrigger(format: FormatContext, rule: RuleFields): string {
 /** "Weekdays at 9:00 AM, remind me to log Water". */
 export function describeRule(format: FormatContext, rule: RuleFields): string {
   const { t, catalog } = format;
-  const parts = { when: describeTrigger(format, rule), tracker: nameOf(format, rule.targetTrackerId) };
-  if (rule.action === 'remind') return t(`automations.words.${rule.onlyIfUnlogged ? 'remindUnless' : 'remind'}`, parts);
   const target = catalog.trackerById.get(rule.targetTrackerId);
+  const tracker =
+    target && rule.action === 'remind' ? askedName(catalog, target) : nameOf(format, rule.targetTrackerId);
+  const parts = { when: describeTrigger(format, rule), tracker };
+  if (rule.action === 'remind') return t(`automations.words.${rule.onlyIfUnlogged ? 'remindUnless' : 'remind'}`, parts);
   const value = target ? describeValue(format, target, ruleValue(target, rule)) : BLANK;
   return t('automations.words.log', { ...parts, value });
 }

@@ -1,7 +1,8 @@
 import type { Tracker } from '@/lib/catalog';
 import { optionOf } from '@/lib/catalog/values';
 import { NO_VALUE, valueForKind, type EntryValue } from '@/lib/entries/rules';
-import { kindOf, styleFor, takesAmounts } from '@/lib/kinds';
+import { isQuitting } from '@/lib/goals';
+import { kindOf, measureOf, styleFor, takesAmounts } from '@/lib/kinds';
 import * as parsers from '@/lib/kinds/parsers';
 import { STYLES } from '@/lib/kinds/styles';
 import type { ParseContext } from '@/lib/kinds/types';
@@ -44,6 +45,8 @@ export function inputFor(tracker: Tracker, logged: EntryValue, context: InputCon
 
 /** The default value. Without one, a measurement starts at `last`, its latest value, since it moves little. */
 export function startingDraft(tracker: Tracker, context: InputContext, last: number | null = null): CaptureDraft {
+  // A slip is all that gets logged of something that is being quit.
+  if (isQuitting(tracker) && measureOf(tracker) === 'yes') return { input: '1', touched: false };
   const resumes = last !== null && takesAmounts(tracker) && tracker.aggregation === 'avg';
   const resumed = resumes && !STYLES[styleFor(tracker)].countsUp ? shownNumber(last) : null;
   const { defaultValue, unitId } = tracker;

@@ -55,7 +55,7 @@ export function axisRulesFor(tracker: Tracker): AxisRules {
   const measure = measureOf(tracker);
   return {
     mayOmitZero: measure === 'average',
-    whole: measure === 'count' || measure === 'yes',
+    whole: measure === 'count' || measure === 'yes' || (measure === 'sum' && tracker.unitId === 'time'),
     own: kindOf(tracker).axis,
   };
 }

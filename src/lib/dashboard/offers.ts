@@ -5,7 +5,7 @@ import { kindOf } from '@/lib/kinds';
 
 import type { CardDraft } from './cards';
 
-export const TODAY_CARD: CardDraft = { kind: 'today', trackerIds: [] };
+export const TODAY_CARD: CardDraft = { kind: 'today', trackerIds: [], size: 'large' };
 export const HERO_CARD: CardDraft = { kind: 'streak', trackerIds: [] };
 export const PLACES_CARD: CardDraft = { kind: 'chart', chartType: 'map', trackerIds: [] };
 

@@ -7,7 +7,8 @@ import type { Kind } from '@/lib/kinds/types';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
-import { amountParts, joinParts, type ValueParts } from '@/lib/units/format';
+import { HOUR } from '@/lib/time/days';
+import { amountParts, isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
 
 import type { EntryValue } from './rules';
 
@@ -44,7 +45,7 @@ export function entryParts(format: FormatContext, tracker: Tracker, entry: Logge
 export const describeEntry = (format: FormatContext, tracker: Tracker, entry: LoggedValue): string =>
   joinParts(entryParts(format, tracker, entry));
 
-/** A bucket's value: "42 rows", "3.8 of 5", "12 yes" or "9 entries". */
+/** A bucket's value: "42 rows", "3.8 of 5", "12 times" or "9 entries". */
 export function aggregateParts(format: FormatContext, tracker: Tracker, value: number | null): ValueParts {
   if (isConcealed(tracker)) return CONCEALED_VALUE;
   if (value === null) return NO_NUMBER;
@@ -52,11 +53,14 @@ export function aggregateParts(format: FormatContext, tracker: Tracker, value: n
   const measure = measureOf(tracker);
   if (measure === 'count')
     return { figure: formatNumber(value, locale, 'rounded'), unit: t('common.entryUnit', { count: value }) };
+  // Seconds are noise in a total of hours.
+  const unit = format.catalog.units.get(tracker.unitId);
+  const isHours = unit !== null && isClockUnit(unit) && value * unit.scale >= HOUR / 1000;
   return (kindOf(tracker).aggregateParts ?? numberParts)(
     format,
     tracker,
     value,
-    measure === 'sum' ? 'typed' : 'rounded',
+    measure === 'sum' && !isHours ? 'typed' : 'rounded',
   );
 }
 

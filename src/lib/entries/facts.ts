@@ -57,7 +57,7 @@ export function describeRepair({ t, catalog, locale }: FormatContext, tracker: T
   return unit ? t('table.repair.readAs', { unit: unitLabel(unit, locale) }) : t('table.repair.dropUnit');
 }
 
-/** What is worth saying of some entries together: "sum 144.9 kg" and "average 72.45 kg", or "2 yes". */
+/** What is worth saying of some entries together: "sum 144.9 kg" and "average 72.45 kg", or "2 times". */
 export function describeTotals(format: FormatContext, tracker: Tracker, totals: Totals): string[] {
   const { t } = format;
   const [sum, average] = [sumOf(totals), averageOf(totals)];

@@ -63,8 +63,11 @@ export function describeAgendaItem(format: FormatContext, item: Described, today
   const per = periodOf(progress?.goal);
   const isReading = isDone && !isLeft && kindOf(tracker).field === 'value' && !isRunningTotal(tracker);
   const figure = isReading && !(per === 'day' && !progress?.over && !isLimit(progress!.goal)) ? value : undefined;
-  const isInStatus = per === 'day' && status !== undefined && measureOf(tracker) !== 'yes';
-  const isRecent = isDone && !isLeft;
+  // "1 of 3 this week" has said "1 time" already.
+  const isInStatus =
+    status !== undefined &&
+    ((per === 'day' && measureOf(tracker) !== 'yes') || (tracker.unitId === 'time' && judgement.value === 1));
+  const isRecent = isDone && (!isLeft || (value !== undefined && !isInStatus));
   const facts = [
     // Within a week, "2 of 3" says enough of the pace.
     per !== 'week' && status?.note,

@@ -3,6 +3,7 @@ import { mode, range, sum } from 'd3-array';
 import type { Tracker } from '@/lib/catalog';
 import { measureOf, takesAmounts } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
+import type { TrackerSchedule } from '@/lib/records';
 import { weekdayOf, type Day, type DayRange } from '@/lib/time/days';
 import { dayAfter, overlap } from '@/lib/time/periods';
 
@@ -22,11 +23,18 @@ export interface Doses {
   taken: number;
   /** Null for a medicine that is taken as needed. */
   due: number | null;
+  /** When it was due at the end, with the doses of each day. Missing where no set days say so. */
+  regimen?: TrackerSchedule;
   daysTaken: number;
   days: number;
 }
 
-function dosesUnder(history: DayHistory, plan: Plan, days: DayRange, today: Day): Pick<Doses, 'taken' | 'due'> {
+function dosesUnder(
+  history: DayHistory,
+  plan: Plan,
+  days: DayRange,
+  today: Day,
+): Pick<Doses, 'taken' | 'due' | 'regimen'> {
   const { goal } = plan;
   const isYesNo = history.measure === 'yes';
   const logged = daysWithin(history, days);
@@ -57,7 +65,8 @@ function dosesUnder(history: DayHistory, plan: Plan, days: DayRange, today: Day)
       return daily * Math.floor(finished.length / (dayAfter(days.from, schedule.every, schedule.unit) - days.from));
     return daily * finished.filter((day) => schedule.weekdays.includes(weekdayOf(day))).length + takenToday;
   }
-  return { taken, due: Math.max(taken, dueSoFar()) };
+  const regimen = per && per !== 'day' ? undefined : { ...schedule, ...('weekdays' in schedule && { times: daily }) };
+  return { taken, due: Math.max(taken, dueSoFar()), regimen };
 }
 
 /** Doses taken of those due, by the goal and schedule of each day. Today's are due only once they are taken. */
@@ -70,6 +79,7 @@ export function dosesOf(history: DayHistory, within: DayRange, today: Day): Dose
   return {
     taken: sum(parts, ({ taken }) => taken),
     due: parts.some(({ due }) => due) ? sum(parts, ({ taken, due }) => due ?? taken) : null,
+    regimen: parts.at(-1)?.regimen,
     daysTaken: daysWithin(history, days).filter((day) => day.sum > 0).length,
     days: Math.max(0, days.to - days.from + 1),
   };

@@ -8,11 +8,14 @@ import { loadAgendas } from '@/db/repos/agenda';
 import { loadJudgements } from '@/db/repos/day-history';
 import { loadDayLog } from '@/db/repos/day-log';
 import { loadOverviews } from '@/db/repos/overview';
+import { loadSeries } from '@/db/repos/series';
 import { loadKeptDays, loadStreak } from '@/db/repos/streaks';
+import { describeAggregate } from '@/lib/entries/describe';
 import { readLogDays } from '@/lib/phrases/log-days';
 import { loadDateReader } from '@/lib/phrases/log-line';
 import { ALL_DAYS, HOUR, MINUTE, momentAt } from '@/lib/time/days';
 import { describeOverview } from '@/lib/trackers/overview';
+import { periodFigures } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
 
 import { charting } from '../../../test/support/charts';
@@ -280,4 +283,41 @@ test('a day sorts its trackers into sections, and shows nothing of a hidden one'
     JSON.stringify(await store.read((reader) => loadDayLog(reader, today, showHidden)));
   expect(await logOf(false)).not.toMatch(new RegExp(`Private|${secret.id}`));
   expect((await logOf(true)).match(/"note":"Private"/g).length).toBeGreaterThan(1);
+});
+
+test('a meter is done only on the days that it was read', async () => {
+  const { track, judge } = await notebook();
+  const meter = await track({ meter: true }, [100, null, null, null, 140]);
+  expect([(await judge(meter, 2)).isDone, (await judge(meter)).isDone]).toEqual([false, true]);
+});
+
+test('a medicine’s page leads with the doses that were taken of those due', async () => {
+  const { store, calendar, track, format } = await notebook();
+  const pills = await track({ icon: 'medkit', ...goal('atLeast', 50, 'day', 'mg') }, [
+    [25, 25],
+    null,
+    25,
+    [25, 25],
+    25,
+  ]);
+  const range = { from: calendar.today - 30, to: calendar.today + 3 };
+  const [[bucket], days] = await store.read((reader) =>
+    Promise.all([loadSeries(reader, pills, [range]), loadKeptDays(reader, pills, range, calendar)]),
+  );
+  const figures = periodFigures(format(), pills, bucket, null, days);
+  expect(figures.map(({ label, parts }) => plain(`${label} ${joinParts(parts)}`))).toEqual([
+    'Taken 6 of 9 doses',
+    'Total 150 mg',
+  ]);
+});
+
+test.each([
+  [{ unitId: 'bpm', aggregation: 'avg' }, 66.666, '67 bpm'],
+  [{ unitId: 'kg', aggregation: 'avg' }, 66.666, '66.67 kg'],
+  [{ unitId: 'min' }, 335.5, '5 h 36 min'],
+  [{ unitId: 'min' }, 25.5, '25 min 30 s'],
+  [YES_NO, 22, '22 times'],
+])('a period’s figure is as exact as anyone reads it: %o', async (draft, value, words) => {
+  const { track, format } = await notebook();
+  expect(plain(describeAggregate(format(), await track(draft), value))).toBe(words);
 });

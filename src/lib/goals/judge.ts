@@ -58,7 +58,9 @@ export interface Judgement {
   dueOn: Day | null;
 }
 
-const isDoneOn = ({ measure }: DayHistory, logged: LoggedDay): boolean => measure !== 'yes' || logged.sum > 0;
+/** A meter's rise is shared out over days on which nobody read it. */
+const isDoneOn = ({ measure }: DayHistory, logged: LoggedDay): boolean =>
+  (measure === 'yes' ? logged.sum : logged.entries) > 0;
 
 /** Whether a day was "the last time" for an interval: it met the daily goal, or had an entry where there is none. */
 function resetsInterval(history: DayHistory, logged: LoggedDay): boolean {

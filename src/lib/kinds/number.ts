@@ -18,6 +18,9 @@ export function outOfRange(min: number | null, max: number | null, unit: Unit | 
   return { key: `entries.problem.${range}`, params: { min: shown(min), max: shown(max) } };
 }
 
+/** Nobody reads a fraction of these, even in an average. */
+const WHOLE_UNITS = ['bpm', 'mmhg', 'mgdl', 'step', 'kcal'];
+
 export const number: Kind = {
   ...DEFAULTS,
   settings: ['unit', 'amounts', 'aggregation', 'meter'],
@@ -50,6 +53,11 @@ export const number: Kind = {
     return [number.read(withoutScale(text, tracker.max?.value), context, tracker)];
   },
   input: (amount, context) => context.parsers.amountInput(amount, context),
+
+  numberParts(format, tracker, value, precision) {
+    const isWhole = precision === 'rounded' && WHOLE_UNITS.includes(tracker.unitId ?? '') && Math.abs(value) >= 10;
+    return DEFAULTS.numberParts(format, tracker, value, isWhole ? 0 : precision);
+  },
 
   figures({ meter, aggregation }) {
     if (meter)

@@ -95,7 +95,7 @@ const MONTHS = {
   ],
   pet: [
     alternately('30|Ate it all|yes', '15|Left some|no'),
-    { 'Walk and play': '10 h 30 min', 'Pet’s medicine': '14 yes' },
+    { 'Walk and play': '10 h 30 min', 'Pet’s medicine': '14 times' },
   ],
   garden: [
     weekly((week) => `${week < 3 ? 'yes' : 'no'}|0.5|2|4`),
@@ -116,7 +116,7 @@ const MONTHS = {
   ],
   writing: [alternately('500|45|4'), { 'Words written': '14,000 words' }],
   shift: [alternately('8|200', '4'), { 'Hourly earnings': '25.00 $/h', 'Hours worked': '168 h' }],
-  music: [(day) => `30|${80 + day}|Minuet`, { 'Practice time': '14 h', Tempo: '94.5 bpm' }],
+  music: [(day) => `30|${80 + day}|Minuet`, { 'Practice time': '14 h', Tempo: '95 bpm' }],
 };
 
 // What these two promise is a goal and a dose interval, which are tested with those.

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { removeMarker, saveMarker } from '@/actions/markers';
 import { loadSides } from '@/db/repos/markers';
+import { DAILY } from '@/lib/goals/schedule';
 import { joinParts } from '@/lib/units/format';
 
 import { charting } from '../../../test/support/charts';
@@ -44,6 +45,12 @@ test.each([
     { unitId: 'km', blankDays: 'unknown' },
     [3, null, 6, 10, null, 1],
     ['4.5 km a day over 2', '10.0 km a day over 1'],
+  ],
+  [
+    'a daily medicine with a missed day',
+    { unitId: 'mg', schedule: DAILY },
+    [10, null, 10, 20, 20, 20],
+    ['10 mg a day over 2', '20 mg a day over 2'],
   ],
   ['a yes/no', { kind: 'yesno' }, [1, null, 0, [1, 1], 1, null], ['33% of days over 3', '100% of days over 2']],
   ['a tracker that began with it', { aggregation: 'avg' }, [5, 6, 7], ['— over 0', '6 over 3']],

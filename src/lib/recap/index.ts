@@ -12,7 +12,7 @@ import { GOAL_PERIODS } from '@/lib/records/goals';
 import { markOn, streakBasesFor, streakOf, tallyOf, type Run, type Streak, type Tally } from '@/lib/stats/streaks';
 import { asDailyRates } from '@/lib/stats/spread';
 import type { Bucket } from '@/lib/stats/totals';
-import { ALL_DAYS, type Day, type DayRange } from '@/lib/time/days';
+import { ALL_DAYS, dayOf, type Day, type DayRange } from '@/lib/time/days';
 import { overlap, rangeOf, type Calendar } from '@/lib/time/periods';
 
 import type { RecapPeriod } from './period';
@@ -48,6 +48,9 @@ export interface Recap {
   range: DayRange;
   entries: number;
   daysLogged: number;
+  /** Those and the blank ones, from the first tracker's start to yesterday, that were not paused. */
+  daysOpen: number;
+  daysPaused: number;
   longestLogged: number;
   /** Set where only the first days of each period are compared. */
   comparedDays?: number;
@@ -160,3 +163,12 @@ export function longestRun(days: readonly boolean[]): number {
 /** A bare yes/no may be a symptom, so only what has a goal or a schedule counts as something to keep. */
 export const isGoal = ({ tracker, basis }: Habit): boolean =>
   basis === 'goal' || (tracker.schedule !== null && !isAsNeeded(tracker.schedule));
+
+const DAYS_TO_LOOK_BACK = 7;
+
+/** The review that is wanted when none is named: early in a month, that of the month before, if there was one. */
+export function usualRecap({ trackers, dayStart }: Catalog, { today, weekStart }: Calendar): RecapPeriod {
+  const { from } = rangeOf('month', today, weekStart);
+  const hasEarlier = trackers.some(({ createdAt }) => dayOf({ at: createdAt, utcOffset: 0 }, dayStart) < from - 1);
+  return { period: 'month', shift: hasEarlier && today - from < DAYS_TO_LOOK_BACK ? -1 : 0 };
+}

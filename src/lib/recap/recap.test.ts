@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { logEntry } from '@/actions/entries';
+import { addPause } from '@/actions/pauses';
 import { loadRecap } from '@/db/repos/recap';
 
 import { charting } from '../../../test/support/charts';
 import { act } from '../../../test/support/store';
+import { usualRecap } from './index';
 
 const goal = (value, per, direction = 'atLeast') => ({ goal: { value, per, direction, unitId: null } });
 
@@ -116,4 +118,25 @@ test('a meter that was last read days ago is compared by the day, here and under
   ]);
   expect((await review('month', 0)).comparisons).toEqual([['Power', 12, 10]]);
   expect((await chart('trend', [meter]))?.finding).toBe('12 a day, up from 10 the month before.');
+});
+
+test('days before the start, paused days and today are not held against a review', async () => {
+  const { store, calendar, track, review } = await reviewing();
+  await track({ name: 'Reading' }, [5, null, null, null, 5, null, 5, null]);
+  await act(store, addPause, { trackerId: null, from: calendar.today - 6, to: calendar.today - 4 });
+  expect(await review('month', 0)).toMatchObject({
+    daysLogged: 3,
+    daysOpen: 4,
+    daysPaused: 3,
+    longestLogged: 2,
+    comparedDays: undefined,
+  });
+});
+
+test('in a month’s first week the review opens on the month before', async () => {
+  const { store, calendar, track } = await reviewing();
+  await track({ name: 'Reading' });
+  const shiftAfter = (days) => usualRecap(store.catalog, { ...calendar, today: calendar.today + days }).shift;
+  // Today is 28 October.
+  expect([-25, 0, 4, 10, 11].map(shiftAfter)).toEqual([0, 0, -1, -1, 0]);
 });

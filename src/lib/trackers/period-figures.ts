@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts, entryParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
-import { kindOf } from '@/lib/kinds';
+import { kindOf, takesAmounts } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
 import { bucketParts } from '@/lib/stats/bucket-parts';
@@ -37,7 +37,7 @@ function commonestParts({ t }: FormatContext, tracker: Tracker, { picks }: Total
   return names.length > 0 ? { figure: names.join(', '), unit: '' } : NO_NUMBER;
 }
 
-/** What sums up a period for this kind of tracker, the leading figure first. A yes/no also tells its `days`. */
+/** What sums up a period for this kind of tracker, the leading figure first. `days` is what was kept of what was due. */
 export function periodFigures(
   format: FormatContext,
   tracker: Tracker,
@@ -53,11 +53,11 @@ export function periodFigures(
   const average = (): ValueParts => (mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded'));
   const last = (): ValueParts | null =>
     latest && inRange(dayOf(latest, catalog.dayStart), period) ? entryParts(format, tracker, latest) : null;
-  const keptDays = (): ValueParts | null =>
+  const kept = (of: 'charts.streak.length.day' | 'trackers.doseCount') => (): ValueParts | null =>
     days && days.of > 0
       ? {
           figure: formatNumber(days.kept, locale),
-          unit: t('charts.streak.outOf', { length: t('charts.streak.length.day', { count: days.of }) }),
+          unit: t('charts.streak.outOf', { length: t(of, { count: days.of }) }),
         }
       : null;
   const figures: Record<FigureName, () => ValueParts | null> = {
@@ -76,11 +76,14 @@ export function periodFigures(
     yes: counted(totals.sum),
     no: counted(totals.count - totals.sum),
     slips: counted(totals.sum),
-    yesDays: keptDays,
-    freeDays: keptDays,
+    yesDays: kept('charts.streak.length.day'),
+    freeDays: kept('charts.streak.length.day'),
+    doses: kept('trackers.doseCount'),
     mostOften: () => commonestParts(format, tracker, totals),
   };
-  const names = kindOf(tracker).figures(tracker);
+  // Of a medicine that falls due, the question is whether it was taken.
+  const names: readonly FigureName[] =
+    days && takesAmounts(tracker) ? ['doses', 'latest', 'total'] : kindOf(tracker).figures(tracker);
   return names.flatMap((name) => {
     const parts = figures[name]();
     return parts ? { label: t(`trackers.figures.${name}`), parts } : [];

@@ -33,6 +33,8 @@ export default {
   twin: 'Same name',
   logTo: 'Log to {{name}}',
   logAmountTo: 'Log {{amount}} to {{name}}',
+  doseCount_one: '{{count, figure}} dose',
+  doseCount_other: '{{count, figure}} doses',
   figures: {
     result: 'Result',
     total: 'Total',
@@ -48,6 +50,7 @@ export default {
     earliest: 'Earliest',
     latestTime: 'Latest',
     yesDays: 'Yes on',
+    doses: 'Taken',
     slips: 'Slips',
     freeDays: 'Free on',
     ratings: 'Ratings',

@@ -1,9 +1,9 @@
 import type en from '@/locales/en/links';
 
 export default {
-  title: 'Qué acompaña a {{name}}',
-  open: 'Qué lo acompaña',
-  command: 'Qué lo acompaña',
+  title: 'Relaciones de {{name}}',
+  open: 'Ver relaciones',
+  command: 'Ver relaciones',
   strength: {
     clear: 'Una relación clara',
     likely: 'Una relación probable',
@@ -85,11 +85,15 @@ export default {
   },
   empty: {
     early: {
-      text_one: 'Anota {{name}} {{count, figure}} día más, junto a tus otros seguimientos, para ver qué lo acompaña.',
+      text_one:
+        'Anota {{name}} {{count, figure}} día más, junto a tus otros seguimientos, para ver con qué se relaciona.',
       text_other:
-        'Anota {{name}} {{count, figure}} días más, junto a tus otros seguimientos, para ver qué lo acompaña.',
+        'Anota {{name}} {{count, figure}} días más, junto a tus otros seguimientos, para ver con qué se relaciona.',
     },
-    none: { title: 'Nada destaca', text: 'Ningún seguimiento acompaña a {{name}} más de lo que explicaría el azar.' },
+    none: {
+      title: 'Nada destaca',
+      text: 'Ningún seguimiento se relaciona con {{name}} más de lo que explicaría el azar.',
+    },
     hidden: 'Este seguimiento está oculto',
     allTime: 'Mirar todo el historial',
   },

@@ -5,7 +5,7 @@ export default {
   other: 'Otra cosa…',
   as: 'Como: {{reading}}',
   types: {
-    count: 'Un conteo',
+    count: 'Un recuento',
     yesno: 'Hecho o no',
     duration: 'Tiempo dedicado',
     money: 'Dinero',
@@ -54,7 +54,7 @@ export default {
   blankDays: {
     label: 'Un día sin entradas',
     unknown: 'No se sabe',
-    none: 'Cuenta como nada',
+    none: 'Cuenta como cero',
     unknownHint: 'Ese día no lo mediste, así que no cumple ninguna meta.',
     noneHint: 'Ese día no ocurrió, así que no pasa de ningún límite.',
   },

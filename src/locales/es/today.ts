@@ -13,7 +13,7 @@ export default {
     missed: 'Fuera de la meta',
     done: 'Hecho',
     off: 'De descanso',
-    rest: 'Algo más',
+    rest: 'Lo demás',
   },
   pastSections: { todo: 'Sin hacer', holding: 'Mantenido' },
   onlyRest: 'Tus seguimientos',

@@ -35,6 +35,8 @@ export default {
   twin: 'Repetido',
   logTo: 'Anotar en {{name}}',
   logAmountTo: 'Anotar {{amount}} en {{name}}',
+  doseCount_one: '{{count, figure}} dosis',
+  doseCount_other: '{{count, figure}} dosis',
   figures: {
     result: 'Resultado',
     total: 'Total',
@@ -50,6 +52,7 @@ export default {
     earliest: 'Más temprano',
     latestTime: 'Más tarde',
     yesDays: 'Con un sí',
+    doses: 'Tomadas',
     slips: 'Recaídas',
     freeDays: 'Sin recaer',
     ratings: 'Valoraciones',

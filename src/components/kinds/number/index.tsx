@@ -18,6 +18,7 @@ import { isUnconverted } from '@/lib/entries/facts';
 import { styleFor, stylesFor } from '@/lib/kinds';
 import { STYLES } from '@/lib/kinds/styles';
 import type { CaptureStyle } from '@/lib/records/trackers';
+import { hasDose } from '@/lib/trackers/form/dose';
 import { fieldContextOf } from '@/lib/trackers/form/draft';
 
 import { AmountCell } from './cell';
@@ -50,7 +51,7 @@ function NumberOptions(fields: FieldsProps): ReactNode {
       </FieldPair>
       <FieldPair>
         <SettingField {...fields} field="step" label={t('editor.step')} placeholder="1" />
-        <SettingField {...fields} field="defaultValue" label={t('editor.defaultValue')} />
+        {!hasDose(fields.values) && <SettingField {...fields} field="defaultValue" label={t('editor.defaultValue')} />}
       </FieldPair>
       <DecimalsField {...fields} />
     </>
