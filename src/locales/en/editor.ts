@@ -5,7 +5,7 @@ export default {
   editTitle: 'Edit tracker',
   name: 'Name',
   nameExamples: {
-    number: 'What do you want to track?',
+    number: 'What will you track?',
     yesno: 'Took meds?',
     rating: 'Mood',
     choice: 'How I got to work',
