@@ -135,3 +135,17 @@ test.each([
   const { entries, errors } = await importAfresh(file, { locale });
   expect([entries.map((line) => line.split(' | ')[2]), errors]).toEqual([[`1234.567${unit}`, `-4${unit}`], []]);
 });
+
+test('a summary in a currency is named as left out', async () => {
+  const cost = formattedCell(4.5, 0);
+  const sheets = {
+    Costs: month('2025-01-20', cost, 'Cost'),
+    Summary: [
+      ['Category', 'Total'],
+      ['Food', cost],
+      ['Fun', cost],
+    ],
+  };
+  const { leftOut } = await importAfresh(workbookOf(sheets, { formats: ['0.00 "€"'] }));
+  expect(leftOut).toEqual(['The sheet Summary is left out.']);
+});

@@ -23,7 +23,7 @@ export interface Block extends Lines {
 
 const ROWS_SAMPLED = 200;
 const DATE_ROWS_TRIED = 2;
-const FIGURES = /^[-\u2212+($\u20ac£\s]*\d[\d\s.,:/'%)-]*$/;
+const FIGURES = /^[-\u2212+($\u20ac£\s]*\d[\d\s.,:/'%)-]*(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3})?$/u;
 
 export const hasFigures = ({ cells }: Row): boolean => cells.some((cell) => FIGURES.test(cell) && !isSpeltDate(cell));
 export const isTitle = (row: Row): boolean => filledIn(row).length === 1;
