@@ -56,7 +56,7 @@ test('import gives each tracker’s totals, the bad rows and the open questions'
     errors: [{ line: 3, reason: '“30/02/2025” isn’t a day on the calendar.' }],
     questions: [
       { question: 'Which day is “03/04/2025”?', answers: ['3 Apr 2025', '4 Mar 2025'], assumed: '3 Apr 2025' },
-      expect.objectContaining({ question: 'Which unit is “0.1” under Tea in?' }),
+      expect.objectContaining({ question: 'Under Tea, what is the unit of “0.1”?' }),
     ],
     leftOut: ['1 row or value is skipped. It’s listed below.'],
   });

@@ -48,7 +48,7 @@ test('a week is typed, corrected, copied and pasted into the week before @deskto
   await expectDay(page, 'Meditate', 'Tue', 'empty');
 
   await day(page, 'Water', 'Sun').dragTo(day(page, 'Meditate', 'Mon'));
-  await expect(page.getByText('4 cells · Water 18 cups · Meditate 2 yes')).toBeVisible();
+  await expect(page.getByText('4 cells · Water 18 cups · Meditate 2 times')).toBeVisible();
   await day(page, 'Water', 'Mon').click({ button: 'right' });
   await chooseFromMenu(page, 'Copy Cells');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('10\t8\nYes\tYes');

@@ -59,7 +59,7 @@ export default {
     yearHint: 'The dates have no year. The other rows follow on from this one.',
     sheet: 'Which sheet do you want to import?',
     allSheets: 'All sheets',
-    unit: 'Which unit is “{{text}}” under {{name}} in?',
+    unit: 'Under {{name}}, what is the unit of “{{text}}”?',
     roles: {
       time: { text: 'What is “{{text}}” under {{name}}?', itself: 'When it happened', series: 'How long it took' },
       tracker: {
@@ -69,7 +69,7 @@ export default {
       },
     },
     clock: {
-      text: 'How is “{{text}}” under {{name}} read?',
+      text: 'Under {{name}}, what does “{{text}}” mean?',
       h: 'Hours and minutes',
       hDetail: '{{first}} h {{second}} min',
       min: 'Minutes and seconds',

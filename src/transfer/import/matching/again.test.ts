@@ -184,10 +184,10 @@ test('the rows of a check-in are matched whole, whatever is edited, filled in or
   );
   const { receipt } = await importInto(store, edited);
   expect((await visitLines(store)).filter((line) => !line.includes('Kiosk'))).toEqual([
-    'Spending | Market, Food, 6',
-    'Spending | Garage, Car, 40',
-    'Spending | Deli, Food, 7',
-    'Spending | Baker, Food, 9 | rye bread',
+    'Spending | 6, Food, Market',
+    'Spending | 40, Car, Garage',
+    'Spending | 7, Food, Deli',
+    'Spending | 9, Food, Baker | rye bread',
   ]);
   expect(await importInto(store, edited)).toMatchObject(NOTHING);
   await undoImport(store, receipt);

@@ -1,11 +1,13 @@
-import type { Tracker } from '@/lib/catalog';
+import type { Catalog, Tracker } from '@/lib/catalog';
 import { checkinsOf } from '@/lib/checkins/checkins';
+import { categoryFor } from '@/lib/checkins/splits';
 import { hasSetting, isLoggable, kindOf, measureOf } from '@/lib/kinds';
 import type { TrackerKind } from '@/lib/records/trackers';
 import { freeName, nameKey } from '@/lib/text/names';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { bracketedIn, looseKey } from '../cells/cells';
+import { bareKey, NAMES } from '../tables/headers';
 import type { ImportContext } from '../types';
 import { namesACategory, type Named } from './guess';
 import { unitInName, unitSpelt } from './units';
@@ -30,6 +32,16 @@ function namesakeAmong(
     .find(Boolean);
 }
 
+/** A bare "Amount" beside a category that the user has is the money that they log with that category. */
+function amountBeside({ line }: Named, all: readonly Named[], catalog: Catalog): Tracker | undefined {
+  if (!NAMES.anything.test(bareKey(line.name))) return undefined;
+  const others = all.map((other) => namesakeAmong(other, catalog.trackers));
+  return catalog.trackers.find((tracker) => {
+    const category = categoryFor(catalog, tracker)?.by;
+    return category && others.includes(category) && !others.includes(tracker);
+  });
+}
+
 /** The user's tracker of the same name. It asks where that is one level and the file has many, as a workout's "Weight" has. */
 export function findNamesake(
   named: Named,
@@ -37,7 +49,7 @@ export function findNamesake(
   { t, catalog, questions }: ImportContext,
 ): Tracker | undefined {
   const { profile } = named;
-  const tracker = namesakeAmong(named, catalog.trackers);
+  const tracker = namesakeAmong(named, catalog.trackers) ?? amountBeside(named, all, catalog);
   const category = all.find((other) => other !== named && namesACategory(other));
   const variesAtOnce =
     profile.series.place !== undefined && !profile.series.kind && profile.changes * 4 > profile.cells;
