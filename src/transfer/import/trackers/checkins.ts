@@ -59,7 +59,8 @@ function existingFor(
 function putPriceFirst(targets: Target[], { catalog }: ImportContext): void {
   const rank = ({ tracker }: Target): number =>
     countsMoney(catalog, tracker) ? 2 : Number(/categor/i.test(tracker.name));
-  if (targets.some(({ tracker }) => countsMoney(catalog, tracker))) targets.sort((a, b) => rank(b) - rank(a));
+  const amounts = targets.filter(({ tracker }) => takesAmounts(tracker));
+  if (amounts.length === 1 && countsMoney(catalog, amounts[0].tracker)) targets.sort((a, b) => rank(b) - rank(a));
 }
 
 export function chooseCheckins(all: readonly Target[], context: ImportContext): CheckinTarget[] {
