@@ -1,5 +1,6 @@
 import { inTransaction, type Driver, type Sql } from './driver';
 import type { Reader } from './reader';
+import { DEVICE_ID, removeLocal } from './repos/local-state';
 import { recountTrackers } from './repos/rollup';
 import { forgetSourceStates } from './repos/sources';
 
@@ -33,6 +34,8 @@ export async function attachExcludedFile(driver: Driver, path: string): Promise<
   const missing = await driver.all<{ definition: string }>(
     'SELECT definition FROM excluded_tables WHERE name NOT IN (SELECT name FROM excluded.sqlite_schema)',
   );
+  // The database was restored, perhaps to a second phone. Two devices with one id could not tell their edits apart.
+  if (missing.length > 0) await removeLocal(driver, DEVICE_ID);
   for (const { definition } of missing)
     await inTransaction(driver, () => driver.exec(`${definition} UPDATE excluded.last_commit SET mark = NULL`));
 }

@@ -11,7 +11,7 @@ import { attachExcludedFile, catchUpExcludedFile, markCommit, moveExcludedTables
 import { Journal } from './journal';
 import { migrate } from './migrations';
 import type { Reader } from './reader';
-import { readLocal, writeLocal } from './repos/local-state';
+import { DEVICE_ID, readLocal, writeLocal } from './repos/local-state';
 import { readResident } from './repos/versions';
 import { Transaction, type Change, type WriteContext } from './transaction';
 
@@ -94,11 +94,11 @@ export class Store {
     if (driver.excludedFile) await attachExcludedFile(driver, driver.excludedFile);
     await migrate(driver);
     if (driver.excludedFile) await moveExcludedTables(driver);
-    let deviceId = await readLocal<string>(driver, 'deviceId');
+    let deviceId = await readLocal<string>(driver, DEVICE_ID);
     if (!deviceId) {
       // Every version carries it, so it is short: the random end of an id.
       deviceId = context.newId().slice(-DEVICE_ID_LENGTH);
-      await writeLocal(driver, 'deviceId', deviceId);
+      await writeLocal(driver, DEVICE_ID, deviceId);
     }
     const catalog = catalogWith(EMPTY_CATALOG, await readResident(driver));
     if (driver.excludedFile) await catchUpExcludedFile(driver, { sql: driver, catalog, clock: context.clock });

@@ -2,6 +2,8 @@ import type { Sql } from '@/db/driver';
 
 // Small facts about this device that must commit together with records. They are never synced or backed up.
 
+export const DEVICE_ID = 'deviceId';
+
 export async function readLocal<Value>(sql: Sql, key: string): Promise<Value | undefined> {
   const [row] = await sql.all<{ value: string }>('SELECT value FROM local_state WHERE key = ?', [key]);
   return row && JSON.parse(row.value);
