@@ -10,7 +10,8 @@ import { numberAt } from '@/lib/sources/fields';
 import { followNames, namesAlong } from '@/lib/sources/item-names';
 import { fingerprintOf, historyBatches, needsWholeRead, type SourceState } from '@/lib/sources/schedule';
 import { Problem } from '@/lib/text/problem';
-import { dayOf, momentNow, type DayRange } from '@/lib/time/days';
+import { todayOf } from '@/lib/time/calendar';
+import { momentNow, type DayRange } from '@/lib/time/days';
 import type { Services } from '@/platform/types';
 
 interface SourceHost {
@@ -59,7 +60,7 @@ async function readDevice(
   const source = services.deviceSources[config.measure];
   if (!source || (await source.permission.status()) !== 'granted') throw new Problem('sources.problem.refused');
 
-  const batches = historyBatches(dayOf(momentNow(store.clock), store.catalog.dayStart));
+  const batches = historyBatches(todayOf(store));
   const unwritten: [DayRange, DailyValues][] = [];
   // If denied access looks like empty data, delete nothing until some data proves that access is granted.
   let believed = !source.hidesRefusal;

@@ -11,7 +11,7 @@ import type { BackupRange, Outcome, RecordPlan } from './compare';
 import { BACKED_UP_TYPES, refusal, type Part } from './format';
 import { idKey, type Renamed } from './new-ids';
 import { compareSome } from './ranges';
-import type { Backup } from './read';
+import { versionsIn, type Backup } from './read';
 
 export interface Tally {
   counts: Partial<Record<RecordType, number>>;
@@ -80,7 +80,7 @@ export async function compareBackup(
     const parts = backup.manifest.parts.filter((part) => part.type === type);
     let afterId = '';
     for (const part of parts.length > 0 ? parts : [undefined]) {
-      const theirs = part ? (await backup.readPart(part)).map(({ version }) => version) : [];
+      const theirs = await versionsIn(backup, part);
       advance(part?.records ?? 0);
       if (type === 'foreign') continue;
       const ids: IdRange = { afterId, lastId: null };

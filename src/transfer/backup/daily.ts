@@ -4,7 +4,7 @@ import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { readErasures } from '@/db/repos/sync-leftovers';
 import { groupBy } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
-import { dayOf, momentAt } from '@/lib/time/days';
+import { dateAt } from '@/lib/time/days';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Write } from '@/platform/files/types';
 import type { SyncFolder } from '@/platform/sync-folder/types';
@@ -118,11 +118,10 @@ async function scrubFiles(device: BackupDevice, folder: SyncFolder): Promise<boo
 export async function keepDailyBackups(device: BackupDevice, folder: SyncFolder): Promise<boolean> {
   const { clock, deviceId, catalog } = device.store;
   const files = await listFiles(folder);
-  const dayAt = (at: number): number => dayOf(momentAt(at, clock), 0);
-  const today = dayAt(clock.now());
+  const today = dateAt(clock.now(), clock);
   const byDay = groupBy(
     files.filter(({ isEmpty }) => !isEmpty),
-    ({ createdAt }) => dayAt(createdAt),
+    ({ createdAt }) => dateAt(createdAt, clock),
   );
   if (catalog.records.tracker.size > 0 && !byDay.has(today)) {
     await writeFile(device, folder, { id: randomWord(device), createdAt: clock.now() }, (write) =>

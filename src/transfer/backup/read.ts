@@ -2,6 +2,7 @@ import { strFromU8 } from 'fflate';
 import * as v from 'valibot';
 
 import { isRecordType } from '@/lib/records';
+import type { Version } from '@/lib/records/version';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { parseJson, type TypedVersion } from '@/sync/record-line';
 import { decodeLines } from '@/sync/records-file';
@@ -28,6 +29,10 @@ export interface Backup {
   readPart(part: Part): Promise<TypedVersion[]>;
   readMedia(hash: string): Promise<Uint8Array>;
 }
+
+/** A type that the backup has no part for has no versions. */
+export const versionsIn = async (backup: Backup, part: Part | undefined): Promise<Version[]> =>
+  part ? (await backup.readPart(part)).map(({ version }) => version) : [];
 
 const MARKER = v.object({ format: v.literal(FORMAT), version: v.number() });
 const MEDIA_MEMBER = /(?:^|\/)media\/([0-9a-f]{64})(?:\.\w+)?$/;

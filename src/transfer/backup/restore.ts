@@ -19,7 +19,7 @@ import { explainStorage, type BackupDevice, type Part } from './format';
 import { followedFields } from './new-ids';
 import type { Preview } from './preview';
 import { compareSome } from './ranges';
-import type { Backup } from './read';
+import { versionsIn, type Backup } from './read';
 import { pruneSafetyBackups, takeSafetyBackup } from './safety';
 import { RECORDS_PER_PHOTO } from './write';
 
@@ -48,7 +48,7 @@ function versionReader(backup: Backup): (difference: Difference) => Promise<Vers
   let last: { part?: Part; versions: Version[] } = { versions: [] };
   return async ({ part }) => {
     if (part !== last.part)
-      last = { part, versions: part ? (await backup.readPart(part)).map(({ version }) => version) : [] };
+      last = { part, versions: await versionsIn(backup, part) };
     return last.versions;
   };
 }

@@ -52,7 +52,7 @@ export function scheduleBackups(
     try {
       last.outcome = (await keepDailyBackups(device, folder)) ? 'done' : 'unfinished';
     } catch (error) {
-      // It is tried again after the restore, whose end starts a round of sync.
+      // It is tried again after the job, whose end starts a round of sync.
       if (error instanceof Problem && error.key === 'backup.problem.restoring') last = undefined;
       else if (!(error instanceof FolderFailure)) onFault(error);
     }

@@ -1,7 +1,7 @@
 import type { Store } from '@/db/store';
 import { settingValue } from '@/lib/catalog/settings';
 import type { FormatContext } from '@/lib/text/format-context';
-import { dayOf, momentNow } from '@/lib/time/days';
+import { dateAt } from '@/lib/time/days';
 import { between, unwatched, type Progress } from '@/transfer/progress';
 
 import { settleConventions } from './cells/conventions';
@@ -39,7 +39,7 @@ const contextWith = ({ contents, format }: Surveyed, answers: Answers): ImportCo
 });
 
 const conventionsOf = ({ store, survey, contents }: Surveyed, context: ImportContext): Setup['conventions'] =>
-  settleConventions(survey, contents, dayOf(momentNow(store.clock), 0), context);
+  settleConventions(survey, contents, dateAt(store.clock.now(), store.clock), context);
 
 async function setUp(file: Surveyed, { answers = {}, targets: choices }: Choices): Promise<Setup> {
   const context = contextWith(file, answers);

@@ -1,6 +1,6 @@
 import { loadExtent } from '@/db/repos/day-totals';
 import { operandsOf } from '@/lib/formulas/calculation';
-import { ALL_DAYS, dayOf, momentNow, type DayRange } from '@/lib/time/days';
+import { ALL_DAYS, dateAt, type DayRange } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import type { Paper } from '@/platform/printer/types';
 
@@ -50,7 +50,7 @@ export async function makeReport(asked: ReportJob, name: string, font: string): 
   addSections(pages, job, sections, await loadFindings(job, sections), await loadSplitSections(job));
 
   const pageCount = pages.all.length;
-  const date = formatDay(dayOf(momentNow(job.store.clock), 0), 'shortWithYear', locale);
+  const date = formatDay(dateAt(job.store.clock.now(), job.store.clock), 'shortWithYear', locale);
   const body = pages.all.map(
     (blocks, index) => markup`<section class="page">${blocks}<footer>
       <span>${t('exporting.report.made', { date })}</span>

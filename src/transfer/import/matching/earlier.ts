@@ -36,7 +36,7 @@ export interface Agreement {
 const TOKENS_KEPT = 3;
 
 /** An export that covers only recent days drops its oldest rows, so entries from before the file's first aren't loaded. */
-export async function loadHistories(store: Store, entries: readonly FileEntry[]): Promise<History[]> {
+export async function loadEarlierImports(store: Store, entries: readonly FileEntry[]): Promise<History[]> {
   if (entries.length === 0 || store.catalog.trackers.length === 0) return [];
   const from = min(entries, ({ keyTime }) => keyTime)! - DAY;
   const histories = new Map<string, History>();

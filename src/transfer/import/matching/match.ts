@@ -9,7 +9,7 @@ import type { Target } from '../trackers/targets';
 import type { ImportContext } from '../types';
 import { editsIn, findCorrections, type Correction } from './corrections';
 import type { Match } from './differences';
-import { compareHistories, isOwnHistory, loadHistories, type Agreement, type History } from './earlier';
+import { compareHistories, isOwnHistory, loadEarlierImports, type Agreement, type History } from './earlier';
 import { matchLogged } from './logged';
 import { cellsOf, pairEdited, pairUnchanged, type Old, type Pair, type Unpaired } from './pairing';
 
@@ -73,7 +73,7 @@ export async function matchRows(
   const matches = new Map<FileEntry, Match>();
   const accept = (pairs: readonly Pair[]): Promise<void> =>
     eachPaced(pairs, (pair) => matchedCells(pair).forEach(([row, old]) => matches.set(row, old)));
-  const histories = await loadHistories(store, entries);
+  const histories = await loadEarlierImports(store, entries);
   const rowsByTarget = groupBy(histories.length > 0 ? entries : [], ({ target }) => target);
   const agreements = await compareHistories(rowsByTarget, histories);
   const olds = await oldsOf(targets, histories, agreements);
