@@ -46,7 +46,7 @@ export async function writeInSteps<Item>(
 ): Promise<void> {
   if (items.length === 0) return;
   const batch = inSteps(batchSizer(store.clock), items.length, (tx, start, end) => write(tx, items.slice(start, end)));
-  await store.writeBatches([batch], options);
+  await store.writeBatches([batch], { ...options, records: items.length });
 }
 
 /** Stops early, and returns true, as soon as `read` does. */

@@ -41,6 +41,8 @@ export interface WriteOptions {
 }
 
 export interface JobOptions extends WriteOptions {
+  /** How many records the job writes, where that is known. */
+  records?: number;
   /** Gives each batch a commit of its own, which needs the least free space. */
   sparingSpace?: boolean;
 }
@@ -52,7 +54,7 @@ const DEVICE_ID_LENGTH = 10;
 /** A commit takes about a tenth as long as the work that it saves, and a save has to wait for it. */
 const WORK_PER_COMMIT_MS = 250;
 /** A job that writes fewer records would not repay a change of the journal's mode. */
-const BULK_RECORDS = 2000;
+const BULK_RECORDS = 5000;
 
 /** Turns SQLite's errors into problems that can be shown to the user. */
 function withProblems(driver: Driver): Driver {
@@ -113,7 +115,7 @@ export class Store {
   write<Result>(work: (tx: Transaction) => Promise<Result>, options: WriteOptions = {}): Promise<Written<Result>> {
     return this.enqueue(async () => {
       // The first save switches the mode back. Doing it after each bulk job would slow a first sync, which runs many.
-      if (!this.isWritingBatches) await this.journal.setModeFor('saves');
+      if (!this.isWritingBatches) await this.journal.switchToSaves();
       const tx = new Transaction(this.driver, this.catalog, this.context, options.heldBy ?? null);
       const result = await inTransaction(this.driver, async () => {
         const value = await work(tx);
@@ -143,7 +145,7 @@ export class Store {
    * batch fails, earlier commits are kept.
    */
   async writeBatches(batches: readonly Batch[], options: JobOptions = {}): Promise<void> {
-    let [next, written] = [0, 0];
+    let next = 0;
     const writeSome = async (tx: Transaction): Promise<void> => {
       const start = this.clock.now();
       const isCommitDue = (): boolean =>
@@ -151,14 +153,11 @@ export class Store {
       do {
         if ((await batches[next](tx)) !== 'unfinished') next++;
       } while (next < batches.length && !isCommitDue());
-      written += tx.changedCount;
     };
     this.longWrites++;
     try {
-      while (next < batches.length) {
-        if (written >= BULK_RECORDS && !options.sparingSpace) await this.enqueue(() => this.journal.setModeFor('bulk'));
-        await this.write(writeSome, options);
-      }
+      if ((options.records ?? 0) >= BULK_RECORDS) await this.enqueue(() => this.journal.switchToBulk());
+      while (next < batches.length) await this.write(writeSome, options);
     } finally {
       this.longWrites--;
     }

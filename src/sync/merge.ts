@@ -92,7 +92,7 @@ async function mergeGroup(
   };
   try {
     const batches = files.map((file) => batchOf(link, file, count, sized, advance));
-    await link.store.writeBatches(batches, { beyondLimit: true });
+    await link.store.writeBatches(batches, { beyondLimit: true, records: total });
   } catch (error) {
     // Any other error was caused by one file's records, so the files are retried singly to find it.
     if (error instanceof Problem || error instanceof FolderFailure) throw error;

@@ -47,8 +47,7 @@ const countChanges = (mode: RestoreMode, { changes, newer }: Difference): number
 function versionReader(backup: Backup): (difference: Difference) => Promise<Version[]> {
   let last: { part?: Part; versions: Version[] } = { versions: [] };
   return async ({ part }) => {
-    if (part !== last.part)
-      last = { part, versions: await versionsIn(backup, part) };
+    if (part !== last.part) last = { part, versions: await versionsIn(backup, part) };
     return last.versions;
   };
 }
@@ -126,7 +125,7 @@ async function apply(
   await addMedia(context, media);
   const options = { beyondLimit: true, heldBy: job.name };
   const batches = history.map((difference) => applying(context, difference));
-  await store.writeBatches(batches, options);
+  await store.writeBatches(batches, { ...options, records: total });
   await store.write(async (tx) => {
     for (const difference of catalog) await applying({ ...context, sized: allAtOnce }, difference)(tx);
     if (returning) await redirectReferences(tx, (record) => followedFields(returning, record));

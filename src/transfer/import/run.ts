@@ -45,7 +45,7 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
       ),
     ),
   ];
-  await store.writeBatches(batches, held);
+  await store.writeBatches(batches, { ...held, records: total });
 
   const corrected = await writeCorrections(job, plan.corrections, ids, between(progress, added, 1));
 

@@ -48,10 +48,11 @@ async function revertHistory(store: Store, changes: readonly Change[]): Promise<
 
 /** Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back. */
 function setAllUndone(store: Store, receipt: ImportReceipt, at: number | null, progress: Progress): Promise<void> {
-  return store.writeBatches([
+  const batches = [
     ...batchesOf(store, receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
     ...batchesOf(store, receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
-  ]);
+  ];
+  return store.writeBatches(batches, { records: receipt.count });
 }
 
 /**
