@@ -1,3 +1,3 @@
 declare module 'react-native-web' {
-  export function unstable_createElement(tag: string, props: object): import('react').ReactElement;
+  export function unstable_createElement(tag: string, props: object): import('react').ReactElement<object>;
 }

@@ -1,7 +1,9 @@
 import type { ReactNode, RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
+import { InViewFirst } from '@/components/ui/later';
+import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';
 import { useT } from '@/hooks';
@@ -11,7 +13,7 @@ import { perform } from '@/operations/perform';
 import { cardTarget } from './card-target';
 import { DashboardCard } from './dashboard-card';
 import type { GridProps } from './still-grid';
-import { useGrid } from './use-grid';
+import { cardsInView, useGrid } from './use-grid';
 
 export function CardGrid({
   cards,
@@ -22,13 +24,18 @@ export function CardGrid({
   const t = useT();
   const app = useApp();
   const { slots, gap } = useGrid(cards, width);
+  const inView = cardsInView(cards, { width, height: useWindowDimensions().height });
   return (
     <Reorderable
       items={slots.map((slot) => ({ id: slot.card.id, slot }))}
       widthOf={({ slot }) => slot.width}
       gap={gap}
       scrollRef={scrollRef}
-      renderItem={({ slot }) => <DashboardCard slot={slot} period={period} />}
+      renderItem={({ slot }) => (
+        <InViewFirst inView={inView.includes(slot.card)} standIn={<Box style={{ height: slot.height }} />}>
+          <DashboardCard slot={slot} period={period} />
+        </InViewFirst>
+      )}
       onMove={(ids, movedId) => void perform(app, moveCardOperation(ids, movedId))}
       onHold={({ slot }) => openMenu('onCard', cardTarget(t, slot, period))}
     />

@@ -1,4 +1,6 @@
+import { sum } from 'd3-array';
 import { useState } from 'react';
+import type { ScaledSize } from 'react-native';
 
 import { SPACE, WIDTHS } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
@@ -7,6 +9,8 @@ import { columnsFor, intoRows, widthOfSpan } from '@/lib/dashboard/grid';
 
 import { CARD_BODIES } from './bodies';
 
+const LEAST_HEADER = 80;
+
 export interface Slot {
   card: ShownCard;
   width: number;
@@ -14,11 +18,27 @@ export interface Slot {
   onHeight(height: number): void;
 }
 
+const roomOf = (width: number): 'wide' | 'narrow' => (width >= WIDTHS.roomy ? 'wide' : 'narrow');
+
+/** The cards whose rows may start within a window of this size. */
+export function cardsInView(
+  cards: readonly ShownCard[],
+  { width, height }: Pick<ScaledSize, 'width' | 'height'>,
+): ShownCard[] {
+  const rows = intoRows(cards, columnsFor(width / useLayout.getState().textScale));
+  const heights = rows.map((row) =>
+    Math.max(...row.map(({ card }) => CARD_BODIES[card.variant].height[roomOf(width)])),
+  );
+  return rows.flatMap((row, index) =>
+    sum(heights.slice(0, index)) + LEAST_HEADER < height ? row.map(({ card }) => card) : [],
+  );
+}
+
 /** Sizes cards to fill rows of this width. Each row is as tall as its tallest card. */
 export function useGrid(cards: readonly ShownCard[], width: number): { slots: Slot[]; gap: number } {
   const [measured, setMeasured] = useState<Record<string, number | undefined>>({});
   const { textScale } = useLayout();
-  const room = width >= WIDTHS.roomy ? 'wide' : 'narrow';
+  const room = roomOf(width);
   const gap = room === 'wide' ? SPACE.lg : SPACE.md;
   const columns = columnsFor(width / textScale);
 

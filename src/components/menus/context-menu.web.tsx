@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { describeItem } from '@/commands/page-items';
+import { Box } from '@/components/ui/primitives';
 import { LongPressContext } from '@/context/long-press';
 
 import { listenForRightClicks } from './item-menus';
@@ -24,7 +24,7 @@ export function ContextMenu({ kind, target, longPress = true, onArrive, ...view 
   };
   return (
     <LongPressContext value={open && hold}>
-      <View
+      <Box
         {...view}
         ref={describe}
         dataSet={{ ...view.dataSet, item: kind }}

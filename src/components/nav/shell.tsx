@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { keepEarlyKeys } from '@/components/desktop/keys/early-keys';
@@ -9,6 +9,7 @@ import { PANE } from '@/components/menus/marks';
 import { AfterFirstScreen } from '@/components/startup/after-first-screen';
 import { Column } from '@/components/ui';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
+import { Box } from '@/components/ui/primitives';
 import { useLayout } from '@/context/layout';
 import { useTheme } from '@/hooks';
 
@@ -31,14 +32,14 @@ export function Shell(): ReactNode {
   const isOverlay = (name: string): boolean => name.startsWith('(sheets)') || (wide && name.startsWith('(forms)'));
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.page } }}>
-      <View
+      <Box
         style={[
           styles.shell,
           wide && { paddingTop: insets.top, paddingLeft: insets.left, backgroundColor: theme.card },
         ]}
       >
         {wide && <MenuBar />}
-        <View style={styles.panes}>
+        <Box style={styles.panes}>
           {wide && <Sidebar />}
           <Column fill role="main" dataSet={PANE}>
             <Stack
@@ -47,8 +48,8 @@ export function Shell(): ReactNode {
             />
             <Notices />
           </Column>
-        </View>
-      </View>
+        </Box>
+      </Box>
       <DoubleTapGuard />
       <PageKeeper />
       <AfterFirstScreen />

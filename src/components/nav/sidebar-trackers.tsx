@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { STOP } from '@/components/menus/marks';
 import { Divider, Icon, IconTile, Text, Touchable } from '@/components/ui';
+import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/context/app';
@@ -95,7 +95,7 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
     </Touchable>
   );
   return (
-    <View style={open && styles.open}>
+    <Box style={open && styles.open}>
       {amongPins ? (
         heading
       ) : (
@@ -111,7 +111,7 @@ function Group({ kind, title, trackers, preference }: GroupProps): ReactNode {
           onHold={({ id }) => openMenu('onTracker', { trackerId: id, amongPins })}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -128,17 +128,17 @@ export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
       pinned.length > 0 && (
         <>
           <Divider />
-          <View>
+          <Box>
             {pinned.map((tracker) => (
               <TrackerLink key={tracker.id} tracker={tracker} amongPins />
             ))}
-          </View>
+          </Box>
         </>
       )
     );
   }
   return (
-    <View>
+    <Box>
       {pinned.length > 0 && (
         <Group kind="pinned" title={t('desktop.pinned')} trackers={pinned} preference={PINNED_OPEN} />
       )}
@@ -151,7 +151,7 @@ export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
           preference={groupOpen(group.name)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,7 @@
+import { Dimensions } from 'react-native';
+
 import { CARD_BODIES } from '@/components/dashboard/bodies';
+import { cardsInView } from '@/components/dashboard/use-grid';
 import { pageToResume } from '@/components/nav/current-page';
 import { loadIcons } from '@/components/ui';
 import { loadFont } from '@/components/ui/font';
@@ -9,7 +12,7 @@ import { shownCards } from '@/lib/dashboard/cards';
 import { calendarNow } from '@/lib/time/calendar';
 import type { Services } from '@/platform/types';
 import { queryCache } from '@/queries/cache';
-import { overviewQuery } from '@/queries/overview';
+import { everyOverview } from '@/queries/overview';
 import { startLock } from '@/runtime/lock';
 import { loadWords, openApp } from '@/runtime/open-app';
 
@@ -17,15 +20,15 @@ import { loadParts } from './deferred';
 
 const startsOnDashboard = (): boolean => (pageToResume() ?? '/') === '/';
 
-function prefetchFirstScreen(app: App): void {
+function prefetchFirstScreen(app: App): Promise<unknown> {
   const { catalog, clock } = app.store;
   const calendar = calendarNow(catalog, clock, useLocale.getState());
   const page = { catalog, calendar, period: readPreference(PERIOD) };
   const cards = startsOnDashboard() ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
-  void queryCache(app).prefetch([
-    ...cards.flatMap((card) => CARD_BODIES[card.variant].query(card, page) ?? []),
-    ...catalog.trackers.map((tracker) => overviewQuery(tracker, calendar)),
-  ]);
+  everyOverview(app).follow(catalog.trackers, calendar);
+  return queryCache(app).prefetch(
+    cardsInView(cards, Dimensions.get('window')).flatMap((card) => CARD_BODIES[card.variant].query(card, page) ?? []),
+  );
 }
 
 async function prepareToDraw(services: Services): Promise<void> {
@@ -38,6 +41,6 @@ export async function start(services: Services): Promise<App> {
   await services.database.reserve?.();
   const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
   startLock(app);
-  prefetchFirstScreen(app);
+  void prefetchFirstScreen(app);
   return app;
 }

@@ -6,6 +6,7 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { NO_STOP } from '@/components/menus/marks';
 import { ScreenOnly } from '@/components/share/screen-only';
 import { Card, Column, IconButton, ListCard } from '@/components/ui';
+import { InViewFirst } from '@/components/ui/later';
 import { Reorderable } from '@/components/ui/reorderable';
 import { Section } from '@/components/ui/section';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -64,12 +65,14 @@ export function TrackerSection({
       items={props.section.trackers}
       offscreen={rowsReached === 0}
       renderItem={(tracker, index) => (
-        <TrackerRow
-          tracker={tracker}
-          ruled={index > 0 && !split}
-          offscreen={index >= rowsReached}
-          scrollRef={scrollRef}
-        />
+        <InViewFirst inView={index < rowsReached}>
+          <TrackerRow
+            tracker={tracker}
+            ruled={index > 0 && !split}
+            offscreen={index >= rowsReached}
+            scrollRef={scrollRef}
+          />
+        </InViewFirst>
       )}
       onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
@@ -77,9 +80,11 @@ export function TrackerSection({
     />
   );
   return (
-    <Titled {...props}>
-      {split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
-    </Titled>
+    <InViewFirst inView={rowsReached > 0}>
+      <Titled {...props}>
+        {split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
+      </Titled>
+    </InViewFirst>
   );
 }
 

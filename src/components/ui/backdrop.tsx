@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
 import { themedStyles } from '@/hooks';
 
+import { Box } from './primitives';
 import { PageTexture } from './texture';
 
 /** A page's background. */
 export function Backdrop({ style, children, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
   return (
-    <View {...props} style={[styles.backdrop, style]}>
+    <Box {...props} style={[styles.backdrop, style]}>
       <PageTexture />
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -7,7 +7,7 @@ import { textSize } from '@/constants/text-size';
 import { grown } from '@/context/layout';
 import { useTheme } from '@/hooks';
 
-import { Box, TextBox } from './primitives';
+import { Box, textBox } from './primitives';
 
 export type { IconName };
 
@@ -24,16 +24,13 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color }: IconProps): ReactNode {
   const theme = useTheme();
-  return (
-    <TextBox
-      aria-hidden
-      maxFontSizeMultiplier={GROWTH}
-      selectable={false}
-      style={[styles.glyph, textSize(size, size, GROWTH), { color: color ?? theme.supporting }]}
-    >
-      {glyph(name)}
-    </TextBox>
-  );
+  return textBox({
+    'aria-hidden': true,
+    maxFontSizeMultiplier: GROWTH,
+    selectable: false,
+    style: [styles.glyph, textSize(size, size, GROWTH), { color: color ?? theme.supporting }],
+    children: glyph(name),
+  });
 }
 
 /** An icon that stays level with the first line of the small text beside it, at any text size. */

@@ -1,5 +1,5 @@
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
-import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION, RADIUS, SHADOW, SPACE } from '@/constants/tokens';
@@ -12,6 +12,7 @@ import type { LayerProps } from './layer/types';
 import { entrance } from './motion';
 import { Moving } from './motion/moving';
 import { SheetFailure } from './notice-bar';
+import { Box } from './primitives';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { useDragToClose } from './use-drag-to-close';
@@ -90,10 +91,10 @@ export function Sheet({
               : { paddingBottom: insets.bottom, transform: [{ translateY: drag.offset }] },
           ]}
         >
-          <View style={styles.panes}>
+          <Box style={styles.panes}>
             <Column fill>
-              <View {...(!wide && drag.handlers)} style={[styles.header, sides, wide && styles.dialogHeader]}>
-                {!wide && <View style={styles.handle} />}
+              <Box {...(!wide && drag.handlers)} style={[styles.header, sides, wide && styles.dialogHeader]}>
+                {!wide && <Box style={styles.handle} />}
                 <Row gap="md">
                   {!cramped && !(narrow && trailing) && leading}
                   <Column fill>
@@ -106,8 +107,8 @@ export function Sheet({
                   <IconButton icon="close" label={t('common.close')} onPress={layer.onClose} style={styles.close} />
                 </Row>
                 {pinned}
-                {scrolled && <View style={styles.edge} />}
-              </View>
+                {scrolled && <Box style={styles.edge} />}
+              </Box>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={16}
@@ -131,8 +132,8 @@ export function Sheet({
                 {aside}
               </ScrollView>
             )}
-          </View>
-          {footer !== undefined && <View style={[styles.footer, sides, wide && styles.dialogFooter]}>{footer}</View>}
+          </Box>
+          {footer !== undefined && <Box style={[styles.footer, sides, wide && styles.dialogFooter]}>{footer}</Box>}
         </Animated.View>
       </Moving>
       <SheetFailure />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { DURATION, RADIUS, SPACE } from '@/constants/tokens';
 import { themedStyles, useT } from '@/hooks';
 
 import { entrance, MotionView } from './motion';
+import { Box } from './primitives';
 import { Column, Row } from './stack';
 
 // The skeleton appears after a delay, so that a quick load doesn't flicker.
@@ -19,14 +19,14 @@ export function Skeleton({ height }: { height?: number }): ReactNode {
   return (
     <MotionView accessible role="progressbar" aria-label={t('common.loading')} style={SHOW_LATE}>
       {height !== undefined ? (
-        <View style={[styles.shape, { height }]} />
+        <Box style={[styles.shape, { height }]} />
       ) : (
         Array.from({ length: ROWS }, (_, index) => (
           <Row key={index} gap="md" style={styles.row}>
-            <View style={[styles.shape, styles.tile]} />
+            <Box style={[styles.shape, styles.tile]} />
             <Column fill gap="sm">
-              <View style={[styles.shape, styles.title]} />
-              <View style={[styles.shape, styles.detail]} />
+              <Box style={[styles.shape, styles.title]} />
+              <Box style={[styles.shape, styles.detail]} />
             </Column>
           </Row>
         ))

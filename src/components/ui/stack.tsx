@@ -3,7 +3,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 
 import { SPACE, type Space } from '@/constants/tokens';
 
-import { Box } from './primitives';
+import { box } from './primitives';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -11,8 +11,10 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
+const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
+
 export function Column({ gap, fill, style, ...props }: StackProps): ReactNode {
-  return <Box {...props} style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]} />;
+  return box({ ...props, style: [gap && GAPS[gap], fill && styles.fill, style] });
 }
 
 interface RowProps extends StackProps {
@@ -21,8 +23,9 @@ interface RowProps extends StackProps {
   top?: boolean;
 }
 
-export function Row({ wrap, top, style, ...props }: RowProps): ReactNode {
-  return <Column {...props} style={[styles.row, top && styles.top, wrap && styles.wrap, style]} />;
+export function Row({ gap, fill, wrap, top, style, ...props }: RowProps): ReactNode {
+  const own = [gap && GAPS[gap], fill && styles.fill, styles.row, top && styles.top, wrap && styles.wrap];
+  return box({ ...props, style: [own, style] });
 }
 
 const styles = StyleSheet.create({

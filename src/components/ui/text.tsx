@@ -9,7 +9,7 @@ import { capped, MAX_LABEL_LENGTH } from '@/lib/text/letters';
 import { MAX_TEXT_LENGTH } from '@/lib/text/names';
 
 import { FONT_FAMILY } from './font';
-import { TextBox } from './primitives';
+import { textBox } from './primitives';
 
 /** Large styles grow less with the system's text size, as the system's own do. */
 const GROWTH: Partial<Record<string, number>> = { figure: 1.3, heading: 1.4, title: 1.6, subheading: 1.8 };
@@ -87,25 +87,22 @@ export function Text({
 }: TextProps): ReactNode {
   const tones = useTones();
   const content = shortened(children, props.numberOfLines ? MAX_LABEL_LENGTH : MAX_TEXT_LENGTH);
-  return (
-    <TextBox
-      {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={GROWTH[variant] ?? MOST_GROWTH}
-      // On a phone only views understand `aria-live`.
-      {...(Platform.OS === 'android' && props['aria-live'] === 'polite' && { accessibilityLiveRegion: 'polite' })}
-      {...props}
-      style={[
-        extras.font,
-        variants[variant],
-        tones[tone ?? (variant === 'fine' || variant === 'caps' ? 'faint' : 'text')],
-        tabular && extras.tabular,
-        center && extras.center,
-        fill && extras.fill,
-        color !== undefined && { color },
-        style,
-      ]}
-    >
-      {typeof content === 'string' ? factsInOrder(withMoneyWhole(content)) : content}
-    </TextBox>
-  );
+  return textBox({
+    ...(level && { role: 'heading', 'aria-level': level }),
+    maxFontSizeMultiplier: GROWTH[variant] ?? MOST_GROWTH,
+    // On a phone only views understand `aria-live`.
+    ...(Platform.OS === 'android' && props['aria-live'] === 'polite' && { accessibilityLiveRegion: 'polite' }),
+    ...props,
+    style: [
+      extras.font,
+      variants[variant],
+      tones[tone ?? (variant === 'fine' || variant === 'caps' ? 'faint' : 'text')],
+      tabular && extras.tabular,
+      center && extras.center,
+      fill && extras.fill,
+      color !== undefined && { color },
+      style,
+    ],
+    children: typeof content === 'string' ? factsInOrder(withMoneyWhole(content)) : content,
+  });
 }

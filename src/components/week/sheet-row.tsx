@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { Text } from '@/components/ui';
+import { InViewFirst } from '@/components/ui/later';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles, useCalendar, useFormatContext, useT } from '@/hooks';
@@ -19,6 +20,9 @@ import type { SheetControl, SheetState } from './sheet-control';
 
 /** Rows are drawn this far beyond the view, which is also how often scrolling draws more. */
 export const SCROLL_STEP = 240;
+
+/** The least height of the menu bar, the title, the sheet's header and its foot. */
+const CHROME = 150;
 
 export const sheetCellId = (gridId: string, { row, column }: Place): string => `${gridId}-${row}-${column}`;
 
@@ -156,14 +160,9 @@ export const lineCount = (rows: readonly WeekRow[]): number =>
 export function SheetRows({ rows, ...shared }: SheetRowsProps): ReactNode {
   const tops = rowTops(rows, shared.metrics);
   return rows.map((row, index) => (
-    <SheetRow
-      key={row.tracker.id}
-      {...shared}
-      row={row}
-      index={index}
-      line={1 + lineCount(rows.slice(0, index + 1))}
-      top={tops[index]}
-    />
+    <InViewFirst key={row.tracker.id} inView={tops[index] < shared.metrics.reach - CHROME}>
+      <SheetRow {...shared} row={row} index={index} line={1 + lineCount(rows.slice(0, index + 1))} top={tops[index]} />
+    </InViewFirst>
   ));
 }
 

@@ -12,11 +12,10 @@ export const AS_NEEDED: TrackerSchedule = { weekdays: [] };
 
 export const weekFrom = (weekStart: number): number[] => EVERY_DAY.map((step) => (weekStart + step) % 7);
 
-const weekdayCount = (schedule: TrackerSchedule): number | undefined =>
-  'weekdays' in schedule ? new Set(schedule.weekdays).size : undefined;
-
-export const isAsNeeded = (schedule: TrackerSchedule): boolean => weekdayCount(schedule) === 0;
-export const isDaily = (schedule: TrackerSchedule): boolean => weekdayCount(schedule) === EVERY_DAY.length;
+export const isAsNeeded = (schedule: TrackerSchedule): boolean =>
+  'weekdays' in schedule && schedule.weekdays.length === 0;
+export const isDaily = (schedule: TrackerSchedule): boolean =>
+  'weekdays' in schedule && EVERY_DAY.every((weekday) => schedule.weekdays.includes(weekday));
 
 /** Unless the user has chosen days, a yes/no or a recurring goal is for every day, and anything else is never due. */
 export function scheduleOf({ goal, schedule }: Plan, measure: Measure): TrackerSchedule {

@@ -1,3 +1,4 @@
+import { remembering } from '@/lib/collections/remembering';
 import { capitalised } from '@/lib/text/letters';
 import type { Locale } from '@/lib/text/locale';
 
@@ -26,21 +27,21 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-// Making a formatter costs far more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+// Making a formatter costs far more than using one, and a grid writes each of its days once for every row.
+const formatterOf = remembering<Intl.DateTimeFormat>();
+const writtenDay = remembering<string>();
+
+// The words come from the language and their order from the region.
+const tagOf = ({ language, region, dateOrder }: Locale): string =>
+  language === 'es' ? `es-${region}` : dateOrder === 'dmy' ? 'en-GB' : 'en-US';
 
 function formatter(locale: Locale, name: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  // The words come from the language and their order from the region.
-  const tag = locale.language === 'es' ? `es-${locale.region}` : locale.dateOrder === 'dmy' ? 'en-GB' : 'en-US';
-  const key = `${tag} ${name}`;
-  let found = formatters.get(key);
-  if (!found) formatters.set(key, (found = new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })));
-  return found;
+  const tag = tagOf(locale);
+  return formatterOf(`${tag} ${name}`, () => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
 }
 
-export function formatDay(day: Day, style: DateStyle, locale: Locale): string {
-  return formatter(locale, style, DATE_STYLES[style]).format(day * DAY);
-}
+export const formatDay = (day: Day, style: DateStyle, locale: Locale): string =>
+  writtenDay(`${tagOf(locale)} ${style} ${day}`, () => formatter(locale, style, DATE_STYLES[style]).format(day * DAY));
 
 /** A date that names its year only when that is not this one. */
 export function formatDayNear(day: Day, today: Day, style: 'short' | 'medium', locale: Locale): string {

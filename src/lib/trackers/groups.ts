@@ -47,7 +47,9 @@ export function listSections(catalog: Catalog, { showHidden, pinsFirst, search =
   const wordsOf = (tracker: Tracker): string =>
     [listedName(catalog, tracker), ...withPartner(catalog, tracker).map(({ name }) => name), tracker.group].join(' ');
   const isShown = (tracker: Tracker): boolean =>
-    (showHidden || !tracker.hidden) && hasOwnRow(catalog, tracker) && passesFilter(wordsOf(tracker), search);
+    (showHidden || !tracker.hidden) &&
+    hasOwnRow(catalog, tracker) &&
+    (!search || passesFilter(wordsOf(tracker), search));
   const isOnTop = (tracker: Tracker): boolean => pinsFirst && tracker.pinned;
   const sections: ListSection[] = [
     { kind: 'pinned', name: '', trackers: pinnedTrackers(catalog) },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Loaded, Text, Touchable } from '@/components/ui';
+import { Box } from '@/components/ui/primitives';
 import { ON_FILL, RADIUS, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews, useTheme } from '@/hooks';
@@ -85,11 +86,11 @@ export function HeroCardBody({ card, width, height, still }: CardBodyProps): Rea
                 colors={{ kept: ON_FILL, tick: theme.tint.fill, missed: SHADE, label: ON_FILL }}
               />
             )}
-            <View style={styles.panes}>
+            <Box style={styles.panes}>
               {panes.slice(0, width >= WIDTH_FOR_THREE_PANES * textScale ? 3 : 2).map((pane) => (
                 <Pane key={pane.label} {...pane} opensToday={pane.opensToday && !still} />
               ))}
-            </View>
+            </Box>
           </CardColumn>
         );
       }}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { StaleBadge } from '@/components/sources/stale-badge';
 import { Column, IconTile, Name, Row, Text } from '@/components/ui';
+import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
@@ -12,12 +13,12 @@ import { hasSource } from '@/lib/kinds';
 
 /** Spreads the parts of a card's body over its height. Presses between them reach the card. */
 export function CardColumn({ height, children }: { height: number; children: ReactNode }): ReactNode {
-  return <View style={[styles.column, { minHeight: height }]}>{children}</View>;
+  return <Box style={[styles.column, { minHeight: height }]}>{children}</Box>;
 }
 
 /** A part of a card's body that lets presses through to the card. */
 export function PassThrough({ style, ...props }: ViewProps): ReactNode {
-  return <View {...props} style={[styles.passive, style]} />;
+  return <Box {...props} style={[styles.passive, style]} />;
 }
 
 /** Sits directly below the header, so that the figures of neighboring cards line up. */

@@ -1,6 +1,9 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import './entrance.css';
 
-export { Pressable as MotionPressable, View as MotionView } from 'react-native';
+import { type ViewStyle } from 'react-native';
+
+export { Pressable as MotionPressable } from 'react-native';
+export { Box as MotionView } from '../primitives';
 
 const reducedMotion = window.matchMedia('(prefers-reduced-motion: reduce)');
 export const useReducedMotion = (): boolean => reducedMotion.matches;
@@ -14,17 +17,13 @@ export const transition = (property: string, duration: number): ViewStyle =>
     transitionTimingFunction: EASE_OUT,
   }) as ViewStyle;
 
-export const entrance = (from: ViewStyle, duration: number, delay = 0): ViewStyle =>
-  // Keyframes become CSS only inside a style sheet.
-  StyleSheet.create({
-    entrance: {
-      animationKeyframes: [{ from }],
-      animationDuration: `${duration}ms`,
-      animationDelay: `${delay}ms`,
-      animationTimingFunction: EASE_OUT,
-      animationFillMode: 'backwards',
-    } as ViewStyle,
-  }).entrance;
+/** All share the keyframes in `entrance.css`, because adding keyframes to a page restyles every element on it. */
+export const entrance = ({ opacity, transform = 'none' }: ViewStyle, duration: number, delay = 0): ViewStyle =>
+  ({
+    '--from-opacity': String(opacity),
+    '--from-transform': transform,
+    animation: `entrance ${duration}ms ${EASE_OUT} ${delay}ms backwards`,
+  }) as ViewStyle;
 
 /** A press isn't animated in the browser, because painting the extra layers would delay the click's result by a frame. */
 export const PRESS_MOTION: ViewStyle = {};

@@ -1,0 +1,6 @@
+@keyframes entrance {
+  from {
+    opacity: var(--from-opacity);
+    transform: var(--from-transform);
+  }
+}
