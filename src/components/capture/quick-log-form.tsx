@@ -50,6 +50,8 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   const calendar = useCalendar();
   const context = useReadingContext();
   const { dense } = useLayout();
+  const now = momentAt(useMinute(), app.store.clock);
+  const isTiming = useIsTiming(tracker.id);
   const last = latest ? entryValue(catalog, tracker, latest) : null;
 
   // A change of unit that sync brings must not change what the typed number means.
@@ -76,8 +78,6 @@ export function QuickLogForm({ tracker, latest, prefill }: QuickLogFormProps): R
   const number = value ? numberIn(catalog, value, tracker.unitId) : null;
   const goal = isRunningTotal(tracker) ? goalOf(catalog, tracker) : null;
 
-  const isTiming = useIsTiming(tracker.id);
-  const now = momentAt(useMinute(), app.store.clock);
   const day = setsOwnTime(tracker) ? placeEntry(app.store, tracker, number, moment ?? now, !!moment).moment : undefined;
 
   const save = (): void => {

@@ -18,6 +18,8 @@ import { useDragging } from '@/components/ui/reorderable/dragging';
 import { useApp } from '@/context/app';
 import { startRuntime } from '@/runtime/start';
 
+import { Rehearsal } from './rehearsal';
+
 /** Starts the runtime, and mounts the dialogs and listeners that belong to no one screen. */
 export function Hosts(): ReactNode {
   const app = useApp();
@@ -41,6 +43,7 @@ export function Hosts(): ReactNode {
       <BackupHost />
       <IncomingHost />
       <QuestionDialog />
+      <Rehearsal />
     </>
   );
 }

@@ -34,11 +34,11 @@ export function OneTapButton({ tracker, judgement, style }: OneTapButtonProps): 
   const styles = useStyles();
   const theme = useTheme();
   const format = useFormatContext();
-  const name = listedName(format.catalog, tracker);
   const { today } = useCalendar();
   const day = judgement?.day ?? today;
   const running = useIsTiming(tracker.id) && day === today;
   if (isQuitting(tracker)) return null;
+  const name = listedName(format.catalog, tracker);
   const amount = oneTapValueOn(tracker, day, today) && describeOneTap(format, tracker);
   const timed = running || (day === today && isTimed(format.catalog, tracker));
   const ticked = judgement !== undefined && isTicked(tracker, judgement);

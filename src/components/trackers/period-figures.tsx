@@ -30,11 +30,12 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const format = useFormatContext();
   const { wide, short } = useLayout();
   const inPicture = useInPicture();
+  const calendar = useCalendar();
   // Keep the previous figures while the next ones load, so that the content below doesn't jump.
   const { last, error, retry } = useLiveQuery(seriesQuery(tracker, [range]));
   const shown = last?.args[0] ?? tracker;
   const latest = useOverview(shown)?.latest ?? null;
-  const days = useLiveQuery(keptDaysQuery(tracker, range, useCalendar())).last?.data;
+  const days = useLiveQuery(keptDaysQuery(tracker, range, calendar)).last?.data;
   if (error) return <FailureBanner failure={{ key: 'common.loadFailed' }} onRetry={retry} />;
   const period = last?.data[0];
   // The entry list normally shows the empty state. Images and formulas have no list, so keep the chart for them.
