@@ -71,6 +71,7 @@ export class QueryCache {
           (data) => ({ data, args: query.args }),
           (error: unknown) => Promise.reject(asProblem(error)),
         ),
+      initialData: () => query.sameAs && this.currentAnswer<Data, Args>(query.sameAs),
       gcTime: query.cached === false ? 0 : MINUTE,
       meta: { query, isShown } satisfies Meta,
     };
@@ -79,6 +80,10 @@ export class QueryCache {
   /** Runs queries that a screen is about to ask for. One that fails is run again by the screen, which can say so. */
   prefetch(queries: readonly Query[]): Promise<unknown> {
     return Promise.all(queries.map((query) => this.client.prefetchQuery(this.optionsFor(query))));
+  }
+
+  hasAnswered(queries: readonly Query[]): boolean {
+    return queries.every(({ key }) => this.client.getQueryData(key) !== undefined);
   }
 
   /** Runs the queries of screens that were drawn but never shown. */
@@ -90,6 +95,12 @@ export class QueryCache {
   /** Waits a moment for the screen to hold what was just committed, so that a closing form uncovers no old figures. */
   commitShown(): Promise<unknown> {
     return atMost(COMMIT_SHOWN_MS, this.refreshing);
+  }
+
+  private currentAnswer<Data, Args>(queryKey: Query['key']): Answer<Data, Args> | undefined {
+    const entry = this.client.getQueryCache().get(JSON.stringify(queryKey));
+    const isCurrent = entry?.state.fetchStatus === 'idle' && entry.state.status === 'success' && isOnShow(entry);
+    return isCurrent ? (entry.state.data as Answer<Data, Args>) : undefined;
   }
 
   private refresh(isStale: (query: Query, answer: Answer | undefined) => boolean): void {

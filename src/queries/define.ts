@@ -24,6 +24,8 @@ export interface Query<Data = unknown, Args = unknown> {
   expiresAt?(data: Data): number;
   /** False where an answer must not outlive the screen that asked for it. */
   cached?: boolean;
+  /** A query whose answer serves as this one's, if it is on show and up to date. */
+  sameAs?: readonly unknown[];
 }
 
 /** Declares a query. Calling the result with `load`'s arguments gives what `useLiveQuery` and `prefetch` take. */
@@ -40,11 +42,13 @@ export function defineQuery<Args extends unknown[], Data>(
   });
 }
 
-/** The same query, read afresh when a screen asks and not again: for what must not change under the cursor. */
+/** The same query, up to date when a screen asks and not read again: for what must not change under the cursor. */
 export const once = <Data, Args>(query: Query<Data, Args>): Query<Data, Args> => ({
   ...query,
   key: ['once', ...query.key],
+  sameAs: query.key,
   reads: {},
+  expiresAt: undefined,
   cached: false,
 });
 

@@ -2,6 +2,7 @@ import type { ReactNode, RefObject } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
+import { Skeleton } from '@/components/ui';
 import { InViewFirst } from '@/components/ui/later';
 import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
@@ -12,6 +13,7 @@ import { perform } from '@/operations/perform';
 
 import { cardTarget } from './card-target';
 import { DashboardCard } from './dashboard-card';
+import { useFirstAnswers } from './first-answers';
 import type { GridProps } from './still-grid';
 import { cardsInView, useGrid } from './use-grid';
 
@@ -25,6 +27,8 @@ export function CardGrid({
   const app = useApp();
   const { slots, gap } = useGrid(cards, width);
   const inView = cardsInView(cards, { width, height: useWindowDimensions().height });
+  const answered = useFirstAnswers(inView, period);
+  if (!answered) return <Skeleton height={slots[0].height} />;
   return (
     <Reorderable
       items={slots.map((slot) => ({ id: slot.card.id, slot }))}

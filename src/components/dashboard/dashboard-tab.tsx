@@ -100,7 +100,7 @@ function Cards(): ReactNode {
       <Column {...measured} gap="lg">
         {hasCards ? (
           <>
-            <CardGrid cards={cards} period={period} width={width} scrollRef={scrollRef} />
+            {width > 0 && <CardGrid cards={cards} period={period} width={width} scrollRef={scrollRef} />}
             {hasPeriod && (
               <Button
                 kind="plain"

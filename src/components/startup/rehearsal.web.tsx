@@ -1,4 +1,4 @@
-import { startTransition, Suspense, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { startTransition, Suspense, use, useEffect, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 
 import { QuickLogForm } from '@/components/capture/quick-log-form';
 import { NewTracker } from '@/components/editor/tracker-editor';
@@ -15,6 +15,8 @@ import { groupBy } from '@/lib/collections';
 import { isLoggable } from '@/lib/kinds';
 import { queryCache } from '@/queries/cache';
 
+const QUIET_MS = 400;
+const INPUTS = ['keydown', 'pointerdown', 'pointerup'];
 const NEVER = new Promise<never>(() => undefined);
 
 /** What people open first. A screen that reads the database comes twice, the second time with its answers. */
@@ -24,8 +26,18 @@ function scenesFor({ trackers }: Catalog): ReactNode[] {
     <QuickLogForm key={tracker.id} tracker={tracker} latest={undefined} prefill={{}} />
   ));
   const detail = trackers.slice(0, 1).map(({ id }) => <TrackerDetail key={id} id={id} days={undefined} />);
-  const pages = [detail, <TodayScreen key="today" />, useLayout.getState().wide && <WeekScreen key="week" />];
-  return [...forms, <NewTracker key="editor" />, <Palette key="palette" />, ...pages.flatMap((page) => [page, page])];
+  const first = [...forms, ...detail, ...detail, <NewTracker key="editor" />];
+  const pages = [<TodayScreen key="today" />, <WeekScreen key="week" />].flatMap((page) => [page, page]);
+  return useLayout.getState().wide ? [...first, <Palette key="palette" />, ...pages] : first;
+}
+
+/** Waits for a lull that isn't just the gap between a press and its result. Returns a function that cancels it. */
+function whenIdle(lastInputAt: RefObject<number>, run: () => void): () => void {
+  let idle = requestIdleCallback(function check() {
+    if (performance.now() - lastInputAt.current < QUIET_MS) idle = requestIdleCallback(check);
+    else run();
+  });
+  return () => cancelIdleCallback(idle);
 }
 
 /** Suspends for good, so that React throws away what it has just drawn beside it. */
@@ -45,13 +57,22 @@ export function Rehearsal(): ReactNode {
   const catalog = useCatalog();
   const [scenes] = useState(() => scenesFor(catalog));
   const [{ next, playing }, setProgress] = useState({ next: 0, playing: false });
+  const lastInputAt = useRef(-Infinity);
+  const isOver = next === scenes.length;
 
   useEffect(() => {
-    if (playing || next === scenes.length) return;
+    if (isOver) return;
+    const listening = new AbortController();
+    const hear = ({ timeStamp }: Event): void => void (lastInputAt.current = timeStamp);
+    for (const type of INPUTS) window.addEventListener(type, hear, { capture: true, signal: listening.signal });
+    return () => listening.abort();
+  }, [isOver]);
+
+  useEffect(() => {
+    if (playing || isOver) return;
     const play = (): void => startTransition(() => setProgress({ next, playing: true }));
-    const idle = requestIdleCallback(() => void cache.answerUnseen().then(play));
-    return () => cancelIdleCallback(idle);
-  }, [cache, scenes, next, playing]);
+    return whenIdle(lastInputAt, () => void cache.answerUnseen().then(play));
+  }, [cache, isOver, next, playing]);
 
   return (
     playing && (

@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-import { CARD_BODIES } from '@/components/dashboard/bodies';
+import { queriesOf } from '@/components/dashboard/first-answers';
 import { cardsInView } from '@/components/dashboard/use-grid';
 import { pageToResume } from '@/components/nav/current-page';
 import { loadIcons } from '@/components/ui';
@@ -20,15 +20,13 @@ import { loadParts } from './deferred';
 
 const startsOnDashboard = (): boolean => (pageToResume() ?? '/') === '/';
 
-function prefetchFirstScreen(app: App): Promise<unknown> {
+function prefetchFirstScreen(app: App): void {
   const { catalog, clock } = app.store;
   const calendar = calendarNow(catalog, clock, useLocale.getState());
   const page = { catalog, calendar, period: readPreference(PERIOD) };
   const cards = startsOnDashboard() ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
   everyOverview(app).follow(catalog.trackers, calendar);
-  return queryCache(app).prefetch(
-    cardsInView(cards, Dimensions.get('window')).flatMap((card) => CARD_BODIES[card.variant].query(card, page) ?? []),
-  );
+  void queryCache(app).prefetch(queriesOf(cardsInView(cards, Dimensions.get('window')), page));
 }
 
 async function prepareToDraw(services: Services): Promise<void> {
@@ -41,6 +39,6 @@ export async function start(services: Services): Promise<App> {
   await services.database.reserve?.();
   const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
   startLock(app);
-  void prefetchFirstScreen(app);
+  prefetchFirstScreen(app);
   return app;
 }
