@@ -1,3 +1,1 @@
-import { deferred } from '@/components/startup/deferred';
-
-export default deferred('TrackersTab');
+export { TrackersTab as default } from '@/components/trackers/trackers-tab';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/startup/deferred';
-
-export default deferred('TrackerPage');
+export { TrackerPage as default } from '@/components/trackers/tracker-page';

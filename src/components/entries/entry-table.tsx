@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ContextMenu } from '@/components/menus/context-menu';
+import { deferred } from '@/components/startup/deferred';
 import { useLayout } from '@/context/layout';
 import type { Listing } from '@/db/repos/entries';
 import type { EntrySort } from '@/db/repos/entries-order';
@@ -10,7 +11,6 @@ import { themedStyles, useCalendar, useFormatContext } from '@/hooks';
 import { isLoggable } from '@/lib/kinds';
 
 import { NO_FOCUS_RING, NO_STACKING_CONTEXT, STICKY } from './browser-grid';
-import { CellEditor } from './cell-editor';
 import { columnsOf, roomIn } from './columns';
 import { rowAt, type EntryWindow } from './entry-window';
 import { selectAll, selectNone } from './selecting';
@@ -21,6 +21,8 @@ import { Tick } from './tick';
 import { useRowHeights } from './use-row-heights';
 import { useTableControl } from './use-table-control';
 import { useDrawnIndexes } from './windowed-rows';
+
+const CellEditor = deferred('CellEditor');
 
 interface EntryTableProps {
   entries: EntryWindow;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { runCommand } from '@/commands/run';
-import { viewOf } from '@/components/kinds';
+import { pageOf } from '@/components/kinds/pages';
 import { Chip, Figure, Row } from '@/components/ui';
 import { useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
@@ -20,7 +20,7 @@ export interface EntryProps {
 }
 
 export function EntryValue({ lines = 1, ...props }: EntryProps & { lines?: number }): ReactNode {
-  const { Mark } = viewOf(props.tracker);
+  const { Mark } = pageOf(props.tracker);
   const isText = props.entry.text !== null;
   return (
     <Row gap="sm" style={styles.shrinks}>

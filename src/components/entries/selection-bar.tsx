@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { runCommand } from '@/commands/run';
+import { deferred } from '@/components/startup/deferred';
 import { IconButton, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -14,8 +15,9 @@ import { entryTotalsQuery } from '@/queries/entries';
 
 import { STICKY, STICKY_MARKER } from './browser-grid';
 import type { EntryWindow } from './entry-window';
-import { MovePicker } from './move-picker';
 import { useRowHeights } from './use-row-heights';
+
+const MovePicker = deferred('MovePicker');
 
 function SelectionTotals({ tracker, ids }: { tracker: Tracker; ids: readonly string[] }): ReactNode {
   const format = useFormatContext();

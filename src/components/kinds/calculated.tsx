@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 
 import { DecimalsField } from '@/components/editor/decimals-field';
 import { useFieldRef } from '@/components/editor/fields';
-import { FormulaCard } from '@/components/formulas/formula-card';
 import { FormulaField } from '@/components/formulas/formula-field';
 import { FormulaPreview } from '@/components/formulas/formula-preview';
-import { PeriodInputs } from '@/components/formulas/period-inputs';
 import { Banner } from '@/components/ui';
 import { UnitField } from '@/components/units/unit-field';
 import { useLayout } from '@/context/layout';
@@ -58,6 +56,4 @@ export const calculated: KindView = {
   Fields: FormulaFields,
   Preview: FormulaPreview,
   Cell: null,
-  Status: FormulaCard,
-  History: PeriodInputs,
 };

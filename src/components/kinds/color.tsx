@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { EntryProps } from '@/components/entries/entry-value';
 import { Button, Column, Row, type Choice } from '@/components/ui';
-import { Box } from '@/components/ui/primitives';
 import { Swatches } from '@/components/ui/swatches';
 import { TextField } from '@/components/ui/text-field';
 import { NAMED_COLORS, type ColorName } from '@/constants/colors';
@@ -88,19 +86,12 @@ export function ColorControl({ input, onInput, context, label, error, compact, o
 
 const SWATCHES = Object.values(NAMED_COLORS).map((hex) => ({ color: hex }));
 
-function ColorMark({ entry }: EntryProps): ReactNode {
-  const styles = useStyles();
-  return entry.color !== null && <Box style={[styles.mark, { backgroundColor: entry.color }]} />;
-}
-
 export const color: KindView = {
   tile: { icon: 'color-palette-outline', example: 'editor.nameExamples.color' },
   Cell: (cell) => <PickedCell {...cell} values={SWATCHES} />,
-  Mark: ColorMark,
 };
 
 const useStyles = themedStyles((theme) => ({
-  mark: { width: 16, height: 16, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
   centred: { alignSelf: 'center', width: '100%' },
   sample: { width: 24, height: 24, borderRadius: RADIUS.round, borderWidth: 1, borderColor: theme.strongLine },
   more: { marginTop: 1 },

@@ -3,13 +3,11 @@ import type { ComponentType } from 'react';
 import type { FieldsProps } from '@/components/editor/fields';
 import type { TrackerForm } from '@/components/editor/use-tracker-form';
 import type { EditedCell } from '@/components/entries/cell-form';
-import type { EntryProps } from '@/components/entries/entry-value';
 import type { IconName } from '@/constants/icons';
 import type { ReadingContext } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
 import type { Message, MessageKey } from '@/lib/text/problem';
 import type { Accent } from '@/lib/theme/palette';
-import type { DayRange } from '@/lib/time/days';
 import type { CheckedForm } from '@/lib/trackers/form/draft';
 
 export interface ControlProps {
@@ -39,12 +37,7 @@ export interface KindFieldsProps extends FieldsProps {
   goTo(field: string): void;
 }
 
-interface PeriodProps {
-  tracker: Tracker;
-  range: DayRange;
-}
-
-/** What a kind of tracker draws. Its control is that of its capture style. */
+/** What a kind of tracker draws in forms. Its control is that of its capture style. */
 export interface KindView {
   /** How the editor offers it, with a name to show in the empty field. Null where it is made elsewhere. */
   tile: { icon: IconName; example: MessageKey } | null;
@@ -55,10 +48,4 @@ export interface KindView {
   Preview?: ComponentType<{ checked: CheckedForm }>;
   /** Edits a value in the entries table. Null where entries can't be edited. */
   Cell: ComponentType<EditedCell> | null;
-  /** Goes before an entry's value. */
-  Mark?: ComponentType<EntryProps>;
-  /** On the tracker's page: at the top, under a period's figures, and where other kinds list their entries. */
-  Status?: ComponentType<{ tracker: Tracker }>;
-  Breakdown?: ComponentType<PeriodProps>;
-  History?: ComponentType<PeriodProps & { days: DayRange | undefined; name: string }>;
 }

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { EntryProps } from '@/components/entries/entry-value';
 import { Icon, Text } from '@/components/ui';
 import { RADIUS } from '@/constants/tokens';
-import { useTheme } from '@/hooks';
 import { isQuitting } from '@/lib/goals/kinds';
 import { answerName } from '@/lib/kinds/yesno';
 
@@ -36,17 +34,9 @@ export function YesNoControl(control: ControlProps): ReactNode {
   );
 }
 
-function AnswerMark({ tracker, entry }: EntryProps): ReactNode {
-  const theme = useTheme();
-  if (Boolean(entry.value) === isQuitting(tracker))
-    return <Icon name="close-circle-outline" size={18} color={theme.faint} />;
-  return <Icon name="checkmark-circle" size={18} color={theme.accent(tracker.color).graphic} />;
-}
-
 export const yesno: KindView = {
   tile: { icon: 'checkmark-circle-outline', example: 'editor.nameExamples.yesno' },
   Cell: PickedCell,
-  Mark: AnswerMark,
 };
 
 const styles = StyleSheet.create({

@@ -36,3 +36,11 @@ export function deferred<Part extends Name>(name: Part): (props: ComponentProps<
     return Loaded && <Loaded {...(props as object)} />;
   };
 }
+
+/** The same for a part that can wait: it appears with the bundle, and doesn't make that load any sooner. */
+export function onceLoaded<Part extends Name>(name: Part): ReturnType<typeof deferred<Part>> {
+  const Deferred = deferred(name) as ComponentType;
+  return function OnceLoaded(props) {
+    return useDeferredLoaded() && <Deferred {...(props as object)} />;
+  };
+}

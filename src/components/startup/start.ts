@@ -18,20 +18,22 @@ import { loadWords, openApp } from '@/runtime/open-app';
 
 import { loadParts } from './deferred';
 
-const startsOnDashboard = (): boolean => (pageToResume() ?? '/') === '/';
+const IN_FIRST_BUNDLE = /^\/($|trackers\b)/;
+
+const firstPage = (): string => pageToResume() ?? '/';
 
 function prefetchFirstScreen(app: App): void {
   const { catalog, clock } = app.store;
   const calendar = calendarNow(catalog, clock, useLocale.getState());
   const page = { catalog, calendar, period: readPreference(PERIOD) };
-  const cards = startsOnDashboard() ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
+  const cards = firstPage() === '/' ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
   everyOverview(app).follow(catalog.trackers, calendar);
   void queryCache(app).prefetch(queriesOf(cardsInView(cards, Dimensions.get('window')), page));
 }
 
 async function prepareToDraw(services: Services): Promise<void> {
   await Promise.allSettled([loadWords(services), loadFont(), loadIcons()]);
-  if (!startsOnDashboard()) loadParts();
+  if (!IN_FIRST_BUNDLE.test(firstPage())) loadParts();
 }
 
 /** Opens the app, and meanwhile loads everything that its first screen will need. */

@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
 
-import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { Sparkline } from '@/components/charts/sparkline';
+import { onceLoaded } from '@/components/startup/deferred';
 import { Column, Figure, IconTile, Row, Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { textSize } from '@/constants/text-size';
@@ -15,6 +15,8 @@ import { hasSetting, holdsText } from '@/lib/kinds';
 import { capturesAnything } from '@/lib/trackers/overview';
 
 import { useGlance, type Glance } from './use-glance';
+
+const CaptureBadge = onceLoaded('CaptureBadge');
 
 export const ROW_HEIGHT = 62;
 const SPARKLINE = { width: 56, height: 24 };

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
-import { CaptureBadge } from '@/components/auto-capture/capture-badge';
 import { PeriodBar } from '@/components/charts/period-bar';
 import { LaterQuestionButtons } from '@/components/charts/question-buttons';
-import { CheckinDetail } from '@/components/checkins/checkin-detail';
 import { EntryHistory } from '@/components/entries/entry-history';
-import { viewOf } from '@/components/kinds';
+import { pageOf } from '@/components/kinds/pages';
 import { MarkerLine, MarkerSections } from '@/components/markers/marker-sections';
-import { TrackerTimer } from '@/components/timers/timer-cards';
+import { deferred, onceLoaded } from '@/components/startup/deferred';
 import { Banner, Card, Chip, Column, IconTile, Row, Screen } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
@@ -39,6 +37,10 @@ import { trackerPicture, TrackerSummary } from './tracker-picture';
 import { TwinBanner } from './twin-banner';
 import { useDetailPeriod } from './use-detail-period';
 
+const TrackerTimer = deferred('TrackerTimer');
+const CheckinDetail = deferred('CheckinDetail');
+const CaptureBadge = onceLoaded('CaptureBadge');
+
 export const WIDEST_PAGE = 1400;
 
 interface DetailProps {
@@ -55,7 +57,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
   const { wide, split, short } = useLayout();
   const { range, showAllDays, ...choice } = useDetailPeriod(days);
   const { t, locale } = format;
-  const { Status, History } = viewOf(tracker);
+  const { Status, History } = pageOf(tracker);
   const overview = useOverview(tracker);
   const now = useMinute();
   const lastTime = overview && describeLastTime(format, tracker, overview, calendar, now);

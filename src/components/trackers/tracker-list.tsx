@@ -2,8 +2,8 @@ import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useCommandTarget } from '@/commands/use-command-target';
-import { BackupOffer } from '@/components/desktop/backup-offer';
 import { TabScreen } from '@/components/nav/tab-screen';
+import { onceLoaded } from '@/components/startup/deferred';
 import { Button, EmptyState, Loaded } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { orderPicture, pictureHandlers, type Picture } from '@/context/pictures';
@@ -22,6 +22,8 @@ import { PicturedSection, TrackerSection } from './list-section';
 import { NewTrackerButton } from './new-tracker-button';
 import { TwinBanner } from './twin-banner';
 import { useRowsReached } from './use-rows-reached';
+
+const BackupOffer = onceLoaded('BackupOffer');
 
 const MOST_WITHOUT_FILTER = 8;
 

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { trackerPictureOrders } from '@/commands/image-commands';
 import { Chart } from '@/components/charts/chart';
 import type { PeriodBarProps } from '@/components/charts/period-bar';
-import { viewOf } from '@/components/kinds';
+import { pageOf } from '@/components/kinds/pages';
 import { MarkerSections, useMarkersIn } from '@/components/markers/marker-sections';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
@@ -36,7 +36,7 @@ export function TrackerSummary({ tracker, period, shift, onChange }: SummaryProp
   const { today, weekStart } = useCalendar();
   const { short, textScale } = useLayout();
   const inPicture = useInPicture();
-  const { Breakdown } = viewOf(tracker);
+  const { Breakdown } = pageOf(tracker);
   const range = rangeOf(period, today, weekStart, shift);
   const hasMarker = useMarkersIn({ tracker, range }).length > 0;
   const taken = LAPTOP_PLOT.rest + (Breakdown ? LAPTOP_PLOT.breakdown : 0) + (hasMarker ? LAPTOP_PLOT.marker : 0);

@@ -6,15 +6,12 @@ import type { FieldsProps } from '@/components/editor/fields';
 import { SettingField } from '@/components/editor/setting-field';
 import { Tiles } from '@/components/editor/tiles';
 import { UnitChips } from '@/components/editor/unit-chips';
-import type { EntryProps } from '@/components/entries/entry-value';
 import { OvernightField } from '@/components/kinds/overnight-field';
 import { STYLE_VIEWS } from '@/components/kinds/styles';
 import type { KindView } from '@/components/kinds/types';
-import { Icon } from '@/components/ui';
 import { Field } from '@/components/ui/field';
 import { FieldPair } from '@/components/ui/field-pair';
-import { useFormatContext, useTheme } from '@/hooks';
-import { isUnconverted } from '@/lib/entries/facts';
+import { useFormatContext } from '@/hooks';
 import { styleFor, stylesFor } from '@/lib/kinds';
 import { STYLES } from '@/lib/kinds/styles';
 import type { CaptureStyle } from '@/lib/records/trackers';
@@ -58,15 +55,9 @@ function NumberOptions(fields: FieldsProps): ReactNode {
   );
 }
 
-function UnconvertedMark({ format, tracker, entry }: EntryProps): ReactNode {
-  const { warning } = useTheme();
-  return isUnconverted(format.catalog, tracker, entry) && <Icon name="warning" size={15} color={warning.graphic} />;
-}
-
 export const number: KindView = {
   tile: { icon: 'calculator-outline', example: 'editor.nameExamples.number' },
   Fields: UnitChips,
   MoreFields: NumberOptions,
   Cell: AmountCell,
-  Mark: UnconvertedMark,
 };

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { FieldsProps } from '@/components/editor/fields';
-import type { EntryProps } from '@/components/entries/entry-value';
 import { PickedCell } from '@/components/kinds/cells';
 import type { KindView } from '@/components/kinds/types';
-import { Icon } from '@/components/ui';
 import { SegmentedField } from '@/components/ui/segmented-field';
-import { useT, useTheme } from '@/hooks';
+import { useT } from '@/hooks';
 
-import { RatingCounts } from './counts';
 
 const USUAL_SCALES = [3, 4, 5, 7, 10];
 
@@ -26,14 +23,8 @@ function StarsField({ values, errors, set }: FieldsProps): ReactNode {
   );
 }
 
-function StarMark({ tracker }: EntryProps): ReactNode {
-  return <Icon name="star" size={15} color={useTheme().accent(tracker.color).graphic} />;
-}
-
 export const rating: KindView = {
   tile: { icon: 'star-outline', example: 'editor.nameExamples.rating' },
   Fields: StarsField,
   Cell: PickedCell,
-  Mark: StarMark,
-  Breakdown: RatingCounts,
 };
