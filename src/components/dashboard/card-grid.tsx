@@ -3,7 +3,7 @@ import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { Skeleton } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/later';
+import { InViewFirst } from '@/components/ui/in-view-first';
 import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';

@@ -6,7 +6,7 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { NO_STOP } from '@/components/menus/marks';
 import { ScreenOnly } from '@/components/share/screen-only';
 import { Card, Column, IconButton, ListCard } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/later';
+import { InViewFirst } from '@/components/ui/in-view-first';
 import { Reorderable } from '@/components/ui/reorderable';
 import { Section } from '@/components/ui/section';
 import { RADIUS, SPACE } from '@/constants/tokens';

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { Text } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/later';
+import { InViewFirst } from '@/components/ui/in-view-first';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles, useCalendar, useFormatContext, useT } from '@/hooks';
