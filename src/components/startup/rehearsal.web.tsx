@@ -1,4 +1,14 @@
-import { startTransition, Suspense, use, useEffect, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import {
+  startTransition,
+  Suspense,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 
 import { QuickLogForm } from '@/components/capture/quick-log-form';
 import { NewTracker } from '@/components/editor/tracker-editor';

@@ -6,7 +6,6 @@ import type { KindView } from '@/components/kinds/types';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { useT } from '@/hooks';
 
-
 const USUAL_SCALES = [3, 4, 5, 7, 10];
 
 function StarsField({ values, errors, set }: FieldsProps): ReactNode {
