@@ -82,8 +82,9 @@ export class QueryCache {
     return Promise.all(queries.map((query) => this.client.prefetchQuery(this.optionsFor(query))));
   }
 
-  hasAnswered(queries: readonly Query[]): boolean {
-    return queries.every(({ key }) => this.client.getQueryData(key) !== undefined);
+  /** The answer that is already there, if any. */
+  peek<Data>({ key }: Query<Data>): Data | undefined {
+    return this.client.getQueryData<Answer<Data>>(key)?.data;
   }
 
   /** Runs the queries of screens that were drawn but never shown. */

@@ -1,3 +1,4 @@
+import { loadFirstRows, type EntryView } from '@/db/repos/entries';
 import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { loadEntry } from '@/db/repos/entry';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
@@ -8,7 +9,10 @@ import { searchEntries } from '@/db/repos/search';
 import { loadLoggedUnits, loadUnitHistory } from '@/db/repos/unit-history';
 import { EXTRA_TYPES } from '@/lib/attachments/extras';
 
-import { defineQuery, ofTracker } from './define';
+import { defineQuery, ofTracker, type Reads } from './define';
+
+export const readsOfRows = ({ tracker }: EntryView): Reads => ({ trackers: [tracker], types: ['session', ...EXTRA_TYPES] });
+export const firstRowsQuery = defineQuery('first rows', loadFirstRows, readsOfRows);
 
 export const entryQuery = defineQuery('entry', loadEntry, { types: ['entry'] });
 export const latestQuery = defineQuery('latest', loadLatest, (trackers) => ({ trackers }));

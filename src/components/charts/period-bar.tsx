@@ -29,8 +29,8 @@ export interface PeriodBarProps extends ShiftedPeriod {
 const SEGMENTS: Partial<Record<Period, Period>> = { last7: 'week', last30: 'month', last365: 'year' };
 
 const STEPS = {
-  previous: { command: 'view.earlier', icon: 'chevron-back' },
-  next: { command: 'view.later', icon: 'chevron-forward' },
+  previous: { command: 'view.earlier', icon: 'chevron-back', by: -1 },
+  next: { command: 'view.later', icon: 'chevron-forward', by: 1 },
 } as const;
 
 interface Look {
@@ -38,11 +38,13 @@ interface Look {
   look?: 'inline' | 'brief' | 'button';
   /** Limits the choice to these, with no other dates. */
   only?: readonly CalendarPeriod[];
+  /** Fetches a period's numbers while its button is being pressed. */
+  prefetch?(period: Period, shift: number): void;
   /** Buttons that follow it in a wide window. */
   children?: ReactNode;
 }
 
-export function PeriodBar({ period, shift, onChange, look, only, children }: PeriodBarProps & Look): ReactNode {
+export function PeriodBar({ period, shift, onChange, look, only, prefetch, children }: PeriodBarProps & Look): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const { wide } = useLayout();
@@ -51,8 +53,9 @@ export function PeriodBar({ period, shift, onChange, look, only, children }: Per
   const range = rangeOf(period, calendar.today, calendar.weekStart, shift);
   const name = describePeriod(format, calendar, period, shift);
 
-  const move = (by: number) => (): void =>
-    datesOf(period) ? onChange(withoutShift({ period, shift: shift + by }, calendar), 0) : onChange(period, shift + by);
+  const stepped = (by: number): [Period, number] =>
+    datesOf(period) ? [withoutShift({ period, shift: shift + by }, calendar), 0] : [period, shift + by];
+  const move = (by: number) => (): void => onChange(...stepped(by));
   const handlers = {
     'view.earlier': period === 'all' ? undefined : move(-1),
     'view.later': range.to >= calendar.today ? undefined : move(1),
@@ -62,7 +65,7 @@ export function PeriodBar({ period, shift, onChange, look, only, children }: Per
   useCommandTarget({ handlers: { ...handlers, ...Object.fromEntries(views) } });
 
   const step = (direction: keyof typeof STEPS): ReactNode => {
-    const { command, icon } = STEPS[direction];
+    const { command, icon, by } = STEPS[direction];
     if (period === 'all' && look !== 'inline') return null;
     const label = t(`charts.${direction}.${isCalendarPeriod(period) && period !== 'all' ? period : 'days'}`);
     return (
@@ -72,6 +75,7 @@ export function PeriodBar({ period, shift, onChange, look, only, children }: Per
         command={command}
         disabled={!handlers[command]}
         onPress={handlers[command]}
+        prefetch={prefetch && (() => prefetch(...stepped(by)))}
       />
     );
   };
@@ -106,6 +110,7 @@ export function PeriodBar({ period, shift, onChange, look, only, children }: Per
       choices={(only ?? PERIODS).map((value) => ({ value, label: t(`common.periods.${value}`) }))}
       value={SEGMENTS[period] ?? period}
       onChange={(next) => onChange(next, 0)}
+      prefetch={prefetch && ((next) => prefetch(next, 0))}
       style={look === 'inline' && !wide && styles.grows}
     />
   );

@@ -1,4 +1,4 @@
-import { useId, useRef, useState, type ReactNode } from 'react';
+import { useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
@@ -6,11 +6,12 @@ import { notifyFailure } from '@/context/notices';
 import type { EntryView, Listing } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { useLiveQuery } from '@/hooks';
-import { EXTRA_TYPES } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import { evenRows, headedRows, type RowGeometry } from '@/lib/geometry/rows';
 import type { DayRange } from '@/lib/time/days';
+import { queryCache } from '@/queries/cache';
 import type { Query } from '@/queries/define';
+import { firstRowsQuery, readsOfRows } from '@/queries/entries';
 
 import { STICKY } from './browser-grid';
 import { EntryList } from './entry-list';
@@ -31,21 +32,30 @@ interface EntryHistoryProps {
 const windowQuery = (id: string, entries: EntryWindow, view: EntryView): Query => ({
   key: ['entry window', id, view],
   args: view,
-  reads: { trackers: [view.tracker], types: ['session', ...EXTRA_TYPES] },
+  reads: readsOfRows(view),
   load: (reader) => entries.load(reader, view),
   cached: false,
 });
 
 /** A tracker's entries: a list by day on a phone, and a table in a wide window. It fills a page that doesn't scroll. */
 export function EntryHistory({ tracker, range, header }: EntryHistoryProps): ReactNode {
-  const { store } = useApp();
+  const app = useApp();
+  const id = useId();
   const { wide } = useLayout();
   const heights = useRowHeights();
   const scroller = useRef<Scroller>(null);
   const [sort, setSort] = useState(NEWEST_FIRST);
-  const [entries] = useState(() => new EntryWindow((work) => void store.read(work).catch(notifyFailure)));
   const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
-  const { error, retry } = useLiveQuery(windowQuery(useId(), entries, view));
+  const takeFetchedRows = (window: EntryWindow): EntryWindow => {
+    const fetched = queryCache(app).peek(firstRowsQuery(view));
+    if (fetched) window.jumpTo(fetched);
+    return window;
+  };
+  const [entries] = useState(() =>
+    takeFetchedRows(new EntryWindow((work) => void app.store.read(work).catch(notifyFailure))),
+  );
+  useLayoutEffect(() => void takeFetchedRows(entries));
+  const { error, retry } = useLiveQuery(windowQuery(id, entries, view));
 
   const reveal = (index: number): void => scroller.current?.reveal(index);
   const geometryOf = ({ total, days }: Listing): RowGeometry =>

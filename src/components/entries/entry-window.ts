@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
 import type { Reader } from '@/db/reader';
-import { countBefore, loadRows, openListing, type EntryView, type ListedEntry, type Listing } from '@/db/repos/entries';
+import { countBefore, loadRows, openListing, type EntryView, type FirstRows, type ListedEntry, type Listing } from '@/db/repos/entries';
 import type { RowSpan } from '@/lib/geometry/rows';
 import { clamp } from '@/lib/numbers/clamp';
 import type { QueryReader } from '@/queries/define';
@@ -76,6 +76,13 @@ export class EntryWindow {
       this.slideIsWaiting = false;
       return this.slide(reader);
     });
+  }
+
+  /** Shows another view from rows that were fetched ahead, unless there is a place or a selection to keep. */
+  jumpTo(first: FirstRows): void {
+    const { listing, visible, selection } = this.state.getState();
+    const hasPlace = visible.start > 0 || selection.cursor !== undefined || selection.ids.length > 0;
+    if (!hasPlace && !(listing && sameOrder(listing, first.listing))) this.state.setState({ ...first, slip: undefined });
   }
 
   /** Shows a view, or reads it again after a commit. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { STOP } from '@/components/menus/marks';
+import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { Divider, Icon, IconTile, Text, Touchable } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
@@ -34,6 +35,7 @@ interface TrackerLinkProps {
 }
 
 function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): ReactNode {
+  const app = useApp();
   const styles = useStyles();
   const format = useFormatContext();
   const calendar = useCalendar();
@@ -55,6 +57,7 @@ function TrackerLink({ tracker, amongPins, draggable }: TrackerLinkProps): React
         note={value}
         aria-current={shown}
         onPress={() => openTracker(tracker.id)}
+        prefetch={() => prefetchDetail(app, tracker)}
         style={shown && styles.shown}
       >
         <IconTile icon={tracker.icon} color={tracker.color} size={ROW_ICON} />

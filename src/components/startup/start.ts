@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { queriesOf } from '@/components/dashboard/first-answers';
 import { cardsInView } from '@/components/dashboard/use-grid';
 import { pageToResume } from '@/components/nav/current-page';
+import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { loadIcons } from '@/components/ui';
 import { loadFont } from '@/components/ui/font';
 import type { App } from '@/context/app';
@@ -19,6 +20,7 @@ import { loadWords, openApp } from '@/runtime/open-app';
 import { loadParts } from './deferred';
 
 const IN_FIRST_BUNDLE = /^\/($|trackers\b)/;
+const TRACKER_SHOWN = /^\/trackers(?:\/|\?id=)([\w-]+)/;
 
 const firstPage = (): string => pageToResume() ?? '/';
 
@@ -27,6 +29,8 @@ function prefetchFirstScreen(app: App): void {
   const calendar = calendarNow(catalog, clock, useLocale.getState());
   const page = { catalog, calendar, period: readPreference(PERIOD) };
   const cards = firstPage() === '/' ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
+  const tracker = catalog.trackerById.get(TRACKER_SHOWN.exec(firstPage())?.[1] ?? '');
+  if (tracker) prefetchDetail(app, tracker);
   everyOverview(app).follow(catalog.trackers, calendar);
   void queryCache(app).prefetch(queriesOf(cardsInView(cards, Dimensions.get('window')), page));
 }

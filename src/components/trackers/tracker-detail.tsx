@@ -32,6 +32,7 @@ import { hideTrackerOperation } from '@/operations/trackers';
 
 import { DetailActions, LogButton } from './detail-actions';
 import { GoalProgress } from './goal-progress';
+import { prefetchDetail } from './prefetch-detail';
 import { TrackerGone } from './tracker-gone';
 import { trackerPicture, TrackerSummary } from './tracker-picture';
 import { TwinBanner } from './twin-banner';
@@ -90,7 +91,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       {!isBlank && (
         <Card style={short && styles.closeUp}>
           {short && <GoalProgress tracker={tracker} inline />}
-          <PeriodBar {...choice}>
+          <PeriodBar {...choice} prefetch={(period, shift) => prefetchDetail(app, tracker, period, shift)}>
             <LaterQuestionButtons tracker={tracker} look="icons" />
           </PeriodBar>
           <TrackerSummary {...shown} onChange={choice.onChange} />

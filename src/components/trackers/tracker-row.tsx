@@ -6,6 +6,7 @@ import { openMenu } from '@/commands/run';
 import { ContextMenu } from '@/components/menus/context-menu';
 import { Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
@@ -15,6 +16,7 @@ import { joinParts } from '@/lib/units/format';
 import { openTracker } from '@/operations/open-tracker';
 
 import { OneTapButton } from './one-tap-button';
+import { prefetchDetail } from './prefetch-detail';
 import { ROW_HEIGHT, TrackerRowContent } from './row-content';
 import { useGlance } from './use-glance';
 import { useReveal } from './use-reveal';
@@ -30,6 +32,7 @@ interface TrackerRowProps {
 }
 
 export function TrackerRow({ tracker, ruled, offscreen, scrollRef }: TrackerRowProps): ReactNode {
+  const app = useApp();
   const t = useT();
   const styles = useStyles();
   const { split } = useLayout();
@@ -69,6 +72,7 @@ export function TrackerRow({ tracker, ruled, offscreen, scrollRef }: TrackerRowP
         onAccessibilityAction={() => openMenu('onTracker', target)}
         pressedScale={0.985}
         onPress={split ? select : () => openTracker(tracker.id)}
+        prefetch={() => prefetchDetail(app, tracker)}
         dataSet={{ skippable: near || undefined }}
         style={styles.link}
       >

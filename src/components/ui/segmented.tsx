@@ -22,8 +22,9 @@ export function Segmented<Value>({
   choices,
   value,
   onChange,
+  prefetch,
   style,
-}: ChoiceProps<Value> & { style?: StyleProp<ViewStyle> }): ReactNode {
+}: ChoiceProps<Value> & { prefetch?(value: Value): void; style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   const { wide, dense, narrow, cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
@@ -39,6 +40,7 @@ export function Segmented<Value>({
           label={choice.label}
           {...radioProps(index, chosen)}
           onPress={() => onChange(choice.value)}
+          prefetch={prefetch && (() => prefetch(choice.value))}
           hitSlop={TRACK_PADDING}
           style={[
             styles.segment,

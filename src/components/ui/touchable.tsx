@@ -15,6 +15,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   /** What a screen reader says. Null where the text inside already says it all. */
   label: string | null;
   onPress?(): void;
+  /** Called as the finger or the mouse's button goes down, to fetch what the press will show. */
+  prefetch?(): void;
   /** The id of the command that does the same, whose key the tooltip shows. */
   command?: string;
   /** Shows the label in a tooltip, as a control with no text needs. */
@@ -33,6 +35,7 @@ const LINGER_MS = 50;
 export function Touchable({
   label,
   onPress,
+  prefetch,
   command,
   tooltip,
   pressedScale = 0.97,
@@ -80,7 +83,10 @@ export function Touchable({
         setHovered(false);
         props.onHoverOut?.(event);
       }}
+      // A browser reports a press only after waiting to see whether it is a scroll.
+      {...(Platform.OS === 'web' && prefetch && { onPointerDown: () => prefetch() })}
       onPressIn={(event) => {
+        if (Platform.OS !== 'web') prefetch?.();
         setPressed(true);
         notePress(event);
         props.onPressIn?.(event);

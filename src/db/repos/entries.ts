@@ -115,6 +115,19 @@ export async function loadRows(
   return listed(reader, listing, backward ? found.reverse() : found, span.start);
 }
 
+/** Enough rows for the tallest window. */
+const FIRST_ROWS = 32;
+
+export interface FirstRows {
+  listing: Listing;
+  rows: ListedEntry[];
+}
+
+export async function loadFirstRows(reader: Reader, view: EntryView): Promise<FirstRows> {
+  const listing = await openListing(reader, view);
+  return { listing, rows: await loadRows(reader, listing, { start: 0, end: Math.min(FIRST_ROWS, listing.total) }) };
+}
+
 /** How many rows now sort before `row`. */
 export async function countBefore(reader: Reader, listing: Listing, row: ListedEntry): Promise<number> {
   const { sort, days, total } = listing;
