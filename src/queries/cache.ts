@@ -87,12 +87,6 @@ export class QueryCache {
     return this.client.getQueryData<Answer<Data>>(key)?.data;
   }
 
-  /** Runs the queries of screens that were drawn but never shown. */
-  answerUnseen(): Promise<unknown> {
-    const unseen = this.client.getQueryCache().findAll({ type: 'inactive', predicate: (entry) => !entry.isFetched() });
-    return this.prefetch(unseen.map(({ meta }) => (meta as Meta).query).filter(({ cached }) => cached !== false));
-  }
-
   /** Waits a moment for the screen to hold what was just committed, so that a closing form uncovers no old figures. */
   commitShown(): Promise<unknown> {
     return atMost(COMMIT_SHOWN_MS, this.refreshing);

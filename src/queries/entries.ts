@@ -11,7 +11,10 @@ import { EXTRA_TYPES } from '@/lib/attachments/extras';
 
 import { defineQuery, ofTracker, type Reads } from './define';
 
-export const readsOfRows = ({ tracker }: EntryView): Reads => ({ trackers: [tracker], types: ['session', ...EXTRA_TYPES] });
+export const readsOfRows = ({ tracker }: EntryView): Reads => ({
+  trackers: [tracker],
+  types: ['session', ...EXTRA_TYPES],
+});
 export const firstRowsQuery = defineQuery('first rows', loadFirstRows, readsOfRows);
 
 export const entryQuery = defineQuery('entry', loadEntry, { types: ['entry'] });

@@ -44,7 +44,15 @@ interface Look {
   children?: ReactNode;
 }
 
-export function PeriodBar({ period, shift, onChange, look, only, prefetch, children }: PeriodBarProps & Look): ReactNode {
+export function PeriodBar({
+  period,
+  shift,
+  onChange,
+  look,
+  only,
+  prefetch,
+  children,
+}: PeriodBarProps & Look): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const { wide } = useLayout();

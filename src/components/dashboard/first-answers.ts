@@ -20,7 +20,9 @@ export const queriesOf = (cards: readonly ShownCard[], page: CardPage): Query[] 
 export function useFirstAnswers(cards: readonly ShownCard[], period: Period): boolean {
   const cache = queryCache(useApp());
   const page = { catalog: useCatalog(), calendar: useCalendar(), period };
-  const [answered, setAnswered] = useState(() => queriesOf(cards, page).every((query) => cache.peek(query) !== undefined));
+  const [answered, setAnswered] = useState(() =>
+    queriesOf(cards, page).every((query) => cache.peek(query) !== undefined),
+  );
   const ask = useEffectEvent(() => atMost(LONGEST_WAIT_MS, cache.prefetch(queriesOf(cards, page))));
   useEffect(() => void ask().then(() => setAnswered(true)), []);
   return answered;

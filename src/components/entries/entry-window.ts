@@ -2,7 +2,15 @@ import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
 import type { Reader } from '@/db/reader';
-import { countBefore, loadRows, openListing, type EntryView, type FirstRows, type ListedEntry, type Listing } from '@/db/repos/entries';
+import {
+  countBefore,
+  loadRows,
+  openListing,
+  type EntryView,
+  type FirstRows,
+  type ListedEntry,
+  type Listing,
+} from '@/db/repos/entries';
 import type { RowSpan } from '@/lib/geometry/rows';
 import { clamp } from '@/lib/numbers/clamp';
 import type { QueryReader } from '@/queries/define';
@@ -82,7 +90,8 @@ export class EntryWindow {
   jumpTo(first: FirstRows): void {
     const { listing, visible, selection } = this.state.getState();
     const hasPlace = visible.start > 0 || selection.cursor !== undefined || selection.ids.length > 0;
-    if (!hasPlace && !(listing && sameOrder(listing, first.listing))) this.state.setState({ ...first, slip: undefined });
+    if (!hasPlace && !(listing && sameOrder(listing, first.listing)))
+      this.state.setState({ ...first, slip: undefined });
   }
 
   /** Shows a view, or reads it again after a commit. */

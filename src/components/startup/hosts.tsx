@@ -16,13 +16,16 @@ import { QuestionDialog } from '@/components/ui/question-dialog';
 import { Draggable } from '@/components/ui/reorderable/draggable';
 import { useDragging } from '@/components/ui/reorderable/dragging';
 import { useApp } from '@/context/app';
+import { useLayout } from '@/context/layout';
 import { startRuntime } from '@/runtime/start';
 
+import { DaysAtHand } from './days-at-hand';
 import { Rehearsal } from './rehearsal';
 
 /** Starts the runtime, and mounts the dialogs and listeners that belong to no one screen. */
 export function Hosts(): ReactNode {
   const app = useApp();
+  const dense = useLayout((layout) => layout.dense);
   const { installation } = app.services;
   useEffect(() => {
     startRuntime(app);
@@ -43,6 +46,7 @@ export function Hosts(): ReactNode {
       <BackupHost />
       <IncomingHost />
       <QuestionDialog />
+      {dense && <DaysAtHand />}
       <Rehearsal />
     </>
   );

@@ -14,6 +14,7 @@ import { QuickLogForm } from '@/components/capture/quick-log-form';
 import { NewTracker } from '@/components/editor/tracker-editor';
 import { Palette } from '@/components/palette/palette';
 import { TodayScreen } from '@/components/today/today-screen';
+import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { TrackerDetail } from '@/components/trackers/tracker-detail';
 import { Boundary } from '@/components/ui';
 import { WeekScreen } from '@/components/week/week-screen';
@@ -23,22 +24,20 @@ import { useCatalog } from '@/hooks';
 import type { Catalog } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
 import { isLoggable } from '@/lib/kinds';
-import { queryCache } from '@/queries/cache';
 
 const QUIET_MS = 400;
 const INPUTS = ['keydown', 'pointerdown', 'pointerup'];
 const NEVER = new Promise<never>(() => undefined);
 
-/** What people open first. A screen that reads the database comes twice, the second time with its answers. */
+/** What people open first. */
 function scenesFor({ trackers }: Catalog): ReactNode[] {
   const byStyle = groupBy(trackers.filter(isLoggable), ({ captureStyle }) => captureStyle);
   const forms = [...byStyle.values()].map(([tracker]) => (
     <QuickLogForm key={tracker.id} tracker={tracker} latest={undefined} prefill={{}} />
   ));
   const detail = trackers.slice(0, 1).map(({ id }) => <TrackerDetail key={id} id={id} days={undefined} />);
-  const first = [...forms, ...detail, ...detail, <NewTracker key="editor" />];
-  const pages = [<TodayScreen key="today" />, <WeekScreen key="week" />].flatMap((page) => [page, page]);
-  return useLayout.getState().wide ? [...first, <Palette key="palette" />, ...pages] : first;
+  const behindKeys = [<Palette key="palette" />, <TodayScreen key="today" />, <WeekScreen key="week" />];
+  return [...forms, ...detail, <NewTracker key="editor" />, ...(useLayout.getState().dense ? behindKeys : [])];
 }
 
 /** Waits for a lull that isn't just the gap between a press and its result. Returns a function that cancels it. */
@@ -63,12 +62,17 @@ function Discarded({ onDone }: { onDone(): void }): ReactNode {
  * draws the usual screens in memory. Nothing of them reaches the page, and none of their effects run.
  */
 export function Rehearsal(): ReactNode {
-  const cache = queryCache(useApp());
+  const app = useApp();
   const catalog = useCatalog();
   const [scenes] = useState(() => scenesFor(catalog));
   const [{ next, playing }, setProgress] = useState({ next: 0, playing: false });
   const lastInputAt = useRef(-Infinity);
   const isOver = next === scenes.length;
+
+  useEffect(() => {
+    const [first] = app.store.catalog.trackers;
+    if (first) prefetchDetail(app, first);
+  }, [app]);
 
   useEffect(() => {
     if (isOver) return;
@@ -81,8 +85,8 @@ export function Rehearsal(): ReactNode {
   useEffect(() => {
     if (playing || isOver) return;
     const play = (): void => startTransition(() => setProgress({ next, playing: true }));
-    return whenIdle(lastInputAt, () => void cache.answerUnseen().then(play));
-  }, [cache, isOver, next, playing]);
+    return whenIdle(lastInputAt, play);
+  }, [isOver, next, playing]);
 
   return (
     playing && (

@@ -33,7 +33,7 @@ const WIDEST_PAGE = 1080;
 const DAYS_TO_CATCH_UP = 3;
 
 /** The day's week. Early in the present one it reaches back, so that the last few days are always one tap away. */
-function stripAround(day: Day, { today, weekStart }: Calendar): DayRange {
+export function stripAround(day: Day, { today, weekStart }: Calendar): DayRange {
   const from = Math.min(rangeOf('week', today, weekStart).from, today - DAYS_TO_CATCH_UP);
   return day >= from ? { from, to: from + 6 } : rangeOf('week', day, weekStart);
 }

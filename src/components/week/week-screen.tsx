@@ -32,7 +32,7 @@ import { SheetGrid, StillSheet } from './sheet-grid';
 const WIDEST_PAGE = 1400;
 const PICTURE_WIDTH = 1100;
 
-const daysOf = ({ from, to }: DayRange): Day[] => range(from, to + 1);
+export const daysOf = ({ from, to }: DayRange): Day[] => range(from, to + 1);
 
 function SheetDialogs({ control }: { control: SheetControl }): ReactNode {
   const preview = useStore(control.state, (state) => state.preview);
