@@ -11,6 +11,7 @@ import { useLayout } from '@/context/layout';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import type { LogItem } from '@/db/repos/day-log';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
+import { usePrefetch } from '@/hooks/use-prefetch';
 import { describeDayTally, tallyAgenda, type AgendaItem } from '@/lib/goals/agenda';
 import { capitalised } from '@/lib/text/letters';
 import { dayFromIso, isoDate, type Day, type DayRange } from '@/lib/time/days';
@@ -51,6 +52,7 @@ export function TodayScreen(): ReactNode {
   const strip = stripAround(day, calendar);
   const agendas = useLiveQuery(agendasQuery(strip, calendar, showHidden));
   const logged = useLiveQuery(dayLogQuery(day, showHidden));
+  usePrefetch([agendasQuery(stripAround(day - 1, calendar), calendar, showHidden), dayLogQuery(day - 1, showHidden)]);
 
   // The last day stays on screen until both parts of the next one have arrived.
   const items = agendas.data?.[day - strip.from];

@@ -15,6 +15,7 @@ import { useLayout } from '@/context/layout';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
+import { usePrefetch } from '@/hooks/use-prefetch';
 import { useStable } from '@/hooks/use-stable';
 import { dayFromIso, isoDate, type Day, type DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
@@ -48,6 +49,7 @@ export function WeekScreen(): ReactNode {
   const { t, locale } = useFormatContext();
   const calendar = useCalendar();
   const { wide, textScale } = useLayout();
+  const showHidden = usePreference(SHOW_HIDDEN);
   const metrics = useSheetMetrics();
   const [control] = useState(() => new SheetControl(app));
   const { today, weekStart } = calendar;
@@ -56,7 +58,8 @@ export function WeekScreen(): ReactNode {
   const week = rangeOf('week', day, weekStart);
   const shown = compact ? { from: day - dayCount + 1, to: day } : week;
   const days = useStable(daysOf(shown));
-  const live = useLiveQuery(weekQuery(days, calendar, usePreference(SHOW_HIDDEN)));
+  const live = useLiveQuery(weekQuery(days, calendar, showHidden));
+  usePrefetch([weekQuery(days.map((one) => one - dayCount), calendar, showHidden)]);
   // The last week's cells stay on screen until the next have arrived, but typing already goes to the new days.
   const sheet = live.last && { rows: live.last.data, days, today };
 
