@@ -25,6 +25,7 @@ import { joinParts } from '@/lib/units/format';
 import { openTracker } from '@/operations/open-tracker';
 import { streakQuery } from '@/queries/charts';
 
+export const ROW_HEIGHT = 60;
 const SHORTEST_STREAK = 2;
 
 /** It reads all of a tracker's history, so it follows a moment after its row. */
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: 60,
+    minHeight: ROW_HEIGHT,
     paddingVertical: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,

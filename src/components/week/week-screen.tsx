@@ -59,7 +59,13 @@ export function WeekScreen(): ReactNode {
   const shown = compact ? { from: day - dayCount + 1, to: day } : week;
   const days = useStable(daysOf(shown));
   const live = useLiveQuery(weekQuery(days, calendar, showHidden));
-  usePrefetch([weekQuery(days.map((one) => one - dayCount), calendar, showHidden)]);
+  usePrefetch([
+    weekQuery(
+      days.map((one) => one - dayCount),
+      calendar,
+      showHidden,
+    ),
+  ]);
   // The last week's cells stay on screen until the next have arrived, but typing already goes to the new days.
   const sheet = live.last && { rows: live.last.data, days, today };
 
