@@ -51,13 +51,13 @@ test('sixty days of blood pressure and three medicines take two pages, and the f
   expect(report.pageCount).toBe(2);
   for (const text of [
     'Ana Ruiz · Aug 29, 2026 – Oct 27, 2026 Tracker Count Average Range Blood pressure 120 133/84 mmHg 122–144/78–89 mmHg',
-    'Lisinopril 57 57 of 60 doses due (95%) 10 mg × 28, 20 mg × 29',
-    'Metformin 114 114 of 120 doses due (95%) 500 mg',
-    'Aspirin 60 56 of 60 doses due (93%) —',
+    'Lisinopril 57 57 of 60 doses due (95%) 10 mg × 28, 20 mg × 29 · every day',
+    'Metformin 114 114 of 120 doses due (95%) 500 mg · twice a day',
+    'Aspirin 60 56 of 60 doses due (93%) Every day',
     'Blood pressure Systolic Diastolic',
     'Morning, 4 AM – 12 PM Evening, 5 PM – 4 AM Blood pressure 135/85 mmHg · 60 entries 131/83 mmHg · 60 entries',
     'Dose raised · Sep 28, 2026 Blood pressure 138/86 mmHg · 30 days 128/81 mmHg · 30 days',
-    'Lisinopril 10 mg 28 of 30 doses due (93%) 20 mg 29 of 30 doses due (97%)',
+    'Lisinopril 10 mg · every day 28 of 30 doses due (93%) 20 mg · every day 29 of 30 doses due (97%)',
   ])
     expect(firstPage).toContain(text);
   expect(textOf(report)).not.toMatch(/\.\d+ mg|Dizzy|Appendix/);

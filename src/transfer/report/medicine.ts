@@ -7,8 +7,10 @@ import type { Tracker } from '@/lib/catalog';
 import { percentOf } from '@/lib/charts/words';
 import { numberParts } from '@/lib/entries/describe';
 import { dosesOf, looksLikeMedicine } from '@/lib/goals/doses';
+import { describeSchedule } from '@/lib/goals/words';
 import { takesAmounts } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
+import { capitalised } from '@/lib/text/letters';
 import type { PeriodFigure } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
 
@@ -36,7 +38,7 @@ export async function loadMedicineFigures(
     { from: range.from, to: Math.min(range.to, calendar.today) },
     calendar.weekStart,
   );
-  const { taken, due, daysTaken, days } = dosesOf(history, range, calendar.today);
+  const { taken, due, regimen, daysTaken, days } = dosesOf(history, range, calendar.today);
   const unit = due
     ? t('exporting.report.ofDue', { count: due, share: percentOf(formatContext, taken / due) })
     : t('exporting.report.asNeeded', { count: taken, daysTaken, days: t('charts.streak.length.day', { count: days }) });
@@ -44,8 +46,10 @@ export async function loadMedicineFigures(
     const name = joinParts(numberParts(formatContext, tracker, amount));
     return sizes.length > 1 ? t('charts.times', { name, times: count }) : name;
   });
+  const often = regimen && describeSchedule(formatContext, regimen);
+  const dose = capitalised([doses.join(', '), often].filter(Boolean).join(' · '));
   return [
     { label: t('exporting.report.taken'), parts: { figure: formatNumber(taken, locale), unit } },
-    ...(doses.length > 0 ? [{ label: t('exporting.report.dose'), parts: { figure: doses.join(', '), unit: '' } }] : []),
+    ...(dose ? [{ label: t('exporting.report.dose'), parts: { figure: dose, unit: '' } }] : []),
   ];
 }
