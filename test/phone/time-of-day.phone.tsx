@@ -30,3 +30,18 @@ test('a check-in leaves a time blank until it is picked, and it can be cleared a
   await tap('Save');
   expect(await times()).toEqual([0]);
 });
+
+test('a time of day takes an hour to keep to, and Today says whether it was', async () => {
+  await launch('/trackers');
+  const [{ id }] = await add('tracker', { name: 'Lunch', kind: 'time' });
+  await open(`/edit-tracker/${id}`);
+  await tap('Goal, None');
+  await tap('Set a time to keep to');
+  await pick(/^No later than/, '13:30');
+  await tap('Save');
+  expect(await stored('tracker')).toMatchObject([{ goal: { direction: 'byTime', value: 810 } }]);
+
+  await open('/today');
+  await tap('Log the current time to Lunch');
+  expect(shown()).toContainEqual(expect.stringMatching(/^In time/));
+});

@@ -10,7 +10,7 @@ import { isQuitting } from '@/lib/goals/kinds';
 import { usuallyApplies } from '@/lib/goals/plans';
 import { scheduleOf } from '@/lib/goals/schedule';
 import { describeGoal, describeSchedule } from '@/lib/goals/words';
-import { blankDaysOf, isLoggable, measureOf, takesGoal } from '@/lib/kinds';
+import { blankDaysOf, isLoggable, kindOf, measureOf } from '@/lib/kinds';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 import { capitalised } from '@/lib/text/letters';
 import { previewFormat } from '@/lib/trackers/form/describe';
@@ -23,6 +23,7 @@ import { GoalField } from './goal-field';
 import { MoreOptions } from './more-options';
 import { SettingField } from './setting-field';
 import { SettingRow, type SettingRowProps } from './setting-row';
+import { TimeGoalField } from './time-goal-field';
 
 export type SettingsRow = 'goal' | 'days' | 'blankDays' | 'more';
 
@@ -65,11 +66,13 @@ export function Settings({ checked, saved, open, onToggle, ...fields }: Settings
           <SettingField {...fields} field="defaultValue" label={t('goals.form.dose')} />
         </Row>
       )}
-      {takesGoal(tracker) && (
-        <SettingRow {...row('goal')} title={t('editor.goal.label')} value={capitalised(goal ?? t('editor.none'))}>
+      <SettingRow {...row('goal')} title={t('editor.goal.label')} value={capitalised(goal ?? t('editor.none'))}>
+        {kindOf(tracker).circular ? (
+          <TimeGoalField {...fields} tracker={tracker} />
+        ) : (
           <GoalField {...fields} tracker={tracker} />
-        </SettingRow>
-      )}
+        )}
+      </SettingRow>
       {isLoggable(tracker) && !isQuitting(tracker) && (
         <SettingRow
           {...row('days')}

@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog/types';
 import { pairLedBy, pairParts } from '@/lib/checkins/pairs';
 import { aggregateParts, entryParts } from '@/lib/entries/describe';
-import { isLoggable, isRunningTotal, kindOf, measureOf } from '@/lib/kinds';
+import { isLoggable, isRunningTotal, kindOf, measureOf, setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
@@ -62,7 +62,8 @@ export function describeAgendaItem(format: FormatContext, item: Described, today
   const value = dayValueOf(format, item);
   const per = periodOf(progress?.goal);
   const isReading = isDone && !isLeft && kindOf(tracker).field === 'value' && !isRunningTotal(tracker);
-  const figure = isReading && !(per === 'day' && !progress?.over && !isLimit(progress!.goal)) ? value : undefined;
+  const isOutOf = per === 'day' && !progress?.over && !isLimit(progress!.goal) && !setsOwnTime(tracker);
+  const figure = isReading && !isOutOf ? value : undefined;
   // "1 of 3 this week" has said "1 time" already.
   const isInStatus =
     status !== undefined &&

@@ -321,3 +321,20 @@ test.each([
   const { track, format } = await notebook();
   expect(plain(describeAggregate(format(), await track(draft), value))).toBe(words);
 });
+
+test('a bedtime keeps to its hour on either side of midnight', async () => {
+  const { track, status, judge, plan } = await notebook();
+  const bedtime = await track({ name: 'Bedtime', kind: 'time', ...goal('byTime', 23 * 60) }, [
+    23 * 60,
+    30,
+    22 * 60,
+    null,
+  ]);
+  const verdicts = await Promise.all([3, 2, 1, 0].map(async (daysAgo) => (await judge(bedtime, daysAgo)).verdict));
+  expect(verdicts).toEqual(['met', 'missed', 'met', 'due']);
+  expect([plan(bedtime), await status(bedtime, 2), await status(bedtime, 1)]).toEqual([
+    'By 11:00 PM',
+    'Later than 11:00 PM',
+    'In time',
+  ]);
+});

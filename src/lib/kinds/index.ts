@@ -50,9 +50,6 @@ export const takesAmounts = (tracker: OfKind): boolean => hasSetting(tracker, 'a
 export const isRunningTotal = (tracker: Totalled): boolean =>
   takesAmounts(tracker) && tracker.aggregation === 'sum' && !tracker.meter;
 
-/** A goal is an amount to reach or stay under, which a point on a dial is not. */
-export const takesGoal = (tracker: OfKind): boolean => !kindOf(tracker).circular;
-
 export const measureOf = (tracker: Pick<Tracker, 'kind' | 'aggregation'>): Measure =>
   kindOf(tracker).measure ?? (tracker.aggregation === 'avg' ? 'average' : 'sum');
 

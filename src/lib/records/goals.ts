@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { finite, id, maybe } from './fields';
 
-export const GOAL_DIRECTIONS = ['atLeast', 'atMost', 'between', 'target', 'quit'] as const;
+export const GOAL_DIRECTIONS = ['atLeast', 'atMost', 'between', 'target', 'quit', 'byTime'] as const;
 export const GOAL_PERIODS = ['day', 'week', 'month', 'year'] as const;
 export const MOST_TIMES_A_DAY = 8;
 export const LONGEST_INTERVAL = 999;

@@ -30,6 +30,15 @@ export default {
     up: '{{moved}} up, {{left}} to go',
     reached: 'Target reached',
   },
+  byTime: {
+    name: 'No later than',
+    phrase: 'by {{time}}',
+    due: 'By {{time}}',
+    met: 'In time',
+    late: 'Later than {{time}}',
+    add: 'Set a time to keep to',
+    remove: 'Remove the goal',
+  },
   quit: {
     name: 'Quit',
     reading: 'Days free',

@@ -32,6 +32,15 @@ export default {
     up: '{{moved}} más, a {{left}} del objetivo',
     reached: 'Objetivo alcanzado',
   },
+  byTime: {
+    name: 'Hora límite',
+    phrase: '{{time}} como tarde',
+    due: '{{time}} como tarde',
+    met: 'A tiempo',
+    late: 'Tarde (límite: {{time}})',
+    add: 'Poner una hora límite',
+    remove: 'Quitar la meta',
+  },
   quit: {
     name: 'Dejarlo',
     reading: 'Días sin recaer',

@@ -3,11 +3,12 @@ import type { Goal } from '@/lib/records';
 import { atLeast } from './at-least';
 import { atMost } from './at-most';
 import { between } from './between';
+import { byTime } from './by-time';
 import { quit } from './quit';
 import { target } from './target';
 import type { GoalField, GoalKind } from './types';
 
-const GOAL_KINDS: Record<Goal['direction'], GoalKind> = { atLeast, atMost, between, target, quit };
+const GOAL_KINDS: Record<Goal['direction'], GoalKind> = { atLeast, atMost, between, target, quit, byTime };
 
 type OfKind = Pick<Goal, 'direction'>;
 

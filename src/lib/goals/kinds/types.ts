@@ -70,6 +70,8 @@ export interface GoalKind {
   /** What the user sets. */
   fields: readonly GoalField[];
   suits(measure: Measure): boolean;
+  /** It is for a time of day, which takes no other kind. */
+  isForTimes?: true;
   problems?(goal: Goal): FieldMessages;
   /** What each period must keep to. A goal without bounds is reached once, and has no streak. */
   bounds?(goal: Goal): Bounds;

@@ -116,3 +116,13 @@ test.each([
 ])('“%s” is tracked as it is meant', (line, draft) => {
   expect(formsFor(line, { catalog: EMPTY_CATALOG, locale: english })[0].draft).toMatchObject(draft);
 });
+
+test.each([
+  ['in bed by 23:00', 23],
+  ['Bedtime before 11', 23],
+  ['Wake up by 7', 7],
+  ['Acostarme antes de las 11', 23],
+])('“%s” is also offered as a time of day with that goal', (line, hour) => {
+  const drafts = formsFor(line, { catalog: EMPTY_CATALOG, locale: english }).map(({ draft }) => draft);
+  expect(drafts.find(({ kind }) => kind === 'time')?.goal).toMatchObject({ direction: 'byTime', value: hour * 60 });
+});

@@ -3,7 +3,7 @@ import { goalKindOf, hasGoalField } from '@/lib/goals/kinds';
 import type { GoalField } from '@/lib/goals/kinds/types';
 import type { PlanApplies } from '@/lib/goals/plans';
 import { takesTimes } from '@/lib/goals/schedule';
-import { hasSetting, measureOf, takesGoal } from '@/lib/kinds';
+import { hasSetting, kindOf, measureOf } from '@/lib/kinds';
 import type { Goal, TrackerSchedule } from '@/lib/records';
 import type { Amount } from '@/lib/records/fields';
 import { GOAL_DIRECTIONS, LONGEST_INTERVAL } from '@/lib/records/goals';
@@ -50,7 +50,10 @@ type Measured = Pick<Tracker, 'kind' | 'aggregation'>;
 
 /** The kinds of goal that a tracker can have. */
 export const goalDirectionsFor = (tracker: Measured): Goal['direction'][] =>
-  takesGoal(tracker) ? GOAL_DIRECTIONS.filter((direction) => goalKindOf({ direction }).suits(measureOf(tracker))) : [];
+  GOAL_DIRECTIONS.filter((direction) => {
+    const { isForTimes, suits } = goalKindOf({ direction });
+    return isForTimes === kindOf(tracker).circular && suits(measureOf(tracker));
+  });
 
 /** Only a measurement has a starting reading to lose or gain from. */
 export const takesRelativeGoal = (tracker: Measured): boolean =>

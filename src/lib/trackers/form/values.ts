@@ -2,11 +2,12 @@ import type { Tracker } from '@/lib/catalog';
 import { offeredOptions, starsOf } from '@/lib/catalog/values';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { formulaText } from '@/lib/formulas/text';
-import { hasFormula, hasSetting } from '@/lib/kinds';
+import { hasFormula, hasSetting, kindOf } from '@/lib/kinds';
 import { editableNumber } from '@/lib/numbers/format';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line';
 import { metricFor, type TrackerReading } from '@/lib/phrases/tracker-readings';
+import { deadlineIn } from '@/lib/phrases/tracker/deadline';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
 import { guessFrom } from '@/lib/topics/guess';
@@ -105,12 +106,12 @@ function isAllowed(value: number, { min = '', max = '' }: ByHand, context: Amoun
 export function newValues(line: TrackerLine | TrackerReading, byHand: ByHand, context: LineContext): FormValues {
   const { catalog, locale } = context;
   const { name, understood } = line;
-  const { goal } = understood;
   const isReading = 'metric' in line;
   const guess = isReading ? line.guess : guessFrom(name, context);
   const read = isReading ? line.metric : metricFor(understood.unit ?? PLAIN_NUMBER.unit, guess, context);
   const metric = metricWith({ ...line, guess, metric: read }, byHand, context);
   const { kind, aggregation, meter, range } = metric;
+  const goal = kindOf({ kind }).circular ? deadlineIn(name) : understood.goal;
 
   const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
   const stored = hasFormula({ kind }) ? readFormulaField(formula, context).formula : null;
