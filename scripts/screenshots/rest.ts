@@ -73,7 +73,10 @@ export function followWork(): void {
     if (document.fonts.status === 'loading' || [...document.images].some(({ complete }) => !complete)) return 'a file';
     const ending = document.getAnimations().filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
     if (ending.some(({ playState }) => playState === 'running')) return 'an animation';
-    if (underWay.size > 0) return [...underWay].join();
+    // A long job's timers go on for as long as a stop keeps it stalled.
+    const isStalled = window.stalledBy?.test(document.body.textContent);
+    const left = [...underWay].filter((work) => !isStalled || typeof work !== 'number');
+    if (left.length > 0) return left.join();
     return performance.now() - stirredAt < QUIET_MS ? 'the page to stop changing' : undefined;
   };
 

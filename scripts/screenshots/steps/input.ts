@@ -5,6 +5,7 @@ import type { MessageKey } from '@/lib/text/problem';
 import { settle } from '../picture';
 import type { Params } from '../strings';
 import type { Step, Visit } from '../types';
+import { onPhone } from './looking';
 
 export type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 
@@ -117,7 +118,7 @@ export const openMenuOf =
   };
 
 /** A menu that is a sheet keeps these commands one step further in. */
-export const organize: Step = (visit) => visit.touch && !visit.wide && press('trackers.commands.organize')(visit);
+export const organize = onPhone(press('trackers.commands.organize'));
 
 export const pointAt =
   (key: MessageKey): Step =>

@@ -1,7 +1,7 @@
 import type { MessageKey } from '@/lib/text/problem';
 
 import { settle } from '../picture';
-import type { Step } from '../types';
+import type { Step, Visit } from '../types';
 
 /** Waits for a string, and brings it into view. */
 export const until =
@@ -23,12 +23,14 @@ export const look =
   };
 
 const onlyWhere =
-  (wide: boolean) =>
+  (applies: (visit: Visit) => boolean) =>
   (...steps: Step[]): Step[] =>
-    steps.map((step) => (visit) => visit.wide === wide && step(visit));
+    steps.map((step) => (visit) => applies(visit) && step(visit));
 
-export const besideSidebar = onlyWhere(true);
-export const aboveTabs = onlyWhere(false);
+export const besideSidebar = onlyWhere(({ wide }) => wide);
+export const aboveTabs = onlyWhere(({ wide }) => !wide);
+export const withMouse = onlyWhere(({ touch }) => !touch);
+export const onPhone = onlyWhere(({ wide, touch }) => touch && !wide);
 
 /** Pictures something that never comes to rest, between the steps that begin and end it. */
 export const inMotion =

@@ -2,7 +2,7 @@ import { BACKUP, csv, DOUBTFUL, FUEL, HOURLY_STEPS } from '../data/files';
 import { fillStorage, resume, stall, stallAt } from '../steps/database';
 import { restart } from '../steps/device';
 import { choose, fileOf, paste, press, pressNamed } from '../steps/input';
-import { look, until } from '../steps/looking';
+import { look, until, withMouse } from '../steps/looking';
 import type { Stops } from '../types';
 
 const HABITS = 'Tea,Juice,Milk,Soup,Bread,Rice,Fruit,Nuts,Fish,Eggs,Cake,Salad';
@@ -73,9 +73,11 @@ export const FILES: Stops = {
     press('importing.confirm'),
     until('importing.job.done'),
     '/trackers',
-    look('shown', 'desktop.backupOffer.title'),
-    press('desktop.backupOffer.accept'),
-    look('question', 'desktop.backupOffer.once'),
+    ...withMouse(
+      look('shown', 'desktop.backupOffer.title'),
+      press('desktop.backupOffer.accept'),
+      look('question', 'desktop.backupOffer.once'),
+    ),
   ],
   backup: [
     '/settings/data',

@@ -24,7 +24,7 @@ export const FIRST_DAY: Stops = {
   hidden: [
     '/trackers',
     openMenuOf('Water'),
-    organize,
+    ...organize,
     press('trackers.commands.hide'),
     look('all', 'trackers.allHiddenText'),
     press('common.undo'),

@@ -41,7 +41,7 @@ export const VIEWS: Stops = {
   grouping: [
     '/trackers/:water',
     press('common.more'),
-    organize,
+    ...organize,
     press('trackers.commands.group'),
     look('menu', 'trackers.commands.noGroup'),
     press('trackers.commands.newGroup'),
