@@ -18,7 +18,7 @@ setUpTranslation(i18next.use(initReactI18next), useLocale.getState);
 export async function setLanguage(language: Language | null, system: Locale): Promise<void> {
   const chosen = language ?? system.language;
   if (!i18next.hasResourceBundle(chosen, 'translation')) {
-    i18next.addResourceBundle(chosen, 'translation', await loadStrings(chosen));
+    i18next.addResourceBundle(chosen, 'translation', await loadStrings(chosen), false, false, { skipCopy: true });
   }
   await i18next.changeLanguage(chosen);
   useLocale.setState({ ...system, language: chosen }, true);

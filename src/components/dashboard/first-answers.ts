@@ -14,7 +14,7 @@ import type { CardPage } from './bodies/types';
 const LONGEST_WAIT_MS = 400;
 
 export const queriesOf = (cards: readonly ShownCard[], page: CardPage): Query[] =>
-  cards.flatMap((card) => CARD_BODIES[card.variant].query(card, page) ?? []);
+  cards.flatMap((card) => CARD_BODIES[card.variant].queries(card, page));
 
 /** False for the moment that these cards take to get their first numbers, which spares drawing them empty as well. */
 export function useFirstAnswers(cards: readonly ShownCard[], period: Period): boolean {

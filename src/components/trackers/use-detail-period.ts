@@ -8,7 +8,7 @@ import type { DayRange } from '@/lib/time/days';
 import { datesOf, isPeriod, rangeOf } from '@/lib/time/periods';
 import { asShifted, shiftTo } from '@/lib/time/shift';
 
-interface DetailPeriod extends PeriodBarProps {
+export interface DetailPeriod extends PeriodBarProps {
   range: DayRange;
   showAllDays(): void;
 }

@@ -41,7 +41,7 @@ function PeriodTotal({ tracker, range, room }: { tracker: Tracker; range: DayRan
   );
 }
 
-export function chartCardQuery(card: ShownCard, { catalog, calendar, period }: CardPage): Query<ChartData> | undefined {
+function chartCardQuery(card: ShownCard, { catalog, calendar, period }: CardPage): Query<ChartData> | undefined {
   const request = requestFor(catalog, calendar, {
     ...chartOf(card, period, calendar),
     trackers: card.trackers,
@@ -51,6 +51,14 @@ export function chartCardQuery(card: ShownCard, { catalog, calendar, period }: C
   return request ? chartQuery(request) : undefined;
 }
 
+const hasTotal = ({ chartType }: ShownCard): boolean => !!chartType && showsFigures(chartType);
+
+export function chartCardQueries(card: ShownCard, page: CardPage): Query[] {
+  const { range } = chartOf(card, page.period, page.calendar);
+  const total = hasTotal(card) ? seriesQuery(card.trackers[0], [range]) : undefined;
+  return [chartCardQuery(card, page), total].filter((query) => query !== undefined);
+}
+
 interface HeadingProps extends Pick<CardBodyProps, 'card' | 'width'> {
   detail: string;
   range: DayRange;
@@ -58,9 +66,7 @@ interface HeadingProps extends Pick<CardBodyProps, 'card' | 'width'> {
 
 function Heading({ card, width, detail, range }: HeadingProps): ReactNode {
   const room = width / useLayout().textScale;
-  const total = card.chartType && showsFigures(card.chartType) && (
-    <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />
-  );
+  const total = hasTotal(card) && <PeriodTotal tracker={card.trackers[0]} range={range} room={room} />;
   return (
     <>
       <CardHeader card={card} width={width} icon="map" detail={detail}>

@@ -1,4 +1,5 @@
 import { max, sum } from 'd3-array';
+import readWorkbook from 'read-excel-file/universal';
 import { pacer } from '@/lib/async/pacer';
 import { inBatches } from '@/lib/collections';
 import { withoutNoise } from '@/lib/numbers/precision';
@@ -50,7 +51,6 @@ function widened({ width, height }: Span, rows: string): Span {
 
 /** The rows that aren't blank, by the name of their sheet. A sheet that is one chart has none. */
 async function readSheets(parts: ZipParts): Promise<Map<string, Row[]>> {
-  const { default: readWorkbook } = await import('read-excel-file/universal');
   const [sheets, spans] = [new Map<string, Row[]>(), new Map<string, Span>()];
   await visitPieces(parts, pacer(), async ({ part, rows, rowsBefore, workbook }) => {
     spans.set(part, widened(spans.get(part) ?? { width: 0, height: 0 }, rows));

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PeriodBar } from '@/components/charts/period-bar';
+import { LaterQuestionButtons } from '@/components/charts/question-buttons';
+import { pageOf } from '@/components/kinds/pages';
+import { MarkerLine, MarkerSections } from '@/components/markers/marker-sections';
+import { deferred, onceLoaded } from '@/components/startup/deferred';
+import { Banner, Card, Chip, Column, Row } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
+import { useApp } from '@/context/app';
+import { useLayout } from '@/context/layout';
+import { useCalendar, useFormatContext, useTheme } from '@/hooks';
+import type { Tracker } from '@/lib/catalog';
+import { describePeriod } from '@/lib/charts/period-words';
+import type { DayRange } from '@/lib/time/days';
+import { formatRange } from '@/lib/time/format';
+import { capturesAnything } from '@/lib/trackers/overview';
+import { perform } from '@/operations/perform';
+import { hideTrackerOperation } from '@/operations/trackers';
+
+import { GoalProgress } from './goal-progress';
+import { prefetchDetail } from './prefetch-detail';
+import { TrackerSummary } from './tracker-picture';
+import { TwinBanner } from './twin-banner';
+import type { DetailPeriod } from './use-detail-period';
+
+const CaptureBadge = onceLoaded('CaptureBadge');
+const TrackerTimer = deferred('TrackerTimer');
+
+interface DetailHeaderProps {
+  tracker: Tracker;
+  days: DayRange | undefined;
+  shown: DetailPeriod;
+  /** Before the first entry there is no period to choose. */
+  isBlank: boolean;
+}
+
+/** All that a tracker's page shows above its entries. */
+export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProps): ReactNode {
+  const app = useApp();
+  const theme = useTheme();
+  const format = useFormatContext();
+  const calendar = useCalendar();
+  const { wide, split, short } = useLayout();
+  const { range, showAllDays, ...choice } = shown;
+  const { t, locale } = format;
+  const { Status, History } = pageOf(tracker);
+  const periodName = describePeriod(format, calendar, choice.period, choice.shift);
+  const dates = days && formatRange('day', days, calendar.today, locale);
+  return (
+    <Column gap="lg">
+      {tracker.hidden && (
+        <Banner
+          icon="eye-off"
+          text={t('trackers.detail.hiddenText')}
+          action={{
+            label: t('trackers.commands.unhide'),
+            onPress: () => void perform(app, hideTrackerOperation(tracker, false)),
+          }}
+        />
+      )}
+      {!split && <TwinBanner tracker={tracker} />}
+      {Status && <Status tracker={tracker} />}
+      {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
+      {!wide && <TrackerTimer tracker={tracker} />}
+      {(!short || isBlank) && <GoalProgress tracker={tracker} />}
+      {!isBlank && (
+        <Card style={short && styles.closeUp}>
+          {short && <GoalProgress tracker={tracker} inline />}
+          <PeriodBar {...choice} prefetch={(period, shift) => prefetchDetail(app, tracker, period, shift)}>
+            <LaterQuestionButtons tracker={tracker} look="icons" />
+          </PeriodBar>
+          <TrackerSummary tracker={tracker} {...choice} />
+          {short && <MarkerLine tracker={tracker} range={range} />}
+        </Card>
+      )}
+      {!short && <MarkerSections tracker={tracker} range={range} />}
+      {!wide && !isBlank && <LaterQuestionButtons tracker={tracker} />}
+      {dates !== undefined && (
+        <Row>
+          <Chip
+            text={t('trackers.detail.only', { days: dates })}
+            label={t('trackers.detail.showAll', { days: dates })}
+            icon="calendar"
+            trailingIcon="close"
+            accent={theme.tint}
+            onPress={showAllDays}
+          />
+        </Row>
+      )}
+      {History && <History tracker={tracker} range={range} days={days} name={dates ?? periodName} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ closeUp: { gap: SPACE.sm, paddingVertical: SPACE.md } });
