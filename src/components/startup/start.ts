@@ -19,7 +19,8 @@ import { loadWords, openApp } from '@/runtime/open-app';
 
 import { loadParts } from './deferred';
 
-const IN_FIRST_BUNDLE = /^\/($|trackers\b)/;
+const DASHBOARD = /^\/($|\?)/;
+const TRACKERS = /^\/trackers\b/;
 const TRACKER_SHOWN = /^\/trackers(?:\/|\?id=)([\w-]+)/;
 
 const firstPage = (): string => pageToResume() ?? '/';
@@ -28,7 +29,7 @@ function prefetchFirstScreen(app: App): void {
   const { catalog, clock } = app.store;
   const calendar = calendarNow(catalog, clock, useLocale.getState());
   const page = { catalog, calendar, period: readPreference(PERIOD) };
-  const cards = firstPage() === '/' ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
+  const cards = DASHBOARD.test(firstPage()) ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
   const tracker = catalog.trackerById.get(TRACKER_SHOWN.exec(firstPage())?.[1] ?? '');
   if (tracker) prefetchDetail(app, tracker);
   everyOverview(app).follow(catalog.trackers, calendar);
@@ -37,7 +38,7 @@ function prefetchFirstScreen(app: App): void {
 
 async function prepareToDraw(services: Services): Promise<void> {
   await Promise.allSettled([loadWords(services), loadFont(), loadIcons()]);
-  if (!IN_FIRST_BUNDLE.test(firstPage())) loadParts();
+  if (![DASHBOARD, TRACKERS].some((page) => page.test(firstPage()))) loadParts();
 }
 
 /** Opens the app, and meanwhile loads everything that its first screen will need. */
