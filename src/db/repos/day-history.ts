@@ -8,7 +8,7 @@ import { goalKindOf, periodOf } from '@/lib/goals';
 import { oneDay, type DayHistory, type LoggedDay } from '@/lib/goals/history';
 import { judgeDay, type Judgement, type Verdict } from '@/lib/goals/judge';
 import { daysOfPause, pausesOf, plansOf } from '@/lib/goals/plans';
-import { blankDaysOf, hasFormula, measureOf } from '@/lib/kinds';
+import { blankDaysOf, hasFormula, kindOf, measureOf } from '@/lib/kinds';
 import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
 import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 
@@ -86,8 +86,15 @@ async function loadStoredDays(
   return found.map((days) => [...days.values()].sort((a, b) => a.day - b.day));
 }
 
-/** The stored sums say nothing of a formula's results, a meter's rises or entries that were logged as another kind. */
-const isDerived = (tracker: Tracker): boolean => hasFormula(tracker) || tracker.meter || tracker.alsoReads !== null;
+/**
+ * The stored sums say nothing of a formula's results, a meter's rises or entries that were logged as another kind, and
+ * they would judge two times on either side of midnight as noon.
+ */
+const isDerived = (tracker: Tracker): boolean =>
+  hasFormula(tracker) ||
+  tracker.meter ||
+  tracker.alsoReads !== null ||
+  (kindOf(tracker).circular === true && tracker.goal !== null);
 
 async function withAmounts(
   reader: Reader,
