@@ -12,7 +12,7 @@ import { act, appWith, openStore } from '../../test/support/store';
 import { queryCache } from './cache';
 import { summaryQuery } from './charts';
 import { defineQuery, once } from './define';
-import { overviewQuery } from './overview';
+import { everyOverview, overviewQuery } from './overview';
 
 const calendar = { today: dayFromDate(2026, 10, 28), dayStart: 0, weekStart: 0 };
 
@@ -24,7 +24,8 @@ async function running() {
   const goal = { value: 2, unitId: 'l', direction: 'atLeast', per: 'day' } as const;
   const water = await act(store, createTracker, { name: 'Water', kind: 'number', unitId: 'l', goal });
   const tea = await act(store, createTracker, { name: 'Tea', kind: 'number' });
-  const cache = queryCache(appWith(store));
+  const app = appWith(store);
+  const cache = queryCache(app);
   const cached = ({ key }) => cache.client.getQueryData<any>(key)?.data;
   /** Shows a query as a screen does, and gives a way to read its settled answer. */
   const show = (query, isShown = () => true) => {
@@ -34,7 +35,7 @@ async function running() {
       return cached(query);
     };
   };
-  return { driver, store, cache, water, tea, show, cached };
+  return { app, driver, store, cache, water, tea, show, cached };
 }
 
 test('a save reads only its own tracker again', async () => {
@@ -117,4 +118,34 @@ test('a query that fails is left to its screen, and spoils no other', async () =
   const { water, cached } = await afterPrefetching(failing);
   expect(cached(failing)).toBeUndefined();
   expect(cached(summaryQuery(water, 'week', calendar)).whole.value).toBe(2);
+});
+
+test('a form starts from the answer on show, but never from one that a commit has outdated', async () => {
+  const { store, cache, water, tea, show } = await running();
+  const startOf = (tracker) =>
+    new QueryObserver(cache.client, cache.optionsFor(once(overviewQuery(tracker, calendar)))).getCurrentResult().data;
+  const logOne = (tracker) => act(store, logEntry, { trackerId: tracker.id, value: 1 });
+  const ofWater = show(overviewQuery(water, calendar));
+  await show(overviewQuery(tea, calendar), () => false)();
+
+  await Promise.all([logOne(tea), logOne(water)]);
+  expect([startOf(water), startOf(tea)]).toEqual([undefined, undefined]);
+  await ofWater();
+  cache.client.removeQueries({ queryKey: ['once'] });
+  expect(startOf(water).data.latest.value).toBe(1);
+});
+
+test('every overview arrives together, and the last ones stay while a new tracker’s loads', async () => {
+  const { app, store, water, tea } = await running();
+  const { state, follow } = everyOverview(app);
+  const ids = () => [...(state.getState().byId?.keys() ?? [])];
+  follow([water], calendar);
+  expect(state.getState().byId).toBeUndefined();
+  await vi.waitUntil(() => ids().length > 0, { interval: 1 });
+
+  follow([water, tea], calendar);
+  expect(ids()).toEqual([water.id]);
+  await act(store, logEntry, { trackerId: tea.id, value: 3 });
+  await vi.waitUntil(() => state.getState().byId.get(tea.id)?.latest, { interval: 1 });
+  expect(ids()).toEqual([water.id, tea.id]);
 });

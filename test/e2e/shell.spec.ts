@@ -1,3 +1,4 @@
+import { openWithSampleData } from './support/dev-panel';
 import { button, dialog, expect, expectAccessible, goToSection, heading, test } from './support/test';
 
 const title = (page) => page.getByRole('heading', { level: 1 }).first();
@@ -64,4 +65,27 @@ test.describe(() => {
     await goToSection(page, 'Trackers');
     await expect(heading(page, 'Trackers')).toBeVisible();
   });
+});
+
+test('Trackers and a history show before the rest of the app has loaded @desktop', async ({ page }) => {
+  await openWithSampleData(page, '/trackers');
+  await page.route('**/deferred-parts*', () => undefined);
+  await page.reload();
+  await expect(page.getByRole('slider', { name: /^Trend of Water/ })).toBeVisible();
+  await expect(page.getByRole('grid', { name: 'Water entries' }).getByRole('gridcell').first()).toBeVisible();
+});
+
+test('screens that are rehearsed after a start never reach the page @desktop', async ({ page }) => {
+  await openWithSampleData(page, '/charts');
+  await page.addInitScript(() => {
+    const whenIdle = requestIdleCallback;
+    Object.assign(window, { lulls: 0, strays: 0 });
+    window.requestIdleCallback = (run) => whenIdle((deadline) => (window.lulls++, run(deadline)));
+    const countStrays = () => (window.strays += document.querySelectorAll('[role=dialog], [role=grid]').length);
+    new MutationObserver(countStrays).observe(document, { childList: true, subtree: true });
+  });
+  await page.reload();
+  await page.waitForFunction(() => window.lulls >= 8);
+  expect(await page.evaluate(() => window.strays)).toBe(0);
+  await expect(page).toHaveTitle(/Charts/);
 });

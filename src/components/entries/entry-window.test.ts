@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { checkedEntry, editEntry, logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
+import { loadFirstRows } from '@/db/repos/entries';
 import { NEWEST_FIRST } from '@/db/repos/entries-order';
 import { loadEntryTotals } from '@/db/repos/entries-totals';
 import { ALL_DAYS, dayOf, HOUR } from '@/lib/time/days';
@@ -184,4 +185,24 @@ test('a meter’s rows show their rises, and a selection adds those up', async (
   const ids = made.slice(2).map(({ id }) => id);
   const totals = await store.read((reader) => loadEntryTotals(reader, tracker, ids));
   expect(totals).toMatchObject({ entries: 3, count: 2, sum: 65 });
+});
+
+test('rows that were fetched ahead are shown at once, unless a place or a selection would be lost', async () => {
+  const { store, tracker, entries, load, scroll, select } = await browsing(counting(100));
+  const firstTwoDays = { from: dayOf(hoursIn(0), 0), to: dayOf(hoursIn(24), 0) };
+  const fetched = await store.read((reader) =>
+    loadFirstRows(reader, { tracker, range: firstTwoDays, sort: NEWEST_FIRST }),
+  );
+  const totalAfterJump = () => (entries.jumpTo(fetched), entries.state.getState().listing.total);
+
+  await load();
+  await scroll(40);
+  expect(totalAfterJump()).toBe(100);
+  await scroll(0);
+  expect(totalAfterJump()).toBe(10);
+  expect(values(entries.state.getState().rows)).toEqual([9, 8, 7, 6, 5, 4, 3, 2, 1, 0]);
+
+  await load();
+  await select(2, 'only');
+  expect(totalAfterJump()).toBe(100);
 });
