@@ -28,6 +28,8 @@ const MOST_READINGS = 6;
 /** The most words that a value, or a date and time, is looked for in. */
 const LONGEST_PART = 10;
 const NAMES_A_TIME = /\d|\b(?:ago|hace|noon|mid|medi)/i;
+const CLOSING_DAY = /^(.+?),? ((?:yesterday|last night|ayer|anteayer|anoche)\b.*)$/i;
+const SPEAKS_OF_A_DAY = /\b(?:than|since|like|as|from|of|for|to|until|after|before|vs|que|desde|como|de|a|hasta)$/;
 const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
 
 /** One way to divide the words around a name. */
@@ -50,6 +52,16 @@ export function takeWhen(words: string[], context: LogContext): Pick<LineSplit, 
     if (moment) return { moment, rest: words.slice(length) };
   }
   return { rest: words };
+}
+
+/** Takes a closing "yesterday" off a note as the entry's day, unless the note speaks of it, as in "worse than yesterday". */
+export function withClosingDay<Entry extends { moment?: Moment; note: string | null }>(
+  entry: Entry,
+  context: LogContext,
+): Entry {
+  const [, note, day] = (!entry.moment && CLOSING_DAY.exec(entry.note ?? '')) || [];
+  const moment = day && !SPEAKS_OF_A_DAY.test(fold(note)) && readWhen(fold(day), context);
+  return moment ? { ...entry, moment, note } : entry;
 }
 
 /** Parses a value and an optional time, leaving the fewest words over, so "7h 2 hours ago" isn't read as "7h 2". */
@@ -108,7 +120,7 @@ function readingsOf({ tracker, start, end, fit }: NameMatch, words: string[], co
     values.length === 0 && setsOwnTime(tracker) ? { key: 'clock.notATime' } : undefined;
   return (values.length > 0 ? values : [NO_VALUE]).map((value) => ({
     tracker,
-    entry: { trackerId: tracker.id, ...value, moment, note },
+    entry: withClosingDay({ trackerId: tracker.id, ...value, moment, note }, context),
     problem: problem ?? unread ?? valueProblem(context.catalog, tracker, value, context.locale) ?? textProblem(note),
   }));
 }

@@ -42,6 +42,7 @@ test.each([
   ['spending 12.50 fun birthday present', 'Spending: $12.50 · Fun | birthday present'],
   ['spent 12.50 groceries corner shop', 'Spending: $12.50 · Groceries | corner shop'],
   ['spend 12.50 groceries corner shop', 'Spending: $12.50 · Groceries | corner shop'],
+  ['groceries 12.50 costco yesterday', 'Spending: $12.50 · Groceries | costco'],
   ['groceries 12.50', 'Spending: $12.50 · Groceries'],
   ['$8 eating out pizza', 'Spending: $8.00 · Eating out | pizza'],
   ['home 3', 'Home office: 3'],

@@ -1,4 +1,4 @@
-import { takeWhen, type LogReading } from './log-line';
+import { takeWhen, withClosingDay, type LogReading } from './log-line';
 import { FIT, LEADING_VERB } from './log-names';
 import type { LogContext } from './log-when';
 import { findSetNames, holdsMoney } from './set-names';
@@ -25,7 +25,7 @@ export function readSetLine(line: string, context: LogContext, readings: readonl
     const isMeant = lead
       ? size > 1 && isPlain && !set.problem && valid.every(({ entry }) => entry.note !== null)
       : size > 1 || (size === 1 && fit === FIT.whole && valid.length === 0);
-    return isMeant ? { name, set } : [];
+    return isMeant ? { name, set: withClosingDay(set, context) } : [];
   });
   const [best] = meant;
   return meant.flatMap(({ name, set }) => (name.length === best.name.length && name.fit === best.name.fit ? set : []));
