@@ -74,7 +74,7 @@ export function MarkerSections({ tracker, range }: MarkersProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { flexGrow: 1, flexShrink: 1, flexBasis: grown(300), maxWidth: grown(640) },
+  section: { flexGrow: 1, flexShrink: 1, flexBasis: grown(300), maxWidth: grown(900) },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -62,7 +62,7 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
       {!tight && <ShareButton picture={picture} />}
       {more}
       <Button {...edit} iconOnly={tight} />
-      {timed && <TimerButton tracker={tracker} iconOnly={split} />}
+      {timed && <TimerButton tracker={tracker} iconOnly />}
       <LogButton tracker={tracker} />
     </>
   ) : (
