@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred } from '@/components/startup/deferred';
@@ -22,6 +23,7 @@ import { calculationOf } from '@/lib/formulas/calculation';
 import { hasFormula } from '@/lib/kinds';
 import { idsOf } from '@/lib/records/version';
 import { rangeOf, type Calendar, type Period } from '@/lib/time/periods';
+import type { Answer } from '@/queries/cache';
 import { chartQuery } from '@/queries/charts';
 
 import { ChartBody } from './chart-body';
@@ -105,6 +107,12 @@ interface LiveChartProps extends Pick<ChartProps, 'expectedWidth' | 'onChange'> 
   still: boolean;
 }
 
+/** After a save the same chart is redrawn just after the figures and rows, which show the entry sooner for it. */
+function useRedrawnLast<Shown extends Answer>(answer: Shown | undefined): Shown | undefined {
+  const earlier = useDeferredValue(answer);
+  return dequal(earlier?.args, answer?.args) ? earlier : answer;
+}
+
 function LiveChart({ request, height, still, expectedWidth, onChange }: LiveChartProps): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();
@@ -117,8 +125,9 @@ function LiveChart({ request, height, still, expectedWidth, onChange }: LiveChar
   const { zoomIn, zoomOut } = useZoom(request, onChange);
   const live = useLiveQuery(chartQuery(request));
   // The last chart stays while the next one loads, so stepping through periods doesn't flicker.
-  const context = { ...(live.last?.args[0] ?? request), ...format, theme };
-  const model = live.last && chartModel(context, live.last.data);
+  const answer = useRedrawnLast(live.last);
+  const context = { ...(answer?.args[0] ?? request), ...format, theme };
+  const model = answer && chartModel(context, answer.data);
 
   return (
     <View {...measured} style={styles.clear}>

@@ -19,13 +19,14 @@ import { TrackerDetail } from '@/components/trackers/tracker-detail';
 import { Boundary } from '@/components/ui';
 import { WeekScreen } from '@/components/week/week-screen';
 import { useApp } from '@/context/app';
+import { useDialogs } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
 import { useCatalog } from '@/hooks';
 import type { Catalog } from '@/lib/catalog';
 import { groupBy } from '@/lib/collections';
 import { isLoggable } from '@/lib/kinds';
 
-const QUIET_MS = 400;
+const QUIET_MS = 1000;
 const INPUTS = ['keydown', 'pointerdown', 'pointerup'];
 const NEVER = new Promise<never>(() => undefined);
 
@@ -40,13 +41,18 @@ function scenesFor({ trackers }: Catalog): ReactNode[] {
   return [...forms, ...detail, <NewTracker key="editor" />, ...(useLayout.getState().dense ? behindKeys : [])];
 }
 
-/** Waits for a lull that isn't just the gap between a press and its result. Returns a function that cancels it. */
+/** Waits for a lull that isn't just the gap between two presses. Returns a function that cancels it. */
 function whenIdle(lastInputAt: RefObject<number>, run: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let idle = requestIdleCallback(function check() {
-    if (performance.now() - lastInputAt.current < QUIET_MS) idle = requestIdleCallback(check);
+    const isBusy = performance.now() - lastInputAt.current < QUIET_MS || useDialogs.getState().count > 0;
+    if (isBusy) timer = setTimeout(() => (idle = requestIdleCallback(check)), QUIET_MS);
     else run();
   });
-  return () => cancelIdleCallback(idle);
+  return () => {
+    clearTimeout(timer);
+    cancelIdleCallback(idle);
+  };
 }
 
 /** Suspends for good, so that React throws away what it has just drawn beside it. */
