@@ -38,7 +38,7 @@ export default {
     mistyped: 'There’s a mistake in that key. Check each group.',
     wrong: 'That’s the wrong key. It belongs to another folder or backup.',
     replaced: 'That key has been replaced. A device that still syncs shows the new one in Settings → Sync.',
-    notKept: 'This device couldn’t store the key, so nothing was changed. Try again.',
+    notKept: 'This device couldn’t store the key, so nothing was changed. Free some space if it’s full, and try again.',
   },
   keep: {
     encrypt: 'Save your key first',

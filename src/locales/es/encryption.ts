@@ -41,7 +41,8 @@ export default {
     wrong: 'Esa no es la clave. Es de otra carpeta o de otra copia.',
     replaced:
       'Esa clave se sustituyó. Un dispositivo que siga sincronizando muestra la nueva en Ajustes → Sincronización.',
-    notKept: 'Este dispositivo no pudo guardar la clave, así que no se cambió nada. Inténtalo de nuevo.',
+    notKept:
+      'Este dispositivo no pudo guardar la clave, así que no se cambió nada. Libera espacio si está lleno e inténtalo de nuevo.',
   },
   keep: {
     encrypt: 'Primero guarda tu clave',

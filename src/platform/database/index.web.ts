@@ -1,3 +1,4 @@
+import type { Driver } from '@/db/driver';
 import { pause } from '@/lib/async/waiting';
 import { Problem } from '@/lib/text/problem';
 
@@ -22,6 +23,8 @@ async function waitUntilWritable(file: FileSystemFileHandle, deadline: number): 
     try {
       return await (await file.createWritable()).abort();
     } catch (error) {
+      // The browser looks for room only once it has found the file free, and a full disk must not keep the data shut.
+      if (isOverQuota(error)) return;
       if (Date.now() > deadline) throw error;
       await pause(FILES_POLL_MS);
     }
@@ -40,6 +43,12 @@ async function waitForFiles(): Promise<void> {
     await pool.getFileHandle(`spare-${count}`, { create: true });
 }
 
+async function openFiles(): Promise<Driver> {
+  await (filesFree ??= waitForFiles());
+  // The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
+  return openDriver('EXCLUSIVE', isOverQuota).then(withQuotaRecovery);
+}
+
 export const database: Database = {
   async reserve() {
     if (!(await holdLock({ ifAvailable: true }))) return;
@@ -50,9 +59,9 @@ export const database: Database = {
     const locked =
       (await holdLock({ ifAvailable: true })) || (await holdLock({ signal: AbortSignal.timeout(LOCK_WAIT_MS) }));
     if (!locked) throw new Problem('storage.openElsewhere');
-    await (filesFree ??= waitForFiles());
-    // The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
-    return openDriver('EXCLUSIVE', isOverQuota).then(withQuotaRecovery);
+    return openFiles().catch((cause: unknown) => {
+      throw isOverQuota(cause) ? new Problem('storage.full', undefined, { cause }) : cause;
+    });
   },
   handOver,
 };
