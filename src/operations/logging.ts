@@ -17,8 +17,8 @@ import { compareValues } from '@/lib/numbers/precision';
 import type { Entry } from '@/lib/records';
 import type { MessageKey } from '@/lib/text/problem';
 import { dayOf, type Moment } from '@/lib/time/days';
-import { formatDay } from '@/lib/time/format';
-import { formatDateAndTime, isFuture } from '@/lib/time/future';
+import { formatDateAndTime, formatDay } from '@/lib/time/format';
+import { isFuture } from '@/lib/time/future';
 import { joinParts } from '@/lib/units/format';
 
 import { perform, type Operation } from './perform';

@@ -9,8 +9,7 @@ import { useTimerPress } from '@/context/timer-press';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
 import { elapsedOf, runningTimers, type RunningTimer } from '@/lib/timers';
 import { describeElapsed } from '@/lib/timers/rules';
-import { dayOf } from '@/lib/time/days';
-import { formatDay, formatTime } from '@/lib/time/format';
+import { formatDateAndTime } from '@/lib/time/format';
 import { perform } from '@/operations/perform';
 import { obtainPermission } from '@/operations/permissions';
 import { doubtAbout, finishTimer, openTimer, pauseOrResumeOperation, stopTimerOperation } from '@/operations/timers';
@@ -31,7 +30,7 @@ async function noticeFor(app: App, running: RunningTimer): Promise<TimerNotice> 
   };
   if (timer.pausedAt === null) {
     // It may stay past midnight with the app closed, so it always gives the date.
-    const when = `${formatDay(dayOf(timer, 0), 'short', locale)}, ${formatTime(timer, locale)}`;
+    const when = formatDateAndTime(timer, locale, 'short');
     return { ...notice, body: t('timers.notification.running', { when }) };
   }
   const length = describeElapsed(format, elapsedOf(timer, timer.pausedAt));

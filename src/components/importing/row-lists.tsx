@@ -5,7 +5,7 @@ import { Button, ListCard, Row, Text } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import { useFormatContext, useT } from '@/hooks';
-import { formatDateAndTime } from '@/lib/time/future';
+import { formatDateAndTime } from '@/lib/time/format';
 import { describeBadRow, describeCorrection } from '@/transfer/import/describe';
 import { MAX_LISTED_ROWS } from '@/transfer/import/limits';
 import type { Plan } from '@/transfer/import/outcome';

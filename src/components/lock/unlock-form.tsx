@@ -8,15 +8,14 @@ import { LOCK, LOCK_ATTEMPTS } from '@/context/lock';
 import { usePreference } from '@/context/preferences';
 import { useT } from '@/hooks';
 import { RESET_WAIT, waitLeft } from '@/lib/lock';
+import { formatSixtieths } from '@/lib/numbers/sixtieths';
 import type { Message } from '@/lib/text/problem';
-import { dayOf, momentAt } from '@/lib/time/days';
-import { formatDay, formatTime } from '@/lib/time/format';
+import { momentAt } from '@/lib/time/days';
+import { formatDateAndTime } from '@/lib/time/format';
 import { askForReset, finishReset, unlockWithPin, unlockWithSystem } from '@/operations/lock';
 
 import { PinField } from './pin-field';
 import { useNow } from './use-now';
-
-const asCountdown = (seconds: number): string => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 function PinEntry(): ReactNode {
   const t = useT();
@@ -43,7 +42,7 @@ function PinEntry(): ReactNode {
         }}
         onSubmitEditing={submit}
       />
-      {seconds > 0 && <Banner tone="warning" text={t('lock.pin.wait', { time: asCountdown(seconds) })} />}
+      {seconds > 0 && <Banner tone="warning" text={t('lock.pin.wait', { time: formatSixtieths(seconds) })} />}
       <Button kind="main" label={t('lock.unlock')} disabled={seconds > 0} onPress={submit} />
     </>
   );
@@ -61,7 +60,7 @@ function ResetWait({ askedAt }: { askedAt: number }): ReactNode {
         action={{ label: t('lock.reset.remove'), onPress: () => finishReset(app) }}
       />
     );
-  const when = `${formatDay(dayOf(due, 0), 'short', locale)}, ${formatTime(due, locale)}`;
+  const when = formatDateAndTime(due, locale, 'short');
   return <Banner tone="warning" text={t('lock.reset.waiting', { when })} />;
 }
 

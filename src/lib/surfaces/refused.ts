@@ -3,8 +3,8 @@ import { describeEntry, unsaved } from '@/lib/entries/describe';
 import { valueForKind } from '@/lib/entries/rules';
 import type { Origin } from '@/lib/records/entries';
 import type { FormatContext } from '@/lib/text/format-context';
-import { dayOf, momentAt, type Moment } from '@/lib/time/days';
-import { formatDay, formatTime } from '@/lib/time/format';
+import { momentAt, type Moment } from '@/lib/time/days';
+import { formatDateAndTime } from '@/lib/time/format';
 import { formatAmount } from '@/lib/units/format';
 import type { Clock } from '@/platform/clock/types';
 
@@ -25,7 +25,7 @@ export function describeRefused(format: FormatContext, clock: Clock, log: Outsid
   const given = tracker && valueForKind(tracker, log);
   const bare = value === null ? log.text : formatAmount(value, catalog.units.get(unitId), locale);
   const what = given ? [tracker.name, describeEntry(format, tracker, unsaved(tracker, given))] : [bare];
-  const when = `${formatDay(dayOf(moment, 0), 'short', locale)}, ${formatTime(moment, locale)}`;
+  const when = formatDateAndTime(moment, locale, 'short');
   return {
     facts: `${what.join(' · ')}\n${t(`table.origins.${origin}`)} · ${when}`.trim(),
     prefill: {

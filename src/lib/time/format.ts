@@ -2,7 +2,7 @@ import { remembering } from '@/lib/collections/remembering';
 import { capitalised } from '@/lib/text/letters';
 import type { Locale } from '@/lib/text/locale';
 
-import { DAY, isoDate, wallTime, type Day, type DayRange, type Moment } from './days';
+import { DAY, dayOf, isoDate, wallTime, type Day, type DayRange, type Moment } from './days';
 import type { Span } from './periods';
 
 const DATE_STYLES = {
@@ -54,6 +54,13 @@ export function formatTime(moment: Moment, locale: Locale): string {
   const hour = locale.hour12 ? 'numeric' : '2-digit';
   return formatter(locale, hourCycle, { hour, minute: '2-digit', hourCycle }).format(wallTime(moment));
 }
+
+/** "Oct 28, 2062, 9:00 AM". It has the year unless told otherwise, because a wrong year is the likeliest slip. */
+export const formatDateAndTime = (
+  moment: Moment,
+  locale: Locale,
+  style: 'short' | 'shortWithYear' = 'shortWithYear',
+): string => `${formatDay(dayOf(moment, 0), style, locale)}, ${formatTime(moment, locale)}`;
 
 /** "October 2026", "2026" or "Oct 25 – Oct 31". */
 export function formatRange(span: Exclude<Span, 'all'>, range: DayRange, today: Day, locale: Locale): string {
