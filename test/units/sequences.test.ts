@@ -10,7 +10,7 @@ import { stepSize, tallyKeys } from '@/lib/capture/steps';
 import { amountIn, entryValue } from '@/lib/catalog/values';
 import { valueForKind, valueProblem } from '@/lib/entries/rules';
 import { calculationOf } from '@/lib/formulas/calculation';
-import { goalOf, meetsGoal } from '@/lib/goals';
+import { goalOf, progressToward } from '@/lib/goals';
 import { describeGoal } from '@/lib/goals/words';
 import { plainNumber } from '@/lib/numbers/format';
 import { ALL_DAYS } from '@/lib/time/days';
@@ -63,8 +63,10 @@ function checkControls({ model, context }, tracker) {
   const problemWith = (value) => valueProblem(format.catalog, tracker, valueForKind(tracker, { value }), format.locale);
   const { min, max } = problemWith(-1e12).params;
   assert.deepEqual([min, max].map(figureOf).map(problemWith), [undefined, undefined]);
-  assert.ok(meetsGoal(goalOf(format.catalog, tracker), figureOf(describeGoal(format, tracker))));
-  assert.ok(meetsGoal(goalOf(format.catalog, tracker), amountIn(format.catalog, tracker.goal, tracker.unitId)));
+  assert.ok(progressToward(goalOf(format.catalog, tracker), figureOf(describeGoal(format, tracker))).met);
+  assert.ok(
+    progressToward(goalOf(format.catalog, tracker), amountIn(format.catalog, tracker.goal, tracker.unitId)).met,
+  );
 
   const shortNumber = /^-?\d+(\.0*\d{1,4})?$/;
   assert.match(startingDraft(tracker, format).input, shortNumber);

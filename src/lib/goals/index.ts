@@ -34,5 +34,3 @@ export function goalOf(
 /** How a goal that is set for a period would stand at some aggregate. */
 export const progressToward = (goal: Goal, aggregate: number | null): Progress =>
   progressWithin(goalKindOf(goal).bounds!(goal), goal, aggregate);
-
-export const meetsGoal = (goal: Goal, aggregate: number | null): boolean => progressToward(goal, aggregate).met;
