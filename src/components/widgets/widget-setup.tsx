@@ -10,7 +10,7 @@ import { ServicesContext, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { themedStyles, useFormatContext } from '@/hooks';
 import { findCheckin } from '@/lib/checkins/checkins';
-import { subjectsOf, type WidgetKind } from '@/lib/surfaces/subjects';
+import { neededBy, subjectsOf, type WidgetKind } from '@/lib/surfaces/subjects';
 import { Problem } from '@/lib/text/problem';
 import type { Services } from '@/platform/types';
 import { openApp } from '@/runtime/open-app';
@@ -26,7 +26,7 @@ function Subjects({ kind, onPick }: SubjectsProps): ReactNode {
   const { t, catalog } = format;
   const subjects = subjectsOf(format, kind);
   if (subjects.length === 0) {
-    const lack = kind === 'checkin' ? 'checkins' : 'trackers';
+    const lack = neededBy(kind);
     return (
       <EmptyState icon="apps-outline" title={t(`widgets.blank.${lack}.title`)} text={t(`widgets.blank.${lack}.text`)}>
         <Button kind="main" label={t('widgets.gallery.add')} onPress={() => onPick(null)} />

@@ -70,6 +70,9 @@ export function subjectsOf({ t, catalog }: FormatContext, kind: WidgetKind): Sub
   }
 }
 
+/** What the user has to make before a widget of this kind can show anything. */
+export const neededBy = (kind: WidgetKind): 'checkins' | 'trackers' => (kind === 'checkin' ? 'checkins' : 'trackers');
+
 /** An unknown id has no fallback, or the user might log to the wrong tracker out of habit. */
 export const findSubject = <Found extends Subject>(subjects: readonly Found[], id: string | null): Found | undefined =>
   id === null ? subjects[0] : subjects.find(({ aliases }) => aliases.includes(id));

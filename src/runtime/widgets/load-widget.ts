@@ -20,6 +20,7 @@ import { todayLayout } from '@/lib/surfaces/layouts/today';
 import { trendLayout } from '@/lib/surfaces/layouts/trend';
 import {
   EVERYTHING,
+  neededBy,
   subjectsOf,
   WHAT_IS_LEFT,
   type SubjectWithTrackers,
@@ -96,7 +97,7 @@ export async function loadWidget(
   calendar: Calendar,
 ): Promise<LoadedWidget> {
   if (subject) return LOADERS[kind](reader, subject, calendar);
-  const lack = kind === 'checkin' ? 'checkins' : 'trackers';
+  const lack = neededBy(kind);
   return { layout: (context) => blankLayout(context, subjectsOf(context, kind).length > 0 ? 'gone' : lack) };
 }
 
