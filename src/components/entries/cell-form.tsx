@@ -5,7 +5,7 @@ import { useApp } from '@/context/app';
 import type { Tracker } from '@/lib/catalog';
 import { asMeant } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
-import { Problem, type Message } from '@/lib/text/problem';
+import { refuse, type Message } from '@/lib/text/problem';
 import { confirmMeterReading, confirmTime, editEntryOperation } from '@/operations/logging';
 import { commit } from '@/operations/perform';
 
@@ -36,7 +36,7 @@ export function CellForm({ tracker, entry, onEnd, outcome, unfinished, hint, chi
 
   const save = async (field: unknown): Promise<boolean> => {
     const problem = isUnfinished(field) ? unfinished : outcome && 'problem' in outcome ? outcome.problem : undefined;
-    if (problem) throw new Problem(problem.key, problem.params);
+    refuse(problem);
     if (!outcome || 'problem' in outcome) return true;
     if (!(await confirmTime(app, outcome.edit.moment))) return false;
     const reading = {

@@ -5,6 +5,7 @@ import { useApp } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useOverviews } from '@/hooks';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { readLogDays } from '@/lib/phrases/log-days';
 import { loadDateReader, readLogLine, type DateReader } from '@/lib/phrases/log-line';
 import type { ValueContext } from '@/lib/phrases/log-values';
@@ -50,7 +51,7 @@ export function useAnswers(line: string): Answers {
   }, [needsDates]);
 
   const trackers = trackersOnShow(format.catalog, showHidden);
-  const trackerIds = trackers.flatMap(({ memberIds }) => memberIds);
+  const trackerIds = memberIdsOf(trackers);
   // Don't rerun the search on commits, or a save from the palette would wait for a search of every note.
   const found = useLiveQuery(once(entrySearchQuery(query, trackerIds, MOST_ENTRIES)));
   const entries = found.last?.data ?? [];

@@ -7,6 +7,7 @@ import { useApp } from '@/context/app';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import type { LogItem } from '@/db/repos/day-log';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
+import { memberIdsOf } from '@/lib/catalog/values';
 import { capitalised } from '@/lib/text/letters';
 import { formatDay } from '@/lib/time/format';
 import { takesEntries, trackersOfRow, type CellRef } from '@/lib/week/rows';
@@ -21,7 +22,7 @@ export function EntriesSheet({ cell, onClose }: { cell: CellRef; onClose(): void
   const { row, day } = cell;
   const { tracker } = row;
   const live = useLiveQuery(dayLogQuery(day, usePreference(SHOW_HIDDEN)));
-  const ids = trackersOfRow(row).flatMap(({ memberIds }) => memberIds);
+  const ids = memberIdsOf(trackersOfRow(row));
 
   const ownPart = (item: LogItem): LogItem[] => {
     const entries = item.entries.filter(({ trackerId }) => ids.includes(trackerId));
