@@ -7,10 +7,9 @@ import { textSize } from '@/constants/text-size';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { themedStyles, useCalendar, useFormatContext, useTheme } from '@/hooks';
-import { dateOfMonth } from '@/lib/charts/timeline';
 import { describeDayTally, tallyAgenda, type AgendaItem } from '@/lib/goals/agenda';
 import { capitalised } from '@/lib/text/letters';
-import type { Day } from '@/lib/time/days';
+import { dateOfMonth, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 
 const SIZES = { usual: 40, narrow: 34 };

@@ -4,9 +4,8 @@ import { Text } from '@/components/ui';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles, useCalendar, useFormatContext } from '@/hooks';
-import { dateOfMonth } from '@/lib/charts/timeline';
 import { capitalised } from '@/lib/text/letters';
-import type { Day } from '@/lib/time/days';
+import { dateOfMonth, type Day } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
 import { spanning } from '@/lib/week/selection';
 

@@ -1,7 +1,7 @@
 import { greatest, range } from 'd3-array';
 
 import { groupBy } from '@/lib/collections';
-import { DAY, isoDate, type Day } from '@/lib/time/days';
+import { dateOfMonth, DAY, isoDate, type Day } from '@/lib/time/days';
 import { formatDay, formatWeekday } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 
@@ -9,7 +9,6 @@ import { LABEL_ROW, LABEL_SIZE, textWidth } from './labels';
 import type { Box, ChartContext, Drawing, Label, Paint, Size } from './model';
 import { inkOn } from './shades';
 import { joinMarks, roundedBox } from './shapes';
-import { dateOfMonth } from './timeline';
 
 export interface Cell {
   day: Day;

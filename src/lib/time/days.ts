@@ -63,6 +63,8 @@ export const weekdayOf = (day: Day): number => (((day + 4) % 7) + 7) % 7;
 /** From the earliest of these days to the latest. */
 export const rangeOfDays = (days: readonly Day[]): DayRange => ({ from: Math.min(...days), to: Math.max(...days) });
 
+export const dateOfMonth = (day: Day): number => new Date(day * DAY).getUTCDate();
+
 export const inRange = (day: Day, range: DayRange): boolean => day >= range.from && day <= range.to;
 
 /** The day that "2026-10-28" names, if the text is such a date. */
