@@ -5,6 +5,7 @@ import { Card, Column, ProgressBar, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useCalendar, useFormatContext, useOverview, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
+import { goalKindOf } from '@/lib/goals';
 import { progressInPlay, statusOf } from '@/lib/goals/status';
 import { progressColor } from '@/lib/trackers/overview';
 
@@ -35,7 +36,7 @@ export function GoalProgress({ tracker, inline }: { tracker: Tracker; inline?: b
           </Text>
         )}
       </Row>
-      {progress && !progress.free && (
+      {progress && !progress.free && !goalKindOf(progress.goal).isForTimes && (
         <Column fill={inline}>
           <ProgressBar label={label} share={progress.share} color={progressColor(theme, tracker, progress)} />
         </Column>

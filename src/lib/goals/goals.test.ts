@@ -326,7 +326,7 @@ test('a bedtime keeps to its hour on either side of midnight', async () => {
   const { track, status, judge, plan } = await notebook();
   const bedtime = await track({ name: 'Bedtime', kind: 'time', ...goal('byTime', 23 * 60) }, [
     23 * 60,
-    30,
+    [23 * 60 + 50, 30],
     22 * 60,
     null,
   ]);
