@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import { isLink, judgeLink } from '@/lib/links/judge';
 
 /** The links of the first tracker with the others, or with the first few of them. */
-export function linksIn(trackers, most = Infinity) {
+function linksIn(trackers, most = Infinity) {
   const trackersLogged = trackers[0].entries.map(
     (_, day) => trackers.filter(({ entries }) => entries[day] !== null).length,
   );

@@ -16,7 +16,7 @@ export function dice(seed) {
   };
 }
 
-export function standard(values) {
+function standard(values) {
   const [middle, spread] = [mean(values), deviation(values)];
   return values.map((value) => (value - middle) / spread);
 }

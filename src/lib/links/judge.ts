@@ -34,7 +34,7 @@ export interface LinkVerdict extends Association {
 }
 
 export const FEWEST_DAYS = 21;
-export const FEWEST_UNUSUAL_DAYS = 5;
+const FEWEST_UNUSUAL_DAYS = 5;
 /** The chance that any of the things compared shows a link of this strength although none has one. */
 const FALSE_LINK_RATE = { likely: 0.025, clear: 0.001 };
 const WEAKEST_CORRELATION = 0.1;

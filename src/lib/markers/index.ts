@@ -19,7 +19,7 @@ export function markersOf(catalog: Catalog, given: readonly Tracker[]): DayMarke
 }
 
 /** Further off than the most, a difference says more about the year than about the marker. */
-export const SIDE_DAYS = { least: 30, most: 90 };
+const SIDE_DAYS = { least: 30, most: 90 };
 
 /** The days to compare: those from the marker on, and as many before it. The tracker's own other markers end both. */
 export function sidesOf(

@@ -63,7 +63,7 @@ export function unitsFor(field: AmountField, units: UnitTable): UnitTable {
 }
 
 /** One of a tracker's amounts in a unit, or its bare number where it doesn't convert. */
-export function settingIn(units: UnitTable, amount: Amount, field: AmountField, unitId: string | null): number {
+function settingIn(units: UnitTable, amount: Amount, field: AmountField, unitId: string | null): number {
   return (field === 'step' ? stepIn(units, amount, unitId) : amountIn({ units }, amount, unitId)) ?? amount.value;
 }
 

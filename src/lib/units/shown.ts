@@ -30,7 +30,7 @@ export const isFormerUnit = (tracker: MeasuredTracker, unitId: string | null): b
   unitId !== null && unitId !== tracker.unitId && formerUnitIdsOf(tracker).includes(unitId);
 
 /** An amount as the app shows it in a unit: rounded only if it had to be converted. */
-export function shownIn(units: UnitTable, amount: Amount | null, unitId: string | null): number | null {
+function shownIn(units: UnitTable, amount: Amount | null, unitId: string | null): number | null {
   const value = amountIn({ units }, amount, unitId);
   return value === null || value === amount?.value ? value : shownAmount(value, units.get(unitId));
 }
