@@ -1,6 +1,7 @@
 import { openWithSampleData } from './support/dev-panel';
 import { fingerOn } from './support/dragging';
 import { barMenu, chooseFromMenu, menuRow } from './support/menus';
+import { runInPalette } from './support/palette';
 import {
   button,
   cell,
@@ -172,6 +173,8 @@ test('keys pressed while the app loads are kept, pause in dialogs, and can be tu
   release();
   await expect(field(page, 'Name')).toHaveValue('Yoga');
   await press(page, 'Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await runInPalette(page, 'yoga 20');
   await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
   expect(await barMenu(page, 'Help').boundingBox()).toEqual(plain);
 

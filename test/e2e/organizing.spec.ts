@@ -174,7 +174,7 @@ test('holding a row drags it, or opens its menu when let go in place @phone', as
 
   await hold('Running');
   await touch('touchEnd');
-  await button(page.getByRole('dialog'), 'Unpin').click();
+  for (const name of ['Organize', 'Unpin']) await button(page.getByRole('dialog'), name).click();
   await expectAbove(page, 'Sleep', 'Running');
   await page.reload();
   await expectAbove(page, 'Weight', 'Water');

@@ -42,7 +42,7 @@ export function useGrid(cards: readonly ShownCard[], width: number): { slots: Sl
   const gap = room === 'wide' ? SPACE.lg : SPACE.md;
   const columns = columnsFor(width / textScale);
 
-  const slots = intoRows(cards, columns).flatMap((row) => {
+  const slots = intoRows(width > 0 ? cards : [], columns).flatMap((row) => {
     const cells = row.map(({ card, span }) => {
       const cardWidth = widthOfSpan(span, columns, width, gap);
       return { card, width: cardWidth, key: `${card.id} ${cardWidth}` };

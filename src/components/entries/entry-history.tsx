@@ -46,15 +46,13 @@ export function EntryHistory({ tracker, range, header }: EntryHistoryProps): Rea
   const scroller = useRef<Scroller>(null);
   const [sort, setSort] = useState(NEWEST_FIRST);
   const view = { tracker, range, sort: wide ? sort : NEWEST_FIRST };
-  const takeFetchedRows = (window: EntryWindow): EntryWindow => {
-    const fetched = queryCache(app).peek(firstRowsQuery(view));
-    if (fetched) window.jumpTo(fetched);
-    return window;
-  };
-  const [entries] = useState(() =>
-    takeFetchedRows(new EntryWindow((work) => void app.store.read(work).catch(notifyFailure))),
-  );
-  useLayoutEffect(() => void takeFetchedRows(entries));
+  const turnToView = (rows: EntryWindow): void => rows.turnTo(view, queryCache(app).peek(firstRowsQuery(view)));
+  const [entries] = useState(() => {
+    const rows = new EntryWindow((work) => void app.store.read(work).catch(notifyFailure));
+    turnToView(rows);
+    return rows;
+  });
+  useLayoutEffect(() => turnToView(entries));
   const { error, retry } = useLiveQuery(windowQuery(id, entries, view));
 
   const reveal = (index: number): void => scroller.current?.reveal(index);

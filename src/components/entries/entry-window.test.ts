@@ -193,7 +193,7 @@ test('rows that were fetched ahead are shown at once, unless a place or a select
   const fetched = await store.read((reader) =>
     loadFirstRows(reader, { tracker, range: firstTwoDays, sort: NEWEST_FIRST }),
   );
-  const totalAfterJump = () => (entries.jumpTo(fetched), entries.state.getState().listing.total);
+  const totalAfterJump = () => (entries.turnTo(fetched.listing, fetched), entries.state.getState().listing.total);
 
   await load();
   await scroll(40);
@@ -202,7 +202,18 @@ test('rows that were fetched ahead are shown at once, unless a place or a select
   expect(totalAfterJump()).toBe(10);
   expect(values(entries.state.getState().rows)).toEqual([9, 8, 7, 6, 5, 4, 3, 2, 1, 0]);
 
+  entries.turnTo({ tracker, range: ALL_DAYS, sort: NEWEST_FIRST });
   await load();
   await select(2, 'only');
   expect(totalAfterJump()).toBe(100);
+});
+
+test('a slow read of the period before doesn’t replace the one that the page is on', async () => {
+  const { store, tracker, entries } = await browsing(counting(10));
+  const [all, none] = [ALL_DAYS, { from: 0, to: 1 }].map((range) => ({ tracker, range, sort: NEWEST_FIRST }));
+  entries.turnTo(none);
+  await store.read((reader) =>
+    Promise.all([all, none].map((view) => entries.load({ ...reader, together: async () => {} }, view))),
+  );
+  expect(entries.state.getState().listing.total).toBe(0);
 });

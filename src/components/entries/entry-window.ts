@@ -69,6 +69,7 @@ export class EntryWindow {
     selection: NO_SELECTION,
   }));
   private slideIsWaiting = false;
+  private wanted: EntryView | undefined;
 
   /** `read` adds the work to the store's queue. */
   constructor(readonly read: (work: (reader: Reader) => Promise<void>) => void) {}
@@ -86,12 +87,13 @@ export class EntryWindow {
     });
   }
 
-  /** Shows another view from rows that were fetched ahead, unless there is a place or a selection to keep. */
-  jumpTo(first: FirstRows): void {
+  /** Says which view the page is on. Rows that were fetched ahead show at once, unless a place or selection would be lost. */
+  turnTo(view: EntryView, fetched?: FirstRows): void {
+    this.wanted = view;
     const { listing, visible, selection } = this.state.getState();
     const hasPlace = visible.start > 0 || selection.cursor !== undefined || selection.ids.length > 0;
-    if (!hasPlace && !(listing && sameOrder(listing, first.listing)))
-      this.state.setState({ ...first, slip: undefined });
+    if (fetched && !hasPlace && !(listing && sameOrder(listing, view)))
+      this.state.setState({ ...fetched, slip: undefined });
   }
 
   /** Shows a view, or reads it again after a commit. */
@@ -120,6 +122,8 @@ export class EntryWindow {
       followed = this.state.getState().selection;
       selection = await followSelection(reader, listing, rows, followed);
     }
+    // Views that are asked for in quick succession are read side by side, and an earlier one may finish last.
+    if (this.wanted && !sameOrder(this.wanted, view)) return;
     this.state.setState((now) => ({
       listing,
       rows,
