@@ -34,7 +34,8 @@ export function CardOffers({
   const [presentAtFirst] = useState(present);
   const rank = (card: Slot['card']): number => Number(presentAtFirst.has(topicOf(card)));
   const { slots, gap } = useGrid(
-    offered.sort((a, b) => rank(a) - rank(b)),
+    // A Dashboard that fills while another page covers it has no width to draw in yet.
+    width > 0 ? offered.sort((a, b) => rank(a) - rank(b)) : [],
     width,
   );
   const isPresent = ({ card }: Slot): boolean => present.has(topicOf(card));
