@@ -7,6 +7,9 @@ export const RADIUS = { xs: 6, sm: 8, control: 12, card: 16, sheet: 24, round: 9
 
 export const WIDTHS = { cramped: 280, narrow: 340, roomy: 480, column: 640, sidebar: 900, split: 1100 } as const;
 
+/** Until the user drags its edge. */
+export const SIDEBAR_WIDTH = 236;
+
 /** The minimum size of a touch target, in points. */
 export const TOUCH_TARGET = 44;
 export const FLOATING_BUTTON = 58;

@@ -30,7 +30,7 @@ import { readingWarnings } from '@/lib/week/readings';
 import { entryCount, type CellRef, type StoredCell } from '@/lib/week/rows';
 import { describeTyped, readCell, splitPlus, type SheetFormat, type TypedLog } from '@/lib/week/typing';
 
-import { confirmMeterReading } from './logging';
+import { confirmMeterReading } from './confirm-entry';
 import { commit } from './perform';
 import { showRefusal } from './refusals';
 

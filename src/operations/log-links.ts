@@ -9,7 +9,8 @@ import { planSetLink, type SetLinkPlan } from '@/lib/incoming/set-link';
 import type { Message } from '@/lib/text/problem';
 import type { Crypto } from '@/platform/crypto/types';
 
-import { confirmEntry, openPrefilledLog } from './logging';
+import { confirmEntry } from './confirm-entry';
+import { openPrefilledLog } from './logging';
 import { logUnlessTicked } from './one-tap';
 import { startPrefilledCheckin } from './open-checkin';
 import { logSetNow } from './sets';

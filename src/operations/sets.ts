@@ -13,8 +13,8 @@ import type { SetReading } from '@/lib/phrases/set-values';
 import type { Origin } from '@/lib/records/entries';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
 
+import { confirmMeterReading, confirmTime } from './confirm-entry';
 import { withCard } from './create-tracker';
-import { confirmMeterReading, confirmTime } from './logging';
 import { perform, type Operation } from './perform';
 
 /** Gives the set's first tracker. */

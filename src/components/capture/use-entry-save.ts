@@ -6,7 +6,7 @@ import { useLayout } from '@/context/layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave, type Saving } from '@/hooks/use-save';
 import type { Message } from '@/lib/text/problem';
-import { confirmEntry } from '@/operations/logging';
+import { confirmEntry } from '@/operations/confirm-entry';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
 

@@ -14,6 +14,7 @@ import { splitsAmong, type Split } from '@/lib/checkins/splits';
 import { isLoggable } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
+import { onShow } from '@/lib/trackers/groups';
 import { openCheckinEditor, startCheckin } from '@/operations/open-checkin';
 
 import { CheckinChart } from './checkin-chart';
@@ -43,7 +44,7 @@ export function CheckinDetail({ checkin, days, back }: CheckinDetailProps): Reac
   useCommandTarget({ checkinId: id });
 
   const trackers = trackersOf(catalog, checkin);
-  const visible = trackers.filter(({ hidden }) => showHidden || !hidden);
+  const visible = onShow(trackers, showHidden);
   const pair = pairIn(catalog, id);
   const hasChart =
     splitsAmong(visible).length > 0 || (pair !== undefined && visible.some((one) => pairLedBy(catalog, one)));

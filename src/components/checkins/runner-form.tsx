@@ -15,6 +15,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
 import type { Checkin, Visit } from '@/lib/checkins/checkins';
+import { onShow } from '@/lib/trackers/groups';
 import { deleteSessionOperation, restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
 import { goBack } from '@/operations/navigation';
 import { openCheckinEditor } from '@/operations/open-checkin';
@@ -73,7 +74,12 @@ export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactN
   const runner = useRunner(checkin, visit, prefill);
   const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = runner;
   const showHidden = usePreference(SHOW_HIDDEN);
-  const hinted = visit ? [] : answers.map(({ tracker }) => tracker).filter(({ hidden }) => showHidden || !hidden);
+  const hinted = visit
+    ? []
+    : onShow(
+        answers.map(({ tracker }) => tracker),
+        showHidden,
+      );
   const latest = useLiveQuery(once(latestQuery(hinted))).last?.data;
   const { t } = format;
 

@@ -21,7 +21,8 @@ import { recordOf } from '@/lib/collections';
 import { isLoggable } from '@/lib/kinds';
 import type { FieldMessages, Message } from '@/lib/text/problem';
 import type { Moment } from '@/lib/time/days';
-import { confirmMeterReading, confirmTime } from '@/operations/logging';
+import { onShow } from '@/lib/trackers/groups';
+import { confirmMeterReading, confirmTime } from '@/operations/confirm-entry';
 import { goBack } from '@/operations/navigation';
 import type { Operation } from '@/operations/perform';
 
@@ -77,7 +78,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined, prefill: L
 
   const entries = visit?.entries ?? [];
   const pair = pairIn(catalog, checkin.id);
-  const all = trackersOfVisit(catalog, checkin, entries).filter(({ hidden }) => !visit || showHidden || !hidden);
+  const all = onShow(trackersOfVisit(catalog, checkin, entries), !visit || showHidden);
   // A past check-in omits formulas that need data from outside the form, since they would show today's values.
   const trackers = visit ? all.filter((tracker) => dependsOnlyOn(catalog, tracker, all)) : all;
   const answers = trackers

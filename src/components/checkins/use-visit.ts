@@ -4,6 +4,7 @@ import { useCalendar, useFormatContext } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
 import { entryFor, trackersOfVisit, type Checkin } from '@/lib/checkins/checkins';
 import { loggedIn, type Logged } from '@/lib/checkins/logged';
+import { onShow } from '@/lib/trackers/groups';
 import { joinParts } from '@/lib/units/format';
 import { deleteSessionOperation } from '@/operations/checkins';
 import { openSession } from '@/operations/open-checkin';
@@ -25,7 +26,7 @@ export function useVisit(checkin: Checkin, { session, entries, attachments }: Li
   const format = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const when = describeMoment(format, session, useCalendar());
-  const trackers = trackersOfVisit(format.catalog, checkin, entries).filter(({ hidden }) => showHidden || !hidden);
+  const trackers = onShow(trackersOfVisit(format.catalog, checkin, entries), showHidden);
   const logged = loggedIn(format, checkin, trackers, (tracker) => entryFor(entries, tracker));
   const attached = attachments > 0 && format.t('checkins.past.attachments', { count: attachments });
   const facts = [when, ...logged.map(({ name, parts }) => `${name}: ${joinParts(parts)}`), attached, session.note];

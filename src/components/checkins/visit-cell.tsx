@@ -24,7 +24,7 @@ import { valueForKind, type EntryValue } from '@/lib/entries/rules';
 import { kindOf, takesAmounts } from '@/lib/kinds';
 import { refuseInvalid } from '@/lib/text/problem';
 import { joinParts } from '@/lib/units/format';
-import { confirmMeterReading } from '@/operations/logging';
+import { confirmMeterReading } from '@/operations/confirm-entry';
 import { openSession } from '@/operations/open-checkin';
 import { commit, perform, type Operation } from '@/operations/perform';
 

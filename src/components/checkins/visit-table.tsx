@@ -17,6 +17,7 @@ import { describeAggregate } from '@/lib/entries/describe';
 import { inputsLoggedTogether } from '@/lib/formulas/calculation';
 import { hasFormula, isLoggable } from '@/lib/kinds';
 import { dayOf } from '@/lib/time/days';
+import { onShow } from '@/lib/trackers/groups';
 import { sessionResultsQuery } from '@/queries/checkins';
 
 import type { ListedVisit } from './session-pages';
@@ -88,11 +89,8 @@ export function VisitTable({ checkin, visits }: { checkin: Checkin; visits: read
   const { textScale } = useLayout();
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
-  const shown = trackersOfVisit(
-    catalog,
-    checkin,
-    visits.flatMap(({ entries }) => entries),
-  ).filter(({ hidden }) => showHidden || !hidden);
+  const logged = visits.flatMap(({ entries }) => entries);
+  const shown = onShow(trackersOfVisit(catalog, checkin, logged), showHidden);
   const columns = shown.filter((tracker) => isLoggable(tracker) || inputsLoggedTogether(catalog, tracker));
   const [from = 0, to = 0] = extent(visits, ({ session }) => dayOf(session, catalog.dayStart));
   const results = useLiveQuery(sessionResultsQuery(columns.filter(hasFormula), { from, to })).last?.data;

@@ -6,7 +6,8 @@ import type { Tracker } from '@/lib/catalog';
 import { asMeant } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
 import { refuse, type Message } from '@/lib/text/problem';
-import { confirmMeterReading, confirmTime, editEntryOperation } from '@/operations/logging';
+import { confirmMeterReading, confirmTime } from '@/operations/confirm-entry';
+import { editEntryOperation } from '@/operations/logging';
 import { commit } from '@/operations/perform';
 
 import { isUnfinished } from './browser-grid';

@@ -6,10 +6,10 @@ import { Chart } from '@/components/charts/chart';
 import { PeriodBar, type PeriodBarProps } from '@/components/charts/period-bar';
 import { ShareButton } from '@/components/share/share-button';
 import { TrackerGone } from '@/components/trackers/tracker-gone';
-import { Button, Card, EmptyState, Loaded, Row, Screen, Segmented, Skeleton } from '@/components/ui';
+import { Card, Loaded, Row, Screen, Segmented, Skeleton } from '@/components/ui';
 import { pictureHandlers, type Picture } from '@/context/pictures';
-import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
+import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
+import { useCalendar, useCatalog, useFormatContext, useLiveQuery } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { viewsFor } from '@/lib/charts/types';
@@ -128,7 +128,7 @@ function OneLink({ tracker, factor, choice, view: asked }: PageProps & { factor:
 
 /** What goes with a tracker, or with `with` in the address, the chart of one such link. */
 export function LinksScreen(): ReactNode {
-  const { t, catalog } = useFormatContext();
+  const catalog = useCatalog();
   const calendar = useCalendar();
   const showHidden = usePreference(SHOW_HIDDEN);
   const params = useLocalSearchParams<Params>();
@@ -139,15 +139,6 @@ export function LinksScreen(): ReactNode {
     onChange: (period, shift = 0) => router.setParams({ period: withoutShift({ period, shift }, calendar) }),
   };
   if (tracker?.deletedAt !== null) return <TrackerGone tracker={tracker} back="/charts" />;
-  if (tracker.hidden && !showHidden) {
-    return (
-      <Screen title={t('links.open')} back="/charts">
-        <EmptyState icon="eye-off-outline" title={t('links.empty.hidden')}>
-          <Button kind="main" label={t('common.pages.showHidden')} onPress={() => setPreference(SHOW_HIDDEN, true)} />
-        </EmptyState>
-      </Screen>
-    );
-  }
   return factor ? (
     <OneLink tracker={tracker} factor={factor} choice={choice} view={params.view} />
   ) : (

@@ -18,6 +18,7 @@ import { hasOwnRow, listedName } from '@/lib/checkins/pairs';
 import { looksLikeMedicine } from '@/lib/goals/doses';
 import { markersOf } from '@/lib/markers';
 import { formatDayNear } from '@/lib/time/format';
+import { trackersOnShow } from '@/lib/trackers/groups';
 import { confirmDiscard } from '@/operations/confirm-discard';
 import { removeMarkerOperation, saveMarkerOperation } from '@/operations/markers';
 import { goBack } from '@/operations/navigation';
@@ -34,7 +35,7 @@ function MarkerForm(params: Params): ReactNode {
   const { today } = useCalendar();
   const showHidden = usePreference(SHOW_HIDDEN);
   const { save, errors, failure, clear } = useSave();
-  const offered = catalog.trackers.filter(({ hidden }) => showHidden || !hidden);
+  const offered = trackersOnShow(catalog, showHidden);
   const origin = offered.find(({ memberIds }) => memberIds.includes(params.tracker ?? ''));
   const markers = markersOf(catalog, origin ? [origin] : offered);
   const [marker] = useState(markers.find(({ id }) => id === params.marker));

@@ -16,7 +16,7 @@ import { themedStyles, useCalendar, useCatalog, useFormatContext, useOverview, u
 import type { Tracker } from '@/lib/catalog';
 import { listedName } from '@/lib/checkins/pairs';
 import { nameKey } from '@/lib/text/names';
-import { listSections, pinnedTrackers } from '@/lib/trackers/groups';
+import { listSections, onShow, pinnedTrackers } from '@/lib/trackers/groups';
 import { describeOverview } from '@/lib/trackers/overview';
 import { joinParts } from '@/lib/units/format';
 import { arrangeTrackersOperation } from '@/operations/arrange-trackers';
@@ -123,7 +123,7 @@ export function SidebarTrackers({ folded }: { folded: boolean }): ReactNode {
   const t = useT();
   const catalog = useCatalog();
   const showHidden = usePreference(SHOW_HIDDEN);
-  const pinned = pinnedTrackers(catalog).filter(({ hidden }) => showHidden || !hidden);
+  const pinned = onShow(pinnedTrackers(catalog), showHidden);
   const groups = listSections(catalog, { showHidden, pinsFirst: false }).filter(({ kind }) => kind === 'group');
 
   if (folded) {

@@ -11,7 +11,7 @@ import { SyncStatus } from '@/components/sync/sync-status';
 import { SidebarTimers } from '@/components/timers/timer-dock';
 import { Column, IconButton, Row } from '@/components/ui';
 import { MENU_DESTINATIONS, SECTIONS, type Destination } from '@/constants/destinations';
-import { SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { SIDEBAR_WIDTH, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useCurrentPage } from '@/context/current-page';
 import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, SIDEBAR_FOLDED, usePreference, type Preference } from '@/context/preferences';
@@ -25,7 +25,7 @@ import { openDay } from '@/operations/open-day';
 import { SidebarRow, useSidebarRowHeight } from './sidebar-row';
 import { SidebarTrackers } from './sidebar-trackers';
 
-const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: 236 };
+const WIDTH: Preference<number> = { name: 'sidebarWidth', initial: SIDEBAR_WIDTH };
 const [MIN_WIDTH, MAX_WIDTH] = [208, 340];
 /** What a list and its detail need beside the sidebar. */
 const ROOM_FOR_PANES = 860;

@@ -1,10 +1,10 @@
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 
+import { SIDEBAR_WIDTH } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { clamp } from '@/lib/numbers/clamp';
 import type { SheetRow } from '@/lib/week/rows';
 
-const SIDEBAR = 236;
 const LEAST_ROOM = { week: 600, roomy: 900 };
 const COMPACT = { name: 124, day: 46, leastDays: 2 };
 const HEIGHTS = { header: 44, denseHeader: 36, heading: 28, row: 52, laptopRow: 49 };
@@ -32,7 +32,7 @@ const WEEK_WIDTHS = { name: share(2.3), day: share(1), figure: share(1.8) };
 export function useSheetMetrics(inPicture = false): SheetMetrics {
   const { width, height } = useWindowDimensions();
   const { wide, dense, short, gutter, textScale } = useLayout();
-  const room = inPicture ? Infinity : (width - 2 * gutter - (wide ? SIDEBAR : 0)) / textScale;
+  const room = inPicture ? Infinity : (width - 2 * gutter - (wide ? SIDEBAR_WIDTH : 0)) / textScale;
   const compact = room < LEAST_ROOM.week;
   const roomy = room >= LEAST_ROOM.roomy;
   const grown = (length: number): number => Math.round(length * textScale);

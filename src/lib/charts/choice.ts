@@ -4,6 +4,7 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import type { Day } from '@/lib/time/days';
 import { datesOf, isPeriod, type Calendar, type Period } from '@/lib/time/periods';
 import { readShift, shiftTo } from '@/lib/time/shift';
+import { trackersOnShow } from '@/lib/trackers/groups';
 
 import { CHART_TYPES, chartTypesFor, viewsFor, type ChartType, type ChartView } from './types';
 
@@ -40,7 +41,7 @@ export function chooseChart(
   { showHidden, usualPeriod, hasEntries = () => true }: Circumstances,
 ): ChartChoice {
   const type = CHART_TYPES.find((known) => known === params.type) ?? 'trend';
-  const offered = catalog.trackers.filter((one) => (showHidden || !one.hidden) && chartTypesFor(one).includes(type));
+  const offered = trackersOnShow(catalog, showHidden).filter((one) => chartTypesFor(one).includes(type));
   const named = (id = ''): Tracker | undefined => offered.find(({ memberIds }) => memberIds.includes(id));
   const tracker =
     params.tracker === ALL_TRACKERS && suitsAllTrackers(type) ? undefined : (named(params.tracker) ?? offered.at(0));

@@ -7,6 +7,7 @@ import { canBeSplit, canSplit, type Split } from '@/lib/checkins/splits';
 import type { NewFields } from '@/lib/records';
 import { CARD_SIZES, type CardPeriod, type CardSize } from '@/lib/records/cards';
 import { datesOf, PERIODS, RECENT_PERIODS } from '@/lib/time/periods';
+import { onShow } from '@/lib/trackers/groups';
 
 export type CardDraft = NewFields<'card'>;
 
@@ -66,7 +67,7 @@ const splitOf = (chartType: ChartType | null, [amount, by]: readonly Tracker[]):
  * comparison with only one tracker left becomes that tracker's chart.
  */
 export function showCard(catalog: Catalog, id: string, card: CardDraft, showHidden: boolean): ShownCard | null {
-  const trackers = livingTrackers(catalog, card.trackerIds).filter(({ hidden }) => showHidden || !hidden);
+  const trackers = onShow(livingTrackers(catalog, card.trackerIds), showHidden);
   const checkin = card.kind === 'checkin' ? findCheckin(catalog, card.checkinId) : undefined;
   const variant = checkin ? 'checkin' : variantOf(card, trackers);
   if (!variant) return null;

@@ -29,8 +29,12 @@ export function pinnedTrackers(catalog: Catalog): Tracker[] {
   return inOrder(records, pins).map(({ tracker }) => tracker);
 }
 
+/** Leaves out the hidden ones, unless Show Hidden is on. */
+export const onShow = (trackers: readonly Tracker[], showHidden: boolean): Tracker[] =>
+  trackers.filter(({ hidden }) => showHidden || !hidden);
+
 export const trackersOnShow = (catalog: Catalog, showHidden: boolean): Tracker[] =>
-  catalog.trackers.filter((tracker) => showHidden || !tracker.hidden);
+  onShow(catalog.trackers, showHidden);
 
 export interface ListSection extends Group {
   kind: 'pinned' | 'group' | 'rest';

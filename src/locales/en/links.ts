@@ -82,7 +82,6 @@ export default {
       text_other: 'Log {{name}} on {{count, figure}} more days, beside your other trackers, to see what goes with it.',
     },
     none: { title: 'Nothing stands out', text: 'No tracker goes with {{name}} more than chance would explain.' },
-    hidden: 'This tracker is hidden',
     allTime: 'Look at all time',
   },
 };

@@ -94,7 +94,6 @@ export default {
       title: 'Nada destaca',
       text: 'Ningún seguimiento se relaciona con {{name}} más de lo que explicaría el azar.',
     },
-    hidden: 'Este seguimiento está oculto',
     allTime: 'Mirar todo el historial',
   },
 } satisfies typeof en;
