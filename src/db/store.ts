@@ -51,8 +51,8 @@ export interface JobOptions extends WriteOptions {
 export type Batch = (tx: Transaction) => Promise<'unfinished' | void>;
 
 const DEVICE_ID_LENGTH = 10;
-/** A commit takes about a tenth as long as the work that it saves, and a save has to wait for it. */
-const WORK_PER_COMMIT_MS = 250;
+/** A save has to wait for the commit, which grows with the work. But each one also rewrites pages of every tracker. */
+const WORK_PER_COMMIT_MS = 500;
 /** A job that writes fewer records would not repay a change of the journal's mode. */
 const BULK_RECORDS = 5000;
 
