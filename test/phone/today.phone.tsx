@@ -35,6 +35,7 @@ test('a schedule is read from the line, and an earlier day is reached by a swipe
     { reason: 'skipped', from: 20_754, to: 20_754 },
     { reason: 'paused', trackerId: null, from: 20_756, to: 20_762 },
   ]);
+  expect(names('button').filter((name) => name.endsWith(', Paused'))).toHaveLength(2);
 });
 
 test('a changed dose takes its daily goal along, and its marker is for every tracker', async () => {

@@ -44,9 +44,11 @@ export function DayButton({ day, items = [], chosen, named, onPress }: DayButton
   const size = SIZES[useLayout().narrow ? 'narrow' : 'usual'];
   const tally = tallyAgenda(day > today ? [] : items);
   const date = capitalised(formatDay(day, 'long', locale));
+  const isPaused = tally.total === 0 && items.some(({ judgement }) => judgement.dayOff === 'paused');
+  const state = isPaused ? t('goals.status.paused') : tally.total > 0 && describeDayTally(t, tally);
   return (
     <Touchable
-      label={tally.total > 0 ? `${date}, ${describeDayTally(t, tally)}` : date}
+      label={state ? `${date}, ${state}` : date}
       aria-current={chosen}
       disabled={day > today}
       haptic="tick"
@@ -55,7 +57,7 @@ export function DayButton({ day, items = [], chosen, named, onPress }: DayButton
       style={styles.day}
     >
       {named && <WeekdayName day={day} chosen={chosen} />}
-      <Box style={[styles.disc, { width: size, height: size }, chosen && styles.chosen]}>
+      <Box style={[styles.disc, { width: size, height: size }, chosen && styles.chosen, isPaused && styles.paused]}>
         <Text {...FITS} variant="strong" tone={chosen || day === today ? 'tint' : 'text'} style={textSize(15, 20, 1.1)}>
           {dateOfMonth(day)}
         </Text>
@@ -76,5 +78,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.control,
   },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round, backgroundColor: theme.card },
+  paused: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: theme.fieldLine },
   chosen: { backgroundColor: theme.tint.wash },
 }));
