@@ -28,7 +28,7 @@ const ZIP64_END_LENGTH = 56;
 const ZIP64_FIELD = 1;
 const SEE_ZIP64 = 0xffffffff;
 const LONGEST_COMMENT = 0xffff;
-const LONGEST_HEADER = MEMBER_HEADER.length + 2 * 0xffff;
+const USUAL_HEADER = 1024;
 
 /** A little-endian number. */
 function numberAt(bytes: Uint8Array, at: number, length: 2 | 4 | 8): number {
@@ -105,11 +105,13 @@ export async function readMember(
 ): Promise<Uint8Array> {
   if (Math.max(member.size, member.packedSize) > maxBytes) throw tooLarge();
   if (member.size === 0) return new Uint8Array();
-  // The length of the header is unknown, and reading too much once is quicker than reading twice.
-  const length = Math.min(LONGEST_HEADER + member.packedSize, Math.max(1, file.size - member.offset));
+  // The length of the header is unknown, and reading a little too much is quicker than reading twice.
+  const length = Math.min(USUAL_HEADER + member.packedSize, Math.max(1, file.size - member.offset));
   const whole = await bytesAt(file, member.offset, length);
   const start = MEMBER_HEADER.length + numberAt(whole, 26, 2) + numberAt(whole, 28, 2);
-  const packed = whole.slice(start, start + member.packedSize);
+  const end = start + member.packedSize;
+  const packed =
+    end <= length ? whole.slice(start, end) : await bytesAt(file, member.offset + start, member.packedSize);
   const bytes = member.deflated ? await inflateUpTo(member.size, Inflate, packed, pause) : packed;
   if (typeof bytes === 'string' || bytes.length !== member.size) throw refusal('corrupt');
   return bytes;

@@ -73,6 +73,15 @@ test('a sheet that is cut short is refused', async () => {
   await expect(rowsIn(cut)).rejects.toThrow('importing.problem.damagedWorkbook');
 });
 
+test('a zip member is found behind a header of any length', async () => {
+  const file = zipSync({
+    long: [strToU8('a'), { extra: { 0xcafe: new Uint8Array(5000) } }],
+    short: strToU8('b'),
+    empty: new Uint8Array(),
+  });
+  expect(Object.values(await unpack(file, () => true)).map((bytes) => strFromU8(bytes))).toEqual(['a', 'b', '']);
+});
+
 test('a workbook is unpacked and parsed a little at a time', async () => {
   const file = zipSync(PARTS);
   const turnsTaken = await turnsDuring(async () => workbookSheets(await unpack(file, () => true), ''));
