@@ -85,6 +85,6 @@ const useStyles = themedStyles((theme) => ({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
-  half: { minWidth: '40%' },
+  half: { flexBasis: '40%' },
   chosen: { borderColor: theme.tint.graphic, backgroundColor: theme.tint.wash },
 }));
