@@ -29,7 +29,8 @@ export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirs
   const { narrow, cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
   // Four long names would leave the last alone on its row.
-  const inPairs = narrow && choices.length === 4 && choices.some((choice) => choice.label.length > SHORT_NAME);
+  const inPairs =
+    narrow && !cramped && choices.length === 4 && choices.some((choice) => choice.label.length > SHORT_NAME);
   return (
     <RadioGroup label={label} style={[styles.group, tight && styles.tight]}>
       {choices.map((choice, index) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SHADOW, SPACE } from '@/constants/tokens';
+import { useLayout } from '@/context/layout';
 import { useNoticeReach } from '@/context/notices';
 
 import { Button } from './button';
@@ -12,10 +13,11 @@ import { Row } from './stack';
  * that logs to a row, and it rises above a notice.
  */
 export function Fab({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  const { cramped } = useLayout();
   const bottom = Math.max(SPACE.lg, useNoticeReach());
   return (
     <Row style={[styles.centred, { bottom }]}>
-      <Button kind="main" icon="add" label={label} onPress={onPress} style={styles.pill} />
+      <Button kind="main" icon="add" label={label} onPress={onPress} style={[styles.pill, cramped && styles.snug]} />
     </Row>
   );
 }
@@ -29,4 +31,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   pill: { borderRadius: RADIUS.round, paddingHorizontal: SPACE.xl, overflow: 'hidden', boxShadow: SHADOW.high },
+  snug: { paddingHorizontal: SPACE.md },
 });
