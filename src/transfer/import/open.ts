@@ -42,7 +42,7 @@ async function openZip(bytes: Uint8Array, fileName: string): Promise<ImportFile>
     return isWorkbookPart(name) || isLoopPart(name);
   });
   if (!Object.keys(parts).some(isWorkbookPart)) return openLoop(parts);
-  return openSheets(await workbookSheets(parts, fileName), { likely: '.', certain: true });
+  return openSheets(await workbookSheets(parts, fileName));
 }
 
 /** Opens a file, or cells pasted from a spreadsheet. It throws a `Problem` if nothing in it can be imported. */
@@ -50,5 +50,5 @@ export async function openImportFile(input: IncomingFile | string): Promise<Impo
   const [bytes, name] = typeof input === 'string' ? [strToU8(input), ''] : [await readWithinLimit(input), input.name];
   if (startsWith(bytes, ZIP)) return openZip(bytes, name);
   const { sheet, likelyMark } = await textSheet(await decodeText(bytes), name);
-  return openSheets([sheet], likelyMark && { likely: likelyMark });
+  return openSheets([sheet], likelyMark);
 }

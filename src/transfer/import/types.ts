@@ -139,8 +139,8 @@ export interface Contents {
   leftOut?: Record<'sheets' | 'tables' | 'columns', string[]>;
   /** The titles, sheet names and file name, which may give the year. */
   captions: string[];
-  /** The decimal mark that goes with the file's separator. A workbook's is `certain`. */
-  mark?: { likely: DecimalMark; certain?: boolean };
+  /** The decimal mark that goes with the file's separator. */
+  likelyMark?: DecimalMark;
   read(): Iterable<Chunk>;
 }
 

@@ -6,6 +6,7 @@ import { holdIfWaiting, releaseHeldKeys } from './type-ahead';
 
 const router = vi.hoisted(() => ({ canGoBack: () => true, back: vi.fn() }));
 vi.mock('expo-router', () => ({ router }));
+vi.mock('@/context/layout', () => ({}));
 vi.useFakeTimers();
 
 let answered, inserted, stop;

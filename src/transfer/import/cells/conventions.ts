@@ -47,8 +47,7 @@ function settleOrder({ dayOrder }: Survey, { t, locale, questions }: AskingConte
   });
 }
 
-function settleMark({ profiles }: Survey, { format, mark }: Contents, context: AskingContext): DecimalMark {
-  if (mark?.certain) return mark.likely;
+function settleMark({ profiles }: Survey, { format, likelyMark }: Contents, context: AskingContext): DecimalMark {
   const { t, locale, questions } = context;
   const numbers = profiles.filter(holdsNumbers);
   const votesFor = (way: DecimalMark): number => sum(numbers, ({ marks }) => marks.votes[way]);
@@ -56,7 +55,7 @@ function settleMark({ profiles }: Survey, { format, mark }: Contents, context: A
   const ambiguous = numbers.find(({ marks }) => marks.ambiguous)?.marks.ambiguous;
   // Apps write no thousands marks.
   if (ambiguous && !isSheet(format)) votes[ambiguous.includes(',') ? ',' : '.']++;
-  return settle({ votes, ambiguous }, mark?.likely ?? locale.decimalMark, questions, (text) => ({
+  return settle({ votes, ambiguous }, likelyMark ?? locale.decimalMark, questions, (text) => ({
     id: 'decimalMark',
     text: t('importing.ask.number', { text }),
     hint: t('importing.ask.why'),

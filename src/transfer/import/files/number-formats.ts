@@ -46,6 +46,10 @@ function formatsByStyle(styles: string): (NumberFormat | undefined)[] {
   );
 }
 
+/** A stored number as text with a decimal point. "1.399" could be in the thousands, and so is written "1.3990". */
+export const storedNumberText = (number: number): string =>
+  String(Number.isInteger(number) ? number : withoutNoise(number)).replace(/^-?[1-9]\d{0,2}\.\d{3}$/, '$&0');
+
 /**
  * A workbook stores 25% as 0.25 and €4 as 4, and the library doesn't give a cell's format. So this returns a function
  * that makes those cells text first, with their unit.
@@ -55,7 +59,7 @@ export function unitsAsText(styles: string): (rows: string) => string {
   const asText = (cell: string, tag: string, attributes: string, formula: string, value: string): string => {
     const format = formats[Number(attribute(attributes, 's') ?? 0)];
     if (!format || (attribute(attributes, 't') ?? 'n') !== 'n') return cell;
-    const text = `${withoutNoise(Number(value) * format.scale)}${format.label === '%' ? '' : ' '}${format.label}`;
+    const text = `${storedNumberText(Number(value) * format.scale)}${format.label === '%' ? '' : ' '}${format.label}`;
     return `${tag}${attributes.replace(/\st=.n./, '')} t="str"${formula}${strFromU8(strToU8(text), true)}`;
   };
   return (rows) => (formats.some(Boolean) ? rows.replace(CELL, asText) : rows);

@@ -149,3 +149,17 @@ test('a summary in a currency is named as left out', async () => {
   const { leftOut } = await importAfresh(workbookOf(sheets, { formats: ['0.00 "€"'] }));
   expect(leftOut).toEqual(['The sheet Summary is left out.']);
 });
+
+test.each(['es-ES', 'en-US'])('numbers that were typed as text are read as in a CSV file, in %s', async (locale) => {
+  const rows = [
+    ['Date', 'Weight (kg)', 'Steps', 'Distance (km)'],
+    [dateCell('2025-03-04'), '70,1', '1.399'],
+  ];
+  const typed = ['Weight | 2025-03-04 12:00 | 70.1 kg', 'Steps | 2025-03-04 12:00 | 1399 step'];
+  expect((await importAfresh(workbookOf({ Diario: rows }), { locale })).entries).toEqual(typed);
+
+  rows[1].push(5.125);
+  const mixed = await importAfresh(workbookOf({ Diario: rows }), { locale });
+  expect(mixed.entries).toContain('Distance | 2025-03-04 12:00 | 5.125 km');
+  expect(mixed.asked).toHaveLength(1);
+});

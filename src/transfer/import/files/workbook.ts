@@ -2,11 +2,11 @@ import { max, sum } from 'd3-array';
 import readWorkbook from 'read-excel-file/universal';
 import { pacer } from '@/lib/async/pacer';
 import { inBatches } from '@/lib/collections';
-import { withoutNoise } from '@/lib/numbers/precision';
 import { Problem } from '@/lib/text/problem';
 import { DAY, HOUR } from '@/lib/time/days';
 
 import { MAX_WORKBOOK_CELLS } from '../limits';
+import { storedNumberText } from './number-formats';
 import { filledIn, type Row, type Sheet } from './sheet';
 import { withoutControls } from './text';
 import { visitPieces } from './workbook-pieces';
@@ -31,7 +31,7 @@ function dateText(date: Date): string {
 /** A cell as text that can be read in only one way. */
 function cellText(cell: unknown): string {
   if (cell instanceof Date) return dateText(cell);
-  if (typeof cell === 'number') return String(Number.isInteger(cell) ? cell : withoutNoise(cell));
+  if (typeof cell === 'number') return storedNumberText(cell);
   return withoutControls(String(cell ?? '')).trim();
 }
 

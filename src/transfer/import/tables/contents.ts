@@ -132,7 +132,7 @@ function* readTables(tables: readonly (ReadableTable & TableFormat)[], context: 
 }
 
 /** Finds the tables in a text file or a workbook. It throws a `Problem` if none has anything to import. */
-export async function openSheets(sheets: readonly Sheet[], mark: Contents['mark']): Promise<ImportFile> {
+export async function openSheets(sheets: readonly Sheet[], likelyMark?: Contents['likelyMark']): Promise<ImportFile> {
   const { tables: all, strays } = await findTables(sheets);
   const has = ({ columns }: Table, role: Column['role']): boolean => columns.some((column) => column.role === role);
   if (all.length === 0) throw new Problem('importing.problem.noTable');
@@ -157,7 +157,7 @@ export async function openSheets(sheets: readonly Sheet[], mark: Contents['mark'
         })),
         leftOut: findLeftOut(tables, [...all.filter(({ sheet }) => !chosen.includes(sheet)), ...strays], context),
         captions: captionsOf(tables[0]),
-        mark,
+        likelyMark,
         read: () => readTables(tables, context),
       };
     },
