@@ -3,13 +3,13 @@ import type { Tracker } from '@/lib/catalog';
 import type { ChartData } from '@/lib/charts';
 import type { ChartRequest } from '@/lib/charts/model';
 import { leadInOf } from '@/lib/charts/moving-average';
-import { comparableSpans, daysIn, timelineOf } from '@/lib/charts/timeline';
+import { comparableSpans, timelineOf } from '@/lib/charts/timeline';
 import { showsLink } from '@/lib/charts/types';
 import { hasFormula, isLoggable, kindOf, measureOf, scaleTopOf } from '@/lib/kinds';
 import { binningFor, histogramOf, type Binning, type Histogram } from '@/lib/stats/histogram';
 import { streakBasesFor } from '@/lib/stats/streaks';
 import type { Bucket } from '@/lib/stats/totals';
-import type { DayRange } from '@/lib/time/days';
+import { daysIn, type DayRange } from '@/lib/time/days';
 import { lastYearOfWeeks, rangeOf, splitRange } from '@/lib/time/periods';
 
 import { loadVerdicts } from './day-history';

@@ -5,11 +5,11 @@ import { conversionFor, converted, memberIdsOf } from '@/lib/catalog/values';
 import type { Timeline } from '@/lib/charts/timeline';
 import { groupBy } from '@/lib/collections';
 import { goalKindOf, periodOf } from '@/lib/goals';
-import { oneDay, type DayHistory, type LoggedDay } from '@/lib/goals/history';
+import type { DayHistory, LoggedDay } from '@/lib/goals/history';
 import { judgeDay, type Judgement, type Verdict } from '@/lib/goals/judge';
 import { daysOfPause, pausesOf, plansOf } from '@/lib/goals/plans';
 import { blankDaysOf, hasFormula, kindOf, measureOf } from '@/lib/kinds';
-import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
+import { dayOf, inRange, oneDay, type Day, type DayRange } from '@/lib/time/days';
 import { rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 
 import { convertedValue, dayColumn, fromEntries } from './entry-sql';

@@ -3,9 +3,8 @@ import type { Reader } from '@/db/reader';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { conversionFor, converted, memberIdsOf, optionOf } from '@/lib/catalog/values';
 import { kindOf, measureOf } from '@/lib/kinds';
-import { spanning } from '@/lib/stats/spread';
 import { noTotals, type DayTotals, type Totals } from '@/lib/stats/totals';
-import type { Day, DayRange } from '@/lib/time/days';
+import { spanning, type Day, type DayRange } from '@/lib/time/days';
 
 import { AMOUNT_TOTALS, convertedValue, dayColumn, fromEntries } from './entry-sql';
 import { loadMeterTotals } from './meters';

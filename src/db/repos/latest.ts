@@ -5,9 +5,8 @@ import { groupBy } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import { holdsWholeDays } from '@/lib/sources/connected';
-import { spanning } from '@/lib/stats/spread';
 import type { Bucket } from '@/lib/stats/totals';
-import { DAY, dayOf, inRange, type DayRange } from '@/lib/time/days';
+import { DAY, dayOf, inRange, spanning, type DayRange } from '@/lib/time/days';
 import { endOfPresent } from '@/lib/time/future';
 
 import { entryTableOf, fromEntries } from './entry-sql';

@@ -2,8 +2,7 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { measureOf } from '@/lib/kinds';
 import { sideOf, type Side } from '@/lib/markers/sides';
-import { spanning } from '@/lib/stats/spread';
-import type { DayRange } from '@/lib/time/days';
+import { spanning, type DayRange } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
 import { loadHistories } from './day-history';

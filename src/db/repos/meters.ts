@@ -2,9 +2,9 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { idsOf } from '@/lib/records/version';
-import { spanning, spreadRises, type MeterReading } from '@/lib/stats/spread';
+import { spreadRises, type MeterReading } from '@/lib/stats/spread';
 import type { DayTotals } from '@/lib/stats/totals';
-import { DAY, dayOf, rangeOfDays, type DayRange, type Moment } from '@/lib/time/days';
+import { DAY, dayOf, rangeOfDays, spanning, type DayRange, type Moment } from '@/lib/time/days';
 import type { DayReading } from '@/lib/week/readings';
 
 import { convertedValue, dayColumn, fromEntries, withinDays, type Clause } from './entry-sql';

@@ -7,9 +7,8 @@ import {
   type Occasion,
   type Occasions,
 } from '@/lib/checkins/occasions';
-import { spanning } from '@/lib/stats/spread';
 import type { Totals } from '@/lib/stats/totals';
-import { ALL_DAYS, dayOf, type DayRange, type Moment } from '@/lib/time/days';
+import { ALL_DAYS, dayOf, spanning, type DayRange, type Moment } from '@/lib/time/days';
 import { endOfPresent } from '@/lib/time/future';
 
 import type { Reader } from '../reader';

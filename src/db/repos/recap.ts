@@ -5,7 +5,7 @@ import type { Reader } from '@/db/reader';
 import { pacer } from '@/lib/async/pacer';
 import type { Tracker } from '@/lib/catalog';
 import { memberIdsOf } from '@/lib/catalog/values';
-import { comparableSpans, daysIn } from '@/lib/charts/timeline';
+import { comparableSpans } from '@/lib/charts/timeline';
 import { hasOwnRow } from '@/lib/checkins/pairs';
 import { isTimeDependent } from '@/lib/formulas/calculation';
 import { dayOffOn } from '@/lib/goals/history';
@@ -25,7 +25,7 @@ import {
 import type { RecapPeriod } from '@/lib/recap/period';
 import type { Stored } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
-import { ALL_DAYS, type DayRange } from '@/lib/time/days';
+import { ALL_DAYS, daysIn, type DayRange } from '@/lib/time/days';
 import { overlap, rangeOf, splitRange, type Calendar } from '@/lib/time/periods';
 import { trackersOnShow } from '@/lib/trackers/groups';
 

@@ -1,9 +1,8 @@
 import { optionOf } from '@/lib/catalog/values';
 import { NO, UNANSWERED, YES, type Split, type SplitPart } from '@/lib/checkins/splits';
 import { groupBy } from '@/lib/collections';
-import { spanning } from '@/lib/stats/spread';
 import { intoBuckets, type DayTotals } from '@/lib/stats/totals';
-import type { DayRange } from '@/lib/time/days';
+import { spanning, type DayRange } from '@/lib/time/days';
 
 import { IN_LIST } from '../driver';
 import type { Reader } from '../reader';

@@ -6,9 +6,8 @@ import { groupBy } from '@/lib/collections';
 import { pairTimes, type LoggedTime, type LoggedTimes, type TimePair } from '@/lib/formulas/times';
 import { kindOf } from '@/lib/kinds';
 import { centreOf, circularTotals, type TimeCount } from '@/lib/stats/circular';
-import { spanning } from '@/lib/stats/spread';
 import type { Bucket, DayTotals } from '@/lib/stats/totals';
-import { dayOf, inRange, type Day, type DayRange } from '@/lib/time/days';
+import { dayOf, inRange, spanning, type Day, type DayRange } from '@/lib/time/days';
 import { DAY_MINUTES, onDial } from '@/lib/time/time-of-day';
 
 import { convertedValue, dayColumn, fromEntries, type Clause } from './entry-sql';

@@ -5,13 +5,12 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { memberIdsOf } from '@/lib/catalog/values';
 import { groupBy } from '@/lib/collections';
-import { oneDay } from '@/lib/goals/history';
 import { judgeDay } from '@/lib/goals/judge';
 import { holdsText, isLoggable, setsOwnTime } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
 import { toRecord, type Version } from '@/lib/records/version';
 import type { Bucket } from '@/lib/stats/totals';
-import { dayOf, rangeOfDays, type Day } from '@/lib/time/days';
+import { dayOf, oneDay, rangeOfDays, type Day } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 import { sheetRows, trackersOfRow, type CellRef, type DayCell, type StoredCell, type WeekRow } from '@/lib/week/rows';
 

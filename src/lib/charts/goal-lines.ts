@@ -4,9 +4,9 @@ import { planOn, type Plan } from '@/lib/goals/history';
 import { plansOf } from '@/lib/goals/plans';
 import { isDaily } from '@/lib/goals/schedule';
 import { measureOf } from '@/lib/kinds';
-import type { DayRange } from '@/lib/time/days';
+import { daysIn, type DayRange } from '@/lib/time/days';
 
-import { daysIn, type BucketSpan, type Timeline } from './timeline';
+import type { BucketSpan, Timeline } from './timeline';
 
 /** A total's goal is multiplied for longer buckets, but never divided for shorter ones. */
 function periodsIn({ goal, schedule }: Plan, span: BucketSpan, range: DayRange): number | undefined {

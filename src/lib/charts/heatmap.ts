@@ -1,8 +1,8 @@
 import type { Tracker } from '@/lib/catalog';
-import { oneDay } from '@/lib/goals/history';
 import { hasFormula, hasPicks, measureOf } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { Bucket } from '@/lib/stats/totals';
+import { oneDay } from '@/lib/time/days';
 
 import { bareFigure, categoriesOf, categoryLegend, stopsOf } from './bucket-series';
 import { drawCalendar, type Cell } from './calendar-plot';

@@ -2,13 +2,12 @@ import { groupBy } from '@/lib/collections';
 import { markersOf, type DayMarker } from '@/lib/markers';
 import { isolated } from '@/lib/text/direction';
 import { firstFew } from '@/lib/text/letters';
-import { inRange, type DayRange } from '@/lib/time/days';
+import { daysIn, inRange, type DayRange } from '@/lib/time/days';
 import { formatDayNear } from '@/lib/time/format';
 
 import { LABEL_SIZE, shortened, textWidth } from './labels';
 import type { ChartContext, ChartModel, Drawing, Label, Paint } from './model';
 import { brokenLine, roundedBox } from './shapes';
-import { daysIn } from './timeline';
 
 const HEADROOM = 18;
 const LABEL_GAP = 5;

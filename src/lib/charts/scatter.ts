@@ -2,9 +2,9 @@ import { scaleLinear } from 'd3-scale';
 
 import { groupBy } from '@/lib/collections';
 import { describeAggregate } from '@/lib/entries/describe';
-import { oneDay } from '@/lib/goals/history';
 import { blankDaysOf, kindOf } from '@/lib/kinds';
 import type { Pairs } from '@/lib/stats/association';
+import { oneDay } from '@/lib/time/days';
 
 import { axisWidth, drawAxis, uprightScale, valueAxis, type Axis } from './axis';
 import { axisRulesFor } from './bucket-series';

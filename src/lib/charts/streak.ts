@@ -4,7 +4,7 @@ import { hasFormula } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { formatNumber } from '@/lib/numbers/format';
 import { markOn, tallyOf, type Run, type Streak } from '@/lib/stats/streaks';
-import type { DayRange } from '@/lib/time/days';
+import { daysIn, type DayRange } from '@/lib/time/days';
 
 import { LABEL_ROW, tickLabels } from './labels';
 import type { Box, ChartContext, ChartModel, Drawing, Paint, Position, Size } from './model';
@@ -12,7 +12,7 @@ import { daysName } from './period-words';
 import { drawRows, ROW_HEIGHT } from './row-plot';
 import { fadedPaint } from './shades';
 import { brokenLine, dot, joinMarks, roundedBox } from './shapes';
-import { daysIn, timeTicks } from './timeline';
+import { timeTicks } from './timeline';
 
 export interface StreakData {
   streak: Streak;

@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { measureOf } from '@/lib/kinds';
 import type { Locale } from '@/lib/text/locale';
-import { dateOfMonth, inRange, type DayRange } from '@/lib/time/days';
+import { dateOfMonth, daysIn, inRange, type DayRange } from '@/lib/time/days';
 import { formatDay, type DateStyle } from '@/lib/time/format';
 import { rangeOf, splitRange, type Span } from '@/lib/time/periods';
 
@@ -24,8 +24,6 @@ const MOST_DAYS: [BucketSpan, number][] = [
 
 /** Chosen dates are drawn day by day for a little longer, so that the last 90 days are. */
 export const MOST_CHOSEN_DAYS = 92;
-
-export const daysIn = ({ from, to }: DayRange): number => to - from + 1;
 
 /** `range` is the period's days, which for all time are those of the trackers' history. */
 export function timelineOf({ period, calendar }: Timeframe, trackers: readonly Tracker[], range: DayRange): Timeline {

@@ -7,6 +7,7 @@ import { formatNumber } from '@/lib/numbers/format';
 import { asDailyRates } from '@/lib/stats/spread';
 import type { Bucket } from '@/lib/stats/totals';
 import { capitalised } from '@/lib/text/letters';
+import { daysIn } from '@/lib/time/days';
 import { isCalendarPeriod, rangeOf } from '@/lib/time/periods';
 
 import { valueAxis } from './axis';
@@ -27,7 +28,7 @@ import type { ChartContext, ChartModel, LegendItem } from './model';
 import { smoothingOf } from './moving-average';
 import { daysName } from './period-words';
 import { fadedPaint } from './shades';
-import { daysIn, type BucketSpan, type Timeline } from './timeline';
+import type { BucketSpan, Timeline } from './timeline';
 import { axisNotes, bucketName, bucketValue, entriesOf, leftOutNotes, measureNote, partialRemark } from './words';
 
 export interface TrendData {

@@ -8,7 +8,7 @@ import type { Bucket, Totals } from '@/lib/stats/totals';
 import { isolated } from '@/lib/text/direction';
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised, firstFew } from '@/lib/text/letters';
-import { inRange, type DayRange } from '@/lib/time/days';
+import { daysIn, inRange, type DayRange } from '@/lib/time/days';
 import { formatDayNear, formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 import { formatAmount, joinParts, unitLabel } from '@/lib/units/format';
@@ -17,7 +17,7 @@ import type { Axis } from './axis';
 import type { ChartContext, ChartModel, Reading } from './model';
 import { daysName, describePeriod } from './period-words';
 import { pickName, rankedPicks } from './picks';
-import { daysIn, type BucketSpan } from './timeline';
+import type { BucketSpan } from './timeline';
 
 const MOST_PICKS_NAMED = 3;
 

@@ -4,7 +4,7 @@ import type { Tracker } from '@/lib/catalog';
 import { measureOf, takesAmounts } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import type { TrackerSchedule } from '@/lib/records';
-import { weekdayOf, type Day, type DayRange } from '@/lib/time/days';
+import { daysIn, weekdayOf, type Day, type DayRange } from '@/lib/time/days';
 import { dayAfter, overlap } from '@/lib/time/periods';
 
 import { dayOffOn, daysWithin, type DayHistory, type LoggedDay, type Plan } from './history';
@@ -81,6 +81,6 @@ export function dosesOf(history: DayHistory, within: DayRange, today: Day): Dose
     due: parts.some(({ due }) => due) ? sum(parts, ({ taken, due }) => due ?? taken) : null,
     regimen: parts.at(-1)?.regimen,
     daysTaken: daysWithin(history, days).filter((day) => day.sum > 0).length,
-    days: Math.max(0, days.to - days.from + 1),
+    days: Math.max(0, daysIn(days)),
   };
 }

@@ -40,8 +40,6 @@ export interface DayHistory {
   results?: Bucket[];
 }
 
-export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
-
 const byDay = bisector(({ day }: LoggedDay) => day);
 
 export const daysWithin = ({ days }: DayHistory, { from, to }: DayRange): LoggedDay[] =>

@@ -1,6 +1,6 @@
 import { bisector } from 'd3-array';
 
-import { DAY, dayOf, inRange, wallTime, type DayRange, type Moment } from '@/lib/time/days';
+import { DAY, dayOf, daysIn, inRange, wallTime, type DayRange, type Moment } from '@/lib/time/days';
 
 import { addTotals, averageOf, noTotals, type Bucket, type DayTotals } from './totals';
 
@@ -29,7 +29,7 @@ export function overlapsOf(span: DayRange, ranges: readonly DayRange[]): Overlap
   const overlaps: Overlap[] = [];
   for (let index = firstReaching(ranges, span.from); ranges[index]?.from <= span.to; index++) {
     const [from, to] = [Math.max(span.from, ranges[index].from), Math.min(span.to, ranges[index].to)];
-    overlaps.push({ index, from, to, share: (to - from + 1) / (span.to - span.from + 1) });
+    overlaps.push({ index, from, to, share: (to - from + 1) / daysIn(span) });
   }
   return overlaps;
 }
@@ -59,7 +59,7 @@ export function spreadRises(
     if (amount === null) continue;
 
     const span = daysBetween({ at: sinceAt, utcOffset: sinceOffset }, moment, dayStart);
-    const rate = amount / (span.to - span.from + 1);
+    const rate = amount / daysIn(span);
     for (const { index, from, to, share } of overlapsOf(span, ranges)) {
       const count = Math.max(0, to - Math.max(from - 1, countedTo));
       addTotals(totals[index], {
@@ -75,11 +75,6 @@ export function spreadRises(
   }
   return totals;
 }
-
-export const spanning = (ranges: readonly DayRange[]): DayRange => ({
-  from: ranges[0].from,
-  to: ranges[ranges.length - 1].to,
-});
 
 /**
  * Two periods of a meter as amounts a day, where its readings leave part of either uncovered, so that their totals

@@ -65,6 +65,16 @@ export const rangeOfDays = (days: readonly Day[]): DayRange => ({ from: Math.min
 
 export const dateOfMonth = (day: Day): number => new Date(day * DAY).getUTCDate();
 
+/** From the first day of the first range to the last day of the last. */
+export const spanning = (ranges: readonly DayRange[]): DayRange => ({
+  from: ranges[0].from,
+  to: ranges[ranges.length - 1].to,
+});
+
+export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
+
+export const daysIn = ({ from, to }: DayRange): number => to - from + 1;
+
 export const inRange = (day: Day, range: DayRange): boolean => day >= range.from && day <= range.to;
 
 /** The day that "2026-10-28" names, if the text is such a date. */

@@ -6,7 +6,6 @@ import { loadLastSessions } from '@/db/repos/sessions';
 import { loadSpots } from '@/db/repos/spots';
 import { loadStreak } from '@/db/repos/streaks';
 import { findCheckin } from '@/lib/checkins/checkins';
-import { oneDay } from '@/lib/goals/history';
 import { mapColors } from '@/lib/map/colors';
 import type { OpenAtlas } from '@/lib/map/open-atlas';
 import { blankLayout } from '@/lib/surfaces/layouts/blank';
@@ -27,6 +26,7 @@ import {
   type WidgetKind,
 } from '@/lib/surfaces/subjects';
 import type { WidgetLayout, WidgetSize } from '@/lib/surfaces/tree';
+import { oneDay } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 import { defineQuery } from '@/queries/define';
 

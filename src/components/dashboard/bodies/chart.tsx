@@ -13,9 +13,8 @@ import { showsFigures } from '@/lib/charts/types';
 import { chartOf } from '@/lib/dashboard/card-chart';
 import type { ShownCard } from '@/lib/dashboard/cards';
 import { measuredParts } from '@/lib/dashboard/words';
-import { spanning } from '@/lib/stats/spread';
 import { capitalised } from '@/lib/text/letters';
-import type { DayRange } from '@/lib/time/days';
+import { spanning, type DayRange } from '@/lib/time/days';
 import { chartQuery, seriesQuery } from '@/queries/charts';
 import type { Query } from '@/queries/define';
 

@@ -4,7 +4,7 @@ import { range } from 'd3-array';
 
 import { clamp } from '@/lib/numbers/clamp';
 import type { Goal } from '@/lib/records';
-import type { Day, DayRange } from '@/lib/time/days';
+import { daysIn, type Day, type DayRange } from '@/lib/time/days';
 import { joinParts, type ValueParts } from '@/lib/units/format';
 
 import { compareToGoal, isAbove, isWithin, type Bounds } from '../compare';
@@ -19,7 +19,7 @@ export function progressWithin(bounds: Bounds, goal: Goal, value: number | null)
 
 /** A yes/no goal counts days, unless it is for one day or asks for more than one a day. */
 function amountOf({ history, goal, period }: GoalQuery, days: readonly LoggedDay[]): number | null {
-  const length = period.to - period.from + 1;
+  const length = daysIn(period);
   const countsDays = history.measure === 'yes' && length > 1 && goal.value <= length && days.length > 0;
   return countsDays ? days.filter(({ sum }) => sum > 0).length : aggregateDays(history, days);
 }
@@ -31,7 +31,7 @@ export const activeDays = (history: DayHistory, { from, to }: DayRange): Day[] =
 /** A period with days off is asked only for its share of the goal, and for nothing once half of it is off. */
 export function isExcused(query: GoalQuery, bounds: Bounds, total: number | null): boolean {
   const { history, period } = query;
-  const share = activeDays(history, period).length / (period.to - period.from + 1);
+  const share = activeDays(history, period).length / daysIn(period);
   if (share === 1 || share <= 0.5) return share < 1;
   const active = daysWithin(history, period).filter(({ day }) => !dayOffOn(history, day));
   const amount = amountOf(query, active);
