@@ -19,7 +19,7 @@ export const FILES: Stops = {
     choose('importing.choose', FUEL),
     look('reading', 'importing.reading'),
     resume,
-    pressNamed('Price.*\\d'),
+    pressNamed('Price.*(New|Nuevo).*'),
     look('tracker', 'importing.target.destination'),
     press('common.done'),
     pressNamed('Date'),

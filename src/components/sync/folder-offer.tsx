@@ -42,25 +42,28 @@ export function FolderOfferSheet(): ReactNode {
         </>
       }
     >
-      {offer.endsEncryption && <Banner tone="warning" text={t('sync.join.plain')} />}
-      {unreadFiles > 0 && <Banner tone="warning" text={t('sync.join.unread', { count: unreadFiles })} />}
-      {devices.length > 0 && (
-        <>
-          <ListCard>
-            <ListRow icon="folder-open" title={t('sync.join.holds')} detail={held || t('sync.join.onlyDeleted')} />
-          </ListCard>
-          <Section title={t('sync.join.writers')}>
+      {/* Nothing in it takes the focus, so a keyboard couldn't otherwise scroll it. */}
+      <Column gap="lg" tabIndex={0} role="document" aria-label={t('sync.join.holds')}>
+        {offer.endsEncryption && <Banner tone="warning" text={t('sync.join.plain')} />}
+        {unreadFiles > 0 && <Banner tone="warning" text={t('sync.join.unread', { count: unreadFiles })} />}
+        {devices.length > 0 && (
+          <>
             <ListCard>
-              {devices.map((device) => (
-                <DeviceRow key={device.id} device={device} />
-              ))}
+              <ListRow icon="folder-open" title={t('sync.join.holds')} detail={held || t('sync.join.onlyDeleted')} />
             </ListCard>
-          </Section>
-        </>
-      )}
-      <Column gap="sm">
-        <Fact icon="git-merge-outline" text={t('sync.join.mixes')} />
-        <Fact icon="shield-checkmark-outline" text={t('sync.join.safety')} />
+            <Section title={t('sync.join.writers')}>
+              <ListCard>
+                {devices.map((device) => (
+                  <DeviceRow key={device.id} device={device} />
+                ))}
+              </ListCard>
+            </Section>
+          </>
+        )}
+        <Column gap="sm">
+          <Fact icon="git-merge-outline" text={t('sync.join.mixes')} />
+          <Fact icon="shield-checkmark-outline" text={t('sync.join.safety')} />
+        </Column>
       </Column>
     </Sheet>
   );
