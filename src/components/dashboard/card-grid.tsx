@@ -3,11 +3,11 @@ import { useWindowDimensions, type ScrollView } from 'react-native';
 
 import { openMenu } from '@/commands/run';
 import { Skeleton } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/in-view-first';
 import { Box } from '@/components/ui/primitives';
 import { Reorderable } from '@/components/ui/reorderable';
 import { useApp } from '@/context/app';
 import { useT } from '@/hooks';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { moveCardOperation } from '@/operations/cards';
 import { perform } from '@/operations/perform';
 
@@ -28,6 +28,7 @@ export function CardGrid({
   const { slots, gap } = useGrid(cards, width);
   const inView = cardsInView(cards, { width, height: useWindowDimensions().height });
   const answered = useFirstAnswers(inView, period);
+  const headStart = useHeadStart(answered);
   if (!answered) return <Skeleton height={slots[0].height} />;
   return (
     <Reorderable
@@ -35,11 +36,13 @@ export function CardGrid({
       widthOf={({ slot }) => slot.width}
       gap={gap}
       scrollRef={scrollRef}
-      renderItem={({ slot }) => (
-        <InViewFirst inView={inView.includes(slot.card)} standIn={<Box style={{ height: slot.height }} />}>
+      renderItem={({ slot }) =>
+        headStart && !inView.includes(slot.card) ? (
+          <Box style={{ height: slot.height }} />
+        ) : (
           <DashboardCard slot={slot} period={period} />
-        </InViewFirst>
-      )}
+        )
+      }
       onMove={(ids, movedId) => void perform(app, moveCardOperation(ids, movedId))}
       onHold={({ slot }) => openMenu('onCard', cardTarget(t, slot, period))}
     />

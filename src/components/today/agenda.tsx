@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/in-view-first';
 import { Section } from '@/components/ui/section';
 import type { LogItem } from '@/db/repos/day-log';
 import { useCalendar, useT } from '@/hooks';
 import { useSettledSections } from '@/hooks/use-agenda';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { groupBy } from '@/lib/collections';
 import { AGENDA_SECTIONS, type AgendaItem, type AgendaSection } from '@/lib/goals/agenda';
 import type { Day } from '@/lib/time/days';
@@ -30,6 +30,7 @@ export function Agenda({ day, items, log }: AgendaProps): ReactNode {
   const t = useT();
   const { today } = useCalendar();
   const { height } = useWindowDimensions();
+  const headStart = useHeadStart();
   const sections = groupBy(useSettledSections(items), ({ section }) => section);
   const entries = log.flatMap((item) => item.entries);
 
@@ -46,20 +47,19 @@ export function Agenda({ day, items, log }: AgendaProps): ReactNode {
     );
 
   return AGENDA_SECTIONS.map((section) => {
-    const listed = sections.get(section);
+    const waits = headStart && rowsBefore(section) * ROW_HEIGHT + HEADER >= height;
+    const listed = !waits && sections.get(section);
     return (
       listed && (
-        <InViewFirst key={section} inView={rowsBefore(section) * ROW_HEIGHT + HEADER < height}>
-          <Column role="group" aria-label={titleOf(section)}>
-            <Section title={titleOf(section)}>
-              <ShortList items={listed} most={mostIn(section)}>
-                {({ tracker, judgement }) => (
-                  <AgendaRow key={tracker.id} tracker={tracker} judgement={judgement} entries={entries} />
-                )}
-              </ShortList>
-            </Section>
-          </Column>
-        </InViewFirst>
+        <Column key={section} role="group" aria-label={titleOf(section)}>
+          <Section title={titleOf(section)}>
+            <ShortList items={listed} most={mostIn(section)}>
+              {({ tracker, judgement }) => (
+                <AgendaRow key={tracker.id} tracker={tracker} judgement={judgement} entries={entries} />
+              )}
+            </ShortList>
+          </Section>
+        </Column>
       )
     );
   });

@@ -6,7 +6,6 @@ import { ContextMenu } from '@/components/menus/context-menu';
 import { NO_STOP } from '@/components/menus/marks';
 import { ScreenOnly } from '@/components/share/screen-only';
 import { Card, Column, IconButton, ListCard } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/in-view-first';
 import { Reorderable } from '@/components/ui/reorderable';
 import { Section } from '@/components/ui/section';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -53,38 +52,40 @@ function Titled({ section: { kind, name }, alone, children }: SectionProps & { c
   );
 }
 
-export function TrackerSection({
-  scrollRef,
-  rowsReached,
-  ...props
-}: SectionProps & { scrollRef: RefObject<ScrollView | null>; rowsReached: number }): ReactNode {
+interface TrackerSectionProps extends SectionProps {
+  scrollRef: RefObject<ScrollView | null>;
+  /** How many of its rows have been scrolled near. The others are placeholders, or during the head start not drawn. */
+  rowsReached: number;
+  headStart: boolean;
+}
+
+export function TrackerSection({ scrollRef, rowsReached, headStart, ...props }: TrackerSectionProps): ReactNode {
   const app = useApp();
   const { split } = useLayout();
   const rows = (
     <Reorderable
       items={props.section.trackers}
       offscreen={rowsReached === 0}
-      renderItem={(tracker, index) => (
-        <InViewFirst inView={index < rowsReached}>
+      renderItem={(tracker, index) =>
+        (!headStart || index < rowsReached) && (
           <TrackerRow
             tracker={tracker}
             ruled={index > 0 && !split}
             offscreen={index >= rowsReached}
             scrollRef={scrollRef}
           />
-        </InViewFirst>
-      )}
+        )
+      }
       onMove={(ids, movedId) => void perform(app, arrangeTrackersOperation({ kind: props.section.kind, ids, movedId }))}
       onHold={(tracker) => openMenu('onTracker', { trackerId: tracker.id })}
       scrollRef={scrollRef}
     />
   );
+  if (headStart && rowsReached === 0) return null;
   return (
-    <InViewFirst inView={rowsReached > 0}>
-      <Titled {...props}>
-        {split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
-      </Titled>
-    </InViewFirst>
+    <Titled {...props}>
+      {split ? <View style={styles.bare}>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
+    </Titled>
   );
 }
 

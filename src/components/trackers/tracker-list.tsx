@@ -9,6 +9,7 @@ import { useLayout } from '@/context/layout';
 import { orderPicture, pictureHandlers, type Picture } from '@/context/pictures';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useOverviewsLoaded } from '@/hooks';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { clamp } from '@/lib/numbers/clamp';
 import { countedTrackers, FREE_TRACKER_LIMIT, owns } from '@/lib/purchases';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -43,6 +44,7 @@ export function TrackerList(): ReactNode {
   const { wide, split, touch } = useLayout();
   const showHidden = usePreference(SHOW_HIDDEN);
   const overviews = useOverviewsLoaded();
+  const headStart = useHeadStart(overviews.data !== undefined);
   const scrollRef = useRef<ScrollView>(null);
   const [rowsReached, onScroll] = useRowsReached();
   const [typed, setTyped] = useState('');
@@ -93,6 +95,7 @@ export function TrackerList(): ReactNode {
               section={section}
               alone={sections.length === 1}
               scrollRef={scrollRef}
+              headStart={headStart}
               rowsReached={clamp(rowsReached - listed.indexOf(section.trackers[0]), 0, section.trackers.length)}
             />
           ))

@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { Text } from '@/components/ui';
-import { InViewFirst } from '@/components/ui/in-view-first';
 import { Box } from '@/components/ui/primitives';
 import { SPACE } from '@/constants/tokens';
 import { themedStyles, useCalendar, useFormatContext, useT } from '@/hooks';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { useIsTiming } from '@/hooks/use-timers';
 import { cellName, describeCell } from '@/lib/week/cells';
 import { entryCount, takesEntries, type WeekRow } from '@/lib/week/rows';
@@ -158,11 +158,18 @@ export const lineCount = (rows: readonly WeekRow[]): number =>
   rows.length + rows.filter(({ heading }) => heading !== undefined).length;
 
 export function SheetRows({ rows, ...shared }: SheetRowsProps): ReactNode {
+  const headStart = useHeadStart();
   const tops = rowTops(rows, shared.metrics);
-  return rows.map((row, index) => (
-    <InViewFirst key={row.tracker.id} inView={tops[index] < shared.metrics.reach - CHROME}>
-      <SheetRow {...shared} row={row} index={index} line={1 + lineCount(rows.slice(0, index + 1))} top={tops[index]} />
-    </InViewFirst>
+  const drawn = headStart ? rows.filter((_, index) => tops[index] < shared.metrics.reach - CHROME) : rows;
+  return drawn.map((row, index) => (
+    <SheetRow
+      key={row.tracker.id}
+      {...shared}
+      row={row}
+      index={index}
+      line={1 + lineCount(rows.slice(0, index + 1))}
+      top={tops[index]}
+    />
   ));
 }
 
