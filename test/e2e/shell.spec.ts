@@ -89,3 +89,10 @@ test('screens that are rehearsed after a start never reach the page @desktop', a
   expect(await page.evaluate(() => window.strays)).toBe(0);
   await expect(page).toHaveTitle(/Charts/);
 });
+
+test('a browser that never says it is idle runs the app all the same @desktop', async ({ page }) => {
+  await page.addInitScript(() => delete window.requestIdleCallback);
+  await page.goto('/');
+  await button(page, 'Create a tracker').click();
+  await expect(dialog(page, 'New tracker')).toBeVisible();
+});

@@ -70,7 +70,8 @@ function Discarded({ onDone }: { onDone(): void }): ReactNode {
 export function Rehearsal(): ReactNode {
   const app = useApp();
   const catalog = useCatalog();
-  const [scenes] = useState(() => scenesFor(catalog));
+  // Safari doesn't say when it is idle.
+  const [scenes] = useState(() => ('requestIdleCallback' in window ? scenesFor(catalog) : []));
   const [{ next, playing }, setProgress] = useState({ next: 0, playing: false });
   const lastInputAt = useRef(-Infinity);
   const isOver = next === scenes.length;
