@@ -11,7 +11,7 @@ export function useSetOffers(form: TrackerForm): [TrackerForm, SetOffer | undefi
   // A set's title, or null once the user has chosen a single tracker.
   const [picked, setPicked] = useState<string | null>();
   if (form.text === '' && picked !== undefined) setPicked(undefined);
-  const sets = form.saved ? [] : setOffersFor(form.text, format);
+  const sets = form.saved ? [] : setOffersFor(form.text, format, form.bestLine);
   if (sets.length === 0) return [form, undefined];
 
   const chosen =

@@ -18,7 +18,7 @@ import { withSettingsConverted } from '@/lib/units/typed-settings';
 
 import type { ReadingListProps } from './reading-list';
 
-export interface TrackerForm extends Pick<FormState, 'line' | 'chips' | 'values' | 'checked'> {
+export interface TrackerForm extends Pick<FormState, 'line' | 'bestLine' | 'chips' | 'values' | 'checked'> {
   /** The tracker being edited. */
   saved: Tracker | undefined;
   /** What the Name field holds. */

@@ -3,7 +3,7 @@ import { planAdoption, type Adoption, type Plan } from '@/lib/checkins/adoption'
 import type { Blueprint } from '@/lib/checkins/blueprint';
 import { isAsNeeded } from '@/lib/goals/schedule';
 import { describeSchedule } from '@/lib/goals/words';
-import { readTrackerLine } from '@/lib/phrases/tracker-line';
+import { readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
 import type { TrackerSchedule } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -107,7 +107,7 @@ function templatesNamed(format: FormatContext, typed: string): SetOffer[] {
 }
 
 /** The sets that a new tracker's line may mean: a blood pressure, a lift with its reps, or templates of that name. */
-export function setOffersFor(line: string, format: FormatContext): SetOffer[] {
+export function setOffersFor(line: string, format: FormatContext, alreadyRead?: TrackerLine): SetOffer[] {
   if (line.length > LONGEST_LINE) return [];
   const [, lifted, unit = '', unitAfterReps = unit] = LIFT.exec(line.trim()) ?? [];
   if (lifted) {
@@ -115,7 +115,7 @@ export function setOffersFor(line: string, format: FormatContext): SetOffer[] {
     const named = findUnit(unitAfterReps, { units, region: format.locale.region, toward: units.get('kg') });
     return [lift(format, capitalised(lifted), units.conversion(named?.id ?? null, 'kg') ? named?.id : undefined)];
   }
-  const { name, understood } = readTrackerLine(line, format);
+  const { name, understood } = alreadyRead ?? readTrackerLine(line, format);
   const isPressure = BLOOD_PRESSURE.test(fold(name)) && !NOT_A_READING.test(fold(line));
   // In English, "Tension" is a feeling.
   const isFeeling = /^tension$/i.test(name) && format.locale.language === 'en';

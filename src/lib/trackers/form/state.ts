@@ -25,6 +25,8 @@ export interface FormInput {
 
 export interface FormState {
   line: TrackerReading;
+  /** The line as it reads before any way of tracking is picked. */
+  bestLine: TrackerReading;
   chips: Part[];
   values: FormValues;
   checked: CheckedForm;
@@ -60,6 +62,7 @@ export const withPick = (input: Omit<FormInput, 'text'>, picked: Metric): Omit<F
 
 export function newTrackerState({ text, dismissed, byHand, picked }: FormInput, context: LineContext): FormState {
   const readings = readingsOf(text, context, dismissed);
+  const [bestLine] = readings;
   const placeOf = (metric: Metric): number =>
     readings.findIndex((other) => metricKey(other.metric, context.catalog) === metricKey(metric, context.catalog));
   // A pick outlasts further typing. Where the name no longer suggests it, it takes the last place.
@@ -88,7 +91,7 @@ export function newTrackerState({ text, dismissed, byHand, picked }: FormInput, 
         },
   );
   const changed = text.trim() !== '' || !dequal(values, newValues(line, {}, context));
-  return { line, values, checked, offers, chosen, changed, chips: activeParts(line, byHand) };
+  return { line, bestLine, values, checked, offers, chosen, changed, chips: activeParts(line, byHand) };
 }
 
 /** A saved tracker's fields for another way of tracking. Stars become a scale of the same length, and back. */
@@ -115,5 +118,14 @@ export function savedTrackerState(
   const checked = checkForm(values, context, saved.id);
   const { typedBefore, ...shown } = values;
   const changed = !dequal(shown, savedValues(saved, own.unit, context));
-  return { line, values, checked, changed, chips: [], offers: [{ metric: line.metric, checked }], chosen: 0 };
+  return {
+    line,
+    bestLine: line,
+    values,
+    checked,
+    changed,
+    chips: [],
+    offers: [{ metric: line.metric, checked }],
+    chosen: 0,
+  };
 }
