@@ -9,7 +9,6 @@ import type { Preferences } from '@/platform/preferences/types';
 export interface Preference<Value> {
   name: string;
   initial: Value;
-  allows?(value: Value): boolean;
 }
 
 /** Null follows the system. */
@@ -18,6 +17,9 @@ export const PERIOD: Preference<Period> = { name: 'period', initial: 'week' };
 export const SHOW_HIDDEN: Preference<boolean> = { name: 'showHidden', initial: false };
 
 const useValues = create<Record<string, unknown>>(() => ({}));
+
+/** By the preference's name. */
+const guards = new Map<string, (value: unknown) => boolean>();
 
 const valueIn = <Value>(values: Record<string, unknown>, { name, initial }: Preference<Value>): Value =>
   (values[name] as Value | undefined) ?? initial;
@@ -29,13 +31,13 @@ export const readPreference = <Value>(preference: Preference<Value>): Value =>
   valueIn(useValues.getState(), preference);
 
 export function setPreference<Value>(preference: Preference<Value>, value: Value): void {
-  if (readPreference(preference) === value || preference.allows?.(value) === false) return;
+  if (readPreference(preference) === value || guards.get(preference.name)?.(value) === false) return;
   useValues.setState({ [preference.name]: value });
 }
 
 /** Has every change approved first, whichever screen or command makes it. */
 export function guardPreference<Value>(preference: Preference<Value>, allows: (value: Value) => boolean): void {
-  preference.allows = allows;
+  guards.set(preference.name, (value) => allows(value as Value));
 }
 
 export function watchPreference<Value>(preference: Preference<Value>, onChange: () => void): void {

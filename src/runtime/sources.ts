@@ -30,21 +30,21 @@ export async function refreshSource(app: App, id: string, { whole = false } = {}
   if (config !== configOf(app.store.catalog, id)) await refreshDueSources(app, 'timer');
 }
 
-async function refreshDueSources(app: App, occasion: RefreshTrigger): Promise<void> {
+async function refreshDueSources(app: App, trigger: RefreshTrigger): Promise<void> {
   const { clock, catalog } = app.store;
   const trackers = living(catalog.records, 'connectedTracker');
   if (trackers.length === 0) return;
   if (trackers.some(({ id }) => !useSources.getState().states[id])) await showStates(app);
   const { states } = useSources.getState();
   const due = trackers.filter(({ id, sourceConfig }) =>
-    isDue(sourceConfig, states[id], { clock, dayStart: catalog.dayStart, occasion }),
+    isDue(sourceConfig, states[id], { clock, dayStart: catalog.dayStart, trigger }),
   );
   await Promise.all(due.map(({ id }) => refreshSource(app, id)));
 }
 
 /** Keeps connected trackers fresh while the app is open. */
 export function startSources(app: App): void {
-  const check = (occasion: RefreshTrigger): void => void refreshDueSources(app, occasion).catch(notifyFailure);
+  const check = (trigger: RefreshTrigger): void => void refreshDueSources(app, trigger).catch(notifyFailure);
   setInterval(() => check('timer'), MINUTE);
   app.services.lifecycle.onResume(() => check('waking'));
   app.services.lifecycle.onReconnect(() => check('waking'));

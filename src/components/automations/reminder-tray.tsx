@@ -12,7 +12,7 @@ import { themedStyles, useFormatContext, useT } from '@/hooks';
 import { reminderFor, type Occurrence } from '@/lib/automations/reminders';
 import { answerReminder, snooze } from '@/runtime/automations/answering';
 
-import { useOccasion } from './use-occasion';
+import { useDayAndTime } from './use-day-and-time';
 
 const MOST_SHOWN = { wide: 3, narrow: 1 };
 /** Clear of a page's title and its buttons. */
@@ -22,7 +22,7 @@ function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
   const app = useApp();
   const styles = useStyles();
   const format = useFormatContext();
-  const occasion = useOccasion();
+  const dayAndTime = useDayAndTime();
   const { t } = format;
   const { target, moment } = reminder;
   const { title, logLabel, snoozeLabel } = reminderFor(format, reminder);
@@ -35,7 +35,7 @@ function ReminderCard({ reminder }: { reminder: Occurrence }): ReactNode {
           <Text variant="strong" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="fine">{t('automations.reminder.due', { when: occasion(moment) })}</Text>
+          <Text variant="fine">{t('automations.reminder.due', { when: dayAndTime(moment) })}</Text>
         </Column>
         <IconButton
           icon="close"

@@ -11,13 +11,13 @@ import { wallTime } from '@/lib/time/days';
 
 import { familyOf, useWhereItRuns } from './families';
 import { RuleSentence } from './rule-sentence';
-import { useOccasion } from './use-occasion';
+import { useDayAndTime } from './use-day-and-time';
 
 const TIMES_SHOWN = 4;
 
 export function RulePreview({ rule }: { rule: RuleFields }): ReactNode {
   const t = useT();
-  const occasion = useOccasion();
+  const dayAndTime = useDayAndTime();
   const whereItRuns = useWhereItRuns();
   const next = nextOccurrences(rule.cron, TIMES_SHOWN, useServices().clock);
   return (
@@ -33,7 +33,7 @@ export function RulePreview({ rule }: { rule: RuleFields }): ReactNode {
             <Row key={wallTime(moment)} gap="sm">
               <Icon name="time-outline" size={16} />
               <Text variant="small" fill>
-                {capitalised(occasion(moment))}
+                {capitalised(dayAndTime(moment))}
               </Text>
             </Row>
           ))}

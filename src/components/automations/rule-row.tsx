@@ -18,7 +18,7 @@ import { openRule, switchRuleOperation } from '@/operations/automations';
 import { perform } from '@/operations/perform';
 
 import { RuleSentence } from './rule-sentence';
-import { useOccasion } from './use-occasion';
+import { useDayAndTime } from './use-day-and-time';
 
 function fenceTrouble(catalog: Catalog, { enabled, place }: Rule, limit: number | undefined): Message | undefined {
   if (!enabled || !place || limit === undefined) return undefined;
@@ -29,14 +29,14 @@ function fenceTrouble(catalog: Catalog, { enabled, place }: Rule, limit: number 
 export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }): ReactNode {
   const app = useApp();
   const format = useFormatContext();
-  const occasion = useOccasion();
+  const dayAndTime = useDayAndTime();
   const { t, catalog, locale } = format;
   const { geofences, clock } = app.services;
   const trouble = ruleTrouble(catalog, rule, locale) ?? fenceTrouble(catalog, rule, geofences?.limit);
   const lastAt = useLastFired(rule.id);
   // A device with a fast clock may have been the last to fire it.
   const isMisdated = isFuture(lastAt ?? 0, clock);
-  const last = lastAt && t('automations.list.last', { when: occasion(momentAt(lastAt, clock)) });
+  const last = lastAt && t('automations.list.last', { when: dayAndTime(momentAt(lastAt, clock)) });
 
   return (
     <ContextMenu kind="onAutomation" target={{ automationId: rule.id }} style={styles.row}>
@@ -45,7 +45,7 @@ export function RuleRow({ rule, next }: { rule: Rule; next: Moment | undefined }
           <Row wrap style={styles.facts}>
             {next && !trouble && (
               <Text variant="fine" tone="tint">
-                {t('automations.list.next', { when: occasion(next) })}
+                {t('automations.list.next', { when: dayAndTime(next) })}
               </Text>
             )}
             {!isMisdated && <Text variant="fine">{last || t('automations.list.never')}</Text>}

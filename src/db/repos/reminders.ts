@@ -2,7 +2,7 @@ import { extent } from 'd3-array';
 
 import type { Reader } from '@/db/reader';
 import { keepsQuiet } from '@/lib/automations/quiet';
-import type { Outlook } from '@/lib/automations/reminder-plan';
+import type { UpcomingReminders } from '@/lib/automations/reminder-plan';
 import { isMissed, ringsAt, type Occurrence } from '@/lib/automations/reminders';
 import { activeRules, type ActiveRule } from '@/lib/automations/rules';
 import {
@@ -78,7 +78,11 @@ export async function loadUpcoming(
 const LOOK_AHEAD = 60;
 
 /** When these reminders come round, and which of those times should ring. */
-export async function loadOutlook(reader: Reader, rules: readonly ActiveRule[], region: Region): Promise<Outlook> {
+export async function loadUpcomingReminders(
+  reader: Reader,
+  rules: readonly ActiveRule[],
+  region: Region,
+): Promise<UpcomingReminders> {
   const { clock, sql } = reader;
   const { reminded, snoozed } = await readRuleState(sql);
   const series = rules.flatMap(({ rule, target }) =>

@@ -14,7 +14,7 @@ export interface Series {
   occurrences: Occurrence[];
 }
 
-export interface Outlook {
+export interface UpcomingReminders {
   series: Series[];
   /** The occurrences that should ring. All others are exceptions. */
   wanted: ReadonlySet<Occurrence>;
@@ -29,7 +29,7 @@ interface Alarm {
  * Neither system can leave one occurrence out of a repeating alarm. So a daily time with an exception splits into its
  * weekdays, and only the weekday that has the exception is planned date by date.
  */
-function alarmsFor({ cycle, occurrences }: Series, wanted: Outlook['wanted']): Alarm[] {
+function alarmsFor({ cycle, occurrences }: Series, wanted: UpcomingReminders['wanted']): Alarm[] {
   const isWanted = (one: Occurrence): boolean => wanted.has(one);
   const byDate = (run: Occurrence[]): Alarm[] =>
     run.filter(isWanted).map((first) => ({ first, timing: { repeat: 'never', wall: wallTime(ringsAt(first)) } }));
@@ -48,7 +48,11 @@ function alarmsFor({ cycle, occurrences }: Series, wanted: Outlook['wanted']): A
 }
 
 /** What to hand to a phone that holds `limit` alarms. Past that, the ones that ring soonest are kept. */
-export function planReminders(format: FormatContext, { series, wanted }: Outlook, limit: number): PlannedReminder[] {
+export function planReminders(
+  format: FormatContext,
+  { series, wanted }: UpcomingReminders,
+  limit: number,
+): PlannedReminder[] {
   return series
     .flatMap((one) => alarmsFor(one, wanted))
     .sort((a, b) => ringsAt(a.first).at - ringsAt(b.first).at)

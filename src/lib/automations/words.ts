@@ -47,7 +47,7 @@ function atTimes(format: FormatContext, days: string, moments: readonly Moment[]
 }
 
 /** "tomorrow at 9:00 AM", by the calendar. */
-export function describeOccasion(format: FormatContext, moment: Moment, now: Moment): string {
+export function describeDayAndTime(format: FormatContext, moment: Moment, now: Moment): string {
   const { t, locale } = format;
   const [day, today] = [dayOf(moment, 0), dayOf(now, 0)];
   const near = (['yesterday', 'today', 'tomorrow'] as const)[day - today + 1];

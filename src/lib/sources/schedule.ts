@@ -38,15 +38,15 @@ export type RefreshTrigger = 'timer' | 'waking';
 export function isDue(
   config: SourceConfig,
   state: SourceState | undefined,
-  { clock, dayStart, occasion }: { clock: Clock; dayStart: number; occasion: RefreshTrigger },
+  { clock, dayStart, trigger }: { clock: Clock; dayStart: number; trigger: RefreshTrigger },
 ): boolean {
   if (state?.fingerprint !== fingerprintOf(config)) return true;
   const length = LENGTHS[config.measure === 'web' ? config.every : 'quarterHour'];
   const waited = Math.abs(clock.now() - state.triedAt);
   if (state.failure) {
-    return occasion === 'waking' || waited >= Math.min(length, FIRST_RETRY * 2 ** (state.failure.inARow - 1));
+    return trigger === 'waking' || waited >= Math.min(length, FIRST_RETRY * 2 ** (state.failure.inARow - 1));
   }
-  if (config.measure !== 'web') return waited >= (occasion === 'waking' ? MINUTE : length);
+  if (config.measure !== 'web') return waited >= (trigger === 'waking' ? MINUTE : length);
   return !state.read || !inSameInterval(state.read, momentNow(clock), config.every, dayStart);
 }
 

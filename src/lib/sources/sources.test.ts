@@ -106,12 +106,12 @@ describe('when a source is due', () => {
     [steps, 0, 5 * MINUTE, 'timer', false],
     [steps, 0, 5 * MINUTE, 'waking', true],
     [steps, 0, -HOUR, 'timer', true],
-  ])('%j after %i failures and %i ms, on %s: %s', (config: any, inARow, waited, occasion: any, due) => {
+  ])('%j after %i failures and %i ms, on %s: %s', (config: any, inARow, waited, trigger: any, due) => {
     const clock = new FakeClock();
     const failure = inARow ? ({ key: 'sources.problem.failed', inARow } as const) : undefined;
     const state = { fingerprint: fingerprintOf(config), triedAt: clock.now(), read: momentNow(clock), failure };
     clock.advance(waited);
-    expect(isDue(config, state, { clock, dayStart: 0, occasion })).toBe(due);
-    expect(isDue(config, { ...state, fingerprint: 'other' }, { clock, dayStart: 0, occasion })).toBe(true);
+    expect(isDue(config, state, { clock, dayStart: 0, trigger })).toBe(due);
+    expect(isDue(config, { ...state, fingerprint: 'other' }, { clock, dayStart: 0, trigger })).toBe(true);
   });
 });

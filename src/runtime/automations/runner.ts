@@ -4,7 +4,7 @@ import { crossFence, dropDuplicateVisits, noteWatched } from '@/actions/automati
 import { noteReminded } from '@/actions/automations/reminders';
 import { noteMissingStarts } from '@/actions/automations/save';
 import { logDue, overdueSchedules } from '@/actions/automations/schedules';
-import { loadDueReminders, loadOutlook, type DueReminders } from '@/db/repos/reminders';
+import { loadDueReminders, loadUpcomingReminders, type DueReminders } from '@/db/repos/reminders';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { oneAtATime } from '@/lib/async/one-at-a-time';
@@ -134,8 +134,8 @@ export class AutomationRunner {
     const active = activeRules(store.catalog);
     const isAllowed = (await permission.status()) === 'granted';
     const reminding = active.filter(({ rule }) => isAllowed && rule.action === 'remind');
-    const outlook = await store.read((reader) => loadOutlook(reader, reminding, formatContext().locale));
-    await whileClosed.plan(planReminders(formatContext(), outlook, whileClosed.limit));
+    const upcoming = await store.read((reader) => loadUpcomingReminders(reader, reminding, formatContext().locale));
+    await whileClosed.plan(planReminders(formatContext(), upcoming, whileClosed.limit));
     await whileClosed.keepWaking(active.some(({ rule }) => rule.trigger !== 'onEntry'));
   }
 }
