@@ -10,6 +10,7 @@ import { loadDayLog } from '@/db/repos/day-log';
 import { loadOverviews } from '@/db/repos/overview';
 import { loadSeries } from '@/db/repos/series';
 import { loadKeptDays, loadStreak } from '@/db/repos/streaks';
+import { loadWeek } from '@/db/repos/week';
 import { describeAggregate } from '@/lib/entries/describe';
 import { readLogDays } from '@/lib/phrases/log-days';
 import { loadDateReader } from '@/lib/phrases/log-line';
@@ -17,6 +18,7 @@ import { ALL_DAYS, HOUR, MINUTE, momentAt } from '@/lib/time/days';
 import { describeOverview } from '@/lib/trackers/overview';
 import { periodFigures } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
+import { weekFigure } from '@/lib/week/figures';
 
 import { charting } from '../../../test/support/charts';
 import { act } from '../../../test/support/store';
@@ -123,6 +125,38 @@ test('an interval is counted from the last time', async () => {
   expect([await status(plants), await streak(plants)]).toEqual(['Due today', '3 in a row']);
   await act(store, logEntry, { trackerId: plants.id, value: 1 });
   expect([await status(plants), await streak(plants)]).toEqual(['Due Saturday', '4 in a row']);
+});
+
+describe('a weekly chore is due once a week, however long it is overdue', () => {
+  const WEEKLY = { ...YES_NO, schedule: { every: 1, unit: 'week' } };
+  const blank = (count) => times(count, null);
+
+  test.each([
+    ['missed since Sunday', [1, ...blank(10)], '1 of 2'],
+    ['done three days late', [1, ...blank(9), 1, null], '2 of 2'],
+    ['left out one week', [1, ...blank(13), 1, null], '2 of 3'],
+    ['left for 18 days', [1, ...blank(24)], '1 of 4'],
+    ['never done', [0, ...blank(9)], '0 of 2'],
+    ['done early', [1, null, 1, null], '2 of 2'],
+  ])('%s', async (_, days, figure) => {
+    const { store, calendar, track } = await notebook();
+    const chore = await track(WEEKLY, days);
+    const { kept, of } = await store.read((reader) => loadKeptDays(reader, chore, ALL_DAYS, calendar));
+    expect(`${kept} of ${of}`).toBe(figure);
+  });
+
+  test.each([7, 9, 16])('last done %i days ago, it is due once in the week sheet', async (daysAgo) => {
+    const { store, calendar, today, track, format } = await notebook();
+    const { id } = await track(WEEKLY, [1, ...blank(daysAgo)]);
+    const days = times(7, (index) => today - 2 + index);
+    async function figure() {
+      const [row] = await store.read((reader) => loadWeek(reader, days, calendar, false));
+      return weekFigure(format(), row, today).figure;
+    }
+    expect(await figure()).toBe('0 of 1');
+    await act(store, logEntry, { trackerId: id, value: 1 });
+    expect(await figure()).toBe('1 of 1');
+  });
 });
 
 describe('a changed goal', () => {

@@ -56,6 +56,8 @@ export interface Judgement {
   dayOff: DayOff | null;
   /** When it is due: the day itself, an earlier one if it is overdue, or the next. Null if it never is. */
   dueOn: Day | null;
+  /** The day itself or, while a chore is overdue, the day on which it last fell due. */
+  fellDue: Day;
 }
 
 /** A meter's rise is shared out over days on which nobody read it. */
@@ -69,10 +71,13 @@ function resetsInterval(history: DayHistory, logged: LoggedDay): boolean {
   return isWithin(goalKindOf(goal).bounds!(goal), aggregateDays(history, [logged]));
 }
 
-/** The due day as seen from the start of `day`. One that falls on a day off moves to the first day after it. */
-function dueFrom(history: DayHistory, schedule: TrackerSchedule, day: Day): Day | null {
+/**
+ * The due day as seen from the start of `day`. One that falls on a day off moves to the first day after it. A chore
+ * that was never done is due from `since`.
+ */
+function dueFrom(history: DayHistory, schedule: TrackerSchedule, day: Day, since = day): Day | null {
   if (isAsNeeded(schedule)) return null;
-  let due = day;
+  let due = since;
   if ('every' in schedule) {
     const last = lastBefore(history, day, (logged) => resetsInterval(history, logged));
     if (last) due = dayAfter(last.day, schedule.every, schedule.unit);
@@ -84,6 +89,12 @@ function dueFrom(history: DayHistory, schedule: TrackerSchedule, day: Day): Day 
     else return due;
   }
   return null;
+}
+
+/** A chore that is left undone falls due again after each whole interval, and not on every day. */
+function lastFellDue(schedule: TrackerSchedule, firstDue: Day, day: Day): Day {
+  if (!('every' in schedule) || day <= firstDue) return day;
+  return day - ((day - firstDue) % (dayAfter(firstDue, schedule.every, schedule.unit) - firstDue));
 }
 
 /** The verdict on a period that has to keep within a goal's bounds. */
@@ -113,7 +124,8 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   const schedule = scheduleOf(plan, history.measure);
   const period = rangeOf(periodOf(goal) ?? 'day', day, weekStart);
   const isOneDay = period.from === period.to;
-  const from = goal?.since ?? Math.max(plan.from, history.start);
+  const planStart = Math.max(plan.from, history.start);
+  const from = goal?.since ?? planStart;
   const query = goal && { history, goal, day, period, from, today };
   const progress = query && kind!.progress(query);
 
@@ -142,6 +154,7 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   const isWanted = isScheduled && !dayOff && (isOneDay || isPressing(goal!, schedule, day === today));
   // One reading keeps the streak, and the others are asked for only while they can still be taken.
   const wantsMore = day === today && logged !== undefined && logged.entries < timesADay(schedule);
+  const firstDue = isScheduled && 'every' in schedule ? dueFrom(history, schedule, day, planStart)! : day;
   return {
     day,
     period,
@@ -156,5 +169,17 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
     isLeft: (isUnmet && isWanted && !isAnswered) || (wantsMore && isScheduled && !dayOff),
     dayOff,
     dueOn: resets ? dueFrom(history, schedule, day + 1) : dueOn,
+    fellDue: lastFellDue(schedule, Math.max(firstDue, planStart), day),
   };
 }
+
+export interface AskedDay extends Pick<Judgement, 'fellDue'> {
+  isKept: boolean;
+}
+
+/**
+ * How many times something was due on the days that asked for it, from `from` on. The days that a chore stays overdue
+ * are one time, which counts where it fell due and where it was done.
+ */
+export const timesDue = (asked: readonly AskedDay[], from: Day): number =>
+  new Set(asked.flatMap(({ fellDue, isKept }) => (isKept || fellDue >= from ? fellDue : []))).size;

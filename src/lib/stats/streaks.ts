@@ -1,9 +1,9 @@
-import { sum } from 'd3-array';
+import { range, sum } from 'd3-array';
 
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { goalKindOf, goalOf, isQuitting, periodOf } from '@/lib/goals';
 import { planOn, type DayHistory } from '@/lib/goals/history';
-import { isNeutral, judgeDay } from '@/lib/goals/judge';
+import { isNeutral, judgeDay, timesDue, type AskedDay } from '@/lib/goals/judge';
 import { DAILY, isAsNeeded, isDaily, scheduleOf } from '@/lib/goals/schedule';
 import { measureOf } from '@/lib/kinds';
 import type { Goal } from '@/lib/records';
@@ -31,6 +31,8 @@ export interface Streak {
   kept: DayRange[];
   /** The days that were missed or are still open. Nothing was asked of a day that is in neither list. */
   unkept: DayRange[];
+  /** For each day on which a chore was overdue, the day that it fell due. */
+  overdue: Partial<Record<Day, Day>>;
 }
 
 /** The streaks that a tracker has, its usual one first. Null stands for all trackers together. */
@@ -74,13 +76,15 @@ export function streakOf(given: DayHistory, basis: StreakBasis, calendar: Calend
   const span = periodOf(plan.goal) ?? 'day';
   const [kept, unkept]: DayRange[][] = [[], []];
   const stretches: DayRange[][] = [[]];
+  const overdue: Streak['overdue'] = {};
   // What counted before quitting, such as a yes, is no day free.
   const first = isQuitting(plan) ? (plan.goal?.since ?? Math.max(plan.from, history.start)) : history.start;
   for (let day = calendar.today; day >= first;) {
-    const { period, verdict, counts } = judgeDay(history, day, calendar);
+    const { period, verdict, counts, fellDue } = judgeDay(history, day, calendar);
     const days = { from: period.from, to: day };
     if (counts) for (const list of [kept, stretches[stretches.length - 1]]) addEarlier(list, days);
     else if (!isNeutral(verdict) && (verdict === 'missed' || !isQuitting(plan))) addEarlier(unkept, days);
+    if (fellDue < day) overdue[day] = fellDue;
     if (verdict === 'missed') stretches.push([]);
     day = period.from - 1;
   }
@@ -102,6 +106,7 @@ export function streakOf(given: DayHistory, basis: StreakBasis, calendar: Calend
     runs: runs.reverse(),
     kept: kept.reverse(),
     unkept: unkept.reverse(),
+    overdue,
   };
 }
 
@@ -117,8 +122,18 @@ export interface Tally {
 }
 
 /** "4 of 8": how many of a streak's spans were kept within some days. */
-export function tallyOf({ kept, unkept, span }: Streak, within: DayRange, weekStart: number): Tally {
+export function tallyOf({ kept, unkept, span, overdue }: Streak, within: DayRange, weekStart: number): Tally {
   const inside = (ranges: DayRange[]): DayRange[] =>
     ranges.map(({ from, to }) => ({ from: Math.max(from, within.from), to: Math.min(to, within.to) }));
-  return { kept: spansIn(inside(kept), span, weekStart), of: spansIn(inside([...kept, ...unkept]), span, weekStart) };
+  const asked = (ranges: DayRange[], isKept: boolean): AskedDay[] =>
+    inside(ranges).flatMap(({ from, to }) =>
+      range(from, to + 1).map((day) => ({ fellDue: overdue[day] ?? day, isKept })),
+    );
+  return {
+    kept: spansIn(inside(kept), span, weekStart),
+    of:
+      span === 'day'
+        ? timesDue([...asked(kept, true), ...asked(unkept, false)], within.from)
+        : spansIn(inside([...kept, ...unkept]), span, weekStart),
+  };
 }

@@ -1,7 +1,7 @@
 import type { Tracker } from '@/lib/catalog';
 import { describeTotals } from '@/lib/entries/facts';
 import { isQuitting, periodOf } from '@/lib/goals';
-import { isNeutral } from '@/lib/goals/judge';
+import { isNeutral, timesDue } from '@/lib/goals/judge';
 import { isAsNeeded } from '@/lib/goals/schedule';
 import { standingOf } from '@/lib/goals/words';
 import { hasFormula, hasSetting, measureOf } from '@/lib/kinds';
@@ -25,7 +25,10 @@ export interface WeekFigure {
 function yesFigure({ t }: FormatContext, { cells }: WeekRow): string {
   const days = cells.map(({ judgement }) => judgement);
   const done = days.filter(({ isDone }) => isDone).length;
-  const due = days.filter(({ isDone, verdict }) => isDone || !isNeutral(verdict)).length;
+  const asked = days.flatMap(({ fellDue, isDone, verdict }) =>
+    isDone || !isNeutral(verdict) ? { fellDue, isKept: isDone } : [],
+  );
+  const due = Math.max(done, timesDue(asked, days[0].day));
   const hasDueDays = days.every(({ schedule, period }) => !isAsNeeded(schedule) && period.from === period.to);
   return due === 0 ? '' : hasDueDays ? t('week.figure.of', { done, due }) : t('week.figure.days', { count: done });
 }
