@@ -10,14 +10,13 @@ import { useLayout } from '@/context/layout';
 import { useFormatContext, useTheme } from '@/hooks';
 import { percentOf } from '@/lib/charts/words';
 import { formatNumber } from '@/lib/numbers/format';
-import { isGoal, type Recap } from '@/lib/recap';
+import type { Habit, Recap } from '@/lib/recap';
 
-export function RecapHero({ recap, name }: { recap: Recap; name: string }): ReactNode {
+export function RecapHero({ recap, goals, name }: { recap: Recap; goals: Habit[]; name: string }): ReactNode {
   const format = useFormatContext();
   const theme = useTheme();
   const { wide } = useLayout();
   const { t, locale } = format;
-  const goals = recap.habits.filter(isGoal);
   const [kept, due] = [sum(goals, (goal) => goal.kept), sum(goals, (goal) => goal.of)];
   return (
     <Column gap="lg" style={[styles.hero, { backgroundColor: theme.tint.fill }]}>

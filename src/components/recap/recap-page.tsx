@@ -10,7 +10,8 @@ import { describePeriod } from '@/lib/charts/period-words';
 import { listedName } from '@/lib/checkins/pairs';
 import { looksLikeMedicine } from '@/lib/goals/doses';
 import { markersOf } from '@/lib/markers';
-import { isGoal, type Comparison, type Habit, type Recap } from '@/lib/recap';
+import type { Comparison, Habit, Recap } from '@/lib/recap';
+import { goalsAmong } from '@/lib/recap/goals';
 import type { RecapPeriod } from '@/lib/recap/period';
 import { daysIn, inRange } from '@/lib/time/days';
 import { formatDay } from '@/lib/time/format';
@@ -56,11 +57,11 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
   const markers = markersOf(catalog, trackersOnShow(catalog, usePreference(SHOW_HIDDEN))).filter(({ day }) =>
     inRange(day, range),
   );
-  const streaks = habits
+  const goals = goalsAmong(habits, locale);
+  const streaks = goals
     .flatMap(({ longest, ...habit }) => (longest ? { ...habit, longest } : []))
     .sort((a, b) => daysIn(b.longest) - daysIn(a.longest));
   const habitOf = ({ tracker }: Comparison): Habit | undefined => habits.find((habit) => habit.tracker === tracker);
-  const goals = habits.filter(isGoal);
   // A month's milligrams answer nothing that the days on which it was taken don't.
   const totals = comparisons.filter(
     ({ tracker }) => !looksLikeMedicine(tracker) || !goals.some((goal) => goal.tracker === tracker),
@@ -71,6 +72,7 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
     <Column gap="xl">
       <RecapHero
         recap={recap}
+        goals={goals}
         name={`${t(`recap.of.${of.period}`)} · ${describePeriod(format, calendar, of.period, of.shift)}`}
       />
       <Halves gap="xl" style={inColumns && styles.halves}>

@@ -4,7 +4,6 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { isLimit } from '@/lib/goals';
 import { looksLikeMedicine } from '@/lib/goals/doses';
 import { daysWithin, type DayHistory } from '@/lib/goals/history';
-import { isAsNeeded } from '@/lib/goals/schedule';
 import { hasFormula, hasSetting, measureOf } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Stored } from '@/lib/records';
@@ -159,10 +158,6 @@ export function longestRun(days: readonly boolean[]): number {
   let length = 0;
   return max(days, (isOn) => (length = isOn ? length + 1 : 0)) ?? 0;
 }
-
-/** A bare yes/no may be a symptom, so only what has a goal or a schedule counts as something to keep. */
-export const isGoal = ({ tracker, basis }: Habit): boolean =>
-  basis === 'goal' || (tracker.schedule !== null && !isAsNeeded(tracker.schedule));
 
 const DAYS_TO_LOOK_BACK = 7;
 

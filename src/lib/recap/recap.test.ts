@@ -3,9 +3,11 @@ import { expect, test } from 'vitest';
 import { logEntry } from '@/actions/entries';
 import { addPause } from '@/actions/pauses';
 import { loadRecap } from '@/db/repos/recap';
+import { localeFor } from '@/lib/text/locale';
 
 import { charting } from '../../../test/support/charts';
 import { act } from '../../../test/support/store';
+import { goalsAmong } from './goals';
 import { usualRecap } from './index';
 
 const goal = (value, per, direction = 'atLeast') => ({ goal: { value, per, direction, unitId: null } });
@@ -22,6 +24,7 @@ async function reviewing() {
         before?.value,
       ]),
       habits: recap.habits.map(({ tracker, kept, of, longest }) => [tracker.name, kept, of, longest?.length]),
+      goals: goalsAmong(recap.habits, localeFor('en-US')).map(({ tracker }) => tracker.name),
       bests: recap.bests.map(({ tracker, kind, value, previous, day }) => [
         tracker.name,
         kind,
@@ -85,6 +88,18 @@ test('this week is compared on its finished days, and an open goal is not yet mi
     ],
     habits: [['Water', 2, 2, 2]],
   });
+});
+
+test('a plain yes/no is a goal to keep, unless a yes is bad news or it is never due', async () => {
+  const { track, review } = await reviewing();
+  const days = [1, null, 1, 1, null];
+  for (const name of ['Floss', 'Migraine', 'No sugar']) await track({ name, kind: 'yesno' }, days);
+  await track({ name: 'Haircut', kind: 'yesno', schedule: { weekdays: [] } }, days);
+  const { goals, habits } = await review('month', 0);
+  expect([goals, habits[0]]).toEqual([
+    ['Floss', 'No sugar'],
+    ['Floss', 3, 4, 2],
+  ]);
 });
 
 test('a hidden tracker gives a review no figure, count or photo', async () => {

@@ -24,6 +24,8 @@ export type Trait =
   | 'dose'
   /** People cut down on it, so an amount is the most they want. */
   | 'curbed'
+  /** Nobody wants it to happen. */
+  | 'symptom'
   /** People want more of it, even of something that is otherwise curbed: "Save money". */
   | 'wanted'
   /** Time or money, which is spent "in" things that are not units. */

@@ -5,6 +5,7 @@ export const SYMPTOMS: Topic[] = [
   {
     look: ['bandage', 'red'],
     metrics: 'scale done count',
+    traits: ['symptom'],
     en: `pain, pains, ache, aches, soreness, sore, stiffness, nausea, itch, itching, itchiness, bloating, bloat,
       cramps, cramping, dizziness, vertigo, tinnitus, congestion, swelling, inflammation, numbness, tingling,
       heartburn, reflux, acid reflux, gerd, indigestion, constipation, eczema, psoriasis, rosacea, acne, rash, hives,
@@ -25,12 +26,14 @@ export const SYMPTOMS: Topic[] = [
   {
     look: ['bandage', 'red'],
     metrics: 'scale done count h',
+    traits: ['symptom'],
     en: 'headache, migraine, 🤕',
     es: 'dolor de cabeza, migrana, jaqueca, cefalea',
   },
   {
     look: ['bandage', 'red'],
     metrics: 'count done scale',
+    traits: ['symptom'],
     en: `seizure, attack, panic attack, episode, hot flash, hot flush, nosebleed, palpitation, vomit, vomiting, sneeze,
       sneezing, spasm, cramp, tic, fall, faint, pimple, breakout, hypo, hiccup, diarrhea, diarrhoea, accident, leak,
       injury, aura, compulsion, intrusive thought, intrusive thoughts, negative thoughts, flashback, outburst`,
@@ -41,6 +44,7 @@ export const SYMPTOMS: Topic[] = [
   {
     look: ['bandage', 'red'],
     metrics: 'done scale count',
+    traits: ['symptom'],
     en: `flare, flare up, flareup, sick, ill, cold, flu, cold sore, night sweats, insomnia, bruxism, teeth grinding,
       relapse, cried, cry, crying, sick day, infection, uti`,
     es: `brote, enfermo, enferma, resfriado, gripe, gripa, catarro, herpes, insomnio, bruxismo, recaida, llorar,
