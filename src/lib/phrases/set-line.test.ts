@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { createCheckin } from '@/actions/checkins';
 import { logFromOutside } from '@/actions/outside-logs';
 import { planSetLink } from '@/lib/incoming/set-link';
 
@@ -76,6 +77,25 @@ test.each([
 test.each(['fuel stop', 'fuel eco', 'groceries'])('%s is a search', (line) =>
   expect(book.preview(line)).toBeUndefined(),
 );
+
+test.each([
+  ['Expenses', 'Household spending'],
+  ['Household spending', 'Amount'],
+  ['Household', 'Amount'],
+  ['Household budget', 'Household'],
+])('an option is taken though the check-in %s or its tracker %s starts like it', async (name, amount) => {
+  const home = await openSets();
+  const options = ['Groceries', 'Household'].map((label) => ({ label }));
+  const trackers = [await home.add(amount, { unitId: 'USD' }), await home.add('Category', { kind: 'choice', options })];
+  await act(home.store, createCheckin, { name, icon: 'wallet', items: trackers.map(({ id }) => id) });
+  const lines = ['household 23.99', '23.99 household', 'household 23.99 light bulbs', 'household 23.99 groceries'];
+  expect(lines.map(home.preview)).toEqual([
+    `${name}: $23.99 · Household`,
+    `${name}: $23.99 · Household`,
+    `${name}: $23.99 · Household | light bulbs`,
+    `${name}: $23.99 · Groceries`,
+  ]);
+});
 
 test('Spanish lines make and log a set', async () => {
   const libro = await openSets({ tag: 'es-ES' });

@@ -14,6 +14,8 @@ export interface SetName {
   fit: number;
   /** Set where the words name one of its trackers, and not the check-in. */
   lead?: Tracker;
+  /** The same words name one of its options at least as well: "household" for Household spending and for Household. */
+  isAlsoOption?: boolean;
 }
 
 const BLOOD_PRESSURE = ['bp', 'blood pressure', 'tensión', 'tensión arterial', 'presión', 'presión arterial'];
@@ -34,12 +36,17 @@ function namesOf(catalog: Catalog, checkin: Checkin, words: readonly string[]): 
   // "squat 100kg x 5" and "12.50 groceries" name only an option, which is also one of the values.
   const options = pair?.notation === 'times' || holdsMoney(catalog, checkin) ? trackers.flatMap(offeredOptions) : [];
   const afterAmount = words.slice(/\d/.test(words[0] ?? '') ? 1 : 0);
-  const namesOption = options.some(({ label }) => leadingName(afterAmount, label).fit >= FIT.start);
-  return [
+  const optionFit = (named: readonly string[]): number =>
+    Math.max(FIT.none, ...options.map(({ label }) => leadingName(named, label).fit));
+  const leads = trackers.map((lead) => named(lead.name, { lead }));
+  const names = [
     own,
     ...aliases.map((alias) => ({ ...alias, fit: FIT.start })),
-    ...(namesOption ? [{ checkin, length: 0, fit: FIT.loose }] : []),
-    ...trackers.map((lead) => named(lead.name, { lead })).filter(isWhole),
+    ...leads.filter((name) => isWhole(name) || (name.fit === FIT.start && optionFit(words) >= FIT.start)),
+  ];
+  return [
+    ...names.map((name) => ({ ...name, isAlsoOption: optionFit(words.slice(0, name.length)) >= name.fit })),
+    ...(optionFit(afterAmount) >= FIT.start ? [{ checkin, length: 0, fit: FIT.loose }] : []),
   ];
 }
 
