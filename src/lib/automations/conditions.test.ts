@@ -7,7 +7,8 @@ import { editTracker } from '@/actions/trackers';
 import { ruleOf } from '../../../test/support/automations';
 import { openSets } from '../../../test/support/sets';
 import { act } from '../../../test/support/store';
-import { conditionFormOf, describeCondition, readCondition } from './conditions';
+import { conditionFormOf, readCondition } from './conditions';
+import { describeCondition } from './words';
 
 async function following(sourceFields, form?) {
   const book = await openSets();
@@ -46,4 +47,14 @@ test('a limit keeps its meaning when the source’s unit is relabelled', async (
   await act(store, editTracker, source.id, { unitId: 'mi' }, 'keep');
   expect(describeCondition(format(), rule)).toBe('When Source is 10 mi or more');
   expect(conditionFormOf(format(), rule)).toEqual({ test: 'orMore', input: '10' });
+});
+
+test.each([
+  [{ unitId: 'ml' }, 'orMore', 'When Source is … or more'],
+  [{ kind: 'rating' }, 'orLess', 'When Source is … or less'],
+  [{ kind: 'choice', options: [{ label: 'Tea' }, { label: 'Coffee' }] }, 'is', 'When Source is …'],
+])('a condition that is not filled in yet leaves a gap: %j', async (fields, test: any, words) => {
+  const { format, source, rule } = await following(fields);
+  const { condition } = readCondition(format(), source.id, { test, input: '' });
+  expect(describeCondition(format(), { ...rule, condition })).toBe(words);
 });

@@ -2,7 +2,7 @@ import { inputFor, readInput } from '@/lib/capture/draft';
 import { lastRelabelled } from '@/lib/catalog/relabels';
 import type { Catalog, Tracker } from '@/lib/catalog/types';
 import { asMeant, entryValue, optionOf } from '@/lib/catalog/values';
-import { describeEntry, type LoggedValue } from '@/lib/entries/describe';
+import type { LoggedValue } from '@/lib/entries/describe';
 import { NO_VALUE } from '@/lib/entries/rules';
 import { measureOf, scaleTopOf, takesAmounts } from '@/lib/kinds';
 import { compareValues } from '@/lib/numbers/precision';
@@ -13,6 +13,7 @@ import type { Message } from '@/lib/text/problem';
 import { openTrackerOf, type RuleFields } from './rules';
 
 type Condition = NonNullable<RuleFields['condition']>;
+type Comparison = Exclude<Condition['test'], 'any'>;
 
 export interface ConditionForm {
   test: Condition['test'];
@@ -69,11 +70,8 @@ export function readCondition(
   };
 }
 
-/** "When Pain is 7 or more". Undefined where any entry will do. */
-export function describeCondition(format: FormatContext, rule: RuleFields): string | undefined {
-  const source = format.catalog.trackerById.get(rule.sourceTrackerId ?? '');
-  const condition = source && conditionOf(source, rule.condition);
-  if (!source || !condition || condition.test === 'any') return undefined;
-  const value = describeEntry(format, source, asEntry(source, condition));
-  return format.t(`sets.rules.when.${condition.test}`, { tracker: source.name, value });
+/** What a rule's entry is compared with. Undefined where any entry will do. */
+export function comparedValue(source: Tracker, rule: RuleFields): { test: Comparison; value: LoggedValue } | undefined {
+  const condition = conditionOf(source, rule.condition);
+  return condition.test === 'any' ? undefined : { test: condition.test, value: asEntry(source, condition) };
 }

@@ -10,7 +10,7 @@ import { capitalised, clipped } from '@/lib/text/letters';
 import { dayOf, MINUTE, wallTime, type Moment } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatTime, formatWeekday } from '@/lib/time/format';
 
-import { describeCondition } from './conditions';
+import { comparedValue } from './conditions';
 import { ruleValue, type RuleFields } from './rules';
 import { fromCron, type Schedule } from './schedule';
 
@@ -56,11 +56,13 @@ export function describeDayAndTime(format: FormatContext, moment: Moment, now: M
   return atTimes(format, near ? t(`automations.words.${near}`) : t('automations.words.onDay', { day: far }), [moment]);
 }
 
+const orBlank = (said: string): string => (said === NO_NUMBER.figure ? BLANK : said);
+
 /** A value that is not an entry yet, in the tracker's present unit. */
 export function describeValue(format: FormatContext, tracker: Tracker, value: EntryValue): string {
   if (isConcealed(tracker)) return CONCEALED_VALUE.figure;
   const said = describeEntry(format, tracker, unsaved(tracker, value));
-  if (value.text === null) return said === NO_NUMBER.figure ? BLANK : said;
+  if (value.text === null) return orBlank(said);
   return format.t('automations.words.quoted', { text: clipped(said, LONGEST_QUOTE) });
 }
 
@@ -70,6 +72,15 @@ export const askedName = (catalog: Catalog, target: Tracker): string =>
 
 function nameOf({ t, catalog }: FormatContext, id: string | null): string {
   return id ? (catalog.trackerById.get(id)?.name ?? t('automations.words.missingTracker')) : BLANK;
+}
+
+/** "When Pain is 7 or more". Undefined where any entry will do. */
+export function describeCondition(format: FormatContext, rule: RuleFields): string | undefined {
+  const source = format.catalog.trackerById.get(rule.sourceTrackerId ?? '');
+  const compared = source && comparedValue(source, rule);
+  if (!source || !compared) return undefined;
+  const value = orBlank(describeEntry(format, source, compared.value));
+  return format.t(`sets.rules.when.${compared.test}`, { tracker: source.name, value });
 }
 
 function describeTrigger(format: FormatContext, rule: RuleFields): string {

@@ -70,7 +70,7 @@ export function splitModel(context: ChartContext, data: SplitData): ChartModel |
 
   return {
     gist: t('sets.split.highest', { label: rows[0].label, value: valuesOf(parts[0]).join(', ') }),
-    notes: [t(`sets.split.${measure}`, { amount: amount.name, by: by.name }), ...leftOutNotes(context, parts)],
+    notes: [t(`sets.split.${measure}`), ...leftOutNotes(context, parts)],
     legend: [],
     columns: [by.name, amount.name, t(hasShares ? 'charts.distribution.share' : 'charts.entries')],
     readingCount: parts.length,

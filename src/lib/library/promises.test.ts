@@ -82,7 +82,7 @@ const MONTHS = {
   ],
   spending: [
     alternately('85|Groceries', '5|Eating out', '5|Eating out', '5|Eating out'),
-    { Spent: '$700.00', 'Spent by Spent on': 'Groceries · $595.00 · 85%' },
+    { Spent: '$700.00', 'Spent by Expense category': 'Groceries · $595.00 · 85%' },
   ],
   'month-end': [(day) => day === 28 && '4000|3000', { 'Left over': '$1,000.00', 'Savings rate': '25%' }],
   baby: [

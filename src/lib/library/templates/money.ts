@@ -53,7 +53,7 @@ export const MONEY: Template[] = [
     keywords: ['budget expenses shopping', 'presupuesto compras'],
     trackers: {
       spent: money(['Spent', 'Gastado'], 'wallet', 'green'),
-      on: choice(['Spent on', 'Tipo de gasto'], 'cart', 'blue', {
+      on: choice(['Expense category', 'Tipo de gasto'], 'cart', 'blue', {
         options: [
           'Groceries, Eating out, Transport, Home, Health, Fun, Other',
           'Supermercado, Comer fuera, Transporte, Hogar, Salud, Ocio, Otro',
