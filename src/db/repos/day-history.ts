@@ -3,6 +3,7 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { conversionFor, converted, memberIdsOf } from '@/lib/catalog/values';
 import type { Timeline } from '@/lib/charts/timeline';
+import { pairLedBy } from '@/lib/checkins/pairs';
 import { groupBy } from '@/lib/collections';
 import { goalKindOf, periodOf } from '@/lib/goals';
 import type { DayHistory, LoggedDay } from '@/lib/goals/history';
@@ -166,6 +167,9 @@ export async function loadHistories(
       const results = await loadSeries(reader, tracker, splitRange(reach, span, weekStart));
       history.results = [...(history.results ?? []), ...results];
     }
+    const pair = tracker.goal && pairLedBy(reader.catalog, tracker);
+    if (pair?.notation === 'over' && pair.second.goal)
+      [history.partner] = await loadHistories(reader, [pair.second], range, weekStart);
     await addReadings(reader, tracker, history, range);
     histories.push(history);
   }

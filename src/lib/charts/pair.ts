@@ -1,10 +1,13 @@
 import type { Pair } from '@/lib/catalog';
+import { describeGoal, describePairLimit } from '@/lib/goals/words';
+import { capitalised } from '@/lib/text/letters';
 
 import { valueAxis } from './axis';
 import { stopsOf, valuesIn } from './bucket-series';
-import { drawTimeline } from './column-plot';
+import { drawTimeline, goalPaint } from './column-plot';
 import { comparisonModel } from './comparison';
 import { gistOfEach } from './gist';
+import { goalLines } from './goal-lines';
 import type { ChartContext, ChartModel } from './model';
 import { smoothingOf } from './moving-average';
 import type { Series } from './series-marks';
@@ -31,7 +34,13 @@ export function pairModel(context: ChartContext, pair: Pair, data: TrendData): C
   const drawn = [...series, ...smoothing.series];
   const values = valuesIn(...drawn);
   if (values.length === 0) return null;
-  const axis = valueAxis(values, { mayOmitZero: true, floats: true }, locale);
+  const lines = trackers.map(
+    (tracker, side) => tracker.goal && goalLines(context.catalog, tracker, timeline, sides[side]),
+  );
+  const goals = lines.some(Boolean) ? ranges.map((_, slot) => lines.flatMap((own) => own?.[slot] ?? [])) : undefined;
+  const goal =
+    describePairLimit(context, pair) ?? trackers.flatMap((tracker) => describeGoal(context, tracker) ?? []).join(', ');
+  const axis = valueAxis([...values, ...(goals?.flat() ?? [])], { mayOmitZero: true, floats: true }, locale);
   const stops = stopsOf(calendar.today, sides);
 
   return {
@@ -43,6 +52,7 @@ export function pairModel(context: ChartContext, pair: Pair, data: TrendData): C
     ],
     legend: [
       ...series.map(({ color }, side) => ({ label: trackers[side].name, paint: { fill: color }, round: true })),
+      ...(goals ? [{ label: capitalised(t('charts.goal.line', { goal })), paint: goalPaint(theme) }] : []),
       ...smoothing.legend,
     ],
     columns: [t(`charts.spans.${span}`), pair.name, ...smoothing.columns],
@@ -52,6 +62,6 @@ export function pairModel(context: ChartContext, pair: Pair, data: TrendData): C
       values: [bucketValue(context, pair.first, buckets[index]), ...smoothing.valuesAt(index)],
       range: entriesOf(buckets[index]),
     }),
-    draw: (size) => drawTimeline(context, timeline, { panels: [{ axis, series: drawn }], stops }, size),
+    draw: (size) => drawTimeline(context, timeline, { panels: [{ axis, series: drawn, goals }], stops }, size),
   };
 }

@@ -58,3 +58,15 @@ test('the other charts are labelled and spoken by the clock', async () => {
   const week = await chart('trend', [tracker], { period: 'week' });
   expect(week.finding).toBe('First 2 days: 00:08 on average, later than 22:08 the week before.');
 });
+
+test.each([
+  [23, [23.5, 0.5], ['11 PM', '12:30 AM']],
+  [0.5, [23, 23.5], ['11 PM', '12:30 AM']],
+  [7, [6, 6.5], ['6 AM', '7 AM']],
+])('a goal of %d o’clock is drawn among times of %j', async (hour, hours, ends) => {
+  const { track, chart } = await charting();
+  const goal = { direction: 'byTime', per: 'day', value: at(hour), unitId: null };
+  const { axis, keys } = await chart('trend', [await track({ name: 'Home', kind: 'time', goal }, hours.map(at))]);
+  expect([axis[0], axis.at(-1)].map(plain)).toEqual(ends);
+  expect(keys[0]).toMatch(/^Goal: by /);
+});

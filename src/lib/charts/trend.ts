@@ -79,7 +79,7 @@ export function trendModel(context: ChartContext, data: TrendData): ChartModel |
   const { span, ranges } = timeline;
 
   const goal = describeGoal(context, tracker);
-  const goals = goal ? goalLines(catalog, tracker, timeline) : undefined;
+  const goals = goal ? goalLines(catalog, tracker, timeline, buckets) : undefined;
   const goalText = goal && t('charts.goal.line', { goal });
   const met = verdicts?.map((verdict) => verdict === 'met' || verdict === 'holding');
 

@@ -5,19 +5,22 @@ import { createCheckin, editCheckin } from '@/actions/checkins';
 import { deleteTracker, restoreWithPartner } from '@/actions/deleted';
 import { deleteEntries, editEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
+import { loadJudgements } from '@/db/repos/day-history';
 import { loadBackground } from '@/db/repos/form-background';
 import { loadLastSessions, loadLastVisit, loadSessionPage } from '@/db/repos/sessions';
 import { showCard } from '@/lib/dashboard/cards';
 import { spendingCards } from '@/lib/dashboard/split-offers';
 import { calculationOf } from '@/lib/formulas/calculation';
 import { templateOf } from '@/lib/library/recognise';
+import { statusOf } from '@/lib/goals/status';
+import { describePlan } from '@/lib/goals/words';
 import { describeSetOffer, setOffersFor } from '@/lib/library/set-offers';
 import { accessTo } from '@/lib/purchases';
 import { idsOf } from '@/lib/records/version';
 import { ALL_DAYS, noonOf } from '@/lib/time/days';
 import { makeReport } from '@/transfer/report';
 
-import { theme } from '../../../test/support/charts';
+import { theme, SIZE } from '../../../test/support/charts';
 import { openSets } from '../../../test/support/sets';
 import { act } from '../../../test/support/store';
 import { answerOf, valueWith } from './answers';
@@ -37,7 +40,19 @@ describe('one line makes a set', () => {
     ['Morning blood pressure in mmHg', 'Systolic, Diastolic, Pulse · Takes 3 of your 10 free places'],
     ['BP morning and evening', 'Systolic, Diastolic, Pulse · twice a day · Takes 3 of your 10 free places'],
     ['Blood pressure daily', 'Systolic, Diastolic, Pulse · every day · Takes 3 of your 10 free places'],
-    ['BP under 130/80', 'Systolic, Diastolic, Pulse · Takes 3 of your 10 free places'],
+    ...[
+      'BP under 130/80',
+      'keep my blood pressure below 130 over 80',
+      'BP (goal: 130/80 mmHg)',
+      'BP <130/80',
+      'Blood pressure 130/80 or less',
+      'Tensión por debajo de 13/8',
+    ].map((line) => [line, 'Systolic, Diastolic, Pulse · at most 130/80 mmHg · Takes 3 of your 10 free places']),
+    ...['BP under 130/80 twice a day', 'BP morning and night, max 130/80'].map((line) => [
+      line,
+      'Systolic, Diastolic, Pulse · at most 130/80 mmHg · twice a day · Takes 3 of your 10 free places',
+    ]),
+    ['BP 128/82', 'Systolic, Diastolic, Pulse · Takes 3 of your 10 free places'],
     ['Bench press kg x reps', 'Bench press, Bench press reps · Takes 2 of your 10 free places'],
     ['Blood pressure pills', undefined],
     ['Systolic blood pressure', undefined],
@@ -47,6 +62,33 @@ describe('one line makes a set', () => {
     const { format } = await openSets({ owned: false });
     const offer = setOffersFor(line, format()).find(({ leads }) => leads);
     expect(offer && describeSetOffer(format(), offer)).toBe(made);
+  });
+
+  test('a blood pressure keeps its limit only if both numbers do, and its chart draws both', async () => {
+    const { store, format, calendar, named, make, type, chart } = await openSets();
+    expect((await make('BP under 130/80')).name).toBe('BP');
+    await type('bp 135/75 on monday', 'bp 125/92 yesterday', 'bp 125/78');
+    const { today } = calendar();
+    const statuses = [today - 2, today - 1, today].map(async (day) => {
+      const [judgement] = await store.read((reader) => loadJudgements(reader, [named('Systolic')], day, calendar()));
+      return `${judgement.verdict}: ${statusOf(format(), named('Systolic'), judgement, today).text}`.replace(
+        /\s/g,
+        ' ',
+      );
+    });
+    expect(await Promise.all(statuses)).toEqual([
+      'missed: 5 mmHg over',
+      'missed: 12 mmHg over',
+      'holding: Within the limit',
+    ]);
+    expect(describePlan(format(), named('Systolic'))).toMatch(/^At most 130\/80\smmHg$/);
+    const { legend, draw } = await chart('trend', ['Systolic']);
+    expect(legend.at(-1).label).toMatch(/^Goal: at most 130\/80\smmHg$/);
+    expect(
+      draw(SIZE)
+        .marks.find(({ strokeDasharray }) => strokeDasharray === '3 4')
+        .d.match(/M/g),
+    ).toHaveLength(2);
   });
 
   test('a name that matches a template offers it', async () => {

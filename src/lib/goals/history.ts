@@ -38,6 +38,8 @@ export interface DayHistory {
   days: LoggedDay[];
   /** A formula's result for each goal period, which doesn't follow from its days. */
   results?: Bucket[];
+  /** The second number of a blood pressure, where both have a goal. */
+  partner?: DayHistory;
 }
 
 const byDay = bisector(({ day }: LoggedDay) => day);

@@ -97,6 +97,16 @@ function lastFellDue(schedule: TrackerSchedule, firstDue: Day, day: Day): Day {
   return day - ((day - firstDue) % (dayAfter(firstDue, schedule.every, schedule.unit) - firstDue));
 }
 
+/** Both numbers of a pair must keep to their goals, so the second's progress stands where only it doesn't. */
+function progressOf(query: GoalQuery): Progress {
+  const own = goalKindOf(query.goal).progress(query);
+  const { partner } = query.history;
+  const goal = partner && planOn(partner, query.day).goal;
+  if (!own.met || !goal || !periodOf(goal) || periodOf(goal) !== periodOf(query.goal)) return own;
+  const second = goalKindOf(goal).progress({ ...query, history: partner, goal });
+  return second.met || second.value === null ? own : second;
+}
+
 /** The verdict on a period that has to keep within a goal's bounds. */
 function periodVerdict(query: GoalQuery, { met, over, value }: Progress): Verdict {
   const { history, goal, period, today } = query;
@@ -127,7 +137,7 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   const planStart = Math.max(plan.from, history.start);
   const from = goal?.since ?? planStart;
   const query = goal && { history, goal, day, period, from, today };
-  const progress = query && kind!.progress(query);
+  const progress = query && progressOf(query);
 
   const logged = loggedOn(history, day);
   const isDone = logged !== undefined && isDoneOn(history, logged);

@@ -1,5 +1,6 @@
-import type { Tracker } from '@/lib/catalog';
+import type { Pair, Tracker } from '@/lib/catalog';
 import { weekStartOf } from '@/lib/catalog/settings';
+import { joinPair, pairLedBy } from '@/lib/checkins/pairs';
 import { aggregateParts } from '@/lib/entries/describe';
 import { measureOf, scaleTopOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
@@ -12,7 +13,7 @@ import { inRange, type Day, type DayRange } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatRange, formatWeekday } from '@/lib/time/format';
 import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
 
-import { goalKindOf, goalOf, periodOf, type Progress } from '.';
+import { goalKindOf, goalOf, isLimit, periodOf, type Progress } from '.';
 import type { GoalWriter, Standing } from './kinds/types';
 import type { Pause } from './plans';
 import { isAsNeeded, isDaily, timesADay, weekFrom } from './schedule';
@@ -42,6 +43,19 @@ function writerFor(format: FormatContext, tracker: Tracker, today?: Day, namesPe
 export function describeGoal(format: FormatContext, tracker: Tracker): string | null {
   const goal = goalOf(format.catalog, tracker);
   return goal && goalKindOf(goal).describe(writerFor(format, tracker), goal);
+}
+
+/** "at most 130/80 mmHg", where both numbers have a daily limit. */
+export function describePairLimit(
+  format: FormatContext,
+  pair: Pick<Pair, 'first' | 'second' | 'notation'>,
+): string | null {
+  const [first, second] = [pair.first, pair.second].map((tracker) => {
+    const goal = goalOf(format.catalog, tracker);
+    return goal && isLimit(goal) && periodOf(goal) === 'day' && aggregateParts(format, tracker, goal.value);
+  });
+  if (!first || !second || pair.notation !== 'over') return null;
+  return format.t('goals.atMost.pair', { amount: joinParts(joinPair(pair, first, second)) });
 }
 
 /** How a goal stands in a period, in words. */
@@ -87,7 +101,8 @@ export function describeSchedule(format: FormatContext, schedule: TrackerSchedul
 /** "20 min a day" and "Mon to Fri", as far as the user has set them. */
 export function planFacts(format: FormatContext, tracker: Tracker): string[] {
   const { schedule } = tracker;
-  const goal = describeGoal(format, tracker);
+  const pair = pairLedBy(format.catalog, tracker);
+  const goal = (pair && describePairLimit(format, pair)) ?? describeGoal(format, tracker);
   const isTelling = schedule && !(goal ? isDaily(schedule) && timesADay(schedule) === 1 : isAsNeeded(schedule));
   return [...(goal ? [goal] : []), ...(isTelling ? [describeSchedule(format, schedule)] : [])];
 }

@@ -1,11 +1,12 @@
 import type { Tracker } from '@/lib/catalog';
-import { planAdoption, type Adoption, type Plan } from '@/lib/checkins/adoption';
+import { planAdoption, plannedCatalog, type Adoption, type Plan } from '@/lib/checkins/adoption';
 import type { Blueprint } from '@/lib/checkins/blueprint';
-import { isAsNeeded } from '@/lib/goals/schedule';
-import { describeSchedule } from '@/lib/goals/words';
+import { AS_NEEDED, isAsNeeded } from '@/lib/goals/schedule';
+import { describePairLimit, describeSchedule } from '@/lib/goals/words';
+import { readPressureLine, type PressureLine } from '@/lib/phrases/pressure-line';
 import { readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
-import type { TrackerSchedule } from '@/lib/records';
+import type { Goal } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised, firstFew } from '@/lib/text/letters';
 import { fold } from '@/lib/text/names';
@@ -25,10 +26,6 @@ export interface SetOffer {
   leads: boolean;
 }
 
-const BLOOD_PRESSURE =
-  /^(?:(?:\S+ ){0,2}(?:b\.?p\.?|blood[ -]?pressure)|(?:mi |la )?(?:tension|presion (?:arterial|sanguinea))(?: arterial)?)(?: readings?| log| diary| mm ?hg| (?:\D+ )?\d+ ?\/ ?\d+| \(.*\)| (?:for|of|de|del) (?:\S+ )?\S+)?$/;
-const NOT_A_READING =
-  /s[iy]stol|diastol|\b(?:pills?|meds?|medicines?|tablets?|bateria|red|cuello|hombros|cuerdas?)\b|\?/;
 const WEIGHT = '(kgs?|kilos?|lbs?|pounds|libras|weight|peso)';
 const REPS = '(?:reps?|repetitions|repeticiones)';
 const BY = ' ?(?:[x×*&/]|and|by|y|por) ?';
@@ -50,11 +47,18 @@ const withPair = (blueprint: Blueprint, pair: Blueprint['checkin']['pair']): Blu
   checkin: { ...blueprint.checkin, pair },
 });
 
-function bloodPressure(format: FormatContext, name: string, schedule?: TrackerSchedule): SetOffer {
+function bloodPressure(format: FormatContext, { name, schedule, limits }: PressureLine): SetOffer {
   const template = TEMPLATES.find(({ id }) => id === 'blood-pressure')!;
-  const { diastolic, pulse } = template.trackers;
-  // The first of a pair stands for both on Today.
-  const systolic = { ...template.trackers.systolic, schedule };
+  const [first, second] = (limits ?? []).map((value): Goal => ({
+    direction: 'atMost',
+    per: 'day',
+    value,
+    unitId: 'mmhg',
+  }));
+  const { pulse } = template.trackers;
+  // The first of a pair stands for both on Today. A limit alone doesn't ask for a reading every day.
+  const systolic = { ...template.trackers.systolic, goal: first, schedule: schedule ?? (limits && AS_NEEDED) };
+  const diastolic = { ...template.trackers.diastolic, goal: second };
   const offerWith = (trackers: Template['trackers']): SetOffer => {
     const pair = { notation: 'over' as const, trackerIds: ['systolic', 'diastolic'] };
     const blueprint = withPair(blueprintFor({ ...template, trackers }, format.locale), pair);
@@ -115,13 +119,9 @@ export function setOffersFor(line: string, format: FormatContext, alreadyRead?: 
     const named = findUnit(unitAfterReps, { units, region: format.locale.region, toward: units.get('kg') });
     return [lift(format, capitalised(lifted), units.conversion(named?.id ?? null, 'kg') ? named?.id : undefined)];
   }
-  const { name, understood } = alreadyRead ?? readTrackerLine(line, format);
-  const isPressure = BLOOD_PRESSURE.test(fold(name)) && !NOT_A_READING.test(fold(line));
-  // In English, "Tension" is a feeling.
-  const isFeeling = /^tension$/i.test(name) && format.locale.language === 'en';
-  return isPressure && !isFeeling
-    ? [bloodPressure(format, /^bp$/i.test(name) ? 'BP' : capitalised(name), understood.schedule)]
-    : templatesNamed(format, name);
+  const read = alreadyRead ?? readTrackerLine(line, format);
+  const pressure = readPressureLine(line, format, read);
+  return pressure ? [bloodPressure(format, pressure)] : templatesNamed(format, read.name);
 }
 
 /** The set that a single tracker grows into when it is given two numbers. */
@@ -142,10 +142,21 @@ export function describePlaces({ t, catalog }: FormatContext, { added, excess }:
     : t('sets.create.places', { taken: added, count: room });
 }
 
+function describeLimit(format: FormatContext, { adoption: { blueprint }, plan }: SetOffer): string | null {
+  const { pair } = blueprint.checkin;
+  if (!pair || !blueprint.trackers.some(({ goal }) => goal)) return null;
+  const catalog = plannedCatalog(blueprint, plan);
+  const [first, second] = pair.trackerIds.map((id) => catalog.trackerById.get(id)!);
+  return describePairLimit({ ...format, catalog }, { ...pair, first, second });
+}
+
 /** "Systolic, Diastolic, Pulse · twice a day · Takes 3 of your 10 free places". */
-export function describeSetOffer(format: FormatContext, { plan }: SetOffer): string {
+export function describeSetOffer(format: FormatContext, offer: SetOffer): string {
+  const { plan } = offer;
   const names = plan.rows.map(({ name }) => name);
   const schedule = plan.rows.at(0)?.tracker.schedule;
   const days = schedule && !isAsNeeded(schedule) && describeSchedule(format, schedule);
-  return [firstFew(names, 3), days, describePlaces(format, plan)].filter(Boolean).join(' · ');
+  return [firstFew(names, 3), describeLimit(format, offer), days, describePlaces(format, plan)]
+    .filter(Boolean)
+    .join(' · ');
 }

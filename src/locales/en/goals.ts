@@ -9,6 +9,7 @@ export default {
   atMost: {
     name: 'At most',
     phrase: 'at most {{amount}} {{per}}',
+    pair: 'at most {{amount}}',
     left: '{{amount}} left',
     over: '{{amount}} over',
     reached: 'At the limit',

@@ -10,8 +10,7 @@ export const byTime: GoalKind = {
   suits: () => true,
   isForTimes: true,
   bounds: ({ value }) => ({ least: -Infinity, most: value }),
-  // A chart's times are on a scale of their own.
-  lines: () => [],
+  lines: ({ value }) => [value],
 
   progress({ history, goal, period }) {
     const logged = aggregateDays(history, daysWithin(history, period));

@@ -24,8 +24,9 @@ export const DAY_PART = 'mornings?|noon|midday|afternoons?|evenings?|nights?|bed
 
 export const AT_MOST =
   'at most|no more than|not more than|less than|fewer than|under|below|up to|max(?:imum)?\\.?|limit|budget|' +
-  '(?:como )?maximo|como mucho|no mas de|menos de|hasta|limite|presupuesto|<=?|≤';
-export const AT_LEAST = 'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|>=?|≥';
+  '(?:como )?maximo|como mucho|no mas de|menos de|(?:por )?debajo de|hasta|limite|presupuesto|<=?|≤';
+export const AT_LEAST =
+  'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|por encima de|>=?|≥';
 /** These make an amount the most that is wanted, whatever it is of. */
 export const CURBING = /^\s*limit/;
 /** "Alcohol-free days" are wanted, not curbed. */
