@@ -53,7 +53,7 @@ describe('any dates', () => {
   test('this morning is not compared with a whole day', async () => {
     const days = [...Array(13).fill(9), 5];
     expect((await chartFor('trend', {}, days, { period: 'last7' })).finding).toBe(
-      'First 6 days: 54, the same as the period before.',
+      'Until yesterday: 54, the same as the period before.',
     );
     expect((await chartFor('trend', {}, days, { period: '2026-10-28_2026-10-30' })).finding).toBeUndefined();
   });

@@ -56,7 +56,10 @@ function changeFinding(context: ChartContext, tracker: Tracker, compared: Bucket
     before: t(`charts.change.before.${isCalendarPeriod(period) ? period : 'days'}`),
   });
   const isUnfinished = rangeOf(period, calendar.today, calendar.weekStart, shift).to >= calendar.today;
-  return isUnfinished && !rates ? t('charts.change.firstDays', { count: daysIn(present), change }) : change;
+  if (!isUnfinished || rates) return change;
+  return isCalendarPeriod(period)
+    ? t('charts.change.firstDays', { count: daysIn(present), change })
+    : t('charts.change.untilYesterday', { change });
 }
 
 /** Says why a line is broken. */

@@ -81,7 +81,7 @@ describe('one line makes a set', () => {
       'missed: 12 mmHg over',
       'holding: Within the limit',
     ]);
-    expect(describePlan(format(), named('Systolic'))).toMatch(/^At most 130\/80\smmHg$/);
+    expect(describePlan(format(), named('Systolic'))).toMatch(/^At most 130\/80\smmHg · as needed$/);
     const { legend, draw } = await chart('trend', ['Systolic']);
     expect(legend.at(-1).label).toMatch(/^Goal: at most 130\/80\smmHg$/);
     expect(

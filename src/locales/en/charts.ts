@@ -125,6 +125,7 @@ export default {
     same: '{{now}}, the same as {{before}}.',
     onAverage: '{{value}} on average',
     before: { week: 'the week before', month: 'the month before', year: 'the year before', days: 'the period before' },
+    untilYesterday: 'Until yesterday: {{change}}',
     firstDays_one: 'First day: {{change}}',
     firstDays_other: 'First {{count, figure}} days: {{change}}',
   },

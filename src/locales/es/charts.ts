@@ -141,6 +141,7 @@ export default {
       year: 'el año anterior',
       days: 'el periodo anterior',
     },
+    untilYesterday: 'Hasta ayer: {{change}}',
     firstDays_one: 'Primer día: {{change}}',
     firstDays_other: 'Primeros {{count, figure}} días: {{change}}',
   },
