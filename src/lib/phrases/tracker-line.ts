@@ -89,11 +89,17 @@ function nameWithout(text: string, spans: Span[]): string {
 
 export const plainLine = (text: string): TrackerLine => ({ name: text.trim(), understood: {}, highlights: [] });
 
-/** A line with nothing read from it but its schedule, which suits any way of tracking. */
-export function scheduleAlone(text: string, { understood: { schedule }, highlights }: TrackerLine): TrackerLine {
-  const kept = highlights.filter(({ part }) => part === 'schedule');
-  return schedule ? { name: nameWithout(text, kept), understood: { schedule }, highlights: kept } : plainLine(text);
+/** A line with only some parts read from it. The words of the others go back to its name. */
+export function keepingOnly(text: string, line: TrackerLine, parts: readonly Part[]): TrackerLine {
+  const highlights = line.highlights.filter(({ part }) => parts.includes(part));
+  const understood = Object.fromEntries(
+    Object.entries(line.understood).filter(([part]) => parts.includes(part as Part)),
+  );
+  return { name: nameWithout(text, highlights), understood, highlights };
 }
+
+/** A schedule suits any way of tracking. */
+export const scheduleAlone = (text: string, line: TrackerLine): TrackerLine => keepingOnly(text, line, ['schedule']);
 
 /** Reads a new tracker out of a few English or Spanish words. A dismissed part leaves its words in the name. */
 export function readTrackerLine(text: string, context: LineContext, dismissed: readonly Part[] = []): TrackerLine {

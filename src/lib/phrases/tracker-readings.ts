@@ -3,6 +3,8 @@ import { dequal } from 'dequal';
 import { groupBy } from '@/lib/collections';
 import { isQuitting, periodOf } from '@/lib/goals/kinds';
 import { takesAmounts } from '@/lib/kinds';
+import { withoutNoise } from '@/lib/numbers/precision';
+import { deadlineIn } from '@/lib/topics/deadline';
 import { guessFrom, type Guess } from '@/lib/topics/guess';
 import {
   categoryOf,
@@ -18,6 +20,7 @@ import {
 import type { UnitChoice } from '@/lib/units/custom';
 
 import {
+  keepingOnly,
   readTrackerLine,
   scheduleAlone,
   type LineContext,
@@ -53,7 +56,7 @@ export function metricFor(unit: UnitChoice, { metrics, look }: Guess, { catalog 
 
 /** The metrics that fit what a line says outright, best first. None where it says nothing of the kind. */
 function statedMetrics(understood: Understood, guess: Guess, context: LineContext): Metric[] {
-  const { kind, unit, range, goal, aggregation, meter } = understood;
+  const { kind, unit, range, goal, usual: dose, aggregation, meter } = understood;
   if (kind) return [{ ...PLAIN_NUMBER, kind: kind.kind }];
   if (range) return [{ ...PLAIN_NUMBER, ...(unit && { unit }), range, aggregation: aggregation ?? 'avg' }];
   const numbers = guess.metrics.filter((metric) => takesAmounts(metric) && !metric.range);
@@ -78,7 +81,8 @@ function statedMetrics(understood: Understood, guess: Guess, context: LineContex
     meter: false,
     aggregation: usual.aggregation === 'sum' && !usual.meter ? 'avg' : 'sum',
   };
-  return EITHER.includes(categoryOf(unit, context.catalog)) ? [usual, other] : [usual];
+  const isDose = dose !== undefined && guess.traits.has('dose');
+  return !isDose && EITHER.includes(categoryOf(unit, context.catalog)) ? [usual, other] : [usual];
 }
 
 /** The readings beyond what the line says. The words that they have no use for go back to the name. */
@@ -89,6 +93,12 @@ function otherReadings(text: string, line: TrackerLine, guess: Guess): TrackerRe
   // "Gym 3 times a week" keeps its goal as a yes/no.
   if (goal && unit?.unitId === TIMES.unitId)
     return [{ ...line, understood: { goal, ...(schedule && { schedule }) }, metric: done, guess }];
+  // "Metformin 500 mg twice a day" is two ticks a day.
+  const times = goal && usual ? withoutNoise(goal.value / usual) : 1;
+  if (goal && times > 1 && Number.isInteger(times)) {
+    const ticked = keepingOnly(text, line, ['goal', 'schedule']);
+    return [{ ...ticked, understood: { ...ticked.understood, goal: { ...goal, value: times } }, metric: done, guess }];
+  }
   if (goal || usual !== undefined) return [{ ...scheduleAlone(text, line), metric: done, guess }];
   // A question mark may be only a manner of speaking. Anything else that was typed is meant.
   const isDeliberate = line.highlights.some(({ part }) => part !== 'schedule') && !(kind && isYesNo(kind));
@@ -98,9 +108,8 @@ function otherReadings(text: string, line: TrackerLine, guess: Guess): TrackerRe
 /** "Morning pills" and "Days sober" hold a word to count in, and are still ticked off. */
 function isTickedOff({ name, highlights }: TrackerLine, stated: Metric, guess: Guess, context: LineContext): boolean {
   const isCount = typeOfMetric(stated, context.catalog) === 'count';
-  return (
-    isCount && highlights.every(({ part }) => part === 'schedule') && !/\d/.test(name) && isYesNo(guess.metrics[0])
-  );
+  const hasAmount = /\d/.test(name) && !deadlineIn(name);
+  return isCount && highlights.every(({ part }) => part === 'schedule') && !hasAmount && isYesNo(guess.metrics[0]);
 }
 
 /** Up to three whole trackers that a line could mean, best first. A dismissed part is not guessed again. */

@@ -1,8 +1,9 @@
 import { kindOf, takesAmounts } from '@/lib/kinds';
 
+import { deadlineIn } from './deadline';
 import { isYesNo, type Metric } from './metrics';
 import type { Term } from './parse';
-import { has, type Roles } from './roles';
+import { has, metricsOf, type Roles } from './roles';
 import type { MetricType } from './types';
 
 /** How the name's head would be tracked by itself. */
@@ -14,9 +15,9 @@ const LASTING = /^(?:practi[cs]e|study|play|watch|estudiar|practicar|tocar|jugar
 const CHORES = /^(?:fed|watered|brushed|flossed|locked|washed|regad|cepillad|lavad|alimentad|fregad)/;
 const FINISHED = /^(?:done|finished|completed|hech|terminad|completad)/;
 
-const DEADLINE =
+const TIME_OF_DAY =
   /\b(?:by|before|after|until|at|antes de|despues de|a(?= la)) (?:las? )?(?:\d|noon|midnight|medianoche)|\d ?[ap]m\b|\d:\d\d/;
-const OCCASION =
+const WHEN_OR_WHERE =
   /. (?:before|after|out of|to (?:work|school|the)|antes|despues|fuera de|al (?:trabajo|cole|despertar))/;
 const COMPANY = /. (?:with|at|from|con|en) ./;
 const OF_THE_DAY = /. (?:of the (?:day|week)|del dia|de la semana|de hoy)$|^today.?s /;
@@ -40,14 +41,24 @@ function aroundSingular(name: string, usual: Usual): string | undefined {
   const { type, unit, aggregation } = usual;
   if (OF_THE_DAY.test(name) && type === 'count' && unit.unitId === null) return 'note';
   if (FIRST_OR_LAST.test(name) && takesAmounts(usual) && !isFigure(usual)) return 'clock';
-  return (OCCASION.test(name) && aggregation === 'sum') || (COMPANY.test(name) && type === 'note') ? 'done' : undefined;
+  return (WHEN_OR_WHERE.test(name) && aggregation === 'sum') || (COMPANY.test(name) && type === 'note')
+    ? 'done'
+    : undefined;
 }
 
 /** The metric that the form of a folded name puts first: a verb is something done, and a plural something counted. */
-export function metricByForm(name: string, { head, verb, participle }: Roles, usual?: Usual): string | undefined {
+export function metricByForm(
+  name: string,
+  { head, subject, verb, participle }: Roles,
+  usual?: Usual,
+): string | undefined {
+  // "Weight at 7am" is a weight.
+  const isMeasured = ['level', 'scale', 'rating'].includes(usual?.type ?? '');
+  // "In bed by 11" is a time to keep to, and "Pills at 8" something to do.
+  if (deadlineIn(name) && !isMeasured)
+    return [head, subject].some((term) => term && metricsOf(term)?.includes('clock')) ? 'clock done' : 'done clock';
   if (verb) return LASTING.test(verb.key) && usual?.type === 'duration' ? undefined : 'done';
-  // "In bed by 11" is kept or not, while "Weight at 7am" is a weight.
-  if (DEADLINE.test(name) && !['level', 'scale', 'rating'].includes(usual?.type ?? '')) return 'done';
+  if (TIME_OF_DAY.test(name) && !isMeasured) return 'done';
   if (!head || !usual) return undefined;
   const isInflectedPlural = head.form === 'plural' && !head.listed;
   if (has(head, 'quantity') && (!isInflectedPlural || isFigure(usual))) return undefined;

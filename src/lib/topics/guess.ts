@@ -64,7 +64,12 @@ function byMeaning({ head, subject }: Roles, resolve: Resolve, { catalog }: Name
     takes?.includes(typeOfMetric(metric, catalog)),
   );
   const isRanking = has(subject, 'ranked') && head && isTrackedAs(head, 'stars');
-  return [...resolve(isRanking ? 'number' : ''), ...taken, ...resolve(head && metricsOf(head))];
+  const isOdometer = has(subject, 'vehicle') && head?.key === 'mileage';
+  return [
+    ...resolve(isRanking ? 'number' : isOdometer ? 'distance:meter' : ''),
+    ...taken,
+    ...resolve(head && metricsOf(head)),
+  ];
 }
 
 /** Weighs a name's wording, then the form of its words, then their meaning. */

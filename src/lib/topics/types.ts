@@ -30,6 +30,8 @@ export type Trait =
   | 'wanted'
   /** Time or money, which is spent "in" things that are not units. */
   | 'spent'
+  /** Its mileage is read off a dial. */
+  | 'vehicle'
   /** Its rating is a number, and not stars. */
   | 'ranked';
 

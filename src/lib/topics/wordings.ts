@@ -11,6 +11,8 @@ export const WORDINGS: [wording: RegExp, metrics: string][] = [
     'choice note',
   ],
   [/^(?:how(?:.?s)? (?!much)|como |que tal |que tan |rate )/, 'stars scale note'],
+  [/^(?:(?:what|how much) (?:i|we) (?:still )?owe|(?:lo que|cuanto) (?:le )?deb(?:o|emos))\b/, 'money:avg'],
+  [/\b(?:left|queda|falta) (?:\w+ ){1,2}(?:pay|mortgage|loan|debt|pagar|hipoteca|prestamo|deuda)\b/, 'money:avg'],
   [/^(?:which|where|who|cual|donde|(?:con )?quien) /, 'choice note'],
   [
     /^(?:what|why|things?|something|que|por que|lo (?:que|mejor|peor|mas)|algo|cosas? (?:que|por)|today i|hoy|(?:questions|ideas) (?:for|to)|(?:preguntas|dudas|ideas) para) /,
@@ -31,5 +33,7 @@ export const WORDINGS: [wording: RegExp, metrics: string][] = [
     'money:avg',
   ],
   [/^(?:kilos|kg|pounds|lbs|libras) (?:of|de|lost|\w+(?:ed|dos))\b/, 'weight:sum'],
+  [/s (?:picked|harvested|caught|recogid[oa]s|cosechad[oa]s)$/, 'count weight:sum'],
+  [/. (?:on foot|by bike|a pie|andando)$/, 'done'],
   [/. (?:early|on time|well|enough|less|more|temprano|pronto|a tiempo|puntual|bien|menos|mas)$/, 'done'],
 ];

@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '@/lib/text/locale';
+import { readTimes } from '@/lib/time/read-time';
 import { TIMES, typeOfMetric, type Metric } from '@/lib/topics/metrics';
 import type { UnitChoice } from '@/lib/units/custom';
 import { readAmount } from '@/lib/units/read-amount';
@@ -104,11 +105,16 @@ function quantityAt(line: Line, match: RegExpExecArray, limit: number, language:
   return withUnit(value + sizeOf(partAfter), choice, { start: tailStart, end }, end);
 }
 
+/** The 11 of "In bed by 11 every night" is no amount. */
+const isTimeOfDay = (head: string, start: number): boolean =>
+  /\b(?:by|before|after|until|at|las?) $/.test(head.slice(0, start)) && readTimes(head.slice(start)).length > 0;
+
 /** The first quantity from `start` on that accounts for the line as far as `end`. */
 export function findQuantity(line: Line, end: number, language: Language, start = 0): Quantity | null {
   const head = line.rest.slice(0, end).replace(/[\s,;.)]+$/, '');
   for (const match of [...head.matchAll(NUMBERS)].slice(-MOST_NUMBERS)) {
     if (match.index < start || LABELLED.has(line.wordsBefore(match.index).at(-1) ?? '')) continue;
+    if (isTimeOfDay(head, match.index)) return null;
     const quantity = quantityAt(line, match, head.length, language);
     if (quantity) return quantity;
   }

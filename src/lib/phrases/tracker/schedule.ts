@@ -5,6 +5,7 @@ import { inFigures } from '@/lib/phrases/number-words';
 import type { TrackerSchedule } from '@/lib/records';
 import { GOAL_PERIODS, LONGEST_INTERVAL } from '@/lib/records/goals';
 import { LANGUAGES } from '@/lib/text/locale';
+import { isYesNo } from '@/lib/topics/metrics';
 
 import { closing, OPENING, type Line } from './line';
 import { DAY_PART, SPAN_WORDS, SPELT_NUMBER } from './words';
@@ -107,7 +108,7 @@ export function readSchedule(line: Line): void {
 export function readEveryPeriod(line: Line): void {
   const { isAction, traits, metrics } = line.guess();
   // "Rent monthly" says what the amount is for, and not when to log it.
-  const isRoutine = isAction || traits.has('dose') || metrics[0].aggregation === 'avg';
+  const isRoutine = isAction || traits.has('dose') || isYesNo(metrics[0]) || metrics[0].aggregation === 'avg';
   const found = line.find(EVERY_ONE) ?? line.find(EVERY_PART) ?? (isRoutine ? line.find(ADVERB) : null);
   if (!found || line.understood.schedule) return;
   const unit = GOAL_PERIODS[found.groups.findIndex(Boolean)];

@@ -1,7 +1,7 @@
 import { EVERY_DAY } from '@/lib/goals/schedule';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { MOST_TIMES_A_DAY } from '@/lib/records/goals';
-import { TIMES } from '@/lib/topics/metrics';
+import { isYesNo, TIMES } from '@/lib/topics/metrics';
 
 import { takeUnit } from './goal';
 import { closing, type Line, type Span } from './line';
@@ -14,6 +14,8 @@ const PARTS = closing(`(?<![\\d:] ?)${PART}(?:(?:,? (?:and|y|&) |, | ?/ ?)${PART
 const COUNTED = closing(
   String.raw`(?:(\d+|${SPELT_NUMBER}) ?(?:times|veces|x)|(${[...TIMES_WORDS.keys()].join('|')})) ?(?:${PERIODS.day})`,
 );
+
+const EVERY_FEW_HOURS = closing(`(?:every|cada) (\\d+|${SPELT_NUMBER}) ?(?:hours|hrs|horas|h)`);
 
 /** A measurement's readings don't add up, so how many of them a day has belongs to its schedule. */
 function takeReadings(line: Line, times: number, found: Span): boolean {
@@ -37,8 +39,18 @@ function takeDoses(line: Line, times: number, found: Span): void {
   }
 }
 
+/** "Amoxicillin every 8 hours" is three doses a day. For a painkiller, those hours are only the shortest gap. */
+function readDoseInterval(line: Line): void {
+  const found = line.find(EVERY_FEW_HOURS);
+  if (!found?.start || line.understood.schedule) return;
+  const { traits, metrics } = line.guess(found.start);
+  const times = 24 / countIn(line, found.groups[0]!);
+  if (traits.has('dose') && isYesNo(metrics[0]) && Number.isInteger(times) && times > 1) takeDoses(line, times, found);
+}
+
 /** "Glucose 4 times a day", "Metoprolol 25 mg morning and night". */
 export function readTimesADay(line: Line): void {
+  readDoseInterval(line);
   const counted = line.find(COUNTED);
   if (counted?.start) {
     const [number = '', word = ''] = counted.groups;

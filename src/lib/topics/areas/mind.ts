@@ -65,7 +65,7 @@ export const MIND: Topic[] = [
   {
     look: ['moon', 'indigo'],
     metrics: 'clock done',
-    en: 'bedtime, bed time, lights out, went to bed, time to bed, fell asleep, asleep at, in bed at, bed at',
+    en: 'bedtime, bed time, lights out, went to bed, time to bed, fell asleep, asleep, asleep at, in bed at, bed at',
     es: 'acostarse, acostarme, me acuesto, me acoste, me dormi, me duermo',
   },
   {
@@ -74,10 +74,12 @@ export const MIND: Topic[] = [
     en: `wake, wake up, wakeup, woke, woke up, waketime, got up, alarm, sunrise, sunset, clock in, clock out,
       clocked in, clocked out, arrival, departure, left work, got home, first meal, last meal, last coffee,
       first coffee, last feed, first cigarette, punch in, punch out, left home, left house, started work,
-      finished work, leave time, leaving time`,
+      finished work, leave time, leaving time, leave work, finish work, get home, home by, home before, up by, up at,
+      up before, awake by`,
     es: `despertar, despertarse, despertarme, levantarse, levantarme, me levanto, me levante, me desperte,
       me despierto, despertador, alarma, amanecer, atardecer, entrada, salida, llegada, fichaje, ultima comida,
-      primera comida, ultimo cafe, ultima toma, fichar entrada, fichar salida`,
+      primera comida, ultimo cafe, ultima toma, fichar entrada, fichar salida, llegar al trabajo,
+      salir del trabajo`,
   },
   {
     look: ['time', 'indigo'],

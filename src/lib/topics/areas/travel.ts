@@ -20,7 +20,7 @@ export const TRAVEL: Topic[] = [
     look: ['speedometer', 'gray'],
     metrics: 'distance:meter distance',
     traits: ['quantity', 'typed'],
-    en: 'odometer, odo, car mileage, truck mileage, van mileage, car miles',
+    en: 'odometer, odo, car miles',
     es: `odometro, cuentakilometros, kilometraje, km del coche, km del carro, kilometros del coche,
       kilometros del carro`,
   },
@@ -34,8 +34,9 @@ export const TRAVEL: Topic[] = [
   {
     look: ['car', 'blue'],
     metrics: 'money distance done',
-    traits: ['owner'],
-    en: 'car, truck, van, motorcycle, motorbike, scooter, tesla, ev, 🚗',
+    traits: ['owner', 'vehicle'],
+    en: `car, truck, van, suv, motorcycle, motorbike, scooter, ev, tesla, toyota, honda, ford, chevy, subaru, nissan,
+      hyundai, kia, mazda, jeep, bmw, audi, volvo, vw, prius, civic, corolla, camry, 🚗`,
     es: 'coche, carro, auto, moto, camioneta, furgoneta, furgo, patinete',
   },
   {

@@ -110,6 +110,12 @@ export const WORK: Topic[] = [
   },
   {
     look: ['school', 'blue'],
+    metrics: 'count number done',
+    en: 'practice test, practice exam, past paper',
+    es: 'test de autoescuela, test de conducir, test de oposicion',
+  },
+  {
+    look: ['school', 'blue'],
     metrics: 'number % stars',
     en: 'grade, grades, gpa, marks, exam, test, quiz, test score, exam score, quiz score, mock',
     es: `nota, nota media, calificaciones, promedio, examen, simulacro, notas de examenes, notas de examen,
