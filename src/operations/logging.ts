@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { restoreEntry } from '@/actions/deleted';
 import { deleteEntries, editEntry, logEntry, type EntryDraft, type EntryEdit } from '@/actions/entries';
 import { saveExtras } from '@/actions/extras';
 import type { App } from '@/context/app';
@@ -72,6 +73,11 @@ export function deleteEntriesOperation(ids: readonly string[]): Operation<void> 
     notice: () => translate('entries.deleted', params),
   };
 }
+
+export const restoreEntryOperation = (id: string): Operation<void> => ({
+  name: { key: 'entries.operation.restore' },
+  write: (tx) => restoreEntry(tx, id),
+});
 
 /** Logs from a button or command, with Undo in the notice bar. */
 export async function logNow(app: App, draft: EntryDraft): Promise<Entry | undefined> {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { restoreEntry } from '@/actions/deleted';
 import { Banner } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { useFormatContext, useT } from '@/hooks';
@@ -8,13 +7,13 @@ import type { Tracker } from '@/lib/catalog';
 import { numberParts } from '@/lib/entries/describe';
 import type { EntryValue } from '@/lib/entries/rules';
 import { joinParts } from '@/lib/units/format';
+import { restoreEntryOperation } from '@/operations/logging';
 import { perform } from '@/operations/perform';
 
 export function DeletedNotice({ entryId }: { entryId: string }): ReactNode {
   const app = useApp();
   const t = useT();
-  const restore = (): void =>
-    void perform(app, { name: { key: 'entries.operation.restore' }, write: (tx) => restoreEntry(tx, entryId) });
+  const restore = (): void => void perform(app, restoreEntryOperation(entryId));
   return (
     <Banner
       tone="warning"

@@ -1,13 +1,12 @@
 import { useEffect } from 'react';
 
-import { restoreEntry } from '@/actions/deleted';
 import type { EntryEdit } from '@/actions/entries';
 import { useApp } from '@/context/app';
 import { translate } from '@/context/language';
 import { asProblem, notify } from '@/context/notices';
 import { readRecords } from '@/db/repos/versions';
 import { useLatest } from '@/hooks/use-latest';
-import { editEntryOperation } from '@/operations/logging';
+import { editEntryOperation, restoreEntryOperation } from '@/operations/logging';
 import { perform } from '@/operations/perform';
 
 /** A row that sync deletes takes its open editor along. This says so, and Restore also saves what had been typed. */
@@ -15,7 +14,7 @@ export function useDeletionNotice(entryId: string, typed: EntryEdit | undefined)
   const app = useApp();
   const offerRestore = useLatest(() => {
     const restore = async (): Promise<void> => {
-      await perform(app, { name: { key: 'entries.operation.restore' }, write: (tx) => restoreEntry(tx, entryId) });
+      await perform(app, restoreEntryOperation(entryId));
       if (typed) await perform(app, editEntryOperation(entryId, typed));
     };
     const action = { label: translate('entries.editor.restore'), run: () => void restore() };

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { eraseEntry, restoreEntry } from '@/actions/deleted';
+import { eraseEntry } from '@/actions/deleted';
 import { ListCard, Loaded, PAST_ICON } from '@/components/ui';
 import { Pager } from '@/components/ui/pager';
 import { Section } from '@/components/ui/section';
@@ -12,6 +12,7 @@ import type { Entry } from '@/lib/records';
 import { clipped } from '@/lib/text/letters';
 import { dayOf } from '@/lib/time/days';
 import { formatDayNear, formatTime } from '@/lib/time/format';
+import { restoreEntryOperation } from '@/operations/logging';
 import { deletedPageQuery } from '@/queries/deleted';
 
 import { DeletedRow } from './deleted-row';
@@ -36,8 +37,7 @@ function DeletedEntry({ entry }: { entry: Entry }): ReactNode {
       }
       detail={entry.note && !isConcealed(tracker) ? `${when} · ${excerpt(entry.note)}` : when}
       restoring={{
-        name: { key: 'trackers.operations.restoreEntry' },
-        write: (tx) => restoreEntry(tx, entry.id),
+        ...restoreEntryOperation(entry.id),
         notice: () => t('trackers.notices.entryRestored', { name: tracker.name }),
       }}
       erasure={{

@@ -97,7 +97,6 @@ export default {
     duplicate: 'Duplicate {{name}}',
     delete: 'Delete {{name}}',
     restore: 'Restore {{name}}',
-    restoreEntry: 'Restore Entry',
     merge: 'Merge Trackers',
     renameGroup: 'Rename Group',
     moveGroup: 'Move Group',

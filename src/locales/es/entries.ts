@@ -9,7 +9,7 @@ export default {
   operation: {
     log: 'anotar entrada',
     edit: 'editar entrada',
-    restore: 'recuperar entrada',
+    restore: 'restaurar entrada',
     delete_one: 'eliminar entrada',
     delete_other: 'eliminar {{count, figure}} entradas',
   },
@@ -17,7 +17,7 @@ export default {
     title: 'Editar entrada',
     delete: 'Eliminar entrada',
     isDeleted: 'Esta entrada está en Eliminado hace poco.',
-    restore: 'Recuperar entrada',
+    restore: 'Restaurar entrada',
     unconverted:
       'La unidad de esta entrada no se convierte a la que usa {{tracker}}, así que no cuenta en los totales.',
     keepNumber: 'Contarla como {{value}}',

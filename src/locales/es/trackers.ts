@@ -99,7 +99,6 @@ export default {
     duplicate: 'duplicar {{name}}',
     delete: 'eliminar {{name}}',
     restore: 'restaurar {{name}}',
-    restoreEntry: 'restaurar entrada',
     merge: 'combinar seguimientos',
     renameGroup: 'renombrar grupo',
     moveGroup: 'mover grupo',

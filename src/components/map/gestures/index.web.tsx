@@ -43,7 +43,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
   const t = useT();
   const surface = useRef<HTMLDivElement>(null);
   const pointers = useRef(new Map<number, Point>());
-  const undoOrRedo = useRef(0);
+  const travelled = useRef(0);
 
   const turnWheel = useEffectEvent((event: WheelEvent) => {
     event.preventDefault();
@@ -58,7 +58,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
 
   const press = (event: PointerEvent): void => {
     if (event.button !== 0) return;
-    if (pointers.current.size === 0) undoOrRedo.current = 0;
+    if (pointers.current.size === 0) travelled.current = 0;
     pointers.current.set(event.pointerId, pointIn(event.currentTarget, event));
     event.currentTarget.setPointerCapture(event.pointerId);
   };
@@ -69,7 +69,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
     const to = pointIn(event.currentTarget, event);
     const other = [...pointers.current.values()].find((point) => point !== from);
     pointers.current.set(event.pointerId, to);
-    undoOrRedo.current += distance(from, to);
+    travelled.current += distance(from, to);
     const fingers = pointers.current.size;
     onPan({ x: (to.x - from.x) / fingers, y: (to.y - from.y) / fingers });
     if (!other) return;
@@ -78,7 +78,7 @@ export function MapGestures({ label, onPan, onZoom, onTap, onFit, children }: Ma
   };
 
   const release = (event: PointerEvent): void => {
-    const tapped = pointers.current.delete(event.pointerId) && undoOrRedo.current <= MOST_TRAVEL_OF_A_TAP;
+    const tapped = pointers.current.delete(event.pointerId) && travelled.current <= MOST_TRAVEL_OF_A_TAP;
     if (tapped) onTap(pointIn(event.currentTarget, event));
   };
 
