@@ -95,4 +95,7 @@ test('a finger scrubs sideways, and still scrolls the page @phone', async ({ pag
   await trend.tap({ position: { x: 50, y: 100 } });
   await page.getByRole('button', { name: 'Open entries: Sun, Oct 18' }).tap();
   await expect(page).toHaveURL(/trackers.*from=20744&to=20744/);
+  await expect(page.getByRole('heading', { name: 'Sun, Oct 18' })).toBeInViewport();
+  await page.getByRole('button', { name: /^Only Oct 18/ }).tap();
+  await expect(page.getByRole('slider')).toBeVisible();
 });

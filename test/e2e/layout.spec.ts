@@ -1,5 +1,6 @@
 import { openWithSampleData } from './support/dev-panel';
-import { expect, goToSection, group, heading, test } from './support/test';
+import { log } from './support/quick-log';
+import { button, expect, goToSection, group, heading, test } from './support/test';
 import { openTracker } from './support/tracker-list';
 
 test('the offer to install covers nothing, and a tablet on its side shows Settings @phone', async ({ page }) => {
@@ -27,4 +28,29 @@ test('on the smallest phone a title shares its row, and a page says each figure 
   await expect(page.getByText('Current streak')).toBeVisible();
   await expect(group(page, 'Yes on')).toBeVisible();
   await expect(page.getByText(/^\d+\sof \d+ days$/).filter({ visible: true })).toHaveCount(1);
+});
+
+test('a tracker’s Log button covers nothing, and the notice covers neither it nor the new entry @phone', async ({
+  page,
+}) => {
+  await openWithSampleData(page);
+  await goToSection(page, 'Trackers');
+  await openTracker(page, 'Weight');
+  await button(page, 'Add marker').scrollIntoViewIfNeeded();
+  const footOf = ({ y, height }) => y + height;
+  const logButton = await button(page, 'Log').boundingBox();
+  expect(footOf(await button(page, 'Add marker').boundingBox())).toBeLessThan(logButton.y);
+
+  await page
+    .getByRole('button', { name: /^[\d.]+\skg, / })
+    .first()
+    .scrollIntoViewIfNeeded();
+  await log(page, '70.1');
+  const notice = page.getByRole('status').filter({ hasText: 'Logged 70.1' });
+  const entry = page.getByRole('button', { name: /^70\.1\skg, / });
+  await expect(async () => {
+    const bar = await notice.boundingBox();
+    expect(footOf(bar)).toBeLessThanOrEqual(logButton.y);
+    expect(footOf(await entry.boundingBox())).toBeLessThanOrEqual(bar.y);
+  }).toPass();
 });

@@ -53,12 +53,22 @@ test('a new user sees no period, marker or moving average until they have someth
   expect(names('radio')).toEqual([]);
   expect(names('button')).toEqual(['Search', 'Menu', 'Log to Weight', 'Add card']);
 
-  const tools = () => names().filter((name) => /^(Add marker|What goes with it|Moving average)$/.test(name));
+  const tools = () =>
+    names().filter((name) => /^(Add marker|What goes with it|Moving average|Choose dates.*)$/.test(name));
   await open(`/trackers/${trackerId}`);
   expect(tools()).toEqual([]);
+  const figures = () => shown().filter((words) => /^(Average|Latest|Range|Entries)$/.test(words));
+  expect(figures()).toEqual(['Average', 'Entries']);
   await tap('More');
   expect(names()).toEqual(expect.arrayContaining(['Add Marker…', 'What Goes With It']));
   await tap('Close');
   await logOn('2026-10-19');
-  expect(tools()).toEqual(['Moving average', 'What goes with it', 'Add marker']);
+  expect(tools()).toEqual([
+    expect.stringMatching(/^Choose dates/),
+    'Moving average',
+    'What goes with it',
+    'Add marker',
+  ]);
+  await logOn('2026-10-26');
+  expect(figures()).toEqual(['Average', 'Latest', 'Range', 'Entries']);
 });

@@ -23,7 +23,7 @@ import { openRecap } from '@/operations/open-charts';
 
 import { Chart } from './chart';
 import { ChartHeader } from './chart-header';
-import { PeriodBar, type PeriodBarProps } from './period-bar';
+import { PeriodBar, TrackerPeriodBar, type PeriodBarProps } from './period-bar';
 import { LaterQuestionButtons } from './question-buttons';
 import { TypePicker } from './type-picker';
 import { useChartChoice } from './use-chart-choice';
@@ -118,6 +118,7 @@ export function ChartsScreen(): ReactNode {
   const changeType = (next: ChartType): void =>
     change({ type: next, ...(next === 'map' && !tracker?.captureLocation && { tracker: ALL_TRACKERS }) });
   const changePeriod: PeriodBarProps['onChange'] = (next, by) => change({ period: next, shift: String(by) });
+  const periodBar = { period, shift, look: isLow ? 'brief' : undefined, onChange: changePeriod } as const;
   useCommandTarget({ trackerId: tracker?.id });
   useCommandTarget(isEmpty ? {} : { handlers: pictureHandlers(picture) });
   // In a comparison the second tracker is the one that is being explained.
@@ -145,7 +146,7 @@ export function ChartsScreen(): ReactNode {
           <TypePicker brief={hasBriefTypes} value={type} onChange={changeType} />
           <Card style={[!wide && styles.snug, isLow && styles.low]}>
             <ChartHeader choice={choice} onChange={change} />
-            <PeriodBar period={period} shift={shift} look={isLow ? 'brief' : undefined} onChange={changePeriod} />
+            {asked ? <TrackerPeriodBar {...periodBar} tracker={asked} /> : <PeriodBar {...periodBar} />}
             <ChosenChart choice={choice} height={height} onChange={changePeriod} />
           </Card>
           {tracker && type !== 'comparison' && type !== 'map' && (

@@ -7,6 +7,8 @@ import { Column, Icon, IconButton, Row, Segmented, Text, Touchable } from '@/com
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useCalendar, useFormatContext } from '@/hooks';
+import { useHasPast } from '@/hooks/use-has-past';
+import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import {
   datesOf,
@@ -38,6 +40,8 @@ interface Look {
   look?: 'inline' | 'brief' | 'button';
   /** Limits the choice to these, with no other dates. */
   only?: readonly CalendarPeriod[];
+  /** False leaves a calendar period's name as plain text. */
+  anyDates?: boolean;
   /** Fetches a period's numbers while its button is being pressed. */
   prefetch?(period: Period, shift: number): void;
   /** Buttons that follow it in a wide window. */
@@ -50,6 +54,7 @@ export function PeriodBar({
   onChange,
   look,
   only,
+  anyDates = true,
   prefetch,
   children,
 }: PeriodBarProps & Look): ReactNode {
@@ -101,7 +106,7 @@ export function PeriodBar({
   const stepper = (
     <Row style={styles.flush}>
       {step('previous')}
-      {only ? (
+      {only || (!anyDates && isCalendarPeriod(period)) ? (
         <Row style={nameStyle}>{title}</Row>
       ) : (
         <Touchable {...chooser} style={nameStyle}>
@@ -162,6 +167,11 @@ export function PeriodBar({
       {sheet}
     </Column>
   );
+}
+
+/** The same for one tracker, which offers other dates once it has a past to choose from. */
+export function TrackerPeriodBar({ tracker, ...bar }: PeriodBarProps & Look & { tracker: Tracker }): ReactNode {
+  return <PeriodBar {...bar} anyDates={useHasPast(tracker)} />;
 }
 
 const styles = StyleSheet.create({

@@ -29,6 +29,7 @@ import { measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Bucket } from '@/lib/stats/totals';
+import { isolated } from '@/lib/text/direction';
 import type { DayRange } from '@/lib/time/days';
 import { seriesQuery } from '@/queries/charts';
 import { sessionPageQuery, splitQuery } from '@/queries/checkins';
@@ -51,8 +52,9 @@ function PeriodFigure({ tracker, bucket }: { tracker: Tracker; bucket: Bucket | 
   const { t, locale, catalog } = format;
   if (!bucket || bucket.value === null) return null;
   const { max, count } = bucket.totals;
+  const pair = pairLedBy(catalog, tracker);
   const figures =
-    pairLedBy(catalog, tracker)?.notation === 'times'
+    pair?.notation === 'times'
       ? [
           { label: t('sets.lift.heaviest'), parts: numberParts(format, tracker, max!) },
           { label: t('sets.lift.sets'), parts: { figure: formatNumber(count, locale), unit: '' } },
@@ -67,7 +69,7 @@ function PeriodFigure({ tracker, bucket }: { tracker: Tracker; bucket: Bucket | 
     <Row wrap style={styles.figures}>
       {figures.map(({ label, parts }, index) => (
         <Column key={label} role="group" aria-label={label}>
-          <Text variant="fine">{label}</Text>
+          <Text variant="fine">{pair ? label : `${isolated(tracker.name)} · ${label}`}</Text>
           <Figure parts={parts} variant={index === 0 ? 'figure' : 'title'} />
         </Column>
       ))}

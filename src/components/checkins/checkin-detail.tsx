@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 
 import { openMenu } from '@/commands/run';
 import { useCommandTarget } from '@/commands/use-command-target';
+import { DaysChip } from '@/components/trackers/days-chip';
 import { useDetailPeriod } from '@/components/trackers/use-detail-period';
-import { Banner, Button, Chip, IconButton, IconTile, Row, Screen } from '@/components/ui';
+import { Banner, Button, IconButton, IconTile, Row, Screen } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
-import { useCalendar, useFormatContext, useTheme } from '@/hooks';
+import { useFormatContext } from '@/hooks';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { pairIn, pairLedBy } from '@/lib/checkins/pairs';
 import { splitsAmong, type Split } from '@/lib/checkins/splits';
 import { isLoggable } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
-import { formatRange } from '@/lib/time/format';
 import { onShow } from '@/lib/trackers/groups';
 import { openCheckinEditor, startCheckin } from '@/operations/open-checkin';
 
@@ -33,9 +33,7 @@ interface CheckinDetailProps {
 }
 
 export function CheckinDetail({ checkin, days, back }: CheckinDetailProps): ReactNode {
-  const { t, catalog, locale } = useFormatContext();
-  const theme = useTheme();
-  const { today } = useCalendar();
+  const { t, catalog } = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const { showAllDays, ...shown } = useDetailPeriod(days);
   const { wide, dense } = useLayout();
@@ -81,20 +79,9 @@ export function CheckinDetail({ checkin, days, back }: CheckinDetailProps): Reac
   ) : (
     <Banner tone="warning" text={t('checkins.nothingToLog')} action={editing} />
   );
-  const dates = days && formatRange('day', days, today, locale);
   const history = (split?: Split): ReactNode => (
     <>
-      {dates !== undefined && (
-        <Row>
-          <Chip
-            text={t('trackers.detail.only', { days: dates })}
-            label={t('trackers.detail.showAll', { days: dates })}
-            trailingIcon="close"
-            accent={theme.tint}
-            onPress={showAllDays}
-          />
-        </Row>
-      )}
+      {days && <DaysChip days={days} onClear={showAllDays} />}
       <History checkin={checkin} filter={{ days, split }} />
     </>
   );
@@ -110,14 +97,13 @@ export function CheckinDetail({ checkin, days, back }: CheckinDetailProps): Reac
       maxWidth={wide ? WIDEST : undefined}
     >
       <RepeatButton checkin={checkin} />
-      {hasChart ? (
+      {hasChart && (
         <CheckinChart checkin={checkin} trackers={visible} shown={shown}>
           {history}
         </CheckinChart>
-      ) : (
-        members
       )}
-      {hasChart ? members : history()}
+      {members}
+      {!hasChart && history()}
     </Screen>
   );
 }

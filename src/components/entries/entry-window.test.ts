@@ -126,8 +126,8 @@ describe('changes from elsewhere', () => {
     for (const hours of [9000, 9001])
       await act(store, logEntry, { trackerId: tracker.id, value: 1, moment: hoursIn(hours) });
 
-    const { rows, visible, slip, selection } = await load();
-    expect(slip).toMatchObject({ from: 300, to: 302 });
+    const { rows, visible, anchor, selection } = await load();
+    expect(anchor).toMatchObject({ from: 300, to: 302 });
     expect(rowAt(rows, visible.start).entry.value).toBe(199);
     expect([selection.cursor.index, valuesOf(selection.ids)]).toEqual([5, [496]]);
   });

@@ -30,7 +30,7 @@ interface WindowState {
   rows: readonly ListedEntry[];
   visible: RowSpan;
   selection: Selection;
-  slip?: ScrollAnchor;
+  anchor?: ScrollAnchor;
 }
 
 const FIRST_SCREEN: RowSpan = { start: 0, end: 8 };
@@ -93,7 +93,7 @@ export class EntryWindow {
     const { listing, visible, selection } = this.state.getState();
     const hasPlace = visible.start > 0 || selection.cursor !== undefined || selection.ids.length > 0;
     if (fetched && !hasPlace && !(listing && sameOrder(listing, view)))
-      this.state.setState({ ...fetched, slip: undefined });
+      this.state.setState({ ...fetched, anchor: undefined });
   }
 
   /** Shows a view, or reads it again after a commit. */
@@ -129,7 +129,7 @@ export class EntryWindow {
       rows,
       selection,
       visible: moved(now.visible),
-      slip: earlier && visible.start > 0 ? { earlier, from: visible.start, to } : undefined,
+      anchor: earlier && visible.start > 0 ? { earlier, from: visible.start, to } : undefined,
     }));
   }
 

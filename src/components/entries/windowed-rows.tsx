@@ -13,16 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { runCommand } from '@/commands/run';
-import {
-  Button,
-  Card,
-  CLEAR_OF_FLOATING_BUTTON,
-  Column,
-  EmptyState,
-  FailureBanner,
-  FootRoom,
-  Skeleton,
-} from '@/components/ui';
+import { Button, Card, Column, EmptyState, FailureBanner, FootRoom, Skeleton } from '@/components/ui';
 import { DURATION, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useNotice, useNoticeReach } from '@/context/notices';
@@ -71,6 +62,8 @@ interface WindowedRowsProps {
   below?(listing: Listing): ReactNode;
 }
 
+/** A phone's Log button with its margins, which stands between the rows and the foot of the page. */
+const LOG_FOOTER = 80;
 const NO_BARS = { top: 0, bottom: 0 };
 
 function NoEntries({ listing: { tracker, range } }: { listing: Listing }): ReactNode {
@@ -108,7 +101,7 @@ export function WindowedRows({
   const { wide, short, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const listing = useStore(entries.state, (state) => state.listing);
-  const slip = useStore(entries.state, (state) => state.slip);
+  const anchor = useStore(entries.state, (state) => state.anchor);
   const scrollView = useRef<ScrollView>(null);
   const frame = useRef({ offset: 0, height: 0, headerHeight: 0 });
 
@@ -138,21 +131,25 @@ export function WindowedRows({
   }));
 
   const keepPlace = useEffectEvent(() => {
-    if (!slip || listing?.tracker.id !== slip.earlier.tracker.id) return;
-    scrollTo(frame.current.offset + geometryOf(listing).topOf(slip.to) - geometryOf(slip.earlier).topOf(slip.from));
+    if (!anchor || listing?.tracker.id !== anchor.earlier.tracker.id) return;
+    scrollTo(
+      frame.current.offset + geometryOf(listing).topOf(anchor.to) - geometryOf(anchor.earlier).topOf(anchor.from),
+    );
   });
-  useLayoutEffect(() => keepPlace(), [slip]);
+  useLayoutEffect(() => keepPlace(), [anchor]);
 
   const startOver = useEffectEvent(() => scrollTo(0));
   useLayoutEffect(() => startOver(), [listing?.tracker.id]);
 
+  // On a phone a notice would hide the entry that it announces. One that is out of sight anyway is left there.
   const uncoverNewest = useEffectEvent(() => {
     if (wide || !listing?.total) return;
     const { topOf, rowHeight } = geometryOf(listing);
     const { offset, height, headerHeight } = frame.current;
-    const clearance = Math.max(insets.bottom + CLEAR_OF_FLOATING_BUTTON, useNoticeReach.getState());
-    const covered = headerHeight + topOf(0) + rowHeight + clearance - offset - height;
-    if (covered > 0 && covered < clearance + rowHeight) scrollTo(offset + covered);
+    const pageFoot = offset + height + LOG_FOOTER + insets.bottom;
+    const top = headerHeight + topOf(0);
+    const covered = top + rowHeight + useNoticeReach.getState() - pageFoot;
+    if (covered > 0 && top < pageFoot) scrollTo(offset + covered);
   });
   useEffect(() => useNotice.subscribe(({ notice }) => notice && uncoverNewest()), []);
   useEffect(() => useNoticeReach.subscribe((reach) => reach > 0 && uncoverNewest()), []);
@@ -186,7 +183,7 @@ export function WindowedRows({
         ) : (
           children(listing)
         )}
-        <FootRoom least={wide ? SPACE.lg : insets.bottom + CLEAR_OF_FLOATING_BUTTON} />
+        <FootRoom least={wide ? SPACE.lg : SPACE.lg + insets.bottom} />
       </ScrollView>
       {below && listing && listing.total > 0 && (
         <Column style={{ paddingBottom: insets.bottom }}>{below(listing)}</Column>

@@ -13,7 +13,7 @@ import { TAB_HEIGHT } from './tab-bar';
 
 const PAST_BUTTON = SPACE.lg + FLOATING_BUTTON + SPACE.sm;
 const PAST_TABLE_FOOT = 60;
-const LISTS = ['(tabs)', 'trackers', 'today'];
+const LISTS = ['(tabs)', 'today'];
 
 /** On a phone's lists a notice stays clear of the right edge, where the rows' buttons are. */
 export function Notices(): ReactNode {

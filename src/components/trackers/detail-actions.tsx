@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openMenu, runCommand } from '@/commands/run';
 import { ShareButton } from '@/components/share/share-button';
 import { TimerButton } from '@/components/timers/timer-button';
 import { Button, IconButton, Row } from '@/components/ui';
-import { FLOATING_BUTTON, SHADOW, SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
-import { useNotice } from '@/context/notices';
 import { pictureHandlers, type Picture } from '@/context/pictures';
 import { useCatalog, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
@@ -17,21 +13,17 @@ import { isLoggable } from '@/lib/kinds';
 import { isTimed } from '@/lib/timers';
 import { openQuickLog } from '@/operations/logging';
 
-export function LogButton({ tracker, floating }: { tracker: Tracker; floating?: boolean }): ReactNode {
+export function LogButton({ tracker }: { tracker: Tracker }): ReactNode {
   const t = useT();
-  const insets = useSafeAreaInsets();
-  const besideNotice = useNotice(({ notice }) => floating && notice !== null);
-  if (!isLoggable(tracker)) return null;
+  const { wide } = useLayout();
   return (
     <Button
-      kind={isQuitting(tracker) && !floating ? 'quiet' : 'main'}
-      size={floating ? 'large' : 'medium'}
+      kind={isQuitting(tracker) ? 'quiet' : 'main'}
+      size={wide ? 'medium' : 'large'}
       icon="add"
-      iconOnly={besideNotice}
       label={t(isQuitting(tracker) ? 'goals.quit.logSlip' : 'common.log')}
       command="tracker.log"
       onPress={() => openQuickLog(tracker.id)}
-      style={floating && [styles.floating, !besideNotice && styles.labelled, { bottom: SPACE.lg + insets.bottom }]}
     />
   );
 }
@@ -63,7 +55,7 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
       {more}
       <Button {...edit} iconOnly={tight} />
       {timed && <TimerButton tracker={tracker} iconOnly />}
-      <LogButton tracker={tracker} />
+      {isLoggable(tracker) && <LogButton tracker={tracker} />}
     </>
   ) : (
     <Row>
@@ -72,8 +64,3 @@ export function DetailActions({ tracker, picture }: { tracker: Tracker; picture:
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { position: 'absolute', right: SPACE.lg, minHeight: FLOATING_BUTTON, boxShadow: SHADOW.high },
-  labelled: { paddingHorizontal: SPACE.xl },
-});

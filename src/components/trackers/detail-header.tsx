@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PeriodBar } from '@/components/charts/period-bar';
+import { TrackerPeriodBar } from '@/components/charts/period-bar';
 import { LaterQuestionButtons } from '@/components/charts/question-buttons';
 import { pageOf } from '@/components/kinds/pages';
 import { MarkerLine, MarkerSections } from '@/components/markers/marker-sections';
 import { deferred, onceLoaded } from '@/components/startup/deferred';
-import { Banner, Card, Chip, Column, Row } from '@/components/ui';
+import { Banner, Card, Column } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useApp } from '@/context/app';
 import { useLayout } from '@/context/layout';
-import { useCalendar, useFormatContext, useTheme } from '@/hooks';
+import { useCalendar, useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import type { DayRange } from '@/lib/time/days';
@@ -19,6 +19,7 @@ import { capturesAnything } from '@/lib/trackers/overview';
 import { perform } from '@/operations/perform';
 import { hideTrackerOperation } from '@/operations/trackers';
 
+import { DaysChip } from './days-chip';
 import { GoalProgress } from './goal-progress';
 import { prefetchDetail } from './prefetch-detail';
 import { TrackerSummary } from './tracker-picture';
@@ -39,7 +40,6 @@ interface DetailHeaderProps {
 /** All that a tracker's page shows above its entries. */
 export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProps): ReactNode {
   const app = useApp();
-  const theme = useTheme();
   const format = useFormatContext();
   const calendar = useCalendar();
   const { wide, split, short } = useLayout();
@@ -48,6 +48,8 @@ export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProp
   const { Status, History } = pageOf(tracker);
   const periodName = describePeriod(format, calendar, choice.period, choice.shift);
   const dates = days && formatRange('day', days, calendar.today, locale);
+  // On a phone the chart would push the entries that were just asked for off the screen.
+  const hasChart = !isBlank && (wide || !days);
   return (
     <Column gap="lg">
       {tracker.hidden && (
@@ -65,30 +67,23 @@ export function DetailHeader({ tracker, days, shown, isBlank }: DetailHeaderProp
       {capturesAnything(tracker) && <CaptureBadge tracker={tracker} />}
       {!wide && <TrackerTimer tracker={tracker} />}
       {(!short || isBlank) && <GoalProgress tracker={tracker} />}
-      {!isBlank && (
+      {hasChart && (
         <Card style={short && styles.closeUp}>
           {short && <GoalProgress tracker={tracker} inline />}
-          <PeriodBar {...choice} prefetch={(period, shift) => prefetchDetail(app, tracker, period, shift)}>
+          <TrackerPeriodBar
+            {...choice}
+            tracker={tracker}
+            prefetch={(period, shift) => prefetchDetail(app, tracker, period, shift)}
+          >
             <LaterQuestionButtons tracker={tracker} look="icons" />
-          </PeriodBar>
+          </TrackerPeriodBar>
           <TrackerSummary tracker={tracker} {...choice} />
           {short && <MarkerLine tracker={tracker} range={range} />}
         </Card>
       )}
-      {!short && <MarkerSections tracker={tracker} range={range} />}
-      {!wide && !isBlank && <LaterQuestionButtons tracker={tracker} />}
-      {dates !== undefined && (
-        <Row>
-          <Chip
-            text={t('trackers.detail.only', { days: dates })}
-            label={t('trackers.detail.showAll', { days: dates })}
-            icon="calendar"
-            trailingIcon="close"
-            accent={theme.tint}
-            onPress={showAllDays}
-          />
-        </Row>
-      )}
+      {!short && <MarkerSections tracker={tracker} range={hasChart ? range : (days ?? range)} />}
+      {!wide && hasChart && <LaterQuestionButtons tracker={tracker} />}
+      {days && <DaysChip days={days} onClear={showAllDays} />}
       {History && <History tracker={tracker} range={range} days={days} name={dates ?? periodName} />}
     </Column>
   );

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -42,7 +43,10 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const isEmpty = period?.totals.entries === 0 && period.value === null && !isQuitting(shown);
   if (isEmpty) return (inPicture || hasFormula(shown)) && children;
 
-  const figures = period ? periodFigures(format, shown, period, latest, days) : [];
+  const all = period ? periodFigures(format, shown, period, latest, days) : [];
+  // A single entry is its own average, latest value and range, which needs saying only once.
+  const figures =
+    period?.totals.entries === 1 ? all.filter((one) => one === all[0] || !dequal(one.parts, all[0].parts)) : all;
   const leadsAlone = !wide && (hasPicks(shown) || figures.length > MOST_ON_A_PHONE_LINE);
   return (
     <>

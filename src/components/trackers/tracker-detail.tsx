@@ -61,7 +61,7 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
       back={back}
       leading={<IconTile icon={tracker.icon} color={tracker.color} size={wide ? 46 : 40} />}
       actions={<DetailActions tracker={tracker} picture={picture} />}
-      floating={!wide && <LogButton tracker={tracker} floating />}
+      footer={!wide && isLoggable(tracker) ? <LogButton tracker={tracker} /> : undefined}
       maxWidth={wide ? WIDEST_PAGE : undefined}
       scrolls={false}
     >
