@@ -1,5 +1,7 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native/pure';
 
+import { buildFormula } from '@/lib/formulas/read';
+
 import {
   add,
   backToTabs,
@@ -98,6 +100,25 @@ test('a lock on hidden trackers leaves the rest open, and asks before Show Hidde
   expect(canSee(/Relapses/)).toBe(true);
   await restart('/trackers');
   expect([canSee(/Water/), canSee(/Relapses/)]).toEqual([true, false]);
+});
+
+test('a formula that reads a locked tracker can’t be edited until the user unlocks', async () => {
+  await launch();
+  const [secret] = await add('tracker', { name: 'Relapses', hidden: true });
+  const formula = buildFormula('[input] * 2', () => ({
+    trackerId: secret.id,
+    unitId: null,
+    writtenAt: 0,
+    connected: false,
+  }));
+  const [double] = await add('tracker', { name: 'Double', kind: 'calculated', formula });
+  await turnOnLock([/^What to lock/, 'Only hidden trackers']);
+  await tap('Lock now');
+  await open(`/edit-tracker/${double.id}`);
+  expect([canSee('Edit tracker'), canSee(/Relapses/)]).toEqual([false, false]);
+  security.answer = 'passed';
+  await tap('Show Hidden');
+  expect(valueOf(field('Formula'))).toBe('[Relapses] × 2');
 });
 
 test('a phone with no passcode can’t turn the lock on, and isn’t shut out by removing it', async () => {

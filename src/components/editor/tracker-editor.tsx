@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SetPreview, SetTrackers } from '@/components/checkins/set-preview';
 import { useSetOffers } from '@/components/checkins/use-set-offers';
 import { viewOf } from '@/components/kinds';
+import { HiddenScreen } from '@/components/nav/hidden-gate';
 import { NotFound } from '@/components/nav/not-found';
 import { Button, Column, Text } from '@/components/ui';
 import { FormScreen } from '@/components/ui/form-screen';
@@ -13,6 +14,8 @@ import { useLayout } from '@/context/layout';
 import { useCatalog, useT } from '@/hooks';
 import { useLatest } from '@/hooks/use-latest';
 import type { Tracker } from '@/lib/catalog';
+import { isLockedAway } from '@/lib/catalog/concealment';
+import { inputsOf } from '@/lib/formulas/references';
 import { freeTrackerSlots } from '@/lib/purchases';
 import { optionField } from '@/lib/trackers/rules';
 
@@ -112,9 +115,13 @@ export function NewTracker(): ReactNode {
 
 export function EditTracker(): ReactNode {
   const { id, field } = useLocalSearchParams<{ id: string; field?: string }>();
+  const catalog = useCatalog();
   // Include deleted trackers, so that an open editor keeps its input if the tracker is deleted.
-  const tracker = useCatalog().trackerById.get(id);
-  return tracker ? <TrackerEditor key={id} saved={tracker} firstField={field} /> : <NotFound />;
+  const tracker = catalog.trackerById.get(id);
+  if (!tracker) return <NotFound />;
+  // Changing its formula could show a locked input's values.
+  if (inputsOf(catalog, tracker.formula).some(isLockedAway)) return <HiddenScreen />;
+  return <TrackerEditor key={id} saved={tracker} firstField={field} />;
 }
 
 // A centred dialog that changed height with the kind would move the field being typed in.

@@ -4,8 +4,7 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { useApp } from '@/context/app';
 import { setPreference, SHOW_HIDDEN } from '@/context/preferences';
 import { useCatalog, useT } from '@/hooks';
-import { isConcealed, isLockedAway } from '@/lib/catalog/concealment';
-import { inputsOf } from '@/lib/formulas/references';
+import { isConcealed } from '@/lib/catalog/concealment';
 
 export function HiddenScreen(): ReactNode {
   const t = useT();
@@ -19,19 +18,16 @@ export function HiddenScreen(): ReactNode {
 }
 
 interface HiddenGateProps {
-  route: { name: string; params?: object };
+  params: object | undefined;
   children: ReactNode;
 }
 
 /** Stands before every screen whose address names a hidden tracker, its timer or its rule, however it was reached. */
-export function HiddenGate({ route: { name, params = {} }, children }: HiddenGateProps): ReactNode {
-  const catalog = useCatalog();
-  const { trackerById } = catalog;
+export function HiddenGate({ params = {}, children }: HiddenGateProps): ReactNode {
+  const { trackerById } = useCatalog();
   // The catalog that screens get isn't renewed for a timer.
   const { records } = useApp().store.catalog;
   const isHidden = (id: string): boolean =>
     isConcealed(trackerById.get(records.timer.get(id)?.trackerId ?? records.automation.get(id)?.targetTrackerId ?? id));
-  const editsLockedInput = (id: string): boolean =>
-    name.includes('edit-tracker') && inputsOf(catalog, trackerById.get(id)?.formula ?? null).some(isLockedAway);
-  return Object.values(params).some((id) => isHidden(id) || editsLockedInput(id)) ? <HiddenScreen /> : children;
+  return Object.values(params).some(isHidden) ? <HiddenScreen /> : children;
 }

@@ -44,7 +44,7 @@ export function Shell(): ReactNode {
           <Column fill role="main" dataSet={PANE}>
             <Stack
               screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)}
-              screenLayout={({ route, children }) => <HiddenGate route={route}>{children}</HiddenGate>}
+              screenLayout={({ route, children }) => <HiddenGate params={route.params}>{children}</HiddenGate>}
             />
             <Notices />
           </Column>
