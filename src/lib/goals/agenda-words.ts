@@ -27,7 +27,7 @@ interface AgendaWords {
   status: Status | undefined;
   /** What follows the status under the name. */
   facts: string[];
-  /** Stands in place of the button, where another tap would add nothing. */
+  /** Shown in place of the button, once there is nothing more to log. */
   figure?: ValueParts;
 }
 
@@ -64,13 +64,13 @@ export function describeAgendaItem(format: FormatContext, item: Described, today
   const isReading = isDone && !isLeft && kindOf(tracker).field === 'value' && !isRunningTotal(tracker);
   const isOutOf = per === 'day' && !progress?.over && !isLimit(progress!.goal) && !setsOwnTime(tracker);
   const figure = isReading && !isOutOf ? value : undefined;
-  // "1 of 3 this week" has said "1 time" already.
+  // The day's value is left out where the status has it, as "1 of 3 this week" does.
   const isInStatus =
     status !== undefined &&
     ((per === 'day' && measureOf(tracker) !== 'yes') || (tracker.unitId === 'time' && judgement.value === 1));
   const isRecent = isDone && (!isLeft || (value !== undefined && !isInStatus));
   const facts = [
-    // Within a week, "2 of 3" says enough of the pace.
+    // A week is too short for a note on its pace.
     per !== 'week' && status?.note,
     value && !figure && !isInStatus && clipped(joinParts(value), LONGEST_VALUE),
     lastTime &&

@@ -23,7 +23,7 @@ export interface AgendaItem {
   section: AgendaSection;
 }
 
-/** A target is worked toward, and no single day meets or misses it. */
+/** Whether a goal gave the day its verdict. A target never does, since no single day meets or misses it. */
 export const isJudgedByGoal = ({ progress, verdict }: Judgement): boolean =>
   progress !== null && goalKindOf(progress.goal).bounds !== undefined && !isNeutral(verdict);
 
@@ -67,7 +67,7 @@ export const agendaItem = (tracker: Tracker, judgement: Judgement, today: Day): 
   section: sectionOf(judgement, today),
 });
 
-export interface DayTally {
+interface DayTally {
   done: number;
   left: number;
   total: number;

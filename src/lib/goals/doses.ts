@@ -19,7 +19,7 @@ export const looksLikeMedicine = (tracker: Tracker): boolean =>
   !isQuitting(tracker) &&
   (tracker.icon === 'medkit' || DOSE_UNITS.includes(tracker.unitId ?? ''));
 
-export interface Doses {
+interface Doses {
   taken: number;
   /** Null for a medicine that is taken as needed. */
   due: number | null;

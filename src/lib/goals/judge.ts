@@ -1,18 +1,9 @@
 import type { Goal, TrackerSchedule } from '@/lib/records';
-import { ALL_DAYS, inRange, weekdayOf, type Day, type DayRange } from '@/lib/time/days';
-import { dayAfter, rangeOf, type Calendar } from '@/lib/time/periods';
+import type { Day, DayRange } from '@/lib/time/days';
+import { rangeOf, type Calendar } from '@/lib/time/periods';
 
-import { isWithin } from './compare';
-import {
-  aggregateDays,
-  dayOffOn,
-  lastBefore,
-  loggedOn,
-  planOn,
-  type DayHistory,
-  type DayOff,
-  type LoggedDay,
-} from './history';
+import { dueFrom, isDoneOn, lastFellDue, resetsInterval } from './due';
+import { aggregateDays, dayOffOn, loggedOn, planOn, type DayHistory, type DayOff } from './history';
 import { goalKindOf, isLimit, periodOf } from './kinds';
 import { activeDays, isExcused } from './kinds/recurring';
 import type { GoalQuery, Progress } from './kinds/types';
@@ -60,43 +51,6 @@ export interface Judgement {
   fellDue: Day;
 }
 
-/** A meter's rise is shared out over days on which nobody read it. */
-const isDoneOn = ({ measure }: DayHistory, logged: LoggedDay): boolean =>
-  (measure === 'yes' ? logged.sum : logged.entries) > 0;
-
-/** Whether a day was "the last time" for an interval: it met the daily goal, or had an entry where there is none. */
-function resetsInterval(history: DayHistory, logged: LoggedDay): boolean {
-  const { goal } = planOn(history, logged.day);
-  if (!goal || periodOf(goal) !== 'day' || isLimit(goal)) return isDoneOn(history, logged);
-  return isWithin(goalKindOf(goal).bounds!(goal), aggregateDays(history, [logged]));
-}
-
-/**
- * The due day as seen from the start of `day`. One that falls on a day off moves to the first day after it. A chore
- * that was never done is due from `since`.
- */
-function dueFrom(history: DayHistory, schedule: TrackerSchedule, day: Day, since = day): Day | null {
-  if (isAsNeeded(schedule)) return null;
-  let due = since;
-  if ('every' in schedule) {
-    const last = lastBefore(history, day, (logged) => resetsInterval(history, logged));
-    if (last) due = dayAfter(last.day, schedule.every, schedule.unit);
-  }
-  while (due <= ALL_DAYS.to) {
-    const pause = history.pauses.find((days) => inRange(due, days));
-    if (pause) due = pause.to + 1;
-    else if ('weekdays' in schedule && !schedule.weekdays.includes(weekdayOf(due))) due++;
-    else return due;
-  }
-  return null;
-}
-
-/** A chore that is left undone falls due again after each whole interval, and not on every day. */
-function lastFellDue(schedule: TrackerSchedule, firstDue: Day, day: Day): Day {
-  if (!('every' in schedule) || day <= firstDue) return day;
-  return day - ((day - firstDue) % (dayAfter(firstDue, schedule.every, schedule.unit) - firstDue));
-}
-
 /** Both numbers of a pair must keep to their goals, so the second's progress stands where only it doesn't. */
 function progressOf(query: GoalQuery): Progress {
   const own = goalKindOf(query.goal).progress(query);
@@ -121,7 +75,7 @@ function periodVerdict(query: GoalQuery, { met, over, value }: Progress): Verdic
   return isDecided ? 'missed' : 'due';
 }
 
-/** Whether a goal for a week or longer calls for something on a day. A monthly or yearly one would never let up. */
+/** Whether a goal for a week or longer calls for something on a day. A monthly or yearly one does only on set days. */
 const isPressing = (goal: Goal, schedule: TrackerSchedule, isToday: boolean): boolean =>
   !isLimit(goal) && (!isDaily(schedule) || (goal.per === 'week' && isToday));
 
@@ -144,7 +98,7 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   const dayOff = dayOffOn(history, day);
   const dueOn = dueFrom(history, schedule, day);
   const isScheduled = dueOn !== null && dueOn <= day;
-  // Doing it early counts where the next time is reckoned from the last, and so does doing what is never due.
+  // A chore that is done early counts, as does anything that is done as needed.
   const resets = 'every' in schedule && logged !== undefined && resetsInterval(history, logged);
   const isAsked = isScheduled || resets || (isDone && isAsNeeded(schedule));
 
@@ -159,10 +113,10 @@ export function judgeDay(history: DayHistory, day: Day, calendar: Pick<Calendar,
   const verdict = plain === 'due' && isOneDay && dueOn !== null && dueOn < day ? 'overdue' : plain;
 
   const isUnmet = (plain === 'due' || plain === 'missed') && !progress?.over && day >= history.start && day <= today;
-  // More of a total can follow, but a measurement or a no is the day's answer.
+  // A measurement or a no finishes the day, while a total can still grow.
   const isAnswered = logged !== undefined && (!isOneDay || !isDone || history.measure === 'average');
   const isWanted = isScheduled && !dayOff && (isOneDay || isPressing(goal!, schedule, day === today));
-  // One reading keeps the streak, and the others are asked for only while they can still be taken.
+  // Of several readings a day, one keeps the streak, and the rest are asked for only today.
   const wantsMore = day === today && logged !== undefined && logged.entries < timesADay(schedule);
   const firstDue = isScheduled && 'every' in schedule ? dueFrom(history, schedule, day, planStart)! : day;
   return {

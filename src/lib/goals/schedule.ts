@@ -26,5 +26,5 @@ export function scheduleOf({ goal, schedule }: Plan, measure: Measure): TrackerS
 /** How many readings a due day asks for. */
 export const timesADay = (schedule: TrackerSchedule): number => ('weekdays' in schedule && schedule.times) || 1;
 
-/** What adds up, or is ticked off, says how often with a goal instead. */
+/** Whether a schedule can ask for several readings a day. A total or a yes/no uses a goal for that. */
 export const takesTimes = (measure: Measure): boolean => measure === 'average' || measure === 'count';

@@ -50,7 +50,7 @@ export function statusOf(
   if (times > 1 && judgement.isScheduled && judgement.entries < times && (isLeft || judgement.isDone))
     return { text: t('goals.status.readings', { taken: judgement.entries, count: times }), tone: 'faint' };
 
-  // "0 of 1" says nothing that the tick doesn't.
+  // A goal of one yes a day is shown by its tick alone.
   const isOneTick = measureOf(tracker) === 'yes' && periodOf(progress?.goal) === 'day' && progress?.goal.value === 1;
   if (progress && (!isOneTick || progress.over)) {
     const { text, note } = standingOf(format, tracker, { ...judgement, progress }, today);

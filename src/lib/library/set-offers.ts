@@ -3,14 +3,14 @@ import { planAdoption, plannedCatalog, type Adoption, type Plan } from '@/lib/ch
 import type { Blueprint } from '@/lib/checkins/blueprint';
 import { AS_NEEDED, isAsNeeded } from '@/lib/goals/schedule';
 import { describePairLimit, describeSchedule } from '@/lib/goals/words';
+import { namesAWorkout, readLiftLine } from '@/lib/phrases/lift-line';
 import { readPressureLine, type PressureLine } from '@/lib/phrases/pressure-line';
 import { readTrackerLine, type TrackerLine } from '@/lib/phrases/tracker-line';
 import { freeTrackerSlots } from '@/lib/purchases';
 import type { Goal } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
-import { capitalised, firstFew } from '@/lib/text/letters';
+import { firstFew } from '@/lib/text/letters';
 import { fold } from '@/lib/text/names';
-import { findUnit } from '@/lib/units/spellings';
 
 import { blueprintFor } from './blueprints';
 import { choice, level, total, type Template, type Words } from './define';
@@ -26,14 +26,7 @@ export interface SetOffer {
   leads: boolean;
 }
 
-const WEIGHT = '(kgs?|kilos?|lbs?|pounds|libras|weight|peso)';
-const REPS = '(?:reps?|repetitions|repeticiones)';
-const BY = ' ?(?:[x×*&/]|and|by|y|por) ?';
-const LIFT = new RegExp(
-  `^(.+?)[ ,:(]+(?:in |en )?(?:(?:sets|series)${BY})?(?:${WEIGHT}${BY}${REPS}|${REPS}${BY}${WEIGHT})\\)?$`,
-  'i',
-);
-const WHOLE_WORKOUT = /^(?:workouts?|gym|lift(?:s|ing)|weights|strength|entrenamiento|entreno|gimnasio|pesas|fuerza)$/;
+/** Words of templates' names that are too common to ask for one. */
 const SMALL_WORDS = ['and', 'del', 'una', 'one', 'day', 'dia', 'last', 'well', 'bien', 'check', 'care'];
 const MOST_TEMPLATES = 2;
 const LONGEST_LINE = 120;
@@ -71,7 +64,7 @@ function bloodPressure(format: FormatContext, { name, schedule, limits }: Pressu
 function lift(format: FormatContext, name: string, unitId: string | undefined): SetOffer {
   const { t, locale } = format;
   const same = (words: string): Words => [words, words];
-  const isWorkout = WHOLE_WORKOUT.test(fold(name));
+  const isWorkout = namesAWorkout(name);
   const weightName = isWorkout ? t('sets.create.weight', { name }) : name;
   const trackers = {
     ...(isWorkout && {
@@ -113,12 +106,8 @@ function templatesNamed(format: FormatContext, typed: string): SetOffer[] {
 /** The sets that a new tracker's line may mean: a blood pressure, a lift with its reps, or templates of that name. */
 export function setOffersFor(line: string, format: FormatContext, alreadyRead?: TrackerLine): SetOffer[] {
   if (line.length > LONGEST_LINE) return [];
-  const [, lifted, unit = '', unitAfterReps = unit] = LIFT.exec(line.trim()) ?? [];
-  if (lifted) {
-    const { units } = format.catalog;
-    const named = findUnit(unitAfterReps, { units, region: format.locale.region, toward: units.get('kg') });
-    return [lift(format, capitalised(lifted), units.conversion(named?.id ?? null, 'kg') ? named?.id : undefined)];
-  }
+  const lifted = readLiftLine(line, format);
+  if (lifted) return [lift(format, lifted.name, lifted.unitId)];
   const read = alreadyRead ?? readTrackerLine(line, format);
   const pressure = readPressureLine(line, format, read);
   return pressure ? [bloodPressure(format, pressure)] : templatesNamed(format, read.name);
@@ -133,7 +122,7 @@ export function setOfferFor(tracker: Tracker, format: FormatContext): SetOffer |
 }
 
 /** "Takes 3 of your 10 free places". */
-export function describePlaces({ t, catalog }: FormatContext, { added, excess }: Plan): string {
+function describePlaces({ t, catalog }: FormatContext, { added, excess }: Plan): string {
   const room = freeTrackerSlots(catalog);
   if (added === 0) return t('checkins.adopt.addsNone');
   if (room === Infinity) return t('checkins.adopt.adds', { count: added });

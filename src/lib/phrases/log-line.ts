@@ -10,7 +10,7 @@ import type { Moment } from '@/lib/time/days';
 import type { Calendar } from '@/lib/time/periods';
 
 import { findNameMatches, FIT, LEADING_VERB, leadingName, type NameMatch } from './log-names';
-import { readValues, strayAmountProblem, twoValuesProblem } from './log-values';
+import { noteFrom, readValues, strayAmountProblem, twoValuesProblem } from './log-values';
 import { readWhen, type DateReader, type LogContext } from './log-when';
 
 export type { DateReader };
@@ -32,7 +32,7 @@ const CLOSING_DAY = /^(.+?),? ((?:yesterday|last night|ayer|anteayer|anoche)\b.*
 const SPEAKS_OF_A_DAY = /\b(?:than|since|like|as|from|of|for|to|until|after|before|vs|que|desde|como|de|a|hasta)$/;
 const JOINING_WORD = /^(?:of|on|for|de|en)$/i;
 
-/** One way to divide the words around a name. */
+/** One way to splitWords the words around a name. */
 interface LineSplit {
   values: EntryValue[];
   moment?: Moment;
@@ -92,7 +92,7 @@ function takeText(words: string[], context: LogContext): LineSplit {
   return { values: [{ ...NO_VALUE, text }], moment: setApart ? when.moment : undefined, rest: [] };
 }
 
-function divide(tracker: Tracker, words: string[], context: LogContext): LineSplit {
+function splitWords(tracker: Tracker, words: string[], context: LogContext): LineSplit {
   if (holdsText(tracker)) return takeText(words, context);
   const valueFirst = takeValue(tracker, words, context);
   if (valueFirst.values.length > 0 && valueFirst.rest.length === 0) return valueFirst;
@@ -110,12 +110,12 @@ function readingsOf({ tracker, start, end, fit }: NameMatch, words: string[], co
   const before = words.slice(first, JOINING_WORD.test(words[start - 1] ?? '') ? start - 1 : start);
   const after = words.slice(end);
   if (holdsText(tracker) && (before.length > 0 || after.length === 0)) return [];
-  const { values, moment, rest, problem } = divide(tracker, [...before, ...after], context);
+  const { values, moment, rest, problem } = splitWords(tracker, [...before, ...after], context);
   // Words that give no value are more likely a search, unless they follow the full name or start like a number.
   const meantAsLog = values.length > 0 || (start === 0 && (fit === FIT.whole || /^\d/.test(after[0] ?? '')));
   if (!meantAsLog || rest.length > after.length) return [];
 
-  const note = cleanText(rest.join(' ').replace(/^[-–—:,;] /, ''));
+  const note = noteFrom(rest);
   const unread: Message | undefined =
     values.length === 0 && setsOwnTime(tracker) ? { key: 'clock.notATime' } : undefined;
   return (values.length > 0 ? values : [NO_VALUE]).map((value) => ({
@@ -144,18 +144,18 @@ const startsAName = (words: readonly string[], { catalog }: LogContext): boolean
 /** The entries that a line such as "run 5 km yesterday 7am" may mean, best first. A name alone means none. */
 export function readLogLine(line: string, context: LogContext): LogReading[] {
   const words = line.split(/\s+/).filter(Boolean);
-  const namings = findNameMatches(words, context.catalog.trackers.filter(isLoggable))
-    .filter((naming) => isWhole(naming) || !naming.tracker.hidden)
+  const matches = findNameMatches(words, context.catalog.trackers.filter(isLoggable))
+    .filter((match) => isWhole(match) || !match.tracker.hidden)
     .sort((a, b) => compareNameMatches(a, b) || b.fit - a.fit);
 
   const readings: LogReading[] = [];
   let first: NameMatch | undefined;
-  for (const naming of namings) {
-    if (readings.length >= MOST_READINGS || (first && compareNameMatches(first, naming) < 0)) break;
-    const nameAlone = naming.end - naming.start === words.length;
-    if (nameAlone && isWhole(naming)) break;
-    if (!nameAlone) readings.push(...readingsOf(naming, words, context));
-    if (readings.length > 0) first ??= naming;
+  for (const match of matches) {
+    if (readings.length >= MOST_READINGS || (first && compareNameMatches(first, match) < 0)) break;
+    const nameAlone = match.end - match.start === words.length;
+    if (nameAlone && isWhole(match)) break;
+    if (!nameAlone) readings.push(...readingsOf(match, words, context));
+    if (readings.length > 0) first ??= match;
   }
   // If any reading is valid, drop those with no value, so "pain 7" doesn't offer the yes/no "Painkiller".
   const meant =

@@ -42,7 +42,7 @@ export function leadingName(words: readonly string[], name: string): { length: n
 
 const SHORTEST_PART_OF_NAME = 4;
 
-/** The same among a line's values, where "on" mustn't pass for "On my mind". Zero if the words don't name it. */
+/** How many words name something in the middle of a line, or zero. There "on" is too short to mean "On my mind". */
 export function wordsNaming(words: readonly string[], name: string): number {
   const { length, fit } = leadingName(words, name);
   return fit === FIT.whole || words.slice(0, length).some((word) => word.length >= SHORTEST_PART_OF_NAME) ? length : 0;

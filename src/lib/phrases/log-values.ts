@@ -1,6 +1,6 @@
 import { parseContextOf } from '@/lib/capture/draft';
 import type { Tracker } from '@/lib/catalog';
-import { valueForKind, type EntryValue } from '@/lib/entries/rules';
+import { cleanText, valueForKind, type EntryValue } from '@/lib/entries/rules';
 import { kindOf, takesAmounts } from '@/lib/kinds';
 import type { Parsed } from '@/lib/kinds/types';
 import type { FormatContext } from '@/lib/text/format-context';
@@ -49,3 +49,7 @@ export function strayAmountProblem(
   if (read === 0 || /^(?:[+*/×÷]|\d\P{L}*$)/u.test(words.slice(read).join(' '))) return problem;
   return problem?.key === 'amounts.wontConvert' && !/^(?:in|a)$/i.test(next) ? problem : undefined;
 }
+
+/** The words that are left over, without the dash or colon that set them apart. */
+export const noteFrom = (words: readonly string[]): string | null =>
+  cleanText(words.join(' ').replace(/^[-–—:,;] /, ''));

@@ -2,25 +2,25 @@ import type { Language, Locale } from '@/lib/text/locale';
 import { fold } from '@/lib/text/names';
 
 /** Pairs each word with a number, counting up from `first`. A "|" separates forms of the same number. */
-export const counted = (words: string, first = 1, step = 1): [string, number][] =>
+export const numbered = (words: string, first = 1, step = 1): [string, number][] =>
   words
     .split(/\s+/)
     .flatMap((forms, index) => forms.split('|').map((form): [string, number] => [form, first + index * step]));
 
 export const CARDINALS: Record<Language, ReadonlyMap<string, number>> = {
   en: new Map([
-    ...counted('zero one two three four five six seven eight nine ten', 0),
-    ...counted('eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 11),
-    ...counted('twenty thirty forty fifty sixty seventy eighty ninety hundred', 20, 10),
+    ...numbered('zero one two three four five six seven eight nine ten', 0),
+    ...numbered('eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 11),
+    ...numbered('twenty thirty forty fifty sixty seventy eighty ninety hundred', 20, 10),
     ['thousand', 1000],
   ]),
   es: new Map([
-    ...counted('cero uno|una|un dos tres cuatro cinco seis siete ocho nueve diez', 0),
-    ...counted('once doce trece catorce quince dieciseis diecisiete dieciocho diecinueve', 11),
-    ...counted('veintiuno|veintiuna|veintiun veintidos veintitres veinticuatro veinticinco', 21),
-    ...counted('veintiseis veintisiete veintiocho veintinueve', 26),
-    ...counted('veinte treinta cuarenta cincuenta sesenta setenta ochenta noventa cien|ciento', 20, 10),
-    ...counted('dosc tresc cuatroc quin seisc setec ochoc novec'.replace(/\w+/g, '$&ientos|$&ientas'), 200, 100),
+    ...numbered('cero uno|una|un dos tres cuatro cinco seis siete ocho nueve diez', 0),
+    ...numbered('once doce trece catorce quince dieciseis diecisiete dieciocho diecinueve', 11),
+    ...numbered('veintiuno|veintiuna|veintiun veintidos veintitres veinticuatro veinticinco', 21),
+    ...numbered('veintiseis veintisiete veintiocho veintinueve', 26),
+    ...numbered('veinte treinta cuarenta cincuenta sesenta setenta ochenta noventa cien|ciento', 20, 10),
+    ...numbered('dosc tresc cuatroc quin seisc setec ochoc novec'.replace(/\w+/g, '$&ientos|$&ientas'), 200, 100),
     ['mil', 1000],
   ]),
 };

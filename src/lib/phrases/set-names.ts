@@ -20,13 +20,17 @@ export interface SetName {
 
 const BLOOD_PRESSURE = ['bp', 'blood pressure', 'tensión', 'tensión arterial', 'presión', 'presión arterial'];
 
-/** Amounts of money are kept beside what they went on. */
+/** In such a check-in, an option says what the money went on. */
 export const holdsMoney = (catalog: Catalog, checkin: Checkin): boolean =>
   trackersOf(catalog, checkin).some((one) => countsMoney(catalog, one));
 
+/** The trackers that a line can fill. Its free text goes to the check-in's note. */
+export const valueTrackersOf = (catalog: Catalog, checkin: Checkin): Tracker[] =>
+  trackersOf(catalog, checkin).filter((tracker) => isLoggable(tracker) && !holdsText(tracker));
+
 function namesOf(catalog: Catalog, checkin: Checkin, words: readonly string[]): SetName[] {
   const pair = pairIn(catalog, checkin.id);
-  const trackers = trackersOf(catalog, checkin).filter((tracker) => isLoggable(tracker) && !holdsText(tracker));
+  const trackers = valueTrackersOf(catalog, checkin);
   const named = (name: string, more?: Partial<SetName>): SetName => ({ checkin, ...leadingName(words, name), ...more });
   const isWhole = ({ fit }: SetName): boolean => fit === FIT.whole;
   const own = named(checkin.name);

@@ -1,11 +1,11 @@
 import type { Pair, Tracker } from '@/lib/catalog';
 import { ownNameOf } from '@/lib/catalog/concealment';
 import { offeredOptions } from '@/lib/catalog/values';
-import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
+import type { Checkin } from '@/lib/checkins/checkins';
 import { readPair } from '@/lib/checkins/pair-text';
 import { pairIn } from '@/lib/checkins/pairs';
-import { cleanText, valueProblem, type EntryValue } from '@/lib/entries/rules';
-import { holdsText, isLoggable, measureOf, scaleTopOf, takesAmounts } from '@/lib/kinds';
+import { valueProblem, type EntryValue } from '@/lib/entries/rules';
+import { measureOf, scaleTopOf, takesAmounts } from '@/lib/kinds';
 import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
 import { textProblem } from '@/lib/text/names';
@@ -14,8 +14,9 @@ import type { Moment } from '@/lib/time/days';
 import { findUnit } from '@/lib/units/spellings';
 
 import { bareWord, wordsNaming } from './log-names';
-import { readValues } from './log-values';
+import { noteFrom, readValues } from './log-values';
 import { inFigures } from './number-words';
+import { valueTrackersOf } from './set-names';
 
 /** What one line logs to a check-in. */
 export interface SetReading {
@@ -29,7 +30,7 @@ export interface SetReading {
   problem?: Message;
 }
 
-export interface SetContext extends FormatContext {
+interface SetContext extends FormatContext {
   /** Finds a date or time at the start of some words. Links and dictation have none. */
   takeWhen?(words: string[]): { moment?: Moment; rest: string[] };
 }
@@ -111,14 +112,36 @@ function whenSteps(words: string[], context: SetContext): Step[] {
   return moment && !takesANumber ? [{ length: words.length - rest.length, moment }] : [];
 }
 
+const unplacedProblem = ({ name }: Checkin, text: string): Message => ({
+  key: 'sets.log.unplaced',
+  params: { text, name },
+});
+
+/** A note of bare figures, or one that starts "x 8", is a value that found no tracker. */
+const LEFT_OVER_VALUE = /^\P{L}*\d\P{L}*$|^[x×*/@] ?(?:\d|$)/u;
+
+function problemWith(
+  { checkin, values, note }: SetReading,
+  trackers: readonly Tracker[],
+  unplaced: string | undefined,
+  { t, catalog, locale }: FormatContext,
+): Message | undefined {
+  for (const tracker of trackers) {
+    const refusal = values[tracker.id] && valueProblem(catalog, tracker, values[tracker.id], locale);
+    if (refusal)
+      return { key: 'sets.log.refused', params: { name: tracker.name, reason: t(refusal.key, refusal.params) } };
+  }
+  const stray = unplaced ?? (note && LEFT_OVER_VALUE.test(note) ? note : undefined);
+  return stray === undefined ? textProblem(note) : unplacedProblem(checkin, stray);
+}
+
 /**
  * Reads "128/82 64" or "10 gal $40 50300" into a check-in's trackers. A unit, a name or an option says whose a value is,
  * and plain numbers fill the rest in the form's order, from `lead` on. What is left over is the note.
  */
 export function readSetValues(checkin: Checkin, text: string, context: SetContext, lead?: Tracker): SetReading {
-  const { catalog, locale } = context;
-  const all = trackersOf(catalog, checkin).filter((tracker) => isLoggable(tracker) && !holdsText(tracker));
-  const trackers = [...new Set([lead ?? [], all].flat())];
+  const { catalog } = context;
+  const trackers = [...new Set([lead ?? [], valueTrackersOf(catalog, checkin)].flat())];
   const pair = pairIn(catalog, checkin.id);
   const reading: SetReading = { checkin, values: {}, count: 1, note: null };
   const unfilled = (): Tracker[] => trackers.filter(({ id }) => !(id in reading.values));
@@ -155,34 +178,14 @@ export function readSetValues(checkin: Checkin, text: string, context: SetContex
     if (value) reading.values[tracker.id] = value;
     return !value;
   });
-  const note = cleanText(words.join(' ').replace(/^[-–—:,;] /, ''));
-  const stray = unplaced.at(0) ?? (note && /^\P{L}*\d\P{L}*$|^[x×*/@] ?(?:\d|$)/u.test(note) ? note : undefined);
-  const refusals = trackers.map(
-    (tracker) => reading.values[tracker.id] && valueProblem(catalog, tracker, reading.values[tracker.id], locale),
-  );
-  const refused = refusals.findIndex(Boolean);
-  const problem: Message | undefined =
-    refused >= 0
-      ? {
-          key: 'sets.log.refused',
-          params: {
-            name: trackers[refused].name,
-            reason: context.t(refusals[refused]!.key, refusals[refused]!.params),
-          },
-        }
-      : stray === undefined
-        ? textProblem(note)
-        : { key: 'sets.log.unplaced', params: { text: stray, name: checkin.name } };
-  return { ...reading, note, problem };
+  reading.note = noteFrom(words);
+  return { ...reading, problem: problemWith(reading, trackers, unplaced.at(0), context) };
 }
 
 /** For a link or dictation, which nobody sees before it is saved: words that aren't understood are refused. */
 export function readWholeSet(checkin: Checkin, text: string, format: FormatContext): SetReading {
   const reading = readSetValues(checkin, text.replace(/\.$/, ''), format);
-  const unplaced: Message = {
-    key: 'sets.log.unplaced',
-    params: { text: clipped(reading.note ?? text, 40), name: checkin.name },
-  };
+  const unplaced = unplacedProblem(checkin, clipped(reading.note ?? text, 40));
   const isWhole = reading.note === null && Object.keys(reading.values).length > 0;
   return { ...reading, problem: reading.problem ?? (isWhole ? undefined : unplaced) };
 }

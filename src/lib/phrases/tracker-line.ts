@@ -64,7 +64,7 @@ function readPhrases(line: Line): void {
   for (const rule of [readTimesADay, readTarget, readGoal, readEveryPeriod]) if (!understood.goal) rule(line);
   readKind(line);
   // In "Gym? 3 times a week", the times belong to the goal.
-  if (understood.kind) return line.handOver('unit', 'goal');
+  if (understood.kind) return line.reassign('unit', 'goal');
   const interval = line.find(HOW_OFTEN);
   if (interval) return readBeforeAside(line, interval);
   readAggregation(line);

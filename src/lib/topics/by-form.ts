@@ -11,7 +11,7 @@ type Usual = Metric & { type: MetricType };
 
 /** Verbs of spending time, which is then what is tracked: "Practice piano", "Ver la tele". */
 const LASTING = /^(?:practi[cs]e|study|play|watch|estudiar|practicar|tocar|jugar|ver)$/;
-/** Done to all of them at once, so that "Plants watered" counts nothing. */
+/** These are done to all of the things at once, so "Plants watered" is a yes/no and not a count. */
 const CHORES = /^(?:fed|watered|brushed|flossed|locked|washed|regad|cepillad|lavad|alimentad|fregad)/;
 const FINISHED = /^(?:done|finished|completed|hech|terminad|completad)/;
 

@@ -4,11 +4,11 @@ import { MAX_UNIT_NAME_LENGTH, ownUnitNamed, type UnitChoice } from '@/lib/units
 import { findUnit } from '@/lib/units/spellings';
 
 import { metricByForm } from './by-form';
+import { metricByPhrase } from './by-phrase';
 import { metricsNamed, TIMES, typeOfMetric, type Metric, type NameContext } from './metrics';
 import { parseName, type Term } from './parse';
 import { has, isCounted, isTrackedAs, metricsOf, rolesIn, type Roles } from './roles';
 import type { Topic, Trait } from './types';
-import { WORDINGS } from './wordings';
 
 /** What the words of a name suggest, where nothing is said outright. */
 export interface Guess {
@@ -25,7 +25,7 @@ export interface Guess {
   isIdiom: boolean;
 }
 
-/** Where a name leaves doubt, one of these fits nearly anything. */
+/** The metrics to offer after a name's own, which suit nearly anything. */
 function fallbackFor(name: string): string {
   if (/^(?:how much|cuant[oa]) /.test(name)) return 'money count number';
   return name ? 'done count scale' : 'count done min';
@@ -72,7 +72,7 @@ function byMeaning({ head, subject }: Roles, resolve: Resolve, { catalog }: Name
   ];
 }
 
-/** Weighs a name's wording, then the form of its words, then their meaning. */
+/** Weighs a name's turns of phrase, then the form of its words, then their meaning. */
 export function guessFrom(name: string, context: NameContext): Guess {
   const parsed = parseName(name.replace(SO_MANY_HOURS, ''), context.locale.language);
   const { terms, language } = parsed;
@@ -82,7 +82,7 @@ export function guessFrom(name: string, context: NameContext): Guess {
   const resolve: Resolve = (written = '') => metricsNamed(written, counted, context);
 
   const folded = fold(name).replace(/^[^\p{L}\p{N}#]+|[^\p{L}\p{N}]+$/gu, '');
-  const wording = WORDINGS.find(([pattern]) => pattern.test(folded))?.[1];
+  const byPhrase = metricByPhrase(folded);
   const meant = byMeaning(roles, resolve, context);
   const usual = head && { ...meant[0], type: typeOfMetric(meant[0], context.catalog) };
   const topics = terms.flatMap(({ topic }) => topic ?? []);
@@ -90,14 +90,14 @@ export function guessFrom(name: string, context: NameContext): Guess {
   return {
     look: (topics.find(({ traits }) => !traits?.includes('quantity')) ?? topics.at(0))?.look,
     metrics: [
-      ...resolve(wording ?? metricByForm(folded, roles, usual)),
+      ...resolve(byPhrase ?? metricByForm(folded, roles, usual)),
       ...meant,
       ...topics.flatMap((topic) => (topic === head?.topic ? [] : resolve(topic.metrics))),
       ...resolve(isSure ? '' : fallbackFor(folded)),
     ],
     traits: new Set([head, subject, verb].flatMap((term) => term?.topic?.traits ?? [])),
     options: [head?.topic, ...topics].find((topic) => topic?.options)?.options?.[language].split(', '),
-    isAction: verb !== undefined || wording === 'done',
+    isAction: verb !== undefined || byPhrase === 'done',
     isIdiom: terms.length === 1 && terms[0].listed && terms[0].key.includes(' '),
   };
 }

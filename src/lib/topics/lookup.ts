@@ -24,7 +24,7 @@ export const topicNamed = (key: string, language: Language): Topic | undefined =
 
 /** Generic medicines are too many to list, and are named by their class. */
 const DRUG_ENDING =
-  /^\w{3,}(?:pril|olol|ilol|sartan|dipin[aeo]|statina?|th?iazid[ae]|semid[ae]|lidon[ae]|zosina?|osina|prazole?|cill?ina?|m[iy]cina?|floxacin[ao]?|gliptina?|gliflozina?|xaban|grel|oxetin[ae]|lopram|purinol|fibrat[eo])$/;
+  /^\w{2,}(?:pril|olol|ilol|sartan|dipin[aeo]|statina?|th?iazid[ae]|semid[ae]|lidon[ae]|zosina?|osina|azole?|cill?ina?|m[iy]cina?|floxacin[ao]?|gliptina?|gliflozina?|xaban|grel|[xt]etin[ae]|pram|[ae]pam|zipine|apin[ae]|c[iy]clin[ae]|[iu]mab|[ua]tid[ae]|purinol|fibrat[eo])$/;
 
 export const topicOfDrug = (key: string): Topic | undefined =>
   DRUG_ENDING.test(key) ? topicNamed('medicine', 'en') : undefined;

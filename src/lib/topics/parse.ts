@@ -110,7 +110,7 @@ export function parseName(name: string, usual: Language): ParsedName {
     const isLink = length === 1 && MORPHOLOGY[language].links.has(first.key);
     if (terms.length > 0 && (isLink || first.opensClause)) clause++;
     if (isLink || (!found.topic && /^\d/.test(first.key))) continue;
-    // As a unit, "dolores de cabeza" is "dolores".
+    // A term's text may become a unit, so "dolores de cabeza" is cut to "dolores".
     const end = phrase.findIndex((word, index) => index > 0 && word.opensClause);
     const text = (end < 0 ? phrase : phrase.slice(0, end))
       .map((word) => (word.isJoined ? '-' : ' ') + word.text)

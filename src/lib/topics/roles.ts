@@ -17,7 +17,7 @@ export interface Roles {
 
 export const has = (term: Term | undefined, trait: Trait): boolean => term?.topic?.traits?.includes(trait) ?? false;
 
-// An unknown word says little about its language.
+// An unknown word may be of either language, so the endings of both are tried.
 const ENDINGS = Object.values(MORPHOLOGY).flatMap(({ endings }) => endings);
 
 /** How a term is tracked by itself: as its topic is, or as its form suggests. */

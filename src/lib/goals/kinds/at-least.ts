@@ -1,7 +1,8 @@
 import { joinParts } from '@/lib/units/format';
 
-import { describePace, outOf, recurring } from './recurring';
+import { recurring } from './recurring';
 import type { GoalKind } from './types';
+import { describePace, outOf } from './words';
 
 export const atLeast: GoalKind = {
   ...recurring(({ value }) => ({ least: value, most: Infinity })),

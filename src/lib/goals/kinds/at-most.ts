@@ -1,8 +1,9 @@
 import { joinParts } from '@/lib/units/format';
 
 import { compareToGoal } from '../compare';
-import { outOf, recurring } from './recurring';
+import { recurring } from './recurring';
 import type { GoalKind } from './types';
+import { outOf } from './words';
 
 export const atMost: GoalKind = {
   ...recurring(({ value }) => ({ least: -Infinity, most: value })),

@@ -5,11 +5,10 @@ import { range } from 'd3-array';
 import { clamp } from '@/lib/numbers/clamp';
 import type { Goal } from '@/lib/records';
 import { daysIn, type Day, type DayRange } from '@/lib/time/days';
-import { joinParts, type ValueParts } from '@/lib/units/format';
 
 import { compareToGoal, isAbove, isWithin, type Bounds } from '../compare';
 import { aggregateDays, dayOffOn, daysWithin, type DayHistory, type LoggedDay } from '../history';
-import type { GoalKind, GoalQuery, GoalWriter, Progress } from './types';
+import type { GoalKind, GoalQuery, Progress } from './types';
 
 export function progressWithin(bounds: Bounds, goal: Goal, value: number | null): Progress {
   const reached = value !== null && compareToGoal(value, goal.value) >= 0;
@@ -40,7 +39,7 @@ export function isExcused(query: GoalQuery, bounds: Bounds, total: number | null
   return !isAbove(bounds, amount) && isWithin({ least, most: Infinity }, total);
 }
 
-/** Only finished days are expected to have done their part, and nobody is a quarter of a book behind. */
+/** How far a total is ahead of an even pace over the finished days. Whole numbers are never behind by a fraction. */
 function leadOf({ history, goal, period, today }: GoalQuery, value: number): number {
   const days = activeDays(history, period);
   const expected = (goal.value * days.filter((day) => day < today).length) / (days.length || 1);
@@ -62,15 +61,4 @@ export function recurring(boundsOf: (goal: Goal) => Bounds): Pick<GoalKind, 'sui
       return hasPace ? { ...progress, lead: leadOf(query, progress.value ?? 0) } : progress;
     },
   };
-}
-
-/** "6" and "of 8 cups". */
-export const outOf = (write: GoalWriter, value: number | null, aim: ValueParts): ValueParts => ({
-  figure: write.figure(value ?? (write.measure === 'average' ? null : 0)),
-  unit: write.t('common.ofMax', { max: joinParts(aim) }),
-});
-
-export function describePace({ t, parts }: GoalWriter, lead: number | undefined): string | undefined {
-  if (lead === undefined) return undefined;
-  return compareToGoal(lead, 0) >= 0 ? t('goals.pace.on') : t('goals.pace.behind', { amount: joinParts(parts(-lead)) });
 }

@@ -3,8 +3,8 @@ import { joinParts } from '@/lib/units/format';
 
 import { compareToGoal } from '../compare';
 import { aggregateDays, daysWithin, lastBefore, type LoggedDay } from '../history';
-import { describePace, outOf } from './recurring';
 import type { GoalKind, GoalQuery } from './types';
+import { describePace, outOf } from './words';
 
 /** A reading from this many days before a target was set is still where the user started. */
 const RECENT_DAYS = 14;

@@ -49,7 +49,7 @@ export interface GoalWriter {
   date(day: Day): string;
 }
 
-export interface StandingWriter extends GoalWriter {
+interface StandingWriter extends GoalWriter {
   /** Adds "this week" to a text, unless the goal is a daily one. */
   inPeriod(text: string): string;
 }
@@ -77,7 +77,7 @@ export interface GoalKind {
   bounds?(goal: Goal): Bounds;
   /** Something to stay within, so meeting it before the period ends is no achievement yet. */
   isLimit?: true;
-  /** An entry is a slip. Days free are a fact, so today counts at once and no pause stops them. */
+  /** It counts the days since the last entry, which is a slip. Today counts at once, and no pause stops the count. */
   countsDaysFree?: true;
   /** The values at which a chart draws a line. */
   lines(goal: Goal, measure: Measure): number[];

@@ -6,11 +6,12 @@ import { categoryOf, isLevelUnit, isYesNo } from '@/lib/topics/metrics';
 import { parseName } from '@/lib/topics/parse';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import { isCurbed, isMeasured, LINK, takeUnit } from './goal';
+import { impliesLimit } from './limit';
 import type { Line } from './line';
-import { findQuantity, metricBeforeFigures, type Quantity } from './quantity';
+import { findQuantity, isMeasured, metricBeforeFigures, startOf, type Quantity } from './quantity';
 import { measureWordLanguage } from './unit-words';
-import { FUNCTION_WORDS, LABELLED } from './words';
+import { takeUnitOf } from './units';
+import { BEFORE_AMOUNT, FUNCTION_WORDS, LABELLED } from './words';
 
 /** After a noun, less than this is one serving: "Water 250 ml". */
 const DAYS_WORTH: Record<string, number | undefined> = {
@@ -31,8 +32,6 @@ const LEAST_BARE_GOAL = 10;
 const NO_GOAL = /^[\s¿]*(?:no|sin|\S+ (?:good )?(?:things|cosas))\b/;
 
 const SAVING = /^\s*(?:save|earn|invest|ahorrar|ganar|invertir)\b/;
-
-const startOf = ({ number, unit }: Quantity): number => Math.min(number.start, unit?.span.start ?? Infinity);
 
 /** Whether the words before an amount lead up to it as part of a name: "Couch to 5 km", "Top 10 movies". */
 function isInName(line: Line, quantity: Quantity): boolean {
@@ -57,7 +56,7 @@ function readCountOfThings(line: Line): void {
   if (number && line.guess().traits.has('daily'))
     line.take(
       'goal',
-      { value: Number(line.rest[0]), direction: isCurbed(line) ? 'atMost' : 'atLeast', per: 'day' },
+      { value: Number(line.rest[0]), direction: impliesLimit(line) ? 'atMost' : 'atLeast', per: 'day' },
       number,
     );
 }
@@ -80,8 +79,8 @@ export function readDailyAmount(line: Line): void {
   const isOneThing = value === 1 && !isMeasured(line, quantity);
   if (isAdjective || isRange || isOneThing || !isDaysWorth(line, value, unit?.choice)) return;
 
-  const isLimit = isCurbed(line, unit?.choice);
-  const link = !isObject && line.find(LINK, startOf(quantity));
+  const isLimit = impliesLimit(line, unit?.choice);
+  const link = !isObject && line.find(BEFORE_AMOUNT, startOf(quantity));
   // A run or a sitting is done in one go, so one tap logs all of it.
   const isOneGo = !traits.has('daily') && (isMeasured(line, quantity) || traits.has('batched'));
   if (!isLimit && isOneGo && line.wordsBefore(number.start).length > 0) line.take('usual', value);
@@ -92,7 +91,7 @@ export function readDailyAmount(line: Line): void {
   );
   // "Apply to 3 jobs" is named "Apply to jobs".
   if (isObject) line.take('unit', unit?.choice);
-  else takeUnit(line, quantity);
+  else takeUnitOf(line, quantity);
 }
 
 /** "Aspirin 100 mg", "Bus fare $2.75". */

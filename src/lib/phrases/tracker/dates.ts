@@ -1,10 +1,9 @@
-import { GOAL_PERIODS } from '@/lib/records/goals';
 import { dayFromDate, dayFromIso, isoDate, type Day } from '@/lib/time/days';
 import { dayAfter } from '@/lib/time/periods';
 
 import { closing, type Line, type Span } from './line';
-import { countIn } from './schedule';
-import { SPAN_WORDS, SPELT_NUMBER } from './words';
+import { countIn } from './quantity';
+import { ANY_SPAN, periodMatched, SPELT_NUMBER } from './words';
 
 // The palette's date parser loads too late for a keystroke, and a goal needs only a few forms.
 
@@ -30,9 +29,7 @@ const WHEN =
   String.raw`(${YEAR}-\d\d-\d\d|(?:${DATE} (?:of |de )?)?${MONTH}(?: ${DATE})?(?:,? (?:del? )?${YEAR})?|${YEAR}|(?:the )?year|ano|christmas|navidad)`;
 const BY = closing(`(?:by|before|until|para|antes del?|hasta) ${WHEN}`);
 const SINCE = closing(`(?:since|from|desde) ${WHEN}`);
-const WITHIN = closing(
-  String.raw`(?:in|within|en) (\d{1,3}|an?|${SPELT_NUMBER}) (?:${GOAL_PERIODS.map((span) => `(${SPAN_WORDS[span]})`).join('|')})`,
-);
+const WITHIN = closing(String.raw`(?:in|within|en) (\d{1,3}|an?|${SPELT_NUMBER}) (?:${ANY_SPAN})`);
 
 /** Looking ahead, a month or a year alone means its last day, and looking back its first. */
 function dayIn(words: string, today: Day, way: 1 | -1): Day | undefined {
@@ -45,7 +42,7 @@ function dayIn(words: string, today: Day, way: 1 | -1): Day | undefined {
   return inYear(named || (way * (inYear(present) - today) < 0 ? present + way : present));
 }
 
-export interface FoundDay extends Span {
+interface FoundDay extends Span {
   day: Day;
 }
 
@@ -59,9 +56,9 @@ function findDay(line: Line, pattern: RegExp, way: 1 | -1): FoundDay | undefined
 export const findStart = (line: Line): FoundDay | undefined => findDay(line, SINCE, -1);
 
 /** "by December", "para el 15 de junio", "in 3 months". */
-export function findDeadline(line: Line): FoundDay | undefined {
+export function findEnd(line: Line): FoundDay | undefined {
   const [found, { today }] = [line.find(WITHIN), line.context];
   if (!found || today === undefined) return findDay(line, BY, 1);
   const [count = '', ...spans] = found.groups;
-  return { ...found, day: dayAfter(today, countIn(line, count) || 1, GOAL_PERIODS[spans.findIndex(Boolean)]) };
+  return { ...found, day: dayAfter(today, countIn(line, count) || 1, periodMatched(spans)) };
 }

@@ -6,6 +6,8 @@ import { guessFrom, type Guess } from '@/lib/topics/guess';
 import type { NameContext } from '@/lib/topics/metrics';
 import type { UnitChoice } from '@/lib/units/custom';
 
+import { ANY_PERIOD, BEFORE_PERIOD, LABELLED } from './words';
+
 export interface LineContext extends NameContext {
   /** Without it, dates stay in the name. */
   today?: Day;
@@ -42,6 +44,9 @@ export const OPENING = String.raw`(?<=^|[\s(\[:,;])`;
 export const closing = (phrase: string, opening: string = OPENING): RegExp =>
   new RegExp(String.raw`${opening}(?:${phrase})(?=[\s,;:.)\]]*$)`, 'u');
 
+/** "a day", "per week". */
+export const CLOSING_PERIOD = closing(ANY_PERIOD, BEFORE_PERIOD);
+
 /** A line as the rules work through it, each taking the words that it understands. */
 export class Line {
   readonly understood: Understood = {};
@@ -71,13 +76,22 @@ export class Line {
     return guess;
   }
 
+  wordsOf({ start, end }: Span): string {
+    return this.rest.slice(start, end);
+  }
+
   /** The folded words that are left before a place. */
   wordsBefore(place: number): string[] {
     return this.rest.slice(0, place).match(/[\p{L}\p{N}\p{So}]+/gu) ?? [];
   }
 
+  /** Whether a number at this place is part of a name: "Omega 3". */
+  isLabelAt(place: number): boolean {
+    return LABELLED.has(this.wordsBefore(place).at(-1) ?? '');
+  }
+
   /** Forgets a part, whose words turn out to belong to another. */
-  handOver(from: Part, to: Part): void {
+  reassign(from: Part, to: Part): void {
     delete this.understood[from];
     for (const span of this.spans) if (span.part === from) span.part = to;
   }

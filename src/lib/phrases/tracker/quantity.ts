@@ -5,10 +5,10 @@ import type { UnitChoice } from '@/lib/units/custom';
 import { readAmount } from '@/lib/units/read-amount';
 import type { Unit } from '@/lib/units/types';
 
-import { AND_A_PART, quartersIn } from '../number-words';
+import { AND_A_PART, inFigures, quartersIn } from '../number-words';
 import type { Line, Span } from './line';
 import { couldBeUnit, knownUnit, looksPlural, ownUnit, sizedUnit } from './unit-words';
-import { FUNCTION_WORDS, LABELLED, SPELT_NUMBER, TIMES_WORDS } from './words';
+import { FUNCTION_WORDS, SPELT_NUMBER, TIMES_WORDS } from './words';
 
 /** A number in a line with the unit beside it: "8 cups", "$50", "twice", "1h30". */
 export interface Quantity {
@@ -20,7 +20,7 @@ export interface Quantity {
 }
 
 const SPELT = [SPELT_NUMBER, ...TIMES_WORDS.keys()].join('|');
-// "An hour" and "litro y medio" leave their one unsaid.
+// "An hour" and "litro y medio" mean one without saying so.
 const UNSAID_ONE = String.raw`an\b|a(?= (?:gallon|lit(?:er|re)|mile)\b)|(?:a )?(?=\p{L}+${AND_A_PART})`;
 const PART_AFTER = new RegExp(`^${AND_A_PART}`, 'i');
 const FIGURES = String.raw`(?:\d+[ -])?\d/\d|\d*[½¼¾]|\d+(?::\d\d)|\.\d+|\d+(?: 000|[.,]\d+)*`;
@@ -31,6 +31,16 @@ const NUMBERS = new RegExp(
   'gu',
 );
 const MOST_NUMBERS = 4;
+
+export const startOf = ({ number, unit }: Quantity): number => Math.min(number.start, unit?.span.start ?? Infinity);
+
+/** Whether its unit is one of measure, as "mg" is and "pills" is not. */
+export const isMeasured = ({ context }: Line, { unit }: Quantity): boolean =>
+  Boolean(context.catalog.units.get(unit?.choice.unitId ?? null)?.symbol);
+
+/** "3", "three" or "tres". */
+export const countIn = ({ context }: Line, words: string): number =>
+  LANGUAGES.map((language) => Number(inFigures(words.trim(), { ...context.locale, language }))).find(Boolean) ?? NaN;
 
 const sizeOf = (part: string | undefined): number => (part ? quartersIn(part) / 4 : 0);
 
@@ -113,7 +123,7 @@ const isTimeOfDay = (head: string, start: number): boolean =>
 export function findQuantity(line: Line, end: number, language: Language, start = 0): Quantity | null {
   const head = line.rest.slice(0, end).replace(/[\s,;.)]+$/, '');
   for (const match of [...head.matchAll(NUMBERS)].slice(-MOST_NUMBERS)) {
-    if (match.index < start || LABELLED.has(line.wordsBefore(match.index).at(-1) ?? '')) continue;
+    if (match.index < start || line.isLabelAt(match.index)) continue;
     if (isTimeOfDay(head, match.index)) return null;
     const quantity = quantityAt(line, match, head.length, language);
     if (quantity) return quantity;

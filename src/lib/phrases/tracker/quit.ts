@@ -24,11 +24,8 @@ export function readQuit(line: Line): void {
   const words = line.rest.slice(0, start?.start).replace(/^[^\p{L}¿]+|[^\p{L}\p{N}?]+$/gu, '');
   const [, named, prefix] = GOING_WITHOUT.exec(words) ?? [];
   const thing = named ?? prefix;
-  if (
-    !QUITTING.test(words) &&
-    !(thing && !/\b(?:days?|dias?)$/.test(thing) && guessFrom(thing, line.context).traits.has('curbed'))
-  )
-    return;
+  const goesWithout = thing && !/\b(?:days?|dias?)$/.test(thing) && guessFrom(thing, line.context).traits.has('curbed');
+  if (!QUITTING.test(words) && !goesWithout) return;
   line.take(
     'goal',
     { direction: 'quit', value: 0, per: 'day', ...(start && { since: start.day }) },

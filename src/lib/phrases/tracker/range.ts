@@ -1,7 +1,6 @@
 import { readNumber } from '@/lib/numbers/read';
 
 import { closing, type Line } from './line';
-import { LABELLED } from './words';
 
 const NUMBER = String.raw`[-−+]?\d+(?:[.,]\d+)?`;
 const SCALE = String.raw`(?:(?:on a |en (?:una )?)?(?:scale|escala)(?: of)? )?`;
@@ -16,7 +15,7 @@ const isYear = (value: number): boolean => value >= 1900 && value <= 2100;
 /** "0-10", "del 1 al 5", "between -5 and 5", "out of 10", "0 = none, 10 = worst". */
 export function readRange(line: Line): void {
   const found = line.find(BOUNDS);
-  if (!found || LABELLED.has(line.wordsBefore(found.start).at(-1) ?? '')) return;
+  if (!found || line.isLabelAt(found.start)) return;
   const bounds = found.groups.flatMap((written) => {
     const size = written && readNumber(written.replace(/^\D/, ''), line.context.locale);
     return size ? [/^[-−]/.test(written) ? 0 - size.value : size.value] : [];

@@ -1,14 +1,13 @@
 import { range } from 'd3-array';
 
 import { EVERY_DAY } from '@/lib/goals/schedule';
-import { inFigures } from '@/lib/phrases/number-words';
 import type { TrackerSchedule } from '@/lib/records';
-import { GOAL_PERIODS, LONGEST_INTERVAL } from '@/lib/records/goals';
-import { LANGUAGES } from '@/lib/text/locale';
+import { LONGEST_INTERVAL } from '@/lib/records/goals';
 import { isYesNo } from '@/lib/topics/metrics';
 
 import { closing, OPENING, type Line } from './line';
-import { DAY_PART, SPAN_WORDS, SPELT_NUMBER } from './words';
+import { countIn } from './quantity';
+import { ANY_SPAN, DAY_PART, periodMatched, SPELT_NUMBER } from './words';
 
 /** From Sunday on. */
 const WEEKDAYS = [
@@ -46,10 +45,9 @@ const NAMED_DAYS: [RegExp, number[]][] = [
   [named('(?:as|when|if) needed|prn|si hace falta|a demanda'), []],
 ];
 
-const SPAN = GOAL_PERIODS.map((span) => `(${SPAN_WORDS[span]})`).join('|');
 // "3 times every 2 weeks" is no interval.
 const EVERY_SO_MANY = new RegExp(
-  String.raw`${OPENING}(?<!(?:times|twice|veces) )(?:(?:once|una vez) )?(?:every|cada) (other |\d+ ?|(?:${SPELT_NUMBER}) )(?:${SPAN})\b`,
+  String.raw`${OPENING}(?<!(?:times|twice|veces) )(?:(?:once|una vez) )?(?:every|cada) (other |\d+ ?|(?:${SPELT_NUMBER}) )(?:${ANY_SPAN})\b`,
   'u',
 );
 const NAMED_INTERVALS: [RegExp, TrackerSchedule][] = [
@@ -59,15 +57,11 @@ const NAMED_INTERVALS: [RegExp, TrackerSchedule][] = [
   ],
   [named('fortnightly|every fortnight'), { every: 2, unit: 'week' }],
 ];
-const EVERY_ONE = closing(`(?:every ?|each |cada |tod[oa]s l[oa]s )(?:${SPAN})`);
+const EVERY_ONE = closing(`(?:every ?|each |cada |tod[oa]s l[oa]s )(?:${ANY_SPAN})`);
 const EVERY_PART = closing(`(?<=\\S +)(?:every|each|cada|todas las|por las) (${DAY_PART})`);
 const ADVERB = closing(
   '(daily|a diario|diariamente)|(weekly|semanalmente)|(monthly|mensualmente)|(yearly|annually|anualmente)',
 );
-
-/** "3", "three" or "tres". */
-export const countIn = ({ context }: Line, words: string): number =>
-  LANGUAGES.map((language) => Number(inFigures(words.trim(), { ...context.locale, language }))).find(Boolean) ?? NaN;
 
 function readWeekdays(line: Line): void {
   const found = line.find(LISTED);
@@ -88,7 +82,7 @@ function readInterval(line: Line): void {
   const [count = '', ...spans] = found.groups;
   const every = count === 'other ' ? 2 : countIn(line, count);
   if (Number.isInteger(every) && every >= 1 && every <= LONGEST_INTERVAL)
-    line.take('schedule', { every, unit: GOAL_PERIODS[spans.findIndex(Boolean)] }, found);
+    line.take('schedule', { every, unit: periodMatched(spans) }, found);
 }
 
 function readNamed(line: Line): void {
@@ -111,6 +105,6 @@ export function readEveryPeriod(line: Line): void {
   const isRoutine = isAction || traits.has('dose') || isYesNo(metrics[0]) || metrics[0].aggregation === 'avg';
   const found = line.find(EVERY_ONE) ?? line.find(EVERY_PART) ?? (isRoutine ? line.find(ADVERB) : null);
   if (!found || line.understood.schedule) return;
-  const unit = GOAL_PERIODS[found.groups.findIndex(Boolean)];
+  const unit = periodMatched(found.groups);
   line.take('schedule', unit === 'day' ? { weekdays: EVERY_DAY } : { every: 1, unit }, found);
 }

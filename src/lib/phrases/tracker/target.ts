@@ -1,11 +1,11 @@
 import { categoryOf, typeOfMetric } from '@/lib/topics/metrics';
 import { parseName } from '@/lib/topics/parse';
 
-import { findDeadline } from './dates';
-import { takeUnit } from './goal';
-import { closing, OPENING, type Line } from './line';
-import { findQuantity } from './quantity';
-import { GOAL_WORDS, PERIODS } from './words';
+import { findEnd } from './dates';
+import { CLOSING_PERIOD, OPENING, type Line } from './line';
+import { findQuantity, startOf } from './quantity';
+import { takeUnitOf } from './units';
+import { GOAL_WORDS } from './words';
 
 const leadingUp = (words: string): RegExp => new RegExp(`${OPENING}(?:${words}) ?$`, 'u');
 
@@ -15,21 +15,20 @@ const REACHING = leadingUp('reach|(?:get )?down to|get (?:up )?to|(?:llegar|baja
 const AIMING = leadingUp(`(?:${GOAL_WORDS})(?: of| de|:)?`);
 const AIM_FIRST = /^(?:goal|target|(?:meta|objetivo) de) (?=\p{L})/u;
 const SAVING_UP = /^\s*(?:save|pay off|raise|ahorrar|juntar|recaudar)\b/;
-const FOR_A_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');
 /** "Save $5" is something to do each day. */
 const LEAST_SAVINGS = 100;
 
 /** "Lose 10 lbs", "Weight goal 75 kg", "Save $5000 by December". */
 export function readTarget(line: Line): void {
   const { catalog, locale } = line.context;
-  const deadline = findDeadline(line);
+  const deadline = findEnd(line);
   const end = deadline?.start ?? line.rest.length;
-  if (line.find(FOR_A_PERIOD, end) || line.find(/\?/)) return;
+  if (line.find(CLOSING_PERIOD, end) || line.find(/\?/)) return;
   const { language } = parseName(line.text, locale.language);
   const quantity = findQuantity(line, end, language);
   if (!quantity || quantity.value <= 0) return;
 
-  const start = Math.min(quantity.number.start, quantity.unit?.span.start ?? Infinity);
+  const start = startOf(quantity);
   const category = quantity.unit && categoryOf(quantity.unit.choice, catalog);
   const isBodily = category === 'mass' || ['cm', 'in', 'percent'].includes(quantity.unit?.choice.unitId ?? '');
   const [losing, gaining] = [LOSING, GAINING].map((verb) => (isBodily ? line.find(verb, start) : null));
@@ -56,5 +55,5 @@ export function readTarget(line: Line): void {
   if (category === 'mass' && !/\p{L}/u.test(line.rest.slice(0, start) + line.rest.slice(quantity.end))) {
     line.take('unit', quantity.unit!.choice, quantity.unit!.span);
     line.impliedName = language === 'es' ? 'Peso' : 'Weight';
-  } else takeUnit(line, quantity);
+  } else takeUnitOf(line, quantity);
 }

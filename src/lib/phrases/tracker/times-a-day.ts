@@ -3,10 +3,9 @@ import { withoutNoise } from '@/lib/numbers/precision';
 import { MOST_TIMES_A_DAY } from '@/lib/records/goals';
 import { isYesNo, TIMES } from '@/lib/topics/metrics';
 
-import { takeUnit } from './goal';
 import { closing, type Line, type Span } from './line';
-import { findQuantity } from './quantity';
-import { countIn } from './schedule';
+import { countIn, findQuantity } from './quantity';
+import { takeUnitOf } from './units';
 import { DAY_PART, PERIODS, SPELT_NUMBER, TIMES_WORDS } from './words';
 
 const PART = `(?:(?:every|each|in the|at|cada|(?:por|en) las?|al) )?(?:${DAY_PART}|am|pm)`;
@@ -32,7 +31,7 @@ function takeDoses(line: Line, times: number, found: Span): void {
   if (dose?.unit) {
     line.take('usual', dose.value, dose.number);
     line.take('goal', { ...goal, value: withoutNoise(dose.value * times) }, found);
-    takeUnit(line, dose);
+    takeUnitOf(line, dose);
   } else {
     line.take('goal', { ...goal, value: times }, found);
     line.take('unit', TIMES);

@@ -91,6 +91,6 @@ export function sizedUnit(line: Line, phrase: string, language: Language, isName
   return reading.status === 'read' && reading.value > 0 ? ownUnit(line, name, language, reading.amount) : null;
 }
 
-/** The same in a Unit field, where any word is a unit's name. */
+/** A unit with its size as typed in a Unit field, where any word may be its name. */
 export const sizedUnitNamed = (text: string, context: LineContext): UnitChoice | null =>
   sizedUnit(new Line(text, context), text.trim(), context.locale.language, () => true);

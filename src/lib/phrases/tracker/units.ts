@@ -4,21 +4,12 @@ import type { Language } from '@/lib/text/locale';
 import { fold } from '@/lib/text/names';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import { closing, type Line, type Span } from './line';
+import { CLOSING_PERIOD, type Line, type Span } from './line';
+import type { Quantity } from './quantity';
 import { couldBeUnit, knownUnit, likelyUnit, looksPlural, measureWordLanguage, ownUnit, sizedUnit } from './unit-words';
-import {
-  COMPOUNDS,
-  FUNCTION_WORDS,
-  LABELLED,
-  PERIODS,
-  SETTINGS,
-  TIMED_SETTING,
-  VERBS_WITH_IN,
-  WEAK_NAMES,
-} from './words';
+import { COMPOUNDS, FUNCTION_WORDS, LABELLED, SETTINGS, TIMED_SETTING, VERBS_WITH_IN, WEAK_NAMES } from './words';
 
 const MOST_UNIT_WORDS = 6;
-const ANY_PERIOD = closing(Object.values(PERIODS).join('|'), '(?:(?<= )|(?=/))');
 const WORD_STARTS = /(?<=^|[\s([:,])[^\s([:,]|(?<=\p{L}{3}|\d)[%°º$€£]/gu;
 const COUNTED = /(?<=^[\s¿]*(?:how many|cuant[oa]s|(?:number|#) of|(?:numero|cantidad) de) )\p{L}+/u;
 /** The opening of a question that is a name without it: "How many cups of tea?". */
@@ -28,7 +19,7 @@ const ANNOUNCEMENT = /(?:[([] ?)?(?:\b(?:measured |medid[oa] )?(in|en) +)$|[([] 
 
 /** Where the words that are left end, ahead of any "per day". */
 function unitEnd(line: Line): number {
-  return line.rest.slice(0, line.find(ANY_PERIOD)?.start).replace(/[\s,;:.)\]]+$/, '').length;
+  return line.rest.slice(0, line.find(CLOSING_PERIOD)?.start).replace(/[\s,;:.)\]]+$/, '').length;
 }
 
 /** Each run of words that ends at `end`, longest first. */
@@ -108,8 +99,7 @@ function bareUnit(line: Line, phrase: string, start: number): UnitChoice | null 
   return sized ?? usualOwnUnit(line, phrase, start) ?? null;
 }
 
-export const isWeakName = (words: string[]): boolean =>
-  words.every((word) => WEAK_NAMES.has(word) || /^\d+k?$/.test(word));
+const isWeakName = (words: string[]): boolean => words.every((word) => WEAK_NAMES.has(word) || /^\d+k?$/.test(word));
 
 /** Whether a counting word is only what a verb acts on: "Mop floors" and "Wash bottles", but not "Read pages". */
 function isObject(line: Line, unit: UnitChoice, start: number): boolean {
@@ -146,4 +136,15 @@ export function readLeadingUnit(line: Line): void {
   const unit = leadingUnit(line);
   const [asking, mark] = [line.find(HOW_MANY), line.find(/\?+ *$/)];
   if (unit) line.take('unit', unit, ...(asking ? [asking, ...(mark ? [mark] : [])] : []));
+}
+
+/** "Eat 3 apples a day" is named "Eat apples", and "10000 steps a day" is named "Steps". */
+export function takeUnitOf(line: Line, { unit, end }: Quantity): void {
+  if (!unit) return;
+  const before = line.wordsBefore(unit.span.start);
+  const isThing = ['count', 'health', 'custom', 'energy', undefined].includes(
+    line.context.catalog.units.get(unit.choice.unitId)?.category,
+  );
+  const stays = !/\p{L}/u.test(line.rest.slice(end)) && isWeakName(before) && (isThing || before.length === 0);
+  line.take('unit', unit.choice, ...(stays ? [] : [unit.span]));
 }

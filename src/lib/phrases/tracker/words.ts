@@ -1,10 +1,11 @@
 // The grammar's vocabulary in English and Spanish, folded: lower case and without accents.
 
 import type { Goal } from '@/lib/records';
+import { GOAL_PERIODS } from '@/lib/records/goals';
 import type { TrackerKind } from '@/lib/records/trackers';
 import { wordSet } from '@/lib/text/word-set';
 
-import { CARDINALS, counted } from '../number-words';
+import { CARDINALS, numbered } from '../number-words';
 
 export const PERIODS: Record<Goal['per'], string> = {
   day: '(?:(?:a|per|each|every|al|por|cada) |/ ?)(?:day|night|dia|noche)|/d|daily|nightly|everyday|(?:a )?diari[oa]s?|todos los dias',
@@ -13,12 +14,23 @@ export const PERIODS: Record<Goal['per'], string> = {
   year: '(?:(?:a|per|each|every|this|al|por|cada|este) |/ ?)(?:year|yr|ano)|yearly|annually|anual(?:es)?',
 };
 
-export const SPAN_WORDS: Record<Goal['per'], string> = {
+const SPAN_WORDS: Record<Goal['per'], string> = {
   day: 'days?|dias?',
   week: 'weeks?|wks?|semanas?',
   month: 'months?|mos?|mes(?:es)?',
   year: 'years?|yrs?|anos?',
 };
+
+const aGroupEach = (words: Record<Goal['per'], string>): string =>
+  GOAL_PERIODS.map((period) => `(${words[period]})`).join('|');
+
+export const ANY_PERIOD = aGroupEach(PERIODS);
+export const ANY_SPAN = aGroupEach(SPAN_WORDS);
+/** The period whose group matched in one of those. With none, it is a day. */
+export const periodMatched = (groups: readonly (string | undefined)[]): Goal['per'] =>
+  GOAL_PERIODS.find((_, index) => groups[index]) ?? 'day';
+/** A period follows a space, or starts with its own slash: "3x/week". */
+export const BEFORE_PERIOD = '(?:(?<= )|(?=/))';
 
 export const DAY_PART = 'mornings?|noon|midday|afternoons?|evenings?|nights?|bedtime|mananas?|mediodia|tardes?|noches?';
 
@@ -27,15 +39,13 @@ export const AT_MOST =
   '(?:como )?maximo|como mucho|no mas de|menos de|(?:por )?debajo de|hasta|limite|presupuesto|<=?|≤';
 export const AT_LEAST =
   'at least|more than|over|minimum|(?:como )?minimo|al menos|por lo menos|mas de|por encima de|>=?|≥';
-/** These make an amount the most that is wanted, whatever it is of. */
-export const CURBING = /^\s*limit/;
-/** "Alcohol-free days" are wanted, not curbed. */
-export const GOING_WITHOUT = /\b(?:free|no|without|sin)\b/;
+/** What leads up to an amount: "Walk for 30 minutes". */
+export const BEFORE_AMOUNT = /\b(?:for|durante|to) $/;
 export const GOAL_WORDS = 'goal|target|meta|objetivo';
 export const AT_MOST_AFTER = 'at most|or less|or fewer|max(?:imum)?|(?:como )?maximo|como mucho|o menos';
 export const AT_LEAST_AFTER = 'at least|or more|minimum|(?:como )?minimo|o mas';
 
-export const TIMES_WORDS: ReadonlyMap<string, number> = new Map(counted('once twice thrice'));
+export const TIMES_WORDS: ReadonlyMap<string, number> = new Map(numbered('once twice thrice'));
 
 const CARDINAL = `(?:${[...CARDINALS.en, ...CARDINALS.es].flatMap(([word, value]) => (value > 0 && !TIMES_WORDS.has(word) ? word : [])).join('|')})\\b`;
 export const SPELT_NUMBER = [

@@ -60,10 +60,6 @@ export const ENGLISH: Morphology = {
   },
   isVerb: (key) => VERBS.has(key),
   endings: [
-    [
-      /(?:pril|olol|statin|sartan|azole|[ae]pam|pram|[xt]etine|[dz]ipine|apine|cillin|mycin|cycline|mab|tide)$/,
-      'done mg',
-    ],
     [/(?:ness|ity|itis|algia|ache|[ae]nc[ey])$/, 'scale done count'],
     [/(?:[aeiouy].*ing|ics|ology|ball)$/, 'min done count'],
   ],

@@ -61,7 +61,6 @@ export const SPANISH: Morphology = {
   },
   isVerb: (key) => INFINITIVE.test(key) && !NOT_VERBS.has(key),
   endings: [
-    [/(?:pril|olol|statina|sartan|azol|[ae]pam|pram|[xt]etina|dipino|apina|cilina|micina|ciclina|mab)$/, 'done mg'],
     [/(?:dad|ez|eza|itis|algia|[ae]ncia|ismo)$/, 'scale done count'],
     [/(?:ing|logia|grafia)$/, 'min done count'],
   ],

@@ -1,5 +1,5 @@
-/** Turns of phrase that say how a thing is tracked, whatever it is. They are tried in order on the folded name. */
-export const WORDINGS: [wording: RegExp, metrics: string][] = [
+/** Turns of phrase that say how a thing is tracked, whatever it is. The first that matches decides. */
+const PHRASES: [phrase: RegExp, metrics: string][] = [
   [/^(?:(?:at )?what time|when |time (?:i|we|of|that) |a que hora|hora |horario |cuando )|. (?:at|by|a las)$/, 'clock'],
   [/^(?:how long|how much time|cuanto tiempo|cuanto (?:tard|dur))/, 'min h'],
   [
@@ -37,3 +37,6 @@ export const WORDINGS: [wording: RegExp, metrics: string][] = [
   [/. (?:on foot|by bike|a pie|andando)$/, 'done'],
   [/. (?:early|on time|well|enough|less|more|temprano|pronto|a tiempo|puntual|bien|menos|mas)$/, 'done'],
 ];
+
+/** The metrics that a turn of phrase in a folded name puts first. */
+export const metricByPhrase = (name: string): string | undefined => PHRASES.find(([phrase]) => phrase.test(name))?.[1];
