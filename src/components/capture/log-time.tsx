@@ -11,7 +11,7 @@ import { MomentFields } from './moment-fields';
 interface LogTimeProps {
   /** Undefined is the moment of saving. */
   moment: Moment | undefined;
-  /** For a value that is itself a time, only a day is chosen. This is in the day that it counts for as things stand. */
+  /** Given for a value that is itself a time, where only a day is chosen: a moment in the day that it now counts for. */
   day?: Moment;
 }
 

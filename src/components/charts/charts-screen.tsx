@@ -121,8 +121,8 @@ export function ChartsScreen(): ReactNode {
   const periodBar = { period, shift, look: isLow ? 'brief' : undefined, onChange: changePeriod } as const;
   useCommandTarget({ trackerId: tracker?.id });
   useCommandTarget(isEmpty ? {} : { handlers: pictureHandlers(picture) });
-  // In a comparison the second tracker is the one that is being explained.
-  const asked = type === 'comparison' ? (choice.versus ?? tracker) : tracker;
+  // In a comparison, the links and markers are about the second tracker.
+  const subject = type === 'comparison' ? (choice.versus ?? tracker) : tracker;
 
   return (
     <TabScreen
@@ -133,7 +133,7 @@ export function ChartsScreen(): ReactNode {
         !isEmpty && (
           <>
             <ShareButton picture={picture} />
-            {wide && asked && <LaterQuestionButtons tracker={asked} look="short" />}
+            {wide && subject && <LaterQuestionButtons tracker={subject} look="short" />}
             {wide && <Button icon="ribbon-outline" label={t('recap.title')} onPress={() => openRecap(choice)} />}
           </>
         )
@@ -146,13 +146,13 @@ export function ChartsScreen(): ReactNode {
           <TypePicker brief={hasBriefTypes} value={type} onChange={changeType} />
           <Card style={[!wide && styles.snug, isLow && styles.low]}>
             <ChartHeader choice={choice} onChange={change} />
-            {asked ? <TrackerPeriodBar {...periodBar} tracker={asked} /> : <PeriodBar {...periodBar} />}
+            {subject ? <TrackerPeriodBar {...periodBar} tracker={subject} /> : <PeriodBar {...periodBar} />}
             <ChosenChart choice={choice} height={height} onChange={changePeriod} />
           </Card>
           {tracker && type !== 'comparison' && type !== 'map' && (
             <MarkerSections tracker={tracker} range={rangeOf(period, calendar.today, calendar.weekStart, shift)} />
           )}
-          {!wide && asked && <LaterQuestionButtons tracker={asked} />}
+          {!wide && subject && <LaterQuestionButtons tracker={subject} />}
         </>
       )}
     </TabScreen>

@@ -37,10 +37,10 @@ export function ItemAdder({ items, typed, onType, onAdd }: ItemAdderProps): Reac
   const [picked, setPicked] = useState<{ line: string; index: number }>();
   const line = typed.trim();
 
-  // There is nowhere to mend a reading here, so one that can't be saved is offered only to say why none can.
+  // A reading can't be corrected here, so only valid ones are offered. If none is, the first shows its problem.
   const all = formsFor(line, format);
-  const whole = all.filter((form) => Object.keys(form.problems).length === 0);
-  const forms = whole.length === 0 || all[0].problems.name ? all.slice(0, 1) : whole;
+  const valid = all.filter((form) => Object.keys(form.problems).length === 0);
+  const forms = valid.length === 0 || all[0].problems.name ? all.slice(0, 1) : valid;
   const chosen = picked?.line === line && picked.index < forms.length ? picked.index : 0;
   const { draft, problems } = forms[chosen];
   const offered: ReadingListProps = {

@@ -115,7 +115,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined, prefill: L
       goBack('/checkins');
     });
 
-  const metersConfirmed = async (): Promise<boolean> => {
+  const confirmMeters = async (): Promise<boolean> => {
     for (const { tracker, value, entry } of edits.moment ? answers : changed) {
       if (value && !(await confirmMeterReading(app, { trackerId: tracker.id, ...value, moment }, entry?.id)))
         return false;
@@ -127,7 +127,7 @@ export function useRunner(checkin: Checkin, visit: Visit | undefined, prefill: L
     setTried(unreadable.length > 0);
     if (unreadable.length > 0) return app.services.haptics('warning');
     finish(async () => {
-      const attached = (await confirmTime(app, edits.moment)) && (await metersConfirmed()) && (await extras.settle());
+      const attached = (await confirmTime(app, edits.moment)) && (await confirmMeters()) && (await extras.settle());
       return attached ? operationWith(attached) : undefined;
     });
   };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import { stepWithArrows } from '@/components/ui/arrow-keys';
 import { announce, KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import { Column, Icon, IconTile, RadioGroup, radioProps, Text, Touchable } from '@/components/ui';
 import { NAMED_COLORS } from '@/constants/colors';
@@ -16,18 +17,15 @@ export interface ReadingListProps {
   onChoose(index: number): void;
 }
 
-const ARROWS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
-
 /** Lets the arrow keys in a name's field choose among its readings. */
 export const chooseFromField =
   ({ readings, chosen, onChoose }: ReadingListProps): TextInputProps['onKeyPress'] =>
   (event) => {
-    const step = ARROWS[event.nativeEvent.key];
-    if (!step || readings.length < 2) return;
-    event.preventDefault();
-    const next = (chosen + step + readings.length) % readings.length;
-    onChoose(next);
-    announce(`${readings[next].title}, ${readings[next].detail}`);
+    if (readings.length < 2) return;
+    stepWithArrows(event, chosen, readings.length, (next) => {
+      onChoose(next);
+      announce(`${readings[next].title}, ${readings[next].detail}`);
+    });
   };
 
 /** The ways to take a name, a card each. */

@@ -1,5 +1,6 @@
 import { useId, useState, type ReactNode } from 'react';
 
+import { stepWithArrows } from '@/components/ui/arrow-keys';
 import { useFieldRef, type FieldsProps } from '@/components/editor/fields';
 import { HighlightedField } from '@/components/editor/highlighted-field';
 import { Column } from '@/components/ui';
@@ -18,7 +19,6 @@ import { OperatorKeys } from './operator-keys';
 import { useTyping } from './use-typing';
 
 const MOST_TRACKERS_WRAPPED = 10;
-const ARROWS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
 
 /** Explains the function being filled in, or says how a number that could be read two ways was read. */
 function hintFor({ t, locale, catalog }: FormatContext, pieces: Piece[], { within }: Completion): string {
@@ -100,12 +100,10 @@ export function FormulaField({
           enterKeyHint="done"
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          onKeyPress={(event) => {
-            const step = ARROWS[event.nativeEvent.key];
-            if (!step || !active) return;
-            event.preventDefault();
-            setMoved({ text, index: (index + step + offers.length) % offers.length });
-          }}
+          onKeyPress={
+            active &&
+            ((event) => stepWithArrows(event, index, offers.length, (next) => setMoved({ text, index: next })))
+          }
           onSubmitEditing={() => (active ? insert(active.taken) : onSubmit())}
         />
         {dense && list}

@@ -59,7 +59,7 @@ export function useAnswers(line: string): Answers {
   const sessions = noted.last?.data ?? [];
   const lastOf: ValueContext['lastOf'] = ({ id }) => overviews?.get(id)?.latest?.value;
   const logContext = dates && { ...format, clock: app.services.clock, dates, lastOf };
-  // In a line for several days, "last 3 days" is no note.
+  // In a line for several days, "last 3 days" must not be read as a note.
   const readings = logContext && !readLogDays(query, logContext)?.readings.length ? readLogLine(query, logContext) : [];
 
   return {

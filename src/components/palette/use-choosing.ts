@@ -6,7 +6,7 @@ import { reportUnchanged } from '@/context/dialogs';
 
 import type { PaletteItem } from './types';
 
-/** Gives what chooses an item: it saves, closes the palette, and runs. */
+/** Returns the function that chooses an item. It calls the item's `save`, closes the palette and then calls its `run`. */
 export function useChoosing(): (item: PaletteItem) => Promise<void> {
   const { haptics } = useServices();
   const busy = useRef(false);

@@ -54,9 +54,9 @@ export function DeviceForm({ config, saved }: { config: DeviceConfig; saved?: Tr
   };
   const submit = (): void => {
     // Don't prompt for permission if the save is going to be refused anyway.
-    const doomed =
+    const willBeRefused =
       accessTo(catalog, 'connected') === 'locked' || Object.values(sourceProblems(catalog, draft)).some(Boolean);
-    if (saved || doomed) saving.save(draft);
+    if (saved || willBeRefused) saving.save(draft);
     else void withAccess(() => saving.save(draft));
   };
   const lists = services.deviceSources[measure]?.lists;

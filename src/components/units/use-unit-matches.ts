@@ -1,6 +1,7 @@
 import { useId, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import { stepWithArrows } from '@/components/ui/arrow-keys';
 import { useFormatContext } from '@/hooks';
 import { sizedUnitNamed } from '@/lib/phrases/tracker/unit-words';
 import { ownUnitNamed, type UnitChoice } from '@/lib/units/custom';
@@ -24,8 +25,6 @@ export interface UnitMatches {
   /** Makes a text input the combobox of these rows. */
   inputProps: TextInputProps;
 }
-
-const ARROWS: Record<string, number | undefined> = { ArrowDown: 1, ArrowUp: -1 };
 
 export function useUnitMatches({ text: typed, most, invents, literal }: UnitSearch): UnitMatches {
   const { t, catalog, locale } = useFormatContext();
@@ -53,12 +52,7 @@ export function useUnitMatches({ text: typed, most, invents, literal }: UnitSear
       'aria-activedescendant': rows[index]?.id,
       autoCapitalize: 'none',
       autoCorrect: false,
-      onKeyPress: (event) => {
-        const step = ARROWS[event.nativeEvent.key];
-        if (!step || rows.length === 0) return;
-        event.preventDefault();
-        setMoved({ text, index: (index + step + rows.length) % rows.length });
-      },
+      onKeyPress: (event) => stepWithArrows(event, index, rows.length, (next) => setMoved({ text, index: next })),
     },
   };
 }

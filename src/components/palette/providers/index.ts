@@ -23,7 +23,7 @@ const PROVIDERS: PaletteProvider[] = [
 
 export function answer(search: Search): PaletteGroup[] {
   const days = offerLogDays(search);
-  // "vitamins last 3 days" is a log, and no name for a tracker.
+  // "vitamins last 3 days" is a log, so it isn't offered as a tracker's name.
   const others = days.items.length > 0 ? PROVIDERS : [...PROVIDERS, offerNewTracker];
   return [days, ...others.map((provider) => provider(search))].filter(({ items }) => items.length > 0);
 }

@@ -28,7 +28,7 @@ function offers(search: Search): PaletteItem[] {
   const { query, format, readings } = search;
   const { t, catalog } = format;
   const [best, ...others] = formsFor(query, { ...format, today: search.calendar.today });
-  // "water 2" is a log, and no name for a tracker.
+  // "water 2" is a log, so it isn't offered as a tracker's name.
   const onlyLogs =
     best.draft.name === query.trim() && readings.some(({ entry, problem }) => !problem || entry.value !== null);
   if (onlyLogs || best.problems.name) return [];

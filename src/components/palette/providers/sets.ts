@@ -6,12 +6,13 @@ import { describeSetOffer, setOfferFor, setOffersFor, type SetOffer } from '@/li
 import type { LogReading } from '@/lib/phrases/log-line';
 import { readSetLine } from '@/lib/phrases/set-line';
 import type { SetReading } from '@/lib/phrases/set-values';
-import { isFuture } from '@/lib/time/future';
 import { isTwoValues } from '@/lib/units/two-values';
 import { openTracker } from '@/operations/open-tracker';
 import { perform } from '@/operations/perform';
 import { openPurchases } from '@/operations/refusals';
 import { createAndLogOperation, createSetOperation, logSetNow } from '@/operations/sets';
+
+import { describeLog } from './log-words';
 
 import type { PaletteItem, Search } from '../types';
 
@@ -20,7 +21,8 @@ const isNameFree = ({ format }: Search, { plan }: SetOffer): boolean => !checkin
 export const setsIn = ({ query, logContext, readings }: Search): SetReading[] =>
   logContext ? readSetLine(query, logContext, readings) : [];
 
-export function setLogs({ app, format, calendar }: Search, sets: readonly SetReading[]): PaletteItem[] {
+export function setLogs(search: Search, sets: readonly SetReading[]): PaletteItem[] {
+  const { app, format, calendar } = search;
   const { t, catalog } = format;
   return sets.map((set) => {
     const { checkin, moment, note, problem } = set;
@@ -29,9 +31,7 @@ export function setLogs({ app, format, calendar }: Search, sets: readonly SetRea
     const when = moment ? describeMoment(format, moment, calendar) : t('capture.now');
     return {
       ...look,
-      title: t('palette.log', { value: describeSet(format, set), tracker: checkin.name }),
-      detail: note ? `${when} · ${t('palette.withNote', { note })}` : when,
-      warning: moment && isFuture(moment.at, app.store.clock) ? t('common.future.warning') : undefined,
+      ...describeLog(search, { name: checkin.name, value: describeSet(format, set), when, note, moment }),
       save: () => logSetNow(app, set),
     };
   });
