@@ -26,11 +26,11 @@ const SHORT_NAME = 9;
 export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirst }: TilesProps<Value>): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { narrow, cramped } = useLayout();
+  const { wide, narrow, cramped } = useLayout();
   const chosen = choices.findIndex((choice) => choice.value === value);
-  // Four long names would leave the last alone on its row.
-  const inPairs =
-    narrow && !cramped && choices.length === 4 && choices.some((choice) => choice.label.length > SHORT_NAME);
+  const hasLongName = !wide && choices.length === 4 && choices.some((choice) => choice.label.length > SHORT_NAME);
+  // On a narrow phone, four long names would leave the last alone on its row.
+  const inPairs = hasLongName && narrow && !cramped;
   return (
     <RadioGroup label={label} style={[styles.group, tight && styles.tight]}>
       {choices.map((choice, index) => {
@@ -43,7 +43,7 @@ export function Tiles<Value>({ label, choices, value, onChange, tight, focusFirs
             dataSet={{ autofocus: (focusFirst && index === chosen) || undefined }}
             style={[
               styles.tile,
-              narrow && styles.snug,
+              (narrow || hasLongName) && styles.snug,
               (tight || cramped) && styles.fitted,
               inPairs && styles.half,
               index === chosen && styles.chosen,

@@ -36,7 +36,7 @@ export function InstallSettings({ installation }: { installation: Installation }
           icon={storageKept ? 'shield-checkmark' : 'shield-half'}
           color={storageKept ? NAMED_COLORS.green : NAMED_COLORS.orange}
           title={t(`install.settings.${storage}`)}
-          detail={t(`install.settings.${storage}Text`)}
+          detail={t(`install.settings.${storage}Text`, installed ? { context: 'installed' } : undefined)}
         />
       </ListCard>
     </Section>

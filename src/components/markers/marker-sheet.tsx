@@ -73,6 +73,7 @@ function MarkerForm(params: Params): ReactNode {
         <>
           {marker && (
             <Button
+              kind="warn"
               icon="trash-outline"
               label={t('markers.delete')}
               onPress={() => finish(removeMarkerOperation(marker))}

@@ -14,7 +14,7 @@ import { findCheckin } from '@/lib/checkins/checkins';
 import { pairLedBy } from '@/lib/checkins/pairs';
 import { isQuitting } from '@/lib/goals';
 import { describePlan } from '@/lib/goals/words';
-import { isLoggable } from '@/lib/kinds';
+import { hasFormula, isLoggable } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
 import { describeTracker } from '@/lib/trackers/describe';
 import { describeLastTime } from '@/lib/trackers/overview';
@@ -47,8 +47,8 @@ function LivingDetail({ tracker, days, back }: DetailProps & { tracker: Tracker 
 
   const { t } = format;
   const lastTime = overview && describeLastTime(format, tracker, overview, calendar, now);
-  // Days free count without an entry.
-  const isBlank = overview?.latest === null && isLoggable(tracker) && !isQuitting(tracker);
+  // A formula's results and the days free of a habit need no entry.
+  const isBlank = overview?.latest === null && !hasFormula(tracker) && !isQuitting(tracker);
   const header = <DetailHeader tracker={tracker} days={days} shown={shown} isBlank={isBlank} />;
 
   return (

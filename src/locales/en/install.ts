@@ -28,5 +28,6 @@ export default {
     keptText: 'The browser won’t clear your data to make room.',
     notKept: 'Storage isn’t protected yet',
     notKeptText: 'On a full disk the browser could clear it. Install the app, or sync to a folder.',
+    notKeptText_installed: 'On a full disk the browser could clear it. Sync to a folder to keep a copy.',
   },
 };

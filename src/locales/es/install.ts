@@ -30,5 +30,7 @@ export default {
     keptText: 'El navegador no borrará tus datos para hacer sitio.',
     notKept: 'El almacenamiento aún no está protegido',
     notKeptText: 'Con el disco lleno, el navegador podría borrarlo. Instala la app o sincroniza con una carpeta.',
+    notKeptText_installed:
+      'Con el disco lleno, el navegador podría borrarlo. Sincroniza con una carpeta para tener una copia.',
   },
 } satisfies typeof en;
