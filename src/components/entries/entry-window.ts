@@ -18,7 +18,7 @@ import type { QueryReader } from '@/queries/define';
 import { followSelection, NO_SELECTION, type Selection } from './selection';
 
 /** A row moved from index `from` to `to`. Scrolling by the difference keeps it still on screen. */
-export interface ScrollAnchor {
+interface ScrollAnchor {
   earlier: Listing;
   from: number;
   to: number;

@@ -9,7 +9,7 @@ export { Chip } from './chip';
 export { EmptyState } from './empty-state';
 export { Fab } from './fab';
 export { Figure } from './figure';
-export { CLEAR_OF_FLOATING_BUTTON, FootRoom } from './foot-room';
+export { FootRoom } from './foot-room';
 export { Gradient } from './gradient';
 export { Icon, loadIcons, type IconName } from './icon';
 export { IconButton } from './icon-button';
