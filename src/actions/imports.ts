@@ -44,9 +44,9 @@ export async function addImported<T extends HistoryType>(
   records: readonly { id: string; fields: NewFields<T> }[],
 ): Promise<void> {
   const stamp = { updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null };
-  await tx.add(
+  await tx.replace(
     type,
-    records.map(({ id, fields }) => ({ id, body: toBody(type, fields), ...stamp })),
+    records.map(({ id, fields }) => ({ before: undefined, after: { id, body: toBody(type, fields), ...stamp } })),
   );
 }
 

@@ -8,8 +8,7 @@ import { idsOf, type Replacement } from '@/lib/records/version';
 
 /** Writes a backup's versions, and keeps those that they replace in case the restore is rolled back. */
 export async function restoreVersions(tx: Transaction, type: RecordType, all: readonly Replacement[]): Promise<void> {
-  const versions = all.map(({ after }) => after);
-  await tx.merge(type, versions, { publish: true });
+  await tx.replace(type, all);
   const replaced = all.flatMap(({ before, after }) => (before ? { before, replacedAt: after.updatedAt } : []));
   await keepReplaced(tx.sql, 'restore', { type, replaced });
 }

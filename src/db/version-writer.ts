@@ -85,12 +85,6 @@ export class VersionWriter implements Reader {
     return { ...verdict, won, replacements, matchedIds: verdict.matchedIds.filter((id) => !kept.has(id)) };
   }
 
-  /** Writes versions without any check, so it is only for valid records with new ids. */
-  add(type: RecordType, versions: readonly Version[]): Promise<void> {
-    const additions = versions.map((after) => ({ before: undefined, after }));
-    return this.replace(type, additions);
-  }
-
   /** Strips up to `limit` records whose parent is erased, of the types that never outlive one. Returns how many. */
   async stripOrphans(limit = Infinity): Promise<number> {
     let count = 0;
@@ -144,8 +138,7 @@ export class VersionWriter implements Reader {
       (relabel) => ![before, after].every(({ relabels }) => relabels.some((other) => dequal(other, relabel))),
     );
     for (const type of ENTRY_TYPES) {
-      const stale = [...this.staleDays[type]].flatMap(([id, days]) => [...days].map((day): [string, Day] => [id, day]));
-      if (stale.length > 0) await recountDays(this, type, stale);
+      if (this.staleDays[type].size > 0) await recountDays(this, type, this.staleDays[type]);
       this.staleDays[type].clear();
     }
     if (before.dayStart !== after.dayStart) await recountTrackers(this, 'all');
@@ -161,7 +154,8 @@ export class VersionWriter implements Reader {
     return readVersionsById(this.sql, type, ids);
   }
 
-  protected async replace(type: RecordType, replacements: readonly Replacement[], publish = true): Promise<void> {
+  /** Writes without any check. Each `after` must be valid, and each `before` what this transaction has read. */
+  async replace(type: RecordType, replacements: readonly Replacement[], publish = true): Promise<void> {
     const { sql, clock } = this;
     const isSynced = !RECORDS[type].localOnly;
     for (const batch of inBatches(replacements, ROWS_PER_STATEMENT)) {

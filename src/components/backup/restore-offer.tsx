@@ -11,7 +11,7 @@ import { useLayout } from '@/context/layout';
 import { useSync } from '@/context/sync';
 import { useT } from '@/hooks';
 import { acceptOffer, closeRestoring } from '@/operations/restoring';
-import { OUTCOMES } from '@/transfer/backup/compare';
+import { OUTCOMES } from '@/transfer/backup/record-plans';
 
 import { describeTally, TallyRow } from './tally-row';
 import { useBackupTime } from './use-backup-time';

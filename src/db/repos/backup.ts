@@ -20,19 +20,11 @@ export interface IdRange {
 const idsWithin = ({ afterId, lastId }: IdRange): Clause =>
   lastId === null ? { sql: 'id > ?', params: [afterId] } : { sql: 'id > ? AND id <= ?', params: [afterId, lastId] };
 
-export function readVersionsWithin(sql: Sql, type: RecordType, range: IdRange): Promise<Version[]> {
+/** The first `limit` versions in a range, in order of id. */
+export function readVersionsWithin(sql: Sql, type: RecordType, range: IdRange, limit: number): Promise<Version[]> {
   const within = idsWithin(range);
-  return readManyVersions(sql, `${selectReleased(type)} AND ${within.sql} ORDER BY id`, within.params);
-}
-
-/** As much of a range of ids as holds at most `size` of this device's records. */
-export async function firstIdRange(sql: Sql, type: RecordType, range: IdRange, size: number): Promise<IdRange> {
-  const within = idsWithin(range);
-  const [last] = await sql.all<{ id: string }>(
-    `SELECT id FROM ${tableOf(type)} WHERE ${within.sql} ORDER BY id LIMIT 1 OFFSET ${size - 1}`,
-    within.params,
-  );
-  return last ? { ...range, lastId: last.id } : range;
+  const select = `${selectReleased(type)} AND ${within.sql} ORDER BY id LIMIT CAST(? AS INTEGER)`;
+  return readManyVersions(sql, select, [...within.params, limit]);
 }
 
 /** `leaving` means that the record exists now, but is deleted if the restore replaces everything. */

@@ -45,14 +45,16 @@ export function addToTotals(reader: Reader, type: EntryType, ids: readonly strin
   });
 }
 
-export async function recountDays(reader: Reader, type: EntryType, trackerDays: [string, Day][]): Promise<void> {
-  const params = [JSON.stringify(trackerDays)];
-  const changed = 'SELECT value ->> 0 AS tracker, value ->> 1 AS day FROM json_each(?)';
-  await reader.sql.run(`DELETE FROM day_totals WHERE (tracker_id, day) IN (${changed})`, params);
-  // LIMIT -1 keeps the list from being flattened into the join, which would parse it again for each entry.
+export async function recountDays(reader: Reader, type: EntryType, days: ReadonlyMap<string, Set<Day>>): Promise<void> {
+  const params = [JSON.stringify(Object.fromEntries(Array.from(days, ([id, ofTracker]) => [id, [...ofTracker]])))];
+  const changed = 'json_each(?) tracker CROSS JOIN json_each(tracker.value) day';
+  await reader.sql.run(
+    `DELETE FROM day_totals WHERE (tracker_id, day) IN (SELECT tracker.key, day.value FROM ${changed})`,
+    params,
+  );
   await insertTotals(reader, {
-    sql: `FROM (${changed} LIMIT -1) changed CROSS JOIN ${RECORDS[type].table} e
-          WHERE tracker_id = changed.tracker AND ${withinDays('changed.day', 'changed.day', reader.catalog.dayStart)}`,
+    sql: `FROM ${changed} CROSS JOIN ${RECORDS[type].table} e
+          WHERE tracker_id = tracker.key AND ${withinDays('day.value', 'day.value', reader.catalog.dayStart)}`,
     params,
   });
 }

@@ -16,20 +16,23 @@ export const SYNCED_STORED_TYPES: readonly StoredType[] = [...SYNCED_TYPES, 'for
 export const tableOf = (storedType: StoredType): string =>
   storedType === 'foreign' ? 'foreign_records' : RECORDS[storedType].table;
 
-/** Runs a select of `VERSION_COLUMNS`. The rows come as one JSON value, since each value is a call into SQLite. */
+/** Runs a select of `VERSION_COLUMNS`. The rows come as one text, since each value is a call into SQLite. */
 export async function readManyVersions(sql: Sql, select: string, params: readonly SqlValue[]): Promise<Version[]> {
-  const [{ json }] = await sql.all<{ json: string }>(
-    `SELECT json_group_array(json_array(id, updatedAt, deviceId, deletedAt, erasure, body)) AS json FROM (${select})`,
+  // JSON holds no line break, so the bodies can come as lines and needn't be escaped.
+  const [{ stamps, bodies }] = await sql.all<{ stamps: string; bodies: string | null }>(
+    `SELECT json_group_array(json_array(id, updatedAt, deviceId, deletedAt, erasure)) AS stamps,
+       group_concat(body, char(10)) AS bodies FROM (${select})`,
     params,
   );
-  const rows: [string, number, string, number | null, Version['erasure'], string][] = JSON.parse(json);
-  return rows.map(([id, updatedAt, deviceId, deletedAt, erasure, body]) => ({
+  const rows: [string, number, string, number | null, Version['erasure']][] = JSON.parse(stamps);
+  const lines = bodies?.split('\n') ?? [];
+  return rows.map(([id, updatedAt, deviceId, deletedAt, erasure], index) => ({
     id,
     updatedAt,
     deviceId,
     deletedAt,
     erasure,
-    body,
+    body: lines[index],
   }));
 }
 

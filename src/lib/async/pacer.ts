@@ -1,7 +1,7 @@
 import { nextTurn } from './next-turn';
 
-/** About one frame. A press waits for this much, and for the step that overruns it. */
-const SLICE_MS = 16;
+/** Half a frame. A press waits for this much, and for the step that overruns it. */
+const SLICE_MS = 8;
 
 /** What a long job awaits between small steps. */
 export type Pace = () => Promise<void>;

@@ -58,10 +58,17 @@ function withEdits(history: History, content: Values, signature: Signature, only
   return next;
 }
 
+const valuesOf = (type: RecordType, version: Version): Values =>
+  Object.assign(fieldsOf(type, version), { deletedAt: version.deletedAt });
+
 /** The version after a change to some of its fields, which are checked. It is the same one if they change nothing. */
-export function editedVersion(type: RecordType, version: Version, patch: Values, { now, deviceId }: Author): Version {
-  const before: Values = { ...fieldsOf(type, version), deletedAt: version.deletedAt };
-  const after = { ...before, ...patch };
+export function editedVersion(type: RecordType, version: Version, patch: Values, author: Author): Version {
+  const before = valuesOf(type, version);
+  return changedVersion(type, version, before, { ...before, ...patch }, author);
+}
+
+function changedVersion(type: RecordType, version: Version, before: Values, after: Values, author: Author): Version {
+  const { now, deviceId } = author;
   if (type === 'tracker') after.kindHistory = kindHistoryAfter(before, after.kind);
   if (differingFields(before, after).length === 0) return version;
 
@@ -89,7 +96,6 @@ export function amendedVersion(type: RecordType, version: Version, part: string,
 /** Our record with a backup's content, as an edit that follows all that either has seen. */
 export function restoredVersion(type: RecordType, ours: Version, theirs: Version, author: Author): Version {
   const merged = mergeVersions(type, ours, theirs);
-  const cleared = Object.keys(fieldsOf(type, merged)).map((field) => [field, undefined]);
-  const content = { ...Object.fromEntries(cleared), ...fieldsOf(type, theirs), deletedAt: theirs.deletedAt };
-  return editedVersion(type, merged, content, author);
+  if (merged === theirs) return theirs;
+  return changedVersion(type, merged, valuesOf(type, merged), valuesOf(type, theirs), author);
 }

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { dequal } from 'dequal';
 
 import {
   appearanceOf,
@@ -144,8 +145,9 @@ export function losersIn(history: History): Candidate[] {
     const standing = valuesIn(rules, content, part);
     return candidatesFor(history, part).filter(
       ({ values }) =>
+        !dequal(values, standing) &&
         appearanceOf(sharedWith(rules, part, values, standing)) !==
-        appearanceOf(sharedWith(rules, part, standing, values)),
+          appearanceOf(sharedWith(rules, part, standing, values)),
     );
   });
 }

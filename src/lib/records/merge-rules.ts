@@ -112,7 +112,7 @@ export function valuesIn(rules: MergeRules, content: Values, part: string): Valu
   return picked(content, fieldsIn(rules, part));
 }
 
-export const picked = (values: object, fields: readonly string[]): Values =>
-  Object.fromEntries(
-    fields.flatMap((field) => (Object.hasOwn(values, field) ? [[field, (values as Values)[field]]] : [])),
-  );
+export function picked(values: object, fields: readonly string[]): Values {
+  const present = fields.filter((field) => Object.hasOwn(values, field));
+  return Object.fromEntries(present.map((field) => [field, (values as Values)[field]]));
+}

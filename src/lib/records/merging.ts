@@ -48,10 +48,12 @@ export function mergeVersions(type: RecordType | 'foreign', a: Version, b: Versi
   const rules = MERGE_RULES[type];
   if (!rules || !(hasHistory(a) || hasHistory(b))) return latest();
 
-  const [first, second] = [readHistory(type, rules, a), readHistory(type, rules, b)];
+  const [edited, other] = hasHistory(b) ? [b, a] : [a, b];
+  const history = readHistory(type, rules, edited);
   // Nearly always, an edit meets the version that it was made on.
-  if (!hasHistory(a) && compareSignatures(first.base, second.base) <= 0) return b;
-  if (!hasHistory(b) && compareSignatures(second.base, first.base) <= 0) return a;
+  if (!hasHistory(other) && compareSignatures({ at: other.updatedAt, by: other.deviceId }, history.base) <= 0)
+    return edited;
+  const [first, second] = [a, b].map((version) => (version === edited ? history : readHistory(type, rules, version)));
   const merged = versionWith(a.id, mergeHistories(first, second));
   // Nothing has checked the values inside a history, so they may not make a valid record.
   return [a, b].find((version) => isSame(version, merged)) ?? (isReadable(type, merged) ? merged : latest());

@@ -63,9 +63,8 @@ export function withoutDefaults(type: RecordType, fields: object): Record<string
 export const toBody = (type: RecordType, fields: object): string => JSON.stringify(withoutDefaults(type, fields));
 
 export function fieldsOf<T extends RecordType>(type: T, version: Pick<Version, 'body'>): Fields<T> {
-  const fields = { ...DEFAULTS[type], ...JSON.parse(version.body) };
-  delete fields[HISTORY_FIELD];
-  return fields;
+  const { [HISTORY_FIELD]: history, ...fields } = JSON.parse(version.body);
+  return { ...DEFAULTS[type], ...fields };
 }
 
 export function toRecord<T extends RecordType>(type: T, version: Version): Stored<T> {

@@ -7,11 +7,11 @@ import { nameUnlessHidden } from '@/lib/catalog/concealment';
 import { isResident, type RecordType } from '@/lib/records';
 import { fieldsOf } from '@/lib/records/version';
 
-import type { BackupRange, Outcome, RecordPlan } from './compare';
+import { compareRange } from './compare-range';
 import { BACKED_UP_TYPES, refusal, type Part } from './format';
 import { idKey, type Renamed } from './new-ids';
-import { compareSome } from './ranges';
 import { versionsIn, type Backup } from './read';
+import type { Outcome, RecordPlan } from './record-plans';
 
 export interface Tally {
   counts: Partial<Record<RecordType, number>>;
@@ -90,12 +90,13 @@ export async function compareBackup(
         if (type === 'tracker' && deletedAt === null) trackerIds.push(id);
       }
       if (part !== parts.at(-1)) ids.lastId = afterId;
+      const scope = { type, deviceId: store.deviceId, trackerIds, inUseIds };
       for (let left: IdRange | null = ids; left;) {
-        const inBackup: BackupRange = { ...left, type, theirs, trackerIds, inUseIds };
+        const whole: IdRange = left;
         const { range, plans, rest } = await store.read((reader) =>
           // Trackers' plans depend on each other, so the catalog is cut alike on every device.
           sized(
-            (size) => compareSome(reader, store.deviceId, inBackup, isResident(type) ? BATCH_SIZES.most : size),
+            (size) => compareRange(reader, scope, whole, theirs, isResident(type) ? BATCH_SIZES.most : size),
             (compared) => compared.rest !== null,
           ),
         );

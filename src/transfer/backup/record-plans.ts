@@ -1,13 +1,7 @@
 import { dequal } from 'dequal';
 
 import type { Reader } from '@/db/reader';
-import {
-  isAnyParentErased,
-  readParentStates,
-  readVersionsWithin,
-  type IdRange,
-  type ParentState,
-} from '@/db/repos/backup';
+import { isAnyParentErased, readParentStates, type ParentState } from '@/db/repos/backup';
 import type { Catalog } from '@/lib/catalog';
 import type { RecordType } from '@/lib/records';
 import { editedVersion, restoredVersion } from '@/lib/records/edits';
@@ -34,22 +28,22 @@ export interface RecordPlan {
   parentId?: string;
 }
 
-/** A range of one type's ids. `theirs` includes every version that the backup has in that range. */
-export interface BackupRange extends IdRange {
+/** What a record's plan depends on, beside its own two versions. */
+export interface Scope {
   type: RecordType;
-  theirs: readonly Version[];
+  deviceId: string;
   /** The backup's trackers that are not deleted. "Replace everything" deletes all others. */
   trackerIds: readonly string[];
   /** Records that the backup has deleted, but that hold newer ones. They count as newer themselves. */
   inUseIds: ReadonlySet<string>;
 }
 
-type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
+/** A record's version on this device and in the backup. */
+export type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
 
-interface CompareContext extends Pick<BackupRange, 'type' | 'trackerIds' | 'inUseIds'> {
+interface CompareContext extends Scope {
   catalog: Catalog;
   now: number;
-  deviceId: string;
 }
 
 /** Setting these back would make a rule fire again, or a stopped timer run again. */
@@ -136,18 +130,11 @@ function parentIdOf({ ours, theirs }: Pair): string {
   return fields.ownerId ?? fields.trackerId ?? '';
 }
 
-const versionsWithin = (versions: readonly Version[], { afterId, lastId }: IdRange): Version[] =>
-  versions.filter(({ id }) => id > afterId && (lastId === null || id <= lastId));
-
-/** Compares a range of the backup with this device's records, and returns a plan for each record that differs. */
-export async function compareRange(reader: Reader, deviceId: string, range: BackupRange): Promise<RecordPlan[]> {
+/** Returns a plan for each record whose two versions differ. */
+export async function planRecords(reader: Reader, scope: Scope, all: readonly Pair[]): Promise<RecordPlan[]> {
   const { sql, catalog, clock } = reader;
-  const { type, trackerIds, inUseIds } = range;
-  const byId = new Map<string, Pair>();
-  for (const ours of await readVersionsWithin(sql, type, range)) byId.set(ours.id, { ours });
-  for (const theirs of versionsWithin(range.theirs, range))
-    byId.set(theirs.id, { ours: byId.get(theirs.id)?.ours, theirs });
-  const pairs = [...byId.values()].filter((pair) => differs(type, pair));
+  const { type, trackerIds } = scope;
+  const pairs = all.filter((pair) => differs(type, pair));
 
   const parentsMatter = pairs.some(({ theirs }) => !theirs) || (await isAnyParentErased(sql, type));
   const parentIds = parentsMatter ? pairs.map(parentIdOf) : [];
@@ -155,7 +142,7 @@ export async function compareRange(reader: Reader, deviceId: string, range: Back
   // A merged tracker lives on while any of its members does.
   for (const [id, state] of parents)
     if (state !== 'leaving' && catalog.trackerById.get(id)?.deletedAt === null) parents.delete(id);
-  const context = { type, trackerIds, inUseIds, catalog, now: clock.now(), deviceId };
+  const context = { ...scope, catalog, now: clock.now() };
   return pairs.map((pair, index) => ({
     ours: pair.ours,
     parentId: parentIds[index],
