@@ -6,6 +6,7 @@ import type { Catalog } from '@/lib/catalog/types';
 import { groupBy } from '@/lib/collections';
 import { movedTo } from '@/lib/collections/ordering';
 import { isList, MERGE_RULES, partOf, picked, type Values } from '@/lib/records/merge-rules';
+import { deviceOf } from '@/lib/records/signers';
 import { idsOf, UNDONE } from '@/lib/records/version';
 
 import { withRescue } from './rescue';
@@ -62,7 +63,7 @@ async function isOvertaken(tx: Transaction, change: Change): Promise<boolean> {
 async function isTakenUp(tx: Transaction, changes: readonly Change[]): Promise<boolean> {
   for (const [type, created] of groupBy(changes.filter(isCreation), (change) => change.type)) {
     const records = await readRecords(tx.sql, type, idsOf(created));
-    if (records.some(({ deviceId }) => deviceId !== tx.deviceId)) return true;
+    if (records.some(({ deviceId }) => deviceOf(deviceId) !== tx.deviceId)) return true;
   }
   return false;
 }

@@ -3,6 +3,7 @@ import { serialQueue } from '@/lib/async/serial-queue';
 import { catalogWith, EMPTY_CATALOG, type Catalog } from '@/lib/catalog';
 import { refusePastTrackerLimit } from '@/lib/purchases';
 import type { Entry, RecordType } from '@/lib/records';
+import { signerFor } from '@/lib/records/signers';
 import { Problem } from '@/lib/text/problem';
 import type { Clock } from '@/platform/clock/types';
 
@@ -51,6 +52,7 @@ export interface JobOptions extends WriteOptions {
 export type Batch = (tx: Transaction) => Promise<'unfinished' | void>;
 
 const DEVICE_ID_LENGTH = 10;
+const RUN_ID_LENGTH = 6;
 /** A save has to wait for the commit, which grows with the work. But each one also rewrites pages of every tracker. */
 const WORK_PER_COMMIT_MS = 500;
 /** A job that writes fewer records would not repay a change of the journal's mode. */
@@ -78,6 +80,7 @@ export class Store {
   private readonly commits = createEmitter<Commit>();
   readonly subscribe = this.commits.subscribe;
   readonly deviceId: string;
+  readonly signer: string;
   readonly clock: Clock;
 
   private constructor(
@@ -87,11 +90,12 @@ export class Store {
     public catalog: Catalog,
   ) {
     this.deviceId = context.deviceId;
+    this.signer = context.signer;
     this.clock = context.clock;
     this.journal = new Journal(driver, (work) => this.enqueue(work));
   }
 
-  static async open(connection: Driver, context: Omit<WriteContext, 'deviceId'>): Promise<Store> {
+  static async open(connection: Driver, context: Omit<WriteContext, 'deviceId' | 'signer'>): Promise<Store> {
     const driver = withProblems(connection);
     if (driver.excludedFile) await attachExcludedFile(driver, driver.excludedFile);
     await migrate(driver);
@@ -104,7 +108,8 @@ export class Store {
     }
     const catalog = catalogWith(EMPTY_CATALOG, await readResident(driver));
     if (driver.excludedFile) await catchUpExcludedFile(driver, { sql: driver, catalog, clock: context.clock });
-    return new Store(driver, { ...context, deviceId }, catalog);
+    const signer = signerFor(deviceId, context.newId().slice(-RUN_ID_LENGTH));
+    return new Store(driver, { ...context, deviceId, signer }, catalog);
   }
 
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {

@@ -35,6 +35,7 @@ export interface Change {
 export interface WriteContext {
   clock: Clock;
   deviceId: string;
+  signer: string;
   newId(): string;
   locale(): Locale;
   /** Runs the automations that the transaction's logged entries trigger, just before it commits. */
@@ -51,6 +52,7 @@ export class Transaction extends VersionWriter {
   readonly now: number;
   readonly locale: Locale;
   readonly deviceId: string;
+  readonly signer: string;
   readonly newId: () => string;
   /** The trackers that it has edited: what each was before, every change since, and the result. */
   private readonly trackerEdits = new Map<string, { origin: Version; patch: Values; edited: Version }>();
@@ -60,6 +62,7 @@ export class Transaction extends VersionWriter {
     this.now = context.clock.now();
     this.locale = context.locale();
     this.deviceId = context.deviceId;
+    this.signer = context.signer;
     this.newId = context.newId;
   }
 

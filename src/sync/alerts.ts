@@ -6,6 +6,7 @@ import type { Transaction } from '@/db/transaction';
 import type { Merged } from '@/db/version-writer';
 import type { Catalog } from '@/lib/catalog';
 import type { RecordType } from '@/lib/records';
+import { deviceOf } from '@/lib/records/signers';
 import { fieldsOf, type Replacement, type Version } from '@/lib/records/version';
 import type { SyncAlert } from '@/lib/review/types';
 import { DAY } from '@/lib/time/days';
@@ -26,16 +27,17 @@ async function trackersWithLateEntries(tx: Transaction, entries: readonly Replac
   const gone = goneIds.length > 0 ? await readVersions(tx.sql, 'tracker', goneIds) : [];
   const isNewIn = (id: string, { before, after }: Replacement): boolean =>
     !before && after.deletedAt === null && fieldsOf('entry', after).trackerId === id;
-  return gone.filter(({ id, deviceId }) => deviceId === tx.deviceId && entries.some((entry) => isNewIn(id, entry)));
+  return gone.filter(
+    ({ id, deviceId }) => deviceOf(deviceId) === tx.deviceId && entries.some((entry) => isNewIn(id, entry)),
+  );
 }
 
 /** Notes the deletions that crossed with an edit or a new entry, where this device made one of the two. */
 export async function alertOfRecords(tx: Transaction, type: RecordType, merged: Merged): Promise<void> {
   const { replacements, combinedIds } = merged;
   const alerts = replacements
-    .filter(
-      (one) => combinedIds.has(one.after.id) && one.before?.deviceId === tx.deviceId && isDeletedUnderEdit(type, one),
-    )
+    .filter(({ before, after }) => before && combinedIds.has(after.id) && deviceOf(before.deviceId) === tx.deviceId)
+    .filter((replacement) => isDeletedUnderEdit(type, replacement))
     .map(({ after: { id, deletedAt } }): SyncAlert => ({ reason: 'edited', type, id, deletedAt }));
   for (const { id, erasure, deletedAt } of type === 'entry' ? await trackersWithLateEntries(tx, replacements) : [])
     alerts.push({ reason: erasure ? 'erased' : 'arrived', type: 'tracker', id, deletedAt });

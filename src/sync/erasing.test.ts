@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { editEntry } from '@/actions/entries';
 import { DAY, MINUTE } from '@/lib/time/days';
 
+import { devicesApart, SYNC_ORDERS } from '../../test/support/apart';
 import { act } from '../../test/support/store';
 import { syncEach, twoDevices } from '../../test/support/sync-devices';
 
@@ -54,6 +55,19 @@ test('an entry moved out of a tracker keeps its photo when another device erases
   for (const { rows, values, media } of [phone, laptop]) {
     expect(await rows('SELECT owner_id FROM attachments')).toEqual([{ owner_id: entry }]);
     expect([await values(), await media.list()]).toEqual([[1], [photo]]);
+  }
+});
+
+test.each(SYNC_ORDERS)('an entry that the erasing device never saw keeps its photo when %s', async (order) => {
+  const { phone, laptop, apart } = await devicesApart(order);
+  const diary = await phone.create('Diary');
+  // The erasure lets go of the same photo.
+  const photo = await phone.attach(await phone.log(diary, 1), 'photo');
+  const logWithPhoto = async () => phone.attach(await phone.log(diary, 2), 'photo');
+
+  for (const { rows, values, media } of await apart(logWithPhoto, () => laptop.erase(diary))) {
+    expect(await rows('SELECT erasure FROM attachments ORDER BY id')).toEqual([{ erasure: 'parent' }, { erasure: null }]);
+    expect([await values(), await media.list()]).toEqual([[2], [photo]]);
   }
 });
 

@@ -1,6 +1,7 @@
 import type { Store } from '@/db/store';
 import { nameUnlessHidden } from '@/lib/catalog/concealment';
 import { deviceIdInFileName, isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
+import { deviceOf } from '@/lib/records/signers';
 import { compareVersions, EMPTY_BODY, fieldsOf, type Version } from '@/lib/records/version';
 import type { SyncFolder } from '@/platform/sync-folder/types';
 
@@ -55,7 +56,7 @@ export async function inspectFolder(
       // Entries are only counted, so their content is not kept in memory.
       if (storedType === 'entry') keepLatest(entries, { ...version, body: EMPTY_BODY });
       // Other devices rewrite the files of one that has long been away, but its records keep its id.
-      if (version.deviceId === deviceId) return null;
+      if (deviceOf(version.deviceId) === deviceId) return null;
     }
   }
   if (unreadFiles === 0 && [...trackers.values(), ...entries.values()].every(({ erasure }) => erasure)) return null;

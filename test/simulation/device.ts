@@ -102,7 +102,7 @@ export class Device {
     await this.start();
   }
 
-  /** A new phone restored from an image of this one, with the same device id. */
+  /** A copy of this device, such as a browser profile on another computer. It has the same device id. */
   async clone() {
     const twin = await new Device(this.world).start();
     await twin.wipe();

@@ -105,7 +105,7 @@ class Simulation implements World {
     const write = async (tx) => {
       const before = await device.rows();
       const intent = await actAtRandom(tx, this, device, before);
-      return { ...intent, writer: device, before, after: await device.rows() };
+      return { ...intent, writer: device, photos: [...device.media.keys()], before, after: await device.rows() };
     };
     try {
       const { result, changes } = await device.store.write(write, { beyondLimit: true });

@@ -11,6 +11,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useSync } from '@/context/sync';
 import { useFormatContext, useLiveQuery, useT } from '@/hooks';
 import { canBeTaken } from '@/lib/records/conflicts';
+import { deviceOf } from '@/lib/records/signers';
 import { reviewItems, type AlertItem, type ConflictItem, type ReviewItem } from '@/lib/review/items';
 import { perform } from '@/operations/perform';
 import { dismissItems, takeLostValueOperation } from '@/operations/review';
@@ -63,8 +64,9 @@ function ConflictRow({ item }: { item: ConflictItem }): ReactNode {
   const ago = useAgo();
   const { conflict, words } = item;
   const [{ at, by }] = conflict.edits;
-  const named = useSync(({ devices }) => devices.find(({ id }) => id === by)?.name);
-  const device = named ?? t(by === app.store.deviceId ? 'conflicts.thisDevice' : 'conflicts.otherDevice');
+  const deviceId = deviceOf(by);
+  const named = useSync(({ devices }) => devices.find(({ id }) => id === deviceId)?.name);
+  const device = named ?? t(deviceId === app.store.deviceId ? 'conflicts.thisDevice' : 'conflicts.otherDevice');
   const take = canBeTaken(conflict) && (
     <Button
       size="small"

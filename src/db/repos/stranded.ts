@@ -7,7 +7,7 @@ import type { Entry, Fields } from '@/lib/records';
 import { KINDS, type TrackerKind } from '@/lib/records/trackers';
 import { toRecord } from '@/lib/records/version';
 
-import { readManyVersions, readRecords, VERSION_COLUMNS } from './versions';
+import { readManyVersions, readRecords, VERSION_COLUMNS, WRITTEN_BY } from './versions';
 
 export interface ErasedTracker {
   id: string;
@@ -33,7 +33,7 @@ export async function loadEntriesNaming({ sql }: Reader, trackerId: string): Pro
 
 /** Whether a device was the last to write one of a tracker's entries, before the app moved it or since. */
 export async function hasEntriesFrom({ sql }: Reader, trackerId: string, deviceId: string): Promise<boolean> {
-  const found = await sql.all("SELECT 1 FROM entries WHERE tracker_id = ? AND rtrim(device_id, '+') = ? LIMIT 1", [
+  const found = await sql.all(`SELECT 1 FROM entries WHERE tracker_id = ? AND ${WRITTEN_BY} LIMIT 1`, [
     trackerId,
     deviceId,
   ]);

@@ -3,6 +3,7 @@ import { idsOf } from '@/lib/records/version';
 import type { SyncAlert } from '@/lib/review/types';
 
 import { readLocal, writeLocal } from './local-state';
+import { WRITTEN_BY } from './versions';
 
 const ALERTS = 'sync.alerts';
 const MOST_ALERTS = 100;
@@ -31,7 +32,7 @@ export async function hasFreshEntries(
   since: number,
 ): Promise<boolean> {
   const fresh = await sql.all(
-    `SELECT 1 FROM entries WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL AND device_id = ?
+    `SELECT 1 FROM entries WHERE tracker_id ${IN_LIST} AND deleted_at IS NULL AND ${WRITTEN_BY}
        AND (updated_at > ? OR EXISTS (SELECT 1 FROM outbox WHERE type = 'entry' AND outbox.id = entries.id)) LIMIT 1`,
     [JSON.stringify(trackerIds), deviceId, since],
   );

@@ -7,6 +7,9 @@ import { toRecord, type Version } from '@/lib/records/version';
 export const VERSION_COLUMNS =
   'id, updated_at AS updatedAt, device_id AS deviceId, deleted_at AS deletedAt, erasure, body';
 
+/** True of the rows that were last written by the device whose id is bound. Its signers start with that id. */
+export const WRITTEN_BY = 'instr(device_id, ?) = 1';
+
 /** Where versions are kept: their type's table, or `foreign` for those that this release cannot read. */
 export type StoredType = RecordType | 'foreign';
 

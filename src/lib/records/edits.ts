@@ -16,7 +16,7 @@ import { checkFields, fieldsOf, nextStamp, toBody, withoutDefaults, type Version
 
 export interface Author {
   now: number;
-  deviceId: string;
+  signer: string;
 }
 
 /** The app stamps what it writes by itself 0, or 1 to withdraw it. Once a person edits such a record, it beats both. */
@@ -68,7 +68,7 @@ export function editedVersion(type: RecordType, version: Version, patch: Values,
 }
 
 function changedVersion(type: RecordType, version: Version, before: Values, after: Values, author: Author): Version {
-  const { now, deviceId } = author;
+  const { now, signer } = author;
   if (type === 'tracker') after.kindHistory = kindHistoryAfter(before, after.kind);
   if (differingFields(before, after).length === 0) return version;
 
@@ -76,10 +76,10 @@ function changedVersion(type: RecordType, version: Version, before: Values, afte
   const fields = checkFields(type, unchecked);
   const at = nextStamp(now, version);
   const rules = MERGE_RULES[type];
-  if (!rules)
-    return { ...version, updatedAt: at, deviceId, deletedAt: deletedAt as number | null, body: toBody(type, fields) };
+  const stamp = { updatedAt: at, deviceId: signer, deletedAt: deletedAt as number | null };
+  if (!rules) return { ...version, ...stamp, body: toBody(type, fields) };
   const content = withoutDefaults(type, { ...fields, deletedAt: deletedAt ?? undefined });
-  return versionWith(version.id, withEdits(readHistory(type, rules, version), content, { at, by: deviceId }));
+  return versionWith(version.id, withEdits(readHistory(type, rules, version), content, { at, by: signer }));
 }
 
 /**

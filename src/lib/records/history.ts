@@ -14,12 +14,12 @@ import {
 } from './merge-rules';
 import { order } from './version';
 
-// An edited record remembers each device's last edit of each part. That tells an edit that replaced another from one
+// An edited record remembers each signer's last edit of each part. That tells an edit that replaced another from one
 // that was made without seeing it, so devices reach the same result in whatever order versions arrive.
 
 export interface Signature {
   at: number;
-  /** A device's id. */
+  /** A device's id, or one of its signers. */
   by: string;
   /** For a setting, what it needs of its leader. */
   needs?: string[];

@@ -49,7 +49,7 @@ test.each(Object.keys(PATCHES))('versions of a %s merge to the same text in any 
         held[0] = whole(type, { ...fieldsOf(type, held[0]), ...fields }, held[0].updatedAt + 1 + now, '0');
       else {
         const seen = mergeVersions(type, held[device], held[from ?? device]);
-        held[device] = editedVersion(type, seen, patch, { now, deviceId: String(device) });
+        held[device] = editedVersion(type, seen, patch, { now, signer: String(device) });
         expect(mergeVersions(type, seen, held[device])).toEqual(held[device]);
         expect(fieldsOf(type, held[device])).toMatchObject(fields);
       }
@@ -73,14 +73,14 @@ test.each(Object.keys(PATCHES))('versions of a %s merge to the same text in any 
 
 test('an entry that was never edited carries nothing more, and many edits on one device no more than one', () => {
   const logged = whole('entry', ENTRY);
-  const edit = (version, value) => editedVersion('entry', version, { value }, { now: 100 + value, deviceId: 'phone' });
+  const edit = (version, value) => editedVersion('entry', version, { value }, { now: 100 + value, signer: 'phone' });
   const often = [71, 72, 73, 74].reduce(edit, logged);
   expect(often.body.length).toBe(edit(logged, 71).body.length);
   expect(often.body.length - logged.body.length).toBeLessThan(110);
 });
 
 test('a history that is garbled, or holds values that are not valid, spoils no record', () => {
-  const noted = editedVersion('entry', whole('entry', ENTRY), { note: 'ours' }, { now: 20, deviceId: 'phone' });
+  const noted = editedVersion('entry', whole('entry', ENTRY), { note: 'ours' }, { now: 20, signer: 'phone' });
   const edits = [
     { at: 30, by: 'other', values: { value: 'seventy' } },
     { at: 25, by: 'third' },

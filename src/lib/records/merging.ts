@@ -6,7 +6,7 @@ import type { RecordType } from './index';
 import { MERGE_RULES, partsOf } from './merge-rules';
 import { compareVersions, isReadable, order, type Version } from './version';
 
-/** Only a device and its clone can write different things under one signature. Any fixed rule settles that. */
+/** Different things can have one signature if a device and its copy both write a record whole. Any rule settles that. */
 const either = <Value>(a: Value, b: Value): Value => (JSON.stringify(a) > JSON.stringify(b) ? a : b);
 
 function laterEdit(a: Edit, b: Edit): Edit {
@@ -27,8 +27,8 @@ function mergeHistories(a: History, b: History): History {
     const tied = first.original && second.original && either(first.original, second.original);
     const original = lead === 0 ? tied : (lead > 0 ? first : second).original;
     const isReplaced = original && over.length > 0 && over.includes(digestOf(original));
-    const byDevice = groupBy([...first.edits, ...second.edits], ({ by }) => by);
-    const edits = Array.from(byDevice.values(), (own) => own.reduce(laterEdit));
+    const bySigner = groupBy([...first.edits, ...second.edits], ({ by }) => by);
+    const edits = Array.from(bySigner.values(), (own) => own.reduce(laterEdit));
     return [name, { original: isReplaced ? null : original, over, edits }];
   };
   const base = lead === 0 ? either(a.base, b.base) : (lead > 0 ? a : b).base;

@@ -90,7 +90,7 @@ export async function compareBackup(
         if (type === 'tracker' && deletedAt === null) trackerIds.push(id);
       }
       if (part !== parts.at(-1)) ids.lastId = afterId;
-      const scope = { type, deviceId: store.deviceId, trackerIds, inUseIds };
+      const scope = { type, signer: store.signer, trackerIds, inUseIds };
       for (let left: IdRange | null = ids; left;) {
         const whole: IdRange = left;
         const { range, plans, rest } = await store.read((reader) =>

@@ -46,7 +46,7 @@ function followVersion(renamed: Renamed, type: RecordType, version: Version): Ve
   if (id !== version.id) return { ...version, id, body: toBody(type, { ...fields, ...followed }) };
   if (Object.keys(followed).length === 0) return version;
   // The edit is stamped just after the backup's version, so it beats other copies of that and nothing later.
-  return editedVersion(type, version, followed, { now: 0, deviceId: version.deviceId });
+  return editedVersion(type, version, followed, { now: 0, signer: version.deviceId });
 }
 
 /** A backup as it reads with these records under their new ids. */

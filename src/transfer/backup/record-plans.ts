@@ -31,7 +31,7 @@ export interface RecordPlan {
 /** What a record's plan depends on, beside its own two versions. */
 export interface Scope {
   type: RecordType;
-  deviceId: string;
+  signer: string;
   /** The backup's trackers that are not deleted. "Replace everything" deletes all others. */
   trackerIds: readonly string[];
   /** Records that the backup has deleted, but that hold newer ones. They count as newer themselves. */

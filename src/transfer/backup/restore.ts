@@ -56,7 +56,7 @@ function versionReader(backup: Backup): VersionReader {
 /** Compares a range again and writes the result, unless the number of changes differs from the preview's. */
 function applying(context: RestoreContext, difference: Difference, next?: Difference): Batch {
   const { store, mode, trackerIds, inUseIds, versionsOf, advance, sized } = context;
-  const scope = { type: difference.type, deviceId: store.deviceId, trackerIds, inUseIds };
+  const scope = { type: difference.type, signer: store.signer, trackerIds, inUseIds };
   let left: IdRange = difference;
   let expected = countChanges(mode, difference);
   let theirs: Version[] | undefined;

@@ -29,6 +29,8 @@ export interface Intent {
 export interface Step extends Intent {
   /** A clone is another writer with the same device id. */
   writer: object;
+  /** The hashes of the photos that the writer had. */
+  photos?: string[];
   before: Row[];
   after: Row[];
 }
