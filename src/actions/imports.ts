@@ -7,8 +7,8 @@ import { offeredOptions } from '@/lib/catalog/values';
 import { deletedCheckins, MOST_ITEMS, trackersOf } from '@/lib/checkins/checkins';
 import { groupBy } from '@/lib/collections';
 import { pausesOf } from '@/lib/goals/plans';
-import type { NewFields } from '@/lib/records';
-import { idsOf, toBody } from '@/lib/records/version';
+import type { NewFields, RecordType } from '@/lib/records';
+import { idsOf, toBody, type Version } from '@/lib/records/version';
 import { nameKey } from '@/lib/text/names';
 import { OPTIONS } from '@/lib/trackers/rules';
 
@@ -35,19 +35,19 @@ export async function addImportedOptions(
   return new Map(labels.map((label) => [label, ids.get(nameKey(label))!]));
 }
 
-type HistoryType = 'entry' | 'session';
-
-/** The preview has already validated these records, so the schema is not run again. */
-export async function addImported<T extends HistoryType>(
+/** The preview has already validated these fields, so the schema is not run again. */
+export function importedVersion<T extends RecordType>(
   tx: Transaction,
   type: T,
-  records: readonly { id: string; fields: NewFields<T> }[],
-): Promise<void> {
-  const stamp = { updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null };
-  await tx.replace(
-    type,
-    records.map(({ id, fields }) => ({ before: undefined, after: { id, body: toBody(type, fields), ...stamp } })),
-  );
+  id: string,
+  fields: NewFields<T>,
+): Version {
+  return { id, updatedAt: tx.now, deviceId: tx.deviceId, deletedAt: null, erasure: null, body: toBody(type, fields) };
+}
+
+export function addImported(tx: Transaction, type: RecordType, versions: readonly Version[]): Promise<void> {
+  const additions = versions.map((after) => ({ before: undefined, after }));
+  return tx.replace(type, additions);
 }
 
 /** Adds those of the trackers that a check-in lacks, as far as it has room. */

@@ -6,7 +6,6 @@ import { kindOf } from '@/lib/kinds';
 import { cleanText } from '@/lib/entries/rules';
 
 import type { Job } from '../job';
-import { counting, type Progress } from '../progress';
 import type { Correction } from './matching/corrections';
 import { entryFields, type Ids } from './writes';
 
@@ -35,7 +34,7 @@ export async function writeCorrections(
   { store, name }: Job,
   corrections: readonly Correction[],
   ids: Ids,
-  progress: Progress,
+  advance: (records: number) => void,
 ): Promise<Change[]> {
   // Each record is written once, so that a rollback has one version to put back.
   const entries = new Map<string, { sessionId?: string; correction?: Correction }>();
@@ -50,7 +49,6 @@ export async function writeCorrections(
   });
 
   const changes: Change[][] = [];
-  const advance = counting(progress, entries.size + sessions.size);
   function editAll<T extends 'entry' | 'session'>(
     type: T,
     allIds: Iterable<string>,

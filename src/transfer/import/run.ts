@@ -1,14 +1,48 @@
-import { addImported } from '@/actions/imports';
+import { range } from 'd3-array';
+
+import { addImported, importedVersion } from '@/actions/imports';
 import { changeSetting } from '@/actions/settings';
-import type { ImportReceipt } from '@/db/repos/jobs';
+import { inSteps } from '@/db/batches';
+import type { IdRange, ImportReceipt } from '@/db/repos/jobs';
+import type { Batch } from '@/db/store';
+import type { Transaction } from '@/db/transaction';
+import { batchSizer } from '@/lib/async/batch-sizer';
+import type { NewFields } from '@/lib/records';
+import type { Version } from '@/lib/records/version';
 import type { Job } from '@/transfer/job';
-import { between, unwatched, type Progress } from '@/transfer/progress';
+import { counting, unwatched, type Progress } from '@/transfer/progress';
 
 import { writeCorrections } from './correct';
+import { idAt, stemOf } from './ids';
 import { answersFor } from './matching/recall';
 import type { Plan } from './outcome';
-import { batchesOf, idAt, INDEX_DIGITS } from './undo';
 import { createCheckins, createTargets, entryFields, extendCheckins, sessionFields, type Ids } from './writes';
+
+/** A batch that adds a record for each of these ids. */
+function adding<T extends 'entry' | 'session'>(
+  { store }: Job,
+  type: T,
+  ids: IdRange,
+  fieldsAt: (tx: Transaction, index: number) => NewFields<T>,
+  advance: (records: number) => void,
+): Batch {
+  const versionsAt = (tx: Transaction, start: number, end: number): Version[] =>
+    range(start, Math.min(end, ids.count)).map((index) =>
+      importedVersion(tx, type, idAt(ids, index), fieldsAt(tx, index)),
+    );
+  let ready: Version[] = [];
+  return inSteps(batchSizer(store.clock), ids.count, async (tx, start, end) => {
+    const versions = [...ready.slice(0, end - start), ...versionsAt(tx, start + ready.length, end)];
+    const writing = addImported(tx, type, versions);
+    try {
+      // SQLite runs on another thread, so the next step's records are made while it writes.
+      ready = versionsAt(tx, end, end + versions.length);
+    } finally {
+      await writing;
+    }
+    advance(versions.length);
+  });
+}
 
 async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<ImportReceipt> {
   const { store } = job;
@@ -19,7 +53,7 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
     await job.begin(tx);
     const targets = await createTargets(tx, plan);
     const [entries, sessions] = [additions, visits].map(({ length }) => ({
-      idStem: tx.newId().slice(0, -INDEX_DIGITS),
+      idStem: stemOf(tx.newId()),
       count: length,
     }));
     return { targets, checkins: await createCheckins(tx, visits, targets), entries, sessions };
@@ -28,26 +62,14 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
   const ids: Ids = { ...result, sessions: new Map(visits.map((visit, index) => [visit, idAt(sessions, index)])) };
 
   const total = sessions.count + entries.count + plan.corrections.length;
-  const [split, added] = [sessions.count / total, (sessions.count + entries.count) / total];
+  const advance = counting(progress, total);
   const batches = [
-    ...batchesOf(store, sessions, between(progress, 0, split), (tx, some, start) =>
-      addImported(
-        tx,
-        'session',
-        some.map((id, index) => ({ id, fields: sessionFields(visits[start + index], ids) })),
-      ),
-    ),
-    ...batchesOf(store, entries, between(progress, split, added), (tx, some, start) =>
-      addImported(
-        tx,
-        'entry',
-        some.map((id, index) => ({ id, fields: entryFields(tx, additions[start + index], ids) })),
-      ),
-    ),
+    adding(job, 'session', sessions, (_, index) => sessionFields(visits[index], ids), advance),
+    adding(job, 'entry', entries, (tx, index) => entryFields(tx, additions[index], ids), advance),
   ];
   await store.writeBatches(batches, { ...held, records: total });
 
-  const corrected = await writeCorrections(job, plan.corrections, ids, between(progress, added, 1));
+  const corrected = await writeCorrections(job, plan.corrections, ids, advance);
 
   const { changes: extended } = await store.write(async (tx) => {
     await extendCheckins(tx, plan, ids);

@@ -10,26 +10,20 @@ import { batchSizer } from '@/lib/async/batch-sizer';
 import { isResident } from '@/lib/records';
 import { unwatched, type Progress } from '@/transfer/progress';
 
-/** An imported record's id is a stem, followed by its index in this many hex digits. */
-export const INDEX_DIGITS = 6;
+import { idAt } from './ids';
 
-export const idAt = ({ idStem }: IdRange, index: number): string =>
-  idStem + index.toString(16).padStart(INDEX_DIGITS, '0');
-
-/** A batch for some of an import's records. `work` gets the ids of each step and the index of its first record. */
-export function batchesOf(
+/** A batch that goes through some of an import's records. `work` gets the ids of each step. */
+function visiting(
   { clock }: Store,
-  ids: IdRange | undefined,
+  ids: IdRange,
   progress: Progress,
-  work: (tx: Transaction, some: string[], start: number) => Promise<void>,
-): Batch[] {
-  if (!ids?.count) return [];
-  const batch = inSteps(batchSizer(clock), ids.count, async (tx, start, end) => {
+  work: (tx: Transaction, some: string[]) => Promise<void>,
+): Batch {
+  return inSteps(batchSizer(clock), ids.count, async (tx, start, end) => {
     const some = range(start, end).map((index) => idAt(ids, index));
-    await work(tx, some, start);
+    await work(tx, some);
     progress(end / ids.count);
   });
-  return [batch];
 }
 
 const isHistory = ({ type }: Change): boolean => !isResident(type);
@@ -48,11 +42,11 @@ async function revertHistory(store: Store, changes: readonly Change[]): Promise<
 
 /** Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back. */
 function setAllUndone(store: Store, receipt: ImportReceipt, at: number | null, progress: Progress): Promise<void> {
-  const batches = [
-    ...batchesOf(store, receipt, progress, (tx, ids) => setUndone(tx, ids, at, receipt.made)),
-    ...batchesOf(store, receipt.sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)),
-  ];
-  return store.writeBatches(batches, { records: receipt.count });
+  const { count, sessions, made } = receipt;
+  const batches: Batch[] = [];
+  if (count > 0) batches.push(visiting(store, receipt, progress, (tx, ids) => setUndone(tx, ids, at, made)));
+  if (sessions?.count) batches.push(visiting(store, sessions, unwatched, (tx, ids) => setSessionsUndone(tx, ids, at)));
+  return store.writeBatches(batches, { records: count });
 }
 
 /**

@@ -5,8 +5,8 @@ import { groupBy } from '@/lib/collections';
 import { DAY, HOUR } from '@/lib/time/days';
 
 import type { FileEntry } from '../cells/entries';
+import { stemOf } from '../ids';
 import type { Target } from '../trackers/targets';
-import { INDEX_DIGITS } from '../undo';
 import { valueEditor } from './differences';
 import type { Earlier } from './earlier';
 
@@ -120,8 +120,7 @@ function areRetimed(near: readonly Pair[], expected: number): boolean {
   return isExplained && (isVaried || near.every(({ row, old }) => isNoon(row) || isNoon(old)));
 }
 
-/** The entries of one import have ids that differ only at the end. */
-const importOf = ({ old }: Pair): string => old[0].id.slice(0, -INDEX_DIGITS);
+const importOf = ({ old }: Pair): string => stemOf(old[0].id);
 
 /**
  * Pairs the rows that were edited since their import. An edit is `sure` where enough of the file is `unchanged` for it
