@@ -31,6 +31,11 @@ export const withinDays = (from: string | number, to: string | number, dayStart:
      AND (${to} + 1) * ${DAY} + ${dayStart * MINUTE + WIDEST_UTC_OFFSET}
    AND ${dayColumn(dayStart)} BETWEEN ${from} AND ${to}`;
 
+/** Entries whose wall clock showed the minute that starts at `start`, which is an SQL expression. */
+export const withinMinute = (start: string): string =>
+  `at BETWEEN ${start} - ${WIDEST_UTC_OFFSET} AND ${start} + ${WIDEST_UTC_OFFSET}
+   AND ${WALL_TIME} - ${start} BETWEEN 0 AND ${MINUTE - 1}`;
+
 export const entryTableOf = (tracker: Tracker): string => RECORDS[entryTypeOf(tracker)].table;
 
 /** The columns of `Totals`, from rows that each have an `amount`. */

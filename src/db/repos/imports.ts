@@ -2,9 +2,11 @@ import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { memberIdsOf } from '@/lib/catalog/values';
 import type { Entry } from '@/lib/records';
-import { HISTORY_FIELD } from '@/lib/records/version';
+import { HISTORY_FIELD, toRecord } from '@/lib/records/version';
 
+import { withinMinute } from './entry-sql';
 import type { IdRange } from './jobs';
+import { readManyVersions, VERSION_COLUMNS } from './versions';
 
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
 export const UNDONE_MARK = '~';
@@ -75,6 +77,18 @@ export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, nu
        AND e.at BETWEEN second.value * 1000 AND second.value * 1000 + 999`,
     [JSON.stringify(seconds)],
   );
+}
+
+/** The non-deleted entries whose wall clock showed the minutes that start at these times, which are keyed by tracker id. */
+export async function readEntriesInMinutes({ sql }: Reader, minutes: Record<string, number[]>): Promise<Entry[]> {
+  const versions = await readManyVersions(
+    sql,
+    `SELECT ${VERSION_COLUMNS} FROM entries WHERE rowid IN (
+       SELECT e.rowid FROM json_each(?) tracker CROSS JOIN json_each(tracker.value) minute CROSS JOIN entries e
+       WHERE tracker_id = tracker.key AND deleted_at IS NULL AND ${withinMinute('minute.value')})`,
+    [JSON.stringify(minutes)],
+  );
+  return versions.map((version) => toRecord('entry', version));
 }
 
 /** Whether a tracker has a non-deleted entry, or a check-in a non-deleted run, whose id is not in `range`. */

@@ -4,9 +4,11 @@ const STARTS_A_FORMULA = /^(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
 /** A user's text as a cell that no spreadsheet runs as a formula. Not for numbers, whose minus sign must stay. */
 export const escapeSpreadsheetText = (text: string): string => (STARTS_A_FORMULA.test(text) ? `'${text}` : text);
 
+/** Not every spreadsheet keeps a quoted tab or line break inside its cell, and what followed one could be a formula. */
+export const onOneLine = (cell: string): string => cell.replace(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ');
+
 function pastedCell(cell: string): string {
-  // Not every spreadsheet keeps a quoted tab or line break inside its cell, and what followed one could be a formula.
-  const line = cell.replace(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ');
+  const line = onOneLine(cell);
   return line.includes('"') ? `"${line.replaceAll('"', '""')}"` : line;
 }
 

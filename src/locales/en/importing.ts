@@ -24,6 +24,7 @@ export default {
     long: 'A row for each entry',
     wide: 'A column for each tracker',
     across: 'A row for each tracker',
+    copied: 'Entries copied from Notchbook',
     notchbook: 'Notchbook export',
     trackAndGraph: 'Track & Graph export',
     loop: 'Loop export',

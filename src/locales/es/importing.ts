@@ -26,6 +26,7 @@ export default {
     long: 'Una fila por entrada',
     wide: 'Una columna por seguimiento',
     across: 'Una fila por seguimiento',
+    copied: 'Entradas copiadas de Notchbook',
     notchbook: 'Exportación de Notchbook',
     trackAndGraph: 'Exportación de Track & Graph',
     loop: 'Exportación de Loop',

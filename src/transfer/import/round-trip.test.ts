@@ -1,18 +1,23 @@
+import { sum } from 'd3-array';
 import { expect, test } from 'vitest';
 
 import { createCheckin } from '@/actions/checkins';
 import { logEntry } from '@/actions/entries';
+import { recordOwnership } from '@/actions/purchases';
 import { logSession } from '@/actions/sessions';
 import { createTracker, editTracker } from '@/actions/trackers';
 import { editUnit } from '@/actions/units';
+import { pageEntries } from '@/db/repos/exports';
+import { entryCells, entryHeadings } from '@/lib/entries/facts';
 import { localeFor } from '@/lib/text/locale';
+import { escapeSpreadsheetText, tabSeparated } from '@/lib/text/spreadsheet';
 import { ALL_DAYS, DAY } from '@/lib/time/days';
 import { inventedUnit } from '@/lib/units/custom';
 import { writeCsv } from '@/transfer/export/csv';
 
-import { entryLines, importAfresh, importInto, visitLines } from '../../../test/support/importing';
+import { entryLines, importAfresh, importInto, planFor, visitLines } from '../../../test/support/importing';
 import { act, openStore } from '../../../test/support/store';
-import { translatorFor } from '../../../test/support/translator';
+import { formatContextFor, translatorFor } from '../../../test/support/translator';
 
 const SCOOPS = inventedUnit('scoops', 'en', { value: 2.5, unitId: 'g' });
 
@@ -85,6 +90,44 @@ test.each([
   expect(imported.errors).toEqual([]);
   expect(await contentOf(imported.store)).toEqual(await contentOf(store));
   expect(await importInto(store, file)).toMatchObject({ added: 0, plan: { corrections: [], questions: [] } });
+});
+
+/** Every entry, as the table of entries puts it on the clipboard. */
+async function copiedCells(store, tag) {
+  const format = formatContextFor(store, tag);
+  const rows = [entryHeadings(format.t)];
+  for (const tracker of store.catalog.trackers)
+    for (const entry of await store.read((reader) => pageEntries(reader, tracker, ALL_DAYS, undefined, 100)))
+      rows.push([...entryCells(format, tracker, entry), escapeSpreadsheetText(tracker.name)]);
+  return tabSeparated(rows);
+}
+
+test.each(['en-US', 'es-ES'])('entries that are copied in %s and imported back are all known', async (locale) => {
+  const logged = await storeWithHistory();
+  const { store: imported } = await importAfresh(await csvOf(logged, locale));
+  for (const store of [logged, imported]) {
+    await act(store, recordOwnership, 'google', ['pro']);
+    for (const [name, kind, value] of [
+      ['Bedtime', 'time', 23 * 60],
+      ['Systolic', 'number', 120],
+    ])
+      await act(store, logEntry, { trackerId: (await act(store, createTracker, { name, kind })).id, value });
+    const weight = store.catalog.trackers.find(({ name }) => name === 'Weight (am)');
+    await act(store, editTracker, weight.id, { unitId: 'lb' }, 'convert');
+    const plan = await planFor(store, await copiedCells(store, locale), { locale });
+    expect([plan.questions, plan.badRows.listed, plan.corrections.length]).toEqual([[], [], 0]);
+    expect(plan.additions.map(({ cell }) => cell)).toEqual([]);
+    expect(sum(plan.outcomes.values(), ({ known }) => known)).toBe((await entryLines(store)).length);
+  }
+});
+
+test('of copied rows, only those that have no entry of their own are new', async () => {
+  const store = await openStore();
+  const { id: trackerId } = await act(store, createTracker, { name: 'Tea', kind: 'number' });
+  for (const value of [1.5, 1.5]) await act(store, logEntry, { trackerId, value });
+  const [headings, row] = (await copiedCells(store, 'en-US')).split('\n');
+  const edited = [headings, row, row.replace('1.5', '1.50'), row, row.replace('1.5', '2')];
+  expect((await planFor(store, edited.join('\n'))).additions.map(({ value }) => value)).toEqual([1.5, 2]);
 });
 
 test('entries from before and after a unit was resized come back with their own sizes', async () => {

@@ -9,7 +9,7 @@ import type { Questions } from './questions';
 export const IMPORT_KINDS = ['number', 'yesno', 'rating', 'choice', 'time', 'color', 'note'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
-const SHEET_FORMATS = ['long', 'wide', 'across'] as const;
+const SHEET_FORMATS = ['long', 'wide', 'across', 'copied'] as const;
 export type Format = (typeof SHEET_FORMATS)[number] | 'notchbook' | 'trackAndGraph' | 'loop' | 'daylio' | 'strong';
 
 /** Whether a person may have typed it. Apps keep to one way of writing. */

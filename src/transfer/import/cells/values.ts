@@ -28,6 +28,8 @@ interface Value {
 /** A cell as its tracker takes it. */
 export interface Reading extends Value {
   target: Target;
+  /** The value as the file spells it. */
+  cell: string;
   /** Equal for equal values. Rows are matched to earlier entries by it. */
   token: string;
 }
@@ -90,7 +92,7 @@ function valueReader(target: Target, read: (item: Item) => Value | Message, most
     if ('key' in result) return result;
     const { value } = result;
     const token = typeof value === 'number' ? String(withoutNoise(value)) : isText ? value : digest(looseKey(value));
-    return { ...result, target, token };
+    return { ...result, target, cell: item.value, token };
   };
   return (item) => {
     const cell = item.unit || item.unitId ? `${item.unitId || item.unit}\n${item.value}` : item.value;

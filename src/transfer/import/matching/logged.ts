@@ -14,6 +14,23 @@ const secondOf = ({ at }: { at: number }): number => Math.floor(at / 1000);
 const matchKey = (trackerId: string, second: number, value: number | string | null): string =>
   `${trackerId} ${second} ${typeof value === 'number' ? withoutNoise(value) : value}`;
 
+/** The different times of these rows, by the id of each tracker that can hold their entries. */
+export function timesByTracker(
+  rows: readonly FileEntry[],
+  timeOf: (row: FileEntry) => number,
+): Record<string, number[]> {
+  const times = [...groupBy(rows, ({ target }) => target.tracker)].flatMap(([{ memberIds }, ofTracker]) =>
+    memberIds.map((id) => [id, [...new Set(ofTracker.map(timeOf))]]),
+  );
+  return Object.fromEntries(times);
+}
+
+/** Takes out the row that has this note, or else the first. */
+export function takeRow(rows: FileEntry[], note: string): FileEntry | undefined {
+  const place = rows.findIndex((row) => row.note === note);
+  return rows.splice(Math.max(0, place), 1).at(0);
+}
+
 /** Adds to `matches` the rows whose tracker has an entry of the same second and value. Each entry matches one row. */
 export async function matchLogged(
   store: Store,
@@ -24,10 +41,7 @@ export async function matchLogged(
   const unsure = entries.filter((row) => !row.target.isNew && !matches.has(row));
   const matchedIds = new Set(unsure.length > 0 ? [...matches.values()].map(({ id }) => id) : []);
   await readInSteps(store, unsure, async (reader, rows) => {
-    const seconds = [...groupBy(rows, ({ target }) => target.tracker)].flatMap(([tracker, ofTracker]) =>
-      tracker.memberIds.map((id): [string, number[]] => [id, [...new Set(ofTracker.map(secondOf))]]),
-    );
-    const logged = await readEntriesInSeconds(reader, Object.fromEntries(seconds));
+    const logged = await readEntriesInSeconds(reader, timesByTracker(rows, secondOf));
     const alike = groupBy(logged.length > 0 ? rows : [], (row) =>
       matchKey(row.target.tracker.id, secondOf(row), row.value),
     );
@@ -37,14 +51,7 @@ export async function matchLogged(
       const tracker = store.catalog.trackerById.get(entry.trackerId);
       if (!tracker || isAnotherRows || matchedIds.has(entry.id)) continue;
       const value = optionOf(tracker, entry.optionId)?.label ?? entry.value;
-      const twins = alike.get(matchKey(tracker.id, secondOf(entry), value)) ?? [];
-      const [row] = twins.splice(
-        Math.max(
-          0,
-          twins.findIndex(({ note }) => note === entry.note),
-        ),
-        1,
-      );
+      const row = takeRow(alike.get(matchKey(tracker.id, secondOf(entry), value)) ?? [], entry.note);
       if (!row) continue;
       matches.set(row, entry);
       matchedIds.add(entry.id);

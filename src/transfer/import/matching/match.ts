@@ -1,6 +1,7 @@
 import type { Store } from '@/db/store';
 import { eachPaced } from '@/lib/async/pacer';
 import { groupBy } from '@/lib/collections';
+import { idsOf } from '@/lib/records/version';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';
@@ -8,6 +9,7 @@ import { ONCE } from '../questions';
 import type { Target } from '../trackers/targets';
 import type { ImportContext } from '../types';
 import { editsIn, findCorrections, type Correction } from './corrections';
+import { matchCopied } from './copied';
 import type { Match } from './differences';
 import { compareHistories, isOwnHistory, loadEarlierImports, type Agreement, type History } from './earlier';
 import { matchLogged } from './logged';
@@ -76,7 +78,9 @@ export async function matchRows(
   const histories = await loadEarlierImports(store, entries);
   const rowsByTarget = groupBy(histories.length > 0 ? entries : [], ({ target }) => target);
   const agreements = await compareHistories(rowsByTarget, histories);
-  const olds = await oldsOf(targets, histories, agreements);
+  if (context.format === 'copied') await matchCopied(store, entries, context, matches);
+  const copiedIds = new Set(idsOf([...matches.values()]));
+  const olds = (await oldsOf(targets, histories, agreements)).filter(({ id }) => !copiedIds.has(id));
 
   const groups: { unpaired: Unpaired; unchanged: Pair[] }[] = [];
   async function pairGroup(unpaired: Unpaired): Promise<void> {
@@ -90,7 +94,7 @@ export async function matchRows(
   );
   const isInVisit = (old: Old): boolean => old.sessionId !== null && inCheckins.has(old.target);
   await pairGroup({
-    rows: [...visits].map((visit) => visit.entries),
+    rows: [...visits].map((visit) => visit.entries).filter((row) => !row.some((cell) => matches.has(cell))),
     olds: [...groupBy(olds.filter(isInVisit), ({ sessionId }) => sessionId).values()],
   });
   for (const [target, single] of groupBy(

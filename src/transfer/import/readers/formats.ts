@@ -1,3 +1,4 @@
+import { entryHeadings } from '@/lib/entries/facts';
 import { CSV_COLUMNS } from '@/transfer/export/csv-format';
 
 import type { Table } from '../tables/find';
@@ -59,6 +60,11 @@ const FORMATS: (TableFormat & { fits(table: Table, context: AskingContext): bool
       isHeaderlessDaylio(table),
   },
   { format: 'strong', reader: readStrong, fits: (table) => hasHeaders(table, 'workoutname exercisename setorder') },
+  {
+    format: 'copied',
+    reader: readMixed,
+    fits: ({ columns }, { t }) => columns.map(({ header }) => header).join() === entryHeadings(t).join(),
+  },
   { format: 'long', reader: readMixed, fits: (table) => has(table, 'tracker') },
   { format: 'loop', reader: readCheckmarks, fits: isCheckmarks },
 ];

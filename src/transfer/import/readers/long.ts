@@ -37,7 +37,7 @@ export function entryRows(
 
 /** A tracker whose name stands in a cell. */
 export function typedSeries(text: string): Series {
-  const typed = typedName(text);
+  const typed = typedName(asTyped(text));
   return { ...typed, id: looseKey(text), describes: bracketedIn(typed.name) !== undefined };
 }
 
