@@ -5,7 +5,7 @@ import { useFolderOffer } from '@/context/folder-offer';
 import { openKeyDialog } from '@/context/key-dialog';
 import { translate } from '@/context/language';
 import { notify, notifyFailure } from '@/context/notices';
-import { readPreference, type Preference } from '@/context/preferences';
+import { readPreference, setPreference, type Preference } from '@/context/preferences';
 import { ask, confirmed } from '@/context/questions';
 import { runningSync, useSync } from '@/context/sync';
 import { FolderFailure, type FolderSource, type PickedFolder, type SyncFolder } from '@/platform/sync-folder/types';
@@ -25,6 +25,9 @@ export function deviceName({ services }: App): string {
   const kind = Platform.OS === 'ios' && Platform.isPad ? 'ipad' : services.device.platform;
   return readPreference(DEVICE_NAME) ?? translate(`sync.device.usualName.${kind}`);
 }
+
+/** A name that the user typed stays as it is. */
+export const replaceUsualName = (name: string): void => setPreference(DEVICE_NAME, readPreference(DEVICE_NAME) ?? name);
 
 function showFailure(error: unknown): void {
   if (!(error instanceof FolderFailure)) return notifyFailure(error);

@@ -3,7 +3,7 @@ import { asProblem } from '@/context/notices';
 import { syncStart, useSync } from '@/context/sync';
 import { pacer } from '@/lib/async/pacer';
 import { atMost } from '@/lib/async/waiting';
-import { deviceName, syncNow } from '@/operations/sync';
+import { deviceName, replaceUsualName, syncNow } from '@/operations/sync';
 import { SyncEngine } from '@/sync/engine';
 import { keepInSync } from '@/sync/schedule';
 
@@ -13,10 +13,8 @@ export const startSync = perApp(async (app): Promise<void> => {
   const { crypto, secrets, media, lifecycle, device, syncFolders } = services;
   // If the saved folder can't be read, act as if there is none. Choosing it again loses nothing.
   const folder = await syncFolders.remembered().catch(() => null);
-  const engine = new SyncEngine(
-    { store, crypto, secrets, media, platform: device.platform, name: () => deviceName(app), pause: pacer() },
-    folder,
-  );
+  const identity = { platform: device.platform, name: () => deviceName(app), onNameTaken: replaceUsualName };
+  const engine = new SyncEngine({ store, crypto, secrets, media, pause: pacer(), ...identity }, folder);
   const schedule = keepInSync(engine, { store, lifecycle, onFault: asProblem });
   useSync.setState({ ...engine.state, started: true });
   engine.subscribe((state) => useSync.setState(state));

@@ -15,6 +15,30 @@ const warningsOn = ({ engine }) =>
     Math.round(clockOffset / DAY),
   ]);
 
+describe('of devices with one name', () => {
+  const namesSeenBy = ({ engine }) => engine.state.devices.map(({ name }) => name).sort();
+
+  test('each newcomer takes a number', async () => {
+    const { phone, another } = await twoDevices();
+    const computers = [await another('Computer'), await another('Computer'), await another('Computer')];
+    await syncEach(...computers, ...computers, phone);
+    expect(namesSeenBy(phone)).toEqual(['Computer', 'Computer (2)', 'Computer (3)']);
+    expect(namesSeenBy(computers[0])).toEqual(['Computer (2)', 'Computer (3)']);
+  });
+
+  test('only one takes a number if both are already in the folder', async () => {
+    const { phone, another } = await twoDevices();
+    const [first, second] = [await another('Computer'), await another('Computer')];
+    await first.sync();
+    const { list } = second.folder;
+    second.folder.list = async () => [];
+    await second.sync();
+    second.folder.list = list;
+    await syncEach(first, second, first, second, phone);
+    expect(namesSeenBy(phone)).toEqual(['Computer', 'Computer (2)']);
+  });
+});
+
 describe('a clock', () => {
   test.each([365, -365])('%i days off is named on every device until it is corrected', async (days) => {
     const { phone, laptop, another, clock } = await twoDevices();

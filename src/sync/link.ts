@@ -30,6 +30,8 @@ export interface SyncDevice extends CodecTools, KeyTools {
   media: MediaStore;
   platform: string;
   name(): string;
+  /** Offers a numbered name, because another device in the folder has this one's. */
+  onNameTaken(freeName: string): void;
 }
 
 /** A device joined to a folder: what every step of a round works with. */

@@ -6,8 +6,9 @@ import { readErasures } from '@/db/repos/sync-leftovers';
 import { readVersionsById } from '@/db/repos/versions';
 import { groupBy } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
+import { freeNameAmong } from '@/lib/text/names';
 
-import { hasClockNews } from './devices';
+import { devicesIn, hasClockNews } from './devices';
 import { isIntact } from './file-index';
 import { LONG_OUTBOX } from './limits';
 import { writeRecordsFile, type Link } from './link';
@@ -61,14 +62,23 @@ async function publishFile(link: Link): Promise<number> {
   return seqs.length;
 }
 
+/** Of two devices with one name, the newcomer gives way, or else the one with the greater id. */
+function checkName(link: Link, isPresent: boolean): void {
+  const { store, fileIndex } = link;
+  const others = devicesIn(fileIndex.intact('merged'), store);
+  if (others.some(({ id, name }) => name === link.name() && (!isPresent || id < store.deviceId)))
+    link.onNameTaken(freeNameAmong(link.name(), others));
+}
+
 /** Writes the `waiting` changes to the folder. With none, it still tells of a new device, name or clock. */
 export async function publish(link: Link, waiting: number): Promise<void> {
   const { store, fileIndex } = link;
-  const name = link.name();
-  const renamed = name !== (await store.read(({ sql }) => readLocal(sql, ANNOUNCED_NAME)));
   const present = [...fileIndex.intact('merged'), ...fileIndex.intact('missing')].some(
     ({ header }) => header.device === store.deviceId,
   );
+  checkName(link, present);
+  const name = link.name();
+  const renamed = name !== (await store.read(({ sql }) => readLocal(sql, ANNOUNCED_NAME)));
   if (waiting === 0 && present && !renamed && !hasClockNews(fileIndex.all().filter(isIntact), store)) return;
 
   let done = 0;

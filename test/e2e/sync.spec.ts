@@ -60,6 +60,7 @@ test('a laptop and a phone stay in step through edits, a spell offline and a res
 
     await button(phone, 'I already use Notchbook').click();
     await connectFolder(phone, folder);
+    await expect(field(phone, 'Device name')).toHaveValue('Computer (2)');
     await field(phone, 'Device name').fill('Pocket');
     await field(phone, 'Device name').blur();
     await expect(status(laptop, 'Saved to folder, Pocket')).toBeVisible();

@@ -37,7 +37,13 @@ export function nodeFolder(path: string): SyncFolder {
 }
 
 export function nodeEngine(store: Store, folder: SyncFolder | null, device: Partial<SyncDevice> = {}): SyncEngine {
-  const usual = { crypto: nodeCrypto, media: memoryMedia(), platform: 'android', name: () => 'Phone' };
+  const usual = {
+    crypto: nodeCrypto,
+    media: memoryMedia(),
+    platform: 'android',
+    name: () => 'Phone',
+    onNameTaken() {},
+  };
   return new SyncEngine({ store, ...usual, secrets: memorySecrets(), pause: async () => undefined, ...device }, folder);
 }
 

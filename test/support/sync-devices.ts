@@ -21,7 +21,7 @@ export function temporaryDirectory() {
 async function syncedDevice(name, path, clock) {
   const store = await openStore({ clock });
   const [folder, media] = [nodeFolder(path), memoryMedia()];
-  const engine = nodeEngine(store, folder, { media, name: () => name });
+  const engine = nodeEngine(store, folder, { media, name: () => name, onNameTaken: (free) => (name = free) });
   const rows = (sql) => store.read((reader) => reader.sql.all(sql));
   return {
     store,

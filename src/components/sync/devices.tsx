@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { useApp } from '@/context/app';
-import { setPreference } from '@/context/preferences';
+import { setPreference, usePreference } from '@/context/preferences';
 import { useSync } from '@/context/sync';
 import { useT } from '@/hooks';
 import { cleanName, nameProblem } from '@/lib/text/names';
@@ -18,11 +18,13 @@ import { useAgo } from './use-ago';
 export function ThisDevice(): ReactNode {
   const t = useT();
   const app = useApp();
-  const [name, setName] = useState(() => deviceName(app));
+  const saved = usePreference(DEVICE_NAME) ?? deviceName(app);
+  const [draft, setDraft] = useState<string>();
+  const name = draft ?? saved;
   const problem = nameProblem(name, []);
 
   const rename = (typed: string): void => {
-    setName(typed);
+    setDraft(typed);
     if (!nameProblem(typed, [])) setPreference(DEVICE_NAME, cleanName(typed));
   };
 
