@@ -6,11 +6,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext } from '@/hooks';
+import type { Tracker } from '@/lib/catalog';
 import { describePeriod } from '@/lib/charts/period-words';
 import { listedName } from '@/lib/checkins/pairs';
 import { looksLikeMedicine } from '@/lib/goals/doses';
 import { markersOf } from '@/lib/markers';
-import type { Comparison, Habit, Recap } from '@/lib/recap';
+import type { Habit, Recap } from '@/lib/recap';
 import { goalsAmong } from '@/lib/recap/goals';
 import type { RecapPeriod } from '@/lib/recap/period';
 import { daysIn, inRange } from '@/lib/time/days';
@@ -53,7 +54,7 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
   const format = useFormatContext();
   const calendar = useCalendar();
   const { t, catalog, locale } = format;
-  const { range, comparisons, comparedDays, habits, bests, photos } = recap;
+  const { range, comparisons, comparedDays, daysPausedBefore, habits, bests, photos } = recap;
   const markers = markersOf(catalog, trackersOnShow(catalog, usePreference(SHOW_HIDDEN))).filter(({ day }) =>
     inRange(day, range),
   );
@@ -61,11 +62,16 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
   const streaks = goals
     .flatMap(({ longest, ...habit }) => (longest ? { ...habit, longest } : []))
     .sort((a, b) => daysIn(b.longest) - daysIn(a.longest));
-  const habitOf = ({ tracker }: Comparison): Habit | undefined => habits.find((habit) => habit.tracker === tracker);
-  // A month's milligrams answer nothing that the days on which it was taken don't.
-  const totals = comparisons.filter(
-    ({ tracker }) => !looksLikeMedicine(tracker) || !goals.some((goal) => goal.tracker === tracker),
-  );
+  const goalOf = (tracker: Tracker): Habit | undefined => goals.find((goal) => goal.tracker === tracker);
+  // Goals kept already has the days that a medicine was taken or a habit done. Only a change adds to that.
+  const totals = comparisons.filter(({ tracker, before }) => {
+    const goal = goalOf(tracker);
+    return !goal || !(looksLikeMedicine(tracker) || (goal.basis === 'yes' && !before));
+  });
+  const notes = [
+    comparedDays && t('recap.compared', { count: comparedDays }),
+    daysPausedBefore && t('recap.pausedBefore', { count: daysPausedBefore }),
+  ];
   const Halves = inColumns ? Row : Column;
 
   return (
@@ -80,15 +86,10 @@ export function RecapPage({ recap, of, inColumns, chart }: RecapPageProps): Reac
           <Rows
             title={t('recap.figures')}
             action={totals.some(({ before }) => before) && <Text variant="fine">{t(`recap.beside.${of.period}`)}</Text>}
-            note={comparedDays ? t('recap.compared', { count: comparedDays }) : undefined}
+            note={notes.filter(Boolean).join(' ') || undefined}
           >
             {totals.map((comparison) => (
-              <ComparisonRow
-                key={comparison.tracker.id}
-                {...comparison}
-                habit={habitOf(comparison)}
-                period={withoutShift(of, calendar)}
-              />
+              <ComparisonRow key={comparison.tracker.id} {...comparison} period={withoutShift(of, calendar)} />
             ))}
           </Rows>
           {chart}

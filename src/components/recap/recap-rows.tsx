@@ -13,9 +13,9 @@ import { numberParts } from '@/lib/entries/describe';
 import { hasFormula, kindOf, measureOf } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Best, Comparison, Habit } from '@/lib/recap';
+import { describeKept } from '@/lib/recap/goals';
 import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Run } from '@/lib/stats/streaks';
-import type { Translate } from '@/lib/text/problem';
 import { oneDay } from '@/lib/time/days';
 import { formatDay, formatRange } from '@/lib/time/format';
 import { periodBetween, type Period } from '@/lib/time/periods';
@@ -60,23 +60,14 @@ function FigureRow({ tracker, name = tracker.name, detail, parts, note, arrow, o
   );
 }
 
-function describeKept(t: Translate, { basis, span, kept, of }: Habit): string {
-  // Without a goal, "29 of 30 days" beside a blood pressure would read as days on target.
-  return t(basis === 'logged' ? 'recap.loggedOn' : 'recap.kept', {
-    kept,
-    of: t(`charts.streak.length.${span}`, { count: of }),
-  });
-}
-
 /** Neither direction is coloured, since up is good for one tracker and bad for the next. */
 export function ComparisonRow({
   tracker,
   present,
   before,
   isDaily,
-  habit,
   period,
-}: Comparison & { habit?: Habit; period: Period }): ReactNode {
+}: Comparison & { period: Period }): ReactNode {
   const format = useFormatContext();
   const { t, catalog } = format;
   const parts = bucketParts(format, tracker, present);
@@ -86,8 +77,7 @@ export function ComparisonRow({
   const change = present.value === null ? 'recap.previous' : (`recap.change.${arrow ?? 'same'}` as const);
   const pick = topPick(present.totals);
   const measure = hasFormula(tracker) ? 'result' : measureOf(tracker) === 'average' ? 'average' : 'total';
-  const summary =
-    habit?.basis === 'yes' ? describeKept(t, habit) : t(`trackers.figures.${isDaily ? 'perDay' : measure}`);
+  const summary = t(`trackers.figures.${isDaily ? 'perDay' : measure}`);
   return (
     <FigureRow
       tracker={tracker}

@@ -13,6 +13,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describePeriod } from '@/lib/charts/period-words';
 import { listedName } from '@/lib/checkins/pairs';
+import { isQuitting } from '@/lib/goals';
 import { usualRecap } from '@/lib/recap';
 import { RECAP_PERIODS, recapPeriodOf } from '@/lib/recap/period';
 import { recapQuery } from '@/queries/recap';
@@ -37,7 +38,8 @@ export function RecapScreen(): ReactNode {
   const of = shown?.args[0] ?? asked;
 
   const trackers = shown?.data.comparisons.map(({ tracker }) => tracker) ?? [];
-  const charted = trackers.find(({ id }) => id === chartedId) ?? trackers.at(0);
+  const charted =
+    trackers.find(({ id }) => id === chartedId) ?? trackers.find((tracker) => !isQuitting(tracker)) ?? trackers.at(0);
   const chart = charted && (
     <Card>
       <Row>

@@ -1,4 +1,4 @@
-import { min, sum } from 'd3-array';
+import { min, range as countTo, sum } from 'd3-array';
 
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
@@ -119,6 +119,9 @@ export async function loadRecap(
     daysPaused: paused.length,
     longestLogged: longestRun(trackersLogged.filter((_, index) => !paused.includes(range.from + index)).map(Boolean)),
     comparedDays: isCompared && range.to === today ? daysIn(spans[1]) : undefined,
+    daysPausedBefore: isCompared
+      ? countTo(spans[0].from, spans[0].to + 1).filter((day) => dayOffOn({ pauses }, day)).length
+      : 0,
     comparisons: trackers.flatMap((tracker, index) =>
       isCompared
         ? comparisonOf(tracker, histories[index], compared[index][1], compared[index][0])

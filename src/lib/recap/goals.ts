@@ -1,5 +1,6 @@
 import { isAsNeeded } from '@/lib/goals/schedule';
 import type { Locale } from '@/lib/text/locale';
+import type { Translate } from '@/lib/text/problem';
 import { namesSomethingUnwanted } from '@/lib/topics/unwanted';
 
 import type { Habit } from '.';
@@ -10,3 +11,11 @@ export const goalsAmong = (habits: readonly Habit[], { language }: Locale): Habi
     ({ tracker: { name, schedule }, basis }) =>
       basis === 'goal' || (schedule ? !isAsNeeded(schedule) : !namesSomethingUnwanted(name, language)),
   );
+
+/** "19 of 24 days", or "4 of 4 times" for a chore that is due every so often. */
+export function describeKept(t: Translate, { tracker: { schedule }, basis, span, kept, of: count }: Habit): string {
+  const isChore = span === 'day' && schedule !== null && 'every' in schedule;
+  const of = t(isChore ? 'editor.facts.times' : `charts.streak.length.${span}`, { count });
+  // Without a goal, "29 of 30 days" beside a blood pressure would read as days on target.
+  return t(basis === 'logged' ? 'recap.loggedOn' : 'recap.kept', { kept, of });
+}

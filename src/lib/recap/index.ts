@@ -53,6 +53,8 @@ export interface Recap {
   longestLogged: number;
   /** Set where only the first days of each period are compared. */
   comparedDays?: number;
+  /** The paused days of the period before, which lower the totals that are compared with. */
+  daysPausedBefore: number;
   comparisons: Comparison[];
   habits: Habit[];
   bests: Best[];
@@ -146,9 +148,11 @@ export function bestsOf(
           { kind: 'highest', sign: 1, value: present.totals.max!, previous: earlier.totals.max },
           { kind: 'lowest', sign: -1, value: present.totals.min!, previous: earlier.totals.min },
         ] as const);
-  const hasVaried = within.some(({ sum }) => sum !== top.sum);
+  // With nothing earlier to beat, a total that several days reached is no record.
+  const tied = within.filter(({ sum }) => sum === top.sum).length;
+  const standsOut = history.measure === 'sum' ? tied === 1 : tied < within.length;
   return candidates.flatMap(({ sign, ...best }) =>
-    (best.previous === null ? hasVaried : sign * compareValues(best.value, best.previous) > 0)
+    (best.previous === null ? standsOut : sign * compareValues(best.value, best.previous) > 0)
       ? { ...best, tracker }
       : [],
   );

@@ -7,8 +7,11 @@ import { localeFor } from '@/lib/text/locale';
 
 import { charting } from '../../../test/support/charts';
 import { act } from '../../../test/support/store';
-import { goalsAmong } from './goals';
+import { translatorFor } from '../../../test/support/translator';
+import { describeKept, goalsAmong } from './goals';
 import { usualRecap } from './index';
+
+const ENGLISH = localeFor('en-US');
 
 const goal = (value, per, direction = 'atLeast') => ({ goal: { value, per, direction, unitId: null } });
 
@@ -24,7 +27,9 @@ async function reviewing() {
         before?.value,
       ]),
       habits: recap.habits.map(({ tracker, kept, of, longest }) => [tracker.name, kept, of, longest?.length]),
-      goals: goalsAmong(recap.habits, localeFor('en-US')).map(({ tracker }) => tracker.name),
+      goals: goalsAmong(recap.habits, ENGLISH).map(
+        (habit) => `${habit.tracker.name} ${describeKept(translatorFor(ENGLISH), habit)}`,
+      ),
       bests: recap.bests.map(({ tracker, kind, value, previous, day }) => [
         tracker.name,
         kind,
@@ -95,11 +100,26 @@ test('a plain yes/no is a goal to keep, unless a yes is bad news or it is never 
   const days = [1, null, 1, 1, null];
   for (const name of ['Floss', 'Migraine', 'No sugar']) await track({ name, kind: 'yesno' }, days);
   await track({ name: 'Haircut', kind: 'yesno', schedule: { weekdays: [] } }, days);
-  const { goals, habits } = await review('month', 0);
-  expect([goals, habits[0]]).toEqual([
-    ['Floss', 'No sugar'],
-    ['Floss', 3, 4, 2],
+  await track({ name: 'Plants', kind: 'yesno', schedule: { every: 1, unit: 'week' } }, [1, ...Array(11).fill(null)]);
+  expect((await review('month', 0)).goals).toEqual([
+    'Floss 3 of 4 days',
+    'No sugar 3 of 4 days',
+    'Plants 1 of 2 times',
   ]);
+});
+
+test('a first month has a record only where one day stands out', async () => {
+  const { track, review } = await reviewing();
+  await track({ name: 'Guitar' }, [10, ...Array(10).fill(25)]);
+  await track({ name: 'Piano' }, [40, ...Array(10).fill(25)]);
+  expect((await review('month', 0)).bests).toEqual([['Piano', 'most', 40, null, 10]]);
+});
+
+test('a comparison with a week of illness says how much of it was paused', async () => {
+  const { store, calendar, track, review } = await reviewing();
+  await track({ name: 'Guitar' }, [20, ...Array(6).fill(null), ...Array(10).fill(20)]);
+  await act(store, addPause, { trackerId: null, from: calendar.today - 15, to: calendar.today - 10 });
+  expect(await review('week', -1)).toMatchObject({ comparisons: [['Guitar', 140, 20]], daysPausedBefore: 6 });
 });
 
 test('a hidden tracker gives a review no figure, count or photo', async () => {

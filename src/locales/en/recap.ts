@@ -7,6 +7,8 @@ export default {
   figures: 'Totals and averages',
   compared_one: 'The first day of each period, since today isn’t over.',
   compared_other: 'The first {{count, figure}} days of each period, since today isn’t over.',
+  pausedBefore_one: 'The period before had {{count, figure}} day paused.',
+  pausedBefore_other: 'The period before had {{count, figure}} days paused.',
   change: {
     up: 'up from {{was}}',
     up_clock: 'later than {{was}}',
@@ -21,7 +23,7 @@ export default {
   paused_one: 'and {{count, figure}} day paused',
   paused_other: 'and {{count, figure}} days paused',
   streaks: 'Longest streaks',
-  longest: 'Longest streak',
+  longest: 'Logged in a row',
   records: 'Records',
   bests: { most: 'Most in a day', highest: 'Highest yet', lowest: 'Lowest yet' },
   previous: 'was {{was}}',

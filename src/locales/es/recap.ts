@@ -9,6 +9,8 @@ export default {
   figures: 'Totales y promedios',
   compared_one: 'El primer día de cada periodo, porque hoy aún no ha acabado.',
   compared_other: 'Los primeros {{count, figure}} días de cada periodo, porque hoy aún no ha acabado.',
+  pausedBefore_one: 'El periodo anterior tuvo {{count, figure}} día en pausa.',
+  pausedBefore_other: 'El periodo anterior tuvo {{count, figure}} días en pausa.',
   change: {
     up: 'sube desde {{was}}',
     up_clock: 'más tarde que {{was}}',
@@ -23,7 +25,7 @@ export default {
   paused_one: 'y {{count, figure}} día en pausa',
   paused_other: 'y {{count, figure}} días en pausa',
   streaks: 'Rachas más largas',
-  longest: 'Mejor racha',
+  longest: 'Anotados seguidos',
   records: 'Récords',
   bests: { most: 'Lo máximo en un día', highest: 'Lo más alto hasta entonces', lowest: 'Lo más bajo hasta entonces' },
   previous: 'antes, {{was}}',
