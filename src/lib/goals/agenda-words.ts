@@ -11,6 +11,7 @@ import { joinParts, type ValueParts } from '@/lib/units/format';
 import { periodOf } from '.';
 import type { AgendaItem } from './agenda';
 import { isLimit } from './kinds';
+import { TIMES_UNIT_ID } from './kinds/recurring';
 import { progressInPlay, statusOf, type Status } from './status';
 import { progressParts } from './words';
 
@@ -67,7 +68,7 @@ export function describeAgendaItem(format: FormatContext, item: Described, today
   // The day's value is left out where the status has it, as "1 of 3 this week" does.
   const isInStatus =
     status !== undefined &&
-    ((per === 'day' && measureOf(tracker) !== 'yes') || (tracker.unitId === 'time' && judgement.value === 1));
+    ((per === 'day' && measureOf(tracker) !== 'yes') || (tracker.unitId === TIMES_UNIT_ID && judgement.value === 1));
   const isRecent = isDone && (!isLeft || (value !== undefined && !isInStatus));
   const facts = [
     // A week is too short for a note on its pace.

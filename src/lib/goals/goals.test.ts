@@ -98,6 +98,29 @@ test('a week with no takeout keeps its limit, but a week with no reading meets n
   expect([(await judge(takeout)).verdict, await status(takeout)]).toEqual(['holding', '$19.50 left this week']);
 });
 
+test.each([[YES_NO], [{ unitId: 'time' }]])('two of three times excuse a week with a day off: %j', async (kind) => {
+  const { store, today, track, judge } = await notebook();
+  const gym = await track({ ...goal('atLeast', 3, 'week', kind.unitId), ...kind }, [
+    1,
+    ...times(7, null),
+    1,
+    1,
+    ...times(7, null),
+  ]);
+  await act(store, addPause, { trackerId: null, from: today - 3, to: today - 3 });
+  expect((await judge(gym, 7)).verdict).toBe('paused');
+});
+
+test.each([
+  [{ aggregation: 'avg', ...goal('atMost', 80, 'day', 'kg') }, 'At most 80 kg'],
+  [{ aggregation: 'avg', ...goal('between', 80, 'day', 'mgdl', { upTo: 130 }) }, '80 to 130 mg/dL'],
+  [{ aggregation: 'avg', ...goal('between', 7, 'day', 'h', { upTo: 9 }) }, '7 h to 9 h a day'],
+  [goal('atMost', 25, 'day', 'g'), 'At most 25 g a day'],
+])('only what fills a day is said to be so much a day: %j', async (draft, words) => {
+  const { track, plan } = await notebook();
+  expect(plan(await track(draft))).toBe(words);
+});
+
 test('vitamin D on 8 Sundays out of 8 is 8 in a row', async () => {
   const { track, streak, status, chart } = await notebook();
   const vitamin = await track(

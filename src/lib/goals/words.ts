@@ -14,11 +14,10 @@ import { formatDay, formatDayNear, formatRange, formatWeekday } from '@/lib/time
 import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
 
 import { goalKindOf, goalOf, isLimit, periodOf, type Progress } from '.';
+import { TIMES_UNIT_ID } from './kinds/recurring';
 import type { GoalWriter, Standing } from './kinds/types';
 import type { Pause } from './plans';
 import { isAsNeeded, isDaily, timesADay, weekFrom } from './schedule';
-
-const TIMES_UNIT_ID = 'time';
 
 /** Dates name their year unless it is known to be this one. */
 function writerFor(format: FormatContext, tracker: Tracker, today?: Day, namesPeriod = false): GoalWriter {
@@ -34,6 +33,7 @@ function writerFor(format: FormatContext, tracker: Tracker, today?: Day, namesPe
     parts: (value) => (isTimes || scaleTopOf(tracker) ? { ...whole(value), unit: '' } : whole(value)),
     amount: (value) => (measure === 'yes' ? t('editor.facts.times', { count: value }) : joinParts(whole(value))),
     figure: (value) => (isDuration ? joinParts(whole(value)) : whole(value).figure),
+    per: (period) => (period === 'day' && measure === 'average' && !isDuration ? '' : t(`goals.per.${period}`)),
     date: (day) =>
       today === undefined ? formatDay(day, 'shortWithYear', locale) : formatDayNear(day, today, 'short', locale),
   };
@@ -42,7 +42,7 @@ function writerFor(format: FormatContext, tracker: Tracker, today?: Day, namesPe
 /** "8 cups a day" or "at most $50.00 a week", to stand inside a line. Null where there is no goal. */
 export function describeGoal(format: FormatContext, tracker: Tracker): string | null {
   const goal = goalOf(format.catalog, tracker);
-  return goal && goalKindOf(goal).describe(writerFor(format, tracker), goal);
+  return goal && goalKindOf(goal).describe(writerFor(format, tracker), goal).trim();
 }
 
 /** "at most 130/80 mmHg", where both numbers have a daily limit. */
@@ -55,7 +55,7 @@ export function describePairLimit(
     return goal && isLimit(goal) && periodOf(goal) === 'day' && aggregateParts(format, tracker, goal.value);
   });
   if (!first || !second || pair.notation !== 'over') return null;
-  return format.t('goals.atMost.pair', { amount: joinParts(joinPair(pair, first, second)) });
+  return format.t('goals.atMost.phrase', { amount: joinParts(joinPair(pair, first, second)), per: '' }).trim();
 }
 
 /** How a goal stands in a period, in words. */

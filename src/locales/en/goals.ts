@@ -9,7 +9,6 @@ export default {
   atMost: {
     name: 'At most',
     phrase: 'at most {{amount}} {{per}}',
-    pair: 'at most {{amount}}',
     left: '{{amount}} left',
     over: '{{amount}} over',
     reached: 'At the limit',

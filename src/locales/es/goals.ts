@@ -11,7 +11,6 @@ export default {
   atMost: {
     name: 'Límite',
     phrase: 'como máximo {{amount}} {{per}}',
-    pair: 'como máximo {{amount}}',
     left: '{{amount}} de margen',
     over: '{{amount}} de más',
     reached: 'En el límite',

@@ -10,8 +10,8 @@ export const atMost: GoalKind = {
   fields: ['value', 'per'],
   isLimit: true,
 
-  describe: ({ t, amount }, { value, per }) =>
-    t('goals.atMost.phrase', { amount: amount(value), per: t(`goals.per.${per}`) }),
+  describe: ({ t, amount, per }, { value, per: period }) =>
+    t('goals.atMost.phrase', { amount: amount(value), per: per(period) }),
 
   standing(write, { goal, value, over }) {
     const headline = outOf(write, value, write.parts(goal.value));

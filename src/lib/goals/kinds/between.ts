@@ -9,8 +9,8 @@ export const between: GoalKind = {
   fields: ['value', 'upTo', 'per'],
   problems: ({ value, upTo = value }) => (upTo > value ? {} : { goalUpTo: { key: 'goals.between.notAbove' } }),
 
-  describe: ({ t, figure, amount }, { value, upTo = value, per }) =>
-    t('goals.between.phrase', { least: figure(value), most: amount(upTo), per: t(`goals.per.${per}`) }),
+  describe: ({ t, figure, amount, per }, { value, upTo = value, per: period }) =>
+    t('goals.between.phrase', { least: figure(value), most: amount(upTo), per: per(period) }),
 
   standing(write, { goal, value, lead }) {
     const top = write.parts(goal.upTo ?? goal.value);

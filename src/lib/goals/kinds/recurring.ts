@@ -10,6 +10,8 @@ import { compareToGoal, isAbove, isWithin, type Bounds } from '../compare';
 import { aggregateDays, dayOffOn, daysWithin, type DayHistory, type LoggedDay } from '../history';
 import type { GoalKind, GoalQuery, Progress } from './types';
 
+export const TIMES_UNIT_ID = 'time';
+
 export function progressWithin(bounds: Bounds, goal: Goal, value: number | null): Progress {
   const reached = value !== null && compareToGoal(value, goal.value) >= 0;
   const share = goal.value > 0 && !reached ? clamp((value ?? 0) / goal.value, 0, 1) : Number(reached);
@@ -35,7 +37,9 @@ export function isExcused(query: GoalQuery, bounds: Bounds, total: number | null
   const active = daysWithin(history, period).filter(({ day }) => !dayOffOn(history, day));
   const amount = amountOf(query, active);
   if (history.measure === 'average') return isWithin(bounds, amount);
-  const least = history.measure === 'sum' ? bounds.least * share : Math.floor(bounds.least * share);
+  // Nobody goes to the gym 2.6 times.
+  const isWhole = history.measure !== 'sum' || query.goal.unitId === TIMES_UNIT_ID;
+  const least = isWhole ? Math.floor(bounds.least * share) : bounds.least * share;
   return !isAbove(bounds, amount) && isWithin({ least, most: Infinity }, total);
 }
 

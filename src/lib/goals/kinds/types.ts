@@ -46,6 +46,8 @@ export interface GoalWriter {
   amount(value: number): string;
   /** "8", for a number that stands near another with the unit. A duration keeps its own. */
   figure(value: number | null): string;
+  /** "a week". It is empty for a reading's daily bound, since no pressure is "130 mmHg a day". */
+  per(period: Goal['per']): string;
   date(day: Day): string;
 }
 

@@ -45,6 +45,8 @@ test.each([
     Time in the sun → Time in the sun
     Tylenol every 6 hours → Tylenol every 6 hours
     Amoxicillin 500 mg every 8 hours → Amoxicillin | 1,500 mg a day
+    In bed by 23:00 → In bed | By 11:00 PM
+    Up by 6 on weekdays → Up by 6 | By 6:00 AM · Mon to Fri
     Floss daily → Floss | Every day
     Pills at 8am daily → Pills at 8am | Every day
     Glucose 4 times a day → Glucose | 4 times a day

@@ -9,7 +9,7 @@ import type { LineContext, Part, TrackerLine } from '@/lib/phrases/tracker-line'
 import { metricFor, type TrackerReading } from '@/lib/phrases/tracker-readings';
 import type { Amount } from '@/lib/records/fields';
 import type { AmountField } from '@/lib/records/trackers';
-import { deadlineIn } from '@/lib/topics/deadline';
+import { deadlineIn, withoutDeadline } from '@/lib/topics/deadline';
 import { guessFrom } from '@/lib/topics/guess';
 import { PLAIN_NUMBER, type Metric } from '@/lib/topics/metrics';
 import type { OptionDraft } from '@/lib/trackers/rules';
@@ -111,7 +111,8 @@ export function newValues(line: TrackerLine | TrackerReading, byHand: ByHand, co
   const read = isReading ? line.metric : metricFor(understood.unit ?? PLAIN_NUMBER.unit, guess, context);
   const metric = metricWith({ ...line, guess, metric: read }, byHand, context);
   const { kind, aggregation, meter, range } = metric;
-  const goal = kindOf({ kind }).circular ? deadlineIn(name) : understood.goal;
+  const isTime = kindOf({ kind }).circular;
+  const goal = isTime ? deadlineIn(name) : understood.goal;
 
   const formula = { name, formula: byHand.formula ?? '', earlierFormula: null };
   const stored = hasFormula({ kind }) ? readFormulaField(formula, context).formula : null;
@@ -124,6 +125,7 @@ export function newValues(line: TrackerLine | TrackerReading, byHand: ByHand, co
   const allowedTap = oneTap && isAllowed(oneTap, byHand, { units, locale, unit }) ? oneTap : undefined;
   return {
     ...formula,
+    name: isTime && isReading ? withoutDeadline(name) : name,
     kind,
     unit: choice,
     meter,
