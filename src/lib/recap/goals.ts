@@ -15,7 +15,7 @@ export const goalsAmong = (habits: readonly Habit[], { language }: Locale): Habi
 /** "19 of 24 days", or "4 of 4 times" for a chore that is due every so often. */
 export function describeKept(t: Translate, { tracker: { schedule }, basis, span, kept, of: count }: Habit): string {
   const isChore = span === 'day' && schedule !== null && 'every' in schedule;
-  const of = t(isChore ? 'editor.facts.times' : `charts.streak.length.${span}`, { count });
+  const of = t(isChore ? 'recap.times' : `charts.streak.length.${span}`, { count });
   // Without a goal, "29 of 30 days" beside a blood pressure would read as days on target.
   return t(basis === 'logged' ? 'recap.loggedOn' : 'recap.kept', { kept, of });
 }

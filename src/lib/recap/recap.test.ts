@@ -106,6 +106,7 @@ test('a plain yes/no is a goal to keep, unless a yes is bad news or it is never 
     'No sugar 3 of 4 days',
     'Plants 1 of 2 times',
   ]);
+  expect((await review('week', -1)).goals.at(-1)).toBe('Plants 0 of 1 time');
 });
 
 test('a first month has a record only where one day stands out', async () => {
