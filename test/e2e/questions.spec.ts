@@ -1,5 +1,6 @@
 import { openWithSampleData } from './support/dev-panel';
 import { chooseFromMenu } from './support/menus';
+import { runInPalette } from './support/palette';
 import {
   button,
   dialog,
@@ -12,6 +13,7 @@ import {
   radio,
   test,
 } from './support/test';
+import { createTracker } from './support/trackers';
 
 const chart = (page, name) => page.getByRole('slider', { name });
 const dates = (page) => page.getByRole('button', { name: /^Choose dates/ });
@@ -92,4 +94,14 @@ test('on the smallest phone a chart is on the first screen @phone', async ({ pag
   await page.setViewportSize({ width: 320, height: 640 });
   await openWithSampleData(page, '/charts?type=comparison&period=month');
   await expect(chart(page, 'Water compared with Weight')).toBeInViewport({ ratio: 1 });
+});
+
+test('one old entry gives a new tracker the tools for looking back @desktop', async ({ page }) => {
+  await page.goto('/trackers');
+  await createTracker(page, 'Weight');
+  await runInPalette(page, 'weight 160');
+  await expect(page.getByRole('grid')).toContainText('160');
+  await expect(button(page, 'Add marker')).toBeHidden();
+  await runInPalette(page, 'weight 165 sep 1');
+  await expect(button(page, 'Add marker')).toBeVisible();
 });
