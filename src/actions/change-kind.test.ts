@@ -39,7 +39,7 @@ async function trackerWith(line, ...values) {
 }
 
 test('a count becomes a yes/no in which any amount is one yes, and is whole again on changing back', async () => {
-  const { store, ids, tracker, totals, trackAs } = await trackerWith('Floss 3 times a week', 1, 3, 0);
+  const { store, ids, tracker, totals, trackAs } = await trackerWith('Takeout at most 3 times a week', 1, 3, 0);
   const { changes } = await trackAs('yesno');
   expect(changes.map(({ type }) => type)).not.toContain('entry');
   expect(tracker()).toMatchObject({

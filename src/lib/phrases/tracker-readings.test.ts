@@ -124,7 +124,9 @@ test.each([
   ['Guitar', ['duration Guitar', 'yesno Guitar', 'count Guitar']],
   ['Weight', ['level Weight']],
   ['Run 5 km', ['distance Run', 'yesno Run 5 km']],
-  ['Gym 3x/week', ['count Gym', 'yesno Gym']],
+  ['Gym 3x/week', ['yesno Gym', 'count Gym']],
+  ['Pray 10 times a week', ['count Pray', 'yesno Pray']],
+  ['Takeout max 2 times a week', ['count Takeout', 'yesno Takeout']],
   ['Pain 0-10', ['scale Pain']],
 ])('"%s" is offered as %j', (text, expected) => {
   const readings = readingsOf(text, contextFor('en-US'));

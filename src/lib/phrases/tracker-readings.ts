@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 
 import { groupBy } from '@/lib/collections';
-import { isQuitting, periodOf } from '@/lib/goals/kinds';
+import { isLimit, isQuitting, periodOf } from '@/lib/goals/kinds';
 import { takesAmounts } from '@/lib/kinds';
 import { withoutNoise } from '@/lib/numbers/precision';
 import { deadlineIn } from '@/lib/topics/deadline';
@@ -36,6 +36,7 @@ export interface TrackerReading extends TrackerLine {
 }
 
 export const MOST_READINGS = 3;
+const FEWEST_DAYS = { week: 7, month: 28, year: 365 };
 /** These add up even where the name is a level: "Pain pills", "Bench press reps", "Energy kWh". */
 const SUMMED = ['count', 'health', 'energy', 'custom', 'volume'];
 /** An amount of these can as well be a level, so that both are offered. */
@@ -91,8 +92,12 @@ function otherReadings(text: string, line: TrackerLine, guess: Guess): TrackerRe
   if (goal && !periodOf(goal)) return [];
   const done: Metric = { ...PLAIN_NUMBER, kind: 'yesno' };
   // "Gym 3 times a week" keeps its goal as a yes/no.
-  if (goal && unit?.unitId === TIMES.unitId)
-    return [{ ...line, understood: { goal, ...(schedule && { schedule }) }, metric: done, guess }];
+  if (goal && unit?.unitId === TIMES.unitId) {
+    const highlights = line.highlights.map((span) =>
+      span.part === 'unit' ? { ...span, part: 'goal' as const } : span,
+    );
+    return [{ ...line, highlights, understood: { goal, ...(schedule && { schedule }) }, metric: done, guess }];
+  }
   // "Metformin 500 mg twice a day" is two ticks a day.
   const times = goal && usual ? withoutNoise(goal.value / usual) : 1;
   if (goal && times > 1 && Number.isInteger(times)) {
@@ -112,6 +117,12 @@ function isTickedOff({ name, highlights }: TrackerLine, stated: Metric, guess: G
   return isCount && highlights.every(({ part }) => part === 'schedule') && !hasAmount && isYesNo(guess.metrics[0]);
 }
 
+/** "Gym 3 times a week" asks for days, so it is ticked off rather than counted. */
+function asksForDays({ goal, unit }: Understood): boolean {
+  if (!goal || unit?.unitId !== TIMES.unitId || isLimit(goal)) return false;
+  return goal.per !== 'day' && goal.value <= FEWEST_DAYS[goal.per];
+}
+
 /** Up to three whole trackers that a line could mean, best first. A dismissed part is not guessed again. */
 export function readingsOf(text: string, context: LineContext, dismissed: readonly Part[] = []): TrackerReading[] {
   const whole = readTrackerLine(text, context);
@@ -122,10 +133,11 @@ export function readingsOf(text: string, context: LineContext, dismissed: readon
   const stated = statedMetrics(said, guess, context);
   const ticked = stated.length > 0 && !refused.unit && isTickedOff(line, stated[0], guess, context);
 
+  const asStated = stated.map((metric) => ({ ...line, metric, guess }));
+  const others = otherReadings(text, line, guess);
   const readings = [
     ...(ticked ? [{ ...scheduleAlone(text, line), metric: guess.metrics[0], guess }] : []),
-    ...stated.map((metric) => ({ ...line, metric, guess })),
-    ...otherReadings(text, line, guess),
+    ...(asksForDays(line.understood) ? [...others, ...asStated] : [...asStated, ...others]),
   ].filter(({ metric }) => metric.kind !== refused.kind?.kind && !(metric.meter && refused.meter));
   const distinct = [...groupBy(readings, ({ metric }) => metricKey(metric, context.catalog)).values()].map(
     ([best]) => best,
