@@ -61,7 +61,7 @@ test('a change of kind is undone in one step', async () => {
   const { store, tracker, totals, trackAs } = await trackerWith('Beers', 2, 3);
   const { updatedAt, kindHistory, ...before } = tracker();
   await act(store, revert, (await trackAs('yesno')).changes);
-  expect(tracker()).toMatchObject(before);
+  expect(tracker()).toMatchObject({ ...before, deviceId: store.signer });
   expect(await totals()).toMatchObject({ sum: 5, unconverted: 0 });
 });
 

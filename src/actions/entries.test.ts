@@ -29,7 +29,7 @@ test('an edit changes only the fields that it names, even under a newer maximum'
   const entry = await log({ value: 160, unitId: 'lb', moment: inTokyo('2026-10-01T07:10:42') });
   await act(store, editTracker, tracker.id, { max: { value: 50, unitId: 'kg' } });
   const edited = await act(store, editEntry, entry.id, { note: ' Hotel scale ' });
-  expect(edited).toEqual({ ...entry, note: 'Hotel scale', updatedAt: expect.any(Number) });
+  expect(edited).toEqual({ ...entry, note: 'Hotel scale', deviceId: store.signer, updatedAt: expect.any(Number) });
 });
 
 test('the editor shows the logged unit, and saving a note keeps a value changed meanwhile', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { loadExtraKinds, loadExtras } from '@/db/repos/extras';
-import { isMediaNamed } from '@/db/repos/sync-leftovers';
+import { isMediaNamed } from '@/db/repos/media';
 import { photoContent, writtenContent } from '@/lib/attachments/content';
 import { NO_CHANGES, NO_EXTRAS } from '@/lib/attachments/extras';
 import { accessTo, Locked } from '@/lib/purchases';

@@ -10,11 +10,12 @@ import type { Clock } from '@/platform/clock/types';
 
 import type { Sql } from './driver';
 import type { Reader } from './reader';
+import { countErasure } from './repos/erasures';
 import { addEscaped, readEscaped } from './repos/escaped-records';
 import type { Replaced } from './repos/jobs';
+import { noteReleasedMedia } from './repos/media';
 import { dequeue, enqueue, releaseRecords } from './repos/outbox';
 import { addToTotals, ENTRY_TYPES, isEntryType, recountDays, recountTrackers } from './repos/rollup';
-import { noteLeftovers } from './repos/sync-leftovers';
 import {
   dropVersions,
   readIdsOnWholeEntries,
@@ -22,6 +23,7 @@ import {
   readVersions,
   readVersionsById,
   type OrphanFilter,
+  type StoredType,
 } from './repos/versions';
 import { writeVersions } from './repos/write-versions';
 
@@ -167,7 +169,19 @@ export class VersionWriter implements Reader {
         await addToTotals({ sql, clock, catalog: this.countedWith }, type, newIds);
       if (isSynced && publish) await enqueue(sql, type, idsOf(versions), this.heldBy);
     }
-    if (isSynced) await noteLeftovers(this, type, replacements, publish ? 'here' : 'elsewhere');
+    if (isSynced) await this.noteCleanUp(type, replacements, publish ? 'here' : 'elsewhere');
+  }
+
+  /**
+   * Records what these writes leave to be removed outside the database: erased content, and media that was let go of.
+   */
+  async noteCleanUp(
+    storedType: StoredType,
+    replacements: readonly Replacement[],
+    made: 'here' | 'elsewhere',
+  ): Promise<void> {
+    if (replacements.some(erasesContent)) await countErasure(this, made);
+    await noteReleasedMedia(this, storedType, replacements);
   }
 
   private async strip(type: RecordType, limit: number, only?: OrphanFilter): Promise<string[]> {

@@ -2,7 +2,7 @@ import { perApp, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
 import { runningSync } from '@/context/sync';
 import { readDraftMedia, writeDraftMedia } from '@/db/repos/draft-media';
-import { isMediaNamed } from '@/db/repos/sync-leftovers';
+import { isMediaNamed } from '@/db/repos/media';
 import { MAX_PHOTO_MEGABYTES, MAX_PHOTO_SIDE } from '@/lib/attachments/content';
 import { withoutTags } from '@/lib/attachments/jpeg';
 import { Problem } from '@/lib/text/problem';

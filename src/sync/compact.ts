@@ -1,14 +1,15 @@
 import type { Reader } from '@/db/reader';
-import { readErasures } from '@/db/repos/sync-leftovers';
+import { readErasures } from '@/db/repos/erasures';
 import { readReleasedVersions } from '@/db/repos/versions';
 import { eachPaced } from '@/lib/async/pacer';
 import { mergeVersions } from '@/lib/records/merging';
 import { compareVersions, idsOf } from '@/lib/records/version';
 
 import { readInBatches, type VersionBatch } from './batches';
+import type { SyncContext } from './context';
 import type { IntactFile } from './file-index';
+import { readRecordsFile, writeRecordsFile } from './folder-files';
 import { tombstonesOver } from './foreign';
-import { readRecordsFile, writeRecordsFile, type Link } from './link';
 import { encodeLine, type TypedVersion } from './record-line';
 import { fullnessOf, type Header } from './records-file';
 
@@ -18,11 +19,11 @@ const INHERITED_IDS = 2000;
 type LatestVersions = Map<string, TypedVersion>;
 
 /** Reads a merged file again. If it has become unreadable, it is marked as missing and null is returned. */
-export async function reread(link: Link, file: IntactFile): Promise<TypedVersion[] | null> {
-  link.report(null);
-  const content = await readRecordsFile(link, file);
+export async function reread(sync: SyncContext, file: IntactFile): Promise<TypedVersion[] | null> {
+  sync.report(null);
+  const content = await readRecordsFile(sync, file);
   if (typeof content !== 'string' && content.header.id === file.header.id) return content.records;
-  await link.fileIndex.refuse(file, 'incomplete');
+  await sync.fileIndex.refuse(file, 'incomplete');
   return null;
 }
 
@@ -56,43 +57,43 @@ function fitsOneFile(latest: LatestVersions): boolean {
 }
 
 async function writeCompacted(
-  link: Link,
+  sync: SyncContext,
   latest: LatestVersions,
   sources: readonly Header[],
   cleanAt: number,
 ): Promise<void> {
   const inherited = [...sources].sort((a, b) => b.writtenAt - a.writtenAt).flatMap(({ replaces }) => replaces);
   const replaces = [...new Set([...idsOf(sources), ...inherited.slice(0, INHERITED_IDS)])];
-  const own = link.fileIndex.intact('merged').filter(({ header }) => header.device === link.store.deviceId);
+  const own = sync.fileIndex.intact('merged').filter(({ header }) => header.device === sync.store.deviceId);
   const changedAt = Math.max(0, ...own.map(({ header }) => header.changedAt));
   const lines: string[] = [];
-  await eachPaced(latest.values(), (record) => lines.push(encodeLine(record)), link.pause);
-  await writeRecordsFile(link, lines, { replaces, changedAt, cleanAt });
+  await eachPaced(latest.values(), (record) => lines.push(encodeLine(record)), sync.pause);
+  await writeRecordsFile(sync, lines, { replaces, changedAt, cleanAt });
 }
 
 /**
  * Writes files that replace these, with all known versions of each record merged. A source is never split between new
  * files, so each new file fully replaces its sources even if another is lost.
  */
-export async function compactFiles(link: Link, files: readonly IntactFile[]): Promise<void> {
-  const { count: cleanAt } = await link.store.read(({ sql }) => readErasures(sql));
+export async function compactFiles(sync: SyncContext, files: readonly IntactFile[]): Promise<void> {
+  const { count: cleanAt } = await sync.store.read(({ sql }) => readErasures(sql));
   let compacted: LatestVersions = new Map();
   let sources: Header[] = [];
   for (const file of files) {
-    const records = await reread(link, file);
+    const records = await reread(sync, file);
     if (!records) continue;
     const latest: LatestVersions = new Map();
-    await readInBatches(link.store, records, async (reader, batch) => {
+    await readInBatches(sync.store, records, async (reader, batch) => {
       for (const record of await withCurrentVersions(reader, batch)) keepLatest(latest, record);
     });
     const joined = new Map(compacted);
-    await eachPaced(latest.values(), (record) => keepLatest(joined, record), link.pause);
+    await eachPaced(latest.values(), (record) => keepLatest(joined, record), sync.pause);
     if (sources.length === 0 || fitsOneFile(joined)) {
       [compacted, sources] = [joined, [...sources, file.header]];
     } else {
-      await writeCompacted(link, compacted, sources, cleanAt);
+      await writeCompacted(sync, compacted, sources, cleanAt);
       [compacted, sources] = [latest, [file.header]];
     }
   }
-  if (sources.length > 0) await writeCompacted(link, compacted, sources, cleanAt);
+  if (sources.length > 0) await writeCompacted(sync, compacted, sources, cleanAt);
 }

@@ -11,7 +11,8 @@ import { VERSION, type Header } from './records-file';
 import type { OtherDevice } from './status';
 
 // A file dated in the future proves that its writer's clock is ahead. An old date proves nothing, since a file can take
-// months to arrive. So each device says in its files whose clocks are ahead, and those devices learn that it is behind.
+// months to arrive. So each device lists in its files the clocks that are ahead of its own, which is how those devices
+// learn that its clock is behind theirs.
 
 type SeenFile = Pick<IntactFile, 'header' | 'since'>;
 type Here = Pick<Store, 'deviceId' | 'clock'>;
@@ -55,7 +56,10 @@ const ownFiles = (files: readonly SeenFile[], { deviceId }: Here): SeenFile[] =>
   files.filter(({ header }) => header.device === deviceId);
 
 /** What this device's next file says for the others to judge clocks by. */
-export function clockFacts(files: readonly SeenFile[], here: Here): Required<Pick<Header, 'sequence' | 'clocksAhead'>> {
+export function clockReport(
+  files: readonly SeenFile[],
+  here: Here,
+): Required<Pick<Header, 'sequence' | 'clocksAhead'>> {
   const ahead = devicesIn(files, here).filter(({ clockOffset }) => clockOffset > 0);
   return {
     sequence: (max(ownFiles(files, here), ({ header }) => header.sequence) ?? 0) + 1,
@@ -63,12 +67,12 @@ export function clockFacts(files: readonly SeenFile[], here: Here): Required<Pic
   };
 }
 
-/** Whether this device's last file misleads the others: its clock was set back since, or it now doubts other clocks. */
-export function hasClockNews(files: readonly SeenFile[], here: Here): boolean {
+/** Whether this device's last file is out of date: its clock was set back since, or other clocks are ahead now. */
+export function isClockReportStale(files: readonly SeenFile[], here: Here): boolean {
   const last = lastWritten(ownFiles(files, here));
   // The wait keeps two clones of one device from answering each other without pause.
   if (!last || !hasPassed(ARRIVAL_TIME, last.since, here.clock.now())) return false;
-  const [said, found] = [last.header, clockFacts(files, here)].map(({ clocksAhead = {} }) =>
+  const [said, found] = [last.header, clockReport(files, here)].map(({ clocksAhead = {} }) =>
     Object.keys(clocksAhead).sort(),
   );
   return last.header.writtenAt - here.clock.now() > PLAINLY_WRONG || !dequal(said, found);

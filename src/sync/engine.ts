@@ -1,25 +1,26 @@
 import { dequal } from 'dequal';
 
+import { MEDIA_TYPES } from '@/db/repos/media';
 import { countOutbox } from '@/db/repos/outbox';
-import { MEDIA_TYPES } from '@/db/repos/sync-leftovers';
 import { createEmitter } from '@/lib/async/emitter';
 import { serialQueue } from '@/lib/async/serial-queue';
 import { Problem } from '@/lib/text/problem';
 import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync-folder/types';
 
+import type { SyncContext, SyncDevice } from './context';
 import { clearOldFiles, type OldFileChoice } from './encryption/clear-old-files';
 import { AwaitingUser, EncryptingFolder, forgetEncryption } from './encryption/encrypting-folder';
 import { FileIndex } from './file-index';
 import { reviewForeign } from './foreign';
-import { compactSmallFiles, removeOldFiles, removeUnfinished, sweepErased } from './housekeeping';
+import { compactSmallFiles, removeOldFiles, removeUnfinished } from './housekeeping';
 import { LONG_OUTBOX } from './limits';
-import type { Link, SyncDevice } from './link';
 import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
 import { mergeFiles, settleOrphans } from './merge';
 import { publish } from './publish';
 import { hasJoined, hasLostFiles, leaveFolder, queueEverything } from './repair';
 import { NO_FOLDER, type SyncFailure, type SyncState } from './status';
 import { describeFolder, surveyFolder, type Depth } from './survey';
+import { sweepErased } from './sweep-erased';
 
 function failureOf(error: unknown): SyncFailure {
   if (error instanceof AwaitingUser) return error.need;
@@ -57,7 +58,7 @@ export class SyncEngine {
 
   /**
    * Changes to another folder, which the next round joins, or to none. No record is touched on either side. A folder
-   * that directly replaces an encrypted one is encrypted too, since it may be the same one, emptied.
+   * that directly replaces an encrypted one is encrypted too, since it may be the same folder after it was emptied.
    */
   switchTo(folder: SyncFolder | null): Promise<void> {
     this.folder = folder && new EncryptingFolder(folder, this.device, this.device.store);
@@ -88,89 +89,89 @@ export class SyncEngine {
   round(depth: Depth, oldFileChoice?: OldFileChoice): Promise<void> {
     return this.enqueue(async () => {
       const { folder } = this;
-      let link: Link | undefined;
+      let sync: SyncContext | undefined;
       try {
         const fileIndex = await this.openFileIndex();
         if (!folder) return await this.dropLocalMedia();
-        link = this.linkTo(folder, fileIndex);
-        await this.exchange(link, depth);
-        await this.clearOldFiles(link, depth, oldFileChoice);
-        await this.show(link, { failure: null, checkedAt: link.store.clock.now() });
+        sync = this.contextFor(folder, fileIndex);
+        await this.exchange(sync, depth);
+        await this.clearOldFiles(sync, depth, oldFileChoice);
+        await this.show(sync, { failure: null, checkedAt: sync.store.clock.now() });
       } catch (error) {
         if (this.folder !== folder) return;
         if (folder) this.update({ failure: failureOf(error), progress: null });
-        if (link && error instanceof FolderFailure) {
+        if (sync && error instanceof FolderFailure) {
           await this.dropLocalMedia();
-          await this.show(link);
+          await this.show(sync);
         }
         throw error;
       }
     });
   }
 
-  private async exchange(link: Link, depth: Depth): Promise<void> {
+  private async exchange(sync: SyncContext, depth: Depth): Promise<void> {
     if (depth === 'full') {
-      link.fileIndex.retryRefused();
+      sync.fileIndex.retryRefused();
       this.settledMedia = null;
     }
-    const listing = await surveyFolder(link, depth);
-    await this.mergeFolder(link, listing.records);
-    await removeUnfinished(link);
-    await link.folder.announce();
+    const listing = await surveyFolder(sync, depth);
+    await this.mergeFolder(sync, listing.records);
+    await removeUnfinished(sync);
+    await sync.folder.announce();
 
     const waiting = await this.countWaiting();
     // Files that are still downloading probably contain most of a long outbox, so publishing waits for them.
-    const downloading = link.fileIndex.arriving().some(({ size }) => size === null);
-    if (!downloading || waiting <= LONG_OUTBOX) await publish(link, waiting);
+    const downloading = sync.fileIndex.arriving().some(({ size }) => size === null);
+    if (!downloading || waiting <= LONG_OUTBOX) await publish(sync, waiting);
 
-    await sweepErased(link);
+    await sweepErased(sync);
     await this.dropLocalMedia();
-    await dropFolderMedia(link, listing.media);
+    await dropFolderMedia(sync, listing.media);
     if (depth !== 'quick') {
-      await removeOldFiles(link);
-      await compactSmallFiles(link);
+      await removeOldFiles(sync);
+      await compactSmallFiles(sync);
     }
-    await this.exchangeMedia(link, listing.media);
+    await this.exchangeMedia(sync, listing.media);
   }
 
-  private async mergeFolder(link: Link, files: readonly FolderFile[]): Promise<void> {
-    if (!(await hasJoined(link))) {
+  private async mergeFolder(sync: SyncContext, files: readonly FolderFile[]): Promise<void> {
+    if (!(await hasJoined(sync))) {
       this.settledMedia = null;
-      await queueEverything(link);
+      await queueEverything(sync);
     }
     const hadOrphans = this.mayHaveOrphans;
     this.mayHaveOrphans = true;
-    const merged = await mergeFiles(link, files);
-    const lost = await hasLostFiles(link);
+    const merged = await mergeFiles(sync, files);
+    const lost = await hasLostFiles(sync);
     if (lost) {
-      await queueEverything(link);
-      await mergeFiles(link, files);
+      await queueEverything(sync);
+      await mergeFiles(sync, files);
     }
-    if (hadOrphans || merged || lost) await settleOrphans(link.store);
+    if (hadOrphans || merged || lost) await settleOrphans(sync.store);
     this.mayHaveOrphans = false;
   }
 
-  private async exchangeMedia(link: Link, files: FolderFile[]): Promise<void> {
-    const isRetryDue = (file: FolderFile): boolean => !!link.fileIndex.get(file.name) && link.fileIndex.isDue(file);
+  private async exchangeMedia(sync: SyncContext, files: FolderFile[]): Promise<void> {
+    const isRetryDue = (file: FolderFile): boolean => !!sync.fileIndex.get(file.name) && sync.fileIndex.isDue(file);
     const mustRetry = this.state.arrivingMedia > 0 && files.some(isRetryDue);
-    if (dequal(files, this.settledMedia) && !mustRetry) return link.report(null);
+    if (dequal(files, this.settledMedia) && !mustRetry) return sync.report(null);
     this.settledMedia = files;
-    const { arriving, work } = await copyMedia(link, files).catch((error: unknown) => {
+    const { arriving, work } = await copyMedia(sync, files).catch((error: unknown) => {
       this.settledMedia = null;
       throw error;
     });
-    link.report(work === 'unfinished' ? (this.state.progress ?? { task: 'media', share: 1 }) : null);
+    sync.report(work === 'unfinished' ? (this.state.progress ?? { task: 'media', share: 1 }) : null);
     // The next round checks again, because an unchanged listing could mean that a new file was lost.
     if (work !== 'none') this.settledMedia = null;
     this.update({ arrivingMedia: arriving });
   }
 
-  /** Files from before a change of encryption stay until the folder has everything without them. */
-  private async clearOldFiles(link: Link, depth: Depth, choice?: OldFileChoice): Promise<void> {
-    if (link.folder.leftOut.length === 0) return this.update({ oldFiles: NO_FOLDER.oldFiles });
-    const isBehind = this.state.progress || link.fileIndex.intact('missing').length > 0;
-    if (isBehind || (await this.countWaiting()) > 0 || !(await hasJoined(link))) return;
-    this.update({ oldFiles: await clearOldFiles(link, depth, choice) });
+  /** Files from before a change of encryption stay until all that they hold has been written under the new setting. */
+  private async clearOldFiles(sync: SyncContext, depth: Depth, choice?: OldFileChoice): Promise<void> {
+    if (sync.folder.leftOut.length === 0) return this.update({ oldFiles: NO_FOLDER.oldFiles });
+    const isBehind = this.state.progress || sync.fileIndex.intact('missing').length > 0;
+    if (isBehind || (await this.countWaiting()) > 0 || !(await hasJoined(sync))) return;
+    this.update({ oldFiles: await clearOldFiles(sync, depth, choice) });
   }
 
   private countWaiting(): Promise<number> {
@@ -189,17 +190,17 @@ export class SyncEngine {
     return this.fileIndex;
   }
 
-  private linkTo(folder: EncryptingFolder, fileIndex: FileIndex): Link {
-    const report: Link['report'] = (progress) => {
+  private contextFor(folder: EncryptingFolder, fileIndex: FileIndex): SyncContext {
+    const report: SyncContext['report'] = (progress) => {
       if (this.folder !== folder) throw new FolderFailure('gone');
       this.update(progress ? { progress, failure: null } : { progress });
     };
     return { ...this.device, folder, fileIndex, report };
   }
 
-  private async show(link: Link, outcome?: Partial<SyncState>): Promise<void> {
+  private async show(sync: SyncContext, outcome?: Partial<SyncState>): Promise<void> {
     const waiting = await this.countWaiting();
-    if (this.folder === link.folder) this.update({ ...describeFolder(link), waiting, ...outcome });
+    if (this.folder === sync.folder) this.update({ ...describeFolder(sync), waiting, ...outcome });
   }
 
   private update(change: Partial<SyncState>): void {

@@ -32,7 +32,7 @@ interface MediaFile extends SeenFile {
 
 export type KnownFile = IntactFile | RefusedFile | MediaFile;
 
-export interface FileIndexChange {
+interface FileIndexChange {
   put?: readonly KnownFile[];
   drop?: readonly Pick<KnownFile, 'name'>[];
 }
@@ -129,7 +129,7 @@ export class FileIndex {
   }
 }
 
-/** The entry gets an impossible file name, because a damaged file may still be indexed under the real one. */
+/** It is indexed under a name that no file can have, because a damaged file may still have the real one. */
 export function asMissing(file: IntactFile, now: number): IntactFile {
   return { ...file, name: `/${file.header.id}`, state: 'missing', since: now };
 }

@@ -1,6 +1,5 @@
 import { writeRepeatedly, type Step } from '@/db/batches';
 import type { Sql } from '@/db/driver';
-import { noteLeftovers } from '@/db/repos/sync-leftovers';
 import { dropVersions, pageVersions, readVersionsById } from '@/db/repos/versions';
 import { writeVersions } from '@/db/repos/write-versions';
 import type { Store } from '@/db/store';
@@ -45,7 +44,7 @@ export async function mergeForeign(tx: Transaction, versions: readonly Version[]
   await writeVersions(tx.sql, 'foreign', verdict.won);
   const replacements = verdict.won.map((after) => ({ before: ours.get(after.id), after }));
   tx.hasErased ||= replacements.some(erasesContent);
-  await noteLeftovers(tx, 'foreign', replacements, 'elsewhere');
+  await tx.noteCleanUp('foreign', replacements, 'elsewhere');
   return { ...verdict, holdsErased: verdict.holdsErased || erased.size > 0 };
 }
 

@@ -6,7 +6,7 @@ import { compareVersions, EMPTY_BODY, fieldsOf, type Version } from '@/lib/recor
 import type { SyncFolder } from '@/platform/sync-folder/types';
 
 import { devicesIn } from './devices';
-import { readRecordsFile } from './link';
+import { readRecordsFile } from './folder-files';
 import type { CodecTools, Header } from './records-file';
 import type { OtherDevice } from './status';
 

@@ -17,8 +17,11 @@ export const LONG_OUTBOX = 2000;
 /** How long an unreadable file counts as still arriving, before it is reported. */
 export const ARRIVAL_TIME = 5 * MINUTE;
 
-/** How long a device waits for the responsible one to repair a file, so that they do not all rewrite it. */
-export const OTHERS_FIRST_TIME = MINUTE;
+/**
+ * How long a device waits for the one that wrote or erased something to repair a file, so that they do not all rewrite
+ * it.
+ */
+export const WAIT_FOR_OWNER = MINUTE;
 
 /** How long a replaced file stays, so that its replacement reaches every device before its removal does. */
 export const REPLACED_TIME = DAY;

@@ -1,18 +1,18 @@
-import { isMediaNamed, noteMediaRemoved, readMediaToSync, readUnwantedMedia } from '@/db/repos/sync-leftovers';
+import { isMediaNamed, noteMediaRemoved, readMediaToSync, readUnwantedMedia } from '@/db/repos/media';
 import { groupBy } from '@/lib/collections';
 import { mediaFileName, mediaHashIn } from '@/lib/files/folder-names';
 import { Problem } from '@/lib/text/problem';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
-import { removeFiles } from './housekeeping';
+import type { SyncContext, SyncDevice } from './context';
+import { newFileId, readBytes, removeFiles } from './folder-files';
 import { hasPassed } from './limits';
-import { newFileId, readBytes, type Link, type SyncDevice } from './link';
 
 /** After this long a round breaks off copying, so that records don't wait behind a library of photos. */
 const COPYING_TIME = 3000;
 const COPIES_WORTH_SHOWING = 5;
 
-export interface MediaOutcome {
+interface MediaOutcome {
   /** Named by a record, and not on this device yet. */
   arriving: number;
   work: 'none' | 'finished' | 'unfinished';
@@ -33,50 +33,50 @@ export async function dropLocalMedia({ store, media }: SyncDevice, isKept: (hash
 }
 
 /** Removes the same media from the folder, once no file is on its way that might name it again. */
-export async function dropFolderMedia(link: Link, listed: readonly FolderFile[]): Promise<void> {
-  const unwanted = new Set(await link.store.read((reader) => readUnwantedMedia(reader, 'folder')));
-  const unread = [...link.fileIndex.arriving(), ...link.fileIndex.all().filter(({ state }) => state === 'newer')];
+export async function dropFolderMedia(sync: SyncContext, listed: readonly FolderFile[]): Promise<void> {
+  const unwanted = new Set(await sync.store.read((reader) => readUnwantedMedia(reader, 'folder')));
+  const unread = [...sync.fileIndex.arriving(), ...sync.fileIndex.all().filter(({ state }) => state === 'newer')];
   if (unwanted.size === 0 || unread.length > 0) return;
   await removeFiles(
-    link,
+    sync,
     listed.filter(({ name }) => unwanted.has(mediaHashIn(name)!)),
   );
-  await link.store.write(({ sql }) => noteMediaRemoved(sql, [...unwanted], 'folder'));
+  await sync.store.write(({ sql }) => noteMediaRemoved(sql, [...unwanted], 'folder'));
 }
 
-const noteWhole = ({ fileIndex, store }: Link, name: string, bytes: Uint8Array): Promise<void> =>
+const noteWhole = ({ fileIndex, store }: SyncContext, name: string, bytes: Uint8Array): Promise<void> =>
   fileIndex.save({ put: [{ name, size: bytes.length, state: 'media', since: store.clock.now() }] });
 
-async function sendMedia(link: Link, hash: string, copies: readonly FolderFile[]): Promise<void> {
-  const bytes = await link.media.read(hash);
+async function sendMedia(sync: SyncContext, hash: string, copies: readonly FolderFile[]): Promise<void> {
+  const bytes = await sync.media.read(hash);
   if (!bytes) return;
   const whole = copies.find(({ size }) => size === null || size === bytes.length);
-  const name = whole?.name ?? mediaFileName(link.store.deviceId, hash, newFileId(link));
-  if (!whole) await link.folder.write(name, bytes);
-  await noteWhole(link, name, bytes);
+  const name = whole?.name ?? mediaFileName(sync.store.deviceId, hash, newFileId(sync));
+  if (!whole) await sync.folder.write(name, bytes);
+  await noteWhole(sync, name, bytes);
 }
 
 /** Returns whether any copy had the right hash. */
-async function fetchMedia(link: Link, hash: string, copies: readonly FolderFile[]): Promise<boolean> {
+async function fetchMedia(sync: SyncContext, hash: string, copies: readonly FolderFile[]): Promise<boolean> {
   for (const copy of copies) {
-    const bytes = await readBytes(link, copy);
-    if (typeof bytes !== 'string' && (await link.crypto.sha256(bytes)) === hash) {
-      await link.media.write(hash, bytes).catch((cause: unknown) => {
+    const bytes = await readBytes(sync, copy);
+    if (typeof bytes !== 'string' && (await sync.crypto.sha256(bytes)) === hash) {
+      await sync.media.write(hash, bytes).catch((cause: unknown) => {
         throw new Problem('storage.full', undefined, { cause });
       });
-      await noteWhole(link, copy.name, bytes);
+      await noteWhole(sync, copy.name, bytes);
       return true;
     }
-    await link.fileIndex.refuse(copy, typeof bytes === 'string' ? bytes : 'incomplete');
+    await sync.fileIndex.refuse(copy, typeof bytes === 'string' ? bytes : 'incomplete');
   }
   return false;
 }
 
 /** Copies the media that records name to whichever side lacks it. */
-export async function copyMedia(link: Link, listed: readonly FolderFile[]): Promise<MediaOutcome> {
-  const { store, fileIndex } = link;
+export async function copyMedia(sync: SyncContext, listed: readonly FolderFile[]): Promise<MediaOutcome> {
+  const { store, fileIndex } = sync;
   const named = await store.read(({ sql }) => readMediaToSync(sql));
-  const held = new Set(named.length > 0 ? await link.media.list() : []);
+  const held = new Set(named.length > 0 ? await sync.media.list() : []);
   const copies = groupBy(listed, ({ name }) => mediaHashIn(name));
   const isInFolder = (hash: string): boolean =>
     !!copies.get(hash)?.some(({ name }) => fileIndex.get(name)?.state === 'media');
@@ -88,9 +88,9 @@ export async function copyMedia(link: Link, listed: readonly FolderFile[]): Prom
   let left = toCopy.length;
   for (const hash of toCopy) {
     if (hasPassed(COPYING_TIME, start, store.clock.now())) break;
-    link.report(toCopy.length < COPIES_WORTH_SHOWING ? null : { task: 'media', share: 1 - left / named.length });
-    if (held.has(hash)) await sendMedia(link, hash, copies.get(hash) ?? []);
-    else if (await fetchMedia(link, hash, worthReading(hash))) held.add(hash);
+    sync.report(toCopy.length < COPIES_WORTH_SHOWING ? null : { task: 'media', share: 1 - left / named.length });
+    if (held.has(hash)) await sendMedia(sync, hash, copies.get(hash) ?? []);
+    else if (await fetchMedia(sync, hash, worthReading(hash))) held.add(hash);
     left--;
   }
   return {

@@ -2,8 +2,8 @@ import { sum } from 'd3-array';
 
 import { keepFormerRecords, rescueEntries } from '@/actions/rescue';
 import { inSteps, writeRepeatedly } from '@/db/batches';
+import { readErasures } from '@/db/repos/erasures';
 import { dequeue, isAnyHeld } from '@/db/repos/outbox';
-import { readErasures } from '@/db/repos/sync-leftovers';
 import type { Batch, Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { allAtOnce, batchSizer, type SizedBatch } from '@/lib/async/batch-sizer';
@@ -16,10 +16,11 @@ import { FolderFailure, type FolderFile } from '@/platform/sync-folder/types';
 
 import { alertOfRecords, alertOfTrackers } from './alerts';
 import { parentsFirst, versionBatch, type VersionBatch } from './batches';
+import type { SyncContext } from './context';
 import type { IntactFile } from './file-index';
+import { readRecordsFile } from './folder-files';
 import { mergeForeign } from './foreign';
 import { FEW_RECORDS } from './limits';
-import { readRecordsFile, type Link } from './link';
 import type { RecordsFile } from './records-file';
 
 /** Anything smaller is merged too quickly for a progress bar to be useful. */
@@ -53,13 +54,13 @@ async function mergeBatch(tx: Transaction, batch: VersionBatch, result: MergeRes
   await alertOfTrackers(tx, before);
 }
 
-interface Unpacked extends RecordsFile {
+interface NamedFile extends RecordsFile {
   name: string;
 }
 
 function batchOf(
-  { fileIndex }: Link,
-  { name, header, records: unordered, fullness, size }: Unpacked,
+  { fileIndex }: SyncContext,
+  { name, header, records: unordered, fullness, size }: NamedFile,
   erasures: number,
   sized: SizedBatch,
   advance: (records: number) => void,
@@ -78,12 +79,12 @@ function batchOf(
 }
 
 async function mergeGroup(
-  link: Link,
-  files: readonly Unpacked[],
+  sync: SyncContext,
+  files: readonly NamedFile[],
   sized: SizedBatch,
   onShare: (share: number) => void,
 ): Promise<void> {
-  const { count } = await link.store.read(({ sql }) => readErasures(sql));
+  const { count } = await sync.store.read(({ sql }) => readErasures(sql));
   const total = sum(files, ({ records }) => records.length);
   let done = 0;
   const advance = (records: number): void => {
@@ -91,13 +92,13 @@ async function mergeGroup(
     done += records;
   };
   try {
-    const batches = files.map((file) => batchOf(link, file, count, sized, advance));
-    await link.store.writeBatches(batches, { beyondLimit: true, records: total });
+    const batches = files.map((file) => batchOf(sync, file, count, sized, advance));
+    await sync.store.writeBatches(batches, { beyondLimit: true, records: total });
   } catch (error) {
     // Any other error was caused by one file's records, so the files are retried singly to find it.
     if (error instanceof Problem || error instanceof FolderFailure) throw error;
-    if (files.length === 1) return link.fileIndex.refuse(files[0], 'malformed');
-    for (const file of files) await mergeGroup(link, [file], sized, onShare);
+    if (files.length === 1) return sync.fileIndex.refuse(files[0], 'malformed');
+    for (const file of files) await mergeGroup(sync, [file], sized, onShare);
   }
 }
 
@@ -114,25 +115,25 @@ function groupSmallFiles(files: readonly FolderFile[]): FolderFile[][] {
 }
 
 /** Merges each listed file that is due. Returns whether there was any to merge. */
-export async function mergeFiles(link: Link, listed: readonly FolderFile[]): Promise<boolean> {
+export async function mergeFiles(sync: SyncContext, listed: readonly FolderFile[]): Promise<boolean> {
   const bytesIn = (files: readonly FolderFile[]): number => sum(files, ({ size }) => size);
-  const groups = groupSmallFiles(listed.filter((file) => link.fileIndex.isDue(file)));
-  const readNext = prefetcher(groups, (group) => Promise.all(group.map((file) => readRecordsFile(link, file))));
+  const groups = groupSmallFiles(listed.filter((file) => sync.fileIndex.isDue(file)));
+  const readNext = prefetcher(groups, (group) => Promise.all(group.map((file) => readRecordsFile(sync, file))));
   const total = bytesIn(groups.flat());
-  const sized = batchSizer(link.store.clock);
+  const sized = batchSizer(sync.store.clock);
   let done = 0;
   let merged = false;
   for (const group of groups) {
     const report = (share: number): void =>
-      link.report(
+      sync.report(
         total < BYTES_WORTH_SHOWING ? null : { task: 'reading', share: (done + share * bytesIn(group)) / total },
       );
-    const readable: Unpacked[] = [];
+    const readable: NamedFile[] = [];
     for (const [index, content] of (await readNext()).entries()) {
-      if (typeof content === 'string') await link.fileIndex.refuse(group[index], content);
+      if (typeof content === 'string') await sync.fileIndex.refuse(group[index], content);
       else readable.push({ ...content, name: group[index].name });
     }
-    if (readable.length > 0) await mergeGroup(link, readable, sized, report);
+    if (readable.length > 0) await mergeGroup(sync, readable, sized, report);
     merged ||= readable.length > 0;
     done += bytesIn(group);
   }

@@ -1,17 +1,18 @@
 import { pageReader, writeInSteps } from '@/db/batches';
 import type { Reader } from '@/db/reader';
+import { readErasures } from '@/db/repos/erasures';
 import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { dequeueBySeq, pageOutbox } from '@/db/repos/outbox';
-import { readErasures } from '@/db/repos/sync-leftovers';
 import { readVersionsById } from '@/db/repos/versions';
 import { groupBy } from '@/lib/collections';
 import { idsOf } from '@/lib/records/version';
 import { freeNameAmong } from '@/lib/text/names';
 
-import { devicesIn, hasClockNews } from './devices';
+import type { SyncContext } from './context';
+import { devicesIn, isClockReportStale } from './devices';
 import { isIntact } from './file-index';
+import { writeRecordsFile } from './folder-files';
 import { LONG_OUTBOX } from './limits';
-import { writeRecordsFile, type Link } from './link';
 import { encodeLine } from './record-line';
 import { fullnessOf } from './records-file';
 
@@ -36,7 +37,7 @@ async function readOutgoing({ sql }: Reader, last: Outgoing | undefined, size: n
 }
 
 /** The head of the outbox, up to one file's worth. */
-async function readOutboxHead({ store }: Link): Promise<Outgoing[]> {
+async function readOutboxHead({ store }: SyncContext): Promise<Outgoing[]> {
   const head: Outgoing[] = [];
   let characters = 0;
   const nextPage = pageReader(store, readOutgoing);
@@ -51,41 +52,41 @@ async function readOutboxHead({ store }: Link): Promise<Outgoing[]> {
 }
 
 /** Returns how many rows it removed from the outbox. */
-async function publishFile(link: Link): Promise<number> {
-  const { store } = link;
+async function publishFile(sync: SyncContext): Promise<number> {
+  const { store } = sync;
   const erasures = await store.read(({ sql }) => readErasures(sql));
-  const head = await readOutboxHead(link);
+  const head = await readOutboxHead(sync);
   const lines = head.flatMap(({ line }) => line ?? []);
-  await writeRecordsFile(link, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
+  await writeRecordsFile(sync, lines, { changedAt: store.clock.now(), replaces: [], cleanAt: erasures.count });
   const seqs = head.map(({ seq }) => seq);
   await writeInSteps(store, seqs, ({ sql }, some) => dequeueBySeq(sql, some));
   return seqs.length;
 }
 
 /** Of two devices with one name, the newcomer gives way, or else the one with the greater id. */
-function checkName(link: Link, isPresent: boolean): void {
-  const { store, fileIndex } = link;
+function checkName(sync: SyncContext, isPresent: boolean): void {
+  const { store, fileIndex } = sync;
   const others = devicesIn(fileIndex.intact('merged'), store);
-  if (others.some(({ id, name }) => name === link.name() && (!isPresent || id < store.deviceId)))
-    link.onNameTaken(freeNameAmong(link.name(), others));
+  if (others.some(({ id, name }) => name === sync.name() && (!isPresent || id < store.deviceId)))
+    sync.onNameTaken(freeNameAmong(sync.name(), others));
 }
 
-/** Writes the `waiting` changes to the folder. With none, it still tells of a new device, name or clock. */
-export async function publish(link: Link, waiting: number): Promise<void> {
-  const { store, fileIndex } = link;
+/** Writes the `waiting` changes to the folder. With none, it still announces a new device, name or clock report. */
+export async function publish(sync: SyncContext, waiting: number): Promise<void> {
+  const { store, fileIndex } = sync;
   const present = [...fileIndex.intact('merged'), ...fileIndex.intact('missing')].some(
     ({ header }) => header.device === store.deviceId,
   );
-  checkName(link, present);
-  const name = link.name();
+  checkName(sync, present);
+  const name = sync.name();
   const renamed = name !== (await store.read(({ sql }) => readLocal(sql, ANNOUNCED_NAME)));
-  if (waiting === 0 && present && !renamed && !hasClockNews(fileIndex.all().filter(isIntact), store)) return;
+  if (waiting === 0 && present && !renamed && !isClockReportStale(fileIndex.all().filter(isIntact), store)) return;
 
   let done = 0;
   let published: number;
   do {
-    link.report(waiting > LONG_OUTBOX ? { task: 'writing', share: done / waiting } : null);
-    published = await publishFile(link);
+    sync.report(waiting > LONG_OUTBOX ? { task: 'writing', share: done / waiting } : null);
+    published = await publishFile(sync);
     done += published;
   } while (published > 0 && done < waiting);
   if (renamed) await store.write(({ sql }) => writeLocal(sql, ANNOUNCED_NAME, name));

@@ -12,7 +12,7 @@ import { inflateUpTo } from './inflate';
 import { CHARACTERS_PER_FILE, MAX_FILE_BYTES, RECORDS_PER_FILE } from './limits';
 import { decodeLine, parseJson, type TypedVersion } from './record-line';
 
-const FORMAT = 'notchbook-sync';
+export const FORMAT = 'notchbook-sync';
 /** Release 1.0 wrote version 1, and leaves later files unread. It would let their records win or lose whole. */
 export const VERSION = 2;
 const NEWLINE = 0x0a;

@@ -3,9 +3,9 @@ import { readLocal, removeLocal, writeLocal } from '@/db/repos/local-state';
 import { enqueuePage } from '@/db/repos/outbox';
 import { SYNCED_STORED_TYPES } from '@/db/repos/versions';
 
+import type { SyncContext } from './context';
 import { isIntact, type FileIndex, type IntactFile } from './file-index';
-import { hasPassed, OTHERS_FIRST_TIME } from './limits';
-import type { Link } from './link';
+import { hasPassed, WAIT_FOR_OWNER } from './limits';
 
 // Every version on this device is either in the outbox or matched by the same or a newer one in an indexed file.
 // Joining a folder or losing a file breaks that rule, so everything is queued and the whole folder is merged again.
@@ -24,16 +24,16 @@ export function leaveFolder(fileIndex: FileIndex): Promise<void> {
 }
 
 /** Under another key the folder shows none of its files, so it is joined again. */
-const joinMark = ({ setting }: Link['folder']): string | true => setting.keyId ?? true;
+const joinMark = ({ setting }: SyncContext['folder']): string | true => setting.keyId ?? true;
 
-export async function hasJoined({ store, folder }: Link): Promise<boolean> {
+export async function hasJoined({ store, folder }: SyncContext): Promise<boolean> {
   return (await store.read(({ sql }) => readLocal(sql, JOINED))) === joinMark(folder);
 }
 
-export async function queueEverything({ store, fileIndex, folder }: Link): Promise<void> {
+export async function queueEverything({ store, fileIndex, folder }: SyncContext): Promise<void> {
   const storedTypes = [...SYNCED_STORED_TYPES];
   let afterId: string | null = null;
-  // A step ends only at a full page, or the many small tables would pass for quick pages.
+  // A step ends only at a full page. Otherwise the many small tables would make the steps grow too fast.
   await writeRepeatedly(store, async ({ sql }, size) => {
     do {
       afterId = await enqueuePage(sql, storedTypes[0], afterId ?? '', size);
@@ -48,7 +48,7 @@ export async function queueEverything({ store, fileIndex, folder }: Link): Promi
 }
 
 /** Forgets the missing files that were only renamed or replaced. Returns whether any other now counts as lost. */
-export async function hasLostFiles({ fileIndex, store }: Link): Promise<boolean> {
+export async function hasLostFiles({ fileIndex, store }: SyncContext): Promise<boolean> {
   const missing = fileIndex.intact('missing');
   if (missing.length === 0) return false;
   const covered = fileIndex.replacedIds();
@@ -56,7 +56,7 @@ export async function hasLostFiles({ fileIndex, store }: Link): Promise<boolean>
   await fileIndex.save({ drop: missing.filter(({ header }) => covered.has(header.id)) });
 
   const isOverdue = ({ header, since }: IntactFile): boolean =>
-    hasPassed(header.device === store.deviceId ? SECOND_LOOK_TIME : OTHERS_FIRST_TIME, since, store.clock.now());
+    hasPassed(header.device === store.deviceId ? SECOND_LOOK_TIME : WAIT_FOR_OWNER, since, store.clock.now());
   // A file that is still arriving may be the replacement.
   return fileIndex.arriving().length === 0 && fileIndex.intact('missing').some(isOverdue);
 }

@@ -2,7 +2,7 @@ import type { FolderFailure } from '@/platform/sync-folder/types';
 
 export type SyncFailure = FolderFailure['reason'] | 'needsKey' | 'turnedOff' | 'deviceFull' | 'unexpected';
 
-export interface Progress {
+export interface SyncProgress {
   task: 'reading' | 'writing' | 'media' | 'clearing';
   /** From 0 to 1. */
   share: number;
@@ -14,11 +14,13 @@ export interface OtherDevice {
   platform: string;
   /** By that device's clock, but no later than when the change arrived here. */
   changedAt: number;
-  /** How many milliseconds its clock is ahead of this device's, or behind if negative. Zero unless it is plainly off. */
+  /**
+   * How many milliseconds its clock is ahead of this device's, or behind if negative. Zero unless it is plainly off.
+   */
   clockOffset: number;
 }
 
-export interface SetAsideFile {
+interface SetAsideFile {
   name: string;
   reason: 'incomplete' | 'stray' | 'malformed' | 'oversized' | 'altered';
 }
@@ -38,7 +40,7 @@ export interface SyncState {
   checkedAt: number | null;
   failure: SyncFailure | null;
   /** Set during work that is long enough to show. */
-  progress: Progress | null;
+  progress: SyncProgress | null;
   /** Changes of this device that are not in the folder yet. */
   waiting: number;
   arrivingFiles: number;

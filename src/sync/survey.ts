@@ -2,10 +2,10 @@ import { compareText } from '@/lib/catalog/order';
 import { isIgnoredFile, mediaHashIn } from '@/lib/files/folder-names';
 import type { FolderFile } from '@/platform/sync-folder/types';
 
+import type { SyncContext } from './context';
 import { devicesIn, outdatedDevices } from './devices';
 import { asMissing, isIntact, isRefused, type KnownFile, type RefusedFile } from './file-index';
 import { ARRIVAL_TIME } from './limits';
-import type { Link } from './link';
 import type { SyncState } from './status';
 
 /**
@@ -23,7 +23,7 @@ export interface Listing {
 const TRUSTED: Record<Depth, KnownFile['state'][]> = { quick: ['merged', 'media'], poll: ['media'], full: [] };
 
 /** Lists the folder, and notes the known files that are gone or of another size. It reads no content. */
-export async function surveyFolder({ folder, fileIndex, store }: Link, depth: Depth): Promise<Listing> {
+export async function surveyFolder({ folder, fileIndex, store }: SyncContext, depth: Depth): Promise<Listing> {
   const trusted = new Map<string, number>();
   for (const { name, size, state } of fileIndex.all())
     if (size && TRUSTED[depth].includes(state)) trusted.set(name, size);
@@ -55,8 +55,8 @@ export async function surveyFolder({ folder, fileIndex, store }: Link, depth: De
 }
 
 /** What the file index has to tell the user. */
-export function describeFolder(link: Link): Partial<SyncState> {
-  const { fileIndex } = link;
+export function describeFolder(sync: SyncContext): Partial<SyncState> {
+  const { fileIndex } = sync;
   const refused = fileIndex.all().filter(isRefused);
   // A cloud placeholder counts as arriving, however long its download takes.
   const arriving = new Set([
@@ -64,9 +64,9 @@ export function describeFolder(link: Link): Partial<SyncState> {
     ...refused.filter(({ state, size }) => state === 'incomplete' && size === null),
   ]);
   return {
-    devices: devicesIn(fileIndex.intact('merged'), link.store),
-    outdatedDevices: outdatedDevices(fileIndex.intact('merged'), link.store),
-    encrypted: link.folder.setting.keyId !== null,
+    devices: devicesIn(fileIndex.intact('merged'), sync.store),
+    outdatedDevices: outdatedDevices(fileIndex.intact('merged'), sync.store),
+    encrypted: sync.folder.setting.keyId !== null,
     arrivingFiles: [...arriving].filter(({ name }) => !mediaHashIn(name)).length,
     missingFiles: fileIndex.intact('missing').length,
     newerFiles: refused.filter(({ state }) => state === 'newer').length,

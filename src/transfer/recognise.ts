@@ -1,10 +1,10 @@
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { keyIdIn } from '@/sync/encryption/sealed-file';
 
-import { listMembers } from './backup/zip-reader';
+import { listMembers, startsAsZip } from './backup/zip-reader';
 import { CHECKIN_EXTENSION } from './checkin-file';
 
-export type FileKind = 'photo' | 'checkin' | 'backup' | 'import';
+type FileKind = 'photo' | 'checkin' | 'backup' | 'import';
 
 const HEAD_BYTES = 256;
 const PHOTO_NAME = /\.(?:jpe?g|png|gif|webp|avif|hei[cf])$/i;
@@ -14,14 +14,14 @@ const IMPORT_MEMBER = /(?:^|\/)Habits\.csv$|^xl\/|^content\.xml$/;
 /** Goes by content where it can, since Android often gives no name. The importer explains what nothing can read. */
 export async function recogniseFile(file: IncomingFile): Promise<FileKind> {
   if (file.mimeType.startsWith('image/') || PHOTO_NAME.test(file.name)) return 'photo';
-  const head = String.fromCharCode(...(await file.read(0, HEAD_BYTES)));
-  if (head.startsWith('PK\x03\x04')) {
+  const head = await file.read(0, HEAD_BYTES);
+  if (startsAsZip(head)) {
     const members = await listMembers(file).catch(() => []);
     return members.some(({ name }) => IMPORT_MEMBER.test(name)) ? 'import' : 'backup';
   }
   if (await keyIdIn(file)) return 'backup';
   const named = file.name.toLowerCase().endsWith(`.${CHECKIN_EXTENSION}`);
-  return named || /"format"\s*:\s*"notchbook-checkin"/.test(head) ? 'checkin' : 'import';
+  return named || /"format"\s*:\s*"notchbook-checkin"/.test(String.fromCharCode(...head)) ? 'checkin' : 'import';
 }
 
 /** Whether text was copied from a spreadsheet: its first two rows both have a tab after a cell. */

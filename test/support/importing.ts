@@ -10,7 +10,7 @@ import { wallTime } from '@/lib/time/days';
 import { describeLeftOut } from '@/transfer/import/describe';
 import { openImportFile } from '@/transfer/import/open';
 import { planImport, type Choices } from '@/transfer/import/plan';
-import { ONCE } from '@/transfer/import/questions';
+import { THIS_FILE_ONLY } from '@/transfer/import/questions';
 import { runImport } from '@/transfer/import/run';
 import { Job } from '@/transfer/job';
 
@@ -90,6 +90,6 @@ export async function importAfresh(content: string | Uint8Array, options?: Optio
   const { plan } = await importInto(store, content, options);
   const errors = plan.badRows.listed.map(({ line, reason }) => `${line} ${reason.key.split('.').pop()}`);
   const leftOut = describeLeftOut(plan, translatorFor(localeFor('en-US')));
-  const asked = plan.questions.map(({ id, assumed }) => `${id.split(' ')[0].replace(ONCE, '')} ${assumed}`);
+  const asked = plan.questions.map(({ id, assumed }) => `${id.split(' ')[0].replace(THIS_FILE_ONLY, '')} ${assumed}`);
   return { store, plan, errors, leftOut, asked, entries: await entryLines(store), trackers: store.catalog.trackers };
 }

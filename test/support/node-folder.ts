@@ -5,7 +5,7 @@ import { basename, join } from 'node:path';
 import type { Store } from '@/db/store';
 import { FolderFailure, type SyncFolder } from '@/platform/sync-folder/types';
 import { SyncEngine } from '@/sync/engine';
-import type { SyncDevice } from '@/sync/link';
+import type { SyncDevice } from '@/sync/context';
 
 import { memoryMedia } from '../fakes/media';
 import { memorySecrets } from '../fakes/secrets';

@@ -9,7 +9,7 @@ import { tableOf, VERSION_COLUMNS } from './versions';
 /** Where a page of deleted entries ends: the time of its last deletion, and that row. */
 export type DeletedCursor = [deletedAt: number, row: number];
 
-export interface DeletedPage {
+interface DeletedPage {
   entries: Entry[];
   next: DeletedCursor | null;
 }

@@ -5,7 +5,7 @@ import type { Entry } from '@/lib/records';
 import { HISTORY_FIELD, toRecord } from '@/lib/records/version';
 
 import { withinMinute } from './entry-sql';
-import type { IdRange } from './jobs';
+import type { IdSequence } from './jobs';
 import { readManyVersions, VERSION_COLUMNS } from './versions';
 
 /** Starts the import key of an entry whose import was undone, so that its row can be imported again. */
@@ -30,7 +30,10 @@ export interface Imported extends Saved, Pick<Entry, 'text'> {
   edited: 0 | 1;
 }
 
-/** The imported entries whose keys have a time from `from` on. A deleted entry counts, unless its whole tracker was deleted. */
+/**
+ * The imported entries whose keys have a time from `from` on. A deleted entry counts, unless its whole tracker was
+ * deleted.
+ */
 export async function pageImported(
   reader: Reader,
   from: number,
@@ -79,7 +82,9 @@ export function readEntriesInSeconds({ sql }: Reader, seconds: Record<string, nu
   );
 }
 
-/** The non-deleted entries whose wall clock showed the minutes that start at these times, which are keyed by tracker id. */
+/**
+ * The non-deleted entries whose wall clock showed the minutes that start at these times, which are keyed by tracker id.
+ */
 export async function readEntriesInMinutes({ sql }: Reader, minutes: Record<string, number[]>): Promise<Entry[]> {
   const versions = await readManyVersions(
     sql,
@@ -96,7 +101,7 @@ export async function hasOthersThan(
   { sql }: Reader,
   type: 'tracker' | 'checkin',
   id: string,
-  range?: IdRange,
+  range?: IdSequence,
 ): Promise<boolean> {
   const found = await sql.all(
     `SELECT 1 FROM ${type === 'tracker' ? 'entries' : 'sessions'}

@@ -9,15 +9,15 @@ export const JOB_NAMES = ['import', 'restore'] as const;
 export type JobName = (typeof JOB_NAMES)[number];
 
 /** Ids that count up from a stem, so that they needn't be listed. */
-export interface IdRange {
+export interface IdSequence {
   idStem: string;
   count: number;
 }
 
-/** What Undo needs to know about an import. Its own range of ids is that of its entries. */
-export interface ImportReceipt extends IdRange {
+/** What Undo needs to know about an import. Its own sequence of ids is that of its entries. */
+export interface ImportReceipt extends IdSequence {
   /** Missing where release 1.0 left an undo unfinished. */
-  sessions?: IdRange;
+  sessions?: IdSequence;
   /** The trackers, check-ins, options, units and skipped days that it created. */
   made: readonly Pick<Change, 'type' | 'id'>[];
   /** What it changed in existing records. */
@@ -25,7 +25,7 @@ export interface ImportReceipt extends IdRange {
 }
 
 /** Stored while a job runs, so that the next start can finish it or roll it back. `media` lists the files it adds. */
-export type JobJournal = { stage: 'writing' | 'releasing'; media?: string[] } | ({ stage: 'undoing' } & ImportReceipt);
+type JobJournal = { stage: 'writing' | 'releasing'; media?: string[] } | ({ stage: 'undoing' } & ImportReceipt);
 
 export const readJournal = (sql: Sql, job: JobName): Promise<JobJournal | undefined> =>
   readLocal(sql, `${job}.journal`);

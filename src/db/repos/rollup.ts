@@ -11,7 +11,7 @@ import { dayColumn, withinDays, type Clause } from './entry-sql';
 // few rows, so a change of unit or a merge recounts nothing.
 
 export const ENTRY_TYPES = ['entry', 'connectedEntry'] as const;
-export type EntryType = (typeof ENTRY_TYPES)[number];
+type EntryType = (typeof ENTRY_TYPES)[number];
 
 export const isEntryType = (type: RecordType): type is EntryType => ENTRY_TYPES.includes(type as EntryType);
 

@@ -6,7 +6,9 @@ import type { RecordType } from './index';
 import { MERGE_RULES, partsOf } from './merge-rules';
 import { compareVersions, isReadable, order, type Version } from './version';
 
-/** Different things can have one signature if a device and its copy both write a record whole. Any rule settles that. */
+/**
+ * Different things can have one signature if a device and its copy both write a record whole. Any rule settles that.
+ */
 const either = <Value>(a: Value, b: Value): Value => (JSON.stringify(a) > JSON.stringify(b) ? a : b);
 
 function laterEdit(a: Edit, b: Edit): Edit {

@@ -1,13 +1,13 @@
 import { dequal } from 'dequal';
 
 import { readLocal, writeLocal } from '@/db/repos/local-state';
-import { readMediaToSync } from '@/db/repos/sync-leftovers';
+import { readMediaToSync } from '@/db/repos/media';
 import { groupBy } from '@/lib/collections';
 import { dailyBackupIn, isIgnoredFile, isUnfinishedWrite, mediaHashIn } from '@/lib/files/folder-names';
 import { DAY } from '@/lib/time/days';
 import type { FolderFile } from '@/platform/sync-folder/types';
+import type { SyncContext } from '@/sync/context';
 import { hasPassed } from '@/sync/limits';
-import type { Link } from '@/sync/link';
 import type { OldFiles } from '@/sync/status';
 import type { Depth } from '@/sync/survey';
 
@@ -29,10 +29,10 @@ interface Findings {
 
 const EXAMINED_AGAIN: Record<Depth, Finding[]> = { quick: [], poll: ['unreadable'], full: ['unreadable', 'unmerged'] };
 
-function sortOf({ name }: FolderFile, current: Setting): 'records' | 'media' | 'backup' | 'litter' | 'other' {
+function kindOfFile({ name }: FolderFile, current: Setting): 'records' | 'media' | 'backup' | 'leftover' | 'other' {
   const setting = settingIn(name);
-  if (setting?.keyId === null) return compareSettings(setting, current) < 0 ? 'litter' : 'other';
-  if (isUnfinishedWrite(name)) return name.includes(tagOf(current)) ? 'other' : 'litter';
+  if (setting?.keyId === null) return compareSettings(setting, current) < 0 ? 'leftover' : 'other';
+  if (isUnfinishedWrite(name)) return name.includes(tagOf(current)) ? 'other' : 'leftover';
   if (dailyBackupIn(name)) return 'backup';
   if (isIgnoredFile(name)) return 'other';
   return mediaHashIn(name) ? 'media' : 'records';
@@ -42,13 +42,13 @@ function sortOf({ name }: FolderFile, current: Setting): 'records' | 'media' | '
  * Removes the files of earlier settings, once all that this device has is in the folder under the current one. A file
  * with changes that the device lacks could be anyone's, so it stays, unmerged, for its writer or the user to settle.
  */
-export async function clearOldFiles(link: Link, depth: Depth, choice?: OldFileChoice): Promise<OldFiles> {
-  const { folder, store, fileIndex } = link;
+export async function clearOldFiles(sync: SyncContext, depth: Depth, choice?: OldFileChoice): Promise<OldFiles> {
+  const { folder, store, fileIndex } = sync;
   const { setting } = folder;
-  const sorted = groupBy(folder.leftOut, (file) => sortOf(file, setting));
-  const { records = [], media = [], backup: backups = [], litter = [] } = Object.fromEntries(sorted);
+  const sorted = groupBy(folder.leftOut, (file) => kindOfFile(file, setting));
+  const { records = [], media = [], backup: backups = [], leftover: leftovers = [] } = Object.fromEntries(sorted);
   // Whatever wrote it may still have it open.
-  for (const { name } of litter) await folder.inner.remove(name).catch(() => undefined);
+  for (const { name } of leftovers) await folder.inner.remove(name).catch(() => undefined);
   const left: OldFiles = { plain: 0, encrypted: 0, withoutKey: 0 };
   const total = records.length + media.length + backups.length;
   if (total === 0) return left;
@@ -67,8 +67,8 @@ export async function clearOldFiles(link: Link, depth: Depth, choice?: OldFileCh
     const known = before?.kept[name];
     const since = known?.size === size && known.finding === finding ? known.since : store.clock.now();
     const isAbandoned = finding === 'unreadable' && size !== null && hasPassed(DAY, since, store.clock.now());
-    if (finding === 'spare' || isAbandoned || (choice === 'remove' && finding !== 'stray')) {
-      link.report(total < FILES_WORTH_SHOWING ? null : { task: 'clearing', share: examined++ / total });
+    if (finding === 'redundant' || isAbandoned || (choice === 'remove' && finding !== 'stray')) {
+      sync.report(total < FILES_WORTH_SHOWING ? null : { task: 'clearing', share: examined++ / total });
       return folder.inner.remove(name);
     }
     if (codec) kept[name] = { finding, size, since };
@@ -79,7 +79,7 @@ export async function clearOldFiles(link: Link, depth: Depth, choice?: OldFileCh
     const known = before?.kept[file.name];
     const isSettled = !choice && known?.size === file.size && !EXAMINED_AGAIN[depth].includes(known.finding);
     const terms = { isLate: !early.includes(file.name), isWanted: choice === 'merge' };
-    await settle(file, async (old) => (isSettled ? known.finding : examineRecords(link, old, terms)));
+    await settle(file, async (old) => (isSettled ? known.finding : examineRecords(sync, old, terms)));
   }
 
   const isWrittenBack = Object.values(kept).some((one) => one?.finding === 'writtenBack');
@@ -91,15 +91,15 @@ export async function clearOldFiles(link: Link, depth: Depth, choice?: OldFileCh
     await settle(file, async (old) => {
       const hash = mediaHashIn(await old.codec.decodeName(old.name))!;
       if (isWrittenBack || (mayBeNamed && !named.has(hash))) return 'unmerged';
-      const finding = present.has(hash) || !named.has(hash) ? 'spare' : await carryMedia(link, old, hash);
-      if (finding === 'spare') present.add(hash);
+      const finding = present.has(hash) || !named.has(hash) ? 'redundant' : await carryMedia(sync, old, hash);
+      if (finding === 'redundant') present.add(hash);
       return finding;
     });
   }
-  for (const file of backups) await settle(file, (old) => carryBackup(link, old));
+  for (const file of backups) await settle(file, (old) => carryBackup(sync, old));
 
   const findings = { setting: { generation: setting.generation, keyId: setting.keyId }, early, kept };
   if (!dequal(findings, stored)) await store.write(({ sql }) => writeLocal(sql, FINDINGS, findings));
-  link.report(null);
+  sync.report(null);
   return left;
 }

@@ -9,7 +9,7 @@ import { FolderFailure, type FolderFile, type SyncFolder } from '@/platform/sync
 import { encryptingCodec, PLAIN, type FileCodec } from './file-codec';
 import { keyIdOf } from './key-text';
 import { findKey, keepKey, type KeyTools } from './keyring';
-import { announceOff, isVouchedFor } from './off-notice';
+import { announceOff, isAuthentic } from './off-notice';
 import { compareSettings, NEVER_ENCRYPTED, settingIn, tagOf, type Setting } from './setting';
 
 const SETTING = 'sync.encryption';
@@ -136,7 +136,9 @@ export class EncryptingFolder implements SyncFolder {
     });
   }
 
-  /** Null if this device lacks the key. A key is good for one generation, so a forged name can't bring an old one back. */
+  /**
+   * Null if this device lacks the key. A key is good for one generation, so a forged name can't bring an old one back.
+   */
   async codecFor(setting: Setting): Promise<FileCodec | null> {
     const tag = tagOf(setting);
     const key = !this.codecs.has(tag) && (await findKey(this.tools, setting.keyId!));
@@ -171,7 +173,7 @@ export class EncryptingFolder implements SyncFolder {
     if (this.setting.keyId !== null) await this.adopt(latestOf(announced.filter(({ keyId }) => keyId !== null)));
     const { keyId } = this.setting;
     const endsEncryption = keyId !== null && compareSettings(latest, this.setting) > 0;
-    if (endsEncryption && !(await isVouchedFor(this.tools, this.inner, files, latest, keyId)))
+    if (endsEncryption && !(await isAuthentic(this.tools, this.inner, files, latest, keyId)))
       throw new AwaitingUser('turnedOff');
     await this.adopt(latest);
   }

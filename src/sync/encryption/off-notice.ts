@@ -16,7 +16,7 @@ const noticesOf = (off: Setting, files: readonly FolderFile[]): FolderFile[] =>
   files.filter(({ name }) => name.startsWith(`${offNoticeOf(off)}-`));
 
 /** Whether a device that has this key announced the setting. */
-export async function isVouchedFor(
+export async function isAuthentic(
   tools: KeyTools,
   folder: SyncFolder,
   files: readonly FolderFile[],
@@ -34,7 +34,7 @@ export async function isVouchedFor(
   return false;
 }
 
-/** Writes the notice, unless the folder has a whole one. Without the retired key, it vouches for nothing. */
+/** Writes the notice, unless the folder has a whole one. Without the retired key, no other device can verify it. */
 export async function announceOff(
   tools: KeyTools,
   folder: SyncFolder,

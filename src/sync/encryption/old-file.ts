@@ -5,8 +5,9 @@ import { judgeVersions } from '@/lib/records/merging';
 import { fieldsOf, idsOf } from '@/lib/records/version';
 import type { FolderFile } from '@/platform/sync-folder/types';
 import { readInBatches, type VersionBatch } from '@/sync/batches';
+import type { SyncContext } from '@/sync/context';
+import { newFileId, readBytes, readRecordsFile, type FolderReader } from '@/sync/folder-files';
 import { tombstonesOver } from '@/sync/foreign';
-import { newFileId, readBytes, readRecordsFile, type FolderReader, type Link } from '@/sync/link';
 import { VERSION } from '@/sync/records-file';
 
 import type { FileCodec } from './file-codec';
@@ -16,33 +17,33 @@ export interface OldFile extends FolderFile {
   codec: FileCodec;
 }
 
-/** Only a `spare` file is removed: the folder has all that it holds under the current setting. */
-export type Finding = 'spare' | 'unmerged' | 'writtenBack' | 'unreadable' | 'stray';
+/** Only a `redundant` file is removed: the folder has all that it holds under the current setting. */
+export type Finding = 'redundant' | 'unmerged' | 'writtenBack' | 'unreadable' | 'stray';
 
 const ZIP_END = { signature: [0x50, 0x4b, 5, 6], length: 22 };
 
-function readerOf(link: Link, { codec }: OldFile): FolderReader {
+function readerOf(sync: SyncContext, { codec }: OldFile): FolderReader {
   const read = async (name: string): Promise<Uint8Array | null> => {
-    const bytes = await link.folder.inner.read(name);
+    const bytes = await sync.folder.inner.read(name);
     return bytes && codec.decode(bytes);
   };
-  return { ...link, folder: { read } };
+  return { ...sync, folder: { read } };
 }
 
 /** Writes an old file's content under the current setting, if it is whole. */
 async function carryOver(
-  link: Link,
+  sync: SyncContext,
   file: OldFile,
   name: string,
   isWhole: (bytes: Uint8Array) => boolean | Promise<boolean> = () => true,
 ): Promise<Finding> {
-  const bytes = await readBytes(readerOf(link, file), file);
+  const bytes = await readBytes(readerOf(sync, file), file);
   if (typeof bytes === 'string' || !(await isWhole(bytes))) return 'unreadable';
-  await link.folder.write(name, bytes);
-  return 'spare';
+  await sync.folder.write(name, bytes);
+  return 'redundant';
 }
 
-async function holdsNews({ sql }: Reader, batch: VersionBatch): Promise<boolean> {
+async function hasUnmergedChanges({ sql }: Reader, batch: VersionBatch): Promise<boolean> {
   for (const [storedType, versions] of batch) {
     const ours = new Map((await readReleasedVersions(sql, storedType, idsOf(versions))).map((one) => [one.id, one]));
     const erased = storedType === 'foreign' ? await tombstonesOver(sql, versions) : undefined;
@@ -56,38 +57,42 @@ async function holdsNews({ sql }: Reader, batch: VersionBatch): Promise<boolean>
   return false;
 }
 
-interface Terms {
+interface Circumstances {
   /** It came after the change. Release 1.0 writes back whatever is removed, so removing its files is of no use. */
   isLate: boolean;
   /** The user has asked for it to be merged. */
   isWanted: boolean;
 }
 
-export async function examineRecords(link: Link, file: OldFile, { isLate, isWanted }: Terms): Promise<Finding> {
-  const { store } = link;
-  const content = await readRecordsFile(readerOf(link, file), file);
+export async function examineRecords(
+  sync: SyncContext,
+  file: OldFile,
+  { isLate, isWanted }: Circumstances,
+): Promise<Finding> {
+  const { store } = sync;
+  const content = await readRecordsFile(readerOf(sync, file), file);
   if (content === 'newer') return 'unmerged';
   if (typeof content === 'string') return isNamedAsRecords(file.name) ? 'unreadable' : 'stray';
   if (isLate && !isWanted && content.header.version !== VERSION) return 'writtenBack';
-  if (!(await readInBatches(store, content.records, holdsNews))) return 'spare';
+  if (!(await readInBatches(store, content.records, hasUnmergedChanges))) return 'redundant';
   if (!isWanted) return 'unmerged';
-  return carryOver(link, file, recordsFileName(store.deviceId, store.clock.now(), newFileId(link)));
+  return carryOver(sync, file, recordsFileName(store.deviceId, store.clock.now(), newFileId(sync)));
 }
 
-export function carryMedia(link: Link, file: OldFile, hash: string): Promise<Finding> {
-  const name = mediaFileName(link.store.deviceId, hash, newFileId(link));
-  return carryOver(link, file, name, async (bytes) => (await link.crypto.sha256(bytes)) === hash);
+export function carryMedia(sync: SyncContext, file: OldFile, hash: string): Promise<Finding> {
+  const name = mediaFileName(sync.store.deviceId, hash, newFileId(sync));
+  return carryOver(sync, file, name, async (bytes) => (await sync.crypto.sha256(bytes)) === hash);
 }
 
-export async function carryBackup(link: Link, file: OldFile): Promise<Finding> {
+export async function carryBackup(sync: SyncContext, file: OldFile): Promise<Finding> {
   const backup = dailyBackupIn(file.name);
-  const trusted = new Map(link.fileIndex.all().flatMap(({ name, size }) => (size ? [[name, size] as const] : [])));
-  const copies = (await link.folder.list(trusted)).filter(({ name }) => dailyBackupIn(name) === backup);
-  if (copies.some(({ size }) => size && size === file.codec.decodeSize(file.size ?? 0))) return 'spare';
-  const finding = await carryOver(link, file, `${backup}-${newFileId(link)}.zip`, (bytes) =>
+  const trusted = new Map(sync.fileIndex.all().flatMap(({ name, size }) => (size ? [[name, size] as const] : [])));
+  const copies = (await sync.folder.list(trusted)).filter(({ name }) => dailyBackupIn(name) === backup);
+  if (copies.some(({ size }) => size && size === file.codec.decodeSize(file.size ?? 0))) return 'redundant';
+  const finding = await carryOver(sync, file, `${backup}-${newFileId(sync)}.zip`, (bytes) =>
     ZIP_END.signature.every((byte, index) => bytes.at(index - ZIP_END.length) === byte),
   );
   // A crash may have cut an earlier copy short.
-  if (finding === 'spare') for (const { name } of copies) await link.folder.remove(name);
+  if (finding === 'redundant') for (const { name } of copies) await sync.folder.remove(name);
   return finding;
 }

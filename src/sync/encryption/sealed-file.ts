@@ -4,12 +4,13 @@ import { gzipSync, strFromU8, strToU8 } from 'fflate';
 import { MESSAGE_OVERHEAD, type Crypto } from '@/platform/crypto/types';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Produce } from '@/platform/files/types';
+import { FORMAT } from '@/sync/records-file';
 
 import type { HeldKey } from './keyring';
 
 // An encrypted file is a readable header line and a run of encrypted chunks. Each is an uncompressed gzip member, so
 // any release can read the version, and a chunk can be found without reading those before it. Only the last chunk is
-// short, which is how a file that ends early is told.
+// short, so a file that ends early is noticed.
 
 const VERSION = 3;
 /** With its nonce and tag, a chunk fits one uncompressed block of gzip. */
@@ -19,7 +20,7 @@ const CHUNK_OVERHEAD = MEMBER.head + MESSAGE_OVERHEAD + MEMBER.tail;
 const FRAME = CHUNK + CHUNK_OVERHEAD;
 
 const headerLine = (key: string, id: string): string =>
-  `${JSON.stringify({ format: 'notchbook-sync', version: VERSION, key, id })}\n`;
+  `${JSON.stringify({ format: FORMAT, version: VERSION, key, id })}\n`;
 const HEADER_START = /^\{"format":"notchbook-sync","version":(\d+),"key":"([0-9a-f]{8})"/;
 const HEADER_SIZE = MEMBER.head + headerLine('0'.repeat(8), '0'.repeat(32)).length + MEMBER.tail;
 

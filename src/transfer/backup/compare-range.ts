@@ -4,7 +4,7 @@ import type { Reader } from '@/db/reader';
 import { readVersionsWithin, type IdRange } from '@/db/repos/backup';
 import type { Version } from '@/lib/records/version';
 
-import { planRecords, type Pair, type RecordPlan, type Scope } from './record-plans';
+import { planRecords, type Pair, type RecordPlan, type PlanScope } from './record-plans';
 
 interface Compared {
   range: IdRange;
@@ -31,7 +31,7 @@ const endedBy = (range: IdRange, versions: readonly Version[], size: number): Id
  */
 export async function compareRange(
   reader: Reader,
-  scope: Scope,
+  scope: PlanScope,
   whole: IdRange,
   inBackup: readonly Version[],
   size: number,

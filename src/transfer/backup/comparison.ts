@@ -94,7 +94,7 @@ export async function compareBackup(
       for (let left: IdRange | null = ids; left;) {
         const whole: IdRange = left;
         const { range, plans, rest } = await store.read((reader) =>
-          // Trackers' plans depend on each other, so the catalog is cut alike on every device.
+          // Trackers' plans depend on each other, so the catalog's ranges must not depend on this device's speed.
           sized(
             (size) => compareRange(reader, scope, whole, theirs, isResident(type) ? BATCH_SIZES.most : size),
             (compared) => compared.rest !== null,

@@ -1,14 +1,13 @@
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
 import { readLocal, writeLocal } from '@/db/repos/local-state';
-import { readErasures } from '@/db/repos/sync-leftovers';
 import { groupBy } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
 import { dateAt } from '@/lib/time/days';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Write } from '@/platform/files/types';
 import type { SyncFolder } from '@/platform/sync-folder/types';
-import { hasPassed, OTHERS_FIRST_TIME } from '@/sync/limits';
+import { erasuresDue } from '@/sync/sweep-erased';
 import { unwatched } from '@/transfer/progress';
 
 import { explainReading, refusal, type BackupDevice } from './format';
@@ -87,10 +86,8 @@ async function scrubFile(device: BackupDevice, folder: SyncFolder, file: DailyFi
 /** Takes erased content out of each backup in the folder. Returns false if some must be looked at again later. */
 async function scrubFiles(device: BackupDevice, folder: SyncFolder): Promise<boolean> {
   const { store } = device;
-  const { count, ownCount, lastAt } = await store.read(({ sql }) => readErasures(sql));
+  const { count, due } = await erasuresDue(store);
   if (count === 0) return true;
-  // The device that erased goes first, so that the others need not all rewrite the same files.
-  const due = hasPassed(OTHERS_FIRST_TIME, lastAt, store.clock.now()) ? count : ownCount;
   const known = await store.read(({ sql }) => readLocal<CleanFiles>(sql, CLEAN_FILES));
   const files = await listFiles(folder);
   const clean: CleanFiles = Object.fromEntries(files.map(({ name }) => [name, known?.[name]]));

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import * as v from 'valibot';
 
-import { MEDIA_TYPES } from '@/db/repos/sync-leftovers';
+import { MEDIA_TYPES } from '@/db/repos/media';
 import { SYNCED_STORED_TYPES } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { instant, mediaHash } from '@/lib/records/fields';

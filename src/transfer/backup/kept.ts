@@ -21,7 +21,9 @@ export interface KeptBackup {
 
 export const newestFirst = (a: KeptBackup, b: KeptBackup): number => b.createdAt - a.createdAt;
 
-/** All but the `count` nearest to now. Going by age alone, those dated ahead by a wrong clock would crowd out the rest. */
+/**
+ * All but the `count` nearest to now. Going by age alone, those dated ahead by a wrong clock would crowd out the rest.
+ */
 export const surplusOf = <Item>(items: Iterable<Item>, count: number, ageOf: (item: Item) => number): Item[] =>
   [...items].sort((a, b) => Math.abs(ageOf(a)) - Math.abs(ageOf(b))).slice(count);
 

@@ -15,7 +15,10 @@ const MARK = '!';
 /** The records that go by a new id, as `idKey` names them. */
 export type Renamed = Set<string>;
 
-/** A position or a place has the id of its record and follows it. That must not also work the other way round. */
+/**
+ * A place has its entry's id and is renamed with it. Its key has its type, so that renaming it doesn't rename the
+ * entry.
+ */
 export const idKey = (type: RecordType, id: string): string =>
   'ownerId' in RECORDS[type].fields ? `${type}/${id}` : id;
 

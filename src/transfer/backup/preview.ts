@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-import { readMediaToSync } from '@/db/repos/sync-leftovers';
+import { readMediaToSync } from '@/db/repos/media';
 import type { Problem } from '@/lib/text/problem';
 import type { TypedVersion } from '@/sync/record-line';
 import { counting, type Progress } from '@/transfer/progress';

@@ -29,7 +29,7 @@ export interface RecordPlan {
 }
 
 /** What a record's plan depends on, beside its own two versions. */
-export interface Scope {
+export interface PlanScope {
   type: RecordType;
   signer: string;
   /** The backup's trackers that are not deleted. "Replace everything" deletes all others. */
@@ -41,7 +41,7 @@ export interface Scope {
 /** A record's version on this device and in the backup. */
 export type Pair = { ours: Version; theirs?: Version } | { ours?: undefined; theirs: Version };
 
-interface CompareContext extends Scope {
+interface CompareContext extends PlanScope {
   catalog: Catalog;
   now: number;
 }
@@ -71,7 +71,7 @@ function mergedIds(merge: Version): string[] {
   return [fromId, intoId];
 }
 
-/** Whether a connected, deleted or erased tracker's entries need this record to keep their meaning or their home. */
+/** Whether the entries of a connected, deleted or erased tracker depend on this unit, merge or relabel. */
 function isStillNeeded({ type, catalog }: CompareContext, ours: Version): boolean {
   if (type === 'unit') return [...catalog.records.connectedTracker.values()].some(({ unitId }) => unitId === ours.id);
   if (type === 'merge') {
@@ -82,7 +82,9 @@ function isStillNeeded({ type, catalog }: CompareContext, ours: Version): boolea
   return type === 'relabel' && fieldsOf(type, ours).trackerIds.every((id) => catalog.trackerById.get(id)?.deletedAt);
 }
 
-/** A merge or relabel that the backup lacks is undone along with the name and unit that it gave the backup's trackers. */
+/**
+ * A merge or relabel that the backup lacks is undone along with the name and unit that it gave the backup's trackers.
+ */
 function undoneWithTrackers(context: CompareContext, ours: Version): Version | undefined {
   const { type } = context;
   const isRestored = (id: string): boolean =>
@@ -131,7 +133,7 @@ function parentIdOf({ ours, theirs }: Pair): string {
 }
 
 /** Returns a plan for each record whose two versions differ. */
-export async function planRecords(reader: Reader, scope: Scope, all: readonly Pair[]): Promise<RecordPlan[]> {
+export async function planRecords(reader: Reader, scope: PlanScope, all: readonly Pair[]): Promise<RecordPlan[]> {
   const { sql, catalog, clock } = reader;
   const { type, trackerIds } = scope;
   const pairs = all.filter((pair) => differs(type, pair));

@@ -143,7 +143,9 @@ async function apply(
   }, options);
 }
 
-/** Takes a safety backup, then does either all of what the preview says or none of it. Returns the safety backup's time. */
+/**
+ * Takes a safety backup, then does either all of what the preview says or none of it. Returns the safety backup's time.
+ */
 export function restore(
   job: Job,
   device: BackupDevice,

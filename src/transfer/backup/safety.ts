@@ -1,4 +1,4 @@
-import { readErasures } from '@/db/repos/sync-leftovers';
+import { readErasures } from '@/db/repos/erasures';
 import type { Progress } from '@/transfer/progress';
 
 import { explainStorage, type BackupDevice } from './format';

@@ -1,4 +1,4 @@
-import { readErasures } from '@/db/repos/sync-leftovers';
+import { readErasures } from '@/db/repos/erasures';
 import { serialQueue } from '@/lib/async/serial-queue';
 import { Problem } from '@/lib/text/problem';
 import { dayOf, MINUTE, momentNow } from '@/lib/time/days';

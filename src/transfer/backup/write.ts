@@ -4,7 +4,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import { pageReader } from '@/db/batches';
 import { countVersions } from '@/db/repos/backup';
 import { isAnyReplaced } from '@/db/repos/jobs';
-import { readMediaToSync } from '@/db/repos/sync-leftovers';
+import { readMediaToSync } from '@/db/repos/media';
 import { pageVersions, type StoredType } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { BATCH_SIZES } from '@/lib/async/batch-sizer';
@@ -98,7 +98,9 @@ export class BackupWriter {
   }
 }
 
-/** Returns a function that reads the next part's records. Parts are the same size however small a device's pages are. */
+/**
+ * Returns a function that reads the next part's records. Parts are the same size however small a device's pages are.
+ */
 function partReader(store: Store, storedType: StoredType): () => Promise<TypedVersion[]> {
   const nextPage = pageReader<TypedVersion>(store, async ({ sql }, last, size) => {
     // What a job has changed so far is held, and would be missing from the backup.

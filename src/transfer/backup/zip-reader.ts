@@ -38,6 +38,9 @@ function numberAt(bytes: Uint8Array, at: number, length: 2 | 4 | 8): number {
   return value;
 }
 
+export const startsAsZip = (bytes: Uint8Array): boolean =>
+  bytes.length >= 4 && numberAt(bytes, 0, 4) === MEMBER_HEADER.signature;
+
 async function bytesAt(file: ZipFile, start: number, length: number): Promise<Uint8Array> {
   if (start + length > file.size) throw refusal('corrupt');
   return file.read(start, start + length).catch(explainReading);
@@ -74,7 +77,7 @@ function widened(numbers: number[], extra: Uint8Array): number[] {
 export async function listMembers(file: ZipFile): Promise<Member[]> {
   if (file.size > MAX_BACKUP_BYTES) throw tooLarge();
   if (file.size < 4) throw refusal('cutShort');
-  if (numberAt(await bytesAt(file, 0, 4), 0, 4) !== MEMBER_HEADER.signature) throw refusal('notBackup');
+  if (!startsAsZip(await bytesAt(file, 0, 4))) throw refusal('notBackup');
   const { count, length, start } = await findIndex(file);
   if (count > MAX_MEMBERS || length > MAX_FILE_BYTES) throw tooLarge();
 

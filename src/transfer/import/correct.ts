@@ -2,8 +2,8 @@ import { editHeld } from '@/actions/jobs';
 import { writeInSteps } from '@/db/batches';
 import type { Change, Patch, Transaction } from '@/db/transaction';
 import { eachPaced } from '@/lib/async/pacer';
-import { kindOf } from '@/lib/kinds';
 import { cleanText } from '@/lib/entries/rules';
+import { kindOf } from '@/lib/kinds';
 
 import type { Job } from '../job';
 import type { Correction } from './matching/corrections';
@@ -29,7 +29,10 @@ const sessionPatchFor = ({ row: { at, utcOffset, note }, entry, of }: Correction
   ...(of.includes('note') && !entry.note && { note: cleanText(note) }),
 });
 
-/** Changes what the user already had: corrected entries, their check-ins, and entries that join one. Returns what would undo it. */
+/**
+ * Changes what the user already had: corrected entries, their check-ins, and entries that join one. Returns what would
+ * undo it.
+ */
 export async function writeCorrections(
   { store, name }: Job,
   corrections: readonly Correction[],

@@ -36,7 +36,10 @@ function noteNeeds({ labels, newUnits }: Outcome, { target, value, unit }: FileE
   if (unit.newUnit) newUnits.add(unit);
 }
 
-/** Adds to the plan the entries and corrections that the user doesn't have yet and that are within their tracker's range. */
+/**
+ * Adds to the plan the entries and corrections that the user doesn't have yet and that are within their tracker's
+ * range.
+ */
 export async function keepNew(
   plan: Plan,
   entries: readonly FileEntry[],

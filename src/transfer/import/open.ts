@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { Problem } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
+import { startsAsZip } from '@/transfer/backup/zip-reader';
 
 import { textSheet } from './files/delimited';
 import { decodeText } from './files/text';
@@ -12,12 +13,8 @@ import { isLoopPart, openLoop } from './readers/loop';
 import { openSheets } from './tables/contents';
 import type { ImportFile } from './types';
 
-const startsWith = (bytes: Uint8Array, signature: string): boolean =>
-  String.fromCharCode(...bytes.subarray(0, signature.length)) === signature;
-
-const ZIP = 'PK\x03\x04';
 /** An .xls file, or an .xlsx with a password. */
-const OLD_OFFICE = '\xd0\xcf\x11\xe0';
+const isOldOffice = (head: Uint8Array): boolean => String.fromCharCode(...head) === '\xd0\xcf\x11\xe0';
 
 function refuseLarger(size: number, max: number): void {
   if (size > max * MEGABYTE) throw new Problem('importing.problem.tooLarge', { max });
@@ -28,9 +25,9 @@ async function readWithinLimit(file: IncomingFile): Promise<Uint8Array> {
     throw new Problem('importing.problem.unreadable', undefined, { cause });
   };
   const head = await file.read(0, 4).catch(unreadable);
-  if (startsWith(head, OLD_OFFICE)) throw new Problem('importing.problem.otherWorkbook');
+  if (isOldOffice(head)) throw new Problem('importing.problem.otherWorkbook');
   if (/\.xls[xm]$/i.test(file.name)) refuseLarger(file.size, MAX_WORKBOOK_MEGABYTES);
-  refuseLarger(file.size, startsWith(head, ZIP) ? MAX_ZIP_MEGABYTES : MAX_FILE_MEGABYTES);
+  refuseLarger(file.size, startsAsZip(head) ? MAX_ZIP_MEGABYTES : MAX_FILE_MEGABYTES);
   return file.read().catch(unreadable);
 }
 
@@ -48,7 +45,7 @@ async function openZip(bytes: Uint8Array, fileName: string): Promise<ImportFile>
 /** Opens a file, or cells pasted from a spreadsheet. It throws a `Problem` if nothing in it can be imported. */
 export async function openImportFile(input: IncomingFile | string): Promise<ImportFile> {
   const [bytes, name] = typeof input === 'string' ? [strToU8(input), ''] : [await readWithinLimit(input), input.name];
-  if (startsWith(bytes, ZIP)) return openZip(bytes, name);
+  if (startsAsZip(bytes)) return openZip(bytes, name);
   const { sheet, likelyMark } = await textSheet(await decodeText(bytes), name);
   return openSheets([sheet], likelyMark);
 }

@@ -59,7 +59,7 @@ export interface Plan {
   corrections: Correction[];
   badRows: BadRows;
   /** The answers to keep for the next file of this shape. */
-  lasting: { shape: string; answers: Answers };
+  remembered: { shape: string; answers: Answers };
 }
 
 export const countSkippedDays = ({ outcomes }: Plan): number =>

@@ -11,7 +11,7 @@ import { followTrackers, followUnits } from './matching/follow';
 import { matchRows } from './matching/match';
 import { answersFor, recallAnswers } from './matching/recall';
 import { Outcome, type Plan } from './outcome';
-import { ONCE, Questions, type Answers } from './questions';
+import { THIS_FILE_ONLY, Questions, type Answers } from './questions';
 import { chooseCheckins } from './trackers/checkins';
 import { surveyFile, type Survey } from './trackers/survey';
 import { chooseTargets, type TargetChoice } from './trackers/targets';
@@ -61,7 +61,12 @@ function recallConventions(file: Surveyed, choices: Required<Choices>, given: An
   });
 }
 
-async function planWith(file: Surveyed, choices: Choices, lasting: Plan['lasting'], progress: Progress): Promise<Plan> {
+async function planWith(
+  file: Surveyed,
+  choices: Choices,
+  remembered: Plan['remembered'],
+  progress: Progress,
+): Promise<Plan> {
   const { store, contents } = file;
   const setup = await setUp(file, choices);
   const { context, targets, checkins } = setup;
@@ -69,7 +74,7 @@ async function planWith(file: Surveyed, choices: Choices, lasting: Plan['lasting
   const matching = await matchRows(store, entries, targets, context);
   const outcomes = new Map(targets.map((target) => [target, new Outcome()]));
   const { asked: questions } = context.questions;
-  const plan: Plan = { contents, questions, outcomes, checkins, additions: [], corrections: [], badRows, lasting };
+  const plan: Plan = { contents, questions, outcomes, checkins, additions: [], corrections: [], badRows, remembered };
   await keepNew(plan, entries, matching, context);
   keepNewSkips(plan, skips, context.catalog);
   return plan;
@@ -84,18 +89,21 @@ export async function planImport(
 ): Promise<Plan> {
   const format = { t, locale, catalog: store.catalog };
   const known = { ...settingValue(store.catalog.records, answersFor(shape)), ...given };
-  const lasting = { shape, answers: Object.fromEntries(Object.entries(known).filter(([id]) => !id.startsWith(ONCE))) };
+  const remembered = {
+    shape,
+    answers: Object.fromEntries(Object.entries(known).filter(([id]) => !id.startsWith(THIS_FILE_ONLY))),
+  };
   const questions = new Questions(known);
   const contents = contentsFor({ ...format, questions });
   const file = { store, contents, format, survey: await surveyFile(contents, between(progress, 0, 0.3)) };
 
   const targets = new Map(chosen);
   const answers = { ...known, ...(await recallConventions(file, { answers: known, targets }, given)) };
-  let plan = await planWith(file, { answers, targets }, lasting, progress);
+  let plan = await planWith(file, { answers, targets }, remembered, progress);
   for (const follow of [followTrackers, followUnits]) {
     const changes = follow(plan, targets, { ...format, format: contents.format, questions });
     for (const [id, change] of changes) targets.set(id, { ...targets.get(id), ...change });
-    if (changes.length > 0) plan = await planWith(file, { answers, targets }, lasting, progress);
+    if (changes.length > 0) plan = await planWith(file, { answers, targets }, remembered, progress);
   }
   // Faults in the file come first, or the limit's many rows would bury them.
   plan.badRows.listed.sort((a, b) => a.line - b.line);

@@ -12,7 +12,7 @@ export interface Question<Value extends string = string> {
 }
 
 /** Starts the id of a question about one file alone. Other answers also hold for later files with the same headers. */
-export const ONCE = 'once:';
+export const THIS_FILE_ONLY = 'once:';
 
 /** Collects the questions that come up while a file is read. */
 export class Questions {

@@ -89,7 +89,8 @@ test('rows join the tracker of their name in their own unit, within its range, a
 
 test('rows past the tracker limit are listed, and leaving a column out or remapping it makes room', async () => {
   const store = await openStore();
-  for (let place = 0; place < 9; place++) await act(store, createTracker, { name: `Old ${place}`, kind: 'number' });
+  for (let place = 0; place < 9; place++)
+    await act(store, createTracker, { name: `OldEntry ${place}`, kind: 'number' });
   const sheet = 'date,Tea,Milk,Soda\n2025-01-20,1,2,3';
   const { badRows } = await planFor(store, sheet);
   expect(badRows.listed).toMatchObject(
@@ -102,7 +103,7 @@ test('rows past the tracker limit are listed, and leaving a column out or remapp
     ['soda', { name: 'Cola', unit: { unitId: 'glass' } }],
   ]);
   await importInto(store, sheet, { targets });
-  expect(await entryLines(store)).toEqual(['Old 0 | 2025-01-20 12:00 | 2', 'Cola | 2025-01-20 12:00 | 3 glass']);
+  expect(await entryLines(store)).toEqual(['OldEntry 0 | 2025-01-20 12:00 | 2', 'Cola | 2025-01-20 12:00 | 3 glass']);
 });
 
 test('sync sees nothing of an import until it is complete', async () => {

@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import { addImported, importedVersion } from '@/actions/imports';
 import { changeSetting } from '@/actions/settings';
 import { inSteps } from '@/db/batches';
-import type { IdRange, ImportReceipt } from '@/db/repos/jobs';
+import type { IdSequence, ImportReceipt } from '@/db/repos/jobs';
 import type { Batch } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
 import { batchSizer } from '@/lib/async/batch-sizer';
@@ -22,7 +22,7 @@ import { createCheckins, createTargets, entryFields, extendCheckins, sessionFiel
 function adding<T extends 'entry' | 'session'>(
   { store }: Job,
   type: T,
-  ids: IdRange,
+  ids: IdSequence,
   fieldsAt: (tx: Transaction, index: number) => NewFields<T>,
   advance: (records: number) => void,
 ): Batch {
@@ -46,7 +46,7 @@ function adding<T extends 'entry' | 'session'>(
 
 async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<ImportReceipt> {
   const { store } = job;
-  const { additions, lasting } = plan;
+  const { additions, remembered } = plan;
   const held = { heldBy: job.name };
   const visits = [...new Set(additions.flatMap(({ visit }) => (visit && visit.sessionId === undefined ? visit : [])))];
   const { result, changes } = await store.write(async (tx) => {
@@ -73,8 +73,8 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
 
   const { changes: extended } = await store.write(async (tx) => {
     await extendCheckins(tx, plan, ids);
-    if (Object.keys(lasting.answers).length > 0)
-      await tx.beyondUndo(() => changeSetting(tx, answersFor(lasting.shape), lasting.answers));
+    if (Object.keys(remembered.answers).length > 0)
+      await tx.beyondUndo(() => changeSetting(tx, answersFor(remembered.shape), remembered.answers));
     await job.complete(tx);
   });
   return {

@@ -3,7 +3,7 @@ import { range } from 'd3-array';
 import { removeUntouched, removeUnused, setSessionsUndone, setUndone } from '@/actions/imports';
 import { revert } from '@/actions/undo';
 import { inSteps, writeInSteps } from '@/db/batches';
-import { readJournal, removeJournal, writeJournal, type IdRange, type ImportReceipt } from '@/db/repos/jobs';
+import { readJournal, removeJournal, writeJournal, type IdSequence, type ImportReceipt } from '@/db/repos/jobs';
 import type { Batch, Store } from '@/db/store';
 import type { Change, Transaction } from '@/db/transaction';
 import { batchSizer } from '@/lib/async/batch-sizer';
@@ -15,7 +15,7 @@ import { idAt } from './ids';
 /** A batch that goes through some of an import's records. `work` gets the ids of each step. */
 function visiting(
   { clock }: Store,
-  ids: IdRange,
+  ids: IdSequence,
   progress: Progress,
   work: (tx: Transaction, some: string[]) => Promise<void>,
 ): Batch {
@@ -40,7 +40,9 @@ async function revertHistory(store: Store, changes: readonly Change[]): Promise<
   return reverted.flat();
 }
 
-/** Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back. */
+/**
+ * Deletes an import's entries and check-in runs at one time, so that each run is listed as one. Null brings them back.
+ */
 function setAllUndone(store: Store, receipt: ImportReceipt, at: number | null, progress: Progress): Promise<void> {
   const { count, sessions, made } = receipt;
   const batches: Batch[] = [];

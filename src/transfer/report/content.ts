@@ -11,7 +11,7 @@ import { loadSeries } from '@/db/repos/series';
 import { loadKeptDays } from '@/db/repos/streaks';
 import type { Pair, Tracker } from '@/lib/catalog';
 import { chartModel } from '@/lib/charts';
-import type { ChartModel } from '@/lib/charts/model';
+import type { ChartContext, ChartModel } from '@/lib/charts/model';
 import { MOST_CHOSEN_DAYS, timelineOf, type Timeline } from '@/lib/charts/timeline';
 import type { Checkin } from '@/lib/checkins/checkins';
 import { pairOf } from '@/lib/checkins/pairs';
@@ -122,17 +122,29 @@ async function listResults(reader: Reader, job: ReportJob, tracker: Tracker, roo
   return { rows, whole: { ...range, totals, value: average } };
 }
 
+/** A report's charts are trends that have no period of their own. */
+export function chartContextOf({ formatContext, calendar, theme }: ReportJob, trackers: Tracker[]): ChartContext {
+  return {
+    ...formatContext,
+    calendar,
+    theme,
+    trackers,
+    period: 'all',
+    shift: 0,
+    type: 'trend',
+    view: undefined,
+    compact: false,
+  };
+}
+
 async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Promise<ChartModel | null> {
-  const { formatContext, calendar, theme, range } = job;
-  const timeframe = { calendar, period: 'all', shift: 0 } as const;
+  const { formatContext, calendar, range } = job;
+  const context = chartContextOf(job, [tracker]);
   const timelineFor = async (trackers: readonly Tracker[]): Promise<Timeline> => {
     const { from, to } = await loadHistoryRange(reader, trackers, calendar.today);
     const days = overlap(range, { from: Math.min(from, to + 1 - FEWEST_DAYS), to });
-    return timelineOf(
-      daysIn(days) <= MOST_CHOSEN_DAYS ? { ...timeframe, period: periodBetween(days) } : timeframe,
-      [tracker],
-      days,
-    );
+    const period = daysIn(days) <= MOST_CHOSEN_DAYS ? periodBetween(days) : context.period;
+    return timelineOf({ ...context, period }, [tracker], days);
   };
   const [own, shared] = [await timelineFor([tracker]), await timelineFor(job.trackers)];
   // Share one timeline so that charts can be compared. Only a check-in's report accepts coarser buckets for this.
@@ -140,16 +152,7 @@ async function loadTrend(reader: Reader, job: ReportJob, tracker: Tracker): Prom
   // Nothing from outside the chosen dates may get into a bar.
   const ranges = whole.map((bucket) => overlap(bucket, range));
   const model = chartModel(
-    {
-      ...formatContext,
-      ...timeframe,
-      theme,
-      type: 'trend',
-      view: undefined,
-      trackers: [tracker],
-      compact: false,
-      markers: markersOf(reader.catalog, job.trackers),
-    },
+    { ...context, markers: markersOf(reader.catalog, job.trackers) },
     {
       form: 'trend',
       timeline: { span, ranges },

@@ -14,7 +14,7 @@ export interface Diary {
   sections: ReportSection[];
 }
 
-export interface DiaryRow extends Omit<ReportRow, 'value'> {
+interface DiaryRow extends Omit<ReportRow, 'value'> {
   values: string[];
 }
 

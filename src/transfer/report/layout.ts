@@ -37,7 +37,9 @@ function addTrend(
   addChart(pages, job, chart, height);
 }
 
-/** What matters most comes first: the figures, the first measurement's chart, and what it did by time of day and marker. */
+/**
+ * What matters most comes first: the figures, the first measurement's chart, and what it did by time of day and marker.
+ */
 export function addSections(
   pages: Pages,
   job: ReportJob,

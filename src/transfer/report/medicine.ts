@@ -19,7 +19,7 @@ import type { ReportJob } from './content';
 /** More different amounts than this are measured out, like insulin or salt, and do have a useful average. */
 const MOST_DOSE_SIZES = 4;
 
-/** What was taken of what was due, and the doses themselves: their average may be one that nobody took. */
+/** What was taken of what was due, and each size of dose, since their average may be a dose that nobody took. */
 export async function loadMedicineFigures(
   reader: Reader,
   job: ReportJob,

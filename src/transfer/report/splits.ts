@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import { loadHistoryRange } from '@/db/repos/history-range';
 import { loadSessionPage } from '@/db/repos/sessions';
 import { loadSplit } from '@/db/repos/splits';
-import type { ChartContext, ChartModel } from '@/lib/charts/model';
+import type { ChartModel } from '@/lib/charts/model';
 import { ROW_HEIGHT } from '@/lib/charts/row-plot';
 import { splitModel, splitTrendModel } from '@/lib/charts/split';
 import { timelineOf } from '@/lib/charts/timeline';
@@ -12,7 +12,7 @@ import { measureOf } from '@/lib/kinds';
 import { idsOf } from '@/lib/records/version';
 import { overlapsOf } from '@/lib/stats/spread';
 
-import type { ReportJob } from './content';
+import { chartContextOf, type ReportJob } from './content';
 
 export interface SplitSection {
   title: string;
@@ -23,24 +23,15 @@ export interface SplitSection {
 }
 
 async function loadSection(reader: Reader, job: ReportJob, split: Split): Promise<SplitSection | null> {
-  const { formatContext, calendar, theme } = job;
+  const { formatContext, calendar } = job;
   const { amount, by } = split;
-  const timeframe = { calendar, period: 'all', shift: 0 } as const;
+  const context = chartContextOf(job, [amount, by]);
   const [days] = overlapsOf(job.range, [await loadHistoryRange(reader, [amount], calendar.today)]);
   if (!days) return null;
-  const { span, ranges: whole } = timelineOf(timeframe, [amount], days);
+  const { span, ranges: whole } = timelineOf(context, [amount], days);
   // Nothing from outside the chosen dates may get into a bar.
   const ranges = overlapsOf(job.range, whole);
   const data = { split, timeline: { span, ranges }, parts: await loadSplit(reader, split, ranges) };
-  const context: ChartContext = {
-    ...formatContext,
-    ...timeframe,
-    theme,
-    type: 'trend',
-    view: undefined,
-    trackers: [amount, by],
-    compact: false,
-  };
   const rows = data.parts.some(({ pick }) => pick !== UNANSWERED) && splitModel(context, data);
   if (!rows) return null;
   return {

@@ -22,7 +22,9 @@ function addTable(pages: Pages, titles: readonly string[], widths: readonly numb
   );
 }
 
-/** Every tracker's figures on a line. Each sort has a table of its own, so that a column's title is true of all of it. */
+/**
+ * Every tracker's figures on a line. Each sort has a table of its own, so that a column's title is true of all of it.
+ */
 export function addOverview(
   pages: Pages,
   { formatContext: { t } }: ReportJob,

@@ -53,7 +53,7 @@ function settleMark({ profiles }: Survey, { format, likelyMark }: Contents, cont
   const votesFor = (way: DecimalMark): number => sum(numbers, ({ marks }) => marks.votes[way]);
   const votes = { '.': votesFor('.'), ',': votesFor(',') };
   const ambiguous = numbers.find(({ marks }) => marks.ambiguous)?.marks.ambiguous;
-  // Apps write no thousands marks.
+  // Apps write no thousands marks, so in their files a mark is a decimal mark.
   if (ambiguous && !isSheet(format)) votes[ambiguous.includes(',') ? ',' : '.']++;
   return settle({ votes, ambiguous }, likelyMark ?? locale.decimalMark, questions, (text) => ({
     id: 'decimalMark',

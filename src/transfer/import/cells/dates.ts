@@ -6,7 +6,7 @@ export const DAY_ORDERS = ['dmy', 'mdy'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
 
 /** The day that a cell names in each order, or null where there is no such day. */
-export interface WrittenDate extends ClockTime, Record<DayOrder, Day | null> {
+interface WrittenDate extends ClockTime, Record<DayOrder, Day | null> {
   /** Set for Unix time, which is an instant with no local time. */
   at?: number;
   /** The cell has no year, so its days are in the year that was asked for. */

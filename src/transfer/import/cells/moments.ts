@@ -9,12 +9,15 @@ import { readDate } from './dates';
 import { readOffset, readTime } from './times';
 import { yearCounter } from './years';
 
-export interface RowMoment extends Moment {
+interface RowMoment extends Moment {
   /** The file fixes the instant. Otherwise it gives only what the clock showed. */
   zoned: boolean;
 }
 
-/** Reads when each row happened, in the file's order. A time with no offset is this device's, and a date with no time is noon. */
+/**
+ * Reads when each row happened, in the file's order. A time with no offset is this device's, and a date with no time is
+ * noon.
+ */
 export function momentReader(conventions: Conventions, clock: Clock): (row: FileRow) => RowMoment | Message {
   const { order } = conventions;
   const yearOf = yearCounter(conventions);

@@ -81,7 +81,7 @@ function readerForKind(target: Target, mark: DecimalMark, context: ImportContext
   };
 }
 
-export type ValueReader = (item: Item) => Reading | Message;
+type ValueReader = (item: Item) => Reading | Message;
 
 function valueReader(target: Target, read: (item: Item) => Value | Message, mostKept: number): ValueReader {
   const isText = holdsText(target.tracker);

@@ -2,24 +2,28 @@ import { max, pairs, range, sum } from 'd3-array';
 
 import { DAY, dayFromDate, type Day } from '@/lib/time/days';
 
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import type { AskingContext, FileRow } from '../types';
 import { LEAP_YEAR, readDate, type DayOrder } from './dates';
 
-export const YEAR_QUESTION = `${ONCE}year`;
+export const YEAR_QUESTION = `${THIS_FILE_ONLY}year`;
 
 const YEARS_OFFERED = 25;
 const DAYS_A_YEAR = 366;
 /** A row this many days out of order is a late addition, and not the start of another year. */
 const SLACK = 45;
 
-/** How the rows of a file without years run: the year of the first, and 1 if the later ones are newer or -1 if older. */
+/**
+ * How the rows of a file without years run: the year of the first, and 1 if the later ones are newer or -1 if older.
+ */
 export interface Timeline {
   firstYear: number;
   direction: number;
 }
 
-/** 1 where most steps from one day to the next go forward. A step of nearly a year back is a short one over New Year. */
+/**
+ * 1 where most steps from one day to the next go forward. A step of nearly a year back is a short one over New Year.
+ */
 export function directionOf(days: readonly Day[], yearless: boolean): number {
   const step = (from: Day, to: Day): number => to - from - (yearless ? Math.trunc((to - from) / 270) * DAYS_A_YEAR : 0);
   return sum(pairs(days, step), Math.sign) < 0 ? -1 : 1;
@@ -41,7 +45,10 @@ export function yearCounter({ firstYear, direction }: Timeline): (row: FileRow, 
   };
 }
 
-/** Asks for the year of dates that have none. It assumes the year in a caption, or the latest that has no row in the future. */
+/**
+ * Asks for the year of dates that have none. It assumes the year in a caption, or the latest that has no row in the
+ * future.
+ */
 export function askYear(
   rows: readonly FileRow[],
   { order, today, captions }: { order: DayOrder; today: Day; captions: readonly string[] },

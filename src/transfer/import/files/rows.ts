@@ -1,7 +1,7 @@
 import { Problem } from '@/lib/text/problem';
 
-import type { Papa } from './libraries';
 import { MAX_LINE_LENGTH } from '../limits';
+import type { Papa } from './libraries';
 import type { Row } from './sheet';
 
 export type Parser = typeof Papa;

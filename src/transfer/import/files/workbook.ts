@@ -1,5 +1,6 @@
 import { max, sum } from 'd3-array';
 import readWorkbook from 'read-excel-file/universal';
+
 import { pacer } from '@/lib/async/pacer';
 import { inBatches } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';

@@ -6,7 +6,7 @@ import { editTracker } from '@/actions/trackers';
 import { entryLines, importAfresh, importInto, planFor, visitLines } from '../../../../test/support/importing';
 import { act } from '../../../../test/support/store';
 import { YEAR_QUESTION } from '../cells/years';
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import { redoImport, undoImport } from '../undo';
 
 const sheet = (...rows) => ['Date,Fuel', ...rows.map((row) => `2025-01-${row}`)].join('\n');
@@ -165,7 +165,7 @@ test('any number of rows can be edited or removed, and a file that mostly differ
   };
   expect(await counts((hour, steps) => steps + (hour % 2))).toEqual([0, 6000, 0]);
   expect(await counts((hour, steps) => (hour % 2 ? '' : steps + Number(hour === 50)))).toEqual([0, 1, 0]);
-  expect(await counts((_, steps) => steps + 1000, { [`${ONCE}edited`]: 'correct' })).toEqual([0, 12_000, 1]);
+  expect(await counts((_, steps) => steps + 1000, { [`${THIS_FILE_ONLY}edited`]: 'correct' })).toEqual([0, 12_000, 1]);
 });
 
 test('the rows of a check-in are matched whole, whatever is edited, filled in or put between them', async () => {

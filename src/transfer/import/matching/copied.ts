@@ -16,7 +16,7 @@ import { takeRow, timesByTracker } from './logged';
 const minuteOf = (moment: Moment): number => Math.floor(wallTime(moment) / MINUTE) * MINUTE;
 
 /**
- * Adds to `matches` the rows that are an entry as the table of entries copies it. That gives no seconds and no time zone,
+ * Adds to `matches` the rows that are an entry as the table of entries copies it. That has no seconds or time zone,
  * and shows each amount in the tracker's unit, so a row has neither the instant nor the value that is stored.
  */
 export async function matchCopied(

@@ -8,7 +8,7 @@ import { idsOf } from '@/lib/records/version';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import type { AskingContext } from '../types';
 import { noteEditor, unitEditor, valueEditor, type Editor, type Match } from './differences';
 import type { Earlier } from './earlier';
@@ -95,7 +95,7 @@ export async function findCorrections(
   const answer =
     unexplained.length > 0 &&
     questions.ask({
-      id: `${ONCE}differences`,
+      id: `${THIS_FILE_ONLY}differences`,
       text: t('importing.ask.differences.text', { count: unexplained.length }),
       hint: describeCorrection(unexplained[0], context),
       answers: (['mine', 'file'] as const).map((value) => ({ value, label: t(`importing.ask.differences.${value}`) })),

@@ -15,7 +15,7 @@ export type Editor = 'nobody' | 'file' | 'user' | 'unknown';
 /** An entry that matches a row. One that was logged by hand has no key. */
 export type Match = Saved & Partial<ImportKey & Pick<Earlier, 'edited'>>;
 
-/** A key holds only the length that a text had. Where neither side's has changed, an untouched entry settles it. */
+/** A key holds only a text's length. If neither length has changed and the entry was never edited, the file was. */
 function textEditor(inFile: string, here: string, length: number | undefined, { edited = 1 }: Match): Editor {
   if ((cleanText(inFile) ?? '') === here) return 'nobody';
   if (length !== undefined && inFile.length !== length) return 'file';

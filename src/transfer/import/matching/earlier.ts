@@ -15,7 +15,7 @@ import { parseImportKey, type ImportKey } from './keys';
 /** An entry that an earlier import made. `token` is equal to that of the row that it came from. */
 export type Earlier = Imported & ImportKey & { token: string };
 
-/** The entries that one tracker of an earlier file gave to one of the user's. */
+/** The entries that were imported from one tracker of an earlier file into one of the user's trackers. */
 export interface History {
   tracker: Tracker;
   source: string;
@@ -35,7 +35,9 @@ export interface Agreement {
 
 const TOKENS_KEPT = 3;
 
-/** An export that covers only recent days drops its oldest rows, so entries from before the file's first aren't loaded. */
+/**
+ * An export that covers only recent days drops its oldest rows, so entries from before the file's first aren't loaded.
+ */
 export async function loadEarlierImports(store: Store, entries: readonly FileEntry[]): Promise<History[]> {
   if (entries.length === 0 || store.catalog.trackers.length === 0) return [];
   const from = min(entries, ({ keyTime }) => keyTime)! - DAY;

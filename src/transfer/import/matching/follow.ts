@@ -5,7 +5,7 @@ import { isLoggable } from '@/lib/kinds';
 
 import { looseKey } from '../cells/cells';
 import type { Outcome, Plan } from '../outcome';
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import { bareKey, NAMES } from '../tables/headers';
 import type { Target, TargetChoice } from '../trackers/targets';
 import { unitInName } from '../trackers/units';
@@ -17,7 +17,9 @@ type TargetChoices = ReadonlyMap<string, TargetChoice>;
 /** Returns what to change about some of the file's trackers, by their ids, to go on as an earlier import did. */
 export type Follower = (plan: Plan, choices: TargetChoices, context: ImportContext) => [string, TargetChoice][];
 
-/** Two columns of small counts or of ticks have many equal values by chance, so it takes nearly all, and varied ones. */
+/**
+ * Two columns of small counts or of ticks have many equal values by chance, so it takes nearly all, and varied ones.
+ */
 const isBeyondChance = ({ matched, missing, tokens }: Agreement): boolean =>
   missing * 10 <= matched && (tokens.size > 2 || (tokens.size === 2 && matched > 5));
 
@@ -65,7 +67,7 @@ export const followTrackers: Follower = ({ outcomes }, choices, context) =>
       isSameName && missing === 0
         ? 'same'
         : questions.ask({
-            id: `${ONCE}same ${target.source}`,
+            id: `${THIS_FILE_ONLY}same ${target.source}`,
             text: t('importing.ask.same.text', { name: series.name, tracker: tracker.name }),
             hint: t('importing.ask.same.hint', { count: cells, matched }),
             answers: [

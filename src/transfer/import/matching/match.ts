@@ -5,15 +5,15 @@ import { idsOf } from '@/lib/records/version';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import type { Target } from '../trackers/targets';
 import type { ImportContext } from '../types';
-import { editsIn, findCorrections, type Correction } from './corrections';
 import { matchCopied } from './copied';
+import { editsIn, findCorrections, type Correction } from './corrections';
 import type { Match } from './differences';
 import { compareHistories, isOwnHistory, loadEarlierImports, type Agreement, type History } from './earlier';
 import { matchLogged } from './logged';
-import { cellsOf, pairEdited, pairUnchanged, type Old, type Pair, type Unpaired } from './pairing';
+import { cellsOf, pairEdited, pairUnchanged, type OldEntry, type Pair, type Unpaired } from './pairing';
 
 export interface Matching {
   /** The entry that the user already has for a row. */
@@ -24,16 +24,16 @@ export interface Matching {
 }
 
 /** The earlier entries of each of the file's trackers: those of its name, and those of the name that it had before. */
-async function oldsOf(
+async function oldEntriesOf(
   targets: readonly Target[],
   histories: readonly History[],
   agreements: Matching['agreements'],
-): Promise<Old[]> {
+): Promise<OldEntry[]> {
   const wasReworded = (target: Target, history: History): boolean =>
     target.tracker.id === history.tracker.id &&
     !targets.some(({ source }) => source === history.source) &&
     (agreements.get(target) ?? []).some((agreement) => agreement.history === history);
-  const olds: Old[] = [];
+  const olds: OldEntry[] = [];
   for (const history of histories) {
     const target = targets.find((one) => one.included && (isOwnHistory(one, history) || wasReworded(one, history)));
     if (target) await eachPaced(history.entries, (entry) => olds.push(Object.assign(entry, { target })));
@@ -41,8 +41,8 @@ async function oldsOf(
   return olds;
 }
 
-const matchedCells = (pair: Pair): [FileEntry, Old][] =>
-  cellsOf(pair).filter((cell): cell is [FileEntry, Old] => cell[1] !== undefined);
+const matchedCells = (pair: Pair): [FileEntry, OldEntry][] =>
+  cellsOf(pair).filter((cell): cell is [FileEntry, OldEntry] => cell[1] !== undefined);
 
 /** Asks whether rows that fall on the times of other values correct those, and returns the pairs that stand. */
 async function askAboutDoubtful(store: Store, doubtful: readonly Pair[], context: ImportContext): Promise<Pair[]> {
@@ -52,7 +52,7 @@ async function askAboutDoubtful(store: Store, doubtful: readonly Pair[], context
   const alreadyMade = doubtful.filter(({ row }) => !row.some((cell) => edited.has(cell)));
   if (edits.length === 0) return alreadyMade;
   const answer = questions.ask({
-    id: `${ONCE}edited`,
+    id: `${THIS_FILE_ONLY}edited`,
     text: t('importing.ask.edited.text', { count: doubtful.length - alreadyMade.length }),
     hint: describeCorrection(edits[0], context),
     answers: (['correct', 'add'] as const).map((value) => ({
@@ -80,7 +80,7 @@ export async function matchRows(
   const agreements = await compareHistories(rowsByTarget, histories);
   if (context.format === 'copied') await matchCopied(store, entries, context, matches);
   const copiedIds = new Set(idsOf([...matches.values()]));
-  const olds = (await oldsOf(targets, histories, agreements)).filter(({ id }) => !copiedIds.has(id));
+  const olds = (await oldEntriesOf(targets, histories, agreements)).filter(({ id }) => !copiedIds.has(id));
 
   const groups: { unpaired: Unpaired; unchanged: Pair[] }[] = [];
   async function pairGroup(unpaired: Unpaired): Promise<void> {
@@ -92,7 +92,7 @@ export async function matchRows(
   const inCheckins = new Set(
     [...new Set([...visits].map(({ checkin }) => checkin))].flatMap((checkin) => checkin.targets),
   );
-  const isInVisit = (old: Old): boolean => old.sessionId !== null && inCheckins.has(old.target);
+  const isInVisit = (old: OldEntry): boolean => old.sessionId !== null && inCheckins.has(old.target);
   await pairGroup({
     rows: [...visits].map((visit) => visit.entries).filter((row) => !row.some((cell) => matches.has(cell))),
     olds: [...groupBy(olds.filter(isInVisit), ({ sessionId }) => sessionId).values()],

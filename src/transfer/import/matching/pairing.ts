@@ -11,7 +11,7 @@ import { valueEditor } from './differences';
 import type { Earlier } from './earlier';
 
 /** An earlier entry, with the tracker of this file that it belongs to. */
-export type Old = Earlier & { target: Target };
+export type OldEntry = Earlier & { target: Target };
 
 /**
  * A row of the file and the entries that it made before. In a check-in these are all the cells of a row, which are
@@ -19,15 +19,15 @@ export type Old = Earlier & { target: Target };
  */
 export interface Pair {
   row: FileEntry[];
-  old: Old[];
+  old: OldEntry[];
 }
 
 export interface Unpaired {
   rows: FileEntry[][];
-  olds: Old[][];
+  olds: OldEntry[][];
 }
 
-type Cells = readonly (FileEntry | Old)[];
+type Cells = readonly (FileEntry | OldEntry)[];
 
 /** Bounds the search among very many rows of one moment. */
 const MOST_COMPARED = 50;
@@ -40,7 +40,7 @@ const valuesOf = (cells: Cells): string =>
     .join('\n');
 
 /** Each cell of a pair's row, with the earlier entry of the same tracker if there is one. */
-export function cellsOf({ row, old }: Pair): [FileEntry, Old | undefined][] {
+export function cellsOf({ row, old }: Pair): [FileEntry, OldEntry | undefined][] {
   const left = [...old];
   return row.map((cell) => {
     const alike = left.filter(({ target }) => target === cell.target);
@@ -62,7 +62,7 @@ async function pairBy(
   choose: (candidates: Pair[]) => Pair | undefined = ([first]) => first,
 ): Promise<Pair[]> {
   if (unpaired.rows.length === 0 || unpaired.olds.length === 0) return [];
-  const waiting = new Map<string | number, Old[][]>();
+  const waiting = new Map<string | number, OldEntry[][]>();
   await eachPaced(unpaired.olds, (old) => {
     const key = keyOf(old);
     if (!waiting.get(key)?.push(old)) waiting.set(key, [old]);

@@ -4,13 +4,13 @@ import { filledIn } from '../files/sheet';
 import { datesIn } from '../tables/days-across';
 import { bareKey, NAMES } from '../tables/headers';
 import { captionsOf } from '../tables/sections';
-import { oncePerText, typedSeries } from './long';
+import { memoized, typedSeries } from './series';
 import { cellFor, itemOf, rowOf, type TableReader } from './table';
 
 /** A row for each tracker, and a column for each date. */
 export const readAcross: TableReader = (table) => {
   const [nameIn, unitIn] = [cellFor(table.columns, 'tracker'), cellFor(table.columns, 'unit')];
-  const seriesOf = oncePerText((name) => ({ ...typedSeries(name), isHabit: true }));
+  const seriesOf = memoized((name: string) => ({ ...typedSeries(name), isHabit: true }));
   const corner = nameIn(table.header!);
   let header = table.header!;
   let dates = datesIn(header, captionsOf(table)) ?? [];

@@ -2,7 +2,7 @@ import { looseKey, mostly } from '../cells/cells';
 import { readTime } from '../cells/times';
 import type { Table } from '../tables/find';
 import type { FileRow, Item, Series } from '../types';
-import { oncePerText, typedSeries } from './long';
+import { memoized, typedSeries } from './series';
 import { cellNamed, itemOf, joinNotes, rowOf, type TableReader } from './table';
 
 /** The headers of each version of its export. */
@@ -31,7 +31,7 @@ const withoutMarkup = (note: string): string =>
     .replace(/<\/?(?:[biusp]|[ou]l|li|div)>/g, '')
     .replace(/&(nbsp|amp|lt|gt|quot);/g, (_, name: string) => ENTITIES[name]);
 
-/** Its rows can be told without their header: they give the date twice, then the weekday, the time and a mood. */
+/** Its rows can be recognised without their header: they give the date twice, then the weekday, the time and a mood. */
 export function isHeaderlessDaylio({ header, columns, rows }: Table): boolean {
   const isItsRow = ([full, date, weekday, time, mood]: string[]): unknown =>
     /^\d{4}(?:-\d\d-\d\d)?$/.test(full) &&
@@ -61,9 +61,9 @@ export const readDaylio: TableReader = (table, { t }) => {
     stars: MOODS.length,
     levels: LEVELS,
   };
-  const doings: Series = { id: 'activities', name: t('importing.daylio.activities'), kind: 'choice' };
-  const scaleNamed = oncePerText((name): Series => ({ ...typedSeries(name), id: `scale ${looseKey(name)}` }));
-  const scoreNamed = oncePerText((name): Series => ({ ...scaleNamed(name), kind: 'number', aggregation: 'avg' }));
+  const activitySeries: Series = { id: 'activities', name: t('importing.daylio.activities'), kind: 'choice' };
+  const scaleNamed = memoized((name: string): Series => ({ ...typedSeries(name), id: `scale ${looseKey(name)}` }));
+  const scoreNamed = memoized((name: string): Series => ({ ...scaleNamed(name), kind: 'number', aggregation: 'avg' }));
 
   /** "Sleep: 7:30", or "Stress: moderate 3/5" for a scale whose steps have names. */
   function scaleItem(written: string): Item {
@@ -81,10 +81,10 @@ export const readDaylio: TableReader = (table, { t }) => {
       time: time(row),
     });
     const others = [
-      ...listIn(activities(row)).map((one) => itemOf(doings, one)),
+      ...listIn(activities(row)).map((one) => itemOf(activitySeries, one)),
       ...listIn(scales(row)).map(scaleItem),
     ];
-    const felt = rowWith([itemOf(moods, mood(row))], joinNotes([title(row), withoutMarkup(note(row)).trim()]));
-    return others.length > 0 ? [felt, rowWith(others)] : [felt];
+    const moodRow = rowWith([itemOf(moods, mood(row))], joinNotes([title(row), withoutMarkup(note(row)).trim()]));
+    return others.length > 0 ? [moodRow, rowWith(others)] : [moodRow];
   };
 };

@@ -1,18 +1,13 @@
 import { cleanName } from '@/lib/text/names';
 import type { Translate } from '@/lib/text/problem';
 
-import { asTyped, bracketedIn, looseKey } from '../cells/cells';
+import { asTyped, bracketedIn } from '../cells/cells';
 import type { Row } from '../files/sheet';
-import { plainHeader, typedName } from '../tables/names';
+import { plainHeader } from '../tables/names';
 import type { Column, FileRow, Series } from '../types';
 import { asPressure, isPlainPressure, isPressureReading, partNamed, pressureSet, pressureSplitter } from './pressure';
+import { memoized, typedSeries } from './series';
 import { cellFor, cellNamed, itemOf, joinNotes, rowMaker, type RowReader, type TableReader } from './table';
-
-/** Works something out once for each text, since a file repeats a few names very many times. */
-export function oncePerText<Result>(workOut: (text: string) => Result): (text: string) => Result {
-  const known = new Map<string, Result>();
-  return (text) => known.get(text) ?? known.set(text, workOut(text)).get(text)!;
-}
 
 /** A row for each entry, which names its tracker. `amend` changes what is particular to a format. */
 export function entryRows(
@@ -24,7 +19,7 @@ export function entryRows(
   const values = columns.find(({ role }) => role === 'value');
   const columnUnit = values?.unit || bracketedIn(plainHeader(values?.header ?? ''));
   const makeRow = rowMaker(columns);
-  const named = oncePerText((name) => seriesOf(cleanName(name)));
+  const named = memoized((name: string) => seriesOf(cleanName(name)));
   return (row) => {
     const name = tracker(row);
     if (!name) return [{ line: row.line, reason: { key: 'importing.row.noTracker' } }];
@@ -35,15 +30,12 @@ export function entryRows(
   };
 }
 
-/** A tracker whose name stands in a cell. */
-export function typedSeries(text: string): Series {
-  const typed = typedName(asTyped(text));
-  return { ...typed, id: looseKey(text), describes: bracketedIn(typed.name) !== undefined };
-}
-
 /** Joins the rows of a blood pressure's two halves, and splits a row that has both. */
 function pressureAmender(t: Translate): (read: FileRow) => void {
-  const splitters = new Map<Series, ReturnType<typeof pressureSplitter>>();
+  const splitterFor = memoized((series: Series) => {
+    const label = isPlainPressure(series.name) ? undefined : series.name;
+    return pressureSplitter(series, pressureSet(t, series.id, label), t, label);
+  });
   const counts = new Map<string, number>();
   const halves = pressureSet(t);
   return (read) => {
@@ -55,10 +47,7 @@ function pressureAmender(t: Translate): (read: FileRow) => void {
       counts.set(moment + series.id, count + 1);
       [item.set, read.visitId] = [halves, `${moment} ${count}`];
     } else if (value.includes('/') && isPressureReading(value)) {
-      const label = isPlainPressure(series.name) ? undefined : series.name;
-      if (!splitters.has(series))
-        splitters.set(series, pressureSplitter(series, pressureSet(t, series.id, label), t, label));
-      read.items = splitters.get(series)!(value);
+      read.items = splitterFor(series)(value);
     }
   };
 }
@@ -73,7 +62,7 @@ export const readLong: TableReader = ({ columns }, { t }) => {
   return entryRows(columns, seriesOf, pressureAmender(t));
 };
 
-/** A duration, which signs each of its parts, or a number. Old files put the label after it. */
+/** A duration, which signs each of its parts, or a number. OldEntry files put the label after it. */
 const VALUE_AND_LABEL = /^(?:(-?\d+:-?\d+:-?\d+)|([^:]+))(?::(.*))?$/s;
 
 export const readTrackAndGraph: TableReader = ({ columns }) => {

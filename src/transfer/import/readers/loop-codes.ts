@@ -1,6 +1,7 @@
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import type { Table } from '../tables/find';
 import type { AskingContext, Item, Series } from '../types';
+import { memoized } from './series';
 import { itemOf, placesFor, type TableReader } from './table';
 import { readWide } from './wide';
 
@@ -27,7 +28,7 @@ export function isCheckmarks({ columns, sheet }: Table, { t, questions }: Asking
   if (!codes.has('-1') || !codes.has('2') || [...codes].some((code) => Number(code) > 3 && !code.endsWith('00')))
     return false;
   const answer = questions.ask({
-    id: `${ONCE}loop`,
+    id: `${THIS_FILE_ONLY}loop`,
     text: t('importing.ask.loop.text'),
     answers: [
       { value: 'codes', label: t('importing.ask.loop.codes'), detail: t('importing.ask.loop.codesDetail') },
@@ -43,13 +44,14 @@ export const readCheckmarks: TableReader = (table, context) => {
     { ...table, subject: { name: table.subject.name || context.t('importing.habit'), isKnown: false } },
     context,
   );
-  const described = new Map<Series, Series>();
   // The units are in the zip's list of habits, so none is guessed.
-  const withoutUnit = (series: Series): Series =>
-    described.get(series) ??
-    described
-      .set(series, { ...series, describes: false, isHabit: true, aggregation: 'sum', unit: { unit: '', unitId: '' } })
-      .get(series)!;
+  const withoutUnit = memoized((series: Series): Series => ({
+    ...series,
+    describes: false,
+    isHabit: true,
+    aggregation: 'sum',
+    unit: { unit: '', unitId: '' },
+  }));
   return (row) =>
     read(row).flatMap((one): (typeof one)[] => {
       if ('reason' in one) return [one];

@@ -7,13 +7,14 @@ import { asTyped } from '../cells/cells';
 import type { Row } from '../files/sheet';
 import { headerKey } from '../tables/headers';
 import { IMPORT_KINDS, type Series } from '../types';
-import { entryRows, oncePerText } from './long';
+import { entryRows } from './long';
+import { memoized } from './series';
 import { cellNamed, type TableReader } from './table';
 
 export const readOwnExport: TableReader = ({ columns }) => {
   const readers = new Map(CSV_COLUMNS.map((name) => [name, cellNamed(columns, headerKey(name))]));
   const cell = (row: Row, name: (typeof CSV_COLUMNS)[number]): string => asTyped(readers.get(name)!(row));
-  const setNamed = oncePerText((name) => ({ id: nameKey(name), name, certain: true }));
+  const setNamed = memoized((name: string) => ({ id: nameKey(name), name, certain: true }));
   const described = new Set<Series>();
 
   function describe(series: Series, row: Row): void {

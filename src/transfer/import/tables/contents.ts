@@ -6,7 +6,7 @@ import { Problem } from '@/lib/text/problem';
 import { shortened } from '../cells/cells';
 import { DAY_ORDERS, readDate } from '../cells/dates';
 import type { Sheet } from '../files/sheet';
-import { ONCE } from '../questions';
+import { THIS_FILE_ONLY } from '../questions';
 import { formatOf, type TableFormat } from '../readers/formats';
 import { columnName, onlyData, type ReadableTable } from '../readers/table';
 import { isSheet, ROLES, type AskingContext, type Chunk, type Column, type Contents, type ImportFile } from '../types';
@@ -15,7 +15,7 @@ import { headerKey } from './headers';
 import { subjectOf } from './names';
 import { captionsOf, type Section } from './sections';
 
-export const SHEET_QUESTION = `${ONCE}sheet`;
+export const SHEET_QUESTION = `${THIS_FILE_ONLY}sheet`;
 /** Each table is compared with this many before and after it. */
 const TABLES_COMPARED = 12;
 
@@ -23,7 +23,10 @@ const TABLES_COMPARED = 12;
 const continueEachOther = (tables: readonly Table[]): boolean =>
   pairs(tables, (a, b) => a.shape === b.shape && !coverSameDays(a, b)).every(Boolean);
 
-/** A workbook's other sheets are often sums of the first, so unless they continue it they are read only if the user asks. */
+/**
+ * A workbook's other sheets are often sums of the first, so unless they continue it they are read only if the user
+ * asks.
+ */
 function askSheets(tables: readonly Table[], { t, questions }: AskingContext): Sheet[] {
   const sheets = [...new Set(tables.map(({ sheet }) => sheet))];
   if (sheets.length === 1) return sheets;

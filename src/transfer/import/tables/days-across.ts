@@ -5,7 +5,7 @@ import { DAY_ORDERS, isDate, isMonth, isSpeltDate, isWholeMonth, isWrittenDate, 
 import { filledIn, type Row } from '../files/sheet';
 import { bareKey, NAMES } from './headers';
 
-/** Fewer numbers in a row could as well be a tracker's values, unless the row starts as a header does. */
+/** A row with fewer day numbers could be a tracker's values, unless its first cell looks like a header. */
 const FEWEST_DAY_NUMBERS = 14;
 /** Titles and a row of weekdays may come before the dates. */
 const ROWS_TRIED = 6;
@@ -45,7 +45,7 @@ export function datesIn(row: Row, captions: readonly string[]): string[] | undef
   return isMost && (month || ((!isDate(corner) || isWholeMonth(corner)) && runInOrder(found))) ? dates : undefined;
 }
 
-/** Whether it would be one under the name of a month. */
+/** Whether a row would be a row of dates if a caption named its month. */
 export const mayBeRowOfDates = (row: Row): boolean => datesIn(row, ['January']) !== undefined;
 
 /** The row of dates in a table whose trackers run down the side. */

@@ -1,7 +1,7 @@
 import { greatest } from 'd3-array';
 
-import { groupBy } from '@/lib/collections';
 import { pacer } from '@/lib/async/pacer';
+import { groupBy } from '@/lib/collections';
 
 import { isBlank } from '../cells/cells';
 import { isDate } from '../cells/dates';

@@ -4,8 +4,9 @@ import { looseKey, mostly, splitNumber } from '../cells/cells';
 import { isMonth, isWeekday, isWrittenDate } from '../cells/dates';
 import type { Row } from '../files/sheet';
 import type { Column, Role } from '../types';
+import { assign, holds, isNamed, unassigned } from './columns';
 import { NAMES, namesAnId } from './headers';
-import { assign, assignWhen, holds, isNamed, unassigned } from './when';
+import { assignWhen } from './when';
 
 /** Whether its cells number the rows from 0 or 1, in either order. */
 function isCounter({ samples }: Column): boolean {
@@ -49,7 +50,7 @@ function assignEntryRows(columns: readonly Column[]): boolean {
   // A row names its tracker only where no other numbers would be lost that way.
   const hasOneValue = value ? numbered.every((column) => column === value) : numbered.length <= 1 && open.length > 1;
   const subject = hasOneValue ? named(labels, NAMES.subject) : undefined;
-  // A plain "Value" can be of anything, so what differs from row to row says of what.
+  // A plain "Value" doesn't say what was measured, so the column whose words vary is taken to say it.
   const varying = labels.find(({ samples }) => new Set(samples.map(looseKey)).size > 1);
   // A bank's "Type" is one of several things that it says about an "Amount".
   const label =

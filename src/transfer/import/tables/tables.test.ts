@@ -217,7 +217,8 @@ describe('rows as check-ins', () => {
 
   test('the last free place goes to an amount before a column of words', async () => {
     const store = await openStore();
-    for (let place = 0; place < 9; place++) await act(store, createTracker, { name: `Old ${place}`, kind: 'number' });
+    for (let place = 0; place < 9; place++)
+      await act(store, createTracker, { name: `OldEntry ${place}`, kind: 'number' });
     const { badRows } = await planFor(store, 'date,Category,Cost\n2025-01-20,Food,2.50');
     expect(badRows.listed).toMatchObject([{ tracker: 'Category' }]);
   });

@@ -1,24 +1,12 @@
 import { isOvernight } from '@/lib/trackers/overnight';
 
-import { DURATION, mostly } from '../cells/cells';
+import { DURATION } from '../cells/cells';
 import { isDate, isMonth, isSpeltDate, isWeekday, isWrittenDate, readDate } from '../cells/dates';
 import { readOffset, readTime } from '../cells/times';
-import type { Column, Role } from '../types';
+import type { Column } from '../types';
+import { assign, holds, isNamed, unassigned } from './columns';
 import { bareKey, headerKey, NAMES } from './headers';
 import { clockUnitIn, plainHeader } from './names';
-
-export const isNamed = ({ header }: Column, ...names: RegExp[]): boolean =>
-  names.some((name) => name.test(bareKey(header)));
-
-export const holds = ({ samples }: Column, test: (cell: string) => unknown): boolean =>
-  mostly(samples, (cell) => test(cell));
-
-/** The columns that have been given no other role yet. */
-export const unassigned = (columns: readonly Column[]): Column[] => columns.filter(({ role }) => role === 'series');
-
-export function assign(role: Role, ...columns: (Column | undefined)[]): void {
-  for (const column of columns) if (column) column.role = role;
-}
 
 function assignDate(columns: readonly Column[]): Column | undefined {
   const open = columns.filter((column) => !isNamed(column, NAMES.tracker, NAMES.value, NAMES.note));
@@ -59,7 +47,7 @@ function assignDate(columns: readonly Column[]): Column | undefined {
 }
 
 const DISTANCE = /dist|pace|ritmo|^(?:kms?|kilomet\w+|miles|millas|laps)$|(?:km|miles)$/;
-/** More of a column's cells than this would not be slips of the finger. */
+/** Up to this share of a column's cells may be typing mistakes. */
 const STRAY_SHARE = 0.1;
 
 /** "Time" is when it happened or how long it took. The cells decide, then the other columns, and in doubt the user. */

@@ -2,7 +2,7 @@ import { setsOwnTime } from '@/lib/kinds';
 import type { UnitChoice } from '@/lib/units/custom';
 
 import { isSheet, type ClockUnitId, type ImportContext } from '../types';
-import type { Named } from './guess';
+import type { NamedSeries } from './guess';
 import type { Clocks } from './profile';
 
 /** How a tracker's cells of two parts, like "25:30", are read. */
@@ -32,7 +32,7 @@ interface Known {
 
 /** Settles whether "22:30" is hours, minutes or a time of day: by the header if it says, and otherwise by asking. */
 export function askClock(
-  named: Named,
+  named: NamedSeries,
   { unit, isOpen }: Known,
   context: ImportContext,
 ): ClockReading | 'time' | undefined {

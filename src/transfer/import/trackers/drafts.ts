@@ -1,9 +1,9 @@
 import { starsOf } from '@/lib/catalog/values';
+import { groupBy } from '@/lib/collections';
 import { takesAmounts } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { plainLine } from '@/lib/phrases/tracker-line';
 import { metricFor } from '@/lib/phrases/tracker-readings';
-import { groupBy } from '@/lib/collections';
 import { AMOUNT_FIELDS } from '@/lib/records/trackers';
 import { freeNameAmong, nameKey, nameProblem } from '@/lib/text/names';
 import { PLAIN_NUMBER, type Metric } from '@/lib/topics/metrics';
@@ -16,13 +16,13 @@ import { CARRIED_FIELDS, OWN_UNIT } from '@/transfer/export/csv-format';
 import type { Conventions } from '../cells/conventions';
 import type { ImportContext, Series } from '../types';
 import { askClock, type ClockReading } from './clocks';
-import { guessKind, type Named } from './guess';
+import { guessKind, type NamedSeries } from './guess';
 import { askMeter } from './meters';
 import type { TargetChoice } from './targets';
 import { askUnit, commonestUnit, isPace, NO_UNIT, unitInName, unitSpelt } from './units';
 
 /** The unit that the file gives a tracker, in its settings, its header or its cells. */
-function statedUnit(named: Named, context: ImportContext): UnitChoice | null {
+function statedUnit(named: NamedSeries, context: ImportContext): UnitChoice | null {
   const { unit } = named.profile.series;
   if (unit) return (unit.unit || unit.unitId ? unitSpelt(unit, context) : null) ?? NO_UNIT;
   const inName = context.format === 'notchbook' ? null : unitInName(named.line.name, context);
@@ -31,7 +31,7 @@ function statedUnit(named: Named, context: ImportContext): UnitChoice | null {
 
 /** A duration is kept in the unit of its first part, and one with seconds in minutes unless its name suggests hours. */
 function durationUnit(
-  { profile: { clocks }, amounts }: Named,
+  { profile: { clocks }, amounts }: NamedSeries,
   clock: ClockReading | undefined,
 ): UnitChoice | undefined {
   if (!clocks) return undefined;
@@ -40,7 +40,7 @@ function durationUnit(
 }
 
 function numberMetric(
-  named: Named,
+  named: NamedSeries,
   unit: UnitChoice | undefined,
   conventions: Conventions,
   context: ImportContext,
@@ -63,7 +63,7 @@ function numberMetric(
   };
 }
 
-function starsFor({ profile, line }: Named): number {
+function starsFor({ profile, line }: NamedSeries): number {
   const usual = starsOf({ max: null });
   const needed = profile.stars > usual || profile.most > usual ? STARS.most : usual;
   const stated = profile.series.stars ?? line.understood.kind?.stars;
@@ -71,7 +71,7 @@ function starsFor({ profile, line }: Named): number {
 }
 
 /** The options that the file lists. Otherwise they come with the entries, but a choice needs two to be saved. */
-function optionsFor({ profile: { series, texts } }: Named, { t }: ImportContext): OptionDraft[] | undefined {
+function optionsFor({ profile: { series, texts } }: NamedSeries, { t }: ImportContext): OptionDraft[] | undefined {
   const distinct = (labels: string[]): OptionDraft[] =>
     [
       ...groupBy(
@@ -105,7 +105,7 @@ function withSettings(draft: TrackerDraft, { kind, settings }: Series, { catalog
 
 /** The tracker that the editor would make of a name, as far as the file's cells bear it out. */
 export function draftFor(
-  named: Named,
+  named: NamedSeries,
   choice: TargetChoice,
   conventions: Conventions,
   context: ImportContext,

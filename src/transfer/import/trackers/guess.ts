@@ -13,7 +13,7 @@ import type { ImportKind } from '../types';
 import { filledCells, holdsNumbers, type Profile } from './profile';
 
 /** One of the file's trackers, with what the editor makes of its name. */
-export interface Named {
+export interface NamedSeries {
   /** Stands for its name in the ids of questions. */
   id: string;
   profile: Profile;
@@ -24,7 +24,7 @@ export interface Named {
   amounts: Metric[];
 }
 
-export function readName(profile: Profile, context: NameContext): Named {
+export function readName(profile: Profile, context: NameContext): NamedSeries {
   const { name, describes } = profile.series;
   const whole = readTrackerLine(name, context);
   const { kind, goal, usual, meter } = whole.understood;
@@ -34,7 +34,7 @@ export function readName(profile: Profile, context: NameContext): Named {
   const isMoney = NAMES.ledger.test(headerKey(name)) && profile.numbers.some(({ digits }) => /[.,]\d\d$/.test(digits));
   const guess = guessFrom(isMoney ? 'Cost' : line.name, context);
   const metrics = [...(isMoney ? [] : readingsOf(name, context)).map(({ metric }) => metric), ...guess.metrics];
-  // For a name that it doesn't know, the editor offers what fits anything. Only a plural to count in says more.
+  // For a name that it doesn't know, the editor offers what fits anything. Only a unit made from the name is useful.
   const isTelling = ({ unit }: Metric): boolean =>
     guess.look
       ? unit.unitId !== 'time' || metrics[0].unit.unitId === 'time'
@@ -47,10 +47,10 @@ const SHORT_LABEL = 16;
 /** A column with fewer zeros and ones than this could be a count, so only its name can make it a yes/no. */
 const FEWEST_FLAGS = 7;
 
-export const namesACategory = ({ line, metrics }: Named): boolean =>
+export const namesACategory = ({ line, metrics }: NamedSeries): boolean =>
   NAMES.category.test(bareKey(line.name)) || hasSetting(metrics[0], 'options');
 
-function holdsFlags({ profile, line, guess, metrics }: Named): boolean {
+function holdsFlags({ profile, line, guess, metrics }: NamedSeries): boolean {
   const { series, zeros, ones, units } = profile;
   const filled = filledCells(profile);
   if (filled === 0 || zeros + ones !== filled || units.size > 0 || line.understood.unit) return false;
@@ -58,7 +58,7 @@ function holdsFlags({ profile, line, guess, metrics }: Named): boolean {
   return series.isHabit || isTicked || (zeros > 0 && ones > 0 && filled >= FEWEST_FLAGS);
 }
 
-function holdsOptions(named: Named): boolean {
+function holdsOptions(named: NamedSeries): boolean {
   const { texts, longestText } = named.profile;
   const usesOfEach = filledCells(named.profile) / texts.size;
   if (longestText > MAX_NAME_LENGTH || texts.size > MAX_OPTIONS) return false;
@@ -69,7 +69,7 @@ function holdsOptions(named: Named): boolean {
 }
 
 /** The kind that the cells show. Where they could be of two, as 1 to 5 can, the name decides. */
-export function guessKind(named: Named): ImportKind {
+export function guessKind(named: NamedSeries): ImportKind {
   const { profile, metrics } = named;
   const { series, shapes, zeros, ones } = profile;
   if (series.kind) return series.kind;

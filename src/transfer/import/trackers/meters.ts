@@ -6,20 +6,25 @@ import { numberIn, type Conventions } from '../cells/conventions';
 import { readDate } from '../cells/dates';
 import { directionOf } from '../cells/years';
 import type { ImportContext } from '../types';
-import type { Named } from './guess';
+import type { NamedSeries } from './guess';
 
 /** Not every step has to rise, because a typo or a replaced meter gives a lower reading. */
 const STEADY_SHARE = 0.93;
 /** With more falls than this, a column is no meter whatever its name. */
 const ERRATIC_SHARE = 0.3;
-/** Amounts can rise by chance or by a training plan, so it takes this many rises, up to this number, to raise a doubt. */
+/** Amounts can rise by chance or by a training plan, so we ask only after this many rises that reach at least `top`. */
 const DOUBT = { ifNameFits: { steps: 2, top: 100 }, otherwise: { steps: 7, top: 1000 } };
 /** A meter's rises are small beside its reading. */
 const CREEPING_SHARE = 0.05;
 const METERED_UNITS = ['km', 'mi', 'kwh', 'm3'];
 
 /** Whether a column holds running totals, as an odometer does. Where its name and its numbers leave doubt, it asks. */
-export function askMeter(named: Named, metric: Metric, { mark, order }: Conventions, context: ImportContext): boolean {
+export function askMeter(
+  named: NamedSeries,
+  metric: Metric,
+  { mark, order }: Conventions,
+  context: ImportContext,
+): boolean {
   const { t, catalog, questions } = context;
   const { profile, guess, metrics, line } = named;
   // A growing child or wage is no meter.

@@ -9,12 +9,12 @@ import type { UnitChoice } from '@/lib/units/custom';
 import { bracketedIn, looseKey } from '../cells/cells';
 import { bareKey, NAMES } from '../tables/headers';
 import type { ImportContext } from '../types';
-import { namesACategory, type Named } from './guess';
+import { namesACategory, type NamedSeries } from './guess';
 import { unitInName, unitSpelt } from './units';
 
 /** A tracker of the same name, unless the file's app says that its entries are of another sort. */
 function namesakeAmong(
-  { profile: { series }, line }: Named,
+  { profile: { series }, line }: NamedSeries,
   trackers: readonly Tracker[],
   refused?: Tracker,
 ): Tracker | undefined {
@@ -33,7 +33,7 @@ function namesakeAmong(
 }
 
 /** A bare "Amount" beside a category that the user has is the money that they log with that category. */
-function amountBeside({ line }: Named, all: readonly Named[], catalog: Catalog): Tracker | undefined {
+function amountBeside({ line }: NamedSeries, all: readonly NamedSeries[], catalog: Catalog): Tracker | undefined {
   if (!NAMES.anything.test(bareKey(line.name))) return undefined;
   const others = all.map((other) => namesakeAmong(other, catalog.trackers));
   return catalog.trackers.find((tracker) => {
@@ -42,10 +42,13 @@ function amountBeside({ line }: Named, all: readonly Named[], catalog: Catalog):
   });
 }
 
-/** The user's tracker of the same name. It asks where that is one level and the file has many, as a workout's "Weight" has. */
+/**
+ * The user's tracker of the same name. It asks if that is a measurement and the column varies by row, like a workout's
+ * "Weight".
+ */
 export function findNamesake(
-  named: Named,
-  all: readonly Named[],
+  named: NamedSeries,
+  all: readonly NamedSeries[],
   { t, catalog, questions }: ImportContext,
 ): Tracker | undefined {
   const { profile } = named;
@@ -74,7 +77,7 @@ export function findNamesake(
 /** The unit that a header gives the numbers that go to one of the user's trackers. */
 export function unitInHeader(
   tracker: Tracker,
-  { profile: { series }, line }: Named,
+  { profile: { series }, line }: NamedSeries,
   context: ImportContext,
 ): UnitChoice | undefined {
   const { units } = context.catalog;

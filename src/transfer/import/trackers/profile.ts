@@ -104,7 +104,7 @@ function noteUnit({ units }: Profile, unit: string, unitId: string, beside: bool
 }
 
 function noteNumber(profile: Profile, { digits, negative }: WrittenNumber, date: string): void {
-  // Its size matters only for short scales, which a number with two marks is far beyond.
+  // Only small sizes matter, to recognise ratings, so a number with two marks can count as huge.
   const plain = (negative ? -1 : 1) * Number(digits.replace(',', '.'));
   if (plain === 0) profile.zeros++;
   if (plain === 1) profile.ones++;

@@ -17,7 +17,7 @@ import { Questions } from '../questions';
 import type { ImportContext, ImportKind } from '../types';
 import { askClock, type ClockReading } from './clocks';
 import { draftFor } from './drafts';
-import { namesACategory, readName, type Named } from './guess';
+import { namesACategory, readName, type NamedSeries } from './guess';
 import { findNamesake, unitInHeader } from './namesakes';
 import type { Profile } from './profile';
 import { commonestUnit } from './units';
@@ -61,7 +61,7 @@ export const unitOfTarget = ({ isNew, draft, tracker }: Target): UnitChoice =>
   isNew ? unitOfDraft(draft) : { unitId: tracker.unitId };
 
 /** A column that says the same all the way down, like the car's name in a fuel log, is no tracker. */
-function isCaption(named: Named): boolean {
+function isCaption(named: NamedSeries): boolean {
   const { series, shapes, cells, texts } = named.profile;
   return series.place !== undefined && cells > 2 && shapes.text === cells && texts.size === 1 && !namesACategory(named);
 }
@@ -88,7 +88,12 @@ function askLevels({ series, texts }: Profile, tracker: Tracker, { t, questions 
 const SURE_REPEATS = 10;
 
 /** A workout's length is written on the row of each of its sets, and adding those up would multiply it. */
-function askRepeats(named: Named, tracker: Tracker, all: readonly Named[], context: ImportContext): boolean {
+function askRepeats(
+  named: NamedSeries,
+  tracker: Tracker,
+  all: readonly NamedSeries[],
+  context: ImportContext,
+): boolean {
   const { t, catalog, questions } = context;
   const { series, repeats, changes, numbers, last } = named.profile;
   const isTime = catalog.units.get(tracker.unitId)?.category === 'time';
@@ -117,7 +122,7 @@ function askRepeats(named: Named, tracker: Tracker, all: readonly Named[], conte
 /** How the cells are read where they go to one of the user's trackers. */
 function readingOn(
   tracker: Tracker,
-  named: Named,
+  named: NamedSeries,
   choice: TargetChoice,
   context: ImportContext,
 ): Pick<Target, 'bareUnit' | 'statesUnit' | 'clock'> {

@@ -16,7 +16,7 @@ import type { Unit } from '@/lib/units/types';
 
 import { numberIn } from '../cells/conventions';
 import type { ImportContext, WrittenUnit } from '../types';
-import type { Named } from './guess';
+import type { NamedSeries } from './guess';
 
 export const NO_UNIT: UnitChoice = { unitId: null };
 
@@ -47,7 +47,7 @@ export function unitSpelt(
 }
 
 /** The unit that a tracker's cells name most. A stray word beside one number doesn't count, nor the "k" of "10k". */
-export function commonestUnit({ profile, amounts }: Named, context: ImportContext): UnitChoice | null {
+export function commonestUnit({ profile, amounts }: NamedSeries, context: ImportContext): UnitChoice | null {
   const commonest = greatest(profile.units.values(), ({ uses }) => uses);
   if (!commonest || (commonest.beside && commonest.unit === 'k')) return null;
   // Under "Duration" or beside "1h 5m", "45m" is in minutes.
@@ -84,7 +84,7 @@ const COUNTERPARTS = ['kg lb', 'km mi', 'cm in', 'm ft', 'l ml', 'h min', 'celsi
 const COUNTED = ['count', 'custom'];
 const MOST_OFFERED = 5;
 
-function fitsCells({ unit, range }: Metric, { profile }: Named, usual: number, catalog: Catalog): boolean {
+function fitsCells({ unit, range }: Metric, { profile }: NamedSeries, usual: number, catalog: Catalog): boolean {
   if (range) return profile.least >= range.min && profile.most <= range.max;
   if (COUNTED.includes(categoryOf(unit, catalog) ?? '') && profile.hasFractions && !isPace(unit, catalog)) return false;
   const [, least = 0, most = Infinity] = USUAL_SIZES.find(([ids]) => ids.test(unit.unitId ?? '')) ?? [];
@@ -92,7 +92,7 @@ function fitsCells({ unit, range }: Metric, { profile }: Named, usual: number, c
 }
 
 /** The first way of measuring that the name suggests and the numbers fit. Where several units fit, it asks. */
-export function askUnit(named: Named, mark: DecimalMark, context: ImportContext): Metric | undefined {
+export function askUnit(named: NamedSeries, mark: DecimalMark, context: ImportContext): Metric | undefined {
   const { t, catalog, questions } = context;
   const { profile, amounts } = named;
   const usual = median(profile.numbers, ({ digits }) => numberIn(digits, mark) || undefined) ?? 1;

@@ -4,24 +4,11 @@ import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { RECORDS } from '@/lib/records';
 import { mediaHash } from '@/lib/records/fields';
-import { erasesContent, type Replacement, type Version } from '@/lib/records/version';
+import type { Replacement, Version } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 
-import { readLocal, writeLocal } from './local-state';
 import { selectReleased, SYNCED_STORED_TYPES, tableOf, type StoredType } from './versions';
 
-// Tracks cleanup needed outside the database: erased content in the sync folder, and unreferenced media. It is recorded
-// in the write's own transaction, so a crash can't lose it.
-
-/** Counts the writes that erased content. A file last checked at a lower count may still hold some. */
-export interface Erasures {
-  count: number;
-  /** The value of `count` at this device's own last erasure. */
-  ownCount: number;
-  lastAt: number;
-}
-
-const ERASURES = 'sync.erasures';
 /** Replaced media is kept for a while, since the edit may be undone or lose a sync conflict. */
 const KEEP_REPLACED_MEDIA = 30 * DAY;
 
@@ -37,25 +24,12 @@ const NAMED_MEDIA = MEDIA_TYPES.map(
 const isHash = (hash: unknown): hash is string => is(mediaHash, hash);
 const mediaOf = (version: Version | undefined): unknown => version && JSON.parse(version.body).mediaHash;
 
-export async function readErasures(sql: Sql): Promise<Erasures> {
-  return (await readLocal<Erasures>(sql, ERASURES)) ?? { count: 0, ownCount: 0, lastAt: 0 };
-}
-
-export async function noteLeftovers(
+/** Notes the media that these records let go of. It is part of their transaction, so that a crash can't lose it. */
+export async function noteReleasedMedia(
   { sql, clock }: Reader,
   storedType: StoredType,
   replacements: readonly Replacement[],
-  written: 'here' | 'elsewhere',
 ): Promise<void> {
-  if (replacements.some(erasesContent)) {
-    const last = await readErasures(sql);
-    const count = last.count + 1;
-    await writeLocal(sql, ERASURES, {
-      count,
-      ownCount: written === 'here' ? count : last.ownCount,
-      lastAt: clock.now(),
-    });
-  }
   if (!MEDIA_TYPES.includes(storedType)) return;
   const released = replacements.flatMap(({ before, after }) => {
     const hash = mediaOf(before);
