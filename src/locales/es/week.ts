@@ -31,7 +31,7 @@ export default {
     days_other: '{{count, figure}} días',
     met_one: 'cumplida {{count, figure}} día',
     met_other: 'cumplida {{count, figure}} días',
-    average: 'de media',
+    average: 'de promedio',
     total: 'en total',
     mostly: 'sobre todo {{pick}}',
   },
