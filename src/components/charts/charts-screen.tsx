@@ -30,7 +30,7 @@ import { useChartChoice } from './use-chart-choice';
 
 const PAGE_WIDTH = 1400;
 /** The plot's height is the window's height minus `around`, kept between `least` and `most`. */
-const PLOT = { least: 250, most: 620, inPicture: 320, around: { wide: 480, narrow: 600 } };
+const PLOT = { least: 250, inPicture: 320, wide: { around: 480, most: 620 }, narrow: { around: 600, most: 440 } };
 /** In a phone's window lower than this, the pickers take one row each and the plot is lower too. */
 const LOW = { window: 720, plot: 190 };
 
@@ -102,9 +102,8 @@ export function ChartsScreen(): ReactNode {
   const isEmpty = choice.offered.length === 0 && type !== 'map';
   const isLow = !wide && window.height < LOW.window;
   const hasBriefTypes = isLow || (!wide && cramped);
-  const height = isLow
-    ? LOW.plot
-    : clamp(window.height / textScale - PLOT.around[wide ? 'wide' : 'narrow'], PLOT.least, PLOT.most);
+  const { around, most } = wide ? PLOT.wide : PLOT.narrow;
+  const height = isLow ? LOW.plot : clamp(window.height / textScale - around, PLOT.least, most);
   const picture: Picture = {
     title: tracker
       ? chartedTrackers(choice)
