@@ -58,6 +58,13 @@ export function lastBefore({ days }: DayHistory, day: Day, test: (one: LoggedDay
   return undefined;
 }
 
+/** How far back from `day` every day was logged and passes a test. */
+export function runStart({ days }: DayHistory, day: Day, test: (one: LoggedDay) => boolean): Day {
+  let first = day;
+  for (let index = byDay.left(days, day) - 1; days[index]?.day === first - 1 && test(days[index]); index--) first--;
+  return first;
+}
+
 export const planOn = ({ plans }: Pick<DayHistory, 'plans'>, day: Day): Plan & DayRange =>
   plans.find(({ to }) => day <= to)!;
 

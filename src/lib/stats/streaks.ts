@@ -2,7 +2,8 @@ import { range, sum } from 'd3-array';
 
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { goalKindOf, goalOf, isQuitting, periodOf } from '@/lib/goals';
-import { planOn, type DayHistory } from '@/lib/goals/history';
+import { isDoneOn } from '@/lib/goals/due';
+import { dayOffOn, planOn, runStart, type DayHistory } from '@/lib/goals/history';
 import { isNeutral, judgeDay, timesDue, type AskedDay } from '@/lib/goals/judge';
 import { DAILY, isAsNeeded, isDaily, scheduleOf } from '@/lib/goals/schedule';
 import { measureOf } from '@/lib/kinds';
@@ -62,6 +63,14 @@ function addEarlier(ranges: DayRange[], { from, to }: DayRange): void {
   else ranges.push({ from, to });
 }
 
+/** With no goal and no days of rest, one done day counts like the next, so years of them need only one judgement. */
+function countsBackTo(history: DayHistory, day: Day, earliest: Day): Day {
+  const plan = planOn(history, day);
+  if (plan.goal || !isDaily(scheduleOf(plan, history.measure))) return day;
+  const from = Math.max(plan.from, earliest);
+  return runStart(history, day, (one) => one.day >= from && isDoneOn(history, one) && !dayOffOn(history, one.day));
+}
+
 /** How many days, weeks, months or years some ranges touch. */
 function spansIn(ranges: readonly DayRange[], span: Goal['per'], weekStart: number): number {
   if (span === 'day') return sum(ranges, ({ from, to }) => Math.max(0, to - from + 1));
@@ -81,12 +90,12 @@ export function streakOf(given: DayHistory, basis: StreakBasis, calendar: Calend
   const first = isQuitting(plan) ? (plan.goal?.since ?? Math.max(plan.from, history.start)) : history.start;
   for (let day = calendar.today; day >= first;) {
     const { period, verdict, counts, fellDue } = judgeDay(history, day, calendar);
-    const days = { from: period.from, to: day };
+    const days = { from: counts ? Math.min(period.from, countsBackTo(history, day, first)) : period.from, to: day };
     if (counts) for (const list of [kept, stretches[stretches.length - 1]]) addEarlier(list, days);
     else if (!isNeutral(verdict) && (verdict === 'missed' || !isQuitting(plan))) addEarlier(unkept, days);
     if (fellDue < day) overdue[day] = fellDue;
     if (verdict === 'missed') stretches.push([]);
-    day = period.from - 1;
+    day = days.from - 1;
   }
 
   const runs = stretches
