@@ -1,5 +1,4 @@
 import { extent, max, nice, range, ticks } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
 
 import type { Kind } from '@/lib/kinds/types';
 import { formatNumber } from '@/lib/numbers/format';
@@ -11,6 +10,7 @@ import type { Theme } from '@/lib/theme/palette';
 import { textWidth } from './labels';
 import type { Box, Drawing } from './model';
 import { across, joinMarks } from './shapes';
+import { linearScale } from './scale';
 
 export interface Axis {
   low: number;
@@ -107,7 +107,7 @@ export const axisWidth = (axes: readonly Axis[]): number =>
   2;
 
 export const uprightScale = ({ low, high }: Axis, plot: Box): ((value: number) => number) =>
-  scaleLinear([low, high], [plot.y + plot.height, plot.y]);
+  linearScale([low, high], [plot.y + plot.height, plot.y]);
 
 /** Grid lines across a plot, with their labels at its left. The zero line is the strongest. */
 export function drawAxis(theme: Theme, axis: Axis, plot: Box): Pick<Drawing, 'marks' | 'labels'> {

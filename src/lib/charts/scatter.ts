@@ -1,5 +1,3 @@
-import { scaleLinear } from 'd3-scale';
-
 import { groupBy } from '@/lib/collections';
 import { describeAggregate } from '@/lib/entries/describe';
 import { blankDaysOf, kindOf } from '@/lib/kinds';
@@ -12,6 +10,7 @@ import { LABEL_ROW, shortened, tickLabels } from './labels';
 import type { ChartContext, ChartModel, Drawing, Size } from './model';
 import { dot } from './shapes';
 import { axisNotes, bucketName, nameWithUnit } from './words';
+import { linearScale } from './scale';
 
 const TITLE_ROW = 30;
 const DOT_RADIUS = { least: 2.5, single: 4.5, most: 13 };
@@ -28,7 +27,7 @@ function drawScatter(
   const left = axisWidth([axes[1]]);
   const bottom = height - 2 * LABEL_ROW;
   const plot = { x: left, y: TITLE_ROW, width: width - left, height: bottom - TITLE_ROW - DOT_RADIUS.single };
-  const x = scaleLinear([axes[0].low, axes[0].high], [left + DOT_RADIUS.most, width - DOT_RADIUS.most]);
+  const x = linearScale([axes[0].low, axes[0].high], [left + DOT_RADIUS.most, width - DOT_RADIUS.most]);
   const y = uprightScale(axes[1], plot);
   const points = values[0].map((value, index) => ({ x: x(value), y: y(values[1][index]) }));
 

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import { scaleQuantile } from 'd3-scale';
+import { bisectRight, quantile, range } from 'd3-array';
 
 import { NAMED_COLORS } from '@/constants/colors';
 import { ON_FILL } from '@/constants/tokens';
@@ -44,9 +44,9 @@ export const inkOn = (fill: string): string => (colord(fill).contrast(ON_FILL) >
 
 /** Shades by quantile, palest first, so that one outlier doesn't wash out the rest. */
 function ramp(theme: Theme, color: string, values: readonly number[], steps: number): Shade[] {
-  const byShare = scaleQuantile(values, [...Array(steps).keys()]);
+  const bounds = range(1, steps).map((step) => quantile(values, step / steps)!);
   const isFew = new Set(values).size <= steps;
-  const groups = [...groupBy(values, (value) => (isFew ? value : byShare(value))).values()];
+  const groups = [...groupBy(values, (value) => (isFew ? value : bisectRight(bounds, value))).values()];
   return groups.map((group, index) => ({
     low: Math.min(group[0], group[group.length - 1]),
     high: Math.max(group[0], group[group.length - 1]),

@@ -1,5 +1,3 @@
-import { line } from 'd3-shape';
-
 import type { Box, Mark, Paint, Position } from './model';
 
 const short = (length: number): number => Math.round(length * 100) / 100;
@@ -33,13 +31,17 @@ export function bar(middle: number, width: number, zero: number, end: number, ra
   return end > zero ? roundedBox({ ...box, y: zero }, 0, radius) : roundedBox({ ...box, y: zero - height }, radius, 0);
 }
 
-const straightLine = line<Position | null>()
-  .defined((point) => point !== null)
-  .x((point) => short(point!.x))
-  .y((point) => short(point!.y));
-
 /** Straight segments between neighbours. A null breaks the line. */
-export const brokenLine = (points: readonly (Position | null)[]): string => straightLine(points) ?? '';
+export const brokenLine = (points: readonly (Position | null)[]): string =>
+  points
+    .map((point, index) => {
+      if (!point) return '';
+      const at = `${short(point.x)},${short(point.y)}`;
+      if (points[index - 1]) return `L${at}`;
+      // A point with no neighbour is closed, so that a round cap draws it as a dot.
+      return points[index + 1] ? `M${at}` : `M${at}Z`;
+    })
+    .join('');
 
 /** Joins the shapes of each paint into one path, since a thousand SVG nodes are slow and a long path is not. */
 export function joinMarks(shapes: readonly (readonly [Paint, string])[]): Mark[] {

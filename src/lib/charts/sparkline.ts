@@ -1,5 +1,4 @@
 import { extent } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
 
 import type { Tracker } from '@/lib/catalog';
 import { hasPicks, measureOf, scaleTopOf } from '@/lib/kinds';
@@ -12,6 +11,7 @@ import { pickColor, topPick } from './picks';
 import { rangeMarks } from './range-marks';
 import { solidPaint } from './shades';
 import { across, bar, brokenLine, dot, joinMarks } from './shapes';
+import { linearScale } from './scale';
 
 const SMALLEST_DOT_PITCH = 8;
 const LINE_MARGIN = 3;
@@ -40,7 +40,7 @@ function ranges(color: string, buckets: readonly Bucket[], { width, height }: Si
     buckets.flatMap(({ value, partner }) => [value, partner?.value]),
     (value) => value,
   );
-  const y = scaleLinear([low, high], [height - radius, radius]);
+  const y = linearScale([low, high], [height - radius, radius]);
   const ends = buckets.flatMap(({ value, partner }, index) => {
     if (value === null) return [];
     const [x, otherY] = [(index + 0.5) * pitch, y(partner?.value ?? value)];
@@ -63,7 +63,7 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
 
   if (measureOf(tracker) !== 'average') {
     const pitch = width / buckets.length;
-    const y = scaleLinear([Math.min(low, 0), high > 0 || low < 0 ? Math.max(high, 0) : 1], [height - 1, 1]);
+    const y = linearScale([Math.min(low, 0), high > 0 || low < 0 ? Math.max(high, 0) : 1], [height - 1, 1]);
     const bars = buckets.map(({ value }, index) =>
       value === null ? '' : bar((index + 0.5) * pitch, Math.min(pitch * 0.68, 16), y(0), y(value), 2),
     );
@@ -75,8 +75,8 @@ export function sparklineMarks(theme: Theme, tracker: Tracker, buckets: readonly
 
   const top = scaleTopOf(tracker);
   const domain = top ? [1, Math.max(high, top)] : widened(low, high, LEAST_SPAN);
-  const x = scaleLinear([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
-  const y = scaleLinear(domain, [height - LINE_MARGIN, LINE_MARGIN]);
+  const x = linearScale([0, buckets.length - 1], [LINE_MARGIN, width - LINE_MARGIN]);
+  const y = linearScale(domain, [height - LINE_MARGIN, LINE_MARGIN]);
   const points = buckets.map(({ value }, index) => (value === null ? null : { x: x(index), y: y(value) }));
   const latest = points.filter((point) => point !== null).at(-1)!;
   const alone = points.map((point, index) =>
