@@ -128,7 +128,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**', 'index.tsx'],
+    files: ['src/**', 'index*.ts', 'register.tsx'],
     ignores: ['**/*.test.*'],
     rules: { 'no-restricted-imports': ['error', { patterns: everywhere }] },
   },

@@ -10,12 +10,14 @@ const DEV_FOLDER = 'dev/dist';
 
 const SOURCE_FOLDERS = ['src', 'assets', 'public', 'config'];
 const SOURCE_FILES = [
-  'index.tsx',
+  'index.web.ts',
+  'register.tsx',
   'app.config.js',
   'metro.config.js',
   'package-lock.json',
   'scripts/compile-hints.ts',
   'scripts/manifests.ts',
+  'scripts/script-order.ts',
   'scripts/service-worker.ts',
 ];
 

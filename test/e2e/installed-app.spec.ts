@@ -117,3 +117,24 @@ test.describe('the release build', () => {
     expect(inBuild).toEqual(['Use here']);
   });
 });
+
+test('a new window that finds the database’s files still held waits for them @desktop', async ({ page, context }) => {
+  await openKnitting(page);
+  // A page of the same origin that doesn't run the app.
+  await page.route('/favicon.ico', (route) => route.fulfill({ status: 204 }));
+  await page.goto('/last-backdrop.js');
+  const holder = await page.evaluateHandle(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const [file] = await Array.fromAsync(pool.values());
+    for (;;) {
+      const writer = await file.createWritable().catch(() => undefined);
+      if (writer) return writer;
+    }
+  });
+
+  const next = await context.newPage();
+  await next.goto('/trackers', { waitUntil: 'commit' });
+  await next.waitForFunction(() => performance.getEntriesByType('navigation')[0].type === 'reload');
+  await holder.evaluate((writer) => writer.abort());
+  await expect(next.getByRole('link', { name: /^Knitting/ })).toBeVisible();
+});

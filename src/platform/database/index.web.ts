@@ -11,9 +11,9 @@ import { handOver, holdLock } from './window-lock';
 const LOCK_WAIT_MS = 1500;
 const FILES_WAIT_MS = 14_000;
 const FILES_POLL_MS = 25;
-const RESERVE_WAIT_MS = 100;
 /** The database, its log and its journal. */
 const FILES_NEEDED = 3;
+const OPENED = 'notchbook.databaseOpened';
 
 // The files are waited for only once, because after that this page's own worker holds them.
 let filesFree: Promise<void> | undefined;
@@ -43,25 +43,44 @@ async function waitForFiles(): Promise<void> {
     await pool.getFileHandle(`spare-${count}`, { create: true });
 }
 
-async function openFiles(): Promise<Driver> {
-  await (filesFree ??= waitForFiles());
-  // The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
-  return openDriver('EXCLUSIVE', isOverQuota).then(withQuotaRecovery);
+// The browser's SQLite has no shared memory, which a write-ahead log needs unless the lock is exclusive.
+const openFiles = (): Promise<Driver> => openDriver('EXCLUSIVE', isOverQuota).then(withQuotaRecovery);
+
+async function openOnceFree(): Promise<Driver> {
+  // A free lock is taken without a timer, which a busy start could outrun.
+  const locked =
+    (await holdLock({ ifAvailable: true })) || (await holdLock({ signal: AbortSignal.timeout(LOCK_WAIT_MS) }));
+  if (!locked) throw new Problem('storage.openElsewhere');
+  try {
+    await (filesFree ??= waitForFiles());
+    return await openFiles();
+  } catch (cause) {
+    throw isOverQuota(cause) ? new Problem('storage.full', undefined, { cause }) : cause;
+  }
+}
+
+/** Only a reload gives SQLite a second try. The window is no longer new by then, so that try waits for the files. */
+async function openAtOnce(): Promise<Driver> {
+  if (!(await holdLock({ ifAvailable: true }))) return openOnceFree();
+  return openFiles().catch(() => new Promise(() => location.reload()));
+}
+
+let early: Promise<Driver> | undefined;
+
+/** Starts SQLite before the rest of the app has loaded. The next `open` gets the connection, or the failure. */
+export function openEarly(): void {
+  // In a new window the files are all but certain to be free, and after a first start they are all there.
+  const isSafe = sessionStorage.getItem(OPENED) === null && localStorage.getItem(OPENED) !== null;
+  sessionStorage.setItem(OPENED, 'yes');
+  early = isSafe ? openAtOnce() : openOnceFree();
+  early.then(() => localStorage.setItem(OPENED, 'yes')).catch(() => undefined);
 }
 
 export const database: Database = {
-  async reserve() {
-    if (!(await holdLock({ ifAvailable: true }))) return;
-    await Promise.any([(filesFree ??= waitForFiles()), pause(RESERVE_WAIT_MS)]);
-  },
-  async open() {
-    // A free lock is taken without a timer, which a busy start could outrun.
-    const locked =
-      (await holdLock({ ifAvailable: true })) || (await holdLock({ signal: AbortSignal.timeout(LOCK_WAIT_MS) }));
-    if (!locked) throw new Problem('storage.openElsewhere');
-    return openFiles().catch((cause: unknown) => {
-      throw isOverQuota(cause) ? new Problem('storage.full', undefined, { cause }) : cause;
-    });
+  open() {
+    const opening = early ?? openOnceFree();
+    early = undefined;
+    return opening;
   },
   handOver,
 };

@@ -9,8 +9,6 @@ export interface HandOver {
 }
 
 export interface Database {
-  /** Takes the lock and the files early, before start-up makes the thread busy. `open` reports any failure. */
-  reserve?(): Promise<unknown>;
   /** Fails with the problem `storage.openElsewhere` while another window holds the database. */
   open(): Promise<Driver>;
   /** Absent where the app has one window only. */
