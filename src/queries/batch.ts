@@ -1,5 +1,3 @@
-import { dequal } from 'dequal';
-
 import type { Reader } from '@/db/reader';
 import type { Store } from '@/db/store';
 import { atMost, withResolvers } from '@/lib/async/waiting';
@@ -32,23 +30,4 @@ export function batchedReads(store: Store): <Data>(load: (reader: QueryReader) =
       const read: Read = (reader) => attempt(reader).finally(reader.together).then(resolve, reject);
       if (waiting.push(read) === 1) void store.read((reader) => runSideBySide(reader, waiting.splice(0)));
     });
-}
-
-/** Turns a read of many items into a read of one. Calls that are made together, with equal options, share one read. */
-export function oneOfMany<Item, Options, Data>(
-  loadMany: (reader: Reader, items: Item[], options: Options) => Promise<Data[]>,
-): (reader: Reader, item: Item, options: Options) => Promise<Data> {
-  let open: { sql: Reader['sql']; options: Options; items: Item[]; answers: Promise<Data[]> } | undefined;
-  return async (reader, item, options) => {
-    if (open?.sql !== reader.sql || !dequal(open.options, options)) {
-      const items: Item[] = [];
-      const answers = Promise.resolve().then(() => {
-        open = undefined;
-        return loadMany(reader, items, options);
-      });
-      open = { sql: reader.sql, options, items, answers };
-    }
-    const index = open.items.push(item) - 1;
-    return (await open.answers)[index];
-  };
 }

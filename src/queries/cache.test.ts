@@ -4,6 +4,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { logEntry } from '@/actions/entries';
 import { changeSetting } from '@/actions/settings';
 import { createTracker, editTracker } from '@/actions/trackers';
+import { loadOverviews } from '@/db/repos/overview';
 import { DAY_START } from '@/lib/catalog/settings';
 import { dayFromDate, HOUR, momentNow } from '@/lib/time/days';
 
@@ -12,7 +13,7 @@ import { act, appWith, openStore } from '../../test/support/store';
 import { queryCache } from './cache';
 import { summaryQuery } from './charts';
 import { defineQuery, once } from './define';
-import { everyOverview, overviewQuery } from './overview';
+import { everyOverview } from './overview';
 
 const calendar = { today: dayFromDate(2026, 10, 28), dayStart: 0, weekStart: 0 };
 
@@ -35,51 +36,52 @@ async function running() {
       return cached(query);
     };
   };
-  return { app, driver, store, cache, water, tea, show, cached };
+  const overviews = everyOverview(app).query;
+  return { app, driver, store, cache, water, tea, show, cached, overviews };
 }
 
-test('a save reads only its own tracker again', async () => {
-  const { driver, store, water, tea, show } = await running();
-  const [ofWater, ofTea] = [water, tea].map((tracker) => show(overviewQuery(tracker, calendar)));
-  const before = await ofTea();
+test('a save reads only its own tracker’s overview again', async () => {
+  const { driver, store, water, tea, show, overviews } = await running();
+  const shown = show(overviews(calendar));
+  const before = await shown();
   const queries = vi.spyOn(driver, 'all');
   await act(store, logEntry, { trackerId: water.id, value: 1 });
 
-  expect((await ofWater()).today.progress.share).toBe(0.5);
-  expect(await ofTea()).toBe(before);
+  const after = await shown();
+  expect(after.get(water.id).today.progress.share).toBe(0.5);
+  expect(after.get(tea.id)).toBe(before.get(tea.id));
   expect(JSON.stringify(queries.mock.calls)).toContain(water.id);
   expect(JSON.stringify(queries.mock.calls)).not.toContain(tea.id);
 });
 
 test('the overviews of a whole list cost no more statements than one', async () => {
-  const { driver, cache, water, tea } = await running();
+  const { driver, store, cache, water, overviews } = await running();
   const queries = vi.spyOn(driver, 'all');
-  await cache.prefetch([overviewQuery(water, { ...calendar, weekStart: 1 })]);
+  await store.read((reader) => loadOverviews(reader, [water], calendar));
   const forOne = queries.mock.calls.length;
-  await cache.prefetch([water, tea].map((tracker) => overviewQuery(tracker, calendar)));
+  await cache.prefetch([overviews(calendar)]);
   expect(queries).toHaveBeenCalledTimes(2 * forOne);
 });
 
-test('it follows edits and the turn of the day', async () => {
-  const { store, water, show } = await running();
+test('they follow edits and the turn of the day, even those made while no screen showed them', async () => {
+  const { store, cache, water, show, overviews } = await running();
+  await cache.prefetch([overviews(calendar)]);
   await act(store, logEntry, { trackerId: water.id, value: 1 });
   await act(store, editTracker, water.id, { unitId: 'ml' }, 'convert');
-  const edited = store.catalog.trackerById.get(water.id)!;
-  expect((await show(overviewQuery(edited, calendar))()).today.progress.value).toBeCloseTo(1000, 9);
-  expect((await show(overviewQuery(edited, { ...calendar, today: calendar.today + 1 }))()).today.progress.value).toBe(
-    0,
-  );
+  const progressOn = async (today) => (await show(overviews({ ...calendar, today }))()).get(water.id).today.progress;
+  expect((await progressOn(calendar.today)).value).toBeCloseTo(1000, 9);
+  expect((await progressOn(calendar.today + 1)).value).toBe(0);
 });
 
 test('a change to how entries are read runs a query again that never named it', async () => {
-  const { store, water, show } = await running();
+  const { store, water, show, overviews } = await running();
   const now = momentNow(store.clock);
   const oneAtNight = { ...now, at: (calendar.today * 24 + 1) * HOUR - now.utcOffset * 60_000 };
   await act(store, logEntry, { trackerId: water.id, value: 1, moment: oneAtNight });
-  const overview = show(overviewQuery(water, calendar));
-  expect((await overview()).today.progress.value).toBe(1);
+  const shown = show(overviews(calendar));
+  expect((await shown()).get(water.id).today.progress.value).toBe(1);
   await act(store, changeSetting, DAY_START, 4 * 60);
-  expect((await overview()).today.progress.value).toBe(0);
+  expect((await shown()).get(water.id).today.progress.value).toBe(0);
 });
 
 test('a hidden tab catches up later, and what was read once stays as it was', async () => {
@@ -122,30 +124,31 @@ test('a query that fails is left to its screen, and spoils no other', async () =
 
 test('a form starts from the answer on show, but never from one that a commit has outdated', async () => {
   const { store, cache, water, tea, show } = await running();
+  const weekOf = (tracker) => summaryQuery(tracker, 'week', calendar);
   const startOf = (tracker) =>
-    new QueryObserver(cache.client, cache.optionsFor(once(overviewQuery(tracker, calendar)))).getCurrentResult().data;
+    new QueryObserver(cache.client, cache.optionsFor(once(weekOf(tracker)))).getCurrentResult().data;
   const logOne = (tracker) => act(store, logEntry, { trackerId: tracker.id, value: 1 });
-  const ofWater = show(overviewQuery(water, calendar));
-  await show(overviewQuery(tea, calendar), () => false)();
+  const ofWater = show(weekOf(water));
+  await show(weekOf(tea), () => false)();
 
   await Promise.all([logOne(tea), logOne(water)]);
   expect([startOf(water), startOf(tea)]).toEqual([undefined, undefined]);
   await ofWater();
   cache.client.removeQueries({ queryKey: ['once'] });
-  expect(startOf(water).data.latest.value).toBe(1);
+  expect(startOf(water).data.whole.value).toBe(1);
 });
 
-test('every overview arrives together, and the last ones stay while a new tracker’s loads', async () => {
+test('every overview arrives together, and the last ones stay while a new tracker’s or a new day’s load', async () => {
   const { app, store, water, tea } = await running();
   const { state, follow } = everyOverview(app);
   const ids = () => [...(state.getState().byId?.keys() ?? [])];
-  follow([water], calendar);
+  follow(calendar);
   expect(state.getState().byId).toBeUndefined();
   await vi.waitUntil(() => ids().length > 0, { interval: 1 });
 
-  follow([water, tea], calendar);
-  expect(ids()).toEqual([water.id]);
-  await act(store, logEntry, { trackerId: tea.id, value: 3 });
-  await vi.waitUntil(() => state.getState().byId.get(tea.id)?.latest, { interval: 1 });
-  expect(ids()).toEqual([water.id, tea.id]);
+  follow({ ...calendar, today: calendar.today + 1 });
+  const milk = await act(store, createTracker, { name: 'Milk', kind: 'number' });
+  expect(ids().slice(0, 2)).toEqual([water.id, tea.id]);
+  await vi.waitUntil(() => ids().includes(milk.id), { interval: 1 });
+  expect(state.getState().byId.get(water.id).today.day).toBe(calendar.today + 1);
 });

@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 
 import { perApp, type App } from '@/context/app';
 import { asProblem } from '@/context/notices';
+import { createEmitter } from '@/lib/async/emitter';
 import { atMost } from '@/lib/async/waiting';
 import { isTimeDependent } from '@/lib/formulas/calculation';
 import type { Problem } from '@/lib/text/problem';
@@ -11,7 +12,7 @@ import { watchTime } from '@/lib/time/watch';
 
 import { batchedReads } from './batch';
 import { watchChanges } from './changes';
-import type { Query } from './define';
+import type { Query, Reads } from './define';
 
 const COMMIT_SHOWN_MS = 40;
 /** A tab that isn't on show catches up after the one that is. */
@@ -45,12 +46,17 @@ export class QueryCache {
       },
     },
   });
+  /** Tells what a commit changed, just before the queries that read it run again. */
+  readonly changes = createEmitter<(reads: Reads) => boolean>();
   private readonly read: ReturnType<typeof batchedReads>;
   private refreshing: Promise<unknown> = Promise.resolve();
 
   constructor({ store, services }: App) {
     this.read = batchedReads(store);
-    watchChanges(store, (isAffected) => this.refresh(({ reads }) => isAffected(reads)));
+    watchChanges(store, (isAffected) => {
+      this.changes.emit(isAffected);
+      this.refresh(({ reads }) => isAffected(reads));
+    });
     watchTime(services, () =>
       this.refresh(({ expiresAt, reads: { trackers = [] } }, answer) =>
         expiresAt

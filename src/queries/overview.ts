@@ -1,59 +1,88 @@
-import { QueriesObserver, type QueryObserverResult } from '@tanstack/react-query';
+import { QueryObserver } from '@tanstack/react-query';
+import { min } from 'd3-array';
+import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { perApp } from '@/context/app';
+import type { Reader } from '@/db/reader';
 import { loadOverviews } from '@/db/repos/overview';
 import type { Tracker } from '@/lib/catalog';
 import type { Problem } from '@/lib/text/problem';
 import type { Calendar } from '@/lib/time/periods';
 import type { Overview } from '@/lib/trackers/overview';
 
-import { oneOfMany } from './batch';
-import { queryCache, type Answer } from './cache';
+import { queryCache } from './cache';
 import type { Query } from './define';
 
-const loadOverview = oneOfMany(loadOverviews);
-
-export const overviewQuery = (tracker: Tracker, calendar: Calendar): Query<Overview, Tracker> => ({
-  key: ['overview', tracker, calendar],
-  args: tracker,
-  reads: { trackers: [tracker] },
-  load: (reader) => loadOverview(reader, tracker, calendar),
-  expiresAt: ({ headline }) => headline?.expiresAt ?? Infinity,
-});
+/** By tracker id. */
+export type OverviewsById = ReadonlyMap<string, Overview>;
 
 export interface Overviews {
-  /** By tracker id. Undefined until all have first loaded, and the last answers while any reloads. */
-  byId?: ReadonlyMap<string, Overview>;
+  /** Undefined until they have first loaded, and the last answer while they reload. */
+  byId?: OverviewsById;
   error?: Problem;
 }
 
-/** Every tracker's overview. One observer serves all the screens, since each would take as long as there are trackers. */
+const expiryOf = ({ headline }: Overview): number => headline?.expiresAt ?? Infinity;
+
+/** Every tracker's overview, as one query that reads again only the trackers that a commit has touched. */
+const overviewsQueryOf = perApp((app) => {
+  const known = new Map<string, { tracker: Tracker; calendar: Calendar; overview: Overview; isStale: boolean }>();
+  queryCache(app).changes.subscribe((isAffected) => {
+    for (const one of known.values()) one.isStale ||= isAffected({ trackers: [one.tracker] });
+  });
+
+  async function load(reader: Reader, calendar: Calendar): Promise<OverviewsById> {
+    const { trackers } = reader.catalog;
+    const stale = trackers.filter(({ id }) => {
+      const last = known.get(id);
+      return !last || last.isStale || !dequal(last.calendar, calendar) || expiryOf(last.overview) <= reader.clock.now();
+    });
+    const loaded = stale.length > 0 ? await loadOverviews(reader, stale, calendar) : [];
+    stale.forEach((tracker, index) => {
+      const earlier = known.get(tracker.id)?.overview;
+      const overview = earlier && dequal(earlier, loaded[index]) ? earlier : loaded[index];
+      known.set(tracker.id, { tracker, calendar, overview, isStale: false });
+    });
+    return new Map(trackers.map(({ id }) => [id, known.get(id)!.overview]));
+  }
+
+  return (calendar: Calendar): Query<OverviewsById, Calendar> => ({
+    key: ['overviews', calendar],
+    args: calendar,
+    reads: { trackers: 'all' },
+    load: (reader) => load(reader, calendar),
+    expiresAt: (byId) => min(byId.values(), expiryOf) ?? Infinity,
+  });
+});
+
+/** One observer serves all the screens through a store, which is cheaper for each of a list's rows to listen to. */
 export const everyOverview = perApp((app) => {
   const cache = queryCache(app);
-  const observer = new QueriesObserver(cache.client, []);
+  const query = overviewsQueryOf(app);
   const state = createStore<Overviews>(() => ({}));
-  let followed: { trackers: readonly Tracker[]; calendar: Calendar } | undefined;
-
-  const gather = (): void => {
-    const results = observer.getCurrentResult() as QueryObserverResult<Answer<Overview, Tracker>, Problem>[];
-    const earlier = state.getState();
-    const now = results.every(({ data }) => data) && new Map(results.map(({ data }) => [data!.args.id, data!.data]));
-    const byId = now && !shallow(now, earlier.byId) ? now : earlier.byId;
-    const error = results.find((result) => result.error)?.error ?? undefined;
-    if (byId !== earlier.byId || error !== earlier.error) state.setState({ byId, error });
-  };
-  observer.subscribe(gather);
+  let stop = (): void => undefined;
+  let followed: Calendar | undefined;
 
   return {
     state,
-    follow(trackers: readonly Tracker[], calendar: Calendar): void {
-      if (shallow(followed?.trackers, trackers) && shallow(followed?.calendar, calendar)) return;
-      followed = { trackers, calendar };
-      observer.setQueries(trackers.map((tracker) => cache.optionsFor(overviewQuery(tracker, calendar))) as []);
-      gather();
+    query,
+    follow(calendar: Calendar): void {
+      if (dequal(followed, calendar)) return;
+      followed = calendar;
+      stop();
+      const observer = new QueryObserver(cache.client, cache.optionsFor(query(calendar)));
+      const show = (): void => {
+        const { data, error } = observer.getCurrentResult();
+        const [earlier, now] = [
+          state.getState(),
+          { byId: data?.data ?? state.getState().byId, error: error ?? undefined },
+        ];
+        if (now.byId !== earlier.byId || now.error !== earlier.error) state.setState(now);
+      };
+      stop = observer.subscribe(show);
+      show();
     },
-    retry: (): void => void cache.client.refetchQueries({ queryKey: ['overview'] }),
+    retry: (): void => void cache.client.refetchQueries({ queryKey: ['overviews'] }),
   };
 });

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 
+import { useApp } from '@/context/app';
 import { prefillOf, withTextsAsInput, type LogPrefill } from '@/context/log-prefills';
 import { useCalendar, useCatalog, useLiveQuery, useT } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
@@ -8,7 +9,7 @@ import { pairOf } from '@/lib/checkins/pairs';
 import { holdsText, isLoggable } from '@/lib/kinds';
 import { ANY_TRACKER } from '@/operations/logging';
 import { once } from '@/queries/define';
-import { overviewQuery } from '@/queries/overview';
+import { everyOverview } from '@/queries/overview';
 
 import { QuickLogForm } from './quick-log-form';
 import { TrackerChoice } from './tracker-choice';
@@ -33,7 +34,7 @@ export function QuickLog(): ReactNode {
 
 function TrackerLog({ tracker, prefill }: { tracker: Tracker; prefill: LogPrefill }): ReactNode {
   const t = useT();
-  const { last, error } = useLiveQuery(once(overviewQuery(tracker, useCalendar())));
+  const { last, error } = useLiveQuery(once(everyOverview(useApp()).query(useCalendar())));
   const forText = useMemo(() => withTextsAsInput(prefill), [prefill]);
 
   if (!isLoggable(tracker)) {
@@ -42,5 +43,5 @@ function TrackerLog({ tracker, prefill }: { tracker: Tracker; prefill: LogPrefil
   // Wait for the latest value, since it may prefill the form and must not arrive while the user is typing.
   if (!last && !error) return null;
   const start = holdsText(tracker) ? forText : prefill;
-  return <QuickLogForm tracker={tracker} latest={last?.data.latest ?? undefined} prefill={start} />;
+  return <QuickLogForm tracker={tracker} latest={last?.data.get(tracker.id)?.latest ?? undefined} prefill={start} />;
 }

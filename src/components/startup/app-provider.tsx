@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -15,6 +15,7 @@ import type { Translate } from '@/lib/text/problem';
 import { calendarNow } from '@/lib/time/calendar';
 import { watchTime } from '@/lib/time/watch';
 import type { Clock } from '@/platform/clock/types';
+import { everyOverview } from '@/queries/overview';
 
 import { Translated } from './translated';
 
@@ -43,12 +44,14 @@ function useConcealed(catalog: Catalog): Catalog {
 }
 
 /** Subscribes to the store and the clock once, so that a screen's hundreds of components don't each have to. */
-function Current({ app: { store, services }, children }: { app: App; children: ReactNode }): ReactNode {
+function Current({ app, children }: { app: App; children: ReactNode }): ReactNode {
+  const { store, services } = app;
   const catalog = useConcealed(useSyncExternalStore(store.subscribe, () => catalogToShow(store)));
   const locale = useLocale();
   const eachMinute = useCallback((check: () => void) => watchTime(services, check), [services]);
   const currentCalendar = useShallow((clock: Clock) => calendarNow(catalog, clock, locale));
   const calendar = useSyncExternalStore(eachMinute, () => currentCalendar(services.clock));
+  useLayoutEffect(() => everyOverview(app).follow(calendar), [app, calendar]);
   return (
     <CatalogContext value={catalog}>
       <CalendarContext value={calendar}>{children}</CalendarContext>

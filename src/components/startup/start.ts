@@ -32,7 +32,7 @@ function prefetchFirstScreen(app: App): void {
   const cards = DASHBOARD.test(firstPage()) ? shownCards(catalog, readPreference(SHOW_HIDDEN)) : [];
   const tracker = catalog.trackerById.get(TRACKER_SHOWN.exec(firstPage())?.[1] ?? '');
   if (tracker) prefetchDetail(app, tracker);
-  everyOverview(app).follow(catalog.trackers, calendar);
+  everyOverview(app).follow(calendar);
   void queryCache(app).prefetch(queriesOf(cardsInView(cards, Dimensions.get('window')), page));
 }
 
@@ -43,7 +43,6 @@ async function prepareToDraw(services: Services): Promise<void> {
 
 /** Opens the app, and meanwhile loads everything that its first screen will need. */
 export async function start(services: Services): Promise<App> {
-  await services.database.reserve?.();
   const [app] = await Promise.all([openApp(services), prepareToDraw(services)]);
   startLock(app);
   prefetchFirstScreen(app);
