@@ -24,6 +24,7 @@ export function SystemChrome(): ReactNode {
       theme.look.mode === 'system' ? pagesOfBothModes(theme.look) : theme.page,
     );
     style.setProperty('--focus', theme.tint.graphic);
+    style.setProperty('--hover', theme.hover);
     style.setProperty('--scrollbar', theme.strongLine);
   }, [theme]);
 

@@ -2,7 +2,6 @@ import './entrance.css';
 
 import { type ViewStyle } from 'react-native';
 
-export { Pressable as MotionPressable } from 'react-native';
 export { Box as MotionView } from '@/components/ui/primitives';
 
 const reducedMotion = window.matchMedia('(prefers-reduced-motion: reduce)');

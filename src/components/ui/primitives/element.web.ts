@@ -4,7 +4,13 @@ import { unstable_createElement as createStyled } from 'react-native-web';
 
 import { remembering } from '@/lib/collections/remembering';
 
-type Styled = Pick<ViewProps, 'role' | 'dataSet'> & { style?: unknown; 'aria-level'?: number };
+type Styled = Pick<ViewProps, 'role' | 'dataSet'> & {
+  style?: unknown;
+  'aria-level'?: number;
+  'aria-disabled'?: boolean;
+};
+
+export const classNamed = (name: string): object => ({ $$css: true, [name]: name });
 
 const numbers = new WeakMap<object, number>();
 const numberOfContent = remembering<number>();
@@ -30,9 +36,9 @@ const modelOf = remembering<ReactElement<object>>();
 
 /** A DOM element with React Native's style, role and data. Its other props must already be the DOM's. */
 export function element({ style, role, dataSet, ...props }: Styled, own: object): ReactElement {
-  const level = props['aria-level'];
-  const model = modelOf(`${keyOf(own)}${keyOf(style)}/${keyOf(dataSet)}/${role}/${level}`, () =>
-    createStyled('div', { style: [own, style], role, dataSet, 'aria-level': level }),
+  const { 'aria-level': level, 'aria-disabled': disabled } = props;
+  const model = modelOf(`${keyOf(own)}${keyOf(style)}/${keyOf(dataSet)}/${role}/${level}/${disabled}`, () =>
+    createStyled('div', { style: [own, style], role, dataSet, 'aria-level': level, 'aria-disabled': disabled }),
   );
   return createElement(model.type, { ...model.props, ...props });
 }

@@ -3,18 +3,18 @@ import './primitives.css';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 
-import { element } from './element.web';
+import { classNamed, element } from './element.web';
 import type { BoxProps } from './types';
 
 // In the browser each View and Text runs a dozen hooks for measuring and touches. Most need none, and become elements.
-const NEEDS_NO_HOOKS = /^(style|children|ref|id|role|dataSet|aria-.*|onMouse.*|onTouch.*)$/;
+const NEEDS_NO_HOOKS =
+  /^(style|children|ref|id|role|dataSet|tabIndex|aria-.*|on(Mouse|Touch|Pointer|Key|Click|ContextMenu|Focus|Blur).*)$/;
 
 function isPlain(props: object): boolean {
   for (const name in props) if (!NEEDS_NO_HOOKS.test(name)) return false;
   return true;
 }
 
-const classNamed = (name: string): object => ({ $$css: true, [name]: name });
 const [BOX, TEXT, ONE_LINE, FEW_LINES] = ['box', 'text', 'one-line', 'few-lines'].map(classNamed);
 
 // Only a phone's screen reader takes notice of `accessible`.

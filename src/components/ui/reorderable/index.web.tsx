@@ -1,4 +1,12 @@
-import { useEffect, useRef, useState, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type MouseEvent,
+  type ReactNode,
+} from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet } from 'react-native';
 
@@ -33,9 +41,10 @@ export function Reorderable<Item extends { id: string }>({
   ...props
 }: ReorderableProps<Item>): ReactNode {
   const { Draggable } = useDragging();
-  const ready = Draggable !== undefined && !offscreen;
+  // Making a list draggable takes long, so it never holds up the list's first drawing.
+  const ready = useDeferredValue(Draggable !== undefined && !offscreen, false);
   const [elements] = useState(() => new KeptElements());
-  const [draggable, setDraggable] = useState(ready);
+  const [draggable, setDraggable] = useState(false);
   const [pressed, setPressed] = useState(false);
   const takenOver = useRef(false);
 
