@@ -245,7 +245,8 @@ test('panes and place survive a restart, a link wins, and screens never pile up 
   for (const name of ['Water', 'Weight', 'Settings', 'Running', 'Recently Deleted', 'Weight']) {
     await (name === 'Recently Deleted' ? goToSection(page, name) : sidebarLink(page, name).click());
     await expect(heading(page, name)).toBeVisible();
-    mounted.push(await page.locator('h1').count());
+    // Today and the week sheet may be preloaded, and are then not displayed at all.
+    mounted.push(await page.locator('.scene:not([style*="display: none"]) h1').count());
   }
   expect(mounted).toEqual(mounted.map(() => 2));
 

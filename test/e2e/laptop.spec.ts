@@ -32,7 +32,7 @@ test('a laptop shows the whole sidebar, and a chart above eight rows that no not
     await expect(item).toBeInViewport({ ratio: 1 });
 
   await press(page, 'm');
-  const eighth = page.locator('[role=row][aria-rowindex="9"]');
+  const eighth = page.getByRole('row').and(page.locator('[aria-rowindex="9"]'));
   for (const name of ['Water', 'Mood', 'Vitamins', 'Weight']) {
     await trackerRow(page, name).click();
     await expect(page.getByRole('grid', { name: `${name} entries` })).toBeVisible();

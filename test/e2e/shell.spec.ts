@@ -81,7 +81,9 @@ test('screens that are rehearsed after a start never reach the page @desktop', a
     const whenIdle = requestIdleCallback;
     Object.assign(window, { lulls: 0, strays: 0 });
     window.requestIdleCallback = (run) => whenIdle((deadline) => (window.lulls++, run(deadline)));
-    const countStrays = () => (window.strays += document.querySelectorAll('[role=dialog], [role=grid]').length);
+    // The week sheet is preloaded in a scene of its own.
+    const strays = '[role=dialog], [role=grid]:not(.scene *)';
+    const countStrays = () => (window.strays += document.querySelectorAll(strays).length);
     new MutationObserver(countStrays).observe(document, { childList: true, subtree: true });
   });
   await page.reload();

@@ -126,3 +126,32 @@ test('another device’s tracker arrives above the cell being typed in, which st
   await expect(day(page, 'Weight', 'Sun')).toHaveAttribute('aria-selected', 'true');
   await context.close();
 });
+
+test('a preloaded sheet’s first frame has what was logged and hidden since @desktop', async ({ page }) => {
+  await page.goto('/week');
+  await addRows(page, 'Water in cups', 'Diary pages');
+  await page.getByRole('navigation').getByRole('link', { name: 'Trackers' }).click();
+  const sheet = page.locator('[role=grid][aria-label^="Week sheet"]');
+  await expect(sheet).toBeHidden();
+  await expect(sheet).toContainText('Diary');
+
+  await page
+    .getByRole('main')
+    .getByRole('link', { name: /^Diary/ })
+    .click({ button: 'right' });
+  await page.getByRole('menuitem', { name: /^Hide/ }).click();
+  await press(page, 'ControlOrMeta+k');
+  await page.getByRole('combobox').fill('water 417');
+  await press(page, 'Enter');
+  await expect(page.getByRole('main').getByRole('link', { name: /^Water.*417/ })).toBeVisible();
+  // The answers that are kept out of sight catch up a moment after those on show.
+  await page.waitForTimeout(1500);
+
+  const firstFrame = sheet.evaluate(async (grid: HTMLElement) => {
+    while (!grid.checkVisibility()) await new Promise(requestAnimationFrame);
+    return grid.innerText;
+  });
+  await press(page, 'Shift+D');
+  expect(await firstFrame).toContain('417');
+  expect(await firstFrame).not.toContain('Diary');
+});

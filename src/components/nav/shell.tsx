@@ -1,4 +1,3 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,13 +13,9 @@ import { useLayout } from '@/context/layout';
 import { useTheme } from '@/hooks';
 
 import { PageKeeper } from './current-page';
-import { HiddenGate } from './hidden-gate';
+import { ScreenStack } from './navigators';
 import { Notices } from './notices';
 import { Sidebar } from './sidebar';
-
-const PAGE = { headerShown: false, animation: 'slide_from_right' } as const;
-const WIDE_PAGE = { headerShown: false, animation: 'none' } as const;
-const OVERLAY = { headerShown: false, animation: 'none', presentation: 'transparentModal' } as const;
 
 keepEarlyKeys();
 
@@ -28,10 +23,9 @@ export function Shell(): ReactNode {
   const { wide } = useLayout();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const base = theme.dark ? DarkTheme : DefaultTheme;
   const isOverlay = (name: string): boolean => name.startsWith('(sheets)') || (wide && name.startsWith('(forms)'));
   return (
-    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.page } }}>
+    <>
       <Box
         style={[
           styles.shell,
@@ -42,10 +36,7 @@ export function Shell(): ReactNode {
         <Box style={styles.panes}>
           {wide && <Sidebar />}
           <Column fill role="main" dataSet={PANE}>
-            <Stack
-              screenOptions={({ route }) => (isOverlay(route.name) ? OVERLAY : wide ? WIDE_PAGE : PAGE)}
-              screenLayout={({ route, children }) => <HiddenGate params={route.params}>{children}</HiddenGate>}
-            />
+            <ScreenStack isOverlay={isOverlay} />
             <Notices />
           </Column>
         </Box>
@@ -53,7 +44,7 @@ export function Shell(): ReactNode {
       <DoubleTapGuard />
       <PageKeeper />
       <AfterFirstScreen />
-    </ThemeProvider>
+    </>
   );
 }
 

@@ -13,11 +13,9 @@ import {
 import { QuickLogForm } from '@/components/capture/quick-log-form';
 import { NewTracker } from '@/components/editor/tracker-editor';
 import { Palette } from '@/components/palette/palette';
-import { TodayScreen } from '@/components/today/today-screen';
 import { prefetchDetail } from '@/components/trackers/prefetch-detail';
 import { TrackerDetail } from '@/components/trackers/tracker-detail';
 import { Boundary } from '@/components/ui';
-import { WeekScreen } from '@/components/week/week-screen';
 import { useApp } from '@/context/app';
 import { useDialogs } from '@/context/dialogs';
 import { useLayout } from '@/context/layout';
@@ -37,8 +35,8 @@ function scenesFor({ trackers }: Catalog): ReactNode[] {
     <QuickLogForm key={tracker.id} tracker={tracker} latest={undefined} prefill={{}} />
   ));
   const detail = trackers.slice(0, 1).map(({ id }) => <TrackerDetail key={id} id={id} days={undefined} />);
-  const behindKeys = [<Palette key="palette" />, <TodayScreen key="today" />, <WeekScreen key="week" />];
-  return [...forms, ...detail, <NewTracker key="editor" />, ...(useLayout.getState().dense ? behindKeys : [])];
+  const palette = useLayout.getState().dense ? [<Palette key="palette" />] : [];
+  return [...forms, ...detail, <NewTracker key="editor" />, ...palette];
 }
 
 /** Waits for a lull that isn't just the gap between two presses. Returns a function that cancels it. */
