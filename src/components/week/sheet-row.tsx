@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
@@ -43,7 +43,6 @@ interface RowProps extends Omit<SheetRowsProps, 'rows'> {
 
 /** The part of the sheet's state that one row shows. A column of −1 is none. */
 interface RowState {
-  isNear: boolean;
   cursorColumn: number;
   editedColumn: number;
   focused: boolean;
@@ -52,17 +51,16 @@ interface RowState {
   right: number;
 }
 
-function useRowState({ control, metrics, row, index, top }: RowProps): RowState {
-  const select = ({ sheet, selection, showsCursor, focused, draft, scrolledTo }: SheetState): RowState => {
+/** A row that is far from the view has none, and shows only its name. */
+function useRowState({ control, metrics, row, index, top }: RowProps): RowState | undefined {
+  const select = ({ sheet, selection, showsCursor, focused, draft, scrolledTo }: SheetState): RowState | undefined => {
     const range = rangeOfSelection(selection);
     const hasCursor = selection.cursor.row === index;
     const isSelected = showsCursor && cellCount(range) > 1 && index >= range.top && index <= range.bottom;
     const editedColumn = draft?.row.tracker.id === row.tracker.id ? sheet.days.indexOf(draft.day) : -1;
+    const isNear = top > scrolledTo - SCROLL_STEP && top < scrolledTo + metrics.reach + SCROLL_STEP;
+    if (!isNear && !hasCursor && editedColumn < 0) return undefined;
     return {
-      isNear:
-        hasCursor ||
-        editedColumn >= 0 ||
-        (top > scrolledTo - SCROLL_STEP && top < scrolledTo + metrics.reach + SCROLL_STEP),
       cursorColumn: showsCursor && hasCursor ? selection.cursor.column : -1,
       focused: hasCursor && (focused || metrics.touch),
       left: isSelected ? range.left : Infinity,
@@ -132,9 +130,9 @@ function TrackerRow(props: RowProps): ReactNode {
       <Box
         role="row"
         aria-rowindex={line}
-        style={[styles.row, { height: metrics.row }, state.editedColumn >= 0 && styles.raised]}
+        style={[styles.row, { height: metrics.row }, state && state.editedColumn >= 0 && styles.raised]}
       >
-        {state.isNear ? (
+        {state ? (
           <>
             <RowName row={row} metrics={metrics} />
             <Cells {...props} state={state} />
@@ -160,17 +158,27 @@ export const lineCount = (rows: readonly WeekRow[]): number =>
 export function SheetRows({ rows, ...shared }: SheetRowsProps): ReactNode {
   const headStart = useHeadStart();
   const tops = rowTops(rows, shared.metrics);
-  const drawn = headStart ? rows.filter((_, index) => tops[index] < shared.metrics.reach - CHROME) : rows;
-  return drawn.map((row, index) => (
-    <SheetRow
-      key={row.tracker.id}
-      {...shared}
-      row={row}
-      index={index}
-      line={1 + lineCount(rows.slice(0, index + 1))}
-      top={tops[index]}
-    />
-  ));
+  const scrolledTo = useStore(shared.control.state, (state) => state.scrolledTo);
+  const earlier = useDeferredValue(rows);
+  const isInView = (index: number): boolean =>
+    tops[index + 1] > scrolledTo && tops[index] < scrolledTo + shared.metrics.reach - CHROME;
+  // Rows out of view follow once those in view have been painted.
+  const drawn = rows.map((row, index) =>
+    !isInView(index) && earlier[index]?.tracker.id === row.tracker.id ? earlier[index] : row,
+  );
+  return drawn.map(
+    (row, index) =>
+      (!headStart || isInView(index)) && (
+        <SheetRow
+          key={row.tracker.id}
+          {...shared}
+          row={row}
+          index={index}
+          line={1 + lineCount(rows.slice(0, index + 1))}
+          top={tops[index]}
+        />
+      ),
+  );
 }
 
 const useStyles = themedStyles((theme) => ({

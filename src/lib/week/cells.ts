@@ -7,6 +7,7 @@ import { isTicked } from '@/lib/goals/status';
 import { hasPicks, kindOf, measureOf, setsOwnTime } from '@/lib/kinds';
 import { bucketParts } from '@/lib/stats/bucket-parts';
 import type { Bucket } from '@/lib/stats/totals';
+import { isolated } from '@/lib/text/direction';
 import type { FormatContext } from '@/lib/text/format-context';
 import { clipped } from '@/lib/text/letters';
 import type { Day } from '@/lib/time/days';
@@ -66,8 +67,8 @@ export function describeCellValue(format: FormatContext, row: SheetRow, cell: Da
 }
 
 /** "Water, Wed, Oct 28". */
-export const cellName = ({ t, locale }: FormatContext, { row, day }: CellRef, today: Day): string =>
-  t('week.cell.name', { tracker: row.name, day: formatDayNear(day, today, 'medium', locale) });
+export const cellName = ({ locale }: FormatContext, { row, day }: CellRef, today: Day): string =>
+  `${isolated(row.name)}, ${formatDayNear(day, today, 'medium', locale)}`;
 
 /** Only a goal for the day itself colours a cell. */
 function toneOf({ verdict, progress, period, dayOff }: Judgement): CellLook['tone'] {
