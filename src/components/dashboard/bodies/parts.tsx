@@ -41,17 +41,19 @@ interface CardHeaderProps {
 
 export function CardHeader({ card, width, detail, icon = 'grid', children }: CardHeaderProps): ReactNode {
   const t = useT();
-  const { narrow, textScale } = useLayout();
-  const showsIcon = !narrow || width / textScale >= NARROW_WIDTH_FOR_ICON;
+  const { wide, narrow, textScale } = useLayout();
+  const hasRoom = width / textScale >= NARROW_WIDTH_FOR_ICON;
+  const showsIcon = !narrow || hasRoom;
   const tracker = card.trackers.at(0);
-  const Title = card.checkin ? Text : Name;
+  // A phone's half-width card has too little room for a name on one line.
+  const Title = card.checkin || (!wide && !hasRoom) ? Text : Name;
   const hidden = card.trackers.some((shown) => shown.hidden);
   return (
     <Row gap="sm" style={styles.header}>
       <Row fill gap="sm" style={styles.passive}>
         {showsIcon && <IconTile icon={tracker?.icon ?? icon} color={tracker?.color} size={36} />}
         <Column fill>
-          <Title variant="strong" level={2}>
+          <Title variant="strong" level={2} numberOfLines={2}>
             {cardTitle(t, card)}
           </Title>
           <Text variant="fine" numberOfLines={2}>
