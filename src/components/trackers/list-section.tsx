@@ -65,7 +65,6 @@ export function TrackerSection({ scrollRef, rowsReached, headStart, ...props }: 
   const rows = (
     <Reorderable
       items={props.section.trackers}
-      offscreen={rowsReached === 0}
       renderItem={(tracker, index) =>
         (!headStart || index < rowsReached) && (
           <TrackerRow

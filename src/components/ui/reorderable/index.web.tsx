@@ -19,9 +19,24 @@ import type { ReorderableProps } from './types';
 
 const NO_BOX: CSSProperties = { display: 'contents' };
 
-function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }: DraggableProps<Item>): ReactNode {
+interface StillProps<Item extends { id: string }> extends DraggableProps<Item> {
+  onInView(isInView: boolean): void;
+}
+
+function Still<Item extends { id: string }>({
+  items,
+  renderItem,
+  widthOf,
+  gap,
+  onInView,
+}: StillProps<Item>): ReactNode {
+  const watch = (list: unknown): (() => void) => {
+    const observer = new IntersectionObserver((changes) => onInView(changes.at(-1)!.isIntersecting));
+    observer.observe(list as Element);
+    return () => observer.disconnect();
+  };
   return (
-    <Box style={[widthOf && styles.grid, { gap }]}>
+    <Box ref={watch} style={[widthOf && styles.grid, { gap }]}>
       {items.map((item, index) => (
         <Box key={item.id} style={widthOf && { width: widthOf(item) }}>
           {renderItem(item, index)}
@@ -32,17 +47,14 @@ function Still<Item extends { id: string }>({ items, renderItem, widthOf, gap }:
 }
 
 /**
- * The list is drawn plainly until the libraries for dragging have loaded and it is near the screen.
+ * The list is drawn plainly until the libraries for dragging have loaded and it is in view.
  * The plain and the draggable layout hold only empty slots, so the items keep their state and focus when it changes.
  */
-export function Reorderable<Item extends { id: string }>({
-  renderItem,
-  offscreen,
-  ...props
-}: ReorderableProps<Item>): ReactNode {
+export function Reorderable<Item extends { id: string }>({ renderItem, ...props }: ReorderableProps<Item>): ReactNode {
   const { Draggable } = useDragging();
-  // Making a list draggable takes long, so it never holds up the list's first drawing.
-  const ready = useDeferredValue(Draggable !== undefined && !offscreen, false);
+  const [isInView, setInView] = useState(false);
+  // Making a list draggable takes long, so it gives way to whatever the user does meanwhile.
+  const ready = useDeferredValue(Draggable !== undefined && isInView);
   const [elements] = useState(() => new KeptElements());
   const [draggable, setDraggable] = useState(false);
   const [pressed, setPressed] = useState(false);
@@ -84,7 +96,11 @@ export function Reorderable<Item extends { id: string }>({
       onClickCapture={swallowAfterDrag}
       onContextMenuCapture={swallowAfterDrag}
     >
-      {draggable && Draggable ? <Draggable {...layout} onTakeOver={() => setTakenOver(true)} /> : <Still {...layout} />}
+      {draggable && Draggable ? (
+        <Draggable {...layout} onTakeOver={() => setTakenOver(true)} />
+      ) : (
+        <Still {...layout} onInView={setInView} />
+      )}
       {props.items.map((item, index) => createPortal(renderItem(item, index), elements.elementFor(item.id), item.id))}
     </div>
   );

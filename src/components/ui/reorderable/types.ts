@@ -14,6 +14,4 @@ export interface ReorderableProps<Item extends { id: string }> {
   /** What scrolls when an item is dragged to its edge. */
   scrollRef?: RefObject<ScrollView | null>;
   disabled?: boolean;
-  /** True while the list is far below the screen, so that dragging needn't be set up yet. */
-  offscreen?: boolean;
 }
