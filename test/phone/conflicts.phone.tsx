@@ -24,7 +24,7 @@ test('values that lost are announced, and can be taken or dismissed', async () =
   const [{ id, updatedAt, deviceId, deletedAt, erasure, ...fields }] = await stored('tracker');
   const water = ['tracker', id, updatedAt, deviceId, deletedAt, erasure, fields];
   const versions = [
-    editedLine(water, 'other', Date.now() + 1, { name: 'Agua', group: 'Salud' }),
+    editedLine(water, 'other.1f2e3d', Date.now() + 1, { name: 'Agua', group: 'Salud' }),
     editedLine(water, 'third', Date.now() + 2, { name: 'Drinks', group: 'Health' }),
   ];
   files.set('tablet.nbsync', new Uint8Array(makeSyncFile(versions)));

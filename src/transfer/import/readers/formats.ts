@@ -63,7 +63,8 @@ const FORMATS: (TableFormat & { fits(table: Table, context: AskingContext): bool
   {
     format: 'copied',
     reader: readMixed,
-    fits: ({ columns }, { t }) => columns.map(({ header }) => header).join() === entryHeadings(t).join(),
+    fits: (table, { t }) =>
+      has(table, 'tracker') && table.columns.map(({ header }) => header).join() === entryHeadings(t).join(),
   },
   { format: 'long', reader: readMixed, fits: (table) => has(table, 'tracker') },
   { format: 'loop', reader: readCheckmarks, fits: isCheckmarks },
