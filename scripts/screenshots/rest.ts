@@ -69,7 +69,11 @@ export function followWork(): void {
 
   const awaited = (mayBeLoading: boolean): string | undefined => {
     if (!document.querySelector('[role=heading], input')) return 'the first screen';
-    if (!mayBeLoading && document.querySelector(LOADING)) return 'something that shows it is loading';
+    // A screen that is kept out of sight has no size, so its charts wait until it is shown.
+    const isLoading = [...document.querySelectorAll(LOADING)].some((sign) =>
+      sign.checkVisibility({ visibilityProperty: true }),
+    );
+    if (!mayBeLoading && isLoading) return 'something that shows it is loading';
     if (document.fonts.status === 'loading' || [...document.images].some(({ complete }) => !complete)) return 'a file';
     const ending = document.getAnimations().filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
     if (ending.some(({ playState }) => playState === 'running')) return 'an animation';
