@@ -13,7 +13,6 @@ export default {
     touch: 'Tap a day to log it. Hold it to skip, clear or select.',
   },
   cell: {
-    name: '{{tracker}}, {{day}}',
     empty: 'empty',
     skipped: 'skipped',
     skip: 'skip',

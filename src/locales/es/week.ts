@@ -15,7 +15,6 @@ export default {
     touch: 'Toca un día para anotarlo. Mantenlo pulsado para saltar, borrar o seleccionar.',
   },
   cell: {
-    name: '{{tracker}}, {{day}}',
     empty: 'sin anotar',
     skipped: 'saltado',
     skip: 'saltar',
