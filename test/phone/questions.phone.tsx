@@ -53,6 +53,10 @@ test('a new user sees no period, marker or moving average until they have someth
   expect(names('radio')).toEqual([]);
   expect(names('button')).toEqual(['Search', 'Menu', 'Log to Weight', 'Add card']);
 
+  await tap('Menu');
+  expect(names()).not.toContain('Review');
+  await tap('Close');
+
   const tools = () =>
     names().filter((name) => /^(Add marker|What goes with it|Moving average|Choose dates.*)$/.test(name));
   await open(`/trackers/${trackerId}`);
@@ -71,4 +75,6 @@ test('a new user sees no period, marker or moving average until they have someth
   ]);
   await logOn('2026-10-26');
   expect(figures()).toEqual(['Average', 'Latest', 'Range', 'Entries']);
+  await open('/menu');
+  expect(names()).toContain('Review');
 });

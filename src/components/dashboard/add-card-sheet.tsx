@@ -90,7 +90,7 @@ export function AddCardSheet(): ReactNode {
             ? [...splitCardsFor(catalog, tracker), ...cardsFor(tracker, versus)]
             : [
                 TODAY_CARD,
-                ...suggestedCards(trackers),
+                ...suggestedCards(catalog, trackers),
                 ...spendingCards(catalog, trackers),
                 ...checkinsOf(catalog).map(checkinCard),
                 PLACES_CARD,

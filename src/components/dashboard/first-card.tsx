@@ -19,7 +19,7 @@ export function FirstCard({ addCard }: { addCard(): void }): ReactNode {
   const { saveAndStay, failure } = useSave();
   const trackers = trackersOnShow(catalog, usePreference(SHOW_HIDDEN));
   const suggested = [
-    ...suggestedCards(trackers),
+    ...suggestedCards(catalog, trackers),
     ...spendingCards(catalog, trackers).slice(0, 1),
     ...checkinsOf(catalog).slice(0, 2).map(checkinCard),
   ];

@@ -9,6 +9,7 @@ import { MENU_DESTINATIONS } from '@/constants/destinations';
 import { useLayout } from '@/context/layout';
 import { setPreference, SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useT } from '@/hooks';
+import { useHasWeek } from '@/hooks/use-has-week';
 import { goBack, goToPage } from '@/operations/navigation';
 
 import { useCloseThen } from './use-close-then';
@@ -17,13 +18,14 @@ export function MenuSheet(): ReactNode {
   const t = useT();
   const showHidden = usePreference(SHOW_HIDDEN);
   const { wide } = useLayout();
+  const hasWeek = useHasWeek();
   const closeThen = useCloseThen();
   // Beside a sidebar, pages replace each other. On a phone they lie over the tabs.
   const open = (href: Href): void => (wide ? closeThen(() => goToPage(href)) : router.replace(href));
   return (
     <Sheet isRoute title={t('common.menu')} onClose={() => goBack()}>
       <Column>
-        <ListRow icon="ribbon-outline" title={t('recap.title')} onPress={() => open('/review')} />
+        {hasWeek && <ListRow icon="ribbon-outline" title={t('recap.title')} onPress={() => open('/review')} />}
         {MENU_DESTINATIONS.map(({ href, title, icon }) => (
           <ListRow key={href} icon={icon} title={t(title)} onPress={() => open(href)} />
         ))}

@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +12,7 @@ import type { Tracker } from '@/lib/catalog';
 import { isQuitting } from '@/lib/goals';
 import { hasFormula, hasPicks } from '@/lib/kinds';
 import type { DayRange } from '@/lib/time/days';
-import { periodFigures } from '@/lib/trackers/period-figures';
+import { periodFigures, withoutRepeats } from '@/lib/trackers/period-figures';
 import { keptDaysQuery, seriesQuery } from '@/queries/charts';
 
 const MOST_ON_A_PHONE_LINE = 3;
@@ -43,10 +42,7 @@ export function PeriodFigures({ tracker, range, children, divided }: PeriodFigur
   const isEmpty = period?.totals.entries === 0 && period.value === null && !isQuitting(shown);
   if (isEmpty) return (inPicture || hasFormula(shown)) && children;
 
-  const all = period ? periodFigures(format, shown, period, latest, days) : [];
-  // A single entry is its own average, latest value and range, which needs saying only once.
-  const figures =
-    period?.totals.entries === 1 ? all.filter((one) => one === all[0] || !dequal(one.parts, all[0].parts)) : all;
+  const figures = period ? withoutRepeats(periodFigures(format, shown, period, latest, days), period) : [];
   const leadsAlone = !wide && (hasPicks(shown) || figures.length > MOST_ON_A_PHONE_LINE);
   return (
     <>

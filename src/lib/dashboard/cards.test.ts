@@ -9,6 +9,7 @@ import { localeFor } from '@/lib/text/locale';
 import { dayFromDate, noonOf } from '@/lib/time/days';
 import { joinParts } from '@/lib/units/format';
 
+import { openSets } from '../../../test/support/sets';
 import { act, openStore } from '../../../test/support/store';
 import { translatorFor } from '../../../test/support/translator';
 import { shownCards } from './cards';
@@ -55,9 +56,17 @@ test('every card that is offered can be shown, in the order it was added', async
 
 test('the suggestions lead with the logging streak and the trackers that have goals', async () => {
   const { store, water, mood, add, names } = await setUp();
-  await add(...suggestedCards([mood, water]));
+  await add(...suggestedCards(store.catalog, [mood, water]));
   expect(names()).toEqual(['Logging streak', 'Water, Summary', 'Mood, Summary', 'Water, Trend', 'Mood, Trend']);
   expect(shownCards(store.catalog, false).map(({ period }) => period)).toEqual([null, 'day', null, null, null]);
+});
+
+test('a pair is suggested once, under its first number', async () => {
+  const { store, make, named } = await openSets();
+  await make('Blood pressure');
+  const ids = suggestedCards(store.catalog, store.catalog.trackers).flatMap(({ trackerIds }) => trackerIds);
+  expect(ids).toContain(named('Systolic').id);
+  expect(ids).not.toContain(named('Diastolic').id);
 });
 
 test('a hidden tracker’s cards show only with Show Hidden, and a comparison keeps its other half', async () => {

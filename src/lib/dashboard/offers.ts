@@ -1,6 +1,7 @@
-import type { Tracker } from '@/lib/catalog';
+import type { Catalog, Tracker } from '@/lib/catalog';
 import { chartTypesFor, type ChartType } from '@/lib/charts/types';
 import type { Checkin } from '@/lib/checkins/checkins';
+import { hasOwnRow } from '@/lib/checkins/pairs';
 import { kindOf } from '@/lib/kinds';
 
 import type { CardDraft } from './cards';
@@ -36,8 +37,11 @@ export function cardsFor(tracker: Tracker, versus: Tracker | undefined): CardDra
 const importance = ({ pinned, goal }: Tracker): number => Number(pinned) + Number(goal !== null);
 
 /** A starter dashboard: the logging streak, then a small card and a chart for each of the top two trackers. */
-export function suggestedCards(trackers: readonly Tracker[]): CardDraft[] {
-  const leading = [...trackers].sort((a, b) => importance(b) - importance(a)).slice(0, 2);
+export function suggestedCards(catalog: Catalog, trackers: readonly Tracker[]): CardDraft[] {
+  const leading = trackers
+    .filter((tracker) => hasOwnRow(catalog, tracker))
+    .sort((a, b) => importance(b) - importance(a))
+    .slice(0, 2);
   const isHabit = (tracker: Tracker): boolean => kindOf(tracker).bestChart === 'streak';
   return [
     HERO_CARD,

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts, entryParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
 import { kindOf, takesAmounts } from '@/lib/kinds';
@@ -35,6 +37,11 @@ function commonestParts({ t }: FormatContext, tracker: Tracker, { picks }: Total
     .filter((pick) => picks[pick] === most)
     .flatMap((pick) => kindOf(tracker).picks?.name(t, pick, tracker) ?? []);
   return names.length > 0 ? { figure: names.join(', '), unit: '' } : NO_NUMBER;
+}
+
+/** A single entry is its own average, latest value and range, so a screen says it only once. */
+export function withoutRepeats(figures: PeriodFigure[], { totals }: Bucket): PeriodFigure[] {
+  return figures.filter(({ parts }, index) => totals.entries !== 1 || index === 0 || !dequal(parts, figures[0].parts));
 }
 
 /** What sums up a period for this kind of tracker, the leading figure first. `days` is what was kept of what was due. */

@@ -18,7 +18,7 @@ import { isLoggable, measureOf, takesAmounts } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import type { CardPeriod } from '@/lib/records/cards';
 import { progressColor } from '@/lib/trackers/overview';
-import { periodFigures } from '@/lib/trackers/period-figures';
+import { periodFigures, withoutRepeats } from '@/lib/trackers/period-figures';
 import { joinParts } from '@/lib/units/format';
 import { summaryQuery } from '@/queries/charts';
 
@@ -51,7 +51,8 @@ function Reading({ tracker, span, summary: { whole, parts }, width, height, grap
   const progress = isGoalsPeriod ? progressInPlay(judgement) : null;
   const status = isGoalsPeriod ? statusOf(format, tracker, judgement, today) : undefined;
 
-  const [leading, ...others] = whole.value === null ? [] : periodFigures(format, tracker, whole, null);
+  const [leading, ...others] =
+    whole.value === null ? [] : withoutRepeats(periodFigures(format, tracker, whole, null), whole);
   const beside = others.slice(0, Math.max(0, Math.floor((width - HEADLINE_WIDTH * textScale) / figureWidth)));
   const noteFor = (): string | undefined => {
     if (status && (!progress || progress.course)) return status.text;
