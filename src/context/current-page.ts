@@ -9,6 +9,8 @@ import { perApp } from './app';
 export interface Page {
   path: string;
   id?: string;
+  /** It lies over the tabs. */
+  coversTabs?: boolean;
 }
 
 export const useCurrentPage = create<Page>(() => ({ path: '' }));

@@ -29,7 +29,7 @@ export function PageKeeper(): ReactNode {
     noteShown(path, group === '(tabs)');
     if (NOT_PAGES.includes(group)) return;
     forgetLeftScreens(app);
-    useCurrentPage.setState({ path, id });
+    useCurrentPage.setState({ path, id, coversTabs: group !== '(tabs)' });
     if (group !== '+not-found')
       setPreference(LAST_PAGE, id && !path.includes(id) ? `${path}?id=${encodeURIComponent(id)}` : path);
   }, [app, path, group, id]);

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { TabShownContext } from '@/context/current-page';
+import { TabShownContext, useCurrentPage } from '@/context/current-page';
 
 interface TabProps {
   navigation: { getState(): { index: number; routes: { key: string }[] } };
@@ -12,7 +12,7 @@ interface TabProps {
 export function Tab({ navigation, routeKey, children }: TabProps): ReactNode {
   const [isShown] = useState(() => (): boolean => {
     const { index, routes } = navigation.getState();
-    return routes[index].key === routeKey;
+    return routes[index].key === routeKey && !useCurrentPage.getState().coversTabs;
   });
   return <TabShownContext value={isShown}>{children}</TabShownContext>;
 }
