@@ -1,4 +1,5 @@
 import { openWithSampleData } from './support/dev-panel';
+import { menuRow } from './support/menus';
 import { log } from './support/quick-log';
 import { button, expect, goToSection, group, heading, test } from './support/test';
 import { openTracker } from './support/tracker-list';
@@ -53,4 +54,13 @@ test('a tracker’s Log button covers nothing, and the notice covers neither it 
     expect(footOf(bar)).toBeLessThanOrEqual(logButton.y);
     expect(footOf(await entry.boundingBox())).toBeLessThanOrEqual(bar.y);
   }).toPass();
+});
+
+test('a tracker’s menu fits a tablet on its side @phone', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openWithSampleData(page, '/trackers');
+  await button(page, 'More').tap();
+  await expect(menuRow(page, 'Delete Tracker')).toBeInViewport({ ratio: 1 });
+  await menuRow(page, 'Organize').tap();
+  await expect(menuRow(page, 'Duplicate')).toBeInViewport({ ratio: 1 });
 });

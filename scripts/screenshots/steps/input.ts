@@ -5,7 +5,7 @@ import type { MessageKey } from '@/lib/text/problem';
 import { settle } from '../picture';
 import type { Params } from '../strings';
 import type { Step, Visit } from '../types';
-import { onPhone } from './looking';
+import { byTouch } from './looking';
 
 export type ChosenFile = Parameters<FileChooser['setFiles']>[0];
 
@@ -118,7 +118,7 @@ export const openMenuOf =
   };
 
 /** A menu that is a sheet keeps these commands one step further in. */
-export const organize = onPhone(press('trackers.commands.organize'));
+export const organize = byTouch(press('trackers.commands.organize'));
 
 export const pointAt =
   (key: MessageKey): Step =>

@@ -30,7 +30,7 @@ const onlyWhere =
 export const besideSidebar = onlyWhere(({ wide }) => wide);
 export const aboveTabs = onlyWhere(({ wide }) => !wide);
 export const withMouse = onlyWhere(({ touch }) => !touch);
-export const onPhone = onlyWhere(({ wide, touch }) => touch && !wide);
+export const byTouch = onlyWhere(({ touch }) => touch);
 
 /** Pictures something that never comes to rest, between the steps that begin and end it. */
 export const inMotion =

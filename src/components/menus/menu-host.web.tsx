@@ -9,6 +9,7 @@ import { SPACE } from '@/constants/tokens';
 import { useLayout } from '@/context/layout';
 import { useT } from '@/hooks';
 
+import { foldForTouch } from './fold-for-touch';
 import { BARE, hasMouse, PointerRows } from './pointer-rows';
 import { SheetMenu } from './touch-menu';
 import { useMenu } from './use-menu';
@@ -46,7 +47,7 @@ function PointerMenu({ menu }: { menu: OpenMenu }): ReactNode {
         }}
         style={BARE}
       >
-        <PointerRows kit={Dropdown} container={cover} groups={groups} />
+        <PointerRows kit={Dropdown} container={cover} groups={hasMouse() ? groups : foldForTouch(groups, t)} />
       </Dropdown.Content>
     </section>,
     document.body,

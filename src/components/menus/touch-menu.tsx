@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useT } from '@/hooks';
 
+import { foldForTouch } from './fold-for-touch';
 import { MenuRow, MenuRule, type MenuLine } from './menu-row';
 import { useMenu } from './use-menu';
 
@@ -22,7 +23,7 @@ export function TouchRows({ groups }: { groups: MenuLine[][] }): ReactNode {
     line.run();
   };
 
-  return (choices ? [[back], choices] : groups).map((group, index) => (
+  return (choices ? [[back], choices] : foldForTouch(groups, t)).map((group, index) => (
     <Fragment key={index}>
       {index > 0 && <MenuRule />}
       {group.map((line, place) => (
@@ -43,17 +44,7 @@ export function TouchRows({ groups }: { groups: MenuLine[][] }): ReactNode {
   ));
 }
 
-/** Puts the lines that organize into one submenu, in the place of the first. */
-function folded(groups: MenuLine[][], label: string): MenuLine[][] {
-  const choices = groups.flat().filter(({ organizes }) => organizes);
-  const submenu: MenuLine = { label, icon: 'albums-outline', choices, run: () => undefined };
-  return groups
-    .map((group) => group.flatMap((line) => (line === choices[0] ? submenu : line.organizes ? [] : line)))
-    .filter((group) => group.length > 0);
-}
-
 export function SheetMenu({ menu }: { menu: OpenMenu }): ReactNode {
-  const t = useT();
   const { title, owner, groups } = useMenu(menu);
   return (
     <Sheet
@@ -63,7 +54,7 @@ export function SheetMenu({ menu }: { menu: OpenMenu }): ReactNode {
       onClose={closeMenu}
     >
       <View style={styles.rows}>
-        <TouchRows groups={folded(groups, t('trackers.commands.organize'))} />
+        <TouchRows groups={groups} />
       </View>
     </Sheet>
   );
