@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SplitView } from '@/components/desktop/split-view';
 import { TabScreen } from '@/components/nav/tab-screen';
-import { EmptyState } from '@/components/ui';
+import { Backdrop, EmptyState } from '@/components/ui';
 import { useLayout } from '@/context/layout';
 import { useCatalog, useT } from '@/hooks';
 
@@ -17,7 +17,12 @@ function SelectedTracker(): ReactNode {
   const t = useT();
   const asked = useDetailParams();
   const id = useSelection(asked.id);
-  if (!id) return <EmptyState icon="list-outline" title={t('trackers.detail.none')} />;
+  if (!id)
+    return (
+      <Backdrop>
+        <EmptyState icon="list-outline" title={t('trackers.detail.none')} />
+      </Backdrop>
+    );
   return <TrackerDetail id={id} days={asked.days} />;
 }
 
