@@ -167,7 +167,7 @@ test('each type of record is put into words', async () => {
   expect(await phone.review()).toEqual([
     'Day starts at: 4:00 AM, not 2:00 AM',
     'scoops · Size: 40 g, not 30 g',
-    'Weight · Goal: None, not at most 60 kg a day',
+    'Weight · Goal: None, not at most 60 kg',
     'Morning · Trackers: Run, Weight, Tea, not Tea, Weight, Run',
     'Tea, Summary · Size: Large, not Medium',
     'Theme: Appearance · Light, not Appearance · Dark',

@@ -14,7 +14,7 @@ import { ALL_DAYS, dayFromDate } from '@/lib/time/days';
 import { checkForm, editOf } from '@/lib/trackers/form/draft';
 import { savedValues } from '@/lib/trackers/form/values';
 import { queryCache } from '@/queries/cache';
-import { overviewQuery } from '@/queries/overview';
+import { everyOverview } from '@/queries/overview';
 
 import { openNotebook } from '../../../test/support/formulas';
 import { act, appWith } from '../../../test/support/store';
@@ -107,11 +107,11 @@ test('days are completed spans of 24 hours, and go up with nothing logged', asyn
 
   const app = appWith(book.store);
   const cache = queryCache(app);
-  const overview = new QueryObserver(cache.client, cache.optionsFor(overviewQuery(book.named('Clean'), calendar)));
+  const overview = new QueryObserver(cache.client, cache.optionsFor(everyOverview(app).query(calendar)));
   overview.subscribe(() => undefined);
   const shown = async () => {
     await vi.waitUntil(() => cache.client.isFetching() === 0, 30_000);
-    return overview.getCurrentQuery().state.data.data.headline.result;
+    return overview.getCurrentQuery().state.data.data.get(book.named('Clean').id).headline.result;
   };
   expect(await shown()).toBe(3);
   book.clock.set('2026-10-28T12:30:00-04:00');

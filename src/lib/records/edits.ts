@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import {
   candidatesFor,
   compareSignatures,
+  losersIn,
   partWithout,
   standingContent,
   type History,
@@ -10,7 +11,7 @@ import {
 } from './history';
 import { readHistory, versionWith } from './history-format';
 import type { RecordType } from './index';
-import { membersOf, MERGE_RULES, partsOf, picked, valuesIn, type Values } from './merge-rules';
+import { appearanceOf, membersOf, MERGE_RULES, partsOf, picked, valuesIn, type Values } from './merge-rules';
 import { mergeVersions } from './merging';
 import { checkFields, fieldsOf, nextStamp, toBody, withoutDefaults, type Version } from './version';
 
@@ -31,6 +32,17 @@ function kindHistoryAfter(before: Values, kind: unknown): unknown {
   return [...new Set([...membersOf(before.kindHistory), before.kind, kind])];
 }
 
+/** A change that the user can't see, such as a restore of bookkeeping, leaves the part's review items as they are. */
+function sparedBy(history: History, content: Values, part: string): Signature[] {
+  const [before, after] = [history.content, content].map((values) => valuesIn(history.rules, values, part));
+  const isUnseen = appearanceOf(before) === appearanceOf(after);
+  return isUnseen ? losersIn(history).filter((loser) => loser.part === part) : [];
+}
+
+/** A part holds one edit for each signer, so a signer whose edit awaits review signs further ones with another digit. */
+const freeSigner = (history: History, signer: string): string =>
+  losersIn(history).some(({ by }) => by === signer) ? freeSigner(history, `${signer}0`) : signer;
+
 /** Records the edits that turn a history's content into `content`. Each replaces all that its part has seen, or `only` one. */
 function withEdits(history: History, content: Values, signature: Signature, only?: Signature): History {
   const { rules, base } = history;
@@ -42,7 +54,10 @@ function withEdits(history: History, content: Values, signature: Signature, only
     return [...names].filter((name) => !dequal(valuesIn(rules, earlier, name), valuesIn(rules, content, name)));
   };
   const write = (name: string): void => {
-    const { edits, ...part } = partWithout(history, name, (other) => !only || compareSignatures(other, only) === 0);
+    const spared = sparedBy(history, content, name);
+    const isGone = (other: Signature): boolean =>
+      only ? compareSignatures(other, only) === 0 : spared.every((loser) => compareSignatures(other, loser) !== 0);
+    const { edits, ...part } = partWithout(history, name, isGone);
     const edit = {
       ...signature,
       values: valuesIn(rules, content, name),
@@ -79,7 +94,8 @@ function changedVersion(type: RecordType, version: Version, before: Values, afte
   const stamp = { updatedAt: at, deviceId: signer, deletedAt: deletedAt as number | null };
   if (!rules) return { ...version, ...stamp, body: toBody(type, fields) };
   const content = withoutDefaults(type, { ...fields, deletedAt: deletedAt ?? undefined });
-  return versionWith(version.id, withEdits(readHistory(type, rules, version), content, { at, by: signer }));
+  const history = readHistory(type, rules, version);
+  return versionWith(version.id, withEdits(history, content, { at, by: freeSigner(history, signer) }));
 }
 
 /**

@@ -2,6 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { editedVersion } from './edits';
+import { losersIn } from './history';
+import { readHistory } from './history-format';
+import { MERGE_RULES } from './merge-rules';
 import { mergeVersions } from './merging';
 import { fieldsOf, toBody } from './version';
 
@@ -89,4 +92,18 @@ test('a history that is garbled, or holds values that are not valid, spoils no r
     const merged = mergeVersions('entry', noted, whole('entry', { ...ENTRY, value: 71, _edits }, 30, 'other'));
     expect(fieldsOf('entry', merged).value).toBe(71);
   }
+});
+
+test('an edit that the user could not see leaves a lost unit and its limit for review', () => {
+  const made = whole('tracker', { ...FIELDS.tracker, max: { value: 2, unitId: 'kg' } });
+  const edit = (version, patch, now, signer) => editedVersion('tracker', version, patch, { now, signer });
+  const inPounds = edit(made, { unitId: 'lb', max: { value: 5, unitId: 'lb' } }, 20, 'phone');
+  const inStone = edit(made, { unitId: 'st', formerUnitIds: ['kg'], max: { value: 1, unitId: 'st' } }, 30, 'laptop');
+  const merged = mergeVersions('tracker', inPounds, inStone);
+  const lostIn = (version) => losersIn(readHistory('tracker', MERGE_RULES.tracker, version)).map(({ part }) => part);
+
+  expect(lostIn(merged).sort()).toEqual(['kind', 'max']);
+  for (const signer of ['laptop', 'phone'])
+    expect(lostIn(edit(merged, { formerUnitIds: [] }, 40, signer)).sort()).toEqual(['kind', 'max']);
+  expect(lostIn(edit(merged, { unitId: 'g', max: null }, 40, 'laptop'))).toEqual([]);
 });
