@@ -1,8 +1,7 @@
 import { createCheckin } from '@/actions/checkins';
 import type { Transaction } from '@/db/transaction';
 import { freeCheckinName } from '@/lib/checkins/checkins';
-import { groupBy } from '@/lib/collections';
-import { idsOf } from '@/lib/records/version';
+import { groupBy, idsOf } from '@/lib/collections';
 import { dayOf, momentNow } from '@/lib/time/days';
 
 import type { Sample } from './trackers';

@@ -4,7 +4,7 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { resolvePairs } from '@/lib/catalog/pairs';
 import { withPartner } from '@/lib/checkins/pairs';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { freeNameAmong } from '@/lib/text/names';
 import { Problem } from '@/lib/text/problem';

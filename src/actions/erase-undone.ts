@@ -2,7 +2,7 @@ import { loadUndoneIds } from '@/db/repos/deleted';
 import { loadEntryCounts } from '@/db/repos/entry-counts';
 import { loadDeletedCheckins } from '@/db/repos/sessions';
 import type { Transaction } from '@/db/transaction';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { sortDeletedTrackers } from '@/lib/trackers/deleted';
 
 import { eraseCheckin } from './checkins';

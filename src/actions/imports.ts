@@ -5,10 +5,10 @@ import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
 import { offeredOptions } from '@/lib/catalog/values';
 import { deletedCheckins, MOST_ITEMS, trackersOf } from '@/lib/checkins/checkins';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import { pausesOf } from '@/lib/goals/plans';
 import type { NewFields, RecordType } from '@/lib/records';
-import { idsOf, toBody, type Version } from '@/lib/records/version';
+import { toBody, type Version } from '@/lib/records/version';
 import { nameKey } from '@/lib/text/names';
 import { OPTIONS } from '@/lib/trackers/rules';
 

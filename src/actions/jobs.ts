@@ -2,9 +2,9 @@ import { keepReplaced, takeReplaced, type JobName } from '@/db/repos/jobs';
 import type { Held } from '@/db/repos/outbox';
 import { readVersionsById } from '@/db/repos/versions';
 import type { Patch, Transaction } from '@/db/transaction';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import type { RecordType, Stored } from '@/lib/records';
-import { idsOf, type Replacement } from '@/lib/records/version';
+import type { Replacement } from '@/lib/records/version';
 
 /** Writes a backup's versions, and keeps those that they replace in case the restore is rolled back. */
 export async function restoreVersions(tx: Transaction, type: RecordType, all: readonly Replacement[]): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/db/transaction';
 import type { Tracker } from '@/lib/catalog';
+import { idsOf } from '@/lib/collections';
 import { movedTo } from '@/lib/collections/ordering';
-import { idsOf } from '@/lib/records/version';
 import { trackerTypeOf } from '@/lib/sources/connected';
 import { cleanName, nameKey, nameProblem } from '@/lib/text/names';
 import { refuseInvalid } from '@/lib/text/problem';

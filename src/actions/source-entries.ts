@@ -1,9 +1,9 @@
 import { loadLatest } from '@/db/repos/latest';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
+import { idsOf } from '@/lib/collections';
 import type { NewFields } from '@/lib/records';
 import type { DeviceConfig, SourceConfig, WebConfig } from '@/lib/records/sources';
-import { idsOf } from '@/lib/records/version';
 import type { DailyValues } from '@/lib/sources/daily';
 import { arrivingUnitId } from '@/lib/sources/measures';
 import { inSameInterval } from '@/lib/sources/schedule';

@@ -1,10 +1,10 @@
 import { loadJudgements } from '@/db/repos/day-history';
 import { loadDayEntries } from '@/db/repos/day-log';
 import type { Transaction } from '@/db/transaction';
+import { idsOf } from '@/lib/collections';
 import { isTicked } from '@/lib/goals/status';
 import { measureOf } from '@/lib/kinds';
 import type { Entry } from '@/lib/records';
-import { idsOf } from '@/lib/records/version';
 import { calendarNow, todayOf } from '@/lib/time/calendar';
 import { dayOf, noonOf, type Day, type DayRange } from '@/lib/time/days';
 

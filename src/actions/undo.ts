@@ -3,11 +3,11 @@ import { dequal } from 'dequal';
 import { readRecords } from '@/db/repos/versions';
 import type { Change, Transaction } from '@/db/transaction';
 import type { Catalog } from '@/lib/catalog/types';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import { movedTo } from '@/lib/collections/ordering';
 import { isList, MERGE_RULES, partOf, picked, type Values } from '@/lib/records/merge-rules';
 import { deviceOf } from '@/lib/records/signers';
-import { idsOf, UNDONE } from '@/lib/records/version';
+import { UNDONE } from '@/lib/records/version';
 
 import { withRescue } from './rescue';
 

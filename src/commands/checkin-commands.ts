@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { living } from '@/lib/catalog';
 import { checkinsOf, findCheckin, type Checkin } from '@/lib/checkins/checkins';
+import { idsOf } from '@/lib/collections';
 import { movedTo } from '@/lib/collections/ordering';
 import { checkinCard } from '@/lib/dashboard/offers';
-import { idsOf } from '@/lib/records/version';
 import { addCardsOperation } from '@/operations/cards';
 import { pickCheckinFile, shareCheckin } from '@/operations/checkin-files';
 import { deleteCheckinOperation, duplicateCheckinOperation, moveCheckinOperation } from '@/operations/checkins';

@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 
 import { catalogWith, type Catalog } from '@/lib/catalog';
-import { groupBy, inBatches } from '@/lib/collections';
+import { groupBy, idsOf, inBatches } from '@/lib/collections';
 import { isResident, RECORD_TYPES, RECORDS, type Entry, type RecordType } from '@/lib/records';
 import { judgeVersions, type Verdict } from '@/lib/records/merging';
-import { EMPTY_BODY, erasesContent, idsOf, nextStamp, type Replacement, type Version } from '@/lib/records/version';
+import { EMPTY_BODY, erasesContent, nextStamp, type Replacement, type Version } from '@/lib/records/version';
 import { dayOf, type Day } from '@/lib/time/days';
 import type { Clock } from '@/platform/clock/types';
 

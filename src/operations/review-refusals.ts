@@ -6,9 +6,9 @@ import { ask } from '@/context/questions';
 import { loadRefusedLogs } from '@/db/repos/refused-logs';
 import type { Catalog } from '@/lib/catalog/types';
 import { findCheckin } from '@/lib/checkins/checkins';
+import { idsOf } from '@/lib/collections';
 import { formInputsOf } from '@/lib/incoming/set-link';
 import { readWholeSet } from '@/lib/phrases/set-values';
-import { idsOf } from '@/lib/records/version';
 import type { OutsideLog } from '@/lib/surfaces/outside-log';
 import { describeRefused } from '@/lib/surfaces/refused';
 

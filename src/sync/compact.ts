@@ -2,8 +2,9 @@ import type { Reader } from '@/db/reader';
 import { readErasures } from '@/db/repos/erasures';
 import { readReleasedVersions } from '@/db/repos/versions';
 import { eachPaced } from '@/lib/async/pacer';
+import { idsOf } from '@/lib/collections';
 import { mergeVersions } from '@/lib/records/merging';
-import { compareVersions, idsOf } from '@/lib/records/version';
+import { compareVersions } from '@/lib/records/version';
 
 import { readInBatches, type VersionBatch } from './batches';
 import type { SyncContext } from './context';

@@ -11,7 +11,7 @@ import { editTracker } from '@/actions/trackers';
 import { revert } from '@/actions/undo';
 import { living } from '@/lib/catalog';
 import { settingValue } from '@/lib/catalog/settings';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { CAR_BUTTONS } from '@/lib/surfaces/car';
 import { currentLook } from '@/lib/theme/looks';
 import { listOrder } from '@/lib/trackers/groups';

@@ -4,10 +4,10 @@ import { dropVersions, pageVersions, readVersionsById } from '@/db/repos/version
 import { writeVersions } from '@/db/repos/write-versions';
 import type { Store } from '@/db/store';
 import type { Transaction } from '@/db/transaction';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import { isRecordType } from '@/lib/records';
 import { judgeVersions, type Verdict } from '@/lib/records/merging';
-import { compareVersions, erasesContent, idsOf, type Version } from '@/lib/records/version';
+import { compareVersions, erasesContent, type Version } from '@/lib/records/version';
 
 import { parentsFirst, versionBatch } from './batches';
 import { decodeLine, encodeLine, identify, type TypedVersion } from './record-line';

@@ -4,8 +4,7 @@ import { readErasures } from '@/db/repos/erasures';
 import { readLocal, writeLocal } from '@/db/repos/local-state';
 import { dequeueBySeq, pageOutbox } from '@/db/repos/outbox';
 import { readVersionsById } from '@/db/repos/versions';
-import { groupBy } from '@/lib/collections';
-import { idsOf } from '@/lib/records/version';
+import { groupBy, idsOf } from '@/lib/collections';
 import { freeNameAmong } from '@/lib/text/names';
 
 import type { SyncContext } from './context';

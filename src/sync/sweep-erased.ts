@@ -2,7 +2,7 @@ import type { Reader } from '@/db/reader';
 import { readErasures } from '@/db/repos/erasures';
 import { isAnyErased } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { DAY } from '@/lib/time/days';
 
 import { readInBatches, type VersionBatch } from './batches';

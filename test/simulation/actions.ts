@@ -16,8 +16,8 @@ import type { Transaction } from '@/db/transaction';
 import { living } from '@/lib/catalog';
 import { positionKey } from '@/lib/catalog/order';
 import { DAY_START } from '@/lib/catalog/settings';
+import { idsOf } from '@/lib/collections';
 import { movedTo } from '@/lib/collections/ordering';
-import { idsOf } from '@/lib/records/version';
 
 import { nodeCrypto } from '../support/store';
 import type { Device, World } from './device';

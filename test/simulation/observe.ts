@@ -1,10 +1,10 @@
 import { restoreEntry, restoreTracker } from '@/actions/deleted';
 import { readRecords } from '@/db/repos/versions';
 import { entryValue } from '@/lib/catalog/values';
+import { idsOf } from '@/lib/collections';
 import { RECORD_TYPES, RECORDS } from '@/lib/records';
 import { conflictsIn } from '@/lib/records/conflicts';
 import { REVIEW_MARK } from '@/lib/records/history-format';
-import { idsOf } from '@/lib/records/version';
 
 import type { Device } from './device';
 import type { Reading } from './model/meanings';

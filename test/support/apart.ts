@@ -5,8 +5,8 @@ import { logEntry } from '@/actions/entries';
 import { createTracker } from '@/actions/trackers';
 import { loadReview } from '@/db/repos/review';
 import { readRecords, readVersions } from '@/db/repos/versions';
+import { idsOf } from '@/lib/collections';
 import { describeEntry } from '@/lib/entries/describe';
-import { idsOf } from '@/lib/records/version';
 import { reviewItems } from '@/lib/review/items';
 import { MINUTE } from '@/lib/time/days';
 

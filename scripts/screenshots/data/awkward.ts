@@ -8,8 +8,8 @@ import { NAMED_COLORS } from '@/constants/colors';
 import type { Transaction } from '@/db/transaction';
 import { photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
 import { living, type Tracker } from '@/lib/catalog';
+import { idsOf } from '@/lib/collections';
 import { chartCard, checkinCard, streakCard, summaryCard } from '@/lib/dashboard/offers';
-import { idsOf } from '@/lib/records/version';
 import { DAY, HOUR, momentAt } from '@/lib/time/days';
 
 import { formulaOf, idsByName, type Ids, type Media } from './notebook';

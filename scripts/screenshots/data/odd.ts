@@ -8,8 +8,8 @@ import { createTracker, type TrackerDraft } from '@/actions/trackers';
 import type { Transaction } from '@/db/transaction';
 import { MAX_ATTACHMENTS, photoContent, voiceContent, writtenContent } from '@/lib/attachments/content';
 import type { Tracker } from '@/lib/catalog';
+import { idsOf } from '@/lib/collections';
 import { ORIGINS } from '@/lib/records/entries';
-import { idsOf } from '@/lib/records/version';
 import { DAY, HOUR, momentAt, type Moment } from '@/lib/time/days';
 
 import { formulaOf, idsByName, type Ids, type Media } from './notebook';

@@ -4,8 +4,7 @@ import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
 import { fenceIdOf } from '@/lib/automations/places';
 import { activeRules, allRules, type ActiveRule } from '@/lib/automations/rules';
-import { recordOf } from '@/lib/collections';
-import { idsOf } from '@/lib/records/version';
+import { idsOf, recordOf } from '@/lib/collections';
 import { MINUTE, momentAt } from '@/lib/time/days';
 import type { Crossing, Fence } from '@/platform/geofences/types';
 

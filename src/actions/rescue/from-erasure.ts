@@ -3,9 +3,10 @@ import { addAlerts } from '@/db/repos/sync-alerts';
 import { hasEntries } from '@/db/repos/unit-history';
 import { readVersions } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
+import { idsOf } from '@/lib/collections';
 import type { Stored } from '@/lib/records';
 import { hasHistory } from '@/lib/records/history-format';
-import { idsOf, nextStamp } from '@/lib/records/version';
+import { nextStamp } from '@/lib/records/version';
 import { RECOVERED_NAME, recoveredId, trackerToShow } from '@/lib/trackers/stand-ins';
 
 import { writeCopy, writeStandIn } from './copy';

@@ -5,11 +5,10 @@ import type { Transaction } from '@/db/transaction';
 import type { Catalog, Tracker } from '@/lib/catalog';
 import { relabelsInForce } from '@/lib/catalog/relabels';
 import { asMeant, optionOf } from '@/lib/catalog/values';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import type { Fields, Stored } from '@/lib/records';
 import { conflictsIn } from '@/lib/records/conflicts';
 import { amendedVersion } from '@/lib/records/edits';
-import { idsOf } from '@/lib/records/version';
 import { standInId, trackerToShow } from '@/lib/trackers/stand-ins';
 
 import { writeStandIn } from './copy';

@@ -7,8 +7,8 @@ import { useFormatContext } from '@/hooks';
 import type { Pair } from '@/lib/catalog';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { joinPair } from '@/lib/checkins/pairs';
+import { idsOf } from '@/lib/collections';
 import { takesAmounts } from '@/lib/kinds';
-import { idsOf } from '@/lib/records/version';
 
 interface PairFieldProps {
   draft: CheckinDraft;

@@ -3,9 +3,9 @@ import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
 import { memberIdsOf } from '@/lib/catalog/values';
 import { checkinsOf } from '@/lib/checkins/checkins';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import type { Entry, Stored } from '@/lib/records';
-import { idsOf, toRecord, type Version } from '@/lib/records/version';
+import { toRecord, type Version } from '@/lib/records/version';
 import { DAY, dayOf, wallTime, type Day } from '@/lib/time/days';
 import { trackersOnShow } from '@/lib/trackers/groups';
 

@@ -1,7 +1,8 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
+import { idsOf } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
-import { idsOf, toRecord, UNDONE, type Version } from '@/lib/records/version';
+import { toRecord, UNDONE, type Version } from '@/lib/records/version';
 
 import type { Clause } from './entry-sql';
 import { tableOf, VERSION_COLUMNS } from './versions';

@@ -1,9 +1,9 @@
 import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { EXTRA_TYPES, NO_EXTRAS, type ExtraKind, type ExtraType, type StoredExtras } from '@/lib/attachments/extras';
-import { groupBy } from '@/lib/collections';
+import { groupBy, idsOf } from '@/lib/collections';
 import type { Entry, Stamp } from '@/lib/records';
-import { idsOf, toRecord, type Version } from '@/lib/records/version';
+import { toRecord, type Version } from '@/lib/records/version';
 
 import { tableOf, VERSION_COLUMNS } from './versions';
 

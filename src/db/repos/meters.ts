@@ -1,7 +1,7 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import type { Tracker } from '@/lib/catalog';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { spreadRises, type MeterReading } from '@/lib/stats/spread';
 import type { DayTotals } from '@/lib/stats/totals';
 import { DAY, dayOf, rangeOfDays, spanning, type DayRange, type Moment } from '@/lib/time/days';

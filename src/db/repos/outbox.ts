@@ -1,6 +1,6 @@
 import { IN_LIST, type Sql } from '@/db/driver';
+import { idsOf } from '@/lib/collections';
 import type { RecordType } from '@/lib/records';
-import { idsOf } from '@/lib/records/version';
 
 import { tableOf, type StoredType } from './versions';
 

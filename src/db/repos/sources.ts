@@ -1,6 +1,6 @@
 import type { Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import type { SourceState } from '@/lib/sources/schedule';
 
 import { readLocal, removeLocal, writeLocal } from './local-state';

@@ -1,5 +1,5 @@
 import { IN_LIST, type Sql } from '@/db/driver';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import type { SyncAlert } from '@/lib/review/types';
 
 import { readLocal, writeLocal } from './local-state';

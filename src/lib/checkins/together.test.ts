@@ -8,6 +8,7 @@ import { editTracker } from '@/actions/trackers';
 import { loadJudgements } from '@/db/repos/day-history';
 import { loadBackground } from '@/db/repos/form-background';
 import { loadLastSessions, loadLastVisit, loadSessionPage } from '@/db/repos/sessions';
+import { idsOf } from '@/lib/collections';
 import { showCard } from '@/lib/dashboard/cards';
 import { spendingCards } from '@/lib/dashboard/split-offers';
 import { calculationOf } from '@/lib/formulas/calculation';
@@ -16,7 +17,6 @@ import { statusOf } from '@/lib/goals/status';
 import { describePlan } from '@/lib/goals/words';
 import { describeSetOffer, setOffersFor } from '@/lib/library/set-offers';
 import { accessTo } from '@/lib/purchases';
-import { idsOf } from '@/lib/records/version';
 import { ALL_DAYS, noonOf } from '@/lib/time/days';
 import { makeReport } from '@/transfer/report';
 

@@ -18,3 +18,5 @@ export const recordOf = <Key extends string, Value>(
   keys: readonly Key[],
   valueOf: (key: Key) => Value,
 ): Record<Key, Value> => Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
+
+export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);

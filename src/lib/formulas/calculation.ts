@@ -2,9 +2,9 @@ import type { Catalog, Tracker } from '@/lib/catalog';
 import { converted } from '@/lib/catalog/values';
 import { loggedTogether } from '@/lib/checkins/occasions';
 import { withPartner } from '@/lib/checkins/pairs';
+import { idsOf } from '@/lib/collections';
 import { hasFormula, kindOf, measureOf } from '@/lib/kinds';
 import { withoutCancellation } from '@/lib/numbers/precision';
-import { idsOf } from '@/lib/records/version';
 import type { Message } from '@/lib/text/problem';
 
 import { unitReadBy, type Calculated } from './references';

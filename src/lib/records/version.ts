@@ -30,8 +30,6 @@ export const EMPTY_BODY = '{}';
 /** Where an edited record's body says who changed which of its parts. It is not one of the record's fields. */
 export const HISTORY_FIELD = '_edits';
 
-export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
-
 export const FIELD_SCHEMAS = recordOf(RECORD_TYPES, (type) => v.looseObject(RECORDS[type].fields));
 const DEFAULTS = recordOf(RECORD_TYPES, (type): Record<string, unknown> => {
   const defaults = Object.entries(RECORDS[type].fields).map(([name, schema]) => [name, v.getDefault(schema)]);

@@ -1,8 +1,8 @@
 import type { Catalog } from '@/lib/catalog';
 import { amountIn } from '@/lib/catalog/values';
+import { idsOf } from '@/lib/collections';
 import { compareValues } from '@/lib/numbers/precision';
 import type { Fields, Stored } from '@/lib/records';
-import { idsOf } from '@/lib/records/version';
 import type { Language } from '@/lib/text/locale';
 import { cleanName } from '@/lib/text/names';
 import type { FieldMessages, Message } from '@/lib/text/problem';

@@ -1,5 +1,5 @@
 import type { Catalog, Tracker } from '@/lib/catalog';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { nameKey } from '@/lib/text/names';
 
 import { unitsLeftBehind } from './change';

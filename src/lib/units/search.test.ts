@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { flagTracker } from '@/actions/organize-trackers';
 import { createTracker } from '@/actions/trackers';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { MINUTE } from '@/lib/time/days';
 
 import { FakeClock } from '../../../test/fakes/clock';

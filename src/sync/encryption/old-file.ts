@@ -1,8 +1,9 @@
 import type { Reader } from '@/db/reader';
 import { isAnyErased, readReleasedVersions } from '@/db/repos/versions';
+import { idsOf } from '@/lib/collections';
 import { dailyBackupIn, isNamedAsRecords, mediaFileName, recordsFileName } from '@/lib/files/folder-names';
 import { judgeVersions } from '@/lib/records/merging';
-import { fieldsOf, idsOf } from '@/lib/records/version';
+import { fieldsOf } from '@/lib/records/version';
 import type { FolderFile } from '@/platform/sync-folder/types';
 import { readInBatches, type VersionBatch } from '@/sync/batches';
 import type { SyncContext } from '@/sync/context';

@@ -1,6 +1,6 @@
 import { readVersions } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { Problem } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import type { Write } from '@/platform/files/types';

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { checkedEntry, editEntry } from '@/actions/entries';
 import { countOutbox } from '@/db/repos/outbox';
-import { idsOf } from '@/lib/records/version';
+import { idsOf } from '@/lib/collections';
 import { HOUR } from '@/lib/time/days';
 import { Cancelled } from '@/transfer/progress';
 

@@ -8,8 +8,8 @@ import { splitModel, splitTrendModel } from '@/lib/charts/split';
 import { timelineOf } from '@/lib/charts/timeline';
 import { trackersOf } from '@/lib/checkins/checkins';
 import { RECENT_VISITS, splitsAmong, UNANSWERED, usualSplit, type Split } from '@/lib/checkins/splits';
+import { idsOf } from '@/lib/collections';
 import { measureOf } from '@/lib/kinds';
-import { idsOf } from '@/lib/records/version';
 import { overlapsOf } from '@/lib/stats/spread';
 
 import { chartContextOf, type ReportJob } from './content';

@@ -3,8 +3,8 @@ import { readRecords } from '@/db/repos/versions';
 import type { Store } from '@/db/store';
 import { eachPaced } from '@/lib/async/pacer';
 import { optionOf } from '@/lib/catalog/values';
+import { idsOf } from '@/lib/collections';
 import type { Entry } from '@/lib/records';
-import { idsOf } from '@/lib/records/version';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';

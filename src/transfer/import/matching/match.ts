@@ -1,7 +1,6 @@
 import type { Store } from '@/db/store';
 import { eachPaced } from '@/lib/async/pacer';
-import { groupBy } from '@/lib/collections';
-import { idsOf } from '@/lib/records/version';
+import { groupBy, idsOf } from '@/lib/collections';
 
 import type { FileEntry } from '../cells/entries';
 import { describeCorrection } from '../describe';
