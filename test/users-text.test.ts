@@ -78,8 +78,8 @@ describe.each([
     const { bytes, name } = checkinFileOf(store.catalog, checkin);
     expect(name).toMatch(/^[^/\\<>:"|?*\u202e]+\.notchbook$/);
     const other = await openNotebook();
-    const blueprint = await readCheckinFile({ name, size: bytes.length, read: async () => bytes });
-    expect(await act(other.store, adopt, { blueprint })).toMatchObject({ name: text });
+    const definition = await readCheckinFile({ name, size: bytes.length, read: async () => bytes });
+    expect(await act(other.store, adopt, { definition })).toMatchObject({ name: text });
     await other.log(text, 4);
     expect([other.named('Cause').options[0].label, await other.result('Double')]).toEqual([text, 8]);
   });

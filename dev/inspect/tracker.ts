@@ -1,6 +1,6 @@
 import { EMPTY_CATALOG } from '@/lib/catalog';
 import { plannedCatalog } from '@/lib/checkins/adoption';
-import { draftOf } from '@/lib/checkins/blueprint';
+import { draftOf } from '@/lib/checkins/definition';
 import { setOffersFor } from '@/lib/library/set-offers';
 import type { Locale } from '@/lib/text/locale';
 import { dayOf, isoDate, momentNow, type Day } from '@/lib/time/days';
@@ -48,10 +48,10 @@ export const tracker: Subcommand = {
       name: plan.name,
       kind: 'checkin',
       template: adoption.templateId ?? null,
-      pair: adoption.blueprint.checkin.pair?.notation ?? null,
+      pair: adoption.definition.checkin.pair?.notation ?? null,
       places: plan.added,
       trackers: plan.rows.map((row) =>
-        fieldsOf({ draft: draftOf(row.tracker) }, locale, plannedCatalog(adoption.blueprint, plan)),
+        fieldsOf({ draft: draftOf(row.tracker) }, locale, plannedCatalog(adoption.definition, plan)),
       ),
     }));
     const [first, ...others] = sets[0]?.leads ? [...checkins, ...readings] : [...readings, ...checkins];

@@ -5,7 +5,7 @@ import { logSession, type SessionDraft } from '@/actions/sessions';
 import { Transaction } from '@/db/transaction';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { TEMPLATES } from '@/lib/library';
-import { blueprintFor } from '@/lib/library/blueprints';
+import { definitionFor } from '@/lib/library/definitions';
 import { localeFor } from '@/lib/text/locale';
 import { DAY, dayOf, HOUR, MINUTE, momentNow, momentOfWallTime, type Day } from '@/lib/time/days';
 
@@ -27,11 +27,11 @@ export async function addSampleSets(tx: Transaction): Promise<Record<'pressure' 
   const random = randomLcg(0.18);
   const today = dayOf(momentNow(tx.clock), 0);
   const adoptWithout = (templateId: string, leftOut: string): Promise<Checkin> => {
-    const blueprint = blueprintFor(
+    const definition = definitionFor(
       TEMPLATES.find(({ id }) => id === templateId)!,
       localeFor('en-US'),
     );
-    return adopt(tx, { blueprint, templateId, reuses: false, wishes: new Map([[leftOut, { leftOut: true }]]) });
+    return adopt(tx, { definition, templateId, reuses: false, wishes: new Map([[leftOut, { leftOut: true }]]) });
   };
   const log = async (
     { id, trackerIds }: Checkin,

@@ -6,9 +6,9 @@ import {
   mapAmountUnit,
   mapTrackerUnits,
   unitIdsOf,
-  type Blueprint,
-  type BlueprintTracker,
-} from '@/lib/checkins/blueprint';
+  type CheckinDefinition,
+  type DefinedTracker,
+} from '@/lib/checkins/definition';
 import { checkinNameProblem, type Checkin } from '@/lib/checkins/checkins';
 import { referenceTo } from '@/lib/formulas/references';
 import { mapReferences } from '@/lib/formulas/stored';
@@ -18,11 +18,11 @@ import { createCheckin } from './checkins';
 import { createTracker } from './trackers';
 import { ensureUnit } from './units';
 
-/** Creates any missing custom units, and returns a lookup from a blueprint's unit id to the user's. */
+/** Creates any missing custom units, and returns a lookup from a definition's unit id to the user's. */
 async function adoptUnits(
   tx: Transaction,
-  units: Blueprint['units'],
-  trackers: readonly BlueprintTracker[],
+  units: CheckinDefinition['units'],
+  trackers: readonly DefinedTracker[],
 ): Promise<(key: string | null) => string | null> {
   const needed = new Set(trackers.flatMap(unitIdsOf));
   for (const { id, size } of [...units].reverse()) if (size && needed.has(id)) needed.add(size.unitId);
@@ -35,10 +35,10 @@ async function adoptUnits(
   return unitFor;
 }
 
-/** Copies a blueprint into the user's data, under new ids. */
+/** Copies a definition into the user's data, under new ids. */
 export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checkin> {
   const {
-    blueprint: { checkin, units },
+    definition: { checkin, units },
     templateId,
   } = adoption;
   const { name, rows } = planAdoption(tx.catalog, adoption);
@@ -57,7 +57,7 @@ export async function adopt(tx: Transaction, adoption: Adoption): Promise<Checki
       referenceTo(tx.catalog, own.get(trackerId)!, unitFor(unitId)),
     );
     const draft = { ...draftOf(mapTrackerUnits(unitFor, row.tracker)), name: row.name, formula: formula || null };
-    // A blueprint doesn't list the units that a tracker was converted from, so its settings have to tell.
+    // A definition doesn't list the units that a tracker was converted from, so its settings have to tell.
     own.set(
       row.tracker.id,
       await createTracker(

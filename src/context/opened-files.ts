@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Blueprint } from '@/lib/checkins/blueprint';
+import type { CheckinDefinition } from '@/lib/checkins/definition';
 import type { Message } from '@/lib/text/problem';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
@@ -8,7 +8,7 @@ interface OpenedFile {
   /** Rises with each file, so that one opened over another starts a fresh preview. */
   revision: number;
   name?: string;
-  blueprint?: Blueprint;
+  definition?: CheckinDefinition;
   problem?: Message;
 }
 

@@ -5,7 +5,7 @@ import { translate } from '@/context/language';
 import { asProblem, notify } from '@/context/notices';
 import { useOpenedFile } from '@/context/opened-files';
 import { confirmed } from '@/context/questions';
-import { blueprintOf, isShareable } from '@/lib/checkins/blueprint';
+import { definitionOf, isShareable } from '@/lib/checkins/definition';
 import { trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import type { IncomingFile } from '@/platform/file-picker/types';
 import { CHECKIN_EXTENSION, checkinFileOf, readCheckinFile } from '@/transfer/checkin-file';
@@ -15,7 +15,7 @@ import { unlockFirst } from './lock';
 /** Shows what a shared check-in would add, or what is wrong with the file. It writes nothing. */
 export async function openCheckinFile(file: IncomingFile): Promise<void> {
   const read = await readCheckinFile(file).then(
-    (blueprint) => ({ blueprint }),
+    (definition) => ({ definition }),
     (error: unknown) => ({ problem: asProblem(error) }),
   );
   useOpenedFile.setState(({ revision }) => ({ revision: revision + 1, name: file.name, ...read }), true);
@@ -38,7 +38,7 @@ async function agreesToShareHidden(app: App): Promise<boolean> {
 
 export async function shareCheckin(app: App, checkin: Checkin): Promise<void> {
   const { catalog } = app.store;
-  const holdsHidden = blueprintOf(catalog, checkin).trackers.some(({ name }) =>
+  const holdsHidden = definitionOf(catalog, checkin).trackers.some(({ name }) =>
     catalog.trackers.some((one) => one.hidden && one.name === name),
   );
   if (holdsHidden && !(await agreesToShareHidden(app))) return;

@@ -4,7 +4,7 @@ import { reorder } from '@/actions/reorder';
 import { deleteSession, restoreSession } from '@/actions/sessions';
 import { translate } from '@/context/language';
 import type { Transaction } from '@/db/transaction';
-import { blueprintOf } from '@/lib/checkins/blueprint';
+import { definitionOf } from '@/lib/checkins/definition';
 import { freeCheckinName, type Checkin } from '@/lib/checkins/checkins';
 
 import type { Operation } from './perform';
@@ -22,7 +22,7 @@ export const duplicateCheckinOperation = ({ name, icon, trackerIds, pair }: Chec
 
 /** Copies the trackers too, as for a second person's blood pressure. */
 export const duplicateSetOperation = (checkin: Checkin): Operation<Checkin> =>
-  addCheckinOperation((tx) => adopt(tx, { blueprint: blueprintOf(tx.catalog, checkin) }));
+  addCheckinOperation((tx) => adopt(tx, { definition: definitionOf(tx.catalog, checkin) }));
 
 export const moveCheckinOperation = (ids: readonly string[], movedId: string): Operation<void> => ({
   name: { key: 'checkins.operations.move' },

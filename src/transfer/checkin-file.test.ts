@@ -31,7 +31,7 @@ function withPart(path, value) {
 }
 
 const open = async (store, content: string | Uint8Array = VERSION_1, wishes?) =>
-  act(store, adopt, { blueprint: await read(content), wishes });
+  act(store, adopt, { definition: await read(content), wishes });
 const names = ({ catalog }) => catalog.trackers.map(({ name }) => name);
 const lastFormula = ({ catalog }) =>
   formulaText({ catalog, locale: localeFor('en-US') }, catalog.trackers.at(-1).formula);
@@ -178,12 +178,12 @@ test('a mangled file is either refused with a reason, or can be added and shared
     .map(([at, cut, text]) => VERSION_1.slice(0, at) + text + VERSION_1.slice(at + cut));
   await fc.assert(
     fc.asyncProperty(fc.oneof(replaced, spliced), async (content) => {
-      const blueprint = await read(content).catch((error) => void expect(error).toBeInstanceOf(Problem));
-      if (!blueprint) return;
+      const definition = await read(content).catch((error) => void expect(error).toBeInstanceOf(Problem));
+      if (!definition) return;
       const store = await openStore();
-      const checkin = await act(store, adopt, { blueprint });
+      const checkin = await act(store, adopt, { definition });
       expect((await read(checkinFileOf(store.catalog, checkin).bytes)).checkin.trackerIds).toHaveLength(
-        blueprint.checkin.trackerIds.length,
+        definition.checkin.trackerIds.length,
       );
     }),
     { seed: 7, numRuns: 600 },

@@ -3,8 +3,8 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
 import type { Catalog } from '@/lib/catalog';
-import { blueprintOf, blueprintSchema, type Blueprint } from '@/lib/checkins/blueprint';
-import { faultIn } from '@/lib/checkins/blueprint-rules';
+import { definitionOf, definitionSchema, type CheckinDefinition } from '@/lib/checkins/definition';
+import { faultIn } from '@/lib/checkins/definition-rules';
 import { itemsProblem, trackersOf, type Checkin } from '@/lib/checkins/checkins';
 import { fileName } from '@/lib/files/file-name';
 import { Problem, refuseInvalid } from '@/lib/text/problem';
@@ -23,7 +23,7 @@ const versioned = v.object({ version: v.pipe(v.number(), v.integer(), v.minValue
 
 export function checkinFileOf(catalog: Catalog, checkin: Checkin): OutgoingFile {
   refuseInvalid({ items: itemsProblem(trackersOf(catalog, checkin)) });
-  const content = { format: FORMAT, version: VERSION, ...blueprintOf(catalog, checkin) };
+  const content = { format: FORMAT, version: VERSION, ...definitionOf(catalog, checkin) };
   const text = JSON.stringify(content, null, 2);
   return {
     name: fileName(checkin.name, CHECKIN_EXTENSION),
@@ -48,13 +48,13 @@ function parsed<Schema extends v.GenericSchema>(schema: Schema, content: unknown
 }
 
 /** Throws a `Problem` that says what is wrong with the file. */
-export async function readCheckinFile(file: IncomingFile): Promise<Blueprint> {
+export async function readCheckinFile(file: IncomingFile): Promise<CheckinDefinition> {
   if (file.size > MOST_MEGABYTES * 1e6) throw new Problem('checkins.file.tooLarge', { megabytes: MOST_MEGABYTES });
   const content = parseJson(legacyHookDecode(await file.read()));
   if (!v.is(marked, content)) throw new Problem('checkins.file.foreign');
   if (parsed(versioned, content).version > VERSION) throw new Problem('checkins.file.newer');
-  const blueprint = parsed(blueprintSchema, content);
-  const part = faultIn(blueprint);
+  const definition = parsed(definitionSchema, content);
+  const part = faultIn(definition);
   if (part) throw new Problem('checkins.file.damaged', { part });
-  return blueprint;
+  return definition;
 }

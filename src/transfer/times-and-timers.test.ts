@@ -58,7 +58,7 @@ test('a check-in file carries the settings', async () => {
   });
   const friend = await openStore();
   await act(friend, adopt, {
-    blueprint: await readCheckinFile({ ...file, size: bytes.length, read: async () => bytes }),
+    definition: await readCheckinFile({ ...file, size: bytes.length, read: async () => bytes }),
   });
   expect(friend.catalog.trackers).toMatchObject([LIGHTS, GUITAR]);
 });

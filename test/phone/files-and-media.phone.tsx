@@ -111,7 +111,7 @@ describe('what comes in', () => {
   async function heard() {
     const all = [];
     const hear = (one) => all.push(one);
-    const stop = platform('incoming').incoming.listen({ onLink: hear, onParcel: hear, onFailure: hear });
+    const stop = platform('incoming').incoming.listen({ onLink: hear, onContent: hear, onFailure: hear });
     await settle();
     stop();
     return all;

@@ -11,7 +11,7 @@ import { readingText } from '@/lib/charts/words';
 import { describeSet } from '@/lib/checkins/logged';
 import { describeAggregate } from '@/lib/entries/describe';
 import { TEMPLATES } from '@/lib/library';
-import { blueprintFor } from '@/lib/library/blueprints';
+import { definitionFor } from '@/lib/library/definitions';
 import { setOffersFor } from '@/lib/library/set-offers';
 import { readDate } from '@/lib/phrases/log-dates';
 import { describeLogReading, readLogLine } from '@/lib/phrases/log-line';
@@ -56,11 +56,11 @@ export async function openSets({ tag = 'en-US', owned = true } = {}) {
     chart,
     make: (line) => act(store, adopt, setOffersFor(line, format())[0].adoption),
     use(templateId, more = {}) {
-      const blueprint = blueprintFor(
+      const definition = definitionFor(
         TEMPLATES.find(({ id }) => id === templateId),
         format().locale,
       );
-      return act(store, adopt, { blueprint, templateId, ...more });
+      return act(store, adopt, { definition, templateId, ...more });
     },
     /** What the palette would say of a line. */
     preview(line) {

@@ -12,7 +12,7 @@ import { useFormatContext, useT } from '@/hooks';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useSave } from '@/hooks/use-save';
 import { planAdoption, type Adoption, type Plan, type TrackerOverride } from '@/lib/checkins/adoption';
-import { catalogOf } from '@/lib/checkins/blueprint';
+import { catalogOf } from '@/lib/checkins/definition';
 import { trackersOf } from '@/lib/checkins/checkins';
 import { FREE_TRACKER_LIMIT, freeTrackerSlots, type Locked } from '@/lib/purchases';
 import { addCheckinOperation } from '@/operations/checkins';
@@ -22,11 +22,11 @@ import { openPurchases } from '@/operations/refusals';
 import { FormPreview } from './form-preview';
 import { PlannedRow } from './planned-row';
 
-interface AdoptFormProps extends Pick<Adoption, 'blueprint' | 'templateId' | 'reuses'> {
+interface AdoptFormProps extends Pick<Adoption, 'definition' | 'templateId' | 'reuses'> {
   about: string;
   saveLabel: string;
   back: Href;
-  /** A field that changes the unit of the blueprint's tracker of this id. */
+  /** A field that changes the unit of the definition's tracker of this id. */
   unitField?(trackerId: string): ReactNode;
 }
 
@@ -55,7 +55,7 @@ function PurchaseWarnings({ plan: { excess, gated } }: { plan: Plan }): ReactNod
 
 /** Shows what a template or a shared file would add, and lets the user change that before anything is written. */
 export function AdoptForm({ about, saveLabel, back, unitField, ...source }: AdoptFormProps): ReactNode {
-  const { blueprint } = source;
+  const { definition } = source;
   const { t, catalog } = useFormatContext();
   const { wide } = useLayout();
   const { save, errors, failure, clear } = useSave();
@@ -66,10 +66,10 @@ export function AdoptForm({ about, saveLabel, back, unitField, ...source }: Adop
   const adoption = { ...source, name, wishes };
   const plan = planAdoption(catalog, adoption);
   const planned = catalogOf({
-    units: blueprint.units,
+    units: definition.units,
     trackers: plan.rows.map((row) => ({ ...row.tracker, name: row.name || row.tracker.name })),
   });
-  const kept = trackersOf(planned, blueprint.checkin).filter(({ id }) =>
+  const kept = trackersOf(planned, definition.checkin).filter(({ id }) =>
     plan.rows.some((row) => row.tracker.id === id && row.fate !== 'leave'),
   );
   const room = freeTrackerSlots(catalog);
@@ -88,7 +88,7 @@ export function AdoptForm({ about, saveLabel, back, unitField, ...source }: Adop
 
   return (
     <FormScreen
-      title={blueprint.checkin.name}
+      title={definition.checkin.name}
       back={back}
       width={900}
       saveLabel={saveLabel}
@@ -128,7 +128,7 @@ export function AdoptForm({ about, saveLabel, back, unitField, ...source }: Adop
                 key={id}
                 row={row}
                 planned={planned}
-                onForm={blueprint.checkin.trackerIds.includes(id)}
+                onForm={definition.checkin.trackerIds.includes(id)}
                 unitField={unitField?.(id)}
                 onWish={wish}
               />

@@ -17,7 +17,7 @@ import { describeTracker } from '@/lib/trackers/describe';
 
 interface PlannedRowProps {
   row: PlannedTracker;
-  /** The blueprint's trackers and units, under the names that they would get. */
+  /** The definition's trackers and units, under the names that they would get. */
   planned: Catalog;
   /** False for a tracker that only feeds a formula. */
   onForm: boolean;

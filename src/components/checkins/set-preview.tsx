@@ -13,7 +13,7 @@ import { describeRow } from './planned-row';
 /** The trackers that a set will have, in place of the Tracker Editor's settings. */
 export function SetTrackers({ offer: { adoption, plan } }: { offer: SetOffer }): ReactNode {
   const format = useFormatContext();
-  const planned = plannedCatalog(adoption.blueprint, plan);
+  const planned = plannedCatalog(adoption.definition, plan);
   return (
     <Section title={format.t('sets.create.together')}>
       <ListCard inset={PAST_ICON}>
@@ -32,6 +32,6 @@ export function SetTrackers({ offer: { adoption, plan } }: { offer: SetOffer }):
 }
 
 export function SetPreview({ offer: { adoption, plan } }: { offer: SetOffer }): ReactNode {
-  const { trackers, units } = plannedCatalog(adoption.blueprint, plan);
+  const { trackers, units } = plannedCatalog(adoption.definition, plan);
   return <FormPreview trackers={trackers} units={units} />;
 }

@@ -17,13 +17,13 @@ export function SharedCheckin(): ReactNode {
   const t = useT();
   const app = useApp();
   const { wide } = useLayout();
-  const { revision, name = '', blueprint, problem } = useOpenedFile();
-  if (blueprint) {
+  const { revision, name = '', definition, problem } = useOpenedFile();
+  if (definition) {
     return (
       <AdoptForm
         key={revision}
-        blueprint={blueprint}
-        templateId={templateOf(blueprint)?.id}
+        definition={definition}
+        templateId={templateOf(definition)?.id}
         reuses={false}
         about={t('checkins.file.about')}
         saveLabel={t('checkins.file.add')}

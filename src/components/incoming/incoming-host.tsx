@@ -8,7 +8,7 @@ import { useStable } from '@/hooks/use-stable';
 import { launcherShortcuts } from '@/lib/incoming/shortcuts';
 import { Problem } from '@/lib/text/problem';
 import { followLogLink } from '@/operations/log-links';
-import { openParcel } from '@/operations/open-parcel';
+import { openContent } from '@/operations/open-content';
 import { followTimerPress } from '@/runtime/timer-notices';
 
 import { DropOverlay } from './drop-overlay';
@@ -26,7 +26,7 @@ export function IncomingHost(): ReactNode {
     () =>
       app.services.incoming.listen({
         onLink: (query) => void followLogLink(app, query).catch(notifyFailure),
-        onParcel: (parcel) => void openParcel(app, parcel).catch(onFailure),
+        onContent: (content) => void openContent(app, content).catch(onFailure),
         onHover: setHovering,
         onFailure,
       }),

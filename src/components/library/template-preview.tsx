@@ -6,7 +6,7 @@ import { AdoptForm } from '@/components/checkins/adopt-form';
 import { SelectField } from '@/components/ui/select-field';
 import { useFormatContext } from '@/hooks';
 import { inLanguage, TEMPLATES } from '@/lib/library';
-import { blueprintFor, unitGroupOf, unitsOffered, type PickedUnits } from '@/lib/library/blueprints';
+import { definitionFor, unitGroupOf, unitsOffered, type PickedUnits } from '@/lib/library/definitions';
 import { describeUnit } from '@/lib/units/describe';
 
 export function TemplatePreview(): ReactNode {
@@ -17,7 +17,7 @@ export function TemplatePreview(): ReactNode {
   const template = TEMPLATES.find((other) => other.id === id);
   if (!template) return <Unavailable />;
 
-  const blueprint = blueprintFor(template, locale, picked);
+  const definition = definitionFor(template, locale, picked);
   const unitField = (key: string): ReactNode => {
     const unitIds = unitsOffered(template.trackers[key], locale);
     const group = unitGroupOf(template, key);
@@ -37,7 +37,7 @@ export function TemplatePreview(): ReactNode {
   };
   return (
     <AdoptForm
-      blueprint={blueprint}
+      definition={definition}
       templateId={id}
       about={inLanguage(template.about, locale.language)}
       saveLabel={t('library.use')}

@@ -6,10 +6,10 @@ import { accessTo, freeTrackerSlots, type Access } from '@/lib/purchases';
 import { freeName, nameKey, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
-import { catalogOf, type Blueprint, type BlueprintTracker } from './blueprint';
+import { catalogOf, type CheckinDefinition, type DefinedTracker } from './definition';
 import { freeCheckinName, trackersOf } from './checkins';
 
-/** What the user changed about one of a blueprint's trackers. */
+/** What the user changed about one of a definition's trackers. */
 export interface TrackerOverride {
   leftOut?: boolean;
   reuse?: boolean;
@@ -17,7 +17,7 @@ export interface TrackerOverride {
 }
 
 export interface Adoption {
-  blueprint: Blueprint;
+  definition: CheckinDefinition;
   /** Set for a Library template, whose formulas are free and whose trackers arrive as a group. */
   templateId?: string;
   /** Whether the user's own trackers of the same names are used unless they say no. For a template they are. */
@@ -28,7 +28,7 @@ export interface Adoption {
 }
 
 export interface PlannedTracker {
-  tracker: BlueprintTracker;
+  tracker: DefinedTracker;
   fate: 'create' | 'reuse' | 'leave';
   name: string;
   /** An existing tracker with the same name that can be reused. */
@@ -51,7 +51,11 @@ export interface Plan {
   gated: { count: number; access: Access };
 }
 
-function twinOf(catalog: Catalog, { trackers, checkin }: Blueprint, wanted: BlueprintTracker): Tracker | undefined {
+function twinOf(
+  catalog: Catalog,
+  { trackers, checkin }: CheckinDefinition,
+  wanted: DefinedTracker,
+): Tracker | undefined {
   const twin = catalog.trackers.find(
     (one) => one.kind === wanted.kind && nameKey(ownNameOf(one)) === nameKey(wanted.name),
   );
@@ -68,31 +72,31 @@ function nameWithin(checkinName: string, usualName: string, trackerName: string)
   return own ? `${trackerName} (${own})` : trackerName;
 }
 
-/** What adding a blueprint would do. The preview shows this, and the write follows it. */
+/** What adding a definition would do. The preview shows this, and the write follows it. */
 export function planAdoption(catalog: Catalog, adoption: Adoption): Plan {
   const {
-    blueprint,
+    definition,
     templateId,
     reuses = templateId !== undefined,
     wishes,
-    name: checkinName = freeCheckinName(catalog, blueprint.checkin.name),
+    name: checkinName = freeCheckinName(catalog, definition.checkin.name),
   } = adoption;
   const isSecondUse = catalog.checkins.some(
     (checkin) => checkin.fromTemplate === templateId && trackersOf(catalog, checkin).length > 0,
   );
   const rows: PlannedTracker[] = [];
   const takenNames = catalog.trackers.map(ownNameOf);
-  for (const tracker of blueprint.trackers) {
+  for (const tracker of definition.trackers) {
     const { leftOut, reuse = reuses && !isSecondUse, name: wished } = wishes?.get(tracker.id) ?? {};
     const inputIds = referencesOf(tracker.formula).map(({ trackerId }) => trackerId);
     const inputs = rows.filter((row) => inputIds.includes(row.tracker.id));
     const lacks = inputs.find(({ fate }) => fate === 'leave')?.name;
     // Reuse a formula only if all its inputs are reused, since it wouldn't refer to newly created ones.
-    const twin = inputs.every(({ fate }) => fate === 'reuse') ? twinOf(catalog, blueprint, tracker) : undefined;
+    const twin = inputs.every(({ fate }) => fate === 'reuse') ? twinOf(catalog, definition, tracker) : undefined;
     const fate = leftOut || lacks !== undefined ? 'leave' : reuse && twin ? 'reuse' : 'create';
     const row: PlannedTracker = { tracker, fate, twin, lacks, name: tracker.name, problem: undefined };
     if (fate === 'create') {
-      const wanted = isSecondUse ? nameWithin(checkinName, blueprint.checkin.name, tracker.name) : tracker.name;
+      const wanted = isSecondUse ? nameWithin(checkinName, definition.checkin.name, tracker.name) : tracker.name;
       row.name = wished ?? freeName(wanted, (key) => takenNames.some((name) => nameKey(name) === key));
       row.problem = nameProblem(row.name, takenNames);
       takenNames.push(row.name);
@@ -111,6 +115,6 @@ export function planAdoption(catalog: Catalog, adoption: Adoption): Plan {
   };
 }
 
-/** The blueprint's trackers and units, under the names that they would get. */
-export const plannedCatalog = ({ units }: Blueprint, { rows }: Plan): Catalog =>
+/** The definition's trackers and units, under the names that they would get. */
+export const plannedCatalog = ({ units }: CheckinDefinition, { rows }: Plan): Catalog =>
   catalogOf({ units, trackers: rows.map(({ tracker, name }) => ({ ...tracker, name: name || tracker.name })) });

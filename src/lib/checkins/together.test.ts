@@ -24,7 +24,7 @@ import { theme, SIZE } from '../../../test/support/charts';
 import { openSets } from '../../../test/support/sets';
 import { act } from '../../../test/support/store';
 import { answerOf, valueWith } from './answers';
-import { blueprintOf } from './blueprint';
+import { definitionOf } from './definition';
 import { describeSet, repeatOf } from './logged';
 import { typedAcross } from './pair-typing';
 import { hasOwnRow, listedName } from './pairs';
@@ -296,15 +296,15 @@ describe('templates', () => {
   test('are free as shared files too, unless a formula was changed', async () => {
     const sender = await openSets({ tag: 'es-ES' });
     const checkin = await sender.use('fuel');
-    const blueprint = blueprintOf(sender.store.catalog, checkin);
+    const definition = definitionOf(sender.store.catalog, checkin);
     const { store } = await openSets({ owned: false });
-    await act(store, adopt, { blueprint, templateId: templateOf(blueprint).id, reuses: false });
+    await act(store, adopt, { definition, templateId: templateOf(definition).id, reuses: false });
     expect([store.catalog.trackers.length, accessTo(store.catalog, 'calculated')]).toEqual([6, 'freeTry']);
 
     await act(sender.store, editTracker, sender.named('Rendimiento').id, {
       formula: sender.stored('[Combustible] / [Odómetro] * 100'),
     });
-    expect(templateOf(blueprintOf(sender.store.catalog, checkin))).toBeUndefined();
+    expect(templateOf(definitionOf(sender.store.catalog, checkin))).toBeUndefined();
   });
 });
 

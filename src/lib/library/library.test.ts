@@ -9,8 +9,8 @@ import { loadBackground } from '@/db/repos/form-background';
 import { loadOverviews } from '@/db/repos/overview';
 import { planAdoption } from '@/lib/checkins/adoption';
 import { answerOf, valueWith } from '@/lib/checkins/answers';
-import { catalogOf } from '@/lib/checkins/blueprint';
-import { faultIn } from '@/lib/checkins/blueprint-rules';
+import { catalogOf } from '@/lib/checkins/definition';
+import { faultIn } from '@/lib/checkins/definition-rules';
 import { oneTapValue } from '@/lib/entries/rules';
 import { calculationOf, resultNumber } from '@/lib/formulas/calculation';
 import { isLoggable } from '@/lib/kinds';
@@ -25,14 +25,14 @@ import { CURRENCIES } from '@/lib/units/presets/currencies';
 import { FakeClock } from '../../../test/fakes/clock';
 import { act, openStore } from '../../../test/support/store';
 import { formatContextFor, translatorFor } from '../../../test/support/translator';
-import { blueprintFor, unitGroupOf, unitsOffered } from './blueprints';
+import { definitionFor, unitGroupOf, unitsOffered } from './definitions';
 import { CATEGORIES, searchLibrary, TEMPLATES } from './index';
 
 const US = localeFor('en-US');
 const template = (id) => TEMPLATES.find((other) => other.id === id)!;
 const using = (templateId, more = {}, locale = US) => ({
   templateId,
-  blueprint: blueprintFor(template(templateId), locale),
+  definition: definitionFor(template(templateId), locale),
   ...more,
 });
 
@@ -55,7 +55,7 @@ test.each(LANGUAGES)(
         return [{}, ...others].map((picked) => ({
           region,
           id: each.id,
-          fault: faultIn(blueprintFor(each, locale, picked)),
+          fault: faultIn(definitionFor(each, locale, picked)),
         }));
       });
     });
@@ -88,7 +88,7 @@ test.each([
   ['asthma', 'es-ES', {}, 'L/min, inhalaciones'],
 ])('%s in %s with %j is in %s', (id, tag, picked, labels) => {
   const locale = localeFor(tag);
-  const { trackers, units } = catalogOf(blueprintFor(template(id), locale, picked));
+  const { trackers, units } = catalogOf(definitionFor(template(id), locale, picked));
   expect(trackers.flatMap(({ unitId }) => (unitId ? unitLabel(units.get(unitId)!, locale) : [])).join(', ')).toBe(
     labels,
   );

@@ -1,6 +1,6 @@
 import type { Tracker } from '@/lib/catalog';
 import { planAdoption, plannedCatalog, type Adoption, type Plan } from '@/lib/checkins/adoption';
-import type { Blueprint } from '@/lib/checkins/blueprint';
+import type { CheckinDefinition } from '@/lib/checkins/definition';
 import { AS_NEEDED, isAsNeeded } from '@/lib/goals/schedule';
 import { describePairLimit, describeSchedule } from '@/lib/goals/words';
 import { namesAWorkout, readLiftLine } from '@/lib/phrases/lift-line';
@@ -12,7 +12,7 @@ import type { FormatContext } from '@/lib/text/format-context';
 import { firstFew } from '@/lib/text/letters';
 import { fold } from '@/lib/text/names';
 
-import { blueprintFor } from './blueprints';
+import { definitionFor } from './definitions';
 import { choice, level, total, type Template, type Words } from './define';
 import { inLanguage, TEMPLATES } from './index';
 
@@ -32,12 +32,12 @@ const MOST_TEMPLATES = 2;
 const LONGEST_LINE = 120;
 
 function offerOf({ catalog }: FormatContext, adoption: Adoption, title: string, leads: boolean): SetOffer {
-  return { adoption, plan: planAdoption(catalog, adoption), title, icon: adoption.blueprint.checkin.icon, leads };
+  return { adoption, plan: planAdoption(catalog, adoption), title, icon: adoption.definition.checkin.icon, leads };
 }
 
-const withPair = (blueprint: Blueprint, pair: Blueprint['checkin']['pair']): Blueprint => ({
-  ...blueprint,
-  checkin: { ...blueprint.checkin, pair },
+const withPair = (definition: CheckinDefinition, pair: CheckinDefinition['checkin']['pair']): CheckinDefinition => ({
+  ...definition,
+  checkin: { ...definition.checkin, pair },
 });
 
 function bloodPressure(format: FormatContext, { name, schedule, limits }: PressureLine): SetOffer {
@@ -54,8 +54,8 @@ function bloodPressure(format: FormatContext, { name, schedule, limits }: Pressu
   const diastolic = { ...template.trackers.diastolic, goal: second };
   const offerWith = (trackers: Template['trackers']): SetOffer => {
     const pair = { notation: 'over' as const, trackerIds: ['systolic', 'diastolic'] };
-    const blueprint = withPair(blueprintFor({ ...template, trackers }, format.locale), pair);
-    return offerOf(format, { blueprint, templateId: template.id, name }, format.t('sets.create.bothNumbers'), true);
+    const definition = withPair(definitionFor({ ...template, trackers }, format.locale), pair);
+    return offerOf(format, { definition, templateId: template.id, name }, format.t('sets.create.bothNumbers'), true);
   };
   const whole = offerWith({ systolic, diastolic, pulse });
   return whole.plan.excess > 0 ? offerWith({ systolic, diastolic }) : whole;
@@ -88,8 +88,8 @@ function lift(format: FormatContext, name: string, unitId: string | undefined): 
     keywords: same(''),
     trackers,
   };
-  const blueprint = withPair(blueprintFor(template, locale), { notation: 'times', trackerIds: ['weight', 'reps'] });
-  return offerOf(format, { blueprint, name, reuses: true }, t('sets.create.weightAndReps'), true);
+  const definition = withPair(definitionFor(template, locale), { notation: 'times', trackerIds: ['weight', 'reps'] });
+  return offerOf(format, { definition, name, reuses: true }, t('sets.create.weightAndReps'), true);
 }
 
 function templatesNamed(format: FormatContext, typed: string): SetOffer[] {
@@ -99,7 +99,7 @@ function templatesNamed(format: FormatContext, typed: string): SetOffer[] {
   const named = TEMPLATES.filter(({ name }) => name.some((words) => ` ${fold(words)} `.includes(` ${wanted} `)));
   return named.slice(0, MOST_TEMPLATES).map((template) => {
     const title = t('sets.create.fromLibrary', { name: inLanguage(template.name, locale.language) });
-    return offerOf(format, { blueprint: blueprintFor(template, locale), templateId: template.id }, title, false);
+    return offerOf(format, { definition: definitionFor(template, locale), templateId: template.id }, title, false);
   });
 }
 
@@ -131,10 +131,10 @@ function describePlaces({ t, catalog }: FormatContext, { added, excess }: Plan):
     : t('sets.create.places', { taken: added, count: room });
 }
 
-function describeLimit(format: FormatContext, { adoption: { blueprint }, plan }: SetOffer): string | null {
-  const { pair } = blueprint.checkin;
-  if (!pair || !blueprint.trackers.some(({ goal }) => goal)) return null;
-  const catalog = plannedCatalog(blueprint, plan);
+function describeLimit(format: FormatContext, { adoption: { definition }, plan }: SetOffer): string | null {
+  const { pair } = definition.checkin;
+  if (!pair || !definition.trackers.some(({ goal }) => goal)) return null;
+  const catalog = plannedCatalog(definition, plan);
   const [first, second] = pair.trackerIds.map((id) => catalog.trackerById.get(id)!);
   return describePairLimit({ ...format, catalog }, { ...pair, first, second });
 }

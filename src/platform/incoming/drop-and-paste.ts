@@ -1,10 +1,10 @@
 import { incomingFromBrowserFile } from '@/platform/file-picker/from-browser-file';
 
-import type { Parcel, Receiver } from './types';
+import type { IncomingContent, Receiver } from './types';
 
 const isInField = ({ target }: Event): boolean => target instanceof Element && target.matches(':read-write');
 
-function parcelOf(carried: DataTransfer, pasted: boolean): Parcel {
+function contentOf(carried: DataTransfer, pasted: boolean): IncomingContent {
   const text = carried.getData('text/plain');
   const files = [...carried.items].flatMap((item) =>
     item.webkitGetAsEntry()?.isDirectory ? [] : (item.getAsFile() ?? []),
@@ -16,7 +16,7 @@ function parcelOf(carried: DataTransfer, pasted: boolean): Parcel {
 }
 
 /** Handles drops and pastes that no field or form has handled. */
-export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: AbortSignal): void {
+export function watchDropAndPaste({ onContent, onHover }: Receiver, signal: AbortSignal): void {
   let dragIsOurs = false;
   let hovered: EventTarget | null = null;
 
@@ -30,13 +30,13 @@ export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: Abort
     return wanted;
   }
 
-  function deliver(parcel: Parcel): void {
-    if (parcel.files.length + parcel.texts.length > 0) onParcel(parcel);
+  function deliver(content: IncomingContent): void {
+    if (content.files.length + content.texts.length > 0) onContent(content);
   }
 
   function drop(event: DragEvent): void {
     onHover(false);
-    if (event.dataTransfer && claim(event)) deliver(parcelOf(event.dataTransfer, false));
+    if (event.dataTransfer && claim(event)) deliver(contentOf(event.dataTransfer, false));
   }
 
   // The screen can change under the pointer, and a drop on an element that has just gone never reaches the window.
@@ -60,6 +60,6 @@ export function watchDropAndPaste({ onParcel, onHover }: Receiver, signal: Abort
   on('paste', (event) => {
     if (!event.clipboardData || isInField(event) || document.querySelector('[role$="dialog"]')) return;
     event.preventDefault();
-    deliver(parcelOf(event.clipboardData, true));
+    deliver(contentOf(event.clipboardData, true));
   });
 }

@@ -11,12 +11,12 @@ const launcher = requireOptionalNativeModule<{ replace: NonNullable<Incoming['se
 
 export const incoming: Incoming = {
   linkStart: PHONE_LOG_LINK,
-  listen({ onLink, onParcel, onFailure }) {
+  listen({ onLink, onContent, onFailure }) {
     let isShareTaken = false;
     const stop = systemLinks.open((link) => {
       isShareTaken ||= link.kind === 'share';
       if (link.kind === 'log') onLink(link.query);
-      else (link.kind === 'file' ? takeOpenedFile(link.uri) : takeShared()).then(onParcel, onFailure);
+      else (link.kind === 'file' ? takeOpenedFile(link.uri) : takeShared()).then(onContent, onFailure);
     });
     // Android sends no link when a share restores the app, so check for a pending share.
     if (!isShareTaken && isShareWaiting()) systemLinks.post({ kind: 'share' });

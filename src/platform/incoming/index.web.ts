@@ -31,7 +31,7 @@ export const incoming: Incoming = {
     const stopLaunches = installation?.onLaunch(({ files, fragment }) => {
       const query = logQueryInFragment(fragment);
       if (query !== null) receiver.onLink(query);
-      if (files.length > 0) receiver.onParcel({ files: files.map(incomingFromBrowserFile), texts: [] });
+      if (files.length > 0) receiver.onContent({ files: files.map(incomingFromBrowserFile), texts: [] });
     });
     return () => {
       listening.abort();

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { incomingFromUri } from '@/platform/file-picker/from-uri';
 import type { IncomingFile } from '@/platform/file-picker/types';
 
-import type { Parcel } from './types';
+import type { IncomingContent } from './types';
 
 let copies = 0;
 
@@ -22,7 +22,7 @@ async function keepCopy(uri: string, mimeType?: string): Promise<IncomingFile> {
   return incomingFromUri(copy.uri, source.name, mimeType ?? source.type ?? '');
 }
 
-export async function takeOpenedFile(uri: string): Promise<Parcel> {
+export async function takeOpenedFile(uri: string): Promise<IncomingContent> {
   const file = await keepCopy(uri);
   // iOS leaves its own copy in our Documents, for us to remove.
   if (Platform.OS === 'ios' && /\/Data\/Application\/[^/]+\/Documents\/Inbox\/[^/]+$/.test(uri)) new File(uri).delete();
@@ -36,7 +36,7 @@ const isWords = ({ shareType, value }: SharePayload): boolean =>
 export const isShareWaiting = (): boolean => getSharedPayloads().length > 0;
 
 /** It leaves the payloads unresolved, since resolving one fetches a shared link. */
-export async function takeShared(): Promise<Parcel> {
+export async function takeShared(): Promise<IncomingContent> {
   const payloads = getSharedPayloads();
   const sent = payloads.filter((payload) => !isWords(payload));
   try {

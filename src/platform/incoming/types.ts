@@ -1,7 +1,7 @@
 import type { IncomingFile } from '@/platform/file-picker/types';
 
 /** What was shared, dropped, pasted or opened, in one go. */
-export interface Parcel {
+export interface IncomingContent {
   files: IncomingFile[];
   texts: string[];
 }
@@ -9,7 +9,7 @@ export interface Parcel {
 export interface Receiver {
   /** The query of a log link, without its question mark. */
   onLink(query: string): void;
-  onParcel(parcel: Parcel): void;
+  onContent(content: IncomingContent): void;
   /** Something from another app is being dragged over the window. */
   onHover(hovering: boolean): void;
   onFailure(cause: unknown): void;

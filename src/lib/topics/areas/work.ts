@@ -30,7 +30,7 @@ export const WORK: Topic[] = [
     metrics: 'count min done',
     en: `meeting, client, customer, patient, student, lead, deal, order, invoice, application, interview, ticket,
       proposal, pitch, demo, delivery, booking, signup, interruption, distraction, break, report, contract, prospect,
-      referral, rejection, complaint, package, parcel, sale, chores, reviews`,
+      referral, rejection, complaint, package, content, sale, chores, reviews`,
     es: `reunion, junta, cliente, paciente, alumno, pedido, solicitud, candidatura, entrevista, propuesta, entrega,
       reparto, envio, reserva, interrupcion, distraccion, pausa, descansos, informe, contrato, prospecto, incidencia,
       paquete, curriculum, cv, encargo, consulta, presupuestos, cotizaciones`,

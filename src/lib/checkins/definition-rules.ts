@@ -6,17 +6,17 @@ import { trackerProblems } from '@/lib/trackers/rules';
 import { unitProblems } from '@/lib/units/custom';
 import { PRESET_UNITS } from '@/lib/units/presets';
 
-import { catalogOf, draftOf, unitIdsOf, type Blueprint } from './blueprint';
+import { catalogOf, draftOf, unitIdsOf, type CheckinDefinition } from './definition';
 import { itemsProblem, trackersOf } from './checkins';
 
 const fieldAtFault = (faults: Record<string, unknown>): string | undefined =>
   Object.entries(faults).find(([, fault]) => fault)?.[0];
 
 /** The path of the first part that breaks a rule of the editors or names something that isn't there. */
-export function faultIn(blueprint: Blueprint): string | undefined {
-  const catalog = catalogOf(blueprint);
+export function faultIn(definition: CheckinDefinition): string | undefined {
+  const catalog = catalogOf(definition);
   const unitIds = new Set([null, ...PRESET_UNITS.map(({ id }) => id)]);
-  for (const [place, unit] of blueprint.units.entries()) {
+  for (const [place, unit] of definition.units.entries()) {
     const field =
       fieldAtFault({ id: unitIds.has(unit.id), size: !unitIds.has(unit.size?.unitId ?? null) }) ??
       fieldAtFault(unitProblems(catalog, unit));
@@ -25,7 +25,7 @@ export function faultIn(blueprint: Blueprint): string | undefined {
   }
 
   const trackerIds = new Set<string>();
-  for (const [place, tracker] of blueprint.trackers.entries()) {
+  for (const [place, tracker] of definition.trackers.entries()) {
     const { id, meter, formula } = tracker;
     const inputs = referencesOf(formula);
     const field =
@@ -42,7 +42,7 @@ export function faultIn(blueprint: Blueprint): string | undefined {
     trackerIds.add(id);
   }
 
-  const { checkin } = blueprint;
+  const { checkin } = definition;
   const items = trackersOf(catalog, checkin);
   if (items.length !== checkin.trackerIds.length || itemsProblem(items)) return 'checkin.trackerIds';
   const paired = trackersOf(catalog, checkin.pair ?? { trackerIds: [] }).filter(

@@ -45,7 +45,7 @@ const SHARED_FIELDS = [
 
 const sharedGoal = v.pick(v.object(goalSchema.entries), ['direction', 'per', 'upTo', 'relative']);
 
-const blueprintUnit = v.object({
+const definedUnit = v.object({
   id: key,
   ...v.omit(v.object(unitFields), ['replacedBy']).entries,
   singular: oneLine,
@@ -54,7 +54,7 @@ const blueprintUnit = v.object({
 });
 
 // The schema strips unlisted fields, so capture toggles, groups and flags are never shared.
-const blueprintTracker = v.object({
+const definedTracker = v.object({
   id: key,
   ...v.pick(v.object(trackerFields), SHARED_FIELDS).entries,
   name: oneLine,
@@ -62,24 +62,24 @@ const blueprintTracker = v.object({
   options: v.optional(v.pipe(v.array(oneLine), v.maxLength(OPTIONS.most)), []),
 });
 
-export const blueprintSchema = v.object({
+export const definitionSchema = v.object({
   checkin: v.object({
     name: oneLine,
     icon: key,
     trackerIds: v.pipe(v.array(key), v.maxLength(MOST_ITEMS)),
     pair: v.optional(v.object(pairFields)),
   }),
-  trackers: v.pipe(v.array(blueprintTracker), v.maxLength(MOST_TRACKERS)),
-  units: v.optional(v.pipe(v.array(blueprintUnit), v.maxLength(MOST_TRACKERS)), []),
+  trackers: v.pipe(v.array(definedTracker), v.maxLength(MOST_TRACKERS)),
+  units: v.optional(v.pipe(v.array(definedUnit), v.maxLength(MOST_TRACKERS)), []),
 });
 
 /**
  * A check-in with its trackers and units but no entries, as in a shared file or template. Its ids are local to it, and
  * each tracker or unit comes before anything that refers to it.
  */
-export type Blueprint = v.InferOutput<typeof blueprintSchema>;
-export type BlueprintTracker = Blueprint['trackers'][number];
-export type BlueprintInput = v.InferInput<typeof blueprintSchema>;
+export type CheckinDefinition = v.InferOutput<typeof definitionSchema>;
+export type DefinedTracker = CheckinDefinition['trackers'][number];
+export type DefinitionInput = v.InferInput<typeof definitionSchema>;
 
 type UnitMap = (unitId: string | null) => string | null;
 
@@ -89,7 +89,7 @@ export const mapAmountUnit = (
 ): { value: number; unitId: string | null } | null => amount && { value: amount.value, unitId: unitFor(amount.unitId) };
 
 /** A copy of the tracker with its unit ids mapped through `unitFor`. */
-export function mapTrackerUnits(unitFor: UnitMap, tracker: BlueprintTracker): BlueprintTracker {
+export function mapTrackerUnits(unitFor: UnitMap, tracker: DefinedTracker): DefinedTracker {
   const { unitId, goal } = tracker;
   return {
     ...tracker,
@@ -101,22 +101,22 @@ export function mapTrackerUnits(unitFor: UnitMap, tracker: BlueprintTracker): Bl
 }
 
 /** The unit ids used by a tracker's settings and formula. Null means a plain number. */
-export const unitIdsOf = (tracker: BlueprintTracker): (string | null)[] =>
+export const unitIdsOf = (tracker: DefinedTracker): (string | null)[] =>
   [tracker, ...AMOUNT_FIELDS.map((field) => tracker[field]), ...referencesOf(tracker.formula)].map(
     (part) => part?.unitId ?? null,
   );
 
-export const draftOf = ({ id, options, ...fields }: BlueprintTracker): TrackerDraft => ({
+export const draftOf = ({ id, options, ...fields }: DefinedTracker): TrackerDraft => ({
   ...fields,
   options: hasSetting(fields, 'options') ? options.map((label) => ({ label })) : undefined,
 });
 
 const NO_STAMP = { updatedAt: 0, deviceId: '', deletedAt: null, erasure: null };
 
-/** A catalog of the blueprint alone, in which its trackers can be checked and described. */
-export function catalogOf(blueprint: Pick<Blueprint, 'trackers' | 'units'>): Catalog {
-  const units = blueprint.units.map((unit) => ({ ...unit, ...NO_STAMP, replacedBy: null }));
-  const trackers = blueprint.trackers.map((tracker): Tracker => ({
+/** A catalog of the definition alone, in which its trackers can be checked and described. */
+export function catalogOf(definition: Pick<CheckinDefinition, 'trackers' | 'units'>): Catalog {
+  const units = definition.units.map((unit) => ({ ...unit, ...NO_STAMP, replacedBy: null }));
+  const trackers = definition.trackers.map((tracker): Tracker => ({
     ...previewOf({ draft: draftOf(tracker), problems: {} }),
     id: tracker.id,
     memberIds: [tracker.id],
@@ -137,8 +137,8 @@ export function isShareable(catalog: Catalog, tracker: Tracker): boolean {
   return !fault && operands.every((operand) => !isLocalOnly(operand.tracker));
 }
 
-export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
-  const { trackers, units }: Omit<Blueprint, 'checkin'> = { trackers: [], units: [] };
+export function definitionOf(catalog: Catalog, checkin: Checkin): CheckinDefinition {
+  const { trackers, units }: Omit<CheckinDefinition, 'checkin'> = { trackers: [], units: [] };
   const keys = new Map<string, string>();
   const newKey = (id: string, prefix: string): string => keys.set(id, `${prefix}-${keys.size + 1}`).get(id)!;
 
@@ -146,7 +146,7 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
     const unit = catalog.records.unit.get(unitId ?? '');
     if (!unit || keys.has(unit.id)) return keys.get(unitId ?? '') ?? unitId;
     const id = newKey(unit.id, 'unit');
-    units.push(v.parse(blueprintUnit, { ...unit, id, size: mapAmountUnit(addUnit, unit.size) }));
+    units.push(v.parse(definedUnit, { ...unit, id, size: mapAmountUnit(addUnit, unit.size) }));
     return id;
   };
 
@@ -165,7 +165,7 @@ export function blueprintOf(catalog: Catalog, checkin: Checkin): Blueprint {
     const options = offeredOptions(tracker).map(({ label }) => label);
     const id = newKey(tracker.id, 'tracker');
     trackers.push(
-      mapTrackerUnits(addUnit, v.parse(blueprintTracker, { ...tracker, id, options, formula: formula || null })),
+      mapTrackerUnits(addUnit, v.parse(definedTracker, { ...tracker, id, options, formula: formula || null })),
     );
     return id;
   };

@@ -2,7 +2,7 @@ import type { App } from '@/context/app';
 import { translate } from '@/context/language';
 import { notify } from '@/context/notices';
 import { cleanText } from '@/lib/entries/rules';
-import type { Parcel } from '@/platform/incoming/types';
+import type { IncomingContent } from '@/platform/incoming/types';
 import { isCells, recogniseFile } from '@/transfer/recognise';
 
 import { openCheckinFile } from './checkin-files';
@@ -11,7 +11,7 @@ import { openPrefilledLog } from './logging';
 import { openBackupFile } from './restoring';
 
 /** Opens the form or preview that fits what arrived. Nothing is saved until the user says so there. */
-export async function openParcel(app: App, { files, texts }: Parcel): Promise<void> {
+export async function openContent(app: App, { files, texts }: IncomingContent): Promise<void> {
   const kinds = await Promise.all(files.map(recogniseFile));
   const place = kinds.findIndex((kind) => kind !== 'photo');
   if (place >= 0) {

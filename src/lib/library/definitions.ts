@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { NAMED_COLORS } from '@/constants/colors';
 import { EMPTY_CATALOG } from '@/lib/catalog';
-import { blueprintSchema, catalogOf, type Blueprint, type BlueprintInput } from '@/lib/checkins/blueprint';
+import { definitionSchema, catalogOf, type CheckinDefinition, type DefinitionInput } from '@/lib/checkins/definition';
 import { buildFormula } from '@/lib/formulas/read';
 import { suggestFormulaUnit } from '@/lib/formulas/suggest-unit';
 import { styleFor, takesAmounts } from '@/lib/kinds';
@@ -39,15 +39,15 @@ export function unitsOffered(tracker: TemplateTracker, locale: Locale): string[]
 }
 
 /** A template in one language, with the region's units. */
-export function blueprintFor(template: Template, locale: Locale, picked: PickedUnits = {}): Blueprint {
-  const trackers: BlueprintInput['trackers'] = [];
-  const units: NonNullable<BlueprintInput['units']> = [];
+export function definitionFor(template: Template, locale: Locale, picked: PickedUnits = {}): CheckinDefinition {
+  const trackers: DefinitionInput['trackers'] = [];
+  const units: NonNullable<DefinitionInput['units']> = [];
   const checkin = {
     name: inLanguage(template.name, locale.language),
     icon: template.icon,
     trackerIds: Object.keys(template.trackers),
   };
-  const soFar = (): Blueprint => v.parse(blueprintSchema, { checkin, trackers, units });
+  const soFar = (): CheckinDefinition => v.parse(definitionSchema, { checkin, trackers, units });
 
   for (const [id, tracker] of Object.entries(template.trackers)) {
     const { name, color, options, range, aggregation = 'sum' } = tracker;
