@@ -1,5 +1,4 @@
 import { range } from 'd3-array';
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +13,7 @@ import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { usePrefetch } from '@/hooks/use-prefetch';
 import { describeDayTally, tallyAgenda, type AgendaItem } from '@/lib/goals/agenda';
 import { capitalised } from '@/lib/text/letters';
-import { dayFromIso, isoDate, type Day, type DayRange } from '@/lib/time/days';
+import type { Day, DayRange } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
 import { formatDay } from '@/lib/time/format';
 import { rangeOf, type Calendar } from '@/lib/time/periods';
@@ -28,6 +27,7 @@ import { DayButton } from './day-button';
 import { DayCheckins } from './day-checkins';
 import { DayLog } from './day-log';
 import { DayNotices } from './day-notices';
+import { useShownDay } from './use-shown-day';
 import { useSwipe } from './use-swipe';
 
 const WIDEST_PAGE = 1080;
@@ -48,7 +48,7 @@ export function TodayScreen(): ReactNode {
   const { wide, split, dense } = useLayout();
   const showHidden = usePreference(SHOW_HIDDEN);
   const [choosing, setChoosing] = useState(false);
-  const day = Math.min(dayFromIso(useLocalSearchParams<{ day?: string }>().day) ?? today, today);
+  const [day, goTo] = useShownDay(today);
   const strip = stripAround(day, calendar);
   const agendas = useLiveQuery(agendasQuery(strip, calendar, showHidden));
   const logged = useLiveQuery(dayLogQuery(day, showHidden));
@@ -60,7 +60,6 @@ export function TodayScreen(): ReactNode {
   if (items && logged.data && (shown?.items !== items || shown.log !== logged.data))
     setShown({ day, items, log: logged.data });
 
-  const goTo = (next: Day): void => router.setParams({ day: next >= today ? undefined : isoDate(next) });
   const handlers = { 'view.earlier': () => goTo(day - 1), 'view.later': day < today ? () => goTo(day + 1) : undefined };
   useCommandTarget({ handlers });
   const swipe = useSwipe((step) => goTo(day + step));

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useCommandTarget } from '@/commands/use-command-target';
 import { KEEP_FIELD_FOCUS } from '@/components/capture/assist';
 import { ShareButton } from '@/components/share/share-button';
+import { useShownDay } from '@/components/today/use-shown-day';
 import { useSwipe } from '@/components/today/use-swipe';
 import { Button, IconButton, Loaded, Row, Screen, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
@@ -17,7 +18,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { usePrefetch } from '@/hooks/use-prefetch';
 import { useStable } from '@/hooks/use-stable';
-import { dayFromIso, isoDate, type Day, type DayRange } from '@/lib/time/days';
+import type { Day, DayRange } from '@/lib/time/days';
 import { formatRange } from '@/lib/time/format';
 import { rangeOf } from '@/lib/time/periods';
 import { weekQuery } from '@/queries/week';
@@ -54,7 +55,7 @@ export function WeekScreen(): ReactNode {
   const [control] = useState(() => new SheetControl(app));
   const { today, weekStart } = calendar;
   const { compact, dayCount, touch } = metrics;
-  const day = Math.min(dayFromIso(useLocalSearchParams<{ day?: string }>().day) ?? today, today);
+  const [day, goTo] = useShownDay(today);
   const week = rangeOf('week', day, weekStart);
   const shown = compact ? { from: day - dayCount + 1, to: day } : week;
   const days = useStable(daysOf(shown));
@@ -79,7 +80,6 @@ export function WeekScreen(): ReactNode {
     ),
   );
 
-  const goTo = (next: Day): void => router.setParams({ day: next >= today ? undefined : isoDate(next) });
   const isPast = shown.to < today;
   const earlier = (): void => goTo(day - dayCount);
   const later = isPast ? () => goTo(day + dayCount) : undefined;
