@@ -14,7 +14,7 @@ import { FileIndex } from './file-index';
 import { reviewForeign } from './foreign';
 import { compactSmallFiles, removeOldFiles, removeUnfinished } from './housekeeping';
 import { LONG_OUTBOX } from './limits';
-import { copyMedia, dropFolderMedia, dropLocalMedia } from './media';
+import { copyMedia, dropFolderMedia, dropLocalMedia, hasUnreadFiles, rescueMedia } from './media';
 import { mergeFiles, settleOrphans } from './merge';
 import { publish } from './publish';
 import { hasJoined, hasLostFiles, leaveFolder, queueEverything } from './repair';
@@ -92,7 +92,7 @@ export class SyncEngine {
       let sync: SyncContext | undefined;
       try {
         const fileIndex = await this.openFileIndex();
-        if (!folder) return await this.dropLocalMedia();
+        if (!folder) return await this.dropLocalMedia().then(() => rescueMedia(this.device, []));
         sync = this.contextFor(folder, fileIndex);
         await this.exchange(sync, depth);
         await this.clearOldFiles(sync, depth, oldFileChoice);
@@ -116,6 +116,7 @@ export class SyncEngine {
     }
     const listing = await surveyFolder(sync, depth);
     await this.mergeFolder(sync, listing.records);
+    if (!hasUnreadFiles(sync)) await rescueMedia(sync, listing.media);
     await removeUnfinished(sync);
     await sync.folder.announce();
 

@@ -1,13 +1,16 @@
 import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { editEntry } from '@/actions/entries';
 import { DAY, MINUTE } from '@/lib/time/days';
+import { FolderFailure } from '@/platform/sync-folder/types';
 
 import { devicesApart, SYNC_ORDERS } from '../../test/support/apart';
 import { act } from '../../test/support/store';
 import { syncEach, twoDevices } from '../../test/support/sync-devices';
+
+const FORMER = `SELECT key FROM local_state WHERE key GLOB 'former.*'`;
 
 const erase = (device, type, id) => device.store.write((tx) => tx.erase(type, [id]));
 
@@ -58,6 +61,76 @@ test('an entry moved out of a tracker keeps its photo when another device erases
   }
 });
 
+/** The laptop has a photo that the phone lacks. The phone moves its entry, and the laptop erases the old tracker. */
+async function movedWithoutPhoto(lacks: string) {
+  const world = await twoDevices();
+  const { phone, laptop, clock } = world;
+  const [old, kept] = [await laptop.track('Old'), await laptop.track('Kept')];
+  const entry = await laptop.log(old, 1);
+  await laptop.attach(await laptop.log(old, 2), 'erased photo');
+  await syncEach(laptop, phone);
+  const photo = await laptop.attach(entry, 'photo');
+  await laptop.sync();
+  if (lacks === 'file') await phone.sync().then(() => phone.media.remove(photo));
+  clock.advance(MINUTE);
+  await phone.store.write((tx) => tx.update('entry', entry, { trackerId: kept }));
+
+  /** The phone's move reaches the folder before any of the laptop's later files reach the phone. */
+  async function publishMove() {
+    clock.advance(MINUTE);
+    const { list } = phone.folder;
+    const known = new Set((await phone.rows('SELECT name FROM sync_files')).map(({ name }) => name));
+    phone.folder.list = async () => (await list()).filter(({ name }) => known.has(name) && !name.includes(photo));
+    await phone.sync('quick');
+    phone.folder.list = list;
+  }
+  async function expectPhotoKept(...devices) {
+    await syncEach(...devices, ...devices, ...devices);
+    for (const { rows, values, media } of devices) {
+      expect(await rows('SELECT owner_id FROM attachments WHERE erasure IS NULL')).toEqual([{ owner_id: entry }]);
+      expect([await values(), await media.list()]).toEqual([[1], [photo]]);
+    }
+    expect(new Set(world.names('.nbmedia').map((name) => name.slice(0, 64)))).toEqual(new Set([photo]));
+  }
+  return { ...world, eraseOld: () => erase(laptop, 'tracker', old), publishMove, expectPhotoKept };
+}
+
+describe.each(['file', 'record'])('an entry is moved by a device that lacks its photo’s %s', (lacks) => {
+  test('the erasing device keeps the photo if the move is waiting in the folder', async () => {
+    const { phone, laptop, eraseOld, publishMove, expectPhotoKept } = await movedWithoutPhoto(lacks);
+    await publishMove();
+    await eraseOld();
+    await expectPhotoKept(laptop, phone);
+  });
+
+  test('the folder’s copy is kept if the erasing device could not reach the folder until the move had', async () => {
+    const { phone, laptop, eraseOld, publishMove, expectPhotoKept } = await movedWithoutPhoto(lacks);
+    await eraseOld();
+    vi.spyOn(laptop.folder, 'list').mockRejectedValueOnce(new FolderFailure('gone'));
+    await expect(laptop.sync()).rejects.toThrow();
+    expect(await laptop.media.list()).toEqual([]);
+    await publishMove();
+    await expectPhotoKept(laptop, phone);
+  });
+
+  test('a third device that hears of both keeps its copy for the others', async () => {
+    const { phone, laptop, another, eraseOld, publishMove, expectPhotoKept } = await movedWithoutPhoto(lacks);
+    const tablet = await another();
+    await tablet.sync();
+    await eraseOld();
+    await laptop.sync();
+    await publishMove();
+    await expectPhotoKept(tablet, laptop, phone);
+  });
+
+  test('an erasure does not wait for a move that nobody has heard of', async () => {
+    const { laptop, names, eraseOld } = await movedWithoutPhoto(lacks);
+    await eraseOld();
+    await laptop.sync('quick');
+    expect([names('.nbmedia'), await laptop.media.list(), await laptop.rows(FORMER)]).toEqual([[], [], []]);
+  });
+});
+
 test.each(SYNC_ORDERS)('an entry that the erasing device never saw keeps its photo when %s', async (order) => {
   const { phone, laptop, apart } = await devicesApart(order);
   const diary = await phone.create('Diary');
@@ -66,7 +139,10 @@ test.each(SYNC_ORDERS)('an entry that the erasing device never saw keeps its pho
   const logWithPhoto = async () => phone.attach(await phone.log(diary, 2), 'photo');
 
   for (const { rows, values, media } of await apart(logWithPhoto, () => laptop.erase(diary))) {
-    expect(await rows('SELECT erasure FROM attachments ORDER BY id')).toEqual([{ erasure: 'parent' }, { erasure: null }]);
+    expect(await rows('SELECT erasure FROM attachments ORDER BY id')).toEqual([
+      { erasure: 'parent' },
+      { erasure: null },
+    ]);
     expect([await values(), await media.list()]).toEqual([[2], [photo]]);
   }
 });
@@ -100,7 +176,7 @@ test('erasing with no folder drops the photo here, and from the folder on rejoin
   await phone.engine.switchTo(null);
   await erase(phone, 'entry', entry);
   await phone.sync();
-  expect(await phone.media.list()).toEqual([]);
+  expect([await phone.media.list(), await phone.rows(FORMER)]).toEqual([[], []]);
   await phone.engine.switchTo(phone.folder);
   await phone.sync();
   expect([names('.nbmedia'), JSON.stringify(records()).includes('secret')]).toEqual([[], false]);

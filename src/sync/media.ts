@@ -1,3 +1,5 @@
+import { rescueAttachments } from '@/actions/rescue/attachments';
+import { hasFormer } from '@/db/repos/former-records';
 import { isMediaNamed, noteMediaRemoved, readMediaToSync, readUnwantedMedia } from '@/db/repos/media';
 import { groupBy } from '@/lib/collections';
 import { mediaFileName, mediaHashIn } from '@/lib/files/folder-names';
@@ -18,6 +20,17 @@ interface MediaOutcome {
   work: 'none' | 'finished' | 'unfinished';
 }
 
+/** Whether a file is on its way, or from a later release, and so might name media that no record here does. */
+export const hasUnreadFiles = ({ fileIndex }: SyncContext): boolean =>
+  fileIndex.arriving().length > 0 || fileIndex.all().some(({ state }) => state === 'newer');
+
+/** Runs between merging and dropping media, so that a device never drops what it knows a surviving entry to need. */
+export async function rescueMedia({ store, media }: SyncDevice, listed: readonly FolderFile[]): Promise<void> {
+  if (!(await store.read(({ sql }) => hasFormer(sql, 'attachment')))) return;
+  const atHand = new Set([...(await media.list()), ...listed.flatMap(({ name }) => mediaHashIn(name) ?? [])]);
+  await store.write((tx) => rescueAttachments(tx, atHand), { beyondLimit: true });
+}
+
 /** Removes from the device the media that no record uses any more, unless a draft does. */
 export async function dropLocalMedia({ store, media }: SyncDevice, isKept: (hash: string) => boolean): Promise<void> {
   const removed: string[] = [];
@@ -35,8 +48,7 @@ export async function dropLocalMedia({ store, media }: SyncDevice, isKept: (hash
 /** Removes the same media from the folder, once no file is on its way that might name it again. */
 export async function dropFolderMedia(sync: SyncContext, listed: readonly FolderFile[]): Promise<void> {
   const unwanted = new Set(await sync.store.read((reader) => readUnwantedMedia(reader, 'folder')));
-  const unread = [...sync.fileIndex.arriving(), ...sync.fileIndex.all().filter(({ state }) => state === 'newer')];
-  if (unwanted.size === 0 || unread.length > 0) return;
+  if (unwanted.size === 0 || hasUnreadFiles(sync)) return;
   await removeFiles(
     sync,
     listed.filter(({ name }) => unwanted.has(mediaHashIn(name)!)),

@@ -1,11 +1,12 @@
+import type { FormerType } from '@/db/repos/former-records';
 import type { Transaction } from '@/db/transaction';
 import type { Fields, Stamp } from '@/lib/records';
 import { toBody } from '@/lib/records/version';
 
-type Copy<T extends 'tracker' | 'option'> = Fields<T> & Partial<Stamp> & { id: string };
+type Copy<T extends FormerType> = Fields<T> & Partial<Stamp> & { id: string };
 
 /** Writes a whole version under the stamp that it is given. */
-export async function writeCopy<T extends 'tracker' | 'option'>(
+export async function writeCopy<T extends FormerType>(
   tx: Transaction,
   type: T,
   copy: Copy<T> & { updatedAt: number },

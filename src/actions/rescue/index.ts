@@ -7,10 +7,11 @@ import { improveGuess, rescueFromKindChange } from './from-kind-change';
 
 /** Keeps, for `rescueEntries`, the trackers and options that were erased or changed kind since `before`. */
 export async function keepFormerRecords({ sql, catalog }: Transaction, before: Catalog): Promise<void> {
-  for (const tracker of before.records.tracker.values())
-    if (catalog.records.tracker.get(tracker.id)?.kind !== tracker.kind) await keepFormer(sql, 'tracker', tracker);
-  for (const option of before.records.option.values())
-    if (!catalog.records.option.has(option.id)) await keepFormer(sql, 'option', option);
+  const { tracker, option } = catalog.records;
+  const changed = [...before.records.tracker.values()].filter(({ id, kind }) => tracker.get(id)?.kind !== kind);
+  const gone = [...before.records.option.values()].filter(({ id }) => !option.has(id));
+  await keepFormer(sql, 'tracker', changed);
+  await keepFormer(sql, 'option', gone);
 }
 
 /** Finds a home for the entries whose tracker was erased, or changed its kind, on a device that had never seen them. */

@@ -4,9 +4,10 @@ import { IN_LIST, type Sql } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { RECORDS } from '@/lib/records';
 import { mediaHash } from '@/lib/records/fields';
-import type { Replacement, Version } from '@/lib/records/version';
+import { toRecord, type Replacement, type Version } from '@/lib/records/version';
 import { DAY } from '@/lib/time/days';
 
+import { keepFormer } from './former-records';
 import { selectReleased, SYNCED_STORED_TYPES, tableOf, type StoredType } from './versions';
 
 /** Replaced media is kept for a while, since the edit may be undone or lose a sync conflict. */
@@ -38,6 +39,14 @@ export async function noteReleasedMedia(
       : [];
   });
   if (released.length === 0) return;
+  if (storedType === 'attachment') {
+    const stripped = replacements.filter(({ before, after }) => mediaOf(before) && after.erasure === 'parent');
+    await keepFormer(
+      sql,
+      'attachment',
+      stripped.map(({ before }) => toRecord('attachment', before!)),
+    );
+  }
   await sql.run('REPLACE INTO released_media (hash, due_at) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
     JSON.stringify(released),
   ]);
