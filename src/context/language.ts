@@ -32,9 +32,7 @@ export const withAliases =
   (t: Translate): Translate =>
   (key, params) => {
     const blank = params?.tracker === undefined ? 'name' : 'tracker';
-    // The user has only just hidden it, and should see which.
-    const alias =
-      params?.[blank] && key !== 'trackers.notices.hidden' && useAliases.getState().aliasOf(String(params[blank]));
+    const alias = params?.[blank] && useAliases.getState().aliasOf(String(params[blank]));
     return t(key, alias ? { ...params, [blank]: alias } : params);
   };
 

@@ -24,7 +24,11 @@ export const pinTrackerOperation = ({ id, name }: Tracker, pinned: boolean): Ope
 export const hideTrackerOperation = (tracker: Tracker, hidden: boolean): Operation<string> => ({
   name: { key: hidden ? 'trackers.operations.hide' : 'trackers.operations.unhide', params: { name: tracker.name } },
   write: (tx) => withBoth(tx, tracker, (id) => flagTracker(tx, id, { hidden })),
-  notice: (name) => translate(hidden ? 'trackers.notices.hidden' : 'trackers.notices.unhidden', { name }),
+  // A `name` would be swapped for its alias, and the user should see which tracker they have just hidden.
+  notice: (name) =>
+    hidden
+      ? translate('trackers.notices.hidden', { justHidden: name })
+      : translate('trackers.notices.unhidden', { name }),
 });
 
 export const groupTrackerOperation = (tracker: Tracker, group: string | null): Operation<string> => ({

@@ -78,6 +78,7 @@ test('a tracker is duplicated, merged, hidden, deleted, restored and erased', as
   await expect(group(page, 'Entries')).toContainText(String(entries + 1));
 
   await runFromMore(page, 'Hide');
+  await expect(page.getByText('Coffee is hidden').first()).toBeVisible();
   await backToList();
   await button(page, 'Clear filter').click();
   await expect(page.getByText('9 of 10 trackers · 1 hidden')).toBeVisible();

@@ -1,9 +1,13 @@
 import { range as countTo } from 'd3-array';
 
+import type { Tracker } from '@/lib/catalog';
+import { isChore } from '@/lib/goals/schedule';
+import { describeAsked } from '@/lib/goals/words';
 import { hasFormula } from '@/lib/kinds';
 import { clamp } from '@/lib/numbers/clamp';
 import { formatNumber } from '@/lib/numbers/format';
 import { markOn, tallyOf, type Run, type Streak } from '@/lib/stats/streaks';
+import type { MessageKey } from '@/lib/text/problem';
 import { daysIn, type DayRange } from '@/lib/time/days';
 
 import { LABEL_ROW, tickLabels } from './labels';
@@ -103,11 +107,20 @@ function drawRuns(context: ChartContext, data: StreakData, runs: readonly Run[],
   };
 }
 
+/** What to call the spans that were kept, and the note that says what keeps the streak going. */
+function wordsFor({ unit, basis }: Streak, trackers: readonly Tracker[]): [MessageKey, MessageKey?] {
+  if (unit === 'free') return ['trackers.figures.freeDays'];
+  if (basis === 'logged' && trackers.some(hasFormula)) return ['formulas.chart.kept', 'formulas.chart.streak'];
+  if (basis !== 'goal' && trackers[0] && isChore(trackers[0].schedule))
+    return ['trackers.figures.timesDone', 'charts.streak.basis.chore'];
+  return [basis === 'yes' ? 'trackers.figures.yesDays' : `charts.streak.kept.${basis}`, `charts.streak.basis.${basis}`];
+}
+
 export function streakModel(context: ChartContext, data: StreakData): ChartModel | null {
   const { streak, range } = data;
   if (streak.runs.length === 0) return null;
   const { t, locale, calendar } = context;
-  const { span, unit: told, basis, current, best } = streak;
+  const { span, unit: told, current, best } = streak;
   const elapsed = { from: range.from, to: Math.min(range.to, calendar.today) };
   const runs = streak.runs
     .filter(({ from, to }) => to >= elapsed.from && from <= elapsed.to)
@@ -120,37 +133,23 @@ export function streakModel(context: ChartContext, data: StreakData): ChartModel
   });
   const goingFrom = current > 0 ? streak.runs[streak.runs.length - 1].from : null;
 
-  const byResult = basis === 'logged' && context.trackers.some(hasFormula);
+  const [tracker] = context.trackers;
+  const [keptLabel, note] = wordsFor(streak, context.trackers);
   return {
     gist: t('charts.streak.gist', { current: length(current), best: length(best) }),
     figures: [
       figure(t('charts.streak.current'), current),
       figure(t('charts.streak.best'), best),
-      figure(
-        t(
-          told === 'free'
-            ? 'trackers.figures.freeDays'
-            : byResult
-              ? 'formulas.chart.kept'
-              : basis === 'yes'
-                ? 'trackers.figures.yesDays'
-                : `charts.streak.kept.${basis}`,
-        ),
-        tally.kept,
-        t('charts.streak.outOf', { length: t(`charts.streak.length.${span}`, { count: tally.of }) }),
-      ),
+      figure(t(keptLabel), tally.kept, t('charts.streak.outOf', { length: describeAsked(t, tracker, span, tally.of) })),
     ],
-    notes: [
-      ...(told === 'free' ? [] : [t(byResult ? 'formulas.chart.streak' : `charts.streak.basis.${basis}`)]),
-      t('charts.streak.runs', { count: runs.length }),
-    ],
+    notes: [...(note ? [t(note)] : []), t('charts.streak.runs', { count: runs.length })],
     legend: [],
     columns: [t('charts.streak.run'), t('charts.streak.runLength')],
     readingCount: runs.length,
     reading(index) {
       const { length: count, ...days } = runs[index];
       const remark = days.from === goingFrom ? t('charts.soFar') : undefined;
-      return { label: daysName(context, days), values: [length(count)], remark, range: context.trackers[0] && days };
+      return { label: daysName(context, days), values: [length(count)], remark, range: tracker && days };
     },
     draw: (size) => drawRuns(context, data, runs, size),
   };

@@ -168,6 +168,19 @@ describe('a weekly chore is due once a week, however long it is overdue', () => 
     expect(`${kept} of ${of}`).toBe(figure);
   });
 
+  test.each([
+    ['en-US', 'Done 2 of 3 times'],
+    ['es-ES', 'Hecho 2 de 3 veces'],
+  ])('its page and its streak chart count times, as the review does, in %s', async (tag, words) => {
+    const { store, calendar, track, chart, format } = await notebook(tag);
+    const chore = await track(WEEKLY, [1, ...blank(13), 1, null]);
+    const [[bucket], days] = await store.read((reader) =>
+      Promise.all([loadSeries(reader, chore, [ALL_DAYS]), loadKeptDays(reader, chore, ALL_DAYS, calendar)]),
+    );
+    const shown = [periodFigures(format(), chore, bucket, null, days), (await chart('streak', [chore])).figures];
+    expect(shown.map((all) => plain(`${all.at(-1).label} ${joinParts(all.at(-1).parts)}`))).toEqual([words, words]);
+  });
+
   test.each([7, 9, 16])('last done %i days ago, it is due once in the week sheet', async (daysAgo) => {
     const { store, calendar, today, track, format } = await notebook();
     const { id } = await track(WEEKLY, [1, ...blank(daysAgo)]);

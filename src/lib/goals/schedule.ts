@@ -17,6 +17,9 @@ export const isAsNeeded = (schedule: TrackerSchedule): boolean =>
 export const isDaily = (schedule: TrackerSchedule): boolean =>
   'weekdays' in schedule && EVERY_DAY.every((weekday) => schedule.weekdays.includes(weekday));
 
+/** A chore falls due every so often, counted from the last time, and not on set days. */
+export const isChore = (schedule: TrackerSchedule | null): boolean => schedule !== null && 'every' in schedule;
+
 /** Unless the user has chosen days, a yes/no or a recurring goal is for every day, and anything else is never due. */
 export function scheduleOf({ goal, schedule }: Plan, measure: Measure): TrackerSchedule {
   const isHabit = goal ? goalKindOf(goal).bounds !== undefined : measure === 'yes';

@@ -9,6 +9,7 @@ import type { TrackerSchedule } from '@/lib/records';
 import type { Streak } from '@/lib/stats/streaks';
 import type { FormatContext } from '@/lib/text/format-context';
 import { capitalised } from '@/lib/text/letters';
+import type { Translate } from '@/lib/text/problem';
 import { inRange, type Day, type DayRange } from '@/lib/time/days';
 import { formatDay, formatDayNear, formatRange, formatWeekday } from '@/lib/time/format';
 import { isClockUnit, joinParts, type ValueParts } from '@/lib/units/format';
@@ -17,7 +18,7 @@ import { goalKindOf, goalOf, isLimit, periodOf, type Progress } from '.';
 import { TIMES_UNIT_ID } from './kinds/recurring';
 import type { GoalWriter, Standing } from './kinds/types';
 import type { Pause } from './plans';
-import { isAsNeeded, isDaily, timesADay, weekFrom } from './schedule';
+import { isAsNeeded, isChore, isDaily, timesADay, weekFrom } from './schedule';
 
 /** Dates name their year unless it is known to be this one. */
 function writerFor(format: FormatContext, tracker: Tracker, today?: Day, namesPeriod = false): GoalWriter {
@@ -115,6 +116,15 @@ export const streakParts = ({ t, locale }: FormatContext, { unit, current }: Str
   figure: formatNumber(current, locale),
   unit: t(`charts.streak.inARow.${unit}`, { count: current }),
 });
+
+/** What a streak's tally is out of: "24 days", or "4 times" for a chore, which needn't be done on any one day. */
+export const describeAsked = (
+  t: Translate,
+  tracker: Tracker | undefined,
+  span: Streak['span'],
+  count: number,
+): string =>
+  t(span === 'day' && tracker && isChore(tracker.schedule) ? 'goals.times' : `charts.streak.length.${span}`, { count });
 
 /** "Oct 21 – Oct 27" or "From Oct 21". */
 export const describePause = (

@@ -1,5 +1,6 @@
 import type { Tracker } from '@/lib/catalog/types';
 import { isQuitting } from '@/lib/goals/kinds';
+import { isChore } from '@/lib/goals/schedule';
 import { formatNumber } from '@/lib/numbers/format';
 import { fold } from '@/lib/text/names';
 import type { Message, MessageKey } from '@/lib/text/problem';
@@ -54,6 +55,7 @@ export const yesno: Kind = {
   exported: Boolean,
 
   measure: 'yes',
-  figures: (tracker) => (isQuitting(tracker) ? ['slips', 'freeDays'] : ['yes', 'no', 'yesDays']),
+  figures: (tracker) =>
+    isQuitting(tracker) ? ['slips', 'freeDays'] : ['yes', 'no', isChore(tracker.schedule) ? 'timesDone' : 'yesDays'],
   bestChart: 'streak',
 };

@@ -1,4 +1,5 @@
-import { isAsNeeded } from '@/lib/goals/schedule';
+import { isAsNeeded, isChore } from '@/lib/goals/schedule';
+import { describeAsked } from '@/lib/goals/words';
 import type { Locale } from '@/lib/text/locale';
 import type { Translate } from '@/lib/text/problem';
 import { namesSomethingUnwanted } from '@/lib/topics/unwanted';
@@ -13,9 +14,8 @@ export const goalsAmong = (habits: readonly Habit[], { language }: Locale): Habi
   );
 
 /** "19 of 24 days", or "4 of 4 times" for a chore that is due every so often. */
-export function describeKept(t: Translate, { tracker: { schedule }, basis, span, kept, of: count }: Habit): string {
-  const isChore = span === 'day' && schedule !== null && 'every' in schedule;
-  const of = t(isChore ? 'recap.times' : `charts.streak.length.${span}`, { count });
+export function describeKept(t: Translate, { tracker, basis, span, kept, of: count }: Habit): string {
+  const of = describeAsked(t, tracker, span, count);
   // Without a goal, "29 of 30 days" beside a blood pressure would read as days on target.
-  return t(basis === 'logged' ? 'recap.loggedOn' : 'recap.kept', { kept, of });
+  return t(basis === 'logged' && !isChore(tracker.schedule) ? 'recap.loggedOn' : 'recap.kept', { kept, of });
 }

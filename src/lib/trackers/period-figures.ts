@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 
 import type { Tracker } from '@/lib/catalog';
 import { aggregateParts, entryParts, NO_NUMBER, numberParts } from '@/lib/entries/describe';
+import { describeAsked } from '@/lib/goals/words';
 import { kindOf, takesAmounts } from '@/lib/kinds';
 import { formatNumber } from '@/lib/numbers/format';
 import type { Entry } from '@/lib/records';
@@ -60,13 +61,14 @@ export function periodFigures(
   const average = (): ValueParts => (mean === null ? NO_NUMBER : numberParts(format, tracker, mean, 'rounded'));
   const last = (): ValueParts | null =>
     latest && inRange(dayOf(latest, catalog.dayStart), period) ? entryParts(format, tracker, latest) : null;
-  const kept = (of: 'charts.streak.length.day' | 'trackers.doseCount') => (): ValueParts | null =>
+  const kept = (describe: (count: number) => string) => (): ValueParts | null =>
     days && days.of > 0
       ? {
           figure: formatNumber(days.kept, locale),
-          unit: t('charts.streak.outOf', { length: t(of, { count: days.of }) }),
+          unit: t('charts.streak.outOf', { length: describe(days.of) }),
         }
       : null;
+  const keptDays = kept((count) => describeAsked(t, tracker, 'day', count));
   const figures: Record<FigureName, () => ValueParts | null> = {
     result: aggregate,
     total: aggregate,
@@ -83,9 +85,10 @@ export function periodFigures(
     yes: counted(totals.sum),
     no: counted(totals.count - totals.sum),
     slips: counted(totals.sum),
-    yesDays: kept('charts.streak.length.day'),
-    freeDays: kept('charts.streak.length.day'),
-    doses: kept('trackers.doseCount'),
+    yesDays: keptDays,
+    timesDone: keptDays,
+    freeDays: keptDays,
+    doses: kept((count) => t('trackers.doseCount', { count })),
     mostOften: () => commonestParts(format, tracker, totals),
   };
   // Of a medicine that falls due, the question is whether it was taken.

@@ -182,7 +182,12 @@ export default {
     current: 'Current streak',
     best: 'Best ever',
     kept: { goal: 'Goal met', logged: 'Logged' },
-    basis: { yes: 'Days in a row with a yes', goal: 'Goals met in a row', logged: 'Days in a row with an entry' },
+    basis: {
+      chore: 'Times done in a row',
+      yes: 'Days in a row with a yes',
+      goal: 'Goals met in a row',
+      logged: 'Days in a row with an entry',
+    },
     outOf: 'of {{length}}',
     gist: 'Current streak {{current}}, best {{best}}',
     run: 'Run',

@@ -4,6 +4,8 @@ export default {
   per: { day: 'a day', week: 'a week', month: 'a month', year: 'a year' },
   present: { week: '{{text}} this week', month: '{{text}} this month', year: '{{text}} this year' },
   past: { week: '{{text}} that week', month: '{{text}} that month', year: '{{text}} that year' },
+  times_one: '{{count, figure}} time',
+  times_other: '{{count, figure}} times',
   pace: { on: 'On pace', behind: '{{amount}} behind pace' },
   atLeast: { name: 'At least', phrase: '{{amount}} {{per}}' },
   atMost: {

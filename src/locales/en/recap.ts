@@ -19,8 +19,6 @@ export default {
   beside: { week: 'Beside the week before', month: 'Beside the month before', year: 'Beside the year before' },
   goals: 'Goals kept',
   kept: '{{kept, figure}} of {{of}}',
-  times_one: '{{count, figure}} time',
-  times_other: '{{count, figure}} times',
   loggedOn: 'Logged on {{kept, figure}} of {{of}}',
   paused_one: 'and {{count, figure}} day paused',
   paused_other: 'and {{count, figure}} days paused',

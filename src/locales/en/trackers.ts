@@ -50,6 +50,7 @@ export default {
     earliest: 'Earliest',
     latestTime: 'Latest',
     yesDays: 'Yes on',
+    timesDone: 'Done',
     doses: 'Taken',
     slips: 'Slips',
     freeDays: 'Free on',
@@ -105,7 +106,7 @@ export default {
   notices: {
     pinned: 'Pinned {{name}}',
     unpinned: 'Unpinned {{name}}',
-    hidden: '{{name}} is hidden',
+    hidden: '{{justHidden}} is hidden',
     unhidden: '{{name}} is back in your lists',
     grouped: 'Moved {{name}} to {{group}}',
     ungrouped: 'Took {{name}} out of its group',

@@ -199,6 +199,7 @@ export default {
     best: 'La mejor',
     kept: { goal: 'Meta cumplida', logged: 'Anotado' },
     basis: {
+      chore: 'Veces seguidas que se hizo',
       yes: 'Días seguidos con un sí',
       goal: 'Metas cumplidas seguidas',
       logged: 'Días seguidos con alguna entrada',

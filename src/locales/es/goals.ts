@@ -6,6 +6,8 @@ export default {
   per: { day: 'al día', week: 'a la semana', month: 'al mes', year: 'al año' },
   present: { week: '{{text}} esta semana', month: '{{text}} este mes', year: '{{text}} este año' },
   past: { week: '{{text}} esa semana', month: '{{text}} ese mes', year: '{{text}} ese año' },
+  times_one: '{{count, figure}} vez',
+  times_other: '{{count, figure}} veces',
   pace: { on: 'A buen ritmo', behind: '{{amount}} por debajo del ritmo' },
   atLeast: { name: 'Mínimo', phrase: '{{amount}} {{per}}' },
   atMost: {

@@ -21,8 +21,6 @@ export default {
   beside: { week: 'Frente a la semana anterior', month: 'Frente al mes anterior', year: 'Frente al año anterior' },
   goals: 'Metas cumplidas',
   kept: '{{kept, figure}} de {{of}}',
-  times_one: '{{count, figure}} vez',
-  times_other: '{{count, figure}} veces',
   loggedOn: 'Anotado {{kept, figure}} de {{of}}',
   paused_one: 'y {{count, figure}} día en pausa',
   paused_other: 'y {{count, figure}} días en pausa',

@@ -52,6 +52,7 @@ export default {
     earliest: 'Más temprano',
     latestTime: 'Más tarde',
     yesDays: 'Con un sí',
+    timesDone: 'Hecho',
     doses: 'Tomadas',
     slips: 'Recaídas',
     freeDays: 'Sin recaer',
@@ -107,7 +108,7 @@ export default {
   notices: {
     pinned: 'Se fijó {{name}}',
     unpinned: 'Se dejó de fijar {{name}}',
-    hidden: 'Se ocultó {{name}}',
+    hidden: 'Se ocultó {{justHidden}}',
     unhidden: '{{name}} vuelve a tus listas',
     grouped: 'Se movió {{name}} a {{group}}',
     ungrouped: 'Se sacó {{name}} de su grupo',
