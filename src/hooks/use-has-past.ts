@@ -8,10 +8,11 @@ import { useMinute } from './use-minute';
 
 const FIRST_DAYS = 7;
 
-/** Whether a tracker is past its first week. Until then, the tools for looking back have nothing to show. */
-export function useHasPast(tracker: Tracker): boolean {
+/** Whether any of these trackers is past its first week. Until then, the tools for looking back have nothing to show. */
+export function useHasPast(trackers: readonly Tracker[]): boolean {
   const { today } = useCalendar();
-  const { data: firstDay = today } = useLiveQuery(firstDayQuery(tracker));
+  const now = useMinute();
+  const firstDay = useLiveQuery(firstDayQuery(trackers)).data ?? today;
   // Most trackers are old enough by their own age, and needn't wait for the answer.
-  return useMinute() - tracker.createdAt >= FIRST_DAYS * DAY || today - firstDay >= FIRST_DAYS;
+  return trackers.some(({ createdAt }) => now - createdAt >= FIRST_DAYS * DAY) || today - firstDay >= FIRST_DAYS;
 }

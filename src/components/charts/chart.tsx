@@ -89,7 +89,7 @@ function lackOf({ type, view, period }: ChartRequest): Lack {
 
 function SmoothButton({ request: { trackers, smoothed = false } }: { request: ChartRequest }): ReactNode {
   const t = useT();
-  if (!useHasPast(trackers[0]) && !smoothed) return null;
+  if (!useHasPast(trackers.slice(0, 1)) && !smoothed) return null;
   return (
     <IconButton
       icon="analytics-outline"

@@ -171,7 +171,7 @@ export function PeriodBar({
 
 /** The same for one tracker, which offers other dates once it has a past to choose from. */
 export function TrackerPeriodBar({ tracker, ...bar }: PeriodBarProps & Look & { tracker: Tracker }): ReactNode {
-  return <PeriodBar {...bar} anyDates={useHasPast(tracker)} />;
+  return <PeriodBar {...bar} anyDates={useHasPast([tracker])} />;
 }
 
 const styles = StyleSheet.create({

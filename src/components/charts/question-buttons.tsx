@@ -47,7 +47,7 @@ export function QuestionButtons({ tracker, look, children }: QuestionButtonsProp
 
 /** The same, once there is something to look back on. A tracker's menu has both from the start. */
 export function LaterQuestionButtons({ tracker, look }: QuestionButtonsProps): ReactNode {
-  return useHasPast(tracker) && <QuestionButtons tracker={tracker} look={look} />;
+  return useHasPast([tracker]) && <QuestionButtons tracker={tracker} look={look} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });
