@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { loadLastSessions, loadSessionPage, loadVisit, searchSessions } from '@/db/repos/sessions';
+import { loadLastSessions, loadSessionPage, loadPastCheckin, searchSessions } from '@/db/repos/sessions';
 import { readRecords } from '@/db/repos/versions';
 import { checkinsOf, trackersOf } from '@/lib/checkins/checkins';
 import { DAY } from '@/lib/time/days';
@@ -32,13 +32,13 @@ async function setUp() {
       note: ' Día largo ',
       ...more,
     });
-  const visit = (id) => store.read((reader) => loadVisit(reader, id));
+  const pastCheckin = (id) => store.read((reader) => loadPastCheckin(reader, id));
   const page = (size = 10, after?) => store.read((reader) => loadSessionPage(reader, checkin.id, size, after));
   const names = () => trackersOf(store.catalog, checkinsOf(store.catalog)[0]).map(({ name }) => name);
-  return { clock, store, checkin, water, mood, tea, log, visit, page, names };
+  return { clock, store, checkin, water, mood, tea, log, pastCheckin, page, names };
 }
 
-const valuesOf = (visit) => visit.entries.map(({ value }) => value);
+const valuesOf = (pastCheckin) => pastCheckin.entries.map(({ value }) => value);
 
 test('filled trackers share one session, which alone holds the note', async () => {
   const { store, log } = await setUp();
@@ -62,7 +62,7 @@ test('a bad value saves nothing, and every fault is named', async () => {
 });
 
 test('a correction changes, clears and adds entries, moves them together, and undoes in one step', async () => {
-  const { store, log, visit, water, mood, tea } = await setUp();
+  const { store, log, pastCheckin, water, mood, tea } = await setUp();
   const { session } = await log();
   const moment = { at: session.at - DAY, utcOffset: 60 };
   const values = { [water]: { value: 7 }, [mood]: null, [tea]: { value: 0 } };
@@ -73,14 +73,14 @@ test('a correction changes, clears and adds entries, moves them together, and un
   });
 
   await act(store, revert, changes);
-  expect(valuesOf(await visit(session.id))).toEqual([6, 4]);
+  expect(valuesOf(await pastCheckin(session.id))).toEqual([6, 4]);
   await expect(act(store, correctSession, session.id, { values: { [water]: null, [mood]: null } })).rejects.toThrow(
     'nothingFilled',
   );
 });
 
 test('a past check-in comes back with the entries that were deleted with it, and no others', async () => {
-  const { clock, store, log, visit, page } = await setUp();
+  const { clock, store, log, pastCheckin, page } = await setUp();
   const { session, entries } = await log();
   await store.write((tx) => tx.remove('entry', [entries[0].id]));
   clock.advance(1000);
@@ -88,7 +88,7 @@ test('a past check-in comes back with the entries that were deleted with it, and
   expect((await page()).total).toBe(0);
   await act(store, restoreSession, session.id);
   await act(store, eraseSessions, [session.id]);
-  expect(await visit(session.id)).toMatchObject({
+  expect(await pastCheckin(session.id)).toMatchObject({
     session: { note: 'Día largo', deletedAt: null },
     entries: [{ value: 4 }],
   });
@@ -98,14 +98,14 @@ test.each([
   ['a past check-in', (tx, { id }) => deleteSession(tx, id), 0],
   ['the check-in itself', (tx, { checkinId }) => tx.remove('checkin', [checkinId]), 2],
 ])('erasing %s takes its note and photo', async (_, remove, entriesLeft) => {
-  const { store, log, visit } = await setUp();
+  const { store, log, pastCheckin } = await setUp();
   const { session, entries } = await log();
   const photo = await act(store, (tx) =>
     tx.create('attachment', { ownerId: session.id, kind: 'photo', mediaHash: 'a'.repeat(64) }),
   );
   await act(store, remove, session);
   await act(store, eraseAllDeleted);
-  expect(await visit(session.id)).toBeNull();
+  expect(await pastCheckin(session.id)).toBeNull();
   expect(await store.read(({ sql }) => readRecords(sql, 'attachment', [photo.id]))).toEqual([]);
   expect(
     await store.read(({ sql }) =>
@@ -124,7 +124,7 @@ test('pages miss nothing among check-ins of the same instant, and the latest goe
   for (const at of [5000, 1000, 1000, 1000, 1000]) ids.push((await log({ moment: { at, utcOffset: 0 } })).session.id);
   const first = await page(3);
   const second = await page(3, first.next);
-  expect([...first.visits, ...second.visits].map(({ session }) => session.id)).toEqual([
+  expect([...first.pastCheckins, ...second.pastCheckins].map(({ session }) => session.id)).toEqual([
     ids[0],
     ...ids.slice(1).reverse(),
   ]);

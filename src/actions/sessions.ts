@@ -1,7 +1,7 @@
-import { loadSessionEntries, loadVisit } from '@/db/repos/sessions';
+import { loadSessionEntries, loadPastCheckin } from '@/db/repos/sessions';
 import { readRecords } from '@/db/repos/versions';
 import type { Transaction } from '@/db/transaction';
-import { entryFor, findCheckin, type Session, type Visit } from '@/lib/checkins/checkins';
+import { entryFor, findCheckin, type CheckinSession, type PastCheckin } from '@/lib/checkins/checkins';
 import { idsOf } from '@/lib/collections';
 import { placeAnswer } from '@/lib/entries/place';
 import { cleanText, valueForKind, valueProblem, type EntryValue } from '@/lib/entries/rules';
@@ -39,7 +39,12 @@ function validateSession(tx: Transaction, draft: SessionDraft): void {
   refuseInvalid({ ...Object.fromEntries(problems), note: textProblem(cleanText(draft.note)) });
 }
 
-const addEntries = (tx: Transaction, session: Session, answers: readonly Answer[], origin?: Origin): Promise<Entry[]> =>
+const addEntries = (
+  tx: Transaction,
+  session: CheckinSession,
+  answers: readonly Answer[],
+  origin?: Origin,
+): Promise<Entry[]> =>
   tx.createMany(
     'entry',
     answers.map(([trackerId, value]) =>
@@ -47,14 +52,14 @@ const addEntries = (tx: Transaction, session: Session, answers: readonly Answer[
     ),
   );
 
-async function visitOf(tx: Transaction, id: string): Promise<Visit> {
-  const visit = await loadVisit(tx, id);
-  if (!visit) throw new Problem('storage.recordGone');
-  return visit;
+async function pastCheckinOf(tx: Transaction, id: string): Promise<PastCheckin> {
+  const pastCheckin = await loadPastCheckin(tx, id);
+  if (!pastCheckin) throw new Problem('storage.recordGone');
+  return pastCheckin;
 }
 
 /** One entry for each filled tracker. The note is kept once, on the session. */
-export async function logSession(tx: Transaction, checkinId: string, draft: SessionDraft): Promise<Visit> {
+export async function logSession(tx: Transaction, checkinId: string, draft: SessionDraft): Promise<PastCheckin> {
   if (!findCheckin(tx.catalog, checkinId)) throw new Problem('checkins.problem.gone');
   if (answersOf(draft).length === 0) throw new Problem('checkins.problem.nothingFilled');
   validateSession(tx, draft);
@@ -76,15 +81,15 @@ export async function logSet(
   { checkin, values, count, moment, note }: SetReading,
   origin?: Origin,
   firstId?: string,
-): Promise<Visit> {
+): Promise<PastCheckin> {
   const first = await logSession(tx, checkin.id, { id: firstId, values, moment, note, origin });
   for (let done = 1; done < count; done++) await logSession(tx, checkin.id, { values, moment, origin });
   return first;
 }
 
 /** Changes only what the draft names. A new time moves every entry. Like any edit, it sets off no automation. */
-export async function correctSession(tx: Transaction, id: string, draft: SessionDraft): Promise<Visit> {
-  const { entries, session: before } = await visitOf(tx, id);
+export async function correctSession(tx: Transaction, id: string, draft: SessionDraft): Promise<PastCheckin> {
+  const { entries, session: before } = await pastCheckinOf(tx, id);
   if (before.deletedAt !== null) throw new Problem('checkins.past.isDeleted');
   validateSession(tx, draft);
   const time = draft.moment ?? before;
@@ -104,19 +109,19 @@ export async function correctSession(tx: Transaction, id: string, draft: Session
       return { at, utcOffset };
     });
   }
-  const corrected = await visitOf(tx, id);
+  const corrected = await pastCheckinOf(tx, id);
   if (entries.length > 0 && corrected.entries.length === 0) throw new Problem('checkins.problem.nothingFilled');
   return corrected;
 }
 
 export async function deleteSession(tx: Transaction, id: string): Promise<void> {
-  await tx.remove('entry', idsOf((await visitOf(tx, id)).entries));
+  await tx.remove('entry', idsOf((await pastCheckinOf(tx, id)).entries));
   await tx.remove('session', [id]);
 }
 
 /** An entry that was deleted by itself beforehand stays deleted. */
 export async function restoreSession(tx: Transaction, id: string): Promise<void> {
-  const { session, entries } = await visitOf(tx, id);
+  const { session, entries } = await pastCheckinOf(tx, id);
   await tx.restore('entry', idsOf(entries));
   await restoreExtras(tx, session);
   await tx.restore('session', [id]);
@@ -124,7 +129,7 @@ export async function restoreSession(tx: Transaction, id: string): Promise<void>
 
 /** Erases only what is still deleted, since another device can restore something while the question is open. */
 export async function eraseSessions(tx: Transaction, ids: readonly string[]): Promise<void> {
-  const isDeleted = ({ deletedAt }: Entry | Session): boolean => deletedAt !== null;
+  const isDeleted = ({ deletedAt }: Entry | CheckinSession): boolean => deletedAt !== null;
   const sessionIds = idsOf((await readRecords(tx.sql, 'session', ids)).filter(isDeleted));
   await tx.erase('entry', idsOf((await loadSessionEntries(tx, sessionIds)).filter(isDeleted)));
   await tx.erase('session', sessionIds);

@@ -1,14 +1,22 @@
 import { loadSessionResults } from '@/db/repos/session-results';
-import { loadLastSessions, loadLastVisit, loadSessionPage, loadVisit, searchSessions } from '@/db/repos/sessions';
+import {
+  loadLastSessions,
+  loadLastCheckin,
+  loadSessionPage,
+  loadPastCheckin,
+  searchSessions,
+} from '@/db/repos/sessions';
 import { loadSplit } from '@/db/repos/splits';
 
 import { defineQuery } from './define';
 
-export const visitQuery = defineQuery('visit', loadVisit, { types: ['session', 'entry'] });
+export const pastCheckinQuery = defineQuery('past check-in', loadPastCheckin, { types: ['session', 'entry'] });
 export const lastSessionsQuery = defineQuery('last sessions', loadLastSessions, {
   types: ['session', 'checkin', 'entry'],
 });
-export const lastVisitQuery = defineQuery('last visit', loadLastVisit, { types: ['session', 'checkin', 'entry'] });
+export const lastCheckinQuery = defineQuery('last check-in', loadLastCheckin, {
+  types: ['session', 'checkin', 'entry'],
+});
 export const sessionSearchQuery = defineQuery('session search', searchSessions, { types: ['session'] });
 
 export const sessionPageQuery = defineQuery('session page', loadSessionPage, {

@@ -69,11 +69,11 @@ export function entryLines(store: Store) {
 }
 
 /** Each living run of a check-in as "Check-in | its values | note", oldest first. */
-export function visitLines(store: Store) {
+export function pastCheckinLines(store: Store) {
   return store.read(async (reader) => {
     const lines = [];
     for (const checkin of checkinsOf(reader.catalog)) {
-      for (const { session, entries } of (await loadSessionPage(reader, checkin.id, 100)).visits.reverse()) {
+      for (const { session, entries } of (await loadSessionPage(reader, checkin.id, 100)).pastCheckins.reverse()) {
         const values = trackersOf(reader.catalog, checkin).flatMap((tracker) =>
           entries.filter(({ trackerId }) => trackerId === tracker.id).map((entry) => exportedValue(tracker, entry)),
         );

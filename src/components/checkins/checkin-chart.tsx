@@ -19,7 +19,7 @@ import {
   canBeSplit,
   canSplit,
   partName,
-  RECENT_VISITS,
+  RECENT_CHECKINS,
   splitsAmong,
   usualSplit,
   type Split,
@@ -143,8 +143,8 @@ export function CheckinChart({
   const { t, catalog } = format;
   const { wide } = useLayout();
   const [choices, setChoices] = useState<Choices>({});
-  const live = useLiveQuery(sessionPageQuery(checkin.id, RECENT_VISITS));
-  const recent = live.last?.data.visits;
+  const live = useLiveQuery(sessionPageQuery(checkin.id, RECENT_CHECKINS));
+  const recent = live.last?.data.pastCheckins;
   if (!recent) return live.error ? children() : <Skeleton />;
 
   const usual = usualSplit(splitsAmong(trackers), recent);

@@ -7,13 +7,13 @@ import { ListCard, PAST_ICON } from '@/components/ui';
 import { Section } from '@/components/ui/section';
 import { useCalendar, useFormatContext, useLiveQuery } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
-import { trackersOf, type Visit } from '@/lib/checkins/checkins';
+import { trackersOf, type PastCheckin } from '@/lib/checkins/checkins';
 import { restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
 import { deletedCheckinsQuery } from '@/queries/deleted';
 
 import { SessionPages } from './session-pages';
 
-function DeletedVisit({ session, entries }: Visit): ReactNode {
+function DeletedPastCheckin({ session, entries }: PastCheckin): ReactNode {
   const format = useFormatContext();
   const when = describeMoment(format, session, useCalendar());
   const { t, catalog } = format;
@@ -60,10 +60,10 @@ export function DeletedCheckins(): ReactNode {
         </Section>
       )}
       <SessionPages checkinId={null}>
-        {(visits) => (
+        {(pastCheckins) => (
           <ListCard inset={PAST_ICON}>
-            {visits.map((visit) => (
-              <DeletedVisit key={visit.session.id} {...visit} />
+            {pastCheckins.map((pastCheckin) => (
+              <DeletedPastCheckin key={pastCheckin.session.id} {...pastCheckin} />
             ))}
           </ListCard>
         )}

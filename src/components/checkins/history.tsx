@@ -14,23 +14,23 @@ import { dayOf } from '@/lib/time/days';
 import { describeDay } from '@/lib/time/describe';
 import { formatTime } from '@/lib/time/format';
 
-import { SessionPages, type ListedVisit } from './session-pages';
-import { useVisit } from './use-visit';
-import { VisitTable } from './visit-table';
+import { SessionPages, type ListedPastCheckin } from './session-pages';
+import { usePastCheckin } from './use-past-checkin';
+import { PastCheckinTable } from './past-checkin-table';
 
-function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }): ReactNode {
+function PastCheckinRow({ checkin, pastCheckin }: { checkin: Checkin; pastCheckin: ListedPastCheckin }): ReactNode {
   const theme = useTheme();
   const format = useFormatContext();
   const calendar = useCalendar();
-  const { session, attachments } = visit;
-  const { logged, label, handlers } = useVisit(checkin, visit);
+  const { session, attachments } = pastCheckin;
+  const { logged, label, handlers } = usePastCheckin(checkin, pastCheckin);
   const [first, ...others] = logged.map((one) => describeLogged(format, one));
   return (
     <ContextMenu kind="onCheckin" target={{ handlers }}>
       <Touchable role="link" label={label} pressedScale={0.985} onPress={handlers['session.open']} style={styles.row}>
         <Column fill>
           <Text variant="strong" tone={first ? 'text' : 'faint'} numberOfLines={3}>
-            {first ?? format.t(visit.entries.length > 0 ? 'trackers.hidden' : 'checkins.past.noEntries')}
+            {first ?? format.t(pastCheckin.entries.length > 0 ? 'trackers.hidden' : 'checkins.past.noEntries')}
           </Text>
           {others.length > 0 && (
             <Text variant="small" tone="supporting" numberOfLines={4}>
@@ -56,7 +56,7 @@ function VisitRow({ checkin, visit }: { checkin: Checkin; visit: ListedVisit }):
 }
 
 /** Rows are compared deeply, because each commit reloads the whole page but changes few of them. */
-const MemoizedVisitRow = memo(VisitRow, dequal);
+const MemoizedPastCheckinRow = memo(PastCheckinRow, dequal);
 
 export function History({ checkin, filter }: { checkin: Checkin; filter: SessionFilter }): ReactNode {
   const t = useT();
@@ -79,13 +79,13 @@ export function History({ checkin, filter }: { checkin: Checkin; filter: Session
       filter={filter}
       empty={empty}
     >
-      {(visits) =>
+      {(pastCheckins) =>
         wide ? (
-          <VisitTable checkin={checkin} visits={visits} />
+          <PastCheckinTable checkin={checkin} pastCheckins={pastCheckins} />
         ) : (
           <ListCard>
-            {visits.map((visit) => (
-              <MemoizedVisitRow key={visit.session.id} checkin={checkin} visit={visit} />
+            {pastCheckins.map((pastCheckin) => (
+              <MemoizedPastCheckinRow key={pastCheckin.session.id} checkin={checkin} pastCheckin={pastCheckin} />
             ))}
           </ListCard>
         )

@@ -7,7 +7,7 @@ import type { Checkin } from '@/lib/checkins/checkins';
 import { describeSet, repeatOf } from '@/lib/checkins/logged';
 import { pairIn } from '@/lib/checkins/pairs';
 import { logSetNow } from '@/operations/sets';
-import { lastVisitQuery } from '@/queries/checkins';
+import { lastCheckinQuery } from '@/queries/checkins';
 
 interface RepeatButtonProps extends Pick<ButtonProps, 'size'> {
   checkin: Checkin;
@@ -17,8 +17,8 @@ interface RepeatButtonProps extends Pick<ButtonProps, 'size'> {
 function LastSet({ checkin, size, onLogged }: RepeatButtonProps): ReactNode {
   const app = useApp();
   const format = useFormatContext();
-  const visit = useLiveQuery(lastVisitQuery(checkin.id)).data;
-  const set = visit && repeatOf(format, checkin, visit);
+  const pastCheckin = useLiveQuery(lastCheckinQuery(checkin.id)).data;
+  const set = pastCheckin && repeatOf(format, checkin, pastCheckin);
   if (!set) return null;
   return (
     <Button

@@ -14,7 +14,7 @@ import type { LogPrefill } from '@/context/log-prefills';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext, useLiveQuery, useT } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
-import type { Checkin, Visit } from '@/lib/checkins/checkins';
+import type { Checkin, PastCheckin } from '@/lib/checkins/checkins';
 import { onShow } from '@/lib/trackers/groups';
 import { deleteSessionOperation, restoreCheckinOperation, restoreSessionOperation } from '@/operations/checkins';
 import { goBack } from '@/operations/navigation';
@@ -32,16 +32,16 @@ import { useRunner, type Runner } from './use-runner';
 interface RunnerFormProps {
   checkin: Checkin;
   /** A past check-in, to correct. */
-  visit?: Visit;
+  pastCheckin?: PastCheckin;
   prefill?: LogPrefill;
 }
 
-function DeletedNotice({ checkin, visit }: RunnerFormProps): ReactNode {
+function DeletedNotice({ checkin, pastCheckin }: RunnerFormProps): ReactNode {
   const t = useT();
   const app = useApp();
-  if ((visit?.session ?? checkin).deletedAt === null) return null;
+  if ((pastCheckin?.session ?? checkin).deletedAt === null) return null;
   const restore = (): void =>
-    void perform(app, visit ? restoreSessionOperation(visit.session.id) : restoreCheckinOperation(checkin));
+    void perform(app, pastCheckin ? restoreSessionOperation(pastCheckin.session.id) : restoreCheckinOperation(checkin));
   return (
     <Banner
       tone="warning"
@@ -67,14 +67,14 @@ function StartTime({ moment, edit }: Pick<Runner, 'moment' | 'edit'>): ReactNode
   );
 }
 
-export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactNode {
+export function RunnerForm({ checkin, pastCheckin, prefill }: RunnerFormProps): ReactNode {
   const format = useFormatContext();
   const calendar = useCalendar();
   const { wide, dense } = useLayout();
-  const runner = useRunner(checkin, visit, prefill);
+  const runner = useRunner(checkin, pastCheckin, prefill);
   const { trackers, answers, note, moment, extras, errors, failure, edit, submit, finish } = runner;
   const showHidden = usePreference(SHOW_HIDDEN);
-  const hinted = visit
+  const hinted = pastCheckin
     ? []
     : onShow(
         answers.map(({ tracker }) => tracker),
@@ -87,12 +87,12 @@ export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactN
     filled: answers.filter(({ value }) => value).length,
     total: answers.length,
   });
-  const deleteButton = visit?.session.deletedAt === null && (
+  const deleteButton = pastCheckin?.session.deletedAt === null && (
     <Button
       kind="warn"
       icon="trash-outline"
       label={t('checkins.past.delete')}
-      onPress={() => finish(deleteSessionOperation(visit.session.id))}
+      onPress={() => finish(deleteSessionOperation(pastCheckin.session.id))}
     />
   );
   const keys = dense && <Text variant="fine">{t('checkins.runner.keys', { keys: keyLabel('$mod+Enter', t) })}</Text>;
@@ -100,7 +100,7 @@ export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactN
   return (
     <FormScreen
       title={checkin.name}
-      subtitle={visit ? `${describeMoment(format, visit.session, calendar)} · ${progress}` : progress}
+      subtitle={pastCheckin ? `${describeMoment(format, pastCheckin.session, calendar)} · ${progress}` : progress}
       back="/checkins"
       width={680}
       failure={failure}
@@ -108,9 +108,9 @@ export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactN
       onKey={moveThroughAnswers}
       footer={wide && <Row fill>{deleteButton || keys}</Row>}
     >
-      <DeletedNotice checkin={checkin} visit={visit} />
-      {!visit && <StartTime moment={moment} edit={edit} />}
-      {!visit && !moment && <RepeatButton checkin={checkin} onLogged={() => goBack('/checkins')} />}
+      <DeletedNotice checkin={checkin} pastCheckin={pastCheckin} />
+      {!pastCheckin && <StartTime moment={moment} edit={edit} />}
+      {!pastCheckin && !moment && <RepeatButton checkin={checkin} onLogged={() => goBack('/checkins')} />}
       <FormGroup>
         {answers.length === 0 && (
           <Banner
@@ -143,10 +143,10 @@ export function RunnerForm({ checkin, visit, prefill }: RunnerFormProps): ReactN
       </FormGroup>
       {wide && <Divider />}
       <FormGroup>
-        {visit && (
+        {pastCheckin && (
           <MomentFields
-            moment={moment ?? visit.session}
-            original={visit.session}
+            moment={moment ?? pastCheckin.session}
+            original={pastCheckin.session}
             onChange={(changed) => edit({ moment: changed })}
           />
         )}

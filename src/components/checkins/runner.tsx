@@ -6,7 +6,7 @@ import { useApp } from '@/context/app';
 import { prefillOf } from '@/context/log-prefills';
 import { useCatalog, useFormatContext, useLiveQuery } from '@/hooks';
 import { noonOf } from '@/lib/time/days';
-import { visitQuery } from '@/queries/checkins';
+import { pastCheckinQuery } from '@/queries/checkins';
 
 import { RunnerForm } from './runner-form';
 
@@ -26,9 +26,9 @@ export function RunCheckin(): ReactNode {
 export function PastCheckin(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t, catalog } = useFormatContext();
-  const { data: visit, error } = useLiveQuery(visitQuery(id));
-  if (visit === undefined)
+  const { data: pastCheckin, error } = useLiveQuery(pastCheckinQuery(id));
+  if (pastCheckin === undefined)
     return error && <Unavailable title={t('checkins.past.title')} text={t('common.loadFailed')} />;
-  const checkin = visit && catalog.records.checkin.get(visit.session.checkinId);
-  return checkin ? <RunnerForm key={id} checkin={checkin} visit={visit} /> : <Unavailable />;
+  const checkin = pastCheckin && catalog.records.checkin.get(pastCheckin.session.checkinId);
+  return checkin ? <RunnerForm key={id} checkin={checkin} pastCheckin={pastCheckin} /> : <Unavailable />;
 }

@@ -7,14 +7,14 @@ import type { SessionCursor, SessionFilter, SessionPage } from '@/db/repos/sessi
 import { useLiveQuery, useT } from '@/hooks';
 import { sessionPageQuery } from '@/queries/checkins';
 
-export type ListedVisit = SessionPage['visits'][number];
+export type ListedPastCheckin = SessionPage['pastCheckins'][number];
 
 interface SessionPagesProps {
   /** Null lists the deleted sessions of every check-in. */
   checkinId: string | null;
   empty?: ReactNode;
   filter?: SessionFilter;
-  children(visits: ListedVisit[]): ReactNode;
+  children(pastCheckins: ListedPastCheckin[]): ReactNode;
 }
 
 const PAGE_SIZE = 20;
@@ -23,15 +23,15 @@ export function SessionPages({ checkinId, empty, filter, children }: SessionPage
   const t = useT();
   const [passed, setPassed] = useState<SessionCursor[]>([]);
   const live = useLiveQuery(sessionPageQuery(checkinId, PAGE_SIZE, passed.at(-1), filter));
-  if (live.data?.visits.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
+  if (live.data?.pastCheckins.length === 0 && passed.length > 0) setPassed(passed.slice(0, -1));
   return (
     <Loaded live={{ ...live, data: live.last?.data }}>
-      {({ visits, total }) =>
+      {({ pastCheckins, total }) =>
         total === 0 ? (
           empty
         ) : (
           <Section title={t('checkins.past.title')}>
-            {children(visits)}
+            {children(pastCheckins)}
             <Pager passed={passed} next={live.data?.next} size={PAGE_SIZE} total={total} onChange={setPassed} />
           </Section>
         )

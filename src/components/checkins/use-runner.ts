@@ -14,7 +14,7 @@ import type { ExtraChanges } from '@/lib/attachments/extras';
 import type { Tracker } from '@/lib/catalog';
 import type { Catalog } from '@/lib/catalog/types';
 import { answerOf, dependsOnlyOn, type Answer, type Typed } from '@/lib/checkins/answers';
-import { entryFor, trackersOfVisit, type Checkin, type Visit } from '@/lib/checkins/checkins';
+import { entryFor, trackersOfPastCheckin, type Checkin, type PastCheckin } from '@/lib/checkins/checkins';
 import { typedAcross } from '@/lib/checkins/pair-typing';
 import { pairIn } from '@/lib/checkins/pairs';
 import { recordOf } from '@/lib/collections';
@@ -64,46 +64,48 @@ const startingEdits = (catalog: Catalog, { inputs = {}, note, moment }: LogPrefi
 });
 
 /** A check-in's form, new or past. Only edits are held, so the rest follows what is stored. */
-export function useRunner(checkin: Checkin, visit: Visit | undefined, prefill: LogPrefill = {}): Runner {
+export function useRunner(checkin: Checkin, pastCheckin: PastCheckin | undefined, prefill: LogPrefill = {}): Runner {
   const app = useApp();
   const format = useFormatContext();
   const { t, catalog } = format;
   const showHidden = usePreference(SHOW_HIDDEN);
   const context = useReadingContext();
   const saving = useSave();
-  const extras = useExtras(visit?.session.id);
+  const extras = useExtras(pastCheckin?.session.id);
   const [opened] = useState(() => startingEdits(catalog, prefill));
   const [edits, setEdits] = useState(opened);
   const [tried, setTried] = useState(false);
 
-  const entries = visit?.entries ?? [];
+  const entries = pastCheckin?.entries ?? [];
   const pair = pairIn(catalog, checkin.id);
-  const all = onShow(trackersOfVisit(catalog, checkin, entries), !visit || showHidden);
+  const all = onShow(trackersOfPastCheckin(catalog, checkin, entries), !pastCheckin || showHidden);
   // A past check-in omits formulas that need data from outside the form, since they would show today's values.
-  const trackers = visit ? all.filter((tracker) => dependsOnlyOn(catalog, tracker, all)) : all;
+  const trackers = pastCheckin ? all.filter((tracker) => dependsOnlyOn(catalog, tracker, all)) : all;
   const answers = trackers
     .filter(isLoggable)
     .map((tracker) => answerOf(catalog, context, tracker, entryFor(entries, tracker), edits.typed[tracker.id]));
   const changed = answers.filter((answer) => answer.changed);
   const unreadable = changed.filter((answer) => answer.unreadable);
-  const storedNote = visit?.session.note ?? '';
+  const storedNote = pastCheckin?.session.note ?? '';
   const note = edits.note ?? storedNote;
-  const moment = edits.moment ?? visit?.session;
+  const moment = edits.moment ?? pastCheckin?.session;
   const allowLeaving = useLeaveGuard(
     changed.length > 0 || note.trim() !== storedNote || edits.moment !== opened.moment || extras.edited,
   );
 
-  const operationWith = (attached: ExtraChanges): Operation<Visit> => ({
-    name: { key: visit ? 'checkins.operations.correct' : 'checkins.operations.log' },
+  const operationWith = (attached: ExtraChanges): Operation<PastCheckin> => ({
+    name: { key: pastCheckin ? 'checkins.operations.correct' : 'checkins.operations.log' },
     async write(tx) {
       const values = Object.fromEntries(changed.map(({ tracker, value }) => [tracker.id, value]));
       const draft: SessionDraft = { values, note: edits.note, moment: edits.moment, origin: prefill.origin };
-      const written = await (visit ? correctSession(tx, visit.session.id, draft) : logSession(tx, checkin.id, draft));
+      const written = await (pastCheckin
+        ? correctSession(tx, pastCheckin.session.id, draft)
+        : logSession(tx, checkin.id, draft));
       await saveExtras(tx, written.session.id, attached);
       return written;
     },
     notice: () =>
-      visit
+      pastCheckin
         ? t('checkins.notices.updated')
         : t('checkins.notices.logged', { count: changed.length, name: checkin.name }),
   });

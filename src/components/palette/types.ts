@@ -1,6 +1,6 @@
 import type { App } from '@/context/app';
 import type { Tracker } from '@/lib/catalog';
-import type { Session } from '@/lib/checkins/checkins';
+import type { CheckinSession } from '@/lib/checkins/checkins';
 import type { LogReading } from '@/lib/phrases/log-line';
 import type { LogContext } from '@/lib/phrases/log-when';
 import type { Entry } from '@/lib/records';
@@ -52,7 +52,7 @@ export interface Search {
   logContext?: LogContext;
   readings: readonly LogReading[];
   entries: readonly Entry[];
-  sessions: readonly Session[];
+  sessions: readonly CheckinSession[];
 }
 
 export type PaletteProvider = (search: Search) => PaletteGroup;

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/section';
 import { SPACE } from '@/constants/tokens';
 import type { LogItem } from '@/db/repos/day-log';
 import { useFormatContext, useT } from '@/hooks';
-import { describeVisit } from '@/lib/checkins/logged';
+import { describePastCheckin } from '@/lib/checkins/logged';
 import { describeEntry } from '@/lib/entries/describe';
 import { isLoggable, setsOwnTime } from '@/lib/kinds';
 import { holdsWholeDays } from '@/lib/sources/connected';
@@ -32,7 +32,7 @@ function LogRow({ owner, entries, attachments }: LogItem): ReactNode {
   if (!subject) return null;
 
   const values = checkin
-    ? describeVisit(format, checkin, entries)
+    ? describePastCheckin(format, checkin, entries)
     : entries.flatMap((entry) => (tracker ? describeEntry(format, tracker, entry) : []));
   const texts = [owner.note, ...attachments.map(({ kind, text }) => kind === 'text' && text)];
   const lines = [

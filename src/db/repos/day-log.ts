@@ -65,13 +65,13 @@ export async function loadDayLog(reader: Reader, day: Day, showHidden: boolean):
     ({ ownerId }) => ownerId,
   );
 
-  const visits = sessions.flatMap((owner) => {
+  const pastCheckins = sessions.flatMap((owner) => {
     const all = answersOf.get(owner.id) ?? [];
     const shown = all.filter(({ trackerId }) => shownIds.has(trackerId));
     return shown.length > 0 || all.length === 0 ? { owner, entries: shown } : [];
   });
   const single = entries.flatMap((owner) => (answersOf.has(owner.sessionId) ? [] : { owner, entries: [owner] }));
-  return [...visits, ...single]
+  return [...pastCheckins, ...single]
     .map((item) => ({ ...item, attachments: attachmentsOf.get(item.owner.id) ?? [] }))
     .reverse()
     .sort((a, b) => wallTime(b.owner) - wallTime(a.owner));

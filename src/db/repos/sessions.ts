@@ -1,7 +1,13 @@
 import { IN_LIST } from '@/db/driver';
 import type { Reader } from '@/db/reader';
 import { optionOf } from '@/lib/catalog/values';
-import { checkinsOf, deletedCheckins, type Checkin, type Session, type Visit } from '@/lib/checkins/checkins';
+import {
+  checkinsOf,
+  deletedCheckins,
+  type Checkin,
+  type CheckinSession,
+  type PastCheckin,
+} from '@/lib/checkins/checkins';
 import { UNANSWERED, type Split } from '@/lib/checkins/splits';
 import { groupBy, idsOf } from '@/lib/collections';
 import { setsOwnTime } from '@/lib/kinds';
@@ -20,7 +26,7 @@ import { VERSION_COLUMNS } from './versions';
 export type SessionCursor = [at: number, id: string];
 
 export interface SessionPage {
-  visits: (Visit & { attachments: number })[];
+  pastCheckins: (PastCheckin & { attachments: number })[];
   total: number;
   next: SessionCursor | null;
 }
@@ -45,7 +51,7 @@ function timedSessions({ catalog }: Reader): Clause {
   };
 }
 
-async function readSessions(reader: Reader, where: Clause): Promise<Session[]> {
+async function readSessions(reader: Reader, where: Clause): Promise<CheckinSession[]> {
   const from = timedSessions(reader);
   const rows = await reader.sql.all<Version & Moment>(
     `SELECT ${VERSION_COLUMNS}, at, utc_offset AS utcOffset FROM ${from.sql} WHERE ${where.sql}`,
@@ -73,7 +79,7 @@ export async function loadSessionEntries({ sql }: Reader, sessionIds: readonly s
 }
 
 /** Adds each session's current entries or, for a deleted session, the entries deleted with it. */
-async function withEntries(reader: Reader, sessions: readonly Session[]): Promise<Visit[]> {
+async function withEntries(reader: Reader, sessions: readonly CheckinSession[]): Promise<PastCheckin[]> {
   const bySession = groupBy(await loadSessionEntries(reader, idsOf(sessions)), ({ sessionId }) => sessionId);
   return sessions.map((session) => ({
     session,
@@ -82,12 +88,12 @@ async function withEntries(reader: Reader, sessions: readonly Session[]): Promis
 }
 
 /** Null once it is erased. */
-export async function loadVisit(reader: Reader, id: string): Promise<Visit | null> {
-  const [visit = null] = await withEntries(
+export async function loadPastCheckin(reader: Reader, id: string): Promise<PastCheckin | null> {
+  const [pastCheckin = null] = await withEntries(
     reader,
     await readSessions(reader, { sql: 'id = ? AND erasure IS NULL', params: [id] }),
   );
-  return visit;
+  return pastCheckin;
 }
 
 /** Matches deleted sessions, except those that were undone and those whose check-in is deleted too. */
@@ -137,7 +143,7 @@ export async function loadSessionPage(
     }),
   ]);
   const sessions = found.slice(0, size);
-  const [visits, attached] = await Promise.all([
+  const [pastCheckins, attached] = await Promise.all([
     withEntries(reader, sessions),
     reader.sql.all<{ id: string; count: number }>(
       `SELECT owner_id AS id, count(*) AS count FROM attachments
@@ -146,9 +152,9 @@ export async function loadSessionPage(
     ),
   ]);
   return {
-    visits: visits.map((visit) => ({
-      ...visit,
-      attachments: attached.find(({ id }) => id === visit.session.id)?.count ?? 0,
+    pastCheckins: pastCheckins.map((pastCheckin) => ({
+      ...pastCheckin,
+      attachments: attached.find(({ id }) => id === pastCheckin.session.id)?.count ?? 0,
     })),
     total,
     next: found.length > size ? [found[size - 1].at, found[size - 1].id] : null,
@@ -159,7 +165,7 @@ export async function loadSessionPage(
 const LAST_SAVED = 20;
 
 /** Each check-in's latest session that has an entry and is not in the future, by check-in id. */
-export async function loadLastSessions(reader: Reader): Promise<Map<string, Session>> {
+export async function loadLastSessions(reader: Reader): Promise<Map<string, CheckinSession>> {
   const now = endOfPresent(reader.clock);
   const oldestFirst = await readSessions(reader, {
     sql: `id IN (SELECT recent.id FROM json_each(?) checkin CROSS JOIN sessions recent WHERE recent.rowid IN (
@@ -171,12 +177,12 @@ export async function loadLastSessions(reader: Reader): Promise<Map<string, Sess
   return new Map(oldestFirst.map((session) => [session.checkinId, session]));
 }
 
-export async function loadLastVisit(reader: Reader, checkinId: string): Promise<Visit | null> {
+export async function loadLastCheckin(reader: Reader, checkinId: string): Promise<PastCheckin | null> {
   const session = (await loadLastSessions(reader)).get(checkinId);
   return session ? (await withEntries(reader, [session]))[0] : null;
 }
 
-export async function searchSessions(reader: Reader, query: string, limit: number): Promise<Found<Session>[]> {
+export async function searchSessions(reader: Reader, query: string, limit: number): Promise<Found<CheckinSession>[]> {
   const holding = holdingWords("(body ->> '$.note')", query);
   if (!holding) return [];
   const attached = await attachedWords(reader, query);

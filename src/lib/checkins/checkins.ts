@@ -6,11 +6,12 @@ import { freeNameAmong, nameProblem } from '@/lib/text/names';
 import type { Message } from '@/lib/text/problem';
 
 export type Checkin = Stored<'checkin'>;
-export type Session = Stored<'session'>;
+/** The record of one run of a check-in, with its time and note. Its entries name it in `sessionId`. */
+export type CheckinSession = Stored<'session'>;
 
 /** One past check-in with what it logged. */
-export interface Visit {
-  session: Session;
+export interface PastCheckin {
+  session: CheckinSession;
   entries: Entry[];
 }
 
@@ -34,7 +35,7 @@ export function trackersOf(catalog: Catalog, { trackerIds }: Pick<Checkin, 'trac
 }
 
 /** The check-in's trackers as they stand, then any that were logged before they left it. */
-export const trackersOfVisit = (catalog: Catalog, checkin: Checkin, entries: readonly Entry[]): Tracker[] =>
+export const trackersOfPastCheckin = (catalog: Catalog, checkin: Checkin, entries: readonly Entry[]): Tracker[] =>
   trackersOf(catalog, { trackerIds: [...checkin.trackerIds, ...entries.map(({ trackerId }) => trackerId)] });
 
 export const entryFor = (entries: readonly Entry[], tracker: Tracker): Entry | undefined =>

@@ -8,7 +8,7 @@ import type { Entry } from '@/lib/records';
 import type { FormatContext } from '@/lib/text/format-context';
 import { joinParts, type ValueParts } from '@/lib/units/format';
 
-import { entryFor, trackersOf, trackersOfVisit, type Checkin, type Visit } from './checkins';
+import { entryFor, trackersOf, trackersOfPastCheckin, type Checkin, type PastCheckin } from './checkins';
 import { pairIn, pairParts } from './pairs';
 
 /** One value of a check-in, or both of its pair. */
@@ -44,9 +44,9 @@ export function describeLogged({ t }: FormatContext, { tracker, name, parts }: L
 }
 
 /** The values of one check-in: "128/82 mmHg" and "64 bpm". */
-export function describeVisit(format: FormatContext, checkin: Checkin, entries: readonly Entry[]): string[] {
+export function describePastCheckin(format: FormatContext, checkin: Checkin, entries: readonly Entry[]): string[] {
   const valueOf = (tracker: Tracker): Entry | undefined => entryFor(entries, tracker);
-  const trackers = trackersOfVisit(format.catalog, checkin, entries).filter(valueOf);
+  const trackers = trackersOfPastCheckin(format.catalog, checkin, entries).filter(valueOf);
   return loggedIn(format, checkin, trackers, valueOf).map((one) => describeLogged(format, one));
 }
 
@@ -63,7 +63,11 @@ export function describeSet(format: FormatContext, { checkin, values, count }: S
 }
 
 /** A workout's last set, to log again. Hidden trackers are left out, since the button shows what it logs. */
-export function repeatOf({ catalog }: FormatContext, checkin: Checkin, { entries }: Visit): SetReading | undefined {
+export function repeatOf(
+  { catalog }: FormatContext,
+  checkin: Checkin,
+  { entries }: PastCheckin,
+): SetReading | undefined {
   const pair = pairIn(catalog, checkin.id);
   const values = Object.fromEntries(
     trackersOf(catalog, checkin).flatMap((tracker) => {

@@ -5,7 +5,7 @@ import type { Bucket } from '@/lib/stats/totals';
 import type { Translate } from '@/lib/text/problem';
 import type { Theme } from '@/lib/theme/palette';
 
-import { entryFor, trackersOf, type Visit } from './checkins';
+import { entryFor, trackersOf, type PastCheckin } from './checkins';
 
 /** An amount divided by the choice that was logged with it. */
 export interface Split {
@@ -73,12 +73,12 @@ export function categoryFor(catalog: Catalog, tracker: Tracker): { checkinId: st
 }
 
 /** How many past check-ins `usualSplit` is given. */
-export const RECENT_VISITS = 20;
+export const RECENT_CHECKINS = 20;
 
 /** The first split by options whose two sides are mostly filled in together, as a feed and a diaper are not. */
-export function usualSplit(splits: readonly Split[], visits: readonly Visit[]): Split | undefined {
+export function usualSplit(splits: readonly Split[], pastCheckins: readonly PastCheckin[]): Split | undefined {
   return splits.find(({ amount, by }) => {
-    const chosen = visits.filter(({ entries }) => entryFor(entries, by));
+    const chosen = pastCheckins.filter(({ entries }) => entryFor(entries, by));
     return offersOptions(by) && chosen.filter(({ entries }) => entryFor(entries, amount)).length > chosen.length / 2;
   });
 }

@@ -7,7 +7,7 @@ import { deleteEntries, editEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
 import { loadJudgements } from '@/db/repos/day-history';
 import { loadBackground } from '@/db/repos/form-background';
-import { loadLastSessions, loadLastVisit, loadSessionPage } from '@/db/repos/sessions';
+import { loadLastSessions, loadLastCheckin, loadSessionPage } from '@/db/repos/sessions';
 import { idsOf } from '@/lib/collections';
 import { showCard } from '@/lib/dashboard/cards';
 import { spendingCards } from '@/lib/dashboard/split-offers';
@@ -149,7 +149,7 @@ describe('a pair', () => {
     await book.type('bench 3x8 @ 60kg', 'bench 65kg x 6');
     expect((await book.store.read((reader) => loadSessionPage(reader, checkin.id, 10))).total).toBe(4);
     expect(await book.figure('Bench press reps')).toBe('30 reps');
-    const last = await book.store.read((reader) => loadLastVisit(reader, checkin.id));
+    const last = await book.store.read((reader) => loadLastCheckin(reader, checkin.id));
     expect(describeSet(book.format(), repeatOf(book.format(), checkin, last))).toBe('65 kg × 6');
   });
 });
@@ -272,7 +272,7 @@ test('a past check-in follows its entries when they are moved or deleted', async
   const times = () =>
     store.read(async (reader) => [
       (await loadLastSessions(reader)).get(id)?.at,
-      ...(await loadSessionPage(reader, id, 10)).visits.map(({ session }) => session.at),
+      ...(await loadSessionPage(reader, id, 10)).pastCheckins.map(({ session }) => session.at),
     ]);
   const moment = noonOf(calendar().today - 3, clock);
   for (const entry of entries) await act(store, editEntry, entry.id, { moment });

@@ -5,7 +5,7 @@ import { createTracker } from '@/actions/trackers';
 import { pausesOf } from '@/lib/goals/plans';
 import { isoDate } from '@/lib/time/days';
 
-import { importAfresh, importInto, visitLines } from '../../../test/support/importing';
+import { importAfresh, importInto, pastCheckinLines } from '../../../test/support/importing';
 import { act, openStore } from '../../../test/support/store';
 import { undoImport } from './undo';
 
@@ -176,7 +176,7 @@ test('Strong: a row for each set, a workout’s length once, and nothing on the 
   await act(store, createTracker, { name: 'Weight', kind: 'number', unitId: 'kg', aggregation: 'avg' });
   for (const day of [10, 17]) await importInto(store, workout(day));
   const sets = ['Workout | 45, Squat, 80, 5 | deep', 'Workout | Squat, 85, 3', 'Workout | Dip, 12'];
-  expect(await visitLines(store)).toEqual([...sets, ...sets]);
+  expect(await pastCheckinLines(store)).toEqual([...sets, ...sets]);
   expect(store.catalog.trackers.map(({ name }) => name)).toEqual([
     'Weight',
     'Duration',

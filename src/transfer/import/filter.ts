@@ -53,8 +53,8 @@ export async function keepNew(
     const [match, correction] = [matches.get(row), correctionOf.get(row)];
     const isNewValue = !match || correction?.of.some((part) => part === 'value' || part === 'unit');
     const reason = isNewValue ? rangeProblem(row, context) : undefined;
-    if (match?.sessionId && row.visit) row.visit.sessionId = match.sessionId;
-    else if (match && row.visit) (row.visit.looseIds ??= []).push(match.id);
+    if (match?.sessionId && row.pastCheckin) row.pastCheckin.sessionId = match.sessionId;
+    else if (match && row.pastCheckin) (row.pastCheckin.looseIds ??= []).push(match.id);
     if (reason) return plan.badRows.add({ line: row.line, reason, tracker: row.target.profile.series.name });
 
     noteRow(outcome, row, context.catalog);

@@ -15,7 +15,7 @@ import { ALL_DAYS, DAY } from '@/lib/time/days';
 import { inventedUnit } from '@/lib/units/custom';
 import { writeCsv } from '@/transfer/export/csv';
 
-import { entryLines, importAfresh, importInto, planFor, visitLines } from '../../../test/support/importing';
+import { entryLines, importAfresh, importInto, planFor, pastCheckinLines } from '../../../test/support/importing';
 import { act, openStore } from '../../../test/support/store';
 import { formatContextFor, translatorFor } from '../../../test/support/translator';
 
@@ -171,7 +171,10 @@ test('a tracker comes back with its own unit, look, limits and options, and a ch
     { unitId: 'lb', step: null, ...look, ...limits },
     { options: labels.map((label) => ({ label, removed: label === 'Kennel' })) },
   ]);
-  expect(await visitLines(imported.store)).toEqual(['Weigh-in | 12, Kennel | wet', 'Weigh-in | 13, Kennel | wet']);
+  expect(await pastCheckinLines(imported.store)).toEqual([
+    'Weigh-in | 12, Kennel | wet',
+    'Weigh-in | 13, Kennel | wet',
+  ]);
   expect(imported.entries).toEqual(await entryLines(store));
   for (const either of [store, imported.store])
     expect(await importInto(either, file)).toMatchObject({ added: 0, plan: { corrections: [], questions: [] } });

@@ -9,7 +9,7 @@ import { countOutbox } from '@/db/repos/outbox';
 import { Cancelled } from '@/transfer/progress';
 
 import { FakeClock } from '../../../test/fakes/clock';
-import { entryLines, importInto, importJob, planFor, visitLines } from '../../../test/support/importing';
+import { entryLines, importInto, importJob, planFor, pastCheckinLines } from '../../../test/support/importing';
 import { sqliteDriver } from '../../../test/support/sqlite-driver';
 import { act, openStore } from '../../../test/support/store';
 import { runImport } from './run';
@@ -168,15 +168,15 @@ test('undo spares what was logged since, redo brings the rest back, and an undon
 test('after an undo, its trackers and check-in wait in Recently Deleted with all that they held', async () => {
   const store = await openStore();
   const { receipt } = await importInto(store, 'date,Knitting (rows),Yarn\n2025-01-20,12,wool\n2025-01-21,30,silk');
-  const before = [await entryLines(store), await visitLines(store)];
+  const before = [await entryLines(store), await pastCheckinLines(store)];
   await undoImport(store, receipt);
   const { trackers, deletedTrackers, records } = store.catalog;
   const counts = await store.read((reader) => loadEntryCounts(reader, deletedTrackers));
-  expect([trackers, [...counts.values()], await visitLines(store)]).toEqual([[], [2, 2], []]);
+  expect([trackers, [...counts.values()], await pastCheckinLines(store)]).toEqual([[], [2, 2], []]);
 
   for (const { id } of deletedTrackers) await act(store, restoreTracker, id);
   await act(store, restoreCheckin, [...records.checkin.keys()][0]);
-  expect([await entryLines(store), await visitLines(store)]).toEqual(before);
+  expect([await entryLines(store), await pastCheckinLines(store)]).toEqual(before);
   expect(store.catalog.trackers[1].options).toMatchObject([{ removed: false }, { removed: false }]);
 });
 

@@ -48,23 +48,30 @@ async function writePlan(job: Job, plan: Plan, progress: Progress): Promise<Impo
   const { store } = job;
   const { additions, remembered } = plan;
   const held = { heldBy: job.name };
-  const visits = [...new Set(additions.flatMap(({ visit }) => (visit && visit.sessionId === undefined ? visit : [])))];
+  const pastCheckins = [
+    ...new Set(
+      additions.flatMap(({ pastCheckin }) => (pastCheckin && pastCheckin.sessionId === undefined ? pastCheckin : [])),
+    ),
+  ];
   const { result, changes } = await store.write(async (tx) => {
     await job.begin(tx);
     const targets = await createTargets(tx, plan);
-    const [entries, sessions] = [additions, visits].map(({ length }) => ({
+    const [entries, sessions] = [additions, pastCheckins].map(({ length }) => ({
       idStem: stemOf(tx.newId()),
       count: length,
     }));
-    return { targets, checkins: await createCheckins(tx, visits, targets), entries, sessions };
+    return { targets, checkins: await createCheckins(tx, pastCheckins, targets), entries, sessions };
   }, held);
   const { entries, sessions } = result;
-  const ids: Ids = { ...result, sessions: new Map(visits.map((visit, index) => [visit, idAt(sessions, index)])) };
+  const ids: Ids = {
+    ...result,
+    sessions: new Map(pastCheckins.map((pastCheckin, index) => [pastCheckin, idAt(sessions, index)])),
+  };
 
   const total = sessions.count + entries.count + plan.corrections.length;
   const advance = counting(progress, total);
   const batches = [
-    adding(job, 'session', sessions, (_, index) => sessionFields(visits[index], ids), advance),
+    adding(job, 'session', sessions, (_, index) => sessionFields(pastCheckins[index], ids), advance),
     adding(job, 'entry', entries, (tx, index) => entryFields(tx, additions[index], ids), advance),
   ];
   await store.writeBatches(batches, { ...held, records: total });

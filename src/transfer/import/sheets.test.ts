@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { importAfresh, visitLines } from '../../../test/support/importing';
+import { importAfresh, pastCheckinLines } from '../../../test/support/importing';
 
 const CLEAN = `tracker,timestamp,value,note
 Café,2025-05-13 08:00,1250.5,€2 a cup
@@ -158,7 +158,7 @@ Seat;02/02/2025;2025-03-01;121.760;;58,10;;norte;;
     'Importe | 2025-02-02 12:00 | 58.1 EUR',
     'Marca | 2025-02-02 12:00 | Norte',
   ]);
-  expect((await visitLines(store))[0]).toContain('120450, 41.2, 63.45, true, Norte, 4 | Año nuevo');
+  expect((await pastCheckinLines(store))[0]).toContain('120450, 41.2, 63.45, true, Norte, 4 | Año nuevo');
   expect(leftOut.slice(0, 2)).toEqual(['The column Añadido is left out.', 'The tracker Coche is left out.']);
   expect([entries.length, errors]).toEqual([13, ['5 onlyNote']]);
 });

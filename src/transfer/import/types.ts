@@ -111,7 +111,7 @@ export interface FileRow {
   note: string;
   items: Item[];
   /** Shared by rows that are parts of one run of a check-in. */
-  visitId?: string;
+  pastCheckinId?: string;
 }
 
 export interface BadRow {

@@ -13,7 +13,7 @@ import type { NewFields } from '@/lib/records';
 import { Problem } from '@/lib/text/problem';
 import type { UnitChoice } from '@/lib/units/custom';
 
-import type { FileEntry, FileVisit } from './cells/entries';
+import type { FileEntry, PastCheckinInFile } from './cells/entries';
 import { importKey } from './matching/keys';
 import type { Plan } from './outcome';
 import type { CheckinTarget } from './trackers/checkins';
@@ -30,7 +30,7 @@ interface TargetIds {
 export interface Ids {
   targets: Map<Target, TargetIds>;
   checkins: Map<CheckinTarget, string>;
-  sessions: Map<FileVisit, string>;
+  sessions: Map<PastCheckinInFile, string>;
 }
 
 /** Makes the trackers, options and units that a plan's entries need, and skips its days. */
@@ -58,11 +58,11 @@ const trackerIdsOf = ({ targets }: Pick<CheckinTarget, 'targets'>, ids: Ids['tar
 
 export async function createCheckins(
   tx: Transaction,
-  visits: readonly FileVisit[],
+  pastCheckins: readonly PastCheckinInFile[],
   ids: Ids['targets'],
 ): Promise<Ids['checkins']> {
   const checkinIds: Ids['checkins'] = new Map();
-  for (const checkin of new Set(visits.map((visit) => visit.checkin))) {
+  for (const checkin of new Set(pastCheckins.map((pastCheckin) => pastCheckin.checkin))) {
     const { targets, pair } = checkin;
     const trackers = targets.map(({ tracker }) => tracker);
     const { id } =
@@ -79,19 +79,24 @@ export async function createCheckins(
 }
 
 /** A row's note is kept once, on its check-in, unless entries that were already here have it. */
-const sharesNote = ({ entries, looseIds }: FileVisit): boolean =>
+const sharesNote = ({ entries, looseIds }: PastCheckinInFile): boolean =>
   !looseIds && entries.every(({ note }) => note === entries[0].note);
 
-export function sessionFields(visit: FileVisit, { checkins }: Ids): NewFields<'session'> {
-  const [{ at, utcOffset, note }] = visit.entries;
-  return { checkinId: checkins.get(visit.checkin)!, at, utcOffset, note: sharesNote(visit) ? cleanText(note) : null };
+export function sessionFields(pastCheckin: PastCheckinInFile, { checkins }: Ids): NewFields<'session'> {
+  const [{ at, utcOffset, note }] = pastCheckin.entries;
+  return {
+    checkinId: checkins.get(pastCheckin.checkin)!,
+    at,
+    utcOffset,
+    note: sharesNote(pastCheckin) ? cleanText(note) : null,
+  };
 }
 
 export function entryFields(tx: Transaction, row: FileEntry, { targets, sessions }: Ids): NewFields<'entry'> {
-  const { at, utcOffset, target, value, unit, note, visit } = row;
+  const { at, utcOffset, target, value, unit, note, pastCheckin } = row;
   const { trackerId, optionIds, unitIds } = targets.get(target)!;
   const { field } = kindOf(target.tracker);
-  const sessionId = (visit && (visit.sessionId ?? sessions.get(visit))) ?? null;
+  const sessionId = (pastCheckin && (pastCheckin.sessionId ?? sessions.get(pastCheckin))) ?? null;
   return {
     trackerId,
     at,
@@ -102,7 +107,7 @@ export function entryFields(tx: Transaction, row: FileEntry, { targets, sessions
     writtenAt: Math.max(tx.now, ...tx.catalog.relabels.map(({ before }) => before)),
     kind: kindToLog(target.tracker),
     [field]: field === 'optionId' ? optionIds.get(String(value)) : value,
-    note: !note || (sessionId && sharesNote(visit!)) ? null : cleanText(note),
+    note: !note || (sessionId && sharesNote(pastCheckin!)) ? null : cleanText(note),
     sessionId,
     origin: 'import',
     importKey: importKey(row),

@@ -7,7 +7,7 @@ import { ROW_HEIGHT } from '@/lib/charts/row-plot';
 import { splitModel, splitTrendModel } from '@/lib/charts/split';
 import { timelineOf } from '@/lib/charts/timeline';
 import { trackersOf } from '@/lib/checkins/checkins';
-import { RECENT_VISITS, splitsAmong, UNANSWERED, usualSplit, type Split } from '@/lib/checkins/splits';
+import { RECENT_CHECKINS, splitsAmong, UNANSWERED, usualSplit, type Split } from '@/lib/checkins/splits';
 import { idsOf } from '@/lib/collections';
 import { measureOf } from '@/lib/kinds';
 import { overlapsOf } from '@/lib/stats/spread';
@@ -51,7 +51,8 @@ export function loadSplitSections(job: ReportJob): Promise<SplitSection[]> {
         trackersOf(reader.catalog, checkin).filter(({ id }) => idsOf(job.trackers).includes(id)),
       );
       const split =
-        splits.length > 0 && usualSplit(splits, (await loadSessionPage(reader, checkin.id, RECENT_VISITS)).visits);
+        splits.length > 0 &&
+        usualSplit(splits, (await loadSessionPage(reader, checkin.id, RECENT_CHECKINS)).pastCheckins);
       const section = split && (await loadSection(reader, job, split));
       if (section) sections.set(section.title, section);
     }

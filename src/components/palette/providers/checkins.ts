@@ -1,5 +1,5 @@
 import type { PaletteProvider } from '@/components/palette/types';
-import { checkinsOf, findCheckin, trackersOf, type Session } from '@/lib/checkins/checkins';
+import { checkinsOf, findCheckin, trackersOf, type CheckinSession } from '@/lib/checkins/checkins';
 import { excerptOf, holdsWords, type Found } from '@/lib/text/search';
 import { describeWhen } from '@/lib/time/describe';
 import { openSession, startCheckin } from '@/operations/open-checkin';
@@ -24,7 +24,7 @@ export const findCheckins: PaletteProvider = ({ query, format: { t, catalog } })
 
 export const findCheckinNotes: PaletteProvider = ({ query, sessions, format, calendar }) => ({
   title: format.t('palette.groups.checkinNotes'),
-  items: sessions.flatMap((session: Found<Session>) => {
+  items: sessions.flatMap((session: Found<CheckinSession>) => {
     const checkin = findCheckin(format.catalog, session.checkinId);
     const words = [session.note, session.attached].filter(Boolean).join(' · ');
     if (!checkin || !holdsWords(words, query)) return [];

@@ -19,11 +19,11 @@ export interface FileEntry extends Moment, Reading {
   note: string;
   /** A time without an offset is taken as written, so that the import key is the same in every time zone. */
   keyTime: number;
-  visit?: FileVisit;
+  pastCheckin?: PastCheckinInFile;
 }
 
 /** The entries of one run of a check-in. */
-export interface FileVisit {
+export interface PastCheckinInFile {
   checkin: CheckinTarget;
   entries: FileEntry[];
   /** The session of those of them that are already here. */
@@ -55,7 +55,7 @@ export async function readEntries(
     context,
   );
   const checkinById = new Map(checkins.filter(({ included }) => included).map((one) => [one.set.id, one]));
-  const visits = new Map<string, FileVisit>();
+  const pastCheckins = new Map<string, PastCheckinInFile>();
   const skips = new Map([...readers.keys()].map((id): [string, Day[]] => [id, []]));
   const lastCounted = new Map<Target, number>();
   const [entries, badRows] = [[] as FileEntry[], new BadRows()];
@@ -64,7 +64,7 @@ export async function readEntries(
     for (const row of rows) {
       if ('reason' in row) badRows.add({ ...row, sheet });
       if ('reason' in row || !row.items.some(({ series }) => readers.has(series.id))) continue;
-      const { line, visitId = entries.length } = row;
+      const { line, pastCheckinId = entries.length } = row;
       const moment = textProblem(row.note) ?? readMoment(row);
       if ('key' in moment) {
         badRows.add({ line, sheet, reason: moment });
@@ -84,9 +84,9 @@ export async function readEntries(
 
         const checkin = item.set && checkinById.get(item.set.id);
         if (!checkin) continue;
-        const key = `${visitId} ${checkin.id}`;
-        visits.set(key, (entry.visit = visits.get(key) ?? { checkin, entries: [] }));
-        entry.visit.entries.push(entry);
+        const key = `${pastCheckinId} ${checkin.id}`;
+        pastCheckins.set(key, (entry.pastCheckin = pastCheckins.get(key) ?? { checkin, entries: [] }));
+        entry.pastCheckin.entries.push(entry);
       }
     }
     await pace(share);

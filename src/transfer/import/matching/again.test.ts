@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { editEntry } from '@/actions/entries';
 import { editTracker } from '@/actions/trackers';
 
-import { entryLines, importAfresh, importInto, planFor, visitLines } from '../../../../test/support/importing';
+import { entryLines, importAfresh, importInto, planFor, pastCheckinLines } from '../../../../test/support/importing';
 import { act } from '../../../../test/support/store';
 import { YEAR_QUESTION } from '../cells/years';
 import { THIS_FILE_ONLY } from '../questions';
@@ -174,7 +174,7 @@ test('the rows of a check-in are matched whole, whatever is edited, filled in or
   const { store } = await importAfresh(file('10,Market,Food,5,', '10,Garage,,40,', ...rest, '14,Baker,Food,9,rye'), {
     name: 'spending.csv',
   });
-  const before = await visitLines(store);
+  const before = await pastCheckinLines(store);
   const edited = file(
     '10,Deli,Food,7,',
     '10,Market,Food,6,',
@@ -183,7 +183,7 @@ test('the rows of a check-in are matched whole, whatever is edited, filled in or
     '15,Baker,Food,9,rye bread',
   );
   const { receipt } = await importInto(store, edited);
-  expect((await visitLines(store)).filter((line) => !line.includes('Kiosk'))).toEqual([
+  expect((await pastCheckinLines(store)).filter((line) => !line.includes('Kiosk'))).toEqual([
     'Spending | 6, Food, Market',
     'Spending | 40, Car, Garage',
     'Spending | 7, Food, Deli',
@@ -191,13 +191,13 @@ test('the rows of a check-in are matched whole, whatever is edited, filled in or
   ]);
   expect(await importInto(store, edited)).toMatchObject(NOTHING);
   await undoImport(store, receipt);
-  expect(await visitLines(store)).toEqual(before);
+  expect(await pastCheckinLines(store)).toEqual(before);
 });
 
 test('a column that was left out before joins the entries of its rows', async () => {
   const file = column('SYS,DIA,Note', '120,80,seated');
   const { store } = await importAfresh(file, { targets: new Map([['dia', { included: false }]]) });
   expect((await importInto(store, file)).added).toBe(1);
-  expect(await visitLines(store)).toEqual(['Blood pressure | 120, 80']);
+  expect(await pastCheckinLines(store)).toEqual(['Blood pressure | 120, 80']);
   expect(await importInto(store, file)).toMatchObject({ added: 0, plan: { corrections: [], questions: [] } });
 });

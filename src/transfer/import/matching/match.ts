@@ -87,17 +87,19 @@ export async function matchRows(
     groups.push({ unpaired, unchanged });
     await accept(unchanged);
   }
-  const visits = new Set(olds.length > 0 ? entries.flatMap(({ visit }) => visit ?? []) : []);
+  const pastCheckins = new Set(olds.length > 0 ? entries.flatMap(({ pastCheckin }) => pastCheckin ?? []) : []);
   const inCheckins = new Set(
-    [...new Set([...visits].map(({ checkin }) => checkin))].flatMap((checkin) => checkin.targets),
+    [...new Set([...pastCheckins].map(({ checkin }) => checkin))].flatMap((checkin) => checkin.targets),
   );
-  const isInVisit = (old: OldEntry): boolean => old.sessionId !== null && inCheckins.has(old.target);
+  const isInPastCheckin = (old: OldEntry): boolean => old.sessionId !== null && inCheckins.has(old.target);
   await pairGroup({
-    rows: [...visits].map((visit) => visit.entries).filter((row) => !row.some((cell) => matches.has(cell))),
-    olds: [...groupBy(olds.filter(isInVisit), ({ sessionId }) => sessionId).values()],
+    rows: [...pastCheckins]
+      .map((pastCheckin) => pastCheckin.entries)
+      .filter((row) => !row.some((cell) => matches.has(cell))),
+    olds: [...groupBy(olds.filter(isInPastCheckin), ({ sessionId }) => sessionId).values()],
   });
   for (const [target, single] of groupBy(
-    olds.filter((old) => !isInVisit(old)),
+    olds.filter((old) => !isInPastCheckin(old)),
     (old) => old.target,
   )) {
     const rows = (rowsByTarget.get(target) ?? []).filter((row) => !matches.has(row));

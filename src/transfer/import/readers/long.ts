@@ -45,7 +45,7 @@ function pressureAmender(t: Translate): (read: FileRow) => void {
       const moment = `${read.date} ${read.time}`;
       const count = counts.get(moment + series.id) ?? 0;
       counts.set(moment + series.id, count + 1);
-      [item.set, read.visitId] = [halves, `${moment} ${count}`];
+      [item.set, read.pastCheckinId] = [halves, `${moment} ${count}`];
     } else if (value.includes('/') && isPressureReading(value)) {
       read.items = splitterFor(series)(value);
     }

@@ -50,7 +50,7 @@ export const readOwnExport: TableReader = ({ columns }) => {
       const set = checkin ? setNamed(checkin) : undefined;
       read.items = [{ series, value: cell(row, 'value'), unit: cell(row, 'unit'), unitId: cell(row, 'unit_id'), set }];
       read.note = cell(row, 'note');
-      read.visitId = `${read.date} ${cell(row, 'checkin_run')}`;
+      read.pastCheckinId = `${read.date} ${cell(row, 'checkin_run')}`;
     },
   );
 };

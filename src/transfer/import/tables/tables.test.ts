@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createTracker } from '@/actions/trackers';
 
 import { csvOf } from '../../../../test/support/exports';
-import { importAfresh, planFor, visitLines } from '../../../../test/support/importing';
+import { importAfresh, planFor, pastCheckinLines } from '../../../../test/support/importing';
 import { act, openStore } from '../../../../test/support/store';
 import { YEAR_QUESTION } from '../cells/years';
 
@@ -175,7 +175,7 @@ describe('dates with no year', () => {
 });
 
 describe('rows as check-ins', () => {
-  const visits = async (text, options) => visitLines((await importAfresh(sheet(text), options)).store);
+  const pastCheckins = async (text, options) => pastCheckinLines((await importAfresh(sheet(text), options)).store);
   test.each([
     'Date,SYS,DIA,Pulse / 2025-12-14,120,80,66',
     'Date,Time,Systolic (mmHg),Diastolic (mmHg),Pulse (bpm),Symptoms,TruRead,Notes / Dec 14 2025,08:12,120,80,66,-,-,-',
@@ -184,7 +184,7 @@ describe('rows as check-ins', () => {
     'tracker,timestamp,value / Blood pressure,2025-12-14,120/80/66',
   ])('%s is a blood pressure', async (text) => {
     const { store, trackers, errors } = await importAfresh(sheet(text));
-    expect([await visitLines(store), errors]).toEqual([['Blood pressure | 120, 80, 66'], []]);
+    expect([await pastCheckinLines(store), errors]).toEqual([['Blood pressure | 120, 80, 66'], []]);
     expect(store.catalog.pairs).toMatchObject([{ name: 'Blood pressure', notation: 'over', first: trackers[0] }]);
     expect(trackers.slice(0, 2)).toMatchObject(
       ['Systolic', 'Diastolic'].map((name) => ({ name, unitId: 'mmhg', aggregation: 'avg' })),
@@ -194,12 +194,12 @@ describe('rows as check-ins', () => {
   test('amounts stay with their categories, and the note is kept once', async () => {
     const text =
       'Date,Shop,Category,Amount,Memo / 2025-12-14,Corner shop,Groceries,185,weekly / 2025-12-14,Luigi’s,Eating out,5,';
-    expect(await visits(text, { name: 'spending 2025.csv' })).toEqual([
+    expect(await pastCheckins(text, { name: 'spending 2025.csv' })).toEqual([
       'Spending | 185, Groceries, Corner shop | weekly',
       'Spending | 5, Eating out, Luigi’s',
     ]);
     const [{ id }] = (await importAfresh(sheet(text))).plan.checkins;
-    expect(await visits(text, { answers: { [id]: 'off' } })).toEqual([]);
+    expect(await pastCheckins(text, { answers: { [id]: 'off' } })).toEqual([]);
   });
 
   test('a bank’s statement is one amount in money, with all that it says about each', async () => {
@@ -209,7 +209,7 @@ describe('rows as check-ins', () => {
       ),
       { name: 'card.csv' },
     );
-    expect([await visitLines(store), trackers.at(-1).unitId]).toEqual([
+    expect([await pastCheckinLines(store), trackers.at(-1).unitId]).toEqual([
       ['Card | -5.75, Food, Sale | CORNER COFFEE 12'],
       'USD',
     ]);
@@ -235,7 +235,7 @@ describe('rows as check-ins', () => {
 
   test('each set of a workout is a row, even of one exercise', async () => {
     const set = '2025-12-14,Bench Press (Barbell),60,8';
-    expect(await visits(`Date,Exercise Name,kg,Reps / ${set} / ${set} / ${set}`, { name: 'gym.csv' })).toEqual(
+    expect(await pastCheckins(`Date,Exercise Name,kg,Reps / ${set} / ${set} / ${set}`, { name: 'gym.csv' })).toEqual(
       Array(3).fill('Gym | Bench Press (Barbell), 60, 8'),
     );
   });
@@ -248,6 +248,6 @@ describe('rows as check-ins', () => {
   });
 
   test('columns that only share a date make none', async () => {
-    expect(await visits('Date,Weight (kg),Steps / 2025-12-14,72,900')).toEqual([]);
+    expect(await pastCheckins('Date,Weight (kg),Steps / 2025-12-14,72,900')).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import { useApp } from '@/context/app';
 import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import { useCalendar, useFormatContext } from '@/hooks';
 import { describeMoment } from '@/lib/capture/moments';
-import { entryFor, trackersOfVisit, type Checkin } from '@/lib/checkins/checkins';
+import { entryFor, trackersOfPastCheckin, type Checkin } from '@/lib/checkins/checkins';
 import { loggedIn, type Logged } from '@/lib/checkins/logged';
 import { onShow } from '@/lib/trackers/groups';
 import { joinParts } from '@/lib/units/format';
@@ -10,9 +10,9 @@ import { deleteSessionOperation } from '@/operations/checkins';
 import { openSession } from '@/operations/open-checkin';
 import { perform } from '@/operations/perform';
 
-import type { ListedVisit } from './session-pages';
+import type { ListedPastCheckin } from './session-pages';
 
-interface ShownVisit {
+interface ShownPastCheckin {
   when: string;
   logged: Logged[];
   /** All of it, for a screen reader. */
@@ -21,12 +21,15 @@ interface ShownVisit {
 }
 
 /** A past check-in as its row shows it, without the values of hidden trackers. */
-export function useVisit(checkin: Checkin, { session, entries, attachments }: ListedVisit): ShownVisit {
+export function usePastCheckin(
+  checkin: Checkin,
+  { session, entries, attachments }: ListedPastCheckin,
+): ShownPastCheckin {
   const app = useApp();
   const format = useFormatContext();
   const showHidden = usePreference(SHOW_HIDDEN);
   const when = describeMoment(format, session, useCalendar());
-  const trackers = onShow(trackersOfVisit(format.catalog, checkin, entries), showHidden);
+  const trackers = onShow(trackersOfPastCheckin(format.catalog, checkin, entries), showHidden);
   const logged = loggedIn(format, checkin, trackers, (tracker) => entryFor(entries, tracker));
   const attached = attachments > 0 && format.t('checkins.past.attachments', { count: attachments });
   const facts = [when, ...logged.map(({ name, parts }) => `${name}: ${joinParts(parts)}`), attached, session.note];

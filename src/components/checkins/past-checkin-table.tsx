@@ -12,7 +12,7 @@ import { SHOW_HIDDEN, usePreference } from '@/context/preferences';
 import type { SessionResults } from '@/db/repos/session-results';
 import { themedStyles, useFormatContext, useLiveQuery, useTheme } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
-import { trackersOfVisit, type Checkin } from '@/lib/checkins/checkins';
+import { trackersOfPastCheckin, type Checkin } from '@/lib/checkins/checkins';
 import { describeAggregate } from '@/lib/entries/describe';
 import { inputsLoggedTogether } from '@/lib/formulas/calculation';
 import { hasFormula, isLoggable } from '@/lib/kinds';
@@ -20,27 +20,27 @@ import { dayOf } from '@/lib/time/days';
 import { onShow } from '@/lib/trackers/groups';
 import { sessionResultsQuery } from '@/queries/checkins';
 
-import type { ListedVisit } from './session-pages';
-import { useVisit } from './use-visit';
-import { VisitCell } from './visit-cell';
+import type { ListedPastCheckin } from './session-pages';
+import { usePastCheckin } from './use-past-checkin';
+import { PastCheckinCell } from './past-checkin-cell';
 
 const WIDTHS = { when: 176, value: 92, note: 130 };
 
-interface VisitLineProps {
+interface PastCheckinLineProps {
   checkin: Checkin;
-  visit: ListedVisit;
+  pastCheckin: ListedPastCheckin;
   columns: readonly Tracker[];
   hasNotes: boolean;
   results: SessionResults | undefined;
 }
 
-function VisitLine({ checkin, visit, columns, hasNotes, results }: VisitLineProps): ReactNode {
+function PastCheckinLine({ checkin, pastCheckin, columns, hasNotes, results }: PastCheckinLineProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
   const format = useFormatContext();
-  const { when, label, handlers } = useVisit(checkin, visit);
+  const { when, label, handlers } = usePastCheckin(checkin, pastCheckin);
   const [editing, setEditing] = useState<Tracker>();
-  const { session, attachments } = visit;
+  const { session, attachments } = pastCheckin;
   const editable = columns.filter(isLoggable);
   return (
     <Row role="row" style={[styles.line, editing && styles.raised]}>
@@ -56,8 +56,8 @@ function VisitLine({ checkin, visit, columns, hasNotes, results }: VisitLineProp
       {columns.map((tracker) => (
         <Box key={tracker.id} role="cell" style={[styles.value, editing?.id === tracker.id && styles.raised]}>
           {isLoggable(tracker) ? (
-            <VisitCell
-              visit={visit}
+            <PastCheckinCell
+              pastCheckin={pastCheckin}
               tracker={tracker}
               when={when}
               editing={editing?.id === tracker.id}
@@ -83,18 +83,24 @@ function VisitLine({ checkin, visit, columns, hasNotes, results }: VisitLineProp
 }
 
 /** A row for each time and a column for each tracker. */
-export function VisitTable({ checkin, visits }: { checkin: Checkin; visits: readonly ListedVisit[] }): ReactNode {
+export function PastCheckinTable({
+  checkin,
+  pastCheckins,
+}: {
+  checkin: Checkin;
+  pastCheckins: readonly ListedPastCheckin[];
+}): ReactNode {
   const styles = useStyles();
   const { t, catalog } = useFormatContext();
   const { textScale } = useLayout();
   const showHidden = usePreference(SHOW_HIDDEN);
   const [width, measured] = useWidth();
-  const logged = visits.flatMap(({ entries }) => entries);
-  const shown = onShow(trackersOfVisit(catalog, checkin, logged), showHidden);
+  const logged = pastCheckins.flatMap(({ entries }) => entries);
+  const shown = onShow(trackersOfPastCheckin(catalog, checkin, logged), showHidden);
   const columns = shown.filter((tracker) => isLoggable(tracker) || inputsLoggedTogether(catalog, tracker));
-  const [from = 0, to = 0] = extent(visits, ({ session }) => dayOf(session, catalog.dayStart));
+  const [from = 0, to = 0] = extent(pastCheckins, ({ session }) => dayOf(session, catalog.dayStart));
   const results = useLiveQuery(sessionResultsQuery(columns.filter(hasFormula), { from, to })).last?.data;
-  const hasNotes = visits.some(({ session, attachments }) => session.note !== null || attachments > 0);
+  const hasNotes = pastCheckins.some(({ session, attachments }) => session.note !== null || attachments > 0);
   const needed = (WIDTHS.when + columns.length * WIDTHS.value + (hasNotes ? WIDTHS.note : 0)) * textScale;
 
   const heading = (key: string, title: string, style: object): ReactNode => (
@@ -111,8 +117,8 @@ export function VisitTable({ checkin, visits }: { checkin: Checkin; visits: read
         {columns.map(({ id, name }) => heading(id, name, styles.value))}
         {hasNotes && heading('note', t('table.columns.note'), styles.note)}
       </Row>
-      {visits.map((visit) => (
-        <VisitLine key={visit.session.id} {...{ checkin, visit, columns, hasNotes, results }} />
+      {pastCheckins.map((pastCheckin) => (
+        <PastCheckinLine key={pastCheckin.session.id} {...{ checkin, pastCheckin, columns, hasNotes, results }} />
       ))}
     </Box>
   );

@@ -16,7 +16,7 @@ import { useLayout } from '@/context/layout';
 import { useFormatContext } from '@/hooks';
 import type { Tracker } from '@/lib/catalog';
 import { answerOf, type Typed } from '@/lib/checkins/answers';
-import { entryFor, type Visit } from '@/lib/checkins/checkins';
+import { entryFor, type PastCheckin } from '@/lib/checkins/checkins';
 import { readPair } from '@/lib/checkins/pair-text';
 import { pairIn } from '@/lib/checkins/pairs';
 import { describeEntry, entryParts, NO_NUMBER, unsaved } from '@/lib/entries/describe';
@@ -29,35 +29,35 @@ import { openSession } from '@/operations/open-checkin';
 import { commit, perform, type Operation } from '@/operations/perform';
 
 interface EditorProps {
-  visit: Visit;
+  pastCheckin: PastCheckin;
   tracker: Tracker;
   onEnd(columnSteps?: number): void;
 }
 
-const correction = ({ session }: Visit, values: SessionDraft['values']): Operation<Visit> => ({
+const correction = ({ session }: PastCheckin, values: SessionDraft['values']): Operation<PastCheckin> => ({
   name: { key: 'checkins.operations.correct' },
   write: (tx) => correctSession(tx, session.id, { values }),
   notice: () => translate('checkins.notices.updated'),
 });
 
-function TypedEditor({ visit, tracker, onEnd }: EditorProps): ReactNode {
+function TypedEditor({ pastCheckin, tracker, onEnd }: EditorProps): ReactNode {
   const app = useApp();
   const format = useFormatContext();
   const [typed, setTyped] = useState<Typed>();
-  const answer = answerOf(format.catalog, useReadingContext(), tracker, entryFor(visit.entries, tracker), typed);
-  const pair = pairIn(format.catalog, visit.session.checkinId);
+  const answer = answerOf(format.catalog, useReadingContext(), tracker, entryFor(pastCheckin.entries, tracker), typed);
+  const pair = pairIn(format.catalog, pastCheckin.session.checkinId);
   const both = pair?.first.id === tracker.id && readPair(pair, answer.typed.input, format);
 
   const save = async (): Promise<boolean> => {
     if (!answer.changed) return true;
     const fillsBoth = pair && both && both.count === 1;
     if (!fillsBoth) refuseInvalid({ value: answer.unreadable });
-    const reading = { trackerId: tracker.id, ...answer.value, moment: visit.session };
+    const reading = { trackerId: tracker.id, ...answer.value, moment: pastCheckin.session };
     if (answer.value && !(await confirmMeterReading(app, reading, answer.entry?.id))) return false;
     const values = fillsBoth
       ? { [pair.first.id]: both.values[0], [pair.second.id]: both.values[1] }
       : { [tracker.id]: answer.value };
-    await commit(app, correction(visit, values));
+    await commit(app, correction(pastCheckin, values));
     return true;
   };
 
@@ -80,10 +80,10 @@ function TypedEditor({ visit, tracker, onEnd }: EditorProps): ReactNode {
   );
 }
 
-function PickedEditor({ visit, tracker, onEnd }: EditorProps): ReactNode {
+function PickedEditor({ pastCheckin, tracker, onEnd }: EditorProps): ReactNode {
   const app = useApp();
   const format = useFormatContext();
-  const entry = entryFor(visit.entries, tracker);
+  const entry = entryFor(pastCheckin.entries, tracker);
   const choices = kindOf(tracker).choices!(tracker).map((given) => {
     const value = valueForKind(tracker, given);
     return { value, label: describeEntry(format, tracker, unsaved(tracker, value)) };
@@ -93,13 +93,13 @@ function PickedEditor({ visit, tracker, onEnd }: EditorProps): ReactNode {
       title={tracker.name}
       choices={[...choices, { value: null, label: format.t('sets.split.unanswered') }]}
       value={entry ? choices.find(({ label }) => label === describeEntry(format, tracker, entry))?.value : null}
-      onPick={(value) => void perform(app, correction(visit, { [tracker.id]: value }))}
+      onPick={(value) => void perform(app, correction(pastCheckin, { [tracker.id]: value }))}
       onClose={() => onEnd()}
     />
   );
 }
 
-interface VisitCellProps extends Omit<EditorProps, 'onEnd'> {
+interface PastCheckinCellProps extends Omit<EditorProps, 'onEnd'> {
   when: string;
   editing: boolean;
   /** Edits the cell that many columns on, or with null none. */
@@ -107,11 +107,11 @@ interface VisitCellProps extends Omit<EditorProps, 'onEnd'> {
 }
 
 /** One value of a past check-in. With a mouse it is edited in place, and a touch opens the whole form. */
-export function VisitCell({ visit, tracker, when, editing, onEdit }: VisitCellProps): ReactNode {
+export function PastCheckinCell({ pastCheckin, tracker, when, editing, onEdit }: PastCheckinCellProps): ReactNode {
   const format = useFormatContext();
   const { dense } = useLayout();
   const button = useRef<View>(null);
-  const entry = entryFor(visit.entries, tracker);
+  const entry = entryFor(pastCheckin.entries, tracker);
   const parts = entry ? entryParts(format, tracker, entry) : NO_NUMBER;
   const Editor = kindOf(tracker).choices ? PickedEditor : TypedEditor;
   const end = (columnSteps?: number): void => {
@@ -128,7 +128,7 @@ export function VisitCell({ visit, tracker, when, editing, onEdit }: VisitCellPr
           value: entry ? joinParts(parts) : format.t('sets.table.blank'),
         })}
         pressedScale={1}
-        onPress={() => (dense ? onEdit(0) : openSession(visit.session.id))}
+        onPress={() => (dense ? onEdit(0) : openSession(pastCheckin.session.id))}
         style={styles.cell}
       >
         <Figure
@@ -138,7 +138,7 @@ export function VisitCell({ visit, tracker, when, editing, onEdit }: VisitCellPr
           tabular
         />
       </Touchable>
-      {editing && <Editor visit={visit} tracker={tracker} onEnd={end} />}
+      {editing && <Editor pastCheckin={pastCheckin} tracker={tracker} onEnd={end} />}
     </>
   );
 }
